@@ -1,0 +1,64 @@
+import { email, id, instant, line, oneTimeCode } from "../fields";
+import { phone } from "../phone";
+import { boolean, list, nullable, object, oneOf, optional, string } from "../schema";
+import type { Infer } from "../schema";
+import { route } from "./route";
+
+const role = oneOf(["guest", "owner", "reviewer"]);
+export type Role = Infer<typeof role>;
+
+const user = object({
+  id,
+  /** Empty until the first profile form is saved. */
+  name: string(),
+  email: string(),
+  phone: nullable(string()),
+  phoneConfirmed: boolean,
+  roles: list(role),
+  createdAt: instant,
+});
+export type User = Infer<typeof user>;
+
+const session = object({ token: string(), user });
+export type Session = Infer<typeof session>;
+
+export const sendEmailCode = route({
+  method: "POST",
+  path: "/v1/auth/email-codes",
+  summary: "Email a sign-in code",
+  access: "anyone",
+  body: object({ email }),
+});
+
+export const createSession = route({
+  method: "POST",
+  path: "/v1/auth/sessions",
+  summary: "Sign in with an emailed code",
+  access: "anyone",
+  body: object({ email, code: oneTimeCode }),
+  reply: session,
+});
+
+export const endSession = route({
+  method: "DELETE",
+  path: "/v1/auth/sessions/current",
+  summary: "Sign this device out",
+  access: "account",
+});
+
+export const getMe = route({
+  method: "GET",
+  path: "/v1/me",
+  summary: "Read your profile",
+  access: "account",
+  reply: user,
+});
+
+export const updateMe = route({
+  method: "PATCH",
+  path: "/v1/me",
+  summary: "Change your name or phone. A null phone removes it",
+  access: "account",
+  body: object({ name: line(1, 80), phone: optional(nullable(phone)) }),
+  reply: user,
+});

@@ -1,0 +1,17 @@
+import { boolean, nullable, object, string } from "../schema";
+import { route } from "./route";
+
+export const getConfig = route({
+  method: "GET",
+  path: "/v1/config",
+  summary: "What this deployment offers the app",
+  access: "anyone",
+  reply: object({
+    tileUrl: string(),
+    tileAttribution: string(),
+    supportEmail: string(),
+    /** Null where Google sign-in is not set up. */
+    googleClientId: nullable(string()),
+    phoneConfirmation: boolean,
+  }),
+});

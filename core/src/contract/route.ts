@@ -1,0 +1,84 @@
+import { id } from "../fields";
+import { integer, list, nullable, object, optional, string } from "../schema";
+import type { FieldErrors, Infer, Schema } from "../schema";
+
+/** Who may call a route. For `guest` and `owner`, anyone else's record is answered as not found. */
+export const accessRules = {
+  anyone: "No account is needed.",
+  link: "Anyone who holds the secret link.",
+  gateway: "Razorpay, proved by its signature.",
+  account: "Anyone signed in, for their own data.",
+  guest: "The guest whose booking or record it is.",
+  owner: "The owner of the property concerned.",
+  reviewer: "Staff with the reviewer role.",
+} as const;
+
+export type Access = keyof typeof accessRules;
+export type OpenAccess = "anyone" | "link" | "gateway";
+
+export const needsAccount = (access: Access): boolean =>
+  access !== "anyone" && access !== "link" && access !== "gateway";
+
+/** One declaration gives validation, handler types, the app's client, the serializer and OpenAPI. */
+export interface Route {
+  method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE";
+  path: string;
+  summary: string;
+  access: Access;
+  params?: Schema;
+  query?: Schema;
+  /** By lower-case name. */
+  headers?: Schema;
+  body?: Schema;
+  /** The request is multipart: one part named `file`, beside the fields of `body`. */
+  upload?: { maxBytes: number };
+  /** The request's body is bytes of this media type, in place of JSON. */
+  rawBody?: { type: string; maxBytes: number };
+  /** 200 if there is a reply, and 204 if not, unless given. */
+  status?: number;
+  /** Fields that it does not declare never leave the server. */
+  reply?: Schema;
+  /** The reply is a file of this media type, in place of JSON. */
+  produces?: string;
+}
+
+export const route = <const R extends Route>(declaration: R): R => declaration;
+
+export type RequestOf<R extends Route> = {
+  -readonly [Part in keyof R & ("params" | "query" | "headers" | "body")]: Infer<R[Part]>;
+};
+
+export type ReplyOf<R extends Route> = R extends { reply: infer S } ? Infer<S> : undefined;
+
+export interface ErrorReply {
+  error: { code: string; message: string; fields?: FieldErrors };
+}
+
+export const byId = object({ id });
+
+export const pageQuery = { cursor: optional(string(200)), limit: optional(integer(1, 50)) };
+
+export const page = <T>(item: Schema<T>): Schema<Page<T>> =>
+  object({ items: list(item), nextCursor: nullable(string()) });
+
+export interface Page<T> {
+  items: T[];
+  nextCursor: string | null;
+}
+
+/** The route's path with its parameters and query filled in. */
+export function addressOf(
+  { path }: Route,
+  { params = {}, query = {} }: { params?: object; query?: object } = {},
+): string {
+  const named = new Map<string, string>(Object.entries(params));
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(named.get(name) ?? ""),
+  );
+  const pairs = Object.entries(query).flatMap(([name, value]: [string, QueryValue]) =>
+    [value ?? []].flat().map((each) => `${name}=${encodeURIComponent(each)}`),
+  );
+  return pairs.length > 0 ? `${filled}?${pairs.join("&")}` : filled;
+}
+
+type QueryValue = string | number | boolean | string[] | undefined;

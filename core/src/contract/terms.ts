@@ -1,0 +1,85 @@
+import { amount, clockTime, id, isoDate, line, paise } from "../fields";
+import { rupees } from "../money";
+import { policies } from "../refunds";
+import { boolean, integer, list, nullable, object, oneOf, optional } from "../schema";
+import { setOf, string } from "../schema";
+import type { Infer } from "../schema";
+import { addOnUnits, maxNights } from "../stay";
+import { instant } from "../fields";
+import { occasions } from "../occasions";
+
+export const maxPartySize = 500;
+export const maxAddOns = 12;
+
+export const policy = oneOf(policies);
+export const occasion = oneOf(occasions);
+export const headCount = integer(1, maxPartySize);
+export const nightlyPrice = amount(rupees(100), rupees(5_00_000));
+
+export const slotFields = {
+  id,
+  name: line(2, 40),
+  startTime: clockTime,
+  endTime: clockTime,
+  weekdayPrice: nightlyPrice,
+  weekendPrice: nightlyPrice,
+  baseGuests: headCount,
+  maxGuests: headCount,
+};
+
+export const addOnFields = {
+  id,
+  name: line(2, 60),
+  price: amount(rupees(1), rupees(2_00_000)),
+  per: oneOf(addOnUnits),
+};
+
+export const stayRuleFields = {
+  minNights: integer(1, maxNights),
+  weekendMinNights: integer(1, maxNights),
+  noticeDays: integer(1, 90),
+  seasons: list(object({ from: isoDate, to: isoDate, minNights: integer(1, maxNights) }), {
+    max: 24,
+  }),
+};
+
+export const partyRules = object({
+  occasions: setOf(occasion, occasions.length),
+  /** When music must stop. Null where there may be none. */
+  musicUntil: nullable(clockTime),
+  alcohol: boolean,
+  nonVegetarian: boolean,
+  outsideCaterers: boolean,
+  pets: boolean,
+  /** Taken and returned at the property; it never passes through us. */
+  deposit: amount(0, rupees(5_00_000)),
+});
+export type PartyRules = Infer<typeof partyRules>;
+
+/** What a guest asks for. A slot needs no `checkOut`. */
+export const stayRequestFields = {
+  checkIn: isoDate,
+  checkOut: optional(isoDate),
+  guests: headCount,
+  slotId: optional(id),
+  visitors: optional(integer(0, maxPartySize)),
+  addOnIds: optional(setOf(id, maxAddOns)),
+};
+
+/** A price as guests see it, in a quote and on a booking. */
+export const priceFields = {
+  nights: list(object({ date: isoDate, price: paise })),
+  /** Ready to show, and adding up to `total`. */
+  lines: list(object({ label: string(), amount: paise })),
+  nightsTotal: paise,
+  cleaningFee: paise,
+  extraGuestTotal: paise,
+  visitorTotal: paise,
+  addOnTotal: paise,
+  serviceFee: paise,
+  total: paise,
+  perHead: paise,
+};
+
+/** Cancelling up to `until` returns `amount`. After the last step nothing is returned. */
+export const refundSteps = list(object({ until: instant, percent: integer(), amount: paise }));

@@ -1,0 +1,98 @@
+import { isIsoDate } from "./dates";
+import type { ClockTime, Instant, IsoDate } from "./dates";
+import { formatRupees, rupees } from "./money";
+import type { Paise } from "./money";
+import { integer, parsed, string } from "./schema";
+import type { Schema } from "./schema";
+import Joi from "joi";
+
+export const id = matching(
+  /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+  (typed) => typed.toLowerCase(),
+  "This is not an id of ours.",
+);
+
+export const isoDate: Schema<IsoDate> = parsed(
+  (typed) => (isIsoDate(typed.trim()) ? typed.trim() : undefined),
+  "Enter a real date as YYYY-MM-DD.",
+);
+
+export const clockTime: Schema<ClockTime> = matching(
+  /^([01]\d|2[0-3]):[0-5]\d$/,
+  (typed) => typed.trim().replace(".", ":").padStart(5, "0"),
+  "Enter a time like 18:30.",
+);
+
+export const instant: Schema<Instant> = Joi.date().iso().required();
+
+/** An amount in a reply. */
+export const paise: Schema<Paise> = integer(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
+
+/** An amount in a request: sent in paise, and explained in rupees. */
+export const amount = (min: Paise = 0, max: Paise = rupees(1_00_00_000)): Schema<Paise> =>
+  Joi.number()
+    .integer()
+    .min(min)
+    .message(`Enter ${formatRupees(min)} or more.`)
+    .max(max)
+    .message(`Enter ${formatRupees(max)} or less.`)
+    .messages({ "number.base": "Enter an amount, like 8,000." })
+    .required();
+
+/** One line of a person's text, with its spacing tidied. */
+export const line = (min: number, max: number) =>
+  sized(min, max, (typed) => typed.replace(/\s+/g, " "));
+
+/** A person's text, with its line breaks kept. */
+export const paragraphs = (min: number, max: number) =>
+  sized(min, max, (typed) => typed.replace(/\r\n?/g, "\n"));
+
+/** Why someone rejected, cancelled or stepped in. */
+export const reason = paragraphs(3, 500);
+
+export const email: Schema<string> = string(254)
+  .trim()
+  .lowercase()
+  .email({ tlds: false, allowUnicode: false })
+  .message("Enter an email address, like asha@example.com.");
+
+export const pan = matching(/^[A-Z]{5}\d{4}[A-Z]$/, compact, "A PAN looks like ABCDE1234F.");
+
+export const ifsc = matching(
+  /^[A-Z]{4}0[A-Z\d]{6}$/,
+  compact,
+  "An IFSC has 11 characters, and the fifth is a zero, like HDFC0001234.",
+);
+
+export const pin = matching(/^[1-9]\d{5}$/, compact, "A PIN code has 6 digits, like 501504.");
+
+export const oneTimeCode = matching(/^\d{6}$/, compact, "Enter the 6 digits of the code.");
+
+export const bankAccount = matching(
+  /^[A-Z\d]{5,35}$/,
+  compact,
+  "Enter the account number as your bank prints it.",
+);
+
+function compact(typed: string) {
+  return typed.replace(/[\s-]/g, "").toUpperCase();
+}
+
+function matching(pattern: RegExp, tidy: (typed: string) => string, message: string) {
+  return parsed((typed) => pattern.exec(tidy(typed))?.[0], message);
+}
+
+/** Length counts Unicode characters after trimming, so an emoji is one and not two. */
+function sized(min: number, max: number, tidy: (typed: string) => string): Schema<string> {
+  const tooLong = `Use at most ${max} characters.`;
+  return string()
+    .max(max * 4)
+    .message(tooLong)
+    .trim()
+    .custom((typed: string, helpers) => {
+      const text = tidy(typed);
+      const { length } = Array.from(text);
+      if (length < min) return helpers.message({ custom: `Write at least ${min} characters.` });
+      return length > max ? helpers.message({ custom: tooLong }) : text;
+    });
+}

@@ -1,0 +1,32 @@
+/** An amount of money: always a whole number of paise. */
+export type Paise = number;
+
+export const rupees = (amount: number): Paise => amount * 100;
+
+export const sum = (amounts: readonly Paise[]): Paise => amounts.reduce((a, b) => a + b, 0);
+
+/** ₹1,20,000.00. Written out because Hermes does not group `en-IN` numbers reliably. */
+export function formatRupees(amount: Paise): string {
+  const digits = String(Math.abs(amount)).padStart(3, "0");
+  const grouped = digits.slice(0, -2).replace(/\B(?=(\d{2})*\d{3}$)/g, ",");
+  return `${amount < 0 ? "−" : ""}₹${grouped}.${digits.slice(-2)}`;
+}
+
+/** ₹950, ₹8.5k or ₹1.2L, for calendar cells, map pins and chart axes, where no more fits. */
+export function formatRupeesShort(amount: Paise): string {
+  const inUnits = (unit: number) => Math.round((amount * 10) / rupees(unit)) / 10;
+  if (inUnits(1_00_000) >= 100) return `₹${inUnits(1_00_00_000)}Cr`;
+  if (inUnits(1000) >= 100) return `₹${inUnits(1_00_000)}L`;
+  if (amount >= rupees(1000)) return `₹${inUnits(1000)}k`;
+  return `₹${Math.round(amount / 100)}`;
+}
+
+const typedAmount =
+  /^(?:₹|rs\.?|inr)?\s*(\d{1,9}|\d{1,3}(?:[, ]\d{2,3}){0,2}[, ]\d{3})(?:\.(\d{0,2}))?\s*(?:\/-)?$/i;
+
+/** Reads `8000`, `8,000`, `₹ 8,000.00` or `Rs. 8000/-`. Anything unclear, like `80,00`, is refused. */
+export function parseRupees(typed: string): Paise | undefined {
+  const [, whole, fraction = ""] = typedAmount.exec(typed.trim()) ?? [];
+  if (whole === undefined) return undefined;
+  return rupees(Number(whole.replace(/\D/g, ""))) + Number(fraction.padEnd(2, "0"));
+}

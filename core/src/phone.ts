@@ -1,0 +1,12 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
+import { parsed } from "./schema";
+
+/** A mobile number as people type it, stored as `+919876543210`. India unless it says otherwise. */
+export const phone = parsed<string>((typed) => {
+  const number = parsePhoneNumberFromString(typed.trim(), { defaultCountry: "IN", extract: false });
+  return number?.isValid() ? number.number : undefined;
+}, "Enter a mobile number, like 98765 43210.");
+
+/** +91 98765 43210 */
+export const formatPhone = (stored: string): string =>
+  parsePhoneNumberFromString(stored)?.formatInternational() ?? stored;

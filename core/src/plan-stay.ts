@@ -1,0 +1,76 @@
+import type { IsoDate } from "./dates";
+import { overnightDates, slotDates } from "./stay";
+import type { AddOn, Slot, Stay, StayDates } from "./stay";
+import { datesProblem, stayRuleProblem } from "./stay-rules";
+import type { StayProblem, StayRules } from "./stay-rules";
+import { counted } from "./wording";
+
+export interface StayRequest {
+  checkIn: IsoDate;
+  checkOut?: IsoDate;
+  guests: number;
+  slotId?: string;
+  visitors?: number;
+  addOnIds?: readonly string[];
+}
+
+interface Capacity {
+  maxGuests: number;
+  maxVisitors: number;
+}
+
+/** What a listing offers, and on what conditions. */
+export interface Offer extends Capacity {
+  slots: readonly Slot[];
+  addOns: readonly AddOn[];
+  stayRules: StayRules | null;
+}
+
+/** Turns what a guest asks for into a stay that can be priced, or says why it can't be had. */
+export function planStay(offer: Offer, request: StayRequest, today: IsoDate): Stay | StayProblem {
+  const dates = planDates(offer, request, today);
+  if ("field" in dates) return dates;
+
+  const { guests, visitors = 0, addOnIds = [] } = request;
+  const addOns = offer.addOns.filter((addOn) => addOnIds.includes(addOn.id));
+  if (addOns.length < addOnIds.length) {
+    return { field: "addOnIds", message: "One of the add-ons is no longer offered." };
+  }
+  const stay = { ...dates, guests, visitors, addOns };
+  return (
+    partyProblem(offer, stay) ??
+    (offer.stayRules && stayRuleProblem(offer.stayRules, stay, today)) ??
+    stay
+  );
+}
+
+export function partyProblem(
+  capacity: Capacity,
+  { slot, guests, visitors }: Pick<Stay, "slot" | "guests" | "visitors">,
+): StayProblem | undefined {
+  const { maxGuests } = slot ?? capacity;
+  if (guests > maxGuests) {
+    return { field: "guests", message: `There is room for ${counted(maxGuests, "guest")}.` };
+  }
+  if (slot && visitors > 0) {
+    return { field: "visitors", message: "For a day out, count everyone as a guest." };
+  }
+  if (visitors > capacity.maxVisitors) {
+    const most = capacity.maxVisitors > 0 ? `at most ${capacity.maxVisitors}` : "no";
+    return { field: "visitors", message: `This place takes ${most} day visitors.` };
+  }
+  return undefined;
+}
+
+function planDates(
+  { slots }: Offer,
+  { checkIn, checkOut = checkIn, slotId }: StayRequest,
+  today: IsoDate,
+): StayDates | StayProblem {
+  if (slotId === undefined) {
+    return datesProblem(checkIn, checkOut, today) ?? overnightDates(checkIn, checkOut);
+  }
+  const slot = slots.find(({ id }) => id === slotId);
+  if (!slot) return { field: "slotId", message: "This slot is no longer offered." };
+  return datesProblem(checkIn, undefined, today) ?? slotDates(checkIn, slot);
+}

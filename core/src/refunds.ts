@@ -1,0 +1,56 @@
+import { after, hourMs } from "./dates";
+import type { Paise } from "./money";
+import { counted } from "./wording";
+
+export const policies = ["flexible", "moderate", "strict"] as const;
+export type Policy = (typeof policies)[number];
+
+export const policyNames: Record<Policy, string> = {
+  flexible: "Flexible",
+  moderate: "Moderate",
+  strict: "Strict",
+};
+
+/** What a guest gets back by cancelling at least so many hours before check-in, best first. */
+const tiers: Record<Policy, { hoursAhead: number; percent: number }[]> = {
+  flexible: [{ hoursAhead: 48, percent: 100 }],
+  moderate: [
+    { hoursAhead: 168, percent: 100 },
+    { hoursAhead: 48, percent: 50 },
+  ],
+  strict: [{ hoursAhead: 336, percent: 50 }],
+};
+
+interface Sale {
+  policy: Policy;
+  total: Paise;
+  serviceFee: Paise;
+  startsAt: Date;
+}
+
+/** The refund deadlines that are still ahead, soonest first. */
+export function refundStepsAhead({ policy, total, serviceFee, startsAt }: Sale, now: Date) {
+  return tiers[policy]
+    .map(({ hoursAhead, percent }) => ({
+      until: after(startsAt, -hoursAhead * hourMs),
+      percent,
+      amount: percent === 100 ? total : Math.ceil(((total - serviceFee) * percent) / 100),
+    }))
+    .filter((step) => now <= step.until);
+}
+
+export const policyRefund = (sale: Sale, now: Date): Paise =>
+  refundStepsAhead(sale, now)[0]?.amount ?? 0;
+
+/** The published wording, made from the same tiers that compute the refund. */
+export function policyText(policy: Policy): string[] {
+  const promises = tiers[policy].map(({ hoursAhead, percent }) => {
+    const refund =
+      percent === 100
+        ? "a full refund, service fee included"
+        : `${percent}% of the stay back, without the service fee`;
+    const notice = `${counted(hoursAhead / 24, "day")} (${hoursAhead} hours)`;
+    return `Cancel at least ${notice} before check-in for ${refund}.`;
+  });
+  return [...promises, "After that there is no refund."];
+}

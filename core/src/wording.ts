@@ -1,0 +1,40 @@
+import { dateInIndia, timeInIndia, weekdayOf } from "./dates";
+import type { ClockTime, Instant, IsoDate } from "./dates";
+
+export const weekdayNames = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"] as const;
+
+const monthNames =
+  "January February March April May June July August September October November December".split(
+    " ",
+  );
+
+export const monthName = (date: IsoDate): string => monthNames[Number(date.slice(5, 7)) - 1] ?? "";
+
+/** February 2027 */
+export const formatMonth = (date: IsoDate): string => `${monthName(date)} ${date.slice(0, 4)}`;
+
+/** Fri 12 Feb */
+export const formatDay = (date: IsoDate): string =>
+  [weekdayNames[weekdayOf(date)], Number(date.slice(8)), monthName(date).slice(0, 3)].join(" ");
+
+/** Fri 12 Feb – Sun 14 Feb, or the one day. */
+export const formatDays = (from: IsoDate, to: IsoDate): string =>
+  from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
+
+/** 10 am, 12 noon, 6:30 pm */
+export function formatTime(time: ClockTime): string {
+  if (time === "12:00") return "12 noon";
+  const hour = Number(time.slice(0, 2));
+  const minutes = time.endsWith(":00") ? "" : time.slice(2);
+  return `${hour % 12 || 12}${minutes} ${hour < 12 ? "am" : "pm"}`;
+}
+
+/** Fri 12 Feb, 6:30 pm: always India's time, wherever the reader is. */
+export function formatInstant(instant: Date | Instant): string {
+  const at = new Date(instant);
+  return `${formatDay(dateInIndia(at))}, ${formatTime(timeInIndia(at))}`;
+}
+
+/** 1 night, 3 nights */
+export const counted = (count: number, one: string, many = `${one}s`): string =>
+  `${count} ${count === 1 ? one : many}`;
