@@ -1,0 +1,9 @@
+export interface FeedFetcher {
+  /** The text at an `https` or `webcal` address that an owner gave us. Throws `FeedFailure`. */
+  fetch(address: string): Promise<string>;
+}
+
+/** Its message names the cause in words that the owner can act on, and never holds the address. */
+export class FeedFailure extends Error {
+  override name = "FeedFailure";
+}
