@@ -1,10 +1,10 @@
+import Joi from "joi";
 import { isIsoDate } from "./dates";
 import type { ClockTime, Instant, IsoDate } from "./dates";
 import { formatRupees, rupees } from "./money";
 import type { Paise } from "./money";
 import { integer, parsed, string } from "./schema";
 import type { Schema } from "./schema";
-import Joi from "joi";
 
 export const id = matching(
   /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,

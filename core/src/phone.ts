@@ -2,7 +2,7 @@ import { parsePhoneNumberFromString } from "libphonenumber-js/mobile";
 import { parsed } from "./schema";
 
 /** A mobile number as people type it, stored as `+919876543210`. India unless it says otherwise. */
-export const phone = parsed<string>((typed) => {
+export const phone = parsed((typed) => {
   const number = parsePhoneNumberFromString(typed.trim(), { defaultCountry: "IN", extract: false });
   return number?.isValid() ? number.number : undefined;
 }, "Enter a mobile number, like 98765 43210.");

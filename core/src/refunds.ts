@@ -54,3 +54,14 @@ export function policyText(policy: Policy): string[] {
   });
   return [...promises, "After that there is no refund."];
 }
+
+/** Why money goes back, as the guest is told. */
+export const refundCauses = {
+  ended: "The booking did not go ahead.",
+  staff: "Refunded by Amrai.",
+  repeat: "This booking was paid for twice.",
+  late: "The payment reached us after your hold had ended.",
+  mismatch: "The amount paid did not match the booking.",
+} as const;
+
+export type RefundCause = keyof typeof refundCauses;

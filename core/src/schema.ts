@@ -42,7 +42,6 @@ const explained: Joi.ValidationOptions = {
     "string.base": "Enter some text.",
     "string.empty": "This is required.",
     "string.max": "Use at most {{#limit}} characters.",
-    "string.pattern.invert.base": "Remove the unreadable characters.",
     "number.base": "Enter a number.",
     "number.integer": "Enter a whole number.",
     "number.unsafe": "This number is too large.",
@@ -59,7 +58,14 @@ const explained: Joi.ValidationOptions = {
 const unreadable = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
 export const string = (max = 500): Schema<string> & Joi.StringSchema =>
-  Joi.string().max(max).pattern(unreadable, { invert: true }).required();
+  Joi.string()
+    .max(max)
+    .custom((text: string, helpers) =>
+      unreadable.test(text)
+        ? helpers.message({ custom: "Remove the unreadable characters." })
+        : text,
+    )
+    .required();
 
 export const integer = (min = 0, max = 2 ** 31 - 1): Schema<number> =>
   Joi.number().integer().min(min).max(max).required();
@@ -93,10 +99,10 @@ export const skippable = <T>(schema: Schema<T>): Schema<T | undefined> =>
   schema.empty(Joi.string().trim().valid("", null)).optional();
 
 /** Text that `read` turns into its one stored form, or refuses by returning nothing. */
-export const parsed = <T extends string = string>(
-  read: (typed: string) => T | undefined,
+export const parsed = (
+  read: (typed: string) => string | undefined,
   message: string,
-): Schema<T> =>
+): Schema<string> =>
   string().custom((typed: string, helpers) => read(typed) ?? helpers.message({ custom: message }));
 
 /** Adds a rule across an object's fields, whose message shows beside the field that it names. */

@@ -1,11 +1,19 @@
-import { amount, clockTime, id, isoDate, line, paise } from "../fields";
+import { amount, clockTime, id, instant, isoDate, line, paise } from "../fields";
 import { rupees } from "../money";
 import { policies } from "../refunds";
-import { boolean, integer, list, nullable, object, oneOf, optional } from "../schema";
-import { setOf, string } from "../schema";
+import {
+  boolean,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  setOf,
+  string,
+} from "../schema";
 import type { Infer } from "../schema";
 import { addOnUnits, maxNights } from "../stay";
-import { instant } from "../fields";
 import { occasions } from "../occasions";
 
 export const maxPartySize = 500;
@@ -44,7 +52,7 @@ export const stayRuleFields = {
 };
 
 export const partyRules = object({
-  occasions: setOf(occasion, occasions.length),
+  occasions: list(occasion, { max: occasions.length }),
   /** When music must stop. Null where there may be none. */
   musicUntil: nullable(clockTime),
   alcohol: boolean,

@@ -1,0 +1,217 @@
+import { amount, id, instant, isoDate, paise, paragraphs } from "../fields";
+import { bookingStatuses, moveNames } from "../lifecycle";
+import { phone } from "../phone";
+import {
+  boolean,
+  integer,
+  list,
+  nullable,
+  number,
+  object,
+  oneOf,
+  optional,
+  skippable,
+  string,
+} from "../schema";
+import type { Infer } from "../schema";
+import { photo } from "./media";
+import { byId, page, pageQuery, route } from "./route";
+import { occasion, partyRules, policy, priceFields, refundSteps, stayRequestFields } from "./terms";
+
+export const bookingStatus = oneOf(bookingStatuses);
+
+/** What every list of bookings shows, to guests, owners and staff. */
+export const bookingSummaryFields = {
+  id,
+  reference: string(),
+  propertyId: id,
+  propertyName: string(),
+  town: string(),
+  cover: nullable(photo),
+  status: bookingStatus,
+  checkIn: isoDate,
+  checkOut: isoDate,
+  slotName: nullable(string()),
+  guests: integer(),
+  total: paise,
+  /** When the hold or the request ends. */
+  expiresAt: nullable(instant),
+};
+
+/** What a booking's page shows to both of its parties. */
+export const bookingFields = {
+  ...bookingSummaryFields,
+  ...priceFields,
+  guestId: id,
+  startsAt: instant,
+  endsAt: instant,
+  visitors: integer(),
+  occasion: nullable(occasion),
+  note: nullable(string()),
+  policy,
+  rules: string(),
+  partyRules: nullable(partyRules),
+  instantBook: boolean,
+  ownerPayout: paise,
+  refundAmount: paise,
+  refundStatus: oneOf(["none", "pending", "done", "failed"]),
+  cancelledBy: nullable(oneOf(["guest", "owner", "staff"])),
+  createdAt: instant,
+  /** Oldest first. */
+  timeline: list(
+    object({
+      move: oneOf(moveNames),
+      status: bookingStatus,
+      reason: nullable(string()),
+      at: instant,
+    }),
+  ),
+};
+
+const booking = object({
+  ...bookingFields,
+  contactPhone: nullable(string()),
+  orderId: nullable(string()),
+  paymentId: nullable(string()),
+  /** Razorpay's public key, to open the payment sheet with. */
+  paymentKeyId: string(),
+  refundSteps,
+  payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
+  refunds: list(
+    object({
+      id,
+      amount: paise,
+      status: oneOf(["pending", "done", "failed"]),
+      why: string(),
+      bankReference: nullable(string()),
+      createdAt: instant,
+      /** By when the bank should show it. */
+      expectedBy: nullable(isoDate),
+    }),
+  ),
+  /** Only once the booking is confirmed. */
+  arrival: nullable(
+    object({
+      address: string(),
+      directions: string(),
+      phone: string(),
+      hostName: string(),
+      lat: number(-90, 90),
+      lng: number(-180, 180),
+    }),
+  ),
+  actions: list(oneOf(["pay", "withdraw", "cancel", "review"])),
+});
+export type Booking = Infer<typeof booking>;
+
+const quote = object({
+  ...priceFields,
+  checkIn: isoDate,
+  checkOut: isoDate,
+  startsAt: instant,
+  endsAt: instant,
+  slotName: nullable(string()),
+  ownerPayout: paise,
+  instantBook: boolean,
+  policy,
+  refundSteps,
+  /** Something to know before paying, such as that UPI may not carry the amount. */
+  advice: nullable(string()),
+  /** Why this stay can't be paid for now. */
+  obstacle: nullable(
+    object({ code: oneOf(["over_payment_limit", "payments_down"]), message: string() }),
+  ),
+});
+export type Quote = Infer<typeof quote>;
+
+export const tripTabs = ["upcoming", "requests", "past", "cancelled"] as const;
+export type TripTab = (typeof tripTabs)[number];
+
+const trip = object(bookingSummaryFields);
+export type Trip = Infer<typeof trip>;
+
+export const getQuote = route({
+  method: "GET",
+  path: "/v1/properties/:id/quote",
+  summary: "Price a stay. 409 if it is taken",
+  access: "anyone",
+  params: byId,
+  query: object(stayRequestFields),
+  reply: quote,
+});
+
+export const createBooking = route({
+  method: "POST",
+  path: "/v1/bookings",
+  summary: "Hold a stay while you pay. 409 if it is taken or its price has changed",
+  access: "account",
+  headers: object({ "idempotency-key": optional(string(200)) }),
+  body: object({
+    propertyId: id,
+    ...stayRequestFields,
+    contactPhone: phone,
+    note: skippable(paragraphs(1, 1000)),
+    occasion: skippable(occasion),
+    /** Needed where the listing has party rules and an occasion, a slot or visitors are booked. */
+    acceptsRules: optional(boolean),
+    expectedTotal: amount(0, Number.MAX_SAFE_INTEGER),
+  }),
+  status: 201,
+  reply: booking,
+});
+
+export const listTrips = route({
+  method: "GET",
+  path: "/v1/bookings",
+  summary: "List your trips: the upcoming ones, unless a tab is named",
+  access: "account",
+  query: object({ tab: optional(oneOf(tripTabs)), ...pageQuery }),
+  reply: page(trip),
+});
+
+export const getBooking = route({
+  method: "GET",
+  path: "/v1/bookings/:id",
+  summary: "Read your booking",
+  access: "guest",
+  params: byId,
+  reply: booking,
+});
+
+export const reportPayment = route({
+  method: "POST",
+  path: "/v1/bookings/:id/payment",
+  summary: "Report the payment sheet's success. The status stays as it is until the money is seen",
+  access: "guest",
+  params: byId,
+  body: object({ paymentId: string(100), signature: string(200) }),
+  reply: booking,
+});
+
+export const releaseHold = route({
+  method: "POST",
+  path: "/v1/bookings/:id/release",
+  summary: "Report that the sheet closed. The hold ends unless a payment is made or under way",
+  access: "guest",
+  params: byId,
+  reply: booking,
+});
+
+export const previewCancellation = route({
+  method: "GET",
+  path: "/v1/bookings/:id/cancellation",
+  summary: "See what cancelling, or withdrawing a request, would refund now",
+  access: "guest",
+  params: byId,
+  reply: object({ refundAmount: paise, keptAmount: paise, total: paise, serviceFee: paise }),
+});
+
+export const cancelBooking = route({
+  method: "POST",
+  path: "/v1/bookings/:id/cancellation",
+  summary: "Cancel, or withdraw a request. 409 if the refund is no longer the one expected",
+  access: "guest",
+  params: byId,
+  body: object({ expectedRefund: amount() }),
+  reply: booking,
+});

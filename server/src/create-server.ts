@@ -1,0 +1,40 @@
+import { features } from "./features";
+import { createAuthenticator } from "./features/accounts/authenticate";
+import { migrations } from "./migrations";
+import { openDatabase } from "./platform/database";
+import type { Deps } from "./platform/deps";
+import { createHttp } from "./platform/http/create-http";
+import { createLog } from "./platform/log";
+import { migrate } from "./platform/migrate";
+import type { Settings } from "./platform/settings";
+import { createVault } from "./platform/vault";
+import { createWorker } from "./platform/worker";
+import type { Services } from "./ports/services";
+
+export type Server = Awaited<ReturnType<typeof createServer>>;
+
+/** Migrates and assembles the server. The caller listens, starts the worker, or both. */
+export async function createServer(
+  settings: Settings,
+  services: Services,
+  log = createLog(settings.LOG_LEVEL),
+) {
+  await migrate(settings.DATABASE_URL, migrations, log);
+  const { pool, db } = openDatabase(settings, log);
+  const deps: Deps = { ...services, db, settings, log, vault: createVault(settings) };
+  const endpoints = features.flatMap((feature) => feature.routes ?? []);
+  const http = await createHttp(deps, endpoints, createAuthenticator(deps));
+  const worker = createWorker(deps, pool, features);
+
+  return {
+    http,
+    deps,
+    startWorker: () => worker.start(),
+    runJobs: () => worker.runJobs(),
+    runDueWork: () => worker.runDueWork(),
+    close: async () => {
+      await Promise.all([http.close(), worker.stop()]);
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { accounts } from "./features/accounts/feature";
+import { bookings } from "./features/bookings/feature";
+import { calendar } from "./features/calendar/feature";
+import { calendarSync } from "./features/calendar-sync/feature";
+import { diary } from "./features/diary/feature";
+import { earnings } from "./features/earnings/feature";
+import { groups } from "./features/groups/feature";
+import { kyc } from "./features/kyc/feature";
+import { listings } from "./features/listings/feature";
+import { media } from "./features/media/feature";
+import { notifications } from "./features/notifications/feature";
+import { ownBookings } from "./features/own-bookings/feature";
+import { payments } from "./features/payments/feature";
+import { payouts } from "./features/payouts/feature";
+import { privacy } from "./features/privacy/feature";
+import { reviews } from "./features/reviews/feature";
+import { search } from "./features/search/feature";
+import { staff } from "./features/staff/feature";
+import { webhooks } from "./features/webhooks/feature";
+import { wishlist } from "./features/wishlist/feature";
+import { basics } from "./platform/basics";
+
+/** From the top row down, which is also the order in which their sweeps feed each other. */
+export const features = [
+  privacy,
+  staff,
+  webhooks,
+  groups,
+  diary,
+  calendarSync,
+  earnings,
+  wishlist,
+  reviews,
+  search,
+  ownBookings,
+  bookings,
+  payouts,
+  calendar,
+  payments,
+  listings,
+  kyc,
+  notifications,
+  media,
+  accounts,
+  basics,
+];

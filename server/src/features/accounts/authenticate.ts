@@ -1,0 +1,36 @@
+import { createVerifier } from "fast-jwt";
+import type { Deps } from "../../platform/deps";
+import type { Authenticate } from "../../platform/http/bind-endpoint";
+import { statement } from "../../platform/statement";
+
+interface Claims {
+  sub: string;
+  sid: string;
+}
+
+/** Reads the sign-in on every request, so that signing out or losing a role takes effect at once. */
+export function createAuthenticator({ db, clock, settings }: Deps): Authenticate {
+  const verify = createVerifier({ key: settings.SESSION_SECRET, algorithms: ["HS256"] });
+  const claimsOf = (token: string) => {
+    try {
+      return verify(token) as Claims;
+    } catch {
+      return undefined;
+    }
+  };
+  return async (token) => {
+    const claims = claimsOf(token);
+    return claims && (await findViewer(db, { ...claims, now: clock.now() }))[0];
+  };
+}
+
+const findViewer = statement<Claims & { now: Date }>()((db, arg) =>
+  db
+    .selectFrom("signIns")
+    .innerJoin("users", "users.id", "signIns.userId")
+    .select(["users.id", "users.roles", "signIns.id as signInId"])
+    .where("signIns.id", "=", arg("sid"))
+    .where("signIns.expiresAt", ">", arg("now"))
+    .where("users.authSubject", "=", arg("sub"))
+    .where("users.deletedAt", "is", null),
+);

@@ -1,0 +1,24 @@
+export const accountsMigration = `
+  create table users (
+    id uuid primary key default gen_random_uuid(),
+    auth_subject uuid not null unique default gen_random_uuid(),
+    name text not null default '',
+    email text unique,
+    phone text,
+    phone_confirmed boolean not null default false,
+    roles text[] not null default '{guest}',
+    created_at timestamptz not null,
+    deleted_at timestamptz,
+    check ((email is null) = (deleted_at is not null))
+  );
+  create index on users (phone);
+
+  create table sign_ins (
+    id uuid primary key default gen_random_uuid(),
+    user_id uuid not null references users,
+    push_token text unique,
+    created_at timestamptz not null,
+    expires_at timestamptz not null
+  );
+  create index on sign_ins (user_id);
+`;

@@ -1,0 +1,26 @@
+import type { Role } from "@amrai/core/contract/accounts";
+import type { Generated } from "kysely";
+
+declare module "../../platform/database" {
+  interface Tables {
+    users: {
+      id: Generated<string>;
+      authSubject: Generated<string>;
+      name: Generated<string>;
+      /** Null once the account is deleted. */
+      email: string | null;
+      phone: string | null;
+      phoneConfirmed: Generated<boolean>;
+      roles: Generated<Role[]>;
+      createdAt: Date;
+      deletedAt: Date | null;
+    };
+    signIns: {
+      id: Generated<string>;
+      userId: string;
+      pushToken: string | null;
+      createdAt: Date;
+      expiresAt: Date;
+    };
+  }
+}

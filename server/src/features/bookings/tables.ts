@@ -1,0 +1,76 @@
+import type { PartyRules } from "@amrai/core/contract/terms";
+import type { IsoDate } from "@amrai/core/dates";
+import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
+import type { Paise } from "@amrai/core/money";
+import type { Occasion } from "@amrai/core/occasions";
+import type { Price } from "@amrai/core/pricing";
+import type { Policy } from "@amrai/core/refunds";
+import type { Generated, Selectable } from "kysely";
+import type { Json, Tables } from "../../platform/database";
+
+export type Booking = Selectable<Tables["bookings"]>;
+
+declare module "../../platform/database" {
+  interface Tables {
+    bookings: {
+      id: string;
+      /** Short, for people to read out. */
+      reference: string;
+      propertyId: string;
+      ownerId: string;
+      guestId: string;
+      status: BookingStatus;
+      checkIn: IsoDate;
+      checkOut: IsoDate;
+      startsAt: Date;
+      endsAt: Date;
+      /** Null for an overnight stay. */
+      slotName: string | null;
+      guests: number;
+      visitors: number;
+      occasion: Occasion | null;
+      contactPhone: string | null;
+      note: string | null;
+
+      // What the booking was sold with, whatever the listing says later.
+      propertyName: string;
+      town: string;
+      address: string;
+      lat: number;
+      lng: number;
+      rules: string;
+      partyRules: Json<PartyRules | null, string | null>;
+      policy: Policy;
+      instantBook: boolean;
+      breakdown: Json<Omit<Price, "serviceFee" | "total" | "ownerPayout">>;
+      serviceFee: Paise;
+      total: Paise;
+      /** The owner's share as it stands: every refund lowers it. */
+      ownerPayout: Paise;
+
+      idempotencyKey: string | null;
+      requestDigest: string | null;
+      orderId: string | null;
+      /** The payment that bought it. Null for a hold that was never paid. */
+      paymentId: string | null;
+      /** When the hold or the request ends, or ended. */
+      expiresAt: Date | null;
+      /** When to next ask Razorpay about the order. */
+      checkOrderAt: Date | null;
+      cancelledBy: Party | "staff" | null;
+      reminded: Generated<boolean>;
+      /** When what was kept of a cancelled stay is due to be shared out. */
+      earnsAt: Date | null;
+      /** When the money was shared between the owner and the platform. */
+      earnedAt: Date | null;
+      createdAt: Date;
+    };
+    bookingMoves: {
+      id: Generated<number>;
+      bookingId: string;
+      move: MoveName;
+      reason: string | null;
+      madeAt: Date;
+    };
+  }
+}

@@ -1,0 +1,44 @@
+import type { Tx } from "../../platform/database";
+import { notFound } from "../../platform/errors";
+import { statement } from "../../platform/statement";
+
+/** What a stay is planned, priced and sold on. */
+export const termColumns = [
+  "id",
+  "ownerId",
+  "status",
+  "name",
+  "baseGuests",
+  "maxGuests",
+  "weekdayPrice",
+  "weekendPrice",
+  "cleaningFee",
+  "extraGuestFee",
+  "maxVisitors",
+  "visitorFee",
+  "slots",
+  "addOns",
+  "stayRules",
+  "partyRules",
+  "instantBook",
+  "policy",
+] as const;
+
+export type LockedProperty = Awaited<ReturnType<typeof lockProperty>>;
+
+/** Every change to a listing, its calendar or its bookings takes this lock first, and reads afterwards. */
+export async function lockProperty(tx: Tx, id: string) {
+  const [property] = await selectForUpdate(tx, { id });
+  if (!property) throw notFound("property");
+  return property;
+}
+
+export async function lockOwnProperty(tx: Tx, ownerId: string, id: string) {
+  const property = await lockProperty(tx, id);
+  if (property.ownerId !== ownerId) throw notFound("property");
+  return property;
+}
+
+const selectForUpdate = statement<{ id: string }>()((db, arg) =>
+  db.selectFrom("properties").select(termColumns).where("id", "=", arg("id")).forNoKeyUpdate(),
+);

@@ -1,0 +1,58 @@
+import type { PartyRules } from "@amrai/core/contract/terms";
+import type { Amenity, ListingStatus, PropertyType } from "@amrai/core/listing";
+import type { Paise } from "@amrai/core/money";
+import type { Policy } from "@amrai/core/refunds";
+import type { AddOn, Slot } from "@amrai/core/stay";
+import type { StayRules } from "@amrai/core/stay-rules";
+import type { Generated } from "kysely";
+import type { Json } from "../../platform/database";
+
+declare module "../../platform/database" {
+  interface Tables {
+    properties: {
+      id: Generated<string>;
+      ownerId: string;
+      status: Generated<ListingStatus>;
+      rejectReason: string | null;
+      name: Generated<string>;
+      type: Generated<PropertyType>;
+      description: Generated<string>;
+      town: Generated<string>;
+      district: Generated<string>;
+      state: Generated<string>;
+      pin: Generated<string>;
+      lat: Generated<number>;
+      lng: Generated<number>;
+      /** The only position that guests see before their booking is confirmed. */
+      approxLat: Generated<number>;
+      approxLng: Generated<number>;
+      address: Generated<string>;
+      directions: Generated<string>;
+      contactPhone: Generated<string>;
+      bedrooms: Generated<number>;
+      bathrooms: Generated<number>;
+      baseGuests: Generated<number>;
+      maxGuests: Generated<number>;
+      amenities: Generated<Amenity[]>;
+      rules: Generated<string>;
+      weekdayPrice: Generated<Paise>;
+      weekendPrice: Generated<Paise>;
+      cleaningFee: Generated<Paise>;
+      extraGuestFee: Generated<Paise>;
+      instantBook: Generated<boolean>;
+      policy: Generated<Policy>;
+      maxVisitors: Generated<number>;
+      visitorFee: Generated<Paise>;
+      slots: Json<Slot[], string | undefined>;
+      addOns: Json<AddOn[], string | undefined>;
+      partyRules: Json<PartyRules | null, string | null>;
+      stayRules: Json<StayRules | null, string | null>;
+      coverPhotoId: string | null;
+      coverPlaceholder: Generated<string>;
+      ratingAvg: Generated<number>;
+      ratingCount: Generated<number>;
+      createdAt: Date;
+    };
+    photos: { id: string; propertyId: string; placeholder: string; position: number };
+  }
+}

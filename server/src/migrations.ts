@@ -1,0 +1,45 @@
+import { accountsMigration } from "./features/accounts/migration";
+import { auditMigration } from "./features/audit/migration";
+import { bookingsMigration } from "./features/bookings/migration";
+import { calendarMigration } from "./features/calendar/migration";
+import { calendarSyncMigration } from "./features/calendar-sync/migration";
+import { groupsMigration } from "./features/groups/migration";
+import { kycMigration } from "./features/kyc/migration";
+import { ledgerMigration } from "./features/ledger/migration";
+import { listingsMigration } from "./features/listings/migration";
+import { notificationsMigration } from "./features/notifications/migration";
+import { ownBookingsMigration } from "./features/own-bookings/migration";
+import { paymentsMigration } from "./features/payments/migration";
+import { payoutsMigration } from "./features/payouts/migration";
+import { privacyMigration } from "./features/privacy/migration";
+import { reviewsMigration } from "./features/reviews/migration";
+import { searchMigration } from "./features/search/migration";
+import { staffMigration } from "./features/staff/migration";
+import { webhooksMigration } from "./features/webhooks/migration";
+import { wishlistMigration } from "./features/wishlist/migration";
+import type { Migrations } from "./platform/migrate";
+import { rateLimitsMigration } from "./platform/rate-limits";
+
+/** A released migration never changes: add a new one at the end. */
+export const migrations: Migrations = {
+  "001-rate-limits": rateLimitsMigration,
+  "002-accounts": accountsMigration,
+  "003-ledger": ledgerMigration,
+  "004-audit": auditMigration,
+  "005-notifications": notificationsMigration,
+  "006-kyc": kycMigration,
+  "007-listings": listingsMigration,
+  "008-payments": paymentsMigration,
+  "009-calendar": calendarMigration,
+  "010-payouts": payoutsMigration,
+  "011-bookings": bookingsMigration,
+  "012-own-bookings": ownBookingsMigration,
+  "013-search": searchMigration,
+  "014-reviews": reviewsMigration,
+  "015-wishlist": wishlistMigration,
+  "016-calendar-sync": calendarSyncMigration,
+  "017-groups": groupsMigration,
+  "018-webhooks": webhooksMigration,
+  "019-staff": staffMigration,
+  "020-privacy": privacyMigration,
+};

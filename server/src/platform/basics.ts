@@ -1,0 +1,25 @@
+import { getConfig } from "@amrai/core/contract/config";
+import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
+import { sql } from "kysely";
+import type { Feature } from "./feature";
+import { serve } from "./http/endpoint";
+import { clearSpentLimits } from "./rate-limits";
+
+/** The routes and the sweep that belong to no feature. */
+export const basics: Feature = {
+  routes: [
+    serve(checkLiveness, () => ({ status: "ok" as const })),
+    serve(checkReadiness, async ({ db }) => {
+      await sql`select 1`.execute(db);
+      return { status: "ok" as const };
+    }),
+    serve(getConfig, ({ settings, google, sms }) => ({
+      tileUrl: settings.TILE_URL,
+      tileAttribution: settings.TILE_ATTRIBUTION,
+      supportEmail: settings.SUPPORT_EMAIL,
+      googleClientId: google?.webClientId ?? null,
+      phoneConfirmation: sms !== undefined,
+    })),
+  ],
+  sweeps: { clearSpentLimits },
+};

@@ -1,0 +1,88 @@
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import type { ColumnType, PostgresPoolClient, Transaction } from "kysely";
+import pg from "pg";
+import type { Log } from "./log";
+import { withDatabaseUser } from "./settings";
+import type { Settings } from "./settings";
+
+/** Each feature adds its own in its `tables.ts`. */
+export interface Tables {
+  rateLimits: { key: string; used: number; resetsAt: Date };
+}
+
+/** The pool, or a transaction. */
+export type Db = Kysely<Tables>;
+export type Tx = Transaction<Tables>;
+
+/** A `jsonb` column: read as a value, and written through `JSON.stringify`. */
+export type Json<T, Written = string> = ColumnType<T, Written, Written>;
+
+/** Any failure of PostgreSQL or of the way to it. The API answers 503. */
+export class DatabaseFailure extends Error {
+  /** The SQLSTATE, if PostgreSQL itself refused. */
+  readonly code?: string;
+  readonly constraint?: string;
+
+  constructor(cause: unknown) {
+    super(cause instanceof Error ? cause.message : "The database failed.", { cause });
+    if (cause instanceof pg.DatabaseError) {
+      this.code = cause.code;
+      this.constraint = cause.constraint;
+    }
+  }
+}
+
+const maxNamedStatements = 500;
+
+export function openDatabase(settings: Settings, log: Log): { pool: pg.Pool; db: Db } {
+  const pool = new pg.Pool({
+    connectionString: withDatabaseUser(settings.DATABASE_URL),
+    max: settings.DATABASE_POOL_SIZE,
+    types: columnTypes(),
+    connectionTimeoutMillis: 10_000,
+    lock_timeout: 8000,
+    statement_timeout: 15_000,
+    query_timeout: 20_000,
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  // Without listeners, a dropped connection would end the process.
+  const noteDrop = (err: Error) => log.warn({ err }, "A database connection dropped");
+  pool.on("error", noteDrop).on("connect", (client) => client.on("error", noteDrop));
+
+  const nameOf = statementNamer(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
+  const dialect = new PostgresDialect({
+    pool: { connect: () => borrow(pool, nameOf), end: () => pool.end() },
+  });
+  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
+  return { pool, db: new Kysely<Tables>({ dialect, plugins }) };
+}
+
+function columnTypes() {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.DATE, String);
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  return types;
+}
+
+/** PostgreSQL plans a named statement once for each connection, which halves its work. */
+function statementNamer(limit: number) {
+  const names = new Map<string, string>();
+  return (text: string) => {
+    if (!names.has(text) && names.size < limit) names.set(text, `s${names.size}`);
+    return names.get(text);
+  };
+}
+
+async function borrow(pool: pg.Pool, nameOf: (text: string) => string | undefined) {
+  let broken = false;
+  const fail = (error: unknown): never => {
+    broken ||= !(error instanceof pg.DatabaseError) || error.severity === "FATAL";
+    throw new DatabaseFailure(error);
+  };
+  const client = await pool.connect().catch(fail);
+  const query = (text: string, values: unknown[]) =>
+    client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }).catch(fail);
+  // Kysely's type also has a form of `query` for cursors, which nothing here uses.
+  return { query, release: () => client.release(broken) } as unknown as PostgresPoolClient;
+}

@@ -1,0 +1,19 @@
+import type { Tx } from "./database";
+import type { Deps } from "./deps";
+import type { Endpoint } from "./http/endpoint";
+import type { Job, Sweep } from "./jobs";
+
+export interface Feature {
+  routes?: Endpoint[];
+  jobs?: Job<never>[];
+  /** Timed rules by name. Each runs every minute, perhaps in several processes at once. */
+  sweeps?: Record<string, Sweep>;
+  /** Encrypts again, with the newest key, whatever the feature has sealed. */
+  reseal?: (deps: Deps) => Promise<void>;
+}
+
+/** What a feature holds about a person, for "Download my data" and for deleting an account. */
+export interface PersonalData {
+  collect: (deps: Deps, userId: string) => Promise<Record<string, unknown>>;
+  erase: (tx: Tx, userId: string, deps: Deps) => Promise<void>;
+}

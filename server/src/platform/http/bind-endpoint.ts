@@ -1,0 +1,62 @@
+import { needsAccount } from "@amrai/core/contract/route";
+import type { Access } from "@amrai/core/contract/route";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type { Deps } from "../deps";
+import { forbidden, signedOut } from "../errors";
+import { statusOf } from "./endpoint";
+import type { Download, Endpoint, Viewer } from "./endpoint";
+import { replySchema } from "./json-schema";
+import { callReader } from "./read-call";
+
+declare module "fastify" {
+  interface FastifyRequest {
+    viewer?: Viewer;
+  }
+}
+
+export type Authenticate = (token: string) => Promise<Viewer | undefined>;
+
+export function bindEndpoint(
+  http: FastifyInstance,
+  deps: Deps,
+  authenticate: Authenticate,
+  { route, handle }: Endpoint,
+) {
+  const status = statusOf(route);
+  const readCall = callReader(route);
+  http.route({
+    method: route.method,
+    url: route.path,
+    bodyLimit: route.rawBody?.maxBytes,
+    schema: route.reply && { response: { [status]: replySchema(route.reply) } },
+    // Before the body is read, so that a stranger's upload costs nothing.
+    onRequest: needsAccount(route.access) ? admit(route.access, authenticate) : [],
+    async handler(request, reply) {
+      const answer = await handle(deps, (await readCall(request)) as never);
+      reply.code(status);
+      if (route.produces) return attach(reply, route.produces, answer as Download);
+      return route.reply ? answer : reply.send();
+    },
+  });
+}
+
+function admit(access: Access, authenticate: Authenticate) {
+  return async (request: FastifyRequest) => {
+    const [, token] = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "") ?? [];
+    request.viewer = token === undefined ? undefined : await authenticate(token);
+    if (!request.viewer) throw signedOut();
+    if (access === "reviewer" && !request.viewer.roles.includes("reviewer")) {
+      throw forbidden("This is for staff only.");
+    }
+  };
+}
+
+function attach(reply: FastifyReply, type: string, download: Download) {
+  reply.type(download.type ?? type);
+  if (download.cacheControl) reply.header("cache-control", download.cacheControl);
+  if (download.filename) {
+    const filename = download.filename.replace(/[^\w.-]/g, "-");
+    reply.header("content-disposition", `attachment; filename="${filename}"`);
+  }
+  return download.body;
+}

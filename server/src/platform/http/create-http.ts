@@ -1,0 +1,79 @@
+import { randomUUID } from "node:crypto";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import multipart from "@fastify/multipart";
+import { fastify } from "fastify";
+import type { FastifyInstance } from "fastify";
+import { RateLimiterMemory } from "rate-limiter-flexible";
+import type { Deps } from "../deps";
+import { notFound, tooMany } from "../errors";
+import { answerErrors } from "./answer-errors";
+import { bindEndpoint } from "./bind-endpoint";
+import type { Authenticate } from "./bind-endpoint";
+import type { Endpoint } from "./endpoint";
+import { describeApi } from "./openapi";
+
+const maxJsonBytes = 64 * 1024;
+/** For each client and process. It is high because mobile networks put many people on one address. */
+const requestsPerMinute = 3000;
+
+export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate: Authenticate) {
+  const onError = answerErrors(deps.log);
+  const http: FastifyInstance = fastify({
+    bodyLimit: maxJsonBytes,
+    requestTimeout: 120_000,
+    genReqId: () => randomUUID(),
+    trustProxy: deps.settings.TRUSTED_PROXIES || false,
+    frameworkErrors: onError,
+  });
+  http.decorateRequest("viewer");
+  http.setErrorHandler(onError);
+  http.setNotFoundHandler(() => {
+    throw notFound("page");
+  });
+
+  await http.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
+  // Any origin is safe, because a session is a bearer token and never a cookie.
+  await http.register(cors, {
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: "x-server-time, x-request-id, content-disposition",
+    maxAge: 7200,
+  });
+  await http.register(multipart);
+  stampAndLimit(http, deps);
+
+  const bind = (scope: FastifyInstance, raw: boolean) => {
+    for (const endpoint of endpoints.filter(({ route }) => raw === "rawBody" in route)) {
+      bindEndpoint(scope, deps, authenticate, endpoint);
+    }
+  };
+  bind(http, false);
+  await http.register((scope, _options, done) => {
+    scope.removeAllContentTypeParsers();
+    scope.addContentTypeParser("*", { parseAs: "buffer" }, (_, body, read) => read(null, body));
+    bind(scope, true);
+    done();
+  });
+
+  let description: string | undefined;
+  http.get("/openapi.json", (_, reply) => {
+    description ??= JSON.stringify(describeApi(endpoints.map(({ route }) => route)));
+    return reply.type("application/json").send(description);
+  });
+  return http;
+}
+
+function stampAndLimit(http: FastifyInstance, { clock, settings }: Deps) {
+  const points = requestsPerMinute * settings.CLIENT_LIMIT_SCALE;
+  const limiter = new RateLimiterMemory({ points, duration: 60 });
+  http.addHook("onRequest", async (request, reply) => {
+    reply.headers({
+      "x-request-id": request.id,
+      "x-server-time": clock.now().getTime(),
+      "cache-control": "no-store",
+    });
+    await limiter.consume(request.ip).catch(() => {
+      throw tooMany("Too many requests. Wait a minute and try again.");
+    });
+  });
+}

@@ -1,0 +1,43 @@
+import { sql } from "kysely";
+import pLimit from "p-limit";
+import type { Db } from "./database";
+import type { Deps } from "./deps";
+
+/** An effect that leaves after its transaction commits. It may run twice, and is retried if it throws. */
+export interface Job<Payload> {
+  name: string;
+  run: (deps: Deps, payload: Payload) => Promise<unknown>;
+}
+
+export type Sweep = (deps: Deps) => Promise<unknown>;
+
+/** With the worker's back-off, the last try comes about ten hours after the first. */
+const maxAttempts = 11;
+
+/** Payloads hold ids, never personal data. A job with a `key` replaces one that is still waiting. */
+export async function enqueue<Payload extends object>(
+  db: Db,
+  job: Job<Payload>,
+  payload: Payload,
+  key?: string,
+) {
+  await sql`
+    select from graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json,
+      job_key => ${key && `${job.name}:${key}`}, max_attempts => ${maxAttempts})
+  `.execute(db);
+}
+
+/** The most rows that one run of a sweep takes on. */
+export const sweepBatch = 500;
+
+/** Works through a sweep's rows, so that one that keeps failing holds up no other. */
+export async function sweepEach<Row extends { id: string }>(
+  { log }: Deps,
+  rows: Row[],
+  work: (row: Row) => Promise<unknown>,
+) {
+  await pLimit(4).map(rows, (row) =>
+    work(row).catch((err: unknown) => log.error({ err, id: row.id }, "A sweep failed on one row")),
+  );
+}

@@ -1,0 +1,49 @@
+import { runMigrations } from "graphile-worker";
+import { Kysely, Migrator, PostgresDialect, sql } from "kysely";
+import pg from "pg";
+import { StartupError } from "./errors";
+import type { Log } from "./log";
+import { withDatabaseUser } from "./settings";
+import { workerLog } from "./worker";
+
+/** SQL by name. They run in the order of their names, each once. */
+export type Migrations = Record<string, string>;
+
+/** Safe when several processes start at once. Its own pool has none of the API's time limits. */
+export async function migrate(databaseUrl: string, migrations: Migrations, log: Log) {
+  const pool = new pg.Pool({
+    connectionString: withDatabaseUser(databaseUrl),
+    connectionTimeoutMillis: 10_000,
+  });
+  const ignore = () => undefined; // The query under way reports a dropped connection.
+  pool.on("error", ignore).on("connect", (client) => client.on("error", ignore));
+
+  const guard = await pool.connect().catch(explainUnreachable);
+  try {
+    await guard.query("select pg_advisory_lock(hashtext('migrations'))");
+    await runMigrations({ pgPool: pool, logger: workerLog(log) });
+    const { error } = await migratorFor(pool, migrations).migrateToLatest();
+    if (error) throw new Error("A migration failed.", { cause: error });
+  } finally {
+    guard.release(true);
+    await pool.end();
+  }
+}
+
+export function explainUnreachable(error: NodeJS.ErrnoException): never {
+  throw new StartupError(
+    `Can't connect to PostgreSQL (${error.message || String(error.code)}). Start it, and set ` +
+      "DATABASE_URL to its address, like postgres://user:password@localhost:5432/farmhouse_dev",
+  );
+}
+
+function migratorFor(pool: pg.Pool, migrations: Migrations) {
+  const steps = Object.entries(migrations).map(([name, text]) => {
+    const up = async (db: Kysely<unknown>) => void (await sql.raw(text).execute(db));
+    return [name, { up }] as const;
+  });
+  return new Migrator({
+    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    provider: { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) },
+  });
+}

@@ -1,0 +1,65 @@
+import { userInfo } from "node:os";
+import { rupees } from "@amrai/core/money";
+import { boolean, integer, object, oneOf, string, validate } from "@amrai/core/schema";
+import type { Infer, Schema } from "@amrai/core/schema";
+import { email } from "@amrai/core/fields";
+import { StartupError } from "./errors";
+
+export const withDefault = <T extends string | number | boolean>(
+  schema: Schema<T>,
+  value: NoInfer<T>,
+): Schema<T> => schema.empty("").optional().default(value);
+
+export const webAddress = string()
+  .uri({ scheme: ["http", "https"] })
+  .message("Give an address that starts with https://.")
+  .replace(/\/+$/, "");
+
+const key = "[A-Za-z0-9+/]{43}=";
+
+/** What the server itself reads from the environment. An entry point adds its adapters' settings. */
+export const serverSettings = {
+  DATABASE_URL: string(2000),
+  DATABASE_POOL_SIZE: withDefault(integer(4, 200), 12),
+  /** Turn off behind a pooler that does not carry named statements. */
+  DATABASE_NAMED_STATEMENTS: withDefault(boolean, true),
+  HOST: withDefault(string(), "127.0.0.1"),
+  PORT: withDefault(integer(0, 65_535), 4000),
+  /** Where people open the app; links in mail start with it. */
+  PUBLIC_URL: webAddress,
+  SUPPORT_EMAIL: email,
+  SESSION_SECRET: string().min(32).message("Give 32 or more characters: openssl rand -base64 32"),
+  /** Separated by commas. The first encrypts, and any of them decrypts. */
+  ENCRYPTION_KEYS: string()
+    .pattern(new RegExp(`^${key}(, ?${key})*$`))
+    .message("Give 32 random bytes in base64: openssl rand -base64 32"),
+  TILE_URL: string(),
+  TILE_ATTRIBUTION: withDefault(string(), "© OpenStreetMap contributors"),
+  PAYMENT_LIMIT_PAISE: withDefault(integer(100), rupees(5_00_000)),
+  /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed, separated by commas. */
+  TRUSTED_PROXIES: withDefault(string(), ""),
+  /** Multiplies every limit that is counted by client address. */
+  CLIENT_LIMIT_SCALE: withDefault(integer(1, 1_000_000), 1),
+  LOG_LEVEL: withDefault(oneOf(["silent", "error", "warn", "info", "debug"]), "info"),
+};
+
+const schema = object(serverSettings);
+export type Settings = Infer<typeof schema>;
+
+export const readSettings = (env: NodeJS.ProcessEnv): Settings => readEnvironment(schema, env);
+
+/** Names every missing or weak setting at once. */
+export function readEnvironment<T>(wanted: Schema<T>, env: NodeJS.ProcessEnv): T {
+  const result = validate(wanted.prefs({ stripUnknown: true }), { ...env });
+  if (!result.fields) return result.value;
+  const lines = Object.entries(result.fields).map(([name, problem]) => `  ${name}: ${problem}`);
+  throw new StartupError(["These settings need fixing:", ...lines.sort()].join("\n"));
+}
+
+/** With no user in the address pg reads `USER`, which a service manager may leave unset. */
+export function withDatabaseUser(address: string): string {
+  const url = URL.parse(address);
+  if (!url?.host || url.username || url.searchParams.has("user")) return address;
+  url.username = process.env.PGUSER ?? userInfo().username;
+  return url.href;
+}

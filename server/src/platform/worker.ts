@@ -1,0 +1,83 @@
+import { setTimeout } from "node:timers/promises";
+import { Logger, parseCronItems, run, runOnce } from "graphile-worker";
+import type { Runner, Task } from "graphile-worker";
+import { sql } from "kysely";
+import type pg from "pg";
+import type { Deps } from "./deps";
+import type { Feature } from "./feature";
+import type { Log } from "./log";
+
+const concurrentJobs = 6;
+
+export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
+  const jobs = features.flatMap((feature) => feature.jobs ?? []);
+  const sweeps = features.flatMap((feature) => Object.entries(feature.sweeps ?? {}));
+  const taskList = Object.fromEntries([
+    ...jobs.map((job) => task(job.name, (payload) => job.run(deps, payload as never))),
+    ...sweeps.map(([name, sweep]) => task(`sweep:${name}`, () => sweep(deps))),
+  ]);
+  const options = () => ({
+    pgPool,
+    taskList,
+    logger: workerLog(deps.log),
+    noHandleSignals: true,
+    noPreparedStatements: !deps.settings.DATABASE_NAMED_STATEMENTS,
+  });
+  let runner: Runner | undefined;
+
+  /** Returns once no job is due or under way. */
+  async function runJobs() {
+    for (
+      let left = await jobsLeft(deps);
+      left.due + left.running > 0;
+      left = await jobsLeft(deps)
+    ) {
+      await (left.due > 0 ? runOnce(options()) : setTimeout(10));
+    }
+  }
+
+  return {
+    async start() {
+      const parsedCronItems = everyMinute(sweeps.map(([name]) => `sweep:${name}`));
+      runner = await run({ ...options(), concurrency: concurrentJobs, parsedCronItems });
+    },
+    stop: async () => runner?.stop(),
+    runJobs,
+    /** Does now, in order, what the next minute would do. */
+    async runDueWork() {
+      await runJobs();
+      for (const [, sweep] of sweeps) await sweep(deps);
+      await runJobs();
+    },
+  };
+}
+
+/** The worker's own lines quote payloads and errors whole, so only the fact of a failure is kept. */
+export const workerLog = (log: Log) =>
+  new Logger(({ taskIdentifier: job, jobId }) => (level: string, _message, meta) => {
+    if (level === "error") log.error({ job, jobId, err: meta?.error }, "Background work failed");
+  });
+
+function task(name: string, work: (payload: unknown) => Promise<unknown>): [string, Task] {
+  return [name, async (payload) => void (await work(payload))];
+}
+
+function everyMinute(tasks: string[]) {
+  return parseCronItems(
+    tasks.map((name) => ({
+      task: name,
+      match: "* * * * *",
+      options: { backfillPeriod: 0, maxAttempts: 1, jobKey: name },
+    })),
+  );
+}
+
+async function jobsLeft({ db }: Deps) {
+  // A lock older than this belongs to a process that was killed.
+  const { rows } = await sql<{ due: number; running: number }>`
+    select count(*) filter (where locked_at is null and run_at <= now() and attempts < max_attempts) as due,
+           count(*) filter (where locked_at > now() - interval '30 seconds') as running
+    from graphile_worker.jobs
+  `.execute(db);
+  return rows[0] ?? { due: 0, running: 0 };
+}
