@@ -1,0 +1,27 @@
+import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import type { FileStore } from "@amrai/server/ports/files";
+
+/** Keeps each key as a file under `root`. */
+export function createDiskFiles(root: string): FileStore {
+  // Resolving against "/" first keeps a key with ".." inside the folder.
+  const fileOf = (key: string) => path.join(root, path.posix.resolve("/", key));
+  return {
+    async put(key, bytes) {
+      const file = fileOf(key);
+      const draft = `${file}.${crypto.randomUUID()}`;
+      await mkdir(path.dirname(file), { recursive: true });
+      await writeFile(draft, bytes);
+      await rename(draft, file);
+    },
+    async get(key) {
+      try {
+        return await readFile(fileOf(key));
+      } catch (error) {
+        if (error instanceof Error && "code" in error && error.code === "ENOENT") return null;
+        throw error;
+      }
+    },
+    remove: (key) => rm(fileOf(key), { force: true }),
+  };
+}

@@ -1,0 +1,143 @@
+import Fastify from "fastify";
+import type { FastifyError, FastifyInstance, FastifyRequest, onSendHookHandler } from "fastify";
+import { credentials, daySeconds, digest, find, Rejection } from "./gateway";
+import type { Gateway, LosableCall } from "./gateway";
+import { capturePayment, createOrder } from "./payments";
+import { createPayout, settlePayouts, type PayoutBody } from "./payouts";
+import { createRefund, settleRefunds, type RefundBody } from "./refunds";
+import { requestShapes } from "./request-shapes";
+
+interface Paging {
+  from?: number;
+  to?: number;
+  count: number;
+  skip: number;
+}
+
+interface Call<Body = unknown> {
+  Params: { id: string };
+  Querystring: Paging & { reference_id?: string };
+  Body: Body;
+}
+
+const keyLifetimeSeconds = 7 * daySeconds;
+const list = { schema: requestShapes.list };
+
+/** The parts of Razorpay's and RazorpayX's HTTP API that the adapters use. */
+export function createRazorpayApi(gateway: Gateway) {
+  const http = Fastify({ forceCloseConnections: true });
+  const authorization = `Basic ${btoa(`${credentials.keyId}:${credentials.keySecret}`)}`;
+
+  http.addHook("onRequest", (request, _reply, done) => {
+    if (gateway.faults.down) throw new Rejection("The service is unavailable", 503);
+    if (request.headers.authorization !== authorization) {
+      throw new Rejection("Authentication failed", 401);
+    }
+    done();
+  });
+  http.setErrorHandler<FastifyError>(({ statusCode = 500, message }, _request, reply) => {
+    const code = statusCode < 500 ? "BAD_REQUEST_ERROR" : "SERVER_ERROR";
+    const error = { code, description: message, source: "NA", step: "NA", reason: "NA" };
+    return reply.code(statusCode).send({ error: { ...error, metadata: {} } });
+  });
+
+  addPaymentRoutes(http, gateway);
+  addRefundRoutes(http, gateway);
+  addPayoutRoutes(http, gateway);
+  return http;
+}
+
+function addPaymentRoutes(http: FastifyInstance, gateway: Gateway) {
+  const { books } = gateway;
+  http.post<Call<{ amount: number }>>("/v1/orders", write(gateway, "order"), ({ body }) =>
+    createOrder(gateway, body),
+  );
+  http.get<Call>("/v1/orders/:id/payments", ({ params }) =>
+    collection(books.paymentsOf(find(books.orders, params.id).id), { count: Infinity, skip: 0 }),
+  );
+  http.get<Call>("/v1/payments", list, ({ query }) => collection(books.payments.values(), query));
+  http.get<Call>("/v1/payments/:id", ({ params }) => find(books.payments, params.id));
+  http.post<Call<{ amount: number }>>(
+    "/v1/payments/:id/capture",
+    write(gateway, "capture"),
+    ({ params, body }) => capturePayment(gateway, params.id, body.amount),
+  );
+}
+
+function addRefundRoutes(http: FastifyInstance, gateway: Gateway) {
+  const { books } = gateway;
+  http.post<Call<RefundBody>>("/v1/payments/:id/refund", write(gateway, "refund"), (request) => {
+    settleRefunds(gateway);
+    const create = () => createRefund(gateway, request.params.id, request.body);
+    return find(books.refunds, oncePerKey(gateway, request, "x-refund-idempotency", create));
+  });
+  http.get<Call>("/v1/payments/:id/refunds", list, ({ params, query }) => {
+    settleRefunds(gateway);
+    return collection(books.refundsOf(find(books.payments, params.id).id), query);
+  });
+  http.get<Call>("/v1/refunds", list, ({ query }) => {
+    settleRefunds(gateway);
+    return collection(books.refunds.values(), query);
+  });
+}
+
+function addPayoutRoutes(http: FastifyInstance, gateway: Gateway) {
+  const { books } = gateway;
+  http.post<Call<PayoutBody>>("/v1/payouts", write(gateway, "payout"), (request) => {
+    settlePayouts(gateway);
+    const create = () => createPayout(gateway, request.body);
+    return find(books.payouts, oncePerKey(gateway, request, "x-payout-idempotency", create));
+  });
+  http.get<Call>("/v1/payouts/:id", ({ params }) => {
+    settlePayouts(gateway);
+    return find(books.payouts, params.id);
+  });
+  http.get<Call>("/v1/payouts", { schema: requestShapes.payoutSearch }, ({ query }) => {
+    settlePayouts(gateway);
+    const matches = [...books.payouts.values()].filter(
+      (payout) => !query.reference_id || payout.reference_id === query.reference_id,
+    );
+    return collection(matches, query);
+  });
+}
+
+/** Route options for a call that changes the books, and whose reply can be lost on the way back. */
+function write({ faults }: Gateway, call: LosableCall) {
+  const onSend: onSendHookHandler = (request, reply, _payload, done) => {
+    if (reply.statusCode === 200 && faults.loseReplies.delete(call)) request.socket.destroy();
+    done();
+  };
+  return { schema: requestShapes[call], onSend };
+}
+
+/** The id of what this request's key made before, or else of what `create` makes now. */
+function oncePerKey(
+  gateway: Gateway,
+  request: FastifyRequest,
+  header: string,
+  create: () => { id: string },
+) {
+  const key = request.headers[header];
+  if (typeof key !== "string") return create().id;
+
+  const id = `${header}/${key}`;
+  const bodyHash = digest(request.url + JSON.stringify(request.body));
+  const used = gateway.books.keys.get(id);
+  if (used && gateway.now() - used.created_at < keyLifetimeSeconds) {
+    if (used.bodyHash === bodyHash) return used.resultId;
+    throw new Rejection("This idempotency key was used for a different request", 409);
+  }
+  const resultId = create().id;
+  gateway.books.save({ entity: "key", id, bodyHash, resultId, created_at: gateway.now() });
+  return resultId;
+}
+
+/** One page, newest first. */
+function collection<Row extends { created_at: number }>(rows: Iterable<Row>, paging: Paging) {
+  const { from = 0, to = Infinity, count, skip } = paging;
+  const items = [...rows]
+    .filter(({ created_at }) => created_at >= from && created_at <= to)
+    .reverse()
+    .slice(skip, skip + count);
+  return { entity: "collection", count: items.length, items };
+}

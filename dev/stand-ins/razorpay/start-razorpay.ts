@@ -1,0 +1,79 @@
+import { createHmac, randomUUID } from "node:crypto";
+import type { Clock } from "@amrai/server/ports/clock";
+import { createRazorpayApi } from "./api";
+import { Books } from "./books";
+import { credentials, find, idsFrom, type Faults, type Gateway } from "./gateway";
+import { beginPayment, decidePayment, returnUncaptured, type Attempt } from "./payments";
+import { reversePayout, settlePayouts } from "./payouts";
+import { settleRefunds } from "./refunds";
+import { WebhookOutbox } from "./webhook-outbox";
+
+export interface RazorpayOptions {
+  /** Makes ids repeat from run to run. */
+  seed?: number | string;
+  webhookSecret?: string;
+}
+
+/** A loopback server that plays Razorpay and RazorpayX, and the handle that plays payers and banks. */
+export async function startRazorpayStandIn(
+  clock: Clock,
+  options: RazorpayOptions & { journal?: string },
+) {
+  const { seed = randomUUID(), webhookSecret = "stand-in-razorpay-webhook-secret" } = options;
+  const stamps = { newId: idsFrom(seed), now: () => Math.floor(clock.now().getTime() / 1000) };
+  const books = new Books(options.journal);
+  const webhooks = new WebhookOutbox(webhookSecret, stamps);
+  const faults: Faults = {
+    down: false,
+    refunds: "process",
+    payouts: "process",
+    loseReplies: new Set(),
+  };
+  const gateway: Gateway = { ...stamps, books, webhooks, faults };
+
+  const http = createRazorpayApi(gateway);
+  const url = await http.listen({ host: "127.0.0.1" });
+
+  /** Decides a payment that is under way, only authorised or marked as failed. */
+  async function finishPayment(paymentId: string, attempt: Attempt = {}) {
+    const { order_id: orderId } = decidePayment(gateway, paymentId, attempt);
+    await webhooks.flush();
+    const hmac = createHmac("sha256", credentials.keySecret).update(`${orderId}|${paymentId}`);
+    return { orderId, paymentId, signature: hmac.digest("hex") };
+  }
+
+  return {
+    /** What the real adapters need to reach it. */
+    access: { ...credentials, apiUrl: `${url}/v1`, webhookSecrets: [webhookSecret] },
+    books,
+    webhooks,
+    faults,
+    finishPayment,
+
+    /** Pays as a guest would, and returns what the payment sheet hands to the app. */
+    async pay(orderId: string, attempt: Attempt = {}) {
+      return finishPayment(beginPayment(gateway, orderId, attempt).id, attempt);
+    },
+
+    order(orderId: string) {
+      const order = find(books.orders, orderId);
+      const payments = books.paymentsOf(orderId);
+      return { order, payments, refunds: payments.flatMap(({ id }) => books.refundsOf(id)) };
+    },
+
+    async reversePayout(payoutId: string) {
+      reversePayout(gateway, payoutId);
+      await webhooks.flush();
+    },
+
+    /** Does what has fallen due on the clock, and delivers the webhooks that wait. */
+    async catchUp() {
+      returnUncaptured(gateway);
+      settleRefunds(gateway);
+      settlePayouts(gateway);
+      if (!faults.down) await webhooks.flush();
+    },
+
+    close: () => http.close(),
+  };
+}

@@ -1,0 +1,89 @@
+import got, { HTTPError, MaxRedirectsError, RequestError } from "got";
+import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
+import { FeedFailure, type FeedFetcher } from "../ports/feeds";
+
+interface FeedPolicy {
+  protocols?: string[];
+  /** Ranges that may be reached although they aren't public. */
+  privateRanges?: string[];
+  /** For the whole fetch, redirects included. */
+  timeoutSeconds?: number;
+}
+
+const maxMegabytes = 5;
+const maxRedirects = 5;
+
+/** Owners choose these addresses, so by default only public servers are reached, and only by TLS. */
+export function createFeedFetcher({
+  protocols = ["https:"],
+  privateRanges = [],
+  timeoutSeconds = 15,
+}: FeedPolicy = {}): FeedFetcher {
+  const agent = {
+    http: new RequestFilteringHttpAgent({ allowIPAddressList: privateRanges }),
+    https: new RequestFilteringHttpsAgent({ allowIPAddressList: privateRanges }),
+  };
+
+  function allowedUrl(address: string) {
+    const url = URL.parse(address.trim().replace(/^webcals?:/i, "https:"));
+    if (url && protocols.includes(url.protocol)) return url;
+    throw new FeedFailure("This link doesn't lead to a secure (https or webcal) address.");
+  }
+
+  return {
+    async fetch(address) {
+      const signal = AbortSignal.timeout(timeoutSeconds * 1000);
+      try {
+        const body = got.stream(allowedUrl(address), {
+          agent,
+          signal,
+          maxRedirects,
+          headers: { "user-agent": "Amrai calendar sync", accept: "text/calendar, */*;q=0.5" },
+          hooks: { beforeRedirect: [({ url }) => void allowedUrl(String(url))] },
+        });
+        return await readWithinLimit(body);
+      } catch (error) {
+        throw new FeedFailure(
+          signal.aborted ? "The calendar's site took too long to answer." : causeOf(error),
+        );
+      }
+    },
+  };
+}
+
+/** Counts bytes after decompression, so a small download can't swell in memory. */
+async function readWithinLimit(body: AsyncIterable<Buffer>) {
+  const chunks: Buffer[] = [];
+  let bytes = 0;
+  for await (const chunk of body) {
+    bytes += chunk.length;
+    if (bytes > maxMegabytes * 2 ** 20) {
+      throw new FeedFailure(`This calendar is larger than ${maxMegabytes} MB.`);
+    }
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks).toString();
+}
+
+function causeOf(error: unknown): string {
+  if (error instanceof FeedFailure) return error.message;
+  if (error instanceof MaxRedirectsError) return "This link redirects too many times.";
+  if (error instanceof HTTPError) return causeOfStatus(error.response.statusCode);
+  if (error instanceof RequestError) {
+    if (error.cause instanceof FeedFailure) return error.cause.message;
+    if (error.code === "ENOTFOUND") return "No site has this address. Check the link.";
+    // The filtering agent's errors carry no code.
+    if (error.message.includes("is not allowed")) return "This link isn't on the public internet.";
+  }
+  return "We couldn't download the calendar from its site.";
+}
+
+function causeOfStatus(status: number) {
+  if (status === 401 || status === 403) {
+    return "The site refused this link. Copy the calendar's export link again.";
+  }
+  if (status === 404 || status === 410) {
+    return "There is no calendar at this link any more. Copy its export link again.";
+  }
+  return `The calendar's site had a problem (error ${status}).`;
+}

@@ -1,0 +1,37 @@
+import { OAuth2Client } from "google-auth-library";
+import type { GoogleVerifier } from "../ports/google";
+
+interface GoogleAccess {
+  /** Our own OAuth clients. A token issued to any other is refused. */
+  clientIds: string[];
+  certsUrl: string;
+}
+
+const timeoutMs = 5_000;
+
+export function createGoogleVerifier({ clientIds, certsUrl }: GoogleAccess): GoogleVerifier {
+  const client = new OAuth2Client({
+    endpoints: { oauth2FederatedSignonPemCertsUrl: certsUrl },
+    transporterOptions: { timeout: timeoutMs },
+  });
+  return {
+    async verify(idToken) {
+      // Fetched apart from the check, so that an outage isn't taken for a bad token.
+      const { certs } = await client.getFederatedSignonCertsAsync();
+      const ticket = await client
+        .verifySignedJwtWithCertsAsync(idToken, certs, clientIds, client.issuers)
+        .catch(() => null); // Its errors quote the token, so they go no further.
+      const claims = ticket?.getPayload();
+      if (!claims?.email) return null;
+
+      const email = claims.email.toLowerCase();
+      const isWorkspace = claims.email_verified === true && claims.hd !== undefined;
+      return {
+        subject: claims.sub,
+        email,
+        vouchesForEmail: email.endsWith("@gmail.com") || isWorkspace,
+        name: claims.name ?? null,
+      };
+    },
+  };
+}
