@@ -1,0 +1,56 @@
+import { photoLimits } from "@amrai/core/contract/media";
+import pLimit from "p-limit";
+import sharp from "sharp";
+import type { Sharp } from "sharp";
+import { invalid } from "../../platform/errors";
+
+// No upload is read twice, so sharp's cache would only hold on to them.
+sharp.cache(false);
+
+/** Decoding takes a core and much memory, so a burst of uploads waits here and not in every request. */
+const decoders = pLimit(2);
+
+/** A progressive or interlaced file can't be shrunk as it is read: all of it must fit in memory. */
+const maxProgressiveMegapixels = 25;
+
+const signatures = ["ffd8ff", "89504e470d0a1a0a"];
+
+/** A JPEG or PNG as bare upright pixels, at most `longestSide` across. None of its metadata survives. */
+export async function readPicture(file: Buffer, longestSide: number): Promise<Sharp> {
+  refuseOtherKinds(file);
+  const { width, height, isProgressive } = await sharp(file, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseAsDamaged);
+  const most = isProgressive ? maxProgressiveMegapixels : photoLimits.maxMegapixels;
+  if (width * height > most * 1e6) {
+    const size = `${width} × ${height} pixels`;
+    throw invalid(
+      "file",
+      `This photo is too big at ${size}. Save it at ${most} megapixels or less.`,
+    );
+  }
+
+  const { data, info } = await decoders(() =>
+    // Some phones write JPEGs that draw harmless warnings, which sharp would refuse by default.
+    sharp(file, { autoOrient: true, failOn: "error" })
+      .resize(longestSide, longestSide, { fit: "inside", withoutEnlargement: true })
+      .flatten({ background: "white" })
+      .raw()
+      .toBuffer({ resolveWithObject: true }),
+  ).catch(refuseAsDamaged);
+  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+}
+
+function refuseOtherKinds(file: Buffer) {
+  const start = file.toString("hex", 0, 8);
+  if (signatures.some((signature) => start.startsWith(signature))) return;
+  if (file.length === 0) throw invalid("file", "This file is empty. Choose another photo.");
+  if (/^ftyp(hei|hev|mif1)/.test(file.toString("latin1", 4, 12))) {
+    throw invalid("file", "This is an HEIC photo. Save it as a JPEG or PNG, and add it again.");
+  }
+  throw invalid("file", "This file is not a JPEG or PNG photo. Choose another.");
+}
+
+function refuseAsDamaged(): never {
+  throw invalid("file", "This photo is incomplete or damaged. Choose another copy of it.");
+}

@@ -1,0 +1,38 @@
+import { randomUUID } from "node:crypto";
+import { photoSizes } from "@amrai/core/contract/media";
+import type { PhotoSize } from "@amrai/core/contract/media";
+import type { Sharp } from "sharp";
+import { rgbaToThumbHash } from "thumbhash";
+import type { Deps } from "../../platform/deps";
+import { photoKey } from "./present-photo";
+import type { StoredPhoto } from "./present-photo";
+import { readPicture } from "./read-picture";
+
+const widths: Record<PhotoSize, number> = { full: 1920, card: 800, thumb: 320 };
+
+/** Checks an upload and stores it in every size. Call it outside a transaction. */
+export async function storePhoto(
+  { files }: Pick<Deps, "files">,
+  file: Buffer,
+): Promise<StoredPhoto> {
+  const picture = await readPicture(file, widths.full);
+  const id = randomUUID();
+  const placeholder = await placeholderOf(picture);
+  await Promise.all(
+    photoSizes.map(async (size) => {
+      const resized = picture.clone().resize({ width: widths[size], withoutEnlargement: true });
+      await files.put(photoKey(id, size), await resized.jpeg().toBuffer(), "image/jpeg");
+    }),
+  );
+  return { id, placeholder };
+}
+
+async function placeholderOf(picture: Sharp) {
+  const { data, info } = await picture
+    .clone()
+    .resize(32, 32, { fit: "inside" })
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString("base64");
+}
