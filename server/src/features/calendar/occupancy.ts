@@ -11,15 +11,17 @@ interface Occupant extends Period {
   expiresAt?: Date;
 }
 
-type Question = Period & { propertyId: string; now: Date };
+export type Question = Period & { propertyId: string; now: Date };
+type QuestionInSql = { [K in keyof Question]: Expression<Question[K]> };
 
-/** The one definition of "taken", to use inside any query. */
-export const taken = (q: { [K in keyof Question]: Expression<Question[K]> }) => sql<boolean>`
-  exists (
-    select from occupancy o
-    where o.property_id = ${q.propertyId} and o.ends_at > ${q.startsAt} and o.starts_at < ${q.endsAt}
-      and (o.expires_at is null or o.expires_at > ${q.now})
-  )`;
+/** The one definition of "taken": whether the occupancy row named `o` takes any of the period. */
+export const takes = (q: QuestionInSql) => sql<boolean>`
+  o.property_id = ${q.propertyId} and o.ends_at > ${q.startsAt} and o.starts_at < ${q.endsAt}
+  and (o.expires_at is null or o.expires_at > ${q.now})`;
+
+/** Whether anything takes any of the period, to use inside any query. */
+export const taken = (q: QuestionInSql) =>
+  sql<boolean>`exists (select from occupancy o where ${takes(q)})`;
 
 export async function isTaken(db: Db, question: Question): Promise<boolean> {
   return (await askIfTaken(db, question)).some((row) => row.taken);

@@ -1,0 +1,112 @@
+import { daysBetween } from "../dates";
+import { id, instant, isoDate, paise } from "../fields";
+import { calendarDaysAhead } from "../nights";
+import type { Nights } from "../nights";
+import {
+  boolean,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  refined,
+  setOf,
+  string,
+} from "../schema";
+import type { Infer, Schema } from "../schema";
+import { byId, route } from "./route";
+import { nightlyPrice, slotFields, stayRuleFields } from "./terms";
+
+export const nightFields = { from: isoDate, to: isoDate };
+
+/** For anything that names a first and a last night. */
+export const inOrder = <T extends Nights>(schema: Schema<T>): Schema<T> =>
+  refined(schema, ({ from, to }) => {
+    if (to < from) return { field: "to", message: "The last night can't be before the first." };
+    if (daysBetween(from, to) <= calendarDaysAhead) return undefined;
+    return { field: "to", message: `Choose at most ${calendarDaysAhead} nights.` };
+  });
+
+/** Something that takes a property's time. `from` and `to` are its first and last night. */
+export const calendarEntry = object({
+  kind: oneOf(["booked", "requested", "held", "own", "imported", "blocked"]),
+  /** The booking, the owner's own booking or the imported calendar. */
+  sourceId: nullable(id),
+  /** The guest, or the imported calendar. */
+  name: nullable(string()),
+  slotName: nullable(string()),
+  ...nightFields,
+  startsAt: instant,
+  endsAt: instant,
+});
+export type CalendarEntry = Infer<typeof calendarEntry>;
+
+const hostCalendar = object({
+  name: string(),
+  today: isoDate,
+  nights: list(object({ date: isoDate, price: paise, customPrice: boolean })),
+  entries: list(calendarEntry),
+  slots: list(object(slotFields)),
+  stayRules: object(stayRuleFields),
+});
+export type HostCalendar = Infer<typeof hostCalendar>;
+
+export const getHostCalendar = route({
+  method: "GET",
+  path: "/v1/host/properties/:id/calendar",
+  summary: "See each night's price, and what takes the nights, from one night to another",
+  access: "owner",
+  params: byId,
+  query: inOrder(object(nightFields)),
+  reply: hostCalendar,
+});
+
+export const blockNights = route({
+  method: "POST",
+  path: "/v1/host/properties/:id/blocks",
+  summary: "Block nights, the last included. 409 names any that are booked or held",
+  access: "owner",
+  params: byId,
+  body: inOrder(object(nightFields)),
+});
+
+export const unblockNights = route({
+  method: "DELETE",
+  path: "/v1/host/properties/:id/blocks",
+  summary: "Open blocked nights again. 409 names any that are booked",
+  access: "owner",
+  params: byId,
+  query: inOrder(object(nightFields)),
+});
+
+export const setNightPrices = route({
+  method: "PUT",
+  path: "/v1/host/properties/:id/night-prices",
+  summary: "Price nights, or clear their price with null. 409 names any that are booked",
+  access: "owner",
+  params: byId,
+  body: inOrder(
+    object({
+      ...nightFields,
+      price: nullable(nightlyPrice),
+      /** Only these days of the week, where 0 is Sunday. */
+      weekdays: optional(setOf(integer(0, 6), 7)),
+      /** Leaves booked nights as they are, in place of refusing. */
+      skipBooked: optional(boolean),
+    }),
+  ),
+});
+
+export const setStayRules = route({
+  method: "PUT",
+  path: "/v1/host/properties/:id/stay-rules",
+  summary: "Set minimum stays and days of notice",
+  access: "owner",
+  params: byId,
+  body: refined(object(stayRuleFields), ({ seasons }) =>
+    seasons.some(({ from, to }) => to < from)
+      ? { field: "seasons", message: "A season's last night can't be before its first." }
+      : undefined,
+  ),
+});

@@ -1,0 +1,46 @@
+import { addDays, dateInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { calendarDaysAhead, formatNights, periodOf } from "@amrai/core/nights";
+import type { Nights } from "@amrai/core/nights";
+import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict, invalid } from "../../platform/errors";
+import { lockOwnProperty } from "../listings/lock-property";
+import { nightsShared, occupantsOf } from "./occupants";
+
+type Edit = (tx: Tx, taken: { booked: IsoDate[]; held: IsoDate[] }, now: Date) => Promise<void>;
+
+/** Runs an owner's edit under the property's lock, and tells it which of its nights guests have. */
+export function editNights(
+  { db, clock }: Deps,
+  ownerId: string,
+  propertyId: string,
+  nights: Nights,
+  edit: Edit,
+) {
+  return db.transaction().execute(async (tx) => {
+    await lockOwnProperty(tx, ownerId, propertyId);
+    const now = clock.now();
+    const today = dateInIndia(now);
+    if (nights.from < today) throw invalid("from", "Nights that have passed can't be changed.");
+    if (nights.to > addDays(today, calendarDaysAhead)) {
+      throw invalid("to", `The calendar reaches ${calendarDaysAhead} days ahead.`);
+    }
+
+    const period = periodOf(nights);
+    const occupants = await occupantsOf(tx, { propertyId, ...period, now });
+    const stays = occupants.filter(({ kind }) => kind === "stay" || kind === "own");
+    const holds = occupants.filter(({ kind }) => kind === "hold");
+    await edit(tx, { booked: nightsShared(period, stays), held: nightsShared(period, holds) }, now);
+  });
+}
+
+export function refuseBooked(edited: IsoDate[], booked: IsoDate[], held: IsoDate[] = []) {
+  const touched = booked.filter((date) => edited.includes(date));
+  const causes = [
+    touched.length > 0 && `Already booked: ${formatNights(touched)}.`,
+    held.length > 0 && `A guest is paying for ${formatNights(held)}.`,
+  ].filter(Boolean);
+  if (causes.length > 0)
+    throw conflict("nights_booked", `${causes.join(" ")} Nothing was changed.`);
+}
