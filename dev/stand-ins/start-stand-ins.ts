@@ -45,7 +45,7 @@ export async function startStandIns(options: StandInOptions = {}) {
     sms,
     push: push.sender,
     files: createDiskFiles(filesFolder),
-    google: createGoogleVerifier({ clientIds: [google.clientId], certsUrl: google.certsUrl }),
+    google: createGoogleVerifier({ webClientId: google.clientId, certsUrl: google.certsUrl }),
     feeds: createFeedFetcher({
       protocols: ["https:", "http:"],
       privateRanges: ["127.0.0.0/8", "::1"],

@@ -2,24 +2,27 @@ import { OAuth2Client } from "google-auth-library";
 import type { GoogleVerifier } from "../ports/google";
 
 interface GoogleAccess {
-  /** Our own OAuth clients. A token issued to any other is refused. */
-  clientIds: string[];
+  webClientId: string;
+  iosClientId?: string;
   certsUrl: string;
 }
 
 const timeoutMs = 5_000;
 
-export function createGoogleVerifier({ clientIds, certsUrl }: GoogleAccess): GoogleVerifier {
+/** Accepts only tokens that Google issued to one of our own OAuth clients. */
+export function createGoogleVerifier(access: GoogleAccess): GoogleVerifier {
+  const { webClientId, iosClientId = webClientId, certsUrl } = access;
   const client = new OAuth2Client({
     endpoints: { oauth2FederatedSignonPemCertsUrl: certsUrl },
     transporterOptions: { timeout: timeoutMs },
   });
   return {
+    webClientId,
     async verify(idToken) {
       // Fetched apart from the check, so that an outage isn't taken for a bad token.
       const { certs } = await client.getFederatedSignonCertsAsync();
       const ticket = await client
-        .verifySignedJwtWithCertsAsync(idToken, certs, clientIds, client.issuers)
+        .verifySignedJwtWithCertsAsync(idToken, certs, [webClientId, iosClientId], client.issuers)
         .catch(() => null); // Its errors quote the token, so they go no further.
       const claims = ticket?.getPayload();
       if (!claims?.email) return null;

@@ -1,4 +1,6 @@
 export interface GoogleVerifier {
+  /** Public: the app asks Google for a token addressed to this client. */
+  readonly webClientId: string;
   /**
    * Null when the token is forged, expired or meant for another app. Throws when Google's keys
    * can't be fetched.
