@@ -117,10 +117,8 @@ const quote = object({
   refundSteps,
   /** Something to know before paying, such as that UPI may not carry the amount. */
   advice: nullable(string()),
-  /** Why this stay can't be paid for now. */
-  obstacle: nullable(
-    object({ code: oneOf(["over_payment_limit", "payments_down"]), message: string() }),
-  ),
+  /** Why this stay can't be paid for in one go. */
+  obstacle: nullable(string()),
 });
 export type Quote = Infer<typeof quote>;
 

@@ -37,7 +37,8 @@ export async function sweepEach<Row extends { id: string }>(
   rows: Row[],
   work: (row: Row) => Promise<unknown>,
 ) {
-  await pLimit(4).map(rows, (row) =>
-    work(row).catch((err: unknown) => log.error({ err, id: row.id }, "A sweep failed on one row")),
-  );
+  const limit = pLimit(4);
+  const attempt = (row: Row) =>
+    work(row).catch((err: unknown) => log.error({ err, id: row.id }, "A sweep failed on one row"));
+  await Promise.all(rows.map((row) => limit(attempt, row)));
 }

@@ -1,0 +1,14 @@
+import { afterAll, beforeAll } from "vitest";
+import { startMarketplace } from "./start-marketplace";
+import type { Marketplace, MarketplaceOptions } from "./start-marketplace";
+
+/** One marketplace for a test file, ready once its tests start. `LOG_LEVEL=error` shows its log. */
+export function useMarketplace(options?: MarketplaceOptions): Marketplace {
+  const market = {} as Marketplace;
+  beforeAll(async () => {
+    const started = await startMarketplace(options);
+    Object.defineProperties(market, Object.getOwnPropertyDescriptors(started));
+  });
+  afterAll(() => market.close());
+  return market;
+}

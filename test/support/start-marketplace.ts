@@ -1,0 +1,86 @@
+import { randomBytes } from "node:crypto";
+import { createServer } from "@amrai/server/create-server";
+import type { Log } from "@amrai/server/platform/log";
+import { readSettings } from "@amrai/server/platform/settings";
+import { startStandIns } from "../../dev/stand-ins/start-stand-ins";
+import type { StandInOptions } from "../../dev/stand-ins/start-stand-ins";
+import { createClient } from "./client";
+import { createScratchDatabase } from "./database";
+
+export interface MarketplaceOptions extends StandInOptions {
+  settings?: Record<string, string>;
+  log?: Log;
+}
+
+export type Marketplace = Awaited<ReturnType<typeof startMarketplace>>;
+
+/** The real server on a scratch database and stand-ins. Jobs and sweeps run only when asked to. */
+export async function startMarketplace(options: MarketplaceOptions = {}) {
+  const database = await createScratchDatabase();
+  const standIns = await startStandIns(options);
+  const env = { ...testSettings(database.url), ...options.settings };
+
+  async function start() {
+    const server = await createServer(readSettings(env), standIns.services, options.log);
+    const url = await server.http.listen({ host: "127.0.0.1", port: 0 });
+    standIns.razorpay.webhooks.apiUrl = url;
+    return { server, url };
+  }
+  let running = await start();
+
+  /** Runs waiting jobs, and those that their webhooks bring, without running any sweep. */
+  async function settle() {
+    await running.server.runJobs();
+    await standIns.razorpay.catchUp();
+    await running.server.runJobs();
+  }
+
+  return {
+    ...standIns,
+    env,
+    get url() {
+      return running.url;
+    },
+    get server() {
+      return running.server;
+    },
+    get deps() {
+      return running.server.deps;
+    },
+    get db() {
+      return running.server.deps.db;
+    },
+    anyone: createClient(() => running.url),
+    as: (token: string) => createClient(() => running.url, token),
+    settle,
+    /** Moves the clock, then does everything that has fallen due. */
+    async advance(minutes: number) {
+      standIns.clock.advanceMinutes(minutes);
+      await standIns.razorpay.catchUp();
+      await running.server.runDueWork();
+      await settle();
+    },
+    /** Replaces the server with a new one on the same database. */
+    async restart(changedSettings: Record<string, string> = {}) {
+      await running.server.close();
+      Object.assign(env, changedSettings);
+      running = await start();
+    },
+    async close() {
+      await running.server.close();
+      await Promise.all([standIns.close(), database.drop()]);
+    },
+  };
+}
+
+export const testSettings = (databaseUrl: string) => ({
+  DATABASE_URL: databaseUrl,
+  DATABASE_POOL_SIZE: "10",
+  PUBLIC_URL: "http://localhost:8081",
+  SUPPORT_EMAIL: "help@example.com",
+  SESSION_SECRET: randomBytes(32).toString("base64"),
+  ENCRYPTION_KEYS: randomBytes(32).toString("base64"),
+  TILE_URL: "http://localhost:4001/tiles/{z}/{x}/{y}.png",
+  CLIENT_LIMIT_SCALE: "1000000",
+  LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
+});
