@@ -39,6 +39,22 @@ export const createSession = route({
   reply: session,
 });
 
+export const createGoogleSession = route({
+  method: "POST",
+  path: "/v1/auth/google-sessions",
+  summary:
+    "Sign in with Google. Where Google doesn't run the mailbox, repeat with our emailed code",
+  access: "anyone",
+  body: object({ idToken: string(4096), code: optional(oneTimeCode) }),
+  reply: object({
+    email: string(),
+    /** As Google has it, to fill in the first profile form. */
+    name: nullable(string()),
+    /** Null while the code that was just sent to `email` is needed. */
+    session: nullable(session),
+  }),
+});
+
 export const endSession = route({
   method: "DELETE",
   path: "/v1/auth/sessions/current",
@@ -60,5 +76,36 @@ export const updateMe = route({
   summary: "Change your name or phone. A null phone removes it",
   access: "account",
   body: object({ name: line(1, 80), phone: optional(nullable(phone)) }),
+  reply: user,
+});
+
+export const registerDevice = route({
+  method: "PUT",
+  path: "/v1/me/device",
+  summary: "Send pushes to this device until it signs out",
+  access: "account",
+  body: object({ pushToken: string(200) }),
+});
+
+export const sendFreshCode = route({
+  method: "POST",
+  path: "/v1/me/email-codes",
+  summary: "Email the code that a change of bank details needs",
+  access: "account",
+});
+
+export const sendPhoneCode = route({
+  method: "POST",
+  path: "/v1/me/phone-codes",
+  summary: "Text a code to the Indian mobile on your profile",
+  access: "account",
+});
+
+export const confirmPhone = route({
+  method: "POST",
+  path: "/v1/me/phone-confirmation",
+  summary: "Confirm your phone with the texted code",
+  access: "account",
+  body: object({ code: oneTimeCode }),
   reply: user,
 });

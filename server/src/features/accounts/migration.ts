@@ -21,4 +21,18 @@ export const accountsMigration = `
     expires_at timestamptz not null
   );
   create index on sign_ins (user_id);
+  create index on sign_ins (expires_at);
+
+  create table google_identities (
+    subject text primary key,
+    user_id uuid not null references users
+  );
+  create index on google_identities (user_id);
+
+  create table one_time_codes (
+    key text primary key,
+    hash text not null,
+    tries_left integer not null,
+    expires_at timestamptz not null
+  );
 `;

@@ -22,5 +22,8 @@ declare module "../../platform/database" {
       createdAt: Date;
       expiresAt: Date;
     };
+    googleIdentities: { subject: string; userId: string };
+    /** Both `key` and `hash` are keyed hashes, so a row gives away no address and no code. */
+    oneTimeCodes: { key: string; hash: string; triesLeft: number; expiresAt: Date };
   }
 }

@@ -1,0 +1,43 @@
+import escape from "escape-html";
+import type { Settings } from "../../platform/settings";
+import type { Mail } from "../../ports/mail";
+
+interface Letter {
+  to: string;
+  subject: string;
+  headline: string;
+  paragraphs: string[];
+  /** A path in the app, offered as a button. */
+  link?: string | null;
+}
+
+const styles = {
+  page: "background:#faf6ee;padding:32px 16px;font:16px/1.5 Poppins,Arial,sans-serif;color:#1f2a22",
+  card: "max-width:480px;margin:auto;padding:32px;border-radius:20px;background:#fff",
+  brand: "margin:0;font-size:20px;font-weight:700;color:#1f5c3d",
+  button:
+    "display:inline-block;padding:12px 24px;border-radius:12px;background:#1f5c3d;color:#fff;text-decoration:none",
+  footer: "margin:24px 0 0;font-size:13px;color:#5c665f",
+};
+
+/** Every email that we send has this one layout, as plain text and as HTML. */
+export function composeMail(settings: Settings, letter: Letter): Mail {
+  const { to, subject, headline, paragraphs, link } = letter;
+  const addresses = link ? [settings.PUBLIC_URL + link] : [];
+  const footer = `Questions? Write to ${settings.SUPPORT_EMAIL}.`;
+  const card = [
+    `<p style="${styles.brand}">Amrai</p>`,
+    `<h1 style="font-size:26px">${escape(headline)}</h1>`,
+    ...paragraphs.map((text) => `<p style="white-space:pre-line">${escape(text)}</p>`),
+    ...addresses.map(
+      (url) => `<a style="${styles.button}" href="${escape(url)}">Open in Amrai</a>`,
+    ),
+    `<p style="${styles.footer}">${escape(footer)}</p>`,
+  ];
+  return {
+    to,
+    subject,
+    text: [headline, ...paragraphs, ...addresses, footer].join("\n\n"),
+    html: `<div style="${styles.page}"><div style="${styles.card}">${card.join("")}</div></div>`,
+  };
+}

@@ -1,0 +1,39 @@
+import type { PersonalData } from "../../platform/feature";
+import { readProfile } from "./profile";
+
+/** How others see a person who has left, on the bookings that are kept. */
+export const formerMember = "Former member";
+
+export const accountsData: PersonalData = {
+  async collect({ db }, userId) {
+    const signedInDevices = await db
+      .selectFrom("signIns")
+      .select(["createdAt", "expiresAt"])
+      .select((eb) => eb("pushToken", "is not", null).as("getsPushes"))
+      .where("userId", "=", userId)
+      .orderBy("createdAt")
+      .execute();
+    const googleAccounts = await db
+      .selectFrom("googleIdentities")
+      .select("subject")
+      .where("userId", "=", userId)
+      .execute();
+    return { profile: await readProfile(db, userId), signedInDevices, googleAccounts };
+  },
+  async erase(tx, userId, { clock }) {
+    await tx
+      .updateTable("users")
+      .set({
+        name: formerMember,
+        email: null,
+        phone: null,
+        phoneConfirmed: false,
+        roles: [],
+        deletedAt: clock.now(),
+      })
+      .where("id", "=", userId)
+      .execute();
+    await tx.deleteFrom("signIns").where("userId", "=", userId).execute();
+    await tx.deleteFrom("googleIdentities").where("userId", "=", userId).execute();
+  },
+};

@@ -1,0 +1,49 @@
+import { sql } from "kysely";
+import type { Db } from "../../platform/database";
+import { signedOut } from "../../platform/errors";
+import { statement } from "../../platform/statement";
+
+export const profileColumns = [
+  "id",
+  "name",
+  "email",
+  "phone",
+  "phoneConfirmed",
+  "roles",
+  "createdAt",
+] as const;
+
+export async function readProfile(db: Db, userId: string) {
+  const [profile] = await findProfile(db, { userId });
+  if (!profile) throw signedOut();
+  return profile;
+}
+
+export function saveProfile(
+  db: Db,
+  userId: string,
+  { name, phone }: { name: string; phone?: string | null },
+) {
+  const stillConfirmed = sql<boolean>`phone_confirmed and phone is not distinct from ${phone}`;
+  return changeProfile(db, userId)
+    .set(phone === undefined ? { name } : { name, phone, phoneConfirmed: stillConfirmed })
+    .executeTakeFirstOrThrow(signedOut);
+}
+
+/** An update that can't write to an account deleted a moment ago. */
+export const changeProfile = (db: Db, userId: string) =>
+  db
+    .updateTable("users")
+    .where("id", "=", userId)
+    .where("deletedAt", "is", null)
+    .returning(profileColumns)
+    .$narrowType<{ email: string }>();
+
+const findProfile = statement<{ userId: string }>()((db, arg) =>
+  db
+    .selectFrom("users")
+    .select(profileColumns)
+    .where("id", "=", arg("userId"))
+    .where("deletedAt", "is", null)
+    .$narrowType<{ email: string }>(),
+);

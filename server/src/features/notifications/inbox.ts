@@ -1,0 +1,59 @@
+import { mostUnreadCounted } from "@amrai/core/contract/notifications";
+import { sql } from "kysely";
+import type { Db } from "../../platform/database";
+import { notFound } from "../../platform/errors";
+import { pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, Position } from "../../platform/paging";
+import { statement } from "../../platform/statement";
+
+export async function listInbox(db: Db, userId: string, query: PageQuery) {
+  const start = pageStart(query, "desc");
+  const rows = await findPage(db, { userId, ...start });
+  return toPage(
+    rows,
+    start,
+    (row) => row.createdAt,
+    (row) => row,
+  );
+}
+
+export async function countUnread(db: Db, userId: string) {
+  const unread = await findUnread(db, { userId });
+  return { count: unread.length, newestId: unread[0]?.id ?? null };
+}
+
+export function markRead(db: Db, userId: string, id: string) {
+  return reading(db, userId)
+    .where("id", "=", id)
+    .returning("id")
+    .executeTakeFirstOrThrow(() => notFound("notification"));
+}
+
+export const markAllRead = (db: Db, userId: string) =>
+  reading(db, userId).where(isUnread).execute();
+
+const isUnread = sql<boolean>`not read`;
+
+const reading = (db: Db, userId: string) =>
+  db.updateTable("notifications").set({ read: true }).where("userId", "=", userId);
+
+const findPage = statement<Position & { userId: string; rows: number }>()((db, arg) =>
+  db
+    .selectFrom("notifications")
+    .select(["id", "type", "bookingId", "title", "body", "link", "read", "createdAt"])
+    .where("userId", "=", arg("userId"))
+    .where(sql<boolean>`(created_at, id) < (${arg("at")}, ${arg("id")})`)
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(arg("rows")),
+);
+
+const findUnread = statement<{ userId: string }>()((db, arg) =>
+  db
+    .selectFrom("notifications")
+    .select("id")
+    .where("userId", "=", arg("userId"))
+    .where(isUnread)
+    .orderBy("id", "desc")
+    .limit(mostUnreadCounted),
+);

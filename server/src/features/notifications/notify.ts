@@ -1,0 +1,57 @@
+import type { Topic } from "@amrai/core/contract/notifications";
+import type { Db } from "../../platform/database";
+import { enqueue } from "../../platform/jobs";
+import { statement } from "../../platform/statement";
+import { sendMail } from "./send-mail";
+import { sendPush } from "./send-push";
+import { defaultSettings } from "./settings";
+
+export interface Notice {
+  userId: string;
+  /** In snake case: `booking_confirmed`. */
+  type: string;
+  title: string;
+  body: string;
+  bookingId?: string;
+  /** The path in the app that a tap opens. */
+  link?: string;
+  /** It matters enough to go by email too. */
+  email?: boolean;
+  /** Which of the person's settings it obeys; `bookings` unless given. */
+  topic?: Topic;
+}
+
+/** Writes the inbox row in the caller's transaction, so that a failed push or email loses nothing. */
+export async function notify(db: Db, notice: Notice, now: Date) {
+  const { userId, type, title, body, bookingId, link, email = false, topic = "bookings" } = notice;
+  const [recipient] = await findRecipient(db, { userId });
+  const wanted = (recipient?.choices ?? defaultSettings)[topic];
+  const mailDue = email && wanted.email;
+  // Someone who has left hears from us only while we still owe them a refund.
+  if (recipient?.deletedAt && !(mailDue && recipient.hasKeptEmail)) return;
+
+  const { id } = await db
+    .insertInto("notifications")
+    .values({ userId, type, title, body, bookingId, link, mailDue, createdAt: now })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  if (wanted.push && recipient?.hasDevice) await enqueue(db, sendPush, { id });
+  if (mailDue) await enqueue(db, sendMail, { id });
+}
+
+const findRecipient = statement<{ userId: string }>()((db, arg) =>
+  db
+    .selectFrom("users")
+    .leftJoin("notificationSettings", "notificationSettings.userId", "users.id")
+    .select(({ exists, selectFrom }) => [
+      "users.deletedAt",
+      "notificationSettings.choices",
+      exists(selectFrom("keptEmails").whereRef("userId", "=", "users.id")).as("hasKeptEmail"),
+      exists(
+        selectFrom("signIns")
+          .whereRef("userId", "=", "users.id")
+          .where("pushToken", "is not", null),
+      ).as("hasDevice"),
+    ])
+    .where("users.id", "=", arg("userId")),
+);

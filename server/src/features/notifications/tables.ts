@@ -1,0 +1,23 @@
+import type { NotificationSettings } from "@amrai/core/contract/notifications";
+import type { Generated } from "kysely";
+
+declare module "../../platform/database" {
+  interface Tables {
+    notifications: {
+      id: Generated<string>;
+      userId: string;
+      type: string;
+      bookingId: string | null;
+      title: string;
+      body: string;
+      link: string | null;
+      read: Generated<boolean>;
+      /** Its email has yet to be sent. */
+      mailDue: boolean;
+      createdAt: Date;
+    };
+    notificationSettings: { userId: string; choices: Json<NotificationSettings> };
+    /** Pushes whose receipts are still to be read. */
+    pushTickets: { id: string; signInId: string; sentAt: Date };
+  }
+}
