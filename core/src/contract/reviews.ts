@@ -1,0 +1,61 @@
+import { id, instant, paragraphs } from "../fields";
+import { integer, nullable, object, string } from "../schema";
+import type { Infer } from "../schema";
+import { byId, page, pageQuery, route } from "./route";
+
+export const reviewLength = { min: 20, max: 1000 };
+
+export const review = object({
+  id,
+  /** The guest's first name. Empty, as is the text, once they have deleted their account. */
+  guestName: string(),
+  stars: integer(1, 5),
+  text: string(),
+  /** The owner's one public reply. */
+  reply: nullable(string()),
+  createdAt: instant,
+});
+export type Review = Infer<typeof review>;
+
+export const listReviews = route({
+  method: "GET",
+  path: "/v1/properties/:id/reviews",
+  summary: "List a property's reviews, newest first",
+  access: "anyone",
+  params: byId,
+  query: object(pageQuery),
+  reply: page(review),
+});
+
+export const writeReview = route({
+  method: "POST",
+  path: "/v1/bookings/:id/review",
+  summary: "Review your completed stay, once, within 30 days",
+  access: "guest",
+  params: byId,
+  body: object({
+    stars: integer(1, 5).messages({ "any.required": "Choose from one to five stars." }),
+    text: paragraphs(reviewLength.min, reviewLength.max),
+  }),
+  status: 201,
+  reply: review,
+});
+
+export const getReviewOfBooking = route({
+  method: "GET",
+  path: "/v1/host/bookings/:id/review",
+  summary: "Read what your guest wrote about a stay, if they have",
+  access: "owner",
+  params: byId,
+  reply: object({ review: nullable(review) }),
+});
+
+export const replyToReview = route({
+  method: "POST",
+  path: "/v1/host/reviews/:id/reply",
+  summary: "Reply in public to a review of your property, once",
+  access: "owner",
+  params: byId,
+  body: object({ text: paragraphs(2, reviewLength.max) }),
+  reply: review,
+});

@@ -1,0 +1,20 @@
+import type { Generated } from "kysely";
+
+declare module "../../platform/database" {
+  interface Tables {
+    reviews: {
+      id: Generated<string>;
+      bookingId: string;
+      propertyId: string;
+      guestId: string;
+      /** The first name that the review is signed with. */
+      guestName: string;
+      stars: number;
+      text: string;
+      reply: string | null;
+      /** Hidden by staff: shown nowhere, and left out of the average. */
+      hidden: Generated<boolean>;
+      createdAt: Date;
+    };
+  }
+}
