@@ -38,3 +38,9 @@ export function formatInstant(instant: Date | Instant): string {
 /** 1 night, 3 nights */
 export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${count} ${count === 1 ? one : many}`;
+
+/** How a person is named in public. Initials are passed over: "K. Asha Rao" is Asha. */
+export function firstName(name: string): string {
+  const words = name.split(" ");
+  return words.find((word) => !/^(\p{L}\.)*\p{L}\.?$/u.test(word)) ?? name;
+}

@@ -1,0 +1,63 @@
+import { firstName } from "@amrai/core/wording";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { Deps } from "../../../platform/deps";
+import { notFound } from "../../../platform/errors";
+import { statement } from "../../../platform/statement";
+import { presentPhoto } from "../../media/present-photo";
+
+const latestReviews = 5;
+
+export async function readProperty({ db }: Deps, id: string) {
+  const [row] = await selectProperty(db, { id });
+  if (row?.status !== "approved") throw notFound("property");
+  return present(row);
+}
+
+export async function readPreview({ db }: Deps, ownerId: string, id: string) {
+  const [row] = await selectProperty(db, { id });
+  if (row?.ownerId !== ownerId) throw notFound("property");
+  return present(row);
+}
+
+function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
+  return {
+    ...row,
+    hostName: firstName(row.hostName),
+    photos: row.photos.map(presentPhoto),
+    reviews: row.reviews.map((review) => ({ ...review, createdAt: new Date(review.createdAt) })),
+  };
+}
+
+// The address, directions, phone and exact position are never read, so they cannot leak.
+const selectProperty = statement<{ id: string }>()((db, arg) =>
+  db
+    .selectFrom("properties as p")
+    .innerJoin("users as host", "host.id", "p.ownerId")
+    .select(["p.id", "ownerId", "status", "p.name", "type", "description", "host.name as hostName"])
+    .select(["town", "district", "state", "approxLat", "approxLng", "amenities", "rules"])
+    .select(["bedrooms", "bathrooms", "baseGuests", "maxGuests", "maxVisitors"])
+    .select(["weekdayPrice", "weekendPrice", "cleaningFee", "extraGuestFee", "visitorFee"])
+    .select(["instantBook", "policy", "slots", "addOns", "partyRules", "stayRules"])
+    .select(["ratingAvg", "ratingCount"])
+    .select((eb) => [
+      jsonArrayFrom(
+        eb
+          .selectFrom("photos")
+          .select(["photos.id", "placeholder"])
+          .whereRef("propertyId", "=", "p.id")
+          .orderBy((photo) => photo("photos.id", "is distinct from", photo.ref("p.coverPhotoId")))
+          .orderBy("position"),
+      ).as("photos"),
+      jsonArrayFrom(
+        eb
+          .selectFrom("reviews as r")
+          .select(["r.id", "guestName", "stars", "text", "reply", "r.createdAt"])
+          .whereRef("propertyId", "=", "p.id")
+          .where("hidden", "is", false)
+          .orderBy("r.createdAt", "desc")
+          .orderBy("r.id", "desc")
+          .limit(eb.lit(latestReviews)),
+      ).as("reviews"),
+    ])
+    .where("p.id", "=", arg("id")),
+);
