@@ -45,3 +45,42 @@ export const amenityNames = {
 
 export type Amenity = keyof typeof amenityNames;
 export const amenities = Object.keys(amenityNames) as Amenity[];
+
+export const photoCount = { min: 5, max: 30 };
+
+/** The property lies somewhere within this distance of the position that guests are shown. */
+export const approximateRadiusMetres = 1000;
+
+export const addOnUnitNames = {
+  booking: "per booking",
+  guest: "per guest",
+  guest_day: "per guest per day",
+} as const;
+
+/** What a reviewer vouches for. Changing any of it sends an approved listing back to review. */
+export const reviewedFieldNames = {
+  name: "Name",
+  description: "Description",
+  address: "Street address",
+  town: "Town or village",
+  district: "District",
+  state: "State",
+  pin: "PIN code",
+  lat: "Latitude",
+  lng: "Longitude",
+} as const;
+
+export type ReviewedField = keyof typeof reviewedFieldNames;
+export const reviewedFields = Object.keys(reviewedFieldNames) as ReviewedField[];
+export type ReviewedValues = Record<ReviewedField, string | number>;
+
+export const changedReviewedFields = (before: ReviewedValues, edit: Partial<ReviewedValues>) =>
+  reviewedFields.filter((field) => (edit[field] ?? before[field]) !== before[field]);
+
+/** Whether the listing holds an approval that an edit would lose. */
+export const holdsApproval = (status: ListingStatus | null): boolean =>
+  status === "approved" || status === "paused";
+
+/** Whether the listing is with its owner, to finish and submit. */
+export const awaitsSubmission = (status: ListingStatus | null): boolean =>
+  status === "draft" || status === "rejected";

@@ -5,6 +5,12 @@ export const listingsMigration = `
     status text not null default 'draft'
       check (status in ('draft', 'in_review', 'approved', 'rejected', 'paused', 'suspended')),
     reject_reason text,
+    version integer not null default 1,
+    submitted_at timestamptz,
+    approved_copy jsonb,
+    stays_paused boolean not null default false,
+    suspended_from text,
+    suspension_reason text,
     name text not null default '',
     type text not null default 'farmhouse',
     description text not null default '',
@@ -44,12 +50,14 @@ export const listingsMigration = `
     created_at timestamptz not null
   );
   create index on properties (owner_id, created_at, id);
+  create index on properties (submitted_at, id) where status = 'in_review';
 
   create table photos (
     id uuid primary key,
     property_id uuid not null references properties,
     placeholder text not null,
-    position integer not null
+    position integer not null,
+    upload_key uuid
   );
   create index on photos (property_id, position);
 `;

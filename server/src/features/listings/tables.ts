@@ -1,11 +1,14 @@
 import type { PartyRules } from "@amrai/core/contract/terms";
-import type { Amenity, ListingStatus, PropertyType } from "@amrai/core/listing";
+import type { Amenity, ListingStatus, PropertyType, ReviewedValues } from "@amrai/core/listing";
 import type { Paise } from "@amrai/core/money";
 import type { Policy } from "@amrai/core/refunds";
 import type { AddOn, Slot } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
 import type { Generated } from "kysely";
 import type { Json } from "../../platform/database";
+
+/** What a reviewer last approved. */
+export type ApprovedCopy = ReviewedValues & { photoIds: string[] };
 
 declare module "../../platform/database" {
   interface Tables {
@@ -14,6 +17,14 @@ declare module "../../platform/database" {
       ownerId: string;
       status: Generated<ListingStatus>;
       rejectReason: string | null;
+      version: Generated<number>;
+      submittedAt: Date | null;
+      approvedCopy: Json<ApprovedCopy | null, string | null>;
+      /** The owner's pause outlasts a review. */
+      staysPaused: Generated<boolean>;
+      /** The status that lifting a suspension gives back. */
+      suspendedFrom: ListingStatus | null;
+      suspensionReason: string | null;
       name: Generated<string>;
       type: Generated<PropertyType>;
       description: Generated<string>;
@@ -53,6 +64,6 @@ declare module "../../platform/database" {
       ratingCount: Generated<number>;
       createdAt: Date;
     };
-    photos: { id: string; propertyId: string; placeholder: string; position: number };
+    photos: { id: string; propertyId: string; placeholder: string; position: number; uploadKey: string | null };
   }
 }

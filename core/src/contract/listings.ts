@@ -1,0 +1,193 @@
+import { id, instant, paise } from "../fields";
+import { listingStatuses, photoCount, reviewedFields } from "../listing";
+import { addOn, maxSlots, slot, stepFields, visitorFields, wizardSteps } from "../listing-fields";
+import { boolean, integer, list, nullable, number, object, oneOf, optional, setOf, string } from "../schema";
+import type { Infer, Schema } from "../schema";
+import { approval, kycStatus, rejection } from "./kyc";
+import { photo, photoLimits } from "./media";
+import { byId, page, pageQuery, route } from "./route";
+import { maxAddOns, partyRules } from "./terms";
+
+const editableFields = {
+  ...stepFields.basics,
+  ...stepFields.location,
+  ...stepFields.rooms,
+  ...stepFields.amenities,
+  ...stepFields.pricing,
+  ...visitorFields,
+  slots: list(slot, { max: maxSlots }),
+  addOns: list(addOn, { max: maxAddOns }),
+  partyRules: nullable(partyRules),
+};
+
+const editable = object(editableFields);
+export type ListingEdit = Partial<Infer<typeof editable>>;
+const listingEdit: Schema<ListingEdit> = editable.fork(Object.keys(editableFields), (field) => field.optional());
+
+const standing = {
+  id,
+  status: oneOf(listingStatuses),
+  /** Why a reviewer last sent it back. */
+  rejectReason: nullable(string()),
+  cover: nullable(photo),
+  ratingAvg: number(0, 5),
+  ratingCount: integer(),
+};
+
+const listingRow = object({ ...standing, name: string(), town: string(), weekdayPrice: paise, instantBook: boolean });
+export type ListingRow = Infer<typeof listingRow>;
+
+const listing = object({
+  ...standing,
+  ...editableFields,
+  photos: list(photo),
+  suspensionReason: nullable(string()),
+  unfinishedSteps: list(oneOf(wizardSteps)),
+  /** Rises with each edit. */
+  version: integer(),
+});
+export type Listing = Infer<typeof listing>;
+
+export const listOwnListings = route({
+  method: "GET",
+  path: "/v1/host/properties",
+  summary: "List your properties, oldest first",
+  access: "account",
+  query: object(pageQuery),
+  reply: page(listingRow),
+});
+
+export const createListing = route({
+  method: "POST",
+  path: "/v1/host/properties",
+  summary: "Start a draft, with any of a listing's fields",
+  access: "account",
+  body: listingEdit,
+  status: 201,
+  reply: listing,
+});
+
+const ownListing = { access: "owner", params: byId, reply: listing } as const;
+
+export const getListing = route({
+  ...ownListing,
+  method: "GET",
+  path: "/v1/host/properties/:id",
+  summary: "Read your listing",
+});
+
+export const editListing = route({
+  ...ownListing,
+  method: "PATCH",
+  path: "/v1/host/properties/:id",
+  summary: "Change some fields. A new name, description or location goes back to review",
+  body: listingEdit,
+});
+
+export const deleteDraft = route({
+  method: "DELETE",
+  path: "/v1/host/properties/:id",
+  summary: "Delete a draft",
+  access: "owner",
+  params: byId,
+});
+
+export const addPhoto = route({
+  ...ownListing,
+  method: "POST",
+  path: "/v1/host/properties/:id/photos",
+  summary: "Add a JPEG or PNG. An upload sent again with the same `uploadKey` is added once",
+  upload: photoLimits,
+  body: object({ uploadKey: optional(id) }),
+  status: 201,
+});
+
+export const removePhoto = route({
+  ...ownListing,
+  method: "DELETE",
+  path: "/v1/host/properties/:id/photos/:photoId",
+  summary: "Remove a photo",
+  params: object({ id, photoId: id }),
+});
+
+export const orderPhotos = route({
+  ...ownListing,
+  method: "PUT",
+  path: "/v1/host/properties/:id/photo-order",
+  summary: "Put the photos in order. The first is the cover",
+  body: object({ photoIds: setOf(id, photoCount.max) }),
+});
+
+export const submitListing = route({
+  ...ownListing,
+  method: "POST",
+  path: "/v1/host/properties/:id/submission",
+  summary: "Submit a finished listing for review. Refused as `kyc_required` until KYC is verified",
+});
+
+export const pauseListing = route({
+  ...ownListing,
+  method: "PUT",
+  path: "/v1/host/properties/:id/pause",
+  summary: "Stop taking new bookings",
+});
+
+export const resumeListing = route({
+  ...ownListing,
+  method: "DELETE",
+  path: "/v1/host/properties/:id/pause",
+  summary: "Take bookings again",
+});
+
+export const listListingQueue = route({
+  method: "GET",
+  path: "/v1/staff/submissions",
+  summary: "List the listings that await review, oldest first. Each id is its property's",
+  access: "reviewer",
+  query: object(pageQuery),
+  reply: page(
+    object({ id, name: string(), town: string(), cover: nullable(photo), ownerName: string(), approvedBefore: boolean, submittedAt: instant }),
+  ),
+});
+
+const listingCase = object({
+  listing,
+  owner: object({ id, name: string(), email: nullable(string()), legalName: nullable(string()), kycStatus: nullable(kycStatus) }),
+  /** Since the last approval. Null if there has been none. */
+  changes: nullable(
+    object({
+      fields: list(object({ field: oneOf(reviewedFields), before: string(), after: string() })),
+      addedPhotoIds: list(id),
+      photosRemoved: integer(),
+      photosReordered: boolean,
+    }),
+  ),
+});
+export type ListingCase = Infer<typeof listingCase>;
+
+export const getListingCase = route({
+  method: "GET",
+  path: "/v1/staff/submissions/:id",
+  summary: "Read a submitted listing, its owner, and what changed since its last approval",
+  access: "reviewer",
+  params: byId,
+  reply: listingCase,
+});
+
+export const approveListing = route({
+  method: "POST",
+  path: "/v1/staff/submissions/:id/approval",
+  summary: "Approve a listing",
+  access: "reviewer",
+  params: byId,
+  body: approval,
+});
+
+export const rejectListing = route({
+  method: "POST",
+  path: "/v1/staff/submissions/:id/rejection",
+  summary: "Send a listing back to its owner",
+  access: "reviewer",
+  params: byId,
+  body: rejection,
+});

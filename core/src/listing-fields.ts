@@ -1,0 +1,88 @@
+import { addOnFields, headCount, maxPartySize, nightlyPrice, policy, slotFields } from "./contract/terms";
+import { amount, line, paragraphs, pin } from "./fields";
+import { amenities, photoCount, propertyTypes } from "./listing";
+import { rupees } from "./money";
+import { phone } from "./phone";
+import { boolean, integer, number, object, oneOf, parsed, refined, setOf, validate } from "./schema";
+import type { Schema } from "./schema";
+import { states } from "./states";
+import { checkInTime } from "./stay";
+
+const fee = amount(0, rupees(1_00_000));
+const coordinate = (min: number, max: number): Schema<number> => {
+  const message = "Put the pin on your property, in India.";
+  return number(min, max).messages({ "any.required": message, "number.min": message, "number.max": message });
+};
+const mayBeBlank = (text: Schema<string>): Schema<string> => text.allow("");
+const lettersOf = (name: string) => name.toLowerCase().replace(/&/g, "and").replace(/\s/g, "");
+const state = parsed(
+  (typed) => states.find((name) => lettersOf(name) === lettersOf(typed)),
+  "Choose a state or union territory of India.",
+);
+
+/** What each step of the wizard asks for. The photos step has routes of its own. */
+export const stepFields = {
+  basics: { name: line(3, 60), type: oneOf(propertyTypes), description: paragraphs(50, 3000) },
+  location: {
+    address: line(5, 200),
+    town: line(2, 60),
+    district: line(2, 60),
+    state,
+    pin,
+    lat: coordinate(6, 37.5),
+    lng: coordinate(68, 97.5),
+    directions: mayBeBlank(paragraphs(1, 1000)),
+    contactPhone: phone,
+  },
+  rooms: { maxGuests: headCount, bedrooms: integer(1, 50), bathrooms: integer(1, 50) },
+  amenities: {
+    amenities: setOf(oneOf(amenities), amenities.length),
+    rules: mayBeBlank(paragraphs(1, 2000)),
+  },
+  pricing: {
+    weekdayPrice: nightlyPrice,
+    weekendPrice: nightlyPrice,
+    cleaningFee: fee,
+    baseGuests: headCount,
+    extraGuestFee: fee,
+    instantBook: boolean,
+    policy,
+  },
+};
+
+export const wizardStepNames = {
+  basics: "Basics",
+  location: "Location",
+  rooms: "Capacity and rooms",
+  amenities: "Amenities and house rules",
+  photos: "Photos",
+  pricing: "Pricing",
+} as const;
+
+export type WizardStep = keyof typeof wizardStepNames;
+export const wizardSteps = Object.keys(wizardStepNames) as WizardStep[];
+
+/** The steps that stand between a listing and its review. */
+export const unfinishedSteps = (listing: Record<string, unknown> & { photos: unknown[] }) =>
+  wizardSteps.filter((step) =>
+    step === "photos"
+      ? listing.photos.length < photoCount.min
+      : Object.entries<Schema>(stepFields[step]).some(([name, rule]) => validate(rule, listing[name]).fields),
+  );
+
+export const visitorFields = { maxVisitors: integer(0, maxPartySize), visitorFee: fee };
+
+export const maxSlots = 6;
+
+export const slot = refined(object(slotFields), ({ startTime, endTime, baseGuests, maxGuests }) => {
+  // A blocked date is taken from noon, so a slot that ended by then could still be sold on it.
+  if (startTime < endTime && endTime <= checkInTime) {
+    return { field: "endTime", message: "A slot must run past 12 noon." };
+  }
+  return baseGuests > maxGuests ? { field: "baseGuests", message: tooManyIncluded(maxGuests) } : undefined;
+});
+
+export const addOn = object(addOnFields);
+
+export const tooManyIncluded = (maxGuests: number) =>
+  `The price can't include more guests than the ${maxGuests} you have room for.`;
