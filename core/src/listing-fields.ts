@@ -1,9 +1,26 @@
-import { addOnFields, headCount, maxPartySize, nightlyPrice, policy, slotFields } from "./contract/terms";
+import {
+  addOnFields,
+  headCount,
+  maxPartySize,
+  nightlyPrice,
+  policy,
+  slotFields,
+} from "./contract/terms";
 import { amount, line, paragraphs, pin } from "./fields";
 import { amenities, photoCount, propertyTypes } from "./listing";
 import { rupees } from "./money";
 import { phone } from "./phone";
-import { boolean, integer, number, object, oneOf, parsed, refined, setOf, validate } from "./schema";
+import {
+  boolean,
+  integer,
+  number,
+  object,
+  oneOf,
+  parsed,
+  refined,
+  setOf,
+  validate,
+} from "./schema";
 import type { Schema } from "./schema";
 import { states } from "./states";
 import { checkInTime } from "./stay";
@@ -11,7 +28,11 @@ import { checkInTime } from "./stay";
 const fee = amount(0, rupees(1_00_000));
 const coordinate = (min: number, max: number): Schema<number> => {
   const message = "Put the pin on your property, in India.";
-  return number(min, max).messages({ "any.required": message, "number.min": message, "number.max": message });
+  return number(min, max).messages({
+    "any.required": message,
+    "number.min": message,
+    "number.max": message,
+  });
 };
 const mayBeBlank = (text: Schema<string>): Schema<string> => text.allow("");
 const lettersOf = (name: string) => name.toLowerCase().replace(/&/g, "and").replace(/\s/g, "");
@@ -67,7 +88,9 @@ export const unfinishedSteps = (listing: Record<string, unknown> & { photos: unk
   wizardSteps.filter((step) =>
     step === "photos"
       ? listing.photos.length < photoCount.min
-      : Object.entries<Schema>(stepFields[step]).some(([name, rule]) => validate(rule, listing[name]).fields),
+      : Object.entries<Schema>(stepFields[step]).some(
+          ([name, rule]) => validate(rule, listing[name]).fields,
+        ),
   );
 
 export const visitorFields = { maxVisitors: integer(0, maxPartySize), visitorFee: fee };
@@ -79,7 +102,9 @@ export const slot = refined(object(slotFields), ({ startTime, endTime, baseGuest
   if (startTime < endTime && endTime <= checkInTime) {
     return { field: "endTime", message: "A slot must run past 12 noon." };
   }
-  return baseGuests > maxGuests ? { field: "baseGuests", message: tooManyIncluded(maxGuests) } : undefined;
+  return baseGuests > maxGuests
+    ? { field: "baseGuests", message: tooManyIncluded(maxGuests) }
+    : undefined;
 });
 
 export const addOn = object(addOnFields);

@@ -4,7 +4,11 @@ import type { Infer } from "../schema";
 import { photoLimits } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 
-export const kycStatusNames = { pending: "Pending", verified: "Verified", rejected: "Rejected" } as const;
+export const kycStatusNames = {
+  pending: "Pending",
+  verified: "Verified",
+  rejected: "Rejected",
+} as const;
 export type KycStatus = keyof typeof kycStatusNames;
 export const kycStatus = oneOf(Object.keys(kycStatusNames) as KycStatus[]);
 
@@ -19,7 +23,10 @@ const idKind = oneOf(Object.keys(idKindNames) as IdKind[]);
 
 /** RazorpayX takes 4 to 120 characters of Latin script. */
 const bankHolder = parsed(
-  (typed) => /^[a-z][a-z\d .'()/-]{3,119}$/i.exec(typed.replace(/\s+/g, " ").replace(/’/g, "'").replace(/&/g, "and").trim())?.[0],
+  (typed) =>
+    /^[a-z][a-z\d .'()/-]{3,119}$/i.exec(
+      typed.replace(/\s+/g, " ").replace(/’/g, "'").replace(/&/g, "and").trim(),
+    )?.[0],
   "Enter the full name in English letters, as your bank prints it.",
 );
 
@@ -60,13 +67,6 @@ export const submitKyc = route({
   upload: photoLimits,
   body: object({ ...identityFields, ...bankFields }),
   reply: ownKyc,
-});
-
-export const sendBankCode = route({
-  method: "POST",
-  path: "/v1/host/kyc/bank-codes",
-  summary: "Email yourself the code that changing bank details needs",
-  access: "account",
 });
 
 export const changeBankDetails = route({

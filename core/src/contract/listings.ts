@@ -1,7 +1,18 @@
 import { id, instant, paise } from "../fields";
 import { listingStatuses, photoCount, reviewedFields } from "../listing";
 import { addOn, maxSlots, slot, stepFields, visitorFields, wizardSteps } from "../listing-fields";
-import { boolean, integer, list, nullable, number, object, oneOf, optional, setOf, string } from "../schema";
+import {
+  boolean,
+  integer,
+  list,
+  nullable,
+  number,
+  object,
+  oneOf,
+  optional,
+  setOf,
+  string,
+} from "../schema";
 import type { Infer, Schema } from "../schema";
 import { approval, kycStatus, rejection } from "./kyc";
 import { photo, photoLimits } from "./media";
@@ -22,7 +33,9 @@ const editableFields = {
 
 const editable = object(editableFields);
 export type ListingEdit = Partial<Infer<typeof editable>>;
-const listingEdit: Schema<ListingEdit> = editable.fork(Object.keys(editableFields), (field) => field.optional());
+const listingEdit: Schema<ListingEdit> = editable.fork(Object.keys(editableFields), (field) =>
+  field.optional(),
+);
 
 const standing = {
   id,
@@ -34,7 +47,13 @@ const standing = {
   ratingCount: integer(),
 };
 
-const listingRow = object({ ...standing, name: string(), town: string(), weekdayPrice: paise, instantBook: boolean });
+const listingRow = object({
+  ...standing,
+  name: string(),
+  town: string(),
+  weekdayPrice: paise,
+  instantBook: boolean,
+});
 export type ListingRow = Infer<typeof listingRow>;
 
 const listing = object({
@@ -146,13 +165,27 @@ export const listListingQueue = route({
   access: "reviewer",
   query: object(pageQuery),
   reply: page(
-    object({ id, name: string(), town: string(), cover: nullable(photo), ownerName: string(), approvedBefore: boolean, submittedAt: instant }),
+    object({
+      id,
+      name: string(),
+      town: string(),
+      cover: nullable(photo),
+      ownerName: string(),
+      approvedBefore: boolean,
+      submittedAt: instant,
+    }),
   ),
 });
 
 const listingCase = object({
   listing,
-  owner: object({ id, name: string(), email: nullable(string()), legalName: nullable(string()), kycStatus: nullable(kycStatus) }),
+  owner: object({
+    id,
+    name: string(),
+    email: nullable(string()),
+    legalName: nullable(string()),
+    kycStatus: nullable(kycStatus),
+  }),
   /** Since the last approval. Null if there has been none. */
   changes: nullable(
     object({

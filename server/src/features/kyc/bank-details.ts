@@ -8,7 +8,10 @@ export interface BankDetails {
 }
 
 /** Where to send a payout. It outlives the owner's account, until `eraseBankDetails`. */
-export async function verifiedBankDetails({ db, vault }: { db: Db; vault: Vault }, ownerId: string) {
+export async function verifiedBankDetails(
+  { db, vault }: { db: Db; vault: Vault },
+  ownerId: string,
+) {
   const kyc = await db
     .selectFrom("kyc")
     .select("sealedBank")
@@ -23,8 +26,15 @@ export async function eraseBankDetails(db: Db, ownerId: string) {
   await db.deleteFrom("kyc").where("userId", "=", ownerId).execute();
 }
 
-export function sealBank(vault: Vault, form: { bankHolder: string; bankAccount: string; ifsc: string }) {
-  const bank: BankDetails = { holder: form.bankHolder, accountNumber: form.bankAccount, ifsc: form.ifsc };
+export function sealBank(
+  vault: Vault,
+  form: { bankHolder: string; bankAccount: string; ifsc: string },
+) {
+  const bank: BankDetails = {
+    holder: form.bankHolder,
+    accountNumber: form.bankAccount,
+    ifsc: form.ifsc,
+  };
   return vault.seal(JSON.stringify(bank));
 }
 

@@ -23,7 +23,11 @@ export async function liftSuspension(tx: Tx, id: string) {
   }
   await tx
     .updateTable("properties")
-    .set(({ fn }) => ({ status: fn.coalesce("suspendedFrom", "status"), suspendedFrom: null, suspensionReason: null }))
+    .set(({ fn }) => ({
+      status: fn.coalesce("suspendedFrom", "status"),
+      suspendedFrom: null,
+      suspensionReason: null,
+    }))
     .where("id", "=", id)
     .execute();
   return property;

@@ -64,6 +64,12 @@ declare module "../../platform/database" {
       ratingCount: Generated<number>;
       createdAt: Date;
     };
-    photos: { id: string; propertyId: string; placeholder: string; position: number; uploadKey: string | null };
+    photos: {
+      id: string;
+      propertyId: string;
+      placeholder: string;
+      position: number;
+      uploadKey: string | null;
+    };
   }
 }
