@@ -16,7 +16,7 @@ export async function startGoogleStandIn() {
     reply.header("cache-control", "public, max-age=3600");
     return { [keyId]: await exportSPKI((await keys()).publicKey) };
   });
-  const url = await http.listen({ host: "127.0.0.1" });
+  const url = await http.listen({ host: "127.0.0.1", port: 0 });
 
   return {
     clientId,

@@ -32,7 +32,7 @@ export async function startRazorpayStandIn(
   const gateway: Gateway = { ...stamps, books, webhooks, faults };
 
   const http = createRazorpayApi(gateway);
-  const url = await http.listen({ host: "127.0.0.1" });
+  const url = await http.listen({ host: "127.0.0.1", port: 0 });
 
   /** Decides a payment that is under way, only authorised or marked as failed. */
   async function finishPayment(paymentId: string, attempt: Attempt = {}) {
