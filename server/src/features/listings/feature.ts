@@ -1,3 +1,47 @@
+import * as api from "@amrai/core/contract/listings";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import type { Viewer } from "../../platform/http/endpoint";
+import { decideListing } from "./decide-listing";
+import { deleteDraft } from "./delete-draft";
+import { createListing, editListing } from "./edit-listing";
+import { listOwnListings } from "./list-own-listings";
+import { setPaused } from "./pause-listing";
+import { addPhoto, orderPhotos, removePhoto } from "./photos";
+import { readOwnListing } from "./read-listing";
+import type { OwnListing } from "./read-listing";
+import { listListingQueue, readListingCase } from "./review-queue";
+import { submitListing } from "./submit-listing";
 
-export const listings: Feature = {};
+export const listings: Feature = {
+  routes: [
+    serve(api.listOwnListings, (deps, { viewer, query }) =>
+      listOwnListings(deps, viewer.id, query),
+    ),
+    serve(api.createListing, (deps, { viewer, body }) => createListing(deps, viewer.id, body)),
+    serve(api.getListing, ({ db }, call) => readOwnListing(db, own(call))),
+    serve(api.editListing, (deps, call) => editListing(deps, own(call), call.body)),
+    serve(api.deleteDraft, (deps, call) => deleteDraft(deps, own(call))),
+    serve(api.addPhoto, (deps, call) => addPhoto(deps, own(call), call.file, call.body.uploadKey)),
+    serve(api.removePhoto, (deps, call) => removePhoto(deps, own(call), call.params.photoId)),
+    serve(api.orderPhotos, (deps, call) => orderPhotos(deps, own(call), call.body.photoIds)),
+    serve(api.submitListing, (deps, call) => submitListing(deps, own(call))),
+    serve(api.pauseListing, (deps, call) => setPaused(deps, own(call), true)),
+    serve(api.resumeListing, (deps, call) => setPaused(deps, own(call), false)),
+
+    serve(api.listListingQueue, (deps, { viewer, query }) =>
+      listListingQueue(deps, viewer.id, query),
+    ),
+    serve(api.getListingCase, (deps, { params }) => readListingCase(deps, params.id)),
+    serve(api.approveListing, (deps, { viewer, params, body }) =>
+      decideListing(deps, { staffId: viewer.id, ...params, ...body }),
+    ),
+    serve(api.rejectListing, (deps, { viewer, params, body }) =>
+      decideListing(deps, { staffId: viewer.id, ...params, ...body }),
+    ),
+  ],
+};
+
+function own({ viewer, params }: { viewer: Viewer; params: { id: string } }): OwnListing {
+  return { ownerId: viewer.id, id: params.id };
+}

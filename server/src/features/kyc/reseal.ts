@@ -1,0 +1,33 @@
+import type { Deps } from "../../platform/deps";
+import { resealDocument } from "../media/documents";
+import { removeDocument } from "../media/remove-files";
+import { lockKyc } from "./lock-kyc";
+
+export async function resealKyc(deps: Deps) {
+  const rows = await deps.db.selectFrom("kyc").select(["userId", "idDocumentKey"]).execute();
+  for (const { userId, idDocumentKey } of rows) await resealOne(deps, userId, idDocumentKey);
+}
+
+async function resealOne(deps: Deps, userId: string, original: string | null) {
+  const { db, vault } = deps;
+  const reseal = (sealed: Buffer) => vault.seal(vault.open(sealed));
+  const copy = original && (await resealDocument(deps, original));
+  await db.transaction().execute(async (tx) => {
+    const kyc = await lockKyc(tx, userId);
+    // The owner may have replaced or erased the document while it was being copied.
+    const unchanged = kyc?.idDocumentKey === original;
+    const spare = unchanged ? original : copy;
+    if (spare) await removeDocument(tx, spare);
+    if (!kyc) return;
+    await tx
+      .updateTable("kyc")
+      .set({
+        idDocumentKey: unchanged ? copy : kyc.idDocumentKey,
+        sealedPan: kyc.sealedPan && reseal(kyc.sealedPan),
+        sealedBank: reseal(kyc.sealedBank),
+        sealedFormerBank: kyc.sealedFormerBank && reseal(kyc.sealedFormerBank),
+      })
+      .where("userId", "=", userId)
+      .execute();
+  });
+}

@@ -1,0 +1,42 @@
+import { holdsApproval } from "@amrai/core/listing";
+import type { Updateable } from "kysely";
+import type { Tables, Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { lockOwnProperty } from "./lock-property";
+import { readListing } from "./read-listing";
+import type { OwnListing, StoredListing } from "./read-listing";
+
+export type Columns = Updateable<Tables["properties"]>;
+
+/** Gives the columns to write, or nothing if the listing is already as asked. */
+type Change = (
+  listing: StoredListing,
+  now: Date,
+  tx: Tx,
+) => Promise<Columns | undefined> | Columns | undefined;
+
+/** Makes an owner's change under the property's lock, and gives the listing as it then stands. */
+export function changeListing({ db, clock }: Deps, { ownerId, id }: OwnListing, change: Change) {
+  return db.transaction().execute(async (tx) => {
+    await lockOwnProperty(tx, ownerId, id);
+    const listing = await readListing(tx, id);
+    return saveColumns(tx, listing, await change(listing, clock.now(), tx));
+  });
+}
+
+export async function saveColumns(tx: Tx, listing: StoredListing, columns: Columns | undefined) {
+  if (!columns) return listing;
+  await tx
+    .updateTable("properties")
+    .set({ ...columns, version: listing.version + 1 })
+    .where("id", "=", listing.id)
+    .execute();
+  return readListing(tx, listing.id);
+}
+
+/** What follows from changing something that a reviewer vouched for. */
+export function backToReview({ status, suspendedFrom }: StoredListing, now: Date): Columns {
+  if (holdsApproval(status)) return { status: "in_review", submittedAt: now };
+  if (holdsApproval(suspendedFrom)) return { suspendedFrom: "in_review", submittedAt: now };
+  return {};
+}

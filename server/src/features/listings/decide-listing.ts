@@ -1,0 +1,55 @@
+import type { Deps } from "../../platform/deps";
+import { logStaffAction } from "../audit/log-staff-action";
+import { assertStillAsRead } from "../kyc/decision";
+import type { Decision } from "../kyc/decision";
+import { notify } from "../notifications/notify";
+import { copyForApproval } from "./approved-copy";
+import { saveColumns } from "./change-listing";
+import { lockProperty } from "./lock-property";
+import { readListing } from "./read-listing";
+import type { StoredListing } from "./read-listing";
+
+export function decideListing({ db, clock }: Deps, { staffId, id, version, reason }: Decision) {
+  return db.transaction().execute(async (tx) => {
+    const { ownerId } = await lockProperty(tx, id);
+    const listing = await readListing(tx, id);
+    const now = clock.now();
+    const { action, columns, notice } = reason ? rejection(listing, reason) : approval(listing);
+    await logStaffAction(tx, { staffId, action, subjectId: id, concerns: [ownerId], reason }, now);
+    assertStillAsRead(
+      { waiting: listing.status === "in_review", version: listing.version },
+      version,
+    );
+
+    await saveColumns(tx, listing, columns);
+    const link = `/host/properties/${id}`;
+    await notify(tx, { ...notice, userId: ownerId, link, topic: "hosting", email: true }, now);
+  });
+}
+
+function approval(listing: StoredListing) {
+  const { name, staysPaused } = listing;
+  return {
+    action: "Approved the listing",
+    columns: {
+      status: staysPaused ? "paused" : "approved",
+      rejectReason: null,
+      approvedCopy: JSON.stringify(copyForApproval(listing)),
+    },
+    notice: {
+      type: "listing_approved",
+      title: `${name} is approved`,
+      body: staysPaused
+        ? "It stays paused until you resume it."
+        : "Guests can now find and book it.",
+    },
+  } as const;
+}
+
+function rejection({ name }: StoredListing, reason: string) {
+  return {
+    action: "Rejected the listing",
+    columns: { status: "rejected", rejectReason: reason },
+    notice: { type: "listing_rejected", title: `${name} needs changes`, body: reason },
+  } as const;
+}

@@ -1,0 +1,24 @@
+import { DatabaseFailure } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict } from "../../platform/errors";
+import { lockOwnProperty } from "./lock-property";
+import { removeAllPhotos } from "./photos";
+import type { OwnListing } from "./read-listing";
+
+const foreignKeyViolation = "23503";
+
+export function deleteDraft({ db }: Deps, { ownerId, id }: OwnListing) {
+  return db.transaction().execute(async (tx) => {
+    const { status } = await lockOwnProperty(tx, ownerId, id);
+    if (status !== "draft") throw conflict("not_draft", "Only a draft can be deleted.");
+    await removeAllPhotos(tx, [id]);
+    await tx.deleteFrom("properties").where("id", "=", id).execute().catch(refuseIfInUse);
+  });
+}
+
+function refuseIfInUse(error: unknown): never {
+  if (error instanceof DatabaseFailure && error.code === foreignKeyViolation) {
+    throw conflict("in_use", "This draft has entries on its calendar, so it can't be deleted.");
+  }
+  throw error;
+}

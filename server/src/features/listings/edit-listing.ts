@@ -1,0 +1,86 @@
+import { isDeepStrictEqual } from "node:util";
+import type { ListingEdit } from "@amrai/core/contract/listings";
+import { changedReviewedFields } from "@amrai/core/listing";
+import { tooManyIncluded } from "@amrai/core/listing-fields";
+import type { Deps } from "../../platform/deps";
+import { invalid } from "../../platform/errors";
+import { spend } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { lockAccount } from "../kyc/lock-account";
+import { grantRole } from "../accounts/roles";
+import { approximatePosition } from "./approximate-position";
+import { backToReview, changeListing, saveColumns } from "./change-listing";
+import type { Columns } from "./change-listing";
+import { readListing } from "./read-listing";
+import type { OwnListing, StoredListing } from "./read-listing";
+
+const newListings: RateLimit = {
+  name: "new-listings",
+  most: 250,
+  minutes: 24 * 60,
+  message: "You have started many listings today. Try again tomorrow.",
+};
+
+export async function createListing(deps: Deps, ownerId: string, edit: ListingEdit) {
+  await spend(deps, newListings, ownerId);
+  return deps.db.transaction().execute(async (tx) => {
+    await lockAccount(tx, ownerId);
+    await grantRole(tx, ownerId, "owner");
+    const now = deps.clock.now();
+    const { id } = await tx
+      .insertInto("properties")
+      .values({ ownerId, createdAt: now })
+      .returning("id")
+      .executeTakeFirstOrThrow();
+    const draft = await readListing(tx, id);
+    return saveColumns(tx, draft, editedColumns(draft, edit, now));
+  });
+}
+
+export const editListing = (deps: Deps, own: OwnListing, edit: ListingEdit) =>
+  changeListing(deps, own, (listing, now) => editedColumns(listing, edit, now));
+
+function editedColumns(listing: StoredListing, edit: ListingEdit, now: Date): Columns | undefined {
+  const edited = { ...listing, ...edit };
+  if (isDeepStrictEqual(edited, listing)) return undefined;
+  refuseRepeats("slots", edited.slots);
+  refuseRepeats("addOns", edited.addOns);
+  return {
+    ...edit,
+    ...positionColumns(listing, edit),
+    ...(changedReviewedFields(listing, edit).length > 0 && backToReview(listing, now)),
+    baseGuests: includedGuests(edited, edit),
+    slots: JSON.stringify(edited.slots),
+    addOns: JSON.stringify(edited.addOns),
+    partyRules: edited.partyRules && JSON.stringify(edited.partyRules),
+  };
+}
+
+function includedGuests({ baseGuests, maxGuests }: StoredListing, edit: ListingEdit) {
+  if (edit.baseGuests !== undefined && baseGuests > maxGuests) {
+    throw invalid(
+      "baseGuests",
+      maxGuests > 0 ? tooManyIncluded(maxGuests) : "First say how many guests you have room for.",
+    );
+  }
+  // When there is less room than the price includes, including fewer changes nobody's price.
+  return Math.min(baseGuests, maxGuests);
+}
+
+function positionColumns(
+  { approxLat, approxLng }: StoredListing,
+  { lat, lng }: ListingEdit,
+): Columns {
+  if (lat === undefined && lng === undefined) return {};
+  if (lat === undefined || lng === undefined)
+    throw invalid("lat", "Give the latitude and longitude together.");
+  const shown = approximatePosition({ lat, lng }, { lat: approxLat, lng: approxLng });
+  return { approxLat: shown.lat, approxLng: shown.lng };
+}
+
+function refuseRepeats(field: string, offers: { id: string; name: string }[]) {
+  const ids = new Set(offers.map(({ id }) => id));
+  const names = new Set(offers.map(({ name }) => name.toLowerCase()));
+  if (ids.size < offers.length) throw invalid(field, "Each one needs an id of its own.");
+  if (names.size < offers.length) throw invalid(field, "You already have one with that name.");
+}

@@ -1,0 +1,14 @@
+import { holdsApproval } from "@amrai/core/listing";
+import type { Deps } from "../../platform/deps";
+import { conflict } from "../../platform/errors";
+import { changeListing } from "./change-listing";
+import type { OwnListing } from "./read-listing";
+
+export const setPaused = (deps: Deps, own: OwnListing, paused: boolean) =>
+  changeListing(deps, own, (listing) => {
+    if (!holdsApproval(listing.status)) {
+      throw conflict("not_approved", "Only an approved listing can be paused or resumed.");
+    }
+    const status = paused ? "paused" : "approved";
+    return status === listing.status ? undefined : { status, staysPaused: paused };
+  });

@@ -1,0 +1,120 @@
+import { isDeepStrictEqual } from "node:util";
+import { awaitsSubmission, photoCount } from "@amrai/core/listing";
+import { sql } from "kysely";
+import type { Db, Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict, notFound, Refusal } from "../../platform/errors";
+import { spend } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { lockAccount } from "../kyc/lock-account";
+import type { StoredPhoto } from "../media/present-photo";
+import { removePhotos } from "../media/remove-files";
+import { storePhoto } from "../media/store-photo";
+import { backToReview, changeListing } from "./change-listing";
+import type { Columns } from "./change-listing";
+import { readOwnListing } from "./read-listing";
+import type { OwnListing, StoredListing } from "./read-listing";
+
+const uploads: RateLimit = {
+  name: "photo-uploads",
+  most: 600,
+  minutes: 60,
+  message: "You have added many photos in a short time. Try again in an hour.",
+};
+
+export async function addPhoto(deps: Deps, own: OwnListing, file: Buffer, uploadKey?: string) {
+  await readOwnListing(deps.db, own);
+  await spend(deps, uploads, own.ownerId);
+  const photo = await storePhoto(deps, file);
+  try {
+    return await attachPhoto(deps, own, photo, uploadKey);
+  } catch (error) {
+    // After any other failure the row may have been committed, so its files must stay.
+    if (error instanceof Refusal) await removePhotos(deps.db, [photo.id]);
+    throw error;
+  }
+}
+
+export const removePhoto = (deps: Deps, own: OwnListing, photoId: string) =>
+  changeListing(deps, own, async (listing, now, tx) => {
+    const kept = listing.photos.filter(({ id }) => id !== photoId);
+    if (kept.length === listing.photos.length) throw notFound("photo");
+    if (kept.length < photoCount.min && !awaitsSubmission(listing.status)) {
+      throw conflict(
+        "too_few_photos",
+        `A listing needs ${photoCount.min} photos. Add another before you remove this one.`,
+      );
+    }
+    await tx.deleteFrom("photos").where("id", "=", photoId).execute();
+    await removePhotos(tx, [photoId]);
+    return arrange(tx, listing, kept, now);
+  });
+
+export const orderPhotos = (deps: Deps, own: OwnListing, photoIds: string[]) =>
+  changeListing(deps, own, (listing, now, tx) => {
+    const ordered = photoIds.flatMap((id) => listing.photos.filter((photo) => photo.id === id));
+    // A photo that has arrived since the owner looked keeps its place at the end.
+    const photos = [...new Set([...ordered, ...listing.photos])];
+    return isDeepStrictEqual(photos, listing.photos)
+      ? undefined
+      : arrange(tx, listing, photos, now);
+  });
+
+export async function removeAllPhotos(tx: Tx, propertyIds: string[]) {
+  const photos = await tx
+    .deleteFrom("photos")
+    .where(sql<boolean>`property_id = any(${propertyIds})`)
+    .returning("id")
+    .execute();
+  await removePhotos(
+    tx,
+    photos.map(({ id }) => id),
+  );
+}
+
+function attachPhoto(deps: Deps, own: OwnListing, photo: StoredPhoto, uploadKey?: string) {
+  return changeListing(deps, own, async (listing, now, tx) => {
+    await lockAccount(tx, own.ownerId);
+    if (uploadKey && (await hasUpload(tx, own.id, uploadKey))) {
+      await removePhotos(tx, [photo.id]);
+      return undefined;
+    }
+    const position = listing.photos.length;
+    if (position >= photoCount.max) {
+      throw conflict("too_many_photos", `A listing has at most ${photoCount.max} photos.`);
+    }
+    await tx
+      .insertInto("photos")
+      .values({ ...photo, propertyId: own.id, position, uploadKey })
+      .execute();
+    return arrange(tx, listing, [...listing.photos, photo], now);
+  });
+}
+
+function hasUpload(db: Db, propertyId: string, uploadKey: string) {
+  return db
+    .selectFrom("photos")
+    .select("id")
+    .where("propertyId", "=", propertyId)
+    .where("uploadKey", "=", uploadKey)
+    .executeTakeFirst();
+}
+
+async function arrange(
+  tx: Tx,
+  listing: StoredListing,
+  photos: StoredPhoto[],
+  now: Date,
+): Promise<Columns> {
+  await tx
+    .updateTable("photos")
+    .set({ position: sql`array_position(${photos.map(({ id }) => id)}::uuid[], id) - 1` })
+    .where("propertyId", "=", listing.id)
+    .execute();
+  const [cover] = photos;
+  return {
+    coverPhotoId: cover?.id ?? null,
+    coverPlaceholder: cover?.placeholder ?? "",
+    ...backToReview(listing, now),
+  };
+}

@@ -1,0 +1,63 @@
+import { awaitsSubmission, reviewedFields } from "@amrai/core/listing";
+import { unfinishedSteps } from "@amrai/core/listing-fields";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { Db } from "../../platform/database";
+import { notFound } from "../../platform/errors";
+import { statement } from "../../platform/statement";
+import { presentPhoto } from "../media/present-photo";
+import { coverOf } from "./cover";
+import { termColumns } from "./lock-property";
+
+export type StoredListing = Awaited<ReturnType<typeof readListing>>;
+
+/** A listing as its owner asks for it. */
+export interface OwnListing {
+  ownerId: string;
+  id: string;
+}
+
+/** The whole listing, private parts included: for its owner and for reviewers. */
+export async function readListing(db: Db, id: string) {
+  const [row] = await selectListing(db, { id });
+  if (!row) throw notFound("property");
+  return {
+    ...row,
+    cover: coverOf(row),
+    photos: row.photos.map(presentPhoto),
+    // No edit can leave a listing unfinished once it has been submitted.
+    unfinishedSteps: awaitsSubmission(row.status) ? unfinishedSteps(row) : [],
+  };
+}
+
+export async function readOwnListing(db: Db, { ownerId, id }: OwnListing) {
+  const listing = await readListing(db, id);
+  if (listing.ownerId !== ownerId) throw notFound("property");
+  return listing;
+}
+
+const selectListing = statement<{ id: string }>()((db, arg) =>
+  db
+    .selectFrom("properties")
+    .select([...new Set([...termColumns, ...reviewedFields])])
+    .select(["type", "directions", "contactPhone", "bedrooms", "bathrooms", "amenities", "rules"])
+    .select([
+      "approxLat",
+      "approxLng",
+      "coverPhotoId",
+      "coverPlaceholder",
+      "ratingAvg",
+      "ratingCount",
+    ])
+    .select(["version", "submittedAt", "rejectReason", "approvedCopy"])
+    .select(["staysPaused", "suspendedFrom", "suspensionReason"])
+    .select((eb) =>
+      jsonArrayFrom(
+        eb
+          .selectFrom("photos")
+          .select(["photos.id", "placeholder"])
+          .whereRef("propertyId", "=", "properties.id")
+          .orderBy("position"),
+      ).as("photos"),
+    )
+    .where("id", "=", arg("id")),
+);

@@ -1,0 +1,25 @@
+import { awaitsSubmission } from "@amrai/core/listing";
+import { wizardStepNames } from "@amrai/core/listing-fields";
+import type { Deps } from "../../platform/deps";
+import { conflict } from "../../platform/errors";
+import { isKycVerified } from "../kyc/read-kyc";
+import { changeListing } from "./change-listing";
+import type { OwnListing } from "./read-listing";
+
+export const submitListing = (deps: Deps, own: OwnListing) =>
+  changeListing(deps, own, async ({ status, unfinishedSteps }, now, tx) => {
+    if (status === "in_review") return undefined;
+    if (!awaitsSubmission(status))
+      throw conflict("already_reviewed", "This listing has already been reviewed.");
+    if (unfinishedSteps.length > 0) {
+      const steps = unfinishedSteps.map((step) => wizardStepNames[step]).join(", ");
+      throw conflict("unfinished", `Finish these steps first: ${steps}.`);
+    }
+    if (!(await isKycVerified(tx, own.ownerId))) {
+      throw conflict(
+        "kyc_required",
+        "Complete your KYC first. You can submit this listing once it is verified.",
+      );
+    }
+    return { status: "in_review", submittedAt: now };
+  });
