@@ -1,3 +1,16 @@
+import { findNearestDates, searchProperties, suggestPlaces } from "@amrai/core/contract/search";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import { findProperties } from "./find-properties";
+import { nearestDates } from "./nearest-dates";
+import { suggest } from "./places/suggest";
+import { propertyPageRoutes } from "./property-page/routes";
 
-export const search: Feature = {};
+export const search: Feature = {
+  routes: [
+    serve(searchProperties, (deps, { query }) => findProperties(deps, query)),
+    serve(findNearestDates, (deps, { query }) => nearestDates(deps, query)),
+    serve(suggestPlaces, (deps, { query }) => suggest(deps, query.text)),
+    ...propertyPageRoutes,
+  ],
+};

@@ -1,0 +1,32 @@
+import type { Paise } from "./money";
+
+export const searchKinds = ["overnight", "day"] as const;
+export type SearchKind = (typeof searchKinds)[number];
+
+export const sortNames = {
+  recommended: "Recommended",
+  price_low: "Lowest price",
+  price_high: "Highest price",
+  rating: "Best rated",
+  distance: "Nearest",
+} as const;
+
+export type Sort = keyof typeof sortNames;
+export const sorts = Object.keys(sortNames) as Sort[];
+
+/** What a guest can ask of a listing's party rules. */
+export const partyNeedNames = {
+  music: "Music",
+  alcohol: "Alcohol",
+  nonVegetarian: "Non-vegetarian food",
+  outsideCaterers: "Outside caterers",
+  pets: "Pets",
+  noDeposit: "No deposit",
+} as const;
+
+export type PartyNeed = keyof typeof partyNeedNames;
+export const partyNeeds = Object.keys(partyNeedNames) as PartyNeed[];
+
+/** The price that a listing, or one of its slots, shows before dates are chosen. */
+export const fromPrice = (rates: { weekdayPrice: Paise; weekendPrice: Paise }): Paise =>
+  Math.min(rates.weekdayPrice, rates.weekendPrice);

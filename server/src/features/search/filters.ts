@@ -1,0 +1,33 @@
+import type { Search } from "@amrai/core/contract/search";
+import type { ClockTime } from "@amrai/core/dates";
+import type { Listing } from "./catalogue/listing";
+import { amenityBits, hasAll, partyBits } from "./catalogue/traits";
+
+/** A cut-off up to this hour belongs to the night before. */
+const endOfNight: ClockTime = "09:00";
+
+/** Gives the test for every filter that holds whatever the dates and the party. */
+export function listingFilter(search: Search): (listing: Listing) => boolean {
+  const { bedrooms = 0, instantBook, types, occasion, partyNeeds = [], musicUntil } = search;
+  const amenities = amenityBits(search.amenities ?? []);
+  const party = partyBits(occasion ? [occasion, ...partyNeeds] : partyNeeds);
+  const [west = -180, south = -90, east = 180, north = 90] =
+    search.bounds?.split(",").map(Number) ?? [];
+
+  return (listing) =>
+    (search.kind !== "day" || listing.slots.length > 0) &&
+    hasAll(listing.amenityBits, amenities) &&
+    hasAll(listing.partyBits, party) &&
+    listing.bedrooms >= bedrooms &&
+    (!instantBook || listing.instantBook) &&
+    (!types || types.includes(listing.type)) &&
+    (!musicUntil || playsUntil(listing.musicUntil, musicUntil)) &&
+    (!search.bounds ||
+      (listing.lng >= west && listing.lng <= east && listing.lat >= south && listing.lat <= north));
+}
+
+function playsUntil(cutOff: ClockTime | null, wanted: ClockTime) {
+  if (cutOff === null) return false;
+  const pastMidnight = cutOff <= endOfNight;
+  return pastMidnight === wanted <= endOfNight ? cutOff >= wanted : pastMidnight;
+}

@@ -1,0 +1,86 @@
+import { sql } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { statement } from "../../platform/statement";
+import { taken } from "../calendar/occupancy";
+import type { Candidate } from "./candidates";
+import { Outdated } from "./catalogue/catalogue";
+import { isOutdated, noVersion } from "./catalogue/version";
+import type { Version } from "./catalogue/version";
+import { take } from "./take";
+
+const mostAtOnce = 4000;
+/** Asking about a few more than should be needed usually saves a second statement. */
+const margin = 1.5;
+
+/** The first free candidate of each group, in their order, until `wanted` of them count. */
+export async function firstFree(
+  deps: Deps,
+  candidates: Iterator<Candidate>,
+  {
+    wanted,
+    version = noVersion,
+    groupOf = ({ id }) => id,
+    counts = () => true,
+  }: {
+    wanted: number;
+    version?: Version;
+    groupOf?: (candidate: Candidate) => unknown;
+    counts?: (candidate: Candidate) => boolean;
+  },
+): Promise<Candidate[]> {
+  const found: Candidate[] = [];
+  const groups = new Set<unknown>();
+  for (let asked = 0; ;) {
+    const askedForEach = (asked + 1) / (found.length + 1);
+    const size = Math.min(mostAtOnce, Math.ceil((wanted - found.length) * askedForEach * margin));
+    const batch = take(candidates, size);
+    // One check is enough: any later edit was committed after the request began.
+    for (const candidate of await freeAmong(deps, batch, asked === 0 ? version : noVersion)) {
+      if (groups.has(groupOf(candidate))) continue;
+      groups.add(groupOf(candidate));
+      if (counts(candidate) && found.push(candidate) === wanted) return found;
+    }
+    if (batch.length < size) return found;
+    asked += size;
+  }
+}
+
+async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Version) {
+  const [ids, starts, ends]: [string[], number[], number[]] = [[], [], []];
+  for (const { id, offer } of batch) {
+    if (!offer.stay) break;
+    ids.push(id);
+    starts.push(offer.stay.startsAt.getTime() / 1000);
+    ends.push(offer.stay.endsAt.getTime() / 1000);
+  }
+  const [answer] = await askWhichAreTaken(db, {
+    ids: ids.join(),
+    starts: starts.join(),
+    ends: ends.join(),
+    now: clock.now(),
+    ...version,
+  });
+  if (!answer || answer.outdated) throw new Outdated();
+  const takenNumbers = new Set(answer.taken);
+  return batch.filter((_, index) => !takenNumbers.has(index + 1));
+}
+
+type Lists = Record<"ids" | "starts" | "ends", string>;
+
+const askWhichAreTaken = statement<Lists & Version & { now: Date }>()(
+  (_, arg) => sql<{ outdated: boolean | null; taken: number[] }>`
+    select ${isOutdated(arg)} as outdated, to_json(array(
+      select number
+      from unnest(
+        string_to_array(${arg("ids")}, ',')::uuid[],
+        string_to_array(${arg("starts")}, ',')::bigint[],
+        string_to_array(${arg("ends")}, ',')::bigint[]
+      ) with ordinality as asked (id, starts, ends, number)
+      where ${taken({
+        propertyId: sql`asked.id`,
+        startsAt: sql`to_timestamp(asked.starts)`,
+        endsAt: sql`to_timestamp(asked.ends)`,
+        now: arg("now"),
+      })}
+    )) as taken`,
+);

@@ -1,0 +1,83 @@
+import SearchableMap from "minisearch/SearchableMap";
+import type { Listing, Locality } from "../catalogue/listing";
+import { Shelf } from "../catalogue/shelf";
+import { cities, reaches } from "./cities";
+import { otherNames } from "./other-names";
+import { Place } from "./place";
+import { keyOf, wordsOf } from "./spelling";
+
+/** The listings on sale, filed under their places and under the words of their names. */
+export class Gazetteer {
+  readonly everywhere = new Place("India");
+  readonly places = new SearchableMap<Place>();
+  readonly nameWords = new SearchableMap<Set<Listing>>();
+  private readonly listings = new Map<string, Listing>();
+  private readonly filings = new WeakMap<Locality, [state: Place, ...others: Place[]]>();
+  readonly cities: Place[];
+
+  constructor() {
+    for (const [name, others] of Object.entries(otherNames)) {
+      for (const other of others) this.places.set(keyOf(wordsOf(other)), this.placeNamed(name));
+    }
+    this.cities = cities.map((city) => Object.assign(this.placeNamed(city.name), { city }));
+  }
+
+  add(listing: Listing) {
+    this.listings.set(listing.id, listing);
+    this.file(listing, true);
+  }
+
+  remove(id: string) {
+    const listing = this.listings.get(id);
+    this.listings.delete(id);
+    if (listing) this.file(listing, false);
+  }
+
+  holds(place: Place, listing: Listing) {
+    if (place === this.everywhere || (place.city && reaches(place.city, listing))) return true;
+    return this.filingOf(listing.locality).includes(place);
+  }
+
+  /** A place's listings in the order of that name. */
+  sorted(place: Place, order: string, rankOf: (listing: Listing) => number) {
+    let shelf = place.shelves.get(order);
+    if (!shelf) {
+      const held = [...this.listings.values()].filter((listing) => this.holds(place, listing));
+      shelf = new Shelf(held, rankOf);
+      place.shelves.set(order, shelf);
+    }
+    return shelf.read();
+  }
+
+  private file(listing: Listing, present: boolean) {
+    const filing = this.filingOf(listing.locality);
+    const near = this.cities.filter(({ city }) => city && reaches(city, listing));
+    for (const place of new Set([this.everywhere, ...filing, ...near])) {
+      place.note(listing, filing[0], present);
+    }
+    for (const key of wordsOf(listing.name).map((word) => keyOf([word]))) {
+      const named = this.nameWords.fetch(key, () => new Set());
+      if (present) named.add(listing);
+      else named.delete(listing);
+      if (named.size === 0) this.nameWords.delete(key);
+    }
+  }
+
+  private filingOf(locality: Locality) {
+    let filing = this.filings.get(locality);
+    if (!filing) {
+      const under = (kind: keyof Locality) => {
+        const place = this.placeNamed(locality[kind]);
+        place.filedAs.add(kind);
+        return place;
+      };
+      filing = [under("state"), under("district"), under("town"), under("pin")];
+      this.filings.set(locality, filing);
+    }
+    return filing;
+  }
+
+  private placeNamed(name: string) {
+    return this.places.fetch(keyOf(wordsOf(name)), () => new Place(name));
+  }
+}

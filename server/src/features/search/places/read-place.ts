@@ -1,0 +1,64 @@
+import type { Listing } from "../catalogue/listing";
+import type { Gazetteer } from "./gazetteer";
+import { namedLike } from "./named-like";
+import type { Place } from "./place";
+import { closestTo, keyOf, wordsOf } from "./spelling";
+
+/** What a typed text means: the listings that lie in all of `places`, or those that it names. */
+export interface Where {
+  name: string | null;
+  places: Place[];
+  named?: Listing[];
+}
+
+const fillers = new Set(wordsOf("in at near around district india farmhouse farmhouses"));
+const shortestBeginning = 3;
+
+/** Takes the first reading that fits: places, a property's name, then the same with mistakes. */
+export function readPlace(gazetteer: Gazetteer, text = ""): Where {
+  const words = wordsOf(text);
+  const asName = (loosely: boolean) => {
+    const telling = words.filter((word) => !fillers.has(word));
+    const named = [...namedLike(gazetteer, telling, loosely)];
+    return named.length > 0 ? { name: text, places: [], named } : undefined;
+  };
+  return (
+    asPlaces(words, (key) => gazetteer.places.get(key)) ??
+    asName(false) ??
+    asPlaces(words, (key) => likeliestPlace(gazetteer, key)) ??
+    asName(true) ?? { name: null, places: [], named: [] }
+  );
+}
+
+/** Splits the words into names of places, longest first: "Navi Mumbai, Maharashtra" is two. */
+function asPlaces(words: string[], find: (key: string) => Place | undefined): Where | undefined {
+  const places = new Set<Place>();
+  for (let start = 0; start < words.length;) {
+    const found = longestName(words.slice(start), find);
+    if (found) places.add(found.place);
+    else if (!fillers.has(words[start] ?? "")) return undefined;
+    start += found?.length ?? 1;
+  }
+  return { name: [...places].map(({ name }) => name).join(", ") || "India", places: [...places] };
+}
+
+const mostWordsInAName = 6;
+
+function longestName(words: string[], find: (key: string) => Place | undefined) {
+  for (let length = Math.min(words.length, mostWordsInAName); length > 0; length--) {
+    const run = words.slice(0, length);
+    const place = run.every((word) => fillers.has(word)) ? undefined : find(keyOf(run));
+    if (place) return { place, length };
+  }
+  return undefined;
+}
+
+function likeliestPlace({ places }: Gazetteer, key: string) {
+  const largest = (some: Place[]) => some.sort((a, b) => b.count - a.count)[0];
+  const begun = key.length < shortestBeginning ? [] : [...places.atPrefix(key).values()];
+  return (
+    places.get(key) ??
+    largest(begun.filter((place) => place.count > 0 && place.kind !== "pin")) ??
+    largest(closestTo(places, key))
+  );
+}

@@ -1,0 +1,42 @@
+import type { PropertyCard } from "@amrai/core/contract/search";
+import { perHead } from "@amrai/core/pricing";
+import { fromPrice } from "@amrai/core/search";
+import type { SearchKind } from "@amrai/core/search";
+import { coverOf } from "../listings/cover";
+import type { Candidate } from "./candidates";
+import { kmFrom } from "./places/cities";
+import type { City } from "./places/cities";
+
+export function presentCard(
+  { listing, offer: { stay, total, price } }: Candidate,
+  kind: SearchKind | undefined,
+  city: City | undefined,
+): PropertyCard {
+  const rooms = kind === "day" ? listing.slots : [listing];
+  return {
+    id: listing.id,
+    name: listing.name,
+    type: listing.type,
+    town: listing.locality.town,
+    state: listing.locality.state,
+    cover: coverOf(listing),
+    bedrooms: listing.bedrooms,
+    maxGuests: stay?.slot?.maxGuests ?? Math.max(...rooms.map(({ maxGuests }) => maxGuests)),
+    instantBook: listing.instantBook,
+    ratingAvg: listing.ratingAvg,
+    ratingCount: listing.ratingCount,
+    fromPrice: stay ? fromPrice(stay.slot ?? listing) : price,
+    approxLat: listing.lat,
+    approxLng: listing.lng,
+    distance: city ? { km: Math.round(kmFrom(city, listing)), from: city.name } : null,
+    stay: stay && {
+      checkIn: stay.checkIn,
+      checkOut: stay.checkOut,
+      slotId: stay.slot?.id ?? null,
+      slotName: stay.slot?.name ?? null,
+      total,
+      perNight: Math.round(price),
+      perHead: perHead(total, stay),
+    },
+  };
+}

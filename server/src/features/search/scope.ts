@@ -1,0 +1,31 @@
+import type { Search } from "@amrai/core/contract/search";
+import type { Listing } from "./catalogue/listing";
+import { Shelf } from "./catalogue/shelf";
+import { listingFilter } from "./filters";
+import type { Gazetteer } from "./places/gazetteer";
+import { readPlace } from "./places/read-place";
+import { rankingFor } from "./ranking";
+
+export type Scope = ReturnType<typeof scopeOf>;
+
+/** The part of a search that needs no dates: the shelf to walk, its order, and what to keep. */
+export function scopeOf(gazetteer: Gazetteer, search: Search) {
+  const { sort = "recommended", kind = "overnight" } = search;
+  const { name, places, named } = readPlace(gazetteer, search.place);
+  // A city leads, since ranks are measured from it; otherwise the shortest shelf does.
+  const [main = gazetteer.everywhere, ...others] = places.sort(
+    (a, b) => Number(!a.city) - Number(!b.city) || a.count - b.count,
+  );
+  const ranking = rankingFor(sort, kind, main.city);
+  const filter = listingFilter(search);
+  return {
+    placeName: name,
+    city: main.city,
+    ranking,
+    shelf: named
+      ? new Shelf(named, ranking.best).read()
+      : gazetteer.sorted(main, `${sort} ${kind}`, ranking.best),
+    passes: (listing: Listing) =>
+      filter(listing) && others.every((place) => gazetteer.holds(place, listing)),
+  };
+}

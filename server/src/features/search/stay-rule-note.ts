@@ -1,0 +1,29 @@
+import type { IsoDate } from "@amrai/core/dates";
+import { stayRuleProblem } from "@amrai/core/stay-rules";
+import type { Deps } from "../../platform/deps";
+import type { Candidate } from "./candidates";
+import type { Listing } from "./catalogue/listing";
+import { firstFree } from "./first-free";
+import type { Offer } from "./offers";
+
+const mostCounted = 10;
+
+export const brokenRule = ({ stayRules }: Listing, { stay }: Offer, today: IsoDate) =>
+  stayRules && stay && stayRuleProblem(stayRules, stay, today);
+
+/** Says how many free listings are missing only because of their stay rules, and gives one's rule. */
+export async function stayRuleNote(deps: Deps, ruledOut: Candidate[], today: IsoDate) {
+  const missing = ruledOut.filter(({ listing, offers }) =>
+    offers.every((offer) => brokenRule(listing, offer, today)),
+  );
+  if (missing.length === 0) return null;
+  const free = await firstFree(deps, missing.values(), { wanted: mostCounted });
+  const [first] = free;
+  const rule = first && brokenRule(first.listing, first.offer, today);
+  if (!first || !rule) return null;
+
+  const { name } = first.listing;
+  if (free.length === 1) return `${name} is free, but has a stay rule. ${rule.message}`;
+  const count = free.length === mostCounted ? `At least ${mostCounted}` : free.length;
+  return `${count} places are free but have stay rules, such as ${name}. ${rule.message}`;
+}
