@@ -1,0 +1,41 @@
+import { maxWishlistItems } from "@amrai/core/contract/wishlist";
+import type { Deps } from "../../platform/deps";
+import { conflict, notFound, signedOut } from "../../platform/errors";
+import { readSavedIds, shownStatuses } from "./read-wishlist";
+
+export function save({ db, clock }: Deps, userId: string, propertyId: string) {
+  return db.transaction().execute(async (tx) => {
+    await tx
+      .selectFrom("properties")
+      .select("id")
+      .where("id", "=", propertyId)
+      .where("status", "in", shownStatuses)
+      .executeTakeFirstOrThrow(() => notFound("property"));
+    // The lock keeps the count true, and keeps a save from outliving the account's deletion.
+    await tx
+      .selectFrom("users")
+      .select("id")
+      .where("id", "=", userId)
+      .where("deletedAt", "is", null)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(signedOut);
+
+    const { ids } = await readSavedIds({ db: tx }, userId);
+    if (ids.length >= maxWishlistItems && !ids.includes(propertyId)) {
+      const message = `A wishlist holds ${maxWishlistItems} places. Remove one to save another.`;
+      throw conflict("wishlist_full", message);
+    }
+    await tx
+      .insertInto("wishlistItems")
+      .values({ userId, propertyId, createdAt: clock.now() })
+      .onConflict((clash) => clash.doNothing())
+      .execute();
+  });
+}
+
+export const unsave = ({ db }: Deps, userId: string, propertyId: string) =>
+  db
+    .deleteFrom("wishlistItems")
+    .where("userId", "=", userId)
+    .where("propertyId", "=", propertyId)
+    .execute();
