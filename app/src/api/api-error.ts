@@ -1,0 +1,45 @@
+import type { ErrorReply } from "@amrai/core/contract/route";
+import type { FieldErrors } from "@amrai/core/schema";
+
+/** A request that did not succeed. Its message is fit to show. */
+export class ApiError extends Error {
+  readonly code: string;
+  readonly fields: FieldErrors;
+
+  constructor(
+    /** 0 when no reply came. */
+    readonly status: number,
+    { code, message, fields = {} }: ErrorReply["error"],
+  ) {
+    super(message);
+    this.code = code;
+    this.fields = fields;
+  }
+
+  /** Whether the same request could succeed later. */
+  get isTemporary(): boolean {
+    return this.status === 0 || this.status === 429 || this.status >= 500;
+  }
+}
+
+const unexplained = "Something went wrong. Try again.";
+
+export const messageOf = (error: unknown): string =>
+  error instanceof ApiError ? error.message : unexplained;
+
+export const unreachable = (): ApiError =>
+  new ApiError(0, {
+    code: "unreachable",
+    message: "We can’t reach Amrai. Check your connection and try again.",
+  });
+
+/** A proxy in front of the API answers with a page of its own, so the body may be anything. */
+export function refusal(status: number, body: string): ApiError {
+  try {
+    const { error } = JSON.parse(body) as Partial<ErrorReply>;
+    if (error?.message) return new ApiError(status, error);
+  } catch {
+    // Explained below, like any other body that is not ours.
+  }
+  return new ApiError(status, { code: "unexplained", message: unexplained });
+}

@@ -1,0 +1,116 @@
+import type { Page, ReplyOf, Route } from "@amrai/core/contract/route";
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from "@tanstack/react-query";
+import type { InfiniteData, UseMutationOptions, UseQueryOptions } from "@tanstack/react-query";
+import { useCallback } from "react";
+import { useIsShown } from "../navigation/shown";
+import { toast } from "../ui/toast";
+import { messageOf } from "./api-error";
+import type { ApiError } from "./api-error";
+import { api } from "./client";
+import type { AnyInput, InputArgs, InputOf } from "./client";
+import { queryClient } from "./query-client";
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Saved on the device for this account, to open with no signal. */
+  keepOffline?: boolean;
+  /** Shows the last answer while one for a changed input loads. */
+  keepPrevious?: boolean;
+  staleTime?: number;
+}
+
+type QueryOptions<T> = ReadOptions &
+  Pick<UseQueryOptions<T, ApiError>, "refetchInterval" | "placeholderData" | "gcTime">;
+
+/** Without an input, the key matches every query of the route. */
+export const keyOf = <R extends Route>(route: R, input?: InputOf<R>): unknown[] =>
+  input && Object.keys(input).length > 0 ? [route.path, input] : [route.path];
+
+/** Loads these routes again (by default, all of them): now if on show, and otherwise when next shown. */
+export const refresh = (routes?: readonly Route[]): Promise<void> =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => routes?.some(({ path }) => path === queryKey[0]) ?? true,
+  });
+
+/** Reads a route, and again whenever its screen comes back into view. A null input waits. */
+export function useApiQuery<R extends Route>(
+  route: R,
+  ...[input, options]:
+    | InputArgs<R, QueryOptions<ReplyOf<R>>>
+    | [input: InputOf<R> | null, options?: QueryOptions<ReplyOf<R>>]
+) {
+  return useQuery<ReplyOf<R>, ApiError>({
+    queryKey: keyOf(route, input ?? undefined),
+    queryFn: input === null ? skipToken : ({ signal }) => call(route, input, signal),
+    ...useReadOptions(options ?? {}),
+  });
+}
+
+/** Reads a list page by page. Its data is the first page's reply, with the items of all pages. */
+export function usePagedQuery<R extends Route>(
+  route: R,
+  ...[input, options]: InputArgs<R, ReadOptions & { refetchInterval?: number | false }>
+) {
+  type Reply = ReplyOf<R> & Pick<Page<unknown>, "nextCursor">;
+  const { query, ...rest }: AnyInput = input ?? {};
+  return useInfiniteQuery<Reply, ApiError, ReplyOf<R>, unknown[], string | null>({
+    queryKey: [route.path, input ?? {}, "pages"],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      call(route, { ...rest, query: { ...query, cursor } }, signal) as Promise<Reply>,
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: joinPages,
+    ...useReadOptions(options ?? {}),
+  });
+}
+
+interface WriteOptions<R extends Route, Undo> extends Pick<
+  UseMutationOptions<ReplyOf<R>, ApiError, InputOf<R>, Undo>,
+  "onMutate" | "onSuccess" | "onError" | "scope"
+> {
+  /** The reads that this changes. By default, all of them. */
+  refreshes?: readonly Route[];
+}
+
+/** Calls a route that changes something. `mutate` shows a failure as a toast; `mutateAsync` throws. */
+export function useApiMutation<R extends Route, Undo = unknown>(
+  route: R,
+  { refreshes, ...options }: WriteOptions<R, Undo> = {},
+) {
+  const { mutate, ...mutation } = useMutation({
+    mutationFn: (input: InputOf<R>) => call(route, input),
+    // A refusal often means that the screen was out of date, so it refreshes too.
+    onSettled: () => void refresh(refreshes),
+    ...options,
+  });
+  const mutateOrTell = useCallback(
+    (input: InputOf<R>, callbacks?: Parameters<typeof mutate>[1]) =>
+      mutate(input, { onError: (error) => toast.error(messageOf(error)), ...callbacks }),
+    [mutate],
+  );
+  return { ...mutation, mutate: mutateOrTell };
+}
+
+function useReadOptions<O extends ReadOptions>({ keepOffline, keepPrevious, ...rest }: O) {
+  return {
+    subscribed: useIsShown(),
+    meta: { keepOffline },
+    ...(keepOffline && { gcTime: Infinity }),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...rest,
+  };
+}
+
+function call<R extends Route>(route: R, input: unknown, signal?: AbortSignal) {
+  return api<Route>(route, input as InputOf<Route>, { signal }) as Promise<ReplyOf<R>>;
+}
+
+function joinPages<Reply>({ pages }: InfiniteData<Reply>) {
+  return { ...pages[0], items: pages.flatMap((page) => (page as Page<unknown>).items) } as Reply;
+}

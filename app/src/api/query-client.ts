@@ -1,0 +1,121 @@
+import { dayMs, minuteMs } from "@amrai/core/dates";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
+import type { InfiniteData } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  removeOldestQuery,
+} from "@tanstack/react-query-persist-client";
+import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import { ApiError } from "./api-error";
+import { useSession } from "./session";
+
+declare module "@tanstack/react-query" {
+  interface Register {
+    queryMeta: { keepOffline?: boolean };
+  }
+}
+
+/** A trip booked a year ahead still needs its directions on the day. */
+const savedForMs = 400 * dayMs;
+/** For each route, so that browsing many farmhouses never pushes out a trip. */
+const mostSavedReplies = 12;
+const mostSavedPages = 2;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      networkMode: "always",
+      refetchOnReconnect: true,
+      gcTime: 30 * minuteMs,
+      retry: (failures, error) => failures < 1 && error instanceof ApiError && error.status >= 500,
+    },
+    // A payment or a cancellation must fail now, and never wait to be sent later.
+    mutations: { networkMode: "always", gcTime: 0 },
+  },
+  queryCache: new QueryCache({
+    onError(error, query) {
+      // Saved data stands in while the server is silent, but not once it has said no.
+      if (error instanceof ApiError && !error.isTemporary) query.setState({ data: undefined });
+    },
+  }),
+});
+
+const persister = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: "amrai.replies",
+  throttleTime: 300,
+  serialize: (client) => JSON.stringify(trimmed(client)),
+  retry: removeOldestQuery,
+});
+
+const account = () => useSession.getState().user?.id ?? "nobody";
+
+export const restoreQueries = (): Promise<void> =>
+  persistQueryClientRestore({
+    queryClient,
+    persister,
+    buster: account(),
+    maxAge: savedForMs,
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  });
+
+/** Saves what is marked `keepOffline`, and starts afresh whenever the account changes. */
+export function keepQueriesSaved(): () => void {
+  const startSaving = () =>
+    persistQueryClientSubscribe({
+      queryClient,
+      persister,
+      buster: account(),
+      dehydrateOptions: {
+        // Also after a failed refresh, which is just when the saved copy is needed.
+        shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keepOffline && state.data),
+        shouldDehydrateMutation: () => false,
+      },
+    });
+
+  let stopSaving = startSaving();
+  const stopWatching = useSession.subscribe((now, before) => {
+    if (now.user?.id === before.user?.id) return;
+    stopSaving();
+    queryClient.getMutationCache().clear();
+    void queryClient.resetQueries();
+    stopSaving = startSaving();
+    void persister.persistClient({
+      buster: account(),
+      timestamp: Date.now(),
+      clientState: { queries: [], mutations: [] },
+    });
+  });
+  return () => {
+    stopSaving();
+    stopWatching();
+  };
+}
+
+function trimmed(client: PersistedClient): PersistedClient {
+  const counts = new Map<unknown, number>();
+  const queries = [...client.clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .filter(({ queryKey: [path] }) => {
+      const count = (counts.get(path) ?? 0) + 1;
+      counts.set(path, count);
+      return count <= mostSavedReplies;
+    })
+    .map((query) => {
+      const settled = { status: "success", error: null, fetchFailureReason: null } as const;
+      return {
+        ...query,
+        state: { ...query.state, ...settled, data: firstPages(query.state.data) },
+      };
+    });
+  return { ...client, clientState: { queries, mutations: [] } };
+}
+
+function firstPages(data: unknown) {
+  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
+  if (!pages || !pageParams) return data;
+  return { pages: pages.slice(0, mostSavedPages), pageParams: pageParams.slice(0, mostSavedPages) };
+}

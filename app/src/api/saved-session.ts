@@ -1,0 +1,29 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import type { TokenStore } from "../device/services";
+import { useSession } from "./session";
+import type { SessionState } from "./session";
+
+const key = "amrai.session";
+
+/** Restores the last session without asking the server, so that the app opens with no signal. */
+export async function restoreSession(tokenStore: TokenStore): Promise<void> {
+  const [token, saved] = await Promise.all([tokenStore.read(), AsyncStorage.getItem(key)]);
+  if (token && saved) useSession.setState({ ...(JSON.parse(saved) as SessionState), token });
+}
+
+export function keepSessionSaved(tokenStore: TokenStore): () => void {
+  async function save({ token, ...rest }: SessionState, before: SessionState) {
+    if (token) {
+      await AsyncStorage.setItem(key, JSON.stringify(rest));
+      if (token !== before.token) await tokenStore.write(token);
+    } else if (before.token) {
+      await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+      await tokenStore.clear();
+    }
+  }
+  // One at a time, so that a quick sign-out cannot be overtaken by the sign-in before it.
+  let saving = Promise.resolve();
+  return useSession.subscribe((now, before) => {
+    saving = saving.then(() => save(now, before)).catch(console.warn);
+  });
+}

@@ -1,0 +1,15 @@
+import { File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+
+export interface FileToSave {
+  name: string;
+  type: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export async function saveFile({ name, type, bytes }: FileToSave): Promise<void> {
+  const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, "-"));
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType: type.replace(/;.*/, "") });
+}

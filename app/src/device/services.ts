@@ -1,0 +1,81 @@
+import type { Paise } from "@amrai/core/money";
+import { createContext, use } from "react";
+import type { ComponentType } from "react";
+import type { MapCanvasProps } from "../ui/map/map-content";
+
+/** What the app needs from the device and from other companies' SDKs. An entry point hands it in. */
+export interface DeviceServices {
+  tokenStore: TokenStore;
+  paymentSheet: PaymentSheet;
+  GoogleButton: ComponentType<GoogleButtonProps>;
+  /** Absent in a browser, where the inbox does the job. */
+  push: Push | undefined;
+  photoPicker: PhotoPicker;
+  MapCanvas: ComponentType<MapCanvasProps>;
+}
+
+export interface TokenStore {
+  read: () => Promise<string | null>;
+  write: (token: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+export interface PaymentSheet {
+  /** Never rejects. A failed try leaves the sheet open for another. */
+  open: (order: PaymentOrder) => Promise<PaymentResult>;
+}
+
+export interface PaymentOrder {
+  keyId: string;
+  orderId: string;
+  amount: Paise;
+  description: string;
+  timeoutSeconds: number;
+  payer: { name: string; email: string; phone: string };
+}
+
+/** Only the server can tell whether money moved, whichever of these comes back. */
+export type PaymentResult =
+  | { status: "paid"; orderId: string; paymentId: string; signature: string }
+  | { status: "failed" | "dismissed" };
+
+export interface GoogleButtonProps {
+  clientId: string;
+  onToken: (idToken: string) => void;
+  /** Not called when the person only changes their mind. */
+  onError: (message: string) => void;
+}
+
+export interface Push {
+  /** This device's address for pushes, or null without permission. `ask` may show the prompt. */
+  register: (options: { ask: boolean }) => Promise<string | null>;
+  /** Reports the data of each push that is tapped, including one that started the app. */
+  onOpen: (listener: (data: Record<string, unknown>) => void) => () => void;
+  /** Reports a push that arrives while the app is open. */
+  onReceive: (listener: () => void) => () => void;
+}
+
+export interface PhotoPicker {
+  /** False in a browser, whose own file chooser offers the camera. */
+  hasCamera: boolean;
+  pick: (source: "library" | "camera", limit: number) => Promise<PhotoPick>;
+}
+
+export type PhotoPick =
+  { status: "picked"; files: PickedFile[] } | { status: "cancelled" | "denied" | "unavailable" };
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  type: string;
+  /** In bytes, where the device says. */
+  size?: number;
+}
+
+export const Device = createContext<DeviceServices | undefined>(undefined);
+
+export function useDevice(): DeviceServices {
+  const services = use(Device);
+  if (!services) throw new Error("Device services are handed to <App>.");
+  return services;
+}

@@ -1,0 +1,26 @@
+import { setStringAsync } from "expo-clipboard";
+import { Linking, Platform, Share } from "react-native";
+import { onApi } from "../api/address";
+import { toast } from "../ui/toast";
+
+/** The address at which anyone's browser opens one of the app's paths. */
+export const webAddress = (path: string): string =>
+  Platform.OS === "web" ? location.origin + path : onApi(path);
+
+/** Opens the share sheet. Desktop browsers mostly have none, so there the link is copied. */
+export async function shareLink({ message, path }: { message: string; path: string }) {
+  const url = webAddress(path);
+  if (Platform.OS === "web" && !("share" in navigator)) return copyText(url, "Link copied");
+  // A browser reports a closed share sheet as an error.
+  await Share.share({ message: `${message}\n${url}` }).catch(() => undefined);
+}
+
+export async function copyText(text: string, confirmation = "Copied"): Promise<void> {
+  if (await setStringAsync(text)) toast.success(confirmation);
+  else toast.error("That couldn’t be copied.");
+}
+
+/** Hands an address to another app: the dialler, maps, mail or UPI. */
+export function openOutside(url: string): void {
+  Linking.openURL(url).catch(() => toast.error("No app on this device can open that."));
+}

@@ -1,0 +1,48 @@
+import { getStateFromPath } from "@react-navigation/native";
+import type {
+  LinkingOptions,
+  NavigatorScreenParams,
+  ParamListBase,
+} from "@react-navigation/native";
+import { onApi } from "../api/address";
+import { isSignedIn, useSession } from "../api/session";
+import { screenNames, screens } from "./screens";
+import type { ScreenName } from "./screens";
+import { modeHolding, tabs } from "./tabs";
+import type { Mode } from "./tabs";
+
+/** The screens that open over the tabs. */
+export const stackedScreens = screenNames.filter((name) => !modeHolding(name));
+
+const pathsOf = (names: ScreenName[]) =>
+  Object.fromEntries(
+    names.map((name) => [name, { path: screens[name].path, parse: { ...screens[name].parse } }]),
+  );
+
+const tabPaths = (mode: Mode) => pathsOf(tabs[mode].map(({ name }) => name));
+
+type Roots = Record<Mode, NavigatorScreenParams<ParamListBase>>;
+
+const config = {
+  screens: {
+    guest: { screens: tabPaths("guest") },
+    hosting: { screens: { ...tabPaths("hosting"), Profile: "host/profile" } },
+    ...pathsOf(stackedScreens),
+    HostInbox: "host/inbox",
+    NotFound: "*",
+  },
+};
+
+/** The app's own address opens sign-in, or the first tab for someone who is signed in. */
+export function stateAt(address: string) {
+  const session = useSession.getState();
+  const start = isSignedIn(session) ? tabs[session.mode][0].name : "SignIn";
+  const isEntrance = /^\/?(sign-in)?\/?(\?|$)/.test(address);
+  return getStateFromPath<Roots>(isEntrance ? screens[start].path : address, config);
+}
+
+export const linking: LinkingOptions<Roots> = {
+  prefixes: ["amrai://", onApi("/")],
+  config,
+  getStateFromPath: stateAt,
+};

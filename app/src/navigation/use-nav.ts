@@ -1,0 +1,75 @@
+import {
+  CommonActions,
+  StackActions,
+  findFocusedRoute,
+  useNavigation,
+} from "@react-navigation/native";
+import type { NavigationProp, ParamListBase } from "@react-navigation/native";
+import { useEffect, useMemo } from "react";
+import { useSession } from "../api/session";
+import { stateAt } from "./linking";
+import type { ParamsOf, ScreenName } from "./screens";
+import { modeHolding, tabs } from "./tabs";
+
+type Destination = {
+  [Name in ScreenName]: Partial<ParamsOf<Name>> extends ParamsOf<Name>
+    ? [name: Name, params?: ParamsOf<Name>]
+    : [name: Name, params: ParamsOf<Name>];
+}[ScreenName];
+
+interface Nav {
+  /** Opens a screen or a tab. A tab of the other mode switches to that mode. */
+  go: (...to: Destination) => void;
+  /** Opens a screen in this one's place, so that Back skips this one. */
+  replace: (...to: Destination) => void;
+  /** Returns to a screen further back, or else replaces this one with it. */
+  backTo: (...to: Destination) => void;
+  /** Goes back, or to the first tab where a link opened this screen. */
+  back: () => void;
+  /** Opens one of the app's addresses, such as a notification's. */
+  open: (path: string) => void;
+  /** Changes this screen's params, and so its address. */
+  setParams: (params: object) => void;
+}
+
+export function useNav(): Nav {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  return useMemo(() => {
+    const by =
+      (action: typeof StackActions.replace | typeof StackActions.popTo | typeof navigate) =>
+      (name: ScreenName, params?: object) => {
+        const { mode } = useSession.getState();
+        // The hosting tabs have no room for the inbox, so there it opens over them.
+        if (name === "Inbox" && mode === "hosting") return navigation.dispatch(action("HostInbox"));
+        const holder = modeHolding(name, mode);
+        if (!holder) return navigation.dispatch(action(name, params));
+        navigation.dispatch(StackActions.popTo(holder, { screen: name, params }));
+      };
+    const go = by(navigate);
+    return {
+      go,
+      replace: by(StackActions.replace),
+      backTo: by(StackActions.popTo),
+      back() {
+        if (navigation.canGoBack()) navigation.goBack();
+        else go(tabs[useSession.getState().mode][0].name);
+      },
+      open(path) {
+        const state = stateAt(path);
+        const route = state && findFocusedRoute(state);
+        if (route) go(route.name as ScreenName, route.params);
+      },
+      setParams: (params) => navigation.setParams(params),
+    };
+  }, [navigation]);
+}
+
+/** Names the browser's tab after what the screen has loaded. */
+export function usePageTitle(title: string | undefined): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+}
+
+const navigate = (name: string, params?: object) => CommonActions.navigate(name, params);

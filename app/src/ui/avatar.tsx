@@ -1,0 +1,34 @@
+import { Stack } from "./stack";
+import { Text } from "./text";
+import { radius, tones, useColors } from "./theme";
+
+const tints = [tones.success, tones.accent, tones.info, tones.warning];
+
+/** A person's initial, in a colour that is the same wherever they appear. */
+export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
+  const colors = useColors();
+  const [initial = "?"] = name.trim().toUpperCase();
+  const { ink, ground } = tints[(initial.charCodeAt(0) + name.length) % tints.length] ?? tones.info;
+  return (
+    <Stack
+      aria-hidden
+      align="center"
+      justify="center"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: radius.round,
+        backgroundColor: colors[ground],
+      }}
+    >
+      <Text
+        weight="bold"
+        color={ink}
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.42, lineHeight: size * 0.64 }}
+      >
+        {initial}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,113 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import type { ChoicesProps } from "./choice";
+import { Icon } from "./icon";
+import type { Glyph } from "./icon";
+import { Row } from "./stack";
+import { Text } from "./text";
+import { gutter, radius, space, touchSize, useColors } from "./theme";
+import { Touchable } from "./touchable";
+import type { TouchableProps } from "./touchable";
+
+interface ChipProps extends Omit<TouchableProps, "children" | "style"> {
+  label: string;
+  icon?: Glyph;
+  selected?: boolean;
+}
+
+/** A checkbox when it is given `selected`, and otherwise a button. */
+export function Chip({ label, icon, selected, ...rest }: ChipProps) {
+  const colors = useColors();
+  const role = rest.role ?? (selected === undefined ? "button" : "checkbox");
+  const ink = selected ? "onPrimary" : "text";
+  return (
+    <Touchable
+      aria-checked={role === "button" ? undefined : selected}
+      {...rest}
+      role={role}
+      style={[styles.target, rest.disabled && styles.faded]}
+    >
+      <View
+        style={[
+          styles.chip,
+          selected
+            ? { backgroundColor: colors.primary, borderColor: colors.primary }
+            : { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
+      >
+        {icon && <Icon icon={icon} size={16} color={ink} />}
+        <Text variant="small" weight="medium" color={ink} numberOfLines={1}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Choose one. */
+export function ChipChoice<T extends string | number>(props: ChoicesProps<T>) {
+  return (
+    <Row wrap role="radiogroup" aria-label={props.label} style={styles.group}>
+      {props.options.map(({ value, label, icon, disabled }) => (
+        <Chip
+          key={value}
+          role="radio"
+          {...{ label, icon, disabled }}
+          selected={value === props.value}
+          onPress={() => props.onChange(value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** Choose any number. */
+export function ChipChoices<T extends string | number>(props: ChoicesProps<T, T[]>) {
+  const chosen = props.value ?? [];
+  const toggled = (value: T) =>
+    chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];
+  return (
+    <Row wrap role="group" aria-label={props.label} style={styles.group}>
+      {props.options.map(({ value, label, icon, disabled }) => (
+        <Chip
+          key={value}
+          {...{ label, icon, disabled }}
+          selected={chosen.includes(value)}
+          onPress={() => props.onChange(toggled(value))}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** One line that scrolls sideways, out to the screen's edges. */
+export function Rail({ gap = 2, children }: { gap?: number; children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.rail}
+      contentContainerStyle={{ gap: space(gap), paddingHorizontal: gutter }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: touchSize, minWidth: touchSize, maxWidth: 300, justifyContent: "center" },
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space(1.5),
+    minHeight: 36,
+    paddingHorizontal: space(3.5),
+    borderWidth: 1,
+    borderRadius: radius.round,
+  },
+  faded: { opacity: 0.45 },
+  group: { columnGap: space(2) },
+  rail: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
+});

@@ -1,0 +1,48 @@
+import { useMutation } from "@tanstack/react-query";
+import { messageOf } from "../api/api-error";
+import { Button } from "./button";
+import { Notice } from "./notice";
+import { Sheet } from "./sheet";
+import type { SheetProps } from "./sheet";
+import { Text } from "./text";
+
+interface ConfirmSheetProps extends Pick<SheetProps, "open" | "onClose" | "title" | "children"> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+  disabled?: boolean;
+  /** The sheet closes when this succeeds, and shows its error when it fails. */
+  onConfirm: () => unknown;
+}
+
+export function ConfirmSheet(props: ConfirmSheetProps) {
+  return props.open ? <Question {...props} /> : null;
+}
+
+function Question(props: ConfirmSheetProps) {
+  const { onClose, title, message, cancelLabel = "Not now" } = props;
+  const confirm = useMutation({
+    mutationFn: async () => await props.onConfirm(),
+    onSuccess: () => onClose(),
+  });
+  const footer = (
+    <>
+      {confirm.error && <Notice tone="danger" message={messageOf(confirm.error)} />}
+      <Button
+        label={props.confirmLabel}
+        variant={props.danger ? "danger" : "primary"}
+        disabled={props.disabled}
+        busy={confirm.isPending}
+        onPress={confirm.mutate}
+      />
+      <Button small variant="quiet" label={cancelLabel} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet open {...{ onClose, title, footer }}>
+      {message !== undefined && <Text color="muted">{message}</Text>}
+      {props.children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import type { IsoDate } from "@amrai/core/dates";
+import { formatDay } from "@amrai/core/wording";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { useState } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useToday } from "../../api/server-clock";
+import { MonthGrid } from "../calendar/month-grid";
+import { MonthHeader } from "../calendar/month-header";
+import { Sheet } from "../sheet";
+import type { LabelledProps } from "./field";
+import { PickerButton } from "./input";
+import { useField } from "./use-field";
+import type { FieldOf } from "./use-field";
+
+interface DateProps extends LabelledProps {
+  label: string;
+  min?: IsoDate;
+  max?: IsoDate;
+}
+
+interface DateInputProps extends DateProps {
+  value: IsoDate | undefined;
+  onChange: (date: IsoDate) => void;
+}
+
+export function DateField<Values extends FieldValues>(props: FieldOf<Values> & DateProps) {
+  const { form, name, ...rest } = props;
+  const { value, onChange, error } = useField({ form, name });
+  return <DateInput {...rest} {...{ value, onChange, error }} />;
+}
+
+export function DateInput({ value, onChange, min, max, ...labelled }: DateInputProps) {
+  const today = useToday();
+  const [month, setMonth] = useState<IsoDate>();
+  const close = () => setMonth(undefined);
+  const year = value && !value.startsWith(today.slice(0, 4)) ? ` ${value.slice(0, 4)}` : "";
+  return (
+    <>
+      <PickerButton
+        {...labelled}
+        icon={CalendarDays}
+        text={value ? formatDay(value) + year : undefined}
+        onPress={() => setMonth([value, min, today].find(Boolean))}
+      />
+      {month && (
+        <Sheet open onClose={close} title={labelled.label}>
+          <MonthHeader {...{ month, min, max }} onChange={setMonth} />
+          <MonthGrid
+            month={month}
+            fixedHeight
+            selection={{ from: value }}
+            describeDay={(date) => ({
+              disabled: Boolean(min && date < min) || Boolean(max && date > max),
+            })}
+            onPressDay={(date) => {
+              onChange(date);
+              close();
+            }}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { useState } from "react";
+import type { ReactNode, Ref } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import type { TextInputProps } from "react-native";
+import { Icon } from "../icon";
+import type { Glyph } from "../icon";
+import { Text } from "../text";
+import { fonts, radius, space, useColors } from "../theme";
+import { Touchable } from "../touchable";
+import { Labelled } from "./field";
+import type { LabelledProps } from "./field";
+
+export interface InputProps extends TextInputProps, LabelledProps {
+  label: string;
+  /** For a search box, whose label only screen readers need. */
+  hideLabel?: boolean;
+  icon?: Glyph;
+  prefix?: string;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A labelled text box. In a form, use `TextField`. */
+export function Input(props: InputProps) {
+  const { label, hideLabel, hint, error, flex, icon, prefix, trailing, style, ...rest } = props;
+  const colors = useColors();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <Labelled label={hideLabel ? undefined : label} {...{ hint, error, flex }}>
+      <View style={[useBox(error, isFocused), Boolean(trailing) && styles.withTrailing]}>
+        {icon && <Icon icon={icon} color="muted" />}
+        {prefix !== undefined && (
+          <Text color="muted" style={styles.prefix}>
+            {prefix}
+          </Text>
+        )}
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          placeholderTextColor={colors.muted}
+          {...rest}
+          onFocus={(event) => {
+            setFocused(true);
+            rest.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            rest.onBlur?.(event);
+          }}
+          style={[styles.text, rest.multiline && styles.lines, { color: colors.text }, style]}
+        />
+        {trailing}
+      </View>
+    </Labelled>
+  );
+}
+
+interface PickerButtonProps extends LabelledProps {
+  label: string;
+  text: string | undefined;
+  placeholder?: string;
+  icon?: Glyph;
+  onPress: () => void;
+}
+
+/** Looks like a text box, and opens a sheet to choose in. */
+export function PickerButton(props: PickerButtonProps) {
+  const { text, placeholder = "Choose", icon = ChevronDown, onPress, ...labelled } = props;
+  return (
+    <Labelled {...labelled}>
+      <Touchable
+        aria-label={`${props.label}: ${text ?? placeholder}`}
+        onPress={onPress}
+        style={useBox(props.error, false)}
+      >
+        <Text flex color={text === undefined ? "muted" : "text"} numberOfLines={1}>
+          {text ?? placeholder}
+        </Text>
+        <Icon icon={icon} size={18} color="muted" />
+      </Touchable>
+    </Labelled>
+  );
+}
+
+function useBox(error: string | undefined, isFocused: boolean) {
+  const colors = useColors();
+  const calm = isFocused ? colors.primary : colors.outline;
+  const borderColor = error === undefined ? calm : colors.danger;
+  const boxShadow = isFocused ? `0 0 0 1px ${borderColor}` : undefined;
+  return [styles.box, { borderColor, boxShadow, backgroundColor: colors.surface }];
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space(2),
+    minHeight: 52,
+    paddingHorizontal: space(3.5),
+    borderWidth: 1,
+    borderRadius: radius.medium,
+  },
+  withTrailing: { paddingRight: space(1) },
+  prefix: { flexShrink: 0, fontSize: 16 },
+  text: {
+    flex: 1,
+    width: 0,
+    minHeight: 50,
+    padding: 0,
+    fontFamily: fonts.regular,
+    // Safari zooms the page in on any smaller field.
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
+  lines: { minHeight: 116, paddingVertical: space(3), textAlignVertical: "top" },
+});

@@ -1,0 +1,38 @@
+import type { FieldValues } from "react-hook-form";
+import type { TextInputProps } from "react-native";
+import { Input } from "./input";
+import type { InputProps } from "./input";
+import { useField } from "./use-field";
+import type { FieldOf } from "./use-field";
+
+/** The keypad and the autofill that each kind of text wants. */
+const kinds = {
+  name: { autoComplete: "name", autoCapitalize: "words", autoCorrect: false },
+  email: { inputMode: "email", autoComplete: "email", autoCapitalize: "none", autoCorrect: false },
+  phone: { inputMode: "tel", autoComplete: "tel" },
+  code: { inputMode: "numeric", autoComplete: "one-time-code" },
+  digits: { inputMode: "numeric", autoComplete: "off" },
+  capitals: { autoCapitalize: "characters", autoComplete: "off", autoCorrect: false },
+  link: { inputMode: "url", autoCapitalize: "none", autoCorrect: false },
+} satisfies Record<string, TextInputProps>;
+
+export function TextField<Values extends FieldValues>({
+  form,
+  name,
+  kind,
+  ...input
+}: FieldOf<Values> & InputProps & { kind?: keyof typeof kinds }) {
+  const { value, onChange, onBlur, ref, error } = useField({ form, name });
+  return (
+    <Input
+      {...(kind && kinds[kind])}
+      {...{ onBlur, ref, error }}
+      {...input}
+      value={String(value ?? "")}
+      onChangeText={(text) => {
+        onChange(text);
+        input.onChangeText?.(text);
+      }}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import type { LucideIcon } from "lucide-react-native";
+import { View } from "react-native";
+import { radius, tones, useColors } from "./theme";
+import type { ColorName, Tone } from "./theme";
+
+export type Glyph = LucideIcon;
+
+interface IconProps {
+  icon: Glyph;
+  size?: number;
+  color?: ColorName;
+  filled?: boolean;
+}
+
+export function Icon({ icon: Shape, size = 20, color = "text", filled }: IconProps) {
+  const ink = useColors()[color];
+  return (
+    <View aria-hidden>
+      <Shape size={size} color={ink} fill={filled ? ink : "none"} strokeWidth={1.8} />
+    </View>
+  );
+}
+
+/** An icon on a tinted disc, to lead a row or a card. */
+export function IconBadge(props: { icon: Glyph; tone?: Tone; size?: number }) {
+  const { icon, tone = "success", size = 40 } = props;
+  const colors = useColors();
+  return (
+    <View
+      style={{
+        width: size,
+        height: size,
+        alignItems: "center",
+        justifyContent: "center",
+        borderRadius: radius.round,
+        backgroundColor: colors[tones[tone].ground],
+      }}
+    >
+      <Icon icon={icon} size={size / 2} color={tones[tone].ink} />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export interface PriceMarker extends Position {
+  id: string;
+  text: string;
+  /** What a screen reader says. */
+  label: string;
+}
+
+export interface MapContent {
+  label: string;
+  /** Where the map looks. Without it, the map frames what it shows, or else all of India. */
+  center?: Position;
+  zoom?: number;
+  /** A picture in a scrolling page, which takes no gestures. */
+  still?: boolean;
+  pin?: Position;
+  /** Lets people drag the pin, or tap to place it. */
+  onMovePin?: (position: Position) => void;
+  /** Roughly where something is. */
+  circle?: Position & { radiusMetres: number };
+  markers?: readonly PriceMarker[];
+  selectedId?: string;
+  onPressMarker?: (id: string) => void;
+}
+
+export interface MapCanvasProps extends MapContent {
+  tileUrl: string;
+  attribution: string;
+}
+
+export const pinShape = {
+  width: 36,
+  height: 46,
+  path: "M18 45C8 32 2 26 2 18a16 16 0 0 1 32 0c0 8-6 14-16 27zm0-21a6 6 0 1 0 0-12 6 6 0 0 0 0 12z",
+};
+
+const india = { south: 8, west: 68, north: 34, east: 92 };
+const leastMarginDegrees = 0.015;
+
+export function boundsOf({ pin, circle, markers = [] }: MapContent): typeof india {
+  const points = [pin, circle, ...markers].filter((point) => point !== undefined);
+  if (points.length === 0) return india;
+  const lats = points.map(({ lat }) => lat);
+  const lngs = points.map(({ lng }) => lng);
+  return {
+    south: Math.min(...lats) - leastMarginDegrees,
+    west: Math.min(...lngs) - leastMarginDegrees,
+    north: Math.max(...lats) + leastMarginDegrees,
+    east: Math.max(...lngs) + leastMarginDegrees,
+  };
+}
+
+/** Changes when the map should look somewhere else. Moving the pin does not move the map. */
+export const viewKey = ({ center, zoom, circle, markers }: MapContent): string =>
+  [center?.lat, center?.lng, zoom, circle?.lat, circle?.lng, markers?.map(({ id }) => id)].join();

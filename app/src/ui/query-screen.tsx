@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { QueryView } from "./query-view";
+import type { Loadable } from "./query-view";
+import { Screen } from "./screen";
+
+interface QueryScreenProps<T> {
+  query: Loadable<T>;
+  /** Heads the screen until the data arrives. */
+  title: string;
+  skeleton?: ReactNode;
+  /** Draws its own `Screen`. */
+  children: (data: T) => ReactNode;
+}
+
+/** For a screen whose header, footer or form needs the data first. */
+export function QueryScreen<T>({ title, ...view }: QueryScreenProps<T>) {
+  if (view.query.data !== undefined) return view.children(view.query.data);
+  return (
+    <Screen title={title}>
+      <QueryView {...view} />
+    </Screen>
+  );
+}

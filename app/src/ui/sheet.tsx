@@ -1,0 +1,140 @@
+import X from "lucide-react-native/icons/x";
+import { useEffect, useState } from "react";
+import type { ReactNode } from "react";
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsShown } from "../navigation/shown";
+import { IconButton } from "./button";
+import { Row, Stack } from "./stack";
+import { Text } from "./text";
+import { gutter, shadows, space, useColors, useIsWide } from "./theme";
+
+export interface SheetProps {
+  open: boolean;
+  onClose: () => void;
+  title: string;
+  /** The sheet's actions, which stay in view. */
+  footer?: ReactNode;
+  /** Keeps one height, for content that changes while someone types. */
+  tall?: boolean;
+  /** False hands the body of a tall sheet, unpadded, to a list. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** Rises from the bottom on a phone, and is a dialog on a desktop. Its content mounts on opening. */
+export function Sheet(props: SheetProps) {
+  const isShown = useIsShown();
+  if (!props.open || !isShown) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <Panel {...props} />
+    </Modal>
+  );
+}
+
+function Panel({ onClose, title, footer, tall, scroll = true, children }: SheetProps) {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const look = {
+    backgroundColor: colors.background,
+    paddingBottom: isWide ? 0 : insets.bottom,
+    transform: [{ translateY: useRise() }],
+  };
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        styles.scrim,
+        isWide && styles.centred,
+        { backgroundColor: colors.scrim, paddingTop: insets.top + space(6) },
+      ]}
+    >
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => {
+          // Otherwise a browser sends the tap's click to whatever the sheet covered.
+          event.preventDefault();
+          onClose();
+        }}
+      />
+      <Animated.View style={[styles.sheet, tall && styles.tall, isWide && styles.dialog, look]}>
+        <Row gap={2} style={styles.header}>
+          <Text flex variant="heading">
+            {title}
+          </Text>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </Row>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Stack flex>{children}</Stack>
+        )}
+        {footer ? (
+          <Stack gap={2} style={[styles.footer, { borderColor: colors.border }]}>
+            {footer}
+          </Stack>
+        ) : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}
+
+function useRise() {
+  const [offset] = useState(() => new Animated.Value(space(16)));
+  useEffect(() => {
+    const rise = Animated.timing(offset, {
+      toValue: 0,
+      duration: 180,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: Platform.OS !== "web",
+    });
+    rise.start();
+    return () => rise.stop();
+  }, [offset]);
+  return offset;
+}
+
+const corner = 28;
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: "flex-end" },
+  centred: { justifyContent: "center", alignItems: "center" },
+  sheet: {
+    flexShrink: 1,
+    overflow: "hidden",
+    borderTopLeftRadius: corner,
+    borderTopRightRadius: corner,
+    boxShadow: shadows.floating,
+  },
+  tall: { flex: 1 },
+  dialog: { width: 520, maxHeight: 760, marginBottom: space(6), borderRadius: corner },
+  header: { paddingLeft: gutter, paddingRight: space(3), paddingTop: space(3) },
+  scroller: { outlineOffset: -2 },
+  body: { gap: space(4), padding: gutter, paddingTop: space(2) },
+  footer: { paddingHorizontal: gutter, paddingVertical: space(3), borderTopWidth: 1 },
+});

@@ -1,0 +1,58 @@
+import Star from "lucide-react-native/icons/star";
+import { Icon } from "./icon";
+import { Row } from "./stack";
+import { Text } from "./text";
+import { space } from "./theme";
+import { Touchable } from "./touchable";
+
+const scale = [1, 2, 3, 4, 5];
+
+/** One review's stars. */
+export function Stars({ value, size = 14 }: { value: number; size?: number }) {
+  return (
+    <Row accessible role="img" aria-label={`${value} out of 5 stars`} gap={0.5}>
+      {scale.map((star) => (
+        <OneStar key={star} size={size} lit={star <= Math.round(value)} />
+      ))}
+    </Row>
+  );
+}
+
+/** A property's average, as "★ 4.8 (12)", or "New" before its first review. */
+export function Rating({ average, count }: { average: number; count: number }) {
+  const reviews = count === 1 ? "1 review" : `${count} reviews`;
+  const spoken = count > 0 ? `Rated ${average.toFixed(1)} from ${reviews}` : "No reviews yet";
+  return (
+    <Row accessible role="img" aria-label={spoken} gap={1}>
+      <OneStar size={14} lit />
+      <Text variant="label">{count > 0 ? average.toFixed(1) : "New"}</Text>
+      {count > 0 && <Text variant="small" color="muted">{`(${count})`}</Text>}
+    </Row>
+  );
+}
+
+export function StarPicker(props: {
+  value: number | undefined;
+  onChange: (stars: number) => void;
+}) {
+  return (
+    <Row role="radiogroup" aria-label="Your rating">
+      {scale.map((star) => (
+        <Touchable
+          key={star}
+          role="radio"
+          aria-label={star === 1 ? "1 star" : `${star} stars`}
+          aria-checked={star === props.value}
+          onPress={() => props.onChange(star)}
+          style={{ padding: space(1.5) }}
+        >
+          <OneStar size={38} lit={star <= (props.value ?? 0)} />
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+function OneStar({ size, lit }: { size: number; lit: boolean }) {
+  return <Icon icon={Star} size={size} color={lit ? "accent" : "outline"} filled={lit} />;
+}

@@ -1,0 +1,35 @@
+import { configure } from "@testing-library/react-native";
+
+process.env.EXPO_PUBLIC_API_URL = "https://amrai.test";
+
+// A screen's code is compiled when it is first opened, which is slow on a cold cache.
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  require("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+
+// A list draws only the rows that fit, and nothing has a size without a device.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(100),
+  };
+});
+
+// Toasts animate on the device's own thread.
+jest.mock("../src/ui/toaster", () => {
+  const { Text } = require("react-native");
+  return { Toaster: ({ latest }: any) => <Text>{latest?.text}</Text> };
+});

@@ -1,0 +1,32 @@
+import { App } from "@amrai/app/src/app";
+import { MapCanvas } from "@amrai/app/src/device/adapters/map-canvas";
+import { photoPicker } from "@amrai/app/src/device/adapters/photo-picker";
+import { tokenStore } from "@amrai/app/src/device/adapters/token-store";
+import type { DeviceServices } from "@amrai/app/src/device/services";
+import { registerRootComponent } from "expo";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { StandInGoogleButton } from "./stand-in-google-button";
+import { StandInPaymentSheet, paymentSheet } from "./stand-in-payment-sheet";
+
+const services: DeviceServices = {
+  tokenStore,
+  photoPicker,
+  MapCanvas,
+  paymentSheet,
+  GoogleButton: StandInGoogleButton,
+  // Pushes to this address show in the dev console.
+  push: {
+    register: () => Promise.resolve(`ExponentPushToken[stand-in-${deviceId}]`),
+    onOpen: () => () => undefined,
+    onReceive: () => () => undefined,
+  },
+};
+
+const deviceId = Math.random().toString(36).slice(2);
+
+registerRootComponent(() => (
+  <SafeAreaProvider>
+    <App services={services} />
+    <StandInPaymentSheet />
+  </SafeAreaProvider>
+));

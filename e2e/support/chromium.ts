@@ -1,0 +1,19 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: "en-IN" };
+
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+  args: ["--disable-gpu", "--disable-quic"],
+};
+
+function findChromium() {
+  const names = ["chromium", "chromium-browser", "google-chrome"];
+  const found = (process.env.PATH ?? "")
+    .split(path.delimiter)
+    .flatMap((folder) => names.map((name) => path.join(folder, name)))
+    .find((file) => existsSync(file));
+  if (!found) throw new Error("Chromium is not on the PATH. Set CHROMIUM_PATH to its program.");
+  return found;
+}

@@ -1,0 +1,94 @@
+import { getMe } from "@amrai/core/contract/accounts";
+import { checkLiveness } from "@amrai/core/contract/health";
+import { AxeBuilder } from "@axe-core/playwright";
+import { test as base, expect } from "@playwright/test";
+import type { BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
+import { startBrowserMarketplace } from "./browser-marketplace";
+import type { BrowserMarketplace } from "./browser-marketplace";
+import { savedSession } from "./saved-session";
+
+export { expect };
+
+type Person = { token: string };
+
+interface Fixtures {
+  /** Opens the app in the test's page, signed in as this person if one is given. */
+  open: (path: string, person?: Person) => Promise<Page>;
+  /** The same in a browser of its own, as on another person's phone. */
+  openElsewhere: (path: string, person?: Person, device?: BrowserContextOptions) => Promise<Page>;
+}
+
+/** Tests in one worker share a server and its clock, so each makes its own people and dates. */
+export const test = base.extend<Fixtures, { market: BrowserMarketplace }>({
+  market: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
+    async ({}, use) => {
+      const market = await startBrowserMarketplace();
+      await use(market);
+      await market.close();
+    },
+    { scope: "worker" },
+  ],
+
+  baseURL: ({ market }, use) => use(market.url),
+
+  async context({ context, market }, use) {
+    const faults = await watch(context, market);
+    await use(context);
+    expect(faults, "errors that the app did not catch").toEqual([]);
+  },
+
+  open: ({ page, market }, use) => use((path, person) => openApp(page, market, path, person)),
+
+  async openElsewhere({ browser, market }, use) {
+    const opened: { context: BrowserContext; faults: string[] }[] = [];
+    await use(async (path, person, device) => {
+      const context = await browser.newContext(device);
+      opened.push({ context, faults: await watch(context, market) });
+      return openApp(await context.newPage(), market, path, person);
+    });
+    await Promise.all(opened.map(({ context }) => context.close()));
+    expect(opened.flatMap(({ faults }) => faults)).toEqual([]);
+  },
+});
+
+/** Fails on anything that axe-core rates serious or critical. */
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
+  expect(serious).toEqual([]);
+}
+
+/** Text that is in view. Covered screens stay in the page, and may hold the same words. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true }).first();
+
+async function watch(context: BrowserContext, { consoleUrl }: BrowserMarketplace) {
+  const faults: string[] = [];
+  context.on("weberror", (fault) => faults.push(fault.error().stack ?? fault.error().message));
+  await context.addInitScript((url) => {
+    if (location.protocol === "http:") sessionStorage.setItem("consoleUrl", url);
+  }, consoleUrl);
+  return faults;
+}
+
+async function openApp(page: Page, market: BrowserMarketplace, path: string, person?: Person) {
+  if (person) {
+    const user = await market.as(person.token).call(getMe);
+    await page.goto(checkLiveness.path);
+    await page.evaluate(
+      (items) => {
+        localStorage.clear();
+        for (const { name, value } of items) localStorage.setItem(name, value);
+      },
+      savedSession({ ...user, token: person.token }),
+    );
+  }
+  await page.goto(path);
+  return page;
+}
