@@ -1,0 +1,3 @@
+import { startInTerminal } from "./start-in-terminal";
+
+await startInTerminal();

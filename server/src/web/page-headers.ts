@@ -1,0 +1,35 @@
+const razorpay = "https://*.razorpay.com";
+const google = "https://accounts.google.com/gsi/";
+
+/** What the browser lets the web app load: its own files, Razorpay, Google sign-in and the map. */
+export function pageHeaders(tileUrl: string) {
+  const policy = {
+    "default-src": ["'self'"],
+    "script-src": ["'self'", razorpay, google],
+    // React Native for Web writes its styles into the page as it runs.
+    "style-src": ["'self'", "'unsafe-inline'", google],
+    "img-src": ["'self'", "data:", "blob:", razorpay, tileOrigin(tileUrl)],
+    "font-src": ["'self'", "data:"],
+    // A picked photo is read from a data or blob address before it is uploaded.
+    "connect-src": ["'self'", "data:", "blob:", razorpay, google],
+    "frame-src": [razorpay, google],
+    "form-action": ["'self'", razorpay],
+    "frame-ancestors": ["'none'"],
+    "object-src": ["'none'"],
+    "base-uri": ["'none'"],
+  };
+  return {
+    "content-security-policy": Object.entries(policy)
+      .map(([directive, sources]) => `${directive} ${sources.join(" ")}`)
+      .join("; "),
+    // Google's and the banks' windows report back to the page that opened them.
+    "cross-origin-opener-policy": "same-origin-allow-popups",
+    // Google and tile servers check our origin. A path can hold a secret link, so it is never sent.
+    "referrer-policy": "strict-origin",
+  };
+}
+
+/** `https://{s}.tiles.example/{z}/{x}/{y}.png` gives `https://*.tiles.example`. */
+function tileOrigin(tileUrl: string) {
+  return tileUrl.split("/", 3).join("/").replace("{s}", "*");
+}

@@ -1,0 +1,49 @@
+import { readdir, readFile } from "node:fs/promises";
+import path from "node:path";
+import fastifyStatic from "@fastify/static";
+import type { FastifyInstance } from "fastify";
+import type { Deps } from "../platform/deps";
+import { notFound, StartupError } from "../platform/errors";
+import { pageHeaders } from "./page-headers";
+
+const notAScreen = /^(v1|health|_expo|assets)\/|\.\w+$/;
+/** Every other screen is personal, or is reached by a secret link. */
+const searchableScreen = /^(explore|policy|stays\/[^/]+)?$/;
+const contentHash = /[.-][\da-f]{32}[.@]/;
+
+/** Serves the exported web app in `folder`. Every screen's address gets the page, so links reload. */
+export async function serveWebApp(http: FastifyInstance, deps: Deps, folder: string) {
+  const page = await readFile(path.join(folder, "index.html"), "utf8").catch(() => {
+    throw new StartupError(`The web app isn't in ${folder}. Build it with: npm run build`);
+  });
+  const files = await filesIn(folder);
+  const headers = { ...pageHeaders(deps.settings.TILE_URL), "cache-control": "no-cache" };
+
+  await http.register(fastifyStatic, {
+    root: path.resolve(folder),
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+  });
+  http.get<{ Params: { "*": string } }>("/*", ({ params: { "*": name } }, reply) => {
+    if (files.has(name)) {
+      reply.headers({ ...headers, vary: "accept-encoding" });
+      if (contentHash.test(name)) {
+        reply.header("cache-control", "public, max-age=31536000, immutable");
+      }
+      return reply.sendFile(name);
+    }
+    if (notAScreen.test(name)) throw notFound("page");
+
+    if (!searchableScreen.test(name)) reply.header("x-robots-tag", "noindex");
+    return reply.headers(headers).type("text/html; charset=utf-8").send(page);
+  });
+}
+
+async function filesIn(folder: string) {
+  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
+  const names = entries
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => path.relative(folder, path.join(parentPath, name)));
+  return new Set(names.map((name) => name.replaceAll(path.sep, "/")));
+}
