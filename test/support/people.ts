@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import * as api from "@amrai/core/contract/accounts";
 import { grantRole } from "@amrai/server/features/accounts/roles";
-import type { Marketplace } from "./marketplace";
+import type { Marketplace } from "./start-marketplace";
 
 export type Person = Awaited<ReturnType<typeof signIn>>;
 
@@ -29,7 +29,7 @@ export async function signIn(market: Marketplace, email: string) {
   await market.anyone.call(api.sendEmailCode, { body: { email } });
   const body = { email, code: newestCode(market.mail.sent(email)) };
   const { token, user } = await market.anyone.call(api.createSession, { body });
-  return { ...user, token, ...market.as(token) };
+  return { ...user, ...market.as(token), token };
 }
 
 /** The emailed code that a change of bank details needs. */

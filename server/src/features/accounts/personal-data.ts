@@ -2,7 +2,7 @@ import type { PersonalData } from "../../platform/feature";
 import { readProfile } from "./profile";
 
 /** How others see a person who has left, on the bookings that are kept. */
-export const formerMember = "Former member";
+const formerMember = "Former member";
 
 export const accountsData: PersonalData = {
   async collect({ db }, userId) {

@@ -18,7 +18,6 @@ export const notificationsMigration = `
   );
   create index on notifications (user_id, created_at, id);
   create index on notifications (user_id, id) where not read;
-  create index on notifications (booking_id);
 
   create table notification_settings (
     user_id uuid primary key references users,

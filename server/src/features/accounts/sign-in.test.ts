@@ -1,0 +1,161 @@
+import * as api from "@amrai/core/contract/accounts";
+import { describe, expect, it, onTestFinished } from "vitest";
+import { createClient } from "../../../../test/support/client";
+import { useMarketplace } from "../../../../test/support/marketplace";
+import { freshCode, newestCode, signIn, signUp } from "../../../../test/support/people";
+import { createServer } from "../../create-server";
+import { readSettings } from "../../platform/settings";
+import { redeemFreshCode } from "./email-codes";
+
+const market = useMarketplace({ frozen: true });
+const ask = (email: string, client = market.anyone) =>
+  client.send(api.sendEmailCode, { body: { email } });
+const enter = (email: string, code: string) =>
+  market.anyone.call(api.createSession, { body: { email, code } });
+const another = (code: string) => (code === "000000" ? "111111" : "000000");
+const refusedCode = { status: 400, fields: { code: expect.any(String) } };
+
+async function codeFor(email: string) {
+  await ask(email);
+  return newestCode(market.mail.sent(email));
+}
+
+describe("an emailed code", () => {
+  it("opens one account, however the address and the code are typed", async () => {
+    const code = await codeFor(" Meera@Example.COM ");
+    const { user } = await enter("MEERA@example.com", ` ${code.slice(0, 3)} ${code.slice(3)}`);
+
+    expect(user).toMatchObject({ email: "meera@example.com", name: "", roles: ["guest"] });
+    expect((await signIn(market, "meera@example.com")).id).toBe(user.id);
+  });
+
+  it("works once, even when entered many times at once", async () => {
+    const code = await codeFor("once@example.com");
+    const tries = await Promise.allSettled(
+      Array.from({ length: 8 }, () => enter("once@example.com", code)),
+    );
+
+    expect(tries.filter(({ status }) => status === "fulfilled")).toHaveLength(1);
+  });
+
+  it("lasts ten minutes", async () => {
+    const [early, late] = [await codeFor("early@example.com"), await codeFor("late@example.com")];
+    market.clock.advanceMinutes(9.9);
+    await enter("early@example.com", early);
+    market.clock.advanceMinutes(0.1);
+
+    await expect(enter("late@example.com", late)).rejects.toMatchObject(refusedCode);
+  });
+
+  it.each([
+    [4, "fulfilled"],
+    [5, "rejected"],
+  ])("after %i wrong tries is %s", async (wrong, outcome) => {
+    const email = `wrong-${wrong}@example.com`;
+    const code = await codeFor(email);
+    await Promise.allSettled(Array.from({ length: wrong }, () => enter(email, another(code))));
+
+    expect(await Promise.allSettled([enter(email, code)])).toMatchObject([{ status: outcome }]);
+  });
+
+  it("is stored without the code or the address", async () => {
+    const code = await codeFor("hidden@example.com");
+    const rows = await market.db.selectFrom("oneTimeCodes").select(["key", "hash"]).execute();
+
+    expect(JSON.stringify(rows)).not.toMatch(new RegExp(`${code}|hidden`));
+  });
+
+  it("serves only the purpose that it was sent for", async () => {
+    const owner = await signUp(market);
+    await expect(
+      redeemFreshCode(market.deps, owner.id, await codeFor(owner.email)),
+    ).rejects.toMatchObject(refusedCode);
+
+    await redeemFreshCode(market.deps, owner.id, await freshCode(market, owner));
+  });
+
+  it("is answered alike whether or not the account exists", async () => {
+    const replies = [await ask((await signUp(market)).email), await ask("nobody@example.com")];
+
+    for (const reply of replies) expect([reply.status, await reply.text()]).toEqual([204, ""]);
+  });
+
+  it("can be asked for again when the mail server is down", async () => {
+    market.mail.down = true;
+    const refused = await ask("later@example.com");
+    market.mail.down = false;
+
+    expect(refused.status).toBe(503);
+    await signIn(market, "later@example.com");
+  });
+
+  it("is limited by address and by client, across servers", async () => {
+    market.clock.advanceMinutes(15);
+    const second = await createServer(
+      readSettings({ ...market.env, CLIENT_LIMIT_SCALE: "1" }),
+      market.services,
+    );
+    onTestFinished(second.close);
+    const atSecond = createClient(await second.http.listen({ host: "127.0.0.1", port: 0 }));
+
+    for (let sent = 0; sent < 8; sent++) await ask("busy@example.com");
+    expect((await ask("busy@example.com", atSecond)).status).toBe(429);
+    expect(market.mail.sent("busy@example.com")).toHaveLength(8);
+
+    for (let asked = 9; asked < 29; asked++) await ask(`crowd-${asked}@example.com`);
+    expect((await ask("thirtieth@example.com", atSecond)).status).toBe(204);
+    expect((await ask("one-more@example.com", atSecond)).status).toBe(429);
+
+    market.clock.advanceMinutes(15);
+    expect((await ask("busy@example.com", atSecond)).status).toBe(204);
+  });
+});
+
+describe("Google sign-in", () => {
+  async function withGoogle(claims: Parameters<typeof market.google.signToken>[0], code?: string) {
+    const idToken = await market.google.signToken(claims);
+    return market.anyone.call(api.createGoogleSession, { body: { idToken, code } });
+  }
+
+  it("follows the subject when the Google account's email changes", async () => {
+    const first = await withGoogle({ sub: "1", email: "kiran@gmail.com", name: "Kiran Das" });
+    const later = await withGoogle({ sub: "1", email: "kiran@elsewhere.in" });
+
+    expect(first).toMatchObject({
+      name: "Kiran Das",
+      session: { user: { email: "kiran@gmail.com" } },
+    });
+    expect(await market.as(later.session!.token).call(api.getMe)).toEqual(first.session!.user);
+  });
+
+  it.each([{ email: "leela@gmail.com" }, { email: "leela@orchard.in", hd: "orchard.in" }])(
+    "joins the account of $email, whose mailbox Google runs",
+    async (claims) => {
+      const { id } = await signUp(market, { email: claims.email });
+
+      expect((await withGoogle(claims)).session?.user.id).toBe(id);
+    },
+  );
+
+  it("needs our code, once, for an address that Google doesn't run", async () => {
+    const { id, email } = await signUp(market, { email: "dev@outlook.com" });
+    expect(await withGoogle({ email })).toMatchObject({ email, session: null });
+
+    const code = newestCode(market.mail.sent(email));
+    await expect(withGoogle({ email }, another(code))).rejects.toMatchObject(refusedCode);
+    expect((await withGoogle({ email }, code)).session?.user.id).toBe(id);
+    expect((await withGoogle({ email })).session?.user.id).toBe(id);
+    expect((await withGoogle({ email, sub: "someone else" })).session).toBeNull();
+  });
+
+  it.each([
+    ["for another Google client", { aud: "another.apps.googleusercontent.com" }],
+    ["from another issuer", { iss: "https://example.com" }],
+    ["that has expired", { iat: 1_000_000, exp: 1_003_600 }],
+  ])("refuses a token %s", async (_, claims) => {
+    await expect(withGoogle({ email: "asha@gmail.com", ...claims })).rejects.toMatchObject({
+      status: 400,
+      fields: { idToken: expect.any(String) },
+    });
+  });
+});
