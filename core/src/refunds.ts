@@ -61,6 +61,10 @@ export const refundCauses = {
   staff: "Refunded by Amrai.",
   repeat: "This booking was paid for twice.",
   late: "The payment reached us after your hold had ended.",
+  late_taken: "The payment reached us after your hold had ended, and the dates had gone.",
+  late_off_sale: "The payment reached us after your hold had ended, and the place had left sale.",
+  late_replaced:
+    "The payment reached us after your hold had ended and you had begun another booking.",
   mismatch: "The amount paid did not match the booking.",
 } as const;
 

@@ -1,3 +1,4 @@
+import { after, hourMs, minuteMs } from "@amrai/core/dates";
 import { sql } from "kysely";
 import pLimit from "p-limit";
 import type { Db } from "./database";
@@ -41,4 +42,10 @@ export async function sweepEach<Row extends { id: string }>(
   const attempt = (row: Row) =>
     work(row).catch((err: unknown) => log.error({ err, id: row.id }, "A sweep failed on one row"));
   await Promise.all(rows.map((row) => limit(attempt, row)));
+}
+
+/** When to ask again about something pending: after a minute at first, easing off to hourly. */
+export function nextPoll(pendingSince: Date, now: Date): Date {
+  const waited = now.getTime() - pendingSince.getTime();
+  return after(now, Math.min(Math.max(waited / 4, minuteMs), hourMs));
 }

@@ -1,6 +1,13 @@
 import type { Db } from "../../platform/database";
 import { forbidden } from "../../platform/errors";
 
+/** A member of staff asks for something to be done to the record `id`. */
+export interface StaffRequest {
+  staffId: string;
+  id: string;
+  reason: string;
+}
+
 export interface StaffAction {
   staffId: string | null;
   /** As the log shows it: "Approved the listing". */
@@ -20,4 +27,15 @@ export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
     .insertInto("staffActions")
     .values({ ...act, createdAt: now })
     .execute();
+}
+
+/** For an act whose subject is a booking, which concerns its guest and its owner. */
+export async function logOnBooking(db: Db, act: Omit<StaffAction, "concerns">, now: Date) {
+  const booking = await db
+    .selectFrom("bookings")
+    .select(["guestId", "ownerId"])
+    .where("id", "=", act.subjectId)
+    .executeTakeFirst();
+  const concerns = booking ? [booking.guestId, booking.ownerId] : [];
+  await logStaffAction(db, { ...act, concerns }, now);
 }

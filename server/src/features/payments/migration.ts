@@ -20,7 +20,7 @@ export const paymentsMigration = `
     amount integer not null check (amount > 0),
     cause text not null,
     status text not null default 'pending' check (status in ('pending', 'done', 'failed')),
-    attempt_key uuid not null unique default gen_random_uuid(),
+    attempt_key text not null unique default gen_random_uuid(),
     attempts integer not null default 1,
     gateway_id text unique,
     bank_reference text,

@@ -1,3 +1,5 @@
 import type { Feature } from "../../platform/feature";
+import { pursuePayout, queueDuePayouts } from "./pursue-payout";
+import { reseal } from "./reseal";
 
-export const payouts: Feature = {};
+export const payouts: Feature = { jobs: [pursuePayout], sweeps: { queueDuePayouts }, reseal };

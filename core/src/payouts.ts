@@ -1,0 +1,16 @@
+/** A payout waits this long, so that staff can hear a complaint before the money leaves. */
+export const payoutDelayHours = 12;
+
+/** A bank can send a payout back for three working days; a week covers any holidays. */
+export const reversibleDays = 7;
+
+export const payoutStatusNames = {
+  scheduled: "Scheduled",
+  processing: "On its way",
+  paid: "Paid",
+  failed: "Failed",
+  reversed: "Returned by the bank",
+} as const;
+
+export type PayoutStatus = keyof typeof payoutStatusNames;
+export const payoutStatuses = Object.keys(payoutStatusNames) as PayoutStatus[];

@@ -1,0 +1,69 @@
+import { randomUUID } from "node:crypto";
+import { after, hourMs } from "@amrai/core/dates";
+import { rupees } from "@amrai/core/money";
+import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { nextPoll } from "../../platform/jobs";
+import { verifiedBankDetails } from "../kyc/bank-details";
+import { addToDebt, isUnsent, lockPayout, updatePayout } from "./payout-rows";
+import type { Payout } from "./payout-rows";
+
+/** RazorpayX's smallest payout. */
+const leastPayout = rupees(1);
+
+/**
+ * Gives a due payout to talk to RazorpayX about, its key stored first. Moving the next check on
+ * keeps every other process off it meanwhile.
+ */
+export function claimPayout({ db, clock, vault }: Deps, id: string) {
+  return db.transaction().execute(async (tx) => {
+    const payout = await lockPayout(tx, "id", id);
+    const now = clock.now();
+    if (!payout?.checkAt || payout.checkAt > now) return undefined;
+    if (!isUnsent(payout)) {
+      await updatePayout(tx, id, { checkAt: nextPoll(payout.sentAt ?? now, now) });
+      return payout;
+    }
+
+    const bank = await verifiedBankDetails({ db: tx, vault }, payout.ownerId);
+    if (payout.held || !bank) {
+      await updatePayout(tx, id, { checkAt: after(now, hourMs) });
+      return undefined;
+    }
+    return beginAttempt(tx, payout, vault.seal(JSON.stringify(bank)), now);
+  });
+}
+
+async function beginAttempt(tx: Tx, payout: Payout, sealedBank: Buffer, now: Date) {
+  const net = await deductDebt(tx, payout);
+  if (net.amount === 0) {
+    const nothingToSend = {
+      status: "paid",
+      attemptKey: null,
+      failure: null,
+      checkAt: null,
+    } as const;
+    await updatePayout(tx, payout.id, { ...net, ...nothingToSend, paidAt: now });
+    return undefined;
+  }
+  const attempt = {
+    ...net,
+    status: "processing",
+    attemptKey: randomUUID(),
+    attempts: payout.attempts + 1,
+    sealedBank,
+    gatewayId: null,
+    bankReference: null,
+    sentAt: now,
+    checkAt: nextPoll(now, now),
+  } as const;
+  await updatePayout(tx, payout.id, attempt);
+  return { ...payout, ...attempt };
+}
+
+async function deductDebt(tx: Tx, { ownerId, amount, deducted }: Payout) {
+  const debt = await addToDebt(tx, ownerId, 0);
+  const taken = amount - debt < leastPayout ? amount : debt;
+  await addToDebt(tx, ownerId, -taken);
+  return { amount: amount - taken, deducted: deducted + taken };
+}

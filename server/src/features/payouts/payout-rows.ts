@@ -1,0 +1,39 @@
+import type { Paise } from "@amrai/core/money";
+import type { Updateable } from "kysely";
+import type { Tables, Tx } from "../../platform/database";
+
+export type Payout = NonNullable<Awaited<ReturnType<typeof lockPayout>>>;
+
+export function lockPayout(tx: Tx, by: "id" | "bookingId" | "attemptKey", value: string) {
+  return tx
+    .selectFrom("payouts")
+    .select(["id", "ownerId", "bookingId", "share", "amount", "deducted", "status", "held"])
+    .select(["attemptKey", "attempts", "sealedBank", "gatewayId", "bankReference", "takenOverBy"])
+    .select(["checkAt", "sentAt", "paidAt"])
+    .where(by, "=", value)
+    .forUpdate()
+    .executeTakeFirst();
+}
+
+export async function updatePayout(tx: Tx, id: string, changes: Updateable<Tables["payouts"]>) {
+  await tx.updateTable("payouts").set(changes).where("id", "=", id).execute();
+}
+
+/** The money is certainly still with us. */
+export const isUnsent = ({ status }: Payout): boolean =>
+  status !== "processing" && status !== "paid";
+
+/** Locks the owner's debt, and gives its new total. */
+export async function addToDebt(tx: Tx, ownerId: string, amount: Paise): Promise<Paise> {
+  const debt = await tx
+    .insertInto("ownerDebts")
+    .values({ ownerId, amount })
+    .onConflict((clash) =>
+      clash
+        .column("ownerId")
+        .doUpdateSet((eb) => ({ amount: eb("ownerDebts.amount", "+", amount) })),
+    )
+    .returning("amount")
+    .executeTakeFirstOrThrow();
+  return debt.amount;
+}

@@ -1,0 +1,77 @@
+import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict, notFound } from "../../platform/errors";
+import { logOnBooking } from "../audit/log-staff-action";
+import type { StaffRequest } from "../audit/log-staff-action";
+import { markPaid } from "./payout-outcomes";
+import { isUnsent, lockPayout, updatePayout } from "./payout-rows";
+import type { Payout } from "./payout-rows";
+import { queuePayout } from "./pursue-payout";
+
+export function holdPayout(deps: Deps, request: StaffRequest) {
+  return onUnsentPayout(deps, request, "Held the payout", (tx, { id }) =>
+    updatePayout(tx, id, { held: true }),
+  );
+}
+
+export function releasePayout(deps: Deps, request: StaffRequest) {
+  return onUnsentPayout(deps, request, "Released the payout", async (tx, payout, now) => {
+    if (!payout.held) throw conflict("not_held", "This payout is not held.");
+    await updatePayout(tx, payout.id, { held: false });
+    if (!payout.takenOverBy) await sendNow(tx, payout, now);
+  });
+}
+
+/** Tries again now. It also hands a payout that was taken over back to the retries. */
+export function retryPayout(deps: Deps, request: StaffRequest) {
+  return onUnsentPayout(deps, request, "Retried the payout", async (tx, payout, now) => {
+    ensureFailed(payout);
+    await sendNow(tx, payout, now);
+  });
+}
+
+/** Stops the retries, so that paying by hand can't pay twice. */
+export function takeOverPayout(deps: Deps, request: StaffRequest) {
+  return onUnsentPayout(deps, request, "Took over the payout", async (tx, payout) => {
+    ensureFailed(payout);
+    if (payout.takenOverBy) throw conflict("taken_over", "This payout is already taken over.");
+    await updatePayout(tx, payout.id, { takenOverBy: request.staffId, checkAt: null });
+  });
+}
+
+export function settlePayoutByHand(deps: Deps, request: StaffRequest & { bankReference: string }) {
+  return onUnsentPayout(deps, request, "Settled the payout by hand", async (tx, payout, now) => {
+    if (!payout.takenOverBy) {
+      throw conflict("not_taken_over", "Take the payout over first, so that its retries stop.");
+    }
+    await markPaid(tx, payout, "payout_by_hand", now);
+    // Without its key, late news of the failed attempt can't undo this.
+    await updatePayout(tx, payout.id, { bankReference: request.bankReference, attemptKey: null });
+  });
+}
+
+function ensureFailed({ status, held }: Payout) {
+  if (status === "scheduled") throw conflict("not_failed", "This payout has not been tried yet.");
+  if (held) throw conflict("held", "This payout is held. Release it first.");
+}
+
+async function sendNow(tx: Tx, { id }: Payout, now: Date) {
+  await updatePayout(tx, id, { takenOverBy: null, checkAt: now });
+  await queuePayout(tx, id);
+}
+
+function onUnsentPayout(
+  { db, clock }: Deps,
+  { id, staffId, reason }: StaffRequest,
+  action: string,
+  work: (tx: Tx, payout: Payout, now: Date) => Promise<void>,
+) {
+  return db.transaction().execute(async (tx) => {
+    const payout = await lockPayout(tx, "id", id);
+    if (!payout) throw notFound("payout");
+    const now = clock.now();
+    await logOnBooking(tx, { staffId, action, subjectId: payout.bookingId, reason }, now);
+    if (!isUnsent(payout)) throw conflict("already_sent", "This payout has already been sent.");
+    await work(tx, payout, now);
+  });
+}

@@ -1,0 +1,54 @@
+import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
+import type { BankDetails } from "../kyc/bank-details";
+import { claimPayout } from "./claim-payout";
+import { notePayout, noteRefusal } from "./payout-outcomes";
+import type { Payout } from "./payout-rows";
+
+export const pursuePayout: Job<{ id: string }> = {
+  name: "pursue-payout",
+  async run(deps, { id }) {
+    const payout = await claimPayout(deps, id);
+    if (!payout?.attemptKey) return;
+    try {
+      await notePayout(deps, await findOrSend(deps, payout, payout.attemptKey));
+    } catch (error) {
+      if (error instanceof GatewayRefusal)
+        await noteRefusal(deps, payout.attemptKey, error.message);
+      // With no answer it may have gone through, so it keeps its key until the next check.
+      else if (!(error instanceof GatewayUnavailable)) throw error;
+    }
+  },
+};
+
+export const queuePayout = (db: Db, id: string) => enqueue(db, pursuePayout, { id }, id);
+
+export async function queueDuePayouts(deps: Deps) {
+  const due = await deps.db
+    .selectFrom("payouts")
+    .select("id")
+    .where("checkAt", "<=", deps.clock.now())
+    .orderBy("checkAt")
+    .limit(sweepBatch)
+    .execute();
+  await sweepEach(deps, due, ({ id }) => queuePayout(deps.db, id));
+}
+
+/** Looks before it sends, because RazorpayX forgets a key after seven days. */
+async function findOrSend(
+  { payouts, vault }: Deps,
+  { amount, gatewayId, sealedBank }: Payout,
+  key: string,
+) {
+  const [earlier] = await payouts.findPayouts(key);
+  if (earlier) return earlier;
+  if (gatewayId || !sealedBank) {
+    throw new GatewayUnavailable("RazorpayX does not list a payout that it accepted.");
+  }
+  const bank = JSON.parse(vault.open(sealedBank).toString()) as BankDetails;
+  const account = { holder: bank.holder, number: bank.accountNumber, ifsc: bank.ifsc };
+  return payouts.createPayout({ amount, account, reference: key, idempotencyKey: key });
+}

@@ -1,0 +1,18 @@
+import type { Deps } from "../../platform/deps";
+
+export async function reseal({ db, vault }: Deps) {
+  const underWay = await db
+    .selectFrom("payouts")
+    .select(["id", "sealedBank"])
+    .where("sealedBank", "is not", null)
+    .$narrowType<{ sealedBank: Buffer }>()
+    .execute();
+  for (const { id, sealedBank } of underWay) {
+    await db
+      .updateTable("payouts")
+      .set({ sealedBank: vault.seal(vault.open(sealedBank)) })
+      .where("id", "=", id)
+      .where("sealedBank", "=", sealedBank)
+      .execute();
+  }
+}
