@@ -1,3 +1,63 @@
+import { acceptRequest, cancelAsOwner, rejectRequest } from "@amrai/core/contract/booking-answers";
+import {
+  cancelBooking,
+  createBooking,
+  getBooking,
+  getQuote,
+  listTrips,
+  previewCancellation,
+  releaseHold,
+  reportPayment,
+} from "@amrai/core/contract/bookings";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import type { Viewer } from "../../platform/http/endpoint";
+import { accept, turnAway } from "./answer-as-owner";
+import { cancelAsGuest, previewRefund } from "./cancel-booking";
+import { checkDueOrders, confirmPayment, releaseIfUnpaid } from "./follow-order";
+import { holdStay } from "./hold-stay";
+import { tripsOf } from "./list-trips";
+import { quoteStay } from "./quote-stay";
+import { readBooking } from "./read-booking";
+import {
+  completeStays,
+  lapseRequests,
+  remindOfArrivals,
+  shareOutCancelledStays,
+} from "./timed-rules";
 
-export const bookings: Feature = {};
+interface BookingCall {
+  params: { id: string };
+  viewer: Viewer;
+}
+const asGuest = ({ params, viewer }: BookingCall) => ({ id: params.id, guestId: viewer.id });
+const asOwner = ({ params, viewer }: BookingCall) => ({ id: params.id, ownerId: viewer.id });
+
+export const bookings: Feature = {
+  routes: [
+    serve(getQuote, (deps, { params, query }) => quoteStay(deps, params.id, query)),
+    serve(createBooking, (deps, { viewer, body, headers }) =>
+      holdStay(deps, viewer.id, body, headers["idempotency-key"]),
+    ),
+    serve(reportPayment, (deps, call) => confirmPayment(deps, asGuest(call), call.body)),
+    serve(releaseHold, (deps, call) => releaseIfUnpaid(deps, asGuest(call))),
+    serve(listTrips, (deps, { viewer, query }) => tripsOf(deps, viewer.id, query)),
+    serve(getBooking, (deps, call) => readBooking(deps, asGuest(call))),
+    serve(previewCancellation, (deps, call) => previewRefund(deps, asGuest(call))),
+    serve(cancelBooking, (deps, call) =>
+      cancelAsGuest(deps, asGuest(call), call.body.expectedRefund),
+    ),
+    serve(acceptRequest, (deps, call) => accept(deps, asOwner(call), call.body.despiteClash)),
+    serve(rejectRequest, (deps, call) => turnAway(deps, asOwner(call), "reject", call.body.reason)),
+    serve(cancelAsOwner, (deps, call) =>
+      turnAway(deps, asOwner(call), "ownerCancel", call.body.reason),
+    ),
+  ],
+  sweeps: {
+    checkDueOrders,
+    lapseRequests,
+    remindOfArrivals,
+    completeStays,
+    shareOutCancelledStays,
+  },
+};

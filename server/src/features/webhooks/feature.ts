@@ -1,3 +1,18 @@
+import { receivePaymentEvent, receivePayoutEvent } from "@amrai/core/contract/webhooks";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import { forgetOldEvents, processEvent, processStalledEvents } from "./process-event";
+import { receiveEvent } from "./receive-event";
 
-export const webhooks: Feature = {};
+export const webhooks: Feature = {
+  routes: [
+    serve(receivePaymentEvent, (deps, { rawBody, rawHeaders }) =>
+      receiveEvent(deps, deps.payments.readWebhook(rawBody, rawHeaders)),
+    ),
+    serve(receivePayoutEvent, (deps, { rawBody, rawHeaders }) =>
+      receiveEvent(deps, deps.payouts.readWebhook(rawBody, rawHeaders)),
+    ),
+  ],
+  jobs: [processEvent],
+  sweeps: { processStalledEvents, forgetOldEvents },
+};

@@ -1,0 +1,35 @@
+import { formatRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
+import type { Deps } from "../../platform/deps";
+import { conflict } from "../../platform/errors";
+import { findBooking, withBooking } from "./booking-rows";
+import type { BookingKey, Standing } from "./booking-rows";
+import { ensureOpen, makeMove, refundFor } from "./make-move";
+import { readBooking } from "./read-booking";
+
+export async function previewRefund({ db, clock }: Deps, key: BookingKey) {
+  const booking = await findBooking(db, key);
+  const { refundAmount } = planCancellation(booking, clock.now());
+  const { total, serviceFee } = booking;
+  return { refundAmount, keptAmount: total - refundAmount, total, serviceFee };
+}
+
+export async function cancelAsGuest(deps: Deps, key: BookingKey, expectedRefund: Paise) {
+  await withBooking(deps, key, async (tx, booking, now) => {
+    const { move, refundAmount } = planCancellation(booking, now);
+    if (refundAmount !== expectedRefund) {
+      throw conflict(
+        "refund_changed",
+        `The refund is now ${formatRupees(refundAmount)}. Nothing was cancelled.`,
+      );
+    }
+    await makeMove(tx, booking, move, { now });
+  });
+  return readBooking(deps, key);
+}
+
+function planCancellation(booking: Standing, now: Date) {
+  const move = booking.status === "requested" ? "withdraw" : "guestCancel";
+  ensureOpen(move, booking, now);
+  return { move, refundAmount: refundFor(move, booking, now) } as const;
+}

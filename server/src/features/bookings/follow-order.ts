@@ -1,0 +1,99 @@
+import { after, minuteMs } from "@amrai/core/dates";
+import { isOpen } from "@amrai/core/lifecycle";
+import type { Deps } from "../../platform/deps";
+import { invalid } from "../../platform/errors";
+import { sweepBatch, sweepEach } from "../../platform/jobs";
+import { spend } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
+import { findBooking, updateBooking, withBooking } from "./booking-rows";
+import type { BookingKey } from "./booking-rows";
+import { lapseIfDue } from "./end-hold";
+import { makeMove } from "./make-move";
+import { nextOrderCheck } from "./order-checks";
+import { readBooking } from "./read-booking";
+import { settlePayment } from "./settle-payment";
+
+const recheckMinutes = 5;
+
+/** Each report costs a call to Razorpay, whose own limits we all share. */
+const reports: RateLimit = {
+  name: "payment-reports",
+  most: 60,
+  minutes: 1,
+  message: "We are still checking your payment. Try again in a minute.",
+};
+
+/** The sheet says that it succeeded. Only Razorpay's own answer decides whether money arrived. */
+export async function confirmPayment(
+  deps: Deps,
+  key: BookingKey,
+  proof: { paymentId: string; signature: string },
+) {
+  const { orderId } = await findBooking(deps.db, key);
+  if (!orderId || !deps.payments.verifyCheckoutSignature({ ...proof, orderId })) {
+    throw invalid("signature", "We couldn't verify that payment.");
+  }
+  await spend(deps, reports, key.id);
+  await unlessUnanswered(async () =>
+    settlePayment(deps, await deps.payments.fetchPayment(proof.paymentId)),
+  );
+  return readBooking(deps, key);
+}
+
+/** The sheet closed. If a payment may still come, the hold keeps to its deadline. */
+export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
+  const { orderId, status } = await findBooking(deps.db, key);
+  await spend(deps, reports, key.id);
+  if (status === "pending_payment") {
+    const answer = await settleOrder(deps, orderId);
+    await withBooking(deps, key, async (tx, booking, now) => {
+      if (answer === "quiet" && isOpen("release", booking, now)) {
+        await makeMove(tx, booking, "release", { now, reason: "The payment was not completed." });
+      } else {
+        await lapseIfDue(tx, booking, now);
+      }
+    });
+  }
+  return readBooking(deps, key);
+}
+
+/** Finds the payments that no app and no webhook reported, and ends the holds that had none. */
+export async function checkDueOrders(deps: Deps) {
+  const due = await deps.db
+    .selectFrom("bookings")
+    .select(["id", "orderId"])
+    .where("checkOrderAt", "<=", deps.clock.now())
+    .orderBy("checkOrderAt")
+    .limit(sweepBatch)
+    .execute();
+
+  await sweepEach(deps, due, async ({ id, orderId }) => {
+    const answer = await settleOrder(deps, orderId);
+    await withBooking(deps, { id }, async (tx, booking, now) => {
+      await lapseIfDue(tx, booking, now);
+      const planned = nextOrderCheck(booking, now);
+      const soon = after(now, recheckMinutes * minuteMs);
+      const keepsPlan = answer !== undefined || (planned !== null && planned < soon);
+      await updateBooking(tx, id, { checkOrderAt: keepsPlan ? planned : soon });
+    });
+  });
+}
+
+function settleOrder(deps: Deps, orderId: string | null) {
+  return unlessUnanswered(async () => {
+    const payments = orderId ? await deps.payments.orderPayments(orderId) : [];
+    const oldestFirst = payments.toSorted((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
+    for (const payment of oldestFirst) await settlePayment(deps, payment);
+    return payments.some(({ status }) => status === "under_way") ? "under_way" : "quiet";
+  });
+}
+
+async function unlessUnanswered<Answer>(ask: () => Promise<Answer>): Promise<Answer | undefined> {
+  try {
+    return await ask();
+  } catch (error) {
+    if (error instanceof GatewayUnavailable || error instanceof GatewayRefusal) return undefined;
+    throw error;
+  }
+}

@@ -1,0 +1,67 @@
+import type { TripTab } from "@amrai/core/contract/bookings";
+import { sql } from "kysely";
+import type { Expression, RawBuilder } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, Position } from "../../platform/paging";
+import { statement } from "../../platform/statement";
+import { coverOf } from "../listings/cover";
+
+/** The columns behind the contract's `bookingSummaryFields`, from bookings joined to properties. */
+// prettier-ignore
+export const summaryColumns = [
+  "bookings.id", "bookings.reference", "bookings.propertyId", "bookings.propertyName", "bookings.town",
+  "bookings.status", "bookings.checkIn", "bookings.checkOut", "bookings.startsAt", "bookings.slotName",
+  "bookings.guests", "bookings.total", "bookings.expiresAt", "coverPhotoId", "coverPlaceholder",
+] as const;
+
+export async function tripsOf(
+  { db, clock }: Deps,
+  guestId: string,
+  { tab = "upcoming", ...page }: PageQuery & { tab?: TripTab },
+) {
+  const { order, read } = tabs[tab];
+  const start = pageStart(page, order);
+  const rows = await read(db, { ...start, guestId, now: clock.now() });
+  return toPage(
+    rows,
+    start,
+    (row) => row.startsAt,
+    (row) => Object.assign(row, { cover: coverOf(row) }),
+  );
+}
+
+const tabs = {
+  upcoming: tabOf(
+    "asc",
+    (now) =>
+      sql`bookings.status = 'confirmed' or bookings.status = 'pending_payment' and expires_at > ${now}`,
+  ),
+  requests: tabOf("asc", () => sql`bookings.status = 'requested'`),
+  past: tabOf("desc", () => sql`bookings.status = 'completed'`),
+  cancelled: tabOf(
+    "desc",
+    () =>
+      sql`payment_id is not null and bookings.status not in ('requested', 'confirmed', 'completed')`,
+  ),
+};
+
+function tabOf(order: "asc" | "desc", belongs: (now: Expression<Date>) => RawBuilder<unknown>) {
+  const read = statement<Position & { rows: number; guestId: string; now: Date }>()((db, arg) =>
+    db
+      .selectFrom("bookings")
+      .innerJoin("properties", "properties.id", "bookings.propertyId")
+      .select(summaryColumns)
+      .where("guestId", "=", arg("guestId"))
+      .where(sql<boolean>`(${belongs(arg("now"))})`)
+      .where(
+        sql`(starts_at, bookings.id)`,
+        order === "asc" ? ">" : "<",
+        sql`(${arg("at")}, ${arg("id")})`,
+      )
+      .orderBy("startsAt", order)
+      .orderBy("bookings.id", order)
+      .limit(arg("rows")),
+  );
+  return { order, read };
+}

@@ -1,0 +1,54 @@
+import type { PersonalData } from "../../platform/feature";
+
+export const bookingData: PersonalData = {
+  async collect({ db }, userId) {
+    const bookings = db
+      .selectFrom("bookings")
+      .select(["reference", "propertyName", "status", "checkIn", "checkOut", "guests", "createdAt"])
+      .orderBy("createdAt");
+    return {
+      trips: await bookings
+        .select(["visitors", "occasion", "contactPhone", "note", "total"])
+        .where("guestId", "=", userId)
+        .execute(),
+      hostedStays: await bookings
+        .select("ownerPayout")
+        .where("ownerId", "=", userId)
+        .where("paymentId", "is not", null)
+        .execute(),
+      payments: await db
+        .selectFrom("payments")
+        .select(["id", "amount", "refunded", "method", "capturedAt"])
+        .where("payerId", "=", userId)
+        .orderBy("capturedAt")
+        .execute(),
+    };
+  },
+
+  // The bookings themselves stay, for the accounts.
+  async erase(tx, userId) {
+    const bookings = tx.updateTable("bookings").returning("id");
+    const asGuest = await bookings
+      .set({
+        contactPhone: null,
+        note: null,
+        occasion: null,
+        idempotencyKey: null,
+        requestDigest: null,
+      })
+      .where("guestId", "=", userId)
+      .execute();
+    const asOwner = await bookings
+      .set({ address: "", lat: 0, lng: 0, rules: "" })
+      .where("ownerId", "=", userId)
+      .execute();
+    const ids = [...asGuest, ...asOwner].map(({ id }) => id);
+    // Only the reasons that a person typed can name anyone.
+    await tx
+      .updateTable("bookingMoves")
+      .set({ reason: null })
+      .where("move", "in", ["reject", "ownerCancel", "staffDecline", "staffCancel"])
+      .where((eb) => eb("bookingId", "=", eb.fn.any(eb.val(ids))))
+      .execute();
+  },
+};

@@ -1,0 +1,98 @@
+import { after, minuteMs } from "@amrai/core/dates";
+import { revivalMinutes } from "@amrai/core/lifecycle";
+import { formatRupees } from "@amrai/core/money";
+import { refundCauses } from "@amrai/core/refunds";
+import type { RefundCause } from "@amrai/core/refunds";
+import type { Db, Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import type { GatewayPayment } from "../../ports/payments";
+import { isTaken } from "../calendar/occupancy";
+import { lockProperty } from "../listings/lock-property";
+import { oweRefund } from "../payments/owe-refund";
+import { recordPayment } from "../payments/record-payment";
+import { lockGuest, withBooking } from "./booking-rows";
+import type { Standing } from "./booking-rows";
+import { lapseIfDue } from "./end-hold";
+import { makeMove } from "./make-move";
+import { tell } from "./notices";
+import { lastMomentToPay } from "./quote-stay";
+
+/** The one step that a signature, a webhook and polling all lead to. Repeating it changes nothing. */
+export async function settlePayment(deps: Deps, seen: GatewayPayment) {
+  const { db, clock, payments } = deps;
+  const key = await bookingOfOrder(db, seen.orderId);
+  const payment =
+    key && seen.status === "authorized"
+      ? await payments.capturePayment(seen.id, seen.amount)
+      : seen;
+  if (payment.status !== "captured") return;
+
+  if (!key) {
+    await db.transaction().execute((tx) => recordPayment(tx, payment, undefined, clock.now()));
+    return;
+  }
+  await withBooking(deps, key, async (tx, booking, now) => {
+    if (!(await recordPayment(tx, payment, booking, now))) return;
+    const cause = await reasonToReturn(tx, booking, payment, now);
+    if (cause) await returnPayment(tx, booking, payment, cause, now);
+    else await sell(tx, booking, payment, now);
+  });
+}
+
+function bookingOfOrder(db: Db, orderId: string | null) {
+  return db.selectFrom("bookings").select("id").where("orderId", "=", orderId).executeTakeFirst();
+}
+
+async function sell(tx: Tx, booking: Standing, payment: GatewayPayment, now: Date) {
+  const hold =
+    booking.status === "expired" ? await makeMove(tx, booking, "revive", { now }) : booking;
+  const move = booking.instantBook ? "payInstant" : "payRequest";
+  await makeMove(tx, { ...hold, paymentId: payment.id }, move, { now });
+}
+
+async function returnPayment(
+  tx: Tx,
+  booking: Standing,
+  { id, amount }: GatewayPayment,
+  cause: RefundCause,
+  now: Date,
+) {
+  await lapseIfDue(tx, booking, now);
+  await oweRefund(tx, { paymentId: id, amount, cause }, now);
+  const title = `We are refunding ${formatRupees(amount)}`;
+  const body = `${booking.propertyName}: ${refundCauses[cause]}`;
+  await tell(tx, booking, "guest", { type: "payment_returned", title, body }, now);
+}
+
+async function reasonToReturn(
+  tx: Tx,
+  booking: Standing,
+  payment: GatewayPayment,
+  now: Date,
+): Promise<RefundCause | undefined> {
+  const { expiresAt: holdEnd, status } = booking;
+  if (booking.paymentId || !holdEnd) return "repeat";
+  const received = payment.amount - payment.amountRefunded;
+  if (received !== booking.total || payment.currency !== "INR") return "mismatch";
+  if (status === "pending_payment" && now < holdEnd) return undefined;
+
+  // While nobody has asked about the order, a payment begun in time is not the guest's lateness.
+  const begunInTime = status === "pending_payment" && payment.createdAt < holdEnd;
+  const inTime = begunInTime || now <= after(holdEnd, revivalMinutes * minuteMs);
+  if (!inTime || lastMomentToPay(booking, now) <= now) return "late";
+  if (!(await lockGuest(tx, booking.guestId))) return "late";
+  if ((await lockProperty(tx, booking.propertyId)).status !== "approved") return "late_off_sale";
+  if (await startedAnother(tx, booking, holdEnd)) return "late_replaced";
+  return (await isTaken(tx, { ...booking, now })) ? "late_taken" : undefined;
+}
+
+function startedAnother(tx: Tx, { id, guestId }: Standing, since: Date) {
+  return tx
+    .selectFrom("bookings")
+    .select("id")
+    .where("guestId", "=", guestId)
+    .where("id", "<>", id)
+    .where("createdAt", ">=", since)
+    .limit(1)
+    .executeTakeFirst();
+}

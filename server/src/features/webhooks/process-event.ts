@@ -1,0 +1,61 @@
+import { after, dayMs, minuteMs } from "@amrai/core/dates";
+import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { settlePayment } from "../bookings/settle-payment";
+import { noteRefund } from "../payments/refund-outcomes";
+import { notePayout } from "../payouts/payout-outcomes";
+import type { GatewayEvent } from "./tables";
+
+const keptDays = 30;
+const stalledMinutes = 5;
+
+export const processEvent: Job<{ id: string }> = {
+  name: "process-webhook",
+  async run(deps, { id }) {
+    const { db, clock } = deps;
+    const stored = await db
+      .selectFrom("webhookEvents")
+      .select("event")
+      .where("id", "=", id)
+      .where("processedAt", "is", null)
+      .executeTakeFirst();
+    if (!stored) return;
+    await apply(deps, stored.event);
+    await db
+      .updateTable("webhookEvents")
+      .set({ processedAt: clock.now() })
+      .where("id", "=", id)
+      .execute();
+  },
+};
+
+export const queueEvent = (db: Db, id: string) => enqueue(db, processEvent, { id });
+
+/** The job of a process that was killed stays locked for hours, so its event is taken up here. */
+export async function processStalledEvents(deps: Deps) {
+  const stalled = await deps.db
+    .selectFrom("webhookEvents")
+    .select("id")
+    .where("processedAt", "is", null)
+    .where("receivedAt", "<", after(deps.clock.now(), -stalledMinutes * minuteMs))
+    .orderBy("receivedAt", "desc")
+    .limit(sweepBatch)
+    .execute();
+  await sweepEach(deps, stalled, (event) => processEvent.run(deps, event));
+}
+
+export const forgetOldEvents = ({ db, clock }: Deps) =>
+  db
+    .deleteFrom("webhookEvents")
+    .where("processedAt", "<", after(clock.now(), -keptDays * dayMs))
+    .execute();
+
+async function apply(deps: Deps, event: GatewayEvent) {
+  if (event.kind === "refund") await noteRefund(deps, event.refund);
+  if (event.kind === "payout") await notePayout(deps, event.payout);
+  if (event.kind === "payment") {
+    await settlePayment(deps, { ...event.payment, createdAt: new Date(event.payment.createdAt) });
+  }
+}
