@@ -28,8 +28,8 @@ function addPaperGrain(stage: Stage) {
     times(700, () => svg`M${dice.whole(0, 127)} ${dice.whole(0, 127)}h1.4v1.4h-1.4z`);
   stage.add(
     `<pattern id="grain" width="128" height="128" patternUnits="userSpaceOnUse">`,
-    filled(specks(), "#fff6e0", 0.08),
-    filled(specks(), "#2a1c30", 0.05),
+    filled(specks(), "#fff6e0", 0.06),
+    filled(specks(), "#2a1c30", 0.035),
     `</pattern><rect width="100%" height="100%" fill="url(#grain)"/>`,
   );
 }

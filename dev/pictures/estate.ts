@@ -1,4 +1,5 @@
 import { seededDice } from "./dice";
+import type { Cloths } from "./furniture";
 import type { Architecture } from "./houses";
 import type { Landscape } from "./landscape";
 import type { Foliage } from "./trees";
@@ -14,7 +15,7 @@ export function tasteOf({ name }: Estate) {
   const dice = seededDice(`taste of ${name}`);
   return {
     blossom: dice.pick<Foliage>(["gulmohar", "amaltas", "jacaranda", "bougainvillea", "gulmohar"]),
-    cloths: dice.pick<readonly [string, string]>([
+    cloths: dice.pick<Cloths>([
       ["#27508f", "#e9a426"],
       ["#c9502e", "#1f7a78"],
       ["#1f7a78", "#f08a3c"],

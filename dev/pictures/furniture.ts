@@ -18,12 +18,15 @@ import type { Point, Span } from "./shapes";
 import type { Stage } from "./stage";
 import { frond } from "./trees";
 
+/** A main colour, and one that sets it off. */
+export type Cloths = readonly [string, string];
+
 const teak = "#7a4a2c";
 const cane = "#d9a566";
 const linen = "#fffaf0";
 const brass = "#d9a441";
 
-export function paintBed(stage: Stage, x: number, [cloth, accent]: readonly [string, string]) {
+export function paintBed(stage: Stage, x: number, [cloth, accent]: Cloths) {
   const across = about(x, 1);
   const fourPoster = stage.dice.chance(0.5);
   const posts = (z: number) => {
@@ -57,12 +60,7 @@ export function paintBed(stage: Stage, x: number, [cloth, accent]: readonly [str
 }
 
 /** A sofa, or the seat of a swing. */
-export function paintSeat(
-  stage: Stage,
-  across: Span,
-  z: number,
-  [cloth, accent]: readonly [string, string],
-) {
+export function paintSeat(stage: Stage, across: Span, z: number, [cloth, accent]: Cloths) {
   paintFloorShade(stage, across, [z - 0.9, z]);
   stage.box(across, [0.3, 0.95], [z - 0.15, z], cloth);
   stage.box(widened(across, 0.06), [0.2, 0.3], [z - 0.9, z], teak);
@@ -100,12 +98,7 @@ export function paintMudda(stage: Stage, foot: Point, cloth: string) {
   );
 }
 
-export function paintRug(
-  stage: Stage,
-  x: Span,
-  z: Span,
-  [cloth, accent]: readonly [string, string],
-) {
+export function paintRug(stage: Stage, x: Span, z: Span, [cloth, accent]: Cloths) {
   [accent, linen, cloth].forEach((colour, band) =>
     stage.face(
       level(widened(x, -band * 0.09), 0, widened(z, -band * 0.09)),
@@ -188,18 +181,19 @@ export function paintPendant(stage: Stage, shade: Point) {
   );
 }
 
-/** A framed print of the sun over hills. */
-export function paintPrint(
-  stage: Stage,
-  { x, y, z }: Point,
-  [cloth, accent]: readonly [string, string],
-) {
+/** A framed block print of a flowering sprig. */
+export function paintPrint(stage: Stage, { x, y, z }: Point, [cloth, accent]: Cloths) {
+  const splay = stage.dice.between(0.6, 1.1);
+  const sprig = marks([24, 2], 2).flatMap((node) =>
+    about(-1.57, splay).map((angle) => leaf(0, node, 17, angle, 0.3)),
+  );
+  const petals = marks([0, 6.28], stage.dice.whole(5, 9)).map((angle) => leaf(0, -16, 11, angle));
   stage.box(about(x, 0.29), about(y, 0.36), [z - 0.03, z], teak);
   stage.face(facing(about(x, 0.26), about(y, 0.33), z - 0.03), stage.tone(linen));
   stage.cutout(
     at(x, y, z - 0.03),
-    filled(oval(stage.dice.around(9), -11, 9), stage.tone(accent)),
-    filled(svg`M-20 26V12Q${stage.dice.around(18)} -16 20 14V26z`, stage.tone(cloth)),
+    filled([...sprig, "M-.5 28V-12h1V28z"], stage.tone(cloth)),
+    filled(petals, stage.tone(accent)),
   );
 }
 

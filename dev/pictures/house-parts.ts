@@ -71,7 +71,18 @@ export function paintWindow(
   if (shutters) stage.face(facing(widened(x, 0.48), y, z), stage.tone(shutters, 0.7));
   stage.face(archway(widened(x, 0.1), widened(y, 0.1), z, head), stage.tone(trim, 0.75));
   stage.face(archway(x, y, z, head), glass(stage));
+  const drape = Math.min((x[1] - x[0]) * 0.2, 0.9);
   const transom = head === "square" ? along(y, 0.76) : y[1] - (x[1] - x[0]) / 2;
+  const curtains = [drape, -drape].map((reach) => {
+    const edge = reach > 0 ? x[0] : x[1];
+    return [
+      at(edge, y[0], z),
+      at(edge, transom, z),
+      at(edge + reach * 1.6, transom, z),
+      at(edge + reach / 2, y[0], z),
+    ];
+  });
+  stage.faces(curtains, stage.light.lampsOn ? "#d9702e" : "#f6ead2", 0.45);
   const bars = marks(x, panes)
     .slice(1, -1)
     .map((bar) => [at(bar, y[0], z), at(bar, transom, z)]);

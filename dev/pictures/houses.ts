@@ -15,7 +15,10 @@ export type Architecture = keyof typeof builders;
 const teak = "#6b4129";
 const limewash = "#fffaf0";
 
-/** The front wall stands at z = 0. A house has dice of its own, so every view shows the same one. */
+/**
+ * The front wall stands at z = 0, and storeys are painted from the top down, as they are seen from
+ * below. A house has dice of its own, so that every view shows the same one.
+ */
 export function paintHouse(
   stage: Stage,
   { name, architecture }: { name: string; architecture: Architecture },
@@ -31,30 +34,24 @@ function tiled(stage: Stage, dice: Dice) {
   const x = about(0, dice.between(7, 9));
   const upper = about(dice.pick([0, -1.6, 1.6]), dice.between(3.4, 4.6));
   paintPlinth(stage, widened(x, 0.5), [-2.6, 8], "#a8523a");
-  stage.box(x, [0.5, 3.6], [0, 8], wall);
-  paintEaveShade(stage, x, [2.2, 3.6], 0);
-  middles(x, 5).forEach((bay, index) => {
-    paintWindow(stage, {
-      x: about(bay, 0.55),
-      y: [index === 2 ? 0.5 : 1.2, 2.8],
-      z: 0,
-      trim: teak,
-      shutters,
-    });
-  });
-  for (const rail of [
-    [x[0], x[0] / 5],
-    [x[1] / 5, x[1]],
-  ] as const)
-    paintRailing(stage, rail, [0.5, 1.2], -2.3, teak);
-  for (const post of marks(x, 5))
-    paintColumn(stage, post, [0.5, 3.2], -2.3, 0.12, wall === limewash ? teak : limewash);
-  paintTiledRoof(stage, { x: widened(x, 1), y: [3.2, 4.9], z: [-3, 9], inset: 3, colour });
-  stage.box(upper, [4.9, 7.2], [0, 6], wall);
+  paintTiledRoof(stage, { x: widened(upper, 1), y: [7.3, 9.7], z: [-1, 7], inset: 3.6, colour });
+  stage.box(upper, [4.5, 7.2], [0, 6], wall);
   paintEaveShade(stage, upper, [6.5, 7.2], 0);
-  for (const bay of middles(upper, 3))
+  for (const bay of middles(upper, 3)) {
     paintWindow(stage, { x: about(bay, 0.45), y: [5.3, 6.6], z: 0, trim: teak, shutters });
-  paintTiledRoof(stage, { x: widened(upper, 1), y: [7.1, 9.5], z: [-1, 7], inset: 3.6, colour });
+  }
+  paintTiledRoof(stage, { x: widened(x, 1), y: [3.4, 4.9], z: [-3, 9], inset: 3, colour });
+  stage.box(x, [0.5, 3.25], [0, 8], wall);
+  paintEaveShade(stage, x, [2.4, 3.25], 0);
+  middles(x, 5).forEach((bay, index) => {
+    const y: Span = [index === 2 ? 0.5 : 1.2, 2.8];
+    paintWindow(stage, { x: about(bay, 0.55), y, z: 0, trim: teak, shutters });
+  });
+  paintRailing(stage, [x[0], x[0] / 5], [0.5, 1.2], -2.3, teak);
+  paintRailing(stage, [x[1] / 5, x[1]], [0.5, 1.2], -2.3, teak);
+  for (const post of marks(x, 5)) {
+    paintColumn(stage, post, [0.5, 3.25], -2.3, 0.12, wall === limewash ? teak : limewash);
+  }
 }
 
 function haveli(stage: Stage, dice: Dice) {
@@ -80,11 +77,11 @@ function haveli(stage: Stage, dice: Dice) {
     stage.faces(merlons, stage.tone(trim));
   };
   paintPlinth(stage, about(0, half + 0.6), [-1.6, 8], mix(stone, "#8a4a36", 0.4));
-  storey(about(0, half), [0.5, 4.7], 7);
   for (const x of stage.farthestFirst([1.3 - half, 0, half - 1.3])) {
     if (x === 0) storey(about(0, (half * 3) / 7), [4.7, 8.3], 3);
     else paintChhatri(stage, x, 4.7, trim);
   }
+  storey(about(0, half), [0.5, 4.7], 7);
 }
 
 function modern(stage: Stage, dice: Dice) {
@@ -96,20 +93,18 @@ function modern(stage: Stage, dice: Dice) {
   const pier = about(-side * 3.4, 1.3);
   const trim = "#2d2f36";
   paintPlinth(stage, [-9.5, 9.5], [-2, 8], "#d8cdbb");
-  stage.box([-8.5, 8.5], [0.5, 3.7], [0, 8], render);
-  paintWindow(stage, { x: [-7.8, 7.8], y: [0.6, 3.3], z: 0, trim, panes: 10 });
-  paintEaveShade(stage, [-8.5, 8.5], [2.8, 3.7], 0);
-  stage.box(pier, [0.5, 3.7], [-0.8, 0], stone);
-  paintMasonry(stage, pier, [0.5, 3.7], -0.8, 0.22);
-  stage.box([-9.8, 9.8], [3.7, 4.1], [-1.8, 8], render);
+  stage.box(widened(upper, 0.8), [7.1, 7.5], [-2.5, 7.5], render);
   paintRailing(stage, [-9.6, 9.6], [4.1, 5], -1.2, trim);
   stage.box(upper, [4.1, 7.1], [-1.4, 7], stone);
   paintWindow(stage, { x: widened(upper, -0.6), y: [4.3, 6.8], z: -1.4, trim, panes: 6 });
-  stage.faces(
-    marks(screen, 11).map((slat) => facing(about(slat, 0.09), [4.1, 7.1], -1.5)),
-    stage.tone("#c98a4e"),
-  );
-  stage.box(widened(upper, 0.8), [7.1, 7.5], [-2.5, 7.5], render);
+  const slats = marks(screen, 11).map((slat) => facing(about(slat, 0.09), [4.1, 7.1], -1.5));
+  stage.faces(slats, stage.tone("#c98a4e"));
+  stage.box([-9.8, 9.8], [3.7, 4.1], [-1.8, 8], render);
+  stage.box([-8.5, 8.5], [0.5, 3.7], [0, 8], render);
+  paintEaveShade(stage, [-8.5, 8.5], [2.8, 3.7], 0);
+  paintWindow(stage, { x: [-7.8, 7.8], y: [0.6, 3.3], z: 0, trim, panes: 10 });
+  stage.box(pier, [0.5, 3.7], [-0.8, 0], stone);
+  paintMasonry(stage, pier, [0.5, 3.7], -0.8, 0.22);
   for (const x of [6, 7.4, 8.8]) paintBush(stage, at(-side * x, 3.5, -1.9), 1.2, "bougainvillea");
 }
 
@@ -119,16 +114,17 @@ function bungalow(stage: Stage, dice: Dice) {
   const colour = dice.pick(["#c4502f", "#3f6f66", "#a8432f"]);
   const x = about(0, dice.between(8.5, 10));
   paintPlinth(stage, widened(x, 0.4), [-3, 9], "#cdbba2");
+  paintTiledRoof(stage, { x: widened(x, 0.8), y: [4.7, 8.2], z: [-0.8, 9.8], inset: 5.2, colour });
   stage.box(x, [0.5, 4.6], [0, 9], wall);
   paintEaveShade(stage, x, [3.9, 4.6], 0);
   for (const bay of middles(x, 7))
     paintWindow(stage, { x: about(bay, 0.8), y: [0.7, 3.6], z: 0, head: "round", trim: limewash });
-  paintTiledRoof(stage, { x: widened(x, 0.8), y: [4.6, 8.2], z: [-0.8, 9.8], inset: 5.2, colour });
   paintEaveShade(stage, [-3.2, 3.2], [0.5, 4.6], 0);
-  for (const post of marks([-3, 3], 3)) paintColumn(stage, post, [0.5, 4.3], -2.6, 0.2, limewash);
-  stage.box([-3.5, 3.5], [4.3, 4.8], [-3, -0.8], limewash);
-  paintGable(stage, { x: [-3.8, 3.8], y: [4.8, 6.7], z: [-3, 1] }, stage.tone(wall, 0.8), colour);
+  const porch = { x: about(0, 3.8), y: [4.8, 6.7], z: [-3, 1] } as const;
+  paintGable(stage, porch, stage.tone(wall, 0.8), colour);
   paintWindow(stage, { x: [-0.5, 0.5], y: [5.2, 5.9], z: -3, head: "round", trim: limewash });
+  stage.box([-3.5, 3.5], [4.3, 4.8], [-3, 0], limewash);
+  for (const post of marks([-3, 3], 3)) paintColumn(stage, post, [0.5, 4.3], -2.6, 0.2, limewash);
 }
 
 function cabins(stage: Stage, dice: Dice) {

@@ -59,7 +59,7 @@ function paintRidges(stage: Stage, heights: number[], terraced: boolean) {
   const { dice, camera, light } = stage;
   heights.forEach((height, index) => {
     const [phase, pace] = [dice.between(0, 9), dice.between(150, 240)];
-    const crest = marks([0, frame.width], 120).map((x) => {
+    const crest = marks([0, frame.width], 80).map((x) => {
       const wave = (speed: number) => Math.sin((x / pace + phase) * speed) / speed;
       const rise = 0.62 + 0.24 * (wave(1) + wave(2.3) + wave(5.1) * 0.5);
       // The Western Ghats are layers of lava, which weather into steps.
@@ -144,7 +144,7 @@ function paintLawn(stage: Stage) {
   const mown = marks([-48, 48], 24).map((x) => level([x, x + 2], 0, [-70, 14]));
   stage.faces(mown, stage.tone("#f0f7a8", 1), 0.1);
   for (const colour of ["#2f7444", "#d3e583"]) {
-    const blades = times(260, () => {
+    const blades = times(90, () => {
       const nearness = dice.between(0.2, 1);
       const [x, y] = [dice.between(0, 1200), camera.horizon + nearness * (900 - camera.horizon)];
       return svg`M${x} ${y}l${-3 * nearness} ${-9 * nearness}l${5 * nearness} ${6 * nearness}l${4 * nearness} ${-10 * nearness}v${13 * nearness}z`;

@@ -12,7 +12,7 @@ import { Stage } from "./stage";
 import { paintBough, paintBush, paintPalm, paintTree } from "./trees";
 
 export function house(estate: Estate, light: Light, dice: Dice): Stage {
-  const stage = grounds(estate, light, dice, { distance: dice.between(25, 30), swing: 0.55 });
+  const stage = grounds(estate, light, dice, { distance: dice.between(23, 29), swing: 0.45 });
   const slabs = marks([-4.5, -28], 18).map((z) => level(about(0, 1), 0, about(z, 0.5)));
   stage.faces(slabs, stage.tone(dice.pick(["#f3e2c4", "#e2a878"]), 1));
   const flowers = dice.pick(["marigold", "bougainvillea", "jacaranda"] as const);
@@ -26,7 +26,7 @@ export function house(estate: Estate, light: Light, dice: Dice): Stage {
 }
 
 export function pool(estate: Estate, light: Light, dice: Dice): Stage {
-  const stage = grounds(estate, light, dice, { distance: dice.between(26, 29), swing: 0.36 });
+  const stage = grounds(estate, light, dice, { distance: dice.between(26, 29), swing: 0.24 });
   const [cloth, accent] = tasteOf(estate).cloths;
   const half = dice.between(3.6, 5.2);
   const side = stage.camera.x > 0 ? -1 : 1;
@@ -140,7 +140,7 @@ function grounds(estate: Estate, light: Light, dice: Dice, { distance, swing, gl
   const camera = {
     ...position,
     turn: bearing + glance,
-    horizon: dice.between(480, 530),
+    horizon: dice.between(500, 560),
     focalLength: 1100,
   };
   const stage = new Stage(camera, light, dice);

@@ -1,6 +1,7 @@
 import { mix } from "./light";
 import { filled, leaf, marks, oval, stroked, svg, times } from "./shapes";
 import type { Point } from "./shapes";
+import { frame } from "./stage";
 import type { Stage } from "./stage";
 
 /** Each runs from the depth of the crown to its sunlit tips. */
@@ -40,9 +41,9 @@ export function paintTree(stage: Stage, foot: Point, { height, haze = 0, ...tree
     filled(limbs, bark),
     crown(
       stage,
+      foot,
       { lift: top * 0.62, rx: top * 0.54, ry: top * 0.36, haze },
       tree.foliage ?? dice.pick(["mango", "neem"]),
-      stage.project(foot).scale,
     ),
     filled(mangoes, stage.tone("#ffb52e", 1)),
   );
@@ -51,7 +52,7 @@ export function paintTree(stage: Stage, foot: Point, { height, haze = 0, ...tree
 export function paintBush(stage: Stage, foot: Point, height: number, foliage: Foliage) {
   const top = height * 100;
   const shape = { lift: top * 0.42, rx: top * 0.85, ry: top * 0.55, haze: 0 };
-  stage.cutout(foot, crown(stage, shape, foliage, stage.project(foot).scale));
+  stage.cutout(foot, crown(stage, foot, shape, foliage));
 }
 
 export function paintPalm(stage: Stage, foot: Point, height: number) {
@@ -108,39 +109,50 @@ export function groundShadow({ light, sunSide, dice }: Stage, reach: number): st
 
 function crown(
   stage: Stage,
+  foot: Point,
   { lift, rx, ry, haze }: { lift: number; rx: number; ry: number; haze: number },
   foliage: Foliage,
-  pixelsPerMetre: number,
 ) {
   const { dice, light, sunSide } = stage;
-  const pixels = (rx * pixelsPerMetre) / 100;
-  const leafSize = (rx * (5 + pixels * 0.04)) / pixels;
-  const radius = rx * 0.33;
-  const clumps = times(13, (index) => {
-    const out = Math.sqrt((index + 0.5) / 13) * dice.between(0.72, 0.9);
-    return {
-      x: Math.cos(index * 2.4) * out * rx,
-      y: Math.min(Math.sin(index * 2.4) * out, 0.4) * ry - lift,
-    };
+  const seen = stage.project(foot);
+  const pixels = (rx * seen.scale) / 100;
+  if (seen.x + pixels < 0 || seen.x - pixels > frame.width) return "";
+
+  // Leaves are most of a picture's cost, so a crown gets only as many as its size on the page needs.
+  const clumpCount = pixels > 70 ? 11 : 5;
+  const radius = (rx * 1.12) / Math.sqrt(clumpCount);
+  const leafSize = (rx * (8 + pixels * 0.045)) / pixels;
+  const leavesPerClump = Math.round((radius / leafSize) ** 2 * 0.6) + 2;
+  const clumps = times(clumpCount, (index) => {
+    const out = Math.sqrt((index + 0.5) / clumpCount) * dice.between(0.66, 0.84);
+    const y = Math.min(Math.sin(index * 2.4) * out, 0.4) * ry - lift;
+    return { x: Math.cos(index * 2.4) * out * rx, y };
   });
-  const leavesPerClump = Math.round((radius / leafSize) ** 2 * 0.85) + 2;
   const layers = foliages[foliage].map((colour, layer) => {
-    const spread = radius * (1 - layer * 0.17);
+    const spread = radius * (1 - layer * 0.2);
     const shapes = clumps.flatMap((clump) => {
-      const [x, y] = [clump.x + sunSide * layer * radius * 0.11, clump.y - layer * radius * 0.15];
+      const [x, y] = [clump.x + sunSide * layer * radius * 0.12, clump.y - layer * radius * 0.16];
       const leaves = times(leavesPerClump, () => {
-        const [angle, out] = [
-          dice.between(0, 6.3),
-          spread * dice.between(layer < 2 ? 0.72 : 0.1, 1.05),
-        ];
-        const [dx, dy] = [leafSize * dice.between(0.4, 0.7), dice.around(leafSize * 0.45)];
-        return svg`M${x + Math.cos(angle) * out - dx} ${y + Math.sin(angle) * out * 0.78}l${dx} ${dy - dx * 0.55} ${dx} ${dy + dx * 0.55} ${-dx} ${dx * 0.55 - dy}z`;
+        const [angle, out] = [dice.between(0, 6.3), spread * dice.between(0.8 - layer * 0.2, 1.05)];
+        const [long, slant] = [leafSize * dice.between(0.4, 0.7), dice.around(leafSize * 0.4)];
+        return dab(x + Math.cos(angle) * out - long, y + Math.sin(angle) * out * 0.78, long, slant);
       });
-      return layer < 2 ? [oval(x, y, spread * 0.86, spread * 0.66), ...leaves] : leaves;
+      const core = spread * (layer < 2 ? 0.86 : 0.5);
+      return layer < 3 ? [oval(x, y, core, core * 0.76), ...leaves] : leaves;
     });
     return filled(shapes, mix(stage.tone(colour, 0.55 + layer * 0.15), light.haze, haze));
   });
   return layers.join("");
+}
+
+/** One brush mark of foliage. */
+function dab(x: number, y: number, long: number, slant: number) {
+  const [dx, up, down] = [
+    Math.round(long),
+    Math.round(slant - long / 2),
+    Math.round(slant + long / 2),
+  ];
+  return `M${Math.round(x)} ${Math.round(y)}l${dx} ${up} ${dx} ${down} ${-dx} ${-up}z`;
 }
 
 /** A mango branch that hangs into a top corner of the picture. */

@@ -11,7 +11,7 @@ const longestSide = 2400;
 /** Checks a photo of a private document, and stores it encrypted. Gives its random key. */
 export async function storeDocument(safe: Safe, file: Buffer): Promise<string> {
   const picture = await readPicture(file, longestSide);
-  return sealAway(safe, await picture.jpeg({ quality: 88 }).toBuffer());
+  return sealAway(safe, await picture().jpeg({ quality: 88 }).toBuffer());
 }
 
 /** The document as a JPEG. The caller decides who may see it. */

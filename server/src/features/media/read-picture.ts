@@ -15,8 +15,11 @@ const maxProgressiveMegapixels = 25;
 
 const signatures = ["ffd8ff", "89504e470d0a1a0a"];
 
+/** Starts a fresh pipeline on the decoded pixels. Cloning one would copy them all. */
+export type Picture = () => Sharp;
+
 /** A JPEG or PNG as bare upright pixels, at most `longestSide` across. None of its metadata survives. */
-export async function readPicture(file: Buffer, longestSide: number): Promise<Sharp> {
+export async function readPicture(file: Buffer, longestSide: number): Promise<Picture> {
   refuseOtherKinds(file);
   const { width, height, isProgressive } = await sharp(file, { limitInputPixels: false })
     .metadata()
@@ -38,7 +41,8 @@ export async function readPicture(file: Buffer, longestSide: number): Promise<Sh
       .raw()
       .toBuffer({ resolveWithObject: true }),
   ).catch(refuseAsDamaged);
-  return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } });
+  const raw = { width: info.width, height: info.height, channels: info.channels };
+  return () => sharp(data, { raw });
 }
 
 function refuseOtherKinds(file: Buffer) {

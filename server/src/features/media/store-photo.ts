@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 import { photoSizes } from "@amrai/core/contract/media";
 import type { PhotoSize } from "@amrai/core/contract/media";
-import type { Sharp } from "sharp";
 import { rgbaToThumbHash } from "thumbhash";
 import type { Deps } from "../../platform/deps";
 import { photoKey } from "./present-photo";
 import type { StoredPhoto } from "./present-photo";
 import { readPicture } from "./read-picture";
+import type { Picture } from "./read-picture";
 
 const widths: Record<PhotoSize, number> = { full: 1920, card: 800, thumb: 320 };
 
@@ -20,16 +20,15 @@ export async function storePhoto(
   const placeholder = await placeholderOf(picture);
   await Promise.all(
     photoSizes.map(async (size) => {
-      const resized = picture.clone().resize({ width: widths[size], withoutEnlargement: true });
+      const resized = picture().resize({ width: widths[size], withoutEnlargement: true });
       await files.put(photoKey(id, size), await resized.jpeg().toBuffer(), "image/jpeg");
     }),
   );
   return { id, placeholder };
 }
 
-async function placeholderOf(picture: Sharp) {
-  const { data, info } = await picture
-    .clone()
+async function placeholderOf(picture: Picture) {
+  const { data, info } = await picture()
     .resize(32, 32, { fit: "inside" })
     .ensureAlpha()
     .raw()
