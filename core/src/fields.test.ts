@@ -1,0 +1,89 @@
+import fc from "fast-check";
+import { afterEach, describe, expect, it, vi } from "vitest";
+import { dateInIndia, datesBetween, instantAt, monthStart } from "./dates";
+import { email, ifsc, isoDate, line, pan, paragraphs, pin } from "./fields";
+import { formatRupees, formatRupeesShort, parseRupees } from "./money";
+import { phone } from "./phone";
+import { validate } from "./schema";
+import { formatDay, formatInstant } from "./wording";
+
+describe("what people type", () => {
+  it.each([
+    [" abcde 1234 f ", "ABCDE1234F", pan],
+    ["hdfc 0001234", "HDFC0001234", ifsc],
+    ["501 504", "501504", pin],
+    [" Asha@Example.COM ", "asha@example.com", email],
+    ["098765 43210", "+919876543210", phone],
+    ["+91 98765-43210", "+919876543210", phone],
+    ["(+91) 98765 43210", "+919876543210", phone],
+    ["\u202a+91 98765 43210\u202c", "+919876543210", phone],
+    ["919876543210", "+919876543210", phone],
+    ["  आशा \n राव ", "आशा राव", line(1, 80)],
+    [" 😀😀\r\n😀 ", "😀😀\n😀", paragraphs(4, 4)],
+  ])("%j is stored as %j", (typed, stored, field) => {
+    expect(validate(field, typed)).toEqual({ value: stored });
+  });
+
+  it.each([
+    ["ABCD12345F", "ABCDE1234F", pan],
+    ["HDFCO001234", "fifth is a zero", ifsc],
+    ["2027-02-30", "real date", isoDate],
+    ["12345", "mobile number", phone],
+    ["98765 43210 / 98765 43211", "mobile number", phone],
+    ["a\0b", "unreadable", line(1, 80)],
+    ["a\ud800", "unreadable", line(1, 80)],
+    ["😀😀  ", "at least 3", paragraphs(3, 10)],
+  ])("%j is refused with its cause", (typed, cause, field) => {
+    expect(validate(field, typed).fields).toEqual({ "": expect.stringContaining(cause) });
+  });
+});
+
+describe("amounts", () => {
+  it.each(["8000", "8,000", "₹ 8,000.00", "Rs. 8000/-", " inr 8 000 "])("reads %j", (typed) => {
+    expect(parseRupees(typed)).toBe(8000_00);
+  });
+
+  it.each(["", "80,00", "8.000", "-5", "8k"])("does not guess at %j", (typed) => {
+    expect(parseRupees(typed)).toBeUndefined();
+  });
+
+  it("are grouped as in India, and read back whole", () => {
+    const indian = new Intl.NumberFormat("en-IN", { style: "currency", currency: "INR" });
+    fc.assert(
+      fc.property(fc.nat(), (amount) => {
+        expect(formatRupees(amount)).toBe(indian.format(amount / 100));
+        expect(parseRupees(formatRupees(amount))).toBe(amount);
+      }),
+      { seed: 20270107 },
+    );
+  });
+
+  it("shorten to thousands, lakhs and crores", () => {
+    expect(
+      [950_00, 8500_00, 99_990_00, 1_20_000_00, 2_50_00_000_00].map(formatRupeesShort),
+    ).toEqual(["₹950", "₹8.5k", "₹1L", "₹1.2L", "₹2.5Cr"]);
+  });
+});
+
+describe("dates", () => {
+  afterEach(() => vi.unstubAllEnvs());
+
+  it.each([
+    ["UTC", 18],
+    ["Asia/Kolkata", 0],
+    ["America/Los_Angeles", 10],
+  ])("are India's when the machine is in %s", (zone, localHour) => {
+    vi.stubEnv("TZ", zone);
+    const midnight = instantAt("2027-02-12", "00:00");
+    expect(midnight.getHours()).toBe(localHour);
+    expect(dateInIndia(midnight)).toBe("2027-02-12");
+    expect(formatDay("2027-02-12")).toBe("Fri 12 Feb");
+    expect(formatInstant("2027-02-11T18:29:00Z")).toBe("Thu 11 Feb, 11:59 pm");
+    expect(datesBetween("2027-03-13", "2027-03-16")).toEqual([
+      "2027-03-13",
+      "2027-03-14",
+      "2027-03-15",
+    ]);
+    expect(monthStart("2027-01-31", 1)).toBe("2027-02-01");
+  });
+});
