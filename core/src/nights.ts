@@ -34,3 +34,9 @@ export function formatNights(dates: readonly IsoDate[]): string {
   }
   return runs.map(({ from, to }) => formatDays(from, to)).join(", ");
 }
+
+/** The time that two overlapping periods share. */
+export const overlapOf = (a: Period, b: Period): Period => ({
+  startsAt: a.startsAt > b.startsAt ? a.startsAt : b.startsAt,
+  endsAt: a.endsAt < b.endsAt ? a.endsAt : b.endsAt,
+});

@@ -1,3 +1,41 @@
+import {
+  addCalendarFeed,
+  getCalendarExport,
+  getCalendarSync,
+  importCalendarFile,
+  refreshCalendars,
+  removeCalendarSource,
+  renewCalendarExport,
+  syncCalendarFeed,
+} from "@amrai/core/contract/calendar-sync";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import { addFeed, importFile } from "./add-source";
+import { exportCalendar, renewExport } from "./export-calendar";
+import { resealAddresses } from "./reseal-addresses";
+import { readSync, removeSource } from "./sources";
+import { refreshFeedsJob, refreshStaleFeeds, syncDueFeeds, syncNow } from "./sync-feeds";
 
-export const calendarSync: Feature = {};
+export const calendarSync: Feature = {
+  routes: [
+    serve(getCalendarSync, ({ db }, { viewer, params }) => readSync(db, viewer.id, params.id)),
+    serve(addCalendarFeed, (deps, { viewer, params, body }) =>
+      addFeed(deps, viewer.id, params.id, body),
+    ),
+    serve(importCalendarFile, (deps, { viewer, params, rawBody }) =>
+      importFile(deps, viewer.id, params.id, rawBody),
+    ),
+    serve(syncCalendarFeed, (deps, { viewer, params }) => syncNow(deps, viewer.id, params.id)),
+    serve(removeCalendarSource, (deps, { viewer, params }) =>
+      removeSource(deps, viewer.id, params.id),
+    ),
+    serve(refreshCalendars, (deps, { params }) => refreshStaleFeeds(deps, params.id)),
+    serve(renewCalendarExport, (deps, { viewer, params }) =>
+      renewExport(deps, viewer.id, params.id),
+    ),
+    serve(getCalendarExport, (deps, { params }) => exportCalendar(deps, params.token)),
+  ],
+  jobs: [refreshFeedsJob],
+  sweeps: { syncDueFeeds },
+  reseal: resealAddresses,
+};

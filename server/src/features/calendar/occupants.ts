@@ -1,5 +1,5 @@
 import type { IsoDate } from "@amrai/core/dates";
-import { eachNight, nightsOf } from "@amrai/core/nights";
+import { eachNight, nightsOf, overlapOf } from "@amrai/core/nights";
 import type { Period } from "@amrai/core/stay";
 import { statement } from "../../platform/statement";
 import { takes } from "./occupancy";
@@ -22,11 +22,4 @@ export const occupantsOf = statement<Question>()((db, arg) =>
 
 /** The nights on which these occupants overlap the period. */
 export const nightsShared = (period: Period, occupants: Period[]): IsoDate[] =>
-  occupants.flatMap(({ startsAt, endsAt }) =>
-    eachNight(
-      nightsOf({
-        startsAt: startsAt > period.startsAt ? startsAt : period.startsAt,
-        endsAt: endsAt < period.endsAt ? endsAt : period.endsAt,
-      }),
-    ),
-  );
+  occupants.flatMap((occupant) => eachNight(nightsOf(overlapOf(occupant, period))));

@@ -1,0 +1,87 @@
+import { maxFeeds } from "@amrai/core/contract/calendar-sync";
+import { dateInIndia } from "@amrai/core/dates";
+import type { Deps } from "../../platform/deps";
+import { conflict, invalid } from "../../platform/errors";
+import { spend } from "../../platform/rate-limits";
+import { FeedFailure } from "../../ports/feeds";
+import { lockOwnProperty } from "../listings/lock-property";
+import { readFeed } from "./ical/read-feed";
+import { readSource, readSync } from "./sources";
+import { storeReading } from "./store-reading";
+import { fetchFeed, readsByOwner } from "./sync-feeds";
+
+/** A feed is kept only if it can be read now, so that a wrong link is caught as it is typed. */
+export async function addFeed(
+  deps: Deps,
+  ownerId: string,
+  propertyId: string,
+  { name, address: typed }: { name: string; address: string },
+) {
+  const { db, clock, vault } = deps;
+  const { exportPath } = await admit(deps, ownerId, propertyId);
+  const url = URL.parse(typed.replace(/^webcals?:/i, "https:"));
+  if (!url) throw invalid("address", "Paste the whole link. It starts with https:// or webcal://.");
+  if (url.pathname === exportPath) {
+    throw invalid("address", "This is this property's own link. Paste it into the other site.");
+  }
+  const reading = await fetchFeed(deps, url.href).catch(refuseAs("address"));
+
+  return db.transaction().execute(async (tx) => {
+    const property = await lockOwnProperty(tx, ownerId, propertyId);
+    const now = clock.now();
+    const others = await tx
+      .selectFrom("calendarSources")
+      .select("sealedAddress")
+      .where("propertyId", "=", propertyId)
+      .execute();
+    const addresses = others.flatMap(({ sealedAddress }) =>
+      sealedAddress ? vault.open(sealedAddress).toString() : [],
+    );
+    if (addresses.includes(url.href)) throw invalid("address", "You already import this calendar.");
+    if (addresses.length >= maxFeeds) {
+      throw conflict("too_many_feeds", `A property imports at most ${maxFeeds} calendars.`);
+    }
+    const sealedAddress = vault.seal(url.href);
+    const source = await tx
+      .insertInto("calendarSources")
+      .values({ propertyId, name, site: url.hostname, sealedAddress, triedAt: now, createdAt: now })
+      .returning(["id", "name", "digest"])
+      .executeTakeFirstOrThrow();
+    await storeReading(tx, property, source, reading, now);
+    return readSource(tx, ownerId, source.id);
+  });
+}
+
+export async function importFile(deps: Deps, ownerId: string, propertyId: string, file: Buffer) {
+  const { db, clock } = deps;
+  await admit(deps, ownerId, propertyId);
+  const reading = await readFeed(file.toString(), dateInIndia(clock.now())).catch(refuseAs("file"));
+
+  return db.transaction().execute(async (tx) => {
+    const property = await lockOwnProperty(tx, ownerId, propertyId);
+    const now = clock.now();
+    const source = await tx
+      .insertInto("calendarSources")
+      .values({ propertyId, name: "Uploaded file", triedAt: now, createdAt: now })
+      .onConflict((clash) =>
+        clash.column("propertyId").where("site", "is", null).doUpdateSet({ triedAt: now }),
+      )
+      .returning(["id", "name", "digest"])
+      .executeTakeFirstOrThrow();
+    await storeReading(tx, property, source, reading, now);
+    return readSource(tx, ownerId, source.id);
+  });
+}
+
+/** Fetching and reading are costly, so a stranger and a flood are turned away before either. */
+async function admit(deps: Deps, ownerId: string, propertyId: string) {
+  const sync = await readSync(deps.db, ownerId, propertyId);
+  await spend(deps, readsByOwner, ownerId);
+  return sync;
+}
+
+function refuseAs(field: string) {
+  return (error: unknown): never => {
+    throw error instanceof FeedFailure ? invalid(field, error.message) : error;
+  };
+}

@@ -1,0 +1,92 @@
+import { addDays, isIsoDate } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { calendarDaysAhead, overlapOf, periodOf } from "@amrai/core/nights";
+import { overlaps } from "@amrai/core/stay";
+import type { Period } from "@amrai/core/stay";
+import { formatDay } from "@amrai/core/wording";
+import { FeedFailure } from "../../../ports/feeds";
+import { expandEvent } from "./expand-event";
+import { inSlices } from "./in-slices";
+import { ImpossibleEvent, parseEvent } from "./parse-event";
+import type { FeedEvent, Moment } from "./parse-event";
+import { splitCalendar } from "./split-calendar";
+import { zoneFinder } from "./zones";
+
+export interface Reading {
+  /** In order, and none overlaps another. */
+  periods: Period[];
+  /** A sentence for each event that was left out. */
+  skipped: string[];
+}
+
+const daysKeptBack = 31;
+const maxPeriods = 50_000;
+const maxEventsNamed = 10;
+
+/** The time that an iCalendar text takes. Throws `FeedFailure` unless it is a whole calendar. */
+export function readFeed(text: string, today: IsoDate): Promise<Reading> {
+  const nights = { from: addDays(today, -daysKeptBack), to: addDays(today, calendarDaysAhead) };
+  return inSlices(read(text, periodOf(nights)));
+}
+
+function* read(text: string, window: Period): Generator<undefined, Reading> {
+  const { events, zones } = splitCalendar(text);
+  const findZone = zoneFinder(zones);
+  const skipped: string[] = [];
+  function* forEachEvent(work: (event: string, index: number) => void) {
+    for (const [index, event] of events.entries()) {
+      yield undefined;
+      try {
+        work(event, index);
+      } catch (error) {
+        if (error instanceof FeedFailure) throw error;
+        skipped.push(nameFault(event, index, error));
+      }
+    }
+  }
+
+  const parsed = new Map<number, FeedEvent>();
+  const replaced = new Map<string, Moment[]>();
+  yield* forEachEvent((eventText, index) => {
+    const event = parseEvent(eventText, findZone);
+    parsed.set(index, event);
+    if (!replaced.has(event.uid)) replaced.set(event.uid, []);
+    replaced.get(event.uid)?.push(...event.replaces);
+  });
+
+  const periods: Period[] = [];
+  yield* forEachEvent((_, index) => {
+    const event = parsed.get(index);
+    if (!event?.times) return;
+    const gone = event.replaces.length > 0 ? [] : (replaced.get(event.uid) ?? []);
+    for (const period of expandEvent(event.times, gone, window)) {
+      if (overlaps(period, window)) periods.push(overlapOf(period, window));
+    }
+    if (periods.length > maxPeriods) {
+      throw new FeedFailure("This calendar has too many events to be one property's bookings.");
+    }
+  });
+  return { periods: merge(periods), skipped: shorten(skipped) };
+}
+
+function nameFault(event: string, index: number, error: unknown) {
+  const date = /^DTSTART.*:(\d{4})(\d\d)(\d\d)/im.exec(event)?.slice(1).join("-") ?? "";
+  const when = isIsoDate(date) ? `, on ${formatDay(date)} ${date.slice(0, 4)},` : "";
+  const fault = error instanceof ImpossibleEvent ? error.message : "can't be read";
+  return `Event ${index + 1}${when} ${fault}.`;
+}
+
+function shorten(faults: string[]) {
+  const more = faults.length - maxEventsNamed;
+  return more > 0 ? [...faults.slice(0, maxEventsNamed), `And ${more} more.`] : faults;
+}
+
+function merge(periods: Period[]) {
+  const merged: Period[] = [];
+  for (const period of periods.sort((a, b) => a.startsAt.getTime() - b.startsAt.getTime())) {
+    const last = merged.at(-1);
+    if (!last || last.endsAt < period.startsAt) merged.push(period);
+    else if (last.endsAt < period.endsAt) last.endsAt = period.endsAt;
+  }
+  return merged;
+}

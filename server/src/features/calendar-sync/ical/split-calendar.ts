@@ -1,0 +1,45 @@
+import { FeedFailure } from "../../../ports/feeds";
+
+const needed =
+  /^(BEGIN|END|UID|STATUS|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETFROM|TZOFFSETTO)[:;]/i;
+
+/**
+ * Cuts a calendar into its events and time zones, so that one broken event can't fail the rest.
+ * Titles, descriptions and every other line that may name a guest are dropped here.
+ */
+export function splitCalendar(text: string): { events: string[]; zones: string[] } {
+  const lines = text
+    .replace(/[\r\n]+/g, "\n")
+    .replace(/\n[ \t]/g, "")
+    .split("\n")
+    .map((line) => line.trim())
+    .filter((line) => needed.test(line));
+
+  if (lines[0]?.toUpperCase() !== "BEGIN:VCALENDAR") throw new FeedFailure(whatItIsInstead(text));
+  if (lines.at(-1)?.toUpperCase() !== "END:VCALENDAR") throw cutShort();
+  const tidy = lines.join("\n");
+  return { events: components(tidy, "VEVENT"), zones: components(tidy, "VTIMEZONE") };
+}
+
+function components(calendar: string, name: string) {
+  const end = new RegExp(`^END:${name}$`, "im");
+  const [before = "", ...parts] = calendar.split(new RegExp(`^BEGIN:${name}$`, "im"));
+  if (end.test(before)) throw cutShort();
+  return parts.map((part) => {
+    const [body = "", ...after] = part.split(end);
+    if (after.length !== 1) throw cutShort();
+    return `BEGIN:${name}${body}END:${name}`;
+  });
+}
+
+function cutShort() {
+  return new FeedFailure("Part of this calendar is missing: it seems to have been cut short.");
+}
+
+function whatItIsInstead(text: string) {
+  if (text.trim() === "") return "This is empty. Use the calendar's export link or .ics file.";
+  if (text.trimStart().startsWith("<")) {
+    return "This is a web page, perhaps a sign-in page, and not a calendar. Use the calendar's export link.";
+  }
+  return "This isn't an iCalendar (.ics) file in UTF-8. Use the calendar's export link or file.";
+}

@@ -1,0 +1,36 @@
+import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import { nightsOf } from "@amrai/core/nights";
+import { sql } from "kysely";
+import { takes } from "./occupancy";
+
+type EntryRow = Pick<CalendarEntry, "kind" | "sourceId" | "name" | "slotName"> & {
+  startsAt: string;
+  endsAt: string;
+};
+
+/** What takes a property's time, as its owner may see it: one JSON column for any query. */
+export const entriesIn = (question: Parameters<typeof takes>[0]) => sql<EntryRow[]>`(
+  select coalesce(json_agg(json_build_object(
+    'kind', case o.kind
+      when 'stay' then case b.status when 'requested' then 'requested' else 'booked' end
+      when 'hold' then 'held'
+      when 'block' then 'blocked'
+      else o.kind end,
+    'sourceId', o.source_id,
+    'name', coalesce(guest.name, own.guest_name, source.name),
+    'slotName', coalesce(b.slot_name, own.slot_name),
+    'startsAt', o.starts_at,
+    'endsAt', o.ends_at
+  ) order by o.starts_at, o.id), '[]')
+  from occupancy o
+  left join bookings b on b.id = o.source_id
+  left join users guest on guest.id = b.guest_id and o.kind = 'stay'
+  left join own_bookings own on own.id = o.source_id
+  left join calendar_sources source on source.id = o.source_id
+  where ${takes(question)}
+)`;
+
+export function presentEntry(row: EntryRow) {
+  const period = { startsAt: new Date(row.startsAt), endsAt: new Date(row.endsAt) };
+  return { ...row, ...period, ...nightsOf(period) };
+}

@@ -1,0 +1,67 @@
+import { dateInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import type { Paise } from "@amrai/core/money";
+import { eachNight, periodOf } from "@amrai/core/nights";
+import type { Nights } from "@amrai/core/nights";
+import { nightPrice } from "@amrai/core/pricing";
+import { isWeekendNight } from "@amrai/core/stay";
+import { noStayRules } from "@amrai/core/stay-rules";
+import { sql } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { notFound } from "../../platform/errors";
+import { statement } from "../../platform/statement";
+import { entriesIn, presentEntry } from "./entries";
+import type { Question } from "./occupancy";
+
+export async function readCalendar(
+  { db, clock }: Deps,
+  ownerId: string,
+  propertyId: string,
+  nights: Nights,
+) {
+  const now = clock.now();
+  const [row] = await selectCalendar(db, {
+    ownerId,
+    propertyId,
+    now,
+    ...nights,
+    ...periodOf(nights),
+  });
+  if (!row) throw notFound("property");
+  const custom = new Map(row.customPrices);
+  return {
+    ...row,
+    today: dateInIndia(now),
+    stayRules: row.stayRules ?? noStayRules,
+    entries: row.entries.map(presentEntry),
+    nights: eachNight(nights).map((date) => ({
+      date,
+      price: nightPrice(row, { date, weekend: isWeekendNight(date) }, custom),
+      customPrice: custom.has(date),
+    })),
+  };
+}
+
+const selectCalendar = statement<Question & Nights & { ownerId: string }>()((db, arg) =>
+  db
+    .selectFrom("properties as p")
+    .select(({ ref }) => [
+      "name",
+      "weekdayPrice",
+      "weekendPrice",
+      "slots",
+      "stayRules",
+      entriesIn({
+        propertyId: ref("p.id"),
+        startsAt: arg("startsAt"),
+        endsAt: arg("endsAt"),
+        now: arg("now"),
+      }).as("entries"),
+      sql<[IsoDate, Paise][] | null>`(
+        select json_agg(json_build_array(date, price)) from night_prices
+        where property_id = p.id and date between ${arg("from")} and ${arg("to")}
+      )`.as("customPrices"),
+    ])
+    .where("id", "=", arg("propertyId"))
+    .where("ownerId", "=", arg("ownerId")),
+);
