@@ -1,25 +1,27 @@
 import { maxFeeds } from "@amrai/core/contract/calendar-sync";
+import type {
+  addCalendarFeed,
+  getCalendarSync,
+  importCalendarFile,
+} from "@amrai/core/contract/calendar-sync";
 import { dateInIndia } from "@amrai/core/dates";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
+import type { Call } from "../../platform/http/endpoint";
 import { spend } from "../../platform/rate-limits";
 import { FeedFailure } from "../../ports/feeds";
 import { lockOwnProperty } from "../listings/lock-property";
 import { readFeed } from "./ical/read-feed";
 import { readSource, readSync } from "./sources";
 import { storeReading } from "./store-reading";
-import { fetchFeed, readsByOwner } from "./sync-feeds";
+import { fetchFeed, readsByClient } from "./sync-feeds";
 
 /** A feed is kept only if it can be read now, so that a wrong link is caught as it is typed. */
-export async function addFeed(
-  deps: Deps,
-  ownerId: string,
-  propertyId: string,
-  { name, address: typed }: { name: string; address: string },
-) {
+export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
   const { db, clock, vault } = deps;
-  const { exportPath } = await admit(deps, ownerId, propertyId);
-  const url = URL.parse(typed.replace(/^webcals?:/i, "https:"));
+  const { name, address } = call.body;
+  const { ownerId, propertyId, exportPath } = await admit(deps, call);
+  const url = URL.parse(address.replace(/^webcals?:/i, "https:"));
   if (!url) throw invalid("address", "Paste the whole link. It starts with https:// or webcal://.");
   if (url.pathname === exportPath) {
     throw invalid("address", "This is this property's own link. Paste it into the other site.");
@@ -52,10 +54,11 @@ export async function addFeed(
   });
 }
 
-export async function importFile(deps: Deps, ownerId: string, propertyId: string, file: Buffer) {
+export async function importFile(deps: Deps, call: Call<typeof importCalendarFile>) {
   const { db, clock } = deps;
-  await admit(deps, ownerId, propertyId);
-  const reading = await readFeed(file.toString(), dateInIndia(clock.now())).catch(refuseAs("file"));
+  const { ownerId, propertyId } = await admit(deps, call);
+  const text = call.rawBody.toString();
+  const reading = await readFeed(text, dateInIndia(clock.now())).catch(refuseAs("file"));
 
   return db.transaction().execute(async (tx) => {
     const property = await lockOwnProperty(tx, ownerId, propertyId);
@@ -74,10 +77,10 @@ export async function importFile(deps: Deps, ownerId: string, propertyId: string
 }
 
 /** Fetching and reading are costly, so a stranger and a flood are turned away before either. */
-async function admit(deps: Deps, ownerId: string, propertyId: string) {
-  const sync = await readSync(deps.db, ownerId, propertyId);
-  await spend(deps, readsByOwner, ownerId);
-  return sync;
+async function admit(deps: Deps, { viewer, params, client }: Call<typeof getCalendarSync>) {
+  const { exportPath } = await readSync(deps.db, viewer.id, params.id);
+  await spend(deps, readsByClient, client);
+  return { ownerId: viewer.id, propertyId: params.id, exportPath };
 }
 
 function refuseAs(field: string) {

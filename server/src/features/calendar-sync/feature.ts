@@ -19,13 +19,9 @@ import { refreshFeedsJob, refreshStaleFeeds, syncDueFeeds, syncNow } from "./syn
 export const calendarSync: Feature = {
   routes: [
     serve(getCalendarSync, ({ db }, { viewer, params }) => readSync(db, viewer.id, params.id)),
-    serve(addCalendarFeed, (deps, { viewer, params, body }) =>
-      addFeed(deps, viewer.id, params.id, body),
-    ),
-    serve(importCalendarFile, (deps, { viewer, params, rawBody }) =>
-      importFile(deps, viewer.id, params.id, rawBody),
-    ),
-    serve(syncCalendarFeed, (deps, { viewer, params }) => syncNow(deps, viewer.id, params.id)),
+    serve(addCalendarFeed, addFeed),
+    serve(importCalendarFile, importFile),
+    serve(syncCalendarFeed, syncNow),
     serve(removeCalendarSource, (deps, { viewer, params }) =>
       removeSource(deps, viewer.id, params.id),
     ),

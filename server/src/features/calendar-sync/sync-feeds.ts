@@ -1,9 +1,11 @@
 import { syncMinutes } from "@amrai/core/contract/calendar-sync";
+import type { syncCalendarFeed } from "@amrai/core/contract/calendar-sync";
 import { after, dateInIndia, minuteMs } from "@amrai/core/dates";
 import pLimit from "p-limit";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
+import type { Call } from "../../platform/http/endpoint";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { spend } from "../../platform/rate-limits";
@@ -20,22 +22,26 @@ const maxFeedsARun = 2000;
 /** A run starts no fetch after this, so that it ends before the next minute's run begins. */
 const runMs = 40_000;
 
-export const readsByOwner: RateLimit = {
+export const readsByClient: RateLimit = {
   name: "calendar-reads",
   most: 60,
   minutes: 10,
+  perClient: true,
   message: "You have synced many calendars just now. Try again in a few minutes.",
 };
 
 export const fetchFeed = async ({ feeds, clock }: Deps, address: string) =>
   readFeed(await feeds.fetch(address), dateInIndia(clock.now()));
 
-export async function syncNow(deps: Deps, ownerId: string, id: string) {
-  const { site } = await readSource(deps.db, ownerId, id);
+export async function syncNow(
+  deps: Deps,
+  { viewer, client, params: { id } }: Call<typeof syncCalendarFeed>,
+) {
+  const { site } = await readSource(deps.db, viewer.id, id);
   if (site === null) throw conflict("not_a_feed", "To update a file, upload it again.");
-  await spend(deps, readsByOwner, ownerId);
+  await spend(deps, readsByClient, client);
   await syncFeed(deps, id);
-  return readSource(deps.db, ownerId, id);
+  return readSource(deps.db, viewer.id, id);
 }
 
 /** All feeds share this one background task, so slow sites can't crowd out refunds and mail. */

@@ -8,7 +8,7 @@ import { toIcalTime } from "./zones";
 import type { WallTime } from "./zones";
 
 /** Enough for an event that has repeated every day for fifty years. */
-const maxRepeats = 20_000;
+const maxDatesTried = 20_000;
 
 /** The periods that an event takes inside a window, without the turns that other events replace. */
 export function expandEvent(
@@ -31,14 +31,24 @@ function repeatsOf(rule: ICAL.Recur, start: Moment, last: WallTime): Moment[] {
   }
   const end = Math.min(last, lastTurnOf(rule, start));
   rule.until = toIcalTime(end);
-  const turns = rule.iterator(toIcalTime(start.wall));
+  const turns = new BoundedIterator({ rule, dtstart: toIcalTime(start.wall) });
   const next = (): ICAL.Time | null => turns.next();
   const repeats: Moment[] = [];
   for (let turn = next(); turn; turn = next()) {
-    if (repeats.length === maxRepeats) throw new ImpossibleEvent("repeats too often");
     repeats.push({ wall: turn.toUnixTime() * 1000, zone: start.zone });
   }
   return repeats;
+}
+
+/** ical.js checks each date that it tries here, and would otherwise seek a 30 February for ever. */
+class BoundedIterator extends ICAL.RecurIterator {
+  private datesTried = 0;
+
+  override check_contracting_rules() {
+    if (++this.datesTried > maxDatesTried)
+      throw new ImpossibleEvent("repeats in a way that we can't follow");
+    return super.check_contracting_rules();
+  }
 }
 
 /** A timed event's `UNTIL` is in UTC, while its turns are counted on its own wall clock. */

@@ -1,5 +1,6 @@
 import { FeedFailure } from "../../../ports/feeds";
 
+const fold = /\n[ \t]/g;
 const needed =
   /^(BEGIN|END|UID|STATUS|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETFROM|TZOFFSETTO)[:;]/i;
 
@@ -9,10 +10,13 @@ const needed =
  */
 export function splitCalendar(text: string): { events: string[]; zones: string[] } {
   const lines = text
-    .replace(/[\r\n]+/g, "\n")
-    .replace(/\n[ \t]/g, "")
+    .trimStart()
+    .split(/[\r\n]+/)
+    .map((line) => line.trimEnd())
+    .filter(Boolean)
+    .join("\n")
+    .replace(fold, "")
     .split("\n")
-    .map((line) => line.trim())
     .filter((line) => needed.test(line));
 
   if (lines[0]?.toUpperCase() !== "BEGIN:VCALENDAR") throw new FeedFailure(whatItIsInstead(text));
