@@ -7,8 +7,10 @@ import type { FeedEvent, Moment } from "./parse-event";
 import { toIcalTime } from "./zones";
 import type { WallTime } from "./zones";
 
-/** Enough for an event that has repeated every day for fifty years. */
-const maxDatesTried = 20_000;
+/** Enough for an event that has repeated every day for thirty years. */
+const maxRepeats = 12_000;
+/** Enough to find the next 29 February, a day at a time. */
+const maxMisses = 1500;
 
 /** The periods that an event takes inside a window, without the turns that other events replace. */
 export function expandEvent(
@@ -35,6 +37,7 @@ function repeatsOf(rule: ICAL.Recur, start: Moment, last: WallTime): Moment[] {
   const next = (): ICAL.Time | null => turns.next();
   const repeats: Moment[] = [];
   for (let turn = next(); turn; turn = next()) {
+    if (repeats.length === maxRepeats) throw new ImpossibleEvent("repeats too often");
     repeats.push({ wall: turn.toUnixTime() * 1000, zone: start.zone });
   }
   return repeats;
@@ -42,12 +45,13 @@ function repeatsOf(rule: ICAL.Recur, start: Moment, last: WallTime): Moment[] {
 
 /** ical.js checks each date that it tries here, and would otherwise seek a 30 February for ever. */
 class BoundedIterator extends ICAL.RecurIterator {
-  private datesTried = 0;
+  private misses = 0;
 
   override check_contracting_rules() {
-    if (++this.datesTried > maxDatesTried)
-      throw new ImpossibleEvent("repeats in a way that we can't follow");
-    return super.check_contracting_rules();
+    const matches = super.check_contracting_rules();
+    this.misses = matches ? 0 : this.misses + 1;
+    if (this.misses > maxMisses) throw new ImpossibleEvent("repeats on dates that never come");
+    return matches;
   }
 }
 

@@ -129,7 +129,7 @@ describe("an impossible event is named, and the others are read", () => {
     [[start, "RRULE:FREQ=SECONDLY"], `${on} repeats too often.`],
     [
       [start, "RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30"],
-      `${on} repeats in a way that we can't follow.`,
+      `${on} repeats on dates that never come.`,
     ],
     [[start, "RRULE:FREQ=SOMETIMES"], `${on} can't be read.`],
   ])("%j", async (lines, sentence) => {
