@@ -35,6 +35,7 @@ export async function settleClashes(
       title: `Possible double booking at ${property.name}`,
       body: `"${sourceName}" also has ${nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.`,
       email: true,
+      topic: "hosting" as const,
       ...(stay.kind === "own"
         ? { link: `/host/own-bookings/${stay.id}` }
         : { link: `/host/bookings/${stay.id}`, bookingId: stay.id }),
