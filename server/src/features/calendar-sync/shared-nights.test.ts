@@ -48,7 +48,7 @@ describe("an import that clashes", () => {
 
   test("with a hold ends it, and money that follows is refunded", async () => {
     const { property, guest, soldElsewhere } = await setUp();
-    const held = await hold(market, guest, property, weekend);
+    const held = await hold(guest, property, weekend);
     await soldElsewhere("2027-02-13", "2027-02-20");
     await pay(market, guest, held);
     await market.advance(5);
@@ -93,7 +93,7 @@ describe("the export", () => {
       slotId: daySlot.id,
       guestPhone: "9876543210",
     });
-    await hold(market, guest, property, { checkIn: "2027-05-01", checkOut: "2027-05-02" });
+    await hold(guest, property, { checkIn: "2027-05-01", checkOut: "2027-05-02" });
     await soldElsewhere("2027-06-01", "2027-06-02");
 
     const { exportPath } = await owner.call(api.renewCalendarExport, { params });

@@ -76,7 +76,7 @@ test("an edit that touches a booked night changes nothing and names the nights",
 
 test("a held night can't be blocked until the hold lapses, and shows no guest", async () => {
   const { owner, property, params, entries } = await ownedListing(market);
-  await hold(market, await signUp(market), property, weekend);
+  await hold(await signUp(market), property, weekend);
   const calendar = await owner.call(api.getHostCalendar, { params, query: week });
   expect(calendar.entries).toMatchObject([{ kind: "held", name: null }]);
   await expect(owner.call(api.blockNights, { params, body: week })).rejects.toThrow(

@@ -40,7 +40,7 @@ beforeAll(async () => {
   const second = await publishListing(market, owner, { name: "Lake House" });
   const guest = await signUp(market, { name: "Stays" });
   await book(market, guest, second, { checkIn: "2027-01-05", checkOut: "2027-01-07" });
-  await hold(market, guest, second, { checkIn: "2027-01-07", checkOut: "2027-01-08" });
+  await hold(guest, second, { checkIn: "2027-01-07", checkOut: "2027-01-08" });
   await publishListing(market, owner, { status: "draft" });
 });
 

@@ -23,7 +23,7 @@ test("an own booking takes its nights, moves with an edit, and frees them when c
   const guest = await signUp(market);
   const { id, ...booking } = await record({ ...details, guestPhone: "098765 43210" });
   expect(booking).toMatchObject({ guestPhone: "+919876543210", balanceDue: rupees(15_000) });
-  await expect(hold(market, guest, property, weekend)).rejects.toMatchObject({ status: 409 });
+  await expect(hold(guest, property, weekend)).rejects.toMatchObject({ status: 409 });
 
   const edit = {
     params: { id },
@@ -40,7 +40,7 @@ test("an own booking takes its nights, moves with an edit, and frees them when c
 
 test("held, blocked and imported nights are named, and a refused move leaves the booking as it was", async () => {
   const { owner, property, params, entries, record } = await ownedListing(market);
-  await hold(market, await signUp(market), property, {
+  await hold(await signUp(market), property, {
     checkIn: "2027-03-01",
     checkOut: "2027-03-02",
   });
@@ -73,7 +73,7 @@ test("of own bookings and guests racing for a night, one wins", async () => {
   const { property, entries, record } = await ownedListing(market);
   const guests = [await signUp(market), await signUp(market), await signUp(market)];
   const tries = await Promise.allSettled(
-    guests.flatMap((guest) => [hold(market, guest, property, weekend), record(weekend)]),
+    guests.flatMap((guest) => [hold(guest, property, weekend), record(weekend)]),
   );
   const refusals = tries.flatMap((each) => (each.status === "rejected" ? each.reason.status : []));
   expect(refusals).toEqual([409, 409, 409, 409, 409]);
