@@ -28,7 +28,7 @@ export const getCalendarSync = route({
   summary: "See a property's imported calendars, and the path of its export",
   access: "owner",
   params: byId,
-  reply: object({ sources: list(calendarSource), exportPath: nullable(string()) }),
+  reply: object({ name: string(), sources: list(calendarSource), exportPath: nullable(string()) }),
 });
 
 export const addCalendarFeed = route({

@@ -18,10 +18,10 @@ import type { Infer, Schema } from "../schema";
 import { byId, route } from "./route";
 import { nightlyPrice, slotFields, stayRuleFields } from "./terms";
 
-export const nightFields = { from: isoDate, to: isoDate };
+const nightFields = { from: isoDate, to: isoDate };
 
 /** For anything that names a first and a last night. */
-export const inOrder = <T extends Nights>(schema: Schema<T>): Schema<T> =>
+const inOrder = <T extends Nights>(schema: Schema<T>): Schema<T> =>
   refined(schema, ({ from, to }) => {
     if (to < from) return { field: "to", message: "The last night can't be before the first." };
     if (daysBetween(from, to) <= calendarDaysAhead) return undefined;
@@ -98,15 +98,15 @@ export const setNightPrices = route({
   ),
 });
 
+export const seasonMinimum = inOrder(
+  object({ ...nightFields, minNights: stayRuleFields.minNights }),
+);
+
 export const setStayRules = route({
   method: "PUT",
   path: "/v1/host/properties/:id/stay-rules",
   summary: "Set minimum stays and days of notice",
   access: "owner",
   params: byId,
-  body: refined(object(stayRuleFields), ({ seasons }) =>
-    seasons.some(({ from, to }) => to < from)
-      ? { field: "seasons", message: "A season's last night can't be before its first." }
-      : undefined,
-  ),
+  body: object({ ...stayRuleFields, seasons: list(seasonMinimum, { max: 24 }) }),
 });

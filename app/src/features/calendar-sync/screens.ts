@@ -1,13 +1,12 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const calendarSyncScreens: Screens<{
   CalendarSync: { id: string };
 }> = {
   CalendarSync: {
-    path: "host/listings/:id/calendars",
-    title: "Other calendars",
+    path: "host/listings/:id/calendar-sync",
+    title: "Sync calendars",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./calendar-sync-screen")).CalendarSyncScreen,
   },
 };

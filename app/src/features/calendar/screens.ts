@@ -1,13 +1,30 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
+
+const loadCalendar = async () => (await import("./calendar-screen")).CalendarScreen;
 
 export const calendarScreens: Screens<{
-  Calendar: { propertyId?: string };
+  Calendar: { month?: string };
+  HostCalendar: { id: string; month?: string };
+  SeasonPrices: { id: string };
+  StayRules: { id: string };
 }> = {
-  Calendar: {
-    path: "host/calendar",
+  Calendar: { path: "host/calendar", title: "Calendar", access: "account", load: loadCalendar },
+  HostCalendar: {
+    path: "host/listings/:id/calendar",
     title: "Calendar",
     access: "account",
-    load: unbuilt,
+    load: loadCalendar,
+  },
+  SeasonPrices: {
+    path: "host/listings/:id/season-prices",
+    title: "Season prices",
+    access: "account",
+    load: async () => (await import("./season-prices-screen")).SeasonPricesScreen,
+  },
+  StayRules: {
+    path: "host/listings/:id/stay-rules",
+    title: "Stay rules",
+    access: "account",
+    load: async () => (await import("./stay-rules-screen")).StayRulesScreen,
   },
 };

@@ -1,20 +1,26 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const ownBookingsScreens: Screens<{
   NewOwnBooking: { propertyId?: string; checkIn?: string; checkOut?: string };
   OwnBooking: { id: string };
+  EditOwnBooking: { id: string };
 }> = {
   NewOwnBooking: {
     path: "host/own-bookings/new",
     title: "Add a booking",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./new-own-booking-screen")).NewOwnBookingScreen,
   },
   OwnBooking: {
     path: "host/own-bookings/:id",
     title: "Your booking",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./own-booking-screen")).OwnBookingScreen,
+  },
+  EditOwnBooking: {
+    path: "host/own-bookings/:id/edit",
+    title: "Edit booking",
+    access: "account",
+    load: async () => (await import("./edit-own-booking-screen")).EditOwnBookingScreen,
   },
 };

@@ -1,5 +1,4 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const todayScreens: Screens<{
   Today: object;
@@ -8,6 +7,6 @@ export const todayScreens: Screens<{
     path: "host/today",
     title: "Today",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./today-screen")).TodayScreen,
   },
 };

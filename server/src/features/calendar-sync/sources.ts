@@ -20,14 +20,15 @@ export const readSource = (db: Db, ownerId: string, id: string) =>
     .executeTakeFirstOrThrow(() => notFound("calendar"));
 
 export async function readSync(db: Db, ownerId: string, propertyId: string) {
-  const { token } = await db
+  const { name, token } = await db
     .selectFrom("properties")
     .leftJoin("calendarExports", "propertyId", "id")
-    .select("token")
+    .select(["name", "token"])
     .where("id", "=", propertyId)
     .where("ownerId", "=", ownerId)
     .executeTakeFirstOrThrow(() => notFound("property"));
   return {
+    name,
     exportPath: token && exportPathOf(token),
     sources: await sourcesOf(db, ownerId).where("propertyId", "=", propertyId).execute(),
   };

@@ -1,0 +1,50 @@
+import type { IsoDate } from "@amrai/core/dates";
+import { useState } from "react";
+import { useToday } from "../../api/server-clock";
+import { useNav } from "../../navigation/use-nav";
+import { DayLegend } from "../../ui/calendar/day-cell";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryList } from "../../ui/query-list";
+import { Screen } from "../../ui/screen";
+import { useIsWide } from "../../ui/theme";
+import { legend } from "./entry-looks";
+import { PropertyMonth } from "./property-month";
+import { useTimeline } from "./use-calendar";
+import { TimelineHeader } from "./timeline-header";
+import { TimelineLane } from "./timeline-lane";
+
+export function CalendarScreen({ id, month }: { id?: string; month?: string }) {
+  return id ? <PropertyMonth {...{ id, month }} /> : <Timeline month={month} />;
+}
+
+/** A row for each property. An owner of one goes straight to its month. */
+function Timeline({ month }: { month?: string }) {
+  const nav = useNav();
+  const today = useToday();
+  const [turnedTo, turnTo] = useState<IsoDate>();
+  const span = { first: turnedTo ?? today, days: useIsWide() ? 21 : 7 };
+  const timeline = useTimeline(span.first);
+
+  const [first, second] = timeline.data?.items ?? [];
+  if (first && !second) return <PropertyMonth id={first.id} month={month} />;
+  const empty = (
+    <EmptyState
+      drawing="calendar"
+      title="No calendar yet"
+      message="List your farmhouse, then block dates, set prices and bring in your other bookings here."
+      action={{ label: "Go to the dashboard", onPress: () => nav.go("Dashboard") }}
+    />
+  );
+  return (
+    <Screen
+      title="Calendar"
+      width="wide"
+      scroll={false}
+      top={first && <TimelineHeader {...span} onTurn={turnTo} />}
+    >
+      <QueryList query={timeline} empty={empty} footer={first && <DayLegend labels={legend} />}>
+        {(row) => <TimelineLane {...span} row={row} />}
+      </QueryList>
+    </Screen>
+  );
+}

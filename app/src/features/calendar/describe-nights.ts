@@ -1,0 +1,48 @@
+import type { HostCalendar } from "@amrai/core/contract/calendar";
+import type { IsoDate } from "@amrai/core/dates";
+import { formatRupees, formatRupeesShort } from "@amrai/core/money";
+import type { Nights } from "@amrai/core/nights";
+import type { DayLook } from "../../ui/calendar/day-cell";
+import { byImportance, entriesOn, entryLooks, takesAllOf, titleOf } from "./entry-looks";
+
+const maxCaption = 7;
+
+export function describeNights(calendar: HostCalendar, editable: Nights): Map<IsoDate, DayLook> {
+  return new Map(
+    calendar.nights.map((night) => [
+      night.date,
+      {
+        ...lookOf(night, calendar),
+        disabled: night.date < editable.from || night.date > editable.to,
+      },
+    ]),
+  );
+}
+
+function lookOf(
+  { date, price, customPrice }: HostCalendar["nights"][number],
+  calendar: HostCalendar,
+): DayLook {
+  const entries = byImportance(entriesOn(calendar.entries, { from: date, to: date }));
+  const told = entries
+    .flatMap(({ kind, name }) => [entryLooks[kind].label, name ?? []].flat())
+    .join(", ");
+  const whole = entries.find((entry) => takesAllOf(entry, date));
+  if (whole)
+    return { tone: entryLooks[whole.kind].day, caption: shorten(titleOf(whole)), hint: told };
+  if (entries.length > 0)
+    return { tone: "partTaken", caption: "Part", hint: `Partly taken, ${told}` };
+  if (date < calendar.today) return {};
+  return {
+    caption: formatRupeesShort(price),
+    tone: customPrice ? "custom" : undefined,
+    hint: `${formatRupees(price)}${customPrice ? ", custom price" : ""}`,
+  };
+}
+
+function shorten(title: string) {
+  const letters = Array.from(title.replace(/[ .].*/, ""));
+  return letters.length > maxCaption
+    ? `${letters.slice(0, maxCaption - 2).join("")}…`
+    : letters.join("");
+}

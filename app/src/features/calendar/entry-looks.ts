@@ -1,0 +1,57 @@
+import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import { addDays } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { periodOf } from "@amrai/core/nights";
+import type { Nights } from "@amrai/core/nights";
+import { formatDays, formatInstant } from "@amrai/core/wording";
+import Ban from "lucide-react-native/icons/ban";
+import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import Globe from "lucide-react-native/icons/globe";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import type { DayTone } from "../../ui/calendar/day-cell";
+import type { Glyph } from "../../ui/icon";
+import type { Tone } from "../../ui/theme";
+
+/** Where several share a night, the first of these is the one that shows. */
+export const entryLooks: Record<
+  CalendarEntry["kind"],
+  { label: string; icon: Glyph; tone: Tone; day: DayTone }
+> = {
+  booked: { label: "Booked", icon: CalendarCheck, tone: "success", day: "booked" },
+  own: { label: "Your own booking", icon: NotebookPen, tone: "success", day: "booked" },
+  requested: { label: "Requested", icon: Hourglass, tone: "warning", day: "held" },
+  held: { label: "Held", icon: Hourglass, tone: "warning", day: "held" },
+  imported: { label: "Taken elsewhere", icon: Globe, tone: "info", day: "elsewhere" },
+  blocked: { label: "Blocked", icon: Ban, tone: "neutral", day: "blocked" },
+};
+
+export const legend = {
+  booked: "Booked",
+  held: "Held or requested",
+  elsewhere: "Elsewhere",
+  blocked: "Blocked",
+};
+
+const kinds = Object.keys(entryLooks);
+
+export const byImportance = (entries: CalendarEntry[]) =>
+  [...entries].sort((a, b) => kinds.indexOf(a.kind) - kinds.indexOf(b.kind));
+
+export const entriesOn = (entries: CalendarEntry[], { from, to }: Nights) =>
+  entries.filter((entry) => entry.from <= to && from <= entry.to);
+
+export const titleOf = (entry: CalendarEntry) => entry.name ?? entryLooks[entry.kind].label;
+
+export function takesAllOf(entry: CalendarEntry, from: IsoDate, to = from) {
+  const { startsAt, endsAt } = periodOf({ from, to });
+  return new Date(entry.startsAt) <= startsAt && endsAt <= new Date(entry.endsAt);
+}
+
+/** A block reads as its nights, a stay from check-in to check-out, and part of a day by its hours. */
+export function datesOf(entry: CalendarEntry) {
+  if (!takesAllOf(entry, entry.from, entry.to)) {
+    return `${formatInstant(entry.startsAt)} – ${formatInstant(entry.endsAt)}`;
+  }
+  return formatDays(entry.from, entry.kind === "blocked" ? entry.to : addDays(entry.to, 1));
+}

@@ -1,0 +1,28 @@
+import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import { useNav } from "../../navigation/use-nav";
+import { IconBadge } from "../../ui/icon";
+import { ListRow } from "../../ui/list-row";
+import { datesOf, entryLooks, titleOf } from "./entry-looks";
+
+export function EntryRow({ entry, propertyId }: { entry: CalendarEntry; propertyId: string }) {
+  const nav = useNav();
+  const { kind, sourceId: id } = entry;
+  const { label, icon, tone } = entryLooks[kind];
+  const what = kind === "held" ? "A guest is paying" : entry.name && label;
+  const heading = [what, entry.slotName].filter(Boolean).join(" · ");
+
+  function opener() {
+    if (id === null || kind === "held") return undefined;
+    if (kind === "imported") return () => nav.go("CalendarSync", { id: propertyId });
+    return () => nav.go(kind === "own" ? "OwnBooking" : "HostBooking", { id });
+  }
+
+  return (
+    <ListRow
+      leading={<IconBadge {...{ icon, tone }} />}
+      title={titleOf(entry)}
+      subtitle={[heading, datesOf(entry)].filter(Boolean).join("\n")}
+      onPress={opener()}
+    />
+  );
+}

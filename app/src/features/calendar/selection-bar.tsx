@@ -1,0 +1,92 @@
+import { blockNights, unblockNights } from "@amrai/core/contract/calendar";
+import type { HostCalendar } from "@amrai/core/contract/calendar";
+import { addDays } from "@amrai/core/dates";
+import { eachNight } from "@amrai/core/nights";
+import type { Nights } from "@amrai/core/nights";
+import { counted, formatDays } from "@amrai/core/wording";
+import X from "lucide-react-native/icons/x";
+import { useState } from "react";
+import { useApiMutation } from "../../api/queries";
+import { useNav } from "../../navigation/use-nav";
+import { Button, IconButton } from "../../ui/button";
+import { Notice } from "../../ui/notice";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { entriesOn } from "./entry-looks";
+import { PriceSheet } from "./price-sheet";
+
+interface SelectionBarProps {
+  id: string;
+  calendar: HostCalendar;
+  nights: Nights;
+  onDone: () => void;
+}
+
+export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps) {
+  const nav = useNav();
+  const [isPricing, setPricing] = useState(false);
+  const [refusal, setRefusal] = useState<{ nights: Nights; message: string }>();
+  const block = useApiMutation(blockNights);
+  const unblock = useApiMutation(unblockNights);
+  const params = { id };
+  const outcome = {
+    onSuccess: onDone,
+    onError: ({ message }: Error) => setRefusal({ nights, message }),
+  };
+
+  const dates = eachNight(nights);
+  const blocks = calendar.entries.filter(({ kind }) => kind === "blocked");
+  const blocked = dates.filter((date) => entriesOn(blocks, { from: date, to: date }).length > 0);
+  const stay = { propertyId: id, checkIn: nights.from, checkOut: addDays(nights.to, 1) };
+  return (
+    <>
+      <Row>
+        <Stack flex aria-live="polite">
+          <Text variant="strong">{formatDays(nights.from, nights.to)}</Text>
+          <Text variant="small" color="muted">
+            {dates.length === 1
+              ? "1 night. Tap a later one for a range."
+              : counted(dates.length, "night")}
+          </Text>
+        </Stack>
+        <IconButton icon={X} label="Clear selection" onPress={onDone} />
+      </Row>
+      {refusal?.nights === nights && <Notice tone="danger" message={refusal.message} />}
+      <Row gap={2}>
+        {blocked.length === 0 && (
+          <Button
+            small
+            variant="secondary"
+            label="Add booking"
+            onPress={() => {
+              onDone();
+              nav.go("NewOwnBooking", stay);
+            }}
+          />
+        )}
+        <Button small variant="secondary" label="Set price" onPress={() => setPricing(true)} />
+        {blocked.length > 0 && (
+          <Button
+            small
+            flex
+            label="Unblock"
+            busy={unblock.isPending}
+            onPress={() => unblock.mutate({ params, query: nights }, outcome)}
+          />
+        )}
+        {blocked.length < dates.length && (
+          <Button
+            small
+            flex
+            label="Block"
+            busy={block.isPending}
+            onPress={() => block.mutate({ params, body: nights }, outcome)}
+          />
+        )}
+      </Row>
+      {isPricing && (
+        <PriceSheet {...{ id, calendar, nights, onDone }} onClose={() => setPricing(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { addDays, datesBetween, weekdayOf } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { formatDays, weekdayNames } from "@amrai/core/wording";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useToday } from "../../api/server-clock";
+import { IconButton } from "../../ui/button";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+
+interface TimelineHeaderProps {
+  first: IsoDate;
+  days: number;
+  onTurn: (first: IsoDate) => void;
+}
+
+export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
+  const today = useToday();
+  return (
+    <>
+      <Row>
+        <Text flex variant="strong" aria-live="polite">
+          {formatDays(first, addDays(first, days - 1))}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous week"
+          onPress={() => onTurn(addDays(first, -7))}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next week"
+          onPress={() => onTurn(addDays(first, 7))}
+        />
+      </Row>
+      <Row aria-hidden>
+        {datesBetween(first, addDays(first, days)).map((date) => (
+          <Stack key={date} flex align="center">
+            <Text
+              variant="caption"
+              color={date === today ? "accent" : "muted"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {date === today ? "Today" : weekdayNames[weekdayOf(date)]}
+            </Text>
+            <Text
+              variant="strong"
+              color={date === today ? "accent" : "text"}
+              maxFontSizeMultiplier={1.3}
+            >
+              {Number(date.slice(8))}
+            </Text>
+          </Stack>
+        ))}
+      </Row>
+    </>
+  );
+}

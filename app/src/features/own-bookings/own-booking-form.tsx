@@ -1,0 +1,95 @@
+import type { HostCalendar } from "@amrai/core/contract/calendar";
+import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
+import type { OwnBookingDetails } from "@amrai/core/contract/own-bookings";
+import { addDays } from "@amrai/core/dates";
+import { useWatch } from "react-hook-form";
+import { ChipChoice } from "../../ui/chips";
+import { DateField } from "../../ui/forms/date-field";
+import { Field } from "../../ui/forms/field";
+import { RupeeField } from "../../ui/forms/rupee-field";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { TextField } from "../../ui/forms/text-field";
+import { useForm } from "../../ui/forms/use-form";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { useHostCalendar } from "../calendar/use-calendar";
+
+interface OwnBookingFormProps {
+  title: string;
+  propertyId: string;
+  defaults: Partial<OwnBookingDetails>;
+  draft: string;
+  onSubmit: (details: OwnBookingDetails) => Promise<unknown>;
+}
+
+export function OwnBookingForm(props: OwnBookingFormProps) {
+  return (
+    <QueryScreen title={props.title} query={useHostCalendar(props.propertyId)}>
+      {(calendar) => <Fields {...props} calendar={calendar} />}
+    </QueryScreen>
+  );
+}
+
+function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calendar: HostCalendar }) {
+  const form = useForm(recordOwnBooking.body, options);
+  const { checkIn, slotId } = useWatch({ control: form.control });
+  const kinds = [
+    { value: "", label: "Overnight" },
+    ...calendar.slots.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <Screen
+      title={title}
+      subtitle={calendar.name}
+      width="narrow"
+      footer={<SubmitButton form={form} label="Save booking" />}
+    >
+      <Stack gap={4}>
+        <Text variant="small" color="muted">
+          For a booking that you took by phone or WhatsApp. The guest pays you directly, and Amrai
+          takes no fee.
+        </Text>
+        {(kinds.length > 1 || Boolean(slotId)) && (
+          <Field form={form} name="slotId">
+            {({ value = "", onChange }) => (
+              <ChipChoice label="Kind of stay" options={kinds} {...{ value, onChange }} />
+            )}
+          </Field>
+        )}
+        <Row gap={3}>
+          <DateField flex form={form} name="checkIn" label={slotId ? "Date" : "Check-in"} />
+          {!slotId && (
+            <DateField
+              flex
+              form={form}
+              name="checkOut"
+              label="Check-out"
+              min={checkIn && addDays(checkIn, 1)}
+            />
+          )}
+        </Row>
+        <TextField
+          form={form}
+          name="guestName"
+          kind="name"
+          autoComplete="off"
+          label="Guest’s name"
+        />
+        <TextField
+          form={form}
+          name="guestPhone"
+          kind="phone"
+          autoComplete="off"
+          label="Phone (optional)"
+        />
+        <Row gap={3}>
+          <RupeeField flex form={form} name="amount" label="Total amount" />
+          <RupeeField flex form={form} name="advance" label="Advance paid" placeholder="0" />
+        </Row>
+        <TextField form={form} name="note" label="Note (optional)" multiline />
+      </Stack>
+    </Screen>
+  );
+}
