@@ -1,3 +1,24 @@
+import {
+  getDashboard,
+  getHostBooking,
+  getStatement,
+  listHostBookings,
+  listRequests,
+} from "@amrai/core/contract/earnings";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import { dashboardOf } from "./dashboard";
+import { historyOf } from "./history";
+import { hostBooking } from "./host-booking";
+import { requestsTo } from "./requests";
+import { statementOf } from "./statement";
 
-export const earnings: Feature = {};
+export const earnings: Feature = {
+  routes: [
+    serve(getDashboard, (deps, { viewer }) => dashboardOf(deps, viewer.id)),
+    serve(listRequests, (deps, { viewer, query }) => requestsTo(deps, viewer.id, query)),
+    serve(listHostBookings, (deps, { viewer, query }) => historyOf(deps, viewer.id, query)),
+    serve(getHostBooking, (deps, { viewer, params }) => hostBooking(deps, viewer.id, params.id)),
+    serve(getStatement, (deps, { viewer, query }) => statementOf(deps, viewer.id, query)),
+  ],
+};

@@ -1,0 +1,67 @@
+import { dateInIndia, monthStart } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { sum } from "@amrai/core/money";
+import { sql } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { statement } from "../../platform/statement";
+
+const chartMonths = 12;
+
+interface Figure {
+  name: "completed" | "cancelled" | "confirmed" | "own" | "unpaid" | "failed" | "debt" | "requests";
+  month: IsoDate | null;
+  value: number;
+}
+
+export async function dashboardOf({ db, clock }: Deps, ownerId: string) {
+  const now = clock.now();
+  const today = dateInIndia(now);
+  const figures = await selectFigures(db, { ownerId, now, today });
+
+  const total = (name: Figure["name"], month?: IsoDate) =>
+    sum(
+      figures.filter((f) => f.name === name && (!month || f.month === month)).map((f) => f.value),
+    );
+  const income = (name: Figure["name"]) => ({
+    thisMonth: total(name, monthStart(today)),
+    allTime: total(name),
+  });
+  const months = Array.from({ length: chartMonths }, (_, n) =>
+    monthStart(today, n + 1 - chartMonths),
+  );
+  return {
+    earnings: income("completed"),
+    months: months.map((month) => ({ month, amount: total("completed", month) })),
+    cancellations: income("cancelled"),
+    ownBookings: income("own"),
+    upcoming: total("confirmed"),
+    pendingPayouts: total("unpaid") + total("failed"),
+    failedPayouts: total("failed"),
+    debt: Math.max(0, total("debt")),
+    pendingRequests: total("requests"),
+  };
+}
+
+const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>()(
+  (_, arg) => sql<Figure>`
+    select case when status in ('completed', 'confirmed') then status else 'cancelled' end as name,
+           date_trunc('month', check_out::timestamp)::date as month, sum(earned) as value
+    from (
+      select status, check_out, sum(owner_payout) as earned from bookings
+      where owner_id = ${arg("ownerId")} and payment_id is not null and status <> 'requested'
+      group by status, check_out
+    ) as by_day group by 1, 2
+    union all
+    select 'own', date_trunc('month', check_out::timestamp)::date, sum(amount) from own_bookings
+    where owner_id = ${arg("ownerId")} and status = 'confirmed' and check_out < ${arg("today")}
+    group by 2
+    union all
+    select case when status in ('failed', 'reversed') then 'failed' else 'unpaid' end, null, sum(amount)
+    from payouts where owner_id = ${arg("ownerId")} and status <> 'paid' group by 1
+    union all
+    select 'debt', null, amount from owner_debts where owner_id = ${arg("ownerId")}
+    union all
+    select 'requests', null, count(*) from bookings
+    where owner_id = ${arg("ownerId")} and status = 'requested' and expires_at > ${arg("now")}
+  `,
+);

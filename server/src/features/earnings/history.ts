@@ -1,0 +1,60 @@
+import type { HistoryRow, HistoryTab, listHostBookings } from "@amrai/core/contract/earnings";
+import type { RequestOf } from "@amrai/core/contract/route";
+import { dateInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { sql } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { pageStart, toPage } from "../../platform/paging";
+import type { Position } from "../../platform/paging";
+import { statement } from "../../platform/statement";
+
+type Filters = RequestOf<typeof listHostBookings>["query"];
+type Args = Filters & Position & { rows: number; ownerId: string; today: IsoDate };
+
+export async function historyOf({ db, clock }: Deps, ownerId: string, filters: Filters) {
+  const { order, read } = tabs[filters.tab ?? "upcoming"];
+  const start = pageStart(filters, order);
+  const rows = await read(db, { ...filters, ...start, ownerId, today: dateInIndia(clock.now()) });
+  return toPage(
+    rows,
+    start,
+    (row) => row.startsAt,
+    (row) => row,
+  );
+}
+
+const tabs = {
+  upcoming: tabOf("asc", "= 'confirmed'"),
+  past: tabOf("desc", "= 'completed'"),
+  cancelled: tabOf("desc", "not in ('requested', 'confirmed', 'completed')"),
+} satisfies Record<HistoryTab, unknown>;
+
+function tabOf(order: "asc" | "desc", statuses: string) {
+  const read = statement<Args>()((_, arg) => {
+    const firstPage = sql`order by starts_at ${sql.raw(order)}, id ${sql.raw(order)} limit ${arg("rows")}`;
+    const wanted = sql`
+      owner_id = ${arg("ownerId")} and status ${sql.raw(statuses)}
+      and (starts_at, id) ${sql.raw(order === "asc" ? ">" : "<")} (${arg("at")}, ${arg("id")})
+      and (${arg("propertyId")}::uuid is null or property_id = ${arg("propertyId")})
+      and (${arg("payout")}::text is null or (payout_status = 'paid') = (${arg("payout")} = 'paid'))`;
+
+    return sql<HistoryRow & { startsAt: Date }>`
+      (select * from (
+        select b.id, 'amrai' as source, b.owner_id, property_id, property_name, guest.name as guest_name,
+               b.status, check_in, check_out, starts_at, slot_name, owner_payout, payouts.status as payout_status
+        from bookings b join users guest on guest.id = guest_id left join payouts on booking_id = b.id
+        where payment_id is not null
+      ) as sold where ${wanted} ${firstPage})
+      union all
+      (select * from (
+        select o.id, 'own', o.owner_id, property_id, properties.name, guest_name,
+               case when o.status = 'cancelled' then 'cancelled_by_owner'
+                    when check_out < ${arg("today")} then 'completed' else 'confirmed' end as status,
+               check_in, check_out, starts_at, slot_name,
+               case when o.status = 'cancelled' then 0 else amount end, null::text as payout_status
+        from own_bookings o join properties on properties.id = property_id
+      ) as own where ${wanted} ${firstPage})
+      ${firstPage}`;
+  });
+  return { order, read };
+}

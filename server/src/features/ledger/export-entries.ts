@@ -1,0 +1,73 @@
+import { pipeline } from "node:stream";
+import { addDays, dateInIndia, instantAt, timeInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { entryKinds } from "@amrai/core/ledger";
+import { stringify } from "csv-stringify";
+import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import type { Download } from "../../platform/http/endpoint";
+
+interface Extract {
+  filename: string;
+  from?: IsoDate;
+  to?: IsoDate;
+  ownerId?: string;
+}
+
+type Entry = Awaited<ReturnType<typeof entriesAfter>>[number] & { rupees: string };
+
+/** By heading. They follow the columns that say when, what and for which booking. */
+type Columns = Record<string, (entry: Entry) => string | null>;
+
+const batchSize = 1000;
+
+const leading: Columns = {
+  Date: ({ postedAt }) => dateInIndia(postedAt),
+  Time: ({ postedAt }) => timeInIndia(postedAt),
+  Entry: ({ kind }) => entryKinds[kind].name,
+  Booking: ({ reference }) => reference,
+  Property: ({ propertyName }) => propertyName,
+  "Check-in": ({ checkIn }) => checkIn,
+  "Check-out": ({ checkOut }) => checkOut,
+};
+
+/** Streams ledger entries as CSV that Excel reads as UTF-8, and in which no text runs as a formula. */
+export function exportEntries({ db, log }: Deps, extract: Extract, own: Columns): Download {
+  const columns = { ...leading, ...own };
+  const csv = stringify({
+    columns: Object.keys(columns),
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: "windows",
+    quoted_match: /[\n\r;\t]/,
+  });
+  const body = pipeline(rowsOf(db, extract, columns), csv, (err) => {
+    if (err) log.warn({ err }, "A ledger export was cut short");
+  });
+  return { body, filename: extract.filename, type: "text/csv; charset=utf-8" };
+}
+
+async function* rowsOf(db: Db, extract: Extract, columns: Columns) {
+  for (let lastId: number | undefined = 0; lastId !== undefined;) {
+    const entries = await entriesAfter(db, extract, lastId);
+    for (const entry of entries) {
+      const priced = { ...entry, rupees: (entry.amount / 100).toFixed(2) };
+      yield Object.values(columns).map((cell) => cell(priced));
+    }
+    lastId = entries[batchSize - 1]?.id;
+  }
+}
+
+function entriesAfter(db: Db, { from, to, ownerId }: Extract, lastId: number) {
+  let query = db
+    .selectFrom("ledgerEntries as entry")
+    .leftJoin("bookings", "bookings.id", "entry.bookingId")
+    .select(["entry.id", "kind", "debit", "credit", "amount", "sourceId", "postedAt"])
+    .select(["reference", "propertyName", "checkIn", "checkOut"])
+    .where("entry.id", ">", lastId);
+  if (from) query = query.where("postedAt", ">=", instantAt(from, "00:00"));
+  if (to) query = query.where("postedAt", "<", instantAt(addDays(to, 1), "00:00"));
+  if (ownerId) query = query.where("entry.ownerId", "=", ownerId);
+  return query.orderBy("entry.id").limit(batchSize).execute();
+}
