@@ -138,6 +138,15 @@ export const getQuote = route({
   reply: quote,
 });
 
+/** What the checkout form asks. */
+export const checkoutFields = {
+  contactPhone: phone,
+  note: skippable(paragraphs(1, 1000)),
+  occasion: skippable(occasion),
+  /** Needed where the listing has party rules and an occasion, a slot or visitors are booked. */
+  acceptsRules: optional(boolean),
+};
+
 export const createBooking = route({
   method: "POST",
   path: "/v1/bookings",
@@ -147,11 +156,7 @@ export const createBooking = route({
   body: object({
     propertyId: id,
     ...stayRequestFields,
-    contactPhone: phone,
-    note: skippable(paragraphs(1, 1000)),
-    occasion: skippable(occasion),
-    /** Needed where the listing has party rules and an occasion, a slot or visitors are booked. */
-    acceptsRules: optional(boolean),
+    ...checkoutFields,
     expectedTotal: amount(0, Number.MAX_SAFE_INTEGER),
   }),
   status: 201,
