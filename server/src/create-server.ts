@@ -25,10 +25,16 @@ export async function createServer(
   const endpoints = features.flatMap((feature) => feature.routes ?? []);
   const http = await createHttp(deps, endpoints, createAuthenticator(deps));
   const worker = createWorker(deps, pool, features);
+  http.addHook("onListen", async () => {
+    for (const { warmUp } of features) {
+      await warmUp?.(deps).catch((err: unknown) => log.warn({ err }, "Warming up failed"));
+    }
+  });
 
   return {
     http,
     deps,
+    waitingQueries: () => pool.waitingCount,
     startWorker: () => worker.start(),
     runJobs: () => worker.runJobs(),
     runDueWork: () => worker.runDueWork(),

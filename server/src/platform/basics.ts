@@ -3,9 +3,10 @@ import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
 import { sql } from "kysely";
 import type { Feature } from "./feature";
 import { serve } from "./http/endpoint";
+import { releaseAbandonedJobs } from "./jobs";
 import { clearSpentLimits } from "./rate-limits";
 
-/** The routes and the sweep that belong to no feature. */
+/** The routes and the sweeps that belong to no feature. */
 export const basics: Feature = {
   routes: [
     serve(checkLiveness, () => ({ status: "ok" as const })),
@@ -21,5 +22,5 @@ export const basics: Feature = {
       phoneConfirmation: sms !== undefined,
     })),
   ],
-  sweeps: { clearSpentLimits },
+  sweeps: { clearSpentLimits, releaseAbandonedJobs },
 };

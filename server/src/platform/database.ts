@@ -3,7 +3,7 @@ import type { ColumnType, PostgresPoolClient, Transaction } from "kysely";
 import pg from "pg";
 import type { Log } from "./log";
 import { withDatabaseUser } from "./settings";
-import type { Settings } from "./settings";
+import type { DatabaseSettings } from "./settings";
 
 /** Each feature adds its own in its `tables.ts`. */
 export interface Tables {
@@ -34,7 +34,7 @@ export class DatabaseFailure extends Error {
 
 const maxNamedStatements = 500;
 
-export function openDatabase(settings: Settings, log: Log): { pool: pg.Pool; db: Db } {
+export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.Pool; db: Db } {
   const pool = new pg.Pool({
     connectionString: withDatabaseUser(settings.DATABASE_URL),
     max: settings.DATABASE_POOL_SIZE,

@@ -8,6 +8,8 @@ export interface Feature {
   jobs?: Job<never>[];
   /** Timed rules by name. Each runs every minute, perhaps in several processes at once. */
   sweeps?: Record<string, Sweep>;
+  /** Runs once the API listens, to load what its first requests would otherwise wait for. */
+  warmUp?: (deps: Deps) => Promise<unknown>;
   /** Encrypts again, with the newest key, whatever the feature has sealed. */
   reseal?: (deps: Deps) => Promise<void>;
 }

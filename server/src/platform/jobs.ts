@@ -29,6 +29,23 @@ export async function enqueue<Payload extends object>(
   `.execute(db);
 }
 
+/**
+ * Frees the jobs of a worker that was killed or cut off, which the queue would leave locked for
+ * four hours. A sweep among them is dropped, since a later run has taken its place.
+ */
+export async function releaseAbandonedJobs({ db }: Deps) {
+  await sql`
+    select from graphile_worker.force_unlock_workers(array(
+      select distinct locked_by from graphile_worker.jobs
+      where locked_at < now() - interval '5 minutes'))
+  `.execute(db);
+  await sql`
+    select from graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where task_identifier like 'sweep:%' and key is null and locked_at is null))
+  `.execute(db);
+}
+
 /** The most rows that one run of a sweep takes on. */
 export const sweepBatch = 500;
 

@@ -1,6 +1,6 @@
 import { userInfo } from "node:os";
 import { rupees } from "@amrai/core/money";
-import { boolean, integer, object, oneOf, string, validate } from "@amrai/core/schema";
+import { boolean, integer, object, oneOf, parsed, string, validate } from "@amrai/core/schema";
 import type { Infer, Schema } from "@amrai/core/schema";
 import { email } from "@amrai/core/fields";
 import { StartupError } from "./errors";
@@ -17,12 +17,22 @@ export const webAddress = string()
 
 const key = "[A-Za-z0-9+/]{43}=";
 
-/** What the server itself reads from the environment. An entry point adds its adapters' settings. */
-export const serverSettings = {
+export const databaseSettings = {
   DATABASE_URL: string(2000),
   DATABASE_POOL_SIZE: withDefault(integer(4, 200), 12),
   /** Turn off behind a pooler that does not carry named statements. */
   DATABASE_NAMED_STATEMENTS: withDefault(boolean, true),
+};
+
+const network = string().trim().ip({ cidr: "optional" });
+const proxies = parsed(
+  (list) => (list.split(",").some((each) => validate(network, each).fields) ? undefined : list),
+  "Give addresses or ranges, separated by commas, like 127.0.0.1, 10.0.0.0/8",
+);
+
+/** What the server itself reads from the environment. An entry point adds its adapters' settings. */
+export const serverSettings = {
+  ...databaseSettings,
   HOST: withDefault(string(), "127.0.0.1"),
   PORT: withDefault(integer(0, 65_535), 4000),
   /** Where people open the app; links in mail start with it. */
@@ -37,7 +47,7 @@ export const serverSettings = {
   TILE_ATTRIBUTION: withDefault(string(), "© OpenStreetMap contributors"),
   PAYMENT_LIMIT_PAISE: withDefault(integer(100), rupees(5_00_000)),
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed, separated by commas. */
-  TRUSTED_PROXIES: withDefault(string(), ""),
+  TRUSTED_PROXIES: withDefault(proxies, ""),
   /** Multiplies every limit that is counted by client address. */
   CLIENT_LIMIT_SCALE: withDefault(integer(1, 1_000_000), 1),
   LOG_LEVEL: withDefault(oneOf(["silent", "error", "warn", "info", "debug"]), "info"),
@@ -45,6 +55,7 @@ export const serverSettings = {
 
 const schema = object(serverSettings);
 export type Settings = Infer<typeof schema>;
+export type DatabaseSettings = Pick<Settings, keyof typeof databaseSettings>;
 
 export const readSettings = (env: NodeJS.ProcessEnv): Settings => readEnvironment(schema, env);
 

@@ -24,6 +24,9 @@ export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
     noPreparedStatements: !deps.settings.DATABASE_NAMED_STATEMENTS,
   });
   let runner: Runner | undefined;
+  // The queue records a job's end without awaiting it, so losing PostgreSQL just then would end
+  // the process. The job stays locked until `releaseAbandonedJobs` frees it.
+  const survive = (err: unknown) => deps.log.error({ err }, "A promise failed unobserved");
 
   /** Returns once no job is due or under way. */
   async function runJobs() {
@@ -39,9 +42,13 @@ export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
   return {
     async start() {
       const parsedCronItems = everyMinute(sweeps.map(([name]) => `sweep:${name}`));
+      process.on("unhandledRejection", survive);
       runner = await run({ ...options(), concurrency: concurrentJobs, parsedCronItems });
     },
-    stop: async () => runner?.stop(),
+    async stop() {
+      await runner?.stop();
+      process.off("unhandledRejection", survive);
+    },
     runJobs,
     /** Does now, in order, what the next minute would do. */
     async runDueWork() {

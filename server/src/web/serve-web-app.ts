@@ -1,9 +1,11 @@
-import { readdir, readFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 import type { Deps } from "../platform/deps";
 import { notFound, StartupError } from "../platform/errors";
+import { filesIn } from "./files-in";
+import { withLinkPreview } from "./link-preview";
 import { pageHeaders } from "./page-headers";
 
 const notAScreen = /^(v1|health|_expo|assets)\/|\.\w+$/;
@@ -16,7 +18,7 @@ export async function serveWebApp(http: FastifyInstance, deps: Deps, folder: str
   const page = await readFile(path.join(folder, "index.html"), "utf8").catch(() => {
     throw new StartupError(`The web app isn't in ${folder}. Build it with: npm run build`);
   });
-  const files = await filesIn(folder);
+  const files = new Set((await filesIn(folder)).filter((name) => !name.endsWith(".map")));
   const headers = { ...pageHeaders(deps.settings.TILE_URL), "cache-control": "no-cache" };
 
   await http.register(fastifyStatic, {
@@ -25,7 +27,7 @@ export async function serveWebApp(http: FastifyInstance, deps: Deps, folder: str
     preCompressed: true,
     cacheControl: false,
   });
-  http.get<{ Params: { "*": string } }>("/*", ({ params: { "*": name } }, reply) => {
+  http.get<{ Params: { "*": string } }>("/*", async ({ params: { "*": name } }, reply) => {
     if (files.has(name)) {
       reply.headers({ ...headers, vary: "accept-encoding" });
       if (contentHash.test(name)) {
@@ -36,14 +38,7 @@ export async function serveWebApp(http: FastifyInstance, deps: Deps, folder: str
     if (notAScreen.test(name)) throw notFound("page");
 
     if (!searchableScreen.test(name)) reply.header("x-robots-tag", "noindex");
-    return reply.headers(headers).type("text/html; charset=utf-8").send(page);
+    reply.headers(headers).type("text/html; charset=utf-8");
+    return withLinkPreview(deps, page, name);
   });
-}
-
-async function filesIn(folder: string) {
-  const entries = await readdir(folder, { recursive: true, withFileTypes: true });
-  const names = entries
-    .filter((entry) => entry.isFile())
-    .map(({ parentPath, name }) => path.relative(folder, path.join(parentPath, name)));
-  return new Set(names.map((name) => name.replaceAll(path.sep, "/")));
 }

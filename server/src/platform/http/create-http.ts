@@ -10,6 +10,7 @@ import { notFound, tooMany } from "../errors";
 import { answerErrors } from "./answer-errors";
 import { bindEndpoint } from "./bind-endpoint";
 import type { Authenticate } from "./bind-endpoint";
+import { clientOf } from "./client-address";
 import type { Endpoint } from "./endpoint";
 import { describeApi } from "./openapi";
 
@@ -25,6 +26,7 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
     genReqId: () => randomUUID(),
     trustProxy: deps.settings.TRUSTED_PROXIES || false,
     frameworkErrors: onError,
+    return503OnClosing: false,
   });
   http.decorateRequest("viewer");
   http.setErrorHandler(onError);
@@ -41,6 +43,7 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
   });
   await http.register(multipart);
   stampAndLimit(http, deps);
+  hangUpWhenDrained(http);
 
   const bind = (scope: FastifyInstance, raw: boolean) => {
     for (const endpoint of endpoints.filter(({ route }) => raw === "rawBody" in route)) {
@@ -72,8 +75,17 @@ function stampAndLimit(http: FastifyInstance, { clock, settings }: Deps) {
       "x-server-time": clock.now().getTime(),
       "cache-control": "no-store",
     });
-    await limiter.consume(request.ip).catch(() => {
+    await limiter.consume(clientOf(request)).catch(() => {
       throw tooMany("Too many requests. Wait a minute and try again.");
     });
+  });
+}
+
+/** Node closes only the connections that are idle at first; the rest would linger for a minute. */
+function hangUpWhenDrained(http: FastifyInstance) {
+  http.addHook("preClose", (done) => {
+    const hangingUp = setInterval(() => http.server.closeIdleConnections(), 50).unref();
+    http.server.once("close", () => clearInterval(hangingUp));
+    done();
   });
 }

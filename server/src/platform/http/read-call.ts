@@ -3,6 +3,7 @@ import { validate } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
 import type { FastifyRequest } from "fastify";
 import { invalid, notFound, Refusal } from "../errors";
+import { clientOf } from "./client-address";
 
 const maxFormFields = 20;
 
@@ -23,7 +24,7 @@ export function callReader(route: Route) {
       rawHeaders: request.headers,
       viewer: request.viewer,
       get client() {
-        return request.ip;
+        return clientOf(request);
       },
     };
   };

@@ -1,0 +1,50 @@
+import { Expo, type ExpoPushErrorReceipt, type ExpoPushTicket } from "expo-server-sdk";
+import { Agent } from "undici";
+import type { PushReceipt, PushSender, PushTicket } from "../ports/push";
+
+/** Android shows nothing on a channel that the app hasn't created. */
+const delivery = { channelId: "bookings", priority: "high", sound: "default" } as const;
+const timeout = 10_000;
+
+export function createExpoPush(accessToken?: string): PushSender {
+  const httpAgent = new Agent({
+    connectTimeout: timeout,
+    headersTimeout: timeout,
+    bodyTimeout: timeout,
+  });
+  const expo = new Expo({ accessToken, httpAgent });
+  return {
+    async send(messages) {
+      const chunks = expo.chunkPushNotifications(
+        messages.map((each) => ({ ...each, ...delivery })),
+      );
+      const tickets = await Promise.all(
+        chunks.map((chunk) => expo.sendPushNotificationsAsync(chunk)),
+      );
+      return tickets.flat().map(toTicket);
+    },
+
+    async receipts(ticketIds) {
+      const chunks = expo.chunkPushNotificationReceiptIds(ticketIds);
+      const found = await Promise.all(
+        chunks.map((ids) => expo.getPushNotificationReceiptsAsync(ids)),
+      );
+      return found
+        .flatMap((receipts) => Object.entries(receipts))
+        .map(([ticketId, receipt]): PushReceipt => ({
+          ticketId,
+          status: receipt.status === "ok" ? "delivered" : failureOf(receipt),
+        }));
+    },
+  };
+}
+
+function toTicket(ticket: ExpoPushTicket): PushTicket {
+  return ticket.status === "ok"
+    ? { status: "accepted", id: ticket.id }
+    : { status: failureOf(ticket) };
+}
+
+function failureOf({ details }: ExpoPushErrorReceipt) {
+  return details?.error === "DeviceNotRegistered" ? "dead_token" : "failed";
+}

@@ -1,0 +1,93 @@
+import { isAscii } from "node:buffer";
+import { email } from "@amrai/core/fields";
+import { integer, object, oneOf, skippable, string } from "@amrai/core/schema";
+import type { Infer, Schema } from "@amrai/core/schema";
+import Joi from "joi";
+import { readEnvironment, serverSettings, webAddress, withDefault } from "../platform/settings";
+
+const isSecure = (address: string) => address.startsWith("https://") || isLoopback(address);
+const secureAddress = holding(webAddress, isSecure, "Give an address that starts with https://.");
+
+const secret = holding(
+  string(),
+  (text) => text.length >= 32 && new Set(text).size >= 10 && !text.includes(" "),
+  "Give 32 or more random characters: openssl rand -base64 32",
+);
+
+const neededByTwilio = skippable(string()).when("TWILIO_ACCOUNT_SID", {
+  is: Joi.exist(),
+  then: Joi.required(),
+});
+
+const schema = object({
+  ...serverSettings,
+  PUBLIC_URL: secureAddress,
+  SESSION_SECRET: secret,
+  ENCRYPTION_KEYS: holding(
+    serverSettings.ENCRYPTION_KEYS,
+    (keys) => !isAscii(Buffer.from(keys.split(",", 1).join(), "base64")),
+    "Give 32 random bytes in base64: openssl rand -base64 32",
+  ),
+  TILE_URL: holding(
+    serverSettings.TILE_URL,
+    (address) => isSecure(address) && address.includes("{z}"),
+    "Give an address like https://tiles.example.com/{z}/{x}/{y}.png",
+  ),
+
+  ROLE: withDefault(oneOf(["both", "api", "worker"]), "both"),
+  /** The exported web app, or `none` to serve the API alone. */
+  WEB_ROOT: withDefault(string(), "app/dist/web"),
+  METRICS_HOST: withDefault(string(), "127.0.0.1"),
+  METRICS_PORT: skippable(integer(0, 65_535)),
+
+  RAZORPAY_API_URL: withDefault(secureAddress, "https://api.razorpay.com/v1"),
+  RAZORPAY_KEY_ID: string()
+    .pattern(/^rzp_(live|test)_\w+$/)
+    .message("Give the key id from Razorpay's dashboard, which starts with rzp_."),
+  RAZORPAY_KEY_SECRET: string(),
+  RAZORPAY_WEBHOOK_SECRET: secret,
+  RAZORPAY_PREVIOUS_WEBHOOK_SECRET: skippable(string()),
+  RAZORPAYX_ACCOUNT_NUMBER: string(),
+
+  SMTP_URL: string()
+    .uri({ scheme: ["smtp", "smtps"] })
+    .message("Give an address like smtps://user:password@smtp.example.com"),
+  MAIL_FROM: email,
+
+  S3_ENDPOINT: webAddress,
+  S3_REGION: withDefault(string(), "ap-south-1"),
+  S3_BUCKET: string(),
+  S3_ACCESS_KEY_ID: string(),
+  S3_SECRET_ACCESS_KEY: string(),
+
+  EXPO_ACCESS_TOKEN: skippable(string()),
+
+  GOOGLE_WEB_CLIENT_ID: skippable(string()),
+  GOOGLE_IOS_CLIENT_ID: skippable(string()),
+  GOOGLE_CERTS_URL: withDefault(secureAddress, "https://www.googleapis.com/oauth2/v1/certs"),
+
+  TWILIO_API_URL: withDefault(secureAddress, "https://api.twilio.com"),
+  TWILIO_ACCOUNT_SID: skippable(string()),
+  TWILIO_AUTH_TOKEN: neededByTwilio,
+  TWILIO_FROM: neededByTwilio,
+});
+
+export type ProductionSettings = Infer<typeof schema>;
+
+/** The server's own settings, held to production's standards, and those of every adapter. */
+export const readProductionSettings = (env: NodeJS.ProcessEnv) => readEnvironment(schema, env);
+
+/** Traffic that never leaves the machine needs no encryption. */
+export function isLoopback(address: string) {
+  return ["localhost", "127.0.0.1", "[::1]"].includes(URL.parse(address)?.hostname ?? "");
+}
+
+function holding(
+  base: Schema<string>,
+  rule: (text: string) => boolean,
+  advice: string,
+): Schema<string> {
+  return base.custom((text: string, helpers) =>
+    rule(text) ? text : helpers.message({ custom: "{#advice}" }, { advice }),
+  );
+}

@@ -1,0 +1,25 @@
+import { checkLiveness } from "@amrai/core/contract/health";
+import type { ErrorReply } from "@amrai/core/contract/route";
+import underPressure from "@fastify/under-pressure";
+import type { Server } from "../create-server";
+
+const maxEventLoopDelayMs = 1000;
+const maxWaitingQueries = 1000;
+
+const busy: ErrorReply = {
+  error: { code: "busy", message: "We're very busy just now. Try again." },
+};
+
+/** Answers 503 at once while the process or its database pool is too far behind to answer in time. */
+export async function shedLoad({ http, waitingQueries }: Server) {
+  await http.register(underPressure);
+  const isBehind = () =>
+    waitingQueries() >= maxWaitingQueries ||
+    http.memoryUsage().eventLoopDelay > maxEventLoopDelayMs;
+
+  http.addHook("onRequest", (request, reply, done) => {
+    // A busy process is still alive, and restarting it would only load the others.
+    if (!isBehind() || request.url === checkLiveness.path) return done();
+    void reply.code(503).header("retry-after", 2).send(busy);
+  });
+}
