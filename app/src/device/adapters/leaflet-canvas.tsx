@@ -52,8 +52,18 @@ function useView(map: Leaflet.Map | undefined, props: MapCanvasProps) {
     if (props.center) map?.setView(props.center, props.zoom ?? 13, { animate: false });
     else map?.fitBounds(bounds, { padding: [32, 32], animate: false });
   });
+  const tell = useEffectEvent((view: Leaflet.LatLngBounds) => {
+    const [low, high] = [view.getSouthWest(), view.getNorthEast()];
+    props.onMoveView?.({ south: low.lat, west: low.lng, north: high.lat, east: high.lng });
+  });
   const key = viewKey(props);
-  useEffect(() => look(), [map, key]);
+  useEffect(() => {
+    if (!map) return;
+    look();
+    const moved = () => tell(map.getBounds());
+    map.on("moveend", moved);
+    return () => void map.off("moveend", moved);
+  }, [map, key]);
 }
 
 function usePin(map: Leaflet.Map | undefined, { pin, onMovePin }: MapCanvasProps) {

@@ -32,6 +32,10 @@ export function MapLibreCanvas(props: MapCanvasProps) {
         touchRotate={false}
         touchPitch={false}
         onPress={movePin}
+        onRegionDidChange={({ nativeEvent: { bounds, userInteraction } }) => {
+          const [west, south, east, north] = bounds;
+          if (userInteraction) props.onMoveView?.({ west, south, east, north });
+        }}
       >
         <Camera key={viewKey(props)} initialViewState={viewOf(props)} maxZoom={18} />
         {circle && (

@@ -3,6 +3,8 @@ export interface Position {
   lng: number;
 }
 
+export type Bounds = Record<"south" | "west" | "north" | "east", number>;
+
 export interface PriceMarker extends Position {
   id: string;
   text: string;
@@ -25,6 +27,8 @@ export interface MapContent {
   markers?: readonly PriceMarker[];
   selectedId?: string;
   onPressMarker?: (id: string) => void;
+  /** Gets what is in view after someone pans or zooms. */
+  onMoveView?: (view: Bounds) => void;
 }
 
 export interface MapCanvasProps extends MapContent {
@@ -41,7 +45,7 @@ export const pinShape = {
 const india = { south: 8, west: 68, north: 34, east: 92 };
 const leastMarginDegrees = 0.015;
 
-export function boundsOf({ pin, circle, markers = [] }: MapContent): typeof india {
+export function boundsOf({ pin, circle, markers = [] }: MapContent): Bounds {
   const points = [pin, circle, ...markers].filter((point) => point !== undefined);
   if (points.length === 0) return india;
   const lats = points.map(({ lat }) => lat);
