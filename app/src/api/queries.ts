@@ -52,7 +52,7 @@ export function useApiQuery<R extends Route>(
   });
 }
 
-/** Reads a list page by page. Its data is the first page's reply, with the items of all pages. */
+/** Reads a list page by page. Its data is the latest page's reply, with the items of all pages. */
 export function usePagedQuery<R extends Route>(
   route: R,
   ...[input, options]: InputArgs<R, ReadOptions & { refetchInterval?: number | false }>
@@ -112,5 +112,8 @@ function call<R extends Route>(route: R, input: unknown, signal?: AbortSignal) {
 }
 
 function joinPages<Reply>({ pages }: InfiniteData<Reply>) {
-  return { ...pages[0], items: pages.flatMap((page) => (page as Page<unknown>).items) } as Reply;
+  return {
+    ...pages.at(-1),
+    items: pages.flatMap((page) => (page as Page<unknown>).items),
+  } as Reply;
 }

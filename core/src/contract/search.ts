@@ -11,6 +11,7 @@ import {
   oneOf,
   optional,
   parsed,
+  refined,
   setOf,
   skippable,
   string,
@@ -22,6 +23,7 @@ import { pageQuery, route } from "./route";
 import { headCount, maxPartySize, occasion } from "./terms";
 
 export const maxPlaceLength = 100;
+export const maxBedrooms = 50;
 
 const placeText = skippable(line(1, maxPlaceLength));
 
@@ -46,21 +48,25 @@ const searchFields = {
   weekendsIn: optional(month),
   guests: optional(headCount),
   visitors: optional(integer(0, maxPartySize)),
-  minPrice: optional(amount()),
-  maxPrice: optional(amount()),
-  bedrooms: optional(integer(1, 50)),
+  minPrice: skippable(amount()),
+  maxPrice: skippable(amount()),
+  bedrooms: optional(integer(0, maxBedrooms)),
   types: optional(setOf(oneOf(propertyTypes), propertyTypes.length)),
   amenities: optional(setOf(oneOf(amenities), amenities.length)),
   instantBook: optional(boolean),
-  occasion: optional(occasion),
+  occasion: skippable(occasion),
   partyNeeds: optional(setOf(oneOf(partyNeeds), partyNeeds.length)),
   /** Music may play at least this late. */
-  musicUntil: optional(clockTime),
+  musicUntil: skippable(clockTime),
   bounds: optional(mapBounds),
   sort: optional(oneOf(sorts)),
 };
 
-export const searchSchema = object(searchFields);
+export const searchSchema = refined(
+  object(searchFields),
+  ({ minPrice = 0, maxPrice = Infinity }) =>
+    maxPrice < minPrice ? { field: "maxPrice", message: "This is below the minimum." } : undefined,
+);
 export type Search = Infer<typeof searchSchema>;
 
 /** What every list of properties shows. */
@@ -123,8 +129,10 @@ export const searchProperties = route({
   reply: object({
     items: list(propertyCard),
     nextCursor: nullable(string()),
-    /** What the typed place was taken to mean. Null if it matches nothing. */
+    /** The place that the text was taken to mean. Null if it was read as a property's name. */
     placeName: nullable(string()),
+    /** Whether anything is listed there at all, whatever the dates and filters. */
+    placeHasListings: boolean,
     /** On the last page, if owners' stay rules are why free places are missing. */
     stayRuleNote: nullable(string()),
   }),

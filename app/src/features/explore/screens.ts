@@ -1,14 +1,14 @@
+import type { Search } from "@amrai/core/contract/search";
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const exploreScreens: Screens<{
-  Explore: { place?: string; checkIn?: string; checkOut?: string; guests?: number };
+  Explore: Search & { view?: "map" };
 }> = {
   Explore: {
     path: "explore",
     title: "Explore",
     access: "anyone",
-    parse: { guests: Number },
-    load: unbuilt,
+    // The screen reads its params through the search's own schema, so none needs parsing here.
+    load: async () => (await import("./explore-screen")).ExploreScreen,
   },
 };

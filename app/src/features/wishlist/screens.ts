@@ -1,5 +1,4 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const wishlistScreens: Screens<{
   Wishlist: object;
@@ -8,6 +7,6 @@ export const wishlistScreens: Screens<{
     path: "wishlist",
     title: "Wishlist",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./wishlist-screen")).WishlistScreen,
   },
 };

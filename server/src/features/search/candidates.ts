@@ -1,4 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
+import type { WantedDates } from "@amrai/core/wanted-dates";
 import TinyQueue from "tinyqueue";
 import type { Listing } from "./catalogue/listing";
 import { byRank } from "./catalogue/shelf";
@@ -6,7 +7,6 @@ import type { Ranked } from "./catalogue/shelf";
 import { offerMaker } from "./offers";
 import type { Offer } from "./offers";
 import type { Scope } from "./scope";
-import type { WantedDates } from "./wanted-dates";
 
 /** An offer that passes every filter. It may yet be taken, or break its owner's stay rules. */
 export interface Candidate extends Ranked {

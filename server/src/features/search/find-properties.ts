@@ -1,5 +1,6 @@
 import type { Search } from "@amrai/core/contract/search";
 import { dateInIndia } from "@amrai/core/dates";
+import { wantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
 import type { PageQuery } from "../../platform/paging";
@@ -13,7 +14,6 @@ import { presentCard } from "./present-card";
 import type { Ranking } from "./ranking";
 import { scopeOf } from "./scope";
 import { brokenRule, stayRuleNote } from "./stay-rule-note";
-import { wantedDates } from "./wanted-dates";
 
 const defaultPageSize = 20;
 
@@ -21,13 +21,15 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
   const { limit = defaultPageSize } = search;
   const today = dateInIndia(deps.clock.now());
   const dates = wantedDates(search, today);
+  if ("field" in dates) throw invalid(dates.field, dates.message);
   const start = readCursor(search.cursor);
 
   return consultCatalogue(deps, async ({ gazetteer, version }) => {
     const scope = scopeOf(gazetteer, search);
+    const inOrder = candidates(scope, search, dates);
     const ruledOut: Candidate[] = [];
     function* bookable() {
-      for (const candidate of candidates(scope, search, dates)) {
+      for (const candidate of inOrder) {
         if (brokenRule(candidate.listing, candidate.offer, today)) ruledOut.push(candidate);
         else if (reachesPast(start, candidate, scope.ranking)) yield candidate;
       }
@@ -43,6 +45,7 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
       items: found.slice(0, limit).map((each) => presentCard(each, search.kind, scope.city)),
       nextCursor: last ? `${last.rank}_${last.id}` : null,
       placeName: scope.placeName,
+      placeHasListings: scope.shelf.length > 0,
       stayRuleNote: last ? null : await stayRuleNote(deps, ruledOut, today),
     };
   });

@@ -2,7 +2,10 @@ import type { Search } from "@amrai/core/contract/search";
 import { addDays, dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { datesProblem } from "@amrai/core/stay-rules";
+import { wantedDates } from "@amrai/core/wanted-dates";
+import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
+import { invalid } from "../../platform/errors";
 import { candidates } from "./candidates";
 import { currentGazetteer } from "./catalogue/catalogue";
 import { firstFree } from "./first-free";
@@ -10,8 +13,6 @@ import { scopeOf } from "./scope";
 import type { Scope } from "./scope";
 import { brokenRule } from "./stay-rule-note";
 import { take } from "./take";
-import { wantedDates } from "./wanted-dates";
-import type { WantedDates } from "./wanted-dates";
 
 const mostSuggested = 3;
 const mostDaysAway = 60;
@@ -21,6 +22,7 @@ const mostListingsTried = 300;
 export async function nearestDates(deps: Deps, search: Search) {
   const today = dateInIndia(deps.clock.now());
   const asked = wantedDates(search, today);
+  if ("field" in asked) throw invalid(asked.field, asked.message);
   // The shortlist is drawn from the end of the shelf where a price limit is likeliest to be met.
   const sort = search.maxPrice ? "price_low" : search.minPrice ? "price_high" : "recommended";
   const scope = shortlisted(scopeOf(await currentGazetteer(deps), { ...search, sort }), search);

@@ -5,8 +5,8 @@ import { stayTotals } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import { overnightDates, slotDates } from "@amrai/core/stay";
 import type { Slot, Stay } from "@amrai/core/stay";
+import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Listing } from "./catalogue/listing";
-import type { WantedDates } from "./wanted-dates";
 
 /** One way in which a listing could take the party, whether or not it is free. */
 export interface Offer {

@@ -11,7 +11,8 @@ export type Scope = ReturnType<typeof scopeOf>;
 /** The part of a search that needs no dates: the shelf to walk, its order, and what to keep. */
 export function scopeOf(gazetteer: Gazetteer, search: Search) {
   const { sort = "recommended", kind = "overnight" } = search;
-  const { name, places, named } = readPlace(gazetteer, search.place);
+  const { places = [], named } = readPlace(gazetteer, search.place);
+  const placeName = places.map(({ name }) => name).join(", ") || null;
   // A city leads, since ranks are measured from it; otherwise the shortest shelf does.
   const [main = gazetteer.everywhere, ...others] = places.sort(
     (a, b) => Number(!a.city) - Number(!b.city) || a.count - b.count,
@@ -19,7 +20,7 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
   const ranking = rankingFor(sort, kind, main.city);
   const filter = listingFilter(search);
   return {
-    placeName: name,
+    placeName,
     city: main.city,
     ranking,
     shelf: named

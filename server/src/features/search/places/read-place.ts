@@ -5,9 +5,8 @@ import type { Place } from "./place";
 import { closestTo, keyOf, wordsOf } from "./spelling";
 
 /** What a typed text means: the listings that lie in all of `places`, or those that it names. */
-export interface Where {
-  name: string | null;
-  places: Place[];
+interface Where {
+  places?: Place[];
   named?: Listing[];
 }
 
@@ -20,13 +19,13 @@ export function readPlace(gazetteer: Gazetteer, text = ""): Where {
   const asName = (loosely: boolean) => {
     const telling = words.filter((word) => !fillers.has(word));
     const named = [...namedLike(gazetteer, telling, loosely)];
-    return named.length > 0 ? { name: text, places: [], named } : undefined;
+    return named.length > 0 ? { named } : undefined;
   };
   return (
     asPlaces(words, (key) => gazetteer.places.get(key)) ??
     asName(false) ??
     asPlaces(words, (key) => likeliestPlace(gazetteer, key)) ??
-    asName(true) ?? { name: null, places: [], named: [] }
+    asName(true) ?? { named: [] }
   );
 }
 
@@ -39,7 +38,7 @@ function asPlaces(words: string[], find: (key: string) => Place | undefined): Wh
     else if (!fillers.has(words[start] ?? "")) return undefined;
     start += found?.length ?? 1;
   }
-  return { name: [...places].map(({ name }) => name).join(", ") || "India", places: [...places] };
+  return { places: [...places] };
 }
 
 const mostWordsInAName = 6;

@@ -1,0 +1,123 @@
+import { maxBedrooms, searchSchema } from "@amrai/core/contract/search";
+import type { Search } from "@amrai/core/contract/search";
+import { amenityNames, propertyTypeNames } from "@amrai/core/listing";
+import { occasionNames } from "@amrai/core/occasions";
+import { partyNeedNames } from "@amrai/core/search";
+import { formatTime } from "@amrai/core/wording";
+import Zap from "lucide-react-native/icons/zap";
+import { Button } from "../../ui/button";
+import { ChipChoice, ChipChoices } from "../../ui/chips";
+import { choicesOf } from "../../ui/choice";
+import type { ChoicesProps } from "../../ui/choice";
+import { Divided } from "../../ui/divider";
+import { Field } from "../../ui/forms/field";
+import { RupeeField } from "../../ui/forms/rupee-field";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { useForm } from "../../ui/forms/use-form";
+import type { Form } from "../../ui/forms/use-form";
+import { Section } from "../../ui/section";
+import { Sheet } from "../../ui/sheet";
+import { Row } from "../../ui/stack";
+import { Stepper } from "../../ui/stepper";
+import { Switch } from "../../ui/toggles";
+import { noFilters } from "./search-in-link";
+import type { SearchProps } from "./search-in-link";
+
+const musicTimes = ["22:00", "23:00", "00:00", "02:00"].map((value) => ({
+  value,
+  label: formatTime(value),
+}));
+
+export function FilterSheet({ search, onChange, onClose }: SearchProps & { onClose: () => void }) {
+  const apply = (chosen?: Search) => {
+    onChange({ ...noFilters, ...chosen });
+    onClose();
+  };
+  const form = useForm(searchSchema, { defaults: search, onSubmit: apply });
+  const footer = (
+    <Row gap={4}>
+      <Button variant="quiet" label="Clear all" onPress={() => apply()} />
+      <SubmitButton flex form={form} label="Show places" />
+    </Row>
+  );
+  return (
+    <Sheet open tall title="Filters" {...{ onClose, footer }}>
+      <Divided gap={4}>
+        <PriceFilters {...{ form, search }} />
+        <PartyFilters form={form} />
+        <HouseFilters form={form} />
+        <Section title="Amenities" gap={1}>
+          <Field form={form} name="amenities">
+            {(field) => (
+              <ChipChoices label="Amenities" options={choicesOf(amenityNames)} {...field} />
+            )}
+          </Field>
+        </Section>
+      </Divided>
+    </Sheet>
+  );
+}
+
+function PriceFilters({ form, search }: { form: Form<Search>; search: Search }) {
+  const hasDates = search.checkIn ?? search.weekendsIn;
+  return (
+    <Section
+      title={search.kind === "day" ? "Price for a slot" : "Price for a night"}
+      hint={hasDates ? "For your whole group, fees included." : "Add dates to include all fees."}
+    >
+      <Row gap={3}>
+        <RupeeField flex form={form} name="minPrice" label="Minimum" placeholder="Any" />
+        <RupeeField flex form={form} name="maxPrice" label="Maximum" placeholder="Any" />
+      </Row>
+      <Field form={form} name="instantBook">
+        {({ value = false, onChange }) => (
+          <Switch
+            icon={Zap}
+            label="Instant book only"
+            hint="No waiting for the owner"
+            {...{ value, onChange }}
+          />
+        )}
+      </Field>
+    </Section>
+  );
+}
+
+function PartyFilters({ form }: { form: Form<Search> }) {
+  return (
+    <Section title="Celebrations" hint="Only places whose owners welcome it.">
+      <Field form={form} name="occasion" label="Occasion">
+        {(field) => <OneOrAny label="Occasion" options={choicesOf(occasionNames)} {...field} />}
+      </Field>
+      <Field form={form} name="partyNeeds" label="House rules">
+        {(field) => (
+          <ChipChoices label="House rules" options={choicesOf(partyNeedNames)} {...field} />
+        )}
+      </Field>
+      <Field form={form} name="musicUntil" label="Music until at least">
+        {(field) => <OneOrAny label="Music until at least" options={musicTimes} {...field} />}
+      </Field>
+    </Section>
+  );
+}
+
+function HouseFilters({ form }: { form: Form<Search> }) {
+  return (
+    <Section title="The house" gap={1}>
+      <Field form={form} name="types">
+        {(field) => <ChipChoices label="Type" options={choicesOf(propertyTypeNames)} {...field} />}
+      </Field>
+      <Field form={form} name="bedrooms">
+        {({ value = 0, onChange }) => (
+          <Stepper label="Bedrooms" hint="At least" max={maxBedrooms} {...{ value, onChange }} />
+        )}
+      </Field>
+    </Section>
+  );
+}
+
+/** "Any" is held as blank text, which the schema reads as not given. */
+function OneOrAny<T extends string>({ options, value, ...choice }: ChoicesProps<T>) {
+  const any = { value: "" as T, label: "Any" };
+  return <ChipChoice {...choice} options={[any, ...options]} value={value ?? any.value} />;
+}

@@ -1,0 +1,35 @@
+import type { Search } from "@amrai/core/contract/search";
+import { maxPartySize } from "@amrai/core/contract/terms";
+import { addDays } from "@amrai/core/dates";
+import type { SearchKind } from "@amrai/core/search";
+import Moon from "lucide-react-native/icons/moon";
+import Sun from "lucide-react-native/icons/sun";
+import type { Choice } from "../../ui/choice";
+import { Segments } from "../../ui/segments";
+import type { SearchProps } from "./search-in-link";
+
+const kinds: Choice<SearchKind>[] = [
+  { value: "overnight", label: "Overnight", icon: Moon },
+  { value: "day", label: "Day out", icon: Sun },
+];
+
+export function KindSwitch({ search, onChange }: SearchProps) {
+  const { kind = "overnight" } = search;
+  const choose = (chosen: SearchKind) => {
+    if (chosen !== kind) onChange(chosen === "day" ? asDayOut(search) : asOvernight(search));
+  };
+  return <Segments label="Kind of stay" options={kinds} value={kind} onChange={choose} />;
+}
+
+/** Nobody sleeps over on a day out, so day visitors become guests. */
+const asDayOut = ({ guests = 0, visitors = 0 }: Search): Search => ({
+  kind: "day",
+  checkOut: undefined,
+  guests: Math.min(guests + visitors, maxPartySize) || undefined,
+  visitors: undefined,
+});
+
+const asOvernight = ({ checkIn }: Search): Search => ({
+  kind: undefined,
+  checkOut: checkIn && addDays(checkIn, 1),
+});

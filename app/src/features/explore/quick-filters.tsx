@@ -1,0 +1,66 @@
+import { amenityNames } from "@amrai/core/listing";
+import { partyNeedNames } from "@amrai/core/search";
+import ChefHat from "lucide-react-native/icons/chef-hat";
+import Flame from "lucide-react-native/icons/flame";
+import Music from "lucide-react-native/icons/music";
+import PawPrint from "lucide-react-native/icons/paw-print";
+import Trees from "lucide-react-native/icons/trees";
+import WavesLadder from "lucide-react-native/icons/waves-ladder";
+import Zap from "lucide-react-native/icons/zap";
+import { StyleSheet, View } from "react-native";
+import { Chip, Rail } from "../../ui/chips";
+import { KindSwitch } from "./kind-switch";
+import type { SearchProps } from "./search-in-link";
+
+const popularAmenities = [
+  ["pool", WavesLadder],
+  ["lawn", Trees],
+  ["cook", ChefHat],
+  ["bonfire", Flame],
+] as const;
+
+const popularNeeds = [
+  ["music", Music],
+  ["pets", PawPrint],
+] as const;
+
+export function QuickFilters({ search, onChange }: SearchProps) {
+  const { instantBook = false, amenities = [], partyNeeds = [] } = search;
+  return (
+    <Rail>
+      <View style={styles.kinds}>
+        <KindSwitch {...{ search, onChange }} />
+      </View>
+      <Chip
+        label="Instant book"
+        icon={Zap}
+        selected={instantBook}
+        onPress={() => onChange({ instantBook: !instantBook })}
+      />
+      {popularAmenities.map(([amenity, icon]) => (
+        <Chip
+          key={amenity}
+          label={amenityNames[amenity]}
+          icon={icon}
+          selected={amenities.includes(amenity)}
+          onPress={() => onChange({ amenities: toggled(amenities, amenity) })}
+        />
+      ))}
+      {popularNeeds.map(([need, icon]) => (
+        <Chip
+          key={need}
+          label={partyNeedNames[need]}
+          icon={icon}
+          selected={partyNeeds.includes(need)}
+          onPress={() => onChange({ partyNeeds: toggled(partyNeeds, need) })}
+        />
+      ))}
+    </Rail>
+  );
+}
+
+function toggled<T>(chosen: T[], value: T) {
+  return chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];
+}
+
+const styles = StyleSheet.create({ kinds: { minWidth: 224 } });

@@ -1,0 +1,36 @@
+import HeartIcon from "lucide-react-native/icons/heart";
+import type { StyleProp, ViewStyle } from "react-native";
+import { useIsSignedIn } from "../../api/session";
+import { useNav } from "../../navigation/use-nav";
+import { IconButton } from "../../ui/button";
+import { saveAfterSignIn, setSaved, useIsSaved } from "./use-wishlist";
+
+interface HeartProps {
+  propertyId: string;
+  name: string;
+  variant?: "plain" | "outlined" | "floating";
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Heart({ propertyId, name, variant = "floating", style }: HeartProps) {
+  const nav = useNav();
+  const isSignedIn = useIsSignedIn();
+  const saved = useIsSaved(propertyId);
+  const press = () => {
+    if (isSignedIn) return setSaved(propertyId, !saved);
+    saveAfterSignIn(propertyId);
+    nav.go("SignIn");
+  };
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={saved}
+      label={`Save ${name}`}
+      icon={HeartIcon}
+      color={saved ? "accent" : "text"}
+      filled={saved}
+      onPress={press}
+      {...{ variant, style }}
+    />
+  );
+}

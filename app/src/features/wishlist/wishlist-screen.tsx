@@ -1,0 +1,26 @@
+import { useNav } from "../../navigation/use-nav";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryList } from "../../ui/query-list";
+import { Screen } from "../../ui/screen";
+import { cardGrid, PropertyCard } from "../explore/property-card";
+import { useWishlist } from "./use-wishlist";
+
+export function WishlistScreen() {
+  const nav = useNav();
+  const wishlist = useWishlist();
+  const empty = (
+    <EmptyState
+      drawing="heart"
+      title="Nothing saved yet"
+      message="Tap the heart on any farmhouse to keep it here."
+      action={{ label: "Browse farmhouses", onPress: () => nav.go("Explore") }}
+    />
+  );
+  return (
+    <Screen title="Wishlist" width="wide" scroll={false}>
+      <QueryList query={wishlist} empty={empty} {...cardGrid}>
+        {(property) => <PropertyCard property={property} />}
+      </QueryList>
+    </Screen>
+  );
+}
