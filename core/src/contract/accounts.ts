@@ -22,6 +22,8 @@ export type User = Infer<typeof user>;
 const session = object({ token: string(), user });
 export type Session = Infer<typeof session>;
 
+export const codeMinutes = 10;
+
 export const sendEmailCode = route({
   method: "POST",
   path: "/v1/auth/email-codes",
@@ -73,9 +75,9 @@ export const getMe = route({
 export const updateMe = route({
   method: "PATCH",
   path: "/v1/me",
-  summary: "Change your name or phone. A null phone removes it",
+  summary: "Change your name or phone. An empty or null phone removes it",
   access: "account",
-  body: object({ name: line(1, 80), phone: optional(nullable(phone)) }),
+  body: object({ name: line(1, 80), phone: optional(nullable(phone)).allow("") }),
   reply: user,
 });
 

@@ -1,8 +1,9 @@
+import { codeMinutes } from "@amrai/core/contract/accounts";
 import type { Deps } from "../../platform/deps";
 import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { composeMail } from "./compose-mail";
-import { codeMinutes, issueCode, redeemCode } from "./one-time-codes";
+import { issueCode, redeemCode } from "./one-time-codes";
 import { readProfile } from "./profile";
 
 const perClient: RateLimit = {

@@ -12,6 +12,7 @@ export const accountsMigration = `
     check ((email is null) = (deleted_at is not null))
   );
   create index on users (phone);
+  create index on users (id) where deleted_at is not null;
 
   create table sign_ins (
     id uuid primary key default gen_random_uuid(),

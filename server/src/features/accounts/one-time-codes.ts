@@ -1,11 +1,11 @@
 import { randomInt } from "node:crypto";
+import { codeMinutes } from "@amrai/core/contract/accounts";
 import { after, minuteMs } from "@amrai/core/dates";
 import { counted } from "@amrai/core/wording";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { invalid, unavailable } from "../../platform/errors";
 
-export const codeMinutes = 10;
 const triesPerCode = 5;
 
 /** What a code proves. One that was sent for another purpose or address is refused. */

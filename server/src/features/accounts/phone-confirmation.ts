@@ -1,8 +1,9 @@
+import { codeMinutes } from "@amrai/core/contract/accounts";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { codeMinutes, issueCode, redeemCode } from "./one-time-codes";
+import { issueCode, redeemCode } from "./one-time-codes";
 import type { Claim } from "./one-time-codes";
 import { changeProfile, readProfile } from "./profile";
 

@@ -46,7 +46,7 @@ describe("a session", () => {
 });
 
 describe("a profile", () => {
-  it("stores a phone in one form, keeps it when left out, and removes it on null", async () => {
+  it("stores a phone in one form, keeps it when left out, and removes it when emptied", async () => {
     const asha = await signUp(market);
     for (const typed of ["9876543210", "098765 43210", "+91 98765-43210", " 91 9876543210 "]) {
       expect((await setPhone(asha, typed)).phone).toBe("+919876543210");
@@ -56,6 +56,7 @@ describe("a profile", () => {
       fields: { phone: expect.any(String) },
     });
     expect((await setPhone(asha)).phone).toBe("+919876543210");
+    expect((await setPhone(asha, "")).phone).toBeNull();
     expect((await setPhone(asha, null)).phone).toBeNull();
   });
 

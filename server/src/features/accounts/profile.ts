@@ -22,8 +22,9 @@ export async function readProfile(db: Db, userId: string) {
 export function saveProfile(
   db: Db,
   userId: string,
-  { name, phone }: { name: string; phone?: string | null },
+  { name, phone: typed }: { name: string; phone?: string | null },
 ) {
+  const phone = typed === "" ? null : typed;
   const stillConfirmed = sql<boolean>`phone_confirmed and phone is not distinct from ${phone}`;
   return changeProfile(db, userId)
     .set(phone === undefined ? { name } : { name, phone, phoneConfirmed: stillConfirmed })

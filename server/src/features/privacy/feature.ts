@@ -1,3 +1,16 @@
+import { deleteMe, downloadMyData } from "@amrai/core/contract/privacy";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import { deleteAccount } from "./delete-account";
+import { downloadData } from "./download-data";
+import { eraseKeptBankDetails } from "./kept-bank-details";
+import { eraseKeptEmails, resealKeptEmails } from "./kept-emails";
 
-export const privacy: Feature = {};
+export const privacy: Feature = {
+  routes: [
+    serve(downloadMyData, (deps, { viewer }) => downloadData(deps, viewer.id)),
+    serve(deleteMe, (deps, { viewer }) => deleteAccount(deps, viewer.id)),
+  ],
+  sweeps: { eraseKeptEmails, eraseKeptBankDetails },
+  reseal: resealKeptEmails,
+};

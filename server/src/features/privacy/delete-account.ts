@@ -1,0 +1,36 @@
+import type { Deps } from "../../platform/deps";
+import { composeMail } from "../accounts/compose-mail";
+import { readProfile } from "../accounts/profile";
+import { closeBookingsOf } from "../bookings/close-bookings";
+import { isOwedRefund } from "../payments/refunds-owed";
+import { holders } from "./holders";
+import { keepEmail } from "./kept-emails";
+
+export async function deleteAccount(deps: Deps, userId: string) {
+  const leaver = await deps.db.transaction().execute(async (tx) => {
+    await closeBookingsOf(tx, userId, deps.clock.now());
+    const { email } = await readProfile(tx, userId);
+    const awaitsRefund = await isOwedRefund(tx, userId);
+    if (awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
+    for (const holder of holders) await holder.erase(tx, userId, deps);
+    return { email, awaitsRefund };
+  });
+  await sayGoodbye(deps, leaver);
+}
+
+/** Tried once and not by a job, because a job would have to keep the address. */
+async function sayGoodbye(
+  { mail, settings, log }: Deps,
+  { email, awaitsRefund }: { email: string; awaitsRefund: boolean },
+) {
+  const subject = "Your Amrai account is deleted";
+  const paragraphs = [
+    "We have erased your personal details. Past bookings stay in our accounts, without your name.",
+    awaitsRefund
+      ? "A refund is still on its way to you. We will write once it is done, and then forget this address."
+      : "We have forgotten this address, so this is our last email.",
+  ];
+  await mail
+    .send(composeMail(settings, { to: email, subject, headline: subject, paragraphs }))
+    .catch((err: unknown) => log.warn({ err }, "The email that confirms a deletion was not sent"));
+}

@@ -1,0 +1,24 @@
+import { dateInIndia } from "@amrai/core/dates";
+import type { Deps } from "../../platform/deps";
+import type { Download } from "../../platform/http/endpoint";
+import { spend } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { holders } from "./holders";
+
+const perAccount: RateLimit = {
+  name: "data-downloads",
+  most: 10,
+  minutes: 60,
+  message: "You have downloaded your data several times. Try again in an hour.",
+};
+
+export async function downloadData(deps: Deps, userId: string): Promise<Download> {
+  await spend(deps, perAccount, userId);
+  const collectedAt = deps.clock.now();
+  const data = { about: "What Amrai holds about you. Amounts are in paise.", collectedAt };
+  for (const holder of holders) Object.assign(data, await holder.collect(deps, userId));
+  return {
+    body: JSON.stringify(data, null, 2),
+    filename: `amrai-data-${dateInIndia(collectedAt)}.json`,
+  };
+}
