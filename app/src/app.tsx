@@ -10,6 +10,7 @@ import { keepSessionSaved, restoreSession } from "./api/saved-session";
 import { updateUser, useIsSignedIn, whenSignedOut } from "./api/session";
 import { Device } from "./device/services";
 import type { DeviceServices, TokenStore } from "./device/services";
+import { NotificationListener } from "./features/inbox/notification-listener";
 import { Navigation } from "./navigation/navigation";
 import { forgetDrafts, restoreDrafts } from "./ui/forms/drafts";
 import { loadFonts } from "./ui/load-fonts";
@@ -60,5 +61,5 @@ function WhileSignedIn() {
   useEffect(() => {
     if (user) updateUser(user);
   }, [user]);
-  return null;
+  return <NotificationListener />;
 }

@@ -12,3 +12,5 @@ export const phone = parsed((typed) => {
 /** +91 98765 43210 */
 export const formatPhone = (stored: string): string =>
   parsePhoneNumberFromString(stored)?.formatInternational() ?? stored;
+
+export const isIndianPhone = (stored: string): boolean => stored.startsWith("+91");

@@ -23,6 +23,7 @@ const session = object({ token: string(), user });
 export type Session = Infer<typeof session>;
 
 export const codeMinutes = 10;
+export const codeEntry = object({ code: oneTimeCode });
 
 export const sendEmailCode = route({
   method: "POST",
@@ -108,6 +109,6 @@ export const confirmPhone = route({
   path: "/v1/me/phone-confirmation",
   summary: "Confirm your phone with the texted code",
   access: "account",
-  body: object({ code: oneTimeCode }),
+  body: codeEntry,
   reply: user,
 });

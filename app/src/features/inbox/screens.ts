@@ -1,13 +1,19 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const inboxScreens: Screens<{
   Inbox: object;
+  NotificationSettings: object;
 }> = {
   Inbox: {
     path: "inbox",
     title: "Inbox",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./inbox-screen")).InboxScreen,
+  },
+  NotificationSettings: {
+    path: "profile/notifications",
+    title: "Notification settings",
+    access: "account",
+    load: async () => (await import("./notification-settings-screen")).NotificationSettingsScreen,
   },
 };

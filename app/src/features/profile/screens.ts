@@ -1,20 +1,34 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const profileScreens: Screens<{
   Profile: object;
+  EditProfile: object;
+  ConfirmPhone: object;
   DeleteAccount: object;
 }> = {
   Profile: {
     path: "profile",
     title: "Profile",
     access: "anyone",
-    load: unbuilt,
+    load: async () => (await import("./profile-screen")).ProfileScreen,
+  },
+  EditProfile: {
+    path: "profile/details",
+    title: "Name and phone",
+    access: "account",
+    load: async () => (await import("./edit-profile-screen")).EditProfileScreen,
+  },
+  ConfirmPhone: {
+    path: "profile/phone",
+    title: "Confirm your phone",
+    access: "account",
+    load: async () => (await import("./confirm-phone-screen")).ConfirmPhoneScreen,
   },
   DeleteAccount: {
     path: "delete-account",
     title: "Delete my account",
-    access: "account",
-    load: unbuilt,
+    // The app stores link here, so it explains itself before it asks anyone to sign in.
+    access: "anyone",
+    load: async () => (await import("./delete-account-screen")).DeleteAccountScreen,
   },
 };

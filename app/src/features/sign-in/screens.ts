@@ -1,5 +1,4 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const signInScreens: Screens<{
   SignIn: object;
@@ -8,6 +7,6 @@ export const signInScreens: Screens<{
     path: "sign-in",
     title: "Sign in",
     access: "anyone",
-    load: unbuilt,
+    load: async () => (await import("./sign-in-screen")).SignInScreen,
   },
 };

@@ -1,0 +1,49 @@
+import { getUnread } from "@amrai/core/contract/notifications";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { refresh, useApiQuery } from "../../api/queries";
+import { useDevice } from "../../device/services";
+import { useOpenNotification } from "./use-inbox";
+import { usePush } from "./use-push";
+
+const pollEveryMs = 15_000;
+
+/** While someone is signed in, it watches for news by polling and by push. */
+export function NotificationListener() {
+  const { isOff, asking } = usePush();
+  useNewsPoll(() => {
+    // News means that a booking, a listing or a payout changed, so what is on show may be stale.
+    void refresh();
+    // A first booking is when people see the use of the permission.
+    if (isOff && asking.isIdle) asking.mutate();
+  });
+  usePushEvents();
+  return null;
+}
+
+/** Polls while the app is in front, and once more each time it returns there. */
+function useNewsPoll(onNews: () => void) {
+  const { data } = useApiQuery(getUnread, {}, { refetchInterval: pollEveryMs });
+  const newestId = data && (data.newestId ?? "");
+  const lastSeenId = useRef<string>(undefined);
+  const announce = useEffectEvent(onNews);
+
+  useEffect(() => {
+    if (newestId === undefined) return;
+    lastSeenId.current ??= newestId;
+    // Ids rise with time, so reading the newest doesn't make the one before it news.
+    if (newestId <= lastSeenId.current) return;
+    lastSeenId.current = newestId;
+    announce();
+  }, [newestId]);
+}
+
+function usePushEvents() {
+  const { push } = useDevice();
+  const open = useOpenNotification();
+  const openTapped = useEffectEvent(({ notificationId: id, link }: Record<string, unknown>) => {
+    if (typeof id === "string" && typeof link === "string") open({ id, link });
+  });
+
+  useEffect(() => push?.onOpen((data) => openTapped(data)), [push]);
+  useEffect(() => push?.onReceive(() => void refresh([getUnread])), [push]);
+}

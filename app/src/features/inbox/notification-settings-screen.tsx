@@ -1,0 +1,91 @@
+import {
+  getNotificationSettings,
+  saveNotificationSettings,
+} from "@amrai/core/contract/notifications";
+import type { NotificationSettings, Topic } from "@amrai/core/contract/notifications";
+import Mail from "lucide-react-native/icons/mail";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import { keyOf, useApiMutation, useApiQuery } from "../../api/queries";
+import { queryClient } from "../../api/query-client";
+import { Divided } from "../../ui/divider";
+import { QueryView } from "../../ui/query-view";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { RowsSkeleton } from "../../ui/skeleton";
+import { Text } from "../../ui/text";
+import { Switch } from "../../ui/toggles";
+import { PushPrompt } from "./push-prompt";
+import { usePush } from "./use-push";
+
+const push = { channel: "push", label: "Push", icon: Smartphone } as const;
+const email = { channel: "email", label: "Email", icon: Mail } as const;
+
+const topics: {
+  topic: Topic;
+  title: string;
+  hint: string;
+  channels: (typeof push | typeof email)[];
+}[] = [
+  {
+    topic: "bookings",
+    title: "Your trips",
+    hint: "Confirmations, cancellations and refunds",
+    channels: [push, email],
+  },
+  {
+    topic: "reminders",
+    title: "Reminders",
+    hint: "The day before a stay, and after it ends",
+    channels: [push],
+  },
+  {
+    topic: "hosting",
+    title: "Hosting",
+    hint: "Requests, bookings, listings and payouts",
+    channels: [push, email],
+  },
+];
+
+export function NotificationSettingsScreen() {
+  const { isOff, asking } = usePush();
+  return (
+    <Screen title="Notification settings" width="narrow">
+      {isOff && <PushPrompt asking={asking} />}
+      <QueryView query={useApiQuery(getNotificationSettings)} skeleton={<RowsSkeleton />}>
+        {(saved) => <Topics saved={saved} />}
+      </QueryView>
+      <Text variant="small" color="muted">
+        Your inbox always gets everything. Pushes go to each phone where you use the Amrai app.
+      </Text>
+    </Screen>
+  );
+}
+
+function Topics({ saved }: { saved: NotificationSettings }) {
+  const save = useApiMutation(saveNotificationSettings, {
+    // One at a time, so that the last switch that was tapped is the last to be saved.
+    scope: { id: "notification-settings" },
+    onSuccess: (reply) => void queryClient.setQueryData(keyOf(getNotificationSettings), reply),
+    refreshes: [],
+  });
+  const settings = save.isPending ? save.variables.body : saved;
+
+  return topics.map(({ topic, title, hint, channels }) => (
+    <Section key={topic} title={title} hint={hint} gap={1}>
+      <Divided role="group" aria-label={title}>
+        {channels.map(({ channel, ...look }) => (
+          <Switch
+            key={channel}
+            {...look}
+            value={settings[topic][channel]}
+            onChange={(isOn) =>
+              save.mutate({
+                body: { ...settings, [topic]: { ...settings[topic], [channel]: isOn } },
+              })
+            }
+          />
+        ))}
+      </Divided>
+    </Section>
+  ));
+}

@@ -1,0 +1,76 @@
+import type { User } from "@amrai/core/contract/accounts";
+import { dateInIndia } from "@amrai/core/dates";
+import { formatPhone } from "@amrai/core/phone";
+import { formatMonth } from "@amrai/core/wording";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import { useSession } from "../../api/session";
+import { useNav } from "../../navigation/use-nav";
+import { Avatar } from "../../ui/avatar";
+import { Card } from "../../ui/card";
+import { Drawing } from "../../ui/drawings/drawing";
+import { Pill } from "../../ui/pill";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+
+export function IdentityCard({ user }: { user: User }) {
+  const joined = formatMonth(dateInIndia(new Date(user.createdAt)));
+  return (
+    <Card gap={4} padding={5}>
+      <Row gap={4}>
+        <Avatar name={user.name} size={68} />
+        <Stack flex>
+          <Text variant="heading">{user.name}</Text>
+          <Text variant="small" color="muted">
+            {user.email}
+          </Text>
+          {user.phone !== null && (
+            <Text variant="small" color="muted">
+              {formatPhone(user.phone)}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+      <Row wrap gap={2}>
+        <Pill label={`Joined ${joined}`} />
+        {user.phoneConfirmed && <Pill tone="success" icon={BadgeCheck} label="Phone confirmed" />}
+      </Row>
+    </Card>
+  );
+}
+
+/** The way between the guest's tabs and the owner's. */
+export function ModeCard({ user }: { user: User }) {
+  const nav = useNav();
+  const isHosting = useSession(({ mode }) => mode === "hosting");
+  const toHosting = user.roles.includes("owner") ? offers.host : offers.startHosting;
+  const { title, message, drawing, to } = isHosting ? offers.travel : toHosting;
+  return (
+    <Card tone="success" onPress={() => nav.go(to)}>
+      <Row gap={4}>
+        <Stack flex gap={0.5} padding={1}>
+          <Text variant="strong" color="primary">
+            {title}
+          </Text>
+          <Text variant="small">{message}</Text>
+        </Stack>
+        <Drawing name={drawing} width={104} />
+      </Row>
+    </Card>
+  );
+}
+
+const hosting = { title: "Switch to hosting", drawing: "farmhouse", to: "Dashboard" } as const;
+
+const offers = {
+  startHosting: {
+    ...hosting,
+    message: "Own a farmhouse? List it for free, and earn from its empty nights.",
+  },
+  host: { ...hosting, message: "Your requests, calendar and earnings." },
+  travel: {
+    title: "Switch to travelling",
+    message: "Find a farmhouse for a break of your own.",
+    drawing: "trips",
+    to: "Explore",
+  },
+} as const;

@@ -1,0 +1,40 @@
+import { getMe, updateMe } from "@amrai/core/contract/accounts";
+import type { User } from "@amrai/core/contract/accounts";
+import { formatPhone } from "@amrai/core/phone";
+import { useApiMutation } from "../../api/queries";
+import { updateUser } from "../../api/session";
+import { TextField } from "../../ui/forms/text-field";
+import { useForm } from "../../ui/forms/use-form";
+import { Stack } from "../../ui/stack";
+
+export function useProfileForm({ name, phone }: User, onSaved?: () => void) {
+  const save = useApiMutation(updateMe, { onSuccess: updateUser, refreshes: [getMe] });
+  return useForm(updateMe.body, {
+    defaults: { name, phone: phone ? formatPhone(phone) : "" },
+    draft: "profile",
+    onSubmit: (body) => save.mutateAsync({ body }).then(onSaved),
+  });
+}
+
+export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm> }) {
+  return (
+    <Stack gap={4}>
+      <TextField
+        form={form}
+        name="name"
+        kind="name"
+        label="Full name"
+        onSubmitEditing={() => form.setFocus("phone")}
+        returnKeyType="next"
+      />
+      <TextField
+        form={form}
+        name="phone"
+        kind="phone"
+        label="Mobile number (optional)"
+        hint="We fill it in at checkout, so that your host can reach you."
+        onSubmitEditing={form.submit}
+      />
+    </Stack>
+  );
+}

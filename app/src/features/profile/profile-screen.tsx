@@ -1,0 +1,41 @@
+import { useIsSignedIn, useUser } from "../../api/session";
+import { useNav } from "../../navigation/use-nav";
+import { EmptyState } from "../../ui/empty-state";
+import { Screen } from "../../ui/screen";
+import { Stack } from "../../ui/stack";
+import { IdentityCard, ModeCard } from "./profile-cards";
+import { AccountMenu, DataMenu, HelpMenu, StaffMenu } from "./profile-menus";
+import { SignOutButton } from "./sign-out-button";
+
+export function ProfileScreen() {
+  const user = useUser();
+  if (!useIsSignedIn() || !user) return <VisitorProfile />;
+  return (
+    <Screen title="Profile">
+      <Stack gap={3}>
+        <IdentityCard user={user} />
+        <ModeCard user={user} />
+      </Stack>
+      {user.roles.includes("reviewer") && <StaffMenu />}
+      <AccountMenu user={user} />
+      <HelpMenu />
+      <DataMenu />
+      <SignOutButton />
+    </Screen>
+  );
+}
+
+function VisitorProfile() {
+  const nav = useNav();
+  return (
+    <Screen title="Profile">
+      <EmptyState
+        drawing="door"
+        title="Come on in"
+        message="Sign in to book a farmhouse, or to host guests at your own."
+        action={{ label: "Sign in", onPress: () => nav.go("SignIn") }}
+      />
+      <HelpMenu />
+    </Screen>
+  );
+}

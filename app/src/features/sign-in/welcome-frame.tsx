@@ -1,0 +1,102 @@
+import { Image } from "expo-image";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import golden from "../../../assets/welcome-golden.jpg";
+import night from "../../../assets/welcome-night.jpg";
+import { Screen } from "../../ui/screen";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import {
+  gutter,
+  radius,
+  shadows,
+  space,
+  touchSize,
+  useColors,
+  useIsDark,
+  useIsWide,
+  widths,
+} from "../../ui/theme";
+import { Touchable } from "../../ui/touchable";
+import { Wordmark } from "../../ui/wordmark";
+
+interface WelcomeFrameProps {
+  /** The way out of this step, which floats on the picture. */
+  exit?: { label: string; onPress: () => void };
+  children: ReactNode;
+}
+
+/** The picture takes whatever room the step leaves: above it on a phone, beside it on a desktop. */
+export function WelcomeFrame({ exit, children }: WelcomeFrameProps) {
+  const colors = useColors();
+  const isWide = useIsWide();
+  const paddingTop = useSafeAreaInsets().top + space(4);
+  const floating = [styles.floating, { backgroundColor: colors.surface }];
+  return (
+    <Screen bleed width="full">
+      <Stack style={[styles.grow, isWide && styles.sideBySide]}>
+        <Stack
+          style={[isWide ? styles.widePicture : styles.picture, { backgroundColor: colors.sunken }]}
+        >
+          <Image
+            source={useIsDark() ? night : golden}
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+          <Row justify="space-between" gap={3} padding={4} style={{ paddingTop }}>
+            <Stack style={floating}>
+              <Wordmark size={20} />
+            </Stack>
+            {exit && (
+              <Touchable onPress={exit.onPress} style={floating}>
+                <Text variant="label">{exit.label}</Text>
+              </Touchable>
+            )}
+          </Row>
+        </Stack>
+        <Stack
+          style={[isWide ? styles.widePanel : styles.panel, { backgroundColor: colors.background }]}
+        >
+          <Stack gap={5} style={styles.step}>
+            {children}
+          </Stack>
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}
+
+export function StepHeading({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Stack gap={1.5}>
+      <Text variant="display">{title}</Text>
+      <Text color="muted">{children}</Text>
+    </Stack>
+  );
+}
+
+const corner = space(7);
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  sideBySide: { flexDirection: "row", paddingTop: space(8), paddingLeft: space(8) },
+  picture: { flexGrow: 1, minHeight: 160 },
+  widePicture: { flex: 1, overflow: "hidden", borderRadius: corner },
+  panel: {
+    marginTop: -corner,
+    paddingTop: corner,
+    paddingHorizontal: gutter,
+    borderTopLeftRadius: corner,
+    borderTopRightRadius: corner,
+  },
+  widePanel: { width: widths.narrow, justifyContent: "center", paddingHorizontal: space(14) },
+  step: { width: "100%", maxWidth: widths.narrow, alignSelf: "center" },
+  floating: {
+    minHeight: touchSize,
+    justifyContent: "center",
+    paddingHorizontal: space(4),
+    borderRadius: radius.round,
+    boxShadow: shadows.raised,
+  },
+});
