@@ -1,3 +1,21 @@
+import * as api from "@amrai/core/contract/reviews";
 import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import { listReviews, readReviewOfBooking } from "./read-reviews";
+import { replyToReview } from "./reply-to-review";
+import { writeReview } from "./write-review";
 
-export const reviews: Feature = {};
+export const reviews: Feature = {
+  routes: [
+    serve(api.listReviews, (deps, { params, query }) => listReviews(deps, params.id, query)),
+    serve(api.writeReview, (deps, { viewer, params, body }) =>
+      writeReview(deps, { id: params.id, guestId: viewer.id }, body),
+    ),
+    serve(api.getReviewOfBooking, (deps, { viewer, params }) =>
+      readReviewOfBooking(deps, { id: params.id, ownerId: viewer.id }),
+    ),
+    serve(api.replyToReview, (deps, { viewer, params, body }) =>
+      replyToReview(deps, viewer.id, params.id, body.text),
+    ),
+  ],
+};

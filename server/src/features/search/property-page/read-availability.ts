@@ -19,9 +19,9 @@ export async function readAvailability({ db, clock }: Deps, propertyId: string) 
   const [row] = await selectCalendar(db, { propertyId, now, today, lastCheckOut, ...horizon });
   if (row?.status !== "approved") throw notFound("property");
 
-  const occupants = row.occupants.map(({ startsAt, endsAt }) => ({
-    startsAt: new Date(startsAt),
-    endsAt: new Date(endsAt),
+  const occupants = row.occupants.map(({ from, to }) => ({
+    startsAt: new Date(from),
+    endsAt: new Date(to),
   }));
   return {
     ...row,
@@ -67,8 +67,8 @@ const selectCalendar = statement<Question & { today: IsoDate; lastCheckOut: IsoD
         eb
           .selectFrom("occupancy as o")
           .select(({ fn }) => [
-            fn<Date>("greatest", ["o.startsAt", startsAt]).as("startsAt"),
-            fn<Date>("least", ["o.endsAt", endsAt]).as("endsAt"),
+            fn<Date>("greatest", ["o.startsAt", startsAt]).as("from"),
+            fn<Date>("least", ["o.endsAt", endsAt]).as("to"),
           ])
           .where(takes({ propertyId, startsAt, endsAt, now: arg("now") })),
       ).as("occupants"),

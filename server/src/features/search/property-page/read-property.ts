@@ -24,7 +24,7 @@ function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
     ...row,
     hostName: firstName(row.hostName),
     photos: row.photos.map(presentPhoto),
-    reviews: row.reviews.map((review) => ({ ...review, createdAt: new Date(review.createdAt) })),
+    reviews: row.reviews.map((review) => ({ ...review, guestName: review.guest, createdAt: new Date(review.at) })),
   };
 }
 
@@ -51,7 +51,7 @@ const selectProperty = statement<{ id: string }>()((db, arg) =>
       jsonArrayFrom(
         eb
           .selectFrom("reviews as r")
-          .select(["r.id", "guestName", "stars", "text", "reply", "r.createdAt"])
+          .select(["r.id", "guestName as guest", "stars", "text", "reply", "r.createdAt as at"])
           .whereRef("propertyId", "=", "p.id")
           .where("hidden", "is", false)
           .orderBy("r.createdAt", "desc")

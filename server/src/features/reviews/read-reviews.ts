@@ -1,0 +1,53 @@
+import type { Deps } from "../../platform/deps";
+import { pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, Position } from "../../platform/paging";
+import { statement } from "../../platform/statement";
+import { findBooking } from "../bookings/booking-rows";
+import type { BookingKey } from "../bookings/booking-rows";
+
+/** A property that is not on sale shows none. */
+export async function listReviews({ db }: Deps, propertyId: string, query: PageQuery) {
+  const start = pageStart(query, "desc");
+  return toPage(
+    await selectPage(db, { propertyId, ...start }),
+    start,
+    (review) => review.createdAt,
+    (review) => review,
+  );
+}
+
+export async function readReviewOfBooking({ db }: Deps, key: BookingKey) {
+  const booking = await findBooking(db, key);
+  const review = await db
+    .selectFrom("reviews")
+    .select(publicColumns)
+    .where("bookingId", "=", booking.id)
+    .where("hidden", "is", false)
+    .executeTakeFirst();
+  return { review: review ?? null };
+}
+
+export const publicColumns = [
+  "reviews.id",
+  "reviews.guestName",
+  "reviews.stars",
+  "reviews.text",
+  "reviews.reply",
+  "reviews.createdAt",
+] as const;
+
+const selectPage = statement<Position & { propertyId: string; rows: number }>()((db, arg) =>
+  db
+    .selectFrom("reviews")
+    .innerJoin("properties", "properties.id", "reviews.propertyId")
+    .select(publicColumns)
+    .where("propertyId", "=", arg("propertyId"))
+    .where("status", "=", "approved")
+    .where("hidden", "is", false)
+    .where(({ eb, refTuple, tuple }) =>
+      eb(refTuple("reviews.createdAt", "reviews.id"), "<", tuple(arg("at"), arg("id"))),
+    )
+    .orderBy("reviews.createdAt", "desc")
+    .orderBy("reviews.id", "desc")
+    .limit(arg("rows")),
+);

@@ -1,0 +1,32 @@
+import type { Deps } from "../../platform/deps";
+import { conflict, notFound } from "../../platform/errors";
+import { notify } from "../notifications/notify";
+import { lockReview } from "./lock-review";
+import { publicColumns } from "./read-reviews";
+
+export function replyToReview({ db, clock }: Deps, ownerId: string, id: string, reply: string) {
+  return db.transaction().execute(async (tx) => {
+    const review = await lockReview(tx, id);
+    if (review.ownerId !== ownerId) throw notFound("review");
+    const replied = await tx
+      .updateTable("reviews")
+      .set({ reply })
+      .where("id", "=", id)
+      .where("reply", "is", null)
+      .where("hidden", "is", false)
+      .returning(publicColumns)
+      .executeTakeFirst();
+    if (!replied) throw conflict("reply_closed", "This review has your reply, or was removed.");
+
+    const notice = {
+      userId: review.guestId,
+      type: "review_answered",
+      title: "Your host replied to your review",
+      body: `Read it on the page of ${review.propertyName}.`,
+      bookingId: review.bookingId,
+      link: `/stays/${review.propertyId}/reviews`,
+    };
+    await notify(tx, notice, clock.now());
+    return replied;
+  });
+}

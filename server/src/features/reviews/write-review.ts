@@ -1,0 +1,55 @@
+import { isReviewable, reviewDays } from "@amrai/core/lifecycle";
+import { counted, firstName } from "@amrai/core/wording";
+import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict, signedOut } from "../../platform/errors";
+import { lockGuest, withBooking } from "../bookings/booking-rows";
+import type { BookingKey, Standing } from "../bookings/booking-rows";
+import { notify } from "../notifications/notify";
+import { publicColumns } from "./read-reviews";
+import { recountRating } from "./recount-rating";
+
+export function writeReview(deps: Deps, key: BookingKey, written: { stars: number; text: string }) {
+  return withBooking(deps, key, async (tx, booking, now) => {
+    const { id: bookingId, propertyId, guestId } = booking;
+    ensureReviewable(booking, now);
+    const guestName = await signatureOf(tx, guestId);
+    const review = await tx
+      .insertInto("reviews")
+      .values({ bookingId, propertyId, guestId, guestName, ...written, createdAt: now })
+      .onConflict((clash) => clash.column("bookingId").doNothing())
+      .returning(publicColumns)
+      .executeTakeFirst();
+    if (!review) throw conflict("already_reviewed", "You have already reviewed this stay.");
+
+    await recountRating(tx, propertyId);
+    await notify(tx, noticeToOwner(booking, written.stars), now);
+    return review;
+  });
+}
+
+function ensureReviewable(booking: Standing, now: Date) {
+  if (isReviewable(booking, now)) return;
+  throw booking.status === "completed"
+    ? conflict("review_closed", `Reviews close ${reviewDays} days after a stay.`)
+    : conflict("not_completed", "You can review a stay once it is completed.");
+}
+
+/** Under the guest's lock, so that a name is never copied while the account is being deleted. */
+async function signatureOf(tx: Tx, guestId: string) {
+  if (!(await lockGuest(tx, guestId))) throw signedOut();
+  const guest = tx.selectFrom("users").select("name").where("id", "=", guestId);
+  return firstName((await guest.executeTakeFirstOrThrow()).name);
+}
+
+function noticeToOwner({ id, ownerId, propertyName }: Standing, stars: number) {
+  return {
+    userId: ownerId,
+    type: "review_received",
+    topic: "hosting",
+    title: `A guest gave you ${counted(stars, "star")}`,
+    body: `Read the new review of ${propertyName}, and reply if you wish.`,
+    bookingId: id,
+    link: `/host/bookings/${id}`,
+  } as const;
+}
