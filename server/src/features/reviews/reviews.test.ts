@@ -6,7 +6,7 @@ import { book, completeStay, nightsFrom, reread } from "../../../../test/support
 import { verifiedOwner } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { useScene } from "../../../../test/support/scene";
-import { hideReview } from "./hide-review";
+import { setReviewHidden } from "./hide-review";
 import { reviewsData } from "./personal-data";
 
 const market = useMarketplace({ frozen: true });
@@ -108,7 +108,7 @@ test("only the owner replies, in public and once", async () => {
 test("a hidden review leaves the page and the average, and makes no room for another", async () => {
   const stay = await completedStay();
   const { id } = await review(stay);
-  await market.db.transaction().execute((tx) => hideReview(tx, id));
+  await market.db.transaction().execute((tx) => setReviewHidden(tx, id, true));
 
   expect(await propertyPage()).toMatchObject({ ratingAvg: 0, ratingCount: 0, reviews: [] });
   expect((await listed()).items).toEqual([]);

@@ -10,7 +10,12 @@ import { listingForm, publishListing } from "../../../../../test/support/listing
 import { useMarketplace } from "../../../../../test/support/marketplace";
 import { useScene } from "../../../../../test/support/scene";
 
-const terms = { weekdayPrice: rupees(5000), weekendPrice: rupees(7000), baseGuests: 9, maxGuests: 9 };
+const terms = {
+  weekdayPrice: rupees(5000),
+  weekendPrice: rupees(7000),
+  baseGuests: 9,
+  maxGuests: 9,
+};
 const day = { ...terms, id: randomUUID(), name: "Day", startTime: "10:00", endTime: "18:00" };
 const evening = { ...terms, id: randomUUID(), name: "Eve", startTime: "19:00", endTime: "08:00" };
 
@@ -24,7 +29,15 @@ test("the page holds no address, directions, phone, surname or exact position", 
   const page = await market.anyone.call(getProperty, at());
   expect(page).toMatchObject({ name: listingForm.name, hostName: "Meera", slots: [day, evening] });
   const { address, directions, contactPhone, lat, lng } = listingForm;
-  for (const secret of [address, directions, contactPhone, lat, lng, "Reddy", scene.owner.id]) {
+  for (const secret of [
+    address,
+    directions,
+    contactPhone,
+    lat,
+    lng,
+    scene.owner.name,
+    scene.owner.id,
+  ]) {
     expect(JSON.stringify(page)).not.toContain(String(secret));
   }
 });
@@ -82,7 +95,9 @@ test("the calendar agrees with the quote for every night and slot", async () => 
     for (let ahead = 1; ahead <= 10; ahead++) {
       const query = { ...nightsFrom(market, ahead, 1), slotId, guests: 2 };
       const { status } = await market.anyone.send(getQuote, { ...at(), query });
-      expect(status, `${slotId} on day ${ahead}`).toBe(takenDates.includes(date(ahead)) ? 409 : 200);
+      expect(status, `${slotId} on day ${ahead}`).toBe(
+        takenDates.includes(date(ahead)) ? 409 : 200,
+      );
     }
   }
 });
