@@ -1,21 +1,17 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
+import type { StayParams } from "../property/stay/stay-choice";
 
-export const checkoutScreens: Screens<{
-  Checkout: {
-    id: string;
-    checkIn?: string;
-    checkOut?: string;
-    guests?: number;
-    slotId?: string;
-    visitors?: number;
-  };
-}> = {
+export interface CheckoutParams extends StayParams {
+  /** Their ids, with commas between. */
+  addOns?: string;
+}
+
+export const checkoutScreens: Screens<{ Checkout: CheckoutParams }> = {
   Checkout: {
     path: "stays/:id/checkout",
     title: "Checkout",
     access: "account",
     parse: { guests: Number, visitors: Number },
-    load: unbuilt,
+    load: async () => (await import("./checkout-screen")).CheckoutScreen,
   },
 };

@@ -1,5 +1,4 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const policyScreens: Screens<{
   Policy: object;
@@ -8,6 +7,6 @@ export const policyScreens: Screens<{
     path: "policy",
     title: "Cancellation and refund policy",
     access: "anyone",
-    load: unbuilt,
+    load: async () => (await import("./policy-screen")).PolicyScreen,
   },
 };

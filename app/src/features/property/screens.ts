@@ -1,21 +1,12 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
+import type { StayParams } from "./stay/stay-choice";
 
-export const propertyScreens: Screens<{
-  Property: {
-    id: string;
-    checkIn?: string;
-    checkOut?: string;
-    guests?: number;
-    slotId?: string;
-    visitors?: number;
-  };
-}> = {
+export const propertyScreens: Screens<{ Property: StayParams }> = {
   Property: {
     path: "stays/:id",
     title: "Farmhouse",
     access: "anyone",
     parse: { guests: Number, visitors: Number },
-    load: unbuilt,
+    load: async () => (await import("./property-screen")).PropertyScreen,
   },
 };

@@ -1,5 +1,4 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const reviewsScreens: Screens<{
   Reviews: { id: string };
@@ -9,12 +8,12 @@ export const reviewsScreens: Screens<{
     path: "stays/:id/reviews",
     title: "Reviews",
     access: "anyone",
-    load: unbuilt,
+    load: async () => (await import("./reviews-screen")).ReviewsScreen,
   },
   WriteReview: {
     path: "trips/:id/review",
     title: "Write a review",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./write-review-screen")).WriteReviewScreen,
   },
 };

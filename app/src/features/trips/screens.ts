@@ -1,20 +1,20 @@
+import type { TripTab } from "@amrai/core/contract/bookings";
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const tripsScreens: Screens<{
-  Trips: object;
+  Trips: { tab?: TripTab };
   Trip: { id: string };
 }> = {
   Trips: {
     path: "trips",
     title: "Trips",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./trips-screen")).TripsScreen,
   },
   Trip: {
     path: "trips/:id",
     title: "Your trip",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./trip-screen")).TripScreen,
   },
 };

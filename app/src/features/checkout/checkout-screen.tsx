@@ -1,0 +1,140 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import { useState } from "react";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { Countdown } from "../../ui/countdown";
+import { Divided } from "../../ui/divider";
+import { TextField } from "../../ui/forms/text-field";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { Row, Stack } from "../../ui/stack";
+import { Rating } from "../../ui/stars";
+import { useIsWide } from "../../ui/theme";
+import { CancellationPolicy } from "../policy/cancellation-policy";
+import { Aside } from "../property/aside";
+import { PlaceSummary } from "../property/place-summary";
+import { useProperty } from "../property/queries";
+import { QuoteBill } from "../property/stay/bill";
+import { readChoice, requestOf } from "../property/stay/stay-choice";
+import type { StayChoice } from "../property/stay/stay-choice";
+import { StayRows } from "../property/stay/stay-rows";
+import { StaySheet } from "../property/stay/stay-sheet";
+import { AddOnChoices, OccasionChoice } from "./extras";
+import { PayButton } from "./pay-button";
+import { useFreshCalendars } from "./queries";
+import { RulesToAccept } from "./rules-to-accept";
+import type { CheckoutParams } from "./screens";
+import { useCheckout } from "./use-checkout";
+import type { CheckoutForm } from "./use-checkout";
+
+export function CheckoutScreen(params: CheckoutParams) {
+  useFreshCalendars(params.id);
+  return (
+    <QueryScreen title="Confirm and pay" query={useProperty(params.id)}>
+      {(property) => <Checkout {...{ property, params }} />}
+    </QueryScreen>
+  );
+}
+
+function Checkout({ property, params }: { property: Property; params: CheckoutParams }) {
+  const { addOns, partyRules, rules } = property;
+  const nav = useNav();
+  const isWide = useIsWide();
+  const choice = readChoice(property, params);
+  const dates = requestOf(choice);
+  const addOnIds = addOns.map(({ id }) => id).filter((id) => params.addOns?.includes(id));
+  const checkout = useCheckout(property, dates && { ...dates, addOnIds }, params.occasion);
+  const { form, quote, hold } = checkout;
+
+  const payButton = <PayButton {...checkout} />;
+  const bill = dates && (
+    <Section title="Price details">
+      <QuoteBill quote={quote} />
+    </Section>
+  );
+  return (
+    <Screen
+      title={property.instantBook ? "Confirm and pay" : "Request and pay"}
+      width={isWide ? "wide" : "readable"}
+      top={hold?.expiresAt && <Countdown until={hold.expiresAt} describe={heldFor} />}
+      footer={!isWide && payButton}
+    >
+      <Row gap={16} align="flex-start">
+        <Divided flex gap={5}>
+          <YourStay {...{ property, choice }} />
+          {addOns.length > 0 && (
+            <AddOnChoices
+              addOns={addOns}
+              chosen={addOnIds}
+              onChange={(ids) => nav.setParams({ addOns: ids.join() || undefined })}
+            />
+          )}
+          {!isWide && bill}
+          <Contact form={form} hostName={property.hostName} />
+          {partyRules?.occasions[0] && (
+            <OccasionChoice form={form} welcome={partyRules.occasions} />
+          )}
+          {(rules !== "" || partyRules) && <RulesToAccept {...{ form, property, choice }} />}
+          <CancellationPolicy
+            policy={(quote.data ?? property).policy}
+            steps={quote.data?.refundSteps}
+          />
+        </Divided>
+        {isWide && (
+          <Aside>
+            {bill}
+            {payButton}
+          </Aside>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+function heldFor(left: string) {
+  return `Your dates are held for ${left}`;
+}
+
+function YourStay({ property, choice }: { property: Property; choice: StayChoice }) {
+  const nav = useNav();
+  const [isChanging, setChanging] = useState(false);
+  const close = () => setChanging(false);
+  const { photos, name, town, state } = property;
+  return (
+    <Stack gap={3}>
+      <PlaceSummary photo={photos[0]} name={name} detail={`${town}, ${state}`}>
+        <Rating average={property.ratingAvg} count={property.ratingCount} />
+      </PlaceSummary>
+      <StayRows {...{ property, choice }} onPress={() => setChanging(true)} />
+      <StaySheet
+        {...{ property, choice }}
+        open={isChanging}
+        onChange={nav.setParams}
+        onClose={close}
+        footer={<Button label="Done" disabled={!requestOf(choice)} onPress={close} />}
+      />
+    </Stack>
+  );
+}
+
+function Contact({ form, hostName }: { form: CheckoutForm; hostName: string }) {
+  return (
+    <Section title="For your host">
+      <TextField
+        form={form}
+        name="contactPhone"
+        kind="phone"
+        label="Contact phone"
+        hint={`So that ${hostName} can reach you about your arrival.`}
+      />
+      <TextField
+        form={form}
+        name="note"
+        multiline
+        label="Note to the owner (optional)"
+        placeholder="Who is coming, and when you expect to arrive"
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,36 @@
+import { holdMinutes, requestHours } from "@amrai/core/lifecycle";
+import { formatRupees } from "@amrai/core/money";
+import Lock from "lucide-react-native/icons/lock";
+import { useOnline } from "../../api/online";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { Notice } from "../../ui/notice";
+import { Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { useSheetEnding } from "./pay-for-hold";
+import { gatewayDownMessage, useIsGatewayDown } from "./queries";
+import type { useCheckout } from "./use-checkout";
+
+export function PayButton({ form, quote, hold, isResuming }: ReturnType<typeof useCheckout>) {
+  const online = useOnline();
+  const isGatewayDown = useIsGatewayDown();
+  const isConfirming = useSheetEnding(hold?.id ?? "") !== undefined;
+  const price = quote.data;
+  const pay = price ? `Pay ${formatRupees(price.total)}` : "Pay";
+  return (
+    <Stack gap={2}>
+      {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
+      <SubmitButton
+        form={form}
+        icon={Lock}
+        label={isConfirming ? "Confirming your payment" : pay}
+        disabled={!online || isGatewayDown || price?.obstacle !== null}
+        busy={quote.isPlaceholderData || isResuming}
+      />
+      <Text variant="caption" weight="regular" color="muted" align="center">
+        {price?.instantBook === false
+          ? `Refunded in full unless the owner accepts within ${requestHours} hours`
+          : `UPI, card or net banking · dates held for ${holdMinutes} minutes`}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,84 @@
+import { checkoutFields, getQuote } from "@amrai/core/contract/bookings";
+import type { Booking } from "@amrai/core/contract/bookings";
+import { getPaymentAvailability } from "@amrai/core/contract/payments";
+import { getProperty } from "@amrai/core/contract/property-page";
+import type { Property } from "@amrai/core/contract/property-page";
+import { formatPhone } from "@amrai/core/phone";
+import { object } from "@amrai/core/schema";
+import type { Infer } from "@amrai/core/schema";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { ApiError } from "../../api/api-error";
+import { refresh } from "../../api/queries";
+import { useUser } from "../../api/session";
+import { useDevice } from "../../device/services";
+import { useNav } from "../../navigation/use-nav";
+import { useDraft } from "../../ui/forms/drafts";
+import { useForm } from "../../ui/forms/use-form";
+import type { Form } from "../../ui/forms/use-form";
+import { useQuote } from "../property/queries";
+import type { QuoteRequest } from "../property/stay/stay-choice";
+import { rememberBooking } from "../trips/queries";
+import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
+import { payForHold } from "./pay-for-hold";
+
+const details = object(checkoutFields);
+export type CheckoutForm = Form<Infer<typeof details>>;
+
+/** From the form to the trip's page: hold the dates at the price shown, then pay for them. */
+export function useCheckout(property: Property, request?: QuoteRequest, occasion?: string) {
+  const nav = useNav();
+  const { paymentSheet } = useDevice();
+  const [lastPhone, setLastPhone] = useDraft("contactPhone", "");
+  const [hold, setHold] = useState<Booking>();
+  // The guest's own hold would make a fresh quote say that the dates are taken.
+  const quote = useQuote(property.id, request, !hold);
+  const stay = request && { ...request, propertyId: property.id };
+
+  function openTrip(booking: Booking) {
+    rememberBooking(booking);
+    nav.replace("Trip", { id: booking.id });
+  }
+
+  const form = useForm(details, {
+    defaults: {
+      contactPhone: formatPhone(useUser()?.phone ?? lastPhone),
+      occasion: property.partyRules?.occasions.find((welcome) => welcome === occasion),
+    },
+    draft: `checkout:${property.id}`,
+    async onSubmit(values) {
+      if (!stay || !quote.data) return;
+      setLastPhone(values.contactPhone);
+      try {
+        const held = await holdStay({ ...stay, ...values, expectedTotal: quote.data.total });
+        if (held.total !== quote.data.total) return openTrip(held);
+        setHold(held);
+        const booking = await payForHold(paymentSheet, held);
+        if (booking.status !== "pending_payment") forgetAttempt(stay);
+        if (booking.status === "expired" && booking.payments.length === 0) throw notPaid();
+        openTrip(booking);
+      } catch (error) {
+        setHold(undefined);
+        void refresh([getQuote, getProperty, getPaymentAvailability]);
+        throw error;
+      }
+    },
+  });
+
+  // After a reload or a lost reply, the dates may be taken by this very guest.
+  const { mutate: resume, isPending: isResuming } = useMutation({
+    mutationFn: async () => stay && (await findEarlierHold(stay)),
+    onSuccess: (booking) => booking && openTrip(booking),
+  });
+  const isTaken = quote.error?.code === "taken";
+  useEffect(() => {
+    if (isTaken) resume();
+  }, [isTaken, resume]);
+
+  return { form, quote, hold, isResuming };
+}
+
+function notPaid() {
+  const message = "The payment wasn’t completed, so the dates were released. You can try again.";
+  return new ApiError(402, { code: "not_paid", message });
+}

@@ -1,0 +1,40 @@
+import type { Quote } from "@amrai/core/contract/bookings";
+import { formatRupees } from "@amrai/core/money";
+import { policyNames, policyText } from "@amrai/core/refunds";
+import type { Policy } from "@amrai/core/refunds";
+import { formatInstant } from "@amrai/core/wording";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { Notice } from "../../ui/notice";
+import { Section } from "../../ui/section";
+import { Steps } from "../trips/steps";
+import type { Step } from "../trips/steps";
+import { Text } from "../../ui/text";
+
+export type RefundSteps = Quote["refundSteps"];
+
+/** The policy in words, or as a stay's own deadlines and amounts once those are known. */
+export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: RefundSteps }) {
+  const nav = useNav();
+  const hint = policyNames[policy] + (steps?.length ? " · times are India’s" : "");
+  return (
+    <Section title="Cancellation policy" hint={hint}>
+      {steps ? <Deadlines steps={steps} /> : <Text>{policyText(policy).join(" ")}</Text>}
+      <Button small variant="link" label="Read the full policy" onPress={() => nav.go("Policy")} />
+    </Section>
+  );
+}
+
+function Deadlines({ steps }: { steps: RefundSteps }) {
+  if (steps.length === 0) {
+    const message = "Check-in is close, so cancelling a confirmed booking brings no refund.";
+    return <Notice tone="warning" message={message} />;
+  }
+  const refunds = steps.map(({ until, percent, amount }): Step => ({
+    title: `Cancel by ${formatInstant(until)}`,
+    detail: `${formatRupees(amount)} back: ${percent === 100 ? "everything" : `${percent}% of the stay`}`,
+    color: percent === 100 ? "primary" : "warning",
+  }));
+  const end: Step = { title: "After that", detail: "No refund", color: "outline" };
+  return <Steps steps={[...refunds, end]} />;
+}

@@ -1,0 +1,61 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import type { PartyRules } from "@amrai/core/contract/terms";
+import { addOnUnitNames } from "@amrai/core/listing";
+import { formatRupees } from "@amrai/core/money";
+import { occasionNames } from "@amrai/core/occasions";
+import { counted } from "@amrai/core/wording";
+import { AmountLines } from "../../ui/amount-lines";
+import { Card } from "../../ui/card";
+import { Pill } from "../../ui/pill";
+import { Section } from "../../ui/section";
+import { Row } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { PartyRuleFacts } from "./party-rules";
+import { slotHours } from "./stay/stay-choice";
+
+export function Slots({ slots }: Pick<Property, "slots">) {
+  return (
+    <Section title="Come for part of a day">
+      {slots.map((slot) => (
+        <Card key={slot.id} gap={0.5}>
+          <Text variant="strong">{slot.name}</Text>
+          <Text variant="small" color="muted">
+            {`${slotHours(slot)} · up to ${counted(slot.maxGuests, "guest")}`}
+          </Text>
+          <Text variant="small">
+            {`${formatRupees(slot.weekdayPrice)} weekdays, ${formatRupees(slot.weekendPrice)} weekends`}
+          </Text>
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
+export function AddOns({ addOns }: Pick<Property, "addOns">) {
+  const lines = addOns.map(({ name, price, per }) => ({
+    label: name,
+    amount: price,
+    hint: addOnUnitNames[per],
+  }));
+  return (
+    <Section title="Add-ons" hint="Choose any that you want at checkout.">
+      <AmountLines lines={lines} />
+    </Section>
+  );
+}
+
+export function Celebrations({ rules }: { rules: PartyRules }) {
+  const hint = rules.occasions.length > 0 ? "Occasions that are welcome" : "No events are hosted.";
+  return (
+    <Section title="Party rules" hint={hint} gap={4}>
+      {rules.occasions.length > 0 && (
+        <Row wrap gap={2}>
+          {rules.occasions.map((occasion) => (
+            <Pill key={occasion} tone="accent" label={occasionNames[occasion]} />
+          ))}
+        </Row>
+      )}
+      <PartyRuleFacts rules={rules} />
+    </Section>
+  );
+}

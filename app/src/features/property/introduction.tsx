@@ -1,0 +1,59 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import { requestHours } from "@amrai/core/lifecycle";
+import { propertyTypeNames } from "@amrai/core/listing";
+import { counted } from "@amrai/core/wording";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Zap from "lucide-react-native/icons/zap";
+import { Avatar } from "../../ui/avatar";
+import { IconBadge } from "../../ui/icon";
+import { ListRow } from "../../ui/list-row";
+import { Stack } from "../../ui/stack";
+import { Rating } from "../../ui/stars";
+import { Text } from "../../ui/text";
+
+export function Headline({ property }: { property: Property }) {
+  const { maxGuests, bedrooms, bathrooms } = property;
+  const place = [property.town, property.state].filter(Boolean).join(", ");
+  const size = [
+    counted(maxGuests, "guest"),
+    counted(bedrooms, "bedroom"),
+    counted(bathrooms, "bathroom"),
+  ];
+  return (
+    <Stack gap={1} align="flex-start">
+      <Text variant="title">{property.name}</Text>
+      <Text weight="medium">{propertyTypeNames[property.type] + (place && ` in ${place}`)}</Text>
+      <Text variant="label" weight="regular" color="muted">
+        {size.join(" · ")}
+      </Text>
+      <Rating average={property.ratingAvg} count={property.ratingCount} />
+    </Stack>
+  );
+}
+
+export function Assurances({ property: { hostName, instantBook } }: { property: Property }) {
+  return (
+    <Stack>
+      <ListRow
+        leading={<Avatar name={hostName} />}
+        title={`Hosted by ${hostName}`}
+        subtitle="Their phone number comes with your booking."
+      />
+      <ListRow
+        leading={<IconBadge icon={BadgeCheck} />}
+        title="Checked by Amrai"
+        subtitle="We review every owner’s ID and listing."
+      />
+      <ListRow
+        leading={<IconBadge icon={instantBook ? Zap : Hourglass} />}
+        title={instantBook ? "Instant booking" : "Booked by request"}
+        subtitle={
+          instantBook
+            ? "Confirmed as soon as you pay."
+            : `A yes within ${requestHours} hours, or all your money back.`
+        }
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Photo } from "@amrai/core/contract/media";
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import type { ReactNode, Ref } from "react";
+import { ScrollView, View, useWindowDimensions } from "react-native";
+
+export interface PagerControls {
+  turnTo: (index: number) => void;
+}
+
+interface PagerProps {
+  photos: Photo[];
+  index: number;
+  onTurn: (index: number) => void;
+  ref?: Ref<PagerControls>;
+  children: (photo: Photo, index: number) => ReactNode;
+}
+
+/** Photos to swipe through. Only the one in view and its neighbours are loaded. */
+export function Pager({ photos, index, onTurn, ref, children }: PagerProps) {
+  const scroller = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(useWindowDimensions().width);
+  const turnTo = (page: number) => scroller.current?.scrollTo({ x: page * width, animated: false });
+  useImperativeHandle(ref, () => ({ turnTo }));
+
+  const keepPlace = useEffectEvent(() => turnTo(index));
+  useEffect(() => keepPlace(), [width]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      pagingEnabled
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={32}
+      // A covered screen measures nothing on the web, and must keep its place.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+      onContentSizeChange={() => turnTo(index)}
+      onScroll={({ nativeEvent }) => {
+        const page = Math.round(nativeEvent.contentOffset.x / width);
+        if (photos[page]) onTurn(page);
+      }}
+    >
+      {photos.map((photo, page) => (
+        <View key={photo.id} style={{ width }}>
+          {Math.abs(page - index) <= 1 && children(photo, page)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import Share from "lucide-react-native/icons/share-2";
+import { useState } from "react";
+import { shareLink } from "../../device/share";
+import { useNav, usePageTitle } from "../../navigation/use-nav";
+import { IconButton } from "../../ui/button";
+import { QueryScreen } from "../../ui/query-screen";
+import { Section } from "../../ui/section";
+import { useIsWide } from "../../ui/theme";
+import { LatestReviews } from "../reviews/latest-reviews";
+import { Heart } from "../wishlist/heart";
+import { BookingBar } from "./booking-bar";
+import { PhoneLayout, WideLayout } from "./page-layouts";
+import { PropertyDetails } from "./property-details";
+import { useProperty, useQuote } from "./queries";
+import { QuoteBill } from "./stay/bill";
+import { readChoice, requestOf } from "./stay/stay-choice";
+import type { StayChoice, StayParams } from "./stay/stay-choice";
+import { StayPicker } from "./stay/stay-picker";
+import { StayRows } from "./stay/stay-rows";
+import { StaySheet } from "./stay/stay-sheet";
+
+export function PropertyScreen(params: StayParams) {
+  const query = useProperty(params.id);
+  usePageTitle(query.data?.name);
+  return (
+    <QueryScreen title="Farmhouse" query={query}>
+      {(property) => <PropertyPage {...{ property, params }} />}
+    </QueryScreen>
+  );
+}
+
+function PropertyPage({ property, params }: { property: Property; params: StayParams }) {
+  const nav = useNav();
+  const isWide = useIsWide();
+  const [isChoosing, setChoosing] = useState(false);
+  const choice = readChoice(property, params);
+  const request = requestOf(choice);
+  const quote = useQuote(property.id, request);
+  const picker = { property, choice, onChange: nav.setParams };
+
+  const onChoose = () => setChoosing(true);
+  function onBook() {
+    setChoosing(false);
+    nav.go("Checkout", { ...params, ...choice });
+  }
+
+  const bar = <BookingBar {...{ property, choice, quote, onChoose, onBook }} />;
+  const panel = (
+    <>
+      {bar}
+      <StayRows {...{ property, choice }} onPress={onChoose} />
+      {request && <QuoteBill quote={quote} />}
+    </>
+  );
+  const Layout = isWide ? WideLayout : PhoneLayout;
+  return (
+    <Layout property={property} actions={<Actions {...picker} />} booking={isWide ? panel : bar}>
+      <PropertyDetails property={property} refundSteps={quote.data?.refundSteps}>
+        <Section title="Dates and guests">
+          <StayPicker {...picker} />
+        </Section>
+        {request && !isWide && (
+          <Section title="Price details">
+            <QuoteBill quote={quote} />
+          </Section>
+        )}
+        <LatestReviews property={property} />
+      </PropertyDetails>
+      <StaySheet {...picker} open={isChoosing} onClose={() => setChoosing(false)} footer={bar} />
+    </Layout>
+  );
+}
+
+function Actions({ property, choice }: { property: Property; choice: StayChoice }) {
+  const { id, name, town } = property;
+  function share() {
+    const chosen = Object.entries(requestOf(choice) ?? {}).filter(([, value]) => value);
+    const query = chosen.map((pair) => pair.join("=")).join("&");
+    return shareLink({ message: `${name}, ${town}`, path: `/stays/${id}${query && `?${query}`}` });
+  }
+  return (
+    <>
+      <IconButton variant="floating" icon={Share} label="Share" onPress={share} />
+      <Heart propertyId={id} name={name} />
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import type { getQuote } from "@amrai/core/contract/bookings";
+import type { Property } from "@amrai/core/contract/property-page";
+import type { RequestOf } from "@amrai/core/contract/route";
+import { isIsoDate } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import type { Slot } from "@amrai/core/stay";
+import { counted, formatDays, formatTime } from "@amrai/core/wording";
+
+/** What a guest has picked so far. It lives in the address, so it survives a reload and sign-in. */
+export interface StayChoice {
+  checkIn?: IsoDate;
+  checkOut?: IsoDate;
+  slotId?: string;
+  guests: number;
+  visitors?: number;
+}
+
+export type StayParams = Partial<StayChoice> & { id: string; occasion?: string };
+export type QuoteRequest = RequestOf<typeof getQuote>["query"];
+
+const usualGuests = 2;
+
+/** Anyone can edit an address, so whatever in it makes no sense counts as not chosen. */
+export function readChoice(property: Property, params: Partial<StayChoice>): StayChoice {
+  const slot = slotOf(property, params);
+  const checkIn = asDate(params.checkIn);
+  return {
+    checkIn,
+    checkOut: checkIn && !slot ? asDate(params.checkOut) : undefined,
+    slotId: slot?.id,
+    guests: asCount(params.guests) ?? Math.min(usualGuests, (slot ?? property).maxGuests),
+    visitors: slot ? undefined : asCount(params.visitors),
+  };
+}
+
+/** Nothing until there is enough to price. */
+export const requestOf = ({ checkIn, ...rest }: StayChoice): QuoteRequest | undefined =>
+  checkIn && (rest.checkOut ?? rest.slotId) ? { checkIn, ...rest } : undefined;
+
+export const slotOf = ({ slots }: Pick<Property, "slots">, { slotId }: { slotId?: string }) =>
+  slots.find(({ id }) => id === slotId);
+
+export const slotHours = ({ startTime, endTime }: Slot): string =>
+  `${formatTime(startTime)} – ${formatTime(endTime)}${endTime <= startTime ? " next day" : ""}`;
+
+export function describeDates(stay: {
+  checkIn: IsoDate;
+  checkOut?: IsoDate;
+  slotName?: string | null;
+}): string {
+  const { checkIn, checkOut = checkIn, slotName } = stay;
+  return slotName ? `${formatDays(checkIn, checkIn)} · ${slotName}` : formatDays(checkIn, checkOut);
+}
+
+export const describeParty = ({ guests, visitors }: Pick<StayChoice, "guests" | "visitors">) =>
+  counted(guests, "guest") + (visitors ? ` and ${counted(visitors, "day visitor")}` : "");
+
+function asDate(text?: string) {
+  return text && isIsoDate(text) ? text : undefined;
+}
+
+function asCount(count?: number) {
+  return count && Number.isInteger(count) && count > 0 ? count : undefined;
+}

@@ -1,0 +1,35 @@
+import { EmptyState } from "../../ui/empty-state";
+import { QueryList } from "../../ui/query-list";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { useProperty } from "../property/queries";
+import { Average } from "./average";
+import { useReviews } from "./queries";
+import { ReviewCard } from "./review-card";
+
+const noReviews = (
+  <EmptyState
+    drawing="reviews"
+    title="No reviews yet"
+    message="Stay here, and yours can be the first."
+  />
+);
+
+export function ReviewsScreen({ id }: { id: string }) {
+  const reviews = useReviews(id);
+  return (
+    <QueryScreen title="Reviews" query={useProperty(id)}>
+      {(property) => (
+        <Screen title="Reviews" subtitle={property.name} scroll={false}>
+          <QueryList
+            query={reviews}
+            header={property.ratingCount > 0 && <Average property={property} />}
+            empty={noReviews}
+          >
+            {(review) => <ReviewCard review={review} />}
+          </QueryList>
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}

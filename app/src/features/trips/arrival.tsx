@@ -1,0 +1,57 @@
+import { formatPhone } from "@amrai/core/phone";
+import Copy from "lucide-react-native/icons/copy";
+import Navigation from "lucide-react-native/icons/navigation";
+import Phone from "lucide-react-native/icons/phone";
+import type { ReactNode } from "react";
+import { useOnline } from "../../api/online";
+import { copyText, openOutside } from "../../device/share";
+import { Divided } from "../../ui/divider";
+import { ListRow } from "../../ui/list-row";
+import { MapView } from "../../ui/map/map";
+import type { Position } from "../../ui/map/map-content";
+import { Section } from "../../ui/section";
+import { Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+
+interface ArrivalProps {
+  arrival: Position & { address: string; directions: string; phone?: string; hostName?: string };
+  /** Further rows. */
+  children?: ReactNode;
+}
+
+export function Arrival({ arrival, children }: ArrivalProps) {
+  const { address, directions, lat, lng, phone, hostName = "the host" } = arrival;
+  const route = `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}`;
+  return (
+    <Section title="Getting there">
+      {useOnline() && <MapView still label="Map of the property" pin={{ lat, lng }} />}
+      <Stack gap={1}>
+        <Text selectable weight="medium">
+          {address}
+        </Text>
+        {directions !== "" && (
+          <Text selectable color="muted">
+            {directions}
+          </Text>
+        )}
+      </Stack>
+      <Divided>
+        <ListRow icon={Navigation} title="Get directions" onPress={() => openOutside(route)} />
+        {phone ? (
+          <ListRow
+            icon={Phone}
+            title={`Call ${hostName}`}
+            subtitle={formatPhone(phone)}
+            onPress={() => openOutside(`tel:${phone}`)}
+          />
+        ) : null}
+        <ListRow
+          icon={Copy}
+          title="Copy the address"
+          onPress={() => copyText(address, "Address copied")}
+        />
+        {children}
+      </Divided>
+    </Section>
+  );
+}

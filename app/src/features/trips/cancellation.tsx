@@ -1,0 +1,101 @@
+import type { Booking, previewCancellation } from "@amrai/core/contract/bookings";
+import type { ReplyOf } from "@amrai/core/contract/route";
+import { formatRupees } from "@amrai/core/money";
+import { policyNames } from "@amrai/core/refunds";
+import { useState } from "react";
+import { useOnline } from "../../api/online";
+import { AmountLines } from "../../ui/amount-lines";
+import { Button } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { QueryView } from "../../ui/query-view";
+import { Skeleton } from "../../ui/skeleton";
+import { Text } from "../../ui/text";
+import { useCancelBooking, useRefundPreview } from "./queries";
+
+type Preview = ReplyOf<typeof previewCancellation>;
+
+const wordings = {
+  cancel: { open: "Cancel booking", title: "Cancel this booking?", confirm: "Yes, cancel it" },
+  withdraw: {
+    open: "Withdraw request",
+    title: "Withdraw this request?",
+    confirm: "Yes, withdraw it",
+  },
+};
+
+/** Cancels a booking or withdraws a request, after showing exactly what comes back. */
+export function Cancellation({ booking }: { booking: Booking }) {
+  const online = useOnline();
+  const [isOpen, setOpen] = useState(false);
+  const wording = wordings[booking.status === "requested" ? "withdraw" : "cancel"];
+  return (
+    <>
+      <Button
+        variant="secondary"
+        label={wording.open}
+        disabled={!online}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <Question {...{ booking, wording }} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+interface QuestionProps {
+  booking: Booking;
+  wording: typeof wordings.cancel;
+  onClose: () => void;
+}
+
+function Question({ booking, wording, onClose }: QuestionProps) {
+  const preview = useRefundPreview(booking.id);
+  const cancel = useCancelBooking();
+  const confirm = ({ refundAmount }: Preview) =>
+    cancel.mutateAsync({ params: { id: booking.id }, body: { expectedRefund: refundAmount } });
+  return (
+    <ConfirmSheet
+      open
+      danger
+      title={wording.title}
+      confirmLabel={wording.confirm}
+      cancelLabel="Keep it"
+      disabled={!preview.data}
+      onConfirm={() => preview.data && confirm(preview.data)}
+      onClose={onClose}
+    >
+      <QueryView query={preview} skeleton={<Skeleton height={250} corner="large" />}>
+        {(figures) => <Refund booking={booking} preview={figures} />}
+      </QueryView>
+    </ConfirmSheet>
+  );
+}
+
+function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
+  const { refundAmount, keptAmount, total } = preview;
+  const lines = [
+    { label: "You paid", amount: total },
+    { label: "Not refunded", amount: keptAmount },
+  ];
+  return (
+    <>
+      <Card tone={refundAmount > 0 ? "success" : "warning"} gap={0.5}>
+        <Text variant="label">Your refund</Text>
+        <Text variant="figure">{formatRupees(refundAmount)}</Text>
+        <Text variant="small">{explain(booking, preview)}</Text>
+      </Card>
+      <AmountLines lines={lines} />
+      <Text variant="small" color="muted">
+        {refundAmount > 0 && "The refund goes back the way that you paid. "}
+        The dates are released at once, and this can’t be undone.
+      </Text>
+    </>
+  );
+}
+
+function explain({ policy, refundSteps }: Booking, { refundAmount, total, serviceFee }: Preview) {
+  if (refundAmount === total) return "Everything that you paid, service fee included.";
+  if (refundAmount === 0) return `The ${policyNames[policy]} policy’s last deadline has passed.`;
+  const step = refundSteps.find(({ amount }) => amount === refundAmount);
+  return `${step ? `${step.percent}%` : "Part"} of the stay, without the ${formatRupees(serviceFee)} service fee.`;
+}

@@ -1,0 +1,40 @@
+import * as routes from "@amrai/core/contract/bookings";
+import type { Booking, TripTab } from "@amrai/core/contract/bookings";
+import { minuteMs } from "@amrai/core/dates";
+import { keyOf, useApiMutation, useApiQuery, usePagedQuery } from "../../api/queries";
+import { queryClient } from "../../api/query-client";
+
+export const useTrips = (tab: TripTab) =>
+  usePagedQuery(routes.listTrips, { query: { tab } }, { keepOffline: true });
+
+/** Follows the booking for as long as it waits on a bank or on the owner. */
+export const useBooking = (id: string) =>
+  useApiQuery(
+    routes.getBooking,
+    { params: { id } },
+    { keepOffline: true, refetchInterval: ({ state }) => state.data && pollingMs(state.data) },
+  );
+
+/** Saves a trip's directions on the device, though its page may never have been opened. */
+export const useSavedBooking = (id: string) =>
+  useApiQuery(
+    routes.getBooking,
+    { params: { id } },
+    { keepOffline: true, staleTime: 10 * minuteMs },
+  );
+
+export const rememberBooking = (booking: Booking) =>
+  queryClient.setQueryData(keyOf(routes.getBooking, { params: { id: booking.id } }), booking);
+
+/** A refund falls as its deadline passes, so an old preview is never shown again. */
+export const useRefundPreview = (id: string) =>
+  useApiQuery(routes.previewCancellation, { params: { id } }, { gcTime: 0 });
+
+export const useCancelBooking = () =>
+  useApiMutation(routes.cancelBooking, { onSuccess: rememberBooking });
+
+function pollingMs({ status, refunds }: Booking) {
+  if (status === "pending_payment") return 3000;
+  const waits = status === "requested" || refunds.some((refund) => refund.status !== "done");
+  return waits && 15_000;
+}

@@ -1,0 +1,65 @@
+import type { Booking } from "@amrai/core/contract/bookings";
+import { occasionNames } from "@amrai/core/occasions";
+import { formatPhone } from "@amrai/core/phone";
+import { Divided } from "../../ui/divider";
+import { DetailRow } from "../../ui/list-row";
+import { Section } from "../../ui/section";
+import { Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { CancellationPolicy } from "../policy/cancellation-policy";
+import { HouseRules } from "../property/house-rules";
+import { Bill } from "../property/stay/bill";
+import { AddToCalendar } from "./add-to-calendar";
+import { Arrival } from "./arrival";
+import { Cancellation } from "./cancellation";
+import { HelpRow } from "./help-row";
+import { MoneyLines } from "./money-lines";
+import { Timeline } from "./timeline";
+
+export function TripDetails({ booking }: { booking: Booking }) {
+  const { status, arrival, actions, rules, partyRules } = booking;
+  const canCancel = actions.includes("cancel") || actions.includes("withdraw");
+  const isAhead = status === "confirmed" || status === "requested";
+  return (
+    <Divided gap={6}>
+      {arrival && (
+        <Arrival arrival={arrival}>
+          {isAhead && <AddToCalendar stay={{ ...booking, ...arrival }} />}
+        </Arrival>
+      )}
+      {booking.payments.length > 0 && <MoneyLines {...booking} />}
+      <Section title="Price details">
+        <Bill price={booking} />
+      </Section>
+      <Section title="Timeline">
+        <Timeline {...booking} />
+      </Section>
+      <Particulars booking={booking} />
+      {isAhead && (rules !== "" || partyRules) && <HouseRules {...booking} />}
+      {(canCancel || actions.includes("pay")) && (
+        <Stack gap={3}>
+          <CancellationPolicy policy={booking.policy} steps={booking.refundSteps} />
+          {canCancel && <Cancellation booking={booking} />}
+        </Stack>
+      )}
+      <HelpRow subject={`Booking ${booking.reference}`} />
+    </Divided>
+  );
+}
+
+function Particulars({ booking }: { booking: Booking }) {
+  const { reference, occasion, contactPhone, note } = booking;
+  return (
+    <Section title="Your booking">
+      <DetailRow label="Reference" value={reference} />
+      {occasion && <DetailRow label="Occasion" value={occasionNames[occasion]} />}
+      {contactPhone !== null && <DetailRow label="Your phone" value={formatPhone(contactPhone)} />}
+      {note !== null && (
+        <Stack gap={0.5}>
+          <Text color="muted">Your note to the owner</Text>
+          <Text selectable>{note}</Text>
+        </Stack>
+      )}
+    </Section>
+  );
+}

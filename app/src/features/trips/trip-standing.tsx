@@ -1,0 +1,86 @@
+import { getBooking } from "@amrai/core/contract/bookings";
+import type { Booking } from "@amrai/core/contract/bookings";
+import { ActivityIndicator } from "react-native";
+import { refresh } from "../../api/queries";
+import { Countdown } from "../../ui/countdown";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { useColors } from "../../ui/theme";
+import { StatusPill } from "./status-pill";
+
+const confirming = [
+  "Confirming your payment",
+  "We’re waiting to hear from your bank. You can leave this page: we’ll tell you if it goes through.",
+];
+
+/** Where the booking stands, and what happens next. */
+export function TripStanding({
+  booking,
+  isConfirming,
+}: {
+  booking: Booking;
+  isConfirming: boolean;
+}) {
+  const colors = useColors();
+  const { status, expiresAt } = booking;
+  const [title, message] = isConfirming ? confirming : wordsFor(booking);
+  const isWaiting = status === "pending_payment" || status === "requested";
+  return (
+    <Stack gap={2}>
+      <Row wrap gap={2}>
+        {isConfirming ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <StatusPill status={status} />
+        )}
+        {isWaiting && expiresAt && (
+          <Countdown until={expiresAt} onEnd={() => refresh([getBooking])} />
+        )}
+      </Row>
+      <Stack gap={1} aria-live="polite">
+        <Text variant="title" aria-level={2}>
+          {title}
+        </Text>
+        <Text color="muted">{message}</Text>
+      </Stack>
+    </Stack>
+  );
+}
+
+function wordsFor({ status, town, timeline, actions, payments }: Booking): [string, string] {
+  const { move, reason } = timeline.at(-1) ?? {};
+  const said = reason ? `“${reason}” ` : "";
+  const refunded = "You get everything back.";
+  switch (status) {
+    case "pending_payment":
+      return actions.includes("pay")
+        ? ["Your dates are on hold", "Finish paying before the time runs out to keep them."]
+        : ["Your hold has ended", "We’re making a last check for any payment."];
+    case "requested":
+      return [
+        "Your request is with the owner",
+        "If they don’t accept in time, you get everything back.",
+      ];
+    case "confirmed":
+      return [`You’re going to ${town}!`, "This page is saved, so it opens without signal."];
+    case "completed":
+      return [`You stayed in ${town}`, "We hope that it was a good one."];
+    case "rejected":
+      return ["The owner declined", said + refunded];
+    case "cancelled_by_owner":
+      return ["The owner had to cancel", said + refunded];
+    case "cancelled_by_staff":
+      return ["Amrai cancelled this booking", `${said}Any refund is shown below.`];
+    case "cancelled_by_guest":
+      return [
+        move === "withdraw" ? "You withdrew this request" : "You cancelled this booking",
+        "The dates have been released.",
+      ];
+    case "expired":
+      if (move === "lapseRequest") return ["The owner didn’t answer in time", refunded];
+      return [
+        "Your hold has ended",
+        payments.length > 0 ? refunded : "No payment reached us, so the dates were released.",
+      ];
+  }
+}
