@@ -4,6 +4,8 @@ import { createServer } from "@amrai/server/create-server";
 import { readSettings } from "@amrai/server/platform/settings";
 import { serveWebApp } from "@amrai/server/web/serve-web-app";
 import { createConsole } from "./console/create-console";
+import { loadDemoData } from "./demo/load-demo-data";
+import { discardUnfinishedDemo } from "./demo/unfinished-demo";
 import { ensureDatabase } from "./ensure-database";
 import { startStandIns, type StandInOptions } from "./stand-ins/start-stand-ins";
 
@@ -49,6 +51,7 @@ export async function startDevServer(options: DevServerOptions) {
   });
   const server = await createServer(settings, standIns.services);
   if (webRoot) await serveWebApp(server.http, server.deps, webRoot);
+  if (options.demoData ?? true) await loadDemoData(server, standIns);
 
   const devConsole = await createConsole(server, standIns);
   await server.startWorker();
@@ -71,6 +74,8 @@ export async function startDevServer(options: DevServerOptions) {
 async function dataFolderFor(databaseUrl: string) {
   const { name, isNew } = await ensureDatabase(databaseUrl);
   const folder = path.join(import.meta.dirname, "../.data", name.replace(/[^\w-]/g, "_"));
-  if (isNew) await rm(folder, { recursive: true, force: true });
+  if (isNew || (await discardUnfinishedDemo(databaseUrl))) {
+    await rm(folder, { recursive: true, force: true });
+  }
   return folder;
 }

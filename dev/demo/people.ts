@@ -1,0 +1,77 @@
+import { updateMe } from "@amrai/core/contract/accounts";
+import { addressOf } from "@amrai/core/contract/route";
+import type { ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
+import type { Server } from "@amrai/server/create-server";
+import { grantRole } from "@amrai/server/features/accounts/roles";
+import { startSession } from "@amrai/server/features/accounts/sessions";
+
+export const demoPhone = "+919876543210";
+
+const hostNames = [
+  "Srinivas Goud",
+  "Harpreet Ahluwalia",
+  "Farida Mistry",
+  "Anand Kulkarni",
+  "Kavya Gowda",
+];
+const travellerNames = [
+  "Rohan Mehta",
+  "Sneha Iyer",
+  "Imran Qureshi",
+  "Divya Nair",
+  "Karthik Varma",
+  "Pooja Bansal",
+  "Neil D'Souza",
+  "Ananya Ghosh",
+  "Gurpreet Gill",
+  "Tanvi Joshi",
+];
+
+export type Person = Awaited<ReturnType<typeof signUp>>;
+export type People = Awaited<ReturnType<typeof signUpEveryone>>;
+
+export async function signUpEveryone(server: Server) {
+  const reviewer = await signUp(server, "Ravi Menon", "reviewer");
+  await grantRole(server.deps.db, reviewer.id, "reviewer");
+  return {
+    reviewer,
+    guest: await signUp(server, "Asha Rao", "guest"),
+    owner: await signUp(server, "Meera Reddy", "owner"),
+    applicant: await signUp(server, "Vikram Rathore"),
+    hosts: await Promise.all(hostNames.map((name) => signUp(server, name))),
+    travellers: await Promise.all(travellerNames.map((name) => signUp(server, name))),
+  };
+}
+
+/** A person who acts through the real API, so that the demo holds nothing that users could not make. */
+async function signUp(
+  { http, deps }: Server,
+  name: string,
+  mailbox = name.toLowerCase().replace(/\W+/g, "."),
+) {
+  const { token, user } = await deps.db
+    .transaction()
+    .execute((tx) => startSession(tx, deps, `${mailbox}@example.com`));
+
+  async function call<R extends Route>(route: R, input: Partial<RequestOf<R>>, file?: Buffer) {
+    const { body, ...address } = input as { body?: object; params?: object; query?: object };
+    const reply = await http.inject({
+      method: route.method,
+      url: addressOf(route, address),
+      headers: { authorization: `Bearer ${token}` },
+      payload: file ? formOf(file, body) : body,
+    });
+    if (reply.statusCode >= 400) throw new Error(`${route.method} ${route.path}: ${reply.body}`);
+    return (route.reply && reply.json<unknown>()) as ReplyOf<R>;
+  }
+
+  await call(updateMe, { body: { name, phone: demoPhone } });
+  return { id: user.id, name, call };
+}
+
+function formOf(file: Buffer, fields = {}) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  form.append("file", new Blob([file]), "photo.jpg");
+  return form;
+}
