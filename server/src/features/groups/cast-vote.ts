@@ -1,0 +1,45 @@
+import { shortlistLimits } from "@amrai/core/contract/shortlists";
+import type { Vote } from "@amrai/core/contract/shortlists";
+import type { Deps } from "../../platform/deps";
+import { ensureRoomFor, friendOn, linkEnded, spendAnswer } from "./links";
+import type { AnsweringVisit } from "./links";
+import { readShortlist } from "./read-shortlist";
+
+export async function castVote(deps: Deps, visit: AnsweringVisit, { name, ...vote }: Vote) {
+  await spendAnswer(deps, visit);
+  await deps.db.transaction().execute(async (tx) => {
+    const now = deps.clock.now();
+    const shortlist = await tx
+      .selectFrom("shortlists")
+      .select(["id", "propertyIds"])
+      .where("token", "=", visit.token)
+      .where("endsAt", ">", now)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(linkEnded);
+    const voter = { shortlistId: shortlist.id, friend: friendOn(shortlist, visit.key) };
+    const propertyIds = vote.propertyIds.filter((id) => shortlist.propertyIds.includes(id));
+    if (propertyIds.length === 0) {
+      await tx
+        .deleteFrom("votes")
+        .where((eb) => eb.and(voter))
+        .execute();
+      return;
+    }
+
+    const others = await tx
+      .selectFrom("votes")
+      .select("name")
+      .where("shortlistId", "=", shortlist.id)
+      .where("friend", "<>", voter.friend)
+      .execute();
+    ensureRoomFor(name, others, shortlistLimits.voters);
+    await tx
+      .insertInto("votes")
+      .values({ ...voter, name, propertyIds, createdAt: now })
+      .onConflict((again) =>
+        again.columns(["shortlistId", "friend"]).doUpdateSet({ name, propertyIds }),
+      )
+      .execute();
+  });
+  return readShortlist(deps, visit);
+}

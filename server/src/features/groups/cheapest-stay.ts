@@ -1,0 +1,48 @@
+import type { Candidate } from "@amrai/core/contract/shortlists";
+import type { IsoDate } from "@amrai/core/dates";
+import type { Paise } from "@amrai/core/money";
+import { planStay } from "@amrai/core/plan-stay";
+import type { StayRequest } from "@amrai/core/plan-stay";
+import { perHead, stayTotals } from "@amrai/core/pricing";
+import { overlaps } from "@amrai/core/stay";
+import type { LockedProperty } from "../listings/lock-property";
+
+interface Place extends LockedProperty {
+  taken: [startsAt: string, endsAt: string][] | null;
+  prices: [IsoDate, Paise][] | null;
+}
+
+type Verdict = Pick<Candidate, "stay" | "obstacle">;
+
+/** What the wanted dates cost at a place, or why they can't be had. No check-out means a day out. */
+export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate): Verdict {
+  if (place.status !== "approved") return refused("Not taking bookings just now.");
+
+  const requests = wanted.checkOut
+    ? [wanted]
+    : place.slots.map(({ id }) => ({ ...wanted, slotId: id }));
+  const totalOf = ({ stay }: Verdict) => stay?.total ?? Number.MAX_SAFE_INTEGER;
+  const [cheapest] = requests
+    .map((request) => judge(place, request, today))
+    .sort((a, b) => totalOf(a) - totalOf(b));
+  return cheapest ?? refused("This place takes overnight stays only.");
+}
+
+function judge(place: Place, request: StayRequest, today: IsoDate): Verdict {
+  const stay = planStay(place, request, today);
+  if ("field" in stay) return refused(stay.message);
+  if (
+    place.taken?.some(([from, to]) =>
+      overlaps(stay, { startsAt: new Date(from), endsAt: new Date(to) }),
+    )
+  ) {
+    return refused("No longer free on these dates.");
+  }
+  const { total } = stayTotals(place, stay, new Map(place.prices));
+  const slot = { slotId: stay.slot?.id ?? null, slotName: stay.slot?.name ?? null };
+  return { stay: { ...slot, total, perHead: perHead(total, stay) }, obstacle: null };
+}
+
+function refused(obstacle: string): Verdict {
+  return { stay: null, obstacle };
+}

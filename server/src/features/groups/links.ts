@@ -1,0 +1,52 @@
+import { createHash, randomBytes } from "node:crypto";
+import type { Deps } from "../../platform/deps";
+import { conflict, invalid, Refusal } from "../../platform/errors";
+import { spend } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+
+/** Someone who has opened a link, and the key that their browser holds. */
+export interface Visit {
+  token: string;
+  key?: string;
+}
+
+export type AnsweringVisit = Required<Visit> & { client: string };
+
+const message = "That was a lot of answers at once. Try again in ten minutes.";
+const answersByClient: RateLimit = {
+  name: "answers-by-client",
+  most: 120,
+  minutes: 10,
+  perClient: true,
+  message,
+};
+const answersByLink: RateLimit = { name: "answers-by-link", most: 600, minutes: 10, message };
+
+/** In hex, because chat apps read a dash or an underscore at a link's end as punctuation. */
+export const newToken = () => randomBytes(16).toString("hex");
+
+/** The same whether the link never existed, was withdrawn or is over. */
+export const linkEnded = () =>
+  new Refusal(404, "not_found", "This link has ended. Ask whoever sent it for a new one.");
+
+/** Differs from one shortlist or page to the next, so that a friend can't be followed across them. */
+export const friendOn = ({ id }: { id: string }, key = "") =>
+  createHash("sha256").update(`${id}:${key}`).digest("base64url");
+
+export async function spendAnswer(deps: Deps, { token, client }: AnsweringVisit) {
+  await spend(deps, answersByClient, client);
+  await spend(deps, answersByLink, token);
+}
+
+/** The caller holds the lock of the shortlist or page that `others` have answered. */
+export function ensureRoomFor(name: string, others: { name: string }[], most: number) {
+  if (others.length >= most) {
+    throw conflict("group_full", `${most} people have answered, which is all that a link takes.`);
+  }
+  if (others.some((other) => other.name.toLowerCase() === name.toLowerCase())) {
+    throw invalid(
+      "name",
+      "Someone has answered with this name. Add your surname or, if that was you, use the same browser.",
+    );
+  }
+}

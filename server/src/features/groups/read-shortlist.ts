@@ -1,0 +1,101 @@
+import { dateInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import type { Paise } from "@amrai/core/money";
+import { fromPrice } from "@amrai/core/search";
+import { firstName } from "@amrai/core/wording";
+import { sql } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+import type { Deps } from "../../platform/deps";
+import { statement } from "../../platform/statement";
+import { takes } from "../calendar/occupancy";
+import { coverOf } from "../listings/cover";
+import { termColumns } from "../listings/lock-property";
+import { shownStatuses } from "../wishlist/read-wishlist";
+import { cheapestStay } from "./cheapest-stay";
+import { friendOn, linkEnded } from "./links";
+import type { Visit } from "./links";
+
+export async function readShortlist({ db, clock }: Deps, { token, key }: Visit) {
+  const now = clock.now();
+  const [shortlist] = await selectShortlist(db, { token, now });
+  if (!shortlist) throw linkEnded();
+
+  const { votes, checkIn, guests } = shortlist;
+  const wanted = { checkIn, checkOut: shortlist.checkOut ?? undefined, guests };
+  const places = (await selectPlaces(db, { ...shortlist, now })).map((place) => ({
+    ...place,
+    ...cheapestStay(place, wanted, dateInIndia(now)),
+    cover: coverOf(place),
+    fromPrice: fromPrice(place),
+    voterNames: votes.filter((vote) => vote.places.includes(place.id)).map(({ name }) => name),
+  }));
+  const mostVotes = Math.max(
+    1,
+    ...places.map((place) => (place.stay ? place.voterNames.length : 0)),
+  );
+  const you = friendOn(shortlist, key);
+  const yours = votes.find(({ friend }) => friend === you);
+  const stillListed = places.map(({ id }) => id).filter((id) => yours?.places.includes(id));
+  return {
+    ...shortlist,
+    organiserName: firstName(shortlist.organiserName),
+    places: places.map((place) => ({
+      ...place,
+      leading: place.stay !== null && place.voterNames.length === mostVotes,
+    })),
+    voters: votes,
+    yourVote: yours ? { name: yours.name, propertyIds: stillListed } : null,
+  };
+}
+
+const selectShortlist = statement<{ token: string; now: Date }>()((db, arg) =>
+  db
+    .selectFrom("shortlists as s")
+    .innerJoin("users", "users.id", "s.organiserId")
+    .select(["s.id", "title", "checkIn", "checkOut", "guests", "propertyIds", "endsAt"])
+    .select((eb) => [
+      "users.name as organiserName",
+      jsonArrayFrom(
+        eb
+          .selectFrom("votes as v")
+          .select(["v.id", "v.friend", "v.name", "v.propertyIds as places"])
+          .whereRef("v.shortlistId", "=", "s.id")
+          .orderBy("v.createdAt"),
+      ).as("votes"),
+    ])
+    .where("token", "=", arg("token"))
+    .where("endsAt", ">", arg("now")),
+);
+
+const selectPlaces = statement<{
+  propertyIds: string[];
+  checkIn: IsoDate;
+  endsAt: Date;
+  now: Date;
+}>()((db, arg) => {
+  // A day's margin on each side covers any slot's hours.
+  const nearby = takes({
+    propertyId: sql`properties.id`,
+    startsAt: sql`${arg("checkIn")}::date - 1`,
+    endsAt: sql`${arg("endsAt")}::timestamptz + interval '1 day'`,
+    now: arg("now"),
+  });
+  return db
+    .selectFrom("properties")
+    .select(termColumns)
+    .select(["type", "town", "state", "bedrooms", "ratingAvg", "ratingCount"])
+    .select(["coverPhotoId", "coverPlaceholder"])
+    .select([
+      sql<[string, string][] | null>`(
+        select json_agg(json_build_array(o.starts_at, o.ends_at)) from occupancy o where ${nearby}
+      )`.as("taken"),
+      sql<[IsoDate, Paise][] | null>`(
+        select json_agg(json_build_array(date, price)) from night_prices
+        where property_id = properties.id
+          and date >= ${arg("checkIn")} and date < ${arg("endsAt")}::timestamptz
+      )`.as("prices"),
+    ])
+    .where(sql<boolean>`id = any(${arg("propertyIds")})`)
+    .where("status", "in", shownStatuses)
+    .orderBy(sql`array_position(${arg("propertyIds")}::uuid[], id)`);
+});
