@@ -47,6 +47,7 @@ export const bookingsMigration = `
   create unique index on bookings (guest_id, idempotency_key) where idempotency_key is not null;
   create unique index on bookings (order_id) where order_id is not null;
   create index on bookings (guest_id, starts_at, id);
+  create index on bookings (contact_phone);
   create index on bookings (owner_id, status, starts_at, id) include (check_out, owner_payout)
     where payment_id is not null;
   create index on bookings (owner_id, expires_at, id) where status = 'requested';

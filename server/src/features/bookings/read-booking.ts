@@ -48,6 +48,7 @@ function moneyOf(row: Row) {
   );
   return {
     paymentId,
+    sold: row.paymentId !== null,
     refundAmount: sum(own.map((refund) => refund.amount)),
     refundStatus: worst ?? ("none" as const),
     payments: row.payments.map((paid) => ({ ...paid, capturedAt: new Date(paid.at) })),

@@ -1,0 +1,87 @@
+import { amount, id, line, reason } from "../fields";
+import { object, parsed } from "../schema";
+import type { Schema } from "../schema";
+import { route } from "./route";
+
+const withReason = object({ reason });
+export const withBankReference = object({ reason, bankReference: line(4, 60) });
+
+const matching = (pattern: RegExp) => parsed((typed) => pattern.exec(typed)?.[0], "Not an id.");
+
+/** Every action takes a reason, is logged, and is refused in a case of one's own. */
+function action<Body>(path: string, summary: string, body: Schema<Body>, subject = id) {
+  const params = object({ id: subject });
+  return route({
+    method: "POST",
+    path: `/v1/staff/${path}`,
+    summary,
+    access: "reviewer",
+    params,
+    body,
+  });
+}
+
+/** The actions that need nothing but a reason, by the name under which replies offer them. */
+export const staffActions = {
+  retryRefund: action("refunds/:id/retry", "Try a failed refund again now", withReason),
+  takeOverRefund: action(
+    "refunds/:id/takeover",
+    "Stop a failed refund's retries, to pay it by hand",
+    withReason,
+  ),
+  retryPayout: action("payouts/:id/retry", "Try a failed payout again now", withReason),
+  takeOverPayout: action(
+    "payouts/:id/takeover",
+    "Stop a failed payout's retries, to pay it by hand",
+    withReason,
+  ),
+  holdPayout: action("payouts/:id/hold", "Keep a payout from being sent", withReason),
+  releasePayout: action("payouts/:id/release", "Send a held payout", withReason),
+  refundPayment: action(
+    "payments/:id/refund",
+    "Refund a payment that matches no booking",
+    withReason,
+    matching(/^pay_\w{1,40}$/),
+  ),
+  retryJob: action("jobs/:id/retry", "Run a dead job again", withReason, matching(/^\d{1,15}$/)),
+  dismissJob: action("jobs/:id/dismissal", "Drop a dead job", withReason, matching(/^\d{1,15}$/)),
+  closeDifference: action(
+    "differences/:id/closure",
+    "Mark a difference with Razorpay as explained",
+    withReason,
+  ),
+  closeReport: action("reports/:id/closure", "Close a report", withReason),
+  suspendListing: action(
+    "properties/:id/suspension",
+    "Take a listing off sale. Its bookings stand",
+    withReason,
+  ),
+  liftSuspension: action("properties/:id/reinstatement", "Lift a listing's suspension", withReason),
+  hideReview: action("reviews/:id/removal", "Hide a review", withReason),
+  restoreReview: action("reviews/:id/restoration", "Show a hidden review again", withReason),
+};
+
+export const staffSettlements = {
+  settleRefund: action(
+    "refunds/:id/settlement",
+    "Record that a refund was paid by hand",
+    withBankReference,
+  ),
+  settlePayout: action(
+    "payouts/:id/settlement",
+    "Record that a payout was paid by hand",
+    withBankReference,
+  ),
+};
+
+export type StaffActionName = keyof typeof staffActions | keyof typeof staffSettlements;
+export const staffActionNames = Object.keys({
+  ...staffActions,
+  ...staffSettlements,
+}) as StaffActionName[];
+
+export const refundAsStaff = action(
+  "bookings/:id/refund",
+  "Cancel a live booking with a chosen refund, or refund more of one that has ended",
+  object({ reason, amount: amount(), expectedRefunded: amount() }),
+);

@@ -1,0 +1,165 @@
+import { id, instant, line, paise, reason } from "../fields";
+import { listingStatuses } from "../listing";
+import { payoutStatuses } from "../payouts";
+import {
+  boolean,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  skippable,
+  string,
+} from "../schema";
+import type { Infer } from "../schema";
+import { bookingFields, bookingSummaryFields } from "./bookings";
+import { statementPeriod } from "./earnings";
+import { photo } from "./media";
+import { byId, page, pageQuery, route } from "./route";
+import { staffActionNames } from "./staff-actions";
+
+/** What staff can do here and now. `id` goes in the action's path. */
+const actions = list(object({ name: oneOf(staffActionNames), id: string() }));
+export type OpenActions = Infer<typeof actions>;
+
+const attentionItem = object({
+  id,
+  kind: oneOf(["refund", "payout", "payment", "job", "difference", "report"]),
+  subjectId: string(),
+  title: string(),
+  /** Lines that say what happened. Some quote a user or Razorpay. */
+  details: list(string()),
+  amount: nullable(paise),
+  bookingId: nullable(id),
+  propertyId: nullable(id),
+  since: instant,
+  actions,
+});
+export type AttentionItem = Infer<typeof attentionItem>;
+
+const loggedAction = object({
+  id,
+  staffName: string(),
+  action: string(),
+  subjectId: string(),
+  reason: nullable(string()),
+  createdAt: instant,
+});
+export type LoggedAction = Infer<typeof loggedAction>;
+
+const person = object({ name: string(), email: nullable(string()), phone: nullable(string()) });
+
+const bookingCase = object({
+  ...bookingFields,
+  guest: person,
+  owner: person,
+  contactPhone: nullable(string()),
+  orderId: nullable(string()),
+  /** What is left to refund of the booking's own payment. */
+  refundable: paise,
+  payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
+  refunds: list(
+    object({
+      id,
+      amount: paise,
+      status: oneOf(["pending", "done", "failed"]),
+      gatewayId: nullable(string()),
+      bankReference: nullable(string()),
+      failure: nullable(string()),
+      actions,
+    }),
+  ),
+  payout: nullable(
+    object({
+      id,
+      amount: paise,
+      status: oneOf(payoutStatuses),
+      held: boolean,
+      gatewayId: nullable(string()),
+      bankReference: nullable(string()),
+      failure: nullable(string()),
+      actions,
+    }),
+  ),
+  review: nullable(object({ stars: integer(), text: string(), hidden: boolean, actions })),
+  ledger: list(
+    object({ name: string(), debit: string(), credit: string(), amount: paise, postedAt: instant }),
+  ),
+  log: list(loggedAction),
+});
+export type BookingCase = Infer<typeof bookingCase>;
+
+const foundBooking = object({ ...bookingSummaryFields, guestName: string() });
+export type FoundBooking = Infer<typeof foundBooking>;
+
+const foundListing = object({
+  id,
+  name: string(),
+  town: string(),
+  cover: nullable(photo),
+  status: oneOf(listingStatuses),
+  ownerName: string(),
+  suspensionReason: nullable(string()),
+  actions,
+});
+export type FoundListing = Infer<typeof foundListing>;
+
+const forStaff = { method: "GET", access: "reviewer" } as const;
+const lookUp = object({ q: skippable(line(1, 254)), ...pageQuery });
+
+export const listAttention = route({
+  ...forStaff,
+  path: "/v1/staff/attention",
+  summary: "What needs a person, oldest first",
+  query: object(pageQuery),
+  reply: page(attentionItem),
+});
+
+export const findBookings = route({
+  ...forStaff,
+  path: "/v1/staff/bookings",
+  summary: "Find bookings by reference, email, phone or any Razorpay id",
+  query: lookUp,
+  reply: page(foundBooking),
+});
+
+export const getBookingCase = route({
+  ...forStaff,
+  path: "/v1/staff/bookings/:id",
+  summary: "A booking with its people, timeline, money and ledger",
+  params: byId,
+  reply: bookingCase,
+});
+
+export const findListings = route({
+  ...forStaff,
+  path: "/v1/staff/properties",
+  summary: "Find listings by name or owner's email. Without either, the suspended ones",
+  query: lookUp,
+  reply: page(foundListing),
+});
+
+export const listStaffLog = route({
+  ...forStaff,
+  path: "/v1/staff/log",
+  summary: "What staff have done, newest first",
+  query: object(pageQuery),
+  reply: page(loggedAction),
+});
+
+export const getLedger = route({
+  ...forStaff,
+  path: "/v1/staff/ledger",
+  summary: "The ledger as a spreadsheet",
+  query: statementPeriod,
+  produces: "text/csv",
+});
+
+export const sendReport = route({
+  method: "POST",
+  path: "/v1/reports",
+  summary: "Report a listing, or one of its reviews, to staff",
+  access: "account",
+  body: object({ propertyId: id, reviewId: optional(id), reason }),
+});

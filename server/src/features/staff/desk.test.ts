@@ -1,0 +1,231 @@
+import { writeReview } from "@amrai/core/contract/reviews";
+import * as desk from "@amrai/core/contract/staff";
+import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
+import { sql } from "kysely";
+import { beforeEach, describe, expect, it } from "vitest";
+import {
+  advanceTo,
+  book,
+  cancel,
+  completeStay,
+  hold,
+  longWeekend,
+  nightsFrom,
+  reread,
+  sendPayouts,
+} from "../../../../test/support/bookings";
+import { useMarketplace } from "../../../../test/support/marketplace";
+import { signUpReviewer } from "../../../../test/support/people";
+import { useScene } from "../../../../test/support/scene";
+import { grantRole } from "../accounts/roles";
+
+const market = useMarketplace({ frozen: true });
+const scene = useScene(market);
+let staff;
+beforeEach(async () => void (staff = await signUpReviewer(market)));
+
+const day = 24 * 60;
+const reason = "Asked by phone";
+const routes = { ...staffActions, ...staffSettlements, refundAsStaff };
+const act = ({ name, id }, more = {}, who = staff) =>
+  who.call(routes[name], { params: { id }, body: { reason, ...more } });
+const attention = async (kind) =>
+  (await staff.call(desk.listAttention)).items.filter((item) => item.kind === kind);
+const caseOf = ({ id }) => staff.call(desk.getBookingCase, { params: { id } });
+const bookWeekend = (daysAhead?) =>
+  book(market, scene.guest, scene.property, longWeekend(market, daysAhead));
+
+it("finds a booking by anything that a caller might read out", async () => {
+  const booking = await book(market, scene.guest, scene.property, {
+    ...longWeekend(market),
+    contactPhone: "9000011111",
+  });
+  await cancel(scene.guest, booking);
+  await market.settle();
+  const [refund] = market.razorpay.order(booking.orderId!).refunds;
+  const spoken = `#${booking.reference.toLowerCase().replace(/.../g, "$& ")}`;
+
+  for (const q of [
+    spoken,
+    scene.guest.email.toUpperCase(),
+    scene.owner.email,
+    "090000 11111",
+    booking.id,
+    booking.orderId,
+    booking.paymentId,
+    refund.id,
+  ]) {
+    expect((await staff.call(desk.findBookings, { query: { q } })).items, q!).toMatchObject([
+      { id: booking.id },
+    ]);
+  }
+  expect((await caseOf(booking)).ledger.map(({ name }) => name)).toEqual([
+    "Payment received",
+    "Refund owed",
+  ]);
+});
+
+it("cancels a stay that has begun, with a chosen refund, and logs who did and why", async () => {
+  const booking = await bookWeekend(1);
+  await advanceTo(market, booking.startsAt);
+  const refund = (amount) =>
+    act({ name: "refundAsStaff", id: booking.id }, { amount, expectedRefunded: 0 });
+  await expect(refund(34_650_01)).rejects.toMatchObject({
+    fields: { amount: expect.stringContaining("At most") },
+  });
+  await refund(16_500_00);
+
+  expect(await caseOf(booking)).toMatchObject({
+    status: "cancelled_by_staff",
+    refundAmount: 16_500_00,
+    refundable: 18_150_00,
+    ownerPayout: 14_850_00,
+    log: [{ staffName: staff.name, action: "Cancelled and refunded ₹16,500.00", reason }],
+  });
+  expect(await staff.call(desk.getLedger)).toContain("Held for stays,Owed to guests,16500.00");
+});
+
+it("lets nobody act on a case of their own", async () => {
+  const booking = await bookWeekend(1);
+  await completeStay(market, booking);
+  const review = await scene.guest.call(writeReview, {
+    params: { id: booking.id },
+    body: { stars: 1, text: "The pool was empty all weekend." },
+  });
+  const { payout } = await caseOf(booking);
+  const logged = await staff.call(desk.listStaffLog);
+
+  for (const party of [scene.guest, scene.owner]) {
+    await grantRole(market.db, party.id, "reviewer");
+    const refused = (action, more?) =>
+      expect(act(action, more, party)).rejects.toMatchObject({ status: 403 });
+    await refused({ name: "refundAsStaff", id: booking.id }, { amount: 100, expectedRefunded: 0 });
+    await refused({ name: "holdPayout", id: payout.id });
+    await refused({ name: "hideReview", id: review.id });
+  }
+  await expect(
+    act({ name: "suspendListing", id: scene.property.id }, {}, scene.owner),
+  ).rejects.toMatchObject({ status: 403 });
+  expect(await staff.call(desk.listStaffLog)).toEqual(logged);
+  expect(await caseOf(booking)).toMatchObject({
+    refundAmount: 0,
+    payout: { held: false },
+    review: { hidden: false },
+  });
+});
+
+describe("needs attention", () => {
+  it("lists a failing payout until it is settled by hand", async () => {
+    await sendPayouts(market);
+    const booking = await bookWeekend(1);
+    await completeStay(market, booking);
+    market.razorpay.faults.payouts = "fail";
+    await sendPayouts(market);
+
+    const [failing] = await attention("payout");
+    expect(failing).toMatchObject({ bookingId: booking.id, amount: 29_700_00 });
+    await act(failing.actions.find(({ name }) => name === "takeOverPayout"));
+    await act((await attention("payout"))[0].actions[0], { bankReference: "UTR42" });
+    expect(await attention("payout")).toEqual([]);
+  });
+
+  it("lists a payment that matches nothing until it is refunded", async () => {
+    const order = await market.deps.payments.createOrder({ amount: 777_00, receipt: "elsewhere" });
+    await market.razorpay.pay(order.id);
+    await market.settle();
+
+    const [stray] = await attention("payment");
+    await act(stray.actions[0]);
+    await expect(act(stray.actions[0])).rejects.toMatchObject({ status: 409 });
+    await market.settle();
+    expect(market.razorpay.order(order.id).refunds).toMatchObject([{ amount: 777_00 }]);
+    expect(await attention("payment")).toEqual([]);
+  });
+
+  it("lists dead jobs, a page at a time, to retry or drop", async () => {
+    market.mail.down = true;
+    await bookWeekend();
+    market.mail.down = false;
+    await sql`select from graphile_worker.permanently_fail_jobs(array(select id from graphile_worker.jobs), 'Mail is down')`.execute(
+      market.db,
+    );
+
+    const first = await staff.call(desk.listAttention, { query: { limit: 1 } });
+    const rest = await staff.call(desk.listAttention, { query: { cursor: first.nextCursor } });
+    expect([...first.items, ...rest.items]).toEqual(await attention("job"));
+    const sent = market.mail.sent().length;
+    await act(first.items[0].actions[0]);
+    await act(rest.items[0].actions[1]);
+    await market.settle();
+    expect(market.mail.sent()).toHaveLength(sent + 1);
+    expect(await attention("job")).toEqual([]);
+  });
+
+  it("lists reports, from which a review is hidden and a listing suspended", async () => {
+    const [stayed, ahead] = [await bookWeekend(1), await bookWeekend(30)];
+    await completeStay(market, stayed);
+    const review = await scene.guest.call(writeReview, {
+      params: { id: stayed.id },
+      body: { stars: 1, text: "Call me for cheaper farms nearby." },
+    });
+    const propertyId = scene.property.id;
+    await scene.owner.call(desk.sendReport, {
+      body: { propertyId, reviewId: review.id, reason: "An advert" },
+    });
+    await market.advance(1);
+    for (const why of ["Old photos", "Another farm's photos"])
+      await scene.guest.call(desk.sendReport, { body: { propertyId, reason: why } });
+
+    const reports = await attention("report");
+    expect(reports.map(({ details }) => details[0])).toEqual([
+      "The report: An advert",
+      "The report: Another farm's photos",
+    ]);
+    for (const action of reports.flatMap(({ actions }) => actions)) await act(action);
+    expect(await attention("report")).toEqual([]);
+    expect((await caseOf(stayed)).review.hidden).toBe(true);
+    await expect(hold(scene.guest, scene.property, nightsFrom(market, 2))).rejects.toMatchObject({
+      status: 404,
+    });
+    expect((await reread(scene.guest, ahead)).status).toBe("confirmed");
+
+    const [suspended] = (await staff.call(desk.findListings)).items;
+    await act(suspended.actions[0]);
+    expect((await hold(scene.guest, scene.property, nightsFrom(market, 2))).status).toBe(
+      "pending_payment",
+    );
+  });
+});
+
+it("reconciles with Razorpay each day, and finds nothing until the books differ", async () => {
+  await market.advance(day);
+  expect(await attention("difference")).toEqual([]);
+
+  const { payments } = market.deps;
+  const { books } = market.razorpay;
+  const [altered, refunded] = [await bookWeekend(30), await bookWeekend(40)];
+  books.save({ ...books.payments.get(altered.paymentId!)!, amount: 100 });
+  await payments.createRefund({
+    paymentId: refunded.paymentId!,
+    amount: 500_00,
+    receipt: "by-hand",
+    idempotencyKey: "in-the-dashboard",
+  });
+  await market.razorpay.pay((await payments.createOrder({ amount: 900_00, receipt: "link" })).id, {
+    webhook: false,
+  });
+
+  market.razorpay.faults.down = true;
+  await market.advance(2 * day);
+  market.razorpay.faults.down = false;
+  await market.advance(30);
+  const found = await attention("difference");
+  expect(found.map(({ title, amount }) => [title, amount]).sort()).toEqual([
+    ["A payment was found only by reconciliation", 900_00],
+    ["A payment's amount differs at Razorpay", 100],
+    ["Razorpay made a refund that we did not ask for", 500_00],
+  ]);
+  for (const { actions } of found) await act(actions[0]);
+  await market.advance(day);
+  expect(await attention("difference")).toEqual([]);
+});

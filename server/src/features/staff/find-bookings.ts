@@ -1,0 +1,64 @@
+import * as fields from "@amrai/core/fields";
+import { phone } from "@amrai/core/phone";
+import { validate } from "@amrai/core/schema";
+import type { Schema } from "@amrai/core/schema";
+import { sql } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { pageStart, toPage } from "../../platform/paging";
+import type { PageQuery } from "../../platform/paging";
+import { summaryColumns } from "../bookings/list-trips";
+import { coverOf } from "../listings/cover";
+
+export async function lookUpBookings(
+  { db }: Deps,
+  { q = "", ...page }: PageQuery & { q?: string },
+) {
+  const start = pageStart(page, "desc");
+  const rows = await db
+    .selectFrom("bookings")
+    .innerJoin("properties", "properties.id", "bookings.propertyId")
+    .innerJoin("users", "users.id", "bookings.guestId")
+    .select([...summaryColumns, "users.name as guestName"])
+    .where("bookings.id", "in", sql<string>`(${bookingsKnownAs(q)})`)
+    .where(sql<boolean>`(starts_at, bookings.id) < (${start.at}, ${start.id})`)
+    .orderBy("startsAt", "desc")
+    .orderBy("bookings.id", "desc")
+    .limit(start.rows)
+    .execute();
+  return toPage(
+    rows,
+    start,
+    (row) => row.startsAt,
+    (row) => ({ ...row, cover: coverOf(row) }),
+  );
+}
+
+/** What was typed shows by its shape which index to look in. */
+function bookingsKnownAs(typed: string) {
+  if (typed.startsWith("order_")) return sql`select id from bookings where order_id = ${typed}`;
+  if (typed.startsWith("pay_")) return sql`select booking_id from payments where id = ${typed}`;
+  if (typed.startsWith("pout_"))
+    return sql`select booking_id from payouts where gateway_id = ${typed}`;
+  if (typed.startsWith("rfnd_")) {
+    return sql`select booking_id from payments join refunds on refunds.payment_id = payments.id where gateway_id = ${typed}`;
+  }
+
+  const [id, email, number] = [fields.id, fields.email, phone].map((field) => readAs(field, typed));
+  if (id) return sql`select ${id}::uuid`;
+  if (email) return bookingsOf(sql`select id from users where email = ${email}`);
+  if (number) {
+    return sql`select id from bookings where contact_phone = ${number}
+      union ${bookingsOf(sql`select id from users where phone = ${number}`)}`;
+  }
+  return sql`select id from bookings where reference = ${typed.replace(/[\s#-]/g, "").toUpperCase()}`;
+}
+
+function bookingsOf(people: unknown) {
+  return sql`select id from bookings where guest_id in (${people})
+    union select id from bookings where owner_id in (${people}) and payment_id is not null`;
+}
+
+function readAs(field: Schema<string>, typed: string) {
+  const result = validate(field, typed);
+  return result.fields ? undefined : result.value;
+}

@@ -1,0 +1,41 @@
+import { sql } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { pageStart, toPage } from "../../platform/paging";
+import type { PageQuery } from "../../platform/paging";
+import { coverOf } from "../listings/cover";
+import { listingActions } from "./open-actions";
+
+export async function lookUpListings({ db }: Deps, { q, ...page }: PageQuery & { q?: string }) {
+  const start = pageStart(page, "desc");
+  const rows = await db
+    .selectFrom("properties")
+    .innerJoin("users", "users.id", "properties.ownerId")
+    .select([
+      "properties.id",
+      "properties.name",
+      "properties.createdAt",
+      "town",
+      "status",
+      "suspensionReason",
+    ])
+    .select(["coverPhotoId", "coverPlaceholder", "users.name as ownerName"])
+    .where(listingsKnownAs(q))
+    .where("deletedAt", "is", null)
+    .where(sql<boolean>`(properties.created_at, properties.id) < (${start.at}, ${start.id})`)
+    .orderBy("properties.createdAt", "desc")
+    .orderBy("properties.id", "desc")
+    .limit(start.rows)
+    .execute();
+  return toPage(
+    rows,
+    start,
+    (row) => row.createdAt,
+    (row) => ({ ...row, cover: coverOf(row), actions: listingActions(row) }),
+  );
+}
+
+function listingsKnownAs(typed?: string) {
+  if (!typed) return sql<boolean>`status = 'suspended'`;
+  if (typed.includes("@")) return sql<boolean>`email = lower(${typed})`;
+  return sql<boolean>`status <> 'draft' and strpos(lower(properties.name), lower(${typed})) > 0`;
+}

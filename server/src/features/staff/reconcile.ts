@@ -1,0 +1,56 @@
+import { addDays, after, dateInIndia, hourMs, instantAt, minuteMs } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import type { Deps } from "../../platform/deps";
+import { GatewayUnavailable } from "../../ports/gateway";
+import { compareBooks } from "./compare-books";
+
+/** By then the webhooks for the day's last payments have come. */
+const runsAtHour = 2;
+/** Razorpay lists a payment by when it began, and it can be captured three days later. */
+const overlapDays = 4;
+const retryMinutes = 30;
+
+/** Once a day, compares the ledger with Razorpay's books since the last run that finished. */
+export async function reconcile(deps: Deps) {
+  const { db, clock, log } = deps;
+  const day = dateInIndia(after(clock.now(), -runsAtHour * hourMs));
+  if (!(await claim(deps, day))) return;
+
+  const last = await db
+    .selectFrom("reconciliations")
+    .select("day")
+    .where("done", "=", true)
+    .orderBy("day", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  const from = instantAt(addDays(last?.day ?? day, -overlapDays), "00:00");
+  try {
+    for await (const difference of compareBooks(deps, { from, to: instantAt(day, "00:00") })) {
+      await db
+        .insertInto("differences")
+        .values({ ...difference, foundAt: clock.now() })
+        .onConflict((clash) => clash.doNothing())
+        .execute();
+    }
+    await db.updateTable("reconciliations").set({ done: true }).where("day", "=", day).execute();
+  } catch (err) {
+    if (!(err instanceof GatewayUnavailable)) throw err;
+    log.warn({ err }, "Reconciliation waits for Razorpay");
+  }
+}
+
+function claim({ db, clock }: Deps, day: IsoDate) {
+  const startedAt = clock.now();
+  return db
+    .insertInto("reconciliations")
+    .values({ day, startedAt })
+    .onConflict((clash) =>
+      clash
+        .column("day")
+        .doUpdateSet({ startedAt })
+        .where("reconciliations.done", "=", false)
+        .where("reconciliations.startedAt", "<=", after(startedAt, -retryMinutes * minuteMs)),
+    )
+    .returning("day")
+    .executeTakeFirst();
+}

@@ -1,0 +1,107 @@
+import type { RequestOf } from "@amrai/core/contract/route";
+import type { sendReport } from "@amrai/core/contract/staff";
+import { sql } from "kysely";
+import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { notFound } from "../../platform/errors";
+import { spend } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { logStaffAction } from "../audit/log-staff-action";
+import type { StaffRequest } from "../audit/log-staff-action";
+import type { Source } from "./attention";
+import { listingActions, offer, reviewActions } from "./open-actions";
+
+const reporting: RateLimit = {
+  name: "reports",
+  most: 20,
+  minutes: 24 * 60,
+  message: "You have sent many reports today. Please write to support instead.",
+};
+
+/** Reporting the same thing again, while the first report is open, rewrites its reason. */
+export async function fileReport(
+  deps: Deps,
+  reporterId: string,
+  report: RequestOf<typeof sendReport>["body"],
+) {
+  const { db, clock } = deps;
+  const { propertyId, reviewId = null, reason } = report;
+  const subject = await db
+    .selectFrom("properties")
+    .leftJoin("reviews", (join) =>
+      join.onRef("propertyId", "=", "properties.id").on("reviews.id", "=", reviewId),
+    )
+    .select("reviews.id as reviewId")
+    .where("properties.id", "=", propertyId)
+    .where("status", "<>", "draft")
+    .executeTakeFirst();
+  if (subject?.reviewId !== reviewId) throw notFound(subject ? "review" : "property");
+
+  await spend(deps, reporting, reporterId);
+  await db
+    .insertInto("reports")
+    .values({ ...report, reporterId, createdAt: clock.now() })
+    .onConflict((clash) =>
+      clash
+        .expression(sql`reporter_id, coalesce(review_id, property_id)`)
+        .where("closedAt", "is", null)
+        .doUpdateSet({ reason }),
+    )
+    .execute();
+}
+
+export const openReports: Source = async (db, window) => {
+  const rows = await selectOpen(db)
+    .select([
+      "reports.id",
+      "reports.propertyId",
+      "reason",
+      "name",
+      "status",
+      "reviewId",
+      "text",
+      "hidden",
+    ])
+    .$call(window("reports.createdAt", "reports.id"))
+    .execute();
+  return rows.map(({ reviewId, hidden, ...report }) => ({
+    ...report,
+    kind: "report",
+    title: `${reviewId ? "A review of " : ""}${report.name} was reported`,
+    details: [
+      `The report: ${report.reason}`,
+      ...(report.text ? [`The review: ${report.text}`] : []),
+    ],
+    actions: [
+      ...(reviewId
+        ? reviewActions({ id: reviewId, hidden: hidden === true })
+        : listingActions({ id: report.propertyId, status: report.status })),
+      ...offer(report.id, "closeReport"),
+    ],
+  }));
+};
+
+export function closeReport({ db, clock }: Deps, { id, ...who }: StaffRequest) {
+  return db.transaction().execute(async (tx) => {
+    const people = await selectOpen(tx)
+      .select(["reporterId", "ownerId", "guestId"])
+      .where("reports.id", "=", id)
+      .executeTakeFirst();
+    if (!people) throw notFound("report");
+    const now = clock.now();
+    const concerns = Object.values(people).filter((person) => person !== null);
+    await logStaffAction(tx, { ...who, action: "Closed a report", subjectId: id, concerns }, now);
+    await tx.updateTable("reports").set({ closedAt: now }).where("id", "=", id).execute();
+  });
+}
+
+export function selectReports(db: Db) {
+  return db
+    .selectFrom("reports")
+    .innerJoin("properties", "properties.id", "reports.propertyId")
+    .leftJoin("reviews", "reviews.id", "reports.reviewId");
+}
+
+function selectOpen(db: Db) {
+  return selectReports(db).where("closedAt", "is", null);
+}

@@ -1,0 +1,29 @@
+import { sql } from "kysely";
+import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { pageStart, toPage } from "../../platform/paging";
+import type { PageQuery } from "../../platform/paging";
+
+export async function staffLog({ db }: Deps, page: PageQuery) {
+  const start = pageStart(page, "desc");
+  const rows = await selectLog(db)
+    .where(sql<boolean>`(log.created_at, log.id) < (${start.at}, ${start.id})`)
+    .limit(start.rows)
+    .execute();
+  return toPage(
+    rows,
+    start,
+    (row) => row.createdAt,
+    (row) => row,
+  );
+}
+
+export function selectLog(db: Db) {
+  return db
+    .selectFrom("staffActions as log")
+    .leftJoin("users", "users.id", "log.staffId")
+    .select(["log.id", "action", "subjectId", "reason", "log.createdAt"])
+    .select(({ fn }) => fn.coalesce("users.name", sql.lit("A server command")).as("staffName"))
+    .orderBy("log.createdAt", "desc")
+    .orderBy("log.id", "desc");
+}

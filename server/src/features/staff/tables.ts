@@ -1,0 +1,21 @@
+import type { IsoDate } from "@amrai/core/dates";
+import type { Generated } from "kysely";
+import type { Difference } from "./compare-books";
+
+declare module "../../platform/database" {
+  interface Tables {
+    reports: {
+      id: Generated<string>;
+      reporterId: string;
+      propertyId: string;
+      /** Null when the listing itself is reported. */
+      reviewId: string | null;
+      reason: string;
+      createdAt: Date;
+      closedAt: Date | null;
+    };
+    /** A day's run compares everything up to the start of that day. */
+    reconciliations: { day: IsoDate; startedAt: Date; done: Generated<boolean> };
+    differences: Difference & { id: Generated<string>; foundAt: Date; closedAt: Date | null };
+  }
+}
