@@ -1,0 +1,66 @@
+import { gzipSync } from "node:zlib";
+import { afterAll, beforeEach, expect, it } from "vitest";
+import { serveOnLoopback } from "../../../test/support/loopback";
+import { FeedFailure } from "../ports/feeds";
+import { createFeedFetcher } from "./feed-fetcher";
+
+const calendar = "BEGIN:VCALENDAR\r\nX-WR-CALNAME:आम बाग़\r\nEND:VCALENDAR\r\n";
+const gzipped = { "content-encoding": "gzip" };
+
+const site = await serveOnLoopback(({ url = "" }, response) => {
+  const [path, to] = url.split("?to=");
+  if (to) return response.writeHead(302, { location: to }).end();
+  if (path === "/loop") return response.writeHead(302, { location: "/loop" }).end();
+  if (path === "/feed") return response.writeHead(200, gzipped).end(gzipSync(calendar));
+  if (path === "/huge") return response.writeHead(200, gzipped).end(gzipSync(Buffer.alloc(6e6)));
+  if (path === "/stalled") return void response.write("BEGIN:VCALENDAR");
+  if (path === "/cut") {
+    response.writeHead(200, { "content-length": 999 });
+    return void response.write(calendar, () => response.destroy());
+  }
+  return response.writeHead(Number(path!.slice(1))).end();
+});
+afterAll(site.close);
+beforeEach(() => void site.requests.splice(0));
+
+const reachingOurSite = { protocols: ["http:"], privateRanges: ["127.0.0.1"] };
+const feeds = createFeedFetcher(reachingOurSite);
+
+it("follows a redirect and reads a compressed calendar", async () => {
+  expect(await feeds.fetch(` ${site.url}/?to=/feed `)).toBe(calendar);
+});
+
+it.each([
+  ["/404", "no calendar at this link"],
+  ["/403", "refused this link"],
+  ["/502", "error 502"],
+  ["/loop", "redirects too many times"],
+  ["/huge", "larger than 5 MB"],
+  ["/cut", "couldn't download"],
+  [`/?to=https://127.0.0.1:${site.port}/feed`, "doesn't lead to"],
+])("names the cause when a site fails (%#)", async (path, cause) => {
+  const failure = await feeds.fetch(site.url + path).catch((error) => error);
+  expect(failure).toBeInstanceOf(FeedFailure);
+  expect(failure.message).toContain(cause);
+});
+
+it("gives up on a site that stalls", async () => {
+  const impatient = createFeedFetcher({ ...reachingOurSite, timeoutSeconds: 0.05 });
+  await expect(impatient.fetch(`${site.url}/stalled`)).rejects.toThrow("took too long");
+});
+
+it.each([
+  ["https://127.0.0.1", "isn't on the public internet"],
+  ["webcal://localhost", "isn't on the public internet"],
+  ["http://127.0.0.1", "https or webcal"],
+  ["127.0.0.1", "https or webcal"],
+])("by default refuses %s", async (origin, cause) => {
+  await expect(createFeedFetcher().fetch(`${origin}:${site.port}/feed`)).rejects.toThrow(cause);
+  expect(site.requests).toHaveLength(0);
+});
+
+it("judges the address again after a redirect", async () => {
+  const notAllowed = `http://[::ffff:7f00:1]:${site.port}/feed`;
+  await expect(feeds.fetch(`${site.url}/?to=${notAllowed}`)).rejects.toThrow("public internet");
+  expect(site.requests).toHaveLength(1);
+});

@@ -1,0 +1,229 @@
+import { randomUUID } from "node:crypto";
+import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import { startRazorpayStandIn } from "../../../../dev/stand-ins/razorpay/start-razorpay";
+import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
+import { createRazorpayPayments } from "./payments";
+import { createRazorpayPayouts } from "./payouts";
+
+const start = new Date("2027-02-01T06:30:00Z");
+const day = 24 * 60;
+let now: Date;
+let razorpay: Awaited<ReturnType<typeof startRazorpayStandIn>>;
+let payments: ReturnType<typeof createRazorpayPayments>;
+let payouts: ReturnType<typeof createRazorpayPayouts>;
+
+beforeEach(async () => {
+  now = start;
+  razorpay = await startRazorpayStandIn({ now: () => now }, {});
+  payments = createRazorpayPayments(razorpay.access);
+  payouts = createRazorpayPayouts(razorpay.access);
+});
+afterEach(() => razorpay.close());
+
+async function advance(minutes: number) {
+  now = new Date(now.getTime() + minutes * 60_000);
+  await razorpay.catchUp();
+}
+
+async function pay(attempt = {}) {
+  const order = await payments.createOrder({ amount: 34_650_00, receipt: randomUUID() });
+  return razorpay.pay(order.id, attempt);
+}
+
+const refundOf = ({ paymentId }: { paymentId: string }, amount = 16_500_00) => ({
+  paymentId,
+  amount,
+  receipt: randomUUID(),
+  idempotencyKey: randomUUID(),
+});
+
+const payoutOf = (amount = 29_700_00) => ({
+  amount,
+  reference: randomUUID(),
+  idempotencyKey: randomUUID(),
+  account: { holder: "Meera Reddy", number: "50100234567890", ifsc: "HDFC0001234" },
+});
+
+describe("payments", () => {
+  it.each(["captured", "authorized", "failed", "under_way"])(
+    "reads one that is %s",
+    async (outcome) => {
+      const { orderId, paymentId } = await pay({ outcome, method: "card" });
+      expect(await payments.orderPayments(orderId)).toEqual([
+        {
+          id: paymentId,
+          orderId,
+          amount: 34_650_00,
+          currency: "INR",
+          status: outcome,
+          amountRefunded: 0,
+          method: "card",
+          createdAt: start,
+        },
+      ]);
+    },
+  );
+
+  it("accepts a signature only for its own order and payment", async () => {
+    const [proof, other] = [await pay(), await pay()];
+    expect(payments.verifyCheckoutSignature(proof)).toBe(true);
+    expect(payments.verifyCheckoutSignature({ ...proof, orderId: other.orderId })).toBe(false);
+    expect(payments.verifyCheckoutSignature({ ...proof, signature: "₹".repeat(64) })).toBe(false);
+  });
+
+  it("captures once, however many ask", async () => {
+    const { paymentId } = await pay({ outcome: "authorized" });
+    await expect(payments.capturePayment(paymentId, 100)).rejects.toThrow(GatewayRefusal);
+    const captures = [1, 2].map(() => payments.capturePayment(paymentId, 34_650_00));
+    expect(await Promise.all(captures)).toMatchObject([
+      { status: "captured" },
+      { status: "captured" },
+    ]);
+  });
+
+  it("tells a refunded capture from money that went back uncaptured", async () => {
+    const [refunded, lapsed] = [await pay(), await pay({ outcome: "authorized" })];
+    await payments.createRefund(refundOf(refunded, 34_650_00));
+    await advance(3 * day);
+    expect((await payments.fetchPayment(refunded.paymentId)).status).toBe("captured");
+    expect((await payments.fetchPayment(lapsed.paymentId)).status).toBe("failed");
+  });
+
+  it("pages through a period", async () => {
+    const { orderId } = await pay();
+    await advance(1);
+    for (let tries = 0; tries < 205; tries++) await razorpay.pay(orderId, { outcome: "failed" });
+    const ids = new Set();
+    for await (const { id } of payments.paymentsBetween({ from: now, to: now })) ids.add(id);
+    expect(ids.size).toBe(205);
+  });
+
+  it("calls an outage or a wrong key unknown, never a refusal", async () => {
+    const request = refundOf(await pay());
+    const wrongKey = createRazorpayPayments({ ...razorpay.access, keySecret: "old" });
+    await expect(wrongKey.createRefund(request)).rejects.toThrow(GatewayUnavailable);
+    razorpay.faults.down = true;
+    await expect(payments.createRefund(request)).rejects.toThrow(GatewayUnavailable);
+  });
+});
+
+describe("refunds", () => {
+  it("makes one when the reply is lost, even once the key has been forgotten", async () => {
+    const request = refundOf(await pay());
+    razorpay.faults.loseReplies.add("refund");
+    await expect(payments.createRefund(request)).rejects.toThrow(GatewayUnavailable);
+    const { id } = await payments.createRefund(request);
+    await advance(8 * day);
+    expect(await payments.createRefund(request)).toMatchObject({ id, receipt: request.receipt });
+    expect(razorpay.books.refunds.size).toBe(1);
+  });
+
+  it("follows one to the bank's reference", async () => {
+    const { paymentId } = await payments.createRefund(refundOf(await pay({ method: "card" })));
+    const stateAfter = (minutes: number) =>
+      advance(minutes).then(() => payments.paymentRefunds(paymentId));
+    expect(await stateAfter(1)).toMatchObject([{ status: "pending", bankReference: null }]);
+    expect(await stateAfter(1)).toMatchObject([{ status: "processed", bankReference: null }]);
+    expect((await stateAfter(day))[0]!.bankReference).toMatch(/^\d{12}$/);
+  });
+
+  it("is refused more than was paid, and after six months", async () => {
+    const paid = await pay();
+    await expect(payments.createRefund(refundOf(paid, 34_650_01))).rejects.toThrow(GatewayRefusal);
+    await advance(200 * day);
+    await expect(payments.createRefund(refundOf(paid))).rejects.toThrow(GatewayRefusal);
+  });
+});
+
+describe("payouts", () => {
+  it("makes one when the reply is lost, and follows it through a reversal", async () => {
+    const request = payoutOf();
+    razorpay.faults.loseReplies.add("payout");
+    await expect(payouts.createPayout(request)).rejects.toThrow(GatewayUnavailable);
+    const { id } = await payouts.createPayout(request);
+    await payouts.createPayout(payoutOf());
+    expect(await payouts.findPayouts(request.reference)).toMatchObject([
+      { id, status: "processing" },
+    ]);
+
+    await advance(2);
+    expect(await payouts.fetchPayout(id)).toMatchObject({ status: "paid", failureReason: null });
+    await razorpay.reversePayout(id);
+    expect(await payouts.fetchPayout(id)).toMatchObject({
+      status: "reversed",
+      failureReason: "beneficiary_bank_rejected",
+    });
+  });
+
+  it.each([
+    [5_00_000_00, "IMPS"],
+    [5_00_000_01, "RTGS"],
+  ])("sends %i paise by %s", async (amount, mode) => {
+    const { id } = await payouts.createPayout(payoutOf(amount));
+    expect(razorpay.books.payouts.get(id)?.mode).toBe(mode);
+  });
+});
+
+describe("webhooks", () => {
+  const signed = (webhook: any) =>
+    [Buffer.from(webhook.body), razorpay.webhooks.headersFor(webhook)] as const;
+
+  it("translates each event, and keeps nothing about the payer", async () => {
+    await payments.createRefund(refundOf(await pay()));
+    await payouts.createPayout(payoutOf());
+    await advance(2);
+    const { waiting } = razorpay.webhooks;
+    const events = waiting.map((webhook) =>
+      (webhook.event.startsWith("payout") ? payouts : payments).readWebhook(...signed(webhook)),
+    );
+    expect(events).toMatchObject([
+      { id: waiting[0]!.id, kind: "payment", payment: { status: "authorized" } },
+      { kind: "payment", payment: { status: "captured" } },
+      { kind: "payment", payment: { status: "captured" } },
+      { kind: "payout", payout: { status: "processing" } },
+      { kind: "refund", refund: { status: "processed", amount: 16_500_00 } },
+      { kind: "payout", payout: { status: "paid" } },
+    ]);
+    expect(JSON.stringify(waiting)).toContain("payer@");
+    expect(JSON.stringify(events)).not.toMatch(/payer@|\+91|HDFC/);
+  });
+
+  it("accepts the previous secret, and no other secret or changed byte", async () => {
+    await pay();
+    const [body, headers] = signed(razorpay.webhooks.waiting[0]);
+    const knowing = (...webhookSecrets: string[]) =>
+      createRazorpayPayments({ ...razorpay.access, webhookSecrets });
+    expect(knowing("new", razorpay.webhooks.secret).readWebhook(body, headers)).not.toBeNull();
+    expect(knowing("new").readWebhook(body, headers)).toBeNull();
+    expect(payments.readWebhook(Buffer.from(`${body} `), headers)).toBeNull();
+    expect(payments.readWebhook(body, {})).toBeNull();
+  });
+
+  it.each([[[]], [null], [undefined]])(
+    "reads a refund whose acquirer data is %j",
+    (acquirer_data) => {
+      const entity = {
+        id: "rfnd_1",
+        payment_id: "pay_1",
+        amount: 100,
+        status: "failed",
+        created_at: 1,
+        acquirer_data,
+      };
+      const body = JSON.stringify({ payload: { refund: { entity } } });
+      expect(payments.readWebhook(...signed({ id: "evt_1", body }))).toMatchObject({
+        refund: { receipt: null, bankReference: null },
+      });
+    },
+  );
+
+  it.each(['{"payload":{"settlement":{"entity":{}}}}', "{"])(
+    "acknowledges the signed body %s",
+    (body) => {
+      expect(payments.readWebhook(...signed({ id: "evt_1", body }))).toEqual({
+        id: "evt_1",
+        kind: "other",
+      });
+    },
+  );
+});

@@ -1,0 +1,84 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+import type { IncomingMessage, ServerResponse } from "node:http";
+import type { AddressInfo } from "node:net";
+import { buffer } from "node:stream/consumers";
+import { gunzipSync } from "node:zlib";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+type Received = IncomingMessage & { body: Buffer };
+
+/** An HTTP server of the test's own. Whatever `answer` returns is sent as JSON. */
+export async function serveOnLoopback(
+  answer: (request: Received, response: ServerResponse) => unknown,
+) {
+  const requests: Received[] = [];
+  const server = createServer(async (request, response) => {
+    const sent = await buffer(request);
+    const body = request.headers["content-encoding"] === "gzip" ? gunzipSync(sent) : sent;
+    requests.push(Object.assign(request, { body }));
+    const reply = answer(requests.at(-1)!, response);
+    if (reply && reply !== response) response.end(JSON.stringify(reply));
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  const { port } = server.address() as AddressInfo;
+  const close = () => server.close().closeAllConnections();
+  return { url: `http://127.0.0.1:${port}`, port, requests, close };
+}
+
+/** Takes mail for anyone but `nobody@…`, from the user `amrai`, without TLS. */
+export async function startSmtpServer() {
+  const inbox: { recipients: string[]; from?: string; subject?: string; text: string }[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onAuth: ({ username, password }, _session, done) =>
+      password === "p@ss word" ? done(null, { user: username }) : done(new Error("Wrong password")),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith("nobody@") ? new Error(`No mailbox for ${address}`) : null),
+    async onData(stream, { envelope }, done) {
+      const recipients = envelope.rcptTo.map(({ address }) => address);
+      const { from, subject, text = "" } = await simpleParser(stream);
+      inbox.unshift({ recipients, from: from?.text, subject, text });
+      done();
+    },
+  });
+  await once(smtp.listen(0, "127.0.0.1"), "listening");
+  const { port } = smtp.server.address() as AddressInfo;
+  return { url: `smtp://amrai:p%40ss%20word@127.0.0.1:${port}`, inbox, close: () => smtp.close() };
+}
+
+/** One bucket, `amrai`, in memory. It checks no signature: a real S3 server does that in CI. */
+export function startBucket() {
+  const objects = new Map<string, Buffer>();
+  return serveOnLoopback(({ method, url = "", body }, response) => {
+    const missing = (code: string) =>
+      response.writeHead(404).end(`<Error><Code>${code}</Code></Error>`);
+    if (!url.startsWith("/amrai/")) return missing("NoSuchBucket");
+    if (method === "GET")
+      return objects.has(url) ? response.end(objects.get(url)) : missing("NoSuchKey");
+    if (method === "PUT") objects.set(url, body);
+    if (method === "DELETE") objects.delete(url);
+    return response.end();
+  });
+}
+
+/** Expo's push service. A token or ticket with `dead` or `huge` in it gets that error. */
+export function startExpoServer() {
+  const verdict = (name: string) => {
+    const error = name.includes("dead")
+      ? "DeviceNotRegistered"
+      : name.includes("huge") && "MessageTooBig";
+    return error ? { status: "error", message: name, details: { error } } : { status: "ok" };
+  };
+  return serveOnLoopback(({ url, body }) => {
+    const sent = JSON.parse(body.toString());
+    const data =
+      url === "/--/api/v2/push/send"
+        ? sent.map(({ to }: { to: string }) => ({ id: `ticket for ${to}`, ...verdict(to) }))
+        : Object.fromEntries(sent.ids.map((id: string) => [id, verdict(id)]));
+    return { data };
+  });
+}
