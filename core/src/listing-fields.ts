@@ -25,6 +25,8 @@ import type { Schema } from "./schema";
 import { states } from "./states";
 import { checkInTime } from "./stay";
 
+export const maxRooms = 50;
+
 const fee = amount(0, rupees(1_00_000));
 const coordinate = (min: number, max: number): Schema<number> => {
   const message = "Put the pin on your property, in India.";
@@ -55,7 +57,7 @@ export const stepFields = {
     directions: mayBeBlank(paragraphs(1, 1000)),
     contactPhone: phone,
   },
-  rooms: { maxGuests: headCount, bedrooms: integer(1, 50), bathrooms: integer(1, 50) },
+  rooms: { maxGuests: headCount, bedrooms: integer(1, maxRooms), bathrooms: integer(1, maxRooms) },
   amenities: {
     amenities: setOf(oneOf(amenities), amenities.length),
     rules: mayBeBlank(paragraphs(1, 2000)),

@@ -1,4 +1,4 @@
-const aboutKyc = { link: "/host/kyc", topic: "hosting", email: true } as const;
+const aboutKyc = { link: "/host/verification", topic: "hosting", email: true } as const;
 
 export const kycNotices = {
   verified: {

@@ -22,7 +22,7 @@ export function decideListing({ db, clock }: Deps, { staffId, id, version, reaso
     );
 
     await saveColumns(tx, listing, columns);
-    const link = `/host/properties/${id}`;
+    const link = `/host/listings/${id}`;
     await notify(tx, { ...notice, userId: ownerId, link, topic: "hosting", email: true }, now);
   });
 }

@@ -1,0 +1,52 @@
+import { sendFreshCode } from "@amrai/core/contract/accounts";
+import { changeBankDetails } from "@amrai/core/contract/kyc";
+import { oneTimeCode } from "@amrai/core/fields";
+import { object, refined } from "@amrai/core/schema";
+import Mail from "lucide-react-native/icons/mail";
+import { useApiMutation } from "../../api/queries";
+import { useUser } from "../../api/session";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { TextField } from "../../ui/forms/text-field";
+import { useForm } from "../../ui/forms/use-form";
+import { Notice } from "../../ui/notice";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
+
+const schema = refined(object({ ...typedBankFields, code: oneTimeCode }), accountMismatch);
+
+export function ChangeBankScreen() {
+  const nav = useNav();
+  const email = useUser()?.email ?? "";
+  const sendCode = useApiMutation(sendFreshCode, { refreshes: [] });
+  const change = useApiMutation(changeBankDetails);
+  const form = useForm(schema, {
+    defaults: {},
+    draft: "bank-details",
+    sensitive: ["bankAccount", "bankAccountAgain", "code"],
+    async onSubmit({ bankAccountAgain, ...body }) {
+      await change.mutateAsync({ body });
+      nav.backTo("Kyc");
+    },
+  });
+  return (
+    <Screen title="Change bank details" footer={<SubmitButton form={form} label="Submit for verification" />}>
+      <Notice message="Payouts wait until we have verified the new account. Your listings stay live." />
+      <Section title="New account" gap={4}>
+        <BankFields form={form} />
+      </Section>
+      <Section title="Confirm it’s you" hint={`${sendCode.isSuccess ? "We’ve sent" : "We’ll send"} a code to ${email}.`} gap={4}>
+        <Button
+          variant="secondary"
+          icon={Mail}
+          label={sendCode.isSuccess ? "Send another code" : "Email me a code"}
+          busy={sendCode.isPending}
+          onPress={() => sendCode.mutate({})}
+        />
+        <TextField form={form} name="code" kind="code" label="6-digit code" />
+      </Section>
+    </Screen>
+  );
+}

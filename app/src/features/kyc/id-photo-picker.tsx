@@ -1,0 +1,25 @@
+import { object } from "@amrai/core/schema";
+import type { Schema } from "@amrai/core/schema";
+import type { PickedFile } from "../../device/services";
+import { PickPhotos } from "../../ui/pick-photos";
+import { Stack } from "../../ui/stack";
+import { IdPhoto } from "./id-photo";
+
+/** Any picked file passes here. The server judges it by its bytes. */
+export const idPhoto = object({})
+  .prefs({ allowUnknown: true })
+  .messages({ "any.required": "Add a photo of your ID." }) as Schema<PickedFile>;
+
+export function IdPhotoPicker({ value, onChange }: { value?: PickedFile; onChange: (file: PickedFile) => void }) {
+  return (
+    <Stack gap={2}>
+      {value && <IdPhoto uri={value.uri} />}
+      <PickPhotos
+        label={value ? "Choose another photo" : "Choose ID photo"}
+        limit={1}
+        purpose="add a photo of your ID"
+        onPicked={([file]) => file && onChange(file)}
+      />
+    </Stack>
+  );
+}

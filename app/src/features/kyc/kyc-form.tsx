@@ -1,0 +1,63 @@
+import { getKyc, identityFields, idKindNames, submitKyc } from "@amrai/core/contract/kyc";
+import type { Kyc } from "@amrai/core/contract/kyc";
+import { object, refined } from "@amrai/core/schema";
+import Lock from "lucide-react-native/icons/lock";
+import { keyOf } from "../../api/queries";
+import { queryClient } from "../../api/query-client";
+import { useUser } from "../../api/session";
+import { upload } from "../../api/upload";
+import { ChipChoice } from "../../ui/chips";
+import { choicesOf } from "../../ui/choice";
+import { Field } from "../../ui/forms/field";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { TextField } from "../../ui/forms/text-field";
+import { useForm } from "../../ui/forms/use-form";
+import { Notice } from "../../ui/notice";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
+import { idPhoto, IdPhotoPicker } from "./id-photo-picker";
+
+const schema = refined(object({ ...identityFields, file: idPhoto, ...typedBankFields }), accountMismatch);
+
+export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () => void }) {
+  const name = useUser()?.name;
+  const form = useForm(schema, {
+    defaults: {
+      legalName: earlier?.legalName ?? name,
+      idKind: earlier?.idKind ?? "masked_aadhaar",
+      bankHolder: earlier?.bankHolder ?? name,
+      ifsc: earlier?.ifsc,
+    },
+    draft: "kyc",
+    sensitive: ["pan", "file", "bankAccount", "bankAccountAgain"],
+    async onSubmit({ file, bankAccountAgain, ...body }) {
+      queryClient.setQueryData(keyOf(getKyc), await upload(submitKyc, { body, file }));
+      onSent?.();
+    },
+  });
+  return (
+    <Screen title="Complete your KYC" footer={<SubmitButton form={form} label="Submit for verification" />}>
+      {earlier?.reason ? (
+        <Notice tone="warning" title="What to fix" message={earlier.reason} />
+      ) : (
+        <Notice icon={Lock} message="We verify every owner once. Your PAN, ID and account number are stored encrypted, and guests never see them." />
+      )}
+      <Section title="About you" gap={4}>
+        <TextField form={form} name="legalName" kind="name" label="Legal name" hint="As it is on your PAN card." />
+        <TextField form={form} name="pan" kind="capitals" label="PAN" placeholder="ABCDE1234F" />
+      </Section>
+      <Section title="Government ID" hint="For Aadhaar, use the masked copy, which shows only the last four digits.">
+        <Field form={form} name="idKind">
+          {(control) => <ChipChoice label="Kind of ID" options={choicesOf(idKindNames)} {...control} />}
+        </Field>
+        <Field form={form} name="file" hint="Show your name, your face and all four corners.">
+          {(control) => <IdPhotoPicker {...control} />}
+        </Field>
+      </Section>
+      <Section title="Bank account" hint="Your payouts go here." gap={4}>
+        <BankFields form={form} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Photo as StoredPhoto } from "@amrai/core/contract/media";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Photo } from "../../../ui/photo";
+import { Pill } from "../../../ui/pill";
+import { radius, space } from "../../../ui/theme";
+
+interface PhotoGridProps {
+  photos: StoredPhoto[];
+  /** Laid over a photo's top right corner. */
+  corner?: (photo: StoredPhoto, index: number) => ReactNode;
+}
+
+/** The cover across the full width, and the other photos in pairs beneath it. */
+export function PhotoGrid({ photos, corner }: PhotoGridProps) {
+  return (
+    <View style={styles.grid}>
+      {photos.map((photo, index) => (
+        <View key={photo.id} style={{ width: index === 0 ? "100%" : "50%", padding: space(1) }}>
+          <Photo photo={photo} size="card" label={`Photo ${index + 1}`} style={styles.photo} />
+          <View style={styles.overlay}>
+            <View>{index === 0 && <Pill label="Cover" tone="success" />}</View>
+            {corner?.(photo, index)}
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space(1) },
+  photo: { aspectRatio: 3 / 2, borderRadius: radius.medium },
+  overlay: {
+    position: "absolute",
+    top: space(1.5),
+    left: space(3.5),
+    right: space(2),
+    minHeight: 40,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+});

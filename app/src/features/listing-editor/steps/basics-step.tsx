@@ -1,0 +1,41 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { propertyTypeNames } from "@amrai/core/listing";
+import { stepFields } from "@amrai/core/listing-fields";
+import { object } from "@amrai/core/schema";
+import { ChipChoice } from "../../../ui/chips";
+import { choicesOf } from "../../../ui/choice";
+import { Field } from "../../../ui/forms/field";
+import { TextField } from "../../../ui/forms/text-field";
+import { FormStep } from "./form-step";
+
+const schema = object(stepFields.basics);
+
+export function BasicsStep({ listing }: { listing?: Listing }) {
+  const { name = "", type = "farmhouse", description = "" } = listing ?? {};
+  return (
+    <FormStep
+      step="basics"
+      {...{ listing, schema }}
+      defaults={{ name, type, description }}
+      question="Tell us about your place"
+      advice="A short name and an honest description help the right guests choose you."
+    >
+      {(form) => (
+        <>
+          <TextField form={form} name="name" label="Property name" autoCapitalize="words" />
+          <Field form={form} name="type" label="Type of place">
+            {(control) => <ChipChoice label="Type of place" options={choicesOf(propertyTypeNames)} {...control} />}
+          </Field>
+          <TextField
+            form={form}
+            name="description"
+            label="Description"
+            hint="The house, the grounds, and what a day here is like."
+            multiline
+            style={{ minHeight: 180 }}
+          />
+        </>
+      )}
+    </FormStep>
+  );
+}

@@ -1,0 +1,99 @@
+import type { Listing, ListingEdit } from "@amrai/core/contract/listings";
+import { changedReviewedFields, holdsApproval } from "@amrai/core/listing";
+import type { WizardStep } from "@amrai/core/listing-fields";
+import { validate } from "@amrai/core/schema";
+import type { Schema } from "@amrai/core/schema";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import type { DefaultValues } from "react-hook-form";
+import { messageOf } from "../../../api/api-error";
+import { Button } from "../../../ui/button";
+import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { readDraft, writeDraft } from "../../../ui/forms/drafts";
+import { SubmitButton } from "../../../ui/forms/submit-button";
+import { useForm } from "../../../ui/forms/use-form";
+import type { Form } from "../../../ui/forms/use-form";
+import { Notice } from "../../../ui/notice";
+import { toast } from "../../../ui/toast";
+import { useSaveListing } from "../listing-queries";
+import { reviewWarning } from "./review-warning";
+import { StepScreen } from "./step-screen";
+import type { StepWords } from "./step-screen";
+import { useWizard } from "./use-wizard";
+
+interface FormStepProps<Values extends ListingEdit> extends StepWords {
+  step: WizardStep;
+  /** Absent until the first step has been saved. */
+  listing: Listing | undefined;
+  schema: Schema<Values>;
+  defaults: NoInfer<DefaultValues<Values>>;
+  children: (form: Form<Values>) => ReactNode;
+}
+
+/** A step that is a form. What is typed stays on the device until the server has it. */
+export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values>) {
+  const { step, listing, schema, defaults, children, ...words } = props;
+  const wizard = useWizard(step, listing);
+  const save = useSaveListing(listing?.id);
+  const draft = draftName(step, listing);
+  const [isResumed, setResumed] = useState(() => !wizard.isGuided && Boolean(readDraft(draft)));
+  const [isWarning, setWarning] = useState(false);
+  const form = useForm(schema, { defaults, draft, onSubmit: (values) => save(values).then(wizard.forward) });
+
+  function warnOrSubmit() {
+    if (listing && losesApproval(listing, schema, form.getValues())) setWarning(true);
+    else void form.submit();
+  }
+  function saveAndExit() {
+    const { valid, isWhole } = validPart(schema, form.getValues());
+    save(valid).then(
+      (saved) => {
+        writeDraft(draft, undefined);
+        if (!isWhole) writeDraft(draftName(step, saved), form.getValues());
+        wizard.exit(saved);
+      },
+      (error: unknown) => toast.error(messageOf(error)),
+    );
+  }
+  function discard() {
+    form.reset(defaults);
+    writeDraft(draft, undefined);
+    setResumed(false);
+  }
+
+  const footer = <SubmitButton form={form} label={wizard.forwardLabel} onPress={warnOrSubmit} />;
+  return (
+    <StepScreen {...words} {...{ wizard, footer }} onExit={saveAndExit}>
+      {isResumed && (
+        <Notice tone="warning" message="These changes from earlier aren’t saved yet.">
+          <Button variant="link" label="Discard them" onPress={discard} />
+        </Notice>
+      )}
+      {children(form)}
+      <ConfirmSheet
+        open={isWarning}
+        onClose={() => setWarning(false)}
+        title="This change needs a review"
+        message={reviewWarning}
+        confirmLabel="Save and send for review"
+        onConfirm={form.submit}
+      />
+    </StepScreen>
+  );
+}
+
+function losesApproval<Values extends ListingEdit>(listing: Listing, schema: Schema<Values>, typed: Values) {
+  const checked = validate(schema, typed);
+  return holdsApproval(listing.status) && !checked.fields && changedReviewedFields(listing, checked.value).length > 0;
+}
+
+/** What the server would take of a half-filled step. */
+function validPart<Values extends ListingEdit>(schema: Schema<Values>, typed: Values) {
+  const { fields: wrong = {} } = validate(schema, typed);
+  const valid: ListingEdit = Object.fromEntries(Object.entries(typed).filter(([name]) => !(name in wrong)));
+  return { valid, isWhole: Object.keys(wrong).length === 0 };
+}
+
+function draftName(step: WizardStep, listing: Listing | undefined) {
+  return `listing.${listing?.id ?? "new"}.${step}`;
+}

@@ -1,0 +1,72 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { stepFields } from "@amrai/core/listing-fields";
+import { formatPhone } from "@amrai/core/phone";
+import { object } from "@amrai/core/schema";
+import type { Infer } from "@amrai/core/schema";
+import { stateCentres, states } from "@amrai/core/states";
+import { useWatch } from "react-hook-form";
+import { useUser } from "../../../api/session";
+import { Field } from "../../../ui/forms/field";
+import { Select } from "../../../ui/forms/select";
+import { TextField } from "../../../ui/forms/text-field";
+import { useField } from "../../../ui/forms/use-field";
+import type { Form } from "../../../ui/forms/use-form";
+import { Section } from "../../../ui/section";
+import { Row } from "../../../ui/stack";
+import { FormStep } from "./form-step";
+import { PinMap } from "./pin-map";
+
+const schema = object(stepFields.location);
+const stateChoices = states.map((state) => ({ value: state, label: state }));
+
+export function LocationStep({ listing }: { listing: Listing }) {
+  const { address, town, district, state, pin, lat, lng, directions } = listing;
+  const ownPhone = useUser()?.phone ?? "";
+  const contactPhone = formatPhone(listing.contactPhone || ownPhone);
+  return (
+    <FormStep
+      step="location"
+      {...{ listing, schema }}
+      defaults={{ address, town, district, state, pin, lat, lng, directions, contactPhone }}
+      question="Where is it?"
+      advice="Guests see only the town and a rough area until their booking is confirmed."
+    >
+      {(form) => (
+        <>
+          <TextField form={form} name="address" label="Street address" autoComplete="street-address" />
+          <TextField form={form} name="town" label="Town or village" autoCapitalize="words" />
+          <Row gap={3}>
+            <TextField flex form={form} name="district" label="District" autoCapitalize="words" />
+            <TextField flex form={form} name="pin" kind="digits" label="PIN code" />
+          </Row>
+          <Field form={form} name="state">
+            {(control) => <Select label="State" options={stateChoices} {...control} />}
+          </Field>
+          <PinField form={form} />
+          <Section title="For arriving guests" hint="You can change these at any time, without a review." gap={4}>
+            <TextField form={form} name="contactPhone" kind="phone" label="Contact phone" hint="Yours, or your caretaker’s." />
+            <TextField form={form} name="directions" label="Directions (optional)" hint="The last few turns, where maps go wrong." multiline />
+          </Section>
+        </>
+      )}
+    </FormStep>
+  );
+}
+
+function PinField({ form }: { form: Form<Infer<typeof schema>> }) {
+  const state = useWatch({ control: form.control, name: "state" });
+  const lat = useField({ form, name: "lat" });
+  const lng = useField({ form, name: "lng" });
+  return (
+    <PinMap
+      ref={lat.ref}
+      region={stateCentres[state]}
+      pin={lat.value ? { lat: lat.value, lng: lng.value } : undefined}
+      error={lat.error ?? lng.error}
+      onMove={(position) => {
+        lat.onChange(position.lat);
+        lng.onChange(position.lng);
+      }}
+    />
+  );
+}

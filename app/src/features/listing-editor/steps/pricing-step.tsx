@@ -1,0 +1,86 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { stepFields } from "@amrai/core/listing-fields";
+import { policies, policyNames, policyText } from "@amrai/core/refunds";
+import { object, validate } from "@amrai/core/schema";
+import type { Infer } from "@amrai/core/schema";
+import Zap from "lucide-react-native/icons/zap";
+import { useWatch } from "react-hook-form";
+import { Field } from "../../../ui/forms/field";
+import { RupeeField } from "../../../ui/forms/rupee-field";
+import type { Form } from "../../../ui/forms/use-form";
+import { Notice } from "../../../ui/notice";
+import { Section } from "../../../ui/section";
+import { Row } from "../../../ui/stack";
+import { RadioChoices, Switch } from "../../../ui/toggles";
+import { CountField } from "../count-field";
+import { ExampleNight } from "./example-night";
+import { FormStep } from "./form-step";
+
+const schema = object(stepFields.pricing);
+const policyChoices = policies.map((value) => ({ value, label: policyNames[value], hint: policyText(value).join(" ") }));
+
+interface Props {
+  form: Form<Infer<typeof schema>>;
+}
+
+export function PricingStep({ listing }: { listing: Listing }) {
+  const { cleaningFee, extraGuestFee, instantBook, policy } = listing;
+  const unlessUnset = {
+    weekdayPrice: listing.weekdayPrice || undefined,
+    weekendPrice: listing.weekendPrice || undefined,
+    baseGuests: listing.baseGuests || listing.maxGuests || 1,
+  };
+  return (
+    <FormStep
+      step="pricing"
+      {...{ listing, schema }}
+      defaults={{ ...unlessUnset, cleaningFee, extraGuestFee, instantBook, policy }}
+      question="Set your prices"
+      advice="Prices are for the whole place. You can price single dates on your calendar."
+    >
+      {(form) => (
+        <>
+          <Row gap={3}>
+            <RupeeField flex form={form} name="weekdayPrice" label="Weekday night" hint="Sunday to Thursday" />
+            <RupeeField flex form={form} name="weekendPrice" label="Weekend night" hint="Friday and Saturday" />
+          </Row>
+          <CountField form={form} name="baseGuests" label="Guests included" hint="Covered by the price" min={1} max={listing.maxGuests || 1} />
+          <Row gap={3}>
+            <RupeeField flex form={form} name="extraGuestFee" whenEmpty={0} label="Extra-guest fee" hint="Per guest, per night" />
+            <RupeeField flex form={form} name="cleaningFee" whenEmpty={0} label="Cleaning fee" hint="Once a stay" />
+          </Row>
+          <Example form={form} />
+          <BookingTerms form={form} />
+        </>
+      )}
+    </FormStep>
+  );
+}
+
+function Example({ form }: Props) {
+  const typed = validate(schema, useWatch({ control: form.control }));
+  if (typed.fields) return <Notice tone="neutral" message="Enter your prices to see what a guest pays and what you get." />;
+  return <ExampleNight rates={{ ...typed.value, visitorFee: 0 }} />;
+}
+
+function BookingTerms({ form }: Props) {
+  return (
+    <>
+      <Field form={form} name="instantBook">
+        {(control) => (
+          <Switch
+            icon={Zap}
+            label="Instant booking"
+            hint={control.value ? "Guests are confirmed as soon as they pay." : "Off: you have 24 hours to answer each request."}
+            {...control}
+          />
+        )}
+      </Field>
+      <Section title="Cancellation policy">
+        <Field form={form} name="policy">
+          {(control) => <RadioChoices label="Cancellation policy" options={policyChoices} {...control} />}
+        </Field>
+      </Section>
+    </>
+  );
+}
