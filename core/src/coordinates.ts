@@ -9,7 +9,9 @@ const sexagesimalPair = new RegExp(String.raw`${sexagesimal}\s*N[,\s]*${sexagesi
 /** Reads a position as map apps give it: `17.3264, 78.2751`, `17°19'35"N 78°16'30"E`, or a long link. */
 export function parseCoordinates(typed: string): { lat: number; lng: number } | undefined {
   const position = numbersIn(typed);
-  return position && Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180 ? position : undefined;
+  return position && Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180
+    ? position
+    : undefined;
 }
 
 function numbersIn(typed: string) {

@@ -34,10 +34,18 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
     <Stack gap={2}>
       <Button variant="secondary" icon={ImagePlus} label={label} onPress={() => pick("library")} />
       {photoPicker.hasCamera && (
-        <Button variant="secondary" icon={Camera} label="Take a photo" onPress={() => pick("camera")} />
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label="Take a photo"
+          onPress={() => pick("camera")}
+        />
       )}
       {last?.status === "denied" && (
-        <Notice tone="warning" message={`Amrai needs your ${last.source} to ${purpose}. Allow it in your phone’s settings.`}>
+        <Notice
+          tone="warning"
+          message={`Amrai needs your ${last.source} to ${purpose}. Allow it in your phone’s settings.`}
+        >
           <Button variant="link" label="Open settings" onPress={() => Linking.openSettings()} />
         </Notice>
       )}

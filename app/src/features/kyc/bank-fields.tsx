@@ -17,10 +17,20 @@ export function BankFields<Values extends TypedBank>({ form }: { form: Form<Valu
   const field = (name: keyof TypedBank) => ({ form, name: name as Path<Values> });
   return (
     <>
-      <TextField {...field("bankHolder")} kind="name" label="Account holder" hint="As your bank prints it." />
+      <TextField
+        {...field("bankHolder")}
+        kind="name"
+        label="Account holder"
+        hint="As your bank prints it."
+      />
       <TextField {...field("bankAccount")} kind="digits" label="Account number" />
       <TextField {...field("bankAccountAgain")} kind="digits" label="Confirm account number" />
-      <TextField {...field("ifsc")} kind="capitals" label="IFSC" hint="It is on your cheque book and passbook." />
+      <TextField
+        {...field("ifsc")}
+        kind="capitals"
+        label="IFSC"
+        hint="It is on your cheque book and passbook."
+      />
     </>
   );
 }

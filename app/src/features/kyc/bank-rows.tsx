@@ -1,7 +1,11 @@
 import type { Kyc } from "@amrai/core/contract/kyc";
 import { DetailRow } from "../../ui/list-row";
 
-export function BankRows({ bank }: { bank: Pick<Kyc, "bankHolder" | "bankAccountLast4" | "ifsc"> }) {
+export function BankRows({
+  bank,
+}: {
+  bank: Pick<Kyc, "bankHolder" | "bankAccountLast4" | "ifsc">;
+}) {
   return (
     <>
       <DetailRow label="Account holder" value={bank.bankHolder} />

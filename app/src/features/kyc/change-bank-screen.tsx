@@ -32,12 +32,19 @@ export function ChangeBankScreen() {
     },
   });
   return (
-    <Screen title="Change bank details" footer={<SubmitButton form={form} label="Submit for verification" />}>
+    <Screen
+      title="Change bank details"
+      footer={<SubmitButton form={form} label="Submit for verification" />}
+    >
       <Notice message="Payouts wait until we have verified the new account. Your listings stay live." />
       <Section title="New account" gap={4}>
         <BankFields form={form} />
       </Section>
-      <Section title="Confirm it’s you" hint={`${sendCode.isSuccess ? "We’ve sent" : "We’ll send"} a code to ${email}.`} gap={4}>
+      <Section
+        title="Confirm it’s you"
+        hint={`${sendCode.isSuccess ? "We’ve sent" : "We’ll send"} a code to ${email}.`}
+        gap={4}
+      >
         <Button
           variant="secondary"
           icon={Mail}

@@ -10,7 +10,13 @@ export const idPhoto = object({})
   .prefs({ allowUnknown: true })
   .messages({ "any.required": "Add a photo of your ID." }) as Schema<PickedFile>;
 
-export function IdPhotoPicker({ value, onChange }: { value?: PickedFile; onChange: (file: PickedFile) => void }) {
+export function IdPhotoPicker({
+  value,
+  onChange,
+}: {
+  value?: PickedFile;
+  onChange: (file: PickedFile) => void;
+}) {
   return (
     <Stack gap={2}>
       {value && <IdPhoto uri={value.uri} />}

@@ -18,7 +18,10 @@ import { Section } from "../../ui/section";
 import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
 import { idPhoto, IdPhotoPicker } from "./id-photo-picker";
 
-const schema = refined(object({ ...identityFields, file: idPhoto, ...typedBankFields }), accountMismatch);
+const schema = refined(
+  object({ ...identityFields, file: idPhoto, ...typedBankFields }),
+  accountMismatch,
+);
 
 export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () => void }) {
   const name = useUser()?.name;
@@ -37,19 +40,36 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
     },
   });
   return (
-    <Screen title="Complete your KYC" footer={<SubmitButton form={form} label="Submit for verification" />}>
+    <Screen
+      title="Complete your KYC"
+      footer={<SubmitButton form={form} label="Submit for verification" />}
+    >
       {earlier?.reason ? (
         <Notice tone="warning" title="What to fix" message={earlier.reason} />
       ) : (
-        <Notice icon={Lock} message="We verify every owner once. Your PAN, ID and account number are stored encrypted, and guests never see them." />
+        <Notice
+          icon={Lock}
+          message="We verify every owner once. Your PAN, ID and account number are stored encrypted, and guests never see them."
+        />
       )}
       <Section title="About you" gap={4}>
-        <TextField form={form} name="legalName" kind="name" label="Legal name" hint="As it is on your PAN card." />
+        <TextField
+          form={form}
+          name="legalName"
+          kind="name"
+          label="Legal name"
+          hint="As it is on your PAN card."
+        />
         <TextField form={form} name="pan" kind="capitals" label="PAN" placeholder="ABCDE1234F" />
       </Section>
-      <Section title="Government ID" hint="For Aadhaar, use the masked copy, which shows only the last four digits.">
+      <Section
+        title="Government ID"
+        hint="For Aadhaar, use the masked copy, which shows only the last four digits."
+      >
         <Field form={form} name="idKind">
-          {(control) => <ChipChoice label="Kind of ID" options={choicesOf(idKindNames)} {...control} />}
+          {(control) => (
+            <ChipChoice label="Kind of ID" options={choicesOf(idKindNames)} {...control} />
+          )}
         </Field>
         <Field form={form} name="file" hint="Show your name, your face and all four corners.">
           {(control) => <IdPhotoPicker {...control} />}

@@ -32,8 +32,12 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
     <Screen title="KYC" footer={<Button {...(isRejected ? correction : carryOn)} />}>
       <Stack align="center" gap={2} padding={2}>
         <IconBadge {...badges[kyc.status]} size={72} />
-        <Text variant="title" aria-level={2}>{kycStatusNames[kyc.status]}</Text>
-        <Text color="muted" align="center">{explanation(kyc)}</Text>
+        <Text variant="title" aria-level={2}>
+          {kycStatusNames[kyc.status]}
+        </Text>
+        <Text color="muted" align="center">
+          {explanation(kyc)}
+        </Text>
       </Stack>
       <Section title="About you">
         <Card>

@@ -1,13 +1,26 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const kycScreens: Screens<{
   Kyc: object;
+  ResubmitKyc: object;
+  ChangeBank: object;
 }> = {
   Kyc: {
     path: "host/verification",
-    title: "Verification",
+    title: "KYC",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./bundle")).KycScreen,
+  },
+  ResubmitKyc: {
+    path: "host/verification/correction",
+    title: "KYC",
+    access: "account",
+    load: async () => (await import("./bundle")).ResubmitKycScreen,
+  },
+  ChangeBank: {
+    path: "host/verification/bank",
+    title: "Change bank details",
+    access: "account",
+    load: async () => (await import("./bundle")).ChangeBankScreen,
   },
 };

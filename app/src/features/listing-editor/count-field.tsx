@@ -5,7 +5,11 @@ import type { FieldOf } from "../../ui/forms/use-field";
 import { Stepper } from "../../ui/stepper";
 import type { StepperProps } from "../../ui/stepper";
 
-export function CountField<Values extends FieldValues>({ form, name, ...stepper }: FieldOf<Values> & Omit<StepperProps, "value" | "onChange">) {
+export function CountField<Values extends FieldValues>({
+  form,
+  name,
+  ...stepper
+}: FieldOf<Values> & Omit<StepperProps, "value" | "onChange">) {
   const { value, onChange, error } = useField({ form, name });
   return (
     <Labelled error={error}>

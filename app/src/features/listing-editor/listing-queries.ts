@@ -16,5 +16,6 @@ export function showListing(listing: Listing) {
 export function useSaveListing(id: string | undefined) {
   const create = useApiMutation(createListing, { onSuccess: showListing });
   const edit = useApiMutation(editListing, { onSuccess: showListing });
-  return (body: ListingEdit) => (id ? edit.mutateAsync({ params: { id }, body }) : create.mutateAsync({ body }));
+  return (body: ListingEdit) =>
+    id ? edit.mutateAsync({ params: { id }, body }) : create.mutateAsync({ body });
 }

@@ -1,13 +1,12 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const reviewQueueScreens: Screens<{
-  ReviewQueue: object;
+  ReviewQueue: { tab?: string; open?: string };
 }> = {
   ReviewQueue: {
     path: "staff/reviews",
     title: "Review queue",
     access: "reviewer",
-    load: unbuilt,
+    load: async () => (await import("./review-queue-screen")).ReviewQueueScreen,
   },
 };

@@ -27,7 +27,12 @@ export function PhotoArranger({ listing }: { listing: Listing }) {
       <PhotoGrid
         photos={listing.photos}
         corner={({ id }, index) => (
-          <IconButton icon={Ellipsis} variant="floating" label={`Move or remove photo ${index + 1}`} onPress={() => setChosenId(id)} />
+          <IconButton
+            icon={Ellipsis}
+            variant="floating"
+            label={`Move or remove photo ${index + 1}`}
+            onPress={() => setChosenId(id)}
+          />
         )}
       />
       {photo && <PhotoSheet {...{ listing, photo }} onClose={() => setChosenId(undefined)} />}
@@ -35,13 +40,24 @@ export function PhotoArranger({ listing }: { listing: Listing }) {
   );
 }
 
-function PhotoSheet({ listing, photo, onClose }: { listing: Listing; photo: StoredPhoto; onClose: () => void }) {
+function PhotoSheet({
+  listing,
+  photo,
+  onClose,
+}: {
+  listing: Listing;
+  photo: StoredPhoto;
+  onClose: () => void;
+}) {
   const { id, photos } = listing;
   const index = photos.indexOf(photo);
   const order = useApiMutation(orderPhotos, { onSuccess: showListing });
   const remove = useApiMutation(removePhoto, { onSuccess: showListing });
   const [problem, setProblem] = useState<string>();
-  const outcomes = { onSuccess: onClose, onError: (error: unknown) => setProblem(messageOf(error)) };
+  const outcomes = {
+    onSuccess: onClose,
+    onError: (error: unknown) => setProblem(messageOf(error)),
+  };
   const disabled = order.isPending || remove.isPending;
 
   function moveTo(place: number) {
@@ -52,13 +68,30 @@ function PhotoSheet({ listing, photo, onClose }: { listing: Listing; photo: Stor
 
   const places = photos.map((_, value) => ({ value, label: String(value + 1), disabled }));
   return (
-    <Sheet open onClose={onClose} title={`Photo ${index + 1}`} footer={problem && <Notice tone="danger" message={problem} />}>
-      <Photo photo={photo} size="card" style={{ aspectRatio: 3 / 2, borderRadius: radius.medium }} />
+    <Sheet
+      open
+      onClose={onClose}
+      title={`Photo ${index + 1}`}
+      footer={problem && <Notice tone="danger" message={problem} />}
+    >
+      <Photo
+        photo={photo}
+        size="card"
+        style={{ aspectRatio: 3 / 2, borderRadius: radius.medium }}
+      />
       <Labelled label="Move to place">
         <ChipChoice label="Move to place" options={places} value={index} onChange={moveTo} />
       </Labelled>
       <Divided>
-        {index > 0 && <ListRow icon={Star} title="Make this the cover" disabled={disabled} trailing={null} onPress={() => moveTo(0)} />}
+        {index > 0 && (
+          <ListRow
+            icon={Star}
+            title="Make this the cover"
+            disabled={disabled}
+            trailing={null}
+            onPress={() => moveTo(0)}
+          />
+        )}
         <ListRow
           icon={Trash}
           color="danger"

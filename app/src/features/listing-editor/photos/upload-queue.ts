@@ -31,17 +31,28 @@ export const useUploads = (listingId: string) =>
   useQueue(useShallow(({ uploads }) => uploads.filter((each) => each.listingId === listingId)));
 
 export function queueUploads(listingId: string, files: PickedFile[]) {
-  const added = files.map((file) => ({ key: randomUUID(), listingId, file, progress: 0, ...admit(file) }));
+  const added = files.map((file) => ({
+    key: randomUUID(),
+    listingId,
+    file,
+    progress: 0,
+    ...admit(file),
+  }));
   change((uploads) => [...uploads, ...added]);
   sendNext();
 }
 
 export function retryUploads() {
-  change((uploads) => uploads.map((each) => (each.state === "failed" ? { ...each, state: "waiting", problem: undefined } : each)));
+  change((uploads) =>
+    uploads.map((each) =>
+      each.state === "failed" ? { ...each, state: "waiting", problem: undefined } : each,
+    ),
+  );
   sendNext();
 }
 
-export const dropUpload = (key: string) => change((uploads) => uploads.filter((each) => each.key !== key));
+export const dropUpload = (key: string) =>
+  change((uploads) => uploads.filter((each) => each.key !== key));
 
 function admit({ size = 0 }: PickedFile): Pick<Upload, "state" | "problem"> {
   if (size <= photoLimits.maxBytes) return { state: "waiting" };
@@ -59,7 +70,12 @@ async function send({ key, listingId, file }: Upload) {
   update(key, { state: "sending" });
   try {
     const onProgress = (progress: number) => update(key, { progress });
-    const listing = await upload(addPhoto, { params: { id: listingId }, body: { uploadKey: key }, file, onProgress });
+    const listing = await upload(addPhoto, {
+      params: { id: listingId },
+      body: { uploadKey: key },
+      file,
+      onProgress,
+    });
     // After a sign-out the queue is empty, and the next person must not be shown this reply.
     if (useQueue.getState().uploads.some((each) => each.key === key)) showListing(listing);
     dropUpload(key);

@@ -19,19 +19,31 @@ export function UploadRow({ upload: { key, file, state, progress, problem } }: {
       {state === "refused" ? (
         <IconBadge icon={ImageOff} tone="danger" size={size} />
       ) : (
-        <Image source={{ uri: file.uri }} accessibilityLabel="" style={{ width: size, height: size, borderRadius: radius.small }} />
+        <Image
+          source={{ uri: file.uri }}
+          accessibilityLabel=""
+          style={{ width: size, height: size, borderRadius: radius.small }}
+        />
       )}
       <Stack flex gap={1}>
-        <Text variant="label" numberOfLines={1}>{file.name}</Text>
+        <Text variant="label" numberOfLines={1}>
+          {file.name}
+        </Text>
         {problem ? (
-          <Text role="alert" variant="small" color="danger">{problem}</Text>
+          <Text role="alert" variant="small" color="danger">
+            {problem}
+          </Text>
         ) : (
           <ProgressBar label={`Uploading ${file.name}`} value={progress} />
         )}
       </Stack>
       <Row>
-        {state === "failed" && <IconButton icon={RotateCw} label="Try again" onPress={retryUploads} />}
-        {state !== "sending" && <IconButton icon={X} label={`Discard ${file.name}`} onPress={() => dropUpload(key)} />}
+        {state === "failed" && (
+          <IconButton icon={RotateCw} label="Try again" onPress={retryUploads} />
+        )}
+        {state !== "sending" && (
+          <IconButton icon={X} label={`Discard ${file.name}`} onPress={() => dropUpload(key)} />
+        )}
       </Row>
     </Row>
   );

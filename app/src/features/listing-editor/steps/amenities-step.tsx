@@ -26,7 +26,13 @@ export function AmenitiesStep({ listing }: { listing: Listing }) {
           <Field form={form} name="amenities">
             {(control) => <ChipChoices label="Amenities" options={amenityChoices} {...control} />}
           </Field>
-          <TextField form={form} name="rules" label="House rules (optional)" hint="Smoking, pool hours, ID at the gate. Guests see these before they pay." multiline />
+          <TextField
+            form={form}
+            name="rules"
+            label="House rules (optional)"
+            hint="Smoking, pool hours, ID at the gate. Guests see these before they pay."
+            multiline
+          />
         </>
       )}
     </FormStep>

@@ -24,7 +24,13 @@ export function BasicsStep({ listing }: { listing?: Listing }) {
         <>
           <TextField form={form} name="name" label="Property name" autoCapitalize="words" />
           <Field form={form} name="type" label="Type of place">
-            {(control) => <ChipChoice label="Type of place" options={choicesOf(propertyTypeNames)} {...control} />}
+            {(control) => (
+              <ChipChoice
+                label="Type of place"
+                options={choicesOf(propertyTypeNames)}
+                {...control}
+              />
+            )}
           </Field>
           <TextField
             form={form}

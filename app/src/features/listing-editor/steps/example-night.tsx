@@ -13,12 +13,36 @@ const nights = { weekday: "Weekday", weekend: "Weekend" };
 export function ExampleNight({ rates }: { rates: Rates }) {
   const [night, setNight] = useState<keyof typeof nights>("weekday");
   const days = [{ date: "", weekend: night === "weekend" }];
-  const price = priceStay(rates, { days, slot: null, guests: rates.baseGuests, visitors: 0, addOns: [] });
+  const price = priceStay(rates, {
+    days,
+    slot: null,
+    guests: rates.baseGuests,
+    visitors: 0,
+    addOns: [],
+  });
   return (
     <Card>
-      <Segments label="Example night" options={choicesOf(nights)} value={night} onChange={setNight} />
-      <AmountLines lines={price.lines} total={{ label: "A guest pays", hint: `For ${counted(rates.baseGuests, "guest")}`, amount: price.total }} />
-      <AmountLine strong color="primary" label="You get" hint={`${ownerSharePercent}% of the price before the service fee`} amount={price.ownerPayout} />
+      <Segments
+        label="Example night"
+        options={choicesOf(nights)}
+        value={night}
+        onChange={setNight}
+      />
+      <AmountLines
+        lines={price.lines}
+        total={{
+          label: "A guest pays",
+          hint: `For ${counted(rates.baseGuests, "guest")}`,
+          amount: price.total,
+        }}
+      />
+      <AmountLine
+        strong
+        color="primary"
+        label="You get"
+        hint={`${ownerSharePercent}% of the price before the service fee`}
+        amount={price.ownerPayout}
+      />
     </Card>
   );
 }

@@ -38,7 +38,11 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
   const draft = draftName(step, listing);
   const [isResumed, setResumed] = useState(() => !wizard.isGuided && Boolean(readDraft(draft)));
   const [isWarning, setWarning] = useState(false);
-  const form = useForm(schema, { defaults, draft, onSubmit: (values) => save(values).then(wizard.forward) });
+  const form = useForm(schema, {
+    defaults,
+    draft,
+    onSubmit: (values) => save(values).then(wizard.forward),
+  });
 
   function warnOrSubmit() {
     if (listing && losesApproval(listing, schema, form.getValues())) setWarning(true);
@@ -82,15 +86,25 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
   );
 }
 
-function losesApproval<Values extends ListingEdit>(listing: Listing, schema: Schema<Values>, typed: Values) {
+function losesApproval<Values extends ListingEdit>(
+  listing: Listing,
+  schema: Schema<Values>,
+  typed: Values,
+) {
   const checked = validate(schema, typed);
-  return holdsApproval(listing.status) && !checked.fields && changedReviewedFields(listing, checked.value).length > 0;
+  return (
+    holdsApproval(listing.status) &&
+    !checked.fields &&
+    changedReviewedFields(listing, checked.value).length > 0
+  );
 }
 
 /** What the server would take of a half-filled step. */
 function validPart<Values extends ListingEdit>(schema: Schema<Values>, typed: Values) {
   const { fields: wrong = {} } = validate(schema, typed);
-  const valid: ListingEdit = Object.fromEntries(Object.entries(typed).filter(([name]) => !(name in wrong)));
+  const valid: ListingEdit = Object.fromEntries(
+    Object.entries(typed).filter(([name]) => !(name in wrong)),
+  );
   return { valid, isWhole: Object.keys(wrong).length === 0 };
 }
 

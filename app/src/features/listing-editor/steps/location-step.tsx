@@ -33,7 +33,12 @@ export function LocationStep({ listing }: { listing: Listing }) {
     >
       {(form) => (
         <>
-          <TextField form={form} name="address" label="Street address" autoComplete="street-address" />
+          <TextField
+            form={form}
+            name="address"
+            label="Street address"
+            autoComplete="street-address"
+          />
           <TextField form={form} name="town" label="Town or village" autoCapitalize="words" />
           <Row gap={3}>
             <TextField flex form={form} name="district" label="District" autoCapitalize="words" />
@@ -43,9 +48,25 @@ export function LocationStep({ listing }: { listing: Listing }) {
             {(control) => <Select label="State" options={stateChoices} {...control} />}
           </Field>
           <PinField form={form} />
-          <Section title="For arriving guests" hint="You can change these at any time, without a review." gap={4}>
-            <TextField form={form} name="contactPhone" kind="phone" label="Contact phone" hint="Yours, or your caretaker’s." />
-            <TextField form={form} name="directions" label="Directions (optional)" hint="The last few turns, where maps go wrong." multiline />
+          <Section
+            title="For arriving guests"
+            hint="You can change these at any time, without a review."
+            gap={4}
+          >
+            <TextField
+              form={form}
+              name="contactPhone"
+              kind="phone"
+              label="Contact phone"
+              hint="Yours, or your caretaker’s."
+            />
+            <TextField
+              form={form}
+              name="directions"
+              label="Directions (optional)"
+              hint="The last few turns, where maps go wrong."
+              multiline
+            />
           </Section>
         </>
       )}

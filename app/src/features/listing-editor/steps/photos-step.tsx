@@ -26,7 +26,10 @@ export function PhotosStep({ listing }: { listing: Listing }) {
           You need {counted(missing, "more photo")} before you submit.
         </Text>
       )}
-      <Button label={wizard.isGuided ? wizard.forwardLabel : "Done"} onPress={() => wizard.forward(listing)} />
+      <Button
+        label={wizard.isGuided ? wizard.forwardLabel : "Done"}
+        onPress={() => wizard.forward(listing)}
+      />
     </>
   );
   return (
@@ -38,7 +41,11 @@ export function PhotosStep({ listing }: { listing: Listing }) {
     >
       {holdsApproval(listing.status) && !isWarned ? (
         <>
-          <Notice tone="warning" title="Any change to photos needs a review" message={reviewWarning}>
+          <Notice
+            tone="warning"
+            title="Any change to photos needs a review"
+            message={reviewWarning}
+          >
             <Button variant="link" label="Change photos" onPress={() => setWarned(true)} />
           </Notice>
           <PhotoGrid photos={listing.photos} />
@@ -57,7 +64,12 @@ function PhotoEditor({ listing }: { listing: Listing }) {
   return (
     <>
       {room > 0 && (
-        <PickPhotos label="Add photos" limit={room} purpose="add photos of your place" onPicked={(files) => queueUploads(listing.id, files)} />
+        <PickPhotos
+          label="Add photos"
+          limit={room}
+          purpose="add photos of your place"
+          onPicked={(files) => queueUploads(listing.id, files)}
+        />
       )}
       {uploads.map((upload) => (
         <UploadRow key={upload.key} upload={upload} />
@@ -65,7 +77,11 @@ function PhotoEditor({ listing }: { listing: Listing }) {
       {listing.photos.length + uploads.length > 0 ? (
         <PhotoArranger listing={listing} />
       ) : (
-        <EmptyState drawing="farmhouse" title="No photos yet" message="Start with the house in daylight, then the pool, the lawn and each bedroom." />
+        <EmptyState
+          drawing="farmhouse"
+          title="No photos yet"
+          message="Start with the house in daylight, then the pool, the lawn and each bedroom."
+        />
       )}
     </>
   );

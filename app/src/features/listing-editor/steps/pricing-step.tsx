@@ -17,7 +17,11 @@ import { ExampleNight } from "./example-night";
 import { FormStep } from "./form-step";
 
 const schema = object(stepFields.pricing);
-const policyChoices = policies.map((value) => ({ value, label: policyNames[value], hint: policyText(value).join(" ") }));
+const policyChoices = policies.map((value) => ({
+  value,
+  label: policyNames[value],
+  hint: policyText(value).join(" "),
+}));
 
 interface Props {
   form: Form<Infer<typeof schema>>;
@@ -41,13 +45,46 @@ export function PricingStep({ listing }: { listing: Listing }) {
       {(form) => (
         <>
           <Row gap={3}>
-            <RupeeField flex form={form} name="weekdayPrice" label="Weekday night" hint="Sunday to Thursday" />
-            <RupeeField flex form={form} name="weekendPrice" label="Weekend night" hint="Friday and Saturday" />
+            <RupeeField
+              flex
+              form={form}
+              name="weekdayPrice"
+              label="Weekday night"
+              hint="Sunday to Thursday"
+            />
+            <RupeeField
+              flex
+              form={form}
+              name="weekendPrice"
+              label="Weekend night"
+              hint="Friday and Saturday"
+            />
           </Row>
-          <CountField form={form} name="baseGuests" label="Guests included" hint="Covered by the price" min={1} max={listing.maxGuests || 1} />
+          <CountField
+            form={form}
+            name="baseGuests"
+            label="Guests included"
+            hint="Covered by the price"
+            min={1}
+            max={listing.maxGuests || 1}
+          />
           <Row gap={3}>
-            <RupeeField flex form={form} name="extraGuestFee" whenEmpty={0} label="Extra-guest fee" hint="Per guest, per night" />
-            <RupeeField flex form={form} name="cleaningFee" whenEmpty={0} label="Cleaning fee" hint="Once a stay" />
+            <RupeeField
+              flex
+              form={form}
+              name="extraGuestFee"
+              whenEmpty={0}
+              label="Extra-guest fee"
+              hint="Per guest, per night"
+            />
+            <RupeeField
+              flex
+              form={form}
+              name="cleaningFee"
+              whenEmpty={0}
+              label="Cleaning fee"
+              hint="Once a stay"
+            />
           </Row>
           <Example form={form} />
           <BookingTerms form={form} />
@@ -59,7 +96,13 @@ export function PricingStep({ listing }: { listing: Listing }) {
 
 function Example({ form }: Props) {
   const typed = validate(schema, useWatch({ control: form.control }));
-  if (typed.fields) return <Notice tone="neutral" message="Enter your prices to see what a guest pays and what you get." />;
+  if (typed.fields)
+    return (
+      <Notice
+        tone="neutral"
+        message="Enter your prices to see what a guest pays and what you get."
+      />
+    );
   return <ExampleNight rates={{ ...typed.value, visitorFee: 0 }} />;
 }
 
@@ -71,14 +114,20 @@ function BookingTerms({ form }: Props) {
           <Switch
             icon={Zap}
             label="Instant booking"
-            hint={control.value ? "Guests are confirmed as soon as they pay." : "Off: you have 24 hours to answer each request."}
+            hint={
+              control.value
+                ? "Guests are confirmed as soon as they pay."
+                : "Off: you have 24 hours to answer each request."
+            }
             {...control}
           />
         )}
       </Field>
       <Section title="Cancellation policy">
         <Field form={form} name="policy">
-          {(control) => <RadioChoices label="Cancellation policy" options={policyChoices} {...control} />}
+          {(control) => (
+            <RadioChoices label="Cancellation policy" options={policyChoices} {...control} />
+          )}
         </Field>
       </Section>
     </>

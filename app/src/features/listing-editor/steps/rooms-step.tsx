@@ -20,7 +20,14 @@ export function RoomsStep({ listing }: { listing: Listing }) {
     >
       {(form) => (
         <Divided>
-          <CountField form={form} name="maxGuests" label="Guests" hint="Extra mattresses included" min={1} max={maxPartySize} />
+          <CountField
+            form={form}
+            name="maxGuests"
+            label="Guests"
+            hint="Extra mattresses included"
+            min={1}
+            max={maxPartySize}
+          />
           <CountField form={form} name="bedrooms" label="Bedrooms" min={1} max={maxRooms} />
           <CountField form={form} name="bathrooms" label="Bathrooms" min={1} max={maxRooms} />
         </Divided>

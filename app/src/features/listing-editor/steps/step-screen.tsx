@@ -19,7 +19,14 @@ interface StepScreenProps extends StepWords {
   children: ReactNode;
 }
 
-export function StepScreen({ wizard, question, advice, footer, onExit, children }: StepScreenProps) {
+export function StepScreen({
+  wizard,
+  question,
+  advice,
+  footer,
+  onExit,
+  children,
+}: StepScreenProps) {
   const progress = `Step ${wizard.number} of ${wizardSteps.length}`;
   const header = wizard.isGuided
     ? {
@@ -31,7 +38,11 @@ export function StepScreen({ wizard, question, advice, footer, onExit, children 
   return (
     <Screen {...header} onBack={wizard.back} footer={footer}>
       <Stack gap={1}>
-        {wizard.isGuided && <Text variant="title" aria-level={2}>{question}</Text>}
+        {wizard.isGuided && (
+          <Text variant="title" aria-level={2}>
+            {question}
+          </Text>
+        )}
         <Text color="muted">{advice}</Text>
       </Stack>
       <Stack gap={5}>{children}</Stack>

@@ -1,0 +1,114 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { propertyTypeNames } from "@amrai/core/listing";
+import { wizardStepNames, wizardSteps } from "@amrai/core/listing-fields";
+import type { WizardStep } from "@amrai/core/listing-fields";
+import { formatRupees } from "@amrai/core/money";
+import { counted } from "@amrai/core/wording";
+import BedDouble from "lucide-react-native/icons/bed-double";
+import House from "lucide-react-native/icons/house";
+import Images from "lucide-react-native/icons/images";
+import IndianRupee from "lucide-react-native/icons/indian-rupee";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import MapPin from "lucide-react-native/icons/map-pin";
+import PartyPopper from "lucide-react-native/icons/party-popper";
+import Sun from "lucide-react-native/icons/sun";
+import Users from "lucide-react-native/icons/users";
+import Utensils from "lucide-react-native/icons/utensils";
+import { useNav } from "../../navigation/use-nav";
+import { Divided } from "../../ui/divider";
+import { ListRow } from "../../ui/list-row";
+import { Pill } from "../../ui/pill";
+import { Section } from "../../ui/section";
+import { useUploads } from "./photos/upload-queue";
+
+const stepIcons = {
+  basics: House,
+  location: MapPin,
+  rooms: BedDouble,
+  amenities: ListChecks,
+  photos: Images,
+  pricing: IndianRupee,
+};
+
+export function StepLinks({ listing }: { listing: Listing }) {
+  const nav = useNav();
+  const summaries = summarise(listing, useUploads(listing.id).length);
+  return (
+    <Section title="Details" gap={1}>
+      <Divided>
+        {wizardSteps.map((step) => {
+          const isUnfinished = listing.unfinishedSteps.includes(step);
+          return (
+            <ListRow
+              key={step}
+              icon={stepIcons[step]}
+              title={wizardStepNames[step]}
+              subtitle={isUnfinished && step !== "photos" ? undefined : summaries[step]}
+              trailing={isUnfinished ? <Pill tone="accent" label="To do" /> : undefined}
+              onPress={() => nav.go("ListingStep", { id: listing.id, step })}
+            />
+          );
+        })}
+      </Divided>
+    </Section>
+  );
+}
+
+export function OfferLinks({ listing }: { listing: Listing }) {
+  const nav = useNav();
+  const { id, slots, maxVisitors, visitorFee, partyRules, addOns } = listing;
+  return (
+    <Section title="Celebrations" hint="Optional. These change without a review." gap={1}>
+      <Divided>
+        <ListRow
+          icon={Sun}
+          title="Slots"
+          subtitle={namesOf(slots) || "Sell a day out or an evening"}
+          onPress={() => nav.go("ListingSlots", { id })}
+        />
+        <ListRow
+          icon={Users}
+          title="Day visitors"
+          subtitle={
+            maxVisitors > 0
+              ? `Up to ${maxVisitors}, ${formatRupees(visitorFee)} each`
+              : "Let guests invite people for the day"
+          }
+          onPress={() => nav.go("ListingVisitors", { id })}
+        />
+        <ListRow
+          icon={PartyPopper}
+          title="Party rules"
+          subtitle={
+            partyRules
+              ? `${counted(partyRules.occasions.length, "occasion")} welcome`
+              : "Occasions, music, food and pets"
+          }
+          onPress={() => nav.go("ListingPartyRules", { id })}
+        />
+        <ListRow
+          icon={Utensils}
+          title="Add-ons"
+          subtitle={namesOf(addOns) || "Meals, decoration, a bonfire"}
+          onPress={() => nav.go("ListingAddOns", { id })}
+        />
+      </Divided>
+    </Section>
+  );
+}
+
+function summarise(listing: Listing, unsent: number): Record<WizardStep, string> {
+  const photos = counted(listing.photos.length, "photo");
+  return {
+    basics: `${propertyTypeNames[listing.type]} · name and description`,
+    location: `${listing.town}, ${listing.state}`,
+    rooms: `${counted(listing.maxGuests, "guest")} · ${counted(listing.bedrooms, "bedroom")}`,
+    amenities: counted(listing.amenities.length, "amenity", "amenities"),
+    photos: unsent > 0 ? `${photos} · ${unsent} not uploaded yet` : photos,
+    pricing: `${formatRupees(listing.weekdayPrice)} · ${formatRupees(listing.weekendPrice)} at weekends`,
+  };
+}
+
+function namesOf(offers: { name: string }[]) {
+  return offers.map(({ name }) => name).join(", ");
+}

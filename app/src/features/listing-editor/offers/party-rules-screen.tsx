@@ -1,0 +1,119 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { partyRules } from "@amrai/core/contract/terms";
+import type { PartyRules } from "@amrai/core/contract/terms";
+import { occasionNames } from "@amrai/core/occasions";
+import { useState } from "react";
+import { useNav } from "../../../navigation/use-nav";
+import { Button } from "../../../ui/button";
+import { ChipChoices } from "../../../ui/chips";
+import { choicesOf } from "../../../ui/choice";
+import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { Divided } from "../../../ui/divider";
+import { Field } from "../../../ui/forms/field";
+import { RupeeField } from "../../../ui/forms/rupee-field";
+import { SubmitButton } from "../../../ui/forms/submit-button";
+import { TimeField } from "../../../ui/forms/time-field";
+import { useField } from "../../../ui/forms/use-field";
+import { useForm } from "../../../ui/forms/use-form";
+import type { Form } from "../../../ui/forms/use-form";
+import { QueryScreen } from "../../../ui/query-screen";
+import { Screen } from "../../../ui/screen";
+import { Section } from "../../../ui/section";
+import { Text } from "../../../ui/text";
+import { Switch } from "../../../ui/toggles";
+import { useListing, useSaveListing } from "../listing-queries";
+
+const startingRules: PartyRules = {
+  occasions: [],
+  musicUntil: "22:00",
+  alcohol: false,
+  nonVegetarian: false,
+  outsideCaterers: false,
+  pets: false,
+  deposit: 0,
+};
+
+const permissions = choicesOf({
+  alcohol: "Alcohol",
+  nonVegetarian: "Non-vegetarian food",
+  outsideCaterers: "Outside caterers",
+  pets: "Pets",
+});
+
+export function PartyRulesScreen({ id }: { id: string }) {
+  return (
+    <QueryScreen query={useListing(id)} title="Party rules">
+      {(listing) => <PartyRulesForm listing={listing} />}
+    </QueryScreen>
+  );
+}
+
+function PartyRulesForm({ listing: { id, partyRules: saved } }: { listing: Listing }) {
+  const nav = useNav();
+  const saveListing = useSaveListing(id);
+  const save = (rules: PartyRules | null) =>
+    saveListing({ partyRules: rules }).then(() => nav.backTo("Listing", { id }));
+  const form = useForm(partyRules, {
+    defaults: saved ?? startingRules,
+    draft: `listing.${id}.party-rules`,
+    onSubmit: save,
+  });
+  const [isRemoving, setRemoving] = useState(false);
+  return (
+    <Screen title="Party rules" footer={<SubmitButton form={form} label="Save" />}>
+      <Text color="muted">Guests filter by these rules, and accept them before they pay.</Text>
+      <Section title="Occasions you welcome" gap={2}>
+        <Field form={form} name="occasions">
+          {(control) => (
+            <ChipChoices label="Occasions" options={choicesOf(occasionNames)} {...control} />
+          )}
+        </Field>
+      </Section>
+      <Permissions form={form} />
+      <RupeeField
+        form={form}
+        name="deposit"
+        whenEmpty={0}
+        label="Deposit"
+        hint="You take and return it at the property. It never passes through us."
+      />
+      {saved && (
+        <Button
+          variant="quietDanger"
+          label="Remove party rules"
+          onPress={() => setRemoving(true)}
+        />
+      )}
+      <ConfirmSheet
+        danger
+        open={isRemoving}
+        onClose={() => setRemoving(false)}
+        title="Remove your party rules?"
+        message="Guests who search for a celebration won’t find you. Existing bookings keep their rules."
+        confirmLabel="Remove"
+        onConfirm={() => save(null)}
+      />
+    </Screen>
+  );
+}
+
+function Permissions({ form }: { form: Form<PartyRules> }) {
+  const music = useField({ form, name: "musicUntil" });
+  return (
+    <Section title="What you allow" gap={1}>
+      <Divided>
+        {permissions.map(({ value, label }) => (
+          <Field key={value} form={form} name={value}>
+            {(control) => <Switch label={label} {...control} />}
+          </Field>
+        ))}
+        <Switch
+          label="Music"
+          value={music.value !== null}
+          onChange={(isAllowed) => music.onChange(isAllowed ? startingRules.musicUntil : null)}
+        />
+      </Divided>
+      {music.value !== null && <TimeField form={form} name="musicUntil" label="Music stops at" />}
+    </Section>
+  );
+}

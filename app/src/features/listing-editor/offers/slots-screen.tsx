@@ -1,0 +1,94 @@
+import { maxPartySize } from "@amrai/core/contract/terms";
+import { maxSlots, slot } from "@amrai/core/listing-fields";
+import { formatRupees } from "@amrai/core/money";
+import type { Slot } from "@amrai/core/stay";
+import { formatTime } from "@amrai/core/wording";
+import { useWatch } from "react-hook-form";
+import { Divided } from "../../../ui/divider";
+import { RupeeField } from "../../../ui/forms/rupee-field";
+import { TextField } from "../../../ui/forms/text-field";
+import { TimeField } from "../../../ui/forms/time-field";
+import type { Form } from "../../../ui/forms/use-form";
+import { QueryScreen } from "../../../ui/query-screen";
+import { Row } from "../../../ui/stack";
+import { CountField } from "../count-field";
+import { useListing, useSaveListing } from "../listing-queries";
+import { OfferList } from "./offer-list";
+import type { OfferKind } from "./offer-list";
+
+const kind: OfferKind<Slot> = {
+  title: "Slots",
+  noun: "slot",
+  drawing: "calendar",
+  explanation:
+    "Sell part of a day for picnics and parties. Slots share your calendar with overnight stays, so they never clash.",
+  most: maxSlots,
+  blank: { baseGuests: 15, maxGuests: 30 },
+  suggestions: [
+    { name: "Day", startTime: "10:00", endTime: "18:00" },
+    { name: "Evening", startTime: "19:00", endTime: "08:00" },
+  ],
+  describe: ({ startTime, endTime, maxGuests, weekdayPrice, weekendPrice }) =>
+    `${formatTime(startTime)} to ${formatTime(endTime)} · up to ${maxGuests}\n` +
+    `${formatRupees(weekdayPrice)} · ${formatRupees(weekendPrice)} at weekends`,
+  schema: slot,
+  Fields: SlotFields,
+};
+
+export function SlotsScreen({ id }: { id: string }) {
+  const save = useSaveListing(id);
+  return (
+    <QueryScreen query={useListing(id)} title={kind.title}>
+      {(listing) => (
+        <OfferList kind={kind} offers={listing.slots} onSave={(slots) => save({ slots })} />
+      )}
+    </QueryScreen>
+  );
+}
+
+function SlotFields({ form }: { form: Form<Slot> }) {
+  const [startTime, endTime] = useWatch({ control: form.control, name: ["startTime", "endTime"] });
+  const isOvernight = endTime <= startTime;
+  return (
+    <>
+      <TextField form={form} name="name" label="Name" autoCapitalize="words" />
+      <Row gap={3}>
+        <TimeField flex form={form} name="startTime" label="Starts" />
+        <TimeField
+          flex
+          form={form}
+          name="endTime"
+          label="Ends"
+          hint={isOvernight ? "The next day" : undefined}
+        />
+      </Row>
+      <Row gap={3}>
+        <RupeeField
+          flex
+          form={form}
+          name="weekdayPrice"
+          label="Weekday price"
+          hint="Plus your cleaning fee"
+        />
+        <RupeeField
+          flex
+          form={form}
+          name="weekendPrice"
+          label="Weekend price"
+          hint={isOvernight ? "Friday and Saturday" : "Saturday and Sunday"}
+        />
+      </Row>
+      <Divided>
+        <CountField
+          form={form}
+          name="baseGuests"
+          label="Guests included"
+          hint="Others pay your extra-guest fee"
+          min={1}
+          max={maxPartySize}
+        />
+        <CountField form={form} name="maxGuests" label="Most guests" min={1} max={maxPartySize} />
+      </Divided>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { maxPartySize } from "@amrai/core/contract/terms";
+import { visitorFields } from "@amrai/core/listing-fields";
+import { object } from "@amrai/core/schema";
+import { useNav } from "../../../navigation/use-nav";
+import { RupeeField } from "../../../ui/forms/rupee-field";
+import { SubmitButton } from "../../../ui/forms/submit-button";
+import { useForm } from "../../../ui/forms/use-form";
+import { QueryScreen } from "../../../ui/query-screen";
+import { Screen } from "../../../ui/screen";
+import { Text } from "../../../ui/text";
+import { CountField } from "../count-field";
+import { useListing, useSaveListing } from "../listing-queries";
+
+const schema = object(visitorFields);
+
+export function VisitorsScreen({ id }: { id: string }) {
+  return (
+    <QueryScreen query={useListing(id)} title="Day visitors">
+      {(listing) => <VisitorsForm listing={listing} />}
+    </QueryScreen>
+  );
+}
+
+function VisitorsForm({ listing: { id, maxVisitors, visitorFee } }: { listing: Listing }) {
+  const nav = useNav();
+  const save = useSaveListing(id);
+  const form = useForm(schema, {
+    defaults: { maxVisitors, visitorFee },
+    draft: `listing.${id}.visitors`,
+    onSubmit: (values) => save(values).then(() => nav.backTo("Listing", { id })),
+  });
+  return (
+    <Screen title="Day visitors" footer={<SubmitButton form={form} label="Save" />}>
+      <Text color="muted">
+        Visitors join an overnight group for the day and don’t sleep over. Guests count them when
+        they book.
+      </Text>
+      <CountField
+        form={form}
+        name="maxVisitors"
+        label="Most visitors"
+        hint="0 if you take none"
+        max={maxPartySize}
+      />
+      <RupeeField
+        form={form}
+        name="visitorFee"
+        whenEmpty={0}
+        label="Fee per visitor"
+        hint="Charged once a stay."
+      />
+    </Screen>
+  );
+}

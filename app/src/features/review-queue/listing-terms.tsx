@@ -1,0 +1,45 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { amenityNames } from "@amrai/core/listing";
+import { formatRupees } from "@amrai/core/money";
+import { policyNames } from "@amrai/core/refunds";
+import { Card } from "../../ui/card";
+import { DetailRow } from "../../ui/list-row";
+import { Section } from "../../ui/section";
+import { Text } from "../../ui/text";
+
+export function ListingTerms({ listing }: { listing: Listing }) {
+  return (
+    <>
+      <Section title="Rooms and prices">
+        <Card>
+          <DetailRow
+            label="Guests"
+            value={`${listing.baseGuests} included, up to ${listing.maxGuests}`}
+          />
+          <DetailRow label="Bedrooms" value={String(listing.bedrooms)} />
+          <DetailRow label="Bathrooms" value={String(listing.bathrooms)} />
+          <DetailRow label="Weekday night" value={formatRupees(listing.weekdayPrice)} />
+          <DetailRow label="Weekend night" value={formatRupees(listing.weekendPrice)} />
+          <DetailRow label="Extra guest" value={formatRupees(listing.extraGuestFee)} />
+          <DetailRow label="Cleaning" value={formatRupees(listing.cleaningFee)} />
+          <DetailRow label="Booking" value={listing.instantBook ? "Instant" : "By request"} />
+          <DetailRow label="Cancellation" value={policyNames[listing.policy]} />
+          {listing.slots.map(({ id, name, weekdayPrice }) => (
+            <DetailRow key={id} label={`Slot: ${name}`} value={formatRupees(weekdayPrice)} />
+          ))}
+          {listing.addOns.map(({ id, name, price }) => (
+            <DetailRow key={id} label={`Add-on: ${name}`} value={formatRupees(price)} />
+          ))}
+        </Card>
+      </Section>
+      <Section title="Amenities" gap={1}>
+        <Text>
+          {listing.amenities.map((amenity) => amenityNames[amenity]).join(", ") || "None"}
+        </Text>
+      </Section>
+      <Section title="House rules" gap={1}>
+        <Text>{listing.rules || "None"}</Text>
+      </Section>
+    </>
+  );
+}
