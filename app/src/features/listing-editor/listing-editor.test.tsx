@@ -1,0 +1,169 @@
+import { getKyc, getKycCase, listKycQueue } from "@amrai/core/contract/kyc";
+import * as api from "@amrai/core/contract/listings";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { catchUploads } from "../../../test/native-uploads";
+import { renderScreen } from "../../../test/render-screen";
+import { kyc, kycCase, listing } from "../../../test/sample-listing";
+import { refusal, reply } from "../../../test/stand-in-api";
+import type { PhotoPick } from "../../device/services";
+
+const page = "/host/listings/grove";
+const draft: api.Listing = { ...listing, status: "draft", photos: [], cover: null };
+const pool = { uri: "file:///cache/pool.jpg", name: "pool.jpg", type: "image/jpeg", size: 4000 };
+
+const press = async (name: string | RegExp) =>
+  fireEventAsync.press(await screen.findByRole("button", { name }));
+const type = async (label: string, text: string) =>
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
+const picking = (result: PhotoPick) => ({
+  photoPicker: { hasCamera: true, pick: async () => result },
+});
+
+test.each([
+  ["/host/verification", "Pending"],
+  ["/host/verification/correction", "Government ID"],
+  ["/host/verification/bank", "Email me a code"],
+  ["/host/listings/new", "Tell us about your place"],
+  [page, "Pause listing"],
+  [`${page}/edit/location`, "Map pin"],
+  [`${page}/edit/rooms`, "Bedrooms"],
+  [`${page}/edit/amenities`, "Private pool"],
+  [`${page}/edit/photos`, "Any change to photos needs a review"],
+  [`${page}/edit/pricing`, "₹8,100.00"],
+  [`${page}/slots`, "No slots yet"],
+  [`${page}/add-ons`, "No add-ons yet"],
+  [`${page}/visitors`, "Fee per visitor"],
+  [`${page}/party-rules`, "Music stops at"],
+])("%s shows on a phone", async (path, text) => {
+  await renderScreen(path, { replies: [reply(api.getListing, listing), reply(getKyc, { kyc })] });
+  expect(await screen.findByText(text)).toBeVisible();
+});
+
+test("KYC needs the account number twice, sends the ID as a file, and keeps neither on the phone", async () => {
+  const uploads = catchUploads();
+  await renderScreen("/host/verification", {
+    replies: [reply(getKyc, { kyc: null })],
+    services: picking({ status: "picked", files: [pool] }),
+  });
+  await type("PAN", "abcpr1234f");
+  await type("Account number", "50100234567890");
+  await type("Confirm account number", "50100234567891");
+  await type("IFSC", "hdfc0001234");
+  await press("Take a photo");
+  await press("Submit for verification");
+  await screen.findByText("The two account numbers don’t match.");
+  const kept = await AsyncStorage.getItem("amrai.drafts");
+  expect(kept).toContain("hdfc0001234");
+  expect(kept).not.toMatch(/abcpr|5010023|pool/);
+
+  await type("Confirm account number", "5010 0234 567890");
+  await press("Submit for verification");
+  expect(uploads[0]?.parts).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ fieldName: "pan", string: "ABCPR1234F" }),
+      expect.objectContaining({ fieldName: "file", uri: pool.uri }),
+    ]),
+  );
+  await uploads[0]!.answer(200, { kyc });
+  await screen.findByText("Pending");
+});
+
+test("an upload shows its progress, and after a lost signal waits through other steps to be tried again", async () => {
+  const uploads = catchUploads();
+  await renderScreen(`${page}/edit/photos`, {
+    replies: [reply(api.getListing, draft)],
+    services: picking({ status: "picked", files: [pool] }),
+  });
+  await press("Add photos");
+  expect(uploads[0]).toMatchObject({
+    url: expect.stringMatching(/\/v1\/host\/properties\/grove\/photos$/),
+    headers: { authorization: "Bearer token" },
+    parts: [
+      { fieldName: "uploadKey", string: expect.stringMatching(/^[\da-f-]{36}$/) },
+      {
+        uri: pool.uri,
+        headers: {
+          "content-type": "image/jpeg",
+          "content-disposition": expect.stringContaining('name="file"; filename="pool.jpg"'),
+        },
+      },
+    ],
+  });
+  await uploads[0]!.report(1000, 4000);
+  expect(screen.getByLabelText("Uploading pool.jpg")).toHaveAccessibilityValue({ now: 25 });
+
+  await uploads[0]!.loseSignal();
+  await press("Next");
+  await screen.findByText("Set your prices");
+  await press("Back");
+  await press("Try again");
+  expect(uploads[1]!.parts).toEqual(uploads[0]!.parts);
+  await uploads[1]!.answer(201, { ...draft, version: 4, photos: listing.photos.slice(0, 1) });
+  await screen.findByText("Cover");
+  expect(screen.queryByText("pool.jpg")).toBeNull();
+});
+
+test("a damaged or oversized photo is explained, and is not tried again", async () => {
+  const uploads = catchUploads();
+  const files = [pool, { ...pool, name: "huge.jpg", size: 11_000_000 }];
+  await renderScreen(`${page}/edit/photos`, {
+    replies: [reply(api.getListing, draft)],
+    services: picking({ status: "picked", files }),
+  });
+  await press("Add photos");
+  await uploads[0]!.answer(400, { error: { code: "invalid", message: "This photo is damaged." } });
+  expect(screen.getByText("This photo is damaged.")).toBeVisible();
+  expect(screen.getByText(/This photo is over 10 MB/)).toBeVisible();
+  expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
+  expect(uploads).toHaveLength(1);
+});
+
+test("a denied camera explains itself and leads to the settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await renderScreen(`${page}/edit/photos`, {
+    replies: [reply(api.getListing, draft)],
+    services: picking({ status: "denied" }),
+  });
+  await press("Take a photo");
+  await screen.findByText(/needs your camera to add photos of your place/);
+  await press("Open settings");
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test("a reviewer must look again when a listing changes while it is open", async () => {
+  let version = 0;
+  const owner = { ...kycCase, kycStatus: "verified" } as const;
+  const { requests } = await renderScreen("/staff/reviews?open=grove", {
+    user: { roles: ["reviewer"] },
+    replies: [
+      reply(api.getListingCase, () => ({
+        listing: { ...listing, version: ++version },
+        owner,
+        changes: null,
+      })),
+      refusal(api.approveListing, 409, { code: "changed" }),
+    ],
+  });
+  await press("Approve");
+  await press("I have checked it");
+  await press("Approve");
+  const approvals = () =>
+    requests.filter(({ route }) => route === api.approveListing).map(({ body }) => body);
+  await waitFor(() => expect(approvals()).toEqual([{ version: 1 }, { version: 2 }]));
+  await screen.findByText("I have checked it");
+});
+
+test("a KYC case opens from the queue, without opening the ID photo", async () => {
+  const { requests } = await renderScreen("/staff/reviews?tab=kyc", {
+    user: { roles: ["reviewer"] },
+    replies: [
+      reply(listKycQueue, { items: [kycCase], nextCursor: null }),
+      reply(getKycCase, kycCase),
+    ],
+  });
+  await press(/Meera Reddy/);
+  await screen.findByText("ABCPR1234F");
+  expect(requests.filter(({ path }) => path.endsWith("/document"))).toEqual([]);
+});

@@ -1,0 +1,206 @@
+import { getListing } from "@amrai/core/contract/listings";
+import { rupees } from "@amrai/core/money";
+import { publishListing, verifiedOwner } from "../test/support/listings";
+import { newestCode, signUp, signUpReviewer } from "../test/support/people";
+import {
+  approveCase,
+  chooseFiles,
+  completeKyc,
+  completeWizard,
+  fill,
+  openCase,
+  press,
+  submitForReview,
+} from "./support/become-a-host";
+import { expect, expectAccessible, shown, test } from "./support/test";
+
+test("a listing needs KYC", { tag: "@acceptance" }, async ({ page, market, open }) => {
+  const owner = await signUp(market);
+  const { id } = await publishListing(market, owner, { status: "draft" });
+  await open(`/host/listings/${id}`, owner);
+  await press(page, "Submit for review");
+  await expect(shown(page, "Complete your KYC first")).toBeVisible();
+
+  await press(page, "Complete KYC");
+  await expect(page.getByRole("textbox", { name: "PAN" })).toBeVisible();
+  expect((await owner.call(getListing, { params: { id } })).status).toBe("draft");
+});
+
+test(
+  "a reviewer's approval puts a listing in Explore and tells its owner",
+  { tag: "@acceptance" },
+  async ({ page, market, open, openElsewhere }) => {
+    const owner = await verifiedOwner(market);
+    const { id, name, town } = await publishListing(market, owner, {
+      status: "draft",
+      name: "Tamarind Court",
+      town: "Yenkepally",
+    });
+    await open(`/explore?place=${town}`, owner);
+    await expect(shown(page, /No farmhouses/)).toBeVisible();
+    await page.goto(`/host/listings/${id}`);
+    await submitForReview(page);
+
+    const desk = await openElsewhere("/staff/reviews", await signUpReviewer(market));
+    await desk.getByRole("button", { name }).click();
+    await approveCase(desk);
+
+    await page.goto(`/explore?place=${town}`);
+    await expect(shown(page, name)).toBeVisible();
+    await page.goto("/inbox");
+    await shown(page, `${name} is approved`).click();
+    await expect(shown(page, "Guests can find and book your place.")).toBeVisible();
+  },
+);
+
+test("a new account gets verified, lists a farmhouse, and is reviewed again after renaming it", async ({
+  page,
+  market,
+  open,
+  openElsewhere,
+}) => {
+  test.slow();
+  await open("/host/verification", await signUp(market));
+  await completeKyc(page, "Kavya Nair", expectAccessible);
+  await expectAccessible(page);
+
+  const desk = await openElsewhere("/staff/reviews", await signUpReviewer(market));
+  await openCase(desk, "kyc", "Kavya Nair");
+  await press(desk, "Show ID photo");
+  await expect(desk.getByRole("img", { name: "Photo of the ID" })).toHaveJSProperty(
+    "naturalWidth",
+    96,
+  );
+  await expectAccessible(desk);
+  await approveCase(desk);
+
+  await page.goto("/host/listings/new");
+  await completeWizard(page, { name: "Neem Shade", town: "Chevella" }, expectAccessible);
+  await press(page, "Preview");
+  await expect(shown(page, "Private pool")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Back");
+  await submitForReview(page);
+  await expectAccessible(page);
+  await openCase(desk, "listings", "Neem Shade");
+  await approveCase(desk);
+
+  await page.reload();
+  await press(page, /^Basics/);
+  await fill(page, { "Property name": "Neem Shade Estate" });
+  await press(page, "Save");
+  await press(page, "Save and send for review");
+  await expect(shown(page, "In review")).toBeVisible();
+
+  await openCase(desk, "listings", "Neem Shade Estate");
+  await expect(shown(desk, "Was: Neem Shade")).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, "Reject");
+  await fill(desk, { Reason: "It is not an estate." });
+  await press(desk, "Reject and tell the owner");
+  await expect(shown(desk, "Rejected.")).toBeVisible();
+  await page.reload();
+  await expect(shown(page, "It is not an estate.")).toBeVisible();
+});
+
+test("a half-written step survives a reload, and what is saved shows on another device", async ({
+  page,
+  market,
+  open,
+  openElsewhere,
+}) => {
+  const owner = await signUp(market);
+  await open("/host/listings/new", owner);
+  await fill(page, { "Property name": "आम का बाग़", Description: "Too short" });
+  await page.reload();
+  await press(page, "Next");
+  await expect(shown(page, "Write at least 50 characters.")).toBeVisible();
+  await press(page, "Save and exit");
+  await press(page, "Continue setup");
+  await expect(page.getByRole("textbox", { name: "Description" })).toHaveValue("Too short");
+
+  const elsewhere = await openElsewhere(new URL(page.url()).pathname, owner);
+  await expect(elsewhere.getByRole("textbox", { name: "Property name" })).toHaveValue("आम का बाग़");
+});
+
+test("an owner pauses a listing, sets it up for celebrations, and changes its cover", async ({
+  page,
+  market,
+  open,
+}) => {
+  const owner = await verifiedOwner(market);
+  const params = await publishListing(market, owner, { town: "Kanakamamidi" });
+  const { photos } = await owner.call(getListing, { params });
+  await open(`/host/listings/${params.id}`, owner);
+  await press(page, "Pause listing");
+  await press(page, "Pause");
+  const checkAndSave = async () => {
+    await expectAccessible(page);
+    await press(page, "Save");
+  };
+
+  await press(page, /^Slots/);
+  await press(page, "Day");
+  await fill(page, { "Weekday price": "6000", "Weekend price": "9000" });
+  await checkAndSave();
+  await expect(shown(page, "10 am to 6 pm")).toBeVisible();
+  await press(page, "Back");
+
+  await press(page, /^Add-ons/);
+  await press(page, "Lunch");
+  await fill(page, { Price: "450" });
+  await checkAndSave();
+  await press(page, "Back");
+
+  await press(page, /^Day visitors/);
+  await fill(page, { "Most visitors": "15", "Fee per visitor": "300" });
+  await checkAndSave();
+
+  await press(page, /^Party rules/);
+  await page.getByRole("checkbox", { name: "Birthday" }).click();
+  await page.getByRole("switch", { name: "Pets" }).click();
+  await checkAndSave();
+
+  await press(page, "Resume listing");
+  await expect(shown(page, "Guests can find and book your place.")).toBeVisible();
+  expect(await owner.call(getListing, { params })).toMatchObject({
+    slots: [{ name: "Day", startTime: "10:00", weekendPrice: rupees(9000) }],
+    addOns: [{ name: "Lunch", price: rupees(450), per: "guest" }],
+    maxVisitors: 15,
+    visitorFee: rupees(300),
+    partyRules: { occasions: ["birthday"], pets: true, alcohol: false, musicUntil: "22:00" },
+  });
+
+  await press(page, /^Photos/);
+  await press(page, "Change photos");
+  await chooseFiles(page, "Add photos", [Buffer.from("Not a picture")]);
+  await expect(shown(page, "not a JPEG or PNG photo")).toBeVisible();
+  await press(page, "Move or remove photo 3");
+  await press(page, "Make this the cover");
+  await press(page, "Done");
+  await expect(shown(page, "In review")).toBeVisible();
+  expect((await owner.call(getListing, { params })).cover).toEqual(photos[2]);
+});
+
+test("new bank details take an emailed code, and wait for review", async ({
+  page,
+  market,
+  open,
+}) => {
+  const owner = await verifiedOwner(market);
+  await open("/host/verification", owner);
+  await press(page, "Change bank details");
+  await press(page, "Email me a code");
+  await expect(shown(page, "We’ve sent a code")).toBeVisible();
+  await fill(page, {
+    "Account holder": "Reddy Farms",
+    "Account number": "30012345678",
+    "Confirm account number": "30012345678",
+    IFSC: "SBIN0004321",
+    "6-digit code": newestCode(market.mail.sent(owner.email)),
+  });
+  await expectAccessible(page);
+  await press(page, "Submit for verification");
+  await expect(shown(page, "We’re checking your new bank account.")).toBeVisible();
+  await expect(shown(page, "•••• 5678")).toBeVisible();
+});
