@@ -8,11 +8,11 @@ import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { SubmitButton } from "../../ui/forms/submit-button";
-import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
 import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
+import { CodeField } from "../sign-in/code-field";
 import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
 
 const schema = refined(object({ ...typedBankFields, code: oneTimeCode }), accountMismatch);
@@ -52,7 +52,7 @@ export function ChangeBankScreen() {
           busy={sendCode.isPending}
           onPress={() => sendCode.mutate({})}
         />
-        <TextField form={form} name="code" kind="code" label="6-digit code" />
+        <CodeField form={form} name="code" label="6-digit code" />
       </Section>
     </Screen>
   );

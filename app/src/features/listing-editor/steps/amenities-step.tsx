@@ -6,10 +6,14 @@ import { ChipChoices } from "../../../ui/chips";
 import { choicesOf } from "../../../ui/choice";
 import { Field } from "../../../ui/forms/field";
 import { TextField } from "../../../ui/forms/text-field";
+import { amenityIcons } from "../../property/amenity-icons";
 import { FormStep } from "./form-step";
 
 const schema = object(stepFields.amenities);
-const amenityChoices = choicesOf(amenityNames);
+const amenityChoices = choicesOf(amenityNames).map((choice) => ({
+  ...choice,
+  icon: amenityIcons[choice.value],
+}));
 
 export function AmenitiesStep({ listing }: { listing: Listing }) {
   const { amenities, rules } = listing;
