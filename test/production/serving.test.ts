@@ -1,0 +1,158 @@
+import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { brotliDecompressSync } from "node:zlib";
+import { createServer, type Server } from "@amrai/server/create-server";
+import { clientOf } from "@amrai/server/platform/http/client-address";
+import { readSettings } from "@amrai/server/platform/settings";
+import { shedLoad } from "@amrai/server/production/shed-load";
+import { serveWebApp } from "@amrai/server/web/serve-web-app";
+import { fastify } from "fastify";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { checkBundles } from "../../scripts/check-bundles";
+import { compressWebApp } from "../../scripts/compress-web-app";
+import { createScratchDatabase } from "../support/database";
+import { publishListing, verifiedOwner } from "../support/listings";
+import { useMarketplace } from "../support/marketplace";
+
+const settings = {
+  TRUSTED_PROXIES: "10.0.0.0/8",
+  TILE_URL: "https://{s}.tiles.example/{z}/{x}/{y}.png",
+};
+const market = useMarketplace({ settings });
+const root = await mkdtemp(path.join(tmpdir(), "amrai-build-"));
+const script = `_expo/static/js/web/index-${"5e".repeat(16)}.js`;
+let server: Server;
+
+async function write(files: Record<string, string>) {
+  for (const [name, text] of Object.entries(files)) {
+    await mkdir(path.dirname(path.join(root, name)), { recursive: true });
+    await writeFile(path.join(root, name), text);
+  }
+}
+
+const get = (url: string, headers = {}, remoteAddress?: string) =>
+  server.http.inject({ url, headers, remoteAddress });
+const mapOf = (...sources: string[]) => JSON.stringify({ sources });
+
+beforeAll(async () => {
+  await write({
+    "app/dist/web/index.html": '<head><title>Amrai</title></head><div id="root"></div>',
+    "app/dist/web/sw.js": "// service worker",
+    [`app/dist/web/${script}`]: "start();",
+    [`app/dist/web/${script}.map`]: mapOf("/app/index.ts", "/node_modules/any/dev/index.js"),
+  });
+  await compressWebApp(`${root}/app/dist/web`);
+  server = await createServer(readSettings(market.env), market.services);
+  server.http.get("/client", async (request) => clientOf(request));
+  await serveWebApp(server.http, server.deps, `${root}/app/dist/web`);
+});
+afterAll(() => Promise.all([server.close(), rm(root, { recursive: true })]));
+
+describe("the web app", () => {
+  it("sends a hashed file compressed and for good, and the service worker for checking", async () => {
+    const { headers, rawPayload } = await get(`/${script}`, { "accept-encoding": "gzip, br" });
+    expect(String(brotliDecompressSync(rawPayload))).toBe("start();");
+    expect(headers["cache-control"]).toContain("immutable");
+    expect(headers["content-type"]).toContain("javascript");
+    expect(headers.vary).toMatch(/accept-encoding/i);
+    expect((await get(`/${script}`)).body).toBe("start();");
+    expect((await get("/sw.js")).headers["cache-control"]).toBe("no-cache");
+  });
+
+  it("admits only its own, Razorpay's and Google's scripts, and the map's tiles", async () => {
+    const policy = (await get("/")).headers["content-security-policy"];
+    expect(policy).toContain(
+      "script-src 'self' https://*.razorpay.com https://accounts.google.com/gsi/;",
+    );
+    expect(policy).toMatch(/img-src [^;]* https:\/\/\*\.tiles\.example;/);
+  });
+
+  it.each([
+    ["/explore?place=St.+Thomas", undefined],
+    ["/trips/123", "noindex"],
+    ["/shortlists/secret", "noindex"],
+    ["/trip-pages/secret", "noindex"],
+  ])("opens %s on a reload, with the robots rule %s", async (link, rule) => {
+    const { body, headers } = await get(link);
+    expect(body).toContain('<div id="root">');
+    expect(headers["x-robots-tag"]).toBe(rule);
+  });
+
+  it.each(["/v1/nothing", "/_expo/static/js/web/older.js", `/${script}.map`])(
+    "has nothing at %s",
+    async (address) => {
+      const response = await get(address);
+      expect(response.json().error.code).toBe("not_found");
+      expect(response.headers["cache-control"]).toBe("no-store");
+    },
+  );
+
+  it("unfurls a listing on sale with its name as text, its price and its photo, and no other", async () => {
+    const owner = await verifiedOwner(market);
+    const { id, coverPhotoId } = await publishListing(market, owner, { name: `"Aam" <Bagh> $&` });
+    const { body } = await get(`/stays/${id}?guests=4`);
+    expect(body).toContain('"og:title" content="&quot;Aam&quot; &lt;Bagh&gt; $&amp;, Moinabad"');
+    expect(body).toContain('"og:description" content="From ₹8,000.00 a night');
+    expect(body).toContain(
+      `"og:image" content="http://localhost:8081/v1/photos/${coverPhotoId}/card"`,
+    );
+
+    const paused = await publishListing(market, owner, { status: "paused" });
+    expect((await get(`/stays/${paused.id}`)).body).toContain("<title>Amrai</title>");
+  });
+});
+
+it.each([
+  ["a stranger's header counts for nothing", "203.0.113.9", "198.51.100.1", "203.0.113.9"],
+  [
+    "our proxy's entry counts, not one that came before",
+    "10.0.0.5",
+    "198.51.100.1, 203.0.113.9",
+    "203.0.113.9",
+  ],
+  ["an IPv6 subscriber is one client", "10.0.0.5", "2001:0DB8::7:1:2:3:4", "2001:db8:0:7"],
+])("in a client's address, %s", async (_rule, peer, forwardedFor, client) => {
+  expect((await get("/client", { "x-forwarded-for": forwardedFor }, peer)).body).toBe(client);
+});
+
+it("sheds all but liveness checks while the pool or the process is far behind", async () => {
+  const load = { queries: 0, eventLoopDelay: 0 };
+  const http = fastify().get("/*", async () => "done");
+  await shedLoad({ ...server, http, waitingQueries: () => load.queries });
+  http.memoryUsage = () => load as any;
+  const statuses = () =>
+    Promise.all(
+      ["/v1/properties", "/health/live"].map(async (url) => (await http.inject(url)).statusCode),
+    );
+
+  load.queries = 1000;
+  expect(await statuses()).toEqual([503, 200]);
+  Object.assign(load, { queries: 999, eventLoopDelay: 1500 });
+  expect(await statuses()).toEqual([503, 200]);
+  load.eventLoopDelay = 200;
+  expect(await statuses()).toEqual([200, 200]);
+  await http.close();
+});
+
+it("migrates once when several servers start together on an empty database", async () => {
+  const database = await createScratchDatabase();
+  const settings = readSettings({ ...market.env, DATABASE_URL: database.url });
+  const servers = await Promise.all([1, 2, 3].map(() => createServer(settings, market.services)));
+  expect(await servers[0]!.deps.db.selectFrom("bookings").select("id").execute()).toEqual([]);
+  await Promise.all(servers.map((each) => each.close()));
+  await database.drop();
+});
+
+it("fails a build in which a bundle is missing or holds a stand-in", async () => {
+  const phone = (name: string) => `app/dist/phones/_expo/static/js/${name}/index.hbc.map`;
+  await write({
+    "server/dist/main.js.map": mapOf("../src/main.ts"),
+    [phone("android")]: mapOf("/app/index.ts"),
+  });
+  await expect(checkBundles(root)).rejects.toThrow("The iOS bundle or its source map is missing");
+  await write({ [phone("ios")]: mapOf("/app/index.ts", "/dev/app/dev-console.ts") });
+  await expect(checkBundles(root)).rejects.toThrow("The iOS bundle holds /dev/app/dev-console.ts");
+  await write({ [phone("ios")]: mapOf("/app/index.ts") });
+  await expect(checkBundles(root)).resolves.toBeUndefined();
+});
