@@ -12,4 +12,5 @@ export default function exportApp() {
     cwd: devApp,
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
+  execSync("npx tsx ../../app/scripts/add-service-worker.mts dist", { cwd: devApp });
 }

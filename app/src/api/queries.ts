@@ -1,5 +1,7 @@
 import type { Page, ReplyOf, Route } from "@amrai/core/contract/route";
+import { hourMs } from "@amrai/core/dates";
 import {
+  hashKey,
   keepPreviousData,
   skipToken,
   useInfiniteQuery,
@@ -7,7 +9,7 @@ import {
   useQuery,
 } from "@tanstack/react-query";
 import type { InfiniteData, UseMutationOptions, UseQueryOptions } from "@tanstack/react-query";
-import { useCallback } from "react";
+import { useCallback, useEffect, useEffectEvent } from "react";
 import { useIsShown } from "../navigation/shown";
 import { toast } from "../ui/toast";
 import { messageOf } from "./api-error";
@@ -70,6 +72,26 @@ export function usePagedQuery<R extends Route>(
   });
 }
 
+const mostSavedAhead = 20;
+
+/** Saves the details behind a list, so that they open with no signal even if never opened before. */
+export function useSaveAhead<R extends Route>(route: R, inputs: readonly InputOf<R>[] = []): void {
+  const wanted = inputs.slice(0, mostSavedAhead);
+  const save = useEffectEvent(async () => {
+    // One at a time, to leave the connection free for whatever the person does next.
+    for (const input of wanted) {
+      await queryClient.prefetchQuery({
+        queryKey: keyOf(route, input),
+        queryFn: ({ signal }) => call(route, input, signal),
+        staleTime: hourMs,
+        ...keptOffline,
+      });
+    }
+  });
+  const changes = hashKey(wanted);
+  useEffect(() => void save(), [changes]);
+}
+
 interface WriteOptions<R extends Route, Undo> extends Pick<
   UseMutationOptions<ReplyOf<R>, ApiError, InputOf<R>, Undo>,
   "onMutate" | "onSuccess" | "onError" | "scope"
@@ -97,11 +119,12 @@ export function useApiMutation<R extends Route, Undo = unknown>(
   return { ...mutation, mutate: mutateOrTell };
 }
 
+const keptOffline = { meta: { keepOffline: true }, gcTime: Infinity };
+
 function useReadOptions<O extends ReadOptions>({ keepOffline, keepPrevious, ...rest }: O) {
   return {
     subscribed: useIsShown(),
-    meta: { keepOffline },
-    ...(keepOffline && { gcTime: Infinity }),
+    ...(keepOffline && keptOffline),
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...rest,
   };

@@ -2,15 +2,14 @@ import { dayMs, minuteMs } from "@amrai/core/dates";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryCache, QueryClient } from "@tanstack/react-query";
-import type { InfiniteData } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   removeOldestQuery,
 } from "@tanstack/react-query-persist-client";
-import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { ApiError } from "./api-error";
 import { useSession } from "./session";
+import { trimForSaving } from "./trim-for-saving";
 
 declare module "@tanstack/react-query" {
   interface Register {
@@ -20,9 +19,6 @@ declare module "@tanstack/react-query" {
 
 /** A trip booked a year ahead still needs its directions on the day. */
 const savedForMs = 400 * dayMs;
-/** For each route, so that browsing many farmhouses never pushes out a trip. */
-const mostSavedReplies = 12;
-const mostSavedPages = 2;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -47,7 +43,7 @@ const persister = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: "amrai.replies",
   throttleTime: 300,
-  serialize: (client) => JSON.stringify(trimmed(client)),
+  serialize: (client) => JSON.stringify(trimForSaving(client)),
   retry: removeOldestQuery,
 });
 
@@ -93,29 +89,4 @@ export function keepQueriesSaved(): () => void {
     stopSaving();
     stopWatching();
   };
-}
-
-function trimmed(client: PersistedClient): PersistedClient {
-  const counts = new Map<unknown, number>();
-  const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ queryKey: [path] }) => {
-      const count = (counts.get(path) ?? 0) + 1;
-      counts.set(path, count);
-      return count <= mostSavedReplies;
-    })
-    .map((query) => {
-      const settled = { status: "success", error: null, fetchFailureReason: null } as const;
-      return {
-        ...query,
-        state: { ...query.state, ...settled, data: firstPages(query.state.data) },
-      };
-    });
-  return { ...client, clientState: { queries, mutations: [] } };
-}
-
-function firstPages(data: unknown) {
-  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
-  if (!pages || !pageParams) return data;
-  return { pages: pages.slice(0, mostSavedPages), pageParams: pageParams.slice(0, mostSavedPages) };
 }

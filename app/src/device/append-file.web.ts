@@ -1,6 +1,6 @@
 import type { PickedFile } from "./services";
 
-/** In a browser the picker gives a data URL, which the page's security policy forbids fetching. */
+/** In a browser the picker gives a data URL. */
 export function appendFile(form: FormData, field: string, { uri, name, type }: PickedFile): void {
   const text = atob(uri.slice(uri.indexOf(",") + 1));
   const bytes = new Uint8Array(text.length).map((_, index) => text.charCodeAt(index));

@@ -13,6 +13,7 @@ import { screens } from "./screens";
 import { TabBar } from "./tab-bar";
 import { modes, tabs } from "./tabs";
 import type { Mode } from "./tabs";
+import { usePreloading } from "./use-preloading";
 
 const Stack = createNativeStackNavigator<Record<string, { id?: string } | undefined>>();
 const Tabs = createBottomTabNavigator();
@@ -21,6 +22,7 @@ const Tabs = createBottomTabNavigator();
 export function Navigation({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
   const [firstMode] = useState(useSession.getState().mode);
+  usePreloading(useSession(({ mode }) => mode));
   return (
     <NavigationContainer
       linking={linking}

@@ -1,9 +1,12 @@
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SlideInUp, SlideOutUp } from "react-native-reanimated";
 import { Toaster as Sonner, toast } from "sonner-native";
-import { fonts, shadows, useColors, useIsDark, widths } from "./theme";
+import { fonts, shadows, useColors, useIsDark } from "./theme";
 import type { ToastMessage } from "./toast";
+import { ToastLayer } from "./toast-layer";
+
+// A browser can run only the built-in animations.
+const animation = { enter: SlideInUp.duration(220), exit: SlideOutUp.duration(160) };
 
 export function Toaster({ latest }: { latest?: ToastMessage }) {
   const colors = useColors();
@@ -12,26 +15,16 @@ export function Toaster({ latest }: { latest?: ToastMessage }) {
   }, [latest]);
 
   return (
-    <GestureHandlerRootView style={styles.layer}>
+    <ToastLayer>
       <Sonner
         theme={useIsDark() ? "dark" : "light"}
-        visibleToasts={2}
+        visibleToasts={1}
+        animation={animation}
         toastOptions={{
           style: { backgroundColor: colors.surface, boxShadow: shadows.floating },
           titleStyle: { color: colors.text, fontFamily: fonts.medium, fontWeight: "normal" },
         }}
       />
-    </GestureHandlerRootView>
+    </ToastLayer>
   );
 }
-
-const styles = StyleSheet.create({
-  layer: {
-    position: "absolute",
-    alignSelf: "center",
-    width: "100%",
-    height: "100%",
-    maxWidth: widths.narrow,
-    pointerEvents: "box-none",
-  },
-});

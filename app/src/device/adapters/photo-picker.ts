@@ -1,39 +1,46 @@
-import { photoLimits } from "@amrai/core/contract/media";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import type { Asset } from "react-native-image-picker";
-import type { PhotoPicker, PickedFile } from "../services";
+import type { PhotoPick, PhotoPicker, PickedFile } from "../services";
 
 export const photoPicker: PhotoPicker = {
   hasCamera: true,
-  async pick(source, limit) {
-    const { didCancel, errorCode, assets } = await (source === "camera"
-      ? launchCamera({ mediaType: "photo" })
-      : launchImageLibrary({ mediaType: "photo", selectionLimit: limit }));
-    if (errorCode) return { status: errorCode === "permission" ? "denied" : "unavailable" };
-    if (didCancel || !assets) return { status: "cancelled" };
-
-    try {
-      const files = [];
-      // One at a time, since a decoded photo can take 200 MB.
-      for (const asset of assets.slice(0, limit)) files.push(await uploadable(asset));
-      return { status: "picked", files };
-    } catch {
-      return { status: "unavailable" };
-    }
-  },
+  pick: (source, limit) => pick(source, limit).catch(() => ({ status: "unavailable" })),
 };
 
-/** The server takes JPEG and PNG, so HEIC and anything too large are saved again as JPEG. */
-async function uploadable(asset: Asset): Promise<PickedFile> {
-  const { uri = "", type = "", fileName: name = "photo.jpg", fileSize: size = 0 } = asset;
-  if (/^image\/(jpe?g|png)$/.test(type) && size <= photoLimits.maxBytes) {
-    return { uri, name, type, size };
-  }
+/** More than the server keeps, and a fraction of the upload that a camera's full size would be. */
+const longestSide = 2560;
+
+async function pick(source: "library" | "camera", limit: number): Promise<PhotoPick> {
+  if (source === "camera" && (await isCameraRefused())) return { status: "denied" };
+
+  const { didCancel, errorCode, assets } = await (source === "camera"
+    ? launchCamera({ mediaType: "photo" })
+    : launchImageLibrary({ mediaType: "photo", selectionLimit: limit }));
+  if (errorCode) return { status: errorCode === "permission" ? "denied" : "unavailable" };
+  if (didCancel || !assets) return { status: "cancelled" };
+
+  const files = [];
+  // One at a time, since a decoded photo can take 200 MB.
+  for (const asset of assets.slice(0, limit)) files.push(await asJpeg(asset));
+  return { status: "picked", files };
+}
+
+/** The picker never asks, and iOS then shows a black viewfinder. Android's camera app needs no leave. */
+async function isCameraRefused() {
+  if (Platform.OS !== "ios") return false;
+  const { request, PERMISSIONS, RESULTS } = await import("react-native-permissions");
+  return (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED;
+}
+
+/** Every photo is saved again, because on iOS the picker calls HEIC bytes `image/jpg`. */
+async function asJpeg({ uri = "", fileName = "photo" }: Asset): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(uri);
-  const image = await context.renderAsync();
-  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
-  context.release();
-  image.release();
-  return { uri: jpeg.uri, name: name.replace(/(\.\w+)?$/, ".jpg"), type: "image/jpeg" };
+  const upright = await context.renderAsync();
+  const scale = Math.min(1, longestSide / Math.max(upright.width, upright.height));
+  const image = await context.resize({ width: Math.round(upright.width * scale) }).renderAsync();
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  for (const held of [context, upright, image]) held.release();
+  return { uri: jpeg.uri, name: fileName.replace(/(\.\w+)?$/, ".jpg"), type: "image/jpeg" };
 }

@@ -120,7 +120,7 @@ export function DayLegend({ labels }: { labels: Partial<Record<DayTone, string>>
         return (
           <Row key={tone} gap={1.5}>
             <View style={[styles.swatch, { backgroundColor: fill, borderColor: colors[ink] }]}>
-              {tone === "partTaken" && <Corner />}
+              {tone === "partTaken" && <Corner size={14} />}
             </View>
             <Text variant="caption" color="muted">
               {labels[tone]}
@@ -132,8 +132,9 @@ export function DayLegend({ labels }: { labels: Partial<Record<DayTone, string>>
   );
 }
 
-function Corner() {
-  return <View style={[styles.corner, { backgroundColor: useColors().accent }]} />;
+function Corner({ size = 22 }: { size?: number }) {
+  const place = { top: -size / 2, right: -size / 2, width: size, height: size };
+  return <View style={[styles.corner, place, { backgroundColor: useColors().accent }]} />;
 }
 
 const bands = StyleSheet.create({
@@ -161,10 +162,6 @@ const styles = StyleSheet.create({
   longCaption: { fontSize: 8, lineHeight: 11, letterSpacing: -0.2 },
   corner: {
     position: "absolute",
-    top: -11,
-    right: -11,
-    width: 22,
-    height: 22,
     transform: [{ rotate: "45deg" }],
   },
   swatch: { width: 14, height: 14, overflow: "hidden", borderWidth: 1, borderRadius: 4 },

@@ -1,0 +1,41 @@
+// Lets the web app exported to the given folder start with no network.
+import { readFile, writeFile } from "node:fs/promises";
+import path from "node:path";
+import { generateSW } from "workbox-build";
+
+const [folder = "dist/web"] = process.argv.slice(2);
+
+// Installing fetches every screen, so it waits until the first one has had the network to itself.
+await writeFile(
+  path.join(folder, "register-sw.js"),
+  `setTimeout(() => navigator.serviceWorker?.register("/sw.js").catch(console.warn), 2500);\n`,
+);
+
+const page = path.join(folder, "index.html");
+const html = await readFile(page, "utf8");
+await writeFile(
+  page,
+  html.replace("</body>", `<script src="/register-sw.js" async></script></body>`),
+);
+
+await generateSW({
+  globDirectory: folder,
+  globPatterns: ["**/*.{html,js,css,ttf,ico,jpg}"],
+  // Expo files the fonts under a folder named node_modules, which Workbox would skip.
+  globIgnores: [],
+  dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+  swDest: path.join(folder, "sw.js"),
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  clientsClaim: true,
+  navigateFallback: "/index.html",
+  navigateFallbackDenylist: [/^\/(v1|health)\//, /^[^?]*\./],
+  runtimeCaching: [
+    {
+      // Only listing photos, which are public. The app saves an account's data itself.
+      urlPattern: /\/v1\/photos\//,
+      handler: "CacheFirst",
+      options: { cacheName: "photos", expiration: { maxEntries: 400, purgeOnQuotaError: true } },
+    },
+  ],
+});

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { createPortal } from "react-dom";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { widths } from "./theme";
+
+/** Lies over any open sheet, and lets clicks through to what a toast covers. */
+export function ToastLayer({ children }: { children: ReactNode }) {
+  return createPortal(
+    <div id="toasts" role="status" style={layer}>
+      <style>{"#toasts, #toasts * { pointer-events: none !important }"}</style>
+      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+    </div>,
+    document.body,
+  );
+}
+
+const layer = {
+  position: "fixed",
+  inset: 0,
+  zIndex: 10_000,
+  display: "flex",
+  maxWidth: widths.narrow,
+  margin: "auto",
+} as const;

@@ -1,0 +1,121 @@
+import { amount, line, pan } from "@amrai/core/fields";
+import { object } from "@amrai/core/schema";
+import { fireEvent, fireEventAsync, render, screen } from "@testing-library/react-native";
+import { ApiError } from "../api/api-error";
+import { MonthGrid } from "./calendar/month-grid";
+import { forgetDrafts } from "./forms/drafts";
+import { RupeeField } from "./forms/rupee-field";
+import { SubmitButton } from "./forms/submit-button";
+import { TextField } from "./forms/text-field";
+import { useForm } from "./forms/use-form";
+import { palettes, tones } from "./theme";
+
+describe("a form", () => {
+  const schema = object({ name: line(1, 80), pan, price: amount(100) });
+
+  function Example({ onSubmit = jest.fn() }) {
+    const form = useForm(schema, { defaults: {}, draft: "example", sensitive: ["pan"], onSubmit });
+    return (
+      <>
+        <TextField form={form} name="name" label="Name" />
+        <TextField form={form} name="pan" label="PAN" />
+        <RupeeField form={form} name="price" label="Price" />
+        <SubmitButton form={form} label="Save" />
+      </>
+    );
+  }
+
+  function fill(price = "Rs. 8,000/-") {
+    fireEvent.changeText(screen.getByLabelText("Name"), " Asha  Rao ");
+    fireEvent.changeText(screen.getByLabelText("PAN"), "abcde 1234 f");
+    fireEvent.changeText(screen.getByLabelText("Price"), price);
+  }
+  const save = () => fireEventAsync.press(screen.getByRole("button", { name: "Save" }));
+
+  beforeEach(forgetDrafts);
+
+  test("sends tidied values, and then forgets its draft", async () => {
+    const onSubmit = jest.fn();
+    render(<Example onSubmit={onSubmit} />);
+    fill();
+    await save();
+    expect(onSubmit.mock.calls).toEqual([
+      [{ name: "Asha Rao", pan: "ABCDE1234F", price: 800_000 }],
+    ]);
+
+    screen.unmount();
+    render(<Example />);
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+  });
+
+  test.each(["80,00", "1e5", "8k"])("refuses the unclear amount %s", async (price) => {
+    const onSubmit = jest.fn();
+    render(<Example onSubmit={onSubmit} />);
+    fill(price);
+    await save();
+    expect(screen.getByText("Enter an amount, like 8,000.")).toBeVisible();
+    expect(onSubmit).not.toHaveBeenCalled();
+  });
+
+  test.each(["name", "aFieldThatIsNotShown"])(
+    "shows the server's word on %s once",
+    async (name) => {
+      const fields = { [name]: "Taken already." };
+      const refusal = new ApiError(400, { code: "invalid", message: "Check the form.", fields });
+      render(<Example onSubmit={jest.fn().mockRejectedValue(refusal)} />);
+      fill();
+      await save();
+      expect(screen.getAllByText("Taken already.")).toHaveLength(1);
+    },
+  );
+
+  test("keeps what was typed when it is opened again, but nothing sensitive", () => {
+    render(<Example />);
+    fill();
+    screen.unmount();
+    render(<Example />);
+    expect(screen.getByLabelText("Price")).toHaveDisplayValue("8,000");
+    expect(screen.getByLabelText("PAN")).toHaveDisplayValue("");
+  });
+});
+
+test("a month names its days, marks a range, and ignores a taken day", () => {
+  const onPressDay = jest.fn();
+  render(
+    <MonthGrid
+      month="2028-02-14"
+      selection={{ from: "2028-02-27", to: "2028-03-02" }}
+      describeDay={(date) => ({ caption: "₹8k", disabled: date === "2028-02-11" })}
+      onPressDay={onPressDay}
+    />,
+  );
+  expect(screen.getAllByRole("button")).toHaveLength(29);
+  expect(screen.getAllByLabelText(/selected$/)).toHaveLength(3);
+
+  fireEvent.press(screen.getByLabelText("Fri 11 Feb, ₹8k"));
+  fireEvent.press(screen.getByLabelText("Sat 12 Feb, ₹8k"));
+  expect(onPressDay.mock.calls).toEqual([["2028-02-12"]]);
+});
+
+test.each(["light", "dark"] as const)("every ink has a contrast of 4.5 in %s", (scheme) => {
+  const colors: Record<string, string> = palettes[scheme];
+  const pairs = Object.values(tones).flatMap(({ ink, ground }) => [
+    ...["background", "surface", "sunken", ground].map((under) => [ink, under]),
+    ["text", ground],
+    ["muted", ground],
+    ["onPrimary", ink],
+  ]);
+  expect(pairs.filter(([ink, ground]) => contrast(colors[ink!]!, colors[ground!]!) < 4.5)).toEqual(
+    [],
+  );
+});
+
+function contrast(...pair: [string, string]) {
+  const lightness = pair.map((hex) => {
+    const [red, green, blue] = [1, 3, 5]
+      .map((at) => parseInt(hex.slice(at, at + 2), 16) / 255)
+      .map((value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4));
+    return 0.2126 * red! + 0.7152 * green! + 0.0722 * blue! + 0.05;
+  });
+  return Math.max(...lightness) / Math.min(...lightness);
+}
