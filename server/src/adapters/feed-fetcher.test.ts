@@ -1,5 +1,6 @@
+import { getEventListeners } from "node:events";
 import { gzipSync } from "node:zlib";
-import { afterAll, beforeEach, expect, it } from "vitest";
+import { afterAll, beforeEach, expect, it, vi } from "vitest";
 import { serveOnLoopback } from "../../../test/support/loopback";
 import { FeedFailure } from "../ports/feeds";
 import { createFeedFetcher } from "./feed-fetcher";
@@ -43,6 +44,16 @@ it.each([
   expect(failure).toBeInstanceOf(FeedFailure);
   expect(failure.message).toContain(cause);
 });
+
+it.each(["/feed", "/404", "/huge", "/cut", "/loop"])(
+  "leaves nothing for the time limit to abort after %s",
+  async (path) => {
+    const { signal } = new AbortController();
+    vi.spyOn(AbortSignal, "timeout").mockReturnValueOnce(signal);
+    await feeds.fetch(site.url + path).catch(() => "failed");
+    expect(getEventListeners(signal, "abort")).toEqual([]);
+  },
+);
 
 it("gives up on a site that stalls", async () => {
   const impatient = createFeedFetcher({ ...reachingOurSite, timeoutSeconds: 0.05 });

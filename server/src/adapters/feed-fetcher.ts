@@ -41,7 +41,8 @@ export function createFeedFetcher({
           headers: { "user-agent": "Amrai calendar sync", accept: "text/calendar, */*;q=0.5" },
           hooks: { beforeRedirect: [({ url }) => void allowedUrl(String(url))] },
         });
-        return await readWithinLimit(body);
+        // Left open, the finished stream would raise an unheard error when the time limit passes.
+        return await readWithinLimit(body).finally(() => body.destroy());
       } catch (error) {
         throw new FeedFailure(
           signal.aborted ? "The calendar's site took too long to answer." : causeOf(error),
