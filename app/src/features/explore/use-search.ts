@@ -24,14 +24,18 @@ export const useSuggestions = (text: string) =>
 export const useNearestDates = ({ checkIn, ...rest }: Search) =>
   useApiQuery(findNearestDates, checkIn ? { query: { ...rest, checkIn } } : null);
 
+export const latestSearch = (): Search | undefined => savedSearches()[0];
+
 function nearestSaved(wanted: Search) {
-  const saved = queryClient
+  const isSaved = savedSearches().some((each) => hashKey([each]) === hashKey([wanted]));
+  return isSaved ? wanted : (latestSearch() ?? wanted);
+}
+
+function savedSearches() {
+  return queryClient
     .getQueryCache()
     .findAll({ queryKey: keyOf(searchProperties) })
     .filter(({ meta, state }) => meta?.keepOffline && state.data)
     .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .map(({ queryKey: [, input] }) => (input as { query: Search }).query);
-  return saved.some((each) => hashKey([each]) === hashKey([wanted]))
-    ? wanted
-    : (saved[0] ?? wanted);
 }
