@@ -1,6 +1,7 @@
 import { findNearestDates, searchProperties, suggestPlaces } from "@amrai/core/contract/search";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { refreshCatalogue } from "./catalogue/catalogue";
 import { findProperties } from "./find-properties";
 import { nearestDates } from "./nearest-dates";
 import { suggest } from "./places/suggest";
@@ -13,4 +14,5 @@ export const search: Feature = {
     serve(suggestPlaces, (deps, { query }) => suggest(deps, query.text)),
     ...propertyPageRoutes,
   ],
+  warmUp: refreshCatalogue,
 };

@@ -70,6 +70,9 @@ export const cities: City[] = rows.map(([name, state, lat, lng, reachKm]) => ({
   reachKm,
 }));
 
+/** They reach much the same listings as the city beside them. */
+export const suburbs = ["Gurugram", "Noida", "Faridabad", "Ghaziabad", "Navi Mumbai", "Thane"];
+
 const kmPerDegree = 111.195;
 
 /** Treats the ground as flat, which is right to a few metres within a city's reach. */

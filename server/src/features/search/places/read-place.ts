@@ -14,8 +14,10 @@ const fillers = new Set(wordsOf("in at near around district india farmhouse farm
 const shortestBeginning = 3;
 
 /** Takes the first reading that fits: places, a property's name, then the same with mistakes. */
-export function readPlace(gazetteer: Gazetteer, text = ""): Where {
+export function readPlace(gazetteer: Gazetteer, text: string | undefined): Where {
+  if (text === undefined) return {};
   const words = wordsOf(text);
+  if (words.length === 0) return { named: [] };
   const asName = (loosely: boolean) => {
     const telling = words.filter((word) => !fillers.has(word));
     const named = [...namedLike(gazetteer, telling, loosely)];

@@ -2,6 +2,7 @@ import type { PlaceSuggestion } from "@amrai/core/contract/search";
 import type { Deps } from "../../../platform/deps";
 import { currentGazetteer } from "../catalogue/catalogue";
 import { take } from "../take";
+import { suburbs } from "./cities";
 import type { Gazetteer } from "./gazetteer";
 import { namedLike } from "./named-like";
 import type { Place } from "./place";
@@ -19,7 +20,9 @@ export async function suggest(deps: Deps, text = "") {
 function placesLike({ places, cities }: Gazetteer, text: string) {
   const key = keyOf(wordsOf(text.split(",")[0] ?? ""));
   const withListings = (some: Iterable<Place>) => [...new Set(some)].filter(({ count }) => count);
-  const begun = withListings(key ? places.atPrefix(key).values() : cities);
+  const begun = withListings(
+    key ? places.atPrefix(key).values() : cities.filter(({ name }) => !suburbs.includes(name)),
+  );
   const exact = places.get(key);
   return (begun.length > 0 ? begun : withListings(closestTo(places, key)))
     .sort((a, b) => Number(b === exact) - Number(a === exact) || b.count - a.count)
