@@ -5,11 +5,11 @@ export const payoutDelayHours = 12;
 export const reversibleDays = 7;
 
 export const payoutStatusNames = {
-  scheduled: "Scheduled",
-  processing: "On its way",
-  paid: "Paid",
-  failed: "Failed",
-  reversed: "Returned by the bank",
+  scheduled: "Payout scheduled",
+  processing: "Payout on its way",
+  paid: "Paid out",
+  failed: "Payout failed",
+  reversed: "Payout returned",
 } as const;
 
 export type PayoutStatus = keyof typeof payoutStatusNames;

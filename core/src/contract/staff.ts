@@ -1,17 +1,7 @@
-import { id, instant, line, paise, reason } from "../fields";
+import { id, instant, line, paise } from "../fields";
 import { listingStatuses } from "../listing";
 import { payoutStatuses } from "../payouts";
-import {
-  boolean,
-  integer,
-  list,
-  nullable,
-  object,
-  oneOf,
-  optional,
-  skippable,
-  string,
-} from "../schema";
+import { boolean, integer, list, nullable, object, oneOf, skippable, string } from "../schema";
 import type { Infer } from "../schema";
 import { bookingFields, bookingSummaryFields } from "./bookings";
 import { statementPeriod } from "./earnings";
@@ -26,7 +16,6 @@ export type OpenActions = Infer<typeof actions>;
 const attentionItem = object({
   id,
   kind: oneOf(["refund", "payout", "payment", "job", "difference", "report"]),
-  subjectId: string(),
   title: string(),
   /** Lines that say what happened. Some quote a user or Razorpay. */
   details: list(string()),
@@ -42,7 +31,8 @@ const loggedAction = object({
   id,
   staffName: string(),
   action: string(),
-  subjectId: string(),
+  /** The names of the people whose case it was. */
+  concerning: list(string()),
   reason: nullable(string()),
   createdAt: instant,
 });
@@ -58,6 +48,8 @@ const bookingCase = object({
   orderId: nullable(string()),
   /** What is left to refund of the booking's own payment. */
   refundable: paise,
+  /** A refund by staff would also cancel it. */
+  cancellable: boolean,
   payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
   refunds: list(
     object({
@@ -154,12 +146,4 @@ export const getLedger = route({
   summary: "The ledger as a spreadsheet",
   query: statementPeriod,
   produces: "text/csv",
-});
-
-export const sendReport = route({
-  method: "POST",
-  path: "/v1/reports",
-  summary: "Report a listing, or one of its reviews, to staff",
-  access: "account",
-  body: object({ propertyId: id, reviewId: optional(id), reason }),
 });

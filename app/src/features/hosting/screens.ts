@@ -1,34 +1,33 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const hostingScreens: Screens<{
   Dashboard: object;
   HostRequests: object;
-  HostBookings: object;
+  HostBookings: { tab?: string; propertyId?: string; payout?: string };
   HostBooking: { id: string };
 }> = {
   Dashboard: {
     path: "host",
     title: "Hosting",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./dashboard-screen")).DashboardScreen,
   },
   HostRequests: {
     path: "host/requests",
     title: "Requests",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./requests-screen")).RequestsScreen,
   },
   HostBookings: {
     path: "host/bookings",
     title: "Bookings",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./history-screen")).HistoryScreen,
   },
   HostBooking: {
     path: "host/bookings/:id",
     title: "Booking",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./host-booking-screen")).HostBookingScreen,
   },
 };

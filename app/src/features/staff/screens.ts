@@ -1,13 +1,12 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const staffScreens: Screens<{
-  StaffDesk: object;
+  StaffDesk: { tab?: string; booking?: string };
 }> = {
   StaffDesk: {
     path: "staff",
     title: "Staff desk",
     access: "reviewer",
-    load: unbuilt,
+    load: async () => (await import("./desk-screen")).DeskScreen,
   },
 };

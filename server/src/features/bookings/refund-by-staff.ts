@@ -1,3 +1,4 @@
+import { openMoves } from "@amrai/core/lifecycle";
 import { formatRupees, rupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { ownerShare } from "@amrai/core/pricing";
@@ -28,9 +29,9 @@ export function refundByStaff(
   { id, staffId, reason, amount, expectedRefunded }: StaffRefund,
 ) {
   return withBooking(deps, { id }, async (tx, booking, now) => {
-    const { status, paymentId } = booking;
-    const live = status === "requested" || status === "confirmed";
-    const action = `${live ? "Cancelled and refunded" : "Refunded"} ${formatRupees(amount)}`;
+    const { paymentId } = booking;
+    const [cancellation] = openMoves("staff", booking, now);
+    const action = `${cancellation ? "Cancelled and refunded" : "Refunded"} ${formatRupees(amount)}`;
     await logOnBooking(tx, { staffId, action, subjectId: id, reason }, now);
 
     if (!paymentId) throw conflict("not_paid", "This booking was never paid.");
@@ -43,9 +44,8 @@ export function refundByStaff(
     }
     ensureRefundable(booking, amount, booking.total - refunded);
 
-    if (live) {
-      const move = status === "requested" ? "staffDecline" : "staffCancel";
-      await makeMove(tx, booking, move, { now, reason, chosenRefund: amount });
+    if (cancellation) {
+      await makeMove(tx, booking, cancellation, { now, reason, chosenRefund: amount });
     } else {
       await lowerShare(
         tx,

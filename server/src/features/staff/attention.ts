@@ -41,7 +41,6 @@ export async function needsAttention({ db, clock }: Deps, page: PageQuery) {
       bookingId: null,
       propertyId: null,
       ...item,
-      subjectId: item.id,
       id: item.place,
     }))
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));

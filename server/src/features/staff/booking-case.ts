@@ -1,4 +1,5 @@
 import { accountNames, entryKinds } from "@amrai/core/ledger";
+import { openMoves } from "@amrai/core/lifecycle";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { readBooking } from "../bookings/read-booking";
@@ -34,6 +35,7 @@ export async function bookingCase(deps: Deps, id: string) {
     refunds,
     ledger,
     log,
+    cancellable: openMoves("staff", booking, deps.clock.now()).length > 0,
     refundable: booking.sold ? booking.total - booking.refundAmount : 0,
     payout: payout ? { ...payout, actions: payoutActions(payout) } : null,
     review: review ? { ...review, actions: reviewActions(review) } : null,

@@ -1,4 +1,5 @@
 import { writeReview } from "@amrai/core/contract/reviews";
+import { sendReport } from "@amrai/core/contract/reports";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
 import { sql } from "kysely";
@@ -169,12 +170,12 @@ describe("needs attention", () => {
       body: { stars: 1, text: "Call me for cheaper farms nearby." },
     });
     const propertyId = scene.property.id;
-    await scene.owner.call(desk.sendReport, {
+    await scene.owner.call(sendReport, {
       body: { propertyId, reviewId: review.id, reason: "An advert" },
     });
     await market.advance(1);
     for (const why of ["Old photos", "Another farm's photos"])
-      await scene.guest.call(desk.sendReport, { body: { propertyId, reason: why } });
+      await scene.guest.call(sendReport, { body: { propertyId, reason: why } });
 
     const reports = await attention("report");
     expect(reports.map(({ details }) => details[0])).toEqual([

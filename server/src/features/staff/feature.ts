@@ -1,3 +1,4 @@
+import { sendReport } from "@amrai/core/contract/reports";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
 import type { Deps } from "../../platform/deps";
@@ -27,7 +28,7 @@ export const staff: Feature = {
     serve(desk.findListings, (deps, { query }) => lookUpListings(deps, query)),
     serve(desk.listStaffLog, (deps, { query }) => staffLog(deps, query)),
     serve(desk.getLedger, (deps, { query }) => exportLedger(deps, query)),
-    serve(desk.sendReport, (deps, { viewer, body }) => fileReport(deps, viewer.id, body)),
+    serve(sendReport, (deps, { viewer, body }) => fileReport(deps, viewer.id, body)),
 
     serve(refundAsStaff, acting(refundByStaff)),
     serve(staffActions.retryRefund, acting(refunds.retryRefund)),

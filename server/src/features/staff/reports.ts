@@ -1,5 +1,5 @@
 import type { RequestOf } from "@amrai/core/contract/route";
-import type { sendReport } from "@amrai/core/contract/staff";
+import type { sendReport } from "@amrai/core/contract/reports";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";

@@ -22,7 +22,12 @@ export function selectLog(db: Db) {
   return db
     .selectFrom("staffActions as log")
     .leftJoin("users", "users.id", "log.staffId")
-    .select(["log.id", "action", "subjectId", "reason", "log.createdAt"])
+    .select(["log.id", "action", "reason", "log.createdAt"])
+    .select(
+      sql<string[]>`array(select name from users party where party.id = any(concerns))`.as(
+        "concerning",
+      ),
+    )
     .select(({ fn }) => fn.coalesce("users.name", sql.lit("A server command")).as("staffName"))
     .orderBy("log.createdAt", "desc")
     .orderBy("log.id", "desc");

@@ -1,0 +1,70 @@
+import { useState } from "react";
+import { ApiError, messageOf } from "../../api/api-error";
+import { useOnline } from "../../api/online";
+import { Button } from "../../ui/button";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ReasonSheet } from "../../ui/reason-sheet";
+import { Row } from "../../ui/stack";
+import { toast } from "../../ui/toast";
+import { useAccept, useReject } from "./queries";
+
+const commonReasons = ["The dates are taken", "The group is too large", "Repairs are under way"];
+
+export function AnswerButtons({ id }: { id: string }) {
+  const [sheet, setSheet] = useState<"reject" | "clash">();
+  const [accepting, rejecting] = [useAccept(), useReject()];
+  const offline = !useOnline();
+  const close = () => setSheet(undefined);
+
+  async function accept(despiteClash: boolean) {
+    await accepting.mutateAsync({ params: { id }, body: { despiteClash } });
+    toast.success("Booking confirmed");
+  }
+  async function reject(reason: string) {
+    await rejecting.mutateAsync({ params: { id }, body: { reason } });
+    toast.success("Request rejected, and the guest refunded");
+  }
+  function explain(error: unknown) {
+    if (error instanceof ApiError && error.code === "calendar_clash") setSheet("clash");
+    else toast.error(messageOf(error));
+  }
+
+  return (
+    <Row gap={3}>
+      <Button
+        flex
+        variant="secondary"
+        label="Reject"
+        disabled={offline}
+        onPress={() => setSheet("reject")}
+      />
+      <Button
+        flex
+        label="Accept"
+        disabled={offline}
+        busy={accepting.isPending}
+        onPress={() => accept(false).catch(explain)}
+      />
+      <ReasonSheet
+        danger
+        open={sheet === "reject"}
+        onClose={close}
+        title="Reject this request?"
+        message="The guest gets a full refund, and the dates are free again."
+        hint="The guest will read this."
+        suggestions={commonReasons}
+        confirmLabel="Reject request"
+        onConfirm={reject}
+      />
+      <ConfirmSheet
+        danger
+        open={sheet === "clash"}
+        onClose={close}
+        title="These dates are taken elsewhere"
+        message="One of your other calendars shows these dates as taken. Accept only if you are sure that they are free."
+        confirmLabel="Accept anyway"
+        onConfirm={() => accept(true)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ListingRow } from "@amrai/core/contract/listings";
+import { firstName } from "@amrai/core/wording";
+import Bell from "lucide-react-native/icons/bell";
+import Plus from "lucide-react-native/icons/plus";
+import { useUser } from "../../api/session";
+import { useNav } from "../../navigation/use-nav";
+import { Button, IconButton } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryList } from "../../ui/query-list";
+import { QueryView } from "../../ui/query-view";
+import { Screen } from "../../ui/screen";
+import { Row, Stack } from "../../ui/stack";
+import { Rating } from "../../ui/stars";
+import { Text } from "../../ui/text";
+import { ListingStatusPill } from "../listing-editor/status-pill";
+import { PlaceSummary } from "../property/place-summary";
+import { Earnings } from "./earnings";
+import { NextStep } from "./next-step";
+import { useDashboard, useOwnListings, useUnreadCount } from "./queries";
+
+export function DashboardScreen() {
+  const nav = useNav();
+  const name = firstName(useUser()?.name ?? "");
+  const listings = useOwnListings();
+  const inbox = (
+    <IconButton
+      icon={Bell}
+      label="Inbox"
+      badge={useUnreadCount()}
+      onPress={() => nav.go("Inbox")}
+    />
+  );
+  const welcome = (
+    <Stack gap={2}>
+      <EmptyState
+        drawing="farmhouse"
+        title="Earn from your farmhouse"
+        message="Listing is free. You set the prices and the rules, and we pay your bank after each stay."
+      />
+      <NextStep listings={[]} />
+    </Stack>
+  );
+  const items = listings.data?.items ?? [];
+  return (
+    <Screen title="Hosting" subtitle={`Namaste, ${name}`} actions={inbox} scroll={false}>
+      <QueryList
+        query={listings}
+        empty={welcome}
+        header={items.length > 0 && <Overview listings={items} />}
+      >
+        {(listing) => <ListingCard listing={listing} />}
+      </QueryList>
+    </Screen>
+  );
+}
+
+function Overview({ listings }: { listings: readonly ListingRow[] }) {
+  const nav = useNav();
+  return (
+    <Stack gap={5}>
+      <NextStep listings={listings} />
+      <QueryView query={useDashboard()}>
+        {(dashboard) => <Earnings dashboard={dashboard} />}
+      </QueryView>
+      <Row justify="space-between">
+        <Text variant="heading">Your properties</Text>
+        <Button small variant="soft" icon={Plus} label="Add" onPress={() => nav.go("NewListing")} />
+      </Row>
+    </Stack>
+  );
+}
+
+function ListingCard({ listing }: { listing: ListingRow }) {
+  const nav = useNav();
+  return (
+    <Card padding={3} onPress={() => nav.go("Listing", { id: listing.id })}>
+      <PlaceSummary
+        photo={listing.cover}
+        name={listing.name || "Untitled listing"}
+        detail={listing.town || "No location yet"}
+      >
+        <Row gap={2} wrap>
+          <ListingStatusPill status={listing.status} />
+          {listing.ratingCount > 0 && (
+            <Rating average={listing.ratingAvg} count={listing.ratingCount} />
+          )}
+        </Row>
+      </PlaceSummary>
+    </Card>
+  );
+}

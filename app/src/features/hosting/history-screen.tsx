@@ -1,0 +1,121 @@
+import { historyTabs } from "@amrai/core/contract/earnings";
+import type { HistoryRow, HistoryTab } from "@amrai/core/contract/earnings";
+import { formatRupees } from "@amrai/core/money";
+import MailQuestion from "lucide-react-native/icons/mail-question-mark";
+import Plus from "lucide-react-native/icons/plus";
+import { useNav } from "../../navigation/use-nav";
+import { Avatar } from "../../ui/avatar";
+import { IconButton } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { choicesOf } from "../../ui/choice";
+import { EmptyState } from "../../ui/empty-state";
+import { Pill } from "../../ui/pill";
+import { QueryList } from "../../ui/query-list";
+import { Screen } from "../../ui/screen";
+import { Segments } from "../../ui/segments";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { describeDates } from "../property/stay/stay-choice";
+import { StatusPill } from "../trips/status-pill";
+import { HistoryFilters } from "./history-filters";
+import { PayoutPill } from "./payout-pill";
+import { useDashboard, useHistory } from "./queries";
+
+const tabs = choicesOf<HistoryTab>({ upcoming: "Upcoming", past: "Past", cancelled: "Cancelled" });
+
+const whenEmpty: Record<HistoryTab, { title: string; message: string }> = {
+  upcoming: {
+    title: "No bookings ahead",
+    message: "Took one by phone? Add it, and its nights close here too.",
+  },
+  past: { title: "No past stays", message: "Completed stays show here, each with its payout." },
+  cancelled: {
+    title: "Nothing cancelled",
+    message: "Cancelled bookings and rejected requests show here.",
+  },
+};
+
+export function HistoryScreen(params: { tab?: string; propertyId?: string; payout?: string }) {
+  const nav = useNav();
+  const tab = historyTabs.find((known) => known === params.tab) ?? "upcoming";
+  const payout = (["paid", "unpaid"] as const).find((known) => known === params.payout);
+  const { propertyId } = params;
+  const add = () => nav.go("NewOwnBooking", { propertyId });
+  const actions = (
+    <>
+      <IconButton
+        icon={MailQuestion}
+        label="Requests"
+        badge={useDashboard().data?.pendingRequests}
+        onPress={() => nav.go("HostRequests")}
+      />
+      <IconButton icon={Plus} label="Add a booking" onPress={add} />
+    </>
+  );
+  const top = (
+    <Segments
+      label="Kinds of booking"
+      options={tabs}
+      value={tab}
+      onChange={(chosen) => nav.setParams({ tab: chosen, payout: undefined })}
+    />
+  );
+  const clear = {
+    label: "Clear filters",
+    onPress: () => nav.setParams({ propertyId: undefined, payout: undefined }),
+  };
+  const empty =
+    (propertyId ?? payout) ? (
+      <EmptyState
+        drawing="search"
+        title="No bookings match"
+        message="Try without the filters."
+        action={clear}
+      />
+    ) : (
+      <EmptyState drawing="calendar" {...whenEmpty[tab]} />
+    );
+  return (
+    <Screen title="Bookings" width="wide" scroll={false} {...{ actions, top }}>
+      <QueryList
+        key={tab}
+        query={useHistory({ tab, propertyId, payout })}
+        header={<HistoryFilters {...{ tab, propertyId, payout }} />}
+        columnWidth={340}
+        empty={empty}
+      >
+        {(row) => <BookingCard row={row} />}
+      </QueryList>
+    </Screen>
+  );
+}
+
+function BookingCard({ row }: { row: HistoryRow }) {
+  const nav = useNav();
+  const isOwn = row.source === "own";
+  const standing = row.payoutStatus ? (
+    <PayoutPill status={row.payoutStatus} />
+  ) : (
+    <StatusPill status={row.status} />
+  );
+  return (
+    <Card onPress={() => nav.go(isOwn ? "OwnBooking" : "HostBooking", { id: row.id })}>
+      <Row gap={3}>
+        <Avatar name={row.guestName} />
+        <Stack flex>
+          <Text variant="strong" numberOfLines={1}>
+            {row.guestName}
+          </Text>
+          <Text variant="small">{describeDates(row)}</Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {row.propertyName}
+          </Text>
+        </Stack>
+      </Row>
+      <Row gap={2} wrap justify="space-between">
+        {isOwn ? <Pill label="Your own booking" tone="accent" /> : standing}
+        {row.ownerPayout > 0 && <Text variant="strong">{formatRupees(row.ownerPayout)}</Text>}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,88 @@
+import type { HostBooking } from "@amrai/core/contract/earnings";
+import { formatPhone } from "@amrai/core/phone";
+import { policyNames } from "@amrai/core/refunds";
+import Phone from "lucide-react-native/icons/phone";
+import { refresh } from "../../api/queries";
+import { openOutside } from "../../device/share";
+import { AmountLines } from "../../ui/amount-lines";
+import { Button } from "../../ui/button";
+import { Countdown } from "../../ui/countdown";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { PlaceSummary } from "../property/place-summary";
+import { describeDates } from "../property/stay/stay-choice";
+import { ReviewOfBooking } from "../reviews/review-of-booking";
+import { HelpRow } from "../trips/help-row";
+import { StatusPill } from "../trips/status-pill";
+import { StayTimes } from "../trips/stay-times";
+import { Timeline } from "../trips/timeline";
+import { AnswerButtons } from "./answer-buttons";
+import { GuestSummary } from "./guest-summary";
+import { OwnerCancellation } from "./owner-cancellation";
+import { PayoutCard } from "./payout-card";
+import { useHostBooking } from "./queries";
+
+export function HostBookingScreen({ id }: { id: string }) {
+  return (
+    <QueryScreen title="Booking" query={useHostBooking(id)}>
+      {(booking) => <Booking booking={booking} />}
+    </QueryScreen>
+  );
+}
+
+function Booking({ booking }: { booking: HostBooking }) {
+  const { id, reference, actions, contactPhone, expiresAt } = booking;
+  const awaitsAnswer = actions.includes("accept");
+  return (
+    <Screen
+      title="Booking"
+      subtitle={reference}
+      footer={awaitsAnswer && <AnswerButtons id={id} />}
+      onRefresh={() => refresh()}
+    >
+      <PlaceSummary
+        photo={booking.cover}
+        name={booking.propertyName}
+        detail={describeDates(booking)}
+      >
+        {awaitsAnswer && expiresAt ? (
+          <Countdown until={expiresAt} onEnd={() => refresh()} />
+        ) : (
+          <StatusPill status={booking.status} />
+        )}
+      </PlaceSummary>
+      <StayTimes {...booking} />
+      <Section title="Your guest">
+        <GuestSummary booking={booking} />
+        {contactPhone !== null && (
+          <Button
+            variant="secondary"
+            icon={Phone}
+            label={`Call ${formatPhone(contactPhone)}`}
+            onPress={() => openOutside(`tel:${contactPhone}`)}
+          />
+        )}
+      </Section>
+      <Section title="Your earnings">
+        <AmountLines
+          lines={booking.earningLines}
+          total={{ label: "You earn", amount: booking.ownerPayout }}
+        />
+        <PayoutCard booking={booking} />
+      </Section>
+      {booking.status === "completed" && <ReviewOfBooking bookingId={id} />}
+      <Section
+        title="What the guest paid"
+        hint={`${policyNames[booking.policy]} cancellation policy`}
+      >
+        <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
+      </Section>
+      <Section title="Timeline">
+        <Timeline {...booking} />
+      </Section>
+      <HelpRow subject={`Booking ${reference}`} />
+      {actions.includes("ownerCancel") && <OwnerCancellation booking={booking} />}
+    </Screen>
+  );
+}

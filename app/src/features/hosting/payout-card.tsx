@@ -1,0 +1,55 @@
+import type { HostBooking } from "@amrai/core/contract/earnings";
+import { formatRupees } from "@amrai/core/money";
+import { formatInstant } from "@amrai/core/wording";
+import { Card } from "../../ui/card";
+import { DetailRow } from "../../ui/list-row";
+import { Row } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { PayoutPill } from "./payout-pill";
+
+const tryingAgain = "The money is safe, and we will try again. Please check your bank details.";
+
+const explanations = {
+  staff: "Our staff are holding this payout while they look into the stay.",
+  bank_details: "This payout leaves once we have verified your bank details.",
+  scheduled: "It leaves for your bank within a day.",
+  processing: "It usually arrives within minutes, and can take three working days.",
+  paid: undefined,
+  failed: tryingAgain,
+  reversed: tryingAgain,
+};
+
+export function PayoutCard({ booking }: { booking: HostBooking }) {
+  const { payout, ownerPayout, cancelledBy } = booking;
+  if (!payout) {
+    const when = `We pay your bank on the day after ${cancelledBy ? "check-in" : "check-out"}.`;
+    return (
+      ownerPayout > 0 && (
+        <Text variant="small" color="muted">
+          {when}
+        </Text>
+      )
+    );
+  }
+  const explanation = explanations[payout.waitingFor ?? payout.status];
+  return (
+    <Card gap={2}>
+      <Row gap={2} wrap justify="space-between">
+        <PayoutPill status={payout.status} />
+        <Text variant="strong">{formatRupees(payout.amount)}</Text>
+      </Row>
+      {explanation !== undefined && (
+        <Text variant="small" color="muted">
+          {explanation}
+        </Text>
+      )}
+      {payout.deducted > 0 && (
+        <DetailRow label="Kept for earlier refunds" value={formatRupees(payout.deducted)} />
+      )}
+      {payout.paidAt && <DetailRow label="Sent" value={formatInstant(payout.paidAt)} />}
+      {payout.bankReference !== null && (
+        <DetailRow label="Bank reference" value={payout.bankReference} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { acceptRequest, cancelAsOwner, rejectRequest } from "@amrai/core/contract/booking-answers";
+import {
+  getDashboard,
+  getHostBooking,
+  listHostBookings,
+  listRequests,
+} from "@amrai/core/contract/earnings";
+import { getKyc } from "@amrai/core/contract/kyc";
+import { listOwnListings } from "@amrai/core/contract/listings";
+import { getUnread } from "@amrai/core/contract/notifications";
+import type { RequestOf } from "@amrai/core/contract/route";
+import { useApiMutation, useApiQuery, usePagedQuery } from "../../api/queries";
+
+/** A request can arrive while its screen is open. */
+const watching = { refetchInterval: 30_000 };
+
+export const useDashboard = () => useApiQuery(getDashboard, {}, watching);
+export const useRequests = () => usePagedQuery(listRequests, { query: {} }, watching);
+export const useOwnListings = () => usePagedQuery(listOwnListings, { query: { limit: 50 } });
+export const useKycStatus = () => useApiQuery(getKyc, {}).data;
+export const useUnreadCount = () => useApiQuery(getUnread, {}).data?.count;
+
+export const useHistory = (query: RequestOf<typeof listHostBookings>["query"]) =>
+  usePagedQuery(listHostBookings, { query });
+
+export const useHostBooking = (id: string) => useApiQuery(getHostBooking, { params: { id } });
+
+export const useAccept = () => useApiMutation(acceptRequest);
+export const useReject = () => useApiMutation(rejectRequest);
+export const useOwnerCancellation = () => useApiMutation(cancelAsOwner);

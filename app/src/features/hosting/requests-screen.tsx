@@ -1,0 +1,53 @@
+import type { HostRequest } from "@amrai/core/contract/earnings";
+import { requestHours } from "@amrai/core/lifecycle";
+import { refresh } from "../../api/queries";
+import { AmountLine } from "../../ui/amount-lines";
+import { Card } from "../../ui/card";
+import { Countdown } from "../../ui/countdown";
+import { Divider } from "../../ui/divider";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryList } from "../../ui/query-list";
+import { Screen } from "../../ui/screen";
+import { PlaceSummary } from "../property/place-summary";
+import { describeDates } from "../property/stay/stay-choice";
+import { AnswerButtons } from "./answer-buttons";
+import { GuestSummary } from "./guest-summary";
+import { useRequests } from "./queries";
+
+export function RequestsScreen() {
+  const message = `When a guest asks to book, you have up to ${requestHours} hours to answer here. We email you too.`;
+  return (
+    <Screen title="Requests" scroll={false}>
+      <QueryList
+        query={useRequests()}
+        gap={4}
+        empty={<EmptyState drawing="done" title="No requests waiting" message={message} />}
+      >
+        {(request) => <RequestCard request={request} />}
+      </QueryList>
+    </Screen>
+  );
+}
+
+function RequestCard({ request }: { request: HostRequest }) {
+  return (
+    <Card gap={4}>
+      <PlaceSummary
+        photo={request.cover}
+        name={request.propertyName}
+        detail={describeDates(request)}
+      >
+        {request.expiresAt && <Countdown until={request.expiresAt} onEnd={() => refresh()} />}
+      </PlaceSummary>
+      <GuestSummary booking={request} />
+      <Divider />
+      <AmountLine
+        strong
+        label="You earn"
+        hint="The guest has already paid"
+        amount={request.ownerPayout}
+      />
+      <AnswerButtons key={request.id} id={request.id} />
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import type { OpenActions } from "@amrai/core/contract/staff";
+import {
+  staffActions,
+  staffSettlements,
+  withBankReference,
+} from "@amrai/core/contract/staff-actions";
+import { useState } from "react";
+import { useApiMutation } from "../../api/queries";
+import { Button } from "../../ui/button";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { TextField } from "../../ui/forms/text-field";
+import { useForm } from "../../ui/forms/use-form";
+import { ReasonSheet } from "../../ui/reason-sheet";
+import { Sheet } from "../../ui/sheet";
+import { Row } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { toast } from "../../ui/toast";
+import { actionWording } from "./action-wording";
+
+interface Asking<Name> {
+  name: Name;
+  id: string;
+  onClose: () => void;
+}
+
+export const loggedHint = "It goes in the log with your name.";
+export const confirming = { onSuccess: () => toast.success("Done, and logged") };
+
+/** The server says which actions are open, so the desk holds no copy of those rules. */
+export function ActionButtons({ actions }: { actions: OpenActions }) {
+  const [chosen, setChosen] = useState<OpenActions[number]>();
+  if (actions.length === 0) return null;
+  return (
+    <Row gap={2} wrap>
+      {actions.map((action, index) => (
+        <Button
+          small
+          key={action.name}
+          variant={index === 0 ? "soft" : "secondary"}
+          label={actionWording[action.name].label}
+          onPress={() => setChosen(action)}
+        />
+      ))}
+      {chosen && <ActionSheet {...chosen} onClose={() => setChosen(undefined)} />}
+    </Row>
+  );
+}
+
+function ActionSheet({ name, ...rest }: Asking<OpenActions[number]["name"]>) {
+  const isSettlement = name === "settleRefund" || name === "settlePayout";
+  return isSettlement ? (
+    <AskReference name={name} {...rest} />
+  ) : (
+    <AskReason name={name} {...rest} />
+  );
+}
+
+function AskReason({ name, id, onClose }: Asking<keyof typeof staffActions>) {
+  const { label, effect, danger } = actionWording[name];
+  const act = useApiMutation(staffActions[name], confirming);
+  return (
+    <ReasonSheet
+      open
+      {...{ onClose, danger }}
+      title={label}
+      message={effect}
+      hint={loggedHint}
+      draft={`${name}-${id}`}
+      confirmLabel="Confirm"
+      onConfirm={(reason) => act.mutateAsync({ params: { id }, body: { reason } })}
+    />
+  );
+}
+
+function AskReference({ name, id, onClose }: Asking<keyof typeof staffSettlements>) {
+  const { label, effect } = actionWording[name];
+  const settle = useApiMutation(staffSettlements[name], confirming);
+  const form = useForm(withBankReference, {
+    defaults: { bankReference: "", reason: "" },
+    draft: `${name}-${id}`,
+    onSubmit: (body) => settle.mutateAsync({ params: { id }, body }).then(onClose),
+  });
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      title={label}
+      footer={<SubmitButton form={form} label="Confirm" />}
+    >
+      <Text color="muted">{effect}</Text>
+      <TextField
+        form={form}
+        name="bankReference"
+        label="Bank reference"
+        kind="capitals"
+        hint="The UTR on the company's statement."
+      />
+      <TextField form={form} name="reason" label="Reason" hint={loggedHint} multiline />
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import type { AttentionItem } from "@amrai/core/contract/staff";
+import { formatRupees } from "@amrai/core/money";
+import { formatInstant } from "@amrai/core/wording";
+import Cog from "lucide-react-native/icons/cog";
+import Flag from "lucide-react-native/icons/flag";
+import IndianRupee from "lucide-react-native/icons/indian-rupee";
+import Landmark from "lucide-react-native/icons/landmark";
+import Scale from "lucide-react-native/icons/scale";
+import Undo from "lucide-react-native/icons/undo-2";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { EmptyState } from "../../ui/empty-state";
+import { IconBadge } from "../../ui/icon";
+import { QueryList } from "../../ui/query-list";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { ActionButtons } from "./action-buttons";
+import { useAttention } from "./queries";
+
+const icons = {
+  refund: Undo,
+  payout: Landmark,
+  payment: IndianRupee,
+  job: Cog,
+  difference: Scale,
+  report: Flag,
+};
+
+export function AttentionList({ openId }: { openId?: string }) {
+  const message = "Failing refunds and payouts, stray payments and users' reports show here.";
+  return (
+    <QueryList
+      query={useAttention()}
+      empty={<EmptyState drawing="done" title="Nothing needs attention" message={message} />}
+    >
+      {(item) => <AttentionCard key={item.id} item={item} selected={item.bookingId === openId} />}
+    </QueryList>
+  );
+}
+
+function AttentionCard({ item, selected }: { item: AttentionItem; selected: boolean }) {
+  const nav = useNav();
+  const { amount, bookingId, propertyId } = item;
+  return (
+    <Card selected={selected}>
+      <Row gap={3}>
+        <IconBadge icon={icons[item.kind]} tone={amount === null ? "warning" : "danger"} />
+        <Stack flex>
+          <Text variant="strong">{item.title}</Text>
+          <Text variant="small" color="muted">{`Since ${formatInstant(item.since)}`}</Text>
+        </Stack>
+      </Row>
+      <Stack gap={1}>
+        {amount !== null && <Text variant="strong">{formatRupees(amount)}</Text>}
+        {item.details.map((detail) => (
+          <Text key={detail} selectable variant="small">
+            {detail}
+          </Text>
+        ))}
+        {bookingId !== null && (
+          <Button
+            variant="link"
+            label="Open the booking"
+            onPress={() => nav.setParams({ booking: bookingId })}
+          />
+        )}
+        {propertyId !== null && (
+          <Button
+            variant="link"
+            label="Open the listing"
+            onPress={() => nav.go("Property", { id: propertyId })}
+          />
+        )}
+      </Stack>
+      <ActionButtons actions={item.actions} />
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import type { BookingCase } from "@amrai/core/contract/staff";
+import { formatPhone } from "@amrai/core/phone";
+import { policyNames } from "@amrai/core/refunds";
+import { formatInstant } from "@amrai/core/wording";
+import { AmountLines } from "../../ui/amount-lines";
+import { Avatar } from "../../ui/avatar";
+import { Pill } from "../../ui/pill";
+import { QueryView } from "../../ui/query-view";
+import { ScrollBody } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { Row, Stack } from "../../ui/stack";
+import { Stars } from "../../ui/stars";
+import { Text } from "../../ui/text";
+import { PlaceSummary } from "../property/place-summary";
+import { describeDates, describeParty } from "../property/stay/stay-choice";
+import { StatusPill } from "../trips/status-pill";
+import { Timeline } from "../trips/timeline";
+import { ActionButtons } from "./action-buttons";
+import { useBookingCase } from "./queries";
+import { LogEntry } from "./staff-log";
+import { StaffRefund } from "./staff-refund";
+import { Transfers } from "./transfers";
+
+export function BookingCasePane({ id }: { id: string }) {
+  return (
+    <ScrollBody>
+      <QueryView query={useBookingCase(id)}>{(booking) => <Case booking={booking} />}</QueryView>
+    </ScrollBody>
+  );
+}
+
+function Case({ booking }: { booking: BookingCase }) {
+  const { guest, owner, review, ledger, log } = booking;
+  const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
+  return (
+    <Stack gap={6}>
+      <PlaceSummary photo={booking.cover} name={booking.propertyName} detail={detail}>
+        <StatusPill status={booking.status} />
+      </PlaceSummary>
+      <Section title="People">
+        <Person {...guest} part="guest" phone={booking.contactPhone ?? guest.phone} />
+        <Person {...owner} part="owner" />
+      </Section>
+      <Section title="Money" hint={`${policyNames[booking.policy]} cancellation policy`}>
+        <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
+        <Transfers booking={booking} />
+        {booking.refundable > 0 && <StaffRefund booking={booking} />}
+      </Section>
+      <Section title="Timeline">
+        <Timeline {...booking} />
+      </Section>
+      {ledger.length > 0 && (
+        <Section title="Ledger">
+          <AmountLines lines={ledger.map(ledgerLine)} />
+        </Section>
+      )}
+      {review && (
+        <Section title="Review" action={review.hidden && <Pill label="Hidden" tone="danger" />}>
+          <Stars value={review.stars} />
+          <Text selectable>{review.text}</Text>
+          <ActionButtons actions={review.actions} />
+        </Section>
+      )}
+      {log.length > 0 && (
+        <Section title="What staff did">
+          {log.map((entry) => (
+            <LogEntry key={entry.id} entry={entry} />
+          ))}
+        </Section>
+      )}
+    </Stack>
+  );
+}
+
+function Person({ name, email, phone, part }: BookingCase["guest"] & { part: string }) {
+  return (
+    <Row gap={3}>
+      <Avatar name={name} />
+      <Stack flex>
+        <Text weight="medium">{`${name}, the ${part}`}</Text>
+        <Text selectable variant="small" color="muted">
+          {[email, phone && formatPhone(phone)].filter(Boolean).join(" · ")}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+function ledgerLine({ name, amount, debit, credit, postedAt }: BookingCase["ledger"][number]) {
+  return {
+    label: name,
+    amount,
+    hint: `Debit: ${debit}\nCredit: ${credit}\n${formatInstant(postedAt)}`,
+  };
+}

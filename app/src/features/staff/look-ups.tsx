@@ -1,0 +1,113 @@
+import Search from "lucide-react-native/icons/search";
+import { useState } from "react";
+import { useNav } from "../../navigation/use-nav";
+import { IconButton } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { EmptyState } from "../../ui/empty-state";
+import { useDraft } from "../../ui/forms/drafts";
+import { Input } from "../../ui/forms/input";
+import { QueryList } from "../../ui/query-list";
+import { Text } from "../../ui/text";
+import { ListingStatusPill } from "../listing-editor/status-pill";
+import { PlaceSummary } from "../property/place-summary";
+import { describeDates } from "../property/stay/stay-choice";
+import { StatusPill } from "../trips/status-pill";
+import { ActionButtons } from "./action-buttons";
+import { useFoundBookings, useFoundListings } from "./queries";
+
+export function BookingLookUp({ openId }: { openId?: string }) {
+  const nav = useNav();
+  const [asked, ask] = useDraft("staff-booking-search", "");
+  const title = asked ? "No booking matches" : "Find a booking";
+  return (
+    <QueryList
+      query={useFoundBookings(asked)}
+      header={
+        <SearchBox label="Reference, email, phone or Razorpay id" asked={asked} onAsk={ask} />
+      }
+      empty={
+        <EmptyState
+          drawing="search"
+          title={title}
+          message="Enter the whole reference, email address, phone number or Razorpay id."
+        />
+      }
+    >
+      {(booking) => (
+        <Card
+          padding={3}
+          selected={booking.id === openId}
+          onPress={() => nav.setParams({ booking: booking.id })}
+        >
+          <PlaceSummary
+            photo={booking.cover}
+            name={booking.propertyName}
+            detail={`${booking.guestName}\n${describeDates(booking)}`}
+          >
+            <StatusPill status={booking.status} />
+          </PlaceSummary>
+        </Card>
+      )}
+    </QueryList>
+  );
+}
+
+export function ListingLookUp() {
+  const [asked, ask] = useDraft("staff-listing-search", "");
+  const title = asked ? "No listing matches" : "No listing is suspended";
+  return (
+    <QueryList
+      query={useFoundListings(asked)}
+      header={<SearchBox label="Listing's name or owner's email" asked={asked} onAsk={ask} />}
+      empty={
+        <EmptyState
+          drawing="farmhouse"
+          title={title}
+          message="Search by part of a name to find one to suspend."
+        />
+      }
+    >
+      {(listing) => (
+        <Card key={listing.id} padding={3}>
+          <PlaceSummary
+            photo={listing.cover}
+            name={listing.name}
+            detail={`${listing.town} · ${listing.ownerName}`}
+          >
+            <ListingStatusPill status={listing.status} />
+          </PlaceSummary>
+          {listing.suspensionReason !== null && (
+            <Text variant="small">{listing.suspensionReason}</Text>
+          )}
+          <ActionButtons actions={listing.actions} />
+        </Card>
+      )}
+    </QueryList>
+  );
+}
+
+function SearchBox({
+  label,
+  asked,
+  onAsk,
+}: {
+  label: string;
+  asked: string;
+  onAsk: (text: string) => void;
+}) {
+  const [typed, setTyped] = useState(asked);
+  const ask = () => onAsk(typed.trim());
+  return (
+    <Input
+      label={label}
+      value={typed}
+      maxLength={254}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      onChangeText={setTyped}
+      onSubmitEditing={ask}
+      trailing={<IconButton icon={Search} label="Search" onPress={ask} />}
+    />
+  );
+}
