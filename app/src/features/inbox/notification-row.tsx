@@ -63,11 +63,11 @@ const looks: { types: RegExp; icon: Glyph; tone: Tone }[] = [
     icon: CircleAlert,
     tone: "danger",
   },
-  { types: /refund|payout/, icon: IndianRupee, tone: "success" },
+  { types: /refund|payout|payment/, icon: IndianRupee, tone: "success" },
   { types: /cancelled|rejected|expired/, icon: CalendarX, tone: "neutral" },
   { types: /requested/, icon: Hourglass, tone: "warning" },
   { types: /confirmed/, icon: CalendarCheck, tone: "success" },
-  { types: /approved|verified/, icon: BadgeCheck, tone: "success" },
+  { types: /approved|verified|reinstated/, icon: BadgeCheck, tone: "success" },
   { types: /review|completed/, icon: Star, tone: "accent" },
 ];
 const plainLook = { icon: Bell, tone: "info" } as const;

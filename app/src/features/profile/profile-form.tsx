@@ -32,7 +32,7 @@ export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm
         name="phone"
         kind="phone"
         label="Mobile number (optional)"
-        hint="We fill it in at checkout, so that your host can reach you."
+        hint="So that your host can reach you about a stay."
         onSubmitEditing={form.submit}
       />
     </Stack>

@@ -31,7 +31,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }) {
           We’ll bring you straight back here. New to Amrai? This opens your account too.
         </StepHeading>
       ) : (
-        <StepHeading title="A whole farmhouse, just for your people">
+        <StepHeading title={"A whole farmhouse,\njust for your people"}>
           Verified stays for weekends and celebrations. Sign in, or join in a minute.
         </StepHeading>
       )}
