@@ -97,6 +97,8 @@ export const sendFreshCode = route({
   access: "account",
 });
 
+export const canBeTexted = (storedPhone: string): boolean => storedPhone.startsWith("+91");
+
 export const sendPhoneCode = route({
   method: "POST",
   path: "/v1/me/phone-codes",

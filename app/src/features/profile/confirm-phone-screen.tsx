@@ -1,5 +1,5 @@
-import { confirmPhone, getMe, sendPhoneCode } from "@amrai/core/contract/accounts";
-import { formatPhone, isIndianPhone } from "@amrai/core/phone";
+import { canBeTexted, confirmPhone, getMe, sendPhoneCode } from "@amrai/core/contract/accounts";
+import { formatPhone } from "@amrai/core/phone";
 import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { updateUser, useUser } from "../../api/session";
@@ -22,7 +22,7 @@ export function ConfirmPhoneScreen() {
   const send = useApiMutation(sendPhoneCode, { refreshes: [getMe] });
   const changeNumber = () => nav.go("EditProfile");
 
-  if (!phone || !isIndianPhone(phone)) {
+  if (!phone || !canBeTexted(phone)) {
     return (
       <Screen {...frame} footer={<Button label="Add a number" onPress={changeNumber} />}>
         <EmptyState

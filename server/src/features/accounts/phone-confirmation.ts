@@ -1,5 +1,4 @@
-import { codeMinutes } from "@amrai/core/contract/accounts";
-import { isIndianPhone } from "@amrai/core/phone";
+import { canBeTexted, codeMinutes } from "@amrai/core/contract/accounts";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { spend } from "../../platform/rate-limits";
@@ -56,7 +55,7 @@ export async function confirmPhone(deps: Deps, userId: string, code: string) {
 async function phoneToConfirm({ db }: Deps, userId: string) {
   const { phone, phoneConfirmed } = await readProfile(db, userId);
   if (phone === null) throw invalid("phone", "Add a mobile number to your profile first.");
-  if (!isIndianPhone(phone)) throw invalid("phone", "We can only confirm Indian mobiles.");
+  if (!canBeTexted(phone)) throw invalid("phone", "We can only confirm Indian mobiles.");
   if (phoneConfirmed) throw conflict("already_confirmed", "This number is already confirmed.");
   const claim: Claim = { purpose: "phone", address: `${userId}:${phone}` };
   return { phone, claim };
