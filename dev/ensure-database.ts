@@ -9,8 +9,8 @@ export async function ensureDatabase(databaseUrl: string) {
   const address = withDatabaseUser(databaseUrl);
   const name = new pg.Client(address).database ?? "";
   try {
-    await run(address, "select 1");
-    return { name, isNew: false };
+    const tables = await run(address, "select from pg_tables where schemaname = 'public'");
+    return { name, isEmpty: tables.rowCount === 0 };
   } catch (error) {
     const isMissing = error instanceof pg.DatabaseError && error.code === noSuchDatabase;
     if (!isMissing) explainUnreachable(error as Error);
@@ -19,11 +19,11 @@ export async function ensureDatabase(databaseUrl: string) {
   await run(maintenance.href, `create database ${pg.escapeIdentifier(name)}`).catch(
     explainUnreachable,
   );
-  return { name, isNew: true };
+  return { name, isEmpty: true };
 }
 
 async function run(connectionString: string, statement: string) {
   const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
 }

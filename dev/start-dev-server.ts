@@ -72,7 +72,7 @@ export async function startDevServer(options: DevServerOptions) {
 
 /** The stand-ins' records belong to one database, so a new database starts them afresh. */
 async function dataFolderFor(databaseUrl: string) {
-  const { name, isNew } = await ensureDatabase(databaseUrl);
+  const { name, isEmpty } = await ensureDatabase(databaseUrl);
   const folder = path.join(import.meta.dirname, "../.data", name.replace(/[^\w-]/g, "_"));
   if (isNew || (await discardUnfinishedDemo(databaseUrl))) {
     await rm(folder, { recursive: true, force: true });

@@ -16,6 +16,7 @@ const expo = spawn(
     stdio: "inherit",
     env: {
       EXPO_OFFLINE: "1",
+      EXPO_NO_TYPESCRIPT_SETUP: "1",
       REACT_NATIVE_PACKAGER_HOSTNAME: lanHost,
       ...process.env,
       EXPO_PUBLIC_API_URL: apiUrl,

@@ -6,7 +6,7 @@ const reference = { type: "string", maxLength: 40 };
 const ourAccount = { const: credentials.accountNumber };
 
 const matching = (pattern: string) => ({ type: "string", pattern: `^${pattern}$` });
-const latinName = (min: number, max: number) => matching(`[\\w '&/().-]{${min},${max}}`);
+const latinName = (min: number, max: number) => matching(`[\\w '/().-]{${min},${max}}`);
 
 function object(required: Record<string, object>, optional: Record<string, object> = {}) {
   return {
