@@ -1,5 +1,5 @@
 import { id, isoDate, line, paise } from "../fields";
-import { boolean, integer, list, nullable, object, optional, setOf, string } from "../schema";
+import { boolean, integer, list, nullable, object, setOf, string } from "../schema";
 import type { Infer } from "../schema";
 import { answerByLink, friendName, readByLink } from "./friends";
 import { photo } from "./media";
@@ -14,8 +14,8 @@ const placeIds = setOf(id, shortlistLimits.places);
 const shortlistPlan = object({
   title: line(1, 60),
   checkIn: isoDate,
-  /** Without it, this is a day out. */
-  checkOut: optional(isoDate),
+  /** Null for a day out. */
+  checkOut: nullable(isoDate),
   guests: headCount,
   propertyIds: placeIds,
 });

@@ -1,34 +1,40 @@
 import type { Screens } from "../../navigation/declaration";
-import { unbuilt } from "../../navigation/unbuilt";
 
 export const groupsScreens: Screens<{
   Shortlists: object;
+  PlanShortlist: { id?: string };
   Shortlist: { token: string };
   TripGroup: { id: string };
   TripPage: { token: string };
 }> = {
   Shortlists: {
     path: "shortlists",
-    title: "Shortlists",
+    title: "Decide together",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./shortlists/shortlists-screen")).ShortlistsScreen,
+  },
+  PlanShortlist: {
+    path: "plan-shortlist",
+    title: "Your shortlist",
+    access: "account",
+    load: async () => (await import("./shortlists/plan-screen")).PlanScreen,
   },
   Shortlist: {
     path: "shortlists/:token",
     title: "Shortlist",
     access: "anyone",
-    load: unbuilt,
+    load: async () => (await import("./shortlists/voting-screen")).VotingScreen,
   },
   TripGroup: {
     path: "trips/:id/group",
     title: "Your group",
     access: "account",
-    load: unbuilt,
+    load: async () => (await import("./trip/group-screen")).GroupScreen,
   },
   TripPage: {
     path: "trip-pages/:token",
     title: "Trip page",
     access: "anyone",
-    load: unbuilt,
+    load: async () => (await import("./trip/trip-page-screen")).TripPageScreen,
   },
 };

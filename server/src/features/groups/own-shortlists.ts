@@ -74,7 +74,7 @@ async function readOwn(deps: Pick<Deps, "db" | "clock">, { id, organiserId }: Or
 }
 
 async function checked(db: Db, plan: ShortlistPlan, now: Date) {
-  const problem = datesProblem(plan.checkIn, plan.checkOut, dateInIndia(now));
+  const problem = datesProblem(plan.checkIn, plan.checkOut ?? undefined, dateInIndia(now));
   if (problem) throw invalid(problem.field, problem.message);
 
   const shown = await db
@@ -87,7 +87,7 @@ async function checked(db: Db, plan: ShortlistPlan, now: Date) {
   if (propertyIds.length === 0) throw invalid("propertyIds", "Choose at least one place.");
 
   const endsAt = completesAt(plan.checkOut ?? plan.checkIn);
-  return { ...plan, checkOut: plan.checkOut ?? null, propertyIds, endsAt };
+  return { ...plan, propertyIds, endsAt };
 }
 
 const selectLive = statement<{ organiserId: string; now: Date }>()((db, arg) =>

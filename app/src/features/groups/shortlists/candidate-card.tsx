@@ -1,0 +1,118 @@
+import type { Candidate, SharedShortlist } from "@amrai/core/contract/shortlists";
+import { formatRupees } from "@amrai/core/money";
+import { counted } from "@amrai/core/wording";
+import Check from "lucide-react-native/icons/check";
+import ThumbsUp from "lucide-react-native/icons/thumbs-up";
+import Trophy from "lucide-react-native/icons/trophy";
+import { StyleSheet, View } from "react-native";
+import { useNav } from "../../../navigation/use-nav";
+import { Button } from "../../../ui/button";
+import { Card } from "../../../ui/card";
+import { Divider } from "../../../ui/divider";
+import { Photo } from "../../../ui/photo";
+import { Pill } from "../../../ui/pill";
+import { Row, Stack } from "../../../ui/stack";
+import { Rating } from "../../../ui/stars";
+import { Text } from "../../../ui/text";
+import { space, useIsWide } from "../../../ui/theme";
+import { Touchable } from "../../../ui/touchable";
+import type { Voting } from "./use-voting";
+
+interface CandidateCardProps {
+  place: Candidate;
+  shortlist: SharedShortlist;
+  voting: Voting;
+}
+
+export function CandidateCard({
+  place,
+  shortlist: { checkIn, checkOut, guests },
+  voting,
+}: CandidateCardProps) {
+  const { id, name, stay, voterNames } = place;
+  const nav = useNav();
+  const isLiked = voting.likedIds.includes(id);
+  const verb = isLiked ? "Voted" : "Vote";
+  const dates = stay && {
+    checkIn,
+    checkOut: checkOut ?? undefined,
+    slotId: stay.slotId ?? undefined,
+    guests,
+  };
+  return (
+    <Card gap={0} padding={0} style={{ width: useIsWide() ? "31.5%" : "100%" }}>
+      <Touchable
+        role="link"
+        onPress={() => nav.go("Property", { id, ...dates })}
+        style={styles.link}
+      >
+        <Photo photo={place.cover} size="card" style={[styles.photo, !stay && styles.faded]} />
+        <Facts place={place} />
+        <View style={styles.badge}>
+          {place.leading && <Pill tone="accent" icon={Trophy} label="Most votes" />}
+        </View>
+      </Touchable>
+      <Divider />
+      <Row gap={3} padding={4}>
+        <Stack flex>
+          <Text variant="label">
+            {voterNames.length > 0 ? counted(voterNames.length, "vote") : "No votes yet"}
+          </Text>
+          {voterNames.length > 0 && (
+            <Text variant="small" color="muted" numberOfLines={3}>
+              {voterNames.join(", ")}
+            </Text>
+          )}
+        </Stack>
+        <Button
+          small
+          variant={isLiked ? "primary" : "soft"}
+          icon={isLiked ? Check : ThumbsUp}
+          label={verb}
+          aria-label={`${verb} for ${name}`}
+          disabled={!stay && !isLiked}
+          busy={voting.sendingId === id}
+          onPress={() => voting.toggle(id)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function Facts({
+  place: { name, town, bedrooms, ratingAvg, ratingCount, stay, obstacle },
+}: {
+  place: Candidate;
+}) {
+  return (
+    <Stack gap={0.5} padding={4}>
+      <Row gap={3}>
+        <Text flex variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        <Rating average={ratingAvg} count={ratingCount} />
+      </Row>
+      <Text
+        variant="small"
+        color="muted"
+      >{`${town} · ${stay?.slotName ?? counted(bedrooms, "bedroom")}`}</Text>
+      {stay ? (
+        <Text variant="small">
+          <Text variant="strong">{formatRupees(stay.total)}</Text>
+          {` total · ${formatRupees(stay.perHead)} a head`}
+        </Text>
+      ) : (
+        <Text variant="label" color="warning">
+          {obstacle}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexGrow: 1 },
+  photo: { aspectRatio: 16 / 10 },
+  faded: { opacity: 0.5 },
+  badge: { position: "absolute", top: space(3), left: space(3) },
+});

@@ -1,0 +1,65 @@
+import { changeShortlist, createShortlist } from "@amrai/core/contract/shortlists";
+import type { Shortlist, ShortlistPlan } from "@amrai/core/contract/shortlists";
+import { maxPartySize } from "@amrai/core/contract/terms";
+import { useApiMutation } from "../../../api/queries";
+import { useNav } from "../../../navigation/use-nav";
+import { Field } from "../../../ui/forms/field";
+import { SubmitButton } from "../../../ui/forms/submit-button";
+import { TextField } from "../../../ui/forms/text-field";
+import { useForm } from "../../../ui/forms/use-form";
+import { QueryScreen } from "../../../ui/query-screen";
+import { Screen } from "../../../ui/screen";
+import { Stepper } from "../../../ui/stepper";
+import { latestSearch } from "../../explore/use-search";
+import { PlaceChoices } from "./place-choices";
+import { PlanDates } from "./plan-dates";
+import { useShortlists } from "./queries";
+
+/** Makes a shortlist, or changes the one with this id. */
+export function PlanScreen({ id }: { id?: string }) {
+  return (
+    <QueryScreen title="Your shortlist" query={useShortlists()}>
+      {({ items }) => <PlanForm existing={items.find((shortlist) => shortlist.id === id)} />}
+    </QueryScreen>
+  );
+}
+
+function PlanForm({ existing }: { existing?: Shortlist }) {
+  const nav = useNav();
+  const create = useApiMutation(createShortlist);
+  const change = useApiMutation(changeShortlist);
+  const form = useForm(createShortlist.body, {
+    defaults: startingPlan(existing),
+    draft: `shortlist:${existing?.id ?? "new"}`,
+    async onSubmit(body) {
+      const { token } = await (existing
+        ? change.mutateAsync({ params: { id: existing.id }, body })
+        : create.mutateAsync({ body }));
+      nav.backTo("Shortlist", { token });
+    },
+  });
+  return (
+    <Screen
+      title={existing ? "Edit shortlist" : "New shortlist"}
+      width="narrow"
+      footer={<SubmitButton form={form} label={existing ? "Save" : "Make the shortlist"} />}
+    >
+      <TextField form={form} name="title" label="What’s the plan?" placeholder="Riya’s birthday" />
+      <PlanDates form={form} />
+      <Field form={form} name="guests">
+        {(field) => <Stepper label="Guests" min={1} max={maxPartySize} {...field} />}
+      </Field>
+      <Field form={form} name="propertyIds">
+        {(field) => <PlaceChoices token={existing?.token} {...field} />}
+      </Field>
+    </Screen>
+  );
+}
+
+function startingPlan(existing?: Shortlist): Partial<ShortlistPlan> {
+  const { title = "", propertyIds = [] } = existing ?? {};
+  const search = latestSearch();
+  const { checkIn, checkOut, guests = 8 } = existing ?? search ?? {};
+  const isDayOut = !existing && search?.kind === "day";
+  return { title, propertyIds, guests, checkIn, checkOut: isDayOut ? null : checkOut };
+}

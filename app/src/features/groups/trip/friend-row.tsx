@@ -1,0 +1,64 @@
+import { recordRepayment, removeRsvp } from "@amrai/core/contract/trip-pages";
+import type { TripGroup } from "@amrai/core/contract/trip-pages";
+import { formatRupees } from "@amrai/core/money";
+import Circle from "lucide-react-native/icons/circle";
+import CircleCheck from "lucide-react-native/icons/circle-check-big";
+import { useState } from "react";
+import { useApiMutation } from "../../../api/queries";
+import { Avatar } from "../../../ui/avatar";
+import { IconButton } from "../../../ui/button";
+import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { ListRow } from "../../../ui/list-row";
+import { Row, Stack } from "../../../ui/stack";
+import { describeHeads, ShareAmount } from "./guest-list";
+import { showsNewGroup } from "./queries";
+
+type Friend = TripGroup["friends"][number];
+
+/** A friend as the organiser sees them: to tick off, or to remove. */
+export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Friend }) {
+  const { name, heads, share, repaid, due } = friend;
+  const [isRemoving, setRemoving] = useState(false);
+  const record = useApiMutation(recordRepayment, showsNewGroup(bookingId));
+  const remove = useApiMutation(removeRsvp, showsNewGroup(bookingId));
+  const params = { id: bookingId, rsvpId: friend.id };
+  const isSettled = due === 0;
+  return (
+    <Row>
+      <Stack flex>
+        <ListRow
+          leading={<Avatar name={name} />}
+          title={name}
+          subtitle={describeHeads(heads) + describeRepayment(friend)}
+          trailing={<ShareAmount amount={share} />}
+          onPress={() => setRemoving(true)}
+        />
+      </Stack>
+      {(share > 0 || repaid > 0) && (
+        <IconButton
+          role="checkbox"
+          aria-checked={isSettled}
+          label={`${name} has settled up`}
+          icon={isSettled ? CircleCheck : Circle}
+          color={isSettled ? "primary" : "outline"}
+          onPress={() => record.mutate({ params, body: { repaid: isSettled ? 0 : share } })}
+        />
+      )}
+      <ConfirmSheet
+        open={isRemoving}
+        onClose={() => setRemoving(false)}
+        title={`Remove ${name}?`}
+        message="Their answer goes, with your note of what they paid. They can answer again while the link works."
+        confirmLabel="Remove"
+        danger
+        onConfirm={() => remove.mutateAsync({ params })}
+      />
+    </Row>
+  );
+}
+
+function describeRepayment({ repaid, due }: Friend) {
+  if (repaid === 0) return due > 0 ? " · Not paid" : "";
+  if (due === 0) return " · Paid";
+  return due > 0 ? ` · ${formatRupees(due)} more to pay` : ` · Give back ${formatRupees(-due)}`;
+}

@@ -1,0 +1,36 @@
+import type { Booking } from "@amrai/core/contract/bookings";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Users from "lucide-react-native/icons/users";
+import { useNav } from "../../../navigation/use-nav";
+import { Card } from "../../../ui/card";
+import { Icon, IconBadge } from "../../../ui/icon";
+import { Row, Stack } from "../../../ui/stack";
+import { Text } from "../../../ui/text";
+import { useGroup } from "./queries";
+
+/** Leads from a trip to its group. After the trip it stays only where there is one to settle up with. */
+export function GroupCard({
+  booking: { id, status },
+}: {
+  booking: Pick<Booking, "id" | "status">;
+}) {
+  const nav = useNav();
+  const group = useGroup(id).data?.group;
+  if (!group && status !== "confirmed") return null;
+  return (
+    <Card onPress={() => nav.go("TripGroup", { id })}>
+      <Row gap={3}>
+        <IconBadge icon={Users} tone="accent" />
+        <Stack flex>
+          <Text variant="strong">{group ? "Your group" : "Invite your group"}</Text>
+          <Text variant="small" color="muted">
+            {group
+              ? `${group.comingHeads} of ${group.bookedHeads} said yes`
+              : "One link with directions, RSVPs and everyone’s share"}
+          </Text>
+        </Stack>
+        <Icon icon={ChevronRight} size={18} color="muted" />
+      </Row>
+    </Card>
+  );
+}

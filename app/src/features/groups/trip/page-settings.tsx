@@ -1,0 +1,89 @@
+import { saveTripPage, tripPageLimits } from "@amrai/core/contract/trip-pages";
+import type { TripGroup } from "@amrai/core/contract/trip-pages";
+import { useWatch } from "react-hook-form";
+import { useApiMutation } from "../../../api/queries";
+import { Field } from "../../../ui/forms/field";
+import { SubmitButton } from "../../../ui/forms/submit-button";
+import { TextField } from "../../../ui/forms/text-field";
+import { useForm } from "../../../ui/forms/use-form";
+import { Screen } from "../../../ui/screen";
+import { Stepper } from "../../../ui/stepper";
+import { Text } from "../../../ui/text";
+import { RadioChoices } from "../../../ui/toggles";
+import { showsNewGroup } from "./queries";
+
+const splitChoices = [
+  {
+    value: "booked",
+    label: "Split by the number I booked for",
+    hint: "Each share is known from the start",
+  },
+  {
+    value: "coming",
+    label: "Split among those who say yes",
+    hint: "Shares fall as more people answer",
+  },
+  { value: "nobody", label: "It’s my treat", hint: "The page shows no amounts" },
+] as const;
+
+interface PageSettingsProps {
+  id: string;
+  /** Null until the page is made. */
+  group: TripGroup | null;
+  onClose: () => void;
+}
+
+export function PageSettings({ id, group, onClose }: PageSettingsProps) {
+  const save = useApiMutation(saveTripPage, showsNewGroup(id));
+  const form = useForm(saveTripPage.body, {
+    defaults: {
+      message: group?.message ?? "",
+      organiserHeads: group?.organiserHeads ?? 1,
+      splitAmong: group?.splitAmong ?? "booked",
+      upiId: group?.upiId ?? "",
+    },
+    draft: `trip-page:${id}`,
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
+      onClose();
+    },
+  });
+  const isSplit = useWatch({ control: form.control, name: "splitAmong" }) !== "nobody";
+  return (
+    <Screen
+      title={group ? "Edit the trip page" : "Invite your group"}
+      width="narrow"
+      onBack={group ? onClose : undefined}
+      footer={<SubmitButton form={form} label={group ? "Save" : "Make the trip page"} />}
+    >
+      <Text color="muted">
+        Anyone with the link sees the address, times and rules, and can say if they’re coming. They
+        need no account.
+      </Text>
+      <TextField form={form} name="message" label="Message (optional)" multiline />
+      <Field form={form} name="organiserHeads">
+        {(field) => (
+          <Stepper
+            label="Your own party"
+            hint="You, and anyone you pay for"
+            min={1}
+            max={tripPageLimits.headsEach}
+            {...field}
+          />
+        )}
+      </Field>
+      <Field form={form} name="splitAmong" label="The cost">
+        {(field) => <RadioChoices label="The cost" options={splitChoices} {...field} />}
+      </Field>
+      {(isSplit || form.formState.errors.upiId) && (
+        <TextField
+          form={form}
+          name="upiId"
+          label="Your UPI ID (optional)"
+          kind="email"
+          hint="Friends pay you directly. That money never passes through Amrai."
+        />
+      )}
+    </Screen>
+  );
+}
