@@ -10,7 +10,7 @@ const saved = [
   "Gulmohar Bagh",
 ];
 
-/** Gives guest@example.com a wishlist, and a trip under every tab. */
+/** Gives guest@example.com a wishlist, a past trip, a cancelled one and a request. */
 export function planGuestsTrips({ guest, on, book, pay, place, nights, friday }: Story) {
   // Midweek, when the other past stays leave every house free.
   const lastTrip = { ...nights(friday(-16) + 3, 2), guests: 6 };
@@ -24,16 +24,6 @@ export function planGuestsTrips({ guest, on, book, pay, place, nights, friday }:
     const { refundAmount } = await guest.call(previewCancellation, { params });
     await guest.call(cancelBooking, { params, body: { expectedRefund: refundAmount } });
   });
-
-  void on(-2, () =>
-    book(guest, place("Mango Grove Farm"), {
-      ...nights(friday(9), 2),
-      guests: 10,
-      visitors: 6,
-      occasion: "family_gathering",
-      note: "We will reach by 1 pm. My parents need a room on the ground floor.",
-    }),
-  );
 
   void on(0, async () => {
     await pay(guest, place("Savandurga Lakeview"), { ...nights(friday(36), 2), guests: 6 });

@@ -1,6 +1,7 @@
 import { after, dayMs } from "@amrai/core/dates";
 import type { Server } from "@amrai/server/create-server";
 import type { StandIns } from "../stand-ins/start-stand-ins";
+import { planGuestsGroup } from "./guests-group";
 import { planGuestsTrips } from "./guests-trips";
 import { fillReviewQueue, openListings } from "./open-listings";
 import { planOwnersDiary } from "./owners-diary";
@@ -33,6 +34,7 @@ async function liveThroughThePast(server: Server, standIns: StandIns) {
   const story = createStory(people, await openListings(people), standIns, present);
   planPastStays(story);
   planGuestsTrips(story);
+  planGuestsGroup(story);
   planOwnersDiary(story);
   void story.on(-1, () => fillReviewQueue(people));
 

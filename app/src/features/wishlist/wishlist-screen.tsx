@@ -1,4 +1,6 @@
+import Users from "lucide-react-native/icons/users";
 import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
@@ -16,8 +18,17 @@ export function WishlistScreen() {
       action={{ label: "Browse farmhouses", onPress: () => nav.go("Explore") }}
     />
   );
+  const decideTogether = (
+    <Button
+      small
+      variant="soft"
+      icon={Users}
+      label="Decide together"
+      onPress={() => nav.go("Shortlists")}
+    />
+  );
   return (
-    <Screen title="Wishlist" width="wide" scroll={false}>
+    <Screen title="Wishlist" actions={decideTogether} width="wide" scroll={false}>
       <QueryList query={wishlist} empty={empty} {...cardGrid}>
         {(property) => <PropertyCard property={property} />}
       </QueryList>

@@ -2,7 +2,6 @@ import { castVote, getSharedShortlist } from "@amrai/core/contract/shortlists";
 import { useState } from "react";
 import { keyOf, useApiMutation, useApiQuery } from "../../../api/queries";
 import { queryClient } from "../../../api/query-client";
-import { unlessEnded } from "../unless-ended";
 import { useFriend, whileOthersAnswer } from "../use-friend";
 
 export type Voting = ReturnType<typeof useVoting>;
@@ -12,7 +11,7 @@ export function useVoting(token: string) {
   const [tappedId, setTappedId] = useState<string>();
   const [needsName, setNeedsName] = useState(false);
   const visit = { params: { token }, headers: friend.headers };
-  const query = unlessEnded(useApiQuery(getSharedShortlist, visit, whileOthersAnswer));
+  const query = useApiQuery(getSharedShortlist, visit, whileOthersAnswer);
   const cast = useApiMutation(castVote, {
     onSuccess: (shortlist) =>
       void queryClient.setQueryData(keyOf(getSharedShortlist, visit), shortlist),

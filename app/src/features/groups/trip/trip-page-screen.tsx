@@ -19,7 +19,6 @@ import { HouseRules } from "../../property/house-rules";
 import { AddToCalendar } from "../../trips/add-to-calendar";
 import { Arrival } from "../../trips/arrival";
 import { StayTimes } from "../../trips/stay-times";
-import { unlessEnded } from "../unless-ended";
 import { useFriend, whileOthersAnswer } from "../use-friend";
 import { describeHeads, GuestList, ShareAmount } from "./guest-list";
 import { RepayButton } from "./repay-button";
@@ -42,7 +41,7 @@ export function TripPageScreen({ token }: { token: string }) {
   }
 
   return (
-    <QueryScreen title="Trip page" query={unlessEnded(query)}>
+    <QueryScreen title="Trip page" query={query}>
       {(page) => (
         <>
           <Invitation page={page} onAnswer={() => setAnswering(true)} />
