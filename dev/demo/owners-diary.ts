@@ -12,6 +12,8 @@ export function planOwnersDiary(story: Story) {
   const rocks = place("Rock Garden House");
   const vaults = place("Chilkur Brick Vaults");
 
+  void on(-32, () => book(traveller(5), grove, { ...nights(-3, 2), guests: 10 }));
+
   void on(-2, async () => {
     await book(traveller(0), grove, { ...nights(0, 2), guests: 8 });
     await book(traveller(1), rocks, { ...nights(-1, 1), guests: 12 });

@@ -54,11 +54,13 @@ async function signUp(
     .execute((tx) => startSession(tx, deps, `${mailbox}@example.com`));
 
   async function call<R extends Route>(route: R, input: Partial<RequestOf<R>>, file?: Buffer) {
-    const { body, ...address } = input as { body?: object; params?: object; query?: object };
+    const { body, headers, ...address } = input as Partial<
+      Record<"params" | "query" | "headers" | "body", object>
+    >;
     const reply = await http.inject({
       method: route.method,
       url: addressOf(route, address),
-      headers: { authorization: `Bearer ${token}` },
+      headers: { ...headers, authorization: `Bearer ${token}` },
       payload: file ? formOf(file, body) : body,
     });
     if (reply.statusCode >= 400) throw new Error(`${route.method} ${route.path}: ${reply.body}`);
