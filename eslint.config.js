@@ -6,7 +6,8 @@ import ts from "typescript-eslint";
 
 /** A server feature imports only features on the rows below its own. */
 const featureRows = [
-  ["staff", "privacy"],
+  ["privacy"],
+  ["staff"],
   ["groups", "webhooks"],
   ["search", "reviews", "wishlist", "earnings", "calendar-sync", "diary"],
   ["bookings", "own-bookings"],
