@@ -60,6 +60,6 @@ function whereabouts({ place, bounds }: Search, placeName?: string | null, city?
 }
 
 const styles = StyleSheet.create({
-  header: { marginVertical: -space(1.5) },
+  header: { marginTop: -space(2), marginBottom: -space(5) },
   footer: { paddingBottom: space(12) },
 });

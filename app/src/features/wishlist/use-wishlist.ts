@@ -1,3 +1,4 @@
+import { getProperty } from "@amrai/core/contract/property-page";
 import {
   listSavedIds,
   listWishlist,
@@ -8,7 +9,7 @@ import { minuteMs } from "@amrai/core/dates";
 import { create } from "zustand";
 import { messageOf } from "../../api/api-error";
 import { api } from "../../api/client";
-import { keyOf, refresh, useApiQuery, usePagedQuery } from "../../api/queries";
+import { keyOf, refresh, useApiQuery, usePagedQuery, useSaveAhead } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
 import { isSignedIn, useIsSignedIn, useSession, whenSignedOut } from "../../api/session";
 import { toast } from "../../ui/toast";
@@ -20,7 +21,14 @@ whenSignedOut(() => useTaps.setState({}, true));
 let lastSent = Promise.resolve();
 let stopWaiting: (() => void) | undefined;
 
-export const useWishlist = () => usePagedQuery(listWishlist, { query: {} }, { keepOffline: true });
+export function useWishlist() {
+  const wishlist = usePagedQuery(listWishlist, { query: {} }, { keepOffline: true });
+  const pages = wishlist.data?.items
+    .filter(({ onSale }) => onSale)
+    .map(({ id }) => ({ params: { id } }));
+  useSaveAhead(getProperty, pages);
+  return wishlist;
+}
 
 export function useIsSaved(id: string): boolean {
   const options = { enabled: useIsSignedIn(), keepOffline: true, staleTime: minuteMs };
