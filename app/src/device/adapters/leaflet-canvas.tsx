@@ -1,7 +1,7 @@
 import * as Leaflet from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { boundsOf, viewKey } from "../../ui/map/map-content";
+import { boundsOf, marginOf, viewKey } from "../../ui/map/map-content";
 import type { MapCanvasProps } from "../../ui/map/map-content";
 import { palettes } from "../../ui/theme";
 import { asHtml, pinIcon, priceIcon } from "./leaflet-icons";
@@ -49,8 +49,9 @@ function useView(map: Leaflet.Map | undefined, props: MapCanvasProps) {
   const look = useEffectEvent(() => {
     const { south, west, north, east } = boundsOf(props);
     const bounds = Leaflet.latLngBounds([south, west], [north, east]);
+    const margin = marginOf(props);
     if (props.center) map?.setView(props.center, props.zoom ?? 13, { animate: false });
-    else map?.fitBounds(bounds, { padding: [32, 32], animate: false });
+    else map?.fitBounds(bounds, { padding: [margin, margin], animate: false });
   });
   const tell = useEffectEvent((view: Leaflet.LatLngBounds) => {
     const [low, high] = [view.getSouthWest(), view.getNorthEast()];

@@ -10,7 +10,7 @@ import type { InitialViewState, LngLat, StyleSpecification } from "@maplibre/map
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { boundsOf, pinShape, viewKey } from "../../ui/map/map-content";
+import { boundsOf, marginOf, pinShape, viewKey } from "../../ui/map/map-content";
 import type { MapCanvasProps, MapContent, Position, PriceMarker } from "../../ui/map/map-content";
 import { Text } from "../../ui/text";
 import { palettes, radius, shadows, space } from "../../ui/theme";
@@ -96,7 +96,8 @@ function viewOf(content: MapContent): InitialViewState {
   // MapLibre counts zoom levels for tiles twice as wide as Leaflet's.
   if (center) return { center: lngLat(center), zoom: zoom - 1 };
   const { west, south, east, north } = boundsOf(content);
-  const padding = { top: 40, right: 40, bottom: 40, left: 40 };
+  const margin = marginOf(content);
+  const padding = { top: margin, right: margin, bottom: margin, left: margin };
   return { bounds: [west, south, east, north], padding };
 }
 

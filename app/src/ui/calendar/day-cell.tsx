@@ -147,7 +147,7 @@ const bands = StyleSheet.create({
 const styles = StyleSheet.create({
   cell: { flex: 1, height: dayHeight, borderRadius: radius.medium },
   faded: { opacity: 0.42 },
-  band: { position: "absolute", top: 2, bottom: 2, borderTopWidth: 1, borderBottomWidth: 1 },
+  band: { position: "absolute", top: 1, bottom: 1, borderTopWidth: 1, borderBottomWidth: 1 },
   face: {
     flex: 1,
     margin: 2,

@@ -27,6 +27,8 @@ export interface MapContent {
   markers?: readonly PriceMarker[];
   selectedId?: string;
   onPressMarker?: (id: string) => void;
+  /** Shows exactly this area, wherever the markers are. */
+  view?: Bounds;
   /** Gets what is in view after someone pans or zooms. */
   onMoveView?: (view: Bounds) => void;
 }
@@ -45,7 +47,8 @@ export const pinShape = {
 const india = { south: 8, west: 68, north: 34, east: 92 };
 const leastMarginDegrees = 0.015;
 
-export function boundsOf({ pin, circle, markers = [] }: MapContent): Bounds {
+export function boundsOf({ view, pin, circle, markers = [] }: MapContent): Bounds {
+  if (view) return view;
   const points = [pin, circle, ...markers].filter((point) => point !== undefined);
   if (points.length === 0) return india;
   const lats = points.map(({ lat }) => lat);
@@ -59,5 +62,8 @@ export function boundsOf({ pin, circle, markers = [] }: MapContent): Bounds {
 }
 
 /** Changes when the map should look somewhere else. Moving the pin does not move the map. */
-export const viewKey = ({ center, zoom, circle, markers }: MapContent): string =>
-  [center?.lat, center?.lng, zoom, circle?.lat, circle?.lng, markers?.map(({ id }) => id)].join();
+export const viewKey = ({ view, center, zoom, circle, markers }: MapContent): string =>
+  JSON.stringify(view ?? [center?.lat, center?.lng, zoom, circle, markers?.map(({ id }) => id)]);
+
+/** Room, in points, for the markers at the edges of what is framed. */
+export const marginOf = ({ view }: MapContent): number => (view ? 0 : 40);
