@@ -74,7 +74,7 @@ export async function startDevServer(options: DevServerOptions) {
 async function dataFolderFor(databaseUrl: string) {
   const { name, isEmpty } = await ensureDatabase(databaseUrl);
   const folder = path.join(import.meta.dirname, "../.data", name.replace(/[^\w-]/g, "_"));
-  if (isNew || (await discardUnfinishedDemo(databaseUrl))) {
+  if (isEmpty || (await discardUnfinishedDemo(databaseUrl))) {
     await rm(folder, { recursive: true, force: true });
   }
   return folder;
