@@ -39,8 +39,7 @@ export async function payForHold(sheet: PaymentSheet, hold: Booking): Promise<Bo
     result.status === "paid"
       ? { proof: { paymentId: result.paymentId, signature: result.signature } }
       : {};
-  writeDraft(nameOf(id), ending);
-  return (await report(id, ending)) ?? hold;
+  return (await endPayment(id, ending)) ?? hold;
 }
 
 export const useSheetEnding = (id: string) =>
@@ -67,7 +66,13 @@ export function useHoldPayment(booking: Booking) {
     isGatewayDown: useIsGatewayDown(isHeld),
     isPaying: paying.isPending,
     pay: () => paying.mutate(),
+    release: () => endPayment(id, {}),
   };
+}
+
+function endPayment(id: string, ending: SheetEnding) {
+  writeDraft(nameOf(id), ending);
+  return report(id, ending);
 }
 
 /** A report that gets no answer loses nothing: the server also hears from Razorpay, and asks it. */

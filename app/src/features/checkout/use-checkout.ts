@@ -37,7 +37,9 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
 
   function openTrip(booking: Booking) {
     rememberBooking(booking);
-    nav.replace("Trip", { id: booking.id });
+    // Back then leads to Trips, and not to a page that says that these dates are taken.
+    nav.go("Trips", { tab: booking.status === "requested" ? "requests" : undefined });
+    nav.go("Trip", { id: booking.id });
   }
 
   const form = useForm(details, {

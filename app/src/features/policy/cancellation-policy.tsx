@@ -16,7 +16,7 @@ export type RefundSteps = Quote["refundSteps"];
 /** The policy in words, or as a stay's own deadlines and amounts once those are known. */
 export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: RefundSteps }) {
   const nav = useNav();
-  const hint = policyNames[policy] + (steps?.length ? " · times are India’s" : "");
+  const hint = policyNames[policy] + (steps?.length ? " · India time" : "");
   return (
     <Section title="Cancellation policy" hint={hint}>
       {steps ? <Deadlines steps={steps} /> : <Text>{policyText(policy).join(" ")}</Text>}

@@ -38,7 +38,7 @@ export function Assurances({ property: { hostName, instantBook } }: { property: 
       <ListRow
         leading={<Avatar name={hostName} />}
         title={`Hosted by ${hostName}`}
-        subtitle="Their phone number comes with your booking."
+        subtitle="You get their number when you book."
       />
       <ListRow
         leading={<IconBadge icon={BadgeCheck} />}

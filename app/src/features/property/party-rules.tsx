@@ -15,10 +15,20 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 
 const permissions = [
-  { rule: "alcohol", icon: Wine, name: "Alcohol" },
-  { rule: "nonVegetarian", icon: Drumstick, name: "Non-vegetarian food" },
-  { rule: "outsideCaterers", icon: Utensils, name: "Outside caterers" },
-  { rule: "pets", icon: PawPrint, name: "Pets" },
+  { rule: "alcohol", icon: Wine, yes: "Alcohol allowed", no: "No alcohol" },
+  {
+    rule: "nonVegetarian",
+    icon: Drumstick,
+    yes: "Non-vegetarian food allowed",
+    no: "Vegetarian food only",
+  },
+  {
+    rule: "outsideCaterers",
+    icon: Utensils,
+    yes: "Outside caterers allowed",
+    no: "No outside caterers",
+  },
+  { rule: "pets", icon: PawPrint, yes: "Pets allowed", no: "No pets" },
 ] as const;
 
 export function PartyRuleFacts({ rules }: { rules: PartyRules }) {
@@ -28,9 +38,9 @@ export function PartyRuleFacts({ rules }: { rules: PartyRules }) {
       <Fact icon={Music} allowed={musicUntil !== null}>
         {musicUntil ? `Music until ${formatTime(musicUntil)}` : "No music"}
       </Fact>
-      {permissions.map(({ rule, icon, name }) => (
+      {permissions.map(({ rule, icon, yes, no }) => (
         <Fact key={rule} icon={icon} allowed={rules[rule]}>
-          {rules[rule] ? `${name} allowed` : `No ${name.toLowerCase()}`}
+          {rules[rule] ? yes : no}
         </Fact>
       ))}
       <Fact icon={Wallet}>

@@ -8,6 +8,7 @@ import { QueryScreen } from "../../ui/query-screen";
 import { Section } from "../../ui/section";
 import { useIsWide } from "../../ui/theme";
 import { LatestReviews } from "../reviews/latest-reviews";
+import { ReportButton } from "../staff/report-button";
 import { Heart } from "../wishlist/heart";
 import { BookingBar } from "./booking-bar";
 import { PhoneLayout, WideLayout } from "./page-layouts";
@@ -67,6 +68,7 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
         )}
         <LatestReviews property={property} />
       </PropertyDetails>
+      <ReportButton propertyId={property.id} />
       <StaySheet {...picker} open={isChoosing} onClose={() => setChoosing(false)} footer={bar} />
     </Layout>
   );

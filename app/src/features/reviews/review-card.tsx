@@ -19,6 +19,7 @@ interface ReviewCardProps {
 
 export function ReviewCard({ review, brief, action }: ReviewCardProps) {
   const name = review.guestName || "A past guest";
+  const briefLines = review.reply === null ? 5 : 2;
   return (
     <Card style={brief && { width: 290 }}>
       <Row gap={3}>
@@ -36,13 +37,15 @@ export function ReviewCard({ review, brief, action }: ReviewCardProps) {
         </Stack>
         {action}
       </Row>
-      {review.text !== "" && <Text numberOfLines={brief ? 5 : undefined}>{review.text}</Text>}
+      {review.text !== "" && (
+        <Text numberOfLines={brief ? briefLines : undefined}>{review.text}</Text>
+      )}
       {review.reply !== null && (
         <Card tone="neutral" gap={0.5} padding={3} style={{ borderRadius: radius.medium }}>
           <Text variant="small" weight="bold">
             Reply from the host
           </Text>
-          <Text variant="small" numberOfLines={brief ? 2 : undefined}>
+          <Text variant="small" numberOfLines={brief ? 1 : undefined}>
             {review.reply}
           </Text>
         </Card>

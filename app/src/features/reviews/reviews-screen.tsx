@@ -3,6 +3,7 @@ import { QueryList } from "../../ui/query-list";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { useProperty } from "../property/queries";
+import { ReportButton } from "../staff/report-button";
 import { Average } from "./average";
 import { useReviews } from "./queries";
 import { ReviewCard } from "./review-card";
@@ -26,7 +27,12 @@ export function ReviewsScreen({ id }: { id: string }) {
             header={property.ratingCount > 0 && <Average property={property} />}
             empty={noReviews}
           >
-            {(review) => <ReviewCard review={review} />}
+            {(review) => (
+              <ReviewCard
+                review={review}
+                action={<ReportButton key={review.id} propertyId={id} reviewId={review.id} />}
+              />
+            )}
           </QueryList>
         </Screen>
       )}

@@ -21,7 +21,6 @@ interface ArrivalProps {
 
 export function Arrival({ arrival, children }: ArrivalProps) {
   const { address, directions, lat, lng, phone, hostName = "the host" } = arrival;
-  const route = `https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}`;
   return (
     <Section title="Getting there">
       {useOnline() && <MapView still label="Map of the property" pin={{ lat, lng }} />}
@@ -36,7 +35,7 @@ export function Arrival({ arrival, children }: ArrivalProps) {
         )}
       </Stack>
       <Divided>
-        <ListRow icon={Navigation} title="Get directions" onPress={() => openOutside(route)} />
+        <ListRow icon={Navigation} title="Get directions" onPress={() => openDirections(arrival)} />
         {phone ? (
           <ListRow
             icon={Phone}
@@ -55,3 +54,6 @@ export function Arrival({ arrival, children }: ArrivalProps) {
     </Section>
   );
 }
+
+export const openDirections = ({ lat, lng }: Position): void =>
+  openOutside(`https://www.google.com/maps/dir/?api=1&destination=${lat}%2C${lng}`);

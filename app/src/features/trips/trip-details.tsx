@@ -17,7 +17,11 @@ import { MoneyLines } from "./money-lines";
 import { Timeline } from "./timeline";
 
 export function TripDetails({ booking }: { booking: Booking }) {
-  const { status, arrival, actions, rules, partyRules } = booking;
+  const { status, actions, rules, partyRules } = booking;
+  const arrival = booking.arrival && {
+    ...booking.arrival,
+    address: `${booking.arrival.address}, ${booking.town}`,
+  };
   const canCancel = actions.includes("cancel") || actions.includes("withdraw");
   const isAhead = status === "confirmed" || status === "requested";
   return (

@@ -1,6 +1,7 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { formatRupees } from "@amrai/core/money";
 import { useOnline } from "../../api/online";
+import { useToday } from "../../api/server-clock";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -13,7 +14,9 @@ import { Stack } from "../../ui/stack";
 import { space } from "../../ui/theme";
 import { useHoldPayment } from "../checkout/pay-for-hold";
 import { gatewayDownMessage } from "../checkout/queries";
+import { GroupCard } from "../groups/trip/group-card";
 import { describeParty } from "../property/stay/stay-choice";
+import { openDirections } from "./arrival";
 import { useBooking } from "./queries";
 import { StayTimes } from "./stay-times";
 import { TripDetails } from "./trip-details";
@@ -35,7 +38,8 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
   const footer = useNextStep(booking, payment);
   const facts = [booking.town, booking.slotName, describeParty(booking)].filter(Boolean);
   return (
-    <Screen title="Your trip" {...{ footer, onRefresh }}>
+    // A new status starts the page from its top, where the news is.
+    <Screen key={booking.status} title="Your trip" {...{ footer, onRefresh }}>
       <TripStanding booking={booking} isConfirming={payment.isConfirming} />
       <Stack gap={3}>
         <Card gap={0} padding={0} onPress={() => nav.go("Property", { id: booking.propertyId })}>
@@ -45,6 +49,7 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
           </Stack>
         </Card>
         <StayTimes {...booking} />
+        <GroupCard booking={booking} />
       </Stack>
       <TripDetails booking={booking} />
     </Screen>
@@ -52,9 +57,10 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
 }
 
 function useNextStep(booking: Booking, payment: ReturnType<typeof useHoldPayment>) {
-  const { id, propertyId, status, actions, guests } = booking;
+  const { id, propertyId, status, actions, guests, arrival } = booking;
   const nav = useNav();
   const online = useOnline();
+  const today = useToday();
   if (payment.canPay) {
     return (
       <>
@@ -68,8 +74,20 @@ function useNextStep(booking: Booking, payment: ReturnType<typeof useHoldPayment
           busy={payment.isPaying}
           onPress={payment.pay}
         />
+        {!payment.isConfirming && (
+          <Button
+            small
+            variant="quiet"
+            label="Release these dates"
+            disabled={!online}
+            onPress={payment.release}
+          />
+        )}
       </>
     );
+  }
+  if (arrival && booking.checkIn === today) {
+    return <Button label="Take me there" onPress={() => openDirections(arrival)} />;
   }
   if (actions.includes("review")) {
     return <Button label="Write review" onPress={() => nav.go("WriteReview", { id })} />;

@@ -42,7 +42,7 @@ export function Pager({ photos, index, onTurn, ref, children }: PagerProps) {
       }}
     >
       {photos.map((photo, page) => (
-        <View key={photo.id} style={{ width }}>
+        <View key={photo.id} style={{ width, height: "100%" }}>
           {Math.abs(page - index) <= 1 && children(photo, page)}
         </View>
       ))}

@@ -59,13 +59,13 @@ function Party({ property, choice, onChange }: StayPickerProps) {
   const slot = slotOf(property, choice);
   const { baseGuests, maxGuests } = slot ?? property;
   const { extraGuestFee, maxVisitors, visitorFee } = property;
-  const extra = `${baseGuests} included, then ${formatRupees(extraGuestFee)} each`;
+  const extra = `${baseGuests} included, then ${formatRupees(extraGuestFee)} each${slot ? "" : " a night"}`;
   const hasExtra = extraGuestFee > 0 && baseGuests < maxGuests;
   return (
     <Stack>
       <Stepper
         label="Guests"
-        hint={`Up to ${maxGuests}${hasExtra ? `. ${extra}${slot ? "" : " a night"}` : ""}`}
+        hint={hasExtra ? `${extra}, up to ${maxGuests}` : `Up to ${maxGuests}`}
         min={1}
         max={maxGuests}
         value={choice.guests}
