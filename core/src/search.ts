@@ -30,3 +30,15 @@ export const partyNeeds = Object.keys(partyNeedNames) as PartyNeed[];
 /** The price that a listing, or one of its slots, shows before dates are chosen. */
 export const fromPrice = (rates: { weekdayPrice: Paise; weekendPrice: Paise }): Paise =>
   Math.min(rates.weekdayPrice, rates.weekendPrice);
+
+/** A map's area, which travels as `west,south,east,north`. */
+export function readBounds(text: string) {
+  const [west = 0, south = 0, east = 0, north = 0] = text.split(",").map(Number);
+  return { west, south, east, north };
+}
+
+/** Rounds inwards, so that a map fitted to the result keeps its zoom. */
+export function writeBounds({ west, south, east, north }: ReturnType<typeof readBounds>): string {
+  const up = (degrees: number) => Math.ceil(degrees * 10_000) / 10_000;
+  return [up(west), up(south), -up(-east), -up(-north)].join();
+}

@@ -1,5 +1,6 @@
 import type { PropertyCard, Search } from "@amrai/core/contract/search";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
+import { readBounds, writeBounds } from "@amrai/core/search";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -36,15 +37,15 @@ function Prices(props: SearchProps & { found: PropertyCard[]; hasMore: boolean }
   const [movedTo, setMovedTo] = useState<Bounds>();
   const selected = found.find(({ id }) => id === selectedId);
 
-  function searchWithin({ west, south, east, north }: Bounds) {
+  function searchWithin(view: Bounds) {
     setMovedTo(undefined);
-    const bounds = [west, south, east, north].map((degrees) => degrees.toFixed(3)).join();
-    onChange({ place: undefined, bounds });
+    onChange({ place: undefined, bounds: writeBounds(view) });
   }
   return (
     <>
       <MapView
         label="Map of farmhouses and their prices"
+        view={search.bounds ? readBounds(search.bounds) : undefined}
         markers={found.map(toMarker)}
         selectedId={selectedId}
         onPressMarker={select}

@@ -1,5 +1,6 @@
 import type { Search } from "@amrai/core/contract/search";
 import type { ClockTime } from "@amrai/core/dates";
+import { readBounds } from "@amrai/core/search";
 import type { Listing } from "./catalogue/listing";
 import { amenityBits, hasAll, partyBits } from "./catalogue/traits";
 
@@ -11,8 +12,7 @@ export function listingFilter(search: Search): (listing: Listing) => boolean {
   const { bedrooms = 0, instantBook, types, occasion, partyNeeds = [], musicUntil } = search;
   const amenities = amenityBits(search.amenities ?? []);
   const party = partyBits(occasion ? [occasion, ...partyNeeds] : partyNeeds);
-  const [west = -180, south = -90, east = 180, north = 90] =
-    search.bounds?.split(",").map(Number) ?? [];
+  const bounds = search.bounds && readBounds(search.bounds);
 
   return (listing) =>
     (search.kind !== "day" || listing.slots.length > 0) &&
@@ -22,9 +22,13 @@ export function listingFilter(search: Search): (listing: Listing) => boolean {
     (!instantBook || listing.instantBook) &&
     (!types || types.includes(listing.type)) &&
     (!musicUntil || playsUntil(listing.musicUntil, musicUntil)) &&
-    (!search.bounds ||
-      (listing.lng >= west && listing.lng <= east && listing.lat >= south && listing.lat <= north));
+    (!bounds || isWithin(bounds, listing));
 }
+
+const isWithin = (
+  { west, south, east, north }: ReturnType<typeof readBounds>,
+  { lat, lng }: Listing,
+) => lng >= west && lng <= east && lat >= south && lat <= north;
 
 function playsUntil(cutOff: ClockTime | null, wanted: ClockTime) {
   if (cutOff === null) return false;
