@@ -28,11 +28,10 @@ export async function busyGuest(market: Marketplace, { owner, property }: Others
   await guest.call(accounts.sendPhoneCode);
   await guest.call(saveProperty, { params: { id: property.id } });
 
-  const dates = nightsFrom(market, 2);
-  const plan = { ...dates, title: "Zubeida turns forty", guests: 8, propertyIds: [property.id] };
-  await guest.call(createShortlist, { body: plan });
+  const plan = { title: "Zubeida turns forty", guests: 8, propertyIds: [property.id] };
+  await guest.call(createShortlist, { body: { ...plan, ...nightsFrom(market, 90) } });
   const stay = await book(market, guest, property, {
-    ...dates,
+    ...nightsFrom(market, 2),
     contactPhone: phone,
     note: "Ammi uses a wheelchair",
   });

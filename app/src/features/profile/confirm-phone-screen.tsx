@@ -18,10 +18,11 @@ const frame = { title: "Confirm your phone", width: "narrow" } as const;
 
 export function ConfirmPhoneScreen() {
   const nav = useNav();
-  const phone = useUser()?.phone;
+  const { phone, phoneConfirmed } = useUser() ?? {};
   const send = useApiMutation(sendPhoneCode, { refreshes: [getMe] });
   const changeNumber = () => nav.go("EditProfile");
 
+  if (phoneConfirmed && !send.isSuccess) return <AlreadyConfirmed />;
   if (!phone || !canBeTexted(phone)) {
     return (
       <Screen {...frame} footer={<Button label="Add a number" onPress={changeNumber} />}>
@@ -69,6 +70,19 @@ function EnterCode({ phone }: { phone: string }) {
       </Text>
       <CodeField form={form} name="code" label="6-digit code" onComplete={form.submit} />
       <ResendCode onResend={() => api(sendPhoneCode).then(() => form.reset())} />
+    </Screen>
+  );
+}
+
+function AlreadyConfirmed() {
+  const nav = useNav();
+  return (
+    <Screen {...frame} footer={<Button label="Done" onPress={nav.back} />}>
+      <EmptyState
+        drawing="done"
+        title="Your phone is confirmed"
+        message="Owners see that on your booking requests."
+      />
     </Screen>
   );
 }

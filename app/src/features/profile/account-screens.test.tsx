@@ -1,0 +1,144 @@
+import * as accounts from "@amrai/core/contract/accounts";
+import { getConfig } from "@amrai/core/contract/config";
+import * as inbox from "@amrai/core/contract/notifications";
+import { deleteMe } from "@amrai/core/contract/privacy";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import { renderScreen } from "../../../test/render-screen";
+import { refusal, reply } from "../../../test/stand-in-api";
+import { useSession } from "../../api/session";
+
+const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole("button", { name }));
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+const me = (changes: object) => () => ({ ...useSession.getState().user!, ...changes });
+const silent = () => () => {};
+
+const notice: inbox.Notification = {
+  id: "notice-1",
+  type: "booking_confirmed",
+  bookingId: null,
+  title: "Booking confirmed",
+  body: "Mango Grove Farm, Fri 12 Feb.",
+  link: null,
+  read: false,
+  createdAt: "2027-01-10T18:00:00.000Z",
+};
+const oneNotice = reply(inbox.listNotifications, { items: [notice], nextCursor: null });
+
+test("a pasted code signs a newcomer in, and their token goes to secure storage", async () => {
+  const user: accounts.User = {
+    id: "new",
+    name: "",
+    email: "nisha@example.com",
+    phone: null,
+    phoneConfirmed: false,
+    roles: ["guest"],
+    createdAt: notice.createdAt,
+  };
+  const replies = [
+    reply(accounts.sendEmailCode),
+    reply(accounts.createSession, { token: "fresh", user }),
+  ];
+  const { requests, services } = await renderScreen("/", { user: null, replies });
+  await type("Email", " Nisha@Example.com");
+  await press("Email me a code");
+  await type("6-digit code", "Your code: 123 456");
+
+  await screen.findByText("Welcome to Amrai");
+  expect(requests).toContainEqual(
+    expect.objectContaining({ body: { email: user.email, code: "123456" } }),
+  );
+  await waitFor(() => expect(services.tokenStore.write).toHaveBeenCalledWith("fresh"));
+});
+
+test("the profile offers only what this person and this deployment have", async () => {
+  const config = {
+    tileUrl: "",
+    tileAttribution: "",
+    supportEmail: "help@example.com",
+    googleClientId: null,
+    phoneConfirmation: false,
+  };
+  await renderScreen("/profile", { replies: [reply(getConfig, config)] });
+  await screen.findByText("Write to us");
+
+  expect(screen.queryByText("Confirm your phone")).toBeNull();
+  expect(screen.queryByText("Staff desk")).toBeNull();
+});
+
+test("a reviewer has a way to the desk, and can sign out while the server is down", async () => {
+  const replies = [refusal(accounts.endSession, 503)];
+  const { services } = await renderScreen("/profile", { user: { roles: ["reviewer"] }, replies });
+  await screen.findByText("Staff desk");
+  await press("Sign out");
+  await press("Sign out anyway");
+
+  await waitFor(() => expect(services.tokenStore.clear).toHaveBeenCalled());
+});
+
+test("a foreign number is changed for an Indian one before a code is texted", async () => {
+  const replies = [
+    reply(accounts.updateMe, me({ phone: "+919812345670" })),
+    reply(accounts.sendPhoneCode),
+  ];
+  await renderScreen("/profile/phone", { user: { phone: "+971501234567" }, replies });
+  await press("Add a number");
+  await type("Mobile number (optional)", "98123 45670");
+  await press("Save");
+  await press("Text me a code");
+
+  expect(await screen.findByText(/we texted to \+91 98123 45670/)).toBeOnTheScreen();
+});
+
+test("the inbox works with push denied, and leads to the phone's settings", async () => {
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await renderScreen("/inbox", { replies: [oneNotice], now: "2027-01-10T20:00:00Z" });
+  await press("Turn on notifications");
+  await press("Open settings");
+
+  expect(openSettings).toHaveBeenCalled();
+  expect(screen.getByLabelText(/^Unread: Booking confirmed.*Yesterday$/)).toBeOnTheScreen();
+});
+
+test("the device is registered, and a tapped push is read and opened", async () => {
+  const onOpen = jest.fn((_listener: (data: Record<string, unknown>) => void) => () => {});
+  const push = { register: async () => "push-token", onOpen, onReceive: silent };
+  const on = { push: true, email: true };
+  const replies = [
+    oneNotice,
+    reply(accounts.registerDevice),
+    reply(inbox.markRead),
+    reply(inbox.getNotificationSettings, { bookings: on, reminders: on, hosting: on }),
+  ];
+  const { requests } = await renderScreen("/inbox", { replies, services: { push } });
+  await screen.findByText(notice.title);
+  await act(async () =>
+    onOpen.mock.lastCall![0]({ notificationId: notice.id, link: "/profile/notifications" }),
+  );
+
+  await screen.findByText("Your trips");
+  expect(requests).toContainEqual(expect.objectContaining({ body: { pushToken: "push-token" } }));
+  expect(requests.map(({ path }) => path)).toContain("/v1/notifications/notice-1/reading");
+});
+
+test("a push that started the app opens its screen", async () => {
+  const onOpen = (listener: (data: Record<string, unknown>) => void) => {
+    listener({ notificationId: notice.id, link: "/profile/details" });
+    return () => {};
+  };
+  const push = { register: async () => null, onOpen, onReceive: silent };
+  await renderScreen("/inbox", { replies: [oneNotice], services: { push } });
+
+  expect(await screen.findByLabelText("Full name")).toBeOnTheScreen();
+});
+
+test("deleting the account asks first, then signs out", async () => {
+  await renderScreen("/delete-account", { replies: [reply(deleteMe)] });
+  await press("Delete my account");
+  await press("Yes, delete it");
+
+  await screen.findByText("Your account is deleted");
+  expect(useSession.getState().token).toBeNull();
+});

@@ -1,0 +1,117 @@
+import { readFile } from "node:fs/promises";
+import { getMe, registerDevice } from "@amrai/core/contract/accounts";
+import { getNotificationSettings } from "@amrai/core/contract/notifications";
+import type { Page } from "@playwright/test";
+import { book, cancel, nightsFrom } from "../test/support/bookings";
+import { publishListing, verifiedOwner } from "../test/support/listings";
+import { signUp } from "../test/support/people";
+import { enterCode, signInByEmail } from "./sign-in-steps";
+import { expect, expectAccessible, shown, test } from "./support/test";
+
+const press = (page: Page, name: string) => page.getByRole("button", { name }).click();
+
+test("a guest adds a phone, confirms it, downloads their data and switches to hosting", async ({
+  page,
+  market,
+  open,
+}) => {
+  await open("/profile", await signUp(market));
+  await press(page, "Confirm your phone");
+  await press(page, "Add a number");
+  await page.getByRole("textbox", { name: "Mobile number" }).fill("097012 34501");
+  await expectAccessible(page);
+  await press(page, "Save");
+
+  await expect(page.getByRole("heading", { name: "+91 97012 34501" })).toBeVisible();
+  await press(page, "Text me a code");
+  await enterCode(page, () => market.sms.sent("+919701234501"));
+  await expect(page.getByText("Phone confirmed", { exact: true })).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    press(page, "Download my data"),
+  ]);
+  const { profile } = JSON.parse(await readFile(await download.path(), "utf8"));
+  expect(profile).toMatchObject({ phone: "+919701234501", phoneConfirmed: true });
+
+  await page.goto("/profile/phone");
+  await expect(shown(page, "Your phone is confirmed")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Done");
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await expect(shown(page, "Your data")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Switch to hosting");
+  await expect(page.getByRole("tab", { name: "Dashboard", selected: true })).toBeVisible();
+});
+
+test("news reaches the inbox by polling and on return, opens its trip, and obeys the settings", async ({
+  page,
+  market,
+  open,
+}) => {
+  const guest = await signUp(market);
+  const property = await publishListing(market, await verifiedOwner(market), {
+    name: "Koel Call Farm",
+  });
+  const pushes = () => market.push.sent().filter(({ body }) => body.includes(property.name));
+  await page.clock.install();
+  await Promise.all([page.waitForResponse(registerDevice.path), open("/inbox", guest)]);
+  await expect(shown(page, "Nothing here yet")).toBeVisible();
+
+  const trip = await book(market, guest, property, nightsFrom(market, 12));
+  await page.clock.fastForward(15_000);
+  await expect(page.getByRole("tab", { name: "Inbox, 1 unread" })).toBeVisible();
+  await expect(shown(page, "Booking confirmed")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Unread: Booking confirmed");
+  await expect(page).toHaveURL(`/trips/${trip.id}`);
+  await page.goBack();
+  await expect(page.getByRole("tab", { name: "Inbox", exact: true })).toBeVisible();
+
+  await press(page, "Notification settings");
+  await page
+    .getByRole("group", { name: "Your trips" })
+    .getByRole("switch", { name: "Push" })
+    .click();
+  await expect
+    .poll(() => guest.call(getNotificationSettings))
+    .toMatchObject({ bookings: { push: false } });
+  await expectAccessible(page);
+  await press(page, "Back");
+
+  await cancel(guest, trip);
+  await market.settle();
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await expect(shown(page, "Booking cancelled")).toBeVisible();
+  await press(page, "Mark all read");
+  await expect(page.getByRole("button", { name: "Unread" })).toBeHidden();
+  expect(pushes()).toMatchObject([{ title: "Booking confirmed" }]);
+  expect(market.mail.sent(guest.email)[0]).toMatchObject({ subject: "Booking cancelled" });
+});
+
+test("the web link deletes an account, once no confirmed stay is ahead", async ({
+  page,
+  market,
+  open,
+}) => {
+  const guest = await signUp(market);
+  const property = await publishListing(market, await verifiedOwner(market));
+  const trip = await book(market, guest, property, nightsFrom(market, 12));
+  await open("/delete-account");
+  await expect(shown(page, "Your personal details are erased")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Sign in to delete your account");
+  await signInByEmail(page, market, guest.email);
+
+  await press(page, "Delete my account");
+  await press(page, "Yes, delete it");
+  await expect(page.getByRole("alert")).toContainText("You have a confirmed stay");
+  await cancel(guest, trip);
+  await press(page, "Yes, delete it");
+
+  await expect(shown(page, "Your account is deleted")).toBeVisible();
+  await expect(guest.call(getMe)).rejects.toMatchObject({ status: 401 });
+  await press(page, "Done");
+  await expect(page).toHaveURL("/explore");
+});
