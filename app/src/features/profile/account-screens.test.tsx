@@ -2,16 +2,16 @@ import * as accounts from "@amrai/core/contract/accounts";
 import { getConfig } from "@amrai/core/contract/config";
 import * as inbox from "@amrai/core/contract/notifications";
 import { deleteMe } from "@amrai/core/contract/privacy";
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { refusal, reply } from "../../../test/stand-in-api";
 import { useSession } from "../../api/session";
 
 const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
+  fireEventAsync.press(await screen.findByRole("button", { name }));
 const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  fireEventAsync.changeText(await screen.findByLabelText(label), text);
 const me = (changes: object) => () => ({ ...useSession.getState().user!, ...changes });
 const silent = () => () => {};
 
@@ -103,7 +103,7 @@ test("the inbox works with push denied, and leads to the phone's settings", asyn
 });
 
 test("the device is registered, and a tapped push is read and opened", async () => {
-  const onOpen = jest.fn((_listener: (data: Record<string, unknown>) => void) => () => {});
+  const onOpen = jest.fn().mockImplementation(silent);
   const push = { register: async () => "push-token", onOpen, onReceive: silent };
   const on = { push: true, email: true };
   const replies = [

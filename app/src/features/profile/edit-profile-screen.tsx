@@ -5,7 +5,7 @@ import { SubmitButton } from "../../ui/forms/submit-button";
 import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
 import { toast } from "../../ui/toast";
-import { ProfileFields, useProfileForm } from "./profile-form";
+import { ProfileFields, useProfileForm } from "../sign-in/profile-form";
 
 export function EditProfileScreen() {
   const user = useUser();

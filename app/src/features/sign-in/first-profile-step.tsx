@@ -3,7 +3,7 @@ import { signOut } from "../../api/session";
 import { Button } from "../../ui/button";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { Stack } from "../../ui/stack";
-import { ProfileFields, useProfileForm } from "../profile/profile-form";
+import { ProfileFields, useProfileForm } from "./profile-form";
 import { StepHeading } from "./welcome-frame";
 
 export function FirstProfileStep({ user }: { user: User }) {

@@ -82,7 +82,9 @@ describe("deleting an account", () => {
     await market.advance(3);
     await market.advance(1);
     expect(await findTraces(market, details)).toEqual([]);
-    expect(subjectsFor(guest.email).filter((subject) => /refund/i.test(subject))).toHaveLength(2);
+    expect(
+      subjectsFor(guest.email).filter((subject) => subject.endsWith(".00 refunded")),
+    ).toHaveLength(2);
     expect(subjectsFor(guest.email)).toContain("Your Amrai account is deleted");
     expect(await balances(market, request, unpaid)).toEqual({});
     await expectBooksToAgree([...bookings, request, unpaid]);
