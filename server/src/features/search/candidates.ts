@@ -28,25 +28,37 @@ export function* candidates(
   const { minPrice = 0, maxPrice = Infinity } = search;
   const isAffordable = ({ price }: Offer) => price >= minPrice && price <= maxPrice;
   const offersOf = offerMaker(search, dates);
-  const waiting = new TinyQueue<Candidate>([], inOrder);
+  const waiting = new TinyQueue<Waiting>([], (a, b) => byRank(a, b) || a.turn - b.turn);
+  let position = 0;
 
-  for (const listing of shelf) {
-    if (!passes(listing)) continue;
-    const offers = offersOf(listing).filter(isAffordable);
-    if (offers.length === 0) continue;
-
-    const best = { rank: ranking.best(listing), id: listing.id };
-    for (let next = waiting.peek(); next && byRank(next, best) < 0; next = waiting.peek()) {
-      waiting.pop();
-      yield next;
-    }
-    for (const offer of offers) {
-      const rank = ranking.ofPrice?.(offer.price) ?? best.rank;
-      waiting.push({ rank, id: listing.id, listing, offer, offers });
+  function priceUntilFirstIsSure() {
+    for (; position < shelf.length; position++) {
+      const listing = shelf[position];
+      if (!listing || !passes(listing)) continue;
+      const { id } = listing;
+      const best = ranking.best(listing);
+      const first = waiting.peek();
+      if (first && byRank(first, { rank: best, id }) < 0) return;
+      offersOf(listing).forEach((offer, turn) => {
+        const rank = ranking.ofPrice?.(offer.price) ?? best;
+        if (isAffordable(offer)) waiting.push({ rank, id, listing, turn });
+      });
     }
   }
-  for (let next = waiting.pop(); next; next = waiting.pop()) yield next;
+
+  for (;;) {
+    priceUntilFirstIsSure();
+    const first = waiting.pop();
+    if (!first) return;
+    const { rank, id, listing, turn } = first;
+    const offers = offersOf(listing);
+    const offer = offers[turn];
+    if (offer) yield { rank, id, listing, offer, offers: offers.filter(isAffordable) };
+  }
 }
 
-const inOrder = (a: Candidate, b: Candidate) =>
-  byRank(a, b) || a.offers.indexOf(a.offer) - b.offers.indexOf(b.offer);
+/** Thousands wait and few are given, so each keeps only which of its listing's offers it is. */
+interface Waiting extends Ranked {
+  listing: Listing;
+  turn: number;
+}

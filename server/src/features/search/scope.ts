@@ -19,14 +19,14 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
   );
   const ranking = rankingFor(sort, kind, main.city);
   const filter = listingFilter(search);
+  const isInOthers = (listing: Listing) => others.every((place) => gazetteer.holds(place, listing));
   return {
     placeName,
     city: main.city,
     ranking,
     shelf: named
       ? new Shelf(named, ranking.best).read()
-      : gazetteer.sorted(main, `${sort} ${kind}`, ranking.best),
-    passes: (listing: Listing) =>
-      filter(listing) && others.every((place) => gazetteer.holds(place, listing)),
+      : main.sorted(`${sort} ${kind}`, ranking.best),
+    passes: (listing: Listing) => filter(listing) && (others.length === 0 || isInOthers(listing)),
   };
 }

@@ -7,7 +7,8 @@ import { statement } from "../../../platform/statement";
 import type { Listing } from "./listing";
 import { amenityBits, partyBitsOf } from "./traits";
 
-const rowsAtOnce = 1000;
+/** Few enough that the rows are collected while still young. */
+const rowsAtOnce = 400;
 const beforeEveryId = "00000000-0000-0000-0000-000000000000";
 
 /** Those of `ids` that are on sale; with no ids, every listing that is. */

@@ -1,6 +1,5 @@
 import SearchableMap from "minisearch/SearchableMap";
 import type { Listing, Locality } from "../catalogue/listing";
-import { Shelf } from "../catalogue/shelf";
 import { cities, reaches } from "./cities";
 import { otherNames } from "./other-names";
 import { Place } from "./place";
@@ -34,19 +33,8 @@ export class Gazetteer {
   }
 
   holds(place: Place, listing: Listing) {
-    if (place === this.everywhere || (place.city && reaches(place.city, listing))) return true;
+    if (place.city && reaches(place.city, listing)) return true;
     return this.filingOf(listing.locality).includes(place);
-  }
-
-  /** A place's listings in the order of that name. */
-  sorted(place: Place, order: string, rankOf: (listing: Listing) => number) {
-    let shelf = place.shelves.get(order);
-    if (!shelf) {
-      const held = [...this.listings.values()].filter((listing) => this.holds(place, listing));
-      shelf = new Shelf(held, rankOf);
-      place.shelves.set(order, shelf);
-    }
-    return shelf.read();
   }
 
   private file(listing: Listing, present: boolean) {

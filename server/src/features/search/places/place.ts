@@ -1,8 +1,8 @@
 import type { Listing } from "../catalogue/listing";
-import type { Shelf } from "../catalogue/shelf";
+import { Shelf } from "../catalogue/shelf";
 import type { City } from "./cities";
 
-/** Past this, sorting a shelf afresh costs less than patching it. */
+/** Waiting edits keep old copies alive, and past this many a fresh sort is cheaper anyway. */
 const maxWaitingEdits = 400;
 
 const kinds = ["state", "town", "district", "pin"] as const;
@@ -11,11 +11,13 @@ type Kind = (typeof kinds)[number];
 /** Everything that goes by one name: Pune is the town, the district and the city's reach. */
 export class Place {
   city?: City;
-  count = 0;
   readonly countByState = new Map<Place, number>();
-  /** Built when an order is first asked for. */
-  readonly shelves = new Map<string, Shelf>();
   readonly filedAs = new Set<Kind>();
+  /** Built when an order is first asked for. */
+  private readonly shelves = new Map<string, Shelf>();
+  // A list and the few that have left it take a quarter of the memory of one set.
+  private joined: Listing[] = [];
+  private readonly left = new Set<Listing>();
 
   constructor(readonly name: string) {}
 
@@ -23,12 +25,30 @@ export class Place {
     return this.city ? "city" : (kinds.find((kind) => this.filedAs.has(kind)) ?? "town");
   }
 
+  get count() {
+    return this.joined.length - this.left.size;
+  }
+
+  /** Its listings in the order of that name. */
+  sorted(order: string, rankOf: (listing: Listing) => number) {
+    const shelf = this.shelves.get(order) ?? new Shelf(this.remaining(), rankOf);
+    this.shelves.set(order, shelf);
+    return shelf.read();
+  }
+
   note(listing: Listing, state: Place, present: boolean) {
-    const step = present ? 1 : -1;
-    this.count += step;
-    this.countByState.set(state, (this.countByState.get(state) ?? 0) + step);
+    const mostWaiting = Math.min(maxWaitingEdits, this.count / 8);
+    if (present) this.joined.push(listing);
+    else if (this.left.add(listing).size > mostWaiting) this.remaining();
+    this.countByState.set(state, (this.countByState.get(state) ?? 0) + (present ? 1 : -1));
     for (const [order, shelf] of this.shelves) {
-      if (shelf.note(listing, present) > maxWaitingEdits) this.shelves.delete(order);
+      if (shelf.note(listing, present) > mostWaiting) this.shelves.delete(order);
     }
+  }
+
+  private remaining() {
+    this.joined = this.joined.filter((listing) => !this.left.has(listing));
+    this.left.clear();
+    return this.joined;
   }
 }
