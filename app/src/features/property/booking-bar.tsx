@@ -15,7 +15,8 @@ interface BookingBarProps {
   property: Property;
   choice: StayChoice;
   quote: QuoteQuery;
-  onChoose: () => void;
+  /** Absent under the calendar itself. */
+  onChoose?: () => void;
   onBook: () => void;
 }
 
@@ -25,13 +26,22 @@ export function BookingBar({ property, choice, quote, onChoose, onBook }: Bookin
   const request = requestOf(choice);
   const isRefused = quote.error?.isTemporary === false;
   const slot = slotOf(property, choice);
+  const onPress = request && !isRefused ? onBook : onChoose;
   return (
     <Row gap={3}>
-      <Touchable onPress={onChoose} style={{ flex: 1, minHeight: touchSize }}>
+      <Touchable
+        disabled={!onChoose}
+        onPress={onChoose}
+        style={{ flex: 1, minHeight: touchSize, justifyContent: "center" }}
+      >
         <Text variant="strong" color={isRefused ? "danger" : "text"} aria-live="polite">
           {request ? headline(quote) : `From ${formatRupees(fromPrice(slot ?? property))}`}
         </Text>
-        <Text variant="small" color="muted" style={{ textDecorationLine: "underline" }}>
+        <Text
+          variant="caption"
+          color="muted"
+          style={onChoose && { textDecorationLine: "underline" }}
+        >
           {request
             ? describeDates({ ...request, slotName: slot?.name })
             : `${slot?.name ?? "A night"} · choose dates`}
@@ -39,8 +49,8 @@ export function BookingBar({ property, choice, quote, onChoose, onBook }: Bookin
       </Touchable>
       <Button
         label={property.instantBook ? "Book now" : "Request to book"}
-        disabled={!online}
-        onPress={request && !isRefused ? onBook : onChoose}
+        disabled={!online || !onPress}
+        onPress={onPress}
       />
     </Row>
   );

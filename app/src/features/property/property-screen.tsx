@@ -46,7 +46,8 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
     nav.go("Checkout", { ...params, ...choice });
   }
 
-  const bar = <BookingBar {...{ property, choice, quote, onChoose, onBook }} />;
+  const booking = { property, choice, quote, onBook };
+  const bar = <BookingBar {...booking} onChoose={onChoose} />;
   const panel = (
     <>
       {bar}
@@ -69,7 +70,12 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
         <LatestReviews property={property} />
       </PropertyDetails>
       <ReportButton propertyId={property.id} />
-      <StaySheet {...picker} open={isChoosing} onClose={() => setChoosing(false)} footer={bar} />
+      <StaySheet
+        {...picker}
+        open={isChoosing}
+        onClose={() => setChoosing(false)}
+        footer={<BookingBar {...booking} />}
+      />
     </Layout>
   );
 }

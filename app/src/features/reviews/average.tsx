@@ -11,7 +11,7 @@ export function Average({ property: { ratingAvg, ratingCount } }: { property: Pr
       <Icon filled icon={Star} size={24} color="accent" />
       <Text variant="figure">{ratingAvg.toFixed(1)}</Text>
       <Text flex color="muted">
-        {`from ${counted(ratingCount, "guest")} who stayed`}
+        {`from ${counted(ratingCount, "completed stay")}`}
       </Text>
     </Row>
   );

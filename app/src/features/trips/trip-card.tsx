@@ -2,7 +2,6 @@ import { listTrips } from "@amrai/core/contract/bookings";
 import type { Trip } from "@amrai/core/contract/bookings";
 import { daysBetween } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
-import { counted } from "@amrai/core/wording";
 import { StyleSheet } from "react-native";
 import { refresh } from "../../api/queries";
 import { useToday } from "../../api/server-clock";
@@ -48,7 +47,7 @@ function Ahead({ trip }: { trip: Trip }) {
           {trip.propertyName}
         </Text>
         <Text variant="small" color="muted">
-          {[describeDates(trip), trip.town, counted(trip.guests, "guest")].join(" · ")}
+          {`${describeDates(trip)} · ${trip.town}`}
         </Text>
         <Standing trip={trip} />
       </Stack>
