@@ -4,8 +4,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { useIsSignedIn, useSession } from "../api/session";
 import { useColors, useIsDark, useIsWide } from "../ui/theme";
+import { Coverable } from "./coverable";
 import { linking, stackedScreens } from "./linking";
 import { NotFoundScreen } from "./not-found-screen";
 import { ScreenHost } from "./screen-host";
@@ -17,6 +19,9 @@ import { usePreloading } from "./use-preloading";
 
 const Stack = createNativeStackNavigator<Record<string, { id?: string } | undefined>>();
 const Tabs = createBottomTabNavigator();
+
+// On the web this keeps a covered screen laid out, so that its list keeps its place.
+const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 /** One stack, with the guest's or the owner's tabs at its foot. */
 export function Navigation({ children }: { children: ReactNode }) {
@@ -34,11 +39,15 @@ export function Navigation({ children }: { children: ReactNode }) {
     >
       <Stack.Navigator
         initialRouteName={isSignedIn ? firstMode : "SignIn"}
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation }}
       >
         {modes.map((mode) => (
           <Stack.Screen key={mode} name={mode}>
-            {() => <ModeTabs mode={mode} />}
+            {() => (
+              <Coverable>
+                <ModeTabs mode={mode} />
+              </Coverable>
+            )}
           </Stack.Screen>
         ))}
         {stackedScreens
@@ -54,7 +63,12 @@ export function Navigation({ children }: { children: ReactNode }) {
         <Stack.Screen name="HostInbox" options={{ title: screens.Inbox.title }}>
           {() => <ScreenHost name="Inbox" />}
         </Stack.Screen>
-        <Stack.Screen name="NotFound" component={NotFoundScreen} options={{ title: "Not found" }} />
+        <Stack.Screen
+          name="NotFound"
+          component={NotFoundScreen}
+          layout={({ children }) => <Coverable>{children}</Coverable>}
+          options={{ title: "Not found" }}
+        />
       </Stack.Navigator>
       {children}
     </NavigationContainer>

@@ -1,15 +1,14 @@
-import { useIsFocused } from "@react-navigation/native";
 import { memo } from "react";
 import { useIsSignedIn, useSession } from "../api/session";
 import { EmptyState } from "../ui/empty-state";
 import { lazy } from "../ui/lazy";
 import { Screen } from "../ui/screen";
 import { PageSkeleton } from "../ui/skeleton";
+import { Coverable } from "./coverable";
 import { ErrorBoundary } from "./error-boundary";
 import { NotFoundScreen } from "./not-found-screen";
 import { screenNames, screens } from "./screens";
 import type { ScreenName } from "./screens";
-import { Shown } from "./shown";
 import { tabs } from "./tabs";
 import { useNav } from "./use-nav";
 
@@ -31,11 +30,11 @@ interface ScreenHostProps {
 /** Loads a declared screen, and shows it to those who may see it. */
 export function ScreenHost(props: ScreenHostProps) {
   return (
-    <Shown value={useIsFocused()}>
+    <Coverable>
       <ErrorBoundary title={screens[props.name].title}>
         <Gate {...props} />
       </ErrorBoundary>
-    </Shown>
+    </Coverable>
   );
 }
 

@@ -1,7 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
-import { use, useState } from "react";
+import { use, useMemo, useState } from "react";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, View, useWindowDimensions } from "react-native";
+import type { LayoutChangeEvent } from "react-native";
 import { Button } from "./button";
 import { ColumnWidth } from "./column";
 import { usePullToRefresh } from "./pull-to-refresh";
@@ -10,6 +10,7 @@ import type { Loadable } from "./query-view";
 import { CardSkeleton, RowsSkeleton } from "./skeleton";
 import { Row, Stack } from "./stack";
 import { gutter, space, useColors, widths } from "./theme";
+import { VirtualList } from "./virtual-list";
 
 interface Paged {
   hasNextPage?: boolean;
@@ -30,7 +31,7 @@ interface QueryListProps<T> {
   gap?: number;
   /** By default an item's `id`, or its place in the list. */
   keyOf?: (item: T, index: number) => string;
-  /** Rows are recycled, so a row keeps no state of its own. */
+  /** A phone recycles rows, so a row keeps no state of its own. */
   children: (item: T, index: number) => ReactElement;
 }
 
@@ -38,6 +39,8 @@ interface QueryListProps<T> {
 export function QueryList<T extends object>(props: QueryListProps<T>) {
   const { query, header, footer, columnWidth, gap = 3, keyOf = idOf, children } = props;
   const { columns, margin, onLayout } = useGrid(columnWidth);
+  const items = query.data?.items;
+  const rows = useMemo(() => inRows(items ?? [], columns), [items, columns]);
   const cell = { paddingHorizontal: gutter / 2, paddingBottom: space(gap) };
   const skeleton = props.skeleton ?? (columnWidth ? <Cards columns={columns} /> : <RowsSkeleton />);
   const loadMore = () => {
@@ -45,16 +48,22 @@ export function QueryList<T extends object>(props: QueryListProps<T>) {
   };
   return (
     <Stack flex onLayout={onLayout}>
-      <FlashList
+      <VirtualList
         key={columns}
-        tabIndex={0}
-        data={query.data?.items}
-        numColumns={columns}
-        keyExtractor={keyOf}
-        renderItem={({ item, index }) => <View style={cell}>{children(item, index)}</View>}
+        data={rows}
+        keyExtractor={([first], row) => keyOf(first, row * columns)}
+        renderItem={({ item: row, index }) => (
+          <Row align="stretch">
+            {row.map((item, column) => (
+              <View key={column} style={[cell, { width: `${100 / columns}%` }]}>
+                {children(item, index * columns + column)}
+              </View>
+            ))}
+          </Row>
+        )}
         ListHeaderComponent={header ? <View style={cell}>{header}</View> : null}
         ListEmptyComponent={
-          <View style={cell}>
+          <View style={[cell, { flexGrow: 1 }]}>
             <QueryView {...{ query, skeleton }}>{() => props.empty}</QueryView>
           </View>
         }
@@ -66,7 +75,6 @@ export function QueryList<T extends object>(props: QueryListProps<T>) {
         }
         onEndReached={loadMore}
         onEndReachedThreshold={2}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(query.refetch)}
         contentContainerStyle={{ paddingTop: space(2), paddingHorizontal: margin }}
@@ -81,10 +89,7 @@ function useGrid(columnWidth = Infinity) {
   return {
     columns: Math.max(1, Math.floor(used / (columnWidth + gutter))),
     margin: (available - used) / 2,
-    onLayout: ({ nativeEvent }: { nativeEvent: { layout: { width: number } } }) => {
-      // A covered screen measures nothing on the web, and must keep its place.
-      if (nativeEvent.layout.width > 0) setAvailable(nativeEvent.layout.width);
-    },
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => setAvailable(nativeEvent.layout.width),
   };
 }
 
@@ -109,6 +114,13 @@ function Cards({ columns }: { columns: number }) {
       {row}
       {row}
     </Stack>
+  );
+}
+
+function inRows<T>(items: readonly T[], columns: number) {
+  return Array.from(
+    { length: Math.ceil(items.length / columns) },
+    (_, row) => items.slice(row * columns, (row + 1) * columns) as [T, ...T[]],
   );
 }
 

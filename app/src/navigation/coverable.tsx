@@ -1,0 +1,18 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { Platform, View } from "react-native";
+import type { ViewStyle } from "react-native";
+import { Shown } from "./shown";
+
+// A browser keeps covered screens in the page, where the keyboard would still reach them.
+const covered = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
+
+/** Tells what is inside whether another screen or tab covers it. */
+export function Coverable({ children }: { children: ReactNode }) {
+  const isShown = useIsFocused();
+  return (
+    <Shown value={isShown}>
+      <View style={[{ flex: 1 }, !isShown && covered]}>{children}</View>
+    </Shown>
+  );
+}
