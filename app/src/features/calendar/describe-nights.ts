@@ -1,19 +1,21 @@
 import type { HostCalendar } from "@amrai/core/contract/calendar";
+import { addDays } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
-import type { Nights } from "@amrai/core/nights";
+import { calendarDaysAhead } from "@amrai/core/nights";
 import type { DayLook } from "../../ui/calendar/day-cell";
 import { byImportance, entriesOn, entryLooks, takesAllOf, titleOf } from "./entry-looks";
 
 const maxCaption = 7;
 
-export function describeNights(calendar: HostCalendar, editable: Nights): Map<IsoDate, DayLook> {
+export function describeNights(calendar: HostCalendar): Map<IsoDate, DayLook> {
+  const lastNight = addDays(calendar.today, calendarDaysAhead);
   return new Map(
     calendar.nights.map((night) => [
       night.date,
       {
         ...lookOf(night, calendar),
-        disabled: night.date < editable.from || night.date > editable.to,
+        disabled: night.date < calendar.today || night.date > lastNight,
       },
     ]),
   );

@@ -30,8 +30,8 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
   const nav = useNav();
   const today = useToday();
   const month = monthStart(isIsoDate(asked) ? asked : today);
-  const query = useHostCalendar(id, month);
   const [selection, select] = useState<Nights>();
+  const query = useHostCalendar(id, month, selection);
 
   const calendar = query.data;
   // After several quick turns, the answer kept from before doesn't reach this month yet.
@@ -81,14 +81,8 @@ interface MonthProps {
 }
 
 function Month({ id, calendar, month, selection, select }: MonthProps) {
-  const looks = useMemo(
-    () =>
-      describeNights(calendar, {
-        from: calendar.today,
-        to: addDays(calendar.today, calendarDaysAhead),
-      }),
-    [calendar],
-  );
+  const { today } = calendar;
+  const looks = useMemo(() => describeNights(calendar), [calendar]);
   const listed = entriesOn(
     calendar.entries,
     selection ?? { from: month, to: addDays(monthStart(month, 1), -1) },
@@ -101,8 +95,7 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
         describeDay={(date) => looks.get(date) ?? {}}
         onPressDay={(date) => select(afterTap(selection, date))}
         onDrag={({ from, to }) => {
-          if (to >= calendar.today)
-            select({ from: from < calendar.today ? calendar.today : from, to });
+          if (to >= today) select({ from: from < today ? today : from, to });
         }}
       />
       <DayLegend
@@ -112,7 +105,12 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
           ...(anyPart && { partTaken: "Partly taken" }),
         }}
       />
-      {listed.length > 0 ? (
+      {!selection && (
+        <Text variant="small" color="muted">
+          Tap or drag across nights to block or price them.
+        </Text>
+      )}
+      {listed.length > 0 && (
         <Section gap={0} title={selection ? "On these nights" : `In ${monthName(month)}`}>
           <Divided>
             {listed.map((entry) => (
@@ -124,10 +122,6 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
             ))}
           </Divided>
         </Section>
-      ) : (
-        <Text variant="small" color="muted">
-          Tap a first and a last night, or drag across them, to block them or change their price.
-        </Text>
       )}
     </Stack>
   );

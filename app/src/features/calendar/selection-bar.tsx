@@ -12,7 +12,7 @@ import { Button, IconButton } from "../../ui/button";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { entriesOn } from "./entry-looks";
+import { entriesOn, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 
 interface SelectionBarProps {
@@ -37,6 +37,9 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
   const dates = eachNight(nights);
   const blocks = calendar.entries.filter(({ kind }) => kind === "blocked");
   const blocked = dates.filter((date) => entriesOn(blocks, { from: date, to: date }).length > 0);
+  const hasRoom =
+    blocked.length === 0 &&
+    entriesOn(calendar.entries, nights).every((entry) => !takesAllOf(entry, entry.from));
   const stay = { propertyId: id, checkIn: nights.from, checkOut: addDays(nights.to, 1) };
   return (
     <>
@@ -53,7 +56,7 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
       </Row>
       {refusal?.nights === nights && <Notice tone="danger" message={refusal.message} />}
       <Row gap={2}>
-        {blocked.length === 0 && (
+        {hasRoom && (
           <Button
             small
             variant="secondary"
@@ -69,6 +72,7 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
           <Button
             small
             flex
+            variant={blocked.length < dates.length ? "secondary" : "primary"}
             label="Unblock"
             busy={unblock.isPending}
             onPress={() => unblock.mutate({ params, query: nights }, outcome)}

@@ -50,7 +50,7 @@ export function TimelineLane({
           .map((entry, index) => (
             <Bar
               key={index}
-              entry={entry}
+              {...{ entry, days }}
               from={percentAt(entry.startsAt)}
               to={percentAt(entry.endsAt)}
             />
@@ -60,7 +60,16 @@ export function TimelineLane({
   );
 }
 
-function Bar({ entry, from, to }: { entry: CalendarEntry; from: number; to: number }) {
+interface BarProps {
+  entry: CalendarEntry;
+  /** In percent of a lane that is `days` long. */
+  from: number;
+  to: number;
+  days: number;
+}
+
+function Bar({ entry, from, to, days }: BarProps) {
+  const fitsName = ((to - from) / 100) * days > 0.75;
   const colors = useColors();
   const { ink, ground } = tones[entryLooks[entry.kind].tone];
   const look = { backgroundColor: colors[ground], borderColor: colors[ink] };
@@ -73,7 +82,7 @@ function Bar({ entry, from, to }: { entry: CalendarEntry; from: number; to: numb
         maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
-        {titleOf(entry)}
+        {fitsName && titleOf(entry)}
       </Text>
     </View>
   );

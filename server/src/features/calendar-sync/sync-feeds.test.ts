@@ -140,3 +140,25 @@ test("a feed that hangs holds up no other, and its late answer undoes no newer o
   expect(await slow.entries()).toEqual(["imported 2027-02-12 2027-02-13"]);
   expect(quick.feed.fetches).toBe(2);
 });
+
+test("deleting the account ends its feeds, its export and its own bookings", async () => {
+  const { owner, params, feed, record } = await importing(calendarOf(march));
+  await record({ checkIn: "2027-02-12", checkOut: "2027-02-13" });
+  const { exportPath } = await owner.call(api.renewCalendarExport, { params });
+  await owner.call(deleteMe);
+  await market.advance(15);
+
+  expect(feed.fetches).toBe(1);
+  expect((await fetch(market.url + exportPath)).status).toBe(404);
+  expect(await market.db.selectFrom("ownBookings").selectAll().execute()).toEqual([]);
+});
+
+test("a feed still syncs once the encryption key has been replaced", async () => {
+  const { source, owner } = await importing(calendarOf(march));
+  const key = randomBytes(32).toString("base64");
+  await market.restart({ ENCRYPTION_KEYS: `${key},${market.env.ENCRYPTION_KEYS}` });
+  await resealAddresses(market.deps);
+  await market.restart({ ENCRYPTION_KEYS: key });
+  const synced = await owner.call(api.syncCalendarFeed, { params: { id: source.id } });
+  expect(synced).toMatchObject({ failure: null, nights: 1 });
+});

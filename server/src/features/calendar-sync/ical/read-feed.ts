@@ -20,7 +20,7 @@ export interface Reading {
 }
 
 const daysKeptBack = 31;
-const maxPeriods = 50_000;
+const maxPeriods = 20_000;
 const maxEventsNamed = 10;
 
 /** The time that an iCalendar text takes. Throws `FeedFailure` unless it is a whole calendar. */

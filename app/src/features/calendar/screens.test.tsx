@@ -1,0 +1,118 @@
+import { blockNights, getHostCalendar } from "@amrai/core/contract/calendar";
+import { getCalendarSync } from "@amrai/core/contract/calendar-sync";
+import { getTimeline, getToday } from "@amrai/core/contract/diary";
+import { getOwnBooking } from "@amrai/core/contract/own-bookings";
+import { eachNight } from "@amrai/core/nights";
+import { noStayRules } from "@amrai/core/stay-rules";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../../test/render-screen";
+import { refusal, reply } from "../../../test/stand-in-api";
+
+const now = "2027-02-12T04:30:00.000Z";
+const name = "Mango Grove Farm";
+const hours = {
+  startsAt: "2027-02-12T06:30:00.000Z",
+  endsAt: "2027-02-14T04:30:00.000Z",
+  slotName: null,
+} as const;
+const entry = {
+  ...hours,
+  kind: "own",
+  sourceId: "b",
+  name: "Kiran Shah",
+  from: "2027-02-12",
+  to: "2027-02-13",
+} as const;
+const stay = {
+  ...hours,
+  id: "b",
+  kind: "own",
+  propertyName: name,
+  guestName: "Kiran Shah",
+  guestPhone: "+919876543210",
+  guests: null,
+  checkIn: "2027-02-12",
+  checkOut: "2027-02-14",
+  balanceDue: 1_500_000,
+} as const;
+const nights = eachNight({ from: "2027-02-01", to: "2027-02-28" }).map((date) => ({
+  date,
+  price: 800_000,
+  customPrice: false,
+}));
+const source = {
+  id: "s",
+  name: "Airbnb",
+  site: "airbnb.test",
+  nights: 4,
+  skipped: [],
+  failure: "No answer.",
+};
+const money = { amount: 2_000_000, advance: 500_000, collected: 0 };
+
+const replies = [
+  reply(getHostCalendar, {
+    name,
+    today: "2027-02-12",
+    nights,
+    entries: [entry],
+    slots: [],
+    stayRules: noStayRules,
+  }),
+  reply(getCalendarSync, {
+    name,
+    exportPath: null,
+    sources: [{ ...source, syncedAt: "2027-02-12T01:00:00.000Z" }],
+  }),
+  reply(getTimeline, {
+    items: [
+      { id: "p", name, entries: [entry] },
+      { id: "q", name: "Lake House", entries: [] },
+    ],
+    nextCursor: null,
+  }),
+  reply(getToday, {
+    date: "2027-02-12",
+    arrivals: [stay],
+    departures: [],
+    staying: [],
+    balances: [stay],
+    balanceTotal: 1_500_000,
+  }),
+  reply(getOwnBooking, {
+    ...stay,
+    ...money,
+    propertyId: "p",
+    status: "confirmed",
+    slotId: null,
+    note: null,
+  }),
+  refusal(blockNights, 409, { message: "Already booked: Sat 13 Feb." }),
+];
+
+test.each([
+  ["/host/today", "12 noon · 2 nights · Own booking"],
+  ["/host/calendar", "Lake House"],
+  ["/host/listings/p/calendar-sync", "Last good sync 3 hours ago"],
+  ["/host/listings/p/season-prices", "Price per night"],
+  ["/host/listings/p/stay-rules", "Weekend minimum"],
+  ["/host/own-bookings/new", "Lake House"],
+  ["/host/own-bookings/b", "₹15,000.00"],
+  ["/host/own-bookings/b/edit", "Sun 14 Feb"],
+])("%s shows %s", async (path, text) => {
+  await renderScreen(path, { replies, now });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
+
+test("two taps choose the nights to block, and a refusal stays in view", async () => {
+  const { requests } = await renderScreen("/host/listings/p/calendar", { replies, now });
+  fireEvent.press(await screen.findByLabelText("Sat 13 Feb, Your own booking, Kiran Shah"));
+  fireEvent.press(screen.getByLabelText("Tue 16 Feb, ₹8,000.00"));
+  fireEvent.press(screen.getByText("Block"));
+
+  expect(await screen.findByText("Already booked: Sat 13 Feb.")).toBeOnTheScreen();
+  expect(requests.find(({ route }) => route === blockNights)?.body).toEqual({
+    from: "2027-02-13",
+    to: "2027-02-16",
+  });
+});

@@ -1,0 +1,249 @@
+import { addDays, dateInIndia, monthStart, weekdayOf } from "@amrai/core/dates";
+import { rupees } from "@amrai/core/money";
+import { formatDay, formatDays } from "@amrai/core/wording";
+import type { Page } from "@playwright/test";
+import { book, nightsFrom } from "../test/support/bookings";
+import { ownedListing } from "../test/support/calendar";
+import { calendarOf, startFeedSite, stayEvent } from "../test/support/feeds";
+import type { FeedSite } from "../test/support/feeds";
+import { publishListing } from "../test/support/listings";
+import { signUp } from "../test/support/people";
+import { expect, expectAccessible, shown, test } from "./support/test";
+
+let site: FeedSite;
+test.beforeAll(async () => {
+  site = await startFeedSite();
+});
+test.afterAll(() => site.close());
+
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+const press = (page: Page, name: string) => button(page, name).click();
+const fill = (page: Page, name: string, text: string) =>
+  page.getByRole("textbox", { name }).fill(text);
+const day = (page: Page, date: string) => page.getByTestId(`day-${date}`).filter({ visible: true });
+
+/** Counts days from next month's first Monday, so that three weeks fit one page of the calendar. */
+function nextMonth({ clock }: { clock: { now: () => Date } }) {
+  const first = monthStart(dateInIndia(clock.now()), 1);
+  return (days: number) => addDays(first, ((8 - weekdayOf(first)) % 7) + days);
+}
+
+async function turnTo(page: Page, date: string) {
+  await expect(page.getByTestId(/^day-/).filter({ visible: true }).first()).toBeVisible();
+  if (!(await day(page, date).isVisible())) await press(page, "Next month");
+  return day(page, date);
+}
+
+async function pickDate(page: Page, field: string, date: string) {
+  await page.getByRole("button", { name: field }).click();
+  await (await turnTo(page, date)).click();
+}
+
+test(
+  "a date that the owner blocks is greyed for guests",
+  { tag: "@acceptance" },
+  async ({ page, market, open, openElsewhere }) => {
+    const { owner, property } = await ownedListing(market);
+    const on = nextMonth(market);
+    await open("/host/calendar", owner);
+    await (await turnTo(page, on(2))).click();
+    await press(page, "Block");
+    await expect(day(page, on(2))).toHaveAccessibleName(/Blocked/);
+
+    const guest = await openElsewhere(`/stays/${property.id}`);
+    const blocked = await turnTo(guest, on(2));
+    await expect(blocked).toBeDisabled();
+    await expect(blocked).not.toHaveCSS("opacity", "1");
+    await blocked.click({ force: true });
+    await expect(blocked).not.toHaveAccessibleName(/selected/);
+    await day(guest, on(3)).click();
+    await expect(day(guest, on(3))).toHaveAccessibleName(/selected/);
+  },
+);
+
+test("an owner drags to block, unblocks, and prices nights around a booking", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { owner, property, entries } = await ownedListing(market);
+  const on = nextMonth(market);
+  await book(market, await signUp(market), property, { checkIn: on(15), checkOut: on(16) });
+  await open(`/host/listings/${property.id}/calendar?month=${on(0)}`, owner);
+
+  await day(page, on(1)).hover();
+  await page.mouse.down();
+  for (const date of [on(3), on(9)]) await day(page, date).hover();
+  await page.mouse.up();
+  await expectAccessible(page);
+  await press(page, "Block");
+  await expect(day(page, on(4))).toHaveAccessibleName(/Blocked$/);
+  await day(page, on(4)).click();
+  await press(page, "Unblock");
+  await expect(day(page, on(4))).toHaveAccessibleName(/₹12,000.00$/);
+  expect((await entries()).slice(0, 2)).toEqual([
+    `blocked ${on(1)} ${on(3)}`,
+    `blocked ${on(5)} ${on(9)}`,
+  ]);
+
+  for (const date of [on(14), on(16)]) await day(page, date).click();
+  await press(page, "Set price");
+  await fill(page, "Price per night", "Rs. 9,500/-");
+  await press(page, "Save price");
+  await expect(shown(page, `Already booked: ${formatDay(on(15))}.`)).toBeVisible();
+  await press(page, "Change only the other nights");
+  await expect(day(page, on(16))).toHaveAccessibleName(/₹9,500.00, custom price$/);
+
+  await day(page, on(16)).click();
+  await press(page, "Set price");
+  await press(page, "Go back to the usual price");
+  await expect(day(page, on(16))).toHaveAccessibleName(/₹8,000.00$/);
+});
+
+test("a season's prices and the stay rules reach guests", async ({
+  page,
+  market,
+  open,
+  openElsewhere,
+}) => {
+  const { owner, property } = await ownedListing(market);
+  const on = nextMonth(market);
+  await open("/host/calendar", owner);
+  await press(page, "Season prices");
+  await pickDate(page, "First night", on(0));
+  await pickDate(page, "Last night", on(13));
+  await page.getByRole("checkbox", { name: "Tue" }).click();
+  await fill(page, "Price per night", "15000");
+  await expectAccessible(page);
+  await press(page, "Save price");
+
+  await press(page, "Stay rules");
+  await press(page, "Increase weekend minimum");
+  await press(page, "Add dates");
+  await pickDate(page, "First night", on(7));
+  await pickDate(page, "Last night", on(9));
+  await press(page, "Increase shortest stay");
+  await press(page, "Add");
+  await expectAccessible(page);
+  await press(page, "Save rules");
+  await expect(shown(page, "Stay rules saved")).toBeVisible();
+
+  const guest = await openElsewhere(`/stays/${property.id}`);
+  await expect(await turnTo(guest, on(0))).toHaveAccessibleName(/₹15,000.00/);
+  await expect(day(guest, on(1))).toHaveAccessibleName(/₹8,000.00/);
+  await day(guest, on(8)).click();
+  await expect(shown(guest, `for ${formatDays(on(7), on(9))} is 3 nights`)).toBeVisible();
+  await day(guest, on(4)).click();
+  await expect(shown(guest, "over a weekend is 2 nights")).toBeVisible();
+});
+
+test("calendars come in by link and by file, and ours goes out by a link", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { owner, record } = await ownedListing(market);
+  const on = nextMonth(market);
+  await record({ checkIn: on(18), checkOut: on(19) });
+  const feed = site.publish(calendarOf(stayEvent(on(0), on(2))));
+  await open(`/host/calendar?month=${on(0)}`, owner);
+
+  await press(page, "Sync");
+  await press(page, "Add a link");
+  await fill(page, "Name", "Airbnb");
+  await fill(page, "Calendar link", feed.address);
+  await press(page, "Import calendar");
+  await expect(shown(page, "2 nights taken")).toBeVisible();
+  feed.answer = calendarOf(stayEvent(on(7), on(10)));
+  await press(page, "Sync now");
+  await expect(shown(page, "3 nights taken")).toBeVisible();
+  feed.answer = "<html>Log in</html>";
+  await press(page, "Sync now");
+  await expect(shown(page, "perhaps a sign-in page")).toBeVisible();
+  await expect(shown(page, "Last good sync")).toBeVisible();
+
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    press(page, "Upload a file"),
+  ]);
+  const buffer = Buffer.from(calendarOf(stayEvent(on(14), on(15)), stayEvent(on(17), on(16))));
+  await chooser.setFiles({ name: "stays.ics", mimeType: "text/calendar", buffer });
+  await expect(shown(page, /Event 2, .* ends before it starts/)).toBeVisible();
+
+  await press(page, "Make my link");
+  const link = await shown(page, /amrai\.ics$/).innerText();
+  expect(await (await fetch(link)).text()).toContain(
+    `DTSTART;VALUE=DATE:${on(18).replaceAll("-", "")}`,
+  );
+  await expectAccessible(page);
+  await press(page, "Renew link");
+  await press(page, "Make a new link");
+  await expect(page.getByText(link)).toBeHidden();
+  expect((await fetch(link)).status).toBe(404);
+
+  await press(page, "Back");
+  await expect(day(page, on(7))).toHaveAccessibleName(/Airbnb/);
+  await expect(day(page, on(14))).toHaveAccessibleName(/Uploaded file/);
+  await expect(day(page, on(0))).toHaveAccessibleName(/₹8,000.00/);
+});
+
+test("a phone booking is recorded, changed and cancelled", async ({ page, market, open }) => {
+  const { owner, entries } = await ownedListing(market);
+  const on = nextMonth(market);
+  await open(`/host/calendar?month=${on(0)}`, owner);
+  for (const date of [on(4), on(5)]) await day(page, date).click();
+  await press(page, "Add booking");
+  await fill(page, "Guest’s name", "Kiran Shah");
+  await fill(page, "Phone", "98765 43210");
+  await fill(page, "Total amount", "1,20,000");
+  await fill(page, "Advance paid", "20000");
+  await expectAccessible(page);
+  await page.reload();
+  await press(page, "Save booking");
+  await expect(shown(page, "₹1,00,000.00")).toBeVisible();
+  await expectAccessible(page);
+
+  await press(page, "Edit booking");
+  await pickDate(page, "Check-out", on(7));
+  await press(page, "Save booking");
+  await expect(shown(page, `${formatDay(on(7))}, 10 am`)).toBeVisible();
+  expect(await entries()).toEqual([`own ${on(4)} ${on(6)}`]);
+
+  await press(page, "Cancel booking");
+  await press(page, "Yes, cancel it");
+  await expect(shown(page, "Cancelled")).toBeVisible();
+  expect(await entries()).toEqual([]);
+});
+
+test("Today and the timeline cover all of an owner's properties", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { owner, record } = await ownedListing(market);
+  await record({ ...nightsFrom(market, 0), guestName: "Kiran Shah", advance: rupees(5000) });
+  await record({ ...nightsFrom(market, -2), guestName: "Priya Nair", advance: rupees(20_000) });
+  const lakeHouse = await publishListing(market, owner, { name: "Lake House" });
+  await book(market, await signUp(market, { name: "Asha Rao" }), lakeHouse, nightsFrom(market, 1));
+
+  await open("/host/today", owner);
+  await expect(page.getByRole("button", { name: /Kiran Shah.*12 noon/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Priya Nair.*Leaves by 10 am/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "₹15,000.00 due" }).click();
+  await press(page, "Mark balance as paid");
+  await expect(button(page, "Mark balance as unpaid")).toBeVisible();
+  await press(page, "Back");
+  await expect(shown(page, "Arriving")).toBeVisible();
+  await expect(shown(page, "Balances due")).toBeHidden();
+  await page.getByRole("tab", { name: "Tomorrow" }).click();
+  await expect(page.getByRole("button", { name: /Asha Rao.*Lake House/ })).toBeVisible();
+
+  await page.goto("/host/calendar");
+  await expect(page.getByRole("button", { name: /Mango Grove Farm.*Kiran Shah/ })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("button", { name: /Lake House.*Asha Rao/ }).click();
+  await expect(await turnTo(page, nightsFrom(market, 1).checkIn)).toHaveAccessibleName(
+    /Booked, Asha Rao/,
+  );
+});
