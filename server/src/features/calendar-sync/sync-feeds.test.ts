@@ -1,11 +1,14 @@
+import { randomBytes } from "node:crypto";
 import type { ServerResponse } from "node:http";
 import * as api from "@amrai/core/contract/calendar-sync";
+import { deleteMe } from "@amrai/core/contract/privacy";
 import { sql } from "kysely";
 import { afterAll, expect, test, vi } from "vitest";
 import { ownedListing } from "../../../../test/support/calendar";
 import { calendarOf, startFeedSite, stayEvent } from "../../../../test/support/feeds";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
+import { resealAddresses } from "./reseal-addresses";
 import { syncDueFeeds } from "./sync-feeds";
 
 const market = useMarketplace({ now: "2027-01-04T04:30:00Z" });

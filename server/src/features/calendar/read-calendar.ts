@@ -45,14 +45,14 @@ export async function readCalendar(
 const selectCalendar = statement<Question & Nights & { ownerId: string }>()((db, arg) =>
   db
     .selectFrom("properties as p")
-    .select(({ ref }) => [
+    .select((eb) => [
       "name",
       "weekdayPrice",
       "weekendPrice",
       "slots",
       "stayRules",
       entriesIn({
-        propertyId: ref("p.id"),
+        propertyId: eb.ref("p.id"),
         startsAt: arg("startsAt"),
         endsAt: arg("endsAt"),
         now: arg("now"),

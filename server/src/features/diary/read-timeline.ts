@@ -30,12 +30,12 @@ const selectRows = statement<Period & Position & { ownerId: string; now: Date; r
   (db, arg) =>
     db
       .selectFrom("properties as p")
-      .select(({ ref }) => [
+      .select((eb) => [
         "id",
         "name",
         "createdAt",
         entriesIn({
-          propertyId: ref("p.id"),
+          propertyId: eb.ref("p.id"),
           startsAt: arg("startsAt"),
           endsAt: arg("endsAt"),
           now: arg("now"),
