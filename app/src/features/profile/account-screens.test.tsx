@@ -3,7 +3,7 @@ import { getConfig } from "@amrai/core/contract/config";
 import * as inbox from "@amrai/core/contract/notifications";
 import { deleteMe } from "@amrai/core/contract/privacy";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { Button, Linking } from "react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { refusal, reply } from "../../../test/stand-in-api";
 import { useSession } from "../../api/session";
@@ -27,16 +27,17 @@ const notice: inbox.Notification = {
 };
 const oneNotice = reply(inbox.listNotifications, { items: [notice], nextCursor: null });
 
+const user: accounts.User = {
+  id: "new",
+  name: "",
+  email: "nisha@example.com",
+  phone: null,
+  phoneConfirmed: false,
+  roles: ["guest"],
+  createdAt: notice.createdAt,
+};
+
 test("a pasted code signs a newcomer in, and their token goes to secure storage", async () => {
-  const user: accounts.User = {
-    id: "new",
-    name: "",
-    email: "nisha@example.com",
-    phone: null,
-    phoneConfirmed: false,
-    roles: ["guest"],
-    createdAt: notice.createdAt,
-  };
   const replies = [
     reply(accounts.sendEmailCode),
     reply(accounts.createSession, { token: "fresh", user }),
@@ -51,6 +52,22 @@ test("a pasted code signs a newcomer in, and their token goes to secure storage"
     expect.objectContaining({ body: { email: user.email, code: "123456" } }),
   );
   await waitFor(() => expect(services.tokenStore.write).toHaveBeenCalledWith("fresh"));
+});
+
+test("Google's name fills in a newcomer's first profile form", async () => {
+  const session = { token: "fresh", user };
+  await renderScreen("/", {
+    user: null,
+    replies: [
+      reply(accounts.createGoogleSession, { email: user.email, name: "Nisha Verma", session }),
+    ],
+    services: {
+      GoogleButton: ({ onToken }) => <Button title="Google" onPress={() => onToken("id")} />,
+    },
+  });
+  await press(/google/i);
+
+  expect(await screen.findByLabelText("Full name")).toHaveDisplayValue("Nisha Verma");
 });
 
 test("the profile offers only what this person and this deployment have", async () => {

@@ -9,6 +9,8 @@ import { Text } from "../../ui/text";
 import { radius, useColors } from "../../ui/theme";
 
 const codeLength = 6;
+/** Android reads plain `transparent`, which is zero, as no colour given. */
+const clear = "#FFFFFF00";
 
 interface CodeFieldProps {
   label: string;
@@ -19,7 +21,7 @@ interface CodeFieldProps {
 export function CodeField<Values extends FieldValues>(props: FieldOf<Values> & CodeFieldProps) {
   const { value, onChange, ref, error } = useField(props);
   const [isFocused, setFocused] = useState(false);
-  const code = String(value ?? "");
+  const code: string = value ?? "";
 
   function type(text: string) {
     const digits = text.replace(/\D/g, "");
@@ -52,7 +54,7 @@ export function CodeField<Values extends FieldValues>(props: FieldOf<Values> & C
           autoComplete="one-time-code"
           autoFocus
           caretHidden
-          selectionColor="transparent"
+          selectionColor={clear}
           value={code}
           onChangeText={type}
           onFocus={() => setFocused(true)}
@@ -86,5 +88,5 @@ function DigitBox(props: { digit?: string; isNext: boolean; isWrong: boolean }) 
 
 const styles = StyleSheet.create({
   box: { minHeight: 60, borderWidth: 1, borderRadius: radius.medium },
-  unseen: { color: "transparent", fontSize: 16, outlineWidth: 0, outlineStyle: "solid" },
+  unseen: { color: clear, fontSize: 16, outlineWidth: 0, outlineStyle: "solid" },
 });

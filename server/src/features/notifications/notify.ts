@@ -43,15 +43,18 @@ const findRecipient = statement<{ userId: string }>()((db, arg) =>
   db
     .selectFrom("users")
     .leftJoin("notificationSettings", "notificationSettings.userId", "users.id")
-    .select(({ exists, selectFrom }) => [
+    .select((eb) => [
       "users.deletedAt",
       "notificationSettings.choices",
-      exists(selectFrom("keptEmails").whereRef("userId", "=", "users.id")).as("hasKeptEmail"),
-      exists(
-        selectFrom("signIns")
-          .whereRef("userId", "=", "users.id")
-          .where("pushToken", "is not", null),
-      ).as("hasDevice"),
+      eb.exists(eb.selectFrom("keptEmails").whereRef("userId", "=", "users.id")).as("hasKeptEmail"),
+      eb
+        .exists(
+          eb
+            .selectFrom("signIns")
+            .whereRef("userId", "=", "users.id")
+            .where("pushToken", "is not", null),
+        )
+        .as("hasDevice"),
     ])
     .where("users.id", "=", arg("userId")),
 );

@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { existsSync, readdirSync } from "node:fs";
 import * as accounts from "@amrai/core/contract/accounts";
 import { acceptRequest } from "@amrai/core/contract/booking-answers";
@@ -6,6 +7,7 @@ import { describe, expect, it } from "vitest";
 import {
   advanceTo,
   book,
+  cancel,
   hold,
   nightsFrom,
   reread,
@@ -18,6 +20,8 @@ import { signIn } from "../../../../test/support/people";
 import { balances } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
 import { findTraces, storedFiles } from "../../../../test/support/traces";
+import { createVault } from "../../platform/vault";
+import { privacy } from "./feature";
 import { holders } from "./holders";
 
 const market = useMarketplace();
@@ -127,6 +131,23 @@ describe("deleting an account", () => {
     expect(await findTraces(market, everything)).toEqual([]);
     await expectBooksToAgree([stay, request]);
   });
+});
+
+it("encrypts a kept email again under a new key", async () => {
+  await cancel(
+    scene.guest,
+    await book(market, scene.guest, scene.property, nightsFrom(market, 20)),
+  );
+  await scene.guest.call(deleteMe);
+  const newKey = randomBytes(32).toString("base64");
+  await market.restart({ ENCRYPTION_KEYS: `${newKey},${market.env.ENCRYPTION_KEYS}` });
+  await privacy.reseal!(market.deps);
+
+  const vault = createVault({ ...market.deps.settings, ENCRYPTION_KEYS: newKey });
+  const kept = await market.db.selectFrom("keptEmails").select("sealedEmail").execute();
+  expect(kept.map(({ sealedEmail }) => String(vault.open(sealedEmail)))).toContain(
+    scene.guest.email,
+  );
 });
 
 it("gives a person nothing of anyone else's in their download", async () => {
