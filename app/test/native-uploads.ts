@@ -17,7 +17,7 @@ let requestCount = 0;
 
 /** Runs React Native's real FormData and XMLHttpRequest, and stands in for the native side of them. */
 export function catchUploads(): NativeUpload[] {
-  const { installFormDataPatch } = require("expo/src/winter/FormData");
+  const { installFormDataPatch } = jest.requireActual("expo/src/winter/FormData");
   globalThis.FormData = installFormDataPatch(fromNetworking("FormData"));
   globalThis.XMLHttpRequest = fromNetworking("XMLHttpRequest");
 

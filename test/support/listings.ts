@@ -11,7 +11,7 @@ import sharp from "sharp";
 import { signUp } from "./people";
 import type { Marketplace } from "./start-marketplace";
 
-type Property = Selectable<Tables["properties"]>;
+type Property = Omit<Selectable<Tables["properties"]>, "approvedCopy">;
 
 export const kycForm = {
   legalName: "Meera Reddy",

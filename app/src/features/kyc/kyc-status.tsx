@@ -44,7 +44,9 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
           <DetailRow label="Legal name" value={kyc.legalName} />
           <DetailRow label="PAN" value={`•••• ${kyc.panLast4}`} />
           <DetailRow label="ID" value={idKindNames[kyc.idKind]} />
-          <DetailRow label="Submitted" value={formatInstant(kyc.submittedAt)} />
+          {kyc.status === "pending" && (
+            <DetailRow label="Submitted" value={formatInstant(kyc.submittedAt)} />
+          )}
         </Card>
       </Section>
       <Section title="Bank account">

@@ -139,7 +139,7 @@ test("a reviewer must look again when a listing changes while it is open", async
     user: { roles: ["reviewer"] },
     replies: [
       reply(api.getListingCase, () => ({
-        listing: { ...listing, version: ++version },
+        listing: { ...listing, status: "in_review", version: ++version },
         owner,
         changes: null,
       })),

@@ -40,7 +40,7 @@ export function ExampleNight({ rates }: { rates: Rates }) {
         strong
         color="primary"
         label="You get"
-        hint={`${ownerSharePercent}% of the price before the service fee`}
+        hint={`${ownerSharePercent}% of night and cleaning`}
         amount={price.ownerPayout}
       />
     </Card>
