@@ -1,0 +1,89 @@
+import { randomUUID } from "node:crypto";
+import { listTrips } from "@amrai/core/contract/bookings";
+import { setNightPrices } from "@amrai/core/contract/calendar";
+import { rupees } from "@amrai/core/money";
+import { longWeekend, reread } from "../test/support/bookings";
+import { button, heading, listingAndGuest, stayPath } from "./support/stays";
+import { expect, shown, test } from "./support/test";
+
+test("a new price is shown before anything is held, and a lost reply makes one hold", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { property, guest, owner } = await listingAndGuest(market);
+  const stay = longWeekend(market);
+  await open(stayPath(property, stay, "/checkout"), guest);
+  await expect(button(page, "Pay ₹34,650.00")).toBeEnabled();
+
+  const body = { from: stay.checkIn, to: stay.checkIn, price: rupees(10_000) };
+  await owner.call(setNightPrices, { params: { id: property.id }, body });
+  await button(page, "Pay ₹34,650.00").click();
+  await expect(shown(page, "The price has changed")).toBeVisible();
+  expect((await guest.call(listTrips)).items).toEqual([]);
+
+  await page.route("**/v1/bookings", (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await button(page, "Pay ₹36,750.00").click();
+  await expect(heading(page, "Your dates are on hold")).toBeVisible();
+  const { items } = await guest.call(listTrips);
+  expect(items).toHaveLength(1);
+
+  await button(page, "Pay ₹36,750.00").click();
+  await button(page, "Leave pending").click();
+  await expect(heading(page, "Confirming your payment")).toBeVisible();
+  await page.goto("/trips");
+  await button(page, /Awaiting payment/).click();
+  await expect(heading(page, "Confirming your payment")).toBeVisible();
+
+  const { payments } = market.razorpay.order((await reread(guest, items[0]!)).orderId!);
+  await market.razorpay.finishPayment(payments[0]!.id);
+  await market.settle();
+  await expect(heading(page, "You’re going to Moinabad!")).toBeVisible();
+});
+
+test("a party is requested with its add-ons and rules, and withdrawn for a full refund", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { property, guest } = await listingAndGuest(market, {
+    instantBook: false,
+    policy: "strict",
+    maxVisitors: 20,
+    visitorFee: rupees(200),
+    addOns: [{ id: randomUUID(), name: "Lunch", price: rupees(400), per: "guest" }],
+    partyRules: {
+      occasions: ["birthday"],
+      musicUntil: "22:00",
+      alcohol: false,
+      nonVegetarian: true,
+      outsideCaterers: true,
+      pets: false,
+      deposit: rupees(5000),
+    },
+  });
+  await open(stayPath(property, longWeekend(market)), guest);
+  await page.getByRole("textbox", { name: "Day visitors" }).fill("5");
+  await button(page, "Request to book").click();
+
+  const lunch = page.getByRole("checkbox", { name: /Lunch/ });
+  await expect(button(page, "Pay ₹35,700.00")).toBeVisible();
+  await expect(lunch).not.toBeChecked();
+  await lunch.click();
+  await page.getByRole("radio", { name: "Birthday" }).click();
+  await button(page, "Pay ₹42,000.00").click();
+  await expect(shown(page, "Accept the party rules to book.")).toBeInViewport();
+  await page.getByRole("checkbox", { name: "My group accepts these rules" }).click();
+  await button(page, "Pay ₹42,000.00").click();
+  await button(page, "Pay successfully").click();
+  await expect(heading(page, "Your request is with the owner")).toBeVisible();
+  await expect(page.getByRole("main")).toContainText("OccasionBirthday");
+  await expect(page.getByRole("main")).not.toContainText(property.address);
+
+  await button(page, "Withdraw request").click();
+  await expect(page.getByRole("dialog")).toContainText("Your refund₹42,000.00");
+  await button(page, "Yes, withdraw it").click();
+  await expect(heading(page, "You withdrew this request")).toBeVisible();
+});

@@ -1,0 +1,35 @@
+import type { Locator, Page } from "@playwright/test";
+import { publishListing, verifiedOwner } from "../../test/support/listings";
+import { signUp } from "../../test/support/people";
+import type { BrowserMarketplace } from "./browser-marketplace";
+import { expect } from "./test";
+
+/** A listing on sale, and a guest who has given us a phone number before. */
+export async function listingAndGuest(
+  market: BrowserMarketplace,
+  listing?: Parameters<typeof publishListing>[2],
+) {
+  const owner = await verifiedOwner(market);
+  const property = await publishListing(market, owner, listing);
+  return { owner, property, guest: await signUp(market, { phone: "98765 43210" }) };
+}
+
+export const stayPath = ({ id }: { id: string }, choice: object = {}, step = "") =>
+  `/stays/${id}${step}?${new URLSearchParams(choice as Record<string, string>)}`;
+
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole("button", { name });
+
+export const heading = (page: Page, name: string | RegExp) => page.getByRole("heading", { name });
+
+/** Turns the calendar forward until the date is in view. */
+export async function findDay(scope: Page | Locator, date: string) {
+  const day = scope.getByTestId(`day-${date}`).filter({ visible: true });
+  await expect(button(scope, "Next month")).toBeVisible();
+  while ((await day.count()) === 0) await button(scope, "Next month").click();
+  return day;
+}
+
+export async function pickDays(scope: Page | Locator, ...dates: string[]) {
+  for (const date of dates) await (await findDay(scope, date)).click();
+}
