@@ -50,7 +50,7 @@ export async function startDevServer(options: DevServerOptions) {
     dataFolder: await dataFolderFor(databaseUrl),
   });
   const server = await createServer(settings, standIns.services);
-  if (webRoot) await serveWebApp(server.http, server.deps, webRoot);
+  if (webRoot) await serveWebApp(server.http, server.deps, webRoot, [consoleUrl]);
   if (options.demoData ?? true) await loadDemoData(server, standIns);
 
   const devConsole = await createConsole(server, standIns);

@@ -38,6 +38,8 @@ const mapOf = (...sources: string[]) => JSON.stringify({ sources });
 beforeAll(async () => {
   await write({
     "app/dist/web/index.html": '<head><title>Amrai</title></head><div id="root"></div>',
+    "app/dist/web/.well-known/assetlinks.json": "[]",
+    "app/dist/web/.well-known/apple-app-site-association": "{}",
     "app/dist/web/sw.js": "// service worker",
     [`app/dist/web/${script}`]: "start();",
     [`app/dist/web/${script}.map`]: mapOf("/app/index.ts", "/node_modules/any/dev/index.js"),
@@ -58,6 +60,14 @@ describe("the web app", () => {
     expect(headers.vary).toMatch(/accept-encoding/i);
     expect((await get(`/${script}`)).body).toBe("start();");
     expect((await get("/sw.js")).headers["cache-control"]).toBe("no-cache");
+  });
+
+  it.each(["assetlinks.json", "apple-app-site-association"])("sends %s as JSON", async (name) => {
+    const { statusCode, headers } = await get(`/.well-known/${name}`);
+    expect([statusCode, headers["content-type"]]).toEqual([
+      200,
+      expect.stringContaining("application/json"),
+    ]);
   });
 
   it("admits only its own, Razorpay's and Google's scripts, and the map's tiles", async () => {

@@ -2,7 +2,7 @@ const razorpay = "https://*.razorpay.com";
 const google = "https://accounts.google.com/gsi/";
 
 /** What the browser lets the web app load: its own files, Razorpay, Google sign-in and the map. */
-export function pageHeaders(tileUrl: string) {
+export function pageHeaders(tileUrl: string, otherApis: string[]) {
   const policy = {
     "default-src": ["'self'"],
     "script-src": ["'self'", razorpay, google],
@@ -11,7 +11,7 @@ export function pageHeaders(tileUrl: string) {
     "img-src": ["'self'", "data:", "blob:", razorpay, tileOrigin(tileUrl)],
     "font-src": ["'self'", "data:"],
     // A picked photo is read from a data or blob address before it is uploaded.
-    "connect-src": ["'self'", "data:", "blob:", razorpay, google],
+    "connect-src": ["'self'", "data:", "blob:", razorpay, google, ...otherApis],
     "frame-src": [razorpay, google],
     "form-action": ["'self'", razorpay],
     "frame-ancestors": ["'none'"],
