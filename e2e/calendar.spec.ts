@@ -209,8 +209,11 @@ test("a phone booking is recorded, changed and cancelled", async ({ page, market
   await expect(shown(page, `${formatDay(on(7))}, 10 am`)).toBeVisible();
   expect(await entries()).toEqual([`own ${on(4)} ${on(6)}`]);
 
+  await page.goto("/host/bookings");
+  await page.getByRole("button", { name: "Kiran Shah" }).click();
   await press(page, "Cancel booking");
   await press(page, "Yes, cancel it");
+  await expect(page.getByRole("dialog")).toBeHidden();
   await expect(shown(page, "Cancelled")).toBeVisible();
   expect(await entries()).toEqual([]);
 });
