@@ -1,11 +1,12 @@
 import got, { HTTPError, MaxRedirectsError, RequestError } from "got";
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
+import type { RequestFilteringAgentOptions } from "request-filtering-agent";
 import { FeedFailure, type FeedFetcher } from "../ports/feeds";
 
 interface FeedPolicy {
   protocols?: string[];
-  /** Ranges that may be reached although they aren't public. */
-  privateRanges?: string[];
+  /** Addresses that may be reached although they aren't public. */
+  privateAddresses?: string[];
   /** For the whole fetch, redirects included. */
   timeoutSeconds?: number;
 }
@@ -16,12 +17,16 @@ const maxRedirects = 5;
 /** Owners choose these addresses, so by default only public servers are reached, and only by TLS. */
 export function createFeedFetcher({
   protocols = ["https:"],
-  privateRanges = [],
+  privateAddresses = [],
   timeoutSeconds = 15,
 }: FeedPolicy = {}): FeedFetcher {
+  const guard: RequestFilteringAgentOptions = {
+    allowPrivateIPAddress: true, // Leaves the decision to the filter. "unicast" means public.
+    filter: (_address, { range, raw }) => range === "unicast" || privateAddresses.includes(raw),
+  };
   const agent = {
-    http: new RequestFilteringHttpAgent({ allowIPAddressList: privateRanges }),
-    https: new RequestFilteringHttpsAgent({ allowIPAddressList: privateRanges }),
+    http: new RequestFilteringHttpAgent(guard),
+    https: new RequestFilteringHttpsAgent(guard),
   };
 
   function allowedUrl(address: string) {

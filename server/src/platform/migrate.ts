@@ -39,7 +39,9 @@ export function explainUnreachable(error: NodeJS.ErrnoException): never {
 
 function migratorFor(pool: pg.Pool, migrations: Migrations) {
   const steps = Object.entries(migrations).map(([name, text]) => {
-    const up = async (db: Kysely<unknown>) => void (await sql.raw(text).execute(db));
+    const up = async (db: Kysely<unknown>) => {
+      await sql.raw(text).execute(db);
+    };
     return [name, { up }] as const;
   });
   return new Migrator({

@@ -66,7 +66,12 @@ export const workerLog = (log: Log) =>
   });
 
 function task(name: string, work: (payload: unknown) => Promise<unknown>): [string, Task] {
-  return [name, async (payload) => void (await work(payload))];
+  return [
+    name,
+    async (payload) => {
+      await work(payload);
+    },
+  ];
 }
 
 function everyMinute(tasks: string[]) {
