@@ -1,11 +1,10 @@
 import type { Search } from "@amrai/core/contract/search";
 import type { WantedDates } from "@amrai/core/wanted-dates";
-import TinyQueue from "tinyqueue";
 import type { Listing } from "./catalogue/listing";
-import { byRank } from "./catalogue/shelf";
 import type { Ranked } from "./catalogue/shelf";
-import { offerMaker } from "./offers";
-import type { Offer } from "./offers";
+import { inPriceOrder } from "./in-price-order";
+import { offerMaker, overnightStays } from "./offers";
+import type { Offer, OffersOf } from "./offers";
 import type { Scope } from "./scope";
 
 /** An offer that passes every filter. It may yet be taken, or break its owner's stay rules. */
@@ -16,49 +15,20 @@ export interface Candidate extends Ranked {
   offers: readonly Offer[];
 }
 
-/**
- * Candidates in order, priced only as far as they are asked for: one is given
- * as soon as no listing further along the shelf could rank ahead of it.
- */
-export function* candidates(
-  { shelf, ranking, passes }: Pick<Scope, "shelf" | "ranking" | "passes">,
-  search: Search,
-  dates: WantedDates[],
-): Generator<Candidate> {
-  const { minPrice = 0, maxPrice = Infinity } = search;
-  const isAffordable = ({ price }: Offer) => price >= minPrice && price <= maxPrice;
+/** Candidates in their order, found only as far as they are asked for. */
+export function candidates(scope: Scope, search: Search, dates: WantedDates[]) {
   const offersOf = offerMaker(search, dates);
-  const waiting = new TinyQueue<Waiting>([], (a, b) => byRank(a, b) || a.turn - b.turn);
-  let position = 0;
-
-  function priceUntilFirstIsSure() {
-    for (; position < shelf.length; position++) {
-      const listing = shelf[position];
-      if (!listing || !passes(listing)) continue;
-      const { id } = listing;
-      const best = ranking.best(listing);
-      const first = waiting.peek();
-      if (first && byRank(first, { rank: best, id }) < 0) return;
-      offersOf(listing).forEach((offer, turn) => {
-        const rank = ranking.ofPrice?.(offer.price) ?? best;
-        if (isAffordable(offer)) waiting.push({ rank, id, listing, turn });
-      });
-    }
-  }
-
-  for (;;) {
-    priceUntilFirstIsSure();
-    const first = waiting.pop();
-    if (!first) return;
-    const { rank, id, listing, turn } = first;
-    const offers = offersOf(listing);
-    const offer = offers[turn];
-    if (offer) yield { rank, id, listing, offer, offers: offers.filter(isAffordable) };
-  }
+  const { byPrice } = scope.ranking;
+  if (!byPrice) return inShelfOrder(scope, offersOf);
+  return inPriceOrder(scope, byPrice, offersOf, overnightStays(search, dates));
 }
 
-/** Thousands wait and few are given, so each keeps only which of its listing's offers it is. */
-interface Waiting extends Ranked {
-  listing: Listing;
-  turn: number;
+export function* inShelfOrder({ shelf, passes }: Scope, offersOf: OffersOf): Generator<Candidate> {
+  for (let position = 0; position < shelf.listings.length; position++) {
+    const listing = shelf.listings[position];
+    if (!listing || !passes(listing)) continue;
+    const rank = shelf.ranks[position] ?? 0;
+    const offers = offersOf(listing);
+    for (const offer of offers) yield { rank, id: listing.id, listing, offer, offers };
+  }
 }

@@ -10,6 +10,7 @@ import { consultCatalogue } from "./catalogue/catalogue";
 import { byRank } from "./catalogue/shelf";
 import type { Ranked } from "./catalogue/shelf";
 import { firstFree } from "./first-free";
+import { priceOf } from "./offers";
 import { presentCard } from "./present-card";
 import type { Ranking } from "./ranking";
 import { scopeOf } from "./scope";
@@ -45,7 +46,7 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
       items: found.slice(0, limit).map((each) => presentCard(each, search.kind, scope.city)),
       nextCursor: last ? `${last.rank}_${last.id}` : null,
       placeName: scope.placeName,
-      placeHasListings: scope.shelf.length > 0,
+      placeHasListings: scope.shelf.listings.length > 0,
       stayRuleNote: last ? null : await stayRuleNote(deps, ruledOut, today),
     };
   });
@@ -55,8 +56,11 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
  * Whether any offer of the listing ranks after the page's start. If so its earlier offers are
  * checked too: were one of them free, the listing has been shown already.
  */
-function reachesPast(start: Ranked, { rank, id, offers }: Candidate, { ofPrice }: Ranking) {
-  return offers.some(({ price }) => byRank({ rank: ofPrice?.(price) ?? rank, id }, start) > 0);
+function reachesPast(start: Ranked, candidate: Candidate, { byPrice }: Ranking) {
+  if (byRank(candidate, start) > 0) return true;
+  if (!byPrice) return false;
+  const { id, listing, offers } = candidate;
+  return offers.some((offer) => byRank({ rank: byPrice * priceOf(listing, offer), id }, start) > 0);
 }
 
 function readCursor(cursor: string | undefined): Ranked {

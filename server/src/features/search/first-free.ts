@@ -10,7 +10,7 @@ import { take } from "./take";
 
 const mostAtOnce = 4000;
 /** Asking about a few more than should be needed usually saves a second statement. */
-const margin = 1.5;
+const margin = 1.7;
 
 /** The first free candidate of each group, in their order, until `wanted` of them count. */
 export async function firstFree(

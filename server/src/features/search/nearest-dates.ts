@@ -6,9 +6,10 @@ import { wantedDates } from "@amrai/core/wanted-dates";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { candidates } from "./candidates";
+import { inShelfOrder } from "./candidates";
 import { currentGazetteer } from "./catalogue/catalogue";
 import { firstFree } from "./first-free";
+import { offerMaker } from "./offers";
 import { scopeOf } from "./scope";
 import type { Scope } from "./scope";
 import { brokenRule } from "./stay-rule-note";
@@ -29,7 +30,7 @@ export async function nearestDates(deps: Deps, search: Search) {
 
   const free: WantedDates[] = [];
   for (const dates of around(asked, today)) {
-    if (free.length === mostSuggested || scope.shelf.length === 0) break;
+    if (free.length === mostSuggested || scope.shelf.listings.length === 0) break;
     const found = await firstFree(deps, bookable(scope, search, dates, today), { wanted: 1 });
     if (found.length > 0) free.push(dates);
   }
@@ -39,9 +40,10 @@ export async function nearestDates(deps: Deps, search: Search) {
 
 /** Keeps the listings that could take the party on some date, so that each date tries only those. */
 function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Scope {
-  const inShelfOrder = { ...scope, ranking: { best: scope.ranking.best } };
-  const fitting = take(candidates(inShelfOrder, { kind, guests, visitors }, []), mostListingsTried);
-  return { ...scope, shelf: fitting.map(({ listing }) => listing) };
+  const offersOf = offerMaker({ kind, guests, visitors }, []);
+  const fitting = take(inShelfOrder(scope, offersOf), mostListingsTried);
+  const listings = fitting.map(({ listing }) => listing);
+  return { ...scope, shelf: { listings, ranks: fitting.map(({ rank }) => rank) } };
 }
 
 function* around(asked: WantedDates[], today: IsoDate): Generator<WantedDates> {
@@ -59,7 +61,7 @@ function* around(asked: WantedDates[], today: IsoDate): Generator<WantedDates> {
 }
 
 function* bookable(scope: Scope, search: Search, dates: WantedDates, today: IsoDate) {
-  for (const candidate of candidates(scope, search, [dates])) {
+  for (const candidate of inShelfOrder(scope, offerMaker(search, [dates]))) {
     if (!brokenRule(candidate.listing, candidate.offer, today)) yield candidate;
   }
 }

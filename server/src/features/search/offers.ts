@@ -1,10 +1,9 @@
 import type { Search } from "@amrai/core/contract/search";
-import type { Paise } from "@amrai/core/money";
 import { partyProblem } from "@amrai/core/plan-stay";
 import { stayTotals } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import { overnightDates, slotDates } from "@amrai/core/stay";
-import type { Slot, Stay } from "@amrai/core/stay";
+import type { Slot, Stay, StayDates } from "@amrai/core/stay";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Listing } from "./catalogue/listing";
 
@@ -12,66 +11,77 @@ import type { Listing } from "./catalogue/listing";
 export interface Offer {
   /** Null when the search names no dates. */
   stay: Stay | null;
-  total: Paise;
-  /** What is filtered and sorted: the total divided by the nights, or else the "from" price. */
-  price: number;
+  slot: Slot | null;
 }
 
-type Party = Pick<Stay, "guests" | "visitors" | "addOns" | "slot">;
+/** A listing's offers within the price range, earliest first. */
+export type OffersOf = (listing: Listing) => readonly Offer[];
 
-const none: readonly Offer[] = [];
+type Party = Pick<Stay, "guests" | "visitors">;
 
-/** Gives the function that lists a listing's offers, earliest first. */
-export function offerMaker(
-  { kind, guests = 1, visitors = 0 }: Search,
-  dates: WantedDates[],
-): (listing: Listing) => readonly Offer[] {
+const none: readonly never[] = [];
+
+export function offerMaker(search: Search, dates: WantedDates[]): OffersOf {
+  const { kind, guests = 1, visitors = 0, minPrice = 0, maxPrice = Infinity } = search;
   // On a day out nobody sleeps over, so everyone counts as a guest.
-  return kind === "day"
-    ? dayOffers({ guests: guests + visitors, visitors: 0, addOns: [], slot: null }, dates)
-    : overnightOffers({ guests, visitors, addOns: [], slot: null }, dates);
+  const offersOf =
+    kind === "day"
+      ? dayOffers({ guests: guests + visitors, visitors: 0 }, dates)
+      : overnightOffers({ guests, visitors }, overnightStays(search, dates));
+  if (minPrice === 0 && maxPrice === Infinity) return offersOf;
+  return (listing) =>
+    offersOf(listing).filter((offer) => {
+      const price = priceOf(listing, offer);
+      return price >= minPrice && price <= maxPrice;
+    });
 }
 
-function overnightOffers(party: Party, dates: WantedDates[]) {
-  const stays = dates.map(({ checkIn, checkOut = checkIn }) =>
-    Object.assign(overnightDates(checkIn, checkOut), party),
+export const totalOf = (listing: Listing, stay: Stay) =>
+  stayTotals(listing, stay, listing.customPrices).total;
+
+/** What is filtered and sorted: the total divided by the nights, or else the "from" price. */
+export const priceOf = (listing: Listing, { stay, slot }: Offer) =>
+  stay ? totalOf(listing, stay) / stay.days.length : fromPrice(slot ?? listing);
+
+/** The same at every listing, unlike a day out's, which depend on its slots. */
+export const overnightStays = ({ guests = 1, visitors = 0 }: Search, dates: WantedDates[]) =>
+  dates.flatMap(({ checkIn, checkOut }) =>
+    checkOut ? stayOf(overnightDates(checkIn, checkOut), null, { guests, visitors }) : [],
   );
-  return (listing: Listing) => {
-    if (partyProblem(listing, party)) return none;
-    return stays.length > 0 ? stays.map((stay) => priced(listing, stay)) : [undated(listing)];
-  };
+
+function overnightOffers(party: Party, stays: Stay[]): OffersOf {
+  const offers = (stays.length > 0 ? stays : [null]).map((stay) => ({ stay, slot: null }));
+  const overnight = { slot: null, guests: party.guests, visitors: party.visitors };
+  return (listing) => (partyProblem(listing, overnight) ? none : offers);
 }
 
-function dayOffers(party: Party, dates: WantedDates[]) {
+function dayOffers(party: Party, dates: WantedDates[]): OffersOf {
+  const { guests, visitors } = party;
   // Most slots keep the same few hours, and working out their dates is the slow part.
-  const datesByHours = new Map<string, ReturnType<typeof slotDates>[]>();
-  const staysIn = (slot: Slot) => {
+  const datesByHours = new Map<string, StayDates[]>();
+  const datesOf = (slot: Slot) => {
     const hours = slot.startTime + slot.endTime;
     const known = datesByHours.get(hours) ?? dates.map(({ checkIn }) => slotDates(checkIn, slot));
     datesByHours.set(hours, known);
-    return known.map((stayDates): Stay => Object.assign({}, stayDates, party, { slot }));
+    return known;
   };
-  return (listing: Listing) => {
-    const slots = listing.slots.filter((slot) => !partyProblem(listing, { ...party, slot }));
+  return (listing) => {
+    const slots = listing.slots.filter(
+      (slot) => !partyProblem(listing, { slot, guests, visitors }),
+    );
     if (dates.length === 0) {
-      return slots
-        .map(undated)
-        .sort((a, b) => a.price - b.price)
-        .slice(0, 1);
+      const [cheapest] = slots.sort((a, b) => fromPrice(a) - fromPrice(b));
+      return cheapest ? [{ stay: null, slot: cheapest }] : none;
     }
-    return slots
-      .flatMap(staysIn)
-      .sort((a, b) => a.startsAt.getTime() - b.startsAt.getTime())
-      .map((stay) => priced(listing, stay));
+    const offers = [];
+    for (const slot of slots) {
+      for (const each of datesOf(slot)) offers.push({ stay: stayOf(each, slot, party), slot });
+    }
+    return offers.sort((a, b) => a.stay.startsAt.getTime() - b.stay.startsAt.getTime());
   };
 }
 
-function priced(listing: Listing, stay: Stay): Offer {
-  const { total } = stayTotals(listing, stay, listing.customPrices);
-  return { stay, total, price: total / stay.days.length };
-}
-
-function undated(rates: Listing | Slot): Offer {
-  const price = fromPrice(rates);
-  return { stay: null, total: price, price };
+function stayOf(dates: StayDates, slot: Slot | null, { guests, visitors }: Party): Stay {
+  const { checkIn, checkOut, days, startsAt, endsAt } = dates;
+  return { checkIn, checkOut, days, startsAt, endsAt, slot, guests, visitors, addOns: none };
 }

@@ -4,14 +4,17 @@ import { fromPrice } from "@amrai/core/search";
 import type { SearchKind } from "@amrai/core/search";
 import { coverOf } from "../listings/cover";
 import type { Candidate } from "./candidates";
+import { priceOf, totalOf } from "./offers";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
 
 export function presentCard(
-  { listing, offer: { stay, total, price } }: Candidate,
+  { listing, offer }: Candidate,
   kind: SearchKind | undefined,
   city: City | undefined,
 ): PropertyCard {
+  const { stay, slot } = offer;
+  const total = stay ? totalOf(listing, stay) : 0;
   const rooms = kind === "day" ? listing.slots : [listing];
   return {
     id: listing.id,
@@ -25,17 +28,17 @@ export function presentCard(
     instantBook: listing.instantBook,
     ratingAvg: listing.ratingAvg,
     ratingCount: listing.ratingCount,
-    fromPrice: stay ? fromPrice(stay.slot ?? listing) : price,
+    fromPrice: fromPrice(slot ?? listing),
     approxLat: listing.lat,
     approxLng: listing.lng,
     distance: city ? { km: Math.round(kmFrom(city, listing)), from: city.name } : null,
     stay: stay && {
       checkIn: stay.checkIn,
       checkOut: stay.checkOut,
-      slotId: stay.slot?.id ?? null,
-      slotName: stay.slot?.name ?? null,
+      slotId: slot?.id ?? null,
+      slotName: slot?.name ?? null,
       total,
-      perNight: Math.round(price),
+      perNight: Math.round(priceOf(listing, offer)),
       perHead: perHead(total, stay),
     },
   };

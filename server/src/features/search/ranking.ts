@@ -2,16 +2,19 @@ import { rupees } from "@amrai/core/money";
 import { stayTotals } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import type { SearchKind, Sort } from "@amrai/core/search";
+import { isWeekendNight } from "@amrai/core/stay";
 import type { Listing } from "./catalogue/listing";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
+
+export type Sign = 1 | -1;
 
 /** An order of results. A lower rank comes first. */
 export interface Ranking {
   /** A rank that no offer of this listing can beat. Shelves are sorted by it. */
   best: (listing: Listing) => number;
-  /** The rank of one offer, where its price decides. */
-  ofPrice?: (price: number) => number;
+  /** Where price decides, an offer's rank is its price times this. */
+  byPrice?: Sign;
 }
 
 /** Every listing starts with this many imagined reviews, so that one review doesn't decide. */
@@ -21,16 +24,28 @@ const starsLostPerKm = 0.002;
 
 export function rankingFor(sort: Sort, kind: SearchKind, city: City | undefined): Ranking {
   if (sort === "price_low") {
-    return { best: (listing) => lowestPrice(listing, kind), ofPrice: (price) => price };
+    return { best: (listing) => lowestPrice(listing, kind), byPrice: 1 };
   }
   if (sort === "price_high") {
-    return { best: (listing) => -highestPrice(listing, kind), ofPrice: (price) => -price };
+    return { best: (listing) => -highestPrice(listing, kind), byPrice: -1 };
   }
   // The count is scaled to decide only between equal averages.
   if (sort === "rating")
     return { best: (listing) => -listing.ratingAvg - listing.ratingCount / 1e9 };
   if (sort === "distance" && city) return { best: (listing) => kmFrom(city, listing) };
   return { best: (listing) => -score(listing, city) };
+}
+
+/** A listing's rates as if every night had its lowest price, or with a sign of −1 its highest. */
+export function bestRates(listing: Listing, sign: Sign) {
+  const best = sign > 0 ? Math.min : Math.max;
+  const { cleaningFee, extraGuestFee, visitorFee, baseGuests } = listing;
+  let { weekdayPrice, weekendPrice } = listing;
+  listing.customPrices?.forEach((price, date) => {
+    if (isWeekendNight(date)) weekendPrice = best(weekendPrice, price);
+    else weekdayPrice = best(weekdayPrice, price);
+  });
+  return { weekdayPrice, weekendPrice, cleaningFee, extraGuestFee, visitorFee, baseGuests };
 }
 
 function score(listing: Listing, city: City | undefined) {
@@ -43,19 +58,19 @@ function score(listing: Listing, city: City | undefined) {
 
 /** Fees only ever add to a night's price. */
 function lowestPrice(listing: Listing, kind: SearchKind) {
-  return kind === "day" ? Math.min(...listing.slots.map(fromPrice)) : listing.cheapestNight;
+  return Math.min(...(kind === "day" ? listing.slots : [bestRates(listing, 1)]).map(fromPrice));
 }
 
 /** The dearest single night or slot with the house full, and a rupee for the fee's rounding. */
 function highestPrice(listing: Listing, kind: SearchKind) {
-  const dearest = { get: () => listing.dearestNight };
+  const dearest = bestRates(listing, -1);
   let highest = 0;
   for (const slot of kind === "day" ? listing.slots : [null]) {
     const guests = (slot ?? listing).maxGuests;
     for (const weekend of [false, true]) {
       const days = [{ date: "", weekend }];
       const stay = { days, slot, guests, visitors: listing.maxVisitors, addOns: [] };
-      highest = Math.max(highest, stayTotals(listing, stay, dearest).total);
+      highest = Math.max(highest, stayTotals(dearest, stay).total);
     }
   }
   return highest + rupees(1);

@@ -1,7 +1,7 @@
-import type { ClockTime } from "@amrai/core/dates";
+import type { ClockTime, IsoDate } from "@amrai/core/dates";
 import type { PropertyType } from "@amrai/core/listing";
 import type { Paise } from "@amrai/core/money";
-import type { CustomPrices, Rates } from "@amrai/core/pricing";
+import type { Rates } from "@amrai/core/pricing";
 import type { Slot } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
 
@@ -30,9 +30,7 @@ export interface Listing extends Readonly<Rates> {
   readonly musicUntil: ClockTime | null;
   readonly slots: readonly Slot[];
   readonly stayRules: StayRules | null;
-  readonly customPrices: CustomPrices | undefined;
-  readonly cheapestNight: Paise;
-  readonly dearestNight: Paise;
+  readonly customPrices: ReadonlyMap<IsoDate, Paise> | undefined;
   readonly coverPhotoId: string | null;
   readonly coverPlaceholder: string;
   readonly ratingAvg: number;

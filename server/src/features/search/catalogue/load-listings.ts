@@ -1,11 +1,24 @@
 import type { IsoDate } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
 import { sql } from "kysely";
-import type { Expression } from "kysely";
-import type { Db } from "../../../platform/database";
+import type { Expression, Selectable } from "kysely";
+import { jsonBuildObject } from "kysely/helpers/postgres";
+import type { Db, Tables } from "../../../platform/database";
 import { statement } from "../../../platform/statement";
 import type { Listing } from "./listing";
 import { amenityBits, partyBitsOf } from "./traits";
+
+// prettier-ignore
+const columns = [
+  "id", "name", "type", "town", "district", "state", "pin", "approxLat", "approxLng",
+  "bedrooms", "baseGuests", "maxGuests", "maxVisitors", "instantBook", "amenities",
+  "weekdayPrice", "weekendPrice", "cleaningFee", "extraGuestFee", "visitorFee",
+  "slots", "partyRules", "stayRules", "coverPhotoId", "coverPlaceholder", "ratingAvg", "ratingCount",
+] as const;
+
+interface Row extends Pick<Selectable<Tables["properties"]>, (typeof columns)[number]> {
+  customPrices: [IsoDate, Paise][] | null;
+}
 
 /** Few enough that the rows are collected while still young. */
 const rowsAtOnce = 400;
@@ -16,7 +29,7 @@ export async function loadListings(db: Db, ids: string[] | null, today: IsoDate)
   const share = sharer();
   const listings: Listing[] = [];
   for await (const rows of ids ? someRows(db, ids, today) : allRows(db, today)) {
-    for (const row of rows) listings.push(toListing(row, share));
+    for (const { row } of rows) listings.push(toListing(row, share));
   }
   return listings;
 }
@@ -29,44 +42,39 @@ async function* someRows(db: Db, ids: string[], today: IsoDate) {
 
 async function* allRows(db: Db, today: IsoDate) {
   for (let after: string | undefined = beforeEveryId; after;) {
-    const rows: Row[] = await selectAfter(db, { after, today });
+    const rows: { row: Row }[] = await selectAfter(db, { after, today });
     yield rows;
-    after = rows[rowsAtOnce - 1]?.id;
+    after = rows[rowsAtOnce - 1]?.row.id;
   }
 }
 
-type Row = Awaited<ReturnType<typeof selectSome>>[number];
-
-// Field by field, because V8 keeps a literal's fields inside the object, and a spread's outside it.
+// A literal's fields lie side by side in memory, so those that every search reads come first.
 function toListing(row: Row, share: <T>(value: T) => T): Listing {
   const { town, district, state, pin } = row;
-  const custom = Object.entries(row.customPrices ?? {});
-  const prices = [row.weekdayPrice, row.weekendPrice, ...custom.map(([, price]) => price)];
+  const custom = row.customPrices?.map(([date, price]) => [share(date), price] as const);
   return {
+    amenityBits: amenityBits(row.amenities),
+    partyBits: partyBitsOf(row.partyRules),
+    bedrooms: row.bedrooms,
+    instantBook: row.instantBook,
+    maxGuests: row.maxGuests,
+    maxVisitors: row.maxVisitors,
     id: row.id,
+    stayRules: share(row.stayRules),
+    customPrices: custom && new Map(custom),
+    weekdayPrice: row.weekdayPrice,
+    weekendPrice: row.weekendPrice,
+    cleaningFee: row.cleaningFee,
+    baseGuests: row.baseGuests,
+    extraGuestFee: row.extraGuestFee,
+    visitorFee: row.visitorFee,
     name: row.name,
     type: share(row.type),
     locality: share({ town, district, state, pin }),
     lat: row.approxLat,
     lng: row.approxLng,
-    bedrooms: row.bedrooms,
-    baseGuests: row.baseGuests,
-    maxGuests: row.maxGuests,
-    maxVisitors: row.maxVisitors,
-    instantBook: row.instantBook,
-    amenityBits: amenityBits(row.amenities),
-    partyBits: partyBitsOf(row.partyRules),
     musicUntil: row.partyRules?.musicUntil ?? null,
     slots: row.slots.length > 0 ? row.slots : share([]),
-    stayRules: share(row.stayRules),
-    weekdayPrice: row.weekdayPrice,
-    weekendPrice: row.weekendPrice,
-    cleaningFee: row.cleaningFee,
-    extraGuestFee: row.extraGuestFee,
-    visitorFee: row.visitorFee,
-    customPrices: custom.length > 0 ? new Map(custom) : undefined,
-    cheapestNight: Math.min(...prices),
-    dearestNight: Math.max(...prices),
     coverPhotoId: row.coverPhotoId,
     coverPlaceholder: row.coverPlaceholder,
     ratingAvg: row.ratingAvg,
@@ -78,27 +86,26 @@ function toListing(row: Row, share: <T>(value: T) => T): Listing {
 function sharer() {
   const known = new Map<string, unknown>();
   return <T>(value: T) => {
-    const key = JSON.stringify(value);
+    const key = typeof value === "string" ? value : JSON.stringify(value);
     if (!known.has(key)) known.set(key, value);
     return known.get(key) as T;
   };
 }
 
-const onSale = (db: Db, today: Expression<IsoDate>) =>
-  db
+// One JSON value a row is read several times faster than thirty columns.
+function onSale(db: Db, today: Expression<IsoDate>) {
+  const row = jsonBuildObject({
+    ...Object.fromEntries(columns.map((column) => [column, sql.ref(column)])),
+    customPrices: sql`(
+      select json_agg(json_build_array(date, price)) from night_prices
+      where property_id = properties.id and date > ${today}
+    )`,
+  });
+  return db
     .selectFrom("properties")
-    .select(["id", "name", "type", "town", "district", "state", "pin", "approxLat", "approxLng"])
-    .select(["bedrooms", "baseGuests", "maxGuests", "maxVisitors", "instantBook", "amenities"])
-    .select(["weekdayPrice", "weekendPrice", "cleaningFee", "extraGuestFee", "visitorFee"])
-    .select(["slots", "partyRules", "stayRules"])
-    .select(["coverPhotoId", "coverPlaceholder", "ratingAvg", "ratingCount"])
-    .select(
-      sql<Record<IsoDate, Paise> | null>`(
-        select json_object_agg(date, price) from night_prices
-        where property_id = properties.id and date > ${today}
-      )`.as("customPrices"),
-    )
+    .select(row.$castTo<Row>().as("row"))
     .where("status", "=", sql.lit("approved"));
+}
 
 const selectSome = statement<{ ids: string[]; today: IsoDate }>()((db, arg) =>
   onSale(db, arg("today")).where(sql<boolean>`id = any(${arg("ids")})`),

@@ -6,22 +6,31 @@ export interface Ranked {
   id: string;
 }
 
+/** It never changes, so a search can walk it between its statements. */
+export interface Sorted {
+  listings: readonly Listing[];
+  ranks: readonly number[];
+}
+
 export const byRank = (a: Ranked, b: Ranked) =>
   a.rank - b.rank || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 
 /** Listings kept in one order. Edits wait until the shelf is next read. */
 export class Shelf {
-  private sorted: readonly Listing[];
+  private sorted: Sorted;
   private edits: { listing: Listing; present: boolean }[] = [];
 
   constructor(
     listings: readonly Listing[],
     private readonly rankOf: (listing: Listing) => number,
   ) {
-    this.sorted = listings
-      .map((listing) => this.ranked(listing))
-      .sort(byRank)
-      .map(({ listing }) => listing);
+    const ranked = listings
+      .map((listing) => ({ rank: rankOf(listing), id: listing.id, listing }))
+      .sort(byRank);
+    this.sorted = {
+      listings: ranked.map(({ listing }) => listing),
+      ranks: ranked.map(({ rank }) => rank),
+    };
   }
 
   /** Gives the number of edits that are waiting. */
@@ -29,33 +38,33 @@ export class Shelf {
     return this.edits.push({ listing, present });
   }
 
-  /** The array never changes afterwards, so a search can walk it between its statements. */
-  read(): readonly Listing[] {
+  read(): Sorted {
     if (this.edits.length === 0) return this.sorted;
-    const sorted = this.sorted.slice();
+    const copy = { listings: this.sorted.listings.slice(), ranks: this.sorted.ranks.slice() };
     for (const { listing, present } of this.edits) {
-      const position = this.positionOf(listing, sorted);
-      if (present) sorted.splice(position, 0, listing);
-      else sorted.splice(position, 1);
+      const rank = this.rankOf(listing);
+      const position = positionOf({ rank, id: listing.id }, copy);
+      if (present) {
+        copy.listings.splice(position, 0, listing);
+        copy.ranks.splice(position, 0, rank);
+      } else {
+        copy.listings.splice(position, 1);
+        copy.ranks.splice(position, 1);
+      }
     }
     this.edits = [];
-    this.sorted = sorted;
-    return sorted;
+    this.sorted = copy;
+    return copy;
   }
+}
 
-  private positionOf(listing: Listing, sorted: readonly Listing[]) {
-    const sought = this.ranked(listing);
-    let [low, high] = [0, sorted.length];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      const there = sorted[middle];
-      if (there && byRank(this.ranked(there), sought) < 0) low = middle + 1;
-      else high = middle;
-    }
-    return low;
+function positionOf(sought: Ranked, { listings, ranks }: Sorted) {
+  let [low, high] = [0, ranks.length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    const there = { rank: ranks[middle] ?? 0, id: listings[middle]?.id ?? "" };
+    if (byRank(there, sought) < 0) low = middle + 1;
+    else high = middle;
   }
-
-  private ranked(listing: Listing) {
-    return { rank: this.rankOf(listing), id: listing.id, listing };
-  }
+  return low;
 }
