@@ -6,7 +6,7 @@ class Placeholder<Args> {
   constructor(readonly name: keyof Args) {}
 }
 
-type Arg<Args> = <Name extends keyof Args>(name: Name) => RawBuilder<Args[Name]>;
+export type Arg<Args> = <Name extends keyof Args>(name: Name) => RawBuilder<Args[Name]>;
 
 /** A query for a busy path, built once: building it costs more than running it. */
 export function statement<Args extends object>() {

@@ -1,5 +1,6 @@
 import type { Tx } from "../../platform/database";
 import { conflict } from "../../platform/errors";
+import { lockProperty } from "../listings/lock-property";
 import { lockBooking, lockGuest } from "./booking-rows";
 import type { Standing } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
@@ -23,13 +24,9 @@ export async function closeBookingsOf(tx: Tx, userId: string, now: Date) {
     .union(live.where("id", "in", holdsAtOwn));
 
   const visited = tx.selectFrom(open.as("open")).select("propertyId as id");
-  await tx
-    .selectFrom("properties")
-    .select("id")
-    .where("id", "in", ownProperties.union(visited))
-    .orderBy("id")
-    .forNoKeyUpdate()
-    .execute();
+  for (const { id } of await ownProperties.union(visited).orderBy("id").execute()) {
+    await lockProperty(tx, id);
+  }
   await lockGuest(tx, userId);
 
   for (const { id } of await open.execute()) {

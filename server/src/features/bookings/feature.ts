@@ -37,7 +37,11 @@ export const bookings: Feature = {
   routes: [
     serve(getQuote, (deps, { params, query }) => quoteStay(deps, params.id, query)),
     serve(createBooking, (deps, { viewer, body, headers }) =>
-      holdStay(deps, viewer.id, body, headers["idempotency-key"]),
+      holdStay(deps, {
+        guestId: viewer.id,
+        request: body,
+        idempotencyKey: headers["idempotency-key"],
+      }),
     ),
     serve(reportPayment, (deps, call) => confirmPayment(deps, asGuest(call), call.body)),
     serve(releaseHold, (deps, call) => releaseIfUnpaid(deps, asGuest(call))),

@@ -1,96 +1,49 @@
-import { createHash } from "node:crypto";
-import type { createBooking } from "@amrai/core/contract/bookings";
-import type { RequestOf } from "@amrai/core/contract/route";
-import { maxLiveHolds } from "@amrai/core/lifecycle";
-import { occasionNames } from "@amrai/core/occasions";
-import type { Tx } from "../../platform/database";
+import { randomUUID } from "node:crypto";
+import type { Paise } from "@amrai/core/money";
 import type { Deps } from "../../platform/deps";
-import { conflict, forbidden, invalid, Refusal, signedOut } from "../../platform/errors";
-import { statement } from "../../platform/statement";
+import { unavailable } from "../../platform/errors";
 import { lockProperty } from "../listings/lock-property";
-import type { LockedProperty } from "../listings/lock-property";
 import { lockGuest } from "./booking-rows";
 import { insertHold } from "./insert-hold";
-import { openOrder } from "./open-order";
-import { paymentObstacle, priceIfFree } from "./quote-stay";
-import { readBooking } from "./read-booking";
+import type { Order } from "./insert-hold";
+import { planHold } from "./plan-hold";
+import type { Wish } from "./plan-hold";
+import { presentBooking, readBooking } from "./read-booking";
 
-export type HoldRequest = RequestOf<typeof createBooking>["body"];
+/** One read and one write, unless the property or the guest changes between the two. */
+export async function holdStay(deps: Deps, wish: Wish) {
+  const plan = await planHold(deps, deps.db, wish);
+  if (plan.repeatOf !== undefined) return readBooking(deps, { id: plan.repeatOf });
 
-export async function holdStay(deps: Deps, guestId: string, request: HoldRequest, key?: string) {
-  const hold = await deps.db
-    .transaction()
-    .execute((tx) => takeNights(deps, tx, guestId, request, key));
-  if (!hold.orderId) await openOrder(deps, hold);
-  return readBooking(deps, { id: hold.id });
+  const order = await openOrder(deps, plan.price.total);
+  const hold = await insertHold(deps.db, plan, order);
+  if (hold) return presentBooking(deps, hold);
+  return readBooking(deps, { id: await holdInTurn(deps, wish, order) });
 }
 
-async function takeNights(
-  { clock, settings }: Deps,
-  tx: Tx,
-  guestId: string,
-  request: HoldRequest,
-  idempotencyKey?: string,
-) {
-  const property = await lockProperty(tx, request.propertyId);
-  if (!(await lockGuest(tx, guestId))) throw signedOut();
-  const now = clock.now();
+/** The order of a hold that then fails is never stored or shown, so nobody can pay it. */
+async function openOrder({ payments, log }: Deps, amount: Paise): Promise<Order> {
+  const bookingId = randomUUID();
+  try {
+    const { id } = await payments.createOrder({ amount, receipt: bookingId });
+    return { id, bookingId };
+  } catch (err) {
+    log.error({ err }, "Razorpay did not open an order");
+    throw unavailable(
+      "Payments are down right now, and nothing was charged. Try again soon.",
+      "payments_down",
+    );
+  }
+}
 
-  const requestDigest = idempotencyKey && digestOf(request);
-  const earlier = await holdsAndRepeat(tx, {
-    guestId,
-    idempotencyKey: idempotencyKey ?? null,
-    now,
+/** Plans again under the locks. The order still fits, since any other total is refused. */
+function holdInTurn(deps: Deps, wish: Wish, order: Order) {
+  return deps.db.transaction().execute(async (tx) => {
+    await lockProperty(tx, wish.request.propertyId);
+    await lockGuest(tx, wish.guestId);
+    const plan = await planHold(deps, tx, wish);
+    if (plan.repeatOf !== undefined) return plan.repeatOf;
+    if (!(await insertHold(tx, plan, order))) throw new Error("A locked row changed.");
+    return order.bookingId;
   });
-  const repeat = earlier.find((booking) => booking.idempotencyKey === idempotencyKey);
-  if (repeat) {
-    if (repeat.requestDigest === requestDigest) return repeat;
-    throw conflict("key_reused", "This Idempotency-Key was used for a different booking.");
-  }
-
-  const { stay, price } = await priceIfFree(tx, property, request, now);
-  if (property.ownerId === guestId) throw forbidden("You can't book your own property.");
-  ensurePartyWelcome(property, request);
-  const obstacle = paymentObstacle(price.total, settings);
-  if (obstacle) throw new Refusal(400, "over_payment_limit", obstacle);
-  if (price.total !== request.expectedTotal) {
-    throw conflict("price_changed", "The price has changed. Check the new total before you pay.");
-  }
-  if (earlier.length >= maxLiveHolds) {
-    const advice = "Finish paying for one under Trips, or let it lapse.";
-    throw conflict("too_many_holds", `You already hold ${maxLiveHolds} stays. ${advice}`);
-  }
-  return insertHold(tx, { request, stay, price, guestId, idempotencyKey, requestDigest }, now);
 }
-
-function ensurePartyWelcome({ partyRules }: LockedProperty, request: HoldRequest) {
-  if (!partyRules) return;
-  const { occasion, slotId, visitors, acceptsRules } = request;
-  if (occasion && !partyRules.occasions.includes(occasion)) {
-    throw invalid("occasion", `This place doesn't host this occasion: ${occasionNames[occasion]}.`);
-  }
-  if ((occasion ?? slotId ?? visitors) && !acceptsRules) {
-    throw invalid("acceptsRules", "Accept the party rules to book.");
-  }
-}
-
-function digestOf(request: HoldRequest) {
-  return createHash("sha256")
-    .update(JSON.stringify(request, Object.keys(request).sort()))
-    .digest("base64");
-}
-
-const holdsAndRepeat = statement<{ guestId: string; idempotencyKey: string | null; now: Date }>()((
-  db,
-  arg,
-) => {
-  const own = db
-    .selectFrom("bookings")
-    .select(["id", "total", "orderId", "idempotencyKey", "requestDigest"])
-    .where("guestId", "=", arg("guestId"));
-  return own
-    .where("startsAt", ">", arg("now"))
-    .where("status", "=", "pending_payment")
-    .where("expiresAt", ">", arg("now"))
-    .unionAll(own.where("idempotencyKey", "=", arg("idempotencyKey")));
-});

@@ -1,9 +1,10 @@
 import * as api from "@amrai/core/contract/bookings";
+import { blockNights, setNightPrices } from "@amrai/core/contract/calendar";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
 import { addDays } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { periodOfNights } from "@amrai/core/stay";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import {
   book,
   hold,
@@ -86,6 +87,34 @@ describe("a hold", () => {
       ),
     );
     expect(replies.map(({ status }) => status).sort()).toEqual([201, ...Array(199).fill(409)]);
+  });
+
+  it.each([
+    ["taken", blockNights, {}],
+    ["price_changed", setNightPrices, { price: rupees(20_000) }],
+  ])(
+    "is refused as %s if the owner gets in while its order is being opened",
+    async (code, route, change) => {
+      const stay = nightsFrom(market, 10);
+      const { payments } = market.deps;
+      const { createOrder } = payments;
+      vi.spyOn(payments, "createOrder").mockImplementationOnce(async (order) => {
+        await scene.owner.call(route, {
+          params: { id: scene.property.id },
+          body: { from: stay.checkIn, to: stay.checkIn, ...change },
+        });
+        return createOrder(order);
+      });
+      await expect(hold(scene.guest, scene.property, stay)).rejects.toMatchObject({ code });
+    },
+  );
+
+  it("goes to each of many guests who ask for different nights at once", async () => {
+    const guests = await Promise.all(Array.from({ length: 12 }, () => signUp(market)));
+    const holds = await Promise.all(
+      guests.map((guest, n) => hold(guest, scene.property, nightsFrom(market, 5 + n, 1))),
+    );
+    expect(holds).toEqual(await Promise.all(holds.map((held, n) => reread(guests[n], held))));
   });
 
   it("is guarded by PostgreSQL itself, even against a writer that skips the lock", async () => {

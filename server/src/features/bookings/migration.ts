@@ -33,7 +33,7 @@ export const bookingsMigration = `
 
     idempotency_key text,
     request_digest text,
-    order_id text,
+    order_id text not null unique,
     payment_id text references payments,
     expires_at timestamptz,
     check_order_at timestamptz,
@@ -45,7 +45,6 @@ export const bookingsMigration = `
     constraint paid_before_sold check (payment_id is not null or status in ('pending_payment', 'expired'))
   );
   create unique index on bookings (guest_id, idempotency_key) where idempotency_key is not null;
-  create unique index on bookings (order_id) where order_id is not null;
   create index on bookings (guest_id, starts_at, id);
   create index on bookings (contact_phone);
   create index on bookings (owner_id, status, starts_at, id) include (check_out, owner_payout)

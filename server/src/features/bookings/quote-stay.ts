@@ -1,4 +1,4 @@
-import { after, dateInIndia, minuteMs } from "@amrai/core/dates";
+import { addDays, after, dateInIndia, instantAt, minuteMs } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { holdMinutes, requestDeadline } from "@amrai/core/lifecycle";
 import { formatRupees, rupees } from "@amrai/core/money";
@@ -7,26 +7,29 @@ import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { priceStay } from "@amrai/core/pricing";
 import { refundStepsAhead } from "@amrai/core/refunds";
-import type { StayDates } from "@amrai/core/stay";
+import { overlaps } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import type { Settings } from "../../platform/settings";
 import { statement } from "../../platform/statement";
-import { taken } from "../calendar/occupancy";
+import type { Arg } from "../../platform/statement";
+import { takes } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
-import type { LockedProperty } from "../listings/lock-property";
 
 const upiLimit = rupees(1_00_000);
 const upiAdvice = `UPI may not carry more than ${formatRupees(upiLimit)}. Have a card or net banking ready.`;
 
+export type Enquiry = ReturnType<typeof enquiryFor>;
+export type Offer = Awaited<ReturnType<typeof readOffer>>[number];
+
 export async function quoteStay({ db, clock, settings }: Deps, id: string, request: StayRequest) {
-  const [property] = await readTerms(db, { id });
-  if (!property) throw notFound("property");
   const now = clock.now();
-  const { stay, price } = await priceIfFree(db, property, request, now);
-  const { policy, instantBook } = property;
+  const [offer] = await readOffer(db, enquiryFor(id, request, now));
+  if (!offer) throw notFound("property");
+  const { stay, price } = priceIfFree(offer, request, now);
+  const { policy, instantBook } = offer;
   return {
     ...stay,
     ...price,
@@ -40,23 +43,25 @@ export async function quoteStay({ db, clock, settings }: Deps, id: string, reque
 }
 
 /** A quote and a hold both come from here, so that they cannot disagree. */
-export async function priceIfFree(
-  db: Db,
-  property: LockedProperty,
-  request: StayRequest,
-  now: Date,
-) {
-  if (property.status !== "approved") throw notFound("property");
-  const stay = planStay(property, request, dateInIndia(now));
+export function priceIfFree(offer: Offer, request: StayRequest, now: Date) {
+  if (offer.status !== "approved") throw notFound("property");
+  const stay = planStay(offer, request, dateInIndia(now));
   if ("field" in stay) throw invalid(stay.field, stay.message);
 
   const paidBy = after(now, holdMinutes * minuteMs);
-  if (lastMomentToPay({ ...property, ...stay }, paidBy) <= paidBy) {
+  if (
+    lastMomentToPay({ instantBook: offer.instantBook, startsAt: stay.startsAt }, paidBy) <= paidBy
+  ) {
     throw invalid("checkIn", "This starts too soon to be booked. Choose a later date.");
   }
-  const [calendar] = await readCalendar(db, { ...stay, propertyId: property.id, now });
-  if (calendar?.taken !== false) throw conflict("taken", "These dates are no longer free.");
-  return { stay, price: priceStay(property, stay, new Map(calendar.prices)) };
+  if (
+    offer.taken?.some(([from, to]) =>
+      overlaps(stay, { startsAt: new Date(from), endsAt: new Date(to) }),
+    )
+  ) {
+    throw conflict("taken", "These dates are no longer free.");
+  }
+  return { stay, price: priceStay(offer, stay, new Map(offer.prices)) };
 }
 
 /** A request needs time left for the owner to answer. */
@@ -68,18 +73,40 @@ export function paymentObstacle(total: Paise, { PAYMENT_LIMIT_PAISE }: Settings)
   return `One payment can be at most ${formatRupees(PAYMENT_LIMIT_PAISE)}, so this stay must be booked in parts.`;
 }
 
-const readTerms = statement<{ id: string }>()((db, arg) =>
-  db.selectFrom("properties").select(termColumns).where("id", "=", arg("id")),
-);
+/** Asks about whole days, because a slot's hours are not known until the listing has been read. */
+export function enquiryFor(
+  propertyId: string,
+  { checkIn, checkOut, slotId }: StayRequest,
+  now: Date,
+) {
+  const lastDay = slotId || !checkOut ? addDays(checkIn, 1) : checkOut;
+  return {
+    propertyId,
+    now,
+    checkIn,
+    lastDay,
+    startsAt: instantAt(checkIn, "00:00"),
+    endsAt: instantAt(lastDay, "23:59"),
+  };
+}
 
-const readCalendar = statement<StayDates & { propertyId: string; now: Date }>()((db, arg) => {
+/** A listing's terms, with what is taken and specially priced on the days asked about. */
+export function selectOffer(db: Db, arg: Arg<Enquiry>) {
   const propertyId = arg("propertyId");
-  const period = { startsAt: arg("startsAt"), endsAt: arg("endsAt") };
-  return db.selectNoFrom([
-    taken({ propertyId, ...period, now: arg("now") }).as("taken"),
-    sql<[IsoDate, Paise][] | null>`(
-      select json_agg(json_build_array(date, price)) from night_prices
-      where property_id = ${propertyId} and date >= ${arg("checkIn")} and date < ${arg("checkOut")}
-    )`.as("prices"),
-  ]);
-});
+  const days = { propertyId, startsAt: arg("startsAt"), endsAt: arg("endsAt"), now: arg("now") };
+  return db
+    .selectFrom("properties")
+    .select(termColumns)
+    .select([
+      sql<[string, string][] | null>`(
+        select json_agg(json_build_array(starts_at, ends_at)) from occupancy o where ${takes(days)}
+      )`.as("taken"),
+      sql<[IsoDate, Paise][] | null>`(
+        select json_agg(json_build_array(date, price)) from night_prices
+        where property_id = ${propertyId} and date >= ${arg("checkIn")} and date < ${arg("lastDay")}
+      )`.as("prices"),
+    ])
+    .where("id", "=", propertyId);
+}
+
+const readOffer = statement<Enquiry>()(selectOffer);

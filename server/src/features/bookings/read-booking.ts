@@ -14,11 +14,14 @@ import type { BookingKey } from "./booking-rows";
 /** Razorpay's "5 to 10 working days". */
 const refundArrivalDays = 14;
 
-type Row = Awaited<ReturnType<typeof selectBooking>>[number];
+export type BookingRow = Awaited<ReturnType<typeof selectBooking>>[number];
 
 /** A booking as its guest sees it. The owner's and the staff's pages start from the same. */
-export async function readBooking({ db, clock, payments }: Deps, key: BookingKey) {
-  const row = ensureVisible((await selectBooking(db, key))[0], key);
+export async function readBooking(deps: Deps, key: BookingKey) {
+  return presentBooking(deps, ensureVisible((await selectBooking(deps.db, key))[0], key));
+}
+
+export function presentBooking({ clock, payments }: Deps, row: BookingRow) {
   const now = clock.now();
   const showsArrival = ["confirmed", "completed"].includes(row.status) && row.address !== "";
   return {
@@ -40,7 +43,7 @@ export async function readBooking({ db, clock, payments }: Deps, key: BookingKey
 }
 
 /** `paymentId` and the refund's figures are those of the booking's own payment, not of a repeat. */
-function moneyOf(row: Row) {
+function moneyOf(row: BookingRow) {
   const paymentId = row.paymentId ?? row.payments[0]?.id ?? null;
   const own = row.refunds.filter((refund) => refund.payment === paymentId);
   const worst = (["failed", "pending", "done"] as const).find((status) =>
@@ -65,9 +68,9 @@ function moneyOf(row: Row) {
   };
 }
 
-function actionsOf(row: Row, now: Date) {
+function actionsOf(row: BookingRow, now: Date) {
   const actions: Reply["actions"] = [];
-  if (row.orderId && isOpen("release", row, now)) actions.push("pay");
+  if (isOpen("release", row, now)) actions.push("pay");
   if (isOpen("withdraw", row, now)) actions.push("withdraw");
   if (isOpen("guestCancel", row, now)) actions.push("cancel");
   if (!row.reviewed && isReviewable(row, now)) actions.push("review");

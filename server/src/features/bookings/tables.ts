@@ -50,7 +50,7 @@ declare module "../../platform/database" {
 
       idempotencyKey: string | null;
       requestDigest: string | null;
-      orderId: string | null;
+      orderId: string;
       /** The payment that bought it. Null for a hold that was never paid. */
       paymentId: string | null;
       /** When the hold or the request ends, or ended. */

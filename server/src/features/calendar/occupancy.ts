@@ -46,18 +46,26 @@ const askIfTaken = statement<Question>()((db, arg) =>
   ),
 );
 
-// Counting the lapsed holds makes their removal finish before the new row meets the constraint.
-const insertOverLapsedHolds = statement<Occupant & { now: Date }>()(
-  (_, arg) => sql`
-    with lapsed as (
-      delete from occupancy
-      where property_id = ${arg("propertyId")} and ends_at > ${arg("startsAt")}
-        and expires_at <= ${arg("now")}
-      returning id
-    )
-    insert into occupancy (property_id, kind, source_id, starts_at, ends_at, expires_at)
-    select ${arg("propertyId")}, ${arg("kind")}, ${arg("sourceId")},
-           ${arg("startsAt")}, ${arg("endsAt")}, ${arg("expiresAt")}
-    from (select count(*) from lapsed) as cleared
-  `,
-);
+const insertOverLapsedHolds = statement<Occupant & { now: Date }>()((_, arg) => {
+  const occupant = sql`(
+    select ${arg("propertyId")}::uuid as property_id, ${arg("kind")} as kind,
+           ${arg("sourceId")}::uuid as source_id, ${arg("startsAt")}::timestamptz as starts_at,
+           ${arg("endsAt")}::timestamptz as ends_at, ${arg("expiresAt")}::timestamptz as expires_at
+  )`;
+  return sql`with occupant as ${occupant}, ${occupying("occupant", arg("now"))} select`;
+});
+
+/** `occupy` as steps of a larger statement, for the row, if any, of its earlier step `occupant`. */
+export function occupying(occupant: string, now: Expression<Date>) {
+  const columns = sql`property_id, kind, source_id, starts_at, ends_at, expires_at`;
+  // Counting the lapsed holds makes their removal finish before the new row meets the constraint.
+  return sql`
+    lapsed as (
+      delete from occupancy o using ${sql.table(occupant)} as next
+      where o.property_id = next.property_id and o.ends_at > next.starts_at and o.expires_at <= ${now}
+      returning o.id
+    ), occupied as (
+      insert into occupancy (${columns})
+      select ${columns} from ${sql.table(occupant)}, (select count(*) from lapsed) as cleared
+    )`;
+}

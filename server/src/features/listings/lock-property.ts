@@ -1,4 +1,5 @@
-import type { Tx } from "../../platform/database";
+import type { QueryCreator } from "kysely";
+import type { Tables, Tx } from "../../platform/database";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 
@@ -28,7 +29,7 @@ export type LockedProperty = Awaited<ReturnType<typeof lockProperty>>;
 
 /** Every change to a listing, its calendar or its bookings takes this lock first, and reads afterwards. */
 export async function lockProperty(tx: Tx, id: string) {
-  const [property] = await selectForUpdate(tx, { id });
+  const [property] = await lockAndRead(tx, { id });
   if (!property) throw notFound("property");
   return property;
 }
@@ -39,6 +40,10 @@ export async function lockOwnProperty(tx: Tx, ownerId: string, id: string) {
   return property;
 }
 
-const selectForUpdate = statement<{ id: string }>()((db, arg) =>
-  db.selectFrom("properties").select(termColumns).where("id", "=", arg("id")).forNoKeyUpdate(),
+/** The lock is a write that changes nothing, so the row's `xmin` tells whether anyone has taken it. */
+export const lockingProperties = (db: QueryCreator<Tables>) =>
+  db.updateTable("properties").set((eb) => ({ createdAt: eb.ref("createdAt") }));
+
+const lockAndRead = statement<{ id: string }>()((db, arg) =>
+  lockingProperties(db).where("id", "=", arg("id")).returning(termColumns),
 );

@@ -21,8 +21,10 @@ export const searchMigration = `
     return null;
   end $$;
 
-  create trigger note_listing_change after insert or update or delete on properties
+  create trigger note_listing_change after insert or delete on properties
   for each row execute function note_listing_change();
+  create trigger note_listing_edit after update on properties
+  for each row when (old *<> new) execute function note_listing_change();
   create trigger note_listing_change after insert or update or delete on night_prices
   for each row execute function note_listing_change();
 `;

@@ -1,0 +1,91 @@
+import { createHash } from "node:crypto";
+import type { createBooking } from "@amrai/core/contract/bookings";
+import type { RequestOf } from "@amrai/core/contract/route";
+import { maxLiveHolds } from "@amrai/core/lifecycle";
+import { occasionNames } from "@amrai/core/occasions";
+import { sql } from "kysely";
+import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict, forbidden, invalid, notFound, Refusal, signedOut } from "../../platform/errors";
+import { statement } from "../../platform/statement";
+import { enquiryFor, paymentObstacle, priceIfFree, selectOffer } from "./quote-stay";
+import type { Enquiry, Offer } from "./quote-stay";
+
+type HoldRequest = RequestOf<typeof createBooking>["body"];
+
+export interface Wish {
+  guestId: string;
+  request: HoldRequest;
+  idempotencyKey?: string;
+}
+
+export type HoldPlan = Exclude<Awaited<ReturnType<typeof planHold>>, { repeatOf: string }>;
+
+/** Decides on one reading of the listing, its calendar and the guest's holds, and writes nothing. */
+export async function planHold({ clock, settings }: Deps, db: Db, wish: Wish) {
+  const { guestId, request, idempotencyKey } = wish;
+  const now = clock.now();
+  const [found] = await readSituation(db, {
+    guestId,
+    idempotencyKey,
+    ...enquiryFor(request.propertyId, request, now),
+  });
+  if (!found) throw notFound("property");
+  const { propertyVersion, guestVersion, repeat } = found;
+  if (!guestVersion) throw signedOut();
+
+  const requestDigest = idempotencyKey && digestOf(request);
+  if (repeat) {
+    if (repeat.digest === requestDigest) return { repeatOf: repeat.id };
+    throw conflict("key_reused", "This Idempotency-Key was used for a different booking.");
+  }
+
+  const { stay, price } = priceIfFree(found, request, now);
+  if (found.ownerId === guestId) throw forbidden("You can't book your own property.");
+  ensurePartyWelcome(found, request);
+  const obstacle = paymentObstacle(price.total, settings);
+  if (obstacle) throw new Refusal(400, "over_payment_limit", obstacle);
+  if (price.total !== request.expectedTotal) {
+    throw conflict("price_changed", "The price has changed. Check the new total before you pay.");
+  }
+  if (found.liveHolds >= maxLiveHolds) {
+    const advice = "Finish paying for one under Trips, or let it lapse.";
+    throw conflict("too_many_holds", `You already hold ${maxLiveHolds} stays. ${advice}`);
+  }
+  return { wish, stay, price, requestDigest, propertyVersion, guestVersion, now };
+}
+
+function ensurePartyWelcome({ partyRules }: Offer, request: HoldRequest) {
+  if (!partyRules) return;
+  const { occasion, slotId, visitors, acceptsRules } = request;
+  if (occasion && !partyRules.occasions.includes(occasion)) {
+    throw invalid("occasion", `This place doesn't host this occasion: ${occasionNames[occasion]}.`);
+  }
+  if ((occasion ?? slotId ?? visitors) && !acceptsRules) {
+    throw invalid("acceptsRules", "Accept the party rules to book.");
+  }
+}
+
+function digestOf(request: HoldRequest) {
+  return createHash("sha256")
+    .update(JSON.stringify(request, Object.keys(request).sort()))
+    .digest("base64");
+}
+
+const readSituation = statement<Enquiry & Omit<Wish, "request">>()((db, arg) => {
+  const [guestId, now] = [arg("guestId"), arg("now")];
+  return selectOffer(db, arg).select([
+    sql<string>`xmin`.as("propertyVersion"),
+    sql<string | null>`(select xmin from users where id = ${guestId} and deleted_at is null)`.as(
+      "guestVersion",
+    ),
+    sql<number>`(
+      select count(*) from bookings
+      where guest_id = ${guestId} and starts_at > ${now} and status = 'pending_payment' and expires_at > ${now}
+    )`.as("liveHolds"),
+    sql<{ id: string; digest: string } | null>`(
+      select json_build_object('id', id, 'digest', request_digest) from bookings
+      where guest_id = ${guestId} and idempotency_key = ${arg("idempotencyKey")}
+    )`.as("repeat"),
+  ]);
+});
