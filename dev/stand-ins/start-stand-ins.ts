@@ -48,7 +48,7 @@ export async function startStandIns(options: StandInOptions = {}) {
     google: createGoogleVerifier({ webClientId: google.clientId, certsUrl: google.certsUrl }),
     feeds: createFeedFetcher({
       protocols: ["https:", "http:"],
-      privateAddresses: ["127.0.0.1", "::1"],
+      privateRanges: ["127.0.0.0/8", "::1/128"],
     }),
   };
 

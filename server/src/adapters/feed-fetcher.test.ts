@@ -24,7 +24,7 @@ const site = await serveOnLoopback(({ url = "" }, response) => {
 afterAll(site.close);
 beforeEach(() => void site.requests.splice(0));
 
-const reachingOurSite = { protocols: ["http:"], privateAddresses: ["127.0.0.1"] };
+const reachingOurSite = { protocols: ["http:"], privateRanges: ["127.0.0.0/8"] };
 const feeds = createFeedFetcher(reachingOurSite);
 
 it("follows a redirect and reads a compressed calendar", async () => {

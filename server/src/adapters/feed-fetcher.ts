@@ -1,3 +1,4 @@
+import { BlockList, isIPv6 } from "node:net";
 import got, { HTTPError, MaxRedirectsError, RequestError } from "got";
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
 import type { RequestFilteringAgentOptions } from "request-filtering-agent";
@@ -5,8 +6,8 @@ import { FeedFailure, type FeedFetcher } from "../ports/feeds";
 
 interface FeedPolicy {
   protocols?: string[];
-  /** Addresses that may be reached although they aren't public. */
-  privateAddresses?: string[];
+  /** Ranges, like `127.0.0.0/8`, that may be reached although they aren't public. */
+  privateRanges?: string[];
   /** For the whole fetch, redirects included. */
   timeoutSeconds?: number;
 }
@@ -17,12 +18,13 @@ const maxRedirects = 5;
 /** Owners choose these addresses, so by default only public servers are reached, and only by TLS. */
 export function createFeedFetcher({
   protocols = ["https:"],
-  privateAddresses = [],
+  privateRanges = [],
   timeoutSeconds = 15,
 }: FeedPolicy = {}): FeedFetcher {
   const guard: RequestFilteringAgentOptions = {
     allowPrivateIPAddress: true, // Leaves the decision to the filter. "unicast" means public.
-    filter: (_address, { range, raw }) => range === "unicast" || privateAddresses.includes(raw),
+    filter: (_address, { range, raw }) =>
+      range === "unicast" || privateRanges.some((each) => isWithin(each, raw)),
   };
   const agent = {
     http: new RequestFilteringHttpAgent(guard),
@@ -55,6 +57,16 @@ export function createFeedFetcher({
       }
     },
   };
+}
+
+function isWithin(range: string, address: string) {
+  const [network = "", bits] = range.split("/");
+  if (isIPv6(network) !== isIPv6(address)) return false;
+
+  const family = isIPv6(address) ? "ipv6" : "ipv4";
+  const subnet = new BlockList();
+  subnet.addSubnet(network, Number(bits), family);
+  return subnet.check(address, family);
 }
 
 /** Counts bytes after decompression, so a small download can't swell in memory. */
