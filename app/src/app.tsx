@@ -12,7 +12,7 @@ import { Device } from "./device/services";
 import type { DeviceServices, TokenStore } from "./device/services";
 import { NotificationListener } from "./features/inbox/notification-listener";
 import { Navigation } from "./navigation/navigation";
-import { forgetDrafts, restoreDrafts } from "./ui/forms/drafts";
+import { forgetDrafts, keepDraftsSaved, restoreDrafts } from "./ui/forms/drafts";
 import { loadFonts } from "./ui/load-fonts";
 import { Toasts } from "./ui/toast";
 
@@ -47,6 +47,7 @@ function useSavedState(tokenStore: TokenStore) {
     const stops = [
       keepSessionSaved(tokenStore),
       keepQueriesSaved(),
+      keepDraftsSaved(),
       whenSignedOut(forgetDrafts),
       watchConnection(),
     ];

@@ -1,7 +1,7 @@
-import { setStringAsync } from "expo-clipboard";
 import { Linking, Platform, Share } from "react-native";
 import { onApi } from "../api/address";
 import { toast } from "../ui/toast";
+import { writeClipboard } from "./clipboard";
 
 /** The address at which anyone's browser opens one of the app's paths. */
 export const webAddress = (path: string): string =>
@@ -16,8 +16,12 @@ export async function shareLink({ message, path }: { message: string; path: stri
 }
 
 export async function copyText(text: string, confirmation = "Copied"): Promise<void> {
-  if (await setStringAsync(text)) toast.success(confirmation);
-  else toast.error("That couldn’t be copied.");
+  try {
+    await writeClipboard(text);
+    toast.success(confirmation);
+  } catch {
+    toast.error("That couldn’t be copied.");
+  }
 }
 
 /** Hands an address to another app: the dialler, maps, mail or UPI. */

@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   scroller: { outlineOffset: -2 },
-  header: { minHeight: 60 },
+  header: { minHeight: 60, paddingVertical: space(2) },
   largeHeader: { minHeight: 72, paddingTop: space(4), paddingBottom: space(2) },
   back: { marginLeft: -space(3) },
   actions: { marginRight: -space(2) },

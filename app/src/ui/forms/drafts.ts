@@ -1,24 +1,27 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
+
+const key = "amrai.drafts";
 
 /** What people have typed and not yet sent, kept across Back and reloads until they sign out. */
-const useDrafts = create(
-  persist((): Record<string, unknown> => ({}), {
-    name: "amrai.drafts",
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
-);
+const useDrafts = create((): Record<string, unknown> => ({}));
 
-export const restoreDrafts = async (): Promise<void> => useDrafts.persist.rehydrate();
+export async function restoreDrafts(): Promise<void> {
+  const saved = await AsyncStorage.getItem(key);
+  if (saved) useDrafts.setState(JSON.parse(saved) as Record<string, unknown>);
+}
 
-export const forgetDrafts = (): void => void useDrafts.setState({}, true);
+export const keepDraftsSaved = (): (() => void) =>
+  useDrafts.subscribe((drafts) => {
+    AsyncStorage.setItem(key, JSON.stringify(drafts)).catch(console.warn);
+  });
+
+export const forgetDrafts = (): void => useDrafts.setState({}, true);
 
 export const readDraft = (name: string): unknown => useDrafts.getState()[name];
 
 export const writeDraft = (name: string, value: unknown): void =>
-  void useDrafts.setState({ [name]: value });
+  useDrafts.setState({ [name]: value });
 
 /** Like `useState`, but kept as a draft. Setting `undefined` discards it. */
 export function useDraft<T>(name: string, initial: T): [T, (value: T | undefined) => void] {

@@ -1,0 +1,2 @@
+export const writeClipboard = (text: string): Promise<unknown> =>
+  navigator.clipboard.writeText(text);
