@@ -82,7 +82,7 @@ export const perHead = (total: Paise, party: Pick<Stay, "guests" | "visitors">):
   Math.ceil(total / (party.guests + party.visitors));
 
 /** Day visitors count as guests who come for one day. */
-export function addOnPrice({ price, per }: AddOn, { guests, visitors, days }: PricedStay): Paise {
+function addOnPrice({ price, per }: AddOn, { guests, visitors, days }: PricedStay): Paise {
   if (per === "booking") return price;
   return price * (guests * (per === "guest_day" ? days.length : 1) + visitors);
 }

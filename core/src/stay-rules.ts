@@ -59,7 +59,7 @@ export function stayRuleProblem(
 }
 
 /** The longest minimum that any night of the stay falls under. */
-export function minimumStay(rules: StayRules, { days }: Pick<StayDates, "days">) {
+function minimumStay(rules: StayRules, { days }: Pick<StayDates, "days">) {
   let minimum = { nights: rules.minNights, when: "here" };
   if (rules.weekendMinNights > minimum.nights && days.some((day) => day.weekend)) {
     minimum = { nights: rules.weekendMinNights, when: "over a weekend" };

@@ -83,7 +83,6 @@ const bookingCase = object({
 export type BookingCase = Infer<typeof bookingCase>;
 
 const foundBooking = object({ ...bookingSummaryFields, guestName: string() });
-export type FoundBooking = Infer<typeof foundBooking>;
 
 const foundListing = object({
   id,
@@ -95,7 +94,6 @@ const foundListing = object({
   suspensionReason: nullable(string()),
   actions,
 });
-export type FoundListing = Infer<typeof foundListing>;
 
 const forStaff = { method: "GET", access: "reviewer" } as const;
 const lookUp = object({ q: skippable(line(1, 254)), ...pageQuery });
