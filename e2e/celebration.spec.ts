@@ -3,7 +3,7 @@ import { addDays, dateInIndia } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import type { Page } from "@playwright/test";
 import { publishListing, verifiedOwner } from "../test/support/listings";
-import { newestCode } from "../test/support/people";
+import { newAddress, saveFirstProfile, signInByEmail } from "./sign-in-steps";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
@@ -20,14 +20,9 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
   const [kiran, zoya] = [await openElsewhere("/health/live"), await openElsewhere("/health/live")];
 
   await test.step("sign up", async () => {
-    const email = `${randomUUID()}@example.com`;
     await open("/");
-    await page.getByRole("textbox", { name: "Email" }).fill(email);
-    await press(page, "Continue");
-    await expect.poll(() => market.mail.sent(email)).toHaveLength(1);
-    await page.getByRole("textbox", { name: /code/i }).fill(newestCode(market.mail.sent(email)));
-    await page.getByRole("textbox", { name: /name/i }).fill("Riya Sen");
-    await page.getByRole("textbox", { name: /name/i }).press("Enter");
+    await signInByEmail(page, market, newAddress());
+    await saveFirstProfile(page, "Riya Sen");
   });
 
   await test.step("find a day out with music near Hyderabad", async () => {

@@ -1,12 +1,15 @@
-import { after, dayMs } from "@amrai/core/dates";
+import { markAllRead } from "@amrai/core/contract/notifications";
+import { addDays, after, dateInIndia, instantAt } from "@amrai/core/dates";
+import { maxLiveHolds } from "@amrai/core/lifecycle";
 import type { Server } from "@amrai/server/create-server";
 import type { StandIns } from "../stand-ins/start-stand-ins";
 import { planGuestsGroup } from "./guests-group";
 import { planGuestsTrips } from "./guests-trips";
-import { fillReviewQueue, openListings } from "./open-listings";
+import { openListings } from "./open-listings";
 import { planOwnersDiary } from "./owners-diary";
 import { planPastStays } from "./past-stays";
 import { signUpEveryone } from "./people";
+import { giveReviewerWork } from "./reviewers-work";
 import { createStory } from "./story";
 import { markedAsUnfinished } from "./unfinished-demo";
 
@@ -24,24 +27,28 @@ export async function loadDemoData(server: Server, standIns: StandIns) {
 /** Sets the clock back and lets people use the product, so that every book and ledger agrees. */
 async function liveThroughThePast(server: Server, standIns: StandIns) {
   const { clock, razorpay } = standIns;
-  const present = clock.now();
-  const startedAt = performance.now();
+  const today = dateInIndia(clock.now());
+  const aheadOfRealMs = clock.now().getTime() - Date.now();
   const goTo = (day: number) =>
-    clock.set(after(present, day * dayMs + performance.now() - startedAt));
+    clock.set(day < 0 ? instantAt(addDays(today, day), "11:00") : after(new Date(), aheadOfRealMs));
 
   goTo(openingDay);
   const people = await signUpEveryone(server);
-  const story = createStory(people, await openListings(people), standIns, present);
+  const story = createStory(people, await openListings(people), standIns, today);
   planPastStays(story);
   planGuestsTrips(story);
   planGuestsGroup(story);
   planOwnersDiary(story);
-  void story.on(-1, () => fillReviewQueue(people));
+  void story.on(-1, () => giveReviewerWork(story));
+  for (const { call } of [people.guest, people.owner])
+    void story.on(-1, () => call(markAllRead, {}));
 
   for (const [day, events] of [...story.events].sort(([a], [b]) => a - b)) {
     goTo(day);
     await server.runDueWork();
-    for (const happen of events) await happen();
+    // One traveller may be in several of a day's events, and can hold only so many stays at once.
+    while (events.length > 0)
+      await Promise.all(events.splice(0, maxLiveHolds).map((happen) => happen()));
   }
   await server.runJobs();
   // The server has learnt all of this by asking the gateway.

@@ -9,7 +9,6 @@ import { delhi } from "./farms/delhi";
 import type { Farm } from "./farms/farm";
 import { hyderabad } from "./farms/hyderabad";
 import { mumbai } from "./farms/mumbai";
-import { newcomers } from "./farms/newcomers";
 import { pune } from "./farms/pune";
 import { listingOf } from "./listing-of";
 import type { People, Person } from "./people";
@@ -42,14 +41,7 @@ export async function openListings({ owner, hosts, reviewer }: People): Promise<
   return (await Promise.all(opened)).flat();
 }
 
-export async function fillReviewQueue({ applicant, hosts }: People) {
-  await applyToHost(applicant);
-  await Promise.all(
-    newcomers.map((farm, index) => submitFarm(hosts[index * 2] ?? applicant, farm)),
-  );
-}
-
-async function applyToHost({ name, call }: Person) {
+export async function applyToHost({ name, call }: Person) {
   const dice = seededDice(name);
   const body = {
     legalName: name,
@@ -62,7 +54,7 @@ async function applyToHost({ name, call }: Person) {
   await call(submitKyc, { body }, await drawSpecimenId(name));
 }
 
-async function submitFarm(host: Person, farm: Farm) {
+export async function submitFarm(host: Person, farm: Farm) {
   const { id, amenities } = await host.call(api.createListing, { body: listingOf(farm) });
   for (const picture of await drawAlbum(farm, amenities)) {
     await host.call(api.addPhoto, { params: { id } }, picture);

@@ -4,7 +4,13 @@ import type { Place } from "./open-listings";
 import type { Story } from "./story";
 
 /** Each season's stays are booked on its first day, and reviewed on the first day of the next. */
-const seasons = [-152, -122, -92, -62, -32];
+const seasons = [
+  { season: -152, nights: 1 },
+  { season: -122, nights: 2 },
+  { season: -92, nights: 1 },
+  { season: -62, nights: 2 },
+  { season: -32, nights: 3 },
+];
 const seasonDays = 30;
 
 const reviews = [
@@ -65,22 +71,22 @@ export function planPastStays(story: Story) {
   const visits = story.places.flatMap((place) =>
     seasons
       .filter(() => place.host === story.owner || dice.chance(0.42))
-      .map((season) => ({ place, season })),
+      .map((season) => ({ place, ...season })),
   );
-  visits.forEach(({ place, season }, turn) => {
+  visits.forEach(({ place, season, nights }, turn) => {
     const arrival = story.friday(season + dice.whole(2, 18));
-    planVisit(story, place, { season, arrival, turn });
+    planVisit(story, place, { season, arrival, nights, turn });
   });
 }
 
 function planVisit(
   story: Story,
   place: Place,
-  { season, arrival, turn }: Record<"season" | "arrival" | "turn", number>,
+  { season, arrival, nights, turn }: Record<"season" | "arrival" | "nights" | "turn", number>,
 ) {
   const traveller = story.travellers[turn % story.travellers.length] ?? story.guest;
   const [stars, text, reply] = reviews[turn % reviews.length] ?? reviews[0];
-  const stay = { ...story.nights(arrival, 1 + (turn % 2)), guests: place.baseGuests };
+  const stay = { ...story.nights(arrival, nights), guests: place.baseGuests };
   const booking = story.on(season, () => story.book(traveller, place, stay));
   void story.on(season + seasonDays, async () => {
     const { id } = await traveller.call(writeReview, {

@@ -1,7 +1,8 @@
 import { acceptRequest } from "@amrai/core/contract/booking-answers";
 import { createBooking, getQuote, reportPayment } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
-import { addDays, dateInIndia, weekdayOf } from "@amrai/core/dates";
+import { addDays, weekdayOf } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import type { StandIns } from "../stand-ins/start-stand-ins";
 import type { Place } from "./open-listings";
@@ -20,9 +21,8 @@ export function createStory(
   people: People,
   places: Place[],
   { razorpay }: StandIns,
-  present: Date,
+  today: IsoDate,
 ) {
-  const today = dateInIndia(present);
   const events = new Map<number, (() => Promise<unknown>)[]>();
   const date = (day: number) => addDays(today, day);
 

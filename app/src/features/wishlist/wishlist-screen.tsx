@@ -4,6 +4,7 @@ import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
+import { space } from "../../ui/theme";
 import { cardGrid, PropertyCard } from "../explore/property-card";
 import { useWishlist } from "./use-wishlist";
 
@@ -24,6 +25,7 @@ export function WishlistScreen() {
       variant="soft"
       icon={Users}
       label="Decide together"
+      style={{ marginRight: space(2) }}
       onPress={() => nav.go("Shortlists")}
     />
   );

@@ -38,12 +38,14 @@ export async function spendAnswer(deps: Deps, { token, client }: AnsweringVisit)
   await spend(deps, answersByLink, token);
 }
 
+export const isSameName = (one: string, other: string) => one.toLowerCase() === other.toLowerCase();
+
 /** The caller holds the lock of the shortlist or page that `others` have answered. */
 export function ensureRoomFor(name: string, others: { name: string }[], most: number) {
   if (others.length >= most) {
     throw conflict("group_full", `${most} people have answered, which is all that a link takes.`);
   }
-  if (others.some((other) => other.name.toLowerCase() === name.toLowerCase())) {
+  if (others.some((other) => isSameName(other.name, name))) {
     throw invalid(
       "name",
       "Someone has answered with this name. Add your surname or, if that was you, use the same browser.",

@@ -1,7 +1,9 @@
 import { tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { Rsvp } from "@amrai/core/contract/trip-pages";
+import { firstName } from "@amrai/core/wording";
 import type { Deps } from "../../platform/deps";
-import { ensureRoomFor, friendOn, linkEnded, spendAnswer } from "./links";
+import { invalid } from "../../platform/errors";
+import { ensureRoomFor, friendOn, isSameName, linkEnded, spendAnswer } from "./links";
 import type { AnsweringVisit } from "./links";
 import { isShareable, readTripPage } from "./read-trip-page";
 
@@ -11,7 +13,8 @@ export async function sendRsvp(deps: Deps, visit: AnsweringVisit, rsvp: Rsvp) {
     const page = await tx
       .selectFrom("tripPages as page")
       .innerJoin("bookings", "bookings.id", "page.bookingId")
-      .select(["page.id", "status", "checkOut"])
+      .innerJoin("users", "users.id", "bookings.guestId")
+      .select(["page.id", "status", "checkOut", "users.name as organiserName"])
       .where("token", "=", visit.token)
       .forNoKeyUpdate("page")
       .executeTakeFirst();
@@ -25,6 +28,13 @@ export async function sendRsvp(deps: Deps, visit: AnsweringVisit, rsvp: Rsvp) {
       .where("tripPageId", "=", page.id)
       .where("friend", "<>", friend)
       .execute();
+    const organiser = firstName(page.organiserName);
+    if (isSameName(rsvp.name, organiser)) {
+      throw invalid(
+        "name",
+        `${organiser} is counted already. If you share the name, add your surname.`,
+      );
+    }
     ensureRoomFor(rsvp.name, others, tripPageLimits.rsvps);
     await tx
       .insertInto("rsvps")

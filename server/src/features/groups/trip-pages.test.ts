@@ -100,6 +100,13 @@ it("shows no amount when it is the organiser's treat", async () => {
   });
 });
 
+it("does not count the organiser twice", async () => {
+  const { token } = await shareTrip();
+  await expect(friendWith(market, token, "asha").rsvp(2)).rejects.toThrow(
+    "Asha is counted already",
+  );
+});
+
 it("leaves another trip's answers alone", async () => {
   const { friend } = await shareTrip();
   const { you } = await friend.rsvp(2);

@@ -30,7 +30,7 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
           leading={<Avatar name={name} />}
           title={name}
           subtitle={describeHeads(heads) + describeRepayment(friend)}
-          trailing={<ShareAmount amount={share} />}
+          trailing={null}
           onPress={() => setRemoving(true)}
         />
       </Stack>
@@ -44,6 +44,7 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
           onPress={() => record.mutate({ params, body: { repaid: isSettled ? 0 : share } })}
         />
       )}
+      <ShareAmount amount={share} />
       <ConfirmSheet
         open={isRemoving}
         onClose={() => setRemoving(false)}

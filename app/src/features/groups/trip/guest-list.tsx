@@ -13,6 +13,7 @@ import { ProgressBar } from "../../../ui/progress-bar";
 import { Section } from "../../../ui/section";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
+import { space } from "../../../ui/theme";
 
 interface GuestListProps {
   group: Pick<
@@ -57,5 +58,9 @@ export const describeHeads = (heads: number) =>
   heads > 0 ? counted(heads, "person", "people") : "Can’t come";
 
 export function ShareAmount({ amount }: { amount?: Paise }) {
-  return amount ? <Text>{formatRupees(amount)}</Text> : null;
+  return amount ? (
+    <Text align="right" style={{ minWidth: space(21) }}>
+      {formatRupees(amount)}
+    </Text>
+  ) : null;
 }
