@@ -1,12 +1,14 @@
 import { getKyc, getKycCase, listKycQueue } from "@amrai/core/contract/kyc";
 import * as api from "@amrai/core/contract/listings";
+import { previewProperty } from "@amrai/core/contract/property-page";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { catchUploads } from "../../../test/native-uploads";
 import { renderScreen } from "../../../test/render-screen";
 import { kyc, kycCase, listing } from "../../../test/sample-listing";
 import { refusal, reply } from "../../../test/stand-in-api";
+import { property } from "../../../test/stays";
 import type { PhotoPick } from "../../device/services";
 
 const page = "/host/listings/grove";
@@ -32,12 +34,19 @@ test.each([
   [`${page}/edit/amenities`, "Private pool"],
   [`${page}/edit/photos`, "Any change to photos needs a review"],
   [`${page}/edit/pricing`, "₹8,100.00"],
+  [`${page}/preview`, property.name],
   [`${page}/slots`, "No slots yet"],
   [`${page}/add-ons`, "No add-ons yet"],
   [`${page}/visitors`, "Fee per visitor"],
   [`${page}/party-rules`, "Music stops at"],
 ])("%s shows on a phone", async (path, text) => {
-  await renderScreen(path, { replies: [reply(api.getListing, listing), reply(getKyc, { kyc })] });
+  await renderScreen(path, {
+    replies: [
+      reply(api.getListing, listing),
+      reply(getKyc, { kyc }),
+      reply(previewProperty, property),
+    ],
+  });
   expect(await screen.findByText(text)).toBeVisible();
 });
 
@@ -59,8 +68,10 @@ test("KYC needs the account number twice, sends the ID as a file, and keeps neit
   expect(kept).not.toMatch(/abcpr|5010023|pool/);
 
   await type("Confirm account number", "5010 0234 567890");
-  await press("Submit for verification");
-  expect(uploads[0]?.parts).toEqual(
+  // Not awaited, since the press ends only when the upload has been answered.
+  fireEvent.press(screen.getByRole("button", { name: "Submit for verification" }));
+  await waitFor(() => expect(uploads).toHaveLength(1));
+  expect(uploads[0]!.parts).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ fieldName: "pan", string: "ABCPR1234F" }),
       expect.objectContaining({ fieldName: "file", uri: pool.uri }),

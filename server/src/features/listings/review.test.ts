@@ -1,6 +1,7 @@
 import * as api from "@amrai/core/contract/listings";
 import { rupees } from "@amrai/core/money";
 import { beforeAll, expect, test } from "vitest";
+import { book, nightsFrom, reread } from "../../../../test/support/bookings";
 import { plainPhoto, publishListing, verifiedOwner } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp, signUpReviewer } from "../../../../test/support/people";
@@ -168,4 +169,21 @@ test("only staff lift a suspension, and an edit made during it still needs revie
   });
   await lift();
   expect(await read(params)).toMatchObject({ status: "in_review", suspensionReason: null });
+});
+
+test("a booking stands through a pause, a review and a suspension, with the current directions", async () => {
+  const params = await publishListing(market, owner);
+  const guest = await signUp(market);
+  const booking = await book(market, guest, params, nightsFrom(market, 10));
+  await owner.call(api.pauseListing, { params });
+  await edit(params, {
+    name: "Neem Shade",
+    address: "Plot 7, Lake Road",
+    directions: "Use the back gate.",
+  });
+  await market.db.transaction().execute((tx) => suspendListing(tx, params.id, "Unsafe pool."));
+  expect(await reread(guest, booking)).toMatchObject({
+    status: "confirmed",
+    arrival: { address: params.address, directions: "Use the back gate." },
+  });
 });
