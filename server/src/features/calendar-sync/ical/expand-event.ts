@@ -2,57 +2,42 @@ import { dayMs } from "@amrai/core/dates";
 import { periodOfNights } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
 import ICAL from "ical.js";
-import { dateOf, ImpossibleEvent, instantOf } from "./parse-event";
+import { turnsOf } from "./follow-rule";
+import { ImpossibleEvent } from "./impossible-event";
+import { dateOf, instantOf } from "./parse-event";
 import type { FeedEvent, Moment } from "./parse-event";
-import { toIcalTime } from "./zones";
 import type { WallTime } from "./zones";
+
+type Times = NonNullable<FeedEvent["times"]>;
 
 /** Enough for an event that has repeated every day for thirty years. */
 const maxRepeats = 12_000;
-/** Enough to find the next 29 February, a day at a time. */
-const maxMisses = 1500;
 
-/** The periods that an event takes inside a window, without the turns that other events replace. */
-export function expandEvent(
-  { start, lengthMs, rules, also, except }: NonNullable<FeedEvent["times"]>,
-  replaced: Moment[],
-  window: Period,
-): Period[] {
+/**
+ * For each turn of an event, the period that it takes. A turn that is far from the window, or that
+ * another event replaces, gives nothing, so that the caller can pause there too.
+ */
+export function* expandEvent(times: Times, replaced: Moment[], window: Period) {
+  const { start, lengthMs, except } = times;
   const last = window.endsAt.getTime() + dayMs;
-  const repeats = rules.flatMap((rule) => repeatsOf(rule, start, last));
   const isLeftOut = matcher([...except, ...replaced], start);
-  return [start, ...repeats, ...also]
-    .filter(({ wall }) => wall < last && wall + lengthMs + dayMs > window.startsAt.getTime())
-    .filter((turn) => !isLeftOut(turn))
-    .map((turn) => periodFrom(turn, Math.min(lengthMs, last - turn.wall)));
+  let count = 0;
+  for (const turn of everyTurn(times, last)) {
+    if (++count > maxRepeats) throw new ImpossibleEvent("repeats too often");
+    const isNear = turn.wall < last && turn.wall + lengthMs + dayMs > window.startsAt.getTime();
+    yield isNear && !isLeftOut(turn)
+      ? periodFrom(turn, Math.min(lengthMs, last - turn.wall))
+      : undefined;
+  }
 }
 
-function repeatsOf(rule: ICAL.Recur, start: Moment, last: WallTime): Moment[] {
-  if (["SECONDLY", "MINUTELY", "HOURLY"].includes(rule.freq)) {
-    throw new ImpossibleEvent("repeats too often");
+function* everyTurn({ start, rules, also }: Times, last: WallTime): Generator<Moment> {
+  yield start;
+  for (const rule of rules) {
+    const end = Math.min(last, lastTurnOf(rule, start));
+    for (const wall of turnsOf(rule, start.wall, end)) yield { wall, zone: start.zone };
   }
-  const end = Math.min(last, lastTurnOf(rule, start));
-  rule.until = toIcalTime(end);
-  const turns = new BoundedIterator({ rule, dtstart: toIcalTime(start.wall) });
-  const next = (): ICAL.Time | null => turns.next();
-  const repeats: Moment[] = [];
-  for (let turn = next(); turn; turn = next()) {
-    if (repeats.length === maxRepeats) throw new ImpossibleEvent("repeats too often");
-    repeats.push({ wall: turn.toUnixTime() * 1000, zone: start.zone });
-  }
-  return repeats;
-}
-
-/** ical.js checks each date that it tries here, and would otherwise seek a 30 February for ever. */
-class BoundedIterator extends ICAL.RecurIterator {
-  private misses = 0;
-
-  override check_contracting_rules() {
-    const matches = super.check_contracting_rules();
-    this.misses = matches ? 0 : this.misses + 1;
-    if (this.misses > maxMisses) throw new ImpossibleEvent("repeats on dates that never come");
-    return matches;
-  }
+  yield* also;
 }
 
 /** A timed event's `UNTIL` is in UTC, while its turns are counted on its own wall clock. */

@@ -1,14 +1,15 @@
 import { dayMs } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import ICAL from "ical.js";
+import { ImpossibleEvent } from "./impossible-event";
 import { india, utc } from "./zones";
 import type { FindZone, WallTime, Zone } from "./zones";
 
 // Lenient mode reads `DTSTART:20270212`, which some sites write without `VALUE=DATE`.
 ICAL.design.strict = false;
 
-/** Its message completes a sentence about the event, and quotes nothing from it. */
-export class ImpossibleEvent extends Error {}
+/** For all of an event's rules. It is far above real ones, and ical.js is slow on long ones. */
+const maxRuleLength = 400;
 
 export interface Moment {
   wall: WallTime;
@@ -23,6 +24,8 @@ export const instantOf = ({ wall, zone }: Moment): number => wall - (zone ?? ind
 export const dateOf = (wall: WallTime): IsoDate => new Date(wall).toISOString().slice(0, 10);
 
 export function parseEvent(text: string, findZone: FindZone) {
+  const rules = text.match(/^RRULE.*/gim)?.join() ?? "";
+  if (rules.length > maxRuleLength) throw new ImpossibleEvent("repeats by too long a rule");
   const event = ICAL.Component.fromString(text);
   const moments = (name: string) =>
     event.getAllProperties(name).flatMap((property) => momentsIn(property, findZone));

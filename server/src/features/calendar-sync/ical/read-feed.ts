@@ -6,8 +6,9 @@ import type { Period } from "@amrai/core/stay";
 import { formatDay } from "@amrai/core/wording";
 import { FeedFailure } from "../../../ports/feeds";
 import { expandEvent } from "./expand-event";
+import { ImpossibleEvent } from "./impossible-event";
 import { inSlices } from "./in-slices";
-import { ImpossibleEvent, parseEvent } from "./parse-event";
+import { parseEvent } from "./parse-event";
 import type { FeedEvent, Moment } from "./parse-event";
 import { splitCalendar } from "./split-calendar";
 import { zoneFinder } from "./zones";
@@ -33,40 +34,45 @@ function* read(text: string, window: Period): Generator<undefined, Reading> {
   const { events, zones } = splitCalendar(text);
   const findZone = zoneFinder(zones);
   const skipped: string[] = [];
-  function* forEachEvent(work: (event: string, index: number) => void) {
-    for (const [index, event] of events.entries()) {
-      yield undefined;
-      try {
-        work(event, index);
-      } catch (error) {
-        if (error instanceof FeedFailure) throw error;
-        skipped.push(nameFault(event, index, error));
-      }
-    }
-  }
+  const skip = (index: number, error: unknown) =>
+    skipped.push(nameFault(events[index] ?? "", index, error));
 
   const parsed = new Map<number, FeedEvent>();
   const replaced = new Map<string, Moment[]>();
-  yield* forEachEvent((eventText, index) => {
-    const event = parseEvent(eventText, findZone);
-    parsed.set(index, event);
-    if (!replaced.has(event.uid)) replaced.set(event.uid, []);
-    replaced.get(event.uid)?.push(...event.replaces);
-  });
+  for (const [index, eventText] of events.entries()) {
+    yield undefined;
+    try {
+      const event = parseEvent(eventText, findZone);
+      parsed.set(index, event);
+      if (!replaced.has(event.uid)) replaced.set(event.uid, []);
+      replaced.get(event.uid)?.push(...event.replaces);
+    } catch (error) {
+      skip(index, error);
+    }
+  }
 
   const periods: Period[] = [];
-  yield* forEachEvent((_, index) => {
-    const event = parsed.get(index);
-    if (!event?.times) return;
-    const gone = event.replaces.length > 0 ? [] : (replaced.get(event.uid) ?? []);
-    for (const period of expandEvent(event.times, gone, window)) {
-      if (overlaps(period, window)) periods.push(overlapOf(period, window));
+  for (const [index, event] of parsed) {
+    try {
+      periods.push(...(yield* periodsOf(event, replaced.get(event.uid) ?? [], window)));
+    } catch (error) {
+      skip(index, error);
     }
     if (periods.length > maxPeriods) {
       throw new FeedFailure("This calendar has too many events to be one property's bookings.");
     }
-  });
+  }
   return { periods: merge(periods), skipped: shorten(skipped) };
+}
+
+function* periodsOf({ times, replaces }: FeedEvent, replaced: Moment[], window: Period) {
+  const periods: Period[] = [];
+  if (!times) return periods;
+  for (const period of expandEvent(times, replaces.length > 0 ? [] : replaced, window)) {
+    if (period && overlaps(period, window)) periods.push(overlapOf(period, window));
+    yield undefined;
+  }
+  return periods;
 }
 
 function nameFault(event: string, index: number, error: unknown) {

@@ -1,5 +1,6 @@
 import { instantAt } from "@amrai/core/dates";
 import ICAL from "ical.js";
+import { describedZone } from "./described-zone";
 
 /** A reading of some place's wall clock, counted in milliseconds as if that place were on UTC. */
 export type WallTime = number;
@@ -12,13 +13,11 @@ export type FindZone = (name: string) => Zone | undefined;
 export const utc: Zone = () => 0;
 export const india: Zone = () => -instantAt("1970-01-01", "00:00").getTime();
 
-export const toIcalTime = (wall: WallTime) => ICAL.Time.fromJSDate(new Date(wall), true);
-
 /** Feeds often name a zone without describing it, and Outlook describes zones under its own names. */
 export function zoneFinder(descriptions: string[]): FindZone {
   const found = new Map<string, Zone | undefined>();
   return (name) => {
-    if (!found.has(name)) found.set(name, knownZone(name) ?? describedZone(descriptions, name));
+    if (!found.has(name)) found.set(name, knownZone(name) ?? zoneAmong(descriptions, name));
     return found.get(name);
   };
 }
@@ -38,10 +37,9 @@ function knownZone(timeZone: string): Zone | undefined {
   return (wall) => offsetAt(wall - offsetAt(wall));
 }
 
-function describedZone(descriptions: string[], name: string): Zone | undefined {
-  const component = descriptions
+function zoneAmong(descriptions: string[], name: string): Zone | undefined {
+  const description = descriptions
     .map((text) => ICAL.Component.fromString(text))
     .find((each) => each.getFirstPropertyValue("tzid") === name);
-  const zone = component && new ICAL.Timezone(component);
-  return zone && ((wall) => zone.utcOffset(toIcalTime(wall)) * 1000);
+  return description && describedZone(description);
 }
