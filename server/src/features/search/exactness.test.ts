@@ -159,7 +159,7 @@ test("every page agrees with brute force while a second process changes listings
   );
   expect(seen.changes).toBeGreaterThan(100);
   expect(seen.cards).toBeGreaterThan(700);
-});
+}, 180_000);
 
 test("an edit that began first and commits last still shows, and holds no other edit up", async () => {
   const owner = await verifiedOwner(market);

@@ -15,7 +15,6 @@ export function listingFilter(search: Search): (listing: Listing) => boolean {
   const bounds = search.bounds && readBounds(search.bounds);
 
   return (listing) =>
-    (search.kind !== "day" || listing.slots.length > 0) &&
     hasAll(listing.amenityBits, amenities) &&
     hasAll(listing.partyBits, party) &&
     listing.bedrooms >= bedrooms &&

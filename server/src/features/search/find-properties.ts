@@ -46,7 +46,7 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
       items: found.slice(0, limit).map((each) => presentCard(each, search.kind, scope.city)),
       nextCursor: last ? `${last.rank}_${last.id}` : null,
       placeName: scope.placeName,
-      placeHasListings: scope.shelf.listings.length > 0,
+      placeHasListings: scope.placeHasListings,
       stayRuleNote: last ? null : await stayRuleNote(deps, ruledOut, today),
     };
   });

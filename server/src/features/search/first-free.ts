@@ -8,6 +8,7 @@ import { isOutdated, noVersion } from "./catalogue/version";
 import type { Version } from "./catalogue/version";
 import { take } from "./take";
 
+const fewestAtOnce = 16;
 const mostAtOnce = 4000;
 /** Asking about a few more than should be needed usually saves a second statement. */
 const margin = 1.7;
@@ -32,7 +33,8 @@ export async function firstFree(
   const groups = new Set<unknown>();
   for (let asked = 0; ;) {
     const askedForEach = (asked + 1) / (found.length + 1);
-    const size = Math.min(mostAtOnce, Math.ceil((wanted - found.length) * askedForEach * margin));
+    const needed = Math.ceil((wanted - found.length) * askedForEach * margin);
+    const size = Math.min(mostAtOnce, Math.max(fewestAtOnce, needed));
     const batch = take(candidates, size);
     // One check is enough: any later edit was committed after the request began.
     for (const candidate of await freeAmong(deps, batch, asked === 0 ? version : noVersion)) {

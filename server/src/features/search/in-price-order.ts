@@ -16,7 +16,7 @@ import type { Scope } from "./scope";
  * they are walked many times faster than the listings themselves.
  */
 const frontRates = new WeakMap<Sorted, Rates[]>();
-const frontLength = 8000;
+const frontLength = 20_000;
 
 /** Gives an offer as soon as no listing that is still unpriced could rank ahead of it. */
 export function* inPriceOrder(

@@ -18,15 +18,16 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
     (a, b) => Number(!a.city) - Number(!b.city) || a.count - b.count,
   );
   const ranking = rankingFor(sort, kind, main.city);
+  const rankOf = (listing: Listing) =>
+    kind === "day" && listing.slots.length === 0 ? Infinity : ranking.best(listing);
   const filter = listingFilter(search);
   const isInOthers = (listing: Listing) => others.every((place) => gazetteer.holds(place, listing));
   return {
     placeName,
+    placeHasListings: (named?.length ?? main.count) > 0,
     city: main.city,
     ranking,
-    shelf: named
-      ? new Shelf(named, ranking.best).read()
-      : main.sorted(`${sort} ${kind}`, ranking.best),
+    shelf: named ? new Shelf(named, rankOf).read() : main.sorted(`${sort} ${kind}`, rankOf),
     passes: (listing: Listing) => filter(listing) && (others.length === 0 || isInOthers(listing)),
   };
 }

@@ -15,7 +15,7 @@ export interface Sorted {
 export const byRank = (a: Ranked, b: Ranked) =>
   a.rank - b.rank || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0);
 
-/** Listings kept in one order. Edits wait until the shelf is next read. */
+/** Listings kept in one order, less any that rank at infinity. Edits wait until it is next read. */
 export class Shelf {
   private sorted: Sorted;
   private edits: { listing: Listing; present: boolean }[] = [];
@@ -26,6 +26,7 @@ export class Shelf {
   ) {
     const ranked = listings
       .map((listing) => ({ rank: rankOf(listing), id: listing.id, listing }))
+      .filter(({ rank }) => rank < Infinity)
       .sort(byRank);
     this.sorted = {
       listings: ranked.map(({ listing }) => listing),
@@ -43,6 +44,7 @@ export class Shelf {
     const copy = { listings: this.sorted.listings.slice(), ranks: this.sorted.ranks.slice() };
     for (const { listing, present } of this.edits) {
       const rank = this.rankOf(listing);
+      if (rank === Infinity) continue;
       const position = positionOf({ rank, id: listing.id }, copy);
       if (present) {
         copy.listings.splice(position, 0, listing);
