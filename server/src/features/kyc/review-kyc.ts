@@ -2,7 +2,8 @@ import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery } from "../../platform/paging";
+import type { PageQuery, Position } from "../../platform/paging";
+import { statement } from "../../platform/statement";
 import { logStaffAction } from "../audit/log-staff-action";
 import { readDocument } from "../media/documents";
 import { notify } from "../notifications/notify";
@@ -14,16 +15,7 @@ import { readKyc } from "./read-kyc";
 
 export async function listKycQueue({ db }: Deps, staffId: string, query: PageQuery) {
   const start = pageStart(query, "asc");
-  const rows = await db
-    .selectFrom("kyc")
-    .select(["userId as id", "legalName", "identityVerified", "submittedAt"])
-    .where("status", "=", sql.lit("pending"))
-    .where("userId", "<>", staffId)
-    .where(sql<boolean>`(submitted_at, user_id) > (${start.at}, ${start.id})`)
-    .orderBy("submittedAt")
-    .orderBy("userId")
-    .limit(start.rows)
-    .execute();
+  const rows = await selectPage(db, { staffId, ...start });
   return toPage(
     rows,
     start,
@@ -83,3 +75,15 @@ export function decideKyc({ db, clock }: Deps, { staffId, id: userId, version, r
     );
   });
 }
+
+const selectPage = statement<Position & { staffId: string; rows: number }>()((db, arg) =>
+  db
+    .selectFrom("kyc")
+    .select(["userId as id", "legalName", "identityVerified", "submittedAt"])
+    .where("status", "=", sql.lit("pending"))
+    .where("userId", "<>", arg("staffId"))
+    .where(sql<boolean>`(submitted_at, user_id) > (${arg("at")}, ${arg("id")})`)
+    .orderBy("submittedAt")
+    .orderBy("userId")
+    .limit(arg("rows")),
+);
