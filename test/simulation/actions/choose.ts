@@ -1,0 +1,55 @@
+import type { World } from "../world";
+import type { Action } from "./action";
+import * as calendars from "./calendars";
+import * as faults from "./faults";
+import * as guests from "./guests";
+import { deleteAccount } from "./leaving";
+import * as owners from "./owners";
+import * as staff from "./staff";
+import * as time from "./time";
+
+const weights: [Action, number][] = [
+  [guests.hold, 44],
+  [guests.pay, 60],
+  [guests.closeSheet, 5],
+  [guests.cancelAsGuest, 5],
+  [deleteAccount, 2],
+  [owners.accept, 14],
+  [owners.reject, 2],
+  [owners.cancelAsOwner, 1],
+  [owners.changeTerms, 2],
+  [owners.pauseOrResume, 2],
+  [calendars.block, 2],
+  [calendars.unblock, 2],
+  [calendars.priceNights, 2],
+  [calendars.importCalendar, 4],
+  [calendars.recordOwnBooking, 3],
+  [calendars.cancelOwnBooking, 2],
+  [staff.refundAsStaff, 5],
+  [staff.attendToList, 10],
+  [staff.holdPayout, 2],
+  [staff.suspendOrLift, 2],
+  [faults.breakSomething, 8],
+  [faults.mendSomething, 7],
+  [faults.loseNextReply, 6],
+  [faults.captureLate, 6],
+  [faults.reversePayout, 2],
+  [faults.payStray, 1],
+  [time.waitMinutes, 14],
+  [time.waitHours, 4],
+  [time.waitDays, 4],
+  [time.waitForDeadline, 4],
+];
+
+const urn = weights.flatMap(([action, weight]) => Array<Action>(weight).fill(action));
+
+/** Draws until an action finds something to do, so that no step is empty. */
+export async function actAtRandom(world: World) {
+  for (;;) {
+    const action = world.any(urn)!;
+    const said = await action(world);
+    if (said === undefined) continue;
+    world.tally.add(`action: ${action.name}`);
+    return `${action.name} ${said}`;
+  }
+}

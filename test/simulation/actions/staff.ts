@@ -1,0 +1,78 @@
+import { getBookingCase } from "@amrai/core/contract/staff";
+import type { AttentionItem } from "@amrai/core/contract/staff";
+import * as api from "@amrai/core/contract/staff-actions";
+import { staffList } from "../auditor";
+import { day } from "../model/arithmetic";
+import type { World } from "../world";
+import { answerTo, judge, reason, someListing } from "./action";
+
+const cancellations: Record<string, string> = {
+  requested: "staffDecline",
+  confirmed: "staffCancel",
+};
+
+export async function refundAsStaff(world: World) {
+  const { dice, model } = world;
+  const booking = world.any(model.bookings.filter((it) => it.sold && it.refunded < it.total));
+  if (!booking) return;
+  const { id, status, refunded } = booking;
+  const left = booking.total - refunded;
+  // The last of these leaves the owner less than a payout can carry.
+  const allButPaise = Math.max(0, booking.stay - refunded - 60);
+  const amount = dice.pick([left, left + 1, 0, dice.whole(1, left), left >> 3, allButPaise]);
+  const body = { reason, amount, expectedRefunded: refunded };
+  const answer = await answerTo(world.staff.call(api.refundAsStaff, { params: { id }, body }));
+  const isTooSmall = amount < 100 && !(amount === 0 && status === "confirmed");
+  judge(answer, {
+    invalid: amount > left || isTooSmall || (status === "requested" && amount < left),
+  });
+
+  const move = cancellations[status];
+  if (answer.code === "ok" && move) booking.awaited = { move, refund: amount };
+  else if (answer.code === "ok") booking.refunded += amount;
+  return `${booking.label} ${amount} ${answer.code}`;
+}
+
+/** Does one of the things that the list of stuck money offers. */
+export async function attendToList(world: World) {
+  const nameOf = ({ kind, bookingId, amount, actions }: AttentionItem) =>
+    `${kind} ${world.model.bookingsById.get(bookingId!)?.label ?? "unmatched"} ${amount} ${actions[0]?.name}`;
+  const items = (await staffList(world.staff)).filter(({ actions }) => actions.length > 0);
+  // The list's own order among equals follows random ids.
+  const item = world.any(items.sort((a, b) => nameOf(a).localeCompare(nameOf(b))));
+  if (!item) return;
+
+  const { name, id } = world.any(item.actions)!;
+  world.tally.add(`staff: ${name}`);
+  if (name === "settleRefund" || name === "settlePayout") {
+    const body = { reason, bankReference: "UTR123456789" };
+    await world.staff.call(api.staffSettlements[name], { params: { id }, body });
+    const kind = name === "settleRefund" ? "refund" : "payout";
+    world.model.byHand.push({ kind, bookingId: item.bookingId, amount: item.amount! });
+  } else {
+    await world.staff.call(api.staffActions[name], { params: { id }, body: { reason } });
+  }
+  return `${nameOf(item)}: ${name}`;
+}
+
+export async function holdPayout(world: World) {
+  const booking = world.any(
+    world.model.bookings.filter(({ firstShare, to }) => firstShare && world.now < to + 4 * day),
+  );
+  if (!booking) return;
+  const { payout } = await world.staff.call(getBookingCase, { params: { id: booking.id } });
+  const request = { params: { id: payout!.id }, body: { reason } };
+  const answer = await answerTo(world.staff.call(api.staffActions.holdPayout, request));
+  judge(answer, { already_sent: /processing|paid/.test(payout!.status) });
+  return `${booking.label} ${answer.code}`;
+}
+
+export async function suspendOrLift(world: World) {
+  const suspended = world.model.listings.find((each) => each.suspended && !each.owner.deleted);
+  if (!suspended && world.dice.chance(0.6)) return;
+  const listing = suspended ?? someListing(world);
+  const route = api.staffActions[suspended ? "liftSuspension" : "suspendListing"];
+  await world.staff.call(route, { params: { id: listing.id }, body: { reason } });
+  listing.suspended = !suspended;
+  return `${listing.label} ${suspended ? "lifted" : "suspended"}`;
+}

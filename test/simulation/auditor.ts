@@ -1,0 +1,138 @@
+import { listAttention } from "@amrai/core/contract/staff";
+import type { AttentionItem } from "@amrai/core/contract/staff";
+import { sql } from "kysely";
+import type { Client } from "../support/client";
+import type { Marketplace } from "../support/start-marketplace";
+import { closeBooks } from "./model/final-account";
+import { buys, follow, followSweeps } from "./model/lifecycle";
+import type { Booking, Member, Model } from "./model/model";
+import { checkMoney, LedgerCopy } from "./model/money";
+import type { Entry } from "./model/money";
+import { ensure, ensureSame } from "./model/violation";
+
+interface Records {
+  statuses: Record<string, string> | null;
+  moves: { id: number; booking: string; move: string; at: string }[];
+  entries: (Entry & { id: number })[];
+  notices: { id: string; person: string; booking: string; type: string }[];
+}
+
+const noticeOfEntry: Record<string, string> = {
+  refund_paid: "refund_done",
+  refund_by_hand: "refund_done",
+  payout: "payout_paid",
+  payout_by_hand: "payout_paid",
+};
+
+/** Reads the rows that the server has written, as they are, and holds them against the model. */
+export class Auditor {
+  readonly #ledger = new LedgerCopy();
+  readonly #seen = { move: 0, entry: 0, notice: "00000000-0000-0000-0000-000000000000" };
+
+  constructor(
+    private readonly market: Marketplace,
+    private readonly model: Model,
+  ) {}
+
+  /** Checks every promise against what is new since the last audit, and gives that news. */
+  async audit({ swept = false, beforeMove = (_at: number, _id: string, _move: string) => {} } = {}) {
+    const { model, market } = this;
+    const { books } = market.razorpay;
+    const moment = { model, books, now: market.clock.now().getTime() };
+    const { statuses, moves, entries, notices } = await this.#readNews();
+    const shouldBuy = ({ kind, source, booking }: Entry) => {
+      const stay = model.bookingsById.get(booking!);
+      return kind === "capture" && stay && buys(books.payments.get(source!)!, stay, moment);
+    };
+    const buyers = entries.filter(shouldBuy);
+
+    const due: [Member, Booking, string][] = [];
+    for (const { booking: id, move, at } of moves) {
+      beforeMove(Date.parse(at), id, move);
+      const booking = this.#known(id);
+      const told = follow(booking, move, { ...moment, now: Date.parse(at) });
+      for (const person of told) due.push([person, booking, `booking_${booking.status}`]);
+    }
+    if (swept) followSweeps(moment);
+    ensure("moves", !buyers.some(shouldBuy), "A payment that came in time was sent back.");
+    for (const id in statuses) this.#known(id);
+    for (const { id, label, status, awaited } of model.bookings) {
+      ensure("moves", !awaited, `${label} never made ${awaited?.move}.`);
+      ensureSame("moves", `The status of ${label}`, statuses?.[id], status);
+    }
+
+    for (const entry of entries) {
+      this.#ledger.take(entry, books);
+      const type = noticeOfEntry[entry.kind];
+      if (!type || !entry.booking) continue;
+      const booking = this.#known(entry.booking);
+      due.push([type === "refund_done" ? booking.guest : booking.listing.owner, booking, type]);
+    }
+    checkMoney(model, this.#ledger, books);
+    this.#checkInboxes(notices, due);
+    return { moves, entries };
+  }
+
+  async closeBooks(staff: Pick<Client, "call">) {
+    const { db, razorpay } = this.market;
+    const debts = await db.selectFrom("ownerDebts").selectAll().execute();
+    return closeBooks(this.model, this.#ledger, razorpay.books, {
+      listed: await staffList(staff),
+      debts: new Map(debts.map(({ ownerId, amount }) => [ownerId, amount])),
+    });
+  }
+
+  #known(id: string) {
+    const booking = this.model.bookingsById.get(id);
+    ensure("answers", booking, "There is a booking that no guest was given.");
+    return booking;
+  }
+
+  #checkInboxes(notices: Records["notices"], due: [Member, Booking, string][]) {
+    const written = notices.map(({ person, booking: id, type }): [Member, Booking, string] => {
+      const booking = this.#known(id);
+      const party = [booking.guest, booking.listing.owner].find((each) => each.id === person);
+      return [party ?? { id: person, label: "a stranger" }, booking, type];
+    });
+    const inWords = (rows: typeof due) =>
+      rows
+        .filter(([person]) => !person.deleted)
+        .map(([person, booking, type]) => `${person.label} ${booking.label} ${type}`)
+        .sort()
+        .join(", ");
+    ensureSame("inbox", "New notices", `[${inWords(written)}]`, `[${inWords(due)}]`);
+  }
+
+  async #readNews() {
+    const seen = this.#seen;
+    const { rows } = await sql<Records>`
+      select
+        (select json_object_agg(id, status) from bookings) as statuses,
+        (select coalesce(json_agg(m order by id), '[]') from (
+          select id, booking_id as booking, move, made_at as at
+          from booking_moves where id > ${seen.move}) m) as moves,
+        (select coalesce(json_agg(e order by id), '[]') from (
+          select id, kind, debit, credit, amount, booking_id as booking, source_id as source
+          from ledger_entries where id > ${seen.entry}) e) as entries,
+        (select coalesce(json_agg(n order by id), '[]') from (
+          select id, user_id as person, booking_id as booking, type from notifications
+          where id > ${seen.notice} and type ~ '^(booking_|refund_done|payout_paid)') n) as notices
+    `.execute(this.market.db);
+    const news = rows[0]!;
+    seen.move = news.moves.at(-1)?.id ?? seen.move;
+    seen.entry = news.entries.at(-1)?.id ?? seen.entry;
+    seen.notice = news.notices.at(-1)?.id ?? seen.notice;
+    return news;
+  }
+}
+
+export async function staffList(staff: Pick<Client, "call">) {
+  const items: AttentionItem[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await staff.call(listAttention, { query: { cursor, limit: 50 } });
+    items.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return items;
+}

@@ -1,0 +1,55 @@
+import { randomUUID } from "node:crypto";
+import type { GatewayRefund } from "@amrai/server/ports/payments";
+import { sql } from "kysely";
+import type { Marketplace } from "../support/start-marketplace";
+
+/** Each takes one safeguard away from outside the server, to show that the simulation notices. */
+export const controls = {
+  /** Both the constraint and the look before it: taken time is filed where no question finds it. */
+  "overlap-guard": ({ db }) =>
+    sql`
+      alter table occupancy drop constraint no_night_sold_twice;
+      create function misfile() returns trigger language plpgsql as $$ begin
+        new.starts_at = new.starts_at - interval '50 years';
+        new.ends_at = new.ends_at - interval '50 years';
+        return new;
+      end $$;
+      create trigger misfile before insert on occupancy for each row
+        when (new.kind <> 'imported') execute function misfile();
+    `.execute(db),
+
+  /** The gateway never sees the key, so a refund is recognised only if its reply came back. */
+  "refund-key"({ deps: { payments } }) {
+    const { createRefund, paymentRefunds } = payments;
+    const answered = new Map<string, string>();
+    const recognise = (made: GatewayRefund) => ({
+      ...made,
+      receipt: answered.get(made.id) ?? null,
+    });
+    payments.paymentRefunds = async (id) => (await paymentRefunds(id)).map(recognise);
+    payments.createRefund = async (request) => {
+      const key = randomUUID();
+      const made = await createRefund({ ...request, receipt: key, idempotencyKey: key });
+      answered.set(made.id, request.receipt);
+      return recognise(made);
+    };
+  },
+
+  /** All three layers, since any one is enough: the event's id, the payment's id and the ledger's. */
+  "webhook-deduplication": ({ db }) =>
+    sql`
+      alter table ledger_entries drop constraint posted_once;
+      create function disguise() returns trigger language plpgsql as $$
+        declare seen boolean;
+      begin
+        execute format('select exists (select from %I where id = $1)', tg_table_name)
+          into seen using new.id;
+        if seen then new.id = gen_random_uuid(); end if;
+        return new;
+      end $$;
+      create trigger disguise before insert on webhook_events for each row execute function disguise();
+      create trigger disguise before insert on payments for each row execute function disguise();
+    `.execute(db),
+} satisfies Record<string, (market: Marketplace) => unknown>;
+
+export type Safeguard = keyof typeof controls;

@@ -1,0 +1,109 @@
+import type { Books, Payment } from "../../../dev/stand-ins/razorpay/books";
+import { at, dateAt, hour, minute, ownersShare, policyRefund } from "./arithmetic";
+import { ensureFree, isFree, isHeld, isOnSale } from "./model";
+import type { Booking, Model } from "./model";
+import { ensure } from "./violation";
+
+interface Moment {
+  model: Model;
+  books: Books;
+  now: number;
+}
+
+interface Rule {
+  from: string;
+  to: string;
+  tells: ("guest" | "owner")[];
+  /** For a move that nobody asks for. Any other must be the one that is awaited. */
+  when?: (booking: Booking, moment: Moment) => boolean;
+  refund?: (booking: Booking, now: number) => number;
+}
+
+const both: Rule["tells"] = ["guest", "owner"];
+const full = ({ total }: Booking) => total;
+const chosen = ({ awaited }: Booking) => awaited!.refund!;
+const midnightAfter = (instant: number) => at(dateAt(instant) + 1, 0);
+const hasLapsed = ({ deadline }: Booking, { now }: Moment) => now >= deadline;
+const isOver = ({ to }: Booking, { now }: Moment) => now >= midnightAfter(to);
+const isPaid = (booking: Booking, moment: Moment) =>
+  moment.books.paymentsOf(booking.orderId).some((payment) => buys(payment, booking, moment));
+const isPaidAs = (instant: boolean) => (booking: Booking, moment: Moment) =>
+  booking.instantBook === instant && isPaid(booking, moment);
+
+// prettier-ignore
+export const rules: Record<string, Rule> = {
+  payInstant:   { from: "pending_payment", to: "confirmed",          tells: both, when: isPaidAs(true) },
+  payRequest:   { from: "pending_payment", to: "requested",          tells: both, when: isPaidAs(false) },
+  release:      { from: "pending_payment", to: "expired",            tells: [] },
+  lapseHold:    { from: "pending_payment", to: "expired",            tells: [],   when: hasLapsed },
+  loseHold:     { from: "pending_payment", to: "expired",            tells: ["guest"] },
+  revive:       { from: "expired",         to: "pending_payment",    tells: [],   when: isPaid },
+  accept:       { from: "requested",       to: "confirmed",          tells: both },
+  reject:       { from: "requested",       to: "rejected",           tells: both, refund: full },
+  withdraw:     { from: "requested",       to: "cancelled_by_guest", tells: both, refund: full },
+  lapseRequest: { from: "requested",       to: "expired",            tells: both, refund: full, when: hasLapsed },
+  staffDecline: { from: "requested",       to: "cancelled_by_staff", tells: both, refund: full },
+  guestCancel:  { from: "confirmed",       to: "cancelled_by_guest", tells: both, refund: policyRefund },
+  ownerCancel:  { from: "confirmed",       to: "cancelled_by_owner", tells: both, refund: full },
+  staffCancel:  { from: "confirmed",       to: "cancelled_by_staff", tells: both, refund: chosen },
+  complete:     { from: "confirmed",       to: "completed",          tells: both, when: isOver },
+};
+
+/** Judges a move that the server made, and follows it. Gives the people who must be told. */
+export function follow(booking: Booking, move: string, moment: Moment) {
+  const { label, status, listing } = booking;
+  const { now } = moment;
+  const rule = rules[move];
+  ensure("moves", rule?.from === status, `${label} made ${move} from ${status}.`);
+  const hasCause = rule.when?.(booking, moment) ?? booking.awaited?.move === move;
+  ensure("moves", hasCause, `${label} made ${move} without cause.`);
+
+  if (rule.refund) {
+    booking.refunded = rule.refund(booking, now);
+    if (booking.refunded < booking.total) booking.earnsAt = midnightAfter(booking.from);
+  }
+  if (status === "pending_payment") booking.deadline = Math.min(booking.deadline, now);
+  if (move === "payInstant" || move === "payRequest") {
+    ensureFree(listing, booking, now, label);
+    booking.sold = true;
+    booking.deadline = Math.min(now + 24 * hour, booking.from - 3 * hour);
+  }
+  if (move === "ownerCancel") listing.blocks.push({ from: booking.from, to: booking.to });
+  if (move === "complete") booking.firstShare = ownersShare(booking);
+  if (booking.awaited?.move === move) booking.awaited = undefined;
+  Object.assign(booking, { status: rule.to, lastMove: move });
+  return rule.tells.map((party) => (party === "guest" ? booking.guest : listing.owner));
+}
+
+/** Whether this payment, if the server learned of it now, should buy the stay. */
+export function buys(payment: Payment, booking: Booking, { model, now }: Moment) {
+  const { guest, listing, deadline } = booking;
+  if (!payment.captured || booking.sold || booking.lastMove === "loseHold") return false;
+  if (isHeld(booking, now)) return true;
+
+  const onlySeenLate = booking.status === "pending_payment" && payment.created_at * 1000 < deadline;
+  const movedOn = model.bookings.some(
+    (other) => other.guest === guest && other !== booking && other.createdAt >= deadline,
+  );
+  return (
+    (onlySeenLate || now <= deadline + 30 * minute) &&
+    now < booking.from - (booking.instantBook ? 0 : 3 * hour) &&
+    !guest.deleted &&
+    !movedOn &&
+    isOnSale(listing) &&
+    isFree(listing, booking, now)
+  );
+}
+
+/** The timed rules have just run, so nothing may be overdue. */
+export function followSweeps(moment: Moment) {
+  for (const booking of moment.model.bookings) {
+    const { status, earnsAt = Infinity } = booking;
+    const isWaiting = status === "pending_payment" || status === "requested";
+    const isOverdue = isWaiting
+      ? hasLapsed(booking, moment)
+      : status === "confirmed" && isOver(booking, moment);
+    ensure("moves", !isOverdue, `${booking.label} is still ${status} after its time.`);
+    if (earnsAt <= moment.now) booking.firstShare ??= ownersShare(booking);
+  }
+}

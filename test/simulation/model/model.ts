@@ -1,0 +1,112 @@
+import { minute, overlap, priceOf, spanOf } from "./arithmetic";
+import type { Span, Terms, Wish } from "./arithmetic";
+import { ensure } from "./violation";
+
+export interface Member {
+  id: string;
+  label: string;
+  deleted?: boolean;
+}
+
+export interface Listing {
+  id: string;
+  label: string;
+  owner: Member;
+  terms: Terms;
+  paused?: boolean;
+  suspended?: boolean;
+  nightPrices: Map<number, number>;
+  blocks: Span[];
+  imported: Span[];
+  ownBookings: (Span & { id: string })[];
+  bookings: Booking[];
+}
+
+export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
+  id: string;
+  orderId: string;
+  label: string;
+  listing: Listing;
+  guest: Member;
+  stay: number;
+  total: number;
+  createdAt: number;
+  status: string;
+  lastMove?: string;
+  /** When the hold or the request ends, or ended. */
+  deadline: number;
+  sold: boolean;
+  /** Of the payment that bought it. */
+  refunded: number;
+  earnsAt?: number;
+  /** The owner's share when the money was shared out. Refunds by staff lower it afterwards. */
+  firstShare?: number;
+  /** A move that somebody was told has been made, and that the records must now show. */
+  awaited?: { move: string; refund?: number };
+}
+
+/** What should be true, worked out from what people asked for and what the gateway did. */
+export class Model {
+  readonly listings: Listing[] = [];
+  readonly bookings: Booking[] = [];
+  readonly bookingsById = new Map<string, Booking>();
+  /** What staff paid from the bank, outside the gateway. */
+  readonly byHand: { kind: "refund" | "payout"; bookingId: string | null; amount: number }[] = [];
+
+  addListing(id: string, owner: Member, terms: Terms) {
+    const label = `farm${this.listings.length + 1}`;
+    const calendar = { blocks: [], imported: [], ownBookings: [], bookings: [] };
+    this.listings.push({ id, label, owner, terms, nightPrices: new Map(), ...calendar });
+  }
+
+  addHold(made: Pick<Booking, "id" | "orderId" | "listing" | "guest">, wish: Wish, now: number) {
+    const { terms, nightPrices, bookings } = made.listing;
+    const booking: Booking = {
+      ...made,
+      ...spanOf(wish),
+      ...priceOf(terms, nightPrices, wish),
+      label: `stay${this.bookings.length + 1}`,
+      policy: terms.policy,
+      instantBook: terms.instantBook,
+      createdAt: now,
+      status: "pending_payment",
+      deadline: now + 15 * minute,
+      sold: false,
+      refunded: 0,
+    };
+    ensureFree(booking.listing, booking, now, booking.label);
+    bookings.push(booking);
+    this.bookings.push(booking);
+    this.bookingsById.set(booking.id, booking);
+    return booking;
+  }
+}
+
+export const isOnSale = ({ paused, suspended, owner }: Listing) =>
+  !paused && !suspended && !owner.deleted;
+
+export const isHeld = ({ status, deadline }: Booking, now: number) =>
+  status === "pending_payment" && now < deadline;
+
+export const isBooked = ({ status }: Booking) =>
+  status === "requested" || status === "confirmed" || status === "completed";
+
+/** Which kinds of thing take any of the span. */
+export function takersOf(listing: Listing, span: Span, now: number) {
+  const touches = (other: Span) => overlap(span, other);
+  const bookings = listing.bookings.filter(touches);
+  return {
+    booked: bookings.some(isBooked) || listing.ownBookings.some(touches),
+    held: bookings.some((booking) => isHeld(booking, now)),
+    blocked: listing.blocks.some(touches),
+    imported: listing.imported.some(touches),
+  };
+}
+
+export const isFree = (listing: Listing, span: Span, now: number) =>
+  !Object.values(takersOf(listing, span, now)).includes(true);
+
+export function ensureFree(listing: Listing, span: Span, now: number, newcomer: string) {
+  const evidence = `${newcomer} got time at ${listing.label} that was already taken.`;
+  ensure("nights", isFree(listing, span, now), evidence);
+}

@@ -1,0 +1,112 @@
+import type { Books } from "../../../dev/stand-ins/razorpay/books";
+import { ownersShare, sumOf } from "./arithmetic";
+import type { Booking, Member, Model } from "./model";
+import { ensure, ensureSame } from "./violation";
+
+export interface Entry {
+  kind: string;
+  debit: string;
+  credit: string;
+  amount: number;
+  booking: string | null;
+  source: string | null;
+}
+
+/** Running totals by name. */
+export class Sums extends Map<string, number> {
+  add(key: string, amount = 1) {
+    this.set(key, this.of(key) + amount);
+  }
+  of(key: string) {
+    return this.get(key) ?? 0;
+  }
+}
+
+/** The server's ledger, added up by the model. */
+export class LedgerCopy {
+  /** Credits less debits. */
+  readonly accounts = new Sums();
+  readonly payments = new Set<string>();
+  readonly #posted = new Map<string | null, Sums>();
+
+  take({ kind, debit, credit, amount, booking, source }: Entry, books: Books) {
+    this.accounts.add(debit, -amount);
+    this.accounts.add(credit, amount);
+    this.postedOn(booking).add(kind, amount);
+    if (kind !== "capture") return;
+    const payment = books.payments.get(source!);
+    ensure("once", !this.payments.has(source!), `The ledger has ${source} twice.`);
+    ensureSame("books", `Captured by ${source}`, amount, payment?.captured ? payment.amount : 0);
+    this.payments.add(source!);
+  }
+
+  /** By kind of entry. Null stands for the payments that match no booking. */
+  postedOn(bookingId: string | null) {
+    if (!this.#posted.has(bookingId)) this.#posted.set(bookingId, new Sums());
+    return this.#posted.get(bookingId)!;
+  }
+}
+
+/** How a stay's money is divided by now. */
+export function divisionOf(booking: Booking) {
+  const kept = booking.sold ? booking.total - booking.refunded : 0;
+  if (booking.firstShare === undefined) return { held: kept, owner: 0, platform: 0 };
+  const owner = ownersShare(booking);
+  return { held: 0, owner, platform: kept - owner };
+}
+
+/** Each owner has an account that ends in their number, which is all that the gateway shows of it. */
+export const accountEndingOf = ({ label }: Member) => label.replace(/\D/g, "").padStart(4, "0");
+
+/** What has left for an owner's bank, or is on its way. */
+export function sentTo(owner: Member, model: Model, books: Books) {
+  const ending = accountEndingOf(owner);
+  const byGateway = sumOf(books.payouts.values(), ({ fund_account, status, amount }) =>
+    fund_account.bank_account.last4 === ending && status.startsWith("process") ? amount : 0,
+  );
+  const byHand = sumOf(model.byHand, ({ kind, bookingId, amount }) =>
+    kind === "payout" && model.bookingsById.get(bookingId!)!.listing.owner === owner ? amount : 0,
+  );
+  return byGateway + byHand;
+}
+
+export const ownersOf = (model: Model) => new Set(model.listings.map(({ owner }) => owner));
+
+export const staysWith = (owner: Member, model: Model) =>
+  model.bookings.filter(({ listing }) => listing.owner === owner);
+
+/** What must hold at every moment, however far the server's news lags behind the gateway. */
+export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
+  const sentBack = new Sums();
+  const processed = new Sums();
+  for (const { payment_id, status, amount } of books.refunds.values()) {
+    const order = books.payments.get(payment_id)!.order_id;
+    if (status !== "failed") sentBack.add(order, amount);
+    if (status === "processed") processed.add(order, amount);
+  }
+  for (const { kind, bookingId, amount } of model.byHand) {
+    const booking = model.bookingsById.get(bookingId!);
+    if (booking && kind === "refund") sentBack.add(booking.orderId, amount);
+  }
+
+  for (const booking of model.bookings) {
+    const { label, orderId } = booking;
+    const posted = ledger.postedOn(booking.id);
+    const { held, owner, platform } = divisionOf(booking);
+    const owed = posted.of("capture") - held - owner - platform;
+    const net = (kind: string) => posted.of(kind) - posted.of(`${kind}_returned`);
+    const sent = sentBack.of(orderId);
+    ensure("once", sent <= owed, `${label} is owed ${owed}, and was sent ${sent}.`);
+    ensureSame("books", `Refunds owed on ${label}`, posted.of("refund_owed"), owed);
+    ensureSame("books", `The owner's share of ${label}`, net("earning"), owner);
+    ensureSame("books", `Our share of ${label}`, net("fee"), platform);
+    const isBacked = posted.of("refund_paid") <= processed.of(orderId);
+    ensure("books", isBacked, `The ledger has a refund of ${label} that the gateway has not made.`);
+  }
+
+  for (const owner of ownersOf(model)) {
+    const earned = sumOf(staysWith(owner, model), ({ firstShare = 0 }) => firstShare);
+    const sent = sentTo(owner, model, books);
+    ensure("once", sent <= earned, `${owner.label} earned ${earned}, and was sent ${sent}.`);
+  }
+}

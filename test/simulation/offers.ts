@@ -1,0 +1,75 @@
+import { randomUUID } from "node:crypto";
+import type { Dice } from "../../dev/pictures/dice";
+import { dateAt, written } from "./model/arithmetic";
+import type { AddOn, Dates, Slot, Terms, Wish } from "./model/arithmetic";
+
+// prettier-ignore
+const slots: [Slot, Slot] = [
+  { id: randomUUID(), name: "Day",     hours: [10, 18], dearOn: ["Sat", "Sun"], weekdayPrice: 500_050, weekendPrice: 700_000, baseGuests: 15 },
+  { id: randomUUID(), name: "Evening", hours: [19, 32], dearOn: ["Fri", "Sat"], weekdayPrice: 601_000, weekendPrice: 899_999, baseGuests: 12 },
+];
+
+const addOns: AddOn[] = [
+  { id: randomUUID(), name: "Bonfire", price: 150_000, per: "booking" },
+  { id: randomUUID(), name: "Barbecue", price: 45_050, per: "guest" },
+  { id: randomUUID(), name: "Meals", price: 79_999, per: "guest_day" },
+];
+
+const clockTime = (hours: number) => `${String(hours % 24).padStart(2, "0")}:00`;
+
+/** What every simulated listing offers beside its own terms. */
+export const commonOffer = {
+  maxGuests: 20,
+  maxVisitors: 15,
+  addOns,
+  slots: slots.map(({ hours, dearOn: _, ...slot }) => ({
+    ...slot,
+    startTime: clockTime(hours[0]),
+    endTime: clockTime(hours[1]),
+    maxGuests: 20,
+  })),
+};
+
+/** Prices run to the paisa, so that every rounding rule is met. */
+export const someTerms = (dice: Dice): Terms => ({
+  weekdayPrice: dice.whole(300_000, 900_000),
+  weekendPrice: dice.whole(900_000, 1_500_000),
+  cleaningFee: dice.pick([0, 100_000, 101_000]),
+  extraGuestFee: dice.whole(0, 60_000),
+  visitorFee: dice.whole(0, 30_000),
+  baseGuests: dice.whole(4, 12),
+  instantBook: dice.chance(0.55),
+  policy: dice.pick(["flexible", "moderate", "strict"] as const),
+});
+
+/** Mostly within three weeks, so that people compete. A few outlast the gateway's time to refund. */
+export function someDates(dice: Dice, now: number): Dates {
+  const date = dateAt(now) + (dice.chance(0.04) ? dice.whole(200, 300) : dice.whole(1, 20));
+  if (dice.chance(0.3)) return { date, days: 1, slot: dice.pick(slots) };
+  return { date, days: dice.whole(1, 3) };
+}
+
+export const someWish = (dice: Dice, dates: Dates): Wish => ({
+  ...dates,
+  guests: dice.whole(1, 20),
+  visitors: !dates.slot && dice.chance(0.3) ? dice.whole(1, 15) : 0,
+  addOns: addOns.filter(() => dice.chance(0.2)),
+});
+
+export const datesBody = ({ date, days, slot }: Dates) => ({
+  checkIn: written(date),
+  ...(slot ? { slotId: slot.id } : { checkOut: written(date + days) }),
+});
+
+export const holdBody = (propertyId: string, wish: Wish, expectedTotal: number) => ({
+  ...datesBody(wish),
+  propertyId,
+  guests: wish.guests,
+  visitors: wish.visitors,
+  addOnIds: wish.addOns.map(({ id }) => id),
+  contactPhone: "98765 43210",
+  expectedTotal,
+});
+
+export const inWords = ({ date, days, slot }: Dates) =>
+  `${written(date)} ${slot?.name ?? `+${days}`}`;

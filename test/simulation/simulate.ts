@@ -1,0 +1,105 @@
+import { GatewayUnavailable } from "@amrai/server/ports/gateway";
+import { createLog } from "@amrai/server/platform/log";
+import { startMarketplace } from "../support/start-marketplace";
+import { actAtRandom } from "./actions/choose";
+import { mendSomething } from "./actions/faults";
+import { Auditor } from "./auditor";
+import { Background } from "./background";
+import { controls } from "./controls";
+import type { Safeguard } from "./controls";
+import { day, hour, minute } from "./model/arithmetic";
+import { World } from "./world";
+
+export interface Plan {
+  seed: number;
+  steps: number;
+  without?: Safeguard;
+}
+
+/** Long enough for the last late payment, daily retry and reconciliation, and for each to end. */
+const calmWaits = [day, day, 3 * day, day, day].flatMap((wait) => [wait, hour, 5 * minute]);
+
+/** One seeded run on a database of its own. It ends at the first broken promise, as `failure`. */
+export async function simulate({ seed, steps, without }: Plan) {
+  const errors: unknown[] = [];
+  const market = await startMarketplace({
+    seed,
+    now: "2027-03-01T09:00:00+05:30",
+    frozen: true,
+    // On the smallest pool a sweep takes its rows one by one.
+    settings: { DATABASE_POOL_SIZE: "4" },
+    log: Object.assign(createLog("silent"), {
+      error: ({ err }: any) => void (isOutage(err) || errors.push(err)),
+    }),
+  });
+  const world = new World(market, seed);
+  const { model, tally } = world;
+  const { faults, webhooks } = market.razorpay;
+  const auditor = new Auditor(market, model);
+  const background = new Background(world);
+  const trace: string[] = [];
+
+  async function step(wait: number, act: () => Promise<string> | string) {
+    market.clock.set(new Date(world.now + wait));
+    const toLose = [...faults.loseReplies];
+    trace.push(`${market.clock.now().toISOString()} ${await act()}`);
+    const swept = await background.catchUp();
+    if (errors.length > 0) throw errors[0];
+
+    const { moves, entries } = await auditor.audit({ swept });
+    const labelOf = (id: string | null) => model.bookingsById.get(id!)?.label ?? "unmatched";
+    for (const { booking, move } of moves) {
+      tally.add(`move: ${move}`);
+      trace.push(`  ${labelOf(booking)} ${move}`);
+    }
+    for (const { booking, kind, amount } of entries) {
+      tally.add(`ledger: ${kind}`);
+      trace.push(`  ${labelOf(booking)} ${kind} ${amount}`);
+    }
+    for (const call of toLose) {
+      if (!faults.loseReplies.has(call)) tally.add(`fault: a reply lost after ${call}`);
+    }
+  }
+
+  try {
+    webhooks.held = true;
+    await world.populate({ guests: 6, owners: 2 });
+    if (without) await controls[without](market);
+    for (let count = 0; count < steps; count++) await step(1000, () => actAtRandom(world));
+
+    mendSomething(world, 1);
+    faults.loseReplies.clear();
+    for (const wait of calmWaits) await step(wait, () => "calm");
+    while (await isMoneyMoving(world)) await step(hour, () => "calm");
+    for (const [place, paise] of Object.entries(await auditor.closeBooks(world.staff))) {
+      tally.add(`paise: ${place}`, paise);
+    }
+    countFailures(world);
+    return { trace, tally };
+  } catch (failure) {
+    return { trace, tally, failure };
+  } finally {
+    await market.close();
+  }
+}
+
+/** The only errors that the server may log here are those that an outage explains. */
+const isOutage = (error: any) =>
+  error instanceof GatewayUnavailable || error?.code === "payments_down";
+
+/** Stays go on completing in the calm. A payout older than a day is stuck, and is not waited for. */
+function isMoneyMoving({ market, now }: World) {
+  return market.db
+    .selectFrom("payouts")
+    .select("id")
+    .where("status", "in", ["scheduled", "processing"])
+    .where("createdAt", ">", new Date(now - day))
+    .executeTakeFirst();
+}
+
+function countFailures({ market, tally }: World) {
+  const { refunds, payouts } = market.razorpay.books;
+  for (const { entity, status } of [...refunds.values(), ...payouts.values()]) {
+    if (status === "failed") tally.add(`fault: a ${entity} failed at the bank`);
+  }
+}
