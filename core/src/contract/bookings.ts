@@ -71,7 +71,7 @@ export const bookingFields = {
 const booking = object({
   ...bookingFields,
   contactPhone: nullable(string()),
-  orderId: nullable(string()),
+  orderId: string(),
   paymentId: nullable(string()),
   /** Razorpay's public key, to open the payment sheet with. */
   paymentKeyId: string(),

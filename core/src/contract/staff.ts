@@ -45,7 +45,7 @@ const bookingCase = object({
   guest: person,
   owner: person,
   contactPhone: nullable(string()),
-  orderId: nullable(string()),
+  orderId: string(),
   /** What is left to refund of the booking's own payment. */
   refundable: paise,
   /** A refund by staff would also cancel it. */

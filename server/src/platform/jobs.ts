@@ -51,11 +51,12 @@ export const sweepBatch = 500;
 
 /** Works through a sweep's rows, so that one that keeps failing holds up no other. */
 export async function sweepEach<Row extends { id: string }>(
-  { log }: Deps,
+  { log, settings }: Deps,
   rows: Row[],
   work: (row: Row) => Promise<unknown>,
 ) {
-  const limit = pLimit(4);
+  // A third of the pool, so that requests still get connections.
+  const limit = pLimit(Math.floor(settings.DATABASE_POOL_SIZE / 3));
   const attempt = (row: Row) =>
     work(row).catch((err: unknown) => log.error({ err, id: row.id }, "A sweep failed on one row"));
   await Promise.all(rows.map((row) => limit(attempt, row)));

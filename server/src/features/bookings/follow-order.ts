@@ -6,6 +6,7 @@ import { sweepBatch, sweepEach } from "../../platform/jobs";
 import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
+import { unlessRefused } from "../payments/gateway-failures";
 import { findBooking, updateBooking, withBooking } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
@@ -15,6 +16,8 @@ import { readBooking } from "./read-booking";
 import { settlePayment } from "./settle-payment";
 
 const recheckMinutes = 5;
+/** After so many, a sweep stops asking: each can take a whole timeout, and other work is waiting. */
+const mostUnanswered = 8;
 
 /** Each report costs a call to Razorpay, whose own limits we all share. */
 const reports: RateLimit = {
@@ -31,7 +34,7 @@ export async function confirmPayment(
   proof: { paymentId: string; signature: string },
 ) {
   const { orderId } = await findBooking(deps.db, key);
-  if (!orderId || !deps.payments.verifyCheckoutSignature({ ...proof, orderId })) {
+  if (!deps.payments.verifyCheckoutSignature({ ...proof, orderId })) {
     throw invalid("signature", "We couldn't verify that payment.");
   }
   await spend(deps, reports, key.id);
@@ -62,27 +65,33 @@ export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
 export async function checkDueOrders(deps: Deps) {
   const due = await deps.db
     .selectFrom("bookings")
-    .select(["id", "orderId"])
+    .select(["id", "orderId", "status", "expiresAt", "paymentId", "createdAt"])
     .where("checkOrderAt", "<=", deps.clock.now())
     .orderBy("checkOrderAt")
+    .orderBy("createdAt")
     .limit(sweepBatch)
     .execute();
 
-  await sweepEach(deps, due, async ({ id, orderId }) => {
-    const answer = await settleOrder(deps, orderId);
-    await withBooking(deps, { id }, async (tx, booking, now) => {
-      await lapseIfDue(tx, booking, now);
-      const planned = nextOrderCheck(booking, now);
-      const soon = after(now, recheckMinutes * minuteMs);
-      const keepsPlan = answer !== undefined || (planned !== null && planned < soon);
-      await updateBooking(tx, id, { checkOrderAt: keepsPlan ? planned : soon });
-    });
+  let unanswered = 0;
+  await sweepEach(deps, due, async (booking) => {
+    const { id, orderId, status, expiresAt } = booking;
+    // The time of asking, so that a hold never lapses on an answer from before its deadline.
+    const now = deps.clock.now();
+    const answer = unanswered < mostUnanswered ? await settleOrder(deps, orderId) : undefined;
+    if (!answer) unanswered += 1;
+    if (status === "pending_payment" && expiresAt && expiresAt <= now) {
+      await withBooking(deps, { id }, lapseIfDue);
+    }
+    const planned = nextOrderCheck(booking, now);
+    const soon = after(now, recheckMinutes * minuteMs);
+    const keepsPlan = answer !== undefined || (planned !== null && planned < soon);
+    await updateBooking(deps.db, id, { checkOrderAt: keepsPlan ? planned : soon });
   });
 }
 
-function settleOrder(deps: Deps, orderId: string | null) {
+function settleOrder(deps: Deps, orderId: string) {
   return unlessUnanswered(async () => {
-    const payments = orderId ? await deps.payments.orderPayments(orderId) : [];
+    const payments = (await deps.payments.orderPayments(orderId).catch(unlessRefused)) ?? [];
     const oldestFirst = payments.toSorted((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
     for (const payment of oldestFirst) await settlePayment(deps, payment);
     return payments.some(({ status }) => status === "under_way") ? "under_way" : "quiet";

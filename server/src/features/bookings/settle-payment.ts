@@ -9,7 +9,8 @@ import type { GatewayPayment } from "../../ports/payments";
 import { isTaken } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
 import { oweRefund } from "../payments/owe-refund";
-import { recordPayment } from "../payments/record-payment";
+import { isRecorded, recordPayment } from "../payments/record-payment";
+import { unlessRefused } from "../payments/gateway-failures";
 import { lockGuest, withBooking } from "./booking-rows";
 import type { Standing } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
@@ -19,12 +20,12 @@ import { lastMomentToPay } from "./quote-stay";
 
 /** The one step that a signature, a webhook and polling all lead to. Repeating it changes nothing. */
 export async function settlePayment(deps: Deps, seen: GatewayPayment) {
-  const { db, clock, payments } = deps;
+  const { db, clock } = deps;
+  const hasMoney = seen.status === "authorized" || seen.status === "captured";
+  if (!hasMoney || (await isRecorded(db, seen.id))) return;
+
   const key = await bookingOfOrder(db, seen.orderId);
-  const payment =
-    key && seen.status === "authorized"
-      ? await payments.capturePayment(seen.id, seen.amount)
-      : seen;
+  const payment = key && seen.status === "authorized" ? await capture(deps, seen) : seen;
   if (payment.status !== "captured") return;
 
   if (!key) {
@@ -41,6 +42,11 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
 
 function bookingOfOrder(db: Db, orderId: string | null) {
   return db.selectFrom("bookings").select("id").where("orderId", "=", orderId).executeTakeFirst();
+}
+
+/** Old news of an authorisation can outlive it, since Razorpay returns what nobody captures. */
+async function capture({ payments }: Deps, seen: GatewayPayment) {
+  return (await payments.capturePayment(seen.id, seen.amount).catch(unlessRefused)) ?? seen;
 }
 
 async function sell(tx: Tx, booking: Standing, payment: GatewayPayment, now: Date) {
@@ -83,7 +89,19 @@ async function reasonToReturn(
   if (!(await lockGuest(tx, booking.guestId))) return "late";
   if ((await lockProperty(tx, booking.propertyId)).status !== "approved") return "late_off_sale";
   if (await startedAnother(tx, booking, holdEnd)) return "late_replaced";
-  return (await isTaken(tx, { ...booking, now })) ? "late_taken" : undefined;
+  const hasGone = (await wasLost(tx, booking)) || (await isTaken(tx, { ...booking, now }));
+  return hasGone ? "late_taken" : undefined;
+}
+
+/** The guest has been promised a refund, and that stands even if the other calendar lets go. */
+async function wasLost(tx: Tx, { id }: Standing) {
+  const losses = await tx
+    .selectFrom("bookingMoves")
+    .select("id")
+    .where("bookingId", "=", id)
+    .where("move", "=", "loseHold")
+    .execute();
+  return losses.length > 0;
 }
 
 function startedAnother(tx: Tx, { id, guestId }: Standing, since: Date) {

@@ -60,6 +60,7 @@ function timedRule(
       .selectFrom("bookings")
       .select("id")
       .where(isDue(clock.now()))
+      .orderBy("createdAt")
       .limit(sweepBatch)
       .execute();
     await sweepEach(deps, due, ({ id }) =>

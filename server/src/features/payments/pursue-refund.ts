@@ -4,6 +4,7 @@ import type { Deps } from "../../platform/deps";
 import { enqueue, nextPoll, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
+import { idempotencyKeyOf } from "./idempotency-key";
 import { lockRefund, updateRefund } from "./refund-rows";
 import type { Refund } from "./refund-rows";
 import { noteRefund, noteRefusal } from "./refund-outcomes";
@@ -16,8 +17,7 @@ export const pursueRefund: Job<{ id: string }> = {
     try {
       await noteRefund(deps, await findOrSend(deps, refund));
     } catch (error) {
-      if (error instanceof GatewayRefusal)
-        await noteRefusal(deps, refund.attemptKey, error.message);
+      if (error instanceof GatewayRefusal) await noteRefusal(deps, refund, error.message);
       // With no answer it may have gone through, so it keeps its key until the next check.
       else if (!(error instanceof GatewayUnavailable)) throw error;
     }
@@ -32,6 +32,8 @@ export async function queueDueRefunds(deps: Deps) {
     .select("id")
     .where("checkAt", "<=", deps.clock.now())
     .orderBy("checkAt")
+    .orderBy("createdAt")
+    .orderBy("paymentId")
     .limit(sweepBatch)
     .execute();
   await sweepEach(deps, due, ({ id }) => queueRefund(deps.db, id));
@@ -51,10 +53,11 @@ function claim({ db, clock }: Deps, id: string) {
   });
 }
 
-function newAttempt({ attempts }: Refund) {
+/** After a refusal the receipt stays, so that an earlier request that lands late is still found. */
+function newAttempt({ attempts, attemptKey, gatewayId }: Refund) {
   return {
     status: "pending",
-    attemptKey: randomUUID(),
+    attemptKey: gatewayId ? randomUUID() : attemptKey,
     attempts: attempts + 1,
     gatewayId: null,
   } as const;
@@ -63,7 +66,7 @@ function newAttempt({ attempts }: Refund) {
 /** Looks before it sends, because Razorpay does not say how long it remembers a key. */
 async function findOrSend(
   { payments }: Deps,
-  { paymentId, amount, attemptKey, gatewayId }: Refund,
+  { paymentId, amount, attemptKey, attempts, gatewayId }: Refund,
 ) {
   const made = await payments.paymentRefunds(paymentId);
   const earlier = made.find((refund) => refund.receipt === attemptKey);
@@ -73,6 +76,6 @@ async function findOrSend(
     paymentId,
     amount,
     receipt: attemptKey,
-    idempotencyKey: attemptKey,
+    idempotencyKey: idempotencyKeyOf(attemptKey, attempts),
   });
 }

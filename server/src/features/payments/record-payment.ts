@@ -1,4 +1,4 @@
-import type { Tx } from "../../platform/database";
+import type { Db, Tx } from "../../platform/database";
 import type { GatewayPayment } from "../../ports/payments";
 import { postEntry } from "../ledger/post-entry";
 
@@ -18,4 +18,9 @@ export async function recordPayment(
     .executeTakeFirst();
   if (recorded) await postEntry(tx, { kind: "capture", amount, bookingId, sourceId: id }, now);
   return recorded !== undefined;
+}
+
+/** Lets a repeat end without taking any lock. */
+export async function isRecorded(db: Db, id: string): Promise<boolean> {
+  return (await db.selectFrom("payments").select("id").where("id", "=", id).execute()).length > 0;
 }

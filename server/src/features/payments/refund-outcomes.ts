@@ -15,6 +15,7 @@ const referenceWaitDays = 10;
 export function noteRefund(deps: Deps, news: GatewayRefund) {
   return onAttempt(deps, news.receipt ?? "", async (tx, refund, now) => {
     const gatewayId = news.id;
+    if (refund.gatewayId !== null && refund.gatewayId !== gatewayId) return;
     if (news.status === "processed") {
       const bankReference = news.bankReference ?? refund.bankReference;
       const waiting = now < after(refund.doneAt ?? now, referenceWaitDays * dayMs);
@@ -24,13 +25,17 @@ export function noteRefund(deps: Deps, news: GatewayRefund) {
     } else if (refund.status === "pending") {
       const outcome = news.status === "failed" && failed("The bank did not accept it.", now);
       await updateRefund(tx, refund.id, { gatewayId, ...outcome });
+    } else if (news.status === "pending" && !refund.gatewayId) {
+      // Razorpay refused one request and then took an earlier one, so nobody may pay it by hand.
+      const underWay = { status: "pending", takenOverBy: null, checkAt: now } as const;
+      await updateRefund(tx, refund.id, { gatewayId, ...underWay });
     }
   });
 }
 
-export function noteRefusal(deps: Deps, attemptKey: string, why: string) {
+export function noteRefusal(deps: Deps, { attemptKey, attempts }: Refund, why: string) {
   return onAttempt(deps, attemptKey, async (tx, refund, now) => {
-    if (refund.status === "pending" && !refund.gatewayId) {
+    if (refund.attempts === attempts && refund.status === "pending" && !refund.gatewayId) {
       await updateRefund(tx, refund.id, failed(why, now));
     }
   });

@@ -1,11 +1,13 @@
+import { randomUUID } from "node:crypto";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { logOnBooking, logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { askAgainLater } from "./gateway-failures";
 import { oweRefund } from "./owe-refund";
 import { queueRefund } from "./pursue-refund";
-import { markDone } from "./refund-outcomes";
+import { markDone, noteRefund } from "./refund-outcomes";
 import { lockRefund, updateRefund } from "./refund-rows";
 import type { Refund } from "./refund-rows";
 
@@ -18,7 +20,8 @@ export function retryRefund(deps: Deps, request: StaffRequest) {
 }
 
 /** Stops the retries, so that paying by hand can't pay twice. */
-export function takeOverRefund(deps: Deps, request: StaffRequest) {
+export async function takeOverRefund(deps: Deps, request: StaffRequest) {
+  await confirmRefusal(deps, request.id);
   return onFailedRefund(deps, request, "Took over the refund", async (tx, refund) => {
     if (refund.takenOverBy) throw conflict("taken_over", "This refund is already taken over.");
     await updateRefund(tx, refund.id, { takenOverBy: request.staffId, checkAt: null });
@@ -30,7 +33,9 @@ export function settleRefundByHand(deps: Deps, request: StaffRequest & { bankRef
     if (!refund.takenOverBy) {
       throw conflict("not_taken_over", "Take the refund over first, so that its retries stop.");
     }
-    await updateRefund(tx, refund.id, { bankReference: request.bankReference });
+    // Should Razorpay pay it after all, reconciliation won't know the receipt, and will say so.
+    const { bankReference } = request;
+    await updateRefund(tx, refund.id, { bankReference, attemptKey: randomUUID() });
     await markDone(tx, refund, "refund_by_hand", now);
   });
 }
@@ -52,6 +57,21 @@ export function refundUnmatchedPayment({ db, clock }: Deps, { id, staffId, reaso
     await logStaffAction(tx, { staffId, action, subjectId: id, concerns: [], reason }, now);
     await oweRefund(tx, { paymentId: id, amount: payment.amount, cause: "staff" }, now);
   });
+}
+
+/** A request that timed out can land after a later one was refused, so Razorpay is asked once more. */
+async function confirmRefusal(deps: Deps, id: string) {
+  const refused = await deps.db
+    .selectFrom("refunds")
+    .select(["paymentId", "attemptKey"])
+    .where("id", "=", id)
+    .where("status", "=", "failed")
+    .where("gatewayId", "is", null)
+    .executeTakeFirst();
+  if (!refused) return;
+  const made = await deps.payments.paymentRefunds(refused.paymentId).catch(askAgainLater);
+  const late = made.find(({ receipt }) => receipt === refused.attemptKey);
+  if (late) await noteRefund(deps, late);
 }
 
 function onFailedRefund(

@@ -23,7 +23,7 @@ declare module "../../platform/database" {
       amount: Paise;
       cause: RefundCause;
       status: Generated<"pending" | "done" | "failed">;
-      /** The idempotency key and receipt of the current attempt. */
+      /** The current attempt's receipt. With `attempts`, it also makes the idempotency key. */
       attemptKey: Generated<string>;
       attempts: Generated<number>;
       gatewayId: string | null;

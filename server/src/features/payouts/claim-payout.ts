@@ -49,7 +49,8 @@ async function beginAttempt(tx: Tx, payout: Payout, sealedBank: Buffer, now: Dat
   const attempt = {
     ...net,
     status: "processing",
-    attemptKey: randomUUID(),
+    // After a refusal it stays, so that an earlier request that lands late is still found.
+    attemptKey: (payout.gatewayId ? null : payout.attemptKey) ?? randomUUID(),
     attempts: payout.attempts + 1,
     sealedBank,
     gatewayId: null,

@@ -6,21 +6,24 @@ import type { Deps } from "../../platform/deps";
 import type { GatewayPayout } from "../../ports/payouts";
 import { postEntry } from "../ledger/post-entry";
 import { notify } from "../notifications/notify";
-import { isUnsent, lockPayout, updatePayout } from "./payout-rows";
+import { addToDebt, isUnsent, lockPayout, updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
 
 /** After these, it is tried daily: a closed account does not mend within the hour. */
 const hourlyAttempts = 3;
 
-/** Takes in what RazorpayX says of a payout, by webhook or polling, however late or often. */
-export function notePayout(deps: Deps, news: GatewayPayout) {
-  return onAttempt(deps, news.reference ?? "", async (tx, payout, now) => {
-    // RazorpayX has already said that this attempt is over, so the news is older than that.
-    if (isUnsent(payout) && payout.gatewayId) return;
+/** Takes in what RazorpayX says of a payout, however late or often. */
+export function notePayout(deps: Deps, news: GatewayPayout, source: "answer" | "webhook") {
+  return onAttempt(deps, news.reference ?? "", async (tx, known, now) => {
+    if (known.gatewayId !== null && known.gatewayId !== news.id) return;
+    const hasEnded = news.status === "failed" || news.status === "reversed";
+    // The attempt is known to be over, so the news is older than that, or adds nothing.
+    if (isUnsent(known) && (known.gatewayId !== null || hasEnded)) return;
 
-    const bankReference = news.bankReference ?? payout.bankReference;
-    await updatePayout(tx, payout.id, { gatewayId: news.id, bankReference, sealedBank: null });
+    const payout = await adopt(tx, known, news, now);
     if (news.status === "paid") {
+      // A repeated webhook can be older than a reversal, so only an answer moves the watch on.
+      if (payout.status === "paid" && source === "webhook") return;
       if (payout.status !== "paid") await markPaid(tx, payout, "payout", now);
       const reversible = now < after(payout.paidAt ?? now, reversibleDays * dayMs);
       await updatePayout(tx, payout.id, { checkAt: reversible ? after(now, dayMs) : null });
@@ -30,9 +33,9 @@ export function notePayout(deps: Deps, news: GatewayPayout) {
   });
 }
 
-export function noteRefusal(deps: Deps, attemptKey: string, why: string) {
-  return onAttempt(deps, attemptKey, async (tx, payout, now) => {
-    if (payout.status === "processing" && !payout.gatewayId) {
+export function noteRefusal(deps: Deps, { attemptKey, attempts }: Payout, why: string) {
+  return onAttempt(deps, attemptKey ?? "", async (tx, payout, now) => {
+    if (payout.attempts === attempts && payout.status === "processing" && !payout.gatewayId) {
       await markUnpaid(tx, payout, "failed", why, now);
     }
   });
@@ -49,6 +52,25 @@ export async function markPaid(
   const title = `${formatRupees(payout.amount)} sent to your bank`;
   const body = "Open the booking for the bank's reference.";
   await tellOwner(tx, payout, { type: "payout_paid", title, body }, now);
+}
+
+/**
+ * Makes RazorpayX's transfer the payout's own. It may come from a request that landed after a later
+ * one was refused: then nobody may pay by hand, and what has been withheld since becomes a debt.
+ */
+async function adopt(tx: Tx, payout: Payout, news: GatewayPayout, now: Date): Promise<Payout> {
+  const changes = {
+    gatewayId: news.id,
+    amount: news.amount,
+    bankReference: news.bankReference ?? payout.bankReference,
+    sealedBank: null,
+    ...(isUnsent(payout) && { status: "processing" as const, takenOverBy: null, checkAt: now }),
+  };
+  await updatePayout(tx, payout.id, changes);
+  if (news.amount !== payout.amount) {
+    await addToDebt(tx, payout.ownerId, news.amount - payout.amount);
+  }
+  return { ...payout, ...changes };
 }
 
 async function markUnpaid(

@@ -3,7 +3,8 @@ import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
-import { markPaid } from "./payout-outcomes";
+import { askAgainLater } from "../payments/gateway-failures";
+import { markPaid, notePayout } from "./payout-outcomes";
 import { isUnsent, lockPayout, updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
 import { queuePayout } from "./pursue-payout";
@@ -31,7 +32,8 @@ export function retryPayout(deps: Deps, request: StaffRequest) {
 }
 
 /** Stops the retries, so that paying by hand can't pay twice. */
-export function takeOverPayout(deps: Deps, request: StaffRequest) {
+export async function takeOverPayout(deps: Deps, request: StaffRequest) {
+  await confirmRefusal(deps, request.id);
   return onUnsentPayout(deps, request, "Took over the payout", async (tx, payout) => {
     ensureFailed(payout);
     if (payout.takenOverBy) throw conflict("taken_over", "This payout is already taken over.");
@@ -48,6 +50,20 @@ export function settlePayoutByHand(deps: Deps, request: StaffRequest & { bankRef
     // Without its key, late news of the failed attempt can't undo this.
     await updatePayout(tx, payout.id, { bankReference: request.bankReference, attemptKey: null });
   });
+}
+
+/** A request that timed out can land after a later one was refused, so RazorpayX is asked once more. */
+async function confirmRefusal(deps: Deps, id: string) {
+  const refused = await deps.db
+    .selectFrom("payouts")
+    .select("attemptKey")
+    .where("id", "=", id)
+    .where("status", "=", "failed")
+    .where("gatewayId", "is", null)
+    .executeTakeFirst();
+  if (!refused?.attemptKey) return;
+  const [late] = await deps.payouts.findPayouts(refused.attemptKey).catch(askAgainLater);
+  if (late) await notePayout(deps, late, "answer");
 }
 
 function ensureFailed({ status, held }: Payout) {

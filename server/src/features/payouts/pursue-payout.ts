@@ -4,6 +4,7 @@ import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
 import type { BankDetails } from "../kyc/bank-details";
+import { idempotencyKeyOf } from "../payments/idempotency-key";
 import { claimPayout } from "./claim-payout";
 import { notePayout, noteRefusal } from "./payout-outcomes";
 import type { Payout } from "./payout-rows";
@@ -14,10 +15,9 @@ export const pursuePayout: Job<{ id: string }> = {
     const payout = await claimPayout(deps, id);
     if (!payout?.attemptKey) return;
     try {
-      await notePayout(deps, await findOrSend(deps, payout, payout.attemptKey));
+      await notePayout(deps, await findOrSend(deps, payout, payout.attemptKey), "answer");
     } catch (error) {
-      if (error instanceof GatewayRefusal)
-        await noteRefusal(deps, payout.attemptKey, error.message);
+      if (error instanceof GatewayRefusal) await noteRefusal(deps, payout, error.message);
       // With no answer it may have gone through, so it keeps its key until the next check.
       else if (!(error instanceof GatewayUnavailable)) throw error;
     }
@@ -29,9 +29,12 @@ export const queuePayout = (db: Db, id: string) => enqueue(db, pursuePayout, { i
 export async function queueDuePayouts(deps: Deps) {
   const due = await deps.db
     .selectFrom("payouts")
-    .select("id")
+    .innerJoin("bookings", "bookings.id", "payouts.bookingId")
+    .select("payouts.id")
     .where("checkAt", "<=", deps.clock.now())
     .orderBy("checkAt")
+    // An owner's debt comes out of their oldest booking first.
+    .orderBy("bookings.createdAt")
     .limit(sweepBatch)
     .execute();
   await sweepEach(deps, due, ({ id }) => queuePayout(deps.db, id));
@@ -40,7 +43,7 @@ export async function queueDuePayouts(deps: Deps) {
 /** Looks before it sends, because RazorpayX forgets a key after seven days. */
 async function findOrSend(
   { payouts, vault }: Deps,
-  { amount, gatewayId, sealedBank }: Payout,
+  { amount, attempts, gatewayId, sealedBank }: Payout,
   key: string,
 ) {
   const [earlier] = await payouts.findPayouts(key);
@@ -50,5 +53,6 @@ async function findOrSend(
   }
   const bank = JSON.parse(vault.open(sealedBank).toString()) as BankDetails;
   const account = { holder: bank.holder, number: bank.accountNumber, ifsc: bank.ifsc };
-  return payouts.createPayout({ amount, account, reference: key, idempotencyKey: key });
+  const idempotencyKey = idempotencyKeyOf(key, attempts);
+  return payouts.createPayout({ amount, account, reference: key, idempotencyKey });
 }

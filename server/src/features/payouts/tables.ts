@@ -15,7 +15,7 @@ declare module "../../platform/database" {
       /** The debt that this payout paid off. */
       deducted: Generated<Paise>;
       status: Generated<PayoutStatus>;
-      /** The idempotency key and reference of the current attempt. */
+      /** The current attempt's reference. With `attempts`, it also makes the idempotency key. */
       attemptKey: string | null;
       attempts: Generated<number>;
       /** Where the attempt under way goes: a repeat of its key must name the same account. */

@@ -1,10 +1,10 @@
 import type { Paise } from "@amrai/core/money";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { GatewayRefusal } from "../../ports/gateway";
 import type { Period } from "../../ports/payments";
 import { settlePayment } from "../bookings/settle-payment";
 import { noteRefund } from "../payments/refund-outcomes";
+import { unlessRefused } from "../payments/gateway-failures";
 
 export const differenceTitles = {
   payment_missed: "A payment was found only by reconciliation",
@@ -46,7 +46,7 @@ async function* comparePayments(deps: Deps, period: Period): AsyncGenerator<Diff
   }
   for (const { id, amount, postedAt } of unseen.values()) {
     if (postedAt >= period.to) continue;
-    const theirs = await payments.fetchPayment(id).catch(unlessUnknown);
+    const theirs = await payments.fetchPayment(id).catch(unlessRefused);
     if (theirs?.status !== "captured")
       yield { kind: "payment_unknown", gatewayId: id, paymentId: id, amount };
   }
@@ -80,7 +80,7 @@ async function* compareRefunds(deps: Deps, period: Period): AsyncGenerator<Diffe
     .execute();
   for (const { gatewayId, paymentId, amount } of paid) {
     if (processed.has(gatewayId)) continue;
-    const theirs = await payments.paymentRefunds(paymentId).catch(unlessUnknown);
+    const theirs = await payments.paymentRefunds(paymentId).catch(unlessRefused);
     if (theirs?.some(({ id, status }) => id === gatewayId && status === "processed")) continue;
     yield { kind: "refund_unknown", gatewayId, paymentId, amount };
   }
@@ -92,9 +92,4 @@ function entriesSince(db: Db, kind: "capture" | "refund_paid", { from }: Period)
     .select(["ledgerEntries.amount", "postedAt"])
     .where("kind", "=", kind)
     .where("postedAt", ">=", from);
-}
-
-/** Razorpay refuses a question about an id that it does not know. */
-function unlessUnknown(error: unknown): undefined {
-  if (!(error instanceof GatewayRefusal)) throw error;
 }

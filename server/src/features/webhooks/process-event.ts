@@ -54,7 +54,7 @@ export const forgetOldEvents = ({ db, clock }: Deps) =>
 
 async function apply(deps: Deps, event: GatewayEvent) {
   if (event.kind === "refund") await noteRefund(deps, event.refund);
-  if (event.kind === "payout") await notePayout(deps, event.payout);
+  if (event.kind === "payout") await notePayout(deps, event.payout, "webhook");
   if (event.kind === "payment") {
     await settlePayment(deps, { ...event.payment, createdAt: new Date(event.payment.createdAt) });
   }
