@@ -17,6 +17,12 @@ interface Records {
   notices: { id: string; person: string; booking: string; type: string }[];
 }
 
+interface Occasion {
+  /** The timed rules have just run. */
+  swept: boolean;
+  beforeMove?: (at: number, bookingId: string, move: string) => void;
+}
+
 const noticeOfEntry: Record<string, string> = {
   refund_paid: "refund_done",
   refund_by_hand: "refund_done",
@@ -35,7 +41,7 @@ export class Auditor {
   ) {}
 
   /** Checks every promise against what is new since the last audit, and gives that news. */
-  async audit({ swept = false, beforeMove = (_at: number, _id: string, _move: string) => {} } = {}) {
+  async audit({ swept, beforeMove }: Occasion) {
     const { model, market } = this;
     const { books } = market.razorpay;
     const moment = { model, books, now: market.clock.now().getTime() };
@@ -48,7 +54,7 @@ export class Auditor {
 
     const due: [Member, Booking, string][] = [];
     for (const { booking: id, move, at } of moves) {
-      beforeMove(Date.parse(at), id, move);
+      beforeMove?.(Date.parse(at), id, move);
       const booking = this.#known(id);
       const told = follow(booking, move, { ...moment, now: Date.parse(at) });
       for (const person of told) due.push([person, booking, `booking_${booking.status}`]);

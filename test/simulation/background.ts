@@ -11,7 +11,10 @@ interface Task {
 }
 
 const jobs = new Map(features.flatMap((it) => it.jobs ?? []).map((job) => [job.name, job]));
-const sweeps = features.flatMap((feature) => Object.values(feature.sweeps ?? {}));
+const housekeeping = /^(clear|forget|read|release|sync)|Groups$|Emails$/;
+const sweeps = features
+  .flatMap((feature) => Object.entries(feature.sweeps ?? {}))
+  .flatMap(([name, sweep]) => (housekeeping.test(name) ? [] : sweep));
 
 /**
  * Carries webhooks and runs the server's own jobs and sweeps, one at a time and by the dice.
@@ -50,7 +53,8 @@ export class Background {
     const { webhooks } = market.razorpay;
     for (const webhook of webhooks.waiting.splice(0)) {
       const order = ++this.#sent;
-      for (const delay of this.#delays()) this.#inTransit.push({ webhook, order, dueAt: now + delay });
+      for (const delay of this.#delays())
+        this.#inTransit.push({ webhook, order, dueAt: now + delay });
     }
     const due = this.#inTransit.filter(({ dueAt }) => dueAt <= now);
     this.#inTransit = this.#inTransit.filter(({ dueAt }) => dueAt > now);
@@ -92,7 +96,7 @@ export class Background {
     }
   }
 
-  /** Mail is left unsent: it moves no money, and would take a fifth of the time. */
+  /** Mail is left unsent: like the housekeeping sweeps, it moves no money. */
   async #takeJobs() {
     const { rows } = await sql<Task>`
       with taken as (delete from graphile_worker._private_jobs returning id, task_id, payload)

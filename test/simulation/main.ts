@@ -1,5 +1,7 @@
 import { hash } from "node:crypto";
 import { parseArgs } from "node:util";
+import pLimit from "p-limit";
+import { printTally, quit, wholeNumber } from "./command-line";
 import { controls } from "./controls";
 import type { Safeguard } from "./controls";
 import { Sums } from "./model/money";
@@ -14,37 +16,30 @@ const { values } = parseArgs({
     trace: { type: "boolean", default: false },
   },
 });
-const [first, seeds, steps] = [count("seed"), count("seeds"), count("steps")];
+const first = wholeNumber("seed", values.seed);
+const seeds = wholeNumber("seeds", values.seeds);
+const steps = wholeNumber("steps", values.steps);
 const without = values.without as Safeguard | undefined;
 if (without && !(without in controls)) quit(`--without takes ${Object.keys(controls).join(", ")}.`);
 
 const totals = new Sums();
 let failures = 0;
-for (let seed = first; seed < first + seeds; seed++) {
+async function run(seed: number) {
   const { trace, tally, failure } = await simulate({ seed, steps, without });
   for (const [name, times] of tally) totals.add(name, times);
   if (values.trace || failure) console.log(trace.slice(values.trace ? 0 : -15).join("\n"));
   const digest = hash("sha256", trace.join("\n")).slice(0, 12);
   console.log(`Seed ${seed}: ${failure ? "FAILED" : "passed"}, trace ${digest}`);
-  if (!failure) continue;
+  if (!failure) return;
   failures += 1;
   console.log(failure);
   const control = without ? ` --without ${without}` : "";
   console.log(`Replay: npm run simulate -- --seed ${seed} --steps ${steps}${control} --trace\n`);
 }
 
-console.log();
-for (const name of [...totals.keys()].sort()) {
-  console.log(`${String(totals.of(name)).padStart(14)}  ${name}`);
-}
-console.log(`\n${seeds - failures} of ${seeds} seeds kept every promise for ${steps} steps.`);
+// A run spends much of its time waiting for PostgreSQL, so a few share the process.
+const limit = pLimit(3);
+await Promise.all(Array.from({ length: seeds }, (_, index) => limit(run, first + index)));
+printTally(totals);
+console.log(`${seeds - failures} of ${seeds} seeds kept every promise for ${steps} steps.`);
 process.exitCode = failures > 0 ? 1 : 0;
-
-function count(name: "seed" | "seeds" | "steps") {
-  return /^\d+$/.test(values[name]) ? Number(values[name]) : quit(`--${name} takes a whole number.`);
-}
-
-function quit(message: string): never {
-  console.error(message);
-  process.exit(2);
-}

@@ -1,13 +1,14 @@
-import { GatewayUnavailable } from "@amrai/server/ports/gateway";
+import { Refusal } from "@amrai/server/platform/errors";
 import { createLog } from "@amrai/server/platform/log";
+import { GatewayUnavailable } from "@amrai/server/ports/gateway";
 import { startMarketplace } from "../support/start-marketplace";
 import { actAtRandom } from "./actions/choose";
-import { mendSomething } from "./actions/faults";
+import { letRefusedCallsLand, mendSomething } from "./actions/faults";
 import { Auditor } from "./auditor";
 import { Background } from "./background";
 import { controls } from "./controls";
 import type { Safeguard } from "./controls";
-import { day, hour, minute } from "./model/arithmetic";
+import { day, hour } from "./model/arithmetic";
 import { World } from "./world";
 
 export interface Plan {
@@ -17,7 +18,7 @@ export interface Plan {
 }
 
 /** Long enough for the last late payment, daily retry and reconciliation, and for each to end. */
-const calmWaits = [day, day, 3 * day, day, day].flatMap((wait) => [wait, hour, 5 * minute]);
+const calmWaits = [day, 4 * day, day, day].flatMap((wait) => [wait, hour]);
 
 /** One seeded run on a database of its own. It ends at the first broken promise, as `failure`. */
 export async function simulate({ seed, steps, without }: Plan) {
@@ -40,7 +41,7 @@ export async function simulate({ seed, steps, without }: Plan) {
   const trace: string[] = [];
 
   async function step(wait: number, act: () => Promise<string> | string) {
-    market.clock.set(new Date(world.now + wait));
+    world.now += wait;
     const toLose = [...faults.loseReplies];
     trace.push(`${market.clock.now().toISOString()} ${await act()}`);
     const swept = await background.catchUp();
@@ -64,13 +65,14 @@ export async function simulate({ seed, steps, without }: Plan) {
   try {
     webhooks.held = true;
     await world.populate({ guests: 6, owners: 2 });
+    letRefusedCallsLand(world);
     if (without) await controls[without](market);
     for (let count = 0; count < steps; count++) await step(1000, () => actAtRandom(world));
 
     mendSomething(world, 1);
     faults.loseReplies.clear();
     for (const wait of calmWaits) await step(wait, () => "calm");
-    while (await isMoneyMoving(world)) await step(hour, () => "calm");
+    while (await isMoneyMoving(world)) await step(6 * hour, () => "calm");
     for (const [place, paise] of Object.entries(await auditor.closeBooks(world.staff))) {
       tally.add(`paise: ${place}`, paise);
     }
@@ -84,8 +86,8 @@ export async function simulate({ seed, steps, without }: Plan) {
 }
 
 /** The only errors that the server may log here are those that an outage explains. */
-const isOutage = (error: any) =>
-  error instanceof GatewayUnavailable || error?.code === "payments_down";
+const isOutage = (error: unknown) =>
+  error instanceof GatewayUnavailable || (error instanceof Refusal && error.status === 503);
 
 /** Stays go on completing in the calm. A payout older than a day is stuck, and is not waited for. */
 function isMoneyMoving({ market, now }: World) {

@@ -21,6 +21,7 @@ export class World {
     webhooks: "prompt" | "erratic" | "lost";
     worker: "sound" | "erratic" | "stopped";
   };
+  now: number;
   staff!: Person;
   readonly #people = new Map<Member, Person>();
 
@@ -29,10 +30,9 @@ export class World {
     seed: number,
   ) {
     this.dice = seededDice(String(seed));
-  }
-
-  get now() {
-    return this.market.clock.now().getTime();
+    this.now = market.clock.now().getTime();
+    // The stand-in saves every move of its clock to disk, which would slow each step.
+    market.clock.now = () => new Date(this.now);
   }
 
   as(member: Member) {

@@ -30,7 +30,9 @@ export function judge({ code }: Answer, grounds: Record<string, boolean | undefi
 export function someBooking(world: World, suits: (booking: Booking) => boolean) {
   const { bookings } = world.model;
   const choices = world.dice.chance(0.07) ? bookings.slice(-15) : bookings.filter(suits);
-  return world.any(choices.filter(({ guest, listing }) => !guest.deleted && !listing.owner.deleted));
+  return world.any(
+    choices.filter(({ guest, listing }) => !guest.deleted && !listing.owner.deleted),
+  );
 }
 
 export const someListing = (world: World) =>

@@ -9,11 +9,11 @@ import * as staff from "./staff";
 import * as time from "./time";
 
 const weights: [Action, number][] = [
-  [guests.hold, 44],
+  [guests.hold, 26],
   [guests.pay, 60],
   [guests.closeSheet, 5],
-  [guests.cancelAsGuest, 5],
-  [deleteAccount, 2],
+  [guests.cancelAsGuest, 4],
+  [deleteAccount, 3],
   [owners.accept, 14],
   [owners.reject, 2],
   [owners.cancelAsOwner, 1],
@@ -25,20 +25,20 @@ const weights: [Action, number][] = [
   [calendars.importCalendar, 4],
   [calendars.recordOwnBooking, 3],
   [calendars.cancelOwnBooking, 2],
-  [staff.refundAsStaff, 5],
+  [staff.refundAsStaff, 4],
   [staff.attendToList, 10],
   [staff.holdPayout, 2],
   [staff.suspendOrLift, 2],
-  [faults.breakSomething, 8],
-  [faults.mendSomething, 7],
+  [faults.breakSomething, 10],
+  [faults.mendSomething, 11],
   [faults.loseNextReply, 6],
   [faults.captureLate, 6],
-  [faults.reversePayout, 2],
+  [faults.reversePayout, 3],
   [faults.payStray, 1],
-  [time.waitMinutes, 14],
-  [time.waitHours, 4],
-  [time.waitDays, 4],
-  [time.waitForDeadline, 4],
+  [time.waitMinutes, 7],
+  [time.waitHours, 2],
+  [time.waitDays, 3],
+  [time.waitForDeadline, 3],
 ];
 
 const urn = weights.flatMap(([action, weight]) => Array<Action>(weight).fill(action));

@@ -21,7 +21,7 @@ export function breakSomething({ dice, weather, market, tally }: World) {
 }
 
 /** An outage ends at the first chance, and each lesser fault only now and then. */
-export function mendSomething(world: World, odds = 0.2) {
+export function mendSomething(world: World, odds = 0.35) {
   const { dice, weather } = world;
   const { faults } = world.market.razorpay;
   faults.down = false;
@@ -30,6 +30,28 @@ export function mendSomething(world: World, odds = 0.2) {
   if (dice.chance(odds)) weather.webhooks = "prompt";
   if (dice.chance(odds) || weather.worker === "stopped") weather.worker = "sound";
   return `refunds ${faults.refunds}, payouts ${faults.payouts}, webhooks ${weather.webhooks}, worker ${weather.worker}`;
+}
+
+/** Now and then a refund or payout is made just after it was refused, as by a request that hung. */
+export function letRefusedCallsLand({ market, dice, tally }: World) {
+  const { payments, payouts } = market.deps;
+  const { faults } = market.razorpay;
+  function landLate<Request, Reply>(
+    kind: "refunds" | "payouts",
+    send: (it: Request) => Promise<Reply>,
+  ) {
+    return (request: Request) =>
+      send(request).catch(async (refusal) => {
+        if (faults[kind] !== "refuse" || faults.down || dice.chance(0.93)) throw refusal;
+        faults[kind] = "process";
+        await Promise.allSettled([send(request)]);
+        faults[kind] = "refuse";
+        tally.add(`fault: ${kind} that landed after a refusal`);
+        throw refusal;
+      });
+  }
+  payments.createRefund = landLate("refunds", payments.createRefund);
+  payouts.createPayout = landLate("payouts", payouts.createPayout);
 }
 
 export function loseNextReply({ dice, market }: World) {

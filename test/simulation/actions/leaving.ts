@@ -14,7 +14,9 @@ export async function deleteAccount(world: World) {
   const role = world.dice.pick(["guest", "owner"] as const);
   const members = role === "guest" ? world.guests : [...ownersOf(model)];
   const leaver = world.any(members.filter(({ deleted }) => !deleted))!;
-  const own = model.bookings.filter(({ guest, listing }) => [guest, listing.owner].includes(leaver));
+  const own = model.bookings.filter(({ guest, listing }) =>
+    [guest, listing.owner].includes(leaver),
+  );
 
   const answer = await answerTo(world.as(leaver).call(deleteMe));
   judge(answer, { stay_ahead: own.some(({ status, to }) => status === "confirmed" && now < to) });

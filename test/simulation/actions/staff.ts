@@ -50,7 +50,11 @@ export async function attendToList(world: World) {
     const kind = name === "settleRefund" ? "refund" : "payout";
     world.model.byHand.push({ kind, bookingId: item.bookingId, amount: item.amount! });
   } else {
-    await world.staff.call(api.staffActions[name], { params: { id }, body: { reason } });
+    const request = { params: { id }, body: { reason } };
+    const answer = await answerTo(world.staff.call(api.staffActions[name], request));
+    // Before a takeover the server asks the gateway, which may be down or may have paid after all.
+    const isExcused = name.startsWith("takeOver") && answer.code !== "ok";
+    judge(answer, { unavailable: isExcused, not_failed: isExcused, already_sent: isExcused });
   }
   return `${nameOf(item)}: ${name}`;
 }

@@ -2,12 +2,12 @@ import { day, hour, minute } from "../model/arithmetic";
 import type { Booking } from "../model/model";
 import type { World } from "../world";
 
-export const waitMinutes = (world: World) => wait(world, world.dice.whole(1, 12) * minute);
+export const waitMinutes = (world: World) => wait(world, world.dice.whole(1, 16) * minute);
 export const waitHours = (world: World) => wait(world, world.dice.whole(1, 14) * hour);
 
 /** Once in a while it is half a year, after which the gateway won't refund a payment. */
 export const waitDays = (world: World) =>
-  wait(world, (world.dice.chance(0.02) ? 185 : world.dice.whole(1, 5)) * day);
+  wait(world, (world.dice.chance(0.02) ? 185 : world.dice.whole(1, 7)) * day);
 
 /** Stops at the next deadline exactly, or a little short of it, so that a next step falls on it. */
 export function waitForDeadline(world: World) {
@@ -22,7 +22,7 @@ function deadlinesOf({ status, sold, deadline, from }: Booking) {
   return sold ? [] : [deadline, deadline + 30 * minute];
 }
 
-function wait({ market, now }: World, ms: number) {
-  market.clock.set(new Date(now + ms));
+function wait(world: World, ms: number) {
+  world.now += ms;
   return `${ms / 1000} s`;
 }

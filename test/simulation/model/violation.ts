@@ -6,6 +6,7 @@ const promises = {
   inbox: "Each person concerned is told once",
   answers: "The API answers as the rules say",
   accounted: "Every rupee is accounted for",
+  survives: "What was acknowledged survives, and work goes on",
 };
 
 export type PromiseName = keyof typeof promises;
