@@ -40,16 +40,17 @@ test("staff clear a stuck refund, and find it in the ledger", async ({ page, mar
   );
 });
 
-test("staff find a booking by email and cancel it with a chosen refund", async ({
+test("staff find a booking by email, cancel it with a chosen refund, and suspend its listing", async ({
   page,
   market,
   open,
 }) => {
   const guest = await signUp(market);
-  const property = await publishListing(market, await verifiedOwner(market));
+  const owner = await verifiedOwner(market);
+  const property = await publishListing(market, owner);
   const booking = await book(market, guest, property, longWeekend(market));
 
-  await open("/staff?tab=bookings", await signUpReviewer(market));
+  await open("/staff?part=search", await signUpReviewer(market));
   await fill(page, { "Reference, email, phone or Razorpay id": guest.email });
   await press(page, "Search");
   await shown(page, property.name).click();
@@ -62,4 +63,17 @@ test("staff find a booking by email and cancel it with a chosen refund", async (
     status: "cancelled_by_staff",
     refundAmount: 16_500_00,
   });
+
+  await press(page, "Back");
+  await page.getByRole("radio", { name: "Listings" }).click();
+  await fill(page, { "Listing’s name or owner’s email": owner.email });
+  await press(page, "Search");
+  await press(page, "Suspend listing");
+  await fill(page, { Reason: "Closed until the road is mended" });
+  await press(page, "Confirm");
+  await expect(page.getByRole("button", { name: "Lift suspension" })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("tab", { name: "Log" }).click();
+  await expect(shown(page, "“Closed until the road is mended”")).toBeVisible();
+  await expectAccessible(page);
 });

@@ -1,11 +1,8 @@
-import { listKycQueue } from "@amrai/core/contract/kyc";
-import { listListingQueue } from "@amrai/core/contract/listings";
 import type { Instant } from "@amrai/core/dates";
 import { formatInstant } from "@amrai/core/wording";
 import IdCard from "lucide-react-native/icons/id-card";
 import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactNode } from "react";
-import { usePagedQuery } from "../../api/queries";
 import { Card } from "../../ui/card";
 import { EmptyState } from "../../ui/empty-state";
 import { IconBadge } from "../../ui/icon";
@@ -14,6 +11,7 @@ import { QueryList } from "../../ui/query-list";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius } from "../../ui/theme";
+import { useKycQueue, useListingQueue } from "./queries";
 
 interface QueueProps {
   header: ReactNode;
@@ -26,11 +24,11 @@ export function ListingQueue({ header, ...choosing }: QueueProps) {
     <EmptyState
       drawing="done"
       title="No listings are waiting"
-      message="New and edited listings appear here. Check the KYC tab too."
+      message="New and edited listings appear here."
     />
   );
   return (
-    <QueryList query={usePagedQuery(listListingQueue)} {...{ header, empty }}>
+    <QueryList query={useListingQueue()} {...{ header, empty }}>
       {(item) => (
         <QueueRow
           {...{ item, ...choosing }}
@@ -57,7 +55,7 @@ export function KycQueue({ header, ...choosing }: QueueProps) {
     />
   );
   return (
-    <QueryList query={usePagedQuery(listKycQueue)} {...{ header, empty }}>
+    <QueryList query={useKycQueue()} {...{ header, empty }}>
       {(item) => (
         <QueueRow
           {...{ item, ...choosing }}

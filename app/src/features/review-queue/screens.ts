@@ -5,8 +5,8 @@ export const reviewQueueScreens: Screens<{
 }> = {
   ReviewQueue: {
     path: "staff/reviews",
-    title: "Review queue",
+    title: "Staff desk",
     access: "reviewer",
-    load: async () => (await import("./review-queue-screen")).ReviewQueueScreen,
+    load: async () => (await import("../staff/desk-screen")).DeskAtReviews,
   },
 };

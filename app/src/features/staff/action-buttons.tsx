@@ -36,7 +36,7 @@ export function ActionButtons({ actions }: { actions: OpenActions }) {
         <Button
           small
           key={action.name}
-          variant={index === 0 ? "soft" : "secondary"}
+          variant={index === 0 && !actionWording[action.name].danger ? "soft" : "secondary"}
           label={actionWording[action.name].label}
           onPress={() => setChosen(action)}
         />

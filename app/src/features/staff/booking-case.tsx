@@ -2,8 +2,10 @@ import type { BookingCase } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
 import { formatInstant } from "@amrai/core/wording";
+import type { ReactNode } from "react";
 import { AmountLines } from "../../ui/amount-lines";
 import { Avatar } from "../../ui/avatar";
+import { EmptyState } from "../../ui/empty-state";
 import { Pill } from "../../ui/pill";
 import { QueryView } from "../../ui/query-view";
 import { ScrollBody } from "../../ui/screen";
@@ -11,6 +13,7 @@ import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Stars } from "../../ui/stars";
 import { Text } from "../../ui/text";
+import { TwoPane } from "../../ui/two-pane";
 import { PlaceSummary } from "../property/place-summary";
 import { describeDates, describeParty } from "../property/stay/stay-choice";
 import { StatusPill } from "../trips/status-pill";
@@ -21,7 +24,24 @@ import { LogEntry } from "./staff-log";
 import { StaffRefund } from "./staff-refund";
 import { Transfers } from "./transfers";
 
-export function BookingCasePane({ id }: { id: string }) {
+/** A list that leads to bookings, and the one that is open. */
+export function BesideBookingCase({ open, children }: { open?: string; children: ReactNode }) {
+  return (
+    <TwoPane
+      list={children}
+      detail={open && <CasePane key={open} id={open} />}
+      placeholder={
+        <EmptyState
+          drawing="money"
+          title="No booking open"
+          message="Open one to see its people, timeline and ledger here."
+        />
+      }
+    />
+  );
+}
+
+function CasePane({ id }: { id: string }) {
   return (
     <ScrollBody>
       <QueryView query={useBookingCase(id)}>{(booking) => <Case booking={booking} />}</QueryView>

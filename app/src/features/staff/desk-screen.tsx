@@ -1,77 +1,79 @@
 import { getLedger } from "@amrai/core/contract/staff";
-import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
 import { useNav } from "../../navigation/use-nav";
-import { IconButton } from "../../ui/button";
-import { EmptyState } from "../../ui/empty-state";
+import { Button } from "../../ui/button";
 import { Screen } from "../../ui/screen";
 import { Segments } from "../../ui/segments";
-import { useIsWide } from "../../ui/theme";
-import { TwoPane } from "../../ui/two-pane";
+import { space, useIsWide } from "../../ui/theme";
 import { StatementSheet } from "../hosting/statement-sheet";
-import { AttentionList } from "./attention-list";
-import { BookingCasePane } from "./booking-case";
-import { BookingLookUp, ListingLookUp } from "./look-ups";
+import { useKycQueue, useListingQueue } from "../review-queue/queries";
+import { ReviewQueue } from "../review-queue/review-queue";
+import { Attention } from "./attention";
+import { LookUp } from "./look-up";
+import { useAttention } from "./queries";
 import { StaffLog } from "./staff-log";
 
-const tabs = [
-  { value: "attention", label: "Attention", List: AttentionList },
-  { value: "bookings", label: "Bookings", List: BookingLookUp },
-  { value: "listings", label: "Listings", List: ListingLookUp },
-  { value: "log", label: "Log", List: StaffLog },
-] as const;
+interface DeskParams {
+  part?: string;
+  tab?: string;
+  /** The id of the case that is open in this part. */
+  open?: string;
+}
 
-export function DeskScreen({ tab, booking }: { tab?: string; booking?: string }) {
+export function DeskScreen({ part, tab, open }: DeskParams) {
   const nav = useNav();
-  const [downloading, setDownloading] = useState(false);
-  const { value, List } = tabs.find((known) => known.value === tab) ?? tabs[0];
-  const caseFillsScreen = !useIsWide() && booking !== undefined;
-  const actions = (
-    <>
-      <IconButton icon={BadgeCheck} label="Review queue" onPress={() => nav.go("ReviewQueue")} />
-      <IconButton
-        icon={Download}
-        label="Download the ledger"
-        onPress={() => setDownloading(true)}
-      />
-    </>
+  const parts = useParts();
+  const { value, Part } = parts.find((known) => known.value === part) ?? parts[0];
+  const caseFillsScreen = !useIsWide() && open !== undefined;
+  const top = (
+    <Segments
+      label="Parts of the desk"
+      options={parts}
+      value={value}
+      onChange={(chosen) => nav.setParams({ part: chosen, tab: undefined, open: undefined })}
+    />
   );
+  const frame = caseFillsScreen
+    ? { onBack: () => nav.setParams({ open: undefined }) }
+    : { top, actions: <LedgerButton /> };
   return (
-    <Screen
-      title="Staff desk"
-      width="wide"
-      scroll={false}
-      actions={actions}
-      onBack={caseFillsScreen ? () => nav.setParams({ booking: undefined }) : undefined}
-      top={
-        !caseFillsScreen && (
-          <Segments
-            label="Parts of the desk"
-            options={tabs}
-            value={value}
-            onChange={(chosen) => nav.setParams({ tab: chosen })}
-          />
-        )
-      }
-    >
-      <TwoPane
-        list={<List openId={booking} />}
-        detail={booking && <BookingCasePane key={booking} id={booking} />}
-        placeholder={
-          <EmptyState
-            drawing="money"
-            title="No booking open"
-            message="Open one to see its people, timeline and ledger here."
-          />
-        }
-      />
-      <StatementSheet
-        name="ledger"
-        route={getLedger}
-        open={downloading}
-        onClose={() => setDownloading(false)}
-      />
+    <Screen title="Staff desk" width="wide" scroll={false} {...frame}>
+      <Part tab={tab} open={open} />
     </Screen>
+  );
+}
+
+export function DeskAtReviews({ part = "reviews", ...rest }: DeskParams) {
+  return <DeskScreen part={part} {...rest} />;
+}
+
+function useParts() {
+  const [troubles, listings, owners] = [useAttention(), useListingQueue(), useKycQueue()];
+  const lengthOf = (list: { data?: { items: unknown[] } }) => list.data?.items.length ?? 0;
+  const waiting = lengthOf(listings) + lengthOf(owners);
+  return [
+    { value: "attention", label: "Attention", Part: Attention, count: lengthOf(troubles) },
+    { value: "reviews", label: "Queue", Part: ReviewQueue, count: waiting },
+    { value: "search", label: "Search", Part: LookUp },
+    { value: "log", label: "Log", Part: StaffLog },
+  ] as const;
+}
+
+function LedgerButton() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        variant="secondary"
+        icon={Download}
+        label="Ledger"
+        aria-label="Download the ledger"
+        style={{ marginRight: space(2) }}
+        onPress={() => setOpen(true)}
+      />
+      <StatementSheet name="ledger" route={getLedger} open={open} onClose={() => setOpen(false)} />
+    </>
   );
 }

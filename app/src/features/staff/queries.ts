@@ -8,7 +8,7 @@ import {
 import { useApiQuery, usePagedQuery } from "../../api/queries";
 
 export const useAttention = () =>
-  usePagedQuery(listAttention, { query: {} }, { refetchInterval: 15_000 });
+  usePagedQuery(listAttention, { query: { limit: 50 } }, { refetchInterval: 15_000 });
 export const useFoundBookings = (q: string) =>
   usePagedQuery(findBookings, { query: { q } }, { keepPrevious: true });
 export const useFoundListings = (q: string) =>

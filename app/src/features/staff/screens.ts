@@ -1,7 +1,7 @@
 import type { Screens } from "../../navigation/declaration";
 
 export const staffScreens: Screens<{
-  StaffDesk: { tab?: string; booking?: string };
+  StaffDesk: { part?: string; tab?: string; open?: string };
 }> = {
   StaffDesk: {
     path: "staff",

@@ -3,19 +3,35 @@ import { useState } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
+import { ChipChoice } from "../../ui/chips";
+import { choicesOf } from "../../ui/choice";
 import { EmptyState } from "../../ui/empty-state";
 import { useDraft } from "../../ui/forms/drafts";
 import { Input } from "../../ui/forms/input";
 import { QueryList } from "../../ui/query-list";
+import { RowsSkeleton } from "../../ui/skeleton";
+import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { ListingStatusPill } from "../listing-editor/status-pill";
 import { PlaceSummary } from "../property/place-summary";
 import { describeDates } from "../property/stay/stay-choice";
 import { StatusPill } from "../trips/status-pill";
 import { ActionButtons } from "./action-buttons";
+import { BesideBookingCase } from "./booking-case";
 import { useFoundBookings, useFoundListings } from "./queries";
 
-export function BookingLookUp({ openId }: { openId?: string }) {
+const kinds = choicesOf({ bookings: "Bookings", listings: "Listings" });
+
+export function LookUp({ tab, open }: { tab?: string; open?: string }) {
+  if (tab === "listings") return <Listings />;
+  return (
+    <BesideBookingCase open={open}>
+      <Bookings openId={open} />
+    </BesideBookingCase>
+  );
+}
+
+function Bookings({ openId }: { openId?: string }) {
   const nav = useNav();
   const [asked, ask] = useDraft("staff-booking-search", "");
   const title = asked ? "No booking matches" : "Find a booking";
@@ -23,7 +39,12 @@ export function BookingLookUp({ openId }: { openId?: string }) {
     <QueryList
       query={useFoundBookings(asked)}
       header={
-        <SearchBox label="Reference, email, phone or Razorpay id" asked={asked} onAsk={ask} />
+        <SearchBox
+          kind="bookings"
+          label="Reference, email, phone or Razorpay id"
+          asked={asked}
+          onAsk={ask}
+        />
       }
       empty={
         <EmptyState
@@ -37,7 +58,7 @@ export function BookingLookUp({ openId }: { openId?: string }) {
         <Card
           padding={3}
           selected={booking.id === openId}
-          onPress={() => nav.setParams({ booking: booking.id })}
+          onPress={() => nav.setParams({ open: booking.id })}
         >
           <PlaceSummary
             photo={booking.cover}
@@ -52,13 +73,22 @@ export function BookingLookUp({ openId }: { openId?: string }) {
   );
 }
 
-export function ListingLookUp() {
+function Listings() {
   const [asked, ask] = useDraft("staff-listing-search", "");
   const title = asked ? "No listing matches" : "No listing is suspended";
   return (
     <QueryList
       query={useFoundListings(asked)}
-      header={<SearchBox label="Listing's name or owner's email" asked={asked} onAsk={ask} />}
+      columnWidth={340}
+      skeleton={<RowsSkeleton />}
+      header={
+        <SearchBox
+          kind="listings"
+          label="Listing’s name or owner’s email"
+          asked={asked}
+          onAsk={ask}
+        />
+      }
       empty={
         <EmptyState
           drawing="farmhouse"
@@ -86,28 +116,36 @@ export function ListingLookUp() {
   );
 }
 
-function SearchBox({
-  label,
-  asked,
-  onAsk,
-}: {
+interface SearchBoxProps {
+  kind: "bookings" | "listings";
   label: string;
   asked: string;
   onAsk: (text: string) => void;
-}) {
+}
+
+function SearchBox({ kind, label, asked, onAsk }: SearchBoxProps) {
+  const nav = useNav();
   const [typed, setTyped] = useState(asked);
   const ask = () => onAsk(typed.trim());
   return (
-    <Input
-      label={label}
-      value={typed}
-      maxLength={254}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      onChangeText={setTyped}
-      onSubmitEditing={ask}
-      trailing={<IconButton icon={Search} label="Search" onPress={ask} />}
-    />
+    <Stack gap={2} style={{ maxWidth: 420 }}>
+      <ChipChoice
+        label="Search for"
+        options={kinds}
+        value={kind}
+        onChange={(tab) => nav.setParams({ tab, open: undefined })}
+      />
+      <Input
+        label={label}
+        value={typed}
+        maxLength={254}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={setTyped}
+        onSubmitEditing={ask}
+        trailing={<IconButton icon={Search} label="Search" onPress={ask} />}
+      />
+    </Stack>
   );
 }

@@ -16,6 +16,7 @@ import { QueryList } from "../../ui/query-list";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { ActionButtons } from "./action-buttons";
+import { BesideBookingCase } from "./booking-case";
 import { useAttention } from "./queries";
 
 const icons = {
@@ -27,15 +28,17 @@ const icons = {
   report: Flag,
 };
 
-export function AttentionList({ openId }: { openId?: string }) {
+export function Attention({ open }: { open?: string }) {
   const message = "Failing refunds and payouts, stray payments and users' reports show here.";
   return (
-    <QueryList
-      query={useAttention()}
-      empty={<EmptyState drawing="done" title="Nothing needs attention" message={message} />}
-    >
-      {(item) => <AttentionCard key={item.id} item={item} selected={item.bookingId === openId} />}
-    </QueryList>
+    <BesideBookingCase open={open}>
+      <QueryList
+        query={useAttention()}
+        empty={<EmptyState drawing="done" title="Nothing needs attention" message={message} />}
+      >
+        {(item) => <AttentionCard key={item.id} item={item} selected={item.bookingId === open} />}
+      </QueryList>
+    </BesideBookingCase>
   );
 }
 
@@ -62,7 +65,7 @@ function AttentionCard({ item, selected }: { item: AttentionItem; selected: bool
           <Button
             variant="link"
             label="Open the booking"
-            onPress={() => nav.setParams({ booking: bookingId })}
+            onPress={() => nav.setParams({ open: bookingId })}
           />
         )}
         {propertyId !== null && (

@@ -1,0 +1,49 @@
+import { useNav } from "../../navigation/use-nav";
+import { ChipChoice } from "../../ui/chips";
+import { EmptyState } from "../../ui/empty-state";
+import { TwoPane } from "../../ui/two-pane";
+import { KycCase } from "./kyc-case";
+import { ListingCase } from "./listing-case";
+import { useKycQueue, useListingQueue } from "./queries";
+import { KycQueue, ListingQueue } from "./queues";
+
+const panes = {
+  listings: { Queue: ListingQueue, Case: ListingCase },
+  kyc: { Queue: KycQueue, Case: KycCase },
+};
+
+export function ReviewQueue({ tab, open }: { tab?: string; open?: string }) {
+  const nav = useNav();
+  const shown = tab === "kyc" ? "kyc" : "listings";
+  const { Queue, Case } = panes[shown];
+  const close = () => nav.setParams({ open: undefined });
+  const header = (
+    <ChipChoice
+      label="Queue"
+      options={[
+        { value: "listings", label: withLength("Listings", useListingQueue()) },
+        { value: "kyc", label: withLength("KYC", useKycQueue()) },
+      ]}
+      value={shown}
+      onChange={(chosen) => nav.setParams({ tab: chosen, open: undefined })}
+    />
+  );
+  return (
+    <TwoPane
+      list={<Queue header={header} openId={open} onOpen={(id) => nav.setParams({ open: id })} />}
+      detail={open && <Case key={open} id={open} onDecided={close} />}
+      placeholder={
+        <EmptyState
+          drawing="search"
+          title="Choose one to review"
+          message="The oldest is at the top."
+        />
+      }
+    />
+  );
+}
+
+function withLength(name: string, queue: { data?: { items: unknown[] }; hasNextPage: boolean }) {
+  const length = queue.data?.items.length;
+  return length ? `${name} · ${length}${queue.hasNextPage ? "+" : ""}` : name;
+}
