@@ -1,5 +1,4 @@
-import type { IsoDate } from "@amrai/core/dates";
-import { useState } from "react";
+import { isIsoDate } from "@amrai/core/dates";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { DayLegend } from "../../ui/calendar/day-cell";
@@ -7,22 +6,30 @@ import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { useIsWide } from "../../ui/theme";
+import { AddBookingButton } from "../own-bookings/add-booking-button";
 import { legend } from "./entry-looks";
 import { PropertyMonth } from "./property-month";
 import { useTimeline } from "./use-calendar";
 import { TimelineHeader } from "./timeline-header";
 import { TimelineLane } from "./timeline-lane";
 
-export function CalendarScreen({ id, month }: { id?: string; month?: string }) {
-  return id ? <PropertyMonth {...{ id, month }} /> : <Timeline month={month} />;
+export function CalendarScreen({
+  id,
+  month,
+  from,
+}: {
+  id?: string;
+  month?: string;
+  from?: string;
+}) {
+  return id ? <PropertyMonth {...{ id, month }} /> : <Timeline {...{ month, from }} />;
 }
 
 /** A row for each property. An owner of one goes straight to its month. */
-function Timeline({ month }: { month?: string }) {
+function Timeline({ month, from = "" }: { month?: string; from?: string }) {
   const nav = useNav();
   const today = useToday();
-  const [turnedTo, turnTo] = useState<IsoDate>();
-  const span = { first: turnedTo ?? today, days: useIsWide() ? 21 : 7 };
+  const span = { first: isIsoDate(from) ? from : today, days: useIsWide() ? 21 : 7 };
   const timeline = useTimeline(span.first);
 
   const [first, second] = timeline.data?.items ?? [];
@@ -40,7 +47,8 @@ function Timeline({ month }: { month?: string }) {
       title="Calendar"
       width="wide"
       scroll={false}
-      top={first && <TimelineHeader {...span} onTurn={turnTo} />}
+      actions={first && <AddBookingButton />}
+      top={first && <TimelineHeader {...span} onTurn={(date) => nav.setParams({ from: date })} />}
     >
       <QueryList query={timeline} empty={empty} footer={first && <DayLegend labels={legend} />}>
         {(row) => <TimelineLane {...span} row={row} />}

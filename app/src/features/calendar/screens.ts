@@ -3,7 +3,7 @@ import type { Screens } from "../../navigation/declaration";
 const loadCalendar = async () => (await import("./calendar-screen")).CalendarScreen;
 
 export const calendarScreens: Screens<{
-  Calendar: { month?: string };
+  Calendar: { month?: string; from?: string };
   HostCalendar: { id: string; month?: string };
   SeasonPrices: { id: string };
   StayRules: { id: string };

@@ -6,7 +6,7 @@ import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
 import { Button, IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { EmptyState } from "../../ui/empty-state";
+import { Drawing } from "../../ui/drawings/drawing";
 import { QueryList } from "../../ui/query-list";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
@@ -31,22 +31,12 @@ export function DashboardScreen() {
       onPress={() => nav.go("Inbox")}
     />
   );
-  const welcome = (
-    <Stack gap={2}>
-      <EmptyState
-        drawing="farmhouse"
-        title="Earn from your farmhouse"
-        message="Listing is free. You set the prices and the rules, and we pay your bank after each stay."
-      />
-      <NextStep listings={[]} />
-    </Stack>
-  );
   const items = listings.data?.items ?? [];
   return (
     <Screen title="Hosting" subtitle={`Namaste, ${name}`} actions={inbox} scroll={false}>
       <QueryList
         query={listings}
-        empty={welcome}
+        empty={<Welcome />}
         header={items.length > 0 && <Overview listings={items} />}
       >
         {(listing) => <ListingCard listing={listing} />}
@@ -55,17 +45,44 @@ export function DashboardScreen() {
   );
 }
 
+function Welcome() {
+  return (
+    <Stack gap={5}>
+      <Stack gap={1}>
+        <Text variant="title" aria-level={2}>
+          Earn from your farmhouse
+        </Text>
+        <Text color="muted">
+          Listing is free. You set the prices and the rules, and we pay your bank after each stay.
+        </Text>
+      </Stack>
+      <NextStep listings={[]} />
+      <Stack align="center">
+        <Drawing name="farmhouse" />
+      </Stack>
+    </Stack>
+  );
+}
+
 function Overview({ listings }: { listings: readonly ListingRow[] }) {
   const nav = useNav();
+  const dashboard = useDashboard();
   return (
     <Stack gap={5}>
       <NextStep listings={listings} />
-      <QueryView query={useDashboard()}>
-        {(dashboard) => <Earnings dashboard={dashboard} />}
-      </QueryView>
+      {listings.some(({ status }) => status !== "draft") && (
+        <QueryView query={dashboard}>{(loaded) => <Earnings dashboard={loaded} />}</QueryView>
+      )}
       <Row justify="space-between">
         <Text variant="heading">Your properties</Text>
-        <Button small variant="soft" icon={Plus} label="Add" onPress={() => nav.go("NewListing")} />
+        <Button
+          small
+          variant="soft"
+          icon={Plus}
+          label="Add"
+          aria-label="Add a property"
+          onPress={() => nav.go("NewListing")}
+        />
       </Row>
     </Stack>
   );

@@ -2,31 +2,39 @@ import { getStatement } from "@amrai/core/contract/earnings";
 import type { Dashboard } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
-import { counted } from "@amrai/core/wording";
 import Download from "lucide-react-native/icons/download";
-import MailQuestion from "lucide-react-native/icons/mail-question-mark";
+import Landmark from "lucide-react-native/icons/landmark";
 import { useState } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { AmountLines } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
-import { Divider } from "../../ui/divider";
+import { Divided, Divider } from "../../ui/divider";
 import { lazy } from "../../ui/lazy";
 import { ListRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
+import { useKyc } from "./queries";
 import { StatementSheet } from "./statement-sheet";
+import { WaitingRequests } from "./waiting-requests";
 
 const EarningsChart = lazy(
   async () => (await import("./earnings-chart")).EarningsChart,
   () => <Stack style={{ height: 190 }} />,
 );
 
+const kycNotes = {
+  verified: "Verified",
+  pending: "Payouts wait while we check it",
+  rejected: "Payouts wait until you correct it",
+};
+
 export function Earnings({ dashboard }: { dashboard: Dashboard }) {
   const nav = useNav();
   const [downloading, setDownloading] = useState(false);
+  const kycStatus = useKyc().data?.kyc?.status;
   const { earnings, months, failedPayouts } = dashboard;
   return (
     <Stack gap={3}>
@@ -59,13 +67,21 @@ export function Earnings({ dashboard }: { dashboard: Dashboard }) {
             ...otherLines(dashboard),
           ]}
         />
-        <Button
-          small
-          variant="secondary"
-          icon={Download}
-          label="Statement"
-          onPress={() => setDownloading(true)}
-        />
+      </Card>
+      <Card padding={1} style={{ paddingHorizontal: space(4) }}>
+        <Divided>
+          <ListRow
+            icon={Download}
+            title="Download statement"
+            onPress={() => setDownloading(true)}
+          />
+          <ListRow
+            icon={Landmark}
+            title="KYC and bank account"
+            subtitle={kycStatus && kycNotes[kycStatus]}
+            onPress={() => nav.go("Kyc")}
+          />
+        </Divided>
       </Card>
       <StatementSheet
         name="statement"
@@ -74,24 +90,6 @@ export function Earnings({ dashboard }: { dashboard: Dashboard }) {
         onClose={() => setDownloading(false)}
       />
     </Stack>
-  );
-}
-
-function WaitingRequests({ count }: { count: number }) {
-  const nav = useNav();
-  return (
-    <Card
-      tone={count > 0 ? "accent" : undefined}
-      padding={1}
-      style={{ paddingHorizontal: space(4) }}
-    >
-      <ListRow
-        icon={MailQuestion}
-        color={count > 0 ? "accent" : undefined}
-        title={count > 0 ? `${counted(count, "request")} to answer` : "No requests waiting"}
-        onPress={() => nav.go("HostRequests")}
-      />
-    </Card>
   );
 }
 

@@ -1,11 +1,8 @@
 import { historyTabs } from "@amrai/core/contract/earnings";
 import type { HistoryRow, HistoryTab } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
-import MailQuestion from "lucide-react-native/icons/mail-question-mark";
-import Plus from "lucide-react-native/icons/plus";
 import { useNav } from "../../navigation/use-nav";
 import { Avatar } from "../../ui/avatar";
-import { IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { choicesOf } from "../../ui/choice";
 import { EmptyState } from "../../ui/empty-state";
@@ -13,13 +10,16 @@ import { Pill } from "../../ui/pill";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { Segments } from "../../ui/segments";
+import { RowsSkeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { AddBookingButton } from "../own-bookings/add-booking-button";
 import { describeDates } from "../property/stay/stay-choice";
 import { StatusPill } from "../trips/status-pill";
 import { HistoryFilters } from "./history-filters";
 import { PayoutPill } from "./payout-pill";
 import { useDashboard, useHistory } from "./queries";
+import { WaitingRequests } from "./waiting-requests";
 
 const tabs = choicesOf<HistoryTab>({ upcoming: "Upcoming", past: "Past", cancelled: "Cancelled" });
 
@@ -40,17 +40,13 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
   const tab = historyTabs.find((known) => known === params.tab) ?? "upcoming";
   const payout = (["paid", "unpaid"] as const).find((known) => known === params.payout);
   const { propertyId } = params;
-  const add = () => nav.go("NewOwnBooking", { propertyId });
-  const actions = (
-    <>
-      <IconButton
-        icon={MailQuestion}
-        label="Requests"
-        badge={useDashboard().data?.pendingRequests}
-        onPress={() => nav.go("HostRequests")}
-      />
-      <IconButton icon={Plus} label="Add a booking" onPress={add} />
-    </>
+  const requests = useDashboard().data?.pendingRequests ?? 0;
+  const actions = <AddBookingButton propertyId={propertyId} />;
+  const header = (
+    <Stack gap={3}>
+      {tab === "upcoming" && requests > 0 && <WaitingRequests count={requests} />}
+      <HistoryFilters {...{ tab, propertyId, payout }} />
+    </Stack>
   );
   const top = (
     <Segments
@@ -80,7 +76,8 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
       <QueryList
         key={tab}
         query={useHistory({ tab, propertyId, payout })}
-        header={<HistoryFilters {...{ tab, propertyId, payout }} />}
+        header={header}
+        skeleton={<RowsSkeleton />}
         columnWidth={340}
         empty={empty}
       >

@@ -37,7 +37,7 @@ it("tells a new owner the first step", async () => {
   await renderScreen("/host", {
     replies: [reply(listOwnListings, pageOf()), reply(getKyc, { kyc: null })],
   });
-  expect(await screen.findByRole("button", { name: "Start verification" })).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: "Start KYC" })).toBeOnTheScreen();
 });
 
 it("charts an owner's earnings", async () => {
@@ -90,6 +90,22 @@ const trouble = {
   actions: [],
 };
 
+const logged = {
+  id: "entry",
+  action: "Hid a review",
+  staffName: "Ravi Menon",
+  reason: null,
+  concerning: [],
+  createdAt: booking.startsAt,
+};
+const suspended = {
+  id: "grove",
+  name: "Mango Grove Farm",
+  status: "suspended",
+  suspensionReason: "It is unsafe",
+  actions: [{ name: "liftSuspension", id: "grove" }],
+};
+
 it.each([
   [
     "/host/bookings?tab=past",
@@ -97,8 +113,14 @@ it.each([
     reply(hosting.listHostBookings, pageOf({ ...booking, payoutStatus: "scheduled" })),
   ],
   ["/host/bookings/stay", "Phone confirmed", reply(hosting.getHostBooking, booking)],
+  ["/staff?part=log", "Hid a review", reply(desk.listStaffLog, pageOf(logged))],
+  [
+    "/staff?part=search&tab=listings",
+    "Lift suspension",
+    reply(desk.findListings, pageOf(suspended)),
+  ],
   ["/staff", trouble.title, reply(desk.listAttention, pageOf(trouble))],
-  ["/staff?booking=stay", "Dev Malhotra, the guest", reply(desk.getBookingCase, bookingCase)],
+  ["/staff?open=stay", "Dev Malhotra, the guest", reply(desk.getBookingCase, bookingCase)],
 ])("draws %s", async (path, text, answer) => {
   await renderScreen(path, { replies: [answer], user: { roles: ["reviewer"] } });
   expect(await screen.findByText(text)).toBeOnTheScreen();

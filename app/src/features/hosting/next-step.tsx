@@ -2,17 +2,21 @@ import type { KycStatus } from "@amrai/core/contract/kyc";
 import type { ListingRow } from "@amrai/core/contract/listings";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
+import type { ButtonProps } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { ProgressBar } from "../../ui/progress-bar";
+import { QueryView } from "../../ui/query-view";
+import { Skeleton } from "../../ui/skeleton";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { useKycStatus } from "./queries";
+import { useKyc } from "./queries";
 
 interface Step {
   number: number;
   title: string;
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: ButtonProps;
+  alternative?: ButtonProps;
 }
 
 const steps = 3;
@@ -20,9 +24,18 @@ const steps = 3;
 /** Leads a new owner to their first live listing, and then leaves the screen. */
 export function NextStep({ listings }: { listings: readonly ListingRow[] }) {
   const nav = useNav();
-  const verification = useKycStatus();
-  const step = verification && nextStep(verification.kyc?.status, listings, nav);
-  if (!step) return null;
+  const verification = useKyc();
+  if (listings.some(({ status }) => ["approved", "paused", "suspended"].includes(status))) {
+    return null;
+  }
+  return (
+    <QueryView query={verification} skeleton={<Skeleton height={220} />}>
+      {({ kyc }) => <StepCard step={nextStep(kyc?.status, listings, nav)} />}
+    </QueryView>
+  );
+}
+
+function StepCard({ step }: { step: Step }) {
   return (
     <Card tone="success" padding={5}>
       <Stack gap={1}>
@@ -32,14 +45,7 @@ export function NextStep({ listings }: { listings: readonly ListingRow[] }) {
       </Stack>
       <ProgressBar label="Getting started" value={(step.number - 0.5) / steps} />
       {step.action && <Button {...step.action} />}
-      {step.number === 1 && listings.length === 0 && (
-        <Button
-          small
-          variant="quiet"
-          label="Start the listing first"
-          onPress={() => nav.go("NewListing")}
-        />
-      )}
+      {step.alternative && <Button small variant="quiet" {...step.alternative} />}
     </Card>
   );
 }
@@ -48,24 +54,34 @@ function nextStep(
   kyc: KycStatus | undefined,
   listings: readonly ListingRow[],
   nav: ReturnType<typeof useNav>,
-): Step | undefined {
+): Step {
   if (kyc === undefined || kyc === "rejected") {
     return {
       number: 1,
-      title: kyc ? "Your verification needs another try" : "Verify your identity",
+      title: kyc ? "Your KYC needs another try" : "Complete your KYC",
       message: kyc
-        ? "See what our reviewer said, and send it again."
+        ? "See what our reviewer said, and submit it again."
         : "Have your PAN, an ID and your bank details ready. It takes a few minutes.",
-      action: { label: kyc ? "See why" : "Start verification", onPress: () => nav.go("Kyc") },
+      action: { label: kyc ? "See why" : "Start KYC", onPress: () => nav.go("Kyc") },
+      ...(listings.length === 0 && {
+        alternative: { label: "Start the listing first", onPress: () => nav.go("NewListing") },
+      }),
     };
   }
-  if (listings.some(({ status }) => ["approved", "paused", "suspended"].includes(status)))
-    return undefined;
   if (listings.some(({ status }) => status === "in_review")) {
     return {
       number: 3,
-      title: "We are reviewing your listing",
-      message: "We will tell you as soon as it is live. Meanwhile, you can set up its calendar.",
+      title: "We’re reviewing your listing",
+      message: "We’ll tell you as soon as it is live. Meanwhile, you can set up its calendar.",
+    };
+  }
+  const rejected = listings.find(({ status }) => status === "rejected");
+  if (rejected) {
+    return {
+      number: 3,
+      title: "Your listing needs changes",
+      message: "See what our reviewer said, and submit it again.",
+      action: { label: "See why", onPress: () => nav.go("Listing", { id: rejected.id }) },
     };
   }
   const [unfinished] = listings;
@@ -74,7 +90,7 @@ function nextStep(
     title: unfinished ? "Finish your listing" : "Tell guests about your place",
     message:
       kyc === "pending"
-        ? "We are checking your identity. You can prepare the listing meanwhile."
+        ? "We’re checking your KYC. You can prepare the listing meanwhile."
         : "Six short steps, each saved as you go. You will need five photos.",
     action: unfinished
       ? { label: "Continue", onPress: () => nav.go("Listing", { id: unfinished.id }) }

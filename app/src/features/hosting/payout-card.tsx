@@ -1,13 +1,15 @@
 import type { HostBooking } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
 import { formatInstant } from "@amrai/core/wording";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { DetailRow } from "../../ui/list-row";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { PayoutPill } from "./payout-pill";
 
-const tryingAgain = "The money is safe, and we will try again. Please check your bank details.";
+const tryingAgain = "The money is safe, and we will try again.";
 
 const explanations = {
   staff: "Our staff are holding this payout while they look into the stay.",
@@ -20,6 +22,7 @@ const explanations = {
 };
 
 export function PayoutCard({ booking }: { booking: HostBooking }) {
+  const nav = useNav();
   const { payout, ownerPayout, cancelledBy } = booking;
   if (!payout) {
     const when = `We pay your bank on the day after ${cancelledBy ? "check-in" : "check-out"}.`;
@@ -31,7 +34,8 @@ export function PayoutCard({ booking }: { booking: HostBooking }) {
       )
     );
   }
-  const explanation = explanations[payout.waitingFor ?? payout.status];
+  const standing = payout.waitingFor ?? payout.status;
+  const explanation = explanations[standing];
   return (
     <Card gap={2}>
       <Row gap={2} wrap justify="space-between">
@@ -42,6 +46,9 @@ export function PayoutCard({ booking }: { booking: HostBooking }) {
         <Text variant="small" color="muted">
           {explanation}
         </Text>
+      )}
+      {["bank_details", "failed", "reversed"].includes(standing) && (
+        <Button variant="link" label="Check your bank details" onPress={() => nav.go("Kyc")} />
       )}
       {payout.deducted > 0 && (
         <DetailRow label="Kept for earlier refunds" value={formatRupees(payout.deducted)} />

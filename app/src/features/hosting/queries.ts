@@ -17,7 +17,7 @@ const watching = { refetchInterval: 30_000 };
 export const useDashboard = () => useApiQuery(getDashboard, {}, watching);
 export const useRequests = () => usePagedQuery(listRequests, { query: {} }, watching);
 export const useOwnListings = () => usePagedQuery(listOwnListings, { query: { limit: 50 } });
-export const useKycStatus = () => useApiQuery(getKyc, {}).data;
+export const useKyc = () => useApiQuery(getKyc, {});
 export const useUnreadCount = () => useApiQuery(getUnread, {}).data?.count;
 
 export const useHistory = (query: RequestOf<typeof listHostBookings>["query"]) =>

@@ -1,13 +1,16 @@
 import type { HostRequest } from "@amrai/core/contract/earnings";
 import { requestHours } from "@amrai/core/lifecycle";
 import { refresh } from "../../api/queries";
+import { useNav } from "../../navigation/use-nav";
 import { AmountLine } from "../../ui/amount-lines";
+import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { Countdown } from "../../ui/countdown";
 import { Divider } from "../../ui/divider";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
+import { Stack } from "../../ui/stack";
 import { PlaceSummary } from "../property/place-summary";
 import { describeDates } from "../property/stay/stay-choice";
 import { AnswerButtons } from "./answer-buttons";
@@ -30,6 +33,7 @@ export function RequestsScreen() {
 }
 
 function RequestCard({ request }: { request: HostRequest }) {
+  const nav = useNav();
   return (
     <Card gap={4}>
       <PlaceSummary
@@ -41,12 +45,20 @@ function RequestCard({ request }: { request: HostRequest }) {
       </PlaceSummary>
       <GuestSummary booking={request} />
       <Divider />
-      <AmountLine
-        strong
-        label="You earn"
-        hint="The guest has already paid"
-        amount={request.ownerPayout}
-      />
+      <Stack>
+        {" "}
+        <AmountLine
+          strong
+          label="You earn"
+          hint="The guest has already paid"
+          amount={request.ownerPayout}
+        />
+        <Button
+          variant="link"
+          label="See the details"
+          onPress={() => nav.go("HostBooking", { id: request.id })}
+        />
+      </Stack>
       <AnswerButtons key={request.id} id={request.id} />
     </Card>
   );

@@ -1,7 +1,7 @@
 import type { Screens } from "../../navigation/declaration";
 
 export const todayScreens: Screens<{
-  Today: object;
+  Today: { day?: string };
 }> = {
   Today: {
     path: "host/today",

@@ -4,12 +4,9 @@ import type { ReplyOf } from "@amrai/core/contract/route";
 import { addDays } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { formatDay } from "@amrai/core/wording";
-import Plus from "lucide-react-native/icons/plus";
-import { useState } from "react";
 import { useApiQuery } from "../../api/queries";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
-import { IconButton } from "../../ui/button";
 import { choicesOf } from "../../ui/choice";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
@@ -17,6 +14,7 @@ import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Segments } from "../../ui/segments";
 import { Text } from "../../ui/text";
+import { AddBookingButton } from "../own-bookings/add-booking-button";
 import { StayCard } from "./stay-card";
 import type { Group } from "./stay-card";
 
@@ -29,16 +27,16 @@ const headings: Record<Group, string> = {
   staying: "Staying on",
 };
 
-export function TodayScreen() {
+export function TodayScreen(params: { day?: string }) {
   const nav = useNav();
-  const [day, setDay] = useState<keyof typeof days>("today");
+  const day = params.day === "tomorrow" ? "tomorrow" : "today";
   const date = addDays(useToday(), day === "today" ? 0 : 1);
   const diary = useApiQuery(getToday, { query: { date } });
   const empty = (
     <EmptyState
       drawing="door"
       title="A quiet day"
-      message={`Nobody arrives or leaves ${day}. Took a booking by phone? Write it down, so that its nights close.`}
+      message={`Nobody arrives or leaves ${day}. Took a booking by phone? Add it, and its nights close here too.`}
       action={{ label: "Add a booking", onPress: () => nav.go("NewOwnBooking") }}
     />
   );
@@ -47,15 +45,15 @@ export function TodayScreen() {
       title={days[day]}
       subtitle={formatDay(date)}
       scroll={false}
-      actions={
-        <IconButton
-          icon={Plus}
-          variant="outlined"
-          label="Add your own booking"
-          onPress={() => nav.go("NewOwnBooking")}
+      actions={<AddBookingButton />}
+      top={
+        <Segments
+          label="Day"
+          options={choicesOf(days)}
+          value={day}
+          onChange={(chosen) => nav.setParams({ day: chosen })}
         />
       }
-      top={<Segments label="Day" options={choicesOf(days)} value={day} onChange={setDay} />}
     >
       <QueryList
         query={{ ...diary, data: diary.data && { items: rowsOf(diary.data) } }}

@@ -1,0 +1,21 @@
+import { counted } from "@amrai/core/wording";
+import MailQuestion from "lucide-react-native/icons/mail-question-mark";
+import { useNav } from "../../navigation/use-nav";
+import { Card } from "../../ui/card";
+import { ListRow } from "../../ui/list-row";
+import { space } from "../../ui/theme";
+
+export function WaitingRequests({ count }: { count: number }) {
+  const nav = useNav();
+  const tone = count > 0 ? "accent" : undefined;
+  return (
+    <Card tone={tone} padding={1} style={{ paddingHorizontal: space(4) }}>
+      <ListRow
+        icon={MailQuestion}
+        color={tone}
+        title={count > 0 ? `${counted(count, "request")} to answer` : "No requests waiting"}
+        onPress={() => nav.go("HostRequests")}
+      />
+    </Card>
+  );
+}
