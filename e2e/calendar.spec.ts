@@ -39,6 +39,19 @@ async function pickDate(page: Page, field: string, date: string) {
   await (await turnTo(page, date)).click();
 }
 
+/** Playwright can only tap, so this speaks to the browser itself. */
+async function dragByTouch(page: Page, dates: string[]) {
+  const browser = await page.context().newCDPSession(page);
+  for (const [index, date] of dates.entries()) {
+    const { x, y, width, height } = (await day(page, date).boundingBox())!;
+    await browser.send("Input.dispatchTouchEvent", {
+      type: index === 0 ? "touchStart" : "touchMove",
+      touchPoints: [{ x: x + width / 2, y: y + height / 2 }],
+    });
+  }
+  await browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
 test(
   "a date that the owner blocks is greyed for guests",
   { tag: "@acceptance" },
@@ -61,7 +74,7 @@ test(
   },
 );
 
-test("an owner drags to block, unblocks, and prices nights around a booking", async ({
+test("an owner drags by mouse and by touch to block, unblock and price nights around a booking", async ({
   page,
   market,
   open,
@@ -86,7 +99,7 @@ test("an owner drags to block, unblocks, and prices nights around a booking", as
     `blocked ${on(5)} ${on(9)}`,
   ]);
 
-  for (const date of [on(14), on(16)]) await day(page, date).click();
+  await dragByTouch(page, [on(14), on(15), on(16)]);
   await press(page, "Set price");
   await fill(page, "Price per night", "Rs. 9,500/-");
   await press(page, "Save price");

@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import { addDays, dateInIndia, monthStart } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { formatMonth } from "@amrai/core/wording";
@@ -9,6 +11,8 @@ import {
   reread,
   sendPayouts,
 } from "../test/support/bookings";
+import { ownedListing } from "../test/support/calendar";
+import { calendarOf, stayEvent } from "../test/support/feeds";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { signUp, signUpReviewer } from "../test/support/people";
 import {
@@ -45,8 +49,9 @@ test(
   "the dashboard adds up completed stays, each in its month",
   { tag: "@acceptance" },
   async ({ page, market, open }) => {
-    const [guest, owner] = [await signUp(market), await verifiedOwner(market)];
-    const property = await publishListing(market, owner);
+    const guest = await signUp(market);
+    const { owner, property, record } = await ownedListing(market);
+    await record({ ...nightsFrom(market, 0, 1), amount: 1_20_000_00 });
     const turn = monthStart(addDays(dateInIndia(market.clock.now()), 4), 1);
     const stays = [
       await book(market, guest, property, {
@@ -69,11 +74,18 @@ test(
         page.getByRole("img", { name: `${formatMonth(checkOut)} ${formatRupees(ownerPayout)}` }),
       ).toBeVisible();
     }
+    await expect(shown(page, "Your own bookings")).toBeVisible();
+    await expect(shown(page, "₹1,20,000.00")).toBeVisible();
     await expectAccessible(page);
+
+    await press(page, "Download statement");
+    await page.getByRole("radio", { name: "Everything" }).click();
+    const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Download")]);
+    expect(await readFile(await download.path(), "utf8")).toContain(stays[0].reference);
   },
 );
 
-test("a new account goes from KYC through a request and a stay to a paid payout", async ({
+test("a new account goes from KYC to a paid payout, and is reviewed again after a renaming", async ({
   page,
   market,
   open,
@@ -81,16 +93,32 @@ test("a new account goes from KYC through a request and a stay to a paid payout"
 }) => {
   test.slow();
   await open("/host", await signUp(market));
-  await press(page, "Start verification");
-  await completeKyc(page, "Farida Shaikh");
+  await expect(shown(page, "Step 1 of 3")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Start KYC");
+  await completeKyc(page, "Farida Shaikh", expectAccessible);
+  await expectAccessible(page);
+
   const desk = await openElsewhere("/staff/reviews", await signUpReviewer(market));
   await openCase(desk, "kyc", "Farida Shaikh");
+  await press(desk, "Show ID photo");
+  await expect(desk.getByRole("img", { name: "Photo of the ID" })).toHaveJSProperty(
+    "naturalWidth",
+    96,
+  );
+  await expectAccessible(desk);
   await approveCase(desk);
 
-  await page.goto("/host");
+  await press(page, "Continue");
   await press(page, "List your farmhouse");
-  const id = await completeWizard(page, { name: "Jamun Hollow", town: "Kanakamamidi" });
+  const place = { name: "Jamun Hollow", town: "Chevella" };
+  const id = await completeWizard(page, place, expectAccessible);
+  await press(page, "Preview");
+  await expect(shown(page, "Private pool")).toBeVisible();
+  await expectAccessible(page);
+  await press(page, "Back");
   await submitForReview(page);
+  await expectAccessible(page);
   await openCase(desk, "listings", "Jamun Hollow");
   await approveCase(desk);
 
@@ -121,6 +149,42 @@ test("a new account goes from KYC through a request and a stay to a paid payout"
   await expect(shown(page, "Bank reference")).toBeVisible();
   await expect(shown(page, "Paid out")).toBeVisible();
   await expectAccessible(page);
+
+  await page.goto(`/host/listings/${id}`);
+  await press(page, /^Basics/);
+  await fill(page, { "Property name": "Jamun Hollow Estate" });
+  await press(page, "Save");
+  await press(page, "Save and send for review");
+  await expect(shown(page, "In review")).toBeVisible();
+  await openCase(desk, "listings", "Jamun Hollow Estate");
+  await expect(shown(desk, "Was: Jamun Hollow")).toBeVisible();
+  await expectAccessible(desk);
+  await press(desk, "Reject");
+  await fill(desk, { Reason: "It is not an estate." });
+  await press(desk, "Reject and tell the owner");
+  await expect(shown(desk, "Rejected.")).toBeVisible();
+  await page.reload();
+  await expect(shown(page, "It is not an estate.")).toBeVisible();
+});
+
+test("an owner is warned before accepting nights that another calendar has taken", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { owner, property, params } = await ownedListing(market, { instantBook: false });
+  const guest = await signUp(market);
+  const request = await book(market, guest, property, longWeekend(market));
+  const rawBody = calendarOf(stayEvent(request.checkIn, request.checkOut));
+  await owner.call(importCalendarFile, { params, rawBody });
+
+  await open("/host/requests", owner);
+  await press(page, "Accept");
+  await expect(shown(page, "These dates are taken elsewhere")).toBeVisible();
+  expect((await reread(guest, request)).status).toBe("requested");
+  await press(page, "Accept anyway");
+  await expect(page.getByRole("heading", { name: "No requests waiting" })).toBeVisible();
+  expect((await reread(guest, request)).status).toBe("confirmed");
 });
 
 test("an owner rejects a request and cancels a booking, each with a reason", async ({
