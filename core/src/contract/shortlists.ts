@@ -48,7 +48,9 @@ const candidate = object({
   /** Why there is no `stay`. */
   obstacle: nullable(string()),
   voterNames: list(string()),
-  /** No place that can be booked has more votes. */
+  /** The organiser has booked or requested it for these dates. */
+  chosen: boolean,
+  /** None is chosen yet, and none that can be booked has more votes. */
   leading: boolean,
 });
 export type Candidate = Infer<typeof candidate>;

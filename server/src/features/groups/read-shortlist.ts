@@ -33,6 +33,7 @@ export async function readShortlist({ db, clock }: Deps, { token, key }: Visit) 
     1,
     ...places.map((place) => (place.stay ? place.voterNames.length : 0)),
   );
+  const isUndecided = !places.some(({ chosen }) => chosen);
   const you = friendOn(shortlist, key);
   const yours = votes.find(({ friend }) => friend === you);
   const stillListed = places.map(({ id }) => id).filter((id) => yours?.places.includes(id));
@@ -41,7 +42,7 @@ export async function readShortlist({ db, clock }: Deps, { token, key }: Visit) 
     organiserName: firstName(shortlist.organiserName),
     places: places.map((place) => ({
       ...place,
-      leading: place.stay !== null && place.voterNames.length === mostVotes,
+      leading: isUndecided && place.stay !== null && place.voterNames.length === mostVotes,
     })),
     voters: votes,
     yourVote: yours ? { name: yours.name, propertyIds: stillListed } : null,
@@ -52,7 +53,16 @@ const selectShortlist = statement<{ token: string; now: Date }>()((db, arg) =>
   db
     .selectFrom("shortlists as s")
     .innerJoin("users", "users.id", "s.organiserId")
-    .select(["s.id", "title", "checkIn", "checkOut", "guests", "propertyIds", "endsAt"])
+    .select([
+      "s.id",
+      "organiserId",
+      "title",
+      "checkIn",
+      "checkOut",
+      "guests",
+      "propertyIds",
+      "endsAt",
+    ])
     .select((eb) => [
       "users.name as organiserName",
       jsonArrayFrom(
@@ -68,6 +78,7 @@ const selectShortlist = statement<{ token: string; now: Date }>()((db, arg) =>
 );
 
 const selectPlaces = statement<{
+  organiserId: string;
   propertyIds: string[];
   checkIn: IsoDate;
   endsAt: Date;
@@ -94,6 +105,11 @@ const selectPlaces = statement<{
         where property_id = properties.id
           and date >= ${arg("checkIn")} and date < ${arg("endsAt")}::timestamptz
       )`.as("prices"),
+      sql<boolean>`id = any(array(
+        select property_id from bookings
+        where guest_id = ${arg("organiserId")} and check_in = ${arg("checkIn")}
+          and status in ('requested', 'confirmed')
+      ))`.as("chosen"),
     ])
     .where(sql<boolean>`id = any(${arg("propertyIds")})`)
     .where("status", "in", shownStatuses)

@@ -7,7 +7,7 @@ import { completesAt } from "@amrai/core/lifecycle";
 import { rupees } from "@amrai/core/money";
 import { randomUUID } from "node:crypto";
 import { expect, it } from "vitest";
-import { hold, longWeekend, nightsFrom } from "../../../../test/support/bookings";
+import { hold, longWeekend, nightsFrom, pay } from "../../../../test/support/bookings";
 import { friendWith } from "../../../../test/support/groups";
 import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
@@ -49,10 +49,13 @@ it("shows totals and availability as they are now, and nothing private", async (
   expect(quote.total).toBe(rupees(64_050));
   expect((await friend.readShortlist()).places[0].stay.total).toBe(quote.total);
 
-  await hold(guest, property, longWeekend(market));
+  const held = await hold(guest, property, longWeekend(market));
   expect((await friend.readShortlist()).places).toMatchObject([
-    { stay: null, obstacle: "No longer free on these dates." },
+    { stay: null, chosen: false, obstacle: "No longer free on these dates." },
   ]);
+  await pay(market, guest, held);
+  expect((await friend.readShortlist()).places[0].chosen).toBe(true);
+
   await owner.call(pauseListing, { params });
   expect((await friend.readShortlist()).places[0].obstacle).toMatch("Not taking bookings");
   await owner.call(editListing, { params, body: { name: "A name that nobody has reviewed" } });

@@ -46,7 +46,11 @@ export function CandidateCard({
         onPress={() => nav.go("Property", { id, ...dates })}
         style={styles.link}
       >
-        <Photo photo={place.cover} size="card" style={[styles.photo, !stay && styles.faded]} />
+        <Photo
+          photo={place.cover}
+          size="card"
+          style={[styles.photo, !stay && !place.chosen && styles.faded]}
+        />
         <Facts place={place} />
         <View style={styles.badge}>
           {place.leading && <Pill tone="accent" icon={Trophy} label="Most votes" />}
@@ -80,7 +84,7 @@ export function CandidateCard({
 }
 
 function Facts({
-  place: { name, town, bedrooms, ratingAvg, ratingCount, stay, obstacle },
+  place: { name, town, bedrooms, ratingAvg, ratingCount, stay, obstacle, chosen },
 }: {
   place: Candidate;
 }) {
@@ -102,8 +106,8 @@ function Facts({
           {` total · ${formatRupees(stay.perHead)} a head`}
         </Text>
       ) : (
-        <Text variant="label" color="warning">
-          {obstacle}
+        <Text variant="label" color={chosen ? "primary" : "warning"}>
+          {chosen ? "Decided: this is the one." : obstacle}
         </Text>
       )}
     </Stack>
