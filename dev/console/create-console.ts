@@ -53,6 +53,8 @@ function addClockRoutes(http: FastifyInstance, server: Server, { clock, razorpay
     "/clock",
     { schema: { body } },
     async (request) => {
+      // What is already queued belongs to the time before the move.
+      await server.runJobs();
       clock.advanceMinutes(request.body.advanceMinutes);
       await razorpay.catchUp();
       await server.runDueWork();

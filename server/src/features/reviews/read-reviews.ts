@@ -44,8 +44,8 @@ const selectPage = statement<Position & { propertyId: string; rows: number }>()(
     .where("propertyId", "=", arg("propertyId"))
     .where("status", "=", "approved")
     .where("hidden", "is", false)
-    .where(({ eb, refTuple, tuple }) =>
-      eb(refTuple("reviews.createdAt", "reviews.id"), "<", tuple(arg("at"), arg("id"))),
+    .where((eb) =>
+      eb(eb.refTuple("reviews.createdAt", "reviews.id"), "<", eb.tuple(arg("at"), arg("id"))),
     )
     .orderBy("reviews.createdAt", "desc")
     .orderBy("reviews.id", "desc")

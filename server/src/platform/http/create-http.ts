@@ -42,6 +42,7 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
     maxAge: 7200,
   });
   await http.register(multipart);
+  acceptEmptyJson(http);
   stampAndLimit(http, deps);
   hangUpWhenDrained(http);
 
@@ -64,6 +65,16 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
     return reply.type("application/json").send(description);
   });
   return http;
+}
+
+/** Many clients name JSON even when they send no body. */
+function acceptEmptyJson(http: FastifyInstance) {
+  const parse = http.getDefaultJsonParser("error", "error");
+  http.addContentTypeParser<string>(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) => void parse(request, body || "{}", done),
+  );
 }
 
 function stampAndLimit(http: FastifyInstance, { clock, settings }: Deps) {

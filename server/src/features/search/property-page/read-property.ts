@@ -24,7 +24,11 @@ function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
     ...row,
     hostName: firstName(row.hostName),
     photos: row.photos.map(presentPhoto),
-    reviews: row.reviews.map((review) => ({ ...review, guestName: review.guest, createdAt: new Date(review.at) })),
+    reviews: row.reviews.map((review) => ({
+      ...review,
+      guestName: review.guest,
+      createdAt: new Date(review.at),
+    })),
   };
 }
 
