@@ -1,0 +1,76 @@
+import * as kyc from "@amrai/core/contract/kyc";
+import * as listings from "@amrai/core/contract/listings";
+import * as desk from "@amrai/core/contract/staff";
+import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
+import { rupees } from "@amrai/core/money";
+import { profiles } from "../../furnished/details";
+import type { Stage } from "../stage";
+import { as, at, sentBy } from "./sample";
+
+type Action = keyof typeof staffActions;
+
+const sample = sentBy("reviewer");
+const reason = "Asked by phone";
+const bankReference = "UTR0042";
+
+export const staffSamples = [
+  sample(kyc.listKycQueue),
+  sample(kyc.getKycCase, (s) => at(s.users.applicant)),
+  sample(kyc.getIdDocument, (s) => at(s.users.applicant)),
+  sample(kyc.approveKyc, (s) => ({ ...at(s.users.applicant), body: { version: 1 } })),
+  sample(kyc.rejectKyc, (s) => ({ ...at(s.users.applicant), body: { version: 1, reason } })),
+
+  sample(listings.listListingQueue),
+  sample(listings.getListingCase, (s) => at(s.property)),
+  sample(listings.approveListing, (s) => onSubmitted(s, {})),
+  sample(listings.rejectListing, (s) => onSubmitted(s, { reason })),
+
+  sample(desk.listAttention),
+  sample(desk.findBookings, () => ({ query: { q: profiles.guest.email } })),
+  sample(desk.findListings, () => ({ query: { q: profiles.owner.email } })),
+  sample(desk.getBookingCase, (s) => at(s.reviewed)),
+  sample(desk.listStaffLog),
+  sample(desk.getLedger),
+  sample(refundAsStaff, (s) => ({
+    ...at(s.confirmed),
+    body: { reason, amount: rupees(500), expectedRefunded: 0 },
+  })),
+
+  action("retryRefund", (s) => s.troubles.refund),
+  action("takeOverRefund", (s) => s.troubles.refund),
+  action("retryPayout", (s) => s.troubles.payout),
+  action("takeOverPayout", (s) => s.troubles.payout),
+  action("holdPayout", (s) => s.troubles.payout),
+  action("releasePayout", (s) => after(s, "holdPayout", s.troubles.payout)),
+  action("refundPayment", (s) => s.troubles.payment),
+  action("retryJob", (s) => s.troubles.job),
+  action("dismissJob", (s) => s.troubles.job),
+  action("closeDifference", (s) => s.troubles.difference),
+  action("closeReport", (s) => s.troubles.report),
+  action("suspendListing", (s) => s.property),
+  action("liftSuspension", (s) => after(s, "suspendListing", s.property)),
+  action("hideReview", (s) => s.review),
+  action("restoreReview", (s) => after(s, "hideReview", s.review)),
+  sample(staffSettlements.settleRefund, async (s) => ({
+    ...at(await after(s, "takeOverRefund", s.troubles.refund)),
+    body: { reason, bankReference },
+  })),
+  sample(staffSettlements.settlePayout, async (s) => ({
+    ...at(await after(s, "takeOverPayout", s.troubles.payout)),
+    body: { reason, bankReference },
+  })),
+];
+
+function action(name: Action, subject: (stage: Stage) => string | Promise<string>) {
+  return sample(staffActions[name], async (s) => ({ ...at(await subject(s)), body: { reason } }));
+}
+
+async function after(stage: Stage, name: Action, id: string) {
+  await as(stage, "reviewer").call(staffActions[name], { ...at(id), body: { reason } });
+  return id;
+}
+
+async function onSubmitted<Body>(stage: Stage, body: Body) {
+  const { version } = await as(stage, "owner").call(listings.submitListing, at(stage.draft));
+  return { ...at(stage.draft), body: { version, ...body } };
+}

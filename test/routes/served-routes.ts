@@ -1,0 +1,17 @@
+import { features } from "@amrai/server/features";
+import { guestSamples } from "./samples/guests";
+import { openSamples } from "./samples/open";
+import { ownerSamples } from "./samples/owners";
+import { staffSamples } from "./samples/staff";
+
+const samples = [...openSamples, ...guestSamples, ...ownerSamples, ...staffSamples];
+
+/** Every route that the server serves, each with a request that succeeds. */
+export const servedRoutes = features
+  .flatMap((feature) => feature.routes ?? [])
+  .map(({ route }) => {
+    const name = `${route.method} ${route.path}`;
+    const sample = samples.find((each) => each.route === route);
+    if (!sample) throw new Error(`${name} needs a sample in test/routes/samples.`);
+    return { name, ...sample };
+  });
