@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Server } from "@amrai/server/create-server";
 import Fastify, { type FastifyInstance } from "fastify";
 import Joi from "joi";
+import { advance } from "../pass-time";
 import { handlings, type Faults } from "../stand-ins/razorpay/gateway";
 import type { Attempt } from "../stand-ins/razorpay/payments";
 import type { StandIns } from "../stand-ins/start-stand-ins";
@@ -46,18 +47,17 @@ export async function createConsole(server: Server, standIns: StandIns) {
   return http;
 }
 
-function addClockRoutes(http: FastifyInstance, server: Server, { clock, razorpay }: StandIns) {
+function addClockRoutes(http: FastifyInstance, server: Server, standIns: StandIns) {
+  const { clock } = standIns;
   const body = Joi.object({ advanceMinutes: Joi.number().min(0).max(5_000_000).required() });
   http.get("/clock", () => ({ now: clock.now() }));
   http.post<{ Body: { advanceMinutes: number } }>(
     "/clock",
     { schema: { body } },
     async (request) => {
-      // What is already queued belongs to the time before the move.
+      // A refund that is still waiting for the worker belongs to the time before the move.
       await server.runJobs();
-      clock.advanceMinutes(request.body.advanceMinutes);
-      await razorpay.catchUp();
-      await server.runDueWork();
+      await advance(server, standIns, request.body.advanceMinutes);
       return { now: clock.now() };
     },
   );

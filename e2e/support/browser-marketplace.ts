@@ -3,8 +3,8 @@ import { createServer } from "node:net";
 import type { AddressInfo } from "node:net";
 import path from "node:path";
 import { startDevServer } from "../../dev/start-dev-server";
-import { createClient } from "../../test/support/client";
 import { createScratchDatabase } from "../../test/support/database";
+import { handlesOn } from "../../test/support/start-marketplace";
 import { webRoot } from "./export-app";
 
 export type BrowserMarketplace = Awaited<ReturnType<typeof startBrowserMarketplace>>;
@@ -22,28 +22,10 @@ export async function startBrowserMarketplace() {
     env: { LOG_LEVEL: process.env.LOG_LEVEL ?? "silent" },
   });
 
-  async function settle() {
-    await server.runJobs();
-    await standIns.razorpay.catchUp();
-    await server.runJobs();
-  }
-
+  const handles = handlesOn(standIns, () => ({ server, url: apiUrl }));
   return {
-    ...standIns,
-    url: apiUrl,
+    ...handles,
     consoleUrl,
-    server,
-    deps: server.deps,
-    db: server.deps.db,
-    anyone: createClient(apiUrl),
-    as: (token: string) => createClient(apiUrl, token),
-    settle,
-    async advance(minutes: number) {
-      standIns.clock.advanceMinutes(minutes);
-      await standIns.razorpay.catchUp();
-      await server.runDueWork();
-      await settle();
-    },
     async close() {
       await close();
       await database.drop();

@@ -1,9 +1,11 @@
 import { randomBytes } from "node:crypto";
 import { createServer } from "@amrai/server/create-server";
+import type { Server } from "@amrai/server/create-server";
 import type { Log } from "@amrai/server/platform/log";
 import { readSettings } from "@amrai/server/platform/settings";
+import { advance, settle } from "../../dev/pass-time";
 import { startStandIns } from "../../dev/stand-ins/start-stand-ins";
-import type { StandInOptions } from "../../dev/stand-ins/start-stand-ins";
+import type { StandInOptions, StandIns } from "../../dev/stand-ins/start-stand-ins";
 import { createClient } from "./client";
 import { createScratchDatabase } from "./database";
 
@@ -28,38 +30,9 @@ export async function startMarketplace(options: MarketplaceOptions = {}) {
   }
   let running = await start();
 
-  /** Runs waiting jobs, and those that their webhooks bring, without running any sweep. */
-  async function settle() {
-    await running.server.runJobs();
-    await standIns.razorpay.catchUp();
-    await running.server.runJobs();
-  }
-
-  return {
-    ...standIns,
+  const handles = handlesOn(standIns, () => running);
+  return Object.assign(handles, {
     env,
-    get url() {
-      return running.url;
-    },
-    get server() {
-      return running.server;
-    },
-    get deps() {
-      return running.server.deps;
-    },
-    get db() {
-      return running.server.deps.db;
-    },
-    anyone: createClient(() => running.url),
-    as: (token: string) => createClient(() => running.url, token),
-    settle,
-    /** Moves the clock, then does everything that has fallen due. */
-    async advance(minutes: number) {
-      standIns.clock.advanceMinutes(minutes);
-      await standIns.razorpay.catchUp();
-      await running.server.runDueWork();
-      await settle();
-    },
     /** Replaces the server with a new one on the same database. */
     async restart(changedSettings: Record<string, string> = {}) {
       await running.server.close();
@@ -70,6 +43,29 @@ export async function startMarketplace(options: MarketplaceOptions = {}) {
       await running.server.close();
       await Promise.all([standIns.close(), database.drop()]);
     },
+  });
+}
+
+/** What a test's set-up holds a marketplace by. Each follows the server through a restart. */
+export function handlesOn(standIns: StandIns, running: () => { server: Server; url: string }) {
+  return {
+    ...standIns,
+    get url() {
+      return running().url;
+    },
+    get server() {
+      return running().server;
+    },
+    get deps() {
+      return running().server.deps;
+    },
+    get db() {
+      return running().server.deps.db;
+    },
+    anyone: createClient(() => running().url),
+    as: (token: string) => createClient(() => running().url, token),
+    settle: () => settle(running().server, standIns),
+    advance: (minutes: number) => advance(running().server, standIns, minutes),
   };
 }
 
