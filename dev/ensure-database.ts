@@ -1,29 +1,24 @@
 import { explainUnreachable } from "@amrai/server/platform/migrate";
 import { withDatabaseUser } from "@amrai/server/platform/settings";
 import pg from "pg";
+import { databaseNamed, runSql } from "./postgres";
 
 const noSuchDatabase = "3D000";
 
 /** Creates the database that the address names, if it is missing. */
-export async function ensureDatabase(databaseUrl: string) {
-  const address = withDatabaseUser(databaseUrl);
-  const name = new pg.Client(address).database ?? "";
+export async function ensureDatabase(address: string) {
+  const name = new pg.Client(withDatabaseUser(address)).database ?? "";
   try {
-    const tables = await run(address, "select from pg_tables where schemaname = 'public'");
-    return { name, isEmpty: tables.rowCount === 0 };
+    const tables = await runSql(address, "select from pg_tables where schemaname = 'public'");
+    return { name, isEmpty: tables === 0 };
   } catch (error) {
-    const isMissing = error instanceof pg.DatabaseError && error.code === noSuchDatabase;
-    if (!isMissing) explainUnreachable(error as Error);
+    const { cause } = error as Error;
+    if (!(cause instanceof pg.DatabaseError && cause.code === noSuchDatabase)) throw error;
   }
-  const maintenance = Object.assign(new URL(address), { pathname: "/postgres" });
-  await run(maintenance.href, `create database ${pg.escapeIdentifier(name)}`).catch(
-    explainUnreachable,
-  );
+  const create = `create database ${pg.escapeIdentifier(name)}`;
+  await runSql(databaseNamed("postgres", address), create).catch((error: unknown) => {
+    if (error instanceof pg.DatabaseError) explainUnreachable(error);
+    throw error;
+  });
   return { name, isEmpty: true };
-}
-
-async function run(connectionString: string, statement: string) {
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: 10_000 });
-  await client.connect();
-  return client.query(statement).finally(() => client.end());
 }

@@ -34,6 +34,7 @@ export function explainUnreachable(error: NodeJS.ErrnoException): never {
   throw new StartupError(
     `Can't connect to PostgreSQL (${error.message || String(error.code)}). Start it, and set ` +
       "DATABASE_URL to its address, like postgres://user:password@localhost:5432/farmhouse_dev",
+    { cause: error },
   );
 }
 
