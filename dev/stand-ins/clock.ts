@@ -1,4 +1,5 @@
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
+import { minuteMs } from "@amrai/core/dates";
 
 export interface ClockOptions {
   /** The instant to start from. By default, the real time plus any earlier moves. */
@@ -20,7 +21,7 @@ export function createMovableClock(offsetFile: string, { now, frozen = false }: 
 
   const clock = {
     now: () => new Date(realMs() + offsetMs),
-    advanceMinutes: (minutes: number) => setOffset(offsetMs + minutes * 60_000),
+    advanceMinutes: (minutes: number) => setOffset(offsetMs + minutes * minuteMs),
     set: (instant: Date | string) => setOffset(new Date(instant).getTime() - realMs()),
   };
   if (now) clock.set(now);

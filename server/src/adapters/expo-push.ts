@@ -4,13 +4,13 @@ import type { PushReceipt, PushSender, PushTicket } from "../ports/push";
 
 /** Android shows nothing on a channel that the app hasn't created. */
 const delivery = { channelId: "bookings", priority: "high", sound: "default" } as const;
-const timeout = 10_000;
+const timeoutMs = 10_000;
 
 export function createExpoPush(accessToken?: string): PushSender {
   const httpAgent = new Agent({
-    connectTimeout: timeout,
-    headersTimeout: timeout,
-    bodyTimeout: timeout,
+    connectTimeout: timeoutMs,
+    headersTimeout: timeoutMs,
+    bodyTimeout: timeoutMs,
   });
   const expo = new Expo({ accessToken, httpAgent });
   return {

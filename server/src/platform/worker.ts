@@ -5,17 +5,19 @@ import { sql } from "kysely";
 import type pg from "pg";
 import type { Deps } from "./deps";
 import type { Feature } from "./feature";
+import type { Job } from "./jobs";
 import type { Log } from "./log";
 
 const concurrentJobs = 6;
 
 export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
   const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  const sweeps = features.flatMap((feature) => Object.entries(feature.sweeps ?? {}));
-  const taskList = Object.fromEntries([
-    ...jobs.map((job) => task(job.name, (payload) => job.run(deps, payload as never))),
-    ...sweeps.map(([name, sweep]) => task(`sweep:${name}`, () => sweep(deps))),
-  ]);
+  const sweeps = features
+    .flatMap((feature) => Object.entries(feature.sweeps ?? {}))
+    .map(([name, sweep]) => ({ name: `sweep:${name}`, run: sweep }));
+  const taskList = Object.fromEntries(
+    [...jobs, ...sweeps].map((job) => [job.name, asTask(deps, job)]),
+  );
   const options = () => ({
     pgPool,
     taskList,
@@ -30,18 +32,16 @@ export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
 
   /** Returns once no job is due or under way. */
   async function runJobs() {
-    for (
-      let left = await jobsLeft(deps);
-      left.due + left.running > 0;
-      left = await jobsLeft(deps)
-    ) {
-      await (left.due > 0 ? runOnce(options()) : setTimeout(10));
+    for (;;) {
+      const { due, running } = await jobsLeft(deps);
+      if (due + running === 0) return;
+      await (due > 0 ? runOnce(options()) : setTimeout(10));
     }
   }
 
   return {
     async start() {
-      const parsedCronItems = everyMinute(sweeps.map(([name]) => `sweep:${name}`));
+      const parsedCronItems = everyMinute(sweeps.map(({ name }) => name));
       process.on("unhandledRejection", survive);
       runner = await run({ ...options(), concurrency: concurrentJobs, parsedCronItems });
     },
@@ -53,7 +53,7 @@ export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
     /** Does now, in order, what the next minute would do. */
     async runDueWork() {
       await runJobs();
-      for (const [, sweep] of sweeps) await sweep(deps);
+      for (const sweep of sweeps) await sweep.run(deps);
       await runJobs();
     },
   };
@@ -65,13 +65,10 @@ export const workerLog = (log: Log) =>
     if (level === "error") log.error({ job, jobId, err: meta?.error }, "Background work failed");
   });
 
-function task(name: string, work: (payload: unknown) => Promise<unknown>): [string, Task] {
-  return [
-    name,
-    async (payload) => {
-      await work(payload);
-    },
-  ];
+function asTask(deps: Deps, job: Job<never>): Task {
+  return async (payload) => {
+    await job.run(deps, payload as never);
+  };
 }
 
 function everyMinute(tasks: string[]) {

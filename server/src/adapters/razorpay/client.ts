@@ -14,7 +14,7 @@ const timeoutMs = 10_000;
 
 /** Razorpay's own SDK drops the idempotency headers and never times out. */
 export function createRazorpayClient({ apiUrl, keyId, keySecret }: RazorpayAccess) {
-  const authorization = `Basic ${Buffer.from(`${keyId}:${keySecret}`).toString("base64")}`;
+  const authorization = `Basic ${btoa(`${keyId}:${keySecret}`)}`;
   return {
     get<Reply>(shape: Joi.Schema<Reply>, path: string, query: Record<string, string> = {}) {
       const url = new URL(apiUrl + path);
