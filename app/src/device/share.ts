@@ -4,7 +4,7 @@ import { toast } from "../ui/toast";
 import { writeClipboard } from "./clipboard";
 
 /** The address at which anyone's browser opens one of the app's paths. */
-export const webAddress = (path: string): string =>
+const webAddress = (path: string): string =>
   Platform.OS === "web" ? location.origin + path : onApi(path);
 
 /** Opens the share sheet. Desktop browsers mostly have none, so there the link is copied. */

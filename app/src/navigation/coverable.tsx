@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { useDeferredValue } from "react";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
 import type { ViewStyle } from "react-native";
@@ -11,7 +12,8 @@ const covered = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
 export function Coverable({ children }: { children: ReactNode }) {
   const isShown = useIsFocused();
   return (
-    <Shown value={isShown}>
+    // The change of screen is painted first, and queries rest or wake after it.
+    <Shown value={useDeferredValue(isShown)}>
       <View style={[{ flex: 1 }, !isShown && covered]}>{children}</View>
     </Shown>
   );

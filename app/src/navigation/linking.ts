@@ -1,4 +1,4 @@
-import { getStateFromPath } from "@react-navigation/native";
+import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
 import type {
   LinkingOptions,
   NavigatorScreenParams,
@@ -44,5 +44,11 @@ export function stateAt(address: string) {
 export const linking: LinkingOptions<Roots> = {
   prefixes: ["amrai://", onApi("/")],
   config,
-  getStateFromPath: stateAt,
+  getStateFromPath(address) {
+    const state = stateAt(address);
+    const name = screenNames.find((each) => each === (state && findFocusedRoute(state)?.name));
+    // Its code travels while the navigators draw. A failure shows when the screen tries again.
+    if (name) screens[name].load().catch(() => undefined);
+    return state;
+  },
 };

@@ -1,4 +1,6 @@
-import { Platform, useColorScheme, useWindowDimensions } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance, Platform, useWindowDimensions } from "react-native";
+import { createStore } from "zustand";
 
 const light = {
   background: "#FAF6EF",
@@ -50,7 +52,13 @@ export const palettes = { light, dark };
 export type Colors = typeof light;
 export type ColorName = keyof Colors;
 
-export const useIsDark = (): boolean => useColorScheme() === "dark";
+// Nearly every view asks, so they share one listener where `useColorScheme` would add one each.
+const darkness = createStore<boolean>((set) => {
+  Appearance.addChangeListener(({ colorScheme }) => set(colorScheme === "dark"));
+  return Appearance.getColorScheme() === "dark";
+});
+
+export const useIsDark = (): boolean => useSyncExternalStore(darkness.subscribe, darkness.getState);
 
 export const useColors = (): Colors => (useIsDark() ? palettes.dark : palettes.light);
 

@@ -10,7 +10,7 @@ export function VirtualList<T>(props: VirtualListProps<T>) {
     <FlatList
       {...props}
       tabIndex={0}
-      initialNumToRender={4}
+      initialNumToRender={2}
       maxToRenderPerBatch={3}
       updateCellsBatchingPeriod={16}
       windowSize={5}

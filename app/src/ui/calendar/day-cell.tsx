@@ -81,7 +81,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
           ]}
         />
       )}
-      <View style={[styles.face, ground && { backgroundColor: colors[ground] }]}>
+      <View style={[styles.face, isEnd && styles.end, ground && { backgroundColor: colors[ground] }]}>
         {tone === "partTaken" && <Corner />}
         <Text
           variant="label"
@@ -156,6 +156,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderRadius: 12,
   },
+  end: { marginVertical: 1 },
   today: { textDecorationLine: "underline" },
   struck: { textDecorationLine: "line-through" },
   caption: { fontSize: 10.5, lineHeight: 15 },

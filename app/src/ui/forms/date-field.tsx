@@ -18,18 +18,10 @@ interface DateProps extends LabelledProps {
   max?: IsoDate;
 }
 
-interface DateInputProps extends DateProps {
-  value: IsoDate | undefined;
-  onChange: (date: IsoDate) => void;
-}
-
 export function DateField<Values extends FieldValues>(props: FieldOf<Values> & DateProps) {
-  const { form, name, ...rest } = props;
-  const { value, onChange, error } = useField({ form, name });
-  return <DateInput {...rest} {...{ value, onChange, error }} />;
-}
-
-export function DateInput({ value, onChange, min, max, ...labelled }: DateInputProps) {
+  const { form, name, min, max, ...labelled } = props;
+  const { onChange, error, ...field } = useField({ form, name });
+  const value = field.value as IsoDate | undefined;
   const today = useToday();
   const [month, setMonth] = useState<IsoDate>();
   const close = () => setMonth(undefined);
@@ -38,6 +30,7 @@ export function DateInput({ value, onChange, min, max, ...labelled }: DateInputP
     <>
       <PickerButton
         {...labelled}
+        error={error}
         icon={CalendarDays}
         text={value ? formatDay(value) + year : undefined}
         onPress={() => setMonth([value, min, today].find(Boolean))}

@@ -1,2 +1,0 @@
-export const unbuilt = async (): Promise<() => React.ReactNode> =>
-  (await import("./not-found-screen")).NotFoundScreen;
