@@ -35,20 +35,19 @@ export const controls = {
     };
   },
 
-  /** All three layers, since any one is enough: the event's id, the payment's id and the ledger's. */
+  /** A repeat is known by its event, its payment and its ledger entry. Any one would be enough. */
   "webhook-deduplication": ({ db }) =>
     sql`
       alter table ledger_entries drop constraint posted_once;
-      create function disguise() returns trigger language plpgsql as $$
-        declare seen boolean;
-      begin
-        execute format('select exists (select from %I where id = $1)', tg_table_name)
-          into seen using new.id;
-        if seen then new.id = gen_random_uuid(); end if;
+      alter table bookings drop constraint bookings_payment_id_fkey;
+      alter table refunds drop constraint refunds_payment_id_fkey;
+      create function forget() returns trigger language plpgsql as $$ begin
+        delete from webhook_events where id = new.id;
+        delete from payments
+        where id = new.event #>> '{payment,id}' and new.event #>> '{payment,status}' = 'captured';
         return new;
       end $$;
-      create trigger disguise before insert on webhook_events for each row execute function disguise();
-      create trigger disguise before insert on payments for each row execute function disguise();
+      create trigger forget before insert on webhook_events for each row execute function forget();
     `.execute(db),
 } satisfies Record<string, (market: Marketplace) => unknown>;
 

@@ -23,8 +23,12 @@ const without = values.without as Safeguard | undefined;
 if (without && !(without in controls)) quit(`--without takes ${Object.keys(controls).join(", ")}.`);
 
 const totals = new Sums();
+let runs = 0;
 let failures = 0;
+
 async function run(seed: number) {
+  if (isInterrupted) return;
+  runs += 1;
   const { trace, tally, failure } = await simulate({ seed, steps, without });
   for (const [name, times] of tally) totals.add(name, times);
   if (values.trace || failure) console.log(trace.slice(values.trace ? 0 : -15).join("\n"));
@@ -37,9 +41,13 @@ async function run(seed: number) {
   console.log(`Replay: npm run simulate -- --seed ${seed} --steps ${steps}${control} --trace\n`);
 }
 
+// Interrupting a long run still gives its counts, once the seeds under way have ended.
+let isInterrupted = false;
+process.once("SIGINT", () => (isInterrupted = true));
+
 // A run spends much of its time waiting for PostgreSQL, so a few share the process.
 const limit = pLimit(3);
 await Promise.all(Array.from({ length: seeds }, (_, index) => limit(run, first + index)));
 printTally(totals);
-console.log(`${seeds - failures} of ${seeds} seeds kept every promise for ${steps} steps.`);
+console.log(`${runs - failures} of ${runs} seeds kept every promise for ${steps} steps.`);
 process.exitCode = failures > 0 ? 1 : 0;

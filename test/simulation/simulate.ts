@@ -49,6 +49,8 @@ export async function simulate({ seed, steps, without }: Plan) {
 
     const { moves, entries } = await auditor.audit({ swept });
     const labelOf = (id: string | null) => model.bookingsById.get(id!)?.label ?? "unmatched";
+    // An import ends its clashing holds in the order of their random ids.
+    moves.sort((a, b) => labelOf(a.booking).localeCompare(labelOf(b.booking)));
     for (const { booking, move } of moves) {
       tally.add(`move: ${move}`);
       trace.push(`  ${labelOf(booking)} ${move}`);

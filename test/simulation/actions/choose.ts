@@ -13,7 +13,7 @@ const weights: [Action, number][] = [
   [guests.pay, 60],
   [guests.closeSheet, 5],
   [guests.cancelAsGuest, 4],
-  [deleteAccount, 3],
+  [deleteAccount, 2],
   [owners.accept, 14],
   [owners.reject, 2],
   [owners.cancelAsOwner, 1],

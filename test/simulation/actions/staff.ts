@@ -39,7 +39,8 @@ export async function attendToList(world: World) {
     `${kind} ${world.model.bookingsById.get(bookingId!)?.label ?? "unmatched"} ${amount} ${actions[0]?.name}`;
   const items = (await staffList(world.staff)).filter(({ actions }) => actions.length > 0);
   // The list's own order among equals follows random ids.
-  const item = world.any(items.sort((a, b) => nameOf(a).localeCompare(nameOf(b))));
+  const rankOf = (item: AttentionItem) => `${item.since} ${nameOf(item)} ${item.details}`;
+  const item = world.any(items.sort((a, b) => rankOf(a).localeCompare(rankOf(b))));
   if (!item) return;
 
   const { name, id } = world.any(item.actions)!;

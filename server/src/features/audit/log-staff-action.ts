@@ -9,7 +9,7 @@ export interface StaffRequest {
 }
 
 export interface StaffAction {
-  staffId: string | null;
+  staffId: string;
   /** As the log shows it: "Approved the listing". */
   action: string;
   subjectId: string;
@@ -20,7 +20,7 @@ export interface StaffAction {
 
 /** Every act of staff passes through here, so this is also where a case of one's own is refused. */
 export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
-  if (act.staffId !== null && act.concerns.includes(act.staffId)) {
+  if (act.concerns.includes(act.staffId)) {
     throw forbidden("This case concerns you, so a colleague must handle it.");
   }
   await db

@@ -1,7 +1,7 @@
 export const auditMigration = `
   create table staff_actions (
     id uuid primary key default gen_random_uuid(),
-    staff_id uuid references users,
+    staff_id uuid not null references users,
     action text not null,
     subject_id text not null,
     concerns uuid[] not null,

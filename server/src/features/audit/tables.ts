@@ -4,8 +4,7 @@ declare module "../../platform/database" {
   interface Tables {
     staffActions: {
       id: Generated<string>;
-      /** Null for a command run on the server. */
-      staffId: string | null;
+      staffId: string;
       action: string;
       subjectId: string;
       concerns: string[];

@@ -16,7 +16,7 @@ export async function closeBookingsOf(tx: Tx, userId: string, now: Date) {
     .where("propertyId", "in", ownProperties);
   const live = tx
     .selectFrom("bookings")
-    .select(["id", "propertyId"])
+    .select(["id", "propertyId", "createdAt"])
     .where("status", "in", ["pending_payment", "requested", "confirmed"]);
   const open = live
     .where("guestId", "=", userId)
@@ -29,7 +29,7 @@ export async function closeBookingsOf(tx: Tx, userId: string, now: Date) {
   }
   await lockGuest(tx, userId);
 
-  for (const { id } of await open.execute()) {
+  for (const { id } of await open.orderBy("createdAt").execute()) {
     const booking = await lapseIfDue(tx, await lockBooking(tx, { id }), now);
     await close(tx, booking, booking.guestId === userId, now);
   }

@@ -1,5 +1,9 @@
 import type { Feature } from "../../platform/feature";
 import { pursuePayout, queueDuePayouts } from "./pursue-payout";
-import { reseal } from "./reseal";
+import { resealPayouts } from "./reseal";
 
-export const payouts: Feature = { jobs: [pursuePayout], sweeps: { queueDuePayouts }, reseal };
+export const payouts: Feature = {
+  jobs: [pursuePayout],
+  sweeps: { queueDuePayouts },
+  reseal: resealPayouts,
+};

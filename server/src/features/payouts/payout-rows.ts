@@ -20,7 +20,7 @@ export async function updatePayout(tx: Tx, id: string, changes: Updateable<Table
 }
 
 /** The money is certainly still with us. */
-export const isUnsent = ({ status }: Payout): boolean =>
+export const isUnsent = ({ status }: { status: string }): boolean =>
   status !== "processing" && status !== "paid";
 
 /** Locks the owner's debt, and gives its new total. */

@@ -1,6 +1,6 @@
 import type { Deps } from "../../platform/deps";
 
-export async function reseal({ db, vault }: Deps) {
+export async function resealPayouts({ db, vault }: Deps) {
   const underWay = await db
     .selectFrom("payouts")
     .select(["id", "sealedBank"])

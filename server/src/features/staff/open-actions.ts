@@ -1,5 +1,6 @@
 import type { OpenActions } from "@amrai/core/contract/staff";
 import type { StaffActionName } from "@amrai/core/contract/staff-actions";
+import { isUnsent } from "../payouts/payout-rows";
 
 /** A refund or a payout. */
 interface Transfer {
@@ -19,7 +20,7 @@ export function refundActions({ id, status, takenOverBy }: Transfer) {
 }
 
 export function payoutActions({ id, status, takenOverBy, held }: Transfer & { held: boolean }) {
-  if (status === "processing" || status === "paid") return [];
+  if (!isUnsent({ status })) return [];
   if (held) return offer(id, "releasePayout");
   if (status === "scheduled") return offer(id, "holdPayout");
   if (takenOverBy) return offer(id, "settlePayout", "retryPayout");

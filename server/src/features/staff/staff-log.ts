@@ -21,14 +21,14 @@ export async function staffLog({ db }: Deps, page: PageQuery) {
 export function selectLog(db: Db) {
   return db
     .selectFrom("staffActions as log")
-    .leftJoin("users", "users.id", "log.staffId")
+    .innerJoin("users", "users.id", "log.staffId")
     .select(["log.id", "action", "reason", "log.createdAt"])
     .select(
       sql<string[]>`array(select name from users party where party.id = any(concerns))`.as(
         "concerning",
       ),
     )
-    .select(({ fn }) => fn.coalesce("users.name", sql.lit("A server command")).as("staffName"))
+    .select("users.name as staffName")
     .orderBy("log.createdAt", "desc")
     .orderBy("log.id", "desc");
 }

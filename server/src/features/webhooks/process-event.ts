@@ -33,7 +33,7 @@ export const processEvent: Job<{ id: string }> = {
 
 export const queueEvent = (db: Db, id: string) => enqueue(db, processEvent, { id });
 
-/** The job of a process that was killed stays locked for hours, so its event is taken up here. */
+/** A job backs off for hours and then gives up, while a late payment has minutes to buy its stay. */
 export async function processStalledEvents(deps: Deps) {
   const stalled = await deps.db
     .selectFrom("webhookEvents")
@@ -41,6 +41,7 @@ export async function processStalledEvents(deps: Deps) {
     .where("processedAt", "is", null)
     .where("receivedAt", "<", after(deps.clock.now(), -stalledMinutes * minuteMs))
     .orderBy("receivedAt", "desc")
+    .orderBy("id")
     .limit(sweepBatch)
     .execute();
   await sweepEach(deps, stalled, (event) => processEvent.run(deps, event));
