@@ -5,21 +5,21 @@ import { Button } from "../../ui/button";
 import { Countdown } from "../../ui/countdown";
 import { Divided } from "../../ui/divider";
 import { TextField } from "../../ui/forms/text-field";
-import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { useIsWide } from "../../ui/theme";
-import { CancellationPolicy } from "../policy/cancellation-policy";
-import { Aside } from "../property/aside";
+import { BestRefund, CancellationPolicy } from "../policy/cancellation-policy";
+import type { RefundSteps } from "../policy/cancellation-policy";
+import { AsideCard } from "../property/aside";
 import { PlaceSummary } from "../property/place-summary";
-import { useProperty } from "../property/queries";
 import { QuoteBill } from "../property/stay/bill";
 import { readChoice, requestOf } from "../property/stay/stay-choice";
 import type { StayChoice } from "../property/stay/stay-choice";
 import { StayRows } from "../property/stay/stay-rows";
 import { StaySheet } from "../property/stay/stay-sheet";
+import { WithProperty } from "../property/with-property";
 import { AddOnChoices, OccasionChoice } from "./extras";
 import { PayButton } from "./pay-button";
 import { useFreshCalendars } from "./queries";
@@ -31,9 +31,9 @@ import type { CheckoutForm } from "./use-checkout";
 export function CheckoutScreen(params: CheckoutParams) {
   useFreshCalendars(params.id);
   return (
-    <QueryScreen title="Confirm and pay" query={useProperty(params.id)}>
+    <WithProperty id={params.id} title="Confirm and pay">
       {(property) => <Checkout {...{ property, params }} />}
-    </QueryScreen>
+    </WithProperty>
   );
 }
 
@@ -48,7 +48,7 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
   const { form, quote, hold } = checkout;
 
   const payButton = <PayButton {...checkout} />;
-  const bill = dates && (
+  const bill = dates && (quote.data ?? !quote.error) && (
     <Section title="Price details">
       <QuoteBill quote={quote} />
     </Section>
@@ -62,7 +62,7 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
     >
       <Row gap={16} align="flex-start">
         <Divided flex gap={5}>
-          <YourStay {...{ property, choice }} />
+          <YourStay {...{ property, choice }} refundSteps={quote.data?.refundSteps} />
           {addOns.length > 0 && (
             <AddOnChoices
               addOns={addOns}
@@ -82,10 +82,10 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
           />
         </Divided>
         {isWide && (
-          <Aside>
+          <AsideCard>
             {bill}
             {payButton}
-          </Aside>
+          </AsideCard>
         )}
       </Row>
     </Screen>
@@ -93,10 +93,16 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
 }
 
 function heldFor(left: string) {
-  return `Your dates are held for ${left}`;
+  return `Your dates are held · ${left} left`;
 }
 
-function YourStay({ property, choice }: { property: Property; choice: StayChoice }) {
+interface YourStayProps {
+  property: Property;
+  choice: StayChoice;
+  refundSteps?: RefundSteps;
+}
+
+function YourStay({ property, choice, refundSteps }: YourStayProps) {
   const nav = useNav();
   const [isChanging, setChanging] = useState(false);
   const close = () => setChanging(false);
@@ -106,7 +112,10 @@ function YourStay({ property, choice }: { property: Property; choice: StayChoice
       <PlaceSummary photo={photos[0]} name={name} detail={`${town}, ${state}`}>
         <Rating average={property.ratingAvg} count={property.ratingCount} />
       </PlaceSummary>
-      <StayRows {...{ property, choice }} onPress={() => setChanging(true)} />
+      <Stack>
+        <StayRows {...{ property, choice }} onPress={() => setChanging(true)} />
+        {refundSteps && <BestRefund steps={refundSteps} />}
+      </Stack>
       <StaySheet
         {...{ property, choice }}
         open={isChanging}

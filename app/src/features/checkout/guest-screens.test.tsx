@@ -3,7 +3,8 @@ import { getPaymentAvailability } from "@amrai/core/contract/payments";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
 import { listReviews } from "@amrai/core/contract/reviews";
 import { rupees } from "@amrai/core/money";
-import { fireEvent, fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { refusal, reply } from "../../../test/stand-in-api";
 import type { Reply } from "../../../test/stand-in-api";
@@ -34,6 +35,11 @@ test("a farmhouse's page leads to its photos and reviews", async () => {
   fireEvent.press(screen.getByLabelText("Close photos"));
   await press("See all reviews");
   expect(await screen.findByText("An older one.")).toBeOnTheScreen();
+});
+
+test("a link to a place that is off sale leads on to others", async () => {
+  await open("/stays/farm", [refusal(getProperty, 404)]);
+  expect(await screen.findByText("Explore farmhouses")).toBeOnTheScreen();
 });
 
 test("the policy opens", async () => {
@@ -105,6 +111,24 @@ test("a refund that has fallen is shown before anything is cancelled", async () 
   expect(screen.getByText("Nothing was cancelled.")).toBeOnTheScreen();
   const sent = requests.find(({ route }) => route === api.cancelBooking);
   expect(sent?.body).toEqual({ expectedRefund: total });
+});
+
+test("a trip goes into Google Calendar at India's hours", async () => {
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await open("/trips/trip", [reply(api.getBooking, confirmed)]);
+  await press("Add to calendar");
+  await press("Google Calendar");
+  expect(openURL.mock.lastCall?.[0]).toContain("dates=20270211T063000Z%2F20270214T043000Z");
+});
+
+test("a release that fails leaves the hold ready to pay", async () => {
+  const replies = [reply(api.getBooking, hold), refusal(api.releaseHold, 503)];
+  const { requests } = await open("/trips/trip", replies);
+  await press("Release these dates");
+  await waitFor(() =>
+    expect(requests.filter(({ route }) => route === api.getBooking)).toHaveLength(2),
+  );
+  await waitFor(() => expect(screen.getByText(pay)).toBeEnabled());
 });
 
 test("a review needs its stars", async () => {

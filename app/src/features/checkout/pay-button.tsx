@@ -6,18 +6,20 @@ import { SubmitButton } from "../../ui/forms/submit-button";
 import { Notice } from "../../ui/notice";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { useSheetEnding } from "./pay-for-hold";
+import { QuoteProblem } from "../property/stay/bill";
 import { gatewayDownMessage, useIsGatewayDown } from "./queries";
+import { useSheetEnding } from "./sheet-ending";
 import type { useCheckout } from "./use-checkout";
 
 export function PayButton({ form, quote, hold, isResuming }: ReturnType<typeof useCheckout>) {
   const online = useOnline();
   const isGatewayDown = useIsGatewayDown();
-  const isConfirming = useSheetEnding(hold?.id ?? "") !== undefined;
+  const isConfirming = useSheetEnding(hold?.id ?? "")?.proof !== undefined;
   const price = quote.data;
   const pay = price ? `Pay ${formatRupees(price.total)}` : "Pay";
   return (
     <Stack gap={2}>
+      <QuoteProblem quote={quote} />
       {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
       <SubmitButton
         form={form}
@@ -28,7 +30,7 @@ export function PayButton({ form, quote, hold, isResuming }: ReturnType<typeof u
       />
       <Text variant="caption" weight="regular" color="muted" align="center">
         {price?.instantBook === false
-          ? `Refunded in full unless the owner accepts within ${requestHours} hours`
+          ? `A yes within ${requestHours} hours, or all your money back`
           : `UPI, card or net banking · dates held for ${holdMinutes} minutes`}
       </Text>
     </Stack>

@@ -73,9 +73,13 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
     onSuccess: (booking) => booking && openTrip(booking),
   });
   const isTaken = quote.error?.code === "taken";
+  const { clearErrors } = form;
   useEffect(() => {
-    if (isTaken) resume();
-  }, [isTaken, resume]);
+    if (!isTaken) return;
+    resume();
+    // The quote now says what went wrong, and stops saying it once the dates are changed.
+    clearErrors("root");
+  }, [isTaken, resume, clearErrors]);
 
   return { form, quote, hold, isResuming };
 }

@@ -3,13 +3,15 @@ import { formatRupees } from "@amrai/core/money";
 import { policyNames, policyText } from "@amrai/core/refunds";
 import type { Policy } from "@amrai/core/refunds";
 import { formatInstant } from "@amrai/core/wording";
+import Undo from "lucide-react-native/icons/undo-2";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
+import { ListRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
 import { Section } from "../../ui/section";
+import { Text } from "../../ui/text";
 import { Steps } from "../trips/steps";
 import type { Step } from "../trips/steps";
-import { Text } from "../../ui/text";
 
 export type RefundSteps = Quote["refundSteps"];
 
@@ -25,6 +27,20 @@ export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: 
   );
 }
 
+/** The policy in one row, for the top of checkout: a guest may pay without scrolling. */
+export function BestRefund({ steps: [first] }: { steps: RefundSteps }) {
+  if (!first) return <ListRow icon={Undo} title="No refund once confirmed" />;
+  return (
+    <ListRow
+      icon={Undo}
+      title={
+        first.percent === 100 ? "Free cancellation" : `${first.percent}% of the stay refundable`
+      }
+      subtitle={`Until ${formatInstant(first.until)}`}
+    />
+  );
+}
+
 function Deadlines({ steps }: { steps: RefundSteps }) {
   if (steps.length === 0) {
     const message = "Check-in is close, so cancelling a confirmed booking brings no refund.";
@@ -32,7 +48,7 @@ function Deadlines({ steps }: { steps: RefundSteps }) {
   }
   const refunds = steps.map(({ until, percent, amount }): Step => ({
     title: `Cancel by ${formatInstant(until)}`,
-    detail: `${formatRupees(amount)} back: ${percent === 100 ? "everything" : `${percent}% of the stay`}`,
+    detail: `${percent === 100 ? "Full refund" : `${percent}% of the stay back`}: ${formatRupees(amount)}`,
     color: percent === 100 ? "primary" : "warning",
   }));
   const end: Step = { title: "After that", detail: "No refund", color: "outline" };

@@ -1,15 +1,26 @@
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { Card } from "../../ui/card";
+import { Stack } from "../../ui/stack";
 import { shadows, space } from "../../ui/theme";
 
-const keptInView = Platform.select<object>({ web: { position: "sticky", top: space(4) } });
+const keptInView = Platform.select<object>({ web: { position: "sticky", top: space(2) } });
 
-/** The card that stays beside a wide page while it scrolls. */
+/** The column that stays beside a wide page while it scrolls. */
 export function Aside({ children }: { children: ReactNode }) {
   return (
-    <Card gap={4} padding={6} style={[{ width: 420, boxShadow: shadows.raised }, keptInView]}>
+    <Stack gap={4} style={[{ width: "42%", maxWidth: 420 }, keptInView]}>
       {children}
-    </Card>
+    </Stack>
+  );
+}
+
+export function AsideCard({ children }: { children: ReactNode }) {
+  return (
+    <Aside>
+      <Card gap={4} padding={6} style={{ boxShadow: shadows.raised }}>
+        {children}
+      </Card>
+    </Aside>
   );
 }

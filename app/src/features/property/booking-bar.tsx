@@ -8,10 +8,12 @@ import { Text } from "../../ui/text";
 import { touchSize } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import type { QuoteQuery } from "./queries";
+import { QuoteBill, QuoteProblem } from "./stay/bill";
 import { describeDates, requestOf, slotOf } from "./stay/stay-choice";
 import type { StayChoice } from "./stay/stay-choice";
+import { StayRows } from "./stay/stay-rows";
 
-interface BookingBarProps {
+interface BookingProps {
   property: Property;
   choice: StayChoice;
   quote: QuoteQuery;
@@ -20,13 +22,12 @@ interface BookingBarProps {
   onBook: () => void;
 }
 
-/** The price beside the page's one action, which asks for dates first where it needs them. */
-export function BookingBar({ property, choice, quote, onChoose, onBook }: BookingBarProps) {
+/** On a phone: the price beside the page's one action. */
+export function BookingBar(props: BookingProps) {
+  const { property, choice, quote, onChoose } = props;
   const online = useOnline();
   const request = requestOf(choice);
-  const isRefused = quote.error?.isTemporary === false;
   const slot = slotOf(property, choice);
-  const onPress = request && !isRefused ? onBook : onChoose;
   return (
     <Row gap={3}>
       <Touchable
@@ -34,8 +35,12 @@ export function BookingBar({ property, choice, quote, onChoose, onBook }: Bookin
         onPress={onChoose}
         style={{ flex: 1, minHeight: touchSize, justifyContent: "center" }}
       >
-        <Text variant="strong" color={isRefused ? "danger" : "text"} aria-live="polite">
-          {request ? headline(quote) : `From ${formatRupees(fromPrice(slot ?? property))}`}
+        <Text
+          variant={isRefused(quote) ? "label" : "strong"}
+          color={isRefused(quote) ? "danger" : "text"}
+          aria-live="polite"
+        >
+          {request ? headline(quote, online) : `From ${formatRupees(fromPrice(slot ?? property))}`}
         </Text>
         <Text
           variant="caption"
@@ -47,17 +52,54 @@ export function BookingBar({ property, choice, quote, onChoose, onBook }: Bookin
             : `${slot?.name ?? "A night"} · choose dates`}
         </Text>
       </Touchable>
-      <Button
-        label={property.instantBook ? "Book now" : "Request to book"}
-        disabled={!online || !onPress}
-        onPress={onPress}
-      />
+      <BookButton {...props} />
     </Row>
   );
 }
 
-function headline({ data, error }: QuoteQuery) {
+/** On a desktop: the price, what is chosen and the bill, beside the page. */
+export function BookingPanel(props: Required<BookingProps>) {
+  const { property, choice, quote, onChoose } = props;
+  const slot = slotOf(property, choice);
+  const unit = quote.data ? "total" : slot ? `for ${slot.name}` : "a night";
+  return (
+    <>
+      <Text color="muted" aria-live="polite">
+        {!quote.data && "From "}
+        <Text variant="figure">
+          {formatRupees(quote.data?.total ?? fromPrice(slot ?? property))}
+        </Text>
+        {` ${unit}`}
+      </Text>
+      <StayRows {...{ property, choice }} onPress={onChoose} />
+      <QuoteProblem quote={quote} />
+      <BookButton {...props} />
+      {requestOf(choice) && <QuoteBill quote={quote} />}
+    </>
+  );
+}
+
+/** Asks for dates first where it needs them. */
+function BookButton({ property, choice, quote, onChoose, onBook }: BookingProps) {
+  const online = useOnline();
+  const onPress = requestOf(choice) && !isRefused(quote) ? onBook : onChoose;
+  const book = property.instantBook ? "Book now" : "Request to book";
+  return (
+    <Button
+      label={isRefused(quote) && onChoose ? "Change stay" : book}
+      disabled={!online || !onPress}
+      onPress={onPress}
+    />
+  );
+}
+
+function isRefused({ error }: QuoteQuery) {
+  return error?.isTemporary === false;
+}
+
+function headline({ data, error }: QuoteQuery, online: boolean) {
   if (data) return `${formatRupees(data.total)} total`;
+  if (!online) return "Go online to book";
   if (!error) return "Finding the price…";
-  return error.isTemporary ? "No price yet" : error.message;
+  return error.isTemporary ? "The price didn’t load" : error.message;
 }

@@ -4,27 +4,42 @@ import { addOnUnitNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
 import { counted } from "@amrai/core/wording";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Moon from "lucide-react-native/icons/moon";
+import Sun from "lucide-react-native/icons/sun";
 import { AmountLines } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
+import { Icon, IconBadge } from "../../ui/icon";
 import { Pill } from "../../ui/pill";
 import { Section } from "../../ui/section";
-import { Row } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { PartyRuleFacts } from "./party-rules";
 import { slotHours } from "./stay/stay-choice";
 
-export function Slots({ slots }: Pick<Property, "slots">) {
+const eveningStarts = "16:00";
+
+interface SlotsProps extends Pick<Property, "slots"> {
+  onChoose?: (slotId: string) => void;
+}
+
+export function Slots({ slots, onChoose }: SlotsProps) {
   return (
     <Section title="Come for part of a day">
       {slots.map((slot) => (
-        <Card key={slot.id} gap={0.5}>
-          <Text variant="strong">{slot.name}</Text>
-          <Text variant="small" color="muted">
-            {`${slotHours(slot)} · up to ${counted(slot.maxGuests, "guest")}`}
-          </Text>
-          <Text variant="small">
-            {`${formatRupees(slot.weekdayPrice)} weekdays, ${formatRupees(slot.weekendPrice)} weekends`}
-          </Text>
+        <Card key={slot.id} onPress={onChoose && (() => onChoose(slot.id))}>
+          <Row gap={3.5}>
+            <IconBadge tone="accent" icon={slot.startTime < eveningStarts ? Sun : Moon} />
+            <Stack flex>
+              <Text variant="strong">{slot.name}</Text>
+              <Text variant="small" color="muted">
+                {`${slotHours(slot)} · ${counted(slot.maxGuests, "guest")}`}
+              </Text>
+              <Text variant="small">{`${formatRupees(slot.weekdayPrice)} on weekdays`}</Text>
+              <Text variant="small">{`${formatRupees(slot.weekendPrice)} at weekends`}</Text>
+            </Stack>
+            {onChoose && <Icon icon={ChevronRight} size={18} color="muted" />}
+          </Row>
         </Card>
       ))}
     </Section>

@@ -12,7 +12,7 @@ import { Screen } from "../../ui/screen";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space, useColors } from "../../ui/theme";
-import { Aside } from "./aside";
+import { AsideCard } from "./aside";
 import { Gallery } from "./photos/gallery";
 
 interface LayoutProps {
@@ -75,7 +75,7 @@ export function WideLayout({ property, actions, booking, children }: LayoutProps
       <Gallery mosaic photos={property.photos} />
       <Row gap={16} align="flex-start">
         <Stack flex>{children}</Stack>
-        <Aside>{booking}</Aside>
+        <AsideCard>{booking}</AsideCard>
       </Row>
     </Screen>
   );

@@ -8,6 +8,7 @@ import PawPrint from "lucide-react-native/icons/paw-print";
 import Utensils from "lucide-react-native/icons/utensils";
 import Wallet from "lucide-react-native/icons/wallet";
 import Wine from "lucide-react-native/icons/wine";
+import X from "lucide-react-native/icons/x";
 import { Icon } from "../../ui/icon";
 import type { Glyph } from "../../ui/icon";
 import { Row, Stack } from "../../ui/stack";
@@ -19,7 +20,7 @@ const permissions = [
     rule: "nonVegetarian",
     icon: Drumstick,
     yes: "Non-vegetarian food allowed",
-    no: "Vegetarian food only",
+    no: "No non-vegetarian food",
   },
   {
     rule: "outsideCaterers",
@@ -52,9 +53,11 @@ export function PartyRuleFacts({ rules }: { rules: PartyRules }) {
 function Fact({ icon, allowed, children }: { icon: Glyph; allowed?: boolean; children: string }) {
   return (
     <Row role="listitem" gap={3}>
-      <Icon icon={icon} size={22} color={allowed === false ? "accent" : "text"} />
+      <Icon icon={icon} size={22} />
       <Text flex>{children}</Text>
-      {allowed && <Icon icon={Check} size={18} color="primary" />}
+      {allowed !== undefined && (
+        <Icon icon={allowed ? Check : X} size={18} color={allowed ? "primary" : "accent"} />
+      )}
     </Row>
   );
 }

@@ -22,9 +22,12 @@ interface PropertyDetailsProps {
   refundSteps?: RefundSteps;
   /** The sections that only a live page has: its dates, price and reviews. */
   children?: ReactNode;
+  footer?: ReactNode;
+  onChooseSlot?: (slotId: string) => void;
 }
 
-export function PropertyDetails({ property, refundSteps, children }: PropertyDetailsProps) {
+export function PropertyDetails(props: PropertyDetailsProps) {
+  const { property, refundSteps, children, footer, onChooseSlot } = props;
   const { description, amenities, slots, addOns, partyRules, rules, policy } = property;
   return (
     <Divided gap={6}>
@@ -38,7 +41,7 @@ export function PropertyDetails({ property, refundSteps, children }: PropertyDet
           <Amenities amenities={amenities} />
         </Section>
       )}
-      {slots.length > 0 && <Slots slots={slots} />}
+      {slots.length > 0 && <Slots slots={slots} onChoose={onChooseSlot} />}
       {children}
       {addOns.length > 0 && <AddOns addOns={addOns} />}
       {partyRules && <Celebrations rules={partyRules} />}
@@ -49,6 +52,7 @@ export function PropertyDetails({ property, refundSteps, children }: PropertyDet
         {rules !== "" && <LongText text={rules} />}
       </Section>
       <CancellationPolicy policy={policy} steps={refundSteps} />
+      {footer}
     </Divided>
   );
 }

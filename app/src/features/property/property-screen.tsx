@@ -4,34 +4,32 @@ import { useState } from "react";
 import { shareLink } from "../../device/share";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
 import { IconButton } from "../../ui/button";
-import { QueryScreen } from "../../ui/query-screen";
 import { Section } from "../../ui/section";
 import { useIsWide } from "../../ui/theme";
 import { LatestReviews } from "../reviews/latest-reviews";
 import { ReportButton } from "../staff/report-button";
 import { Heart } from "../wishlist/heart";
-import { BookingBar } from "./booking-bar";
+import { BookingBar, BookingPanel } from "./booking-bar";
 import { PhoneLayout, WideLayout } from "./page-layouts";
 import { PropertyDetails } from "./property-details";
-import { useProperty, useQuote } from "./queries";
-import { QuoteBill } from "./stay/bill";
-import { readChoice, requestOf } from "./stay/stay-choice";
+import { useQuote } from "./queries";
+import { QuoteBill, QuoteProblem } from "./stay/bill";
+import { readChoice, requestOf, withSlot } from "./stay/stay-choice";
 import type { StayChoice, StayParams } from "./stay/stay-choice";
 import { StayPicker } from "./stay/stay-picker";
-import { StayRows } from "./stay/stay-rows";
 import { StaySheet } from "./stay/stay-sheet";
+import { WithProperty } from "./with-property";
 
 export function PropertyScreen(params: StayParams) {
-  const query = useProperty(params.id);
-  usePageTitle(query.data?.name);
   return (
-    <QueryScreen title="Farmhouse" query={query}>
+    <WithProperty id={params.id} title="Farmhouse">
       {(property) => <PropertyPage {...{ property, params }} />}
-    </QueryScreen>
+    </WithProperty>
   );
 }
 
 function PropertyPage({ property, params }: { property: Property; params: StayParams }) {
+  usePageTitle(property.name);
   const nav = useNav();
   const isWide = useIsWide();
   const [isChoosing, setChoosing] = useState(false);
@@ -41,35 +39,40 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
   const picker = { property, choice, onChange: nav.setParams };
 
   const onChoose = () => setChoosing(true);
+  function onChooseSlot(slotId: string) {
+    nav.setParams(withSlot(property, choice, slotId));
+    onChoose();
+  }
   function onBook() {
     setChoosing(false);
     nav.go("Checkout", { ...params, ...choice });
   }
 
   const booking = { property, choice, quote, onBook };
-  const bar = <BookingBar {...booking} onChoose={onChoose} />;
-  const panel = (
-    <>
-      {bar}
-      <StayRows {...{ property, choice }} onPress={onChoose} />
-      {request && <QuoteBill quote={quote} />}
-    </>
-  );
-  const Layout = isWide ? WideLayout : PhoneLayout;
+  const [Layout, Booking] = isWide ? [WideLayout, BookingPanel] : [PhoneLayout, BookingBar];
   return (
-    <Layout property={property} actions={<Actions {...picker} />} booking={isWide ? panel : bar}>
-      <PropertyDetails property={property} refundSteps={quote.data?.refundSteps}>
+    <Layout
+      property={property}
+      actions={<Actions {...picker} />}
+      booking={<Booking {...booking} onChoose={onChoose} />}
+    >
+      <PropertyDetails
+        property={property}
+        refundSteps={quote.data?.refundSteps}
+        onChooseSlot={onChooseSlot}
+        footer={<ReportButton propertyId={property.id} />}
+      >
         <Section title="Dates and guests">
           <StayPicker {...picker} />
         </Section>
         {request && !isWide && (
           <Section title="Price details">
             <QuoteBill quote={quote} />
+            <QuoteProblem quote={quote} />
           </Section>
         )}
         <LatestReviews property={property} />
       </PropertyDetails>
-      <ReportButton propertyId={property.id} />
       <StaySheet
         {...picker}
         open={isChoosing}

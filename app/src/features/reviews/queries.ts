@@ -1,11 +1,7 @@
 import * as routes from "@amrai/core/contract/reviews";
-import { useApiMutation, useApiQuery, usePagedQuery } from "../../api/queries";
+import { useApiQuery, usePagedQuery } from "../../api/queries";
 
 export const useReviews = (id: string) => usePagedQuery(routes.listReviews, { params: { id } });
 
 export const useReviewOfBooking = (id: string) =>
   useApiQuery(routes.getReviewOfBooking, { params: { id } });
-
-export const useWriteReview = () => useApiMutation(routes.writeReview);
-
-export const useReplyToReview = () => useApiMutation(routes.replyToReview);

@@ -11,43 +11,42 @@ import { radius } from "../../ui/theme";
 
 interface ReviewCardProps {
   review: Review;
-  /** Cuts long text short, for a card among others in a row. */
+  /** Cuts long text short and leaves out the reply, for a card among others in a row. */
   brief?: boolean;
   /** Sits at the end of the guest's line. */
   action?: ReactNode;
 }
 
+const briefLines = 4;
+
 export function ReviewCard({ review, brief, action }: ReviewCardProps) {
   const name = review.guestName || "A past guest";
-  const briefLines = review.reply === null ? 5 : 2;
   return (
-    <Card style={brief && { width: 290 }}>
+    <Card flex={brief}>
       <Row gap={3}>
         <Avatar name={name} />
         <Stack flex>
           <Text variant="strong" numberOfLines={1}>
             {name}
           </Text>
-          <Row wrap style={{ columnGap: 8 }}>
-            <Stars value={review.stars} size={12} />
-            <Text variant="small" color="muted">
-              {formatMonth(dateInIndia(new Date(review.createdAt)))}
-            </Text>
-          </Row>
+          <Text variant="small" color="muted">
+            {formatMonth(dateInIndia(new Date(review.createdAt)))}
+          </Text>
         </Stack>
         {action}
       </Row>
-      {review.text !== "" && (
-        <Text numberOfLines={brief ? briefLines : undefined}>{review.text}</Text>
-      )}
-      {review.reply !== null && (
+      <Stack gap={1.5}>
+        <Stars value={review.stars} size={14} />
+        {review.text !== "" && (
+          <Text numberOfLines={brief ? briefLines : undefined}>{review.text}</Text>
+        )}
+      </Stack>
+      {review.reply !== null && !brief && (
         <Card tone="neutral" gap={0.5} padding={3} style={{ borderRadius: radius.medium }}>
           <Text variant="small" weight="bold">
             Reply from the host
           </Text>
-          <Text variant="small" numberOfLines={brief ? 1 : undefined}>
-            {review.reply}
-          </Text>
+          <Text variant="small">{review.reply}</Text>
         </Card>
       )}
     </Card>

@@ -1,9 +1,10 @@
 import { replyToReview } from "@amrai/core/contract/reviews";
+import { useApiMutation } from "../../api/queries";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
 import { Section } from "../../ui/section";
-import { useReplyToReview, useReviewOfBooking } from "./queries";
+import { useReviewOfBooking } from "./queries";
 import { ReviewCard } from "./review-card";
 
 /** For the owner: what the guest wrote, if anything, and the one chance to reply. */
@@ -19,7 +20,7 @@ export function ReviewOfBooking({ bookingId }: { bookingId: string }) {
 }
 
 function ReplyForm({ id }: { id: string }) {
-  const reply = useReplyToReview();
+  const reply = useApiMutation(replyToReview);
   const form = useForm(replyToReview.body, {
     defaults: { text: "" },
     draft: `reply:${id}`,

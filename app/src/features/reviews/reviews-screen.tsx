@@ -1,8 +1,7 @@
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
-import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
-import { useProperty } from "../property/queries";
+import { WithProperty } from "../property/with-property";
 import { ReportButton } from "../staff/report-button";
 import { Average } from "./average";
 import { useReviews } from "./queries";
@@ -19,7 +18,7 @@ const noReviews = (
 export function ReviewsScreen({ id }: { id: string }) {
   const reviews = useReviews(id);
   return (
-    <QueryScreen title="Reviews" query={useProperty(id)}>
+    <WithProperty id={id} title="Reviews">
       {(property) => (
         <Screen title="Reviews" subtitle={property.name} scroll={false}>
           <QueryList
@@ -36,6 +35,6 @@ export function ReviewsScreen({ id }: { id: string }) {
           </QueryList>
         </Screen>
       )}
-    </QueryScreen>
+    </WithProperty>
   );
 }

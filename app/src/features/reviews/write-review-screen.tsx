@@ -2,6 +2,7 @@ import type { Booking } from "@amrai/core/contract/bookings";
 import { reviewLength, writeReview } from "@amrai/core/contract/reviews";
 import { reviewDays } from "@amrai/core/lifecycle";
 import { useWatch } from "react-hook-form";
+import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { EmptyState } from "../../ui/empty-state";
 import { Field } from "../../ui/forms/field";
@@ -17,7 +18,6 @@ import { toast } from "../../ui/toast";
 import { PlaceSummary } from "../property/place-summary";
 import { describeDates } from "../property/stay/stay-choice";
 import { useBooking } from "../trips/queries";
-import { useWriteReview } from "./queries";
 
 const title = "Write a review";
 const verdicts = ["Tap a star", "Terrible", "Poor", "Fine", "Very good", "Wonderful"];
@@ -35,7 +35,7 @@ export function WriteReviewScreen({ id }: { id: string }) {
 function ReviewForm({ booking }: { booking: Booking }) {
   const { id } = booking;
   const nav = useNav();
-  const write = useWriteReview();
+  const write = useApiMutation(writeReview);
   const form = useForm(writeReview.body, {
     defaults: { text: "" },
     draft: `review:${id}`,

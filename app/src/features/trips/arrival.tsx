@@ -36,14 +36,7 @@ export function Arrival({ arrival, children }: ArrivalProps) {
       </Stack>
       <Divided>
         <ListRow icon={Navigation} title="Get directions" onPress={() => openDirections(arrival)} />
-        {phone ? (
-          <ListRow
-            icon={Phone}
-            title={`Call ${hostName}`}
-            subtitle={formatPhone(phone)}
-            onPress={() => openOutside(`tel:${phone}`)}
-          />
-        ) : null}
+        {phone ? <CallRow {...{ phone, hostName }} /> : null}
         <ListRow
           icon={Copy}
           title="Copy the address"
@@ -52,6 +45,17 @@ export function Arrival({ arrival, children }: ArrivalProps) {
         {children}
       </Divided>
     </Section>
+  );
+}
+
+export function CallRow({ phone, hostName }: { phone: string; hostName: string }) {
+  return (
+    <ListRow
+      icon={Phone}
+      title={`Call ${hostName}`}
+      subtitle={formatPhone(phone)}
+      onPress={() => openOutside(`tel:${phone}`)}
+    />
   );
 }
 

@@ -84,7 +84,7 @@ function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
         <Text variant="figure">{formatRupees(refundAmount)}</Text>
         <Text variant="small">{explain(booking, preview)}</Text>
       </Card>
-      <AmountLines lines={lines} />
+      {keptAmount > 0 && <AmountLines lines={lines} />}
       <Text variant="small" color="muted">
         {refundAmount > 0 && "The refund goes back the way that you paid. "}
         The dates are released at once, and this can’t be undone.

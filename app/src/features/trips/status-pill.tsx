@@ -15,6 +15,8 @@ const statusTones: Record<BookingStatus, Tone> = {
   cancelled_by_staff: "danger",
 };
 
-export function StatusPill({ status }: { status: BookingStatus }) {
-  return <Pill label={statusNames[status]} tone={statusTones[status]} />;
+const guestsNames = { ...statusNames, cancelled_by_guest: "Cancelled by you" };
+
+export function StatusPill({ status, forGuest }: { status: BookingStatus; forGuest?: boolean }) {
+  return <Pill label={(forGuest ? guestsNames : statusNames)[status]} tone={statusTones[status]} />;
 }

@@ -7,7 +7,7 @@ import { Text } from "../../ui/text";
 
 export function StayTimes({ startsAt, endsAt }: { startsAt: Instant; endsAt: Instant }) {
   return (
-    <Row gap={3} align="stretch">
+    <Row gap={4} align="stretch">
       <Moment label="Check-in" word="From" at={new Date(startsAt)} />
       <Moment label="Check-out" word="By" at={new Date(endsAt)} />
     </Row>

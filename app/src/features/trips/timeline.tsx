@@ -24,12 +24,17 @@ const moveTitles: Record<MoveName, string> = {
 
 const onCourse: BookingStatus[] = ["pending_payment", "requested", "confirmed", "completed"];
 
-type TimelineProps = Pick<Booking, "timeline"> & Partial<Pick<Booking, "createdAt" | "startsAt">>;
+const guestsTitles = { ...moveTitles, guestCancel: "Cancelled by you" };
+
+interface TimelineProps extends Partial<Pick<Booking, "createdAt" | "startsAt">> {
+  timeline: Booking["timeline"];
+  forGuest?: boolean;
+}
 
 /** What has happened to a booking, in words that suit its guest, its owner and staff. */
-export function Timeline({ timeline, createdAt, startsAt }: TimelineProps) {
+export function Timeline({ timeline, createdAt, startsAt, forGuest }: TimelineProps) {
   const steps = timeline.map(({ move, status, reason, at }): Step => ({
-    title: moveTitles[move],
+    title: (forGuest ? guestsTitles : moveTitles)[move],
     detail: [formatInstant(at), reason].filter(Boolean).join("\n"),
     color: onCourse.includes(status) ? "primary" : "accent",
   }));

@@ -18,7 +18,7 @@ import { describeDates } from "../property/stay/stay-choice";
 import { StatusPill } from "./status-pill";
 
 const waits: Partial<Record<Trip["status"], (left: string) => string>> = {
-  pending_payment: (left) => `Finish paying within ${left}`,
+  pending_payment: (left) => `${left} left to pay`,
   requested: (left) => `The owner has ${left} to answer`,
 };
 
@@ -61,10 +61,11 @@ function Ahead({ trip }: { trip: Trip }) {
 function Brief({ trip }: { trip: Trip }) {
   const describe = waits[trip.status];
   const year = trip.checkIn.slice(0, 4);
-  const dates = describeDates(trip) + (useToday().startsWith(year) ? "" : ` · ${year}`);
+  const place = useToday().startsWith(year) ? trip.town : `${trip.town} · ${year}`;
+  const detail = `${describeDates(trip)}\n${place}`;
   return (
     <>
-      <PlaceSummary photo={trip.cover} name={trip.propertyName} detail={dates}>
+      <PlaceSummary photo={trip.cover} name={trip.propertyName} detail={detail}>
         <Standing trip={trip} />
       </PlaceSummary>
       {describe && trip.expiresAt && (
@@ -77,7 +78,7 @@ function Brief({ trip }: { trip: Trip }) {
 function Standing({ trip }: { trip: Trip }) {
   return (
     <Row wrap gap={1} justify="space-between" style={styles.standing}>
-      <StatusPill status={trip.status} />
+      <StatusPill forGuest status={trip.status} />
       <Text variant="label">{formatRupees(trip.total)}</Text>
     </Row>
   );

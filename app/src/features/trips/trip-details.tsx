@@ -10,10 +10,10 @@ import { CancellationPolicy } from "../policy/cancellation-policy";
 import { HouseRules } from "../property/house-rules";
 import { Bill } from "../property/stay/bill";
 import { AddToCalendar } from "./add-to-calendar";
-import { Arrival } from "./arrival";
+import { Arrival, CallRow } from "./arrival";
 import { Cancellation } from "./cancellation";
 import { HelpRow } from "./help-row";
-import { MoneyLines } from "./money-lines";
+import { PaymentCard } from "./money-cards";
 import { Timeline } from "./timeline";
 
 export function TripDetails({ booking }: { booking: Booking }) {
@@ -26,27 +26,32 @@ export function TripDetails({ booking }: { booking: Booking }) {
   const isAhead = status === "confirmed" || status === "requested";
   return (
     <Divided gap={6}>
-      {arrival && (
+      {arrival && isAhead && (
         <Arrival arrival={arrival}>
-          {isAhead && <AddToCalendar stay={{ ...booking, ...arrival }} />}
+          <AddToCalendar stay={{ ...booking, ...arrival }} />
         </Arrival>
       )}
-      {booking.payments.length > 0 && <MoneyLines {...booking} />}
-      <Section title="Price details">
-        <Bill price={booking} />
-      </Section>
-      <Section title="Timeline">
-        <Timeline {...booking} />
-      </Section>
-      <Particulars booking={booking} />
-      {isAhead && (rules !== "" || partyRules) && <HouseRules {...booking} />}
       {(canCancel || actions.includes("pay")) && (
         <Stack gap={3}>
           <CancellationPolicy policy={booking.policy} steps={booking.refundSteps} />
           {canCancel && <Cancellation booking={booking} />}
         </Stack>
       )}
-      <HelpRow subject={`Booking ${booking.reference}`} />
+      <Section title="Price details">
+        <Bill price={booking} />
+        {booking.payments.map((payment) => (
+          <PaymentCard key={payment.id} payment={payment} />
+        ))}
+      </Section>
+      <Section title="Timeline">
+        <Timeline forGuest {...booking} />
+      </Section>
+      <Particulars booking={booking} />
+      {isAhead && (rules !== "" || partyRules) && <HouseRules {...booking} />}
+      <Stack>
+        {arrival?.phone && !isAhead ? <CallRow {...arrival} /> : null}
+        <HelpRow subject={`Booking ${booking.reference}`} />
+      </Stack>
     </Divided>
   );
 }

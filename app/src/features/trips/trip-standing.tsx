@@ -2,6 +2,7 @@ import { getBooking } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import { ActivityIndicator } from "react-native";
 import { refresh } from "../../api/queries";
+import { useNow } from "../../api/server-clock";
 import { Countdown } from "../../ui/countdown";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
@@ -22,8 +23,9 @@ export function TripStanding({
   isConfirming: boolean;
 }) {
   const colors = useColors();
+  const now = useNow();
   const { status, expiresAt } = booking;
-  const [title, message] = isConfirming ? confirming : wordsFor(booking);
+  const [title, message] = isConfirming ? confirming : wordsFor(booking, now);
   const isWaiting = status === "pending_payment" || status === "requested";
   return (
     <Stack gap={2}>
@@ -31,7 +33,7 @@ export function TripStanding({
         {isConfirming ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
-          <StatusPill status={status} />
+          <StatusPill forGuest status={status} />
         )}
         {isWaiting && expiresAt && (
           <Countdown until={expiresAt} onEnd={() => refresh([getBooking])} />
@@ -47,7 +49,8 @@ export function TripStanding({
   );
 }
 
-function wordsFor({ status, town, timeline, actions, payments }: Booking): [string, string] {
+function wordsFor(booking: Booking, now: Date): [string, string] {
+  const { status, town, timeline, actions, payments, startsAt } = booking;
   const { move, reason } = timeline.at(-1) ?? {};
   const said = reason ? `“${reason}” ` : "";
   const refunded = "You get everything back.";
@@ -59,12 +62,20 @@ function wordsFor({ status, town, timeline, actions, payments }: Booking): [stri
     case "requested":
       return [
         "Your request is with the owner",
-        "If they don’t accept in time, you get everything back.",
+        "If they don’t accept in time, or you withdraw it first, you get everything back.",
       ];
     case "confirmed":
-      return [`You’re going to ${town}!`, "This page is saved, so it opens without signal."];
+      return [
+        now < new Date(startsAt) ? `You’re going to ${town}!` : `Welcome to ${town}`,
+        "This page opens even without signal.",
+      ];
     case "completed":
-      return [`You stayed in ${town}`, "We hope that it was a good one."];
+      return [
+        `You stayed in ${town}`,
+        actions.includes("review")
+          ? "How was it? Your review helps the next group choose."
+          : "Thank you for booking with Amrai.",
+      ];
     case "rejected":
       return ["The owner declined", said + refunded];
     case "cancelled_by_owner":
@@ -79,8 +90,8 @@ function wordsFor({ status, town, timeline, actions, payments }: Booking): [stri
     case "expired":
       if (move === "lapseRequest") return ["The owner didn’t answer in time", refunded];
       return [
-        "Your hold has ended",
-        payments.length > 0 ? refunded : "No payment reached us, so the dates were released.",
+        move === "release" ? "These dates were released" : "Your hold has ended",
+        payments.length > 0 ? refunded : "No payment reached us, so nothing is booked.",
       ];
   }
 }

@@ -6,6 +6,8 @@ import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { Segments } from "../../ui/segments";
+import { Stack } from "../../ui/stack";
+import { widths } from "../../ui/theme";
 import { useTrips } from "./queries";
 import { TripCard } from "./trip-card";
 
@@ -37,12 +39,14 @@ export function TripsScreen(params: { tab?: TripTab }) {
       width="wide"
       scroll={false}
       top={
-        <Segments
-          label="Kinds of trip"
-          options={tabs}
-          value={tab}
-          onChange={(chosen) => nav.setParams({ tab: chosen })}
-        />
+        <Stack style={{ maxWidth: widths.narrow }}>
+          <Segments
+            label="Kinds of trip"
+            options={tabs}
+            value={tab}
+            onChange={(chosen) => nav.setParams({ tab: chosen })}
+          />
+        </Stack>
       }
     >
       <QueryList

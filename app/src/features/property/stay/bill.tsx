@@ -31,24 +31,24 @@ export function Bill({ price }: { price: Pick<Quote, "lines" | "nights" | "total
   );
 }
 
-/** The bill for what is chosen, or why it can't be had. */
-export function QuoteBill({ quote }: { quote: QuoteQuery }) {
-  const { data, error } = quote;
-  if (data) {
-    const warning = data.obstacle ?? data.advice;
-    return (
-      <Stack gap={3}>
-        <Bill price={data} />
-        {warning !== null && <Notice tone={data.obstacle ? "danger" : "info"} message={warning} />}
-      </Stack>
-    );
-  }
-  if (!error) return <Skeleton height={170} corner="medium" />;
+/** The bill for what is chosen. */
+export function QuoteBill({ quote: { data, error } }: { quote: QuoteQuery }) {
+  if (!data) return !error && <Skeleton height={170} corner="medium" />;
   return (
-    <Notice tone="danger" message={error.message}>
-      {error.isTemporary && (
-        <Button small variant="link" label="Try again" onPress={quote.refetch} />
-      )}
+    <Stack gap={3}>
+      <Bill price={data} />
+      {data.advice !== null && data.obstacle === null && <Notice message={data.advice} />}
+    </Stack>
+  );
+}
+
+/** Why what is chosen can't be paid for, if it can't. */
+export function QuoteProblem({ quote: { data, error, refetch } }: { quote: QuoteQuery }) {
+  const message = data ? data.obstacle : error?.message;
+  if (!message) return null;
+  return (
+    <Notice tone="danger" message={message}>
+      {error?.isTemporary && <Button small variant="link" label="Try again" onPress={refetch} />}
     </Notice>
   );
 }

@@ -27,6 +27,8 @@ test("a taken date can't be chosen, except the first after check-in, to check ou
   expect([5, 12, 13].map((day) => describe(feb(day)).disabled)).toEqual([true, false, true]);
   expect(describe(feb(12)).caption).toBe("Check-out only");
   expect(press(feb(12)).dates).toEqual({ checkIn: feb(10), checkOut: feb(12) });
+  const chosen = days({ checkIn: feb(10), checkOut: feb(12) }, calendar);
+  expect(chosen.describe(feb(12))).toMatchObject({ caption: "Out", disabled: true });
   expect(press(feb(15)).dates).toEqual({ checkIn: feb(15) });
 });
 

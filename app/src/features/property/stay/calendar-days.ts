@@ -40,8 +40,10 @@ export function calendarDays(offer: Offer, availability: Availability, choice: S
   function describe(date: IsoDate): DayLook {
     if (datesProblem(date, undefined, today)) return { disabled: date <= today || !endsStay(date) };
     const partly = isPartTaken(date);
+    // No night is paid for on the day of leaving, so it shows no price.
+    if (date === checkOut) return { caption: "Out", hint: "check-out", disabled: isTaken(date) };
     if (isTaken(date)) {
-      if (endsStay(date) || date === checkOut) return checkOutOnly(date === checkOut);
+      if (endsStay(date)) return { caption: "Check-out only" };
       if (partly) return { disabled: true, tone: "partTaken", hint: "taken, other hours are free" };
       return { disabled: true, tone: "taken", hint: "taken" };
     }
@@ -66,10 +68,6 @@ export function calendarDays(offer: Offer, availability: Availability, choice: S
   }
 
   return { describe, press };
-}
-
-function checkOutOnly(isChosen: boolean): DayLook {
-  return { caption: "Check-out only", disabled: isChosen };
 }
 
 function takenDays({ takenNights, slots }: Availability, slotId: string | undefined) {

@@ -1,5 +1,5 @@
 import type { Availability } from "@amrai/core/contract/property-page";
-import { addDays } from "@amrai/core/dates";
+import { addDays, datesBetween, monthStart } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { maxDaysAhead, maxNights } from "@amrai/core/stay";
 import { useState } from "react";
@@ -37,6 +37,9 @@ function Months(props: StayPickerProps & { availability: Availability }) {
   const month =
     turnedTo ?? (choice.checkIn && choice.checkIn > tomorrow ? choice.checkIn : tomorrow);
   const days = calendarDays(property, availability, choice);
+  const hasPartTakenDay = datesBetween(monthStart(month), monthStart(month, 1)).some(
+    (date) => days.describe(date).tone === "partTaken",
+  );
 
   function apply(outcome: ReturnType<typeof days.press>) {
     setTurnedTo(month);
@@ -58,9 +61,7 @@ function Months(props: StayPickerProps & { availability: Availability }) {
         describeDay={days.describe}
         onPressDay={(date) => apply(days.press(date))}
       />
-      {property.slots.length > 0 && (
-        <DayLegend labels={{ partTaken: "Part of the day is taken" }} />
-      )}
+      {hasPartTakenDay && <DayLegend labels={{ partTaken: "Part of the day is taken" }} />}
       <Stack aria-live="polite">
         {rule !== undefined && <Notice tone="warning" message={rule} />}
         <Row gap={3} style={{ minHeight: touchSize }}>

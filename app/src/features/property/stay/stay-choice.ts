@@ -4,7 +4,7 @@ import type { RequestOf } from "@amrai/core/contract/route";
 import { isIsoDate } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import type { Slot } from "@amrai/core/stay";
-import { counted, formatDays, formatTime } from "@amrai/core/wording";
+import { counted, formatDay, formatDays, formatTime } from "@amrai/core/wording";
 
 /** What a guest has picked so far. It lives in the address, so it survives a reload and sign-in. */
 export interface StayChoice {
@@ -40,6 +40,12 @@ export const requestOf = ({ checkIn, ...rest }: StayChoice): QuoteRequest | unde
 export const slotOf = ({ slots }: Pick<Property, "slots">, { slotId }: { slotId?: string }) =>
   slots.find(({ id }) => id === slotId);
 
+/** Changes to a slot, or else to an overnight stay, with no more guests than that takes. */
+export function withSlot(property: Property, { guests }: StayChoice, slotId: string) {
+  const slot = slotOf(property, { slotId });
+  return { slotId: slot?.id, guests: Math.min(guests, (slot ?? property).maxGuests) };
+}
+
 export const slotHours = ({ startTime, endTime }: Slot): string =>
   `${formatTime(startTime)} – ${formatTime(endTime)}${endTime <= startTime ? " next day" : ""}`;
 
@@ -49,7 +55,7 @@ export function describeDates(stay: {
   slotName?: string | null;
 }): string {
   const { checkIn, checkOut = checkIn, slotName } = stay;
-  return slotName ? `${formatDays(checkIn, checkIn)} · ${slotName}` : formatDays(checkIn, checkOut);
+  return slotName ? `${formatDay(checkIn)} · ${slotName}` : formatDays(checkIn, checkOut);
 }
 
 export const describeParty = ({ guests, visitors }: Pick<StayChoice, "guests" | "visitors">) =>

@@ -8,7 +8,7 @@ import { Stack } from "../../../ui/stack";
 import { Stepper } from "../../../ui/stepper";
 import { Text } from "../../../ui/text";
 import { StayCalendar } from "./stay-calendar";
-import { slotHours, slotOf } from "./stay-choice";
+import { slotHours, slotOf, withSlot } from "./stay-choice";
 import type { StayChoice } from "./stay-choice";
 
 export interface StayPickerProps {
@@ -35,18 +35,13 @@ export function StayPicker(props: StayPickerProps) {
 function KindOfStay({ property, choice, onChange }: StayPickerProps) {
   const slot = slotOf(property, choice);
   const slots = property.slots.map(({ id, name }) => ({ value: id, label: name }));
-  function choose(slotId: string) {
-    const chosen = slotOf(property, { slotId });
-    const guests = Math.min(choice.guests, (chosen ?? property).maxGuests);
-    onChange({ slotId: chosen?.id, guests });
-  }
   return (
     <Stack gap={1}>
       <ChipChoice
         label="Kind of stay"
         options={[{ value: overnight, label: "Overnight" }, ...slots]}
         value={slot?.id ?? overnight}
-        onChange={choose}
+        onChange={(slotId) => onChange(withSlot(property, choice, slotId))}
       />
       <Text variant="small" color="muted">
         {slot ? slotHours(slot) : overnightHours}

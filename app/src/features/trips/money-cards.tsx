@@ -2,9 +2,9 @@ import type { Booking } from "@amrai/core/contract/bookings";
 import { formatDay, formatInstant } from "@amrai/core/wording";
 import { AmountLine } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
-import { Section } from "../../ui/section";
 import { Text } from "../../ui/text";
 
+type Payment = Booking["payments"][number];
 type Refund = Booking["refunds"][number];
 
 const methodNames: Partial<Record<string, string>> = {
@@ -19,23 +19,22 @@ const refundTitles: Record<Refund["status"], string> = {
   failed: "Refund delayed",
 };
 
-/** Each payment that was taken, and each refund as far as it has come. */
-export function MoneyLines({ payments, refunds }: Pick<Booking, "payments" | "refunds">) {
+export function PaymentCard({ payment: { id, amount, method, capturedAt } }: { payment: Payment }) {
   return (
-    <Section title={refunds.length > 0 ? "Payments and refunds" : "Payment"}>
-      {payments.map(({ id, amount, method, capturedAt }) => (
-        <Card key={id} gap={0.5}>
-          <AmountLine strong label={`Paid by ${methodNames[method] ?? method}`} amount={amount} />
-          <Notes notes={[formatInstant(capturedAt), `Razorpay reference ${id}`]} />
-        </Card>
-      ))}
-      {refunds.map((refund) => (
-        <Card key={refund.id} gap={0.5} tone={refund.status === "done" ? "success" : "warning"}>
-          <AmountLine strong label={refundTitles[refund.status]} amount={refund.amount} />
-          <Notes notes={[refund.why, ...progressOf(refund)]} />
-        </Card>
-      ))}
-    </Section>
+    <Card gap={0.5}>
+      <AmountLine strong label={`Paid by ${methodNames[method] ?? method}`} amount={amount} />
+      <Notes notes={[formatInstant(capturedAt), `Razorpay reference ${id}`]} />
+    </Card>
+  );
+}
+
+/** A refund, as far as it has come. */
+export function RefundCard({ refund }: { refund: Refund }) {
+  return (
+    <Card gap={0.5} tone={refund.status === "done" ? "success" : "warning"}>
+      <AmountLine strong label={refundTitles[refund.status]} amount={refund.amount} />
+      <Notes notes={[refund.why, ...progressOf(refund)]} />
+    </Card>
   );
 }
 

@@ -1,0 +1,30 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import type { ReactNode } from "react";
+import { useNav } from "../../navigation/use-nav";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { useProperty } from "./queries";
+
+interface WithPropertyProps {
+  id: string;
+  title: string;
+  children: (property: Property) => ReactNode;
+}
+
+/** Loads a screen's farmhouse. Links outlive listings, so a missing one leads on to others. */
+export function WithProperty({ id, title, children }: WithPropertyProps) {
+  const nav = useNav();
+  const query = useProperty(id);
+  if (query.error?.status !== 404) return <QueryScreen {...{ title, query, children }} />;
+  return (
+    <Screen title={title}>
+      <EmptyState
+        drawing="farmhouse"
+        title="This place isn’t taking bookings"
+        message="It isn’t listed right now. Any booking that you already have there still stands."
+        action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+      />
+    </Screen>
+  );
+}
