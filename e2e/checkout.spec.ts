@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 import { listTrips } from "@amrai/core/contract/bookings";
 import { setNightPrices } from "@amrai/core/contract/calendar";
 import { rupees } from "@amrai/core/money";
+import type { Locator, Page } from "@playwright/test";
 import { longWeekend, reread } from "../test/support/bookings";
 import { button, heading, listingAndGuest, stayPath } from "./support/stays";
 import { expect, shown, test } from "./support/test";
 
-test("a new price is shown before anything is held, and a lost reply makes one hold", async ({
+test("a payment outlasts a new price, a lost reply, a released hold and a slow bank", async ({
   page,
   market,
   open,
@@ -27,16 +28,24 @@ test("a new price is shown before anything is held, and a lost reply makes one h
   });
   await button(page, "Pay ₹36,750.00").click();
   await expect(heading(page, "Your dates are on hold")).toBeVisible();
-  const { items } = await guest.call(listTrips);
-  expect(items).toHaveLength(1);
+  expect((await guest.call(listTrips)).items).toHaveLength(1);
 
+  await button(page, "Release these dates").click();
+  await expect(heading(page, "These dates were released")).toBeVisible();
+  expect((await guest.call(listTrips)).items).toEqual([]);
+  for (const name of ["Book again", "Book now", "Pay ₹36,750.00"]) await button(page, name).click();
+  await expect(button(page, "Leave pending")).toBeVisible();
+
+  // The app is closed with the sheet open, and the hold is finished from Trips.
+  await page.goto("/trips");
+  await button(page, /Awaiting payment/).click();
   await button(page, "Pay ₹36,750.00").click();
   await button(page, "Leave pending").click();
   await expect(heading(page, "Confirming your payment")).toBeVisible();
-  await page.goto("/trips");
-  await button(page, /Awaiting payment/).click();
+  await page.reload();
   await expect(heading(page, "Confirming your payment")).toBeVisible();
 
+  const { items } = await guest.call(listTrips);
   const { payments } = market.razorpay.order((await reread(guest, items[0]!)).orderId!);
   await market.razorpay.finishPayment(payments[0]!.id);
   await market.settle();
@@ -86,4 +95,31 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
   await expect(page.getByRole("dialog")).toContainText("Your refund₹42,000.00");
   await button(page, "Yes, withdraw it").click();
   await expect(heading(page, "You withdrew this request")).toBeVisible();
+  await expect(shown(page, "Refund pending")).toBeInViewport();
 });
+
+test("a booking can be made by keyboard alone", async ({ page, market, open }) => {
+  const { property, guest } = await listingAndGuest(market);
+  await open(stayPath(property), guest);
+  await enter(page, button(page, "Book now"));
+  const sheet = page.getByRole("dialog");
+  await enter(page, button(sheet, "Next month"));
+  for (const key of ["Tab", "ArrowDown", "Enter", "ArrowRight", "ArrowRight", "Enter"]) {
+    await page.keyboard.press(key);
+  }
+  await enter(page, button(sheet, "Book now"));
+  await expect(shown(page, "2 nights")).toBeVisible();
+  await enter(page, button(page, /^Pay ₹/));
+  await enter(page, button(page, "Pay successfully"));
+  await expect(heading(page, "You’re going to Moinabad!")).toBeVisible();
+});
+
+async function enter(page: Page, control: Locator) {
+  await expect(control).toBeEnabled();
+  for (let tabs = 0; tabs < 60; tabs++) {
+    if (await control.evaluate((element) => element === document.activeElement)) break;
+    await page.keyboard.press("Tab");
+  }
+  await expect(control).toBeFocused();
+  await page.keyboard.press("Enter");
+}
