@@ -218,6 +218,7 @@ test("a phone booking is recorded, changed and cancelled", async ({ page, market
 
   await press(page, "Edit booking");
   await pickDate(page, "Check-out", on(7));
+  await expectAccessible(page);
   await press(page, "Save booking");
   await expect(shown(page, `${formatDay(on(7))}, 10 am`)).toBeVisible();
   expect(await entries()).toEqual([`own ${on(4)} ${on(6)}`]);

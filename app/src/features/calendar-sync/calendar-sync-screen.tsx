@@ -12,7 +12,7 @@ import { Row } from "../../ui/stack";
 import { AddFeedSheet } from "./add-feed-sheet";
 import { ExportSection } from "./export-section";
 import { SourceCard } from "./source-card";
-import { useCalendarSync } from "./use-calendar-sync";
+import { useCalendarSync } from "./queries";
 import { useFileImport } from "./use-file-import";
 
 export function CalendarSyncScreen({ id }: { id: string }) {

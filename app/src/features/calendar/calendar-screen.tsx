@@ -9,7 +9,7 @@ import { useIsWide } from "../../ui/theme";
 import { AddBookingButton } from "../own-bookings/add-booking-button";
 import { legend } from "./entry-looks";
 import { PropertyMonth } from "./property-month";
-import { useTimeline } from "./use-calendar";
+import { useTimeline } from "./queries";
 import { TimelineHeader } from "./timeline-header";
 import { TimelineLane } from "./timeline-lane";
 

@@ -1,11 +1,9 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
-import Moon from "lucide-react-native/icons/moon";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import Tag from "lucide-react-native/icons/tag";
 import { useNav } from "../../navigation/use-nav";
 import { Chip, Rail } from "../../ui/chips";
 import { Notice } from "../../ui/notice";
-import { useCalendarSync } from "../calendar-sync/use-calendar-sync";
+import { useCalendarSync } from "../calendar-sync/queries";
 
 export function CalendarTools({ id }: { id: string }) {
   const nav = useNav();
@@ -18,8 +16,8 @@ export function CalendarTools({ id }: { id: string }) {
           label="Sync"
           onPress={() => nav.go("CalendarSync", { id })}
         />
-        <Chip icon={Tag} label="Season prices" onPress={() => nav.go("SeasonPrices", { id })} />
-        <Chip icon={Moon} label="Stay rules" onPress={() => nav.go("StayRules", { id })} />
+        <Chip label="Season prices" onPress={() => nav.go("SeasonPrices", { id })} />
+        <Chip label="Stay rules" onPress={() => nav.go("StayRules", { id })} />
       </Rail>
       {failing && (
         <Notice

@@ -23,7 +23,7 @@ import { CalendarTools } from "./calendar-tools";
 import { describeNights } from "./describe-nights";
 import { entriesOn, legend } from "./entry-looks";
 import { EntryRow } from "./entry-row";
-import { useHostCalendar } from "./use-calendar";
+import { useHostCalendar } from "./queries";
 import { SelectionBar } from "./selection-bar";
 
 export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: string }) {

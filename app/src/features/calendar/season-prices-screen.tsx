@@ -8,7 +8,7 @@ import { Text } from "../../ui/text";
 import { toast } from "../../ui/toast";
 import { NightRangeFields } from "./night-range-fields";
 import { PriceActions } from "./price-actions";
-import { useHostCalendar } from "./use-calendar";
+import { useHostCalendar } from "./queries";
 import { usePriceForm } from "./use-price-form";
 
 const weekdays = weekdayNames.map((label, value) => ({ label, value }));

@@ -11,7 +11,7 @@ import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Stepper } from "../../ui/stepper";
 import { toast } from "../../ui/toast";
-import { useHostCalendar } from "./use-calendar";
+import { useHostCalendar } from "./queries";
 import { SeasonMinimums } from "./season-minimums";
 
 const counts = [

@@ -1,18 +1,23 @@
+import { acceptRequest, rejectRequest } from "@amrai/core/contract/booking-answers";
+import type { HostRequest } from "@amrai/core/contract/earnings";
 import { useState } from "react";
 import { ApiError, messageOf } from "../../api/api-error";
 import { useOnline } from "../../api/online";
+import { useApiMutation } from "../../api/queries";
+import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { ReasonSheet } from "../../ui/reason-sheet";
 import { Row } from "../../ui/stack";
 import { toast } from "../../ui/toast";
-import { useAccept, useReject } from "./queries";
 
 const commonReasons = ["The dates are taken", "The group is too large", "Repairs are under way"];
 
-export function AnswerButtons({ id }: { id: string }) {
+export function AnswerButtons({ request: { id, propertyId, checkIn } }: { request: HostRequest }) {
+  const nav = useNav();
   const [sheet, setSheet] = useState<"reject" | "clash">();
-  const [accepting, rejecting] = [useAccept(), useReject()];
+  const accepting = useApiMutation(acceptRequest);
+  const rejecting = useApiMutation(rejectRequest);
   const offline = !useOnline();
   const close = () => setSheet(undefined);
 
@@ -23,6 +28,10 @@ export function AnswerButtons({ id }: { id: string }) {
   async function reject(reason: string) {
     await rejecting.mutateAsync({ params: { id }, body: { reason } });
     toast.success("Request rejected, and the guest refunded");
+  }
+  function openCalendar() {
+    close();
+    nav.go("HostCalendar", { id: propertyId, month: checkIn });
   }
   function explain(error: unknown) {
     if (error instanceof ApiError && error.code === "calendar_clash") setSheet("clash");
@@ -53,6 +62,7 @@ export function AnswerButtons({ id }: { id: string }) {
         message="The guest gets a full refund, and the dates are free again."
         hint="The guest will read this."
         suggestions={commonReasons}
+        draft={`request-rejection:${id}`}
         confirmLabel="Reject request"
         onConfirm={reject}
       />
@@ -64,7 +74,9 @@ export function AnswerButtons({ id }: { id: string }) {
         message="One of your other calendars shows these dates as taken. Accept only if you are sure that they are free."
         confirmLabel="Accept anyway"
         onConfirm={() => accept(true)}
-      />
+      >
+        <Button variant="link" label="See the calendar" onPress={openCalendar} />
+      </ConfirmSheet>
     </Row>
   );
 }

@@ -10,12 +10,13 @@ import { Drawing } from "../../ui/drawings/drawing";
 import { QueryList } from "../../ui/query-list";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
+import { PageSkeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { ListingStatusPill } from "../listing-editor/status-pill";
 import { PlaceSummary } from "../property/place-summary";
-import { Earnings } from "./earnings";
+import { BusinessSummary } from "./business-summary";
 import { NextStep } from "./next-step";
 import { useDashboard, useOwnListings, useUnreadCount } from "./queries";
 
@@ -33,9 +34,17 @@ export function DashboardScreen() {
   );
   const items = listings.data?.items ?? [];
   return (
-    <Screen title="Hosting" subtitle={`Namaste, ${name}`} actions={inbox} scroll={false}>
+    <Screen
+      title="Hosting"
+      subtitle={`Namaste, ${name}`}
+      actions={inbox}
+      width={hasSubmitted(items) ? "wide" : "readable"}
+      scroll={false}
+    >
       <QueryList
         query={listings}
+        columnWidth={340}
+        skeleton={<PageSkeleton />}
         empty={<Welcome />}
         header={items.length > 0 && <Overview listings={items} />}
       >
@@ -44,6 +53,9 @@ export function DashboardScreen() {
     </Screen>
   );
 }
+
+const hasSubmitted = (listings: readonly ListingRow[]) =>
+  listings.some(({ status }) => status !== "draft");
 
 function Welcome() {
   return (
@@ -70,8 +82,10 @@ function Overview({ listings }: { listings: readonly ListingRow[] }) {
   return (
     <Stack gap={5}>
       <NextStep listings={listings} />
-      {listings.some(({ status }) => status !== "draft") && (
-        <QueryView query={dashboard}>{(loaded) => <Earnings dashboard={loaded} />}</QueryView>
+      {hasSubmitted(listings) && (
+        <QueryView query={dashboard}>
+          {(loaded) => <BusinessSummary dashboard={loaded} />}
+        </QueryView>
       )}
       <Row justify="space-between">
         <Text variant="heading">Your properties</Text>

@@ -6,7 +6,6 @@ import { Avatar } from "../../ui/avatar";
 import { Card } from "../../ui/card";
 import { choicesOf } from "../../ui/choice";
 import { EmptyState } from "../../ui/empty-state";
-import { Pill } from "../../ui/pill";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { Segments } from "../../ui/segments";
@@ -14,6 +13,7 @@ import { RowsSkeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { AddBookingButton } from "../own-bookings/add-booking-button";
+import { OwnBookingPill } from "../own-bookings/own-booking-pill";
 import { describeDates } from "../property/stay/stay-choice";
 import { StatusPill } from "../trips/status-pill";
 import { HistoryFilters } from "./history-filters";
@@ -56,6 +56,7 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
       onChange={(chosen) => nav.setParams({ tab: chosen, payout: undefined })}
     />
   );
+  const add = { label: "Add a booking", onPress: () => nav.go("NewOwnBooking") };
   const clear = {
     label: "Clear filters",
     onPress: () => nav.setParams({ propertyId: undefined, payout: undefined }),
@@ -69,7 +70,11 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
         action={clear}
       />
     ) : (
-      <EmptyState drawing="calendar" {...whenEmpty[tab]} />
+      <EmptyState
+        drawing="calendar"
+        {...whenEmpty[tab]}
+        action={tab === "upcoming" ? add : undefined}
+      />
     );
   return (
     <Screen title="Bookings" width="wide" scroll={false} {...{ actions, top }}>
@@ -110,7 +115,7 @@ function BookingCard({ row }: { row: HistoryRow }) {
         </Stack>
       </Row>
       <Row gap={2} wrap justify="space-between">
-        {isOwn ? <Pill label="Your own booking" tone="accent" /> : standing}
+        {isOwn ? <OwnBookingPill /> : standing}
         {row.ownerPayout > 0 && <Text variant="strong">{formatRupees(row.ownerPayout)}</Text>}
       </Row>
     </Card>

@@ -38,7 +38,7 @@ function Booking({ booking }: { booking: HostBooking }) {
     <Screen
       title="Booking"
       subtitle={reference}
-      footer={awaitsAnswer && <AnswerButtons id={id} />}
+      footer={awaitsAnswer && <AnswerButtons request={booking} />}
       onRefresh={() => refresh()}
     >
       <PlaceSummary

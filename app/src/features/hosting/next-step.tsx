@@ -1,5 +1,6 @@
 import type { KycStatus } from "@amrai/core/contract/kyc";
 import type { ListingRow } from "@amrai/core/contract/listings";
+import { photoCount } from "@amrai/core/listing";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import type { ButtonProps } from "../../ui/button";
@@ -85,15 +86,19 @@ function nextStep(
     };
   }
   const [unfinished] = listings;
+  const meanwhile = kyc === "pending" ? "We’re checking your KYC. " : "";
+  if (unfinished) {
+    return {
+      number: 2,
+      title: "Finish your listing",
+      message: `${meanwhile}Your draft is saved. Complete it, then submit it for review.`,
+      action: { label: "Continue", onPress: () => nav.go("Listing", { id: unfinished.id }) },
+    };
+  }
   return {
     number: 2,
-    title: unfinished ? "Finish your listing" : "Tell guests about your place",
-    message:
-      kyc === "pending"
-        ? "We’re checking your KYC. You can prepare the listing meanwhile."
-        : "Six short steps, each saved as you go. You will need five photos.",
-    action: unfinished
-      ? { label: "Continue", onPress: () => nav.go("Listing", { id: unfinished.id }) }
-      : { label: "List your farmhouse", onPress: () => nav.go("NewListing") },
+    title: "Tell guests about your place",
+    message: `${meanwhile}Have ${photoCount.min} photos ready. Your listing is saved as you go.`,
+    action: { label: "List your farmhouse", onPress: () => nav.go("NewListing") },
   };
 }

@@ -1,14 +1,15 @@
+import { cancelAsOwner } from "@amrai/core/contract/booking-answers";
 import type { HostBooking } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
 import { useState } from "react";
+import { useApiMutation } from "../../api/queries";
 import { Button } from "../../ui/button";
 import { ReasonSheet } from "../../ui/reason-sheet";
 import { toast } from "../../ui/toast";
-import { useOwnerCancellation } from "./queries";
 
 export function OwnerCancellation({ booking }: { booking: HostBooking }) {
   const [open, setOpen] = useState(false);
-  const cancellation = useOwnerCancellation();
+  const cancellation = useApiMutation(cancelAsOwner);
   async function cancel(reason: string) {
     await cancellation.mutateAsync({ params: { id: booking.id }, body: { reason } });
     toast.success("Booking cancelled, and the guest refunded");
@@ -23,7 +24,7 @@ export function OwnerCancellation({ booking }: { booking: HostBooking }) {
         title="Cancel this booking?"
         message={`${booking.guestName} gets all ${formatRupees(booking.total)} back, you earn nothing from it, and the dates are blocked on your calendar.`}
         hint="The guest will read this."
-        draft={`owner-cancellation-${booking.id}`}
+        draft={`owner-cancellation:${booking.id}`}
         confirmLabel="Cancel and refund"
         onConfirm={cancel}
       />

@@ -1,4 +1,3 @@
-import { acceptRequest, cancelAsOwner, rejectRequest } from "@amrai/core/contract/booking-answers";
 import {
   getDashboard,
   getHostBooking,
@@ -9,7 +8,7 @@ import { getKyc } from "@amrai/core/contract/kyc";
 import { listOwnListings } from "@amrai/core/contract/listings";
 import { getUnread } from "@amrai/core/contract/notifications";
 import type { RequestOf } from "@amrai/core/contract/route";
-import { useApiMutation, useApiQuery, usePagedQuery } from "../../api/queries";
+import { useApiQuery, usePagedQuery } from "../../api/queries";
 
 /** A request can arrive while its screen is open. */
 const watching = { refetchInterval: 30_000 };
@@ -24,7 +23,3 @@ export const useHistory = (query: RequestOf<typeof listHostBookings>["query"]) =
   usePagedQuery(listHostBookings, { query });
 
 export const useHostBooking = (id: string) => useApiQuery(getHostBooking, { params: { id } });
-
-export const useAccept = () => useApiMutation(acceptRequest);
-export const useReject = () => useApiMutation(rejectRequest);
-export const useOwnerCancellation = () => useApiMutation(cancelAsOwner);

@@ -59,7 +59,7 @@ function RequestCard({ request }: { request: HostRequest }) {
           onPress={() => nav.go("HostBooking", { id: request.id })}
         />
       </Stack>
-      <AnswerButtons key={request.id} id={request.id} />
+      <AnswerButtons key={request.id} request={request} />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
-import { showListing } from "./listing-queries";
+import { showListing } from "./queries";
 
 export function PauseListing({ id }: { id: string }) {
   const [open, setOpen] = useState(false);

@@ -12,9 +12,10 @@ import { Screen } from "../../ui/screen";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius } from "../../ui/theme";
+import { HelpRow } from "../trips/help-row";
 import { DeleteDraft, PauseListing, ResumeListing } from "./listing-actions";
 import { OfferLinks, StepLinks } from "./listing-links";
-import { useListing } from "./listing-queries";
+import { useListing } from "./queries";
 import { ListingStatusPill, statusTones } from "./status-pill";
 import { SubmitListing } from "./submit-listing";
 
@@ -57,6 +58,7 @@ function Summary({ listing }: { listing: Listing }) {
         </Stack>
       </Row>
       <Notice tone={statusTones[status]} {...standing[status](listing)} />
+      {status === "suspended" && <HelpRow subject={`Suspension of ${name}`} />}
       <Row gap={3}>
         <Button
           flex

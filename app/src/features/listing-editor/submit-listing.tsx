@@ -8,7 +8,7 @@ import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { toast } from "../../ui/toast";
-import { showListing } from "./listing-queries";
+import { showListing } from "./queries";
 
 export function SubmitListing({ listing: { id, unfinishedSteps } }: { listing: Listing }) {
   const nav = useNav();

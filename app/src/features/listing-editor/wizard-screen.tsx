@@ -1,6 +1,6 @@
 import { wizardSteps } from "@amrai/core/listing-fields";
 import { QueryScreen } from "../../ui/query-screen";
-import { useListing } from "./listing-queries";
+import { useListing } from "./queries";
 import { AmenitiesStep } from "./steps/amenities-step";
 import { BasicsStep } from "./steps/basics-step";
 import { LocationStep } from "./steps/location-step";

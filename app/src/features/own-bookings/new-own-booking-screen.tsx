@@ -8,7 +8,7 @@ import { EmptyState } from "../../ui/empty-state";
 import { ListRow } from "../../ui/list-row";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
-import { useTimeline } from "../calendar/use-calendar";
+import { useTimeline } from "../calendar/queries";
 import { OwnBookingForm } from "./own-booking-form";
 
 interface Dates {

@@ -14,7 +14,7 @@ import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { useHostCalendar } from "../calendar/use-calendar";
+import { useHostCalendar } from "../calendar/queries";
 
 interface OwnBookingFormProps {
   title: string;

@@ -40,17 +40,20 @@ function Details({ booking }: { booking: OwnBooking }) {
   return (
     <Screen title="Your own booking" subtitle={booking.propertyName} footer={stands && edit}>
       <Stack gap={3}>
-        <Row gap={3}>
+        <Row gap={3} align="flex-start">
           <Avatar name={guestName} size={52} />
-          <Stack flex>
+          <Stack flex gap={1}>
             <Text variant="heading">{guestName}</Text>
             {guestPhone !== null && (
               <Text selectable color="muted">
                 {formatPhone(guestPhone)}
               </Text>
             )}
+            <Pill
+              label={stands ? "Confirmed" : "Cancelled"}
+              tone={stands ? "success" : "neutral"}
+            />
           </Stack>
-          <Pill label={stands ? "Confirmed" : "Cancelled"} tone={stands ? "success" : "neutral"} />
         </Row>
         {guestPhone !== null && (
           <Row gap={2}>

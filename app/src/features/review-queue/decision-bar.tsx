@@ -72,7 +72,7 @@ function Choices({ id, version, routes, commonReasons, onDecided }: DecisionBarP
         title="What needs fixing?"
         hint="The owner reads this."
         suggestions={commonReasons}
-        draft={`rejection.${id}`}
+        draft={`rejection:${id}`}
         confirmLabel="Reject and tell the owner"
         onConfirm={(reason) => reject.mutateAsync({ params: { id }, body: { version, reason } })}
       />

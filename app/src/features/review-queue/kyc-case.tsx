@@ -1,5 +1,6 @@
 import { approveKyc, getKycCase, idKindNames, rejectKyc } from "@amrai/core/contract/kyc";
 import type * as api from "@amrai/core/contract/kyc";
+import { formatPhone } from "@amrai/core/phone";
 import { useApiQuery } from "../../api/queries";
 import { Card } from "../../ui/card";
 import { DetailRow } from "../../ui/list-row";
@@ -58,7 +59,7 @@ function Details({ kyc }: { kyc: api.KycCase }) {
           <DetailRow label="PAN" value={kyc.pan} />
           <DetailRow label="Profile name" value={kyc.name} />
           <DetailRow label="Email" value={kyc.email ?? "None"} />
-          <DetailRow label="Phone" value={kyc.phone ?? "None"} />
+          <DetailRow label="Phone" value={kyc.phone ? formatPhone(kyc.phone) : "None"} />
         </Card>
       </Section>
       <Section title={idKindNames[kyc.idKind]} hint="Each opening is logged.">

@@ -65,7 +65,7 @@ function AskReason({ name, id, onClose }: Asking<keyof typeof staffActions>) {
       title={label}
       message={effect}
       hint={loggedHint}
-      draft={`${name}-${id}`}
+      draft={`${name}:${id}`}
       confirmLabel="Confirm"
       onConfirm={(reason) => act.mutateAsync({ params: { id }, body: { reason } })}
     />
@@ -77,7 +77,7 @@ function AskReference({ name, id, onClose }: Asking<keyof typeof staffSettlement
   const settle = useApiMutation(staffSettlements[name], confirming);
   const form = useForm(withBankReference, {
     defaults: { bankReference: "", reason: "" },
-    draft: `${name}-${id}`,
+    draft: `${name}:${id}`,
     onSubmit: (body) => settle.mutateAsync({ params: { id }, body }).then(onClose),
   });
   return (

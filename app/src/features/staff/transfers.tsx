@@ -65,6 +65,6 @@ function factsOf({
   return [
     gatewayId,
     bankReference && `Bank reference ${bankReference}`,
-    failure && `Last answer: ${failure}`,
+    failure && `Last answer: ${failure.replaceAll("_", " ")}`,
   ];
 }

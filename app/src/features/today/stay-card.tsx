@@ -12,6 +12,7 @@ import { Card } from "../../ui/card";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { Touchable } from "../../ui/touchable";
+import { OwnBookingPill } from "../own-bookings/own-booking-pill";
 
 export type Group = keyof typeof facts;
 
@@ -21,7 +22,7 @@ const facts = {
   arrivals: (stay) => [
     timeOf(stay.startsAt),
     stay.slotName ?? counted(daysBetween(stay.checkIn, stay.checkOut), "night"),
-    stay.guests === null ? "Own booking" : counted(stay.guests, "guest"),
+    ...(stay.guests === null ? [] : [counted(stay.guests, "guest")]),
   ],
   departures: (stay) => [`Leaves by ${timeOf(stay.endsAt)}`],
   staying: (stay) => [`Until ${formatDay(stay.checkOut)}`],
@@ -40,7 +41,7 @@ export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
         >
           <Row gap={3}>
             <Avatar name={guestName} />
-            <Stack flex>
+            <Stack flex gap={0.5}>
               <Text variant="strong" numberOfLines={1}>
                 {guestName}
               </Text>
@@ -54,6 +55,7 @@ export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
               >
                 {facts[group](stay).join(" · ")}
               </Text>
+              {group === "arrivals" && stay.kind === "own" && <OwnBookingPill />}
             </Stack>
           </Row>
         </Touchable>

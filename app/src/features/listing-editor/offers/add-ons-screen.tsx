@@ -10,7 +10,7 @@ import { RupeeField } from "../../../ui/forms/rupee-field";
 import { TextField } from "../../../ui/forms/text-field";
 import type { Form } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
-import { useListing, useSaveListing } from "../listing-queries";
+import { useListing, useSaveListing } from "../queries";
 import { OfferList } from "./offer-list";
 import type { OfferKind } from "./offer-list";
 

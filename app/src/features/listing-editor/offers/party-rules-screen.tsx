@@ -21,7 +21,7 @@ import { Screen } from "../../../ui/screen";
 import { Section } from "../../../ui/section";
 import { Text } from "../../../ui/text";
 import { Switch } from "../../../ui/toggles";
-import { useListing, useSaveListing } from "../listing-queries";
+import { useListing, useSaveListing } from "../queries";
 
 const startingRules: PartyRules = {
   occasions: [],

@@ -12,7 +12,7 @@ import type { Form } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Row } from "../../../ui/stack";
 import { CountField } from "../count-field";
-import { useListing, useSaveListing } from "../listing-queries";
+import { useListing, useSaveListing } from "../queries";
 import { OfferList } from "./offer-list";
 import type { OfferKind } from "./offer-list";
 

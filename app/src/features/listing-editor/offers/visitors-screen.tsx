@@ -10,7 +10,7 @@ import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
 import { Text } from "../../../ui/text";
 import { CountField } from "../count-field";
-import { useListing, useSaveListing } from "../listing-queries";
+import { useListing, useSaveListing } from "../queries";
 
 const schema = object(visitorFields);
 

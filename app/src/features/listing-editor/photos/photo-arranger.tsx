@@ -16,7 +16,7 @@ import { Notice } from "../../../ui/notice";
 import { Photo } from "../../../ui/photo";
 import { Sheet } from "../../../ui/sheet";
 import { radius } from "../../../ui/theme";
-import { showListing } from "../listing-queries";
+import { showListing } from "../queries";
 import { PhotoGrid } from "./photo-grid";
 
 export function PhotoArranger({ listing }: { listing: Listing }) {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Photo } from "../../../ui/photo";
 import { Pill } from "../../../ui/pill";
-import { radius, space } from "../../../ui/theme";
+import { radius, space, useIsWide } from "../../../ui/theme";
 
 interface PhotoGridProps {
   photos: StoredPhoto[];
@@ -11,12 +11,14 @@ interface PhotoGridProps {
   corner?: (photo: StoredPhoto, index: number) => ReactNode;
 }
 
-/** The cover across the full width, and the other photos in pairs beneath it. */
+/** On a phone, the cover takes the full width and the others go in pairs. Otherwise, in threes. */
 export function PhotoGrid({ photos, corner }: PhotoGridProps) {
+  const isWide = useIsWide();
+  const inRowOf = (index: number) => (isWide ? 3 : index === 0 ? 1 : 2);
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
-        <View key={photo.id} style={{ width: index === 0 ? "100%" : "50%", padding: space(1) }}>
+        <View key={photo.id} style={{ width: `${100 / inRowOf(index)}%`, padding: space(1) }}>
           <Photo photo={photo} size="card" label={`Photo ${index + 1}`} style={styles.photo} />
           <View style={styles.overlay}>
             <View>{index === 0 && <Pill label="Cover" tone="success" />}</View>

@@ -8,7 +8,9 @@ import { ApiError, messageOf } from "../../../api/api-error";
 import { whenSignedOut } from "../../../api/session";
 import { upload } from "../../../api/upload";
 import type { PickedFile } from "../../../device/services";
-import { showListing } from "../listing-queries";
+import { showListing } from "../queries";
+
+export const largestPhoto = `${photoLimits.maxBytes / 2 ** 20} MB`;
 
 export interface Upload {
   /** Sent with each try, so a photo whose reply was lost is not added twice. */
@@ -56,7 +58,10 @@ export const dropUpload = (key: string) =>
 
 function admit({ size = 0 }: PickedFile): Pick<Upload, "state" | "problem"> {
   if (size <= photoLimits.maxBytes) return { state: "waiting" };
-  return { state: "refused", problem: "This photo is over 10 MB. Choose a smaller one." };
+  return {
+    state: "refused",
+    problem: `This photo is over ${largestPhoto}. Choose a smaller one.`,
+  };
 }
 
 /** One at a time keeps the photos in the order chosen, and suits a weak signal. */

@@ -15,7 +15,7 @@ import { useForm } from "../../../ui/forms/use-form";
 import type { Form } from "../../../ui/forms/use-form";
 import { Notice } from "../../../ui/notice";
 import { toast } from "../../../ui/toast";
-import { useSaveListing } from "../listing-queries";
+import { useSaveListing } from "../queries";
 import { reviewWarning } from "./review-warning";
 import { StepScreen } from "./step-screen";
 import type { StepWords } from "./step-screen";

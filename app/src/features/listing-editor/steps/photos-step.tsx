@@ -9,7 +9,7 @@ import { PickPhotos } from "../../../ui/pick-photos";
 import { Text } from "../../../ui/text";
 import { PhotoArranger } from "../photos/photo-arranger";
 import { PhotoGrid } from "../photos/photo-grid";
-import { queueUploads, useUploads } from "../photos/upload-queue";
+import { largestPhoto, queueUploads, useUploads } from "../photos/upload-queue";
 import { UploadRow } from "../photos/upload-row";
 import { reviewWarning } from "./review-warning";
 import { StepScreen } from "./step-screen";
@@ -37,7 +37,7 @@ export function PhotosStep({ listing }: { listing: Listing }) {
       {...{ wizard, footer }}
       onExit={() => wizard.exit(listing)}
       question="Show it off"
-      advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to 10 MB each. The first is your cover.`}
+      advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
     >
       {holdsApproval(listing.status) && !isWarned ? (
         <>
