@@ -18,11 +18,18 @@ export async function staffLog({ db }: Deps, page: PageQuery) {
   );
 }
 
+/** Read, and not copied into the log, so that it goes when its owner's account does. */
+const listingName = sql`(
+  select name from properties
+  where id = case when length(subject_id) = 36 and subject_id like '%-%' then subject_id::uuid end
+)`;
+
 export function selectLog(db: Db) {
   return db
     .selectFrom("staffActions as log")
     .innerJoin("users", "users.id", "log.staffId")
-    .select(["log.id", "action", "reason", "log.createdAt"])
+    .select(["log.id", "reason", "log.createdAt"])
+    .select(sql<string>`action || coalesce(' “' || ${listingName} || '”', '')`.as("action"))
     .select(
       sql<string[]>`array(select name from users party where party.id = any(concerns))`.as(
         "concerning",

@@ -1,5 +1,4 @@
 import { after, dayMs } from "@amrai/core/dates";
-import { counted } from "@amrai/core/wording";
 import type { Source } from "./attention";
 import { offer, payoutActions, refundActions } from "./open-actions";
 
@@ -85,7 +84,8 @@ export const unmatchedPayments: Source = async (db, window) => {
 
 function story(transfer: { attempts: number; failure: string | null; takenOverBy: string | null }) {
   return [
-    transfer.attempts > 0 && `Tried ${counted(transfer.attempts, "time")}.`,
+    transfer.attempts === 1 && "Tried once.",
+    transfer.attempts > 1 && `Tried ${transfer.attempts} times.`,
     transfer.failure !== null && `Last answer: ${transfer.failure.replaceAll("_", " ")}`,
     transfer.takenOverBy !== null && "Its retries are stopped, so that it can be paid by hand.",
   ].filter((line) => line !== false);
