@@ -19,7 +19,8 @@ export const controls = {
     `.execute(db),
 
   /** The gateway never sees the key, so a refund is recognised only if its reply came back. */
-  "refund-key"({ deps: { payments } }) {
+  "refund-key"({ deps: { payments }, razorpay }) {
+    razorpay.faults.loseReplies.add("refund");
     const { createRefund, paymentRefunds } = payments;
     const answered = new Map<string, string>();
     const recognise = (made: GatewayRefund) => ({
