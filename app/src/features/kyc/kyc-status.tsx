@@ -27,6 +27,15 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
     ? { label: "Change bank details", onPress: () => nav.go("ChangeBank") }
     : { label: "Correct and submit again", onPress: () => nav.go("ResubmitKyc") };
   const isRejected = kyc.status === "rejected";
+  const change = !isRejected && (
+    <Button
+      small
+      variant="soft"
+      label={kyc.identityVerified ? "Change" : "Correct"}
+      aria-label={correction.label}
+      onPress={correction.onPress}
+    />
+  );
   const carryOn = { label: "Continue", onPress: nav.back };
   return (
     <Screen title="KYC" footer={<Button {...(isRejected ? correction : carryOn)} />}>
@@ -39,7 +48,7 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
           {explanation(kyc)}
         </Text>
       </Stack>
-      <Section title="About you">
+      <Section title="About you" action={!kyc.identityVerified && change}>
         <Card>
           <DetailRow label="Legal name" value={kyc.legalName} />
           <DetailRow label="PAN" value={`•••• ${kyc.panLast4}`} />
@@ -49,11 +58,10 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
           )}
         </Card>
       </Section>
-      <Section title="Bank account">
+      <Section title="Bank account" action={kyc.identityVerified && change}>
         <Card>
           <BankRows bank={kyc} />
         </Card>
-        {!isRejected && <Button variant="link" {...correction} />}
       </Section>
     </Screen>
   );
