@@ -2,6 +2,7 @@ import { dateInIndia } from "@amrai/core/dates";
 import type { Db } from "../../../platform/database";
 import type { Deps } from "../../../platform/deps";
 import { Gazetteer } from "../places/gazetteer";
+import type { Listing } from "./listing";
 import { loadListings } from "./load-listings";
 import { askIfOutdated, noVersion, readChanges } from "./version";
 import type { Version } from "./version";
@@ -69,14 +70,23 @@ class Catalogue {
   private async load() {
     const { db, clock } = this.deps;
     const { version, ids } = await readChanges(db, this.view?.version ?? noVersion);
-    // Dropping it first keeps two whole catalogues from being held at once.
-    if (!ids) this.view = undefined;
-    const listings = await loadListings(db, ids, dateInIndia(clock.now()));
+    const batches = loadListings(db, ids, dateInIndia(clock.now()));
+    if (!ids || !this.view) return this.rebuild(batches, version);
 
-    const gazetteer = this.view?.gazetteer ?? new Gazetteer();
-    for (const id of ids ?? []) gazetteer.remove(id);
-    for (const listing of listings) gazetteer.add(listing);
-    this.view = { gazetteer, version };
-    return this.view;
+    const { gazetteer } = this.view;
+    const changed: Listing[] = [];
+    for await (const batch of batches) changed.push(...batch);
+    // All in one step, so that no search sees half of it.
+    for (const id of ids) gazetteer.remove(id);
+    for (const listing of changed) gazetteer.add(listing);
+    return (this.view = { gazetteer, version });
+  }
+
+  private async rebuild(batches: AsyncIterable<Listing[]>, version: Version) {
+    // Dropping the old one first keeps two whole catalogues from being held at once.
+    this.view = undefined;
+    const gazetteer = new Gazetteer();
+    for await (const batch of batches) for (const listing of batch) gazetteer.add(listing);
+    return (this.view = { gazetteer, version });
   }
 }

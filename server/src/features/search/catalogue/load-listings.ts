@@ -24,14 +24,12 @@ interface Row extends Pick<Selectable<Tables["properties"]>, (typeof columns)[nu
 const rowsAtOnce = 400;
 const beforeEveryId = "00000000-0000-0000-0000-000000000000";
 
-/** Those of `ids` that are on sale; with no ids, every listing that is. */
-export async function loadListings(db: Db, ids: string[] | null, today: IsoDate) {
+/** Those of `ids` that are on sale, a batch at a time; with no ids, every listing that is. */
+export async function* loadListings(db: Db, ids: string[] | null, today: IsoDate) {
   const share = sharer();
-  const listings: Listing[] = [];
   for await (const rows of ids ? someRows(db, ids, today) : allRows(db, today)) {
-    for (const { row } of rows) listings.push(toListing(row, share));
+    yield rows.map(({ row }) => toListing(row, share));
   }
-  return listings;
 }
 
 async function* someRows(db: Db, ids: string[], today: IsoDate) {
