@@ -5,7 +5,10 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
+import { isUnsent } from "../payouts/payout-rows";
 import { phoneConfirmed } from "./requests";
+
+type GuestAndPayout = Awaited<ReturnType<typeof selectGuestAndPayout>>[number];
 
 export async function hostBooking(deps: Deps, ownerId: string, id: string) {
   const booking = await readBooking(deps, { id, ownerId });
@@ -39,12 +42,8 @@ function earningLines(
   ].filter((line) => line.amount !== 0);
 }
 
-function waitingFor({
-  status,
-  held,
-  kycStatus,
-}: Awaited<ReturnType<typeof selectGuestAndPayout>>[number]) {
-  if (status === "processing" || status === "paid") return null;
+function waitingFor({ status, held, kycStatus }: GuestAndPayout) {
+  if (!status || !isUnsent({ status })) return null;
   if (held) return "staff" as const;
   return kycStatus === "verified" ? null : ("bank_details" as const);
 }
