@@ -14,7 +14,7 @@ export const profileColumns = [
 ] as const;
 
 export async function readProfile(db: Db, userId: string) {
-  const [profile] = await findProfile(db, { userId });
+  const [profile] = await selectProfile(db, { userId });
   if (!profile) throw signedOut();
   return profile;
 }
@@ -40,7 +40,7 @@ export const changeProfile = (db: Db, userId: string) =>
     .returning(profileColumns)
     .$narrowType<{ email: string }>();
 
-const findProfile = statement<{ userId: string }>()((db, arg) =>
+const selectProfile = statement<{ userId: string }>()((db, arg) =>
   db
     .selectFrom("users")
     .select(profileColumns)

@@ -9,7 +9,7 @@ export interface Decision {
 }
 
 /** A decision holds only for what its reviewer read. */
-export function assertStillAsRead(
+export function ensureStillAsRead(
   current: { waiting: boolean; version: number },
   versionRead: number,
 ) {

@@ -7,7 +7,7 @@ import { statement } from "../../platform/statement";
 import { logStaffAction } from "../audit/log-staff-action";
 import { readDocument } from "../media/documents";
 import { notify } from "../notifications/notify";
-import { assertStillAsRead } from "./decision";
+import { ensureStillAsRead } from "./decision";
 import type { Decision } from "./decision";
 import { lockKyc } from "./lock-kyc";
 import { kycNotices } from "./notices";
@@ -53,7 +53,7 @@ export function decideKyc({ db, clock }: Deps, { staffId, id: userId, version, r
       { staffId, action, subjectId: userId, concerns: [userId], reason },
       now,
     );
-    assertStillAsRead({ waiting: kyc.status === "pending", version: kyc.version }, version);
+    ensureStillAsRead({ waiting: kyc.status === "pending", version: kyc.version }, version);
 
     const outcome = reason
       ? ({ status: "rejected", reason } as const)

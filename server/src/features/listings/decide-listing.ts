@@ -1,6 +1,6 @@
 import type { Deps } from "../../platform/deps";
 import { logStaffAction } from "../audit/log-staff-action";
-import { assertStillAsRead } from "../kyc/decision";
+import { ensureStillAsRead } from "../kyc/decision";
 import type { Decision } from "../kyc/decision";
 import { notify } from "../notifications/notify";
 import { copyForApproval } from "./approved-copy";
@@ -16,7 +16,7 @@ export function decideListing({ db, clock }: Deps, { staffId, id, version, reaso
     const now = clock.now();
     const { action, columns, notice } = reason ? rejection(listing, reason) : approval(listing);
     await logStaffAction(tx, { staffId, action, subjectId: id, concerns: [ownerId], reason }, now);
-    assertStillAsRead(
+    ensureStillAsRead(
       { waiting: listing.status === "in_review", version: listing.version },
       version,
     );

@@ -8,7 +8,7 @@ import { statement } from "../../platform/statement";
 
 export async function listInbox(db: Db, userId: string, query: PageQuery) {
   const start = pageStart(query, "desc");
-  const rows = await findPage(db, { userId, ...start });
+  const rows = await selectPage(db, { userId, ...start });
   return toPage(
     rows,
     start,
@@ -18,7 +18,7 @@ export async function listInbox(db: Db, userId: string, query: PageQuery) {
 }
 
 export async function countUnread(db: Db, userId: string) {
-  const unread = await findUnread(db, { userId });
+  const unread = await selectUnread(db, { userId });
   return { count: unread.length, newestId: unread[0]?.id ?? null };
 }
 
@@ -37,7 +37,7 @@ const isUnread = sql<boolean>`not read`;
 const reading = (db: Db, userId: string) =>
   db.updateTable("notifications").set({ read: true }).where("userId", "=", userId);
 
-const findPage = statement<Position & { userId: string; rows: number }>()((db, arg) =>
+const selectPage = statement<Position & { userId: string; rows: number }>()((db, arg) =>
   db
     .selectFrom("notifications")
     .select(["id", "type", "bookingId", "title", "body", "link", "read", "createdAt"])
@@ -48,7 +48,7 @@ const findPage = statement<Position & { userId: string; rows: number }>()((db, a
     .limit(arg("rows")),
 );
 
-const findUnread = statement<{ userId: string }>()((db, arg) =>
+const selectUnread = statement<{ userId: string }>()((db, arg) =>
   db
     .selectFrom("notifications")
     .select("id")

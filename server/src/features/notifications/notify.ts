@@ -24,7 +24,7 @@ export interface Notice {
 /** Writes the inbox row in the caller's transaction, so that a failed push or email loses nothing. */
 export async function notify(db: Db, notice: Notice, now: Date) {
   const { userId, type, title, body, bookingId, link, email = false, topic = "bookings" } = notice;
-  const [recipient] = await findRecipient(db, { userId });
+  const [recipient] = await selectRecipient(db, { userId });
   const wanted = (recipient?.choices ?? defaultSettings)[topic];
   const mailDue = email && wanted.email;
   // Someone who has left hears from us only while we still owe them a refund.
@@ -39,7 +39,7 @@ export async function notify(db: Db, notice: Notice, now: Date) {
   if (mailDue) await enqueue(db, sendMail, { id });
 }
 
-const findRecipient = statement<{ userId: string }>()((db, arg) =>
+const selectRecipient = statement<{ userId: string }>()((db, arg) =>
   db
     .selectFrom("users")
     .leftJoin("notificationSettings", "notificationSettings.userId", "users.id")
