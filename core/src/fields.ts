@@ -3,14 +3,14 @@ import { isIsoDate } from "./dates";
 import type { ClockTime, Instant, IsoDate } from "./dates";
 import { formatRupees, rupees } from "./money";
 import type { Paise } from "./money";
-import { integer, parsed, string } from "./schema";
+import { integer, invisible, parsed, string } from "./schema";
 import type { Schema } from "./schema";
 
 export const id = matching(
   /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
   (typed) => typed.toLowerCase(),
   "This is not an id of ours.",
-);
+).description("A UUID.");
 
 export const isoDate: Schema<IsoDate> = parsed(
   (typed) => (isIsoDate(typed.trim()) ? typed.trim() : undefined),
@@ -37,6 +37,7 @@ export const amount = (min: Paise = 0, max: Paise = rupees(1_00_00_000)): Schema
     .max(max)
     .message(`Enter ${formatRupees(max)} or less.`)
     .messages({ "number.base": "Enter an amount, like 8,000." })
+    .description("In paise.")
     .required();
 
 /** One line of a person's text, with its spacing tidied. */
@@ -51,6 +52,7 @@ export const paragraphs = (min: number, max: number) =>
 export const reason = paragraphs(3, 500);
 
 export const email: Schema<string> = string(254)
+  .replace(/ ?\p{Cf} ?/gu, "")
   .trim()
   .lowercase()
   .email({ tlds: false, allowUnicode: false })
@@ -89,8 +91,10 @@ function sized(min: number, max: number, tidy: (typed: string) => string): Schem
     .max(max * 4)
     .message(tooLong)
     .trim()
+    .description(`${min} to ${max} characters.`)
     .custom((typed: string, helpers) => {
       const text = tidy(typed);
+      if (!text.replace(invisible, "").trim()) return helpers.error("string.empty");
       const { length } = Array.from(text);
       if (length < min) return helpers.message({ custom: `Write at least ${min} characters.` });
       return length > max ? helpers.message({ custom: tooLong }) : text;

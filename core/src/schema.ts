@@ -47,9 +47,12 @@ const explained: Joi.ValidationOptions = {
     "number.unsafe": "This number is too large.",
     "number.min": "Enter {{#limit}} or more.",
     "number.max": "Enter {{#limit}} or less.",
+    "boolean.base": "Choose true or false.",
+    "array.base": "Send a list.",
     "array.min": "Choose at least {{#limit}}.",
     "array.max": "Choose at most {{#limit}}.",
     "array.unique": "This is in the list twice.",
+    "object.base": "Send a JSON object.",
     "object.unknown": "This field is not known.",
   },
 };
@@ -57,7 +60,9 @@ const explained: Joi.ValidationOptions = {
 /** Control characters and lone surrogates, which PostgreSQL refuses or mangles. */
 const unreadable = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
-export const string = (max = 500): Schema<string> & Joi.StringSchema =>
+const usualMaxLength = 500;
+
+export const string = (max = usualMaxLength): Schema<string> & Joi.StringSchema =>
   Joi.string()
     .max(max)
     .custom((text: string, helpers) =>
@@ -98,12 +103,21 @@ export const nullable = <T>(schema: Schema<T>): Schema<T | null> => schema.allow
 export const skippable = <T>(schema: Schema<T>): Schema<T | undefined> =>
   schema.empty(Joi.string().trim().valid("", null)).optional();
 
+/** Marks that show as nothing, and come along with text copied from a chat or a contact. */
+export const invisible = /\p{Cf}/gu;
+
 /** Text that `read` turns into its one stored form, or refuses by returning nothing. */
 export const parsed = (
   read: (typed: string) => string | undefined,
   message: string,
 ): Schema<string> =>
-  string().custom((typed: string, helpers) => read(typed) ?? helpers.message({ custom: message }));
+  string()
+    .description(message)
+    .custom((typed: string, helpers) => {
+      // Overlong text is refused already, and is not worth reading.
+      if (typed.length > usualMaxLength) return typed;
+      return read(typed.replace(invisible, "")) ?? helpers.message({ custom: message });
+    });
 
 /** Adds a rule across an object's fields, whose message shows beside the field that it names. */
 export const refined = <T>(

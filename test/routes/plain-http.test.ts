@@ -171,6 +171,11 @@ test("an owner's calendar file replaces the one before it", async () => {
   expect((await get(quote)).total).toBe(9450_00);
 });
 
+test("a search with blank fields is a search without them", async () => {
+  const blanks = "place=&checkIn=&checkOut=&guests=&instantBook=&cursor=";
+  expect((await get(`${api}/v1/properties?${blanks}`)).items).toMatchObject([{ id: propertyId }]);
+});
+
 test("a refusal names its fields", async () => {
   expect(await send("POST", `${api}/v1/auth/email-codes`, { email: "asha" })).toMatchObject({
     status: 400,

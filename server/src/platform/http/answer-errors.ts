@@ -20,6 +20,9 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   const { statusCode = 500 } = error;
   if (error instanceof Refusal) return error;
   if (statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
+  if (statusCode === 415) {
+    return new Refusal(415, "invalid", "Send the header Content-Type: application/json.");
+  }
   if (statusCode < 500) return new Refusal(statusCode, "invalid", error.message);
   if (statusCode === 503 || error instanceof DatabaseFailure) return unavailable();
   return new Refusal(500, "server_error", "Something went wrong on our side. Try again.");

@@ -16,7 +16,7 @@ export function callReader(route: Route) {
     const form = route.upload && (await readForm(request, route.upload.maxBytes));
     return {
       params: params?.value,
-      query: checked(route.query, request.query),
+      query: route.query && checked(route.query, withoutBlanks(request.query as object)),
       headers: checked(headers, request.headers),
       body: checked(route.body, form?.fields ?? request.body ?? {}),
       file: form?.file,
@@ -40,6 +40,11 @@ function checked(schema: Schema | undefined, input: unknown) {
   const [field, problem] = Object.entries(result.fields).at(-1) ?? [];
   const message = field ? `Check ${field}. ${problem ?? ""}` : "Send a JSON object.";
   throw new Refusal(400, "invalid", message, result.fields);
+}
+
+/** A form sends `checkIn=` for a field that was left empty. */
+function withoutBlanks(query: object) {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
 }
 
 async function readForm(request: FastifyRequest, maxBytes: number) {
