@@ -1,6 +1,5 @@
 import { hash } from "node:crypto";
 import { parseArgs } from "node:util";
-import pLimit from "p-limit";
 import { printTally, quit, wholeNumber } from "./command-line";
 import { controls } from "./controls";
 import type { Safeguard } from "./controls";
@@ -26,9 +25,21 @@ const totals = new Sums();
 let runs = 0;
 let failures = 0;
 
+// Interrupting a long run still gives its counts, once the seeds under way have ended.
+let isInterrupted = false;
+process.once("SIGINT", () => (isInterrupted = true));
+
+// A run spends much of its time waiting for PostgreSQL, so three share the process.
+await Promise.all([runSeeds(), runSeeds(), runSeeds()]);
+printTally(totals);
+console.log(`${runs - failures} of ${runs} seeds kept every promise for ${steps} steps.`);
+process.exitCode = failures > 0 ? 1 : 0;
+
+async function runSeeds() {
+  while (runs < seeds && !isInterrupted) await run(first + runs++);
+}
+
 async function run(seed: number) {
-  if (isInterrupted) return;
-  runs += 1;
   const { trace, tally, failure } = await simulate({ seed, steps, without });
   for (const [name, times] of tally) totals.add(name, times);
   if (values.trace || failure) console.log(trace.slice(values.trace ? 0 : -15).join("\n"));
@@ -40,14 +51,3 @@ async function run(seed: number) {
   const control = without ? ` --without ${without}` : "";
   console.log(`Replay: npm run simulate -- --seed ${seed} --steps ${steps}${control} --trace\n`);
 }
-
-// Interrupting a long run still gives its counts, once the seeds under way have ended.
-let isInterrupted = false;
-process.once("SIGINT", () => (isInterrupted = true));
-
-// A run spends much of its time waiting for PostgreSQL, so a few share the process.
-const limit = pLimit(3);
-await Promise.all(Array.from({ length: seeds }, (_, index) => limit(run, first + index)));
-printTally(totals);
-console.log(`${runs - failures} of ${runs} seeds kept every promise for ${steps} steps.`);
-process.exitCode = failures > 0 ? 1 : 0;

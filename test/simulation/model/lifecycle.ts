@@ -31,7 +31,7 @@ const isPaidAs = (instant: boolean) => (booking: Booking, moment: Moment) =>
   booking.instantBook === instant && isPaid(booking, moment);
 
 // prettier-ignore
-export const rules: Record<string, Rule> = {
+const rules: Record<string, Rule> = {
   payInstant:   { from: "pending_payment", to: "confirmed",          tells: both, when: isPaidAs(true) },
   payRequest:   { from: "pending_payment", to: "requested",          tells: both, when: isPaidAs(false) },
   release:      { from: "pending_payment", to: "expired",            tells: [] },

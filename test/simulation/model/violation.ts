@@ -9,21 +9,12 @@ const promises = {
   survives: "What was acknowledged survives, and work goes on",
 };
 
-export type PromiseName = keyof typeof promises;
-
-export class Violation extends Error {
-  constructor(
-    readonly promise: PromiseName,
-    evidence: string,
-  ) {
-    super(`Broken: "${promises[promise]}". ${evidence}`);
-  }
-}
+type PromiseName = keyof typeof promises;
 
 export function ensure(promise: PromiseName, holds: unknown, evidence: string): asserts holds {
-  if (!holds) throw new Violation(promise, evidence);
+  if (!holds) throw new Error(`Broken: "${promises[promise]}". ${evidence}`);
 }
 
 export function ensureSame(promise: PromiseName, what: string, found: unknown, due: unknown) {
-  if (found !== due) throw new Violation(promise, `${what}: found ${found}, expected ${due}.`);
+  ensure(promise, found === due, `${what}: found ${found}, expected ${due}.`);
 }
