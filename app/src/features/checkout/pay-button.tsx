@@ -7,19 +7,19 @@ import { Notice } from "../../ui/notice";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { QuoteProblem } from "../property/stay/bill";
-import { gatewayDownMessage, useIsGatewayDown } from "./queries";
+import { gatewayDownMessage } from "./queries";
 import { useSheetEnding } from "./sheet-ending";
 import type { useCheckout } from "./use-checkout";
 
-export function PayButton({ form, quote, hold, isResuming }: ReturnType<typeof useCheckout>) {
+export function PayButton(checkout: ReturnType<typeof useCheckout>) {
+  const { form, quote, hold, isResuming, isGatewayDown } = checkout;
   const online = useOnline();
-  const isGatewayDown = useIsGatewayDown();
   const isConfirming = useSheetEnding(hold?.id ?? "")?.proof !== undefined;
   const price = quote.data;
   const pay = price ? `Pay ${formatRupees(price.total)}` : "Pay";
   return (
     <Stack gap={2}>
-      <QuoteProblem quote={quote} />
+      {!isResuming && <QuoteProblem quote={quote} />}
       {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
       <SubmitButton
         form={form}

@@ -21,6 +21,7 @@ import type { QuoteRequest } from "../property/stay/stay-choice";
 import { rememberBooking } from "../trips/queries";
 import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
 import { payForHold } from "./pay-for-hold";
+import { useIsGatewayDown } from "./queries";
 
 const details = object(checkoutFields);
 export type CheckoutForm = Form<Infer<typeof details>>;
@@ -73,15 +74,18 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
     onSuccess: (booking) => booking && openTrip(booking),
   });
   const isTaken = quote.error?.code === "taken";
+  useEffect(() => {
+    if (isTaken) resume();
+  }, [isTaken, resume]);
+
+  // These two have notices of their own, which also go when their cause does.
+  const isGatewayDown = useIsGatewayDown();
   const { clearErrors } = form;
   useEffect(() => {
-    if (!isTaken) return;
-    resume();
-    // The quote now says what went wrong, and stops saying it once the dates are changed.
-    clearErrors("root");
-  }, [isTaken, resume, clearErrors]);
+    if (isTaken || isGatewayDown) clearErrors("root");
+  }, [isTaken, isGatewayDown, clearErrors]);
 
-  return { form, quote, hold, isResuming };
+  return { form, quote, hold, isResuming, isGatewayDown };
 }
 
 function notPaid() {

@@ -33,7 +33,7 @@ export function Slots({ slots, onChoose }: SlotsProps) {
             <Stack flex>
               <Text variant="strong">{slot.name}</Text>
               <Text variant="small" color="muted">
-                {`${slotHours(slot)} · ${counted(slot.maxGuests, "guest")}`}
+                {`${slotHours(slot)}\nUp to ${counted(slot.maxGuests, "guest")}`}
               </Text>
               <Text variant="small">{`${formatRupees(slot.weekdayPrice)} on weekdays`}</Text>
               <Text variant="small">{`${formatRupees(slot.weekendPrice)} at weekends`}</Text>

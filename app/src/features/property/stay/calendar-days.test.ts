@@ -24,7 +24,7 @@ test("a taken date can't be chosen, except the first after check-in, to check ou
   expect(days({}, calendar).describe(feb(12))).toMatchObject({ disabled: true, tone: "taken" });
 
   const { describe, press } = days({ checkIn: feb(10) }, calendar);
-  expect([5, 12, 13].map((day) => describe(feb(day)).disabled)).toEqual([true, false, true]);
+  expect([5, 12, 13].map((day) => !describe(feb(day)).disabled)).toEqual([false, true, false]);
   expect(describe(feb(12)).caption).toBe("Check-out only");
   expect(press(feb(12)).dates).toEqual({ checkIn: feb(10), checkOut: feb(12) });
   const chosen = days({ checkIn: feb(10), checkOut: feb(12) }, calendar);
