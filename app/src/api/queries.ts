@@ -3,6 +3,7 @@ import { hourMs } from "@amrai/core/dates";
 import {
   hashKey,
   keepPreviousData,
+  noop,
   skipToken,
   useInfiniteQuery,
   useMutation,
@@ -80,15 +81,18 @@ export function useSaveAhead<R extends Route>(route: R, inputs: readonly InputOf
   const save = useEffectEvent(async () => {
     // One at a time, to leave the connection free for whatever the person does next.
     for (const input of wanted) {
-      await queryClient.prefetchQuery({
-        queryKey: keyOf(route, input),
-        queryFn: ({ signal }) => call(route, input, signal),
-        staleTime: hourMs,
-        ...keptOffline,
-      });
+      await queryClient
+        .query({
+          queryKey: keyOf(route, input),
+          queryFn: ({ signal }) => call(route, input, signal),
+          staleTime: hourMs,
+          ...keptOffline,
+        })
+        .catch(noop);
     }
   });
   const changes = hashKey(wanted);
+  // What cannot be saved now is tried again when the list next opens.
   useEffect(() => void save(), [changes]);
 }
 

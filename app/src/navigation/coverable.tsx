@@ -6,7 +6,7 @@ import type { ViewStyle } from "react-native";
 import { Shown } from "./shown";
 
 // A browser keeps covered screens in the page, where the keyboard would still reach them.
-const covered = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
+const covered = Platform.select<ViewStyle>({ web: { visibility: "hidden" } });
 
 /** Tells what is inside whether another screen or tab covers it. */
 export function Coverable({ children }: { children: ReactNode }) {

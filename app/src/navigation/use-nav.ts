@@ -4,7 +4,7 @@ import {
   findFocusedRoute,
   useNavigation,
 } from "@react-navigation/native";
-import type { NavigationProp, ParamListBase } from "@react-navigation/native";
+import type { NavigationAction, NavigationProp, ParamListBase } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
 import { useSession } from "../api/session";
 import { stateAt } from "./linking";
@@ -36,7 +36,7 @@ export function useNav(): Nav {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   return useMemo(() => {
     const by =
-      (action: typeof StackActions.replace | typeof StackActions.popTo | typeof navigate) =>
+      (action: (name: string, params?: object) => NavigationAction) =>
       (name: ScreenName, params?: object) => {
         const { mode } = useSession.getState();
         // The hosting tabs have no room for the inbox, so there it opens over them.
@@ -45,11 +45,11 @@ export function useNav(): Nav {
         if (!holder) return navigation.dispatch(action(name, params));
         navigation.dispatch(StackActions.popTo(holder, { screen: name, params }));
       };
-    const go = by(navigate);
+    const go = by((name, params) => CommonActions.navigate(name, params));
     return {
       go,
-      replace: by(StackActions.replace),
-      backTo: by(StackActions.popTo),
+      replace: by((name, params) => StackActions.replace(name, params)),
+      backTo: by((name, params) => StackActions.popTo(name, params)),
       back() {
         if (navigation.canGoBack()) navigation.goBack();
         else go(tabs[useSession.getState().mode][0].name);
@@ -71,5 +71,3 @@ export function usePageTitle(title: string | undefined): void {
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
 }
-
-const navigate = (name: string, params?: object) => CommonActions.navigate(name, params);

@@ -21,7 +21,7 @@ export interface DragHandlers {
 }
 
 // Otherwise a browser takes the gesture for scrolling, or for selecting text.
-const grip = Platform.select({ web: { touchAction: "none", userSelect: "none" } as ViewStyle });
+const grip = Platform.select<ViewStyle>({ web: { touchAction: "none", userSelect: "none" } });
 
 /** Props for the view that holds a month's weeks. A tap stays with the day under it. */
 export function useDayDrag(

@@ -14,26 +14,28 @@ export const paints = {
 
 const { leaf, deep, clay, darkClay, mango, paper, shade, wood, water } = paints;
 
+const box = (x: number, y: number, width: number, height: number) => ({ x, y, width, height });
+
 const line = (stroke: string, strokeWidth: number) =>
   ({ stroke, strokeWidth, fill: "none", strokeLinecap: "round", strokeLinejoin: "round" }) as const;
 
 export const subjects = {
   farmhouse: (
     <G>
-      <Rect x={66} y={92} width={80} height={48} fill={paper} />
-      <Rect x={66} y={94} width={80} height={6} fill={shade} />
+      <Rect {...box(66, 92, 80, 48)} fill={paper} />
+      <Rect {...box(66, 94, 80, 6)} fill={shade} />
       <Path d="M56 95l22-31h56l22 31z" fill={clay} />
       <Path d="M88 68l-9 24m27-24v24m18-24l9 24" {...line(darkClay, 1.5)} />
       <Path d="M97 140v-23a9 9 0 0 1 18 0v23z" fill={deep} />
       <Path d="M74 125v-10a7 7 0 0 1 14 0v10zm50 0v-10a7 7 0 0 1 14 0v10z" fill={mango} />
-      <Rect x={61} y={138} width={90} height={5} rx={2.5} fill={shade} />
+      <Rect {...box(61, 138, 90, 5)} rx={2.5} fill={shade} />
     </G>
   ),
   search: (
     <G>
       <Path d="M124 113l23 25" {...line(wood, 10)} />
       <Circle cx={102} cy={88} r={33} fill={water} stroke={leaf} strokeWidth={7} />
-      <Rect x={89} y={86} width={26} height={18} fill={paper} />
+      <Rect {...box(89, 86, 26, 18)} fill={paper} />
       <Path d="M83 88l19-18 19 18z" fill={clay} />
       <Path d="M98 104v-7a4 4 0 0 1 8 0v7z" fill={deep} />
     </G>
@@ -49,7 +51,7 @@ export const subjects = {
   trips: (
     <G>
       <Path d="M94 84v-9q0-5 5-5h16q5 0 5 5v9" {...line(wood, 5)} />
-      <Rect x={67} y={82} width={80} height={58} rx={10} fill={clay} />
+      <Rect {...box(67, 82, 80, 58)} rx={10} fill={clay} />
       <Path d="M80 82h7v58h-7zm47 0h7v58h-7z" fill={darkClay} />
       <Circle cx={102} cy={103} r={9} fill={paper} />
       <Path d="M102 120l17-4 3 11-17 4z" fill={mango} />
@@ -58,7 +60,7 @@ export const subjects = {
   inbox: (
     <G>
       <Path d="M68 96l40-30 40 30v40H68z" fill={darkClay} />
-      <Rect x={79} y={62} width={58} height={60} rx={5} fill={paper} />
+      <Rect {...box(79, 62, 58, 60)} rx={5} fill={paper} />
       <Path d="M90 76h22" {...line(leaf, 4)} />
       <Path d="M90 87h36m-36 10h36" {...line(shade, 4)} />
       <Path d="M68 96l40 22 40-22v40q0 6-6 6H74q-6 0-6-6z" fill={clay} />
@@ -66,7 +68,7 @@ export const subjects = {
   ),
   calendar: (
     <G>
-      <Rect x={70} y={66} width={76} height={75} rx={9} fill={paper} />
+      <Rect {...box(70, 66, 76, 75)} rx={9} fill={paper} />
       <Path d="M70 87V75q0-9 9-9h58q9 0 9 9v12z" fill={clay} />
       <Path d="M89 60v12m38-12v12" {...line(wood, 5)} />
       <Path d="M84 100h1m15 0h1m15 0h1m15 0h1m-49 14h1m-1 14h1m15 0h1m15 0h1" {...line(shade, 7)} />
@@ -92,8 +94,8 @@ export const subjects = {
   ),
   done: (
     <G>
-      <Rect x={76} y={60} width={64} height={81} rx={8} fill={paper} />
-      <Rect x={94} y={54} width={28} height={12} rx={5} fill={clay} />
+      <Rect {...box(76, 60, 64, 81)} rx={8} fill={paper} />
+      <Rect {...box(94, 54, 28, 12)} rx={5} fill={clay} />
       <Circle cx={108} cy={95} r={18} fill={leaf} />
       <Path d="M99 95l7 7 11-13" {...line(paper, 4)} />
       <Path d="M92 126h32" {...line(shade, 4)} />
@@ -117,7 +119,7 @@ export const subjects = {
       <Path d="M108 62v78" {...line(darkClay, 2)} />
       <Path d="M101 110h.1m14 0h.1" {...line(mango, 6)} />
       <Path d="M82 82q13 14 26 0 13 14 26 0" {...line(mango, 5)} strokeDasharray="0.1 6" />
-      <Rect x={64} y={139} width={88} height={6} rx={3} fill={shade} />
+      <Rect {...box(64, 139, 88, 6)} rx={3} fill={shade} />
     </G>
   ),
   offline: (
