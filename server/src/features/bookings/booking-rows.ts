@@ -71,20 +71,6 @@ export async function updateBooking(db: Db, id: string, changes: Updateable<Tabl
   await db.updateTable("bookings").set(changes).where("id", "=", id).execute();
 }
 
-/** Keeps a guest's holds, and the deletion of their account, in single file. False if it is deleted. */
-export async function lockGuest(tx: Tx, id: string): Promise<boolean> {
-  return (await selectGuest(tx, { id })).length > 0;
-}
-
 const selectStanding = statement<{ id: string }>()((db, arg) =>
   db.selectFrom("bookings").select(standingColumns).where("id", "=", arg("id")),
-);
-
-const selectGuest = statement<{ id: string }>()((db, arg) =>
-  db
-    .selectFrom("users")
-    .select("id")
-    .where("id", "=", arg("id"))
-    .where("deletedAt", "is", null)
-    .forNoKeyUpdate(),
 );

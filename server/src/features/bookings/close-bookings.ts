@@ -1,7 +1,8 @@
 import type { Tx } from "../../platform/database";
 import { conflict } from "../../platform/errors";
+import { lockUnlessDeleted } from "../accounts/lock-account";
 import { lockProperty } from "../listings/lock-property";
-import { lockBooking, lockGuest } from "./booking-rows";
+import { lockBooking } from "./booking-rows";
 import type { Standing } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
@@ -27,7 +28,7 @@ export async function closeBookingsOf(tx: Tx, userId: string, now: Date) {
   for (const { id } of await ownProperties.union(visited).orderBy("id").execute()) {
     await lockProperty(tx, id);
   }
-  await lockGuest(tx, userId);
+  await lockUnlessDeleted(tx, userId);
 
   for (const { id } of await open.orderBy("createdAt").execute()) {
     const booking = await lapseIfDue(tx, await lockBooking(tx, { id }), now);

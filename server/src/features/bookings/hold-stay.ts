@@ -2,8 +2,8 @@ import { randomUUID } from "node:crypto";
 import type { Paise } from "@amrai/core/money";
 import type { Deps } from "../../platform/deps";
 import { unavailable } from "../../platform/errors";
+import { lockUnlessDeleted } from "../accounts/lock-account";
 import { lockProperty } from "../listings/lock-property";
-import { lockGuest } from "./booking-rows";
 import { insertHold } from "./insert-hold";
 import type { Order } from "./insert-hold";
 import { planHold } from "./plan-hold";
@@ -40,7 +40,7 @@ async function openOrder({ payments, log }: Deps, amount: Paise): Promise<Order>
 function holdInTurn(deps: Deps, wish: Wish, order: Order) {
   return deps.db.transaction().execute(async (tx) => {
     await lockProperty(tx, wish.request.propertyId);
-    await lockGuest(tx, wish.guestId);
+    await lockUnlessDeleted(tx, wish.guestId);
     const plan = await planHold(deps, tx, wish);
     if (plan.repeatOf !== undefined) return plan.repeatOf;
     if (!(await insertHold(tx, plan, order))) throw new Error("A locked row changed.");

@@ -5,7 +5,7 @@ import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
-import { lockAccount } from "../kyc/lock-account";
+import { lockAccount } from "../accounts/lock-account";
 import { newToken } from "./links";
 import type { Organised } from "./own-shortlists";
 import { isShareable, readGroup } from "./read-trip-page";

@@ -8,7 +8,7 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
-import { lockAccount } from "../kyc/lock-account";
+import { lockAccount } from "../accounts/lock-account";
 import { coverOf } from "../listings/cover";
 import { shownStatuses } from "../wishlist/read-wishlist";
 import { newToken } from "./links";

@@ -3,7 +3,7 @@ import type { RequestOf } from "@amrai/core/contract/route";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { redeemFreshCode } from "../accounts/email-codes";
-import { lockAccount } from "./lock-account";
+import { lockAccount } from "../accounts/lock-account";
 import { notify } from "../notifications/notify";
 import { sealBank } from "./bank-details";
 import { lockKyc } from "./lock-kyc";

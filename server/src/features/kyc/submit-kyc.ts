@@ -4,7 +4,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, Refusal } from "../../platform/errors";
 import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { lockAccount } from "./lock-account";
+import { lockAccount } from "../accounts/lock-account";
 import { grantRole } from "../accounts/roles";
 import { storeDocument } from "../media/documents";
 import { removeDocument } from "../media/remove-files";

@@ -6,7 +6,7 @@ import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
 import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { lockAccount } from "../kyc/lock-account";
+import { lockAccount } from "../accounts/lock-account";
 import { grantRole } from "../accounts/roles";
 import { approximatePosition } from "./approximate-position";
 import { backToReview, changeListing, saveColumns } from "./change-listing";

@@ -6,7 +6,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, notFound, Refusal } from "../../platform/errors";
 import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { lockAccount } from "../kyc/lock-account";
+import { lockAccount } from "../accounts/lock-account";
 import type { StoredPhoto } from "../media/present-photo";
 import { removePhotos } from "../media/remove-files";
 import { storePhoto } from "../media/store-photo";

@@ -2,8 +2,9 @@ import { isReviewable, reviewDays } from "@amrai/core/lifecycle";
 import { counted, firstName } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { conflict, signedOut } from "../../platform/errors";
-import { lockGuest, withBooking } from "../bookings/booking-rows";
+import { conflict } from "../../platform/errors";
+import { lockAccount } from "../accounts/lock-account";
+import { withBooking } from "../bookings/booking-rows";
 import type { BookingKey, Standing } from "../bookings/booking-rows";
 import { notify } from "../notifications/notify";
 import { publicColumns } from "./read-reviews";
@@ -37,7 +38,7 @@ function ensureReviewable(booking: Standing, now: Date) {
 
 /** Under the guest's lock, so that a name is never copied while the account is being deleted. */
 async function signatureOf(tx: Tx, guestId: string) {
-  if (!(await lockGuest(tx, guestId))) throw signedOut();
+  await lockAccount(tx, guestId);
   const guest = tx.selectFrom("users").select("name").where("id", "=", guestId);
   return firstName((await guest.executeTakeFirstOrThrow()).name);
 }

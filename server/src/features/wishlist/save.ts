@@ -1,6 +1,7 @@
 import { maxWishlistItems } from "@amrai/core/contract/wishlist";
 import type { Deps } from "../../platform/deps";
-import { conflict, notFound, signedOut } from "../../platform/errors";
+import { conflict, notFound } from "../../platform/errors";
+import { lockAccount } from "../accounts/lock-account";
 import { readSavedIds, shownStatuses } from "./read-wishlist";
 
 export function save({ db, clock }: Deps, userId: string, propertyId: string) {
@@ -12,13 +13,7 @@ export function save({ db, clock }: Deps, userId: string, propertyId: string) {
       .where("status", "in", shownStatuses)
       .executeTakeFirstOrThrow(() => notFound("property"));
     // The lock keeps the count true, and keeps a save from outliving the account's deletion.
-    await tx
-      .selectFrom("users")
-      .select("id")
-      .where("id", "=", userId)
-      .where("deletedAt", "is", null)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(signedOut);
+    await lockAccount(tx, userId);
 
     const { ids } = await readSavedIds({ db: tx }, userId);
     if (ids.length >= maxWishlistItems && !ids.includes(propertyId)) {
