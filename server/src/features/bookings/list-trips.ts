@@ -2,8 +2,8 @@ import type { TripTab } from "@amrai/core/contract/bookings";
 import { sql } from "kysely";
 import type { Expression, RawBuilder } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { Order, PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { coverOf } from "../listings/cover";
 
@@ -23,12 +23,7 @@ export async function tripsOf(
   const { order, read } = tabs[tab];
   const start = pageStart(page, order);
   const rows = await read(db, { ...start, guestId, now: clock.now() });
-  return toPage(
-    rows,
-    start,
-    (row) => row.startsAt,
-    (row) => Object.assign(row, { cover: coverOf(row) }),
-  );
+  return toPage(rows, start, "startsAt", (row) => Object.assign(row, { cover: coverOf(row) }));
 }
 
 const tabs = {
@@ -46,22 +41,15 @@ const tabs = {
   ),
 };
 
-function tabOf(order: "asc" | "desc", belongs: (now: Expression<Date>) => RawBuilder<unknown>) {
-  const read = statement<Position & { rows: number; guestId: string; now: Date }>()((db, arg) =>
+function tabOf(order: Order, belongs: (now: Expression<Date>) => RawBuilder<unknown>) {
+  const read = statement<PageStart & { guestId: string; now: Date }>()((db, arg) =>
     db
       .selectFrom("bookings")
       .innerJoin("properties", "properties.id", "bookings.propertyId")
       .select(summaryColumns)
       .where("guestId", "=", arg("guestId"))
       .where(sql<boolean>`(${belongs(arg("now"))})`)
-      .where(
-        sql`(starts_at, bookings.id)`,
-        order === "asc" ? ">" : "<",
-        sql`(${arg("at")}, ${arg("id")})`,
-      )
-      .orderBy("startsAt", order)
-      .orderBy("bookings.id", order)
-      .limit(arg("rows")),
+      .$call(onePage(arg, order, "startsAt", "bookings.id")),
   );
   return { order, read };
 }

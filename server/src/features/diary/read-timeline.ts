@@ -3,10 +3,9 @@ import { addDays } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { periodOfNights } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
-import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { entriesIn, presentEntry } from "../calendar/entries";
 
@@ -18,33 +17,27 @@ export async function readTimeline(
   const start = pageStart(query, "asc");
   const period = periodOfNights(from, addDays(from, timelineNights));
   const rows = await selectRows(db, { ownerId, now: clock.now(), ...period, ...start });
-  return toPage(
-    rows,
-    start,
-    (row) => row.createdAt,
-    (row) => ({ ...row, entries: row.entries.map(presentEntry) }),
-  );
+  return toPage(rows, start, "createdAt", (row) => ({
+    ...row,
+    entries: row.entries.map(presentEntry),
+  }));
 }
 
-const selectRows = statement<Period & Position & { ownerId: string; now: Date; rows: number }>()(
-  (db, arg) =>
-    db
-      .selectFrom("properties as p")
-      .select((eb) => [
-        "id",
-        "name",
-        "createdAt",
-        entriesIn({
-          propertyId: eb.ref("p.id"),
-          startsAt: arg("startsAt"),
-          endsAt: arg("endsAt"),
-          now: arg("now"),
-        }).as("entries"),
-      ])
-      .where("ownerId", "=", arg("ownerId"))
-      .where("status", "<>", "draft")
-      .where(sql<boolean>`(created_at, id) > (${arg("at")}, ${arg("id")})`)
-      .orderBy("createdAt")
-      .orderBy("id")
-      .limit(arg("rows")),
+const selectRows = statement<Period & PageStart & { ownerId: string; now: Date }>()((db, arg) =>
+  db
+    .selectFrom("properties as p")
+    .select((eb) => [
+      "id",
+      "name",
+      "createdAt",
+      entriesIn({
+        propertyId: eb.ref("p.id"),
+        startsAt: arg("startsAt"),
+        endsAt: arg("endsAt"),
+        now: arg("now"),
+      }).as("entries"),
+    ])
+    .where("ownerId", "=", arg("ownerId"))
+    .where("status", "<>", "draft")
+    .$call(onePage(arg, "asc", "createdAt", "id")),
 );

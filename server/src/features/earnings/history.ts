@@ -5,22 +5,17 @@ import type { IsoDate } from "@amrai/core/dates";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
-import type { Position } from "../../platform/paging";
+import type { Order, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 
 type Filters = RequestOf<typeof listHostBookings>["query"];
-type Args = Filters & Position & { rows: number; ownerId: string; today: IsoDate };
+type Args = Filters & PageStart & { ownerId: string; today: IsoDate };
 
 export async function historyOf({ db, clock }: Deps, ownerId: string, filters: Filters) {
   const { order, read } = tabs[filters.tab ?? "upcoming"];
   const start = pageStart(filters, order);
   const rows = await read(db, { ...filters, ...start, ownerId, today: dateInIndia(clock.now()) });
-  return toPage(
-    rows,
-    start,
-    (row) => row.startsAt,
-    (row) => row,
-  );
+  return toPage(rows, start, "startsAt", (row) => row);
 }
 
 const tabs = {
@@ -29,7 +24,7 @@ const tabs = {
   cancelled: tabOf("desc", "not in ('requested', 'confirmed', 'completed')"),
 } satisfies Record<HistoryTab, unknown>;
 
-function tabOf(order: "asc" | "desc", statuses: string) {
+function tabOf(order: Order, statuses: string) {
   const read = statement<Args>()((_, arg) => {
     const firstPage = sql`order by starts_at ${sql.raw(order)}, id ${sql.raw(order)} limit ${arg("rows")}`;
     const wanted = sql`

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { summaryColumns } from "../bookings/list-trips";
 import { coverOf } from "../listings/cover";
@@ -14,28 +14,19 @@ export const phoneConfirmed = sql<boolean>`
 export async function requestsTo({ db, clock }: Deps, ownerId: string, page: PageQuery) {
   const start = pageStart(page, "asc");
   const rows = await selectRequests(db, { ...start, ownerId, now: clock.now() });
-  return toPage(
-    rows,
-    start,
-    (row) => row.expiresAt,
-    (row) => ({ ...row, cover: coverOf(row) }),
-  );
+  return toPage(rows, start, "expiresAt", (row) => ({ ...row, cover: coverOf(row) }));
 }
 
-const selectRequests = statement<Position & { rows: number; ownerId: string; now: Date }>()(
-  (db, arg) =>
-    db
-      .selectFrom("bookings")
-      .innerJoin("properties", "properties.id", "bookings.propertyId")
-      .innerJoin("users", "users.id", "bookings.guestId")
-      .select([...summaryColumns, "visitors", "occasion", "note", "ownerPayout"])
-      .select(["users.name as guestName", phoneConfirmed])
-      .where("bookings.ownerId", "=", arg("ownerId"))
-      .where("bookings.status", "=", sql.lit("requested"))
-      .where("expiresAt", ">", arg("now"))
-      .where(sql`(expires_at, bookings.id)`, ">", sql`(${arg("at")}, ${arg("id")})`)
-      .orderBy("expiresAt")
-      .orderBy("bookings.id")
-      .limit(arg("rows"))
-      .$narrowType<{ expiresAt: Date }>(),
+const selectRequests = statement<PageStart & { ownerId: string; now: Date }>()((db, arg) =>
+  db
+    .selectFrom("bookings")
+    .innerJoin("properties", "properties.id", "bookings.propertyId")
+    .innerJoin("users", "users.id", "bookings.guestId")
+    .select([...summaryColumns, "visitors", "occasion", "note", "ownerPayout"])
+    .select(["users.name as guestName", phoneConfirmed])
+    .where("bookings.ownerId", "=", arg("ownerId"))
+    .where("bookings.status", "=", sql.lit("requested"))
+    .where("expiresAt", ">", arg("now"))
+    .$call(onePage(arg, "asc", "expiresAt", "bookings.id"))
+    .$narrowType<{ expiresAt: Date }>(),
 );

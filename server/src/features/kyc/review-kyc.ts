@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { logStaffAction } from "../audit/log-staff-action";
 import { readDocument } from "../media/documents";
@@ -16,12 +16,7 @@ import { readKyc } from "./read-kyc";
 export async function listKycQueue({ db }: Deps, staffId: string, query: PageQuery) {
   const start = pageStart(query, "asc");
   const rows = await selectPage(db, { staffId, ...start });
-  return toPage(
-    rows,
-    start,
-    (row) => row.submittedAt,
-    (row) => row,
-  );
+  return toPage(rows, start, "submittedAt", (row) => row);
 }
 
 export async function readKycCase(deps: Deps, userId: string) {
@@ -76,14 +71,11 @@ export function decideKyc({ db, clock }: Deps, { staffId, id: userId, version, r
   });
 }
 
-const selectPage = statement<Position & { staffId: string; rows: number }>()((db, arg) =>
+const selectPage = statement<PageStart & { staffId: string }>()((db, arg) =>
   db
     .selectFrom("kyc")
     .select(["userId as id", "legalName", "identityVerified", "submittedAt"])
     .where("status", "=", sql.lit("pending"))
     .where("userId", "<>", arg("staffId"))
-    .where(sql<boolean>`(submitted_at, user_id) > (${arg("at")}, ${arg("id")})`)
-    .orderBy("submittedAt")
-    .orderBy("userId")
-    .limit(arg("rows")),
+    .$call(onePage(arg, "asc", "submittedAt", "userId")),
 );

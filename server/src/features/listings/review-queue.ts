@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { changesSince } from "./approved-copy";
 import { coverOf } from "./cover";
@@ -11,12 +11,7 @@ import { readListing } from "./read-listing";
 export async function listListingQueue({ db }: Deps, staffId: string, query: PageQuery) {
   const start = pageStart(query, "asc");
   const rows = await selectPage(db, { staffId, ...start });
-  return toPage(
-    rows,
-    start,
-    (row) => row.submittedAt,
-    (row) => ({ ...row, cover: coverOf(row) }),
-  );
+  return toPage(rows, start, "submittedAt", (row) => ({ ...row, cover: coverOf(row) }));
 }
 
 export async function readListingCase({ db }: Deps, id: string) {
@@ -35,7 +30,7 @@ export async function readListingCase({ db }: Deps, id: string) {
   };
 }
 
-const selectPage = statement<Position & { staffId: string; rows: number }>()((db, arg) =>
+const selectPage = statement<PageStart & { staffId: string }>()((db, arg) =>
   db
     .selectFrom("properties as p")
     .innerJoin("users", "users.id", "p.ownerId")
@@ -46,9 +41,6 @@ const selectPage = statement<Position & { staffId: string; rows: number }>()((db
     ])
     .where("status", "=", sql.lit("in_review"))
     .where("ownerId", "<>", arg("staffId"))
-    .where(sql<boolean>`(submitted_at, p.id) > (${arg("at")}, ${arg("id")})`)
-    .orderBy("submittedAt")
-    .orderBy("p.id")
-    .limit(arg("rows"))
+    .$call(onePage(arg, "asc", "submittedAt", "p.id"))
     .$narrowType<{ submittedAt: Date }>(),
 );

@@ -2,19 +2,14 @@ import { mostUnreadCounted } from "@amrai/core/contract/notifications";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { notFound } from "../../platform/errors";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 
 export async function listInbox(db: Db, userId: string, query: PageQuery) {
   const start = pageStart(query, "desc");
   const rows = await selectPage(db, { userId, ...start });
-  return toPage(
-    rows,
-    start,
-    (row) => row.createdAt,
-    (row) => row,
-  );
+  return toPage(rows, start, "createdAt", (row) => row);
 }
 
 export async function countUnread(db: Db, userId: string) {
@@ -37,15 +32,12 @@ const isUnread = sql<boolean>`not read`;
 const reading = (db: Db, userId: string) =>
   db.updateTable("notifications").set({ read: true }).where("userId", "=", userId);
 
-const selectPage = statement<Position & { userId: string; rows: number }>()((db, arg) =>
+const selectPage = statement<PageStart & { userId: string }>()((db, arg) =>
   db
     .selectFrom("notifications")
     .select(["id", "type", "bookingId", "title", "body", "link", "read", "createdAt"])
     .where("userId", "=", arg("userId"))
-    .where(sql<boolean>`(created_at, id) < (${arg("at")}, ${arg("id")})`)
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(arg("rows")),
+    .$call(onePage(arg, "desc", "createdAt", "id")),
 );
 
 const selectUnread = statement<{ userId: string }>()((db, arg) =>

@@ -1,6 +1,6 @@
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { findBooking } from "../bookings/booking-rows";
 import type { BookingKey } from "../bookings/booking-rows";
@@ -11,7 +11,7 @@ export async function listReviews({ db }: Deps, propertyId: string, query: PageQ
   return toPage(
     await selectPage(db, { propertyId, ...start }),
     start,
-    (review) => review.createdAt,
+    "createdAt",
     (review) => review,
   );
 }
@@ -36,7 +36,7 @@ export const publicColumns = [
   "reviews.createdAt",
 ] as const;
 
-const selectPage = statement<Position & { propertyId: string; rows: number }>()((db, arg) =>
+const selectPage = statement<PageStart & { propertyId: string }>()((db, arg) =>
   db
     .selectFrom("reviews")
     .innerJoin("properties", "properties.id", "reviews.propertyId")
@@ -44,10 +44,5 @@ const selectPage = statement<Position & { propertyId: string; rows: number }>()(
     .where("propertyId", "=", arg("propertyId"))
     .where("status", "=", "approved")
     .where("hidden", "is", false)
-    .where((eb) =>
-      eb(eb.refTuple("reviews.createdAt", "reviews.id"), "<", eb.tuple(arg("at"), arg("id"))),
-    )
-    .orderBy("reviews.createdAt", "desc")
-    .orderBy("reviews.id", "desc")
-    .limit(arg("rows")),
+    .$call(onePage(arg, "desc", "reviews.createdAt", "reviews.id")),
 );

@@ -3,6 +3,7 @@ import { dateInIndia } from "@amrai/core/dates";
 import { wantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
+import { defaultPageSize, notAPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { candidates } from "./candidates";
 import type { Candidate } from "./candidates";
@@ -15,8 +16,6 @@ import { presentCard } from "./present-card";
 import type { Ranking } from "./ranking";
 import { scopeOf } from "./scope";
 import { brokenRule, stayRuleNote } from "./stay-rule-note";
-
-const defaultPageSize = 20;
 
 export function findProperties(deps: Deps, search: Search & PageQuery) {
   const { limit = defaultPageSize } = search;
@@ -66,6 +65,6 @@ function reachesPast(start: Ranked, candidate: Candidate, { byPrice }: Ranking) 
 function readCursor(cursor: string | undefined): Ranked {
   if (cursor === undefined) return { rank: -Infinity, id: "" };
   const [, rank, id] = /^(-?\d+(?:\.\d+)?(?:e-\d+)?)_([\da-f-]{36})$/.exec(cursor) ?? [];
-  if (!id) throw invalid("cursor", "This is not a page of the list. Start from the top.");
+  if (!id) throw notAPage();
   return { rank: Number(rank), id };
 }

@@ -4,7 +4,7 @@ import type { SelectQueryBuilder } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
 import { openReports } from "./reports";
@@ -44,15 +44,10 @@ export async function needsAttention({ db, clock }: Deps, page: PageQuery) {
       id: item.place,
     }))
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));
-  return toPage(
-    items,
-    start,
-    (item) => item.since,
-    (item) => item,
-  );
+  return toPage(items, start, "since", (item) => item);
 }
 
-function windowFrom(start: Position & { rows: number }) {
+function windowFrom(start: PageStart) {
   return (timeColumn: string, idColumn: string) => {
     const since = sql<Date>`date_trunc('milliseconds', ${sql.ref(timeColumn)})`;
     // The sources' ids differ in kind, and a cursor needs one kind.

@@ -4,7 +4,7 @@ import { validate } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { summaryColumns } from "../bookings/list-trips";
 import { coverOf } from "../listings/cover";
@@ -20,17 +20,9 @@ export async function lookUpBookings(
     .innerJoin("users", "users.id", "bookings.guestId")
     .select([...summaryColumns, "users.name as guestName"])
     .where("bookings.id", "in", sql<string>`(${bookingsKnownAs(q)})`)
-    .where(sql<boolean>`(starts_at, bookings.id) < (${start.at}, ${start.id})`)
-    .orderBy("startsAt", "desc")
-    .orderBy("bookings.id", "desc")
-    .limit(start.rows)
+    .$call(onePage(start, "desc", "startsAt", "bookings.id"))
     .execute();
-  return toPage(
-    rows,
-    start,
-    (row) => row.startsAt,
-    (row) => ({ ...row, cover: coverOf(row) }),
-  );
+  return toPage(rows, start, "startsAt", (row) => ({ ...row, cover: coverOf(row) }));
 }
 
 /** What was typed shows by its shape which index to look in. */

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { coverOf } from "../listings/cover";
 import { listingActions } from "./open-actions";
@@ -21,17 +21,13 @@ export async function lookUpListings({ db }: Deps, { q, ...page }: PageQuery & {
     .select(["coverPhotoId", "coverPlaceholder", "users.name as ownerName"])
     .where(listingsKnownAs(q))
     .where("deletedAt", "is", null)
-    .where(sql<boolean>`(properties.created_at, properties.id) < (${start.at}, ${start.id})`)
-    .orderBy("properties.createdAt", "desc")
-    .orderBy("properties.id", "desc")
-    .limit(start.rows)
+    .$call(onePage(start, "desc", "properties.createdAt", "properties.id"))
     .execute();
-  return toPage(
-    rows,
-    start,
-    (row) => row.createdAt,
-    (row) => ({ ...row, cover: coverOf(row), actions: listingActions(row) }),
-  );
+  return toPage(rows, start, "createdAt", (row) => ({
+    ...row,
+    cover: coverOf(row),
+    actions: listingActions(row),
+  }));
 }
 
 function listingsKnownAs(typed?: string) {

@@ -10,12 +10,7 @@ export async function staffLog({ db }: Deps, page: PageQuery) {
     .where(sql<boolean>`(log.created_at, log.id) < (${start.at}, ${start.id})`)
     .limit(start.rows)
     .execute();
-  return toPage(
-    rows,
-    start,
-    (row) => row.createdAt,
-    (row) => row,
-  );
+  return toPage(rows, start, "createdAt", (row) => row);
 }
 
 /** Read, and not copied into the log, so that it goes when its owner's account does. */

@@ -1,10 +1,9 @@
 import { fromPrice } from "@amrai/core/search";
-import { sql } from "kysely";
 import type { Expression } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
-import type { PageQuery, Position } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
+import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { coverOf } from "../listings/cover";
 
@@ -13,17 +12,12 @@ export const shownStatuses = ["approved", "paused"] as const;
 
 export async function readWishlist({ db }: Deps, userId: string, query: PageQuery) {
   const start = pageStart(query, "desc");
-  return toPage(
-    await selectPage(db, { userId, ...start }),
-    start,
-    (row) => row.createdAt,
-    (row) => ({
-      ...row,
-      cover: coverOf(row),
-      fromPrice: fromPrice(row),
-      onSale: row.status === "approved",
-    }),
-  );
+  return toPage(await selectPage(db, { userId, ...start }), start, "createdAt", (row) => ({
+    ...row,
+    cover: coverOf(row),
+    fromPrice: fromPrice(row),
+    onSale: row.status === "approved",
+  }));
 }
 
 export async function readSavedIds({ db }: { db: Db }, userId: string) {
@@ -41,13 +35,10 @@ const selectIds = statement<{ userId: string }>()((db, arg) =>
   savedBy(db, arg("userId")).select("id"),
 );
 
-const selectPage = statement<Position & { userId: string; rows: number }>()((db, arg) =>
+const selectPage = statement<PageStart & { userId: string }>()((db, arg) =>
   savedBy(db, arg("userId"))
     .select(["id", "name", "type", "town", "state", "status", "bedrooms", "maxGuests"])
     .select(["instantBook", "ratingAvg", "ratingCount", "weekdayPrice", "weekendPrice"])
     .select(["coverPhotoId", "coverPlaceholder", "saved.createdAt"])
-    .where(sql<boolean>`(saved.created_at, saved.property_id) < (${arg("at")}, ${arg("id")})`)
-    .orderBy("saved.createdAt", "desc")
-    .orderBy("saved.propertyId", "desc")
-    .limit(arg("rows")),
+    .$call(onePage(arg, "desc", "saved.createdAt", "saved.propertyId")),
 );
