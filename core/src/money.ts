@@ -12,6 +12,9 @@ export function formatRupees(amount: Paise): string {
   return `${amount < 0 ? "−" : ""}₹${grouped}.${digits.slice(-2)}`;
 }
 
+/** 120000.00, for spreadsheets and UPI links. */
+export const plainRupees = (amount: Paise): string => (amount / 100).toFixed(2);
+
 /** ₹950, ₹8.5k or ₹1.2L, for calendar cells, map pins and chart axes, where no more fits. */
 export function formatRupeesShort(amount: Paise): string {
   const inUnits = (unit: number) => Math.round((amount * 10) / rupees(unit)) / 10;

@@ -1,3 +1,4 @@
+import { plainRupees } from "./money";
 import type { Paise } from "./money";
 import { parsed } from "./schema";
 
@@ -12,7 +13,7 @@ export function upiLink(payee: { upiId: string; name: string }, amount: Paise, n
   const fields = [
     `pa=${payee.upiId}`,
     `pn=${encodeURIComponent(payee.name)}`,
-    `am=${(amount / 100).toFixed(2)}`,
+    `am=${plainRupees(amount)}`,
     "cu=INR",
     `tn=${encodeURIComponent(Array.from(note).slice(0, maxNoteLength).join(""))}`,
   ];

@@ -5,6 +5,8 @@ export interface Vault {
   /** Encrypts with the newest key. */
   seal: (plain: Uint8Array | string) => Buffer;
   open: (sealed: Buffer) => Buffer;
+  /** The same value under the newest key. */
+  reseal: (sealed: Buffer) => Buffer;
   /** A keyed hash, to recognise a code or an address without keeping it. */
   fingerprint: (text: string) => string;
 }
@@ -23,7 +25,7 @@ export function createVault(settings: Settings): Vault {
     return key;
   };
 
-  return {
+  const vault: Vault = {
     seal(plain) {
       const { id, secret } = keyFor();
       const nonce = randomBytes(tagAt - nonceAt);
@@ -37,9 +39,11 @@ export function createVault(settings: Settings): Vault {
       cipher.setAuthTag(sealed.subarray(tagAt, textAt));
       return Buffer.concat([cipher.update(sealed.subarray(textAt)), cipher.final()]);
     },
+    reseal: (sealed) => vault.seal(vault.open(sealed)),
     fingerprint: (text) =>
       createHmac("sha256", `fingerprint:${settings.SESSION_SECRET}`)
         .update(text)
         .digest("base64url"),
   };
+  return vault;
 }

@@ -7,7 +7,6 @@ import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { priceStay } from "@amrai/core/pricing";
 import { refundStepsAhead } from "@amrai/core/refunds";
-import { overlaps } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -15,7 +14,7 @@ import { conflict, invalid, notFound } from "../../platform/errors";
 import type { Settings } from "../../platform/settings";
 import { statement } from "../../platform/statement";
 import type { Arg } from "../../platform/statement";
-import { takes } from "../calendar/occupancy";
+import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
 
 const upiLimit = rupees(1_00_000);
@@ -54,11 +53,7 @@ export function priceIfFree(offer: Offer, request: StayRequest, now: Date) {
   ) {
     throw invalid("checkIn", "This starts too soon to be booked. Choose a later date.");
   }
-  if (
-    offer.taken?.some(([from, to]) =>
-      overlaps(stay, { startsAt: new Date(from), endsAt: new Date(to) }),
-    )
-  ) {
+  if (overlapsAny(stay, offer.taken)) {
     throw conflict("taken", "These dates are no longer free.");
   }
   return { stay, price: priceStay(offer, stay, new Map(offer.prices)) };
@@ -98,9 +93,7 @@ export function selectOffer(db: Db, arg: Arg<Enquiry>) {
     .selectFrom("properties")
     .select(termColumns)
     .select([
-      sql<[string, string][] | null>`(
-        select json_agg(json_build_array(starts_at, ends_at)) from occupancy o where ${takes(days)}
-      )`.as("taken"),
+      takenPeriods(days).as("taken"),
       sql<[IsoDate, Paise][] | null>`(
         select json_agg(json_build_array(date, price)) from night_prices
         where property_id = ${propertyId} and date >= ${arg("checkIn")} and date < ${arg("lastDay")}

@@ -6,7 +6,7 @@ export async function resealAddresses({ db, vault }: Deps) {
     if (!sealedAddress) continue;
     await db
       .updateTable("calendarSources")
-      .set({ sealedAddress: vault.seal(vault.open(sealedAddress)) })
+      .set({ sealedAddress: vault.reseal(sealedAddress) })
       .where("id", "=", id)
       .execute();
   }

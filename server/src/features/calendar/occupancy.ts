@@ -1,3 +1,4 @@
+import { overlaps } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Expression } from "kysely";
@@ -22,6 +23,18 @@ export const takes = (q: QuestionInSql) => sql<boolean>`
 /** Whether anything takes any of the period, to use inside any query. */
 export const taken = (q: QuestionInSql) =>
   sql<boolean>`exists (select from occupancy o where ${takes(q)})`;
+
+export type TakenPeriods = [startsAt: string, endsAt: string][] | null;
+
+/** Whatever takes any of the period, as one JSON column for `overlapsAny` to judge. */
+export const takenPeriods = (q: QuestionInSql) => sql<TakenPeriods>`(
+  select json_agg(json_build_array(o.starts_at, o.ends_at)) from occupancy o where ${takes(q)}
+)`;
+
+export const overlapsAny = (period: Period, others: TakenPeriods): boolean =>
+  (others ?? []).some(([from, to]) =>
+    overlaps(period, { startsAt: new Date(from), endsAt: new Date(to) }),
+  );
 
 export async function isTaken(db: Db, question: Question): Promise<boolean> {
   return (await askIfTaken(db, question)).some((row) => row.taken);

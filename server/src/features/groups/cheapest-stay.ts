@@ -4,11 +4,12 @@ import type { Paise } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { perHead, stayTotals } from "@amrai/core/pricing";
-import { overlaps } from "@amrai/core/stay";
+import { overlapsAny } from "../calendar/occupancy";
+import type { TakenPeriods } from "../calendar/occupancy";
 import type { LockedProperty } from "../listings/lock-property";
 
 interface Place extends LockedProperty {
-  taken: [startsAt: string, endsAt: string][] | null;
+  taken: TakenPeriods;
   prices: [IsoDate, Paise][] | null;
 }
 
@@ -31,11 +32,7 @@ export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate):
 function judge(place: Place, request: StayRequest, today: IsoDate): Verdict {
   const stay = planStay(place, request, today);
   if ("field" in stay) return refused(stay.message);
-  if (
-    place.taken?.some(([from, to]) =>
-      overlaps(stay, { startsAt: new Date(from), endsAt: new Date(to) }),
-    )
-  ) {
+  if (overlapsAny(stay, place.taken)) {
     return refused("No longer free on these dates.");
   }
   const { total } = stayTotals(place, stay, new Map(place.prices));

@@ -7,7 +7,7 @@ import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
-import { takes } from "../calendar/occupancy";
+import { takenPeriods } from "../calendar/occupancy";
 import { coverOf } from "../listings/cover";
 import { termColumns } from "../listings/lock-property";
 import { shownStatuses } from "../wishlist/read-wishlist";
@@ -85,21 +85,19 @@ const selectPlaces = statement<{
   now: Date;
 }>()((db, arg) => {
   // A day's margin on each side covers any slot's hours.
-  const nearby = takes({
-    propertyId: sql`properties.id`,
-    startsAt: sql`${arg("checkIn")}::date - 1`,
-    endsAt: sql`${arg("endsAt")}::timestamptz + interval '1 day'`,
+  const nearby = {
+    propertyId: sql<string>`properties.id`,
+    startsAt: sql<Date>`${arg("checkIn")}::date - 1`,
+    endsAt: sql<Date>`${arg("endsAt")}::timestamptz + interval '1 day'`,
     now: arg("now"),
-  });
+  };
   return db
     .selectFrom("properties")
     .select(termColumns)
     .select(["type", "town", "state", "bedrooms", "ratingAvg", "ratingCount"])
     .select(["coverPhotoId", "coverPlaceholder"])
     .select([
-      sql<[string, string][] | null>`(
-        select json_agg(json_build_array(o.starts_at, o.ends_at)) from occupancy o where ${nearby}
-      )`.as("taken"),
+      takenPeriods(nearby).as("taken"),
       sql<[IsoDate, Paise][] | null>`(
         select json_agg(json_build_array(date, price)) from night_prices
         where property_id = properties.id

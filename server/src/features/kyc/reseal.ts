@@ -10,7 +10,6 @@ export async function resealKyc(deps: Deps) {
 
 async function resealOne(deps: Deps, userId: string, original: string | null) {
   const { db, vault } = deps;
-  const reseal = (sealed: Buffer) => vault.seal(vault.open(sealed));
   const copy = original && (await resealDocument(deps, original));
   await db.transaction().execute(async (tx) => {
     const kyc = await lockKyc(tx, userId);
@@ -23,9 +22,9 @@ async function resealOne(deps: Deps, userId: string, original: string | null) {
       .updateTable("kyc")
       .set({
         idDocumentKey: unchanged ? copy : kyc.idDocumentKey,
-        sealedPan: kyc.sealedPan && reseal(kyc.sealedPan),
-        sealedBank: reseal(kyc.sealedBank),
-        sealedFormerBank: kyc.sealedFormerBank && reseal(kyc.sealedFormerBank),
+        sealedPan: kyc.sealedPan && vault.reseal(kyc.sealedPan),
+        sealedBank: vault.reseal(kyc.sealedBank),
+        sealedFormerBank: kyc.sealedFormerBank && vault.reseal(kyc.sealedFormerBank),
       })
       .where("userId", "=", userId)
       .execute();

@@ -2,6 +2,7 @@ import { pipeline } from "node:stream";
 import { addDays, dateInIndia, instantAt, timeInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { entryKinds } from "@amrai/core/ledger";
+import { plainRupees } from "@amrai/core/money";
 import { stringify } from "csv-stringify";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -52,7 +53,7 @@ async function* rowsOf(db: Db, extract: Extract, columns: Columns) {
   for (let lastId: number | undefined = 0; lastId !== undefined;) {
     const entries = await entriesAfter(db, extract, lastId);
     for (const entry of entries) {
-      const priced = { ...entry, rupees: (entry.amount / 100).toFixed(2) };
+      const priced = { ...entry, rupees: plainRupees(entry.amount) };
       yield Object.values(columns).map((cell) => cell(priced));
     }
     lastId = entries[batchSize - 1]?.id;

@@ -13,7 +13,7 @@ export async function removePhotos(db: Db, ids: string[]) {
 export const removeDocument = (db: Db, key: string) => enqueue(db, removeFiles, { keys: [key] });
 
 export const removeFiles: Job<{ keys: string[] }> = {
-  name: "remove_files",
+  name: "remove-files",
   async run({ files }, { keys }) {
     for (const key of keys) await files.remove(key);
   },

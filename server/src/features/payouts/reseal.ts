@@ -10,7 +10,7 @@ export async function resealPayouts({ db, vault }: Deps) {
   for (const { id, sealedBank } of underWay) {
     await db
       .updateTable("payouts")
-      .set({ sealedBank: vault.seal(vault.open(sealedBank)) })
+      .set({ sealedBank: vault.reseal(sealedBank) })
       .where("id", "=", id)
       .where("sealedBank", "=", sealedBank)
       .execute();

@@ -35,7 +35,7 @@ export async function resealKeptEmails({ db, vault }: Deps) {
   for (const { userId, sealedEmail } of kept) {
     await db
       .updateTable("keptEmails")
-      .set({ sealedEmail: vault.seal(vault.open(sealedEmail)) })
+      .set({ sealedEmail: vault.reseal(sealedEmail) })
       .where("userId", "=", userId)
       .execute();
   }
