@@ -30,13 +30,15 @@ export function sealBank(
   vault: Vault,
   form: { bankHolder: string; bankAccount: string; ifsc: string },
 ) {
-  const bank: BankDetails = {
+  return sealBankDetails(vault, {
     holder: form.bankHolder,
     accountNumber: form.bankAccount,
     ifsc: form.ifsc,
-  };
-  return vault.seal(JSON.stringify(bank));
+  });
 }
+
+export const sealBankDetails = (vault: Vault, bank: BankDetails) =>
+  vault.seal(JSON.stringify(bank));
 
 /** Enough to recognise an account by. The whole number leaves only in a payout. */
 export function summariseBank(vault: Vault, sealed: Buffer) {
@@ -44,6 +46,6 @@ export function summariseBank(vault: Vault, sealed: Buffer) {
   return { bankHolder: holder, bankAccountLast4: accountNumber.slice(-4), ifsc };
 }
 
-function openBank(vault: Vault, sealed: Buffer) {
+export function openBank(vault: Vault, sealed: Buffer) {
   return JSON.parse(vault.open(sealed).toString()) as BankDetails;
 }

@@ -4,7 +4,7 @@ import { rupees } from "@amrai/core/money";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { nextPoll } from "../../platform/jobs";
-import { verifiedBankDetails } from "../kyc/bank-details";
+import { sealBankDetails, verifiedBankDetails } from "../kyc/bank-details";
 import { addToDebt, isUnsent, lockPayout, updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
 
@@ -30,7 +30,7 @@ export function claimPayout({ db, clock, vault }: Deps, id: string) {
       await updatePayout(tx, id, { checkAt: after(now, hourMs) });
       return undefined;
     }
-    return beginAttempt(tx, payout, vault.seal(JSON.stringify(bank)), now);
+    return beginAttempt(tx, payout, sealBankDetails(vault, bank), now);
   });
 }
 

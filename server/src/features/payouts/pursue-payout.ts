@@ -3,7 +3,7 @@ import type { Deps } from "../../platform/deps";
 import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
-import type { BankDetails } from "../kyc/bank-details";
+import { openBank } from "../kyc/bank-details";
 import { idempotencyKeyOf } from "../payments/idempotency-key";
 import { claimPayout } from "./claim-payout";
 import { notePayout, noteRefusal } from "./payout-outcomes";
@@ -51,7 +51,7 @@ async function findOrSend(
   if (gatewayId || !sealedBank) {
     throw new GatewayUnavailable("RazorpayX does not list a payout that it accepted.");
   }
-  const bank = JSON.parse(vault.open(sealedBank).toString()) as BankDetails;
+  const bank = openBank(vault, sealedBank);
   const account = { holder: bank.holder, number: bank.accountNumber, ifsc: bank.ifsc };
   const idempotencyKey = idempotencyKeyOf(key, attempts);
   return payouts.createPayout({ amount, account, reference: key, idempotencyKey });
