@@ -1,9 +1,7 @@
-import { once } from "node:events";
-import { createServer } from "node:net";
-import type { AddressInfo } from "node:net";
 import path from "node:path";
 import { startDevServer } from "../../dev/start-dev-server";
 import { createScratchDatabase } from "../../test/support/database";
+import { freePort } from "../../test/support/free-port";
 import { handlesOn } from "../../test/support/start-marketplace";
 import { webRoot } from "./export-app";
 
@@ -31,12 +29,4 @@ export async function startBrowserMarketplace() {
       await database.drop();
     },
   };
-}
-
-async function freePort() {
-  const server = createServer().listen(0, "localhost");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
 }
