@@ -16,6 +16,7 @@ import { SearchBar } from "./search-bar";
 import { useSearchInLink } from "./search-in-link";
 import { SearchSheet } from "./search-sheet/search-sheet";
 import type { Step } from "./search-sheet/search-sheet";
+import { useResults } from "./use-search";
 
 export function ExploreScreen(params: { view?: "map" }) {
   const nav = useNav();
@@ -23,6 +24,8 @@ export function ExploreScreen(params: { view?: "map" }) {
   const { lostDates, ...current } = useSearchInLink(params);
   const [sheet, setSheet] = useState<Step | "filters">();
   const close = () => setSheet(undefined);
+  const shown = useResults(current.search);
+  const isEmpty = shown.results.data?.items.length === 0;
   const onMap = params.view === "map";
 
   const top = (
@@ -35,16 +38,18 @@ export function ExploreScreen(params: { view?: "map" }) {
   return (
     <Screen width={onMap ? "full" : "wide"} scroll={false} top={top}>
       <Row flex align="stretch">
-        {(!onMap || isWide) && <ResultList {...current} onEdit={setSheet} />}
+        {(!onMap || isWide) && <ResultList {...current} shown={shown} onEdit={setSheet} />}
         {onMap && <ResultMap {...current} />}
       </Row>
-      <Button
-        small
-        label={onMap ? (isWide ? "Hide map" : "Show list") : "Show map"}
-        icon={onMap ? List : MapIcon}
-        onPress={() => nav.setParams({ view: onMap ? undefined : "map" })}
-        style={styles.viewSwitch}
-      />
+      {(onMap || !isEmpty) && (
+        <Button
+          small
+          label={onMap ? (isWide ? "Hide map" : "Show list") : "Show map"}
+          icon={onMap ? List : MapIcon}
+          onPress={() => nav.setParams({ view: onMap ? undefined : "map" })}
+          style={styles.viewSwitch}
+        />
+      )}
       {sheet === "filters" && <FilterSheet {...current} onClose={close} />}
       {sheet && sheet !== "filters" && <SearchSheet {...current} first={sheet} onClose={close} />}
     </Screen>

@@ -11,10 +11,15 @@ import { cardGrid, PropertyCard } from "./property-card";
 import type { SearchProps } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
 import { SortButton } from "./sort-button";
-import { useResults } from "./use-search";
+import type { useResults } from "./use-search";
 
-export function ResultList(props: SearchProps & { onEdit: (step: Step) => void }) {
-  const { search, results } = useResults(props.search);
+interface ResultListProps extends SearchProps {
+  shown: ReturnType<typeof useResults>;
+  onEdit: (step: Step) => void;
+}
+
+export function ResultList(props: ResultListProps) {
+  const { search, results } = props.shown;
   const { items: [first] = [], placeName, placeHasListings, stayRuleNote } = results.data ?? {};
   const city = first?.distance?.from;
 
