@@ -15,7 +15,8 @@ export async function serveOnLoopback(
 ) {
   const requests: Received[] = [];
   const server = createServer(async (request, response) => {
-    const sent = await buffer(request);
+    const sent = await buffer(request).catch(() => undefined);
+    if (!sent) return;
     const body = request.headers["content-encoding"] === "gzip" ? gunzipSync(sent) : sent;
     requests.push(Object.assign(request, { body }));
     const reply = answer(requests.at(-1)!, response);
@@ -38,13 +39,16 @@ export async function startSmtpServer() {
       password === "p@ss word" ? done(null, { user: username }) : done(new Error("Wrong password")),
     onRcptTo: ({ address }, _session, done) =>
       done(address.startsWith("nobody@") ? new Error(`No mailbox for ${address}`) : null),
-    async onData(stream, { envelope }, done) {
+    onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address);
-      const { from, subject, text = "" } = await simpleParser(stream);
-      inbox.unshift({ recipients, from: from?.text, subject, text });
-      done();
+      simpleParser(stream).then(({ from, subject, text = "" }) => {
+        inbox.unshift({ recipients, from: from?.text, subject, text });
+        done();
+      }, done);
     },
   });
+  // A sender may be killed in the middle of a message.
+  smtp.on("error", () => {});
   await once(smtp.listen(0, "127.0.0.1"), "listening");
   const { port } = smtp.server.address() as AddressInfo;
   return { url: `smtp://amrai:p%40ss%20word@127.0.0.1:${port}`, inbox, close: () => smtp.close() };
