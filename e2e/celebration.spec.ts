@@ -139,22 +139,31 @@ async function listVenues(market) {
   const owner = await verifiedOwner(market);
   const list = (name: string, price: number, musicUntil: string | null) =>
     publishListing(market, owner, {
-      ...{ name, town: "Shankarpally", lat: 17.455, lng: 78.131 },
+      name,
+      town: "Shankarpally",
+      lat: 17.455,
+      lng: 78.131,
       slots: [
         {
-          ...{ id: randomUUID(), name: "Day", startTime: "10:00", endTime: "18:00" },
-          ...{
-            weekdayPrice: rupees(price),
-            weekendPrice: rupees(price),
-            baseGuests: 25,
-            maxGuests: 40,
-          },
+          id: randomUUID(),
+          name: "Day",
+          startTime: "10:00",
+          endTime: "18:00",
+          weekdayPrice: rupees(price),
+          weekendPrice: rupees(price),
+          baseGuests: 25,
+          maxGuests: 40,
         },
       ],
       addOns: [{ id: randomUUID(), name: "Lunch", price: rupees(400), per: "guest" }],
       partyRules: {
-        ...{ occasions: ["birthday"], musicUntil, deposit: 0 },
-        ...{ alcohol: false, nonVegetarian: true, outsideCaterers: true, pets: false },
+        occasions: ["birthday"],
+        musicUntil,
+        deposit: 0,
+        alcohol: false,
+        nonVegetarian: true,
+        outsideCaterers: true,
+        pets: false,
       },
     });
   await list(venues[0], 9000, "23:00");

@@ -18,7 +18,16 @@ export function listingOf(farm: Farm) {
   const baseGuests = bedrooms * 2 + 2;
   const sleeping = `The whole place is yours. ${bedrooms} bedrooms and a day bed sleep ${baseGuests}, and we lay out mattresses for more. Our caretaker lives by the gate.`;
   return {
-    ...{ name, type, town, district, state, pin, lat, lng, bedrooms, baseGuests },
+    name,
+    type,
+    town,
+    district,
+    state,
+    pin,
+    lat,
+    lng,
+    bedrooms,
+    baseGuests,
     description: `${farm.about}\n\n${sleeping}`,
     address: `Survey ${dice.whole(12, 340)}, ${dice.pick(["Temple Road", "Canal Road", "Old Mill Lane", "School Road"])}`,
     directions: `From ${town} bus stand, follow the main road for ${dice.whole(2, 4)} km and turn ${dice.pick(["left", "right"])} at the ${dice.pick(["water tank", "banyan tree", "petrol pump"])}. Ours is the ${dice.pick(["green", "blue", "wooden"])} gate.`,
@@ -48,7 +57,10 @@ function amenitiesOf({ look: [, , cover], about }: Farm, dice: Dice) {
 
 function celebrationsAt(farm: Farm, dice: Dice) {
   const slot = (name: string, startTime: string, endTime: string, price: number) => ({
-    ...{ id: randomUUID(), name, startTime, endTime },
+    id: randomUUID(),
+    name,
+    startTime,
+    endTime,
     weekdayPrice: share(farm, price),
     weekendPrice: share(farm, price * 1.4),
     baseGuests: farm.bedrooms * 5,

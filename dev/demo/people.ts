@@ -73,7 +73,7 @@ async function signUp(
 
 function formOf(file: Buffer, fields = {}) {
   const form = new FormData();
-  for (const [name, value] of Object.entries(fields)) form.append(name, value);
+  for (const [name, value] of Object.entries(fields)) form.append(name, String(value));
   form.append("file", new Blob([file]), "photo.jpg");
   return form;
 }

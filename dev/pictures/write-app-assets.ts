@@ -1,3 +1,4 @@
+// Redraws everything in app/assets: npx tsx dev/pictures/write-app-assets.ts
 import { fileURLToPath } from "node:url";
 import sharp from "sharp";
 import { drawPicture } from "./draw-picture";

@@ -37,14 +37,15 @@ const kiran = {
   due: rupees(5250),
 };
 const group: any = {
-  ...{
-    ...dates,
-    propertyName: place.name,
-    organiserName: "Asha",
-    message: null,
-    upiId: "asha@ybl",
-  },
-  ...{ organiserHeads: 8, bookedHeads: 10, comingHeads: 10, friends: [kiran] },
+  ...dates,
+  propertyName: place.name,
+  organiserName: "Asha",
+  message: null,
+  upiId: "asha@ybl",
+  organiserHeads: 8,
+  bookedHeads: 10,
+  comingHeads: 10,
+  friends: [kiran],
   cost: { total: stay.total, organiserShare: rupees(21_000), unclaimed: { heads: 0, share: 0 } },
 };
 
@@ -76,16 +77,15 @@ test("an organiser opens a shortlist and turns it into a day out", async () => {
 
 test("a friend with no account answers, and is handed to a UPI app", async () => {
   const page = {
-    ...{
-      ...group,
-      id: "page",
-      town: place.town,
-      cover: null,
-      rules: "",
-      partyRules: null,
-      you: null,
-    },
-    ...{ startsAt: "2027-02-12T06:30:00Z", endsAt: "2027-02-14T04:30:00Z" },
+    ...group,
+    id: "page",
+    town: place.town,
+    cover: null,
+    rules: "",
+    partyRules: null,
+    you: null,
+    startsAt: "2027-02-12T06:30:00Z",
+    endsAt: "2027-02-14T04:30:00Z",
     arrival: { address: "Survey 42", directions: "", lat: 17.3, lng: 78.2 },
   };
   const upiLink = "upi://pay?pa=asha@ybl&am=5250.00";

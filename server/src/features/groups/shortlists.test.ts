@@ -64,8 +64,14 @@ it("shows totals and availability as they are now, and nothing private", async (
 
 it("prices a day out at the cheapest slot that is free", async () => {
   const slot = (name: string, startTime: string, endTime: string, price: number) => ({
-    ...{ id: randomUUID(), name, startTime, endTime, baseGuests: 30, maxGuests: 40 },
-    ...{ weekdayPrice: rupees(price), weekendPrice: rupees(price) },
+    id: randomUUID(),
+    name,
+    startTime,
+    endTime,
+    baseGuests: 30,
+    maxGuests: 40,
+    weekdayPrice: rupees(price),
+    weekendPrice: rupees(price),
   });
   const slots = [slot("Evening", "19:00", "08:00", 9000), slot("Day", "10:00", "18:00", 5000)];
   const venue = await publishListing(market, scene.owner, { slots });
@@ -112,8 +118,11 @@ it("refuses dates that can't be booked, and a list with no real place", async ()
 it("limits the voters on a link, even when they answer at once", async () => {
   const { token, params } = await share();
   const earlier = Array.from({ length: api.shortlistLimits.voters - 1 }, (_, index) => ({
-    ...{ shortlistId: params.id, friend: `${index}`, name: `Friend ${index}` },
-    ...{ propertyIds: [scene.property.id], createdAt: market.clock.now() },
+    shortlistId: params.id,
+    friend: `${index}`,
+    name: `Friend ${index}`,
+    propertyIds: [scene.property.id],
+    createdAt: market.clock.now(),
   }));
   await market.db.insertInto("votes").values(earlier).execute();
 
