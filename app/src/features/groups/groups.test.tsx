@@ -9,7 +9,7 @@ import { reply } from "../../../test/stand-in-api";
 
 const dates = { checkIn: "2027-02-12", checkOut: "2027-02-14" };
 const place: any = {
-  id: "grove",
+  id: "5b0c1e52-7d1a-4c55-9a53-0f6f3f1d2a10",
   name: "Mango Grove Farm",
   town: "Moinabad",
   bedrooms: 4,
