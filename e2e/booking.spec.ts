@@ -159,6 +159,12 @@ test.describe("in Los Angeles", () => {
       expect(event).toContain(`DTSTART:${checkIn.replaceAll("-", "")}T063000Z`);
       expect(event).toContain("LOCATION:Survey 42\\, Chilkur Temple Road");
     });
+
+    await test.step("finds it under Trips, though that is first opened with no signal", async () => {
+      await page.context().setOffline(true);
+      await button(page, "Back").click();
+      await expect(button(page, /Neem Tree House.+Confirmed/)).toBeVisible();
+    });
   });
 });
 

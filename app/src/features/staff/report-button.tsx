@@ -10,11 +10,7 @@ import { ReasonSheet } from "../../ui/reason-sheet";
 import { toast } from "../../ui/toast";
 
 const commonReasons = {
-  listing: [
-    "The photos are not of this place",
-    "The owner asked me to pay outside Amrai",
-    "It is unsafe",
-  ],
+  listing: ["The photos are not of this place", "I was asked to pay outside Amrai", "It is unsafe"],
   review: ["It is abusive", "It is not about a stay here", "It shows personal details"],
 };
 

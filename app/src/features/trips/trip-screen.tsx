@@ -15,7 +15,7 @@ import { Aside } from "../property/aside";
 import { describeParty } from "../property/stay/stay-choice";
 import { RefundCard } from "./money-cards";
 import { useNextStep } from "./next-step";
-import { useBooking } from "./queries";
+import { useBooking, useTrips } from "./queries";
 import { StayTimes } from "./stay-times";
 import { TripDetails } from "./trip-details";
 import { TripStanding } from "./trip-standing";
@@ -34,6 +34,8 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
   const isWide = useIsWide();
   const payment = useHoldPayment(booking);
   const nextStep = useNextStep(booking, payment);
+  // With no signal, the way back to this page is through the saved list.
+  useTrips("upcoming", booking.status === "confirmed");
   return (
     <Screen
       // A new status starts the page from its top, where the news is.
