@@ -3,7 +3,7 @@ import { configure } from "@testing-library/react-native";
 process.env.EXPO_PUBLIC_API_URL = "https://amrai.test";
 
 // A screen's code is compiled when it is first opened, which is slow on a cold cache.
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
