@@ -11,9 +11,6 @@ import { liveThroughStays, planStays } from "./stays";
 
 export type People = Record<keyof typeof profiles, Person>;
 
-/** Plain data, so that it can be stored beside a dump of the database. */
-export type Records = Awaited<ReturnType<typeof furnish>>;
-
 /** Uses the product through its API until every table has a row, and gives the ids and tokens. */
 export async function furnish(market: Marketplace, site: FeedSite) {
   const people: People = {

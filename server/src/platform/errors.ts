@@ -24,6 +24,11 @@ export const notFound = (what: string) =>
 
 export const conflict = (code: string, message: string) => new Refusal(409, code, message);
 
+export function tooLarge(maxBytes: number) {
+  const most = maxBytes < 2 ** 20 ? `${maxBytes / 2 ** 10} kB` : `${maxBytes / 2 ** 20} MB`;
+  return new Refusal(413, "too_large", `That is too large. The most we take is ${most}.`);
+}
+
 export const tooMany = (message: string) => new Refusal(429, "too_many_requests", message);
 
 export const unavailable = (

@@ -2,8 +2,7 @@ import type { ErrorReply } from "@amrai/core/contract/route";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { DatabaseFailure } from "../database";
 import type { Log } from "../log";
-import { Refusal, unavailable } from "../errors";
-import { tooLarge } from "./read-call";
+import { Refusal, tooLarge, unavailable } from "../errors";
 
 export function answerErrors(log: Log) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {

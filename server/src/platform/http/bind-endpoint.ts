@@ -32,7 +32,7 @@ export function bindEndpoint(
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: needsAccount(route.access) ? admit(route.access, authenticate) : [],
     async handler(request, reply) {
-      const answer = await handle(deps, (await readCall(request)) as never);
+      const answer = await handle(deps, (await readCall(request, reply)) as never);
       reply.code(status);
       if (route.produces) return attach(reply, route.produces, answer as Download);
       return route.reply ? answer : reply.send();

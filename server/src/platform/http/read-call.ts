@@ -1,19 +1,21 @@
 import type { Route } from "@amrai/core/contract/route";
 import { validate } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
-import type { FastifyRequest } from "fastify";
-import { invalid, notFound, Refusal } from "../errors";
+import type { FastifyReply, FastifyRequest } from "fastify";
+import { notFound, Refusal } from "../errors";
 import { clientOf } from "./client-address";
+import { readForm } from "./read-form";
 
-const maxFormFields = 20;
+/** Shared by every upload in this process. */
+const uploadRoom = { freeBytes: 256 * 2 ** 20 };
 
 /** Gives the function that validates each part of a request against its route. */
 export function callReader(route: Route) {
   const headers = route.headers?.prefs({ stripUnknown: true });
-  return async (request: FastifyRequest) => {
+  return async (request: FastifyRequest, reply: FastifyReply) => {
     const params = route.params && validate(route.params, request.params);
     if (params?.fields) throw notFound("page");
-    const form = route.upload && (await readForm(request, route.upload.maxBytes));
+    const form = route.upload && (await readForm(reply, route.upload.maxBytes, uploadRoom));
     return {
       params: params?.value,
       query: route.query && checked(route.query, withoutBlanks(request.query as object)),
@@ -30,9 +32,6 @@ export function callReader(route: Route) {
   };
 }
 
-export const tooLarge = (maxBytes: number) =>
-  new Refusal(413, "too_large", `That is too large. The most we take is ${sizeOf(maxBytes)}.`);
-
 function checked(schema: Schema | undefined, input: unknown) {
   if (!schema) return undefined;
   const result = validate(schema, input);
@@ -45,27 +44,4 @@ function checked(schema: Schema | undefined, input: unknown) {
 /** A form sends `checkIn=` for a field that was left empty. */
 function withoutBlanks(query: object) {
   return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ""));
-}
-
-async function readForm(request: FastifyRequest, maxBytes: number) {
-  const fields = new Map<string, unknown>();
-  let file: Buffer | undefined;
-  try {
-    const limits = { fileSize: maxBytes, files: 1, fields: maxFormFields, fieldSize: 10_000 };
-    for await (const part of request.parts({ limits })) {
-      if (part.type === "file") file = await part.toBuffer();
-      else fields.set(part.fieldname, part.value);
-    }
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw tooLarge(maxBytes);
-    }
-    throw invalid("file", "The upload was incomplete. Send one file as multipart/form-data.");
-  }
-  if (!file) throw invalid("file", "Choose a file to upload.");
-  return { file, fields: Object.fromEntries(fields) };
-}
-
-function sizeOf(bytes: number) {
-  return bytes < 1_000_000 ? `${Math.round(bytes / 1024)} kB` : `${Math.round(bytes / 2 ** 20)} MB`;
 }
