@@ -793,7 +793,7 @@ CREATE TABLE public.sign_ins (
 );
 CREATE TABLE public.staff_actions (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
-    staff_id uuid,
+    staff_id uuid NOT NULL,
     action text NOT NULL,
     subject_id text NOT NULL,
     concerns uuid[] NOT NULL,
@@ -843,9 +843,9 @@ CREATE TABLE public.wishlist_items (
     created_at timestamp with time zone NOT NULL
 );
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(46, NULL, 1, '{"id":"00000000-0015-42b9-851b-97e7dea1d69a"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-07 23:43:55.562978+00', '2027-01-07 23:43:57.567056+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(47, NULL, 1, '{"id":"00000000-0016-4c54-b738-c9cff6c2a10a"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-07 23:43:55.562978+00', '2027-01-07 23:43:57.567056+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(54, NULL, 1, '{"id":"00000000-0019-46fb-89e0-85b43ba16125"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-07 23:43:57.131485+00', '2027-01-07 23:43:57.567056+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(46, NULL, 1, '{"id":"00000000-0015-4e17-945b-d77b22fb9b36"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 00:03:34.678078+00', '2027-01-08 00:03:36.97862+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(47, NULL, 1, '{"id":"00000000-0016-4170-9b99-34faf1e00e67"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 00:03:34.678078+00', '2027-01-08 00:03:36.97862+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(54, NULL, 1, '{"id":"00000000-0019-402b-a13b-b61261e1b52e"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 00:03:36.504086+00', '2027-01-08 00:03:36.97862+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'send-mail'),
 	(3, 'process-webhook'),
@@ -853,7 +853,7 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(10, 'refresh-feeds'),
 	(11, 'pursue-payout'),
 	(12, 'pursue-refund'),
-	(15, 'remove_files'),
+	(15, 'remove-files'),
 	(16, 'sweep:eraseKeptEmails'),
 	(17, 'sweep:eraseKeptBankDetails'),
 	(18, 'sweep:reconcile'),
@@ -874,179 +874,179 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(33, 'sweep:clearSpentLimits'),
 	(34, 'sweep:releaseAbandonedJobs');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-07 23:43:42.455578+00', true),
-	(2, '2027-01-07 23:43:42.474132+00', false),
-	(3, '2027-01-07 23:43:42.482944+00', true),
-	(4, '2027-01-07 23:43:42.488869+00', false),
-	(5, '2027-01-07 23:43:42.492909+00', false),
-	(6, '2027-01-07 23:43:42.496855+00', false),
-	(7, '2027-01-07 23:43:42.501016+00', false),
-	(8, '2027-01-07 23:43:42.50568+00', false),
-	(9, '2027-01-07 23:43:42.509819+00', false),
-	(10, '2027-01-07 23:43:42.512594+00', false),
-	(11, '2027-01-07 23:43:42.515048+00', true),
-	(12, '2027-01-07 23:43:42.576556+00', false),
-	(13, '2027-01-07 23:43:42.58391+00', true),
-	(14, '2027-01-07 23:43:42.595785+00', true),
-	(15, '2027-01-07 23:43:42.609645+00', false),
-	(16, '2027-01-07 23:43:42.616266+00', true),
-	(17, '2027-01-07 23:43:42.631665+00', false),
-	(18, '2027-01-07 23:43:42.650432+00', false),
-	(19, '2027-01-07 23:43:42.657336+00', true);
+	(1, '2027-01-08 00:03:11.585699+00', true),
+	(2, '2027-01-08 00:03:11.623434+00', false),
+	(3, '2027-01-08 00:03:11.641013+00', true),
+	(4, '2027-01-08 00:03:11.654661+00', false),
+	(5, '2027-01-08 00:03:11.663499+00', false),
+	(6, '2027-01-08 00:03:11.669715+00', false),
+	(7, '2027-01-08 00:03:11.69118+00', false),
+	(8, '2027-01-08 00:03:11.718535+00', false),
+	(9, '2027-01-08 00:03:11.73744+00', false),
+	(10, '2027-01-08 00:03:11.744948+00', false),
+	(11, '2027-01-08 00:03:11.749529+00', true),
+	(12, '2027-01-08 00:03:11.869837+00', false),
+	(13, '2027-01-08 00:03:11.89377+00', true),
+	(14, '2027-01-08 00:03:11.940525+00', true),
+	(15, '2027-01-08 00:03:11.957492+00', false),
+	(16, '2027-01-08 00:03:11.96588+00', true),
+	(17, '2027-01-08 00:03:11.978779+00', false),
+	(18, '2027-01-08 00:03:11.994571+00', false),
+	(19, '2027-01-08 00:03:11.998446+00', true);
 INSERT INTO public.booking_moves OVERRIDING SYSTEM VALUE VALUES
-	(1, '8e1b1b55-699d-4822-a513-0b621be2c211', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(2, 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(3, '8e1b1b55-699d-4822-a513-0b621be2c211', 'complete', NULL, '2027-01-06 18:30:00+00'),
-	(4, 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 'complete', NULL, '2027-01-10 18:30:00+00'),
-	(5, 'f5880769-1b5a-4022-9857-e6be9d995878', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
-	(6, 'f5880769-1b5a-4022-9857-e6be9d995878', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
-	(7, 'c17255ca-3aff-40a4-9030-013f5a399d72', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
-	(8, '265c7e7a-d142-4417-885a-e6fef7187048', 'payRequest', NULL, '2027-01-11 06:39:00+00');
+	(1, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(2, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(3, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'complete', NULL, '2027-01-06 18:30:00+00'),
+	(4, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'complete', NULL, '2027-01-10 18:30:00+00'),
+	(5, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
+	(6, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
+	(7, '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
+	(8, '9e48d21f-4ccf-4d63-814e-e4babe4fa689', 'payRequest', NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.bookings VALUES
-	('bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 'ZBBQCT37D', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_00e939ed26518a', 'pay_3fcd229f07a3f5', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('f5880769-1b5a-4022-9857-e6be9d995878', 'NTKRQD7BQ', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'c052c27d-b197-4eb0-9613-1510f7a2bd48', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_b3a77d268c8c36', 'pay_b4dba712466c9e', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
-	('c17255ca-3aff-40a4-9030-013f5a399d72', '4B8TF3X32', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_df5d9271f13b62', 'pay_09fbaf9a3af7b9', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('8e1b1b55-699d-4822-a513-0b621be2c211', 'PY5TNZMJ7', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_319a0cd740756b', 'pay_cb9249430db662', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('265c7e7a-d142-4417-885a-e6fef7187048', '6G3W7VK7S', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_b9426d44a9a97c', 'pay_cdde2fc5908f5d', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('0032df67-2961-408a-8d2e-8b05daae2d49', '32R9DT9FS', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_c018ef806a6900', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
+	('b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'FY92RTHSK', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_6fb337f256a448', 'pay_e3a6030c139ab4', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('b05da60b-27a3-4142-85fd-4bbcb66b6544', 'JFGWSV957', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_b8026e3ec21d9e', 'pay_a3a750f77e1bd9', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'P8QW2T65T', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '642a980f-e025-478e-9afa-edd71883f132', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_b5b385f0bb3976', 'pay_34c3a6515884d6', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
+	('390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'Y9JWXST3Q', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_91926120fffd2a', 'pay_b4f029d23cb040', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('9e48d21f-4ccf-4d63-814e-e4babe4fa689', '8NPWV4WR9', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_b82432fa50324d', 'pay_8c91f2d3c2e359', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('817f3acb-701a-481c-b9c2-7803dd5b87ef', 'Y2PYPXKZ2', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_52a1348134403b', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.calendar_exports VALUES
-	('bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'jqPvDx7h8X7LZZr0K3t3_0dQXb5GC09s');
+	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'avtkktrwTGs2-GCe_UvcRB9BpUa30NV9');
 INSERT INTO public.calendar_sources VALUES
-	('531f1756-dacd-45dd-ab84-8ab023835d78', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'Airbnb', '127.0.0.1', '\x7076758581d7644898e1405345041acb90bedacc63899b2916673aab8cecf1ec9eb38a16c04cff482b22c41e1148c223269c7d6f9e74034c69646f31e266213c619c174cc9d5bdb36a4f542eff6494f6c4c81ebfa860ccf1d428ff86156069', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
+	('f2b53a6c-97a1-43c8-84e9-de6bb720c7aa', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'Airbnb', '127.0.0.1', '\x70767585f117b9f95af368e3ec4526e6a319cfb90c29ff44c2f8f2dcf4077e317d7aefa25948b4fb3705c270a9b16d36f54dac7b20ad92e3f3ce4054ccd9dacd5785f283008130fd5e9f6861abc51531b10188087b2767c807834eb63ae8f8', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
 INSERT INTO public.clash_alerts VALUES
-	('3af8ffa6-90de-450a-8ba4-6b7eb70262a8', '2027-01-11 06:39:00+00');
+	('84deaaad-a341-4588-afed-813e5ecee8c1', '2027-01-11 06:39:00+00');
 INSERT INTO public.differences VALUES
-	('1fdde199-10e3-47a3-89c7-cc94b80ba08b', 'payment_missed', 'pay_7cf5797fb069e6', 'pay_7cf5797fb069e6', 77700, '2027-01-06 18:30:00+00', NULL);
+	('5ce1873c-a2b8-4f14-be2e-55f93d03aa46', 'payment_missed', 'pay_e0059b92b18a4b', 'pay_e0059b92b18a4b', 77700, '2027-01-06 18:30:00+00', NULL);
 INSERT INTO public.google_identities VALUES
-	('991420819833982161', '421d074a-f403-4fb8-b9a7-b4dd89f47889');
+	('991420819833982161', '549f3c36-2090-48f5-8612-79f40b645a5d');
 INSERT INTO public.kept_emails VALUES
-	('c052c27d-b197-4eb0-9613-1510f7a2bd48', '\x70767585550e29c81f859ed7fbc0e1b222439e58779f20f1c1c38fa056d75c1a8c3dad03704bb7a9966a44506c9f0f6f25532c1721896e7a04');
+	('642a980f-e025-478e-9afa-edd71883f132', '\x70767585b7f03b496025f62c2709e59137ef9b40b823fb7d53417fd7190fae5006a6f32bc5ef53c95d93312b72556615502979bd31cd1a5a22');
 INSERT INTO public.kyc VALUES
-	('0aadb6ed-3822-41a6-8342-012a62bd547f', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x707675852df645214415010fab88a05091c7375dd09a02bfc67c537f64bdcca9a6d4b5309f5e8505e8e7', 'masked_aadhaar', 'documents/374d7be4d845e77152b21deda0ed32cfded62bf9ad8fbf17', '\x70767585e35806b7c01bc93b35043e821bdabe7ee9cedc1bdd12f0db233a335a1ba5a236f46512e107e9836ea41fd11294f2a975e1341b5b984bde6088915c2861fbcb3de0c17ba30371f672377e35ecdfbbab99c94196c16f6ee1349af8bdea766a520a2b1db7038137d9aba0c1', NULL, '2027-01-04 04:30:00+00', NULL),
-	('5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'verified', NULL, 1, true, 'Meera Reddy', '\x707675856b78d5c575bb7b95c479363cf41d23b0a5eda3ce3742ae609808421179a7b480f6718b0ab1f7', 'masked_aadhaar', 'documents/4bc03a58c27121111ee3f7308711e98435c296d51444cb41', '\x70767585be9eb2aceb0c33d6bf553a5b1de9614f2eae9555e56a67ad8c171a6a2a13293f6c493080bd40f6a3d2e7547caf481cbf6bccc1ac3df61cb7f10acc48e13a16f495c9aa2005ba700940385fe7f6ad01effb72dd62cc7c6a0bf22d82367cb73976974a46959a535fc479d8', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
+	('0b67ae9f-1073-41d1-a36e-2aa01ab88e3b', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x707675856388509c9e58783cdd107b43f6bfd4911f4825e1458bf99029bd34853cc7f1020ab9814e2f1f', 'masked_aadhaar', 'documents/101a50ad1a3531b13903b4ee8134a9a8fe81d0a643c58e66', '\x70767585d40a2de1bc3908377b167bb17314bdd9e038aa2301c0c3ab393b7ddf67958d27486213b1c7b5bd4748661c4ce8d4b2d735937915b89c45f58ae5f4d2c21d77dfd1ea5a675efe99124101e83c62e04a402daa339dc0ca55894b7de989a153ef177c6ba006f23a9e745b1f', NULL, '2027-01-04 04:30:00+00', NULL),
+	('9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585c30c3eeae07ee70c69492818eea5d06ffbdf31147f57c91252cc2e01f8cc0e029e4e38fff004', 'masked_aadhaar', 'documents/7a51afe22987f511c0a590b767f185a235c4badf8316e654', '\x707675858c3e33c4b966101bcc167f46388d65bc84f3412138bdc27b8994a63869d89ee916f499123a4adc9b03c56a476c4003558c7596c5ec939c945f262eb779b306e2151487a55ed2ae26a2666154661b9f03e98c342a661a3937ceaa68008bea4a6c060128773e131a73c9ce', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-rate-limits', '2027-01-07T23:43:42.774Z'),
-	('002-accounts', '2027-01-07T23:43:42.824Z'),
-	('003-ledger', '2027-01-07T23:43:42.834Z'),
-	('004-audit', '2027-01-07T23:43:42.855Z'),
-	('005-notifications', '2027-01-07T23:43:42.872Z'),
-	('006-kyc', '2027-01-07T23:43:42.896Z'),
-	('007-listings', '2027-01-07T23:43:42.924Z'),
-	('008-payments', '2027-01-07T23:43:42.943Z'),
-	('009-calendar', '2027-01-07T23:43:43.113Z'),
-	('010-payouts', '2027-01-07T23:43:43.129Z'),
-	('011-bookings', '2027-01-07T23:43:43.187Z'),
-	('012-own-bookings', '2027-01-07T23:43:43.193Z'),
-	('013-search', '2027-01-07T23:43:43.210Z'),
-	('014-reviews', '2027-01-07T23:43:43.225Z'),
-	('015-wishlist', '2027-01-07T23:43:43.247Z'),
-	('016-calendar-sync', '2027-01-07T23:43:43.272Z'),
-	('017-groups', '2027-01-07T23:43:43.347Z'),
-	('018-webhooks', '2027-01-07T23:43:43.354Z'),
-	('019-staff', '2027-01-07T23:43:43.399Z'),
-	('020-privacy', '2027-01-07T23:43:43.404Z');
+	('001-rate-limits', '2027-01-08T00:03:12.087Z'),
+	('002-accounts', '2027-01-08T00:03:12.145Z'),
+	('003-ledger', '2027-01-08T00:03:12.160Z'),
+	('004-audit', '2027-01-08T00:03:12.174Z'),
+	('005-notifications', '2027-01-08T00:03:12.187Z'),
+	('006-kyc', '2027-01-08T00:03:12.196Z'),
+	('007-listings', '2027-01-08T00:03:12.211Z'),
+	('008-payments', '2027-01-08T00:03:12.235Z'),
+	('009-calendar', '2027-01-08T00:03:12.319Z'),
+	('010-payouts', '2027-01-08T00:03:12.339Z'),
+	('011-bookings', '2027-01-08T00:03:12.370Z'),
+	('012-own-bookings', '2027-01-08T00:03:12.383Z'),
+	('013-search', '2027-01-08T00:03:12.389Z'),
+	('014-reviews', '2027-01-08T00:03:12.406Z'),
+	('015-wishlist', '2027-01-08T00:03:12.416Z'),
+	('016-calendar-sync', '2027-01-08T00:03:12.435Z'),
+	('017-groups', '2027-01-08T00:03:12.475Z'),
+	('018-webhooks', '2027-01-08T00:03:12.486Z'),
+	('019-staff', '2027-01-08T00:03:12.525Z'),
+	('020-privacy', '2027-01-08T00:03:12.529Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.ledger_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'capture', 'gateway', 'held', 945000, '8e1b1b55-699d-4822-a513-0b621be2c211', NULL, 'pay_cb9249430db662', '2027-01-04 04:30:00+00'),
-	(2, 'capture', 'gateway', 'held', 1365000, 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', NULL, 'pay_3fcd229f07a3f5', '2027-01-04 04:30:00+00'),
-	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_7cf5797fb069e6', '2027-01-06 18:30:00+00'),
-	(4, 'earning', 'held', 'owners_owed', 810000, '8e1b1b55-699d-4822-a513-0b621be2c211', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '8e1b1b55-699d-4822-a513-0b621be2c211', '2027-01-06 18:30:00+00'),
-	(5, 'fee', 'held', 'revenue', 135000, '8e1b1b55-699d-4822-a513-0b621be2c211', NULL, '8e1b1b55-699d-4822-a513-0b621be2c211', '2027-01-06 18:30:00+00'),
-	(6, 'payout', 'owners_owed', 'bank', 810000, '8e1b1b55-699d-4822-a513-0b621be2c211', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'dedf8abd-6a36-4f80-8974-7c1bb64af2e0', '2027-01-07 06:33:00+00'),
-	(7, 'earning', 'held', 'owners_owed', 1170000, 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', '2027-01-10 18:30:00+00'),
-	(8, 'fee', 'held', 'revenue', 195000, 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', NULL, 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', '2027-01-10 18:30:00+00'),
-	(9, 'earning_returned', 'owners_owed', 'held', 90000, '8e1b1b55-699d-4822-a513-0b621be2c211', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', NULL, '2027-01-11 06:33:00+00'),
-	(10, 'fee_returned', 'revenue', 'held', 10000, '8e1b1b55-699d-4822-a513-0b621be2c211', NULL, NULL, '2027-01-11 06:33:00+00'),
-	(11, 'refund_owed', 'held', 'refunds_owed', 100000, '8e1b1b55-699d-4822-a513-0b621be2c211', NULL, 'f472fc7e-31d8-4e4c-b6a9-10aff9cfcf78', '2027-01-11 06:33:00+00'),
-	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, '8e1b1b55-699d-4822-a513-0b621be2c211', NULL, 'f472fc7e-31d8-4e4c-b6a9-10aff9cfcf78', '2027-01-11 06:36:00+00'),
-	(13, 'capture', 'gateway', 'held', 945000, 'f5880769-1b5a-4022-9857-e6be9d995878', NULL, 'pay_b4dba712466c9e', '2027-01-11 06:36:00+00'),
-	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'f5880769-1b5a-4022-9857-e6be9d995878', NULL, '9cb14246-facc-486d-8843-cb56ff1c3281', '2027-01-11 06:36:00+00'),
-	(15, 'capture', 'gateway', 'held', 3465000, 'c17255ca-3aff-40a4-9030-013f5a399d72', NULL, 'pay_09fbaf9a3af7b9', '2027-01-11 06:39:00+00'),
-	(16, 'capture', 'gateway', 'held', 3465000, '265c7e7a-d142-4417-885a-e6fef7187048', NULL, 'pay_cdde2fc5908f5d', '2027-01-11 06:39:00+00');
+	(1, 'capture', 'gateway', 'held', 945000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'pay_a3a750f77e1bd9', '2027-01-04 04:30:00+00'),
+	(2, 'capture', 'gateway', 'held', 1365000, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', NULL, 'pay_e3a6030c139ab4', '2027-01-04 04:30:00+00'),
+	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_e0059b92b18a4b', '2027-01-06 18:30:00+00'),
+	(4, 'earning', 'held', 'owners_owed', 810000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '2027-01-06 18:30:00+00'),
+	(5, 'fee', 'held', 'revenue', 135000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '2027-01-06 18:30:00+00'),
+	(6, 'payout', 'owners_owed', 'bank', 810000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '46beb878-7273-417c-ace8-27e1464b4d36', '2027-01-07 06:33:00+00'),
+	(7, 'earning', 'held', 'owners_owed', 1170000, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '2027-01-10 18:30:00+00'),
+	(8, 'fee', 'held', 'revenue', 195000, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', NULL, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '2027-01-10 18:30:00+00'),
+	(9, 'earning_returned', 'owners_owed', 'held', 90000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', NULL, '2027-01-11 06:33:00+00'),
+	(10, 'fee_returned', 'revenue', 'held', 10000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, NULL, '2027-01-11 06:33:00+00'),
+	(11, 'refund_owed', 'held', 'refunds_owed', 100000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'bc2ff09b-5875-4c69-93c9-f91dfb490c71', '2027-01-11 06:33:00+00'),
+	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'bc2ff09b-5875-4c69-93c9-f91dfb490c71', '2027-01-11 06:36:00+00'),
+	(13, 'capture', 'gateway', 'held', 945000, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', NULL, 'pay_34c3a6515884d6', '2027-01-11 06:36:00+00'),
+	(14, 'refund_owed', 'held', 'refunds_owed', 945000, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', NULL, 'e5028ab3-f6c4-4b33-a6bf-0ba65e96c721', '2027-01-11 06:36:00+00'),
+	(15, 'capture', 'gateway', 'held', 3465000, '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', NULL, 'pay_b4f029d23cb040', '2027-01-11 06:39:00+00'),
+	(16, 'capture', 'gateway', 'held', 3465000, '9e48d21f-4ccf-4d63-814e-e4babe4fa689', NULL, 'pay_8c91f2d3c2e359', '2027-01-11 06:39:00+00');
 INSERT INTO public.listing_changes VALUES
-	('18fd9c36-511c-4e8f-833e-dd23bfee2681', '328509'),
-	('bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '330735');
+	('5f38958f-c1eb-4141-8b4d-f009b8d45d4c', '695347'),
+	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '699053');
 INSERT INTO public.night_prices VALUES
-	('bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '2027-03-22', 1500000),
-	('bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '2027-03-23', 1500000);
+	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '2027-03-22', 1500000),
+	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '2027-03-23', 1500000);
 INSERT INTO public.notification_settings VALUES
-	('421d074a-f403-4fb8-b9a7-b4dd89f47889', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
+	('549f3c36-2090-48f5-8612-79f40b645a5d', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
 INSERT INTO public.notifications VALUES
-	('00000000-0001-4417-a2a9-cf5bbcfee08d', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0002-44bd-b5d6-b835a9695f81', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0003-4a14-86c1-9589925795e6', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'booking_confirmed', '8e1b1b55-699d-4822-a513-0b621be2c211', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is PY5TNZMJ7. Open your trip for directions.', '/trips/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0004-45c1-9334-2365e90f5738', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_confirmed', '8e1b1b55-699d-4822-a513-0b621be2c211', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0005-4ead-af2d-cea610a8665a', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'booking_confirmed', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is ZBBQCT37D. Open your trip for directions.', '/trips/bb1e2fb8-6104-4d7b-a75e-2eddf097f879', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0006-4b04-87af-4bfe829595c5', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_confirmed', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/bb1e2fb8-6104-4d7b-a75e-2eddf097f879', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0007-4d20-98bd-bd08805508c6', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'booking_completed', '8e1b1b55-699d-4822-a513-0b621be2c211', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0008-4515-bc60-2e783a8f0157', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_completed', '8e1b1b55-699d-4822-a513-0b621be2c211', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0009-44f6-9634-6eca73acf354', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'payout_paid', '8e1b1b55-699d-4822-a513-0b621be2c211', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-07 06:33:00+00'),
-	('00000000-000a-414b-8d21-ea6f7d8416d8', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'booking_completed', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/bb1e2fb8-6104-4d7b-a75e-2eddf097f879', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000b-4645-816f-f68a2029714a', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_completed', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/bb1e2fb8-6104-4d7b-a75e-2eddf097f879', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000c-4561-9cda-16201494f7e6', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'payout_failed', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/bb1e2fb8-6104-4d7b-a75e-2eddf097f879', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000d-437b-aa7d-4c63fd41e5e8', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'review_received', '8e1b1b55-699d-4822-a513-0b621be2c211', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000e-4c11-bd63-50b165ab1289', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'refund_by_staff', '8e1b1b55-699d-4822-a513-0b621be2c211', 'We are refunding ₹1,000.00', 'This is for booking PY5TNZMJ7 at Mango Grove Farm.', '/trips/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000f-4e29-81cf-83e829d31943', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'refund_by_staff', '8e1b1b55-699d-4822-a513-0b621be2c211', 'We refunded a guest ₹1,000.00', 'This is for booking PY5TNZMJ7 at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-0010-429c-89e9-8e5f144e137a', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'refund_done', '8e1b1b55-699d-4822-a513-0b621be2c211', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/8e1b1b55-699d-4822-a513-0b621be2c211', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0017-40e4-94ff-8f524e111926', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'booking_requested', '265c7e7a-d142-4417-885a-e6fef7187048', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/265c7e7a-d142-4417-885a-e6fef7187048', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0012-4b68-bb0a-5702dd794c19', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_confirmed', 'f5880769-1b5a-4022-9857-e6be9d995878', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/f5880769-1b5a-4022-9857-e6be9d995878', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0014-43c1-870c-f593377f7f22', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_cancelled_by_guest', 'f5880769-1b5a-4022-9857-e6be9d995878', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/f5880769-1b5a-4022-9857-e6be9d995878', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0015-42b9-851b-97e7dea1d69a', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'booking_confirmed', 'c17255ca-3aff-40a4-9030-013f5a399d72', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is 4B8TF3X32. Open your trip for directions.', '/trips/c17255ca-3aff-40a4-9030-013f5a399d72', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0016-4c54-b738-c9cff6c2a10a', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_confirmed', 'c17255ca-3aff-40a4-9030-013f5a399d72', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/c17255ca-3aff-40a4-9030-013f5a399d72', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0018-4a2b-9d32-ed7824b0cfae', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'booking_requested', '265c7e7a-d142-4417-885a-e6fef7187048', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/265c7e7a-d142-4417-885a-e6fef7187048', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0019-46fb-89e0-85b43ba16125', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/3af8ffa6-90de-450a-8ba4-6b7eb70262a8', false, true, '2027-01-11 06:39:00+00');
+	('00000000-0001-41b5-a0c0-f9686d2bf438', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0002-4521-a192-0cfc1a2a9ac7', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/8a3c5809-fd0e-4036-9119-e87cfc2a3674', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0003-4fe3-b45a-5c1b7ca644fd', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_confirmed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is JFGWSV957. Open your trip for directions.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0004-4894-8019-9250215358f2', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0005-43df-8789-7b0c9902e6e7', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_confirmed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is FY92RTHSK. Open your trip for directions.', '/trips/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0006-4a01-ba14-1cfc3b683d9a', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0007-45ac-9fc8-8fb50119a1a3', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_completed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0008-4b84-a94a-43dbab03e57d', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_completed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0009-4066-8eeb-dd8b877a4473', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'payout_paid', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-07 06:33:00+00'),
+	('00000000-000a-43fa-98ae-add40960bfeb', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_completed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000b-461d-8079-24d425f52de7', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_completed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000c-4826-a01d-7d6b899f3b41', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'payout_failed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000d-4de5-bfff-19bdd7f8e81c', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'review_received', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000e-4e7b-8eef-5287149dfc9a', '549f3c36-2090-48f5-8612-79f40b645a5d', 'refund_by_staff', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'We are refunding ₹1,000.00', 'This is for booking JFGWSV957 at Mango Grove Farm.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000f-4544-9126-869f22d8c961', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'refund_by_staff', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'We refunded a guest ₹1,000.00', 'This is for booking JFGWSV957 at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-0010-4ca2-891d-a9e7925839c7', '549f3c36-2090-48f5-8612-79f40b645a5d', 'refund_done', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0018-4de8-8bd1-3f8df407a1d1', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_requested', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/9e48d21f-4ccf-4d63-814e-e4babe4fa689', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0012-4773-a9b6-5fb4037dda7d', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/6063cf7c-be5e-4a13-b4ac-f20b409c52b0', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0019-402b-a13b-b61261e1b52e', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/84deaaad-a341-4588-afed-813e5ecee8c1', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0014-4aa0-bf30-f05f9ce04d5d', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_cancelled_by_guest', '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/6063cf7c-be5e-4a13-b4ac-f20b409c52b0', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0015-4e17-945b-d77b22fb9b36', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_confirmed', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is Y9JWXST3Q. Open your trip for directions.', '/trips/390b3b12-41ca-4fee-ad74-5dbb17ef6c34', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0016-4170-9b99-34faf1e00e67', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/390b3b12-41ca-4fee-ad74-5dbb17ef6c34', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0017-4ce8-9c1b-95071c06e234', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_requested', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/9e48d21f-4ccf-4d63-814e-e4babe4fa689', false, false, '2027-01-11 06:39:00+00');
 INSERT INTO public.occupancy OVERRIDING SYSTEM VALUE VALUES
-	(2, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'stay', '8e1b1b55-699d-4822-a513-0b621be2c211', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
-	(4, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'stay', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
-	(8, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'stay', 'c17255ca-3aff-40a4-9030-013f5a399d72', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
-	(10, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'stay', '265c7e7a-d142-4417-885a-e6fef7187048', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
-	(11, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'hold', '0032df67-2961-408a-8d2e-8b05daae2d49', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
-	(12, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
-	(13, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'own', '3af8ffa6-90de-450a-8ba4-6b7eb70262a8', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
-	(14, 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'imported', '531f1756-dacd-45dd-ab84-8ab023835d78', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
+	(2, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
+	(4, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
+	(8, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
+	(10, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
+	(11, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'hold', '817f3acb-701a-481c-b9c2-7803dd5b87ef', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
+	(12, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
+	(13, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'own', '84deaaad-a341-4588-afed-813e5ecee8c1', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
+	(14, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'imported', 'f2b53a6c-97a1-43c8-84e9-de6bb720c7aa', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
 INSERT INTO public.one_time_codes VALUES
-	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'NOYDYlVz6s4FzL1wRW72ZD49CXX_yXKArhV2ZtszggU', 5, '2027-01-11 06:49:00+00');
+	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'jVkXXVsuGPpDb9qjUJUxgP_j_6wTP37LJDcOxAzqOUg', 5, '2027-01-11 06:49:00+00');
 INSERT INTO public.own_bookings VALUES
-	('3af8ffa6-90de-450a-8ba4-6b7eb70262a8', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
+	('84deaaad-a341-4588-afed-813e5ecee8c1', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
 INSERT INTO public.owner_debts VALUES
-	('5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 90000);
+	('9ce8afde-cee8-4ccf-867d-10d0f06f7478', 90000);
 INSERT INTO public.payments VALUES
-	('pay_3fcd229f07a3f5', 'order_00e939ed26518a', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_7cf5797fb069e6', 'order_91ab246ab90ae5', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
-	('pay_cb9249430db662', 'order_319a0cd740756b', '8e1b1b55-699d-4822-a513-0b621be2c211', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_b4dba712466c9e', 'order_b3a77d268c8c36', 'f5880769-1b5a-4022-9857-e6be9d995878', 'c052c27d-b197-4eb0-9613-1510f7a2bd48', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
-	('pay_09fbaf9a3af7b9', 'order_df5d9271f13b62', 'c17255ca-3aff-40a4-9030-013f5a399d72', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
-	('pay_cdde2fc5908f5d', 'order_b9426d44a9a97c', '265c7e7a-d142-4417-885a-e6fef7187048', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
+	('pay_e3a6030c139ab4', 'order_6fb337f256a448', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '549f3c36-2090-48f5-8612-79f40b645a5d', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_e0059b92b18a4b', 'order_44e7946e3ce45e', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
+	('pay_a3a750f77e1bd9', 'order_b8026e3ec21d9e', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '549f3c36-2090-48f5-8612-79f40b645a5d', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_34c3a6515884d6', 'order_b5b385f0bb3976', '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', '642a980f-e025-478e-9afa-edd71883f132', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
+	('pay_b4f029d23cb040', 'order_91926120fffd2a', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', '549f3c36-2090-48f5-8612-79f40b645a5d', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
+	('pay_8c91f2d3c2e359', 'order_b82432fa50324d', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', '549f3c36-2090-48f5-8612-79f40b645a5d', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
 INSERT INTO public.payouts VALUES
-	('a9a490ae-c18d-4124-aa09-259d7e11b4fd', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'bb1e2fb8-6104-4d7b-a75e-2eddf097f879', 1170000, 1170000, 0, 'failed', 'a77454fc-bf83-4279-9a4e-93eb0ada3815', 1, NULL, 'pout_3ba2a7852faec5', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
-	('a33d707f-b7b8-4488-9ca9-2dc71bb5eb4a', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '8e1b1b55-699d-4822-a513-0b621be2c211', 720000, 810000, 0, 'paid', 'dedf8abd-6a36-4f80-8974-7c1bb64af2e0', 1, NULL, 'pout_ff1b925d5851df', '774968482331', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
+	('dcc069b1-57e3-4539-91c2-bdd91b7609cb', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 1170000, 1170000, 0, 'failed', '582cfe65-cbca-421e-8cba-999a562705b8', 1, NULL, 'pout_1bccbfa7a4120a', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
+	('933b8ae6-5c1a-4138-b6e9-fc8788f8dda5', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 720000, 810000, 0, 'paid', '46beb878-7273-417c-ace8-27e1464b4d36', 1, NULL, 'pout_6b818c844c292c', '107014935917', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
 INSERT INTO public.photos VALUES
-	('01259914-9357-4b28-a8fb-9abaaf315f8a', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('a6923515-8573-4dc8-9a09-863bca13d4d9', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('833fdf8d-f8ef-4666-9414-4031ee6d412c', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('87a8874b-2abf-4c3a-862c-5c18c7698ead', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('3d449749-ee94-45aa-84ad-097a6abd2633', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
-	('2e87d7c8-69ac-4750-ba81-586b398892f0', '18fd9c36-511c-4e8f-833e-dd23bfee2681', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('bcd1a662-5607-4354-a3c8-0a91292a507e', '18fd9c36-511c-4e8f-833e-dd23bfee2681', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('ddf4e6c8-efa5-4277-b96c-03dc48e98c97', '18fd9c36-511c-4e8f-833e-dd23bfee2681', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('273ee454-ce6b-4d24-9918-e72fe45ce47f', '18fd9c36-511c-4e8f-833e-dd23bfee2681', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('4628720e-a824-436f-af9c-c25df1746c69', '18fd9c36-511c-4e8f-833e-dd23bfee2681', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
+	('38ac777d-2ad4-49d7-9a75-8af8b45498fd', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('25aecf8a-bebc-4d01-a80f-0c06175b8b81', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('3a64d96a-d479-4e1e-8d57-fdd5cefc04d2', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('91151c4c-b6d9-476c-bb7e-49fa14833cea', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('91417847-1fe5-4839-9181-85781deb4791', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
+	('82fbcbbc-2320-4e49-9ffe-b5d6e391f23d', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('436d60f3-20ed-4eed-9c25-348eb20630e8', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('152f1fb3-7fcb-408a-bb8a-594eac9ff9b0', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('e02a1746-cbbd-4db2-97f3-7ccad3e31244', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('22c8e479-ece4-4e85-954d-88651a0a51ed', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
 INSERT INTO public.properties VALUES
-	('18fd9c36-511c-4e8f-833e-dd23bfee2681', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.321, 78.278, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '2e87d7c8-69ac-4750-ba81-586b398892f0', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
-	('bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["01259914-9357-4b28-a8fb-9abaaf315f8a", "a6923515-8573-4dc8-9a09-863bca13d4d9", "833fdf8d-f8ef-4666-9414-4031ee6d412c", "87a8874b-2abf-4c3a-862c-5c18c7698ead", "3d449749-ee94-45aa-84ad-097a6abd2633"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.328, 78.273, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', '01259914-9357-4b28-a8fb-9abaaf315f8a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
+	('5f38958f-c1eb-4141-8b4d-f009b8d45d4c', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.33, 78.277, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '82fbcbbc-2320-4e49-9ffe-b5d6e391f23d', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
+	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["38ac777d-2ad4-49d7-9a75-8af8b45498fd", "25aecf8a-bebc-4d01-a80f-0c06175b8b81", "3a64d96a-d479-4e1e-8d57-fdd5cefc04d2", "91151c4c-b6d9-476c-bb7e-49fa14833cea", "91417847-1fe5-4839-9181-85781deb4791"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.323, 78.283, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', '38ac777d-2ad4-49d7-9a75-8af8b45498fd', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
 INSERT INTO public.push_tickets VALUES
-	('ec058c59-7cb4-46af-9efb-717361f4289a', '23eed222-fa46-4de8-a79b-82f237da2948', '2027-01-11 06:33:00+00'),
-	('8683ab20-2f7e-4255-bf7e-d245b5468b9e', '23eed222-fa46-4de8-a79b-82f237da2948', '2027-01-11 06:36:00+00'),
-	('80b68ab4-31f7-48f9-80c1-18fcf1ca45c2', '23eed222-fa46-4de8-a79b-82f237da2948', '2027-01-11 06:39:00+00'),
-	('1294feb7-3d98-4ee0-8121-5c35bb44edad', '23eed222-fa46-4de8-a79b-82f237da2948', '2027-01-11 06:39:00+00');
+	('cbd99b0b-3eba-42fe-8cbc-9014ce672c4c', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:33:00+00'),
+	('a0cfe4e5-3000-4f1f-95e1-d5a5634f032d', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:36:00+00'),
+	('2b9d6e89-6223-491f-be92-88c9dd7823d2', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:39:00+00'),
+	('e4039a56-697b-436c-923c-3327cb2745f8', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:39:00+00');
 INSERT INTO public.rate_limits VALUES
-	('CNBjAs8zrvFFgp8OfZwm4_4jd_4SiNj8eVxy9MqgovM', 1, '2027-01-12 06:33:00+00'),
-	('kWsYnfzzWcAEkvkHFh969YwNiD3dtp2_bFlUjMS0rB8', 1, '2027-01-11 06:40:00+00'),
-	('7jaYezuc7Og51QmFwtwT0Cfz7ZOdM30X11H6uY0PVBs', 1, '2027-01-11 06:40:00+00'),
-	('B-VwgRQUrzrshJZ8bxNsLrOgL_72gV9meDgxK4wsT7I', 1, '2027-01-11 06:49:00+00'),
+	('PAb4YjsOmTjlF5wrXtJw07RlHIGfBxL5pDiEuG0_6lw', 1, '2027-01-12 06:33:00+00'),
+	('3VOtC5eNeXZKQKurkr3bH51mGcMxacVYSK1w9Zl0Hkw', 1, '2027-01-11 06:40:00+00'),
+	('0MVZp-MEz32Bhm6cNTIJKYU28Y38C2Y8s7j2XQL3bs4', 1, '2027-01-11 06:40:00+00'),
+	('UIE1nDsRlSoWc5sQ3qfr3OKjCt8ZB4F113KA4QlmRaU', 1, '2027-01-11 06:49:00+00'),
 	('nkxG-M6b6f9PpiuOhSIUoLy8B1mQ4VwU_qbiKVjq-pM', 2, '2027-01-11 06:49:00+00'),
-	('6BcUWKru6W01VLq5z7Q9npfRIxyX5lY6nT_h9ARhB3U', 1, '2027-01-11 06:49:00+00'),
+	('ovF2q0wqONIXUdRmUQEP9_NqXp3jVeYjq2qNJEJdC_E', 1, '2027-01-11 06:49:00+00'),
 	('sdtL4dKXFAqReNNIJci1dyycMeyYL_MFVqAcq09NCuk', 1, '2027-01-11 06:49:00+00'),
 	('yfUZttW7UFeI0LbMN6vtIAzpqgNXppDybVgL7DKNKiY', 1, '2027-01-11 06:54:00+00'),
 	('xi6jm-071eXNqWgENlYqzFbofLEml1TuAVHwoOo7c8M', 1, '2027-01-11 06:54:00+00'),
@@ -1057,60 +1057,60 @@ INSERT INTO public.reconciliations VALUES
 	('2027-01-10', '2027-01-10 18:30:00+00', true),
 	('2027-01-11', '2027-01-11 06:30:00+00', true);
 INSERT INTO public.refunds VALUES
-	('f472fc7e-31d8-4e4c-b6a9-10aff9cfcf78', 'pay_cb9249430db662', 100000, 'staff', 'done', 'f24dc56f-8da6-419e-9eb7-b6f2151c0570', 1, 'rfnd_4e304aa949c464', '477604794352', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
-	('9cb14246-facc-486d-8843-cb56ff1c3281', 'pay_b4dba712466c9e', 945000, 'ended', 'failed', 'dc0b6f87-2e0a-45d0-96b1-e207d1ba645e', 1, 'rfnd_9d4819b0d3a4d1', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
+	('bc2ff09b-5875-4c69-93c9-f91dfb490c71', 'pay_a3a750f77e1bd9', 100000, 'staff', 'done', '53aa58af-b412-490f-8e74-93ed09c6ee8c', 1, 'rfnd_132713de5b4670', '168838022470', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
+	('e5028ab3-f6c4-4b33-a6bf-0ba65e96c721', 'pay_34c3a6515884d6', 945000, 'ended', 'failed', 'ed099803-3369-4745-a89a-f4cb359631d5', 1, 'rfnd_a68752b9aa6f6e', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
 INSERT INTO public.reports VALUES
-	('092616d2-c3c8-475f-9c53-33662c5aad52', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '4608e261-0321-4867-a558-f79a20ae8f5e', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
+	('78498b80-6f52-4d40-aeed-15401cc78b9e', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'd58f994d-10c9-4b44-8c6a-8048d9c36b3a', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('4608e261-0321-4867-a558-f79a20ae8f5e', '8e1b1b55-699d-4822-a513-0b621be2c211', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
+	('d58f994d-10c9-4b44-8c6a-8048d9c36b3a', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '549f3c36-2090-48f5-8612-79f40b645a5d', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
 INSERT INTO public.rsvps VALUES
-	('238893d8-f923-4551-bbe5-37cf3b5fc4c9', 'a36119e0-18a5-4337-b3c9-bd143aed95b3', 'zvgB1SQ5Bty9nczNbN5RujqZUWD_khF0td0GiCm0Il8', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
+	('ba1677cd-a907-4dad-b576-6bd27d491568', '6e22c4a0-c9a0-489c-b98f-988134533393', '0DMytj8a2V4a6q2HWBw7tqVTN5FWvTfFmzmIJMtWqTA', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
 INSERT INTO public.shortlists VALUES
-	('b2f88eb7-340d-45b4-9ac0-34d48bcf0d0e', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'e8596a40c19574cc02b6b33d7f79893c', 'Holi', '2027-04-11', '2027-04-13', 8, '{bcef2e2d-f1d8-4b40-980c-a75f73eb2a85}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
+	('b055ad3a-a495-4428-a141-d56d07dbd57f', '549f3c36-2090-48f5-8612-79f40b645a5d', 'c8581e010da7f28cb46ec282ad261365', 'Holi', '2027-04-11', '2027-04-13', 8, '{8a3c5809-fd0e-4036-9119-e87cfc2a3674}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.sign_ins VALUES
-	('50fa53e0-cf8a-4fd5-bbe8-13344be6d84b', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('7e8d025a-e5ab-4745-91bf-784aabb6107e', '0aadb6ed-3822-41a6-8342-012a62bd547f', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('f49347df-7c7e-4b17-982c-d7b9fdb99527', 'fd01a5c2-6d84-4643-90d2-a0519ad7454b', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('2c31c4fc-f7cc-4a9f-9e1d-bb74768247c5', '421d074a-f403-4fb8-b9a7-b4dd89f47889', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('23eed222-fa46-4de8-a79b-82f237da2948', '421d074a-f403-4fb8-b9a7-b4dd89f47889', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
+	('b82e2b31-b403-4db4-a0dc-7c5edb19aa7c', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('44e9ba48-bc4b-43a6-819d-de593b867d5c', '0b67ae9f-1073-41d1-a36e-2aa01ab88e3b', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('d05c65ca-b482-40a2-aff5-81bf7ae1afe7', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('193775f1-2662-4ff8-965b-cc757098dc93', '549f3c36-2090-48f5-8612-79f40b645a5d', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('daf1963d-7132-4516-9330-3bfc82996230', '549f3c36-2090-48f5-8612-79f40b645a5d', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
 INSERT INTO public.staff_actions VALUES
-	('59bcf673-273d-4298-b4b8-7f1a282890c3', 'fd01a5c2-6d84-4643-90d2-a0519ad7454b', 'Verified the KYC', '5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '{5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4}', NULL, '2027-01-04 04:30:00+00'),
-	('a09a1acd-84a0-4907-b6b4-e78b59f4f65b', 'fd01a5c2-6d84-4643-90d2-a0519ad7454b', 'Approved the listing', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '{5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4}', NULL, '2027-01-04 04:30:00+00'),
-	('08668116-487e-4339-8025-497641e716de', 'fd01a5c2-6d84-4643-90d2-a0519ad7454b', 'Refunded ₹1,000.00', '8e1b1b55-699d-4822-a513-0b621be2c211', '{421d074a-f403-4fb8-b9a7-b4dd89f47889,5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4}', 'The heater was broken.', '2027-01-11 06:33:00+00');
+	('bae5fd3f-3aae-4828-9de8-722f3dc4ea91', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'Verified the KYC', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '{9ce8afde-cee8-4ccf-867d-10d0f06f7478}', NULL, '2027-01-04 04:30:00+00'),
+	('e42d0af0-8767-4c8d-b576-de2bfa2681ad', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'Approved the listing', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '{9ce8afde-cee8-4ccf-867d-10d0f06f7478}', NULL, '2027-01-04 04:30:00+00'),
+	('e25a700d-6407-42c0-a6bd-8d75a4a4d48d', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'Refunded ₹1,000.00', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '{549f3c36-2090-48f5-8612-79f40b645a5d,9ce8afde-cee8-4ccf-867d-10d0f06f7478}', 'The heater was broken.', '2027-01-11 06:33:00+00');
 INSERT INTO public.trip_pages VALUES
-	('a36119e0-18a5-4337-b3c9-bd143aed95b3', 'c17255ca-3aff-40a4-9030-013f5a399d72', 'e123487fe72495d0eb759c5ef0c47166', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
+	('6e22c4a0-c9a0-489c-b98f-988134533393', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'c0b5e8981d8657660f0388b806a1e305', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
 INSERT INTO public.users VALUES
-	('fd01a5c2-6d84-4643-90d2-a0519ad7454b', '0a4c6f8b-b9dd-435e-b4ac-55c09f7df8c0', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
-	('0aadb6ed-3822-41a6-8342-012a62bd547f', '202399ca-923e-40ac-b47e-85b172a5010c', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('5a6fee9b-b06b-4efe-a0e9-99e9fe4748a4', '5adad244-ab09-4a8a-a73c-abe092fe76ca', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('c052c27d-b197-4eb0-9613-1510f7a2bd48', 'b31b5f02-b069-4d97-ac82-9ce1cbc1ab23', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
-	('421d074a-f403-4fb8-b9a7-b4dd89f47889', '2f3e1fc4-48ba-4861-896d-d054c16cc44d', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
+	('06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'dfc0db3f-fa81-42fb-9585-5c357bf733b1', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
+	('0b67ae9f-1073-41d1-a36e-2aa01ab88e3b', 'b87c60ec-746b-418b-b9cc-cd882cb5ae0c', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'd685495e-e3bc-4e25-b6e6-3abfa3423709', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('642a980f-e025-478e-9afa-edd71883f132', '33bad5b9-1f66-4a9c-a5e3-52dae62e6b82', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
+	('549f3c36-2090-48f5-8612-79f40b645a5d', 'cb83059b-a538-4133-9d63-28fc428fd87a', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
 INSERT INTO public.votes VALUES
-	('a6f7fb54-9cd5-4ed5-8e55-817d2e2772b2', 'b2f88eb7-340d-45b4-9ac0-34d48bcf0d0e', 'PjfvuQreNtp_d5-PSLN1109U4cUSoUuCZGDBwPCNvyg', 'Kiran', '{bcef2e2d-f1d8-4b40-980c-a75f73eb2a85}', '2027-01-11 06:39:00+00');
+	('7277c8b6-3fa2-4446-95b2-af4c861474ea', 'b055ad3a-a495-4428-a141-d56d07dbd57f', 'AsClVr5dgwW2UwRAsEngNnvbzfPBSZm6QB4YTjhN-KQ', 'Kiran', '{8a3c5809-fd0e-4036-9119-e87cfc2a3674}', '2027-01-11 06:39:00+00');
 INSERT INTO public.webhook_events VALUES
-	('evt_6d6839cfea1a9b', '{"id": "evt_6d6839cfea1a9b", "kind": "payment", "payment": {"id": "pay_cb9249430db662", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_319a0cd740756b", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_0c150d595b5094', '{"id": "evt_0c150d595b5094", "kind": "payment", "payment": {"id": "pay_cb9249430db662", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_319a0cd740756b", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_e5ee6c2dc39554', '{"id": "evt_e5ee6c2dc39554", "kind": "payment", "payment": {"id": "pay_cb9249430db662", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_319a0cd740756b", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_f280e80df90a13', '{"id": "evt_f280e80df90a13", "kind": "payment", "payment": {"id": "pay_3fcd229f07a3f5", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_00e939ed26518a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_b6b67b570e9971', '{"id": "evt_b6b67b570e9971", "kind": "payment", "payment": {"id": "pay_3fcd229f07a3f5", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_00e939ed26518a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_50cdd7b9c60ea2', '{"id": "evt_50cdd7b9c60ea2", "kind": "payment", "payment": {"id": "pay_3fcd229f07a3f5", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_00e939ed26518a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_2ed833b1a5b0ff', '{"id": "evt_2ed833b1a5b0ff", "kind": "payout", "payout": {"id": "pout_ff1b925d5851df", "amount": 810000, "status": "processing", "reference": "dedf8abd-6a36-4f80-8974-7c1bb64af2e0", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
-	('evt_a4fbddd6e0600e', '{"id": "evt_a4fbddd6e0600e", "kind": "payout", "payout": {"id": "pout_ff1b925d5851df", "amount": 810000, "status": "paid", "reference": "dedf8abd-6a36-4f80-8974-7c1bb64af2e0", "bankReference": "774968482331", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
-	('evt_d10629b584dd77', '{"id": "evt_d10629b584dd77", "kind": "payout", "payout": {"id": "pout_3ba2a7852faec5", "amount": 1170000, "status": "processing", "reference": "a77454fc-bf83-4279-9a4e-93eb0ada3815", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
-	('evt_717091b4f7ac74', '{"id": "evt_717091b4f7ac74", "kind": "payout", "payout": {"id": "pout_3ba2a7852faec5", "amount": 1170000, "status": "failed", "reference": "a77454fc-bf83-4279-9a4e-93eb0ada3815", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
-	('evt_8031f68accd3c3', '{"id": "evt_8031f68accd3c3", "kind": "refund", "refund": {"id": "rfnd_4e304aa949c464", "amount": 100000, "status": "processed", "receipt": "f24dc56f-8da6-419e-9eb7-b6f2151c0570", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_cb9249430db662", "bankReference": "477604794352"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_6dd1f006216a8b', '{"id": "evt_6dd1f006216a8b", "kind": "payment", "payment": {"id": "pay_b4dba712466c9e", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_b3a77d268c8c36", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_81c86b4ed3fa57', '{"id": "evt_81c86b4ed3fa57", "kind": "payment", "payment": {"id": "pay_b4dba712466c9e", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b3a77d268c8c36", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_0e6f003eeff4cd', '{"id": "evt_0e6f003eeff4cd", "kind": "payment", "payment": {"id": "pay_b4dba712466c9e", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b3a77d268c8c36", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_7db6915e190235', '{"id": "evt_7db6915e190235", "kind": "refund", "refund": {"id": "rfnd_9d4819b0d3a4d1", "amount": 945000, "status": "failed", "receipt": "dc0b6f87-2e0a-45d0-96b1-e207d1ba645e", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_b4dba712466c9e", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_c261312f814d9e', '{"id": "evt_c261312f814d9e", "kind": "payment", "payment": {"id": "pay_09fbaf9a3af7b9", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_df5d9271f13b62", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_bb1b85a6932afa', '{"id": "evt_bb1b85a6932afa", "kind": "payment", "payment": {"id": "pay_09fbaf9a3af7b9", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_df5d9271f13b62", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_3a042508610624', '{"id": "evt_3a042508610624", "kind": "payment", "payment": {"id": "pay_09fbaf9a3af7b9", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_df5d9271f13b62", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_6b0484ed5c4f0b', '{"id": "evt_6b0484ed5c4f0b", "kind": "payment", "payment": {"id": "pay_cdde2fc5908f5d", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_b9426d44a9a97c", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_f9968ee9ff8cba', '{"id": "evt_f9968ee9ff8cba", "kind": "payment", "payment": {"id": "pay_cdde2fc5908f5d", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b9426d44a9a97c", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_6ea75dd37abed4', '{"id": "evt_6ea75dd37abed4", "kind": "payment", "payment": {"id": "pay_cdde2fc5908f5d", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b9426d44a9a97c", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
+	('evt_d8a8d2b327597a', '{"id": "evt_d8a8d2b327597a", "kind": "payment", "payment": {"id": "pay_a3a750f77e1bd9", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_b8026e3ec21d9e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_33c7d889da3db8', '{"id": "evt_33c7d889da3db8", "kind": "payment", "payment": {"id": "pay_a3a750f77e1bd9", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b8026e3ec21d9e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_34901dda39ac20', '{"id": "evt_34901dda39ac20", "kind": "payment", "payment": {"id": "pay_a3a750f77e1bd9", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b8026e3ec21d9e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_16419bb3f88799', '{"id": "evt_16419bb3f88799", "kind": "payment", "payment": {"id": "pay_e3a6030c139ab4", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_6fb337f256a448", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_8534200cc1f907', '{"id": "evt_8534200cc1f907", "kind": "payment", "payment": {"id": "pay_e3a6030c139ab4", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_6fb337f256a448", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_e88318f3554fa4', '{"id": "evt_e88318f3554fa4", "kind": "payment", "payment": {"id": "pay_e3a6030c139ab4", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_6fb337f256a448", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_f0f8f321e1ae70', '{"id": "evt_f0f8f321e1ae70", "kind": "payout", "payout": {"id": "pout_6b818c844c292c", "amount": 810000, "status": "processing", "reference": "46beb878-7273-417c-ace8-27e1464b4d36", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
+	('evt_3b2b5fdb753f17', '{"id": "evt_3b2b5fdb753f17", "kind": "payout", "payout": {"id": "pout_6b818c844c292c", "amount": 810000, "status": "paid", "reference": "46beb878-7273-417c-ace8-27e1464b4d36", "bankReference": "107014935917", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
+	('evt_42374db4f243a1', '{"id": "evt_42374db4f243a1", "kind": "payout", "payout": {"id": "pout_1bccbfa7a4120a", "amount": 1170000, "status": "processing", "reference": "582cfe65-cbca-421e-8cba-999a562705b8", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
+	('evt_85fe34efefb0a9', '{"id": "evt_85fe34efefb0a9", "kind": "payout", "payout": {"id": "pout_1bccbfa7a4120a", "amount": 1170000, "status": "failed", "reference": "582cfe65-cbca-421e-8cba-999a562705b8", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
+	('evt_d59781da54651b', '{"id": "evt_d59781da54651b", "kind": "refund", "refund": {"id": "rfnd_132713de5b4670", "amount": 100000, "status": "processed", "receipt": "53aa58af-b412-490f-8e74-93ed09c6ee8c", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_a3a750f77e1bd9", "bankReference": "168838022470"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_f97b2d7c236677', '{"id": "evt_f97b2d7c236677", "kind": "payment", "payment": {"id": "pay_34c3a6515884d6", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_b5b385f0bb3976", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_e6e001076675c0', '{"id": "evt_e6e001076675c0", "kind": "payment", "payment": {"id": "pay_34c3a6515884d6", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b5b385f0bb3976", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_6eede942e13a9f', '{"id": "evt_6eede942e13a9f", "kind": "payment", "payment": {"id": "pay_34c3a6515884d6", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b5b385f0bb3976", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_899063884d6945', '{"id": "evt_899063884d6945", "kind": "refund", "refund": {"id": "rfnd_a68752b9aa6f6e", "amount": 945000, "status": "failed", "receipt": "ed099803-3369-4745-a89a-f4cb359631d5", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_34c3a6515884d6", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_a1512ffd844177', '{"id": "evt_a1512ffd844177", "kind": "payment", "payment": {"id": "pay_b4f029d23cb040", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_91926120fffd2a", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_865b5be3a021ca', '{"id": "evt_865b5be3a021ca", "kind": "payment", "payment": {"id": "pay_b4f029d23cb040", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_91926120fffd2a", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_fa14c2302b013e', '{"id": "evt_fa14c2302b013e", "kind": "payment", "payment": {"id": "pay_b4f029d23cb040", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_91926120fffd2a", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_e4bdc0b93af8db', '{"id": "evt_e4bdc0b93af8db", "kind": "payment", "payment": {"id": "pay_8c91f2d3c2e359", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_b82432fa50324d", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_de2fd0591224b7', '{"id": "evt_de2fd0591224b7", "kind": "payment", "payment": {"id": "pay_8c91f2d3c2e359", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b82432fa50324d", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_7f09e22c318216', '{"id": "evt_7f09e22c318216", "kind": "payment", "payment": {"id": "pay_8c91f2d3c2e359", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b82432fa50324d", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.wishlist_items VALUES
-	('421d074a-f403-4fb8-b9a7-b4dd89f47889', 'bcef2e2d-f1d8-4b40-980c-a75f73eb2a85', '2027-01-04 04:30:00+00');
+	('549f3c36-2090-48f5-8612-79f40b645a5d', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '2027-01-04 04:30:00+00');
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 54, true);
 SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 496, true);
