@@ -1,8 +1,6 @@
 /** An exported build serves several dev servers, so a browser test names its own console. */
 const consoleUrl = () =>
-  (process.env.EXPO_PUBLIC_CONSOLE_URL as string | undefined) ??
-  sessionStorage.getItem("consoleUrl") ??
-  "";
+  process.env.EXPO_PUBLIC_CONSOLE_URL ?? sessionStorage.getItem("consoleUrl") ?? "";
 
 export async function askConsole<Reply>(path: string, body: object): Promise<Reply> {
   const reply = await fetch(consoleUrl() + path, {

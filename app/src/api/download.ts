@@ -10,7 +10,7 @@ import type { InputOf } from "./client";
 export function useDownload<R extends Route>(route: R) {
   const { mutate, isPending } = useMutation({
     async mutationFn(input: InputOf<R> & { fileName: string }) {
-      const bytes = await fetchFile<Route>(route, input as InputOf<Route>);
+      const bytes = await fetchFile<Route>(route, input);
       await saveFile({ name: input.fileName, type: route.produces ?? "application/json", bytes });
     },
     onError: (error) => toast.error(messageOf(error)),

@@ -67,7 +67,7 @@ export function usePagedQuery<R extends Route>(
     queryFn: ({ pageParam: cursor, signal }) =>
       call(route, { ...rest, query: { ...query, cursor } }, signal) as Promise<Reply>,
     initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    getNextPageParam: ({ nextCursor }: Pick<Page<unknown>, "nextCursor">) => nextCursor,
     select: joinPages,
     ...useReadOptions(options ?? {}),
   });

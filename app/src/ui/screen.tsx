@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { use } from "react";
 import type { ReactNode, Ref } from "react";
@@ -42,7 +42,7 @@ export function Screen(props: ScreenProps) {
   const { top, footer, width = "readable", scroll = true, bleed, children } = props;
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const isTab = use(TabBarLayoutContext) !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
   const frame = {
     backgroundColor: colors.background,

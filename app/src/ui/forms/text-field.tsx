@@ -23,12 +23,13 @@ export function TextField<Values extends FieldValues>({
   ...input
 }: FieldOf<Values> & InputProps & { kind?: keyof typeof kinds }) {
   const { value, onChange, onBlur, ref, error } = useField({ form, name });
+  const held: unknown = value;
   return (
     <Input
       {...(kind && kinds[kind])}
       {...{ onBlur, ref, error }}
       {...input}
-      value={String(value ?? "")}
+      value={typeof held === "number" ? String(held) : (value ?? "")}
       onChangeText={(text) => {
         onChange(text);
         input.onChangeText?.(text);

@@ -30,7 +30,7 @@ export function useForm<Values extends FieldValues>(
   const [saved] = useState(() => (draft ? (readDraft(draft) as object | undefined) : undefined));
   const [shownFields] = useState(() => new Set<string>());
   const form = useHookForm<Values>({
-    defaultValues: { ...defaults, ...saved },
+    defaultValues: Object.assign({}, defaults, saved),
     resolver(values) {
       const result = validate(schema, values);
       if (result.fields) return { values: {}, errors: nested(result.fields) };
