@@ -13,9 +13,10 @@ const busy: ErrorReply = {
 /** Answers 503 at once while the process or its database pool is too far behind to answer in time. */
 export async function shedLoad({ http, waitingQueries }: Server) {
   await http.register(underPressure);
+  // A pause with nothing queued behind it, as just after the start, is no reason to refuse anyone.
   const isBehind = () =>
     waitingQueries() >= maxWaitingQueries ||
-    http.memoryUsage().eventLoopDelay > maxEventLoopDelayMs;
+    (waitingQueries() > 0 && http.memoryUsage().eventLoopDelay > maxEventLoopDelayMs);
 
   http.addHook("onRequest", (request, reply, done) => {
     // A busy process is still alive, and restarting it would only load the others.
