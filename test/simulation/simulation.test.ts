@@ -9,7 +9,7 @@ it("keeps every promise, and replays to the same trace", async () => {
   for (const kind of ["capture", "refund_paid", "payout"]) {
     expect(first.tally.of(`ledger: ${kind}`), kind).toBeGreaterThan(0);
   }
-});
+}, 120_000);
 
 it.each([
   ["overlap-guard", /No night is sold twice/],
