@@ -140,7 +140,9 @@ it("sheds all but liveness checks while the pool or the process is far behind", 
   expect(await statuses()).toEqual([503, 200]);
   Object.assign(load, { queries: 999, eventLoopDelay: 1500 });
   expect(await statuses()).toEqual([503, 200]);
-  load.eventLoopDelay = 200;
+  load.queries = 0;
+  expect(await statuses()).toEqual([200, 200]);
+  Object.assign(load, { queries: 999, eventLoopDelay: 200 });
   expect(await statuses()).toEqual([200, 200]);
   await http.close();
 });
