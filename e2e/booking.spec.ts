@@ -6,9 +6,10 @@ import { formatDay, formatDays } from "@amrai/core/wording";
 import type { Locator, Page } from "@playwright/test";
 import { longWeekend, nightsFrom, reread } from "../test/support/bookings";
 import { newestCode } from "../test/support/people";
-import { newAddress, saveFirstProfile } from "./sign-in-steps";
+import { button, heading } from "./support/controls";
+import { newAddress, saveFirstProfile } from "./support/sign-in";
 import type { BrowserMarketplace } from "./support/browser-marketplace";
-import { button, findDay, heading, listingAndGuest, pickDays, stayPath } from "./support/stays";
+import { findDay, listingAndGuest, pickDays, stayPath } from "./support/stays";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 const acceptance = { tag: "@acceptance" };

@@ -8,6 +8,7 @@ import { calendarOf, startFeedSite, stayEvent } from "../test/support/feeds";
 import type { FeedSite } from "../test/support/feeds";
 import { publishListing } from "../test/support/listings";
 import { signUp } from "../test/support/people";
+import { press } from "./support/controls";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 let site: FeedSite;
@@ -17,7 +18,6 @@ test.beforeAll(async () => {
 test.afterAll(() => site.close());
 
 const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-const press = (page: Page, name: string) => button(page, name).click();
 const fill = (page: Page, name: string, text: string) =>
   page.getByRole("textbox", { name }).fill(text);
 const day = (page: Page, date: string) => page.getByTestId(`day-${date}`).filter({ visible: true });

@@ -3,7 +3,8 @@ import { addDays, dateInIndia } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import type { Page } from "@playwright/test";
 import { publishListing, verifiedOwner } from "../test/support/listings";
-import { newAddress, saveFirstProfile, signInByEmail } from "./sign-in-steps";
+import { press } from "./support/controls";
+import { newAddress, saveFirstProfile, signInByEmail } from "./support/sign-in";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
@@ -122,9 +123,6 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
 });
 
 const venues = ["Dhol Lawns", "Tabla Gardens"];
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
 
 async function sharedLink(page: Page, path: string) {
   const copied = () => page.evaluate(() => navigator.clipboard.readText());

@@ -4,7 +4,8 @@ import { setNightPrices } from "@amrai/core/contract/calendar";
 import { rupees } from "@amrai/core/money";
 import type { Locator, Page } from "@playwright/test";
 import { longWeekend, reread } from "../test/support/bookings";
-import { button, heading, listingAndGuest, stayPath } from "./support/stays";
+import { button, heading } from "./support/controls";
+import { listingAndGuest, stayPath } from "./support/stays";
 import { expect, shown, test } from "./support/test";
 
 test("a payment outlasts a new price, a lost reply, a released hold and a slow bank", async ({

@@ -7,10 +7,9 @@ import { formatDays, monthName } from "@amrai/core/wording";
 import type { Page } from "@playwright/test";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import type { Marketplace } from "../test/support/start-marketplace";
+import { press } from "./support/controls";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
 const cards = (page: Page) => page.getByRole("main").getByRole("link");
 
 /** A day counted from the second Thursday of next month. */

@@ -19,11 +19,10 @@ import {
   approveCase,
   completeKyc,
   completeWizard,
-  fill,
   openCase,
-  press,
   submitForReview,
 } from "./support/become-a-host";
+import { fill, press } from "./support/controls";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 test(

@@ -2,7 +2,8 @@ import { getListing } from "@amrai/core/contract/listings";
 import { rupees } from "@amrai/core/money";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { newestCode, signUp, signUpReviewer } from "../test/support/people";
-import { approveCase, chooseFiles, fill, press, submitForReview } from "./support/become-a-host";
+import { approveCase, submitForReview } from "./support/become-a-host";
+import { chooseFiles, fill, press } from "./support/controls";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 test("a listing needs KYC", { tag: "@acceptance" }, async ({ page, market, open }) => {

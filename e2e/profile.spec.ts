@@ -1,14 +1,12 @@
 import { readFile } from "node:fs/promises";
 import { getMe, registerDevice } from "@amrai/core/contract/accounts";
 import { getNotificationSettings } from "@amrai/core/contract/notifications";
-import type { Page } from "@playwright/test";
 import { book, cancel, nightsFrom } from "../test/support/bookings";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { signUp } from "../test/support/people";
-import { enterCode, signInByEmail } from "./sign-in-steps";
+import { button } from "./support/controls";
+import { enterCode, signInByEmail } from "./support/sign-in";
 import { expect, expectAccessible, shown, test } from "./support/test";
-
-const press = (page: Page, name: string) => page.getByRole("button", { name }).click();
 
 test("a guest adds a phone, confirms it, downloads their data and switches to hosting", async ({
   page,
@@ -16,20 +14,20 @@ test("a guest adds a phone, confirms it, downloads their data and switches to ho
   open,
 }) => {
   await open("/profile", await signUp(market));
-  await press(page, "Confirm your phone");
-  await press(page, "Add a number");
+  await button(page, "Confirm your phone").click();
+  await button(page, "Add a number").click();
   await page.getByRole("textbox", { name: "Mobile number" }).fill("097012 34501");
   await expectAccessible(page);
-  await press(page, "Save");
+  await button(page, "Save").click();
 
   await expect(page.getByRole("heading", { name: "+91 97012 34501" })).toBeVisible();
-  await press(page, "Text me a code");
+  await button(page, "Text me a code").click();
   await enterCode(page, () => market.sms.sent("+919701234501"));
   await expect(page.getByText("Phone confirmed", { exact: true })).toBeVisible();
 
   const [download] = await Promise.all([
     page.waitForEvent("download"),
-    press(page, "Download my data"),
+    button(page, "Download my data").click(),
   ]);
   const { profile } = JSON.parse(await readFile(await download.path(), "utf8"));
   expect(profile).toMatchObject({ phone: "+919701234501", phoneConfirmed: true });
@@ -37,11 +35,11 @@ test("a guest adds a phone, confirms it, downloads their data and switches to ho
   await page.goto("/profile/phone");
   await expect(shown(page, "Your phone is confirmed")).toBeVisible();
   await expectAccessible(page);
-  await press(page, "Done");
+  await button(page, "Done").click();
   await page.getByRole("tab", { name: "Profile" }).click();
   await expect(shown(page, "Your data")).toBeVisible();
   await expectAccessible(page);
-  await press(page, "Switch to hosting");
+  await button(page, "Switch to hosting").click();
   await expect(page.getByRole("tab", { name: "Dashboard", selected: true })).toBeVisible();
 });
 
@@ -64,12 +62,12 @@ test("news reaches the inbox by polling and on return, opens its trip, and obeys
   await expect(page.getByRole("tab", { name: "Inbox, 1 unread" })).toBeVisible();
   await expect(shown(page, "Booking confirmed")).toBeVisible();
   await expectAccessible(page);
-  await press(page, "Unread: Booking confirmed");
+  await button(page, "Unread: Booking confirmed").click();
   await expect(page).toHaveURL(`/trips/${trip.id}`);
   await page.goBack();
   await expect(page.getByRole("tab", { name: "Inbox", exact: true })).toBeVisible();
 
-  await press(page, "Notification settings");
+  await button(page, "Notification settings").click();
   await page
     .getByRole("group", { name: "Your trips" })
     .getByRole("switch", { name: "Push" })
@@ -78,13 +76,13 @@ test("news reaches the inbox by polling and on return, opens its trip, and obeys
     .poll(() => guest.call(getNotificationSettings))
     .toMatchObject({ bookings: { push: false } });
   await expectAccessible(page);
-  await press(page, "Back");
+  await button(page, "Back").click();
 
   await cancel(guest, trip);
   await market.settle();
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   await expect(shown(page, "Booking cancelled")).toBeVisible();
-  await press(page, "Mark all read");
+  await button(page, "Mark all read").click();
   await expect(page.getByRole("button", { name: "Unread" })).toBeHidden();
   expect(pushes()).toMatchObject([{ title: "Booking confirmed" }]);
   expect(market.mail.sent(guest.email)[0]).toMatchObject({ subject: "Booking cancelled" });
@@ -101,17 +99,17 @@ test("the web link deletes an account, once no confirmed stay is ahead", async (
   await open("/delete-account");
   await expect(shown(page, "Your personal details are erased")).toBeVisible();
   await expectAccessible(page);
-  await press(page, "Sign in to delete your account");
+  await button(page, "Sign in to delete your account").click();
   await signInByEmail(page, market, guest.email);
 
-  await press(page, "Delete my account");
-  await press(page, "Yes, delete it");
+  await button(page, "Delete my account").click();
+  await button(page, "Yes, delete it").click();
   await expect(page.getByRole("alert")).toContainText("You have a confirmed stay");
   await cancel(guest, trip);
-  await press(page, "Yes, delete it");
+  await button(page, "Yes, delete it").click();
 
   await expect(shown(page, "Your account is deleted")).toBeVisible();
   await expect(guest.call(getMe)).rejects.toMatchObject({ status: 401 });
-  await press(page, "Done");
+  await button(page, "Done").click();
   await expect(page).toHaveURL("/explore");
 });

@@ -4,10 +4,10 @@ import type { Page } from "@playwright/test";
 import { book, cancel, nightsFrom } from "../test/support/bookings";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { signUp } from "../test/support/people";
-import { enterCode, newAddress, saveFirstProfile, signInByEmail } from "./sign-in-steps";
+import { button } from "./support/controls";
+import { enterCode, newAddress, saveFirstProfile, signInByEmail } from "./support/sign-in";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
-const press = (page: Page, name: string) => page.getByRole("button", { name }).click();
 const openTab = (page: Page, name: string) => page.getByRole("tab", { name }).click();
 
 test(
@@ -52,7 +52,7 @@ test("two people sign in with Google on one device, and the second sees nothing 
   expect((await market.anyone.call(createGoogleSession, { body })).session).not.toBeNull();
 
   await page.getByRole("textbox", { name: "Mobile number" }).fill("97000 11122");
-  await press(page, "Back");
+  await button(page, "Back").click();
   for (const tab of ["Wishlist", "Trips", "Inbox"]) {
     await openTab(page, tab);
     await expect(page.getByRole("main").getByText(property.name).first()).toBeVisible();
@@ -61,14 +61,14 @@ test("two people sign in with Google on one device, and the second sees nothing 
   await expect.poll(saved).toContain(trip.id);
 
   await openTab(page, "Profile");
-  await press(page, "Sign out");
+  await button(page, "Sign out").click();
   await expect(page).toHaveURL("/explore");
   await expect
     .poll(saved)
     .not.toMatch(new RegExp([first.id, first.email, "Farida", "97000", trip.id].join("|")));
 
   await openTab(page, "Trips");
-  await press(page, "Sign in");
+  await button(page, "Sign in").click();
   const gmail = newAddress("gmail.com");
   await signInWithGoogle(page, gmail);
   await expect(page.getByRole("textbox", { name: "Mobile number" })).toHaveValue("");
@@ -90,7 +90,7 @@ test("two people sign in with Google on one device, and the second sees nothing 
 });
 
 async function signInWithGoogle(page: Page, email: string) {
-  await press(page, "Continue with Google");
+  await button(page, "Continue with Google").click();
   await page.getByRole("textbox", { name: "Google account" }).fill(email);
-  await press(page, "Use this account");
+  await button(page, "Use this account").click();
 }

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { book, cancel, longWeekend, reread } from "../test/support/bookings";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { signUp, signUpReviewer } from "../test/support/people";
-import { fill, press } from "./support/become-a-host";
+import { fill, press } from "./support/controls";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 test("staff clear a stuck refund, and find it in the ledger", async ({ page, market, open }) => {

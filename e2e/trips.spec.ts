@@ -8,7 +8,8 @@ import {
   nightsFrom,
   reread,
 } from "../test/support/bookings";
-import { button, heading, listingAndGuest } from "./support/stays";
+import { button, heading } from "./support/controls";
+import { listingAndGuest } from "./support/stays";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 const acceptance = { tag: "@acceptance" };

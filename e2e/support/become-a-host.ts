@@ -1,25 +1,10 @@
 import type { Page } from "@playwright/test";
 import { kycForm, listingForm, plainPhoto } from "../../test/support/listings";
+import { chooseFiles, fill, press } from "./controls";
 import { expect, shown } from "./test";
 
 /** Runs on each screen once it is filled in, as for an accessibility check. */
 type Inspect = (page: Page) => Promise<unknown>;
-
-export const press = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).click();
-
-export async function fill(page: Page, fields: Record<string, string>) {
-  for (const [name, text] of Object.entries(fields)) {
-    await page.getByRole("textbox", { name, exact: true }).fill(text);
-  }
-}
-
-export async function chooseFiles(page: Page, button: string, contents: Buffer[]) {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, button)]);
-  await chooser.setFiles(
-    contents.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: "image/jpeg", buffer })),
-  );
-}
 
 /** From the KYC form to its Pending status. */
 export async function completeKyc(page: Page, legalName: string, inspect?: Inspect) {

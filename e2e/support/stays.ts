@@ -2,6 +2,7 @@ import type { Locator, Page } from "@playwright/test";
 import { publishListing, verifiedOwner } from "../../test/support/listings";
 import { signUp } from "../../test/support/people";
 import type { BrowserMarketplace } from "./browser-marketplace";
+import { button } from "./controls";
 import { expect } from "./test";
 
 /** A listing on sale, and a guest who has given us a phone number before. */
@@ -16,11 +17,6 @@ export async function listingAndGuest(
 
 export const stayPath = ({ id }: { id: string }, choice: object = {}, step = "") =>
   `/stays/${id}${step}?${new URLSearchParams(choice as Record<string, string>)}`;
-
-export const button = (scope: Page | Locator, name: string | RegExp) =>
-  scope.getByRole("button", { name });
-
-export const heading = (page: Page, name: string | RegExp) => page.getByRole("heading", { name });
 
 /** Turns the calendar forward until the date is in view. */
 export async function findDay(scope: Page | Locator, date: string) {

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
-import { newestCode } from "../test/support/people";
-import type { BrowserMarketplace } from "./support/browser-marketplace";
+import { newestCode } from "../../test/support/people";
+import type { BrowserMarketplace } from "./browser-marketplace";
 
 export const newAddress = (domain = "example.com") => `${randomUUID().slice(0, 8)}@${domain}`;
 
