@@ -2,7 +2,7 @@ import type { Booking } from "@amrai/core/contract/bookings";
 import { serverNow } from "../../api/server-clock";
 import { useSession } from "../../api/session";
 import type { PaymentSheet } from "../../device/services";
-import { describeDates } from "../property/stay/stay-choice";
+import { describeDates } from "../property/describe-stay";
 import { keepSheetEnding, reportSheetEnding } from "./sheet-ending";
 import type { SheetEnding } from "./sheet-ending";
 

@@ -16,7 +16,7 @@ import { SearchBar } from "./search-bar";
 import { useSearchInLink } from "./search-in-link";
 import { SearchSheet } from "./search-sheet/search-sheet";
 import type { Step } from "./search-sheet/search-sheet";
-import { useResults } from "./use-search";
+import { useResults } from "./queries";
 
 export function ExploreScreen(params: { view?: "map" }) {
   const nav = useNav();

@@ -8,7 +8,7 @@ import { space } from "../../ui/theme";
 import { countFilters, noFilters } from "./search-in-link";
 import type { SearchProps } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
-import { useNearestDates } from "./use-search";
+import { useNearestDates } from "./queries";
 
 interface NothingFoundProps extends SearchProps {
   placeName?: string | null;

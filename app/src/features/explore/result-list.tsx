@@ -11,7 +11,7 @@ import { cardGrid, PropertyCard } from "./property-card";
 import type { SearchProps } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
 import { SortButton } from "./sort-button";
-import type { useResults } from "./use-search";
+import type { useResults } from "./queries";
 
 interface ResultListProps extends SearchProps {
   shown: ReturnType<typeof useResults>;

@@ -18,7 +18,7 @@ import { Heart } from "../wishlist/heart";
 import { CardFacts } from "./card-facts";
 import { useOpenProperty } from "./property-card";
 import type { SearchProps } from "./search-in-link";
-import { useMapResults } from "./use-search";
+import { useMapResults } from "./queries";
 
 export function ResultMap(props: SearchProps) {
   const loading = <Stack flex role="progressbar" aria-label="Loading the map" />;

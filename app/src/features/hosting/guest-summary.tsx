@@ -7,7 +7,7 @@ import { Card } from "../../ui/card";
 import { Pill } from "../../ui/pill";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { describeParty } from "../property/stay/stay-choice";
+import { describeParty } from "../property/describe-stay";
 
 export function GuestSummary({ booking }: { booking: HostRequest }) {
   const { guestName, phoneConfirmed, occasion, note } = booking;

@@ -14,7 +14,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { AddBookingButton } from "../own-bookings/add-booking-button";
 import { OwnBookingPill } from "../own-bookings/own-booking-pill";
-import { describeDates } from "../property/stay/stay-choice";
+import { describeDates } from "../property/describe-stay";
 import { StatusPill } from "../trips/status-pill";
 import { HistoryFilters } from "./history-filters";
 import { PayoutPill } from "./payout-pill";

@@ -7,9 +7,10 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { touchSize } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
+import { describeDates } from "./describe-stay";
 import type { QuoteQuery } from "./queries";
 import { QuoteBill, QuoteProblem } from "./stay/bill";
-import { describeDates, requestOf, slotOf } from "./stay/stay-choice";
+import { requestOf, slotOf } from "./stay/stay-choice";
 import type { StayChoice } from "./stay/stay-choice";
 import { StayRows } from "./stay/stay-rows";
 

@@ -15,8 +15,8 @@ import { Stack } from "../../ui/stack";
 import { StarPicker } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { toast } from "../../ui/toast";
+import { describeDates } from "../property/describe-stay";
 import { PlaceSummary } from "../property/place-summary";
-import { describeDates } from "../property/stay/stay-choice";
 import { useBooking } from "../trips/queries";
 
 const title = "Write a review";

@@ -13,8 +13,8 @@ import { Pill } from "../../ui/pill";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
+import { describeDates } from "../property/describe-stay";
 import { PlaceSummary } from "../property/place-summary";
-import { describeDates } from "../property/stay/stay-choice";
 import { StatusPill } from "./status-pill";
 
 const waits: Partial<Record<Trip["status"], (left: string) => string>> = {

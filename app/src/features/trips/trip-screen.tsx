@@ -12,7 +12,7 @@ import { space, useIsWide } from "../../ui/theme";
 import { useHoldPayment } from "../checkout/use-hold-payment";
 import { GroupCard } from "../groups/trip/group-card";
 import { Aside } from "../property/aside";
-import { describeParty } from "../property/stay/stay-choice";
+import { describeParty } from "../property/describe-stay";
 import { RefundCard } from "./money-cards";
 import { useNextStep } from "./next-step";
 import { useBooking, useTrips } from "./queries";

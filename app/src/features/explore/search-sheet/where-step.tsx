@@ -14,7 +14,7 @@ import { ListRow } from "../../../ui/list-row";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import type { SearchProps } from "../search-in-link";
-import { useSuggestions } from "../use-search";
+import { useSuggestions } from "../queries";
 
 export function WhereStep(props: SearchProps & { onDone: () => void; onLeave: () => void }) {
   const { place = "" } = props.search;

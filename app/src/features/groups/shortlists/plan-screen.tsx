@@ -10,7 +10,7 @@ import { useForm } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
 import { Stepper } from "../../../ui/stepper";
-import { latestSearch } from "../../explore/use-search";
+import { latestSearch } from "../../explore/queries";
 import { PlaceChoices } from "./place-choices";
 import { PlanDates } from "./plan-dates";
 import { useShortlists } from "./queries";

@@ -12,9 +12,10 @@ import { Skeleton } from "../../../ui/skeleton";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { touchSize } from "../../../ui/theme";
+import { describeDates } from "../describe-stay";
 import { useAvailability } from "../queries";
 import { calendarDays } from "./calendar-days";
-import { describeDates, requestOf } from "./stay-choice";
+import { requestOf } from "./stay-choice";
 import type { StayChoice } from "./stay-choice";
 import type { StayPickerProps } from "./stay-picker";
 

@@ -4,7 +4,7 @@ import type { RequestOf } from "@amrai/core/contract/route";
 import { isIsoDate } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import type { Slot } from "@amrai/core/stay";
-import { counted, formatDay, formatDays, formatTime } from "@amrai/core/wording";
+import { formatTime } from "@amrai/core/wording";
 
 /** What a guest has picked so far. It lives in the address, so it survives a reload and sign-in. */
 export interface StayChoice {
@@ -48,18 +48,6 @@ export function withSlot(property: Property, { guests }: StayChoice, slotId: str
 
 export const slotHours = ({ startTime, endTime }: Slot): string =>
   `${formatTime(startTime)} – ${formatTime(endTime)}${endTime <= startTime ? " next day" : ""}`;
-
-export function describeDates(stay: {
-  checkIn: IsoDate;
-  checkOut?: IsoDate;
-  slotName?: string | null;
-}): string {
-  const { checkIn, checkOut = checkIn, slotName } = stay;
-  return slotName ? `${formatDay(checkIn)} · ${slotName}` : formatDays(checkIn, checkOut);
-}
-
-export const describeParty = ({ guests, visitors }: Pick<StayChoice, "guests" | "visitors">) =>
-  counted(guests, "guest") + (visitors ? ` and ${counted(visitors, "day visitor")}` : "");
 
 function asDate(text?: string) {
   return text && isIsoDate(text) ? text : undefined;

@@ -4,7 +4,8 @@ import Users from "lucide-react-native/icons/users";
 import { ListRow } from "../../../ui/list-row";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
-import { describeDates, describeParty, requestOf, slotHours, slotOf } from "./stay-choice";
+import { describeDates, describeParty } from "../describe-stay";
+import { requestOf, slotHours, slotOf } from "./stay-choice";
 import type { StayChoice } from "./stay-choice";
 
 /** What is chosen, as rows that lead to changing it. */

@@ -1,0 +1,14 @@
+import type { IsoDate } from "@amrai/core/dates";
+import { counted, formatDay, formatDays } from "@amrai/core/wording";
+
+export function describeDates(stay: {
+  checkIn: IsoDate;
+  checkOut?: IsoDate;
+  slotName?: string | null;
+}): string {
+  const { checkIn, checkOut = checkIn, slotName } = stay;
+  return slotName ? `${formatDay(checkIn)} · ${slotName}` : formatDays(checkIn, checkOut);
+}
+
+export const describeParty = ({ guests, visitors }: { guests: number; visitors?: number }) =>
+  counted(guests, "guest") + (visitors ? ` and ${counted(visitors, "day visitor")}` : "");
