@@ -1,6 +1,7 @@
 import type { IsoDate } from "./dates";
 import type { Paise } from "./money";
-import type { AddOn, Stay } from "./stay";
+import { isWeekendNight, slotDates } from "./stay";
+import type { AddOn, Slot, Stay } from "./stay";
 import { counted } from "./wording";
 
 export const serviceFeePercent = 5;
@@ -20,6 +21,7 @@ export interface Rates {
 /** Prices that an owner has set for single nights. Slots keep their own prices. */
 export type CustomPrices = Pick<ReadonlyMap<IsoDate, Paise>, "get">;
 
+type DayRates = Pick<Rates, "weekdayPrice" | "weekendPrice">;
 type PricedStay = Pick<Stay, "days" | "slot" | "guests" | "visitors" | "addOns">;
 
 export type Price = ReturnType<typeof priceStay>;
@@ -64,12 +66,15 @@ export function stayTotals(rates: Rates, stay: PricedStay, custom?: CustomPrices
   return { nightsTotal, cleaningFee, extraGuestTotal, visitorTotal, addOnTotal, serviceFee, total };
 }
 
-export function nightPrice(
-  rates: Pick<Rates, "weekdayPrice" | "weekendPrice">,
-  { date, weekend }: Stay["days"][number],
-  custom?: CustomPrices,
+/** What a calendar shows on a date: the price of its night, or of a slot. */
+export function priceOn(
+  date: IsoDate,
+  rates: DayRates,
+  custom: CustomPrices,
+  slot: Slot | null = null,
 ): Paise {
-  return custom?.get(date) ?? (weekend ? rates.weekendPrice : rates.weekdayPrice);
+  const [day = { date, weekend: isWeekendNight(date) }] = slot ? slotDates(date, slot).days : [];
+  return dayPrice(rates, { slot }, day, custom);
 }
 
 /** The owner earns their share of whatever part of the stay the guest does not get back. */
@@ -88,12 +93,20 @@ function addOnPrice({ price, per }: AddOn, { guests, visitors, days }: PricedSta
 }
 
 function dayPrice(
-  rates: Rates,
-  { slot }: PricedStay,
+  rates: DayRates,
+  { slot }: Pick<Stay, "slot">,
   day: Stay["days"][number],
   custom?: CustomPrices,
 ) {
   return slot ? nightPrice(slot, day) : nightPrice(rates, day, custom);
+}
+
+function nightPrice(
+  rates: DayRates,
+  { date, weekend }: Stay["days"][number],
+  custom?: CustomPrices,
+): Paise {
+  return custom?.get(date) ?? (weekend ? rates.weekendPrice : rates.weekdayPrice);
 }
 
 function extraGuests(rates: Rates, { slot, guests }: PricedStay) {

@@ -3,8 +3,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
 import { eachNight, periodOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { nightPrice } from "@amrai/core/pricing";
-import { isWeekendNight } from "@amrai/core/stay";
+import { priceOn } from "@amrai/core/pricing";
 import { noStayRules } from "@amrai/core/stay-rules";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
@@ -36,7 +35,7 @@ export async function readCalendar(
     entries: row.entries.map(presentEntry),
     nights: eachNight(nights).map((date) => ({
       date,
-      price: nightPrice(row, { date, weekend: isWeekendNight(date) }, custom),
+      price: priceOn(date, row, custom),
       customPrice: custom.has(date),
     })),
   };

@@ -4,8 +4,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
 import type { Offer } from "@amrai/core/plan-stay";
-import { nightPrice } from "@amrai/core/pricing";
-import { isWeekendNight, slotDates } from "@amrai/core/stay";
+import { priceOn } from "@amrai/core/pricing";
 import { datesProblem } from "@amrai/core/stay-rules";
 import type { DayLook } from "../../../ui/calendar/day-cell";
 import type { StayChoice } from "./stay-choice";
@@ -47,8 +46,7 @@ export function calendarDays(offer: Offer, availability: Availability, choice: S
       if (partly) return { disabled: true, tone: "partTaken", hint: "taken, other hours are free" };
       return { disabled: true, tone: "taken", hint: "taken" };
     }
-    const [day = { date, weekend: isWeekendNight(date) }] = slot ? slotDates(date, slot).days : [];
-    const price = slot ? nightPrice(slot, day) : nightPrice(availability, day, customPrices);
+    const price = priceOn(date, availability, customPrices, slot);
     return {
       caption: formatRupeesShort(price),
       hint: formatRupees(price) + (partly ? ", other hours are taken" : ""),
