@@ -123,7 +123,7 @@ test.describe("in Los Angeles", () => {
       await page.route(sendEmailCode.path, (request) => request.abort(), { times: 1 });
       await page.getByRole("textbox", { name: "Email" }).fill(email.toUpperCase());
       await page.keyboard.press("Enter");
-      await expect(page.getByRole("alert")).toContainText("We can’t reach Amrai");
+      await expect(page.getByRole("alert")).toContainText("We can't reach Amrai");
       await button(page, "Try again").click();
       await expect(shown(page, "Check your email")).toBeVisible();
 
@@ -175,7 +175,7 @@ async function expectTomorrowFirst(scope: Page | Locator, market: BrowserMarketp
 }
 
 async function expectConfirmed(page: Page, stay: { checkIn: string; checkOut: string }) {
-  await expect(heading(page, /^You’re going to/)).toBeVisible();
+  await expect(heading(page, /^You're going to/)).toBeVisible();
   const trip = page.getByRole("main");
   await expect(trip).toContainText(`Check-in${formatDay(stay.checkIn)}From 12 noon`);
   await expect(trip).toContainText(`Check-out${formatDay(stay.checkOut)}By 10 am`);

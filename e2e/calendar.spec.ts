@@ -206,7 +206,7 @@ test("a phone booking is recorded, changed and cancelled", async ({ page, market
   await open(`/host/calendar?month=${on(0)}`, owner);
   for (const date of [on(4), on(5)]) await day(page, date).click();
   await press(page, "Add booking");
-  await fill(page, "Guest’s name", "Kiran Shah");
+  await fill(page, "Guest's name", "Kiran Shah");
   await fill(page, "Phone", "98765 43210");
   await fill(page, "Total amount", "1,20,000");
   await fill(page, "Advance paid", "20000");

@@ -53,7 +53,7 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
     await expect(shown(page, "Let your friends choose")).toBeVisible();
     await expectAccessible(page);
     await press(page, "New shortlist");
-    await page.getByRole("textbox", { name: "What’s the plan?" }).fill("Riya turns 30");
+    await page.getByRole("textbox", { name: "What's the plan?" }).fill("Riya turns 30");
     for (const name of venues) await page.getByRole("checkbox", { name }).click();
     await expectAccessible(page);
     await press(page, "Make the shortlist");
@@ -95,7 +95,7 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
       [zoya, "2"],
     ] as const) {
       await friend.goto(link);
-      await press(friend, "Say if you’re coming");
+      await press(friend, "Say if you're coming");
       await friend.getByRole("textbox", { name: "People" }).fill(heads);
       await press(friend, "Send");
       await expect(shown(friend, `${heads} of you are coming`)).toBeVisible();

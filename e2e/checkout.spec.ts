@@ -50,7 +50,7 @@ test("a payment outlasts a new price, a lost reply, a released hold and a slow b
   const { payments } = market.razorpay.order((await reread(guest, items[0]!)).orderId!);
   await market.razorpay.finishPayment(payments[0]!.id);
   await market.settle();
-  await expect(heading(page, "You’re going to Moinabad!")).toBeVisible();
+  await expect(heading(page, "You're going to Moinabad!")).toBeVisible();
 });
 
 test("a party is requested with its add-ons and rules, and withdrawn for a full refund", async ({
@@ -112,7 +112,7 @@ test("a booking can be made by keyboard alone", async ({ page, market, open }) =
   await expect(shown(page, "2 nights")).toBeVisible();
   await enter(page, button(page, /^Pay ₹/));
   await enter(page, button(page, "Pay successfully"));
-  await expect(heading(page, "You’re going to Moinabad!")).toBeVisible();
+  await expect(heading(page, "You're going to Moinabad!")).toBeVisible();
 });
 
 async function enter(page: Page, control: Locator) {

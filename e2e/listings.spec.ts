@@ -137,7 +137,7 @@ test("new bank details take an emailed code, and wait for review", async ({
   await press(page, /^KYC and bank account/);
   await press(page, "Change bank details");
   await press(page, "Email me a code");
-  await expect(shown(page, "We’ve sent a code")).toBeVisible();
+  await expect(shown(page, "We've sent a code")).toBeVisible();
   await fill(page, {
     "Account holder": "Reddy Farms",
     "Account number": "30012345678",
@@ -147,6 +147,6 @@ test("new bank details take an emailed code, and wait for review", async ({
   });
   await expectAccessible(page);
   await press(page, "Submit for verification");
-  await expect(shown(page, "We’re checking your new bank account.")).toBeVisible();
+  await expect(shown(page, "We're checking your new bank account.")).toBeVisible();
   await expect(shown(page, "•••• 5678")).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { listingForm, publishListing, verifiedOwner } from "../test/support/list
 import { signUp } from "../test/support/people";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
-const banner = "You’re offline";
+const banner = "You're offline";
 
 const saved = (page: Page) => page.evaluate(() => localStorage.getItem("amrai.replies") ?? "");
 
@@ -70,7 +70,7 @@ test("a server in trouble offers another try, and one out of reach signs nobody 
 
   await page.route("**/v1/**", (route) => route.fulfill({ status: 503, body: "Unavailable" }));
   await open("/trips", guest);
-  await expect(shown(page, "That didn’t load")).toBeVisible();
+  await expect(shown(page, "That didn't load")).toBeVisible();
   await page.unrouteAll();
   await page.getByRole("button", { name: "Try again" }).click();
   await expect.poll(() => saved(page)).toContain("Neem Tree Farm");

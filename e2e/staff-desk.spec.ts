@@ -66,7 +66,7 @@ test("staff find a booking by email, cancel it with a chosen refund, and suspend
 
   await press(page, "Back");
   await page.getByRole("radio", { name: "Listings" }).click();
-  await fill(page, { "Listing’s name or owner’s email": owner.email });
+  await fill(page, { "Listing's name or owner's email": owner.email });
   await press(page, "Search");
   await press(page, "Suspend listing");
   await fill(page, { Reason: "Closed until the road is mended" });

@@ -77,7 +77,7 @@ test("a completed stay takes one review", acceptance, async ({ page, market, ope
   await expectAccessible(page);
 
   await page.goto(`/trips/${booking.id}/review`);
-  await expect(heading(page, "This stay can’t be reviewed now")).toBeVisible();
+  await expect(heading(page, "This stay can't be reviewed now")).toBeVisible();
   const second = guest.call(writeReview, { params: { id: booking.id }, body });
   await expect(second).rejects.toMatchObject({ status: 409 });
 });

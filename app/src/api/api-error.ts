@@ -30,7 +30,7 @@ export const messageOf = (error: unknown): string =>
 export const unreachable = (): ApiError =>
   new ApiError(0, {
     code: "unreachable",
-    message: "We can’t reach Amrai. Check your connection and try again.",
+    message: "We can't reach Amrai. Check your connection and try again.",
   });
 
 /** A proxy in front of the API answers with a page of its own, so the body may be anything. */

@@ -20,7 +20,7 @@ export async function copyText(text: string, confirmation = "Copied"): Promise<v
     await writeClipboard(text);
     toast.success(confirmation);
   } catch {
-    toast.error("That couldn’t be copied.");
+    toast.error("That couldn't be copied.");
   }
 }
 

@@ -8,14 +8,14 @@ export function Failure({ error, onRetry }: { error: unknown; onRetry: () => voi
   const nav = useNav();
   const retry = { label: "Try again", variant: "secondary", onPress: onRetry } as const;
   if (!useOnline()) {
-    const message = "This isn’t saved on your device. It will load when you’re back in signal.";
+    const message = "This isn't saved on your device. It will load when you're back in signal.";
     return <EmptyState drawing="offline" title="No connection" message={message} action={retry} />;
   }
   const isGone = error instanceof ApiError && [403, 404, 410].includes(error.status);
   return (
     <EmptyState
       drawing="signpost"
-      title={isGone ? "Nothing here" : "That didn’t load"}
+      title={isGone ? "Nothing here" : "That didn't load"}
       message={messageOf(error)}
       action={isGone ? { ...retry, label: "Go back", onPress: nav.back } : retry}
     />

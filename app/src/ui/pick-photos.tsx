@@ -44,13 +44,13 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
       {last?.status === "denied" && (
         <Notice
           tone="warning"
-          message={`Amrai needs your ${last.source} to ${purpose}. Allow it in your phone’s settings.`}
+          message={`Amrai needs your ${last.source} to ${purpose}. Allow it in your phone's settings.`}
         >
           <Button variant="link" label="Open settings" onPress={() => Linking.openSettings()} />
         </Notice>
       )}
       {last?.status === "unavailable" && (
-        <Notice tone="warning" message={`We couldn’t get a photo from your ${last.source}.`} />
+        <Notice tone="warning" message={`We couldn't get a photo from your ${last.source}.`} />
       )}
     </Stack>
   );

@@ -25,7 +25,7 @@ const idKind = oneOf(Object.keys(idKindNames) as IdKind[]);
 const bankHolder = parsed(
   (typed) =>
     /^[a-z][a-z\d .'()/-]{3,119}$/i.exec(
-      typed.replace(/\s+/g, " ").replace(/’/g, "'").replace(/&/g, "and").trim(),
+      typed.replace(/\s+/g, " ").replace(/'/g, "'").replace(/&/g, "and").trim(),
     )?.[0],
   "Enter the full name in English letters, as your bank prints it.",
 );

@@ -9,7 +9,7 @@ export function GoogleButton({ clientId, onToken, onError }: GoogleButtonProps) 
     onSuccess(idToken) {
       if (idToken) onToken(idToken);
     },
-    onError: () => onError("Google sign-in didn’t work. Try again, or use your email."),
+    onError: () => onError("Google sign-in didn't work. Try again, or use your email."),
   });
   return (
     <GoogleSigninButton

@@ -36,7 +36,7 @@ export function GoogleButton({ clientId, onToken, onError }: GoogleButtonProps) 
     }
     if (!online) return;
     loadScript("https://accounts.google.com/gsi/client").then(draw, () =>
-      fail("Google sign-in isn’t available right now. Use your email instead."),
+      fail("Google sign-in isn't available right now. Use your email instead."),
     );
   }, [clientId, theme, online]);
 

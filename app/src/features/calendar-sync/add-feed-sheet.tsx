@@ -27,7 +27,7 @@ export function AddFeedSheet({ id, onClose }: { id: string; onClose: () => void 
         kind="link"
         label="Calendar link"
         placeholder="https://…/calendar.ics"
-        hint="On the other site, open the calendar’s settings and look for “Export” or “iCal”."
+        hint="On the other site, open the calendar's settings and look for “Export” or “iCal”."
         onSubmitEditing={form.submit}
       />
     </Sheet>

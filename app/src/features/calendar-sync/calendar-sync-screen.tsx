@@ -49,7 +49,7 @@ export function CalendarSyncScreen({ id }: { id: string }) {
               <EmptyState
                 drawing="calendar"
                 title="Also on Airbnb or Booking.com?"
-                message="Add that calendar’s link, and nights sold there close here by themselves."
+                message="Add that calendar's link, and nights sold there close here by themselves."
               />
             ) : (
               <Section

@@ -18,7 +18,7 @@ export function ExportSection({ id, exportPath }: { id: string; exportPath: stri
   return (
     <Section
       title="Going out to other sites"
-      hint="Give them a secret link, and they close the nights that are booked or blocked here. It shows no guest’s details."
+      hint="Give them a secret link, and they close the nights that are booked or blocked here. It shows no guest's details."
     >
       {exportPath === null ? (
         <Button

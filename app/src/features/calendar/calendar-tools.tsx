@@ -22,7 +22,7 @@ export function CalendarTools({ id }: { id: string }) {
       {failing && (
         <Notice
           tone="warning"
-          message={`${failing.name} isn’t syncing, so its newest bookings may be missing. Open Sync to see why.`}
+          message={`${failing.name} isn't syncing, so its newest bookings may be missing. Open Sync to see why.`}
         />
       )}
     </>

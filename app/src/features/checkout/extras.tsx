@@ -42,7 +42,7 @@ export function OccasionChoice({ form, welcome }: { form: CheckoutForm; welcome:
     ...welcome.map((value) => ({ value, label: occasionNames[value] })),
   ];
   return (
-    <Section title="What’s the occasion?" gap={2}>
+    <Section title="What's the occasion?" gap={2}>
       <Field form={form} name="occasion">
         {({ value = noOccasion, onChange }) => (
           <ChipChoice label="Occasion" {...{ options, value, onChange }} />

@@ -70,9 +70,9 @@ test("a retry reuses its key, and the sheet's success alone confirms nothing", a
   });
 
   await press(pay);
-  await screen.findByText(/We can’t reach Amrai/);
+  await screen.findByText(/We can't reach Amrai/);
   await press(pay);
-  await screen.findByText(/We’re waiting to hear from your bank/);
+  await screen.findByText(/We're waiting to hear from your bank/);
 
   const [first, second] = holding.mock.calls.map(([request]) => request);
   expect(first.headers["idempotency-key"]).toHaveLength(36);

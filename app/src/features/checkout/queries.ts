@@ -5,7 +5,7 @@ import { api } from "../../api/client";
 import { useApiQuery } from "../../api/queries";
 
 export const gatewayDownMessage =
-  "Payments are down right now. You can pay as soon as they’re back.";
+  "Payments are down right now. You can pay as soon as they're back.";
 
 export const useIsGatewayDown = (enabled = true): boolean =>
   useApiQuery(getPaymentAvailability, {}, { enabled, refetchInterval: 10_000 }).data?.available ===

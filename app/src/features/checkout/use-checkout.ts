@@ -89,6 +89,6 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
 }
 
 function notPaid() {
-  const message = "The payment wasn’t completed, so the dates were released. You can try again.";
+  const message = "The payment wasn't completed, so the dates were released. You can try again.";
   return new ApiError(402, { code: "not_paid", message });
 }

@@ -72,8 +72,8 @@ function nextStep(
   if (listings.some(({ status }) => status === "in_review")) {
     return {
       number: 3,
-      title: "We’re reviewing your listing",
-      message: "We’ll tell you as soon as it is live. Meanwhile, you can set up its calendar.",
+      title: "We're reviewing your listing",
+      message: "We'll tell you as soon as it is live. Meanwhile, you can set up its calendar.",
     };
   }
   const rejected = listings.find(({ status }) => status === "rejected");
@@ -86,7 +86,7 @@ function nextStep(
     };
   }
   const [unfinished] = listings;
-  const meanwhile = kyc === "pending" ? "We’re checking your KYC. " : "";
+  const meanwhile = kyc === "pending" ? "We're checking your KYC. " : "";
   if (unfinished) {
     return {
       number: 2,

@@ -14,7 +14,7 @@ export function PushPrompt({ asking }: Pick<ReturnType<typeof usePush>, "asking"
       title="Notifications are off on this phone"
       message={
         wasDenied
-          ? "Allow them for Amrai in your phone’s settings. Your inbox gets everything either way."
+          ? "Allow them for Amrai in your phone's settings. Your inbox gets everything either way."
           : "Turn them on to hear at once about bookings and refunds."
       }
     >

@@ -11,7 +11,7 @@ type TypedBank = Record<keyof typeof typedBankFields, string>;
 export const accountMismatch = ({ bankAccount, bankAccountAgain }: TypedBank) =>
   bankAccount === bankAccountAgain
     ? undefined
-    : ({ field: "bankAccountAgain", message: "The two account numbers don’t match." } as const);
+    : ({ field: "bankAccountAgain", message: "The two account numbers don't match." } as const);
 
 export function BankFields<Values extends TypedBank>({ form }: { form: Form<Values> }) {
   const field = (name: keyof TypedBank) => ({ form, name: name as Path<Values> });

@@ -41,8 +41,8 @@ export function ChangeBankScreen() {
         <BankFields form={form} />
       </Section>
       <Section
-        title="Confirm it’s you"
-        hint={`${sendCode.isSuccess ? "We’ve sent" : "We’ll send"} a code to ${email}.`}
+        title="Confirm it's you"
+        hint={`${sendCode.isSuccess ? "We've sent" : "We'll send"} a code to ${email}.`}
         gap={4}
       >
         <Button

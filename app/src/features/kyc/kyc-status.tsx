@@ -71,6 +71,6 @@ function explanation({ status, reason, identityVerified }: Kyc) {
   if (status === "rejected") return reason;
   if (status === "verified") return "You can submit listings for review and receive payouts.";
   return identityVerified
-    ? "We’re checking your new bank account. Payouts wait until it is verified."
-    : "We’re checking your details and will let you know. Meanwhile, you can prepare your listing.";
+    ? "We're checking your new bank account. Payouts wait until it is verified."
+    : "We're checking your details and will let you know. Meanwhile, you can prepare your listing.";
 }

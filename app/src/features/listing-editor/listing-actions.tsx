@@ -23,7 +23,7 @@ export function PauseListing({ id }: { id: string }) {
         open={open}
         onClose={() => setOpen(false)}
         title="Pause this listing?"
-        message="Guests can’t find or book it until you resume. Existing bookings stand."
+        message="Guests can't find or book it until you resume. Existing bookings stand."
         confirmLabel="Pause"
         onConfirm={() => pause.mutateAsync({ params: { id } })}
       />

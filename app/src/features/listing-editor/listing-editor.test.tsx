@@ -62,7 +62,7 @@ test("KYC needs the account number twice, sends the ID as a file, and keeps neit
   await type("IFSC", "hdfc0001234");
   await press("Take a photo");
   await press("Submit for verification");
-  await screen.findByText("The two account numbers don’t match.");
+  await screen.findByText("The two account numbers don't match.");
   const kept = await AsyncStorage.getItem("amrai.drafts");
   expect(kept).toContain("hdfc0001234");
   expect(kept).not.toMatch(/abcpr|5010023|pool/);

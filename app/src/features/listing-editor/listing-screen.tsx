@@ -91,14 +91,14 @@ const standing: Record<ListingStatus, (listing: Listing) => { title?: string; me
         : "Everything is filled in. Check the preview, then submit it for review.",
   }),
   in_review: () => ({
-    message: "We’re checking your listing and will let you know. Guests can’t see it until then.",
+    message: "We're checking your listing and will let you know. Guests can't see it until then.",
   }),
   approved: () => ({ message: "Guests can find and book your place." }),
   rejected: ({ rejectReason }) => ({
     title: "Fix this, then submit again",
     message: rejectReason ?? "",
   }),
-  paused: () => ({ message: "Guests can’t find or book your place. Existing bookings stand." }),
+  paused: () => ({ message: "Guests can't find or book your place. Existing bookings stand." }),
   suspended: ({ suspensionReason }) => ({
     title: "We have taken this off sale. Existing bookings stand.",
     message: suspensionReason ?? "",

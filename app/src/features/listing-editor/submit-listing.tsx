@@ -32,7 +32,7 @@ export function SubmitListing({ listing: { id, unfinishedSteps } }: { listing: L
       <ConfirmSheet
         open={needsKyc}
         onClose={() => setNeedsKyc(false)}
-        title={isKycPending ? "We’re still checking your KYC" : "Complete your KYC first"}
+        title={isKycPending ? "We're still checking your KYC" : "Complete your KYC first"}
         message="Only verified owners can publish. Your listing is saved, and you can submit it once your KYC is verified."
         confirmLabel={isKycPending ? "See your KYC" : "Complete KYC"}
         onConfirm={() => nav.go("Kyc")}

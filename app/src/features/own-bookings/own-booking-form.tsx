@@ -75,7 +75,7 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
           name="guestName"
           kind="name"
           autoComplete="off"
-          label="Guest’s name"
+          label="Guest's name"
         />
         <TextField
           form={form}

@@ -130,7 +130,7 @@ function Cancel({ id }: { id: string }) {
         open={isAsking}
         onClose={() => setAsking(false)}
         title="Cancel this booking?"
-        message="Its nights open to other guests. We don’t tell your guest or return their advance."
+        message="Its nights open to other guests. We don't tell your guest or return their advance."
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep it"
         danger

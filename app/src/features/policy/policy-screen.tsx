@@ -15,18 +15,18 @@ import { Text } from "../../ui/text";
 import { HelpRow } from "../trips/help-row";
 
 const otherCases = {
-  "If your request isn’t accepted": [
+  "If your request isn't accepted": [
     `An owner has ${requestHours} hours to answer, or until ${requestCutOffHours} hours before check-in if that is sooner.`,
-    "If they decline or don’t answer, or you withdraw first, you get everything back under any policy.",
+    "If they decline or don't answer, or you withdraw first, you get everything back under any policy.",
   ],
   "If the owner cancels": ["You get everything back, service fee included."],
-  "After check-in": ["Only Amrai’s staff can cancel or refund a stay that has begun. Write to us."],
+  "After check-in": ["Only Amrai's staff can cancel or refund a stay that has begun. Write to us."],
   "If a payment goes wrong": [
     `We hold your dates for ${holdMinutes} minutes while you pay. A payment that reaches us up to ${revivalMinutes} minutes after that still books them if it can. Otherwise it is refunded in full.`,
     "If you pay twice, the second payment is refunded in full.",
   ],
   "How refunds reach you": [
-    "A refund goes back the way that you paid, and banks take 5 to 10 working days to show it. Your trip’s page follows it, and gives the bank’s reference.",
+    "A refund goes back the way that you paid, and banks take 5 to 10 working days to show it. Your trip's page follows it, and gives the bank's reference.",
   ],
 };
 

@@ -62,7 +62,7 @@ export function DeleteAccountScreen() {
   );
   return (
     <Screen {...frame} footer={action}>
-      <Section title="Before you go" hint="Deleting your Amrai account can’t be undone." gap={2}>
+      <Section title="Before you go" hint="Deleting your Amrai account can't be undone." gap={2}>
         {consequences.map(({ icon, ...words }) => (
           <ListRow key={words.title} leading={<IconBadge icon={icon} tone="accent" />} {...words} />
         ))}

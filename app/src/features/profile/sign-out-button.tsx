@@ -26,7 +26,7 @@ export function SignOutButton() {
       <ConfirmSheet
         open={end.isError}
         onClose={end.reset}
-        title="We can’t reach Amrai"
+        title="We can't reach Amrai"
         message="You can still clear your account from this device, but it may show your notifications until someone signs in on it again."
         confirmLabel="Sign out anyway"
         onConfirm={leave}

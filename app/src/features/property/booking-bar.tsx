@@ -102,5 +102,5 @@ function headline({ data, error }: QuoteQuery, online: boolean) {
   if (data) return `${formatRupees(data.total)} total`;
   if (!online) return "Go online to book";
   if (!error) return "Finding the price…";
-  return error.isTemporary ? "The price didn’t load" : error.message;
+  return error.isTemporary ? "The price didn't load" : error.message;
 }

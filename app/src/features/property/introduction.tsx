@@ -43,7 +43,7 @@ export function Assurances({ property: { hostName, instantBook } }: { property: 
       <ListRow
         leading={<IconBadge icon={BadgeCheck} />}
         title="Checked by Amrai"
-        subtitle="We review every owner’s ID and listing."
+        subtitle="We review every owner's ID and listing."
       />
       <ListRow
         leading={<IconBadge icon={instantBook ? Zap : Hourglass} />}

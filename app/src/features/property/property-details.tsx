@@ -60,7 +60,7 @@ export function PropertyDetails(props: PropertyDetailsProps) {
 function Whereabouts({ property }: { property: Property }) {
   const { approxLat: lat, approxLng: lng, town, district, state } = property;
   return (
-    <Section title="Where you’ll be" hint={[...new Set([town, district, state])].join(", ")}>
+    <Section title="Where you'll be" hint={[...new Set([town, district, state])].join(", ")}>
       <MapView
         still
         label={`Map of the area around ${town}`}

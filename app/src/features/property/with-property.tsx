@@ -21,8 +21,8 @@ export function WithProperty({ id, title, children }: WithPropertyProps) {
     <Screen title={title}>
       <EmptyState
         drawing="farmhouse"
-        title="This place isn’t taking bookings"
-        message="It isn’t listed right now. Any booking that you already have there still stands."
+        title="This place isn't taking bookings"
+        message="It isn't listed right now. Any booking that you already have there still stands."
         action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
       />
     </Screen>

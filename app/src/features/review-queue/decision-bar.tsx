@@ -51,7 +51,7 @@ export function DecisionBar(props: DecisionBarProps) {
 function Choices({ id, version, routes, commonReasons, onDecided }: DecisionBarProps) {
   const [isRejecting, setRejecting] = useState(false);
   const decided = (outcome: string) => () => {
-    toast.success(`${outcome}. We’ve told the owner.`);
+    toast.success(`${outcome}. We've told the owner.`);
     onDecided();
   };
   const approve = useApiMutation(routes.approve, { onSuccess: decided("Approved") });

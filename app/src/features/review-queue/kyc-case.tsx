@@ -16,7 +16,7 @@ import { IdDocument } from "./id-document";
 const routes = { approve: approveKyc, reject: rejectKyc };
 const commonReasons = [
   "The ID photo is not readable.",
-  "The names don’t match.",
+  "The names don't match.",
   "Use a masked Aadhaar.",
 ];
 

@@ -22,7 +22,7 @@ import { ListingTerms } from "./listing-terms";
 const routes = { approve: approveListing, reject: rejectListing };
 const commonReasons = [
   "Add clear photos of each room.",
-  "The pin doesn’t match the address.",
+  "The pin doesn't match the address.",
   "Remove phone numbers and links.",
 ];
 
@@ -76,7 +76,7 @@ function Details({ listing, owner, changes }: api.ListingCase) {
       </Section>
       <Section title="Location">
         <Text selectable>{`${address}, ${town}, ${district}, ${state} ${pin}`}</Text>
-        <MapView label="The owner’s pin" pin={{ lat, lng }} style={{ height: 240 }} />
+        <MapView label="The owner's pin" pin={{ lat, lng }} style={{ height: 240 }} />
         {listing.directions !== "" && <Text color="muted">{listing.directions}</Text>}
       </Section>
       <ListingTerms listing={listing} />

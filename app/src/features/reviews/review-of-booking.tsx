@@ -12,7 +12,7 @@ export function ReviewOfBooking({ bookingId }: { bookingId: string }) {
   const review = useReviewOfBooking(bookingId).data?.review;
   if (!review) return null;
   return (
-    <Section title="Your guest’s review">
+    <Section title="Your guest's review">
       <ReviewCard review={review} />
       {review.reply === null && <ReplyForm id={review.id} />}
     </Section>

@@ -72,7 +72,7 @@ function ReviewForm({ booking }: { booking: Booking }) {
         hint={length < min ? `At least ${min} characters` : `${length} of ${max} characters`}
       />
       <Text variant="small" color="muted">
-        Your review is public, is signed with your first name, and can’t be changed later.
+        Your review is public, is signed with your first name, and can't be changed later.
       </Text>
     </Screen>
   );
@@ -84,7 +84,7 @@ function Closed({ id }: { id: string }) {
     <Screen title={title}>
       <EmptyState
         drawing="reviews"
-        title="This stay can’t be reviewed now"
+        title="This stay can't be reviewed now"
         message={`A stay takes one review, in the ${reviewDays} days after it is completed.`}
         action={{ label: "See your trip", onPress: () => nav.backTo("Trip", { id }) }}
       />

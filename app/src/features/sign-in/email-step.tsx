@@ -28,7 +28,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }) {
     <>
       {isInTheWay ? (
         <StepHeading title="Sign in to continue">
-          We’ll bring you straight back here. New to Amrai? This opens your account too.
+          We'll bring you straight back here. New to Amrai? This opens your account too.
         </StepHeading>
       ) : (
         <StepHeading title={"A whole farmhouse,\njust for your people"}>

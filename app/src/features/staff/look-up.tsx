@@ -84,7 +84,7 @@ function Listings() {
       header={
         <SearchBox
           kind="listings"
-          label="Listing’s name or owner’s email"
+          label="Listing's name or owner's email"
           asked={asked}
           onAsk={ask}
         />

@@ -26,7 +26,7 @@ export function AddToCalendar({ stay }: { stay: CalendarStay }) {
       const bytes = new TextEncoder().encode(await calendarFile(stay, serverNow()));
       await saveFile({ name: "amrai-stay.ics", type: "text/calendar", bytes });
     } catch {
-      toast.error("The calendar file couldn’t be saved. Try again.");
+      toast.error("The calendar file couldn't be saved. Try again.");
     }
     close();
   }

@@ -87,7 +87,7 @@ function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
       {keptAmount > 0 && <AmountLines lines={lines} />}
       <Text variant="small" color="muted">
         {refundAmount > 0 && "The refund goes back the way that you paid. "}
-        The dates are released at once, and this can’t be undone.
+        The dates are released at once, and this can't be undone.
       </Text>
     </>
   );
@@ -95,7 +95,7 @@ function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
 
 function explain({ policy, refundSteps }: Booking, { refundAmount, total, serviceFee }: Preview) {
   if (refundAmount === total) return "Everything that you paid, service fee included.";
-  if (refundAmount === 0) return `The ${policyNames[policy]} policy’s last deadline has passed.`;
+  if (refundAmount === 0) return `The ${policyNames[policy]} policy's last deadline has passed.`;
   const step = refundSteps.find(({ amount }) => amount === refundAmount);
   return `${step ? `${step.percent}%` : "Part"} of the stay, without the ${formatRupees(serviceFee)} service fee.`;
 }

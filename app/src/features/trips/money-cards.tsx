@@ -40,7 +40,7 @@ export function RefundCard({ refund }: { refund: Refund }) {
 
 function progressOf({ status, expectedBy, bankReference }: Refund) {
   return [
-    status === "failed" && "It hasn’t gone through yet. We keep trying, and you need do nothing.",
+    status === "failed" && "It hasn't gone through yet. We keep trying, and you need do nothing.",
     expectedBy && `Expect it in your account by ${formatDay(expectedBy)}.`,
     bankReference && `Bank reference ${bankReference}`,
   ];

@@ -41,7 +41,7 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
     <Stack gap={2}>
       {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
       <Button
-        label={isConfirming ? "Didn’t pay? Try again" : `Pay ${formatRupees(booking.total)}`}
+        label={isConfirming ? "Didn't pay? Try again" : `Pay ${formatRupees(booking.total)}`}
         variant={isConfirming ? "secondary" : "primary"}
         disabled={!online || isGatewayDown || isReleasing}
         busy={isPaying}

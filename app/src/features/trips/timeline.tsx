@@ -18,7 +18,7 @@ const moveTitles: Record<MoveName, string> = {
   staffDecline: "Request closed by Amrai",
   guestCancel: "Cancelled by the guest",
   ownerCancel: "Cancelled by the owner",
-  staffCancel: "Cancelled by Amrai’s staff",
+  staffCancel: "Cancelled by Amrai's staff",
   complete: "Stay completed",
 };
 

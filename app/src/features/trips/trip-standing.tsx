@@ -11,7 +11,7 @@ import { StatusPill } from "./status-pill";
 
 const confirming = [
   "Confirming your payment",
-  "We’re waiting to hear from your bank. You can leave this page: we’ll tell you if it goes through.",
+  "We're waiting to hear from your bank. You can leave this page: we'll tell you if it goes through.",
 ];
 
 /** Where the booking stands, and what happens next. */
@@ -58,15 +58,15 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
     case "pending_payment":
       return actions.includes("pay")
         ? ["Your dates are on hold", "Finish paying before the time runs out to keep them."]
-        : ["Your hold has ended", "We’re making a last check for any payment."];
+        : ["Your hold has ended", "We're making a last check for any payment."];
     case "requested":
       return [
         "Your request is with the owner",
-        "If they don’t accept in time, or you withdraw it first, you get everything back.",
+        "If they don't accept in time, or you withdraw it first, you get everything back.",
       ];
     case "confirmed":
       return [
-        now < new Date(startsAt) ? `You’re going to ${town}!` : `Welcome to ${town}`,
+        now < new Date(startsAt) ? `You're going to ${town}!` : `Welcome to ${town}`,
         "This page opens even without signal.",
       ];
     case "completed":
@@ -88,7 +88,7 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
         "The dates have been released.",
       ];
     case "expired":
-      if (move === "lapseRequest") return ["The owner didn’t answer in time", refunded];
+      if (move === "lapseRequest") return ["The owner didn't answer in time", refunded];
       return [
         move === "release" ? "These dates were released" : "Your hold has ended",
         payments.length > 0 ? refunded : "No payment reached us, so nothing is booked.",

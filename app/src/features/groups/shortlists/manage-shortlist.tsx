@@ -50,7 +50,7 @@ export function ManageShortlist({ id, voters }: { id: string } & Pick<SharedShor
                 trailing={
                   <IconButton
                     icon={X}
-                    label={`Remove ${name}’s vote`}
+                    label={`Remove ${name}'s vote`}
                     onPress={() => remove.mutate({ params: { id, voteId } })}
                   />
                 }

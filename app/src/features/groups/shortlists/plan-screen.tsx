@@ -44,7 +44,7 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
       width="narrow"
       footer={<SubmitButton form={form} label={existing ? "Save" : "Make the shortlist"} />}
     >
-      <TextField form={form} name="title" label="What’s the plan?" placeholder="Riya’s birthday" />
+      <TextField form={form} name="title" label="What's the plan?" placeholder="Riya's birthday" />
       <PlanDates form={form} />
       <Field form={form} name="guests">
         {(field) => <Stepper label="Guests" min={1} max={maxPartySize} {...field} />}

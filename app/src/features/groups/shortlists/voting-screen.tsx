@@ -47,7 +47,7 @@ function Ballot({
     shareLink({ message: `${title}: where shall we go? Vote here.`, path: `/shortlists/${token}` });
   return (
     <Screen
-      title={own ? "Your shortlist" : `${organiserName}’s shortlist`}
+      title={own ? "Your shortlist" : `${organiserName}'s shortlist`}
       width="wide"
       actions={own && <ManageShortlist id={own.id} voters={shortlist.voters} />}
       footer={own && <Button label="Share the link" icon={Share} onPress={share} />}
@@ -88,7 +88,7 @@ function NameSheet({ voting: { usualName, voteAs, giveUp } }: { voting: Voting }
     <Sheet
       open
       onClose={giveUp}
-      title="Who’s voting?"
+      title="Who's voting?"
       footer={<SubmitButton form={form} label="Add my vote" />}
     >
       <TextField

@@ -26,7 +26,7 @@ export function GroupCard({
           <Text variant="small" color="muted">
             {group
               ? `${group.comingHeads} of ${group.bookedHeads} said yes`
-              : "One link with directions, RSVPs and everyone’s share"}
+              : "One link with directions, RSVPs and everyone's share"}
           </Text>
         </Stack>
         <Icon icon={ChevronRight} size={18} color="muted" />

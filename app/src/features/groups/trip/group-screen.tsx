@@ -104,7 +104,7 @@ function ShareButton({ id, group: { token, propertyName, checkIn, checkOut } }: 
       />
     );
   }
-  const message = `We’re going to ${propertyName}, ${formatDays(checkIn, checkOut)}. Are you in?`;
+  const message = `We're going to ${propertyName}, ${formatDays(checkIn, checkOut)}. Are you in?`;
   return (
     <Button
       label="Share the link"

@@ -29,7 +29,7 @@ interface GuestListProps {
 export function GuestList({ group, organiser, children }: GuestListProps) {
   const { comingHeads, bookedHeads, cost } = group;
   return (
-    <Section title="Who’s coming" hint={`${comingHeads} of ${bookedHeads} said yes`}>
+    <Section title="Who's coming" hint={`${comingHeads} of ${bookedHeads} said yes`}>
       <ProgressBar label="Places taken" value={Math.min(1, comingHeads / bookedHeads)} />
       <Stack>
         <ListRow
@@ -55,7 +55,7 @@ export function GuestList({ group, organiser, children }: GuestListProps) {
 }
 
 export const describeHeads = (heads: number) =>
-  heads > 0 ? counted(heads, "person", "people") : "Can’t come";
+  heads > 0 ? counted(heads, "person", "people") : "Can't come";
 
 export function ShareAmount({ amount }: { amount?: Paise }) {
   return amount ? (

@@ -23,7 +23,7 @@ const splitChoices = [
     label: "Split among those who say yes",
     hint: "Shares fall as more people answer",
   },
-  { value: "nobody", label: "It’s my treat", hint: "The page shows no amounts" },
+  { value: "nobody", label: "It's my treat", hint: "The page shows no amounts" },
 ] as const;
 
 interface PageSettingsProps {
@@ -57,7 +57,7 @@ export function PageSettings({ id, group, onClose }: PageSettingsProps) {
       footer={<SubmitButton form={form} label={group ? "Save" : "Make the trip page"} />}
     >
       <Text color="muted">
-        Anyone with the link sees the address, times and rules, and can say if they’re coming. They
+        Anyone with the link sees the address, times and rules, and can say if they're coming. They
         need no account.
       </Text>
       <TextField form={form} name="message" label="Message (optional)" multiline />

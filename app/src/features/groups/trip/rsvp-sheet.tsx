@@ -9,8 +9,8 @@ import { Sheet } from "../../../ui/sheet";
 import { Stepper } from "../../../ui/stepper";
 
 const answers = [
-  { value: "yes", label: "I’m coming" },
-  { value: "no", label: "I can’t come" },
+  { value: "yes", label: "I'm coming" },
+  { value: "no", label: "I can't come" },
 ] as const;
 
 interface RsvpSheetProps {

@@ -63,7 +63,7 @@ function Invitation({ page, onAnswer }: { page: TripPage; onAnswer: () => void }
   const footer = you ? (
     you.upiLink !== null && <RepayButton payee={page} due={you.due} link={you.upiLink} />
   ) : (
-    <Button label="Say if you’re coming" onPress={onAnswer} />
+    <Button label="Say if you're coming" onPress={onAnswer} />
   );
   return (
     <Screen title={`${organiserName} invites you`} footer={footer}>

@@ -11,7 +11,7 @@ interface YourAnswerProps {
 
 export function YourAnswer(props: YourAnswerProps) {
   const { heads } = props.you;
-  const title = ["You can’t come", "You’re coming"][heads] ?? `${heads} of you are coming`;
+  const title = ["You can't come", "You're coming"][heads] ?? `${heads} of you are coming`;
   return (
     <Notice tone={heads > 0 ? "success" : "neutral"} title={title} message={describeShare(props)}>
       <Button small variant="link" label="Change your answer" onPress={props.onChange} />

@@ -89,7 +89,7 @@ function PartyRulesForm({ listing: { id, partyRules: saved } }: { listing: Listi
         open={isRemoving}
         onClose={() => setRemoving(false)}
         title="Remove your party rules?"
-        message="Guests who search for a celebration won’t find you. Existing bookings keep their rules."
+        message="Guests who search for a celebration won't find you. Existing bookings keep their rules."
         confirmLabel="Remove"
         onConfirm={() => save(null)}
       />

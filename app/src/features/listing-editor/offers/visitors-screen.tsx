@@ -33,7 +33,7 @@ function VisitorsForm({ listing: { id, maxVisitors, visitorFee } }: { listing: L
   return (
     <Screen title="Day visitors" footer={<SubmitButton form={form} label="Save" />}>
       <Text color="muted">
-        Visitors join an overnight group for the day and don’t sleep over. Guests count them when
+        Visitors join an overnight group for the day and don't sleep over. Guests count them when
         they book.
       </Text>
       <CountField

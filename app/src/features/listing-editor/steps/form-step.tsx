@@ -69,7 +69,7 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
   return (
     <StepScreen {...words} {...{ wizard, footer }} onExit={saveAndExit}>
       {isResumed && (
-        <Notice tone="warning" message="These changes from earlier aren’t saved yet.">
+        <Notice tone="warning" message="These changes from earlier aren't saved yet.">
           <Button variant="link" label="Discard them" onPress={discard} />
         </Notice>
       )}

@@ -58,7 +58,7 @@ export function LocationStep({ listing }: { listing: Listing }) {
               name="contactPhone"
               kind="phone"
               label="Contact phone"
-              hint="Yours, or your caretaker’s."
+              hint="Yours, or your caretaker's."
             />
             <TextField
               form={form}

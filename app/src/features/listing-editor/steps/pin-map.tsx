@@ -47,7 +47,7 @@ export function PinMap({ pin, region, error, onMove, ref }: PinMapProps) {
         label="Coordinates"
         hint={
           isUnread
-            ? "We can’t read that yet. It should look like 17.3264, 78.2751."
+            ? "We can't read that yet. It should look like 17.3264, 78.2751."
             : "Or hold the spot in Google Maps, and paste its numbers here."
         }
         autoCapitalize="none"

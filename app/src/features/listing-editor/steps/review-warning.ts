@@ -1,2 +1,2 @@
 export const reviewWarning =
-  "Guests can’t find or book your listing until we have approved it again. Existing bookings stand.";
+  "Guests can't find or book your listing until we have approved it again. Existing bookings stand.";

@@ -24,7 +24,7 @@ export function StayCalendar(props: StayPickerProps) {
   if (data) return <Months {...props} availability={data} />;
   if (!error) return <Skeleton height={380} corner="large" />;
   return (
-    <Notice tone="neutral" title="Free dates can’t be shown" message={error.message}>
+    <Notice tone="neutral" title="Free dates can't be shown" message={error.message}>
       <Button small variant="link" label="Try again" onPress={refetch} />
     </Notice>
   );

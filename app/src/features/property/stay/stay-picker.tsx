@@ -69,7 +69,7 @@ function Party({ property, choice, onChange }: StayPickerProps) {
       {!slot && (maxVisitors > 0 || choice.visitors !== undefined) && (
         <Stepper
           label="Day visitors"
-          hint={`Up to ${maxVisitors} who don’t stay over, ${visitorFee ? `${formatRupees(visitorFee)} each` : "free"}`}
+          hint={`Up to ${maxVisitors} who don't stay over, ${visitorFee ? `${formatRupees(visitorFee)} each` : "free"}`}
           max={maxVisitors}
           value={choice.visitors ?? 0}
           onChange={(visitors) => onChange({ visitors: visitors || undefined })}
