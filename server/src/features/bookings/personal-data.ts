@@ -1,6 +1,6 @@
 import type { PersonalData } from "../../platform/feature";
 
-export const bookingData: PersonalData = {
+export const bookingsData: PersonalData = {
   async collect({ db }, userId) {
     const bookings = db
       .selectFrom("bookings")

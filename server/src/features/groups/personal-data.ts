@@ -2,7 +2,7 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { PersonalData } from "../../platform/feature";
 
-export const groupData: PersonalData = {
+export const groupsData: PersonalData = {
   collect: async ({ db }, userId) => ({
     shortlists: await db
       .selectFrom("shortlists")

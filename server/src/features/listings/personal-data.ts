@@ -2,7 +2,7 @@ import type { PersonalData } from "../../platform/feature";
 import { removeAllPhotos } from "./photos";
 import { readListing } from "./read-listing";
 
-export const listingData: PersonalData = {
+export const listingsData: PersonalData = {
   async collect({ db }, userId) {
     const rows = await db
       .selectFrom("properties")

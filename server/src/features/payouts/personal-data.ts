@@ -1,6 +1,6 @@
 import type { PersonalData } from "../../platform/feature";
 
-export const payoutData: PersonalData = {
+export const payoutsData: PersonalData = {
   async collect({ db }, userId) {
     const payouts = await db
       .selectFrom("payouts")

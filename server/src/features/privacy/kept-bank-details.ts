@@ -2,7 +2,7 @@ import type { Deps } from "../../platform/deps";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import { eraseBankDetails } from "../kyc/bank-details";
 import { needsBankDetails } from "../payouts/payouts-owed";
-import { payoutData } from "../payouts/personal-data";
+import { payoutsData } from "../payouts/personal-data";
 
 /** Forgets a leaver's bank account once their last payout can no longer come back. */
 export async function eraseKeptBankDetails(deps: Deps) {
@@ -19,7 +19,7 @@ export async function eraseKeptBankDetails(deps: Deps) {
     if (await needsBankDetails(deps.db, id)) return;
     await deps.db.transaction().execute(async (tx) => {
       await eraseBankDetails(tx, id);
-      await payoutData.erase(tx, id, deps);
+      await payoutsData.erase(tx, id, deps);
     });
   });
 }

@@ -1,7 +1,7 @@
 import type { PersonalData } from "../../platform/feature";
 import { selectReports } from "./reports";
 
-export const reportData: PersonalData = {
+export const staffData: PersonalData = {
   async collect({ db }, userId) {
     const reports = await db
       .selectFrom("reports")
