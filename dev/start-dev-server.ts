@@ -19,6 +19,7 @@ interface DevServerOptions extends Omit<StandInOptions, "dataFolder"> {
   appUrl?: string;
   /** An exported web app for the API to serve, as it does in production. */
   webRoot?: string;
+  /** False for a scratch database: it is left empty, and the stand-ins keep nothing. */
   demoData?: boolean;
   /** Server settings that replace the ones for development. */
   env?: NodeJS.ProcessEnv;
@@ -28,7 +29,7 @@ const gatewayTickMs = 1000;
 
 /** The real server, its worker and the console, with stand-ins for every outside service. */
 export async function startDevServer(options: DevServerOptions) {
-  const { databaseUrl, port, consolePort, lanHost, webRoot } = options;
+  const { databaseUrl, port, consolePort, lanHost, webRoot, demoData = true } = options;
   const host = lanHost ? "0.0.0.0" : "localhost";
   const apiUrl = `http://${lanHost ?? "localhost"}:${port}`;
   const consoleUrl = `http://${lanHost ?? "localhost"}:${consolePort}`;
@@ -47,11 +48,11 @@ export async function startDevServer(options: DevServerOptions) {
 
   const standIns = await startStandIns({
     ...options,
-    dataFolder: await dataFolderFor(databaseUrl),
+    dataFolder: demoData ? await dataFolderFor(databaseUrl) : undefined,
   });
   const server = await createServer(settings, standIns.services);
   if (webRoot) await serveWebApp(server.http, server.deps, webRoot, [consoleUrl]);
-  if (options.demoData ?? true) await loadDemoData(server, standIns);
+  if (demoData) await loadDemoData(server, standIns);
 
   const devConsole = await createConsole(server, standIns);
   await server.startWorker();

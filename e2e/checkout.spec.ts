@@ -47,7 +47,7 @@ test("a payment outlasts a new price, a lost reply, a released hold and a slow b
   await expect(heading(page, "Confirming your payment")).toBeVisible();
 
   const { items } = await guest.call(listTrips);
-  const { payments } = market.razorpay.order((await reread(guest, items[0]!)).orderId!);
+  const { payments } = market.razorpay.order((await reread(guest, items[0]!)).orderId);
   await market.razorpay.finishPayment(payments[0]!.id);
   await market.settle();
   await expect(heading(page, "You're going to Moinabad!")).toBeVisible();

@@ -40,7 +40,7 @@ test(
     await shown(page, "Request expired").click();
     await expect(shown(page, "Request not answered in time")).toBeVisible();
     await expect(shown(page, /^Expired$/)).toBeVisible();
-    expect(market.razorpay.order(request.orderId!).refunds).toMatchObject([{ amount: 34_650_00 }]);
+    expect(market.razorpay.order(request.orderId).refunds).toMatchObject([{ amount: 34_650_00 }]);
   },
 );
 

@@ -34,7 +34,7 @@ export function createStory(
       body: { ...query, ...sale, note, occasion, acceptsRules: true },
     });
     const method = total > rupees(40_000) ? "card" : "upi";
-    const { paymentId, signature } = await razorpay.pay(orderId ?? "", { method, webhook: false });
+    const { paymentId, signature } = await razorpay.pay(orderId, { method, webhook: false });
     return guest.call(reportPayment, { params: { id }, body: { paymentId, signature } });
   }
 

@@ -2,6 +2,7 @@ import path from "node:path";
 import { startDevServer } from "../../dev/start-dev-server";
 import { createScratchDatabase } from "../../test/support/database";
 import { freePort } from "../../test/support/free-port";
+import { testStart } from "../../test/support/settings";
 import { handlesOn } from "../../test/support/start-marketplace";
 import { webRoot } from "./export-app";
 
@@ -17,6 +18,7 @@ export async function startBrowserMarketplace() {
     port,
     consolePort,
     demoData: false,
+    now: testStart,
     env: { LOG_LEVEL: process.env.LOG_LEVEL ?? "silent" },
   });
 

@@ -12,23 +12,35 @@ export { expect };
 type Person = { token: string };
 
 interface Fixtures {
+  market: BrowserMarketplace;
   /** Opens the app in the test's page, signed in as this person if one is given. */
   open: (path: string, person?: Person) => Promise<Page>;
   /** The same in a browser of its own, as on another person's phone. */
   openElsewhere: (path: string, person?: Person, device?: BrowserContextOptions) => Promise<Page>;
 }
 
-/** Tests in one worker share a server and its clock, so each makes its own people and dates. */
-export const test = base.extend<Fixtures, { market: BrowserMarketplace }>({
-  market: [
+/** The tests of one file share a server and its clock, so each makes its own people and dates. */
+export const test = base.extend<
+  Fixtures,
+  { marketFor: (file: string) => Promise<BrowserMarketplace> }
+>({
+  marketFor: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     async ({}, use) => {
-      const market = await startBrowserMarketplace();
-      await use(market);
-      await market.close();
+      let current: { file: string; market: BrowserMarketplace } | undefined;
+      await use(async (file) => {
+        if (current?.file !== file) {
+          await current?.market.close();
+          current = { file, market: await startBrowserMarketplace() };
+        }
+        return current.market;
+      });
+      await current?.market.close();
     },
     { scope: "worker" },
   ],
+
+  market: async ({ marketFor }, use, { file }) => use(await marketFor(file)),
 
   baseURL: ({ market }, use) => use(market.url),
 

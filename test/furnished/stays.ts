@@ -82,7 +82,7 @@ export async function planStays(market: Marketplace, people: People, property: I
     confirmed: confirmed.id,
     requested: requested.id,
     held: held.id,
-    heldOrder: held.orderId!,
+    heldOrder: held.orderId,
     troubles: troubles as Record<AttentionItem["kind"], string>,
     ...(await gatherFriends(market, guest, confirmed, upiId)),
   };

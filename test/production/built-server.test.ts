@@ -15,7 +15,8 @@ import { useMarketplace } from "../support/marketplace";
 import { newestCode } from "../support/people";
 import { useScene } from "../support/scene";
 
-const market = useMarketplace();
+// The built server runs on the real clock.
+const market = useMarketplace({ now: undefined });
 const scene = useScene(market);
 let deployment: Deployment;
 let database: Awaited<ReturnType<typeof startDatabaseProxy>>;
@@ -68,14 +69,14 @@ it("signs in, books, cancels and refunds through the real adapters", async () =>
   await guest.call(accounts.registerDevice, { body: { pushToken: "ExponentPushToken[asha]" } });
 
   const booking = await hold(guest, scene.property, longWeekend(market));
-  await market.razorpay.pay(booking.orderId!);
+  await market.razorpay.pay(booking.orderId);
   await eventually(() => reread(guest, booking)).toMatchObject({ status: "confirmed" });
   await eventually(() => deployment.expo.requests.map(({ body }) => body).join()).toContain(
     "[asha]",
   );
 
   await cancel(guest, booking);
-  const refunds = () => market.razorpay.order(booking.orderId!).refunds;
+  const refunds = () => market.razorpay.order(booking.orderId).refunds;
   await eventually(refunds).toMatchObject([{ amount: 34_650_00, status: "pending" }]);
   expect(await metric("oldest_unpaid_refund_age_seconds")).toBeGreaterThan(0);
 
@@ -171,7 +172,7 @@ it("outlives losing PostgreSQL in the middle of a job, and works again when it r
   expect(await metric("job_lag_seconds")).toBeNaN();
 
   database.mend();
-  await market.razorpay.pay(booking.orderId!);
+  await market.razorpay.pay(booking.orderId);
   await eventually(() => reread(guest, booking)).toMatchObject({ status: "confirmed" });
 });
 

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll } from "vitest";
+import { testStart } from "./settings";
 import { startMarketplace } from "./start-marketplace";
 import type { Marketplace, MarketplaceOptions } from "./start-marketplace";
 
@@ -6,7 +7,7 @@ import type { Marketplace, MarketplaceOptions } from "./start-marketplace";
 export function useMarketplace(options?: MarketplaceOptions): Marketplace {
   const market = {} as Marketplace;
   beforeAll(async () => {
-    const started = await startMarketplace(options);
+    const started = await startMarketplace({ now: testStart, ...options });
     Object.defineProperties(market, Object.getOwnPropertyDescriptors(started));
   });
   afterAll(() => market.close());

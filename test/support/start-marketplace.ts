@@ -1,4 +1,3 @@
-import { randomBytes } from "node:crypto";
 import { createServer } from "@amrai/server/create-server";
 import type { Server } from "@amrai/server/create-server";
 import type { Log } from "@amrai/server/platform/log";
@@ -8,6 +7,7 @@ import { startStandIns } from "../../dev/stand-ins/start-stand-ins";
 import type { StandInOptions, StandIns } from "../../dev/stand-ins/start-stand-ins";
 import { createClient } from "./client";
 import { createScratchDatabase } from "./database";
+import { testSettings } from "./settings";
 
 export interface MarketplaceOptions extends StandInOptions {
   settings?: Record<string, string>;
@@ -68,15 +68,3 @@ export function handlesOn(standIns: StandIns, running: () => { server: Server; u
     advance: (minutes: number) => advance(running().server, standIns, minutes),
   };
 }
-
-export const testSettings = (databaseUrl: string) => ({
-  DATABASE_URL: databaseUrl,
-  DATABASE_POOL_SIZE: "10",
-  PUBLIC_URL: "http://localhost:8081",
-  SUPPORT_EMAIL: "help@example.com",
-  SESSION_SECRET: randomBytes(32).toString("base64"),
-  ENCRYPTION_KEYS: randomBytes(32).toString("base64"),
-  TILE_URL: "http://localhost:4001/tiles/{z}/{x}/{y}.png",
-  CLIENT_LIMIT_SCALE: "1000000",
-  LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
-});

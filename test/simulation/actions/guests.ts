@@ -38,7 +38,7 @@ export async function hold(world: World) {
 
   const made = new Map(answers.flatMap(({ reply }) => (reply ? [[reply.id, reply]] : [])));
   const [booking] = [...made.values()].map(({ id, orderId }) =>
-    model.addHold({ id, orderId: orderId!, listing, guest }, wish, now),
+    model.addHold({ id, orderId: orderId, listing, guest }, wish, now),
   );
   for (const answer of answers) {
     const isOutrun = way === "two devices" && booking && !answer.reply;

@@ -81,7 +81,9 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
           ]}
         />
       )}
-      <View style={[styles.face, isEnd && styles.end, ground && { backgroundColor: colors[ground] }]}>
+      <View
+        style={[styles.face, isEnd && styles.end, ground && { backgroundColor: colors[ground] }]}
+      >
         {tone === "partTaken" && <Corner />}
         <Text
           variant="label"

@@ -12,12 +12,12 @@ interface Letter {
 }
 
 const styles = {
-  page: "background:#faf6ee;padding:32px 16px;font:16px/1.5 Poppins,Arial,sans-serif;color:#1f2a22",
+  page: "background:#faf6ef;padding:32px 16px;font:16px/1.5 Poppins,Arial,sans-serif;color:#1e2921",
   card: "max-width:480px;margin:auto;padding:32px;border-radius:20px;background:#fff",
-  brand: "margin:0;font-size:20px;font-weight:700;color:#1f5c3d",
+  brand: "margin:0;font-size:20px;font-weight:700;color:#1f5a3d",
   button:
-    "display:inline-block;padding:12px 24px;border-radius:12px;background:#1f5c3d;color:#fff;text-decoration:none",
-  footer: "margin:24px 0 0;font-size:13px;color:#5c665f",
+    "display:inline-block;padding:12px 24px;border-radius:12px;background:#1f5a3d;color:#fff;text-decoration:none",
+  footer: "margin:24px 0 0;font-size:13px;color:#5c645a",
 };
 
 /** Every email that we send has this one layout, as plain text and as HTML. */

@@ -22,7 +22,7 @@ describe("a payment", () => {
     const held = await holdWeekend();
     const { webhooks } = market.razorpay;
     webhooks.held = true;
-    const proof = await market.razorpay.pay(held.orderId!);
+    const proof = await market.razorpay.pay(held.orderId);
     const events = webhooks.waiting.splice(0);
     expect(events.map(({ event }) => event)).toEqual(
       expect.arrayContaining(["payment.captured", "order.paid"]),
@@ -51,7 +51,7 @@ describe("a payment", () => {
     "is found after %i minutes with the app closed and no webhook",
     async (minutes) => {
       const held = await holdWeekend();
-      await market.razorpay.pay(held.orderId!, { webhook: false });
+      await market.razorpay.pay(held.orderId, { webhook: false });
       await market.advance(minutes);
       expect((await now(held)).status).toBe("confirmed");
     },
@@ -59,12 +59,12 @@ describe("a payment", () => {
 
   it("is captured when it was only authorised", async () => {
     const held = await holdWeekend();
-    const proof = await market.razorpay.pay(held.orderId!, {
+    const proof = await market.razorpay.pay(held.orderId, {
       outcome: "authorized",
       webhook: false,
     });
     expect((await report(held, proof)).status).toBe("confirmed");
-    expect(market.razorpay.order(held.orderId!).payments).toMatchObject([{ status: "captured" }]);
+    expect(market.razorpay.order(held.orderId).payments).toMatchObject([{ status: "captured" }]);
   });
 
   it("is not believed on the app's word", async () => {
@@ -72,10 +72,10 @@ describe("a payment", () => {
       await holdWeekend(),
       await hold(scene.guest, scene.property, nightsFrom(market, 2, 1)),
     ];
-    const others = await market.razorpay.pay(cheap.orderId!, { webhook: false });
+    const others = await market.razorpay.pay(cheap.orderId, { webhook: false });
     await expect(report(held, others)).rejects.toMatchObject({ status: 400 });
 
-    const proof = await market.razorpay.pay(held.orderId!, { webhook: false });
+    const proof = await market.razorpay.pay(held.orderId, { webhook: false });
     market.razorpay.faults.down = true;
     expect((await report(held, proof)).status).toBe("pending_payment");
     market.razorpay.faults.down = false;
@@ -85,7 +85,7 @@ describe("a payment", () => {
   it("is not believed on a webhook with a wrong signature", async () => {
     const held = await holdWeekend();
     market.razorpay.webhooks.held = true;
-    await market.razorpay.pay(held.orderId!);
+    await market.razorpay.pay(held.orderId);
     for (const { body } of market.razorpay.webhooks.waiting.splice(0)) {
       const forged = { rawBody: body, headers: { "x-razorpay-signature": "0".repeat(64) } };
       await expect(market.anyone.call(receivePaymentEvent, forged)).rejects.toMatchObject({
@@ -98,7 +98,7 @@ describe("a payment", () => {
 
   it("is returned when its amount is wrong", async () => {
     const held = await holdWeekend();
-    const proof = await market.razorpay.pay(held.orderId!, { webhook: false });
+    const proof = await market.razorpay.pay(held.orderId, { webhook: false });
     const { books } = market.razorpay;
     books.save({ ...books.payments.get(proof.paymentId)!, amount: 500_00 });
     expect(await report(held, proof)).toMatchObject({
@@ -109,7 +109,7 @@ describe("a payment", () => {
 
   it("is returned when it is the second, apart from the booking's refundAmount", async () => {
     const booked = await book(market, scene.guest, scene.property, longWeekend(market));
-    await market.razorpay.pay(booked.orderId!, { webhook: false });
+    await market.razorpay.pay(booked.orderId, { webhook: false });
     await market.advance(60);
     await market.advance(3);
     expect(await now(booked)).toMatchObject({
@@ -126,7 +126,7 @@ describe("a payment", () => {
 describe("closing the sheet", () => {
   it("frees the nights at once if nothing was paid", async () => {
     const held = await holdWeekend();
-    await market.razorpay.pay(held.orderId!, { outcome: "failed" });
+    await market.razorpay.pay(held.orderId, { outcome: "failed" });
     expect(await release(held)).toMatchObject({
       status: "expired",
       timeline: [{ reason: expect.any(String) }],
@@ -136,13 +136,13 @@ describe("closing the sheet", () => {
 
   it("confirms the booking if the money did arrive", async () => {
     const held = await holdWeekend();
-    await market.razorpay.pay(held.orderId!, { webhook: false });
+    await market.razorpay.pay(held.orderId, { webhook: false });
     expect((await release(held)).status).toBe("confirmed");
   });
 
   it("keeps the hold to its deadline while a payment is under way", async () => {
     const held = await holdWeekend();
-    await market.razorpay.pay(held.orderId!, { outcome: "under_way" });
+    await market.razorpay.pay(held.orderId, { outcome: "under_way" });
     expect((await release(held)).status).toBe("pending_payment");
     await market.advance(14);
     expect((await now(held)).status).toBe("pending_payment");
@@ -152,7 +152,7 @@ describe("closing the sheet", () => {
 
   it("lets the hold lapse while Razorpay can't answer, and asks again later", async () => {
     const held = await holdWeekend();
-    await market.razorpay.pay(held.orderId!, { webhook: false });
+    await market.razorpay.pay(held.orderId, { webhook: false });
     market.razorpay.faults.down = true;
     expect((await release(held)).status).toBe("pending_payment");
     await market.advance(15);
@@ -167,7 +167,7 @@ describe("closing the sheet", () => {
 describe("money that comes after the hold", () => {
   async function payLate(minutes: number, meanwhile?: () => Promise<unknown>) {
     const held = await holdWeekend();
-    const { paymentId } = await market.razorpay.pay(held.orderId!, { outcome: "failed" });
+    const { paymentId } = await market.razorpay.pay(held.orderId, { outcome: "failed" });
     await release(held);
     await market.advance(minutes);
     await meanwhile?.();

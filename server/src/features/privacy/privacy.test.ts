@@ -79,7 +79,7 @@ describe("deleting an account", () => {
     }
 
     await guest.call(deleteMe);
-    await market.razorpay.pay(unpaid.orderId!);
+    await market.razorpay.pay(unpaid.orderId);
     await market.advance(0);
     expect(await findTraces(market, details)).toEqual([`kept_emails: ${guest.email}`]);
 
@@ -173,7 +173,7 @@ it("asks every feature that declares personal data", async () => {
 
 /** The ledger holds, for these bookings, just what the gateway took and has not returned. */
 async function expectBooksToAgree(bookings: { id: string; orderId: string | null }[]) {
-  const payments = bookings.flatMap(({ orderId }) => market.razorpay.order(orderId!).payments);
+  const payments = bookings.flatMap(({ orderId }) => market.razorpay.order(orderId).payments);
   const kept = payments.reduce(
     (sum, { amount, amount_refunded }) => sum + amount - amount_refunded,
     0,

@@ -43,7 +43,7 @@ it("finds a booking by anything that a caller might read out", async () => {
   });
   await cancel(scene.guest, booking);
   await market.settle();
-  const [refund] = market.razorpay.order(booking.orderId!).refunds;
+  const [refund] = market.razorpay.order(booking.orderId).refunds;
   const spoken = `#${booking.reference.toLowerCase().replace(/.../g, "$& ")}`;
 
   for (const q of [
