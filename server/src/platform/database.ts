@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { Kysely, PostgresDialect } from "kysely";
 import type { ColumnType, PostgresPoolClient, Transaction } from "kysely";
 import pg from "pg";
+import { rowReader, SnakeCaseQueries } from "./column-names";
 import type { Log } from "./log";
 import { withDatabaseUser } from "./settings";
 import type { DatabaseSettings } from "./settings";
@@ -49,12 +50,11 @@ export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.P
   const noteDrop = (err: Error) => log.warn({ err }, "A database connection dropped");
   pool.on("error", noteDrop).on("connect", (client) => client.on("error", noteDrop));
 
-  const nameOf = statementNamer(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
+  const prepare = statementCache(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
   const dialect = new PostgresDialect({
-    pool: { connect: () => borrow(pool, nameOf), end: () => pool.end() },
+    pool: { connect: () => borrow(pool, prepare), end: () => pool.end() },
   });
-  const plugins = [new CamelCasePlugin({ maintainNestedObjectKeys: true })];
-  return { pool, db: new Kysely<Tables>({ dialect, plugins }) };
+  return { pool, db: new Kysely<Tables>({ dialect, plugins: [new SnakeCaseQueries()] }) };
 }
 
 function columnTypes() {
@@ -66,23 +66,27 @@ function columnTypes() {
 }
 
 /** PostgreSQL plans a named statement once for each connection, which halves its work. */
-function statementNamer(limit: number) {
-  const names = new Map<string, string>();
-  return (text: string) => {
-    if (!names.has(text) && names.size < limit) names.set(text, `s${names.size}`);
-    return names.get(text);
+function statementCache(limit: number) {
+  const known = new Map<string, { name?: string; read: ReturnType<typeof rowReader> }>();
+  return (text: string, values: unknown[]) => {
+    if (values.length > 0 && known.size < limit && !known.has(text)) {
+      known.set(text, { name: `s${known.size}`, read: rowReader() });
+    }
+    return known.get(text) ?? { read: rowReader() };
   };
 }
 
-async function borrow(pool: pg.Pool, nameOf: (text: string) => string | undefined) {
+async function borrow(pool: pg.Pool, prepare: ReturnType<typeof statementCache>) {
   let broken = false;
   const fail = (error: unknown): never => {
     broken ||= !(error instanceof pg.DatabaseError) || error.severity === "FATAL";
     throw new DatabaseFailure(error);
   };
   const client = await pool.connect().catch(fail);
-  const query = (text: string, values: unknown[]) =>
-    client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }).catch(fail);
+  const query = (text: string, values: unknown[]) => {
+    const { name, read } = prepare(text, values);
+    return client.query({ text, values, name, rowMode: "array" }).then(read, fail);
+  };
   // Kysely's type also has a form of `query` for cursors, which nothing here uses.
   return { query, release: () => client.release(broken) } as unknown as PostgresPoolClient;
 }

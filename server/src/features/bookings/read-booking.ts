@@ -24,10 +24,9 @@ export async function readBooking(deps: Deps, key: BookingKey) {
 export function presentBooking({ clock, payments }: Deps, row: BookingRow) {
   const now = clock.now();
   const showsArrival = ["confirmed", "completed"].includes(row.status) && row.address !== "";
-  return {
-    ...row,
-    ...row.breakdown,
-    ...moneyOf(row),
+  // Spreading this many fields is several times slower than assigning them.
+  const own: Omit<BookingRow, keyof ReturnType<typeof moneyOf>> = row;
+  return Object.assign(own, row.breakdown, moneyOf(row), {
     cover: coverOf(row),
     paymentKeyId: payments.keyId,
     refundSteps: refundStepsAhead(row, now),
@@ -39,7 +38,7 @@ export function presentBooking({ clock, payments }: Deps, row: BookingRow) {
       status: moves[move].to,
       at: new Date(at),
     })),
-  } satisfies Unsent<Reply>;
+  }) satisfies Unsent<Reply>;
 }
 
 /** `paymentId` and the refund's figures are those of the booking's own payment, not of a repeat. */
