@@ -1,5 +1,4 @@
 import { addDays, after, dateInIndia, instantAt, minuteMs } from "@amrai/core/dates";
-import type { IsoDate } from "@amrai/core/dates";
 import { holdMinutes, requestDeadline } from "@amrai/core/lifecycle";
 import { formatRupees, rupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
@@ -7,7 +6,6 @@ import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { priceStay } from "@amrai/core/pricing";
 import { refundStepsAhead } from "@amrai/core/refunds";
-import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
@@ -16,6 +14,7 @@ import { statement } from "../../platform/statement";
 import type { Arg } from "../../platform/statement";
 import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
+import { customPrices } from "../calendar/custom-prices";
 
 const upiLimit = rupees(1_00_000);
 const upiAdvice = `UPI may not carry more than ${formatRupees(upiLimit)}. Have a card or net banking ready.`;
@@ -94,10 +93,7 @@ export function selectOffer(db: Db, arg: Arg<Enquiry>) {
     .select(termColumns)
     .select([
       takenPeriods(days).as("taken"),
-      sql<[IsoDate, Paise][] | null>`(
-        select json_agg(json_build_array(date, price)) from night_prices
-        where property_id = ${propertyId} and date >= ${arg("checkIn")} and date < ${arg("lastDay")}
-      )`.as("prices"),
+      customPrices(propertyId, arg("checkIn"), arg("lastDay")).as("prices"),
     ])
     .where("id", "=", propertyId);
 }

@@ -1,6 +1,4 @@
 import { dateInIndia } from "@amrai/core/dates";
-import type { IsoDate } from "@amrai/core/dates";
-import type { Paise } from "@amrai/core/money";
 import { eachNight, periodOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import { priceOn } from "@amrai/core/pricing";
@@ -11,6 +9,7 @@ import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { entriesIn, presentEntry } from "./entries";
 import type { Question } from "./occupancy";
+import { customPrices } from "./custom-prices";
 
 export async function readCalendar(
   { db, clock }: Deps,
@@ -56,10 +55,7 @@ const selectCalendar = statement<Question & Nights & { ownerId: string }>()((db,
         endsAt: arg("endsAt"),
         now: arg("now"),
       }).as("entries"),
-      sql<[IsoDate, Paise][] | null>`(
-        select json_agg(json_build_array(date, price)) from night_prices
-        where property_id = p.id and date between ${arg("from")} and ${arg("to")}
-      )`.as("customPrices"),
+      customPrices(sql`p.id`, arg("from"), arg("to")).as("customPrices"),
     ])
     .where("id", "=", arg("propertyId"))
     .where("ownerId", "=", arg("ownerId")),

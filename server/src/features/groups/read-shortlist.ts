@@ -1,6 +1,5 @@
 import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
-import type { Paise } from "@amrai/core/money";
 import { fromPrice } from "@amrai/core/search";
 import { firstName } from "@amrai/core/wording";
 import { sql } from "kysely";
@@ -14,6 +13,7 @@ import { shownStatuses } from "../wishlist/read-wishlist";
 import { cheapestStay } from "./cheapest-stay";
 import { friendOn, linkEnded } from "./links";
 import type { Visit } from "./links";
+import { customPrices } from "../calendar/custom-prices";
 
 export async function readShortlist({ db, clock }: Deps, { token, key }: Visit) {
   const now = clock.now();
@@ -98,11 +98,9 @@ const selectPlaces = statement<{
     .select(["coverPhotoId", "coverPlaceholder"])
     .select([
       takenPeriods(nearby).as("taken"),
-      sql<[IsoDate, Paise][] | null>`(
-        select json_agg(json_build_array(date, price)) from night_prices
-        where property_id = properties.id
-          and date >= ${arg("checkIn")} and date < ${arg("endsAt")}::timestamptz
-      )`.as("prices"),
+      customPrices(sql`properties.id`, arg("checkIn"), sql`${arg("endsAt")}::timestamptz::date`).as(
+        "prices",
+      ),
       sql<boolean>`id = any(array(
         select property_id from bookings
         where guest_id = ${arg("organiserId")} and check_in = ${arg("checkIn")}

@@ -1,77 +1,100 @@
 import { accountNames, entryKinds } from "@amrai/core/ledger";
 import { openMoves } from "@amrai/core/lifecycle";
-import type { Db } from "../../platform/database";
+import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
+import { notFound } from "../../platform/errors";
+import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { payoutActions, refundActions, reviewActions } from "./open-actions";
 import { selectLog } from "./staff-log";
 
-const transferColumns = ["status", "gatewayId", "bankReference", "failure", "takenOverBy"] as const;
-
 export async function bookingCase(deps: Deps, id: string) {
-  const { db } = deps;
-  const booking = await readBooking(deps, { id });
-  const [guest, owner, refunds, payout, review, ledger, log] = await Promise.all([
-    person(db, booking.guestId),
-    person(db, booking.ownerId),
-    refundsOf(db, id),
-    db
-      .selectFrom("payouts")
-      .select(["id", "amount", "held", ...transferColumns])
-      .where("bookingId", "=", id)
-      .executeTakeFirst(),
-    db
-      .selectFrom("reviews")
-      .select(["id", "stars", "text", "hidden"])
-      .where("bookingId", "=", id)
-      .executeTakeFirst(),
-    ledgerOf(db, id),
-    selectLog(db).where("subjectId", "=", id).execute(),
+  const { db, clock } = deps;
+  const [booking, [behind], log] = await Promise.all([
+    readBooking(deps, { id }),
+    readBehindTheBooking(db, { id }),
+    readLog(db, { id }),
   ]);
+  if (!behind) throw notFound("booking");
+  const { guest, owner, payout, review } = behind;
   return {
     ...booking,
     guest,
     owner,
-    refunds,
-    ledger,
     log,
-    cancellable: openMoves("staff", booking, deps.clock.now()).length > 0,
+    cancellable: openMoves("staff", booking, clock.now()).length > 0,
     refundable: booking.sold ? booking.total - booking.refundAmount : 0,
-    payout: payout ? { ...payout, actions: payoutActions(payout) } : null,
-    review: review ? { ...review, actions: reviewActions(review) } : null,
+    refunds: behind.refunds.map((refund) => presentTransfer(refund, refundActions)),
+    payout: payout && presentTransfer(payout, payoutActions),
+    review: review && { ...review, actions: reviewActions(review) },
+    ledger: behind.ledger.map(({ kind, debit, credit, amount, at }) => ({
+      name: entryKinds[kind].name,
+      debit: accountNames[debit],
+      credit: accountNames[credit],
+      amount,
+      postedAt: new Date(at),
+    })),
   };
 }
 
-function person(db: Db, id: string) {
-  return db
-    .selectFrom("users")
-    .select(["name", "email", "phone"])
-    .where("id", "=", id)
-    .executeTakeFirstOrThrow();
+function presentTransfer<
+  Row extends Record<"gateway" | "reference" | "taker", string | null>,
+  Actions,
+>(row: Row, actionsOn: (transfer: NoInfer<Row> & { takenOverBy: string | null }) => Actions) {
+  const transfer = {
+    ...row,
+    gatewayId: row.gateway,
+    bankReference: row.reference,
+    takenOverBy: row.taker,
+  };
+  return { ...transfer, actions: actionsOn(transfer) };
 }
 
-async function refundsOf(db: Db, bookingId: string) {
-  const rows = await db
-    .selectFrom("refunds")
-    .innerJoin("payments", "payments.id", "refunds.paymentId")
-    .select(["refunds.id", "refunds.amount", ...transferColumns])
-    .where("bookingId", "=", bookingId)
-    .orderBy("createdAt")
-    .execute();
-  return rows.map((refund) => ({ ...refund, actions: refundActions(refund) }));
-}
+// Keys inside JSON are not turned back into camel case, so each is one word.
+const transferColumns = [
+  "t.id",
+  "t.amount",
+  "t.status",
+  "t.failure",
+  "t.gatewayId as gateway",
+  "t.bankReference as reference",
+  "t.takenOverBy as taker",
+] as const;
 
-async function ledgerOf(db: Db, bookingId: string) {
-  const entries = await db
-    .selectFrom("ledgerEntries")
-    .select(["kind", "debit", "credit", "amount", "postedAt"])
-    .where("bookingId", "=", bookingId)
-    .orderBy("id")
-    .execute();
-  return entries.map(({ kind, debit, credit, ...entry }) => ({
-    ...entry,
-    name: entryKinds[kind].name,
-    debit: accountNames[debit],
-    credit: accountNames[credit],
-  }));
-}
+const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
+  db
+    .selectFrom("bookings")
+    .select((eb) => {
+      const person = (party: "bookings.guestId" | "bookings.ownerId") =>
+        jsonObjectFrom(
+          eb
+            .selectFrom("users")
+            .select(["name", "email", "phone"])
+            .whereRef("users.id", "=", party),
+        ).$notNull();
+      const refunds = db
+        .selectFrom("refunds as t")
+        .innerJoin("payments", "payments.id", "t.paymentId")
+        .select(transferColumns)
+        .orderBy("t.createdAt");
+      const payout = db.selectFrom("payouts as t").select([...transferColumns, "held"]);
+      const review = db.selectFrom("reviews").select(["id", "stars", "text", "hidden"]);
+      const ledger = db
+        .selectFrom("ledgerEntries")
+        .select(["kind", "debit", "credit", "amount", "postedAt as at"])
+        .orderBy("id");
+      return [
+        person("bookings.guestId").as("guest"),
+        person("bookings.ownerId").as("owner"),
+        jsonArrayFrom(refunds.where("bookingId", "=", arg("id"))).as("refunds"),
+        jsonObjectFrom(payout.where("bookingId", "=", arg("id"))).as("payout"),
+        jsonObjectFrom(review.where("bookingId", "=", arg("id"))).as("review"),
+        jsonArrayFrom(ledger.where("bookingId", "=", arg("id"))).as("ledger"),
+      ];
+    })
+    .where("id", "=", arg("id")),
+);
+
+const readLog = statement<{ id: string }>()((db, arg) =>
+  selectLog(db).where("subjectId", "=", arg("id")),
+);
