@@ -3,10 +3,12 @@ import { searchProperties } from "@amrai/core/contract/search";
 import { listAttention } from "@amrai/core/contract/staff";
 import { sql } from "kysely";
 import sharp from "sharp";
+import { hourMs } from "@amrai/core/dates";
 import { beforeAll, expect, it, vi } from "vitest";
 import { cancel, reread } from "../../test/support/bookings";
 import { useMarketplace } from "../../test/support/marketplace";
 import { signIn, signUp } from "../../test/support/people";
+import { testStart } from "../../test/support/settings";
 import { loadDemoData } from "./load-demo-data";
 import { discardUnfinishedDemo, markedAsUnfinished } from "./unfinished-demo";
 
@@ -25,7 +27,7 @@ it("loads once, and leaves the clock where it was", async () => {
   await loadDemoData(market.server, market);
   const { items } = await market.anyone.call(searchProperties, { query: { limit: 50 } });
   expect(items).toHaveLength(40);
-  expect(market.clock.now().getTime() / 60_000).toBeCloseTo(Date.now() / 60_000, 0);
+  expect(market.clock.now().getTime() / hourMs).toBeCloseTo(Date.parse(testStart) / hourMs, 0);
 });
 
 it("has trips that can really be refunded, and books that agree with the gateway", async () => {

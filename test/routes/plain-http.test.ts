@@ -1,6 +1,4 @@
 import { createHmac } from "node:crypto";
-import { rm } from "node:fs/promises";
-import path from "node:path";
 import { Validator } from "@seriousme/openapi-schema-validator";
 import { beforeAll, expect, test } from "vitest";
 import { startDevServer } from "../../dev/start-dev-server";
@@ -34,7 +32,6 @@ beforeAll(async () => {
   return async () => {
     await dev.close();
     await database.drop();
-    await rm(path.dirname(dev.standIns.filesFolder), { recursive: true });
   };
 });
 

@@ -12,7 +12,8 @@ export class SnakeCaseQueries extends CamelCasePlugin {
 /** For one statement's results. Rows copied from one blank share a shape, which V8 reads quickly. */
 export function rowReader() {
   let shape: ReturnType<typeof shapeOf> | undefined;
-  return ({ command, rowCount, fields, rows }: QueryArrayResult<unknown[]>) => {
+  // A script of several statements has no rows of its own.
+  return ({ command, rowCount, fields = [], rows = [] }: Partial<QueryArrayResult<unknown[]>>) => {
     const { keys, blank } = (shape ??= shapeOf(fields));
     const named = rows.map((values) => {
       const row = { ...blank };
