@@ -5,7 +5,12 @@ export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, lo
 
 export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  args: ["--disable-gpu", "--disable-quic"],
+  // Each new window would otherwise load two pages of its own for the address bar.
+  args: [
+    "--disable-gpu",
+    "--disable-quic",
+    "--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,HttpsUpgrades,PaintHolding,MediaRouter,OptimizationHints",
+  ],
 };
 
 function findChromium() {

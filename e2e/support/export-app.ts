@@ -8,7 +8,7 @@ export const webRoot = process.env.E2E_WEB_ROOT ?? path.join(devApp, "dist");
 /** Every worker serves the same export. `E2E_WEB_ROOT` names an earlier one to use again. */
 export default function exportApp() {
   if (process.env.E2E_WEB_ROOT) return;
-  execSync("npx expo export --platform web", {
+  execSync("npx expo export --platform web --no-minify --max-workers 2", {
     cwd: devApp,
     env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
