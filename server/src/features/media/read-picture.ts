@@ -8,7 +8,7 @@ import { invalid } from "../../platform/errors";
 sharp.cache(false);
 
 /** Decoding takes a core and much memory, so a burst of uploads waits here and not in every request. */
-const decoders = pLimit(2);
+const decoders = pLimit(1);
 
 /** A progressive or interlaced file can't be shrunk as it is read: all of it must fit in memory. */
 const maxProgressiveMegapixels = 25;
