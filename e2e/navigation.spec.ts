@@ -36,7 +36,9 @@ test("Back returns to the same place in a long list", async ({ page, market, ope
   const seen = new Set<string>();
   await expect(async () => {
     await card.scrollIntoViewIfNeeded();
-    for (const text of await page.getByRole("link").allInnerTexts()) seen.add(text);
+    // By name, since the whole text of a card that is leaving the page reads differently.
+    const names = page.getByRole("link").getByText(/^Orchard \d+$/);
+    for (const name of await names.allTextContents()) seen.add(name);
     expect(seen.size).toBe(30);
   }).toPass({ intervals: [50] });
 

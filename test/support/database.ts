@@ -6,5 +6,10 @@ export async function createScratchDatabase() {
   const name = `farmhouse_test_${randomUUID().replaceAll("-", "")}`;
   const administer = (statement: string) => runSql(databaseNamed("postgres"), statement);
   await administer(`create database ${name}`);
-  return { url: databaseNamed(name), drop: () => administer(`drop database ${name} with (force)`) };
+  // Only a superuser can force autovacuum out, but it makes way for a plain drop by itself.
+  const drop = () =>
+    administer(`drop database ${name} with (force)`).catch(() =>
+      administer(`drop database ${name}`),
+    );
+  return { url: databaseNamed(name), drop };
 }
