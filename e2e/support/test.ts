@@ -1,11 +1,9 @@
-import { getMe } from "@amrai/core/contract/accounts";
-import { checkLiveness } from "@amrai/core/contract/health";
-import { AxeBuilder } from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 import type { BrowserContext, BrowserContextOptions, Page } from "@playwright/test";
+import { seriousFindings } from "./axe";
 import { startBrowserMarketplace } from "./browser-marketplace";
 import type { BrowserMarketplace } from "./browser-marketplace";
-import { savedSession } from "./saved-session";
+import { openApp, watch } from "./open-app";
 
 export { expect };
 
@@ -64,43 +62,10 @@ export const test = base.extend<
   },
 });
 
-/** Fails on anything that axe-core rates serious or critical. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ["violations"] })
-    .analyze();
-  const serious = violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`));
-  expect(serious).toEqual([]);
+  expect(await seriousFindings(page)).toEqual([]);
 }
 
 /** Text that is in view. Covered screens stay in the page, and may hold the same words. */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true }).first();
-
-async function watch(context: BrowserContext, { consoleUrl }: BrowserMarketplace) {
-  const faults: string[] = [];
-  context.on("weberror", (fault) => faults.push(fault.error().stack ?? fault.error().message));
-  await context.addInitScript((url) => {
-    if (location.protocol === "http:") sessionStorage.setItem("consoleUrl", url);
-  }, consoleUrl);
-  return faults;
-}
-
-async function openApp(page: Page, market: BrowserMarketplace, path: string, person?: Person) {
-  if (person) {
-    const user = await market.as(person.token).call(getMe);
-    await page.goto(checkLiveness.path);
-    await page.evaluate(
-      (items) => {
-        localStorage.clear();
-        for (const { name, value } of items) localStorage.setItem(name, value);
-      },
-      savedSession({ ...user, token: person.token }),
-    );
-  }
-  await page.goto(path);
-  return page;
-}

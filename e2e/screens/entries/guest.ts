@@ -1,0 +1,191 @@
+import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
+import { nightsFrom } from "../../../test/support/bookings";
+import type { BrowserMarketplace } from "../../support/browser-marketplace";
+import { fill, heading, press } from "../../support/controls";
+import { newAddress, signInByEmail } from "../../support/sign-in";
+import { stayPath } from "../../support/stays";
+import type { World } from "../data/owners";
+import { loaded, loseSignal, pressing } from "../view";
+import type { Entries } from "../view";
+
+export const guestEntries = (market: BrowserMarketplace, world: World): Entries => ({
+  ...finding(market, world),
+  ...booking(market, world),
+  ...travelling(world),
+  ...withFriends(world),
+  ...account(market, world),
+});
+
+function finding(market: BrowserMarketplace, { guest, newcomer }: World): Entries {
+  const explore = { path: "/explore", as: guest };
+  const dates = new URLSearchParams({ ...nightsFrom(market, 80, 3), guests: "14" });
+  return {
+    Explore: {
+      ...loaded(explore),
+      empty: {
+        path: `/explore?place=Venkatanarasimharajuvaripeta&${dates}&bedrooms=20&instantBook=true&maxPrice=100000`,
+      },
+      saved: { ...explore, act: loseSignal },
+      dated: { path: `/explore?${dates}` },
+      where: { ...explore, act: pressing(/^Search:/) },
+      when: { ...explore, act: pressing(/^Search:/, /^When:/) },
+      who: { ...explore, act: pressing(/^Search:/, /^Who:/) },
+      filters: { ...explore, act: pressing(/^Filters/) },
+      sort: { ...explore, act: pressing(/^Sort:/) },
+      map: { path: `/explore?${dates}&view=map` },
+    },
+    Wishlist: {
+      ...loaded({ path: "/wishlist", as: guest }),
+      empty: { path: "/wishlist", as: newcomer },
+      signedOut: { path: "/wishlist" },
+    },
+  };
+}
+
+function booking(market: BrowserMarketplace, world: World): Entries {
+  const { guest, newcomer, palace, kothi, trips } = world;
+  const stay = { ...nightsFrom(market, 79), guests: 54, visitors: 40 };
+  const dayOut = { checkIn: stay.checkIn, slotId: kothi.slots[1]!.id, guests: 60 };
+  const taken = { checkIn: trips.confirmed.checkIn, checkOut: trips.confirmed.checkOut };
+  const property = { path: stayPath(palace, stay), as: guest };
+  const checkout = { path: stayPath(palace, stay, "/checkout"), as: guest };
+  return {
+    Property: {
+      ...loaded(property),
+      hindi: { path: stayPath(kothi) },
+      dates: { ...property, act: pressing(/total/), only: "phone" },
+      taken: { path: stayPath(palace, taken), act: pressing("Change stay"), only: "phone" },
+      dayOut: { path: stayPath(kothi, dayOut), act: pressing(/Change$/), only: "desktop" },
+      gallery: { ...property, act: pressing(/^Open photo 1 /) },
+      gone: { path: stayPath({ id: randomUUID() }) },
+    },
+    Reviews: {
+      ...loaded({ path: stayPath(palace, {}, "/reviews") }),
+      empty: { path: stayPath(kothi, {}, "/reviews") },
+      report: {
+        path: stayPath(palace, {}, "/reviews"),
+        as: guest,
+        act: pressing("Report this review"),
+      },
+    },
+    Checkout: {
+      ...loaded(checkout),
+      errors: { path: stayPath(kothi, dayOut, "/checkout"), as: newcomer, act: pressing(/^Pay/) },
+      taken: { path: stayPath(palace, taken, "/checkout"), as: newcomer },
+      change: { ...checkout, act: pressing(/Change$/) },
+    },
+    Policy: { full: { path: "/policy" } },
+  };
+}
+
+function travelling({ guest, newcomer, trips }: World): Entries {
+  const at = (path: string) => ({ path: `/trips${path}`, as: guest });
+  const { confirmed, ...others } = trips;
+  const trip = at(`/${confirmed.id}`);
+  const review = at(`/${trips.completed.id}/review`);
+  return {
+    Trips: {
+      ...loaded(at("")),
+      requests: at("?tab=requests"),
+      past: at("?tab=past"),
+      cancelled: at("?tab=cancelled"),
+      empty: { path: "/trips", as: newcomer },
+      signedOut: { path: "/trips" },
+    },
+    Trip: {
+      ...loaded(trip),
+      ...Object.fromEntries(Object.entries(others).map(([name, { id }]) => [name, at(`/${id}`)])),
+      saved: { ...trip, act: loseSignal },
+      cancelling: { ...trip, act: pressing(/^Cancel booking/) },
+      withdrawing: { ...at(`/${trips.requested.id}`), act: pressing(/^Withdraw/) },
+    },
+    WriteReview: {
+      ...loaded(review),
+      errors: { ...review, act: pressing("Post review") },
+      closed: at(`/${trips.reviewed.id}/review`),
+    },
+  };
+}
+
+function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): Entries {
+  const plan = { path: "/plan-shortlist", as: guest };
+  const voting = { path: `/shortlists/${shortlist.token}` };
+  const group = { path: `/trips/${trips.confirmed.id}/group`, as: guest };
+  const tripPage = { path: `/trip-pages/${tripLink}` };
+  return {
+    Shortlists: {
+      ...loaded({ path: "/shortlists", as: guest }),
+      empty: { path: "/shortlists", as: newcomer },
+    },
+    PlanShortlist: {
+      ...loaded(plan),
+      empty: { ...plan, as: newcomer },
+      errors: { ...plan, act: pressing("Make the shortlist") },
+      editing: { ...plan, path: `/plan-shortlist?id=${shortlist.id}` },
+    },
+    Shortlist: {
+      ...loaded(voting),
+      organiser: { ...voting, as: guest },
+      name: { ...voting, act: pressing(/^Vote for/) },
+      ended: { path: "/shortlists/ended" },
+    },
+    TripGroup: {
+      ...loaded(group),
+      withdrawing: { ...group, act: pressing("Withdraw the link") },
+    },
+    TripPage: {
+      ...loaded(tripPage),
+      answering: { ...tripPage, act: pressing("Say if you're coming", "Send") },
+      ended: { path: "/trip-pages/ended" },
+    },
+  };
+}
+
+function account(market: BrowserMarketplace, { guest, newcomer }: World): Entries {
+  const details = { path: "/profile/details", as: guest };
+  const leaving = { path: "/delete-account", as: guest };
+  const sending = (fields: Record<string, string>, button: string) => async (page: Page) => {
+    await fill(page, fields);
+    await press(page, button);
+  };
+  async function signInAnew(page: Page) {
+    await signInByEmail(page, market, newAddress());
+    await heading(page, "Welcome to Amrai").waitFor();
+  }
+  return {
+    SignIn: {
+      full: { path: "/" },
+      errors: { path: "/", act: sending({ Email: "asha@" }, "Email me a code") },
+      code: { path: "/", act: sending({ Email: guest.email }, "Email me a code") },
+      welcome: { path: "/", act: signInAnew },
+    },
+    Inbox: {
+      ...loaded({ path: "/inbox", as: guest }),
+      empty: { path: "/inbox", as: newcomer },
+      signedOut: { path: "/inbox" },
+    },
+    NotificationSettings: loaded({ path: "/profile/notifications", as: guest }),
+    Profile: {
+      full: { path: "/profile", as: guest },
+      offline: { path: "/profile", as: newcomer, api: "unreachable" },
+      signedOut: { path: "/profile" },
+    },
+    EditProfile: {
+      full: details,
+      errors: { ...details, act: sending({ "Full name": "", "Mobile number": "123" }, "Save") },
+      failed: { ...details, api: "failing", act: pressing("Save") },
+    },
+    ConfirmPhone: {
+      full: { path: "/profile/phone", as: guest },
+      empty: { path: "/profile/phone", as: newcomer },
+      code: { path: "/profile/phone", as: guest, act: pressing("Text me a code") },
+    },
+    DeleteAccount: {
+      full: leaving,
+      signedOut: { path: leaving.path },
+      refused: { ...leaving, act: pressing("Delete my account", "Yes, delete it") },
+    },
+    NotFound: { full: { path: "/no-such-page" } },
+  };
+}
