@@ -4,7 +4,7 @@ import { dateInIndia, datesBetween, instantAt, monthStart } from "./dates";
 import { email, ifsc, isoDate, line, pan, paragraphs, pin } from "./fields";
 import { formatRupees, formatRupeesShort, parseRupees } from "./money";
 import { phone } from "./phone";
-import { validate } from "./schema";
+import { validate } from "./validate";
 import { formatDay, formatInstant } from "./wording";
 
 describe("what people type", () => {

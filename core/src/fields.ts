@@ -1,16 +1,18 @@
-import Joi from "joi";
 import { isIsoDate } from "./dates";
 import type { ClockTime, Instant, IsoDate } from "./dates";
 import { formatRupees, rupees } from "./money";
 import type { Paise } from "./money";
-import { integer, invisible, parsed, string } from "./schema";
+import { adjusted, declared, integer, invisible, parsed, string } from "./schema";
 import type { Schema } from "./schema";
 
-export const id = matching(
-  /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
-  (typed) => typed.toLowerCase(),
-  "This is not an id of ours.",
-).description("A UUID.");
+export const id = adjusted(
+  matching(
+    /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/,
+    (typed) => typed.toLowerCase(),
+    "This is not an id of ours.",
+  ),
+  (text) => text.description("A UUID."),
+);
 
 export const isoDate: Schema<IsoDate> = parsed(
   (typed) => (isIsoDate(typed.trim()) ? typed.trim() : undefined),
@@ -23,22 +25,25 @@ export const clockTime: Schema<ClockTime> = matching(
   "Enter a time like 18:30.",
 );
 
-export const instant: Schema<Instant> = Joi.date().iso().required();
+export const instant: Schema<Instant> = declared((joi) => joi.date().iso().required());
 
 /** An amount in a reply. */
 export const paise: Schema<Paise> = integer(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 
 /** An amount in a request: sent in paise, and explained in rupees. */
 export const amount = (min: Paise = 0, max: Paise = rupees(1_00_00_000)): Schema<Paise> =>
-  Joi.number()
-    .integer()
-    .min(min)
-    .message(`Enter ${formatRupees(min)} or more.`)
-    .max(max)
-    .message(`Enter ${formatRupees(max)} or less.`)
-    .messages({ "number.base": "Enter an amount, like 8,000." })
-    .description("In paise.")
-    .required();
+  declared((joi) =>
+    joi
+      .number()
+      .integer()
+      .min(min)
+      .message(`Enter ${formatRupees(min)} or more.`)
+      .max(max)
+      .message(`Enter ${formatRupees(max)} or less.`)
+      .messages({ "number.base": "Enter an amount, like 8,000." })
+      .description("In paise.")
+      .required(),
+  );
 
 /** One line of a person's text, with its spacing tidied. */
 export const line = (min: number, max: number) =>
@@ -51,12 +56,14 @@ export const paragraphs = (min: number, max: number) =>
 /** Why someone rejected, cancelled or stepped in. */
 export const reason = paragraphs(3, 500);
 
-export const email: Schema<string> = string(254)
-  .replace(/ ?\p{Cf} ?/gu, "")
-  .trim()
-  .lowercase()
-  .email({ tlds: false, allowUnicode: false })
-  .message("Enter an email address, like asha@example.com.");
+export const email: Schema<string> = adjusted(string(254), (text) =>
+  text
+    .replace(/ ?\p{Cf} ?/gu, "")
+    .trim()
+    .lowercase()
+    .email({ tlds: false, allowUnicode: false })
+    .message("Enter an email address, like asha@example.com."),
+);
 
 export const pan = matching(/^[A-Z]{5}\d{4}[A-Z]$/, compact, "A PAN looks like ABCDE1234F.");
 
@@ -87,16 +94,18 @@ function matching(pattern: RegExp, tidy: (typed: string) => string, message: str
 /** Length counts Unicode characters after trimming, so an emoji is one and not two. */
 function sized(min: number, max: number, tidy: (typed: string) => string): Schema<string> {
   const tooLong = `Use at most ${max} characters.`;
-  return string()
-    .max(max * 4)
-    .message(tooLong)
-    .trim()
-    .description(`${min} to ${max} characters.`)
-    .custom((typed: string, helpers) => {
-      const text = tidy(typed);
-      if (!text.replace(invisible, "").trim()) return helpers.error("string.empty");
-      const { length } = Array.from(text);
-      if (length < min) return helpers.message({ custom: `Write at least ${min} characters.` });
-      return length > max ? helpers.message({ custom: tooLong }) : text;
-    });
+  return adjusted(string(), (base) =>
+    base
+      .max(max * 4)
+      .message(tooLong)
+      .trim()
+      .description(`${min} to ${max} characters.`)
+      .custom((typed: string, helpers) => {
+        const text = tidy(typed);
+        if (!text.replace(invisible, "").trim()) return helpers.error("string.empty");
+        const { length } = Array.from(text);
+        if (length < min) return helpers.message({ custom: `Write at least ${min} characters.` });
+        return length > max ? helpers.message({ custom: tooLong }) : text;
+      }),
+  );
 }

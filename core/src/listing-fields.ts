@@ -7,19 +7,20 @@ import {
   slotFields,
 } from "./contract/terms";
 import { amount, line, paragraphs, pin } from "./fields";
-import { amenities, photoCount, propertyTypes } from "./listing";
+import { amenities, propertyTypes } from "./listing";
 import { rupees } from "./money";
 import { phone } from "./phone";
 import {
   boolean,
   integer,
+  mayBeBlank,
   number,
   object,
   oneOf,
   parsed,
   refined,
   setOf,
-  validate,
+  worded,
 } from "./schema";
 import type { Schema } from "./schema";
 import { states } from "./states";
@@ -30,13 +31,12 @@ export const maxRooms = 50;
 const fee = amount(0, rupees(1_00_000));
 const coordinate = (min: number, max: number): Schema<number> => {
   const message = "Put the pin on your property, in India.";
-  return number(min, max).messages({
+  return worded(number(min, max), {
     "any.required": message,
     "number.min": message,
     "number.max": message,
   });
 };
-const mayBeBlank = (text: Schema<string>): Schema<string> => text.allow("");
 const lettersOf = (name: string) => name.toLowerCase().replace(/&/g, "and").replace(/\s/g, "");
 const state = parsed(
   (typed) => states.find((name) => lettersOf(name) === lettersOf(typed)),
@@ -84,16 +84,6 @@ export const wizardStepNames = {
 
 export type WizardStep = keyof typeof wizardStepNames;
 export const wizardSteps = Object.keys(wizardStepNames) as WizardStep[];
-
-/** The steps that stand between a listing and its review. */
-export const unfinishedSteps = (listing: Record<string, unknown> & { photos: unknown[] }) =>
-  wizardSteps.filter((step) =>
-    step === "photos"
-      ? listing.photos.length < photoCount.min
-      : Object.entries<Schema>(stepFields[step]).some(
-          ([name, rule]) => validate(rule, listing[name]).fields,
-        ),
-  );
 
 export const visitorFields = { maxVisitors: integer(0, maxPartySize), visitorFee: fee };
 

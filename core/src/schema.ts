@@ -1,9 +1,14 @@
-import Joi from "joi";
+import type Joi from "joi";
 
 declare const checked: unique symbol;
 
+/** Built when first used, and only `validate.ts` loads joi, so the app starts without either. */
+interface Declared<Kind> {
+  readonly build: (joi: Joi.Root) => Kind;
+}
+
 /** A joi schema that knows the type it yields. Each is required unless wrapped in `optional`. */
-export interface Schema<T = unknown> extends Joi.AnySchema {
+export interface Schema<T = unknown, Kind = Joi.AnySchema> extends Declared<Kind> {
   readonly [checked]?: [T];
 }
 export type Infer<S> = S extends { readonly [checked]?: [infer T] } ? T : never;
@@ -19,89 +24,86 @@ type Fields<S extends Shape> = Flat<
 /** One message for each field that is wrong, by its dotted path. */
 export type FieldErrors = Record<string, string>;
 
-export function validate<T>(
-  schema: Schema<T>,
-  input: unknown,
-): { value: T; fields?: undefined } | { fields: FieldErrors } {
-  const quick: Joi.ValidationResult<T> = schema.validate(input);
-  if (!quick.error) return { value: quick.value };
-
-  // Options cost joi more than the check itself, so only bad input pays for the wording.
-  const details = schema.validate(input, explained).error?.details ?? [];
-  const entries = details.map(({ path, message }) => [path.join("."), message] as const);
-  return { fields: Object.fromEntries(entries.slice(0, mostErrorsNamed).reverse()) };
+export function declared<Kind extends Joi.AnySchema>(
+  build: (joi: Joi.Root) => Kind,
+): Declared<Kind> {
+  let built: Kind | undefined;
+  return { build: (joi) => (built ??= build(joi)) };
 }
 
-const mostErrorsNamed = 40;
-const explained: Joi.ValidationOptions = {
-  abortEarly: false,
-  errors: { wrap: { label: false, array: false } },
-  messages: {
-    "any.required": "This is required.",
-    "any.only": "Choose one of: {{#valids}}.",
-    "string.base": "Enter some text.",
-    "string.empty": "This is required.",
-    "string.max": "Use at most {{#limit}} characters.",
-    "number.base": "Enter a number.",
-    "number.integer": "Enter a whole number.",
-    "number.unsafe": "This number is too large.",
-    "number.min": "Enter {{#limit}} or more.",
-    "number.max": "Enter {{#limit}} or less.",
-    "boolean.base": "Choose true or false.",
-    "array.base": "Send a list.",
-    "array.min": "Choose at least {{#limit}}.",
-    "array.max": "Choose at most {{#limit}}.",
-    "array.unique": "This is in the list twice.",
-    "object.base": "Send a JSON object.",
-    "object.unknown": "This field is not known.",
-  },
-};
+/** The same schema with more of joi's own rules. */
+export const adjusted = <T, Kind extends Joi.AnySchema>(
+  schema: Schema<T, Kind>,
+  adjust: (base: Kind, joi: Joi.Root) => Kind,
+): Schema<T, Kind> => declared((joi) => adjust(schema.build(joi), joi));
 
 /** Control characters and lone surrogates, which PostgreSQL refuses or mangles. */
 const unreadable = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
 
 const usualMaxLength = 500;
 
-export const string = (max = usualMaxLength): Schema<string> & Joi.StringSchema =>
-  Joi.string()
-    .max(max)
-    .custom((text: string, helpers) =>
-      unreadable.test(text)
-        ? helpers.message({ custom: "Remove the unreadable characters." })
-        : text,
-    )
-    .required();
+export const string = (max = usualMaxLength): Schema<string, Joi.StringSchema> =>
+  declared((joi) =>
+    joi
+      .string()
+      .max(max)
+      .custom((text: string, helpers) =>
+        unreadable.test(text)
+          ? helpers.message({ custom: "Remove the unreadable characters." })
+          : text,
+      )
+      .required(),
+  );
 
 export const integer = (min = 0, max = 2 ** 31 - 1): Schema<number> =>
-  Joi.number().integer().min(min).max(max).required();
+  declared((joi) => joi.number().integer().min(min).max(max).required());
 
 export const number = (min: number, max: number): Schema<number> =>
-  Joi.number().unsafe().min(min).max(max).required();
+  declared((joi) => joi.number().unsafe().min(min).max(max).required());
 
-export const boolean: Schema<boolean> = Joi.boolean().required();
+export const boolean: Schema<boolean> = declared((joi) => joi.boolean().required());
 
 export const oneOf = <const T extends string>(values: readonly T[]): Schema<T> =>
-  Joi.string()
-    .valid(...values)
-    .required();
+  declared((joi) =>
+    joi
+      .string()
+      .valid(...values)
+      .required(),
+  );
 
 export const object = <S extends Shape>(shape: S): Schema<Fields<S>> =>
-  Joi.object(shape).required();
+  declared((joi) => {
+    const fields = Object.entries(shape).map(([name, field]) => [name, field.build(joi)] as const);
+    return joi.object(Object.fromEntries(fields)).required();
+  });
 
 export const list = <T>(item: Schema<T>, { min = 0, max = 1000 } = {}): Schema<T[]> =>
-  arrayOf(item, max).min(min);
+  declared((joi) => arrayOf(joi, item, max).min(min));
 
 /** Distinct values. A query string gives one as a bare value, and several by repeating the key. */
 export const setOf = <T extends string | number>(item: Schema<T>, max: number): Schema<T[]> =>
-  arrayOf(item, max).unique().single();
+  declared((joi) => arrayOf(joi, item, max).unique().single());
 
-export const optional = <T>(schema: Schema<T>): Schema<T | undefined> => schema.optional();
+export const optional = <T>(schema: Schema<T>): Schema<T | undefined> =>
+  adjusted(schema, (base) => base.optional());
 
-export const nullable = <T>(schema: Schema<T>): Schema<T | null> => schema.allow(null);
+export const nullable = <T>(schema: Schema<T>): Schema<T | null> =>
+  adjusted(schema, (base) => base.allow(null));
+
+export const mayBeBlank = <T>(schema: Schema<T>): Schema<T | ""> =>
+  adjusted(schema, (base) => base.allow(""));
 
 /** For a field that people may leave empty: blank text counts as not given. */
 export const skippable = <T>(schema: Schema<T>): Schema<T | undefined> =>
-  schema.empty(Joi.string().trim().valid("", null)).optional();
+  adjusted(schema, (base, joi) => base.empty(joi.string().trim().valid("", null)).optional());
+
+/** Replaces the usual wording of these errors, by joi's names for them. */
+export const worded = <T>(schema: Schema<T>, messages: Joi.LanguageMessages): Schema<T> =>
+  adjusted(schema, (base) => base.messages(messages));
+
+/** Drops the fields that an object does not declare, in place of refusing them. */
+export const ignoringOthers = <T>(schema: Schema<T>): Schema<T> =>
+  adjusted(schema, (base) => base.prefs({ stripUnknown: true }));
 
 /** Marks that show as nothing, and come along with text copied from a chat or a contact. */
 export const invisible = /\p{Cf}/gu;
@@ -111,32 +113,39 @@ export const parsed = (
   read: (typed: string) => string | undefined,
   message: string,
 ): Schema<string> =>
-  string()
-    .description(message)
-    .custom((typed: string, helpers) => {
+  adjusted(string(), (text) =>
+    text.description(message).custom((typed: string, helpers) => {
       // Overlong text is refused already, and is not worth reading.
       if (typed.length > usualMaxLength) return typed;
       return read(typed.replace(invisible, "")) ?? helpers.message({ custom: message });
-    });
+    }),
+  );
 
 /** Adds a rule across an object's fields, whose message shows beside the field that it names. */
 export const refined = <T>(
   schema: Schema<T>,
   problemWith: (value: T) => { field: keyof T & string; message: string } | undefined,
 ): Schema<T> =>
-  schema
-    .custom((value: T, { error, state }) => {
-      const problem = problemWith(value);
-      if (!problem) return value;
-      return error(
-        "any.refused",
-        problem,
-        state.localize?.([...(state.path ?? []), problem.field]),
-      );
-    })
-    .message("{{#message}}");
+  adjusted(schema, (base) =>
+    base
+      .custom((value: T, { error, state }) => {
+        const problem = problemWith(value);
+        if (!problem) return value;
+        return error(
+          "any.refused",
+          problem,
+          state.localize?.([...(state.path ?? []), problem.field]),
+        );
+      })
+      .message("{{#message}}"),
+  );
 
-function arrayOf(item: Schema, max: number) {
+function arrayOf(joi: Joi.Root, item: Schema, max: number) {
   // Stopping at the first bad item keeps the refusal of a huge list quick.
-  return Joi.array().max(max).items(item.optional()).prefs({ abortEarly: true }).required();
+  return joi
+    .array()
+    .max(max)
+    .items(item.build(joi).optional())
+    .prefs({ abortEarly: true })
+    .required();
 }

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { rupees, sum } from "./money";
-import { validate } from "./schema";
 import { splitCost, splits } from "./shares";
 import { upiId, upiLink } from "./upi";
+import { validate } from "./validate";
 
 const trip = { cost: rupees(10_000), bookedHeads: 9, organiserHeads: 1, friends: [{ heads: 2 }] };
 

@@ -1,6 +1,6 @@
 import { email, id, instant, line, oneTimeCode } from "../fields";
 import { phone } from "../phone";
-import { boolean, list, nullable, object, oneOf, optional, string } from "../schema";
+import { boolean, list, mayBeBlank, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
 import { route } from "./route";
 
@@ -78,7 +78,7 @@ export const updateMe = route({
   path: "/v1/me",
   summary: "Change your name or phone. An empty or null phone removes it",
   access: "account",
-  body: object({ name: line(1, 80), phone: optional(nullable(phone)).allow("") }),
+  body: object({ name: line(1, 80), phone: mayBeBlank(optional(nullable(phone))) }),
   reply: user,
 });
 

@@ -1,5 +1,5 @@
 import { id, instant, line } from "../fields";
-import { integer, list, nullable, object, string } from "../schema";
+import { adjusted, integer, list, nullable, object, string } from "../schema";
 import type { Infer } from "../schema";
 import { byId, route } from "./route";
 
@@ -37,7 +37,7 @@ export const addCalendarFeed = route({
   summary: "Import a calendar by its https or webcal address. 400 says why it can't be read",
   access: "owner",
   params: byId,
-  body: object({ name: line(1, 40), address: string(2000).trim() }),
+  body: object({ name: line(1, 40), address: adjusted(string(2000), (text) => text.trim()) }),
   status: 201,
   reply: calendarSource,
 });

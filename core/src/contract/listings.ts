@@ -2,6 +2,7 @@ import { id, instant, paise } from "../fields";
 import { listingStatuses, photoCount, reviewedFields } from "../listing";
 import { addOn, maxSlots, slot, stepFields, visitorFields, wizardSteps } from "../listing-fields";
 import {
+  adjusted,
   boolean,
   integer,
   list,
@@ -33,8 +34,8 @@ const editableFields = {
 
 const editable = object(editableFields);
 export type ListingEdit = Partial<Infer<typeof editable>>;
-const listingEdit: Schema<ListingEdit> = editable.fork(Object.keys(editableFields), (field) =>
-  field.optional(),
+const listingEdit: Schema<ListingEdit> = adjusted(editable, (all) =>
+  all.fork(Object.keys(editableFields), (field) => field.optional()),
 );
 
 const standing = {

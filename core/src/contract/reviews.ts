@@ -1,5 +1,5 @@
 import { id, instant, paragraphs } from "../fields";
-import { integer, nullable, object, string } from "../schema";
+import { integer, nullable, object, string, worded } from "../schema";
 import type { Infer } from "../schema";
 import { byId, page, pageQuery, route } from "./route";
 
@@ -34,7 +34,7 @@ export const writeReview = route({
   access: "guest",
   params: byId,
   body: object({
-    stars: integer(1, 5).messages({ "any.required": "Choose from one to five stars." }),
+    stars: worded(integer(1, 5), { "any.required": "Choose from one to five stars." }),
     text: paragraphs(reviewLength.min, reviewLength.max),
   }),
   status: 201,

@@ -1,19 +1,31 @@
 import { userInfo } from "node:os";
 import { rupees } from "@amrai/core/money";
-import { boolean, integer, object, oneOf, parsed, string, validate } from "@amrai/core/schema";
+import {
+  adjusted,
+  boolean,
+  ignoringOthers,
+  integer,
+  object,
+  oneOf,
+  parsed,
+  string,
+} from "@amrai/core/schema";
 import type { Infer, Schema } from "@amrai/core/schema";
 import { email } from "@amrai/core/fields";
+import { validate } from "@amrai/core/validate";
 import { StartupError } from "./errors";
 
 export const withDefault = <T extends string | number | boolean>(
   schema: Schema<T>,
   value: NoInfer<T>,
-): Schema<T> => schema.empty("").optional().default(value);
+): Schema<T> => adjusted(schema, (base) => base.empty("").optional().default(value));
 
-export const webAddress = string()
-  .uri({ scheme: ["http", "https"] })
-  .message("Give an address that starts with https://.")
-  .replace(/\/+$/, "");
+export const webAddress = adjusted(string(), (text) =>
+  text
+    .uri({ scheme: ["http", "https"] })
+    .message("Give an address that starts with https://.")
+    .replace(/\/+$/, ""),
+);
 
 const key = "[A-Za-z0-9+/]{43}=";
 
@@ -24,7 +36,7 @@ export const databaseSettings = {
   DATABASE_NAMED_STATEMENTS: withDefault(boolean, true),
 };
 
-const network = string().trim().ip({ cidr: "optional" });
+const network = adjusted(string(), (text) => text.trim().ip({ cidr: "optional" }));
 const proxies = parsed(
   (list) => (list.split(",").some((each) => validate(network, each).fields) ? undefined : list),
   "Give addresses or ranges, separated by commas, like 127.0.0.1, 10.0.0.0/8",
@@ -38,11 +50,15 @@ export const serverSettings = {
   /** Where people open the app; links in mail start with it. */
   PUBLIC_URL: webAddress,
   SUPPORT_EMAIL: email,
-  SESSION_SECRET: string().min(32).message("Give 32 or more characters: openssl rand -base64 32"),
+  SESSION_SECRET: adjusted(string(), (text) =>
+    text.min(32).message("Give 32 or more characters: openssl rand -base64 32"),
+  ),
   /** Separated by commas. The first encrypts, and any of them decrypts. */
-  ENCRYPTION_KEYS: string()
-    .pattern(new RegExp(`^${key}(, ?${key})*$`))
-    .message("Give 32 random bytes in base64: openssl rand -base64 32"),
+  ENCRYPTION_KEYS: adjusted(string(), (text) =>
+    text
+      .pattern(new RegExp(`^${key}(, ?${key})*$`))
+      .message("Give 32 random bytes in base64: openssl rand -base64 32"),
+  ),
   TILE_URL: string(),
   TILE_ATTRIBUTION: withDefault(string(), "© OpenStreetMap contributors"),
   PAYMENT_LIMIT_PAISE: withDefault(integer(100), rupees(5_00_000)),
@@ -61,7 +77,7 @@ export const readSettings = (env: NodeJS.ProcessEnv): Settings => readEnvironmen
 
 /** Names every missing or weak setting at once. */
 export function readEnvironment<T>(wanted: Schema<T>, env: NodeJS.ProcessEnv): T {
-  const result = validate(wanted.prefs({ stripUnknown: true }), { ...env });
+  const result = validate(ignoringOthers(wanted), { ...env });
   if (!result.fields) return result.value;
   const lines = Object.entries(result.fields).map(([name, problem]) => `  ${name}: ${problem}`);
   throw new StartupError(["These settings need fixing:", ...lines.sort()].join("\n"));

@@ -1,5 +1,6 @@
 import { email } from "@amrai/core/fields";
-import { object, validate } from "@amrai/core/schema";
+import { object } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import type { Server } from "../create-server";
 import { features } from "../features";
 import { grantRole, withdrawRole } from "../features/accounts/roles";

@@ -1,8 +1,7 @@
 import { isAscii } from "node:buffer";
 import { email } from "@amrai/core/fields";
-import { integer, object, oneOf, skippable, string } from "@amrai/core/schema";
+import { adjusted, integer, object, oneOf, skippable, string } from "@amrai/core/schema";
 import type { Infer, Schema } from "@amrai/core/schema";
-import Joi from "joi";
 import { readEnvironment, serverSettings, webAddress, withDefault } from "../platform/settings";
 
 const isSecure = (address: string) => address.startsWith("https://") || isLoopback(address);
@@ -14,10 +13,9 @@ const secret = holding(
   "Give 32 or more random characters: openssl rand -base64 32",
 );
 
-const neededByTwilio = skippable(string()).when("TWILIO_ACCOUNT_SID", {
-  is: Joi.exist(),
-  then: Joi.required(),
-});
+const neededByTwilio = adjusted(skippable(string()), (text, joi) =>
+  text.when("TWILIO_ACCOUNT_SID", { is: joi.exist(), then: joi.required() }),
+);
 
 const schema = object({
   ...serverSettings,
@@ -41,17 +39,21 @@ const schema = object({
   METRICS_PORT: skippable(integer(0, 65_535)),
 
   RAZORPAY_API_URL: withDefault(secureAddress, "https://api.razorpay.com/v1"),
-  RAZORPAY_KEY_ID: string()
-    .pattern(/^rzp_(live|test)_\w+$/)
-    .message("Give the key id from Razorpay's dashboard, which starts with rzp_."),
+  RAZORPAY_KEY_ID: adjusted(string(), (text) =>
+    text
+      .pattern(/^rzp_(live|test)_\w+$/)
+      .message("Give the key id from Razorpay's dashboard, which starts with rzp_."),
+  ),
   RAZORPAY_KEY_SECRET: string(),
   RAZORPAY_WEBHOOK_SECRET: secret,
   RAZORPAY_PREVIOUS_WEBHOOK_SECRET: skippable(string()),
   RAZORPAYX_ACCOUNT_NUMBER: string(),
 
-  SMTP_URL: string()
-    .uri({ scheme: ["smtp", "smtps"] })
-    .message("Give an address like smtps://user:password@smtp.example.com"),
+  SMTP_URL: adjusted(string(), (text) =>
+    text
+      .uri({ scheme: ["smtp", "smtps"] })
+      .message("Give an address like smtps://user:password@smtp.example.com"),
+  ),
   MAIL_FROM: email,
 
   S3_ENDPOINT: webAddress,
@@ -87,7 +89,9 @@ function holding(
   rule: (text: string) => boolean,
   advice: string,
 ): Schema<string> {
-  return base.custom((text: string, helpers) =>
-    rule(text) ? text : helpers.message({ custom: "{#advice}" }, { advice }),
+  return adjusted(base, (setting) =>
+    setting.custom((text: string, helpers) =>
+      rule(text) ? text : helpers.message({ custom: "{#advice}" }, { advice }),
+    ),
   );
 }

@@ -1,7 +1,7 @@
 import { id } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
-import { validate } from "@amrai/core/schema";
 import { fromPrice } from "@amrai/core/search";
+import { validate } from "@amrai/core/validate";
 import { counted } from "@amrai/core/wording";
 import escapeHtml from "escape-html";
 import { readProperty } from "../features/search/property-page/read-property";

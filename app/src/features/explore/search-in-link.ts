@@ -1,7 +1,7 @@
 import { searchSchema } from "@amrai/core/contract/search";
 import type { Search } from "@amrai/core/contract/search";
 import type { IsoDate } from "@amrai/core/dates";
-import { validate } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import { wantedDates } from "@amrai/core/wanted-dates";
 import { useMemo } from "react";
 import { useToday } from "../../api/server-clock";

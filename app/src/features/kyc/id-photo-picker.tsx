@@ -1,4 +1,4 @@
-import { object } from "@amrai/core/schema";
+import { adjusted, object } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
 import type { PickedFile } from "../../device/services";
 import { PickPhotos } from "../../ui/pick-photos";
@@ -6,9 +6,9 @@ import { Stack } from "../../ui/stack";
 import { IdPhoto } from "./id-photo";
 
 /** Any picked file passes here. The server judges it by its bytes. */
-export const idPhoto = object({})
-  .prefs({ allowUnknown: true })
-  .messages({ "any.required": "Add a photo of your ID." }) as Schema<PickedFile>;
+export const idPhoto = adjusted(object({}), (file) =>
+  file.prefs({ allowUnknown: true }).messages({ "any.required": "Add a photo of your ID." }),
+) as Schema<PickedFile>;
 
 export function IdPhotoPicker({
   value,

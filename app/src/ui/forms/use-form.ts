@@ -1,5 +1,5 @@
-import { validate } from "@amrai/core/schema";
 import type { FieldErrors, Schema } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { set, useForm as useHookForm } from "react-hook-form";
 import type { DefaultValues, FieldValues, Path, UseFormReturn } from "react-hook-form";

@@ -1,5 +1,4 @@
 import { awaitsSubmission, reviewedFields } from "@amrai/core/listing";
-import { unfinishedSteps } from "@amrai/core/listing-fields";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Db } from "../../platform/database";
 import { notFound } from "../../platform/errors";
@@ -7,6 +6,7 @@ import { statement } from "../../platform/statement";
 import { presentPhoto } from "../media/present-photo";
 import { coverOf } from "./cover";
 import { termColumns } from "./lock-property";
+import { unfinishedSteps } from "./unfinished-steps";
 
 export type StoredListing = Awaited<ReturnType<typeof readListing>>;
 

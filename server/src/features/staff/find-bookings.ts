@@ -1,7 +1,7 @@
 import * as fields from "@amrai/core/fields";
 import { phone } from "@amrai/core/phone";
-import { validate } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";

@@ -1,4 +1,5 @@
 import type { Schema } from "@amrai/core/schema";
+import { inJoi } from "@amrai/core/validate";
 
 export interface JsonSchema {
   type?: string | string[];
@@ -11,7 +12,7 @@ export interface JsonSchema {
 }
 
 export const requestSchema = (schema: Schema): JsonSchema =>
-  schema["~standard"].jsonSchema.input({ target: "draft-2020-12" });
+  inJoi(schema)["~standard"].jsonSchema.input({ target: "draft-2020-12" });
 
 /** A reply's shape alone. Lengths and ranges are rules for input, and replies are not held to them. */
 export const replySchema = (schema: Schema): JsonSchema => shapeOf(requestSchema(schema));

@@ -1,6 +1,7 @@
 import type { Route } from "@amrai/core/contract/route";
-import { validate } from "@amrai/core/schema";
+import { ignoringOthers } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { notFound, Refusal } from "../errors";
 import { clientOf } from "./client-address";
@@ -11,7 +12,7 @@ const uploadRoom = { freeBytes: 256 * 2 ** 20 };
 
 /** Gives the function that validates each part of a request against its route. */
 export function callReader(route: Route) {
-  const headers = route.headers?.prefs({ stripUnknown: true });
+  const headers = route.headers && ignoringOthers(route.headers);
   return async (request: FastifyRequest, reply: FastifyReply) => {
     const params = route.params && validate(route.params, request.params);
     if (params?.fields) throw notFound("page");

@@ -1,8 +1,8 @@
 import type { Listing, ListingEdit } from "@amrai/core/contract/listings";
 import { changedReviewedFields, holdsApproval } from "@amrai/core/listing";
 import type { WizardStep } from "@amrai/core/listing-fields";
-import { validate } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import type { DefaultValues } from "react-hook-form";

@@ -1,8 +1,9 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import { stepFields } from "@amrai/core/listing-fields";
 import { policies, policyNames, policyText } from "@amrai/core/refunds";
-import { object, validate } from "@amrai/core/schema";
+import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import Zap from "lucide-react-native/icons/zap";
 import { useWatch } from "react-hook-form";
 import { Field } from "../../../ui/forms/field";
