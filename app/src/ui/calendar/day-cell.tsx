@@ -10,7 +10,7 @@ import type { ColorName } from "../theme";
 import { Touchable } from "../touchable";
 
 export type DayTone =
-  "taken" | "booked" | "held" | "blocked" | "elsewhere" | "custom" | "partTaken";
+  "taken" | "booked" | "held" | "blocked" | "elsewhere" | "clash" | "custom" | "partTaken";
 
 export interface DayLook {
   /** A few characters under the number, such as a price. */
@@ -43,6 +43,7 @@ const paints: Record<DayTone, { ink: ColorName; ground?: ColorName; isStruck?: b
   held: { ink: "warning", ground: "warningSoft" },
   blocked: { ink: "muted", ground: "sunken", isStruck: true },
   elsewhere: { ink: "info", ground: "infoSoft" },
+  clash: { ink: "danger", ground: "dangerSoft" },
   custom: { ink: "accent" },
   partTaken: { ink: "text" },
 };
