@@ -84,6 +84,7 @@ export class Auditor {
     const debts = await db.selectFrom("ownerDebts").selectAll().execute();
     return closeBooks(this.model, this.#ledger, razorpay.books, {
       listed: await staffList(staff),
+      differences: await db.selectFrom("differences").select(["kind", "amount"]).execute(),
       debts: new Map(debts.map(({ ownerId, amount }) => [ownerId, amount])),
     });
   }

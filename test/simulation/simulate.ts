@@ -3,7 +3,7 @@ import { createLog } from "@amrai/server/platform/log";
 import { GatewayUnavailable } from "@amrai/server/ports/gateway";
 import { startMarketplace } from "../support/start-marketplace";
 import { actAtRandom } from "./actions/choose";
-import { letRefusedCallsLand, mendSomething } from "./actions/faults";
+import { mendSomething } from "./actions/faults";
 import { Auditor } from "./auditor";
 import { Background } from "./background";
 import { controls } from "./controls";
@@ -67,12 +67,12 @@ export async function simulate({ seed, steps, without }: Plan) {
   try {
     webhooks.held = true;
     await world.populate({ guests: 6, owners: 2 });
-    letRefusedCallsLand(world);
     if (without) await controls[without](market);
     for (let count = 0; count < steps; count++) await step(1000, () => actAtRandom(world));
 
     mendSomething(world, 1);
     faults.loseReplies.clear();
+    faults.hangRequests.clear();
     for (const wait of calmWaits) await step(wait, () => "calm");
     while (await isMoneyMoving(world)) await step(6 * hour, () => "calm");
     for (const [place, paise] of Object.entries(await auditor.closeBooks(world.staff))) {

@@ -469,8 +469,8 @@ CREATE TABLE public.differences (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     kind text NOT NULL,
     gateway_id text NOT NULL,
-    payment_id text NOT NULL,
-    amount integer NOT NULL,
+    booking_id uuid,
+    amount bigint NOT NULL,
     found_at timestamp with time zone NOT NULL,
     closed_at timestamp with time zone
 );
@@ -637,6 +637,7 @@ CREATE TABLE public.payouts (
     status text DEFAULT 'scheduled'::text NOT NULL,
     attempt_key text,
     attempts integer DEFAULT 0 NOT NULL,
+    unanswered_at timestamp with time zone,
     sealed_bank bytea,
     gateway_id text,
     bank_reference text,
@@ -723,13 +724,14 @@ CREATE TABLE public.reconciliations (
     done boolean DEFAULT false NOT NULL
 );
 CREATE TABLE public.refunds (
-    id uuid DEFAULT gen_random_uuid() NOT NULL,
+    id uuid NOT NULL,
     payment_id text NOT NULL,
     amount integer NOT NULL,
     cause text NOT NULL,
     status text DEFAULT 'pending'::text NOT NULL,
-    attempt_key text DEFAULT gen_random_uuid() NOT NULL,
+    attempt_key text,
     attempts integer DEFAULT 1 NOT NULL,
+    unanswered_at timestamp with time zone,
     gateway_id text,
     bank_reference text,
     failure text,
@@ -843,9 +845,9 @@ CREATE TABLE public.wishlist_items (
     created_at timestamp with time zone NOT NULL
 );
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(46, NULL, 1, '{"id":"00000000-0015-4e17-945b-d77b22fb9b36"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 00:03:34.678078+00', '2027-01-08 00:03:36.97862+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(47, NULL, 1, '{"id":"00000000-0016-4170-9b99-34faf1e00e67"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 00:03:34.678078+00', '2027-01-08 00:03:36.97862+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(54, NULL, 1, '{"id":"00000000-0019-402b-a13b-b61261e1b52e"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 00:03:36.504086+00', '2027-01-08 00:03:36.97862+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(46, NULL, 1, '{"id":"00000000-0015-4de0-89b2-17ae853051f1"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:37:19.254039+00', '2027-01-08 01:37:24.491015+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(47, NULL, 1, '{"id":"00000000-0016-43c3-9719-cded9824aa17"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:37:19.254039+00', '2027-01-08 01:37:24.491015+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(54, NULL, 1, '{"id":"00000000-0019-46df-a4e1-fa8919d56405"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 01:37:24.355603+00', '2027-01-08 01:37:24.491015+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'send-mail'),
 	(3, 'process-webhook'),
@@ -874,179 +876,179 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(33, 'sweep:clearSpentLimits'),
 	(34, 'sweep:releaseAbandonedJobs');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 00:03:11.585699+00', true),
-	(2, '2027-01-08 00:03:11.623434+00', false),
-	(3, '2027-01-08 00:03:11.641013+00', true),
-	(4, '2027-01-08 00:03:11.654661+00', false),
-	(5, '2027-01-08 00:03:11.663499+00', false),
-	(6, '2027-01-08 00:03:11.669715+00', false),
-	(7, '2027-01-08 00:03:11.69118+00', false),
-	(8, '2027-01-08 00:03:11.718535+00', false),
-	(9, '2027-01-08 00:03:11.73744+00', false),
-	(10, '2027-01-08 00:03:11.744948+00', false),
-	(11, '2027-01-08 00:03:11.749529+00', true),
-	(12, '2027-01-08 00:03:11.869837+00', false),
-	(13, '2027-01-08 00:03:11.89377+00', true),
-	(14, '2027-01-08 00:03:11.940525+00', true),
-	(15, '2027-01-08 00:03:11.957492+00', false),
-	(16, '2027-01-08 00:03:11.96588+00', true),
-	(17, '2027-01-08 00:03:11.978779+00', false),
-	(18, '2027-01-08 00:03:11.994571+00', false),
-	(19, '2027-01-08 00:03:11.998446+00', true);
+	(1, '2027-01-08 01:36:55.200846+00', true),
+	(2, '2027-01-08 01:36:55.268768+00', false),
+	(3, '2027-01-08 01:36:55.293411+00', true),
+	(4, '2027-01-08 01:36:55.312063+00', false),
+	(5, '2027-01-08 01:36:55.334277+00', false),
+	(6, '2027-01-08 01:36:55.355764+00', false),
+	(7, '2027-01-08 01:36:55.377043+00', false),
+	(8, '2027-01-08 01:36:55.400468+00', false),
+	(9, '2027-01-08 01:36:55.450209+00', false),
+	(10, '2027-01-08 01:36:55.490549+00', false),
+	(11, '2027-01-08 01:36:55.513421+00', true),
+	(12, '2027-01-08 01:36:55.566743+00', false),
+	(13, '2027-01-08 01:36:55.586383+00', true),
+	(14, '2027-01-08 01:36:55.604199+00', true),
+	(15, '2027-01-08 01:36:55.617402+00', false),
+	(16, '2027-01-08 01:36:55.629761+00', true),
+	(17, '2027-01-08 01:36:55.649248+00', false),
+	(18, '2027-01-08 01:36:55.662072+00', false),
+	(19, '2027-01-08 01:36:55.668305+00', true);
 INSERT INTO public.booking_moves OVERRIDING SYSTEM VALUE VALUES
-	(1, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(2, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(3, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'complete', NULL, '2027-01-06 18:30:00+00'),
-	(4, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'complete', NULL, '2027-01-10 18:30:00+00'),
-	(5, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
-	(6, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
-	(7, '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
-	(8, '9e48d21f-4ccf-4d63-814e-e4babe4fa689', 'payRequest', NULL, '2027-01-11 06:39:00+00');
+	(1, 'ba964635-867f-4a62-9153-49f064fe27f5', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(2, '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(3, 'ba964635-867f-4a62-9153-49f064fe27f5', 'complete', NULL, '2027-01-06 18:30:00+00'),
+	(4, '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'complete', NULL, '2027-01-10 18:30:00+00'),
+	(5, 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
+	(6, 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
+	(7, 'a4761298-5079-41d1-9ae7-0284f711627e', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
+	(8, '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'payRequest', NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.bookings VALUES
-	('b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'FY92RTHSK', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_6fb337f256a448', 'pay_e3a6030c139ab4', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('b05da60b-27a3-4142-85fd-4bbcb66b6544', 'JFGWSV957', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_b8026e3ec21d9e', 'pay_a3a750f77e1bd9', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'P8QW2T65T', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '642a980f-e025-478e-9afa-edd71883f132', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_b5b385f0bb3976', 'pay_34c3a6515884d6', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
-	('390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'Y9JWXST3Q', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_91926120fffd2a', 'pay_b4f029d23cb040', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('9e48d21f-4ccf-4d63-814e-e4babe4fa689', '8NPWV4WR9', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_b82432fa50324d', 'pay_8c91f2d3c2e359', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('817f3acb-701a-481c-b9c2-7803dd5b87ef', 'Y2PYPXKZ2', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '549f3c36-2090-48f5-8612-79f40b645a5d', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_52a1348134403b', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
+	('36ed24d0-80f1-4d07-a564-a3284fbed48b', 'GW7GJMNVJ', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_954bef5ab8ee06', 'pay_510866333c19cd', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('ba964635-867f-4a62-9153-49f064fe27f5', '5RQC6KHVH', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_a8f97879a3e8b6', 'pay_2f901198995ca0', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('d3993876-b77d-4a58-9d67-75fff16e90e7', '2X62VQFHF', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', 'deda7f66-2fc5-4999-ba3c-be5dca992ec6', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_76205bd1841f04', 'pay_b5a83a48aefd01', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
+	('a4761298-5079-41d1-9ae7-0284f711627e', 'NDZBHFYSV', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_7864bce2582ec9', 'pay_199d17ef3ccd34', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'JNCPHZTM5', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_3bf6abdc282e70', 'pay_ef4c35ff7328b7', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('04158c08-6461-45b7-86bc-ae79fff4dc3b', 'RR6G78BX3', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_d8be488c596a42', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.calendar_exports VALUES
-	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'avtkktrwTGs2-GCe_UvcRB9BpUa30NV9');
+	('9515580e-22e2-4f18-ba08-4f85761d3eed', 'NPKW1LNR3bT56OkBfL4uyP_2IV_Y-xfm');
 INSERT INTO public.calendar_sources VALUES
-	('f2b53a6c-97a1-43c8-84e9-de6bb720c7aa', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'Airbnb', '127.0.0.1', '\x70767585f117b9f95af368e3ec4526e6a319cfb90c29ff44c2f8f2dcf4077e317d7aefa25948b4fb3705c270a9b16d36f54dac7b20ad92e3f3ce4054ccd9dacd5785f283008130fd5e9f6861abc51531b10188087b2767c807834eb63ae8f8', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
+	('670ce257-f54b-4b78-b25f-8d0d97bd86f8', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'Airbnb', '127.0.0.1', '\x7076758538d468d035151d69c49e040c1fd4e27a08519fe4951803e3832dfa4207250ee04bd934e663de847a8a687bbbb34c7e1b176d65db1f14258916ec7d6b0da52a6a89d7af48e23e30180f956aabcd33133ac7e954c2e06d2c25f8ef38', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
 INSERT INTO public.clash_alerts VALUES
-	('84deaaad-a341-4588-afed-813e5ecee8c1', '2027-01-11 06:39:00+00');
+	('420970f2-771c-4126-b3eb-b0cf59028479', '2027-01-11 06:39:00+00');
 INSERT INTO public.differences VALUES
-	('5ce1873c-a2b8-4f14-be2e-55f93d03aa46', 'payment_missed', 'pay_e0059b92b18a4b', 'pay_e0059b92b18a4b', 77700, '2027-01-06 18:30:00+00', NULL);
+	('6e45f482-7f5a-4be3-b09d-5d1e5ceb23fd', 'payment_missed', 'pay_95034cb7b1ffa1', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
 INSERT INTO public.google_identities VALUES
-	('991420819833982161', '549f3c36-2090-48f5-8612-79f40b645a5d');
+	('991420819833982161', '36605550-3309-47b5-96da-afa092f0926e');
 INSERT INTO public.kept_emails VALUES
-	('642a980f-e025-478e-9afa-edd71883f132', '\x70767585b7f03b496025f62c2709e59137ef9b40b823fb7d53417fd7190fae5006a6f32bc5ef53c95d93312b72556615502979bd31cd1a5a22');
+	('deda7f66-2fc5-4999-ba3c-be5dca992ec6', '\x7076758502b01fb46e00808afde9b8c8fdb069604d829ebe9136ce8d0c87532f6b4d55e698b142679fb51aecc05a91e6d714bf25a9ebbe63de');
 INSERT INTO public.kyc VALUES
-	('0b67ae9f-1073-41d1-a36e-2aa01ab88e3b', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x707675856388509c9e58783cdd107b43f6bfd4911f4825e1458bf99029bd34853cc7f1020ab9814e2f1f', 'masked_aadhaar', 'documents/101a50ad1a3531b13903b4ee8134a9a8fe81d0a643c58e66', '\x70767585d40a2de1bc3908377b167bb17314bdd9e038aa2301c0c3ab393b7ddf67958d27486213b1c7b5bd4748661c4ce8d4b2d735937915b89c45f58ae5f4d2c21d77dfd1ea5a675efe99124101e83c62e04a402daa339dc0ca55894b7de989a153ef177c6ba006f23a9e745b1f', NULL, '2027-01-04 04:30:00+00', NULL),
-	('9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585c30c3eeae07ee70c69492818eea5d06ffbdf31147f57c91252cc2e01f8cc0e029e4e38fff004', 'masked_aadhaar', 'documents/7a51afe22987f511c0a590b767f185a235c4badf8316e654', '\x707675858c3e33c4b966101bcc167f46388d65bc84f3412138bdc27b8994a63869d89ee916f499123a4adc9b03c56a476c4003558c7596c5ec939c945f262eb779b306e2151487a55ed2ae26a2666154661b9f03e98c342a661a3937ceaa68008bea4a6c060128773e131a73c9ce', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
+	('a7523cc7-edae-433d-98c4-480d607d82fb', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585847b29ffcb69a8d15a9ba94b75706020b96aea81af15443b14d41bee94ab9fbb828756cc45fa', 'masked_aadhaar', 'documents/68698375e3776c09373267b7857d57eae82a5c992a5dde4d', '\x70767585730f03f63372d523281709466d6cd376e58027af129d96466617afca8ac4b371f33090d94e4363180124131eaa6a4d235c687a0db8beb1f2e095e4c810f5756901c4d270c5662b5a813539c56fecb055e83e8b82012a2496faf2365802d91936d48db6039b37fe4e7d80', NULL, '2027-01-04 04:30:00+00', NULL),
+	('1b07385c-cec8-4992-84bd-3373556912c4', 'verified', NULL, 1, true, 'Meera Reddy', '\x707675850ba71fda6f8a6db37ef55ac1ffbea7ecca8ded8a354bdbfbbde87c4d3b74c6d4652d572826fc', 'masked_aadhaar', 'documents/762903ebaa40fd8f591fd197775ff981bd270e444c522290', '\x70767585529b1a2767b0adf6099b3afb469d11290896a12b75303fb0bc11f000ba892295fcb934c445db9f053dc633447780f963210cdbdbbef7a267377592ec3e0a2d8084b9a111e3321b78831e382fb29659cf9d1ef6d3ff48de092e87e2878bd756cdfcc41880a9177105f43f', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-rate-limits', '2027-01-08T00:03:12.087Z'),
-	('002-accounts', '2027-01-08T00:03:12.145Z'),
-	('003-ledger', '2027-01-08T00:03:12.160Z'),
-	('004-audit', '2027-01-08T00:03:12.174Z'),
-	('005-notifications', '2027-01-08T00:03:12.187Z'),
-	('006-kyc', '2027-01-08T00:03:12.196Z'),
-	('007-listings', '2027-01-08T00:03:12.211Z'),
-	('008-payments', '2027-01-08T00:03:12.235Z'),
-	('009-calendar', '2027-01-08T00:03:12.319Z'),
-	('010-payouts', '2027-01-08T00:03:12.339Z'),
-	('011-bookings', '2027-01-08T00:03:12.370Z'),
-	('012-own-bookings', '2027-01-08T00:03:12.383Z'),
-	('013-search', '2027-01-08T00:03:12.389Z'),
-	('014-reviews', '2027-01-08T00:03:12.406Z'),
-	('015-wishlist', '2027-01-08T00:03:12.416Z'),
-	('016-calendar-sync', '2027-01-08T00:03:12.435Z'),
-	('017-groups', '2027-01-08T00:03:12.475Z'),
-	('018-webhooks', '2027-01-08T00:03:12.486Z'),
-	('019-staff', '2027-01-08T00:03:12.525Z'),
-	('020-privacy', '2027-01-08T00:03:12.529Z');
+	('001-rate-limits', '2027-01-08T01:36:55.848Z'),
+	('002-accounts', '2027-01-08T01:36:55.932Z'),
+	('003-ledger', '2027-01-08T01:36:55.959Z'),
+	('004-audit', '2027-01-08T01:36:55.986Z'),
+	('005-notifications', '2027-01-08T01:36:56.014Z'),
+	('006-kyc', '2027-01-08T01:36:56.027Z'),
+	('007-listings', '2027-01-08T01:36:56.060Z'),
+	('008-payments', '2027-01-08T01:36:56.101Z'),
+	('009-calendar', '2027-01-08T01:36:56.253Z'),
+	('010-payouts', '2027-01-08T01:36:56.298Z'),
+	('011-bookings', '2027-01-08T01:36:56.349Z'),
+	('012-own-bookings', '2027-01-08T01:36:56.361Z'),
+	('013-search', '2027-01-08T01:36:56.379Z'),
+	('014-reviews', '2027-01-08T01:36:56.398Z'),
+	('015-wishlist', '2027-01-08T01:36:56.409Z'),
+	('016-calendar-sync', '2027-01-08T01:36:56.428Z'),
+	('017-groups', '2027-01-08T01:36:56.461Z'),
+	('018-webhooks', '2027-01-08T01:36:56.470Z'),
+	('019-staff', '2027-01-08T01:36:56.497Z'),
+	('020-privacy', '2027-01-08T01:36:56.507Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.ledger_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'capture', 'gateway', 'held', 945000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'pay_a3a750f77e1bd9', '2027-01-04 04:30:00+00'),
-	(2, 'capture', 'gateway', 'held', 1365000, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', NULL, 'pay_e3a6030c139ab4', '2027-01-04 04:30:00+00'),
-	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_e0059b92b18a4b', '2027-01-06 18:30:00+00'),
-	(4, 'earning', 'held', 'owners_owed', 810000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '2027-01-06 18:30:00+00'),
-	(5, 'fee', 'held', 'revenue', 135000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '2027-01-06 18:30:00+00'),
-	(6, 'payout', 'owners_owed', 'bank', 810000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '46beb878-7273-417c-ace8-27e1464b4d36', '2027-01-07 06:33:00+00'),
-	(7, 'earning', 'held', 'owners_owed', 1170000, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '2027-01-10 18:30:00+00'),
-	(8, 'fee', 'held', 'revenue', 195000, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', NULL, 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '2027-01-10 18:30:00+00'),
-	(9, 'earning_returned', 'owners_owed', 'held', 90000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', NULL, '2027-01-11 06:33:00+00'),
-	(10, 'fee_returned', 'revenue', 'held', 10000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, NULL, '2027-01-11 06:33:00+00'),
-	(11, 'refund_owed', 'held', 'refunds_owed', 100000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'bc2ff09b-5875-4c69-93c9-f91dfb490c71', '2027-01-11 06:33:00+00'),
-	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, 'b05da60b-27a3-4142-85fd-4bbcb66b6544', NULL, 'bc2ff09b-5875-4c69-93c9-f91dfb490c71', '2027-01-11 06:36:00+00'),
-	(13, 'capture', 'gateway', 'held', 945000, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', NULL, 'pay_34c3a6515884d6', '2027-01-11 06:36:00+00'),
-	(14, 'refund_owed', 'held', 'refunds_owed', 945000, '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', NULL, 'e5028ab3-f6c4-4b33-a6bf-0ba65e96c721', '2027-01-11 06:36:00+00'),
-	(15, 'capture', 'gateway', 'held', 3465000, '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', NULL, 'pay_b4f029d23cb040', '2027-01-11 06:39:00+00'),
-	(16, 'capture', 'gateway', 'held', 3465000, '9e48d21f-4ccf-4d63-814e-e4babe4fa689', NULL, 'pay_8c91f2d3c2e359', '2027-01-11 06:39:00+00');
+	(1, 'capture', 'gateway', 'held', 945000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'pay_2f901198995ca0', '2027-01-04 04:30:00+00'),
+	(2, 'capture', 'gateway', 'held', 1365000, '36ed24d0-80f1-4d07-a564-a3284fbed48b', NULL, 'pay_510866333c19cd', '2027-01-04 04:30:00+00'),
+	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_95034cb7b1ffa1', '2027-01-06 18:30:00+00'),
+	(4, 'earning', 'held', 'owners_owed', 810000, 'ba964635-867f-4a62-9153-49f064fe27f5', '1b07385c-cec8-4992-84bd-3373556912c4', 'ba964635-867f-4a62-9153-49f064fe27f5', '2027-01-06 18:30:00+00'),
+	(5, 'fee', 'held', 'revenue', 135000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'ba964635-867f-4a62-9153-49f064fe27f5', '2027-01-06 18:30:00+00'),
+	(6, 'payout', 'owners_owed', 'bank', 810000, 'ba964635-867f-4a62-9153-49f064fe27f5', '1b07385c-cec8-4992-84bd-3373556912c4', 'pout_f0ab84104694b8', '2027-01-07 06:33:00+00'),
+	(7, 'earning', 'held', 'owners_owed', 1170000, '36ed24d0-80f1-4d07-a564-a3284fbed48b', '1b07385c-cec8-4992-84bd-3373556912c4', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '2027-01-10 18:30:00+00'),
+	(8, 'fee', 'held', 'revenue', 195000, '36ed24d0-80f1-4d07-a564-a3284fbed48b', NULL, '36ed24d0-80f1-4d07-a564-a3284fbed48b', '2027-01-10 18:30:00+00'),
+	(9, 'earning_returned', 'owners_owed', 'held', 90000, 'ba964635-867f-4a62-9153-49f064fe27f5', '1b07385c-cec8-4992-84bd-3373556912c4', NULL, '2027-01-11 06:33:00+00'),
+	(10, 'fee_returned', 'revenue', 'held', 10000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, NULL, '2027-01-11 06:33:00+00'),
+	(11, 'refund_owed', 'held', 'refunds_owed', 100000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'd5003104-cc1f-43b1-8829-adbbf3230889', '2027-01-11 06:33:00+00'),
+	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'rfnd_5d325cb37e7541', '2027-01-11 06:36:00+00'),
+	(13, 'capture', 'gateway', 'held', 945000, 'd3993876-b77d-4a58-9d67-75fff16e90e7', NULL, 'pay_b5a83a48aefd01', '2027-01-11 06:36:00+00'),
+	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'd3993876-b77d-4a58-9d67-75fff16e90e7', NULL, '26b45d4f-070f-4387-81d3-ab00e88f0907', '2027-01-11 06:36:00+00'),
+	(15, 'capture', 'gateway', 'held', 3465000, 'a4761298-5079-41d1-9ae7-0284f711627e', NULL, 'pay_199d17ef3ccd34', '2027-01-11 06:39:00+00'),
+	(16, 'capture', 'gateway', 'held', 3465000, '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', NULL, 'pay_ef4c35ff7328b7', '2027-01-11 06:39:00+00');
 INSERT INTO public.listing_changes VALUES
-	('5f38958f-c1eb-4141-8b4d-f009b8d45d4c', '695347'),
-	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '699053');
+	('aecc862a-ce53-4197-b931-7b0f633929d6', '7864'),
+	('9515580e-22e2-4f18-ba08-4f85761d3eed', '8165');
 INSERT INTO public.night_prices VALUES
-	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '2027-03-22', 1500000),
-	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '2027-03-23', 1500000);
+	('9515580e-22e2-4f18-ba08-4f85761d3eed', '2027-03-22', 1500000),
+	('9515580e-22e2-4f18-ba08-4f85761d3eed', '2027-03-23', 1500000);
 INSERT INTO public.notification_settings VALUES
-	('549f3c36-2090-48f5-8612-79f40b645a5d', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
+	('36605550-3309-47b5-96da-afa092f0926e', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
 INSERT INTO public.notifications VALUES
-	('00000000-0001-41b5-a0c0-f9686d2bf438', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0002-4521-a192-0cfc1a2a9ac7', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/8a3c5809-fd0e-4036-9119-e87cfc2a3674', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0003-4fe3-b45a-5c1b7ca644fd', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_confirmed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is JFGWSV957. Open your trip for directions.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0004-4894-8019-9250215358f2', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0005-43df-8789-7b0c9902e6e7', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_confirmed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is FY92RTHSK. Open your trip for directions.', '/trips/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0006-4a01-ba14-1cfc3b683d9a', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0007-45ac-9fc8-8fb50119a1a3', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_completed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0008-4b84-a94a-43dbab03e57d', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_completed', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0009-4066-8eeb-dd8b877a4473', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'payout_paid', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-07 06:33:00+00'),
-	('00000000-000a-43fa-98ae-add40960bfeb', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_completed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000b-461d-8079-24d425f52de7', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_completed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000c-4826-a01d-7d6b899f3b41', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'payout_failed', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000d-4de5-bfff-19bdd7f8e81c', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'review_received', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000e-4e7b-8eef-5287149dfc9a', '549f3c36-2090-48f5-8612-79f40b645a5d', 'refund_by_staff', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'We are refunding ₹1,000.00', 'This is for booking JFGWSV957 at Mango Grove Farm.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000f-4544-9126-869f22d8c961', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'refund_by_staff', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 'We refunded a guest ₹1,000.00', 'This is for booking JFGWSV957 at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-0010-4ca2-891d-a9e7925839c7', '549f3c36-2090-48f5-8612-79f40b645a5d', 'refund_done', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/b05da60b-27a3-4142-85fd-4bbcb66b6544', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0018-4de8-8bd1-3f8df407a1d1', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_requested', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/9e48d21f-4ccf-4d63-814e-e4babe4fa689', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0012-4773-a9b6-5fb4037dda7d', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/6063cf7c-be5e-4a13-b4ac-f20b409c52b0', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0019-402b-a13b-b61261e1b52e', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/84deaaad-a341-4588-afed-813e5ecee8c1', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0014-4aa0-bf30-f05f9ce04d5d', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_cancelled_by_guest', '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/6063cf7c-be5e-4a13-b4ac-f20b409c52b0', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0015-4e17-945b-d77b22fb9b36', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_confirmed', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is Y9JWXST3Q. Open your trip for directions.', '/trips/390b3b12-41ca-4fee-ad74-5dbb17ef6c34', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0016-4170-9b99-34faf1e00e67', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'booking_confirmed', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/390b3b12-41ca-4fee-ad74-5dbb17ef6c34', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0017-4ce8-9c1b-95071c06e234', '549f3c36-2090-48f5-8612-79f40b645a5d', 'booking_requested', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/9e48d21f-4ccf-4d63-814e-e4babe4fa689', false, false, '2027-01-11 06:39:00+00');
+	('00000000-0001-4c0e-a7bc-05272dda565a', '1b07385c-cec8-4992-84bd-3373556912c4', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0002-4bf8-8a57-39ba9f780316', '1b07385c-cec8-4992-84bd-3373556912c4', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/9515580e-22e2-4f18-ba08-4f85761d3eed', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0003-4552-9324-e3fa1eea8309', '36605550-3309-47b5-96da-afa092f0926e', 'booking_confirmed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is 5RQC6KHVH. Open your trip for directions.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0004-4e40-b8f4-e060d310445d', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0005-4326-83fa-1712179336eb', '36605550-3309-47b5-96da-afa092f0926e', 'booking_confirmed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is GW7GJMNVJ. Open your trip for directions.', '/trips/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0006-4ada-93a9-2514b01134c0', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0007-4dfd-89be-1b514e5ad74d', '36605550-3309-47b5-96da-afa092f0926e', 'booking_completed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0008-4051-9e87-75d6db48f120', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_completed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0009-40bf-a690-f76c548c08e2', '1b07385c-cec8-4992-84bd-3373556912c4', 'payout_paid', 'ba964635-867f-4a62-9153-49f064fe27f5', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-07 06:33:00+00'),
+	('00000000-000a-4d11-b37b-14b82889c15f', '36605550-3309-47b5-96da-afa092f0926e', 'booking_completed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000b-4901-8936-c6b0f4ea1686', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_completed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000c-4117-ae7b-98ad53efa91b', '1b07385c-cec8-4992-84bd-3373556912c4', 'payout_failed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000d-44de-a7c0-34c4e338e50d', '1b07385c-cec8-4992-84bd-3373556912c4', 'review_received', 'ba964635-867f-4a62-9153-49f064fe27f5', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000e-45e3-8a4f-95619f93c703', '36605550-3309-47b5-96da-afa092f0926e', 'refund_by_staff', 'ba964635-867f-4a62-9153-49f064fe27f5', 'We are refunding ₹1,000.00', 'This is for booking 5RQC6KHVH at Mango Grove Farm.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000f-4447-abde-c9a8d0b5d69d', '1b07385c-cec8-4992-84bd-3373556912c4', 'refund_by_staff', 'ba964635-867f-4a62-9153-49f064fe27f5', 'We refunded a guest ₹1,000.00', 'This is for booking 5RQC6KHVH at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-0010-4e49-99c6-216c46f76ad3', '36605550-3309-47b5-96da-afa092f0926e', 'refund_done', 'ba964635-867f-4a62-9153-49f064fe27f5', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0012-4282-9412-9d0313f7e367', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/d3993876-b77d-4a58-9d67-75fff16e90e7', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0014-4520-a316-b79b7e389657', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_cancelled_by_guest', 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/d3993876-b77d-4a58-9d67-75fff16e90e7', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0015-4de0-89b2-17ae853051f1', '36605550-3309-47b5-96da-afa092f0926e', 'booking_confirmed', 'a4761298-5079-41d1-9ae7-0284f711627e', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is NDZBHFYSV. Open your trip for directions.', '/trips/a4761298-5079-41d1-9ae7-0284f711627e', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0016-43c3-9719-cded9824aa17', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', 'a4761298-5079-41d1-9ae7-0284f711627e', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/a4761298-5079-41d1-9ae7-0284f711627e', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0017-41d8-91bc-8e23d87bdeb5', '36605550-3309-47b5-96da-afa092f0926e', 'booking_requested', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0018-4f6b-b4a6-f1e6db23cba4', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_requested', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0019-46df-a4e1-fa8919d56405', '1b07385c-cec8-4992-84bd-3373556912c4', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/420970f2-771c-4126-b3eb-b0cf59028479', false, true, '2027-01-11 06:39:00+00');
 INSERT INTO public.occupancy OVERRIDING SYSTEM VALUE VALUES
-	(2, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
-	(4, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
-	(8, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
-	(10, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'stay', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
-	(11, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'hold', '817f3acb-701a-481c-b9c2-7803dd5b87ef', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
-	(12, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
-	(13, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'own', '84deaaad-a341-4588-afed-813e5ecee8c1', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
-	(14, '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'imported', 'f2b53a6c-97a1-43c8-84e9-de6bb720c7aa', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
+	(2, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', 'ba964635-867f-4a62-9153-49f064fe27f5', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
+	(4, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
+	(8, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', 'a4761298-5079-41d1-9ae7-0284f711627e', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
+	(10, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
+	(11, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'hold', '04158c08-6461-45b7-86bc-ae79fff4dc3b', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
+	(12, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
+	(13, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'own', '420970f2-771c-4126-b3eb-b0cf59028479', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
+	(14, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'imported', '670ce257-f54b-4b78-b25f-8d0d97bd86f8', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
 INSERT INTO public.one_time_codes VALUES
-	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'jVkXXVsuGPpDb9qjUJUxgP_j_6wTP37LJDcOxAzqOUg', 5, '2027-01-11 06:49:00+00');
+	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', '-d9nD02JxgaCPTKl_0dNosejUZ7U8ZFluuxOxTRvBCU', 5, '2027-01-11 06:49:00+00');
 INSERT INTO public.own_bookings VALUES
-	('84deaaad-a341-4588-afed-813e5ecee8c1', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
+	('420970f2-771c-4126-b3eb-b0cf59028479', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
 INSERT INTO public.owner_debts VALUES
-	('9ce8afde-cee8-4ccf-867d-10d0f06f7478', 90000);
+	('1b07385c-cec8-4992-84bd-3373556912c4', 90000);
 INSERT INTO public.payments VALUES
-	('pay_e3a6030c139ab4', 'order_6fb337f256a448', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', '549f3c36-2090-48f5-8612-79f40b645a5d', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_e0059b92b18a4b', 'order_44e7946e3ce45e', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
-	('pay_a3a750f77e1bd9', 'order_b8026e3ec21d9e', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '549f3c36-2090-48f5-8612-79f40b645a5d', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_34c3a6515884d6', 'order_b5b385f0bb3976', '6063cf7c-be5e-4a13-b4ac-f20b409c52b0', '642a980f-e025-478e-9afa-edd71883f132', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
-	('pay_b4f029d23cb040', 'order_91926120fffd2a', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', '549f3c36-2090-48f5-8612-79f40b645a5d', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
-	('pay_8c91f2d3c2e359', 'order_b82432fa50324d', '9e48d21f-4ccf-4d63-814e-e4babe4fa689', '549f3c36-2090-48f5-8612-79f40b645a5d', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
+	('pay_510866333c19cd', 'order_954bef5ab8ee06', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '36605550-3309-47b5-96da-afa092f0926e', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_95034cb7b1ffa1', 'order_c1b5c2cfe687cf', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
+	('pay_2f901198995ca0', 'order_a8f97879a3e8b6', 'ba964635-867f-4a62-9153-49f064fe27f5', '36605550-3309-47b5-96da-afa092f0926e', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_b5a83a48aefd01', 'order_76205bd1841f04', 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'deda7f66-2fc5-4999-ba3c-be5dca992ec6', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
+	('pay_199d17ef3ccd34', 'order_7864bce2582ec9', 'a4761298-5079-41d1-9ae7-0284f711627e', '36605550-3309-47b5-96da-afa092f0926e', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
+	('pay_ef4c35ff7328b7', 'order_3bf6abdc282e70', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', '36605550-3309-47b5-96da-afa092f0926e', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
 INSERT INTO public.payouts VALUES
-	('dcc069b1-57e3-4539-91c2-bdd91b7609cb', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b16cf8c6-9d14-40fe-b81c-e7cb2e8d3181', 1170000, 1170000, 0, 'failed', '582cfe65-cbca-421e-8cba-999a562705b8', 1, NULL, 'pout_1bccbfa7a4120a', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
-	('933b8ae6-5c1a-4138-b6e9-fc8788f8dda5', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', 720000, 810000, 0, 'paid', '46beb878-7273-417c-ace8-27e1464b4d36', 1, NULL, 'pout_6b818c844c292c', '107014935917', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
+	('2eab8e91-8911-4297-b37b-cea903280191', '1b07385c-cec8-4992-84bd-3373556912c4', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 1170000, 1170000, 0, 'failed', '2eab8e9189114297b37bcea903280191-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_97fb143ce1d10a', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
+	('c029b1bf-9ccf-488e-8f55-3c405a17dd83', '1b07385c-cec8-4992-84bd-3373556912c4', 'ba964635-867f-4a62-9153-49f064fe27f5', 720000, 810000, 0, 'paid', 'c029b1bf9ccf488e8f553c405a17dd83-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_f0ab84104694b8', '461771781664', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
 INSERT INTO public.photos VALUES
-	('38ac777d-2ad4-49d7-9a75-8af8b45498fd', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('25aecf8a-bebc-4d01-a80f-0c06175b8b81', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('3a64d96a-d479-4e1e-8d57-fdd5cefc04d2', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('91151c4c-b6d9-476c-bb7e-49fa14833cea', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('91417847-1fe5-4839-9181-85781deb4791', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
-	('82fbcbbc-2320-4e49-9ffe-b5d6e391f23d', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('436d60f3-20ed-4eed-9c25-348eb20630e8', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('152f1fb3-7fcb-408a-bb8a-594eac9ff9b0', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('e02a1746-cbbd-4db2-97f3-7ccad3e31244', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('22c8e479-ece4-4e85-954d-88651a0a51ed', '5f38958f-c1eb-4141-8b4d-f009b8d45d4c', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
+	('4c9951ef-a095-4ff3-9545-e43ad42387a9', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('0fe0e87f-6e6e-49ee-bfd6-f72e6c7da6d9', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('4f0fdec7-a7f7-431a-9dbc-342afb2a6188', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('a3d3cc50-dfc6-4a9e-ab9b-aba6a6a6dbd8', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('53b96954-72e3-4cd1-8a2b-1a2485a3ce6d', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
+	('364b26a4-96bd-44d3-9928-d318784985e6', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('d9e98de5-fd26-4c63-9041-17fdd1d823d2', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('29995529-af56-4f97-8d69-9804487b0f4e', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('af0574d8-5b7e-41d1-8c07-c17a1421a71c', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('44d4d14d-6bf7-4d2d-8e52-ff89d58a4a56', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
 INSERT INTO public.properties VALUES
-	('5f38958f-c1eb-4141-8b4d-f009b8d45d4c', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.33, 78.277, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '82fbcbbc-2320-4e49-9ffe-b5d6e391f23d', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
-	('8a3c5809-fd0e-4036-9119-e87cfc2a3674', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["38ac777d-2ad4-49d7-9a75-8af8b45498fd", "25aecf8a-bebc-4d01-a80f-0c06175b8b81", "3a64d96a-d479-4e1e-8d57-fdd5cefc04d2", "91151c4c-b6d9-476c-bb7e-49fa14833cea", "91417847-1fe5-4839-9181-85781deb4791"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.323, 78.283, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', '38ac777d-2ad4-49d7-9a75-8af8b45498fd', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
+	('aecc862a-ce53-4197-b931-7b0f633929d6', '1b07385c-cec8-4992-84bd-3373556912c4', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.321, 78.281, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '364b26a4-96bd-44d3-9928-d318784985e6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
+	('9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["4c9951ef-a095-4ff3-9545-e43ad42387a9", "0fe0e87f-6e6e-49ee-bfd6-f72e6c7da6d9", "4f0fdec7-a7f7-431a-9dbc-342afb2a6188", "a3d3cc50-dfc6-4a9e-ab9b-aba6a6a6dbd8", "53b96954-72e3-4cd1-8a2b-1a2485a3ce6d"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.332, 78.268, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', '4c9951ef-a095-4ff3-9545-e43ad42387a9', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
 INSERT INTO public.push_tickets VALUES
-	('cbd99b0b-3eba-42fe-8cbc-9014ce672c4c', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:33:00+00'),
-	('a0cfe4e5-3000-4f1f-95e1-d5a5634f032d', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:36:00+00'),
-	('2b9d6e89-6223-491f-be92-88c9dd7823d2', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:39:00+00'),
-	('e4039a56-697b-436c-923c-3327cb2745f8', 'daf1963d-7132-4516-9330-3bfc82996230', '2027-01-11 06:39:00+00');
+	('e1f0a6fc-f5a0-405f-a9c0-d284912455e0', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:33:00+00'),
+	('1ee2435c-34f5-4867-8ca7-862933144786', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:36:00+00'),
+	('e09cef71-a558-4248-bbb2-92f49c175c2d', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:39:00+00'),
+	('8c37923d-b25d-4205-9fbb-eac1dd8e2a84', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:39:00+00');
 INSERT INTO public.rate_limits VALUES
-	('PAb4YjsOmTjlF5wrXtJw07RlHIGfBxL5pDiEuG0_6lw', 1, '2027-01-12 06:33:00+00'),
-	('3VOtC5eNeXZKQKurkr3bH51mGcMxacVYSK1w9Zl0Hkw', 1, '2027-01-11 06:40:00+00'),
-	('0MVZp-MEz32Bhm6cNTIJKYU28Y38C2Y8s7j2XQL3bs4', 1, '2027-01-11 06:40:00+00'),
-	('UIE1nDsRlSoWc5sQ3qfr3OKjCt8ZB4F113KA4QlmRaU', 1, '2027-01-11 06:49:00+00'),
+	('Fi9bV051jqz9OdvJuh8YUa9s16CSwPlKypXkShFlvrA', 1, '2027-01-12 06:33:00+00'),
+	('rfCL-3G_60FWnHKRjOj3y3Xn_1U2ROQJrlu5ELW5Cvk', 1, '2027-01-11 06:40:00+00'),
+	('U0C7OAoy4ucDPQev00Ap_7gemBSyjYOLWauBQV6MeQ8', 1, '2027-01-11 06:40:00+00'),
+	('FbqJCTKfanTL5WnYPcj502Z4tCvFith3au0vR6IjNMk', 1, '2027-01-11 06:49:00+00'),
 	('nkxG-M6b6f9PpiuOhSIUoLy8B1mQ4VwU_qbiKVjq-pM', 2, '2027-01-11 06:49:00+00'),
-	('ovF2q0wqONIXUdRmUQEP9_NqXp3jVeYjq2qNJEJdC_E', 1, '2027-01-11 06:49:00+00'),
+	('T4utU0SARsmCPYcR4iHCvpbu8iOTY7F-LWQNTgGHcAA', 1, '2027-01-11 06:49:00+00'),
 	('sdtL4dKXFAqReNNIJci1dyycMeyYL_MFVqAcq09NCuk', 1, '2027-01-11 06:49:00+00'),
 	('yfUZttW7UFeI0LbMN6vtIAzpqgNXppDybVgL7DKNKiY', 1, '2027-01-11 06:54:00+00'),
 	('xi6jm-071eXNqWgENlYqzFbofLEml1TuAVHwoOo7c8M', 1, '2027-01-11 06:54:00+00'),
@@ -1057,60 +1059,60 @@ INSERT INTO public.reconciliations VALUES
 	('2027-01-10', '2027-01-10 18:30:00+00', true),
 	('2027-01-11', '2027-01-11 06:30:00+00', true);
 INSERT INTO public.refunds VALUES
-	('bc2ff09b-5875-4c69-93c9-f91dfb490c71', 'pay_a3a750f77e1bd9', 100000, 'staff', 'done', '53aa58af-b412-490f-8e74-93ed09c6ee8c', 1, 'rfnd_132713de5b4670', '168838022470', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
-	('e5028ab3-f6c4-4b33-a6bf-0ba65e96c721', 'pay_34c3a6515884d6', 945000, 'ended', 'failed', 'ed099803-3369-4745-a89a-f4cb359631d5', 1, 'rfnd_a68752b9aa6f6e', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
+	('d5003104-cc1f-43b1-8829-adbbf3230889', 'pay_2f901198995ca0', 100000, 'staff', 'done', 'd5003104cc1f43b18829adbbf3230889-1', 1, '2027-01-11 06:33:00+00', 'rfnd_5d325cb37e7541', '233667861771', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
+	('26b45d4f-070f-4387-81d3-ab00e88f0907', 'pay_b5a83a48aefd01', 945000, 'ended', 'failed', '26b45d4f070f438781d3ab00e88f0907-1', 1, '2027-01-11 06:36:00+00', 'rfnd_8214975ef0a2bc', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
 INSERT INTO public.reports VALUES
-	('78498b80-6f52-4d40-aeed-15401cc78b9e', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', 'd58f994d-10c9-4b44-8c6a-8048d9c36b3a', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
+	('d62c79b6-036a-4620-8bc2-16b84af896af', '1b07385c-cec8-4992-84bd-3373556912c4', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'b6247d32-9e13-4f62-a036-0aecb3216ae3', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('d58f994d-10c9-4b44-8c6a-8048d9c36b3a', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '549f3c36-2090-48f5-8612-79f40b645a5d', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
+	('b6247d32-9e13-4f62-a036-0aecb3216ae3', 'ba964635-867f-4a62-9153-49f064fe27f5', '9515580e-22e2-4f18-ba08-4f85761d3eed', '36605550-3309-47b5-96da-afa092f0926e', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
 INSERT INTO public.rsvps VALUES
-	('ba1677cd-a907-4dad-b576-6bd27d491568', '6e22c4a0-c9a0-489c-b98f-988134533393', '0DMytj8a2V4a6q2HWBw7tqVTN5FWvTfFmzmIJMtWqTA', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
+	('03247e4a-4ff9-48ed-94b7-b8faee111f16', '22626ccc-f6b9-438c-8472-420f6d8f3055', '0EpKjmxNGQXdxP9k4iHzooEImbwL20O_RDYrviUkh5A', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
 INSERT INTO public.shortlists VALUES
-	('b055ad3a-a495-4428-a141-d56d07dbd57f', '549f3c36-2090-48f5-8612-79f40b645a5d', 'c8581e010da7f28cb46ec282ad261365', 'Holi', '2027-04-11', '2027-04-13', 8, '{8a3c5809-fd0e-4036-9119-e87cfc2a3674}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
+	('4a6ae474-674b-40e3-b125-85dcff3025f9', '36605550-3309-47b5-96da-afa092f0926e', 'ba66f464770cae9e1698b70edd9cbbfb', 'Holi', '2027-04-11', '2027-04-13', 8, '{9515580e-22e2-4f18-ba08-4f85761d3eed}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.sign_ins VALUES
-	('b82e2b31-b403-4db4-a0dc-7c5edb19aa7c', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('44e9ba48-bc4b-43a6-819d-de593b867d5c', '0b67ae9f-1073-41d1-a36e-2aa01ab88e3b', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('d05c65ca-b482-40a2-aff5-81bf7ae1afe7', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('193775f1-2662-4ff8-965b-cc757098dc93', '549f3c36-2090-48f5-8612-79f40b645a5d', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('daf1963d-7132-4516-9330-3bfc82996230', '549f3c36-2090-48f5-8612-79f40b645a5d', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
+	('e8a5ed76-946a-4d83-8487-de96dc0319ab', '1b07385c-cec8-4992-84bd-3373556912c4', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('0c1b4098-337f-4e62-b0b7-b22c329abb22', 'a7523cc7-edae-433d-98c4-480d607d82fb', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('7a1864f1-4004-42f5-bbcf-a1287471c600', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('5fce277c-c1b0-400e-bfed-f36a6b910493', '36605550-3309-47b5-96da-afa092f0926e', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('1562f07b-2e48-4273-bc38-cba1a1aef702', '36605550-3309-47b5-96da-afa092f0926e', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
 INSERT INTO public.staff_actions VALUES
-	('bae5fd3f-3aae-4828-9de8-722f3dc4ea91', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'Verified the KYC', '9ce8afde-cee8-4ccf-867d-10d0f06f7478', '{9ce8afde-cee8-4ccf-867d-10d0f06f7478}', NULL, '2027-01-04 04:30:00+00'),
-	('e42d0af0-8767-4c8d-b576-de2bfa2681ad', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'Approved the listing', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '{9ce8afde-cee8-4ccf-867d-10d0f06f7478}', NULL, '2027-01-04 04:30:00+00'),
-	('e25a700d-6407-42c0-a6bd-8d75a4a4d48d', '06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'Refunded ₹1,000.00', 'b05da60b-27a3-4142-85fd-4bbcb66b6544', '{549f3c36-2090-48f5-8612-79f40b645a5d,9ce8afde-cee8-4ccf-867d-10d0f06f7478}', 'The heater was broken.', '2027-01-11 06:33:00+00');
+	('d569a3b3-0ce3-4606-8d9d-882a83bf63a5', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', 'Verified the KYC', '1b07385c-cec8-4992-84bd-3373556912c4', '{1b07385c-cec8-4992-84bd-3373556912c4}', NULL, '2027-01-04 04:30:00+00'),
+	('a4b319df-bfae-4cea-ba0c-3c48430f7582', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', 'Approved the listing', '9515580e-22e2-4f18-ba08-4f85761d3eed', '{1b07385c-cec8-4992-84bd-3373556912c4}', NULL, '2027-01-04 04:30:00+00'),
+	('d8c85e5f-87a0-4dc3-9996-566d2e0f4526', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', 'Refunded ₹1,000.00', 'ba964635-867f-4a62-9153-49f064fe27f5', '{36605550-3309-47b5-96da-afa092f0926e,1b07385c-cec8-4992-84bd-3373556912c4}', 'The heater was broken.', '2027-01-11 06:33:00+00');
 INSERT INTO public.trip_pages VALUES
-	('6e22c4a0-c9a0-489c-b98f-988134533393', '390b3b12-41ca-4fee-ad74-5dbb17ef6c34', 'c0b5e8981d8657660f0388b806a1e305', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
+	('22626ccc-f6b9-438c-8472-420f6d8f3055', 'a4761298-5079-41d1-9ae7-0284f711627e', '3b11e3d3d49cfcd48b4251e6589c19c2', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
 INSERT INTO public.users VALUES
-	('06cd9ef3-3a31-4d8b-b84e-c75f3ca42fab', 'dfc0db3f-fa81-42fb-9585-5c357bf733b1', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
-	('0b67ae9f-1073-41d1-a36e-2aa01ab88e3b', 'b87c60ec-746b-418b-b9cc-cd882cb5ae0c', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('9ce8afde-cee8-4ccf-867d-10d0f06f7478', 'd685495e-e3bc-4e25-b6e6-3abfa3423709', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('642a980f-e025-478e-9afa-edd71883f132', '33bad5b9-1f66-4a9c-a5e3-52dae62e6b82', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
-	('549f3c36-2090-48f5-8612-79f40b645a5d', 'cb83059b-a538-4133-9d63-28fc428fd87a', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
+	('86e5b940-cc45-4c8e-9b00-03f93c56e1e0', '09c9fbfe-03a8-4a1e-9126-f8bfade780bb', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
+	('a7523cc7-edae-433d-98c4-480d607d82fb', '0abb5c12-c094-4537-aefd-ee50d2006e62', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('1b07385c-cec8-4992-84bd-3373556912c4', 'f045a6d0-b3d0-4849-b4d0-bfc1d7c95a23', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('deda7f66-2fc5-4999-ba3c-be5dca992ec6', 'd8c8dfdd-1d43-4152-97ff-46eb6035c411', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
+	('36605550-3309-47b5-96da-afa092f0926e', 'ef4f8107-cc1b-4f5f-a6c8-db30b26964cf', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
 INSERT INTO public.votes VALUES
-	('7277c8b6-3fa2-4446-95b2-af4c861474ea', 'b055ad3a-a495-4428-a141-d56d07dbd57f', 'AsClVr5dgwW2UwRAsEngNnvbzfPBSZm6QB4YTjhN-KQ', 'Kiran', '{8a3c5809-fd0e-4036-9119-e87cfc2a3674}', '2027-01-11 06:39:00+00');
+	('e6cb85e4-931b-4833-bfa5-9c68b70700b9', '4a6ae474-674b-40e3-b125-85dcff3025f9', 'AQGO7XOl3Rxc3y7qHJRjZG1l2SpLP6NBdAHRN_Bq9pI', 'Kiran', '{9515580e-22e2-4f18-ba08-4f85761d3eed}', '2027-01-11 06:39:00+00');
 INSERT INTO public.webhook_events VALUES
-	('evt_d8a8d2b327597a', '{"id": "evt_d8a8d2b327597a", "kind": "payment", "payment": {"id": "pay_a3a750f77e1bd9", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_b8026e3ec21d9e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_33c7d889da3db8', '{"id": "evt_33c7d889da3db8", "kind": "payment", "payment": {"id": "pay_a3a750f77e1bd9", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b8026e3ec21d9e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_34901dda39ac20', '{"id": "evt_34901dda39ac20", "kind": "payment", "payment": {"id": "pay_a3a750f77e1bd9", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b8026e3ec21d9e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_16419bb3f88799', '{"id": "evt_16419bb3f88799", "kind": "payment", "payment": {"id": "pay_e3a6030c139ab4", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_6fb337f256a448", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_8534200cc1f907', '{"id": "evt_8534200cc1f907", "kind": "payment", "payment": {"id": "pay_e3a6030c139ab4", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_6fb337f256a448", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_e88318f3554fa4', '{"id": "evt_e88318f3554fa4", "kind": "payment", "payment": {"id": "pay_e3a6030c139ab4", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_6fb337f256a448", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_f0f8f321e1ae70', '{"id": "evt_f0f8f321e1ae70", "kind": "payout", "payout": {"id": "pout_6b818c844c292c", "amount": 810000, "status": "processing", "reference": "46beb878-7273-417c-ace8-27e1464b4d36", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
-	('evt_3b2b5fdb753f17', '{"id": "evt_3b2b5fdb753f17", "kind": "payout", "payout": {"id": "pout_6b818c844c292c", "amount": 810000, "status": "paid", "reference": "46beb878-7273-417c-ace8-27e1464b4d36", "bankReference": "107014935917", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
-	('evt_42374db4f243a1', '{"id": "evt_42374db4f243a1", "kind": "payout", "payout": {"id": "pout_1bccbfa7a4120a", "amount": 1170000, "status": "processing", "reference": "582cfe65-cbca-421e-8cba-999a562705b8", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
-	('evt_85fe34efefb0a9', '{"id": "evt_85fe34efefb0a9", "kind": "payout", "payout": {"id": "pout_1bccbfa7a4120a", "amount": 1170000, "status": "failed", "reference": "582cfe65-cbca-421e-8cba-999a562705b8", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
-	('evt_d59781da54651b', '{"id": "evt_d59781da54651b", "kind": "refund", "refund": {"id": "rfnd_132713de5b4670", "amount": 100000, "status": "processed", "receipt": "53aa58af-b412-490f-8e74-93ed09c6ee8c", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_a3a750f77e1bd9", "bankReference": "168838022470"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_f97b2d7c236677', '{"id": "evt_f97b2d7c236677", "kind": "payment", "payment": {"id": "pay_34c3a6515884d6", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_b5b385f0bb3976", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_e6e001076675c0', '{"id": "evt_e6e001076675c0", "kind": "payment", "payment": {"id": "pay_34c3a6515884d6", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b5b385f0bb3976", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_6eede942e13a9f', '{"id": "evt_6eede942e13a9f", "kind": "payment", "payment": {"id": "pay_34c3a6515884d6", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_b5b385f0bb3976", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_899063884d6945', '{"id": "evt_899063884d6945", "kind": "refund", "refund": {"id": "rfnd_a68752b9aa6f6e", "amount": 945000, "status": "failed", "receipt": "ed099803-3369-4745-a89a-f4cb359631d5", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_34c3a6515884d6", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_a1512ffd844177', '{"id": "evt_a1512ffd844177", "kind": "payment", "payment": {"id": "pay_b4f029d23cb040", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_91926120fffd2a", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_865b5be3a021ca', '{"id": "evt_865b5be3a021ca", "kind": "payment", "payment": {"id": "pay_b4f029d23cb040", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_91926120fffd2a", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_fa14c2302b013e', '{"id": "evt_fa14c2302b013e", "kind": "payment", "payment": {"id": "pay_b4f029d23cb040", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_91926120fffd2a", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_e4bdc0b93af8db', '{"id": "evt_e4bdc0b93af8db", "kind": "payment", "payment": {"id": "pay_8c91f2d3c2e359", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_b82432fa50324d", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_de2fd0591224b7', '{"id": "evt_de2fd0591224b7", "kind": "payment", "payment": {"id": "pay_8c91f2d3c2e359", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b82432fa50324d", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_7f09e22c318216', '{"id": "evt_7f09e22c318216", "kind": "payment", "payment": {"id": "pay_8c91f2d3c2e359", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b82432fa50324d", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
+	('evt_9637a130b89ab9', '{"id": "evt_9637a130b89ab9", "kind": "payment", "payment": {"id": "pay_2f901198995ca0", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_a8f97879a3e8b6", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_7babfab33e3ffe', '{"id": "evt_7babfab33e3ffe", "kind": "payment", "payment": {"id": "pay_2f901198995ca0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_a8f97879a3e8b6", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_640361371e1ec6', '{"id": "evt_640361371e1ec6", "kind": "payment", "payment": {"id": "pay_2f901198995ca0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_a8f97879a3e8b6", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_4176f9edf3f6cf', '{"id": "evt_4176f9edf3f6cf", "kind": "payment", "payment": {"id": "pay_510866333c19cd", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_954bef5ab8ee06", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_93bab212c2ed55', '{"id": "evt_93bab212c2ed55", "kind": "payment", "payment": {"id": "pay_510866333c19cd", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_954bef5ab8ee06", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_07b3800f5cdd1b', '{"id": "evt_07b3800f5cdd1b", "kind": "payment", "payment": {"id": "pay_510866333c19cd", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_954bef5ab8ee06", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_0f75dcdb02ef52', '{"id": "evt_0f75dcdb02ef52", "kind": "payout", "payout": {"id": "pout_f0ab84104694b8", "amount": 810000, "status": "processing", "reference": "c029b1bf9ccf488e8f553c405a17dd83-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
+	('evt_3f2c61ada94d92', '{"id": "evt_3f2c61ada94d92", "kind": "payout", "payout": {"id": "pout_f0ab84104694b8", "amount": 810000, "status": "paid", "reference": "c029b1bf9ccf488e8f553c405a17dd83-1", "bankReference": "461771781664", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
+	('evt_2dadba5e085d95', '{"id": "evt_2dadba5e085d95", "kind": "payout", "payout": {"id": "pout_97fb143ce1d10a", "amount": 1170000, "status": "processing", "reference": "2eab8e9189114297b37bcea903280191-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
+	('evt_337d034cfaa74d', '{"id": "evt_337d034cfaa74d", "kind": "payout", "payout": {"id": "pout_97fb143ce1d10a", "amount": 1170000, "status": "failed", "reference": "2eab8e9189114297b37bcea903280191-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
+	('evt_f42fe8e994e660', '{"id": "evt_f42fe8e994e660", "kind": "refund", "refund": {"id": "rfnd_5d325cb37e7541", "amount": 100000, "status": "processed", "receipt": "d5003104cc1f43b18829adbbf3230889-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_2f901198995ca0", "bankReference": "233667861771"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_f697f6d3712649', '{"id": "evt_f697f6d3712649", "kind": "payment", "payment": {"id": "pay_b5a83a48aefd01", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_76205bd1841f04", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_3a663c6a58ee3c', '{"id": "evt_3a663c6a58ee3c", "kind": "payment", "payment": {"id": "pay_b5a83a48aefd01", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_76205bd1841f04", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_18e090a739dae5', '{"id": "evt_18e090a739dae5", "kind": "payment", "payment": {"id": "pay_b5a83a48aefd01", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_76205bd1841f04", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_5e049379faa83e', '{"id": "evt_5e049379faa83e", "kind": "refund", "refund": {"id": "rfnd_8214975ef0a2bc", "amount": 945000, "status": "failed", "receipt": "26b45d4f070f438781d3ab00e88f0907-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_b5a83a48aefd01", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_a9b1014e8e18c7', '{"id": "evt_a9b1014e8e18c7", "kind": "payment", "payment": {"id": "pay_199d17ef3ccd34", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_7864bce2582ec9", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_cb64d43b6e9784', '{"id": "evt_cb64d43b6e9784", "kind": "payment", "payment": {"id": "pay_199d17ef3ccd34", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_7864bce2582ec9", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_2ec11f62adfb16', '{"id": "evt_2ec11f62adfb16", "kind": "payment", "payment": {"id": "pay_199d17ef3ccd34", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_7864bce2582ec9", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_cba3abd9b6a3a9', '{"id": "evt_cba3abd9b6a3a9", "kind": "payment", "payment": {"id": "pay_ef4c35ff7328b7", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_3bf6abdc282e70", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_d3083185e63d5e', '{"id": "evt_d3083185e63d5e", "kind": "payment", "payment": {"id": "pay_ef4c35ff7328b7", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_3bf6abdc282e70", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_2ab5f8b2af8ffa', '{"id": "evt_2ab5f8b2af8ffa", "kind": "payment", "payment": {"id": "pay_ef4c35ff7328b7", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_3bf6abdc282e70", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.wishlist_items VALUES
-	('549f3c36-2090-48f5-8612-79f40b645a5d', '8a3c5809-fd0e-4036-9119-e87cfc2a3674', '2027-01-04 04:30:00+00');
+	('36605550-3309-47b5-96da-afa092f0926e', '9515580e-22e2-4f18-ba08-4f85761d3eed', '2027-01-04 04:30:00+00');
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 54, true);
 SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 496, true);
@@ -1187,8 +1189,6 @@ ALTER TABLE ONLY public.owner_debts
 ALTER TABLE ONLY public.payments
     ADD CONSTRAINT payments_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.payouts
-    ADD CONSTRAINT payouts_attempt_key_key UNIQUE (attempt_key);
-ALTER TABLE ONLY public.payouts
     ADD CONSTRAINT payouts_booking_id_key UNIQUE (booking_id);
 ALTER TABLE ONLY public.payouts
     ADD CONSTRAINT payouts_gateway_id_key UNIQUE (gateway_id);
@@ -1206,8 +1206,6 @@ ALTER TABLE ONLY public.rate_limits
     ADD CONSTRAINT rate_limits_pkey PRIMARY KEY (key);
 ALTER TABLE ONLY public.reconciliations
     ADD CONSTRAINT reconciliations_pkey PRIMARY KEY (day);
-ALTER TABLE ONLY public.refunds
-    ADD CONSTRAINT refunds_attempt_key_key UNIQUE (attempt_key);
 ALTER TABLE ONLY public.refunds
     ADD CONSTRAINT refunds_gateway_id_key UNIQUE (gateway_id);
 ALTER TABLE ONLY public.refunds

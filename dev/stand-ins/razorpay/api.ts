@@ -1,5 +1,6 @@
 import Fastify from "fastify";
-import type { FastifyError, FastifyInstance, FastifyRequest, onSendHookHandler } from "fastify";
+import type { FastifyError, FastifyInstance, FastifyRequest } from "fastify";
+import type { onSendHookHandler, preHandlerHookHandler } from "fastify";
 import { credentials, daySeconds, digest, find, Rejection } from "./gateway";
 import type { Gateway, LosableCall } from "./gateway";
 import { capturePayment, createOrder } from "./payments";
@@ -16,7 +17,7 @@ interface Paging {
 
 interface Call<Body = unknown> {
   Params: { id: string };
-  Querystring: Paging & { reference_id?: string };
+  Querystring: Paging & { reference_id?: string; status?: string };
   Body: Body;
 }
 
@@ -75,6 +76,10 @@ function addRefundRoutes(http: FastifyInstance, gateway: Gateway) {
     settleRefunds(gateway);
     return collection(books.refundsOf(find(books.payments, params.id).id), query);
   });
+  http.get<Call>("/v1/refunds/:id", ({ params }) => {
+    settleRefunds(gateway);
+    return find(books.refunds, params.id);
+  });
   http.get<Call>("/v1/refunds", list, ({ query }) => {
     settleRefunds(gateway);
     return collection(books.refunds.values(), query);
@@ -94,20 +99,27 @@ function addPayoutRoutes(http: FastifyInstance, gateway: Gateway) {
   });
   http.get<Call>("/v1/payouts", { schema: requestShapes.payoutSearch }, ({ query }) => {
     settlePayouts(gateway);
-    const matches = [...books.payouts.values()].filter(
-      (payout) => !query.reference_id || payout.reference_id === query.reference_id,
-    );
+    const matches = [...books.payouts.values()]
+      .filter((payout) => !query.reference_id || payout.reference_id === query.reference_id)
+      .filter((payout) => !query.status || payout.status === query.status);
     return collection(matches, query);
   });
 }
 
-/** Route options for a call that changes the books, and whose reply can be lost on the way back. */
-function write({ faults }: Gateway, call: LosableCall) {
+/** Route options for a call that changes the books. It can hang, or lose its reply on the way back. */
+function write(gateway: Gateway, call: LosableCall) {
+  const { faults, hung } = gateway;
+  const preHandler: preHandlerHookHandler = ({ url, headers, body }, _reply, done) => {
+    if (!faults.hangRequests.delete(call)) return done();
+    const request = { method: "POST", url, headers, body: JSON.stringify(body) } as const;
+    hung.push({ request, since: gateway.now() });
+    throw new Rejection("The request timed out", 504);
+  };
   const onSend: onSendHookHandler = (request, reply, _payload, done) => {
     if (reply.statusCode === 200 && faults.loseReplies.delete(call)) request.socket.destroy();
     done();
   };
-  return { schema: requestShapes[call], onSend };
+  return { schema: requestShapes[call], preHandler, onSend };
 }
 
 /** The id of what this request's key made before, or else of what `create` makes now. */

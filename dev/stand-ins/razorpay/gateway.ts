@@ -1,4 +1,5 @@
 import { createHash } from "node:crypto";
+import type { InjectOptions } from "fastify";
 import type { Books } from "./books";
 import type { WebhookOutbox } from "./webhook-outbox";
 
@@ -7,6 +8,8 @@ export interface Gateway {
   books: Books;
   webhooks: WebhookOutbox;
   faults: Faults;
+  /** Requests that timed out, and have yet to be carried out. */
+  hung: { request: InjectOptions; since: number }[];
   newId(prefix: string): string;
   /** Unix seconds on the movable clock. */
   now(): number;
@@ -20,6 +23,8 @@ export interface Faults {
   payouts: Handling;
   /** The next call of each kind named here takes effect, and its connection is then cut. */
   loseReplies: Set<LosableCall>;
+  /** The next call of each kind named here answers 504, and takes effect only when told to land. */
+  hangRequests: Set<LosableCall>;
 }
 
 export const handlings = ["process", "refuse", "fail"] as const;

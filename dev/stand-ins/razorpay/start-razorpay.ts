@@ -1,7 +1,7 @@
 import { createHmac, randomUUID } from "node:crypto";
 import type { Clock } from "@amrai/server/ports/clock";
 import { createRazorpayApi } from "./api";
-import { Books } from "./books";
+import { Books, type Payout, type Refund } from "./books";
 import { credentials, find, idsFrom, type Faults, type Gateway } from "./gateway";
 import { beginPayment, decidePayment, returnUncaptured, type Attempt } from "./payments";
 import { reversePayout, settlePayouts } from "./payouts";
@@ -28,8 +28,9 @@ export async function startRazorpayStandIn(
     refunds: "process",
     payouts: "process",
     loseReplies: new Set(),
+    hangRequests: new Set(),
   };
-  const gateway: Gateway = { ...stamps, books, webhooks, faults };
+  const gateway: Gateway = { ...stamps, books, webhooks, faults, hung: [] };
 
   const http = createRazorpayApi(gateway);
   const url = await http.listen({ host: "127.0.0.1", port: 0 });
@@ -64,6 +65,19 @@ export async function startRazorpayStandIn(
     async reversePayout(payoutId: string) {
       reversePayout(gateway, payoutId);
       await webhooks.flush();
+    },
+
+    /** Carries out the requests that hung, oldest first, and gives what each has made. */
+    async landHungRequests() {
+      const landed = [];
+      for (const { request, since } of gateway.hung.splice(0)) {
+        const reply = await http.inject(request);
+        if (reply.statusCode !== 200) continue;
+        const made = reply.json<Refund | Payout>();
+        landed.push({ ...made, secondsLate: made.created_at - since });
+      }
+      await webhooks.flush();
+      return landed;
     },
 
     /** Does what has fallen due on the clock, and delivers the webhooks that wait. */

@@ -9,3 +9,9 @@ export class GatewayUnavailable extends Error {
 }
 
 export type WebhookHeaders = Record<string, string | string[] | undefined>;
+
+/** Both ends are included, to the second. */
+export interface TimeSpan {
+  from: Date;
+  to: Date;
+}

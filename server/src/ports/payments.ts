@@ -1,4 +1,4 @@
-import type { WebhookHeaders } from "./gateway";
+import type { TimeSpan, WebhookHeaders } from "./gateway";
 
 /**
  * Takes and returns guests' money. Amounts are paise. Every call that leaves the process throws
@@ -16,10 +16,11 @@ export interface PaymentGateway {
   verifyCheckoutSignature(proof: CheckoutProof): boolean;
   /** The same key with the same request makes one refund, however often it is sent. */
   createRefund(request: RefundRequest): Promise<GatewayRefund>;
+  fetchRefund(refundId: string): Promise<GatewayRefund>;
   paymentRefunds(paymentId: string): Promise<GatewayRefund[]>;
   /** Fetches page after page as the caller reads on. */
-  paymentsBetween(period: Period): AsyncIterable<GatewayPayment>;
-  refundsBetween(period: Period): AsyncIterable<GatewayRefund>;
+  paymentsBetween(span: TimeSpan): AsyncIterable<GatewayPayment>;
+  refundsBetween(span: TimeSpan): AsyncIterable<GatewayRefund>;
   /** Null unless the gateway signed these exact bytes. */
   readWebhook(rawBody: Buffer, headers: WebhookHeaders): PaymentEvent | null;
 }
@@ -60,16 +61,10 @@ export interface RefundRequest {
   paymentId: string;
   /** At least 100. */
   amount: number;
-  /** At most 40 characters, and different for each attempt that has its own key. */
+  /** Ours, at most 40 characters. */
   receipt: string;
-  /** A UUID fits. */
+  /** At least 10 letters, digits and hyphens. */
   idempotencyKey: string;
-}
-
-/** Both ends are included, to the second. */
-export interface Period {
-  from: Date;
-  to: Date;
 }
 
 /** Repeats of an event share its `id`. What it holds may be out of date by the time it arrives. */

@@ -1,4 +1,4 @@
-import type { WebhookHeaders } from "./gateway";
+import type { TimeSpan, WebhookHeaders } from "./gateway";
 
 /**
  * Sends owners their money. Amounts are paise. Every call that leaves the process throws
@@ -10,6 +10,8 @@ export interface PayoutGateway {
   fetchPayout(payoutId: string): Promise<GatewayPayout>;
   /** Every payout made with this reference, newest first. */
   findPayouts(reference: string): Promise<GatewayPayout[]>;
+  /** Those begun in the span. Fetches page after page as the caller reads on. */
+  payoutsBetween(span: TimeSpan, only?: "reversed"): AsyncIterable<GatewayPayout>;
   /** Null unless the gateway signed these exact bytes. */
   readWebhook(rawBody: Buffer, headers: WebhookHeaders): PayoutEvent | null;
 }
@@ -19,7 +21,7 @@ export interface PayoutRequest {
   amount: number;
   /** Ours, at most 40 characters. */
   reference: string;
-  /** A UUID fits. */
+  /** At most 36 letters, digits and hyphens. */
   idempotencyKey: string;
   account: { holder: string; number: string; ifsc: string };
 }

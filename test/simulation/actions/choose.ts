@@ -32,6 +32,8 @@ const weights: [Action, number][] = [
   [faults.breakSomething, 10],
   [faults.mendSomething, 11],
   [faults.loseNextReply, 6],
+  [faults.hangNextRequest, 3],
+  [faults.landHungRequests, 6],
   [faults.captureLate, 6],
   [faults.reversePayout, 3],
   [faults.payStray, 1],

@@ -1,4 +1,4 @@
-import { day } from "../model/arithmetic";
+import { day, hour } from "../model/arithmetic";
 import type { World } from "../world";
 
 /** Starts a fault that lasts until it is mended. */
@@ -32,26 +32,27 @@ export function mendSomething(world: World, odds = 0.35) {
   return `refunds ${faults.refunds}, payouts ${faults.payouts}, webhooks ${weather.webhooks}, worker ${weather.worker}`;
 }
 
-/** Now and then a refund or payout is made just after it was refused, as by a request that hung. */
-export function letRefusedCallsLand({ market, dice, tally }: World) {
-  const { payments, payouts } = market.deps;
+/** Mostly its repeat is then refused, so that the server gives it up while it may still land. */
+export function hangNextRequest({ dice, market }: World) {
   const { faults } = market.razorpay;
-  function landLate<Request, Reply>(
-    kind: "refunds" | "payouts",
-    send: (it: Request) => Promise<Reply>,
-  ) {
-    return (request: Request) =>
-      send(request).catch(async (refusal) => {
-        if (faults[kind] !== "refuse" || faults.down || dice.chance(0.93)) throw refusal;
-        faults[kind] = "process";
-        await Promise.allSettled([send(request)]);
-        faults[kind] = "refuse";
-        tally.add(`fault: ${kind} that landed after a refusal`);
-        throw refusal;
-      });
+  const call = dice.pick(["refund", "payout"] as const);
+  faults.hangRequests.add(call);
+  if (dice.chance(0.7)) faults[`${call}s`] = "refuse";
+  return call;
+}
+
+export async function landHungRequests({ market, model, tally }: World) {
+  const { faults } = market.razorpay;
+  const before = { ...faults };
+  Object.assign(faults, { refunds: "process", payouts: "process", hangRequests: new Set() });
+  const landed = await market.razorpay.landHungRequests();
+  Object.assign(faults, before);
+  for (const { id, entity, secondsLate } of landed) {
+    const isOverdue = secondsLate * 1000 >= hour;
+    if (isOverdue) model.overdue.add(id);
+    tally.add(`fault: a hung ${entity} landed ${isOverdue ? "after" : "within"} the hour`);
   }
-  payments.createRefund = landLate("refunds", payments.createRefund);
-  payouts.createPayout = landLate("payouts", payouts.createPayout);
+  return landed.map(({ id }) => id).join(" ") || undefined;
 }
 
 export function loseNextReply({ dice, market }: World) {

@@ -55,7 +55,12 @@ export async function attendToList(world: World) {
     const answer = await answerTo(world.staff.call(api.staffActions[name], request));
     // Before a takeover the server asks the gateway, which may be down or may have paid after all.
     const isExcused = name.startsWith("takeOver") && answer.code !== "ok";
-    judge(answer, { unavailable: isExcused, not_failed: isExcused, already_sent: isExcused });
+    judge(answer, {
+      unavailable: isExcused,
+      not_failed: isExcused,
+      already_sent: isExcused,
+      may_still_land: answer.code === "may_still_land",
+    });
   }
   return `${nameOf(item)}: ${name}`;
 }

@@ -10,6 +10,8 @@ export interface Outstanding {
   listed: { kind: string; bookingId: string | null; amount: number | null }[];
   /** What will be taken from each owner's later payouts. */
   debts: Map<string, number>;
+  /** Every difference that staff were shown. */
+  differences: { kind: string; amount: number }[];
 }
 
 /** Once the faults have stopped and all news is in, every captured rupee has exactly one place. */
@@ -23,10 +25,11 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
   );
   const places = {
     refunded: returned + amountOf(model.byHand, "refund"),
-    paidOut: sumOf(ownersOf(model), (owner) => sentTo(owner, model, books)),
+    paidOut: sumOf(ownersOf(model), (owner) => sentTo(owner, model, books.payouts.values())),
     earned: sumOf(divisions, ({ platform }) => platform),
     heldForStays: sumOf(divisions, ({ held }) => held),
     listed: sumOf(["refund", "payout", "payment"], (kind) => amountOf(open.listed, kind)),
+    guestsDebts: -amountOf(open.differences, "refund_repeated"),
     ownersDebts: -sumOf(open.debts.values(), (debt) => debt),
   };
 
@@ -34,17 +37,22 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
     const stays = staysWith(owner, model);
     const listed = open.listed.filter(({ bookingId }) => stays.some(({ id }) => id === bookingId));
     const debt = open.debts.get(owner.id) ?? 0;
-    const provided = sentTo(owner, model, books) + amountOf(listed, "payout") - debt;
+    const provided =
+      sentTo(owner, model, books.payouts.values()) + amountOf(listed, "payout") - debt;
     const earned = sumOf(stays, (stay) => divisionOf(stay).owner);
     ensureSame("accounted", `Sent or listed for ${owner.label}`, provided, earned);
-    ensure("accounted", debt > -100, `${-debt} is carried forward for ${owner.label}, unsent.`);
+    const isExplained = -debt < 100 + amountOf(open.differences, "repeat_reversed");
+    ensure("accounted", isExplained, `${-debt} is carried forward for ${owner.label}, unsent.`);
   }
+
+  const falseAlarm = open.differences.find(({ kind }) => /_(unknown|foreign|amount)$/.test(kind));
+  ensure("books", !falseAlarm, `Reconciliation reported ${falseAlarm?.kind}.`);
 
   const balances = {
     gateway: returned - captured,
     bank: places.paidOut + amountOf(model.byHand, "refund"),
     held: places.heldForStays + amountOf(open.listed, "payment"),
-    refunds_owed: amountOf(open.listed, "refund"),
+    refunds_owed: amountOf(open.listed, "refund") + places.guestsDebts,
     owners_owed: amountOf(open.listed, "payout") + places.ownersDebts,
     revenue: places.earned,
   };

@@ -52,6 +52,8 @@ export class Model {
   readonly bookingsById = new Map<string, Booking>();
   /** What staff paid from the bank, outside the gateway. */
   readonly byHand: { kind: "refund" | "payout"; bookingId: string | null; amount: number }[] = [];
+  /** The transfers that the gateway made over an hour after their request, which alone may repeat. */
+  readonly overdue = new Set<string>();
 
   addListing(id: string, owner: Member, terms: Terms) {
     const label = `farm${this.listings.length + 1}`;

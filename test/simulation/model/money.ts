@@ -1,4 +1,4 @@
-import type { Books } from "../../../dev/stand-ins/razorpay/books";
+import type { Books, Payout } from "../../../dev/stand-ins/razorpay/books";
 import { ownersShare, sumOf } from "./arithmetic";
 import type { Booking, Member, Model } from "./model";
 import { ensure, ensureSame } from "./violation";
@@ -59,9 +59,9 @@ export function divisionOf(booking: Booking) {
 export const accountEndingOf = ({ label }: Member) => label.replace(/\D/g, "").padStart(4, "0");
 
 /** What has left for an owner's bank, or is on its way. */
-export function sentTo(owner: Member, model: Model, books: Books) {
+export function sentTo(owner: Member, model: Model, payouts: Iterable<Payout>) {
   const ending = accountEndingOf(owner);
-  const byGateway = sumOf(books.payouts.values(), ({ fund_account, status, amount }) =>
+  const byGateway = sumOf(payouts, ({ fund_account, status, amount }) =>
     fund_account.bank_account.last4 === ending && status.startsWith("process") ? amount : 0,
   );
   const byHand = sumOf(model.byHand, ({ kind, bookingId, amount }) =>
@@ -79,9 +79,9 @@ export const staysWith = (owner: Member, model: Model) =>
 export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
   const sentBack = new Sums();
   const processed = new Sums();
-  for (const { payment_id, status, amount } of books.refunds.values()) {
+  for (const { id, payment_id, status, amount } of books.refunds.values()) {
     const order = books.payments.get(payment_id)!.order_id;
-    if (status !== "failed") sentBack.add(order, amount);
+    if (status !== "failed" && !model.overdue.has(id)) sentBack.add(order, amount);
     if (status === "processed") processed.add(order, amount);
   }
   for (const { kind, bookingId, amount } of model.byHand) {
@@ -100,13 +100,15 @@ export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
     ensureSame("books", `Refunds owed on ${label}`, posted.of("refund_owed"), owed);
     ensureSame("books", `The owner's share of ${label}`, net("earning"), owner);
     ensureSame("books", `Our share of ${label}`, net("fee"), platform);
-    const isBacked = posted.of("refund_paid") <= processed.of(orderId);
+    const isBacked =
+      posted.of("refund_paid") + posted.of("refund_repeated") <= processed.of(orderId);
     ensure("books", isBacked, `The ledger has a refund of ${label} that the gateway has not made.`);
   }
 
+  const timely = [...books.payouts.values()].filter(({ id }) => !model.overdue.has(id));
   for (const owner of ownersOf(model)) {
     const earned = sumOf(staysWith(owner, model), ({ firstShare = 0 }) => firstShare);
-    const sent = sentTo(owner, model, books);
+    const sent = sentTo(owner, model, timely);
     ensure("once", sent <= earned, `${owner.label} earned ${earned}, and was sent ${sent}.`);
   }
 }

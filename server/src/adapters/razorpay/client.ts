@@ -1,5 +1,6 @@
 import Joi from "joi";
 import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
+import type { TimeSpan } from "../../ports/gateway";
 
 export interface RazorpayAccess {
   /** Such as `https://api.razorpay.com/v1`. */
@@ -10,16 +11,40 @@ export interface RazorpayAccess {
   webhookSecrets: string[];
 }
 
+type Query = Record<string, string>;
+
 const timeoutMs = 10_000;
+const pageSize = 100;
+
+/** Left unsaid, a list stops at ten. */
+export const largestPage = { count: String(pageSize) };
+
+const seconds = (instant: Date) => String(Math.floor(instant.getTime() / 1000));
 
 /** Razorpay's own SDK drops the idempotency headers and never times out. */
 export function createRazorpayClient({ apiUrl, keyId, keySecret }: RazorpayAccess) {
   const authorization = `Basic ${btoa(`${keyId}:${keySecret}`)}`;
+
+  function get<Reply>(shape: Joi.Schema<Reply>, path: string, query: Query = {}) {
+    const url = new URL(apiUrl + path);
+    url.search = new URLSearchParams(query).toString();
+    return call(shape, url, { headers: { authorization } });
+  }
+
   return {
-    get<Reply>(shape: Joi.Schema<Reply>, path: string, query: Record<string, string> = {}) {
-      const url = new URL(apiUrl + path);
-      url.search = new URLSearchParams(query).toString();
-      return call(shape, url, { headers: { authorization } });
+    get,
+    async *list<Entity>(
+      shape: Joi.Schema<{ items: Entity[] }>,
+      path: string,
+      { from, to }: TimeSpan,
+      filter: Query = {},
+    ) {
+      const query = { ...filter, ...largestPage, from: seconds(from), to: seconds(to) };
+      for (let skip = 0; ; skip += pageSize) {
+        const { items } = await get(shape, path, { ...query, skip: String(skip) });
+        yield* items;
+        if (items.length < pageSize) return;
+      }
     },
     post<Reply>(shape: Joi.Schema<Reply>, path: string, body: object, headers = {}) {
       return call(shape, new URL(apiUrl + path), {

@@ -1,34 +1,22 @@
 import Joi from "joi";
-import type { PaymentGateway, Period } from "../../ports/payments";
-import { createRazorpayClient, unlessAlreadyDone, type RazorpayAccess } from "./client";
+import type { PaymentGateway } from "../../ports/payments";
+import {
+  createRazorpayClient,
+  largestPage,
+  unlessAlreadyDone,
+  type RazorpayAccess,
+} from "./client";
 import { collectionOf, paymentShape, refundShape, toPayment, toRefund } from "./entities";
 import { isSigned, openWebhook } from "./signatures";
-
-/** Razorpay's largest page. Left unsaid, a list stops at ten. */
-const pageSize = 100;
 
 const orderShape = Joi.object<{ id: string }>({ id: Joi.string() });
 const paymentsShape = collectionOf(paymentShape);
 const refundsShape = collectionOf(refundShape);
 
 const paymentPath = (id: string) => `/payments/${encodeURIComponent(id)}`;
-const seconds = (instant: Date) => String(Math.floor(instant.getTime() / 1000));
 
 export function createRazorpayPayments(access: RazorpayAccess): PaymentGateway {
   const client = createRazorpayClient(access);
-
-  async function* pages<Entity>(
-    shape: Joi.Schema<{ items: Entity[] }>,
-    path: string,
-    { from, to }: Period,
-  ) {
-    const query = { from: seconds(from), to: seconds(to), count: String(pageSize) };
-    for (let skip = 0; ; skip += pageSize) {
-      const { items } = await client.get(shape, path, { ...query, skip: String(skip) });
-      yield items;
-      if (items.length < pageSize) return;
-    }
-  }
 
   const gateway: PaymentGateway = {
     keyId: access.keyId,
@@ -73,19 +61,22 @@ export function createRazorpayPayments(access: RazorpayAccess): PaymentGateway {
       });
     },
 
+    async fetchRefund(refundId) {
+      return toRefund(await client.get(refundShape, `/refunds/${encodeURIComponent(refundId)}`));
+    },
+
     async paymentRefunds(paymentId) {
       const path = `${paymentPath(paymentId)}/refunds`;
-      const { items } = await client.get(refundsShape, path, { count: String(pageSize) });
+      const { items } = await client.get(refundsShape, path, largestPage);
       return items.map(toRefund);
     },
 
-    async *paymentsBetween(period) {
-      for await (const page of pages(paymentsShape, "/payments", period))
-        yield* page.map(toPayment);
+    async *paymentsBetween(span) {
+      for await (const each of client.list(paymentsShape, "/payments", span)) yield toPayment(each);
     },
 
-    async *refundsBetween(period) {
-      for await (const page of pages(refundsShape, "/refunds", period)) yield* page.map(toRefund);
+    async *refundsBetween(span) {
+      for await (const each of client.list(refundsShape, "/refunds", span)) yield toRefund(each);
     },
 
     readWebhook(rawBody, headers) {

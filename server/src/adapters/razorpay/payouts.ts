@@ -1,5 +1,10 @@
 import type { PayoutGateway, PayoutRequest } from "../../ports/payouts";
-import { createRazorpayClient, unlessAlreadyDone, type RazorpayAccess } from "./client";
+import {
+  createRazorpayClient,
+  largestPage,
+  unlessAlreadyDone,
+  type RazorpayAccess,
+} from "./client";
 import { collectionOf, payoutShape, toPayout } from "./entities";
 import { openWebhook } from "./signatures";
 
@@ -15,6 +20,7 @@ const payoutsShape = collectionOf(payoutShape);
 
 export function createRazorpayPayouts(access: RazorpayXAccess): PayoutGateway {
   const client = createRazorpayClient(access);
+  const ourAccount = { account_number: access.accountNumber };
 
   const gateway: PayoutGateway = {
     createPayout(request) {
@@ -32,9 +38,16 @@ export function createRazorpayPayouts(access: RazorpayXAccess): PayoutGateway {
     },
 
     async findPayouts(reference) {
-      const query = { account_number: access.accountNumber, reference_id: reference, count: "100" };
+      const query = { ...ourAccount, ...largestPage, reference_id: reference };
       const { items } = await client.get(payoutsShape, "/payouts", query);
       return items.map(toPayout);
+    },
+
+    async *payoutsBetween(span, status) {
+      const filter = { ...ourAccount, ...(status && { status }) };
+      for await (const each of client.list(payoutsShape, "/payouts", span, filter)) {
+        yield toPayout(each);
+      }
     },
 
     readWebhook(rawBody, headers) {

@@ -20,4 +20,15 @@ export const ledgerMigration = `
   $$;
   create trigger append_only before update or delete or truncate on ledger_entries
     execute function refuse_change();
+
+  create table differences (
+    id uuid primary key default gen_random_uuid(),
+    kind text not null,
+    gateway_id text not null,
+    booking_id uuid,
+    amount bigint not null,
+    found_at timestamptz not null,
+    closed_at timestamptz,
+    unique (gateway_id, kind)
+  );
 `;

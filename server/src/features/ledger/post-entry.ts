@@ -1,7 +1,7 @@
 import { entryKinds } from "@amrai/core/ledger";
 import type { EntryKind } from "@amrai/core/ledger";
 import type { Paise } from "@amrai/core/money";
-import type { Tx } from "../../platform/database";
+import type { Db, Tx } from "../../platform/database";
 
 interface Entry {
   kind: EntryKind;
@@ -19,4 +19,9 @@ export async function postEntry(tx: Tx, entry: Entry, now: Date) {
     .insertInto("ledgerEntries")
     .values({ ...entry, debit, credit, postedAt: now })
     .execute();
+}
+
+export async function kindsPosted(db: Db, sourceId: string): Promise<EntryKind[]> {
+  const entries = db.selectFrom("ledgerEntries").select("kind").where("sourceId", "=", sourceId);
+  return (await entries.execute()).map(({ kind }) => kind);
 }

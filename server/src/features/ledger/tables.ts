@@ -2,6 +2,12 @@ import type { Account, EntryKind } from "@amrai/core/ledger";
 import type { Paise } from "@amrai/core/money";
 import type { Generated } from "kysely";
 
+export type DifferenceKind =
+  | `payment_${"missed" | "unknown" | "amount"}`
+  | `${"refund" | "payout"}_${"foreign" | "unknown" | "amount" | "overtaken" | "repeated"}`
+  | "repeat_reversed"
+  | "reversal_missed";
+
 declare module "../../platform/database" {
   interface Tables {
     ledgerEntries: {
@@ -13,9 +19,19 @@ declare module "../../platform/database" {
       /** Null for a payment that matches no booking. */
       bookingId: string | null;
       ownerId: string | null;
-      /** The payment, refund or transfer behind the entry. Each posts a kind of entry only once. */
+      /** Razorpay's id for money that it moved, or else ours. Each posts a kind of entry only once. */
       sourceId: string | null;
       postedAt: Date;
+    };
+    /** Where Razorpay has not done what the ledger led us to expect. */
+    differences: {
+      id: Generated<string>;
+      kind: DifferenceKind;
+      gatewayId: string;
+      bookingId: string | null;
+      amount: Paise;
+      foundAt: Date;
+      closedAt: Date | null;
     };
   }
 }

@@ -15,13 +15,14 @@ export const paymentsMigration = `
   create index on payments (captured_at);
 
   create table refunds (
-    id uuid primary key default gen_random_uuid(),
+    id uuid primary key,
     payment_id text not null references payments,
     amount integer not null check (amount > 0),
     cause text not null,
     status text not null default 'pending' check (status in ('pending', 'done', 'failed')),
-    attempt_key text not null unique default gen_random_uuid(),
+    attempt_key text,
     attempts integer not null default 1,
+    unanswered_at timestamptz,
     gateway_id text unique,
     bank_reference text,
     failure text,

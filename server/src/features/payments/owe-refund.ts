@@ -1,7 +1,9 @@
+import { randomUUID } from "node:crypto";
 import type { Paise } from "@amrai/core/money";
 import type { RefundCause } from "@amrai/core/refunds";
 import type { Tx } from "../../platform/database";
 import { postEntry } from "../ledger/post-entry";
+import { attemptKeyOf } from "./attempts";
 import { queueRefund } from "./pursue-refund";
 
 interface Debt {
@@ -20,11 +22,11 @@ export async function oweRefund(tx: Tx, debt: Debt, now: Date) {
     .where("id", "=", paymentId)
     .returning("bookingId")
     .executeTakeFirstOrThrow();
-  const { id } = await tx
+  const id = randomUUID();
+  await tx
     .insertInto("refunds")
-    .values({ ...debt, checkAt: now, createdAt: now })
-    .returning("id")
-    .executeTakeFirstOrThrow();
+    .values({ ...debt, id, attemptKey: attemptKeyOf(id, 1), checkAt: now, createdAt: now })
+    .execute();
   await postEntry(tx, { kind: "refund_owed", amount, bookingId, sourceId: id }, now);
   await queueRefund(tx, id);
 }

@@ -1,21 +1,22 @@
-import { randomUUID } from "node:crypto";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { enqueue, nextPoll, sweepBatch, sweepEach } from "../../platform/jobs";
+import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
-import { idempotencyKeyOf } from "./idempotency-key";
-import { lockRefund, updateRefund } from "./refund-rows";
-import type { Refund } from "./refund-rows";
+import { attemptKeyOf, idInAttemptKey } from "./attempts";
+import { claimRefund } from "./claim-refund";
 import { noteRefund, noteRefusal } from "./refund-outcomes";
+import { updateRefund } from "./refund-rows";
+import type { Refund } from "./refund-rows";
 
 export const pursueRefund: Job<{ id: string }> = {
   name: "pursue-refund",
   async run(deps, { id }) {
-    const refund = await claim(deps, id);
-    if (!refund) return;
+    const refund = await claimRefund(deps, id);
+    if (!refund?.attemptKey) return;
     try {
-      await noteRefund(deps, await findOrSend(deps, refund));
+      const transfers = await findOrSend(deps, refund, refund.attemptKey);
+      for (const news of transfers) await noteRefund(deps, news);
     } catch (error) {
       if (error instanceof GatewayRefusal) await noteRefusal(deps, refund, error.message);
       // With no answer it may have gone through, so it keeps its key until the next check.
@@ -39,43 +40,26 @@ export async function queueDueRefunds(deps: Deps) {
   await sweepEach(deps, due, ({ id }) => queueRefund(deps.db, id));
 }
 
-/** Moving the next check on keeps every other process off this refund while we talk to Razorpay. */
-function claim({ db, clock }: Deps, id: string) {
-  return db.transaction().execute(async (tx) => {
-    const refund = await lockRefund(tx, "id", id);
-    const now = clock.now();
-    if (!refund?.checkAt || refund.checkAt > now) return undefined;
-
-    const checkAt = nextPoll(refund.createdAt, now);
-    const changes = refund.status === "failed" ? { checkAt, ...newAttempt(refund) } : { checkAt };
-    await updateRefund(tx, id, changes);
-    return { ...refund, ...changes };
-  });
-}
-
-/** After a refusal the receipt stays, so that an earlier request that lands late is still found. */
-function newAttempt({ attempts, attemptKey, gatewayId }: Refund) {
-  return {
-    status: "pending",
-    attemptKey: gatewayId ? randomUUID() : attemptKey,
-    attempts: attempts + 1,
-    gatewayId: null,
-  } as const;
+/** Razorpay's transfers for this refund: that of its current attempt, and any other that is live. */
+export async function lookForRefund(
+  { payments }: Deps,
+  refund: Pick<Refund, "id" | "paymentId" | "attemptKey">,
+) {
+  const made = await payments.paymentRefunds(refund.paymentId);
+  return made
+    .filter(({ receipt }) => idInAttemptKey(receipt) === refund.id)
+    .filter(({ receipt, status }) => receipt === refund.attemptKey || status !== "failed");
 }
 
 /** Looks before it sends, because Razorpay does not say how long it remembers a key. */
-async function findOrSend(
-  { payments }: Deps,
-  { paymentId, amount, attemptKey, attempts, gatewayId }: Refund,
-) {
-  const made = await payments.paymentRefunds(paymentId);
-  const earlier = made.find((refund) => refund.receipt === attemptKey);
-  if (earlier) return earlier;
+async function findOrSend(deps: Deps, refund: Refund, receipt: string) {
+  const { db, clock, payments } = deps;
+  const { id, paymentId, amount, attempts, gatewayId } = refund;
+  const earlier = await lookForRefund(deps, refund);
+  if (earlier.length > 0) return earlier;
   if (gatewayId) throw new GatewayUnavailable("Razorpay does not list a refund that it accepted.");
-  return payments.createRefund({
-    paymentId,
-    amount,
-    receipt: attemptKey,
-    idempotencyKey: idempotencyKeyOf(attemptKey, attempts),
-  });
+
+  const idempotencyKey = attemptKeyOf(id, attempts);
+  await updateRefund(db, id, { unansweredAt: clock.now() });
+  return [await payments.createRefund({ paymentId, amount, receipt, idempotencyKey })];
 }

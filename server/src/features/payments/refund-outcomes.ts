@@ -3,40 +3,42 @@ import { formatRupees } from "@amrai/core/money";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { GatewayRefund } from "../../ports/payments";
-import { postEntry } from "../ledger/post-entry";
+import { noteDifference } from "../ledger/differences";
+import { kindsPosted, postEntry } from "../ledger/post-entry";
 import { notify } from "../notifications/notify";
+import { idInAttemptKey, isCurrentAttempt } from "./attempts";
 import { lockRefund, updateRefund } from "./refund-rows";
 import type { Refund } from "./refund-rows";
 
 /** The bank's reference comes after the refund is processed, if it comes at all. */
 const referenceWaitDays = 10;
 
-/** Takes in what Razorpay says of a refund, by webhook or polling, however late or often. */
+/**
+ * Takes in what Razorpay says of a refund, however often. News that it is pending must be fresh.
+ * False if the refund is none of ours.
+ */
 export function noteRefund(deps: Deps, news: GatewayRefund) {
-  return onAttempt(deps, news.receipt ?? "", async (tx, refund, now) => {
-    const gatewayId = news.id;
-    if (refund.gatewayId !== null && refund.gatewayId !== gatewayId) return;
-    if (news.status === "processed") {
-      const bankReference = news.bankReference ?? refund.bankReference;
-      const waiting = now < after(refund.doneAt ?? now, referenceWaitDays * dayMs);
-      const checkAt = !bankReference && waiting ? after(now, 12 * hourMs) : null;
-      await updateRefund(tx, refund.id, { gatewayId, bankReference, checkAt });
-      if (refund.status !== "done") await markDone(tx, refund, "refund_paid", now);
-    } else if (refund.status === "pending") {
-      const outcome = news.status === "failed" && failed("The bank did not accept it.", now);
-      await updateRefund(tx, refund.id, { gatewayId, ...outcome });
-    } else if (news.status === "pending" && !refund.gatewayId) {
-      // Razorpay refused one request and then took an earlier one, so nobody may pay it by hand.
-      const underWay = { status: "pending", takenOverBy: null, checkAt: now } as const;
-      await updateRefund(tx, refund.id, { gatewayId, ...underWay });
+  return onRefund(deps, idInAttemptKey(news.receipt), async (tx, refund, now) => {
+    const isCurrent = isCurrentAttempt(refund, news.receipt, news.id);
+    const isPaid = news.status === "processed";
+    if (refund.status === "failed") {
+      const hasLanded = isPaid || (news.status === "pending" && news.id !== refund.gatewayId);
+      if (hasLanded) await follow(tx, await resume(tx, refund, news, now), news, now);
+    } else if (isCurrent || (isPaid && refund.status === "pending")) {
+      await follow(tx, refund, news, now);
+    } else if (isPaid) {
+      await recordRepeat(tx, refund, news, now);
     }
   });
 }
 
-export function noteRefusal(deps: Deps, { attemptKey, attempts }: Refund, why: string) {
-  return onAttempt(deps, attemptKey, async (tx, refund, now) => {
+/** `claimed` is the refund as it was before the request that was refused. */
+export function noteRefusal(deps: Deps, claimed: Refund, why: string) {
+  const { id, attempts, unansweredAt } = claimed;
+  return onRefund(deps, id, async (tx, refund, now) => {
     if (refund.attempts === attempts && refund.status === "pending" && !refund.gatewayId) {
-      await updateRefund(tx, refund.id, failed(why, now));
+      await updateRefund(tx, id, { unansweredAt });
+      await markFailed(tx, refund, why, now);
     }
   });
 }
@@ -44,11 +46,11 @@ export function noteRefusal(deps: Deps, { attemptKey, attempts }: Refund, why: s
 export async function markDone(
   tx: Tx,
   { id, amount, bookingId, payerId }: Refund,
-  kind: "refund_paid" | "refund_by_hand",
+  entry: { kind: "refund_paid" | "refund_by_hand"; sourceId: string },
   now: Date,
 ) {
   await updateRefund(tx, id, { status: "done", failure: null, doneAt: now });
-  await postEntry(tx, { kind, amount, bookingId, sourceId: id }, now);
+  await postEntry(tx, { ...entry, amount, bookingId }, now);
   if (!bookingId || !payerId) return;
   const notice = {
     type: "refund_done",
@@ -59,18 +61,53 @@ export async function markDone(
   await notify(tx, { ...notice, userId: payerId, bookingId, email: true }, now);
 }
 
-function failed(failure: string, now: Date) {
-  return { status: "failed", failure, checkAt: after(now, hourMs) } as const;
+/** A request has landed after the refund was given up as failed. */
+async function resume(tx: Tx, refund: Refund, news: GatewayRefund, now: Date): Promise<Refund> {
+  const underWay = { status: "pending", checkAt: now } as const;
+  await updateRefund(tx, refund.id, underWay);
+  if (refund.takenOverBy) {
+    await noteDifference(tx, "refund_overtaken", { ...news, bookingId: refund.bookingId }, now);
+  }
+  return { ...refund, ...underWay };
 }
 
-/** News of any attempt but the current one is old: a key changes only after a definite failure. */
-function onAttempt(
+/** Makes Razorpay's transfer the refund's own, and takes on its state. */
+async function follow(tx: Tx, refund: Refund, news: GatewayRefund, now: Date) {
+  await updateRefund(tx, refund.id, { attemptKey: news.receipt, gatewayId: news.id });
+  if (news.status === "processed") {
+    const bankReference = news.bankReference ?? refund.bankReference;
+    const waiting = now < after(refund.doneAt ?? now, referenceWaitDays * dayMs);
+    const checkAt = !bankReference && waiting ? after(now, 12 * hourMs) : null;
+    await updateRefund(tx, refund.id, { bankReference, checkAt });
+    if (refund.status === "done") return;
+    await markDone(tx, refund, { kind: "refund_paid", sourceId: news.id }, now);
+  } else if (news.status === "failed" && refund.status === "pending") {
+    await markFailed(tx, refund, "The bank did not accept it.", now);
+  }
+}
+
+function markFailed(tx: Tx, { id, takenOverBy }: Refund, failure: string, now: Date) {
+  const checkAt = takenOverBy ? null : after(now, hourMs);
+  return updateRefund(tx, id, { status: "failed", failure, checkAt });
+}
+
+/** Razorpay has paid a refund that was already paid another way. */
+async function recordRepeat(tx: Tx, { bookingId }: Refund, news: GatewayRefund, now: Date) {
+  const { id, amount } = news;
+  if ((await kindsPosted(tx, id)).length > 0) return;
+  await postEntry(tx, { kind: "refund_repeated", amount, bookingId, sourceId: id }, now);
+  await noteDifference(tx, "refund_repeated", { id, amount, bookingId }, now);
+}
+
+async function onRefund(
   { db, clock }: Deps,
-  attemptKey: string,
+  id: string | undefined,
   work: (tx: Tx, refund: Refund, now: Date) => Promise<void>,
 ) {
+  if (!id) return false;
   return db.transaction().execute(async (tx) => {
-    const refund = await lockRefund(tx, "attemptKey", attemptKey);
+    const refund = await lockRefund(tx, id);
     if (refund) await work(tx, refund, clock.now());
+    return refund !== undefined;
   });
 }

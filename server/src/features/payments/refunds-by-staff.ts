@@ -1,42 +1,49 @@
-import { randomUUID } from "node:crypto";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { logOnBooking, logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { noteDifference } from "../ledger/differences";
+import { ensureNothingMayLand, paidByHand } from "./attempts";
 import { askAgainLater } from "./gateway-failures";
 import { oweRefund } from "./owe-refund";
-import { queueRefund } from "./pursue-refund";
+import { lookForRefund, queueRefund } from "./pursue-refund";
 import { markDone, noteRefund } from "./refund-outcomes";
 import { lockRefund, updateRefund } from "./refund-rows";
 import type { Refund } from "./refund-rows";
 
 /** Tries again now. It also hands a refund that was taken over back to the hourly retries. */
 export function retryRefund(deps: Deps, request: StaffRequest) {
-  return onFailedRefund(deps, request, "Retried the refund", async (tx, { id }, now) => {
-    await updateRefund(tx, id, { takenOverBy: null, checkAt: now });
-    await queueRefund(tx, id);
+  return actOnRefund(deps, request, "Retried the refund", async (tx, refund, now) => {
+    ensureFailed(refund, now);
+    await updateRefund(tx, refund.id, { takenOverBy: null, checkAt: now });
+    await queueRefund(tx, refund.id);
   });
 }
 
 /** Stops the retries, so that paying by hand can't pay twice. */
 export async function takeOverRefund(deps: Deps, request: StaffRequest) {
   await confirmRefusal(deps, request.id);
-  return onFailedRefund(deps, request, "Took over the refund", async (tx, refund) => {
+  return actOnRefund(deps, request, "Took over the refund", async (tx, refund, now) => {
+    ensureFailed(refund, now);
     if (refund.takenOverBy) throw conflict("taken_over", "This refund is already taken over.");
     await updateRefund(tx, refund.id, { takenOverBy: request.staffId, checkAt: null });
   });
 }
 
+/** The money has left the bank, so it is recorded whatever Razorpay has done since the takeover. */
 export function settleRefundByHand(deps: Deps, request: StaffRequest & { bankReference: string }) {
-  return onFailedRefund(deps, request, "Settled the refund by hand", async (tx, refund, now) => {
+  return actOnRefund(deps, request, "Settled the refund by hand", async (tx, refund, now) => {
+    const { id, gatewayId } = refund;
     if (!refund.takenOverBy) {
+      ensureFailed(refund, now);
       throw conflict("not_taken_over", "Take the refund over first, so that its retries stop.");
     }
-    // Should Razorpay pay it after all, reconciliation won't know the receipt, and will say so.
-    const { bankReference } = request;
-    await updateRefund(tx, refund.id, { bankReference, attemptKey: randomUUID() });
-    await markDone(tx, refund, "refund_by_hand", now);
+    await updateRefund(tx, id, { ...paidByHand, bankReference: request.bankReference });
+    await markDone(tx, refund, { kind: "refund_by_hand", sourceId: id }, now);
+    if (refund.status === "done" && gatewayId) {
+      await noteDifference(tx, "refund_repeated", { ...refund, id: gatewayId }, now);
+    }
   });
 }
 
@@ -63,34 +70,34 @@ export function refundUnmatchedPayment({ db, clock }: Deps, { id, staffId, reaso
 async function confirmRefusal(deps: Deps, id: string) {
   const refused = await deps.db
     .selectFrom("refunds")
-    .select(["paymentId", "attemptKey"])
+    .select(["id", "paymentId", "attemptKey"])
     .where("id", "=", id)
     .where("status", "=", "failed")
     .where("gatewayId", "is", null)
     .executeTakeFirst();
   if (!refused) return;
-  const made = await deps.payments.paymentRefunds(refused.paymentId).catch(askAgainLater);
-  const late = made.find(({ receipt }) => receipt === refused.attemptKey);
-  if (late) await noteRefund(deps, late);
+  const late = await lookForRefund(deps, refused).catch(askAgainLater);
+  for (const news of late) await noteRefund(deps, news);
 }
 
-function onFailedRefund(
+function ensureFailed(refund: Refund, now: Date) {
+  if (refund.status !== "failed") {
+    throw conflict("not_failed", "This refund has not failed: it is paid, or still with Razorpay.");
+  }
+  ensureNothingMayLand(refund, now);
+}
+
+function actOnRefund(
   { db, clock }: Deps,
   { id, staffId, reason }: StaffRequest,
   action: string,
   work: (tx: Tx, refund: Refund, now: Date) => Promise<void>,
 ) {
   return db.transaction().execute(async (tx) => {
-    const refund = await lockRefund(tx, "id", id);
+    const refund = await lockRefund(tx, id);
     if (!refund) throw notFound("refund");
     const now = clock.now();
     await logOnBooking(tx, { staffId, action, subjectId: refund.bookingId ?? id, reason }, now);
-    if (refund.status !== "failed") {
-      throw conflict(
-        "not_failed",
-        "This refund has not failed: it is paid, or still with Razorpay.",
-      );
-    }
     await work(tx, refund, now);
   });
 }

@@ -18,14 +18,16 @@ declare module "../../platform/database" {
       capturedAt: Date;
     };
     refunds: {
-      id: Generated<string>;
+      id: string;
       paymentId: string;
       amount: Paise;
       cause: RefundCause;
       status: Generated<"pending" | "done" | "failed">;
-      /** The current attempt's receipt. With `attempts`, it also makes the idempotency key. */
-      attemptKey: Generated<string>;
+      /** The current attempt's receipt. Null once it is paid by hand. */
+      attemptKey: string | null;
       attempts: Generated<number>;
+      /** When this attempt last sent a request that was not refused, and so may have been taken. */
+      unansweredAt: Date | null;
       gatewayId: string | null;
       bankReference: string | null;
       failure: string | null;

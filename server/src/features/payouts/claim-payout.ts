@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { after, hourMs } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { nextPoll } from "../../platform/jobs";
 import { sealBankDetails, verifiedBankDetails } from "../kyc/bank-details";
+import { attemptKeyOf, mayStillLand } from "../payments/attempts";
 import { addToDebt, isUnsent, lockPayout, updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
 
@@ -26,7 +26,7 @@ export function claimPayout({ db, clock, vault }: Deps, id: string) {
     }
 
     const bank = await verifiedBankDetails({ db: tx, vault }, payout.ownerId);
-    if (payout.held || !bank) {
+    if (payout.held || !bank || mayStillLand(payout, now)) {
       await updatePayout(tx, id, { checkAt: after(now, hourMs) });
       return undefined;
     }
@@ -46,12 +46,14 @@ async function beginAttempt(tx: Tx, payout: Payout, sealedBank: Buffer, now: Dat
     await updatePayout(tx, payout.id, { ...net, ...nothingToSend, paidAt: now });
     return undefined;
   }
+  const attempts = payout.attempts + 1;
   const attempt = {
     ...net,
     status: "processing",
     // After a refusal it stays, so that an earlier request that lands late is still found.
-    attemptKey: (payout.gatewayId ? null : payout.attemptKey) ?? randomUUID(),
-    attempts: payout.attempts + 1,
+    attemptKey: (payout.gatewayId ? null : payout.attemptKey) ?? attemptKeyOf(payout.id, attempts),
+    attempts,
+    unansweredAt: null,
     sealedBank,
     gatewayId: null,
     bankReference: null,

@@ -8,8 +8,9 @@ export const payoutsMigration = `
     deducted integer not null default 0,
     status text not null default 'scheduled'
       check (status in ('scheduled', 'processing', 'paid', 'failed', 'reversed')),
-    attempt_key text unique,
+    attempt_key text,
     attempts integer not null default 0,
+    unanswered_at timestamptz,
     sealed_bank bytea,
     gateway_id text unique,
     bank_reference text,

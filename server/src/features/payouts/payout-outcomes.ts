@@ -1,41 +1,48 @@
 import { after, dayMs, hourMs } from "@amrai/core/dates";
-import { formatRupees } from "@amrai/core/money";
 import { reversibleDays } from "@amrai/core/payouts";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { GatewayPayout } from "../../ports/payouts";
-import { postEntry } from "../ledger/post-entry";
-import { notify } from "../notifications/notify";
+import { noteDifference } from "../ledger/differences";
+import { kindsPosted, postEntry } from "../ledger/post-entry";
+import { idInAttemptKey, isCurrentAttempt } from "../payments/attempts";
+import { tellOwner } from "./notices";
 import { addToDebt, isUnsent, lockPayout, updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
+import { recordRepeat, reverseRepeat } from "./repeated-payouts";
 
 /** After these, it is tried daily: a closed account does not mend within the hour. */
 const hourlyAttempts = 3;
 
-/** Takes in what RazorpayX says of a payout, however late or often. */
-export function notePayout(deps: Deps, news: GatewayPayout, source: "answer" | "webhook") {
-  return onAttempt(deps, news.reference ?? "", async (tx, known, now) => {
-    if (known.gatewayId !== null && known.gatewayId !== news.id) return;
-    const hasEnded = news.status === "failed" || news.status === "reversed";
-    // The attempt is known to be over, so the news is older than that, or adds nothing.
-    if (isUnsent(known) && (known.gatewayId !== null || hasEnded)) return;
-
-    const payout = await adopt(tx, known, news, now);
-    if (news.status === "paid") {
-      // A repeated webhook can be older than a reversal, so only an answer moves the watch on.
-      if (payout.status === "paid" && source === "webhook") return;
-      if (payout.status !== "paid") await markPaid(tx, payout, "payout", now);
-      const reversible = now < after(payout.paidAt ?? now, reversibleDays * dayMs);
-      await updatePayout(tx, payout.id, { checkAt: reversible ? after(now, dayMs) : null });
-    } else if (news.status !== "processing") {
-      await markUnpaid(tx, payout, news.status, news.failureReason, now);
+/**
+ * Takes in what RazorpayX says of a payout, however often. News that it is on its way or paid must
+ * be fresh. False if the payout is none of ours.
+ */
+export function notePayout(deps: Deps, news: GatewayPayout) {
+  return onPayout(deps, idInAttemptKey(news.reference), async (tx, payout, now) => {
+    if (!isUnsent(payout) && isCurrentAttempt(payout, news.reference, news.id)) {
+      return follow(tx, payout, news, now);
+    }
+    const { bookingId, ownerId } = payout;
+    const repeat = { id: news.id, amount: news.amount, bookingId, ownerId };
+    const posted = await kindsPosted(tx, news.id);
+    if (posted.length > 0) {
+      const hasComeBack = isUnsent(news) && !posted.includes("payout_reversed");
+      if (hasComeBack) await reverseRepeat(tx, repeat, now);
+    } else if (canResume(payout, news)) {
+      await follow(tx, await resume(tx, payout, news, now), news, now);
+    } else if (news.status === "paid" && news.id !== payout.gatewayId) {
+      await recordRepeat(tx, repeat, now);
     }
   });
 }
 
-export function noteRefusal(deps: Deps, { attemptKey, attempts }: Payout, why: string) {
-  return onAttempt(deps, attemptKey ?? "", async (tx, payout, now) => {
+/** `claimed` is the payout as it was before the request that was refused. */
+export function noteRefusal(deps: Deps, claimed: Payout, why: string) {
+  const { id, attempts, unansweredAt } = claimed;
+  return onPayout(deps, id, async (tx, payout, now) => {
     if (payout.attempts === attempts && payout.status === "processing" && !payout.gatewayId) {
+      await updatePayout(tx, id, { unansweredAt });
       await markUnpaid(tx, payout, "failed", why, now);
     }
   });
@@ -44,33 +51,59 @@ export function noteRefusal(deps: Deps, { attemptKey, attempts }: Payout, why: s
 export async function markPaid(
   tx: Tx,
   payout: Payout,
-  kind: "payout" | "payout_by_hand",
+  entry: { kind: "payout" | "payout_by_hand"; sourceId: string },
   now: Date,
 ) {
-  await updatePayout(tx, payout.id, { status: "paid", failure: null, paidAt: now });
-  await postEntry(tx, { kind, ...entryOf(payout) }, now);
-  const title = `${formatRupees(payout.amount)} sent to your bank`;
-  const body = "Open the booking for the bank's reference.";
-  await tellOwner(tx, payout, { type: "payout_paid", title, body }, now);
+  const { id, amount, bookingId, ownerId } = payout;
+  await updatePayout(tx, id, { status: "paid", failure: null, paidAt: now });
+  await postEntry(tx, { ...entry, amount, bookingId, ownerId }, now);
+  await tellOwner(tx, "payout_paid", payout, now);
 }
 
-/**
- * Makes RazorpayX's transfer the payout's own. It may come from a request that landed after a later
- * one was refused: then nobody may pay by hand, and what has been withheld since becomes a debt.
- */
-async function adopt(tx: Tx, payout: Payout, news: GatewayPayout, now: Date): Promise<Payout> {
+/** A payout that was taken over keeps its amount, which someone may already have paid by hand. */
+const canResume = (payout: Payout, news: GatewayPayout) =>
+  isUnsent(payout) &&
+  !isUnsent(news) &&
+  news.id !== payout.gatewayId &&
+  (!payout.takenOverBy || news.amount === payout.amount);
+
+/** A request has landed after the payout was given up as failed. */
+async function resume(tx: Tx, payout: Payout, news: GatewayPayout, now: Date): Promise<Payout> {
+  const underWay = { status: "processing", bankReference: null, checkAt: now } as const;
+  await updatePayout(tx, payout.id, underWay);
+  if (payout.takenOverBy) {
+    await noteDifference(tx, "payout_overtaken", { ...news, bookingId: payout.bookingId }, now);
+  }
+  return { ...payout, ...underWay };
+}
+
+/** Makes RazorpayX's transfer the payout's own, and takes on its state. */
+async function follow(tx: Tx, known: Payout, news: GatewayPayout, now: Date) {
   const changes = {
+    attemptKey: news.reference,
     gatewayId: news.id,
     amount: news.amount,
-    bankReference: news.bankReference ?? payout.bankReference,
+    bankReference: news.bankReference ?? known.bankReference,
     sealedBank: null,
-    ...(isUnsent(payout) && { status: "processing" as const, takenOverBy: null, checkAt: now }),
   };
-  await updatePayout(tx, payout.id, changes);
-  if (news.amount !== payout.amount) {
-    await addToDebt(tx, payout.ownerId, news.amount - payout.amount);
+  await updatePayout(tx, known.id, changes);
+  // A request that lands late carries what has been withheld since.
+  if (news.amount !== known.amount) await addToDebt(tx, known.ownerId, news.amount - known.amount);
+
+  const payout = { ...known, ...changes };
+  if (news.status === "paid") {
+    const reversible = now < after(payout.paidAt ?? now, reversibleDays * dayMs);
+    await updatePayout(tx, payout.id, { checkAt: reversible ? after(now, dayMs) : null });
+    if (payout.status === "paid") return;
+    await markPaid(tx, payout, { kind: "payout", sourceId: news.id }, now);
+  } else if (news.status !== "processing") {
+    if (payout.status === "paid") {
+      const { amount, bookingId, ownerId } = payout;
+      const entry = { amount, bookingId, ownerId, sourceId: news.id };
+      await postEntry(tx, { ...entry, kind: "payout_reversed" }, now);
+    }
+    await markUnpaid(tx, payout, news.status, news.failureReason, now);
   }
-  return { ...payout, ...changes };
 }
 
 async function markUnpaid(
@@ -80,43 +113,23 @@ async function markUnpaid(
   failure: string | null,
   now: Date,
 ) {
-  const checkAt = after(now, payout.attempts < hourlyAttempts ? hourMs : dayMs);
+  const wait = payout.attempts < hourlyAttempts ? hourMs : dayMs;
+  const checkAt = payout.takenOverBy ? null : after(now, wait);
   await updatePayout(tx, payout.id, { status, failure, checkAt, sealedBank: null, paidAt: null });
-  const wasPaid = payout.status === "paid";
-  if (wasPaid) await postEntry(tx, { kind: "payout_reversed", ...entryOf(payout) }, now);
-  if (wasPaid || payout.attempts === 1) {
-    const title = `${formatRupees(payout.amount)} did not reach your bank`;
-    const body = "The money is safe, and we will try again. Please check your bank details.";
-    await tellOwner(tx, payout, { type: "payout_failed", title, body }, now);
+  if (payout.status === "paid" || payout.attempts === 1) {
+    await tellOwner(tx, "payout_failed", payout, now);
   }
 }
 
-function entryOf({ id, amount, bookingId, ownerId, attemptKey }: Payout) {
-  return { amount, bookingId, ownerId, sourceId: attemptKey ?? id };
-}
-
-function tellOwner(
-  tx: Tx,
-  { ownerId, bookingId }: Payout,
-  notice: { type: string; title: string; body: string },
-  now: Date,
-) {
-  const link = `/host/bookings/${bookingId}`;
-  return notify(
-    tx,
-    { ...notice, userId: ownerId, bookingId, link, topic: "hosting", email: true },
-    now,
-  );
-}
-
-/** News of any attempt but the current one is old: a key changes only after a definite failure. */
-function onAttempt(
+async function onPayout(
   { db, clock }: Deps,
-  attemptKey: string,
+  id: string | undefined,
   work: (tx: Tx, payout: Payout, now: Date) => Promise<void>,
 ) {
+  if (!id) return false;
   return db.transaction().execute(async (tx) => {
-    const payout = await lockPayout(tx, "attemptKey", attemptKey);
+    const payout = await lockPayout(tx, "id", id);
     if (payout) await work(tx, payout, clock.now());
+    return payout !== undefined;
   });
 }

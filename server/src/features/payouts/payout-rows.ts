@@ -1,22 +1,22 @@
 import type { Paise } from "@amrai/core/money";
 import type { Updateable } from "kysely";
-import type { Tables, Tx } from "../../platform/database";
+import type { Db, Tables, Tx } from "../../platform/database";
 
 export type Payout = NonNullable<Awaited<ReturnType<typeof lockPayout>>>;
 
-export function lockPayout(tx: Tx, by: "id" | "bookingId" | "attemptKey", value: string) {
+export function lockPayout(tx: Tx, by: "id" | "bookingId", value: string) {
   return tx
     .selectFrom("payouts")
     .select(["id", "ownerId", "bookingId", "share", "amount", "deducted", "status", "held"])
     .select(["attemptKey", "attempts", "sealedBank", "gatewayId", "bankReference", "takenOverBy"])
-    .select(["checkAt", "sentAt", "paidAt"])
+    .select(["unansweredAt", "checkAt", "sentAt", "paidAt"])
     .where(by, "=", value)
     .forUpdate()
     .executeTakeFirst();
 }
 
-export async function updatePayout(tx: Tx, id: string, changes: Updateable<Tables["payouts"]>) {
-  await tx.updateTable("payouts").set(changes).where("id", "=", id).execute();
+export async function updatePayout(db: Db, id: string, changes: Updateable<Tables["payouts"]>) {
+  await db.updateTable("payouts").set(changes).where("id", "=", id).execute();
 }
 
 /** The money is certainly still with us. */

@@ -3,20 +3,24 @@ import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { ensureNothingMayLand, paidByHand } from "../payments/attempts";
 import { askAgainLater } from "../payments/gateway-failures";
 import { markPaid, notePayout } from "./payout-outcomes";
 import { isUnsent, lockPayout, updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
 import { queuePayout } from "./pursue-payout";
+import { chargeRepeat } from "./repeated-payouts";
 
 export function holdPayout(deps: Deps, request: StaffRequest) {
-  return onUnsentPayout(deps, request, "Held the payout", (tx, { id }) =>
-    updatePayout(tx, id, { held: true }),
-  );
+  return actOnPayout(deps, request, "Held the payout", async (tx, payout) => {
+    ensureUnsent(payout);
+    await updatePayout(tx, payout.id, { held: true });
+  });
 }
 
 export function releasePayout(deps: Deps, request: StaffRequest) {
-  return onUnsentPayout(deps, request, "Released the payout", async (tx, payout, now) => {
+  return actOnPayout(deps, request, "Released the payout", async (tx, payout, now) => {
+    ensureUnsent(payout);
     if (!payout.held) throw conflict("not_held", "This payout is not held.");
     await updatePayout(tx, payout.id, { held: false });
     if (!payout.takenOverBy) await sendNow(tx, payout, now);
@@ -25,8 +29,8 @@ export function releasePayout(deps: Deps, request: StaffRequest) {
 
 /** Tries again now. It also hands a payout that was taken over back to the retries. */
 export function retryPayout(deps: Deps, request: StaffRequest) {
-  return onUnsentPayout(deps, request, "Retried the payout", async (tx, payout, now) => {
-    ensureFailed(payout);
+  return actOnPayout(deps, request, "Retried the payout", async (tx, payout, now) => {
+    ensureFailed(payout, now);
     await sendNow(tx, payout, now);
   });
 }
@@ -34,21 +38,26 @@ export function retryPayout(deps: Deps, request: StaffRequest) {
 /** Stops the retries, so that paying by hand can't pay twice. */
 export async function takeOverPayout(deps: Deps, request: StaffRequest) {
   await confirmRefusal(deps, request.id);
-  return onUnsentPayout(deps, request, "Took over the payout", async (tx, payout) => {
-    ensureFailed(payout);
+  return actOnPayout(deps, request, "Took over the payout", async (tx, payout, now) => {
+    ensureFailed(payout, now);
     if (payout.takenOverBy) throw conflict("taken_over", "This payout is already taken over.");
     await updatePayout(tx, payout.id, { takenOverBy: request.staffId, checkAt: null });
   });
 }
 
+/** The money has left the bank, so it is recorded whatever RazorpayX has done since the takeover. */
 export function settlePayoutByHand(deps: Deps, request: StaffRequest & { bankReference: string }) {
-  return onUnsentPayout(deps, request, "Settled the payout by hand", async (tx, payout, now) => {
+  return actOnPayout(deps, request, "Settled the payout by hand", async (tx, payout, now) => {
+    const { id, gatewayId, amount, bookingId, ownerId } = payout;
     if (!payout.takenOverBy) {
+      ensureUnsent(payout);
       throw conflict("not_taken_over", "Take the payout over first, so that its retries stop.");
     }
-    await markPaid(tx, payout, "payout_by_hand", now);
-    // Without its key, late news of the failed attempt can't undo this.
-    await updatePayout(tx, payout.id, { bankReference: request.bankReference, attemptKey: null });
+    await updatePayout(tx, id, { ...paidByHand, bankReference: request.bankReference });
+    await markPaid(tx, payout, { kind: "payout_by_hand", sourceId: id }, now);
+    if (payout.status === "paid" && gatewayId) {
+      await chargeRepeat(tx, { id: gatewayId, amount, bookingId, ownerId }, now);
+    }
   });
 }
 
@@ -62,13 +71,20 @@ async function confirmRefusal(deps: Deps, id: string) {
     .where("gatewayId", "is", null)
     .executeTakeFirst();
   if (!refused?.attemptKey) return;
-  const [late] = await deps.payouts.findPayouts(refused.attemptKey).catch(askAgainLater);
-  if (late) await notePayout(deps, late, "answer");
+  const late = await deps.payouts.findPayouts(refused.attemptKey).catch(askAgainLater);
+  for (const news of late) await notePayout(deps, news);
 }
 
-function ensureFailed({ status, held }: Payout) {
+function ensureUnsent(payout: Payout) {
+  if (!isUnsent(payout)) throw conflict("already_sent", "This payout has already been sent.");
+}
+
+function ensureFailed(payout: Payout, now: Date) {
+  const { status, held } = payout;
+  ensureUnsent(payout);
   if (status === "scheduled") throw conflict("not_failed", "This payout has not been tried yet.");
   if (held) throw conflict("held", "This payout is held. Release it first.");
+  ensureNothingMayLand(payout, now);
 }
 
 async function sendNow(tx: Tx, { id }: Payout, now: Date) {
@@ -76,7 +92,7 @@ async function sendNow(tx: Tx, { id }: Payout, now: Date) {
   await queuePayout(tx, id);
 }
 
-function onUnsentPayout(
+function actOnPayout(
   { db, clock }: Deps,
   { id, staffId, reason }: StaffRequest,
   action: string,
@@ -87,7 +103,6 @@ function onUnsentPayout(
     if (!payout) throw notFound("payout");
     const now = clock.now();
     await logOnBooking(tx, { staffId, action, subjectId: payout.bookingId, reason }, now);
-    if (!isUnsent(payout)) throw conflict("already_sent", "This payout has already been sent.");
     await work(tx, payout, now);
   });
 }

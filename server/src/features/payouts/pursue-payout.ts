@@ -4,9 +4,10 @@ import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
 import { openBank } from "../kyc/bank-details";
-import { idempotencyKeyOf } from "../payments/idempotency-key";
+import { attemptKeyOf } from "../payments/attempts";
 import { claimPayout } from "./claim-payout";
 import { notePayout, noteRefusal } from "./payout-outcomes";
+import { updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
 
 export const pursuePayout: Job<{ id: string }> = {
@@ -15,7 +16,8 @@ export const pursuePayout: Job<{ id: string }> = {
     const payout = await claimPayout(deps, id);
     if (!payout?.attemptKey) return;
     try {
-      await notePayout(deps, await findOrSend(deps, payout, payout.attemptKey), "answer");
+      const transfers = await findOrSend(deps, payout, payout.attemptKey);
+      for (const news of transfers) await notePayout(deps, news);
     } catch (error) {
       if (error instanceof GatewayRefusal) await noteRefusal(deps, payout, error.message);
       // With no answer it may have gone through, so it keeps its key until the next check.
@@ -41,18 +43,18 @@ export async function queueDuePayouts(deps: Deps) {
 }
 
 /** Looks before it sends, because RazorpayX forgets a key after seven days. */
-async function findOrSend(
-  { payouts, vault }: Deps,
-  { amount, attempts, gatewayId, sealedBank }: Payout,
-  key: string,
-) {
-  const [earlier] = await payouts.findPayouts(key);
-  if (earlier) return earlier;
+async function findOrSend(deps: Deps, payout: Payout, reference: string) {
+  const { db, clock, payouts, vault } = deps;
+  const { id, amount, attempts, gatewayId, sealedBank } = payout;
+  const earlier = await payouts.findPayouts(reference);
+  if (earlier.length > 0) return earlier;
   if (gatewayId || !sealedBank) {
     throw new GatewayUnavailable("RazorpayX does not list a payout that it accepted.");
   }
+
   const bank = openBank(vault, sealedBank);
   const account = { holder: bank.holder, number: bank.accountNumber, ifsc: bank.ifsc };
-  const idempotencyKey = idempotencyKeyOf(key, attempts);
-  return payouts.createPayout({ amount, account, reference: key, idempotencyKey });
+  const idempotencyKey = attemptKeyOf(id, attempts);
+  await updatePayout(db, id, { unansweredAt: clock.now() });
+  return [await payouts.createPayout({ amount, account, reference, idempotencyKey })];
 }

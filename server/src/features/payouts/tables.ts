@@ -15,9 +15,11 @@ declare module "../../platform/database" {
       /** The debt that this payout paid off. */
       deducted: Generated<Paise>;
       status: Generated<PayoutStatus>;
-      /** The current attempt's reference. With `attempts`, it also makes the idempotency key. */
+      /** The current attempt's reference. Null before the first, and once it is paid without one. */
       attemptKey: string | null;
       attempts: Generated<number>;
+      /** When this attempt last sent a request that was not refused, and so may have been taken. */
+      unansweredAt: Date | null;
       /** Where the attempt under way goes: a repeat of its key must name the same account. */
       sealedBank: Buffer | null;
       gatewayId: string | null;

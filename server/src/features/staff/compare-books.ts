@@ -1,95 +1,125 @@
-import type { Paise } from "@amrai/core/money";
+import { after, dayMs } from "@amrai/core/dates";
+import type { EntryKind } from "@amrai/core/ledger";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import type { Period } from "../../ports/payments";
+import type { TimeSpan } from "../../ports/gateway";
 import { settlePayment } from "../bookings/settle-payment";
-import { noteRefund } from "../payments/refund-outcomes";
+import type { Disputed } from "../ledger/differences";
+import { kindsPosted } from "../ledger/post-entry";
+import type { DifferenceKind } from "../ledger/tables";
 import { unlessRefused } from "../payments/gateway-failures";
+import { noteRefund } from "../payments/refund-outcomes";
+import { notePayout } from "../payouts/payout-outcomes";
+import { isUnsent } from "../payouts/payout-rows";
 
-export const differenceTitles = {
-  payment_missed: "A payment was found only by reconciliation",
-  payment_unknown: "Razorpay does not show a payment in our ledger",
-  payment_amount: "A payment's amount differs at Razorpay",
-  refund_foreign: "Razorpay made a refund that we did not ask for",
-  refund_unknown: "Razorpay does not show a refund in our ledger",
-  refund_amount: "A refund's amount differs at Razorpay",
-};
+type Findings = AsyncGenerator<[DifferenceKind, Disputed]>;
 
-export interface Difference {
-  kind: keyof typeof differenceTitles;
-  gatewayId: string;
-  paymentId: string;
-  amount: Paise;
+/** Razorpay lists each by when it began, so we look back over the days in which it can change. */
+const overlapDays = { payments: 4, refunds: 15, payouts: 15, reversals: 365 };
+
+/** Takes in whatever Razorpay's books show and ours had missed, and gives what staff should see. */
+export async function* compareBooks(deps: Deps, { from, to }: TimeSpan): Findings {
+  const back = (days: number) => ({ from: after(from, -days * dayMs), to });
+  yield* comparePayments(deps, back(overlapDays.payments));
+  yield* compareRefunds(deps, back(overlapDays.refunds));
+  yield* findReversals(deps, back(overlapDays.reversals));
+  yield* comparePayouts(deps, back(overlapDays.payouts));
 }
 
-export async function* compareBooks(deps: Deps, period: Period): AsyncGenerator<Difference> {
-  yield* comparePayments(deps, period);
-  yield* compareRefunds(deps, period);
-}
-
-async function* comparePayments(deps: Deps, period: Period): AsyncGenerator<Difference> {
+async function* comparePayments(deps: Deps, span: TimeSpan): Findings {
   const { db, payments } = deps;
-  const entries = await entriesSince(db, "capture", period)
-    .select("sourceId as id")
-    .$narrowType<{ id: string }>()
-    .execute();
-  const unseen = new Map(entries.map((entry) => [entry.id, entry]));
+  const entries = await entriesSince(db, ["capture"], span);
 
-  for await (const theirs of payments.paymentsBetween(period)) {
+  for await (const theirs of payments.paymentsBetween(span)) {
     if (theirs.status !== "captured") continue;
-    const ours = unseen.get(theirs.id);
-    const about = { gatewayId: theirs.id, paymentId: theirs.id, amount: theirs.amount };
-    unseen.delete(theirs.id);
+    const ours = entries.tickOff(theirs.id);
     if (!ours) await settlePayment(deps, theirs);
-    if (ours?.amount !== theirs.amount)
-      yield { ...about, kind: ours ? "payment_amount" : "payment_missed" };
-  }
-  for (const { id, amount, postedAt } of unseen.values()) {
-    if (postedAt >= period.to) continue;
-    const theirs = await payments.fetchPayment(id).catch(unlessRefused);
-    if (theirs?.status !== "captured")
-      yield { kind: "payment_unknown", gatewayId: id, paymentId: id, amount };
-  }
-}
-
-async function* compareRefunds(deps: Deps, period: Period): AsyncGenerator<Difference> {
-  const { db, payments } = deps;
-  const processed = new Set<string>();
-
-  for await (const theirs of payments.refundsBetween(period)) {
-    if (theirs.status === "failed") continue;
-    if (theirs.status === "processed") processed.add(theirs.id);
-    const ours = await db
-      .selectFrom("refunds")
-      .select(["amount", "status"])
-      .where("attemptKey", "=", theirs.receipt)
-      .executeTakeFirst();
-    if (ours && ours.status !== "done") await noteRefund(deps, theirs);
     if (ours?.amount === theirs.amount) continue;
-    const kind = ours ? "refund_amount" : "refund_foreign";
-    yield { kind, gatewayId: theirs.id, paymentId: theirs.paymentId, amount: theirs.amount };
+    const bookingId = await bookingPaidBy(db, theirs.id);
+    yield [ours ? "payment_amount" : "payment_missed", { ...theirs, bookingId }];
   }
-
-  const paid = await entriesSince(db, "refund_paid", period)
-    .innerJoin("refunds", (join) =>
-      join.on((eb) => eb("sourceId", "=", eb.cast<string>("refunds.id", "text"))),
-    )
-    .select(["gatewayId", "paymentId"])
-    .where("postedAt", "<", period.to)
-    .$narrowType<{ gatewayId: string }>()
-    .execute();
-  for (const { gatewayId, paymentId, amount } of paid) {
-    if (processed.has(gatewayId)) continue;
-    const theirs = await payments.paymentRefunds(paymentId).catch(unlessRefused);
-    if (theirs?.some(({ id, status }) => id === gatewayId && status === "processed")) continue;
-    yield { kind: "refund_unknown", gatewayId, paymentId, amount };
+  for (const ours of entries.unticked()) {
+    const theirs = await payments.fetchPayment(ours.id).catch(unlessRefused);
+    if (theirs?.status !== "captured") yield ["payment_unknown", ours];
   }
 }
 
-function entriesSince(db: Db, kind: "capture" | "refund_paid", { from }: Period) {
-  return db
+async function* compareRefunds(deps: Deps, span: TimeSpan): Findings {
+  const { db, payments } = deps;
+  const entries = await entriesSince(db, ["refund_paid", "refund_repeated"], span);
+
+  for await (const theirs of payments.refundsBetween(span)) {
+    if (theirs.status === "failed") continue;
+    const ours = theirs.status === "processed" && entries.tickOff(theirs.id);
+    if (ours ? ours.amount === theirs.amount : await noteRefund(deps, theirs)) continue;
+    const bookingId = await bookingPaidBy(db, theirs.paymentId);
+    yield [ours ? "refund_amount" : "refund_foreign", { ...theirs, bookingId }];
+  }
+  for (const ours of entries.unticked()) {
+    const theirs = await payments.fetchRefund(ours.id).catch(unlessRefused);
+    if (theirs?.status !== "processed") yield ["refund_unknown", ours];
+  }
+}
+
+async function* comparePayouts(deps: Deps, span: TimeSpan): Findings {
+  const { db, payouts } = deps;
+  const entries = await entriesSince(db, ["payout", "payout_repeated"], span);
+
+  for await (const theirs of payouts.payoutsBetween(span)) {
+    if (isUnsent(theirs)) continue;
+    const ours = theirs.status === "paid" ? entries.tickOff(theirs.id) : undefined;
+    if (ours ? ours.amount === theirs.amount : await notePayout(deps, theirs)) continue;
+    const bookingId = ours?.bookingId ?? null;
+    yield [ours ? "payout_amount" : "payout_foreign", { ...theirs, bookingId }];
+  }
+  for (const ours of entries.unticked()) {
+    if (await isReversed(db, ours.id)) continue;
+    const theirs = await payouts.fetchPayout(ours.id).catch(unlessRefused);
+    if (theirs?.status !== "paid") yield ["payout_unknown", ours];
+  }
+}
+
+async function* findReversals(deps: Deps, span: TimeSpan): Findings {
+  const { db, payouts } = deps;
+  for await (const theirs of payouts.payoutsBetween(span, "reversed")) {
+    const ours = await selectEntries(db).where("sourceId", "=", theirs.id).executeTakeFirst();
+    if (!ours || (await isReversed(db, ours.id))) continue;
+    yield ["reversal_missed", ours];
+    await notePayout(deps, theirs);
+  }
+}
+
+/** Our side of the comparison. What is posted after the span is not expected in Razorpay's list. */
+async function entriesSince(db: Db, kinds: EntryKind[], { from, to }: TimeSpan) {
+  const entries = await selectEntries(db)
+    .where("kind", "in", kinds)
+    .where("postedAt", ">=", from)
+    .execute();
+  const byId = new Map(entries.map((entry) => [entry.id, entry]));
+  const ticked = new Set<string>();
+  return {
+    tickOff(id: string) {
+      ticked.add(id);
+      return byId.get(id);
+    },
+    unticked: () => entries.filter(({ id, postedAt }) => postedAt < to && !ticked.has(id)),
+  };
+}
+
+const selectEntries = (db: Db) =>
+  db
     .selectFrom("ledgerEntries")
-    .select(["ledgerEntries.amount", "postedAt"])
-    .where("kind", "=", kind)
-    .where("postedAt", ">=", from);
+    .select(["sourceId as id", "amount", "bookingId", "postedAt"])
+    .$narrowType<{ id: string }>();
+
+const isReversed = async (db: Db, payoutId: string) =>
+  (await kindsPosted(db, payoutId)).includes("payout_reversed");
+
+async function bookingPaidBy(db: Db, paymentId: string) {
+  const payment = await db
+    .selectFrom("payments")
+    .select("bookingId")
+    .where("id", "=", paymentId)
+    .executeTakeFirst();
+  return payment?.bookingId ?? null;
 }

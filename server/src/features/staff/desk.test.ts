@@ -1,9 +1,8 @@
 import { writeReview } from "@amrai/core/contract/reviews";
 import { sendReport } from "@amrai/core/contract/reports";
-import * as desk from "@amrai/core/contract/staff";
-import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
+import * as api from "@amrai/core/contract/staff";
 import { sql } from "kysely";
-import { beforeEach, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 import {
   advanceTo,
   book,
@@ -15,24 +14,16 @@ import {
   reread,
   sendPayouts,
 } from "../../../../test/support/bookings";
+import { staffReason, useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
-import { signUpReviewer } from "../../../../test/support/people";
 import { useScene } from "../../../../test/support/scene";
 import { grantRole } from "../accounts/roles";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
-let staff;
-beforeEach(async () => void (staff = await signUpReviewer(market)));
+const desk = useDesk(market);
+const { act, attention, caseOf } = desk;
 
-const day = 24 * 60;
-const reason = "Asked by phone";
-const routes = { ...staffActions, ...staffSettlements, refundAsStaff };
-const act = ({ name, id }, more = {}, who = staff) =>
-  who.call(routes[name], { params: { id }, body: { reason, ...more } });
-const attention = async (kind) =>
-  (await staff.call(desk.listAttention)).items.filter((item) => item.kind === kind);
-const caseOf = ({ id }) => staff.call(desk.getBookingCase, { params: { id } });
 const bookWeekend = (daysAhead?) =>
   book(market, scene.guest, scene.property, longWeekend(market, daysAhead));
 
@@ -56,7 +47,7 @@ it("finds a booking by anything that a caller might read out", async () => {
     booking.paymentId,
     refund.id,
   ]) {
-    expect((await staff.call(desk.findBookings, { query: { q } })).items, q!).toMatchObject([
+    expect((await desk.staff.call(api.findBookings, { query: { q } })).items, q!).toMatchObject([
       { id: booking.id },
     ]);
   }
@@ -81,9 +72,15 @@ it("cancels a stay that has begun, with a chosen refund, and logs who did and wh
     refundAmount: 16_500_00,
     refundable: 18_150_00,
     ownerPayout: 14_850_00,
-    log: [{ staffName: staff.name, action: "Cancelled and refunded ₹16,500.00", reason }],
+    log: [
+      {
+        staffName: desk.staff.name,
+        action: "Cancelled and refunded ₹16,500.00",
+        reason: staffReason,
+      },
+    ],
   });
-  expect(await staff.call(desk.getLedger)).toContain("Held for stays,Owed to guests,16500.00");
+  expect(await desk.staff.call(api.getLedger)).toContain("Held for stays,Owed to guests,16500.00");
 });
 
 it("lets nobody act on a case of their own", async () => {
@@ -94,7 +91,7 @@ it("lets nobody act on a case of their own", async () => {
     body: { stars: 1, text: "The pool was empty all weekend." },
   });
   const { payout } = await caseOf(booking);
-  const logged = await staff.call(desk.listStaffLog);
+  const logged = await desk.staff.call(api.listStaffLog);
 
   for (const party of [scene.guest, scene.owner]) {
     await grantRole(market.db, party.id, "reviewer");
@@ -107,7 +104,7 @@ it("lets nobody act on a case of their own", async () => {
   await expect(
     act({ name: "suspendListing", id: scene.property.id }, {}, scene.owner),
   ).rejects.toMatchObject({ status: 403 });
-  expect(await staff.call(desk.listStaffLog)).toEqual(logged);
+  expect(await desk.staff.call(api.listStaffLog)).toEqual(logged);
   expect(await caseOf(booking)).toMatchObject({
     refundAmount: 0,
     payout: { held: false },
@@ -151,8 +148,8 @@ describe("needs attention", () => {
       market.db,
     );
 
-    const first = await staff.call(desk.listAttention, { query: { limit: 1 } });
-    const rest = await staff.call(desk.listAttention, { query: { cursor: first.nextCursor } });
+    const first = await desk.staff.call(api.listAttention, { query: { limit: 1 } });
+    const rest = await desk.staff.call(api.listAttention, { query: { cursor: first.nextCursor } });
     expect([...first.items, ...rest.items]).toEqual(await attention("job"));
     const sent = market.mail.sent().length;
     await act(first.items[0].actions[0]);
@@ -190,43 +187,10 @@ describe("needs attention", () => {
     });
     expect((await reread(scene.guest, ahead)).status).toBe("confirmed");
 
-    const [suspended] = (await staff.call(desk.findListings)).items;
+    const [suspended] = (await desk.staff.call(api.findListings)).items;
     await act(suspended.actions[0]);
     expect((await hold(scene.guest, scene.property, nightsFrom(market, 2))).status).toBe(
       "pending_payment",
     );
   });
-});
-
-it("reconciles with Razorpay each day, and finds nothing until the books differ", async () => {
-  await market.advance(day);
-  expect(await attention("difference")).toEqual([]);
-
-  const { payments } = market.deps;
-  const { books } = market.razorpay;
-  const [altered, refunded] = [await bookWeekend(30), await bookWeekend(40)];
-  books.save({ ...books.payments.get(altered.paymentId!)!, amount: 100 });
-  await payments.createRefund({
-    paymentId: refunded.paymentId!,
-    amount: 500_00,
-    receipt: "by-hand",
-    idempotencyKey: "in-the-dashboard",
-  });
-  await market.razorpay.pay((await payments.createOrder({ amount: 900_00, receipt: "link" })).id, {
-    webhook: false,
-  });
-
-  market.razorpay.faults.down = true;
-  await market.advance(2 * day);
-  market.razorpay.faults.down = false;
-  await market.advance(30);
-  const found = await attention("difference");
-  expect(found.map(({ title, amount }) => [title, amount]).sort()).toEqual([
-    ["A payment was found only by reconciliation", 900_00],
-    ["A payment's amount differs at Razorpay", 100],
-    ["Razorpay made a refund that we did not ask for", 500_00],
-  ]);
-  for (const { actions } of found) await act(actions[0]);
-  await market.advance(day);
-  expect(await attention("difference")).toEqual([]);
 });

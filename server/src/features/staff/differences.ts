@@ -2,43 +2,68 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { markExplained } from "../ledger/differences";
+import type { DifferenceKind } from "../ledger/tables";
 import type { Source } from "./attention";
-import { differenceTitles } from "./compare-books";
 import { offer } from "./open-actions";
+
+const doNotPay = "Do not pay it by hand. If you already have, record it as paid.";
+
+const wording: Record<DifferenceKind, [title: string, ...advice: string[]]> = {
+  payment_missed: ["A payment was found only by reconciliation"],
+  payment_unknown: ["Razorpay does not show a payment in our ledger"],
+  payment_amount: ["A payment's amount differs at Razorpay"],
+  refund_foreign: ["Razorpay made a refund that we did not ask for"],
+  refund_unknown: ["Razorpay does not show a refund in our ledger"],
+  refund_amount: ["A refund's amount differs at Razorpay"],
+  refund_overtaken: ["Razorpay sent a refund after it was taken over", doNotPay],
+  refund_repeated: ["A refund was paid twice", "Ask the guest to send the extra amount back."],
+  payout_foreign: ["Razorpay made a payout that we did not ask for"],
+  payout_unknown: ["Razorpay does not show a payout in our ledger"],
+  payout_amount: ["A payout's amount differs at Razorpay"],
+  payout_overtaken: ["Razorpay sent a payout after it was taken over", doNotPay],
+  payout_repeated: ["A payout was made twice", "It comes out of the owner's next payouts."],
+  repeat_reversed: [
+    "A bank returned a payout that was made twice",
+    "Whatever was already taken back is added to the owner's next payout.",
+  ],
+  reversal_missed: ["A returned payout was found only by reconciliation"],
+};
 
 export const openDifferences: Source = async (db, window) => {
   const rows = await db
-    .selectFrom("differences")
-    .leftJoin("payments", "payments.id", "differences.paymentId")
-    .select(["differences.id", "differences.amount", "kind", "gatewayId", "bookingId"])
+    .selectFrom("differences as d")
+    .leftJoin("refunds as r", (join) =>
+      join.onRef("r.gatewayId", "=", "d.gatewayId").on("r.takenOverBy", "is not", null),
+    )
+    .leftJoin("payouts as p", (join) =>
+      join.onRef("p.gatewayId", "=", "d.gatewayId").on("p.takenOverBy", "is not", null),
+    )
+    .select(["d.id", "d.amount", "d.kind", "d.gatewayId", "d.bookingId"])
+    .select(["r.id as refundTakenOver", "p.id as payoutTakenOver"])
     .where("closedAt", "is", null)
-    .$call(window("foundAt", "differences.id"))
+    .$call(window("foundAt", "d.id"))
     .execute();
-  return rows.map((difference) => ({
-    ...difference,
-    kind: "difference",
-    title: differenceTitles[difference.kind],
-    details: [`Look up ${difference.gatewayId} in Razorpay's dashboard.`],
-    actions: offer(difference.id, "closeDifference"),
-  }));
+  return rows.map(({ refundTakenOver, payoutTakenOver, ...difference }) => {
+    const [title, ...advice] = wording[difference.kind];
+    return {
+      ...difference,
+      kind: "difference",
+      title,
+      details: [...advice, `Look up ${difference.gatewayId} in Razorpay's dashboard.`],
+      actions: [
+        ...offer(difference.id, "closeDifference"),
+        ...(refundTakenOver ? offer(refundTakenOver, "settleRefund") : []),
+        ...(payoutTakenOver ? offer(payoutTakenOver, "settlePayout") : []),
+      ],
+    };
+  });
 };
 
 export function closeDifference({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
     const now = clock.now();
-    const closed = await tx
-      .updateTable("differences")
-      .set({ closedAt: now })
-      .where("id", "=", id)
-      .where("closedAt", "is", null)
-      .returning((eb) =>
-        eb
-          .selectFrom("payments")
-          .select("bookingId")
-          .whereRef("payments.id", "=", "paymentId")
-          .as("bookingId"),
-      )
-      .executeTakeFirst();
+    const closed = await markExplained(tx, id, now);
     if (!closed) throw notFound("difference");
     const action = "Explained a difference with Razorpay";
     await logOnBooking(tx, { ...who, action, subjectId: closed.bookingId ?? id }, now);

@@ -19,15 +19,4 @@ export const staffMigration = `
     started_at timestamptz not null,
     done boolean not null default false
   );
-
-  create table differences (
-    id uuid primary key default gen_random_uuid(),
-    kind text not null,
-    gateway_id text not null,
-    payment_id text not null,
-    amount integer not null,
-    found_at timestamptz not null,
-    closed_at timestamptz,
-    unique (gateway_id, kind)
-  );
 `;

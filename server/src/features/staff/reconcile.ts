@@ -1,13 +1,12 @@
-import { addDays, after, dateInIndia, hourMs, instantAt, minuteMs } from "@amrai/core/dates";
+import { after, dateInIndia, hourMs, instantAt, minuteMs } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import type { Deps } from "../../platform/deps";
 import { GatewayUnavailable } from "../../ports/gateway";
+import { noteDifference } from "../ledger/differences";
 import { compareBooks } from "./compare-books";
 
 /** By then the webhooks for the day's last payments have come. */
 const runsAtHour = 2;
-/** Razorpay lists a payment by when it began, and it can be captured three days later. */
-const overlapDays = 4;
 const retryMinutes = 30;
 
 /** Once a day, compares the ledger with Razorpay's books since the last run that finished. */
@@ -23,14 +22,10 @@ export async function reconcile(deps: Deps) {
     .orderBy("day", "desc")
     .limit(1)
     .executeTakeFirst();
-  const from = instantAt(addDays(last?.day ?? day, -overlapDays), "00:00");
+  const span = { from: instantAt(last?.day ?? day, "00:00"), to: instantAt(day, "00:00") };
   try {
-    for await (const difference of compareBooks(deps, { from, to: instantAt(day, "00:00") })) {
-      await db
-        .insertInto("differences")
-        .values({ ...difference, foundAt: clock.now() })
-        .onConflict((clash) => clash.doNothing())
-        .execute();
+    for await (const [kind, disputed] of compareBooks(deps, span)) {
+      await noteDifference(db, kind, disputed, clock.now());
     }
     await db.updateTable("reconciliations").set({ done: true }).where("day", "=", day).execute();
   } catch (err) {

@@ -1,6 +1,5 @@
 import type { IsoDate } from "@amrai/core/dates";
 import type { Generated } from "kysely";
-import type { Difference } from "./compare-books";
 
 declare module "../../platform/database" {
   interface Tables {
@@ -16,6 +15,5 @@ declare module "../../platform/database" {
     };
     /** A day's run compares everything up to the start of that day. */
     reconciliations: { day: IsoDate; startedAt: Date; done: Generated<boolean> };
-    differences: Difference & { id: Generated<string>; foundAt: Date; closedAt: Date | null };
   }
 }

@@ -1,6 +1,5 @@
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
-import { refundAsStaff, staffActions } from "@amrai/core/contract/staff-actions";
-import { afterEach, describe, expect, it, vi } from "vitest";
+import { afterEach, expect, it, vi } from "vitest";
 import {
   book,
   completeStay,
@@ -12,7 +11,7 @@ import {
 } from "../../../../test/support/bookings";
 import { calendarOf, stayEvent } from "../../../../test/support/feeds";
 import { useMarketplace } from "../../../../test/support/marketplace";
-import { signUp, signUpReviewer } from "../../../../test/support/people";
+import { signUp } from "../../../../test/support/people";
 import { balances } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
 
@@ -21,15 +20,9 @@ const scene = useScene(market);
 afterEach(() => void vi.restoreAllMocks());
 
 const day = 24 * 60;
-const share = 29_700_00;
 const bookWeekend = () => book(market, scene.guest, scene.property, longWeekend(market, 1));
 const payoutOf = ({ id }) =>
   market.db.selectFrom("payouts").selectAll().where("bookingId", "=", id).executeTakeFirstOrThrow();
-const asStaff = async (route, { id }, body = {}) =>
-  (await signUpReviewer(market)).call(route, {
-    params: { id },
-    body: { reason: "A complaint", ...body },
-  });
 
 it("finishes with an authorisation that Razorpay has since returned", async () => {
   const { razorpay, db } = market;
@@ -87,63 +80,4 @@ it("ends every lapsed hold without waiting on a silent Razorpay for each", async
 
   expect(questions.mock.calls.length).toBeLessThan(12);
   for (const [guest, held] of holds) expect((await reread(guest, held)).status).toBe("expired");
-});
-
-describe("a request that lands after a refusal, with no webhook", () => {
-  async function refuseThenLand(kind, gateway, method, cause) {
-    const { faults, webhooks } = market.razorpay;
-    const send = vi.spyOn(gateway, method);
-    webhooks.held = true;
-    faults[kind] = "refuse";
-    await cause();
-    faults[kind] = "process";
-    await gateway[method](send.mock.lastCall![0]);
-  }
-
-  async function lateRefund() {
-    const booking = await bookWeekend();
-    await asStaff(refundAsStaff, booking, { amount: 1000_00, expectedRefunded: 0 });
-    await refuseThenLand("refunds", market.deps.payments, "createRefund", market.settle);
-    return reread(scene.guest, booking);
-  }
-
-  async function latePayout() {
-    const booking = await bookWeekend();
-    await completeStay(market, booking);
-    await refuseThenLand("payouts", market.deps.payouts, "createPayout", () => sendPayouts(market));
-    return { booking, transfers: market.razorpay.books.payouts.size };
-  }
-
-  it("is not paid out again, and what was withheld meanwhile becomes a debt", async () => {
-    const { booking, transfers } = await latePayout();
-    await asStaff(refundAsStaff, booking, { amount: 1000_00, expectedRefunded: 0 });
-    await sendPayouts(market);
-    expect(market.razorpay.books.payouts.size).toBe(transfers);
-    expect(await balances(market, booking)).toMatchObject({ bank: -share, owners_owed: 900_00 });
-    const debts = await market.db.selectFrom("ownerDebts").selectAll().execute();
-    expect(debts).toContainEqual({ ownerId: scene.owner.id, amount: 900_00 });
-  });
-
-  it("keeps staff from paying the owner by hand", async () => {
-    const { booking } = await latePayout();
-    const takingOver = asStaff(staffActions.takeOverPayout, await payoutOf(booking));
-    await expect(takingOver).rejects.toMatchObject({ code: "already_sent" });
-  });
-
-  it("is not refunded again", async () => {
-    const booking = await lateRefund();
-    expect(booking.refundStatus).toBe("failed");
-    await market.advance(60);
-    expect(market.razorpay.order(booking.orderId).refunds).toHaveLength(1);
-    expect((await reread(scene.guest, booking)).refundStatus).toBe("done");
-  });
-
-  it("keeps staff from refunding by hand", async () => {
-    const { refunds } = await lateRefund();
-    const takingOver = () => asStaff(staffActions.takeOverRefund, refunds[0]);
-    market.razorpay.faults.down = true;
-    await expect(takingOver()).rejects.toMatchObject({ status: 503 });
-    market.razorpay.faults.down = false;
-    await expect(takingOver()).rejects.toMatchObject({ code: "not_failed" });
-  });
 });

@@ -4,8 +4,10 @@ import type { Deps } from "../../platform/deps";
 import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { settlePayment } from "../bookings/settle-payment";
+import { unlessRefused } from "../payments/gateway-failures";
 import { noteRefund } from "../payments/refund-outcomes";
 import { notePayout } from "../payouts/payout-outcomes";
+import { isUnsent } from "../payouts/payout-rows";
 import type { GatewayEvent } from "./tables";
 
 const keptDays = 30;
@@ -53,10 +55,23 @@ export const forgetOldEvents = ({ db, clock }: Deps) =>
     .where("processedAt", "<", after(clock.now(), -keptDays * dayMs))
     .execute();
 
+/** An event can be days old, so a transfer whose state can still change is asked about afresh. */
 async function apply(deps: Deps, event: GatewayEvent) {
-  if (event.kind === "refund") await noteRefund(deps, event.refund);
-  if (event.kind === "payout") await notePayout(deps, event.payout, "webhook");
+  const { payments, payouts } = deps;
   if (event.kind === "payment") {
     await settlePayment(deps, { ...event.payment, createdAt: new Date(event.payment.createdAt) });
+  } else if (event.kind === "refund") {
+    const { refund } = event;
+    const news =
+      refund.status === "pending"
+        ? await payments.fetchRefund(refund.id).catch(unlessRefused)
+        : refund;
+    if (news) await noteRefund(deps, news);
+  } else if (event.kind === "payout") {
+    const { payout } = event;
+    const news = isUnsent(payout)
+      ? payout
+      : await payouts.fetchPayout(payout.id).catch(unlessRefused);
+    if (news) await notePayout(deps, news);
   }
 }

@@ -1,0 +1,35 @@
+import { formatRupees } from "@amrai/core/money";
+import type { Tx } from "../../platform/database";
+import { notify } from "../notifications/notify";
+import type { Payout } from "./payout-rows";
+
+/** Each title follows the amount. */
+const notices = {
+  payout_paid: {
+    title: "sent to your bank",
+    body: "Open the booking for the bank's reference.",
+  },
+  payout_failed: {
+    title: "did not reach your bank",
+    body: "The money is safe, and we will try again. Please check your bank details.",
+  },
+  payout_repeated: {
+    title: "was sent to you twice",
+    body: "We are sorry for the mistake. The extra amount will come out of your next payouts.",
+  },
+};
+
+export function tellOwner(
+  tx: Tx,
+  type: keyof typeof notices,
+  { ownerId, bookingId, amount }: Pick<Payout, "ownerId" | "bookingId" | "amount">,
+  now: Date,
+) {
+  const notice = {
+    type,
+    title: `${formatRupees(amount)} ${notices[type].title}`,
+    body: notices[type].body,
+    link: `/host/bookings/${bookingId}`,
+  };
+  return notify(tx, { ...notice, userId: ownerId, bookingId, topic: "hosting", email: true }, now);
+}

@@ -1,0 +1,205 @@
+import { getDashboard } from "@amrai/core/contract/earnings";
+import { describe, expect, it } from "vitest";
+import { book, completeStay, longWeekend, sendPayouts } from "../../../../test/support/bookings";
+import { useDesk } from "../../../../test/support/desk";
+import { useMarketplace } from "../../../../test/support/marketplace";
+import { balances, noticesOf } from "../../../../test/support/records";
+import { useScene } from "../../../../test/support/scene";
+
+const market = useMarketplace({ frozen: true });
+const scene = useScene(market);
+const desk = useDesk(market);
+
+const day = 24 * 60;
+const [total, share, refund] = [34_650_00, 29_700_00, 1000_00];
+const byHand = { bankReference: "UTR42" };
+const bookWeekend = (daysAhead: number) =>
+  book(market, scene.guest, scene.property, longWeekend(market, daysAhead));
+const refundPartOf = ({ id }) =>
+  desk.act({ name: "refundAsStaff", id }, { amount: refund, expectedRefunded: 0 });
+const differencesOn = async ({ id }) =>
+  (await desk.attention("difference")).filter(({ bookingId }) => bookingId === id);
+const titlesOn = async (booking) => (await differencesOn(booking)).map(({ title }) => title).sort();
+const debt = async () => (await scene.owner.call(getDashboard)).debt;
+
+/** Each gives a transfer whose first request has hung, and whose second was refused. */
+const hungThenRefused = {
+  async Refund() {
+    const booking = await bookWeekend(300);
+    await refundPartOf(booking);
+    await hangThenRefuse("refund", 0);
+    const transfers = () => market.razorpay.order(booking.orderId).refunds;
+    return { booking, transfers, id: (await desk.caseOf(booking)).refunds[0].id };
+  },
+  async Payout() {
+    const booking = await bookWeekend(1);
+    await completeStay(market, booking);
+    await hangThenRefuse("payout", day);
+    const { payouts } = market.razorpay.books;
+    const earlier = payouts.size;
+    const transfers = () => [...payouts.values()].slice(earlier);
+    return { booking, transfers, id: (await desk.caseOf(booking)).payout.id };
+  },
+};
+
+async function hangThenRefuse(call: "refund" | "payout", dueInMinutes: number) {
+  const { faults } = market.razorpay;
+  faults.hangRequests.add(call);
+  faults[`${call}s`] = "refuse";
+  await market.advance(dueInMinutes);
+  await market.advance(1);
+}
+
+const letBanks = (handling: string) =>
+  Object.assign(market.razorpay.faults, { refunds: handling, payouts: handling });
+
+async function land() {
+  letBanks("process");
+  expect(await market.razorpay.landHungRequests()).toHaveLength(1);
+}
+
+describe.each([
+  {
+    kind: "Payout",
+    once: { gateway: total, bank: -share },
+    twice: { bank: -2 * share, owners_owed: share },
+    overtaken: "Razorpay sent a payout after it was taken over",
+    repeated: "A payout was made twice",
+  },
+  {
+    kind: "Refund",
+    once: { gateway: total - refund },
+    twice: { gateway: total - refund, bank: -refund, refunds_owed: refund },
+    overtaken: "Razorpay sent a refund after it was taken over",
+    repeated: "A refund was paid twice",
+  },
+])("$kind with a request that hung", ({ kind, once, twice, overtaken, repeated }) => {
+  async function takenOver() {
+    const transfer = await hungThenRefused[kind]();
+    await market.advance(59);
+    await desk.act({ name: `takeOver${kind}`, id: transfer.id });
+    const settle = () => desk.act({ name: `settle${kind}`, id: transfer.id }, byHand);
+    return { ...transfer, settle };
+  }
+
+  it("is neither retried nor taken over for an hour, so a landing in that time pays once", async () => {
+    const { booking, transfers, id } = await hungThenRefused[kind]();
+    letBanks("process");
+    await market.advance(58);
+    for (const name of [`retry${kind}`, `takeOver${kind}`]) {
+      await expect(desk.act({ name, id })).rejects.toMatchObject({
+        code: "may_still_land",
+        message: expect.stringContaining("in 1 min"),
+      });
+    }
+    market.razorpay.webhooks.held = true;
+    await land();
+    await market.advance(3);
+    expect(transfers()).toMatchObject([{ status: "processed" }]);
+    expect(await balances(market, booking)).toMatchObject(once);
+    expect(await titlesOn(booking)).toEqual([]);
+  });
+
+  it("is looked for again at the moment of a takeover", async () => {
+    const { id } = await hungThenRefused[kind]();
+    const takingOver = () => desk.act({ name: `takeOver${kind}`, id });
+    await market.advance(59);
+    market.razorpay.webhooks.held = true;
+    await land();
+    market.razorpay.faults.down = true;
+    await expect(takingOver()).rejects.toMatchObject({ status: 503 });
+    market.razorpay.faults.down = false;
+    await expect(takingOver()).rejects.toMatchObject({
+      code: expect.stringMatching(/already_sent|not_failed/),
+    });
+  });
+
+  it("warns staff if it lands after a takeover, and still records what they had paid", async () => {
+    const { booking, settle } = await takenOver();
+    await land();
+    await market.advance(3);
+    const [warning] = await differencesOn(booking);
+    expect(warning.title).toBe(overtaken);
+    expect(await balances(market, booking)).toMatchObject(once);
+
+    await desk.act(warning.actions[1], byHand);
+    await expect(settle()).rejects.toMatchObject({ status: 409 });
+    await market.advance(2 * day);
+    expect(await balances(market, booking)).toMatchObject(twice);
+    expect(await titlesOn(booking)).toEqual([repeated, overtaken]);
+  });
+
+  it("stays with staff if it lands after a takeover and then fails", async () => {
+    const { booking, transfers, settle } = await takenOver();
+    await land();
+    const [landed] = transfers();
+    market.razorpay.webhooks.add(`${landed.entity}.created`, landed);
+    await market.settle();
+    letBanks("fail");
+    await market.advance(3);
+    letBanks("process");
+    await market.advance(2 * day);
+    await settle();
+    expect(transfers()).toMatchObject([{ status: "failed" }]);
+    expect(await titlesOn(booking)).toEqual([overtaken]);
+  });
+
+  it.each([
+    ["its webhook", false, 3],
+    ["reconciliation", true, 2 * day],
+  ])("is found by %s if it lands after it was paid by hand", async (_by, held, minutes) => {
+    const { booking, settle } = await takenOver();
+    await settle();
+    market.razorpay.webhooks.held = held;
+    await land();
+    await market.advance(minutes);
+    expect(await balances(market, booking)).toMatchObject(twice);
+    expect(await titlesOn(booking)).toEqual([repeated]);
+  });
+});
+
+describe("a payout's request that lands late", () => {
+  it("makes a debt of what was withheld meanwhile", async () => {
+    const { booking, transfers } = await hungThenRefused.Payout();
+    await refundPartOf(booking);
+    await land();
+    await sendPayouts(market);
+    expect(transfers()).toHaveLength(1);
+    expect(await balances(market, booking)).toMatchObject({ bank: -share, owners_owed: 900_00 });
+    expect(await debt()).toBe(900_00);
+  });
+
+  it("is not overtaken by staff who hold and release the payout", async () => {
+    const { transfers, id } = await hungThenRefused.Payout();
+    letBanks("process");
+    for (const name of ["holdPayout", "releasePayout"]) await desk.act({ name, id });
+    await market.settle();
+    await land();
+    await sendPayouts(market);
+    expect(transfers()).toHaveLength(1);
+  });
+
+  it("is a debt once a retry has paid, until the bank returns it", async () => {
+    const { booking, transfers } = await hungThenRefused.Payout();
+    letBanks("process");
+    await market.advance(60);
+    await land();
+    await market.advance(3);
+    expect(await debt()).toBe(share);
+    expect(await noticesOf(market, scene.owner, booking)).toContain("payout_repeated");
+
+    await market.razorpay.reversePayout(transfers()[1].id);
+    await market.advance(2 * day);
+    expect(await debt()).toBe(0);
+    expect(transfers().map(({ status }) => status)).toEqual(["processed", "reversed"]);
+    expect(await balances(market, booking)).toEqual({
+      gateway: total,
+      bank: -share,
+      revenue: share - total,
+    });
+    expect(await titlesOn(booking)).toEqual([
+      "A bank returned a payout that was made twice",
+      "A payout was made twice",
+    ]);
+  });
+});
