@@ -67,10 +67,13 @@ export async function startCamera(market: BrowserMarketplace) {
       await openApp(page, market, view.path, view.as);
       await settle(view);
       await view.act?.(page);
-      await page.mouse.move(0, 0);
+      const hasSheet = () => page.getByRole("dialog").first().isVisible();
+      const opensSheet = await settle(view).then(hasSheet);
       for (const device of view.only ? [view.only] : (["phone", "desktop"] as const)) {
         await page.setViewportSize(devices[device]);
         await settle(view);
+        // A sheet that belongs to one layout closes with it.
+        if (opensSheet && !(await hasSheet())) await view.act?.(page);
         if (await unfold(page, device)) await settle(view);
         const found = await page.evaluate(sidewaysOverflow);
         for (const colorScheme of ["light", "dark"] as const) {
@@ -95,10 +98,9 @@ export async function startCamera(market: BrowserMarketplace) {
 const isApi = (url: string) => new URL(url).pathname.startsWith("/v1/");
 
 async function startAfresh(page: Page, { api, only }: View) {
-  await page.goto("about:blank");
-  await page.unrouteAll({ behavior: "ignoreErrors" });
   await page.context().setOffline(false);
   await page.goto(checkLiveness.path);
+  await page.unrouteAll({ behavior: "ignoreErrors" });
   await page.evaluate(() => localStorage.clear());
   await page.setViewportSize(devices[only ?? "phone"]);
   await page.emulateMedia({ colorScheme: "light" });
