@@ -12,9 +12,13 @@ export const dayMs = 24 * hourMs;
 // India has one zone and no summer time, so no rule needs the device's zone data.
 const indiaOffsetMs = 5.5 * hourMs;
 
-export const dateInIndia = (at: Date): IsoDate => wallClock(at).slice(0, 10);
+export const dateInIndia = (at: Date): IsoDate => dateAt(at.getTime() + indiaOffsetMs);
 
-export const timeInIndia = (at: Date): ClockTime => wallClock(at).slice(11, 16);
+export function timeInIndia(at: Date): ClockTime {
+  const wallClock = after(at, indiaOffsetMs);
+  const twoDigits = (part: number) => String(part).padStart(2, "0");
+  return `${twoDigits(wallClock.getUTCHours())}:${twoDigits(wallClock.getUTCMinutes())}`;
+}
 
 export const instantAt = (date: IsoDate, time: ClockTime): Date =>
   new Date(Date.parse(`${date}T${time}:00Z`) - indiaOffsetMs);
@@ -22,7 +26,7 @@ export const instantAt = (date: IsoDate, time: ClockTime): Date =>
 export const after = (at: Date, ms: number): Date => new Date(at.getTime() + ms);
 
 export const addDays = (date: IsoDate, days: number): IsoDate =>
-  new Date(Date.parse(date) + days * dayMs).toISOString().slice(0, 10);
+  dateAt(Date.parse(date) + days * dayMs);
 
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
   (Date.parse(to) - Date.parse(from)) / dayMs;
@@ -44,6 +48,15 @@ export function monthStart(date: IsoDate, offset = 0): IsoDate {
 export const isIsoDate = (text: string): boolean =>
   /^20\d\d-\d\d-\d\d$/.test(text) && !Number.isNaN(Date.parse(text)) && addDays(text, 0) === text;
 
-function wallClock(at: Date) {
-  return after(at, indiaOffsetMs).toISOString();
+const writtenDates = new Map<number, IsoDate>();
+const mostWrittenDates = 40_000;
+
+/** Writing a date out is the slow part of all the rules above, so each is written once. */
+function dateAt(utcMs: number): IsoDate {
+  const day = Math.floor(utcMs / dayMs);
+  const known = writtenDates.get(day);
+  if (known) return known;
+  const date = new Date(utcMs).toISOString().slice(0, 10);
+  if (writtenDates.size < mostWrittenDates) writtenDates.set(day, date);
+  return date;
 }
