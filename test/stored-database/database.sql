@@ -7,6 +7,7 @@ SET client_min_messages = warning;
 SET row_security = off;
 CREATE SCHEMA graphile_worker;
 CREATE EXTENSION IF NOT EXISTS btree_gist WITH SCHEMA public;
+CREATE EXTENSION IF NOT EXISTS pg_trgm WITH SCHEMA public;
 CREATE TYPE graphile_worker.job_spec AS (
 	identifier text,
 	payload json,
@@ -845,9 +846,9 @@ CREATE TABLE public.wishlist_items (
     created_at timestamp with time zone NOT NULL
 );
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(46, NULL, 1, '{"id":"00000000-0015-4de0-89b2-17ae853051f1"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:37:19.254039+00', '2027-01-08 01:37:24.491015+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(47, NULL, 1, '{"id":"00000000-0016-43c3-9719-cded9824aa17"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:37:19.254039+00', '2027-01-08 01:37:24.491015+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(54, NULL, 1, '{"id":"00000000-0019-46df-a4e1-fa8919d56405"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 01:37:24.355603+00', '2027-01-08 01:37:24.491015+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(46, NULL, 1, '{"id":"00000000-0015-4f67-b8c5-2a252f810e17"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:45:28.129901+00', '2027-01-08 01:45:29.150173+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(47, NULL, 1, '{"id":"00000000-0016-447a-a45d-f49470c52f8e"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:45:28.129901+00', '2027-01-08 01:45:29.150173+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(54, NULL, 1, '{"id":"00000000-0019-428a-8bf2-920d5a72ece8"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 01:45:29.008772+00', '2027-01-08 01:45:29.150173+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'send-mail'),
 	(3, 'process-webhook'),
@@ -876,179 +877,179 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(33, 'sweep:clearSpentLimits'),
 	(34, 'sweep:releaseAbandonedJobs');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 01:36:55.200846+00', true),
-	(2, '2027-01-08 01:36:55.268768+00', false),
-	(3, '2027-01-08 01:36:55.293411+00', true),
-	(4, '2027-01-08 01:36:55.312063+00', false),
-	(5, '2027-01-08 01:36:55.334277+00', false),
-	(6, '2027-01-08 01:36:55.355764+00', false),
-	(7, '2027-01-08 01:36:55.377043+00', false),
-	(8, '2027-01-08 01:36:55.400468+00', false),
-	(9, '2027-01-08 01:36:55.450209+00', false),
-	(10, '2027-01-08 01:36:55.490549+00', false),
-	(11, '2027-01-08 01:36:55.513421+00', true),
-	(12, '2027-01-08 01:36:55.566743+00', false),
-	(13, '2027-01-08 01:36:55.586383+00', true),
-	(14, '2027-01-08 01:36:55.604199+00', true),
-	(15, '2027-01-08 01:36:55.617402+00', false),
-	(16, '2027-01-08 01:36:55.629761+00', true),
-	(17, '2027-01-08 01:36:55.649248+00', false),
-	(18, '2027-01-08 01:36:55.662072+00', false),
-	(19, '2027-01-08 01:36:55.668305+00', true);
+	(1, '2027-01-08 01:45:21.398675+00', true),
+	(2, '2027-01-08 01:45:21.41546+00', false),
+	(3, '2027-01-08 01:45:21.423298+00', true),
+	(4, '2027-01-08 01:45:21.428283+00', false),
+	(5, '2027-01-08 01:45:21.433701+00', false),
+	(6, '2027-01-08 01:45:21.439195+00', false),
+	(7, '2027-01-08 01:45:21.442891+00', false),
+	(8, '2027-01-08 01:45:21.446478+00', false),
+	(9, '2027-01-08 01:45:21.450539+00', false),
+	(10, '2027-01-08 01:45:21.453411+00', false),
+	(11, '2027-01-08 01:45:21.455309+00', true),
+	(12, '2027-01-08 01:45:21.489788+00', false),
+	(13, '2027-01-08 01:45:21.495495+00', true),
+	(14, '2027-01-08 01:45:21.498961+00', true),
+	(15, '2027-01-08 01:45:21.512778+00', false),
+	(16, '2027-01-08 01:45:21.516254+00', true),
+	(17, '2027-01-08 01:45:21.525576+00', false),
+	(18, '2027-01-08 01:45:21.53192+00', false),
+	(19, '2027-01-08 01:45:21.545646+00', true);
 INSERT INTO public.booking_moves OVERRIDING SYSTEM VALUE VALUES
-	(1, 'ba964635-867f-4a62-9153-49f064fe27f5', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(2, '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(3, 'ba964635-867f-4a62-9153-49f064fe27f5', 'complete', NULL, '2027-01-06 18:30:00+00'),
-	(4, '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'complete', NULL, '2027-01-10 18:30:00+00'),
-	(5, 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
-	(6, 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
-	(7, 'a4761298-5079-41d1-9ae7-0284f711627e', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
-	(8, '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'payRequest', NULL, '2027-01-11 06:39:00+00');
+	(1, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(2, '350b2a24-043b-47a4-b487-79ae2b881b41', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(3, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'complete', NULL, '2027-01-06 18:30:00+00'),
+	(4, '350b2a24-043b-47a4-b487-79ae2b881b41', 'complete', NULL, '2027-01-10 18:30:00+00'),
+	(5, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
+	(6, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
+	(7, '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
+	(8, 'f7a9923f-b45c-4491-b721-bf28079e5f4f', 'payRequest', NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.bookings VALUES
-	('36ed24d0-80f1-4d07-a564-a3284fbed48b', 'GW7GJMNVJ', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_954bef5ab8ee06', 'pay_510866333c19cd', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('ba964635-867f-4a62-9153-49f064fe27f5', '5RQC6KHVH', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_a8f97879a3e8b6', 'pay_2f901198995ca0', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('d3993876-b77d-4a58-9d67-75fff16e90e7', '2X62VQFHF', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', 'deda7f66-2fc5-4999-ba3c-be5dca992ec6', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_76205bd1841f04', 'pay_b5a83a48aefd01', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
-	('a4761298-5079-41d1-9ae7-0284f711627e', 'NDZBHFYSV', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_7864bce2582ec9', 'pay_199d17ef3ccd34', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'JNCPHZTM5', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_3bf6abdc282e70', 'pay_ef4c35ff7328b7', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('04158c08-6461-45b7-86bc-ae79fff4dc3b', 'RR6G78BX3', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', '36605550-3309-47b5-96da-afa092f0926e', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_d8be488c596a42', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
+	('350b2a24-043b-47a4-b487-79ae2b881b41', 'Q4J3XSX9J', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_cf9684cc16fd75', 'pay_fac77acada9154', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('fef35bc7-e2b4-47d7-b1f7-d91f607898a4', '83YZHV9SF', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '9743d6d1-e0eb-47b1-8f85-4466f1b7548a', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_f5b05e027f7ed7', 'pay_b39ac43742f5e0', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
+	('3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'D9P2VNWX6', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_8eeded94705c7e', 'pay_5c6e0bfe66f4fd', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('f7a9923f-b45c-4491-b721-bf28079e5f4f', '9C4GRFVNN', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_26bac63329ecab', 'pay_a369f17a8a1200', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('cda4c451-a257-4c0a-8c60-f22804346784', 'CTFGPFZ44', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_0428a384b27be5', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'DNYJ3YTVM', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_ed5ffa51d7d63e', 'pay_fece2f36f5e9de', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.calendar_exports VALUES
-	('9515580e-22e2-4f18-ba08-4f85761d3eed', 'NPKW1LNR3bT56OkBfL4uyP_2IV_Y-xfm');
+	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '4SWtM9nTqvrT3KxMjbCHfGCeb5tIe2hi');
 INSERT INTO public.calendar_sources VALUES
-	('670ce257-f54b-4b78-b25f-8d0d97bd86f8', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'Airbnb', '127.0.0.1', '\x7076758538d468d035151d69c49e040c1fd4e27a08519fe4951803e3832dfa4207250ee04bd934e663de847a8a687bbbb34c7e1b176d65db1f14258916ec7d6b0da52a6a89d7af48e23e30180f956aabcd33133ac7e954c2e06d2c25f8ef38', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
+	('ee873261-bc95-4410-ac29-011d19680a8b', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'Airbnb', '127.0.0.1', '\x70767585b87adea0790b87e262003b4fb7c5b7834260fb8cf2e0157792e2f99ce8a6ee533b53c3e78586ca0025f9505162eef0b8ad29754c2b7de09b1e50f8e0f7a394d7f1a65d226b266ecc98092628a9c4bc1e1aeb4eccb757bcf0eba2ab', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
 INSERT INTO public.clash_alerts VALUES
-	('420970f2-771c-4126-b3eb-b0cf59028479', '2027-01-11 06:39:00+00');
+	('b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', '2027-01-11 06:39:00+00');
 INSERT INTO public.differences VALUES
-	('6e45f482-7f5a-4be3-b09d-5d1e5ceb23fd', 'payment_missed', 'pay_95034cb7b1ffa1', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
+	('6847467f-b829-40c3-88be-ddf1f926fd71', 'payment_missed', 'pay_baf205aed4fd48', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
 INSERT INTO public.google_identities VALUES
-	('991420819833982161', '36605550-3309-47b5-96da-afa092f0926e');
+	('991420819833982161', '4ee17235-26e7-435b-9ce5-6c103005f33a');
 INSERT INTO public.kept_emails VALUES
-	('deda7f66-2fc5-4999-ba3c-be5dca992ec6', '\x7076758502b01fb46e00808afde9b8c8fdb069604d829ebe9136ce8d0c87532f6b4d55e698b142679fb51aecc05a91e6d714bf25a9ebbe63de');
+	('9743d6d1-e0eb-47b1-8f85-4466f1b7548a', '\x70767585c3d7b5cbb0a3369b7826a110bc3a7b1a9b071cc24a6eedf1ab6f72a704c25d5e84df3cb83389035b00e18dbbf412ba4906f6f0d096');
 INSERT INTO public.kyc VALUES
-	('a7523cc7-edae-433d-98c4-480d607d82fb', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585847b29ffcb69a8d15a9ba94b75706020b96aea81af15443b14d41bee94ab9fbb828756cc45fa', 'masked_aadhaar', 'documents/68698375e3776c09373267b7857d57eae82a5c992a5dde4d', '\x70767585730f03f63372d523281709466d6cd376e58027af129d96466617afca8ac4b371f33090d94e4363180124131eaa6a4d235c687a0db8beb1f2e095e4c810f5756901c4d270c5662b5a813539c56fecb055e83e8b82012a2496faf2365802d91936d48db6039b37fe4e7d80', NULL, '2027-01-04 04:30:00+00', NULL),
-	('1b07385c-cec8-4992-84bd-3373556912c4', 'verified', NULL, 1, true, 'Meera Reddy', '\x707675850ba71fda6f8a6db37ef55ac1ffbea7ecca8ded8a354bdbfbbde87c4d3b74c6d4652d572826fc', 'masked_aadhaar', 'documents/762903ebaa40fd8f591fd197775ff981bd270e444c522290', '\x70767585529b1a2767b0adf6099b3afb469d11290896a12b75303fb0bc11f000ba892295fcb934c445db9f053dc633447780f963210cdbdbbef7a267377592ec3e0a2d8084b9a111e3321b78831e382fb29659cf9d1ef6d3ff48de092e87e2878bd756cdfcc41880a9177105f43f', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
+	('df4f2409-8dc0-4e92-a1dd-f0257f49988a', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585cc8ae270445257922d71ca8c091c51a41c1c1708e1669561e9732c94d4be76bbeffd636d0b52', 'masked_aadhaar', 'documents/74ab32713a16d1ba57ef72322e36a00a46bd244e9d4a8c8a', '\x70767585468398f21d8fe3f83e9ea3bdff92a904c83b5383586f39c95d7e57fdbb1347b22375ea51dfc9a2c28038f3a8875fdbe83e74c7155feb65e0b9d109f1c5ceb17038efef960ed80058271defda65d3ef2791921b28d2f2a31d736ce69cf294e2cb0481741918fc7869cdb2', NULL, '2027-01-04 04:30:00+00', NULL),
+	('e8808885-dc4f-46ae-b320-198c4cbd4372', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585a615bc0f9b5996b2ef64f29079beeea0d9e48f92ba5633ab8ced9bb1bfce8b8cc08b8e24cbf4', 'masked_aadhaar', 'documents/4203f59c474e971cba6c86488a905281a5a7944479e5d732', '\x707675856080189654e1cfe0f1e212109345e5980535911e44a638cb6420e6f055be6b00f6537ea3275748d9d3e4e0cb2cbc282ce7dbf36a200e130260242e5bfab5779789987913ba2a7eb90ae5787cb0143f02f40ec51d58342fe6411c2d3ddeb5257cae1f321ca52d0c180729', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-rate-limits', '2027-01-08T01:36:55.848Z'),
-	('002-accounts', '2027-01-08T01:36:55.932Z'),
-	('003-ledger', '2027-01-08T01:36:55.959Z'),
-	('004-audit', '2027-01-08T01:36:55.986Z'),
-	('005-notifications', '2027-01-08T01:36:56.014Z'),
-	('006-kyc', '2027-01-08T01:36:56.027Z'),
-	('007-listings', '2027-01-08T01:36:56.060Z'),
-	('008-payments', '2027-01-08T01:36:56.101Z'),
-	('009-calendar', '2027-01-08T01:36:56.253Z'),
-	('010-payouts', '2027-01-08T01:36:56.298Z'),
-	('011-bookings', '2027-01-08T01:36:56.349Z'),
-	('012-own-bookings', '2027-01-08T01:36:56.361Z'),
-	('013-search', '2027-01-08T01:36:56.379Z'),
-	('014-reviews', '2027-01-08T01:36:56.398Z'),
-	('015-wishlist', '2027-01-08T01:36:56.409Z'),
-	('016-calendar-sync', '2027-01-08T01:36:56.428Z'),
-	('017-groups', '2027-01-08T01:36:56.461Z'),
-	('018-webhooks', '2027-01-08T01:36:56.470Z'),
-	('019-staff', '2027-01-08T01:36:56.497Z'),
-	('020-privacy', '2027-01-08T01:36:56.507Z');
+	('001-rate-limits', '2027-01-08T01:45:21.612Z'),
+	('002-accounts', '2027-01-08T01:45:21.632Z'),
+	('003-ledger', '2027-01-08T01:45:21.643Z'),
+	('004-audit', '2027-01-08T01:45:21.649Z'),
+	('005-notifications', '2027-01-08T01:45:21.668Z'),
+	('006-kyc', '2027-01-08T01:45:21.674Z'),
+	('007-listings', '2027-01-08T01:45:21.711Z'),
+	('008-payments', '2027-01-08T01:45:21.727Z'),
+	('009-calendar', '2027-01-08T01:45:21.777Z'),
+	('010-payouts', '2027-01-08T01:45:21.785Z'),
+	('011-bookings', '2027-01-08T01:45:21.801Z'),
+	('012-own-bookings', '2027-01-08T01:45:21.808Z'),
+	('013-search', '2027-01-08T01:45:21.811Z'),
+	('014-reviews', '2027-01-08T01:45:21.817Z'),
+	('015-wishlist', '2027-01-08T01:45:21.820Z'),
+	('016-calendar-sync', '2027-01-08T01:45:21.830Z'),
+	('017-groups', '2027-01-08T01:45:21.844Z'),
+	('018-webhooks', '2027-01-08T01:45:21.849Z'),
+	('019-staff', '2027-01-08T01:45:21.860Z'),
+	('020-privacy', '2027-01-08T01:45:21.863Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.ledger_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'capture', 'gateway', 'held', 945000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'pay_2f901198995ca0', '2027-01-04 04:30:00+00'),
-	(2, 'capture', 'gateway', 'held', 1365000, '36ed24d0-80f1-4d07-a564-a3284fbed48b', NULL, 'pay_510866333c19cd', '2027-01-04 04:30:00+00'),
-	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_95034cb7b1ffa1', '2027-01-06 18:30:00+00'),
-	(4, 'earning', 'held', 'owners_owed', 810000, 'ba964635-867f-4a62-9153-49f064fe27f5', '1b07385c-cec8-4992-84bd-3373556912c4', 'ba964635-867f-4a62-9153-49f064fe27f5', '2027-01-06 18:30:00+00'),
-	(5, 'fee', 'held', 'revenue', 135000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'ba964635-867f-4a62-9153-49f064fe27f5', '2027-01-06 18:30:00+00'),
-	(6, 'payout', 'owners_owed', 'bank', 810000, 'ba964635-867f-4a62-9153-49f064fe27f5', '1b07385c-cec8-4992-84bd-3373556912c4', 'pout_f0ab84104694b8', '2027-01-07 06:33:00+00'),
-	(7, 'earning', 'held', 'owners_owed', 1170000, '36ed24d0-80f1-4d07-a564-a3284fbed48b', '1b07385c-cec8-4992-84bd-3373556912c4', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '2027-01-10 18:30:00+00'),
-	(8, 'fee', 'held', 'revenue', 195000, '36ed24d0-80f1-4d07-a564-a3284fbed48b', NULL, '36ed24d0-80f1-4d07-a564-a3284fbed48b', '2027-01-10 18:30:00+00'),
-	(9, 'earning_returned', 'owners_owed', 'held', 90000, 'ba964635-867f-4a62-9153-49f064fe27f5', '1b07385c-cec8-4992-84bd-3373556912c4', NULL, '2027-01-11 06:33:00+00'),
-	(10, 'fee_returned', 'revenue', 'held', 10000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, NULL, '2027-01-11 06:33:00+00'),
-	(11, 'refund_owed', 'held', 'refunds_owed', 100000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'd5003104-cc1f-43b1-8829-adbbf3230889', '2027-01-11 06:33:00+00'),
-	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, 'ba964635-867f-4a62-9153-49f064fe27f5', NULL, 'rfnd_5d325cb37e7541', '2027-01-11 06:36:00+00'),
-	(13, 'capture', 'gateway', 'held', 945000, 'd3993876-b77d-4a58-9d67-75fff16e90e7', NULL, 'pay_b5a83a48aefd01', '2027-01-11 06:36:00+00'),
-	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'd3993876-b77d-4a58-9d67-75fff16e90e7', NULL, '26b45d4f-070f-4387-81d3-ab00e88f0907', '2027-01-11 06:36:00+00'),
-	(15, 'capture', 'gateway', 'held', 3465000, 'a4761298-5079-41d1-9ae7-0284f711627e', NULL, 'pay_199d17ef3ccd34', '2027-01-11 06:39:00+00'),
-	(16, 'capture', 'gateway', 'held', 3465000, '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', NULL, 'pay_ef4c35ff7328b7', '2027-01-11 06:39:00+00');
+	(1, 'capture', 'gateway', 'held', 945000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, 'pay_fece2f36f5e9de', '2027-01-04 04:30:00+00'),
+	(2, 'capture', 'gateway', 'held', 1365000, '350b2a24-043b-47a4-b487-79ae2b881b41', NULL, 'pay_fac77acada9154', '2027-01-04 04:30:00+00'),
+	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_baf205aed4fd48', '2027-01-06 18:30:00+00'),
+	(4, 'earning', 'held', 'owners_owed', 810000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '2027-01-06 18:30:00+00'),
+	(5, 'fee', 'held', 'revenue', 135000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '2027-01-06 18:30:00+00'),
+	(6, 'payout', 'owners_owed', 'bank', 810000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'pout_75c89494de8f66', '2027-01-07 06:33:00+00'),
+	(7, 'earning', 'held', 'owners_owed', 1170000, '350b2a24-043b-47a4-b487-79ae2b881b41', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '350b2a24-043b-47a4-b487-79ae2b881b41', '2027-01-10 18:30:00+00'),
+	(8, 'fee', 'held', 'revenue', 195000, '350b2a24-043b-47a4-b487-79ae2b881b41', NULL, '350b2a24-043b-47a4-b487-79ae2b881b41', '2027-01-10 18:30:00+00'),
+	(9, 'earning_returned', 'owners_owed', 'held', 90000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'e8808885-dc4f-46ae-b320-198c4cbd4372', NULL, '2027-01-11 06:33:00+00'),
+	(10, 'fee_returned', 'revenue', 'held', 10000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, NULL, '2027-01-11 06:33:00+00'),
+	(11, 'refund_owed', 'held', 'refunds_owed', 100000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, 'adc88bef-7c5c-4deb-ada3-beb8a2db4fba', '2027-01-11 06:33:00+00'),
+	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, 'rfnd_488784580903f8', '2027-01-11 06:36:00+00'),
+	(13, 'capture', 'gateway', 'held', 945000, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', NULL, 'pay_b39ac43742f5e0', '2027-01-11 06:36:00+00'),
+	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', NULL, 'c03cea07-bc9c-4af2-874e-2e68f5e034ec', '2027-01-11 06:36:00+00'),
+	(15, 'capture', 'gateway', 'held', 3465000, '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', NULL, 'pay_5c6e0bfe66f4fd', '2027-01-11 06:39:00+00'),
+	(16, 'capture', 'gateway', 'held', 3465000, 'f7a9923f-b45c-4491-b721-bf28079e5f4f', NULL, 'pay_a369f17a8a1200', '2027-01-11 06:39:00+00');
 INSERT INTO public.listing_changes VALUES
-	('aecc862a-ce53-4197-b931-7b0f633929d6', '7864'),
-	('9515580e-22e2-4f18-ba08-4f85761d3eed', '8165');
+	('541fd808-7c7e-4709-8ceb-e3e67da61c96', '42341'),
+	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '42941');
 INSERT INTO public.night_prices VALUES
-	('9515580e-22e2-4f18-ba08-4f85761d3eed', '2027-03-22', 1500000),
-	('9515580e-22e2-4f18-ba08-4f85761d3eed', '2027-03-23', 1500000);
+	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '2027-03-22', 1500000),
+	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '2027-03-23', 1500000);
 INSERT INTO public.notification_settings VALUES
-	('36605550-3309-47b5-96da-afa092f0926e', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
+	('4ee17235-26e7-435b-9ce5-6c103005f33a', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
 INSERT INTO public.notifications VALUES
-	('00000000-0001-4c0e-a7bc-05272dda565a', '1b07385c-cec8-4992-84bd-3373556912c4', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0002-4bf8-8a57-39ba9f780316', '1b07385c-cec8-4992-84bd-3373556912c4', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/9515580e-22e2-4f18-ba08-4f85761d3eed', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0003-4552-9324-e3fa1eea8309', '36605550-3309-47b5-96da-afa092f0926e', 'booking_confirmed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is 5RQC6KHVH. Open your trip for directions.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0004-4e40-b8f4-e060d310445d', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0005-4326-83fa-1712179336eb', '36605550-3309-47b5-96da-afa092f0926e', 'booking_confirmed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is GW7GJMNVJ. Open your trip for directions.', '/trips/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0006-4ada-93a9-2514b01134c0', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0007-4dfd-89be-1b514e5ad74d', '36605550-3309-47b5-96da-afa092f0926e', 'booking_completed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0008-4051-9e87-75d6db48f120', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_completed', 'ba964635-867f-4a62-9153-49f064fe27f5', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0009-40bf-a690-f76c548c08e2', '1b07385c-cec8-4992-84bd-3373556912c4', 'payout_paid', 'ba964635-867f-4a62-9153-49f064fe27f5', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-07 06:33:00+00'),
-	('00000000-000a-4d11-b37b-14b82889c15f', '36605550-3309-47b5-96da-afa092f0926e', 'booking_completed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000b-4901-8936-c6b0f4ea1686', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_completed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000c-4117-ae7b-98ad53efa91b', '1b07385c-cec8-4992-84bd-3373556912c4', 'payout_failed', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/36ed24d0-80f1-4d07-a564-a3284fbed48b', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000d-44de-a7c0-34c4e338e50d', '1b07385c-cec8-4992-84bd-3373556912c4', 'review_received', 'ba964635-867f-4a62-9153-49f064fe27f5', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000e-45e3-8a4f-95619f93c703', '36605550-3309-47b5-96da-afa092f0926e', 'refund_by_staff', 'ba964635-867f-4a62-9153-49f064fe27f5', 'We are refunding ₹1,000.00', 'This is for booking 5RQC6KHVH at Mango Grove Farm.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000f-4447-abde-c9a8d0b5d69d', '1b07385c-cec8-4992-84bd-3373556912c4', 'refund_by_staff', 'ba964635-867f-4a62-9153-49f064fe27f5', 'We refunded a guest ₹1,000.00', 'This is for booking 5RQC6KHVH at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-0010-4e49-99c6-216c46f76ad3', '36605550-3309-47b5-96da-afa092f0926e', 'refund_done', 'ba964635-867f-4a62-9153-49f064fe27f5', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/ba964635-867f-4a62-9153-49f064fe27f5', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0012-4282-9412-9d0313f7e367', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/d3993876-b77d-4a58-9d67-75fff16e90e7', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0014-4520-a316-b79b7e389657', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_cancelled_by_guest', 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/d3993876-b77d-4a58-9d67-75fff16e90e7', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0015-4de0-89b2-17ae853051f1', '36605550-3309-47b5-96da-afa092f0926e', 'booking_confirmed', 'a4761298-5079-41d1-9ae7-0284f711627e', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is NDZBHFYSV. Open your trip for directions.', '/trips/a4761298-5079-41d1-9ae7-0284f711627e', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0016-43c3-9719-cded9824aa17', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_confirmed', 'a4761298-5079-41d1-9ae7-0284f711627e', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/a4761298-5079-41d1-9ae7-0284f711627e', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0017-41d8-91bc-8e23d87bdeb5', '36605550-3309-47b5-96da-afa092f0926e', 'booking_requested', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0018-4f6b-b4a6-f1e6db23cba4', '1b07385c-cec8-4992-84bd-3373556912c4', 'booking_requested', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0019-46df-a4e1-fa8919d56405', '1b07385c-cec8-4992-84bd-3373556912c4', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/420970f2-771c-4126-b3eb-b0cf59028479', false, true, '2027-01-11 06:39:00+00');
+	('00000000-0001-4b38-93f1-955cfd4598c7', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0002-401e-bb48-90b3cd0419a0', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/90141847-9c94-4b24-bb5d-d132f0a53a9a', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0003-4173-998c-91c2149f22d8', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_confirmed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is DNYJ3YTVM. Open your trip for directions.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0004-4ef6-9807-a36ff86fb651', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0005-4565-93c3-4f0307ecedf6', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_confirmed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is Q4J3XSX9J. Open your trip for directions.', '/trips/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0006-4e41-933d-5168fabebea0', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0007-4d75-bd93-af13778821e0', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_completed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0008-414b-990a-10e70fc2a910', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_completed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0009-49e6-b710-aef2aafe1494', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'payout_paid', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-07 06:33:00+00'),
+	('00000000-000a-410b-bd6e-9b949ae46222', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_completed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000b-489b-99e4-b0ee718e30e3', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_completed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000c-414c-9272-9a599fed4fe7', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'payout_failed', '350b2a24-043b-47a4-b487-79ae2b881b41', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000d-4b68-8ef0-763144206b95', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'review_received', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000e-4241-a1b5-3b1e162835fe', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'refund_by_staff', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'We are refunding ₹1,000.00', 'This is for booking DNYJ3YTVM at Mango Grove Farm.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000f-465a-a6b8-d820a2f976dd', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'refund_by_staff', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'We refunded a guest ₹1,000.00', 'This is for booking DNYJ3YTVM at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-0010-447e-820e-34cc18fc4f4d', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'refund_done', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0012-425f-a18b-83085e172f06', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/fef35bc7-e2b4-47d7-b1f7-d91f607898a4', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0014-4b45-bc20-0a83e0a3e9b8', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_cancelled_by_guest', 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/fef35bc7-e2b4-47d7-b1f7-d91f607898a4', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0015-4f67-b8c5-2a252f810e17', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_confirmed', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is D9P2VNWX6. Open your trip for directions.', '/trips/3f028db3-df7e-4b45-9a89-f3603ee1ad1b', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0016-447a-a45d-f49470c52f8e', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/3f028db3-df7e-4b45-9a89-f3603ee1ad1b', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0017-4623-b73a-8fc4a92fb0bd', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_requested', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/f7a9923f-b45c-4491-b721-bf28079e5f4f', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0018-4875-8f16-5c15f5ba0d60', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_requested', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/f7a9923f-b45c-4491-b721-bf28079e5f4f', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0019-428a-8bf2-920d5a72ece8', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', false, true, '2027-01-11 06:39:00+00');
 INSERT INTO public.occupancy OVERRIDING SYSTEM VALUE VALUES
-	(2, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', 'ba964635-867f-4a62-9153-49f064fe27f5', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
-	(4, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
-	(8, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', 'a4761298-5079-41d1-9ae7-0284f711627e', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
-	(10, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'stay', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
-	(11, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'hold', '04158c08-6461-45b7-86bc-ae79fff4dc3b', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
-	(12, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
-	(13, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'own', '420970f2-771c-4126-b3eb-b0cf59028479', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
-	(14, '9515580e-22e2-4f18-ba08-4f85761d3eed', 'imported', '670ce257-f54b-4b78-b25f-8d0d97bd86f8', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
+	(2, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
+	(4, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', '350b2a24-043b-47a4-b487-79ae2b881b41', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
+	(8, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
+	(10, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
+	(11, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'hold', 'cda4c451-a257-4c0a-8c60-f22804346784', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
+	(12, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
+	(13, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'own', 'b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
+	(14, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'imported', 'ee873261-bc95-4410-ac29-011d19680a8b', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
 INSERT INTO public.one_time_codes VALUES
-	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', '-d9nD02JxgaCPTKl_0dNosejUZ7U8ZFluuxOxTRvBCU', 5, '2027-01-11 06:49:00+00');
+	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'P355RhOEPz3mewpzxwz9gNrdp0OPfK3TH1pu8eYPTig', 5, '2027-01-11 06:49:00+00');
 INSERT INTO public.own_bookings VALUES
-	('420970f2-771c-4126-b3eb-b0cf59028479', '9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
+	('b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
 INSERT INTO public.owner_debts VALUES
-	('1b07385c-cec8-4992-84bd-3373556912c4', 90000);
+	('e8808885-dc4f-46ae-b320-198c4cbd4372', 90000);
 INSERT INTO public.payments VALUES
-	('pay_510866333c19cd', 'order_954bef5ab8ee06', '36ed24d0-80f1-4d07-a564-a3284fbed48b', '36605550-3309-47b5-96da-afa092f0926e', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_95034cb7b1ffa1', 'order_c1b5c2cfe687cf', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
-	('pay_2f901198995ca0', 'order_a8f97879a3e8b6', 'ba964635-867f-4a62-9153-49f064fe27f5', '36605550-3309-47b5-96da-afa092f0926e', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_b5a83a48aefd01', 'order_76205bd1841f04', 'd3993876-b77d-4a58-9d67-75fff16e90e7', 'deda7f66-2fc5-4999-ba3c-be5dca992ec6', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
-	('pay_199d17ef3ccd34', 'order_7864bce2582ec9', 'a4761298-5079-41d1-9ae7-0284f711627e', '36605550-3309-47b5-96da-afa092f0926e', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
-	('pay_ef4c35ff7328b7', 'order_3bf6abdc282e70', '2c4ca3eb-60de-41de-bf2b-e7af15f3f0bd', '36605550-3309-47b5-96da-afa092f0926e', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
+	('pay_fac77acada9154', 'order_cf9684cc16fd75', '350b2a24-043b-47a4-b487-79ae2b881b41', '4ee17235-26e7-435b-9ce5-6c103005f33a', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_baf205aed4fd48', 'order_8d26f6bc42cd02', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
+	('pay_fece2f36f5e9de', 'order_ed5ffa51d7d63e', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '4ee17235-26e7-435b-9ce5-6c103005f33a', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_b39ac43742f5e0', 'order_f5b05e027f7ed7', 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', '9743d6d1-e0eb-47b1-8f85-4466f1b7548a', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
+	('pay_5c6e0bfe66f4fd', 'order_8eeded94705c7e', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', '4ee17235-26e7-435b-9ce5-6c103005f33a', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
+	('pay_a369f17a8a1200', 'order_26bac63329ecab', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', '4ee17235-26e7-435b-9ce5-6c103005f33a', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
 INSERT INTO public.payouts VALUES
-	('2eab8e91-8911-4297-b37b-cea903280191', '1b07385c-cec8-4992-84bd-3373556912c4', '36ed24d0-80f1-4d07-a564-a3284fbed48b', 1170000, 1170000, 0, 'failed', '2eab8e9189114297b37bcea903280191-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_97fb143ce1d10a', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
-	('c029b1bf-9ccf-488e-8f55-3c405a17dd83', '1b07385c-cec8-4992-84bd-3373556912c4', 'ba964635-867f-4a62-9153-49f064fe27f5', 720000, 810000, 0, 'paid', 'c029b1bf9ccf488e8f553c405a17dd83-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_f0ab84104694b8', '461771781664', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
+	('bfa15d02-5561-4724-8a4d-7b3dd31dec99', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '350b2a24-043b-47a4-b487-79ae2b881b41', 1170000, 1170000, 0, 'failed', 'bfa15d02556147248a4d7b3dd31dec99-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_f559a1c91e7ce3', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
+	('b4b9e3f5-dd35-44cb-a9f8-2fb9b039a63a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 720000, 810000, 0, 'paid', 'b4b9e3f5dd3544cba9f82fb9b039a63a-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_75c89494de8f66', '852846927011', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
 INSERT INTO public.photos VALUES
-	('4c9951ef-a095-4ff3-9545-e43ad42387a9', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('0fe0e87f-6e6e-49ee-bfd6-f72e6c7da6d9', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('4f0fdec7-a7f7-431a-9dbc-342afb2a6188', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('a3d3cc50-dfc6-4a9e-ab9b-aba6a6a6dbd8', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('53b96954-72e3-4cd1-8a2b-1a2485a3ce6d', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
-	('364b26a4-96bd-44d3-9928-d318784985e6', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('d9e98de5-fd26-4c63-9041-17fdd1d823d2', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('29995529-af56-4f97-8d69-9804487b0f4e', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('af0574d8-5b7e-41d1-8c07-c17a1421a71c', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('44d4d14d-6bf7-4d2d-8e52-ff89d58a4a56', 'aecc862a-ce53-4197-b931-7b0f633929d6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
+	('a7598581-a891-4eef-b2c2-5564bceace96', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('5f4ebd2d-b684-4c21-b57b-32fc96a5ea24', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('9d1b32ff-7786-4532-8ad2-451b979ef9fd', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('a04e285a-0d70-46ec-a46b-4530bf7d54ae', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('2673c67c-b167-4d83-8eaf-9b23c57bbb0f', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
+	('e3e1fb3a-8813-40e0-9d8b-ea45b214d482', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('3897c85b-c409-454b-8897-5920796fc738', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('8d895792-aca4-4d7f-b6d1-b59559b610ad', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('e486e5f2-e0f6-43cc-bcfb-c2b9cc6df359', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('20a2e371-3344-49d3-abcd-de9d74ef493a', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
 INSERT INTO public.properties VALUES
-	('aecc862a-ce53-4197-b931-7b0f633929d6', '1b07385c-cec8-4992-84bd-3373556912c4', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.321, 78.281, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '364b26a4-96bd-44d3-9928-d318784985e6', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
-	('9515580e-22e2-4f18-ba08-4f85761d3eed', '1b07385c-cec8-4992-84bd-3373556912c4', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["4c9951ef-a095-4ff3-9545-e43ad42387a9", "0fe0e87f-6e6e-49ee-bfd6-f72e6c7da6d9", "4f0fdec7-a7f7-431a-9dbc-342afb2a6188", "a3d3cc50-dfc6-4a9e-ab9b-aba6a6a6dbd8", "53b96954-72e3-4cd1-8a2b-1a2485a3ce6d"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.332, 78.268, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', '4c9951ef-a095-4ff3-9545-e43ad42387a9', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
+	('541fd808-7c7e-4709-8ceb-e3e67da61c96', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.33, 78.278, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, 'e3e1fb3a-8813-40e0-9d8b-ea45b214d482', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
+	('90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["a7598581-a891-4eef-b2c2-5564bceace96", "5f4ebd2d-b684-4c21-b57b-32fc96a5ea24", "9d1b32ff-7786-4532-8ad2-451b979ef9fd", "a04e285a-0d70-46ec-a46b-4530bf7d54ae", "2673c67c-b167-4d83-8eaf-9b23c57bbb0f"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.334, 78.272, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', 'a7598581-a891-4eef-b2c2-5564bceace96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
 INSERT INTO public.push_tickets VALUES
-	('e1f0a6fc-f5a0-405f-a9c0-d284912455e0', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:33:00+00'),
-	('1ee2435c-34f5-4867-8ca7-862933144786', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:36:00+00'),
-	('e09cef71-a558-4248-bbb2-92f49c175c2d', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:39:00+00'),
-	('8c37923d-b25d-4205-9fbb-eac1dd8e2a84', '1562f07b-2e48-4273-bc38-cba1a1aef702', '2027-01-11 06:39:00+00');
+	('e9ba7fe3-3246-4850-b374-104125aee230', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:33:00+00'),
+	('b78a0bc9-925c-4354-92b0-2b207b9aa799', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:36:00+00'),
+	('d9671420-dde5-4fec-94d0-4924b2c5036c', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:39:00+00'),
+	('9386acec-9aa8-4bbb-917f-6b65fbe759b1', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:39:00+00');
 INSERT INTO public.rate_limits VALUES
-	('Fi9bV051jqz9OdvJuh8YUa9s16CSwPlKypXkShFlvrA', 1, '2027-01-12 06:33:00+00'),
-	('rfCL-3G_60FWnHKRjOj3y3Xn_1U2ROQJrlu5ELW5Cvk', 1, '2027-01-11 06:40:00+00'),
-	('U0C7OAoy4ucDPQev00Ap_7gemBSyjYOLWauBQV6MeQ8', 1, '2027-01-11 06:40:00+00'),
-	('FbqJCTKfanTL5WnYPcj502Z4tCvFith3au0vR6IjNMk', 1, '2027-01-11 06:49:00+00'),
+	('nB0f5SURUdasyXrib4ylWXrEnM9qhG4AggTa3i6U5dQ', 1, '2027-01-12 06:33:00+00'),
+	('qJWT45IaJfBKVcBGa7NU7ODrXN3BWBQs1F5Dy9J633o', 1, '2027-01-11 06:40:00+00'),
+	('Dmm-Me27GaeCGcg4u_Kt1m_65YGo9P4ReisOfWNNiOA', 1, '2027-01-11 06:40:00+00'),
+	('kHu1murqAeQpd1jqEOdgA_8PIE8oE4GbRJJUIhim0vM', 1, '2027-01-11 06:49:00+00'),
 	('nkxG-M6b6f9PpiuOhSIUoLy8B1mQ4VwU_qbiKVjq-pM', 2, '2027-01-11 06:49:00+00'),
-	('T4utU0SARsmCPYcR4iHCvpbu8iOTY7F-LWQNTgGHcAA', 1, '2027-01-11 06:49:00+00'),
+	('sR02YzqgF_fwVM5OrH9DdVjVJDWzeW5CS9p8ZVn4r-4', 1, '2027-01-11 06:49:00+00'),
 	('sdtL4dKXFAqReNNIJci1dyycMeyYL_MFVqAcq09NCuk', 1, '2027-01-11 06:49:00+00'),
 	('yfUZttW7UFeI0LbMN6vtIAzpqgNXppDybVgL7DKNKiY', 1, '2027-01-11 06:54:00+00'),
 	('xi6jm-071eXNqWgENlYqzFbofLEml1TuAVHwoOo7c8M', 1, '2027-01-11 06:54:00+00'),
@@ -1059,60 +1060,60 @@ INSERT INTO public.reconciliations VALUES
 	('2027-01-10', '2027-01-10 18:30:00+00', true),
 	('2027-01-11', '2027-01-11 06:30:00+00', true);
 INSERT INTO public.refunds VALUES
-	('d5003104-cc1f-43b1-8829-adbbf3230889', 'pay_2f901198995ca0', 100000, 'staff', 'done', 'd5003104cc1f43b18829adbbf3230889-1', 1, '2027-01-11 06:33:00+00', 'rfnd_5d325cb37e7541', '233667861771', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
-	('26b45d4f-070f-4387-81d3-ab00e88f0907', 'pay_b5a83a48aefd01', 945000, 'ended', 'failed', '26b45d4f070f438781d3ab00e88f0907-1', 1, '2027-01-11 06:36:00+00', 'rfnd_8214975ef0a2bc', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
+	('adc88bef-7c5c-4deb-ada3-beb8a2db4fba', 'pay_fece2f36f5e9de', 100000, 'staff', 'done', 'adc88bef7c5c4debada3beb8a2db4fba-1', 1, '2027-01-11 06:33:00+00', 'rfnd_488784580903f8', '109317681740', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
+	('c03cea07-bc9c-4af2-874e-2e68f5e034ec', 'pay_b39ac43742f5e0', 945000, 'ended', 'failed', 'c03cea07bc9c4af2874e2e68f5e034ec-1', 1, '2027-01-11 06:36:00+00', 'rfnd_5ba7b0d971c49f', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
 INSERT INTO public.reports VALUES
-	('d62c79b6-036a-4620-8bc2-16b84af896af', '1b07385c-cec8-4992-84bd-3373556912c4', '9515580e-22e2-4f18-ba08-4f85761d3eed', 'b6247d32-9e13-4f62-a036-0aecb3216ae3', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
+	('91bb4da4-1fc5-443b-a71b-b78e7eb8e223', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '8eeb254c-9ea9-4b0e-9497-225bb42e54c3', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('b6247d32-9e13-4f62-a036-0aecb3216ae3', 'ba964635-867f-4a62-9153-49f064fe27f5', '9515580e-22e2-4f18-ba08-4f85761d3eed', '36605550-3309-47b5-96da-afa092f0926e', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
+	('8eeb254c-9ea9-4b0e-9497-225bb42e54c3', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
 INSERT INTO public.rsvps VALUES
-	('03247e4a-4ff9-48ed-94b7-b8faee111f16', '22626ccc-f6b9-438c-8472-420f6d8f3055', '0EpKjmxNGQXdxP9k4iHzooEImbwL20O_RDYrviUkh5A', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
+	('78ca0f42-4d01-4852-bd85-abf43d50b4ed', '2427dac8-8056-4aa4-8b7f-2b80eb3af54b', '7-0_5AqOaVASIVLqKBkDcBc7XLr4S4_Ly9r-ei7-jLQ', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
 INSERT INTO public.shortlists VALUES
-	('4a6ae474-674b-40e3-b125-85dcff3025f9', '36605550-3309-47b5-96da-afa092f0926e', 'ba66f464770cae9e1698b70edd9cbbfb', 'Holi', '2027-04-11', '2027-04-13', 8, '{9515580e-22e2-4f18-ba08-4f85761d3eed}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
+	('c53cbaf5-b048-472f-8f9b-adc0d745f37b', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'a8c0c24d51e5960849abc6af60c1dde9', 'Holi', '2027-04-11', '2027-04-13', 8, '{90141847-9c94-4b24-bb5d-d132f0a53a9a}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.sign_ins VALUES
-	('e8a5ed76-946a-4d83-8487-de96dc0319ab', '1b07385c-cec8-4992-84bd-3373556912c4', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('0c1b4098-337f-4e62-b0b7-b22c329abb22', 'a7523cc7-edae-433d-98c4-480d607d82fb', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('7a1864f1-4004-42f5-bbcf-a1287471c600', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('5fce277c-c1b0-400e-bfed-f36a6b910493', '36605550-3309-47b5-96da-afa092f0926e', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('1562f07b-2e48-4273-bc38-cba1a1aef702', '36605550-3309-47b5-96da-afa092f0926e', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
+	('8b42c812-310f-490c-a0a8-455fefd28f10', 'e8808885-dc4f-46ae-b320-198c4cbd4372', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('2b499708-13ee-4c84-afae-111cb6199998', 'df4f2409-8dc0-4e92-a1dd-f0257f49988a', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('6b0e11dd-10d0-430c-a697-33016dac0611', '151132dd-d704-4949-9eed-7714f8268184', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('b90859d7-5ea6-428e-9740-827d27e568f5', '4ee17235-26e7-435b-9ce5-6c103005f33a', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('89957429-9021-4f58-9561-e725ff2b5b3b', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
 INSERT INTO public.staff_actions VALUES
-	('d569a3b3-0ce3-4606-8d9d-882a83bf63a5', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', 'Verified the KYC', '1b07385c-cec8-4992-84bd-3373556912c4', '{1b07385c-cec8-4992-84bd-3373556912c4}', NULL, '2027-01-04 04:30:00+00'),
-	('a4b319df-bfae-4cea-ba0c-3c48430f7582', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', 'Approved the listing', '9515580e-22e2-4f18-ba08-4f85761d3eed', '{1b07385c-cec8-4992-84bd-3373556912c4}', NULL, '2027-01-04 04:30:00+00'),
-	('d8c85e5f-87a0-4dc3-9996-566d2e0f4526', '86e5b940-cc45-4c8e-9b00-03f93c56e1e0', 'Refunded ₹1,000.00', 'ba964635-867f-4a62-9153-49f064fe27f5', '{36605550-3309-47b5-96da-afa092f0926e,1b07385c-cec8-4992-84bd-3373556912c4}', 'The heater was broken.', '2027-01-11 06:33:00+00');
+	('8c15a2a1-71a9-4da6-939b-c95d2caa1992', '151132dd-d704-4949-9eed-7714f8268184', 'Verified the KYC', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '{e8808885-dc4f-46ae-b320-198c4cbd4372}', NULL, '2027-01-04 04:30:00+00'),
+	('e11b8625-112e-420b-9717-d229580fd2cb', '151132dd-d704-4949-9eed-7714f8268184', 'Approved the listing', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '{e8808885-dc4f-46ae-b320-198c4cbd4372}', NULL, '2027-01-04 04:30:00+00'),
+	('33220ad9-eb96-44ad-99a6-e3c8dbcd738f', '151132dd-d704-4949-9eed-7714f8268184', 'Refunded ₹1,000.00', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '{4ee17235-26e7-435b-9ce5-6c103005f33a,e8808885-dc4f-46ae-b320-198c4cbd4372}', 'The heater was broken.', '2027-01-11 06:33:00+00');
 INSERT INTO public.trip_pages VALUES
-	('22626ccc-f6b9-438c-8472-420f6d8f3055', 'a4761298-5079-41d1-9ae7-0284f711627e', '3b11e3d3d49cfcd48b4251e6589c19c2', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
+	('2427dac8-8056-4aa4-8b7f-2b80eb3af54b', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', '4699f67cb023db61947199b6645c7723', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
 INSERT INTO public.users VALUES
-	('86e5b940-cc45-4c8e-9b00-03f93c56e1e0', '09c9fbfe-03a8-4a1e-9126-f8bfade780bb', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
-	('a7523cc7-edae-433d-98c4-480d607d82fb', '0abb5c12-c094-4537-aefd-ee50d2006e62', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('1b07385c-cec8-4992-84bd-3373556912c4', 'f045a6d0-b3d0-4849-b4d0-bfc1d7c95a23', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('deda7f66-2fc5-4999-ba3c-be5dca992ec6', 'd8c8dfdd-1d43-4152-97ff-46eb6035c411', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
-	('36605550-3309-47b5-96da-afa092f0926e', 'ef4f8107-cc1b-4f5f-a6c8-db30b26964cf', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
+	('151132dd-d704-4949-9eed-7714f8268184', 'd4de0ce0-aa9f-4162-bca3-040a7b6dbe7b', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
+	('df4f2409-8dc0-4e92-a1dd-f0257f49988a', '15ceb9cb-25ad-49e2-83a7-73b4bb2a2ab0', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('e8808885-dc4f-46ae-b320-198c4cbd4372', 'a4faddbb-e7ac-4981-b43c-0d0a7fcb7773', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('9743d6d1-e0eb-47b1-8f85-4466f1b7548a', '59631d23-c049-468a-abfa-b94069acd691', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
+	('4ee17235-26e7-435b-9ce5-6c103005f33a', 'b472c3e0-c7e4-4a99-9106-2289d6164911', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
 INSERT INTO public.votes VALUES
-	('e6cb85e4-931b-4833-bfa5-9c68b70700b9', '4a6ae474-674b-40e3-b125-85dcff3025f9', 'AQGO7XOl3Rxc3y7qHJRjZG1l2SpLP6NBdAHRN_Bq9pI', 'Kiran', '{9515580e-22e2-4f18-ba08-4f85761d3eed}', '2027-01-11 06:39:00+00');
+	('3daf56db-df9d-4c42-a3a4-2073b85f4495', 'c53cbaf5-b048-472f-8f9b-adc0d745f37b', 'fn-JE4-llRp3zmyuzM7V0k_LF8tNYB-zGMiiZuTwYrY', 'Kiran', '{90141847-9c94-4b24-bb5d-d132f0a53a9a}', '2027-01-11 06:39:00+00');
 INSERT INTO public.webhook_events VALUES
-	('evt_9637a130b89ab9', '{"id": "evt_9637a130b89ab9", "kind": "payment", "payment": {"id": "pay_2f901198995ca0", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_a8f97879a3e8b6", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_7babfab33e3ffe', '{"id": "evt_7babfab33e3ffe", "kind": "payment", "payment": {"id": "pay_2f901198995ca0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_a8f97879a3e8b6", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_640361371e1ec6', '{"id": "evt_640361371e1ec6", "kind": "payment", "payment": {"id": "pay_2f901198995ca0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_a8f97879a3e8b6", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_4176f9edf3f6cf', '{"id": "evt_4176f9edf3f6cf", "kind": "payment", "payment": {"id": "pay_510866333c19cd", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_954bef5ab8ee06", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_93bab212c2ed55', '{"id": "evt_93bab212c2ed55", "kind": "payment", "payment": {"id": "pay_510866333c19cd", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_954bef5ab8ee06", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_07b3800f5cdd1b', '{"id": "evt_07b3800f5cdd1b", "kind": "payment", "payment": {"id": "pay_510866333c19cd", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_954bef5ab8ee06", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_0f75dcdb02ef52', '{"id": "evt_0f75dcdb02ef52", "kind": "payout", "payout": {"id": "pout_f0ab84104694b8", "amount": 810000, "status": "processing", "reference": "c029b1bf9ccf488e8f553c405a17dd83-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
-	('evt_3f2c61ada94d92', '{"id": "evt_3f2c61ada94d92", "kind": "payout", "payout": {"id": "pout_f0ab84104694b8", "amount": 810000, "status": "paid", "reference": "c029b1bf9ccf488e8f553c405a17dd83-1", "bankReference": "461771781664", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
-	('evt_2dadba5e085d95', '{"id": "evt_2dadba5e085d95", "kind": "payout", "payout": {"id": "pout_97fb143ce1d10a", "amount": 1170000, "status": "processing", "reference": "2eab8e9189114297b37bcea903280191-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
-	('evt_337d034cfaa74d', '{"id": "evt_337d034cfaa74d", "kind": "payout", "payout": {"id": "pout_97fb143ce1d10a", "amount": 1170000, "status": "failed", "reference": "2eab8e9189114297b37bcea903280191-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
-	('evt_f42fe8e994e660', '{"id": "evt_f42fe8e994e660", "kind": "refund", "refund": {"id": "rfnd_5d325cb37e7541", "amount": 100000, "status": "processed", "receipt": "d5003104cc1f43b18829adbbf3230889-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_2f901198995ca0", "bankReference": "233667861771"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_f697f6d3712649', '{"id": "evt_f697f6d3712649", "kind": "payment", "payment": {"id": "pay_b5a83a48aefd01", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_76205bd1841f04", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_3a663c6a58ee3c', '{"id": "evt_3a663c6a58ee3c", "kind": "payment", "payment": {"id": "pay_b5a83a48aefd01", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_76205bd1841f04", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_18e090a739dae5', '{"id": "evt_18e090a739dae5", "kind": "payment", "payment": {"id": "pay_b5a83a48aefd01", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_76205bd1841f04", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_5e049379faa83e', '{"id": "evt_5e049379faa83e", "kind": "refund", "refund": {"id": "rfnd_8214975ef0a2bc", "amount": 945000, "status": "failed", "receipt": "26b45d4f070f438781d3ab00e88f0907-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_b5a83a48aefd01", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_a9b1014e8e18c7', '{"id": "evt_a9b1014e8e18c7", "kind": "payment", "payment": {"id": "pay_199d17ef3ccd34", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_7864bce2582ec9", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_cb64d43b6e9784', '{"id": "evt_cb64d43b6e9784", "kind": "payment", "payment": {"id": "pay_199d17ef3ccd34", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_7864bce2582ec9", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_2ec11f62adfb16', '{"id": "evt_2ec11f62adfb16", "kind": "payment", "payment": {"id": "pay_199d17ef3ccd34", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_7864bce2582ec9", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_cba3abd9b6a3a9', '{"id": "evt_cba3abd9b6a3a9", "kind": "payment", "payment": {"id": "pay_ef4c35ff7328b7", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_3bf6abdc282e70", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_d3083185e63d5e', '{"id": "evt_d3083185e63d5e", "kind": "payment", "payment": {"id": "pay_ef4c35ff7328b7", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_3bf6abdc282e70", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_2ab5f8b2af8ffa', '{"id": "evt_2ab5f8b2af8ffa", "kind": "payment", "payment": {"id": "pay_ef4c35ff7328b7", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_3bf6abdc282e70", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
+	('evt_79efc5f531922f', '{"id": "evt_79efc5f531922f", "kind": "payment", "payment": {"id": "pay_fece2f36f5e9de", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_ed5ffa51d7d63e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_ac9f9a79f4778f', '{"id": "evt_ac9f9a79f4778f", "kind": "payment", "payment": {"id": "pay_fece2f36f5e9de", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_ed5ffa51d7d63e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_d0aaae6637becf', '{"id": "evt_d0aaae6637becf", "kind": "payment", "payment": {"id": "pay_fece2f36f5e9de", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_ed5ffa51d7d63e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_6552c7b2259980', '{"id": "evt_6552c7b2259980", "kind": "payment", "payment": {"id": "pay_fac77acada9154", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_cf9684cc16fd75", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_06df7089c0bbb3', '{"id": "evt_06df7089c0bbb3", "kind": "payment", "payment": {"id": "pay_fac77acada9154", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_cf9684cc16fd75", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_8c0d7ad976ecd0', '{"id": "evt_8c0d7ad976ecd0", "kind": "payment", "payment": {"id": "pay_fac77acada9154", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_cf9684cc16fd75", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_da13194e8673be', '{"id": "evt_da13194e8673be", "kind": "payout", "payout": {"id": "pout_75c89494de8f66", "amount": 810000, "status": "processing", "reference": "b4b9e3f5dd3544cba9f82fb9b039a63a-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
+	('evt_33e4582495bb86', '{"id": "evt_33e4582495bb86", "kind": "payout", "payout": {"id": "pout_75c89494de8f66", "amount": 810000, "status": "paid", "reference": "b4b9e3f5dd3544cba9f82fb9b039a63a-1", "bankReference": "852846927011", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
+	('evt_93cafefa743a70', '{"id": "evt_93cafefa743a70", "kind": "payout", "payout": {"id": "pout_f559a1c91e7ce3", "amount": 1170000, "status": "processing", "reference": "bfa15d02556147248a4d7b3dd31dec99-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
+	('evt_37c1e759569ba2', '{"id": "evt_37c1e759569ba2", "kind": "payout", "payout": {"id": "pout_f559a1c91e7ce3", "amount": 1170000, "status": "failed", "reference": "bfa15d02556147248a4d7b3dd31dec99-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
+	('evt_94e2a9652e218d', '{"id": "evt_94e2a9652e218d", "kind": "refund", "refund": {"id": "rfnd_488784580903f8", "amount": 100000, "status": "processed", "receipt": "adc88bef7c5c4debada3beb8a2db4fba-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_fece2f36f5e9de", "bankReference": "109317681740"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_b75a1b6e8572fc', '{"id": "evt_b75a1b6e8572fc", "kind": "payment", "payment": {"id": "pay_b39ac43742f5e0", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_f5b05e027f7ed7", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_342324971831e1', '{"id": "evt_342324971831e1", "kind": "payment", "payment": {"id": "pay_b39ac43742f5e0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_f5b05e027f7ed7", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_6f1896974bdfec', '{"id": "evt_6f1896974bdfec", "kind": "payment", "payment": {"id": "pay_b39ac43742f5e0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_f5b05e027f7ed7", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_a1650f5b68158a', '{"id": "evt_a1650f5b68158a", "kind": "refund", "refund": {"id": "rfnd_5ba7b0d971c49f", "amount": 945000, "status": "failed", "receipt": "c03cea07bc9c4af2874e2e68f5e034ec-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_b39ac43742f5e0", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_c7c5ef4dda7da1', '{"id": "evt_c7c5ef4dda7da1", "kind": "payment", "payment": {"id": "pay_5c6e0bfe66f4fd", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_8eeded94705c7e", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_b5d3c9faadede6', '{"id": "evt_b5d3c9faadede6", "kind": "payment", "payment": {"id": "pay_5c6e0bfe66f4fd", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_8eeded94705c7e", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_9f060b07629a61', '{"id": "evt_9f060b07629a61", "kind": "payment", "payment": {"id": "pay_5c6e0bfe66f4fd", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_8eeded94705c7e", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_8c3a81838ac2fe', '{"id": "evt_8c3a81838ac2fe", "kind": "payment", "payment": {"id": "pay_a369f17a8a1200", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_26bac63329ecab", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_f307ceea2d20d4', '{"id": "evt_f307ceea2d20d4", "kind": "payment", "payment": {"id": "pay_a369f17a8a1200", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_26bac63329ecab", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_83346cec7c64db', '{"id": "evt_83346cec7c64db", "kind": "payment", "payment": {"id": "pay_a369f17a8a1200", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_26bac63329ecab", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.wishlist_items VALUES
-	('36605550-3309-47b5-96da-afa092f0926e', '9515580e-22e2-4f18-ba08-4f85761d3eed', '2027-01-04 04:30:00+00');
+	('4ee17235-26e7-435b-9ce5-6c103005f33a', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '2027-01-04 04:30:00+00');
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 54, true);
 SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 496, true);
@@ -1286,6 +1287,8 @@ CREATE INDEX payouts_check_at_idx ON public.payouts USING btree (check_at) WHERE
 CREATE INDEX payouts_owner_id_amount_idx ON public.payouts USING btree (owner_id) INCLUDE (amount) WHERE (status <> 'paid'::text);
 CREATE INDEX payouts_owner_id_created_at_id_idx ON public.payouts USING btree (owner_id, created_at, id);
 CREATE INDEX photos_property_id_position_idx ON public.photos USING btree (property_id, "position");
+CREATE INDEX properties_created_at_id_idx ON public.properties USING btree (created_at, id) WHERE (status = 'suspended'::text);
+CREATE INDEX properties_name_idx ON public.properties USING gin (name public.gin_trgm_ops);
 CREATE INDEX properties_owner_id_created_at_id_idx ON public.properties USING btree (owner_id, created_at, id);
 CREATE INDEX properties_submitted_at_id_idx ON public.properties USING btree (submitted_at, id) WHERE (status = 'in_review'::text);
 CREATE INDEX push_tickets_sent_at_idx ON public.push_tickets USING btree (sent_at);

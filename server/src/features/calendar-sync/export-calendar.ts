@@ -4,9 +4,11 @@ import { addressOf } from "@amrai/core/contract/route";
 import { addDays } from "@amrai/core/dates";
 import { nightsOf } from "@amrai/core/nights";
 import ICAL from "ical.js";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Download } from "../../platform/http/endpoint";
+import { statement } from "../../platform/statement";
 import { lockOwnProperty } from "../listings/lock-property";
 
 export const exportPathOf = (token: string) => addressOf(getCalendarExport, { params: { token } });
@@ -25,39 +27,47 @@ export const renewExport = ({ db }: Deps, ownerId: string, propertyId: string) =
 
 export async function exportCalendar({ db, clock }: Deps, token: string): Promise<Download> {
   const now = clock.now();
-  const { propertyId } = await db
-    .selectFrom("calendarExports")
-    .select("propertyId")
-    .where("token", "=", token)
-    .executeTakeFirstOrThrow(() => notFound("calendar"));
-  // Imported nights would let two sites keep each other blocked, and a hold ends before any site looks.
-  const taken = await db
-    .selectFrom("occupancy")
-    .select(["sourceId", "startsAt", "endsAt"])
-    .where("propertyId", "=", propertyId)
-    .where("kind", "in", ["stay", "own", "block"])
-    .where("endsAt", ">", now)
-    .orderBy("endsAt")
-    .execute();
+  const [found] = await selectTaken(db, { token, now });
+  if (!found) throw notFound("calendar");
 
-  const events = taken.map(({ sourceId, ...period }) => {
-    const { from, to } = nightsOf(period);
-    const identity = sourceId ?? `${propertyId} ${period.startsAt.toISOString()}`;
-    return component("vevent", {
-      uid: `${hash("sha256", identity).slice(0, 32)}@amrai`,
-      dtstamp: ICAL.Time.fromJSDate(now, true),
-      dtstart: ICAL.Time.fromDateString(from),
-      dtend: ICAL.Time.fromDateString(addDays(to, 1)),
-      summary: sourceId ? "Reserved" : "Not available",
-    });
+  const stamp = ICAL.Time.fromJSDate(now, true).toString();
+  const events = found.taken.map(({ source, starts, ends }) => {
+    const startsAt = new Date(starts);
+    const { from, to } = nightsOf({ startsAt, endsAt: new Date(ends) });
+    const identity = source ?? `${found.propertyId} ${startsAt.toISOString()}`;
+    const properties = [
+      ["uid", {}, "text", `${hash("sha256", identity).slice(0, 32)}@amrai`],
+      ["dtstamp", {}, "date-time", stamp],
+      ["dtstart", {}, "date", from],
+      ["dtend", {}, "date", addDays(to, 1)],
+      ["summary", {}, "text", source ? "Reserved" : "Not available"],
+    ];
+    return ["vevent", properties, []];
   });
-  const calendar = component("vcalendar", { version: "2.0", prodid: "-//Amrai//Calendar//EN" });
-  for (const event of events) calendar.addSubcomponent(event);
-  return { body: `${calendar.toString()}\r\n` };
+  return { body: ICAL.stringify(["vcalendar", heading, events]) };
 }
 
-function component(name: string, properties: Record<string, string | ICAL.Time>) {
-  const made = new ICAL.Component(name);
-  for (const [key, value] of Object.entries(properties)) made.addPropertyWithValue(key, value);
-  return made;
-}
+// As jCal (RFC 7265), which ical.js writes out directly.
+const heading = [
+  ["version", {}, "text", "2.0"],
+  ["prodid", {}, "text", "-//Amrai//Calendar//EN"],
+];
+
+const selectTaken = statement<{ token: string; now: Date }>()((db, arg) =>
+  db
+    .selectFrom("calendarExports as export")
+    .select((eb) => [
+      "propertyId",
+      jsonArrayFrom(
+        eb
+          .selectFrom("occupancy as o")
+          .select(["sourceId as source", "startsAt as starts", "endsAt as ends"])
+          .whereRef("o.propertyId", "=", "export.propertyId")
+          // Imported nights would let two sites keep each other blocked, and a hold ends before any site looks.
+          .where("kind", "in", ["stay", "own", "block"])
+          .where("endsAt", ">", arg("now"))
+          .orderBy("endsAt"),
+      ).as("taken"),
+    ])
+    .where("token", "=", arg("token")),
+);

@@ -31,6 +31,8 @@ export const entriesIn = (question: Parameters<typeof takes>[0]) => sql<EntryRow
 )`;
 
 export function presentEntry(row: EntryRow) {
-  const period = { startsAt: new Date(row.startsAt), endsAt: new Date(row.endsAt) };
-  return { ...row, ...period, ...nightsOf(period) };
+  const { kind, sourceId, name, slotName } = row;
+  const [startsAt, endsAt] = [new Date(row.startsAt), new Date(row.endsAt)];
+  const { from, to } = nightsOf({ startsAt, endsAt });
+  return { kind, sourceId, name, slotName, startsAt, endsAt, from, to };
 }

@@ -1,4 +1,6 @@
 export const listingsMigration = `
+  create extension if not exists pg_trgm;
+
   create table properties (
     id uuid primary key default gen_random_uuid(),
     owner_id uuid not null references users,
@@ -51,6 +53,8 @@ export const listingsMigration = `
   );
   create index on properties (owner_id, created_at, id);
   create index on properties (submitted_at, id) where status = 'in_review';
+  create index on properties (created_at, id) where status = 'suspended';
+  create index on properties using gin (name gin_trgm_ops);
 
   create table photos (
     id uuid primary key,

@@ -96,5 +96,8 @@ const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
 );
 
 const readLog = statement<{ id: string }>()((db, arg) =>
-  selectLog(db).where("subjectId", "=", arg("id")),
+  selectLog(db)
+    .where("subjectId", "=", arg("id"))
+    .orderBy("log.createdAt", "desc")
+    .orderBy("log.id", "desc"),
 );

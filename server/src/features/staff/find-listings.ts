@@ -33,5 +33,6 @@ export async function lookUpListings({ db }: Deps, { q, ...page }: PageQuery & {
 function listingsKnownAs(typed?: string) {
   if (!typed) return sql<boolean>`status = 'suspended'`;
   if (typed.includes("@")) return sql<boolean>`email = lower(${typed})`;
-  return sql<boolean>`status <> 'draft' and strpos(lower(properties.name), lower(${typed})) > 0`;
+  const anywhere = `%${typed.replace(/[\\%_]/g, "\\$&")}%`;
+  return sql<boolean>`status <> 'draft' and properties.name ilike ${anywhere}`;
 }

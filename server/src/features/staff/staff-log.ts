@@ -1,14 +1,13 @@
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { pageStart, toPage } from "../../platform/paging";
+import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 
 export async function staffLog({ db }: Deps, page: PageQuery) {
   const start = pageStart(page, "desc");
   const rows = await selectLog(db)
-    .where(sql<boolean>`(log.created_at, log.id) < (${start.at}, ${start.id})`)
-    .limit(start.rows)
+    .$call(onePage(start, "desc", "log.createdAt", "log.id"))
     .execute();
   return toPage(rows, start, "createdAt", (row) => row);
 }
@@ -30,7 +29,5 @@ export function selectLog(db: Db) {
         "concerning",
       ),
     )
-    .select("users.name as staffName")
-    .orderBy("log.createdAt", "desc")
-    .orderBy("log.id", "desc");
+    .select("users.name as staffName");
 }
