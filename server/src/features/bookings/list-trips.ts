@@ -4,7 +4,7 @@ import type { Expression, RawBuilder } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { Order, PageQuery, PageStart } from "../../platform/paging";
-import { statement } from "../../platform/statement";
+import { sharedRead } from "../../platform/shared-read";
 import { coverOf } from "../listings/cover";
 
 /** The columns behind the contract's `bookingSummaryFields`, from bookings joined to properties. */
@@ -42,7 +42,13 @@ const tabs = {
 };
 
 function tabOf(order: Order, belongs: (now: Expression<Date>) => RawBuilder<unknown>) {
-  const read = statement<PageStart & { guestId: string; now: Date }>()((db, arg) =>
+  const read = sharedRead<PageStart & { guestId: string; now: Date }>({
+    at: "timestamptz",
+    id: "uuid",
+    rows: "int",
+    guestId: "uuid",
+    now: "timestamptz",
+  })((db, arg) =>
     db
       .selectFrom("bookings")
       .innerJoin("properties", "properties.id", "bookings.propertyId")

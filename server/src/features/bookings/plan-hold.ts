@@ -7,8 +7,8 @@ import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound, Refusal, signedOut } from "../../platform/errors";
-import { statement } from "../../platform/statement";
-import { enquiryFor, paymentObstacle, priceIfFree, selectOffer } from "./quote-stay";
+import { sharedRead } from "../../platform/shared-read";
+import { enquiryFor, enquiryTypes, paymentObstacle, priceIfFree, selectOffer } from "./quote-stay";
 import type { Enquiry, Offer } from "./quote-stay";
 
 type HoldRequest = RequestOf<typeof createBooking>["body"];
@@ -72,7 +72,11 @@ function digestOf(request: HoldRequest) {
     .digest("base64");
 }
 
-const readSituation = statement<Enquiry & Omit<Wish, "request">>()((db, arg) => {
+const readSituation = sharedRead<Enquiry & Omit<Wish, "request">>({
+  ...enquiryTypes,
+  guestId: "uuid",
+  idempotencyKey: "text",
+})((db, arg) => {
   const [guestId, now] = [arg("guestId"), arg("now")];
   return selectOffer(db, arg).select([
     sql<string>`xmin`.as("propertyVersion"),

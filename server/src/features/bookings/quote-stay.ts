@@ -10,7 +10,7 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import type { Settings } from "../../platform/settings";
-import { statement } from "../../platform/statement";
+import { sharedRead } from "../../platform/shared-read";
 import type { Arg } from "../../platform/statement";
 import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
@@ -84,6 +84,15 @@ export function enquiryFor(
   };
 }
 
+export const enquiryTypes = {
+  propertyId: "uuid",
+  now: "timestamptz",
+  checkIn: "date",
+  lastDay: "date",
+  startsAt: "timestamptz",
+  endsAt: "timestamptz",
+};
+
 /** A listing's terms, with what is taken and specially priced on the days asked about. */
 export function selectOffer(db: Db, arg: Arg<Enquiry>) {
   const propertyId = arg("propertyId");
@@ -98,4 +107,4 @@ export function selectOffer(db: Db, arg: Arg<Enquiry>) {
     .where("id", "=", propertyId);
 }
 
-const readOffer = statement<Enquiry>()(selectOffer);
+const readOffer = sharedRead<Enquiry>(enquiryTypes)(selectOffer);

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { statement } from "../../platform/statement";
+import { sharedRead } from "../../platform/shared-read";
 import { taken } from "../calendar/occupancy";
 import type { Candidate } from "./candidates";
 import { Outdated } from "./catalogue/catalogue";
@@ -69,8 +69,15 @@ async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Versi
 
 type Lists = Record<"ids" | "starts" | "ends", string>;
 
-const askWhichAreTaken = statement<Lists & Version & { now: Date }>()(
-  (_, arg) => sql<{ outdated: boolean | null; taken: number[] }>`
+const askWhichAreTaken = sharedRead<Lists & Version & { now: Date }>({
+  ids: "text",
+  starts: "text",
+  ends: "text",
+  snapshot: "pg_snapshot",
+  serverStart: "float8",
+  now: "timestamptz",
+})(
+  (_, arg) => sql<{ outdated: boolean | null; taken: number[] }>`(
     select ${isOutdated(arg)} as outdated, to_json(array(
       select number
       from unnest(
@@ -84,5 +91,6 @@ const askWhichAreTaken = statement<Lists & Version & { now: Date }>()(
         endsAt: sql`to_timestamp(asked.ends)`,
         now: arg("now"),
       })}
-    )) as taken`,
+    )) as taken
+  )`,
 );

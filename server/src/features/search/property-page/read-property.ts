@@ -2,7 +2,7 @@ import { firstName } from "@amrai/core/wording";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../../platform/deps";
 import { notFound } from "../../../platform/errors";
-import { statement } from "../../../platform/statement";
+import { sharedRead } from "../../../platform/shared-read";
 import { presentPhoto } from "../../media/present-photo";
 
 const latestReviews = 5;
@@ -33,7 +33,7 @@ function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
 }
 
 // The address, directions, phone and exact position are never read, so they cannot leak.
-const selectProperty = statement<{ id: string }>()((db, arg) =>
+const selectProperty = sharedRead<{ id: string }>({ id: "uuid" })((db, arg) =>
   db
     .selectFrom("properties as p")
     .innerJoin("users as host", "host.id", "p.ownerId")
