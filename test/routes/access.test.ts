@@ -11,7 +11,7 @@ import { createClient } from "../support/client";
 import { borrowedIds } from "./borrowed-ids";
 import type { Input, Sample } from "./samples/sample";
 import { servedRoutes } from "./served-routes";
-import { useStage } from "./stage";
+import { useStage } from "./use-stage";
 
 const stage = useStage();
 

@@ -7,7 +7,7 @@ import type { Sample } from "./samples/sample";
 import { servedRoutes } from "./served-routes";
 import { breakages, fieldsOf, toWire, withValue } from "./spoil-request";
 import type { Field, Wire } from "./spoil-request";
-import { useStage } from "./stage";
+import { useStage } from "./use-stage";
 
 const seed = Number(process.env.SEED ?? 1);
 const triesPerField = Number(process.env.TRIES_PER_FIELD ?? 2);

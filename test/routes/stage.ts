@@ -1,7 +1,6 @@
 import { endSession } from "@amrai/core/contract/accounts";
 import { withdrawRole } from "@amrai/server/features/accounts/roles";
 import { FeedFailure } from "@amrai/server/ports/feeds";
-import { afterAll, beforeAll, beforeEach } from "vitest";
 import { openingDay, privateDetails, profiles } from "../furnished/details";
 import { furnish } from "../furnished/furnish";
 import { takeSnapshot } from "../furnished/snapshot";
@@ -15,16 +14,8 @@ import type { Marketplace } from "../support/start-marketplace";
 
 export type Stage = Awaited<ReturnType<typeof setStage>>;
 
-/** A furnished marketplace, and strangers with records of their own. Each test finds it as new. */
-export function useStage() {
-  const stage = {} as Stage;
-  beforeAll(async () => void Object.assign(stage, await setStage()));
-  beforeEach(async () => void (await stage.snapshot.restore()));
-  afterAll(() => stage.close());
-  return stage;
-}
-
-async function setStage() {
+/** A furnished marketplace, and strangers with records of their own. */
+export async function setStage() {
   const market = await startMarketplace({ now: openingDay, frozen: true });
   const site = await startFeedSite();
   const newFeed = site.publish(calendarOf()).address;

@@ -93,7 +93,7 @@ export const guestSamples = [
   sample(trips.getTripGroup, (s) => at(s.confirmed)),
   sample(trips.saveTripPage, (s) => ({
     ...at(s.confirmed),
-    body: { organiserHeads: 1, splitAmong: "coming" },
+    body: { organiserHeads: 1, splitAmong: "coming" as const },
   })),
   sample(trips.renewTripLink, (s) => at(s.confirmed)),
   sample(trips.withdrawTripLink, (s) => at(s.confirmed)),

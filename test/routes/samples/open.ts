@@ -43,7 +43,7 @@ export const openSamples = [
   sample(getAvailability, (s) => at(s.property)),
   sample(listReviews, (s) => at(s.property)),
   sample(getQuote, (s) => ({ ...at(s.property), query: { ...freeStay(s), addOnIds: [addOn.id] } })),
-  sample(getPhoto, (s) => ({ params: { id: s.photo, size: "thumb" } })),
+  sample(getPhoto, (s) => ({ params: { id: s.photo, size: "thumb" as const } })),
 
   sample(getCalendarExport, (s) => ({ params: { token: s.exportLink } })),
   sample(getSharedShortlist, (s) => ({ params: { token: s.shortlistLink }, headers })),

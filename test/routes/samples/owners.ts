@@ -42,7 +42,7 @@ export const ownerSamples = [
   sample(kyc.getKyc),
   sentBy("applicant")(kyc.submitKyc, ({ file }) => ({
     file,
-    body: { legalName: "Usha Iyer", pan: "ZZZPI9999Z", idKind: "passport", ...newBank },
+    body: { legalName: "Usha Iyer", pan: "ZZZPI9999Z", idKind: "passport" as const, ...newBank },
   })),
   sample(kyc.changeBankDetails, (s) => ({ body: { ...newBank, code: s.bankCode } })),
 
