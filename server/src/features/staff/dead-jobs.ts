@@ -4,19 +4,20 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
-import type { Source } from "./attention";
+import { attentionSource } from "./attention-source";
 import { offer } from "./open-actions";
 
-export const deadJobs: Source = async (db, window) => {
-  const rows = await selectDead(db).$call(window("createdAt", "id")).execute();
-  return rows.map((job) => ({
+export const deadJobs = attentionSource({
+  select: (db) => selectDead(db),
+  orderBy: ["createdAt", "id"],
+  present: (job) => ({
     ...job,
     kind: "job",
     title: "A background job has given up",
     details: [`Job: ${job.taskIdentifier}`, `Last error: ${job.lastError}`],
     actions: offer(job.id, "retryJob", "dismissJob"),
-  }));
-};
+  }),
+});
 
 export const retryJob = (deps: Deps, request: StaffRequest) =>
   onDeadJob(

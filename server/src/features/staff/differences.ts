@@ -4,7 +4,7 @@ import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { markExplained } from "../ledger/differences";
 import type { DifferenceKind } from "../ledger/tables";
-import type { Source } from "./attention";
+import { attentionSource } from "./attention-source";
 import { offer } from "./open-actions";
 
 const doNotPay = "Do not pay it by hand. If you already have, record it as paid.";
@@ -30,21 +30,21 @@ const wording: Record<DifferenceKind, [title: string, ...advice: string[]]> = {
   reversal_missed: ["A returned payout was found only by reconciliation"],
 };
 
-export const openDifferences: Source = async (db, window) => {
-  const rows = await db
-    .selectFrom("differences as d")
-    .leftJoin("refunds as r", (join) =>
-      join.onRef("r.gatewayId", "=", "d.gatewayId").on("r.takenOverBy", "is not", null),
-    )
-    .leftJoin("payouts as p", (join) =>
-      join.onRef("p.gatewayId", "=", "d.gatewayId").on("p.takenOverBy", "is not", null),
-    )
-    .select(["d.id", "d.amount", "d.kind", "d.gatewayId", "d.bookingId"])
-    .select(["r.id as refundTakenOver", "p.id as payoutTakenOver"])
-    .where("closedAt", "is", null)
-    .$call(window("foundAt", "d.id"))
-    .execute();
-  return rows.map(({ refundTakenOver, payoutTakenOver, ...difference }) => {
+export const openDifferences = attentionSource({
+  select: (db) =>
+    db
+      .selectFrom("differences as d")
+      .leftJoin("refunds as r", (join) =>
+        join.onRef("r.gatewayId", "=", "d.gatewayId").on("r.takenOverBy", "is not", null),
+      )
+      .leftJoin("payouts as p", (join) =>
+        join.onRef("p.gatewayId", "=", "d.gatewayId").on("p.takenOverBy", "is not", null),
+      )
+      .select(["d.id", "d.amount", "d.kind", "d.gatewayId", "d.bookingId"])
+      .select(["r.id as refundTakenOver", "p.id as payoutTakenOver"])
+      .where("closedAt", "is", null),
+  orderBy: ["foundAt", "d.id"],
+  present: ({ refundTakenOver, payoutTakenOver, ...difference }) => {
     const [title, ...advice] = wording[difference.kind];
     return {
       ...difference,
@@ -57,8 +57,8 @@ export const openDifferences: Source = async (db, window) => {
         ...(payoutTakenOver ? offer(payoutTakenOver, "settlePayout") : []),
       ],
     };
-  });
-};
+  },
+});
 
 export function closeDifference({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {

@@ -8,7 +8,7 @@ import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
-import type { Source } from "./attention";
+import { attentionSource } from "./attention-source";
 import { listingActions, offer, reviewActions } from "./open-actions";
 
 const reporting: RateLimit = {
@@ -50,9 +50,9 @@ export async function fileReport(
     .execute();
 }
 
-export const openReports: Source = async (db, window) => {
-  const rows = await selectOpen(db)
-    .select([
+export const openReports = attentionSource({
+  select: (db) =>
+    selectOpen(db).select([
       "reports.id",
       "reports.propertyId",
       "reason",
@@ -61,10 +61,9 @@ export const openReports: Source = async (db, window) => {
       "reviewId",
       "text",
       "hidden",
-    ])
-    .$call(window("reports.createdAt", "reports.id"))
-    .execute();
-  return rows.map(({ reviewId, hidden, ...report }) => ({
+    ]),
+  orderBy: ["reports.createdAt", "reports.id"],
+  present: ({ reviewId, hidden, ...report }) => ({
     ...report,
     kind: "report",
     title: `${reviewId ? "A review of " : ""}${report.name} was reported`,
@@ -78,8 +77,8 @@ export const openReports: Source = async (db, window) => {
         : listingActions({ id: report.propertyId, status: report.status })),
       ...offer(report.id, "closeReport"),
     ],
-  }));
-};
+  }),
+});
 
 export function closeReport({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
