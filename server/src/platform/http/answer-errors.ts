@@ -1,5 +1,7 @@
+import { STATUS_CODES } from "node:http";
+import type { Socket } from "node:net";
 import type { ErrorReply } from "@amrai/core/contract/route";
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { DatabaseFailure } from "../database";
 import type { Log } from "../log";
 import { Refusal, tooLarge, unavailable } from "../errors";
@@ -13,6 +15,26 @@ export function answerErrors(log: Log) {
     const body: ErrorReply = { error: { code, message, fields } };
     void reply.code(status).type("application/json").send(body);
   };
+}
+
+const unreadable: Record<string, [status: number, code: string, message: string]> = {
+  ERR_HTTP_REQUEST_TIMEOUT: [408, "timed_out", "That took too long to send. Try again."],
+  HPE_HEADER_OVERFLOW: [431, "too_large", "The request's address or headers are too long."],
+};
+
+/** Node refuses these before there is a request to reply to, so the answer is written by hand. */
+export function answerUnreadable(error: ConnectionError, socket: Socket) {
+  const [status, code, message] = unreadable[error.code] ?? [400, "invalid", "That is not HTTP."];
+  const body = JSON.stringify({ error: { code, message } } satisfies ErrorReply);
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status] ?? ""}`,
+    "Access-Control-Allow-Origin: *",
+    "Connection: close",
+    "Content-Type: application/json",
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  if (socket.writable) socket.write([...head, "", body].join("\r\n"));
+  socket.destroy();
 }
 
 function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
