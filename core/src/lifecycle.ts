@@ -65,20 +65,21 @@ export type MoveName = keyof typeof table;
 export const moves: Record<MoveName, Move> = table;
 export const moveNames = Object.keys(moves) as MoveName[];
 
-export interface Standing {
+/** What decides which moves are open to a booking. */
+interface Movable {
   status: BookingStatus;
   startsAt: Date;
   /** The end of the hold or of the request. */
   expiresAt: Date | null;
 }
 
-export function isOpen(name: MoveName, booking: Standing, now: Date): boolean {
+export function isOpen(name: MoveName, booking: Movable, now: Date): boolean {
   const { from, before } = moves[name];
   const deadline = before && booking[before];
   return booking.status === from && (!deadline || now < deadline);
 }
 
-export const openMoves = (by: Move["by"], booking: Standing, now: Date): MoveName[] =>
+export const openMoves = (by: Move["by"], booking: Movable, now: Date): MoveName[] =>
   moveNames.filter((name) => moves[name].by === by && isOpen(name, booking, now));
 
 export function requestDeadline(startsAt: Date, now: Date): Date {

@@ -5,7 +5,8 @@ import { rm } from "node:fs/promises";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import { bundleServer } from "../../scripts/bundle-server";
-import { startBucket, startExpoServer, startSmtpServer } from "./loopback";
+import { startBucket, startExpoServer } from "./loopback";
+import { startSmtpServer } from "./smtp";
 import type { Marketplace } from "./start-marketplace";
 
 export type Deployment = Awaited<ReturnType<typeof deploy>>;

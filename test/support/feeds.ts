@@ -1,8 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
-import { createServer } from "node:http";
 import type { ServerResponse } from "node:http";
-import type { AddressInfo } from "node:net";
+import { serveOnLoopback } from "./loopback";
 
 export const calendarOf = (...parts: string[]) =>
   ["BEGIN:VCALENDAR", "VERSION:2.0", "PRODID:-//Stays//EN", ...parts, "END:VCALENDAR", ""].join(
@@ -28,20 +26,18 @@ export type FeedSite = Awaited<ReturnType<typeof startFeedSite>>;
 /** Another rental site, on loopback. Each feed's `answer` can be changed between syncs. */
 export async function startFeedSite() {
   const feeds = new Map<string, { address: string; answer: Answer; fetches: number }>();
-  const server = createServer((request, response) => {
+  const { url, close } = await serveOnLoopback((request, response) => {
     const feed = feeds.get(request.url!)!;
     feed.fetches += 1;
     if (typeof feed.answer === "string") response.end(feed.answer);
     else feed.answer(response);
-  }).listen(0, "127.0.0.1");
-  await once(server, "listening");
+  });
 
   return {
     publish(answer: Answer) {
       const path = `/${randomUUID()}.ics`;
-      const address = `http://127.0.0.1:${(server.address() as AddressInfo).port}${path}`;
-      return feeds.set(path, { address, answer, fetches: 0 }).get(path)!;
+      return feeds.set(path, { address: url + path, answer, fetches: 0 }).get(path)!;
     },
-    close: () => server.close().closeAllConnections(),
+    close,
   };
 }

@@ -4,8 +4,6 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
 import { gunzipSync } from "node:zlib";
-import { simpleParser } from "mailparser";
-import { SMTPServer } from "smtp-server";
 
 type Received = IncomingMessage & { body: Buffer };
 
@@ -26,32 +24,6 @@ export async function serveOnLoopback(
   const { port } = server.address() as AddressInfo;
   const close = () => server.close().closeAllConnections();
   return { url: `http://127.0.0.1:${port}`, port, requests, close };
-}
-
-/** Takes mail for anyone but `nobody@…`, from the user `amrai`, without TLS. */
-export async function startSmtpServer() {
-  const inbox: { recipients: string[]; from?: string; subject?: string; text: string }[] = [];
-  const smtp = new SMTPServer({
-    disabledCommands: ["STARTTLS"],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onAuth: ({ username, password }, _session, done) =>
-      password === "p@ss word" ? done(null, { user: username }) : done(new Error("Wrong password")),
-    onRcptTo: ({ address }, _session, done) =>
-      done(address.startsWith("nobody@") ? new Error(`No mailbox for ${address}`) : null),
-    onData(stream, { envelope }, done) {
-      const recipients = envelope.rcptTo.map(({ address }) => address);
-      simpleParser(stream).then(({ from, subject, text = "" }) => {
-        inbox.unshift({ recipients, from: from?.text, subject, text });
-        done();
-      }, done);
-    },
-  });
-  // A sender may be killed in the middle of a message.
-  smtp.on("error", () => {});
-  await once(smtp.listen(0, "127.0.0.1"), "listening");
-  const { port } = smtp.server.address() as AddressInfo;
-  return { url: `smtp://amrai:p%40ss%20word@127.0.0.1:${port}`, inbox, close: () => smtp.close() };
 }
 
 /** One bucket, `amrai`, in memory. It checks no signature: a real S3 server does that in CI. */

@@ -1,5 +1,6 @@
-import { readdir, readFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
+import { filesIn } from "@amrai/server/web/files-in";
 import { sql } from "kysely";
 import type { Marketplace } from "./start-marketplace";
 
@@ -13,11 +14,8 @@ export async function findTraces(market: Marketplace, texts: string[]) {
   });
 }
 
-export async function storedFiles({ filesFolder }: Marketplace) {
-  const entries = await readdir(filesFolder, { recursive: true, withFileTypes: true });
-  const files = entries.filter((entry) => entry.isFile());
-  return files.map(({ parentPath, name }) => path.join(parentPath, name)).sort();
-}
+export const storedFiles = async ({ filesFolder }: Marketplace) =>
+  (await filesIn(filesFolder)).sort();
 
 /** From the catalogue, so that the job queue's tables and any added later are read too. */
 async function readTables({ db }: Marketplace) {
@@ -36,7 +34,10 @@ async function readTables({ db }: Marketplace) {
 async function readFiles(market: Marketplace) {
   const files = await storedFiles(market);
   return Promise.all(
-    files.map(async (place) => ({ place, values: [place, await readFile(place)] })),
+    files.map(async (place) => ({
+      place,
+      values: [place, await readFile(path.join(market.filesFolder, place))],
+    })),
   );
 }
 

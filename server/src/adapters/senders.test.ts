@@ -1,6 +1,7 @@
 import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { startGoogleStandIn } from "../../../dev/stand-ins/google";
-import { serveOnLoopback, startExpoServer, startSmtpServer } from "../../../test/support/loopback";
+import { serveOnLoopback, startExpoServer } from "../../../test/support/loopback";
+import { startSmtpServer } from "../../../test/support/smtp";
 import { createGoogleVerifier } from "./google-verifier";
 import { createSmtpMail } from "./smtp-mail";
 import { createTwilioSms } from "./twilio-sms";

@@ -5,8 +5,7 @@ import { invalid } from "../../platform/errors";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import { spend } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
-import { unlessRefused } from "../payments/gateway-failures";
+import { unlessRefused, unlessUnanswered } from "../payments/gateway-failures";
 import { findBooking, updateBooking, withBooking } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
@@ -38,9 +37,10 @@ export async function confirmPayment(
     throw invalid("signature", "We couldn't verify that payment.");
   }
   await spend(deps, reports, key.id);
-  await unlessUnanswered(async () =>
-    settlePayment(deps, await deps.payments.fetchPayment(proof.paymentId)),
-  );
+  await deps.payments
+    .fetchPayment(proof.paymentId)
+    .then((payment) => settlePayment(deps, payment))
+    .catch(unlessUnanswered);
   return readBooking(deps, key);
 }
 
@@ -49,7 +49,7 @@ export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
   const { orderId, status } = await findBooking(deps.db, key);
   await spend(deps, reports, key.id);
   if (status === "pending_payment") {
-    const answer = await settleOrder(deps, orderId);
+    const answer = await settleOrder(deps, orderId).catch(unlessUnanswered);
     await withBooking(deps, key, async (tx, booking, now) => {
       if (answer === "quiet" && isOpen("release", booking, now)) {
         await makeMove(tx, booking, "release", { now, reason: "The payment was not completed." });
@@ -77,7 +77,10 @@ export async function checkDueOrders(deps: Deps) {
     const { id, orderId, status, expiresAt } = booking;
     // The time of asking, so that a hold never lapses on an answer from before its deadline.
     const now = deps.clock.now();
-    const answer = unanswered < mostUnanswered ? await settleOrder(deps, orderId) : undefined;
+    const answer =
+      unanswered < mostUnanswered
+        ? await settleOrder(deps, orderId).catch(unlessUnanswered)
+        : undefined;
     if (!answer) unanswered += 1;
     if (status === "pending_payment" && expiresAt && expiresAt <= now) {
       await withBooking(deps, { id }, lapseIfDue);
@@ -89,20 +92,9 @@ export async function checkDueOrders(deps: Deps) {
   });
 }
 
-function settleOrder(deps: Deps, orderId: string) {
-  return unlessUnanswered(async () => {
-    const payments = (await deps.payments.orderPayments(orderId).catch(unlessRefused)) ?? [];
-    const oldestFirst = payments.toSorted((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
-    for (const payment of oldestFirst) await settlePayment(deps, payment);
-    return payments.some(({ status }) => status === "under_way") ? "under_way" : "quiet";
-  });
-}
-
-async function unlessUnanswered<Answer>(ask: () => Promise<Answer>): Promise<Answer | undefined> {
-  try {
-    return await ask();
-  } catch (error) {
-    if (error instanceof GatewayUnavailable || error instanceof GatewayRefusal) return undefined;
-    throw error;
-  }
+async function settleOrder(deps: Deps, orderId: string) {
+  const payments = (await deps.payments.orderPayments(orderId).catch(unlessRefused)) ?? [];
+  const oldestFirst = payments.toSorted((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
+  for (const payment of oldestFirst) await settlePayment(deps, payment);
+  return payments.some(({ status }) => status === "under_way") ? "under_way" : "quiet";
 }

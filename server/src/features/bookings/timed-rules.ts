@@ -5,7 +5,7 @@ import type { Expression, SqlBool } from "kysely";
 import type { Tx } from "../../platform/database";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Sweep } from "../../platform/jobs";
-import { withBooking } from "./booking-rows";
+import { updateBooking, withBooking } from "./booking-rows";
 import type { Standing } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
@@ -34,7 +34,7 @@ export const remindOfArrivals = timedRule((now) => {
 }, remind);
 
 async function remind(tx: Tx, booking: Standing, now: Date) {
-  await tx.updateTable("bookings").set({ reminded: true }).where("id", "=", booking.id).execute();
+  await updateBooking(tx, booking.id, { reminded: true });
   const arrival = `${booking.propertyName}, from ${formatInstant(booking.startsAt)}`;
   const reminder = { type: "arrival_reminder", reminder: true };
   const advice = "Open your trip now, so that the directions are there without signal.";
