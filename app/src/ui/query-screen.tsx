@@ -2,21 +2,24 @@ import type { ReactNode } from "react";
 import { QueryView } from "./query-view";
 import type { Loadable } from "./query-view";
 import { Screen } from "./screen";
+import type { widths } from "./theme";
 
 interface QueryScreenProps<T> {
   query: Loadable<T>;
   /** Heads the screen until the data arrives. */
   title: string;
+  /** That of the loaded screen, so that its header stays in place. */
+  width?: keyof typeof widths;
   skeleton?: ReactNode;
   /** Draws its own `Screen`. */
   children: (data: T) => ReactNode;
 }
 
 /** For a screen whose header, footer or form needs the data first. */
-export function QueryScreen<T>({ title, ...view }: QueryScreenProps<T>) {
+export function QueryScreen<T>({ title, width, ...view }: QueryScreenProps<T>) {
   if (view.query.data !== undefined) return view.children(view.query.data);
   return (
-    <Screen title={title}>
+    <Screen {...{ title, width }}>
       <QueryView {...view} />
     </Screen>
   );
