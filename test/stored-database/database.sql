@@ -846,9 +846,9 @@ CREATE TABLE public.wishlist_items (
     created_at timestamp with time zone NOT NULL
 );
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(46, NULL, 1, '{"id":"00000000-0015-4f67-b8c5-2a252f810e17"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:45:28.129901+00', '2027-01-08 01:45:29.150173+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(47, NULL, 1, '{"id":"00000000-0016-447a-a45d-f49470c52f8e"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:45:28.129901+00', '2027-01-08 01:45:29.150173+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(54, NULL, 1, '{"id":"00000000-0019-428a-8bf2-920d5a72ece8"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 01:45:29.008772+00', '2027-01-08 01:45:29.150173+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(46, NULL, 1, '{"id":"00000000-0015-4703-845c-a58cda328ff4"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:49:21.436905+00', '2027-01-08 01:49:22.201564+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(47, NULL, 1, '{"id":"00000000-0016-4f6b-b87b-762188a261c0"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:49:21.436905+00', '2027-01-08 01:49:22.201564+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(54, NULL, 1, '{"id":"00000000-0019-456a-8906-91496139bb25"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 01:49:22.095128+00', '2027-01-08 01:49:22.201564+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'send-mail'),
 	(3, 'process-webhook'),
@@ -877,179 +877,179 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(33, 'sweep:clearSpentLimits'),
 	(34, 'sweep:releaseAbandonedJobs');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 01:45:21.398675+00', true),
-	(2, '2027-01-08 01:45:21.41546+00', false),
-	(3, '2027-01-08 01:45:21.423298+00', true),
-	(4, '2027-01-08 01:45:21.428283+00', false),
-	(5, '2027-01-08 01:45:21.433701+00', false),
-	(6, '2027-01-08 01:45:21.439195+00', false),
-	(7, '2027-01-08 01:45:21.442891+00', false),
-	(8, '2027-01-08 01:45:21.446478+00', false),
-	(9, '2027-01-08 01:45:21.450539+00', false),
-	(10, '2027-01-08 01:45:21.453411+00', false),
-	(11, '2027-01-08 01:45:21.455309+00', true),
-	(12, '2027-01-08 01:45:21.489788+00', false),
-	(13, '2027-01-08 01:45:21.495495+00', true),
-	(14, '2027-01-08 01:45:21.498961+00', true),
-	(15, '2027-01-08 01:45:21.512778+00', false),
-	(16, '2027-01-08 01:45:21.516254+00', true),
-	(17, '2027-01-08 01:45:21.525576+00', false),
-	(18, '2027-01-08 01:45:21.53192+00', false),
-	(19, '2027-01-08 01:45:21.545646+00', true);
+	(1, '2027-01-08 01:49:16.545066+00', true),
+	(2, '2027-01-08 01:49:16.566977+00', false),
+	(3, '2027-01-08 01:49:16.577604+00', true),
+	(4, '2027-01-08 01:49:16.589858+00', false),
+	(5, '2027-01-08 01:49:16.593359+00', false),
+	(6, '2027-01-08 01:49:16.596406+00', false),
+	(7, '2027-01-08 01:49:16.599511+00', false),
+	(8, '2027-01-08 01:49:16.601898+00', false),
+	(9, '2027-01-08 01:49:16.605067+00', false),
+	(10, '2027-01-08 01:49:16.606769+00', false),
+	(11, '2027-01-08 01:49:16.608005+00', true),
+	(12, '2027-01-08 01:49:16.633217+00', false),
+	(13, '2027-01-08 01:49:16.636031+00', true),
+	(14, '2027-01-08 01:49:16.64064+00', true),
+	(15, '2027-01-08 01:49:16.644685+00', false),
+	(16, '2027-01-08 01:49:16.650047+00', true),
+	(17, '2027-01-08 01:49:16.657833+00', false),
+	(18, '2027-01-08 01:49:16.662405+00', false),
+	(19, '2027-01-08 01:49:16.667048+00', true);
 INSERT INTO public.booking_moves OVERRIDING SYSTEM VALUE VALUES
-	(1, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(2, '350b2a24-043b-47a4-b487-79ae2b881b41', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(3, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'complete', NULL, '2027-01-06 18:30:00+00'),
-	(4, '350b2a24-043b-47a4-b487-79ae2b881b41', 'complete', NULL, '2027-01-10 18:30:00+00'),
-	(5, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
-	(6, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
-	(7, '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
-	(8, 'f7a9923f-b45c-4491-b721-bf28079e5f4f', 'payRequest', NULL, '2027-01-11 06:39:00+00');
+	(1, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(2, '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(3, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'complete', NULL, '2027-01-06 18:30:00+00'),
+	(4, '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'complete', NULL, '2027-01-10 18:30:00+00'),
+	(5, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
+	(6, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
+	(7, '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
+	(8, 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'payRequest', NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.bookings VALUES
-	('350b2a24-043b-47a4-b487-79ae2b881b41', 'Q4J3XSX9J', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_cf9684cc16fd75', 'pay_fac77acada9154', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('fef35bc7-e2b4-47d7-b1f7-d91f607898a4', '83YZHV9SF', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '9743d6d1-e0eb-47b1-8f85-4466f1b7548a', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_f5b05e027f7ed7', 'pay_b39ac43742f5e0', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
-	('3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'D9P2VNWX6', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_8eeded94705c7e', 'pay_5c6e0bfe66f4fd', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('f7a9923f-b45c-4491-b721-bf28079e5f4f', '9C4GRFVNN', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_26bac63329ecab', 'pay_a369f17a8a1200', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('cda4c451-a257-4c0a-8c60-f22804346784', 'CTFGPFZ44', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_0428a384b27be5', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'DNYJ3YTVM', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_ed5ffa51d7d63e', 'pay_fece2f36f5e9de', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00');
+	('31c01ea2-9625-4d71-90e0-606415a0a2e4', 'PMBCWCN2K', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_4a836ae3f17e8a', 'pay_e00572d00438cc', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'CNP8F97TW', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'f4eda95c-4748-48d8-8cc9-0a2c7755cd90', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_6c507299e6bb70', 'pay_5f31f8199579f1', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
+	('1ed96893-39a6-4c9f-8c48-29706ea09f35', '57FW54MJ9', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_04f5b13afac084', 'pay_58cffe742b4abe', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('ca216ab0-2a96-4e59-afc3-618d52e32577', 'RY8HZ374B', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_b7d2f0c828cc40', 'pay_7f1ccd663aaf5a', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('ea35908e-71be-411e-b386-175090db6838', 'TH6P59Q8D', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_74fd57a540af07', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'BFX5TTVQV', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_1627f44a157e37', 'pay_a406181322f2bf', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.calendar_exports VALUES
-	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '4SWtM9nTqvrT3KxMjbCHfGCeb5tIe2hi');
+	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'Xwcxy5O5gcFgHlefG8XQq7Jgo3p6yoiZ');
 INSERT INTO public.calendar_sources VALUES
-	('ee873261-bc95-4410-ac29-011d19680a8b', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'Airbnb', '127.0.0.1', '\x70767585b87adea0790b87e262003b4fb7c5b7834260fb8cf2e0157792e2f99ce8a6ee533b53c3e78586ca0025f9505162eef0b8ad29754c2b7de09b1e50f8e0f7a394d7f1a65d226b266ecc98092628a9c4bc1e1aeb4eccb757bcf0eba2ab', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
+	('cf1a0ebb-e90f-41bf-80af-64e15249182c', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'Airbnb', '127.0.0.1', '\x707675851230229dbe76cd7907547d0e7f19ce190f124d9c0dfef2ac70917139dbee33a72e462fa6136a809254badb62557e256cdfc1baed9377eeb7a9b62694d140c3efa9309ce0f3f472669ae5b9eb8b4354afc2893d3d4ea42677c396eb', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
 INSERT INTO public.clash_alerts VALUES
-	('b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', '2027-01-11 06:39:00+00');
+	('de1b7aab-952c-48a8-9a0a-bc70d56f2c70', '2027-01-11 06:39:00+00');
 INSERT INTO public.differences VALUES
-	('6847467f-b829-40c3-88be-ddf1f926fd71', 'payment_missed', 'pay_baf205aed4fd48', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
+	('2ec4273e-2f40-4f9e-be94-a9330ba936be', 'payment_missed', 'pay_8cf339a37b4263', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
 INSERT INTO public.google_identities VALUES
-	('991420819833982161', '4ee17235-26e7-435b-9ce5-6c103005f33a');
+	('991420819833982161', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc');
 INSERT INTO public.kept_emails VALUES
-	('9743d6d1-e0eb-47b1-8f85-4466f1b7548a', '\x70767585c3d7b5cbb0a3369b7826a110bc3a7b1a9b071cc24a6eedf1ab6f72a704c25d5e84df3cb83389035b00e18dbbf412ba4906f6f0d096');
+	('f4eda95c-4748-48d8-8cc9-0a2c7755cd90', '\x70767585f0bf87e37f7a0a2410e5dde759d40516122de66fa31eb2113ca85c90f471007cbab7dd9cd586cc0c8bf07c0c9f912650e384274a37');
 INSERT INTO public.kyc VALUES
-	('df4f2409-8dc0-4e92-a1dd-f0257f49988a', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585cc8ae270445257922d71ca8c091c51a41c1c1708e1669561e9732c94d4be76bbeffd636d0b52', 'masked_aadhaar', 'documents/74ab32713a16d1ba57ef72322e36a00a46bd244e9d4a8c8a', '\x70767585468398f21d8fe3f83e9ea3bdff92a904c83b5383586f39c95d7e57fdbb1347b22375ea51dfc9a2c28038f3a8875fdbe83e74c7155feb65e0b9d109f1c5ceb17038efef960ed80058271defda65d3ef2791921b28d2f2a31d736ce69cf294e2cb0481741918fc7869cdb2', NULL, '2027-01-04 04:30:00+00', NULL),
-	('e8808885-dc4f-46ae-b320-198c4cbd4372', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585a615bc0f9b5996b2ef64f29079beeea0d9e48f92ba5633ab8ced9bb1bfce8b8cc08b8e24cbf4', 'masked_aadhaar', 'documents/4203f59c474e971cba6c86488a905281a5a7944479e5d732', '\x707675856080189654e1cfe0f1e212109345e5980535911e44a638cb6420e6f055be6b00f6537ea3275748d9d3e4e0cb2cbc282ce7dbf36a200e130260242e5bfab5779789987913ba2a7eb90ae5787cb0143f02f40ec51d58342fe6411c2d3ddeb5257cae1f321ca52d0c180729', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
+	('1b539cb5-e5fb-4a40-ba08-226ce89e119a', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585d9a28374c5536e5d3dc5325c292b339472f243a576a4dfda35cb6f3f2793dd2fd20944291af6', 'masked_aadhaar', 'documents/3489e1ec254e177f4f21c7bdee6b48f76e5729a38b10dcb4', '\x707675853b1a4dee91e73f869c8185f550c127702e5dc532db944c791a4ad6fbb410ae7d9ce1182f556bb5fef15761e438980d1df9e594b9e262af84d0eb2071ad8d96ba0e79d93b01113579b9115c626d14134f76f29b43df7fef74b34633787329bffde475af0e656cdbc3d3d2', NULL, '2027-01-04 04:30:00+00', NULL),
+	('cede6982-956d-44ca-a262-b86c051dbe64', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585d0d918eaf18d1fd288004d9c51608050d9a378ec111ee719284e1d848fb6168bc803bea2d7d8', 'masked_aadhaar', 'documents/d95de79a5204728a3f9b5ecfb8af6c9d61eacc6a074982fa', '\x70767585024c7e698eec5a48d7e152ddfce3872b370e946c4b3f5199da90dc674055e72661bd36bf79697ab6ce0aceed36cb682913672d749bf3f271595489b9d3bfeba34c203d58d6fa189f611a428fdf1813d85f2a6ad1001e2500f8fca24b2d0dc8bf47c05587bc2b77572937', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-rate-limits', '2027-01-08T01:45:21.612Z'),
-	('002-accounts', '2027-01-08T01:45:21.632Z'),
-	('003-ledger', '2027-01-08T01:45:21.643Z'),
-	('004-audit', '2027-01-08T01:45:21.649Z'),
-	('005-notifications', '2027-01-08T01:45:21.668Z'),
-	('006-kyc', '2027-01-08T01:45:21.674Z'),
-	('007-listings', '2027-01-08T01:45:21.711Z'),
-	('008-payments', '2027-01-08T01:45:21.727Z'),
-	('009-calendar', '2027-01-08T01:45:21.777Z'),
-	('010-payouts', '2027-01-08T01:45:21.785Z'),
-	('011-bookings', '2027-01-08T01:45:21.801Z'),
-	('012-own-bookings', '2027-01-08T01:45:21.808Z'),
-	('013-search', '2027-01-08T01:45:21.811Z'),
-	('014-reviews', '2027-01-08T01:45:21.817Z'),
-	('015-wishlist', '2027-01-08T01:45:21.820Z'),
-	('016-calendar-sync', '2027-01-08T01:45:21.830Z'),
-	('017-groups', '2027-01-08T01:45:21.844Z'),
-	('018-webhooks', '2027-01-08T01:45:21.849Z'),
-	('019-staff', '2027-01-08T01:45:21.860Z'),
-	('020-privacy', '2027-01-08T01:45:21.863Z');
+	('001-rate-limits', '2027-01-08T01:49:16.704Z'),
+	('002-accounts', '2027-01-08T01:49:16.716Z'),
+	('003-ledger', '2027-01-08T01:49:16.724Z'),
+	('004-audit', '2027-01-08T01:49:16.729Z'),
+	('005-notifications', '2027-01-08T01:49:16.740Z'),
+	('006-kyc', '2027-01-08T01:49:16.747Z'),
+	('007-listings', '2027-01-08T01:49:16.772Z'),
+	('008-payments', '2027-01-08T01:49:16.782Z'),
+	('009-calendar', '2027-01-08T01:49:16.843Z'),
+	('010-payouts', '2027-01-08T01:49:16.857Z'),
+	('011-bookings', '2027-01-08T01:49:16.880Z'),
+	('012-own-bookings', '2027-01-08T01:49:16.888Z'),
+	('013-search', '2027-01-08T01:49:16.893Z'),
+	('014-reviews', '2027-01-08T01:49:16.901Z'),
+	('015-wishlist', '2027-01-08T01:49:16.906Z'),
+	('016-calendar-sync', '2027-01-08T01:49:16.918Z'),
+	('017-groups', '2027-01-08T01:49:16.936Z'),
+	('018-webhooks', '2027-01-08T01:49:16.941Z'),
+	('019-staff', '2027-01-08T01:49:16.950Z'),
+	('020-privacy', '2027-01-08T01:49:16.954Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.ledger_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'capture', 'gateway', 'held', 945000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, 'pay_fece2f36f5e9de', '2027-01-04 04:30:00+00'),
-	(2, 'capture', 'gateway', 'held', 1365000, '350b2a24-043b-47a4-b487-79ae2b881b41', NULL, 'pay_fac77acada9154', '2027-01-04 04:30:00+00'),
-	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_baf205aed4fd48', '2027-01-06 18:30:00+00'),
-	(4, 'earning', 'held', 'owners_owed', 810000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '2027-01-06 18:30:00+00'),
-	(5, 'fee', 'held', 'revenue', 135000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '2027-01-06 18:30:00+00'),
-	(6, 'payout', 'owners_owed', 'bank', 810000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'pout_75c89494de8f66', '2027-01-07 06:33:00+00'),
-	(7, 'earning', 'held', 'owners_owed', 1170000, '350b2a24-043b-47a4-b487-79ae2b881b41', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '350b2a24-043b-47a4-b487-79ae2b881b41', '2027-01-10 18:30:00+00'),
-	(8, 'fee', 'held', 'revenue', 195000, '350b2a24-043b-47a4-b487-79ae2b881b41', NULL, '350b2a24-043b-47a4-b487-79ae2b881b41', '2027-01-10 18:30:00+00'),
-	(9, 'earning_returned', 'owners_owed', 'held', 90000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'e8808885-dc4f-46ae-b320-198c4cbd4372', NULL, '2027-01-11 06:33:00+00'),
-	(10, 'fee_returned', 'revenue', 'held', 10000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, NULL, '2027-01-11 06:33:00+00'),
-	(11, 'refund_owed', 'held', 'refunds_owed', 100000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, 'adc88bef-7c5c-4deb-ada3-beb8a2db4fba', '2027-01-11 06:33:00+00'),
-	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, '78813e4d-0b0c-40fb-a814-e69ccea1cc12', NULL, 'rfnd_488784580903f8', '2027-01-11 06:36:00+00'),
-	(13, 'capture', 'gateway', 'held', 945000, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', NULL, 'pay_b39ac43742f5e0', '2027-01-11 06:36:00+00'),
-	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', NULL, 'c03cea07-bc9c-4af2-874e-2e68f5e034ec', '2027-01-11 06:36:00+00'),
-	(15, 'capture', 'gateway', 'held', 3465000, '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', NULL, 'pay_5c6e0bfe66f4fd', '2027-01-11 06:39:00+00'),
-	(16, 'capture', 'gateway', 'held', 3465000, 'f7a9923f-b45c-4491-b721-bf28079e5f4f', NULL, 'pay_a369f17a8a1200', '2027-01-11 06:39:00+00');
+	(1, 'capture', 'gateway', 'held', 945000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, 'pay_a406181322f2bf', '2027-01-04 04:30:00+00'),
+	(2, 'capture', 'gateway', 'held', 1365000, '31c01ea2-9625-4d71-90e0-606415a0a2e4', NULL, 'pay_e00572d00438cc', '2027-01-04 04:30:00+00'),
+	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_8cf339a37b4263', '2027-01-06 18:30:00+00'),
+	(4, 'earning', 'held', 'owners_owed', 810000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'cede6982-956d-44ca-a262-b86c051dbe64', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '2027-01-06 18:30:00+00'),
+	(5, 'fee', 'held', 'revenue', 135000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '2027-01-06 18:30:00+00'),
+	(6, 'payout', 'owners_owed', 'bank', 810000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'cede6982-956d-44ca-a262-b86c051dbe64', 'pout_9c5b038e04ab66', '2027-01-07 06:33:00+00'),
+	(7, 'earning', 'held', 'owners_owed', 1170000, '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'cede6982-956d-44ca-a262-b86c051dbe64', '31c01ea2-9625-4d71-90e0-606415a0a2e4', '2027-01-10 18:30:00+00'),
+	(8, 'fee', 'held', 'revenue', 195000, '31c01ea2-9625-4d71-90e0-606415a0a2e4', NULL, '31c01ea2-9625-4d71-90e0-606415a0a2e4', '2027-01-10 18:30:00+00'),
+	(9, 'earning_returned', 'owners_owed', 'held', 90000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'cede6982-956d-44ca-a262-b86c051dbe64', NULL, '2027-01-11 06:33:00+00'),
+	(10, 'fee_returned', 'revenue', 'held', 10000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, NULL, '2027-01-11 06:33:00+00'),
+	(11, 'refund_owed', 'held', 'refunds_owed', 100000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, 'd694ae8f-48a3-4aad-8dcf-14b52c233ea8', '2027-01-11 06:33:00+00'),
+	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, 'rfnd_ddcbc3594a0c3f', '2027-01-11 06:36:00+00'),
+	(13, 'capture', 'gateway', 'held', 945000, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', NULL, 'pay_5f31f8199579f1', '2027-01-11 06:36:00+00'),
+	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', NULL, '8d7498b5-6a9a-4ace-bb6e-abe1863f24f2', '2027-01-11 06:36:00+00'),
+	(15, 'capture', 'gateway', 'held', 3465000, '1ed96893-39a6-4c9f-8c48-29706ea09f35', NULL, 'pay_58cffe742b4abe', '2027-01-11 06:39:00+00'),
+	(16, 'capture', 'gateway', 'held', 3465000, 'ca216ab0-2a96-4e59-afc3-618d52e32577', NULL, 'pay_7f1ccd663aaf5a', '2027-01-11 06:39:00+00');
 INSERT INTO public.listing_changes VALUES
-	('541fd808-7c7e-4709-8ceb-e3e67da61c96', '42341'),
-	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '42941');
+	('92d6a01a-82ff-4569-80ba-2f67fd4690d5', '61092'),
+	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', '61608');
 INSERT INTO public.night_prices VALUES
-	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '2027-03-22', 1500000),
-	('90141847-9c94-4b24-bb5d-d132f0a53a9a', '2027-03-23', 1500000);
+	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', '2027-03-22', 1500000),
+	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', '2027-03-23', 1500000);
 INSERT INTO public.notification_settings VALUES
-	('4ee17235-26e7-435b-9ce5-6c103005f33a', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
+	('ad97d7d0-6fb2-4607-8ea8-b7499762effc', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
 INSERT INTO public.notifications VALUES
-	('00000000-0001-4b38-93f1-955cfd4598c7', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0002-401e-bb48-90b3cd0419a0', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/90141847-9c94-4b24-bb5d-d132f0a53a9a', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0003-4173-998c-91c2149f22d8', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_confirmed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is DNYJ3YTVM. Open your trip for directions.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0004-4ef6-9807-a36ff86fb651', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0005-4565-93c3-4f0307ecedf6', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_confirmed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is Q4J3XSX9J. Open your trip for directions.', '/trips/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0006-4e41-933d-5168fabebea0', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0007-4d75-bd93-af13778821e0', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_completed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0008-414b-990a-10e70fc2a910', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_completed', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0009-49e6-b710-aef2aafe1494', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'payout_paid', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-07 06:33:00+00'),
-	('00000000-000a-410b-bd6e-9b949ae46222', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_completed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000b-489b-99e4-b0ee718e30e3', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_completed', '350b2a24-043b-47a4-b487-79ae2b881b41', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000c-414c-9272-9a599fed4fe7', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'payout_failed', '350b2a24-043b-47a4-b487-79ae2b881b41', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/350b2a24-043b-47a4-b487-79ae2b881b41', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000d-4b68-8ef0-763144206b95', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'review_received', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000e-4241-a1b5-3b1e162835fe', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'refund_by_staff', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'We are refunding ₹1,000.00', 'This is for booking DNYJ3YTVM at Mango Grove Farm.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000f-465a-a6b8-d820a2f976dd', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'refund_by_staff', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 'We refunded a guest ₹1,000.00', 'This is for booking DNYJ3YTVM at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-0010-447e-820e-34cc18fc4f4d', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'refund_done', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/78813e4d-0b0c-40fb-a814-e69ccea1cc12', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0012-425f-a18b-83085e172f06', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/fef35bc7-e2b4-47d7-b1f7-d91f607898a4', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0014-4b45-bc20-0a83e0a3e9b8', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_cancelled_by_guest', 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/fef35bc7-e2b4-47d7-b1f7-d91f607898a4', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0015-4f67-b8c5-2a252f810e17', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_confirmed', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is D9P2VNWX6. Open your trip for directions.', '/trips/3f028db3-df7e-4b45-9a89-f3603ee1ad1b', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0016-447a-a45d-f49470c52f8e', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_confirmed', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/3f028db3-df7e-4b45-9a89-f3603ee1ad1b', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0017-4623-b73a-8fc4a92fb0bd', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'booking_requested', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/f7a9923f-b45c-4491-b721-bf28079e5f4f', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0018-4875-8f16-5c15f5ba0d60', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'booking_requested', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/f7a9923f-b45c-4491-b721-bf28079e5f4f', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0019-428a-8bf2-920d5a72ece8', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', false, true, '2027-01-11 06:39:00+00');
+	('00000000-0001-4874-a8ce-ec23b188af17', 'cede6982-956d-44ca-a262-b86c051dbe64', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0002-4b90-8da0-1331ffc78ac2', 'cede6982-956d-44ca-a262-b86c051dbe64', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/f887a118-075c-4dcf-ad82-a1f12e4a22cc', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0003-40cc-85b5-dffcbb29ed89', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_confirmed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is BFX5TTVQV. Open your trip for directions.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0004-4632-96df-49bc0d79ee83', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0005-46a1-94f7-520e3c7da0df', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_confirmed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is PMBCWCN2K. Open your trip for directions.', '/trips/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0006-4814-b103-5d9794552daa', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0007-4678-9070-45058b2a65a7', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_completed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0008-46f3-a0d9-745e814ae6ce', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_completed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0009-4200-8b11-cd9f449e2cbb', 'cede6982-956d-44ca-a262-b86c051dbe64', 'payout_paid', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-07 06:33:00+00'),
+	('00000000-000a-4ba2-aa33-897947e2065c', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_completed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000b-44bb-8a95-6b64f6c358f0', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_completed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000c-4e3d-b383-e721b42426ed', 'cede6982-956d-44ca-a262-b86c051dbe64', 'payout_failed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000d-45fc-aa74-4f2e2dfffad1', 'cede6982-956d-44ca-a262-b86c051dbe64', 'review_received', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000e-4ba1-b385-700aad880ba7', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'refund_by_staff', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'We are refunding ₹1,000.00', 'This is for booking BFX5TTVQV at Mango Grove Farm.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000f-4737-bc4b-2a0c43bff1b2', 'cede6982-956d-44ca-a262-b86c051dbe64', 'refund_by_staff', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'We refunded a guest ₹1,000.00', 'This is for booking BFX5TTVQV at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-0010-4138-b146-3778fa60370b', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'refund_done', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0012-4299-8560-29328b3af079', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/db8ed7e8-f0c9-4274-9d7b-a0f61016acea', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0014-4ef3-8816-cc556b113120', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_cancelled_by_guest', 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/db8ed7e8-f0c9-4274-9d7b-a0f61016acea', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0015-4703-845c-a58cda328ff4', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_confirmed', '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is 57FW54MJ9. Open your trip for directions.', '/trips/1ed96893-39a6-4c9f-8c48-29706ea09f35', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0016-4f6b-b87b-762188a261c0', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/1ed96893-39a6-4c9f-8c48-29706ea09f35', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0017-4fc5-a5f5-684cb5c56305', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_requested', 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/ca216ab0-2a96-4e59-afc3-618d52e32577', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0018-4e19-8ca9-cc461ff5e00d', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_requested', 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/ca216ab0-2a96-4e59-afc3-618d52e32577', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0019-456a-8906-91496139bb25', 'cede6982-956d-44ca-a262-b86c051dbe64', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/de1b7aab-952c-48a8-9a0a-bc70d56f2c70', false, true, '2027-01-11 06:39:00+00');
 INSERT INTO public.occupancy OVERRIDING SYSTEM VALUE VALUES
-	(2, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
-	(4, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', '350b2a24-043b-47a4-b487-79ae2b881b41', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
-	(8, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
-	(10, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'stay', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
-	(11, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'hold', 'cda4c451-a257-4c0a-8c60-f22804346784', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
-	(12, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
-	(13, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'own', 'b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
-	(14, '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'imported', 'ee873261-bc95-4410-ac29-011d19680a8b', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
+	(2, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
+	(4, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', '31c01ea2-9625-4d71-90e0-606415a0a2e4', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
+	(8, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', '1ed96893-39a6-4c9f-8c48-29706ea09f35', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
+	(10, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', 'ca216ab0-2a96-4e59-afc3-618d52e32577', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
+	(11, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'hold', 'ea35908e-71be-411e-b386-175090db6838', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
+	(12, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
+	(13, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'own', 'de1b7aab-952c-48a8-9a0a-bc70d56f2c70', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
+	(14, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'imported', 'cf1a0ebb-e90f-41bf-80af-64e15249182c', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
 INSERT INTO public.one_time_codes VALUES
-	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'P355RhOEPz3mewpzxwz9gNrdp0OPfK3TH1pu8eYPTig', 5, '2027-01-11 06:49:00+00');
+	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', '9ngsT0qOEecVei1MxOiXoLwc9tmXjW06_mw1UmKsPqE', 5, '2027-01-11 06:49:00+00');
 INSERT INTO public.own_bookings VALUES
-	('b819acea-8d2b-4a9b-b47e-6e2a1a34a3f9', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
+	('de1b7aab-952c-48a8-9a0a-bc70d56f2c70', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
 INSERT INTO public.owner_debts VALUES
-	('e8808885-dc4f-46ae-b320-198c4cbd4372', 90000);
+	('cede6982-956d-44ca-a262-b86c051dbe64', 90000);
 INSERT INTO public.payments VALUES
-	('pay_fac77acada9154', 'order_cf9684cc16fd75', '350b2a24-043b-47a4-b487-79ae2b881b41', '4ee17235-26e7-435b-9ce5-6c103005f33a', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_baf205aed4fd48', 'order_8d26f6bc42cd02', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
-	('pay_fece2f36f5e9de', 'order_ed5ffa51d7d63e', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '4ee17235-26e7-435b-9ce5-6c103005f33a', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_b39ac43742f5e0', 'order_f5b05e027f7ed7', 'fef35bc7-e2b4-47d7-b1f7-d91f607898a4', '9743d6d1-e0eb-47b1-8f85-4466f1b7548a', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
-	('pay_5c6e0bfe66f4fd', 'order_8eeded94705c7e', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', '4ee17235-26e7-435b-9ce5-6c103005f33a', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
-	('pay_a369f17a8a1200', 'order_26bac63329ecab', 'f7a9923f-b45c-4491-b721-bf28079e5f4f', '4ee17235-26e7-435b-9ce5-6c103005f33a', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
+	('pay_e00572d00438cc', 'order_4a836ae3f17e8a', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_8cf339a37b4263', 'order_20602b743113a6', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
+	('pay_a406181322f2bf', 'order_1627f44a157e37', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_5f31f8199579f1', 'order_6c507299e6bb70', 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'f4eda95c-4748-48d8-8cc9-0a2c7755cd90', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
+	('pay_58cffe742b4abe', 'order_04f5b13afac084', '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
+	('pay_7f1ccd663aaf5a', 'order_b7d2f0c828cc40', 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
 INSERT INTO public.payouts VALUES
-	('bfa15d02-5561-4724-8a4d-7b3dd31dec99', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '350b2a24-043b-47a4-b487-79ae2b881b41', 1170000, 1170000, 0, 'failed', 'bfa15d02556147248a4d7b3dd31dec99-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_f559a1c91e7ce3', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
-	('b4b9e3f5-dd35-44cb-a9f8-2fb9b039a63a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', 720000, 810000, 0, 'paid', 'b4b9e3f5dd3544cba9f82fb9b039a63a-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_75c89494de8f66', '852846927011', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
+	('da766f30-e632-478b-ab37-6ea8496d5e8f', 'cede6982-956d-44ca-a262-b86c051dbe64', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 1170000, 1170000, 0, 'failed', 'da766f30e632478bab376ea8496d5e8f-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_408cd9a166730b', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
+	('123f5a29-9f51-4760-bbe4-bb7636798513', 'cede6982-956d-44ca-a262-b86c051dbe64', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 720000, 810000, 0, 'paid', '123f5a299f514760bbe4bb7636798513-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_9c5b038e04ab66', '715245239008', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
 INSERT INTO public.photos VALUES
-	('a7598581-a891-4eef-b2c2-5564bceace96', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('5f4ebd2d-b684-4c21-b57b-32fc96a5ea24', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('9d1b32ff-7786-4532-8ad2-451b979ef9fd', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('a04e285a-0d70-46ec-a46b-4530bf7d54ae', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('2673c67c-b167-4d83-8eaf-9b23c57bbb0f', '90141847-9c94-4b24-bb5d-d132f0a53a9a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
-	('e3e1fb3a-8813-40e0-9d8b-ea45b214d482', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('3897c85b-c409-454b-8897-5920796fc738', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('8d895792-aca4-4d7f-b6d1-b59559b610ad', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('e486e5f2-e0f6-43cc-bcfb-c2b9cc6df359', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('20a2e371-3344-49d3-abcd-de9d74ef493a', '541fd808-7c7e-4709-8ceb-e3e67da61c96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
+	('e1f5614a-23d0-406a-8e07-b6f29d518f2a', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('490fc1a4-fc77-42ca-af6d-e59866c21fbb', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('d6616dbd-3ba2-49f9-8848-738ad48f8cf2', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('9a4e94df-b856-4af4-a9e8-8ebb0a3a363d', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('c51a5ed1-d892-4108-84fd-c0c62a196bd4', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
+	('17e55f01-ef5e-42e8-acce-dcfa4dd6082e', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('4972fc7f-5c57-4adc-95b4-aee3c3fce1a1', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('f7020a3c-b4ee-4ec6-b9ff-3029669dc973', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('beddc5c6-ebd1-43a4-b606-3c5033640790', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('7585bba3-d542-4f6b-bbc0-d5c07111d831', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
 INSERT INTO public.properties VALUES
-	('541fd808-7c7e-4709-8ceb-e3e67da61c96', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.33, 78.278, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, 'e3e1fb3a-8813-40e0-9d8b-ea45b214d482', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
-	('90141847-9c94-4b24-bb5d-d132f0a53a9a', 'e8808885-dc4f-46ae-b320-198c4cbd4372', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["a7598581-a891-4eef-b2c2-5564bceace96", "5f4ebd2d-b684-4c21-b57b-32fc96a5ea24", "9d1b32ff-7786-4532-8ad2-451b979ef9fd", "a04e285a-0d70-46ec-a46b-4530bf7d54ae", "2673c67c-b167-4d83-8eaf-9b23c57bbb0f"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.334, 78.272, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', 'a7598581-a891-4eef-b2c2-5564bceace96', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
+	('92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'cede6982-956d-44ca-a262-b86c051dbe64', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.327, 78.272, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '17e55f01-ef5e-42e8-acce-dcfa4dd6082e', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
+	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["e1f5614a-23d0-406a-8e07-b6f29d518f2a", "490fc1a4-fc77-42ca-af6d-e59866c21fbb", "d6616dbd-3ba2-49f9-8848-738ad48f8cf2", "9a4e94df-b856-4af4-a9e8-8ebb0a3a363d", "c51a5ed1-d892-4108-84fd-c0c62a196bd4"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.324, 78.27, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', 'e1f5614a-23d0-406a-8e07-b6f29d518f2a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
 INSERT INTO public.push_tickets VALUES
-	('e9ba7fe3-3246-4850-b374-104125aee230', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:33:00+00'),
-	('b78a0bc9-925c-4354-92b0-2b207b9aa799', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:36:00+00'),
-	('d9671420-dde5-4fec-94d0-4924b2c5036c', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:39:00+00'),
-	('9386acec-9aa8-4bbb-917f-6b65fbe759b1', '89957429-9021-4f58-9561-e725ff2b5b3b', '2027-01-11 06:39:00+00');
+	('5a6bf758-b7ed-4e86-ae31-5397bc0c771a', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:33:00+00'),
+	('b602d4cf-b306-4abd-896c-821f59c8a875', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:36:00+00'),
+	('451f8954-4dac-447e-ab66-fbb93cf93a37', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:39:00+00'),
+	('9785eb34-11ad-442b-8fa8-cceff6edc6a9', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:39:00+00');
 INSERT INTO public.rate_limits VALUES
-	('nB0f5SURUdasyXrib4ylWXrEnM9qhG4AggTa3i6U5dQ', 1, '2027-01-12 06:33:00+00'),
-	('qJWT45IaJfBKVcBGa7NU7ODrXN3BWBQs1F5Dy9J633o', 1, '2027-01-11 06:40:00+00'),
-	('Dmm-Me27GaeCGcg4u_Kt1m_65YGo9P4ReisOfWNNiOA', 1, '2027-01-11 06:40:00+00'),
-	('kHu1murqAeQpd1jqEOdgA_8PIE8oE4GbRJJUIhim0vM', 1, '2027-01-11 06:49:00+00'),
+	('AOsqtwDSEe9Tg-QpKFfnyH8QVs8Pl7iVwTKm5ssw7yY', 1, '2027-01-12 06:33:00+00'),
+	('zzWoPZ4H6_nEQ4NaU3NH0st4OGYgR2A2M4aQ6jCrA0Y', 1, '2027-01-11 06:40:00+00'),
+	('G45a9O6g_RlvEBqyAP368CDYKWpmGsGjwMueOHyWGIQ', 1, '2027-01-11 06:40:00+00'),
+	('RwrdM2REFgc5WmwzHMEpFO06y2X3iARjblxXbPnAQto', 1, '2027-01-11 06:49:00+00'),
 	('nkxG-M6b6f9PpiuOhSIUoLy8B1mQ4VwU_qbiKVjq-pM', 2, '2027-01-11 06:49:00+00'),
-	('sR02YzqgF_fwVM5OrH9DdVjVJDWzeW5CS9p8ZVn4r-4', 1, '2027-01-11 06:49:00+00'),
+	('wRryWsAufcBQxkj0ICPZgU0as4BGaWXZzPo-GrvSmpQ', 1, '2027-01-11 06:49:00+00'),
 	('sdtL4dKXFAqReNNIJci1dyycMeyYL_MFVqAcq09NCuk', 1, '2027-01-11 06:49:00+00'),
 	('yfUZttW7UFeI0LbMN6vtIAzpqgNXppDybVgL7DKNKiY', 1, '2027-01-11 06:54:00+00'),
 	('xi6jm-071eXNqWgENlYqzFbofLEml1TuAVHwoOo7c8M', 1, '2027-01-11 06:54:00+00'),
@@ -1060,60 +1060,60 @@ INSERT INTO public.reconciliations VALUES
 	('2027-01-10', '2027-01-10 18:30:00+00', true),
 	('2027-01-11', '2027-01-11 06:30:00+00', true);
 INSERT INTO public.refunds VALUES
-	('adc88bef-7c5c-4deb-ada3-beb8a2db4fba', 'pay_fece2f36f5e9de', 100000, 'staff', 'done', 'adc88bef7c5c4debada3beb8a2db4fba-1', 1, '2027-01-11 06:33:00+00', 'rfnd_488784580903f8', '109317681740', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
-	('c03cea07-bc9c-4af2-874e-2e68f5e034ec', 'pay_b39ac43742f5e0', 945000, 'ended', 'failed', 'c03cea07bc9c4af2874e2e68f5e034ec-1', 1, '2027-01-11 06:36:00+00', 'rfnd_5ba7b0d971c49f', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
+	('d694ae8f-48a3-4aad-8dcf-14b52c233ea8', 'pay_a406181322f2bf', 100000, 'staff', 'done', 'd694ae8f48a34aad8dcf14b52c233ea8-1', 1, '2027-01-11 06:33:00+00', 'rfnd_ddcbc3594a0c3f', '560185645253', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
+	('8d7498b5-6a9a-4ace-bb6e-abe1863f24f2', 'pay_5f31f8199579f1', 945000, 'ended', 'failed', '8d7498b56a9a4acebb6eabe1863f24f2-1', 1, '2027-01-11 06:36:00+00', 'rfnd_bdb483de48595e', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
 INSERT INTO public.reports VALUES
-	('91bb4da4-1fc5-443b-a71b-b78e7eb8e223', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '8eeb254c-9ea9-4b0e-9497-225bb42e54c3', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
+	('fb1fe44a-fbb3-46e1-9949-7b835d305c71', 'cede6982-956d-44ca-a262-b86c051dbe64', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'bf43a1f7-79fd-4223-9e8f-64891def09ee', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('8eeb254c-9ea9-4b0e-9497-225bb42e54c3', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
+	('bf43a1f7-79fd-4223-9e8f-64891def09ee', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
 INSERT INTO public.rsvps VALUES
-	('78ca0f42-4d01-4852-bd85-abf43d50b4ed', '2427dac8-8056-4aa4-8b7f-2b80eb3af54b', '7-0_5AqOaVASIVLqKBkDcBc7XLr4S4_Ly9r-ei7-jLQ', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
+	('d9cbe5ab-ddb7-4729-803d-7858e00c4920', '64f2e91f-1cfa-40e3-baa4-655574cb0538', 'WAwJhYg9fuwQpvbYZTr-TTNjdv7V9jiwzPeKCH5GgBE', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
 INSERT INTO public.shortlists VALUES
-	('c53cbaf5-b048-472f-8f9b-adc0d745f37b', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'a8c0c24d51e5960849abc6af60c1dde9', 'Holi', '2027-04-11', '2027-04-13', 8, '{90141847-9c94-4b24-bb5d-d132f0a53a9a}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
+	('3bf59966-5112-47bc-a1d3-44a5549c7d83', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', '5d685f13643635918654c65bbeba734e', 'Holi', '2027-04-11', '2027-04-13', 8, '{f887a118-075c-4dcf-ad82-a1f12e4a22cc}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.sign_ins VALUES
-	('8b42c812-310f-490c-a0a8-455fefd28f10', 'e8808885-dc4f-46ae-b320-198c4cbd4372', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('2b499708-13ee-4c84-afae-111cb6199998', 'df4f2409-8dc0-4e92-a1dd-f0257f49988a', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('6b0e11dd-10d0-430c-a697-33016dac0611', '151132dd-d704-4949-9eed-7714f8268184', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('b90859d7-5ea6-428e-9740-827d27e568f5', '4ee17235-26e7-435b-9ce5-6c103005f33a', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('89957429-9021-4f58-9561-e725ff2b5b3b', '4ee17235-26e7-435b-9ce5-6c103005f33a', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
+	('6ff3bacb-96e6-4ee1-a575-7168e57d23b9', 'cede6982-956d-44ca-a262-b86c051dbe64', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('ea03adc0-6cd4-4fa0-997b-12a0ef4faed9', '1b539cb5-e5fb-4a40-ba08-226ce89e119a', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('43bb3e7a-c97f-4926-961d-125109b8f63c', '72230163-638f-437d-8c86-c0061c3abc5c', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('cbc18f7f-4f1f-4b88-8bba-e23d9e6a94c4', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('b56e5c02-7be4-4e5f-bf55-ffae1baff97d', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
 INSERT INTO public.staff_actions VALUES
-	('8c15a2a1-71a9-4da6-939b-c95d2caa1992', '151132dd-d704-4949-9eed-7714f8268184', 'Verified the KYC', 'e8808885-dc4f-46ae-b320-198c4cbd4372', '{e8808885-dc4f-46ae-b320-198c4cbd4372}', NULL, '2027-01-04 04:30:00+00'),
-	('e11b8625-112e-420b-9717-d229580fd2cb', '151132dd-d704-4949-9eed-7714f8268184', 'Approved the listing', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '{e8808885-dc4f-46ae-b320-198c4cbd4372}', NULL, '2027-01-04 04:30:00+00'),
-	('33220ad9-eb96-44ad-99a6-e3c8dbcd738f', '151132dd-d704-4949-9eed-7714f8268184', 'Refunded ₹1,000.00', '78813e4d-0b0c-40fb-a814-e69ccea1cc12', '{4ee17235-26e7-435b-9ce5-6c103005f33a,e8808885-dc4f-46ae-b320-198c4cbd4372}', 'The heater was broken.', '2027-01-11 06:33:00+00');
+	('de98cf07-46d0-4c33-a332-b64755ce1fec', '72230163-638f-437d-8c86-c0061c3abc5c', 'Verified the KYC', 'cede6982-956d-44ca-a262-b86c051dbe64', '{cede6982-956d-44ca-a262-b86c051dbe64}', NULL, '2027-01-04 04:30:00+00'),
+	('234d54d0-422c-4f11-8d10-b355931e42e1', '72230163-638f-437d-8c86-c0061c3abc5c', 'Approved the listing', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', '{cede6982-956d-44ca-a262-b86c051dbe64}', NULL, '2027-01-04 04:30:00+00'),
+	('f5fd7bfe-fc80-4470-9dd5-29eff644fdce', '72230163-638f-437d-8c86-c0061c3abc5c', 'Refunded ₹1,000.00', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '{ad97d7d0-6fb2-4607-8ea8-b7499762effc,cede6982-956d-44ca-a262-b86c051dbe64}', 'The heater was broken.', '2027-01-11 06:33:00+00');
 INSERT INTO public.trip_pages VALUES
-	('2427dac8-8056-4aa4-8b7f-2b80eb3af54b', '3f028db3-df7e-4b45-9a89-f3603ee1ad1b', '4699f67cb023db61947199b6645c7723', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
+	('64f2e91f-1cfa-40e3-baa4-655574cb0538', '1ed96893-39a6-4c9f-8c48-29706ea09f35', '3fafb97c6f2d9b2fca5db4ea6fe1c528', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
 INSERT INTO public.users VALUES
-	('151132dd-d704-4949-9eed-7714f8268184', 'd4de0ce0-aa9f-4162-bca3-040a7b6dbe7b', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
-	('df4f2409-8dc0-4e92-a1dd-f0257f49988a', '15ceb9cb-25ad-49e2-83a7-73b4bb2a2ab0', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('e8808885-dc4f-46ae-b320-198c4cbd4372', 'a4faddbb-e7ac-4981-b43c-0d0a7fcb7773', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('9743d6d1-e0eb-47b1-8f85-4466f1b7548a', '59631d23-c049-468a-abfa-b94069acd691', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
-	('4ee17235-26e7-435b-9ce5-6c103005f33a', 'b472c3e0-c7e4-4a99-9106-2289d6164911', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
+	('72230163-638f-437d-8c86-c0061c3abc5c', 'fd12a71b-1fec-4118-aa8b-d7f24d961555', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
+	('1b539cb5-e5fb-4a40-ba08-226ce89e119a', 'd95870df-50f4-46d8-b2ed-d4af0b806a5e', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('cede6982-956d-44ca-a262-b86c051dbe64', '2eb0a1fc-80fc-46ed-9f10-89293de181ca', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('f4eda95c-4748-48d8-8cc9-0a2c7755cd90', 'cd633a9d-0f60-4437-ae36-8fe9d3c5323e', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
+	('ad97d7d0-6fb2-4607-8ea8-b7499762effc', '49437768-0406-42eb-9220-89cec41041e6', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
 INSERT INTO public.votes VALUES
-	('3daf56db-df9d-4c42-a3a4-2073b85f4495', 'c53cbaf5-b048-472f-8f9b-adc0d745f37b', 'fn-JE4-llRp3zmyuzM7V0k_LF8tNYB-zGMiiZuTwYrY', 'Kiran', '{90141847-9c94-4b24-bb5d-d132f0a53a9a}', '2027-01-11 06:39:00+00');
+	('1f1efabd-cc44-406a-ac68-cab35f0fcae9', '3bf59966-5112-47bc-a1d3-44a5549c7d83', 'mVaZOID1YuWVsd3kdN1VVTkw5DV4k8vhDwcdAhJUExI', 'Kiran', '{f887a118-075c-4dcf-ad82-a1f12e4a22cc}', '2027-01-11 06:39:00+00');
 INSERT INTO public.webhook_events VALUES
-	('evt_79efc5f531922f', '{"id": "evt_79efc5f531922f", "kind": "payment", "payment": {"id": "pay_fece2f36f5e9de", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_ed5ffa51d7d63e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_ac9f9a79f4778f', '{"id": "evt_ac9f9a79f4778f", "kind": "payment", "payment": {"id": "pay_fece2f36f5e9de", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_ed5ffa51d7d63e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_d0aaae6637becf', '{"id": "evt_d0aaae6637becf", "kind": "payment", "payment": {"id": "pay_fece2f36f5e9de", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_ed5ffa51d7d63e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_6552c7b2259980', '{"id": "evt_6552c7b2259980", "kind": "payment", "payment": {"id": "pay_fac77acada9154", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_cf9684cc16fd75", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_06df7089c0bbb3', '{"id": "evt_06df7089c0bbb3", "kind": "payment", "payment": {"id": "pay_fac77acada9154", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_cf9684cc16fd75", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_8c0d7ad976ecd0', '{"id": "evt_8c0d7ad976ecd0", "kind": "payment", "payment": {"id": "pay_fac77acada9154", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_cf9684cc16fd75", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_da13194e8673be', '{"id": "evt_da13194e8673be", "kind": "payout", "payout": {"id": "pout_75c89494de8f66", "amount": 810000, "status": "processing", "reference": "b4b9e3f5dd3544cba9f82fb9b039a63a-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
-	('evt_33e4582495bb86', '{"id": "evt_33e4582495bb86", "kind": "payout", "payout": {"id": "pout_75c89494de8f66", "amount": 810000, "status": "paid", "reference": "b4b9e3f5dd3544cba9f82fb9b039a63a-1", "bankReference": "852846927011", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
-	('evt_93cafefa743a70', '{"id": "evt_93cafefa743a70", "kind": "payout", "payout": {"id": "pout_f559a1c91e7ce3", "amount": 1170000, "status": "processing", "reference": "bfa15d02556147248a4d7b3dd31dec99-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
-	('evt_37c1e759569ba2', '{"id": "evt_37c1e759569ba2", "kind": "payout", "payout": {"id": "pout_f559a1c91e7ce3", "amount": 1170000, "status": "failed", "reference": "bfa15d02556147248a4d7b3dd31dec99-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
-	('evt_94e2a9652e218d', '{"id": "evt_94e2a9652e218d", "kind": "refund", "refund": {"id": "rfnd_488784580903f8", "amount": 100000, "status": "processed", "receipt": "adc88bef7c5c4debada3beb8a2db4fba-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_fece2f36f5e9de", "bankReference": "109317681740"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_b75a1b6e8572fc', '{"id": "evt_b75a1b6e8572fc", "kind": "payment", "payment": {"id": "pay_b39ac43742f5e0", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_f5b05e027f7ed7", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_342324971831e1', '{"id": "evt_342324971831e1", "kind": "payment", "payment": {"id": "pay_b39ac43742f5e0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_f5b05e027f7ed7", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_6f1896974bdfec', '{"id": "evt_6f1896974bdfec", "kind": "payment", "payment": {"id": "pay_b39ac43742f5e0", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_f5b05e027f7ed7", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_a1650f5b68158a', '{"id": "evt_a1650f5b68158a", "kind": "refund", "refund": {"id": "rfnd_5ba7b0d971c49f", "amount": 945000, "status": "failed", "receipt": "c03cea07bc9c4af2874e2e68f5e034ec-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_b39ac43742f5e0", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_c7c5ef4dda7da1', '{"id": "evt_c7c5ef4dda7da1", "kind": "payment", "payment": {"id": "pay_5c6e0bfe66f4fd", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_8eeded94705c7e", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_b5d3c9faadede6', '{"id": "evt_b5d3c9faadede6", "kind": "payment", "payment": {"id": "pay_5c6e0bfe66f4fd", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_8eeded94705c7e", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_9f060b07629a61', '{"id": "evt_9f060b07629a61", "kind": "payment", "payment": {"id": "pay_5c6e0bfe66f4fd", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_8eeded94705c7e", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_8c3a81838ac2fe', '{"id": "evt_8c3a81838ac2fe", "kind": "payment", "payment": {"id": "pay_a369f17a8a1200", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_26bac63329ecab", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_f307ceea2d20d4', '{"id": "evt_f307ceea2d20d4", "kind": "payment", "payment": {"id": "pay_a369f17a8a1200", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_26bac63329ecab", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_83346cec7c64db', '{"id": "evt_83346cec7c64db", "kind": "payment", "payment": {"id": "pay_a369f17a8a1200", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_26bac63329ecab", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
+	('evt_b73bbc7bd6e9d5', '{"id": "evt_b73bbc7bd6e9d5", "kind": "payment", "payment": {"id": "pay_a406181322f2bf", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_1627f44a157e37", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_f2638b640f8176', '{"id": "evt_f2638b640f8176", "kind": "payment", "payment": {"id": "pay_a406181322f2bf", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_1627f44a157e37", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_175e331f2c86f6', '{"id": "evt_175e331f2c86f6", "kind": "payment", "payment": {"id": "pay_a406181322f2bf", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_1627f44a157e37", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_e44bda0a88da97', '{"id": "evt_e44bda0a88da97", "kind": "payment", "payment": {"id": "pay_e00572d00438cc", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_4a836ae3f17e8a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_5622eb3168bd51', '{"id": "evt_5622eb3168bd51", "kind": "payment", "payment": {"id": "pay_e00572d00438cc", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_4a836ae3f17e8a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_e5f61e1b6a3eeb', '{"id": "evt_e5f61e1b6a3eeb", "kind": "payment", "payment": {"id": "pay_e00572d00438cc", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_4a836ae3f17e8a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_4b4707163d1c7c', '{"id": "evt_4b4707163d1c7c", "kind": "payout", "payout": {"id": "pout_9c5b038e04ab66", "amount": 810000, "status": "processing", "reference": "123f5a299f514760bbe4bb7636798513-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
+	('evt_0d7151acea25bb', '{"id": "evt_0d7151acea25bb", "kind": "payout", "payout": {"id": "pout_9c5b038e04ab66", "amount": 810000, "status": "paid", "reference": "123f5a299f514760bbe4bb7636798513-1", "bankReference": "715245239008", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
+	('evt_2e07d963888310', '{"id": "evt_2e07d963888310", "kind": "payout", "payout": {"id": "pout_408cd9a166730b", "amount": 1170000, "status": "processing", "reference": "da766f30e632478bab376ea8496d5e8f-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
+	('evt_fd6a62eaa3e199', '{"id": "evt_fd6a62eaa3e199", "kind": "payout", "payout": {"id": "pout_408cd9a166730b", "amount": 1170000, "status": "failed", "reference": "da766f30e632478bab376ea8496d5e8f-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
+	('evt_899f84c05c7c2e', '{"id": "evt_899f84c05c7c2e", "kind": "refund", "refund": {"id": "rfnd_ddcbc3594a0c3f", "amount": 100000, "status": "processed", "receipt": "d694ae8f48a34aad8dcf14b52c233ea8-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_a406181322f2bf", "bankReference": "560185645253"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_238463102fc736', '{"id": "evt_238463102fc736", "kind": "payment", "payment": {"id": "pay_5f31f8199579f1", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_6c507299e6bb70", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_0435e84006672f', '{"id": "evt_0435e84006672f", "kind": "payment", "payment": {"id": "pay_5f31f8199579f1", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_6c507299e6bb70", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_a40ae051dbb8a7', '{"id": "evt_a40ae051dbb8a7", "kind": "payment", "payment": {"id": "pay_5f31f8199579f1", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_6c507299e6bb70", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_64f811a82b4c9d', '{"id": "evt_64f811a82b4c9d", "kind": "refund", "refund": {"id": "rfnd_bdb483de48595e", "amount": 945000, "status": "failed", "receipt": "8d7498b56a9a4acebb6eabe1863f24f2-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_5f31f8199579f1", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_cb65ae1fdd01b8', '{"id": "evt_cb65ae1fdd01b8", "kind": "payment", "payment": {"id": "pay_58cffe742b4abe", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_04f5b13afac084", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_92f76dfc6561a2', '{"id": "evt_92f76dfc6561a2", "kind": "payment", "payment": {"id": "pay_58cffe742b4abe", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_04f5b13afac084", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_3d4b04886a36ee', '{"id": "evt_3d4b04886a36ee", "kind": "payment", "payment": {"id": "pay_58cffe742b4abe", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_04f5b13afac084", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_143bae5a590016', '{"id": "evt_143bae5a590016", "kind": "payment", "payment": {"id": "pay_7f1ccd663aaf5a", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_b7d2f0c828cc40", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_aad7c27d3eaec4', '{"id": "evt_aad7c27d3eaec4", "kind": "payment", "payment": {"id": "pay_7f1ccd663aaf5a", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b7d2f0c828cc40", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_d18c113a1addcc', '{"id": "evt_d18c113a1addcc", "kind": "payment", "payment": {"id": "pay_7f1ccd663aaf5a", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b7d2f0c828cc40", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.wishlist_items VALUES
-	('4ee17235-26e7-435b-9ce5-6c103005f33a', '90141847-9c94-4b24-bb5d-d132f0a53a9a', '2027-01-04 04:30:00+00');
+	('ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', '2027-01-04 04:30:00+00');
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 54, true);
 SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 496, true);
@@ -1262,7 +1262,7 @@ CREATE UNIQUE INDEX bookings_guest_id_idempotency_key_idx ON public.bookings USI
 CREATE INDEX bookings_guest_id_starts_at_id_idx ON public.bookings USING btree (guest_id, starts_at, id);
 CREATE INDEX bookings_owner_id_expires_at_id_idx ON public.bookings USING btree (owner_id, expires_at, id) WHERE (status = 'requested'::text);
 CREATE INDEX bookings_owner_id_status_starts_at_id_check_out_owner_payou_idx ON public.bookings USING btree (owner_id, status, starts_at, id) INCLUDE (check_out, owner_payout) WHERE (payment_id IS NOT NULL);
-CREATE INDEX bookings_property_id_starts_at_id_idx ON public.bookings USING btree (property_id, starts_at, id) WHERE (payment_id IS NOT NULL);
+CREATE INDEX bookings_property_id_starts_at_id_idx ON public.bookings USING btree (property_id, starts_at, id);
 CREATE INDEX bookings_starts_at_idx ON public.bookings USING btree (starts_at) WHERE ((status = 'confirmed'::text) AND (NOT reminded));
 CREATE INDEX calendar_sources_property_id_idx ON public.calendar_sources USING btree (property_id);
 CREATE INDEX calendar_sources_tried_at_idx ON public.calendar_sources USING btree (tried_at) WHERE (site IS NOT NULL);
@@ -1280,6 +1280,7 @@ CREATE UNIQUE INDEX one_file_a_property ON public.calendar_sources USING btree (
 CREATE UNIQUE INDEX one_open_report ON public.reports USING btree (reporter_id, COALESCE(review_id, property_id)) WHERE (closed_at IS NULL);
 CREATE INDEX own_bookings_owner_id_check_in_idx ON public.own_bookings USING btree (owner_id, check_in) WHERE (balance_due > 0);
 CREATE INDEX own_bookings_owner_id_starts_at_id_idx ON public.own_bookings USING btree (owner_id, starts_at, id);
+CREATE INDEX own_bookings_property_id_idx ON public.own_bookings USING btree (property_id);
 CREATE INDEX payments_booking_id_idx ON public.payments USING btree (booking_id);
 CREATE INDEX payments_captured_at_idx ON public.payments USING btree (captured_at);
 CREATE INDEX payments_payer_id_idx ON public.payments USING btree (payer_id);

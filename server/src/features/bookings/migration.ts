@@ -50,7 +50,7 @@ export const bookingsMigration = `
   create index on bookings (owner_id, status, starts_at, id) include (check_out, owner_payout)
     where payment_id is not null;
   create index on bookings (owner_id, expires_at, id) where status = 'requested';
-  create index on bookings (property_id, starts_at, id) where payment_id is not null;
+  create index on bookings (property_id, starts_at, id);
   create index on bookings (check_order_at) where check_order_at is not null;
   create index on bookings (expires_at) where status = 'requested';
   create index on bookings (check_out) where status = 'confirmed';

@@ -40,7 +40,11 @@ export const bookingsData: PersonalData = {
       .execute();
     const asOwner = await bookings
       .set({ address: "", lat: 0, lng: 0, rules: "" })
-      .where("ownerId", "=", userId)
+      .where(
+        "propertyId",
+        "in",
+        tx.selectFrom("properties").select("id").where("ownerId", "=", userId),
+      )
       .execute();
     const ids = [...asGuest, ...asOwner].map(({ id }) => id);
     // Only the reasons that a person typed can name anyone.

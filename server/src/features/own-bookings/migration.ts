@@ -21,6 +21,7 @@ export const ownBookingsMigration = `
     ) stored,
     created_at timestamptz not null
   );
+  create index on own_bookings (property_id);
   create index on own_bookings (owner_id, starts_at, id);
   create index on own_bookings (owner_id, check_in) where balance_due > 0;
 `;
