@@ -4,14 +4,14 @@ import { sharedRead } from "../../platform/shared-read";
 import { taken } from "../calendar/occupancy";
 import type { Candidate } from "./candidates";
 import { Outdated } from "./catalogue/catalogue";
-import { isOutdated, noVersion } from "./catalogue/version";
+import { isOutdated, noVersion, versionTypes } from "./catalogue/version";
 import type { Version } from "./catalogue/version";
 import { take } from "./take";
 
 const fewestAtOnce = 16;
 const mostAtOnce = 4000;
 /** Asking about a few more than should be needed usually saves a second statement. */
-const margin = 1.7;
+const margin = 1.45;
 
 /** The first free candidate of each group, in their order, until `wanted` of them count. */
 export async function firstFree(
@@ -73,8 +73,7 @@ const askWhichAreTaken = sharedRead<Lists & Version & { now: Date }>({
   ids: "text",
   starts: "text",
   ends: "text",
-  snapshot: "pg_snapshot",
-  serverStart: "float8",
+  ...versionTypes,
   now: "timestamptz",
 })(
   (_, arg) => sql<{ outdated: boolean | null; taken: number[] }>`(

@@ -18,6 +18,7 @@ import { take } from "./take";
 const mostSuggested = 3;
 const mostDaysAway = 60;
 const mostListingsTried = 300;
+const datesAtOnce = 4;
 
 /** Moves the stay a day at a time, later and earlier, until it has found a few that are free. */
 export async function nearestDates(deps: Deps, search: Search) {
@@ -29,12 +30,18 @@ export async function nearestDates(deps: Deps, search: Search) {
   const scope = shortlisted(scopeOf(await currentGazetteer(deps), { ...search, sort }), search);
 
   const free: WantedDates[] = [];
-  for (const dates of around(asked, today)) {
-    if (free.length === mostSuggested || scope.shelf.listings.length === 0) break;
-    const found = await firstFree(deps, bookable(scope, search, dates, today), { wanted: 1 });
-    if (found.length > 0) free.push(dates);
+  const others = around(asked, today);
+  while (free.length < mostSuggested && scope.shelf.listings.length > 0) {
+    const tried = take(others, datesAtOnce);
+    if (tried.length === 0) break;
+    const found = await Promise.all(
+      tried.map((dates) => firstFree(deps, bookable(scope, search, dates, today), { wanted: 1 })),
+    );
+    free.push(...tried.filter((_, index) => found[index]?.length));
   }
-  const items = free.map(({ checkIn, checkOut = null }) => ({ checkIn, checkOut }));
+  const items = free
+    .slice(0, mostSuggested)
+    .map(({ checkIn, checkOut = null }) => ({ checkIn, checkOut }));
   return { items: items.sort((a, b) => a.checkIn.localeCompare(b.checkIn)) };
 }
 

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import type { Expression } from "kysely";
 import type { Db } from "../../../platform/database";
+import { sharedRead } from "../../../platform/shared-read";
 import { statement } from "../../../platform/statement";
 
 /** Which transactions a catalogue has seen. Their numbers compare only within one run of PostgreSQL. */
@@ -12,6 +13,8 @@ export interface Version {
 /** Never found outdated. */
 export const noVersion: Version = { snapshot: null, serverStart: null };
 
+export const versionTypes = { snapshot: "pg_snapshot", serverStart: "float8" };
+
 type VersionArg = (name: keyof Version) => Expression<unknown>;
 
 const serverStart = sql`date_part('epoch', pg_postmaster_start_time())`;
@@ -21,7 +24,7 @@ export const isOutdated = (arg: VersionArg) => sql<boolean | null>`
   ${serverStart} <> ${arg("serverStart")}
   or (select true ${changesSince(arg)} order by changed_in desc limit 1)`;
 
-export const askIfOutdated = statement<Version>()((db, arg) =>
+export const askIfOutdated = sharedRead<Version>(versionTypes)((db, arg) =>
   db.selectNoFrom(isOutdated(arg).as("outdated")),
 );
 
