@@ -15,6 +15,7 @@ import {
   sendPayouts,
 } from "../../../../test/support/bookings";
 import { staffReason, useDesk } from "../../../../test/support/desk";
+import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { useScene } from "../../../../test/support/scene";
 import { grantRole } from "../accounts/roles";
@@ -55,6 +56,14 @@ it("finds a booking by anything that a caller might read out", async () => {
     "Payment received",
     "Refund owed",
   ]);
+});
+
+it("finds a listing by any part of its name, in which no sign is a wildcard", async () => {
+  const { id } = await publishListing(market, scene.owner, { name: "The 100% Jamun Orchard" });
+  const found = async (q) =>
+    (await desk.staff.call(api.findListings, { query: { q } })).items.map((each) => each.id);
+  for (const q of ["AMUN orch", "100% j"]) expect(await found(q), q).toEqual([id]);
+  for (const q of ["The%Orchard", "J_mun", "Jamun\\"]) expect(await found(q), q).toEqual([]);
 });
 
 it("cancels a stay that has begun, with a chosen refund, and logs who did and why", async () => {

@@ -135,6 +135,12 @@ describe.each([
     const [landed] = transfers();
     market.razorpay.webhooks.add(`${landed.entity}.created`, landed);
     await market.settle();
+    const stuck = await desk.attention(kind.toLowerCase());
+    expect(stuck.find(({ bookingId }) => bookingId === booking.id)).toMatchObject({
+      details: expect.arrayContaining([expect.stringContaining("do not pay it by hand")]),
+      actions: [],
+    });
+
     letBanks("fail");
     await market.advance(3);
     letBanks("process");

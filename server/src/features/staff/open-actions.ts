@@ -3,7 +3,7 @@ import type { StaffActionName } from "@amrai/core/contract/staff-actions";
 import { isUnsent } from "../payouts/payout-rows";
 
 /** A refund or a payout. */
-interface Transfer {
+export interface Transfer {
   id: string;
   status: string;
   takenOverBy: string | null;

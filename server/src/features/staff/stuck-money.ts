@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import type { Expression } from "kysely";
 import { attentionSource } from "./attention-source";
 import { offer, payoutActions, refundActions } from "./open-actions";
+import type { Transfer } from "./open-actions";
 
 /** Longer than any refund or payout should take without failing outright. */
 const tooLongBefore = (now: Expression<Date>) => sql<Date>`${now}::timestamptz - interval '5 days'`;
@@ -81,11 +82,15 @@ export const unmatchedPayments = attentionSource({
   }),
 });
 
-function story(transfer: { attempts: number; failure: string | null; takenOverBy: string | null }) {
+function story(transfer: Transfer & { attempts: number; failure: string | null }) {
+  const { attempts, failure, status, takenOverBy } = transfer;
+  const whileTakenOver = ["pending", "processing"].includes(status)
+    ? "Razorpay has sent it after all, so do not pay it by hand."
+    : "Its retries are stopped, so that it can be paid by hand.";
   return [
-    transfer.attempts === 1 && "Tried once.",
-    transfer.attempts > 1 && `Tried ${transfer.attempts} times.`,
-    transfer.failure !== null && `Last answer: ${transfer.failure.replaceAll("_", " ")}`,
-    transfer.takenOverBy !== null && "Its retries are stopped, so that it can be paid by hand.",
+    attempts === 1 && "Tried once.",
+    attempts > 1 && `Tried ${attempts} times.`,
+    failure !== null && `Last answer: ${failure.replaceAll("_", " ")}`,
+    takenOverBy !== null && whileTakenOver,
   ].filter((line) => line !== false);
 }
