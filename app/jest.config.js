@@ -1,12 +1,13 @@
 const phone = (platform) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, options] = preset.transform["\\.[jt]sx?$"];
+  const [, { caller }] = preset.transform["\\.[jt]sx?$"];
   const babel = [
-    transformer,
+    "<rootDir>/test/compile-once.js",
     {
-      ...options,
-      presets: ["babel-preset-expo"],
-      plugins: ["@babel/plugin-transform-dynamic-import"],
+      // As for the phones, whose engine needs far less rewritten.
+      caller: { ...caller, engine: "hermes" },
+      presets: [require.resolve("babel-preset-expo")],
+      plugins: [require.resolve("@babel/plugin-transform-dynamic-import")],
     },
   ];
   const [untransformed, ...rest] = preset.transformIgnorePatterns;
@@ -18,6 +19,8 @@ const phone = (platform) => {
       untransformed.replace("(?!(", "(?!(lucide-react-native|@shopify|gifted-charts|@maplibre|"),
       ...rest,
     ],
+    // Time passes only while a test waits for something, and so always inside act().
+    fakeTimers: { enableGlobally: true },
     roots: ["<rootDir>/src", "<rootDir>/test"],
     setupFilesAfterEnv: ["<rootDir>/test/native-modules.tsx"],
   };
@@ -25,7 +28,8 @@ const phone = (platform) => {
 
 module.exports = {
   projects: [phone("ios"), phone("android")],
-  maxWorkers: 2,
+  // In one process, the platforms share what Babel has compiled.
+  maxWorkers: 1,
   // The first test on a cold cache compiles most of React Native.
   testTimeout: 180_000,
 };
