@@ -49,6 +49,7 @@ export const stuckPayouts = attentionSource({
       .where((eb) =>
         eb.or([
           eb("held", "=", true),
+          eb("takenOverBy", "is not", null),
           eb("status", "in", ["failed", "reversed"]),
           eb("attempts", ">", 1),
           eb("createdAt", "<", tooLongBefore(arg("now"))),
