@@ -180,6 +180,11 @@ test("a refusal names its fields", async () => {
   });
 });
 
+test("a request that is too long to read is refused in the same shape", async () => {
+  const answer = await send("GET", `${api}/v1/properties?place=${"a".repeat(17_000)}`);
+  expect(answer).toMatchObject(refused(431));
+});
+
 const refused = (status: number) => ({
   status,
   body: { error: { code: expect.any(String), message: expect.any(String) } },

@@ -7,7 +7,7 @@ import type { FastifyInstance } from "fastify";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Deps } from "../deps";
 import { notFound, tooMany } from "../errors";
-import { answerErrors } from "./answer-errors";
+import { answerErrors, answerUnreadable } from "./answer-errors";
 import { bindEndpoint } from "./bind-endpoint";
 import type { Authenticate } from "./bind-endpoint";
 import { clientOf } from "./client-address";
@@ -26,6 +26,7 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
     genReqId: () => randomUUID(),
     trustProxy: deps.settings.TRUSTED_PROXIES || false,
     frameworkErrors: onError,
+    clientErrorHandler: answerUnreadable,
     return503OnClosing: false,
   });
   http.decorateRequest("viewer");
