@@ -88,6 +88,10 @@ export function requestDeadline(startsAt: Date, now: Date): Date {
   return inFull < cutOff ? inFull : cutOff;
 }
 
+/** A request needs time left for the owner to answer. */
+export const lastMomentToPay = (sale: { instantBook: boolean; startsAt: Date }, now: Date): Date =>
+  sale.instantBook ? sale.startsAt : requestDeadline(sale.startsAt, now);
+
 /** A stay completes as the day after check-out begins. */
 export const completesAt = (checkOut: IsoDate): Date => instantAt(addDays(checkOut, 1), "00:00");
 

@@ -20,26 +20,26 @@ interface Capacity {
 }
 
 /** What a listing offers, and on what conditions. */
-export interface Offer extends Capacity {
+export interface Terms extends Capacity {
   slots: readonly Slot[];
   addOns: readonly AddOn[];
   stayRules: StayRules | null;
 }
 
 /** Turns what a guest asks for into a stay that can be priced, or says why it can't be had. */
-export function planStay(offer: Offer, request: StayRequest, today: IsoDate): Stay | StayProblem {
-  const dates = planDates(offer, request, today);
+export function planStay(terms: Terms, request: StayRequest, today: IsoDate): Stay | StayProblem {
+  const dates = planDates(terms, request, today);
   if ("field" in dates) return dates;
 
   const { guests, visitors = 0, addOnIds = [] } = request;
-  const addOns = offer.addOns.filter((addOn) => addOnIds.includes(addOn.id));
+  const addOns = terms.addOns.filter((addOn) => addOnIds.includes(addOn.id));
   if (addOns.length < addOnIds.length) {
     return { field: "addOnIds", message: "One of the add-ons is no longer offered." };
   }
   const stay = { ...dates, guests, visitors, addOns };
   return (
-    partyProblem(offer, stay) ??
-    (offer.stayRules && stayRuleProblem(offer.stayRules, stay, today)) ??
+    partyProblem(terms, stay) ??
+    (terms.stayRules && stayRuleProblem(terms.stayRules, stay, today)) ??
     stay
   );
 }
@@ -63,7 +63,7 @@ export function partyProblem(
 }
 
 function planDates(
-  { slots }: Offer,
+  { slots }: Terms,
   { checkIn, checkOut = checkIn, slotId }: StayRequest,
   today: IsoDate,
 ): StayDates | StayProblem {

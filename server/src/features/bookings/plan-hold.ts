@@ -8,8 +8,8 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound, Refusal, signedOut } from "../../platform/errors";
 import { sharedRead } from "../../platform/shared-read";
-import { enquiryFor, enquiryTypes, paymentObstacle, priceIfFree, selectOffer } from "./quote-stay";
-import type { Enquiry, Offer } from "./quote-stay";
+import { enquiryFor, enquiryTypes, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
+import type { Enquiry, DatedTerms } from "./quote-stay";
 
 type HoldRequest = RequestOf<typeof createBooking>["body"];
 
@@ -55,7 +55,7 @@ export async function planHold({ clock, settings }: Deps, db: Db, wish: Wish) {
   return { wish, stay, price, requestDigest, propertyVersion, guestVersion, now };
 }
 
-function ensurePartyWelcome({ partyRules }: Offer, request: HoldRequest) {
+function ensurePartyWelcome({ partyRules }: DatedTerms, request: HoldRequest) {
   if (!partyRules) return;
   const { occasion, slotId, visitors, acceptsRules } = request;
   if (occasion && !partyRules.occasions.includes(occasion)) {
@@ -78,7 +78,7 @@ const readSituation = sharedRead<Enquiry & Omit<Wish, "request">>({
   idempotencyKey: "text",
 })((db, arg) => {
   const [guestId, now] = [arg("guestId"), arg("now")];
-  return selectOffer(db, arg).select([
+  return selectTerms(db, arg).select([
     sql<string>`xmin`.as("propertyVersion"),
     sql<string | null>`(select xmin from users where id = ${guestId} and deleted_at is null)`.as(
       "guestVersion",

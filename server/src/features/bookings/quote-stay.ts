@@ -1,5 +1,5 @@
 import { addDays, after, dateInIndia, instantAt, minuteMs } from "@amrai/core/dates";
-import { holdMinutes, requestDeadline } from "@amrai/core/lifecycle";
+import { holdMinutes, lastMomentToPay } from "@amrai/core/lifecycle";
 import { formatRupees, rupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
@@ -20,14 +20,14 @@ const upiLimit = rupees(1_00_000);
 const upiAdvice = `UPI may not carry more than ${formatRupees(upiLimit)}. Have a card or net banking ready.`;
 
 export type Enquiry = ReturnType<typeof enquiryFor>;
-export type Offer = Awaited<ReturnType<typeof readOffer>>[number];
+export type DatedTerms = Awaited<ReturnType<typeof readTerms>>[number];
 
 export async function quoteStay({ db, clock, settings }: Deps, id: string, request: StayRequest) {
   const now = clock.now();
-  const [offer] = await readOffer(db, enquiryFor(id, request, now));
-  if (!offer) throw notFound("property");
-  const { stay, price } = priceIfFree(offer, request, now);
-  const { policy, instantBook } = offer;
+  const [terms] = await readTerms(db, enquiryFor(id, request, now));
+  if (!terms) throw notFound("property");
+  const { stay, price } = priceIfFree(terms, request, now);
+  const { policy, instantBook } = terms;
   return {
     ...stay,
     ...price,
@@ -41,26 +41,22 @@ export async function quoteStay({ db, clock, settings }: Deps, id: string, reque
 }
 
 /** A quote and a hold both come from here, so that they cannot disagree. */
-export function priceIfFree(offer: Offer, request: StayRequest, now: Date) {
-  if (offer.status !== "approved") throw notFound("property");
-  const stay = planStay(offer, request, dateInIndia(now));
+export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date) {
+  if (terms.status !== "approved") throw notFound("property");
+  const stay = planStay(terms, request, dateInIndia(now));
   if ("field" in stay) throw invalid(stay.field, stay.message);
 
   const paidBy = after(now, holdMinutes * minuteMs);
   if (
-    lastMomentToPay({ instantBook: offer.instantBook, startsAt: stay.startsAt }, paidBy) <= paidBy
+    lastMomentToPay({ instantBook: terms.instantBook, startsAt: stay.startsAt }, paidBy) <= paidBy
   ) {
     throw invalid("checkIn", "This starts too soon to be booked. Choose a later date.");
   }
-  if (overlapsAny(stay, offer.taken)) {
+  if (overlapsAny(stay, terms.taken)) {
     throw conflict("taken", "These dates are no longer free.");
   }
-  return { stay, price: priceStay(offer, stay, new Map(offer.prices)) };
+  return { stay, price: priceStay(terms, stay, new Map(terms.prices)) };
 }
-
-/** A request needs time left for the owner to answer. */
-export const lastMomentToPay = (sale: { instantBook: boolean; startsAt: Date }, now: Date): Date =>
-  sale.instantBook ? sale.startsAt : requestDeadline(sale.startsAt, now);
 
 export function paymentObstacle(total: Paise, { PAYMENT_LIMIT_PAISE }: Settings): string | null {
   if (total <= PAYMENT_LIMIT_PAISE) return null;
@@ -94,7 +90,7 @@ export const enquiryTypes = {
 };
 
 /** A listing's terms, with what is taken and specially priced on the days asked about. */
-export function selectOffer(db: Db, arg: Arg<Enquiry>) {
+export function selectTerms(db: Db, arg: Arg<Enquiry>) {
   const propertyId = arg("propertyId");
   const days = { propertyId, startsAt: arg("startsAt"), endsAt: arg("endsAt"), now: arg("now") };
   return db
@@ -107,4 +103,4 @@ export function selectOffer(db: Db, arg: Arg<Enquiry>) {
     .where("id", "=", propertyId);
 }
 
-const readOffer = sharedRead<Enquiry>(enquiryTypes)(selectOffer);
+const readTerms = sharedRead<Enquiry>(enquiryTypes)(selectTerms);

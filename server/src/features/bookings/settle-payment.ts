@@ -1,5 +1,5 @@
 import { after, minuteMs } from "@amrai/core/dates";
-import { revivalMinutes } from "@amrai/core/lifecycle";
+import { lastMomentToPay, revivalMinutes } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import type { RefundCause } from "@amrai/core/refunds";
@@ -17,7 +17,6 @@ import type { Standing } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";
-import { lastMomentToPay } from "./quote-stay";
 
 /** The one step that a signature, a webhook and polling all lead to. Repeating it changes nothing. */
 export async function settlePayment(deps: Deps, seen: GatewayPayment) {

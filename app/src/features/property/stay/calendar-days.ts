@@ -3,7 +3,7 @@ import { addDays } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
-import type { Offer } from "@amrai/core/plan-stay";
+import type { Terms } from "@amrai/core/plan-stay";
 import { priceOn } from "@amrai/core/pricing";
 import { datesProblem } from "@amrai/core/stay-rules";
 import type { DayLook } from "../../../ui/calendar/day-cell";
@@ -18,10 +18,10 @@ interface Outcome {
 }
 
 /** How each day of a guest's calendar looks and answers, given what is chosen so far. */
-export function calendarDays(offer: Offer, availability: Availability, choice: StayChoice) {
+export function calendarDays(terms: Terms, availability: Availability, choice: StayChoice) {
   const { today } = availability;
   const { checkIn, checkOut, slotId } = choice;
-  const slot = offer.slots.find(({ id }) => id === slotId);
+  const slot = terms.slots.find(({ id }) => id === slotId);
   const { isTaken, isPartTaken } = takenDays(availability, slotId);
   const customPrices = new Map(availability.customPrices.map(({ date, price }) => [date, price]));
 
@@ -32,7 +32,7 @@ export function calendarDays(offer: Offer, availability: Availability, choice: S
     openFrom !== undefined && date > openFrom && date <= (lastCheckOut ?? date);
 
   function problemWith(dates: Dates & { checkIn: IsoDate }) {
-    const stay = planStay(offer, { ...dates, slotId, guests: 1 }, today);
+    const stay = planStay(terms, { ...dates, slotId, guests: 1 }, today);
     return "field" in stay ? stay : undefined;
   }
 
