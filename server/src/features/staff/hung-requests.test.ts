@@ -175,7 +175,20 @@ describe("a payout's request that lands late", () => {
     expect(await debt()).toBe(900_00);
   });
 
-  it("is not overtaken by staff who hold and release the payout", async () => {
+  it("leaves staff the amount that they took over, if it carries another", async () => {
+    const { booking, id } = await hungThenRefused.Payout();
+    await refundPartOf(booking);
+    await market.advance(59);
+    await desk.act({ name: "takeOverPayout", id });
+    await land();
+    await market.advance(3);
+    await desk.act({ name: "settlePayout", id }, byHand);
+    expect((await balances(market, booking)).bank).toBe(-share - (share - 900_00));
+    expect(await debt()).toBe(share);
+    expect(await titlesOn(booking)).toEqual(["A payout was made twice"]);
+  });
+
+  it("is waited for even if staff hold and release the payout", async () => {
     const { transfers, id } = await hungThenRefused.Payout();
     letBanks("process");
     for (const name of ["holdPayout", "releasePayout"]) await desk.act({ name, id });
@@ -208,4 +221,20 @@ describe("a payout's request that lands late", () => {
       "A payout was made twice",
     ]);
   });
+});
+
+it("records a second refund that Razorpay makes under one receipt", async () => {
+  const { books, order } = market.razorpay;
+  const booking = await bookWeekend(300);
+  await refundPartOf(booking);
+  await market.settle();
+  await market.advance(3);
+  books.save({ ...order(booking.orderId).refunds[0], id: "rfnd_secondTime" });
+
+  await market.advance(2 * day);
+  expect(await balances(market, booking)).toMatchObject({
+    gateway: total - 2 * refund,
+    refunds_owed: refund,
+  });
+  expect(await titlesOn(booking)).toEqual(["A refund was paid twice"]);
 });
