@@ -9,7 +9,7 @@ import type { Version } from "./catalogue/version";
 import { take } from "./take";
 
 const fewestAtOnce = 16;
-const mostAtOnce = 4000;
+const mostAtOnce = 1000;
 /** Asking about a few more than should be needed usually saves a second statement. */
 const margin = 1.45;
 

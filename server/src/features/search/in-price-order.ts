@@ -2,21 +2,14 @@ import { stayTotals } from "@amrai/core/pricing";
 import type { Rates } from "@amrai/core/pricing";
 import type { Stay } from "@amrai/core/stay";
 import FlatQueue from "flatqueue";
+import { bestRatesOn } from "./best-rates";
+import type { Sign } from "./best-rates";
 import type { Candidate } from "./candidates";
 import { byRank } from "./catalogue/shelf";
 import type { Sorted } from "./catalogue/shelf";
 import { priceOf } from "./offers";
 import type { OffersOf } from "./offers";
-import { bestRates } from "./ranking";
-import type { Sign } from "./ranking";
 import type { Scope } from "./scope";
-
-/**
- * The rates at the front of each shelf, copied as they are first read. Side by side in memory,
- * they are walked many times faster than the listings themselves.
- */
-const frontRates = new WeakMap<Sorted, Rates[]>();
-const frontLength = 20_000;
 
 /** Gives an offer as soon as no listing that is still unpriced could rank ahead of it. */
 export function* inPriceOrder(
@@ -57,23 +50,15 @@ function popBest(priced: FlatQueue<Candidate>) {
 /** Gives listings by a rank that they can't beat, which unlike the shelf's knows the stay. */
 function byEstimate(shelf: Sorted, sign: Sign, stays: Stay[]) {
   const { listings, ranks } = shelf;
-  const front = frontRates.get(shelf) ?? [];
-  frontRates.set(shelf, front);
+  const ratesAt = bestRatesOn(shelf, sign);
   const estimated = new FlatQueue<number>();
   let next = 0;
-
-  function copyRates(position: number) {
-    const rates = listings[position] && bestRates(listings[position], sign);
-    if (rates && position < frontLength) front[position] = rates;
-    return rates;
-  }
 
   return (limit: number) => {
     for (; next < ranks.length; next++) {
       const bound = ranks[next] ?? 0;
       if (bound > limit || bound >= (estimated.peekValue() ?? Infinity)) break;
-      const rates = stays.length > 0 ? (front[next] ?? copyRates(next)) : undefined;
-      estimated.push(next, rates ? estimate(rates, sign, stays) : bound);
+      estimated.push(next, stays.length > 0 ? estimate(ratesAt(next), sign, stays) : bound);
     }
     const first = estimated.peekValue();
     return first !== undefined && first <= limit ? listings[estimated.pop() ?? 0] : undefined;

@@ -2,12 +2,11 @@ import { rupees } from "@amrai/core/money";
 import { stayTotals } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import type { SearchKind, Sort } from "@amrai/core/search";
-import { isWeekendNight } from "@amrai/core/stay";
+import { bestRates } from "./best-rates";
+import type { Sign } from "./best-rates";
 import type { Listing } from "./catalogue/listing";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
-
-export type Sign = 1 | -1;
 
 /** An order of results. A lower rank comes first. */
 export interface Ranking {
@@ -34,18 +33,6 @@ export function rankingFor(sort: Sort, kind: SearchKind, city: City | undefined)
     return { best: (listing) => -listing.ratingAvg - listing.ratingCount / 1e9 };
   if (sort === "distance" && city) return { best: (listing) => kmFrom(city, listing) };
   return { best: (listing) => -score(listing, city) };
-}
-
-/** A listing's rates as if every night had its lowest price, or with a sign of −1 its highest. */
-export function bestRates(listing: Listing, sign: Sign) {
-  const best = sign > 0 ? Math.min : Math.max;
-  const { cleaningFee, extraGuestFee, visitorFee, baseGuests } = listing;
-  let { weekdayPrice, weekendPrice } = listing;
-  listing.customPrices?.forEach((price, date) => {
-    if (isWeekendNight(date)) weekendPrice = best(weekendPrice, price);
-    else weekdayPrice = best(weekdayPrice, price);
-  });
-  return { weekdayPrice, weekendPrice, cleaningFee, extraGuestFee, visitorFee, baseGuests };
 }
 
 function score(listing: Listing, city: City | undefined) {

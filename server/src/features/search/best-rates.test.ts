@@ -1,0 +1,18 @@
+import { expect, test } from "vitest";
+import { bestRates, bestRatesOn } from "./best-rates";
+
+test.each([1, -1] as const)("a long shelf gives each listing's own rates, with sign %i", (sign) => {
+  const listings: any[] = Array.from({ length: 700 }, (_, n) => ({
+    weekdayPrice: 1_00_00_000_00 - n,
+    weekendPrice: 900_000 + n,
+    cleaningFee: 50_000 + n,
+    extraGuestFee: 40_000 + n,
+    visitorFee: 30_000 + n,
+    baseGuests: n,
+    customPrices: n % 3 === 0 ? new Map([["2027-02-12", 3000 * n]]) : undefined,
+  }));
+  const ratesAt = bestRatesOn({ listings, ranks: [] }, sign);
+
+  expect(ratesAt(699).weekendPrice).toBe(sign > 0 ? 900_699 : 2_097_000);
+  expect(listings.map((_, n) => ratesAt(n))).toEqual(listings.map((each) => bestRates(each, sign)));
+});

@@ -1,0 +1,55 @@
+import type { Rates } from "@amrai/core/pricing";
+import { isWeekendNight } from "@amrai/core/stay";
+import type { Listing } from "./catalogue/listing";
+import type { Sorted } from "./catalogue/shelf";
+
+export type Sign = 1 | -1;
+
+/** A listing's rates as if every night had its lowest price, or with a sign of −1 its highest. */
+export function bestRates(listing: Listing, sign: Sign): Rates {
+  const best = sign > 0 ? Math.min : Math.max;
+  const { cleaningFee, extraGuestFee, visitorFee, baseGuests } = listing;
+  let { weekdayPrice, weekendPrice } = listing;
+  listing.customPrices?.forEach((price, date) => {
+    if (isWeekendNight(date)) weekendPrice = best(weekendPrice, price);
+    else weekdayPrice = best(weekdayPrice, price);
+  });
+  return { weekdayPrice, weekendPrice, cleaningFee, extraGuestFee, visitorFee, baseGuests };
+}
+
+/** Side by side in memory, a shelf's rates are walked many times faster than its listings. */
+const packedRates = new WeakMap<Sorted, Int32Array[]>();
+const [listingsInPack, ratesOfListing] = [256, 6];
+
+/** Reads `bestRates` by position on a shelf, which is packed only as far as it is read. */
+export function bestRatesOn(shelf: Sorted, sign: Sign) {
+  const packs = packedRates.get(shelf) ?? [];
+  packedRates.set(shelf, packs);
+  return (position: number): Rates => {
+    const first = position - (position % listingsInPack);
+    const pack = (packs[first / listingsInPack] ??= packed(
+      shelf.listings.slice(first, first + listingsInPack),
+      sign,
+    ));
+    const at = (position - first) * ratesOfListing;
+    return {
+      weekdayPrice: pack[at] ?? 0,
+      weekendPrice: pack[at + 1] ?? 0,
+      cleaningFee: pack[at + 2] ?? 0,
+      extraGuestFee: pack[at + 3] ?? 0,
+      visitorFee: pack[at + 4] ?? 0,
+      baseGuests: pack[at + 5] ?? 0,
+    };
+  };
+}
+
+function packed(listings: Listing[], sign: Sign) {
+  const pack = new Int32Array(listings.length * ratesOfListing);
+  listings.forEach((listing, index) => {
+    const { weekdayPrice, weekendPrice } = bestRates(listing, sign);
+    const { cleaningFee, extraGuestFee, visitorFee, baseGuests } = listing;
+    const rates = [weekdayPrice, weekendPrice, cleaningFee, extraGuestFee, visitorFee, baseGuests];
+    pack.set(rates, index * ratesOfListing);
+  });
+  return pack;
+}
