@@ -28,11 +28,13 @@ export function PayButton(checkout: ReturnType<typeof useCheckout>) {
         disabled={!online || isGatewayDown || price?.obstacle !== null}
         busy={quote.isPlaceholderData || isResuming}
       />
-      <Text variant="caption" weight="regular" color="muted" align="center">
-        {price?.instantBook === false
-          ? `A yes within ${requestHours} hours, or all your money back`
-          : `UPI, card or net banking · dates held for ${holdMinutes} minutes`}
-      </Text>
+      {!quote.error && (
+        <Text variant="caption" weight="regular" color="muted" align="center">
+          {price?.instantBook === false
+            ? `A yes within ${requestHours} hours, or all your money back`
+            : `UPI, card or net banking · dates held for ${holdMinutes} minutes`}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -10,6 +10,7 @@ import { ChipChoice, ChipChoices } from "../../ui/chips";
 import { choicesOf } from "../../ui/choice";
 import type { ChoicesProps } from "../../ui/choice";
 import { Divided } from "../../ui/divider";
+import { writeDraft } from "../../ui/forms/drafts";
 import { Field } from "../../ui/forms/field";
 import { RupeeField } from "../../ui/forms/rupee-field";
 import { SubmitButton } from "../../ui/forms/submit-button";
@@ -29,11 +30,14 @@ const musicTimes = ["22:00", "23:00", "00:00", "02:00"].map((value) => ({
 }));
 
 export function FilterSheet({ search, onChange, onClose }: SearchProps & { onClose: () => void }) {
+  // Named for the search, so that an old draft never undoes a later change to it.
+  const draft = `filters:${JSON.stringify(search)}`;
   const apply = (chosen?: Search) => {
+    writeDraft(draft, undefined);
     onChange({ ...noFilters, ...chosen });
     onClose();
   };
-  const form = useForm(searchSchema, { defaults: search, onSubmit: apply });
+  const form = useForm(searchSchema, { defaults: search, draft, onSubmit: apply });
   const footer = (
     <Row gap={4}>
       <Button variant="quiet" label="Clear all" onPress={() => apply()} />

@@ -43,7 +43,7 @@ export function PartyRuleFacts({ rules }: { rules: PartyRules }) {
           {rules[rule] ? yes : no}
         </Fact>
       ))}
-      <Fact icon={Wallet}>
+      <Fact icon={Wallet} allowed={deposit ? undefined : true}>
         {deposit ? `${formatRupees(deposit)} deposit, taken at the property` : "No deposit"}
       </Fact>
     </Stack>

@@ -22,7 +22,7 @@ import { WithProperty } from "./with-property";
 
 export function PropertyScreen(params: StayParams) {
   return (
-    <WithProperty id={params.id} title="Farmhouse">
+    <WithProperty id={params.id} title="Farmhouse" width="wide">
       {(property) => <PropertyPage {...{ property, params }} />}
     </WithProperty>
   );

@@ -4,19 +4,21 @@ import { useNav } from "../../navigation/use-nav";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
+import type { widths } from "../../ui/theme";
 import { useProperty } from "./queries";
 
 interface WithPropertyProps {
   id: string;
   title: string;
+  width?: keyof typeof widths;
   children: (property: Property) => ReactNode;
 }
 
 /** Loads a screen's farmhouse. Links outlive listings, so a missing one leads on to others. */
-export function WithProperty({ id, title, children }: WithPropertyProps) {
+export function WithProperty({ id, title, width, children }: WithPropertyProps) {
   const nav = useNav();
   const query = useProperty(id);
-  if (query.error?.status !== 404) return <QueryScreen {...{ title, query, children }} />;
+  if (query.error?.status !== 404) return <QueryScreen {...{ title, width, query, children }} />;
   return (
     <Screen title={title}>
       <EmptyState

@@ -5,6 +5,7 @@ import { useState } from "react";
 import type { ReactNode } from "react";
 import { Button } from "../../../ui/button";
 import { Card } from "../../../ui/card";
+import { useDraft } from "../../../ui/forms/drafts";
 import { Sheet } from "../../../ui/sheet";
 import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
@@ -30,7 +31,7 @@ const nothingChosen: Search = {
 
 export function SearchSheet(props: SearchProps & { first: Step; onClose: () => void }) {
   const { onClose } = props;
-  const [search, setSearch] = useState(props.search);
+  const [search, setSearch] = useDraft(`search:${JSON.stringify(props.search)}`, props.search);
   const [openStep, openAt] = useState(props.first);
   const draft = { search, onChange: (changes: Search) => setSearch({ ...search, ...changes }) };
   const steps = { openStep, openAt };
@@ -39,6 +40,7 @@ export function SearchSheet(props: SearchProps & { first: Step; onClose: () => v
     const { kind, checkIn, checkOut } = search;
     const isOneNight = kind !== "day" && checkIn && !checkOut;
     props.onChange({ ...search, checkOut: isOneNight ? addDays(checkIn, 1) : checkOut });
+    setSearch(undefined);
     onClose();
   }
   const footer = (

@@ -60,7 +60,7 @@ function Party({ property, choice, onChange }: StayPickerProps) {
     <Stack>
       <Stepper
         label="Guests"
-        hint={hasExtra ? `${extra}, up to ${maxGuests}` : `Up to ${maxGuests}`}
+        hint={hasExtra ? `Up to ${maxGuests} · ${extra}` : `Up to ${maxGuests}`}
         min={1}
         max={maxGuests}
         value={choice.guests}
