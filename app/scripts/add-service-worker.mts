@@ -20,7 +20,7 @@ await writeFile(
 
 await generateSW({
   globDirectory: folder,
-  globPatterns: ["**/*.{html,js,css,ttf,ico,jpg}"],
+  globPatterns: ["**/*.{html,js,css,woff2,ico,jpg}"],
   // Expo files the fonts under a folder named node_modules, which Workbox would skip.
   globIgnores: [],
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,

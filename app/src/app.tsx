@@ -10,8 +10,11 @@ import { keepSessionSaved, restoreSession } from "./api/saved-session";
 import { updateUser, useIsSignedIn, whenSignedOut } from "./api/session";
 import { Device } from "./device/services";
 import type { DeviceServices, TokenStore } from "./device/services";
+// Most visits start on Explore, so its code is in the first script.
+import "./features/explore/explore-screen";
 import { NotificationListener } from "./features/inbox/notification-listener";
 import { Navigation } from "./navigation/navigation";
+import { lazyScreens } from "./navigation/screen-host";
 import { forgetDrafts, keepDraftsSaved, restoreDrafts } from "./ui/forms/drafts";
 import { loadFonts } from "./ui/load-fonts";
 import { Toasts } from "./ui/toast";
@@ -38,8 +41,9 @@ function useSavedState(tokenStore: TokenStore) {
 
   useEffect(() => {
     const account = restoreSession(tokenStore).then(restoreQueries);
+    const parts = [account, restoreDrafts(), loadFonts(), lazyScreens.Explore.preload()];
     // Whatever cannot be read is simply not there, and the app starts without it.
-    void Promise.allSettled([account, restoreDrafts(), loadFonts()]).then(() => setRestored(true));
+    void Promise.allSettled(parts).then(() => setRestored(true));
   }, [tokenStore]);
 
   useEffect(() => {

@@ -2,11 +2,11 @@ import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue } from "react";
 import type { ReactNode } from "react";
 import { Platform, View } from "react-native";
-import type { ViewStyle } from "react-native";
 import { Shown } from "./shown";
 
-// A browser keeps covered screens in the page, where the keyboard would still reach them.
-const covered = Platform.select<ViewStyle>({ web: { visibility: "hidden" } });
+// A browser keeps covered screens in the page, where the keyboard would still reach them. Unlike
+// `visibility`, this hides one without working out the style of everything in it again.
+const covered = Platform.select<object>({ web: { contentVisibility: "hidden" } });
 
 /** Tells what is inside whether another screen or tab covers it. */
 export function Coverable({ children }: { children: ReactNode }) {

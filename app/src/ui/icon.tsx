@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import { memo } from "react";
 import { View } from "react-native";
 import { radius, tones, useColors } from "./theme";
 import type { ColorName, Tone } from "./theme";
@@ -12,14 +13,19 @@ interface IconProps {
   filled?: boolean;
 }
 
-export function Icon({ icon: Shape, size = 20, color = "text", filled }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Shape,
+  size = 20,
+  color = "text",
+  filled,
+}: IconProps) {
   const ink = useColors()[color];
   return (
     <View aria-hidden>
       <Shape size={size} color={ink} fill={filled ? ink : "none"} strokeWidth={1.8} />
     </View>
   );
-}
+});
 
 /** An icon on a tinted disc, to lead a row or a card. */
 export function IconBadge(props: { icon: Glyph; tone?: Tone; size?: number }) {

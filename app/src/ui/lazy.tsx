@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import type { ComponentType, ReactNode } from "react";
+import { create } from "zustand";
 import { useOnline } from "../api/online";
 import { Failure } from "./failure";
 
@@ -12,27 +13,30 @@ export function lazy<Props extends object>(
   /** What shows until then. It is given the failure to show, if there was one. */
   meanwhile: (failure?: ReactNode) => ReactNode = (failure) => failure,
 ) {
-  let loaded: ComponentType<Props> | undefined;
-  const preload = async () => (loaded ??= await load());
-
+  const { useCode, preload } = onDemand(load);
   function Lazy(props: Props) {
-    const online = useOnline();
-    const [state, setState] = useState<{ Loaded?: typeof loaded; error?: unknown }>({
-      Loaded: loaded,
-    });
-    const [attempt, setAttempt] = useState(0);
-    const { Loaded, error } = state;
-    useEffect(() => {
-      if (Loaded) return;
-      preload().then(
-        (component) => setState({ Loaded: component }),
-        (cause: unknown) => setState({ error: cause }),
-      );
-    }, [Loaded, attempt, online]);
-
-    if (Loaded) return <Loaded {...props} />;
-    if (!error) return meanwhile();
-    return meanwhile(<Failure error={error} onRetry={() => setAttempt(attempt + 1)} />);
+    const { code: Loaded, failure } = useCode();
+    return Loaded ? <Loaded {...props} /> : meanwhile(failure);
   }
   return Object.assign(Lazy, { preload });
+}
+
+/** Code that is fetched when a component first needs it. */
+export function onDemand<Code>(load: () => Promise<Code>) {
+  const useLoaded = create<{ code?: Code }>(() => ({}));
+  const preload = async () => useLoaded.setState({ code: await load() });
+
+  function useCode(isNeeded = true) {
+    const code = useLoaded((loaded) => loaded.code);
+    const online = useOnline();
+    const [error, setError] = useState<unknown>();
+    const [attempt, setAttempt] = useState(0);
+    useEffect(() => {
+      if (isNeeded && !code) preload().catch(setError);
+    }, [isNeeded, code, attempt, online]);
+
+    const retry = () => setAttempt(attempt + 1);
+    return { code, failure: error ? <Failure error={error} onRetry={retry} /> : undefined };
+  }
+  return { useCode, preload };
 }

@@ -1,10 +1,10 @@
 import type { PhotoSize, Photo as StoredPhoto } from "@amrai/core/contract/media";
-import { Image } from "expo-image";
 import House from "lucide-react-native/icons/house";
 import { StyleSheet, View } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 import { onApi } from "../api/address";
 import { Icon } from "./icon";
+import { PhotoImage } from "./photo-image";
 import { useColors } from "./theme";
 
 interface PhotoProps {
@@ -23,13 +23,10 @@ export function Photo({ photo, size, label = "", style }: PhotoProps) {
   return (
     <View style={[styles.frame, { backgroundColor: colors.sunken }, style]}>
       {photo ? (
-        <Image
-          source={{ uri: onApi(photo[addresses[size]]) }}
-          placeholder={{ thumbhash: photo.placeholder }}
-          placeholderContentFit="cover"
-          recyclingKey={photo.id}
-          accessibilityLabel={label}
-          style={StyleSheet.absoluteFill}
+        <PhotoImage
+          address={onApi(photo[addresses[size]])}
+          thumbhash={photo.placeholder}
+          label={label}
         />
       ) : (
         <Icon icon={House} size={24} color="outline" />

@@ -11,7 +11,7 @@ export function VirtualList<T>(props: VirtualListProps<T>) {
       {...props}
       tabIndex={0}
       initialNumToRender={2}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={1}
       updateCellsBatchingPeriod={16}
       windowSize={5}
       style={{ outlineOffset: -2 }}

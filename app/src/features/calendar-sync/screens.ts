@@ -7,6 +7,6 @@ export const calendarSyncScreens: Screens<{
     path: "host/listings/:id/calendar-sync",
     title: "Sync calendars",
     access: "account",
-    load: async () => (await import("./calendar-sync-screen")).CalendarSyncScreen,
+    load: async () => (await import("../later")).CalendarSyncScreen,
   },
 };

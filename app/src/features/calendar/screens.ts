@@ -1,6 +1,6 @@
 import type { Screens } from "../../navigation/declaration";
 
-const loadCalendar = async () => (await import("./calendar-screen")).CalendarScreen;
+const loadCalendar = async () => (await import("../later")).CalendarScreen;
 
 export const calendarScreens: Screens<{
   Calendar: { month?: string; from?: string };
@@ -19,12 +19,12 @@ export const calendarScreens: Screens<{
     path: "host/listings/:id/season-prices",
     title: "Season prices",
     access: "account",
-    load: async () => (await import("./season-prices-screen")).SeasonPricesScreen,
+    load: async () => (await import("../later")).SeasonPricesScreen,
   },
   StayRules: {
     path: "host/listings/:id/stay-rules",
     title: "Stay rules",
     access: "account",
-    load: async () => (await import("./stay-rules-screen")).StayRulesScreen,
+    load: async () => (await import("../later")).StayRulesScreen,
   },
 };

@@ -1,6 +1,7 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { useState } from "react";
 import { useNav } from "../../navigation/use-nav";
+import { BelowFold } from "../../ui/below-fold";
 import { Button } from "../../ui/button";
 import { Countdown } from "../../ui/countdown";
 import { Divided } from "../../ui/divider";
@@ -31,7 +32,7 @@ import type { CheckoutForm } from "./use-checkout";
 export function CheckoutScreen(params: CheckoutParams) {
   useFreshCalendars(params.id);
   return (
-    <WithProperty id={params.id} title="Confirm and pay">
+    <WithProperty id={params.id} title="Confirm and pay" width="wide">
       {(property) => <Checkout {...{ property, params }} />}
     </WithProperty>
   );
@@ -71,15 +72,19 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
             />
           )}
           {!isWide && bill}
-          <Contact form={form} hostName={property.hostName} />
-          {partyRules?.occasions[0] && (
-            <OccasionChoice form={form} welcome={partyRules.occasions} />
-          )}
-          {(rules !== "" || partyRules) && <RulesToAccept {...{ form, property, choice }} />}
-          <CancellationPolicy
-            policy={(quote.data ?? property).policy}
-            steps={quote.data?.refundSteps}
-          />
+          <BelowFold>
+            <Divided gap={5}>
+              <Contact form={form} hostName={property.hostName} />
+              {partyRules?.occasions[0] && (
+                <OccasionChoice form={form} welcome={partyRules.occasions} />
+              )}
+              {(rules !== "" || partyRules) && <RulesToAccept {...{ form, property, choice }} />}
+              <CancellationPolicy
+                policy={(quote.data ?? property).policy}
+                steps={quote.data?.refundSteps}
+              />
+            </Divided>
+          </BelowFold>
         </Divided>
         {isWide && (
           <AsideCard>
@@ -129,7 +134,7 @@ function YourStay({ property, choice, refundSteps }: YourStayProps) {
 
 function Contact({ form, hostName }: { form: CheckoutForm; hostName: string }) {
   return (
-    <Section title="For your host">
+    <Section title="For the owner">
       <TextField
         form={form}
         name="contactPhone"

@@ -12,6 +12,6 @@ export const checkoutScreens: Screens<{ Checkout: CheckoutParams }> = {
     title: "Checkout",
     access: "account",
     parse: { guests: Number, visitors: Number },
-    load: async () => (await import("./checkout-screen")).CheckoutScreen,
+    load: async () => (await import("../later")).CheckoutScreen,
   },
 };

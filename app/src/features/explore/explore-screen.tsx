@@ -4,28 +4,33 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
+import { Column } from "../../ui/column";
+import { lazy } from "../../ui/lazy";
 import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
+import { PageSkeleton } from "../../ui/skeleton";
 import { Row } from "../../ui/stack";
 import { radius, shadows, space, useIsWide } from "../../ui/theme";
-import { FilterSheet } from "./filter-sheet";
 import { QuickFilters } from "./quick-filters";
 import { ResultList } from "./result-list";
-import { ResultMap } from "./result-map";
 import { SearchBar } from "./search-bar";
 import { useSearchInLink } from "./search-in-link";
-import { SearchSheet } from "./search-sheet/search-sheet";
 import type { Step } from "./search-sheet/search-sheet";
 import { useResults } from "./queries";
+
+const FilterSheet = lazy(async () => (await import("../later")).FilterSheet);
+const ResultMap = lazy(async () => (await import("../later")).ResultMap);
+const SearchSheet = lazy(async () => (await import("../later")).SearchSheet);
 
 export function ExploreScreen(params: { view?: "map" }) {
   const nav = useNav();
   const isWide = useIsWide();
-  const { lostDates, ...current } = useSearchInLink(params);
+  const { isRead, failure, lostDates, ...current } = useSearchInLink(params);
   const [sheet, setSheet] = useState<Step | "filters">();
   const close = () => setSheet(undefined);
-  const shown = useResults(current.search);
-  const isEmpty = shown.results.data?.items.length === 0;
+  const shown = useResults(current.search, isRead);
+  const { data, isError } = shown.results;
+  const isEmpty = data ? data.items.length === 0 : isError;
   const onMap = params.view === "map";
 
   const top = (
@@ -35,6 +40,13 @@ export function ExploreScreen(params: { view?: "map" }) {
       {lostDates && <Notice message={`The dates in this link can't be used. ${lostDates}`} />}
     </>
   );
+  if (!isRead) {
+    return (
+      <Screen width="wide" scroll={false} top={top}>
+        <Column>{failure ?? <PageSkeleton />}</Column>
+      </Screen>
+    );
+  }
   return (
     <Screen width={onMap ? "full" : "wide"} scroll={false} top={top}>
       <Row flex align="stretch">

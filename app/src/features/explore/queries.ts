@@ -9,9 +9,13 @@ import { queryClient } from "../../api/query-client";
 const mostOnMap = 50;
 
 /** With no signal, a search that was never saved gives way to the last one that was. */
-export function useResults(wanted: Search) {
+export function useResults(wanted: Search, enabled: boolean) {
   const search = useOnline() ? wanted : nearestSaved(wanted);
-  const results = usePagedQuery(searchProperties, { query: search }, { keepOffline: true });
+  const results = usePagedQuery(
+    searchProperties,
+    { query: search },
+    { keepOffline: true, enabled },
+  );
   return { search, results };
 }
 

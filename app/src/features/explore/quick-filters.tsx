@@ -8,6 +8,7 @@ import Trees from "lucide-react-native/icons/trees";
 import WavesLadder from "lucide-react-native/icons/waves-ladder";
 import Zap from "lucide-react-native/icons/zap";
 import { StyleSheet, View } from "react-native";
+import { BelowFold } from "../../ui/below-fold";
 import { Chip, Rail } from "../../ui/chips";
 import { KindSwitch } from "./kind-switch";
 import type { SearchProps } from "./search-in-link";
@@ -37,24 +38,26 @@ export function QuickFilters({ search, onChange }: SearchProps) {
         selected={instantBook}
         onPress={() => onChange({ instantBook: !instantBook })}
       />
-      {popularAmenities.map(([amenity, icon]) => (
-        <Chip
-          key={amenity}
-          label={amenityNames[amenity]}
-          icon={icon}
-          selected={amenities.includes(amenity)}
-          onPress={() => onChange({ amenities: toggled(amenities, amenity) })}
-        />
-      ))}
-      {popularNeeds.map(([need, icon]) => (
-        <Chip
-          key={need}
-          label={partyNeedNames[need]}
-          icon={icon}
-          selected={partyNeeds.includes(need)}
-          onPress={() => onChange({ partyNeeds: toggled(partyNeeds, need) })}
-        />
-      ))}
+      <BelowFold>
+        {popularAmenities.map(([amenity, icon]) => (
+          <Chip
+            key={amenity}
+            label={amenityNames[amenity]}
+            icon={icon}
+            selected={amenities.includes(amenity)}
+            onPress={() => onChange({ amenities: toggled(amenities, amenity) })}
+          />
+        ))}
+        {popularNeeds.map(([need, icon]) => (
+          <Chip
+            key={need}
+            label={partyNeedNames[need]}
+            icon={icon}
+            selected={partyNeeds.includes(need)}
+            onPress={() => onChange({ partyNeeds: toggled(partyNeeds, need) })}
+          />
+        ))}
+      </BelowFold>
     </Rail>
   );
 }

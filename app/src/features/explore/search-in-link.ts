@@ -1,11 +1,9 @@
-import { searchSchema } from "@amrai/core/contract/search";
 import type { Search } from "@amrai/core/contract/search";
-import type { IsoDate } from "@amrai/core/dates";
-import { validate } from "@amrai/core/validate";
-import { wantedDates } from "@amrai/core/wanted-dates";
 import { useMemo } from "react";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
+import { onDemand } from "../../ui/lazy";
+import type { ReadSearch } from "./read-search";
 
 export interface SearchProps {
   search: Search;
@@ -31,31 +29,25 @@ export const countFilters = (search: Search): number =>
   Object.entries(search).flatMap(([name, value]) => (name in noFilters ? [value].flat() : []))
     .length;
 
+const reader = onDemand(async () => (await import("../later")).readSearch);
+const nothingAsked: ReadSearch = { search: {} };
+
 /** The search lives in the screen's address, so that it can be shared and survives a reload. */
 export function useSearchInLink(params: object) {
   const nav = useNav();
   const today = useToday();
-  const read = useMemo(() => readSearch(params, today), [params, today]);
+  // A plain address has nothing to check, so it need not wait for joi.
+  const isPlain = Object.values(params).every((value) => value === undefined);
+  const { code: readSearch, failure } = reader.useCode(!isPlain);
+  const read = useMemo(
+    () => (isPlain ? nothingAsked : readSearch?.(params, today)),
+    [isPlain, readSearch, params, today],
+  );
   const onChange = (changes: Search) => {
     const entries = Object.entries(changes).map(([name, value]) => [name, unlessBlank(value)]);
     nav.setParams(Object.fromEntries(entries) as Search);
   };
-  return { ...read, onChange };
-}
-
-/** A link may be old or damaged: whatever in it still makes sense is kept. */
-function readSearch(params: object, today: IsoDate): { search: Search; lostDates?: string } {
-  const given = Object.entries(params).filter(([, value]) => value !== undefined);
-  const result = validate(searchSchema, Object.fromEntries(given));
-  if (result.fields) {
-    const wrong = Object.keys(result.fields).map((path) => path.split(".")[0]);
-    const rest = given.filter(([name]) => !wrong.includes(name));
-    return readSearch(rest.length < given.length ? Object.fromEntries(rest) : {}, today);
-  }
-  const dates = wantedDates(result.value, today);
-  if (Array.isArray(dates)) return { search: result.value };
-  const { checkIn, checkOut, weekendsIn, ...search } = result.value;
-  return { search, lostDates: dates.message };
+  return { ...(read ?? nothingAsked), isRead: read !== undefined, failure, onChange };
 }
 
 function unlessBlank(value: unknown) {

@@ -10,24 +10,24 @@ export const hostingScreens: Screens<{
     path: "host",
     title: "Hosting",
     access: "account",
-    load: async () => (await import("./dashboard-screen")).DashboardScreen,
+    load: async () => (await import("../later")).DashboardScreen,
   },
   HostRequests: {
     path: "host/requests",
     title: "Requests",
     access: "account",
-    load: async () => (await import("./requests-screen")).RequestsScreen,
+    load: async () => (await import("../later")).RequestsScreen,
   },
   HostBookings: {
     path: "host/bookings",
     title: "Bookings",
     access: "account",
-    load: async () => (await import("./history-screen")).HistoryScreen,
+    load: async () => (await import("../later")).HistoryScreen,
   },
   HostBooking: {
     path: "host/bookings/:id",
     title: "Booking",
     access: "account",
-    load: async () => (await import("./host-booking-screen")).HostBookingScreen,
+    load: async () => (await import("../later")).HostBookingScreen,
   },
 };

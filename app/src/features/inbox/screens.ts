@@ -8,12 +8,12 @@ export const inboxScreens: Screens<{
     path: "inbox",
     title: "Inbox",
     access: "account",
-    load: async () => (await import("./inbox-screen")).InboxScreen,
+    load: async () => (await import("../later")).InboxScreen,
   },
   NotificationSettings: {
     path: "profile/notifications",
     title: "Notification settings",
     access: "account",
-    load: async () => (await import("./notification-settings-screen")).NotificationSettingsScreen,
+    load: async () => (await import("../later")).NotificationSettingsScreen,
   },
 };

@@ -9,18 +9,18 @@ export const kycScreens: Screens<{
     path: "host/verification",
     title: "KYC",
     access: "account",
-    load: async () => (await import("./bundle")).KycScreen,
+    load: async () => (await import("../later")).KycScreen,
   },
   ResubmitKyc: {
     path: "host/verification/correction",
     title: "KYC",
     access: "account",
-    load: async () => (await import("./bundle")).ResubmitKycScreen,
+    load: async () => (await import("../later")).ResubmitKycScreen,
   },
   ChangeBank: {
     path: "host/verification/bank",
     title: "Change bank details",
     access: "account",
-    load: async () => (await import("./bundle")).ChangeBankScreen,
+    load: async () => (await import("../later")).ChangeBankScreen,
   },
 };

@@ -9,18 +9,18 @@ export const ownBookingsScreens: Screens<{
     path: "host/own-bookings/new",
     title: "Add a booking",
     access: "account",
-    load: async () => (await import("./new-own-booking-screen")).NewOwnBookingScreen,
+    load: async () => (await import("../later")).NewOwnBookingScreen,
   },
   OwnBooking: {
     path: "host/own-bookings/:id",
     title: "Your booking",
     access: "account",
-    load: async () => (await import("./own-booking-screen")).OwnBookingScreen,
+    load: async () => (await import("../later")).OwnBookingScreen,
   },
   EditOwnBooking: {
     path: "host/own-bookings/:id/edit",
     title: "Edit booking",
     access: "account",
-    load: async () => (await import("./edit-own-booking-screen")).EditOwnBookingScreen,
+    load: async () => (await import("../later")).EditOwnBookingScreen,
   },
 };

@@ -7,6 +7,6 @@ export const policyScreens: Screens<{
     path: "policy",
     title: "Cancellation and refund policy",
     access: "anyone",
-    load: async () => (await import("./policy-screen")).PolicyScreen,
+    load: async () => (await import("../later")).PolicyScreen,
   },
 };

@@ -3,6 +3,7 @@ import { approximateRadiusMetres } from "@amrai/core/listing";
 import { checkInTime, checkOutTime } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
 import type { ReactNode } from "react";
+import { BelowFold } from "../../ui/below-fold";
 import { Divided } from "../../ui/divider";
 import { DetailRow } from "../../ui/list-row";
 import { MapView } from "../../ui/map/map";
@@ -36,23 +37,27 @@ export function PropertyDetails(props: PropertyDetailsProps) {
         <Assurances property={property} />
       </Stack>
       {description !== "" && <LongText text={description} />}
-      {amenities.length > 0 && (
-        <Section title="What this place offers" gap={4}>
-          <Amenities amenities={amenities} />
-        </Section>
-      )}
-      {slots.length > 0 && <Slots slots={slots} onChoose={onChooseSlot} />}
-      {children}
-      {addOns.length > 0 && <AddOns addOns={addOns} />}
-      {partyRules && <Celebrations rules={partyRules} />}
-      {property.approxLat !== 0 && <Whereabouts property={property} />}
-      <Section title="House rules">
-        <DetailRow label="Check-in" value={`From ${formatTime(checkInTime)}`} />
-        <DetailRow label="Check-out" value={`By ${formatTime(checkOutTime)}`} />
-        {rules !== "" && <LongText text={rules} />}
-      </Section>
-      <CancellationPolicy policy={policy} steps={refundSteps} />
-      {footer}
+      <BelowFold>
+        <Divided gap={6}>
+          {amenities.length > 0 && (
+            <Section title="What this place offers" gap={4}>
+              <Amenities amenities={amenities} />
+            </Section>
+          )}
+          {slots.length > 0 && <Slots slots={slots} onChoose={onChooseSlot} />}
+          {children}
+          {addOns.length > 0 && <AddOns addOns={addOns} />}
+          {partyRules && <Celebrations rules={partyRules} />}
+          {property.approxLat !== 0 && <Whereabouts property={property} />}
+          <Section title="House rules">
+            <DetailRow label="Check-in" value={`From ${formatTime(checkInTime)}`} />
+            <DetailRow label="Check-out" value={`By ${formatTime(checkOutTime)}`} />
+            {rules !== "" && <LongText text={rules} />}
+          </Section>
+          <CancellationPolicy policy={policy} steps={refundSteps} />
+          {footer}
+        </Divided>
+      </BelowFold>
     </Divided>
   );
 }

@@ -7,6 +7,6 @@ export const propertyScreens: Screens<{ Property: StayParams }> = {
     title: "Farmhouse",
     access: "anyone",
     parse: { guests: Number, visitors: Number },
-    load: async () => (await import("./property-screen")).PropertyScreen,
+    load: async () => (await import("../later")).PropertyScreen,
   },
 };

@@ -7,6 +7,6 @@ export const reviewQueueScreens: Screens<{
     path: "staff/reviews",
     title: "Staff desk",
     access: "reviewer",
-    load: async () => (await import("../staff/desk-screen")).DeskAtReviews,
+    load: async () => (await import("../later")).DeskAtReviews,
   },
 };

@@ -8,12 +8,12 @@ export const reviewsScreens: Screens<{
     path: "stays/:id/reviews",
     title: "Reviews",
     access: "anyone",
-    load: async () => (await import("./reviews-screen")).ReviewsScreen,
+    load: async () => (await import("../later")).ReviewsScreen,
   },
   WriteReview: {
     path: "trips/:id/review",
     title: "Write a review",
     access: "account",
-    load: async () => (await import("./write-review-screen")).WriteReviewScreen,
+    load: async () => (await import("../later")).WriteReviewScreen,
   },
 };

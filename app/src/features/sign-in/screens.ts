@@ -7,6 +7,6 @@ export const signInScreens: Screens<{
     path: "sign-in",
     title: "Sign in",
     access: "anyone",
-    load: async () => (await import("./sign-in-screen")).SignInScreen,
+    load: async () => (await import("../later")).SignInScreen,
   },
 };

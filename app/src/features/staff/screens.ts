@@ -7,6 +7,6 @@ export const staffScreens: Screens<{
     path: "staff",
     title: "Staff desk",
     access: "reviewer",
-    load: async () => (await import("./desk-screen")).DeskScreen,
+    load: async () => (await import("../later")).DeskScreen,
   },
 };

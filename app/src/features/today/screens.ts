@@ -7,6 +7,6 @@ export const todayScreens: Screens<{
     path: "host/today",
     title: "Today",
     access: "account",
-    load: async () => (await import("./today-screen")).TodayScreen,
+    load: async () => (await import("../later")).TodayScreen,
   },
 };

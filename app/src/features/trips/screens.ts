@@ -9,12 +9,12 @@ export const tripsScreens: Screens<{
     path: "trips",
     title: "Trips",
     access: "account",
-    load: async () => (await import("./trips-screen")).TripsScreen,
+    load: async () => (await import("../later")).TripsScreen,
   },
   Trip: {
     path: "trips/:id",
     title: "Your trip",
     access: "account",
-    load: async () => (await import("./trip-screen")).TripScreen,
+    load: async () => (await import("../later")).TripScreen,
   },
 };

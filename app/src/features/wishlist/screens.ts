@@ -7,6 +7,6 @@ export const wishlistScreens: Screens<{
     path: "wishlist",
     title: "Wishlist",
     access: "account",
-    load: async () => (await import("./wishlist-screen")).WishlistScreen,
+    load: async () => (await import("../later")).WishlistScreen,
   },
 };

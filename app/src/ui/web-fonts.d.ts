@@ -1,0 +1,5 @@
+/** Metro turns an imported font into its address. */
+declare module "*.woff2" {
+  const address: string;
+  export default address;
+}

@@ -1,0 +1,1 @@
+module.exports = require("@amrai/app/metro.config");
