@@ -41,10 +41,12 @@ export function hangNextRequest({ dice, market }: World) {
   return call;
 }
 
+/** No other fault touches the landing, so that the model learns of each transfer that it makes. */
 export async function landHungRequests({ market, model, tally }: World) {
   const { faults } = market.razorpay;
   const before = { ...faults };
-  Object.assign(faults, { refunds: "process", payouts: "process", hangRequests: new Set() });
+  Object.assign(faults, { refunds: "process", payouts: "process" });
+  Object.assign(faults, { hangRequests: new Set(), loseReplies: new Set() });
   const landed = await market.razorpay.landHungRequests();
   Object.assign(faults, before);
   for (const { id, entity, secondsLate } of landed) {
