@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import "react-native-gesture-handler/jestSetup";
 
 process.env.EXPO_PUBLIC_API_URL = "https://amrai.test";
 
