@@ -50,6 +50,8 @@ export default {
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      // If any SDK declared this, the picker would refuse to open the camera app without it.
+      "android.permission.CAMERA",
     ],
     intentFilters: hosts.map((host) => ({
       action: "VIEW",

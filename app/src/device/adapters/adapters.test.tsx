@@ -75,6 +75,16 @@ describe("the photo picker", () => {
       .mockResolvedValue(Platform.OS === "ios" ? { didCancel: true } : { errorCode: "permission" });
     expect(await photoPicker.pick("camera", 1)).toEqual({ status: "denied" });
   });
+
+  test("reports a camera that the phone lacks or restricts", async () => {
+    jest.mocked(request).mockResolvedValue("unavailable");
+    jest
+      .mocked(launchCamera)
+      .mockResolvedValue(
+        Platform.OS === "ios" ? { didCancel: true } : { errorCode: "camera_unavailable" },
+      );
+    expect(await photoPicker.pick("camera", 1)).toEqual({ status: "unavailable" });
+  });
 });
 
 describe("the payment sheet", () => {

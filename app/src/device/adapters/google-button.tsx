@@ -17,7 +17,7 @@ export function GoogleButton({ clientId, onToken, onError }: GoogleButtonProps) 
       color={useIsDark() ? "dark" : "light"}
       disabled={signIn.isPending}
       onPress={() => signIn.mutate()}
-      style={{ alignSelf: "center" }}
+      style={{ alignSelf: "center", maxWidth: "100%" }}
     />
   );
 }

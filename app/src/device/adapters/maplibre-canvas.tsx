@@ -7,7 +7,7 @@ import {
   ViewAnnotation,
 } from "@maplibre/maplibre-react-native";
 import type { InitialViewState, LngLat, StyleSpecification } from "@maplibre/maplibre-react-native";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { boundsOf, marginOf, pinShape, viewKey } from "../../ui/map/map-content";
@@ -27,6 +27,8 @@ export function MapLibreCanvas(props: MapCanvasProps) {
     <View aria-label={props.label} style={[styles.fill, props.still && styles.still]}>
       <MapLibre
         mapStyle={mapStyle}
+        // The default surface ignores its frame's corners, and lags behind a page that scrolls.
+        androidView="texture"
         logo={false}
         attribution={false}
         touchRotate={false}
@@ -37,7 +39,7 @@ export function MapLibreCanvas(props: MapCanvasProps) {
           if (userInteraction) props.onMoveView?.({ west, south, east, north });
         }}
       >
-        <Camera key={viewKey(props)} initialViewState={viewOf(props)} maxZoom={18} />
+        <Camera {...useView(props)} duration={0} maxZoom={18} />
         {circle && (
           <GeoJSONSource id="area" data={{ type: "Polygon", coordinates: [ringAround(circle)] }}>
             <Layer type="fill" paint={{ "fill-color": colors.accent, "fill-opacity": 0.2 }} />
@@ -90,6 +92,14 @@ function PriceTag({ text, label, selected }: PriceMarker & { selected: boolean }
 }
 
 const lngLat = ({ lng, lat }: Position): LngLat => [lng, lat];
+
+/** A new camera would not do: iOS applies `initialViewState` only when the map is first laid out. */
+function useView(content: MapContent) {
+  const wanted = { key: viewKey(content), view: viewOf(content) };
+  const [shown, show] = useState(wanted);
+  if (shown.key !== wanted.key) show(wanted);
+  return shown.view;
+}
 
 function viewOf(content: MapContent): InitialViewState {
   const { center, zoom = 13 } = content;

@@ -13,10 +13,11 @@ export const photoPicker: PhotoPicker = {
 const longestSide = 2560;
 
 async function pick(source: "library" | "camera", limit: number): Promise<PhotoPick> {
-  if (source === "camera" && (await isCameraRefused())) return { status: "denied" };
+  const refusal = source === "camera" ? await cameraRefusal() : undefined;
+  if (refusal) return { status: refusal };
 
   const { didCancel, errorCode, assets } = await (source === "camera"
-    ? launchCamera({ mediaType: "photo" })
+    ? launchCamera({ mediaType: "photo", presentationStyle: "fullScreen" })
     : launchImageLibrary({ mediaType: "photo", selectionLimit: limit }));
   if (errorCode) return { status: errorCode === "permission" ? "denied" : "unavailable" };
   if (didCancel || !assets) return { status: "cancelled" };
@@ -28,10 +29,13 @@ async function pick(source: "library" | "camera", limit: number): Promise<PhotoP
 }
 
 /** The picker never asks, and iOS then shows a black viewfinder. Android's camera app needs no leave. */
-async function isCameraRefused() {
-  if (Platform.OS !== "ios") return false;
+async function cameraRefusal() {
+  if (Platform.OS !== "ios") return undefined;
   const { request, PERMISSIONS, RESULTS } = await import("react-native-permissions");
-  return (await request(PERMISSIONS.IOS.CAMERA)) === RESULTS.BLOCKED;
+  const answer = await request(PERMISSIONS.IOS.CAMERA);
+  if (answer === RESULTS.GRANTED) return undefined;
+  // Screen Time or an employer can take the camera away, and then our settings can't bring it back.
+  return answer === RESULTS.UNAVAILABLE ? "unavailable" : "denied";
 }
 
 /** Every photo is saved again, because on iOS the picker calls HEIC bytes `image/jpg`. */

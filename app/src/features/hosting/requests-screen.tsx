@@ -46,7 +46,6 @@ function RequestCard({ request }: { request: HostRequest }) {
       <GuestSummary booking={request} />
       <Divider />
       <Stack>
-        {" "}
         <AmountLine
           strong
           label="You earn"
