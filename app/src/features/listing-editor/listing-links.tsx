@@ -54,7 +54,7 @@ export function StepLinks({ listing }: { listing: Listing }) {
   );
 }
 
-export function OfferLinks({ listing }: { listing: Listing }) {
+export function CelebrationLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
   const { id, slots, maxVisitors, visitorFee, partyRules, addOns } = listing;
   return (
@@ -109,6 +109,6 @@ function summarise(listing: Listing, unsent: number): Record<WizardStep, string>
   };
 }
 
-function namesOf(offers: { name: string }[]) {
-  return offers.map(({ name }) => name).join(", ");
+function namesOf(items: { name: string }[]) {
+  return items.map(({ name }) => name).join(", ");
 }

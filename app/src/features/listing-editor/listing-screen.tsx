@@ -14,7 +14,7 @@ import { Text } from "../../ui/text";
 import { radius } from "../../ui/theme";
 import { HelpRow } from "../trips/help-row";
 import { DeleteDraft, PauseListing, ResumeListing } from "./listing-actions";
-import { OfferLinks, StepLinks } from "./listing-links";
+import { CelebrationLinks, StepLinks } from "./listing-links";
 import { useListing } from "./queries";
 import { ListingStatusPill, statusTones } from "./status-pill";
 import { SubmitListing } from "./submit-listing";
@@ -27,7 +27,7 @@ export function ListingScreen({ id }: { id: string }) {
         <Screen title="Your listing" onRefresh={query.refetch} footer={mainAction(listing)}>
           <Summary listing={listing} />
           <StepLinks listing={listing} />
-          <OfferLinks listing={listing} />
+          <CelebrationLinks listing={listing} />
           {listing.status === "approved" && <PauseListing id={id} />}
           {listing.status === "draft" && <DeleteDraft id={id} />}
         </Screen>

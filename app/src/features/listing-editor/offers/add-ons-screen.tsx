@@ -11,10 +11,10 @@ import { TextField } from "../../../ui/forms/text-field";
 import type { Form } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
 import { useListing, useSaveListing } from "../queries";
-import { OfferList } from "./offer-list";
-import type { OfferKind } from "./offer-list";
+import { ItemList } from "./item-list";
+import type { ItemKind } from "./item-list";
 
-const kind: OfferKind<AddOn> = {
+const kind: ItemKind<AddOn> = {
   title: "Add-ons",
   noun: "add-on",
   drawing: "money",
@@ -38,7 +38,7 @@ export function AddOnsScreen({ id }: { id: string }) {
   return (
     <QueryScreen query={useListing(id)} title={kind.title}>
       {(listing) => (
-        <OfferList kind={kind} offers={listing.addOns} onSave={(addOns) => save({ addOns })} />
+        <ItemList kind={kind} items={listing.addOns} onSave={(addOns) => save({ addOns })} />
       )}
     </QueryScreen>
   );

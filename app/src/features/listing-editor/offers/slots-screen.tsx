@@ -13,10 +13,10 @@ import { QueryScreen } from "../../../ui/query-screen";
 import { Row } from "../../../ui/stack";
 import { CountField } from "../count-field";
 import { useListing, useSaveListing } from "../queries";
-import { OfferList } from "./offer-list";
-import type { OfferKind } from "./offer-list";
+import { ItemList } from "./item-list";
+import type { ItemKind } from "./item-list";
 
-const kind: OfferKind<Slot> = {
+const kind: ItemKind<Slot> = {
   title: "Slots",
   noun: "slot",
   drawing: "calendar",
@@ -40,7 +40,7 @@ export function SlotsScreen({ id }: { id: string }) {
   return (
     <QueryScreen query={useListing(id)} title={kind.title}>
       {(listing) => (
-        <OfferList kind={kind} offers={listing.slots} onSave={(slots) => save({ slots })} />
+        <ItemList kind={kind} items={listing.slots} onSave={(slots) => save({ slots })} />
       )}
     </QueryScreen>
   );

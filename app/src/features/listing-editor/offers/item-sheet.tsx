@@ -10,41 +10,42 @@ import type { Form } from "../../../ui/forms/use-form";
 import { Notice } from "../../../ui/notice";
 import { Sheet } from "../../../ui/sheet";
 
-export interface Offer {
+/** A slot or an add-on. */
+export interface CelebrationItem {
   id: string;
   name: string;
 }
 
-export interface OfferForm<T extends Offer> {
+export interface ItemForm<T extends CelebrationItem> {
   noun: string;
   schema: Schema<T>;
   Fields: ComponentType<{ form: Form<T> }>;
 }
 
-interface OfferSheetProps<T extends Offer> {
-  kind: OfferForm<T>;
-  editing: Partial<T> & Pick<Offer, "id">;
-  offers: T[];
-  onSave: (offers: T[]) => Promise<unknown>;
+interface ItemSheetProps<T extends CelebrationItem> {
+  kind: ItemForm<T>;
+  editing: Partial<T> & Pick<CelebrationItem, "id">;
+  items: T[];
+  onSave: (items: T[]) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function OfferSheet<T extends Offer>({
+export function ItemSheet<T extends CelebrationItem>({
   kind,
   editing,
-  offers,
+  items,
   onSave,
   onClose,
-}: OfferSheetProps<T>) {
-  const others = offers.filter(({ id }) => id !== editing.id);
-  const isNew = others.length === offers.length;
+}: ItemSheetProps<T>) {
+  const others = items.filter(({ id }) => id !== editing.id);
+  const isNew = others.length === items.length;
   const remove = useMutation({ mutationFn: () => onSave(others), onSuccess: onClose });
   const form = useForm(kind.schema, {
     defaults: editing as DefaultValues<T>,
     draft: `${kind.noun}.${isNew ? (editing.name ?? "new") : editing.id}`,
-    async onSubmit(offer) {
+    async onSubmit(item) {
       await onSave(
-        isNew ? [...offers, offer] : offers.map((old) => (old.id === offer.id ? offer : old)),
+        isNew ? [...items, item] : items.map((old) => (old.id === item.id ? item : old)),
       );
       onClose();
     },

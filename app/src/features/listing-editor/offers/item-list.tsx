@@ -12,39 +12,37 @@ import { Section } from "../../../ui/section";
 import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { space } from "../../../ui/theme";
-import { OfferSheet } from "./offer-sheet";
-import type { Offer, OfferForm } from "./offer-sheet";
+import { ItemSheet } from "./item-sheet";
+import type { CelebrationItem, ItemForm } from "./item-sheet";
 
 /** Slots and add-ons are both short lists of named things for sale, edited the same way. */
-export interface OfferKind<T extends Offer> extends OfferForm<T> {
+export interface ItemKind<T extends CelebrationItem> extends ItemForm<T> {
   title: string;
   drawing: DrawingName;
   explanation: string;
   most: number;
   blank: Partial<T>;
   suggestions: (Partial<T> & { name: string })[];
-  describe: (offer: T) => string;
+  describe: (item: T) => string;
 }
 
-interface OfferListProps<T extends Offer> {
-  kind: OfferKind<T>;
-  offers: T[];
-  onSave: (offers: T[]) => Promise<unknown>;
+interface ItemListProps<T extends CelebrationItem> {
+  kind: ItemKind<T>;
+  items: T[];
+  onSave: (items: T[]) => Promise<unknown>;
 }
 
-export function OfferList<T extends Offer>({ kind, offers, onSave }: OfferListProps<T>) {
-  const [editing, setEditing] = useState<Partial<T> & Pick<Offer, "id">>();
+export function ItemList<T extends CelebrationItem>({ kind, items, onSave }: ItemListProps<T>) {
+  const [editing, setEditing] = useState<Partial<T> & Pick<CelebrationItem, "id">>();
   const start = (from?: Partial<T>) => setEditing({ ...kind.blank, ...from, id: randomUUID() });
-  const hasRoom = offers.length < kind.most;
-  const unused = kind.suggestions.filter(
-    ({ name }) => !offers.some((offer) => offer.name === name),
-  );
+  const hasRoom = items.length < kind.most;
+  const unused = kind.suggestions.filter(({ name }) => !items.some((item) => item.name === name));
   return (
     <Screen
       title={kind.title}
       footer={hasRoom && <Button icon={Plus} label={`New ${kind.noun}`} onPress={start} />}
     >
-      {offers.length === 0 ? (
+      {items.length === 0 ? (
         <EmptyState
           drawing={kind.drawing}
           title={`No ${kind.noun}s yet`}
@@ -56,12 +54,12 @@ export function OfferList<T extends Offer>({ kind, offers, onSave }: OfferListPr
             {kind.explanation} You can have up to {kind.most}.
           </Text>
           <Divided>
-            {offers.map((offer) => (
+            {items.map((item) => (
               <ListRow
-                key={offer.id}
-                title={offer.name}
-                subtitle={kind.describe(offer)}
-                onPress={() => setEditing(offer)}
+                key={item.id}
+                title={item.name}
+                subtitle={kind.describe(item)}
+                onPress={() => setEditing(item)}
               />
             ))}
           </Divided>
@@ -82,7 +80,7 @@ export function OfferList<T extends Offer>({ kind, offers, onSave }: OfferListPr
         </Section>
       )}
       {editing && (
-        <OfferSheet {...{ kind, editing, offers, onSave }} onClose={() => setEditing(undefined)} />
+        <ItemSheet {...{ kind, editing, items, onSave }} onClose={() => setEditing(undefined)} />
       )}
     </Screen>
   );
