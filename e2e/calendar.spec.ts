@@ -8,8 +8,9 @@ import { calendarOf, startFeedSite, stayEvent } from "../test/support/feeds";
 import type { FeedSite } from "../test/support/feeds";
 import { publishListing } from "../test/support/listings";
 import { signUp } from "../test/support/people";
-import { press } from "./support/controls";
+import { button, fill, press } from "./support/controls";
 import { expect, expectAccessible, shown, test } from "./support/test";
+import { dragByTouch } from "./support/touch";
 
 let site: FeedSite;
 test.beforeAll(async () => {
@@ -17,9 +18,6 @@ test.beforeAll(async () => {
 });
 test.afterAll(() => site.close());
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
-const fill = (page: Page, name: string, text: string) =>
-  page.getByRole("textbox", { name }).fill(text);
 const day = (page: Page, date: string) => page.getByTestId(`day-${date}`).filter({ visible: true });
 
 /** Counts days from next month's first Monday, so that three weeks fit one page of the calendar. */
@@ -37,19 +35,6 @@ async function turnTo(page: Page, date: string) {
 async function pickDate(page: Page, field: string, date: string) {
   await page.getByRole("button", { name: field }).click();
   await (await turnTo(page, date)).click();
-}
-
-/** Playwright can only tap, so this speaks to the browser itself. */
-async function dragByTouch(page: Page, dates: string[]) {
-  const browser = await page.context().newCDPSession(page);
-  for (const [index, date] of dates.entries()) {
-    const { x, y, width, height } = (await day(page, date).boundingBox())!;
-    await browser.send("Input.dispatchTouchEvent", {
-      type: index === 0 ? "touchStart" : "touchMove",
-      touchPoints: [{ x: x + width / 2, y: y + height / 2 }],
-    });
-  }
-  await browser.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
 }
 
 test(
@@ -99,9 +84,14 @@ test("an owner drags by mouse and by touch to block, unblock and price nights ar
     `blocked ${on(5)} ${on(9)}`,
   ]);
 
-  await dragByTouch(page, [on(14), on(15), on(16)]);
+  await dragByTouch(day(page, on(4)), day(page, on(18)), () =>
+    expect(day(page, on(4))).toHaveAccessibleName(/selected$/),
+  );
+  await expect(shown(page, "15 nights")).toBeVisible();
+
+  await dragByTouch(day(page, on(14)), day(page, on(16)));
   await press(page, "Set price");
-  await fill(page, "Price per night", "Rs. 9,500/-");
+  await fill(page, { "Price per night": "Rs. 9,500/-" });
   await press(page, "Save price");
   await expect(shown(page, `Already booked: ${formatDay(on(15))}.`)).toBeVisible();
   await press(page, "Change only the other nights");
@@ -111,6 +101,12 @@ test("an owner drags by mouse and by touch to block, unblock and price nights ar
   await press(page, "Set price");
   await press(page, "Go back to the usual price");
   await expect(day(page, on(16))).toHaveAccessibleName(/₹8,000.00$/);
+
+  const top = async () => (await day(page, on(18)).boundingBox())!.y;
+  const beforeSwipe = await top();
+  await dragByTouch(day(page, on(18)), day(page, on(4)));
+  await expect.poll(top).toBeLessThan(beforeSwipe);
+  await expect(button(page, "Clear selection")).toBeHidden();
 });
 
 test("a season's prices and the stay rules reach guests", async ({
@@ -126,7 +122,7 @@ test("a season's prices and the stay rules reach guests", async ({
   await pickDate(page, "First night", on(0));
   await pickDate(page, "Last night", on(13));
   await page.getByRole("checkbox", { name: "Tue" }).click();
-  await fill(page, "Price per night", "15000");
+  await fill(page, { "Price per night": "15000" });
   await expectAccessible(page);
   await press(page, "Save price");
 
@@ -163,8 +159,7 @@ test("calendars come in by link and by file, and ours goes out by a link", async
 
   await press(page, "Sync");
   await press(page, "Add a link");
-  await fill(page, "Name", "Airbnb");
-  await fill(page, "Calendar link", feed.address);
+  await fill(page, { Name: "Airbnb", "Calendar link": feed.address });
   await press(page, "Import calendar");
   await expect(shown(page, "2 nights taken")).toBeVisible();
   feed.answer = calendarOf(stayEvent(on(7), on(10)));
@@ -206,10 +201,12 @@ test("a phone booking is recorded, changed and cancelled", async ({ page, market
   await open(`/host/calendar?month=${on(0)}`, owner);
   for (const date of [on(4), on(5)]) await day(page, date).click();
   await press(page, "Add booking");
-  await fill(page, "Guest's name", "Kiran Shah");
-  await fill(page, "Phone", "98765 43210");
-  await fill(page, "Total amount", "1,20,000");
-  await fill(page, "Advance paid", "20000");
+  await fill(page, {
+    "Guest's name": "Kiran Shah",
+    "Phone (optional)": "98765 43210",
+    "Total amount": "1,20,000",
+    "Advance paid": "20000",
+  });
   await expectAccessible(page);
   await page.reload();
   await press(page, "Save booking");

@@ -5,6 +5,7 @@ import { newestCode, signUp, signUpReviewer } from "../test/support/people";
 import { approveCase, submitForReview } from "./support/become-a-host";
 import { chooseFiles, fill, press } from "./support/controls";
 import { expect, expectAccessible, shown, test } from "./support/test";
+import { dragByTouch } from "./support/touch";
 
 test("a listing needs KYC", { tag: "@acceptance" }, async ({ page, market, open }) => {
   const owner = await signUp(market);
@@ -121,6 +122,12 @@ test("an owner pauses a listing, sets it up for celebrations, and changes its co
   await expect(shown(page, "not a JPEG or PNG photo")).toBeVisible();
   await press(page, "Move or remove photo 3");
   await press(page, "Make this the cover");
+  await expect(page.getByRole("dialog")).toBeHidden();
+  const photo = (place: number) => page.getByRole("img", { name: `Photo ${place}`, exact: true });
+  await dragByTouch(photo(2), photo(3));
+  await expect
+    .poll(async () => (await owner.call(getListing, { params })).photos.slice(0, 3))
+    .toEqual([photos[2], photos[1], photos[0]]);
   await press(page, "Done");
   await expect(shown(page, "In review")).toBeVisible();
   expect((await owner.call(getListing, { params })).cover).toEqual(photos[2]);

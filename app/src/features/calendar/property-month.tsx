@@ -7,6 +7,7 @@ import { monthName } from "@amrai/core/wording";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
 import { useToday } from "../../api/server-clock";
+import { DragArea, DragRoot } from "../../device/drag-area";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { DayLegend } from "../../ui/calendar/day-cell";
@@ -21,6 +22,7 @@ import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { CalendarTools } from "./calendar-tools";
 import { describeNights } from "./describe-nights";
+import { draggedNights } from "./dragged-nights";
 import { entriesOn, legend } from "./entry-looks";
 import { EntryRow } from "./entry-row";
 import { useHostCalendar } from "./queries";
@@ -47,28 +49,30 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
       />
     );
   return (
-    <Screen
-      title="Calendar"
-      subtitle={calendar?.name}
-      top={<CalendarTools id={id} />}
-      footer={calendar && footer}
-      onRefresh={query.refetch}
-    >
-      <Stack gap={2}>
-        <MonthHeader
-          month={month}
-          min={addDays(today, -calendarDaysAhead)}
-          max={addDays(today, calendarDaysAhead)}
-          onChange={(turned) => nav.setParams({ month: turned })}
-        />
-        <QueryView
-          query={{ ...query, data: reachesMonth ? calendar : undefined }}
-          skeleton={<Skeleton height={300} />}
-        >
-          {(shown) => <Month calendar={shown} {...{ id, month, selection, select }} />}
-        </QueryView>
-      </Stack>
-    </Screen>
+    <DragRoot>
+      <Screen
+        title="Calendar"
+        subtitle={calendar?.name}
+        top={<CalendarTools id={id} />}
+        footer={calendar && footer}
+        onRefresh={query.refetch}
+      >
+        <Stack gap={2}>
+          <MonthHeader
+            month={month}
+            min={addDays(today, -calendarDaysAhead)}
+            max={addDays(today, calendarDaysAhead)}
+            onChange={(turned) => nav.setParams({ month: turned })}
+          />
+          <QueryView
+            query={{ ...query, data: reachesMonth ? calendar : undefined }}
+            skeleton={<Skeleton height={300} />}
+          >
+            {(shown) => <Month calendar={shown} {...{ id, month, selection, select }} />}
+          </QueryView>
+        </Stack>
+      </Screen>
+    </DragRoot>
   );
 }
 
@@ -81,7 +85,6 @@ interface MonthProps {
 }
 
 function Month({ id, calendar, month, selection, select }: MonthProps) {
-  const { today } = calendar;
   const looks = useMemo(() => describeNights(calendar), [calendar]);
   const listed = entriesOn(
     calendar.entries,
@@ -90,14 +93,18 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
   const anyPart = [...looks.values()].some(({ tone }) => tone === "partTaken");
   return (
     <Stack gap={4}>
-      <MonthGrid
-        {...{ month, selection }}
-        describeDay={(date) => looks.get(date) ?? {}}
-        onPressDay={(date) => select(afterTap(selection, date))}
-        onDrag={({ from, to }) => {
-          if (to >= today) select({ from: from < today ? today : from, to });
+      <DragArea
+        onDrag={(drag) => {
+          const nights = draggedNights(drag, month, calendar.today);
+          if (nights?.from !== selection?.from || nights?.to !== selection?.to) select(nights);
         }}
-      />
+      >
+        <MonthGrid
+          {...{ month, selection }}
+          describeDay={(date) => looks.get(date) ?? {}}
+          onPressDay={(date) => select(afterTap(selection, date))}
+        />
+      </DragArea>
       <DayLegend
         labels={{
           ...legend,
@@ -107,7 +114,7 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
       />
       {!selection && (
         <Text variant="small" color="muted">
-          Tap or drag across nights to block or price them.
+          Tap nights to block or price them, or hold one and drag.
         </Text>
       )}
       {listed.length > 0 && (

@@ -17,15 +17,18 @@ import { Photo } from "../../../ui/photo";
 import { Sheet } from "../../../ui/sheet";
 import { radius } from "../../../ui/theme";
 import { showListing } from "../queries";
-import { PhotoGrid } from "./photo-grid";
+import { DraggablePhotos, moved } from "./draggable-photos";
 
 export function PhotoArranger({ listing }: { listing: Listing }) {
   const [chosenId, setChosenId] = useState<string>();
   const photo = listing.photos.find(({ id }) => id === chosenId);
+  const order = useApiMutation(orderPhotos, { onSuccess: showListing, scope: { id: listing.id } });
+  const sent = order.isPending ? order.variables.body.photoIds : [];
   return (
     <>
-      <PhotoGrid
-        photos={listing.photos}
+      <DraggablePhotos
+        photos={[...listing.photos].sort((a, b) => sent.indexOf(a.id) - sent.indexOf(b.id))}
+        onReorder={(photos) => order.mutate(inOrder(listing, photos))}
         corner={({ id }, index) => (
           <IconButton
             icon={Ellipsis}
@@ -39,6 +42,11 @@ export function PhotoArranger({ listing }: { listing: Listing }) {
     </>
   );
 }
+
+const inOrder = ({ id }: Listing, photos: StoredPhoto[]) => ({
+  params: { id },
+  body: { photoIds: photos.map((photo) => photo.id) },
+});
 
 function PhotoSheet({
   listing,
@@ -60,11 +68,8 @@ function PhotoSheet({
   };
   const disabled = order.isPending || remove.isPending;
 
-  function moveTo(place: number) {
-    const photoIds = photos.filter((other) => other !== photo).map((other) => other.id);
-    photoIds.splice(place, 0, photo.id);
-    order.mutate({ params: { id }, body: { photoIds } }, outcomes);
-  }
+  const moveTo = (place: number) =>
+    order.mutate(inOrder(listing, moved(photos, photo, place)), outcomes);
 
   const places = photos.map((_, value) => ({ value, label: String(value + 1), disabled }));
   return (

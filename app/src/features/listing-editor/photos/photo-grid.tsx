@@ -9,17 +9,24 @@ interface PhotoGridProps {
   photos: StoredPhoto[];
   /** Laid over a photo's top right corner. */
   corner?: (photo: StoredPhoto, index: number) => ReactNode;
+  /** A photo that is being dragged, whose place shows faintly. */
+  liftedId?: string;
 }
 
 /** On a phone, the cover takes the full width and the others go in pairs. Otherwise, in threes. */
-export function PhotoGrid({ photos, corner }: PhotoGridProps) {
+export function PhotoGrid({ photos, corner, liftedId }: PhotoGridProps) {
   const isWide = useIsWide();
   const inRowOf = (index: number) => (isWide ? 3 : index === 0 ? 1 : 2);
   return (
     <View style={styles.grid}>
       {photos.map((photo, index) => (
         <View key={photo.id} style={{ width: `${100 / inRowOf(index)}%`, padding: space(1) }}>
-          <Photo photo={photo} size="card" label={`Photo ${index + 1}`} style={styles.photo} />
+          <Photo
+            photo={photo}
+            size="card"
+            label={`Photo ${index + 1}`}
+            style={[styles.photo, photo.id === liftedId && styles.lifted]}
+          />
           <View style={styles.overlay}>
             <View>{index === 0 && <Pill label="Cover" tone="success" />}</View>
             {corner?.(photo, index)}
@@ -33,6 +40,7 @@ export function PhotoGrid({ photos, corner }: PhotoGridProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -space(1) },
   photo: { aspectRatio: 3 / 2, borderRadius: radius.medium },
+  lifted: { opacity: 0.3 },
   overlay: {
     position: "absolute",
     top: space(1.5),

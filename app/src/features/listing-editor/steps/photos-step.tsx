@@ -2,6 +2,7 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { holdsApproval, photoCount } from "@amrai/core/listing";
 import { counted } from "@amrai/core/wording";
 import { useState } from "react";
+import { DragRoot } from "../../../device/drag-area";
 import { Button } from "../../../ui/button";
 import { EmptyState } from "../../../ui/empty-state";
 import { Notice } from "../../../ui/notice";
@@ -33,27 +34,29 @@ export function PhotosStep({ listing }: { listing: Listing }) {
     </>
   );
   return (
-    <StepScreen
-      {...{ wizard, footer }}
-      onExit={() => wizard.exit(listing)}
-      question="Show it off"
-      advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
-    >
-      {holdsApproval(listing.status) && !isWarned ? (
-        <>
-          <Notice
-            tone="warning"
-            title="Any change to photos needs a review"
-            message={reviewWarning}
-          >
-            <Button variant="link" label="Change photos" onPress={() => setWarned(true)} />
-          </Notice>
-          <PhotoGrid photos={listing.photos} />
-        </>
-      ) : (
-        <PhotoEditor listing={listing} />
-      )}
-    </StepScreen>
+    <DragRoot>
+      <StepScreen
+        {...{ wizard, footer }}
+        onExit={() => wizard.exit(listing)}
+        question="Show it off"
+        advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
+      >
+        {holdsApproval(listing.status) && !isWarned ? (
+          <>
+            <Notice
+              tone="warning"
+              title="Any change to photos needs a review"
+              message={reviewWarning}
+            >
+              <Button variant="link" label="Change photos" onPress={() => setWarned(true)} />
+            </Notice>
+            <PhotoGrid photos={listing.photos} />
+          </>
+        ) : (
+          <PhotoEditor listing={listing} />
+        )}
+      </StepScreen>
+    </DragRoot>
   );
 }
 
@@ -74,6 +77,11 @@ function PhotoEditor({ listing }: { listing: Listing }) {
       {uploads.map((upload) => (
         <UploadRow key={upload.key} upload={upload} />
       ))}
+      {listing.photos.length > 1 && (
+        <Text variant="small" color="muted">
+          Hold a photo and drag it to change the order.
+        </Text>
+      )}
       {listing.photos.length + uploads.length > 0 ? (
         <PhotoArranger listing={listing} />
       ) : (
