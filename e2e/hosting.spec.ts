@@ -181,6 +181,11 @@ test("an owner is warned before accepting nights that another calendar has taken
   await press(page, "Accept");
   await expect(shown(page, "These dates are taken elsewhere")).toBeVisible();
   expect((await reread(guest, request)).status).toBe("requested");
+  await press(page, "See the calendar");
+  await expect(page.getByTestId(`day-${request.checkIn}`)).toHaveAccessibleName(/Clash, Requested/);
+  await expect(shown(page, "Clashes with Uploaded file")).toBeVisible();
+  await press(page, "Back");
+  await press(page, "Accept");
   await press(page, "Accept anyway");
   await expect(page.getByRole("heading", { name: "No requests waiting" })).toBeVisible();
   expect((await reread(guest, request)).status).toBe("confirmed");

@@ -1,30 +1,39 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
 import { Chip, Rail } from "../../ui/chips";
 import { Notice } from "../../ui/notice";
 import { useCalendarSync } from "../calendar-sync/queries";
 
 export function CalendarTools({ id }: { id: string }) {
   const nav = useNav();
-  const failing = useCalendarSync(id).data?.sources.find((source) => source.failure);
   return (
-    <>
-      <Rail>
-        <Chip
-          icon={failing ? CircleAlert : RefreshCw}
-          label="Sync"
-          onPress={() => nav.go("CalendarSync", { id })}
-        />
-        <Chip label="Season prices" onPress={() => nav.go("SeasonPrices", { id })} />
-        <Chip label="Stay rules" onPress={() => nav.go("StayRules", { id })} />
-      </Rail>
-      {failing && (
-        <Notice
-          tone="warning"
-          message={`${failing.name} isn't syncing, so its newest bookings may be missing. Open Sync to see why.`}
-        />
-      )}
-    </>
+    <Rail>
+      <Chip
+        icon={useFailingSource(id) ? CircleAlert : RefreshCw}
+        label="Sync"
+        onPress={() => nav.go("CalendarSync", { id })}
+      />
+      <Chip label="Season prices" onPress={() => nav.go("SeasonPrices", { id })} />
+      <Chip label="Stay rules" onPress={() => nav.go("StayRules", { id })} />
+    </Rail>
   );
 }
+
+export function SyncWarning({ id }: { id: string }) {
+  const nav = useNav();
+  const failing = useFailingSource(id);
+  if (!failing) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={`${failing.name} isn't syncing, so its newest bookings may be missing.`}
+    >
+      <Button small variant="link" label="See why" onPress={() => nav.go("CalendarSync", { id })} />
+    </Notice>
+  );
+}
+
+const useFailingSource = (id: string) =>
+  useCalendarSync(id).data?.sources.find((source) => source.failure);

@@ -4,7 +4,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { calendarDaysAhead } from "@amrai/core/nights";
 import type { DayLook } from "../../ui/calendar/day-cell";
-import { byImportance, entriesOn, entryLooks, takesAllOf, titleOf } from "./entry-looks";
+import { byImportance, clashesOf, entriesOn, entryLooks, takesAllOf, titleOf } from "./entry-looks";
 
 const maxCaption = 7;
 
@@ -29,6 +29,8 @@ function lookOf(
   const told = entries
     .flatMap(({ kind, name }) => [entryLooks[kind].label, name ?? []].flat())
     .join(", ");
+  if (entries.some((entry) => clashesOf(entry, entries).length > 0))
+    return { tone: "clash", caption: "Clash", hint: `Clash, ${told}` };
   const whole = entries.find((entry) => takesAllOf(entry, date));
   if (whole)
     return { tone: entryLooks[whole.kind].day, caption: shorten(titleOf(whole)), hint: told };

@@ -1,9 +1,9 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
-import { addDays } from "@amrai/core/dates";
+import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { periodOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { formatDays, formatInstant } from "@amrai/core/wording";
+import { formatDays, formatInstant, formatTime } from "@amrai/core/wording";
 import Ban from "lucide-react-native/icons/ban";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Globe from "lucide-react-native/icons/globe";
@@ -41,6 +41,23 @@ export const byImportance = (entries: CalendarEntry[]) =>
 export const entriesOn = (entries: CalendarEntry[], { from, to }: Nights) =>
   entries.filter((entry) => entry.from <= to && from <= entry.to);
 
+const stayKinds: CalendarEntry["kind"][] = ["booked", "own", "requested"];
+
+/** The imported entries that take the same hours as this stay or request. */
+export const clashesOf = (stay: CalendarEntry, entries: CalendarEntry[]) =>
+  entries.filter(
+    (other) =>
+      stayKinds.includes(stay.kind) &&
+      other.kind === "imported" &&
+      Date.parse(other.startsAt) < Date.parse(stay.endsAt) &&
+      Date.parse(stay.startsAt) < Date.parse(other.endsAt),
+  );
+
+export function clashNote(stay: CalendarEntry, entries: CalendarEntry[]) {
+  const names = new Set(clashesOf(stay, entries).map(titleOf));
+  return names.size > 0 ? `Clashes with ${[...names].join(" and ")}` : undefined;
+}
+
 export const titleOf = (entry: CalendarEntry) => entry.name ?? entryLooks[entry.kind].label;
 
 export function takesAllOf(entry: CalendarEntry, from: IsoDate, to = from) {
@@ -51,7 +68,9 @@ export function takesAllOf(entry: CalendarEntry, from: IsoDate, to = from) {
 /** A block reads as its nights, a stay from check-in to check-out, and part of a day by its hours. */
 export function datesOf(entry: CalendarEntry) {
   if (!takesAllOf(entry, entry.from, entry.to)) {
-    return `${formatInstant(entry.startsAt)} – ${formatInstant(entry.endsAt)}`;
+    const [start, end] = [new Date(entry.startsAt), new Date(entry.endsAt)];
+    const isOneDay = dateInIndia(start) === dateInIndia(end);
+    return `${formatInstant(start)} – ${isOneDay ? formatTime(timeInIndia(end)) : formatInstant(end)}`;
   }
   return formatDays(entry.from, entry.kind === "blocked" ? entry.to : addDays(entry.to, 1));
 }

@@ -1,10 +1,18 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useNav } from "../../navigation/use-nav";
 import { IconBadge } from "../../ui/icon";
 import { ListRow } from "../../ui/list-row";
 import { datesOf, entryLooks, titleOf } from "./entry-looks";
 
-export function EntryRow({ entry, propertyId }: { entry: CalendarEntry; propertyId: string }) {
+interface EntryRowProps {
+  entry: CalendarEntry;
+  propertyId: string;
+  /** Says which other calendar takes the same nights, if one does. */
+  clash: string | undefined;
+}
+
+export function EntryRow({ entry, propertyId, clash }: EntryRowProps) {
   const nav = useNav();
   const { kind, sourceId: id } = entry;
   const { label, icon, tone } = entryLooks[kind];
@@ -19,9 +27,9 @@ export function EntryRow({ entry, propertyId }: { entry: CalendarEntry; property
 
   return (
     <ListRow
-      leading={<IconBadge {...{ icon, tone }} />}
+      leading={<IconBadge icon={clash ? CircleAlert : icon} tone={clash ? "danger" : tone} />}
       title={titleOf(entry)}
-      subtitle={[heading, datesOf(entry)].filter(Boolean).join("\n")}
+      subtitle={[heading, datesOf(entry), clash].filter(Boolean).join("\n")}
       onPress={opener()}
     />
   );

@@ -20,10 +20,10 @@ import { Section } from "../../ui/section";
 import { Skeleton } from "../../ui/skeleton";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { CalendarTools } from "./calendar-tools";
+import { CalendarTools, SyncWarning } from "./calendar-tools";
 import { describeNights } from "./describe-nights";
 import { draggedNights } from "./dragged-nights";
-import { entriesOn, legend } from "./entry-looks";
+import { clashNote, entriesOn, legend } from "./entry-looks";
 import { EntryRow } from "./entry-row";
 import { useHostCalendar } from "./queries";
 import { SelectionBar } from "./selection-bar";
@@ -57,6 +57,7 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
         footer={calendar && footer}
         onRefresh={query.refetch}
       >
+        <SyncWarning id={id} />
         <Stack gap={2}>
           <MonthHeader
             month={month}
@@ -90,7 +91,7 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
     calendar.entries,
     selection ?? { from: month, to: addDays(monthStart(month, 1), -1) },
   );
-  const anyPart = [...looks.values()].some(({ tone }) => tone === "partTaken");
+  const tones = [...looks].map(([date, { tone }]) => monthStart(date) === month && tone);
   return (
     <Stack gap={4}>
       <DragArea
@@ -109,12 +110,13 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
         labels={{
           ...legend,
           custom: "Custom price",
-          ...(anyPart && { partTaken: "Partly taken" }),
+          ...(tones.includes("partTaken") && { partTaken: "Partly taken" }),
+          ...(tones.includes("clash") && { clash: "Taken twice" }),
         }}
       />
       {!selection && (
         <Text variant="small" color="muted">
-          Tap nights to block or price them, or hold one and drag.
+          Tap nights, or hold and drag, to block or price.
         </Text>
       )}
       {listed.length > 0 && (
@@ -125,6 +127,7 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
                 key={`${entry.sourceId ?? ""} ${entry.startsAt}`}
                 entry={entry}
                 propertyId={id}
+                clash={clashNote(entry, calendar.entries)}
               />
             ))}
           </Divided>

@@ -6,11 +6,13 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { useNav } from "../../navigation/use-nav";
 import { Icon } from "../../ui/icon";
+import { Pill } from "../../ui/pill";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius, space, tones, useColors } from "../../ui/theme";
+import type { Tone } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
-import { byImportance, datesOf, entryLooks, titleOf } from "./entry-looks";
+import { byImportance, clashNote, datesOf, entryLooks, titleOf } from "./entry-looks";
 
 /** One property's days, with each stay drawn from the hour that it starts to the hour that it ends. */
 export function TimelineLane({
@@ -29,7 +31,11 @@ export function TimelineLane({
     return Math.min(1, Math.max(0, share)) * 100;
   };
   const shown = row.entries.filter((entry) => percentAt(entry.startsAt) < percentAt(entry.endsAt));
-  const told = shown.map((entry) => `${titleOf(entry)}, ${datesOf(entry)}`).join(". ");
+  const told = shown
+    .map((entry) =>
+      [titleOf(entry), datesOf(entry), clashNote(entry, shown) ?? []].flat().join(", "),
+    )
+    .join(". ");
   return (
     <Touchable
       aria-label={`${row.name}. ${told || "Free"}`}
@@ -40,6 +46,7 @@ export function TimelineLane({
           {row.name}
         </Text>
         <Icon icon={ChevronRight} size={16} color="muted" />
+        {shown.some((entry) => clashNote(entry, shown)) && <Pill tone="danger" label="Clash" />}
       </Row>
       <View style={[styles.lane, { backgroundColor: colors.border, borderColor: colors.border }]}>
         {datesBetween(first, addDays(first, days)).map((date) => (
@@ -51,6 +58,7 @@ export function TimelineLane({
             <Bar
               key={index}
               {...{ entry, days }}
+              tone={clashNote(entry, shown) ? "danger" : entryLooks[entry.kind].tone}
               from={percentAt(entry.startsAt)}
               to={percentAt(entry.endsAt)}
             />
@@ -62,16 +70,17 @@ export function TimelineLane({
 
 interface BarProps {
   entry: CalendarEntry;
+  tone: Tone;
   /** In percent of a lane that is `days` long. */
   from: number;
   to: number;
   days: number;
 }
 
-function Bar({ entry, from, to, days }: BarProps) {
+function Bar({ entry, tone, from, to, days }: BarProps) {
   const fitsName = ((to - from) / 100) * days > 0.75;
   const colors = useColors();
-  const { ink, ground } = tones[entryLooks[entry.kind].tone];
+  const { ink, ground } = tones[tone];
   const look = { backgroundColor: colors[ground], borderColor: colors[ink] };
   return (
     <View style={[styles.bar, look, { left: `${from}%`, width: `${to - from}%` }]}>
