@@ -1,38 +1,204 @@
+import type { Page } from "@playwright/test";
+import { plainPhoto } from "../../../test/support/listings";
+import { chooseFiles } from "../../support/controls";
+import { pickDays } from "../../support/stays";
 import type { World } from "../data/owners";
-import { loaded } from "../view";
-import type { Entries } from "../view";
+import { loaded, loseSignal, pressing } from "../view";
+import type { Entries, View } from "../view";
 
-export function ownerEntries({ owner, newcomer, palace, trips, ownBooking }: World): Entries {
-  const at = (path: string) => loaded({ path: `/host${path}`, as: owner });
-  const orEmpty = (path: string) => ({
-    ...at(path),
-    empty: { path: `/host${path}`, as: newcomer },
-  });
-  const listing = `/listings/${palace.id}`;
+export const ownerEntries = (world: World): Entries => ({
+  ...verification(world),
+  ...celebrations(world),
+  ...listing(world),
+  ...calendar(world),
+  ...business(world),
+  ...ownBookings(world),
+});
+
+const after = (view: View, ...buttons: (string | RegExp)[]) => ({
+  ...view,
+  act: pressing(...buttons),
+});
+
+const listingOf = (host: { token: string; listing: { id: string } }, part = "") => ({
+  path: `/host/listings/${host.listing.id}${part}`,
+  as: host,
+});
+
+function verification({ owner, newcomer, hosts }: World): Entries {
+  const path = "/host/verification";
+  const form = { path, as: newcomer };
+  const bank = { path: `${path}/bank`, as: owner };
   return {
-    Dashboard: orEmpty(""),
-    Today: orEmpty("/today"),
-    HostRequests: orEmpty("/requests"),
-    HostBookings: orEmpty("/bookings"),
-    HostBooking: at(`/bookings/${trips.confirmed.id}`),
-    Calendar: orEmpty("/calendar"),
-    HostCalendar: at(`${listing}/calendar`),
-    SeasonPrices: at(`${listing}/season-prices`),
-    StayRules: at(`${listing}/stay-rules`),
-    CalendarSync: at(`${listing}/calendar-sync`),
-    NewOwnBooking: at("/own-bookings/new"),
-    OwnBooking: at(`/own-bookings/${ownBooking.id}`),
-    EditOwnBooking: at(`/own-bookings/${ownBooking.id}/edit`),
-    Kyc: orEmpty("/verification"),
-    ResubmitKyc: at("/verification/correction"),
-    ChangeBank: at("/verification/bank"),
-    NewListing: { full: at("/listings/new").full },
-    Listing: at(listing),
-    ListingStep: at(`${listing}/edit/basics`),
-    ListingPreview: at(`${listing}/preview`),
-    ListingSlots: at(`${listing}/slots`),
-    ListingVisitors: at(`${listing}/visitors`),
-    ListingPartyRules: at(`${listing}/party-rules`),
-    ListingAddOns: at(`${listing}/add-ons`),
+    Kyc: {
+      ...loaded({ path, as: owner }),
+      empty: form,
+      wrong: after(form, "Submit for verification"),
+      photo: {
+        ...form,
+        act: async (page) => chooseFiles(page, "Choose ID photo", [await plainPhoto()]),
+      },
+      pending: { path, as: hosts.starting },
+      rejected: { path, as: hosts.refused },
+      newBank: { path, as: hosts.paused },
+    },
+    ResubmitKyc: loaded({ path: `${path}/correction`, as: hosts.refused }),
+    ChangeBank: { full: bank, wrong: after(bank, "Email me a code", "Submit for verification") },
+  };
+}
+
+function celebrations({ owner, palace, hosts }: World): Entries {
+  const full = (part: string) => listingOf({ ...owner, listing: palace }, part);
+  const states = (part: string) => ({
+    ...loaded(full(part)),
+    empty: listingOf(hosts.starting, part),
+  });
+  return {
+    ListingSlots: {
+      ...states("/slots"),
+      edit: after(full("/slots"), new RegExp(`^${palace.slots[1]!.name}`)),
+      wrong: after(full("/slots"), "New slot", "Save"),
+      time: after(full("/slots"), "New slot", /^Starts/),
+    },
+    ListingVisitors: states("/visitors"),
+    ListingPartyRules: {
+      ...states("/party-rules"),
+      remove: after(full("/party-rules"), "Remove party rules"),
+    },
+    ListingAddOns: {
+      ...states("/add-ons"),
+      edit: after(full("/add-ons"), new RegExp(`^${palace.addOns[0]!.name}`)),
+    },
+  };
+}
+
+function listing({ owner, palace, hosts }: World): Entries {
+  const live = { ...owner, listing: palace };
+  const photos = listingOf(live, "/edit/photos");
+  const guided = (step: string) => listingOf(hosts.starting, `/edit/${step}`);
+  const start = { path: "/host/listings/new", as: owner };
+  return {
+    NewListing: { full: start, wrong: after(start, "Next") },
+    ListingStep: {
+      ...loaded(listingOf(live, "/edit/basics")),
+      location: guided("location"),
+      state: after(guided("location"), /^State/),
+      rooms: guided("rooms"),
+      amenities: guided("amenities"),
+      noPhotos: guided("photos"),
+      noPrices: guided("pricing"),
+      pin: listingOf(live, "/edit/location"),
+      livePhotos: photos,
+      photos: after(photos, "Change photos"),
+      photo: after(photos, "Change photos", "Move or remove photo 2"),
+      prices: listingOf(live, "/edit/pricing"),
+    },
+    Listing: {
+      ...loaded(listingOf(live)),
+      pause: after(listingOf(live), "Pause listing"),
+      empty: listingOf(hosts.starting),
+      delete: after(listingOf(hosts.starting), "Delete draft"),
+      needsKyc: after(listingOf(hosts.ready), "Submit for review"),
+      inReview: listingOf(hosts.inReview),
+      rejected: listingOf(hosts.rejected),
+      paused: listingOf(hosts.paused),
+      suspended: listingOf(hosts.suspended),
+    },
+    ListingPreview: {
+      ...loaded(listingOf(live, "/preview")),
+      empty: listingOf(hosts.starting, "/preview"),
+    },
+  };
+}
+
+function calendar({ owner, newcomer, palace, kothi, trips, hosts, day }: World): Entries {
+  const at = (part: string, place = palace) => listingOf({ ...owner, listing: place }, part);
+  const choose = (page: Page) => pickDays(page, day(13), day(15));
+  const { checkIn } = trips.requested;
+  return {
+    Calendar: {
+      ...loaded({ path: "/host/calendar", as: owner }),
+      empty: { path: "/host/calendar", as: newcomer },
+      clash: { path: `/host/calendar?from=${checkIn}`, as: owner },
+      onePlace: { path: "/host/calendar", as: hosts.paused },
+    },
+    HostCalendar: {
+      ...loaded(at("/calendar")),
+      clash: at(`/calendar?month=${checkIn}`, kothi),
+      chosen: { ...at("/calendar"), act: choose },
+      price: {
+        ...at("/calendar"),
+        act: (page) => choose(page).then(() => pressing("Set price")(page)),
+      },
+    },
+    SeasonPrices: { full: at("/season-prices"), date: after(at("/season-prices"), /^First night/) },
+    StayRules: {
+      ...loaded(at("/stay-rules")),
+      dates: after(at("/stay-rules"), "Add dates", "Add"),
+    },
+    CalendarSync: {
+      ...loaded(at("/calendar-sync")),
+      empty: listingOf(hosts.paused, "/calendar-sync"),
+      file: at("/calendar-sync", kothi),
+      add: after(at("/calendar-sync"), "Add a link"),
+      remove: after(at("/calendar-sync"), "Remove Airbnb"),
+      renew: after(at("/calendar-sync"), "Renew link"),
+    },
+  };
+}
+
+function business({ owner, newcomer, trips, hosts }: World): Entries {
+  const at = (path: string, as: View["as"] = owner) => ({ path: `/host${path}`, as });
+  const states = (path: string) => ({ ...loaded(at(path)), empty: at(path, newcomer) });
+  const booking = ({ id }: { id: string }) => at(`/bookings/${id}`);
+  return {
+    Dashboard: {
+      ...states(""),
+      kycRejected: at("", hosts.refused),
+      verified: at("", hosts.verified),
+      draft: at("", hosts.starting),
+      inReview: at("", hosts.inReview),
+      rejected: at("", hosts.rejected),
+      statement: after(at(""), "Download statement"),
+    },
+    Today: states("/today"),
+    HostRequests: {
+      ...states("/requests"),
+      reject: after(at("/requests"), "Reject"),
+      clash: after(at("/requests"), "Accept"),
+      noSignal: { ...at("/requests"), act: loseSignal },
+    },
+    HostBookings: {
+      ...states("/bookings"),
+      past: at("/bookings?tab=past"),
+      cancelled: at("/bookings?tab=cancelled"),
+      property: after(at("/bookings"), /^Property/),
+    },
+    HostBooking: {
+      ...loaded(booking(trips.confirmed)),
+      cancel: after(booking(trips.confirmed), "Cancel this booking"),
+      requested: booking(trips.requested),
+      reviewed: booking(trips.reviewed),
+      cancelled: booking(trips.cancelledByOwner),
+    },
+  };
+}
+
+function ownBookings({ owner, newcomer, palace, ownBookings: taken }: World): Entries {
+  const at = (path: string) => ({ path: `/host/own-bookings/${path}`, as: owner });
+  const form = at(`new?propertyId=${palace.id}`);
+  return {
+    NewOwnBooking: {
+      ...loaded(at("new")),
+      empty: { ...at("new"), as: newcomer },
+      form,
+      wrong: after(form, "Save booking"),
+    },
+    OwnBooking: {
+      ...loaded(at(taken.standing.id)),
+      cancel: after(at(taken.standing.id), "Cancel booking"),
+      cancelled: at(taken.cancelled.id),
+    },
+    EditOwnBooking: loaded(at(`${taken.standing.id}/edit`)),
   };
 }
