@@ -143,10 +143,13 @@ test("new bank details take an emailed code, and wait for review", async ({
   await open("/host", owner);
   await press(page, /^KYC and bank account/);
   await press(page, "Change bank details");
+  await fill(page, { "Account holder": "Reddy Farms", "Account number": "30012345678" });
+  await page.reload();
+  await expect(page.getByRole("textbox", { name: "Account holder" })).toHaveValue("Reddy Farms");
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain("30012345678");
   await press(page, "Email me a code");
   await expect(shown(page, "We've sent a code")).toBeVisible();
   await fill(page, {
-    "Account holder": "Reddy Farms",
     "Account number": "30012345678",
     "Confirm account number": "30012345678",
     IFSC: "SBIN0004321",

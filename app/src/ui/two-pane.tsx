@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { Row, Stack } from "./stack";
 import { useColors, useIsWide, widths } from "./theme";
 
@@ -10,14 +11,24 @@ interface TwoPaneProps {
   placeholder: ReactNode;
 }
 
+/** Both panes keep their place in the tree, so turning a tablet closes nothing that is open. */
 export function TwoPane({ list, detail, placeholder }: TwoPaneProps) {
   const colors = useColors();
+  const isWide = useIsWide();
   const isChosen = Boolean(detail);
-  if (!useIsWide()) return isChosen ? detail : list;
   return (
-    <Row flex align="stretch" style={{ width: "100%", maxWidth: widths.wide, alignSelf: "center" }}>
-      <Stack style={{ width: 400, borderRightWidth: 1, borderColor: colors.border }}>{list}</Stack>
-      <Stack flex>{isChosen ? detail : placeholder}</Stack>
+    <Row flex align="stretch" style={styles.frame}>
+      {(isWide || !isChosen) && (
+        <Stack flex={!isWide} style={isWide && [styles.list, { borderColor: colors.border }]}>
+          {list}
+        </Stack>
+      )}
+      {(isWide || isChosen) && <Stack flex>{isChosen ? detail : placeholder}</Stack>}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { width: "100%", maxWidth: widths.wide, alignSelf: "center" },
+  list: { width: 400, borderRightWidth: 1 },
+});

@@ -3,7 +3,7 @@ import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { boundsOf, marginOf, viewKey } from "../../ui/map/map-content";
 import type { MapCanvasProps } from "../../ui/map/map-content";
-import { palettes } from "../../ui/theme";
+import { palettes, radius, touchSize } from "../../ui/theme";
 import { asHtml, pinIcon, priceIcon } from "./leaflet-icons";
 
 export function LeafletCanvas(props: MapCanvasProps) {
@@ -16,6 +16,7 @@ export function LeafletCanvas(props: MapCanvasProps) {
     const created = Leaflet.map(container.current, still ? withoutGestures : {});
     created.attributionControl.setPrefix(false);
     Leaflet.tileLayer(tileUrl, { attribution: asHtml(attribution), maxZoom: 19 }).addTo(created);
+    fitControls(created);
     const resizes = new ResizeObserver(() => created.invalidateSize());
     resizes.observe(container.current);
     setMap(created);
@@ -34,6 +35,15 @@ export function LeafletCanvas(props: MapCanvasProps) {
 }
 
 const fill = { position: "absolute", inset: 0, background: "none" } as const;
+
+/** Leaflet's buttons are too small for a thumb, and its credit runs into our rounded corner. */
+function fitControls(map: Leaflet.Map) {
+  const side = `${touchSize}px`;
+  for (const button of map.getContainer().querySelectorAll<HTMLElement>(".leaflet-bar a")) {
+    Object.assign(button.style, { width: side, height: side, lineHeight: side });
+  }
+  map.attributionControl.getContainer()?.style.setProperty("padding-right", `${radius.medium}px`);
+}
 
 const withoutGestures = {
   zoomControl: false,

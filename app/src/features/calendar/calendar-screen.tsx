@@ -50,7 +50,12 @@ function Timeline({ month, from = "" }: { month?: string; from?: string }) {
       actions={first && <AddBookingButton />}
       top={first && <TimelineHeader {...span} onTurn={(date) => nav.setParams({ from: date })} />}
     >
-      <QueryList query={timeline} empty={empty} footer={first && <DayLegend labels={legend} />}>
+      <QueryList
+        query={timeline}
+        gap={5}
+        empty={empty}
+        footer={first && <DayLegend labels={legend} />}
+      >
         {(row) => <TimelineLane {...span} row={row} />}
       </QueryList>
     </Screen>

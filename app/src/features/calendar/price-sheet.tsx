@@ -16,7 +16,8 @@ interface PriceSheetProps {
 }
 
 export function PriceSheet({ id, calendar, nights, onClose, onDone }: PriceSheetProps) {
-  const pricing = usePriceForm(id, { defaults: nights, onDone });
+  const draft = `night-price:${id}:${nights.from}:${nights.to}`;
+  const pricing = usePriceForm(id, { defaults: nights, draft, onDone });
   const chosen = calendar.nights.filter(({ date }) => nights.from <= date && date <= nights.to);
   const prices = chosen.map(({ price }) => price);
   const span = [...new Set([Math.min(...prices), Math.max(...prices)])].map(formatRupees);

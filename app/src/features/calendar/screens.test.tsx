@@ -1,6 +1,8 @@
+import "react-native-gesture-handler/jestSetup";
 import { blockNights, getHostCalendar } from "@amrai/core/contract/calendar";
 import { getCalendarSync } from "@amrai/core/contract/calendar-sync";
 import { getTimeline, getToday } from "@amrai/core/contract/diary";
+import { listOwnListings } from "@amrai/core/contract/listings";
 import { getOwnBooking } from "@amrai/core/contract/own-bookings";
 import { eachNight } from "@amrai/core/nights";
 import { noStayRules } from "@amrai/core/stay-rules";
@@ -68,6 +70,13 @@ const replies = [
     items: [
       { id: "p", name, entries: [entry] },
       { id: "q", name: "Lake House", entries: [] },
+    ],
+    nextCursor: null,
+  }),
+  reply(listOwnListings, {
+    items: [
+      { id: "p", name, town: "Moinabad", status: "approved" },
+      { id: "q", name: "Lake House", town: "Karjat", status: "paused" },
     ],
     nextCursor: null,
   }),

@@ -56,7 +56,11 @@ export function SeasonMinimums({
 }
 
 function SeasonSheet({ onAdd, onClose }: { onAdd: (season: Season) => void; onClose: () => void }) {
-  const form = useForm(seasonMinimum, { defaults: { minNights: 2 }, onSubmit: onAdd });
+  const form = useForm(seasonMinimum, {
+    defaults: { minNights: 2 },
+    draft: "busy-dates",
+    onSubmit: onAdd,
+  });
   return (
     <Sheet
       open

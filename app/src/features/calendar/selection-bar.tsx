@@ -15,6 +15,9 @@ import { Text } from "../../ui/text";
 import { entriesOn, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 
+/** Each button takes the room of its words, and an equal part of what is left. */
+const sharing = { small: true, style: { flexGrow: 1 } };
+
 interface SelectionBarProps {
   id: string;
   calendar: HostCalendar;
@@ -55,10 +58,10 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
         <IconButton icon={X} label="Clear selection" onPress={onDone} />
       </Row>
       {refusal?.nights === nights && <Notice tone="danger" message={refusal.message} />}
-      <Row gap={2}>
+      <Row gap={2} wrap>
         {hasRoom && (
           <Button
-            small
+            {...sharing}
             variant="secondary"
             label="Add booking"
             onPress={() => {
@@ -67,11 +70,15 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
             }}
           />
         )}
-        <Button small variant="secondary" label="Set price" onPress={() => setPricing(true)} />
+        <Button
+          {...sharing}
+          variant="secondary"
+          label="Set price"
+          onPress={() => setPricing(true)}
+        />
         {blocked.length > 0 && (
           <Button
-            small
-            flex
+            {...sharing}
             variant={blocked.length < dates.length ? "secondary" : "primary"}
             label="Unblock"
             busy={unblock.isPending}
@@ -80,8 +87,7 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
         )}
         {blocked.length < dates.length && (
           <Button
-            small
-            flex
+            {...sharing}
             label="Block"
             busy={block.isPending}
             onPress={() => block.mutate({ params, body: nights }, outcome)}

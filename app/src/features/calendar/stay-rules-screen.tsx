@@ -35,7 +35,7 @@ export function StayRulesScreen({ id }: { id: string }) {
   // The form takes its values once, so it waits for fresh ones.
   const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
-    <QueryScreen title="Stay rules" query={{ ...query, data }}>
+    <QueryScreen title="Stay rules" width="narrow" query={{ ...query, data }}>
       {(calendar) => <StayRulesForm {...{ id, calendar }} />}
     </QueryScreen>
   );

@@ -4,7 +4,7 @@ import { formatDays, weekdayNames } from "@amrai/core/wording";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useToday } from "../../api/server-clock";
-import { IconButton } from "../../ui/button";
+import { Button, IconButton } from "../../ui/button";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 
@@ -19,9 +19,12 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
   return (
     <>
       <Row>
-        <Text flex variant="strong" aria-live="polite">
+        <Text flex variant="label" weight="bold" aria-live="polite">
           {formatDays(first, addDays(first, days - 1))}
         </Text>
+        {first !== today && (
+          <Button small variant="quiet" label="Today" onPress={() => onTurn(today)} />
+        )}
         <IconButton
           icon={ChevronLeft}
           label="Previous week"

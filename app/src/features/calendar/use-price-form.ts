@@ -2,6 +2,7 @@ import { setNightPrices } from "@amrai/core/contract/calendar";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { useEffect } from "react";
 import { useApiMutation } from "../../api/queries";
+import { writeDraft } from "../../ui/forms/drafts";
 import { useForm } from "../../ui/forms/use-form";
 
 type Prices = RequestOf<typeof setNightPrices>["body"];
@@ -11,9 +12,14 @@ export type PriceForm = ReturnType<typeof usePriceForm>;
 /** Sets or clears the price of some nights. Once booked ones have been named, it can go round them. */
 export function usePriceForm(
   id: string,
-  options: { defaults: Partial<Prices>; draft?: string; onDone: () => void },
+  options: { defaults: Partial<Prices>; draft: string; onDone: () => void },
 ) {
-  const save = useApiMutation(setNightPrices, { onSuccess: options.onDone });
+  const save = useApiMutation(setNightPrices, {
+    onSuccess() {
+      writeDraft(options.draft, undefined);
+      options.onDone();
+    },
+  });
   const params = { id };
   const form = useForm(setNightPrices.body, {
     ...options,

@@ -105,7 +105,7 @@ function Overview({ listings }: { listings: readonly ListingRow[] }) {
 function ListingCard({ listing }: { listing: ListingRow }) {
   const nav = useNav();
   return (
-    <Card padding={3} onPress={() => nav.go("Listing", { id: listing.id })}>
+    <Card padding={3} style={{ flexGrow: 1 }} onPress={() => nav.go("Listing", { id: listing.id })}>
       <PlaceSummary
         photo={listing.cover}
         name={listing.name || "Untitled listing"}

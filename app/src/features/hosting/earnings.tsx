@@ -50,7 +50,7 @@ function Figure({
   variant: "figure" | "strong";
 }) {
   return (
-    <Stack role="group" aria-label={label}>
+    <Stack role="group" aria-label={label} align={variant === "strong" ? "flex-end" : undefined}>
       <Text variant="small" color="muted">
         {label}
       </Text>

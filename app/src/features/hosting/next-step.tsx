@@ -69,11 +69,16 @@ function nextStep(
       }),
     };
   }
-  if (listings.some(({ status }) => status === "in_review")) {
+  const submitted = listings.find(({ status }) => status === "in_review");
+  if (submitted) {
     return {
       number: 3,
       title: "We're reviewing your listing",
-      message: "We'll tell you as soon as it is live. Meanwhile, you can set up its calendar.",
+      message: "We'll tell you as soon as it is live. Meanwhile, block the dates that are taken.",
+      action: {
+        label: "Set up its calendar",
+        onPress: () => nav.go("HostCalendar", { id: submitted.id }),
+      },
     };
   }
   const rejected = listings.find(({ status }) => status === "rejected");

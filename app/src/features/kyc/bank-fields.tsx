@@ -21,7 +21,7 @@ export function BankFields<Values extends TypedBank>({ form }: { form: Form<Valu
         {...field("bankHolder")}
         kind="name"
         label="Account holder"
-        hint="As your bank prints it."
+        hint="In English letters, as your bank prints it."
       />
       <TextField {...field("bankAccount")} kind="digits" label="Account number" />
       <TextField {...field("bankAccountAgain")} kind="digits" label="Confirm account number" />

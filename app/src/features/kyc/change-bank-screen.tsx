@@ -34,6 +34,7 @@ export function ChangeBankScreen() {
   return (
     <Screen
       title="Change bank details"
+      width="narrow"
       footer={<SubmitButton form={form} label="Submit for verification" />}
     >
       <Notice message="Payouts wait until we have verified the new account. Your listings stay live." />

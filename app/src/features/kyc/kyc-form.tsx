@@ -42,6 +42,7 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
   return (
     <Screen
       title="Complete your KYC"
+      width="narrow"
       footer={<SubmitButton form={form} label="Submit for verification" />}
     >
       {earlier?.reason ? (

@@ -7,7 +7,7 @@ import { KycStatus } from "./kyc-status";
 
 export function KycScreen() {
   return (
-    <QueryScreen query={useApiQuery(getKyc)} title="KYC">
+    <QueryScreen query={useApiQuery(getKyc)} title="KYC" width="narrow">
       {({ kyc }) => (kyc ? <KycStatus kyc={kyc} /> : <KycForm earlier={null} />)}
     </QueryScreen>
   );
@@ -16,7 +16,7 @@ export function KycScreen() {
 export function ResubmitKycScreen() {
   const nav = useNav();
   return (
-    <QueryScreen query={useApiQuery(getKyc)} title="KYC">
+    <QueryScreen query={useApiQuery(getKyc)} title="KYC" width="narrow">
       {({ kyc }) => <KycForm earlier={kyc} onSent={() => nav.backTo("Kyc")} />}
     </QueryScreen>
   );

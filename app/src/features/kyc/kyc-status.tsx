@@ -9,6 +9,7 @@ import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { IconBadge } from "../../ui/icon";
 import { DetailRow } from "../../ui/list-row";
+import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
@@ -31,14 +32,14 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
     <Button
       small
       variant="soft"
-      label={kyc.identityVerified ? "Change" : "Correct"}
-      aria-label={correction.label}
+      label={kyc.identityVerified ? "Change" : "Edit"}
+      aria-label={kyc.identityVerified ? correction.label : "Edit your details"}
       onPress={correction.onPress}
     />
   );
   const carryOn = { label: "Continue", onPress: nav.back };
   return (
-    <Screen title="KYC" footer={<Button {...(isRejected ? correction : carryOn)} />}>
+    <Screen title="KYC" width="narrow" footer={<Button {...(isRejected ? correction : carryOn)} />}>
       <Stack align="center" gap={2} padding={2}>
         <IconBadge {...badges[kyc.status]} size={72} />
         <Text variant="title" aria-level={2}>
@@ -48,6 +49,7 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
           {explanation(kyc)}
         </Text>
       </Stack>
+      {isRejected && <Notice tone="warning" title="What to fix" message={kyc.reason ?? ""} />}
       <Section title="About you" action={!kyc.identityVerified && change}>
         <Card>
           <DetailRow label="Legal name" value={kyc.legalName} />
@@ -67,8 +69,8 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
   );
 }
 
-function explanation({ status, reason, identityVerified }: Kyc) {
-  if (status === "rejected") return reason;
+function explanation({ status, identityVerified }: Kyc) {
+  if (status === "rejected") return "We couldn't verify these details. You can send them again.";
   if (status === "verified") return "You can submit listings for review and receive payouts.";
   return identityVerified
     ? "We're checking your new bank account. Payouts wait until it is verified."

@@ -98,12 +98,15 @@ export function CelebrationLinks({ listing }: { listing: Listing }) {
 }
 
 function summarise(listing: Listing, unsent: number): Record<WizardStep, string> {
-  const photos = counted(listing.photos.length, "photo");
+  const photos = listing.photos.length > 0 ? counted(listing.photos.length, "photo") : "None yet";
   return {
     basics: `${propertyTypeNames[listing.type]} · name and description`,
     location: `${listing.town}, ${listing.state}`,
     rooms: `${counted(listing.maxGuests, "guest")} · ${counted(listing.bedrooms, "bedroom")}`,
-    amenities: counted(listing.amenities.length, "amenity", "amenities"),
+    amenities:
+      listing.amenities.length > 0
+        ? counted(listing.amenities.length, "amenity", "amenities")
+        : "None chosen yet",
     photos: unsent > 0 ? `${photos} · ${unsent} not uploaded yet` : photos,
     pricing: `${formatRupees(listing.weekdayPrice)} · ${formatRupees(listing.weekendPrice)} at weekends`,
   };

@@ -44,41 +44,46 @@ function mainAction(listing: Listing) {
 function Summary({ listing }: { listing: Listing }) {
   const nav = useNav();
   const { id, name, status, cover } = listing;
+  const hasPage = !listing.unfinishedSteps.some((step) => step === "basics" || step === "rooms");
   return (
     <Stack gap={4}>
-      <Row gap={4}>
+      {cover && (
         <Photo
           photo={cover}
-          size="thumb"
-          style={{ width: 104, height: 88, borderRadius: radius.medium }}
+          size="card"
+          style={{ aspectRatio: 2, maxHeight: 280, width: "100%", borderRadius: radius.large }}
         />
-        <Stack flex gap={1.5}>
-          <Text variant="heading">{name || "Untitled listing"}</Text>
-          <ListingStatusPill status={status} />
-        </Stack>
-      </Row>
+      )}
+      <Stack gap={1.5}>
+        <Text variant="title" aria-level={2}>
+          {name || "Untitled listing"}
+        </Text>
+        <ListingStatusPill status={status} />
+      </Stack>
       <Notice tone={statusTones[status]} {...standing[status](listing)} />
       {status === "suspended" && <HelpRow subject={`Suspension of ${name}`} />}
-      <Row gap={3}>
-        <Button
-          flex
-          small
-          variant="secondary"
-          icon={Eye}
-          label="Preview"
-          onPress={() => nav.go("ListingPreview", { id })}
-        />
-        {status !== "draft" && (
+      {hasPage && (
+        <Row gap={3}>
           <Button
             flex
             small
             variant="secondary"
-            icon={CalendarDays}
-            label="Calendar"
-            onPress={() => nav.go("HostCalendar", { id })}
+            icon={Eye}
+            label="Preview"
+            onPress={() => nav.go("ListingPreview", { id })}
           />
-        )}
-      </Row>
+          {status !== "draft" && (
+            <Button
+              flex
+              small
+              variant="secondary"
+              icon={CalendarDays}
+              label="Calendar"
+              onPress={() => nav.go("HostCalendar", { id })}
+            />
+          )}
+        </Row>
+      )}
     </Stack>
   );
 }

@@ -1,4 +1,5 @@
 import { editOwnBooking, getOwnBooking } from "@amrai/core/contract/own-bookings";
+import { formatPhone } from "@amrai/core/phone";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { QueryScreen } from "../../ui/query-screen";
@@ -11,7 +12,7 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
     onSuccess: () => nav.backTo("OwnBooking", params),
   });
   return (
-    <QueryScreen title="Edit booking" query={useApiQuery(getOwnBooking, { params })}>
+    <QueryScreen title="Edit booking" width="narrow" query={useApiQuery(getOwnBooking, { params })}>
       {({ propertyId, checkIn, checkOut, guestName, amount, advance, ...booking }) => (
         <OwnBookingForm
           title="Edit booking"
@@ -19,7 +20,7 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
           defaults={{
             ...{ checkIn, checkOut, guestName, amount, advance },
             slotId: booking.slotId ?? "",
-            guestPhone: booking.guestPhone ?? "",
+            guestPhone: formatPhone(booking.guestPhone ?? ""),
             note: booking.note ?? "",
           }}
           draft={`own-booking:${id}`}

@@ -1,14 +1,13 @@
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import { isIsoDate } from "@amrai/core/dates";
-import House from "lucide-react-native/icons/house";
 import { useApiMutation } from "../../api/queries";
-import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
+import { Card } from "../../ui/card";
 import { EmptyState } from "../../ui/empty-state";
-import { ListRow } from "../../ui/list-row";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
-import { useTimeline } from "../calendar/queries";
+import { useOwnListings } from "../hosting/queries";
+import { PlaceSummary } from "../property/place-summary";
 import { OwnBookingForm } from "./own-booking-form";
 
 interface Dates {
@@ -38,9 +37,10 @@ function NewBooking({ propertyId, checkIn = "", checkOut = "" }: Dates & { prope
 
 function ChooseProperty() {
   const nav = useNav();
-  const properties = useTimeline(useToday());
-  const [first, second] = properties.data?.items ?? [];
-  if (first && !second) return <NewBooking propertyId={first.id} />;
+  const listings = useOwnListings();
+  const items = listings.data?.items.filter(({ status }) => status !== "draft");
+  const [first, second] = items ?? [];
+  if (first && !second && !listings.hasNextPage) return <NewBooking propertyId={first.id} />;
   const empty = (
     <EmptyState
       drawing="farmhouse"
@@ -51,9 +51,11 @@ function ChooseProperty() {
   );
   return (
     <Screen title="Add a booking" subtitle="At which property?" width="narrow" scroll={false}>
-      <QueryList query={properties} empty={empty} gap={0}>
-        {({ id, name }) => (
-          <ListRow icon={House} title={name} onPress={() => nav.setParams({ propertyId: id })} />
+      <QueryList query={{ ...listings, data: items && { items } }} empty={empty}>
+        {({ id, cover, name, town }) => (
+          <Card padding={3} onPress={() => nav.setParams({ propertyId: id })}>
+            <PlaceSummary photo={cover} name={name} detail={town} />
+          </Card>
         )}
       </QueryList>
     </Screen>

@@ -26,7 +26,7 @@ interface OwnBookingFormProps {
 
 export function OwnBookingForm(props: OwnBookingFormProps) {
   return (
-    <QueryScreen title={props.title} query={useHostCalendar(props.propertyId)}>
+    <QueryScreen title={props.title} width="narrow" query={useHostCalendar(props.propertyId)}>
       {(calendar) => <Fields {...props} calendar={calendar} />}
     </QueryScreen>
   );

@@ -1,7 +1,9 @@
 import type { Listing } from "@amrai/core/contract/listings";
-import { amenityNames } from "@amrai/core/listing";
+import { addOnUnitNames, amenityNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
 import { policyNames } from "@amrai/core/refunds";
+import { formatTime } from "@amrai/core/wording";
+import { AmountLine } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { DetailRow } from "../../ui/list-row";
 import { Section } from "../../ui/section";
@@ -24,14 +26,25 @@ export function ListingTerms({ listing }: { listing: Listing }) {
           <DetailRow label="Cleaning" value={formatRupees(listing.cleaningFee)} />
           <DetailRow label="Booking" value={listing.instantBook ? "Instant" : "By request"} />
           <DetailRow label="Cancellation" value={policyNames[listing.policy]} />
-          {listing.slots.map(({ id, name, weekdayPrice }) => (
-            <DetailRow key={id} label={`Slot: ${name}`} value={formatRupees(weekdayPrice)} />
-          ))}
-          {listing.addOns.map(({ id, name, price }) => (
-            <DetailRow key={id} label={`Add-on: ${name}`} value={formatRupees(price)} />
-          ))}
         </Card>
       </Section>
+      {listing.slots.length + listing.addOns.length > 0 && (
+        <Section title="Slots and add-ons">
+          <Card>
+            {listing.slots.map(({ id, name, startTime, endTime, weekdayPrice }) => (
+              <AmountLine
+                key={id}
+                label={name}
+                hint={`${formatTime(startTime)} to ${formatTime(endTime)}, weekdays`}
+                amount={weekdayPrice}
+              />
+            ))}
+            {listing.addOns.map(({ id, name, per, price }) => (
+              <AmountLine key={id} label={name} hint={addOnUnitNames[per]} amount={price} />
+            ))}
+          </Card>
+        </Section>
+      )}
       <Section title="Amenities" gap={1}>
         <Text>
           {listing.amenities.map((amenity) => amenityNames[amenity]).join(", ") || "None"}

@@ -58,8 +58,8 @@ function Case({ booking }: { booking: BookingCase }) {
         <StatusPill status={booking.status} />
       </PlaceSummary>
       <Section title="People">
-        <Person {...guest} part="guest" phone={booking.contactPhone ?? guest.phone} />
-        <Person {...owner} part="owner" />
+        <Person {...guest} part="Guest" phone={booking.contactPhone ?? guest.phone} />
+        <Person {...owner} part="Owner" />
       </Section>
       <Section title="Money" hint={`${policyNames[booking.policy]} cancellation policy`}>
         <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
@@ -94,12 +94,15 @@ function Case({ booking }: { booking: BookingCase }) {
 
 function Person({ name, email, phone, part }: BookingCase["guest"] & { part: string }) {
   return (
-    <Row gap={3}>
+    <Row gap={3} align="flex-start">
       <Avatar name={name} />
       <Stack flex>
-        <Text weight="medium">{`${name}, the ${part}`}</Text>
+        <Text variant="caption" color="muted">
+          {part}
+        </Text>
+        <Text weight="medium">{name}</Text>
         <Text selectable variant="small" color="muted">
-          {[email, phone && formatPhone(phone)].filter(Boolean).join(" · ")}
+          {[email, phone && formatPhone(phone)].filter(Boolean).join("\n")}
         </Text>
       </Stack>
     </Row>

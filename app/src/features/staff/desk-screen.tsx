@@ -35,10 +35,13 @@ export function DeskScreen({ part, tab, open }: DeskParams) {
     />
   );
   const frame = caseFillsScreen
-    ? { onBack: () => nav.setParams({ open: undefined }) }
-    : { top, actions: <LedgerButton /> };
+    ? {
+        title: value === "reviews" ? "Review" : "Booking",
+        onBack: () => nav.setParams({ open: undefined }),
+      }
+    : { title: "Staff desk", top, actions: <LedgerButton /> };
   return (
-    <Screen title="Staff desk" width="wide" scroll={false} {...frame}>
+    <Screen width="wide" scroll={false} {...frame}>
       <Part tab={tab} open={open} />
     </Screen>
   );

@@ -63,8 +63,12 @@ function Bookings({ openId }: { openId?: string }) {
           <PlaceSummary
             photo={booking.cover}
             name={booking.propertyName}
-            detail={`${booking.guestName}\n${describeDates(booking)}`}
+            detail={describeDates(booking)}
           >
+            <Text
+              variant="small"
+              numberOfLines={1}
+            >{`${booking.reference} · ${booking.guestName}`}</Text>
             <StatusPill status={booking.status} />
           </PlaceSummary>
         </Card>
@@ -98,12 +102,11 @@ function Listings() {
       }
     >
       {(listing) => (
-        <Card key={listing.id} padding={3}>
-          <PlaceSummary
-            photo={listing.cover}
-            name={listing.name}
-            detail={`${listing.town} · ${listing.ownerName}`}
-          >
+        <Card key={listing.id} padding={3} style={{ flexGrow: 1 }}>
+          <PlaceSummary photo={listing.cover} name={listing.name} detail={listing.town}>
+            <Text variant="small" numberOfLines={1}>
+              {listing.ownerName}
+            </Text>
             <ListingStatusPill status={listing.status} />
           </PlaceSummary>
           {listing.suspensionReason !== null && (

@@ -40,6 +40,7 @@ export function ReportButton(subject: { propertyId: string; reviewId?: string })
           title={title}
           hint="Only our staff read this."
           suggestions={commonReasons[kind]}
+          draft={`report:${subject.reviewId ?? subject.propertyId}`}
           confirmLabel="Send report"
           onConfirm={(reason) => report.mutateAsync({ body: { ...subject, reason } })}
         />

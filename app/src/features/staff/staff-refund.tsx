@@ -27,6 +27,9 @@ function RefundSheet({ booking, onClose }: { booking: BookingCase; onClose: () =
   const refund = useApiMutation(refundAsStaff, confirming);
   const form = useForm(refundAsStaff.body, {
     defaults: { reason: "", expectedRefunded: refundAmount },
+    draft: `staff-refund:${id}`,
+    // What was refunded already must be read afresh each time.
+    sensitive: ["expectedRefunded"],
     onSubmit: (body) => refund.mutateAsync({ params: { id }, body }).then(onClose),
   });
   return (

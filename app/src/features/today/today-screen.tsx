@@ -13,7 +13,9 @@ import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Segments } from "../../ui/segments";
+import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { space } from "../../ui/theme";
 import { AddBookingButton } from "../own-bookings/add-booking-button";
 import { StayCard } from "./stay-card";
 import type { Group } from "./stay-card";
@@ -60,20 +62,22 @@ export function TodayScreen(params: { day?: string }) {
         keyOf={({ group, stay }) => `${group} ${stay.id}`}
         empty={empty}
       >
-        {({ figure, ...row }) =>
+        {({ figure, ...row }, index) =>
           figure === undefined ? (
             <StayCard {...row} />
           ) : (
-            <Section
-              title={headings[row.group]}
-              action={
-                <Text variant="strong" color="muted">
-                  {figure}
-                </Text>
-              }
-            >
-              <StayCard {...row} />
-            </Section>
+            <Stack style={index > 0 && { paddingTop: space(3) }}>
+              <Section
+                title={headings[row.group]}
+                action={
+                  <Text variant="strong" color="muted">
+                    {figure}
+                  </Text>
+                }
+              >
+                <StayCard {...row} />
+              </Section>
+            </Stack>
           )
         }
       </QueryList>

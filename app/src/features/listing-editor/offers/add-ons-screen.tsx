@@ -36,9 +36,14 @@ const kind: ItemKind<AddOn> = {
 export function AddOnsScreen({ id }: { id: string }) {
   const save = useSaveListing(id);
   return (
-    <QueryScreen query={useListing(id)} title={kind.title}>
+    <QueryScreen query={useListing(id)} title={kind.title} width="narrow">
       {(listing) => (
-        <ItemList kind={kind} items={listing.addOns} onSave={(addOns) => save({ addOns })} />
+        <ItemList
+          listing={listing}
+          kind={kind}
+          items={listing.addOns}
+          onSave={(addOns) => save({ addOns })}
+        />
       )}
     </QueryScreen>
   );

@@ -1,3 +1,4 @@
+import type { Listing } from "@amrai/core/contract/listings";
 import { randomUUID } from "expo-crypto";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -27,12 +28,18 @@ export interface ItemKind<T extends CelebrationItem> extends ItemForm<T> {
 }
 
 interface ItemListProps<T extends CelebrationItem> {
+  listing: Listing;
   kind: ItemKind<T>;
   items: T[];
   onSave: (items: T[]) => Promise<unknown>;
 }
 
-export function ItemList<T extends CelebrationItem>({ kind, items, onSave }: ItemListProps<T>) {
+export function ItemList<T extends CelebrationItem>({
+  listing,
+  kind,
+  items,
+  onSave,
+}: ItemListProps<T>) {
   const [editing, setEditing] = useState<Partial<T> & Pick<CelebrationItem, "id">>();
   const start = (from?: Partial<T>) => setEditing({ ...kind.blank, ...from, id: randomUUID() });
   const hasRoom = items.length < kind.most;
@@ -40,6 +47,8 @@ export function ItemList<T extends CelebrationItem>({ kind, items, onSave }: Ite
   return (
     <Screen
       title={kind.title}
+      subtitle={listing.name || undefined}
+      width="narrow"
       footer={hasRoom && <Button icon={Plus} label={`New ${kind.noun}`} onPress={start} />}
     >
       {items.length === 0 ? (
@@ -80,7 +89,11 @@ export function ItemList<T extends CelebrationItem>({ kind, items, onSave }: Ite
         </Section>
       )}
       {editing && (
-        <ItemSheet {...{ kind, editing, items, onSave }} onClose={() => setEditing(undefined)} />
+        <ItemSheet
+          listingId={listing.id}
+          {...{ kind, editing, items, onSave }}
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </Screen>
   );

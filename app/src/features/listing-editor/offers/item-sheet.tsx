@@ -23,6 +23,7 @@ export interface ItemForm<T extends CelebrationItem> {
 }
 
 interface ItemSheetProps<T extends CelebrationItem> {
+  listingId: string;
   kind: ItemForm<T>;
   editing: Partial<T> & Pick<CelebrationItem, "id">;
   items: T[];
@@ -31,6 +32,7 @@ interface ItemSheetProps<T extends CelebrationItem> {
 }
 
 export function ItemSheet<T extends CelebrationItem>({
+  listingId,
   kind,
   editing,
   items,
@@ -42,7 +44,7 @@ export function ItemSheet<T extends CelebrationItem>({
   const remove = useMutation({ mutationFn: () => onSave(others), onSuccess: onClose });
   const form = useForm(kind.schema, {
     defaults: editing as DefaultValues<T>,
-    draft: `${kind.noun}.${isNew ? (editing.name ?? "new") : editing.id}`,
+    draft: `listing.${listingId}.${kind.noun}.${isNew ? (editing.name ?? "new") : editing.id}`,
     async onSubmit(item) {
       await onSave(
         isNew ? [...items, item] : items.map((old) => (old.id === item.id ? item : old)),

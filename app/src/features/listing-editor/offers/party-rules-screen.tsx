@@ -9,6 +9,7 @@ import { ChipChoices } from "../../../ui/chips";
 import { choicesOf } from "../../../ui/choice";
 import { ConfirmSheet } from "../../../ui/confirm-sheet";
 import { Divided } from "../../../ui/divider";
+import { writeDraft } from "../../../ui/forms/drafts";
 import { Field } from "../../../ui/forms/field";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import { SubmitButton } from "../../../ui/forms/submit-button";
@@ -42,25 +43,31 @@ const permissions = choicesOf({
 
 export function PartyRulesScreen({ id }: { id: string }) {
   return (
-    <QueryScreen query={useListing(id)} title="Party rules">
+    <QueryScreen query={useListing(id)} title="Party rules" width="narrow">
       {(listing) => <PartyRulesForm listing={listing} />}
     </QueryScreen>
   );
 }
 
-function PartyRulesForm({ listing: { id, partyRules: saved } }: { listing: Listing }) {
+function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing: Listing }) {
   const nav = useNav();
   const saveListing = useSaveListing(id);
   const save = (rules: PartyRules | null) =>
     saveListing({ partyRules: rules }).then(() => nav.backTo("Listing", { id }));
+  const draft = `listing.${id}.party-rules`;
   const form = useForm(partyRules, {
     defaults: saved ?? startingRules,
-    draft: `listing.${id}.party-rules`,
+    draft,
     onSubmit: save,
   });
   const [isRemoving, setRemoving] = useState(false);
   return (
-    <Screen title="Party rules" footer={<SubmitButton form={form} label="Save" />}>
+    <Screen
+      title="Party rules"
+      subtitle={name || undefined}
+      width="narrow"
+      footer={<SubmitButton form={form} label="Save" />}
+    >
       <Text color="muted">Guests filter by these rules, and accept them before they pay.</Text>
       <Section title="Occasions you welcome" gap={2}>
         <Field form={form} name="occasions">
@@ -91,7 +98,7 @@ function PartyRulesForm({ listing: { id, partyRules: saved } }: { listing: Listi
         title="Remove your party rules?"
         message="Guests who search for a celebration won't find you. Existing bookings keep their rules."
         confirmLabel="Remove"
-        onConfirm={() => save(null)}
+        onConfirm={() => save(null).then(() => writeDraft(draft, undefined))}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { maxPartySize } from "@amrai/core/contract/terms";
 import { maxSlots, slot } from "@amrai/core/listing-fields";
 import { formatRupees } from "@amrai/core/money";
 import type { Slot } from "@amrai/core/stay";
-import { formatTime } from "@amrai/core/wording";
+import { counted, formatTime } from "@amrai/core/wording";
 import { useWatch } from "react-hook-form";
 import { Divided } from "../../../ui/divider";
 import { RupeeField } from "../../../ui/forms/rupee-field";
@@ -29,7 +29,7 @@ const kind: ItemKind<Slot> = {
     { name: "Evening", startTime: "19:00", endTime: "08:00" },
   ],
   describe: ({ startTime, endTime, maxGuests, weekdayPrice, weekendPrice }) =>
-    `${formatTime(startTime)} to ${formatTime(endTime)} · up to ${maxGuests}\n` +
+    `${formatTime(startTime)} to ${formatTime(endTime)} · up to ${counted(maxGuests, "guest")}\n` +
     `${formatRupees(weekdayPrice)} · ${formatRupees(weekendPrice)} at weekends`,
   schema: slot,
   Fields: SlotFields,
@@ -38,9 +38,14 @@ const kind: ItemKind<Slot> = {
 export function SlotsScreen({ id }: { id: string }) {
   const save = useSaveListing(id);
   return (
-    <QueryScreen query={useListing(id)} title={kind.title}>
+    <QueryScreen query={useListing(id)} title={kind.title} width="narrow">
       {(listing) => (
-        <ItemList kind={kind} items={listing.slots} onSave={(slots) => save({ slots })} />
+        <ItemList
+          listing={listing}
+          kind={kind}
+          items={listing.slots}
+          onSave={(slots) => save({ slots })}
+        />
       )}
     </QueryScreen>
   );

@@ -16,13 +16,13 @@ const schema = object(visitorFields);
 
 export function VisitorsScreen({ id }: { id: string }) {
   return (
-    <QueryScreen query={useListing(id)} title="Day visitors">
+    <QueryScreen query={useListing(id)} title="Day visitors" width="narrow">
       {(listing) => <VisitorsForm listing={listing} />}
     </QueryScreen>
   );
 }
 
-function VisitorsForm({ listing: { id, maxVisitors, visitorFee } }: { listing: Listing }) {
+function VisitorsForm({ listing: { id, name, maxVisitors, visitorFee } }: { listing: Listing }) {
   const nav = useNav();
   const save = useSaveListing(id);
   const form = useForm(schema, {
@@ -31,7 +31,12 @@ function VisitorsForm({ listing: { id, maxVisitors, visitorFee } }: { listing: L
     onSubmit: (values) => save(values).then(() => nav.backTo("Listing", { id })),
   });
   return (
-    <Screen title="Day visitors" footer={<SubmitButton form={form} label="Save" />}>
+    <Screen
+      title="Day visitors"
+      subtitle={name || undefined}
+      width="narrow"
+      footer={<SubmitButton form={form} label="Save" />}
+    >
       <Text color="muted">
         Visitors join an overnight group for the day and don't sleep over. Guests count them when
         they book.

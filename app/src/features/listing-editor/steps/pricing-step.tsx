@@ -21,7 +21,7 @@ const schema = object(stepFields.pricing);
 const policyChoices = policies.map((value) => ({
   value,
   label: policyNames[value],
-  hint: policyText(value).join(" "),
+  hint: policyText(value).join("\n"),
 }));
 
 interface Props {
