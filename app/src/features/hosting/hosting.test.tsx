@@ -120,7 +120,7 @@ it.each([
     reply(desk.findListings, pageOf(suspended)),
   ],
   ["/staff", trouble.title, reply(desk.listAttention, pageOf(trouble))],
-  ["/staff?open=stay", "Dev Malhotra", reply(desk.getBookingCase, bookingCase)],
+  ["/staff?open=stay", "Guest", reply(desk.getBookingCase, bookingCase)],
 ])("draws %s", async (path, text, answer) => {
   await renderScreen(path, { replies: [answer], user: { roles: ["reviewer"] } });
   expect(await screen.findByText(text)).toBeOnTheScreen();
