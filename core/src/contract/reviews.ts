@@ -41,13 +41,24 @@ export const writeReview = route({
   reply: review,
 });
 
+const reviewIfAny = object({ review: nullable(review) });
+
+export const getOwnReview = route({
+  method: "GET",
+  path: "/v1/bookings/:id/review",
+  summary: "Read what you wrote about your stay, if you have, with the owner's reply",
+  access: "guest",
+  params: byId,
+  reply: reviewIfAny,
+});
+
 export const getReviewOfBooking = route({
   method: "GET",
   path: "/v1/host/bookings/:id/review",
   summary: "Read what your guest wrote about a stay, if they have",
   access: "owner",
   params: byId,
-  reply: object({ review: nullable(review) }),
+  reply: reviewIfAny,
 });
 
 export const replyToReview = route({

@@ -4,7 +4,7 @@ import { refreshCalendars } from "@amrai/core/contract/calendar-sync";
 import * as inbox from "@amrai/core/contract/notifications";
 import { deleteMe, downloadMyData } from "@amrai/core/contract/privacy";
 import { sendReport } from "@amrai/core/contract/reports";
-import { writeReview } from "@amrai/core/contract/reviews";
+import { getOwnReview, writeReview } from "@amrai/core/contract/reviews";
 import * as shortlists from "@amrai/core/contract/shortlists";
 import * as trips from "@amrai/core/contract/trip-pages";
 import * as wishlist from "@amrai/core/contract/wishlist";
@@ -76,6 +76,7 @@ export const guestSamples = [
     ...at(s.confirmed),
     body: { expectedRefund: weekendTotal },
   })),
+  sample(getOwnReview, (s) => at(s.reviewed)),
   sample(writeReview, (s) => ({
     ...at(s.unreviewed),
     body: { stars: 5, text: "Even better the second time." },

@@ -13,6 +13,7 @@ import { useHoldPayment } from "../checkout/use-hold-payment";
 import { GroupCard } from "../groups/trip/group-card";
 import { Aside } from "../property/aside";
 import { describeParty } from "../property/describe-stay";
+import { OwnReview } from "../reviews/own-review";
 import { RefundCard } from "./money-cards";
 import { useNextStep } from "./next-step";
 import { useBooking, useTrips } from "./queries";
@@ -55,6 +56,7 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
             {!isWide && <Stay booking={booking} />}
             <GroupCard booking={booking} />
           </Stack>
+          {booking.status === "completed" && <OwnReview bookingId={booking.id} />}
           <TripDetails booking={booking} />
         </Stack>
         {isWide && (

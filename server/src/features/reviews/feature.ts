@@ -11,6 +11,9 @@ export const reviews: Feature = {
     serve(api.writeReview, (deps, { viewer, params, body }) =>
       writeReview(deps, { id: params.id, guestId: viewer.id }, body),
     ),
+    serve(api.getOwnReview, (deps, { viewer, params }) =>
+      readReviewOfBooking(deps, { id: params.id, guestId: viewer.id }),
+    ),
     serve(api.getReviewOfBooking, (deps, { viewer, params }) =>
       readReviewOfBooking(deps, { id: params.id, ownerId: viewer.id }),
     ),

@@ -27,6 +27,9 @@ const completedStay = async () => (await completedStays(1))[0]!;
 const review = ({ id }: { id: string }, body: { stars?: number; text?: string } = {}) =>
   scene.guest.call(api.writeReview, { params: { id }, body: { stars: 4, text, ...body } });
 
+const ownReview = ({ id }: { id: string }) =>
+  scene.guest.call(api.getOwnReview, { params: { id } });
+
 const propertyPage = () => market.anyone.call(getProperty, { params: { id: scene.property.id } });
 
 const listed = (query = {}) =>
@@ -103,6 +106,7 @@ test("only the owner replies, in public and once", async () => {
 
   expect((await propertyPage()).reviews).toMatchObject([{ reply: "Come again!" }]);
   expect(await ofBooking()).toMatchObject({ review: { reply: "Come again!" } });
+  expect(await ownReview(stay)).toMatchObject({ review: { text, reply: "Come again!" } });
 });
 
 test("a hidden review leaves the page and the average, and makes no room for another", async () => {
@@ -112,6 +116,7 @@ test("a hidden review leaves the page and the average, and makes no room for ano
 
   expect(await propertyPage()).toMatchObject({ ratingAvg: 0, ratingCount: 0, reviews: [] });
   expect((await listed()).items).toEqual([]);
+  expect(await ownReview(stay)).toEqual({ review: null });
   await expect(review(stay)).rejects.toMatchObject({ code: "already_reviewed" });
 });
 
