@@ -1,5 +1,4 @@
 import type { Booking } from "@amrai/core/contract/bookings";
-import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { useOnline } from "../../api/online";
 import { useToday } from "../../api/server-clock";
@@ -9,6 +8,7 @@ import { Notice } from "../../ui/notice";
 import { Stack } from "../../ui/stack";
 import type { HoldPayment } from "../checkout/use-hold-payment";
 import { gatewayDownMessage } from "../checkout/queries";
+import { useProperty } from "../property/queries";
 import { openDirections } from "./arrival";
 
 /** The trip's main action, where it has one. */
@@ -24,9 +24,7 @@ export function useNextStep(booking: Booking, payment: HoldPayment) {
     return <Button label="Write review" onPress={() => nav.go("WriteReview", { id })} />;
   }
   if (status === "completed" || (status === "expired" && payments.length === 0)) {
-    return (
-      <Button label="Book again" onPress={() => nav.go("Property", sameStay(booking, today))} />
-    );
+    return <BookAgain booking={booking} />;
   }
   if (status === "expired" || status === "rejected" || status === "cancelled_by_owner") {
     return <Button label="Find another farmhouse" onPress={() => nav.go("Explore")} />;
@@ -61,10 +59,20 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
   );
 }
 
-function sameStay(booking: Booking, today: IsoDate) {
+function BookAgain({ booking }: { booking: Booking }) {
   const { propertyId: id, checkIn, checkOut, slotName, guests, visitors } = booking;
-  // A slot's party may be too large for the overnight stay that the page opens on.
-  if (slotName) return { id };
-  const dates = checkIn > today && { checkIn, checkOut };
-  return { id, guests, visitors: visitors || undefined, ...dates };
+  const nav = useNav();
+  const dates = checkIn > useToday() && { checkIn, checkOut };
+  const property = useProperty(id);
+  const slotId = property.data?.slots.find(({ name }) => name === slotName)?.id;
+  // Where the slot is no longer sold, its party may be too large for an overnight stay.
+  const isSameKind = slotName === null || slotId !== undefined;
+  const sameStay = isSameKind && { slotId, guests, visitors: visitors || undefined, ...dates };
+  return (
+    <Button
+      label="Book again"
+      busy={slotName !== null && property.isLoading}
+      onPress={() => nav.go("Property", { id, ...sameStay })}
+    />
+  );
 }
