@@ -22,6 +22,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }) {
   const isInTheWay = useRoute().name !== "SignIn";
   const form = useForm(sendEmailCode.body, {
     defaults: { email: flow.lastEmail },
+    draft: "email",
     onSubmit: ({ email }) => flow.withEmail(email),
   });
   return (

@@ -7,7 +7,6 @@ import { usePageTitle } from "../../../navigation/use-nav";
 import { Button } from "../../../ui/button";
 import { EmptyState } from "../../../ui/empty-state";
 import { SubmitButton } from "../../../ui/forms/submit-button";
-import { TextField } from "../../../ui/forms/text-field";
 import { useForm } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
@@ -15,6 +14,7 @@ import { Sheet } from "../../../ui/sheet";
 import { CardSkeleton } from "../../../ui/skeleton";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
+import { FriendNameField } from "../friend-name-field";
 import { CandidateCard } from "./candidate-card";
 import { describePlan } from "./describe-plan";
 import { ManageShortlist } from "./manage-shortlist";
@@ -82,6 +82,7 @@ const named = object({ name: friendName });
 function NameSheet({ voting: { usualName, voteAs, giveUp } }: { voting: Voting }) {
   const form = useForm(named, {
     defaults: { name: usualName },
+    draft: "voter",
     onSubmit: ({ name }) => voteAs(name),
   });
   return (
@@ -91,13 +92,7 @@ function NameSheet({ voting: { usualName, voteAs, giveUp } }: { voting: Voting }
       title="Who's voting?"
       footer={<SubmitButton form={form} label="Add my vote" />}
     >
-      <TextField
-        form={form}
-        name="name"
-        label="Your name"
-        kind="name"
-        hint="Everyone with the link can see it."
-      />
+      <FriendNameField form={form} name="name" />
     </Sheet>
   );
 }

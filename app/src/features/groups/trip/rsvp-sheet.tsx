@@ -2,11 +2,11 @@ import { sendRsvp, tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { Rsvp } from "@amrai/core/contract/trip-pages";
 import { Field } from "../../../ui/forms/field";
 import { SubmitButton } from "../../../ui/forms/submit-button";
-import { TextField } from "../../../ui/forms/text-field";
 import { useForm } from "../../../ui/forms/use-form";
 import { Segments } from "../../../ui/segments";
 import { Sheet } from "../../../ui/sheet";
 import { Stepper } from "../../../ui/stepper";
+import { FriendNameField } from "../friend-name-field";
 
 const answers = [
   { value: "yes", label: "I'm coming" },
@@ -14,13 +14,19 @@ const answers = [
 ] as const;
 
 interface RsvpSheetProps {
+  /** Of the trip page. */
+  token: string;
   earlier: Rsvp;
   onAnswer: (rsvp: Rsvp) => Promise<void>;
   onClose: () => void;
 }
 
-export function RsvpSheet({ earlier: { name, heads }, onAnswer, onClose }: RsvpSheetProps) {
-  const form = useForm(sendRsvp.body, { defaults: { name, heads }, onSubmit: onAnswer });
+export function RsvpSheet({ token, earlier: { name, heads }, onAnswer, onClose }: RsvpSheetProps) {
+  const form = useForm(sendRsvp.body, {
+    defaults: { name, heads },
+    draft: `rsvp:${token}`,
+    onSubmit: onAnswer,
+  });
   return (
     <Sheet
       open
@@ -28,13 +34,7 @@ export function RsvpSheet({ earlier: { name, heads }, onAnswer, onClose }: RsvpS
       title="Are you coming?"
       footer={<SubmitButton form={form} label="Send" />}
     >
-      <TextField
-        form={form}
-        name="name"
-        label="Your name"
-        kind="name"
-        hint="Everyone with the link can see it."
-      />
+      <FriendNameField form={form} name="name" />
       <Field form={form} name="heads">
         {({ value, onChange }) => (
           <>

@@ -47,6 +47,7 @@ export function TripPageScreen({ token }: { token: string }) {
           <Invitation page={page} onAnswer={() => setAnswering(true)} />
           {isAnswering && (
             <RsvpSheet
+              token={token}
               earlier={page.you ?? { name: friend.name, heads: 1 }}
               onAnswer={answer}
               onClose={() => setAnswering(false)}
