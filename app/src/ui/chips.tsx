@@ -9,14 +9,14 @@ import { gutter, radius, space, touchSize, useColors } from "./theme";
 import { Touchable } from "./touchable";
 import type { TouchableProps } from "./touchable";
 
-interface ChipProps extends Omit<TouchableProps, "children" | "style"> {
+interface ChipProps extends Omit<TouchableProps, "children"> {
   label: string;
   icon?: Glyph;
   selected?: boolean;
 }
 
 /** A checkbox when it is given `selected`, and otherwise a button. */
-export function Chip({ label, icon, selected, ...rest }: ChipProps) {
+export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
   const colors = useColors();
   const role = rest.role ?? (selected === undefined ? "button" : "checkbox");
   const ink = selected ? "onPrimary" : "text";
@@ -25,7 +25,7 @@ export function Chip({ label, icon, selected, ...rest }: ChipProps) {
       aria-checked={role === "button" ? undefined : selected}
       {...rest}
       role={role}
-      style={[styles.target, rest.disabled && styles.faded]}
+      style={[styles.target, rest.disabled && styles.faded, style]}
     >
       <View
         style={[
@@ -44,8 +44,11 @@ export function Chip({ label, icon, selected, ...rest }: ChipProps) {
   );
 }
 
-/** Choose one. */
-export function ChipChoice<T extends string | number>(props: ChoicesProps<T>) {
+/** Choose one. With a `columnWidth`, the chips line up in equal columns of at least that. */
+export function ChipChoice<T extends string | number>(
+  props: ChoicesProps<T> & { columnWidth?: number },
+) {
+  const inColumn = props.columnWidth ? { flexGrow: 1, minWidth: props.columnWidth } : undefined;
   return (
     <Row wrap role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label, icon, disabled }) => (
@@ -53,6 +56,7 @@ export function ChipChoice<T extends string | number>(props: ChoicesProps<T>) {
           key={value}
           role="radio"
           {...{ label, icon, disabled }}
+          style={inColumn}
           selected={value === props.value}
           onPress={() => props.onChange(value)}
         />

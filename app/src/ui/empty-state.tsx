@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { Button } from "./button";
 import type { ButtonProps } from "./button";
 import { Drawing } from "./drawings/drawing";
@@ -17,16 +17,24 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** Centred, with no word left alone on a last line. */
+const evenLines = {
+  align: "center",
+  textBreakStrategy: "balanced",
+  lineBreakStrategyIOS: "push-out",
+  style: Platform.select<object>({ web: { textWrap: "balance" } }),
+} as const;
+
 export function EmptyState({ drawing, title, message, action, children }: EmptyStateProps) {
   return (
     <Stack gap={5} align="center" justify="center" style={styles.frame}>
       <Drawing name={drawing} />
       <Stack gap={1.5} style={styles.words}>
-        <Text variant="heading" align="center">
+        <Text variant="heading" {...evenLines}>
           {title}
         </Text>
         {message !== undefined && (
-          <Text color="muted" align="center">
+          <Text color="muted" {...evenLines}>
             {message}
           </Text>
         )}

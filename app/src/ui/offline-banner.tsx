@@ -18,7 +18,7 @@ export function OfflineBanner({ topInset }: { topInset: number }) {
     >
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="small" weight="medium" color="warning">
-        You're offline. Showing what was saved.
+        You're offline. Saved pages still open.
       </Text>
     </Row>
   );

@@ -121,7 +121,7 @@ function Header({ title, subtitle, actions, onBack, isTab }: HeaderProps & { isT
             </Text>
           )}
         </Stack>
-        <Row style={styles.actions}>{actions}</Row>
+        {actions ? <Row style={styles.actions}>{actions}</Row> : null}
       </Row>
     </Column>
   );

@@ -31,7 +31,7 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
               style={[
                 styles.segment,
                 { borderColor: colors.sunken },
-                selected && { backgroundColor: colors.surface },
+                selected && { backgroundColor: colors.raised },
               ]}
             >
               {option.icon && <Icon icon={option.icon} size={16} color={ink} />}

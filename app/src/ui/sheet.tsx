@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import { useEffect, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import {
   Animated,
@@ -34,16 +34,31 @@ export interface SheetProps {
 /** Rises from the bottom on a phone, and is a dialog on a desktop. Its content mounts on opening. */
 export function Sheet(props: SheetProps) {
   const isShown = useIsShown();
-  if (!props.open || !isShown) return null;
+  return props.open && isShown ? <Layer {...props} /> : null;
+}
+
+/** Tells the sheet beneath that another covers it, so that screen readers pass over it. */
+const CoverSheet = createContext<((isCovered: boolean) => void) | undefined>(undefined);
+
+function Layer(props: SheetProps) {
+  const [isCovered, setCovered] = useState(false);
+  const coverBeneath = use(CoverSheet);
+  useEffect(() => {
+    coverBeneath?.(true);
+    return () => coverBeneath?.(false);
+  }, [coverBeneath]);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
+      aria-hidden={isCovered}
       onRequestClose={props.onClose}
     >
-      <Panel {...props} />
+      <CoverSheet value={setCovered}>
+        <Panel {...props} />
+      </CoverSheet>
     </Modal>
   );
 }
@@ -54,6 +69,8 @@ function Panel({ onClose, title, footer, tall, scroll = true, children }: SheetP
   const isWide = useIsWide();
   const look = {
     backgroundColor: colors.background,
+    // The line parts a dark sheet from a dark page, where no shadow shows.
+    boxShadow: `0 0 0 1px ${colors.border}, ${shadows.floating}`,
     paddingBottom: isWide ? 0 : insets.bottom,
     transform: [{ translateY: useRise() }],
   };
@@ -129,7 +146,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderTopLeftRadius: corner,
     borderTopRightRadius: corner,
-    boxShadow: shadows.floating,
   },
   tall: { flex: 1 },
   dialog: { width: 520, maxHeight: 760, marginBottom: space(6), borderRadius: corner },

@@ -36,7 +36,7 @@ export function StarPicker(props: {
   onChange: (stars: number) => void;
 }) {
   return (
-    <Row role="radiogroup" aria-label="Your rating">
+    <Row role="radiogroup" aria-label="Your rating" style={{ marginHorizontal: -space(1.5) }}>
       {scale.map((star) => (
         <Touchable
           key={star}

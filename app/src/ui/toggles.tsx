@@ -21,12 +21,16 @@ export function Switch({ icon, ...props }: ToggleProps & { icon?: Glyph }) {
     <View
       style={[
         styles.track,
-        { backgroundColor: props.value ? colors.primary : colors.outline },
+        props.value
+          ? { backgroundColor: colors.primary, borderColor: colors.primary }
+          : { backgroundColor: colors.sunken, borderColor: colors.outline },
         props.value && styles.on,
         props.disabled && styles.faded,
       ]}
     >
-      <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+      <View
+        style={[styles.thumb, { backgroundColor: props.value ? colors.surface : colors.outline }]}
+      />
     </View>
   );
   return <ListRow role="switch" {...asRow(props)} icon={icon} trailing={track} />;
@@ -87,10 +91,10 @@ function asRow({ label, hint, value, onChange, disabled }: ToggleProps) {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 48, padding: 3, borderRadius: radius.round },
+  track: { width: 48, padding: 3, borderWidth: 1.5, borderRadius: radius.round },
   on: { alignItems: "flex-end" },
   faded: { opacity: 0.45 },
-  thumb: { width: 24, height: 24, borderRadius: radius.round },
+  thumb: { width: 21, height: 21, borderRadius: radius.round },
   box: {
     width: 24,
     height: 24,

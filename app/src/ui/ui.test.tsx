@@ -105,6 +105,7 @@ test.each(["light", "dark"] as const)("every ink has a contrast of 4.5 in %s", (
     ["muted", ground],
     ["onPrimary", ink],
   ]);
+  pairs.push(["primary", "raised"]);
   expect(pairs.filter(([ink, ground]) => contrast(colors[ink!]!, colors[ground!]!) < 4.5)).toEqual(
     [],
   );

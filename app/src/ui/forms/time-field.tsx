@@ -36,7 +36,13 @@ export function TimeField<Values extends FieldValues>({
       <Sheet open={open} onClose={() => setOpen(false)} title={labelled.label}>
         {Object.entries(firstHours).map(([part, hour]) => (
           <Labelled key={part} label={part}>
-            <ChipChoice label={part} options={sixHoursFrom(hour)} value={value} onChange={choose} />
+            <ChipChoice
+              label={part}
+              columnWidth={96}
+              options={sixHoursFrom(hour)}
+              value={value}
+              onChange={choose}
+            />
           </Labelled>
         ))}
       </Sheet>
