@@ -67,7 +67,11 @@ test("a completed stay takes one review", acceptance, async ({ page, market, ope
   await expectAccessible(page);
   await page.getByRole("radio", { name: "4 stars" }).click();
   await page.getByRole("textbox", { name: "Your review" }).fill(text);
+  await page.goBack();
+  await button(page, "Write review").click();
+  await page.reload();
   await button(page, "Post review").click();
+  await expect(heading(page, "Your review")).toBeVisible();
 
   await button(page, /Mango Grove Farm/).click();
   await expect(page.getByRole("img", { name: "Rated 4.5 from 2 reviews" })).toBeVisible();
@@ -101,4 +105,9 @@ test("an owner replies to a review once, and reports it", async ({ page, market,
     await button(page, name).click();
   }
   await expect(shown(page, "Our staff will look into it")).toBeVisible();
+
+  await open("/inbox", guest);
+  await button(page, "Your host replied").click();
+  await expect(heading(page, "You stayed in Moinabad")).toBeVisible();
+  await expect(shown(page, "धन्यवाद! Do come again.")).toBeVisible();
 });

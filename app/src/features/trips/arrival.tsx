@@ -1,4 +1,5 @@
 import { formatPhone } from "@amrai/core/phone";
+import { firstName } from "@amrai/core/wording";
 import Copy from "lucide-react-native/icons/copy";
 import Navigation from "lucide-react-native/icons/navigation";
 import Phone from "lucide-react-native/icons/phone";
@@ -20,7 +21,7 @@ interface ArrivalProps {
 }
 
 export function Arrival({ arrival, children }: ArrivalProps) {
-  const { address, directions, lat, lng, phone, hostName = "the host" } = arrival;
+  const { address, directions, lat, lng, phone, hostName } = arrival;
   return (
     <Section title="Getting there">
       {useOnline() && <MapView still label="Map of the property" pin={{ lat, lng }} />}
@@ -48,11 +49,11 @@ export function Arrival({ arrival, children }: ArrivalProps) {
   );
 }
 
-export function CallRow({ phone, hostName }: { phone: string; hostName: string }) {
+export function CallRow({ phone, hostName }: { phone: string; hostName?: string }) {
   return (
     <ListRow
       icon={Phone}
-      title={`Call ${hostName}`}
+      title={`Call ${hostName ? firstName(hostName) : "the host"}`}
       subtitle={formatPhone(phone)}
       onPress={() => openOutside(`tel:${phone}`)}
     />

@@ -26,10 +26,8 @@ export function useNextStep(booking: Booking, payment: HoldPayment) {
   if (status === "completed" || (status === "expired" && payments.length === 0)) {
     return <BookAgain booking={booking} />;
   }
-  if (status === "expired" || status === "rejected" || status === "cancelled_by_owner") {
-    return <Button label="Find another farmhouse" onPress={() => nav.go("Explore")} />;
-  }
-  return null;
+  if (status === "pending_payment" || status === "requested" || status === "confirmed") return null;
+  return <Button label="Find another farmhouse" onPress={() => nav.go("Explore")} />;
 }
 
 function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPayment }) {

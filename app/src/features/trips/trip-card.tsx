@@ -12,9 +12,8 @@ import { Photo } from "../../ui/photo";
 import { Pill } from "../../ui/pill";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { space } from "../../ui/theme";
+import { radius, space } from "../../ui/theme";
 import { describeDates } from "../property/describe-stay";
-import { PlaceSummary } from "../property/place-summary";
 import { StatusPill } from "./status-pill";
 
 const waits: Partial<Record<Trip["status"], (left: string) => string>> = {
@@ -22,70 +21,57 @@ const waits: Partial<Record<Trip["status"], (left: string) => string>> = {
   requested: (left) => `The owner has ${left} to answer`,
 };
 
+/** A trip that is still to come leads with its photo. */
 export function TripCard({ trip }: { trip: Trip }) {
   const nav = useNav();
-  const isAhead = trip.status === "confirmed";
+  const isAhead = trip.status === "confirmed" || trip.status in waits;
   return (
-    <Card
-      gap={isAhead ? 0 : 3}
-      padding={isAhead ? 0 : 3}
-      onPress={() => nav.go("Trip", { id: trip.id })}
-    >
-      {isAhead ? <Ahead trip={trip} /> : <Brief trip={trip} />}
+    <Card gap={0} padding={0} style={styles.grow} onPress={() => nav.go("Trip", { id: trip.id })}>
+      {isAhead && <Photo photo={trip.cover} size="card" style={styles.photo} />}
+      <Stack gap={3} padding={4} justify="space-between" style={styles.grow}>
+        <Row gap={3.5} align="flex-start">
+          {!isAhead && <Photo photo={trip.cover} size="thumb" style={styles.thumb} />}
+          <Facts trip={trip} />
+        </Row>
+        <Row wrap gap={1} justify="space-between">
+          <StatusPill forGuest status={trip.status} />
+          <Text variant="label">{formatRupees(trip.total)}</Text>
+        </Row>
+      </Stack>
+      <Stack style={styles.when}>{isAhead && <TimeLeft trip={trip} />}</Stack>
     </Card>
   );
 }
 
-function Ahead({ trip }: { trip: Trip }) {
-  const days = daysBetween(useToday(), trip.checkIn);
-  const when = days < 0 ? "Under way" : (["Today", "Tomorrow"][days] ?? `In ${days} days`);
-  return (
-    <>
-      <Photo photo={trip.cover} size="card" style={styles.photo} />
-      <Stack gap={0.5} padding={4}>
-        <Text variant="strong" numberOfLines={2}>
-          {trip.propertyName}
-        </Text>
-        <Text variant="small" color="muted">
-          {`${describeDates(trip)} · ${trip.town}`}
-        </Text>
-        <Standing trip={trip} />
-      </Stack>
-      <Stack style={styles.when}>
-        <Pill tone="accent" label={when} />
-      </Stack>
-    </>
-  );
-}
-
-function Brief({ trip }: { trip: Trip }) {
-  const describe = waits[trip.status];
+function Facts({ trip }: { trip: Trip }) {
   const year = trip.checkIn.slice(0, 4);
-  const place = useToday().startsWith(year) ? trip.town : `${trip.town} · ${year}`;
-  const detail = `${describeDates(trip)}\n${place}`;
+  const dates = describeDates(trip);
   return (
-    <>
-      <PlaceSummary photo={trip.cover} name={trip.propertyName} detail={detail}>
-        <Standing trip={trip} />
-      </PlaceSummary>
-      {describe && trip.expiresAt && (
-        <Countdown until={trip.expiresAt} describe={describe} onEnd={() => refresh([listTrips])} />
-      )}
-    </>
+    <Stack flex gap={0.5}>
+      <Text variant="strong" numberOfLines={2}>
+        {trip.propertyName}
+      </Text>
+      <Text variant="small">{useToday().startsWith(year) ? dates : `${dates} · ${year}`}</Text>
+      <Text variant="small" color="muted" numberOfLines={1}>
+        {trip.town}
+      </Text>
+    </Stack>
   );
 }
 
-function Standing({ trip }: { trip: Trip }) {
-  return (
-    <Row wrap gap={1} justify="space-between" style={styles.standing}>
-      <StatusPill forGuest status={trip.status} />
-      <Text variant="label">{formatRupees(trip.total)}</Text>
-    </Row>
-  );
+function TimeLeft({ trip: { status, checkIn, expiresAt } }: { trip: Trip }) {
+  const days = daysBetween(useToday(), checkIn);
+  const describe = waits[status];
+  if (describe && expiresAt) {
+    return <Countdown until={expiresAt} describe={describe} onEnd={() => refresh([listTrips])} />;
+  }
+  const when = days < 0 ? "Under way" : (["Today", "Tomorrow"][days] ?? `In ${days} days`);
+  return <Pill tone="accent" label={when} />;
 }
 
 const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
   photo: { aspectRatio: 2 },
-  when: { position: "absolute", top: space(3), left: space(3) },
-  standing: { paddingTop: space(1.5) },
+  thumb: { width: 72, height: 72, borderRadius: radius.medium },
+  when: { position: "absolute", top: space(3), left: space(3), right: space(3) },
 });

@@ -1,6 +1,7 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
+import { BelowFold } from "../../ui/below-fold";
 import { Card } from "../../ui/card";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list-row";
@@ -25,7 +26,7 @@ export function TripScreen({ id }: { id: string }) {
   const query = useBooking(id);
   usePageTitle(query.data?.propertyName);
   return (
-    <QueryScreen title="Your trip" query={query}>
+    <QueryScreen title="Your trip" width="wide" query={query}>
       {(booking) => <TripPage booking={booking} onRefresh={query.refetch} />}
     </QueryScreen>
   );
@@ -56,8 +57,10 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
             {!isWide && <Stay booking={booking} />}
             <GroupCard booking={booking} />
           </Stack>
-          {booking.status === "completed" && <OwnReview bookingId={booking.id} />}
-          <TripDetails booking={booking} />
+          <BelowFold>
+            {booking.status === "completed" && <OwnReview bookingId={booking.id} />}
+            <TripDetails booking={booking} />
+          </BelowFold>
         </Stack>
         {isWide && (
           <Aside>
@@ -72,7 +75,7 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
 
 function Stay({ booking }: { booking: Booking }) {
   const nav = useNav();
-  const facts = [booking.town, booking.slotName, describeParty(booking)].filter(Boolean);
+  const facts = [booking.slotName, describeParty(booking)].filter(Boolean);
   return (
     <>
       <Card gap={0} padding={0} onPress={() => nav.go("Property", { id: booking.propertyId })}>
@@ -80,7 +83,7 @@ function Stay({ booking }: { booking: Booking }) {
         <Stack style={{ paddingHorizontal: space(4), paddingVertical: space(1) }}>
           <ListRow
             title={booking.propertyName}
-            subtitle={facts.join(" · ")}
+            subtitle={`${booking.town}\n${facts.join(" · ")}`}
             trailing={<Icon icon={ChevronRight} size={18} color="muted" />}
           />
         </Stack>

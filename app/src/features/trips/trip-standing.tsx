@@ -52,7 +52,8 @@ export function TripStanding({
 function wordsFor(booking: Booking, now: Date): [string, string] {
   const { status, town, timeline, actions, payments, startsAt } = booking;
   const { move, reason } = timeline.at(-1) ?? {};
-  const said = reason ? `“${reason}” ` : "";
+  const said = reason ? `“${reason}”\n` : "";
+  const isRefunded = booking.refundAmount > 0;
   const refunded = "You get everything back.";
   switch (status) {
     case "pending_payment":
@@ -81,11 +82,16 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
     case "cancelled_by_owner":
       return ["The owner had to cancel", said + refunded];
     case "cancelled_by_staff":
-      return ["Amrai cancelled this booking", `${said}Any refund is shown below.`];
+      return [
+        "Amrai cancelled this booking",
+        said + (isRefunded ? "Your refund is below." : "There is no refund."),
+      ];
     case "cancelled_by_guest":
       return [
         move === "withdraw" ? "You withdrew this request" : "You cancelled this booking",
-        "The dates have been released.",
+        isRefunded
+          ? "The dates have been released."
+          : "There is no refund, as the policy's last deadline had passed.",
       ];
     case "expired":
       if (move === "lapseRequest") return ["The owner didn't answer in time", refunded];

@@ -22,9 +22,9 @@ export function replyToReview({ db, clock }: Deps, ownerId: string, id: string, 
       userId: review.guestId,
       type: "review_answered",
       title: "Your host replied to your review",
-      body: `Read it on the page of ${review.propertyName}.`,
+      body: `Read it on your trip to ${review.propertyName}.`,
       bookingId: review.bookingId,
-      link: `/stays/${review.propertyId}/reviews`,
+      link: `/trips/${review.bookingId}`,
     };
     await notify(tx, notice, clock.now());
     return replied;
