@@ -56,6 +56,7 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
     await page.getByRole("textbox", { name: "What's the plan?" }).fill("Riya turns 30");
     for (const name of venues) await page.getByRole("checkbox", { name }).click();
     await expectAccessible(page);
+    await page.reload();
     await press(page, "Make the shortlist");
 
     const link = await sharedLink(page, "/shortlists/");
@@ -79,6 +80,7 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
     await page.getByRole("radio", { name: "Birthday" }).click();
     await page.getByRole("textbox", { name: "Contact phone" }).fill("98765 43210");
     await page.getByRole("checkbox", { name: "My group accepts these rules" }).click();
+    await page.reload();
     await press(page, /^Pay.*₹21,000\.00/);
     await press(page, "Pay successfully");
   });
@@ -87,6 +89,8 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
     await press(page, /^Invite your group/);
     await page.getByRole("textbox", { name: /UPI ID/ }).fill("riya@okaxis");
     await expectAccessible(page);
+    await page.goBack();
+    await press(page, /^Invite your group/);
     await press(page, "Make the trip page");
 
     const link = await sharedLink(page, "/trip-pages/");
@@ -97,6 +101,8 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
       await friend.goto(link);
       await press(friend, "Say if you're coming");
       await friend.getByRole("textbox", { name: "People" }).fill(heads);
+      await friend.reload();
+      await press(friend, "Say if you're coming");
       await press(friend, "Send");
       await expect(shown(friend, `${heads} of you are coming`)).toBeVisible();
     }

@@ -22,7 +22,10 @@ test("a guest adds a phone, confirms it, downloads their data and switches to ho
 
   await expect(page.getByRole("heading", { name: "+91 97012 34501" })).toBeVisible();
   await button(page, "Text me a code").click();
+  await expect(shown(page, "Enter the code that we texted")).toBeVisible();
+  await page.reload();
   await enterCode(page, () => market.sms.sent("+919701234501"));
+  await page.getByRole("tab", { name: "Profile" }).click();
   await expect(page.getByText("Phone confirmed", { exact: true })).toBeVisible();
 
   const [download] = await Promise.all([

@@ -17,12 +17,17 @@ test(
     await open("/");
     await expect(page.getByRole("button", { name: "Continue with Google" })).toBeVisible();
     await expectAccessible(page);
+    await page.getByRole("textbox", { name: "Email" }).fill("nisha@");
+    await page.reload();
+    await expect(page.getByRole("textbox", { name: "Email" })).toHaveValue("nisha@");
     await signInByEmail(page, market, newAddress());
 
     await expect(page.getByRole("heading", { name: "Welcome to Amrai" })).toBeVisible();
     await expect(page.getByRole("tab", { name: "Explore" })).toBeHidden();
     await expectAccessible(page);
-    await saveFirstProfile(page, "Nisha Verma");
+    await page.getByRole("textbox", { name: "Full name" }).fill("Nisha Verma");
+    await page.reload();
+    await button(page, "Save and continue").click();
 
     await expect(page.getByRole("tab", { name: "Explore", selected: true })).toBeVisible();
     await openTab(page, "Wishlist");

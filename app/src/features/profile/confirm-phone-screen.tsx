@@ -13,13 +13,18 @@ import { Text } from "../../ui/text";
 import { toast } from "../../ui/toast";
 import { CodeField } from "../sign-in/code-field";
 import { ResendCode } from "../sign-in/resend-code";
+import { useSentCode } from "../sign-in/use-sent-code";
 
 const frame = { title: "Confirm your phone", width: "narrow" } as const;
 
 export function ConfirmPhoneScreen() {
   const nav = useNav();
   const { phone, phoneConfirmed } = useUser() ?? {};
-  const send = useApiMutation(sendPhoneCode, { refreshes: [getMe] });
+  const [sentTo, setSentTo] = useSentCode("phone-code");
+  const send = useApiMutation(sendPhoneCode, {
+    onSuccess: () => setSentTo(phone ?? undefined),
+    refreshes: [getMe],
+  });
   const changeNumber = () => nav.go("EditProfile");
 
   if (phoneConfirmed && !send.isSuccess) return <AlreadyConfirmed />;
@@ -34,7 +39,7 @@ export function ConfirmPhoneScreen() {
       </Screen>
     );
   }
-  if (send.isSuccess) return <EnterCode phone={phone} />;
+  if (sentTo === phone) return <EnterCode phone={phone} />;
   return (
     <Screen
       {...frame}
@@ -66,7 +71,8 @@ function EnterCode({ phone }: { phone: string }) {
   return (
     <Screen {...frame} footer={<SubmitButton form={form} label="Confirm" />}>
       <Text color="muted">
-        Enter the code that we texted to <Text weight="medium">{formatPhone(phone)}</Text>.
+        Enter the code that we texted to{"\n"}
+        <Text weight="medium">{formatPhone(phone)}</Text>
       </Text>
       <CodeField form={form} name="code" label="6-digit code" onComplete={form.submit} />
       <ResendCode onResend={() => api(sendPhoneCode).then(() => form.reset())} />

@@ -15,21 +15,23 @@ import { Text } from "../../ui/text";
 export function IdentityCard({ user }: { user: User }) {
   const joined = formatMonth(dateInIndia(new Date(user.createdAt)));
   return (
-    <Card gap={4} padding={5}>
+    <Card gap={3} padding={5}>
       <Row gap={4}>
-        <Avatar name={user.name} size={68} />
-        <Stack flex>
-          <Text variant="heading">{user.name}</Text>
-          <Text variant="small" color="muted">
-            {user.email}
-          </Text>
-          {user.phone !== null && (
-            <Text variant="small" color="muted">
-              {formatPhone(user.phone)}
-            </Text>
-          )}
-        </Stack>
+        <Avatar name={user.name} size={56} />
+        <Text flex variant="heading">
+          {user.name}
+        </Text>
       </Row>
+      <Stack>
+        <Text variant="small" color="muted">
+          {user.email}
+        </Text>
+        {user.phone !== null && (
+          <Text variant="small" color="muted">
+            {formatPhone(user.phone)}
+          </Text>
+        )}
+      </Stack>
       <Row wrap gap={2}>
         <Pill label={`Joined ${joined}`} />
         {user.phoneConfirmed && <Pill tone="success" icon={BadgeCheck} label="Phone confirmed" />}

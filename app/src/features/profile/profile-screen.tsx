@@ -1,5 +1,6 @@
 import { useIsSignedIn, useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
+import { BelowFold } from "../../ui/below-fold";
 import { EmptyState } from "../../ui/empty-state";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
@@ -18,9 +19,11 @@ export function ProfileScreen() {
       </Stack>
       {user.roles.includes("reviewer") && <StaffMenu />}
       <AccountMenu user={user} />
-      <HelpMenu />
-      <DataMenu />
-      <SignOutButton />
+      <BelowFold>
+        <HelpMenu />
+        <DataMenu />
+        <SignOutButton />
+      </BelowFold>
     </Screen>
   );
 }

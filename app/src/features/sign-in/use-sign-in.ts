@@ -1,53 +1,39 @@
-import {
-  codeMinutes,
-  createGoogleSession,
-  createSession,
-  sendEmailCode,
-} from "@amrai/core/contract/accounts";
+import { createGoogleSession, createSession, sendEmailCode } from "@amrai/core/contract/accounts";
 import type { Session } from "@amrai/core/contract/accounts";
-import { minuteMs } from "@amrai/core/dates";
 import { useState } from "react";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
-import { useDraft } from "../../ui/forms/drafts";
-
-interface SentCode {
-  email: string;
-  /** By the device's clock. */
-  atMs: number;
-}
+import { useSentCode } from "./use-sent-code";
 
 export type SignInFlow = ReturnType<typeof useSignIn>;
 
 export function useSignIn() {
   const user = useUser();
-  // A phone's browser may reload the page while its owner is away fetching the code.
-  const [sent, setSent] = useDraft<SentCode | undefined>("sign-in", undefined);
-  const [openedAtMs] = useState(Date.now);
+  const [codeSentTo, setSentTo] = useSentCode("sign-in");
   const [lastEmail, setLastEmail] = useState("");
   const [google, setGoogle] = useState<{ idToken: string; name: string | null }>();
 
   function finish(session: Session) {
     signIn(session);
-    setSent(undefined);
+    setSentTo(undefined);
   }
 
   async function sendCode(email: string) {
     await api(sendEmailCode, { body: { email } });
-    setSent({ email, atMs: Date.now() });
+    setSentTo(email);
   }
 
   async function withGoogle(idToken: string, code?: string) {
     const { email, name, session } = await api(createGoogleSession, { body: { idToken, code } });
     setGoogle({ idToken, name });
     if (session) finish(session);
-    else setSent({ email, atMs: Date.now() });
+    else setSentTo(email);
   }
 
   return {
     /** Signed in, but yet to give a name. */
     newcomer: user && { ...user, name: google?.name ?? "" },
-    codeSentTo: sent && openedAtMs - sent.atMs < codeMinutes * minuteMs ? sent.email : undefined,
+    codeSentTo,
     lastEmail,
     isLinkingGoogle: google !== undefined,
     sendCode,
@@ -61,8 +47,8 @@ export function useSignIn() {
       else finish(await api(createSession, { body: { email, code } }));
     },
     startOver: () => {
-      setLastEmail(sent?.email ?? "");
-      setSent(undefined);
+      setLastEmail(codeSentTo ?? "");
+      setSentTo(undefined);
     },
   };
 }
