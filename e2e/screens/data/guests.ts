@@ -12,7 +12,7 @@ import type { BrowserMarketplace } from "../../support/browser-marketplace";
 import type { Places } from "./places";
 
 const friends = ["Tirumala Venkata Satyanarayana Murthy", "पद्मावती मौसी", "Zoya", "Arjun"];
-const note = "नानी के लिए नीचे का कमरा चाहिए 🙏 We will reach by 1 pm, in three cars and a minibus.";
+const note = "नानी के लिए नीचे का कमरा चाहिए। We will reach by 1 pm, in three cars and a minibus.";
 
 export type Guests = Awaited<ReturnType<typeof furnishGuests>>;
 
@@ -57,7 +57,7 @@ async function pastTrips(market: BrowserMarketplace, places: Places, guest: Pers
     }),
     unanswered: await book(market, guest, kothi, party(market, 20)),
     unpaid: await hold(guest, grove, party(market, 20)),
-    refunded: await cancel(guest, await book(market, guest, palace, party(market, 12))),
+    cancelledLate: await cancel(guest, await book(market, guest, palace, party(market, 12))),
   };
   const theirs = await book(market, traveller, palace, party(market, 2, 1));
   await completeStay(market, theirs);

@@ -127,11 +127,13 @@ function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): En
     Shortlist: {
       ...loaded(voting),
       organiser: { ...voting, as: guest },
+      managing: { ...voting, as: guest, act: pressing("Manage shortlist") },
       name: { ...voting, act: pressing(/^Vote for/) },
       ended: { path: "/shortlists/ended" },
     },
     TripGroup: {
       ...loaded(group),
+      settings: { ...group, act: pressing(/^Edit the message/) },
       withdrawing: { ...group, act: pressing("Withdraw the link") },
     },
     TripPage: {
@@ -173,7 +175,10 @@ function account(market: BrowserMarketplace, { guest, newcomer }: World): Entrie
     },
     EditProfile: {
       full: details,
-      errors: { ...details, act: sending({ "Full name": "", "Mobile number": "123" }, "Save") },
+      errors: {
+        ...details,
+        act: sending({ "Full name": "", "Mobile number (optional)": "123" }, "Save"),
+      },
       failed: { ...details, api: "failing", act: pressing("Save") },
     },
     ConfirmPhone: {

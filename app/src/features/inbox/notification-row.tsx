@@ -38,7 +38,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
       <Row gap={3} align="flex-start">
         <IconBadge icon={icon} tone={tone} />
         <Stack flex gap={0.5}>
-          <Row gap={2}>
+          <Row gap={2} align="flex-start">
             <Text flex weight={read ? "medium" : "bold"}>
               {title}
             </Text>
@@ -84,5 +84,5 @@ function describeAge(at: Date, now: Date) {
 
 const styles = StyleSheet.create({
   read: { backgroundColor: "transparent" },
-  dot: { width: 9, height: 9, borderRadius: radius.round },
+  dot: { width: 9, height: 9, marginTop: 7, borderRadius: radius.round },
 });

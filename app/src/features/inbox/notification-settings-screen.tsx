@@ -52,11 +52,16 @@ export function NotificationSettingsScreen() {
     <Screen title="Notification settings" width="narrow">
       {isOff && <PushPrompt asking={asking} />}
       <QueryView query={useApiQuery(getNotificationSettings)} skeleton={<RowsSkeleton />}>
-        {(saved) => <Topics saved={saved} />}
+        {(saved) => (
+          <>
+            <Topics saved={saved} />
+            <Text variant="small" color="muted">
+              Your inbox always gets everything. Pushes go to each phone where you use the Amrai
+              app.
+            </Text>
+          </>
+        )}
       </QueryView>
-      <Text variant="small" color="muted">
-        Your inbox always gets everything. Pushes go to each phone where you use the Amrai app.
-      </Text>
     </Screen>
   );
 }

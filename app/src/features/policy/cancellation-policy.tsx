@@ -21,7 +21,11 @@ export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: 
   const hint = policyNames[policy] + (steps?.length ? " · India time" : "");
   return (
     <Section title="Cancellation policy" hint={hint}>
-      {steps ? <Deadlines steps={steps} /> : <Text>{policyText(policy).join(" ")}</Text>}
+      {steps ? (
+        <Deadlines steps={steps} />
+      ) : (
+        policyText(policy).map((promise) => <Text key={promise}>{promise}</Text>)
+      )}
       <Button small variant="link" label="Read the full policy" onPress={() => nav.go("Policy")} />
     </Section>
   );

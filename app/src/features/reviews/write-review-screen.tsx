@@ -24,7 +24,7 @@ const verdicts = ["Tap a star", "Terrible", "Poor", "Fine", "Very good", "Wonder
 
 export function WriteReviewScreen({ id }: { id: string }) {
   return (
-    <QueryScreen title={title} query={useBooking(id)}>
+    <QueryScreen title={title} width="narrow" query={useBooking(id)}>
       {(booking) =>
         booking.actions.includes("review") ? <ReviewForm booking={booking} /> : <Closed id={id} />
       }
@@ -56,7 +56,7 @@ function ReviewForm({ booking }: { booking: Booking }) {
       />
       <Field form={form} name="stars">
         {(stars) => (
-          <Stack gap={1} align="center">
+          <Stack gap={1}>
             <Text variant="heading">How was your stay?</Text>
             <StarPicker {...stars} />
             <Text color="muted">{verdicts[stars.value] ?? verdicts[0]}</Text>

@@ -90,7 +90,7 @@ function Facts({
 }) {
   return (
     <Stack gap={0.5} padding={4}>
-      <Row gap={3}>
+      <Row gap={3} align="flex-start">
         <Text flex variant="strong" numberOfLines={2}>
           {name}
         </Text>
@@ -99,7 +99,8 @@ function Facts({
       <Text
         variant="small"
         color="muted"
-      >{`${town} · ${stay?.slotName ?? counted(bedrooms, "bedroom")}`}</Text>
+        numberOfLines={1}
+      >{`${stay?.slotName ?? counted(bedrooms, "bedroom")} · ${town}`}</Text>
       {stay ? (
         <Text variant="small">
           <Text variant="strong">{formatRupees(stay.total)}</Text>

@@ -18,7 +18,7 @@ import { useShortlists } from "./queries";
 /** Makes a shortlist, or changes the one with this id. */
 export function PlanScreen({ id }: { id?: string }) {
   return (
-    <QueryScreen title="Your shortlist" query={useShortlists()}>
+    <QueryScreen title="Your shortlist" width="narrow" query={useShortlists()}>
       {({ items }) => <PlanForm existing={items.find((shortlist) => shortlist.id === id)} />}
     </QueryScreen>
   );

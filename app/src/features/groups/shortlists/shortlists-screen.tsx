@@ -48,7 +48,7 @@ function ShortlistCard({ shortlist }: { shortlist: Shortlist }) {
             {title}
           </Text>
           <Text variant="small" color="muted">
-            {describePlan(shortlist)}
+            {describePlan(shortlist, "\n")}
           </Text>
           <Text variant="small">{`${counted(propertyIds.length, "place")} · ${voterCount > 0 ? `${voterCount} voted` : "No votes yet"}`}</Text>
         </Stack>

@@ -11,9 +11,9 @@ import { useForm } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
 import { Sheet } from "../../../ui/sheet";
-import { CardSkeleton } from "../../../ui/skeleton";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
+import { useIsWide } from "../../../ui/theme";
 import { FriendNameField } from "../friend-name-field";
 import { CandidateCard } from "./candidate-card";
 import { describePlan } from "./describe-plan";
@@ -26,7 +26,7 @@ export function VotingScreen({ token }: { token: string }) {
   const voting = useVoting(token);
   usePageTitle(voting.query.data?.title);
   return (
-    <QueryScreen title="Shortlist" query={voting.query} skeleton={<CardSkeleton />}>
+    <QueryScreen title="Shortlist" width="wide" query={voting.query}>
       {(shortlist) => <Ballot {...{ token, shortlist, voting }} />}
     </QueryScreen>
   );
@@ -42,6 +42,7 @@ function Ballot({
   voting: Voting;
 }) {
   const { title, places, organiserName } = shortlist;
+  const isWide = useIsWide();
   const own = useShortlists().data?.items.find((each) => each.token === token);
   const share = () =>
     shareLink({ message: `${title}: where shall we go? Vote here.`, path: `/shortlists/${token}` });
@@ -50,7 +51,16 @@ function Ballot({
       title={own ? "Your shortlist" : `${organiserName}'s shortlist`}
       width="wide"
       actions={own && <ManageShortlist id={own.id} voters={shortlist.voters} />}
-      footer={own && <Button label="Share the link" icon={Share} onPress={share} />}
+      footer={
+        own && (
+          <Button
+            label="Share the link"
+            icon={Share}
+            onPress={share}
+            style={isWide && { alignSelf: "flex-end" }}
+          />
+        )
+      }
       onRefresh={voting.query.refetch}
     >
       <Stack gap={0.5}>

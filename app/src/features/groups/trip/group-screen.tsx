@@ -30,7 +30,7 @@ interface GroupProps {
 export function GroupScreen({ id }: { id: string }) {
   const [isEditing, setEditing] = useState(false);
   return (
-    <QueryScreen title="Your group" query={useGroup(id)}>
+    <QueryScreen title="Your group" width="narrow" query={useGroup(id)}>
       {({ group }) =>
         group && !isEditing ? (
           <Group {...{ id, group }} onEdit={() => setEditing(true)} />
