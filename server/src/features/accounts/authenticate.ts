@@ -1,7 +1,7 @@
 import { createVerifier } from "fast-jwt";
 import type { Deps } from "../../platform/deps";
 import type { Authenticate } from "../../platform/http/bind-endpoint";
-import { sharedRead } from "../../platform/shared-read";
+import { sharedRead } from "../../platform/shared-statement";
 
 interface Claims {
   sub: string;

@@ -117,6 +117,38 @@ describe("a hold", () => {
     expect(holds).toEqual(await Promise.all(holds.map((held, n) => reread(guests[n], held))));
   });
 
+  it("stays each guest's own when several are written together, two for each place", async () => {
+    const names = ["Neem Creek", "Palm Court", "Jamun Ridge"];
+    const places = await Promise.all(
+      names.map((name) => publishListing(market, scene.owner, { name })),
+    );
+    const guests = await Promise.all(Array.from({ length: 6 }, () => signUp(market)));
+    const { payments } = market.deps;
+    const { createOrder } = payments;
+    const opened: (() => void)[] = [];
+    const together = vi.spyOn(payments, "createOrder").mockImplementation(async (asked) => {
+      const order = await createOrder(asked);
+      return new Promise((resolve) => {
+        if (opened.push(() => resolve(order)) === guests.length) opened.forEach((go) => go());
+      });
+    });
+
+    const results = await Promise.allSettled(
+      guests.map((guest, n) =>
+        hold(guest, places[n % 3], { ...nightsFrom(market, 10), note: `"मेहमान" ${n}` }),
+      ),
+    ).finally(() => together.mockRestore());
+
+    expect(results.flatMap((result: any) => result.reason?.code ?? [])).toEqual(
+      Array(3).fill("taken"),
+    );
+    for (const [n, result] of results.entries()) {
+      if (result.status === "rejected") continue;
+      expect(result.value).toMatchObject({ propertyName: names[n % 3], note: `"मेहमान" ${n}` });
+      expect(await reread(guests[n], result.value)).toEqual(result.value);
+    }
+  });
+
   it("is guarded by PostgreSQL itself, even against a writer that skips the lock", async () => {
     const { checkIn, checkOut } = await hold(scene.guest, scene.property, nightsFrom(market, 10));
     const row = {

@@ -3,9 +3,8 @@ import { after, minuteMs } from "@amrai/core/dates";
 import { holdMinutes } from "@amrai/core/lifecycle";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
-import { statement } from "../../platform/statement";
+import { sharedStatement } from "../../platform/shared-statement";
 import { occupying } from "../calendar/occupancy";
-import { lockingProperties } from "../listings/lock-property";
 import { nextOrderCheck } from "./order-checks";
 import type { HoldPlan } from "./plan-hold";
 import type { BookingRow } from "./read-booking";
@@ -80,12 +79,15 @@ function newReference() {
 }
 
 // prettier-ignore
-const given = [
-  "id", "reference", "propertyId", "guestId", "status", "checkIn", "checkOut", "startsAt", "endsAt",
-  "slotName", "guests", "visitors", "occasion", "contactPhone", "note", "breakdown", "serviceFee",
-  "total", "ownerPayout", "idempotencyKey", "requestDigest", "orderId", "expiresAt", "checkOrderAt",
-  "createdAt",
-] as const;
+const given = {
+  id: "uuid", reference: "text", propertyId: "uuid", guestId: "uuid", status: "text",
+  checkIn: "date", checkOut: "date", startsAt: "timestamptz", endsAt: "timestamptz", slotName: "text",
+  guests: "int", visitors: "int", occasion: "text", contactPhone: "text", note: "text",
+  breakdown: "jsonb", serviceFee: "int", total: "int", ownerPayout: "int",
+  idempotencyKey: "text", requestDigest: "text", orderId: "text",
+  expiresAt: "timestamptz", checkOrderAt: "timestamptz", createdAt: "timestamptz",
+};
+const versions = { propertyVersion: "xid", guestVersion: "xid" };
 
 // prettier-ignore
 const keptFromListing = [
@@ -97,21 +99,40 @@ type FromListing = Pick<
   (typeof keptFromListing)[number] | "propertyName" | "coverPhotoId" | "coverPlaceholder"
 >;
 
-const insertIfUnchanged = statement<ReturnType<typeof describeHold>>()((db, arg) => {
-  const property = lockingProperties(db)
-    .where("id", "=", arg("propertyId"))
-    .where(sql`xmin`, "=", sql`${arg("propertyVersion")}::xid`)
-    .returning([...keptFromListing, "name as propertyName", "coverPhotoId", "coverPlaceholder"]);
-  const kept = sql.join([...keptFromListing, "propertyName"].map((column) => sql.ref(column)));
+type Sent = Pick<ReturnType<typeof describeHold>, keyof typeof given | keyof typeof versions>;
 
-  return sql<FromListing>`
-    with property as (${property}), guest as (
-      update users set created_at = created_at from property
-      where id = ${arg("guestId")} and users.xmin = ${arg("guestVersion")}::xid returning id
-    ), hold as (
-      insert into bookings (${sql.join(given.map((column) => sql.ref(column)))}, ${kept})
-      select ${sql.join(given.map(arg))}, ${kept} from property, guest
-      returning property_id, 'hold' as kind, id as source_id, starts_at, ends_at, expires_at
-    ), ${occupying("hold", arg("createdAt"))}
-    select ${kept}, cover_photo_id, cover_placeholder from property, hold`;
-});
+const insertIfUnchanged = sharedStatement<Sent, FromListing>(
+  { ...given, ...versions },
+  (_, callers) => {
+    const named = (columns: string[]) => sql.join(columns.map((column) => sql.ref(column)));
+    const kept = named([...keptFromListing, "propertyName"]);
+    const values = Object.keys(given).map((name) => sql.raw(`"${name}"`));
+    const listing = named(keptFromListing.map((column) => `properties.${column}`));
+
+    return sql`
+      with wish as (select * from ${callers}), property as (
+        ${lockIfUnchanged("properties", "wish", "property")}
+        returning wish.*, ${listing}, name as property_name, cover_photo_id, cover_placeholder
+      ), granted as (
+        ${lockIfUnchanged("users", "property", "guest")} returning property.*
+      ), hold as (
+        insert into bookings (${named(Object.keys(given))}, ${kept})
+        select ${sql.join(values)}, ${kept} from granted
+        returning property_id, 'hold' as kind, id as source_id, starts_at, ends_at, expires_at, created_at
+      ), ${occupying("hold", sql`next.created_at`)}
+      select ordinality, ${kept}, cover_photo_id, cover_placeholder from granted`;
+  },
+);
+
+/**
+ * The usual lock, a write that changes nothing, for each row of `wishes`. It waits for nobody, so
+ * two batches can't deadlock. A row is written only once, so of two wishes for it only one goes on.
+ */
+function lockIfUnchanged(table: string, wishes: string, party: "property" | "guest") {
+  return sql.raw(`
+    update ${table} set created_at = created_at from ${wishes}
+    where ${table}.id = (
+      select id from ${table}
+      where id = "${party}Id" and xmin = "${party}Version" for no key update skip locked
+    )`);
+}

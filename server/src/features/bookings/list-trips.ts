@@ -4,7 +4,7 @@ import type { Expression, RawBuilder } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { Order, PageQuery, PageStart } from "../../platform/paging";
-import { sharedRead } from "../../platform/shared-read";
+import { sharedRead } from "../../platform/shared-statement";
 import { coverOf } from "../listings/cover";
 
 /** The columns behind the contract's `bookingSummaryFields`, from bookings joined to properties. */

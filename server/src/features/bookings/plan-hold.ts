@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import type { createBooking } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { maxLiveHolds } from "@amrai/core/lifecycle";
@@ -7,7 +7,7 @@ import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound, Refusal, signedOut } from "../../platform/errors";
-import { sharedRead } from "../../platform/shared-read";
+import { sharedRead } from "../../platform/shared-statement";
 import { enquiryFor, enquiryTypes, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
 import type { Enquiry, DatedTerms } from "./quote-stay";
 
@@ -67,9 +67,7 @@ function ensurePartyWelcome({ partyRules }: DatedTerms, request: HoldRequest) {
 }
 
 function digestOf(request: HoldRequest) {
-  return createHash("sha256")
-    .update(JSON.stringify(request, Object.keys(request).sort()))
-    .digest("base64");
+  return hash("sha256", JSON.stringify(request, Object.keys(request).sort()), "base64");
 }
 
 const readSituation = sharedRead<Enquiry & Omit<Wish, "request">>({

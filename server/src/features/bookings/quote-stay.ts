@@ -10,7 +10,7 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import type { Settings } from "../../platform/settings";
-import { sharedRead } from "../../platform/shared-read";
+import { sharedRead } from "../../platform/shared-statement";
 import type { Arg } from "../../platform/statement";
 import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";

@@ -68,7 +68,7 @@ const insertOverLapsedHolds = statement<Occupant & { now: Date }>()((_, arg) => 
   return sql`with occupant as ${occupant}, ${occupying("occupant", arg("now"))} select`;
 });
 
-/** `occupy` as steps of a larger statement, for the row, if any, of its earlier step `occupant`. */
+/** `occupy` as steps of a larger statement, for each row, as `next`, of its earlier step `occupant`. */
 export function occupying(occupant: string, now: Expression<Date>) {
   const columns = sql`property_id, kind, source_id, starts_at, ends_at, expires_at`;
   // Counting the lapsed holds makes their removal finish before the new row meets the constraint.

@@ -1,5 +1,4 @@
-import type { QueryCreator } from "kysely";
-import type { Tables, Tx } from "../../platform/database";
+import type { Tx } from "../../platform/database";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 
@@ -41,9 +40,10 @@ export async function lockOwnProperty(tx: Tx, ownerId: string, id: string) {
 }
 
 /** The lock is a write that changes nothing, so the row's `xmin` tells whether anyone has taken it. */
-export const lockingProperties = (db: QueryCreator<Tables>) =>
-  db.updateTable("properties").set((eb) => ({ createdAt: eb.ref("createdAt") }));
-
 const lockAndRead = statement<{ id: string }>()((db, arg) =>
-  lockingProperties(db).where("id", "=", arg("id")).returning(termColumns),
+  db
+    .updateTable("properties")
+    .set((eb) => ({ createdAt: eb.ref("createdAt") }))
+    .where("id", "=", arg("id"))
+    .returning(termColumns),
 );

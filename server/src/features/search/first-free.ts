@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { sharedRead } from "../../platform/shared-read";
+import { sharedRead } from "../../platform/shared-statement";
 import { taken } from "../calendar/occupancy";
 import type { Candidate } from "./candidates";
 import { Outdated } from "./catalogue/catalogue";

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type { Expression } from "kysely";
 import type { Db } from "../../../platform/database";
-import { sharedRead } from "../../../platform/shared-read";
+import { sharedRead } from "../../../platform/shared-statement";
 import { statement } from "../../../platform/statement";
 
 /** Which transactions a catalogue has seen. Their numbers compare only within one run of PostgreSQL. */

@@ -2,7 +2,7 @@ import { firstName } from "@amrai/core/wording";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../../platform/deps";
 import { notFound } from "../../../platform/errors";
-import { sharedRead } from "../../../platform/shared-read";
+import { sharedRead } from "../../../platform/shared-statement";
 import { presentPhoto } from "../../media/present-photo";
 
 const latestReviews = 5;
