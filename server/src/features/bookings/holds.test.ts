@@ -4,7 +4,7 @@ import { getPaymentAvailability } from "@amrai/core/contract/payments";
 import { addDays } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { periodOfNights } from "@amrai/core/stay";
-import { describe, expect, it, vi } from "vitest";
+import { afterEach, describe, expect, it, vi } from "vitest";
 import {
   book,
   hold,
@@ -20,6 +20,7 @@ import { useScene } from "../../../../test/support/scene";
 
 const market = useMarketplace();
 const scene = useScene(market);
+afterEach(() => vi.restoreAllMocks());
 
 const quote = (query, id = scene.property.id) =>
   market.anyone.call(api.getQuote, { params: { id }, query });
