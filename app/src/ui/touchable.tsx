@@ -12,13 +12,14 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 /** Anything that can be tapped. It is a button unless given another role, and dims when pressed. */
 export function Touchable({ role = "button", style, onPress, ...rest }: TouchableProps) {
   const press = () => onPress?.();
-  // The web gives the space bar only to buttons, though people expect it on checkboxes and tabs.
-  const spaceBar = role !== "button" && role !== "link" && !rest.disabled;
+  // The web gives the space bar only to buttons, though people expect it on checkboxes and tabs,
+  // and gives Enter to a link only if it has an address.
+  const needsKey = role !== "button" && !rest.disabled;
   return (
     <Pressable
       role={role}
       onPress={press}
-      {...(spaceBar && onKeys({ " ": press }))}
+      {...(needsKey && onKeys({ [role === "link" ? "Enter" : " "]: press }))}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />
