@@ -99,9 +99,14 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
   await expect(shown(page, "Refund pending")).toBeInViewport();
 });
 
-test("a booking can be made by keyboard alone", async ({ page, market, open }) => {
-  const { property, guest } = await listingAndGuest(market);
-  await open(stayPath(property), guest);
+test("a booking can be made by keyboard alone, and Back skips its pages", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { guest } = await listingAndGuest(market, { name: "Peepal Porch" });
+  await open("/explore?place=Peepal", guest);
+  await enter(page, page.getByRole("link", { name: /Peepal Porch/ }));
   await enter(page, button(page, "Book now"));
   const sheet = page.getByRole("dialog");
   await enter(page, button(sheet, "Next month"));
@@ -113,6 +118,13 @@ test("a booking can be made by keyboard alone", async ({ page, market, open }) =
   await enter(page, button(page, /^Pay ₹/));
   await enter(page, button(page, "Pay successfully"));
   await expect(heading(page, "You're going to Moinabad!")).toBeVisible();
+
+  await expect(page).toHaveURL(/\/trips\/.+/);
+  await page.goBack();
+  await expect(button(page, /Peepal Porch.+Confirmed/)).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL("/explore?place=Peepal");
+  await expect(page.getByRole("link", { name: /Peepal Porch/ })).toBeVisible();
 });
 
 async function enter(page: Page, control: Locator) {

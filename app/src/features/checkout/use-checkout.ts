@@ -12,36 +12,28 @@ import { ApiError } from "../../api/api-error";
 import { refresh } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { useDevice } from "../../device/services";
-import { useNav } from "../../navigation/use-nav";
 import { useDraft } from "../../ui/forms/drafts";
 import { useForm } from "../../ui/forms/use-form";
 import type { Form } from "../../ui/forms/use-form";
 import { useQuote } from "../property/queries";
 import type { QuoteRequest } from "../property/stay/stay-choice";
-import { rememberBooking } from "../trips/queries";
 import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
 import { payForHold } from "./pay-for-hold";
 import { useIsGatewayDown } from "./queries";
+import { useOpenTrip } from "./use-open-trip";
 
 const details = object(checkoutFields);
 export type CheckoutForm = Form<Infer<typeof details>>;
 
 /** From the form to the trip's page: hold the dates at the price shown, then pay for them. */
 export function useCheckout(property: Property, request?: QuoteRequest, occasion?: string) {
-  const nav = useNav();
+  const openTrip = useOpenTrip();
   const { paymentSheet } = useDevice();
   const [lastPhone, setLastPhone] = useDraft("contactPhone", "");
   const [hold, setHold] = useState<Booking>();
   // The guest's own hold would make a fresh quote say that the dates are taken.
   const quote = useQuote(property.id, request, !hold);
   const stay = request && { ...request, propertyId: property.id };
-
-  function openTrip(booking: Booking) {
-    rememberBooking(booking);
-    // Back then leads to Trips, and not to a page that says that these dates are taken.
-    nav.go("Trips", { tab: booking.status === "requested" ? "requests" : undefined });
-    nav.go("Trip", { id: booking.id });
-  }
 
   const form = useForm(details, {
     defaults: {
