@@ -41,6 +41,9 @@ test("a guest searches by a mistyped city, dates and guests, then filters, sorts
   await expectAccessible(page);
   await page.getByTestId(`day-${checkOut}`).click();
   await page.getByRole("textbox", { name: "Guests" }).fill("10");
+  // What was chosen outlasts closing the sheet.
+  await press(page, "Close");
+  await press(page, /^Search:/);
   await press(page, "Search");
 
   await expect(cards(page)).toHaveText([/Bagru Haveli/, /Kanota Hut/]);
@@ -63,6 +66,9 @@ test("a guest searches by a mistyped city, dates and guests, then filters, sorts
   await expectAccessible(page);
   await filters.getByRole("textbox", { name: "Maximum" }).fill("");
   await filters.getByRole("checkbox", { name: "Private pool" }).click();
+  await page.keyboard.press("Escape");
+  await press(page, "Filters, 1 chosen");
+  await expect(filters.getByRole("checkbox", { name: "Private pool" })).toBeChecked();
   await filters.getByRole("checkbox", { name: "Wi-Fi" }).click();
   await press(page, "Show places");
   await expect(page).toHaveURL(/minPrice=1000000/);

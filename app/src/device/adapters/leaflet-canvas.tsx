@@ -71,7 +71,12 @@ function useView(map: Leaflet.Map | undefined, props: MapCanvasProps) {
   useEffect(() => {
     if (!map) return;
     look();
-    const moved = () => tell(map.getBounds());
+    let size = map.getSize();
+    const moved = () => {
+      // Leaflet also reports a resized window as a move.
+      if (size.equals(map.getSize())) tell(map.getBounds());
+      size = map.getSize();
+    };
     map.on("moveend", moved);
     return () => void map.off("moveend", moved);
   }, [map, key]);
