@@ -27,7 +27,7 @@ const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 export function Navigation({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
   const [firstMode] = useState(useSession.getState().mode);
-  usePreloading(useSession(({ mode }) => mode));
+  usePreloading();
   return (
     <NavigationContainer
       linking={linking}

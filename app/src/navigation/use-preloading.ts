@@ -1,26 +1,25 @@
 import { useEffect } from "react";
 import { useOnline } from "../api/online";
+import { searchReader } from "../features/explore/search-in-link";
 import { lazyScreens } from "./screen-host";
-import type { ScreenName } from "./screens";
-import { tabs } from "./tabs";
-import type { Mode } from "./tabs";
-
-const behindTabs: Record<Mode, ScreenName[]> = {
-  guest: ["Property", "Checkout", "Trip"],
-  hosting: ["HostRequests", "HostBooking"],
-};
 
 const headStartMs = 1000;
 
-/** Fetches the code of the screens likely to open next, once the first has had a head start. */
-export function usePreloading(mode: Mode): void {
+/** Fetches the code of the other screens, once the first has had a head start. */
+export function usePreloading(): void {
   const online = useOnline();
   useEffect(() => {
     if (!online) return;
-    const names = [...behindTabs[mode], ...tabs[mode].map(({ name }) => name)];
-    // A screen that fails to load here tries again when it is opened.
-    const preload = () => Promise.allSettled(names.map((name) => lazyScreens[name].preload()));
-    const timer = setTimeout(() => void preload(), headStartMs);
+    // What fails to load here tries again when it is needed.
+    const timer = setTimeout(() => void preloadAll().catch(() => undefined), headStartMs);
     return () => clearTimeout(timer);
-  }, [mode, online]);
+  }, [online]);
+}
+
+async function preloadAll() {
+  for (const { preload } of [searchReader, ...Object.values(lazyScreens)]) {
+    await preload();
+    // A tap or a scroll gets its turn between one screen and the next.
+    await new Promise((resolve) => setTimeout(resolve));
+  }
 }

@@ -29,7 +29,7 @@ export const countFilters = (search: Search): number =>
   Object.entries(search).flatMap(([name, value]) => (name in noFilters ? [value].flat() : []))
     .length;
 
-const reader = onDemand(async () => (await import("../later")).readSearch);
+export const searchReader = onDemand(async () => (await import("../later")).readSearch);
 const nothingAsked: ReadSearch = { search: {} };
 
 /** The search lives in the screen's address, so that it can be shared and survives a reload. */
@@ -38,7 +38,7 @@ export function useSearchInLink(params: object) {
   const today = useToday();
   // A plain address has nothing to check, so it need not wait for joi.
   const isPlain = Object.values(params).every((value) => value === undefined);
-  const { code: readSearch, failure } = reader.useCode(!isPlain);
+  const { code: readSearch, failure } = searchReader.useCode(!isPlain);
   const read = useMemo(
     () => (isPlain ? nothingAsked : readSearch?.(params, today)),
     [isPlain, readSearch, params, today],
