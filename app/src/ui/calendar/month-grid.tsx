@@ -9,8 +9,6 @@ import { Text } from "../text";
 import { space } from "../theme";
 import { DayCell, dayHeight } from "./day-cell";
 import type { DayActions, DayLook } from "./day-cell";
-import { useDayDrag } from "./use-day-drag";
-import type { DragHandlers, Weeks } from "./use-day-drag";
 
 /** Both ends are included. */
 interface Selection {
@@ -18,7 +16,7 @@ interface Selection {
   to?: IsoDate;
 }
 
-interface MonthGridProps extends DragHandlers {
+interface MonthGridProps {
   /** Any date in the month. */
   month: IsoDate;
   describeDay?: (date: IsoDate) => DayLook;
@@ -34,7 +32,6 @@ export function MonthGrid(props: MonthGridProps) {
   const today = useToday();
   const weeks = useMemo(() => weeksOf(month), [month]);
   const actions = useDayActions(props.onPressDay);
-  const drag = useDayDrag(weeks, props);
 
   const dates = weeks.flat().filter((date) => date !== undefined);
   const looks = new Map(dates.map((date) => [date, describeDay?.(date)]));
@@ -50,7 +47,7 @@ export function MonthGrid(props: MonthGridProps) {
           </Text>
         ))}
       </Row>
-      <View {...drag} style={[drag.style, props.fixedHeight && styles.sixWeeks]}>
+      <View style={props.fixedHeight && styles.sixWeeks}>
         {weeks.map((week, row) => (
           <Row key={row}>
             {week.map((date, column) =>
@@ -97,7 +94,8 @@ function useDayActions(onPressDay: MonthGridProps["onPressDay"]) {
   return actions;
 }
 
-function weeksOf(month: IsoDate): Weeks {
+/** Rows of seven, with gaps before the month's first day and after its last. */
+function weeksOf(month: IsoDate): (IsoDate | undefined)[][] {
   const first = monthStart(month);
   const dates = datesBetween(first, monthStart(month, 1));
   const lead = weekdayOf(first);
