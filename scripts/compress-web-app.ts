@@ -4,7 +4,7 @@ import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { filesIn } from "@amrai/server/web/files-in";
 
-const compressible = /\.(js|css|json|svg|ttf|ico)$/;
+const compressible = /\.(js|css|json|svg|ico)$/;
 
 /** Writes Brotli and gzip copies beside each file, so the server never compresses on request. */
 export async function compressWebApp(folder: string) {
