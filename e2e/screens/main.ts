@@ -33,8 +33,10 @@ try {
   for (const name of screenNames) {
     if (!Object.values(sides).some((entries) => name in entries)) report(name, ["Has no entry."]);
   }
+  for (const name of chosen) {
+    if (screensNamed([name], sides).length === 0) report(name, ["Names no side, screen or view."]);
+  }
   await captureChosen(sides);
-  if (tally.views === 0) report(chosen.join(" "), ["Names no side, screen or view."]);
 } finally {
   await market.close();
 }
@@ -45,7 +47,7 @@ async function captureChosen(sides: Record<string, Entries>) {
   const camera = await startCamera(market);
   const now = market.clock.now();
   try {
-    for (const { screen, views } of chosenScreens(sides)) {
+    for (const { screen, views } of screensNamed(chosen, sides)) {
       const taken: Picture[] = [];
       for (const [name, view] of views) {
         // A hold would otherwise lapse during a long run.
@@ -64,9 +66,9 @@ async function captureChosen(sides: Record<string, Entries>) {
   }
 }
 
-function chosenScreens(sides: Record<string, Entries>) {
+function screensNamed(wanted: string[], sides: Record<string, Entries>) {
   const isChosen = (...names: string[]) =>
-    chosen.length === 0 || names.some((name) => chosen.includes(name));
+    wanted.length === 0 || names.some((name) => wanted.includes(name));
   return Object.entries(sides)
     .flatMap(([side, entries]) =>
       Object.entries(entries).map(([screen, views]) => ({
