@@ -16,7 +16,7 @@ export function WishlistScreen() {
       drawing="heart"
       title="Nothing saved yet"
       message="Tap the heart on any farmhouse to keep it here."
-      action={{ label: "Browse farmhouses", onPress: () => nav.go("Explore") }}
+      action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
     />
   );
   const decideTogether = (

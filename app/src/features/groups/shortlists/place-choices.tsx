@@ -84,7 +84,7 @@ function NothingSaved() {
   const nav = useNav();
   return (
     <Notice message="Your wishlist is empty. Tap the heart on a few farmhouses, then come back.">
-      <Button small variant="link" label="Browse farmhouses" onPress={() => nav.go("Explore")} />
+      <Button small variant="link" label="Explore farmhouses" onPress={() => nav.go("Explore")} />
     </Notice>
   );
 }
