@@ -48,7 +48,7 @@ export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
 export function ChipChoice<T extends string | number>(
   props: ChoicesProps<T> & { columnWidth?: number },
 ) {
-  const inColumn = props.columnWidth ? { flexGrow: 1, minWidth: props.columnWidth } : undefined;
+  const inColumn = props.columnWidth ? { flexGrow: 1, flexBasis: props.columnWidth } : undefined;
   return (
     <Row wrap role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label, icon, disabled }) => (

@@ -2,6 +2,7 @@ import { formatTime } from "@amrai/core/wording";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
+import { useWindowDimensions } from "react-native";
 import { ChipChoice } from "../chips";
 import { Sheet } from "../sheet";
 import { Labelled } from "./field";
@@ -20,6 +21,7 @@ export function TimeField<Values extends FieldValues>({
 }: FieldOf<Values> & LabelledProps & { label: string }) {
   const { value, onChange, error } = useField({ form, name });
   const [open, setOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const choose = (time: string) => {
     onChange(time);
     setOpen(false);
@@ -38,7 +40,7 @@ export function TimeField<Values extends FieldValues>({
           <Labelled key={part} label={part}>
             <ChipChoice
               label={part}
-              columnWidth={96}
+              columnWidth={96 * fontScale}
               options={sixHoursFrom(hour)}
               value={value}
               onChange={choose}
