@@ -7,7 +7,7 @@ import { palettes, radius, touchSize } from "../../ui/theme";
 import { asHtml, pinIcon, priceIcon } from "./leaflet-icons";
 
 export function LeafletCanvas(props: MapCanvasProps) {
-  const { label, tileUrl, attribution, still = false } = props;
+  const { label, tileUrl, attribution, tileBrightness, still = false } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<Leaflet.Map>();
 
@@ -25,6 +25,10 @@ export function LeafletCanvas(props: MapCanvasProps) {
       created.remove();
     };
   }, [tileUrl, attribution, still]);
+
+  useEffect(() => {
+    map?.getPane("tilePane")?.style.setProperty("filter", `brightness(${tileBrightness})`);
+  }, [map, tileBrightness]);
 
   useView(map, props);
   usePin(map, props);

@@ -19,8 +19,9 @@ import { palettes, radius, shadows, space } from "../../ui/theme";
 const colors = palettes.light;
 
 export function MapLibreCanvas(props: MapCanvasProps) {
-  const { tileUrl, pin, onMovePin, circle, markers, selectedId, onPressMarker } = props;
-  const mapStyle = useMemo(() => rasterStyle(tileUrl), [tileUrl]);
+  const { tileUrl, tileBrightness } = props;
+  const { pin, onMovePin, circle, markers, selectedId, onPressMarker } = props;
+  const mapStyle = useMemo(() => rasterStyle(tileUrl, tileBrightness), [tileUrl, tileBrightness]);
   const movePin = ({ nativeEvent }: { nativeEvent: { lngLat: LngLat } }) =>
     onMovePin?.({ lng: nativeEvent.lngLat[0], lat: nativeEvent.lngLat[1] });
   return (
@@ -111,11 +112,12 @@ function viewOf(content: MapContent): InitialViewState {
   return { bounds: [west, south, east, north], padding };
 }
 
-function rasterStyle(tileUrl: string): StyleSpecification {
+function rasterStyle(tileUrl: string, brightness: number): StyleSpecification {
+  const paint = { "raster-brightness-max": brightness };
   return {
     version: 8,
     sources: { tiles: { type: "raster", tiles: [tileUrl], tileSize: 256 } },
-    layers: [{ id: "tiles", type: "raster", source: "tiles" }],
+    layers: [{ id: "tiles", type: "raster", source: "tiles", paint }],
   };
 }
 

@@ -36,6 +36,8 @@ export interface MapContent {
 export interface MapCanvasProps extends MapContent {
   tileUrl: string;
   attribution: string;
+  /** From 0 to 1. */
+  tileBrightness: number;
 }
 
 export const pinShape = {
