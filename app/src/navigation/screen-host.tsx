@@ -51,10 +51,10 @@ const Gate = memo(function Gate({ name, params }: ScreenHostProps) {
 /** Signing in happens at the screen's own address, so nothing is needed to find the way back. */
 function SignInFirst({ name }: { name: ScreenName }) {
   const nav = useNav();
-  const invitation = tabs.guest.find((tab) => tab.name === name)?.invitation;
+  const { invitation, width } = tabs.guest.find((tab) => tab.name === name) ?? {};
   if (!invitation) return <lazyScreens.SignIn />;
   return (
-    <Screen title={screens[name].title}>
+    <Screen title={screens[name].title} width={width}>
       <EmptyState {...invitation} action={{ label: "Sign in", onPress: () => nav.go("SignIn") }} />
     </Screen>
   );

@@ -20,6 +20,8 @@ export interface Tab {
   icon: Glyph;
   /** What someone without an account sees there. */
   invitation?: { drawing: DrawingName; title: string; message: string };
+  /** Its screen is a grid, so its title sits further out on a desktop. */
+  width?: "wide";
 }
 
 const profile: Tab = { name: "Profile", label: "Profile", icon: CircleUserRound };
@@ -31,6 +33,7 @@ export const tabs: Record<Mode, [Tab, ...Tab[]]> = {
       name: "Wishlist",
       label: "Wishlist",
       icon: Heart,
+      width: "wide",
       invitation: {
         drawing: "heart",
         title: "Keep the ones you love",
@@ -41,6 +44,7 @@ export const tabs: Record<Mode, [Tab, ...Tab[]]> = {
       name: "Trips",
       label: "Trips",
       icon: Luggage,
+      width: "wide",
       invitation: {
         drawing: "trips",
         title: "All your trips in one place",
