@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { nightsFrom } from "../../../test/support/bookings";
 import type { BrowserMarketplace } from "../../support/browser-marketplace";
 import { fill, heading, press } from "../../support/controls";
-import { newAddress, signInByEmail } from "../../support/sign-in";
+import { enterCode, newAddress, saveFirstProfile, signInByEmail } from "../../support/sign-in";
 import { stayPath } from "../../support/stays";
 import type { World } from "../data/owners";
 import { loaded, loseSignal, pressing } from "../view";
@@ -20,6 +20,7 @@ export const guestEntries = (market: BrowserMarketplace, world: World): Entries 
 function finding(market: BrowserMarketplace, { guest, newcomer }: World): Entries {
   const explore = { path: "/explore", as: guest };
   const dates = new URLSearchParams({ ...nightsFrom(market, 80, 3), guests: "14" });
+  const map = { path: `/explore?${dates}&view=map` };
   return {
     Explore: {
       ...loaded(explore),
@@ -33,7 +34,8 @@ function finding(market: BrowserMarketplace, { guest, newcomer }: World): Entrie
       who: { ...explore, act: pressing(/^Search:/, /^Who:/) },
       filters: { ...explore, act: pressing(/^Filters/) },
       sort: { ...explore, act: pressing(/^Sort:/) },
-      map: { path: `/explore?${dates}&view=map` },
+      map,
+      pin: { ...map, act: pressing(/^श्री/) },
     },
     Wishlist: {
       ...loaded({ path: "/wishlist", as: guest }),
@@ -97,6 +99,7 @@ function travelling({ guest, newcomer, trips }: World): Entries {
       ...loaded(trip),
       ...Object.fromEntries(Object.entries(others).map(([name, { id }]) => [name, at(`/${id}`)])),
       saved: { ...trip, act: loseSignal },
+      calendar: { ...trip, act: pressing("Add to calendar") },
       cancelling: { ...trip, act: pressing(/^Cancel booking/) },
       withdrawing: { ...at(`/${trips.requested.id}`), act: pressing(/^Withdraw/) },
     },
@@ -113,6 +116,11 @@ function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): En
   const voting = { path: `/shortlists/${shortlist.token}` };
   const group = { path: `/trips/${trips.confirmed.id}/group`, as: guest };
   const tripPage = { path: `/trip-pages/${tripLink}` };
+  async function answer(page: Page, name = "Dev") {
+    await press(page, "Say if you're coming");
+    await fill(page, { "Your name": name });
+    await press(page, "Send");
+  }
   return {
     Shortlists: {
       ...loaded({ path: "/shortlists", as: guest }),
@@ -139,6 +147,11 @@ function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): En
     TripPage: {
       ...loaded(tripPage),
       answering: { ...tripPage, act: pressing("Say if you're coming", "Send") },
+      answered: { ...tripPage, act: answer },
+      repaying: {
+        ...tripPage,
+        act: (page) => answer(page, "Ira").then(() => press(page, /^Pay /)),
+      },
       ended: { path: "/trip-pages/ended" },
     },
   };
@@ -154,6 +167,19 @@ function account(market: BrowserMarketplace, { guest, newcomer }: World): Entrie
   async function signInAnew(page: Page) {
     await signInByEmail(page, market, newAddress());
     await heading(page, "Welcome to Amrai").waitFor();
+  }
+  async function confirmNewPhone(page: Page) {
+    await signInAnew(page);
+    await page.getByRole("textbox", { name: /phone|mobile/i }).fill("97012 34501");
+    await saveFirstProfile(page, "Usha Iyer");
+    await press(page, "Text me a code");
+    await enterCode(page, () => market.sms.sent());
+  }
+  async function deleteNewAccount(page: Page) {
+    await press(page, /^Sign in/);
+    await signInAnew(page);
+    await saveFirstProfile(page, "Usha Iyer");
+    await pressing("Delete my account", "Yes, delete it")(page);
   }
   return {
     SignIn: {
@@ -185,11 +211,13 @@ function account(market: BrowserMarketplace, { guest, newcomer }: World): Entrie
       full: { path: "/profile/phone", as: guest },
       empty: { path: "/profile/phone", as: newcomer },
       code: { path: "/profile/phone", as: guest, act: pressing("Text me a code") },
+      confirmed: { path: "/profile/phone", act: confirmNewPhone },
     },
     DeleteAccount: {
       full: leaving,
       signedOut: { path: leaving.path },
       refused: { ...leaving, act: pressing("Delete my account", "Yes, delete it") },
+      deleted: { path: leaving.path, act: deleteNewAccount },
     },
     NotFound: { full: { path: "/no-such-page" } },
   };
