@@ -36,7 +36,8 @@ function lookOf(
     return { tone: entryLooks[whole.kind].day, caption: shorten(titleOf(whole)), hint: told };
   if (entries.length > 0)
     return { tone: "partTaken", caption: "Part", hint: `Partly taken, ${told}` };
-  if (date < calendar.today) return {};
+  // A blank caption keeps a past day's number in line with its neighbours.
+  if (date < calendar.today) return { caption: "\u00a0", hint: "" };
   return {
     caption: formatRupeesShort(price),
     tone: customPrice ? "custom" : undefined,

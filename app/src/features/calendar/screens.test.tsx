@@ -1,4 +1,3 @@
-import "react-native-gesture-handler/jestSetup";
 import { blockNights, getHostCalendar } from "@amrai/core/contract/calendar";
 import { getCalendarSync } from "@amrai/core/contract/calendar-sync";
 import { getTimeline, getToday } from "@amrai/core/contract/diary";

@@ -1,6 +1,6 @@
 import { addDays, datesBetween, weekdayOf } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
-import { formatDays, weekdayNames } from "@amrai/core/wording";
+import { monthName, weekdayNames } from "@amrai/core/wording";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useToday } from "../../api/server-clock";
@@ -19,8 +19,8 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
   return (
     <>
       <Row>
-        <Text flex variant="label" weight="bold" aria-live="polite">
-          {formatDays(first, addDays(first, days - 1))}
+        <Text flex variant="strong" aria-live="polite">
+          {[first, addDays(first, days - 1)].map(dayAndMonth).join(" – ")}
         </Text>
         {first !== today && (
           <Button small variant="quiet" label="Today" onPress={() => onTurn(today)} />
@@ -59,3 +59,6 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
     </>
   );
 }
+
+/** The weekdays are just below, and would not fit beside the buttons. */
+const dayAndMonth = (date: IsoDate) => `${Number(date.slice(8))} ${monthName(date).slice(0, 3)}`;

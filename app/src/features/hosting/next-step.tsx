@@ -16,6 +16,8 @@ interface Step {
   number: number;
   title: string;
   message: string;
+  /** Something was sent back by a reviewer. */
+  isSetback?: boolean;
   action?: ButtonProps;
   alternative?: ButtonProps;
 }
@@ -38,7 +40,7 @@ export function NextStep({ listings }: { listings: readonly ListingRow[] }) {
 
 function StepCard({ step }: { step: Step }) {
   return (
-    <Card tone="success" padding={5}>
+    <Card tone={step.isSetback ? "warning" : "success"} padding={5}>
       <Stack gap={1}>
         <Text variant="caption" color="primary">{`Step ${step.number} of ${steps}`}</Text>
         <Text variant="heading">{step.title}</Text>
@@ -59,6 +61,7 @@ function nextStep(
   if (kyc === undefined || kyc === "rejected") {
     return {
       number: 1,
+      isSetback: kyc === "rejected",
       title: kyc ? "Your KYC needs another try" : "Complete your KYC",
       message: kyc
         ? "See what our reviewer said, and submit it again."
@@ -85,6 +88,7 @@ function nextStep(
   if (rejected) {
     return {
       number: 3,
+      isSetback: true,
       title: "Your listing needs changes",
       message: "See what our reviewer said, and submit it again.",
       action: { label: "See why", onPress: () => nav.go("Listing", { id: rejected.id }) },

@@ -3,6 +3,7 @@ import { changeBankDetails } from "@amrai/core/contract/kyc";
 import { oneTimeCode } from "@amrai/core/fields";
 import { object, refined } from "@amrai/core/schema";
 import Mail from "lucide-react-native/icons/mail";
+import { useState } from "react";
 import { useApiMutation } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
@@ -20,7 +21,12 @@ const schema = refined(object({ ...typedBankFields, code: oneTimeCode }), accoun
 export function ChangeBankScreen() {
   const nav = useNav();
   const email = useUser()?.email ?? "";
-  const sendCode = useApiMutation(sendFreshCode, { refreshes: [] });
+  const [isCodeSent, setCodeSent] = useState(false);
+  const sendCode = useApiMutation(sendFreshCode, {
+    refreshes: [],
+    onSuccess: () => setCodeSent(true),
+  });
+  const askingForCode = { busy: sendCode.isPending, onPress: () => sendCode.mutate({}) };
   const change = useApiMutation(changeBankDetails);
   const form = useForm(schema, {
     defaults: {},
@@ -35,7 +41,13 @@ export function ChangeBankScreen() {
     <Screen
       title="Change bank details"
       width="narrow"
-      footer={<SubmitButton form={form} label="Submit for verification" />}
+      footer={
+        isCodeSent ? (
+          <SubmitButton form={form} label="Submit for verification" />
+        ) : (
+          <Button icon={Mail} label="Email me a code" {...askingForCode} />
+        )
+      }
     >
       <Notice message="Payouts wait until we have verified the new account. Your listings stay live." />
       <Section title="New account" gap={4}>
@@ -43,17 +55,15 @@ export function ChangeBankScreen() {
       </Section>
       <Section
         title="Confirm it's you"
-        hint={`${sendCode.isSuccess ? "We've sent" : "We'll send"} a code to ${email}.`}
+        hint={`${isCodeSent ? "We've sent" : "We'll send"} a code to ${email}.`}
         gap={4}
       >
-        <Button
-          variant="secondary"
-          icon={Mail}
-          label={sendCode.isSuccess ? "Send another code" : "Email me a code"}
-          busy={sendCode.isPending}
-          onPress={() => sendCode.mutate({})}
-        />
-        <CodeField form={form} name="code" label="6-digit code" />
+        {isCodeSent && (
+          <>
+            <CodeField form={form} name="code" label="6-digit code" />
+            <Button small variant="link" label="Send another code" {...askingForCode} />
+          </>
+        )}
       </Section>
     </Screen>
   );

@@ -1,4 +1,3 @@
-import "react-native-gesture-handler/jestSetup";
 import { getKyc, getKycCase, listKycQueue } from "@amrai/core/contract/kyc";
 import * as api from "@amrai/core/contract/listings";
 import { previewProperty } from "@amrai/core/contract/property-page";

@@ -48,11 +48,7 @@ function Summary({ listing }: { listing: Listing }) {
   return (
     <Stack gap={4}>
       {cover && (
-        <Photo
-          photo={cover}
-          size="card"
-          style={{ aspectRatio: 2, maxHeight: 280, width: "100%", borderRadius: radius.large }}
-        />
+        <Photo photo={cover} size="card" style={{ aspectRatio: 2, borderRadius: radius.large }} />
       )}
       <Stack gap={1.5}>
         <Text variant="title" aria-level={2}>

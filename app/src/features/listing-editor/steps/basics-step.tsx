@@ -38,7 +38,7 @@ export function BasicsStep({ listing }: { listing?: Listing }) {
             label="Description"
             hint="The house, the grounds, and what a day here is like."
             multiline
-            style={{ minHeight: 180 }}
+            style={{ minHeight: 252 }}
           />
         </>
       )}

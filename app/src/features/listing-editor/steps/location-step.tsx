@@ -12,7 +12,7 @@ import { TextField } from "../../../ui/forms/text-field";
 import { useField } from "../../../ui/forms/use-field";
 import type { Form } from "../../../ui/forms/use-form";
 import { Section } from "../../../ui/section";
-import { Row } from "../../../ui/stack";
+import { Row, Stack } from "../../../ui/stack";
 import { FormStep } from "./form-step";
 import { PinMap } from "./pin-map";
 
@@ -40,9 +40,11 @@ export function LocationStep({ listing }: { listing: Listing }) {
             autoComplete="street-address"
           />
           <TextField form={form} name="town" label="Town or village" autoCapitalize="words" />
-          <Row gap={3}>
+          <Row gap={3} align="flex-start">
             <TextField flex form={form} name="district" label="District" autoCapitalize="words" />
-            <TextField flex form={form} name="pin" kind="digits" label="PIN code" />
+            <Stack style={{ width: "35%" }}>
+              <TextField form={form} name="pin" kind="digits" label="PIN code" />
+            </Stack>
           </Row>
           <Field form={form} name="state">
             {(control) => <Select label="State" options={stateChoices} {...control} />}

@@ -65,7 +65,7 @@ export function PricingStep({ listing }: { listing: Listing }) {
             form={form}
             name="baseGuests"
             label="Guests included"
-            hint="Covered by the price"
+            hint={listing.maxGuests ? "Covered by the price" : "Set your capacity first"}
             min={1}
             max={listing.maxGuests || 1}
           />
