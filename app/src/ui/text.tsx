@@ -33,6 +33,7 @@ export function Text({
         variants[variant],
         weight && weights[weight],
         flex && styles.flex,
+        align === "center" && styles.centred,
         { color: colors[color], textAlign: align },
         style,
       ]}
@@ -65,4 +66,9 @@ const weights = StyleSheet.create({
   bold: { fontFamily: fonts.bold },
 });
 
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, flex: { flex: 1 } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  flex: { flex: 1 },
+  // A column that centres its children gives them no width, so a long word would run off both sides.
+  centred: { maxWidth: "100%" },
+});
