@@ -93,6 +93,12 @@ test("an owner pauses a listing, sets it up for celebrations, and changes its co
 
   await press(page, /^Add-ons/);
   await press(page, "Lunch");
+  await fill(page, { Price: "45" });
+  await press(page, "Save");
+  await press(page, /^Lunch.*₹45/);
+  await press(page, "Remove this add-on");
+  await press(page, "Remove");
+  await press(page, "Lunch");
   await fill(page, { Price: "450" });
   await checkAndSave();
   await press(page, "Back");

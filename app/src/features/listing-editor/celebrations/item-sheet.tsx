@@ -1,13 +1,12 @@
 import type { Schema } from "@amrai/core/schema";
-import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 import type { ComponentType } from "react";
 import type { DefaultValues } from "react-hook-form";
-import { messageOf } from "../../../api/api-error";
 import { Button } from "../../../ui/button";
+import { ConfirmSheet } from "../../../ui/confirm-sheet";
 import { SubmitButton } from "../../../ui/forms/submit-button";
 import { useForm } from "../../../ui/forms/use-form";
 import type { Form } from "../../../ui/forms/use-form";
-import { Notice } from "../../../ui/notice";
 import { Sheet } from "../../../ui/sheet";
 
 /** A slot or an add-on. */
@@ -41,7 +40,7 @@ export function ItemSheet<T extends CelebrationItem>({
 }: ItemSheetProps<T>) {
   const others = items.filter(({ id }) => id !== editing.id);
   const isNew = others.length === items.length;
-  const remove = useMutation({ mutationFn: () => onSave(others), onSuccess: onClose });
+  const [isRemoving, setRemoving] = useState(false);
   const form = useForm(kind.schema, {
     defaults: editing as DefaultValues<T>,
     draft: `listing.${listingId}.${kind.noun}.${isNew ? (editing.name ?? "new") : editing.id}`,
@@ -54,15 +53,13 @@ export function ItemSheet<T extends CelebrationItem>({
   });
   const footer = (
     <>
-      {remove.error && <Notice tone="danger" message={messageOf(remove.error)} />}
       <SubmitButton form={form} label="Save" />
       {!isNew && (
         <Button
           small
           variant="quietDanger"
           label={`Remove this ${kind.noun}`}
-          busy={remove.isPending}
-          onPress={remove.mutate}
+          onPress={() => setRemoving(true)}
         />
       )}
     </>
@@ -70,6 +67,15 @@ export function ItemSheet<T extends CelebrationItem>({
   return (
     <Sheet open {...{ onClose, footer }} title={`${isNew ? "New" : "Edit"} ${kind.noun}`}>
       <kind.Fields form={form} />
+      <ConfirmSheet
+        danger
+        open={isRemoving}
+        onClose={() => setRemoving(false)}
+        title={`Remove this ${kind.noun}?`}
+        message="Guests can no longer choose it. Bookings that have it keep it."
+        confirmLabel="Remove"
+        onConfirm={() => onSave(others).then(onClose)}
+      />
     </Sheet>
   );
 }
