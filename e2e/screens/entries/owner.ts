@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { plainPhoto } from "../../../test/support/listings";
-import { chooseFiles } from "../../support/controls";
+import { button, chooseFiles, press } from "../../support/controls";
 import { pickDays } from "../../support/stays";
 import type { World } from "../data/owners";
 import { loaded, loseSignal, pressing } from "../view";
@@ -57,6 +57,7 @@ function celebrations({ owner, palace, hosts }: World): Entries {
     ListingSlots: {
       ...states("/slots"),
       edit: after(full("/slots"), new RegExp(`^${palace.slots[1]!.name}`)),
+      remove: after(full("/slots"), new RegExp(`^${palace.slots[1]!.name}`), "Remove this slot"),
       wrong: after(full("/slots"), "New slot", "Save"),
       time: after(full("/slots"), "New slot", /^Starts/),
     },
@@ -91,6 +92,7 @@ function listing({ owner, palace, hosts }: World): Entries {
       livePhotos: photos,
       photos: after(photos, "Change photos"),
       photo: after(photos, "Change photos", "Move or remove photo 2"),
+      dragging: { ...photos, act: liftPhoto, only: "desktop" },
       prices: listingOf(live, "/edit/pricing"),
     },
     Listing: {
@@ -109,6 +111,15 @@ function listing({ owner, palace, hosts }: World): Entries {
       empty: listingOf(hosts.starting, "/preview"),
     },
   };
+}
+
+/** It is never dropped, so the order stays as it was. */
+async function liftPhoto(page: Page) {
+  await press(page, "Change photos");
+  const { x, y } = (await button(page, "Move or remove photo 2").boundingBox())!;
+  await page.mouse.move(x - 60, y + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + 110, y + 90, { steps: 4 });
 }
 
 function calendar({ owner, newcomer, palace, kothi, trips, hosts, day }: World): Entries {

@@ -15,6 +15,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { ListingStatusPill } from "../listing-editor/status-pill";
+import { titleOf } from "../listing-editor/title";
 import { PlaceSummary } from "../property/place-summary";
 import { BusinessSummary } from "./business-summary";
 import { NextStep } from "./next-step";
@@ -38,7 +39,7 @@ export function DashboardScreen() {
       title="Hosting"
       subtitle={`Namaste, ${name}`}
       actions={inbox}
-      width={hasSubmitted(items) ? "wide" : "readable"}
+      width="wide"
       scroll={false}
     >
       <QueryList
@@ -53,9 +54,6 @@ export function DashboardScreen() {
     </Screen>
   );
 }
-
-const hasSubmitted = (listings: readonly ListingRow[]) =>
-  listings.some(({ status }) => status !== "draft");
 
 function Welcome() {
   return (
@@ -79,10 +77,11 @@ function Welcome() {
 function Overview({ listings }: { listings: readonly ListingRow[] }) {
   const nav = useNav();
   const dashboard = useDashboard();
+  const hasSubmitted = listings.some(({ status }) => status !== "draft");
   return (
     <Stack gap={5}>
       <NextStep listings={listings} />
-      {hasSubmitted(listings) && (
+      {hasSubmitted && (
         <QueryView query={dashboard}>
           {(loaded) => <BusinessSummary dashboard={loaded} />}
         </QueryView>
@@ -108,7 +107,7 @@ function ListingCard({ listing }: { listing: ListingRow }) {
     <Card padding={3} style={{ flexGrow: 1 }} onPress={() => nav.go("Listing", { id: listing.id })}>
       <PlaceSummary
         photo={listing.cover}
-        name={listing.name || "Untitled listing"}
+        name={titleOf(listing)}
         detail={listing.town || "No location yet"}
       >
         <Row gap={2} wrap>

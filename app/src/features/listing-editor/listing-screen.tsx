@@ -18,6 +18,7 @@ import { CelebrationLinks, StepLinks } from "./listing-links";
 import { useListing } from "./queries";
 import { ListingStatusPill, statusTones } from "./status-pill";
 import { SubmitListing } from "./submit-listing";
+import { titleOf } from "./title";
 
 export function ListingScreen({ id }: { id: string }) {
   const query = useListing(id);
@@ -43,7 +44,7 @@ function mainAction(listing: Listing) {
 
 function Summary({ listing }: { listing: Listing }) {
   const nav = useNav();
-  const { id, name, status, cover } = listing;
+  const { id, status, cover } = listing;
   const hasPage = !listing.unfinishedSteps.some((step) => step === "basics" || step === "rooms");
   return (
     <Stack gap={4}>
@@ -52,7 +53,7 @@ function Summary({ listing }: { listing: Listing }) {
       )}
       <Stack gap={1.5}>
         <Text variant="title" aria-level={2}>
-          {name || "Untitled listing"}
+          {titleOf(listing)}
         </Text>
         <ListingStatusPill status={status} />
       </Stack>

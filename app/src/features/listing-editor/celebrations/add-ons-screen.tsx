@@ -9,9 +9,7 @@ import { Field } from "../../../ui/forms/field";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import { TextField } from "../../../ui/forms/text-field";
 import type { Form } from "../../../ui/forms/use-form";
-import { QueryScreen } from "../../../ui/query-screen";
-import { useListing, useSaveListing } from "../queries";
-import { ItemList } from "./item-list";
+import { ItemListScreen } from "./item-list";
 import type { ItemKind } from "./item-list";
 
 const kind: ItemKind<AddOn> = {
@@ -29,25 +27,13 @@ const kind: ItemKind<AddOn> = {
     { name: "Bonfire" },
   ],
   describe: ({ price, per }) => `${formatRupees(price)} ${addOnUnitNames[per]}`,
+  itemsOf: ({ addOns }) => addOns,
+  asEdit: (addOns) => ({ addOns }),
   schema: addOn,
   Fields: AddOnFields,
 };
 
-export function AddOnsScreen({ id }: { id: string }) {
-  const save = useSaveListing(id);
-  return (
-    <QueryScreen query={useListing(id)} title={kind.title} width="narrow">
-      {(listing) => (
-        <ItemList
-          listing={listing}
-          kind={kind}
-          items={listing.addOns}
-          onSave={(addOns) => save({ addOns })}
-        />
-      )}
-    </QueryScreen>
-  );
-}
+export const AddOnsScreen = ({ id }: { id: string }) => <ItemListScreen {...{ id, kind }} />;
 
 function AddOnFields({ form }: { form: Form<AddOn> }) {
   return (

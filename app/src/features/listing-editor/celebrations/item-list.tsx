@@ -1,4 +1,4 @@
-import type { Listing } from "@amrai/core/contract/listings";
+import type { Listing, ListingEdit } from "@amrai/core/contract/listings";
 import { randomUUID } from "expo-crypto";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -8,11 +8,13 @@ import { Divided } from "../../../ui/divider";
 import type { DrawingName } from "../../../ui/drawings/drawing";
 import { EmptyState } from "../../../ui/empty-state";
 import { ListRow } from "../../../ui/list-row";
+import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
 import { Section } from "../../../ui/section";
 import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { space } from "../../../ui/theme";
+import { useListing, useSaveListing } from "../queries";
 import { ItemSheet } from "./item-sheet";
 import type { CelebrationItem, ItemForm } from "./item-sheet";
 
@@ -25,21 +27,25 @@ export interface ItemKind<T extends CelebrationItem> extends ItemForm<T> {
   blank: Partial<T>;
   suggestions: (Partial<T> & { name: string })[];
   describe: (item: T) => string;
+  itemsOf: (listing: Listing) => T[];
+  asEdit: (items: T[]) => ListingEdit;
 }
 
-interface ItemListProps<T extends CelebrationItem> {
-  listing: Listing;
+export function ItemListScreen<T extends CelebrationItem>(props: {
+  id: string;
   kind: ItemKind<T>;
-  items: T[];
-  onSave: (items: T[]) => Promise<unknown>;
+}) {
+  return (
+    <QueryScreen query={useListing(props.id)} title={props.kind.title} width="narrow">
+      {(listing) => <ItemList listing={listing} kind={props.kind} />}
+    </QueryScreen>
+  );
 }
 
-export function ItemList<T extends CelebrationItem>({
-  listing,
-  kind,
-  items,
-  onSave,
-}: ItemListProps<T>) {
+function ItemList<T extends CelebrationItem>(props: { listing: Listing; kind: ItemKind<T> }) {
+  const { listing, kind } = props;
+  const items = kind.itemsOf(listing);
+  const save = useSaveListing(listing.id);
   const [editing, setEditing] = useState<Partial<T> & Pick<CelebrationItem, "id">>();
   const start = (from?: Partial<T>) => setEditing({ ...kind.blank, ...from, id: randomUUID() });
   const hasRoom = items.length < kind.most;
@@ -91,7 +97,8 @@ export function ItemList<T extends CelebrationItem>({
       {editing && (
         <ItemSheet
           listingId={listing.id}
-          {...{ kind, editing, items, onSave }}
+          {...{ kind, editing, items }}
+          onSave={(changed) => save(kind.asEdit(changed))}
           onClose={() => setEditing(undefined)}
         />
       )}

@@ -9,11 +9,9 @@ import { RupeeField } from "../../../ui/forms/rupee-field";
 import { TextField } from "../../../ui/forms/text-field";
 import { TimeField } from "../../../ui/forms/time-field";
 import type { Form } from "../../../ui/forms/use-form";
-import { QueryScreen } from "../../../ui/query-screen";
 import { Row } from "../../../ui/stack";
 import { CountField } from "../count-field";
-import { useListing, useSaveListing } from "../queries";
-import { ItemList } from "./item-list";
+import { ItemListScreen } from "./item-list";
 import type { ItemKind } from "./item-list";
 
 const kind: ItemKind<Slot> = {
@@ -31,25 +29,13 @@ const kind: ItemKind<Slot> = {
   describe: ({ startTime, endTime, maxGuests, weekdayPrice, weekendPrice }) =>
     `${formatTime(startTime)} to ${formatTime(endTime)} · up to ${counted(maxGuests, "guest")}\n` +
     `${formatRupees(weekdayPrice)} · ${formatRupees(weekendPrice)} at weekends`,
+  itemsOf: ({ slots }) => slots,
+  asEdit: (slots) => ({ slots }),
   schema: slot,
   Fields: SlotFields,
 };
 
-export function SlotsScreen({ id }: { id: string }) {
-  const save = useSaveListing(id);
-  return (
-    <QueryScreen query={useListing(id)} title={kind.title} width="narrow">
-      {(listing) => (
-        <ItemList
-          listing={listing}
-          kind={kind}
-          items={listing.slots}
-          onSave={(slots) => save({ slots })}
-        />
-      )}
-    </QueryScreen>
-  );
-}
+export const SlotsScreen = ({ id }: { id: string }) => <ItemListScreen {...{ id, kind }} />;
 
 function SlotFields({ form }: { form: Form<Slot> }) {
   const [startTime, endTime] = useWatch({ control: form.control, name: ["startTime", "endTime"] });

@@ -1,0 +1,2 @@
+/** A draft may have no name yet. */
+export const titleOf = ({ name }: { name: string }) => name || "Untitled listing";
