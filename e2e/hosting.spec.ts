@@ -216,13 +216,14 @@ test("an owner rejects a request and cancels a booking, each with a reason", asy
   await expect(shown(page, "This is required.")).toBeVisible();
   await fill(page, { Reason: "The roof is being mended" });
   await press(page, "Reject request");
-  await expect(shown(page, "Declined by the owner")).toBeVisible();
+  await expect(shown(page, "Rejected by you")).toBeVisible();
 
   await page.goto(`/host/bookings/${booking.id}`);
   await press(page, "Cancel this booking");
   await fill(page, { Reason: "The well ran dry" });
   await press(page, "Cancel and refund");
-  await expect(shown(page, "Cancelled by the owner")).toBeVisible();
+  await expect(shown(page, "Cancelled by you")).toBeVisible();
+  await expect(shown(page, "−₹34,650.00")).toBeVisible();
   for (const ended of [request, booking])
     expect((await reread(guest, ended)).refundAmount).toBe(34_650_00);
 });

@@ -37,15 +37,18 @@ const dashboard = object({
 });
 export type Dashboard = Infer<typeof dashboard>;
 
-const guestFields = {
+/** What an owner weighs before answering a request. */
+const weighedFields = {
   guestName: string(),
   /** The guest has proved the booking's contact phone by a code. */
   phoneConfirmed: boolean,
+  /** An imported calendar has some of the stay's time. */
+  takenElsewhere: boolean,
 };
 
 const hostRequest = object({
   ...bookingSummaryFields,
-  ...guestFields,
+  ...weighedFields,
   visitors: integer(),
   occasion: nullable(occasion),
   note: nullable(string()),
@@ -70,7 +73,7 @@ export type HistoryRow = Infer<typeof historyRow>;
 
 const hostBooking = object({
   ...bookingFields,
-  ...guestFields,
+  ...weighedFields,
   /** Only once the booking is confirmed. */
   contactPhone: nullable(string()),
   /** `total` less the service fee, and what is taken from it, adding up to `ownerPayout`. */

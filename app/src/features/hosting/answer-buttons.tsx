@@ -4,17 +4,17 @@ import { useState } from "react";
 import { ApiError, messageOf } from "../../api/api-error";
 import { useOnline } from "../../api/online";
 import { useApiMutation } from "../../api/queries";
-import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { ReasonSheet } from "../../ui/reason-sheet";
 import { Row } from "../../ui/stack";
 import { toast } from "../../ui/toast";
+import { ClashNotice } from "./clash-notice";
 
 const commonReasons = ["The dates are taken", "The group is too large", "Repairs are under way"];
 
-export function AnswerButtons({ request: { id, propertyId, checkIn } }: { request: HostRequest }) {
-  const nav = useNav();
+export function AnswerButtons({ request }: { request: HostRequest }) {
+  const { id } = request;
   const [sheet, setSheet] = useState<"reject" | "clash">();
   const accepting = useApiMutation(acceptRequest);
   const rejecting = useApiMutation(rejectRequest);
@@ -28,10 +28,6 @@ export function AnswerButtons({ request: { id, propertyId, checkIn } }: { reques
   async function reject(reason: string) {
     await rejecting.mutateAsync({ params: { id }, body: { reason } });
     toast.success("Request rejected, and the guest refunded");
-  }
-  function openCalendar() {
-    close();
-    nav.go("HostCalendar", { id: propertyId, month: checkIn });
   }
   function explain(error: unknown) {
     if (error instanceof ApiError && error.code === "calendar_clash") setSheet("clash");
@@ -70,12 +66,11 @@ export function AnswerButtons({ request: { id, propertyId, checkIn } }: { reques
         danger
         open={sheet === "clash"}
         onClose={close}
-        title="These dates are taken elsewhere"
-        message="One of your other calendars shows these dates as taken. Accept only if you are sure that they are free."
+        title="Accept this request?"
         confirmLabel="Accept anyway"
         onConfirm={() => accept(true)}
       >
-        <Button variant="link" label="See the calendar" onPress={openCalendar} />
+        <ClashNotice request={request} />
       </ConfirmSheet>
     </Row>
   );

@@ -16,6 +16,7 @@ const EarningsChart = lazy(
 
 export function Earnings({ dashboard }: { dashboard: Dashboard }) {
   const { earnings, months } = dashboard;
+  const beyond = otherIncome(dashboard);
   return (
     <Card gap={4}>
       <Row gap={4} wrap justify="space-between" align="flex-end">
@@ -30,12 +31,16 @@ export function Earnings({ dashboard }: { dashboard: Dashboard }) {
         </Text>
       )}
       <Divider />
-      <AmountLines
-        lines={[
-          { label: "Pending payouts", amount: dashboard.pendingPayouts },
-          ...otherLines(dashboard),
-        ]}
-      />
+      <AmountLines lines={payoutLines(dashboard)} />
+      {beyond.length > 0 && (
+        <>
+          <Divider />
+          <Text variant="small" color="muted">
+            On top of your completed stays
+          </Text>
+          <AmountLines lines={beyond} />
+        </>
+      )}
     </Card>
   );
 }
@@ -61,7 +66,18 @@ function Figure({
   );
 }
 
-function otherLines({ upcoming, cancellations, ownBookings, debt }: Dashboard) {
+function payoutLines({ pendingPayouts, debt }: Dashboard) {
+  const pending = { label: "Pending payouts", amount: pendingPayouts };
+  const owed = {
+    label: "Refunded after payout",
+    amount: -debt,
+    hint: "Taken from your next payouts",
+  };
+  return debt > 0 ? [pending, owed] : [pending];
+}
+
+/** What the headline and the chart leave out. */
+function otherIncome({ upcoming, cancellations, ownBookings }: Dashboard) {
   const income = (label: string, { allTime, thisMonth }: Dashboard["earnings"]) => ({
     label,
     amount: allTime,
@@ -71,6 +87,5 @@ function otherLines({ upcoming, cancellations, ownBookings, debt }: Dashboard) {
     { label: "Confirmed stays ahead", amount: upcoming },
     income("From cancellations", cancellations),
     income("Your own bookings", ownBookings),
-    { label: "Refunded after payout", amount: -debt, hint: "Taken from your next payouts" },
   ].filter((line) => line.amount !== 0);
 }

@@ -98,7 +98,7 @@ function BookingCard({ row }: { row: HistoryRow }) {
   const standing = row.payoutStatus ? (
     <PayoutPill status={row.payoutStatus} />
   ) : (
-    <StatusPill status={row.status} />
+    <StatusPill reader="owner" status={row.status} />
   );
   return (
     <Card onPress={() => nav.go(isOwn ? "OwnBooking" : "HostBooking", { id: row.id })}>

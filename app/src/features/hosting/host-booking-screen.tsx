@@ -4,7 +4,7 @@ import { policyNames } from "@amrai/core/refunds";
 import Phone from "lucide-react-native/icons/phone";
 import { refresh } from "../../api/queries";
 import { openOutside } from "../../device/share";
-import { AmountLines } from "../../ui/amount-lines";
+import { AmountLine, AmountLines } from "../../ui/amount-lines";
 import { Button } from "../../ui/button";
 import { Countdown } from "../../ui/countdown";
 import { QueryScreen } from "../../ui/query-screen";
@@ -18,6 +18,7 @@ import { StatusPill } from "../trips/status-pill";
 import { StayTimes } from "../trips/stay-times";
 import { Timeline } from "../trips/timeline";
 import { AnswerButtons } from "./answer-buttons";
+import { ClashNotice } from "./clash-notice";
 import { GuestSummary } from "./guest-summary";
 import { OwnerCancellation } from "./owner-cancellation";
 import { PayoutCard } from "./payout-card";
@@ -32,7 +33,7 @@ export function HostBookingScreen({ id }: { id: string }) {
 }
 
 function Booking({ booking }: { booking: HostBooking }) {
-  const { id, reference, actions, contactPhone, expiresAt } = booking;
+  const { id, reference, actions, contactPhone, expiresAt, refundAmount } = booking;
   const awaitsAnswer = actions.includes("accept");
   return (
     <Screen
@@ -49,9 +50,10 @@ function Booking({ booking }: { booking: HostBooking }) {
         {awaitsAnswer && expiresAt ? (
           <Countdown until={expiresAt} onEnd={() => refresh()} />
         ) : (
-          <StatusPill status={booking.status} />
+          <StatusPill reader="owner" status={booking.status} />
         )}
       </PlaceSummary>
+      {awaitsAnswer && booking.takenElsewhere && <ClashNotice request={booking} />}
       <StayTimes {...booking} />
       <Section title="Your guest">
         <GuestSummary booking={booking} />
@@ -77,9 +79,10 @@ function Booking({ booking }: { booking: HostBooking }) {
         hint={`${policyNames[booking.policy]} cancellation policy`}
       >
         <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
+        {refundAmount > 0 && <AmountLine label="Refund to the guest" amount={-refundAmount} />}
       </Section>
       <Section title="Timeline">
-        <Timeline {...booking} />
+        <Timeline reader="owner" {...booking} />
       </Section>
       <HelpRow subject={`Booking ${reference}`} />
       {actions.includes("ownerCancel") && <OwnerCancellation booking={booking} />}

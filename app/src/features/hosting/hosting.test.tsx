@@ -21,6 +21,7 @@ const booking: any = {
   checkOut: "2027-02-14",
   startsAt: "2027-02-11T06:30:00.000Z",
   endsAt: "2027-02-14T04:30:00.000Z",
+  createdAt: "2027-01-04T06:30:00.000Z",
   guests: 10,
   note: null,
   contactPhone: null,
@@ -68,6 +69,21 @@ it("warns before accepting a request that clashes with another calendar", async 
   });
   await fireEventAsync.press(await screen.findByRole("button", { name: "Accept" }));
   expect(await screen.findByRole("button", { name: "Accept anyway" })).toBeOnTheScreen();
+});
+
+it("shows a request's clash before the owner answers", async () => {
+  await renderScreen("/host/requests", {
+    replies: [reply(hosting.listRequests, pageOf({ ...booking, takenElsewhere: true }))],
+  });
+  expect(await screen.findByText("These dates are taken elsewhere")).toBeOnTheScreen();
+});
+
+it("dates a completed stay by its check-out", async () => {
+  const timeline = [{ move: "complete", status: "completed", at: "2027-02-14T18:30:00.000Z" }];
+  await renderScreen("/host/bookings/stay", {
+    replies: [reply(hosting.getHostBooking, { ...booking, timeline })],
+  });
+  expect(await screen.findByText(/^Sun.14.Feb,.10.am$/)).toBeOnTheScreen();
 });
 
 const person = { name: "Dev Malhotra", email: null, phone: null };

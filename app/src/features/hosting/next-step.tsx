@@ -8,8 +8,9 @@ import { Card } from "../../ui/card";
 import { ProgressBar } from "../../ui/progress-bar";
 import { QueryView } from "../../ui/query-view";
 import { Skeleton } from "../../ui/skeleton";
-import { Stack } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { tones, useIsWide } from "../../ui/theme";
 import { useKyc } from "./queries";
 
 interface Step {
@@ -18,7 +19,7 @@ interface Step {
   message: string;
   /** Something was sent back by a reviewer. */
   isSetback?: boolean;
-  action?: ButtonProps;
+  action: ButtonProps;
   alternative?: ButtonProps;
 }
 
@@ -39,16 +40,27 @@ export function NextStep({ listings }: { listings: readonly ListingRow[] }) {
 }
 
 function StepCard({ step }: { step: Step }) {
+  const isWide = useIsWide();
+  const tone = step.isSetback ? "warning" : "success";
+  const Layout = isWide ? Row : Stack;
   return (
-    <Card tone={step.isSetback ? "warning" : "success"} padding={5}>
-      <Stack gap={1}>
-        <Text variant="caption" color="primary">{`Step ${step.number} of ${steps}`}</Text>
-        <Text variant="heading">{step.title}</Text>
-        <Text>{step.message}</Text>
-      </Stack>
-      <ProgressBar label="Getting started" value={(step.number - 0.5) / steps} />
-      {step.action && <Button {...step.action} />}
-      {step.alternative && <Button small variant="quiet" {...step.alternative} />}
+    <Card tone={tone} padding={5}>
+      <Layout gap={isWide ? 10 : 3}>
+        <Stack flex={isWide} gap={3}>
+          <Stack gap={1}>
+            <Text variant="caption" color={tones[tone].ink}>
+              {`Step ${step.number} of ${steps}`}
+            </Text>
+            <Text variant="heading">{step.title}</Text>
+            <Text>{step.message}</Text>
+          </Stack>
+          <ProgressBar label="Getting started" value={(step.number - 0.5) / steps} />
+        </Stack>
+        <Stack gap={1} style={isWide && { width: 300 }}>
+          <Button {...step.action} />
+          {step.alternative && <Button small variant="quiet" {...step.alternative} />}
+        </Stack>
+      </Layout>
     </Card>
   );
 }

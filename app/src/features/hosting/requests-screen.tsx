@@ -14,6 +14,7 @@ import { Stack } from "../../ui/stack";
 import { describeDates } from "../property/describe-stay";
 import { PlaceSummary } from "../property/place-summary";
 import { AnswerButtons } from "./answer-buttons";
+import { ClashNotice } from "./clash-notice";
 import { GuestSummary } from "./guest-summary";
 import { useRequests } from "./queries";
 
@@ -43,6 +44,7 @@ function RequestCard({ request }: { request: HostRequest }) {
       >
         {request.expiresAt && <Countdown until={request.expiresAt} onEnd={() => refresh()} />}
       </PlaceSummary>
+      {request.takenElsewhere && <ClashNotice request={request} />}
       <GuestSummary booking={request} />
       <Divider />
       <Stack>

@@ -15,11 +15,13 @@ interface ReviewCardProps {
   brief?: boolean;
   /** Sits at the end of the guest's line. */
   action?: ReactNode;
+  replyTitle?: string;
 }
 
 const briefLines = 4;
 
-export function ReviewCard({ review, brief, action }: ReviewCardProps) {
+export function ReviewCard(props: ReviewCardProps) {
+  const { review, brief, action, replyTitle = "Reply from the host" } = props;
   const name = review.guestName || "A past guest";
   return (
     <Card flex={brief}>
@@ -44,7 +46,7 @@ export function ReviewCard({ review, brief, action }: ReviewCardProps) {
       {review.reply !== null && !brief && (
         <Card tone="neutral" gap={0.5} padding={3} style={{ borderRadius: radius.medium }}>
           <Text variant="small" weight="bold">
-            Reply from the host
+            {replyTitle}
           </Text>
           <Text variant="small">{review.reply}</Text>
         </Card>

@@ -13,7 +13,7 @@ export function ReviewOfBooking({ bookingId }: { bookingId: string }) {
   if (!review) return null;
   return (
     <Section title="Your guest's review">
-      <ReviewCard review={review} />
+      <ReviewCard review={review} replyTitle="Your reply" />
       {review.reply === null && <ReplyForm id={review.id} />}
     </Section>
   );

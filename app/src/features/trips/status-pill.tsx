@@ -1,5 +1,5 @@
 import { statusNames } from "@amrai/core/lifecycle";
-import type { BookingStatus } from "@amrai/core/lifecycle";
+import type { BookingStatus, Party } from "@amrai/core/lifecycle";
 import { Pill } from "../../ui/pill";
 import type { Tone } from "../../ui/theme";
 
@@ -15,8 +15,13 @@ const statusTones: Record<BookingStatus, Tone> = {
   cancelled_by_staff: "danger",
 };
 
-const guestsNames = { ...statusNames, cancelled_by_guest: "Cancelled by you" };
+const ownNames: Record<Party, Partial<Record<BookingStatus, string>>> = {
+  guest: { cancelled_by_guest: "Cancelled by you" },
+  owner: { cancelled_by_owner: "Cancelled by you", rejected: "Rejected by you" },
+};
 
-export function StatusPill({ status, forGuest }: { status: BookingStatus; forGuest?: boolean }) {
-  return <Pill label={(forGuest ? guestsNames : statusNames)[status]} tone={statusTones[status]} />;
+/** Without a `reader`, it is worded for staff. */
+export function StatusPill({ status, reader }: { status: BookingStatus; reader?: Party }) {
+  const ownName = reader && ownNames[reader][status];
+  return <Pill label={ownName ?? statusNames[status]} tone={statusTones[status]} />;
 }

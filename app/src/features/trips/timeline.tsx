@@ -1,5 +1,5 @@
 import type { Booking } from "@amrai/core/contract/bookings";
-import type { BookingStatus, MoveName } from "@amrai/core/lifecycle";
+import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
 import { formatInstant } from "@amrai/core/wording";
 import { Steps } from "./steps";
 import type { Step } from "./steps";
@@ -24,22 +24,27 @@ const moveTitles: Record<MoveName, string> = {
 
 const onCourse: BookingStatus[] = ["pending_payment", "requested", "confirmed", "completed"];
 
-const guestsTitles = { ...moveTitles, guestCancel: "Cancelled by you" };
+const ownTitles: Record<Party, Partial<Record<MoveName, string>>> = {
+  guest: { guestCancel: "Cancelled by you" },
+  owner: { accept: "Accepted by you", reject: "Rejected by you", ownerCancel: "Cancelled by you" },
+};
 
-interface TimelineProps extends Partial<Pick<Booking, "createdAt" | "startsAt">> {
-  timeline: Booking["timeline"];
-  forGuest?: boolean;
+interface TimelineProps extends Pick<Booking, "timeline" | "createdAt" | "startsAt" | "endsAt"> {
+  /** Without one, it is worded for staff. */
+  reader?: Party;
 }
 
-/** What has happened to a booking, in words that suit its guest, its owner and staff. */
-export function Timeline({ timeline, createdAt, startsAt, forGuest }: TimelineProps) {
+/** What has happened to a booking. */
+export function Timeline({ timeline, createdAt, startsAt, endsAt, reader }: TimelineProps) {
+  const titles = { ...moveTitles, ...(reader && ownTitles[reader]) };
   const steps = timeline.map(({ move, status, reason, at }): Step => ({
-    title: (forGuest ? guestsTitles : moveTitles)[move],
-    detail: [formatInstant(at), reason].filter(Boolean).join("\n"),
+    title: titles[move],
+    // A stay is recorded as complete at midnight, but people remember when they left.
+    detail: [formatInstant(move === "complete" ? endsAt : at), reason].filter(Boolean).join("\n"),
     color: onCourse.includes(status) ? "primary" : "accent",
   }));
-  if (createdAt) steps.unshift({ title: "Dates held", detail: formatInstant(createdAt) });
-  if (startsAt && timeline.at(-1)?.status === "confirmed") {
+  steps.unshift({ title: "Dates held", detail: formatInstant(createdAt) });
+  if (timeline.at(-1)?.status === "confirmed") {
     steps.push({ title: "Stay begins", detail: formatInstant(startsAt), isAhead: true });
   }
   return <Steps steps={steps} />;

@@ -34,7 +34,7 @@ export function TripCard({ trip }: { trip: Trip }) {
           <Facts trip={trip} />
         </Row>
         <Row wrap gap={1} justify="space-between">
-          <StatusPill forGuest status={trip.status} />
+          <StatusPill reader="guest" status={trip.status} />
           <Text variant="label">{formatRupees(trip.total)}</Text>
         </Row>
       </Stack>

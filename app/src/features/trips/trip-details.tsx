@@ -44,7 +44,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
         ))}
       </Section>
       <Section title="Timeline">
-        <Timeline forGuest {...booking} />
+        <Timeline reader="guest" {...booking} />
       </Section>
       <Particulars booking={booking} />
       {isAhead && (rules !== "" || partyRules) && <HouseRules {...booking} />}

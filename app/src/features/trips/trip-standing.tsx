@@ -33,7 +33,7 @@ export function TripStanding({
         {isConfirming ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
-          <StatusPill forGuest status={status} />
+          <StatusPill reader="guest" status={status} />
         )}
         {isWaiting && expiresAt && (
           <Countdown until={expiresAt} onEnd={() => refresh([getBooking])} />

@@ -2,13 +2,14 @@ import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { withBooking } from "./booking-rows";
-import type { BookingKey, Standing } from "./booking-rows";
+import type { BookingKey } from "./booking-rows";
 import { ensureOpen, makeMove } from "./make-move";
+import { takenElsewhere } from "./taken-elsewhere";
 
 export function accept(deps: Deps, key: BookingKey, despiteClash = false) {
   return withBooking(deps, key, async (tx, booking, now) => {
     ensureOpen("accept", booking, now);
-    if (!despiteClash && (await importedClash(tx, booking))) {
+    if (!despiteClash && (await isTakenElsewhere(tx, booking.id))) {
       throw conflict("calendar_clash", "One of your other calendars shows these dates as taken.");
     }
     return makeMove(tx, booking, "accept", { now });
@@ -24,14 +25,7 @@ export function turnAway(
   return withBooking(deps, key, (tx, booking, now) => makeMove(tx, booking, move, { now, reason }));
 }
 
-function importedClash(tx: Tx, { propertyId, startsAt, endsAt }: Standing) {
-  return tx
-    .selectFrom("occupancy")
-    .select("id")
-    .where("propertyId", "=", propertyId)
-    .where("kind", "=", "imported")
-    .where("endsAt", ">", startsAt)
-    .where("startsAt", "<", endsAt)
-    .limit(1)
-    .executeTakeFirst();
+async function isTakenElsewhere(tx: Tx, id: string) {
+  const asked = tx.selectFrom("bookings").select(takenElsewhere).where("id", "=", id);
+  return (await asked.executeTakeFirstOrThrow()).takenElsewhere;
 }

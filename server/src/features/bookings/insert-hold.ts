@@ -125,8 +125,8 @@ const insertIfUnchanged = sharedStatement<Sent, FromListing>(
 );
 
 /**
- * The usual lock, a write that changes nothing, for each row of `wishes`. It waits for nobody, so
- * two batches can't deadlock. A row is written only once, so of two wishes for it only one goes on.
+ * Locks as `lockProperty` does, for each row of `wishes`, but waits for nobody, so two batches
+ * can't deadlock. A row is written only once, so of two wishes for it only one goes on.
  */
 function lockIfUnchanged(table: string, wishes: string, party: "property" | "guest") {
   return sql.raw(`

@@ -1,4 +1,5 @@
 import { acceptRequest } from "@amrai/core/contract/booking-answers";
+import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import * as api from "@amrai/core/contract/earnings";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import { expect, it } from "vitest";
@@ -12,6 +13,7 @@ import {
   nightsFrom,
   sendPayouts,
 } from "../../../../test/support/bookings";
+import { calendarOf, stayEvent } from "../../../../test/support/feeds";
 import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { useScene } from "../../../../test/support/scene";
@@ -113,6 +115,22 @@ it("shows a request with its note, but the guest's phone only once it is accepte
     contactPhone: "+919876543210",
     actions: ["ownerCancel"],
   });
+});
+
+it("marks the request that an imported calendar clashes with, and not its neighbour", async () => {
+  const { guest, owner } = scene;
+  const property = await publishListing(market, owner, { instantBook: false });
+  const before = await book(market, guest, property, nightsFrom(market, 10));
+  const clashing = await book(market, guest, property, nightsFrom(market, 12));
+  await owner.call(importCalendarFile, {
+    params: { id: property.id },
+    rawBody: calendarOf(stayEvent(clashing.checkIn, clashing.checkOut)),
+  });
+
+  const { items } = await owner.call(api.listRequests);
+  expect(items.filter((each) => each.takenElsewhere)).toMatchObject([{ id: clashing.id }]);
+  expect((await read(clashing)).takenElsewhere).toBe(true);
+  expect((await read(before)).takenElsewhere).toBe(false);
 });
 
 it("gives an owner their own statement, in which a name stays text", async () => {

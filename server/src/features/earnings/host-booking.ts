@@ -5,6 +5,7 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
+import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { isUnsent } from "../payouts/payout-rows";
 import { phoneConfirmed } from "./requests";
 
@@ -21,6 +22,7 @@ export async function hostBooking(deps: Deps, ownerId: string, id: string) {
     ...booking,
     guestName: more.guestName,
     phoneConfirmed: more.phoneConfirmed,
+    takenElsewhere: more.takenElsewhere,
     contactPhone: booking.arrival ? booking.contactPhone : null,
     earningLines: earningLines(booking),
     payout: more.status && { ...more, status: more.status, waitingFor: waitingFor(more) },
@@ -36,8 +38,8 @@ function earningLines(
   const stay = sale.total - sale.serviceFee;
   const refunded = Math.min(stay, sale.refundAmount);
   return [
-    { label: "The stay", amount: stay },
-    { label: "Refunded to the guest", amount: -refunded },
+    { label: "The stay, before the service fee", amount: stay },
+    { label: "Refunded from that", amount: -refunded },
     { label: `Amrai's ${100 - ownerSharePercent}%`, amount: sale.ownerPayout + refunded - stay },
   ].filter((line) => line.amount !== 0);
 }
@@ -54,7 +56,7 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
     .innerJoin("users", "users.id", "bookings.guestId")
     .leftJoin("payouts", "payouts.bookingId", "bookings.id")
     .leftJoin("kyc", "kyc.userId", "bookings.ownerId")
-    .select(["users.name as guestName", phoneConfirmed, "kyc.status as kycStatus"])
+    .select(["users.name as guestName", phoneConfirmed, takenElsewhere, "kyc.status as kycStatus"])
     .select(["payouts.status", "amount", "deducted", "held", "bankReference", "paidAt"])
     .where("bookings.id", "=", arg("id"))
     .where("paymentId", "is not", null)

@@ -4,6 +4,7 @@ import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { summaryColumns } from "../bookings/list-trips";
+import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { coverOf } from "../listings/cover";
 
 /** Of a booking joined to its guest in `users`. */
@@ -23,7 +24,7 @@ const selectRequests = statement<PageStart & { ownerId: string; now: Date }>()((
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users", "users.id", "bookings.guestId")
     .select([...summaryColumns, "visitors", "occasion", "note", "ownerPayout"])
-    .select(["users.name as guestName", phoneConfirmed])
+    .select(["users.name as guestName", phoneConfirmed, takenElsewhere])
     .where("bookings.ownerId", "=", arg("ownerId"))
     .where("bookings.status", "=", sql.lit("requested"))
     .where("expiresAt", ">", arg("now"))
