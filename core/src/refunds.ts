@@ -49,8 +49,7 @@ export function policyText(policy: Policy): string[] {
       percent === 100
         ? "a full refund, service fee included"
         : `${percent}% of the stay back, without the service fee`;
-    const notice = `${counted(hoursAhead / 24, "day")} (${hoursAhead} hours)`;
-    return `Cancel at least ${notice} before check-in for ${refund}.`;
+    return `Cancel at least ${counted(hoursAhead / 24, "day")} before check-in time for ${refund}.`;
   });
   return [...promises, "After that there is no refund."];
 }

@@ -93,8 +93,8 @@ function Panel({ onClose, title, footer, tall, scroll = true, children }: SheetP
         }}
       />
       <Animated.View style={[styles.sheet, tall && styles.tall, isWide && styles.dialog, look]}>
-        <Row gap={2} style={styles.header}>
-          <Text flex variant="heading">
+        <Row gap={2} align="flex-start" style={styles.header}>
+          <Text flex variant="heading" style={styles.title}>
             {title}
           </Text>
           <IconButton icon={X} label="Close" onPress={onClose} />
@@ -150,6 +150,8 @@ const styles = StyleSheet.create({
   tall: { flex: 1 },
   dialog: { width: 520, maxHeight: 760, marginBottom: space(6), borderRadius: corner },
   header: { paddingLeft: gutter, paddingRight: space(3), paddingTop: space(3) },
+  // The first line is level with the button, however many follow.
+  title: { paddingTop: 9, paddingBottom: space(1) },
   scroller: { outlineOffset: -2 },
   body: { gap: space(4), padding: gutter, paddingTop: space(2) },
   footer: { paddingHorizontal: gutter, paddingVertical: space(3), borderTopWidth: 1 },
