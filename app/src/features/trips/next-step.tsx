@@ -1,4 +1,6 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import type { Property } from "@amrai/core/contract/property-page";
+import { timeInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { useOnline } from "../../api/online";
 import { useToday } from "../../api/server-clock";
@@ -62,7 +64,7 @@ function BookAgain({ booking }: { booking: Booking }) {
   const nav = useNav();
   const dates = checkIn > useToday() && { checkIn, checkOut };
   const property = useProperty(id);
-  const slotId = property.data?.slots.find(({ name }) => name === slotName)?.id;
+  const slotId = property.data && slotOf(booking, property.data)?.id;
   // Where the slot is no longer sold, its party may be too large for an overnight stay.
   const isSameKind = slotName === null || slotId !== undefined;
   const sameStay = isSameKind && { slotId, guests, visitors: visitors || undefined, ...dates };
@@ -72,5 +74,15 @@ function BookAgain({ booking }: { booking: Booking }) {
       busy={slotName !== null && property.isLoading}
       onPress={() => nav.go("Property", { id, ...sameStay })}
     />
+  );
+}
+
+/** A booking keeps its slot's name and hours, and the owner may have changed either since. */
+function slotOf({ slotName, startsAt, endsAt }: Booking, { slots }: Property) {
+  if (slotName === null) return undefined;
+  const [start, end] = [startsAt, endsAt].map((at) => timeInIndia(new Date(at)));
+  return (
+    slots.find(({ name }) => name === slotName) ??
+    slots.find(({ startTime, endTime }) => startTime === start && endTime === end)
   );
 }

@@ -1,6 +1,8 @@
 import { getBooking, getQuote } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import { getProperty } from "@amrai/core/contract/property-page";
+import { instantAt } from "@amrai/core/dates";
+import type { Instant } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/render-screen";
@@ -28,14 +30,24 @@ const openTrip = (changes: Partial<Booking>) =>
     ],
   });
 
-test("booking again keeps the slot, the date and the party", async () => {
-  const { requests } = await openTrip({ status: "expired", slotName: "Evening", guests: 45 });
+test.each([
+  { slot: "has other hours now", slotName: "Evening", startTime: "17:00" },
+  { slot: "has been renamed", slotName: "Sundowner", startTime: evening.startTime },
+])("booking again keeps the date, the party and a slot that $slot", async (booked) => {
+  const { checkIn } = sample.hold;
+  const { requests } = await openTrip({
+    status: "expired",
+    slotName: booked.slotName,
+    startsAt: instantAt(checkIn, booked.startTime).toISOString() as Instant,
+    endsAt: instantAt(checkIn, evening.endTime).toISOString() as Instant,
+    guests: 45,
+  });
   await waitFor(() => expect(screen.getByText("Book again")).toBeEnabled());
   await fireEventAsync.press(screen.getByText("Book again"));
 
   await screen.findByText("₹34,650.00 total");
   expect(requests.find(({ route }) => route === getQuote)?.query).toEqual({
-    checkIn: sample.hold.checkIn,
+    checkIn,
     slotId: "evening",
     guests: "45",
   });
