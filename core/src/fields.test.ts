@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { afterEach, describe, expect, it, vi } from "vitest";
+import { bankFields } from "./contract/kyc";
 import { dateInIndia, datesBetween, instantAt, monthStart } from "./dates";
 import { email, ifsc, isoDate, line, pan, paragraphs, pin } from "./fields";
 import { formatRupees, formatRupeesShort, parseRupees } from "./money";
@@ -20,6 +21,7 @@ describe("what people type", () => {
     ["(+91) 98765 43210", "+919876543210", phone],
     ["\u202a+91 98765 43210\u202c", "+919876543210", phone],
     ["919876543210", "+919876543210", phone],
+    ["D\u2019Souza  & Sons", "D'Souza and Sons", bankFields.bankHolder],
     ["  आशा \n राव ", "आशा राव", line(1, 80)],
     [" 😀😀\r\n😀 ", "😀😀\n😀", paragraphs(4, 4)],
   ])("%j is stored as %j", (typed, stored, field) => {

@@ -21,11 +21,15 @@ export const idKindNames = {
 export type IdKind = keyof typeof idKindNames;
 const idKind = oneOf(Object.keys(idKindNames) as IdKind[]);
 
-/** RazorpayX takes 4 to 120 characters of Latin script. */
+/** RazorpayX takes 4 to 120 characters of Latin script, and an iPhone curls the mark in D'Souza. */
 const bankHolder = parsed(
   (typed) =>
     /^[a-z][a-z\d .'()/-]{3,119}$/i.exec(
-      typed.replace(/\s+/g, " ").replace(/'/g, "'").replace(/&/g, "and").trim(),
+      typed
+        .replace(/\s+/g, " ")
+        .replace(/[\u2018\u2019]/g, "'")
+        .replace(/&/g, "and")
+        .trim(),
     )?.[0],
   "Enter the full name in English letters, as your bank prints it.",
 );

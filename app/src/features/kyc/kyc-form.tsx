@@ -1,6 +1,7 @@
 import { getKyc, identityFields, idKindNames, submitKyc } from "@amrai/core/contract/kyc";
 import type { Kyc } from "@amrai/core/contract/kyc";
 import { object, refined } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import Lock from "lucide-react-native/icons/lock";
 import { keyOf } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
@@ -25,11 +26,12 @@ const schema = refined(
 
 export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () => void }) {
   const name = useUser()?.name;
+  const banksTakeName = !validate(typedBankFields.bankHolder, name).fields;
   const form = useForm(schema, {
     defaults: {
       legalName: earlier?.legalName ?? name,
       idKind: earlier?.idKind ?? "masked_aadhaar",
-      bankHolder: earlier?.bankHolder ?? name,
+      bankHolder: earlier?.bankHolder ?? (banksTakeName ? name : undefined),
       ifsc: earlier?.ifsc,
     },
     draft: "kyc",
@@ -61,7 +63,13 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
           label="Legal name"
           hint="As it is on your PAN card."
         />
-        <TextField form={form} name="pan" kind="capitals" label="PAN" placeholder="ABCDE1234F" />
+        <TextField
+          form={form}
+          name="pan"
+          kind="capitals"
+          label="PAN"
+          hint="Ten characters, such as ABCDE1234F."
+        />
       </Section>
       <Section
         title="Government ID"

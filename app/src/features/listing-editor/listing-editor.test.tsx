@@ -81,6 +81,17 @@ test("KYC needs the account number twice, sends the ID as a file, and keeps neit
   await screen.findByText("Pending");
 });
 
+test.each([
+  ["Asha Rao", "Asha Rao"],
+  ["आशा राव", ""],
+])("KYC starts the account holder of %s as %j, which a bank would take", async (name, holder) => {
+  await renderScreen("/host/verification", {
+    user: { name },
+    replies: [reply(getKyc, { kyc: null })],
+  });
+  expect(await screen.findByLabelText("Account holder")).toHaveProp("value", holder);
+});
+
 test("an upload shows its progress, and after a lost signal waits through other steps to be tried again", async () => {
   const uploads = catchUploads();
   await renderScreen(`${page}/edit/photos`, {
