@@ -26,6 +26,10 @@
       #root {
         display: flex;
       }
+      /* Grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root:empty::before {
         content: "amrai";
         margin: auto;
