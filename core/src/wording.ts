@@ -39,6 +39,10 @@ export function formatInstant(instant: Date | Instant): string {
 export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${count} ${count === 1 ? one : many}`;
 
+/** 256 kB, 10 MB: kept on one line. */
+export const formatSize = (bytes: number): string =>
+  bytes < 2 ** 20 ? `${bytes / 2 ** 10}\u00a0kB` : `${bytes / 2 ** 20}\u00a0MB`;
+
 /** How a person is named in public. Initials are passed over: "K. Asha Rao" is Asha. */
 export function firstName(name: string): string {
   const words = name.split(" ");

@@ -36,7 +36,7 @@ it.each([
   ["/403", "refused this link"],
   ["/502", "error 502"],
   ["/loop", "redirects too many times"],
-  ["/huge", "larger than 5 MB"],
+  ["/huge", "larger than 5\u00a0MB"],
   ["/cut", "couldn't download"],
   [`/?to=https://127.0.0.1:${site.port}/feed`, "doesn't lead to"],
 ])("names the cause when a site fails (%#)", async (path, cause) => {

@@ -1,4 +1,5 @@
 import { BlockList, isIPv6 } from "node:net";
+import { formatSize } from "@amrai/core/wording";
 import got, { HTTPError, MaxRedirectsError, RequestError } from "got";
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
 import type { RequestFilteringAgentOptions } from "request-filtering-agent";
@@ -12,7 +13,7 @@ interface FeedPolicy {
   timeoutSeconds?: number;
 }
 
-const maxMegabytes = 5;
+const maxBytes = 5 * 2 ** 20;
 const maxRedirects = 5;
 
 /** Owners choose these addresses, so by default only public servers are reached, and only by TLS. */
@@ -75,8 +76,8 @@ async function readWithinLimit(body: AsyncIterable<Buffer>) {
   let bytes = 0;
   for await (const chunk of body) {
     bytes += chunk.length;
-    if (bytes > maxMegabytes * 2 ** 20) {
-      throw new FeedFailure(`This calendar is larger than ${maxMegabytes} MB.`);
+    if (bytes > maxBytes) {
+      throw new FeedFailure(`This calendar is larger than ${formatSize(maxBytes)}.`);
     }
     chunks.push(chunk);
   }

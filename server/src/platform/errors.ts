@@ -1,4 +1,5 @@
 import type { FieldErrors } from "@amrai/core/schema";
+import { formatSize } from "@amrai/core/wording";
 
 /** An answer of "no", in words that the person who asked can read. */
 export class Refusal extends Error {
@@ -24,10 +25,8 @@ export const notFound = (what: string) =>
 
 export const conflict = (code: string, message: string) => new Refusal(409, code, message);
 
-export function tooLarge(maxBytes: number) {
-  const most = maxBytes < 2 ** 20 ? `${maxBytes / 2 ** 10} kB` : `${maxBytes / 2 ** 20} MB`;
-  return new Refusal(413, "too_large", `That is too large. The most we take is ${most}.`);
-}
+export const tooLarge = (maxBytes: number) =>
+  new Refusal(413, "too_large", `That is too large. The most we take is ${formatSize(maxBytes)}.`);
 
 export const tooMany = (message: string) => new Refusal(429, "too_many_requests", message);
 

@@ -138,7 +138,7 @@ describe("photos", () => {
     const upload = (bytes: Buffer) => owner.call(api.addPhoto, { params, file: bytes });
     await expect(upload(file.subarray(0, 120))).rejects.toThrow("incomplete or damaged");
     await expect(upload(Buffer.from("%PDF-1.7"))).rejects.toThrow("not a JPEG or PNG");
-    await expect(upload(Buffer.alloc(photoLimits.maxBytes + 1))).rejects.toThrow("10 MB");
+    await expect(upload(Buffer.alloc(photoLimits.maxBytes + 1))).rejects.toThrow(/10\sMB/);
     expect((await owner.call(api.getListing, { params })).status).toBe("approved");
   });
 });

@@ -1,5 +1,6 @@
 import { addPhoto } from "@amrai/core/contract/listings";
 import { photoLimits } from "@amrai/core/contract/media";
+import { formatSize } from "@amrai/core/wording";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
@@ -10,7 +11,7 @@ import { upload } from "../../../api/upload";
 import type { PickedFile } from "../../../device/services";
 import { showListing } from "../queries";
 
-export const largestPhoto = `${photoLimits.maxBytes / 2 ** 20} MB`;
+export const largestPhoto = formatSize(photoLimits.maxBytes);
 
 export interface Upload {
   /** Sent with each try, so a photo whose reply was lost is not added twice. */
