@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import type { Loadable } from "./query-view";
 import { Row, Stack } from "./stack";
-import { useColors, useIsWide, widths } from "./theme";
+import { gutter, radius, space, useColors, useIsWide, widths } from "./theme";
 
-interface TwoPaneProps {
+export interface TwoPaneProps {
+  /** What the list shows. If it is empty or has failed, there is nothing to choose and one pane. */
+  query: Loadable<{ items: readonly unknown[] }>;
   list: ReactNode;
   /** The chosen item, if any. On a phone it takes the list's place. */
   detail: ReactNode;
@@ -11,24 +14,42 @@ interface TwoPaneProps {
   placeholder: ReactNode;
 }
 
+export const listPaneWidth = 400;
+
 /** Both panes keep their place in the tree, so turning a tablet closes nothing that is open. */
-export function TwoPane({ list, detail, placeholder }: TwoPaneProps) {
+export function TwoPane({ query, list, detail, placeholder }: TwoPaneProps) {
   const colors = useColors();
-  const isWide = useIsWide();
   const isChosen = Boolean(detail);
+  const hasChoices = Boolean(query.data?.items.length);
+  const isLoading = !query.data && !query.error;
+  const isSplit = useIsWide() && (isChosen || hasChoices || isLoading);
   return (
     <Row flex align="stretch" style={styles.frame}>
-      {(isWide || !isChosen) && (
-        <Stack flex={!isWide} style={isWide && [styles.list, { borderColor: colors.border }]}>
+      {(isSplit || !isChosen) && (
+        <Stack flex={!isSplit} style={isSplit && styles.list}>
           {list}
         </Stack>
       )}
-      {(isWide || isChosen) && <Stack flex>{isChosen ? detail : placeholder}</Stack>}
+      {(isSplit || isChosen) && (
+        <Stack flex style={isSplit && [styles.detail, { borderColor: colors.border }]}>
+          {isChosen ? detail : hasChoices && placeholder}
+        </Stack>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { width: "100%", maxWidth: widths.wide, alignSelf: "center" },
-  list: { width: 400, borderRightWidth: 1 },
+  list: { width: listPaneWidth },
+  // Its edge gives a bar at the bottom somewhere to end, however wide the window is.
+  detail: {
+    marginTop: space(2),
+    marginRight: gutter,
+    marginBottom: gutter,
+    paddingTop: space(3),
+    overflow: "hidden",
+    borderWidth: 1,
+    borderRadius: radius.large,
+  },
 });

@@ -9,14 +9,18 @@ import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 import { staffActionNames } from "./staff-actions";
 
-/** What staff can do here and now. `id` goes in the action's path. */
-const actions = list(object({ name: oneOf(staffActionNames), id: string() }));
+/** What staff can do here and now. `id` goes in the action's path, and `amount` is at stake in it. */
+const actions = list(
+  object({ name: oneOf(staffActionNames), id: string(), amount: nullable(paise) }),
+);
 export type OpenActions = Infer<typeof actions>;
 
 const attentionItem = object({
   id,
   kind: oneOf(["refund", "payout", "payment", "job", "difference", "report"]),
   title: string(),
+  /** Names the booking, payment or listing that it is about. */
+  subject: nullable(string()),
   /** Lines that say what happened. Some quote a user or Razorpay. */
   details: list(string()),
   amount: nullable(paise),
@@ -40,6 +44,16 @@ export type LoggedAction = Infer<typeof loggedAction>;
 
 const person = object({ name: string(), email: nullable(string()), phone: nullable(string()) });
 
+const transferFields = {
+  id,
+  amount: paise,
+  gatewayId: nullable(string()),
+  bankReference: nullable(string()),
+  /** What went wrong, if anything, and what happens next. */
+  details: list(string()),
+  actions,
+};
+
 const bookingCase = object({
   ...bookingFields,
   guest: person,
@@ -51,29 +65,8 @@ const bookingCase = object({
   /** A refund by staff would also cancel it. */
   cancellable: boolean,
   payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
-  refunds: list(
-    object({
-      id,
-      amount: paise,
-      status: oneOf(["pending", "done", "failed"]),
-      gatewayId: nullable(string()),
-      bankReference: nullable(string()),
-      failure: nullable(string()),
-      actions,
-    }),
-  ),
-  payout: nullable(
-    object({
-      id,
-      amount: paise,
-      status: oneOf(payoutStatuses),
-      held: boolean,
-      gatewayId: nullable(string()),
-      bankReference: nullable(string()),
-      failure: nullable(string()),
-      actions,
-    }),
-  ),
+  refunds: list(object({ ...transferFields, status: oneOf(["pending", "done", "failed"]) })),
+  payout: nullable(object({ ...transferFields, status: oneOf(payoutStatuses), held: boolean })),
   review: nullable(object({ stars: integer(), text: string(), hidden: boolean, actions })),
   ledger: list(
     object({ name: string(), debit: string(), credit: string(), amount: paise, postedAt: instant }),
@@ -81,6 +74,10 @@ const bookingCase = object({
   log: list(loggedAction),
 });
 export type BookingCase = Infer<typeof bookingCase>;
+
+/** How the desk names a booking wherever its money is at stake. */
+export const bookingSubject = (booking: Pick<BookingCase, "reference" | "propertyName">): string =>
+  `Booking ${booking.reference} at ${booking.propertyName}`;
 
 const foundBooking = object({ ...bookingSummaryFields, guestName: string() });
 

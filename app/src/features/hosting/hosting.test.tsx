@@ -99,7 +99,8 @@ const bookingCase = {
 const trouble = {
   id: "job",
   kind: "job",
-  title: "A job has given up",
+  title: "Amrai gave up sending an email",
+  subject: null,
   details: [],
   amount: null,
   since: booking.startsAt,

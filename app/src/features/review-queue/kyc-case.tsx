@@ -11,6 +11,7 @@ import { Section } from "../../ui/section";
 import { BankRows } from "../kyc/bank-rows";
 import { DecisionBar } from "./decision-bar";
 import type { CaseProps } from "./decision-bar";
+import { EmailRow } from "./email-row";
 import { IdDocument } from "./id-document";
 
 const routes = { approve: approveKyc, reject: rejectKyc };
@@ -58,7 +59,7 @@ function Details({ kyc }: { kyc: api.KycCase }) {
           <DetailRow label="Legal name" value={kyc.legalName} />
           <DetailRow label="PAN" value={kyc.pan} />
           <DetailRow label="Profile name" value={kyc.name} />
-          <DetailRow label="Email" value={kyc.email ?? "None"} />
+          <EmailRow email={kyc.email} />
           <DetailRow label="Phone" value={kyc.phone ? formatPhone(kyc.phone) : "None"} />
         </Card>
       </Section>

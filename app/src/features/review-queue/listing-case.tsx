@@ -16,6 +16,7 @@ import { Text } from "../../ui/text";
 import { PhotoGrid } from "../listing-editor/photos/photo-grid";
 import { DecisionBar } from "./decision-bar";
 import type { CaseProps } from "./decision-bar";
+import { EmailRow } from "./email-row";
 import { ListingChanges } from "./listing-changes";
 import { ListingTerms } from "./listing-terms";
 
@@ -53,7 +54,7 @@ function Details({ listing, owner, changes }: api.ListingCase) {
       {listing.rejectReason !== null && (
         <Notice tone="warning" title="Rejected last time" message={listing.rejectReason} />
       )}
-      {changes && <ListingChanges changes={changes} />}
+      {changes && <ListingChanges changes={changes} pin={{ lat, lng }} />}
       <Section title={listing.name} hint={`${propertyTypeNames[listing.type]} in ${town}`}>
         <PhotoGrid
           photos={listing.photos}
@@ -70,7 +71,7 @@ function Details({ listing, owner, changes }: api.ListingCase) {
             label="KYC"
             value={owner.kycStatus ? kycStatusNames[owner.kycStatus] : "None"}
           />
-          <DetailRow label="Email" value={owner.email ?? "None"} />
+          <EmailRow email={owner.email} />
           <DetailRow label="Property phone" value={formatPhone(listing.contactPhone)} />
         </Card>
       </Section>

@@ -2,11 +2,20 @@ import type { ListingCase } from "@amrai/core/contract/listings";
 import { reviewedFieldNames } from "@amrai/core/listing";
 import { Card } from "../../ui/card";
 import { Labelled } from "../../ui/forms/field";
+import { MapView } from "../../ui/map/map";
+import type { Position } from "../../ui/map/map-content";
 import { Section } from "../../ui/section";
 import { Text } from "../../ui/text";
+import { isOfPin, pinMove } from "./pin-move";
 
-export function ListingChanges({ changes }: { changes: NonNullable<ListingCase["changes"]> }) {
+interface ListingChangesProps {
+  changes: NonNullable<ListingCase["changes"]>;
+  pin: Position;
+}
+
+export function ListingChanges({ changes, pin }: ListingChangesProps) {
   const { fields, addedPhotoIds, photosRemoved, photosReordered } = changes;
+  const move = pinMove(fields, pin);
   const photoChanges = [
     addedPhotoIds.length > 0 && `${addedPhotoIds.length} added`,
     photosRemoved > 0 && `${photosRemoved} removed`,
@@ -15,12 +24,26 @@ export function ListingChanges({ changes }: { changes: NonNullable<ListingCase["
   return (
     <Section title="Changed since the last approval">
       <Card gap={4}>
-        {fields.map(({ field, before, after }) => (
-          <Labelled key={field} label={reviewedFieldNames[field]}>
-            <Text color="muted">Was: {before}</Text>
-            <Text>Now: {after}</Text>
+        {fields
+          .filter((change) => !isOfPin(change))
+          .map(({ field, before, after }) => (
+            <Labelled key={field} label={reviewedFieldNames[field]}>
+              <Text color="muted">Was: {before}</Text>
+              <Text>Now: {after}</Text>
+            </Labelled>
+          ))}
+        {move && (
+          <Labelled label="Pin on the map">
+            <Text>Moved {move.distance}</Text>
+            <MapView
+              still
+              label="Where the pin was, and where it is now"
+              pin={pin}
+              markers={[{ ...move.from, id: "former", text: "Was here", label: "Where it was" }]}
+              style={{ height: 220 }}
+            />
           </Labelled>
-        ))}
+        )}
         {photoChanges.length > 0 && (
           <Labelled label="Photos">
             <Text>{photoChanges.join(" · ")}</Text>

@@ -6,6 +6,7 @@ import { KycCase } from "./kyc-case";
 import { ListingCase } from "./listing-case";
 import { useKycQueue, useListingQueue } from "./queries";
 import { KycQueue, ListingQueue } from "./queues";
+import { useCases } from "./use-cases";
 
 const panes = {
   listings: { Queue: ListingQueue, Case: ListingCase },
@@ -14,15 +15,16 @@ const panes = {
 
 export function ReviewQueue({ tab, open }: { tab?: string; open?: string }) {
   const nav = useNav();
+  const cases = useCases();
   const shown = tab === "kyc" ? "kyc" : "listings";
   const { Queue, Case } = panes[shown];
-  const close = () => nav.setParams({ open: undefined });
+  const queues = { listings: useListingQueue(), kyc: useKycQueue() };
   const header = (
     <ChipChoice
       label="Queue"
       options={[
-        { value: "listings", label: withLength("Listings", useListingQueue()) },
-        { value: "kyc", label: withLength("KYC", useKycQueue()) },
+        { value: "listings", label: withLength("Listings", queues.listings) },
+        { value: "kyc", label: withLength("KYC", queues.kyc) },
       ]}
       value={shown}
       onChange={(chosen) => nav.setParams({ tab: chosen, open: undefined })}
@@ -30,8 +32,9 @@ export function ReviewQueue({ tab, open }: { tab?: string; open?: string }) {
   );
   return (
     <TwoPane
-      list={<Queue header={header} openId={open} onOpen={(id) => nav.setParams({ open: id })} />}
-      detail={open && <Case key={open} id={open} onDecided={close} />}
+      query={queues[shown]}
+      list={<Queue header={header} openId={open} onOpen={cases.open} />}
+      detail={open && <Case key={open} id={open} onDecided={cases.close} />}
       placeholder={
         <EmptyState
           drawing="search"

@@ -4,6 +4,7 @@ import {
   staffSettlements,
   withBankReference,
 } from "@amrai/core/contract/staff-actions";
+import { formatRupees } from "@amrai/core/money";
 import { useState } from "react";
 import { useApiMutation } from "../../api/queries";
 import { Button } from "../../ui/button";
@@ -16,10 +17,17 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { toast } from "../../ui/toast";
 import { actionWording } from "./action-wording";
+import { AtStake } from "./at-stake";
 
-interface Asking<Name> {
+interface ActionButtonsProps {
+  actions: OpenActions;
+  /** Names the booking, payment or listing that they act on. */
+  subject: string;
+}
+
+interface Asking<Name> extends Omit<OpenActions[number], "name"> {
   name: Name;
-  id: string;
+  subject: string;
   onClose: () => void;
 }
 
@@ -27,7 +35,7 @@ export const loggedHint = "It goes in the log with your name.";
 export const confirming = { onSuccess: () => toast.success("Done, and logged") };
 
 /** The server says which actions are open, so the desk holds no copy of those rules. */
-export function ActionButtons({ actions }: { actions: OpenActions }) {
+export function ActionButtons({ actions, subject }: ActionButtonsProps) {
   const [chosen, setChosen] = useState<OpenActions[number]>();
   if (actions.length === 0) return null;
   return (
@@ -41,7 +49,7 @@ export function ActionButtons({ actions }: { actions: OpenActions }) {
           onPress={() => setChosen(action)}
         />
       ))}
-      {chosen && <ActionSheet {...chosen} onClose={() => setChosen(undefined)} />}
+      {chosen && <ActionSheet {...chosen} subject={subject} onClose={() => setChosen(undefined)} />}
     </Row>
   );
 }
@@ -55,25 +63,32 @@ function ActionSheet({ name, ...rest }: Asking<OpenActions[number]["name"]>) {
   );
 }
 
-function AskReason({ name, id, onClose }: Asking<keyof typeof staffActions>) {
-  const { label, effect, danger } = actionWording[name];
+function AskReason({ name, id, subject, amount, onClose }: Asking<keyof typeof staffActions>) {
+  const { title, effect, confirm, danger } = actionWording[name];
   const act = useApiMutation(staffActions[name], confirming);
   return (
     <ReasonSheet
       open
-      {...{ onClose, danger }}
-      title={label}
-      message={effect}
+      {...{ onClose, title, danger }}
       hint={loggedHint}
       draft={`${name}:${id}`}
-      confirmLabel="Confirm"
+      confirmLabel={confirm(formatRupees(amount ?? 0))}
       onConfirm={(reason) => act.mutateAsync({ params: { id }, body: { reason } })}
-    />
+    >
+      <AtStake {...{ subject, amount }} />
+      <Text color="muted">{effect}</Text>
+    </ReasonSheet>
   );
 }
 
-function AskReference({ name, id, onClose }: Asking<keyof typeof staffSettlements>) {
-  const { label, effect } = actionWording[name];
+function AskReference({
+  name,
+  id,
+  subject,
+  amount,
+  onClose,
+}: Asking<keyof typeof staffSettlements>) {
+  const { title, effect, confirm } = actionWording[name];
   const settle = useApiMutation(staffSettlements[name], confirming);
   const form = useForm(withBankReference, {
     defaults: { bankReference: "", reason: "" },
@@ -84,9 +99,10 @@ function AskReference({ name, id, onClose }: Asking<keyof typeof staffSettlement
     <Sheet
       open
       onClose={onClose}
-      title={label}
-      footer={<SubmitButton form={form} label="Confirm" />}
+      title={title}
+      footer={<SubmitButton form={form} label={confirm(formatRupees(amount ?? 0))} />}
     >
+      <AtStake {...{ subject, amount }} />
       <Text color="muted">{effect}</Text>
       <TextField
         form={form}

@@ -1,62 +1,112 @@
 import type { StaffActionName } from "@amrai/core/contract/staff-actions";
 
 interface Wording {
+  /** On the button that opens the sheet. */
   label: string;
+  title: string;
   /** What will happen, shown before the reason is asked for. */
   effect: string;
+  /** On the button that does it, given the amount at stake. */
+  confirm: (amount: string) => string;
   danger?: true;
 }
 
-const retry = {
+type Transfer = "refund" | "payout";
+
+const retry = (transfer: Transfer): Wording => ({
   label: "Retry now",
+  title: `Retry this ${transfer}?`,
   effect: "It goes to Razorpay again. Do not retry what you have paid by hand.",
-};
-const takeOver = {
+  confirm: (amount) => `Retry ${amount}`,
+});
+const takeOver = (transfer: Transfer): Wording => ({
   label: "Take over",
-  effect: "The retries stop. Then pay it from the company's bank, and record that here.",
-};
-const settle = {
+  title: `Take over this ${transfer}?`,
+  effect: "Amrai stops trying. Then pay it from the company's bank, and record that here.",
+  confirm: (amount) => `Take over ${amount}`,
+});
+const settle = (transfer: Transfer): Wording => ({
   label: "Record as paid",
+  title: `Record this ${transfer} as paid?`,
   effect: "Do this only once the money has left the company's bank.",
-};
+  confirm: (amount) => `Record ${amount} as paid`,
+});
 
 export const actionWording: Record<StaffActionName, Wording> = {
-  retryRefund: retry,
-  takeOverRefund: takeOver,
-  settleRefund: settle,
-  retryPayout: retry,
-  takeOverPayout: takeOver,
-  settlePayout: settle,
+  retryRefund: retry("refund"),
+  takeOverRefund: takeOver("refund"),
+  settleRefund: settle("refund"),
+  retryPayout: retry("payout"),
+  takeOverPayout: takeOver("payout"),
+  settlePayout: settle("payout"),
   holdPayout: {
     label: "Hold payout",
+    title: "Hold this payout?",
     effect: "It stays with us until staff release it. The owner sees that it is held.",
+    confirm: (amount) => `Hold ${amount}`,
   },
-  releasePayout: { label: "Release payout", effect: "It leaves for the owner's bank now." },
+  releasePayout: {
+    label: "Release payout",
+    title: "Release this payout?",
+    effect: "It leaves for the owner's bank now.",
+    confirm: (amount) => `Release ${amount}`,
+  },
   refundPayment: {
     label: "Refund it",
+    title: "Refund this payment?",
     effect: "The whole payment goes back to whoever paid it.",
+    confirm: (amount) => `Refund ${amount}`,
     danger: true,
   },
-  retryJob: { label: "Run again", effect: "The job starts afresh, with all of its tries." },
-  dismissJob: { label: "Drop it", effect: "The job will never run.", danger: true },
+  retryJob: {
+    label: "Run again",
+    title: "Run this again?",
+    effect: "Amrai tries again now. If it gives up once more, it returns to this list.",
+    confirm: () => "Run it now",
+  },
+  dismissJob: {
+    label: "Drop it",
+    title: "Drop this?",
+    effect: "It leaves this list without being done.",
+    confirm: () => "Drop it for good",
+    danger: true,
+  },
   closeDifference: {
     label: "Mark as explained",
+    title: "Mark this as explained?",
     effect: "It leaves this list. The ledger does not change.",
+    confirm: (amount) => `Mark ${amount} as explained`,
   },
-  closeReport: { label: "Close report", effect: "It leaves this list, and nothing else changes." },
+  closeReport: {
+    label: "Close report",
+    title: "Close this report?",
+    effect: "It leaves this list, and nothing else changes.",
+    confirm: () => "Close the report",
+  },
   suspendListing: {
     label: "Suspend listing",
+    title: "Suspend this listing?",
     effect: "Guests can no longer book it, but its bookings stand. The owner reads your reason.",
+    confirm: () => "Suspend and tell the owner",
     danger: true,
   },
-  liftSuspension: { label: "Lift suspension", effect: "The listing goes back to how it was." },
+  liftSuspension: {
+    label: "Lift suspension",
+    title: "Lift this suspension?",
+    effect: "The listing goes back to how it was.",
+    confirm: () => "Lift it and tell the owner",
+  },
   hideReview: {
     label: "Hide review",
+    title: "Hide this review?",
     effect: "It leaves the listing's page and its average.",
+    confirm: () => "Hide the review",
     danger: true,
   },
   restoreReview: {
     label: "Show review again",
+    title: "Show this review again?",
     effect: "It returns to the listing's page and its average.",
+    confirm: () => "Show the review",
   },
 };

@@ -15,6 +15,7 @@ import { IconBadge } from "../../ui/icon";
 import { QueryList } from "../../ui/query-list";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { useCases } from "../review-queue/use-cases";
 import { ActionButtons } from "./action-buttons";
 import { BesideBookingCase } from "./booking-case";
 import { useAttention } from "./queries";
@@ -29,11 +30,12 @@ const icons = {
 };
 
 export function Attention({ open }: { open?: string }) {
-  const message = "Failing refunds and payouts, stray payments and users' reports show here.";
+  const query = useAttention();
+  const message = "Failed refunds and payouts, stray payments and users' reports show here.";
   return (
-    <BesideBookingCase open={open}>
+    <BesideBookingCase {...{ open, query }}>
       <QueryList
-        query={useAttention()}
+        query={query}
         empty={<EmptyState drawing="done" title="Nothing needs attention" message={message} />}
       >
         {(item) => <AttentionCard key={item.id} item={item} selected={item.bookingId === open} />}
@@ -44,7 +46,8 @@ export function Attention({ open }: { open?: string }) {
 
 function AttentionCard({ item, selected }: { item: AttentionItem; selected: boolean }) {
   const nav = useNav();
-  const { amount, bookingId, propertyId } = item;
+  const cases = useCases();
+  const { subject, amount, bookingId, propertyId } = item;
   return (
     <Card selected={selected}>
       <Row gap={3}>
@@ -56,17 +59,18 @@ function AttentionCard({ item, selected }: { item: AttentionItem; selected: bool
       </Row>
       <Stack gap={1}>
         {amount !== null && <Text variant="strong">{formatRupees(amount)}</Text>}
+        {subject !== null && (
+          <Text selectable variant="label">
+            {subject}
+          </Text>
+        )}
         {item.details.map((detail) => (
           <Text key={detail} selectable variant="small">
             {detail}
           </Text>
         ))}
         {bookingId !== null && (
-          <Button
-            variant="link"
-            label="Open the booking"
-            onPress={() => nav.setParams({ open: bookingId })}
-          />
+          <Button variant="link" label="Open the booking" onPress={() => cases.open(bookingId)} />
         )}
         {propertyId !== null && (
           <Button
@@ -76,7 +80,7 @@ function AttentionCard({ item, selected }: { item: AttentionItem; selected: bool
           />
         )}
       </Stack>
-      <ActionButtons actions={item.actions} />
+      <ActionButtons actions={item.actions} subject={subject ?? item.title} />
     </Card>
   );
 }

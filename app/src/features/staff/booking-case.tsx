@@ -1,3 +1,4 @@
+import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
@@ -14,6 +15,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Stars } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { TwoPane } from "../../ui/two-pane";
+import type { TwoPaneProps } from "../../ui/two-pane";
 import { describeDates, describeParty } from "../property/describe-stay";
 import { PlaceSummary } from "../property/place-summary";
 import { StatusPill } from "../trips/status-pill";
@@ -24,10 +26,16 @@ import { LogEntry } from "./staff-log";
 import { StaffRefund } from "./staff-refund";
 import { Transfers } from "./transfers";
 
+interface BesideProps extends Pick<TwoPaneProps, "query"> {
+  open?: string;
+  children: ReactNode;
+}
+
 /** A list that leads to bookings, and the one that is open. */
-export function BesideBookingCase({ open, children }: { open?: string; children: ReactNode }) {
+export function BesideBookingCase({ open, query, children }: BesideProps) {
   return (
     <TwoPane
+      query={query}
       list={children}
       detail={open && <CasePane key={open} id={open} />}
       placeholder={
@@ -64,7 +72,6 @@ function Case({ booking }: { booking: BookingCase }) {
       <Section title="Money" hint={`${policyNames[booking.policy]} cancellation policy`}>
         <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
         <Transfers booking={booking} />
-        {booking.refundable > 0 && <StaffRefund booking={booking} />}
       </Section>
       <Section title="Timeline">
         <Timeline {...booking} />
@@ -78,9 +85,10 @@ function Case({ booking }: { booking: BookingCase }) {
         <Section title="Review" action={review.hidden && <Pill label="Hidden" tone="danger" />}>
           <Stars value={review.stars} />
           <Text selectable>{review.text}</Text>
-          <ActionButtons actions={review.actions} />
+          <ActionButtons actions={review.actions} subject={bookingSubject(booking)} />
         </Section>
       )}
+      {booking.refundable > 0 && <StaffRefund booking={booking} />}
       {log.length > 0 && (
         <Section title="What staff did">
           {log.map((entry) => (

@@ -9,6 +9,7 @@ import { space, useIsWide } from "../../ui/theme";
 import { StatementSheet } from "../hosting/statement-sheet";
 import { useKycQueue, useListingQueue } from "../review-queue/queries";
 import { ReviewQueue } from "../review-queue/review-queue";
+import { useCases } from "../review-queue/use-cases";
 import { Attention } from "./attention";
 import { LookUp } from "./look-up";
 import { useAttention } from "./queries";
@@ -23,6 +24,7 @@ interface DeskParams {
 
 export function DeskScreen({ part, tab, open }: DeskParams) {
   const nav = useNav();
+  const cases = useCases();
   const parts = useParts();
   const { value, Part } = parts.find((known) => known.value === part) ?? parts[0];
   const caseFillsScreen = !useIsWide() && open !== undefined;
@@ -37,7 +39,7 @@ export function DeskScreen({ part, tab, open }: DeskParams) {
   const frame = caseFillsScreen
     ? {
         title: value === "reviews" ? "Review" : "Booking",
-        onBack: () => nav.setParams({ open: undefined }),
+        onBack: cases.close,
       }
     : { title: "Staff desk", top, actions: <LedgerButton /> };
   return (

@@ -1,5 +1,4 @@
 import Search from "lucide-react-native/icons/search";
-import { useState } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -12,9 +11,12 @@ import { QueryList } from "../../ui/query-list";
 import { RowsSkeleton } from "../../ui/skeleton";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { gutter, useIsWide } from "../../ui/theme";
+import { listPaneWidth } from "../../ui/two-pane";
 import { ListingStatusPill } from "../listing-editor/status-pill";
 import { describeDates } from "../property/describe-stay";
 import { PlaceSummary } from "../property/place-summary";
+import { useCases } from "../review-queue/use-cases";
 import { StatusPill } from "../trips/status-pill";
 import { ActionButtons } from "./action-buttons";
 import { BesideBookingCase } from "./booking-case";
@@ -23,57 +25,51 @@ import { useFoundBookings, useFoundListings } from "./queries";
 const kinds = choicesOf({ bookings: "Bookings", listings: "Listings" });
 
 export function LookUp({ tab, open }: { tab?: string; open?: string }) {
-  if (tab === "listings") return <Listings />;
-  return (
-    <BesideBookingCase open={open}>
-      <Bookings openId={open} />
-    </BesideBookingCase>
-  );
+  return tab === "listings" ? <Listings /> : <Bookings open={open} />;
 }
 
-function Bookings({ openId }: { openId?: string }) {
-  const nav = useNav();
+function Bookings({ open }: { open?: string }) {
+  const cases = useCases();
   const [asked, ask] = useDraft("staff-booking-search", "");
   const title = asked ? "No booking matches" : "Find a booking";
+  const query = useFoundBookings(asked);
   return (
-    <QueryList
-      query={useFoundBookings(asked)}
-      header={
-        <SearchBox
-          kind="bookings"
-          label="Reference, email, phone or Razorpay id"
-          asked={asked}
-          onAsk={ask}
-        />
-      }
-      empty={
-        <EmptyState
-          drawing="search"
-          title={title}
-          message="Enter the whole reference, email address, phone number or Razorpay id."
-        />
-      }
-    >
-      {(booking) => (
-        <Card
-          padding={3}
-          selected={booking.id === openId}
-          onPress={() => nav.setParams({ open: booking.id })}
-        >
-          <PlaceSummary
-            photo={booking.cover}
-            name={booking.propertyName}
-            detail={describeDates(booking)}
-          >
-            <Text
-              variant="small"
-              numberOfLines={1}
-            >{`${booking.reference} · ${booking.guestName}`}</Text>
-            <StatusPill status={booking.status} />
-          </PlaceSummary>
-        </Card>
-      )}
-    </QueryList>
+    <BesideBookingCase {...{ open, query }}>
+      <QueryList
+        query={query}
+        header={
+          <SearchBox
+            kind="bookings"
+            label="Reference, email, phone or Razorpay id"
+            asked={asked}
+            onAsk={ask}
+          />
+        }
+        empty={
+          <EmptyState
+            drawing="search"
+            title={title}
+            message="Enter the whole reference, email address, phone number or Razorpay id."
+          />
+        }
+      >
+        {(booking) => (
+          <Card padding={3} selected={booking.id === open} onPress={() => cases.open(booking.id)}>
+            <PlaceSummary
+              photo={booking.cover}
+              name={booking.propertyName}
+              detail={describeDates(booking)}
+            >
+              <Text
+                variant="small"
+                numberOfLines={1}
+              >{`${booking.reference} · ${booking.guestName}`}</Text>
+              <StatusPill status={booking.status} />
+            </PlaceSummary>
+          </Card>
+        )}
+      </QueryList>
+    </BesideBookingCase>
   );
 }
 
@@ -112,7 +108,9 @@ function Listings() {
           {listing.suspensionReason !== null && (
             <Text variant="small">{listing.suspensionReason}</Text>
           )}
-          <ActionButtons actions={listing.actions} />
+          <Stack style={{ marginTop: "auto" }}>
+            <ActionButtons actions={listing.actions} subject={listing.name} />
+          </Stack>
         </Card>
       )}
     </QueryList>
@@ -128,10 +126,11 @@ interface SearchBoxProps {
 
 function SearchBox({ kind, label, asked, onAsk }: SearchBoxProps) {
   const nav = useNav();
-  const [typed, setTyped] = useState(asked);
+  const [typed, setTyped] = useDraft(`staff-search-box:${kind}`, asked);
+  const isWide = useIsWide();
   const ask = () => onAsk(typed.trim());
   return (
-    <Stack gap={2} style={{ maxWidth: 420 }}>
+    <Stack gap={2} style={isWide && { maxWidth: listPaneWidth - 2 * gutter }}>
       <ChipChoice
         label="Search for"
         options={kinds}

@@ -1,3 +1,4 @@
+import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase, OpenActions } from "@amrai/core/contract/staff";
 import type { Paise } from "@amrai/core/money";
 import { payoutStatusNames } from "@amrai/core/payouts";
@@ -11,24 +12,25 @@ const refundNames = { pending: "Refund on its way", done: "Refunded", failed: "R
 /** Each movement of a booking's money, with the ids that Razorpay and the bank know it by. */
 export function Transfers({ booking }: { booking: BookingCase }) {
   const { payments, refunds, payout, orderId } = booking;
+  const subject = bookingSubject(booking);
   return (
     <>
       {payments.map(({ id, amount }) => (
-        <Transfer key={id} label="Payment" amount={amount} facts={[id, orderId]} />
+        <Transfer key={id} {...{ subject, amount }} label="Payment" ids={[id, orderId]} />
       ))}
       {refunds.map((refund) => (
         <Transfer
           key={refund.id}
-          {...refund}
+          {...{ ...refund, subject }}
           label={refundNames[refund.status]}
-          facts={factsOf(refund)}
+          ids={idsOf(refund)}
         />
       ))}
       {payout && (
         <Transfer
-          {...payout}
+          {...{ ...payout, subject }}
           label={payout.held ? "Payout held" : payoutStatusNames[payout.status]}
-          facts={factsOf(payout)}
+          ids={idsOf(payout)}
         />
       )}
     </>
@@ -37,34 +39,29 @@ export function Transfers({ booking }: { booking: BookingCase }) {
 
 interface TransferProps {
   label: string;
+  subject: string;
   amount: Paise;
-  facts: (string | null)[];
+  ids: (string | null)[];
+  details?: string[];
   actions?: OpenActions;
 }
 
-function Transfer({ label, amount, facts, actions = [] }: TransferProps) {
-  const known = facts.filter(Boolean).join("\n");
+function Transfer({ label, subject, amount, ids, details = [], actions = [] }: TransferProps) {
+  const known = ids.filter(Boolean).join("\n");
   return (
     <Card gap={2}>
       <AmountLine strong label={label} amount={amount} />
+      {details.length > 0 && <Text variant="small">{details.join("\n")}</Text>}
       {known !== "" && (
         <Text selectable variant="small" color="muted">
           {known}
         </Text>
       )}
-      <ActionButtons actions={actions} />
+      <ActionButtons {...{ actions, subject }} />
     </Card>
   );
 }
 
-function factsOf({
-  gatewayId,
-  bankReference,
-  failure,
-}: Record<"gatewayId" | "bankReference" | "failure", string | null>) {
-  return [
-    gatewayId,
-    bankReference && `Bank reference ${bankReference}`,
-    failure && `Last answer: ${failure.replaceAll("_", " ")}`,
-  ];
+function idsOf({ gatewayId, bankReference }: Record<"gatewayId" | "bankReference", string | null>) {
+  return [gatewayId, bankReference && `Bank reference ${bankReference}`];
 }

@@ -9,7 +9,7 @@ import type { Arg } from "../../platform/statement";
 type Asked = PageStart & { now: Date };
 
 type Trouble = Pick<AttentionItem, "kind" | "title" | "details" | "actions"> &
-  Partial<Pick<AttentionItem, "amount" | "bookingId" | "propertyId">>;
+  Partial<Pick<AttentionItem, "subject" | "amount" | "bookingId" | "propertyId">>;
 
 /** One kind of trouble on the staff's list, read a page at a time and oldest first. */
 export function attentionSource<DB, Table extends keyof DB, Row>(source: {
@@ -33,6 +33,7 @@ export function attentionSource<DB, Table extends keyof DB, Row>(source: {
   );
   return async (db: Db, asked: Asked) =>
     (await readPage(db, asked)).map((row) => ({
+      subject: null,
       amount: null,
       bookingId: null,
       propertyId: null,

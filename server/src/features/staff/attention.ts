@@ -1,6 +1,9 @@
+import { bookingSubject } from "@amrai/core/contract/staff";
+import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
+import { statement } from "../../platform/statement";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
 import { openReports } from "./reports";
@@ -24,5 +27,22 @@ export async function needsAttention({ db, clock }: Deps, page: PageQuery) {
   const items = found
     .flat()
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));
-  return toPage(items, start, "since", (item) => item);
+  const subjects = await bookingSubjects(db, items);
+  return toPage(items, start, "since", (item) => ({
+    ...item,
+    subject: subjects.get(item.bookingId) ?? item.subject,
+  }));
 }
+
+async function bookingSubjects(db: Db, items: { bookingId: string | null }[]) {
+  const ids = items.flatMap(({ bookingId }) => bookingId ?? []);
+  const bookings = ids.length > 0 ? await readNames(db, { ids }) : [];
+  return new Map<string | null, string>(bookings.map((each) => [each.id, bookingSubject(each)]));
+}
+
+const readNames = statement<{ ids: string[] }>()((db, arg) =>
+  db
+    .selectFrom("bookings")
+    .select(["id", "reference", "propertyName"])
+    .where((eb) => eb("id", "=", eb.fn.any(arg("ids")))),
+);

@@ -1,3 +1,4 @@
+import type { OpenActions } from "@amrai/core/contract/staff";
 import { accountNames, entryKinds } from "@amrai/core/ledger";
 import { openMoves } from "@amrai/core/lifecycle";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
@@ -7,6 +8,8 @@ import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { payoutActions, refundActions, reviewActions } from "./open-actions";
 import { selectLog } from "./staff-log";
+import { isUnbanked, storyOf } from "./transfer-story";
+import type { TriedTransfer } from "./transfer-story";
 
 export async function bookingCase(deps: Deps, id: string) {
   const { db, clock } = deps;
@@ -37,17 +40,20 @@ export async function bookingCase(deps: Deps, id: string) {
   };
 }
 
-function presentTransfer<
-  Row extends Record<"gateway" | "reference" | "taker", string | null>,
-  Actions,
->(row: Row, actionsOn: (transfer: NoInfer<Row> & { takenOverBy: string | null }) => Actions) {
+type TransferRow = Omit<TriedTransfer, "takenOverBy"> &
+  Record<"gateway" | "reference" | "taker", string | null>;
+
+function presentTransfer<Row extends TransferRow>(
+  row: Row,
+  actionsOn: (transfer: NoInfer<Row> & TriedTransfer) => OpenActions,
+) {
   const transfer = {
     ...row,
     gatewayId: row.gateway,
     bankReference: row.reference,
     takenOverBy: row.taker,
   };
-  return { ...transfer, actions: actionsOn(transfer) };
+  return { ...transfer, details: storyOf(transfer), actions: actionsOn(transfer) };
 }
 
 // Keys inside JSON are not turned back into camel case, so each is one word.
@@ -55,6 +61,7 @@ const transferColumns = [
   "t.id",
   "t.amount",
   "t.status",
+  "t.attempts",
   "t.failure",
   "t.gatewayId as gateway",
   "t.bankReference as reference",
@@ -77,7 +84,10 @@ const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
         .innerJoin("payments", "payments.id", "t.paymentId")
         .select(transferColumns)
         .orderBy("t.createdAt");
-      const payout = db.selectFrom("payouts as t").select([...transferColumns, "held"]);
+      const payout = db
+        .selectFrom("payouts as t")
+        .select([...transferColumns, "held"])
+        .select((row) => isUnbanked(row.ref("t.ownerId")).as("unbanked"));
       const review = db.selectFrom("reviews").select(["id", "stars", "text", "hidden"]);
       const ledger = db
         .selectFrom("ledgerEntries")

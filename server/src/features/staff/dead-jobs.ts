@@ -4,18 +4,40 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { refreshFeedsJob } from "../calendar-sync/sync-feeds";
+import { removeFiles } from "../media/remove-files";
+import { sendMail } from "../notifications/send-mail";
+import { sendPush } from "../notifications/send-push";
+import { pursueRefund } from "../payments/pursue-refund";
+import { pursuePayout } from "../payouts/pursue-payout";
+import { processEvent } from "../webhooks/process-event";
 import { attentionSource } from "./attention-source";
 import { offer } from "./open-actions";
+
+const errands = {
+  [sendMail.name]: "sending an email",
+  [sendPush.name]: "sending a notification",
+  [pursueRefund.name]: "following up a refund",
+  [pursuePayout.name]: "following up a payout",
+  [processEvent.name]: "reading a message from Razorpay",
+  [refreshFeedsJob.name]: "syncing a listing's calendars",
+  [removeFiles.name]: "deleting old files",
+};
+
+const errandOf = ({ taskIdentifier }: { taskIdentifier: string }) =>
+  errands[taskIdentifier] ?? "a routine task";
 
 export const deadJobs = attentionSource({
   select: (db) => selectDead(db),
   orderBy: ["createdAt", "id"],
   present: (job) => ({
-    ...job,
     kind: "job",
-    title: "A background job has given up",
-    details: [`Job: ${job.taskIdentifier}`, `Last error: ${job.lastError}`],
-    actions: offer(job.id, "retryJob", "dismissJob"),
+    title: `Amrai gave up ${errandOf(job)}`,
+    details: [
+      "Pass this on to whoever runs the server, and run it again once the cause is mended:",
+      `“${job.taskIdentifier}: ${job.lastError}”`,
+    ],
+    actions: offer(job, "retryJob", "dismissJob"),
   }),
 });
 
@@ -23,21 +45,18 @@ export const retryJob = (deps: Deps, request: StaffRequest) =>
   onDeadJob(
     deps,
     request,
-    "Retried a job",
+    "Retried",
     sql`reschedule_jobs(array[${request.id}::bigint], now(), attempts => 0)`,
   );
 
 export const dismissJob = (deps: Deps, request: StaffRequest) =>
-  onDeadJob(deps, request, "Dropped a job", sql`complete_jobs(array[${request.id}::bigint])`);
+  onDeadJob(deps, request, "Dropped", sql`complete_jobs(array[${request.id}::bigint])`);
 
-function onDeadJob(
-  { db, clock }: Deps,
-  { id, ...who }: StaffRequest,
-  action: string,
-  call: unknown,
-) {
+function onDeadJob({ db, clock }: Deps, { id, ...who }: StaffRequest, verb: string, call: unknown) {
   return db.transaction().execute(async (tx) => {
-    if (!(await selectDead(tx).where("id", "=", id).executeTakeFirst())) throw notFound("job");
+    const job = await selectDead(tx).where("id", "=", id).executeTakeFirst();
+    if (!job) throw notFound("job");
+    const action = `${verb} ${errandOf(job)}`;
     await logStaffAction(tx, { ...who, action, subjectId: id, concerns: [] }, clock.now());
     await sql`select from graphile_worker.${call}`.execute(tx);
   });

@@ -1,3 +1,4 @@
+import { changeBankDetails } from "@amrai/core/contract/kyc";
 import { writeReview } from "@amrai/core/contract/reviews";
 import { sendReport } from "@amrai/core/contract/reports";
 import * as api from "@amrai/core/contract/staff";
@@ -15,8 +16,9 @@ import {
   sendPayouts,
 } from "../../../../test/support/bookings";
 import { staffReason, useDesk } from "../../../../test/support/desk";
-import { publishListing } from "../../../../test/support/listings";
+import { publishListing, verifiedOwner } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
+import { freshCode } from "../../../../test/support/people";
 import { useScene } from "../../../../test/support/scene";
 import { grantRole } from "../accounts/roles";
 
@@ -130,10 +132,42 @@ describe("needs attention", () => {
     await sendPayouts(market);
 
     const [failing] = await attention("payout");
-    expect(failing).toMatchObject({ bookingId: booking.id, amount: 29_700_00 });
+    expect(failing).toMatchObject({
+      title: "A payout has failed",
+      subject: `Booking ${booking.reference} at ${scene.property.name}`,
+      bookingId: booking.id,
+      amount: 29_700_00,
+    });
     await act(failing.actions.find(({ name }) => name === "takeOverPayout"));
-    await act((await attention("payout"))[0].actions[0], { bankReference: "UTR42" });
+    const [{ title, actions }] = await attention("payout");
+    expect(title).toBe("A payout is to be paid by hand");
+    expect(actions[0]).toMatchObject({ name: "settlePayout", amount: 29_700_00 });
+    await act(actions[0], { bankReference: "UTR42" });
     expect(await attention("payout")).toEqual([]);
+  });
+
+  it("promises another try at a payout only when one will come", async () => {
+    const owner = await verifiedOwner(market);
+    const property = await publishListing(market, owner);
+    const booking = await book(market, scene.guest, property, longWeekend(market, 1));
+    await completeStay(market, booking);
+    market.razorpay.faults.payouts = "refuse";
+    await sendPayouts(market);
+    const outlook = async () => (await attention("payout"))[0].details.at(-1);
+    expect(await outlook()).toBe("Tried once. Amrai will try again by itself.");
+    await market.advance(60);
+    expect(await outlook()).toBe("Tried 2 times. Amrai will try again by itself.");
+
+    const bank = { bankHolder: "Meera Reddy", bankAccount: "30012345678", ifsc: "SBIN0004321" };
+    await owner.call(changeBankDetails, {
+      body: { ...bank, code: await freshCode(market, owner) },
+    });
+    expect(await outlook()).toMatch(/until staff have approved the owner's bank account/);
+    const { payout } = await caseOf(booking);
+    expect(payout.details.at(-1)).toBe(await outlook());
+
+    await act({ name: "takeOverPayout", id: payout.id });
+    await act({ name: "settlePayout", id: payout.id }, { bankReference: "UTR43" });
   });
 
   it("lists a payment that matches nothing until it is refunded", async () => {

@@ -8,9 +8,10 @@ import { attentionSource } from "./attention-source";
 import { offer } from "./open-actions";
 
 const doNotPay = "Do not pay it by hand. If you already have, record it as paid.";
+const alreadyRecorded = "The nightly check found it, and it is in the ledger now.";
 
 const wording: Record<DifferenceKind, [title: string, ...advice: string[]]> = {
-  payment_missed: ["A payment was found only by reconciliation"],
+  payment_missed: ["Razorpay did not tell us of a payment", alreadyRecorded],
   payment_unknown: ["Razorpay does not show a payment in our ledger"],
   payment_amount: ["A payment's amount differs at Razorpay"],
   refund_foreign: ["Razorpay made a refund that we did not ask for"],
@@ -27,7 +28,7 @@ const wording: Record<DifferenceKind, [title: string, ...advice: string[]]> = {
     "A bank returned a payout that was made twice",
     "Whatever was already taken back is added to the owner's next payout.",
   ],
-  reversal_missed: ["A returned payout was found only by reconciliation"],
+  reversal_missed: ["Razorpay did not tell us of a returned payout", alreadyRecorded],
 };
 
 export const openDifferences = attentionSource({
@@ -42,9 +43,11 @@ export const openDifferences = attentionSource({
       )
       .select(["d.id", "d.amount", "d.kind", "d.gatewayId", "d.bookingId"])
       .select(["r.id as refundTakenOver", "p.id as payoutTakenOver"])
+      // What staff took over can differ from what Razorpay went on to send.
+      .select((eb) => eb.fn.coalesce("r.amount", "p.amount").as("amountTakenOver"))
       .where("closedAt", "is", null),
   orderBy: ["foundAt", "d.id"],
-  present: ({ refundTakenOver, payoutTakenOver, ...difference }) => {
+  present: ({ refundTakenOver, payoutTakenOver, amountTakenOver: amount, ...difference }) => {
     const [title, ...advice] = wording[difference.kind];
     return {
       ...difference,
@@ -52,9 +55,9 @@ export const openDifferences = attentionSource({
       title,
       details: [...advice, `Look up ${difference.gatewayId} in Razorpay's dashboard.`],
       actions: [
-        ...offer(difference.id, "closeDifference"),
-        ...(refundTakenOver ? offer(refundTakenOver, "settleRefund") : []),
-        ...(payoutTakenOver ? offer(payoutTakenOver, "settlePayout") : []),
+        ...offer(difference, "closeDifference"),
+        ...(refundTakenOver ? offer({ id: refundTakenOver, amount }, "settleRefund") : []),
+        ...(payoutTakenOver ? offer({ id: payoutTakenOver, amount }, "settlePayout") : []),
       ],
     };
   },

@@ -42,9 +42,7 @@ it("finds a payout that came back after two months with no webhook, and sends it
 
   market.razorpay.books.save({ ...payout, status: "reversed" });
   await market.advance(day);
-  expect(await explainAll()).toEqual([
-    ["A returned payout was found only by reconciliation", share],
-  ]);
+  expect(await explainAll()).toEqual([["Razorpay did not tell us of a returned payout", share]]);
   expect((await balances(market, booking)).owners_owed).toBe(-share);
 
   await sendPayouts(market);
@@ -104,8 +102,8 @@ it("compares payments and refunds in both directions, once Razorpay answers, and
   faults.down = false;
   await market.advance(30);
   expect(await explainAll()).toEqual([
-    ["A payment was found only by reconciliation", 900_00],
     ["A payment's amount differs at Razorpay", 100],
+    ["Razorpay did not tell us of a payment", 900_00],
     ["Razorpay does not show a payment in our ledger", cancelled.total],
     ["Razorpay does not show a refund in our ledger", cancelled.total],
     ["Razorpay made a refund that we did not ask for", 500_00],

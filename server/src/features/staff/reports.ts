@@ -66,7 +66,8 @@ export const openReports = attentionSource({
   present: ({ reviewId, hidden, ...report }) => ({
     ...report,
     kind: "report",
-    title: `${reviewId ? "A review of " : ""}${report.name} was reported`,
+    title: reviewId ? "A review was reported" : "A listing was reported",
+    subject: report.name,
     details: [
       `The report: ${report.reason}`,
       ...(report.text ? [`The review: ${report.text}`] : []),
@@ -75,7 +76,7 @@ export const openReports = attentionSource({
       ...(reviewId
         ? reviewActions({ id: reviewId, hidden: hidden === true })
         : listingActions({ id: report.propertyId, status: report.status })),
-      ...offer(report.id, "closeReport"),
+      ...offer(report, "closeReport"),
     ],
   }),
 });

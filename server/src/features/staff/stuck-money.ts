@@ -3,9 +3,12 @@ import type { Expression } from "kysely";
 import { attentionSource } from "./attention-source";
 import { offer, payoutActions, refundActions } from "./open-actions";
 import type { Transfer } from "./open-actions";
+import { hasFailed, isUnbanked, storyOf } from "./transfer-story";
 
 /** Longer than any refund or payout should take without failing outright. */
 const tooLongBefore = (now: Expression<Date>) => sql<Date>`${now}::timestamptz - interval '5 days'`;
+
+const awaitsStaff = (transfer: Transfer) => hasFailed(transfer) && transfer.takenOverBy !== null;
 
 export const stuckRefunds = attentionSource({
   select: (db, arg) =>
@@ -20,6 +23,7 @@ export const stuckRefunds = attentionSource({
         "failure",
         "takenOverBy",
         "bookingId",
+        "paymentId",
       ])
       .where("status", "<>", "done")
       .where((eb) => eb("failure", "is not", null).or("createdAt", "<", tooLongBefore(arg("now")))),
@@ -27,16 +31,22 @@ export const stuckRefunds = attentionSource({
   present: (refund) => ({
     ...refund,
     kind: "refund",
-    title: refund.failure ? "A refund keeps failing" : "A refund is taking too long",
-    details: story(refund),
+    title: refundTitle(refund),
+    subject: `Payment ${refund.paymentId}`,
+    details: storyOf(refund),
     actions: refundActions(refund),
   }),
 });
 
+function refundTitle(refund: Transfer) {
+  if (awaitsStaff(refund)) return "A refund is to be paid by hand";
+  return hasFailed(refund) ? "A refund has failed" : "A refund has not arrived yet";
+}
+
 const payoutTitles = {
   scheduled: "A payout is waiting for verified bank details",
   processing: "A payout has not arrived yet",
-  failed: "A payout keeps failing",
+  failed: "A payout has failed",
   reversed: "A bank returned a payout",
 };
 
@@ -45,6 +55,7 @@ export const stuckPayouts = attentionSource({
     db
       .selectFrom("payouts")
       .select(["id", "amount", "status", "attempts", "failure", "takenOverBy", "held", "bookingId"])
+      .select((eb) => isUnbanked(eb.ref("ownerId")).as("unbanked"))
       .where("status", "<>", "paid")
       .where((eb) =>
         eb.or([
@@ -60,17 +71,22 @@ export const stuckPayouts = attentionSource({
   present: (payout) => ({
     ...payout,
     kind: "payout",
-    title: payout.held ? "A payout is held" : payoutTitles[payout.status],
-    details: story(payout),
+    title: payoutTitle(payout),
+    details: storyOf(payout),
     actions: payoutActions(payout),
   }),
 });
+
+function payoutTitle(payout: Transfer & { status: keyof typeof payoutTitles; held: boolean }) {
+  if (payout.held) return "A payout is held";
+  return awaitsStaff(payout) ? "A payout is to be paid by hand" : payoutTitles[payout.status];
+}
 
 export const unmatchedPayments = attentionSource({
   select: (db) =>
     db
       .selectFrom("payments")
-      .select(["id", "amount", "orderId"])
+      .select(["id", "amount"])
       .where("bookingId", "is", null)
       .where("refunded", "=", 0),
   orderBy: ["capturedAt", "id"],
@@ -78,20 +94,8 @@ export const unmatchedPayments = attentionSource({
     ...payment,
     kind: "payment",
     title: "A payment matches no booking",
-    details: [`Razorpay captured ${payment.id} for ${payment.orderId ?? "no order"}.`],
-    actions: offer(payment.id, "refundPayment"),
+    subject: `Payment ${payment.id}`,
+    details: ["Look it up in Razorpay's dashboard to see who paid it, and what for."],
+    actions: offer(payment, "refundPayment"),
   }),
 });
-
-function story(transfer: Transfer & { attempts: number; failure: string | null }) {
-  const { attempts, failure, status, takenOverBy } = transfer;
-  const whileTakenOver = ["pending", "processing"].includes(status)
-    ? "Razorpay has sent it after all, so do not pay it by hand."
-    : "Its retries are stopped, so that it can be paid by hand.";
-  return [
-    attempts === 1 && "Tried once.",
-    attempts > 1 && `Tried ${attempts} times.`,
-    failure !== null && `Last answer: ${failure.replaceAll("_", " ")}`,
-    takenOverBy !== null && whileTakenOver,
-  ].filter((line) => line !== false);
-}
