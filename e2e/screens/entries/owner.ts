@@ -158,7 +158,7 @@ function calendar({ owner, newcomer, palace, kothi, trips, hosts, day }: World):
   };
 }
 
-function business({ owner, newcomer, trips, hosts }: World): Entries {
+function business({ owner, newcomer, trips, hosts, troubled }: World): Entries {
   const at = (path: string, as: View["as"] = owner) => ({ path: `/host${path}`, as });
   const states = (path: string) => ({ ...loaded(at(path)), empty: at(path, newcomer) });
   const booking = ({ id }: { id: string }) => at(`/bookings/${id}`);
@@ -190,6 +190,8 @@ function business({ owner, newcomer, trips, hosts }: World): Entries {
       cancel: after(booking(trips.confirmed), "Cancel this booking"),
       requested: booking(trips.requested),
       reviewed: booking(trips.reviewed),
+      paidOut: booking(troubled.paidOut),
+      failedPayout: booking(troubled.failedPayout),
       cancelled: booking(trips.cancelledByOwner),
     },
   };

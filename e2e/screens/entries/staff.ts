@@ -1,3 +1,6 @@
+import { listKycQueue } from "@amrai/core/contract/kyc";
+import { listListingQueue } from "@amrai/core/contract/listings";
+import { listAttention, listStaffLog } from "@amrai/core/contract/staff";
 import type { Page } from "@playwright/test";
 import { press } from "../../support/controls";
 import type { World } from "../data/owners";
@@ -14,26 +17,45 @@ export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }:
   return {
     ReviewQueue: {
       ...loaded(at("/reviews")),
+      empty: { ...at("/reviews"), act: emptying },
+      noOwners: { ...at("/reviews?tab=kyc"), act: emptying },
       listing: at(listingCase),
       reject: at(listingCase, "Reject"),
       owners: at("/reviews?tab=kyc"),
       owner: at(`/reviews?tab=kyc&open=${hosts.starting.id}`, "Show ID photo"),
+      longEmail: at(`/reviews?tab=kyc&open=${troubled.applicant.id}`),
       newBank: at(`/reviews?tab=kyc&open=${hosts.paused.id}`),
       decided: at(`/reviews?tab=kyc&open=${hosts.refused.id}`),
     },
     StaffDesk: {
       ...loaded(at("")),
+      empty: { ...at(""), act: emptying },
       action: at("", "Take over"),
+      recordAsPaid: at("", "Record as paid"),
+      suspend: at("", "Suspend listing"),
       ledger: at("", "Download the ledger"),
-      stuckRefund: at(`?open=${troubled.id}`),
+      failedRefund: at(`?open=${troubled.failedRefund.id}`),
+      anotherRefund: at(`?open=${troubled.failedRefund.id}`, "Make another refund"),
+      failedPayout: at(`?open=${troubled.failedPayout.id}`),
       completedStay: at(`?open=${trips.reviewed.id}`),
       refund: at(`?open=${trips.confirmed.id}`, "Cancel with a refund"),
       search: at("?part=search"),
       bookings: { ...at("?part=search"), act: searching(guest.email) },
       listings: { ...at("?part=search&tab=listings"), act: searching(owner.email) },
       log: at("?part=log"),
+      emptyLog: { ...at("?part=log"), act: emptying },
     },
   };
+}
+
+/** All staff share one desk, which the other views need full. */
+async function emptying(page: Page) {
+  const lists = [listAttention, listStaffLog, listListingQueue, listKycQueue];
+  await page.route(
+    ({ pathname }) => lists.some(({ path }) => path === pathname),
+    (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await page.reload();
 }
 
 const searching = (text: string) => async (page: Page) => {
