@@ -93,7 +93,7 @@ test("an owner drags by mouse and by touch to block, unblock and price nights ar
   await press(page, "Set price");
   await fill(page, { "Price per night": "Rs. 9,500/-" });
   await press(page, "Save price");
-  await expect(shown(page, `Already booked: ${formatDay(on(15))}.`)).toBeVisible();
+  await expect(shown(page, `Already booked: the night of ${formatDay(on(15))}.`)).toBeVisible();
   await press(page, "Change only the other nights");
   await expect(day(page, on(16))).toHaveAccessibleName(/₹9,500.00, custom price$/);
 

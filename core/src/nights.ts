@@ -2,7 +2,7 @@ import { addDays, dateInIndia, datesBetween, timeInIndia } from "./dates";
 import type { IsoDate } from "./dates";
 import { checkInTime, checkOutTime, periodOfNights } from "./stay";
 import type { Period } from "./stay";
-import { formatDays } from "./wording";
+import { formatDay } from "./wording";
 
 /** An owner's calendar reaches well past the last night that a guest can book. */
 export const calendarDaysAhead = 730;
@@ -24,15 +24,24 @@ export function nightsOf({ startsAt, endsAt }: Period): Nights {
   return { from, to: to < from ? from : to };
 }
 
-/** Fri 12 Feb – Sat 13 Feb, Mon 15 Feb */
+/**
+ * "night of Fri 12 Feb", "nights of Fri 12 to Sun 14 and Tue 16 Feb". It has no dash, since a dash
+ * between dates runs from check-in to check-out.
+ */
 export function formatNights(dates: readonly IsoDate[]): string {
-  const runs: Nights[] = [];
-  for (const date of [...new Set(dates)].sort()) {
-    const run = runs.at(-1);
-    if (run?.to === addDays(date, -1)) run.to = date;
-    else runs.push({ from: date, to: date });
+  const nights = new Set(dates);
+  const isInsideRun = (date: IsoDate) =>
+    [-1, 0, 1].every((days) => nights.has(addDays(date, days)));
+  const named = [...nights].sort().filter((date) => !isInsideRun(date));
+
+  const runs: string[] = [];
+  for (const [index, date] of named.entries()) {
+    const sharesMonth = named[index + 1]?.startsWith(date.slice(0, 7));
+    const day = sharesMonth ? formatDay(date).replace(/\s\S+$/, "") : formatDay(date);
+    runs.push(isInsideRun(addDays(date, -1)) ? [runs.pop(), day].join(" to ") : day);
   }
-  return runs.map(({ from, to }) => formatDays(from, to)).join(", ");
+  const listed = runs.join(", ").replace(/, (?=[^,]+$)/, " and ");
+  return `${nights.size === 1 ? "night" : "nights"} of ${listed}`;
 }
 
 /** The time that two overlapping periods share. */

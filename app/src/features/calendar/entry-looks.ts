@@ -1,9 +1,7 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
-import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { periodOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { formatDays, formatInstant, formatTime } from "@amrai/core/wording";
 import Ban from "lucide-react-native/icons/ban";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Globe from "lucide-react-native/icons/globe";
@@ -41,13 +39,13 @@ export const byImportance = (entries: CalendarEntry[]) =>
 export const entriesOn = (entries: CalendarEntry[], { from, to }: Nights) =>
   entries.filter((entry) => entry.from <= to && from <= entry.to);
 
-const stayKinds: CalendarEntry["kind"][] = ["booked", "own", "requested"];
+export const isStay = ({ kind }: CalendarEntry) => ["booked", "own", "requested"].includes(kind);
 
 /** The imported entries that take the same hours as this stay or request. */
 export const clashesOf = (stay: CalendarEntry, entries: CalendarEntry[]) =>
   entries.filter(
     (other) =>
-      stayKinds.includes(stay.kind) &&
+      isStay(stay) &&
       other.kind === "imported" &&
       Date.parse(other.startsAt) < Date.parse(stay.endsAt) &&
       Date.parse(stay.startsAt) < Date.parse(other.endsAt),
@@ -63,14 +61,4 @@ export const titleOf = (entry: CalendarEntry) => entry.name ?? entryLooks[entry.
 export function takesAllOf(entry: CalendarEntry, from: IsoDate, to = from) {
   const { startsAt, endsAt } = periodOf({ from, to });
   return new Date(entry.startsAt) <= startsAt && endsAt <= new Date(entry.endsAt);
-}
-
-/** A block reads as its nights, a stay from check-in to check-out, and part of a day by its hours. */
-export function datesOf(entry: CalendarEntry) {
-  if (!takesAllOf(entry, entry.from, entry.to)) {
-    const [start, end] = [new Date(entry.startsAt), new Date(entry.endsAt)];
-    const isOneDay = dateInIndia(start) === dateInIndia(end);
-    return `${formatInstant(start)} – ${isOneDay ? formatTime(timeInIndia(end)) : formatInstant(end)}`;
-  }
-  return formatDays(entry.from, entry.kind === "blocked" ? entry.to : addDays(entry.to, 1));
 }

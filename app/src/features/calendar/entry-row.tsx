@@ -3,7 +3,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useNav } from "../../navigation/use-nav";
 import { IconBadge } from "../../ui/icon";
 import { ListRow } from "../../ui/list-row";
-import { datesOf, entryLooks, titleOf } from "./entry-looks";
+import { dateLines } from "./date-labels";
+import { entryLooks, titleOf } from "./entry-looks";
 
 interface EntryRowProps {
   entry: CalendarEntry;
@@ -29,7 +30,7 @@ export function EntryRow({ entry, propertyId, clash }: EntryRowProps) {
     <ListRow
       leading={<IconBadge icon={clash ? CircleAlert : icon} tone={clash ? "danger" : tone} />}
       title={titleOf(entry)}
-      subtitle={[heading, datesOf(entry), clash].filter(Boolean).join("\n")}
+      subtitle={[heading, ...dateLines(entry), clash].filter(Boolean).join("\n")}
       onPress={opener()}
     />
   );

@@ -1,9 +1,10 @@
 import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { formatRupees } from "@amrai/core/money";
 import type { Nights } from "@amrai/core/nights";
-import { formatDays } from "@amrai/core/wording";
 import { RupeeField } from "../../ui/forms/rupee-field";
 import { Sheet } from "../../ui/sheet";
+import { Text } from "../../ui/text";
+import { nightsLabel } from "./date-labels";
 import { PriceActions } from "./price-actions";
 import { usePriceForm } from "./use-price-form";
 
@@ -25,9 +26,10 @@ export function PriceSheet({ id, calendar, nights, onClose, onDone }: PriceSheet
     <Sheet
       open
       onClose={onClose}
-      title={formatDays(nights.from, nights.to)}
+      title="Set price"
       footer={<PriceActions {...pricing} canClear={chosen.some((night) => night.customPrice)} />}
     >
+      <Text>{nightsLabel(nights)}</Text>
       <RupeeField
         form={pricing.form}
         name="price"

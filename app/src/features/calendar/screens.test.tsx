@@ -24,6 +24,16 @@ const entry = {
   from: "2027-02-12",
   to: "2027-02-13",
 } as const;
+const block = {
+  kind: "blocked",
+  sourceId: null,
+  name: null,
+  slotName: null,
+  from: "2027-02-22",
+  to: "2027-02-24",
+  startsAt: "2027-02-22T06:30:00.000Z",
+  endsAt: "2027-02-25T04:30:00.000Z",
+} as const;
 const stay = {
   ...hours,
   id: "b",
@@ -56,7 +66,7 @@ const replies = [
     name,
     today: "2027-02-12",
     nights,
-    entries: [entry],
+    entries: [entry, block],
     slots: [],
     stayRules: noStayRules,
   }),
@@ -95,7 +105,7 @@ const replies = [
     slotId: null,
     note: null,
   }),
-  refusal(blockNights, 409, { message: "Already booked: Sat 13 Feb." }),
+  refusal(blockNights, 409, { message: "Already booked: the night of Sat 13 Feb." }),
 ];
 
 test.each([
@@ -112,13 +122,26 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+test("a stay, a block and a selection all end on their last night", async () => {
+  await renderScreen("/host/listings/p/calendar", { replies, now });
+  expect(
+    await screen.findByText(/Nights of Fri 12 and Sat 13 Feb Check-out Sun 14 Feb$/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText("Nights of Mon 22 to Wed 24 Feb")).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByTestId("day-2027-02-16"));
+  expect(screen.getByText("Night of Tue 16 Feb")).toBeOnTheScreen();
+  fireEvent.press(screen.getByTestId("day-2027-02-18"));
+  expect(screen.getByText("Nights of Tue 16 to Thu 18 Feb")).toBeOnTheScreen();
+});
+
 test("two taps choose the nights to block, and a refusal stays in view", async () => {
   const { requests } = await renderScreen("/host/listings/p/calendar", { replies, now });
   fireEvent.press(await screen.findByLabelText("Sat 13 Feb, Your own booking, Kiran Shah"));
   fireEvent.press(screen.getByLabelText("Tue 16 Feb, ₹8,000.00"));
   fireEvent.press(screen.getByText("Block"));
 
-  expect(await screen.findByText("Already booked: Sat 13 Feb.")).toBeOnTheScreen();
+  expect(await screen.findByText("Already booked: the night of Sat 13 Feb.")).toBeOnTheScreen();
   expect(requests.find(({ route }) => route === blockNights)?.body).toEqual({
     from: "2027-02-13",
     to: "2027-02-16",

@@ -1,7 +1,7 @@
 import { seasonMinimum } from "@amrai/core/contract/calendar";
 import { maxNights } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
-import { counted, formatDays } from "@amrai/core/wording";
+import { counted } from "@amrai/core/wording";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -14,6 +14,7 @@ import { ListRow } from "../../ui/list-row";
 import { Section } from "../../ui/section";
 import { Sheet } from "../../ui/sheet";
 import { Stepper } from "../../ui/stepper";
+import { nightsLabel } from "./date-labels";
 import { NightRangeFields } from "./night-range-fields";
 
 type Season = StayRules["seasons"][number];
@@ -37,13 +38,13 @@ export function SeasonMinimums({
     >
       <Divided>
         {seasons.map((season, index) => {
-          const dates = formatDays(season.from, season.to);
+          const dates = nightsLabel(season);
           const remove = () => onChange(seasons.filter((other) => other !== season));
           return (
             <ListRow
               key={index}
-              title={dates}
-              subtitle={`At least ${counted(season.minNights, "night")}`}
+              title={`At least ${counted(season.minNights, "night")}`}
+              subtitle={dates}
               trailing={<IconButton icon={Trash} label={`Remove ${dates}`} onPress={remove} />}
             />
           );

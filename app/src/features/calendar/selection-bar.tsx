@@ -3,7 +3,7 @@ import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { addDays } from "@amrai/core/dates";
 import { eachNight } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { counted, formatDays } from "@amrai/core/wording";
+import { counted } from "@amrai/core/wording";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useApiMutation } from "../../api/queries";
@@ -12,6 +12,7 @@ import { Button, IconButton } from "../../ui/button";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { nightsLabel } from "./date-labels";
 import { entriesOn, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 
@@ -48,11 +49,11 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
     <>
       <Row>
         <Stack flex aria-live="polite">
-          <Text variant="strong">{formatDays(nights.from, nights.to)}</Text>
+          <Text variant="strong">{nightsLabel(nights)}</Text>
           <Text variant="small" color="muted">
             {dates.length === 1
-              ? "1 night. Tap a later one for a range."
-              : counted(dates.length, "night")}
+              ? "Tap a later night to choose several."
+              : `${counted(dates.length, "night")} chosen`}
           </Text>
         </Stack>
         <IconButton icon={X} label="Clear selection" onPress={onDone} />

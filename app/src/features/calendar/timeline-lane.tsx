@@ -12,7 +12,8 @@ import { Text } from "../../ui/text";
 import { radius, space, tones, useColors } from "../../ui/theme";
 import type { Tone } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
-import { byImportance, clashNote, datesOf, entryLooks, titleOf } from "./entry-looks";
+import { dateLines } from "./date-labels";
+import { byImportance, clashNote, entryLooks, titleOf } from "./entry-looks";
 
 /** One property's days, with each stay drawn from the hour that it starts to the hour that it ends. */
 export function TimelineLane({
@@ -33,7 +34,7 @@ export function TimelineLane({
   const shown = row.entries.filter((entry) => percentAt(entry.startsAt) < percentAt(entry.endsAt));
   const told = shown
     .map((entry) =>
-      [titleOf(entry), datesOf(entry), clashNote(entry, shown) ?? []].flat().join(", "),
+      [titleOf(entry), dateLines(entry), clashNote(entry, shown) ?? []].flat().join(", "),
     )
     .join(". ");
   return (

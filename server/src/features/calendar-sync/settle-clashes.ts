@@ -33,7 +33,7 @@ export async function settleClashes(
       userId: property.ownerId,
       type: "calendar_clash",
       title: `Possible double booking at ${property.name}`,
-      body: `"${sourceName}" also has ${nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.`,
+      body: `"${sourceName}" also has the ${nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.`,
       email: true,
       topic: "hosting" as const,
       ...(stay.kind === "own"

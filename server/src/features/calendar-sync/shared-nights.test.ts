@@ -41,7 +41,7 @@ describe("an import that clashes", () => {
     await soldElsewhere("2027-02-13", "2027-02-20");
     await soldElsewhere("2027-02-12", "2027-02-20");
     expect(await alerts()).toMatchObject([
-      { bookingId: id, body: expect.stringContaining("has Sat 13 Feb,") },
+      { bookingId: id, body: expect.stringContaining("has the night of Sat 13 Feb,") },
     ]);
     expect((await guest.call(getBooking, { params: { id } })).status).toBe("confirmed");
   });

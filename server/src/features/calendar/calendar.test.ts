@@ -52,7 +52,7 @@ test("an edit that touches a booked night changes nothing and names the nights",
 
   const refusal = {
     status: 409,
-    message: "Already booked: Fri 12 Feb – Sat 13 Feb. Nothing was changed.",
+    message: "Already booked: the nights of Fri 12 and Sat 13 Feb. Nothing was changed.",
   };
   const body = { ...week, price: rupees(9000) };
   await expect(owner.call(api.blockNights, { params, body: week })).rejects.toMatchObject(refusal);
@@ -80,7 +80,7 @@ test("a held night can't be blocked until the hold lapses, and shows no guest", 
   const calendar = await owner.call(api.getHostCalendar, { params, query: week });
   expect(calendar.entries).toMatchObject([{ kind: "held", name: null }]);
   await expect(owner.call(api.blockNights, { params, body: week })).rejects.toThrow(
-    "A guest is paying for Fri 12 Feb – Sat 13 Feb.",
+    "A guest is paying for the nights of Fri 12 and Sat 13 Feb.",
   );
 
   market.clock.advanceMinutes(15);

@@ -38,8 +38,8 @@ export function editNights(
 export function refuseBooked(edited: IsoDate[], booked: IsoDate[], held: IsoDate[] = []) {
   const touched = booked.filter((date) => edited.includes(date));
   const causes = [
-    touched.length > 0 && `Already booked: ${formatNights(touched)}.`,
-    held.length > 0 && `A guest is paying for ${formatNights(held)}.`,
+    touched.length > 0 && `Already booked: the ${formatNights(touched)}.`,
+    held.length > 0 && `A guest is paying for the ${formatNights(held)}.`,
   ].filter(Boolean);
   if (causes.length > 0)
     throw conflict("nights_booked", `${causes.join(" ")} Nothing was changed.`);

@@ -53,7 +53,7 @@ test("held, blocked and imported nights are named, and a refused move leaves the
 
   const body = { ...details, checkIn: "2027-03-01", checkOut: "2027-03-07" };
   await expect(owner.call(api.editOwnBooking, { params: { id }, body })).rejects.toThrow(
-    "Mon 1 Mar, Wed 3 Mar, Fri 5 Mar – Sat 6 Mar",
+    "the nights of Mon 1, Wed 3, Fri 5 and Sat 6 Mar",
   );
   expect(await entries()).toContain("own 2027-02-12 2027-02-13");
 });

@@ -88,7 +88,7 @@ async function takeNights(
     ),
   );
   if (taken.length > 0) {
-    throw conflict("nights_taken", `Already booked or blocked: ${formatNights(taken)}.`);
+    throw conflict("nights_taken", `Already booked or blocked: the ${formatNights(taken)}.`);
   }
   await occupy(tx, { propertyId, kind: "own", sourceId: id, ...period }, now);
 }

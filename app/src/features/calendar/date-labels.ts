@@ -1,0 +1,26 @@
+import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
+import { eachNight, formatNights } from "@amrai/core/nights";
+import type { Nights } from "@amrai/core/nights";
+import { formatDay, formatInstant, formatTime } from "@amrai/core/wording";
+import { isStay, takesAllOf } from "./entry-looks";
+
+/** "Nights of Fri 12 to Sun 14 Feb": the very days that the month colours. */
+export const nightsLabel = (nights: Nights) =>
+  keepDatesWhole(formatNights(eachNight(nights)).replace(/^n/, "N"));
+
+/** An entry's nights and then any check-out, a line for each. Part of a day reads by its hours. */
+export function dateLines(entry: CalendarEntry): string[] {
+  if (entry.slotName !== null || !takesAllOf(entry, entry.from, entry.to)) return [hoursOf(entry)];
+  const checkOut = keepDatesWhole(`Check-out ${formatDay(addDays(entry.to, 1))}`);
+  return isStay(entry) ? [nightsLabel(entry), checkOut] : [nightsLabel(entry)];
+}
+
+function hoursOf(entry: CalendarEntry) {
+  const [start, end] = [new Date(entry.startsAt), new Date(entry.endsAt)];
+  const isOneDay = dateInIndia(start) === dateInIndia(end);
+  const until = isOneDay ? formatTime(timeInIndia(end)) : formatInstant(end);
+  return keepDatesWhole(`${formatInstant(start)} – ${until}`);
+}
+
+const keepDatesWhole = (text: string) => text.replace(/ ([\d:]+) /g, "\u00a0$1\u00a0");
