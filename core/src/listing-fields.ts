@@ -1,6 +1,7 @@
 import {
   addOnFields,
   headCount,
+  houseRules,
   maxPartySize,
   nightlyPrice,
   policy,
@@ -60,7 +61,7 @@ export const stepFields = {
   rooms: { maxGuests: headCount, bedrooms: integer(1, maxRooms), bathrooms: integer(1, maxRooms) },
   amenities: {
     amenities: setOf(oneOf(amenities), amenities.length),
-    rules: mayBeBlank(paragraphs(1, 2000)),
+    rules: houseRules,
   },
   pricing: {
     weekdayPrice: nightlyPrice,

@@ -16,7 +16,15 @@ import {
 import type { Infer } from "../schema";
 import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
-import { occasion, partyRules, policy, priceFields, refundSteps, stayRequestFields } from "./terms";
+import {
+  houseRules,
+  occasion,
+  partyRules,
+  policy,
+  priceFields,
+  refundSteps,
+  stayRequestFields,
+} from "./terms";
 
 export const bookingStatus = oneOf(bookingStatuses);
 
@@ -147,10 +155,18 @@ export const checkoutFields = {
   acceptsRules: optional(boolean),
 };
 
+/** What a guest agrees to besides the price, and an owner can change at any moment. */
+const shownTerms = object({
+  policy,
+  instantBook: boolean,
+  rules: houseRules,
+  partyRules: nullable(partyRules),
+});
+
 export const createBooking = route({
   method: "POST",
   path: "/v1/bookings",
-  summary: "Hold a stay while you pay. 409 if it is taken or its price has changed",
+  summary: "Hold a stay while you pay. 409 if it is taken, or its price or terms have changed",
   access: "account",
   headers: object({ "idempotency-key": optional(string(200)) }),
   body: object({
@@ -158,6 +174,7 @@ export const createBooking = route({
     ...stayRequestFields,
     ...checkoutFields,
     expectedTotal: amount(0, Number.MAX_SAFE_INTEGER),
+    expectedTerms: optional(shownTerms),
   }),
   status: 201,
   reply: booking,

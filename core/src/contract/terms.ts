@@ -1,10 +1,11 @@
-import { amount, clockTime, id, instant, isoDate, line, paise } from "../fields";
+import { amount, clockTime, id, instant, isoDate, line, paise, paragraphs } from "../fields";
 import { rupees } from "../money";
 import { policies } from "../refunds";
 import {
   boolean,
   integer,
   list,
+  mayBeBlank,
   nullable,
   object,
   oneOf,
@@ -50,6 +51,8 @@ export const stayRuleFields = {
     max: 24,
   }),
 };
+
+export const houseRules = mayBeBlank(paragraphs(1, 2000));
 
 export const partyRules = object({
   occasions: list(occasion, { max: occasions.length }),

@@ -76,7 +76,10 @@ test("a retry reuses its key, and the sheet's success alone confirms nothing", a
 
   const [first, second] = holding.mock.calls.map(([request]) => request);
   expect(first.headers["idempotency-key"]).toHaveLength(36);
-  expect(first.body.expectedTotal).toBe(quote.total);
+  expect(first.body).toMatchObject({
+    expectedTotal: quote.total,
+    expectedTerms: { policy: quote.policy, rules: sample.property.rules },
+  });
   expect(second).toEqual(first);
   expect(paymentSheet.open.mock.calls[0][0].timeoutSeconds / 60).toBeCloseTo(15, 0);
   expect(requests.find(({ route }) => route === api.reportPayment)?.body).toEqual(proof);

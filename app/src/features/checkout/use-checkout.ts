@@ -44,9 +44,12 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
     async onSubmit(values) {
       if (!stay || !quote.data) return;
       setLastPhone(values.contactPhone);
+      const { total, policy, instantBook } = quote.data;
+      const { rules, partyRules } = property;
+      const expectedTerms = { policy, instantBook, rules, partyRules };
       try {
-        const held = await holdStay({ ...stay, ...values, expectedTotal: quote.data.total });
-        if (held.total !== quote.data.total) return openTrip(held);
+        const held = await holdStay({ ...stay, ...values, expectedTotal: total, expectedTerms });
+        if (held.total !== total) return openTrip(held);
         setHold(held);
         const booking = await payForHold(paymentSheet, held);
         if (booking.status !== "pending_payment") forgetAttempt(stay);

@@ -1,4 +1,5 @@
 import { hash } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
 import type { createBooking } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { maxLiveHolds } from "@amrai/core/lifecycle";
@@ -42,6 +43,7 @@ export async function planHold({ clock, settings }: Deps, db: Db, wish: Wish) {
 
   const { stay, price } = priceIfFree(found, request, now);
   if (found.ownerId === guestId) throw forbidden("You can't book your own property.");
+  ensureTermsAsShown(found, request);
   ensurePartyWelcome(found, request);
   const obstacle = paymentObstacle(price.total, settings);
   if (obstacle) throw new Refusal(400, "over_payment_limit", obstacle);
@@ -53,6 +55,20 @@ export async function planHold({ clock, settings }: Deps, db: Db, wish: Wish) {
     throw conflict("too_many_holds", `You already hold ${maxLiveHolds} stays. ${advice}`);
   }
   return { wish, stay, price, requestDigest, propertyVersion, guestVersion, now };
+}
+
+function ensureTermsAsShown(
+  { policy, instantBook, rules, partyRules }: DatedTerms & { rules: string },
+  { expectedTerms }: HoldRequest,
+) {
+  const terms = { policy, instantBook, rules, partyRules };
+  if (!expectedTerms || isDeepStrictEqual(terms, expectedTerms)) return;
+  const changed =
+    policy === expectedTerms.policy ? "the terms of booking" : "the cancellation policy";
+  throw conflict(
+    "terms_changed",
+    `The owner has just changed ${changed}. Look again before you pay.`,
+  );
 }
 
 function ensurePartyWelcome({ partyRules }: DatedTerms, request: HoldRequest) {
@@ -77,6 +93,7 @@ const readSituation = sharedRead<Enquiry & Omit<Wish, "request">>({
 })((db, arg) => {
   const [guestId, now] = [arg("guestId"), arg("now")];
   return selectTerms(db, arg).select([
+    "rules",
     sql<string>`xmin`.as("propertyVersion"),
     sql<string | null>`(select xmin from users where id = ${guestId} and deleted_at is null)`.as(
       "guestVersion",
