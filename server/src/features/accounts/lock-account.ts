@@ -7,7 +7,10 @@ export async function lockAccount(tx: Tx, userId: string) {
   if (!(await lockUnlessDeleted(tx, userId))) throw signedOut();
 }
 
-/** Keeps what a person does, and the deletion of their account, in single file. False if deleted. */
+/**
+ * Keeps what a person does, and the deletion of their account, in single file. False if deleted.
+ * It writes nothing, so `insertHold` does not notice that it was taken: only a change to the row does that.
+ */
 export async function lockUnlessDeleted(tx: Tx, userId: string): Promise<boolean> {
   return (await selectAndLock(tx, { userId })).length > 0;
 }

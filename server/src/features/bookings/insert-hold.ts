@@ -14,7 +14,7 @@ export interface Order {
   bookingId: string;
 }
 
-/** Takes both locks and writes the hold, but only if nobody has taken either since the plan's reading. */
+/** Takes both locks and writes the hold, but only if neither row was written since the plan's reading. */
 export async function insertHold(
   db: Db,
   plan: HoldPlan,

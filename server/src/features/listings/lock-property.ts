@@ -39,7 +39,7 @@ export async function lockOwnProperty(tx: Tx, ownerId: string, id: string) {
   return property;
 }
 
-/** The lock is a write that changes nothing, so the row's `xmin` tells whether anyone has taken it. */
+/** The lock is a write that changes nothing, so the row's `xmin` tells `insertHold` that it was taken. */
 const lockAndRead = statement<{ id: string }>()((db, arg) =>
   db
     .updateTable("properties")

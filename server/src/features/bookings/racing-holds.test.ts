@@ -1,0 +1,134 @@
+import * as api from "@amrai/core/contract/bookings";
+import { blockNights, setNightPrices } from "@amrai/core/contract/calendar";
+import { rupees } from "@amrai/core/money";
+import { afterEach, expect, it, vi } from "vitest";
+import { hold, holdRequest, nightsFrom, reread } from "../../../../test/support/bookings";
+import { publishListing } from "../../../../test/support/listings";
+import { useMarketplace } from "../../../../test/support/marketplace";
+import { signUp } from "../../../../test/support/people";
+import { useScene } from "../../../../test/support/scene";
+import { lockProperty } from "../listings/lock-property";
+import { insertHold } from "./insert-hold";
+import { planHold } from "./plan-hold";
+
+const market = useMarketplace();
+const scene = useScene(market);
+afterEach(() => vi.restoreAllMocks());
+
+const several = (length: number, make) => Promise.all<any>(Array.from({ length }, make));
+
+it("a hold goes to exactly one of 200 simultaneous attempts on overlapping nights", async () => {
+  const guests = await several(20, () => signUp(market));
+  const stays = [nightsFrom(market, 10, 3), nightsFrom(market, 12, 1), nightsFrom(market, 12, 4)];
+  const bodies = await Promise.all(
+    stays.map((stay) => holdRequest(scene.guest, scene.property, stay)),
+  );
+
+  const replies = await Promise.all(
+    Array.from({ length: 200 }, (_, n) =>
+      guests[n % 20].send(api.createBooking, { body: bodies[n % 3] }),
+    ),
+  );
+  expect(replies.map(({ status }) => status).sort()).toEqual([201, ...Array(199).fill(409)]);
+});
+
+it.each([
+  ["taken", blockNights, {}],
+  ["price_changed", setNightPrices, { price: rupees(20_000) }],
+])(
+  "a hold is refused as %s if the owner gets in while its order is being opened",
+  async (code, route, change) => {
+    const stay = nightsFrom(market, 10);
+    const { payments } = market.deps;
+    const { createOrder } = payments;
+    vi.spyOn(payments, "createOrder").mockImplementationOnce(async (order) => {
+      await scene.owner.call(route, {
+        params: { id: scene.property.id },
+        body: { from: stay.checkIn, to: stay.checkIn, ...change },
+      });
+      return createOrder(order);
+    });
+    await expect(hold(scene.guest, scene.property, stay)).rejects.toMatchObject({ code });
+  },
+);
+
+it("a hold goes to each of many guests who ask for different nights at once", async () => {
+  const guests = await several(12, () => signUp(market));
+  const holds = await Promise.all(
+    guests.map((guest, n) => hold(guest, scene.property, nightsFrom(market, 5 + n, 1))),
+  );
+  expect(holds).toEqual(await Promise.all(holds.map((held, n) => reread(guests[n], held))));
+});
+
+it("a hold stays each guest's own when several are written together, two for each place", async () => {
+  const names = ["Neem Creek", "Palm Court", "Jamun Ridge"];
+  const places = await Promise.all(
+    names.map((name) => publishListing(market, scene.owner, { name })),
+  );
+  const guests = await several(6, () => signUp(market));
+  const { payments } = market.deps;
+  const { createOrder } = payments;
+  const opened: (() => void)[] = [];
+  const together = vi.spyOn(payments, "createOrder").mockImplementation(async (asked) => {
+    const order = await createOrder(asked);
+    return new Promise((resolve) => {
+      if (opened.push(() => resolve(order)) === guests.length) opened.forEach((go) => go());
+    });
+  });
+
+  const results = await Promise.allSettled(
+    guests.map((guest, n) =>
+      hold(guest, places[n % 3], { ...nightsFrom(market, 10), note: `"मेहमान" ${n}` }),
+    ),
+  ).finally(() => together.mockRestore());
+
+  expect(results.flatMap((result: any) => result.reason?.code ?? [])).toEqual(
+    Array(3).fill("taken"),
+  );
+  for (const [n, result] of results.entries()) {
+    if (result.status === "rejected") continue;
+    expect(result.value).toMatchObject({ propertyName: names[n % 3], note: `"मेहमान" ${n}` });
+    expect(await reread(guests[n], result.value)).toEqual(result.value);
+  }
+});
+
+it("a guest who asks for six holds at once gets three, and opens no other order", async () => {
+  const places = await several(6, () => publishListing(market, scene.owner));
+  const orders = vi.spyOn(market.deps.payments, "createOrder");
+  const results = await Promise.allSettled(
+    places.map((place) => hold(scene.guest, place, nightsFrom(market, 10))),
+  );
+  expect(results.flatMap((result: any) => result.reason?.code ?? [])).toEqual(
+    Array(3).fill("too_many_holds"),
+  );
+  expect(orders).toHaveBeenCalledTimes(3);
+});
+
+it("a hold is not written if another process has made one for the guest since it was planned", async () => {
+  const stay = nightsFrom(market, 10);
+  const request = await holdRequest(scene.guest, await publishListing(market, scene.owner), stay);
+  const plan = () => planHold(market.deps, market.db, { guestId: scene.guest.id, request });
+  const order = { id: "order_planned", bookingId: crypto.randomUUID() };
+
+  const overtaken = await plan();
+  await hold(scene.guest, scene.property, stay);
+  expect(await insertHold(market.db, overtaken, order)).toBeUndefined();
+  expect(await insertHold(market.db, await plan(), order)).toMatchObject({ id: order.bookingId });
+});
+
+it("more holds than the pool has connections wait for one property, and leave room for the rest", async () => {
+  const guests = await several(market.deps.settings.DATABASE_POOL_SIZE + 2, () => signUp(market));
+  const elsewhere = await publishListing(market, scene.owner);
+  const orders = vi.spyOn(market.deps.payments, "createOrder");
+
+  const waiting = await market.db.transaction().execute(async (tx) => {
+    await lockProperty(tx, scene.property.id);
+    const holds = guests.map((guest, n) =>
+      hold(guest, scene.property, nightsFrom(market, 5 + n, 1)),
+    );
+    await vi.waitFor(() => expect(orders).toHaveResolvedTimes(guests.length), 5000);
+    expect((await hold(scene.guest, elsewhere, nightsFrom(market, 5))).actions).toEqual(["pay"]);
+    return holds;
+  });
+  expect(await Promise.all(waiting)).toHaveLength(guests.length);
+});
