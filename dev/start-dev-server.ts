@@ -55,7 +55,7 @@ export async function startDevServer(options: DevServerOptions) {
   if (demoData) await loadDemoData(server, standIns);
 
   const devConsole = await createConsole(server, standIns);
-  await server.startWorker();
+  await server.worker.start();
   await devConsole.listen({ host, port: consolePort });
   await server.http.listen({ host, port });
   standIns.razorpay.webhooks.apiUrl = `http://localhost:${port}`;

@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import type { Server } from "@amrai/server/create-server";
 import Fastify, { type FastifyInstance } from "fastify";
 import Joi from "joi";
+import { runJobs } from "../due-work";
 import { advance } from "../pass-time";
 import { handlings, type Faults } from "../stand-ins/razorpay/gateway";
 import type { Attempt } from "../stand-ins/razorpay/payments";
@@ -56,7 +57,7 @@ function addClockRoutes(http: FastifyInstance, server: Server, standIns: StandIn
     { schema: { body } },
     async (request) => {
       // A refund that is still waiting for the worker belongs to the time before the move.
-      await server.runJobs();
+      await runJobs(server);
       await advance(server, standIns, request.body.advanceMinutes);
       return { now: clock.now() };
     },
@@ -83,14 +84,14 @@ function addGatewayRoutes(http: FastifyInstance, server: Server, { razorpay }: S
   http.get<ById>("/orders/:id", ({ params }) => razorpay.order(params.id));
   http.post<ById<Attempt>>("/orders/:id/payments", attemptBody, async (request) => {
     const { paymentId } = await razorpay.pay(request.params.id, request.body);
-    await server.runJobs();
+    await runJobs(server);
     return books.payments.get(paymentId);
   });
 
   http.get("/payouts", () => ({ items: [...books.payouts.values()].reverse() }));
   http.post<ById>("/payouts/:id/reversal", async ({ params }) => {
     await razorpay.reversePayout(params.id);
-    await server.runJobs();
+    await runJobs(server);
     return books.payouts.get(params.id);
   });
 }

@@ -2,6 +2,7 @@ import { markAllRead } from "@amrai/core/contract/notifications";
 import { addDays, after, dateInIndia, instantAt } from "@amrai/core/dates";
 import { maxLiveHolds } from "@amrai/core/lifecycle";
 import type { Server } from "@amrai/server/create-server";
+import { runDueWork, runJobs } from "../due-work";
 import type { StandIns } from "../stand-ins/start-stand-ins";
 import { planGuestsGroup } from "./guests-group";
 import { planGuestsTrips } from "./guests-trips";
@@ -45,12 +46,12 @@ async function liveThroughThePast(server: Server, standIns: StandIns) {
 
   for (const [day, events] of [...story.events].sort(([a], [b]) => a - b)) {
     goTo(day);
-    await server.runDueWork();
+    await runDueWork(server);
     // One traveller may be in several of a day's events, and can hold only so many stays at once.
     while (events.length > 0)
       await Promise.all(events.splice(0, maxLiveHolds).map((happen) => happen()));
   }
-  await server.runJobs();
+  await runJobs(server);
   // The server has learnt all of this by asking the gateway.
   razorpay.webhooks.waiting = [];
 }

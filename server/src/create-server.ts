@@ -34,10 +34,8 @@ export async function createServer(
   return {
     http,
     deps,
+    worker,
     waitingQueries: () => pool.waitingCount,
-    startWorker: () => worker.start(),
-    runJobs: () => worker.runJobs(),
-    runDueWork: () => worker.runDueWork(),
     close: async () => {
       await Promise.all([http.close(), worker.stop()]);
       await pool.end();

@@ -1,7 +1,5 @@
-import { setTimeout } from "node:timers/promises";
 import { Logger, parseCronItems, run, runOnce } from "graphile-worker";
 import type { Runner, Task } from "graphile-worker";
-import { sql } from "kysely";
 import type pg from "pg";
 import type { Deps } from "./deps";
 import type { Feature } from "./feature";
@@ -30,15 +28,6 @@ export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
   // the process. The job stays locked until `releaseAbandonedJobs` frees it.
   const survive = (err: unknown) => deps.log.error({ err }, "A promise failed unobserved");
 
-  /** Returns once no job is due or under way. */
-  async function runJobs() {
-    for (;;) {
-      const { due, running } = await jobsLeft(deps);
-      if (due + running === 0) return;
-      await (due > 0 ? runOnce(options()) : setTimeout(10));
-    }
-  }
-
   return {
     async start() {
       const parsedCronItems = everyMinute(sweeps.map(({ name }) => name));
@@ -49,13 +38,8 @@ export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
       await runner?.stop();
       process.off("unhandledRejection", survive);
     },
-    runJobs,
-    /** Does now, in order, what the next minute would do. */
-    async runDueWork() {
-      await runJobs();
-      for (const sweep of sweeps) await sweep.run(deps);
-      await runJobs();
-    },
+    runOnce: () => runOnce(options()),
+    sweeps,
   };
 }
 
@@ -79,14 +63,4 @@ function everyMinute(tasks: string[]) {
       options: { backfillPeriod: 0, maxAttempts: 1, jobKey: name },
     })),
   );
-}
-
-async function jobsLeft({ db }: Deps) {
-  // A lock older than this belongs to a process that was killed.
-  const { rows } = await sql<{ due: number; running: number }>`
-    select count(*) filter (where locked_at is null and run_at <= now() and attempts < max_attempts) as due,
-           count(*) filter (where locked_at > now() - interval '30 seconds') as running
-    from graphile_worker.jobs
-  `.execute(db);
-  return rows[0] ?? { due: 0, running: 0 };
 }

@@ -27,7 +27,7 @@ export async function startServing(server: Server, settings: ServingSettings) {
 
   const url = servesApi ? await http.listen({ host: HOST, port: PORT }) : undefined;
   const metricsUrl = await metrics?.listen({ host: METRICS_HOST, port: METRICS_PORT });
-  if (role !== "api") await server.startWorker();
+  if (role !== "api") await server.worker.start();
   deps.log.info({ role, url, metricsUrl }, "Started");
 
   return {

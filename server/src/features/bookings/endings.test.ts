@@ -179,7 +179,7 @@ it("reminds the day before, lets nobody cancel after check-in, and completes the
 
   await advanceTo(market, instantAt(booked.checkOut, "23:59"));
   expect((await now(booked)).status).toBe("confirmed");
-  await Promise.all([completeStay(market, booked), market.server.runDueWork()]);
+  await Promise.all([completeStay(market, booked), market.advance(0)]);
   expect(await now(booked)).toMatchObject({ status: "completed", actions: ["review"] });
   expect(await trips("past")).toEqual([booked.id]);
   expect(await notices()).toEqual(["arrival_reminder", "booking_completed", "booking_confirmed"]);

@@ -1,0 +1,29 @@
+import { setTimeout } from "node:timers/promises";
+import type { Server } from "@amrai/server/create-server";
+import { sql } from "kysely";
+
+/** Does now, in order, what the worker's next minute would do. */
+export async function runDueWork(server: Server) {
+  await runJobs(server);
+  for (const sweep of server.worker.sweeps) await sweep.run(server.deps);
+  await runJobs(server);
+}
+
+/** Returns once no job is due or under way. */
+export async function runJobs(server: Server) {
+  for (;;) {
+    const { due, running } = await jobsLeft(server);
+    if (due + running === 0) return;
+    await (due > 0 ? server.worker.runOnce() : setTimeout(10));
+  }
+}
+
+async function jobsLeft({ deps }: Server) {
+  // No job takes this long against the stand-ins, so an older lock is a killed process's.
+  const { rows } = await sql<{ due: number; running: number }>`
+    select count(*) filter (where locked_at is null and run_at <= now() and attempts < max_attempts) as due,
+           count(*) filter (where locked_at > now() - interval '30 seconds') as running
+    from graphile_worker.jobs
+  `.execute(deps.db);
+  return rows[0] ?? { due: 0, running: 0 };
+}
