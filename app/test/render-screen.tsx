@@ -73,7 +73,7 @@ const config = {
 
 const standInServices = (): DeviceServices => ({
   tokenStore: { read: async () => null, write: jest.fn(), clear: jest.fn() },
-  paymentSheet: { open: jest.fn(async () => ({ status: "dismissed" as const })) },
+  paymentSheet: { open: jest.fn(async () => ({ status: "closed" as const })) },
   photoPicker: { hasCamera: true, pick: jest.fn(async () => ({ status: "cancelled" as const })) },
   push: { register: async () => null, onOpen: () => () => {}, onReceive: () => () => {} },
   GoogleButton: () => null,

@@ -21,10 +21,7 @@ const useCheckout = create<{ checkout?: Checkout }>(() => ({}));
 export const paymentSheet: PaymentSheet = {
   open: (order) =>
     new Promise((resolve) => {
-      const timeout = setTimeout(
-        () => finish({ status: "dismissed" }),
-        order.timeoutSeconds * 1000,
-      );
+      const timeout = setTimeout(() => finish({ status: "closed" }), order.timeoutSeconds * 1000);
       function finish(result: PaymentResult) {
         clearTimeout(timeout);
         useCheckout.setState({ checkout: undefined });
@@ -45,12 +42,12 @@ function OpenSheet({ order, finish }: Checkout) {
   const [method, setMethod] = useState<(typeof methods)[number]["value"]>("upi");
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
-  const close = () => finish({ status: problem ? "failed" : "dismissed" });
+  const close = () => finish({ status: "closed" });
 
   async function pay(outcome: "captured" | "failed" | "under_way") {
     setBusy(true);
     try {
-      const proof = await askConsole<{ orderId: string; paymentId: string; signature: string }>(
+      const proof = await askConsole<{ paymentId: string; signature: string }>(
         `/orders/${order.orderId}/checkout`,
         { outcome, method },
       );

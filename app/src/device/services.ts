@@ -36,8 +36,7 @@ export interface PaymentOrder {
 
 /** Only the server can tell whether money moved, whichever of these comes back. */
 export type PaymentResult =
-  | { status: "paid"; orderId: string; paymentId: string; signature: string }
-  | { status: "failed" | "dismissed" };
+  { status: "paid"; paymentId: string; signature: string } | { status: "closed" };
 
 export interface GoogleButtonProps {
   clientId: string;

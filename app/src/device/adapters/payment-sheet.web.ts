@@ -3,28 +3,22 @@ import { loadScript } from "./load-script";
 import { paid, razorpayOptions } from "./razorpay-options";
 import type { RazorpaySuccess } from "./razorpay-options";
 
-declare const Razorpay: new (options: object) => {
-  open(): void;
-  on(event: "payment.failed", listener: () => void): void;
-};
+declare const Razorpay: new (options: object) => { open(): void };
 
 export const paymentSheet: PaymentSheet = {
   open: (order) =>
     loadScript("https://checkout.razorpay.com/v1/checkout.js")
       .then(() => checkOut(order))
-      .catch(() => ({ status: "failed" })),
+      .catch(() => ({ status: "closed" })),
 };
 
 function checkOut(order: PaymentOrder) {
   return new Promise<PaymentResult>((resolve) => {
-    let status: "failed" | "dismissed" = "dismissed";
-    const checkout = new Razorpay({
+    new Razorpay({
       ...razorpayOptions(order),
       handler: (success: RazorpaySuccess) => resolve(paid(success)),
-      modal: { ondismiss: () => resolve({ status }) },
-    });
-    // Checkout stays open after a failed try, so only its closing ends the payment.
-    checkout.on("payment.failed", () => (status = "failed"));
-    checkout.open();
+      // Checkout stays open after a failed try, so only its closing ends the payment.
+      modal: { ondismiss: () => resolve({ status: "closed" }) },
+    }).open();
   });
 }

@@ -2,7 +2,6 @@ import { palettes } from "../../ui/theme";
 import type { PaymentOrder, PaymentResult } from "../services";
 
 export interface RazorpaySuccess {
-  razorpay_order_id: string;
   razorpay_payment_id: string;
   razorpay_signature: string;
 }
@@ -28,7 +27,6 @@ export const razorpayOptions = ({ payer, ...order }: PaymentOrder) => ({
 
 export const paid = (success: RazorpaySuccess): PaymentResult => ({
   status: "paid",
-  orderId: success.razorpay_order_id,
   paymentId: success.razorpay_payment_id,
   signature: success.razorpay_signature,
 });

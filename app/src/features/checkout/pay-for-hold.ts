@@ -10,7 +10,7 @@ import type { SheetEnding } from "./sheet-ending";
 export async function payForHold(sheet: PaymentSheet, hold: Booking): Promise<Booking> {
   const { id, orderId, expiresAt } = hold;
   const { user } = useSession.getState();
-  if (!hold.actions.includes("pay") || !orderId || !expiresAt || !user) return hold;
+  if (!hold.actions.includes("pay") || !expiresAt || !user) return hold;
 
   const result = await sheet.open({
     keyId: hold.paymentKeyId,

@@ -11,10 +11,11 @@ export async function restoreDrafts(): Promise<void> {
   if (saved) useDrafts.setState(JSON.parse(saved) as Record<string, unknown>);
 }
 
-export const keepDraftsSaved = (): (() => void) =>
-  useDrafts.subscribe((drafts) => {
-    AsyncStorage.setItem(key, JSON.stringify(drafts)).catch(console.warn);
-  });
+export const keepDraftsSaved = (): (() => void) => useDrafts.subscribe(() => void saveDrafts());
+
+/** Every change is saved by itself. Await this where the saving must be over first. */
+export const saveDrafts = (): Promise<void> =>
+  AsyncStorage.setItem(key, JSON.stringify(useDrafts.getState())).catch(console.warn);
 
 export const forgetDrafts = (): void => useDrafts.setState({}, true);
 
