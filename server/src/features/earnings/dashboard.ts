@@ -35,7 +35,7 @@ export async function dashboardOf({ db, clock }: Deps, ownerId: string) {
     cancellations: income("cancelled"),
     ownBookings: income("own"),
     upcoming: total("confirmed"),
-    pendingPayouts: total("unpaid") + total("failed"),
+    pendingPayouts: total("unpaid") + total("failed") + Math.max(0, -total("debt")),
     failedPayouts: total("failed"),
     debt: Math.max(0, total("debt")),
     pendingRequests: total("requests"),

@@ -9,7 +9,7 @@ import { addToDebt, isUnsent, lockPayout, updatePayout } from "./payout-rows";
 import type { Payout } from "./payout-rows";
 
 /** RazorpayX's smallest payout. */
-const leastPayout = rupees(1);
+export const leastPayout = rupees(1);
 
 /**
  * Gives a due payout to talk to RazorpayX about, its key stored first. Moving the next check on

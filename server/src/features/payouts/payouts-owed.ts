@@ -1,6 +1,7 @@
 import type { Db } from "../../platform/database";
+import { leastPayout } from "./claim-payout";
 
-/** True while any stay has yet to earn, or any payout is unpaid or could still come back. */
+/** True while any stay has yet to earn, any money is owed, or a payout could still come back. */
 export async function needsBankDetails(db: Db, ownerId: string): Promise<boolean> {
   const toEarn = db
     .selectFrom("bookings")
@@ -13,5 +14,10 @@ export async function needsBankDetails(db: Db, ownerId: string): Promise<boolean
     .select("id")
     .where("ownerId", "=", ownerId)
     .where((eb) => eb("status", "<>", "paid").or("checkAt", "is not", null));
-  return (await toEarn.unionAll(toPay).limit(1).execute()).length > 0;
+  const carriedForward = db
+    .selectFrom("ownerDebts")
+    .select("ownerId as id")
+    .where("ownerId", "=", ownerId)
+    .where("amount", "<=", -leastPayout);
+  return (await toEarn.unionAll(toPay).unionAll(carriedForward).limit(1).execute()).length > 0;
 }

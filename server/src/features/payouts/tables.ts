@@ -35,7 +35,7 @@ declare module "../../platform/database" {
       sentAt: Date | null;
       paidAt: Date | null;
     };
-    /** Taken from the owner's next payouts. Below zero, it is a sum too small to send, carried forward. */
+    /** Taken from the owner's next payouts. Below zero, it is owed to the owner, and added to the next one. */
     ownerDebts: { ownerId: string; amount: Paise };
   }
 }

@@ -5,6 +5,7 @@ import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances, noticesOf } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
+import { needsBankDetails } from "../payouts/payouts-owed";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
@@ -220,6 +221,20 @@ describe("a payout's request that lands late", () => {
       "A bank returned a payout that was made twice",
       "A payout was made twice",
     ]);
+  });
+
+  it("is owed to the owner if the bank returns it after it was taken back", async () => {
+    const { transfers } = await hungThenRefused.Payout();
+    letBanks("process");
+    await market.advance(60);
+    await land();
+    await completeStay(market, await bookWeekend(1));
+    await sendPayouts(market);
+
+    await market.razorpay.reversePayout(transfers()[1].id);
+    await market.advance(10 * day);
+    expect(await scene.owner.call(getDashboard)).toMatchObject({ debt: 0, pendingPayouts: share });
+    expect(await needsBankDetails(market.db, scene.owner.id)).toBe(true);
   });
 });
 
