@@ -5,8 +5,7 @@ import { parsed } from "./schema";
  * foreign number needs just its shape: every country's rules would add 54 kB to the app's start.
  */
 export const phone = parsed((typed) => {
-  // A number pasted from a contact card comes wrapped in invisible direction marks.
-  const bare = typed.replace(/[\s().\p{Pd}\p{Cf}]/gu, "").replace(/^00/, "+");
+  const bare = typed.replace(/[\s().\p{Pd}]/gu, "").replace(/^00/, "+");
   const [, indian] = /^(?:\+?91)?0?([6-9]\d{9})$/.exec(bare) ?? [];
   return indian ? `+91${indian}` : /^\+(?!91)[1-9]\d{7,14}$/.exec(bare)?.[0];
 }, "Enter a mobile number, like 98765 43210.");

@@ -62,7 +62,7 @@ it("gives up on a site that stalls", async () => {
 
 it.each([
   ["https://127.0.0.1", "isn't on the public internet"],
-  ["webcal://localhost", "isn't on the public internet"],
+  ["https://localhost", "isn't on the public internet"],
   ["http://127.0.0.1", "https or webcal"],
   ["127.0.0.1", "https or webcal"],
 ])("by default refuses %s", async (origin, cause) => {

@@ -33,7 +33,7 @@ export function createFeedFetcher({
   };
 
   function allowedUrl(address: string) {
-    const url = URL.parse(address.trim().replace(/^webcals?:/i, "https:"));
+    const url = URL.parse(address);
     if (url && protocols.includes(url.protocol)) return url;
     throw new FeedFailure("This link doesn't lead to a secure (https or webcal) address.");
   }

@@ -71,9 +71,7 @@ const tripPages = (db: Db) =>
     .select((eb) => [
       "users.name as organiserName",
       sql<number>`b.guests + b.visitors`.as("bookedHeads"),
-      sql<Paise>`b.total - (
-        select coalesce(sum(amount), 0) from refunds where payment_id = b.payment_id
-      )`.as("cost"),
+      sql<Paise>`b.total - (select refunded from payments where id = b.payment_id)`.as("cost"),
       jsonArrayFrom(
         eb
           .selectFrom("rsvps as r")

@@ -9,7 +9,7 @@ interface Attempt {
 }
 
 /** How long Razorpay is given to carry out a request that it did not answer. */
-const landingMs = hourMs;
+export const landingMs = hourMs;
 
 /**
  * Serves as a receipt and as an idempotency key, within RazorpayX's 36 characters. It names its

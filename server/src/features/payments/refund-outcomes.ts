@@ -6,7 +6,7 @@ import type { GatewayRefund } from "../../ports/payments";
 import { noteDifference } from "../ledger/differences";
 import { kindsPosted, postEntry } from "../ledger/post-entry";
 import { notify } from "../notifications/notify";
-import { idInAttemptKey, isCurrentAttempt } from "./attempts";
+import { idInAttemptKey, isCurrentAttempt, landingMs } from "./attempts";
 import { lockRefund, updateRefund } from "./refund-rows";
 import type { Refund } from "./refund-rows";
 
@@ -87,7 +87,8 @@ async function follow(tx: Tx, refund: Refund, news: GatewayRefund, now: Date) {
 }
 
 function markFailed(tx: Tx, { id, takenOverBy }: Refund, failure: string, now: Date) {
-  const checkAt = takenOverBy ? null : after(now, hourMs);
+  // The retry waits until an unanswered request can no longer land.
+  const checkAt = takenOverBy ? null : after(now, landingMs);
   return updateRefund(tx, id, { status: "failed", failure, checkAt });
 }
 

@@ -31,6 +31,7 @@ const isWithin = (
 
 function playsUntil(cutOff: ClockTime | null, wanted: ClockTime) {
   if (cutOff === null) return false;
-  const pastMidnight = cutOff <= endOfNight;
-  return pastMidnight === wanted <= endOfNight ? cutOff >= wanted : pastMidnight;
+  const playsPastMidnight = cutOff <= endOfNight;
+  const wantedPastMidnight = wanted <= endOfNight;
+  return playsPastMidnight === wantedPastMidnight ? cutOff >= wanted : playsPastMidnight;
 }
