@@ -89,8 +89,8 @@ export function requestDeadline(startsAt: Date, now: Date): Date {
 }
 
 /** A request needs time left for the owner to answer. */
-export const lastMomentToPay = (sale: { instantBook: boolean; startsAt: Date }, now: Date): Date =>
-  sale.instantBook ? sale.startsAt : requestDeadline(sale.startsAt, now);
+export const isTooLateToPay = (sale: { instantBook: boolean; startsAt: Date }, at: Date): boolean =>
+  at >= after(sale.startsAt, sale.instantBook ? 0 : -requestCutOffHours * hourMs);
 
 /** A stay completes as the day after check-out begins. */
 export const completesAt = (checkOut: IsoDate): Date => instantAt(addDays(checkOut, 1), "00:00");

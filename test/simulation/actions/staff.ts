@@ -3,6 +3,7 @@ import type { AttentionItem } from "@amrai/core/contract/staff";
 import * as api from "@amrai/core/contract/staff-actions";
 import { staffList } from "../auditor";
 import { day } from "../model/arithmetic";
+import { isHeld } from "../model/model";
 import type { World } from "../world";
 import { answerTo, judge, reason, someListing } from "./action";
 
@@ -84,5 +85,8 @@ export async function suspendOrLift(world: World) {
   const route = api.staffActions[suspended ? "liftSuspension" : "suspendListing"];
   await world.staff.call(route, { params: { id: listing.id }, body: { reason } });
   listing.suspended = !suspended;
+  for (const hold of world.model.bookings) {
+    if (hold.listing === listing && isHeld(hold, world.now)) hold.awaited = { move: "loseHold" };
+  }
   return `${listing.label} ${suspended ? "lifted" : "suspended"}`;
 }

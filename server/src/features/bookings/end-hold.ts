@@ -11,9 +11,21 @@ export async function lapseIfDue(tx: Tx, booking: Standing, now: Date): Promise<
   return makeMove(tx, booking, "lapseHold", { now, reason: "It was not paid in time." });
 }
 
-/** The owner's other calendar has sold these nights. The caller holds the property's lock. */
-export async function endClashingHold(tx: Tx, id: string, now: Date) {
+/** Ends a hold whose nights can no longer be sold. The caller holds the property's lock. */
+export async function loseHold(tx: Tx, id: string, reason: string, now: Date) {
   const booking = await lapseIfDue(tx, await findBooking(tx, { id }), now);
-  if (booking.status !== "pending_payment") return;
-  await makeMove(tx, booking, "loseHold", { now, reason: "The dates were booked elsewhere." });
+  if (booking.status === "pending_payment")
+    await makeMove(tx, booking, "loseHold", { now, reason });
+}
+
+export async function loseHoldsAt(tx: Tx, propertyId: string, now: Date) {
+  const holds = await tx
+    .selectFrom("occupancy")
+    .innerJoin("bookings", "bookings.id", "sourceId")
+    .select("bookings.id")
+    .where("occupancy.propertyId", "=", propertyId)
+    .where("occupancy.expiresAt", ">", now)
+    .orderBy("bookings.startsAt")
+    .execute();
+  for (const { id } of holds) await loseHold(tx, id, "The place was taken off sale.", now);
 }

@@ -36,8 +36,8 @@ const tabs = {
   past: tabOf("desc", () => sql`bookings.status = 'completed'`),
   cancelled: tabOf(
     "desc",
-    () =>
-      sql`payment_id is not null and bookings.status not in ('requested', 'confirmed', 'completed')`,
+    () => sql`bookings.status not in ('pending_payment', 'requested', 'confirmed', 'completed')
+      and exists (select from payments where booking_id = bookings.id)`,
   ),
 };
 

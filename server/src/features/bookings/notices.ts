@@ -98,7 +98,7 @@ function wording(booking: Standing & { refund: Paise }): Wording {
       guest: ["Booking confirmed", confirmed],
       owner: ["You accepted a request", `${party}. ${earned}`],
     },
-    reject: { guest: ["Request declined", toGuest], owner: ["You declined a request", toOwner] },
+    reject: { guest: ["Request declined", toGuest], owner: ["You rejected a request", toOwner] },
     withdraw: {
       guest: ["Request withdrawn", toGuest],
       owner: ["A request was withdrawn", toOwner],

@@ -2,6 +2,7 @@ import * as api from "@amrai/core/contract/bookings";
 import { receivePaymentEvent } from "@amrai/core/contract/webhooks";
 import { describe, expect, it } from "vitest";
 import { book, hold, longWeekend, nightsFrom, reread } from "../../../../test/support/bookings";
+import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { balances, noticesOf } from "../../../../test/support/records";
@@ -9,6 +10,7 @@ import { useScene } from "../../../../test/support/scene";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
+const desk = useDesk(market);
 
 const total = 34_650_00;
 const holdWeekend = () => hold(scene.guest, scene.property, longWeekend(market));
@@ -30,7 +32,7 @@ describe("a payment", () => {
 
     const everything = () => [
       report(held, proof),
-      ...events.map((event) => webhooks.deliver(event).then(market.server.runJobs)),
+      ...events.map((event) => webhooks.deliver(event).then(() => market.settle())),
     ];
     await Promise.all([...everything(), ...everything()]);
 
@@ -106,6 +108,23 @@ describe("a payment", () => {
       refunds: [{ amount: 500_00 }],
     });
   });
+
+  it.each([
+    [500_00, [{ amount: total - 500_00, status: "done" }]],
+    [total, []],
+  ])(
+    "is not returned twice when %i paise went back before we heard of it",
+    async (amount, refunds) => {
+      const held = await holdWeekend();
+      market.razorpay.webhooks.held = true;
+      const { paymentId } = await market.razorpay.pay(held.orderId, { webhook: false });
+      const inDashboard = { receipt: "by-hand", idempotencyKey: paymentId };
+      await market.deps.payments.createRefund({ paymentId, amount, ...inDashboard });
+      await market.advance(16);
+      await market.advance(60);
+      expect(await now(held)).toMatchObject({ status: "expired", paymentId, refunds });
+    },
+  );
 
   it("is returned when it is the second, apart from the booking's refundAmount", async () => {
     const booked = await book(market, scene.guest, scene.property, longWeekend(market));
@@ -183,6 +202,17 @@ describe("money that comes after the hold", () => {
     await expect(holdWeekend()).rejects.toMatchObject({ code: "taken" });
   });
 
+  it("is refunded in full when staff suspended the listing during the hold", async () => {
+    const held = await holdWeekend();
+    await desk.act({ name: "suspendListing", id: scene.property.id });
+    expect(await now(held)).toMatchObject({ status: "expired", actions: [] });
+    expect(await report(held, await market.razorpay.pay(held.orderId))).toMatchObject({
+      status: "expired",
+      refundAmount: total,
+      arrival: null,
+    });
+  });
+
   const pause = () =>
     market.db
       .updateTable("properties")
@@ -213,6 +243,8 @@ describe("money that comes after the hold", () => {
       refundStatus: "done",
       refunds: [{ why: expect.stringContaining(why) }],
     });
+    const { items } = await scene.guest.call(api.listTrips, { query: { tab: "cancelled" } });
+    expect(items).toMatchObject([{ id: booking.id }]);
     expect(await balances(market, booking)).toEqual({});
     expect(await noticesOf(market, scene.guest, booking)).toEqual([
       "payment_returned",

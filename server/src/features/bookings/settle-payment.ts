@@ -1,5 +1,5 @@
 import { after, minuteMs } from "@amrai/core/dates";
-import { lastMomentToPay, revivalMinutes } from "@amrai/core/lifecycle";
+import { isTooLateToPay, revivalMinutes } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import type { RefundCause } from "@amrai/core/refunds";
@@ -59,16 +59,21 @@ async function sell(tx: Tx, booking: Standing, payment: GatewayPayment, now: Dat
 async function returnPayment(
   tx: Tx,
   booking: Standing,
-  { id, amount }: GatewayPayment,
+  payment: GatewayPayment,
   cause: RefundCause,
   now: Date,
 ) {
   await lapseIfDue(tx, booking, now);
-  await oweRefund(tx, { paymentId: id, amount, cause }, now);
+  const amount = leftOf(payment);
+  if (amount === 0) return;
+  await oweRefund(tx, { paymentId: payment.id, amount, cause }, now);
   const title = `We are refunding ${formatRupees(amount)}`;
   const body = `${booking.propertyName}: ${refundCauses[cause]}`;
   await tell(tx, booking, "guest", { type: "payment_returned", title, body }, now);
 }
+
+/** Someone may have refunded it in Razorpay's dashboard before we heard of it. */
+const leftOf = ({ amount, amountRefunded }: GatewayPayment) => amount - amountRefunded;
 
 async function reasonToReturn(
   tx: Tx,
@@ -78,14 +83,13 @@ async function reasonToReturn(
 ): Promise<RefundCause | undefined> {
   const { expiresAt: holdEnd, status } = booking;
   if (booking.paymentId || !holdEnd) return "repeat";
-  const received = payment.amount - payment.amountRefunded;
-  if (received !== booking.total || payment.currency !== "INR") return "mismatch";
+  if (leftOf(payment) !== booking.total || payment.currency !== "INR") return "mismatch";
   if (status === "pending_payment" && now < holdEnd) return undefined;
 
   // While nobody has asked about the order, a payment begun in time is not the guest's lateness.
   const begunInTime = status === "pending_payment" && payment.createdAt < holdEnd;
   const inTime = begunInTime || now <= after(holdEnd, revivalMinutes * minuteMs);
-  if (!inTime || lastMomentToPay(booking, now) <= now) return "late";
+  if (!inTime || isTooLateToPay(booking, now)) return "late";
   if (!(await lockUnlessDeleted(tx, booking.guestId))) return "late";
   if ((await lockProperty(tx, booking.propertyId)).status !== "approved") return "late_off_sale";
   if (await startedAnother(tx, booking, holdEnd)) return "late_replaced";

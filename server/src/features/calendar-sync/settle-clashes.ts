@@ -4,7 +4,7 @@ import type { Period } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import { statement } from "../../platform/statement";
-import { endClashingHold } from "../bookings/end-hold";
+import { loseHold } from "../bookings/end-hold";
 import { takes } from "../calendar/occupancy";
 import { nightsShared } from "../calendar/occupants";
 import type { LockedProperty } from "../listings/lock-property";
@@ -25,7 +25,7 @@ export async function settleClashes(
     const clashing = imported.filter((period) => overlaps(period, stay));
     if (clashing.length === 0) continue;
     if (stay.kind === "hold") {
-      await endClashingHold(tx, stay.id, now);
+      await loseHold(tx, stay.id, "The dates were booked elsewhere.", now);
       continue;
     }
     const nights = formatNights(nightsShared(stay, clashing));

@@ -2,13 +2,19 @@ import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { loseHoldsAt } from "../bookings/end-hold";
 import type { LockedProperty } from "../listings/lock-property";
 import { liftSuspension, suspendListing } from "../listings/suspension";
 import { notify } from "../notifications/notify";
 import { setReviewHidden } from "../reviews/hide-review";
 
 export function suspend(deps: Deps, request: StaffRequest) {
-  return onListing(deps, request, (tx) => suspendListing(tx, request.id, request.reason), {
+  async function takeOffSale(tx: Tx) {
+    const listing = await suspendListing(tx, request.id, request.reason);
+    await loseHoldsAt(tx, listing.id, deps.clock.now());
+    return listing;
+  }
+  return onListing(deps, request, takeOffSale, {
     action: "Suspended the listing",
     type: "listing_suspended",
     news: "is suspended",
