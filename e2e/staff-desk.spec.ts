@@ -78,4 +78,44 @@ test("staff find a booking by email, cancel it with a chosen refund, and suspend
   await page.getByRole("tab", { name: "Log" }).click();
   await expect(shown(page, "“Closed until the road is mended”")).toBeVisible();
   await expectAccessible(page);
+  await press(page, `Open booking ${booking.reference}`);
+  await expect(shown(page, guest.email)).toBeVisible();
+});
+
+test("at a desktop, a second refund is told from the one that failed", async ({
+  page,
+  market,
+  open,
+}) => {
+  const guest = await signUp(market);
+  const property = await publishListing(market, await verifiedOwner(market), { policy: "strict" });
+  const booking = await book(market, guest, property, longWeekend(market));
+  market.razorpay.faults.refunds = "refuse";
+  await cancel(guest, booking);
+  await market.settle();
+  market.razorpay.faults.refunds = "process";
+
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await open("/staff/reviews", await signUpReviewer(market));
+  await expect(shown(page, "No listings are waiting")).toBeVisible();
+  await expect(shown(page, "Choose one to review")).toBeHidden();
+  await page.getByRole("tab", { name: "Attention" }).click();
+  await expect(shown(page, "No booking open")).toBeVisible();
+  await press(page, "Open the booking");
+  await expect(shown(page, "Refund failed")).toBeVisible();
+  await expect(shown(page, "A refund has failed")).toBeVisible();
+
+  await press(page, "Make another refund");
+  await expect(page.getByRole("dialog")).toContainText("This one is paid on top of it");
+  await press(page, "Close");
+  await page.getByRole("button", { name: "Retry now" }).last().click();
+  await fill(page, { Reason: "The balance is topped up" });
+  await press(page, "Retry ₹16,500.00");
+  await expect(shown(page, "Retried the refund")).toBeVisible();
+  await market.settle();
+  await market.advance(3);
+  expect(await reread(guest, booking)).toMatchObject({
+    refundStatus: "done",
+    refundAmount: 16_500_00,
+  });
 });

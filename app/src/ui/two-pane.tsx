@@ -10,8 +10,8 @@ export interface TwoPaneProps {
   list: ReactNode;
   /** The chosen item, if any. On a phone it takes the list's place. */
   detail: ReactNode;
-  /** Fills the second pane until something is chosen. */
-  placeholder: ReactNode;
+  /** Fills the second pane until something is chosen. Without one, the list has the whole width. */
+  placeholder?: ReactNode;
 }
 
 export const listPaneWidth = 400;
@@ -22,7 +22,8 @@ export function TwoPane({ query, list, detail, placeholder }: TwoPaneProps) {
   const isChosen = Boolean(detail);
   const hasChoices = Boolean(query.data?.items.length);
   const isLoading = !query.data && !query.error;
-  const isSplit = useIsWide() && (isChosen || hasChoices || isLoading);
+  const awaitsChoice = Boolean(placeholder) && (hasChoices || isLoading);
+  const isSplit = useIsWide() && (isChosen || awaitsChoice);
   return (
     <Row flex align="stretch" style={styles.frame}>
       {(isSplit || !isChosen) && (

@@ -37,6 +37,7 @@ const loggedAction = object({
   action: string(),
   /** The names of the people whose case it was. */
   concerning: list(string()),
+  booking: nullable(object({ id, reference: string() })),
   reason: nullable(string()),
   createdAt: instant,
 });

@@ -43,6 +43,7 @@ export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }:
       bookings: { ...at("?part=search"), act: searching(guest.email) },
       listings: { ...at("?part=search&tab=listings"), act: searching(owner.email) },
       log: at("?part=log"),
+      loggedBooking: at("?part=log", `Open booking ${troubled.paidOut.reference}`),
       emptyLog: { ...at("?part=log"), act: emptying },
     },
   };

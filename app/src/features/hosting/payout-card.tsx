@@ -5,7 +5,7 @@ import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { DetailRow } from "../../ui/list-row";
-import { Row } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { PayoutPill } from "./payout-pill";
 
@@ -18,7 +18,7 @@ const explanations = {
   processing: "It usually arrives within minutes, and can take three working days.",
   paid: undefined,
   failed: tryingAgain,
-  reversed: tryingAgain,
+  reversed: `Your bank sent it back. ${tryingAgain}`,
 };
 
 export function PayoutCard({ booking }: { booking: HostBooking }) {
@@ -55,7 +55,12 @@ export function PayoutCard({ booking }: { booking: HostBooking }) {
       )}
       {payout.paidAt && <DetailRow label="Sent" value={formatInstant(payout.paidAt)} />}
       {payout.bankReference !== null && (
-        <DetailRow label="Bank reference" value={payout.bankReference} />
+        <Stack>
+          <Text color="muted">Bank reference</Text>
+          <Text selectable weight="medium">
+            {payout.bankReference}
+          </Text>
+        </Stack>
       )}
     </Card>
   );

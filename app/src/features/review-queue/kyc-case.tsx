@@ -45,7 +45,11 @@ function Details({ kyc }: { kyc: api.KycCase }) {
   return (
     <>
       {kyc.reason !== null && (
-        <Notice tone="warning" title="Rejected last time" message={kyc.reason} />
+        <Notice
+          tone="warning"
+          title={kyc.status === "rejected" ? "Rejected" : "Rejected last time"}
+          message={kyc.reason}
+        />
       )}
       <Section
         title="Identity"

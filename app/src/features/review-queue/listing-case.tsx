@@ -52,7 +52,11 @@ function Details({ listing, owner, changes }: api.ListingCase) {
   return (
     <>
       {listing.rejectReason !== null && (
-        <Notice tone="warning" title="Rejected last time" message={listing.rejectReason} />
+        <Notice
+          tone="warning"
+          title={listing.status === "rejected" ? "Rejected" : "Rejected last time"}
+          message={listing.rejectReason}
+        />
       )}
       {changes && <ListingChanges changes={changes} pin={{ lat, lng }} />}
       <Section title={listing.name} hint={`${propertyTypeNames[listing.type]} in ${town}`}>

@@ -6,7 +6,7 @@ import { Text } from "../../ui/text";
 /** A sheet covers the case that it came from, so it says again what it acts on. */
 export function AtStake({ subject, amount }: { subject: string; amount?: Paise | null }) {
   return (
-    <Card gap={0.5}>
+    <Card tone="neutral" gap={0.5}>
       {typeof amount === "number" && <Text variant="figure">{formatRupees(amount)}</Text>}
       <Text selectable variant="label">
         {subject}

@@ -21,8 +21,8 @@ import { PlaceSummary } from "../property/place-summary";
 import { StatusPill } from "../trips/status-pill";
 import { Timeline } from "../trips/timeline";
 import { ActionButtons } from "./action-buttons";
+import { LogEntry } from "./log-entry";
 import { useBookingCase } from "./queries";
-import { LogEntry } from "./staff-log";
 import { StaffRefund } from "./staff-refund";
 import { Transfers } from "./transfers";
 
@@ -49,7 +49,7 @@ export function BesideBookingCase({ open, query, children }: BesideProps) {
   );
 }
 
-function CasePane({ id }: { id: string }) {
+export function CasePane({ id }: { id: string }) {
   return (
     <ScrollBody>
       <QueryView query={useBookingCase(id)}>{(booking) => <Case booking={booking} />}</QueryView>

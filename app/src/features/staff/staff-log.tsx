@@ -1,39 +1,40 @@
-import type { LoggedAction } from "@amrai/core/contract/staff";
-import { formatInstant } from "@amrai/core/wording";
-import { Card } from "../../ui/card";
+import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
-import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { space } from "../../ui/theme";
+import { TwoPane } from "../../ui/two-pane";
+import { useCases } from "../review-queue/use-cases";
+import { CasePane } from "./booking-case";
+import { LogEntry } from "./log-entry";
 import { useStaffLog } from "./queries";
 
-export function StaffLog() {
+export function StaffLog({ open }: { open?: string }) {
+  const query = useStaffLog();
   const message = "Every decision by staff shows here, with who made it and why.";
-  return (
+  const list = (
     <QueryList
-      query={useStaffLog()}
+      query={query}
       empty={<EmptyState drawing="inbox" title="Nothing logged yet" message={message} />}
     >
-      {(entry) => <LogEntry entry={entry} />}
+      {(entry) => (
+        <LogEntry entry={entry}>
+          {entry.concerning.length > 0 && (
+            <Text
+              variant="small"
+              color="muted"
+            >{`Concerns ${entry.concerning.join(" and ")}`}</Text>
+          )}
+          {entry.booking && <BookingLink {...entry.booking} />}
+        </LogEntry>
+      )}
     </QueryList>
   );
+  return <TwoPane {...{ query, list }} detail={open && <CasePane key={open} id={open} />} />;
 }
 
-export function LogEntry({ entry }: { entry: LoggedAction }) {
+function BookingLink({ id, reference }: { id: string; reference: string }) {
+  const cases = useCases();
   return (
-    <Card gap={0.5}>
-      <Row wrap justify="space-between" style={{ columnGap: space(4) }}>
-        <Text variant="strong">{entry.action}</Text>
-        <Text
-          variant="small"
-          color="muted"
-        >{`${entry.staffName} · ${formatInstant(entry.createdAt)}`}</Text>
-      </Row>
-      {entry.reason !== null && <Text selectable variant="small">{`“${entry.reason}”`}</Text>}
-      {entry.concerning.length > 0 && (
-        <Text variant="small" color="muted">{`Concerns ${entry.concerning.join(" and ")}`}</Text>
-      )}
-    </Card>
+    <Button variant="link" label={`Open booking ${reference}`} onPress={() => cases.open(id)} />
   );
 }

@@ -88,6 +88,7 @@ it("cancels a stay that has begun, with a chosen refund, and logs who did and wh
         staffName: desk.staff.name,
         action: "Cancelled and refunded ₹16,500.00",
         reason: staffReason,
+        booking: { id: booking.id, reference: booking.reference },
       },
     ],
   });

@@ -1,3 +1,4 @@
+import type { LoggedAction } from "@amrai/core/contract/staff";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -12,10 +13,15 @@ export async function staffLog({ db }: Deps, page: PageQuery) {
   return toPage(rows, start, "createdAt", (row) => row);
 }
 
+/** A subject can also be a job's number or an id of Razorpay's. */
+const subjectUuid = sql`
+  case when length(subject_id) = 36 and subject_id like '%-%' then subject_id::uuid end`;
+
 /** Read, and not copied into the log, so that it goes when its owner's account does. */
-const listingName = sql`(
-  select name from properties
-  where id = case when length(subject_id) = 36 and subject_id like '%-%' then subject_id::uuid end
+const listingName = sql`(select name from properties where id = ${subjectUuid})`;
+
+const booking = sql<LoggedAction["booking"]>`(
+  select json_build_object('id', id, 'reference', reference) from bookings where id = ${subjectUuid}
 )`;
 
 export function selectLog(db: Db) {
@@ -29,5 +35,6 @@ export function selectLog(db: Db) {
         "concerning",
       ),
     )
+    .select(booking.as("booking"))
     .select("users.name as staffName");
 }
