@@ -176,7 +176,7 @@ test("calendars come in by link and by file, and ours goes out by a link", async
   ]);
   const buffer = Buffer.from(calendarOf(stayEvent(on(14), on(15)), stayEvent(on(17), on(16))));
   await chooser.setFiles({ name: "stays.ics", mimeType: "text/calendar", buffer });
-  await expect(shown(page, /Event 2, .* ends before it starts/)).toBeVisible();
+  await expect(shown(page, /The event on .* ends before it starts/)).toBeVisible();
 
   await press(page, "Make my link");
   const link = await shown(page, /amrai\.ics$/).innerText();

@@ -54,7 +54,11 @@ export function CalendarSyncScreen({ id }: { id: string }) {
             ) : (
               <Section
                 title="Coming into Amrai"
-                hint={`Links are checked every ${syncMinutes} minutes.`}
+                hint={
+                  sources.some(({ site }) => site !== null)
+                    ? `Links are checked every ${syncMinutes} minutes.`
+                    : "A file doesn't update by itself. Upload it again when it changes, or add a link."
+                }
               >
                 {sources.map((source) => (
                   <SourceCard key={source.id} source={source} />

@@ -47,18 +47,22 @@ export function SourceCard({ source }: { source: CalendarSource }) {
         />
       </Row>
       {failure !== null && (
-        <Notice tone="danger" message={`${failure} Its earlier nights stay closed.`} />
+        <Notice
+          tone="danger"
+          title="Not syncing"
+          message={`${failure} Nights that it closed before stay closed.`}
+        />
       )}
       {skipped.length > 0 && (
         <Notice
           tone="warning"
-          title="Left out, so block these yourself"
-          message={skipped.join("\n")}
+          title="Not imported"
+          message={[...skipped, "Block those nights yourself if they are taken."].join("\n")}
         />
       )}
       <Row gap={3}>
         <Text flex variant="small" color="muted">
-          {syncedAt && `${verb} ${formatAge(syncedAt, now)}`}
+          {syncedAt && `${verb} ${formatAge(syncedAt, now).replaceAll(" ", "\u00a0")}`}
         </Text>
         {site !== null && (
           <Button

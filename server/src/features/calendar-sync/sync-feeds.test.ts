@@ -60,7 +60,7 @@ test.each([
     expect(await entries()).toEqual(["imported 2027-02-12 2027-02-13"]);
 
     feed.answer = calendarOf(march, stayEvent("2027-06-01", "2027-02-27"));
-    const skipped = ["Event 2, on Tue 1 Jun 2027, ends before it starts."];
+    const skipped = ["The event on Tue 1 Jun 2027 ends before it starts."];
     expect(await sync()).toMatchObject({ failure: null, nights: 1, skipped });
   },
 );

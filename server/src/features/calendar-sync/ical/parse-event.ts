@@ -25,7 +25,8 @@ export const dateOf = (wall: WallTime): IsoDate => new Date(wall).toISOString().
 
 export function parseEvent(text: string, findZone: FindZone) {
   const rules = text.match(/^RRULE.*/gim)?.join() ?? "";
-  if (rules.length > maxRuleLength) throw new ImpossibleEvent("repeats by too long a rule");
+  if (rules.length > maxRuleLength)
+    throw new ImpossibleEvent("repeats in a pattern that we can't follow");
   const event = ICAL.Component.fromString(text);
   const moments = (name: string) =>
     event.getAllProperties(name).flatMap((property) => momentsIn(property, findZone));
@@ -40,7 +41,7 @@ export function parseEvent(text: string, findZone: FindZone) {
 
 function timesOf(event: ICAL.Component, moments: (name: string) => Moment[]) {
   const [start] = moments("dtstart");
-  if (!start) throw new ImpossibleEvent("has no start");
+  if (!start) throw new ImpossibleEvent("has no start date");
   const [end] = moments("dtend");
   const duration = event.getFirstPropertyValue("duration");
 
@@ -51,7 +52,7 @@ function timesOf(event: ICAL.Component, moments: (name: string) => Moment[]) {
       : Date.parse(dateOf(end.wall)) - start.wall;
   }
   if (lengthMs < 0) throw new ImpossibleEvent("ends before it starts");
-  if (lengthMs === 0 && start.zone) throw new ImpossibleEvent("has no length");
+  if (lengthMs === 0 && start.zone) throw new ImpossibleEvent("ends as soon as it starts");
   return {
     start,
     lengthMs: start.zone ? lengthMs : Math.max(lengthMs, dayMs),

@@ -86,7 +86,7 @@ RRULE:${rule};BYDAY=1SU;BYMONTH=10\nEND:DAYLIGHT\nEND:VTIMEZONE`;
 
   test("unless its zone's own rule is impossible", async () => {
     const reading = await read(outlookZone("FREQ=SECONDLY"), dailyIn("AUS Eastern Standard Time"));
-    expect(reading.skipped).toEqual(["Event 1, on Tue 5 Jan 2027, repeats too often."]);
+    expect(reading.skipped).toEqual(["The event on Tue 5 Jan 2027 repeats too often."]);
   });
 });
 
@@ -132,13 +132,13 @@ describe("a repeating event", () => {
 
 describe("an impossible event is named, and the others are read", () => {
   const start = "DTSTART;VALUE=DATE:20270301";
-  const on = "Event 1, on Mon 1 Mar 2027,";
+  const on = "The event on Mon 1 Mar 2027";
   test.each([
     [[start, "DTEND;VALUE=DATE:20270201"], `${on} ends before it starts.`],
-    [["DTSTART;VALUE=DATE:20270230"], "Event 1 has a date that doesn't exist."],
-    [["DTSTART:soon"], "Event 1 has a date that doesn't exist."],
-    [["SUMMARY:Priya Nair"], "Event 1 has no start."],
-    [["DTSTART:20270301T100000"], `${on} has no length.`],
+    [["DTSTART;VALUE=DATE:20270230"], "The calendar's 1st event has a date that doesn't exist."],
+    [["DTSTART:soon"], "The calendar's 1st event has a date that doesn't exist."],
+    [["SUMMARY:Priya Nair"], "The calendar's 1st event has no start date."],
+    [["DTSTART:20270301T100000"], `${on} ends as soon as it starts.`],
     [["DTSTART;TZID=Mars/Base:20270301T100000"], `${on} is in a time zone that we don't know.`],
     [[start, "RRULE:FREQ=SECONDLY"], `${on} repeats too often.`],
     [
@@ -154,7 +154,10 @@ describe("an impossible event is named, and the others are read", () => {
       [start, "RRULE:FREQ=YEARLY;BYMONTH=1,2,3,4,5,6,7,8;BYWEEKNO=1"],
       `${on} repeats by week numbers, which we can't follow.`,
     ],
-    [[start, ...Array(30).fill("RRULE:FREQ=YEARLY")], `${on} repeats by too long a rule.`],
+    [
+      [start, ...Array(30).fill("RRULE:FREQ=YEARLY")],
+      `${on} repeats in a pattern that we can't follow.`,
+    ],
     [[start, "RRULE:FREQ=SOMETIMES"], `${on} can't be read.`],
   ])("%j", async (lines, sentence) => {
     const events = [eventOf(...lines), stayEvent("2027-02-12", "2027-02-13")];
@@ -165,7 +168,10 @@ describe("an impossible event is named, and the others are read", () => {
 
   test("up to ten of them", async () => {
     const { skipped } = await read(...Array(14).fill(eventOf("UID:a")));
-    expect(skipped.slice(9)).toEqual(["Event 10 has no start.", "And 4 more."]);
+    expect(skipped.slice(9)).toEqual([
+      "The calendar's 10th event has no start date.",
+      "And 4 more.",
+    ]);
   });
 });
 
@@ -203,7 +209,7 @@ test("a calendar cut short at any point is refused", async () => {
 test.each([
   ["<!doctype html><title>Log in</title>", "perhaps a sign-in page"],
   ["", "This is empty"],
-  ["from,to\n2027-02-12,2027-02-14", "isn't an iCalendar"],
+  ["from,to\n2027-02-12,2027-02-14", "isn't a calendar"],
 ])("%j is refused as what it is", async (text, cause) => {
   await expect(nightsIn(text)).rejects.toThrow(cause);
 });

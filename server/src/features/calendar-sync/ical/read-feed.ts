@@ -75,12 +75,18 @@ function* periodsOf({ times, replaces }: FeedEvent, replaced: Moment[], window: 
   return periods;
 }
 
+/** An owner finds an event by its date. Only one without a date goes by its place. */
 function nameFault(event: string, index: number, error: unknown) {
   const date = /^DTSTART.*:(\d{4})(\d\d)(\d\d)/im.exec(event)?.slice(1).join("-") ?? "";
-  const when = isIsoDate(date) ? `, on ${formatDay(date)} ${date.slice(0, 4)},` : "";
-  const fault = error instanceof ImpossibleEvent ? error.message : "can't be read";
-  return `Event ${index + 1}${when} ${fault}.`;
+  const which = isIsoDate(date)
+    ? `event on ${formatDay(date)} ${date.slice(0, 4)}`
+    : `calendar's ${ordinal(index + 1)} event`;
+  return `The ${which} ${error instanceof ImpossibleEvent ? error.message : "can't be read"}.`;
 }
+
+const ordinals = new Intl.PluralRules("en", { type: "ordinal" });
+const endings: Partial<Record<Intl.LDMLPluralRule, string>> = { one: "st", two: "nd", few: "rd" };
+const ordinal = (place: number) => `${place}${endings[ordinals.select(place)] ?? "th"}`;
 
 function shorten(faults: string[]) {
   const more = faults.length - maxEventsNamed;

@@ -45,5 +45,5 @@ function whatItIsInstead(text: string) {
   if (text.trimStart().startsWith("<")) {
     return "This is a web page, perhaps a sign-in page, and not a calendar. Use the calendar's export link.";
   }
-  return "This isn't an iCalendar (.ics) file in UTF-8. Use the calendar's export link or file.";
+  return "This isn't a calendar that we can read. Use the calendar's export link or .ics file.";
 }
