@@ -1,6 +1,6 @@
 import { amount, id, instant, isoDate, line, paise, paragraphs } from "../fields";
 import { phone } from "../phone";
-import { boolean, nullable, object, oneOf, refined, skippable, string } from "../schema";
+import { adjusted, boolean, nullable, object, oneOf, refined, skippable, string } from "../schema";
 import type { Infer } from "../schema";
 import { byId, route } from "./route";
 
@@ -8,7 +8,9 @@ import { byId, route } from "./route";
 const ownBookingDetails = refined(
   object({
     checkIn: isoDate,
-    checkOut: skippable(isoDate),
+    checkOut: adjusted(skippable(isoDate), (date, joi) =>
+      date.when("slotId", { not: joi.exist(), then: joi.required() }),
+    ),
     slotId: skippable(id),
     guestName: line(1, 80),
     guestPhone: skippable(phone),

@@ -135,6 +135,12 @@ test("a stay, a block and a selection all end on their last night", async () => 
   expect(screen.getByText("Nights of Tue 16 to Thu 18 Feb")).toBeOnTheScreen();
 });
 
+test("a new booking sent empty asks for both dates, the name and the amount at once", async () => {
+  await renderScreen("/host/own-bookings/new?propertyId=p", { replies, now });
+  fireEvent.press(await screen.findByText("Save booking"));
+  expect(await screen.findAllByText("This is required.")).toHaveLength(4);
+});
+
 test("two taps choose the nights to block, and a refusal stays in view", async () => {
   const { requests } = await renderScreen("/host/listings/p/calendar", { replies, now });
   fireEvent.press(await screen.findByLabelText("Sat 13 Feb, Your own booking, Kiran Shah"));

@@ -50,7 +50,12 @@ function ChooseProperty() {
     />
   );
   return (
-    <Screen title="Add a booking" subtitle="At which property?" width="narrow" scroll={false}>
+    <Screen
+      title="Add a booking"
+      subtitle={first && "At which property?"}
+      width="narrow"
+      scroll={false}
+    >
       <QueryList query={{ ...listings, data: items && { items } }} empty={empty}>
         {({ id, cover, name, town }) => (
           <Card padding={3} onPress={() => nav.setParams({ propertyId: id })}>

@@ -54,7 +54,15 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
         {(kinds.length > 1 || Boolean(slotId)) && (
           <Field form={form} name="slotId">
             {({ value = "", onChange }) => (
-              <ChipChoice label="Kind of stay" options={kinds} {...{ value, onChange }} />
+              <ChipChoice
+                label="Kind of stay"
+                options={kinds}
+                value={value}
+                onChange={(kind) => {
+                  onChange(kind);
+                  form.clearErrors("checkOut");
+                }}
+              />
             )}
           </Field>
         )}

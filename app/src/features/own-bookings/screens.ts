@@ -13,7 +13,7 @@ export const ownBookingsScreens: Screens<{
   },
   OwnBooking: {
     path: "host/own-bookings/:id",
-    title: "Your booking",
+    title: "Your own booking",
     access: "account",
     load: async () => (await import("../later")).OwnBookingScreen,
   },
