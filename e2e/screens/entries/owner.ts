@@ -1,3 +1,4 @@
+import { addDays, monthStart } from "@amrai/core/dates";
 import type { Page } from "@playwright/test";
 import { plainPhoto } from "../../../test/support/listings";
 import { button, chooseFiles, press } from "../../support/controls";
@@ -131,12 +132,18 @@ function calendar({ owner, newcomer, palace, kothi, trips, hosts, day }: World):
       ...loaded({ path: "/host/calendar", as: owner }),
       empty: { path: "/host/calendar", as: newcomer },
       clash: { path: `/host/calendar?from=${checkIn}`, as: owner },
+      twoMonths: { path: `/host/calendar?from=${addDays(monthStart(checkIn, 1), -3)}`, as: owner },
       onePlace: { path: "/host/calendar", as: hosts.paused },
     },
     HostCalendar: {
       ...loaded(at("/calendar")),
       clash: at(`/calendar?month=${checkIn}`, kothi),
       chosen: { ...at("/calendar"), act: choose },
+      refused: {
+        ...at("/calendar"),
+        act: (page) => pickDays(page, day(1), day(6)).then(() => pressing("Block")(page)),
+        only: "phone",
+      },
       price: {
         ...at("/calendar"),
         act: (page) => choose(page).then(() => pressing("Set price")(page)),
@@ -206,6 +213,13 @@ function ownBookings({ owner, newcomer, palace, ownBookings: taken }: World): En
       empty: { ...at("new"), as: newcomer },
       form,
       wrong: after(form, "Save booking"),
+      slot: {
+        ...form,
+        async act(page) {
+          await press(page, "Save booking");
+          await page.getByRole("radio", { name: palace.slots[0]!.name }).click();
+        },
+      },
     },
     OwnBooking: {
       ...loaded(at(taken.standing.id)),

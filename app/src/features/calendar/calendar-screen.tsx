@@ -10,6 +10,7 @@ import { AddBookingButton } from "../own-bookings/add-booking-button";
 import { legend } from "./entry-looks";
 import { PropertyMonth } from "./property-month";
 import { useTimeline } from "./queries";
+import { TimelineSkeleton } from "./skeletons";
 import { TimelineHeader } from "./timeline-header";
 import { TimelineLane } from "./timeline-lane";
 
@@ -54,6 +55,7 @@ function Timeline({ month, from = "" }: { month?: string; from?: string }) {
         query={timeline}
         gap={5}
         empty={empty}
+        skeleton={<TimelineSkeleton />}
         footer={first && <DayLegend labels={legend} />}
       >
         {(row) => <TimelineLane {...span} row={row} />}

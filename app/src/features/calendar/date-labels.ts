@@ -23,4 +23,5 @@ function hoursOf(entry: CalendarEntry) {
   return keepDatesWhole(`${formatInstant(start)} – ${until}`);
 }
 
-const keepDatesWhole = (text: string) => text.replace(/ ([\d:]+) /g, "\u00a0$1\u00a0");
+/** So that no line ends in the middle of a date or a time. */
+export const keepDatesWhole = (text: string) => text.replace(/ ([\d:]+) /g, "\u00a0$1\u00a0");

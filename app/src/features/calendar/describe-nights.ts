@@ -3,10 +3,9 @@ import { addDays } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { calendarDaysAhead } from "@amrai/core/nights";
+import { firstName } from "@amrai/core/wording";
 import type { DayLook } from "../../ui/calendar/day-cell";
-import { byImportance, clashesOf, entriesOn, entryLooks, takesAllOf, titleOf } from "./entry-looks";
-
-const maxCaption = 7;
+import { byImportance, clashesOf, entriesOn, entryLooks, legend, takesAllOf } from "./entry-looks";
 
 export function describeNights(calendar: HostCalendar): Map<IsoDate, DayLook> {
   const lastNight = addDays(calendar.today, calendarDaysAhead);
@@ -30,24 +29,22 @@ function lookOf(
     .flatMap(({ kind, name }) => [entryLooks[kind].label, name ?? []].flat())
     .join(", ");
   if (entries.some((entry) => clashesOf(entry, entries).length > 0))
-    return { tone: "clash", caption: "Clash", hint: `Clash, ${told}` };
+    return { tone: "clash", caption: legend.clash, hint: `${legend.clash}, ${told}` };
   const whole = entries.find((entry) => takesAllOf(entry, date));
-  if (whole)
-    return { tone: entryLooks[whole.kind].day, caption: shorten(titleOf(whole)), hint: told };
+  if (whole) {
+    const { day, icon } = entryLooks[whole.kind];
+    return {
+      tone: day,
+      hint: told,
+      ...(whole.name ? { caption: firstName(whole.name) } : { icon }),
+    };
+  }
   if (entries.length > 0)
-    return { tone: "partTaken", caption: "Part", hint: `Partly taken, ${told}` };
-  // A blank caption keeps a past day's number in line with its neighbours.
-  if (date < calendar.today) return { caption: "\u00a0", hint: "" };
+    return { tone: "partTaken", caption: "Partly", hint: `Partly taken, ${told}` };
+  if (date < calendar.today) return {};
   return {
     caption: formatRupeesShort(price),
     tone: customPrice ? "custom" : undefined,
     hint: `${formatRupees(price)}${customPrice ? ", custom price" : ""}`,
   };
-}
-
-function shorten(title: string) {
-  const letters = Array.from(title.replace(/[ .].*/, ""));
-  return letters.length > maxCaption
-    ? `${letters.slice(0, maxCaption - 2).join("")}…`
-    : letters.join("");
 }

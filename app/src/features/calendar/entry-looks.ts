@@ -25,10 +25,11 @@ export const entryLooks: Record<
 };
 
 export const legend = {
-  booked: "Booked",
+  booked: entryLooks.booked.label,
   held: "Held or requested",
-  elsewhere: "Elsewhere",
-  blocked: "Blocked",
+  blocked: entryLooks.blocked.label,
+  elsewhere: entryLooks.imported.label,
+  clash: "Clash",
 };
 
 const kinds = Object.keys(entryLooks);

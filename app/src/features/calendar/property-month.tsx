@@ -13,13 +13,14 @@ import { Button } from "../../ui/button";
 import { DayLegend } from "../../ui/calendar/day-cell";
 import { MonthGrid } from "../../ui/calendar/month-grid";
 import { MonthHeader } from "../../ui/calendar/month-header";
+import { Card } from "../../ui/card";
 import { Divided } from "../../ui/divider";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
-import { Skeleton } from "../../ui/skeleton";
-import { Stack } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { useIsWide } from "../../ui/theme";
 import { CalendarTools, SyncWarning } from "./calendar-tools";
 import { describeNights } from "./describe-nights";
 import { draggedNights } from "./dragged-nights";
@@ -27,19 +28,25 @@ import { clashNote, entriesOn, legend } from "./entry-looks";
 import { EntryRow } from "./entry-row";
 import { useHostCalendar } from "./queries";
 import { SelectionBar } from "./selection-bar";
+import { MonthSkeleton } from "./skeletons";
 
+const sideWidth = 380;
+
+/** As wide as the timeline, which it replaces for an owner of one property. */
 export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: string }) {
   const nav = useNav();
   const today = useToday();
+  const isWide = useIsWide();
   const month = monthStart(isIsoDate(asked) ? asked : today);
   const [selection, select] = useState<Nights>();
   const query = useHostCalendar(id, month, selection);
 
   const calendar = query.data;
   // After several quick turns, the answer kept from before doesn't reach this month yet.
-  const reachesMonth = calendar?.nights.some(({ date }) => date === month);
-  const footer =
-    selection && calendar ? (
+  const shown = calendar?.nights.some(({ date }) => date === month) ? calendar : undefined;
+  const actions =
+    calendar &&
+    (selection ? (
       <SelectionBar {...{ id, calendar }} nights={selection} onDone={() => select(undefined)} />
     ) : (
       <Button
@@ -47,51 +54,67 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
         label="Add a booking"
         onPress={() => nav.go("NewOwnBooking", { propertyId: id })}
       />
-    );
+    ));
+  const nights = (
+    <Stack gap={2} flex={isWide}>
+      <MonthHeader
+        month={month}
+        min={addDays(today, -calendarDaysAhead)}
+        max={addDays(today, calendarDaysAhead)}
+        onChange={(turned) => nav.setParams({ month: turned })}
+      />
+      <QueryView query={{ ...query, data: shown }} skeleton={<MonthSkeleton />}>
+        {(loaded) => <NightGrid calendar={loaded} {...{ month, selection, select }} />}
+      </QueryView>
+    </Stack>
+  );
+  const hasFailed = query.isError && !calendar;
+  const entries = shown && <Entries calendar={shown} {...{ id, month, selection }} />;
   return (
     <DragRoot>
       <Screen
         title="Calendar"
         subtitle={calendar?.name}
+        width="wide"
         top={<CalendarTools id={id} />}
-        footer={calendar && footer}
+        footer={!isWide && actions}
         onRefresh={query.refetch}
       >
-        <SyncWarning id={id} />
-        <Stack gap={2}>
-          <MonthHeader
-            month={month}
-            min={addDays(today, -calendarDaysAhead)}
-            max={addDays(today, calendarDaysAhead)}
-            onChange={(turned) => nav.setParams({ month: turned })}
-          />
-          <QueryView
-            query={{ ...query, data: reachesMonth ? calendar : undefined }}
-            skeleton={<Skeleton height={300} />}
-          >
-            {(shown) => <Month calendar={shown} {...{ id, month, selection, select }} />}
-          </QueryView>
-        </Stack>
+        {isWide ? (
+          <Row gap={8} align="flex-start">
+            {nights}
+            {!hasFailed && (
+              <Stack gap={5} style={{ width: sideWidth }}>
+                {actions && selection ? <Card>{actions}</Card> : actions}
+                <SyncWarning id={id} />
+                {entries}
+              </Stack>
+            )}
+          </Row>
+        ) : (
+          <>
+            <SyncWarning id={id} />
+            {nights}
+            {entries}
+          </>
+        )}
       </Screen>
     </DragRoot>
   );
 }
 
 interface MonthProps {
-  id: string;
   calendar: HostCalendar;
   month: IsoDate;
   selection: Nights | undefined;
-  select: (nights: Nights | undefined) => void;
 }
 
-function Month({ id, calendar, month, selection, select }: MonthProps) {
+function NightGrid(props: MonthProps & { select: (nights: Nights | undefined) => void }) {
+  const { calendar, month, selection, select } = props;
   const looks = useMemo(() => describeNights(calendar), [calendar]);
-  const listed = entriesOn(
-    calendar.entries,
-    selection ?? { from: month, to: addDays(monthStart(month, 1), -1) },
+  const hasPartDay = [...looks].some(
+    ([date, { tone }]) => monthStart(date) === month && tone === "partTaken",
   );
-  const tones = [...looks].map(([date, { tone }]) => monthStart(date) === month && tone);
   return (
     <Stack gap={4}>
       <DragArea
@@ -110,8 +133,7 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
         labels={{
           ...legend,
           custom: "Custom price",
-          ...(tones.includes("partTaken") && { partTaken: "Partly taken" }),
-          ...(tones.includes("clash") && { clash: "Taken twice" }),
+          ...(hasPartDay && { partTaken: "Partly taken" }),
         }}
       />
       {!selection && (
@@ -119,21 +141,29 @@ function Month({ id, calendar, month, selection, select }: MonthProps) {
           Tap nights, or hold and drag, to block or price.
         </Text>
       )}
-      {listed.length > 0 && (
-        <Section gap={0} title={selection ? "On these nights" : `In ${monthName(month)}`}>
-          <Divided>
-            {listed.map((entry) => (
-              <EntryRow
-                key={`${entry.sourceId ?? ""} ${entry.startsAt}`}
-                entry={entry}
-                propertyId={id}
-                clash={clashNote(entry, calendar.entries)}
-              />
-            ))}
-          </Divided>
-        </Section>
-      )}
     </Stack>
+  );
+}
+
+function Entries({ id, calendar, month, selection }: MonthProps & { id: string }) {
+  const listed = entriesOn(
+    calendar.entries,
+    selection ?? { from: month, to: addDays(monthStart(month, 1), -1) },
+  );
+  if (listed.length === 0) return null;
+  return (
+    <Section gap={0} title={selection ? "On these nights" : `In ${monthName(month)}`}>
+      <Divided>
+        {listed.map((entry) => (
+          <EntryRow
+            key={`${entry.sourceId ?? ""} ${entry.startsAt}`}
+            entry={entry}
+            propertyId={id}
+            clash={clashNote(entry, calendar.entries)}
+          />
+        ))}
+      </Divided>
+    </Section>
   );
 }
 

@@ -12,7 +12,7 @@ import { Button, IconButton } from "../../ui/button";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { nightsLabel } from "./date-labels";
+import { keepDatesWhole, nightsLabel } from "./date-labels";
 import { entriesOn, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 
@@ -58,7 +58,9 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
         </Stack>
         <IconButton icon={X} label="Clear selection" onPress={onDone} />
       </Row>
-      {refusal?.nights === nights && <Notice tone="danger" message={refusal.message} />}
+      {refusal?.nights === nights && (
+        <Notice tone="danger" message={keepDatesWhole(refusal.message)} />
+      )}
       <Row gap={2} wrap>
         {hasRoom && (
           <Button

@@ -20,7 +20,7 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
     <>
       <Row>
         <Text flex variant="strong" aria-live="polite">
-          {[first, addDays(first, days - 1)].map(dayAndMonth).join(" – ")}
+          {headingOf(first, addDays(first, days - 1))}
         </Text>
         {first !== today && (
           <Button small variant="quiet" label="Today" onPress={() => onTurn(today)} />
@@ -51,7 +51,7 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
               color={date === today ? "accent" : "text"}
               maxFontSizeMultiplier={1.3}
             >
-              {Number(date.slice(8))}
+              {dayOf(date)}
             </Text>
           </Stack>
         ))}
@@ -60,5 +60,11 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
   );
 }
 
-/** The weekdays are just below, and would not fit beside the buttons. */
-const dayAndMonth = (date: IsoDate) => `${Number(date.slice(8))} ${monthName(date).slice(0, 3)}`;
+/** "11 – 17 Feb". The weekdays are just below, and would not fit beside the buttons. */
+function headingOf(first: IsoDate, last: IsoDate) {
+  const withMonth = (date: IsoDate) => `${dayOf(date)}\u00a0${monthName(date).slice(0, 3)}`;
+  const isOneMonth = monthName(first) === monthName(last);
+  return `${isOneMonth ? dayOf(first) : withMonth(first)}\u00a0– ${withMonth(last)}`;
+}
+
+const dayOf = (date: IsoDate) => Number(date.slice(8));

@@ -1,7 +1,6 @@
-import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import type { TimelineRow } from "@amrai/core/contract/diary";
-import { addDays, datesBetween, dayMs, instantAt } from "@amrai/core/dates";
-import type { Instant, IsoDate } from "@amrai/core/dates";
+import { addDays, datesBetween } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { useNav } from "../../navigation/use-nav";
@@ -10,28 +9,29 @@ import { Pill } from "../../ui/pill";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius, space, tones, useColors } from "../../ui/theme";
-import type { Tone } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { dateLines } from "./date-labels";
-import { byImportance, clashNote, entryLooks, titleOf } from "./entry-looks";
+import { clashNote, entryLooks, legend, titleOf } from "./entry-looks";
+import { timelineBars } from "./timeline-bars";
+import type { TimelineBar } from "./timeline-bars";
 
-/** One property's days, with each stay drawn from the hour that it starts to the hour that it ends. */
-export function TimelineLane({
-  row,
-  first,
-  days,
-}: {
+interface TimelineLaneProps {
   row: TimelineRow;
   first: IsoDate;
   days: number;
-}) {
+}
+
+const barHeight = 34;
+const barGap = 6;
+const topOf = (track: number) => barGap + track * (barHeight + barGap);
+
+/** One property's days, with each stay drawn from the hour that it starts to the hour that it ends. */
+export function TimelineLane({ row, first, days }: TimelineLaneProps) {
   const nav = useNav();
   const colors = useColors();
-  const percentAt = (instant: Instant) => {
-    const share = (Date.parse(instant) - instantAt(first, "00:00").getTime()) / (days * dayMs);
-    return Math.min(1, Math.max(0, share)) * 100;
-  };
-  const shown = row.entries.filter((entry) => percentAt(entry.startsAt) < percentAt(entry.endsAt));
+  const bars = timelineBars(row.entries, first, days);
+  const height = topOf(Math.max(0, ...bars.map(({ track }) => track)) + 1);
+  const shown = bars.map(({ entry }) => entry);
   const told = shown
     .map((entry) =>
       [titleOf(entry), dateLines(entry), clashNote(entry, shown) ?? []].flat().join(", "),
@@ -47,53 +47,53 @@ export function TimelineLane({
           {row.name}
         </Text>
         <Icon icon={ChevronRight} size={16} color="muted" />
-        {shown.some((entry) => clashNote(entry, shown)) && <Pill tone="danger" label="Clash" />}
+        {shown.some((entry) => clashNote(entry, shown)) && (
+          <Pill tone="danger" label={legend.clash} />
+        )}
       </Row>
       <View style={[styles.lane, { backgroundColor: colors.border, borderColor: colors.border }]}>
         {datesBetween(first, addDays(first, days)).map((date) => (
-          <View key={date} style={{ flex: 1, backgroundColor: colors.surface }} />
+          <View key={date} style={{ flex: 1, height, backgroundColor: colors.surface }} />
         ))}
-        {byImportance(shown)
-          .reverse()
-          .map((entry, index) => (
-            <Bar
-              key={index}
-              {...{ entry, days }}
-              tone={clashNote(entry, shown) ? "danger" : entryLooks[entry.kind].tone}
-              from={percentAt(entry.startsAt)}
-              to={percentAt(entry.endsAt)}
-            />
-          ))}
+        {bars.map((bar, index) => (
+          <Bar key={index} {...bar} days={days} clashes={Boolean(clashNote(bar.entry, shown))} />
+        ))}
       </View>
     </Touchable>
   );
 }
 
-interface BarProps {
-  entry: CalendarEntry;
-  tone: Tone;
-  /** In percent of a lane that is `days` long. */
-  from: number;
-  to: number;
-  days: number;
-}
-
-function Bar({ entry, tone, from, to, days }: BarProps) {
-  const fitsName = ((to - from) / 100) * days > 0.75;
+function Bar({
+  entry,
+  from,
+  to,
+  track,
+  days,
+  clashes,
+}: TimelineBar & { days: number; clashes: boolean }) {
   const colors = useColors();
-  const { ink, ground } = tones[tone];
-  const look = { backgroundColor: colors[ground], borderColor: colors[ink] };
+  const { ink, ground } = tones[clashes ? "danger" : entryLooks[entry.kind].tone];
+  const fitsName = to - from > 0.75;
+  const look = {
+    top: topOf(track),
+    left: `${(from / days) * 100}%`,
+    width: `${((to - from) / days) * 100}%`,
+    backgroundColor: colors[ground],
+    borderColor: colors[ink],
+  } as const;
   return (
-    <View style={[styles.bar, look, { left: `${from}%`, width: `${to - from}%` }]}>
-      <Text
-        variant="caption"
-        color={ink}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {fitsName && titleOf(entry)}
-      </Text>
+    <View style={[styles.bar, look, from === 0 && styles.openStart, to === days && styles.openEnd]}>
+      {fitsName && (
+        <Text
+          variant="caption"
+          color={ink}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {titleOf(entry)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -103,19 +103,19 @@ const styles = StyleSheet.create({
   lane: {
     flexDirection: "row",
     gap: 1,
-    height: 48,
     overflow: "hidden",
     borderWidth: 1,
     borderRadius: radius.medium,
   },
   bar: {
     position: "absolute",
-    top: 7,
-    bottom: 7,
+    height: barHeight,
     justifyContent: "center",
     overflow: "hidden",
     borderWidth: 1,
     borderRadius: radius.small,
   },
+  openStart: { borderLeftWidth: 0, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
+  openEnd: { borderRightWidth: 0, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   title: { marginHorizontal: space(1.5) },
 });

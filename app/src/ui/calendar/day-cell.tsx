@@ -2,6 +2,8 @@ import type { IsoDate } from "@amrai/core/dates";
 import { formatDay } from "@amrai/core/wording";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "../icon";
+import type { Glyph } from "../icon";
 import { onKeys } from "../keys";
 import { Row } from "../stack";
 import { Text } from "../text";
@@ -15,6 +17,8 @@ export type DayTone =
 export interface DayLook {
   /** A few characters under the number, such as a price. */
   caption?: string;
+  /** Under the number, for what has no word short enough. */
+  icon?: Glyph;
   /** What a screen reader says after the date, in place of the caption. */
   hint?: string;
   tone?: DayTone;
@@ -30,12 +34,16 @@ export interface DayActions {
 interface DayCellProps extends DayLook {
   date: IsoDate;
   place: "alone" | "first" | "between" | "last" | undefined;
+  /** Some day of the month has a caption, so all leave room for one and their numbers line up. */
+  isAmongCaptions: boolean;
   isToday: boolean;
   isTabStop: boolean;
   actions: DayActions;
 }
 
 export const dayHeight = 54;
+const captionHeight = 15;
+const faceRadius = 12;
 
 const paints: Record<DayTone, { ink: ColorName; ground?: ColorName; isStruck?: boolean }> = {
   taken: { ink: "muted", isStruck: true },
@@ -85,6 +93,9 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
       <View
         style={[styles.face, isEnd && styles.end, ground && { backgroundColor: colors[ground] }]}
       >
+        {tone === "partTaken" && !place && (
+          <View style={[styles.outline, { borderColor: colors.outline }]} />
+        )}
         {tone === "partTaken" && <Corner />}
         <Text
           variant="label"
@@ -95,44 +106,66 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
         >
           {Number(date.slice(8))}
         </Text>
-        {caption !== undefined && (
-          <Text
-            color={ink ?? "muted"}
-            weight={tone === "custom" ? "bold" : "regular"}
-            align="center"
-            numberOfLines={caption.includes(" ") ? 2 : 1}
-            maxFontSizeMultiplier={1.1}
-            style={caption.length > 7 ? styles.longCaption : styles.caption}
-          >
-            {caption}
-          </Text>
-        )}
+        {props.isAmongCaptions && <Caption {...props} ink={ink ?? "muted"} />}
       </View>
     </Touchable>
   );
 });
 
+function Caption({ caption = "", icon, tone, ink }: DayLook & { ink: ColorName }) {
+  const isTwoWords = caption.includes(" ");
+  const isOnTile = tone && paints[tone].ground;
+  if (icon) {
+    return (
+      <View style={styles.icon}>
+        <Icon icon={icon} size={12} color={ink} />
+      </View>
+    );
+  }
+  return (
+    <Text
+      color={ink}
+      weight={tone === "custom" ? "bold" : "regular"}
+      align="center"
+      numberOfLines={isTwoWords ? 2 : 1}
+      maxFontSizeMultiplier={1.1}
+      style={[isTwoWords ? styles.twoWords : styles.caption, isOnTile && styles.inset]}
+    >
+      {caption}
+    </Text>
+  );
+}
+
 /** Says what a calendar's colours mean. */
 export function DayLegend({ labels }: { labels: Partial<Record<DayTone, string>> }) {
-  const colors = useColors();
   return (
     <Row wrap gap={1.5} style={{ columnGap: space(4) }}>
-      {(Object.keys(labels) as DayTone[]).map((tone) => {
-        const { ink, ground = "surface" } = paints[tone];
-        const fill = colors[tone === "custom" ? ink : ground];
-        return (
-          <Row key={tone} gap={1.5}>
-            <View style={[styles.swatch, { backgroundColor: fill, borderColor: colors[ink] }]}>
-              {tone === "partTaken" && <Corner size={14} />}
-            </View>
-            <Text variant="caption" color="muted">
-              {labels[tone]}
-            </Text>
-          </Row>
-        );
-      })}
+      {(Object.keys(labels) as DayTone[]).map((tone) => (
+        <Row key={tone} gap={1.5}>
+          <Swatch tone={tone} />
+          <Text variant="caption" color="muted">
+            {labels[tone]}
+          </Text>
+        </Row>
+      ))}
     </Row>
   );
+}
+
+function Swatch({ tone }: { tone: DayTone }) {
+  const colors = useColors();
+  const { ink, ground } = paints[tone];
+  if (tone === "custom") {
+    return (
+      <Text aria-hidden variant="caption" weight="bold" color={ink}>
+        ₹
+      </Text>
+    );
+  }
+  const look = ground
+    ? { backgroundColor: colors[ground], borderColor: colors[ink] }
+    : { borderColor: colors.outline };
+  return <View style={[styles.swatch, look]}>{tone === "partTaken" && <Corner size={12} />}</View>;
 }
 
 function Corner({ size = 22 }: { size?: number }) {
@@ -157,13 +190,29 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
-    borderRadius: 12,
+    borderRadius: faceRadius,
   },
+  outline: { position: "absolute", inset: 0, borderWidth: 1, borderRadius: faceRadius },
   end: { marginVertical: 1 },
   today: { textDecorationLine: "underline" },
   struck: { textDecorationLine: "line-through" },
-  caption: { fontSize: 10.5, lineHeight: 15 },
-  longCaption: { fontSize: 8, lineHeight: 11, letterSpacing: -0.2 },
+  caption: {
+    alignSelf: "stretch",
+    minHeight: captionHeight,
+    fontSize: 10.5,
+    lineHeight: captionHeight,
+  },
+  // Its margins give back what it is taller by, so that the number above stays in line.
+  twoWords: {
+    height: 20,
+    marginTop: -2,
+    marginBottom: -3,
+    fontSize: 8,
+    lineHeight: 9,
+    letterSpacing: -0.2,
+  },
+  inset: { marginHorizontal: 3 },
+  icon: { height: captionHeight, justifyContent: "center" },
   corner: {
     position: "absolute",
     transform: [{ rotate: "45deg" }],

@@ -35,6 +35,7 @@ export function MonthGrid(props: MonthGridProps) {
 
   const dates = weeks.flat().filter((date) => date !== undefined);
   const looks = new Map(dates.map((date) => [date, describeDay?.(date)]));
+  const isAmongCaptions = [...looks.values()].some((look) => look?.caption ?? look?.icon);
   const open = dates.filter((date) => !looks.get(date)?.disabled);
   const tabStop = open.find((date) => date === (selection.to ?? selection.from)) ?? open[0];
 
@@ -55,7 +56,7 @@ export function MonthGrid(props: MonthGridProps) {
                 <DayCell
                   key={date}
                   {...looks.get(date)}
-                  {...{ date, actions }}
+                  {...{ date, actions, isAmongCaptions }}
                   place={placeIn(selection, date)}
                   isToday={date === today}
                   isTabStop={date === tabStop}

@@ -1,0 +1,35 @@
+import { dayHeight } from "../../ui/calendar/day-cell";
+import { Skeleton } from "../../ui/skeleton";
+import { Row, Stack } from "../../ui/stack";
+import { space } from "../../ui/theme";
+
+const loading = { accessible: true, role: "progressbar", "aria-label": "Loading" } as const;
+
+export function MonthSkeleton() {
+  return (
+    <Stack {...loading} gap={1}>
+      {Array.from({ length: 5 }, (_, week) => (
+        <Row key={week} gap={1}>
+          {Array.from({ length: 7 }, (_, day) => (
+            <Stack key={day} flex>
+              <Skeleton height={dayHeight - space(1)} corner="medium" />
+            </Stack>
+          ))}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+export function TimelineSkeleton() {
+  return (
+    <Stack {...loading} gap={5}>
+      {Array.from({ length: 4 }, (_, lane) => (
+        <Stack key={lane} gap={2}>
+          <Skeleton width={180} />
+          <Skeleton height={48} corner="medium" />
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
