@@ -178,14 +178,14 @@ test("an owner is warned before accepting nights that another calendar has taken
   await owner.call(importCalendarFile, { params, rawBody });
 
   await open("/host/requests", owner);
-  await press(page, "Accept");
   await expect(shown(page, "These dates are taken elsewhere")).toBeVisible();
-  expect((await reread(guest, request)).status).toBe("requested");
   await press(page, "See the calendar");
   await expect(page.getByTestId(`day-${request.checkIn}`)).toHaveAccessibleName(/Clash, Requested/);
   await expect(shown(page, "Clashes with Uploaded file")).toBeVisible();
   await press(page, "Back");
   await press(page, "Accept");
+  await expect(page.getByRole("heading", { name: "Accept this request?" })).toBeVisible();
+  expect((await reread(guest, request)).status).toBe("requested");
   await press(page, "Accept anyway");
   await expect(page.getByRole("heading", { name: "No requests waiting" })).toBeVisible();
   expect((await reread(guest, request)).status).toBe("confirmed");

@@ -69,7 +69,7 @@ function Figure({
 function payoutLines({ pendingPayouts, debt }: Dashboard) {
   const pending = { label: "Pending payouts", amount: pendingPayouts };
   const owed = {
-    label: "Refunded after payout",
+    label: "To be paid back",
     amount: -debt,
     hint: "Taken from your next payouts",
   };

@@ -51,7 +51,7 @@ export function PayoutCard({ booking }: { booking: HostBooking }) {
         <Button variant="link" label="Check your bank details" onPress={() => nav.go("Kyc")} />
       )}
       {payout.deducted > 0 && (
-        <DetailRow label="Kept for earlier refunds" value={formatRupees(payout.deducted)} />
+        <DetailRow label="Kept for what you owed" value={formatRupees(payout.deducted)} />
       )}
       {payout.paidAt && <DetailRow label="Sent" value={formatInstant(payout.paidAt)} />}
       {payout.bankReference !== null && (

@@ -15,11 +15,9 @@ import { Text } from "../../ui/text";
 export function Headline({ property }: { property: Property }) {
   const { maxGuests, bedrooms, bathrooms } = property;
   const place = [property.town, property.state].filter(Boolean).join(", ");
-  const size = [
-    counted(maxGuests, "guest"),
-    counted(bedrooms, "bedroom"),
-    counted(bathrooms, "bathroom"),
-  ];
+  const size = Object.entries({ guest: maxGuests, bedroom: bedrooms, bathroom: bathrooms })
+    .filter(([, count]) => count > 0)
+    .map(([one, count]) => counted(count, one));
   return (
     <Stack gap={1} align="flex-start">
       <Text variant="title">{property.name}</Text>

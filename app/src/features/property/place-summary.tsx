@@ -25,7 +25,8 @@ export function PlaceSummary({ photo, name, detail, children }: PlaceSummaryProp
         <Text variant="strong" numberOfLines={2}>
           {name}
         </Text>
-        <Text variant="small" color="muted">
+        {/* One long word, such as a town's name, is cut short and not broken in two. */}
+        <Text variant="small" color="muted" numberOfLines={/\s/.test(detail) ? undefined : 1}>
           {detail}
         </Text>
         {children}

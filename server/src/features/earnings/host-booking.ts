@@ -38,7 +38,7 @@ function earningLines(
   const stay = sale.total - sale.serviceFee;
   const refunded = Math.min(stay, sale.refundAmount);
   return [
-    { label: "The stay, before the service fee", amount: stay },
+    { label: "Your price for the stay", amount: stay },
     { label: "Refunded from that", amount: -refunded },
     { label: `Amrai's ${100 - ownerSharePercent}%`, amount: sale.ownerPayout + refunded - stay },
   ].filter((line) => line.amount !== 0);
