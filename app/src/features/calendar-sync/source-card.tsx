@@ -50,7 +50,7 @@ export function SourceCard({ source }: { source: CalendarSource }) {
         <Notice
           tone="danger"
           title="Not syncing"
-          message={`${failure} Nights that it closed before stay closed.`}
+          message={`${failure} Nights already imported stay closed.`}
         />
       )}
       {skipped.length > 0 && (

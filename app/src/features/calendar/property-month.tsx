@@ -150,9 +150,15 @@ function Entries({ id, calendar, month, selection }: MonthProps & { id: string }
     calendar.entries,
     selection ?? { from: month, to: addDays(monthStart(month, 1), -1) },
   );
-  if (listed.length === 0) return null;
+  const isWide = useIsWide();
+  // Under a phone's month an empty list says nothing, but beside a wide one it would leave a hole.
+  if (listed.length === 0 && !isWide) return null;
   return (
-    <Section gap={0} title={selection ? "On these nights" : `In ${monthName(month)}`}>
+    <Section
+      gap={0}
+      title={selection ? "On these nights" : `In ${monthName(month)}`}
+      hint={listed.length === 0 ? "Nothing is booked or blocked." : undefined}
+    >
       <Divided>
         {listed.map((entry) => (
           <EntryRow

@@ -60,6 +60,7 @@ const source = {
   failure: "No answer.",
 };
 const money = { amount: 2_000_000, advance: 500_000, collected: 0 };
+const ownBooking = { ...stay, ...money, propertyId: "p", slotId: null, note: null };
 
 const replies = [
   reply(getHostCalendar, {
@@ -97,14 +98,7 @@ const replies = [
     balances: [stay],
     balanceTotal: 1_500_000,
   }),
-  reply(getOwnBooking, {
-    ...stay,
-    ...money,
-    propertyId: "p",
-    status: "confirmed",
-    slotId: null,
-    note: null,
-  }),
+  reply(getOwnBooking, { ...ownBooking, status: "confirmed" }),
   refusal(blockNights, 409, { message: "Already booked: the night of Sat 13 Feb." }),
 ];
 
@@ -139,6 +133,18 @@ test("a new booking sent empty asks for both dates, the name and the amount at o
   await renderScreen("/host/own-bookings/new?propertyId=p", { replies, now });
   fireEvent.press(await screen.findByText("Save booking"));
   expect(await screen.findAllByText("This is required.")).toHaveLength(4);
+});
+
+test("a cancelled booking shows what was paid, and no balance to settle", async () => {
+  const cancelled = {
+    ...ownBooking,
+    status: "cancelled",
+    collected: 1_500_000,
+    balanceDue: 0,
+  } as const;
+  await renderScreen("/host/own-bookings/b", { replies: [reply(getOwnBooking, cancelled)], now });
+  expect(await screen.findByText("Balance paid")).toBeOnTheScreen();
+  expect(screen.queryByText(/Balance due|Mark balance/)).toBeNull();
 });
 
 test("two taps choose the nights to block, and a refusal stays in view", async () => {

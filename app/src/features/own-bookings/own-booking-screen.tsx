@@ -93,7 +93,7 @@ function Details({ booking }: { booking: OwnBooking }) {
 }
 
 function Money({
-  booking: { id, amount, advance, collected, balanceDue },
+  booking: { id, status, amount, advance, collected, balanceDue },
 }: {
   booking: OwnBooking;
 }) {
@@ -104,6 +104,13 @@ function Money({
     { label: "Advance paid", amount: advance },
     ...(collected > 0 ? [{ label: "Balance paid", amount: collected }] : []),
   ];
+  if (status === "cancelled") {
+    return (
+      <Section title="Payment" hint="Any refund is between you and your guest.">
+        <AmountLines lines={lines} />
+      </Section>
+    );
+  }
   return (
     <Section title="Payment" hint="Paid to you directly, with no Amrai fee.">
       <AmountLines lines={lines} total={{ label: "Balance due", amount: balanceDue }} />
@@ -130,7 +137,7 @@ function Cancel({ id }: { id: string }) {
         open={isAsking}
         onClose={() => setAsking(false)}
         title="Cancel this booking?"
-        message="Its nights open to other guests. We don't tell your guest or return their advance."
+        message="Other guests can book these dates again. We don't tell your guest or return their advance."
         confirmLabel="Yes, cancel it"
         cancelLabel="Keep it"
         danger
