@@ -1,16 +1,15 @@
-import { Row, Stack } from "../../ui/stack";
+import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { space } from "../../ui/theme";
 
-/** Unlike a `DetailRow`, it breaks inside a word, since an address can be wider than a phone. */
+/** An address can be wider than a phone, so unlike a `DetailRow`'s value it drops under its label. */
 export function EmailRow({ email }: { email: string | null }) {
   return (
-    <Row gap={4} align="flex-start">
+    <Row wrap justify="space-between" style={{ columnGap: space(4) }}>
       <Text color="muted">Email</Text>
-      <Stack flex>
-        <Text selectable weight="medium" align="right">
-          {email ?? "None"}
-        </Text>
-      </Stack>
+      <Text selectable weight="medium" style={{ maxWidth: "100%" }}>
+        {email ?? "None"}
+      </Text>
     </Row>
   );
 }
