@@ -13,12 +13,15 @@ export class Gazetteer {
   private readonly listings = new Map<string, Listing>();
   private readonly filings = new WeakMap<Locality, [state: Place, ...others: Place[]]>();
   readonly cities: Place[];
+  /** Any other place is known only while a listing is filed under it. */
+  private readonly alwaysKnown: Set<Place>;
 
   constructor() {
     for (const [name, others] of Object.entries(otherNames)) {
       for (const other of others) this.places.set(keyOf(wordsOf(other)), this.placeNamed(name));
     }
     this.cities = cities.map((city) => Object.assign(this.placeNamed(city.name), { city }));
+    this.alwaysKnown = new Set(this.places.values());
   }
 
   add(listing: Listing) {
@@ -29,7 +32,13 @@ export class Gazetteer {
   remove(id: string) {
     const listing = this.listings.get(id);
     this.listings.delete(id);
-    if (listing) this.file(listing, false);
+    if (!listing) return;
+    this.file(listing, false);
+    for (const place of this.filingOf(listing.locality)) {
+      const isForgotten = place.count === 0 && !this.alwaysKnown.has(place);
+      if (isForgotten) this.places.delete(keyOf(wordsOf(place.name)));
+    }
+    this.filings.delete(listing.locality);
   }
 
   holds(place: Place, listing: Listing) {

@@ -53,6 +53,11 @@ test.each([
   ["दिल्ली", "आम का बगीचा"],
   ["Bombay", "Mist Villa, Palm Court, River Bend"],
   ["farmhouse near hydrabad", "Lake House, Mango Grove"],
+  ["Farm House in Hyderabad", "Lake House, Mango Grove"],
+  ["moinabad farm-stays", "Mango Grove"],
+  ["villas in Hyderabad", "Lake House, Mango Grove"],
+  ["mist villa", "Mist Villa"],
+  ["Ranga Reddy dist.", "Mango Grove"],
   ["  MOINABAD ,telangana, India", "Mango Grove"],
   ["shamir", "Lake House"],
   ["rangareddy", "Mango Grove"],
@@ -129,4 +134,16 @@ test("a place is suggested once its first listing is approved, and no longer onc
   expect(await suggest("moir")).toEqual(["town Moira: 1"]);
   await setStatus("paused");
   expect(await suggest("moir")).toEqual([]);
+});
+
+test("a town's misspelling is forgotten once its owner corrects it", async () => {
+  const setTown = (town: string) =>
+    market.db.updateTable("properties").set({ town }).where("name", "=", "Lake House").execute();
+  for (const town of ["Shamirpat", "SHAMIRPET", "Shamirpet"]) {
+    await setTown(town);
+    expect(await search({ place: "Shamirpat" })).toMatchObject({
+      placeName: town,
+      items: [{ name: "Lake House" }],
+    });
+  }
 });

@@ -10,14 +10,25 @@ interface Where {
   named?: Listing[];
 }
 
-const fillers = new Set(wordsOf("in at near around district india farmhouse farmhouses"));
+const fillers = new Set(
+  wordsOf("in at near around district dist mandal taluka tehsil india farmhouse"),
+);
+const kindsOfPlace = new Set(
+  wordsOf("farm villa cottage estate resort stay").flatMap((one) => [one, `${one}s`]),
+);
 const shortestBeginning = 3;
 
-/** Takes the first reading that fits: places, a property's name, then the same with mistakes. */
 export function readPlace(gazetteer: Gazetteer, text: string | undefined): Where {
   if (text === undefined) return {};
-  const words = wordsOf(text);
+  const words = wordsOf(text.replace(/farm[\s-]*(house|stay)s?\b/gi, "farmhouse"));
   if (words.length === 0) return { named: [] };
+  // "Villa" may be part of a name, so it is passed over only when nothing else fits.
+  const rest = words.filter((word) => !kindsOfPlace.has(word));
+  return firstReading(gazetteer, words) ?? firstReading(gazetteer, rest) ?? { named: [] };
+}
+
+/** Takes the first reading that fits: places, a property's name, then the same with mistakes. */
+function firstReading(gazetteer: Gazetteer, words: string[]): Where | undefined {
   const asName = (loosely: boolean) => {
     const telling = words.filter((word) => !fillers.has(word));
     const named = [...namedLike(gazetteer, telling, loosely)];
@@ -27,7 +38,7 @@ export function readPlace(gazetteer: Gazetteer, text: string | undefined): Where
     asPlaces(words, (key) => gazetteer.places.get(key)) ??
     asName(false) ??
     asPlaces(words, (key) => likeliestPlace(gazetteer, key)) ??
-    asName(true) ?? { named: [] }
+    asName(true)
   );
 }
 
