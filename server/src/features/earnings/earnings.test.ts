@@ -150,7 +150,7 @@ it("gives an owner their own statement, in which a name stays text", async () =>
     expect.stringContaining(`Payout,${stay},,29700.00`),
     "",
   ]);
-  expect(
-    await scene.owner.call(api.getStatement, { query: { to: booking.checkOut } }),
-  ).not.toContain(booking.reference);
+  const byCheckOut = await scene.owner.call(api.getStatement, { query: { to: booking.checkOut } });
+  expect(byCheckOut).toContain(`${booking.checkOut},10:00,Owner's share`);
+  expect(byCheckOut).not.toContain("Payout");
 });

@@ -4,6 +4,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import { entryKinds } from "@amrai/core/ledger";
 import { plainRupees } from "@amrai/core/money";
 import { stringify } from "csv-stringify";
+import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { Download } from "../../platform/http/endpoint";
@@ -23,8 +24,8 @@ type Columns = Record<string, (entry: Entry) => string | null>;
 const batchSize = 1000;
 
 const leading: Columns = {
-  Date: ({ postedAt }) => dateInIndia(postedAt),
-  Time: ({ postedAt }) => timeInIndia(postedAt),
+  Date: ({ datedAt }) => dateInIndia(datedAt),
+  Time: ({ datedAt }) => timeInIndia(datedAt),
   Entry: ({ kind }) => entryKinds[kind].name,
   Booking: ({ reference }) => reference,
   Property: ({ propertyName }) => propertyName,
@@ -60,15 +61,19 @@ async function* rowsOf(db: Db, extract: Extract, columns: Columns) {
   }
 }
 
+/** An owner's share is posted the day after check-out, but belongs to the month of check-out. */
+const ownersDate = sql<Date>`case kind when 'earning' then bookings.ends_at else posted_at end`;
+
 function entriesAfter(db: Db, { from, to, ownerId }: Extract, lastId: number) {
+  const datedAt = ownerId ? ownersDate : sql<Date>`posted_at`;
   let query = db
     .selectFrom("ledgerEntries as entry")
     .leftJoin("bookings", "bookings.id", "entry.bookingId")
-    .select(["entry.id", "kind", "debit", "credit", "amount", "sourceId", "postedAt"])
+    .select(["entry.id", "kind", "debit", "credit", "amount", "sourceId", datedAt.as("datedAt")])
     .select(["reference", "propertyName", "checkIn", "checkOut"])
     .where("entry.id", ">", lastId);
-  if (from) query = query.where("postedAt", ">=", instantAt(from, "00:00"));
-  if (to) query = query.where("postedAt", "<", instantAt(addDays(to, 1), "00:00"));
+  if (from) query = query.where(datedAt, ">=", instantAt(from, "00:00"));
+  if (to) query = query.where(datedAt, "<", instantAt(addDays(to, 1), "00:00"));
   if (ownerId) query = query.where("entry.ownerId", "=", ownerId);
   return query.orderBy("entry.id").limit(batchSize).execute();
 }
