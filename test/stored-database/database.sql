@@ -463,7 +463,9 @@ CREATE TABLE public.calendar_sources (
     CONSTRAINT calendar_sources_check CHECK (((sealed_address IS NULL) = (site IS NULL)))
 );
 CREATE TABLE public.clash_alerts (
+    source_id uuid NOT NULL,
     stay_id uuid NOT NULL,
+    during tstzrange NOT NULL,
     sent_at timestamp with time zone NOT NULL
 );
 CREATE TABLE public.differences (
@@ -846,9 +848,9 @@ CREATE TABLE public.wishlist_items (
     created_at timestamp with time zone NOT NULL
 );
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(46, NULL, 1, '{"id":"00000000-0015-4703-845c-a58cda328ff4"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:49:21.436905+00', '2027-01-08 01:49:22.201564+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(47, NULL, 1, '{"id":"00000000-0016-4f6b-b87b-762188a261c0"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 01:49:21.436905+00', '2027-01-08 01:49:22.201564+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(54, NULL, 1, '{"id":"00000000-0019-456a-8906-91496139bb25"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 01:49:22.095128+00', '2027-01-08 01:49:22.201564+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(46, NULL, 1, '{"id":"00000000-0015-479c-aaaa-75e2a920857d"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 04:54:08.111798+00', '2027-01-08 04:54:08.648957+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(47, NULL, 1, '{"id":"00000000-0016-4a89-9800-42ace549c2e4"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 04:54:08.111798+00', '2027-01-08 04:54:08.648957+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(54, NULL, 1, '{"id":"00000000-0019-41dc-bdb9-a4dcfcea756c"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 04:54:08.519663+00', '2027-01-08 04:54:08.648957+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'send-mail'),
 	(3, 'process-webhook'),
@@ -877,179 +879,179 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(33, 'sweep:clearSpentLimits'),
 	(34, 'sweep:releaseAbandonedJobs');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 01:49:16.545066+00', true),
-	(2, '2027-01-08 01:49:16.566977+00', false),
-	(3, '2027-01-08 01:49:16.577604+00', true),
-	(4, '2027-01-08 01:49:16.589858+00', false),
-	(5, '2027-01-08 01:49:16.593359+00', false),
-	(6, '2027-01-08 01:49:16.596406+00', false),
-	(7, '2027-01-08 01:49:16.599511+00', false),
-	(8, '2027-01-08 01:49:16.601898+00', false),
-	(9, '2027-01-08 01:49:16.605067+00', false),
-	(10, '2027-01-08 01:49:16.606769+00', false),
-	(11, '2027-01-08 01:49:16.608005+00', true),
-	(12, '2027-01-08 01:49:16.633217+00', false),
-	(13, '2027-01-08 01:49:16.636031+00', true),
-	(14, '2027-01-08 01:49:16.64064+00', true),
-	(15, '2027-01-08 01:49:16.644685+00', false),
-	(16, '2027-01-08 01:49:16.650047+00', true),
-	(17, '2027-01-08 01:49:16.657833+00', false),
-	(18, '2027-01-08 01:49:16.662405+00', false),
-	(19, '2027-01-08 01:49:16.667048+00', true);
+	(1, '2027-01-08 04:54:04.015788+00', true),
+	(2, '2027-01-08 04:54:04.046786+00', false),
+	(3, '2027-01-08 04:54:04.063763+00', true),
+	(4, '2027-01-08 04:54:04.068689+00', false),
+	(5, '2027-01-08 04:54:04.072601+00', false),
+	(6, '2027-01-08 04:54:04.077542+00', false),
+	(7, '2027-01-08 04:54:04.088556+00', false),
+	(8, '2027-01-08 04:54:04.092845+00', false),
+	(9, '2027-01-08 04:54:04.102066+00', false),
+	(10, '2027-01-08 04:54:04.10563+00', false),
+	(11, '2027-01-08 04:54:04.109201+00', true),
+	(12, '2027-01-08 04:54:04.155581+00', false),
+	(13, '2027-01-08 04:54:04.158474+00', true),
+	(14, '2027-01-08 04:54:04.162584+00', true),
+	(15, '2027-01-08 04:54:04.164854+00', false),
+	(16, '2027-01-08 04:54:04.166678+00', true),
+	(17, '2027-01-08 04:54:04.170172+00', false),
+	(18, '2027-01-08 04:54:04.173291+00', false),
+	(19, '2027-01-08 04:54:04.176435+00', true);
 INSERT INTO public.booking_moves OVERRIDING SYSTEM VALUE VALUES
-	(1, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(2, '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(3, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'complete', NULL, '2027-01-06 18:30:00+00'),
-	(4, '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'complete', NULL, '2027-01-10 18:30:00+00'),
-	(5, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
-	(6, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
-	(7, '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
-	(8, 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'payRequest', NULL, '2027-01-11 06:39:00+00');
+	(1, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(2, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(3, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'complete', NULL, '2027-01-06 18:30:00+00'),
+	(4, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'complete', NULL, '2027-01-10 18:30:00+00'),
+	(5, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
+	(6, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
+	(7, '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
+	(8, '5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'payRequest', NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.bookings VALUES
-	('31c01ea2-9625-4d71-90e0-606415a0a2e4', 'PMBCWCN2K', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_4a836ae3f17e8a', 'pay_e00572d00438cc', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'CNP8F97TW', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'f4eda95c-4748-48d8-8cc9-0a2c7755cd90', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_6c507299e6bb70', 'pay_5f31f8199579f1', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
-	('1ed96893-39a6-4c9f-8c48-29706ea09f35', '57FW54MJ9', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_04f5b13afac084', 'pay_58cffe742b4abe', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('ca216ab0-2a96-4e59-afc3-618d52e32577', 'RY8HZ374B', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_b7d2f0c828cc40', 'pay_7f1ccd663aaf5a', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('ea35908e-71be-411e-b386-175090db6838', 'TH6P59Q8D', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_74fd57a540af07', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'BFX5TTVQV', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_1627f44a157e37', 'pay_a406181322f2bf', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00');
+	('84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'B4352DN94', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_8ef1d51312867e', 'pay_5ef9633b0c103d', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('2c157c2b-f8fb-4561-9405-cd7c08a37212', 'YY6D3MH26', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_4b13a0a820f212', 'pay_60df4c7950a4ed', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'R7XQQJNDW', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', 'b4c2cc34-3e9d-4e45-a81e-662fcd474516', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_2d0c0d41dac8f8', 'pay_12c18a0ef5248f', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
+	('9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'BDT8CDFQ6', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_e3cee7a3cd4604', 'pay_309a9268137ab6', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'NP26BZK7K', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_08a9d66c676557', 'pay_65a2d1da505f82', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('27494b40-dfaf-4c2a-80f6-68859dc71b56', '8R2FXBBX3', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_22c8bb0b508fa6', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.calendar_exports VALUES
-	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'Xwcxy5O5gcFgHlefG8XQq7Jgo3p6yoiZ');
+	('31d6292e-c2b4-475e-a607-c32145427a51', 'drhxTIvJAN5nAV4Z5A_OrtEOiPAce1VY');
 INSERT INTO public.calendar_sources VALUES
-	('cf1a0ebb-e90f-41bf-80af-64e15249182c', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'Airbnb', '127.0.0.1', '\x707675851230229dbe76cd7907547d0e7f19ce190f124d9c0dfef2ac70917139dbee33a72e462fa6136a809254badb62557e256cdfc1baed9377eeb7a9b62694d140c3efa9309ce0f3f472669ae5b9eb8b4354afc2893d3d4ea42677c396eb', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
+	('a07f86e4-51d8-4572-bdce-156644e8d04a', '31d6292e-c2b4-475e-a607-c32145427a51', 'Airbnb', '127.0.0.1', '\x707675857a6ed2db9f88af26ac67c450937b829b8d0ba9ee6c45ebdbbf37b3e676c6a9e7eb30dea269961553d0112749977334445a8256af6aec42834edb03f00e76ad4abcd7f3e9e68bd4211b94441c9066ce023de4fd4309f6db2f4b62a0', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
 INSERT INTO public.clash_alerts VALUES
-	('de1b7aab-952c-48a8-9a0a-bc70d56f2c70', '2027-01-11 06:39:00+00');
+	('a07f86e4-51d8-4572-bdce-156644e8d04a', '40a7b324-2f25-4a95-8bd4-388f0a64163f', '["2027-04-01 06:30:00+00","2027-04-03 04:30:00+00")', '2027-01-11 06:39:00+00');
 INSERT INTO public.differences VALUES
-	('2ec4273e-2f40-4f9e-be94-a9330ba936be', 'payment_missed', 'pay_8cf339a37b4263', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
+	('8cd97b01-6930-4413-b4ed-ef91219ab5be', 'payment_missed', 'pay_7b45309b76a86b', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
 INSERT INTO public.google_identities VALUES
-	('991420819833982161', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc');
+	('991420819833982161', '927f25e9-6208-44c9-af2f-9db467d62085');
 INSERT INTO public.kept_emails VALUES
-	('f4eda95c-4748-48d8-8cc9-0a2c7755cd90', '\x70767585f0bf87e37f7a0a2410e5dde759d40516122de66fa31eb2113ca85c90f471007cbab7dd9cd586cc0c8bf07c0c9f912650e384274a37');
+	('b4c2cc34-3e9d-4e45-a81e-662fcd474516', '\x707675858c228271594e978895b29582bd7960cd271a60290d2fc87d273ae40ad9949fa2e13e9ed8c290dd8821e57a2b70ddb572b2707f1381');
 INSERT INTO public.kyc VALUES
-	('1b539cb5-e5fb-4a40-ba08-226ce89e119a', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585d9a28374c5536e5d3dc5325c292b339472f243a576a4dfda35cb6f3f2793dd2fd20944291af6', 'masked_aadhaar', 'documents/3489e1ec254e177f4f21c7bdee6b48f76e5729a38b10dcb4', '\x707675853b1a4dee91e73f869c8185f550c127702e5dc532db944c791a4ad6fbb410ae7d9ce1182f556bb5fef15761e438980d1df9e594b9e262af84d0eb2071ad8d96ba0e79d93b01113579b9115c626d14134f76f29b43df7fef74b34633787329bffde475af0e656cdbc3d3d2', NULL, '2027-01-04 04:30:00+00', NULL),
-	('cede6982-956d-44ca-a262-b86c051dbe64', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585d0d918eaf18d1fd288004d9c51608050d9a378ec111ee719284e1d848fb6168bc803bea2d7d8', 'masked_aadhaar', 'documents/d95de79a5204728a3f9b5ecfb8af6c9d61eacc6a074982fa', '\x70767585024c7e698eec5a48d7e152ddfce3872b370e946c4b3f5199da90dc674055e72661bd36bf79697ab6ce0aceed36cb682913672d749bf3f271595489b9d3bfeba34c203d58d6fa189f611a428fdf1813d85f2a6ad1001e2500f8fca24b2d0dc8bf47c05587bc2b77572937', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
+	('9f59816f-423b-4fff-b10b-0c27a085d62b', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585255a49697d6c079023393fd57cf1a1bc11c27973cfc3cb9cc5cd2209c1227b3c7c6d0095cfae', 'masked_aadhaar', 'documents/4b5f797f20b452f132fc4b91776ba03707fe444b53193653', '\x70767585c3997b8f5e5904b1bbff5c5938165c811ac6516119d82c04c56e93aa18f295a700382d77b0b3ca8f2e57ce90fa712e4fcc5f8f9c9c8f45c447bcca7098f40f0ae8a00c7a6f41f2c50bb6f3246239f18b24cc1150f5f2f42a3ef2df92ac0f64885889d2b2eef26e01dbd5', NULL, '2027-01-04 04:30:00+00', NULL),
+	('c62da786-e114-494e-86a0-590c80a7fed7', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585daa23fb0eef12c5156a30f06d44e354d56e7afe5b3c1e4011b28ecff1ae13b33deca7882c482', 'masked_aadhaar', 'documents/57aa1273e9da1cc7084cba6756a46913214d8ab9411ce26f', '\x7076758525d24e3dddeee84f3e70254ec03e5ab2f8637f6ab095bcda480b643d6b1889a5980b41194c66b912af64169dabef6e0f69b152e71e83997bb0f9e03ecce9eb9d062a7e201c39510072a185ec520d5d8233ddba750815e25dc7a881d7c5094230b9450ad2d0c665330e84', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-rate-limits', '2027-01-08T01:49:16.704Z'),
-	('002-accounts', '2027-01-08T01:49:16.716Z'),
-	('003-ledger', '2027-01-08T01:49:16.724Z'),
-	('004-audit', '2027-01-08T01:49:16.729Z'),
-	('005-notifications', '2027-01-08T01:49:16.740Z'),
-	('006-kyc', '2027-01-08T01:49:16.747Z'),
-	('007-listings', '2027-01-08T01:49:16.772Z'),
-	('008-payments', '2027-01-08T01:49:16.782Z'),
-	('009-calendar', '2027-01-08T01:49:16.843Z'),
-	('010-payouts', '2027-01-08T01:49:16.857Z'),
-	('011-bookings', '2027-01-08T01:49:16.880Z'),
-	('012-own-bookings', '2027-01-08T01:49:16.888Z'),
-	('013-search', '2027-01-08T01:49:16.893Z'),
-	('014-reviews', '2027-01-08T01:49:16.901Z'),
-	('015-wishlist', '2027-01-08T01:49:16.906Z'),
-	('016-calendar-sync', '2027-01-08T01:49:16.918Z'),
-	('017-groups', '2027-01-08T01:49:16.936Z'),
-	('018-webhooks', '2027-01-08T01:49:16.941Z'),
-	('019-staff', '2027-01-08T01:49:16.950Z'),
-	('020-privacy', '2027-01-08T01:49:16.954Z');
+	('001-rate-limits', '2027-01-08T04:54:04.230Z'),
+	('002-accounts', '2027-01-08T04:54:04.263Z'),
+	('003-ledger', '2027-01-08T04:54:04.281Z'),
+	('004-audit', '2027-01-08T04:54:04.290Z'),
+	('005-notifications', '2027-01-08T04:54:04.309Z'),
+	('006-kyc', '2027-01-08T04:54:04.317Z'),
+	('007-listings', '2027-01-08T04:54:04.345Z'),
+	('008-payments', '2027-01-08T04:54:04.370Z'),
+	('009-calendar', '2027-01-08T04:54:04.438Z'),
+	('010-payouts', '2027-01-08T04:54:04.477Z'),
+	('011-bookings', '2027-01-08T04:54:04.524Z'),
+	('012-own-bookings', '2027-01-08T04:54:04.541Z'),
+	('013-search', '2027-01-08T04:54:04.549Z'),
+	('014-reviews', '2027-01-08T04:54:04.569Z'),
+	('015-wishlist', '2027-01-08T04:54:04.577Z'),
+	('016-calendar-sync', '2027-01-08T04:54:04.614Z'),
+	('017-groups', '2027-01-08T04:54:04.660Z'),
+	('018-webhooks', '2027-01-08T04:54:04.675Z'),
+	('019-staff', '2027-01-08T04:54:04.700Z'),
+	('020-privacy', '2027-01-08T04:54:04.709Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.ledger_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'capture', 'gateway', 'held', 945000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, 'pay_a406181322f2bf', '2027-01-04 04:30:00+00'),
-	(2, 'capture', 'gateway', 'held', 1365000, '31c01ea2-9625-4d71-90e0-606415a0a2e4', NULL, 'pay_e00572d00438cc', '2027-01-04 04:30:00+00'),
-	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_8cf339a37b4263', '2027-01-06 18:30:00+00'),
-	(4, 'earning', 'held', 'owners_owed', 810000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'cede6982-956d-44ca-a262-b86c051dbe64', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '2027-01-06 18:30:00+00'),
-	(5, 'fee', 'held', 'revenue', 135000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '2027-01-06 18:30:00+00'),
-	(6, 'payout', 'owners_owed', 'bank', 810000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'cede6982-956d-44ca-a262-b86c051dbe64', 'pout_9c5b038e04ab66', '2027-01-07 06:33:00+00'),
-	(7, 'earning', 'held', 'owners_owed', 1170000, '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'cede6982-956d-44ca-a262-b86c051dbe64', '31c01ea2-9625-4d71-90e0-606415a0a2e4', '2027-01-10 18:30:00+00'),
-	(8, 'fee', 'held', 'revenue', 195000, '31c01ea2-9625-4d71-90e0-606415a0a2e4', NULL, '31c01ea2-9625-4d71-90e0-606415a0a2e4', '2027-01-10 18:30:00+00'),
-	(9, 'earning_returned', 'owners_owed', 'held', 90000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'cede6982-956d-44ca-a262-b86c051dbe64', NULL, '2027-01-11 06:33:00+00'),
-	(10, 'fee_returned', 'revenue', 'held', 10000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, NULL, '2027-01-11 06:33:00+00'),
-	(11, 'refund_owed', 'held', 'refunds_owed', 100000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, 'd694ae8f-48a3-4aad-8dcf-14b52c233ea8', '2027-01-11 06:33:00+00'),
-	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', NULL, 'rfnd_ddcbc3594a0c3f', '2027-01-11 06:36:00+00'),
-	(13, 'capture', 'gateway', 'held', 945000, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', NULL, 'pay_5f31f8199579f1', '2027-01-11 06:36:00+00'),
-	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', NULL, '8d7498b5-6a9a-4ace-bb6e-abe1863f24f2', '2027-01-11 06:36:00+00'),
-	(15, 'capture', 'gateway', 'held', 3465000, '1ed96893-39a6-4c9f-8c48-29706ea09f35', NULL, 'pay_58cffe742b4abe', '2027-01-11 06:39:00+00'),
-	(16, 'capture', 'gateway', 'held', 3465000, 'ca216ab0-2a96-4e59-afc3-618d52e32577', NULL, 'pay_7f1ccd663aaf5a', '2027-01-11 06:39:00+00');
+	(1, 'capture', 'gateway', 'held', 945000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, 'pay_60df4c7950a4ed', '2027-01-04 04:30:00+00'),
+	(2, 'capture', 'gateway', 'held', 1365000, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', NULL, 'pay_5ef9633b0c103d', '2027-01-04 04:30:00+00'),
+	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_7b45309b76a86b', '2027-01-06 18:30:00+00'),
+	(4, 'earning', 'held', 'owners_owed', 810000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'c62da786-e114-494e-86a0-590c80a7fed7', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '2027-01-06 18:30:00+00'),
+	(5, 'fee', 'held', 'revenue', 135000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, '2c157c2b-f8fb-4561-9405-cd7c08a37212', '2027-01-06 18:30:00+00'),
+	(6, 'payout', 'owners_owed', 'bank', 810000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'c62da786-e114-494e-86a0-590c80a7fed7', 'pout_665509d8c52542', '2027-01-07 06:33:00+00'),
+	(7, 'earning', 'held', 'owners_owed', 1170000, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'c62da786-e114-494e-86a0-590c80a7fed7', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '2027-01-10 18:30:00+00'),
+	(8, 'fee', 'held', 'revenue', 195000, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', NULL, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '2027-01-10 18:30:00+00'),
+	(9, 'earning_returned', 'owners_owed', 'held', 90000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'c62da786-e114-494e-86a0-590c80a7fed7', NULL, '2027-01-11 06:33:00+00'),
+	(10, 'fee_returned', 'revenue', 'held', 10000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, NULL, '2027-01-11 06:33:00+00'),
+	(11, 'refund_owed', 'held', 'refunds_owed', 100000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, '75e758d2-6c96-482c-9b6c-eadc4080220e', '2027-01-11 06:33:00+00'),
+	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, 'rfnd_d3e99ca281edf1', '2027-01-11 06:36:00+00'),
+	(13, 'capture', 'gateway', 'held', 945000, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', NULL, 'pay_12c18a0ef5248f', '2027-01-11 06:36:00+00'),
+	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', NULL, '8f693b0e-2e62-4e9a-8f2c-09b351281433', '2027-01-11 06:36:00+00'),
+	(15, 'capture', 'gateway', 'held', 3465000, '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', NULL, 'pay_309a9268137ab6', '2027-01-11 06:39:00+00'),
+	(16, 'capture', 'gateway', 'held', 3465000, '5e92a884-7ee0-437a-8b39-f7d8d8738c05', NULL, 'pay_65a2d1da505f82', '2027-01-11 06:39:00+00');
 INSERT INTO public.listing_changes VALUES
-	('92d6a01a-82ff-4569-80ba-2f67fd4690d5', '61092'),
-	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', '61608');
+	('753527aa-07a3-440a-8334-eba2b804dc09', '135666'),
+	('31d6292e-c2b4-475e-a607-c32145427a51', '136510');
 INSERT INTO public.night_prices VALUES
-	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', '2027-03-22', 1500000),
-	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', '2027-03-23', 1500000);
+	('31d6292e-c2b4-475e-a607-c32145427a51', '2027-03-22', 1500000),
+	('31d6292e-c2b4-475e-a607-c32145427a51', '2027-03-23', 1500000);
 INSERT INTO public.notification_settings VALUES
-	('ad97d7d0-6fb2-4607-8ea8-b7499762effc', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
+	('927f25e9-6208-44c9-af2f-9db467d62085', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
 INSERT INTO public.notifications VALUES
-	('00000000-0001-4874-a8ce-ec23b188af17', 'cede6982-956d-44ca-a262-b86c051dbe64', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0002-4b90-8da0-1331ffc78ac2', 'cede6982-956d-44ca-a262-b86c051dbe64', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/f887a118-075c-4dcf-ad82-a1f12e4a22cc', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0003-40cc-85b5-dffcbb29ed89', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_confirmed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is BFX5TTVQV. Open your trip for directions.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0004-4632-96df-49bc0d79ee83', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0005-46a1-94f7-520e3c7da0df', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_confirmed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is PMBCWCN2K. Open your trip for directions.', '/trips/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0006-4814-b103-5d9794552daa', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0007-4678-9070-45058b2a65a7', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_completed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0008-46f3-a0d9-745e814ae6ce', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_completed', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0009-4200-8b11-cd9f449e2cbb', 'cede6982-956d-44ca-a262-b86c051dbe64', 'payout_paid', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-07 06:33:00+00'),
-	('00000000-000a-4ba2-aa33-897947e2065c', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_completed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000b-44bb-8a95-6b64f6c358f0', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_completed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000c-4e3d-b383-e721b42426ed', 'cede6982-956d-44ca-a262-b86c051dbe64', 'payout_failed', '31c01ea2-9625-4d71-90e0-606415a0a2e4', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/31c01ea2-9625-4d71-90e0-606415a0a2e4', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000d-45fc-aa74-4f2e2dfffad1', 'cede6982-956d-44ca-a262-b86c051dbe64', 'review_received', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000e-4ba1-b385-700aad880ba7', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'refund_by_staff', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'We are refunding ₹1,000.00', 'This is for booking BFX5TTVQV at Mango Grove Farm.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000f-4737-bc4b-2a0c43bff1b2', 'cede6982-956d-44ca-a262-b86c051dbe64', 'refund_by_staff', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'We refunded a guest ₹1,000.00', 'This is for booking BFX5TTVQV at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-0010-4138-b146-3778fa60370b', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'refund_done', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0012-4299-8560-29328b3af079', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/db8ed7e8-f0c9-4274-9d7b-a0f61016acea', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0014-4ef3-8816-cc556b113120', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_cancelled_by_guest', 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/db8ed7e8-f0c9-4274-9d7b-a0f61016acea', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0015-4703-845c-a58cda328ff4', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_confirmed', '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is 57FW54MJ9. Open your trip for directions.', '/trips/1ed96893-39a6-4c9f-8c48-29706ea09f35', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0016-4f6b-b87b-762188a261c0', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_confirmed', '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/1ed96893-39a6-4c9f-8c48-29706ea09f35', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0017-4fc5-a5f5-684cb5c56305', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'booking_requested', 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/ca216ab0-2a96-4e59-afc3-618d52e32577', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0018-4e19-8ca9-cc461ff5e00d', 'cede6982-956d-44ca-a262-b86c051dbe64', 'booking_requested', 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/ca216ab0-2a96-4e59-afc3-618d52e32577', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0019-456a-8906-91496139bb25', 'cede6982-956d-44ca-a262-b86c051dbe64', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has Thu 1 Apr – Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/de1b7aab-952c-48a8-9a0a-bc70d56f2c70', false, true, '2027-01-11 06:39:00+00');
+	('00000000-0001-4970-a318-800e4cae6577', 'c62da786-e114-494e-86a0-590c80a7fed7', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0002-49e9-ad4a-5a1d745dd7db', 'c62da786-e114-494e-86a0-590c80a7fed7', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/31d6292e-c2b4-475e-a607-c32145427a51', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0003-4733-b538-0d5c1087175c', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_confirmed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is YY6D3MH26. Open your trip for directions.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0004-45ad-bcf4-857e6595b902', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0005-4276-ba31-2aea6e9283a0', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_confirmed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is B4352DN94. Open your trip for directions.', '/trips/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0006-4e9b-bf12-c15b7d191a1a', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0007-456b-af30-9572c688e4d9', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_completed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0008-474e-9b8c-fcac0e4beb31', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_completed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0009-4a84-8340-a2124a73d7cf', 'c62da786-e114-494e-86a0-590c80a7fed7', 'payout_paid', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-07 06:33:00+00'),
+	('00000000-000a-414d-9e2d-260532ea75cb', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_completed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000b-499d-9274-4ffade4c00ad', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_completed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000c-4e99-bc7b-31bce1a0603a', 'c62da786-e114-494e-86a0-590c80a7fed7', 'payout_failed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000d-4a7e-bb47-34d33aff5aa6', 'c62da786-e114-494e-86a0-590c80a7fed7', 'review_received', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000e-4b79-97b1-f41677c44c04', '927f25e9-6208-44c9-af2f-9db467d62085', 'refund_by_staff', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'We are refunding ₹1,000.00', 'This is for booking YY6D3MH26 at Mango Grove Farm.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000f-4c07-98be-8ca7464ae60d', 'c62da786-e114-494e-86a0-590c80a7fed7', 'refund_by_staff', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'We refunded a guest ₹1,000.00', 'This is for booking YY6D3MH26 at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-0010-4462-9c09-df78c6d90a84', '927f25e9-6208-44c9-af2f-9db467d62085', 'refund_done', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0012-4c16-9b93-2c1786f9f3c3', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0014-447c-be04-b5d051f54588', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_cancelled_by_guest', 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0015-479c-aaaa-75e2a920857d', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_confirmed', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is BDT8CDFQ6. Open your trip for directions.', '/trips/9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0016-4a89-9800-42ace549c2e4', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0017-4668-b631-fb0795cd37f4', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_requested', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/5e92a884-7ee0-437a-8b39-f7d8d8738c05', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0018-4340-b010-f7fa6a28da28', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_requested', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/5e92a884-7ee0-437a-8b39-f7d8d8738c05', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0019-41dc-bdb9-a4dcfcea756c', 'c62da786-e114-494e-86a0-590c80a7fed7', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has the nights of Thu 1 and Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/40a7b324-2f25-4a95-8bd4-388f0a64163f', false, true, '2027-01-11 06:39:00+00');
 INSERT INTO public.occupancy OVERRIDING SYSTEM VALUE VALUES
-	(2, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
-	(4, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', '31c01ea2-9625-4d71-90e0-606415a0a2e4', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
-	(8, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', '1ed96893-39a6-4c9f-8c48-29706ea09f35', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
-	(10, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'stay', 'ca216ab0-2a96-4e59-afc3-618d52e32577', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
-	(11, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'hold', 'ea35908e-71be-411e-b386-175090db6838', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
-	(12, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
-	(13, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'own', 'de1b7aab-952c-48a8-9a0a-bc70d56f2c70', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
-	(14, 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'imported', 'cf1a0ebb-e90f-41bf-80af-64e15249182c', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
+	(2, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
+	(4, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
+	(8, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
+	(10, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
+	(11, '31d6292e-c2b4-475e-a607-c32145427a51', 'hold', '27494b40-dfaf-4c2a-80f6-68859dc71b56', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
+	(12, '31d6292e-c2b4-475e-a607-c32145427a51', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
+	(13, '31d6292e-c2b4-475e-a607-c32145427a51', 'own', '40a7b324-2f25-4a95-8bd4-388f0a64163f', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
+	(14, '31d6292e-c2b4-475e-a607-c32145427a51', 'imported', 'a07f86e4-51d8-4572-bdce-156644e8d04a', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
 INSERT INTO public.one_time_codes VALUES
-	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', '9ngsT0qOEecVei1MxOiXoLwc9tmXjW06_mw1UmKsPqE', 5, '2027-01-11 06:49:00+00');
+	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'uiDz4CotdKSjaWdk678rrorNzHHgM1JpohUPJMDPWV8', 5, '2027-01-11 06:49:00+00');
 INSERT INTO public.own_bookings VALUES
-	('de1b7aab-952c-48a8-9a0a-bc70d56f2c70', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
+	('40a7b324-2f25-4a95-8bd4-388f0a64163f', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
 INSERT INTO public.owner_debts VALUES
-	('cede6982-956d-44ca-a262-b86c051dbe64', 90000);
+	('c62da786-e114-494e-86a0-590c80a7fed7', 90000);
 INSERT INTO public.payments VALUES
-	('pay_e00572d00438cc', 'order_4a836ae3f17e8a', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_8cf339a37b4263', 'order_20602b743113a6', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
-	('pay_a406181322f2bf', 'order_1627f44a157e37', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_5f31f8199579f1', 'order_6c507299e6bb70', 'db8ed7e8-f0c9-4274-9d7b-a0f61016acea', 'f4eda95c-4748-48d8-8cc9-0a2c7755cd90', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
-	('pay_58cffe742b4abe', 'order_04f5b13afac084', '1ed96893-39a6-4c9f-8c48-29706ea09f35', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
-	('pay_7f1ccd663aaf5a', 'order_b7d2f0c828cc40', 'ca216ab0-2a96-4e59-afc3-618d52e32577', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
+	('pay_5ef9633b0c103d', 'order_8ef1d51312867e', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '927f25e9-6208-44c9-af2f-9db467d62085', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_7b45309b76a86b', 'order_55b6dde1e73d31', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
+	('pay_60df4c7950a4ed', 'order_4b13a0a820f212', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '927f25e9-6208-44c9-af2f-9db467d62085', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_12c18a0ef5248f', 'order_2d0c0d41dac8f8', 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'b4c2cc34-3e9d-4e45-a81e-662fcd474516', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
+	('pay_309a9268137ab6', 'order_e3cee7a3cd4604', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', '927f25e9-6208-44c9-af2f-9db467d62085', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
+	('pay_65a2d1da505f82', 'order_08a9d66c676557', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', '927f25e9-6208-44c9-af2f-9db467d62085', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
 INSERT INTO public.payouts VALUES
-	('da766f30-e632-478b-ab37-6ea8496d5e8f', 'cede6982-956d-44ca-a262-b86c051dbe64', '31c01ea2-9625-4d71-90e0-606415a0a2e4', 1170000, 1170000, 0, 'failed', 'da766f30e632478bab376ea8496d5e8f-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_408cd9a166730b', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
-	('123f5a29-9f51-4760-bbe4-bb7636798513', 'cede6982-956d-44ca-a262-b86c051dbe64', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 720000, 810000, 0, 'paid', '123f5a299f514760bbe4bb7636798513-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_9c5b038e04ab66', '715245239008', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
+	('3609230d-702e-4d5a-b82f-8b5c136a328e', 'c62da786-e114-494e-86a0-590c80a7fed7', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 1170000, 1170000, 0, 'failed', '3609230d702e4d5ab82f8b5c136a328e-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_5c2bc027c629af', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
+	('6302b4ce-4e98-4869-bfd6-ff9a0cfc2526', 'c62da786-e114-494e-86a0-590c80a7fed7', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 720000, 810000, 0, 'paid', '6302b4ce4e984869bfd6ff9a0cfc2526-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_665509d8c52542', '862505334554', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
 INSERT INTO public.photos VALUES
-	('e1f5614a-23d0-406a-8e07-b6f29d518f2a', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('490fc1a4-fc77-42ca-af6d-e59866c21fbb', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('d6616dbd-3ba2-49f9-8848-738ad48f8cf2', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('9a4e94df-b856-4af4-a9e8-8ebb0a3a363d', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('c51a5ed1-d892-4108-84fd-c0c62a196bd4', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
-	('17e55f01-ef5e-42e8-acce-dcfa4dd6082e', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('4972fc7f-5c57-4adc-95b4-aee3c3fce1a1', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('f7020a3c-b4ee-4ec6-b9ff-3029669dc973', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('beddc5c6-ebd1-43a4-b606-3c5033640790', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('7585bba3-d542-4f6b-bbc0-d5c07111d831', '92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
+	('b752dd39-e9d9-40e9-8119-8a9a219f2924', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('3fd619f2-33ba-4c03-ab88-be44d1c9fee5', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('33a8b40f-058f-4bf8-9ce6-439ac68aa02a', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('3a58a72e-5f99-447d-9f61-dc18349667e5', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('239e4b53-8159-403f-a4fb-4efd268dd4ff', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
+	('ee237895-fc26-42fe-a454-440a4f6d95a7', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('9a19b217-2f26-439e-b31c-835be2794ce2', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('f300718f-bd06-483a-bea9-46c1828e4e07', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('585db5b8-5560-4aa4-b9cf-1f7800d7fcdd', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('05643cde-1eb0-4ab6-971a-2a20030ca5c6', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
 INSERT INTO public.properties VALUES
-	('92d6a01a-82ff-4569-80ba-2f67fd4690d5', 'cede6982-956d-44ca-a262-b86c051dbe64', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.327, 78.272, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '17e55f01-ef5e-42e8-acce-dcfa4dd6082e', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
-	('f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'cede6982-956d-44ca-a262-b86c051dbe64', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["e1f5614a-23d0-406a-8e07-b6f29d518f2a", "490fc1a4-fc77-42ca-af6d-e59866c21fbb", "d6616dbd-3ba2-49f9-8848-738ad48f8cf2", "9a4e94df-b856-4af4-a9e8-8ebb0a3a363d", "c51a5ed1-d892-4108-84fd-c0c62a196bd4"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.324, 78.27, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', 'e1f5614a-23d0-406a-8e07-b6f29d518f2a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
+	('753527aa-07a3-440a-8334-eba2b804dc09', 'c62da786-e114-494e-86a0-590c80a7fed7', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.32, 78.269, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, 'ee237895-fc26-42fe-a454-440a4f6d95a7', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
+	('31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["b752dd39-e9d9-40e9-8119-8a9a219f2924", "3fd619f2-33ba-4c03-ab88-be44d1c9fee5", "33a8b40f-058f-4bf8-9ce6-439ac68aa02a", "3a58a72e-5f99-447d-9f61-dc18349667e5", "239e4b53-8159-403f-a4fb-4efd268dd4ff"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.324, 78.275, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', 'b752dd39-e9d9-40e9-8119-8a9a219f2924', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
 INSERT INTO public.push_tickets VALUES
-	('5a6bf758-b7ed-4e86-ae31-5397bc0c771a', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:33:00+00'),
-	('b602d4cf-b306-4abd-896c-821f59c8a875', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:36:00+00'),
-	('451f8954-4dac-447e-ab66-fbb93cf93a37', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:39:00+00'),
-	('9785eb34-11ad-442b-8fa8-cceff6edc6a9', 'b56e5c02-7be4-4e5f-bf55-ffae1baff97d', '2027-01-11 06:39:00+00');
+	('c83c17d3-322f-4bcf-a76c-1517d86bd50d', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:33:00+00'),
+	('040347f6-237e-4215-a459-6c945eb1dc5c', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:36:00+00'),
+	('34146e97-073a-45f8-8c98-0c5aac53186f', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:39:00+00'),
+	('6db280ec-d527-4535-87dd-98458da4d096', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:39:00+00');
 INSERT INTO public.rate_limits VALUES
-	('AOsqtwDSEe9Tg-QpKFfnyH8QVs8Pl7iVwTKm5ssw7yY', 1, '2027-01-12 06:33:00+00'),
-	('zzWoPZ4H6_nEQ4NaU3NH0st4OGYgR2A2M4aQ6jCrA0Y', 1, '2027-01-11 06:40:00+00'),
-	('G45a9O6g_RlvEBqyAP368CDYKWpmGsGjwMueOHyWGIQ', 1, '2027-01-11 06:40:00+00'),
-	('RwrdM2REFgc5WmwzHMEpFO06y2X3iARjblxXbPnAQto', 1, '2027-01-11 06:49:00+00'),
+	('loGdCkEE1ParpEMMreBKuHciu5dcabCNkzWgux4o60g', 1, '2027-01-12 06:33:00+00'),
+	('iaVIlN_jxmtxwMqfK4lR6yfwdxXOzsPd_q8brVH72D8', 1, '2027-01-11 06:40:00+00'),
+	('P6k5NrQRG1PgHL3lVNwDI9mjaCxBknYLFH14lfCtgLI', 1, '2027-01-11 06:40:00+00'),
+	('D__HovDaVRGCTofH2IQz71p7vaK1jE3fYCh1oM8WfC0', 1, '2027-01-11 06:49:00+00'),
 	('nkxG-M6b6f9PpiuOhSIUoLy8B1mQ4VwU_qbiKVjq-pM', 2, '2027-01-11 06:49:00+00'),
-	('wRryWsAufcBQxkj0ICPZgU0as4BGaWXZzPo-GrvSmpQ', 1, '2027-01-11 06:49:00+00'),
+	('iP2E-b8zi0YeL6orp4i18Xe232q26G4vGHB9pLUXQgk', 1, '2027-01-11 06:49:00+00'),
 	('sdtL4dKXFAqReNNIJci1dyycMeyYL_MFVqAcq09NCuk', 1, '2027-01-11 06:49:00+00'),
 	('yfUZttW7UFeI0LbMN6vtIAzpqgNXppDybVgL7DKNKiY', 1, '2027-01-11 06:54:00+00'),
 	('xi6jm-071eXNqWgENlYqzFbofLEml1TuAVHwoOo7c8M', 1, '2027-01-11 06:54:00+00'),
@@ -1060,60 +1062,60 @@ INSERT INTO public.reconciliations VALUES
 	('2027-01-10', '2027-01-10 18:30:00+00', true),
 	('2027-01-11', '2027-01-11 06:30:00+00', true);
 INSERT INTO public.refunds VALUES
-	('d694ae8f-48a3-4aad-8dcf-14b52c233ea8', 'pay_a406181322f2bf', 100000, 'staff', 'done', 'd694ae8f48a34aad8dcf14b52c233ea8-1', 1, '2027-01-11 06:33:00+00', 'rfnd_ddcbc3594a0c3f', '560185645253', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
-	('8d7498b5-6a9a-4ace-bb6e-abe1863f24f2', 'pay_5f31f8199579f1', 945000, 'ended', 'failed', '8d7498b56a9a4acebb6eabe1863f24f2-1', 1, '2027-01-11 06:36:00+00', 'rfnd_bdb483de48595e', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
+	('75e758d2-6c96-482c-9b6c-eadc4080220e', 'pay_60df4c7950a4ed', 100000, 'staff', 'done', '75e758d26c96482c9b6ceadc4080220e-1', 1, '2027-01-11 06:33:00+00', 'rfnd_d3e99ca281edf1', '695714974676', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
+	('8f693b0e-2e62-4e9a-8f2c-09b351281433', 'pay_12c18a0ef5248f', 945000, 'ended', 'failed', '8f693b0e2e624e9a8f2c09b351281433-1', 1, '2027-01-11 06:36:00+00', 'rfnd_38784fb4e223e2', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
 INSERT INTO public.reports VALUES
-	('fb1fe44a-fbb3-46e1-9949-7b835d305c71', 'cede6982-956d-44ca-a262-b86c051dbe64', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'bf43a1f7-79fd-4223-9e8f-64891def09ee', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
+	('ff4e3b3a-a8d3-4e6f-a74f-0505ea968f55', 'c62da786-e114-494e-86a0-590c80a7fed7', '31d6292e-c2b4-475e-a607-c32145427a51', 'b9ec0737-f8e7-4b00-ba99-0f1663e2e602', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('bf43a1f7-79fd-4223-9e8f-64891def09ee', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
+	('b9ec0737-f8e7-4b00-ba99-0f1663e2e602', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '31d6292e-c2b4-475e-a607-c32145427a51', '927f25e9-6208-44c9-af2f-9db467d62085', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
 INSERT INTO public.rsvps VALUES
-	('d9cbe5ab-ddb7-4729-803d-7858e00c4920', '64f2e91f-1cfa-40e3-baa4-655574cb0538', 'WAwJhYg9fuwQpvbYZTr-TTNjdv7V9jiwzPeKCH5GgBE', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
+	('2daf9ee2-4b5c-4350-bd90-7f0ee437f66c', '5e5e56ad-c232-4a70-8c6a-3125c2861c20', 'xo-l0GzZhUO9JO_r4jmzatHE3L5Hz1iFTr4mPR2za74', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
 INSERT INTO public.shortlists VALUES
-	('3bf59966-5112-47bc-a1d3-44a5549c7d83', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', '5d685f13643635918654c65bbeba734e', 'Holi', '2027-04-11', '2027-04-13', 8, '{f887a118-075c-4dcf-ad82-a1f12e4a22cc}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
+	('f7169c9a-9ee9-4002-88a4-a954ab2af3b3', '927f25e9-6208-44c9-af2f-9db467d62085', '12cf72b7279ac3b4f91c5d0db2981d46', 'Holi', '2027-04-11', '2027-04-13', 8, '{31d6292e-c2b4-475e-a607-c32145427a51}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.sign_ins VALUES
-	('6ff3bacb-96e6-4ee1-a575-7168e57d23b9', 'cede6982-956d-44ca-a262-b86c051dbe64', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('ea03adc0-6cd4-4fa0-997b-12a0ef4faed9', '1b539cb5-e5fb-4a40-ba08-226ce89e119a', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('43bb3e7a-c97f-4926-961d-125109b8f63c', '72230163-638f-437d-8c86-c0061c3abc5c', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('cbc18f7f-4f1f-4b88-8bba-e23d9e6a94c4', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('b56e5c02-7be4-4e5f-bf55-ffae1baff97d', 'ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
+	('e24b29bb-21b6-470b-a5f1-9cf2a15376b9', 'c62da786-e114-494e-86a0-590c80a7fed7', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('4056c502-d0d8-44b4-9394-e378b2e0d2e6', '9f59816f-423b-4fff-b10b-0c27a085d62b', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('2666bb28-85b3-45aa-b2f0-16d41df09e16', 'd8a92206-7776-49f1-9df8-7b8830bfb836', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('e887965e-95a8-4206-a826-c0be7e1219ff', '927f25e9-6208-44c9-af2f-9db467d62085', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('fb135288-b4ac-430e-bf74-dff03e709bdc', '927f25e9-6208-44c9-af2f-9db467d62085', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
 INSERT INTO public.staff_actions VALUES
-	('de98cf07-46d0-4c33-a332-b64755ce1fec', '72230163-638f-437d-8c86-c0061c3abc5c', 'Verified the KYC', 'cede6982-956d-44ca-a262-b86c051dbe64', '{cede6982-956d-44ca-a262-b86c051dbe64}', NULL, '2027-01-04 04:30:00+00'),
-	('234d54d0-422c-4f11-8d10-b355931e42e1', '72230163-638f-437d-8c86-c0061c3abc5c', 'Approved the listing', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', '{cede6982-956d-44ca-a262-b86c051dbe64}', NULL, '2027-01-04 04:30:00+00'),
-	('f5fd7bfe-fc80-4470-9dd5-29eff644fdce', '72230163-638f-437d-8c86-c0061c3abc5c', 'Refunded ₹1,000.00', '6fdceeb3-01e3-4700-ae8d-9bc986ab3e56', '{ad97d7d0-6fb2-4607-8ea8-b7499762effc,cede6982-956d-44ca-a262-b86c051dbe64}', 'The heater was broken.', '2027-01-11 06:33:00+00');
+	('180af2b8-d2c8-4237-92d9-f2f13af9dd01', 'd8a92206-7776-49f1-9df8-7b8830bfb836', 'Verified the KYC', 'c62da786-e114-494e-86a0-590c80a7fed7', '{c62da786-e114-494e-86a0-590c80a7fed7}', NULL, '2027-01-04 04:30:00+00'),
+	('4d730fa7-fd38-4f9d-a889-aa7c825d8104', 'd8a92206-7776-49f1-9df8-7b8830bfb836', 'Approved the listing', '31d6292e-c2b4-475e-a607-c32145427a51', '{c62da786-e114-494e-86a0-590c80a7fed7}', NULL, '2027-01-04 04:30:00+00'),
+	('72ff21e9-6ecf-4419-8f5f-1f569ebb9176', 'd8a92206-7776-49f1-9df8-7b8830bfb836', 'Refunded ₹1,000.00', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '{927f25e9-6208-44c9-af2f-9db467d62085,c62da786-e114-494e-86a0-590c80a7fed7}', 'The heater was broken.', '2027-01-11 06:33:00+00');
 INSERT INTO public.trip_pages VALUES
-	('64f2e91f-1cfa-40e3-baa4-655574cb0538', '1ed96893-39a6-4c9f-8c48-29706ea09f35', '3fafb97c6f2d9b2fca5db4ea6fe1c528', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
+	('5e5e56ad-c232-4a70-8c6a-3125c2861c20', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'ad7128d3923ae04582252dd4e60a04fe', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
 INSERT INTO public.users VALUES
-	('72230163-638f-437d-8c86-c0061c3abc5c', 'fd12a71b-1fec-4118-aa8b-d7f24d961555', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
-	('1b539cb5-e5fb-4a40-ba08-226ce89e119a', 'd95870df-50f4-46d8-b2ed-d4af0b806a5e', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('cede6982-956d-44ca-a262-b86c051dbe64', '2eb0a1fc-80fc-46ed-9f10-89293de181ca', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('f4eda95c-4748-48d8-8cc9-0a2c7755cd90', 'cd633a9d-0f60-4437-ae36-8fe9d3c5323e', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
-	('ad97d7d0-6fb2-4607-8ea8-b7499762effc', '49437768-0406-42eb-9220-89cec41041e6', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
+	('d8a92206-7776-49f1-9df8-7b8830bfb836', '847c7efe-0cb8-47a1-98e6-0f615f88f7f6', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
+	('9f59816f-423b-4fff-b10b-0c27a085d62b', '0285fa5d-d69c-4988-96af-6b0eb02654dd', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('c62da786-e114-494e-86a0-590c80a7fed7', '220be875-1600-4872-ac78-a826dea881e3', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('b4c2cc34-3e9d-4e45-a81e-662fcd474516', '038ec21c-bce6-4816-bcd5-87fe127a865d', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
+	('927f25e9-6208-44c9-af2f-9db467d62085', '4208f6e6-edc7-4e8d-83ac-a09d9fecf974', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
 INSERT INTO public.votes VALUES
-	('1f1efabd-cc44-406a-ac68-cab35f0fcae9', '3bf59966-5112-47bc-a1d3-44a5549c7d83', 'mVaZOID1YuWVsd3kdN1VVTkw5DV4k8vhDwcdAhJUExI', 'Kiran', '{f887a118-075c-4dcf-ad82-a1f12e4a22cc}', '2027-01-11 06:39:00+00');
+	('6e1ed14d-0f28-4b31-8753-0b18d5d2001d', 'f7169c9a-9ee9-4002-88a4-a954ab2af3b3', 'VacooFTZAe04iGXDKXrxXZAJeMA_auBJA2cuXBYwg7o', 'Kiran', '{31d6292e-c2b4-475e-a607-c32145427a51}', '2027-01-11 06:39:00+00');
 INSERT INTO public.webhook_events VALUES
-	('evt_b73bbc7bd6e9d5', '{"id": "evt_b73bbc7bd6e9d5", "kind": "payment", "payment": {"id": "pay_a406181322f2bf", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_1627f44a157e37", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_f2638b640f8176', '{"id": "evt_f2638b640f8176", "kind": "payment", "payment": {"id": "pay_a406181322f2bf", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_1627f44a157e37", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_175e331f2c86f6', '{"id": "evt_175e331f2c86f6", "kind": "payment", "payment": {"id": "pay_a406181322f2bf", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_1627f44a157e37", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_e44bda0a88da97', '{"id": "evt_e44bda0a88da97", "kind": "payment", "payment": {"id": "pay_e00572d00438cc", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_4a836ae3f17e8a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_5622eb3168bd51', '{"id": "evt_5622eb3168bd51", "kind": "payment", "payment": {"id": "pay_e00572d00438cc", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_4a836ae3f17e8a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_e5f61e1b6a3eeb', '{"id": "evt_e5f61e1b6a3eeb", "kind": "payment", "payment": {"id": "pay_e00572d00438cc", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_4a836ae3f17e8a", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_4b4707163d1c7c', '{"id": "evt_4b4707163d1c7c", "kind": "payout", "payout": {"id": "pout_9c5b038e04ab66", "amount": 810000, "status": "processing", "reference": "123f5a299f514760bbe4bb7636798513-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
-	('evt_0d7151acea25bb', '{"id": "evt_0d7151acea25bb", "kind": "payout", "payout": {"id": "pout_9c5b038e04ab66", "amount": 810000, "status": "paid", "reference": "123f5a299f514760bbe4bb7636798513-1", "bankReference": "715245239008", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
-	('evt_2e07d963888310', '{"id": "evt_2e07d963888310", "kind": "payout", "payout": {"id": "pout_408cd9a166730b", "amount": 1170000, "status": "processing", "reference": "da766f30e632478bab376ea8496d5e8f-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
-	('evt_fd6a62eaa3e199', '{"id": "evt_fd6a62eaa3e199", "kind": "payout", "payout": {"id": "pout_408cd9a166730b", "amount": 1170000, "status": "failed", "reference": "da766f30e632478bab376ea8496d5e8f-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
-	('evt_899f84c05c7c2e', '{"id": "evt_899f84c05c7c2e", "kind": "refund", "refund": {"id": "rfnd_ddcbc3594a0c3f", "amount": 100000, "status": "processed", "receipt": "d694ae8f48a34aad8dcf14b52c233ea8-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_a406181322f2bf", "bankReference": "560185645253"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_238463102fc736', '{"id": "evt_238463102fc736", "kind": "payment", "payment": {"id": "pay_5f31f8199579f1", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_6c507299e6bb70", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_0435e84006672f', '{"id": "evt_0435e84006672f", "kind": "payment", "payment": {"id": "pay_5f31f8199579f1", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_6c507299e6bb70", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_a40ae051dbb8a7', '{"id": "evt_a40ae051dbb8a7", "kind": "payment", "payment": {"id": "pay_5f31f8199579f1", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_6c507299e6bb70", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_64f811a82b4c9d', '{"id": "evt_64f811a82b4c9d", "kind": "refund", "refund": {"id": "rfnd_bdb483de48595e", "amount": 945000, "status": "failed", "receipt": "8d7498b56a9a4acebb6eabe1863f24f2-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_5f31f8199579f1", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_cb65ae1fdd01b8', '{"id": "evt_cb65ae1fdd01b8", "kind": "payment", "payment": {"id": "pay_58cffe742b4abe", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_04f5b13afac084", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_92f76dfc6561a2', '{"id": "evt_92f76dfc6561a2", "kind": "payment", "payment": {"id": "pay_58cffe742b4abe", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_04f5b13afac084", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_3d4b04886a36ee', '{"id": "evt_3d4b04886a36ee", "kind": "payment", "payment": {"id": "pay_58cffe742b4abe", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_04f5b13afac084", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_143bae5a590016', '{"id": "evt_143bae5a590016", "kind": "payment", "payment": {"id": "pay_7f1ccd663aaf5a", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_b7d2f0c828cc40", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_aad7c27d3eaec4', '{"id": "evt_aad7c27d3eaec4", "kind": "payment", "payment": {"id": "pay_7f1ccd663aaf5a", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b7d2f0c828cc40", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_d18c113a1addcc', '{"id": "evt_d18c113a1addcc", "kind": "payment", "payment": {"id": "pay_7f1ccd663aaf5a", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_b7d2f0c828cc40", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
+	('evt_7fb8faab106dbd', '{"id": "evt_7fb8faab106dbd", "kind": "payment", "payment": {"id": "pay_60df4c7950a4ed", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_4b13a0a820f212", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_61861511e49148', '{"id": "evt_61861511e49148", "kind": "payment", "payment": {"id": "pay_60df4c7950a4ed", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_4b13a0a820f212", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_bb792191602856', '{"id": "evt_bb792191602856", "kind": "payment", "payment": {"id": "pay_60df4c7950a4ed", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_4b13a0a820f212", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_4bbbab04812c15', '{"id": "evt_4bbbab04812c15", "kind": "payment", "payment": {"id": "pay_5ef9633b0c103d", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_8ef1d51312867e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_1dbe1038e59870', '{"id": "evt_1dbe1038e59870", "kind": "payment", "payment": {"id": "pay_5ef9633b0c103d", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_8ef1d51312867e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_afa2b92e8d96c6', '{"id": "evt_afa2b92e8d96c6", "kind": "payment", "payment": {"id": "pay_5ef9633b0c103d", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_8ef1d51312867e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_041af96aef777b', '{"id": "evt_041af96aef777b", "kind": "payout", "payout": {"id": "pout_665509d8c52542", "amount": 810000, "status": "processing", "reference": "6302b4ce4e984869bfd6ff9a0cfc2526-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
+	('evt_fc8bbf09f40150', '{"id": "evt_fc8bbf09f40150", "kind": "payout", "payout": {"id": "pout_665509d8c52542", "amount": 810000, "status": "paid", "reference": "6302b4ce4e984869bfd6ff9a0cfc2526-1", "bankReference": "862505334554", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
+	('evt_dd08453fc02427', '{"id": "evt_dd08453fc02427", "kind": "payout", "payout": {"id": "pout_5c2bc027c629af", "amount": 1170000, "status": "processing", "reference": "3609230d702e4d5ab82f8b5c136a328e-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
+	('evt_5766cf502eacdc', '{"id": "evt_5766cf502eacdc", "kind": "payout", "payout": {"id": "pout_5c2bc027c629af", "amount": 1170000, "status": "failed", "reference": "3609230d702e4d5ab82f8b5c136a328e-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
+	('evt_3404a2466c8af7', '{"id": "evt_3404a2466c8af7", "kind": "refund", "refund": {"id": "rfnd_d3e99ca281edf1", "amount": 100000, "status": "processed", "receipt": "75e758d26c96482c9b6ceadc4080220e-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_60df4c7950a4ed", "bankReference": "695714974676"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_e51265cae762d9', '{"id": "evt_e51265cae762d9", "kind": "payment", "payment": {"id": "pay_12c18a0ef5248f", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_2d0c0d41dac8f8", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_91bad382303bbb', '{"id": "evt_91bad382303bbb", "kind": "payment", "payment": {"id": "pay_12c18a0ef5248f", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_2d0c0d41dac8f8", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_dbb0c194bcd3c6', '{"id": "evt_dbb0c194bcd3c6", "kind": "payment", "payment": {"id": "pay_12c18a0ef5248f", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_2d0c0d41dac8f8", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_a2c8e8f5289fbb', '{"id": "evt_a2c8e8f5289fbb", "kind": "refund", "refund": {"id": "rfnd_38784fb4e223e2", "amount": 945000, "status": "failed", "receipt": "8f693b0e2e624e9a8f2c09b351281433-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_12c18a0ef5248f", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_d98f13a7301444', '{"id": "evt_d98f13a7301444", "kind": "payment", "payment": {"id": "pay_309a9268137ab6", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_e3cee7a3cd4604", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_ab08cb47ea2f32', '{"id": "evt_ab08cb47ea2f32", "kind": "payment", "payment": {"id": "pay_309a9268137ab6", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_e3cee7a3cd4604", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_34fee93b80c62d', '{"id": "evt_34fee93b80c62d", "kind": "payment", "payment": {"id": "pay_309a9268137ab6", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_e3cee7a3cd4604", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_9c527a925ea365', '{"id": "evt_9c527a925ea365", "kind": "payment", "payment": {"id": "pay_65a2d1da505f82", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_08a9d66c676557", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_50916625016e3e', '{"id": "evt_50916625016e3e", "kind": "payment", "payment": {"id": "pay_65a2d1da505f82", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_08a9d66c676557", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_45078729ef38ff', '{"id": "evt_45078729ef38ff", "kind": "payment", "payment": {"id": "pay_65a2d1da505f82", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_08a9d66c676557", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.wishlist_items VALUES
-	('ad97d7d0-6fb2-4607-8ea8-b7499762effc', 'f887a118-075c-4dcf-ad82-a1f12e4a22cc', '2027-01-04 04:30:00+00');
+	('927f25e9-6208-44c9-af2f-9db467d62085', '31d6292e-c2b4-475e-a607-c32145427a51', '2027-01-04 04:30:00+00');
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 54, true);
 SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 496, true);
@@ -1152,7 +1154,7 @@ ALTER TABLE ONLY public.calendar_exports
 ALTER TABLE ONLY public.calendar_sources
     ADD CONSTRAINT calendar_sources_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.clash_alerts
-    ADD CONSTRAINT clash_alerts_pkey PRIMARY KEY (stay_id);
+    ADD CONSTRAINT clash_alerts_pkey PRIMARY KEY (source_id, stay_id, during);
 ALTER TABLE ONLY public.differences
     ADD CONSTRAINT differences_gateway_id_kind_key UNIQUE (gateway_id, kind);
 ALTER TABLE ONLY public.differences
@@ -1330,6 +1332,8 @@ ALTER TABLE ONLY public.calendar_exports
     ADD CONSTRAINT calendar_exports_property_id_fkey FOREIGN KEY (property_id) REFERENCES public.properties(id);
 ALTER TABLE ONLY public.calendar_sources
     ADD CONSTRAINT calendar_sources_property_id_fkey FOREIGN KEY (property_id) REFERENCES public.properties(id);
+ALTER TABLE ONLY public.clash_alerts
+    ADD CONSTRAINT clash_alerts_source_id_fkey FOREIGN KEY (source_id) REFERENCES public.calendar_sources(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.google_identities
     ADD CONSTRAINT google_identities_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id);
 ALTER TABLE ONLY public.kept_emails

@@ -20,8 +20,11 @@ export const calendarSyncMigration = `
   create index on calendar_sources (tried_at) where site is not null;
 
   create table clash_alerts (
-    stay_id uuid primary key,
-    sent_at timestamptz not null
+    source_id uuid references calendar_sources on delete cascade,
+    stay_id uuid,
+    during tstzrange,
+    sent_at timestamptz not null,
+    primary key (source_id, stay_id, during)
   );
 
   create table calendar_exports (

@@ -17,11 +17,12 @@ import { notify } from "../notifications/notify";
 export async function settleClashes(
   tx: Tx,
   property: LockedProperty,
-  sourceName: string,
+  source: { id: string; name: string },
   imported: Period[],
   now: Date,
 ) {
-  for (const stay of await selectUnalerted(tx, { propertyId: property.id, now })) {
+  const sourceId = source.id;
+  for (const stay of await selectUnalerted(tx, { propertyId: property.id, sourceId, now })) {
     const clashing = imported.filter((period) => overlaps(period, stay));
     if (clashing.length === 0) continue;
     if (stay.kind === "hold") {
@@ -33,26 +34,34 @@ export async function settleClashes(
       userId: property.ownerId,
       type: "calendar_clash",
       title: `Possible double booking at ${property.name}`,
-      body: `"${sourceName}" also has the ${nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.`,
+      body: `"${source.name}" also has the ${nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.`,
       email: true,
       topic: "hosting" as const,
       ...(stay.kind === "own"
         ? { link: `/host/own-bookings/${stay.id}` }
         : { link: `/host/bookings/${stay.id}`, bookingId: stay.id }),
     };
-    await tx.insertInto("clashAlerts").values({ stayId: stay.id, sentAt: now }).execute();
+    await tx
+      .insertInto("clashAlerts")
+      .values({ sourceId, stayId: stay.id, during: stay.during, sentAt: now })
+      .execute();
     await notify(tx, alert, now);
   }
 }
 
-const selectUnalerted = statement<{ propertyId: string; now: Date }>()(
-  (_, arg) => sql<Period & { id: string; kind: "hold" | "stay" | "own" }>`
-    select o.source_id as id, o.kind, o.starts_at, o.ends_at
+/** A clash is new if its calendar is, or if the stay has moved. */
+const selectUnalerted = statement<{ propertyId: string; sourceId: string; now: Date }>()(
+  (_, arg) => sql<Period & { id: string; during: string; kind: "hold" | "stay" | "own" }>`
+    select o.source_id as id, o.kind, o.starts_at, o.ends_at, tstzrange(o.starts_at, o.ends_at) as during
     from occupancy o
     where ${takes({ propertyId: arg("propertyId"), startsAt: arg("now"), endsAt: sql`'infinity'`, now: arg("now") })}
       and (o.kind in ('hold', 'own')
         or o.kind = 'stay' and (select status from bookings where id = o.source_id) = 'confirmed')
-      and not exists (select from clash_alerts where stay_id = o.source_id)
+      and not exists (
+        select from clash_alerts a
+        where a.source_id = ${arg("sourceId")} and a.stay_id = o.source_id
+          and a.during = tstzrange(o.starts_at, o.ends_at)
+      )
     order by o.source_id
   `,
 );

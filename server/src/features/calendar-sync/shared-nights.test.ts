@@ -5,14 +5,17 @@ import * as api from "@amrai/core/contract/calendar-sync";
 import { listNotifications } from "@amrai/core/contract/notifications";
 import { editOwnBooking } from "@amrai/core/contract/own-bookings";
 import ical from "node-ical";
-import { describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 import { book, hold, pay } from "../../../../test/support/bookings";
 import { daySlot, ownedListing } from "../../../../test/support/calendar";
-import { calendarOf, stayEvent } from "../../../../test/support/feeds";
+import { calendarOf, startFeedSite, stayEvent } from "../../../../test/support/feeds";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 
 const market = useMarketplace({ now: "2027-01-04T04:30:00Z" });
+const site = await startFeedSite();
+afterAll(() => site.close());
+
 const weekend = { checkIn: "2027-02-12", checkOut: "2027-02-14" };
 
 async function setUp(overrides = {}) {
@@ -44,6 +47,20 @@ describe("an import that clashes", () => {
       { bookingId: id, body: expect.stringContaining("has the night of Sat 13 Feb,") },
     ]);
     expect((await guest.call(getBooking, { params: { id } })).status).toBe("confirmed");
+  });
+
+  test("alerts again for another calendar, and for a booking that has moved", async () => {
+    const { owner, params, record, soldElsewhere, alerts } = await setUp();
+    const { id, guestName, amount } = await record(weekend);
+    await soldElsewhere(weekend.checkIn, weekend.checkOut);
+    const { address } = site.publish(calendarOf(stayEvent(weekend.checkIn, weekend.checkOut)));
+    await owner.call(api.addCalendarFeed, { params, body: { name: "Airbnb", address } });
+    expect(await alerts()).toHaveLength(2);
+
+    const april = { checkIn: "2027-04-02", checkOut: "2027-04-04" };
+    await owner.call(editOwnBooking, { params: { id }, body: { guestName, amount, ...april } });
+    await soldElsewhere(april.checkIn, april.checkOut);
+    expect(await alerts()).toHaveLength(3);
   });
 
   test("with a hold ends it, and money that follows is refunded", async () => {

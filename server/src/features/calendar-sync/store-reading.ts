@@ -26,5 +26,5 @@ export async function storeReading(
     .set({ digest, nights, skipped, syncedAt: now })
     .where("id", "=", source.id)
     .execute();
-  await settleClashes(tx, property, source.name, periods, now);
+  await settleClashes(tx, property, source, periods, now);
 }

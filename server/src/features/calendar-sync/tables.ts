@@ -23,7 +23,7 @@ declare module "../../platform/database" {
       createdAt: Date;
     };
     /** The bookings and own bookings whose clash with an import the owner has been told of. */
-    clashAlerts: { stayId: string; sentAt: Date };
+    clashAlerts: { sourceId: string; stayId: string; during: string; sentAt: Date };
     calendarExports: { propertyId: string; token: string };
   }
 }
