@@ -1,6 +1,6 @@
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushTicket } from "expo-server-sdk";
 import { Agent } from "undici";
-import type { PushReceipt, PushSender, PushTicket } from "../ports/push";
+import type { PushFailure, PushReceipt, PushSender, PushTicket } from "../ports/push";
 
 /** Android shows nothing on a channel that the app hasn't created. */
 const delivery = { channelId: "bookings", priority: "high", sound: "default" } as const;
@@ -33,18 +33,18 @@ export function createExpoPush(accessToken?: string): PushSender {
         .flatMap((receipts) => Object.entries(receipts))
         .map(([ticketId, receipt]): PushReceipt => ({
           ticketId,
-          status: receipt.status === "ok" ? "delivered" : failureOf(receipt),
+          ...(receipt.status === "ok" ? { status: "delivered" } : failureOf(receipt)),
         }));
     },
   };
 }
 
 function toTicket(ticket: ExpoPushTicket): PushTicket {
-  return ticket.status === "ok"
-    ? { status: "accepted", id: ticket.id }
-    : { status: failureOf(ticket) };
+  return ticket.status === "ok" ? { status: "accepted", id: ticket.id } : failureOf(ticket);
 }
 
-function failureOf({ details }: ExpoPushErrorReceipt) {
-  return details?.error === "DeviceNotRegistered" ? "dead_token" : "failed";
+/** Expo's message can quote the token, so only its code is passed on. */
+function failureOf({ details }: ExpoPushErrorReceipt): PushFailure {
+  const cause = details?.error ?? "Unknown";
+  return cause === "DeviceNotRegistered" ? { status: "dead_token" } : { status: "failed", cause };
 }

@@ -15,9 +15,8 @@ export interface PushMessage {
 }
 
 /** `dead_token` means that the device is gone for good, so its token should be forgotten. */
-export type PushTicket = { status: "accepted"; id: string } | { status: "dead_token" | "failed" };
+export type PushFailure = { status: "dead_token" } | { status: "failed"; cause: string };
 
-export interface PushReceipt {
-  ticketId: string;
-  status: "delivered" | "dead_token" | "failed";
-}
+export type PushTicket = { status: "accepted"; id: string } | PushFailure;
+
+export type PushReceipt = { ticketId: string } & ({ status: "delivered" } | PushFailure);

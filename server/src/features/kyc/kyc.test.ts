@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import * as api from "@amrai/core/contract/kyc";
+import { saveNotificationSettings } from "@amrai/core/contract/notifications";
 import { beforeAll, expect, test } from "vitest";
 import { kycForm, plainPhoto, verifiedOwner } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
@@ -158,6 +159,16 @@ test("new bank details need a fresh code and a new review, and payouts wait for 
   });
 });
 
+test("a change of bank details is emailed even to an owner who has turned email off", async () => {
+  const owner = await verifiedOwner(market);
+  const off = { push: false, email: false };
+  const body = { bookings: off, hosting: off, reminders: off };
+  await owner.call(saveNotificationSettings, { body });
+  await changeBank(owner);
+  await market.settle();
+  expect(market.mail.sent(owner.email)[0].subject).toBe("Your bank details were changed");
+});
+
 test("erasing keeps only the last verified bank account, until that is erased too", async () => {
   const owner = await applicant();
   await decide(owner);
@@ -173,8 +184,9 @@ test("erasing keeps only the last verified bank account, until that is erased to
   expect(await verifiedBankDetails(market.deps, owner.id)).toBeUndefined();
 });
 
-test("after resealing, everything opens without the old key", async () => {
-  const owner = await applicant();
+test("after resealing, everything opens without the old key, though one ID photo is lost", async () => {
+  const [unlucky, owner] = [await applicant(), await applicant()];
+  await market.deps.files.remove((await rowOf(unlucky)).idDocumentKey!);
   const newKey = randomBytes(32).toString("base64");
   await market.restart({ ENCRYPTION_KEYS: `${newKey},${market.env.ENCRYPTION_KEYS}` });
   await resealKyc(market.deps);
@@ -187,4 +199,5 @@ test("after resealing, everything opens without the old key", async () => {
     bankAccountLast4: "7890",
   });
   expect((await reviewer.send(api.getIdDocument, { params })).status).toBe(200);
+  expect((await reviewer.call(api.getKycCase, { params: unlucky })).pan).toBe(kycForm.pan);
 });

@@ -15,6 +15,7 @@ export const kycNotices = {
   }),
   bankChanged: {
     ...aboutKyc,
+    email: "always" as const,
     type: "bank_details_changed",
     title: "Your bank details were changed",
     body: "Payouts wait until we have verified the new account. If this wasn't you, write to us at once.",

@@ -9,19 +9,20 @@ export async function resealKyc(deps: Deps) {
 }
 
 async function resealOne(deps: Deps, userId: string, original: string | null) {
-  const { db, vault } = deps;
+  const { db, vault, log } = deps;
   const copy = original && (await resealDocument(deps, original));
+  if (original && !copy) log.warn({ userId }, "An owner's ID photo is missing from the bucket");
   await db.transaction().execute(async (tx) => {
     const kyc = await lockKyc(tx, userId);
     // The owner may have replaced or erased the document while it was being copied.
-    const unchanged = kyc?.idDocumentKey === original;
-    const spare = unchanged ? original : copy;
+    const takesCopy = copy !== null && kyc?.idDocumentKey === original;
+    const spare = takesCopy ? original : copy;
     if (spare) await removeDocument(tx, spare);
     if (!kyc) return;
     await tx
       .updateTable("kyc")
       .set({
-        idDocumentKey: unchanged ? copy : kyc.idDocumentKey,
+        idDocumentKey: takesCopy ? copy : kyc.idDocumentKey,
         sealedPan: kyc.sealedPan && vault.reseal(kyc.sealedPan),
         sealedBank: vault.reseal(kyc.sealedBank),
         sealedFormerBank: kyc.sealedFormerBank && vault.reseal(kyc.sealedFormerBank),

@@ -23,10 +23,12 @@ export async function readDocument({ files, vault }: Safe, key: string): Promise
 
 /**
  * Copies a document under the newest encryption key, and gives the copy's key. Writing over the
- * old one could bring back a document that was being erased.
+ * old one could bring back a document that was being erased. Null if the file is missing.
  */
-export const resealDocument = async (safe: Safe, key: string): Promise<string> =>
-  sealAway(safe, await readDocument(safe, key));
+export async function resealDocument(safe: Safe, key: string): Promise<string | null> {
+  const sealed = await safe.files.get(key);
+  return sealed && sealAway(safe, safe.vault.open(sealed));
+}
 
 async function sealAway({ files, vault }: Safe, jpeg: Buffer) {
   const key = `documents/${randomBytes(24).toString("hex")}`;

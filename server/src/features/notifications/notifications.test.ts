@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { endSession, registerDevice } from "@amrai/core/contract/accounts";
 import * as api from "@amrai/core/contract/notifications";
 import { sql } from "kysely";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signIn, signUp } from "../../../../test/support/people";
 import type { Person } from "../../../../test/support/people";
@@ -117,6 +117,16 @@ describe("push", () => {
       ["Before"],
       ["After", "Before"],
     ]);
+  });
+
+  it("logs why the push service refused one", async () => {
+    const asha = await signUp(market);
+    await addDevice(asha);
+    const cause = "InvalidCredentials";
+    vi.spyOn(market.deps.push, "send").mockResolvedValueOnce([{ status: "failed", cause }]);
+    const logged = vi.spyOn(market.deps.log, "error");
+    await tell(asha);
+    expect(logged).toHaveBeenCalledWith({ cause }, "A push was refused");
   });
 
   it("fits a long text into the push service's limit", async () => {

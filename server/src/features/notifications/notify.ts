@@ -15,8 +15,8 @@ export interface Notice {
   bookingId?: string;
   /** The path in the app that a tap opens. */
   link?: string;
-  /** It matters enough to go by email too. */
-  email?: boolean;
+  /** It matters enough to go by email too; `always` even to someone who has turned that off. */
+  email?: boolean | "always";
   /** Which of the person's settings it obeys; `bookings` unless given. */
   topic?: Topic;
 }
@@ -26,7 +26,7 @@ export async function notify(db: Db, notice: Notice, now: Date) {
   const { userId, type, title, body, bookingId, link, email = false, topic = "bookings" } = notice;
   const [recipient] = await selectRecipient(db, { userId });
   const wanted = (recipient?.choices ?? defaultSettings)[topic];
-  const mailDue = email && wanted.email;
+  const mailDue = email === "always" || (email && wanted.email);
   // Someone who has left hears from us only while we still owe them a refund.
   if (recipient?.deletedAt && !(mailDue && recipient.hasKeptEmail)) return;
 

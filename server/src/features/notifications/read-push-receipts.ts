@@ -2,12 +2,13 @@ import { after, dayMs, minuteMs } from "@amrai/core/dates";
 import type { Deps } from "../../platform/deps";
 import { sweepBatch } from "../../platform/jobs";
 import { forgetPushTokens } from "../accounts/devices";
+import { logRefusals } from "./send-push";
 
 const receiptReadyMs = 15 * minuteMs;
 const receiptKeptMs = dayMs;
 
 /** Apple and Google report an uninstalled app only in the receipt, some time after the push. */
-export async function readPushReceipts({ db, clock, push }: Deps) {
+export async function readPushReceipts({ db, clock, push, log }: Deps) {
   const now = clock.now();
   await db.deleteFrom("pushTickets").where("sentAt", "<", after(now, -receiptKeptMs)).execute();
 
@@ -24,6 +25,7 @@ export async function readPushReceipts({ db, clock, push }: Deps) {
 
   const tokenOf = new Map(tickets.map(({ id, pushToken }) => [id, pushToken]));
   const receipts = await push.receipts([...tokenOf.keys()]);
+  logRefusals(log, receipts);
   const dead = receipts.filter(({ status }) => status === "dead_token");
   await forgetPushTokens(
     db,

@@ -1,4 +1,6 @@
 import type { Job } from "../../platform/jobs";
+import type { Log } from "../../platform/log";
+import type { PushReceipt, PushTicket } from "../../ports/push";
 import { forgetPushTokens } from "../accounts/devices";
 
 /** A push holds 4,096 bytes, and a character takes up to four. The inbox has the whole text. */
@@ -6,7 +8,7 @@ const mostCharacters = { title: 100, body: 500 };
 
 export const sendPush: Job<{ id: string }> = {
   name: "send-push",
-  async run({ db, clock, push }, { id }) {
+  async run({ db, clock, push, log }, { id }) {
     const sentAt = clock.now();
     const devices = await db
       .selectFrom("notifications")
@@ -28,6 +30,7 @@ export const sendPush: Job<{ id: string }> = {
       })),
     );
 
+    logRefusals(log, tickets);
     const dead = devices.filter((_, index) => tickets[index]?.status === "dead_token");
     await forgetPushTokens(
       db,
@@ -40,6 +43,13 @@ export const sendPush: Job<{ id: string }> = {
     if (accepted.length > 0) await db.insertInto("pushTickets").values(accepted).execute();
   },
 };
+
+/** Wrong credentials for Apple or Google show nowhere else. */
+export function logRefusals(log: Log, answers: (PushTicket | PushReceipt)[]) {
+  for (const answer of answers) {
+    if (answer.status === "failed") log.error({ cause: answer.cause }, "A push was refused");
+  }
+}
 
 function shortened(text: string, most: number) {
   const characters = Array.from(text);
