@@ -45,26 +45,27 @@ function editedColumns(listing: StoredListing, edit: ListingEdit, now: Date): Co
   if (isDeepStrictEqual(edited, listing)) return undefined;
   refuseRepeats("slots", edited.slots);
   refuseRepeats("addOns", edited.addOns);
+  ensureRoomForIncluded(edited, edit);
   return {
     ...edit,
     ...positionColumns(listing, edit),
     ...(changedReviewedFields(listing, edit).length > 0 && backToReview(listing, now)),
-    baseGuests: includedGuests(edited, edit),
     slots: JSON.stringify(edited.slots),
     addOns: JSON.stringify(edited.addOns),
     partyRules: edited.partyRules && JSON.stringify(edited.partyRules),
   };
 }
 
-function includedGuests({ baseGuests, maxGuests }: StoredListing, edit: ListingEdit) {
-  if (edit.baseGuests !== undefined && baseGuests > maxGuests) {
-    throw invalid(
-      "baseGuests",
-      maxGuests > 0 ? tooManyIncluded(maxGuests) : "First say how many guests you have room for.",
-    );
+function ensureRoomForIncluded({ baseGuests, maxGuests }: StoredListing, edit: ListingEdit) {
+  if (baseGuests <= maxGuests) return;
+  if (edit.baseGuests === undefined) {
+    const included = `Your price includes ${baseGuests} guests.`;
+    throw invalid("maxGuests", `${included} To have room for fewer, first lower that in Pricing.`);
   }
-  // When there is less room than the price includes, including fewer changes nobody's price.
-  return Math.min(baseGuests, maxGuests);
+  throw invalid(
+    "baseGuests",
+    maxGuests > 0 ? tooManyIncluded(maxGuests) : "First say how many guests you have room for.",
+  );
 }
 
 function positionColumns(
