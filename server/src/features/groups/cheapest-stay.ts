@@ -19,9 +19,9 @@ type Verdict = Pick<Candidate, "stay" | "obstacle">;
 export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate): Verdict {
   if (place.status !== "approved") return refused("Not taking bookings just now.");
 
-  const requests = wanted.checkOut
-    ? [wanted]
-    : place.slots.map(({ id }) => ({ ...wanted, slotId: id }));
+  // If no slot will do, the largest one's reason is the one that counts.
+  const slots = place.slots.toSorted((a, b) => b.maxGuests - a.maxGuests);
+  const requests = wanted.checkOut ? [wanted] : slots.map(({ id }) => ({ ...wanted, slotId: id }));
   const totalOf = ({ stay }: Verdict) => stay?.total ?? Number.MAX_SAFE_INTEGER;
   const [cheapest] = requests
     .map((request) => judge(place, request, today))

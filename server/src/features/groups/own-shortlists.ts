@@ -47,8 +47,8 @@ export function createShortlist({ db, clock }: Deps, organiserId: string, plan: 
 }
 
 export async function changeShortlist(deps: Deps, own: Organised, plan: ShortlistPlan) {
-  await readOwn(deps, own);
-  const columns = await checked(deps.db, plan, deps.clock.now());
+  const { propertyIds } = await readOwn(deps, own);
+  const columns = await checked(deps.db, plan, deps.clock.now(), propertyIds);
   await deps.db.updateTable("shortlists").set(columns).where("id", "=", own.id).execute();
   return readOwn(deps, own);
 }
@@ -73,7 +73,8 @@ async function readOwn(deps: Pick<Deps, "db" | "clock">, { id, organiserId }: Or
   return shortlist;
 }
 
-async function checked(db: Db, plan: ShortlistPlan, now: Date) {
+/** A place that is already `listed` stays, even while a review hides it. */
+async function checked(db: Db, plan: ShortlistPlan, now: Date, listed: string[] = []) {
   const problem = datesProblem(plan.checkIn, plan.checkOut ?? undefined, dateInIndia(now));
   if (problem) throw invalid(problem.field, problem.message);
 
@@ -83,7 +84,8 @@ async function checked(db: Db, plan: ShortlistPlan, now: Date) {
     .where(sql<boolean>`id = any(${plan.propertyIds})`)
     .where("status", "in", shownStatuses)
     .execute();
-  const propertyIds = plan.propertyIds.filter((wanted) => shown.some(({ id }) => id === wanted));
+  const allowed = new Set([...listed, ...shown.map(({ id }) => id)]);
+  const propertyIds = plan.propertyIds.filter((id) => allowed.has(id));
   if (propertyIds.length === 0) throw invalid("propertyIds", "Choose at least one place.");
 
   const endsAt = completesAt(plan.checkOut ?? plan.checkIn);

@@ -36,7 +36,7 @@ export async function readShortlist({ db, clock }: Deps, { token, key }: Visit) 
   const isUndecided = !places.some(({ chosen }) => chosen);
   const you = friendOn(shortlist, key);
   const yours = votes.find(({ friend }) => friend === you);
-  const stillListed = places.map(({ id }) => id).filter((id) => yours?.places.includes(id));
+  const stillListed = shortlist.propertyIds.filter((id) => yours?.places.includes(id));
   return {
     ...shortlist,
     organiserName: firstName(shortlist.organiserName),

@@ -87,6 +87,28 @@ it("prices a day out at the cheapest slot that is free", async () => {
 
   await hold(scene.guest, venue, { checkIn: body.checkIn, slotId: slots[1].id });
   expect((await friend.readShortlist()).places[0].stay.slotName).toBe("Evening");
+
+  Object.assign(slots[0], { baseGuests: 15, maxGuests: 15 });
+  await scene.owner.call(editListing, { params: { id: venue.id }, body: { slots } });
+  expect((await friend.readShortlist()).places[0].obstacle).toBe("No longer free on these dates.");
+});
+
+it("keeps a place and its votes through edits made while it is back in review", async () => {
+  const { guest, owner, property } = scene;
+  const other = await publishListing(market, owner);
+  const { friend, params, body } = await share({ propertyIds: [property.id, other.id] });
+  const setStatus = (status) =>
+    market.db.updateTable("properties").set({ status }).where("id", "=", other.id).execute();
+  await friend.vote(other);
+
+  await setStatus("in_review");
+  await guest.call(api.changeShortlist, { params, body: { ...body, guests: 12 } });
+  expect(await friend.readShortlist()).toMatchObject({
+    places: [{ id: property.id }],
+    yourVote: { propertyIds: [other.id] },
+  });
+  await setStatus("approved");
+  expect((await friend.readShortlist()).places[1].voterNames).toEqual(["Kiran"]);
 });
 
 it("counts each friend once, and lets only them change their vote", async () => {
