@@ -3,8 +3,15 @@ import { composeMail } from "../accounts/compose-mail";
 import { readProfile } from "../accounts/profile";
 import { closeBookingsOf } from "../bookings/close-bookings";
 import { isOwedRefund } from "../payments/refunds-owed";
+import { needsBankDetails } from "../payouts/payouts-owed";
 import { holders } from "./holders";
 import { keepEmail } from "./kept-emails";
+
+interface Leaver {
+  email: string;
+  awaitsRefund: boolean;
+  awaitsPayout: boolean;
+}
 
 export async function deleteAccount(deps: Deps, userId: string) {
   const leaver = await deps.db.transaction().execute(async (tx) => {
@@ -13,7 +20,7 @@ export async function deleteAccount(deps: Deps, userId: string) {
     const awaitsRefund = await isOwedRefund(tx, userId);
     if (awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
     for (const holder of holders) await holder.erase(tx, userId, deps);
-    return { email, awaitsRefund };
+    return { email, awaitsRefund, awaitsPayout: await needsBankDetails(tx, userId) };
   });
   await sayGoodbye(deps, leaver);
 }
@@ -21,11 +28,14 @@ export async function deleteAccount(deps: Deps, userId: string) {
 /** Tried once and not by a job, because a job would have to keep the address. */
 async function sayGoodbye(
   { mail, settings, log }: Deps,
-  { email, awaitsRefund }: { email: string; awaitsRefund: boolean },
+  { email, awaitsRefund, awaitsPayout }: Leaver,
 ) {
   const subject = "Your Amrai account is deleted";
   const paragraphs = [
     "We have erased your personal details. Past bookings stay in our accounts, without your name.",
+    ...(awaitsPayout
+      ? ["We keep your bank account, encrypted, until your last payout is safely in it."]
+      : []),
     awaitsRefund
       ? "A refund is still on its way to you. We will write once it is done, and then forget this address."
       : "We have forgotten this address, so this is our last email.",

@@ -105,6 +105,7 @@ describe("deleting an account", () => {
     }
 
     await owner.call(deleteMe);
+    expect(market.mail.sent(owner.email)[0].text).toContain("We keep your bank account");
     await market.advance(0);
     const everything = [...details.identity, ...details.bank];
     expect(await findTraces(market, everything)).toEqual(
