@@ -49,7 +49,6 @@ const selectProperty = sharedRead<{ id: string }>({ id: "uuid" })((db, arg) =>
           .selectFrom("photos")
           .select(["photos.id", "placeholder"])
           .whereRef("propertyId", "=", "p.id")
-          .orderBy((photo) => photo("photos.id", "is distinct from", photo.ref("p.coverPhotoId")))
           .orderBy("position"),
       ).as("photos"),
       jsonArrayFrom(
