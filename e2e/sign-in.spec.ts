@@ -33,7 +33,7 @@ test(
     await openTab(page, "Wishlist");
     await expect(shown(page, "Nothing saved yet")).toBeVisible();
     await openTab(page, "Trips");
-    await expect(shown(page, "No trips yet")).toBeVisible();
+    await expect(shown(page, "No upcoming trips")).toBeVisible();
   },
 );
 
@@ -80,7 +80,7 @@ test("two people sign in with Google on one device, and the second sees nothing 
   await saveFirstProfile(page, "Gopal Iyer");
   expect(market.mail.sent(gmail)).toEqual([]);
   const emptyTabs = {
-    Trips: "No trips yet",
+    Trips: "No upcoming trips",
     Wishlist: "Nothing saved yet",
     Inbox: "Nothing here yet",
   };

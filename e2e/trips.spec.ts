@@ -41,7 +41,7 @@ test(
     await market.settle();
     await market.advance(3);
     await button(page, "Back").click();
-    await expect(shown(page, "No trips yet")).toBeVisible();
+    await expect(shown(page, "No upcoming trips")).toBeVisible();
     await page.getByRole("tab", { name: "Cancelled" }).click();
     await button(page, /Mango Grove Farm/).click();
     await expect(page.getByRole("main")).toContainText("Refunded₹16,500.00");

@@ -1,4 +1,5 @@
 import { releaseHold, reportPayment } from "@amrai/core/contract/bookings";
+import type { Trip } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { api } from "../../api/client";
 import { refresh } from "../../api/queries";
@@ -12,6 +13,10 @@ export interface SheetEnding {
 
 export const useSheetEnding = (bookingId: string) =>
   useDraft<SheetEnding | undefined>(nameOf(bookingId), undefined)[0];
+
+/** Money may be on its way, so nothing should urge the guest to pay again. */
+export const useIsConfirming = ({ id, status }: Pick<Trip, "id" | "status">) =>
+  useSheetEnding(id) !== undefined && status === "pending_payment";
 
 export const keepSheetEnding = (bookingId: string, ending: SheetEnding | undefined): void =>
   writeDraft(nameOf(bookingId), ending);

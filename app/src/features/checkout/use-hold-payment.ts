@@ -7,7 +7,12 @@ import { useDevice } from "../../device/services";
 import { rememberBooking } from "../trips/queries";
 import { payForHold } from "./pay-for-hold";
 import { useIsGatewayDown } from "./queries";
-import { keepSheetEnding, reportSheetEnding, useSheetEnding } from "./sheet-ending";
+import {
+  keepSheetEnding,
+  reportSheetEnding,
+  useIsConfirming,
+  useSheetEnding,
+} from "./sheet-ending";
 
 const reportEveryMs = 5000;
 
@@ -36,7 +41,7 @@ export function useHoldPayment(booking: Booking) {
   }, [id, ending, isHeld]);
 
   return {
-    isConfirming: isHeld && ending !== undefined,
+    isConfirming: useIsConfirming(booking),
     canPay: booking.actions.includes("pay") && !ending?.proof,
     isGatewayDown: useIsGatewayDown(isHeld),
     isPaying: paying.isPending,

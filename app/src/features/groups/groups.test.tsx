@@ -97,6 +97,7 @@ test("a friend with no account answers, and is handed to a UPI app", async () =>
       reply(trips.sendRsvp, () => Object.assign(page, { you: { ...kiran, upiLink } })),
     ],
   });
+  expect(await screen.findByText("Survey 42, Moinabad")).toBeOnTheScreen();
   await press("Say if you're coming");
   await fireEventAsync.changeText(screen.getByLabelText("Your name"), "Kiran");
   await press("Send");

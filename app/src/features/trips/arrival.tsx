@@ -49,6 +49,11 @@ export function Arrival({ arrival, children }: ArrivalProps) {
   );
 }
 
+/** An owner gives only the street, which would lead a driver nowhere once it is copied. */
+export function withTown<T extends { address: string }>(arrival: T, town: string): T {
+  return { ...arrival, address: `${arrival.address}, ${town}` };
+}
+
 export function CallRow({ phone, hostName }: { phone: string; hostName?: string }) {
   return (
     <ListRow

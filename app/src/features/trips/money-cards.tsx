@@ -1,5 +1,7 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import type { IsoDate } from "@amrai/core/dates";
 import { formatDay, formatInstant } from "@amrai/core/wording";
+import { useToday } from "../../api/server-clock";
 import { AmountLine } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { Text } from "../../ui/text";
@@ -30,18 +32,21 @@ export function PaymentCard({ payment: { id, amount, method, capturedAt } }: { p
 
 /** A refund, as far as it has come. */
 export function RefundCard({ refund }: { refund: Refund }) {
+  const today = useToday();
   return (
     <Card gap={0.5} tone={refund.status === "done" ? "success" : "warning"}>
       <AmountLine strong label={refundTitles[refund.status]} amount={refund.amount} />
-      <Notes notes={[refund.why, ...progressOf(refund)]} />
+      <Notes notes={[refund.why, ...progressOf(refund, today)]} />
     </Card>
   );
 }
 
-function progressOf({ status, expectedBy, bankReference }: Refund) {
+function progressOf({ status, expectedBy, bankReference }: Refund, today: IsoDate) {
   return [
-    status === "failed" && "It hasn't gone through yet. We keep trying, and you need do nothing.",
-    expectedBy && `Expect it in your account by ${formatDay(expectedBy)}.`,
+    status === "failed" &&
+      "The refund hasn't gone through yet. We keep trying, so you needn't do anything.",
+    expectedBy &&
+      `${expectedBy < today ? "It was due" : "Expect it"} in your account by ${formatDay(expectedBy)}.`,
     bankReference && `Bank reference ${bankReference}`,
   ];
 }

@@ -13,6 +13,7 @@ import { Pill } from "../../ui/pill";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius, space } from "../../ui/theme";
+import { useIsConfirming } from "../checkout/sheet-ending";
 import { describeDates } from "../property/describe-stay";
 import { StatusPill } from "./status-pill";
 
@@ -25,6 +26,7 @@ const waits: Partial<Record<Trip["status"], (left: string) => string>> = {
 export function TripCard({ trip }: { trip: Trip }) {
   const nav = useNav();
   const isAhead = trip.status === "confirmed" || trip.status in waits;
+  const isConfirming = useIsConfirming(trip);
   return (
     <Card gap={0} padding={0} style={styles.grow} onPress={() => nav.go("Trip", { id: trip.id })}>
       {isAhead && <Photo photo={trip.cover} size="card" style={styles.photo} />}
@@ -34,11 +36,15 @@ export function TripCard({ trip }: { trip: Trip }) {
           <Facts trip={trip} />
         </Row>
         <Row wrap gap={1} justify="space-between">
-          <StatusPill reader="guest" status={trip.status} />
+          {isConfirming ? (
+            <Pill tone="info" label="Confirming payment" />
+          ) : (
+            <StatusPill reader="guest" status={trip.status} />
+          )}
           <Text variant="label">{formatRupees(trip.total)}</Text>
         </Row>
       </Stack>
-      <Stack style={styles.when}>{isAhead && <TimeLeft trip={trip} />}</Stack>
+      <Stack style={styles.when}>{isAhead && !isConfirming && <TimeLeft trip={trip} />}</Stack>
     </Card>
   );
 }

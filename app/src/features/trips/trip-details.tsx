@@ -10,7 +10,7 @@ import { CancellationPolicy } from "../policy/cancellation-policy";
 import { HouseRules } from "../property/house-rules";
 import { Bill } from "../property/stay/bill";
 import { AddToCalendar } from "./add-to-calendar";
-import { Arrival, CallRow } from "./arrival";
+import { Arrival, CallRow, withTown } from "./arrival";
 import { Cancellation } from "./cancellation";
 import { HelpRow } from "./help-row";
 import { PaymentCard } from "./money-cards";
@@ -18,10 +18,7 @@ import { Timeline } from "./timeline";
 
 export function TripDetails({ booking }: { booking: Booking }) {
   const { status, actions, rules, partyRules } = booking;
-  const arrival = booking.arrival && {
-    ...booking.arrival,
-    address: `${booking.arrival.address}, ${booking.town}`,
-  };
+  const arrival = booking.arrival && withTown(booking.arrival, booking.town);
   const canCancel = actions.includes("cancel") || actions.includes("withdraw");
   const isAhead = status === "confirmed" || status === "requested";
   return (

@@ -9,7 +9,10 @@ import { Text } from "../../ui/text";
 import { useColors } from "../../ui/theme";
 import { StatusPill } from "./status-pill";
 
-const confirming = [
+/** A town's name that a small phone would break in two at the size of a title. */
+const overlongWord = /\S{24}/;
+
+const confirming: [string, string] = [
   "Confirming your payment",
   "We're waiting to hear from your bank. You can leave this page: we'll tell you if it goes through.",
 ];
@@ -40,7 +43,7 @@ export function TripStanding({
         )}
       </Row>
       <Stack gap={1} aria-live="polite">
-        <Text variant="title" aria-level={2}>
+        <Text variant={overlongWord.test(title) ? "heading" : "title"} aria-level={2}>
           {title}
         </Text>
         <Text color="muted">{message}</Text>
@@ -58,7 +61,7 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
   switch (status) {
     case "pending_payment":
       return actions.includes("pay")
-        ? ["Your dates are on hold", "Finish paying before the time runs out to keep them."]
+        ? ["Your dates are on hold", "To keep them, finish paying before the time runs out."]
         : ["Your hold has ended", "We're making a last check for any payment."];
     case "requested":
       return [

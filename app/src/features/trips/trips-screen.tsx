@@ -19,12 +19,15 @@ const tabs = choicesOf<TripTab>({
 });
 
 const whenEmpty: Record<TripTab, { title: string; message: string }> = {
-  upcoming: { title: "No trips yet", message: "Find a farmhouse, and your next one will be here." },
+  upcoming: {
+    title: "No upcoming trips",
+    message: "Find a farmhouse, and your next trip will be here.",
+  },
   requests: { title: "No requests", message: "A request waits here until the owner answers." },
   past: { title: "No past trips", message: "After a stay, come here to review it." },
   cancelled: {
     title: "Nothing cancelled",
-    message: "Cancelled trips and their refunds show here.",
+    message: "A cancelled trip stays here, so you can follow its refund.",
   },
 };
 

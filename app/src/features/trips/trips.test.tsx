@@ -1,13 +1,14 @@
-import { getBooking, getQuote } from "@amrai/core/contract/bookings";
+import { getBooking, getQuote, listTrips } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import { getProperty } from "@amrai/core/contract/property-page";
-import { instantAt } from "@amrai/core/dates";
+import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { reply } from "../../../test/stand-in-api";
 import * as sample from "../../../test/stays";
+import { keepSheetEnding } from "../checkout/sheet-ending";
 
 const evening = {
   id: "evening",
@@ -61,3 +62,25 @@ test.each(["cancelled_by_guest", "cancelled_by_staff"] as const)(
     expect(screen.getByText("Find another farmhouse")).toBeOnTheScreen();
   },
 );
+
+test("the list stops asking for a payment that is being confirmed", async () => {
+  await renderScreen("/trips", {
+    now: sample.now,
+    replies: [reply(listTrips, { items: [sample.hold], nextCursor: null })],
+  });
+  await screen.findByText(/left to pay/);
+
+  act(() => keepSheetEnding(sample.hold.id, { proof: { paymentId: "pay", signature: "signed" } }));
+  expect(screen.getByText("Confirming payment")).toBeOnTheScreen();
+  expect(screen.queryByText(/left to pay|Awaiting payment/)).toBeNull();
+});
+
+test.each([
+  { daysLeft: 0, words: /Expect it in your account by/ },
+  { daysLeft: -1, words: /It was due in your account by/ },
+])("a refund with $daysLeft days left reads $words", async ({ daysLeft, words }) => {
+  const expectedBy = addDays(dateInIndia(new Date(sample.now)), daysLeft);
+  const refund = { id: "refund", status: "done", amount: sample.hold.total, expectedBy };
+  await openTrip({ status: "rejected", refunds: [refund] as Booking["refunds"] });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});

@@ -17,7 +17,7 @@ import { Text } from "../../../ui/text";
 import { radius } from "../../../ui/theme";
 import { HouseRules } from "../../property/house-rules";
 import { AddToCalendar } from "../../trips/add-to-calendar";
-import { Arrival } from "../../trips/arrival";
+import { Arrival, withTown } from "../../trips/arrival";
 import { StayTimes } from "../../trips/stay-times";
 import { useFriend, whileOthersAnswer } from "../use-friend";
 import { describeHeads, GuestList, ShareAmount } from "./guest-list";
@@ -60,7 +60,8 @@ export function TripPageScreen({ token }: { token: string }) {
 }
 
 function Invitation({ page, onAnswer }: { page: TripPage; onAnswer: () => void }) {
-  const { you, arrival, organiserName, message } = page;
+  const { you, organiserName, message } = page;
+  const arrival = withTown(page.arrival, page.town);
   const footer = you ? (
     you.upiLink !== null && <RepayButton payee={page} due={you.due} link={you.upiLink} />
   ) : (
