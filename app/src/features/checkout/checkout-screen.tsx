@@ -42,13 +42,14 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
   const { addOns, partyRules, rules } = property;
   const nav = useNav();
   const isWide = useIsWide();
+  const [isChanging, setChanging] = useState(false);
   const choice = readChoice(property, params);
   const dates = requestOf(choice);
   const addOnIds = addOns.map(({ id }) => id).filter((id) => params.addOns?.includes(id));
   const checkout = useCheckout(property, dates && { ...dates, addOnIds }, params.occasion);
   const { form, quote, hold } = checkout;
 
-  const payButton = <PayButton {...checkout} />;
+  const payButton = <PayButton checkout={checkout} onChangeStay={() => setChanging(true)} />;
   const bill = dates && (quote.data ?? !quote.error) && (
     <Section title="Price details">
       <QuoteBill quote={quote} />
@@ -63,7 +64,10 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
     >
       <Row gap={16} align="flex-start">
         <Divided flex gap={5}>
-          <YourStay {...{ property, choice }} refundSteps={quote.data?.refundSteps} />
+          <YourStay
+            {...{ property, choice, isChanging, setChanging }}
+            refundSteps={quote.data?.refundSteps}
+          />
           {addOns.length > 0 && (
             <AddOnChoices
               addOns={addOns}
@@ -105,11 +109,12 @@ interface YourStayProps {
   property: Property;
   choice: StayChoice;
   refundSteps?: RefundSteps;
+  isChanging: boolean;
+  setChanging: (isChanging: boolean) => void;
 }
 
-function YourStay({ property, choice, refundSteps }: YourStayProps) {
+function YourStay({ property, choice, refundSteps, isChanging, setChanging }: YourStayProps) {
   const nav = useNav();
-  const [isChanging, setChanging] = useState(false);
   const close = () => setChanging(false);
   const { photos, name, town, state } = property;
   return (

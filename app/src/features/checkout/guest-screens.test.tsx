@@ -50,14 +50,20 @@ test("the policy opens", async () => {
 test.each([
   [/Payments are down/, reply(getPaymentAvailability, { available: false })],
   [/in parts/, reply(api.getQuote, { ...quote, obstacle: "Book this stay in parts." })],
-  [
-    /no longer free/,
-    refusal(api.getQuote, 409, { code: "taken", message: "It is no longer free." }),
-  ],
 ])("checkout is disabled, and says %s", async (why, answer) => {
   await open(checkout, [answer]);
   await screen.findAllByText(why);
   expect(screen.getByText(/^Pay( ₹.*)?$/)).toBeDisabled();
+});
+
+test("checkout offers other dates in place of paying for taken ones", async () => {
+  await open(checkout, [
+    refusal(api.getQuote, 409, { code: "taken", message: "It is no longer free." }),
+  ]);
+  await screen.findByText("It is no longer free.");
+  await press("Change stay");
+  expect(await screen.findByText("Dates and guests")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Pay( ₹.*)?$/, { includeHiddenElements: true })).toBeNull();
 });
 
 test("a retry reuses its key, and the sheet's success alone confirms nothing", async () => {

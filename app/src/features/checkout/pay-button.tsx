@@ -2,16 +2,23 @@ import { holdMinutes, requestHours } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import Lock from "lucide-react-native/icons/lock";
 import { useOnline } from "../../api/online";
+import { Button } from "../../ui/button";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { Notice } from "../../ui/notice";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { isRefused } from "../property/queries";
 import { QuoteProblem } from "../property/stay/bill";
 import { gatewayDownMessage } from "./queries";
 import { useSheetEnding } from "./sheet-ending";
 import type { useCheckout } from "./use-checkout";
 
-export function PayButton(checkout: ReturnType<typeof useCheckout>) {
+interface PayButtonProps {
+  checkout: ReturnType<typeof useCheckout>;
+  onChangeStay: () => void;
+}
+
+export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
   const { form, quote, hold, isResuming, isGatewayDown } = checkout;
   const online = useOnline();
   const isConfirming = useSheetEnding(hold?.id ?? "")?.proof !== undefined;
@@ -21,13 +28,17 @@ export function PayButton(checkout: ReturnType<typeof useCheckout>) {
     <Stack gap={2}>
       {!isResuming && <QuoteProblem quote={quote} />}
       {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
-      <SubmitButton
-        form={form}
-        icon={Lock}
-        label={isConfirming ? "Confirming your payment" : pay}
-        disabled={!online || isGatewayDown || price?.obstacle !== null}
-        busy={quote.isPlaceholderData || isResuming}
-      />
+      {isRefused(quote) && !isResuming ? (
+        <Button label="Change stay" onPress={onChangeStay} />
+      ) : (
+        <SubmitButton
+          form={form}
+          icon={Lock}
+          label={isConfirming ? "Confirming your payment" : pay}
+          disabled={!online || isGatewayDown || price?.obstacle !== null}
+          busy={quote.isPlaceholderData || isResuming}
+        />
+      )}
       {!quote.error && (
         <Text variant="caption" weight="regular" color="muted" align="center">
           {price?.instantBook === false

@@ -8,6 +8,7 @@ import { Text } from "../../ui/text";
 import { touchSize } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { describeDates } from "./describe-stay";
+import { isRefused } from "./queries";
 import type { QuoteQuery } from "./queries";
 import { QuoteBill, QuoteProblem } from "./stay/bill";
 import { requestOf, slotOf } from "./stay/stay-choice";
@@ -50,7 +51,7 @@ export function BookingBar(props: BookingProps) {
         >
           {request
             ? describeDates({ ...request, slotName: slot?.name })
-            : `${slot?.name ?? "A night"} · choose dates`}
+            : `${slot?.name ?? "Per night"} · Add dates`}
         </Text>
       </Touchable>
       <BookButton {...props} />
@@ -92,10 +93,6 @@ function BookButton({ property, choice, quote, onChoose, onBook }: BookingProps)
       onPress={onPress}
     />
   );
-}
-
-function isRefused({ error }: QuoteQuery) {
-  return error?.isTemporary === false;
 }
 
 function headline({ data, error }: QuoteQuery, online: boolean) {

@@ -16,3 +16,6 @@ export const useQuote = (id: string, query: QuoteRequest | undefined, enabled = 
     keepPrevious: query !== undefined,
     enabled: enabled && query !== undefined,
   });
+
+/** Asking again won't help: the guest has to choose another stay. */
+export const isRefused = ({ error }: QuoteQuery) => error?.isTemporary === false;

@@ -54,13 +54,13 @@ function Party({ property, choice, onChange }: StayPickerProps) {
   const slot = slotOf(property, choice);
   const { baseGuests, maxGuests } = slot ?? property;
   const { extraGuestFee, maxVisitors, visitorFee } = property;
-  const extra = `${baseGuests} included, then ${formatRupees(extraGuestFee)} each${slot ? "" : " a night"}`;
+  const extra = `${formatRupees(extraGuestFee)}${slot ? "" : " a night"} for each after the first ${baseGuests}`;
   const hasExtra = extraGuestFee > 0 && baseGuests < maxGuests;
   return (
     <Stack>
       <Stepper
         label="Guests"
-        hint={hasExtra ? `Up to ${maxGuests} · ${extra}` : `Up to ${maxGuests}`}
+        hint={hasExtra ? `Up to ${maxGuests}\n${extra}` : `Up to ${maxGuests}`}
         min={1}
         max={maxGuests}
         value={choice.guests}
