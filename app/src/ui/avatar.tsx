@@ -1,3 +1,4 @@
+import { firstName } from "@amrai/core/wording";
 import { Stack } from "./stack";
 import { Text } from "./text";
 import { radius, tones, useColors } from "./theme";
@@ -8,7 +9,9 @@ const tints = [tones.success, tones.accent, tones.info, tones.warning];
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const colors = useColors();
   const [initial = "?"] = name.trim().toUpperCase();
-  const { ink, ground } = tints[(initial.charCodeAt(0) + name.length) % tints.length] ?? tones.info;
+  // Reviews and shared pages know only the first name.
+  const tint = (initial.charCodeAt(0) + firstName(name).length) % tints.length;
+  const { ink, ground } = tints[tint] ?? tones.info;
   return (
     <Stack
       aria-hidden

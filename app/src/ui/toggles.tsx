@@ -37,20 +37,25 @@ export function Switch({ icon, ...props }: ToggleProps & { icon?: Glyph }) {
 }
 
 export function Checkbox(props: ToggleProps) {
+  const box = <TickBox ticked={props.value} />;
+  return <ListRow role="checkbox" {...asRow(props)} leading={box} trailing={null} />;
+}
+
+/** Only the picture: the row or button around it is the checkbox. */
+export function TickBox({ ticked }: { ticked: boolean }) {
   const colors = useColors();
-  const box = (
+  return (
     <View
       style={[
         styles.box,
-        props.value
+        ticked
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}
     >
-      {props.value && <Icon icon={Check} size={17} color="onPrimary" />}
+      {ticked && <Icon icon={Check} size={17} color="onPrimary" />}
     </View>
   );
-  return <ListRow role="checkbox" {...asRow(props)} leading={box} trailing={null} />;
 }
 
 /** Choose one of a few that each need a line of explanation. */

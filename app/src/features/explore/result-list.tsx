@@ -2,6 +2,7 @@ import type { Search } from "@amrai/core/contract/search";
 import { StyleSheet, View } from "react-native";
 import { Notice } from "../../ui/notice";
 import { QueryList } from "../../ui/query-list";
+import { Skeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
@@ -23,7 +24,8 @@ export function ResultList(props: ResultListProps) {
   const { items: [first] = [], placeName, placeHasListings, stayRuleNote } = results.data ?? {};
   const city = first?.distance?.from;
 
-  const header = first && (
+  // It holds its place while the cards load, so that they don't jump.
+  const header = (first ?? results.isLoading) && (
     <Stack gap={2} style={styles.header}>
       {search !== props.search && (
         <Notice
@@ -32,9 +34,15 @@ export function ResultList(props: ResultListProps) {
         />
       )}
       <Row gap={3}>
-        <Text flex variant="strong" role="heading" aria-level={1}>
-          {search.kind === "day" ? "Days out" : "Stays"} {whereabouts(search, placeName, city)}
-        </Text>
+        {first ? (
+          <Text flex variant="strong" role="heading" aria-level={1}>
+            {search.kind === "day" ? "Days out" : "Stays"} {whereabouts(search, placeName, city)}
+          </Text>
+        ) : (
+          <Stack flex>
+            <Skeleton width={140} />
+          </Stack>
+        )}
         <SortButton {...props} city={city} />
       </Row>
     </Stack>

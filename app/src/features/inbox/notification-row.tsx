@@ -45,7 +45,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
             {!read && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
           </Row>
           <Text variant="small" color={read ? "muted" : "text"}>
-            {body}
+            {withUnbrokenDays(body)}
           </Text>
           <Text variant="caption" color="muted">
             {when}
@@ -80,6 +80,12 @@ function describeAge(at: Date, now: Date) {
   if (day === today) return `Today, ${formatTime(timeInIndia(at))}`;
   if (day === addDays(today, -1)) return "Yesterday";
   return day > addDays(today, -300) ? formatDay(day) : formatMonth(day);
+}
+
+/** Keeps each "Fri 12 Feb" on one line. */
+function withUnbrokenDays(text: string) {
+  const days = /\b[A-Z][a-z]{2} \d\d? [A-Z][a-z]{2}\b/g;
+  return text.replace(days, (day) => day.replaceAll(" ", "\u00a0"));
 }
 
 const styles = StyleSheet.create({

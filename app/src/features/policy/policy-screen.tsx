@@ -47,7 +47,7 @@ export function PolicyScreen() {
           </Card>
         ))}
         <Text variant="small" color="muted">
-          {`Hours count back from check-in at ${formatTime(checkInTime)} India time, or from the start of a slot. The stay is everything that you pay except the ${serviceFeePercent}% service fee.`}
+          {`Deadlines count back from check-in at ${formatTime(checkInTime)} India time, or from the start of a slot. The stay is everything that you pay except the ${serviceFeePercent}% service fee.`}
         </Text>
       </Section>
       {Object.entries(otherCases).map(([title, paragraphs]) => (

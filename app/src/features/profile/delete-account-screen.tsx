@@ -34,7 +34,7 @@ const consequences = [
   },
   {
     icon: IndianRupee,
-    title: "Money that we owe still reaches you",
+    title: "What we owe still reaches you",
     subtitle: "We keep your email or bank details, encrypted, only until it has.",
   },
   {

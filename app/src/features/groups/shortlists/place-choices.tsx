@@ -1,11 +1,8 @@
 import { getSharedShortlist, shortlistLimits } from "@amrai/core/contract/shortlists";
-import Circle from "lucide-react-native/icons/circle";
-import CircleCheck from "lucide-react-native/icons/circle-check-big";
 import { StyleSheet } from "react-native";
 import { useApiQuery } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
 import { Button } from "../../../ui/button";
-import { Icon } from "../../../ui/icon";
 import { ListRow } from "../../../ui/list-row";
 import { Notice } from "../../../ui/notice";
 import { Photo } from "../../../ui/photo";
@@ -13,6 +10,7 @@ import { QueryView } from "../../../ui/query-view";
 import { Section } from "../../../ui/section";
 import { RowsSkeleton } from "../../../ui/skeleton";
 import { radius } from "../../../ui/theme";
+import { TickBox } from "../../../ui/toggles";
 import { useWishlist } from "../../wishlist/use-wishlist";
 
 interface PlaceChoicesProps {
@@ -52,13 +50,7 @@ export function PlaceChoices({ token, value, onChange }: PlaceChoicesProps) {
                 leading={<Photo photo={cover} size="thumb" style={styles.cover} />}
                 title={name}
                 subtitle={town}
-                trailing={
-                  <Icon
-                    icon={isChosen ? CircleCheck : Circle}
-                    size={24}
-                    color={isChosen ? "primary" : "outline"}
-                  />
-                }
+                trailing={<TickBox ticked={isChosen} />}
                 onPress={() =>
                   onChange(isChosen ? value.filter((each) => each !== id) : [...value, id])
                 }

@@ -18,7 +18,7 @@ import { useShortlists } from "./queries";
 /** Makes a shortlist, or changes the one with this id. */
 export function PlanScreen({ id }: { id?: string }) {
   return (
-    <QueryScreen title="Your shortlist" width="narrow" query={useShortlists()}>
+    <QueryScreen title={titleOf(id)} width="narrow" query={useShortlists()}>
       {({ items }) => <PlanForm existing={items.find((shortlist) => shortlist.id === id)} />}
     </QueryScreen>
   );
@@ -40,7 +40,7 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
   });
   return (
     <Screen
-      title={existing ? "Edit shortlist" : "New shortlist"}
+      title={titleOf(existing?.id)}
       width="narrow"
       footer={<SubmitButton form={form} label={existing ? "Save" : "Make the shortlist"} />}
     >
@@ -54,6 +54,10 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
       </Field>
     </Screen>
   );
+}
+
+function titleOf(id?: string) {
+  return id ? "Edit shortlist" : "New shortlist";
 }
 
 function startingPlan(existing?: Shortlist): Partial<ShortlistPlan> {

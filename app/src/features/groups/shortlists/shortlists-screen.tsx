@@ -50,7 +50,7 @@ function ShortlistCard({ shortlist }: { shortlist: Shortlist }) {
           <Text variant="small" color="muted">
             {describePlan(shortlist, "\n")}
           </Text>
-          <Text variant="small">{`${counted(propertyIds.length, "place")} · ${voterCount > 0 ? `${voterCount} voted` : "No votes yet"}`}</Text>
+          <Text variant="small">{`${counted(propertyIds.length, "place")} · ${voterCount > 0 ? counted(voterCount, "voter") : "No votes yet"}`}</Text>
         </Stack>
       </Row>
     </Card>

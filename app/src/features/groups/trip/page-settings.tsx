@@ -65,7 +65,7 @@ export function PageSettings({ id, group, onClose }: PageSettingsProps) {
         {(field) => (
           <Stepper
             label="Your own party"
-            hint="You, and anyone you pay for"
+            hint="Count yourself too"
             min={1}
             max={tripPageLimits.headsEach}
             {...field}

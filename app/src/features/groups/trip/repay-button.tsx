@@ -41,15 +41,15 @@ export function RepayButton({ payee: { organiserName, upiId }, due, link }: Repa
         title={`Pay ${organiserName}`}
         footer={footer}
       >
-        <Stack align="center" gap={1}>
+        <Stack align="center" gap={2}>
           <Text variant="figure">{formatRupees(due)}</Text>
           <UpiCode link={link} />
-          <Text selectable weight="medium" align="center">
+          <Text selectable variant="small" weight="medium" align="center">
             {upiId}
           </Text>
         </Stack>
         <Text variant="small" color="muted" align="center">
-          {`Scan with any UPI app, and check the name that it shows. The money goes straight to ${organiserName}, who ticks you off.`}
+          {`Scan with any UPI app, and check the name that it shows. The money goes straight to ${organiserName}, who marks you as paid.`}
         </Text>
       </Sheet>
     </>
