@@ -20,6 +20,9 @@ const featureRows = [
 
 const tests = ["**/*.test.{ts,tsx}", "test/**", "e2e/**", "app/test/**"];
 
+const onPhones = [...Object.keys(globals["react-native"]), "btoa", "TextEncoder"];
+const onlyInBrowsers = Object.keys(globals.browser).filter((name) => !onPhones.includes(name));
+
 const standIns = {
   regex: "(^|/)(dev|test|e2e|bench)/|^@amrai/dev",
   message: "Stand-ins are handed in by the dev entry point.",
@@ -103,6 +106,12 @@ export default defineConfig(
         { property: "groupBy", message: "Hermes lacks it." },
       ],
     },
+  },
+  {
+    // These type-check, since the app also runs in a browser, and then crash on a phone.
+    files: ["app/src/**"],
+    ignores: [...tests, "**/*.web.{ts,tsx}", "**/adapters/{leaflet-*,load-script.ts}"],
+    rules: { "no-restricted-globals": ["error", ...onlyInBrowsers] },
   },
   forbid(["core/src/**"], [theApp, theServer, { regex: "^node:", message: "Core does no I/O." }]),
   forbid(["app/src/**"], [theServer]),

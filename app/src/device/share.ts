@@ -5,7 +5,7 @@ import { writeClipboard } from "./clipboard";
 
 /** The address at which anyone's browser opens one of the app's paths. */
 const webAddress = (path: string): string =>
-  Platform.OS === "web" ? location.origin + path : onApi(path);
+  Platform.OS === "web" ? window.location.origin + path : onApi(path);
 
 /** Opens the share sheet. Desktop browsers mostly have none, so there the link is copied. */
 export async function shareLink({ message, path }: { message: string; path: string }) {

@@ -58,7 +58,7 @@ function Summary({ listing }: { listing: Listing }) {
         <ListingStatusPill status={status} />
       </Stack>
       <Notice tone={statusTones[status]} {...standing[status](listing)} />
-      {status === "suspended" && <HelpRow subject={`Suspension of ${name}`} />}
+      {status === "suspended" && <HelpRow subject={`Suspension of ${titleOf(listing)}`} />}
       {hasPage && (
         <Row gap={3}>
           <Button
