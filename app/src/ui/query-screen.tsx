@@ -5,7 +5,9 @@ import { Screen } from "./screen";
 import type { widths } from "./theme";
 
 interface QueryScreenProps<T> {
-  query: Loadable<T>;
+  query: Loadable<T> & { isFetchedAfterMount: boolean };
+  /** For a form, which takes its values once and would save old ones back. */
+  fresh?: boolean;
   /** Heads the screen until the data arrives. */
   title: string;
   /** That of the loaded screen, so that its header stays in place. */
@@ -16,11 +18,12 @@ interface QueryScreenProps<T> {
 }
 
 /** For a screen whose header, footer or form needs the data first. */
-export function QueryScreen<T>({ title, width, ...view }: QueryScreenProps<T>) {
-  if (view.query.data !== undefined) return view.children(view.query.data);
+export function QueryScreen<T>({ query, fresh, title, width, ...view }: QueryScreenProps<T>) {
+  const data = fresh && !query.isFetchedAfterMount ? undefined : query.data;
+  if (data !== undefined) return view.children(data);
   return (
     <Screen {...{ title, width }}>
-      <QueryView {...view} />
+      <QueryView {...view} query={{ ...query, data }} />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import { occasions } from "../occasions";
 
 export const maxPartySize = 500;
 export const maxAddOns = 12;
+export const maxNoticeDays = 90;
 
 export const policy = oneOf(policies);
 export const occasion = oneOf(occasions);
@@ -46,7 +47,7 @@ export const addOnFields = {
 export const stayRuleFields = {
   minNights: integer(1, maxNights),
   weekendMinNights: integer(1, maxNights),
-  noticeDays: integer(1, 90),
+  noticeDays: integer(1, maxNoticeDays),
   seasons: list(object({ from: isoDate, to: isoDate, minNights: integer(1, maxNights) }), {
     max: 24,
   }),

@@ -19,13 +19,13 @@ import { NightRangeFields } from "./night-range-fields";
 
 type Season = StayRules["seasons"][number];
 
-export function SeasonMinimums({
-  value: seasons,
-  onChange,
-}: {
+interface SeasonMinimumsProps {
+  propertyId: string;
   value: Season[];
   onChange: (seasons: Season[]) => void;
-}) {
+}
+
+export function SeasonMinimums({ propertyId, value: seasons, onChange }: SeasonMinimumsProps) {
   const [isAdding, setAdding] = useState(false);
   function add(season: Season) {
     onChange([...seasons, season].sort((a, b) => a.from.localeCompare(b.from)));
@@ -51,15 +51,23 @@ export function SeasonMinimums({
         })}
       </Divided>
       <Button variant="secondary" icon={Plus} label="Add dates" onPress={() => setAdding(true)} />
-      {isAdding && <SeasonSheet onAdd={add} onClose={() => setAdding(false)} />}
+      {isAdding && (
+        <SeasonSheet propertyId={propertyId} onAdd={add} onClose={() => setAdding(false)} />
+      )}
     </Section>
   );
 }
 
-function SeasonSheet({ onAdd, onClose }: { onAdd: (season: Season) => void; onClose: () => void }) {
+interface SeasonSheetProps {
+  propertyId: string;
+  onAdd: (season: Season) => void;
+  onClose: () => void;
+}
+
+function SeasonSheet({ propertyId, onAdd, onClose }: SeasonSheetProps) {
   const form = useForm(seasonMinimum, {
     defaults: { minNights: 2 },
-    draft: "busy-dates",
+    draft: `busy-dates:${propertyId}`,
     onSubmit: onAdd,
   });
   return (

@@ -1,5 +1,6 @@
 import { setStayRules } from "@amrai/core/contract/calendar";
 import type { HostCalendar } from "@amrai/core/contract/calendar";
+import { maxNoticeDays } from "@amrai/core/contract/terms";
 import { maxNights } from "@amrai/core/stay";
 import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
@@ -26,16 +27,13 @@ const counts = [
     name: "noticeDays",
     label: "Days of notice",
     hint: "With 1, guests can book for tomorrow",
-    max: 90,
+    max: maxNoticeDays,
   },
 ] as const;
 
 export function StayRulesScreen({ id }: { id: string }) {
-  const query = useHostCalendar(id);
-  // The form takes its values once, so it waits for fresh ones.
-  const data = query.isFetchedAfterMount ? query.data : undefined;
   return (
-    <QueryScreen title="Stay rules" width="narrow" query={{ ...query, data }}>
+    <QueryScreen fresh title="Stay rules" width="narrow" query={useHostCalendar(id)}>
       {(calendar) => <StayRulesForm {...{ id, calendar }} />}
     </QueryScreen>
   );
@@ -69,7 +67,7 @@ function StayRulesForm({ id, calendar }: { id: string; calendar: HostCalendar })
         ))}
       </Divided>
       <Field form={form} name="seasons">
-        {(control) => <SeasonMinimums {...control} />}
+        {(control) => <SeasonMinimums propertyId={id} {...control} />}
       </Field>
     </Screen>
   );

@@ -4,7 +4,7 @@ import type { RequestOf } from "@amrai/core/contract/route";
 import { randomUUID } from "expo-crypto";
 import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
-import { readDraft, saveDrafts, writeDraft } from "../../ui/forms/drafts";
+import { draftSaved, readDraft, writeDraft } from "../../ui/forms/drafts";
 
 type HoldRequest = RequestOf<typeof createBooking>["body"];
 type StayKey = Pick<HoldRequest, "propertyId" | "checkIn" | "checkOut" | "slotId">;
@@ -38,7 +38,7 @@ export const forgetAttempt = (stay: StayKey): void => writeDraft(nameOf(stay), u
 async function send(attempt: Attempt) {
   const { key, body } = attempt;
   writeDraft(nameOf(body), attempt);
-  await saveDrafts();
+  await draftSaved();
   try {
     return await api(createBooking, { headers: { "idempotency-key": key }, body });
   } catch (error) {

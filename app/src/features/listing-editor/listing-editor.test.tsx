@@ -1,6 +1,7 @@
 import { getKyc, getKycCase, listKycQueue } from "@amrai/core/contract/kyc";
 import * as api from "@amrai/core/contract/listings";
 import { previewProperty } from "@amrai/core/contract/property-page";
+import { listingStatusNames } from "@amrai/core/listing";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
@@ -50,6 +51,16 @@ test.each([
   expect(await screen.findByText(text)).toBeVisible();
 });
 
+test.each(Object.entries(listingStatusNames))(
+  "a listing that is %s says %s",
+  async (status, name) => {
+    await renderScreen(page, {
+      replies: [reply(api.getListing, { ...listing, status } as api.Listing)],
+    });
+    expect(await screen.findByText(name)).toBeVisible();
+  },
+);
+
 test("KYC needs the account number twice, sends the ID as a file, and keeps neither on the phone", async () => {
   const uploads = catchUploads();
   await renderScreen("/host/verification", {
@@ -63,7 +74,7 @@ test("KYC needs the account number twice, sends the ID as a file, and keeps neit
   await press("Take a photo");
   await press("Submit for verification");
   await screen.findByText("The two account numbers don't match.");
-  const kept = await AsyncStorage.getItem("amrai.drafts");
+  const kept = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(kept).toContain("hdfc0001234");
   expect(kept).not.toMatch(/abcpr|5010023|pool/);
 

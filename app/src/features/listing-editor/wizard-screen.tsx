@@ -24,7 +24,7 @@ export function NewListingScreen() {
 export function ListingStepScreen({ id, step }: { id: string; step: string }) {
   const Step = steps[wizardSteps.find((known) => known === step) ?? "basics"];
   return (
-    <QueryScreen query={useListing(id)} title="Your listing">
+    <QueryScreen fresh query={useListing(id)} title="Your listing">
       {(listing) => <Step listing={listing} />}
     </QueryScreen>
   );

@@ -12,7 +12,12 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
     onSuccess: () => nav.backTo("OwnBooking", params),
   });
   return (
-    <QueryScreen title="Edit booking" width="narrow" query={useApiQuery(getOwnBooking, { params })}>
+    <QueryScreen
+      fresh
+      title="Edit booking"
+      width="narrow"
+      query={useApiQuery(getOwnBooking, { params })}
+    >
       {({ propertyId, checkIn, checkOut, guestName, amount, advance, ...booking }) => (
         <OwnBookingForm
           title="Edit booking"

@@ -1,21 +1,35 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 
-const key = "amrai.drafts";
+/** Each is saved by itself, so that one browser tab never writes over another's. */
+const prefix = "amrai.draft:";
 
 /** What people have typed and not yet sent, kept across Back and reloads until they sign out. */
 const useDrafts = create((): Record<string, unknown> => ({}));
 
 export async function restoreDrafts(): Promise<void> {
-  const saved = await AsyncStorage.getItem(key);
-  if (saved) useDrafts.setState(JSON.parse(saved) as Record<string, unknown>);
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  for (const [key, saved] of await AsyncStorage.multiGet(keys)) {
+    if (saved) writeDraft(key.slice(prefix.length), JSON.parse(saved));
+  }
 }
 
-export const keepDraftsSaved = (): (() => void) => useDrafts.subscribe(() => void saveDrafts());
+let lastSave = Promise.resolve();
 
-/** Every change is saved by itself. Await this where the saving must be over first. */
-export const saveDrafts = (): Promise<void> =>
-  AsyncStorage.setItem(key, JSON.stringify(useDrafts.getState())).catch(console.warn);
+export const keepDraftsSaved = (): (() => void) =>
+  useDrafts.subscribe((drafts, before) => {
+    for (const name of Object.keys({ ...before, ...drafts })) {
+      if (drafts[name] !== before[name]) lastSave = save(name, drafts[name]).catch(console.warn);
+    }
+  });
+
+const save = (name: string, draft: unknown) =>
+  draft === undefined
+    ? AsyncStorage.removeItem(prefix + name)
+    : AsyncStorage.setItem(prefix + name, JSON.stringify(draft));
+
+/** Resolves once the draft last written is on the device. */
+export const draftSaved = (): Promise<void> => lastSave;
 
 export const forgetDrafts = (): void => useDrafts.setState({}, true);
 

@@ -1,5 +1,6 @@
 import type { FieldErrors, Schema } from "@amrai/core/schema";
 import { validate } from "@amrai/core/validate";
+import { hashKey } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { set, useForm as useHookForm } from "react-hook-form";
 import type { DefaultValues, FieldValues, Path, UseFormReturn } from "react-hook-form";
@@ -28,6 +29,7 @@ export function useForm<Values extends FieldValues>(
   { defaults, onSubmit, draft, sensitive = [] }: FormOptions<Values>,
 ): Form<Values> {
   const [saved] = useState(() => (draft ? (readDraft(draft) as object | undefined) : undefined));
+  const [untouched] = useState<FieldValues>(defaults);
   const [shownFields] = useState(() => new Set<string>());
   const form = useHookForm<Values>({
     defaultValues: Object.assign({}, defaults, saved),
@@ -38,9 +40,13 @@ export function useForm<Values extends FieldValues>(
     },
   });
 
+  // Only what was changed is kept, so that an old draft never undoes an edit made elsewhere.
   const keepDraft = useEffectEvent(({ values }: { values: Values }) => {
-    const kept = Object.entries(values).filter(([name]) => !sensitive.includes(name));
-    if (draft) writeDraft(draft, Object.fromEntries(kept));
+    const changed = Object.entries(values).filter(
+      ([name, value]) =>
+        !sensitive.includes(name) && hashKey([value]) !== hashKey([untouched[name]]),
+    );
+    if (draft) writeDraft(draft, changed.length > 0 ? Object.fromEntries(changed) : undefined);
   });
   const { subscribe } = form;
   useEffect(

@@ -18,7 +18,7 @@ import { useShortlists } from "./queries";
 /** Makes a shortlist, or changes the one with this id. */
 export function PlanScreen({ id }: { id?: string }) {
   return (
-    <QueryScreen title={titleOf(id)} width="narrow" query={useShortlists()}>
+    <QueryScreen fresh title={titleOf(id)} width="narrow" query={useShortlists()}>
       {({ items }) => <PlanForm existing={items.find((shortlist) => shortlist.id === id)} />}
     </QueryScreen>
   );

@@ -41,9 +41,11 @@ export function ItemSheet<T extends CelebrationItem>({
   const others = items.filter(({ id }) => id !== editing.id);
   const isNew = others.length === items.length;
   const [isRemoving, setRemoving] = useState(false);
+  // Set once, since a save whose reply is lost turns a new item into an old one.
+  const [subject] = useState(isNew ? (editing.name ?? "new") : editing.id);
   const form = useForm(kind.schema, {
     defaults: editing as DefaultValues<T>,
-    draft: `listing.${listingId}.${kind.noun}.${isNew ? (editing.name ?? "new") : editing.id}`,
+    draft: `listing.${listingId}.${kind.noun}.${subject}`,
     async onSubmit(item) {
       await onSave(
         isNew ? [...items, item] : items.map((old) => (old.id === item.id ? item : old)),

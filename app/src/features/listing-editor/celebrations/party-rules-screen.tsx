@@ -43,7 +43,7 @@ const permissions = choicesOf({
 
 export function PartyRulesScreen({ id }: { id: string }) {
   return (
-    <QueryScreen query={useListing(id)} title="Party rules" width="narrow">
+    <QueryScreen fresh query={useListing(id)} title="Party rules" width="narrow">
       {(listing) => <PartyRulesForm listing={listing} />}
     </QueryScreen>
   );

@@ -16,7 +16,7 @@ const schema = object(visitorFields);
 
 export function VisitorsScreen({ id }: { id: string }) {
   return (
-    <QueryScreen query={useListing(id)} title="Day visitors" width="narrow">
+    <QueryScreen fresh query={useListing(id)} title="Day visitors" width="narrow">
       {(listing) => <VisitorsForm listing={listing} />}
     </QueryScreen>
   );

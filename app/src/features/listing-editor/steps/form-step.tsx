@@ -3,6 +3,7 @@ import { changedReviewedFields, holdsApproval } from "@amrai/core/listing";
 import type { WizardStep } from "@amrai/core/listing-fields";
 import type { Schema } from "@amrai/core/schema";
 import { validate } from "@amrai/core/validate";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import type { DefaultValues } from "react-hook-form";
@@ -48,16 +49,25 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
     if (listing && losesApproval(listing, schema, form.getValues())) setWarning(true);
     else void form.submit();
   }
-  function saveAndExit() {
-    const { valid, isWhole } = validPart(schema, form.getValues());
-    save(valid).then(
-      (saved) => {
-        writeDraft(draft, undefined);
-        if (!isWhole) writeDraft(draftName(step, saved), form.getValues());
-        wizard.exit(saved);
-      },
-      (error: unknown) => toast.error(messageOf(error)),
-    );
+  // The server takes what it can of a half-filled step, and the rest stays on the device.
+  const leaving = useMutation({
+    async mutationFn() {
+      const { fields: wrong = {} } = validate(schema, form.getValues());
+      const unfinished = fieldsOf(readDraft(draft) ?? {}, (name) => name in wrong);
+      const saved = await save(fieldsOf(form.getValues(), (name) => !(name in wrong)));
+      writeDraft(draft, undefined);
+      if (Object.keys(unfinished).length > 0) writeDraft(draftName(step, saved), unfinished);
+      return saved;
+    },
+    onError: (error) => toast.error(messageOf(error)),
+  });
+  const exit = {
+    busy: leaving.isPending,
+    onPress: () => leaving.mutate(undefined, { onSuccess: wizard.exit }),
+  };
+  function back() {
+    if (listing && wizard.isGuided && readDraft(draft)) leaving.mutate();
+    wizard.back();
   }
   function discard() {
     form.reset(defaults);
@@ -67,7 +77,7 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
 
   const footer = <SubmitButton form={form} label={wizard.forwardLabel} onPress={warnOrSubmit} />;
   return (
-    <StepScreen {...words} {...{ wizard, footer }} onExit={saveAndExit}>
+    <StepScreen {...words} {...{ footer, exit }} wizard={{ ...wizard, back }}>
       {isResumed && (
         <Notice tone="warning" message="These changes from earlier aren't saved yet.">
           <Button variant="link" label="Discard them" onPress={discard} />
@@ -99,13 +109,8 @@ function losesApproval<Values extends ListingEdit>(
   );
 }
 
-/** What the server would take of a half-filled step. */
-function validPart<Values extends ListingEdit>(schema: Schema<Values>, typed: Values) {
-  const { fields: wrong = {} } = validate(schema, typed);
-  const valid: ListingEdit = Object.fromEntries(
-    Object.entries(typed).filter(([name]) => !(name in wrong)),
-  );
-  return { valid, isWhole: Object.keys(wrong).length === 0 };
+function fieldsOf(values: object, isWanted: (name: string) => boolean): ListingEdit {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => isWanted(name)));
 }
 
 function draftName(step: WizardStep, listing: Listing | undefined) {

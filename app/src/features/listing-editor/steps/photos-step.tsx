@@ -37,7 +37,7 @@ export function PhotosStep({ listing }: { listing: Listing }) {
     <DragRoot>
       <StepScreen
         {...{ wizard, footer }}
-        onExit={() => wizard.exit(listing)}
+        exit={{ onPress: () => wizard.exit(listing) }}
         question="Show it off"
         advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
       >

@@ -1,4 +1,5 @@
 import type { Listing } from "@amrai/core/contract/listings";
+import { requestHours } from "@amrai/core/lifecycle";
 import { stepFields } from "@amrai/core/listing-fields";
 import { policies, policyNames, policyText } from "@amrai/core/refunds";
 import { object } from "@amrai/core/schema";
@@ -118,7 +119,7 @@ function BookingTerms({ form }: Props) {
             hint={
               control.value
                 ? "Guests are confirmed as soon as they pay."
-                : "Off: you have 24 hours to answer each request."
+                : `Off: you have ${requestHours} hours to answer each request.`
             }
             {...control}
           />

@@ -1,6 +1,7 @@
 import { wizardStepNames, wizardSteps } from "@amrai/core/listing-fields";
 import type { ReactNode } from "react";
 import { Button } from "../../../ui/button";
+import type { ButtonProps } from "../../../ui/button";
 import { ProgressBar } from "../../../ui/progress-bar";
 import { Screen } from "../../../ui/screen";
 import { Stack } from "../../../ui/stack";
@@ -15,23 +16,16 @@ export interface StepWords {
 interface StepScreenProps extends StepWords {
   wizard: Wizard;
   footer: ReactNode;
-  onExit: () => void;
+  exit: Pick<ButtonProps, "onPress" | "busy">;
   children: ReactNode;
 }
 
-export function StepScreen({
-  wizard,
-  question,
-  advice,
-  footer,
-  onExit,
-  children,
-}: StepScreenProps) {
+export function StepScreen({ wizard, question, advice, footer, exit, children }: StepScreenProps) {
   const progress = `Step ${wizard.number} of ${wizardSteps.length}`;
   const header = wizard.isGuided
     ? {
         title: progress,
-        actions: <Button small variant="quiet" label="Save and exit" onPress={onExit} />,
+        actions: <Button small variant="quiet" label="Save and exit" {...exit} />,
         top: <ProgressBar label={progress} value={wizard.number / wizardSteps.length} />,
       }
     : { title: wizardStepNames[wizard.step] };
