@@ -13,6 +13,9 @@ export async function restoreSession(tokenStore: TokenStore): Promise<void> {
 
 export function keepSessionSaved(tokenStore: TokenStore): () => void {
   async function save({ token, ...rest }: SessionState, before: SessionState) {
+    const stored = await tokenStore.read();
+    // Another browser tab has signed in since, and what is saved is now that account's.
+    if (before.token && stored && stored !== before.token) return;
     if (token) {
       await AsyncStorage.setItem(key, JSON.stringify(rest));
       if (token !== before.token) await tokenStore.write(token);
