@@ -1,8 +1,11 @@
+import { acceptRequest } from "@amrai/core/contract/booking-answers";
+import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import { saveProperty } from "@amrai/core/contract/wishlist";
 import type { Page } from "@playwright/test";
 import { book, nightsFrom } from "../test/support/bookings";
 import { listingForm, publishListing, verifiedOwner } from "../test/support/listings";
 import { signUp } from "../test/support/people";
+import { listingAndGuest } from "./support/stays";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 const banner = "You're offline";
@@ -79,4 +82,42 @@ test("a server in trouble offers another try, and one out of reach signs nobody 
   await page.reload();
   await expect(shown(page, banner)).toBeVisible();
   await expect(shown(page, "Neem Tree Farm")).toBeVisible();
+});
+
+test("a request that was accepted has its directions saved as soon as Trips shows it", async ({
+  page,
+  context,
+  market,
+  open,
+}) => {
+  const { owner, property, guest } = await listingAndGuest(market, { instantBook: false });
+  const { id } = await book(market, guest, property, nightsFrom(market, 2));
+  await open(`/trips/${id}`, guest);
+  await expect.poll(() => saved(page)).toContain('"requested"');
+  await page.goto("about:blank");
+  await owner.call(acceptRequest, { params: { id }, body: {} });
+
+  await page.goto("/trips");
+  await expect.poll(() => saved(page)).toContain(listingForm.directions);
+  await context.setOffline(true);
+  await shown(page, property.name).click();
+  await expect(shown(page, listingForm.directions)).toBeVisible();
+});
+
+test("a friend who has only looked at a trip page keeps its directions", async ({
+  page,
+  market,
+}) => {
+  const { property, guest } = await listingAndGuest(market);
+  const { id } = await book(market, guest, property, nightsFrom(market, 10));
+  const { group } = await guest.call(saveTripPage, {
+    params: { id },
+    body: { organiserHeads: 1, splitAmong: "booked" },
+  });
+  await page.goto(`/trip-pages/${group!.token}`);
+  await expect.poll(() => saved(page)).toContain(listingForm.directions);
+
+  await page.route("**/v1/**", (route) => route.abort());
+  await page.reload();
+  await expect(shown(page, listingForm.directions)).toBeVisible();
 });

@@ -75,25 +75,36 @@ export function usePagedQuery<R extends Route>(
 
 const mostSavedAhead = 20;
 
+interface Listed {
+  id: string;
+  /** A saved copy with another status is out of date, however new it is. */
+  status?: string;
+}
+
 /** Saves the details behind a list, so that they open with no signal even if never opened before. */
-export function useSaveAhead<R extends Route>(route: R, inputs: readonly InputOf<R>[] = []): void {
-  const wanted = inputs.slice(0, mostSavedAhead);
+export function useSaveAhead(route: Route, items: readonly Listed[] = []): void {
+  const wanted = items.slice(0, mostSavedAhead).map(({ id, status }) => ({ id, status }));
   const save = useEffectEvent(async () => {
     // One at a time, to leave the connection free for whatever the person does next.
-    for (const input of wanted) {
+    for (const { id, status } of wanted) {
+      const input = { params: { id } };
+      const queryKey = keyOf(route, input);
+      const saved = queryClient.getQueryData<Listed>(queryKey);
       await queryClient
         .query({
-          queryKey: keyOf(route, input),
+          queryKey,
           queryFn: ({ signal }) => call(route, input, signal),
-          staleTime: hourMs,
+          staleTime: saved?.status === status ? hourMs : 0,
           ...keptOffline,
         })
         .catch(noop);
     }
   });
-  const changes = hashKey(wanted);
   // What cannot be saved now is tried again when the list next opens.
-  useEffect(() => void save(), [changes]);
+  const changes = useIsShown() && hashKey(wanted);
+  useEffect(() => {
+    if (changes) void save();
+  }, [changes]);
 }
 
 interface WriteOptions<R extends Route, Undo> extends Pick<

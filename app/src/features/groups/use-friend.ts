@@ -1,18 +1,17 @@
 import { randomUUID } from "expo-crypto";
-import { useState } from "react";
-import { useDraft } from "../../ui/forms/drafts";
+import { useEffect, useState } from "react";
+import { readDraft, useDraft, writeDraft } from "../../ui/forms/drafts";
 
 /** Others answer while a page is open. */
 export const whileOthersAnswer = { refetchInterval: 20_000 };
 
 /** Who this device answers links as, with or without an account. */
 export function useFriend() {
-  const [newKey] = useState(randomUUID);
-  const [{ key, name }, keep] = useDraft("friend", { key: newKey, name: "" });
-  return {
-    name,
-    headers: { "friend-key": key },
-    /** Call it before sending, so that an answer whose reply is lost is still this device's. */
-    remember: (name: string) => keep({ key, name }),
-  };
+  const [newcomer] = useState(() => ({ key: randomUUID(), name: "" }));
+  const [{ key, name }, keep] = useDraft("friend", newcomer);
+  // Kept at once, since the copy of a page that is saved for the road is filed under the key.
+  useEffect(() => {
+    if (!readDraft("friend")) writeDraft("friend", newcomer);
+  }, [newcomer]);
+  return { name, headers: { "friend-key": key }, remember: (name: string) => keep({ key, name }) };
 }

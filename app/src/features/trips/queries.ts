@@ -6,10 +6,7 @@ import { queryClient } from "../../api/query-client";
 /** Also saves each trip's page, so that its directions are there without signal. */
 export function useTrips(tab: TripTab, enabled = true) {
   const trips = usePagedQuery(routes.listTrips, { query: { tab } }, { keepOffline: true, enabled });
-  useSaveAhead(
-    routes.getBooking,
-    trips.data?.items.map(({ id }) => ({ params: { id } })),
-  );
+  useSaveAhead(routes.getBooking, trips.data?.items);
   return trips;
 }
 

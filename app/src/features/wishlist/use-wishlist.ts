@@ -23,10 +23,8 @@ let stopWaiting: (() => void) | undefined;
 
 export function useWishlist() {
   const wishlist = usePagedQuery(listWishlist, { query: {} }, { keepOffline: true });
-  const pages = wishlist.data?.items
-    .filter(({ onSale }) => onSale)
-    .map(({ id }) => ({ params: { id } }));
-  useSaveAhead(getProperty, pages);
+  const onSale = wishlist.data?.items.filter((place) => place.onSale);
+  useSaveAhead(getProperty, onSale);
   return wishlist;
 }
 
@@ -55,6 +53,9 @@ export function saveAfterSignIn(id: string): void {
     setSaved(id, true);
   });
 }
+
+/** Otherwise the heart would go to whoever signs in next. */
+export const forgetWaitingHeart = (): void => stopWaiting?.();
 
 async function send(id: string, saved: boolean) {
   try {

@@ -48,7 +48,7 @@ export function ensureRoomFor(name: string, others: { name: string }[], most: nu
   if (others.some((other) => isSameName(other.name, name))) {
     throw invalid(
       "name",
-      "Someone has answered with this name. Add your surname or, if that was you, use the same browser.",
+      "Someone has answered with this name. Add your surname or, if that was you, ask the organiser to remove that answer.",
     );
   }
 }
