@@ -1,6 +1,8 @@
 import { listSavedIds } from "@amrai/core/contract/wishlist";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { newestCode, signUp } from "../test/support/people";
+import { press } from "./support/controls";
+import { signInByEmail } from "./support/sign-in";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 test("a heart waits for sign-in, answers at once, and goes back when the server refuses", async ({
@@ -46,4 +48,25 @@ test("a heart waits for sign-in, answers at once, and goes back when the server 
   await heart.click();
   await expect(shown(page, "Nothing saved yet")).toBeVisible();
   expect(await savedIds()).toEqual([]);
+});
+
+test("a heart that was left at sign-in does not go to whoever signs in later", async ({
+  page,
+  market,
+  open,
+}) => {
+  const owner = await verifiedOwner(market);
+  await publishListing(market, owner, { name: "Left Farm", town: "Toopran" });
+  const { id } = await publishListing(market, owner, { name: "Liked Farm", town: "Toopran" });
+  const asha = await signUp(market);
+
+  await open("/explore?place=Toopran");
+  await page.getByRole("checkbox", { name: "Save Left Farm" }).click();
+  await press(page, "Browse first");
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await press(page, "Sign in");
+  await signInByEmail(page, market, asha.email);
+  await page.getByRole("tab", { name: "Explore" }).click();
+  await page.getByRole("checkbox", { name: "Save Liked Farm" }).click();
+  await expect.poll(async () => (await asha.call(listSavedIds)).ids).toEqual([id]);
 });

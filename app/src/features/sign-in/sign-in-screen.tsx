@@ -1,4 +1,6 @@
+import { useEffect } from "react";
 import { useNav } from "../../navigation/use-nav";
+import { forgetWaitingHeart } from "../wishlist/use-wishlist";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 import { FirstProfileStep } from "./first-profile-step";
@@ -9,6 +11,7 @@ import { WelcomeFrame } from "./welcome-frame";
 export function SignInScreen() {
   const nav = useNav();
   const flow = useSignIn();
+  useEffect(() => forgetWaitingHeart, []);
   if (flow.newcomer) {
     return (
       <WelcomeFrame>

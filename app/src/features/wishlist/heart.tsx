@@ -8,11 +8,10 @@ import { saveAfterSignIn, setSaved, useIsSaved } from "./use-wishlist";
 interface HeartProps {
   propertyId: string;
   name: string;
-  variant?: "plain" | "outlined" | "floating";
   style?: StyleProp<ViewStyle>;
 }
 
-export function Heart({ propertyId, name, variant = "floating", style }: HeartProps) {
+export function Heart({ propertyId, name, style }: HeartProps) {
   const nav = useNav();
   const isSignedIn = useIsSignedIn();
   const saved = useIsSaved(propertyId);
@@ -30,7 +29,8 @@ export function Heart({ propertyId, name, variant = "floating", style }: HeartPr
       color={saved ? "accent" : "text"}
       filled={saved}
       onPress={press}
-      {...{ variant, style }}
+      variant="floating"
+      style={style}
     />
   );
 }
