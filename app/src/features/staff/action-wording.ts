@@ -22,7 +22,8 @@ const retry = (transfer: Transfer): Wording => ({
 const takeOver = (transfer: Transfer): Wording => ({
   label: "Take over",
   title: `Take over this ${transfer}?`,
-  effect: "Amrai stops trying. Then pay it from the company's bank, and record that here.",
+  effect:
+    "Amrai stops trying. Call to ask which account it should go to, pay it from the company's bank, and record that here.",
   confirm: (amount) => `Take over ${amount}`,
 });
 const settle = (transfer: Transfer): Wording => ({

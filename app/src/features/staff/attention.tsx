@@ -72,7 +72,7 @@ function AttentionCard({ item, selected }: { item: AttentionItem; selected: bool
         {bookingId !== null && (
           <Button variant="link" label="Open the booking" onPress={() => cases.open(bookingId)} />
         )}
-        {propertyId !== null && (
+        {propertyId !== null && !item.actions.some(({ name }) => name === "liftSuspension") && (
           <Button
             variant="link"
             label="Open the listing"
