@@ -23,7 +23,7 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 999 }: St
   const change = (count: number) => onChange(Math.min(max, Math.max(min, count)));
   const type = (text: string) => {
     const digits = text.replace(/\D/g, "");
-    setTyped(digits);
+    setTyped(Number(digits) > max ? String(max) : digits);
     if (digits) change(Number(digits));
   };
   const step = (by: number) => {

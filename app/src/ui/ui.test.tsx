@@ -8,6 +8,7 @@ import { RupeeField } from "./forms/rupee-field";
 import { SubmitButton } from "./forms/submit-button";
 import { TextField } from "./forms/text-field";
 import { useForm } from "./forms/use-form";
+import { Stepper } from "./stepper";
 import { palettes, tones } from "./theme";
 
 describe("a form", () => {
@@ -120,3 +121,11 @@ function contrast(...pair: [string, string]) {
   });
   return Math.max(...lightness) / Math.min(...lightness);
 }
+
+test("a stepper never shows more than it counts", () => {
+  const onChange = jest.fn();
+  render(<Stepper label="Guests" value={4} max={20} onChange={onChange} />);
+  fireEvent.changeText(screen.getByLabelText("Guests"), "45");
+  expect(onChange).toHaveBeenCalledWith(20);
+  expect(screen.getByLabelText("Guests")).toHaveDisplayValue("20");
+});

@@ -24,10 +24,16 @@ export function WhereStep(props: SearchProps & { onDone: () => void; onLeave: ()
 
   function choose(suggestion: PlaceSuggestion) {
     if (suggestion.propertyId) {
-      const { kind, checkIn, checkOut, guests } = props.search;
+      const { kind, checkIn, checkOut, guests, visitors, occasion } = props.search;
       props.onLeave();
       const dates = kind === "day" ? {} : { checkIn, checkOut };
-      return nav.go("Property", { id: suggestion.propertyId, ...dates, guests });
+      return nav.go("Property", {
+        id: suggestion.propertyId,
+        ...dates,
+        guests,
+        visitors,
+        occasion,
+      });
     }
     type(suggestion.place);
     props.onDone();
