@@ -1,8 +1,6 @@
-import { getUnread } from "@amrai/core/contract/notifications";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
-import { useApiQuery } from "../api/queries";
-import { useIsSignedIn } from "../api/session";
+import { useUnreadCount } from "../features/inbox/use-unread-count";
 import { Icon } from "../ui/icon";
 import { CountBadge } from "../ui/pill";
 import { Row } from "../ui/stack";
@@ -17,7 +15,7 @@ import type { Mode, Tab } from "./tabs";
 export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & { mode: Mode }) {
   const colors = useColors();
   const isWide = useIsWide();
-  const unread = useApiQuery(getUnread, {}, { enabled: useIsSignedIn() }).data?.count ?? 0;
+  const unread = useUnreadCount();
   const edge = isWide
     ? { borderBottomWidth: 1, paddingTop: insets.top }
     : { borderTopWidth: 1, paddingBottom: insets.bottom };

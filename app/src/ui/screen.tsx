@@ -1,7 +1,7 @@
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { use } from "react";
-import type { ReactNode, Ref } from "react";
+import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useNav } from "../navigation/use-nav";
@@ -34,7 +34,6 @@ interface ScreenProps extends HeaderProps {
   /** The body reaches the screen's edges and runs under the status bar, for a photo on top. */
   bleed?: boolean;
   onRefresh?: () => Promise<unknown>;
-  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -66,12 +65,9 @@ export function Screen(props: ScreenProps) {
 }
 
 /** A padded column that scrolls: the body of a screen, or of one pane. */
-export function ScrollBody(
-  props: Pick<ScreenProps, "bleed" | "onRefresh" | "scrollRef" | "children">,
-) {
+export function ScrollBody(props: Pick<ScreenProps, "bleed" | "onRefresh" | "children">) {
   return (
     <ScrollView
-      ref={props.scrollRef}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(props.onRefresh)}

@@ -26,8 +26,6 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Keeps one height, for content that changes while someone types. */
   tall?: boolean;
-  /** False hands the body of a tall sheet, unpadded, to a list. */
-  scroll?: boolean;
   children?: ReactNode;
 }
 
@@ -63,7 +61,7 @@ function Layer(props: SheetProps) {
   );
 }
 
-function Panel({ onClose, title, footer, tall, scroll = true, children }: SheetProps) {
+function Panel({ onClose, title, footer, tall, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -99,18 +97,14 @@ function Panel({ onClose, title, footer, tall, scroll = true, children }: SheetP
           </Text>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </Row>
-        {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scroller}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <Stack flex>{children}</Stack>
-        )}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
         {footer ? (
           <Stack gap={2} style={[styles.footer, { borderColor: colors.border }]}>
             {footer}

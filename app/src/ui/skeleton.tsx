@@ -60,7 +60,7 @@ export function PageSkeleton() {
   );
 }
 
-function Loading({ gap = 5, children }: { gap?: number; children: ReactNode }) {
+export function Loading({ gap = 5, children }: { gap?: number; children: ReactNode }) {
   return (
     <Stack accessible role="progressbar" aria-label="Loading" gap={gap}>
       {children}

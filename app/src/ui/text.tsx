@@ -68,7 +68,7 @@ const weights = StyleSheet.create({
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
-  flex: { flex: 1 },
+  flex: { flex: 1, minWidth: 0 },
   // A column that centres its children gives them no width, so a long word would run off both sides.
   centred: { maxWidth: "100%" },
 });

@@ -2,7 +2,7 @@ import type { ComponentType } from "react";
 import { create } from "zustand";
 
 export interface ToastMessage {
-  kind: "success" | "error" | "info";
+  kind: "success" | "error";
   text: string;
 }
 
@@ -10,7 +10,6 @@ export interface ToastMessage {
 export const toast = {
   success: (text: string) => show({ kind: "success", text }),
   error: (text: string) => show({ kind: "error", text }),
-  info: (text: string) => show({ kind: "info", text }),
 };
 
 const useToast = create<{

@@ -1,13 +1,11 @@
 import { dayHeight } from "../../ui/calendar/day-cell";
-import { Skeleton } from "../../ui/skeleton";
+import { Loading, Skeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { space } from "../../ui/theme";
 
-const loading = { accessible: true, role: "progressbar", "aria-label": "Loading" } as const;
-
 export function MonthSkeleton() {
   return (
-    <Stack {...loading} gap={1}>
+    <Loading gap={1}>
       {Array.from({ length: 5 }, (_, week) => (
         <Row key={week} gap={1}>
           {Array.from({ length: 7 }, (_, day) => (
@@ -17,19 +15,19 @@ export function MonthSkeleton() {
           ))}
         </Row>
       ))}
-    </Stack>
+    </Loading>
   );
 }
 
 export function TimelineSkeleton() {
   return (
-    <Stack {...loading} gap={5}>
+    <Loading>
       {Array.from({ length: 4 }, (_, lane) => (
         <Stack key={lane} gap={2}>
           <Skeleton width={180} />
           <Skeleton height={48} corner="medium" />
         </Stack>
       ))}
-    </Stack>
+    </Loading>
   );
 }

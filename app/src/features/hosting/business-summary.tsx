@@ -12,8 +12,8 @@ import { ListRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { space, useIsWide } from "../../ui/theme";
+import { useKyc } from "../kyc/queries";
 import { Earnings } from "./earnings";
-import { useKyc } from "./queries";
 import { StatementSheet } from "./statement-sheet";
 import { WaitingRequests } from "./waiting-requests";
 

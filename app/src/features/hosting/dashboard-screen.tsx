@@ -14,12 +14,13 @@ import { PageSkeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
+import { useUnreadCount } from "../inbox/use-unread-count";
 import { ListingStatusPill } from "../listing-editor/status-pill";
 import { titleOf } from "../listing-editor/title";
 import { PlaceSummary } from "../property/place-summary";
 import { BusinessSummary } from "./business-summary";
 import { NextStep } from "./next-step";
-import { useDashboard, useOwnListings, useUnreadCount } from "./queries";
+import { useDashboard, useOwnListings } from "./queries";
 
 export function DashboardScreen() {
   const nav = useNav();

@@ -11,7 +11,7 @@ import { Skeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { tones, useIsWide } from "../../ui/theme";
-import { useKyc } from "./queries";
+import { useKyc } from "../kyc/queries";
 
 interface Step {
   number: number;

@@ -4,9 +4,7 @@ import {
   listHostBookings,
   listRequests,
 } from "@amrai/core/contract/earnings";
-import { getKyc } from "@amrai/core/contract/kyc";
 import { listOwnListings } from "@amrai/core/contract/listings";
-import { getUnread } from "@amrai/core/contract/notifications";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { useApiQuery, usePagedQuery } from "../../api/queries";
 
@@ -16,8 +14,6 @@ const watching = { refetchInterval: 30_000 };
 export const useDashboard = () => useApiQuery(getDashboard, {}, watching);
 export const useRequests = () => usePagedQuery(listRequests, { query: {} }, watching);
 export const useOwnListings = () => usePagedQuery(listOwnListings, { query: { limit: 50 } });
-export const useKyc = () => useApiQuery(getKyc, {});
-export const useUnreadCount = () => useApiQuery(getUnread, {}).data?.count;
 
 export const useHistory = (query: RequestOf<typeof listHostBookings>["query"]) =>
   usePagedQuery(listHostBookings, { query });

@@ -1,6 +1,6 @@
-import { getUnread, listNotifications } from "@amrai/core/contract/notifications";
+import { listNotifications } from "@amrai/core/contract/notifications";
 import Settings from "lucide-react-native/icons/settings";
-import { useApiQuery, usePagedQuery } from "../../api/queries";
+import { usePagedQuery } from "../../api/queries";
 import { useNow } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { Button, IconButton } from "../../ui/button";
@@ -11,6 +11,7 @@ import { NotificationRow } from "./notification-row";
 import { PushPrompt } from "./push-prompt";
 import { useMarkAllRead, useOpenNotification } from "./use-inbox";
 import { usePush } from "./use-push";
+import { useUnreadCount } from "./use-unread-count";
 
 export function InboxScreen() {
   const nav = useNav();
@@ -40,7 +41,7 @@ export function InboxScreen() {
 
 function InboxActions() {
   const nav = useNav();
-  const unread = useApiQuery(getUnread).data?.count ?? 0;
+  const unread = useUnreadCount();
   const readAll = useMarkAllRead();
   return (
     <>

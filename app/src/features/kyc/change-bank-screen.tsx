@@ -3,7 +3,6 @@ import { changeBankDetails } from "@amrai/core/contract/kyc";
 import { oneTimeCode } from "@amrai/core/fields";
 import { object, refined } from "@amrai/core/schema";
 import Mail from "lucide-react-native/icons/mail";
-import { useState } from "react";
 import { useApiMutation } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
@@ -14,6 +13,8 @@ import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { CodeField } from "../sign-in/code-field";
+import { ResendCode } from "../sign-in/resend-code";
+import { useSentCode } from "../sign-in/use-sent-code";
 import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
 
 const schema = refined(object({ ...typedBankFields, code: oneTimeCode }), accountMismatch);
@@ -21,12 +22,11 @@ const schema = refined(object({ ...typedBankFields, code: oneTimeCode }), accoun
 export function ChangeBankScreen() {
   const nav = useNav();
   const email = useUser()?.email ?? "";
-  const [isCodeSent, setCodeSent] = useState(false);
+  const [sentTo, setSentTo] = useSentCode("bank-code");
   const sendCode = useApiMutation(sendFreshCode, {
     refreshes: [],
-    onSuccess: () => setCodeSent(true),
+    onSuccess: () => setSentTo(email),
   });
-  const askingForCode = { busy: sendCode.isPending, onPress: () => sendCode.mutate({}) };
   const change = useApiMutation(changeBankDetails);
   const form = useForm(schema, {
     defaults: {},
@@ -34,6 +34,7 @@ export function ChangeBankScreen() {
     sensitive: ["bankAccount", "bankAccountAgain", "code"],
     async onSubmit({ bankAccountAgain, ...body }) {
       await change.mutateAsync({ body });
+      setSentTo(undefined);
       nav.backTo("Kyc");
     },
   });
@@ -42,10 +43,15 @@ export function ChangeBankScreen() {
       title="Change bank details"
       width="narrow"
       footer={
-        isCodeSent ? (
+        sentTo ? (
           <SubmitButton form={form} label="Submit for verification" />
         ) : (
-          <Button icon={Mail} label="Email me a code" {...askingForCode} />
+          <Button
+            icon={Mail}
+            label="Email me a code"
+            busy={sendCode.isPending}
+            onPress={() => sendCode.mutate({})}
+          />
         )
       }
     >
@@ -55,13 +61,13 @@ export function ChangeBankScreen() {
       </Section>
       <Section
         title="Confirm it's you"
-        hint={`${isCodeSent ? "We've sent" : "We'll send"} a code to ${email}.`}
+        hint={`${sentTo ? "We've sent" : "We'll send"} a code to ${email}.`}
         gap={4}
       >
-        {isCodeSent && (
+        {sentTo && (
           <>
             <CodeField form={form} name="code" label="6-digit code" />
-            <Button small variant="link" label="Send another code" {...askingForCode} />
+            <ResendCode onResend={() => sendCode.mutateAsync({})} />
           </>
         )}
       </Section>

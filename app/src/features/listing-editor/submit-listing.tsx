@@ -1,19 +1,19 @@
-import { getKyc } from "@amrai/core/contract/kyc";
 import { submitListing } from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
 import { useState } from "react";
 import type { ApiError } from "../../api/api-error";
-import { useApiMutation, useApiQuery } from "../../api/queries";
+import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { toast } from "../../ui/toast";
+import { useKyc } from "../kyc/queries";
 import { showListing } from "./queries";
 
 export function SubmitListing({ listing: { id, unfinishedSteps } }: { listing: Listing }) {
   const nav = useNav();
   const submit = useApiMutation(submitListing, { onSuccess: showListing });
-  const isKycPending = useApiQuery(getKyc).data?.kyc?.status === "pending";
+  const isKycPending = useKyc().data?.kyc?.status === "pending";
   const [needsKyc, setNeedsKyc] = useState(false);
 
   const [step] = unfinishedSteps;

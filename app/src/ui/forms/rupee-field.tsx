@@ -8,7 +8,7 @@ import type { FieldOf } from "./use-field";
 
 interface RupeeFieldProps extends InputProps {
   /** What an empty field means. By default it is blank text, which only `skippable` accepts. */
-  whenEmpty?: 0 | null | "";
+  whenEmpty?: 0 | "";
 }
 
 /** Takes rupees as people write them, and holds paise. Unclear text is left for the schema to refuse. */

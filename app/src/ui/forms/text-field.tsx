@@ -10,7 +10,6 @@ const kinds = {
   name: { autoComplete: "name", autoCapitalize: "words", autoCorrect: false },
   email: { inputMode: "email", autoComplete: "email", autoCapitalize: "none", autoCorrect: false },
   phone: { inputMode: "tel", autoComplete: "tel" },
-  code: { inputMode: "numeric", autoComplete: "one-time-code" },
   digits: { inputMode: "numeric", autoComplete: "off" },
   capitals: { autoCapitalize: "characters", autoComplete: "off", autoCorrect: false },
   link: { inputMode: "url", autoCapitalize: "none", autoCorrect: false },
@@ -21,7 +20,7 @@ export function TextField<Values extends FieldValues>({
   name,
   kind,
   ...input
-}: FieldOf<Values> & InputProps & { kind?: keyof typeof kinds }) {
+}: FieldOf<Values> & Omit<InputProps, "onChangeText"> & { kind?: keyof typeof kinds }) {
   const { value, onChange, onBlur, ref, error } = useField({ form, name });
   const held: unknown = value;
   return (
@@ -30,10 +29,7 @@ export function TextField<Values extends FieldValues>({
       {...{ onBlur, ref, error }}
       {...input}
       value={typeof held === "number" ? String(held) : (value ?? "")}
-      onChangeText={(text) => {
-        onChange(text);
-        input.onChangeText?.(text);
-      }}
+      onChangeText={onChange}
     />
   );
 }
