@@ -96,10 +96,11 @@ test("an owner replies to a review once, and reports it", async ({ page, market,
   await open(`/host/bookings/${booking.id}`, owner);
   await page.getByRole("textbox", { name: "Your reply" }).fill("धन्यवाद! Do come again.");
   await button(page, "Post reply").click();
-  await expect(shown(page, "Reply from the host")).toBeVisible();
   await expect(button(page, "Post reply")).toBeHidden();
+  await expect(shown(page, "धन्यवाद! Do come again.")).toBeVisible();
 
   await page.goto(`/stays/${property.id}/reviews`);
+  await expect(shown(page, "Reply from the host")).toBeVisible();
   await expect(shown(page, "धन्यवाद! Do come again.")).toBeVisible();
   for (const name of ["Report this review", "It shows personal details", "Send report"]) {
     await button(page, name).click();

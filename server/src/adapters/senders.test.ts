@@ -88,7 +88,7 @@ describe("Expo push", () => {
     expect(tickets.slice(147)).toEqual([
       { status: "accepted", id: "ticket for phone 147" },
       { status: "dead_token" },
-      { status: "failed" },
+      { status: "failed", cause: "MessageTooBig" },
     ]);
     const batches = expo.requests.map(({ body }) => JSON.parse(String(body)));
     expect(new Set(batches.map(({ length }) => length))).toEqual(new Set([100, 50]));
@@ -98,7 +98,7 @@ describe("Expo push", () => {
     expect(await push.receipts(["fine", "dead", "huge"])).toEqual([
       { ticketId: "fine", status: "delivered" },
       { ticketId: "dead", status: "dead_token" },
-      { ticketId: "huge", status: "failed" },
+      { ticketId: "huge", status: "failed", cause: "MessageTooBig" },
     ]);
   });
 });
