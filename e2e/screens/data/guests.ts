@@ -30,6 +30,7 @@ export async function furnishGuests(market: BrowserMarketplace, places: Places) 
   const trips = {
     ...(await pastTrips(market, places, guest)),
     ...(await comingTrips(market, places, guest)),
+    refundDelayed: await delayRefund(market, places, guest),
   };
   const shortlist = await askFriends(market, places, guest);
   const tripLink = await inviteFriends(market, guest, trips.confirmed);
@@ -108,6 +109,15 @@ async function comingTrips(market: BrowserMarketplace, places: Places, guest: Pe
   });
   await market.settle();
   return trips;
+}
+
+async function delayRefund(market: BrowserMarketplace, { grove }: Places, guest: Person) {
+  const booking = await book(market, guest, grove, party(market, 90));
+  market.razorpay.faults.refunds = "refuse";
+  await cancel(guest, booking);
+  await market.settle();
+  market.razorpay.faults.refunds = "process";
+  return booking;
 }
 
 async function askFriends(market: BrowserMarketplace, places: Places, guest: Person) {

@@ -86,9 +86,14 @@ function travelling({ guest, newcomer, trips }: World): Entries {
   const { confirmed, ...others } = trips;
   const trip = at(`/${confirmed.id}`);
   const review = at(`/${trips.completed.id}/review`);
+  const held = at(`/${trips.held.id}`);
   return {
     Trips: {
       ...loaded(at("")),
+      confirming: {
+        ...held,
+        act: (page) => payingUnheard("Pay successfully")(page).then(() => page.goto("/trips")),
+      },
       requests: at("?tab=requests"),
       past: at("?tab=past"),
       cancelled: at("?tab=cancelled"),
@@ -98,6 +103,8 @@ function travelling({ guest, newcomer, trips }: World): Entries {
     Trip: {
       ...loaded(trip),
       ...Object.fromEntries(Object.entries(others).map(([name, { id }]) => [name, at(`/${id}`)])),
+      confirming: { ...held, act: payingUnheard("Pay successfully") },
+      withTheBank: { ...held, act: payingUnheard("Leave pending") },
       saved: { ...trip, act: loseSignal },
       calendar: { ...trip, act: pressing("Add to calendar") },
       cancelling: { ...trip, act: pressing(/^Cancel booking/) },
@@ -110,6 +117,19 @@ function travelling({ guest, newcomer, trips }: World): Entries {
     },
   };
 }
+
+/** An `act` that pays, with neither the gateway nor the server told, so the hold stays as it is. */
+const payingUnheard = (outcome: string) => async (page: Page) => {
+  const proof = { paymentId: "pay_unheard", signature: "unchecked" };
+  await page.route("**/orders/*/checkout", (route) => route.fulfill({ json: proof }));
+  await page.route("**/v1/bookings/*/{payment,release}", (route) => route.fulfill({ status: 503 }));
+  await pressing(/^Pay ₹/, outcome)(page);
+  await heading(page, "Confirming your payment").waitFor();
+  // The camera waits for every spinner to go, and this one stays.
+  await page
+    .locator("[role=progressbar][aria-hidden]")
+    .evaluateAll((spinners) => spinners.forEach((each) => each.removeAttribute("role")));
+};
 
 function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): Entries {
   const plan = { path: "/plan-shortlist", as: guest };
