@@ -68,6 +68,8 @@ TZOFFSETFROM:+0400\nTZOFFSETTO:+0400\nEND:STANDARD\nEND:VTIMEZONE`;
       "DTEND:20270212T080000Z",
     );
     expect(await hours(zone, event)).toEqual(["2027-02-12 10:30 to 13:30"]);
+    const foldedAfterSpace = event.replace("Standard ", "Standard \r\n ");
+    expect(await hours(zone, foldedAfterSpace)).toEqual(["2027-02-12 10:30 to 13:30"]);
   });
 
   const outlookZone = (rule: string) => `BEGIN:VTIMEZONE\nTZID:AUS Eastern Standard Time

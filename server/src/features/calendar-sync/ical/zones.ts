@@ -40,6 +40,9 @@ function knownZone(timeZone: string): Zone | undefined {
 function zoneAmong(descriptions: string[], name: string): Zone | undefined {
   const description = descriptions
     .map((text) => ICAL.Component.fromString(text))
-    .find((each) => each.getFirstPropertyValue("tzid") === name);
+    .find((each) => unspaced(String(each.getFirstPropertyValue("tzid"))) === unspaced(name));
   return description && describedZone(description);
 }
+
+/** Lines are trimmed before they are unfolded, so a name may have lost a space. */
+const unspaced = (name: string) => name.replaceAll(" ", "");
