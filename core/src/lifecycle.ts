@@ -1,4 +1,4 @@
-import { addDays, after, hourMs, instantAt } from "./dates";
+import { addDays, after, hourMs, instantAt, minuteMs } from "./dates";
 import type { IsoDate } from "./dates";
 
 export const holdMinutes = 15;
@@ -88,9 +88,17 @@ export function requestDeadline(startsAt: Date, now: Date): Date {
   return inFull < cutOff ? inFull : cutOff;
 }
 
+interface Sale {
+  instantBook: boolean;
+  startsAt: Date;
+}
+
 /** A request needs time left for the owner to answer. */
-export const isTooLateToPay = (sale: { instantBook: boolean; startsAt: Date }, at: Date): boolean =>
+export const isTooLateToPay = (sale: Sale, at: Date): boolean =>
   at >= after(sale.startsAt, sale.instantBook ? 0 : -requestCutOffHours * hourMs);
+
+export const isTooLateToHold = (sale: Sale, now: Date): boolean =>
+  isTooLateToPay(sale, after(now, holdMinutes * minuteMs));
 
 /** A stay completes as the day after check-out begins. */
 export const completesAt = (checkOut: IsoDate): Date => instantAt(addDays(checkOut, 1), "00:00");

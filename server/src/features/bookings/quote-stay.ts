@@ -1,5 +1,5 @@
-import { addDays, after, dateInIndia, instantAt, minuteMs } from "@amrai/core/dates";
-import { holdMinutes, isTooLateToPay } from "@amrai/core/lifecycle";
+import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
+import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { formatRupees, rupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
@@ -46,8 +46,7 @@ export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date) 
   const stay = planStay(terms, request, dateInIndia(now));
   if ("field" in stay) throw invalid(stay.field, stay.message);
 
-  const sale = { instantBook: terms.instantBook, startsAt: stay.startsAt };
-  if (isTooLateToPay(sale, after(now, holdMinutes * minuteMs))) {
+  if (isTooLateToHold({ instantBook: terms.instantBook, startsAt: stay.startsAt }, now)) {
     throw invalid("checkIn", "This starts too soon to be booked. Choose a later date.");
   }
   if (overlapsAny(stay, terms.taken)) {

@@ -1,3 +1,4 @@
+import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { sharedRead } from "../../platform/shared-statement";
@@ -48,6 +49,7 @@ export async function firstFree(
 }
 
 async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Version) {
+  const now = clock.now();
   const [ids, starts, ends]: [string[], number[], number[]] = [[], [], []];
   for (const { id, offer } of batch) {
     if (!offer.stay) break;
@@ -59,13 +61,16 @@ async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Versi
     ids: ids.join(),
     starts: starts.join(),
     ends: ends.join(),
-    now: clock.now(),
+    now,
     ...version,
   });
   if (!answer || answer.outdated) throw new Outdated();
   const takenNumbers = new Set(answer.taken);
-  return batch.filter((_, index) => !takenNumbers.has(index + 1));
+  return batch.filter((each, index) => !takenNumbers.has(index + 1) && !startsTooSoon(each, now));
 }
+
+const startsTooSoon = ({ listing: { instantBook }, offer: { stay } }: Candidate, now: Date) =>
+  stay && isTooLateToHold({ instantBook, startsAt: stay.startsAt }, now);
 
 type Lists = Record<"ids" | "starts" | "ends", string>;
 

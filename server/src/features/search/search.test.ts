@@ -196,3 +196,17 @@ test.each([
 ])("%j is refused with its cause", async (query, fields) => {
   await expect(search(query)).rejects.toMatchObject({ status: 400, fields });
 });
+
+test("late at night, a slot that checkout would find too soon is not offered", async () => {
+  const prices = { weekdayPrice: rupees(6000), weekendPrice: rupees(9000) };
+  const hours = { startTime: "01:00", endTime: "07:00" };
+  const slot = { id: randomUUID(), name: "Dawn", baseGuests: 9, maxGuests: 9, ...hours, ...prices };
+  await list("Ghatkesar", "Instant", { slots: [slot], instantBook: true });
+  await list("Ghatkesar", "By request", { slots: [slot], instantBook: false });
+  const query = { place: "Ghatkesar", kind: "day", checkIn: "2027-02-02" } as const;
+
+  market.clock.set(new Date("2027-02-01T21:44+05:30"));
+  expect(await names(query)).toHaveLength(2);
+  market.clock.advanceMinutes(1);
+  expect(await names(query)).toEqual(["Instant"]);
+});
