@@ -229,6 +229,16 @@ test("a phone booking is recorded, changed and cancelled", async ({ page, market
   expect(await entries()).toEqual([]);
 });
 
+test("a phone booking's dates show what is taken, months ahead", async ({ page, market, open }) => {
+  const { owner, property, record } = await ownedListing(market);
+  const checkIn = monthStart(dateInIndia(market.clock.now()), 3);
+  await record({ checkIn, checkOut: addDays(checkIn, 1) });
+  await open(`/host/own-bookings/new?propertyId=${property.id}`, owner);
+  for (const name of [/^Check-in/, "Next month", "Next month", "Next month"])
+    await press(page, name);
+  await expect(day(page, checkIn)).toHaveAccessibleName(/Kiran Shah/);
+});
+
 test("Today and the timeline cover all of an owner's properties", async ({
   page,
   market,

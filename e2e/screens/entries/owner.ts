@@ -212,6 +212,7 @@ function ownBookings({ owner, newcomer, palace, ownBookings: taken }: World): En
       ...loaded(at("new")),
       empty: { ...at("new"), as: newcomer },
       form,
+      dates: after(form, /^Check-in/),
       wrong: after(form, "Save booking"),
       slot: {
         ...form,

@@ -2,6 +2,8 @@ import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import type { OwnBookingDetails } from "@amrai/core/contract/own-bookings";
 import { addDays } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { ChipChoice } from "../../ui/chips";
 import { DateField } from "../../ui/forms/date-field";
@@ -14,6 +16,7 @@ import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { describeNights } from "../calendar/describe-nights";
 import { useHostCalendar } from "../calendar/queries";
 
 interface OwnBookingFormProps {
@@ -35,6 +38,9 @@ export function OwnBookingForm(props: OwnBookingFormProps) {
 function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calendar: HostCalendar }) {
   const form = useForm(recordOwnBooking.body, options);
   const { checkIn, slotId } = useWatch({ control: form.control });
+  const [month, onShowMonth] = useState<IsoDate>();
+  const shown = useHostCalendar(options.propertyId, month).data;
+  const picker = { form, looks: shown && describeNights(shown), onShowMonth };
   const kinds = [
     { value: "", label: "Overnight" },
     ...calendar.slots.map(({ id, name }) => ({ value: id, label: name })),
@@ -67,11 +73,11 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
           </Field>
         )}
         <Row gap={3}>
-          <DateField flex form={form} name="checkIn" label={slotId ? "Date" : "Check-in"} />
+          <DateField flex {...picker} name="checkIn" label={slotId ? "Date" : "Check-in"} />
           {!slotId && (
             <DateField
               flex
-              form={form}
+              {...picker}
               name="checkOut"
               label="Check-out"
               min={checkIn && addDays(checkIn, 1)}

@@ -4,6 +4,7 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useToday } from "../../api/server-clock";
+import type { DayLook } from "../calendar/day-cell";
 import { MonthGrid } from "../calendar/month-grid";
 import { MonthHeader } from "../calendar/month-header";
 import { Sheet } from "../sheet";
@@ -16,15 +17,21 @@ interface DateProps extends LabelledProps {
   label: string;
   min?: IsoDate;
   max?: IsoDate;
+  looks?: Map<IsoDate, DayLook>;
+  onShowMonth?: (month: IsoDate) => void;
 }
 
 export function DateField<Values extends FieldValues>(props: FieldOf<Values> & DateProps) {
-  const { form, name, min, max, ...labelled } = props;
+  const { form, name, min, max, looks, onShowMonth, ...labelled } = props;
   const { onChange, error, ...field } = useField({ form, name });
   const value = field.value as IsoDate | undefined;
   const today = useToday();
   const [month, setMonth] = useState<IsoDate>();
   const close = () => setMonth(undefined);
+  function show(month: IsoDate) {
+    setMonth(month);
+    onShowMonth?.(month);
+  }
   const year = value && !value.startsWith(today.slice(0, 4)) ? ` ${value.slice(0, 4)}` : "";
   return (
     <>
@@ -33,16 +40,17 @@ export function DateField<Values extends FieldValues>(props: FieldOf<Values> & D
         error={error}
         icon={CalendarDays}
         text={value ? formatDay(value) + year : undefined}
-        onPress={() => setMonth([value, min, today].find(Boolean))}
+        onPress={() => show([value, min].find(Boolean) ?? today)}
       />
       {month && (
         <Sheet open onClose={close} title={labelled.label}>
-          <MonthHeader {...{ month, min, max }} onChange={setMonth} />
+          <MonthHeader {...{ month, min, max }} onChange={show} />
           <MonthGrid
             month={month}
             fixedHeight
             selection={{ from: value }}
             describeDay={(date) => ({
+              ...looks?.get(date),
               disabled: Boolean(min && date < min) || Boolean(max && date > max),
             })}
             onPressDay={(date) => {
