@@ -81,8 +81,10 @@ export const list = <T>(item: Schema<T>, { min = 0, max = 1000 } = {}): Schema<T
   declared((joi) => arrayOf(joi, item, max).min(min));
 
 /** Distinct values. A query string gives one as a bare value, and several by repeating the key. */
-export const setOf = <T extends string | number>(item: Schema<T>, max: number): Schema<T[]> =>
-  declared((joi) => arrayOf(joi, item, max).unique().single());
+export const setOf = <T extends string | number>(
+  item: Schema<T>,
+  max: number,
+): Schema<T[], Joi.ArraySchema> => declared((joi) => arrayOf(joi, item, max).unique().single());
 
 export const optional = <T>(schema: Schema<T>): Schema<T | undefined> =>
   adjusted(schema, (base) => base.optional());

@@ -1,5 +1,5 @@
 import { id, isoDate, line, paise } from "../fields";
-import { boolean, integer, list, nullable, object, setOf, string } from "../schema";
+import { adjusted, boolean, integer, list, nullable, object, setOf, string } from "../schema";
 import type { Infer } from "../schema";
 import { answerByLink, friendName, readByLink } from "./friends";
 import { photo } from "./media";
@@ -17,7 +17,9 @@ const shortlistPlan = object({
   /** Null for a day out. */
   checkOut: nullable(isoDate),
   guests: headCount,
-  propertyIds: placeIds,
+  propertyIds: adjusted(placeIds, (ids) =>
+    ids.min(1).messages({ "array.min": "Choose at least one place." }),
+  ),
 });
 export type ShortlistPlan = Infer<typeof shortlistPlan>;
 

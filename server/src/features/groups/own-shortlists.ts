@@ -86,7 +86,9 @@ async function checked(db: Db, plan: ShortlistPlan, now: Date, listed: string[] 
     .execute();
   const allowed = new Set([...listed, ...shown.map(({ id }) => id)]);
   const propertyIds = plan.propertyIds.filter((id) => allowed.has(id));
-  if (propertyIds.length === 0) throw invalid("propertyIds", "Choose at least one place.");
+  if (propertyIds.length === 0) {
+    throw invalid("propertyIds", "Choose a place that is taking bookings.");
+  }
 
   const endsAt = completesAt(plan.checkOut ?? plan.checkIn);
   return { ...plan, propertyIds, endsAt };

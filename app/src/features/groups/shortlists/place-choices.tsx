@@ -81,4 +81,4 @@ function NothingSaved() {
   );
 }
 
-const styles = StyleSheet.create({ cover: { width: 72, height: 56, borderRadius: radius.small } });
+const styles = StyleSheet.create({ cover: { width: 56, height: 56, borderRadius: radius.small } });
