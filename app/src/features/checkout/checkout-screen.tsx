@@ -14,6 +14,7 @@ import { useIsWide } from "../../ui/theme";
 import { BestRefund, CancellationPolicy } from "../policy/cancellation-policy";
 import type { RefundSteps } from "../policy/cancellation-policy";
 import { AsideCard } from "../property/aside";
+import { heldFor } from "../property/describe-stay";
 import { PlaceSummary } from "../property/place-summary";
 import { QuoteBill } from "../property/stay/bill";
 import { readChoice, requestOf } from "../property/stay/stay-choice";
@@ -99,10 +100,6 @@ function Checkout({ property, params }: { property: Property; params: CheckoutPa
       </Row>
     </Screen>
   );
-}
-
-function heldFor(left: string) {
-  return `Your dates are held · ${left} left`;
 }
 
 interface YourStayProps {

@@ -12,3 +12,5 @@ export function describeDates(stay: {
 
 export const describeParty = ({ guests, visitors }: { guests: number; visitors?: number }) =>
   counted(guests, "guest") + (visitors ? ` and ${counted(visitors, "day visitor")}` : "");
+
+export const heldFor = (left: string) => `Your dates are held · ${left} left`;

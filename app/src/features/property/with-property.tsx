@@ -20,7 +20,7 @@ export function WithProperty({ id, title, width, children }: WithPropertyProps) 
   const query = useProperty(id);
   if (query.error?.status !== 404) return <QueryScreen {...{ title, width, query, children }} />;
   return (
-    <Screen title={title}>
+    <Screen {...{ title, width }}>
       <EmptyState
         drawing="farmhouse"
         title="This place isn't taking bookings"

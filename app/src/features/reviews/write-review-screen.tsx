@@ -81,7 +81,7 @@ function ReviewForm({ booking }: { booking: Booking }) {
 function Closed({ id }: { id: string }) {
   const nav = useNav();
   return (
-    <Screen title={title}>
+    <Screen title={title} width="narrow">
       <EmptyState
         drawing="reviews"
         title="This stay can't be reviewed now"

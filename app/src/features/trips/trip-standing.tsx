@@ -7,6 +7,7 @@ import { Countdown } from "../../ui/countdown";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useColors } from "../../ui/theme";
+import { heldFor } from "../property/describe-stay";
 import { StatusPill } from "./status-pill";
 
 /** A town's name that a small phone would break in two at the size of a title. */
@@ -39,7 +40,11 @@ export function TripStanding({
           <StatusPill reader="guest" status={status} />
         )}
         {isWaiting && expiresAt && (
-          <Countdown until={expiresAt} onEnd={() => refresh([getBooking])} />
+          <Countdown
+            until={expiresAt}
+            describe={isConfirming ? heldFor : undefined}
+            onEnd={() => refresh([getBooking])}
+          />
         )}
       </Row>
       <Stack gap={1} aria-live="polite">
