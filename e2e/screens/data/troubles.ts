@@ -1,9 +1,12 @@
 import { submitKyc } from "@amrai/core/contract/kyc";
 import { sendReport } from "@amrai/core/contract/reports";
+import { listReviews } from "@amrai/core/contract/reviews";
 import { findBookings, getBookingCase } from "@amrai/core/contract/staff";
 import { staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
+import { after, dayMs } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { sql } from "kysely";
+import { noteDifference } from "../../../server/src/features/ledger/differences";
 import { book, cancel, nightsFrom } from "../../../test/support/bookings";
 import { kycForm, plainPhoto } from "../../../test/support/listings";
 import { signUp } from "../../../test/support/people";
@@ -15,7 +18,12 @@ export async function makeTrouble(market: BrowserMarketplace, world: Guests) {
   const guest = await signUp(market, { name: "विश्वनाथ प्रताप चतुर्वेदी" });
   const reason = "मालिक ने फ़ोन पर नकद माँगा। I was asked to pay outside Amrai.";
   await guest.call(sendReport, { body: { propertyId: world.kothi.id, reason } });
+  const propertyId = world.palace.id;
+  const reviewId = (await guest.call(listReviews, { params: { id: propertyId } })).items[0]!.id;
+  await world.owner.call(sendReport, { body: { propertyId, reviewId, reason: "It is abusive" } });
 
+  const foreign = { id: "rfnd_R4bq7ZkT2mVx9c", amount: rupees(1_10_000), bookingId: null };
+  await noteDifference(market.db, "refund_foreign", foreign, after(market.clock.now(), -dayMs));
   const stray = await market.deps.payments.createOrder({ amount: rupees(5100), receipt: "stray" });
   await market.razorpay.pay(stray.id);
 
