@@ -50,7 +50,7 @@ export function partyProblem(
 ): StayProblem | undefined {
   const { maxGuests } = slot ?? capacity;
   if (guests > maxGuests) {
-    return { field: "guests", message: `There is room for ${counted(maxGuests, "guest")}.` };
+    return { field: "guests", message: `There is room for only ${counted(maxGuests, "guest")}.` };
   }
   if (slot && visitors > 0) {
     return { field: "visitors", message: "For a day out, count everyone as a guest." };

@@ -14,7 +14,7 @@ import { Pill } from "../../../ui/pill";
 import { Row, Stack } from "../../../ui/stack";
 import { Rating } from "../../../ui/stars";
 import { Text } from "../../../ui/text";
-import { space, useIsWide } from "../../../ui/theme";
+import { space } from "../../../ui/theme";
 import { Touchable } from "../../../ui/touchable";
 import type { Voting } from "./use-voting";
 
@@ -40,11 +40,11 @@ export function CandidateCard({
     guests,
   };
   return (
-    <Card gap={0} padding={0} style={{ width: useIsWide() ? "31.5%" : "100%" }}>
+    <Card gap={0} padding={0} style={styles.fill}>
       <Touchable
         role="link"
         onPress={() => nav.go("Property", { id, ...dates })}
-        style={styles.link}
+        style={styles.fill}
       >
         <Photo
           photo={place.cover}
@@ -116,7 +116,7 @@ function Facts({
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1 },
+  fill: { flexGrow: 1 },
   photo: { aspectRatio: 16 / 10 },
   faded: { opacity: 0.5 },
   badge: { position: "absolute", top: space(3), left: space(3) },

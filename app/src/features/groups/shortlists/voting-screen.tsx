@@ -13,7 +13,7 @@ import { Screen } from "../../../ui/screen";
 import { Sheet } from "../../../ui/sheet";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
-import { useIsWide } from "../../../ui/theme";
+import { space, useIsWide } from "../../../ui/theme";
 import { FriendNameField } from "../friend-name-field";
 import { CandidateCard } from "./candidate-card";
 import { describePlan } from "./describe-plan";
@@ -70,9 +70,11 @@ function Ballot({
           Vote for every place you like. Totals are live, with all fees included.
         </Text>
       </Stack>
-      <Row wrap gap={5} align="stretch">
+      <Row wrap align="stretch" style={{ margin: -space(2.5) }}>
         {places.map((place) => (
-          <CandidateCard key={place.id} {...{ place, shortlist, voting }} />
+          <Stack key={place.id} padding={2.5} style={{ width: isWide ? "33.33%" : "100%" }}>
+            <CandidateCard {...{ place, shortlist, voting }} />
+          </Stack>
         ))}
       </Row>
       {places.length === 0 && (
