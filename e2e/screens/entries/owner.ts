@@ -88,7 +88,7 @@ function listing({ owner, palace, hosts }: World): Entries {
       rooms: guided("rooms"),
       amenities: guided("amenities"),
       noPhotos: guided("photos"),
-      noPrices: guided("pricing"),
+      noCapacity: guided("pricing"),
       pin: listingOf(live, "/edit/location"),
       livePhotos: photos,
       photos: after(photos, "Change photos"),

@@ -31,7 +31,7 @@ export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }:
       ...loaded(at("")),
       empty: { ...at(""), act: emptying },
       action: at("", "Take over"),
-      recordAsPaid: at("", "Record as paid"),
+      recordAsPaid: { ...at(""), act: scrollingTo("Record as paid") },
       suspend: at("", "Suspend listing"),
       ledger: at("", "Download the ledger"),
       failedRefund: at(`?open=${troubled.failedRefund.id}`),
@@ -58,6 +58,12 @@ async function emptying(page: Page) {
   );
   await page.reload();
 }
+
+/** A long list draws its later rows only as they come near. */
+const scrollingTo = (name: string) => async (page: Page) => {
+  await page.getByRole("button").last().scrollIntoViewIfNeeded();
+  await press(page, name);
+};
 
 const searching = (text: string) => async (page: Page) => {
   await page.getByRole("textbox").fill(text);

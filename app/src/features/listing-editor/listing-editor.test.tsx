@@ -51,6 +51,14 @@ test.each([
   expect(await screen.findByText(text)).toBeVisible();
 });
 
+test("a draft with no capacity leads from its prices to its rooms", async () => {
+  await renderScreen(`${page}/edit/pricing`, {
+    replies: [reply(api.getListing, { ...listing, status: "draft", maxGuests: 0, baseGuests: 0 })],
+  });
+  await press("Set your capacity");
+  expect(await screen.findByText("Bedrooms")).toBeVisible();
+});
+
 test.each(Object.entries(listingStatusNames))(
   "a listing that is %s says %s",
   async (status, name) => {

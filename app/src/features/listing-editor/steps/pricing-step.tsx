@@ -1,12 +1,15 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import { requestHours } from "@amrai/core/lifecycle";
 import { stepFields } from "@amrai/core/listing-fields";
+import { ownerSharePercent } from "@amrai/core/pricing";
 import { policies, policyNames, policyText } from "@amrai/core/refunds";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
 import { validate } from "@amrai/core/validate";
 import Zap from "lucide-react-native/icons/zap";
 import { useWatch } from "react-hook-form";
+import { useNav } from "../../../navigation/use-nav";
+import { Button } from "../../../ui/button";
 import { Field } from "../../../ui/forms/field";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import type { Form } from "../../../ui/forms/use-form";
@@ -17,7 +20,10 @@ import { RadioChoices, Switch } from "../../../ui/toggles";
 import { CountField } from "../count-field";
 import { ExampleNight } from "./example-night";
 import { FormStep } from "./form-step";
+import { StepScreen } from "./step-screen";
+import { useWizard } from "./use-wizard";
 
+const question = "Set your prices";
 const schema = object(stepFields.pricing);
 const policyChoices = policies.map((value) => ({
   value,
@@ -30,18 +36,19 @@ interface Props {
 }
 
 export function PricingStep({ listing }: { listing: Listing }) {
+  if (!listing.maxGuests) return <CapacityFirst listing={listing} />;
   const { cleaningFee, extraGuestFee, instantBook, policy } = listing;
   const unlessUnset = {
     weekdayPrice: listing.weekdayPrice || undefined,
     weekendPrice: listing.weekendPrice || undefined,
-    baseGuests: listing.baseGuests || listing.maxGuests || 1,
+    baseGuests: listing.baseGuests || listing.maxGuests,
   };
   return (
     <FormStep
       step="pricing"
       {...{ listing, schema }}
       defaults={{ ...unlessUnset, cleaningFee, extraGuestFee, instantBook, policy }}
-      question="Set your prices"
+      question={question}
       advice="Prices are for the whole place. You can price single dates on your calendar."
     >
       {(form) => (
@@ -66,9 +73,9 @@ export function PricingStep({ listing }: { listing: Listing }) {
             form={form}
             name="baseGuests"
             label="Guests included"
-            hint={listing.maxGuests ? "Covered by the price" : "Set your capacity first"}
+            hint="Covered by the price"
             min={1}
-            max={listing.maxGuests || 1}
+            max={listing.maxGuests}
           />
           <Row gap={3}>
             <RupeeField
@@ -93,6 +100,19 @@ export function PricingStep({ listing }: { listing: Listing }) {
         </>
       )}
     </FormStep>
+  );
+}
+
+function CapacityFirst({ listing }: { listing: Listing }) {
+  const nav = useNav();
+  const wizard = useWizard("pricing", listing);
+  return (
+    <StepScreen
+      {...{ wizard, question }}
+      advice="A price covers a number of guests, so first say how many you have room for."
+      exit={{ onPress: () => wizard.exit(listing) }}
+      footer={<Button label="Set your capacity" onPress={() => nav.setParams({ step: "rooms" })} />}
+    />
   );
 }
 
@@ -125,7 +145,10 @@ function BookingTerms({ form }: Props) {
           />
         )}
       </Field>
-      <Section title="Cancellation policy">
+      <Section
+        title="Cancellation policy"
+        hint={`As guests will read it. You earn ${ownerSharePercent}% of any part of the stay that isn't refunded.`}
+      >
         <Field form={form} name="policy">
           {(control) => (
             <RadioChoices label="Cancellation policy" options={policyChoices} {...control} />

@@ -17,7 +17,7 @@ interface StepScreenProps extends StepWords {
   wizard: Wizard;
   footer: ReactNode;
   exit: Pick<ButtonProps, "onPress" | "busy">;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function StepScreen({ wizard, question, advice, footer, exit, children }: StepScreenProps) {
