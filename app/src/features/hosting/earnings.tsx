@@ -78,14 +78,14 @@ function payoutLines({ pendingPayouts, debt }: Dashboard) {
 
 /** What the headline and the chart leave out. */
 function otherIncome({ upcoming, cancellations, ownBookings }: Dashboard) {
-  const income = (label: string, { allTime, thisMonth }: Dashboard["earnings"]) => ({
+  const income = (label: string, { allTime, thisMonth }: Dashboard["earnings"], note = "") => ({
     label,
     amount: allTime,
-    hint: `${formatRupees(thisMonth)} this month`,
+    hint: `${formatRupees(thisMonth)} this month${note}`,
   });
   return [
     { label: "Confirmed stays ahead", amount: upcoming },
-    income("From cancellations", cancellations),
+    income("From cancellations", cancellations, "\nPaid after check-in day"),
     income("Your own bookings", ownBookings),
   ].filter((line) => line.amount !== 0);
 }

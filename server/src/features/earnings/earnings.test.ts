@@ -43,6 +43,7 @@ it("counts a stay in its check-out month, with cancellations and own bookings on
     checkOut: "2027-03-02",
   });
   await cancel(guest, dropped);
+  expect(await history({ tab: "cancelled", payout: "unpaid" })).toMatchObject([{ id: dropped.id }]);
   const own = await owner.call(recordOwnBooking, {
     params: { id: property.id },
     body: { checkIn: "2027-01-28", checkOut: "2027-01-29", guestName: "Kiran", amount: 7_000_00 },

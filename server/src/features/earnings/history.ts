@@ -31,12 +31,13 @@ function tabOf(order: Order, statuses: string) {
       owner_id = ${arg("ownerId")} and status ${sql.raw(statuses)}
       and (starts_at, id) ${sql.raw(order === "asc" ? ">" : "<")} (${arg("at")}, ${arg("id")})
       and (${arg("propertyId")}::uuid is null or property_id = ${arg("propertyId")})
-      and (${arg("payout")}::text is null or (payout_status = 'paid') = (${arg("payout")} = 'paid'))`;
+      and (${arg("payout")}::text is null or is_paid_out = (${arg("payout")} = 'paid'))`;
 
     return sql<HistoryRow & { startsAt: Date }>`
       (select * from (
         select b.id, 'amrai' as source, b.owner_id, property_id, property_name, guest.name as guest_name,
-               b.status, check_in, check_out, starts_at, slot_name, owner_payout, payouts.status as payout_status
+               b.status, check_in, check_out, starts_at, slot_name, owner_payout, payouts.status as payout_status,
+               case when payouts.id is not null then payouts.status = 'paid' when owner_payout > 0 then false end as is_paid_out
         from bookings b join users guest on guest.id = guest_id left join payouts on booking_id = b.id
         where payment_id is not null
       ) as sold where ${wanted} ${firstPage})
@@ -46,7 +47,8 @@ function tabOf(order: Order, statuses: string) {
                case when o.status = 'cancelled' then 'cancelled_by_owner'
                     when check_out < ${arg("today")} then 'completed' else 'confirmed' end as status,
                check_in, check_out, starts_at, slot_name,
-               case when o.status = 'cancelled' then 0 else amount end, null::text as payout_status
+               case when o.status = 'cancelled' then 0 else amount end, null::text as payout_status,
+               null::boolean as is_paid_out
         from own_bookings o join properties on properties.id = property_id
       ) as own where ${wanted} ${firstPage})
       ${firstPage}`;
