@@ -79,8 +79,8 @@ describe("a price", () => {
       ["2 nights", 24_000],
       ["15 day visitors", 4500],
       ["Bonfire", 1500],
-      ["Lunch", 10_000],
-      ["Meals", 31_500],
+      ["Lunch for 25", 10_000],
+      ["Meals for 25", 31_500],
       ["Cleaning fee", 1000],
       ["Service fee", 3625],
     ]);

@@ -33,7 +33,11 @@ export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices)
     { label: stay.slot?.name ?? counted(stay.days.length, "night"), amount: totals.nightsTotal },
     { label: counted(extraGuests(rates, stay), "extra guest"), amount: totals.extraGuestTotal },
     { label: counted(stay.visitors, "day visitor"), amount: totals.visitorTotal },
-    ...stay.addOns.map((addOn) => ({ label: addOn.name, amount: addOnPrice(addOn, stay) })),
+    ...stay.addOns.map((addOn) => ({
+      label:
+        addOn.per === "booking" ? addOn.name : `${addOn.name} for ${stay.guests + stay.visitors}`,
+      amount: addOnPrice(addOn, stay),
+    })),
     { label: "Cleaning fee", amount: totals.cleaningFee },
     { label: "Service fee", amount: totals.serviceFee },
   ];

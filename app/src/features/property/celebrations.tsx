@@ -3,7 +3,6 @@ import type { PartyRules } from "@amrai/core/contract/terms";
 import { addOnUnitNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
-import { counted } from "@amrai/core/wording";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
@@ -14,6 +13,7 @@ import { Pill } from "../../ui/pill";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { describeRoom } from "./describe-stay";
 import { PartyRuleFacts } from "./party-rules";
 import { slotHours } from "./stay/stay-choice";
 
@@ -33,7 +33,7 @@ export function Slots({ slots, onChoose }: SlotsProps) {
             <Stack flex>
               <Text variant="strong">{slot.name}</Text>
               <Text variant="small" color="muted">
-                {`${slotHours(slot)}\nUp to ${counted(slot.maxGuests, "guest")}`}
+                {`${slotHours(slot)}\n${describeRoom(slot)}`}
               </Text>
               <Text variant="small">{`${formatRupees(slot.weekdayPrice)} on weekdays`}</Text>
               <Text variant="small">{`${formatRupees(slot.weekendPrice)} at weekends`}</Text>

@@ -1,4 +1,5 @@
 import type { IsoDate } from "@amrai/core/dates";
+import type { Slot } from "@amrai/core/stay";
 import { counted, formatDay, formatDays } from "@amrai/core/wording";
 
 export function describeDates(stay: {
@@ -12,5 +13,10 @@ export function describeDates(stay: {
 
 export const describeParty = ({ guests, visitors }: { guests: number; visitors?: number }) =>
   counted(guests, "guest") + (visitors ? ` and ${counted(visitors, "day visitor")}` : "");
+
+export const describeRoom = ({ baseGuests, maxGuests }: Slot) =>
+  baseGuests < maxGuests
+    ? `${counted(baseGuests, "guest")} included, up to ${maxGuests}`
+    : `Up to ${counted(maxGuests, "guest")}`;
 
 export const heldFor = (left: string) => `Your dates are held · ${left} left`;

@@ -2,7 +2,6 @@ import { maxPartySize } from "@amrai/core/contract/terms";
 import { maxSlots, slot } from "@amrai/core/listing-fields";
 import { formatRupees } from "@amrai/core/money";
 import type { Slot } from "@amrai/core/stay";
-import { counted, formatTime } from "@amrai/core/wording";
 import { useWatch } from "react-hook-form";
 import { Divided } from "../../../ui/divider";
 import { RupeeField } from "../../../ui/forms/rupee-field";
@@ -10,6 +9,8 @@ import { TextField } from "../../../ui/forms/text-field";
 import { TimeField } from "../../../ui/forms/time-field";
 import type { Form } from "../../../ui/forms/use-form";
 import { Row } from "../../../ui/stack";
+import { describeRoom } from "../../property/describe-stay";
+import { slotHours } from "../../property/stay/stay-choice";
 import { CountField } from "../count-field";
 import { ItemListScreen } from "./item-list";
 import type { ItemKind } from "./item-list";
@@ -26,9 +27,9 @@ const kind: ItemKind<Slot> = {
     { name: "Day", startTime: "10:00", endTime: "18:00" },
     { name: "Evening", startTime: "19:00", endTime: "08:00" },
   ],
-  describe: ({ startTime, endTime, maxGuests, weekdayPrice, weekendPrice }) =>
-    `${formatTime(startTime)} to ${formatTime(endTime)} · up to ${counted(maxGuests, "guest")}\n` +
-    `${formatRupees(weekdayPrice)} · ${formatRupees(weekendPrice)} at weekends`,
+  describe: (slot) =>
+    `${slotHours(slot)}\n${describeRoom(slot)}\n` +
+    `${formatRupees(slot.weekdayPrice)} · ${formatRupees(slot.weekendPrice)} at weekends`,
   itemsOf: ({ slots }) => slots,
   asEdit: (slots) => ({ slots }),
   schema: slot,
