@@ -65,8 +65,10 @@ describe("amounts", () => {
 
   it("shorten to thousands, lakhs and crores", () => {
     expect(
-      [950_00, 8500_00, 99_990_00, 1_20_000_00, 2_50_00_000_00].map(formatRupeesShort),
-    ).toEqual(["₹950", "₹8.5k", "₹1L", "₹1.2L", "₹2.5Cr"]);
+      [950_00, 8500_00, 99_990_00, 1_05_000_00, 12_34_000_00, 2_50_00_000_00].map(
+        formatRupeesShort,
+      ),
+    ).toEqual(["₹950", "₹8.5k", "₹1L", "₹1.05L", "₹12.3L", "₹2.5Cr"]);
   });
 });
 

@@ -15,11 +15,12 @@ export function formatRupees(amount: Paise): string {
 /** 120000.00, for spreadsheets and UPI links. */
 export const plainRupees = (amount: Paise): string => (amount / 100).toFixed(2);
 
-/** ₹950, ₹8.5k or ₹1.2L, for calendar cells, map pins and chart axes, where no more fits. */
+/** ₹950, ₹8.5k or ₹1.05L, for calendar cells, map pins and chart axes, where no more fits. */
 export function formatRupeesShort(amount: Paise): string {
-  const inUnits = (unit: number) => Math.round((amount * 10) / rupees(unit)) / 10;
+  const inUnits = (unit: number, parts = 10) => Math.round((amount * parts) / rupees(unit)) / parts;
   if (inUnits(1_00_000) >= 100) return `₹${inUnits(1_00_00_000)}Cr`;
-  if (inUnits(1000) >= 100) return `₹${inUnits(1_00_000)}L`;
+  if (inUnits(1_00_000) >= 10) return `₹${inUnits(1_00_000)}L`;
+  if (inUnits(1000) >= 100) return `₹${inUnits(1_00_000, 100)}L`;
   if (amount >= rupees(1000)) return `₹${inUnits(1000)}k`;
   return `₹${Math.round(amount / 100)}`;
 }
