@@ -99,7 +99,7 @@ test("an owner drags by mouse and by touch to block, unblock and price nights ar
 
   await day(page, on(16)).click();
   await press(page, "Set price");
-  await press(page, "Go back to the usual price");
+  await press(page, "Remove custom prices");
   await expect(day(page, on(16))).toHaveAccessibleName(/₹8,000.00$/);
 
   const top = async () => (await day(page, on(18)).boundingBox())!.y;

@@ -50,13 +50,13 @@ export function SourceCard({ source }: { source: CalendarSource }) {
         <Notice
           tone="danger"
           title="Not syncing"
-          message={`${failure} Nights already imported stay closed.`}
+          message={`${failure} Nights already imported stay closed. To change the link, add the new one before you remove this one.`}
         />
       )}
       {skipped.length > 0 && (
         <Notice
           tone="warning"
-          title="Not imported"
+          title="Some dates were left out"
           message={[...skipped, "Block those nights yourself if they are taken."].join("\n")}
         />
       )}

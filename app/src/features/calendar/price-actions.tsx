@@ -17,7 +17,7 @@ export function PriceActions({
         onPress={skipBooked ?? form.submit}
       />
       {canClear && (
-        <Button small variant="quiet" label="Go back to the usual price" onPress={clear} />
+        <Button small variant="quietDanger" label="Remove custom prices" onPress={clear} />
       )}
     </>
   );

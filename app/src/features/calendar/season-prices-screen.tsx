@@ -19,7 +19,7 @@ export function SeasonPricesScreen({ id }: { id: string }) {
     defaults: { weekdays: weekdays.map(({ value }) => value) },
     draft: `season-prices:${id}`,
     onDone() {
-      toast.success("Prices saved");
+      toast.success("Prices updated");
       nav.back();
     },
   });

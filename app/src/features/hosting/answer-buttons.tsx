@@ -55,7 +55,7 @@ export function AnswerButtons({ request }: { request: HostRequest }) {
         open={sheet === "reject"}
         onClose={close}
         title="Reject this request?"
-        message="The guest gets a full refund, and the dates are free again."
+        message={`The guest gets a full refund. ${request.takenElsewhere ? "Nights taken elsewhere stay closed." : "The dates are free again."}`}
         hint="The guest will read this."
         suggestions={commonReasons}
         draft={`request-rejection:${id}`}

@@ -8,7 +8,7 @@ export function BankRows({
 }) {
   return (
     <>
-      <DetailRow label="Account holder" value={bank.bankHolder} />
+      <DetailRow label="Holder" value={bank.bankHolder} />
       <DetailRow label="Account" value={`•••• ${bank.bankAccountLast4}`} />
       <DetailRow label="IFSC" value={bank.ifsc} />
     </>

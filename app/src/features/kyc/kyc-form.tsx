@@ -55,7 +55,13 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
           message="We verify every owner once. Your PAN, ID and account number are stored encrypted, and guests never see them."
         />
       )}
-      <Section title="About you" gap={4}>
+      <Section
+        title="About you"
+        hint={
+          earlier ? "For your safety, we ask for your PAN, ID and account number again." : undefined
+        }
+        gap={4}
+      >
         <TextField
           form={form}
           name="legalName"

@@ -2,16 +2,18 @@ import { useState } from "react";
 import { Button } from "../../ui/button";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { useIsWide } from "../../ui/theme";
 
-const shortText = { characters: 420, lines: 7 };
+const linesShown = 7;
 
 export function LongText({ text }: { text: string }) {
   const [isOpen, setOpen] = useState(false);
-  const isLong = text.length > shortText.characters || text.split("\n").length > shortText.lines;
+  const charactersShown = useIsWide() ? 700 : 420;
+  const isLong = text.length > charactersShown || text.split("\n").length > linesShown;
   const isCut = isLong && !isOpen;
   return (
     <Stack>
-      <Text selectable numberOfLines={isCut ? shortText.lines : undefined}>
+      <Text selectable numberOfLines={isCut ? linesShown : undefined}>
         {/* A cut at a blank line would leave its ellipsis there alone. */}
         {isCut ? text.replace(/\n{2,}/g, "\n") : text}
       </Text>
