@@ -634,6 +634,7 @@ CREATE TABLE public.payouts (
     id uuid DEFAULT gen_random_uuid() NOT NULL,
     owner_id uuid NOT NULL,
     booking_id uuid NOT NULL,
+    returned_repeat_id text,
     share integer NOT NULL,
     amount integer NOT NULL,
     deducted integer DEFAULT 0 NOT NULL,
@@ -848,9 +849,9 @@ CREATE TABLE public.wishlist_items (
     created_at timestamp with time zone NOT NULL
 );
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(46, NULL, 1, '{"id":"00000000-0015-479c-aaaa-75e2a920857d"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 04:54:08.111798+00', '2027-01-08 04:54:08.648957+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(47, NULL, 1, '{"id":"00000000-0016-4a89-9800-42ace549c2e4"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-08 04:54:08.111798+00', '2027-01-08 04:54:08.648957+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
-	(54, NULL, 1, '{"id":"00000000-0019-41dc-bdb9-a4dcfcea756c"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-08 04:54:08.519663+00', '2027-01-08 04:54:08.648957+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(46, NULL, 1, '{"id":"00000000-0015-4096-bde0-b78670535c2d"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-09 06:21:28.034392+00', '2027-01-09 06:21:28.65881+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(47, NULL, 1, '{"id":"00000000-0016-4da6-9d99-f8689853e5dd"}', 0, '1970-01-01 00:00:00+00', 11, 11, 'Mail is down', '2027-01-09 06:21:28.034392+00', '2027-01-09 06:21:28.65881+00', NULL, NULL, NULL, 0, NULL, DEFAULT),
+	(54, NULL, 1, '{"id":"00000000-0019-4786-86e4-4e3301ea1190"}', 0, '1970-01-01 00:00:00+00', 0, 11, NULL, '2027-01-09 06:21:28.564808+00', '2027-01-09 06:21:28.65881+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(1, 'send-mail'),
 	(3, 'process-webhook'),
@@ -879,179 +880,179 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 	(33, 'sweep:clearSpentLimits'),
 	(34, 'sweep:releaseAbandonedJobs');
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 04:54:04.015788+00', true),
-	(2, '2027-01-08 04:54:04.046786+00', false),
-	(3, '2027-01-08 04:54:04.063763+00', true),
-	(4, '2027-01-08 04:54:04.068689+00', false),
-	(5, '2027-01-08 04:54:04.072601+00', false),
-	(6, '2027-01-08 04:54:04.077542+00', false),
-	(7, '2027-01-08 04:54:04.088556+00', false),
-	(8, '2027-01-08 04:54:04.092845+00', false),
-	(9, '2027-01-08 04:54:04.102066+00', false),
-	(10, '2027-01-08 04:54:04.10563+00', false),
-	(11, '2027-01-08 04:54:04.109201+00', true),
-	(12, '2027-01-08 04:54:04.155581+00', false),
-	(13, '2027-01-08 04:54:04.158474+00', true),
-	(14, '2027-01-08 04:54:04.162584+00', true),
-	(15, '2027-01-08 04:54:04.164854+00', false),
-	(16, '2027-01-08 04:54:04.166678+00', true),
-	(17, '2027-01-08 04:54:04.170172+00', false),
-	(18, '2027-01-08 04:54:04.173291+00', false),
-	(19, '2027-01-08 04:54:04.176435+00', true);
+	(1, '2027-01-09 06:21:23.265989+00', true),
+	(2, '2027-01-09 06:21:23.289429+00', false),
+	(3, '2027-01-09 06:21:23.299378+00', true),
+	(4, '2027-01-09 06:21:23.306271+00', false),
+	(5, '2027-01-09 06:21:23.312223+00', false),
+	(6, '2027-01-09 06:21:23.320401+00', false),
+	(7, '2027-01-09 06:21:23.331379+00', false),
+	(8, '2027-01-09 06:21:23.340296+00', false),
+	(9, '2027-01-09 06:21:23.356285+00', false),
+	(10, '2027-01-09 06:21:23.365914+00', false),
+	(11, '2027-01-09 06:21:23.371821+00', true),
+	(12, '2027-01-09 06:21:23.446968+00', false),
+	(13, '2027-01-09 06:21:23.454161+00', true),
+	(14, '2027-01-09 06:21:23.462354+00', true),
+	(15, '2027-01-09 06:21:23.469608+00', false),
+	(16, '2027-01-09 06:21:23.474024+00', true),
+	(17, '2027-01-09 06:21:23.483162+00', false),
+	(18, '2027-01-09 06:21:23.491057+00', false),
+	(19, '2027-01-09 06:21:23.49829+00', true);
 INSERT INTO public.booking_moves OVERRIDING SYSTEM VALUE VALUES
-	(1, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(2, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
-	(3, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'complete', NULL, '2027-01-06 18:30:00+00'),
-	(4, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'complete', NULL, '2027-01-10 18:30:00+00'),
-	(5, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
-	(6, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
-	(7, '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
-	(8, '5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'payRequest', NULL, '2027-01-11 06:39:00+00');
+	(1, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(2, 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', 'payInstant', NULL, '2027-01-04 04:30:00+00'),
+	(3, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'complete', NULL, '2027-01-06 18:30:00+00'),
+	(4, 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', 'complete', NULL, '2027-01-10 18:30:00+00'),
+	(5, '6b96c308-25f2-474a-936f-66b955a0911e', 'payInstant', NULL, '2027-01-11 06:36:00+00'),
+	(6, '6b96c308-25f2-474a-936f-66b955a0911e', 'guestCancel', NULL, '2027-01-11 06:36:00+00'),
+	(7, '9fd46cfe-e961-42a2-9de1-8429a1b0e579', 'payInstant', NULL, '2027-01-11 06:39:00+00'),
+	(8, 'a1c60ff9-b843-459a-aca0-1670d3b154b4', 'payRequest', NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.bookings VALUES
-	('84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'B4352DN94', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_8ef1d51312867e', 'pay_5ef9633b0c103d', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('2c157c2b-f8fb-4561-9405-cd7c08a37212', 'YY6D3MH26', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_4b13a0a820f212', 'pay_60df4c7950a4ed', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
-	('b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'R7XQQJNDW', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', 'b4c2cc34-3e9d-4e45-a81e-662fcd474516', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_2d0c0d41dac8f8', 'pay_12c18a0ef5248f', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
-	('9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'BDT8CDFQ6', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_e3cee7a3cd4604', 'pay_309a9268137ab6', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'NP26BZK7K', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_08a9d66c676557', 'pay_65a2d1da505f82', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
-	('27494b40-dfaf-4c2a-80f6-68859dc71b56', '8R2FXBBX3', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', '927f25e9-6208-44c9-af2f-9db467d62085', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_22c8bb0b508fa6', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
+	('d8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'TSHMWTQBS', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'completed', '2027-01-05', '2027-01-06', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-05", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 720000, NULL, NULL, 'order_d98c748bf1a0c0', 'pay_05a797967163ed', NULL, NULL, NULL, false, NULL, '2027-01-06 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('6b96c308-25f2-474a-936f-66b955a0911e', 'PXRDH7NBK', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', '75f5df3e-e335-43e8-b444-d53ff279895c', 'cancelled_by_guest', '2027-01-21', '2027-01-22', '2027-01-21 06:30:00+00', '2027-01-22 04:30:00+00', NULL, 4, 0, NULL, NULL, NULL, 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 800000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 45000}], "nights": [{"date": "2027-01-21", "price": 800000}], "perHead": 236250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 800000, "visitorTotal": 0, "extraGuestTotal": 0}', 45000, 945000, 0, NULL, NULL, 'order_ee1fcd32c3f627', 'pay_6b81252d84ebc9', NULL, '2027-01-11 07:36:00+00', 'guest', false, NULL, NULL, '2027-01-11 06:36:00+00'),
+	('9fd46cfe-e961-42a2-9de1-8429a1b0e579', 'M7GJHTPRX', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'confirmed', '2027-01-28', '2027-01-31', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-01-28", "price": 800000}, {"date": "2027-01-29", "price": 1200000}, {"date": "2027-01-30", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_70c0011f0c0e10', 'pay_c13e81e10ec2ce', NULL, '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('c84d9aa9-eaa6-4d82-929f-5b256cc4c919', 'YXYZ8DQ45', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'completed', '2027-01-09', '2027-01-10', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL, 4, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "1 night", "amount": 1200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 65000}], "nights": [{"date": "2027-01-09", "price": 1200000}], "perHead": 341250, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 1200000, "visitorTotal": 0, "extraGuestTotal": 0}', 65000, 1365000, 1170000, NULL, NULL, 'order_0b63c52d759a09', 'pay_01b37b126e589b', NULL, NULL, NULL, false, NULL, '2027-01-10 18:30:00+00', '2027-01-04 04:30:00+00'),
+	('a1c60ff9-b843-459a-aca0-1670d3b154b4', 'TVPSK6626', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'requested', '2027-02-11', '2027-02-14', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', false, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-11", "price": 800000}, {"date": "2027-02-12", "price": 1200000}, {"date": "2027-02-13", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_92919a024d1940', 'pay_5b3f5af4f71959', '2027-01-12 06:39:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00'),
+	('3d811897-b0c0-4ef3-85d4-932fa9decb19', 'PFDJT5TW4', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'pending_payment', '2027-02-25', '2027-02-28', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', NULL, 10, 0, NULL, '+919876503333', 'नानी के लिए नीचे का कमरा चाहिए 🙏', 'Mango Grove Farm', 'Moinabad', 'Survey 42, Chilkur Temple Road', 17.32641, 78.27513, 'No smoking indoors.', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', 'moderate', true, '{"lines": [{"label": "3 nights", "amount": 3200000}, {"label": "Cleaning fee", "amount": 100000}, {"label": "Service fee", "amount": 165000}], "nights": [{"date": "2027-02-25", "price": 800000}, {"date": "2027-02-26", "price": 1200000}, {"date": "2027-02-27", "price": 1200000}], "perHead": 346500, "addOnTotal": 0, "cleaningFee": 100000, "nightsTotal": 3200000, "visitorTotal": 0, "extraGuestTotal": 0}', 165000, 3465000, 2970000, NULL, NULL, 'order_9f3bb4cf2fc57c', NULL, '2027-01-11 06:54:00+00', '2027-01-11 06:40:00+00', NULL, false, NULL, NULL, '2027-01-11 06:39:00+00');
 INSERT INTO public.calendar_exports VALUES
-	('31d6292e-c2b4-475e-a607-c32145427a51', 'drhxTIvJAN5nAV4Z5A_OrtEOiPAce1VY');
+	('abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'phQcqorl7zcn18jei7Y4Qsbm4WlcFsvq');
 INSERT INTO public.calendar_sources VALUES
-	('a07f86e4-51d8-4572-bdce-156644e8d04a', '31d6292e-c2b4-475e-a607-c32145427a51', 'Airbnb', '127.0.0.1', '\x707675857a6ed2db9f88af26ac67c450937b829b8d0ba9ee6c45ebdbbf37b3e676c6a9e7eb30dea269961553d0112749977334445a8256af6aec42834edb03f00e76ad4abcd7f3e9e68bd4211b94441c9066ce023de4fd4309f6db2f4b62a0', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
+	('5a828056-68df-412e-8996-42c2e3edaada', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'Airbnb', '127.0.0.1', '\x707675857236bb7dbd07b13d58ddf113af5a92a81c63b7d0a7adf6b49a578df581e1333da077c2952a8836e782f01fccd1d3f7a76a7b25ed438e862f6a72e0a471928e1b7d6b494388ad9505bf74842d351e29acbb12bb832cc53443d264ad', '2027-01-11 06:39:00+00', 0, 0, NULL, '2027-01-11 06:39:00+00', '240ddd493274979bd0e20605e2b840b8c0c67a55a23359ac0e03e39078192d1a', 2, '{}', '2027-01-11 06:39:00+00');
 INSERT INTO public.clash_alerts VALUES
-	('a07f86e4-51d8-4572-bdce-156644e8d04a', '40a7b324-2f25-4a95-8bd4-388f0a64163f', '["2027-04-01 06:30:00+00","2027-04-03 04:30:00+00")', '2027-01-11 06:39:00+00');
+	('5a828056-68df-412e-8996-42c2e3edaada', '5a148f73-9171-4d5e-af76-a999d138bae4', '["2027-04-01 06:30:00+00","2027-04-03 04:30:00+00")', '2027-01-11 06:39:00+00');
 INSERT INTO public.differences VALUES
-	('8cd97b01-6930-4413-b4ed-ef91219ab5be', 'payment_missed', 'pay_7b45309b76a86b', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
+	('63642b14-cd01-41a7-b517-9c16289acaa6', 'payment_missed', 'pay_15cd9bce567998', NULL, 77700, '2027-01-06 18:30:00+00', NULL);
 INSERT INTO public.google_identities VALUES
-	('991420819833982161', '927f25e9-6208-44c9-af2f-9db467d62085');
+	('991420819833982161', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d');
 INSERT INTO public.kept_emails VALUES
-	('b4c2cc34-3e9d-4e45-a81e-662fcd474516', '\x707675858c228271594e978895b29582bd7960cd271a60290d2fc87d273ae40ad9949fa2e13e9ed8c290dd8821e57a2b70ddb572b2707f1381');
+	('75f5df3e-e335-43e8-b444-d53ff279895c', '\x70767585d706bbfad4d1476cc05d09ea7c597ff399e062d9dc498c3610a8759152b85432b8fffd66284a58ed164bc4afae33be184791b271bf');
 INSERT INTO public.kyc VALUES
-	('9f59816f-423b-4fff-b10b-0c27a085d62b', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x70767585255a49697d6c079023393fd57cf1a1bc11c27973cfc3cb9cc5cd2209c1227b3c7c6d0095cfae', 'masked_aadhaar', 'documents/4b5f797f20b452f132fc4b91776ba03707fe444b53193653', '\x70767585c3997b8f5e5904b1bbff5c5938165c811ac6516119d82c04c56e93aa18f295a700382d77b0b3ca8f2e57ce90fa712e4fcc5f8f9c9c8f45c447bcca7098f40f0ae8a00c7a6f41f2c50bb6f3246239f18b24cc1150f5f2f42a3ef2df92ac0f64885889d2b2eef26e01dbd5', NULL, '2027-01-04 04:30:00+00', NULL),
-	('c62da786-e114-494e-86a0-590c80a7fed7', 'verified', NULL, 1, true, 'Meera Reddy', '\x70767585daa23fb0eef12c5156a30f06d44e354d56e7afe5b3c1e4011b28ecff1ae13b33deca7882c482', 'masked_aadhaar', 'documents/57aa1273e9da1cc7084cba6756a46913214d8ab9411ce26f', '\x7076758525d24e3dddeee84f3e70254ec03e5ab2f8637f6ab095bcda480b643d6b1889a5980b41194c66b912af64169dabef6e0f69b152e71e83997bb0f9e03ecce9eb9d062a7e201c39510072a185ec520d5d8233ddba750815e25dc7a881d7c5094230b9450ad2d0c665330e84', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
+	('dc8852f2-1135-4550-b317-9f2b0a00ae45', 'pending', NULL, 1, false, 'Farhan Qureshi', '\x7076758537a8d1826632200feef9962f70b658c0f19cdc52750a85fe8d526087d9e5e255cfe00bf9fa73', 'masked_aadhaar', 'documents/cc3fbae177b1c0a5e3b20cdc78f9e276779f5157eace0e35', '\x707675851f586e1f30cc2a87b2aa4cfc7105fddef17e97e7da94341dd9fc8f80415c983469ca38505239a00ba0a63a671051986d09fb3c812b8c68a6a1904d2cfb9a747054d702d6f81388b6ea91a17fb3b52c788d9b41752e9b18f91d470722fa62fb4eab2c5aa32c200957a60e', NULL, '2027-01-04 04:30:00+00', NULL),
+	('82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'verified', NULL, 1, true, 'Meera Reddy', '\x707675851c039dcf2f59095cc94a046777968edd12810886130f70ee3eeccb313884db3de51f11d4d8b9', 'masked_aadhaar', 'documents/8efb756fdcc79ee9074cc5af2809565ea687bf601451d06e', '\x707675851cca36c7d02b3918088a7c1186d8763284ba8ee616f9e709cb745cf1a54809ffd6e2872cd0301341c8454c65948c3f56318f53383bf9d97d599dc8dc0bb35d799b50427bbd3ef853fdef337bf8da6aeecf0dce3a0faf5ac825baf13563881c53239dd7aad55149d2c2f1', NULL, '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00');
 INSERT INTO public.kysely_migration VALUES
-	('001-rate-limits', '2027-01-08T04:54:04.230Z'),
-	('002-accounts', '2027-01-08T04:54:04.263Z'),
-	('003-ledger', '2027-01-08T04:54:04.281Z'),
-	('004-audit', '2027-01-08T04:54:04.290Z'),
-	('005-notifications', '2027-01-08T04:54:04.309Z'),
-	('006-kyc', '2027-01-08T04:54:04.317Z'),
-	('007-listings', '2027-01-08T04:54:04.345Z'),
-	('008-payments', '2027-01-08T04:54:04.370Z'),
-	('009-calendar', '2027-01-08T04:54:04.438Z'),
-	('010-payouts', '2027-01-08T04:54:04.477Z'),
-	('011-bookings', '2027-01-08T04:54:04.524Z'),
-	('012-own-bookings', '2027-01-08T04:54:04.541Z'),
-	('013-search', '2027-01-08T04:54:04.549Z'),
-	('014-reviews', '2027-01-08T04:54:04.569Z'),
-	('015-wishlist', '2027-01-08T04:54:04.577Z'),
-	('016-calendar-sync', '2027-01-08T04:54:04.614Z'),
-	('017-groups', '2027-01-08T04:54:04.660Z'),
-	('018-webhooks', '2027-01-08T04:54:04.675Z'),
-	('019-staff', '2027-01-08T04:54:04.700Z'),
-	('020-privacy', '2027-01-08T04:54:04.709Z');
+	('001-rate-limits', '2027-01-09T06:21:23.643Z'),
+	('002-accounts', '2027-01-09T06:21:23.678Z'),
+	('003-ledger', '2027-01-09T06:21:23.698Z'),
+	('004-audit', '2027-01-09T06:21:23.713Z'),
+	('005-notifications', '2027-01-09T06:21:23.736Z'),
+	('006-kyc', '2027-01-09T06:21:23.745Z'),
+	('007-listings', '2027-01-09T06:21:23.779Z'),
+	('008-payments', '2027-01-09T06:21:23.807Z'),
+	('009-calendar', '2027-01-09T06:21:23.882Z'),
+	('010-payouts', '2027-01-09T06:21:23.903Z'),
+	('011-bookings', '2027-01-09T06:21:23.949Z'),
+	('012-own-bookings', '2027-01-09T06:21:23.963Z'),
+	('013-search', '2027-01-09T06:21:23.970Z'),
+	('014-reviews', '2027-01-09T06:21:23.986Z'),
+	('015-wishlist', '2027-01-09T06:21:23.994Z'),
+	('016-calendar-sync', '2027-01-09T06:21:24.021Z'),
+	('017-groups', '2027-01-09T06:21:24.056Z'),
+	('018-webhooks', '2027-01-09T06:21:24.066Z'),
+	('019-staff', '2027-01-09T06:21:24.084Z'),
+	('020-privacy', '2027-01-09T06:21:24.090Z');
 INSERT INTO public.kysely_migration_lock VALUES
 	('migration_lock', 0);
 INSERT INTO public.ledger_entries OVERRIDING SYSTEM VALUE VALUES
-	(1, 'capture', 'gateway', 'held', 945000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, 'pay_60df4c7950a4ed', '2027-01-04 04:30:00+00'),
-	(2, 'capture', 'gateway', 'held', 1365000, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', NULL, 'pay_5ef9633b0c103d', '2027-01-04 04:30:00+00'),
-	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_7b45309b76a86b', '2027-01-06 18:30:00+00'),
-	(4, 'earning', 'held', 'owners_owed', 810000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'c62da786-e114-494e-86a0-590c80a7fed7', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '2027-01-06 18:30:00+00'),
-	(5, 'fee', 'held', 'revenue', 135000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, '2c157c2b-f8fb-4561-9405-cd7c08a37212', '2027-01-06 18:30:00+00'),
-	(6, 'payout', 'owners_owed', 'bank', 810000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'c62da786-e114-494e-86a0-590c80a7fed7', 'pout_665509d8c52542', '2027-01-07 06:33:00+00'),
-	(7, 'earning', 'held', 'owners_owed', 1170000, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'c62da786-e114-494e-86a0-590c80a7fed7', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '2027-01-10 18:30:00+00'),
-	(8, 'fee', 'held', 'revenue', 195000, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', NULL, '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '2027-01-10 18:30:00+00'),
-	(9, 'earning_returned', 'owners_owed', 'held', 90000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'c62da786-e114-494e-86a0-590c80a7fed7', NULL, '2027-01-11 06:33:00+00'),
-	(10, 'fee_returned', 'revenue', 'held', 10000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, NULL, '2027-01-11 06:33:00+00'),
-	(11, 'refund_owed', 'held', 'refunds_owed', 100000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, '75e758d2-6c96-482c-9b6c-eadc4080220e', '2027-01-11 06:33:00+00'),
-	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, '2c157c2b-f8fb-4561-9405-cd7c08a37212', NULL, 'rfnd_d3e99ca281edf1', '2027-01-11 06:36:00+00'),
-	(13, 'capture', 'gateway', 'held', 945000, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', NULL, 'pay_12c18a0ef5248f', '2027-01-11 06:36:00+00'),
-	(14, 'refund_owed', 'held', 'refunds_owed', 945000, 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', NULL, '8f693b0e-2e62-4e9a-8f2c-09b351281433', '2027-01-11 06:36:00+00'),
-	(15, 'capture', 'gateway', 'held', 3465000, '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', NULL, 'pay_309a9268137ab6', '2027-01-11 06:39:00+00'),
-	(16, 'capture', 'gateway', 'held', 3465000, '5e92a884-7ee0-437a-8b39-f7d8d8738c05', NULL, 'pay_65a2d1da505f82', '2027-01-11 06:39:00+00');
+	(1, 'capture', 'gateway', 'held', 945000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', NULL, 'pay_05a797967163ed', '2027-01-04 04:30:00+00'),
+	(2, 'capture', 'gateway', 'held', 1365000, 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', NULL, 'pay_01b37b126e589b', '2027-01-04 04:30:00+00'),
+	(3, 'capture', 'gateway', 'held', 77700, NULL, NULL, 'pay_15cd9bce567998', '2027-01-06 18:30:00+00'),
+	(4, 'earning', 'held', 'owners_owed', 810000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '2027-01-06 18:30:00+00'),
+	(5, 'fee', 'held', 'revenue', 135000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', NULL, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '2027-01-06 18:30:00+00'),
+	(6, 'payout', 'owners_owed', 'bank', 810000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'pout_68d8757191b46b', '2027-01-07 06:33:00+00'),
+	(7, 'earning', 'held', 'owners_owed', 1170000, 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', '2027-01-10 18:30:00+00'),
+	(8, 'fee', 'held', 'revenue', 195000, 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', NULL, 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', '2027-01-10 18:30:00+00'),
+	(9, 'earning_returned', 'owners_owed', 'held', 90000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', NULL, '2027-01-11 06:33:00+00'),
+	(10, 'fee_returned', 'revenue', 'held', 10000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', NULL, NULL, '2027-01-11 06:33:00+00'),
+	(11, 'refund_owed', 'held', 'refunds_owed', 100000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', NULL, '62a39c93-24a2-45b2-a5ca-b1070bdbf8b6', '2027-01-11 06:33:00+00'),
+	(12, 'refund_paid', 'refunds_owed', 'gateway', 100000, 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', NULL, 'rfnd_171fbf3e003d83', '2027-01-11 06:36:00+00'),
+	(13, 'capture', 'gateway', 'held', 945000, '6b96c308-25f2-474a-936f-66b955a0911e', NULL, 'pay_6b81252d84ebc9', '2027-01-11 06:36:00+00'),
+	(14, 'refund_owed', 'held', 'refunds_owed', 945000, '6b96c308-25f2-474a-936f-66b955a0911e', NULL, '5e7c55a0-d978-44ce-aa9f-63315cf39e9e', '2027-01-11 06:36:00+00'),
+	(15, 'capture', 'gateway', 'held', 3465000, '9fd46cfe-e961-42a2-9de1-8429a1b0e579', NULL, 'pay_c13e81e10ec2ce', '2027-01-11 06:39:00+00'),
+	(16, 'capture', 'gateway', 'held', 3465000, 'a1c60ff9-b843-459a-aca0-1670d3b154b4', NULL, 'pay_5b3f5af4f71959', '2027-01-11 06:39:00+00');
 INSERT INTO public.listing_changes VALUES
-	('753527aa-07a3-440a-8334-eba2b804dc09', '135666'),
-	('31d6292e-c2b4-475e-a607-c32145427a51', '136510');
+	('df8770d2-ba19-49c3-920e-9ffce9ce893d', '425523'),
+	('abdc3611-5832-44a2-9f43-4e85e93f8e3b', '425801');
 INSERT INTO public.night_prices VALUES
-	('31d6292e-c2b4-475e-a607-c32145427a51', '2027-03-22', 1500000),
-	('31d6292e-c2b4-475e-a607-c32145427a51', '2027-03-23', 1500000);
+	('abdc3611-5832-44a2-9f43-4e85e93f8e3b', '2027-03-22', 1500000),
+	('abdc3611-5832-44a2-9f43-4e85e93f8e3b', '2027-03-23', 1500000);
 INSERT INTO public.notification_settings VALUES
-	('927f25e9-6208-44c9-af2f-9db467d62085', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
+	('578c8dd2-a7e0-43e0-8a98-32b145d0b75d', '{"hosting": {"push": true, "email": true}, "bookings": {"push": true, "email": true}, "reminders": {"push": true, "email": false}}');
 INSERT INTO public.notifications VALUES
-	('00000000-0001-4970-a318-800e4cae6577', 'c62da786-e114-494e-86a0-590c80a7fed7', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0002-49e9-ad4a-5a1d745dd7db', 'c62da786-e114-494e-86a0-590c80a7fed7', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/31d6292e-c2b4-475e-a607-c32145427a51', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0003-4733-b538-0d5c1087175c', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_confirmed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is YY6D3MH26. Open your trip for directions.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0004-45ad-bcf4-857e6595b902', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0005-4276-ba31-2aea6e9283a0', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_confirmed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is B4352DN94. Open your trip for directions.', '/trips/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0006-4e9b-bf12-c15b7d191a1a', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-04 04:30:00+00'),
-	('00000000-0007-456b-af30-9572c688e4d9', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_completed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0008-474e-9b8c-fcac0e4beb31', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_completed', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-06 18:30:00+00'),
-	('00000000-0009-4a84-8340-a2124a73d7cf', 'c62da786-e114-494e-86a0-590c80a7fed7', 'payout_paid', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-07 06:33:00+00'),
-	('00000000-000a-414d-9e2d-260532ea75cb', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_completed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000b-499d-9274-4ffade4c00ad', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_completed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-10 18:30:00+00'),
-	('00000000-000c-4e99-bc7b-31bce1a0603a', 'c62da786-e114-494e-86a0-590c80a7fed7', 'payout_failed', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000d-4a7e-bb47-34d33aff5aa6', 'c62da786-e114-494e-86a0-590c80a7fed7', 'review_received', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000e-4b79-97b1-f41677c44c04', '927f25e9-6208-44c9-af2f-9db467d62085', 'refund_by_staff', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'We are refunding ₹1,000.00', 'This is for booking YY6D3MH26 at Mango Grove Farm.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-000f-4c07-98be-8ca7464ae60d', 'c62da786-e114-494e-86a0-590c80a7fed7', 'refund_by_staff', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 'We refunded a guest ₹1,000.00', 'This is for booking YY6D3MH26 at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:33:00+00'),
-	('00000000-0010-4462-9c09-df78c6d90a84', '927f25e9-6208-44c9-af2f-9db467d62085', 'refund_done', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/2c157c2b-f8fb-4561-9405-cd7c08a37212', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0012-4c16-9b93-2c1786f9f3c3', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0014-447c-be04-b5d051f54588', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_cancelled_by_guest', 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', false, false, '2027-01-11 06:36:00+00'),
-	('00000000-0015-479c-aaaa-75e2a920857d', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_confirmed', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is BDT8CDFQ6. Open your trip for directions.', '/trips/9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0016-4a89-9800-42ace549c2e4', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_confirmed', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', false, true, '2027-01-11 06:39:00+00'),
-	('00000000-0017-4668-b631-fb0795cd37f4', '927f25e9-6208-44c9-af2f-9db467d62085', 'booking_requested', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/5e92a884-7ee0-437a-8b39-f7d8d8738c05', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0018-4340-b010-f7fa6a28da28', 'c62da786-e114-494e-86a0-590c80a7fed7', 'booking_requested', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/5e92a884-7ee0-437a-8b39-f7d8d8738c05', false, false, '2027-01-11 06:39:00+00'),
-	('00000000-0019-41dc-bdb9-a4dcfcea756c', 'c62da786-e114-494e-86a0-590c80a7fed7', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has the nights of Thu 1 and Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/40a7b324-2f25-4a95-8bd4-388f0a64163f', false, true, '2027-01-11 06:39:00+00');
+	('00000000-0001-456b-855c-cf1efb9118d6', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'kyc_verified', NULL, 'Your KYC is verified', 'You can submit listings for review, and we can pay you.', '/host/verification', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0002-4de3-b58a-4314fcf13f67', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'listing_approved', NULL, 'Mango Grove Farm is approved', 'Guests can now find and book it.', '/host/listings/abdc3611-5832-44a2-9f43-4e85e93f8e3b', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0003-4bdd-825e-5b6a12d57611', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'booking_confirmed', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'Booking confirmed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. Your reference is TSHMWTQBS. Open your trip for directions.', '/trips/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0004-4ac5-b3fb-1ff81834f448', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_confirmed', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'New booking', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0005-4a20-be0e-e6f202e823e7', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'booking_confirmed', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', 'Booking confirmed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. Your reference is YXYZ8DQ45. Open your trip for directions.', '/trips/c84d9aa9-eaa6-4d82-929f-5b256cc4c919', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0006-419e-baf9-2b407efd0ca2', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_confirmed', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', 'New booking', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan, for 4 guests. You earn ₹11,700.00.', '/host/bookings/c84d9aa9-eaa6-4d82-929f-5b256cc4c919', false, false, '2027-01-04 04:30:00+00'),
+	('00000000-0007-4844-a3e1-97f326d8bd92', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'booking_completed', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0008-41b8-8f55-fc61582f66a2', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_completed', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'Stay completed', 'Mango Grove Farm, Tue 5 Jan – Wed 6 Jan. You earn ₹8,100.00. Your payout is scheduled.', '/host/bookings/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-06 18:30:00+00'),
+	('00000000-0009-4f1f-88a5-1894e6ffdb2c', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'payout_paid', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '₹8,100.00 sent to your bank', 'Open the booking for the bank''s reference.', '/host/bookings/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-07 06:33:00+00'),
+	('00000000-000a-4418-8d04-fe4397723694', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'booking_completed', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', 'How was Mango Grove Farm?', 'Write a review within 30 days to help the next guests.', '/trips/c84d9aa9-eaa6-4d82-929f-5b256cc4c919', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000b-44ed-9768-c44b6f03b564', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_completed', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', 'Stay completed', 'Mango Grove Farm, Sat 9 Jan – Sun 10 Jan. You earn ₹11,700.00. Your payout is scheduled.', '/host/bookings/c84d9aa9-eaa6-4d82-929f-5b256cc4c919', false, false, '2027-01-10 18:30:00+00'),
+	('00000000-000c-46d5-89a4-15660cc2ba9e', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'payout_failed', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', '₹11,700.00 did not reach your bank', 'The money is safe, and we will try again. Please check your bank details.', '/host/bookings/c84d9aa9-eaa6-4d82-929f-5b256cc4c919', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000d-430d-9abc-6ff9fade22ae', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'review_received', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'A guest gave you 4 stars', 'Read the new review of Mango Grove Farm, and reply if you wish.', '/host/bookings/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000e-4336-ba05-dfedaf5c9f14', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'refund_by_staff', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'We are refunding ₹1,000.00', 'This is for booking TSHMWTQBS at Mango Grove Farm.', '/trips/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-000f-4623-84b0-f4f2143d26f5', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'refund_by_staff', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'We refunded a guest ₹1,000.00', 'This is for booking TSHMWTQBS at Mango Grove Farm. Your share is now ₹7,200.00.', '/host/bookings/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-11 06:33:00+00'),
+	('00000000-0010-43ce-bb8e-c6bcbdc68a05', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'refund_done', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '₹1,000.00 refunded', 'We have sent your refund. Banks take up to 10 working days to show it.', '/trips/d8b10ffc-5be3-49fc-b386-8eb245e9eb67', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0012-496e-b50b-05255692832c', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_confirmed', '6b96c308-25f2-474a-936f-66b955a0911e', 'New booking', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan, for 4 guests. You earn ₹8,100.00.', '/host/bookings/6b96c308-25f2-474a-936f-66b955a0911e', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0014-4034-ba32-1baae98e1d09', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_cancelled_by_guest', '6b96c308-25f2-474a-936f-66b955a0911e', 'A guest cancelled', 'Mango Grove Farm, Thu 21 Jan – Fri 22 Jan. The dates are free again.', '/host/bookings/6b96c308-25f2-474a-936f-66b955a0911e', false, false, '2027-01-11 06:36:00+00'),
+	('00000000-0015-4096-bde0-b78670535c2d', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'booking_confirmed', '9fd46cfe-e961-42a2-9de1-8429a1b0e579', 'Booking confirmed', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. Your reference is M7GJHTPRX. Open your trip for directions.', '/trips/9fd46cfe-e961-42a2-9de1-8429a1b0e579', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0016-4da6-9d99-f8689853e5dd', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_confirmed', '9fd46cfe-e961-42a2-9de1-8429a1b0e579', 'New booking', 'Mango Grove Farm, Thu 28 Jan – Sun 31 Jan, for 10 guests. You earn ₹29,700.00.', '/host/bookings/9fd46cfe-e961-42a2-9de1-8429a1b0e579', false, true, '2027-01-11 06:39:00+00'),
+	('00000000-0017-4550-bec6-0333e968929f', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'booking_requested', 'a1c60ff9-b843-459a-aca0-1670d3b154b4', 'Request sent', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb. If the owner doesn''t accept by Tue 12 Jan, 12:09 pm, you get a full refund.', '/trips/a1c60ff9-b843-459a-aca0-1670d3b154b4', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0018-4e05-b638-699e911a12ab', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'booking_requested', 'a1c60ff9-b843-459a-aca0-1670d3b154b4', 'New booking request', 'Mango Grove Farm, Thu 11 Feb – Sun 14 Feb, for 10 guests. You earn ₹29,700.00. Answer by Tue 12 Jan, 12:09 pm.', '/host/bookings/a1c60ff9-b843-459a-aca0-1670d3b154b4', false, false, '2027-01-11 06:39:00+00'),
+	('00000000-0019-4786-86e4-4e3301ea1190', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'calendar_clash', NULL, 'Possible double booking at Mango Grove Farm', '"Airbnb" also has the nights of Thu 1 and Fri 2 Apr, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.', '/host/own-bookings/5a148f73-9171-4d5e-af76-a999d138bae4', false, true, '2027-01-11 06:39:00+00');
 INSERT INTO public.occupancy OVERRIDING SYSTEM VALUE VALUES
-	(2, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
-	(4, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
-	(8, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
-	(10, '31d6292e-c2b4-475e-a607-c32145427a51', 'stay', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
-	(11, '31d6292e-c2b4-475e-a607-c32145427a51', 'hold', '27494b40-dfaf-4c2a-80f6-68859dc71b56', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
-	(12, '31d6292e-c2b4-475e-a607-c32145427a51', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
-	(13, '31d6292e-c2b4-475e-a607-c32145427a51', 'own', '40a7b324-2f25-4a95-8bd4-388f0a64163f', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
-	(14, '31d6292e-c2b4-475e-a607-c32145427a51', 'imported', 'a07f86e4-51d8-4572-bdce-156644e8d04a', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
+	(2, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'stay', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '2027-01-05 06:30:00+00', '2027-01-06 04:30:00+00', NULL),
+	(4, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'stay', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', '2027-01-09 06:30:00+00', '2027-01-10 04:30:00+00', NULL),
+	(8, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'stay', '9fd46cfe-e961-42a2-9de1-8429a1b0e579', '2027-01-28 06:30:00+00', '2027-01-31 04:30:00+00', NULL),
+	(10, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'stay', 'a1c60ff9-b843-459a-aca0-1670d3b154b4', '2027-02-11 06:30:00+00', '2027-02-14 04:30:00+00', NULL),
+	(11, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'hold', '3d811897-b0c0-4ef3-85d4-932fa9decb19', '2027-02-25 06:30:00+00', '2027-02-28 04:30:00+00', '2027-01-11 06:54:00+00'),
+	(12, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'block', NULL, '2027-03-12 06:30:00+00', '2027-03-14 04:30:00+00', NULL),
+	(13, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'own', '5a148f73-9171-4d5e-af76-a999d138bae4', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL),
+	(14, 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'imported', '5a828056-68df-412e-8996-42c2e3edaada', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL);
 INSERT INTO public.one_time_codes VALUES
-	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'uiDz4CotdKSjaWdk678rrorNzHHgM1JpohUPJMDPWV8', 5, '2027-01-11 06:49:00+00');
+	('SsyzgbBsFINt6yhCghdBsLO9jKsezJGjoCYDE1eO4z0', 'oy_si9iLwtd-qFglcK_zT6WIUTh4LaD_gyn88P92QCg', 5, '2027-01-11 06:49:00+00');
 INSERT INTO public.own_bookings VALUES
-	('40a7b324-2f25-4a95-8bd4-388f0a64163f', '31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
+	('5a148f73-9171-4d5e-af76-a999d138bae4', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'confirmed', '2027-04-01', '2027-04-03', '2027-04-01 06:30:00+00', '2027-04-03 04:30:00+00', NULL, NULL, 'Kiran Deshpande', '+919876504444', NULL, 2000000, 500000, 0, DEFAULT, '2027-01-11 06:39:00+00');
 INSERT INTO public.owner_debts VALUES
-	('c62da786-e114-494e-86a0-590c80a7fed7', 90000);
+	('82e98149-aeef-4bf2-8a80-3f97bf94d04e', 90000);
 INSERT INTO public.payments VALUES
-	('pay_5ef9633b0c103d', 'order_8ef1d51312867e', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', '927f25e9-6208-44c9-af2f-9db467d62085', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_7b45309b76a86b', 'order_55b6dde1e73d31', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
-	('pay_60df4c7950a4ed', 'order_4b13a0a820f212', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '927f25e9-6208-44c9-af2f-9db467d62085', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
-	('pay_12c18a0ef5248f', 'order_2d0c0d41dac8f8', 'b27b9d28-1909-4a3b-8abc-6b8c49fc3b8d', 'b4c2cc34-3e9d-4e45-a81e-662fcd474516', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
-	('pay_309a9268137ab6', 'order_e3cee7a3cd4604', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', '927f25e9-6208-44c9-af2f-9db467d62085', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
-	('pay_65a2d1da505f82', 'order_08a9d66c676557', '5e92a884-7ee0-437a-8b39-f7d8d8738c05', '927f25e9-6208-44c9-af2f-9db467d62085', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
+	('pay_01b37b126e589b', 'order_0b63c52d759a09', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 1365000, 0, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_15cd9bce567998', 'order_3d01a04a262068', NULL, NULL, 77700, 0, 'upi', '2027-01-06 18:30:00+00'),
+	('pay_05a797967163ed', 'order_d98c748bf1a0c0', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 945000, 100000, 'upi', '2027-01-04 04:30:00+00'),
+	('pay_6b81252d84ebc9', 'order_ee1fcd32c3f627', '6b96c308-25f2-474a-936f-66b955a0911e', '75f5df3e-e335-43e8-b444-d53ff279895c', 945000, 945000, 'upi', '2027-01-11 06:36:00+00'),
+	('pay_c13e81e10ec2ce', 'order_70c0011f0c0e10', '9fd46cfe-e961-42a2-9de1-8429a1b0e579', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 3465000, 0, 'upi', '2027-01-11 06:39:00+00'),
+	('pay_5b3f5af4f71959', 'order_92919a024d1940', 'a1c60ff9-b843-459a-aca0-1670d3b154b4', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 3465000, 0, 'upi', '2027-01-11 06:39:00+00');
 INSERT INTO public.payouts VALUES
-	('3609230d-702e-4d5a-b82f-8b5c136a328e', 'c62da786-e114-494e-86a0-590c80a7fed7', '84ff1a04-89d2-42d3-85ef-a323ea4e1ad7', 1170000, 1170000, 0, 'failed', '3609230d702e4d5ab82f8b5c136a328e-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_5c2bc027c629af', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
-	('6302b4ce-4e98-4869-bfd6-ff9a0cfc2526', 'c62da786-e114-494e-86a0-590c80a7fed7', '2c157c2b-f8fb-4561-9405-cd7c08a37212', 720000, 810000, 0, 'paid', '6302b4ce4e984869bfd6ff9a0cfc2526-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_665509d8c52542', '862505334554', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
+	('4443f024-4d92-4271-a113-079aa3d0a20c', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'c84d9aa9-eaa6-4d82-929f-5b256cc4c919', NULL, 1170000, 1170000, 0, 'failed', '4443f0244d924271a113079aa3d0a20c-1', 1, '2027-01-11 06:30:00+00', NULL, 'pout_3dde86b9980699', NULL, 'bank_account_closed', false, NULL, '2027-01-11 07:33:00+00', '2027-01-10 18:30:00+00', '2027-01-11 06:30:00+00', NULL),
+	('c16fa3e3-1a59-4b75-9cef-4d1070436a9f', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', NULL, 720000, 810000, 0, 'paid', 'c16fa3e31a594b759cef4d1070436a9f-1', 1, '2027-01-07 06:30:00+00', NULL, 'pout_68d8757191b46b', '392029143108', NULL, false, NULL, '2027-01-11 18:30:00+00', '2027-01-06 18:30:00+00', '2027-01-07 06:30:00+00', '2027-01-07 06:33:00+00');
 INSERT INTO public.photos VALUES
-	('b752dd39-e9d9-40e9-8119-8a9a219f2924', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('3fd619f2-33ba-4c03-ab88-be44d1c9fee5', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('33a8b40f-058f-4bf8-9ce6-439ac68aa02a', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('3a58a72e-5f99-447d-9f61-dc18349667e5', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('239e4b53-8159-403f-a4fb-4efd268dd4ff', '31d6292e-c2b4-475e-a607-c32145427a51', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
-	('ee237895-fc26-42fe-a454-440a4f6d95a7', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
-	('9a19b217-2f26-439e-b31c-835be2794ce2', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
-	('f300718f-bd06-483a-bea9-46c1828e4e07', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
-	('585db5b8-5560-4aa4-b9cf-1f7800d7fcdd', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
-	('05643cde-1eb0-4ab6-971a-2a20030ca5c6', '753527aa-07a3-440a-8334-eba2b804dc09', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
+	('9266e804-5671-42a1-bdd6-b30cccd7c10a', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('b688c806-ba5f-4065-9186-904cdf13b9e3', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('c0d3beeb-c88c-4873-a161-fc935a209462', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('a73168bc-721a-4c6c-88ff-915bbbd0fed5', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('2c0108a4-a05f-4dc1-ad9b-b2e63a643306', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL),
+	('832055cb-a698-4cc3-b9fa-7519689026cf', 'df8770d2-ba19-49c3-920e-9ffce9ce893d', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, NULL),
+	('268c1b52-7c97-489c-811f-f95039384eae', 'df8770d2-ba19-49c3-920e-9ffce9ce893d', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 1, NULL),
+	('26d08b1e-b0ce-40e9-b89a-f614a1eb7726', 'df8770d2-ba19-49c3-920e-9ffce9ce893d', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 2, NULL),
+	('d3ec9b7b-f8ac-4829-89ea-79a0092778c4', 'df8770d2-ba19-49c3-920e-9ffce9ce893d', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 3, NULL),
+	('b31d9b3d-ecec-4992-866e-f9c129ecdeae', 'df8770d2-ba19-49c3-920e-9ffce9ce893d', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, NULL);
 INSERT INTO public.properties VALUES
-	('753527aa-07a3-440a-8334-eba2b804dc09', 'c62da786-e114-494e-86a0-590c80a7fed7', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.32, 78.269, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, 'ee237895-fc26-42fe-a454-440a4f6d95a7', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
-	('31d6292e-c2b4-475e-a607-c32145427a51', 'c62da786-e114-494e-86a0-590c80a7fed7', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["b752dd39-e9d9-40e9-8119-8a9a219f2924", "3fd619f2-33ba-4c03-ab88-be44d1c9fee5", "33a8b40f-058f-4bf8-9ce6-439ac68aa02a", "3a58a72e-5f99-447d-9f61-dc18349667e5", "239e4b53-8159-403f-a4fb-4efd268dd4ff"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.324, 78.275, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', 'b752dd39-e9d9-40e9-8119-8a9a219f2924', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
+	('df8770d2-ba19-49c3-920e-9ffce9ce893d', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'draft', NULL, 7, NULL, NULL, false, NULL, NULL, 'Unlisted Tamarind House', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.326, 78.283, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', NULL, '832055cb-a698-4cc3-b9fa-7519689026cf', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 0, 0, '2027-01-04 04:30:00+00'),
+	('abdc3611-5832-44a2-9f43-4e85e93f8e3b', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'approved', NULL, 11, '2027-01-04 04:30:00+00', '{"lat": 17.32641, "lng": 78.27513, "pin": "501504", "name": "Mango Grove Farm", "town": "Moinabad", "state": "Telangana", "address": "Survey 42, Chilkur Temple Road", "district": "Ranga Reddy", "photoIds": ["9266e804-5671-42a1-bdd6-b30cccd7c10a", "b688c806-ba5f-4065-9186-904cdf13b9e3", "c0d3beeb-c88c-4873-a161-fc935a209462", "a73168bc-721a-4c6c-88ff-915bbbd0fed5", "2c0108a4-a05f-4dc1-ad9b-b2e63a643306"], "description": "Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches."}', false, NULL, NULL, 'Mango Grove Farm', 'farmhouse', 'Four bedrooms in a mango orchard, with a private pool and a lawn for long lunches.', 'Moinabad', 'Ranga Reddy', 'Telangana', '501504', 17.32641, 78.27513, 17.331, 78.276, 'Survey 42, Chilkur Temple Road', 'Turn left at the water tank. Ours is the green gate.', '+919848012345', 4, 4, 10, 20, '{pool,lawn,wifi,kitchen,parking}', 'No smoking indoors.', 800000, 1200000, 100000, 50000, true, 'moderate', 30, 20000, '[{"id": "51070000-0000-4000-8000-000000000001", "name": "Day", "endTime": "18:00", "maxGuests": 40, "startTime": "10:00", "baseGuests": 15, "weekdayPrice": 500000, "weekendPrice": 700000}]', '[{"id": "add00000-0000-4000-8000-000000000001", "per": "booking", "name": "Bonfire", "price": 150000}]', '{"pets": false, "alcohol": true, "deposit": 500000, "occasions": ["birthday"], "musicUntil": "22:00", "nonVegetarian": true, "outsideCaterers": false}', '{"seasons": [{"to": "2027-07-31", "from": "2027-07-30", "minNights": 2}], "minNights": 1, "noticeDays": 1, "weekendMinNights": 1}', '9266e804-5671-42a1-bdd6-b30cccd7c10a', 'XZkBBYB5eImIh3iPeIeIf4iHj4j3', 4, 1, '2027-01-04 04:30:00+00');
 INSERT INTO public.push_tickets VALUES
-	('c83c17d3-322f-4bcf-a76c-1517d86bd50d', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:33:00+00'),
-	('040347f6-237e-4215-a459-6c945eb1dc5c', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:36:00+00'),
-	('34146e97-073a-45f8-8c98-0c5aac53186f', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:39:00+00'),
-	('6db280ec-d527-4535-87dd-98458da4d096', 'fb135288-b4ac-430e-bf74-dff03e709bdc', '2027-01-11 06:39:00+00');
+	('ca2d8944-85b3-4b0d-afcb-c1a2e33bb377', '559c407e-0829-4c40-8507-84fe0e61e107', '2027-01-11 06:33:00+00'),
+	('45d41b83-e880-4760-8f66-bae58259ad73', '559c407e-0829-4c40-8507-84fe0e61e107', '2027-01-11 06:36:00+00'),
+	('b6a7f1f1-8c50-4afb-b4cb-0844b8560f8b', '559c407e-0829-4c40-8507-84fe0e61e107', '2027-01-11 06:39:00+00'),
+	('561ee8e4-66e5-49e0-b656-3299569f4f1d', '559c407e-0829-4c40-8507-84fe0e61e107', '2027-01-11 06:39:00+00');
 INSERT INTO public.rate_limits VALUES
-	('loGdCkEE1ParpEMMreBKuHciu5dcabCNkzWgux4o60g', 1, '2027-01-12 06:33:00+00'),
-	('iaVIlN_jxmtxwMqfK4lR6yfwdxXOzsPd_q8brVH72D8', 1, '2027-01-11 06:40:00+00'),
-	('P6k5NrQRG1PgHL3lVNwDI9mjaCxBknYLFH14lfCtgLI', 1, '2027-01-11 06:40:00+00'),
-	('D__HovDaVRGCTofH2IQz71p7vaK1jE3fYCh1oM8WfC0', 1, '2027-01-11 06:49:00+00'),
+	('jV_J5ZodtzSrMq7jx2gZ19taEGgjZAVku8l1hdV5xT4', 1, '2027-01-12 06:33:00+00'),
+	('tTYIRE7np_SEB6Gi5BcvptOc2PHJ2UzVPzrlX2Q-Rnw', 1, '2027-01-11 06:40:00+00'),
+	('0cwifMPJ_QDhUCAVKNkHn9ik1khOM9__z1o8x57wwoc', 1, '2027-01-11 06:40:00+00'),
+	('a4otJKtCtEE4fjsLNrK0cxRgWfXuxp9OM9Xll3ctfKM', 1, '2027-01-11 06:49:00+00'),
 	('nkxG-M6b6f9PpiuOhSIUoLy8B1mQ4VwU_qbiKVjq-pM', 2, '2027-01-11 06:49:00+00'),
-	('iP2E-b8zi0YeL6orp4i18Xe232q26G4vGHB9pLUXQgk', 1, '2027-01-11 06:49:00+00'),
+	('twCL67uQyVBcl8FyzbIfroS_-_K9up7LsP-M18KfVuQ', 1, '2027-01-11 06:49:00+00'),
 	('sdtL4dKXFAqReNNIJci1dyycMeyYL_MFVqAcq09NCuk', 1, '2027-01-11 06:49:00+00'),
 	('yfUZttW7UFeI0LbMN6vtIAzpqgNXppDybVgL7DKNKiY', 1, '2027-01-11 06:54:00+00'),
 	('xi6jm-071eXNqWgENlYqzFbofLEml1TuAVHwoOo7c8M', 1, '2027-01-11 06:54:00+00'),
@@ -1062,60 +1063,60 @@ INSERT INTO public.reconciliations VALUES
 	('2027-01-10', '2027-01-10 18:30:00+00', true),
 	('2027-01-11', '2027-01-11 06:30:00+00', true);
 INSERT INTO public.refunds VALUES
-	('75e758d2-6c96-482c-9b6c-eadc4080220e', 'pay_60df4c7950a4ed', 100000, 'staff', 'done', '75e758d26c96482c9b6ceadc4080220e-1', 1, '2027-01-11 06:33:00+00', 'rfnd_d3e99ca281edf1', '695714974676', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
-	('8f693b0e-2e62-4e9a-8f2c-09b351281433', 'pay_12c18a0ef5248f', 945000, 'ended', 'failed', '8f693b0e2e624e9a8f2c09b351281433-1', 1, '2027-01-11 06:36:00+00', 'rfnd_38784fb4e223e2', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
+	('62a39c93-24a2-45b2-a5ca-b1070bdbf8b6', 'pay_05a797967163ed', 100000, 'staff', 'done', '62a39c9324a245b2a5cab1070bdbf8b6-1', 1, '2027-01-11 06:33:00+00', 'rfnd_171fbf3e003d83', '936847901564', NULL, NULL, NULL, '2027-01-11 06:33:00+00', '2027-01-11 06:36:00+00'),
+	('5e7c55a0-d978-44ce-aa9f-63315cf39e9e', 'pay_6b81252d84ebc9', 945000, 'ended', 'failed', '5e7c55a0d97844ceaa9f63315cf39e9e-1', 1, '2027-01-11 06:36:00+00', 'rfnd_077c95ece30e26', NULL, 'The bank did not accept it.', NULL, '2027-01-11 07:39:00+00', '2027-01-11 06:36:00+00', NULL);
 INSERT INTO public.reports VALUES
-	('ff4e3b3a-a8d3-4e6f-a74f-0505ea968f55', 'c62da786-e114-494e-86a0-590c80a7fed7', '31d6292e-c2b4-475e-a607-c32145427a51', 'b9ec0737-f8e7-4b00-ba99-0f1663e2e602', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
+	('222cbf61-4381-4acb-9e6c-8e3e63ae3315', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '3147071d-a106-47d5-8af4-4d29b66f620f', 'The pool is heated.', '2027-01-11 06:33:00+00', NULL);
 INSERT INTO public.reviews VALUES
-	('b9ec0737-f8e7-4b00-ba99-0f1663e2e602', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '31d6292e-c2b4-475e-a607-c32145427a51', '927f25e9-6208-44c9-af2f-9db467d62085', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
+	('3147071d-a106-47d5-8af4-4d29b66f620f', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'Asha', 4, 'A lovely lawn, though the pool was cold.', NULL, false, '2027-01-11 06:33:00+00');
 INSERT INTO public.rsvps VALUES
-	('2daf9ee2-4b5c-4350-bd90-7f0ee437f66c', '5e5e56ad-c232-4a70-8c6a-3125c2861c20', 'xo-l0GzZhUO9JO_r4jmzatHE3L5Hz1iFTr4mPR2za74', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
+	('08893e83-e651-4df2-8396-4466eca84f5e', '31ecdd86-e8c5-4b31-911e-29f178823e7f', 'DdKQqAUIFEqhB7Ehr_pzryLbgbJfIgKDl6HhPlJBD6s', 'Kiran', 3, 0, '2027-01-11 06:39:00+00');
 INSERT INTO public.shortlists VALUES
-	('f7169c9a-9ee9-4002-88a4-a954ab2af3b3', '927f25e9-6208-44c9-af2f-9db467d62085', '12cf72b7279ac3b4f91c5d0db2981d46', 'Holi', '2027-04-11', '2027-04-13', 8, '{31d6292e-c2b4-475e-a607-c32145427a51}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
+	('0aa4c288-5063-4d8e-a6b4-894a1d91fc40', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', '468f17e8b52290f4b7e1f4d59fef3994', 'Holi', '2027-04-11', '2027-04-13', 8, '{abdc3611-5832-44a2-9f43-4e85e93f8e3b}', '2027-04-13 18:30:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.sign_ins VALUES
-	('e24b29bb-21b6-470b-a5f1-9cf2a15376b9', 'c62da786-e114-494e-86a0-590c80a7fed7', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('4056c502-d0d8-44b4-9394-e378b2e0d2e6', '9f59816f-423b-4fff-b10b-0c27a085d62b', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('2666bb28-85b3-45aa-b2f0-16d41df09e16', 'd8a92206-7776-49f1-9df8-7b8830bfb836', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('e887965e-95a8-4206-a826-c0be7e1219ff', '927f25e9-6208-44c9-af2f-9db467d62085', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
-	('fb135288-b4ac-430e-bf74-dff03e709bdc', '927f25e9-6208-44c9-af2f-9db467d62085', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
+	('9136e08e-9848-47d8-9c69-cdc3551592f6', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('28730e9d-d5bd-47a6-b7c2-f66987160b17', 'dc8852f2-1135-4550-b317-9f2b0a00ae45', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('6dcefa02-f26a-4fd4-8a2e-42d690ba81da', '55c1f50e-1035-49f2-9290-34d83fc95325', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('d63bd469-4a66-431f-b150-bb6e36b9c6b7', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', NULL, '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00'),
+	('559c407e-0829-4c40-8507-84fe0e61e107', '578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'ExponentPushToken[ashas-phone]', '2027-01-04 04:30:00+00', '2028-02-08 04:30:00+00');
 INSERT INTO public.staff_actions VALUES
-	('180af2b8-d2c8-4237-92d9-f2f13af9dd01', 'd8a92206-7776-49f1-9df8-7b8830bfb836', 'Verified the KYC', 'c62da786-e114-494e-86a0-590c80a7fed7', '{c62da786-e114-494e-86a0-590c80a7fed7}', NULL, '2027-01-04 04:30:00+00'),
-	('4d730fa7-fd38-4f9d-a889-aa7c825d8104', 'd8a92206-7776-49f1-9df8-7b8830bfb836', 'Approved the listing', '31d6292e-c2b4-475e-a607-c32145427a51', '{c62da786-e114-494e-86a0-590c80a7fed7}', NULL, '2027-01-04 04:30:00+00'),
-	('72ff21e9-6ecf-4419-8f5f-1f569ebb9176', 'd8a92206-7776-49f1-9df8-7b8830bfb836', 'Refunded ₹1,000.00', '2c157c2b-f8fb-4561-9405-cd7c08a37212', '{927f25e9-6208-44c9-af2f-9db467d62085,c62da786-e114-494e-86a0-590c80a7fed7}', 'The heater was broken.', '2027-01-11 06:33:00+00');
+	('456da69b-41cb-4e46-a620-bee823ad387f', '55c1f50e-1035-49f2-9290-34d83fc95325', 'Verified the KYC', '82e98149-aeef-4bf2-8a80-3f97bf94d04e', '{82e98149-aeef-4bf2-8a80-3f97bf94d04e}', NULL, '2027-01-04 04:30:00+00'),
+	('8066435b-3c29-479e-8844-a18a23924168', '55c1f50e-1035-49f2-9290-34d83fc95325', 'Approved the listing', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '{82e98149-aeef-4bf2-8a80-3f97bf94d04e}', NULL, '2027-01-04 04:30:00+00'),
+	('355c938a-ff7b-4fb8-adcb-cf2d21e68fc6', '55c1f50e-1035-49f2-9290-34d83fc95325', 'Refunded ₹1,000.00', 'd8b10ffc-5be3-49fc-b386-8eb245e9eb67', '{578c8dd2-a7e0-43e0-8a98-32b145d0b75d,82e98149-aeef-4bf2-8a80-3f97bf94d04e}', 'The heater was broken.', '2027-01-11 06:33:00+00');
 INSERT INTO public.trip_pages VALUES
-	('5e5e56ad-c232-4a70-8c6a-3125c2861c20', '9ba51d8c-42e5-41dc-92e7-4b9f378b58eb', 'ad7128d3923ae04582252dd4e60a04fe', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
+	('31ecdd86-e8c5-4b31-911e-29f178823e7f', '9fd46cfe-e961-42a2-9de1-8429a1b0e579', 'febe05cfd680be9e5deea6d6ab3ae7c8', NULL, 2, 'coming', 'asha.r@okhdfcbank', '2027-04-01 04:30:00+00');
 INSERT INTO public.users VALUES
-	('d8a92206-7776-49f1-9df8-7b8830bfb836', '847c7efe-0cb8-47a1-98e6-0f615f88f7f6', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
-	('9f59816f-423b-4fff-b10b-0c27a085d62b', '0285fa5d-d69c-4988-96af-6b0eb02654dd', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('c62da786-e114-494e-86a0-590c80a7fed7', '220be875-1600-4872-ac78-a826dea881e3', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
-	('b4c2cc34-3e9d-4e45-a81e-662fcd474516', '038ec21c-bce6-4816-bcd5-87fe127a865d', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
-	('927f25e9-6208-44c9-af2f-9db467d62085', '4208f6e6-edc7-4e8d-83ac-a09d9fecf974', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
+	('55c1f50e-1035-49f2-9290-34d83fc95325', '883b6e07-1de5-4763-8112-377c03c8e459', 'Ravi Menon', 'ravi.menon@example.com', NULL, false, '{guest,reviewer}', '2027-01-04 04:30:00+00', NULL),
+	('dc8852f2-1135-4550-b317-9f2b0a00ae45', '979daab6-9d29-4e7e-bd2e-904db0093db8', 'Farhan Qureshi', 'farhan.qureshi@example.com', NULL, false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('82e98149-aeef-4bf2-8a80-3f97bf94d04e', 'ea69fab6-265f-43dd-bb5f-640c318a9a4c', 'Meera Reddy', 'meera.reddy@example.com', '+919876502222', false, '{guest,owner}', '2027-01-04 04:30:00+00', NULL),
+	('75f5df3e-e335-43e8-b444-d53ff279895c', '9c754210-9bfe-46e3-951f-0a47764e2b79', 'Former member', NULL, NULL, false, '{}', '2027-01-04 04:30:00+00', '2027-01-11 06:39:00+00'),
+	('578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'c6400001-585f-43e0-a89c-282d242bf98a', 'Asha Raghavan', 'asha.raghavan@example.com', '+919876501111', false, '{guest}', '2027-01-04 04:30:00+00', NULL);
 INSERT INTO public.votes VALUES
-	('6e1ed14d-0f28-4b31-8753-0b18d5d2001d', 'f7169c9a-9ee9-4002-88a4-a954ab2af3b3', 'VacooFTZAe04iGXDKXrxXZAJeMA_auBJA2cuXBYwg7o', 'Kiran', '{31d6292e-c2b4-475e-a607-c32145427a51}', '2027-01-11 06:39:00+00');
+	('a5034f70-1596-448c-af0a-532edf1a762e', '0aa4c288-5063-4d8e-a6b4-894a1d91fc40', 'R573ojDk4bQ6GciOx-1KiOLbq7Z3xUc5Kf1oy0UaJWA', 'Kiran', '{abdc3611-5832-44a2-9f43-4e85e93f8e3b}', '2027-01-11 06:39:00+00');
 INSERT INTO public.webhook_events VALUES
-	('evt_7fb8faab106dbd', '{"id": "evt_7fb8faab106dbd", "kind": "payment", "payment": {"id": "pay_60df4c7950a4ed", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_4b13a0a820f212", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_61861511e49148', '{"id": "evt_61861511e49148", "kind": "payment", "payment": {"id": "pay_60df4c7950a4ed", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_4b13a0a820f212", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_bb792191602856', '{"id": "evt_bb792191602856", "kind": "payment", "payment": {"id": "pay_60df4c7950a4ed", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_4b13a0a820f212", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_4bbbab04812c15', '{"id": "evt_4bbbab04812c15", "kind": "payment", "payment": {"id": "pay_5ef9633b0c103d", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_8ef1d51312867e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_1dbe1038e59870', '{"id": "evt_1dbe1038e59870", "kind": "payment", "payment": {"id": "pay_5ef9633b0c103d", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_8ef1d51312867e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_afa2b92e8d96c6', '{"id": "evt_afa2b92e8d96c6", "kind": "payment", "payment": {"id": "pay_5ef9633b0c103d", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_8ef1d51312867e", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
-	('evt_041af96aef777b', '{"id": "evt_041af96aef777b", "kind": "payout", "payout": {"id": "pout_665509d8c52542", "amount": 810000, "status": "processing", "reference": "6302b4ce4e984869bfd6ff9a0cfc2526-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
-	('evt_fc8bbf09f40150', '{"id": "evt_fc8bbf09f40150", "kind": "payout", "payout": {"id": "pout_665509d8c52542", "amount": 810000, "status": "paid", "reference": "6302b4ce4e984869bfd6ff9a0cfc2526-1", "bankReference": "862505334554", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
-	('evt_dd08453fc02427', '{"id": "evt_dd08453fc02427", "kind": "payout", "payout": {"id": "pout_5c2bc027c629af", "amount": 1170000, "status": "processing", "reference": "3609230d702e4d5ab82f8b5c136a328e-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
-	('evt_5766cf502eacdc', '{"id": "evt_5766cf502eacdc", "kind": "payout", "payout": {"id": "pout_5c2bc027c629af", "amount": 1170000, "status": "failed", "reference": "3609230d702e4d5ab82f8b5c136a328e-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
-	('evt_3404a2466c8af7', '{"id": "evt_3404a2466c8af7", "kind": "refund", "refund": {"id": "rfnd_d3e99ca281edf1", "amount": 100000, "status": "processed", "receipt": "75e758d26c96482c9b6ceadc4080220e-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_60df4c7950a4ed", "bankReference": "695714974676"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_e51265cae762d9', '{"id": "evt_e51265cae762d9", "kind": "payment", "payment": {"id": "pay_12c18a0ef5248f", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_2d0c0d41dac8f8", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_91bad382303bbb', '{"id": "evt_91bad382303bbb", "kind": "payment", "payment": {"id": "pay_12c18a0ef5248f", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_2d0c0d41dac8f8", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_dbb0c194bcd3c6', '{"id": "evt_dbb0c194bcd3c6", "kind": "payment", "payment": {"id": "pay_12c18a0ef5248f", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_2d0c0d41dac8f8", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
-	('evt_a2c8e8f5289fbb', '{"id": "evt_a2c8e8f5289fbb", "kind": "refund", "refund": {"id": "rfnd_38784fb4e223e2", "amount": 945000, "status": "failed", "receipt": "8f693b0e2e624e9a8f2c09b351281433-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_12c18a0ef5248f", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_d98f13a7301444', '{"id": "evt_d98f13a7301444", "kind": "payment", "payment": {"id": "pay_309a9268137ab6", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_e3cee7a3cd4604", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_ab08cb47ea2f32', '{"id": "evt_ab08cb47ea2f32", "kind": "payment", "payment": {"id": "pay_309a9268137ab6", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_e3cee7a3cd4604", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_34fee93b80c62d', '{"id": "evt_34fee93b80c62d", "kind": "payment", "payment": {"id": "pay_309a9268137ab6", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_e3cee7a3cd4604", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_9c527a925ea365', '{"id": "evt_9c527a925ea365", "kind": "payment", "payment": {"id": "pay_65a2d1da505f82", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_08a9d66c676557", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_50916625016e3e', '{"id": "evt_50916625016e3e", "kind": "payment", "payment": {"id": "pay_65a2d1da505f82", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_08a9d66c676557", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
-	('evt_45078729ef38ff', '{"id": "evt_45078729ef38ff", "kind": "payment", "payment": {"id": "pay_65a2d1da505f82", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_08a9d66c676557", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
+	('evt_edb2c3b61bde73', '{"id": "evt_edb2c3b61bde73", "kind": "payment", "payment": {"id": "pay_05a797967163ed", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_d98c748bf1a0c0", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_90d5d4259e8006', '{"id": "evt_90d5d4259e8006", "kind": "payment", "payment": {"id": "pay_05a797967163ed", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_d98c748bf1a0c0", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_d18fd2be8f42f3', '{"id": "evt_d18fd2be8f42f3", "kind": "payment", "payment": {"id": "pay_05a797967163ed", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_d98c748bf1a0c0", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_c2164cef2eb0d1', '{"id": "evt_c2164cef2eb0d1", "kind": "payment", "payment": {"id": "pay_01b37b126e589b", "amount": 1365000, "method": "upi", "status": "authorized", "orderId": "order_0b63c52d759a09", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_ba4d9e8510313f', '{"id": "evt_ba4d9e8510313f", "kind": "payment", "payment": {"id": "pay_01b37b126e589b", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_0b63c52d759a09", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_f2e81f4d1a90e0', '{"id": "evt_f2e81f4d1a90e0", "kind": "payment", "payment": {"id": "pay_01b37b126e589b", "amount": 1365000, "method": "upi", "status": "captured", "orderId": "order_0b63c52d759a09", "currency": "INR", "createdAt": "2027-01-04T04:30:00.000Z", "amountRefunded": 0}}', '2027-01-04 04:30:00+00', '2027-01-04 04:30:00+00'),
+	('evt_10754cfbadff30', '{"id": "evt_10754cfbadff30", "kind": "payout", "payout": {"id": "pout_68d8757191b46b", "amount": 810000, "status": "processing", "reference": "c16fa3e31a594b759cef4d1070436a9f-1", "bankReference": null, "failureReason": null}}', '2027-01-07 06:30:00+00', '2027-01-07 06:30:00+00'),
+	('evt_31a82e9ef83e50', '{"id": "evt_31a82e9ef83e50", "kind": "payout", "payout": {"id": "pout_68d8757191b46b", "amount": 810000, "status": "paid", "reference": "c16fa3e31a594b759cef4d1070436a9f-1", "bankReference": "392029143108", "failureReason": null}}', '2027-01-07 06:33:00+00', '2027-01-07 06:33:00+00'),
+	('evt_f03e5a0131feba', '{"id": "evt_f03e5a0131feba", "kind": "payout", "payout": {"id": "pout_3dde86b9980699", "amount": 1170000, "status": "processing", "reference": "4443f0244d924271a113079aa3d0a20c-1", "bankReference": null, "failureReason": null}}', '2027-01-11 06:30:00+00', '2027-01-11 06:30:00+00'),
+	('evt_64379440ec0932', '{"id": "evt_64379440ec0932", "kind": "payout", "payout": {"id": "pout_3dde86b9980699", "amount": 1170000, "status": "failed", "reference": "4443f0244d924271a113079aa3d0a20c-1", "bankReference": null, "failureReason": "bank_account_closed"}}', '2027-01-11 06:33:00+00', '2027-01-11 06:33:00+00'),
+	('evt_e94f2b93688279', '{"id": "evt_e94f2b93688279", "kind": "refund", "refund": {"id": "rfnd_171fbf3e003d83", "amount": 100000, "status": "processed", "receipt": "62a39c9324a245b2a5cab1070bdbf8b6-1", "createdAt": "2027-01-11T06:33:00.000Z", "paymentId": "pay_05a797967163ed", "bankReference": "936847901564"}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_877eee15d6f1bd', '{"id": "evt_877eee15d6f1bd", "kind": "payment", "payment": {"id": "pay_6b81252d84ebc9", "amount": 945000, "method": "upi", "status": "authorized", "orderId": "order_ee1fcd32c3f627", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_e2704fe5b6f90b', '{"id": "evt_e2704fe5b6f90b", "kind": "payment", "payment": {"id": "pay_6b81252d84ebc9", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_ee1fcd32c3f627", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_edf73cea30b837', '{"id": "evt_edf73cea30b837", "kind": "payment", "payment": {"id": "pay_6b81252d84ebc9", "amount": 945000, "method": "upi", "status": "captured", "orderId": "order_ee1fcd32c3f627", "currency": "INR", "createdAt": "2027-01-11T06:36:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:36:00+00', '2027-01-11 06:36:00+00'),
+	('evt_dd34c0f2ed2f72', '{"id": "evt_dd34c0f2ed2f72", "kind": "refund", "refund": {"id": "rfnd_077c95ece30e26", "amount": 945000, "status": "failed", "receipt": "5e7c55a0d97844ceaa9f63315cf39e9e-1", "createdAt": "2027-01-11T06:36:00.000Z", "paymentId": "pay_6b81252d84ebc9", "bankReference": null}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_8be59ff0d372cd', '{"id": "evt_8be59ff0d372cd", "kind": "payment", "payment": {"id": "pay_c13e81e10ec2ce", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_70c0011f0c0e10", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_e1c29060ffe962', '{"id": "evt_e1c29060ffe962", "kind": "payment", "payment": {"id": "pay_c13e81e10ec2ce", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_70c0011f0c0e10", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_2b8a330a742605', '{"id": "evt_2b8a330a742605", "kind": "payment", "payment": {"id": "pay_c13e81e10ec2ce", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_70c0011f0c0e10", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_60a6e7748c41df', '{"id": "evt_60a6e7748c41df", "kind": "payment", "payment": {"id": "pay_5b3f5af4f71959", "amount": 3465000, "method": "upi", "status": "authorized", "orderId": "order_92919a024d1940", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_d05c01dd1b3682', '{"id": "evt_d05c01dd1b3682", "kind": "payment", "payment": {"id": "pay_5b3f5af4f71959", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_92919a024d1940", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00'),
+	('evt_fde8091e992dcc', '{"id": "evt_fde8091e992dcc", "kind": "payment", "payment": {"id": "pay_5b3f5af4f71959", "amount": 3465000, "method": "upi", "status": "captured", "orderId": "order_92919a024d1940", "currency": "INR", "createdAt": "2027-01-11T06:39:00.000Z", "amountRefunded": 0}}', '2027-01-11 06:39:00+00', '2027-01-11 06:39:00+00');
 INSERT INTO public.wishlist_items VALUES
-	('927f25e9-6208-44c9-af2f-9db467d62085', '31d6292e-c2b4-475e-a607-c32145427a51', '2027-01-04 04:30:00+00');
+	('578c8dd2-a7e0-43e0-8a98-32b145d0b75d', 'abdc3611-5832-44a2-9f43-4e85e93f8e3b', '2027-01-04 04:30:00+00');
 SELECT pg_catalog.setval('graphile_worker.job_queues_id_seq', 1, false);
 SELECT pg_catalog.setval('graphile_worker.jobs_id_seq1', 54, true);
 SELECT pg_catalog.setval('graphile_worker.tasks_id_seq', 496, true);
@@ -1192,7 +1193,7 @@ ALTER TABLE ONLY public.owner_debts
 ALTER TABLE ONLY public.payments
     ADD CONSTRAINT payments_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.payouts
-    ADD CONSTRAINT payouts_booking_id_key UNIQUE (booking_id);
+    ADD CONSTRAINT payouts_booking_id_returned_repeat_id_key UNIQUE NULLS NOT DISTINCT (booking_id, returned_repeat_id);
 ALTER TABLE ONLY public.payouts
     ADD CONSTRAINT payouts_gateway_id_key UNIQUE (gateway_id);
 ALTER TABLE ONLY public.payouts

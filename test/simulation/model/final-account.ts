@@ -41,8 +41,7 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
       sentTo(owner, model, books.payouts.values()) + amountOf(listed, "payout") - debt;
     const earned = sumOf(stays, (stay) => divisionOf(stay).owner);
     ensureSame("accounted", `Sent or listed for ${owner.label}`, provided, earned);
-    const isExplained = -debt < 100 + amountOf(open.differences, "repeat_reversed");
-    ensure("accounted", isExplained, `${-debt} is carried forward for ${owner.label}, unsent.`);
+    ensure("accounted", -debt < 100, `${-debt} is carried forward for ${owner.label}, unsent.`);
   }
 
   const falseAlarm = open.differences.find(({ kind }) => /_(unknown|foreign|amount)$/.test(kind));

@@ -7,6 +7,7 @@ import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { Order, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
+import { isBookingsOwn } from "../payouts/payout-rows";
 
 type Filters = RequestOf<typeof listHostBookings>["query"];
 type Args = Filters & PageStart & { ownerId: string; today: IsoDate };
@@ -38,7 +39,8 @@ function tabOf(order: Order, statuses: string) {
         select b.id, 'amrai' as source, b.owner_id, property_id, property_name, guest.name as guest_name,
                b.status, check_in, check_out, starts_at, slot_name, owner_payout, payouts.status as payout_status,
                case when payouts.id is not null then payouts.status = 'paid' when owner_payout > 0 then false end as is_paid_out
-        from bookings b join users guest on guest.id = guest_id left join payouts on booking_id = b.id
+        from bookings b join users guest on guest.id = guest_id
+        left join payouts on booking_id = b.id and ${isBookingsOwn}
         where payment_id is not null
       ) as sold where ${wanted} ${firstPage})
       union all

@@ -6,7 +6,7 @@ import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
-import { isUnsent } from "../payouts/payout-rows";
+import { isBookingsOwn, isUnsent } from "../payouts/payout-rows";
 import { phoneConfirmed } from "./requests";
 
 type GuestAndPayout = Awaited<ReturnType<typeof selectGuestAndPayout>>[number];
@@ -54,7 +54,9 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
   db
     .selectFrom("bookings")
     .innerJoin("users", "users.id", "bookings.guestId")
-    .leftJoin("payouts", "payouts.bookingId", "bookings.id")
+    .leftJoin("payouts", (join) =>
+      join.onRef("payouts.bookingId", "=", "bookings.id").on(isBookingsOwn),
+    )
     .leftJoin("kyc", "kyc.userId", "bookings.ownerId")
     .select(["users.name as guestName", phoneConfirmed, takenElsewhere, "kyc.status as kycStatus"])
     .select(["payouts.status", "amount", "deducted", "held", "bankReference", "paidAt"])

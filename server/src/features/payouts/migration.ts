@@ -2,7 +2,8 @@ export const payoutsMigration = `
   create table payouts (
     id uuid primary key default gen_random_uuid(),
     owner_id uuid not null references users,
-    booking_id uuid not null unique,
+    booking_id uuid not null,
+    returned_repeat_id text,
     share integer not null,
     amount integer not null check (amount >= 0),
     deducted integer not null default 0,
@@ -20,7 +21,8 @@ export const payoutsMigration = `
     check_at timestamptz,
     created_at timestamptz not null,
     sent_at timestamptz,
-    paid_at timestamptz
+    paid_at timestamptz,
+    unique nulls not distinct (booking_id, returned_repeat_id)
   );
   create index on payouts (owner_id, created_at, id);
   create index on payouts (owner_id) include (amount) where status <> 'paid';

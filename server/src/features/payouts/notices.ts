@@ -19,16 +19,21 @@ const notices = {
   },
 };
 
+const givenBack =
+  "We had kept this for a payout that was sent twice, but your bank returned that one.";
+
+type Transfer = Pick<Payout, "ownerId" | "bookingId" | "amount"> & Partial<Payout>;
+
 export function tellOwner(
   tx: Tx,
   type: keyof typeof notices,
-  { ownerId, bookingId, amount }: Pick<Payout, "ownerId" | "bookingId" | "amount">,
+  { ownerId, bookingId, amount, returnedRepeatId }: Transfer,
   now: Date,
 ) {
   const notice = {
     type,
     title: `${formatRupees(amount)} ${notices[type].title}`,
-    body: notices[type].body,
+    body: type === "payout_paid" && returnedRepeatId ? givenBack : notices[type].body,
     link: `/host/bookings/${bookingId}`,
   };
   return notify(tx, { ...notice, userId: ownerId, bookingId, topic: "hosting", email: true }, now);

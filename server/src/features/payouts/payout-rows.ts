@@ -1,16 +1,20 @@
 import type { Paise } from "@amrai/core/money";
+import { sql } from "kysely";
 import type { Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
 
 export type Payout = NonNullable<Awaited<ReturnType<typeof lockPayout>>>;
+
+export const isBookingsOwn = sql<boolean>`returned_repeat_id is null`;
 
 export function lockPayout(tx: Tx, by: "id" | "bookingId", value: string) {
   return tx
     .selectFrom("payouts")
     .select(["id", "ownerId", "bookingId", "share", "amount", "deducted", "status", "held"])
     .select(["attemptKey", "attempts", "sealedBank", "gatewayId", "bankReference", "takenOverBy"])
-    .select(["unansweredAt", "checkAt", "sentAt", "paidAt"])
+    .select(["unansweredAt", "checkAt", "sentAt", "paidAt", "returnedRepeatId"])
     .where(by, "=", value)
+    .$if(by === "bookingId", (payouts) => payouts.where(isBookingsOwn))
     .forUpdate()
     .executeTakeFirst();
 }

@@ -1,5 +1,4 @@
 import type { Db } from "../../platform/database";
-import { leastPayout } from "./claim-payout";
 
 /** True while any stay has yet to earn, any money is owed, or a payout could still come back. */
 export async function needsBankDetails(db: Db, ownerId: string): Promise<boolean> {
@@ -14,10 +13,5 @@ export async function needsBankDetails(db: Db, ownerId: string): Promise<boolean
     .select("id")
     .where("ownerId", "=", ownerId)
     .where((eb) => eb("status", "<>", "paid").or("checkAt", "is not", null));
-  const carriedForward = db
-    .selectFrom("ownerDebts")
-    .select("ownerId as id")
-    .where("ownerId", "=", ownerId)
-    .where("amount", "<=", -leastPayout);
-  return (await toEarn.unionAll(toPay).unionAll(carriedForward).limit(1).execute()).length > 0;
+  return (await toEarn.unionAll(toPay).limit(1).execute()).length > 0;
 }

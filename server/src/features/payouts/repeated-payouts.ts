@@ -2,6 +2,7 @@ import type { Paise } from "@amrai/core/money";
 import type { Tx } from "../../platform/database";
 import { noteDifference } from "../ledger/differences";
 import { postEntry } from "../ledger/post-entry";
+import { leastPayout } from "./claim-payout";
 import { tellOwner } from "./notices";
 import { addToDebt } from "./payout-rows";
 
@@ -29,6 +30,27 @@ export async function chargeRepeat(tx: Tx, repeat: Repeat, now: Date) {
 export async function reverseRepeat(tx: Tx, repeat: Repeat, now: Date) {
   const { id, ...entry } = repeat;
   await postEntry(tx, { ...entry, kind: "payout_reversed", sourceId: id }, now);
-  await addToDebt(tx, repeat.ownerId, -repeat.amount);
+  const owed = -(await addToDebt(tx, repeat.ownerId, -repeat.amount));
+  if (owed >= leastPayout) await giveBack(tx, repeat, owed, now);
   await noteDifference(tx, "repeat_reversed", repeat, now);
+}
+
+/** What was already withheld goes as a payout of its own, since the owner may never have another. */
+async function giveBack(tx: Tx, { id, bookingId, ownerId }: Repeat, amount: Paise, now: Date) {
+  await addToDebt(tx, ownerId, amount);
+  await tx
+    .insertInto("payouts")
+    .values({
+      ownerId,
+      bookingId,
+      returnedRepeatId: id,
+      share: 0,
+      amount,
+      deducted: -amount,
+      status: "reversed",
+      attempts: 1,
+      checkAt: now,
+      createdAt: now,
+    })
+    .execute();
 }

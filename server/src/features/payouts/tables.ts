@@ -8,6 +8,8 @@ declare module "../../platform/database" {
       id: Generated<string>;
       ownerId: string;
       bookingId: string;
+      /** Null for a booking's own payout. Any other gives back what was withheld for this transfer. */
+      returnedRepeatId: string | null;
       /** What the booking earns the owner, as it stands. */
       share: Paise;
       /** What goes, or went, to the bank. */

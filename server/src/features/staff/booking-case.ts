@@ -6,6 +6,7 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
+import { isBookingsOwn } from "../payouts/payout-rows";
 import { payoutActions, refundActions, reviewActions } from "./open-actions";
 import { selectLog } from "./staff-log";
 import { isUnbanked, storyOf } from "./transfer-story";
@@ -87,7 +88,8 @@ const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
       const payout = db
         .selectFrom("payouts as t")
         .select([...transferColumns, "held"])
-        .select((row) => isUnbanked(row.ref("t.ownerId")).as("unbanked"));
+        .select((row) => isUnbanked(row.ref("t.ownerId")).as("unbanked"))
+        .where(isBookingsOwn);
       const review = db.selectFrom("reviews").select(["id", "stars", "text", "hidden"]);
       const ledger = db
         .selectFrom("ledgerEntries")

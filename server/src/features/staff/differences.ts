@@ -26,7 +26,7 @@ const wording: Record<DifferenceKind, [title: string, ...advice: string[]]> = {
   payout_repeated: ["A payout was made twice", "It comes out of the owner's next payouts."],
   repeat_reversed: [
     "A bank returned a payout that was made twice",
-    "Whatever was already taken back is added to the owner's next payout.",
+    "Whatever was already taken back is sent to the owner again.",
   ],
   reversal_missed: ["Razorpay did not tell us of a returned payout", alreadyRecorded],
 };

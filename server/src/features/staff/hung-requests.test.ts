@@ -1,11 +1,11 @@
-import { getDashboard } from "@amrai/core/contract/earnings";
+import { getDashboard, listHostBookings } from "@amrai/core/contract/earnings";
+import { deleteMe } from "@amrai/core/contract/privacy";
 import { describe, expect, it } from "vitest";
 import { book, completeStay, longWeekend, sendPayouts } from "../../../../test/support/bookings";
 import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances, noticesOf } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
-import { needsBankDetails } from "../payouts/payouts-owed";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
@@ -223,18 +223,33 @@ describe("a payout's request that lands late", () => {
     ]);
   });
 
-  it("is owed to the owner if the bank returns it after it was taken back", async () => {
-    const { transfers } = await hungThenRefused.Payout();
+  it("is sent again if the bank returns it after it was taken back", async () => {
+    const { booking, transfers, id } = await hungThenRefused.Payout();
     letBanks("process");
     await market.advance(60);
     await land();
     await completeStay(market, await bookWeekend(1));
     await sendPayouts(market);
 
+    letBanks("refuse");
     await market.razorpay.reversePayout(transfers()[1].id);
-    await market.advance(10 * day);
+    await market.advance(2);
     expect(await scene.owner.call(getDashboard)).toMatchObject({ debt: 0, pendingPayouts: share });
-    expect(await needsBankDetails(market.db, scene.owner.id)).toBe(true);
+    expect(await desk.attention("payout")).toMatchObject([
+      { amount: share, bookingId: booking.id },
+    ]);
+    expect((await desk.caseOf(booking)).payout).toMatchObject({ id, status: "paid" });
+    const { items } = await scene.owner.call(listHostBookings, { query: { tab: "past" } });
+    expect(items).toMatchObject([{ payoutStatus: "paid" }, { payoutStatus: "paid" }]);
+
+    await scene.owner.call(deleteMe);
+    letBanks("process");
+    await market.advance(day);
+    expect(transfers().map(({ status, amount }) => [status, amount])).toEqual([
+      ["processed", share],
+      ["reversed", share],
+      [expect.stringMatching(/^process/), share],
+    ]);
   });
 });
 
