@@ -2,6 +2,7 @@ import { acceptRequest } from "@amrai/core/contract/booking-answers";
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import * as api from "@amrai/core/contract/earnings";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
+import { addDays } from "@amrai/core/dates";
 import { expect, it } from "vitest";
 import {
   advanceTo,
@@ -154,4 +155,13 @@ it("gives an owner their own statement, in which a name stays text", async () =>
   const byCheckOut = await scene.owner.call(api.getStatement, { query: { to: booking.checkOut } });
   expect(byCheckOut).toContain(`${booking.checkOut},10:00,Owner's share`);
   expect(byCheckOut).not.toContain("Payout");
+});
+
+it("dates a cancelled stay's share no later than its payout", async () => {
+  const property = await publishListing(market, scene.owner, { policy: "strict" });
+  const booking = await book(market, scene.guest, property, nightsFrom(market, 2, 10));
+  await cancel(scene.guest, booking);
+  const to = addDays(booking.checkIn, 1);
+  await advanceTo(market, to);
+  expect(await scene.owner.call(api.getStatement, { query: { to } })).toContain("Owner's share");
 });
