@@ -45,20 +45,22 @@ function editedColumns(listing: StoredListing, edit: ListingEdit, now: Date): Co
   if (isDeepStrictEqual(edited, listing)) return undefined;
   refuseRepeats("slots", edited.slots);
   refuseRepeats("addOns", edited.addOns);
-  ensureRoomForIncluded(edited, edit);
   return {
     ...edit,
     ...positionColumns(listing, edit),
     ...(changedReviewedFields(listing, edit).length > 0 && backToReview(listing, now)),
+    baseGuests: includedGuests(edited, edit),
     slots: JSON.stringify(edited.slots),
     addOns: JSON.stringify(edited.addOns),
     partyRules: edited.partyRules && JSON.stringify(edited.partyRules),
   };
 }
 
-function ensureRoomForIncluded({ baseGuests, maxGuests }: StoredListing, edit: ListingEdit) {
-  if (baseGuests <= maxGuests) return;
+function includedGuests({ status, baseGuests, maxGuests }: StoredListing, edit: ListingEdit) {
+  if (baseGuests <= maxGuests) return baseGuests;
   if (edit.baseGuests === undefined) {
+    // A draft's prices are still ahead. Elsewhere, more room later would raise the price unseen.
+    if (status === "draft") return maxGuests;
     const included = `Your price includes ${baseGuests} guests.`;
     throw invalid("maxGuests", `${included} To have room for fewer, first lower that in Pricing.`);
   }

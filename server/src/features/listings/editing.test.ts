@@ -77,8 +77,11 @@ describe("a draft", () => {
   test("never includes more guests in its price than it has room for", async () => {
     const params = await draft();
     expect(await wrongFields(params, { baseGuests: 21 })).toEqual(["baseGuests"]);
-    expect(await wrongFields(params, { maxGuests: 6 })).toEqual(["maxGuests"]);
-    expect((await edit(params, { maxGuests: 6, baseGuests: 6 })).baseGuests).toBe(6);
+    expect((await edit(params, { maxGuests: 6 })).baseGuests).toBe(6);
+
+    const live = await publishListing(market, owner);
+    expect(await wrongFields(live, { maxGuests: 6 })).toEqual(["maxGuests"]);
+    expect((await edit(live, { maxGuests: 6, baseGuests: 6 })).baseGuests).toBe(6);
   });
 
   test("is deleted with its photos", async () => {
