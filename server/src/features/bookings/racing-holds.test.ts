@@ -1,12 +1,14 @@
 import * as api from "@amrai/core/contract/bookings";
 import { blockNights, setNightPrices } from "@amrai/core/contract/calendar";
 import { rupees } from "@amrai/core/money";
+import { sql } from "kysely";
 import { afterEach, expect, it, vi } from "vitest";
 import { hold, holdRequest, nightsFrom, reread } from "../../../../test/support/bookings";
 import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { useScene } from "../../../../test/support/scene";
+import { lockAccount } from "../accounts/lock-account";
 import { lockProperty } from "../listings/lock-property";
 import { insertHold } from "./insert-hold";
 import { planHold } from "./plan-hold";
@@ -114,6 +116,18 @@ it("a hold is not written if another process has made one for the guest since it
   await hold(scene.guest, scene.property, stay);
   expect(await insertHold(market.db, overtaken, order)).toBeUndefined();
   expect(await insertHold(market.db, await plan(), order)).toMatchObject({ id: order.bookingId });
+});
+
+it("a hold waits while another process has the guest, and is then made", async () => {
+  const waitingForLocks = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  const [held] = await market.db.transaction().execute(async (tx) => {
+    await lockAccount(tx, scene.guest.id);
+    const holds = [hold(scene.guest, scene.property, nightsFrom(market, 10))];
+    const waiting = async () => (await waitingForLocks.execute(market.db)).rows;
+    await expect.poll(waiting, { timeout: 5000 }).toHaveLength(1);
+    return holds;
+  });
+  expect((await held).actions).toEqual(["pay"]);
 });
 
 it("more holds than the pool has connections wait for one property, and leave room for the rest", async () => {
