@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { listTrips } from "@amrai/core/contract/bookings";
 import { setNightPrices } from "@amrai/core/contract/calendar";
+import { editListing } from "@amrai/core/contract/listings";
 import { rupees } from "@amrai/core/money";
 import type { Locator, Page } from "@playwright/test";
 import { longWeekend, reread } from "../test/support/bookings";
@@ -58,7 +59,7 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
   market,
   open,
 }) => {
-  const { property, guest } = await listingAndGuest(market, {
+  const { owner, property, guest } = await listingAndGuest(market, {
     instantBook: false,
     policy: "strict",
     maxVisitors: 20,
@@ -85,7 +86,15 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
   await page.getByRole("radio", { name: "Birthday" }).click();
   await button(page, "Pay ₹42,000.00").click();
   await expect(shown(page, "Accept the party rules to book.")).toBeInViewport();
-  await page.getByRole("checkbox", { name: "My group accepts these rules" }).click();
+  const accepted = page.getByRole("checkbox", { name: "My group accepts these rules" });
+  await accepted.click();
+  const partyRules = { ...property.partyRules!, deposit: rupees(50_000) };
+  await owner.call(editListing, { params: { id: property.id }, body: { partyRules } });
+  await button(page, "Pay ₹42,000.00").click();
+  await expect(shown(page, "has just changed the party rules")).toBeVisible();
+  await expect(shown(page, "₹50,000.00")).toBeVisible();
+  await expect(accepted).not.toBeChecked();
+  await accepted.click();
   await button(page, "Pay ₹42,000.00").click();
   await button(page, "Pay successfully").click();
   await expect(heading(page, "Your request is with the owner")).toBeVisible();

@@ -35,7 +35,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
   const quote = useQuote(property.id, request, !hold);
   const stay = request && { ...request, propertyId: property.id };
 
-  const form = useForm(details, {
+  const form: CheckoutForm = useForm(details, {
     defaults: {
       contactPhone: formatPhone(useUser()?.phone ?? lastPhone),
       occasion: property.partyRules?.occasions.find((welcome) => welcome === occasion),
@@ -57,6 +57,9 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
         openTrip(booking);
       } catch (error) {
         setHold(undefined);
+        if (error instanceof ApiError && error.code === "terms_changed") {
+          form.setValue("acceptsRules", false);
+        }
         void refresh([getQuote, getProperty, getPaymentAvailability]);
         throw error;
       }

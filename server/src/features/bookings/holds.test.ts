@@ -124,12 +124,9 @@ describe("a hold", () => {
 
   it.each([
     ["cancellation policy", { policy: "strict" }],
-    ["terms of booking", { instantBook: false }],
-    ["terms of booking", { rules: "" }],
-    [
-      "terms of booking",
-      { partyRules: JSON.stringify({ ...partyRules, deposit: rupees(50_000) }) },
-    ],
+    ["how bookings are confirmed", { instantBook: false }],
+    ["house rules", { rules: "" }],
+    ["party rules", { partyRules: JSON.stringify({ ...partyRules, deposit: rupees(50_000) }) }],
   ])("is refused until the guest has seen the new %s: %j", async (what, change) => {
     async function asShown() {
       const page = await market.anyone.call(getProperty, { params: { id: scene.property.id } });

@@ -61,10 +61,16 @@ function ensureTermsAsShown(
   { policy, instantBook, rules, partyRules }: DatedTerms & { rules: string },
   { expectedTerms }: HoldRequest,
 ) {
-  const terms = { policy, instantBook, rules, partyRules };
-  if (!expectedTerms || isDeepStrictEqual(terms, expectedTerms)) return;
-  const changed =
-    policy === expectedTerms.policy ? "the terms of booking" : "the cancellation policy";
+  if (!expectedTerms) return;
+  const changed = [
+    policy !== expectedTerms.policy && "the cancellation policy",
+    !isDeepStrictEqual(partyRules, expectedTerms.partyRules) && "the party rules",
+    rules !== expectedTerms.rules && "the house rules",
+    instantBook !== expectedTerms.instantBook && "how bookings are confirmed",
+  ]
+    .filter(Boolean)
+    .join(" and ");
+  if (!changed) return;
   throw conflict(
     "terms_changed",
     `The owner has just changed ${changed}. Look again before you pay.`,
