@@ -8,6 +8,7 @@ import {
   removeOldestQuery,
 } from "@tanstack/react-query-persist-client";
 import { ApiError } from "./api-error";
+import { isAnotherAccountSaved } from "./saved-session";
 import { useSession } from "./session";
 import { trimForSaving } from "./trim-for-saving";
 
@@ -40,7 +41,13 @@ export const queryClient = new QueryClient({
 });
 
 const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
+  storage: {
+    ...AsyncStorage,
+    async setItem(key, value) {
+      if (await isAnotherAccountSaved(useSession.getState())) return;
+      await AsyncStorage.setItem(key, value);
+    },
+  },
   key: "amrai.replies",
   throttleTime: 300,
   serialize: (client) => JSON.stringify(trimForSaving(client)),

@@ -7,15 +7,22 @@ const key = "amrai.session";
 
 /** Restores the last session without asking the server, so that the app opens with no signal. */
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {
-  const [token, saved] = await Promise.all([tokenStore.read(), AsyncStorage.getItem(key)]);
-  if (token && saved) useSession.setState({ ...(JSON.parse(saved) as SessionState), token });
+  const [token, saved] = await Promise.all([tokenStore.read(), readSaved()]);
+  if (token && saved) useSession.setState({ ...saved, token });
 }
+
+/** Someone else has signed in on another browser tab, and what is saved is now theirs. */
+export async function isAnotherAccountSaved({ user }: SessionState): Promise<boolean> {
+  const saved = await readSaved();
+  return saved !== null && saved.user?.id !== user?.id;
+}
+
+const readSaved = async () =>
+  JSON.parse((await AsyncStorage.getItem(key)) ?? "null") as Omit<SessionState, "token"> | null;
 
 export function keepSessionSaved(tokenStore: TokenStore): () => void {
   async function save({ token, ...rest }: SessionState, before: SessionState) {
-    const stored = await tokenStore.read();
-    // Another browser tab has signed in since, and what is saved is now that account's.
-    if (before.token && stored && stored !== before.token) return;
+    if (before.user && (await isAnotherAccountSaved(before))) return;
     if (token) {
       await AsyncStorage.setItem(key, JSON.stringify(rest));
       if (token !== before.token) await tokenStore.write(token);
