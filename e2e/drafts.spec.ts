@@ -1,11 +1,26 @@
 import { editListing, getListing, listOwnListings } from "@amrai/core/contract/listings";
 import { editOwnBooking, getOwnBooking } from "@amrai/core/contract/own-bookings";
+import { addDays, dateInIndia, monthStart } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
+import { formatDay } from "@amrai/core/wording";
+import type { Page, Request } from "@playwright/test";
 import { nightsFrom } from "../test/support/bookings";
 import { ownedListing } from "../test/support/calendar";
 import { verifiedOwner } from "../test/support/listings";
 import { button, fill, heading, press } from "./support/controls";
 import { expect, shown, test } from "./support/test";
+
+/** Gives a function that lets them through, and waits for a reply. */
+async function delayWrites(page: Page) {
+  const isWrite = (request: Request) => request.method() !== "GET";
+  let release!: () => void;
+  const released = new Promise<void>((resolve) => (release = resolve));
+  await page.route("**/v1/**", async (route) => {
+    if (isWrite(route.request())) await released;
+    await route.continue();
+  });
+  return () => Promise.all([page.waitForEvent("requestfinished", isWrite), release()]);
+}
 
 test("a note typed earlier does not undo a move made on another device", async ({
   page,
@@ -31,7 +46,37 @@ test("a note typed earlier does not undo a move made on another device", async (
   });
 });
 
-test("a step starts from the newest prices, and going back a step saves it", async ({
+test("a date chosen earlier keeps its other end", async ({ page, market, open }) => {
+  const { owner, record } = await ownedListing(market);
+  const on = (day: number) => addDays(monthStart(dateInIndia(market.clock.now()), 2), day);
+  const { id, guestName, amount } = await record({ checkIn: on(10), checkOut: on(12) });
+  await open(`/host/own-bookings/${id}`, owner);
+  await press(page, "Edit booking");
+  await press(page, /^Check-in/);
+  await page.getByTestId(`day-${on(9)}`).click();
+
+  const body = { checkIn: on(20), checkOut: on(22), guestName, amount };
+  await owner.call(editOwnBooking, { params: { id }, body });
+  await page.reload();
+  await expect(button(page, /^Check-out/)).toContainText(formatDay(on(12)));
+});
+
+test("a slow save on Back leaves alone what is typed after it", async ({ page, market, open }) => {
+  const { owner, params } = await ownedListing(market, { status: "draft" });
+  await open(`/host/listings/${params.id}`, owner);
+  await press(page, /^Basics/);
+  await fill(page, { "Property name": "First Farm" });
+  const answer = await delayWrites(page);
+  await press(page, "Back");
+  await press(page, /^Basics/);
+  await fill(page, { "Property name": "Second Farm" });
+  await answer();
+
+  await press(page, "Back");
+  await expect(heading(page, "Second Farm")).toBeVisible();
+});
+
+test("a step waits for the newest prices, and going back a step saves it", async ({
   page,
   market,
   open,
@@ -41,7 +86,11 @@ test("a step starts from the newest prices, and going back a step saves it", asy
   await expect(shown(page, "at weekends")).toBeVisible();
   await owner.call(editListing, { params, body: { weekendPrice: rupees(20_000) } });
 
+  await page.route(`**/v1/host/properties/${params.id}`, (route) => route.fulfill({ status: 503 }));
   await press(page, /at weekends/);
+  await expect(button(page, "Try again")).toBeVisible();
+  await page.unrouteAll();
+  await press(page, "Try again");
   await fill(page, { "Cleaning fee": "2500" });
   await press(page, "Back");
   await expect
@@ -64,11 +113,9 @@ test("a new listing outlasts typing in another tab, and a double tap saves it on
   await fill(otherTab, { Place: "Hy" });
   await page.reload();
 
-  let answer!: () => void;
-  const answered = new Promise<void>((resolve) => (answer = resolve));
-  await page.route("**/v1/host/properties", (route) => answered.then(() => route.continue()));
+  const answer = await delayWrites(page);
   await button(page, "Save and exit").dblclick({ delay: 80 });
-  answer();
+  await answer();
   await expect(heading(page, "Twin Farm")).toBeVisible();
   const { items } = await owner.call(listOwnListings, { query: {} });
   expect(items).toMatchObject([{ name: "Twin Farm" }]);

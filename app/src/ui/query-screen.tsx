@@ -1,3 +1,4 @@
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { QueryView } from "./query-view";
 import type { Loadable } from "./query-view";
@@ -19,7 +20,10 @@ interface QueryScreenProps<T> {
 
 /** For a screen whose header, footer or form needs the data first. */
 export function QueryScreen<T>({ query, fresh, title, width, ...view }: QueryScreenProps<T>) {
-  const data = fresh && !query.isFetchedAfterMount ? undefined : query.data;
+  // Once open, a form stays open, even if a later refresh fails.
+  const [isWaiting, setWaiting] = useState(fresh);
+  if (isWaiting && query.isFetchedAfterMount && !query.error) setWaiting(false);
+  const data = isWaiting ? undefined : query.data;
   if (data !== undefined) return view.children(data);
   return (
     <Screen {...{ title, width }}>

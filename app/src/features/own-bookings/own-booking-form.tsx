@@ -36,7 +36,10 @@ export function OwnBookingForm(props: OwnBookingFormProps) {
 }
 
 function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calendar: HostCalendar }) {
-  const form = useForm(recordOwnBooking.body, options);
+  const form = useForm(recordOwnBooking.body, {
+    ...options,
+    together: ["checkIn", "checkOut", "slotId"],
+  });
   const { checkIn, slotId } = useWatch({ control: form.control });
   const [month, onShowMonth] = useState<IsoDate>();
   const shown = useHostCalendar(options.propertyId, month).data;

@@ -15,6 +15,8 @@ interface FormOptions<Values> {
   draft?: string;
   /** Fields that are never written to the device. */
   sensitive?: readonly NoInfer<keyof Values>[];
+  /** Fields that a draft keeps all or none of, such as the two ends of a stay. */
+  together?: readonly NoInfer<keyof Values & string>[];
 }
 
 export interface Form<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -26,7 +28,7 @@ export interface Form<Values extends FieldValues> extends UseFormReturn<Values> 
 /** A form checked by the same schema as the server checks it with. */
 export function useForm<Values extends FieldValues>(
   schema: Schema<Values>,
-  { defaults, onSubmit, draft, sensitive = [] }: FormOptions<Values>,
+  { defaults, onSubmit, draft, sensitive = [], together = [] }: FormOptions<Values>,
 ): Form<Values> {
   const [saved] = useState(() => (draft ? (readDraft(draft) as object | undefined) : undefined));
   const [untouched] = useState<FieldValues>(defaults);
@@ -42,9 +44,10 @@ export function useForm<Values extends FieldValues>(
 
   // Only what was changed is kept, so that an old draft never undoes an edit made elsewhere.
   const keepDraft = useEffectEvent(({ values }: { values: Values }) => {
+    const isChanged = (name: string) => hashKey([values[name]]) !== hashKey([untouched[name]]);
     const changed = Object.entries(values).filter(
-      ([name, value]) =>
-        !sensitive.includes(name) && hashKey([value]) !== hashKey([untouched[name]]),
+      ([name]) =>
+        !sensitive.includes(name) && (together.includes(name) ? together : [name]).some(isChanged),
     );
     if (draft) writeDraft(draft, changed.length > 0 ? Object.fromEntries(changed) : undefined);
   });

@@ -31,6 +31,7 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
   const form = useForm(createShortlist.body, {
     defaults: startingPlan(existing),
     draft: `shortlist:${existing?.id ?? "new"}`,
+    together: ["checkIn", "checkOut"],
     async onSubmit(body) {
       const { token } = await (existing
         ? change.mutateAsync({ params: { id: existing.id }, body })

@@ -53,8 +53,11 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
   const leaving = useMutation({
     async mutationFn() {
       const { fields: wrong = {} } = validate(schema, form.getValues());
-      const unfinished = fieldsOf(readDraft(draft) ?? {}, (name) => name in wrong);
+      const typed = readDraft(draft);
+      const unfinished = fieldsOf(typed ?? {}, (name) => name in wrong);
       const saved = await save(fieldsOf(form.getValues(), (name) => !(name in wrong)));
+      // Back doesn't wait for the reply, so the step may have been opened and changed again.
+      if (readDraft(draft) !== typed) return saved;
       writeDraft(draft, undefined);
       if (Object.keys(unfinished).length > 0) writeDraft(draftName(step, saved), unfinished);
       return saved;
