@@ -48,3 +48,7 @@ export function firstName(name: string): string {
   const words = name.split(" ");
   return words.find((word) => !/^(\p{L}\.)*\p{L}\.?$/u.test(word)) ?? name;
 }
+
+/** So that no line ends in the middle of a date or a time. */
+export const keepDatesWhole = (text: string): string =>
+  text.replace(/ ([\d:]+) /g, "\u00a0$1\u00a0");

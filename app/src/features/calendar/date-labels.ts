@@ -2,7 +2,7 @@ import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
 import { eachNight, formatNights } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { formatDay, formatInstant, formatTime } from "@amrai/core/wording";
+import { formatDay, formatInstant, formatTime, keepDatesWhole } from "@amrai/core/wording";
 import { isStay, takesAllOf } from "./entry-looks";
 
 /** "Nights of Fri 12 to Sun 14 Feb": the very days that the month colours. */
@@ -22,6 +22,3 @@ function hoursOf(entry: CalendarEntry) {
   const until = isOneDay ? formatTime(timeInIndia(end)) : formatInstant(end);
   return keepDatesWhole(`${formatInstant(start)} – ${until}`);
 }
-
-/** So that no line ends in the middle of a date or a time. */
-export const keepDatesWhole = (text: string) => text.replace(/ ([\d:]+) /g, "\u00a0$1\u00a0");

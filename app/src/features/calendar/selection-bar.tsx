@@ -3,7 +3,7 @@ import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { addDays } from "@amrai/core/dates";
 import { eachNight } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { counted } from "@amrai/core/wording";
+import { counted, keepDatesWhole } from "@amrai/core/wording";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
 import { useApiMutation } from "../../api/queries";
@@ -12,7 +12,7 @@ import { Button, IconButton } from "../../ui/button";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { keepDatesWhole, nightsLabel } from "./date-labels";
+import { nightsLabel } from "./date-labels";
 import { entriesOn, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 

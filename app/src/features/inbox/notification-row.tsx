@@ -1,6 +1,6 @@
 import type { Notification } from "@amrai/core/contract/notifications";
 import { addDays, dateInIndia, minuteMs, timeInIndia } from "@amrai/core/dates";
-import { formatDay, formatMonth, formatTime } from "@amrai/core/wording";
+import { formatDay, formatMonth, formatTime, keepDatesWhole } from "@amrai/core/wording";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Bell from "lucide-react-native/icons/bell";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
@@ -45,7 +45,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
             {!read && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
           </Row>
           <Text variant="small" color={read ? "muted" : "text"}>
-            {withUnbrokenDays(body)}
+            {keepDatesWhole(body)}
           </Text>
           <Text variant="caption" color="muted">
             {when}
@@ -80,12 +80,6 @@ function describeAge(at: Date, now: Date) {
   if (day === today) return `Today, ${formatTime(timeInIndia(at))}`;
   if (day === addDays(today, -1)) return "Yesterday";
   return day > addDays(today, -300) ? formatDay(day) : formatMonth(day);
-}
-
-/** Keeps each "Fri 12 Feb" on one line. */
-function withUnbrokenDays(text: string) {
-  const days = /\b[A-Z][a-z]{2} \d\d? [A-Z][a-z]{2}\b/g;
-  return text.replace(days, (day) => day.replaceAll(" ", "\u00a0"));
 }
 
 const styles = StyleSheet.create({
