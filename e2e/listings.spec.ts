@@ -88,7 +88,7 @@ test("an owner pauses a listing, sets it up for celebrations, and changes its co
   await press(page, "Day");
   await fill(page, { "Weekday price": "6000", "Weekend price": "9000" });
   await checkAndSave();
-  await expect(shown(page, "10 am to 6 pm")).toBeVisible();
+  await expect(shown(page, "10 am – 6 pm")).toBeVisible();
   await press(page, "Back");
 
   await press(page, /^Add-ons/);

@@ -1,5 +1,5 @@
 export interface FeedFetcher {
-  /** The text at an `https` or `webcal` address that an owner gave us. Throws `FeedFailure`. */
+  /** The text at an `https` address that an owner gave us. Throws `FeedFailure`. */
   fetch(address: string): Promise<string>;
 }
 

@@ -24,7 +24,7 @@ export function EarningsChart({ months }: Pick<Dashboard, "months">) {
     label: monthName(month).slice(0, 3),
     frontColor: amount > 0 ? colors.primary : colors.border,
     topLabelComponent: () => (
-      <Text variant="caption" align="center" style={{ minWidth: monthWidth }}>
+      <Text variant="caption" align="center" style={{ width: monthWidth + gap }}>
         {amount > 0 ? formatRupeesShort(amount) : ""}
       </Text>
     ),
