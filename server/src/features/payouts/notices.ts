@@ -19,21 +19,24 @@ const notices = {
   },
 };
 
-const givenBack =
-  "We had kept this for a payout that was sent twice, but your bank returned that one.";
+/** The booking's page shows only its own payout, so this one brings its reference along. */
+const givenBack = (reference?: string | null) =>
+  "We had kept this for a payout that was sent twice, but your bank returned that one." +
+  (reference ? ` The bank's reference is ${reference}.` : "");
 
 type Transfer = Pick<Payout, "ownerId" | "bookingId" | "amount"> & Partial<Payout>;
 
 export function tellOwner(
   tx: Tx,
   type: keyof typeof notices,
-  { ownerId, bookingId, amount, returnedRepeatId }: Transfer,
+  { ownerId, bookingId, amount, returnedRepeatId, bankReference }: Transfer,
   now: Date,
 ) {
   const notice = {
     type,
     title: `${formatRupees(amount)} ${notices[type].title}`,
-    body: type === "payout_paid" && returnedRepeatId ? givenBack : notices[type].body,
+    body:
+      type === "payout_paid" && returnedRepeatId ? givenBack(bankReference) : notices[type].body,
     link: `/host/bookings/${bookingId}`,
   };
   return notify(tx, { ...notice, userId: ownerId, bookingId, topic: "hosting", email: true }, now);

@@ -53,8 +53,9 @@ export function settlePayoutByHand(deps: Deps, request: StaffRequest & { bankRef
       ensureUnsent(payout);
       throw conflict("not_taken_over", "Take the payout over first, so that its retries stop.");
     }
-    await updatePayout(tx, id, { ...paidByHand, bankReference: request.bankReference });
-    await markPaid(tx, payout, { kind: "payout_by_hand", sourceId: id }, now);
+    const { bankReference } = request;
+    await updatePayout(tx, id, { ...paidByHand, bankReference });
+    await markPaid(tx, { ...payout, bankReference }, { kind: "payout_by_hand", sourceId: id }, now);
     if (payout.status === "paid" && gatewayId) {
       await chargeRepeat(tx, { id: gatewayId, amount, bookingId, ownerId }, now);
     }

@@ -1,7 +1,9 @@
+import { after, dayMs } from "@amrai/core/dates";
+import { reversibleDays } from "@amrai/core/payouts";
 import type { Db } from "../../platform/database";
 
 /** True while any stay has yet to earn, any money is owed, or a payout could still come back. */
-export async function needsBankDetails(db: Db, ownerId: string): Promise<boolean> {
+export async function needsBankDetails(db: Db, ownerId: string, now: Date): Promise<boolean> {
   const toEarn = db
     .selectFrom("bookings")
     .select("id")
@@ -13,5 +15,12 @@ export async function needsBankDetails(db: Db, ownerId: string): Promise<boolean
     .select("id")
     .where("ownerId", "=", ownerId)
     .where((eb) => eb("status", "<>", "paid").or("checkAt", "is not", null));
-  return (await toEarn.unionAll(toPay).limit(1).execute()).length > 0;
+  // A transfer that repeated a payout has no row of its own, but can come back too.
+  const justSent = db
+    .selectFrom("ledgerEntries")
+    .select((eb) => eb.ref("ownerId").$notNull().as("id"))
+    .where("ownerId", "=", ownerId)
+    .where("kind", "in", ["payout", "payout_repeated"])
+    .where("postedAt", ">", after(now, -reversibleDays * dayMs));
+  return (await toEarn.unionAll(toPay).unionAll(justSent).limit(1).execute()).length > 0;
 }

@@ -50,9 +50,9 @@ it("pays the owner's share after the stay, and keeps their bank details while it
   });
   expect(await noticesOf(market, scene.owner, booking)).toContain("payout_paid");
 
-  expect(await needsBankDetails(market.db, scene.owner.id)).toBe(true);
+  expect(await needsBankDetails(market.db, scene.owner.id, market.clock.now())).toBe(true);
   await market.advance(8 * day);
-  expect(await needsBankDetails(market.db, scene.owner.id)).toBe(false);
+  expect(await needsBankDetails(market.db, scene.owner.id, market.clock.now())).toBe(false);
 });
 
 it("pays once when the reply is lost, even after RazorpayX has forgotten the key", async () => {

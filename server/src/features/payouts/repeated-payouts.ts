@@ -47,8 +47,6 @@ async function giveBack(tx: Tx, { id, bookingId, ownerId }: Repeat, amount: Pais
       share: 0,
       amount,
       deducted: -amount,
-      status: "reversed",
-      attempts: 1,
       checkAt: now,
       createdAt: now,
     })

@@ -15,12 +15,13 @@ interface Leaver {
 
 export async function deleteAccount(deps: Deps, userId: string) {
   const leaver = await deps.db.transaction().execute(async (tx) => {
-    await closeBookingsOf(tx, userId, deps.clock.now());
+    const now = deps.clock.now();
+    await closeBookingsOf(tx, userId, now);
     const { email } = await readProfile(tx, userId);
     const awaitsRefund = await isOwedRefund(tx, userId);
     if (awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
     for (const holder of holders) await holder.erase(tx, userId, deps);
-    return { email, awaitsRefund, awaitsPayout: await needsBankDetails(tx, userId) };
+    return { email, awaitsRefund, awaitsPayout: await needsBankDetails(tx, userId, now) };
   });
   await sayGoodbye(deps, leaver);
 }

@@ -13,8 +13,12 @@ import { reviewsData } from "../reviews/personal-data";
 import { staffData } from "../staff/personal-data";
 import { wishlistData } from "../wishlist/personal-data";
 
-/** Every feature that holds anything about a person. The inbox is last, as others write to it. */
+/**
+ * Every feature that holds anything about a person. Payouts are first, since they are always locked
+ * before the account. The inbox is last, as others write to it.
+ */
 export const holders: PersonalData[] = [
+  payoutsData,
   accountsData,
   auditData,
   bookingsData,
@@ -23,7 +27,6 @@ export const holders: PersonalData[] = [
   kycData,
   listingsData,
   ownBookingsData,
-  payoutsData,
   staffData,
   reviewsData,
   wishlistData,

@@ -16,7 +16,7 @@ export async function eraseKeptBankDetails(deps: Deps) {
     .limit(sweepBatch)
     .execute();
   await sweepEach(deps, leavers, async ({ id }) => {
-    if (await needsBankDetails(deps.db, id)) return;
+    if (await needsBankDetails(deps.db, id, deps.clock.now())) return;
     await deps.db.transaction().execute(async (tx) => {
       await eraseBankDetails(tx, id);
       await payoutsData.erase(tx, id, deps);

@@ -6,6 +6,7 @@ import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances, noticesOf } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
+import { verifiedBankDetails } from "../kyc/bank-details";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
@@ -223,6 +224,21 @@ describe("a payout's request that lands late", () => {
     ]);
   });
 
+  it("keeps a leaver's bank account while the repeat of one paid by hand may come back", async () => {
+    const { id } = await hungThenRefused.Payout();
+    await market.advance(60);
+    await desk.act({ name: "takeOverPayout", id });
+    await desk.act({ name: "settlePayout", id }, byHand);
+    await land();
+    await market.advance(3);
+    await scene.owner.call(deleteMe);
+
+    await market.advance(6 * day);
+    expect(await verifiedBankDetails(market.deps, scene.owner.id)).toBeTruthy();
+    await market.advance(2 * day);
+    expect(await verifiedBankDetails(market.deps, scene.owner.id)).toBeFalsy();
+  });
+
   it("is sent again if the bank returns it after it was taken back", async () => {
     const { booking, transfers, id } = await hungThenRefused.Payout();
     letBanks("process");
@@ -238,6 +254,7 @@ describe("a payout's request that lands late", () => {
     expect(await desk.attention("payout")).toMatchObject([
       { amount: share, bookingId: booking.id },
     ]);
+    expect((await desk.attention("payout"))[0].details.join()).toMatch(/on top of.*Tried once/);
     expect((await desk.caseOf(booking)).payout).toMatchObject({ id, status: "paid" });
     const { items } = await scene.owner.call(listHostBookings, { query: { tab: "past" } });
     expect(items).toMatchObject([{ payoutStatus: "paid" }, { payoutStatus: "paid" }]);

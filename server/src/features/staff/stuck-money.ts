@@ -50,12 +50,15 @@ const payoutTitles = {
   reversed: "A bank returned a payout",
 };
 
+const givenBack =
+  "It is owed on top of the booking's own payout: we kept it for a repeat that the bank returned.";
+
 export const stuckPayouts = attentionSource({
   select: (db, arg) =>
     db
       .selectFrom("payouts")
       .select(["id", "amount", "status", "attempts", "failure", "takenOverBy", "held", "bookingId"])
-      .select((eb) => isUnbanked(eb.ref("ownerId")).as("unbanked"))
+      .select((eb) => ["returnedRepeatId", isUnbanked(eb.ref("ownerId")).as("unbanked")])
       .where("status", "<>", "paid")
       .where((eb) =>
         eb.or([
@@ -72,7 +75,7 @@ export const stuckPayouts = attentionSource({
     ...payout,
     kind: "payout",
     title: payoutTitle(payout),
-    details: storyOf(payout),
+    details: [...(payout.returnedRepeatId ? [givenBack] : []), ...storyOf(payout)],
     actions: payoutActions(payout),
   }),
 });
