@@ -4,7 +4,7 @@ import { onApi } from "./address";
 import { ApiError, refusal, unreachable } from "./api-error";
 import { noteReply, noteSilence } from "./online";
 import { noteServerTime } from "./server-clock";
-import { signOut, useSession } from "./session";
+import { loseSession, useSession } from "./session";
 
 type Omissible<T> = { [K in keyof T]: Partial<T[K]> extends T[K] ? K : never }[keyof T];
 type Relaxed<T> = Omit<T, Omissible<T>> & Partial<Pick<T, Omissible<T>>>;
@@ -52,7 +52,7 @@ export function authorize(route: Route) {
   const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
   function refused(status: number, body: string) {
     // A slow refusal of an old token must not end the session that has replaced it.
-    if (status === 401 && token && token === useSession.getState().token) signOut();
+    if (status === 401 && token && token === useSession.getState().token) loseSession();
     return refusal(status, body);
   }
   return { headers, refused };

@@ -1,19 +1,20 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { keepQueriesSaved } from "./query-client";
 import { keepSessionSaved } from "./saved-session";
-import { signIn, signOut } from "./session";
+import { loseSession, signIn, signOut } from "./session";
 
 test.each([
-  ["erases what is saved, even if another tab has signed in again", "asha", false],
-  ["leaves alone another account that a tab has signed in since", "ravi", true],
-])("signing out %s", async (_, id, isKept) => {
+  ["signing out erases the same person's newer session", signOut, "asha", false],
+  ["signing out leaves alone another person's", signOut, "ravi", true],
+  ["a refused token leaves alone the same person's newer session", loseSession, "asha", true],
+])("with two browser tabs, %s", async (_, end, id, isKept) => {
   const tokenStore = { read: async () => "newer-token", write: jest.fn(), clear: jest.fn() };
   signIn({ token: "ashas-token", user: { id: "asha" } as any });
   await AsyncStorage.setItem("amrai.session", JSON.stringify({ user: { id } }));
   await AsyncStorage.setItem("amrai.replies", "trips");
 
   const stops = [keepSessionSaved(tokenStore), keepQueriesSaved()];
-  signOut();
+  end();
   await jest.advanceTimersByTimeAsync(1000);
   for (const stop of stops) stop();
   expect((await AsyncStorage.getItem("amrai.replies")) === "trips").toBe(isKept);

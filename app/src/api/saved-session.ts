@@ -21,8 +21,10 @@ const readSaved = async () =>
   JSON.parse((await AsyncStorage.getItem(key)) ?? "null") as Omit<SessionState, "token"> | null;
 
 export function keepSessionSaved(tokenStore: TokenStore): () => void {
-  async function save({ token, ...rest }: SessionState, before: SessionState) {
+  async function save({ token, wasRefused, ...rest }: SessionState, before: SessionState) {
     if (before.user && (await isAnotherAccountSaved(before))) return;
+    // The same person may have signed in again on another tab.
+    if (wasRefused && !token && (await tokenStore.read()) !== before.token) return;
     if (token) {
       await AsyncStorage.setItem(key, JSON.stringify(rest));
       if (token !== before.token) await tokenStore.write(token);

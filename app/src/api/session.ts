@@ -6,6 +6,8 @@ export interface SessionState {
   user: User | null;
   /** Which set of tabs was last in use. */
   mode: "guest" | "hosting";
+  /** Signed out because the server refused the token, and not by choice. */
+  wasRefused?: boolean;
 }
 
 const signedOut: SessionState = { token: null, user: null, mode: "guest" };
@@ -22,7 +24,9 @@ export const useIsSignedIn = (): boolean => useSession(isSignedIn);
 export const signIn = ({ token, user }: Session): void => useSession.setState({ token, user });
 
 /** Forgets the session on this device, and with it everything that was saved for the account. */
-export const signOut = (): void => useSession.setState(signedOut);
+export const signOut = (): void => useSession.setState(signedOut, true);
+
+export const loseSession = (): void => useSession.setState({ ...signedOut, wasRefused: true });
 
 /** Ignores a reply that arrives after its account has signed out. */
 export const updateUser = (user: User): void =>
