@@ -55,7 +55,7 @@ function Details({ kyc }: { kyc: api.KycCase }) {
         title="Identity"
         hint={
           kyc.identityVerified
-            ? "Verified before, and unchanged."
+            ? "Verified before. The new account's holder should match the legal name."
             : "The names on the ID and the bank account should match."
         }
       >

@@ -2,12 +2,12 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { addOnUnitNames, amenityNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
 import { policyNames } from "@amrai/core/refunds";
-import { formatTime } from "@amrai/core/wording";
 import { AmountLine } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { DetailRow } from "../../ui/list-row";
 import { Section } from "../../ui/section";
 import { Text } from "../../ui/text";
+import { slotHours } from "../property/stay/stay-choice";
 
 export function ListingTerms({ listing }: { listing: Listing }) {
   return (
@@ -31,12 +31,12 @@ export function ListingTerms({ listing }: { listing: Listing }) {
       {listing.slots.length + listing.addOns.length > 0 && (
         <Section title="Slots and add-ons">
           <Card>
-            {listing.slots.map(({ id, name, startTime, endTime, weekdayPrice }) => (
+            {listing.slots.map((slot) => (
               <AmountLine
-                key={id}
-                label={name}
-                hint={`${formatTime(startTime)} to ${formatTime(endTime)}, weekdays`}
-                amount={weekdayPrice}
+                key={slot.id}
+                label={slot.name}
+                hint={`${slotHours(slot)}\n${formatRupees(slot.weekendPrice)} at weekends`}
+                amount={slot.weekdayPrice}
               />
             ))}
             {listing.addOns.map(({ id, name, per, price }) => (
