@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import { addDays, dateInIndia, monthStart } from "@amrai/core/dates";
-import { formatRupees } from "@amrai/core/money";
+import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { formatMonth } from "@amrai/core/wording";
 import {
   book,
@@ -72,6 +72,8 @@ test(
       await expect(
         page.getByRole("img", { name: `${formatMonth(checkOut)} ${formatRupees(ownerPayout)}` }),
       ).toBeVisible();
+      // On one line, though it is wider than its bar.
+      await expect(shown(page, formatRupeesShort(ownerPayout))).toHaveCSS("height", "17px");
     }
     await expect(shown(page, "Your own bookings")).toBeVisible();
     await expect(shown(page, "₹1,20,000.00")).toBeVisible();

@@ -24,7 +24,7 @@ export function EarningsChart({ months }: Pick<Dashboard, "months">) {
     label: monthName(month).slice(0, 3),
     frontColor: amount > 0 ? colors.primary : colors.border,
     topLabelComponent: () => (
-      <Text variant="caption" align="center" style={{ width: monthWidth + gap }}>
+      <Text variant="caption" align="center" style={{ width: monthWidth, maxWidth: monthWidth }}>
         {amount > 0 ? formatRupeesShort(amount) : ""}
       </Text>
     ),
