@@ -1,9 +1,8 @@
 import { createShortlist } from "@amrai/core/contract/shortlists";
-import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import type { Page } from "@playwright/test";
-import { book, nightsFrom } from "../test/support/bookings";
+import { nightsFrom } from "../test/support/bookings";
 import { button, press } from "./support/controls";
-import { listingAndGuest } from "./support/stays";
+import { listingAndGuest, newTripPage } from "./support/stays";
 import { expect, shown, test } from "./support/test";
 
 test("a voter's name outlasts closing its sheet, Back and a reload", async ({ page, market }) => {
@@ -22,14 +21,7 @@ test("a name on a trip page outlasts closing its sheet, Back and a reload", asyn
   page,
   market,
 }) => {
-  const { property, guest } = await listingAndGuest(market);
-  const { id } = await book(market, guest, property, nightsFrom(market, 10));
-  const { group } = await guest.call(saveTripPage, {
-    params: { id },
-    body: { organiserHeads: 1, splitAmong: "booked" },
-  });
-
-  await nameDespiteLeaving(page, `/trip-pages/${group!.token}`, "Say if you're coming");
+  await nameDespiteLeaving(page, await newTripPage(market), "Say if you're coming");
   await press(page, "Send");
   await expect(shown(page, "Kiran Kumar Rao (you)")).toBeVisible();
 });

@@ -1,11 +1,10 @@
 import { acceptRequest } from "@amrai/core/contract/booking-answers";
-import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import { saveProperty } from "@amrai/core/contract/wishlist";
 import type { Page } from "@playwright/test";
 import { book, nightsFrom } from "../test/support/bookings";
 import { listingForm, publishListing, verifiedOwner } from "../test/support/listings";
 import { signUp } from "../test/support/people";
-import { listingAndGuest } from "./support/stays";
+import { listingAndGuest, newTripPage } from "./support/stays";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
 const banner = "You're offline";
@@ -108,13 +107,7 @@ test("a friend who has only looked at a trip page keeps its directions", async (
   page,
   market,
 }) => {
-  const { property, guest } = await listingAndGuest(market);
-  const { id } = await book(market, guest, property, nightsFrom(market, 10));
-  const { group } = await guest.call(saveTripPage, {
-    params: { id },
-    body: { organiserHeads: 1, splitAmong: "booked" },
-  });
-  await page.goto(`/trip-pages/${group!.token}`);
+  await page.goto(await newTripPage(market));
   await expect.poll(() => saved(page)).toContain(listingForm.directions);
 
   await page.route("**/v1/**", (route) => route.abort());

@@ -1,4 +1,6 @@
+import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import type { Locator, Page } from "@playwright/test";
+import { book, nightsFrom } from "../../test/support/bookings";
 import { publishListing, verifiedOwner } from "../../test/support/listings";
 import { signUp } from "../../test/support/people";
 import type { BrowserMarketplace } from "./browser-marketplace";
@@ -13,6 +15,17 @@ export async function listingAndGuest(
   const owner = await verifiedOwner(market);
   const property = await publishListing(market, owner, listing);
   return { owner, property, guest: await signUp(market, { phone: "98765 43210" }) };
+}
+
+/** Gives the path that friends open. */
+export async function newTripPage(market: BrowserMarketplace) {
+  const { property, guest } = await listingAndGuest(market);
+  const { id } = await book(market, guest, property, nightsFrom(market, 10));
+  const { group } = await guest.call(saveTripPage, {
+    params: { id },
+    body: { organiserHeads: 1, splitAmong: "booked" },
+  });
+  return `/trip-pages/${group!.token}`;
 }
 
 export const stayPath = ({ id }: { id: string }, choice: object = {}, step = "") =>
