@@ -64,6 +64,7 @@ test(
     ];
     await completeStay(market, stays[1]);
 
+    await page.setViewportSize({ width: 360, height: 740 });
     await open("/host", owner);
     await expect(page.getByRole("group", { name: "All time" })).toContainText(
       formatRupees(stays[0].ownerPayout + stays[1].ownerPayout),
