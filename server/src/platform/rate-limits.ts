@@ -21,7 +21,11 @@ export const rateLimitsMigration = `
 `;
 
 /** Counts one use across all processes, and refuses past the limit. Call it outside a transaction. */
-export async function spend({ db, clock, vault, settings }: Deps, limit: RateLimit, who: string) {
+export async function countAgainstLimit(
+  { db, clock, vault, settings }: Deps,
+  limit: RateLimit,
+  who: string,
+) {
   const now = clock.now();
   const resetsAt = after(now, limit.minutes * minuteMs);
   const running = sql`rate_limits.resets_at > ${now}`;

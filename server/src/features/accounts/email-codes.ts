@@ -1,6 +1,6 @@
 import { codeMinutes } from "@amrai/core/contract/accounts";
 import type { Deps } from "../../platform/deps";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { composeMail } from "./compose-mail";
 import { issueCode, redeemCode } from "./one-time-codes";
@@ -52,9 +52,9 @@ export async function redeemFreshCode(deps: Deps, userId: string, code: string) 
 }
 
 async function emailCode(deps: Deps, purpose: keyof typeof uses, email: string, client: string) {
-  await spend(deps, perClient, client);
-  await spend(deps, perAddress, `${purpose}:${email}`);
-  await spend(deps, perAddressDaily, `${purpose}:${email}`);
+  await countAgainstLimit(deps, perClient, client);
+  await countAgainstLimit(deps, perAddress, `${purpose}:${email}`);
+  await countAgainstLimit(deps, perAddressDaily, `${purpose}:${email}`);
 
   const use = uses[purpose];
   await issueCode(deps, { purpose, address: email }, (code) =>

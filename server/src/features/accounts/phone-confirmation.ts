@@ -1,7 +1,7 @@
 import { canBeTexted, codeMinutes } from "@amrai/core/contract/accounts";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { issueCode, redeemCode } from "./one-time-codes";
 import type { Claim } from "./one-time-codes";
@@ -32,9 +32,9 @@ export async function sendPhoneCode(deps: Deps, userId: string, client: string) 
   if (!sms) throw conflict("not_offered", "Phone confirmation isn't available.");
   const { phone, claim } = await phoneToConfirm(deps, userId);
 
-  await spend(deps, perClient, client);
-  await spend(deps, perAccount, userId);
-  await spend(deps, perNumber, phone);
+  await countAgainstLimit(deps, perClient, client);
+  await countAgainstLimit(deps, perAccount, userId);
+  await countAgainstLimit(deps, perNumber, phone);
   await issueCode(deps, claim, (code) =>
     sms.send({
       to: phone,

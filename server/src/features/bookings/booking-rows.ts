@@ -8,7 +8,7 @@ import { lockProperty } from "../listings/lock-property";
 import type { Booking } from "./tables";
 
 /** What a booking's moves are decided on. */
-export const standingColumns = [
+export const bookingColumns = [
   "bookings.id",
   "bookings.reference",
   "bookings.propertyId",
@@ -34,7 +34,7 @@ export const standingColumns = [
 ] as const;
 
 type Unqualified<Column> = Column extends `bookings.${infer Name}` ? Name : never;
-export type Standing = Pick<Booking, Unqualified<(typeof standingColumns)[number]>>;
+export type LockedBooking = Pick<Booking, Unqualified<(typeof bookingColumns)[number]>>;
 
 /** Names a booking. With a party's id, anyone else's booking is not found. */
 export type BookingKey = { id: string } & Partial<Record<`${Party}Id`, string>>;
@@ -48,12 +48,12 @@ export function ensureVisible<Found extends Pick<Booking, "guestId" | "ownerId">
   return booking;
 }
 
-export async function findBooking(db: Db, key: BookingKey): Promise<Standing> {
-  return ensureVisible((await selectStanding(db, key))[0], key);
+export async function findBooking(db: Db, key: BookingKey): Promise<LockedBooking> {
+  return ensureVisible((await selectBooking(db, key))[0], key);
 }
 
 /** A booking's lock is its property's, since every change to either takes that first. */
-export async function lockBooking(tx: Tx, key: BookingKey): Promise<Standing> {
+export async function lockBooking(tx: Tx, key: BookingKey): Promise<LockedBooking> {
   await lockProperty(tx, (await findBooking(tx, key)).propertyId);
   return findBooking(tx, key);
 }
@@ -62,7 +62,7 @@ export async function lockBooking(tx: Tx, key: BookingKey): Promise<Standing> {
 export function withBooking<Result>(
   { db, clock }: Deps,
   key: BookingKey,
-  work: (tx: Tx, booking: Standing, now: Date) => Promise<Result>,
+  work: (tx: Tx, booking: LockedBooking, now: Date) => Promise<Result>,
 ) {
   return db.transaction().execute(async (tx) => work(tx, await lockBooking(tx, key), clock.now()));
 }
@@ -71,6 +71,6 @@ export async function updateBooking(db: Db, id: string, changes: Updateable<Tabl
   await db.updateTable("bookings").set(changes).where("id", "=", id).execute();
 }
 
-const selectStanding = statement<{ id: string }>()((db, arg) =>
-  db.selectFrom("bookings").select(standingColumns).where("id", "=", arg("id")),
+const selectBooking = statement<{ id: string }>()((db, arg) =>
+  db.selectFrom("bookings").select(bookingColumns).where("id", "=", arg("id")),
 );

@@ -3,7 +3,7 @@ import type { Paise } from "@amrai/core/money";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { findBooking, withBooking } from "./booking-rows";
-import type { BookingKey, Standing } from "./booking-rows";
+import type { BookingKey, LockedBooking } from "./booking-rows";
 import { ensureOpen, makeMove, refundFor } from "./make-move";
 import { readBooking } from "./read-booking";
 
@@ -28,7 +28,7 @@ export async function cancelAsGuest(deps: Deps, key: BookingKey, expectedRefund:
   return readBooking(deps, key);
 }
 
-function planCancellation(booking: Standing, now: Date) {
+function planCancellation(booking: LockedBooking, now: Date) {
   const move = booking.status === "requested" ? "withdraw" : "guestCancel";
   ensureOpen(move, booking, now);
   return { move, refundAmount: refundFor(move, booking, now) } as const;

@@ -3,7 +3,7 @@ import { conflict } from "../../platform/errors";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { lockProperty } from "../listings/lock-property";
 import { lockBooking } from "./booking-rows";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
 
@@ -36,7 +36,7 @@ export async function closeBookingsOf(tx: Tx, userId: string, now: Date) {
   }
 }
 
-async function close(tx: Tx, booking: Standing, asGuest: boolean, now: Date) {
+async function close(tx: Tx, booking: LockedBooking, asGuest: boolean, now: Date) {
   const closing = { now, reason: `The ${asGuest ? "guest" : "owner"} closed their account.` };
   if (booking.status === "pending_payment") {
     await makeMove(tx, booking, asGuest ? "release" : "loseHold", closing);

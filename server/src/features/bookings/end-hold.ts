@@ -1,10 +1,14 @@
 import type { Tx } from "../../platform/database";
 import { findBooking } from "./booking-rows";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 import { makeMove } from "./make-move";
 
 /** Ends a hold or a request whose time has run out, and leaves any other booking as it is. */
-export async function lapseIfDue(tx: Tx, booking: Standing, now: Date): Promise<Standing> {
+export async function lapseIfDue(
+  tx: Tx,
+  booking: LockedBooking,
+  now: Date,
+): Promise<LockedBooking> {
   if (!booking.expiresAt || now < booking.expiresAt) return booking;
   if (booking.status === "requested") return makeMove(tx, booking, "lapseRequest", { now });
   if (booking.status !== "pending_payment") return booking;

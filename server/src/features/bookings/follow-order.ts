@@ -3,7 +3,7 @@ import { isOpen } from "@amrai/core/lifecycle";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { unlessRefused, unlessUnanswered } from "../payments/gateway-failures";
 import { findBooking, updateBooking, withBooking } from "./booking-rows";
@@ -36,7 +36,7 @@ export async function confirmPayment(
   if (!deps.payments.verifyCheckoutSignature({ ...proof, orderId })) {
     throw invalid("signature", "We couldn't verify that payment.");
   }
-  await spend(deps, reports, key.id);
+  await countAgainstLimit(deps, reports, key.id);
   await deps.payments
     .fetchPayment(proof.paymentId)
     .then((payment) => settlePayment(deps, payment))
@@ -47,7 +47,7 @@ export async function confirmPayment(
 /** The sheet closed. If a payment may still come, the hold keeps to its deadline. */
 export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
   const { orderId, status } = await findBooking(deps.db, key);
-  await spend(deps, reports, key.id);
+  await countAgainstLimit(deps, reports, key.id);
   if (status === "pending_payment") {
     const answer = await settleOrder(deps, orderId).catch(unlessUnanswered);
     await withBooking(deps, key, async (tx, booking, now) => {

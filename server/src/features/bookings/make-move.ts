@@ -9,7 +9,7 @@ import { blockPeriod } from "../calendar/blocks";
 import { occupy, vacate } from "../calendar/occupancy";
 import { oweRefund } from "../payments/owe-refund";
 import { updateBooking } from "./booking-rows";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 import { announceMove } from "./notices";
 import { shareOut } from "./share-out";
 
@@ -22,10 +22,10 @@ interface Circumstances {
 /** Applies one row of the lifecycle to a locked booking. Nothing else changes a status. */
 export async function makeMove(
   tx: Tx,
-  before: Standing,
+  before: LockedBooking,
   name: MoveName,
   { now, reason, chosenRefund }: Circumstances,
-): Promise<Standing> {
+): Promise<LockedBooking> {
   ensureOpen(name, before, now);
   const move = moves[name];
   const refund = chosenRefund ?? refundFor(name, before, now);
@@ -46,13 +46,13 @@ export async function makeMove(
   return booking;
 }
 
-export function refundFor(name: MoveName, booking: Standing, now: Date): Paise {
+export function refundFor(name: MoveName, booking: LockedBooking, now: Date): Paise {
   const { refund } = moves[name];
   if (refund === "policy") return policyRefund(booking, now);
   return refund === "full" ? booking.total : 0;
 }
 
-export function ensureOpen(name: MoveName, booking: Standing, now: Date) {
+export function ensureOpen(name: MoveName, booking: LockedBooking, now: Date) {
   if (isOpen(name, booking, now)) return;
   if (booking.status !== moves[name].from) {
     throw conflict(
@@ -68,7 +68,7 @@ export function ensureOpen(name: MoveName, booking: Standing, now: Date) {
   );
 }
 
-function changesFor(move: Move, booking: Standing, refund: Paise, now: Date) {
+function changesFor(move: Move, booking: LockedBooking, refund: Paise, now: Date) {
   const changes = {
     status: move.to,
     paymentId: booking.paymentId,
@@ -86,13 +86,18 @@ function changesFor(move: Move, booking: Standing, refund: Paise, now: Date) {
   };
 }
 
-function deadlineAfter({ to }: Move, { startsAt, expiresAt }: Standing, now: Date) {
+function deadlineAfter({ to }: Move, { startsAt, expiresAt }: LockedBooking, now: Date) {
   if (to === "requested") return requestDeadline(startsAt, now);
   if (to === "expired") return expiresAt && expiresAt < now ? expiresAt : now;
   return null;
 }
 
-async function updateCalendar(tx: Tx, booking: Standing, { from, to, refund }: Move, now: Date) {
+async function updateCalendar(
+  tx: Tx,
+  booking: LockedBooking,
+  { from, to, refund }: Move,
+  now: Date,
+) {
   const { id, propertyId, startsAt, endsAt } = booking;
   if (from === "pending_payment" || refund) await vacate(tx, id);
   if (from === "pending_payment" && to !== "expired") {

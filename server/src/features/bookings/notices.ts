@@ -5,7 +5,7 @@ import type { Paise } from "@amrai/core/money";
 import { counted, formatDays, formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
 import { notify } from "../notifications/notify";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 
 interface Notice {
   type: string;
@@ -17,7 +17,7 @@ interface Notice {
 
 export function tell(
   tx: Tx,
-  booking: Standing,
+  booking: LockedBooking,
   party: Party,
   { reminder, ...notice }: Notice,
   now: Date,
@@ -44,7 +44,7 @@ const channels = {
 
 export async function announceMove(
   tx: Tx,
-  booking: Standing & { refund: Paise },
+  booking: LockedBooking & { refund: Paise },
   name: MoveName,
   now: Date,
 ) {
@@ -65,7 +65,7 @@ export async function announceMove(
 type Wording = Partial<Record<MoveName, Partial<Record<Party, [title: string, body: string]>>>>;
 
 /** Nobody's name or own words are in these, so that none are left in the other person's inbox. */
-function wording(booking: Standing & { refund: Paise }): Wording {
+function wording(booking: LockedBooking & { refund: Paise }): Wording {
   const { propertyName, reference, expiresAt, refund, ownerPayout } = booking;
   const stay = `${propertyName}, ${formatDays(booking.checkIn, booking.checkOut)}`;
   const party = `${stay}, for ${counted(booking.guests, "guest")}`;

@@ -8,7 +8,7 @@ import type { Deps } from "../../platform/deps";
 import type { Unsent } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
 import { coverOf } from "../listings/cover";
-import { ensureVisible, standingColumns } from "./booking-rows";
+import { ensureVisible, bookingColumns } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 
 /** Razorpay's "5 to 10 working days". */
@@ -82,7 +82,7 @@ const selectBooking = statement<{ id: string }>()((db, arg) =>
     .selectFrom("bookings")
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users as host", "host.id", "bookings.ownerId")
-    .select(standingColumns)
+    .select(bookingColumns)
     .select(["slotName", "visitors", "occasion", "note", "breakdown", "cancelledBy"])
     .select(["bookings.contactPhone", "bookings.rules", "bookings.partyRules"])
     .select(["bookings.town", "bookings.address", "bookings.lat", "bookings.lng"])

@@ -9,7 +9,7 @@ import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { oweRefund } from "../payments/owe-refund";
 import { updateBooking, withBooking } from "./booking-rows";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";
 import { refundedSoFar, takeBack } from "./share-out";
@@ -58,7 +58,7 @@ export function refundByStaff(
   });
 }
 
-function ensureRefundable({ status }: Standing, amount: Paise, left: Paise) {
+function ensureRefundable({ status }: LockedBooking, amount: Paise, left: Paise) {
   if (amount > left) throw invalid("amount", `At most ${formatRupees(left)} is left to refund.`);
   if (status === "requested" && amount < left) {
     throw invalid("amount", "A request that was never accepted is refunded in full.");
@@ -70,7 +70,7 @@ function ensureRefundable({ status }: Standing, amount: Paise, left: Paise) {
 
 async function lowerShare(
   tx: Tx,
-  booking: Standing,
+  booking: LockedBooking,
   change: { refund: Paise; share: Paise },
   now: Date,
 ) {

@@ -13,7 +13,7 @@ import { oweRefund } from "../payments/owe-refund";
 import { isRecorded, recordPayment } from "../payments/record-payment";
 import { unlessRefused } from "../payments/gateway-failures";
 import { withBooking } from "./booking-rows";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";
@@ -49,7 +49,7 @@ async function capture({ payments }: Deps, seen: GatewayPayment) {
   return (await payments.capturePayment(seen.id, seen.amount).catch(unlessRefused)) ?? seen;
 }
 
-async function sell(tx: Tx, booking: Standing, payment: GatewayPayment, now: Date) {
+async function sell(tx: Tx, booking: LockedBooking, payment: GatewayPayment, now: Date) {
   const hold =
     booking.status === "expired" ? await makeMove(tx, booking, "revive", { now }) : booking;
   const move = booking.instantBook ? "payInstant" : "payRequest";
@@ -58,7 +58,7 @@ async function sell(tx: Tx, booking: Standing, payment: GatewayPayment, now: Dat
 
 async function returnPayment(
   tx: Tx,
-  booking: Standing,
+  booking: LockedBooking,
   payment: GatewayPayment,
   cause: RefundCause,
   now: Date,
@@ -77,7 +77,7 @@ const leftOf = ({ amount, amountRefunded }: GatewayPayment) => amount - amountRe
 
 async function reasonToReturn(
   tx: Tx,
-  booking: Standing,
+  booking: LockedBooking,
   payment: GatewayPayment,
   now: Date,
 ): Promise<RefundCause | undefined> {
@@ -98,7 +98,7 @@ async function reasonToReturn(
 }
 
 /** The guest has been promised a refund, and that stands even if the other calendar lets go. */
-async function wasLost(tx: Tx, { id }: Standing) {
+async function wasLost(tx: Tx, { id }: LockedBooking) {
   const losses = await tx
     .selectFrom("bookingMoves")
     .select("id")
@@ -108,7 +108,7 @@ async function wasLost(tx: Tx, { id }: Standing) {
   return losses.length > 0;
 }
 
-function startedAnother(tx: Tx, { id, guestId }: Standing, since: Date) {
+function startedAnother(tx: Tx, { id, guestId }: LockedBooking, since: Date) {
   return tx
     .selectFrom("bookings")
     .select("id")

@@ -3,10 +3,10 @@ import type { Tx } from "../../platform/database";
 import { postEntry } from "../ledger/post-entry";
 import { setOwnerShare } from "../payouts/set-owner-share";
 import { updateBooking } from "./booking-rows";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 
 /** Divides what the guest does not get back between the owner and the platform. */
-export async function shareOut(tx: Tx, booking: Standing, now: Date) {
+export async function shareOut(tx: Tx, booking: LockedBooking, now: Date) {
   const { id: bookingId, ownerId, ownerPayout: share } = booking;
   const kept = booking.total - (await refundedSoFar(tx, booking));
   await postEntry(
@@ -22,7 +22,7 @@ export async function shareOut(tx: Tx, booking: Standing, now: Date) {
 /** Takes a refund back from both, after the money was shared out. `share` is the owner's new one. */
 export async function takeBack(
   tx: Tx,
-  { id: bookingId, ownerId, ownerPayout }: Standing,
+  { id: bookingId, ownerId, ownerPayout }: LockedBooking,
   { refund, share }: { refund: Paise; share: Paise },
   now: Date,
 ) {
@@ -32,7 +32,7 @@ export async function takeBack(
   await setOwnerShare(tx, { bookingId, ownerId, share }, now);
 }
 
-export async function refundedSoFar(tx: Tx, { paymentId }: Standing): Promise<Paise> {
+export async function refundedSoFar(tx: Tx, { paymentId }: LockedBooking): Promise<Paise> {
   const { refunded } = await tx
     .selectFrom("payments")
     .select("refunded")

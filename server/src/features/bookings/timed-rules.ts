@@ -6,7 +6,7 @@ import type { Tx } from "../../platform/database";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Sweep } from "../../platform/jobs";
 import { updateBooking, withBooking } from "./booking-rows";
-import type { Standing } from "./booking-rows";
+import type { LockedBooking } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";
@@ -33,7 +33,7 @@ export const remindOfArrivals = timedRule((now) => {
   return sql`status = 'confirmed' and not reminded and starts_at > ${now} and starts_at < ${endOfTomorrow}`;
 }, remind);
 
-async function remind(tx: Tx, booking: Standing, now: Date) {
+async function remind(tx: Tx, booking: LockedBooking, now: Date) {
   await updateBooking(tx, booking.id, { reminded: true });
   const arrival = `${booking.propertyName}, from ${formatInstant(booking.startsAt)}`;
   const reminder = { type: "arrival_reminder", reminder: true };
@@ -52,7 +52,7 @@ async function remind(tx: Tx, booking: Standing, now: Date) {
 /** Acts on each booking that is due, and asks again under its lock, since another process may have been first. */
 function timedRule(
   isDue: (now: Date) => Expression<SqlBool>,
-  act: (tx: Tx, booking: Standing, now: Date) => Promise<unknown>,
+  act: (tx: Tx, booking: LockedBooking, now: Date) => Promise<unknown>,
 ): Sweep {
   return async (deps) => {
     const { db, clock } = deps;

@@ -8,7 +8,7 @@ import { dateInIndia } from "@amrai/core/dates";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import { FeedFailure } from "../../ports/feeds";
 import { lockOwnProperty } from "../listings/lock-property";
 import { readFeed } from "./ical/read-feed";
@@ -79,7 +79,7 @@ export async function importFile(deps: Deps, call: Call<typeof importCalendarFil
 /** Fetching and reading are costly, so a stranger and a flood are turned away before either. */
 async function admit(deps: Deps, { viewer, params, client }: Call<typeof getCalendarSync>) {
   const { exportPath } = await readSync(deps.db, viewer.id, params.id);
-  await spend(deps, readsByClient, client);
+  await countAgainstLimit(deps, readsByClient, client);
   return { ownerId: viewer.id, propertyId: params.id, exportPath };
 }
 

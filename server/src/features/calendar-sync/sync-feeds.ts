@@ -8,7 +8,7 @@ import { conflict } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { FeedFailure } from "../../ports/feeds";
 import { lockProperty } from "../listings/lock-property";
@@ -39,7 +39,7 @@ export async function syncNow(
 ) {
   const { site } = await readSource(deps.db, viewer.id, id);
   if (site === null) throw conflict("not_a_feed", "To update a file, upload it again.");
-  await spend(deps, readsByClient, client);
+  await countAgainstLimit(deps, readsByClient, client);
   await syncFeed(deps, id);
   return readSource(deps.db, viewer.id, id);
 }

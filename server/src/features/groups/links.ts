@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from "node:crypto";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, Refusal } from "../../platform/errors";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 
 /** Someone who has opened a link, and the key that their browser holds. */
@@ -34,8 +34,8 @@ export const friendOn = ({ id }: { id: string }, key = "") =>
   createHash("sha256").update(`${id}:${key}`).digest("base64url");
 
 export async function spendAnswer(deps: Deps, { token, client }: AnsweringVisit) {
-  await spend(deps, answersByClient, client);
-  await spend(deps, answersByLink, token);
+  await countAgainstLimit(deps, answersByClient, client);
+  await countAgainstLimit(deps, answersByLink, token);
 }
 
 export const isSameName = (one: string, other: string) => one.toLowerCase() === other.toLowerCase();

@@ -2,7 +2,7 @@ import type * as api from "@amrai/core/contract/kyc";
 import type { RequestOf } from "@amrai/core/contract/route";
 import type { Deps } from "../../platform/deps";
 import { conflict, Refusal } from "../../platform/errors";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
 import { grantRole } from "../accounts/roles";
@@ -21,7 +21,7 @@ const submissions: RateLimit = {
 };
 
 export async function submitKyc(deps: Deps, userId: string, form: KycForm, idPhoto: Buffer) {
-  await spend(deps, submissions, userId);
+  await countAgainstLimit(deps, submissions, userId);
   const documentKey = await storeDocument(deps, idPhoto);
   try {
     await saveKyc(deps, userId, form, documentKey);

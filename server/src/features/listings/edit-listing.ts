@@ -4,7 +4,7 @@ import { changedReviewedFields } from "@amrai/core/listing";
 import { tooManyIncluded } from "@amrai/core/listing-fields";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
 import { grantRole } from "../accounts/roles";
@@ -22,7 +22,7 @@ const newListings: RateLimit = {
 };
 
 export async function createListing(deps: Deps, ownerId: string, edit: ListingEdit) {
-  await spend(deps, newListings, ownerId);
+  await countAgainstLimit(deps, newListings, ownerId);
   return deps.db.transaction().execute(async (tx) => {
     await lockAccount(tx, ownerId);
     await grantRole(tx, ownerId, "owner");

@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound, Refusal } from "../../platform/errors";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
 import type { StoredPhoto } from "../media/present-photo";
@@ -24,7 +24,7 @@ const uploads: RateLimit = {
 
 export async function addPhoto(deps: Deps, own: OwnListing, file: Buffer, uploadKey?: string) {
   await readOwnListing(deps.db, own);
-  await spend(deps, uploads, own.ownerId);
+  await countAgainstLimit(deps, uploads, own.ownerId);
   const photo = await storePhoto(deps, file);
   try {
     return await attachPhoto(deps, own, photo, uploadKey);

@@ -16,7 +16,7 @@ export const pursueRefund: Job<{ id: string }> = {
     if (!refund?.attemptKey) return;
     try {
       const transfers = await findOrSend(deps, refund, refund.attemptKey);
-      for (const news of transfers) await noteRefund(deps, news);
+      for (const gatewayRecord of transfers) await noteRefund(deps, gatewayRecord);
     } catch (error) {
       if (error instanceof GatewayRefusal) await noteRefusal(deps, refund, error.message);
       // With no answer it may have gone through, so it keeps its key until the next check.

@@ -17,17 +17,19 @@ const referenceWaitDays = 10;
  * Takes in what Razorpay says of a refund, however often. News that it is pending must be fresh.
  * False if the refund is none of ours.
  */
-export function noteRefund(deps: Deps, news: GatewayRefund) {
-  return onRefund(deps, idInAttemptKey(news.receipt), async (tx, refund, now) => {
-    const isCurrent = isCurrentAttempt(refund, news.receipt, news.id);
-    const isPaid = news.status === "processed";
+export function noteRefund(deps: Deps, gatewayRecord: GatewayRefund) {
+  return onRefund(deps, idInAttemptKey(gatewayRecord.receipt), async (tx, refund, now) => {
+    const isCurrent = isCurrentAttempt(refund, gatewayRecord.receipt, gatewayRecord.id);
+    const isPaid = gatewayRecord.status === "processed";
     if (refund.status === "failed") {
-      const hasLanded = isPaid || (news.status === "pending" && news.id !== refund.gatewayId);
-      if (hasLanded) await follow(tx, await resume(tx, refund, news, now), news, now);
+      const hasLanded =
+        isPaid || (gatewayRecord.status === "pending" && gatewayRecord.id !== refund.gatewayId);
+      if (hasLanded)
+        await follow(tx, await resume(tx, refund, gatewayRecord, now), gatewayRecord, now);
     } else if (isCurrent || (isPaid && refund.status === "pending")) {
-      await follow(tx, refund, news, now);
+      await follow(tx, refund, gatewayRecord, now);
     } else if (isPaid) {
-      await recordRepeat(tx, refund, news, now);
+      await recordRepeat(tx, refund, gatewayRecord, now);
     }
   });
 }
@@ -62,26 +64,39 @@ export async function markDone(
 }
 
 /** A request has landed after the refund was given up as failed. */
-async function resume(tx: Tx, refund: Refund, news: GatewayRefund, now: Date): Promise<Refund> {
+async function resume(
+  tx: Tx,
+  refund: Refund,
+  gatewayRecord: GatewayRefund,
+  now: Date,
+): Promise<Refund> {
   const underWay = { status: "pending", checkAt: now } as const;
   await updateRefund(tx, refund.id, underWay);
   if (refund.takenOverBy) {
-    await noteDifference(tx, "refund_overtaken", { ...news, bookingId: refund.bookingId }, now);
+    await noteDifference(
+      tx,
+      "refund_overtaken",
+      { ...gatewayRecord, bookingId: refund.bookingId },
+      now,
+    );
   }
   return { ...refund, ...underWay };
 }
 
 /** Makes Razorpay's transfer the refund's own, and takes on its state. */
-async function follow(tx: Tx, refund: Refund, news: GatewayRefund, now: Date) {
-  await updateRefund(tx, refund.id, { attemptKey: news.receipt, gatewayId: news.id });
-  if (news.status === "processed") {
-    const bankReference = news.bankReference ?? refund.bankReference;
+async function follow(tx: Tx, refund: Refund, gatewayRecord: GatewayRefund, now: Date) {
+  await updateRefund(tx, refund.id, {
+    attemptKey: gatewayRecord.receipt,
+    gatewayId: gatewayRecord.id,
+  });
+  if (gatewayRecord.status === "processed") {
+    const bankReference = gatewayRecord.bankReference ?? refund.bankReference;
     const waiting = now < after(refund.doneAt ?? now, referenceWaitDays * dayMs);
     const checkAt = !bankReference && waiting ? after(now, 12 * hourMs) : null;
     await updateRefund(tx, refund.id, { bankReference, checkAt });
     if (refund.status === "done") return;
-    await markDone(tx, refund, { kind: "refund_paid", sourceId: news.id }, now);
-  } else if (news.status === "failed" && refund.status === "pending") {
+    await markDone(tx, refund, { kind: "refund_paid", sourceId: gatewayRecord.id }, now);
+  } else if (gatewayRecord.status === "failed" && refund.status === "pending") {
     await markFailed(tx, refund, "The bank did not accept it.", now);
   }
 }
@@ -93,8 +108,13 @@ function markFailed(tx: Tx, { id, takenOverBy }: Refund, failure: string, now: D
 }
 
 /** Razorpay has paid a refund that was already paid another way. */
-async function recordRepeat(tx: Tx, { bookingId }: Refund, news: GatewayRefund, now: Date) {
-  const { id, amount } = news;
+async function recordRepeat(
+  tx: Tx,
+  { bookingId }: Refund,
+  gatewayRecord: GatewayRefund,
+  now: Date,
+) {
+  const { id, amount } = gatewayRecord;
   if ((await kindsPosted(tx, id)).length > 0) return;
   await postEntry(tx, { kind: "refund_repeated", amount, bookingId, sourceId: id }, now);
   await noteDifference(tx, "refund_repeated", { id, amount, bookingId }, now);

@@ -77,7 +77,7 @@ async function confirmRefusal(deps: Deps, id: string) {
     .executeTakeFirst();
   if (!refused) return;
   const late = await lookForRefund(deps, refused).catch(askAgainLater);
-  for (const news of late) await noteRefund(deps, news);
+  for (const gatewayRecord of late) await noteRefund(deps, gatewayRecord);
 }
 
 function ensureFailed(refund: Refund, now: Date) {

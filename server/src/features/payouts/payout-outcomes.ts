@@ -18,20 +18,20 @@ const hourlyAttempts = 3;
  * Takes in what RazorpayX says of a payout, however often. News that it is on its way or paid must
  * be fresh. False if the payout is none of ours.
  */
-export function notePayout(deps: Deps, news: GatewayPayout) {
-  return onPayout(deps, idInAttemptKey(news.reference), async (tx, payout, now) => {
-    if (!isUnsent(payout) && isCurrentAttempt(payout, news.reference, news.id)) {
-      return follow(tx, payout, news, now);
+export function notePayout(deps: Deps, gatewayRecord: GatewayPayout) {
+  return onPayout(deps, idInAttemptKey(gatewayRecord.reference), async (tx, payout, now) => {
+    if (!isUnsent(payout) && isCurrentAttempt(payout, gatewayRecord.reference, gatewayRecord.id)) {
+      return follow(tx, payout, gatewayRecord, now);
     }
     const { bookingId, ownerId } = payout;
-    const repeat = { id: news.id, amount: news.amount, bookingId, ownerId };
-    const posted = await kindsPosted(tx, news.id);
+    const repeat = { id: gatewayRecord.id, amount: gatewayRecord.amount, bookingId, ownerId };
+    const posted = await kindsPosted(tx, gatewayRecord.id);
     if (posted.length > 0) {
-      const hasComeBack = isUnsent(news) && !posted.includes("payout_reversed");
+      const hasComeBack = isUnsent(gatewayRecord) && !posted.includes("payout_reversed");
       if (hasComeBack) await reverseRepeat(tx, repeat, now);
-    } else if (canResume(payout, news)) {
-      await follow(tx, await resume(tx, payout, news, now), news, now);
-    } else if (news.status === "paid" && news.id !== payout.gatewayId) {
+    } else if (canResume(payout, gatewayRecord)) {
+      await follow(tx, await resume(tx, payout, gatewayRecord, now), gatewayRecord, now);
+    } else if (gatewayRecord.status === "paid" && gatewayRecord.id !== payout.gatewayId) {
       await recordRepeat(tx, repeat, now);
     }
   });
@@ -61,48 +61,59 @@ export async function markPaid(
 }
 
 /** A payout that was taken over keeps its amount, which someone may already have paid by hand. */
-const canResume = (payout: Payout, news: GatewayPayout) =>
+const canResume = (payout: Payout, gatewayRecord: GatewayPayout) =>
   isUnsent(payout) &&
-  !isUnsent(news) &&
-  news.id !== payout.gatewayId &&
-  (!payout.takenOverBy || news.amount === payout.amount);
+  !isUnsent(gatewayRecord) &&
+  gatewayRecord.id !== payout.gatewayId &&
+  (!payout.takenOverBy || gatewayRecord.amount === payout.amount);
 
 /** A request has landed after the payout was given up as failed. */
-async function resume(tx: Tx, payout: Payout, news: GatewayPayout, now: Date): Promise<Payout> {
+async function resume(
+  tx: Tx,
+  payout: Payout,
+  gatewayRecord: GatewayPayout,
+  now: Date,
+): Promise<Payout> {
   const underWay = { status: "processing", bankReference: null, checkAt: now } as const;
   await updatePayout(tx, payout.id, underWay);
   if (payout.takenOverBy) {
-    await noteDifference(tx, "payout_overtaken", { ...news, bookingId: payout.bookingId }, now);
+    await noteDifference(
+      tx,
+      "payout_overtaken",
+      { ...gatewayRecord, bookingId: payout.bookingId },
+      now,
+    );
   }
   return { ...payout, ...underWay };
 }
 
 /** Makes RazorpayX's transfer the payout's own, and takes on its state. */
-async function follow(tx: Tx, known: Payout, news: GatewayPayout, now: Date) {
+async function follow(tx: Tx, known: Payout, gatewayRecord: GatewayPayout, now: Date) {
   const changes = {
-    attemptKey: news.reference,
-    gatewayId: news.id,
-    amount: news.amount,
-    bankReference: news.bankReference ?? known.bankReference,
+    attemptKey: gatewayRecord.reference,
+    gatewayId: gatewayRecord.id,
+    amount: gatewayRecord.amount,
+    bankReference: gatewayRecord.bankReference ?? known.bankReference,
     sealedBank: null,
   };
   await updatePayout(tx, known.id, changes);
   // A request that lands late carries what has been withheld since.
-  if (news.amount !== known.amount) await addToDebt(tx, known.ownerId, news.amount - known.amount);
+  if (gatewayRecord.amount !== known.amount)
+    await addToDebt(tx, known.ownerId, gatewayRecord.amount - known.amount);
 
   const payout = { ...known, ...changes };
-  if (news.status === "paid") {
+  if (gatewayRecord.status === "paid") {
     const reversible = now < after(payout.paidAt ?? now, reversibleDays * dayMs);
     await updatePayout(tx, payout.id, { checkAt: reversible ? after(now, dayMs) : null });
     if (payout.status === "paid") return;
-    await markPaid(tx, payout, { kind: "payout", sourceId: news.id }, now);
-  } else if (news.status !== "processing") {
+    await markPaid(tx, payout, { kind: "payout", sourceId: gatewayRecord.id }, now);
+  } else if (gatewayRecord.status !== "processing") {
     if (payout.status === "paid") {
       const { amount, bookingId, ownerId } = payout;
-      const entry = { amount, bookingId, ownerId, sourceId: news.id };
+      const entry = { amount, bookingId, ownerId, sourceId: gatewayRecord.id };
       await postEntry(tx, { ...entry, kind: "payout_reversed" }, now);
     }
-    await markUnpaid(tx, payout, news.status, news.failureReason, now);
+    await markUnpaid(tx, payout, gatewayRecord.status, gatewayRecord.failureReason, now);
   }
 }
 

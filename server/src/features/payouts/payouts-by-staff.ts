@@ -73,7 +73,7 @@ async function confirmRefusal(deps: Deps, id: string) {
     .executeTakeFirst();
   if (!refused?.attemptKey) return;
   const late = await deps.payouts.findPayouts(refused.attemptKey).catch(askAgainLater);
-  for (const news of late) await notePayout(deps, news);
+  for (const gatewayRecord of late) await notePayout(deps, gatewayRecord);
 }
 
 function ensureUnsent(payout: Payout) {

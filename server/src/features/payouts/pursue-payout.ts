@@ -17,7 +17,7 @@ export const pursuePayout: Job<{ id: string }> = {
     if (!payout?.attemptKey) return;
     try {
       const transfers = await findOrSend(deps, payout, payout.attemptKey);
-      for (const news of transfers) await notePayout(deps, news);
+      for (const gatewayRecord of transfers) await notePayout(deps, gatewayRecord);
     } catch (error) {
       if (error instanceof GatewayRefusal) await noteRefusal(deps, payout, error.message);
       // With no answer it may have gone through, so it keeps its key until the next check.

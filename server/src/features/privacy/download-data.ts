@@ -1,7 +1,7 @@
 import { dateInIndia } from "@amrai/core/dates";
 import type { Deps } from "../../platform/deps";
 import type { Download } from "../../platform/http/endpoint";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { holders } from "./holders";
 
@@ -13,7 +13,7 @@ const perAccount: RateLimit = {
 };
 
 export async function downloadData(deps: Deps, userId: string): Promise<Download> {
-  await spend(deps, perAccount, userId);
+  await countAgainstLimit(deps, perAccount, userId);
   const collectedAt = deps.clock.now();
   const data = { about: "What Amrai holds about you. Amounts are in paise.", collectedAt };
   for (const holder of holders) Object.assign(data, await holder.collect(deps, userId));

@@ -5,7 +5,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { lockAccount } from "../accounts/lock-account";
 import { withBooking } from "../bookings/booking-rows";
-import type { BookingKey, Standing } from "../bookings/booking-rows";
+import type { BookingKey, LockedBooking } from "../bookings/booking-rows";
 import { notify } from "../notifications/notify";
 import { publicColumns } from "./read-reviews";
 import { recountRating } from "./recount-rating";
@@ -29,7 +29,7 @@ export function writeReview(deps: Deps, key: BookingKey, written: { stars: numbe
   });
 }
 
-function ensureReviewable(booking: Standing, now: Date) {
+function ensureReviewable(booking: LockedBooking, now: Date) {
   if (isReviewable(booking, now)) return;
   throw booking.status === "completed"
     ? conflict("review_closed", `Reviews close ${reviewDays} days after a stay.`)
@@ -43,7 +43,7 @@ async function signatureOf(tx: Tx, guestId: string) {
   return firstName((await guest.executeTakeFirstOrThrow()).name);
 }
 
-function noticeToOwner({ id, ownerId, propertyName }: Standing, stars: number) {
+function noticeToOwner({ id, ownerId, propertyName }: LockedBooking, stars: number) {
   return {
     userId: ownerId,
     type: "review_received",

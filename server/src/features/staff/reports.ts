@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
-import { spend } from "../../platform/rate-limits";
+import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
@@ -37,7 +37,7 @@ export async function fileReport(
     .executeTakeFirst();
   if (subject?.reviewId !== reviewId) throw notFound(subject ? "review" : "property");
 
-  await spend(deps, reporting, reporterId);
+  await countAgainstLimit(deps, reporting, reporterId);
   await db
     .insertInto("reports")
     .values({ ...report, reporterId, createdAt: clock.now() })

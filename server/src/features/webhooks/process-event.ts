@@ -62,16 +62,16 @@ async function apply(deps: Deps, event: GatewayEvent) {
     await settlePayment(deps, { ...event.payment, createdAt: new Date(event.payment.createdAt) });
   } else if (event.kind === "refund") {
     const { refund } = event;
-    const news =
+    const gatewayRecord =
       refund.status === "pending"
         ? await payments.fetchRefund(refund.id).catch(unlessRefused)
         : refund;
-    if (news) await noteRefund(deps, news);
+    if (gatewayRecord) await noteRefund(deps, gatewayRecord);
   } else if (event.kind === "payout") {
     const { payout } = event;
-    const news = isUnsent(payout)
+    const gatewayRecord = isUnsent(payout)
       ? payout
       : await payouts.fetchPayout(payout.id).catch(unlessRefused);
-    if (news) await notePayout(deps, news);
+    if (gatewayRecord) await notePayout(deps, gatewayRecord);
   }
 }
