@@ -1,7 +1,6 @@
-import { Kysely, PostgresDialect } from "kysely";
+import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import type { ColumnType, PostgresPoolClient, Transaction } from "kysely";
 import pg from "pg";
-import { rowReader, SnakeCaseQueries } from "./column-names";
 import type { Log } from "./log";
 import { withDatabaseUser } from "./settings";
 import type { DatabaseSettings } from "./settings";
@@ -50,11 +49,11 @@ export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.P
   const noteDrop = (err: Error) => log.warn({ err }, "A database connection dropped");
   pool.on("error", noteDrop).on("connect", (client) => client.on("error", noteDrop));
 
-  const prepare = statementCache(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
+  const nameOf = statementNames(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
   const dialect = new PostgresDialect({
-    pool: { connect: () => borrow(pool, prepare), end: () => pool.end() },
+    pool: { connect: () => borrow(pool, nameOf), end: () => pool.end() },
   });
-  return { pool, db: new Kysely<Tables>({ dialect, plugins: [new SnakeCaseQueries()] }) };
+  return { pool, db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }) };
 }
 
 function columnTypes() {
@@ -66,27 +65,25 @@ function columnTypes() {
 }
 
 /** PostgreSQL plans a named statement once for each connection, which halves its work. */
-function statementCache(limit: number) {
-  const known = new Map<string, { name?: string; read: ReturnType<typeof rowReader> }>();
+function statementNames(limit: number) {
+  const names = new Map<string, string>();
   return (text: string, values: unknown[]) => {
-    if (values.length > 0 && known.size < limit && !known.has(text)) {
-      known.set(text, { name: `s${known.size}`, read: rowReader() });
+    if (values.length > 0 && names.size < limit && !names.has(text)) {
+      names.set(text, `s${names.size}`);
     }
-    return known.get(text) ?? { read: rowReader() };
+    return names.get(text);
   };
 }
 
-async function borrow(pool: pg.Pool, prepare: ReturnType<typeof statementCache>) {
+async function borrow(pool: pg.Pool, nameOf: ReturnType<typeof statementNames>) {
   let broken = false;
   const fail = (error: unknown): never => {
     broken ||= !(error instanceof pg.DatabaseError) || error.severity === "FATAL";
     throw new DatabaseFailure(error);
   };
   const client = await pool.connect().catch(fail);
-  const query = (text: string, values: unknown[]) => {
-    const { name, read } = prepare(text, values);
-    return client.query({ text, values, name, rowMode: "array" }).then(read, fail);
-  };
+  const query = (text: string, values: unknown[]) =>
+    client.query({ text, values, name: nameOf(text, values) }).catch(fail);
   // Kysely's type also has a form of `query` for cursors, which nothing here uses.
   return { query, release: () => client.release(broken) } as unknown as PostgresPoolClient;
 }

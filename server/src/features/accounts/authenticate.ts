@@ -1,7 +1,7 @@
 import { createVerifier } from "fast-jwt";
 import type { Deps } from "../../platform/deps";
 import type { Authenticate } from "../../platform/http/bind-endpoint";
-import { sharedRead } from "../../platform/shared-statement";
+import { statement } from "../../platform/statement";
 
 interface Claims {
   sub: string;
@@ -26,10 +26,7 @@ export function createAuthenticator({ db, clock, settings }: Deps): Authenticate
   };
 }
 
-const findViewer = sharedRead<{ signInId: string; now: Date }>({
-  signInId: "uuid",
-  now: "timestamptz",
-})((db, arg) =>
+const findViewer = statement<{ signInId: string; now: Date }>()((db, arg) =>
   db
     .selectFrom("signIns")
     .innerJoin("users", "users.id", "signIns.userId")

@@ -7,10 +7,7 @@ export async function lockAccount(tx: Tx, userId: string) {
   if (!(await lockUnlessDeleted(tx, userId))) throw signedOut();
 }
 
-/**
- * Keeps what a person does, and the deletion of their account, in single file. False if deleted.
- * It writes nothing, so `insertHold` does not notice that it was taken: only a change to the row does that.
- */
+/** Keeps what a person does, and the deletion of their account, in single file. False if deleted. */
 export async function lockUnlessDeleted(tx: Tx, userId: string): Promise<boolean> {
   return (await selectAndLock(tx, { userId })).length > 0;
 }

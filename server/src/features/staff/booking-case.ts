@@ -41,32 +41,22 @@ export async function bookingCase(deps: Deps, id: string) {
   };
 }
 
-type TransferRow = Omit<TriedTransfer, "takenOverBy"> &
-  Record<"gateway" | "reference" | "taker", string | null>;
-
-function presentTransfer<Row extends TransferRow>(
-  row: Row,
-  actionsOn: (transfer: NoInfer<Row> & TriedTransfer) => OpenActions,
+function presentTransfer<Transfer extends TriedTransfer>(
+  transfer: Transfer,
+  actionsOn: (transfer: NoInfer<Transfer>) => OpenActions,
 ) {
-  const transfer = {
-    ...row,
-    gatewayId: row.gateway,
-    bankReference: row.reference,
-    takenOverBy: row.taker,
-  };
   return { ...transfer, details: storyOf(transfer), actions: actionsOn(transfer) };
 }
 
-// Keys inside JSON are not turned back into camel case, so each is one word.
 const transferColumns = [
   "t.id",
   "t.amount",
   "t.status",
   "t.attempts",
   "t.failure",
-  "t.gatewayId as gateway",
-  "t.bankReference as reference",
-  "t.takenOverBy as taker",
+  "t.gatewayId",
+  "t.bankReference",
+  "t.takenOverBy",
 ] as const;
 
 const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
