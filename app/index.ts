@@ -1,13 +1,13 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
-import { App } from "./src/app";
-import { GoogleButton } from "./src/device/adapters/google-button";
-import { MapCanvas } from "./src/device/adapters/map-canvas";
-import { paymentSheet } from "./src/device/adapters/payment-sheet";
-import { photoPicker } from "./src/device/adapters/photo-picker";
-import { push } from "./src/device/adapters/push";
-import { tokenStore } from "./src/device/adapters/token-store";
+import { App } from "./src/shell/app";
+import { GoogleButton } from "./src/adapters/google-button";
+import { MapCanvas } from "./src/adapters/map-canvas";
+import { paymentSheet } from "./src/adapters/payment-sheet";
+import { photoPicker } from "./src/adapters/photo-picker";
+import { push } from "./src/adapters/push";
+import { tokenStore } from "./src/adapters/token-store";
 
 const services = { tokenStore, paymentSheet, GoogleButton, push, photoPicker, MapCanvas };
 

@@ -7,7 +7,7 @@ import { renderAsync } from "@testing-library/react-native";
 import { Linking, View } from "react-native";
 import { queryClient } from "../src/api/query-client";
 import { useSession } from "../src/api/session";
-import { App } from "../src/app";
+import { App } from "../src/shell/app";
 import type { DeviceServices } from "../src/device/services";
 import { forgetDrafts } from "../src/ui/forms/drafts";
 import { answerWith, reply } from "./stand-in-api";

@@ -1,7 +1,7 @@
-import { App } from "@amrai/app/src/app";
-import { MapCanvas } from "@amrai/app/src/device/adapters/map-canvas";
-import { photoPicker } from "@amrai/app/src/device/adapters/photo-picker";
-import { tokenStore } from "@amrai/app/src/device/adapters/token-store";
+import { App } from "@amrai/app/src/shell/app";
+import { MapCanvas } from "@amrai/app/src/adapters/map-canvas";
+import { photoPicker } from "@amrai/app/src/adapters/photo-picker";
+import { tokenStore } from "@amrai/app/src/adapters/token-store";
 import type { DeviceServices } from "@amrai/app/src/device/services";
 import { registerRootComponent } from "expo";
 import { SafeAreaProvider } from "react-native-safe-area-context";

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { ScreenName } from "../../app/src/navigation/screens";
+import type { ScreenName } from "../../app/src/navigation/params";
 
 export const devices = {
   phone: { width: 360, height: 740 },

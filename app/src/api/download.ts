@@ -1,7 +1,7 @@
 import type { Route } from "@amrai/core/contract/route";
 import { useMutation } from "@tanstack/react-query";
 import { saveFile } from "../device/save-file";
-import { toast } from "../ui/toast";
+import { toast } from "../device/toast";
 import { messageOf } from "./api-error";
 import { fetchFile } from "./client";
 import type { InputOf } from "./client";

@@ -11,13 +11,13 @@ import {
 } from "@tanstack/react-query";
 import type { InfiniteData, UseMutationOptions, UseQueryOptions } from "@tanstack/react-query";
 import { useCallback, useEffect, useEffectEvent } from "react";
-import { useIsShown } from "../navigation/shown";
-import { toast } from "../ui/toast";
+import { toast } from "../device/toast";
 import { messageOf } from "./api-error";
 import type { ApiError } from "./api-error";
 import { api } from "./client";
 import type { AnyInput, InputArgs, InputOf } from "./client";
 import { queryClient } from "./query-client";
+import { useIsShown } from "./shown";
 
 interface ReadOptions {
   enabled?: boolean;

@@ -1,7 +1,7 @@
 import type { Paise } from "@amrai/core/money";
 import { createContext, use } from "react";
 import type { ComponentType } from "react";
-import type { MapCanvasProps } from "../ui/map/map-content";
+import type { MapCanvasProps } from "./map-content";
 
 /** What the app needs from the device and from other companies' SDKs. An entry point hands it in. */
 export interface DeviceServices {

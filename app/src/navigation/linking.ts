@@ -1,4 +1,4 @@
-import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
+import { getStateFromPath } from "@react-navigation/native";
 import type {
   LinkingOptions,
   NavigatorScreenParams,
@@ -6,8 +6,8 @@ import type {
 } from "@react-navigation/native";
 import { onApi } from "../api/address";
 import { isSignedIn, useSession } from "../api/session";
+import type { ScreenName } from "./params";
 import { screenNames, screens } from "./screens";
-import type { ScreenName } from "./screens";
 import { modeHolding, tabs } from "./tabs";
 import type { Mode } from "./tabs";
 
@@ -21,7 +21,7 @@ const pathsOf = (names: ScreenName[]) =>
 
 const tabPaths = (mode: Mode) => pathsOf(tabs[mode].map(({ name }) => name));
 
-type Roots = Record<Mode, NavigatorScreenParams<ParamListBase>>;
+export type Roots = Record<Mode, NavigatorScreenParams<ParamListBase>>;
 
 const config = {
   screens: {
@@ -44,11 +44,4 @@ export function stateAt(address: string) {
 export const linking: LinkingOptions<Roots> = {
   prefixes: ["amrai://", onApi("/")],
   config,
-  getStateFromPath(address) {
-    const state = stateAt(address);
-    const name = screenNames.find((each) => each === (state && findFocusedRoute(state)?.name));
-    // Its code travels while the navigators draw. A failure shows when the screen tries again.
-    if (name) screens[name].load().catch(() => undefined);
-    return state;
-  },
 };

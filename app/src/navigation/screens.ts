@@ -1,54 +1,100 @@
-import { calendarScreens } from "../features/calendar/screens";
-import { calendarSyncScreens } from "../features/calendar-sync/screens";
-import { checkoutScreens } from "../features/checkout/screens";
-import { exploreScreens } from "../features/explore/screens";
-import { groupsScreens } from "../features/groups/screens";
-import { hostingScreens } from "../features/hosting/screens";
-import { inboxScreens } from "../features/inbox/screens";
-import { kycScreens } from "../features/kyc/screens";
-import { listingEditorScreens } from "../features/listing-editor/screens";
-import { ownBookingsScreens } from "../features/own-bookings/screens";
-import { policyScreens } from "../features/policy/screens";
-import { profileScreens } from "../features/profile/screens";
-import { propertyScreens } from "../features/property/screens";
-import { reviewQueueScreens } from "../features/review-queue/screens";
-import { reviewsScreens } from "../features/reviews/screens";
-import { signInScreens } from "../features/sign-in/screens";
-import { staffScreens } from "../features/staff/screens";
-import { todayScreens } from "../features/today/screens";
-import { tripsScreens } from "../features/trips/screens";
-import { wishlistScreens } from "../features/wishlist/screens";
-import type { ScreenDeclaration } from "./declaration";
+import type { ScreenName, ScreenParams } from "./params";
 
-const declared = {
-  ...signInScreens,
-  ...profileScreens,
-  ...inboxScreens,
-  ...exploreScreens,
-  ...wishlistScreens,
-  ...propertyScreens,
-  ...checkoutScreens,
-  ...tripsScreens,
-  ...reviewsScreens,
-  ...policyScreens,
-  ...groupsScreens,
-  ...hostingScreens,
-  ...todayScreens,
-  ...calendarScreens,
-  ...calendarSyncScreens,
-  ...ownBookingsScreens,
-  ...kycScreens,
-  ...listingEditorScreens,
-  ...reviewQueueScreens,
-  ...staffScreens,
+interface ScreenDeclaration<Params> {
+  /** Its address. Params that it does not name travel in the query string. */
+  path: string;
+  /** For the browser's tab. */
+  title: string;
+  /** Without an account, sign-in takes the screen's place until there is one. */
+  access: "anyone" | "account" | "reviewer";
+  /** An address holds only text, so a param of another type says how it is read back. */
+  parse?: { [Name in keyof Params]?: (text: string) => Params[Name] };
+}
+
+export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Name]> } = {
+  SignIn: { path: "sign-in", title: "Sign in", access: "anyone" },
+  Profile: { path: "profile", title: "Profile", access: "anyone" },
+  EditProfile: { path: "profile/details", title: "Name and phone", access: "account" },
+  ConfirmPhone: { path: "profile/phone", title: "Confirm your phone", access: "account" },
+  DeleteAccount: {
+    path: "delete-account",
+    title: "Delete my account",
+    // The app stores link here, so it explains itself before it asks anyone to sign in.
+    access: "anyone",
+  },
+  Inbox: { path: "inbox", title: "Inbox", access: "account" },
+  NotificationSettings: {
+    path: "profile/notifications",
+    title: "Notification settings",
+    access: "account",
+  },
+  // The screen reads its params through the search's own schema, so none needs parsing here.
+  Explore: { path: "explore", title: "Explore", access: "anyone" },
+  Wishlist: { path: "wishlist", title: "Wishlist", access: "account" },
+  Property: {
+    path: "stays/:id",
+    title: "Farmhouse",
+    access: "anyone",
+    parse: { guests: Number, visitors: Number },
+  },
+  Checkout: {
+    path: "stays/:id/checkout",
+    title: "Checkout",
+    access: "account",
+    parse: { guests: Number, visitors: Number },
+  },
+  Trips: { path: "trips", title: "Trips", access: "account" },
+  Trip: { path: "trips/:id", title: "Your trip", access: "account" },
+  Reviews: { path: "stays/:id/reviews", title: "Reviews", access: "anyone" },
+  WriteReview: { path: "trips/:id/review", title: "Write a review", access: "account" },
+  Policy: { path: "policy", title: "Cancellation and refund policy", access: "anyone" },
+  Shortlists: { path: "shortlists", title: "Decide together", access: "account" },
+  PlanShortlist: { path: "plan-shortlist", title: "Your shortlist", access: "account" },
+  Shortlist: { path: "shortlists/:token", title: "Shortlist", access: "anyone" },
+  TripGroup: { path: "trips/:id/group", title: "Your group", access: "account" },
+  TripPage: { path: "trip-pages/:token", title: "Trip page", access: "anyone" },
+  Dashboard: { path: "host", title: "Hosting", access: "account" },
+  HostRequests: { path: "host/requests", title: "Requests", access: "account" },
+  HostBookings: { path: "host/bookings", title: "Bookings", access: "account" },
+  HostBooking: { path: "host/bookings/:id", title: "Booking", access: "account" },
+  Today: { path: "host/today", title: "Today", access: "account" },
+  Calendar: { path: "host/calendar", title: "Calendar", access: "account" },
+  HostCalendar: { path: "host/listings/:id/calendar", title: "Calendar", access: "account" },
+  SeasonPrices: {
+    path: "host/listings/:id/season-prices",
+    title: "Season prices",
+    access: "account",
+  },
+  StayRules: { path: "host/listings/:id/stay-rules", title: "Stay rules", access: "account" },
+  CalendarSync: {
+    path: "host/listings/:id/calendar-sync",
+    title: "Sync calendars",
+    access: "account",
+  },
+  NewOwnBooking: { path: "host/own-bookings/new", title: "Add a booking", access: "account" },
+  OwnBooking: { path: "host/own-bookings/:id", title: "Your own booking", access: "account" },
+  EditOwnBooking: { path: "host/own-bookings/:id/edit", title: "Edit booking", access: "account" },
+  Kyc: { path: "host/verification", title: "KYC", access: "account" },
+  ResubmitKyc: { path: "host/verification/correction", title: "KYC", access: "account" },
+  ChangeBank: { path: "host/verification/bank", title: "Change bank details", access: "account" },
+  NewListing: { path: "host/listings/new", title: "List your farmhouse", access: "account" },
+  Listing: { path: "host/listings/:id", title: "Your listing", access: "account" },
+  ListingStep: {
+    path: "host/listings/:id/edit/:step",
+    title: "Edit your listing",
+    access: "account",
+  },
+  ListingPreview: { path: "host/listings/:id/preview", title: "Preview", access: "account" },
+  ListingSlots: { path: "host/listings/:id/slots", title: "Slots", access: "account" },
+  ListingVisitors: { path: "host/listings/:id/visitors", title: "Day visitors", access: "account" },
+  ListingPartyRules: {
+    path: "host/listings/:id/party-rules",
+    title: "Party rules",
+    access: "account",
+  },
+  ListingAddOns: { path: "host/listings/:id/add-ons", title: "Add-ons", access: "account" },
+  ReviewQueue: { path: "staff/reviews", title: "Staff desk", access: "reviewer" },
+  StaffDesk: { path: "staff", title: "Staff desk", access: "reviewer" },
 };
-
-export type ScreenName = keyof typeof declared;
-
-export type ParamsOf<Name extends ScreenName> =
-  (typeof declared)[Name] extends ScreenDeclaration<infer Params> ? Params : never;
-
-/** Every screen of the app, as its feature declares it. */
-export const screens = declared as unknown as Record<ScreenName, ScreenDeclaration>;
 
 export const screenNames = Object.keys(screens) as ScreenName[];

@@ -10,7 +10,7 @@ import Sunrise from "lucide-react-native/icons/sunrise";
 import type { SessionState } from "../api/session";
 import type { DrawingName } from "../ui/drawings/drawing";
 import type { Glyph } from "../ui/icon";
-import type { ScreenName } from "./screens";
+import type { ScreenName } from "./params";
 
 export type Mode = SessionState["mode"];
 

@@ -8,13 +8,13 @@ import type { NavigationAction, NavigationProp, ParamListBase } from "@react-nav
 import { useEffect, useMemo } from "react";
 import { useSession } from "../api/session";
 import { stateAt } from "./linking";
-import type { ParamsOf, ScreenName } from "./screens";
-import { modeHolding, tabs } from "./tabs";
+import type { ScreenName, ScreenParams } from "./params";
+import { modeHolding } from "./tabs";
 
 type Destination = {
-  [Name in ScreenName]: Partial<ParamsOf<Name>> extends ParamsOf<Name>
-    ? [name: Name, params?: ParamsOf<Name>]
-    : [name: Name, params: ParamsOf<Name>];
+  [Name in ScreenName]: Partial<ScreenParams[Name]> extends ScreenParams[Name]
+    ? [name: Name, params?: ScreenParams[Name]]
+    : [name: Name, params: ScreenParams[Name]];
 }[ScreenName];
 
 interface Nav {
@@ -50,10 +50,7 @@ export function useNav(): Nav {
       go,
       replace: by((name, params) => StackActions.replace(name, params)),
       backTo: by((name, params) => StackActions.popTo(name, params)),
-      back() {
-        if (navigation.canGoBack()) navigation.goBack();
-        else go(tabs[useSession.getState().mode][0].name);
-      },
+      back: () => navigation.goBack(),
       open(path) {
         const state = stateAt(path);
         const route = state && findFocusedRoute(state);

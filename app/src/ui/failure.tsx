@@ -1,11 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { ApiError, messageOf } from "../api/api-error";
 import { useOnline } from "../api/online";
-import { useNav } from "../navigation/use-nav";
 import { EmptyState } from "./empty-state";
 
 /** Why something could not be loaded, and the way on from there. */
 export function Failure({ error, onRetry }: { error: unknown; onRetry: () => void }) {
-  const nav = useNav();
+  const navigation = useNavigation();
   const retry = { label: "Try again", variant: "secondary", onPress: onRetry } as const;
   if (!useOnline()) {
     const message = "This isn't saved on your device. It will load when you're back in signal.";
@@ -17,7 +17,7 @@ export function Failure({ error, onRetry }: { error: unknown; onRetry: () => voi
       drawing="signpost"
       title={isGone ? "Nothing here" : "That didn't load"}
       message={messageOf(error)}
-      action={isGone ? { ...retry, label: "Go back", onPress: nav.back } : retry}
+      action={isGone ? { ...retry, label: "Go back", onPress: () => navigation.goBack() } : retry}
     />
   );
 }

@@ -21,13 +21,15 @@ export function lazy<Props extends object>(
   return Object.assign(Lazy, { preload });
 }
 
+export type OnDemand<Code> = ReturnType<typeof onDemand<Code>>;
+
 /** Code that is fetched when a component first needs it. */
 export function onDemand<Code>(load: () => Promise<Code>) {
   const useLoaded = create<{ code?: Code }>(() => ({}));
   const preload = async () => useLoaded.setState({ code: await load() });
 
   function useCode(isNeeded = true) {
-    const code = useLoaded((loaded) => loaded.code);
+    const code = useLoaded((loaded) => (isNeeded ? loaded.code : undefined));
     const online = useOnline();
     const [error, setError] = useState<unknown>();
     const [attempt, setAttempt] = useState(0);

@@ -1,10 +1,10 @@
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { use } from "react";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useNav } from "../navigation/use-nav";
 import { IconButton } from "./button";
 import { Column, ColumnWidth } from "./column";
 import { OfflineBanner } from "./offline-banner";
@@ -94,7 +94,7 @@ export function ActionBar(props: { bottomInset?: number; children: ReactNode }) 
 }
 
 function Header({ title, subtitle, actions, onBack, isTab }: HeaderProps & { isTab: boolean }) {
-  const nav = useNav();
+  const navigation = useNavigation();
   const isLarge = isTab && !onBack;
   return (
     <Column>
@@ -103,7 +103,7 @@ function Header({ title, subtitle, actions, onBack, isTab }: HeaderProps & { isT
           <IconButton
             icon={ArrowLeft}
             label="Back"
-            onPress={onBack ?? nav.back}
+            onPress={onBack ?? (() => navigation.goBack())}
             style={styles.back}
           />
         )}

@@ -12,7 +12,7 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useIsShown } from "../navigation/shown";
+import { useIsShown } from "../api/shown";
 import { IconButton } from "./button";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";

@@ -1,14 +1,15 @@
 import { useEffect } from "react";
 import { SlideInUp, SlideOutUp } from "react-native-reanimated";
 import { Toaster as Sonner, toast } from "sonner-native";
+import { useToast } from "../device/toast";
 import { fonts, shadows, useColors, useIsDark } from "./theme";
-import type { ToastMessage } from "./toast";
 import { ToastLayer } from "./toast-layer";
 
 // A browser can run only the built-in animations.
 const animation = { enter: SlideInUp.duration(220), exit: SlideOutUp.duration(160) };
 
-export function Toaster({ latest }: { latest?: ToastMessage }) {
+export function Toaster() {
+  const { latest } = useToast();
   const colors = useColors();
   useEffect(() => {
     if (latest) toast[latest.kind](latest.text);

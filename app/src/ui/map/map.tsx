@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useConfig } from "../../api/config";
+import type { MapContent } from "../../device/map-content";
 import { useDevice } from "../../device/services";
 import { radius, useColors, useIsDark } from "../theme";
-import type { MapContent } from "./map-content";
 
 /** The one map. Give it a height, or `flex: 1`, in `style`. */
 export function MapView({ style, ...content }: MapContent & { style?: StyleProp<ViewStyle> }) {

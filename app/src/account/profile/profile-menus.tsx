@@ -1,0 +1,113 @@
+import type { User } from "@amrai/core/contract/accounts";
+import { downloadMyData } from "@amrai/core/contract/privacy";
+import Bell from "lucide-react-native/icons/bell";
+import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
+import Download from "lucide-react-native/icons/download";
+import Headset from "lucide-react-native/icons/headset";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import UserRound from "lucide-react-native/icons/user-round";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
+import type { ReactNode } from "react";
+import { useConfig } from "../../api/config";
+import { useDownload } from "../../api/download";
+import { useNav } from "../../navigation/use-nav";
+import { Divided } from "../../ui/divider";
+import { ListRow } from "../../ui/list-row";
+import { Section } from "../../ui/section";
+import { openOutside } from "../../ui/share";
+
+export function StaffMenu() {
+  const nav = useNav();
+  return (
+    <Menu title="Staff">
+      <ListRow
+        icon={ClipboardCheck}
+        title="Review queue"
+        subtitle="Owners and listings waiting to be verified"
+        onPress={() => nav.go("ReviewQueue")}
+      />
+      <ListRow
+        icon={Headset}
+        title="Staff desk"
+        subtitle="Bookings, refunds, payouts and reports"
+        onPress={() => nav.go("StaffDesk")}
+      />
+    </Menu>
+  );
+}
+
+export function AccountMenu({ user }: { user: User }) {
+  const nav = useNav();
+  const canConfirmPhone = useConfig().data?.phoneConfirmation && !user.phoneConfirmed;
+  return (
+    <Menu title="Account">
+      <ListRow icon={UserRound} title="Name and phone" onPress={() => nav.go("EditProfile")} />
+      {canConfirmPhone && (
+        <ListRow
+          icon={Smartphone}
+          title="Confirm your phone"
+          onPress={() => nav.go("ConfirmPhone")}
+        />
+      )}
+      <ListRow
+        icon={Bell}
+        title="Notification settings"
+        onPress={() => nav.go("NotificationSettings")}
+      />
+    </Menu>
+  );
+}
+
+export function HelpMenu() {
+  const nav = useNav();
+  const supportEmail = useConfig().data?.supportEmail;
+  return (
+    <Menu title="Help">
+      <ListRow
+        icon={ScrollText}
+        title="Cancellation and refund policy"
+        onPress={() => nav.go("Policy")}
+      />
+      {supportEmail !== undefined && (
+        <ListRow
+          icon={LifeBuoy}
+          title="Write to us"
+          subtitle={supportEmail}
+          onPress={() => openOutside(`mailto:${supportEmail}`)}
+        />
+      )}
+    </Menu>
+  );
+}
+
+export function DataMenu() {
+  const nav = useNav();
+  const { download, isPending } = useDownload(downloadMyData);
+  return (
+    <Menu title="Your data">
+      <ListRow
+        icon={Download}
+        title="Download my data"
+        subtitle={isPending ? "Gathering it…" : "Everything that we hold about you"}
+        disabled={isPending}
+        onPress={() => download({ fileName: "amrai-data.json" })}
+      />
+      <ListRow
+        icon={UserRoundX}
+        color="danger"
+        title="Delete my account"
+        onPress={() => nav.go("DeleteAccount")}
+      />
+    </Menu>
+  );
+}
+
+function Menu({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Section title={title} gap={1}>
+      <Divided>{children}</Divided>
+    </Section>
+  );
+}

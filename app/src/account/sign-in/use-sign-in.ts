@@ -1,0 +1,54 @@
+import { createGoogleSession, createSession, sendEmailCode } from "@amrai/core/contract/accounts";
+import type { Session } from "@amrai/core/contract/accounts";
+import { useState } from "react";
+import { api } from "../../api/client";
+import { signIn, useUser } from "../../api/session";
+import { useSentCode } from "../../shared/codes/use-sent-code";
+
+export type SignInFlow = ReturnType<typeof useSignIn>;
+
+export function useSignIn() {
+  const user = useUser();
+  const [codeSentTo, setSentTo] = useSentCode("sign-in");
+  const [lastEmail, setLastEmail] = useState("");
+  const [google, setGoogle] = useState<{ idToken: string; name: string | null }>();
+
+  function finish(session: Session) {
+    signIn(session);
+    setSentTo(undefined);
+  }
+
+  async function sendCode(email: string) {
+    await api(sendEmailCode, { body: { email } });
+    setSentTo(email);
+  }
+
+  async function withGoogle(idToken: string, code?: string) {
+    const { email, name, session } = await api(createGoogleSession, { body: { idToken, code } });
+    setGoogle({ idToken, name });
+    if (session) finish(session);
+    else setSentTo(email);
+  }
+
+  return {
+    /** Signed in, but yet to give a name. */
+    newcomer: user && { ...user, name: google?.name ?? "" },
+    codeSentTo,
+    lastEmail,
+    isLinkingGoogle: google !== undefined,
+    sendCode,
+    withGoogle,
+    withEmail: (email: string) => {
+      setGoogle(undefined);
+      return sendCode(email);
+    },
+    enterCode: async (email: string, code: string) => {
+      if (google) await withGoogle(google.idToken, code);
+      else finish(await api(createSession, { body: { email, code } }));
+    },
+    startOver: () => {
+      setLastEmail(codeSentTo ?? "");
+      setSentTo(undefined);
+    },
+  };
+}

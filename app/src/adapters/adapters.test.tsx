@@ -1,0 +1,140 @@
+import { GoogleSignin } from "@react-native-google-signin/google-signin";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { launchCamera, launchImageLibrary } from "react-native-image-picker";
+import { request } from "react-native-permissions";
+import RazorpayCheckout from "react-native-razorpay";
+import { queryClient } from "../api/query-client";
+import { GoogleButton } from "./google-button";
+import { paymentSheet } from "./payment-sheet";
+import { photoPicker } from "./photo-picker";
+import { push } from "./push";
+
+const mockImage = {
+  width: 6000,
+  height: 8000,
+  saveAsync: async ({ format }: any) => ({ uri: `file:///cache/converted.${format}` }),
+  release() {},
+};
+const mockContext: any = {
+  resize: jest.fn(() => mockContext),
+  renderAsync: async () => mockImage,
+  release() {},
+};
+
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: { manipulate: () => mockContext },
+}));
+jest.mock("react-native-image-picker", () => ({
+  launchCamera: jest.fn(),
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock("react-native-permissions", () => require("react-native-permissions/mock"));
+jest.mock("react-native-razorpay", () => ({ open: jest.fn() }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: false }),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getExpoPushTokenAsync: async () => ({ data: "ExponentPushToken[abc]" }),
+}));
+jest.mock("@react-native-google-signin/google-signin", () => {
+  const { Button } = require("react-native");
+  const GoogleSigninButton = ({ onPress }: any) => <Button title="Google" onPress={onPress} />;
+  return {
+    GoogleSigninButton: Object.assign(GoogleSigninButton, { Size: {} }),
+    GoogleSignin: {
+      configure: jest.fn(),
+      hasPlayServices: jest.fn(),
+      signOut: jest.fn(),
+      signIn: async () => ({ type: "success", data: { idToken: "id-token" } }),
+    },
+  };
+});
+
+describe("the photo picker", () => {
+  test("turns a HEIC photo into a smaller JPEG, though it is labelled as one", async () => {
+    const assets = [{ uri: "file:///tmp/a", fileName: "IMG_1.HEIC", type: "image/jpg" }];
+    jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
+
+    expect(await photoPicker.pick("library", 5)).toEqual({
+      status: "picked",
+      files: [{ uri: "file:///cache/converted.jpeg", name: "IMG_1.jpg", type: "image/jpeg" }],
+    });
+    expect(mockContext.resize).toHaveBeenCalledWith({ width: 1920 });
+  });
+
+  test("reports a refused camera", async () => {
+    jest.mocked(request).mockResolvedValue("blocked");
+    jest
+      .mocked(launchCamera)
+      .mockResolvedValue(Platform.OS === "ios" ? { didCancel: true } : { errorCode: "permission" });
+    expect(await photoPicker.pick("camera", 1)).toEqual({ status: "denied" });
+  });
+
+  test("reports a camera that the phone lacks or restricts", async () => {
+    jest.mocked(request).mockResolvedValue("unavailable");
+    jest
+      .mocked(launchCamera)
+      .mockResolvedValue(
+        Platform.OS === "ios" ? { didCancel: true } : { errorCode: "camera_unavailable" },
+      );
+    expect(await photoPicker.pick("camera", 1)).toEqual({ status: "unavailable" });
+  });
+});
+
+describe("the payment sheet", () => {
+  const order = {
+    keyId: "rzp_test_1",
+    orderId: "order_1",
+    amount: 3_465_000,
+    description: "Mango Grove",
+    timeoutSeconds: 840.6,
+    payer: { name: "Asha", email: "asha@example.com", phone: "+919876543210" },
+  };
+
+  test("opens the order for the time left, and hands back the proof", async () => {
+    jest.mocked(RazorpayCheckout.open).mockResolvedValue({
+      razorpay_order_id: "order_1",
+      razorpay_payment_id: "pay_1",
+      razorpay_signature: "abc",
+    });
+    expect(await paymentSheet.open(order)).toEqual({
+      status: "paid",
+      paymentId: "pay_1",
+      signature: "abc",
+    });
+    expect(RazorpayCheckout.open).toHaveBeenCalledWith(
+      expect.objectContaining({ order_id: "order_1", amount: 3_465_000, timeout: 840 }),
+    );
+  });
+
+  test("closes, and does not throw, when Razorpay rejects", async () => {
+    jest.mocked(RazorpayCheckout.open).mockRejectedValue({ code: 2, description: "" });
+    expect(await paymentSheet.open(order)).toEqual({ status: "closed" });
+  });
+});
+
+test("push prompts only when told to, and gives no token without permission", async () => {
+  expect(await push!.register({ ask: false })).toBeNull();
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+  expect(await push!.register({ ask: true })).toBe("ExponentPushToken[abc]");
+});
+
+test("Google's button hands over the ID token, and leaves no Google session behind", async () => {
+  const onToken = jest.fn();
+  render(
+    <QueryClientProvider client={queryClient}>
+      <GoogleButton clientId="web-client" onToken={onToken} onError={jest.fn()} />
+    </QueryClientProvider>,
+  );
+  fireEvent.press(screen.getByRole("button"));
+
+  await waitFor(() => expect(onToken).toHaveBeenCalledWith("id-token"));
+  expect(GoogleSignin.configure).toHaveBeenCalledWith({ webClientId: "web-client" });
+  expect(GoogleSignin.signOut).toHaveBeenCalled();
+});

@@ -1,0 +1,3 @@
+import { lazy } from "../ui/lazy";
+
+export const MapCanvas = lazy(async () => (await import("./maplibre-canvas")).MapLibreCanvas);

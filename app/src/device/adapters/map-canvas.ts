@@ -1,3 +1,0 @@
-import { lazy } from "../../ui/lazy";
-
-export const MapCanvas = lazy(async () => (await import("./maplibre-canvas")).MapLibreCanvas);

@@ -1,0 +1,156 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import { useState } from "react";
+import type { StayChoice } from "../../navigation/params";
+import type { CheckoutParams } from "../../navigation/params";
+import { useNav } from "../../navigation/use-nav";
+import { PlaceSummary } from "../../shared/property/place-summary";
+import { BestRefund, CancellationPolicy } from "../../shared/stay/cancellation-policy";
+import type { RefundSteps } from "../../shared/stay/cancellation-policy";
+import { heldFor } from "../../shared/stay/describe-stay";
+import { readChoice, requestOf } from "../../shared/stay/stay-choice";
+import { AsideCard } from "../../ui/aside";
+import { BelowFold } from "../../ui/below-fold";
+import { Button } from "../../ui/button";
+import { Countdown } from "../../ui/countdown";
+import { Divided } from "../../ui/divider";
+import { TextField } from "../../ui/forms/text-field";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { Row, Stack } from "../../ui/stack";
+import { Rating } from "../../ui/stars";
+import { useIsWide } from "../../ui/theme";
+import { QuoteBill } from "../property/stay/bill";
+import { StayRows } from "../property/stay/stay-rows";
+import { StaySheet } from "../property/stay/stay-sheet";
+import { WithProperty } from "../property/with-property";
+import { AddOnChoices, OccasionChoice } from "./extras";
+import { PayButton } from "./pay-button";
+import { useFreshCalendars } from "./queries";
+import { RulesToAccept } from "./rules-to-accept";
+import { useCheckout } from "./use-checkout";
+import type { CheckoutForm } from "./use-checkout";
+
+export function CheckoutScreen(params: CheckoutParams) {
+  useFreshCalendars(params.id);
+  return (
+    <WithProperty id={params.id} title="Confirm and pay" width="wide">
+      {(property) => <Checkout {...{ property, params }} />}
+    </WithProperty>
+  );
+}
+
+function Checkout({ property, params }: { property: Property; params: CheckoutParams }) {
+  const { addOns, partyRules, rules } = property;
+  const nav = useNav();
+  const isWide = useIsWide();
+  const [isChanging, setChanging] = useState(false);
+  const choice = readChoice(property, params);
+  const dates = requestOf(choice);
+  const addOnIds = addOns.map(({ id }) => id).filter((id) => params.addOns?.includes(id));
+  const checkout = useCheckout(property, dates && { ...dates, addOnIds }, params.occasion);
+  const { form, quote, hold } = checkout;
+
+  const payButton = <PayButton checkout={checkout} onChangeStay={() => setChanging(true)} />;
+  const bill = dates && (quote.data ?? !quote.error) && (
+    <Section title="Price details">
+      <QuoteBill quote={quote} />
+    </Section>
+  );
+  return (
+    <Screen
+      title={property.instantBook ? "Confirm and pay" : "Request and pay"}
+      width={isWide ? "wide" : "readable"}
+      top={hold?.expiresAt && <Countdown until={hold.expiresAt} describe={heldFor} />}
+      footer={!isWide && payButton}
+    >
+      <Row gap={16} align="flex-start">
+        <Divided flex gap={5}>
+          <YourStay
+            {...{ property, choice, isChanging, setChanging }}
+            refundSteps={quote.data?.refundSteps}
+          />
+          {addOns.length > 0 && (
+            <AddOnChoices
+              addOns={addOns}
+              chosen={addOnIds}
+              onChange={(ids) => nav.setParams({ addOns: ids.join() || undefined })}
+            />
+          )}
+          {!isWide && bill}
+          <BelowFold>
+            <Divided gap={5}>
+              <Contact form={form} hostName={property.hostName} />
+              {partyRules?.occasions[0] && (
+                <OccasionChoice form={form} welcome={partyRules.occasions} />
+              )}
+              {(rules !== "" || partyRules) && <RulesToAccept {...{ form, property, choice }} />}
+              <CancellationPolicy
+                policy={(quote.data ?? property).policy}
+                steps={quote.data?.refundSteps}
+              />
+            </Divided>
+          </BelowFold>
+        </Divided>
+        {isWide && (
+          <AsideCard>
+            {bill}
+            {payButton}
+          </AsideCard>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+interface YourStayProps {
+  property: Property;
+  choice: StayChoice;
+  refundSteps?: RefundSteps;
+  isChanging: boolean;
+  setChanging: (isChanging: boolean) => void;
+}
+
+function YourStay({ property, choice, refundSteps, isChanging, setChanging }: YourStayProps) {
+  const nav = useNav();
+  const close = () => setChanging(false);
+  const { photos, name, town, state } = property;
+  return (
+    <Stack gap={3}>
+      <PlaceSummary photo={photos[0]} name={name} detail={`${town}, ${state}`}>
+        <Rating average={property.ratingAvg} count={property.ratingCount} />
+      </PlaceSummary>
+      <Stack>
+        <StayRows {...{ property, choice }} onPress={() => setChanging(true)} />
+        {refundSteps && <BestRefund steps={refundSteps} />}
+      </Stack>
+      <StaySheet
+        {...{ property, choice }}
+        open={isChanging}
+        onChange={nav.setParams}
+        onClose={close}
+        footer={<Button label="Done" disabled={!requestOf(choice)} onPress={close} />}
+      />
+    </Stack>
+  );
+}
+
+function Contact({ form, hostName }: { form: CheckoutForm; hostName: string }) {
+  return (
+    <Section title="For the owner">
+      <TextField
+        form={form}
+        name="contactPhone"
+        kind="phone"
+        label="Contact phone"
+        hint={`So that ${hostName} can reach you about your arrival.`}
+      />
+      <TextField
+        form={form}
+        name="note"
+        multiline
+        label="Note to the owner (optional)"
+        placeholder="Who is coming, and when you expect to arrive"
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import { checkoutFields, getQuote } from "@amrai/core/contract/bookings";
+import type { Booking } from "@amrai/core/contract/bookings";
+import { getPaymentAvailability } from "@amrai/core/contract/payments";
+import { getProperty } from "@amrai/core/contract/property-page";
+import type { Property } from "@amrai/core/contract/property-page";
+import { formatPhone } from "@amrai/core/phone";
+import { object } from "@amrai/core/schema";
+import type { Infer } from "@amrai/core/schema";
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { ApiError } from "../../api/api-error";
+import { refresh } from "../../api/queries";
+import { useUser } from "../../api/session";
+import { useDevice } from "../../device/services";
+import type { QuoteRequest } from "../../shared/stay/stay-choice";
+import { useDraft } from "../../ui/forms/drafts";
+import { useForm } from "../../ui/forms/use-form";
+import type { Form } from "../../ui/forms/use-form";
+import { useQuote } from "../property/queries";
+import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
+import { payForHold } from "./pay-for-hold";
+import { useIsGatewayDown } from "./queries";
+import { useOpenTrip } from "./use-open-trip";
+
+const details = object(checkoutFields);
+export type CheckoutForm = Form<Infer<typeof details>>;
+
+/** From the form to the trip's page: hold the dates at the price shown, then pay for them. */
+export function useCheckout(property: Property, request?: QuoteRequest, occasion?: string) {
+  const openTrip = useOpenTrip();
+  const { paymentSheet } = useDevice();
+  const [lastPhone, setLastPhone] = useDraft("contactPhone", "");
+  const [hold, setHold] = useState<Booking>();
+  // The guest's own hold would make a fresh quote say that the dates are taken.
+  const quote = useQuote(property.id, request, !hold);
+  const stay = request && { ...request, propertyId: property.id };
+
+  const form: CheckoutForm = useForm(details, {
+    defaults: {
+      contactPhone: formatPhone(useUser()?.phone ?? lastPhone),
+      occasion: property.partyRules?.occasions.find((welcome) => welcome === occasion),
+    },
+    draft: `checkout:${property.id}`,
+    async onSubmit(values) {
+      if (!stay || !quote.data) return;
+      setLastPhone(values.contactPhone);
+      const { total, policy, instantBook } = quote.data;
+      const { rules, partyRules } = property;
+      const expectedTerms = { policy, instantBook, rules, partyRules };
+      try {
+        const held = await holdStay({ ...stay, ...values, expectedTotal: total, expectedTerms });
+        if (held.total !== total) return openTrip(held);
+        setHold(held);
+        const booking = await payForHold(paymentSheet, held);
+        if (booking.status !== "pending_payment") forgetAttempt(stay);
+        if (booking.status === "expired" && booking.payments.length === 0) throw notPaid();
+        openTrip(booking);
+      } catch (error) {
+        setHold(undefined);
+        if (error instanceof ApiError && error.code === "terms_changed") {
+          form.setValue("acceptsRules", false);
+        }
+        void refresh([getQuote, getProperty, getPaymentAvailability]);
+        throw error;
+      }
+    },
+  });
+
+  // After a reload or a lost reply, the dates may be taken by this very guest.
+  const { mutate: resume, isPending: isResuming } = useMutation({
+    mutationFn: async () => stay && (await findEarlierHold(stay)),
+    onSuccess: (booking) => booking && openTrip(booking),
+  });
+  const isTaken = quote.error?.code === "taken";
+  useEffect(() => {
+    if (isTaken) resume();
+  }, [isTaken, resume]);
+
+  // These two have notices of their own, which also go when their cause does.
+  const isGatewayDown = useIsGatewayDown();
+  const { clearErrors } = form;
+  useEffect(() => {
+    if (isTaken || isGatewayDown) clearErrors("root");
+  }, [isTaken, isGatewayDown, clearErrors]);
+
+  return { form, quote, hold, isResuming, isGatewayDown };
+}
+
+function notPaid() {
+  const message = "The payment wasn't completed, so the dates were released. You can try again.";
+  return new ApiError(402, { code: "not_paid", message });
+}

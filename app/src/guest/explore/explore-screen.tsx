@@ -1,0 +1,77 @@
+import List from "lucide-react-native/icons/list";
+import MapIcon from "lucide-react-native/icons/map";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { Column } from "../../ui/column";
+import { Notice } from "../../ui/notice";
+import { Screen } from "../../ui/screen";
+import { PageSkeleton } from "../../ui/skeleton";
+import { Row } from "../../ui/stack";
+import { radius, shadows, space, useIsWide } from "../../ui/theme";
+import type { LazyParts } from "./lazy-parts";
+import { useResults } from "./queries";
+import { QuickFilters } from "./quick-filters";
+import { ResultList } from "./result-list";
+import { SearchBar } from "./search-bar";
+import { useSearchInLink } from "./search-in-link";
+import type { Step } from "./search-sheet/search-sheet";
+
+export function ExploreScreen({ params, parts }: { params: { view?: "map" }; parts: LazyParts }) {
+  const { FilterSheet, ResultMap, SearchSheet, searchReader } = parts;
+  const nav = useNav();
+  const isWide = useIsWide();
+  const { isRead, failure, lostDates, ...current } = useSearchInLink(params, searchReader);
+  const [sheet, setSheet] = useState<Step | "filters">();
+  const close = () => setSheet(undefined);
+  const shown = useResults(current.search, isRead);
+  const { data, isError } = shown.results;
+  const isEmpty = data ? data.items.length === 0 : isError;
+  const onMap = params.view === "map";
+
+  const top = (
+    <>
+      <SearchBar search={current.search} onOpen={setSheet} />
+      <QuickFilters {...current} />
+      {lostDates && <Notice message={`The dates in this link can't be used. ${lostDates}`} />}
+    </>
+  );
+  if (!isRead) {
+    return (
+      <Screen width="wide" scroll={false} top={top}>
+        <Column>{failure ?? <PageSkeleton />}</Column>
+      </Screen>
+    );
+  }
+  return (
+    <Screen width={onMap ? "full" : "wide"} scroll={false} top={top}>
+      <Row flex align="stretch">
+        {(!onMap || isWide) && <ResultList {...current} shown={shown} onEdit={setSheet} />}
+        {onMap && <ResultMap {...current} />}
+      </Row>
+      {(onMap || !isEmpty) && (
+        <Button
+          small
+          label={onMap ? (isWide ? "Hide map" : "Show list") : "Show map"}
+          icon={onMap ? List : MapIcon}
+          onPress={() => nav.setParams({ view: onMap ? undefined : "map" })}
+          style={styles.viewSwitch}
+        />
+      )}
+      {sheet === "filters" && <FilterSheet {...current} onClose={close} />}
+      {sheet && sheet !== "filters" && <SearchSheet {...current} first={sheet} onClose={close} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewSwitch: {
+    position: "absolute",
+    bottom: space(5),
+    alignSelf: "center",
+    paddingHorizontal: space(5),
+    borderRadius: radius.round,
+    boxShadow: shadows.floating,
+  },
+});

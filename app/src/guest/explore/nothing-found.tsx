@@ -1,0 +1,81 @@
+import { formatDays } from "@amrai/core/wording";
+import { Button } from "../../ui/button";
+import { Chip } from "../../ui/chips";
+import { EmptyState } from "../../ui/empty-state";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { space } from "../../ui/theme";
+import { useNearestDates } from "./queries";
+import { countFilters, noFilters } from "./search-in-link";
+import type { SearchProps } from "./search-in-link";
+import type { Step } from "./search-sheet/search-sheet";
+
+interface NothingFoundProps extends SearchProps {
+  placeName?: string | null;
+  stayRuleNote?: string | null;
+  onEdit: (step: Step) => void;
+  /** Whether the place has any listing at all, whatever the dates and filters. */
+  placeHasListings?: boolean;
+}
+
+export function NothingFound(props: NothingFoundProps) {
+  const { search, onChange, onEdit } = props;
+  if (!props.placeHasListings) return <EmptyPlace {...props} />;
+
+  const hasDates = Boolean(search.checkIn ?? search.weekendsIn);
+  const advice = `Try ${hasDates ? "other dates" : "a wider area"}, a smaller group or fewer filters.`;
+  return (
+    <EmptyState
+      drawing="search"
+      title={hasDates ? "No farmhouses match these dates" : "No farmhouses match this search"}
+      message={props.stayRuleNote ?? advice}
+    >
+      <NearestDates {...{ search, onChange }} />
+      <Row gap={3} wrap justify="center">
+        {countFilters(search) > 0 && (
+          <Button small label="Clear filters" onPress={() => onChange(noFilters)} />
+        )}
+        <Button
+          small
+          variant="secondary"
+          label={hasDates ? "Change dates" : "Change search"}
+          onPress={() => onEdit(hasDates ? "When" : "Where")}
+        />
+      </Row>
+    </EmptyState>
+  );
+}
+
+function EmptyPlace({ search: { place }, placeName, onEdit }: NothingFoundProps) {
+  if (!place) {
+    const message = "The first ones are being checked. Come back soon.";
+    return <EmptyState drawing="farmhouse" title="No farmhouses yet" message={message} />;
+  }
+  return (
+    <EmptyState
+      drawing="signpost"
+      title={placeName ? `No farmhouses around ${placeName} yet` : `We couldn't find “${place}”`}
+      message="Try a city near it, a district or a PIN code."
+      action={{ label: "Search another place", onPress: () => onEdit("Where") }}
+    />
+  );
+}
+
+function NearestDates({ search, onChange }: SearchProps) {
+  const free = useNearestDates(search).data?.items ?? [];
+  if (free.length === 0) return null;
+  return (
+    <Stack align="center">
+      <Text variant="label">The nearest free dates</Text>
+      <Row wrap justify="center" style={{ columnGap: space(2) }}>
+        {free.map(({ checkIn, checkOut }) => (
+          <Chip
+            key={checkIn}
+            label={formatDays(checkIn, checkOut ?? checkIn)}
+            onPress={() => onChange({ checkIn, checkOut: checkOut ?? undefined })}
+          />
+        ))}
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Search } from "@amrai/core/contract/search";
+import { StyleSheet, View } from "react-native";
+import { Notice } from "../../ui/notice";
+import { QueryList } from "../../ui/query-list";
+import { Skeleton } from "../../ui/skeleton";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { space } from "../../ui/theme";
+import { describeDates, describePlace } from "./describe-search";
+import { NothingFound } from "./nothing-found";
+import { cardGrid, PropertyCard } from "./property-card";
+import type { useResults } from "./queries";
+import type { SearchProps } from "./search-in-link";
+import type { Step } from "./search-sheet/search-sheet";
+import { SortButton } from "./sort-button";
+
+interface ResultListProps extends SearchProps {
+  shown: ReturnType<typeof useResults>;
+  onEdit: (step: Step) => void;
+}
+
+export function ResultList(props: ResultListProps) {
+  const { search, results } = props.shown;
+  const { items: [first] = [], placeName, placeHasListings, stayRuleNote } = results.data ?? {};
+  const city = first?.distance?.from;
+
+  // It holds its place while the cards load, so that they don't jump.
+  const header = (first ?? results.isLoading) && (
+    <Stack gap={2} style={styles.header}>
+      {search !== props.search && (
+        <Notice
+          title="Showing your last search"
+          message={`${describePlace(search) ?? "Anywhere"} · ${describeDates(search)}`}
+        />
+      )}
+      <Row gap={3}>
+        {first ? (
+          <Text flex variant="strong" role="heading" aria-level={1}>
+            {search.kind === "day" ? "Days out" : "Stays"} {whereabouts(search, placeName, city)}
+          </Text>
+        ) : (
+          <Stack flex>
+            <Skeleton width={140} />
+          </Stack>
+        )}
+        <SortButton {...props} city={city} />
+      </Row>
+    </Stack>
+  );
+  // The space keeps the last card clear of the map button.
+  const footer = (
+    <View style={styles.footer}>{first && stayRuleNote && <Notice message={stayRuleNote} />}</View>
+  );
+  return (
+    <QueryList
+      // A new search starts from the top.
+      key={JSON.stringify(search)}
+      query={results}
+      empty={<NothingFound {...props} {...{ search, placeName, placeHasListings, stayRuleNote }} />}
+      {...{ header, footer }}
+      {...cardGrid}
+    >
+      {(property) => <PropertyCard {...{ property, search }} />}
+    </QueryList>
+  );
+}
+
+function whereabouts({ place, bounds }: Search, placeName?: string | null, city?: string) {
+  if (bounds) return "in this area";
+  if (!place) return "across India";
+  if (!placeName) return `matching “${place}”`;
+  return `${placeName === city ? "near" : "in"} ${placeName}`;
+}
+
+const styles = StyleSheet.create({
+  header: { marginTop: -space(2), marginBottom: -space(5) },
+  footer: { paddingBottom: space(12) },
+});

@@ -1,0 +1,55 @@
+import type { Search } from "@amrai/core/contract/search";
+import { useMemo } from "react";
+import { useToday } from "../../api/server-clock";
+import { useNav } from "../../navigation/use-nav";
+import type { OnDemand } from "../../ui/lazy";
+import type { ReadSearch, readSearch } from "./read-search";
+
+export interface SearchProps {
+  search: Search;
+  /** Takes only the fields that change. */
+  onChange: (changes: Search) => void;
+}
+
+export const noDates: Search = { checkIn: undefined, checkOut: undefined, weekendsIn: undefined };
+
+export const noFilters = {
+  minPrice: undefined,
+  maxPrice: undefined,
+  instantBook: undefined,
+  types: undefined,
+  bedrooms: undefined,
+  amenities: undefined,
+  occasion: undefined,
+  partyNeeds: undefined,
+  musicUntil: undefined,
+} satisfies Search;
+
+export const countFilters = (search: Search): number =>
+  Object.entries(search).flatMap(([name, value]) => (name in noFilters ? [value].flat() : []))
+    .length;
+
+const nothingAsked: ReadSearch = { search: {} };
+
+/** The search lives in the screen's address, so that it can be shared and survives a reload. */
+export function useSearchInLink(params: object, searchReader: OnDemand<typeof readSearch>) {
+  const nav = useNav();
+  const today = useToday();
+  // A plain address has nothing to check, so it need not wait for joi.
+  const isPlain = Object.values(params).every((value) => value === undefined);
+  const { code, failure } = searchReader.useCode(!isPlain);
+  const read = useMemo(
+    () => (isPlain ? nothingAsked : code?.(params, today)),
+    [isPlain, code, params, today],
+  );
+  const onChange = (changes: Search) => {
+    const entries = Object.entries(changes).map(([name, value]) => [name, unlessBlank(value)]);
+    nav.setParams(Object.fromEntries(entries) as Search);
+  };
+  return { ...(read ?? nothingAsked), isRead: read !== undefined, failure, onChange };
+}
+
+function unlessBlank(value: unknown) {
+  const isBlank = Array.isArray(value) ? value.length === 0 : !value;
+  return isBlank ? undefined : value;
+}

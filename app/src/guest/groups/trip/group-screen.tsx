@@ -1,0 +1,139 @@
+import { renewTripLink, withdrawTripLink } from "@amrai/core/contract/trip-pages";
+import type { TripGroup } from "@amrai/core/contract/trip-pages";
+import { counted, formatDays } from "@amrai/core/wording";
+import Eye from "lucide-react-native/icons/eye";
+import LinkOff from "lucide-react-native/icons/link-2-off";
+import Pencil from "lucide-react-native/icons/pencil";
+import Share from "lucide-react-native/icons/share-2";
+import { useState } from "react";
+import { useApiMutation } from "../../../api/queries";
+import { useNav } from "../../../navigation/use-nav";
+import { Button } from "../../../ui/button";
+import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { Divided } from "../../../ui/divider";
+import { ListRow } from "../../../ui/list-row";
+import { Notice } from "../../../ui/notice";
+import { QueryScreen } from "../../../ui/query-screen";
+import { Screen } from "../../../ui/screen";
+import { Section } from "../../../ui/section";
+import { shareLink } from "../../../ui/share";
+import { FriendRow } from "./friend-row";
+import { GuestList } from "./guest-list";
+import { PageSettings } from "./page-settings";
+import { showsNewGroup, useGroup } from "./queries";
+
+interface GroupProps {
+  id: string;
+  group: TripGroup;
+}
+
+export function GroupScreen({ id }: { id: string }) {
+  const [isEditing, setEditing] = useState(false);
+  return (
+    <QueryScreen title="Your group" width="narrow" query={useGroup(id)}>
+      {({ group }) =>
+        group && !isEditing ? (
+          <Group {...{ id, group }} onEdit={() => setEditing(true)} />
+        ) : (
+          <PageSettings {...{ id, group }} onClose={() => setEditing(false)} />
+        )
+      }
+    </QueryScreen>
+  );
+}
+
+function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
+  const nav = useNav();
+  const { token, shareable, friends } = group;
+  const extraHeads = group.comingHeads - group.bookedHeads;
+  return (
+    <Screen
+      title="Your group"
+      subtitle={group.propertyName}
+      width="narrow"
+      footer={shareable && <ShareButton {...{ id, group }} />}
+    >
+      {token === null && (
+        <Notice
+          message={`The link ${shareable ? "is withdrawn" : "has ended"}. Only you can see this list.`}
+        />
+      )}
+      {shareable && extraHeads > 0 && (
+        <Notice
+          tone="warning"
+          message={`That is ${counted(extraHeads, "person", "people")} more than you booked for. Call the owner before you go.`}
+        />
+      )}
+      <GuestList group={group} organiser="You">
+        {friends.map((friend) => (
+          <FriendRow key={friend.id} bookingId={id} friend={friend} />
+        ))}
+      </GuestList>
+      {token !== null && friends.length === 0 && (
+        <Notice
+          tone="success"
+          title="Your trip page is ready"
+          message="Share its link, and answers will show here. Tick people off as they repay you."
+        />
+      )}
+      <Section title="The trip page" gap={1}>
+        <Divided>
+          {token !== null && (
+            <ListRow
+              icon={Eye}
+              title="See what friends see"
+              onPress={() => nav.go("TripPage", { token })}
+            />
+          )}
+          <ListRow icon={Pencil} title="Edit the message, split or UPI ID" onPress={onEdit} />
+          {token !== null && <WithdrawLink id={id} />}
+        </Divided>
+      </Section>
+    </Screen>
+  );
+}
+
+function ShareButton({ id, group: { token, propertyName, checkIn, checkOut } }: GroupProps) {
+  const renew = useApiMutation(renewTripLink, showsNewGroup(id));
+  if (token === null) {
+    return (
+      <Button
+        label="Make a new link"
+        busy={renew.isPending}
+        onPress={() => renew.mutate({ params: { id } })}
+      />
+    );
+  }
+  const message = `We're going to ${propertyName}, ${formatDays(checkIn, checkOut)}. Are you in?`;
+  return (
+    <Button
+      label="Share the link"
+      icon={Share}
+      onPress={() => shareLink({ message, path: `/trip-pages/${token}` })}
+    />
+  );
+}
+
+function WithdrawLink({ id }: { id: string }) {
+  const [isAsking, setAsking] = useState(false);
+  const withdraw = useApiMutation(withdrawTripLink, showsNewGroup(id));
+  return (
+    <>
+      <ListRow
+        icon={LinkOff}
+        color="danger"
+        title="Withdraw the link"
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={isAsking}
+        onClose={() => setAsking(false)}
+        title="Withdraw the link?"
+        message="It stops working for everyone. The answers stay, and you can make a new link."
+        confirmLabel="Withdraw"
+        danger
+        onConfirm={() => withdraw.mutateAsync({ params: { id } })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { TripPage } from "@amrai/core/contract/trip-pages";
+import { formatRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
+import Copy from "lucide-react-native/icons/copy";
+import { useState } from "react";
+import { Button } from "../../../ui/button";
+import { lazy } from "../../../ui/lazy";
+import { copyText, openOutside } from "../../../ui/share";
+import { Sheet } from "../../../ui/sheet";
+import { Stack } from "../../../ui/stack";
+import { Text } from "../../../ui/text";
+
+const UpiCode = lazy(async () => (await import("./upi-code")).UpiCode);
+
+interface RepayButtonProps {
+  payee: Pick<TripPage, "organiserName" | "upiId">;
+  due: Paise;
+  link: string;
+}
+
+export function RepayButton({ payee: { organiserName, upiId }, due, link }: RepayButtonProps) {
+  const [isOpen, setOpen] = useState(false);
+  const footer = (
+    <>
+      <Button label="Open a UPI app" onPress={() => openOutside(link)} />
+      <Button
+        small
+        variant="quiet"
+        icon={Copy}
+        label="Copy the UPI ID"
+        onPress={() => copyText(upiId ?? "", "UPI ID copied")}
+      />
+    </>
+  );
+  return (
+    <>
+      <Button label={`Pay ${organiserName} ${formatRupees(due)}`} onPress={() => setOpen(true)} />
+      <Sheet
+        open={isOpen}
+        onClose={() => setOpen(false)}
+        title={`Pay ${organiserName}`}
+        footer={footer}
+      >
+        <Stack align="center" gap={2}>
+          <Text variant="figure">{formatRupees(due)}</Text>
+          <UpiCode link={link} />
+          <Text selectable variant="small" weight="medium" align="center">
+            {upiId}
+          </Text>
+        </Stack>
+        <Text variant="small" color="muted" align="center">
+          {`Scan with any UPI app, and check the name that it shows. The money goes straight to ${organiserName}, who marks you as paid.`}
+        </Text>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { getTripPage, sendRsvp } from "@amrai/core/contract/trip-pages";
+import type { Rsvp, TripPage } from "@amrai/core/contract/trip-pages";
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { keyOf, useApiMutation, useApiQuery } from "../../../api/queries";
+import { queryClient } from "../../../api/query-client";
+import { AddToCalendar } from "../../../shared/booking/add-to-calendar";
+import { Arrival, withTown } from "../../../shared/booking/arrival";
+import { HouseRules } from "../../../shared/property/house-rules";
+import { StayTimes } from "../../../shared/stay/stay-times";
+import { Avatar } from "../../../ui/avatar";
+import { Button } from "../../../ui/button";
+import { Card } from "../../../ui/card";
+import { Divided } from "../../../ui/divider";
+import { ListRow } from "../../../ui/list-row";
+import { Photo } from "../../../ui/photo";
+import { QueryScreen } from "../../../ui/query-screen";
+import { Screen } from "../../../ui/screen";
+import { Stack } from "../../../ui/stack";
+import { Text } from "../../../ui/text";
+import { radius } from "../../../ui/theme";
+import { useFriend, whileOthersAnswer } from "../use-friend";
+import { describeHeads, GuestList, ShareAmount } from "./guest-list";
+import { RepayButton } from "./repay-button";
+import { RsvpSheet } from "./rsvp-sheet";
+import { YourAnswer } from "./your-answer";
+
+export function TripPageScreen({ token }: { token: string }) {
+  const friend = useFriend();
+  const [isAnswering, setAnswering] = useState(false);
+  const visit = { params: { token }, headers: friend.headers };
+  const query = useApiQuery(getTripPage, visit, { ...whileOthersAnswer, keepOffline: true });
+  const send = useApiMutation(sendRsvp, {
+    onSuccess: (page) => void queryClient.setQueryData(keyOf(getTripPage, visit), page),
+  });
+
+  async function answer(body: Rsvp) {
+    friend.remember(body.name);
+    await send.mutateAsync({ ...visit, body });
+    setAnswering(false);
+  }
+
+  return (
+    <QueryScreen title="Trip page" query={query}>
+      {(page) => (
+        <>
+          <Invitation page={page} onAnswer={() => setAnswering(true)} />
+          {isAnswering && (
+            <RsvpSheet
+              token={token}
+              earlier={page.you ?? { name: friend.name, heads: 1 }}
+              onAnswer={answer}
+              onClose={() => setAnswering(false)}
+            />
+          )}
+        </>
+      )}
+    </QueryScreen>
+  );
+}
+
+function Invitation({ page, onAnswer }: { page: TripPage; onAnswer: () => void }) {
+  const { you, organiserName, message } = page;
+  const arrival = withTown(page.arrival, page.town);
+  const footer = you ? (
+    you.upiLink !== null && <RepayButton payee={page} due={you.due} link={you.upiLink} />
+  ) : (
+    <Button label="Say if you're coming" onPress={onAnswer} />
+  );
+  return (
+    <Screen title={`${organiserName} invites you`} footer={footer}>
+      <Stack gap={3}>
+        <Photo photo={page.cover} size="card" style={styles.cover} />
+        <Stack>
+          <Text variant="title">{page.propertyName}</Text>
+          <Text color="muted">{page.town}</Text>
+        </Stack>
+        {you && <YourAnswer {...{ you, organiserName }} onChange={onAnswer} />}
+        <StayTimes {...page} />
+        {message !== null && (
+          <Card tone="accent" gap={1}>
+            <Text variant="caption" color="accent">{`From ${organiserName}`}</Text>
+            <Text selectable>{message}</Text>
+          </Card>
+        )}
+      </Stack>
+      <Divided gap={6}>
+        <Arrival arrival={arrival}>
+          <AddToCalendar stay={{ ...page, ...arrival }} />
+        </Arrival>
+        <GuestList group={page} organiser={organiserName}>
+          {page.friends.map(({ id, name, heads, share }) => (
+            <ListRow
+              key={id}
+              leading={<Avatar name={name} />}
+              title={id === you?.id ? `${name} (you)` : name}
+              subtitle={describeHeads(heads)}
+              trailing={<ShareAmount amount={share} />}
+            />
+          ))}
+        </GuestList>
+        {(page.rules !== "" || page.partyRules) && <HouseRules {...page} />}
+      </Divided>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ cover: { aspectRatio: 16 / 10, borderRadius: radius.large } });

@@ -1,0 +1,48 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import { StyleSheet } from "react-native";
+import { useNav } from "../../navigation/use-nav";
+import { Average } from "../../shared/reviews/average";
+import { ReviewCard } from "../../shared/reviews/review-card";
+import { Button } from "../../ui/button";
+import { Rail } from "../../ui/chips";
+import { Section } from "../../ui/section";
+import { Row } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { useIsWide } from "../../ui/theme";
+import { Touchable } from "../../ui/touchable";
+
+export function LatestReviews({ property }: { property: Property }) {
+  const nav = useNav();
+  const isWide = useIsWide();
+  const seeAll = () => nav.go("Reviews", { id: property.id });
+  if (property.reviews.length === 0) {
+    return (
+      <Section title="Reviews">
+        <Text color="muted">No reviews yet. Stay here, and yours can be the first.</Text>
+      </Section>
+    );
+  }
+  const cards = property.reviews.map((review) => (
+    <Touchable key={review.id} onPress={seeAll} style={isWide ? styles.inGrid : styles.inRail}>
+      <ReviewCard brief review={review} />
+    </Touchable>
+  ));
+  return (
+    <Section title="Reviews" gap={4}>
+      <Average property={property} />
+      {isWide ? (
+        <Row wrap gap={3} align="stretch">
+          {cards}
+        </Row>
+      ) : (
+        <Rail gap={3}>{cards}</Rail>
+      )}
+      <Button variant="secondary" label="See all reviews" onPress={seeAll} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  inRail: { flexDirection: "row", width: 290 },
+  inGrid: { flexDirection: "row", flexGrow: 1, flexBasis: 290 },
+});

@@ -1,0 +1,99 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import Share from "lucide-react-native/icons/share-2";
+import { useState } from "react";
+import type { StayChoice, StayParams } from "../../navigation/params";
+import { useNav, usePageTitle } from "../../navigation/use-nav";
+import { PropertyDetails } from "../../shared/property/property-details";
+import { ReportButton } from "../../shared/report-button";
+import { readChoice, requestOf, withSlot } from "../../shared/stay/stay-choice";
+import { Heart } from "../../shared/wishlist/heart";
+import { IconButton } from "../../ui/button";
+import { Section } from "../../ui/section";
+import { shareLink } from "../../ui/share";
+import { useIsWide } from "../../ui/theme";
+import { BookingBar, BookingPanel } from "./booking-bar";
+import { LatestReviews } from "./latest-reviews";
+import { PhoneLayout, WideLayout } from "./page-layouts";
+import { useQuote } from "./queries";
+import { QuoteBill, QuoteProblem } from "./stay/bill";
+import { StayPicker } from "./stay/stay-picker";
+import { StaySheet } from "./stay/stay-sheet";
+import { WithProperty } from "./with-property";
+
+export function PropertyScreen(params: StayParams) {
+  return (
+    <WithProperty id={params.id} title="Farmhouse" width="wide">
+      {(property) => <PropertyPage {...{ property, params }} />}
+    </WithProperty>
+  );
+}
+
+function PropertyPage({ property, params }: { property: Property; params: StayParams }) {
+  usePageTitle(property.name);
+  const nav = useNav();
+  const isWide = useIsWide();
+  const [isChoosing, setChoosing] = useState(false);
+  const choice = readChoice(property, params);
+  const request = requestOf(choice);
+  const quote = useQuote(property.id, request);
+  const picker = { property, choice, onChange: nav.setParams };
+
+  const onChoose = () => setChoosing(true);
+  function onChooseSlot(slotId: string) {
+    nav.setParams(withSlot(property, choice, slotId));
+    onChoose();
+  }
+  function onBook() {
+    setChoosing(false);
+    nav.go("Checkout", { ...params, ...choice });
+  }
+
+  const booking = { property, choice, quote, onBook };
+  const [Layout, Booking] = isWide ? [WideLayout, BookingPanel] : [PhoneLayout, BookingBar];
+  return (
+    <Layout
+      property={property}
+      actions={<Actions {...picker} />}
+      booking={<Booking {...booking} onChoose={onChoose} />}
+    >
+      <PropertyDetails
+        property={property}
+        refundSteps={quote.data?.refundSteps}
+        onChooseSlot={onChooseSlot}
+        footer={<ReportButton propertyId={property.id} />}
+      >
+        <Section title="Dates and guests">
+          <StayPicker {...picker} />
+        </Section>
+        {request && !isWide && (
+          <Section title="Price details">
+            <QuoteBill quote={quote} />
+            <QuoteProblem quote={quote} />
+          </Section>
+        )}
+        <LatestReviews property={property} />
+      </PropertyDetails>
+      <StaySheet
+        {...picker}
+        open={isChoosing}
+        onClose={() => setChoosing(false)}
+        footer={<BookingBar {...booking} />}
+      />
+    </Layout>
+  );
+}
+
+function Actions({ property, choice }: { property: Property; choice: StayChoice }) {
+  const { id, name, town } = property;
+  function share() {
+    const chosen = Object.entries(requestOf(choice) ?? {}).filter(([, value]) => value);
+    const query = chosen.map((pair) => pair.join("=")).join("&");
+    return shareLink({ message: `${name}, ${town}`, path: `/stays/${id}${query && `?${query}`}` });
+  }
+  return (
+    <>
+      <IconButton variant="floating" icon={Share} label="Share" onPress={share} />
+      <Heart propertyId={id} name={name} />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Property } from "@amrai/core/contract/property-page";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Users from "lucide-react-native/icons/users";
+import type { StayChoice } from "../../../navigation/params";
+import { describeDates, describeParty } from "../../../shared/stay/describe-stay";
+import { requestOf, slotHours, slotOf } from "../../../shared/stay/stay-choice";
+import { ListRow } from "../../../ui/list-row";
+import { Stack } from "../../../ui/stack";
+import { Text } from "../../../ui/text";
+
+/** What is chosen, as rows that lead to changing it. */
+export function StayRows(props: { property: Property; choice: StayChoice; onPress: () => void }) {
+  const { property, choice, onPress } = props;
+  const request = requestOf(choice);
+  const slot = slotOf(property, choice);
+  const trailing = (
+    <Text variant="label" color="primary" style={{ textDecorationLine: "underline" }}>
+      Change
+    </Text>
+  );
+  return (
+    <Stack>
+      <ListRow
+        icon={CalendarDays}
+        title={request ? describeDates(request) : "Choose dates"}
+        subtitle={slot && `${slot.name}, ${slotHours(slot)}`}
+        trailing={request && trailing}
+        onPress={onPress}
+      />
+      <ListRow icon={Users} title={describeParty(choice)} {...{ trailing, onPress }} />
+    </Stack>
+  );
+}

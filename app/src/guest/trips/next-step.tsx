@@ -1,0 +1,88 @@
+import type { Booking } from "@amrai/core/contract/bookings";
+import type { Property } from "@amrai/core/contract/property-page";
+import { timeInIndia } from "@amrai/core/dates";
+import { formatRupees } from "@amrai/core/money";
+import { useOnline } from "../../api/online";
+import { useToday } from "../../api/server-clock";
+import { useNav } from "../../navigation/use-nav";
+import { openDirections } from "../../shared/booking/arrival";
+import { Button } from "../../ui/button";
+import { Notice } from "../../ui/notice";
+import { Stack } from "../../ui/stack";
+import { gatewayDownMessage } from "../checkout/queries";
+import type { HoldPayment } from "../checkout/use-hold-payment";
+import { useProperty } from "../property/queries";
+
+/** The trip's main action, where it has one. */
+export function useNextStep(booking: Booking, payment: HoldPayment) {
+  const { id, status, actions, arrival, payments } = booking;
+  const nav = useNav();
+  const today = useToday();
+  if (payment.canPay) return <FinishPaying {...{ booking, payment }} />;
+  if (arrival && booking.checkIn === today) {
+    return <Button label="Take me there" onPress={() => openDirections(arrival)} />;
+  }
+  if (actions.includes("review")) {
+    return <Button label="Write review" onPress={() => nav.go("WriteReview", { id })} />;
+  }
+  if (status === "completed" || (status === "expired" && payments.length === 0)) {
+    return <BookAgain booking={booking} />;
+  }
+  if (status === "pending_payment" || status === "requested" || status === "confirmed") return null;
+  return <Button label="Find another farmhouse" onPress={() => nav.go("Explore")} />;
+}
+
+function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPayment }) {
+  const online = useOnline();
+  const { isConfirming, isGatewayDown, isPaying, isReleasing } = payment;
+  return (
+    <Stack gap={2}>
+      {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
+      <Button
+        label={isConfirming ? "Didn't pay? Try again" : `Pay ${formatRupees(booking.total)}`}
+        variant={isConfirming ? "secondary" : "primary"}
+        disabled={!online || isGatewayDown || isReleasing}
+        busy={isPaying}
+        onPress={payment.pay}
+      />
+      {!isConfirming && (
+        <Button
+          small
+          variant="quiet"
+          label="Release these dates"
+          disabled={!online || isPaying}
+          busy={isReleasing}
+          onPress={payment.release}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function BookAgain({ booking }: { booking: Booking }) {
+  const { propertyId: id, checkIn, checkOut, slotName, guests, visitors } = booking;
+  const nav = useNav();
+  const dates = checkIn > useToday() && { checkIn, checkOut };
+  const property = useProperty(id);
+  const slotId = property.data && slotOf(booking, property.data)?.id;
+  // Where the slot is no longer sold, its party may be too large for an overnight stay.
+  const isSameKind = slotName === null || slotId !== undefined;
+  const sameStay = isSameKind && { slotId, guests, visitors: visitors || undefined, ...dates };
+  return (
+    <Button
+      label="Book again"
+      busy={slotName !== null && property.isLoading}
+      onPress={() => nav.go("Property", { id, ...sameStay })}
+    />
+  );
+}
+
+/** A booking keeps its slot's name and hours, and the owner may have changed either since. */
+function slotOf({ slotName, startsAt, endsAt }: Booking, { slots }: Property) {
+  if (slotName === null) return undefined;
+  const [start, end] = [startsAt, endsAt].map((at) => timeInIndia(new Date(at)));
+  return (
+    slots.find(({ name }) => name === slotName) ??
+    slots.find(({ startTime, endTime }) => startTime === start && endTime === end)
+  );
+}

@@ -1,0 +1,83 @@
+import { listTrips } from "@amrai/core/contract/bookings";
+import type { Trip } from "@amrai/core/contract/bookings";
+import { daysBetween } from "@amrai/core/dates";
+import { formatRupees } from "@amrai/core/money";
+import { StyleSheet } from "react-native";
+import { refresh } from "../../api/queries";
+import { useToday } from "../../api/server-clock";
+import { useNav } from "../../navigation/use-nav";
+import { StatusPill } from "../../shared/booking/status-pill";
+import { describeDates } from "../../shared/stay/describe-stay";
+import { Card } from "../../ui/card";
+import { Countdown } from "../../ui/countdown";
+import { Photo } from "../../ui/photo";
+import { Pill } from "../../ui/pill";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { radius, space } from "../../ui/theme";
+import { useIsConfirming } from "../checkout/sheet-ending";
+
+const waits: Partial<Record<Trip["status"], (left: string) => string>> = {
+  pending_payment: (left) => `${left} left to pay`,
+  requested: (left) => `The owner has ${left} to answer`,
+};
+
+/** A trip that is still to come leads with its photo. */
+export function TripCard({ trip }: { trip: Trip }) {
+  const nav = useNav();
+  const isAhead = trip.status === "confirmed" || trip.status in waits;
+  const isConfirming = useIsConfirming(trip);
+  return (
+    <Card gap={0} padding={0} style={styles.grow} onPress={() => nav.go("Trip", { id: trip.id })}>
+      {isAhead && <Photo photo={trip.cover} size="card" style={styles.photo} />}
+      <Stack gap={3} padding={4} justify="space-between" style={styles.grow}>
+        <Row gap={3.5} align="flex-start">
+          {!isAhead && <Photo photo={trip.cover} size="thumb" style={styles.thumb} />}
+          <Facts trip={trip} />
+        </Row>
+        <Row wrap gap={1} justify="space-between">
+          {isConfirming ? (
+            <Pill tone="info" label="Confirming payment" />
+          ) : (
+            <StatusPill reader="guest" status={trip.status} />
+          )}
+          <Text variant="label">{formatRupees(trip.total)}</Text>
+        </Row>
+      </Stack>
+      <Stack style={styles.when}>{isAhead && !isConfirming && <TimeLeft trip={trip} />}</Stack>
+    </Card>
+  );
+}
+
+function Facts({ trip }: { trip: Trip }) {
+  const year = trip.checkIn.slice(0, 4);
+  const dates = describeDates(trip);
+  return (
+    <Stack flex gap={0.5}>
+      <Text variant="strong" numberOfLines={2}>
+        {trip.propertyName}
+      </Text>
+      <Text variant="small">{useToday().startsWith(year) ? dates : `${dates} · ${year}`}</Text>
+      <Text variant="small" color="muted" numberOfLines={1}>
+        {trip.town}
+      </Text>
+    </Stack>
+  );
+}
+
+function TimeLeft({ trip: { status, checkIn, expiresAt } }: { trip: Trip }) {
+  const days = daysBetween(useToday(), checkIn);
+  const describe = waits[status];
+  if (describe && expiresAt) {
+    return <Countdown until={expiresAt} describe={describe} onEnd={() => refresh([listTrips])} />;
+  }
+  const when = days < 0 ? "Under way" : (["Today", "Tomorrow"][days] ?? `In ${days} days`);
+  return <Pill tone="accent" label={when} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  photo: { aspectRatio: 2 },
+  thumb: { width: 72, height: 72, borderRadius: radius.medium },
+  when: { position: "absolute", top: space(3), left: space(3), right: space(3) },
+});

@@ -1,0 +1,71 @@
+import type { Booking } from "@amrai/core/contract/bookings";
+import { occasionNames } from "@amrai/core/occasions";
+import { formatPhone } from "@amrai/core/phone";
+import { AddToCalendar } from "../../shared/booking/add-to-calendar";
+import { Arrival, CallRow, withTown } from "../../shared/booking/arrival";
+import { Timeline } from "../../shared/booking/timeline";
+import { HelpRow } from "../../shared/help-row";
+import { HouseRules } from "../../shared/property/house-rules";
+import { CancellationPolicy } from "../../shared/stay/cancellation-policy";
+import { Divided } from "../../ui/divider";
+import { DetailRow } from "../../ui/list-row";
+import { Section } from "../../ui/section";
+import { Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { Bill } from "../property/stay/bill";
+import { Cancellation } from "./cancellation";
+import { PaymentCard } from "./money-cards";
+
+export function TripDetails({ booking }: { booking: Booking }) {
+  const { status, actions, rules, partyRules } = booking;
+  const arrival = booking.arrival && withTown(booking.arrival, booking.town);
+  const canCancel = actions.includes("cancel") || actions.includes("withdraw");
+  const isAhead = status === "confirmed" || status === "requested";
+  return (
+    <Divided gap={6}>
+      {arrival && isAhead && (
+        <Arrival arrival={arrival}>
+          <AddToCalendar stay={{ ...booking, ...arrival }} />
+        </Arrival>
+      )}
+      {(canCancel || actions.includes("pay")) && (
+        <Stack gap={3}>
+          <CancellationPolicy policy={booking.policy} steps={booking.refundSteps} />
+          {canCancel && <Cancellation booking={booking} />}
+        </Stack>
+      )}
+      <Section title="Price details">
+        <Bill price={booking} />
+        {booking.payments.map((payment) => (
+          <PaymentCard key={payment.id} payment={payment} />
+        ))}
+      </Section>
+      <Section title="Timeline">
+        <Timeline reader="guest" {...booking} />
+      </Section>
+      <Particulars booking={booking} />
+      {isAhead && (rules !== "" || partyRules) && <HouseRules {...booking} />}
+      <Stack>
+        {arrival?.phone && !isAhead ? <CallRow {...arrival} /> : null}
+        <HelpRow subject={`Booking ${booking.reference}`} />
+      </Stack>
+    </Divided>
+  );
+}
+
+function Particulars({ booking }: { booking: Booking }) {
+  const { reference, occasion, contactPhone, note } = booking;
+  return (
+    <Section title="Your booking">
+      <DetailRow label="Reference" value={reference} />
+      {occasion && <DetailRow label="Occasion" value={occasionNames[occasion]} />}
+      {contactPhone !== null && <DetailRow label="Your phone" value={formatPhone(contactPhone)} />}
+      {note !== null && (
+        <Stack gap={0.5}>
+          <Text color="muted">Your note to the owner</Text>
+          <Text selectable>{note}</Text>
+        </Stack>
+      )}
+    </Section>
+  );
+}

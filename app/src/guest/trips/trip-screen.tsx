@@ -1,0 +1,94 @@
+import type { Booking } from "@amrai/core/contract/bookings";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useNav, usePageTitle } from "../../navigation/use-nav";
+import { describeParty } from "../../shared/stay/describe-stay";
+import { StayTimes } from "../../shared/stay/stay-times";
+import { Aside } from "../../ui/aside";
+import { BelowFold } from "../../ui/below-fold";
+import { Card } from "../../ui/card";
+import { Icon } from "../../ui/icon";
+import { ListRow } from "../../ui/list-row";
+import { Photo } from "../../ui/photo";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Row, Stack } from "../../ui/stack";
+import { space, useIsWide } from "../../ui/theme";
+import { useHoldPayment } from "../checkout/use-hold-payment";
+import { GroupCard } from "../groups/trip/group-card";
+import { RefundCard } from "./money-cards";
+import { useNextStep } from "./next-step";
+import { OwnReview } from "./own-review";
+import { useBooking, useTrips } from "./queries";
+import { TripDetails } from "./trip-details";
+import { TripStanding } from "./trip-standing";
+
+export function TripScreen({ id }: { id: string }) {
+  const query = useBooking(id);
+  usePageTitle(query.data?.propertyName);
+  return (
+    <QueryScreen title="Your trip" width="wide" query={query}>
+      {(booking) => <TripPage booking={booking} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}
+
+function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => Promise<unknown> }) {
+  const isWide = useIsWide();
+  const payment = useHoldPayment(booking);
+  const nextStep = useNextStep(booking, payment);
+  // With no signal, the way back to this page is through the saved list.
+  useTrips("upcoming", booking.status === "confirmed");
+  return (
+    <Screen
+      // A new status starts the page from its top, where the news is.
+      key={booking.status}
+      title="Your trip"
+      width={isWide ? "wide" : "readable"}
+      footer={!isWide && nextStep}
+      onRefresh={onRefresh}
+    >
+      <Row gap={16} align="flex-start">
+        <Stack flex gap={6}>
+          <Stack gap={4}>
+            <TripStanding booking={booking} isConfirming={payment.isConfirming} />
+            {booking.refunds.map((refund) => (
+              <RefundCard key={refund.id} refund={refund} />
+            ))}
+            {!isWide && <Stay booking={booking} />}
+            <GroupCard booking={booking} />
+          </Stack>
+          <BelowFold>
+            {booking.status === "completed" && <OwnReview bookingId={booking.id} />}
+            <TripDetails booking={booking} />
+          </BelowFold>
+        </Stack>
+        {isWide && (
+          <Aside>
+            <Stay booking={booking} />
+            {nextStep}
+          </Aside>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+function Stay({ booking }: { booking: Booking }) {
+  const nav = useNav();
+  const facts = [booking.slotName, describeParty(booking)].filter(Boolean);
+  return (
+    <>
+      <Card gap={0} padding={0} onPress={() => nav.go("Property", { id: booking.propertyId })}>
+        <Photo photo={booking.cover} size="card" style={{ aspectRatio: 2 }} />
+        <Stack style={{ paddingHorizontal: space(4), paddingVertical: space(1) }}>
+          <ListRow
+            title={booking.propertyName}
+            subtitle={`${booking.town}\n${facts.join(" · ")}`}
+            trailing={<Icon icon={ChevronRight} size={18} color="muted" />}
+          />
+        </Stack>
+      </Card>
+      <StayTimes {...booking} />
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { getBooking } from "@amrai/core/contract/bookings";
+import type { Booking } from "@amrai/core/contract/bookings";
+import { ActivityIndicator } from "react-native";
+import { refresh } from "../../api/queries";
+import { useNow } from "../../api/server-clock";
+import { StatusPill } from "../../shared/booking/status-pill";
+import { heldFor } from "../../shared/stay/describe-stay";
+import { Countdown } from "../../ui/countdown";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { useColors } from "../../ui/theme";
+
+/** A town's name that a small phone would break in two at the size of a title. */
+const overlongWord = /\S{24}/;
+
+const confirming: [string, string] = [
+  "Confirming your payment",
+  "We're waiting to hear from your bank. You can leave this page: we'll tell you if it goes through.",
+];
+
+/** Where the booking stands, and what happens next. */
+export function TripStanding({
+  booking,
+  isConfirming,
+}: {
+  booking: Booking;
+  isConfirming: boolean;
+}) {
+  const colors = useColors();
+  const now = useNow();
+  const { status, expiresAt } = booking;
+  const [title, message] = isConfirming ? confirming : wordsFor(booking, now);
+  const isWaiting = status === "pending_payment" || status === "requested";
+  return (
+    <Stack gap={2}>
+      <Row wrap gap={2}>
+        {isConfirming ? (
+          <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : (
+          <StatusPill reader="guest" status={status} />
+        )}
+        {isWaiting && expiresAt && (
+          <Countdown
+            until={expiresAt}
+            describe={isConfirming ? heldFor : undefined}
+            onEnd={() => refresh([getBooking])}
+          />
+        )}
+      </Row>
+      <Stack gap={1} aria-live="polite">
+        <Text variant={overlongWord.test(title) ? "heading" : "title"} aria-level={2}>
+          {title}
+        </Text>
+        <Text color="muted">{message}</Text>
+      </Stack>
+    </Stack>
+  );
+}
+
+function wordsFor(booking: Booking, now: Date): [string, string] {
+  const { status, town, timeline, actions, payments, startsAt } = booking;
+  const { move, reason } = timeline.at(-1) ?? {};
+  const said = reason ? `“${reason}”\n` : "";
+  const isRefunded = booking.refundAmount > 0;
+  const refunded = "You get everything back.";
+  switch (status) {
+    case "pending_payment":
+      return actions.includes("pay")
+        ? ["Your dates are on hold", "To keep them, finish paying before the time runs out."]
+        : ["Your hold has ended", "We're making a last check for any payment."];
+    case "requested":
+      return [
+        "Your request is with the owner",
+        "If they don't accept in time, or you withdraw it first, you get everything back.",
+      ];
+    case "confirmed":
+      return [
+        now < new Date(startsAt) ? `You're going to ${town}!` : `Welcome to ${town}`,
+        "This page opens even without signal.",
+      ];
+    case "completed":
+      return [
+        `You stayed in ${town}`,
+        actions.includes("review")
+          ? "How was it? Your review helps the next group choose."
+          : "Thank you for booking with Amrai.",
+      ];
+    case "rejected":
+      return ["The owner declined", said + refunded];
+    case "cancelled_by_owner":
+      return ["The owner had to cancel", said + refunded];
+    case "cancelled_by_staff":
+      return [
+        "Amrai cancelled this booking",
+        said + (isRefunded ? "Your refund is below." : "There is no refund."),
+      ];
+    case "cancelled_by_guest":
+      return [
+        move === "withdraw" ? "You withdrew this request" : "You cancelled this booking",
+        isRefunded
+          ? "The dates have been released."
+          : "There is no refund, as the policy's last deadline had passed.",
+      ];
+    case "expired":
+      if (move === "lapseRequest") return ["The owner didn't answer in time", refunded];
+      return [
+        move === "release" ? "These dates were released" : "Your hold has ended",
+        payments.length > 0 ? refunded : "No payment reached us, so nothing is booked.",
+      ];
+  }
+}

@@ -1,0 +1,39 @@
+import Users from "lucide-react-native/icons/users";
+import { useNav } from "../../navigation/use-nav";
+import { useWishlist } from "../../shared/wishlist/use-wishlist";
+import { Button } from "../../ui/button";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryList } from "../../ui/query-list";
+import { Screen } from "../../ui/screen";
+import { space } from "../../ui/theme";
+import { cardGrid, PropertyCard } from "../explore/property-card";
+
+export function WishlistScreen() {
+  const nav = useNav();
+  const wishlist = useWishlist();
+  const empty = (
+    <EmptyState
+      drawing="heart"
+      title="Nothing saved yet"
+      message="Tap the heart on any farmhouse to keep it here."
+      action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+    />
+  );
+  const decideTogether = (
+    <Button
+      small
+      variant="soft"
+      icon={Users}
+      label="Decide together"
+      style={{ marginRight: space(2) }}
+      onPress={() => nav.go("Shortlists")}
+    />
+  );
+  return (
+    <Screen title="Wishlist" actions={decideTogether} width="wide" scroll={false}>
+      <QueryList query={wishlist} empty={empty} {...cardGrid}>
+        {(property) => <PropertyCard property={property} />}
+      </QueryList>
+    </Screen>
+  );
+}

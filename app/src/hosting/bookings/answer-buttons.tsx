@@ -1,0 +1,77 @@
+import { acceptRequest, rejectRequest } from "@amrai/core/contract/booking-answers";
+import type { HostRequest } from "@amrai/core/contract/earnings";
+import { useState } from "react";
+import { ApiError, messageOf } from "../../api/api-error";
+import { useOnline } from "../../api/online";
+import { useApiMutation } from "../../api/queries";
+import { toast } from "../../device/toast";
+import { Button } from "../../ui/button";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ReasonSheet } from "../../ui/reason-sheet";
+import { Row } from "../../ui/stack";
+import { ClashNotice } from "./clash-notice";
+
+const commonReasons = ["The dates are taken", "The group is too large", "Repairs are under way"];
+
+export function AnswerButtons({ request }: { request: HostRequest }) {
+  const { id } = request;
+  const [sheet, setSheet] = useState<"reject" | "clash">();
+  const accepting = useApiMutation(acceptRequest);
+  const rejecting = useApiMutation(rejectRequest);
+  const offline = !useOnline();
+  const close = () => setSheet(undefined);
+
+  async function accept(despiteClash: boolean) {
+    await accepting.mutateAsync({ params: { id }, body: { despiteClash } });
+    toast.success("Booking confirmed");
+  }
+  async function reject(reason: string) {
+    await rejecting.mutateAsync({ params: { id }, body: { reason } });
+    toast.success("Request rejected, and the guest refunded");
+  }
+  function explain(error: unknown) {
+    if (error instanceof ApiError && error.code === "calendar_clash") setSheet("clash");
+    else toast.error(messageOf(error));
+  }
+
+  return (
+    <Row gap={3}>
+      <Button
+        flex
+        variant="secondary"
+        label="Reject"
+        disabled={offline}
+        onPress={() => setSheet("reject")}
+      />
+      <Button
+        flex
+        label="Accept"
+        disabled={offline}
+        busy={accepting.isPending}
+        onPress={() => accept(false).catch(explain)}
+      />
+      <ReasonSheet
+        danger
+        open={sheet === "reject"}
+        onClose={close}
+        title="Reject this request?"
+        message={`The guest gets a full refund. ${request.takenElsewhere ? "Nights taken elsewhere stay closed." : "The dates are free again."}`}
+        hint="The guest will read this."
+        suggestions={commonReasons}
+        draft={`request-rejection:${id}`}
+        confirmLabel="Reject request"
+        onConfirm={reject}
+      />
+      <ConfirmSheet
+        danger
+        open={sheet === "clash"}
+        onClose={close}
+        title="Accept this request?"
+        confirmLabel="Accept anyway"
+        onConfirm={() => accept(true)}
+      >
+        <ClashNotice request={request} />
+      </ConfirmSheet>
+    </Row>
+  );
+}

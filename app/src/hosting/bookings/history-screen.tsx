@@ -1,0 +1,127 @@
+import { historyTabs } from "@amrai/core/contract/earnings";
+import type { HistoryRow, HistoryTab } from "@amrai/core/contract/earnings";
+import { formatRupees } from "@amrai/core/money";
+import { useNav } from "../../navigation/use-nav";
+import { StatusPill } from "../../shared/booking/status-pill";
+import { describeDates } from "../../shared/stay/describe-stay";
+import { Avatar } from "../../ui/avatar";
+import { Card } from "../../ui/card";
+import { choicesOf } from "../../ui/choice";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryList } from "../../ui/query-list";
+import { Screen } from "../../ui/screen";
+import { Segments } from "../../ui/segments";
+import { RowsSkeleton } from "../../ui/skeleton";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { WaitingRequests } from "./waiting-requests";
+import { AddBookingButton } from "../calendar/add-booking-button";
+import { OwnBookingPill } from "../own-bookings/own-booking-pill";
+import { HistoryFilters } from "./history-filters";
+import { PayoutPill } from "./payout-pill";
+import { useDashboard, useHistory } from "./queries";
+
+const tabs = choicesOf<HistoryTab>({ upcoming: "Upcoming", past: "Past", cancelled: "Cancelled" });
+
+const whenEmpty: Record<HistoryTab, { title: string; message: string }> = {
+  upcoming: {
+    title: "No bookings ahead",
+    message: "Took one by phone? Add it, and its nights close here too.",
+  },
+  past: { title: "No past stays", message: "Completed stays show here, each with its payout." },
+  cancelled: {
+    title: "Nothing cancelled",
+    message: "Cancelled bookings and rejected requests show here.",
+  },
+};
+
+export function HistoryScreen(params: { tab?: string; propertyId?: string; payout?: string }) {
+  const nav = useNav();
+  const tab = historyTabs.find((known) => known === params.tab) ?? "upcoming";
+  const payout = (["paid", "unpaid"] as const).find((known) => known === params.payout);
+  const { propertyId } = params;
+  const requests = useDashboard().data?.pendingRequests ?? 0;
+  const actions = <AddBookingButton propertyId={propertyId} />;
+  const header = (
+    <Stack gap={3}>
+      {tab === "upcoming" && requests > 0 && <WaitingRequests count={requests} />}
+      <HistoryFilters {...{ tab, propertyId, payout }} />
+    </Stack>
+  );
+  const top = (
+    <Segments
+      label="Kinds of booking"
+      options={tabs}
+      value={tab}
+      onChange={(chosen) => nav.setParams({ tab: chosen, payout: undefined })}
+    />
+  );
+  const add = { label: "Add a booking", onPress: () => nav.go("NewOwnBooking") };
+  const clear = {
+    label: "Clear filters",
+    onPress: () => nav.setParams({ propertyId: undefined, payout: undefined }),
+  };
+  const empty =
+    (propertyId ?? payout) ? (
+      <EmptyState
+        drawing="search"
+        title="No bookings match"
+        message="Try without the filters."
+        action={clear}
+      />
+    ) : (
+      <EmptyState
+        drawing="calendar"
+        {...whenEmpty[tab]}
+        action={tab === "upcoming" ? add : undefined}
+      />
+    );
+  return (
+    <Screen title="Bookings" width="wide" scroll={false} {...{ actions, top }}>
+      <QueryList
+        key={tab}
+        query={useHistory({ tab, propertyId, payout })}
+        header={header}
+        skeleton={<RowsSkeleton />}
+        columnWidth={340}
+        empty={empty}
+      >
+        {(row) => <BookingCard row={row} />}
+      </QueryList>
+    </Screen>
+  );
+}
+
+function BookingCard({ row }: { row: HistoryRow }) {
+  const nav = useNav();
+  const isOwn = row.source === "own";
+  const standing = row.payoutStatus ? (
+    <PayoutPill status={row.payoutStatus} />
+  ) : (
+    <StatusPill reader="owner" status={row.status} />
+  );
+  return (
+    <Card onPress={() => nav.go(isOwn ? "OwnBooking" : "HostBooking", { id: row.id })}>
+      <Row gap={3}>
+        <Avatar name={row.guestName} />
+        <Stack flex>
+          <Text variant="strong" numberOfLines={1}>
+            {row.guestName}
+          </Text>
+          <Text variant="small">{describeDates(row)}</Text>
+          <Text variant="small" color="muted" numberOfLines={1}>
+            {row.propertyName}
+          </Text>
+        </Stack>
+      </Row>
+      <Row gap={2} wrap justify="space-between">
+        {isOwn ? <OwnBookingPill /> : standing}
+        {row.ownerPayout > 0 && (
+          <Text variant="small" color="muted" style={{ marginLeft: "auto" }}>
+            You earn <Text variant="strong">{formatRupees(row.ownerPayout)}</Text>
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+}

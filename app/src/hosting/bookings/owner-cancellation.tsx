@@ -1,0 +1,33 @@
+import { cancelAsOwner } from "@amrai/core/contract/booking-answers";
+import type { HostBooking } from "@amrai/core/contract/earnings";
+import { formatRupees } from "@amrai/core/money";
+import { useState } from "react";
+import { useApiMutation } from "../../api/queries";
+import { toast } from "../../device/toast";
+import { Button } from "../../ui/button";
+import { ReasonSheet } from "../../ui/reason-sheet";
+
+export function OwnerCancellation({ booking }: { booking: HostBooking }) {
+  const [open, setOpen] = useState(false);
+  const cancellation = useApiMutation(cancelAsOwner);
+  async function cancel(reason: string) {
+    await cancellation.mutateAsync({ params: { id: booking.id }, body: { reason } });
+    toast.success("Booking cancelled, and the guest refunded");
+  }
+  return (
+    <>
+      <Button variant="quietDanger" label="Cancel this booking" onPress={() => setOpen(true)} />
+      <ReasonSheet
+        danger
+        open={open}
+        onClose={() => setOpen(false)}
+        title="Cancel this booking?"
+        message={`${booking.guestName} gets all ${formatRupees(booking.total)} back, you earn nothing from it, and the dates are blocked on your calendar.`}
+        hint="The guest will read this."
+        draft={`owner-cancellation:${booking.id}`}
+        confirmLabel="Cancel and refund"
+        onConfirm={cancel}
+      />
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { setStayRules } from "@amrai/core/contract/calendar";
+import type { HostCalendar } from "@amrai/core/contract/calendar";
+import { maxNoticeDays } from "@amrai/core/contract/terms";
+import { maxNights } from "@amrai/core/stay";
+import { useApiMutation } from "../../api/queries";
+import { toast } from "../../device/toast";
+import { useNav } from "../../navigation/use-nav";
+import { Divided } from "../../ui/divider";
+import { Field } from "../../ui/forms/field";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { useForm } from "../../ui/forms/use-form";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Stepper } from "../../ui/stepper";
+import { useHostCalendar } from "./queries";
+import { SeasonMinimums } from "./season-minimums";
+
+const counts = [
+  { name: "minNights", label: "Minimum nights", hint: "For any stay", max: maxNights },
+  {
+    name: "weekendMinNights",
+    label: "Weekend minimum",
+    hint: "With a Friday or Saturday night",
+    max: maxNights,
+  },
+  {
+    name: "noticeDays",
+    label: "Days of notice",
+    hint: "With 1, guests can book for tomorrow",
+    max: maxNoticeDays,
+  },
+] as const;
+
+export function StayRulesScreen({ id }: { id: string }) {
+  return (
+    <QueryScreen fresh title="Stay rules" width="narrow" query={useHostCalendar(id)}>
+      {(calendar) => <StayRulesForm {...{ id, calendar }} />}
+    </QueryScreen>
+  );
+}
+
+function StayRulesForm({ id, calendar }: { id: string; calendar: HostCalendar }) {
+  const nav = useNav();
+  const save = useApiMutation(setStayRules);
+  const { stayRules, today } = calendar;
+  const form = useForm(setStayRules.body, {
+    defaults: { ...stayRules, seasons: stayRules.seasons.filter(({ to }) => to >= today) },
+    draft: `stay-rules:${id}`,
+    async onSubmit(body) {
+      await save.mutateAsync({ params: { id }, body });
+      toast.success("Stay rules saved");
+      nav.back();
+    },
+  });
+  return (
+    <Screen
+      title="Stay rules"
+      subtitle={calendar.name}
+      width="narrow"
+      footer={<SubmitButton form={form} label="Save rules" />}
+    >
+      <Divided>
+        {counts.map(({ name, ...stepper }) => (
+          <Field key={name} form={form} name={name}>
+            {(control) => <Stepper min={1} {...stepper} {...control} />}
+          </Field>
+        ))}
+      </Divided>
+      <Field form={form} name="seasons">
+        {(control) => <SeasonMinimums propertyId={id} {...control} />}
+      </Field>
+    </Screen>
+  );
+}

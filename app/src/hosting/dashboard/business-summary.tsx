@@ -1,0 +1,84 @@
+import { getStatement } from "@amrai/core/contract/earnings";
+import type { Dashboard } from "@amrai/core/contract/earnings";
+import { formatRupees } from "@amrai/core/money";
+import Download from "lucide-react-native/icons/download";
+import Landmark from "lucide-react-native/icons/landmark";
+import { useState } from "react";
+import { useNav } from "../../navigation/use-nav";
+import { StatementSheet } from "../../shared/statement-sheet";
+import { Button } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { Divided } from "../../ui/divider";
+import { ListRow } from "../../ui/list-row";
+import { Notice } from "../../ui/notice";
+import { Row, Stack } from "../../ui/stack";
+import { space, useIsWide } from "../../ui/theme";
+import { useKyc } from "../kyc/queries";
+import { Earnings } from "./earnings";
+import { WaitingRequests } from "../bookings/waiting-requests";
+
+const kycNotes = {
+  verified: "Verified",
+  pending: "Payouts wait while we check it",
+  rejected: "Payouts wait until you correct it",
+};
+
+export function BusinessSummary({ dashboard }: { dashboard: Dashboard }) {
+  const isWide = useIsWide();
+  const earnings = <Earnings dashboard={dashboard} />;
+  return (
+    <Row gap={5} align="flex-start">
+      {isWide && <Stack style={{ flex: 2 }}>{earnings}</Stack>}
+      <Stack flex gap={3}>
+        <WaitingRequests count={dashboard.pendingRequests} />
+        {dashboard.failedPayouts > 0 && <FailedPayouts {...dashboard} />}
+        {!isWide && earnings}
+        <MoneyLinks />
+      </Stack>
+    </Row>
+  );
+}
+
+function FailedPayouts({ failedPayouts }: Dashboard) {
+  const nav = useNav();
+  return (
+    <Notice
+      tone="warning"
+      title={`${formatRupees(failedPayouts)} did not reach your bank`}
+      message="The money is safe, and we will try again."
+    >
+      <Button variant="link" label="Check your bank details" onPress={() => nav.go("Kyc")} />
+    </Notice>
+  );
+}
+
+function MoneyLinks() {
+  const nav = useNav();
+  const [downloading, setDownloading] = useState(false);
+  const kycStatus = useKyc().data?.kyc?.status;
+  return (
+    <>
+      <Card padding={1} style={{ paddingHorizontal: space(4) }}>
+        <Divided>
+          <ListRow
+            icon={Download}
+            title="Download statement"
+            onPress={() => setDownloading(true)}
+          />
+          <ListRow
+            icon={Landmark}
+            title="KYC and bank account"
+            subtitle={kycStatus && kycNotes[kycStatus]}
+            onPress={() => nav.go("Kyc")}
+          />
+        </Divided>
+      </Card>
+      <StatementSheet
+        name="statement"
+        route={getStatement}
+        open={downloading}
+        onClose={() => setDownloading(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,144 @@
+import { acceptRequest } from "@amrai/core/contract/booking-answers";
+import * as hosting from "@amrai/core/contract/earnings";
+import { getKyc } from "@amrai/core/contract/kyc";
+import { listOwnListings } from "@amrai/core/contract/listings";
+import * as desk from "@amrai/core/contract/staff";
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import { renderScreen } from "../../test/render-screen";
+import { refusal, reply } from "../../test/stand-in-api";
+
+const pageOf = (...items: any[]) => ({ items, nextCursor: null });
+const nothing = { thisMonth: 0, allTime: 0 };
+const booking: any = {
+  id: "stay",
+  reference: "K7M2P9QRS",
+  propertyName: "Mango Grove Farm",
+  guestName: "Dev Malhotra",
+  cover: null,
+  status: "requested",
+  policy: "moderate",
+  checkIn: "2027-02-11",
+  checkOut: "2027-02-14",
+  startsAt: "2027-02-11T06:30:00.000Z",
+  endsAt: "2027-02-14T04:30:00.000Z",
+  createdAt: "2027-01-04T06:30:00.000Z",
+  guests: 10,
+  note: null,
+  contactPhone: null,
+  phoneConfirmed: true,
+  total: 34_650_00,
+  ownerPayout: 29_700_00,
+  lines: [],
+  earningLines: [],
+  timeline: [],
+  actions: ["accept", "reject"],
+};
+
+it("tells a new owner the first step", async () => {
+  await renderScreen("/host", {
+    replies: [reply(listOwnListings, pageOf()), reply(getKyc, { kyc: null })],
+  });
+  expect(await screen.findByRole("button", { name: "Start KYC" })).toBeOnTheScreen();
+});
+
+it("charts an owner's earnings", async () => {
+  const dashboard: any = {
+    earnings: { thisMonth: 0, allTime: 1_20_000_00 },
+    months: [{ month: "2026-12-01", amount: 1_20_000_00 }],
+    ...{ cancellations: nothing, ownBookings: nothing, upcoming: 0, pendingPayouts: 0, debt: 0 },
+  };
+  const listings = pageOf({ id: "grove", name: "Mango Grove Farm", status: "approved" });
+  await renderScreen("/host", {
+    replies: [
+      reply(listOwnListings, listings),
+      reply(getKyc, { kyc: null }),
+      reply(hosting.getDashboard, dashboard),
+    ],
+  });
+  expect(
+    await screen.findByLabelText("Earnings by month: December 2026 ₹1,20,000.00"),
+  ).toBeOnTheScreen();
+});
+
+it("warns before accepting a request that clashes with another calendar", async () => {
+  await renderScreen("/host/requests", {
+    replies: [
+      reply(hosting.listRequests, pageOf(booking)),
+      refusal(acceptRequest, 409, { code: "calendar_clash" }),
+    ],
+  });
+  await fireEventAsync.press(await screen.findByRole("button", { name: "Accept" }));
+  expect(await screen.findByRole("button", { name: "Accept anyway" })).toBeOnTheScreen();
+});
+
+it("shows a request's clash before the owner answers", async () => {
+  await renderScreen("/host/requests", {
+    replies: [reply(hosting.listRequests, pageOf({ ...booking, takenElsewhere: true }))],
+  });
+  expect(await screen.findByText("These dates are taken elsewhere")).toBeOnTheScreen();
+});
+
+it("dates a completed stay by its check-out", async () => {
+  const timeline = [{ move: "complete", status: "completed", at: "2027-02-14T18:30:00.000Z" }];
+  await renderScreen("/host/bookings/stay", {
+    replies: [reply(hosting.getHostBooking, { ...booking, timeline })],
+  });
+  expect(await screen.findByText(/^Sun.14.Feb,.10.am$/)).toBeOnTheScreen();
+});
+
+const person = { name: "Dev Malhotra", email: null, phone: null };
+const bookingCase = {
+  ...booking,
+  guest: person,
+  owner: person,
+  payments: [],
+  refunds: [],
+  ledger: [],
+  log: [],
+};
+const trouble = {
+  id: "job",
+  kind: "job",
+  title: "Amrai gave up sending an email",
+  subject: null,
+  details: [],
+  amount: null,
+  since: booking.startsAt,
+  actions: [],
+};
+
+const logged = {
+  id: "entry",
+  action: "Hid a review",
+  staffName: "Ravi Menon",
+  reason: null,
+  concerning: [],
+  createdAt: booking.startsAt,
+};
+const suspended = {
+  id: "grove",
+  name: "Mango Grove Farm",
+  status: "suspended",
+  suspensionReason: "It is unsafe",
+  actions: [{ name: "liftSuspension", id: "grove" }],
+};
+
+it.each([
+  [
+    "/host/bookings?tab=past",
+    "Payout scheduled",
+    reply(hosting.listHostBookings, pageOf({ ...booking, payoutStatus: "scheduled" })),
+  ],
+  ["/host/bookings/stay", "Phone confirmed", reply(hosting.getHostBooking, booking)],
+  ["/staff?part=log", "Hid a review", reply(desk.listStaffLog, pageOf(logged))],
+  [
+    "/staff?part=search&tab=listings",
+    "Lift suspension",
+    reply(desk.findListings, pageOf(suspended)),
+  ],
+  ["/staff", trouble.title, reply(desk.listAttention, pageOf(trouble))],
+  ["/staff?open=stay", "Guest", reply(desk.getBookingCase, bookingCase)],
+])("draws %s", async (path, text, answer) => {
+  await renderScreen(path, { replies: [answer], user: { roles: ["reviewer"] } });
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});

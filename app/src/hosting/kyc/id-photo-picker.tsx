@@ -1,0 +1,31 @@
+import { adjusted, object } from "@amrai/core/schema";
+import type { Schema } from "@amrai/core/schema";
+import type { PickedFile } from "../../device/services";
+import { IdPhoto } from "../../shared/kyc/id-photo";
+import { PickPhotos } from "../../ui/pick-photos";
+import { Stack } from "../../ui/stack";
+
+/** Any picked file passes here. The server judges it by its bytes. */
+export const idPhoto = adjusted(object({}), (file) =>
+  file.prefs({ allowUnknown: true }).messages({ "any.required": "Add a photo of your ID." }),
+) as Schema<PickedFile>;
+
+export function IdPhotoPicker({
+  value,
+  onChange,
+}: {
+  value?: PickedFile;
+  onChange: (file: PickedFile) => void;
+}) {
+  return (
+    <Stack gap={2}>
+      {value && <IdPhoto uri={value.uri} />}
+      <PickPhotos
+        label={value ? "Choose another photo" : "Choose ID photo"}
+        limit={1}
+        purpose="add a photo of your ID"
+        onPicked={([file]) => file && onChange(file)}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,108 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { awaitsSubmission } from "@amrai/core/listing";
+import type { ListingStatus } from "@amrai/core/listing";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Eye from "lucide-react-native/icons/eye";
+import { useNav } from "../../navigation/use-nav";
+import { HelpRow } from "../../shared/help-row";
+import { ListingStatusPill, statusTones } from "../../shared/property/status-pill";
+import { Button } from "../../ui/button";
+import { Notice } from "../../ui/notice";
+import { Photo } from "../../ui/photo";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { radius } from "../../ui/theme";
+import { DeleteDraft, PauseListing, ResumeListing } from "./listing-actions";
+import { CelebrationLinks, StepLinks } from "./listing-links";
+import { useListing } from "./queries";
+import { SubmitListing } from "./submit-listing";
+import { titleOf } from "./title";
+
+export function ListingScreen({ id }: { id: string }) {
+  const query = useListing(id);
+  return (
+    <QueryScreen query={query} title="Your listing">
+      {(listing) => (
+        <Screen title="Your listing" onRefresh={query.refetch} footer={mainAction(listing)}>
+          <Summary listing={listing} />
+          <StepLinks listing={listing} />
+          <CelebrationLinks listing={listing} />
+          {listing.status === "approved" && <PauseListing id={id} />}
+          {listing.status === "draft" && <DeleteDraft id={id} />}
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function mainAction(listing: Listing) {
+  if (awaitsSubmission(listing.status)) return <SubmitListing listing={listing} />;
+  return listing.status === "paused" && <ResumeListing id={listing.id} />;
+}
+
+function Summary({ listing }: { listing: Listing }) {
+  const nav = useNav();
+  const { id, status, cover } = listing;
+  const hasPage = !listing.unfinishedSteps.some((step) => step === "basics" || step === "rooms");
+  return (
+    <Stack gap={4}>
+      {cover && (
+        <Photo photo={cover} size="card" style={{ aspectRatio: 2, borderRadius: radius.large }} />
+      )}
+      <Stack gap={1.5}>
+        <Text variant="title" aria-level={2}>
+          {titleOf(listing)}
+        </Text>
+        <ListingStatusPill status={status} />
+      </Stack>
+      <Notice tone={statusTones[status]} {...standing[status](listing)} />
+      {status === "suspended" && <HelpRow subject={`Suspension of ${titleOf(listing)}`} />}
+      {hasPage && (
+        <Row gap={3}>
+          <Button
+            flex
+            small
+            variant="secondary"
+            icon={Eye}
+            label="Preview"
+            onPress={() => nav.go("ListingPreview", { id })}
+          />
+          {status !== "draft" && (
+            <Button
+              flex
+              small
+              variant="secondary"
+              icon={CalendarDays}
+              label="Calendar"
+              onPress={() => nav.go("HostCalendar", { id })}
+            />
+          )}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const standing: Record<ListingStatus, (listing: Listing) => { title?: string; message: string }> = {
+  draft: ({ unfinishedSteps }) => ({
+    message:
+      unfinishedSteps.length > 0
+        ? "Your draft is saved. Finish the steps below, then submit it for review."
+        : "Everything is filled in. Check the preview, then submit it for review.",
+  }),
+  in_review: () => ({
+    message: "We're checking your listing and will let you know. Guests can't see it until then.",
+  }),
+  approved: () => ({ message: "Guests can find and book your place." }),
+  rejected: ({ rejectReason }) => ({
+    title: "Fix this, then submit again",
+    message: rejectReason ?? "",
+  }),
+  paused: () => ({ message: "Guests can't find or book your place. Existing bookings stand." }),
+  suspended: ({ suspensionReason }) => ({
+    title: "We have taken this off sale. Existing bookings stand.",
+    message: suspensionReason ?? "",
+  }),
+};

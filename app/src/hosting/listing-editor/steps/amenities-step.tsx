@@ -1,0 +1,44 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { amenityNames } from "@amrai/core/listing";
+import { stepFields } from "@amrai/core/listing-fields";
+import { object } from "@amrai/core/schema";
+import { amenityIcons } from "../../../shared/property/amenity-icons";
+import { ChipChoices } from "../../../ui/chips";
+import { choicesOf } from "../../../ui/choice";
+import { Field } from "../../../ui/forms/field";
+import { TextField } from "../../../ui/forms/text-field";
+import { FormStep } from "./form-step";
+
+const schema = object(stepFields.amenities);
+const amenityChoices = choicesOf(amenityNames).map((choice) => ({
+  ...choice,
+  icon: amenityIcons[choice.value],
+}));
+
+export function AmenitiesStep({ listing }: { listing: Listing }) {
+  const { amenities, rules } = listing;
+  return (
+    <FormStep
+      step="amenities"
+      {...{ listing, schema }}
+      defaults={{ amenities, rules }}
+      question="What does it offer?"
+      advice="Guests filter by these, so choose everything that they can count on."
+    >
+      {(form) => (
+        <>
+          <Field form={form} name="amenities">
+            {(control) => <ChipChoices label="Amenities" options={amenityChoices} {...control} />}
+          </Field>
+          <TextField
+            form={form}
+            name="rules"
+            label="House rules (optional)"
+            hint="Smoking, pool hours, ID at the gate. Guests see these before they pay."
+            multiline
+          />
+        </>
+      )}
+    </FormStep>
+  );
+}

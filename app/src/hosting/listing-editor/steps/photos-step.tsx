@@ -1,0 +1,96 @@
+import type { Listing } from "@amrai/core/contract/listings";
+import { holdsApproval, photoCount } from "@amrai/core/listing";
+import { counted } from "@amrai/core/wording";
+import { useState } from "react";
+import { DragRoot } from "../../../device/drag-area";
+import { PhotoGrid } from "../../../shared/photos/photo-grid";
+import { Button } from "../../../ui/button";
+import { EmptyState } from "../../../ui/empty-state";
+import { Notice } from "../../../ui/notice";
+import { PickPhotos } from "../../../ui/pick-photos";
+import { Text } from "../../../ui/text";
+import { PhotoArranger } from "../photos/photo-arranger";
+import { largestPhoto, queueUploads, useUploads } from "../photos/upload-queue";
+import { UploadRow } from "../photos/upload-row";
+import { reviewWarning } from "./review-warning";
+import { StepScreen } from "./step-screen";
+import { useWizard } from "./use-wizard";
+
+export function PhotosStep({ listing }: { listing: Listing }) {
+  const wizard = useWizard("photos", listing);
+  const [isWarned, setWarned] = useState(false);
+  const missing = photoCount.min - listing.photos.length;
+  const footer = (
+    <>
+      {missing > 0 && (
+        <Text variant="small" color="muted" align="center">
+          You need {counted(missing, "more photo")} before you submit.
+        </Text>
+      )}
+      <Button
+        label={wizard.isGuided ? wizard.forwardLabel : "Done"}
+        onPress={() => wizard.forward(listing)}
+      />
+    </>
+  );
+  return (
+    <DragRoot>
+      <StepScreen
+        {...{ wizard, footer }}
+        exit={{ onPress: () => wizard.exit(listing) }}
+        question="Show it off"
+        advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
+      >
+        {holdsApproval(listing.status) && !isWarned ? (
+          <>
+            <Notice
+              tone="warning"
+              title="Any change to photos needs a review"
+              message={reviewWarning}
+            >
+              <Button variant="link" label="Change photos" onPress={() => setWarned(true)} />
+            </Notice>
+            <PhotoGrid photos={listing.photos} />
+          </>
+        ) : (
+          <PhotoEditor listing={listing} />
+        )}
+      </StepScreen>
+    </DragRoot>
+  );
+}
+
+function PhotoEditor({ listing }: { listing: Listing }) {
+  const uploads = useUploads(listing.id);
+  const coming = uploads.filter(({ state }) => state !== "refused").length;
+  const room = photoCount.max - listing.photos.length - coming;
+  return (
+    <>
+      {room > 0 && (
+        <PickPhotos
+          label="Add photos"
+          limit={room}
+          purpose="add photos of your place"
+          onPicked={(files) => queueUploads(listing.id, files)}
+        />
+      )}
+      {uploads.map((upload) => (
+        <UploadRow key={upload.key} upload={upload} />
+      ))}
+      {listing.photos.length > 1 && (
+        <Text variant="small" color="muted">
+          Hold a photo and drag it to change the order.
+        </Text>
+      )}
+      {listing.photos.length + uploads.length > 0 ? (
+        <PhotoArranger listing={listing} />
+      ) : (
+        <EmptyState
+          drawing="farmhouse"
+          title="No photos yet"
+          message="Start with the house in daylight, then the pool, the lawn and each bedroom."
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { submitListing } from "@amrai/core/contract/listings";
+import type { Listing } from "@amrai/core/contract/listings";
+import { useState } from "react";
+import type { ApiError } from "../../api/api-error";
+import { useApiMutation } from "../../api/queries";
+import { toast } from "../../device/toast";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { useKyc } from "../kyc/queries";
+import { showListing } from "./queries";
+
+export function SubmitListing({ listing: { id, unfinishedSteps } }: { listing: Listing }) {
+  const nav = useNav();
+  const submit = useApiMutation(submitListing, { onSuccess: showListing });
+  const isKycPending = useKyc().data?.kyc?.status === "pending";
+  const [needsKyc, setNeedsKyc] = useState(false);
+
+  const [step] = unfinishedSteps;
+  if (step)
+    return <Button label="Continue setup" onPress={() => nav.go("ListingStep", { id, step })} />;
+
+  const onError = ({ code, message }: ApiError) =>
+    code === "kyc_required" ? setNeedsKyc(true) : toast.error(message);
+  return (
+    <>
+      <Button
+        label="Submit for review"
+        busy={submit.isPending}
+        onPress={() => submit.mutate({ params: { id } }, { onError })}
+      />
+      <ConfirmSheet
+        open={needsKyc}
+        onClose={() => setNeedsKyc(false)}
+        title={isKycPending ? "We're still checking your KYC" : "Complete your KYC first"}
+        message="Only verified owners can publish. Your listing is saved, and you can submit it once your KYC is verified."
+        confirmLabel={isKycPending ? "See your KYC" : "Complete KYC"}
+        onConfirm={() => nav.go("Kyc")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,148 @@
+import { cancelOwnBooking, getOwnBooking, markOwnBalance } from "@amrai/core/contract/own-bookings";
+import type { OwnBooking } from "@amrai/core/contract/own-bookings";
+import { formatPhone } from "@amrai/core/phone";
+import { formatInstant } from "@amrai/core/wording";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import Pencil from "lucide-react-native/icons/pencil";
+import Phone from "lucide-react-native/icons/phone";
+import { useState } from "react";
+import { useApiMutation, useApiQuery } from "../../api/queries";
+import { useNav } from "../../navigation/use-nav";
+import { AmountLines } from "../../ui/amount-lines";
+import { Avatar } from "../../ui/avatar";
+import { Button } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { DetailRow } from "../../ui/list-row";
+import { Pill } from "../../ui/pill";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { openOutside } from "../../ui/share";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+
+export function OwnBookingScreen({ id }: { id: string }) {
+  return (
+    <QueryScreen title="Your own booking" query={useApiQuery(getOwnBooking, { params: { id } })}>
+      {(booking) => <Details booking={booking} />}
+    </QueryScreen>
+  );
+}
+
+function Details({ booking }: { booking: OwnBooking }) {
+  const nav = useNav();
+  const { id, guestName, guestPhone, slotName, note } = booking;
+  const stands = booking.status === "confirmed";
+  const edit = (
+    <Button icon={Pencil} label="Edit booking" onPress={() => nav.go("EditOwnBooking", { id })} />
+  );
+  return (
+    <Screen title="Your own booking" subtitle={booking.propertyName} footer={stands && edit}>
+      <Stack gap={3}>
+        <Row gap={3} align="flex-start">
+          <Avatar name={guestName} size={52} />
+          <Stack flex gap={1}>
+            <Text variant="heading">{guestName}</Text>
+            {guestPhone !== null && (
+              <Text selectable color="muted">
+                {formatPhone(guestPhone)}
+              </Text>
+            )}
+            <Pill
+              label={stands ? "Confirmed" : "Cancelled"}
+              tone={stands ? "success" : "neutral"}
+            />
+          </Stack>
+        </Row>
+        {guestPhone !== null && (
+          <Row gap={2}>
+            <Button
+              small
+              flex
+              variant="secondary"
+              icon={Phone}
+              label="Call"
+              onPress={() => openOutside(`tel:${guestPhone}`)}
+            />
+            <Button
+              small
+              flex
+              variant="secondary"
+              icon={MessageCircle}
+              label="WhatsApp"
+              onPress={() => openOutside(`https://wa.me/${guestPhone.slice(1)}`)}
+            />
+          </Row>
+        )}
+      </Stack>
+      <Card>
+        {slotName !== null && <DetailRow label="Slot" value={slotName} />}
+        <DetailRow label="Check-in" value={formatInstant(booking.startsAt)} />
+        <DetailRow label="Check-out" value={formatInstant(booking.endsAt)} />
+      </Card>
+      <Money booking={booking} />
+      {note !== null && (
+        <Section title="Note" gap={1}>
+          <Text selectable>{note}</Text>
+        </Section>
+      )}
+      {stands && <Cancel id={id} />}
+    </Screen>
+  );
+}
+
+function Money({
+  booking: { id, status, amount, advance, collected, balanceDue },
+}: {
+  booking: OwnBooking;
+}) {
+  const mark = useApiMutation(markOwnBalance);
+  const isDue = balanceDue > 0;
+  const lines = [
+    { label: "Total amount", amount },
+    { label: "Advance paid", amount: advance },
+    ...(collected > 0 ? [{ label: "Balance paid", amount: collected }] : []),
+  ];
+  if (status === "cancelled") {
+    return (
+      <Section title="Payment" hint="Any refund is between you and your guest.">
+        <AmountLines lines={lines} />
+      </Section>
+    );
+  }
+  return (
+    <Section title="Payment" hint="Paid to you directly, with no Amrai fee.">
+      <AmountLines lines={lines} total={{ label: "Balance due", amount: balanceDue }} />
+      {(isDue || collected > 0) && (
+        <Button
+          small
+          variant={isDue ? "soft" : "quiet"}
+          label={isDue ? "Mark balance as paid" : "Mark balance as unpaid"}
+          busy={mark.isPending}
+          onPress={() => mark.mutate({ params: { id }, body: { paid: isDue } })}
+        />
+      )}
+    </Section>
+  );
+}
+
+function Cancel({ id }: { id: string }) {
+  const cancel = useApiMutation(cancelOwnBooking);
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button variant="quietDanger" label="Cancel booking" onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        open={isAsking}
+        onClose={() => setAsking(false)}
+        title="Cancel this booking?"
+        message="Other guests can book these dates again. We don't tell your guest or return their advance."
+        confirmLabel="Yes, cancel it"
+        cancelLabel="Keep it"
+        danger
+        onConfirm={() => cancel.mutateAsync({ params: { id } })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { DiaryStay } from "@amrai/core/contract/diary";
+import { daysBetween, timeInIndia } from "@amrai/core/dates";
+import type { Instant } from "@amrai/core/dates";
+import { formatRupees } from "@amrai/core/money";
+import { counted, formatDay, formatTime } from "@amrai/core/wording";
+import Phone from "lucide-react-native/icons/phone";
+import { useNav } from "../../navigation/use-nav";
+import { Avatar } from "../../ui/avatar";
+import { IconButton } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { openOutside } from "../../ui/share";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { Touchable } from "../../ui/touchable";
+import { OwnBookingPill } from "../own-bookings/own-booking-pill";
+
+export type Group = keyof typeof facts;
+
+const timeOf = (instant: Instant) => formatTime(timeInIndia(new Date(instant)));
+
+const facts = {
+  arrivals: (stay) => [
+    timeOf(stay.startsAt),
+    stay.slotName ?? counted(daysBetween(stay.checkIn, stay.checkOut), "night"),
+    ...(stay.guests === null ? [] : [counted(stay.guests, "guest")]),
+  ],
+  departures: (stay) => [`Leaves by ${timeOf(stay.endsAt)}`],
+  staying: (stay) => [`Until ${formatDay(stay.checkOut)}`],
+  balances: (stay) => [`${formatRupees(stay.balanceDue)} due`, formatDay(stay.checkIn)],
+} satisfies Record<string, (stay: DiaryStay) => string[]>;
+
+export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
+  const nav = useNav();
+  const { id, guestName, guestPhone } = stay;
+  return (
+    <Card padding={3}>
+      <Row gap={1}>
+        <Touchable
+          style={{ flex: 1 }}
+          onPress={() => nav.go(stay.kind === "own" ? "OwnBooking" : "HostBooking", { id })}
+        >
+          <Row gap={3}>
+            <Avatar name={guestName} />
+            <Stack flex gap={0.5}>
+              <Text variant="strong" numberOfLines={1}>
+                {guestName}
+              </Text>
+              <Text variant="small" color="muted" numberOfLines={1}>
+                {stay.propertyName}
+              </Text>
+              <Text
+                variant="small"
+                weight="medium"
+                color={group === "balances" ? "accent" : "text"}
+              >
+                {facts[group](stay).join(" · ")}
+              </Text>
+              {group === "arrivals" && stay.kind === "own" && <OwnBookingPill />}
+            </Stack>
+          </Row>
+        </Touchable>
+        {guestPhone !== null && (
+          <IconButton
+            icon={Phone}
+            variant="outlined"
+            label={`Call ${guestName}`}
+            onPress={() => openOutside(`tel:${guestPhone}`)}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

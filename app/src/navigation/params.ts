@@ -1,0 +1,72 @@
+import type { TripTab } from "@amrai/core/contract/bookings";
+import type { Search } from "@amrai/core/contract/search";
+import type { IsoDate } from "@amrai/core/dates";
+
+/** What each screen is opened with. A screen gets its params as props. */
+export interface ScreenParams {
+  SignIn: object;
+  Profile: object;
+  EditProfile: object;
+  ConfirmPhone: object;
+  DeleteAccount: object;
+  Inbox: object;
+  NotificationSettings: object;
+  Explore: Search & { view?: "map" };
+  Wishlist: object;
+  Property: StayParams;
+  Checkout: CheckoutParams;
+  Trips: { tab?: TripTab };
+  Trip: { id: string };
+  Reviews: { id: string };
+  WriteReview: { id: string };
+  Policy: object;
+  Shortlists: object;
+  PlanShortlist: { id?: string };
+  Shortlist: { token: string };
+  TripGroup: { id: string };
+  TripPage: { token: string };
+  Dashboard: object;
+  HostRequests: object;
+  HostBookings: { tab?: string; propertyId?: string; payout?: string };
+  HostBooking: { id: string };
+  Today: { day?: string };
+  Calendar: { month?: string; from?: string };
+  HostCalendar: { id: string; month?: string };
+  SeasonPrices: { id: string };
+  StayRules: { id: string };
+  CalendarSync: { id: string };
+  NewOwnBooking: { propertyId?: string; checkIn?: string; checkOut?: string };
+  OwnBooking: { id: string };
+  EditOwnBooking: { id: string };
+  Kyc: object;
+  ResubmitKyc: object;
+  ChangeBank: object;
+  NewListing: object;
+  Listing: { id: string };
+  ListingStep: { id: string; step: string };
+  ListingPreview: { id: string };
+  ListingSlots: { id: string };
+  ListingVisitors: { id: string };
+  ListingPartyRules: { id: string };
+  ListingAddOns: { id: string };
+  ReviewQueue: { tab?: string; open?: string };
+  StaffDesk: { part?: string; tab?: string; open?: string };
+}
+
+export type ScreenName = keyof ScreenParams;
+
+/** What a guest has picked so far. It lives in the address, so it survives a reload and sign-in. */
+export interface StayChoice {
+  checkIn?: IsoDate;
+  checkOut?: IsoDate;
+  slotId?: string;
+  guests: number;
+  visitors?: number;
+}
+
+export type StayParams = Partial<StayChoice> & { id: string; occasion?: string };
+
+export interface CheckoutParams extends StayParams {
+  /** Their ids, with commas between. */
+  addOns?: string;
+}

@@ -1,0 +1,76 @@
+import type { Photo } from "@amrai/core/contract/media";
+import { Image } from "expo-image";
+import { StatusBar } from "expo-status-bar";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import X from "lucide-react-native/icons/x";
+import { useRef, useState } from "react";
+import { Modal, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { onApi } from "../../api/address";
+import { IconButton } from "../../ui/button";
+import { onKeys } from "../../ui/keys";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { palettes } from "../../ui/theme";
+import { Pager } from "./pager";
+import type { PagerControls } from "./pager";
+
+interface PhotoViewerProps {
+  photos: Photo[];
+  first: number;
+  onClose: () => void;
+}
+
+export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
+  const insets = useSafeAreaInsets();
+  const pager = useRef<PagerControls>(null);
+  const [index, setIndex] = useState(first);
+  const turn = (by: number) => () =>
+    pager.current?.turnTo((index + by + photos.length) % photos.length);
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Photos"
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      <Stack
+        flex
+        {...onKeys({ ArrowLeft: turn(-1), ArrowRight: turn(1) })}
+        style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Row padding={2}>
+          <IconButton icon={X} color="onPhoto" label="Close photos" onPress={onClose} />
+        </Row>
+        <Pager ref={pager} photos={photos} index={index} onTurn={setIndex}>
+          {(photo, page) => (
+            <Image
+              source={{ uri: onApi(photo.url) }}
+              placeholder={{ uri: onApi(photo.cardUrl) }}
+              contentFit="contain"
+              placeholderContentFit="contain"
+              accessibilityLabel={`Photo ${page + 1}`}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </Pager>
+        <Row gap={6} padding={3} justify="center">
+          <IconButton
+            icon={ChevronLeft}
+            color="onPhoto"
+            label="Previous photo"
+            onPress={turn(-1)}
+          />
+          <Text variant="label" color="onPhoto" aria-live="polite">
+            {`${index + 1} of ${photos.length}`}
+          </Text>
+          <IconButton icon={ChevronRight} color="onPhoto" label="Next photo" onPress={turn(1)} />
+        </Row>
+      </Stack>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { backgroundColor: palettes.dark.background } });

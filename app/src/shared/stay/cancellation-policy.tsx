@@ -1,0 +1,60 @@
+import type { Quote } from "@amrai/core/contract/bookings";
+import { formatRupees } from "@amrai/core/money";
+import { policyNames, policyText } from "@amrai/core/refunds";
+import type { Policy } from "@amrai/core/refunds";
+import { formatInstant } from "@amrai/core/wording";
+import Undo from "lucide-react-native/icons/undo-2";
+import { useNav } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { ListRow } from "../../ui/list-row";
+import { Notice } from "../../ui/notice";
+import { Section } from "../../ui/section";
+import { Steps } from "../../ui/steps";
+import type { Step } from "../../ui/steps";
+import { Text } from "../../ui/text";
+
+export type RefundSteps = Quote["refundSteps"];
+
+/** The policy in words, or as a stay's own deadlines and amounts once those are known. */
+export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: RefundSteps }) {
+  const nav = useNav();
+  const hint = policyNames[policy] + (steps?.length ? " · India time" : "");
+  return (
+    <Section title="Cancellation policy" hint={hint}>
+      {steps ? (
+        <Deadlines steps={steps} />
+      ) : (
+        policyText(policy).map((promise) => <Text key={promise}>{promise}</Text>)
+      )}
+      <Button small variant="link" label="Read the full policy" onPress={() => nav.go("Policy")} />
+    </Section>
+  );
+}
+
+/** The policy in one row, for the top of checkout: a guest may pay without scrolling. */
+export function BestRefund({ steps: [first] }: { steps: RefundSteps }) {
+  if (!first) return <ListRow icon={Undo} title="No refund once confirmed" />;
+  return (
+    <ListRow
+      icon={Undo}
+      title={
+        first.percent === 100 ? "Free cancellation" : `${first.percent}% of the stay refundable`
+      }
+      subtitle={`Until ${formatInstant(first.until)}`}
+    />
+  );
+}
+
+function Deadlines({ steps }: { steps: RefundSteps }) {
+  if (steps.length === 0) {
+    const message = "Check-in is close, so cancelling a confirmed booking brings no refund.";
+    return <Notice tone="warning" message={message} />;
+  }
+  const refunds = steps.map(({ until, percent, amount }): Step => ({
+    title: `Cancel by ${formatInstant(until)}`,
+    detail: `${percent === 100 ? "Full refund" : `${percent}% of the stay back`}: ${formatRupees(amount)}`,
+    color: percent === 100 ? "primary" : "warning",
+  }));
+  const end: Step = { title: "After that", detail: "No refund", color: "outline" };
+  return <Steps steps={[...refunds, end]} />;
+}

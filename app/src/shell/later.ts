@@ -1,0 +1,103 @@
+// All that Explore's list can start without. It is one file on the web, because Metro moves
+// whatever two lazy files share into the first script.
+import type { ComponentType } from "react";
+import { InboxScreen } from "../account/inbox/inbox-screen";
+import { NotificationSettingsScreen } from "../account/inbox/notification-settings-screen";
+import { PolicyScreen } from "../account/policy/policy-screen";
+import { ConfirmPhoneScreen } from "../account/profile/confirm-phone-screen";
+import { DeleteAccountScreen } from "../account/profile/delete-account-screen";
+import { EditProfileScreen } from "../account/profile/edit-profile-screen";
+import { ProfileScreen } from "../account/profile/profile-screen";
+import { SignInScreen } from "../account/sign-in/sign-in-screen";
+import { CheckoutScreen } from "../guest/checkout/checkout-screen";
+import { PlanScreen } from "../guest/groups/shortlists/plan-screen";
+import { ShortlistsScreen } from "../guest/groups/shortlists/shortlists-screen";
+import { VotingScreen } from "../guest/groups/shortlists/voting-screen";
+import { GroupScreen } from "../guest/groups/trip/group-screen";
+import { TripPageScreen } from "../guest/groups/trip/trip-page-screen";
+import { PropertyScreen } from "../guest/property/property-screen";
+import { ReviewsScreen } from "../guest/reviews/reviews-screen";
+import { WriteReviewScreen } from "../guest/reviews/write-review-screen";
+import { TripScreen } from "../guest/trips/trip-screen";
+import { TripsScreen } from "../guest/trips/trips-screen";
+import { WishlistScreen } from "../guest/wishlist/wishlist-screen";
+import { HistoryScreen } from "../hosting/bookings/history-screen";
+import { HostBookingScreen } from "../hosting/bookings/host-booking-screen";
+import { RequestsScreen } from "../hosting/bookings/requests-screen";
+import { CalendarScreen } from "../hosting/calendar/calendar-screen";
+import { SeasonPricesScreen } from "../hosting/calendar/season-prices-screen";
+import { StayRulesScreen } from "../hosting/calendar/stay-rules-screen";
+import { CalendarSyncScreen } from "../hosting/calendar-sync/calendar-sync-screen";
+import { DashboardScreen } from "../hosting/dashboard/dashboard-screen";
+import { ChangeBankScreen } from "../hosting/kyc/change-bank-screen";
+import { KycScreen, ResubmitKycScreen } from "../hosting/kyc/kyc-screen";
+import { AddOnsScreen } from "../hosting/listing-editor/celebrations/add-ons-screen";
+import { PartyRulesScreen } from "../hosting/listing-editor/celebrations/party-rules-screen";
+import { SlotsScreen } from "../hosting/listing-editor/celebrations/slots-screen";
+import { VisitorsScreen } from "../hosting/listing-editor/celebrations/visitors-screen";
+import { ListingScreen } from "../hosting/listing-editor/listing-screen";
+import { PreviewScreen } from "../hosting/listing-editor/preview-screen";
+import { ListingStepScreen, NewListingScreen } from "../hosting/listing-editor/wizard-screen";
+import { EditOwnBookingScreen } from "../hosting/own-bookings/edit-own-booking-screen";
+import { NewOwnBookingScreen } from "../hosting/own-bookings/new-own-booking-screen";
+import { OwnBookingScreen } from "../hosting/own-bookings/own-booking-screen";
+import { TodayScreen } from "../hosting/today/today-screen";
+import type { ScreenName, ScreenParams } from "../navigation/params";
+import { DeskAtReviews, DeskScreen } from "../staff/desk/desk-screen";
+
+export { FilterSheet } from "../guest/explore/filter-sheet";
+export { readSearch } from "../guest/explore/read-search";
+export { ResultMap } from "../guest/explore/result-map";
+export { SearchSheet } from "../guest/explore/search-sheet/search-sheet";
+
+/** Each is a function, so that a screen's modules run only when it is first asked for. */
+export const laterScreens: {
+  [Name in Exclude<ScreenName, "Explore">]: () => ComponentType<ScreenParams[Name]>;
+} = {
+  SignIn: () => SignInScreen,
+  Profile: () => ProfileScreen,
+  EditProfile: () => EditProfileScreen,
+  ConfirmPhone: () => ConfirmPhoneScreen,
+  DeleteAccount: () => DeleteAccountScreen,
+  Inbox: () => InboxScreen,
+  NotificationSettings: () => NotificationSettingsScreen,
+  Wishlist: () => WishlistScreen,
+  Property: () => PropertyScreen,
+  Checkout: () => CheckoutScreen,
+  Trips: () => TripsScreen,
+  Trip: () => TripScreen,
+  Reviews: () => ReviewsScreen,
+  WriteReview: () => WriteReviewScreen,
+  Policy: () => PolicyScreen,
+  Shortlists: () => ShortlistsScreen,
+  PlanShortlist: () => PlanScreen,
+  Shortlist: () => VotingScreen,
+  TripGroup: () => GroupScreen,
+  TripPage: () => TripPageScreen,
+  Dashboard: () => DashboardScreen,
+  HostRequests: () => RequestsScreen,
+  HostBookings: () => HistoryScreen,
+  HostBooking: () => HostBookingScreen,
+  Today: () => TodayScreen,
+  Calendar: () => CalendarScreen,
+  HostCalendar: () => CalendarScreen,
+  SeasonPrices: () => SeasonPricesScreen,
+  StayRules: () => StayRulesScreen,
+  CalendarSync: () => CalendarSyncScreen,
+  NewOwnBooking: () => NewOwnBookingScreen,
+  OwnBooking: () => OwnBookingScreen,
+  EditOwnBooking: () => EditOwnBookingScreen,
+  Kyc: () => KycScreen,
+  ResubmitKyc: () => ResubmitKycScreen,
+  ChangeBank: () => ChangeBankScreen,
+  NewListing: () => NewListingScreen,
+  Listing: () => ListingScreen,
+  ListingStep: () => ListingStepScreen,
+  ListingPreview: () => PreviewScreen,
+  ListingSlots: () => SlotsScreen,
+  ListingVisitors: () => VisitorsScreen,
+  ListingPartyRules: () => PartyRulesScreen,
+  ListingAddOns: () => AddOnsScreen,
+  ReviewQueue: () => DeskAtReviews,
+  StaffDesk: () => DeskScreen,
+};

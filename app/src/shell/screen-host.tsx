@@ -1,0 +1,49 @@
+import { memo } from "react";
+import { useIsSignedIn, useSession } from "../api/session";
+import type { ScreenName } from "../navigation/params";
+import { screens } from "../navigation/screens";
+import { tabs } from "../navigation/tabs";
+import { useNav } from "../navigation/use-nav";
+import { EmptyState } from "../ui/empty-state";
+import { Screen } from "../ui/screen";
+import { Coverable } from "./coverable";
+import { ErrorBoundary } from "./error-boundary";
+import { NotFoundScreen } from "./not-found-screen";
+import { ScreenCode } from "./screen-code";
+
+interface ScreenHostProps {
+  name: ScreenName;
+  params?: object;
+}
+
+/** Loads a declared screen, and shows it to those who may see it. */
+export function ScreenHost(props: ScreenHostProps) {
+  return (
+    <Coverable>
+      <ErrorBoundary title={screens[props.name].title}>
+        <Gate {...props} />
+      </ErrorBoundary>
+    </Coverable>
+  );
+}
+
+const Gate = memo(function Gate({ name, params }: ScreenHostProps) {
+  const { access } = screens[name];
+  const isSignedIn = useIsSignedIn();
+  const isReviewer = useSession(({ user }) => user?.roles.includes("reviewer"));
+  if (access !== "anyone" && !isSignedIn) return <SignInFirst name={name} />;
+  if (access === "reviewer" && !isReviewer) return <NotFoundScreen />;
+  return <ScreenCode name={name} params={params} />;
+});
+
+/** Signing in happens at the screen's own address, so nothing is needed to find the way back. */
+function SignInFirst({ name }: { name: ScreenName }) {
+  const nav = useNav();
+  const { invitation, width } = tabs.guest.find((tab) => tab.name === name) ?? {};
+  if (!invitation) return <ScreenCode name="SignIn" />;
+  return (
+    <Screen title={screens[name].title} width={width}>
+      <EmptyState {...invitation} action={{ label: "Sign in", onPress: () => nav.go("SignIn") }} />
+    </Screen>
+  );
+}

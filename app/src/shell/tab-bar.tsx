@@ -1,0 +1,94 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { StyleSheet, View } from "react-native";
+import { tabs } from "../navigation/tabs";
+import type { Mode, Tab } from "../navigation/tabs";
+import { useUnreadCount } from "../shared/use-unread-count";
+import { Icon } from "../ui/icon";
+import { CountBadge } from "../ui/pill";
+import { Row } from "../ui/stack";
+import { Text } from "../ui/text";
+import { gutter, radius, space, touchSize, useColors, useIsWide, widths } from "../ui/theme";
+import { Touchable } from "../ui/touchable";
+import { Wordmark } from "../ui/wordmark";
+
+/** Along the bottom on a phone, and along the top beside the name on a desktop. */
+export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & { mode: Mode }) {
+  const colors = useColors();
+  const isWide = useIsWide();
+  const unread = useUnreadCount();
+  const edge = isWide
+    ? { borderBottomWidth: 1, paddingTop: insets.top }
+    : { borderTopWidth: 1, paddingBottom: insets.bottom };
+  return (
+    <View
+      role="navigation"
+      style={[edge, { borderColor: colors.border, backgroundColor: colors.surface }]}
+    >
+      <Row justify="space-between" style={isWide && styles.wideBar}>
+        {isWide && <Wordmark />}
+        <Row role="tablist" aria-label="Main" flex={!isWide} gap={isWide ? 1 : 0}>
+          {tabs[mode].map((tab) => (
+            <TabButton
+              key={tab.name}
+              tab={tab}
+              unread={tab.name === "Inbox" ? unread : 0}
+              selected={state.routes[state.index]?.name === tab.name}
+              onPress={() => navigation.navigate<string>(tab.name, undefined, { merge: true })}
+            />
+          ))}
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+function TabButton(props: { tab: Tab; unread: number; selected: boolean; onPress: () => void }) {
+  const { tab, unread, selected, onPress } = props;
+  const colors = useColors();
+  const isWide = useIsWide();
+  const ink = selected ? "primary" : "muted";
+  const glow = selected && { backgroundColor: colors.primarySoft };
+  return (
+    <Touchable
+      role="tab"
+      aria-label={unread > 0 ? `${tab.label}, ${unread} unread` : tab.label}
+      aria-selected={selected}
+      onPress={onPress}
+      style={isWide ? [styles.wideTab, glow] : styles.tab}
+    >
+      <View style={!isWide && [styles.icon, glow]}>
+        <Icon icon={tab.icon} size={isWide ? 20 : 22} color={ink} />
+      </View>
+      <Text
+        variant={isWide ? "label" : "caption"}
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+      >
+        {tab.label}
+      </Text>
+      <CountBadge count={unread} style={!isWide && styles.badge} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: space(2), paddingBottom: space(1.5) },
+  icon: { paddingHorizontal: space(4), paddingVertical: space(1), borderRadius: radius.round },
+  badge: { position: "absolute", top: space(1), left: "54%" },
+  wideBar: {
+    width: "100%",
+    maxWidth: widths.wide,
+    alignSelf: "center",
+    paddingHorizontal: gutter,
+    paddingVertical: space(2.5),
+  },
+  wideTab: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space(2),
+    minHeight: touchSize,
+    paddingHorizontal: space(4),
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,117 @@
+import type { OpenActions } from "@amrai/core/contract/staff";
+import {
+  staffActions,
+  staffSettlements,
+  withBankReference,
+} from "@amrai/core/contract/staff-actions";
+import { formatRupees } from "@amrai/core/money";
+import { useState } from "react";
+import { useApiMutation } from "../../api/queries";
+import { toast } from "../../device/toast";
+import { Button } from "../../ui/button";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { TextField } from "../../ui/forms/text-field";
+import { useForm } from "../../ui/forms/use-form";
+import { ReasonSheet } from "../../ui/reason-sheet";
+import { Sheet } from "../../ui/sheet";
+import { Row } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { actionWording } from "./action-wording";
+import { AtStake } from "./at-stake";
+
+interface ActionButtonsProps {
+  actions: OpenActions;
+  /** Names the booking, payment or listing that they act on. */
+  subject: string;
+}
+
+interface Asking<Name> extends Omit<OpenActions[number], "name"> {
+  name: Name;
+  subject: string;
+  onClose: () => void;
+}
+
+export const loggedHint = "It goes in the log with your name.";
+export const confirming = { onSuccess: () => toast.success("Done, and logged") };
+
+/** The server says which actions are open, so the desk holds no copy of those rules. */
+export function ActionButtons({ actions, subject }: ActionButtonsProps) {
+  const [chosen, setChosen] = useState<OpenActions[number]>();
+  if (actions.length === 0) return null;
+  return (
+    <Row gap={2} wrap>
+      {actions.map((action, index) => (
+        <Button
+          small
+          key={action.name}
+          variant={index === 0 && !actionWording[action.name].danger ? "soft" : "secondary"}
+          label={actionWording[action.name].label}
+          onPress={() => setChosen(action)}
+        />
+      ))}
+      {chosen && <ActionSheet {...chosen} subject={subject} onClose={() => setChosen(undefined)} />}
+    </Row>
+  );
+}
+
+function ActionSheet({ name, ...rest }: Asking<OpenActions[number]["name"]>) {
+  const isSettlement = name === "settleRefund" || name === "settlePayout";
+  return isSettlement ? (
+    <AskReference name={name} {...rest} />
+  ) : (
+    <AskReason name={name} {...rest} />
+  );
+}
+
+function AskReason({ name, id, subject, amount, onClose }: Asking<keyof typeof staffActions>) {
+  const { title, effect, confirm, danger } = actionWording[name];
+  const act = useApiMutation(staffActions[name], confirming);
+  return (
+    <ReasonSheet
+      open
+      {...{ onClose, title, danger }}
+      hint={loggedHint}
+      draft={`${name}:${id}`}
+      confirmLabel={confirm(formatRupees(amount ?? 0))}
+      onConfirm={(reason) => act.mutateAsync({ params: { id }, body: { reason } })}
+    >
+      <AtStake {...{ subject, amount }} />
+      <Text color="muted">{effect}</Text>
+    </ReasonSheet>
+  );
+}
+
+function AskReference({
+  name,
+  id,
+  subject,
+  amount,
+  onClose,
+}: Asking<keyof typeof staffSettlements>) {
+  const { title, effect, confirm } = actionWording[name];
+  const settle = useApiMutation(staffSettlements[name], confirming);
+  const form = useForm(withBankReference, {
+    defaults: { bankReference: "", reason: "" },
+    draft: `${name}:${id}`,
+    onSubmit: (body) => settle.mutateAsync({ params: { id }, body }).then(onClose),
+  });
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      title={title}
+      footer={<SubmitButton form={form} label={confirm(formatRupees(amount ?? 0))} />}
+    >
+      <AtStake {...{ subject, amount }} />
+      <Text color="muted">{effect}</Text>
+      <TextField
+        form={form}
+        name="bankReference"
+        label="Bank reference"
+        kind="capitals"
+        hint="The UTR on the company's statement."
+      />
+      <TextField form={form} name="reason" label="Reason" hint={loggedHint} multiline />
+    </Sheet>
+  );
+}

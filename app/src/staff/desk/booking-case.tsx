@@ -1,0 +1,126 @@
+import { bookingSubject } from "@amrai/core/contract/staff";
+import type { BookingCase } from "@amrai/core/contract/staff";
+import { formatPhone } from "@amrai/core/phone";
+import { policyNames } from "@amrai/core/refunds";
+import { formatInstant } from "@amrai/core/wording";
+import type { ReactNode } from "react";
+import { StatusPill } from "../../shared/booking/status-pill";
+import { Timeline } from "../../shared/booking/timeline";
+import { PlaceSummary } from "../../shared/property/place-summary";
+import { describeDates, describeParty } from "../../shared/stay/describe-stay";
+import { AmountLines } from "../../ui/amount-lines";
+import { Avatar } from "../../ui/avatar";
+import { EmptyState } from "../../ui/empty-state";
+import { Pill } from "../../ui/pill";
+import { QueryView } from "../../ui/query-view";
+import { ScrollBody } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { Row, Stack } from "../../ui/stack";
+import { Stars } from "../../ui/stars";
+import { Text } from "../../ui/text";
+import { TwoPane } from "../../ui/two-pane";
+import type { TwoPaneProps } from "../../ui/two-pane";
+import { ActionButtons } from "./action-buttons";
+import { LogEntry } from "./log-entry";
+import { useBookingCase } from "./queries";
+import { StaffRefund } from "./staff-refund";
+import { Transfers } from "./transfers";
+
+interface BesideProps extends Pick<TwoPaneProps, "query"> {
+  open?: string;
+  children: ReactNode;
+}
+
+/** A list that leads to bookings, and the one that is open. */
+export function BesideBookingCase({ open, query, children }: BesideProps) {
+  return (
+    <TwoPane
+      query={query}
+      list={children}
+      detail={open && <CasePane key={open} id={open} />}
+      placeholder={
+        <EmptyState
+          drawing="money"
+          title="No booking open"
+          message="Open one to see its people, timeline and ledger here."
+        />
+      }
+    />
+  );
+}
+
+export function CasePane({ id }: { id: string }) {
+  return (
+    <ScrollBody>
+      <QueryView query={useBookingCase(id)}>{(booking) => <Case booking={booking} />}</QueryView>
+    </ScrollBody>
+  );
+}
+
+function Case({ booking }: { booking: BookingCase }) {
+  const { guest, owner, review, ledger, log } = booking;
+  const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
+  return (
+    <Stack gap={6}>
+      <PlaceSummary photo={booking.cover} name={booking.propertyName} detail={detail}>
+        <StatusPill status={booking.status} />
+      </PlaceSummary>
+      <Section title="People">
+        <Person {...guest} part="Guest" phone={booking.contactPhone ?? guest.phone} />
+        <Person {...owner} part="Owner" />
+      </Section>
+      <Section title="Money" hint={`${policyNames[booking.policy]} cancellation policy`}>
+        <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
+        <Transfers booking={booking} />
+      </Section>
+      <Section title="Timeline">
+        <Timeline {...booking} />
+      </Section>
+      {ledger.length > 0 && (
+        <Section title="Ledger">
+          <AmountLines lines={ledger.map(ledgerLine)} />
+        </Section>
+      )}
+      {review && (
+        <Section title="Review" action={review.hidden && <Pill label="Hidden" tone="danger" />}>
+          <Stars value={review.stars} />
+          <Text selectable>{review.text}</Text>
+          <ActionButtons actions={review.actions} subject={bookingSubject(booking)} />
+        </Section>
+      )}
+      {booking.refundable > 0 && <StaffRefund booking={booking} />}
+      {log.length > 0 && (
+        <Section title="What staff did">
+          {log.map((entry) => (
+            <LogEntry key={entry.id} entry={entry} />
+          ))}
+        </Section>
+      )}
+    </Stack>
+  );
+}
+
+function Person({ name, email, phone, part }: BookingCase["guest"] & { part: string }) {
+  return (
+    <Row gap={3} align="flex-start">
+      <Avatar name={name} />
+      <Stack flex>
+        <Text variant="caption" color="muted">
+          {part}
+        </Text>
+        <Text weight="medium">{name}</Text>
+        <Text selectable variant="small" color="muted">
+          {[email, phone && formatPhone(phone)].filter(Boolean).join("\n")}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+function ledgerLine({ name, amount, debit, credit, postedAt }: BookingCase["ledger"][number]) {
+  return {
+    label: name,
+    amount,
+    hint: `Debit: ${debit}\nCredit: ${credit}\n${formatInstant(postedAt)}`,
+  };
+}

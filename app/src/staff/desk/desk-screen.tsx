@@ -1,0 +1,84 @@
+import { getLedger } from "@amrai/core/contract/staff";
+import Download from "lucide-react-native/icons/download";
+import { useState } from "react";
+import { useNav } from "../../navigation/use-nav";
+import { StatementSheet } from "../../shared/statement-sheet";
+import { Button } from "../../ui/button";
+import { Screen } from "../../ui/screen";
+import { Segments } from "../../ui/segments";
+import { space, useIsWide } from "../../ui/theme";
+import { useKycQueue, useListingQueue } from "../review-queue/queries";
+import { ReviewQueue } from "../review-queue/review-queue";
+import { useCases } from "../review-queue/use-cases";
+import { Attention } from "./attention";
+import { LookUp } from "./look-up";
+import { useAttention } from "./queries";
+import { StaffLog } from "./staff-log";
+
+interface DeskParams {
+  part?: string;
+  tab?: string;
+  /** The id of the case that is open in this part. */
+  open?: string;
+}
+
+export function DeskScreen({ part, tab, open }: DeskParams) {
+  const nav = useNav();
+  const cases = useCases();
+  const parts = useParts();
+  const { value, Part } = parts.find((known) => known.value === part) ?? parts[0];
+  const caseFillsScreen = !useIsWide() && open !== undefined;
+  const top = (
+    <Segments
+      label="Parts of the desk"
+      options={parts}
+      value={value}
+      onChange={(chosen) => nav.setParams({ part: chosen, tab: undefined, open: undefined })}
+    />
+  );
+  const frame = caseFillsScreen
+    ? {
+        title: value === "reviews" ? "Review" : "Booking",
+        onBack: cases.close,
+      }
+    : { title: "Staff desk", top, actions: <LedgerButton /> };
+  return (
+    <Screen width="wide" scroll={false} {...frame}>
+      <Part tab={tab} open={open} />
+    </Screen>
+  );
+}
+
+export function DeskAtReviews({ part = "reviews", ...rest }: DeskParams) {
+  return <DeskScreen part={part} {...rest} />;
+}
+
+function useParts() {
+  const [troubles, listings, owners] = [useAttention(), useListingQueue(), useKycQueue()];
+  const lengthOf = (list: { data?: { items: unknown[] } }) => list.data?.items.length ?? 0;
+  const waiting = lengthOf(listings) + lengthOf(owners);
+  return [
+    { value: "attention", label: "Attention", Part: Attention, count: lengthOf(troubles) },
+    { value: "reviews", label: "Queue", Part: ReviewQueue, count: waiting },
+    { value: "search", label: "Search", Part: LookUp },
+    { value: "log", label: "Log", Part: StaffLog },
+  ] as const;
+}
+
+function LedgerButton() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        small
+        variant="secondary"
+        icon={Download}
+        label="Ledger"
+        aria-label="Download the ledger"
+        style={{ marginRight: space(2) }}
+        onPress={() => setOpen(true)}
+      />
+      <StatementSheet name="ledger" route={getLedger} open={open} onClose={() => setOpen(false)} />
+    </>
+  );
+}

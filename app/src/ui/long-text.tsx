@@ -1,0 +1,31 @@
+import { useState } from "react";
+import { Button } from "./button";
+import { Stack } from "./stack";
+import { Text } from "./text";
+import { useIsWide } from "./theme";
+
+const linesShown = 7;
+
+export function LongText({ text }: { text: string }) {
+  const [isOpen, setOpen] = useState(false);
+  const charactersShown = useIsWide() ? 700 : 420;
+  const isLong = text.length > charactersShown || text.split("\n").length > linesShown;
+  const isCut = isLong && !isOpen;
+  return (
+    <Stack>
+      <Text selectable numberOfLines={isCut ? linesShown : undefined}>
+        {/* A cut at a blank line would leave its ellipsis there alone. */}
+        {isCut ? text.replace(/\n{2,}/g, "\n") : text}
+      </Text>
+      {isLong && (
+        <Button
+          small
+          variant="link"
+          aria-expanded={isOpen}
+          label={isOpen ? "Show less" : "Show more"}
+          onPress={() => setOpen(!isOpen)}
+        />
+      )}
+    </Stack>
+  );
+}
