@@ -63,7 +63,7 @@ it("keeps the gateway's books, the clock and the files across a restart", async 
 
   const { services, close } = await startStandIns({ dataFolder });
   onTestFinished(close);
-  expect(await services.payments.orderPayments(order.id)).toMatchObject([
+  expect((await services.payments.fetchOrder(order.id)).payments).toMatchObject([
     { id: paymentId, status: "captured" },
   ]);
   expect(services.clock.now().getUTCFullYear()).toBe(2040);

@@ -4,7 +4,7 @@ import Fastify, { type FastifyInstance } from "fastify";
 import Joi from "joi";
 import { runJobs } from "../due-work";
 import { advance } from "../pass-time";
-import { handlings, type Faults } from "../stand-ins/razorpay/gateway";
+import { payoutHandlings, refundHandlings, type Faults } from "../stand-ins/razorpay/gateway";
 import type { Attempt } from "../stand-ins/razorpay/payments";
 import type { StandIns } from "../stand-ins/start-stand-ins";
 import { addDevAppRoutes, attemptBody, type ById } from "./dev-app-routes";
@@ -67,8 +67,11 @@ function addClockRoutes(http: FastifyInstance, server: Server, standIns: StandIn
 function addGatewayRoutes(http: FastifyInstance, server: Server, { razorpay }: StandIns) {
   const { faults, books } = razorpay;
   const state = () => ({ up: !faults.down, refunds: faults.refunds, payouts: faults.payouts });
-  const handling = Joi.valid(...handlings);
-  const body = Joi.object({ up: Joi.boolean(), refunds: handling, payouts: handling });
+  const body = Joi.object({
+    up: Joi.boolean(),
+    refunds: Joi.valid(...refundHandlings),
+    payouts: Joi.valid(...payoutHandlings),
+  });
 
   http.get("/gateway", state);
   http.put<{ Body: Partial<ReturnType<typeof state>> }>(

@@ -35,6 +35,7 @@ function realServices(settings: ProductionSettings): Services {
     keyId: settings.RAZORPAY_KEY_ID,
     keySecret: settings.RAZORPAY_KEY_SECRET,
     webhookSecrets: previous ? [current, previous] : [current],
+    callsPerSecond: settings.RAZORPAY_CALLS_PER_SECOND,
     accountNumber: settings.RAZORPAYX_ACCOUNT_NUMBER,
   };
   return {

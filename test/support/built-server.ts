@@ -32,6 +32,7 @@ export async function deploy(market: Marketplace) {
     RAZORPAY_KEY_ID: access.keyId,
     RAZORPAY_KEY_SECRET: access.keySecret,
     RAZORPAY_WEBHOOK_SECRET: access.webhookSecrets[0],
+    RAZORPAY_CALLS_PER_SECOND: String(access.callsPerSecond),
     RAZORPAYX_ACCOUNT_NUMBER: access.accountNumber,
     SMTP_URL: smtp.url,
     MAIL_FROM: "stays@example.com",

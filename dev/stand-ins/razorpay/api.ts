@@ -7,6 +7,7 @@ import { capturePayment, createOrder } from "./payments";
 import { createPayout, settlePayouts, type PayoutBody } from "./payouts";
 import { createRefund, settleRefunds, type RefundBody } from "./refunds";
 import { requestShapes } from "./request-shapes";
+import { linesSettledOn } from "./settlements";
 
 interface Paging {
   from?: number;
@@ -26,16 +27,18 @@ const list = { schema: requestShapes.list };
 
 /** The parts of Razorpay's and RazorpayX's HTTP API that the adapters use. */
 export function createRazorpayApi(gateway: Gateway) {
-  const http = Fastify({ forceCloseConnections: true });
-  const authorization = `Basic ${btoa(`${credentials.keyId}:${credentials.keySecret}`)}`;
-
-  http.addHook("onRequest", (request, _reply, done) => {
-    if (gateway.faults.down) throw new Rejection("The service is unavailable", 503);
-    if (request.headers.authorization !== authorization) {
-      throw new Rejection("Authentication failed", 401);
-    }
-    done();
+  const http = Fastify({
+    forceCloseConnections: true,
+    ajv: { customOptions: { removeAdditional: false } },
+    schemaErrorFormatter: ([error]) => {
+      const extra = error?.params.additionalProperty;
+      if (typeof extra === "string")
+        return new Error(`${extra} is/are not required and should not be sent`);
+      return new Error(`The ${error?.instancePath.split("/").at(-1)} field ${error?.message}`);
+    },
   });
+
+  http.addHook("onRequest", admission(gateway));
   http.setErrorHandler<FastifyError>(({ statusCode = 500, message }, _request, reply) => {
     const code = statusCode < 500 ? "BAD_REQUEST_ERROR" : "SERVER_ERROR";
     const error = { code, description: message, source: "NA", step: "NA", reason: "NA" };
@@ -44,8 +47,30 @@ export function createRazorpayApi(gateway: Gateway) {
 
   addPaymentRoutes(http, gateway);
   addRefundRoutes(http, gateway);
+  addAccountRoutes(http, gateway);
   addPayoutRoutes(http, gateway);
   return http;
+}
+
+/** Whatever can delay a call or turn it away before it is read. */
+function admission({ faults, calls }: Gateway) {
+  const authorization = `Basic ${btoa(`${credentials.keyId}:${credentials.keySecret}`)}`;
+  let second = { startMs: 0, calls: 0 };
+
+  return async ({ method, routeOptions, headers }: FastifyRequest) => {
+    const call = `${method} ${routeOptions.url}`;
+    calls.set(call, (calls.get(call) ?? 0) + 1);
+    if (Date.now() - second.startMs >= 1000) second = { startMs: Date.now(), calls: 0 };
+    if (++second.calls > faults.callsPerSecond) throw new Rejection("Too many requests", 429);
+
+    await faults.delay?.(call);
+    if (faults.down) throw new Rejection("The service is unavailable", 503);
+    if (headers.authorization !== authorization) throw new Rejection("Authentication failed", 401);
+    if (faults.setup === "wrong_key") throw new Rejection("The api key provided is invalid");
+    if (faults.setup === "wrong_address" && call.includes("/payouts")) {
+      throw new Rejection("Transactions from this IP are not allowed");
+    }
+  };
 }
 
 function addPaymentRoutes(http: FastifyInstance, gateway: Gateway) {
@@ -53,9 +78,11 @@ function addPaymentRoutes(http: FastifyInstance, gateway: Gateway) {
   http.post<Call<{ amount: number }>>("/v1/orders", write(gateway, "order"), ({ body }) =>
     createOrder(gateway, body),
   );
-  http.get<Call>("/v1/orders/:id/payments", ({ params }) =>
-    collection(books.paymentsOf(find(books.orders, params.id).id), { count: Infinity, skip: 0 }),
-  );
+  http.get<Call>("/v1/orders/:id", ({ params }) => find(books.orders, params.id));
+  http.get<Call>("/v1/orders/:id/payments", ({ params }) => {
+    const payments = books.paymentsOf(find(books.orders, params.id).id);
+    return collection(payments, { count: Infinity, skip: 0 });
+  });
   http.get<Call>("/v1/payments", list, ({ query }) => collection(books.payments.values(), query));
   http.get<Call>("/v1/payments/:id", ({ params }) => find(books.payments, params.id));
   http.post<Call<{ amount: number }>>(
@@ -84,6 +111,18 @@ function addRefundRoutes(http: FastifyInstance, gateway: Gateway) {
     settleRefunds(gateway);
     return collection(books.refunds.values(), query);
   });
+}
+
+function addAccountRoutes(http: FastifyInstance, gateway: Gateway) {
+  const { books } = gateway;
+  http.get<Call>("/v1/disputes", list, ({ query }) => collection(books.disputes.values(), query));
+  http.get<Call>("/v1/disputes/:id", ({ params }) => find(books.disputes, params.id));
+  http.get<{ Querystring: Paging & Record<"year" | "month" | "day", string> }>(
+    "/v1/settlements/recon/combined",
+    { schema: requestShapes.settled },
+    ({ query }) =>
+      collection(linesSettledOn(gateway, `${query.year}-${query.month}-${query.day}`), query),
+  );
 }
 
 function addPayoutRoutes(http: FastifyInstance, gateway: Gateway) {

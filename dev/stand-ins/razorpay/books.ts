@@ -23,6 +23,8 @@ export interface Payment extends Entry {
   captured: boolean;
   method: "upi" | "card" | "netbanking";
   amount_refunded: number;
+  fee: number | null;
+  tax: number | null;
   email: string;
   contact: string;
   error_code: string | null;
@@ -36,18 +38,55 @@ export interface Refund extends Entry {
   status: "pending" | "processed" | "failed";
   receipt: string | null;
   acquirer_data: { arn?: string | null; rrn?: string | null };
-  speed_processed: "normal";
+  speed_processed: "normal" | "instant";
   notes: [];
 }
 
 export interface Payout extends Entry {
   entity: "payout";
   fund_account: { bank_account: { ifsc: string; last4: string } };
-  status: "processing" | "processed" | "failed" | "reversed";
+  fees: number;
+  tax: number;
+  purpose: "payout" | "rzp_fees";
+  status:
+    | "pending"
+    | "queued"
+    | "processing"
+    | "processed"
+    | "failed"
+    | "reversed"
+    | "rejected"
+    | "cancelled";
   mode: string;
   reference_id: string | null;
   utr: string | null;
   status_details: { reason: string } | null;
+}
+
+export interface Dispute extends Entry {
+  entity: "dispute";
+  payment_id: string;
+  amount_deducted: number;
+  reason_code: string;
+  respond_by: number;
+  status: "open" | "under_review" | "won" | "lost" | "closed";
+  phase: "chargeback";
+}
+
+/** A movement of the account's balance, as the settlement report gives it. */
+export interface Line extends Entry {
+  entity: "line";
+  entity_id: string;
+  type: "payment" | "refund" | "adjustment";
+  credit: number;
+  debit: number;
+  fee: number;
+  tax: number;
+  payment_id: string | null;
+  dispute_id: string | null;
+  settlement_id: string | null;
+  settlement_utr: string | null;
+  settled_at: number | null;
 }
 
 /** What an idempotency key was first used for. */
@@ -59,7 +98,7 @@ interface UsedKey {
   created_at: number;
 }
 
-type Row = Order | Payment | Refund | Payout | UsedKey;
+type Row = Order | Payment | Refund | Payout | Dispute | Line | UsedKey;
 
 /** The gateway's own records, in Razorpay's shapes. A journal file lets them outlive a restart. */
 export class Books {
@@ -67,6 +106,8 @@ export class Books {
   readonly payments = new Map<string, Payment>();
   readonly refunds = new Map<string, Refund>();
   readonly payouts = new Map<string, Payout>();
+  readonly disputes = new Map<string, Dispute>();
+  readonly lines = new Map<string, Line>();
   readonly keys = new Map<string, UsedKey>();
 
   constructor(private readonly journal?: string) {

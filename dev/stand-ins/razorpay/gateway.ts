@@ -10,6 +10,8 @@ export interface Gateway {
   faults: Faults;
   /** Requests that timed out, and have yet to be carried out. */
   hung: { request: InjectOptions; since: number }[];
+  /** How often each call has come, by names such as `GET /v1/payments/:id`. */
+  calls: Map<string, number>;
   newId(prefix: string): string;
   /** Unix seconds on the movable clock. */
   now(): number;
@@ -18,17 +20,29 @@ export interface Gateway {
 export interface Faults {
   /** Every call answers 503. */
   down: boolean;
-  /** `refuse` answers 400 at once. `fail` accepts, and fails whatever falls due while it is set. */
-  refunds: Handling;
-  payouts: Handling;
+  /** A wrong key fails every call with a 400. An address that isn't allowed fails RazorpayX's. */
+  setup: (typeof setups)[number];
+  /** More calls than this in one second of real time answer 429. */
+  callsPerSecond: number;
+  /** A call such as `GET /v1/payments/:id` is not begun until what this gives for it has resolved. */
+  delay?: (call: string) => Promise<unknown> | undefined;
+  /**
+   * `refuse` answers 400 at once. `fail` accepts, and fails whatever falls due while it is set.
+   * `process_at_once` answers `processed`, as Razorpay often does before the bank has.
+   */
+  refunds: (typeof refundHandlings)[number];
+  /** Likewise. `queue` is a low balance. It and `await_approval` keep payouts for as long as set. */
+  payouts: (typeof payoutHandlings)[number];
   /** The next call of each kind named here takes effect, and its connection is then cut. */
   loseReplies: Set<LosableCall>;
   /** The next call of each kind named here answers 504, and takes effect only when told to land. */
   hangRequests: Set<LosableCall>;
 }
 
-export const handlings = ["process", "refuse", "fail"] as const;
-type Handling = (typeof handlings)[number];
+const handlings = ["process", "refuse", "fail"] as const;
+export const refundHandlings = [...handlings, "process_at_once"] as const;
+export const payoutHandlings = [...handlings, "refuse_imps", "queue", "await_approval"] as const;
+export const setups = ["right", "wrong_key", "wrong_address"] as const;
 
 export type LosableCall = "order" | "capture" | "refund" | "payout";
 

@@ -1,5 +1,6 @@
 import type { Order, Payment } from "./books";
 import { daySeconds, find, Rejection, type Gateway } from "./gateway";
+import { addLine, feeOf } from "./settlements";
 
 export const paymentOutcomes = ["captured", "authorized", "failed", "under_way"] as const;
 
@@ -9,6 +10,8 @@ export interface Attempt {
   /** False sends no webhook for it, ever. */
   webhook?: boolean;
 }
+
+const feePercent = 2;
 
 export function createOrder(gateway: Gateway, body: { amount: number; receipt?: string }) {
   return gateway.books.save<Order>({
@@ -40,6 +43,8 @@ export function beginPayment(gateway: Gateway, orderId: string, { method = "upi"
     captured: false,
     method,
     amount_refunded: 0,
+    fee: null,
+    tax: null,
     email: "payer@example.com",
     contact: "+919000090000",
     error_code: null,
@@ -57,21 +62,26 @@ export function decidePayment(gateway: Gateway, paymentId: string, attempt: Atte
   if (before.captured) throw new Rejection("This payment has already been captured");
   if (outcome === "under_way") return before;
 
+  const charged = feeOf((before.amount * feePercent) / 100);
   function become(status: "authorized" | "captured" | "failed") {
     const payment = books.save({
       ...before,
       status,
       captured: status === "captured",
+      ...(status === "captured" && charged),
       error_code: status === "failed" ? "BAD_REQUEST_ERROR" : null,
       error_reason: status === "failed" ? "payment_failed" : null,
     });
-    if (webhook) webhooks.add(`payment.${status}`, payment);
+    // Razorpay's sample events for a card say `captured: true`, whatever the payment's status.
+    const captured = payment.captured || payment.method === "card";
+    if (webhook) webhooks.add(`payment.${status}`, { ...payment, captured });
     return payment;
   }
   if (outcome !== "captured") return become(outcome);
 
   if (before.status !== "authorized") become("authorized");
   const payment = become("captured");
+  addLine(gateway, { id: payment.id, type: "payment" }, payment.amount, charged);
   const order = find(books.orders, payment.order_id);
   const paid = books.save({ ...order, status: "paid", amount_paid: payment.amount });
   if (webhook) webhooks.add("order.paid", payment, paid);

@@ -1,12 +1,16 @@
 import type { Payment, Refund } from "./books";
+import type { Claim } from "./disputes";
 import { bankDelaySeconds, bankReferenceFor, daySeconds, find, Rejection } from "./gateway";
 import type { Gateway } from "./gateway";
+import { addLine, feeOf } from "./settlements";
 
 const refundableSeconds = 183 * daySeconds;
+const instantFee = feeOf(12_00);
 
 export interface RefundBody {
   amount?: number;
   receipt?: string;
+  speed?: "normal" | "optimum";
 }
 
 export function createRefund(gateway: Gateway, paymentId: string, body: RefundBody) {
@@ -14,9 +18,14 @@ export function createRefund(gateway: Gateway, paymentId: string, body: RefundBo
   const { amount = payment.amount - payment.amount_refunded, receipt = null } = body;
   const objection = objectionTo(gateway, payment, amount, receipt);
   if (objection) throw new Rejection(objection);
+  // Only some banks take an instant refund. Here, those of UPI payments do.
+  const isInstant = body.speed === "optimum" && payment.method === "upi";
+  if (!isInstant && gateway.now() - payment.created_at > refundableSeconds) {
+    throw new Rejection("The bank can't refund a payment that is more than 6 months old");
+  }
 
   addRefunded(gateway, payment, amount);
-  return gateway.books.save<Refund>({
+  const refund = gateway.books.save<Refund>({
     entity: "refund",
     id: gateway.newId("rfnd"),
     payment_id: payment.id,
@@ -25,10 +34,39 @@ export function createRefund(gateway: Gateway, paymentId: string, body: RefundBo
     status: "pending",
     receipt,
     acquirer_data: payment.method === "card" ? { arn: null } : { rrn: null },
-    speed_processed: "normal",
+    speed_processed: isInstant ? "instant" : "normal",
     notes: [],
     created_at: gateway.now(),
   });
+  const line = { id: refund.id, type: "refund", payment_id: payment.id } as const;
+  addLine(gateway, line, -amount, isInstant ? instantFee : undefined);
+  return gateway.faults.refunds === "process_at_once" ? endRefund(gateway, refund) : refund;
+}
+
+/** Someone refunds a payment in Razorpay's dashboard, so the refund has no receipt of ours. */
+export function refundInDashboard(gateway: Gateway, paymentId: string, claim: Claim) {
+  const { amount, webhook = true } = claim;
+  const { waiting } = gateway.webhooks;
+  const eventsBefore = waiting.length;
+  const made = createRefund(gateway, paymentId, { amount });
+  const refund = made.status === "pending" ? endRefund(gateway, made) : made;
+  if (!webhook) waiting.splice(eventsBefore);
+  return refund;
+}
+
+/** The payer's bank sends a refund back, which it can do after Razorpay has called it processed. */
+export function failRefund(gateway: Gateway, refundId: string) {
+  const { books, webhooks } = gateway;
+  const refund = find(books.refunds, refundId);
+  if (refund.status === "failed") throw new Rejection("This refund has already failed");
+
+  const { payment_id, amount } = refund;
+  const failed = books.save<Refund>({ ...refund, status: "failed" });
+  const line = { id: gateway.newId("adj"), type: "adjustment", payment_id } as const;
+  addLine(gateway, line, books.lines.get(refundId)?.debit ?? amount);
+  const payment = addRefunded(gateway, find(books.payments, payment_id), -amount);
+  webhooks.add("refund.failed", failed, payment);
+  return failed;
 }
 
 /** Ends the refunds that are due. A card's reference follows a day later, with no event. */
@@ -53,9 +91,6 @@ function objectionTo(gateway: Gateway, payment: Payment, amount: number, receipt
   if (amount > payment.amount - payment.amount_refunded) {
     return "The refund is greater than what is left of the payment";
   }
-  if (gateway.now() - payment.created_at > refundableSeconds) {
-    return "The bank can't refund a payment that is more than 6 months old";
-  }
   if (receipt && gateway.books.refundsOf(payment.id).some((made) => made.receipt === receipt)) {
     return "Duplicate receipt found for this refund request";
   }
@@ -64,16 +99,14 @@ function objectionTo(gateway: Gateway, payment: Payment, amount: number, receipt
 
 function endRefund(gateway: Gateway, refund: Refund) {
   const { books, webhooks, faults } = gateway;
+  if (faults.refunds === "fail") return failRefund(gateway, refund.id);
+
   const payment = find(books.payments, refund.payment_id);
-  if (faults.refunds === "fail") {
-    const failed = books.save({ ...refund, status: "failed" });
-    webhooks.add("refund.failed", failed, addRefunded(gateway, payment, -refund.amount));
-    return;
-  }
   const acquirer_data =
     payment.method === "card" ? refund.acquirer_data : { rrn: bankReferenceFor(refund.id) };
-  const processed = books.save({ ...refund, status: "processed", acquirer_data });
+  const processed = books.save<Refund>({ ...refund, status: "processed", acquirer_data });
   webhooks.add("refund.processed", processed, payment);
+  return processed;
 }
 
 function addRefunded({ books }: Gateway, payment: Payment, amount: number) {

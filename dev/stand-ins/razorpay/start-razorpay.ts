@@ -2,10 +2,12 @@ import { createHmac, randomUUID } from "node:crypto";
 import type { Clock } from "@amrai/server/ports/clock";
 import { createRazorpayApi } from "./api";
 import { Books, type Payout, type Refund } from "./books";
+import { decideDispute, openDispute, type Claim, type Verdict } from "./disputes";
 import { credentials, find, idsFrom, type Faults, type Gateway } from "./gateway";
 import { beginPayment, decidePayment, returnUncaptured, type Attempt } from "./payments";
-import { reversePayout, settlePayouts } from "./payouts";
-import { settleRefunds } from "./refunds";
+import { collectPayoutFees, reversePayout, settlePayouts, stopPayout } from "./payouts";
+import { failRefund, refundInDashboard, settleRefunds } from "./refunds";
+import { settleBalance } from "./settlements";
 import { WebhookOutbox } from "./webhook-outbox";
 
 export interface RazorpayOptions {
@@ -25,12 +27,14 @@ export async function startRazorpayStandIn(
   const webhooks = new WebhookOutbox(webhookSecret, stamps);
   const faults: Faults = {
     down: false,
+    setup: "right",
+    callsPerSecond: Infinity,
     refunds: "process",
     payouts: "process",
     loseReplies: new Set(),
     hangRequests: new Set(),
   };
-  const gateway: Gateway = { ...stamps, books, webhooks, faults, hung: [] };
+  const gateway: Gateway = { ...stamps, books, webhooks, faults, hung: [], calls: new Map() };
 
   const http = createRazorpayApi(gateway);
   const url = await http.listen({ host: "127.0.0.1", port: 0 });
@@ -43,12 +47,24 @@ export async function startRazorpayStandIn(
     return { orderId, paymentId, signature: hmac.digest("hex") };
   }
 
+  /** Gives what a payer, a bank or someone in the dashboard did, once its webhooks have gone. */
+  async function announced<Row>(row: Row) {
+    await webhooks.flush();
+    return row;
+  }
+
   return {
-    /** What the real adapters need to reach it. */
-    access: { ...credentials, apiUrl: `${url}/v1`, webhookSecrets: [webhookSecret] },
+    /** What the real adapters need to reach it. A month passes in a moment here, so nothing is paced. */
+    access: {
+      ...credentials,
+      apiUrl: `${url}/v1`,
+      webhookSecrets: [webhookSecret],
+      callsPerSecond: 1_000_000,
+    },
     books,
     webhooks,
     faults,
+    calls: gateway.calls,
     finishPayment,
 
     /** Pays as a guest would, and returns what the payment sheet hands to the app. */
@@ -62,10 +78,16 @@ export async function startRazorpayStandIn(
       return { order, payments, refunds: payments.flatMap(({ id }) => books.refundsOf(id)) };
     },
 
-    async reversePayout(payoutId: string) {
-      reversePayout(gateway, payoutId);
-      await webhooks.flush();
-    },
+    openDispute: (paymentId: string, claim: Claim = {}) =>
+      announced(openDispute(gateway, paymentId, claim)),
+    decideDispute: (disputeId: string, verdict: Verdict) =>
+      announced(decideDispute(gateway, disputeId, verdict)),
+    refundInDashboard: (paymentId: string, claim: Claim = {}) =>
+      announced(refundInDashboard(gateway, paymentId, claim)),
+    failRefund: (refundId: string) => announced(failRefund(gateway, refundId)),
+    reversePayout: (payoutId: string) => announced(reversePayout(gateway, payoutId)),
+    stopPayout: (payoutId: string) => announced(stopPayout(gateway, payoutId)),
+    collectPayoutFees: () => announced(collectPayoutFees(gateway)),
 
     /** Carries out the requests that hung, oldest first, and gives what each has made. */
     async landHungRequests() {
@@ -85,6 +107,7 @@ export async function startRazorpayStandIn(
       returnUncaptured(gateway);
       settleRefunds(gateway);
       settlePayouts(gateway);
+      settleBalance(gateway);
       if (!faults.down) await webhooks.flush();
     },
 

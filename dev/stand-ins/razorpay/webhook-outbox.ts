@@ -1,5 +1,5 @@
 import { createHmac } from "node:crypto";
-import type { Order, Payment, Payout, Refund } from "./books";
+import type { Dispute, Order, Payment, Payout, Refund } from "./books";
 import type { Gateway } from "./gateway";
 
 interface Webhook {
@@ -29,7 +29,7 @@ export class WebhookOutbox {
   ) {}
 
   /** The entities are written out now, so a late delivery tells old news, as Razorpay's do. */
-  add(event: string, ...entities: (Order | Payment | Refund | Payout)[]) {
+  add(event: string, ...entities: (Order | Payment | Refund | Payout | Dispute)[]) {
     const body = JSON.stringify({
       entity: "event",
       account_id: "acc_StandIn0000000",

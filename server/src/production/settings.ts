@@ -47,6 +47,7 @@ const schema = object({
   RAZORPAY_KEY_SECRET: string(),
   RAZORPAY_WEBHOOK_SECRET: secret,
   RAZORPAY_PREVIOUS_WEBHOOK_SECRET: skippable(string()),
+  RAZORPAY_CALLS_PER_SECOND: withDefault(integer(1, 1_000_000), 4),
   RAZORPAYX_ACCOUNT_NUMBER: string(),
 
   SMTP_URL: adjusted(string(), (text) =>

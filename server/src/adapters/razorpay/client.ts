@@ -1,6 +1,9 @@
-import Joi from "joi";
-import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
-import type { TimeSpan } from "../../ports/gateway";
+import { setTimeout } from "node:timers/promises";
+import type Joi from "joi";
+import { RateLimiterMemory, RateLimiterQueue } from "rate-limiter-flexible";
+import { GatewayBusy, GatewayUnavailable } from "../../ports/gateway";
+import type { Gateway, TimeSpan } from "../../ports/gateway";
+import { toFailure } from "./failures";
 
 export interface RazorpayAccess {
   /** Such as `https://api.razorpay.com/v1`. */
@@ -9,106 +12,109 @@ export interface RazorpayAccess {
   keySecret: string;
   /** The current secret, then any previous one: retries keep the secret that they began with. */
   webhookSecrets: string[];
+  /** The pace of the calls that no guest waits for, so that Razorpay's limit has room for theirs. */
+  callsPerSecond: number;
 }
 
 type Query = Record<string, string>;
 
+interface Call {
+  method: "GET" | "POST";
+  path: string;
+  headers?: Record<string, string>;
+  body?: string;
+}
+
 const timeoutMs = 10_000;
-const pageSize = 100;
+/** About how long to wait after each 429, before the caller is told of the last. */
+const backOffMs = [250, 750];
 
 /** Left unsaid, a list stops at ten. */
-export const largestPage = { count: String(pageSize) };
+export const largestPage = { count: "100" };
 
 const seconds = (instant: Date) => String(Math.floor(instant.getTime() / 1000));
 
-/** Razorpay's own SDK drops the idempotency headers and never times out. */
-export function createRazorpayClient({ apiUrl, keyId, keySecret }: RazorpayAccess) {
-  const authorization = `Basic ${btoa(`${keyId}:${keySecret}`)}`;
+export const within = ({ from, to }: TimeSpan) => ({ from: seconds(from), to: seconds(to) });
 
-  function get<Reply>(shape: Joi.Schema<Reply>, path: string, query: Query = {}) {
-    const url = new URL(apiUrl + path);
-    url.search = new URLSearchParams(query).toString();
-    return call(shape, url, { headers: { authorization } });
+/** Razorpay's own SDK drops the idempotency headers and never times out. */
+export function createRazorpayClient(access: RazorpayAccess) {
+  const listeners: Parameters<Gateway["watch"]>[0][] = [];
+  const pace = new RateLimiterQueue(
+    new RateLimiterMemory({ points: access.callsPerSecond, duration: 1 }),
+  );
+
+  function callsAfter(turn: () => Promise<unknown>) {
+    async function send<Reply>(shape: Joi.Schema<Reply>, call: Call, tries = 0): Promise<Reply> {
+      await turn();
+      const { reply, failure } = await exchange(access, shape, call);
+      for (const listener of listeners) listener(failure);
+      if (!failure) return reply;
+
+      const waitMs = failure instanceof GatewayBusy && backOffMs[tries];
+      if (!waitMs) throw failure;
+      await setTimeout(waitMs * (0.5 + Math.random()));
+      return send(shape, call, tries + 1);
+    }
+
+    const get = <Reply>(shape: Joi.Schema<Reply>, path: string, query?: Query) =>
+      send(shape, {
+        method: "GET",
+        path: query ? `${path}?${new URLSearchParams(query).toString()}` : path,
+      });
+
+    return {
+      get,
+      async *list<Entity>(shape: Joi.Schema<{ items: Entity[] }>, path: string, filter: Query) {
+        const query = { ...largestPage, ...filter };
+        const pageSize = Number(query.count);
+        for (let skip = 0; ; skip += pageSize) {
+          const { items } = await get(shape, path, { ...query, skip: String(skip) });
+          yield* items;
+          if (items.length < pageSize) return;
+        }
+      },
+      post: <Reply>(shape: Joi.Schema<Reply>, path: string, body: object, headers = {}) =>
+        send(shape, {
+          method: "POST",
+          path,
+          headers: { ...headers, "content-type": "application/json" },
+          body: JSON.stringify(body),
+        }),
+    };
   }
 
   return {
-    get,
-    async *list<Entity>(
-      shape: Joi.Schema<{ items: Entity[] }>,
-      path: string,
-      { from, to }: TimeSpan,
-      filter: Query = {},
-    ) {
-      const query = { ...filter, ...largestPage, from: seconds(from), to: seconds(to) };
-      for (let skip = 0; ; skip += pageSize) {
-        const { items } = await get(shape, path, { ...query, skip: String(skip) });
-        yield* items;
-        if (items.length < pageSize) return;
-      }
-    },
-    post<Reply>(shape: Joi.Schema<Reply>, path: string, body: object, headers = {}) {
-      return call(shape, new URL(apiUrl + path), {
-        method: "POST",
-        headers: { ...headers, authorization, "content-type": "application/json" },
-        body: JSON.stringify(body),
-      });
-    },
+    /** For what a paying guest waits on. */
+    urgent: callsAfter(() => Promise.resolve()),
+    paced: callsAfter(() => pace.removeTokens(1)),
+    watch: (listener: (typeof listeners)[number]) => void listeners.push(listener),
   };
 }
 
-/**
- * A repeat can be refused just because the first try worked, and the caller would answer a refusal
- * by paying again under a new key. So a refusal stands only once a search finds nothing.
- */
-export async function unlessAlreadyDone<Result>(
-  attempt: Promise<Result>,
-  findEarlier: () => Promise<Result | undefined>,
-): Promise<Result> {
+async function exchange<Reply>(
+  { apiUrl, keyId, keySecret }: RazorpayAccess,
+  shape: Joi.Schema<Reply>,
+  { path, headers, ...request }: Call,
+) {
   try {
-    return await attempt;
-  } catch (error) {
-    if (!(error instanceof GatewayRefusal)) throw error;
-    const earlier = await findEarlier().catch((cause: unknown) => {
-      throw new GatewayUnavailable(`Razorpay's refusal couldn't be confirmed: ${error.message}`, {
-        cause,
-      });
+    const response = await fetch(apiUrl + path, {
+      ...request,
+      headers: { ...headers, authorization: `Basic ${btoa(`${keyId}:${keySecret}`)}` },
+      signal: AbortSignal.timeout(timeoutMs),
     });
-    if (!earlier) throw error;
-    return earlier;
-  }
-}
-
-async function call<Reply>(shape: Joi.Schema<Reply>, url: URL, request: RequestInit) {
-  const { status, body } = await exchange(url, request);
-  if (status >= 300) throw failure(status, body);
-
-  const reply = shape.validate(body, { stripUnknown: true, presence: "required" });
-  if (reply.error) {
-    throw new GatewayUnavailable(`Razorpay's reply couldn't be read: ${reply.error.message}`);
-  }
-  return reply.value;
-}
-
-async function exchange(url: URL, request: RequestInit) {
-  try {
-    const response = await fetch(url, { ...request, signal: AbortSignal.timeout(timeoutMs) });
-    return { status: response.status, body: await response.json() };
+    if (!response.ok) {
+      // A proxy in front of Razorpay answers in HTML, and its status still tells us enough.
+      const body = await response.json().catch(() => undefined);
+      return { failure: toFailure(request.method, response.status, body) };
+    }
+    const read = shape.validate(await response.json(), {
+      stripUnknown: true,
+      presence: "required",
+    });
+    if (!read.error) return { reply: read.value };
+    const why = `Razorpay's reply couldn't be read: ${read.error.message}`;
+    return { failure: new GatewayUnavailable(why) };
   } catch (cause) {
-    throw new GatewayUnavailable("Razorpay didn't answer", { cause });
+    return { failure: new GatewayUnavailable("Razorpay didn't answer", { cause }) };
   }
-}
-
-const errorShape = Joi.object<{ error: { description: string } }>({
-  error: Joi.object({ description: Joi.string() }),
-}).prefs({ allowUnknown: true, presence: "required" });
-
-/** A rate limit, a bad key or a request still running says nothing of what an earlier try did. */
-function failure(status: number, body: unknown) {
-  const reply = errorShape.validate(body);
-  if (reply.error) return new GatewayUnavailable(`Razorpay answered ${status}`);
-
-  const { description } = reply.value.error;
-  return status === 400
-    ? new GatewayRefusal(description)
-    : new GatewayUnavailable(`Razorpay answered ${status}: ${description}`);
 }

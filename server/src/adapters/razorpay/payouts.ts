@@ -1,11 +1,8 @@
 import type { PayoutGateway, PayoutRequest } from "../../ports/payouts";
-import {
-  createRazorpayClient,
-  largestPage,
-  unlessAlreadyDone,
-  type RazorpayAccess,
-} from "./client";
-import { collectionOf, payoutShape, toPayout } from "./entities";
+import { createRazorpayClient, largestPage, within, type RazorpayAccess } from "./client";
+import { unlessAlreadyDone } from "./failures";
+import { payoutShape, toPayout } from "./payout-entities";
+import { collectionOf } from "./shapes";
 import { openWebhook } from "./signatures";
 
 interface RazorpayXAccess extends RazorpayAccess {
@@ -14,15 +11,17 @@ interface RazorpayXAccess extends RazorpayAccess {
 }
 
 const impsLimitPaise = 5_00_000_00;
-const contactNameLimit = 50;
+const nameLimits = { holder: 120, contact: 50 };
 
 const payoutsShape = collectionOf(payoutShape);
 
 export function createRazorpayPayouts(access: RazorpayXAccess): PayoutGateway {
-  const client = createRazorpayClient(access);
+  const { paced: client, watch } = createRazorpayClient(access);
   const ourAccount = { account_number: access.accountNumber };
 
   const gateway: PayoutGateway = {
+    watch,
+
     createPayout(request) {
       const payout = client.post(payoutShape, "/payouts", compositePayout(access, request), {
         "x-payout-idempotency": request.idempotencyKey,
@@ -44,8 +43,8 @@ export function createRazorpayPayouts(access: RazorpayXAccess): PayoutGateway {
     },
 
     async *payoutsBetween(span, status) {
-      const filter = { ...ourAccount, ...(status && { status }) };
-      for await (const each of client.list(payoutsShape, "/payouts", span, filter)) {
+      const filter = { ...ourAccount, ...within(span), ...(status && { status }) };
+      for await (const each of client.list(payoutsShape, "/payouts", filter)) {
         yield toPayout(each);
       }
     },
@@ -64,20 +63,40 @@ export function createRazorpayPayouts(access: RazorpayXAccess): PayoutGateway {
 }
 
 /** One call makes the contact, the fund account and the payout, and reuses any that exist. */
-function compositePayout(access: RazorpayXAccess, { amount, reference, account }: PayoutRequest) {
+function compositePayout(access: RazorpayXAccess, request: PayoutRequest) {
+  const { amount, reference, account } = request;
   return {
     account_number: access.accountNumber,
     amount,
     currency: "INR",
-    mode: amount <= impsLimitPaise ? "IMPS" : "RTGS",
+    mode: modeFor(request),
     purpose: "payout",
     queue_if_low_balance: true,
     reference_id: reference,
     narration: "Amrai stay payout",
     fund_account: {
       account_type: "bank_account",
-      bank_account: { name: account.holder, ifsc: account.ifsc, account_number: account.number },
-      contact: { name: account.holder.slice(0, contactNameLimit).trim(), type: "vendor" },
+      bank_account: {
+        name: nameWithin(nameLimits.holder, account.holder),
+        ifsc: account.ifsc,
+        account_number: account.number,
+      },
+      contact: { name: nameWithin(nameLimits.contact, account.holder), type: "vendor" },
     },
   };
+}
+
+function modeFor({ amount, avoidImps }: PayoutRequest) {
+  if (amount > impsLimitPaise) return "RTGS";
+  return avoidImps ? "NEFT" : "IMPS";
+}
+
+/**
+ * RazorpayX refuses a name that ends in any symbol but a full stop, as "Rao (HUF)" does. A name
+ * that it accepts goes unchanged, because a repeated request must match the first.
+ */
+function nameWithin(limit: number, name: string) {
+  const cut = name.slice(0, limit).trim();
+  const finalSymbols = /[^a-z\d.]+$/i;
+  return finalSymbols.test(cut) ? cut.replace(/[()]/g, "").replace(finalSymbols, "") : cut;
 }

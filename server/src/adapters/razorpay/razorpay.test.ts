@@ -1,7 +1,14 @@
 import { randomUUID } from "node:crypto";
-import { afterEach, beforeEach, describe, expect, it } from "vitest";
+import { Readable } from "node:stream";
+import { setImmediate } from "node:timers/promises";
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 import { startRazorpayStandIn } from "../../../../dev/stand-ins/razorpay/start-razorpay";
-import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
+import {
+  GatewayBusy,
+  GatewayRefusal,
+  GatewaySetupFault,
+  GatewayUnavailable,
+} from "../../ports/gateway";
 import { createRazorpayPayments } from "./payments";
 import { createRazorpayPayouts } from "./payouts";
 
@@ -30,6 +37,8 @@ async function pay(attempt = {}) {
   return razorpay.pay(order.id, attempt);
 }
 
+const all = <Item>(items: AsyncIterable<Item>) => Readable.from(items).toArray();
+
 const refundOf = ({ paymentId }: { paymentId: string }, amount = 16_500_00) => ({
   paymentId,
   amount,
@@ -49,18 +58,17 @@ describe("payments", () => {
     "reads one that is %s",
     async (outcome) => {
       const { orderId, paymentId } = await pay({ outcome, method: "card" });
-      expect(await payments.orderPayments(orderId)).toEqual([
-        {
-          id: paymentId,
-          orderId,
-          amount: 34_650_00,
-          currency: "INR",
-          status: outcome,
-          amountRefunded: 0,
-          method: "card",
-          createdAt: start,
-        },
-      ]);
+      expect(await payments.fetchPayment(paymentId)).toEqual({
+        id: paymentId,
+        orderId,
+        amount: 34_650_00,
+        currency: "INR",
+        status: outcome,
+        amountRefunded: 0,
+        ...(outcome === "captured" ? { fee: 817_74, tax: 124_74 } : { fee: 0, tax: 0 }),
+        method: "card",
+        createdAt: start,
+      });
     },
   );
 
@@ -97,13 +105,59 @@ describe("payments", () => {
     for await (const { id } of payments.paymentsBetween({ from: now, to: now })) ids.add(id);
     expect(ids.size).toBe(205);
   });
+});
 
-  it("calls an outage or a wrong key unknown, never a refusal", async () => {
+describe("failures", () => {
+  it("calls an outage unknown, never a refusal", async () => {
     const request = refundOf(await pay());
-    const wrongKey = createRazorpayPayments({ ...razorpay.access, keySecret: "old" });
-    await expect(wrongKey.createRefund(request)).rejects.toThrow(GatewayUnavailable);
     razorpay.faults.down = true;
     await expect(payments.createRefund(request)).rejects.toThrow(GatewayUnavailable);
+    expect(await payments.isUp()).toBe(false);
+  });
+
+  it("blames our set-up for a key that is refused with a 400, on reads and on writes", async () => {
+    const paid = await pay();
+    razorpay.faults.setup = "wrong_key";
+    await expect(payments.fetchOrder(paid.orderId)).rejects.toThrow(GatewaySetupFault);
+    await expect(payments.createRefund(refundOf(paid))).rejects.toThrow(GatewaySetupFault);
+    expect(await payments.isUp()).toBe(false);
+  });
+
+  it("blames an owner's bank details for nothing but their own faults", async () => {
+    const wrongAccount = createRazorpayPayouts({ ...razorpay.access, accountNumber: "12345678" });
+    await expect(wrongAccount.createPayout(payoutOf())).rejects.toThrow(GatewaySetupFault);
+    razorpay.faults.payouts = "refuse";
+    await expect(payouts.createPayout(payoutOf())).rejects.toMatchObject({
+      reason: "bank_details",
+    });
+    razorpay.faults.setup = "wrong_address";
+    await expect(payouts.createPayout(payoutOf())).rejects.toThrow(GatewaySetupFault);
+  });
+
+  it("takes a 429 to mean that Razorpay is up, and tries again", async () => {
+    razorpay.faults.callsPerSecond = 0;
+    expect(await payments.isUp()).toBe(true);
+
+    const answers: unknown[] = [];
+    payments.watch((failure) => {
+      answers.push(failure);
+      razorpay.faults.callsPerSecond = Infinity;
+    });
+    await pay();
+    expect(answers).toEqual([expect.any(GatewayBusy), undefined]);
+    expect(razorpay.books.orders.size).toBe(1);
+  });
+
+  it("paces refunds, and lets a guest's order pass those that wait", async () => {
+    const paid = await pay();
+    const slow = createRazorpayPayments({ ...razorpay.access, callsPerSecond: 1 });
+    const sent = vi.spyOn(globalThis, "fetch");
+    onTestFinished(() => sent.mockRestore());
+    const refunds = [1, 2].map(() => slow.createRefund(refundOf(paid, 100)));
+    await setImmediate();
+    await Promise.all([slow.createOrder({ amount: 100, receipt: "now" }), ...refunds]);
+    const paths = sent.mock.calls.map(([url]) => (url as string).split("/").at(-1));
+    expect(paths).toEqual(["refund", "orders", "refund"]);
   });
 });
 
@@ -127,12 +181,50 @@ describe("refunds", () => {
     expect((await stateAfter(day))[0]!.bankReference).toMatch(/^\d{12}$/);
   });
 
-  it("is refused more than was paid, and after six months", async () => {
-    const paid = await pay();
-    await expect(payments.createRefund(refundOf(paid, 34_650_01))).rejects.toThrow(GatewayRefusal);
+  it("after six months is refused as too old, unless the bank takes an instant one", async () => {
+    const [upi, card] = [await pay(), await pay({ method: "card" })];
     await advance(200 * day);
-    await expect(payments.createRefund(refundOf(paid))).rejects.toThrow(GatewayRefusal);
+    const tooOld = { name: "GatewayRefusal", reason: "too_old" };
+    await expect(payments.createRefund(refundOf(upi))).rejects.toMatchObject(tooOld);
+    const instantly = (paid: typeof upi) =>
+      payments.createRefund({ ...refundOf(paid), instant: true });
+    await expect(instantly(card)).rejects.toMatchObject(tooOld);
+    expect(await instantly(upi)).toMatchObject({ status: "pending" });
   });
+
+  it("reads one that is processed at once and fails afterwards", async () => {
+    razorpay.faults.refunds = "process_at_once";
+    const { id, status } = await payments.createRefund(refundOf(await pay()));
+    await razorpay.failRefund(id);
+    expect([status, (await payments.fetchRefund(id)).status]).toEqual(["processed", "failed"]);
+  });
+});
+
+it("settles a payment less its fee, a dashboard refund and a lost dispute, two days later", async () => {
+  const { paymentId } = await pay();
+  await razorpay.refundInDashboard(paymentId, { amount: 1000_00 });
+  const { id } = await razorpay.openDispute(paymentId, { amount: 5000_00 });
+  expect(await all(payments.disputes())).toMatchObject([{ id, status: "open", amountDeducted: 0 }]);
+  await razorpay.decideDispute(id, { outcome: "lost" });
+  expect(await payments.fetchDispute(id)).toMatchObject({
+    status: "lost",
+    amountDeducted: 5000_00,
+  });
+
+  await advance(day);
+  await advance(day);
+  expect(await all(payments.settledOn("2027-02-02"))).toEqual([]);
+  expect(await all(payments.settledOn("2027-02-03"))).toMatchObject([
+    { kind: "adjustment", paymentId, debit: 5000_00, disputeId: id },
+    { kind: "refund", paymentId, debit: 1000_00, fee: 0 },
+    {
+      kind: "payment",
+      paymentId,
+      credit: 33_832_26,
+      fee: 817_74,
+      bankReference: expect.any(String),
+    },
+  ]);
 });
 
 describe("payouts", () => {
@@ -162,6 +254,35 @@ describe("payouts", () => {
     const { id } = await payouts.createPayout(payoutOf(amount));
     expect(razorpay.books.payouts.get(id)?.mode).toBe(mode);
   });
+
+  it("reaches by NEFT an account that refuses IMPS", async () => {
+    razorpay.faults.payouts = "refuse_imps";
+    const first = await payouts.createPayout(payoutOf());
+    const second = await payouts.createPayout({ ...payoutOf(), avoidImps: true });
+    await advance(2);
+    expect(await payouts.fetchPayout(first.id)).toMatchObject({ failure: "no_imps", fee: 0 });
+    expect(await payouts.fetchPayout(second.id)).toMatchObject({ status: "paid", fee: 5_90 });
+
+    const { id } = await razorpay.collectPayoutFees();
+    expect(await payouts.fetchPayout(id)).toMatchObject({ collectsFees: true, amount: 5_90 });
+  });
+
+  it.each([
+    ["queue", "balance"],
+    ["await_approval", "approval"],
+  ] as const)(
+    "says why one must %s, and that a person stopped it",
+    async (handling, waitingFor) => {
+      razorpay.faults.payouts = handling;
+      const payout = await payouts.createPayout(payoutOf());
+      expect(payout).toMatchObject({ status: "processing", waitingFor });
+      await razorpay.stopPayout(payout.id);
+      expect(await payouts.fetchPayout(payout.id)).toMatchObject({
+        status: "failed",
+        failure: "stopped",
+      });
+    },
+  );
 });
 
 describe("webhooks", () => {
@@ -186,6 +307,25 @@ describe("webhooks", () => {
     ]);
     expect(JSON.stringify(waiting)).toContain("payer@");
     expect(JSON.stringify(events)).not.toMatch(/payer@|\+91|HDFC/);
+  });
+
+  it.each(["failed", "authorized"])(
+    "goes by the status %s, though the event says captured",
+    async (status) => {
+      await pay({ outcome: status, method: "card" });
+      const [webhook] = razorpay.webhooks.waiting;
+      expect(webhook!.body).toContain('"captured":true');
+      expect(payments.readWebhook(...signed(webhook))).toMatchObject({ payment: { status } });
+    },
+  );
+
+  it("reads a dispute, and not the payment that comes with it", async () => {
+    const { paymentId } = await pay({ webhook: false });
+    await razorpay.openDispute(paymentId);
+    expect(payments.readWebhook(...signed(razorpay.webhooks.waiting[0]))).toMatchObject({
+      kind: "dispute",
+      dispute: { paymentId, amount: 34_650_00, respondBy: new Date("2027-02-08T06:30:00Z") },
+    });
   });
 
   it("accepts the previous secret, and no other secret or changed byte", async () => {

@@ -1,12 +1,14 @@
 import { createHash, createHmac, timingSafeEqual } from "node:crypto";
 import Joi from "joi";
 import type { WebhookHeaders } from "../../ports/gateway";
-import { paymentShape, payoutShape, refundShape } from "./entities";
-import type { PaymentEntity, PayoutEntity, RefundEntity } from "./entities";
+import { disputeShape, paymentShape, refundShape } from "./payment-entities";
+import type { DisputeEntity, PaymentEntity, RefundEntity } from "./payment-entities";
+import { payoutShape, type PayoutEntity } from "./payout-entities";
 
 interface Payload {
   payment?: { entity: PaymentEntity };
   refund?: { entity: RefundEntity };
+  dispute?: { entity: DisputeEntity };
   payout?: { entity: PayoutEntity };
 }
 
@@ -16,6 +18,7 @@ const envelopeShape = Joi.object<{ payload: Payload }>({
   payload: Joi.object({
     payment: holding(paymentShape),
     refund: holding(refundShape),
+    dispute: holding(disputeShape),
     payout: holding(payoutShape),
   }),
 }).prefs({ stripUnknown: true, presence: "required" });

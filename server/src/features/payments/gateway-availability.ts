@@ -6,21 +6,12 @@ const answerLifeMs = 2000;
 
 const answers = new WeakMap<PaymentGateway, Promise<boolean>>();
 
-export function isGatewayAvailable({ payments, clock }: Deps): Promise<boolean> {
+export function isGatewayAvailable({ payments }: Deps): Promise<boolean> {
   const answer =
     answers.get(payments) ??
-    probe(payments, clock.now()).finally(() => {
+    payments.isUp().finally(() => {
       setTimeout(() => answers.delete(payments), answerLifeMs).unref();
     });
   answers.set(payments, answer);
   return answer;
-}
-
-/** Razorpay has no health route, so this asks for one second's payments. */
-function probe(payments: PaymentGateway, now: Date) {
-  const recent = payments.paymentsBetween({ from: now, to: now })[Symbol.asyncIterator]();
-  return recent.next().then(
-    () => true,
-    () => false,
-  );
 }
