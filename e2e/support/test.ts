@@ -23,7 +23,7 @@ export const test = base.extend<
   { marketFor: (file: string) => Promise<BrowserMarketplace> }
 >({
   marketFor: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from this pattern.
     async ({}, use) => {
       let current: { file: string; market: BrowserMarketplace } | undefined;
       await use(async (file) => {
