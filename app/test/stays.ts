@@ -1,8 +1,10 @@
+import { newBill } from "@amrai/core/bill";
 import type { Booking, Quote } from "@amrai/core/contract/bookings";
 import type { Availability, Property } from "@amrai/core/contract/property-page";
 import type { Review } from "@amrai/core/contract/reviews";
 import { rupees } from "@amrai/core/money";
 import { priceStay } from "@amrai/core/pricing";
+import { showBill } from "@amrai/core/show-bill";
 import { overnightDates } from "@amrai/core/stay";
 
 /** A Monday. The stay below runs from the Thursday of the next week to its Sunday. */
@@ -67,7 +69,7 @@ export const availability: Availability = {
 const stay = { ...overnightDates("2027-02-11", "2027-02-14"), guests: 10, visitors: 0, addOns: [] };
 
 export const quote: Quote = {
-  ...priceStay(property, stay),
+  ...showBill(newBill(priceStay(property, stay), "moderate", stay.startsAt), stay, new Date(now)),
   checkIn: stay.checkIn,
   checkOut: stay.checkOut,
   startsAt: "2027-02-11T06:30:00.000Z",

@@ -8,7 +8,11 @@ export const requestCutOffHours = 3;
 /** How long after a hold ends its payment can still bring it back. */
 export const revivalMinutes = 30;
 export const maxLiveHolds = 3;
+/** How many holds a guest may leave unpaid at one property in 24 hours. */
+export const maxUnpaidHolds = 5;
 export const reviewDays = 30;
+/** For so long after check-out, a trip still shows the property's phone and directions. */
+export const contactDays = 7;
 
 export const statusNames = {
   pending_payment: "Awaiting payment",

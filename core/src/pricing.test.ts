@@ -1,10 +1,12 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { addDays, after, hourMs } from "./dates";
+import { newBill } from "./bill";
+import { addDays } from "./dates";
 import { rupees, sum } from "./money";
 import { planStay } from "./plan-stay";
-import { ownerShare, priceStay } from "./pricing";
-import { policies, policyRefund, policyText } from "./refunds";
+import { priceStay } from "./pricing";
+import { policyText } from "./refunds";
+import { showBill } from "./show-bill";
 import type { Stay } from "./stay";
 import { noStayRules } from "./stay-rules";
 
@@ -40,7 +42,11 @@ const listing = {
 
 const plan = (request, offer = {}) =>
   planStay({ ...listing, ...offer }, { guests: 10, ...request }, today);
-const price = (request, custom?) => priceStay(listing, plan(request) as Stay, custom);
+function price(request, custom?, rates = {}) {
+  const stay = plan(request) as Stay;
+  const lines = priceStay({ ...listing, ...rates }, stay, custom);
+  return showBill(newBill(lines, "moderate", stay.startsAt), stay, new Date(today));
+}
 const seeded = { seed: 20270107 };
 
 describe("a price", () => {
@@ -125,16 +131,10 @@ describe("for any stay", () => {
       guests: fc.integer({ min: 1, max: 15 }),
       visitors: fc.nat(20),
       addOnIds: fc.subarray(["fire", "lunch", "meals"]),
-      policy: fc.constantFrom(...policies),
     })
-    .map(({ rates, nights, policy, ...party }) => {
-      const stay = plan({
-        ...party,
-        checkIn: thursday,
-        checkOut: addDays(thursday, nights),
-      }) as Stay;
-      return { ...priceStay({ ...listing, ...rates }, stay), policy, startsAt: stay.startsAt };
-    });
+    .map(({ rates, nights, ...party }) =>
+      price({ ...party, checkIn: thursday, checkOut: addDays(thursday, nights) }, undefined, rates),
+    );
 
   it("the lines are whole paise that add up to the total", () => {
     fc.assert(
@@ -147,31 +147,6 @@ describe("for any stay", () => {
       seeded,
     );
   });
-
-  it("a refund never grows as check-in nears, and never costs the platform its own money", () => {
-    fc.assert(
-      fc.property(sale, fc.nat(400), fc.nat(400), (sold, hours, more) => {
-        const refundAt = (ahead: number) =>
-          policyRefund(sold, after(sold.startsAt, -ahead * hourMs));
-        const refund = refundAt(hours);
-        expect(Number.isInteger(refund)).toBe(true);
-        expect(refund).toBeLessThanOrEqual(refundAt(hours + more));
-        expect(refund + ownerShare(sold, refund)).toBeLessThanOrEqual(sold.total);
-      }),
-      seeded,
-    );
-  });
-});
-
-it("rounds a refund up and a payout down", () => {
-  const sold = {
-    policy: "strict",
-    total: 10_501_01,
-    serviceFee: 500_00,
-    startsAt: new Date("2028-01-01"),
-  } as const;
-  expect(policyRefund(sold, new Date(today))).toBe(5_000_51);
-  expect(ownerShare(sold, 0)).toBe(9_000_90);
 });
 
 it("publishes the deadlines that it computes with", () => {

@@ -1,8 +1,8 @@
+import type { Line } from "./bill-lines";
 import type { IsoDate } from "./dates";
 import type { Paise } from "./money";
 import { isWeekendNight, slotDates } from "./stay";
 import type { AddOn, Slot, Stay } from "./stay";
-import { counted } from "./wording";
 
 export const serviceFeePercent = 5;
 export const ownerSharePercent = 90;
@@ -24,33 +24,31 @@ export type CustomPrices = Pick<ReadonlyMap<IsoDate, Paise>, "get">;
 type DayRates = Pick<Rates, "weekdayPrice" | "weekendPrice">;
 type PricedStay = Pick<Stay, "days" | "slot" | "guests" | "visitors" | "addOns">;
 
-export type Price = ReturnType<typeof priceStay>;
-
-/** The one calculation behind every quote, checkout and booking. */
-export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices) {
+/** The lines of a stay's bill at today's prices, leaving out whatever costs nothing. */
+export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices): Line[] {
+  const { slot, days, guests, visitors } = stay;
   const totals = stayTotals(rates, stay, custom);
-  const lines = [
-    { label: stay.slot?.name ?? counted(stay.days.length, "night"), amount: totals.nightsTotal },
-    { label: counted(extraGuests(rates, stay), "extra guest"), amount: totals.extraGuestTotal },
-    { label: counted(stay.visitors, "day visitor"), amount: totals.visitorTotal },
-    ...stay.addOns.map((addOn) => ({
-      label:
-        addOn.per === "booking" ? addOn.name : `${addOn.name} for ${stay.guests + stay.visitors}`,
-      amount: addOnPrice(addOn, stay),
-    })),
-    { label: "Cleaning fee", amount: totals.cleaningFee },
-    { label: "Service fee", amount: totals.serviceFee },
-  ];
-  return {
-    ...totals,
-    nights: stay.days.map((day) => ({
+  const toOwner = (amount: Paise) => ({ amount, payee: "owner" as const });
+  const eachDay = slot
+    ? { kind: "slot" as const, id: slot.id, name: slot.name }
+    : { kind: "night" as const };
+  const extra = { guests: extraGuests(rates, stay), days: days.length };
+  const lines: Line[] = [
+    ...days.map((day) => ({
+      ...eachDay,
       date: day.date,
-      price: dayPrice(rates, stay, day, custom),
+      ...toOwner(dayPrice(rates, stay, day, custom)),
     })),
-    lines: lines.filter((line) => line.amount > 0),
-    perHead: perHead(totals.total, stay),
-    ownerPayout: ownerShare(totals, 0),
-  };
+    { kind: "extra_guests", ...extra, ...toOwner(totals.extraGuestTotal) },
+    { kind: "visitors", visitors, ...toOwner(totals.visitorTotal) },
+    ...stay.addOns.map(({ id, name, price, per }) => {
+      const addOn = { kind: "add_on" as const, id, name, price, per, heads: guests + visitors };
+      return { ...addOn, ...toOwner(addOnPrice(addOn, stay)) };
+    }),
+    { kind: "cleaning", ...toOwner(totals.cleaningFee) },
+    { kind: "service_fee", amount: totals.serviceFee, payee: "platform" },
+  ];
+  return lines.filter(({ amount }) => amount !== 0);
 }
 
 /** The figures of `priceStay` without its lines, light enough for search to run on every listing. */
@@ -81,14 +79,9 @@ export function priceOn(
   return dayPrice(rates, { slot }, day, custom);
 }
 
-/** The owner earns their share of whatever part of the stay the guest does not get back. */
-export function ownerShare(sale: { total: Paise; serviceFee: Paise }, refunded: Paise): Paise {
-  const kept = Math.max(0, sale.total - sale.serviceFee - refunded);
-  return Math.floor((kept * ownerSharePercent) / 100);
-}
-
+/** Rounds down, as a friend's share does. */
 export const perHead = (total: Paise, party: Pick<Stay, "guests" | "visitors">): Paise =>
-  Math.ceil(total / (party.guests + party.visitors));
+  Math.floor(total / (party.guests + party.visitors));
 
 /** Day visitors count as guests who come for one day. */
 function addOnPrice({ price, per }: AddOn, { guests, visitors, days }: PricedStay): Paise {

@@ -1,5 +1,3 @@
-import { after, hourMs } from "./dates";
-import type { Paise } from "./money";
 import { counted } from "./wording";
 
 export const policies = ["flexible", "moderate", "strict"] as const;
@@ -11,8 +9,14 @@ export const policyNames: Record<Policy, string> = {
   strict: "Strict",
 };
 
-/** What a guest gets back by cancelling at least so many hours before check-in, best first. */
-const tiers: Record<Policy, { hoursAhead: number; percent: number }[]> = {
+/** What a guest gets back by cancelling at least so many hours before check-in. */
+export interface RefundTier {
+  hoursAhead: number;
+  percent: number;
+}
+
+/** Today's tiers, best first. A booking keeps its own copy. */
+export const refundTiers: Record<Policy, readonly RefundTier[]> = {
   flexible: [{ hoursAhead: 48, percent: 100 }],
   moderate: [
     { hoursAhead: 168, percent: 100 },
@@ -21,30 +25,9 @@ const tiers: Record<Policy, { hoursAhead: number; percent: number }[]> = {
   strict: [{ hoursAhead: 336, percent: 50 }],
 };
 
-interface Sale {
-  policy: Policy;
-  total: Paise;
-  serviceFee: Paise;
-  startsAt: Date;
-}
-
-/** The refund deadlines that are still ahead, soonest first. */
-export function refundStepsAhead({ policy, total, serviceFee, startsAt }: Sale, now: Date) {
-  return tiers[policy]
-    .map(({ hoursAhead, percent }) => ({
-      until: after(startsAt, -hoursAhead * hourMs),
-      percent,
-      amount: percent === 100 ? total : Math.ceil(((total - serviceFee) * percent) / 100),
-    }))
-    .filter((step) => now <= step.until);
-}
-
-export const policyRefund = (sale: Sale, now: Date): Paise =>
-  refundStepsAhead(sale, now)[0]?.amount ?? 0;
-
 /** The published wording, made from the same tiers that compute the refund. */
 export function policyText(policy: Policy): string[] {
-  const promises = tiers[policy].map(({ hoursAhead, percent }) => {
+  const promises = refundTiers[policy].map(({ hoursAhead, percent }) => {
     const refund =
       percent === 100
         ? "a full refund, service fee included"
@@ -57,7 +40,7 @@ export function policyText(policy: Policy): string[] {
 /** Why money goes back, as the guest is told. */
 export const refundCauses = {
   ended: "The booking did not go ahead.",
-  staff: "Refunded by Amrai.",
+  staff: "Amrai decided on this refund.",
   repeat: "This booking was paid for twice.",
   late: "The payment reached us after your hold had ended.",
   late_taken: "The payment reached us after your hold had ended, and the dates had gone.",

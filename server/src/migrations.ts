@@ -1,5 +1,6 @@
 import { accountsMigration } from "./features/accounts/migration";
 import { auditMigration } from "./features/audit/migration";
+import { billMigration } from "./features/bookings/bill-migration";
 import { bookingsMigration } from "./features/bookings/migration";
 import { calendarMigration } from "./features/calendar/migration";
 import { calendarSyncMigration } from "./features/calendar-sync/migration";
@@ -42,4 +43,5 @@ export const migrations: Migrations = {
   "018-webhooks": webhooksMigration,
   "019-staff": staffMigration,
   "020-privacy": privacyMigration,
+  "021-bills": billMigration,
 };

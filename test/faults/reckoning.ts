@@ -54,8 +54,9 @@ async function pass(world: World, ms: number) {
   world.now += ms;
   const now = new Date(world.now);
   const anyDue = sql`
-    select from bookings where check_order_at <= ${now} or earns_at <= ${now}
+    select from bookings where earns_at <= ${now}
       or status = 'confirmed' and ends_at < ${new Date(world.now - day)}
+    union all select from charges where check_order_at <= ${now}
     union all select from refunds where check_at <= ${now}
     union all select from payouts where check_at <= ${now}
     limit 1`;

@@ -16,7 +16,10 @@ export async function takeSnapshot(databaseUrl: string) {
   const prepared = (name: string, text: string) => async (): Promise<string[]> =>
     (await client.query({ name, text, rowMode: "array" })).rows.flat();
 
-  await client.query("set jit = off; alter table ledger_entries disable trigger append_only");
+  await client.query(`
+    set jit = off;
+    alter table ledger_entries disable trigger append_only;
+    alter table bill_revisions disable trigger append_only`);
   await client.query("delete from rate_limits");
   await onEach(tables, ({ name, copy }) => `create temp table ${copy} as table ${name}`);
   const digest = prepared("digest", digestOf(data));

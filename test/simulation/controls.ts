@@ -40,7 +40,7 @@ export const controls = {
   "webhook-deduplication": ({ db }) =>
     sql`
       alter table ledger_entries drop constraint posted_once;
-      alter table bookings drop constraint bookings_payment_id_fkey;
+      alter table charges drop constraint charges_payment_id_fkey;
       alter table refunds drop constraint refunds_payment_id_fkey;
       create function forget() returns trigger language plpgsql as $$ begin
         delete from webhook_events where id = new.id;

@@ -1,3 +1,4 @@
+import { totalOf } from "@amrai/core/bill-lines";
 import type { Search } from "@amrai/core/contract/search";
 import { addDays, dateInIndia, weekdayOf } from "@amrai/core/dates";
 import { planStay } from "@amrai/core/plan-stay";
@@ -39,7 +40,7 @@ export async function searchByBruteForce({ db, clock }: Marketplace, search: Sea
         const request = { ...dates, guests, visitors, slotId: slot?.id };
         const stay = planStay(property, request, dateInIndia(clock.now()));
         if ("field" in stay || live.some((row) => overlaps(row, stay))) return [];
-        const { total } = priceStay(property, stay, custom);
+        const total = totalOf(priceStay(property, stay, custom));
         return { price: total / stay.days.length, total, checkIn: stay.checkIn };
       }),
     );

@@ -79,6 +79,7 @@ export const bookingFields = {
 const booking = object({
   ...bookingFields,
   contactPhone: nullable(string()),
+  /** The order of its first charge. */
   orderId: string(),
   paymentId: nullable(string()),
   /** Razorpay's public key, to open the payment sheet with. */
@@ -97,7 +98,7 @@ const booking = object({
       expectedBy: nullable(isoDate),
     }),
   ),
-  /** Only once the booking is confirmed. */
+  /** Only once the booking is confirmed. A week after check-out, directions and phone are blank. */
   arrival: nullable(
     object({
       address: string(),
@@ -133,7 +134,7 @@ export type Quote = Infer<typeof quote>;
 export const tripTabs = ["upcoming", "requests", "past", "cancelled"] as const;
 export type TripTab = (typeof tripTabs)[number];
 
-const trip = object(bookingSummaryFields);
+const trip = object({ ...bookingSummaryFields, startsAt: instant, endsAt: instant });
 export type Trip = Infer<typeof trip>;
 
 export const getQuote = route({

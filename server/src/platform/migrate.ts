@@ -21,6 +21,7 @@ export async function migrate(databaseUrl: string, migrations: Migrations, log: 
   const guard = await pool.connect().catch(explainUnreachable);
   try {
     await guard.query("select pg_advisory_lock(hashtext('migrations'))");
+    await ensureNotNewer(guard, migrations);
     await runMigrations({ pgPool: pool, logger: workerLog(log) });
     const { error } = await migratorFor(pool, migrations).migrateToLatest();
     if (error) throw new Error("A migration failed.", { cause: error });
@@ -35,6 +36,22 @@ export function explainUnreachable(error: NodeJS.ErrnoException): never {
     `Can't connect to PostgreSQL (${error.message || String(error.code)}). Start it, and set ` +
       "DATABASE_URL to its address, like postgres://user:password@localhost:5432/farmhouse_dev",
     { cause: error },
+  );
+}
+
+/** Kysely would refuse such a database too, but it calls the migrations corrupted. */
+async function ensureNotNewer(client: pg.PoolClient, migrations: Migrations) {
+  const history = await client.query("select where to_regclass('kysely_migration') is not null");
+  if (history.rowCount === 0) return;
+  const { rows } = await client.query<{ name: string }>(
+    "select name from kysely_migration where name <> all($1) order by name",
+    [Object.keys(migrations)],
+  );
+  if (rows.length === 0) return;
+  throw new StartupError(
+    "This database has been upgraded by a newer version of Amrai, so this version can't open it. " +
+      "Nothing was changed. Run the newer version, or restore a backup from before the upgrade. " +
+      `The migrations that this version lacks: ${rows.map(({ name }) => name).join(", ")}.`,
   );
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import * as api from "@amrai/core/contract/bookings";
-import { hour, minute, policyRefund, priceOf, spanOf } from "../model/arithmetic";
+import { day, hour, minute, policyRefund, priceOf, spanOf } from "../model/arithmetic";
 import { isFree, isHeld, isOnSale } from "../model/model";
 import type { Booking } from "../model/model";
 import { ensure, ensureSame } from "../model/violation";
@@ -17,11 +17,15 @@ export async function hold(world: World) {
   const sawOldPrice = dice.chance(0.03);
   const total = priceOf(listing.terms, listing.nightPrices, wish).total - (sawOldPrice ? 1 : 0);
   const holds = model.bookings.filter((booking) => booking.guest === guest && isHeld(booking, now));
+  const unpaid = listing.bookings.filter(
+    (booking) => booking.guest === guest && !booking.sold && booking.createdAt > now - day,
+  );
   const grounds = {
     not_found: !isOnSale(listing),
     taken: !isFree(listing, spanOf(wish), now),
     price_changed: sawOldPrice,
     too_many_holds: holds.length >= 3,
+    too_many_unpaid: unpaid.length >= 5,
     payments_down: faults.down || faults.loseReplies.has("order"),
   };
 

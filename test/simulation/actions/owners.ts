@@ -15,6 +15,7 @@ export async function accept(world: World) {
   );
   judge(answer, {
     ...groundsAgainst(booking, "requested", world.now),
+    listing_suspended: listing.suspended,
     calendar_clash: !body.despiteClash && takersOf(listing, booking, world.now).imported,
   });
   if (answer.reply) booking.awaited = { move: "accept" };

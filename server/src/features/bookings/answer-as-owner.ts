@@ -1,6 +1,7 @@
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
+import { lockProperty } from "../listings/lock-property";
 import { withBooking } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 import { ensureOpen, makeMove } from "./make-move";
@@ -9,6 +10,12 @@ import { takenElsewhere } from "./taken-elsewhere";
 export function accept(deps: Deps, key: BookingKey, despiteClash = false) {
   return withBooking(deps, key, async (tx, booking, now) => {
     ensureOpen("accept", booking, now);
+    if ((await lockProperty(tx, booking.propertyId)).status === "suspended") {
+      throw conflict(
+        "listing_suspended",
+        "This listing is suspended, so it can't accept requests. Please contact support.",
+      );
+    }
     if (!despiteClash && (await isTakenElsewhere(tx, booking.id))) {
       throw conflict("calendar_clash", "One of your other calendars shows these dates as taken.");
     }

@@ -1,40 +1,17 @@
 import type { Party } from "@amrai/core/lifecycle";
+import type { Paise } from "@amrai/core/money";
+import { sql } from "kysely";
 import type { Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { lockProperty } from "../listings/lock-property";
+import { settledCharges } from "../payments/charges";
 import type { Booking } from "./tables";
 
-/** What a booking's moves are decided on. */
-export const bookingColumns = [
-  "bookings.id",
-  "bookings.reference",
-  "bookings.propertyId",
-  "bookings.propertyName",
-  "bookings.ownerId",
-  "bookings.guestId",
-  "bookings.status",
-  "bookings.checkIn",
-  "bookings.checkOut",
-  "bookings.startsAt",
-  "bookings.endsAt",
-  "bookings.guests",
-  "bookings.policy",
-  "bookings.instantBook",
-  "bookings.serviceFee",
-  "bookings.total",
-  "bookings.ownerPayout",
-  "bookings.orderId",
-  "bookings.paymentId",
-  "bookings.expiresAt",
-  "bookings.earnedAt",
-  "bookings.createdAt",
-] as const;
-
-type Unqualified<Column> = Column extends `bookings.${infer Name}` ? Name : never;
-export type LockedBooking = Pick<Booking, Unqualified<(typeof bookingColumns)[number]>>;
+/** A booking with its `Bill`: what its moves are decided on, once `lockBooking` has read it. */
+export type LockedBooking = Awaited<ReturnType<typeof selectBooking>>[number];
 
 /** Names a booking. With a party's id, anyone else's booking is not found. */
 export type BookingKey = { id: string } & Partial<Record<`${Party}Id`, string>>;
@@ -71,6 +48,37 @@ export async function updateBooking(db: Db, id: string, changes: Updateable<Tabl
   await db.updateTable("bookings").set(changes).where("id", "=", id).execute();
 }
 
+/** Of a row of `bookings`, as a lateral join: the money that its bill has received and returned. */
+export const moneyOnBill = (db: Db) =>
+  settledCharges(db)
+    .select([
+      sql<Paise>`coalesce(sum(payments.amount), 0)`.as("paid"),
+      sql<Paise>`coalesce(sum(payments.refunded), 0)`.as("returned"),
+    ])
+    .where("charges.bookingId", "=", sql<string>`bookings.id`)
+    .as("money");
+
+// prettier-ignore
+const columns = [
+  "bookings.id", "bookings.reference", "bookings.propertyId", "bookings.propertyName",
+  "bookings.ownerId", "bookings.guestId", "bookings.status", "bookings.guests",
+  "bookings.checkIn", "bookings.checkOut", "bookings.startsAt", "bookings.endsAt",
+  "bookings.instantBook", "bookings.terms", "bookings.absorbed", "bookings.cancellationFee",
+  "bookings.soldAt", "bookings.expiresAt", "bookings.earnedAt", "bookings.createdAt",
+  "bill.lines", "money.paid", "money.returned",
+] as const;
+
+export const bookingsWithBills = (db: Db) =>
+  db
+    .selectFrom("bookings")
+    .innerJoin("billRevisions as bill", (join) =>
+      join
+        .onRef("bill.bookingId", "=", "bookings.id")
+        .onRef("bill.revision", "=", "bookings.revision"),
+    )
+    .crossJoinLateral(moneyOnBill(db))
+    .select(columns);
+
 const selectBooking = statement<{ id: string }>()((db, arg) =>
-  db.selectFrom("bookings").select(bookingColumns).where("id", "=", arg("id")),
+  bookingsWithBills(db).where("bookings.id", "=", arg("id")),
 );

@@ -1,3 +1,4 @@
+import { reckon } from "@amrai/core/bill";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import type { Deps } from "../../platform/deps";
@@ -9,9 +10,10 @@ import { readBooking } from "./read-booking";
 
 export async function previewRefund({ db, clock }: Deps, key: BookingKey) {
   const booking = await findBooking(db, key);
-  const { refundAmount } = planCancellation(booking, clock.now());
-  const { total, serviceFee } = booking;
-  return { refundAmount, keptAmount: total - refundAmount, total, serviceFee };
+  const now = clock.now();
+  const { refundAmount } = planCancellation(booking, now);
+  const { inHand, total, serviceFee } = reckon(booking, now);
+  return { refundAmount, keptAmount: inHand - refundAmount, total, serviceFee };
 }
 
 export async function cancelAsGuest(deps: Deps, key: BookingKey, expectedRefund: Paise) {

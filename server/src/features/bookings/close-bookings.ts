@@ -1,39 +1,62 @@
+import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
-import { conflict } from "../../platform/errors";
+import { conflict, unavailable } from "../../platform/errors";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { lockProperty } from "../listings/lock-property";
-import { lockBooking } from "./booking-rows";
+import { findBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
 
+const mostTries = 5;
+
 /** Readies an account for deletion: locks it, and closes its holds and requests with full refunds. */
 export async function closeBookingsOf(tx: Tx, userId: string, now: Date) {
-  const ownProperties = tx.selectFrom("properties").select("id").where("ownerId", "=", userId);
+  await lockPropertiesAndAccount(tx, userId);
+  for (const { id } of await openBookingsOf(tx, userId).orderBy("createdAt").execute()) {
+    const booking = await lapseIfDue(tx, await findBooking(tx, { id }), now);
+    await close(tx, booking, booking.guestId === userId, now);
+  }
+}
+
+/**
+ * Properties are locked before the account, but until the account is locked its holder can begin a
+ * hold at one more property. Waiting for that property then could deadlock with a request that has
+ * it and wants the account. So this lets every lock go, and starts again.
+ */
+async function lockPropertiesAndAccount(tx: Tx, userId: string) {
+  const visited = tx.selectFrom(openBookingsOf(tx, userId).as("open")).select("propertyId as id");
+  const concerned = propertiesOf(tx, userId).union(visited).orderBy("id");
+
+  await sql`savepoint unlocked`.execute(tx);
+  for (let tries = 0; tries < mostTries; tries++) {
+    const locked = (await concerned.execute()).map(({ id }) => id);
+    for (const id of locked) await lockProperty(tx, id);
+    await lockUnlessDeleted(tx, userId);
+    if ((await concerned.execute()).every(({ id }) => locked.includes(id))) return;
+    await sql`rollback to savepoint unlocked`.execute(tx);
+  }
+  throw unavailable();
+}
+
+const propertiesOf = (tx: Tx, ownerId: string) =>
+  tx.selectFrom("properties").select("id").where("ownerId", "=", ownerId);
+
+/** As guest or as owner. Each of the three parts has an index of its own. */
+function openBookingsOf(tx: Tx, userId: string) {
   const holdsAtOwn = tx
     .selectFrom("occupancy")
     .select("sourceId")
     .where("kind", "=", "hold")
-    .where("propertyId", "in", ownProperties);
+    .where("propertyId", "in", propertiesOf(tx, userId));
   const live = tx
     .selectFrom("bookings")
     .select(["id", "propertyId", "createdAt"])
     .where("status", "in", ["pending_payment", "requested", "confirmed"]);
-  const open = live
+  return live
     .where("guestId", "=", userId)
-    .union(live.where("ownerId", "=", userId).where("paymentId", "is not", null))
+    .union(live.where("ownerId", "=", userId).where("soldAt", "is not", null))
     .union(live.where("id", "in", holdsAtOwn));
-
-  const visited = tx.selectFrom(open.as("open")).select("propertyId as id");
-  for (const { id } of await ownProperties.union(visited).orderBy("id").execute()) {
-    await lockProperty(tx, id);
-  }
-  await lockUnlessDeleted(tx, userId);
-
-  for (const { id } of await open.orderBy("createdAt").execute()) {
-    const booking = await lapseIfDue(tx, await lockBooking(tx, { id }), now);
-    await close(tx, booking, booking.guestId === userId, now);
-  }
 }
 
 async function close(tx: Tx, booking: LockedBooking, asGuest: boolean, now: Date) {

@@ -39,7 +39,7 @@ export const bookings: Feature = {
     serve(createBooking, (deps, { viewer, body, headers }) =>
       holdStay(deps, {
         guestId: viewer.id,
-        request: body,
+        checkout: body,
         idempotencyKey: headers["idempotency-key"],
       }),
     ),

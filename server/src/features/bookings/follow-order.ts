@@ -5,8 +5,9 @@ import { invalid } from "../../platform/errors";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
+import { updateCharge } from "../payments/charges";
 import { unlessRefused, unlessUnanswered } from "../payments/gateway-failures";
-import { findBooking, updateBooking, withBooking } from "./booking-rows";
+import { withBooking } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
@@ -32,7 +33,7 @@ export async function confirmPayment(
   key: BookingKey,
   proof: { paymentId: string; signature: string },
 ) {
-  const { orderId } = await findBooking(deps.db, key);
+  const { orderId } = await readBooking(deps, key);
   if (!deps.payments.verifyCheckoutSignature({ ...proof, orderId })) {
     throw invalid("signature", "We couldn't verify that payment.");
   }
@@ -46,7 +47,7 @@ export async function confirmPayment(
 
 /** The sheet closed. If a payment may still come, the hold keeps to its deadline. */
 export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
-  const { orderId, status } = await findBooking(deps.db, key);
+  const { orderId, status } = await readBooking(deps, key);
   await countAgainstLimit(deps, reports, key.id);
   if (status === "pending_payment") {
     const answer = await settleOrder(deps, orderId).catch(unlessUnanswered);
@@ -64,17 +65,19 @@ export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
 /** Finds the payments that no app and no webhook reported, and ends the holds that had none. */
 export async function checkDueOrders(deps: Deps) {
   const due = await deps.db
-    .selectFrom("bookings")
-    .select(["id", "orderId", "status", "expiresAt", "paymentId", "createdAt"])
+    .selectFrom("charges")
+    .innerJoin("bookings", "bookings.id", "charges.bookingId")
+    .select(["charges.id", "bookingId", "orderId", "status", "dueAt", "paymentId"])
+    .select("charges.createdAt")
     .where("checkOrderAt", "<=", deps.clock.now())
     .orderBy("checkOrderAt")
-    .orderBy("createdAt")
+    .orderBy("charges.createdAt")
     .limit(sweepBatch)
     .execute();
 
   let unanswered = 0;
-  await sweepEach(deps, due, async (booking) => {
-    const { id, orderId, status, expiresAt } = booking;
+  await sweepEach(deps, due, async (charge) => {
+    const { id, bookingId, orderId, status, dueAt } = charge;
     // The time of asking, so that a hold never lapses on an answer from before its deadline.
     const now = deps.clock.now();
     const answer =
@@ -82,13 +85,13 @@ export async function checkDueOrders(deps: Deps) {
         ? await settleOrder(deps, orderId).catch(unlessUnanswered)
         : undefined;
     if (!answer) unanswered += 1;
-    if (status === "pending_payment" && expiresAt && expiresAt <= now) {
-      await withBooking(deps, { id }, lapseIfDue);
+    if (status === "pending_payment" && dueAt <= now) {
+      await withBooking(deps, { id: bookingId }, lapseIfDue);
     }
-    const planned = nextOrderCheck(booking, now);
+    const planned = nextOrderCheck(charge, now);
     const soon = after(now, recheckMinutes * minuteMs);
     const keepsPlan = answer !== undefined || (planned !== null && planned < soon);
-    await updateBooking(deps.db, id, { checkOrderAt: keepsPlan ? planned : soon });
+    await updateCharge(deps.db, id, { checkOrderAt: keepsPlan ? planned : soon });
   });
 }
 

@@ -1,62 +1,118 @@
-import { randomUUID } from "node:crypto";
-import type { Paise } from "@amrai/core/money";
+import { randomInt, randomUUID } from "node:crypto";
+import { reckon } from "@amrai/core/bill";
+import { after, minuteMs } from "@amrai/core/dates";
+import { holdMinutes } from "@amrai/core/lifecycle";
+import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { unavailable } from "../../platform/errors";
-import { createTurns } from "../../platform/turns";
+import { countAgainstLimit } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
+import { occupy } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
-import { insertHold } from "./insert-hold";
-import type { Order } from "./insert-hold";
+import { addCharge, openOrder } from "../payments/charges";
+import { nextOrderCheck } from "./order-checks";
 import { planHold } from "./plan-hold";
-import type { Wish } from "./plan-hold";
-import { presentBooking, readBooking } from "./read-booking";
+import type { HoldPlan, HoldRequest } from "./plan-hold";
+import { readBooking } from "./read-booking";
 
-const inGuestsTurn = createTurns();
-const inPropertysTurn = createTurns();
+/** Requests sent at once can each open an order before one wins, and Razorpay's limits are shared. */
+const orders: RateLimit = {
+  name: "orders",
+  most: 60,
+  minutes: 1,
+  message: "You have tried to book many times just now. Try again in a minute.",
+};
 
-/** A guest's holds go one by one, so that a burst of them opens no more orders than it can use. */
-export const holdStay = (deps: Deps, wish: Wish) =>
-  inGuestsTurn(wish.guestId, () => planAndHold(deps, wish));
+export async function holdStay(deps: Deps, request: HoldRequest) {
+  // A first look, with no lock, so that a request which will be refused opens no order.
+  const draft = await planHold(deps, deps.db, request);
+  if (draft.repeatOf !== undefined) return readBooking(deps, { id: draft.repeatOf });
 
-/** One read and one write, unless the property or the guest changes between the two. */
-async function planAndHold(deps: Deps, wish: Wish) {
-  const plan = await planHold(deps, deps.db, wish);
-  if (plan.repeatOf !== undefined) return readBooking(deps, { id: plan.repeatOf });
+  await countAgainstLimit(deps, orders, request.guestId);
+  const newId = randomUUID();
+  const orderId = await openOrder(deps, { amount: draft.payNow, receipt: newId });
 
-  const order = await openOrder(deps, plan.price.total);
-  const hold = await insertHold(deps.db, plan, order);
-  if (hold) return presentBooking(deps, hold);
-
-  // Queuing here, and not at the lock, keeps a rush on one property from using up the pool.
-  const id = await inPropertysTurn(wish.request.propertyId, () =>
-    holdUnderLocks(deps, wish, order),
-  );
+  const id = await deps.db.transaction().execute(async (tx) => {
+    await lockProperty(tx, request.checkout.propertyId);
+    await lockAccount(tx, request.guestId);
+    // This plan is the one that counts. The order fits it, since any other total is refused.
+    const plan = await planHold(deps, tx, request);
+    if (plan.repeatOf !== undefined) return plan.repeatOf;
+    await writeHold(tx, { ...request, ...plan, id: newId, orderId });
+    return newId;
+  });
   return readBooking(deps, { id });
 }
 
-/** The order of a hold that then fails is never stored or shown, so nobody can pay it. */
-async function openOrder({ payments, log }: Deps, amount: Paise): Promise<Order> {
-  const bookingId = randomUUID();
-  try {
-    const { id } = await payments.createOrder({ amount, receipt: bookingId });
-    return { id, bookingId };
-  } catch (err) {
-    log.error({ err }, "Razorpay did not open an order");
-    throw unavailable(
-      "Payments are down right now, and nothing was charged. Try again soon.",
-      "payments_down",
-    );
-  }
+type Hold = HoldRequest & HoldPlan & { id: string; orderId: string };
+
+async function writeHold(tx: Tx, hold: Hold) {
+  const { id: bookingId, bill, now } = hold;
+  const booking = bookingRow(hold);
+  const { propertyId, startsAt, endsAt, expiresAt } = booking;
+
+  await tx.insertInto("bookings").values(booking).execute();
+  await tx
+    .insertInto("billRevisions")
+    .values({ bookingId, revision: 1, lines: JSON.stringify(bill.lines), createdAt: now })
+    .execute();
+  await addCharge(tx, {
+    bookingId,
+    purpose: "booking",
+    payerId: hold.guestId,
+    amount: hold.payNow,
+    dueAt: expiresAt,
+    orderId: hold.orderId,
+    checkOrderAt: nextOrderCheck({ createdAt: now, paymentId: null }, now),
+    createdAt: now,
+  });
+  const period = { propertyId, startsAt, endsAt };
+  await occupy(tx, { ...period, kind: "hold", sourceId: bookingId, expiresAt }, now);
 }
 
-/** Plans again. The order still fits, since any other total is refused. */
-function holdUnderLocks(deps: Deps, wish: Wish, order: Order) {
-  return deps.db.transaction().execute(async (tx) => {
-    await lockProperty(tx, wish.request.propertyId);
-    await lockAccount(tx, wish.guestId);
-    const plan = await planHold(deps, tx, wish);
-    if (plan.repeatOf !== undefined) return plan.repeatOf;
-    if (!(await insertHold(tx, plan, order))) throw new Error("A locked row changed.");
-    return order.bookingId;
-  });
+function bookingRow(hold: Hold) {
+  const { checkout, listing, stay, bill, now } = hold;
+  const { total, ownerPayout } = reckon(bill, now);
+  return {
+    id: hold.id,
+    reference: newReference(),
+    propertyId: listing.id,
+    ownerId: listing.ownerId,
+    guestId: hold.guestId,
+    status: "pending_payment" as const,
+    checkIn: stay.checkIn,
+    checkOut: stay.checkOut,
+    startsAt: stay.startsAt,
+    endsAt: stay.endsAt,
+    slotName: stay.slot?.name ?? null,
+    guests: stay.guests,
+    visitors: stay.visitors,
+    occasion: checkout.occasion ?? null,
+    contactPhone: checkout.contactPhone,
+    note: checkout.note ?? null,
+
+    propertyName: listing.name,
+    town: listing.town,
+    address: listing.address,
+    lat: listing.lat,
+    lng: listing.lng,
+    rules: listing.rules,
+    partyRules: listing.partyRules && JSON.stringify(listing.partyRules),
+    policy: listing.policy,
+    instantBook: listing.instantBook,
+    terms: JSON.stringify(bill.terms),
+    total,
+    ownerPayout,
+
+    idempotencyKey: hold.idempotencyKey ?? null,
+    requestDigest: hold.requestDigest,
+    expiresAt: after(now, holdMinutes * minuteMs),
+    createdAt: now,
+  };
+}
+
+/** Without letters and digits that are easily mixed up, and without vowels that could spell words. */
+function newReference() {
+  const alphabet = "23456789BCDFGHJKMNPQRSTVWXYZ";
+  return Array.from({ length: 9 }, () => alphabet[randomInt(alphabet.length)]).join("");
 }

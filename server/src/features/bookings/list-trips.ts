@@ -4,15 +4,15 @@ import type { Expression, RawBuilder } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { Order, PageQuery, PageStart } from "../../platform/paging";
-import { sharedRead } from "../../platform/shared-statement";
-import { coverOf } from "../listings/cover";
+import { statement } from "../../platform/statement";
+import { approvedCover, coverOf } from "../listings/cover";
 
 /** The columns behind the contract's `bookingSummaryFields`, from bookings joined to properties. */
 // prettier-ignore
 export const summaryColumns = [
   "bookings.id", "bookings.reference", "bookings.propertyId", "bookings.propertyName", "bookings.town",
-  "bookings.status", "bookings.checkIn", "bookings.checkOut", "bookings.startsAt", "bookings.slotName",
-  "bookings.guests", "bookings.total", "bookings.expiresAt", "coverPhotoId", "coverPlaceholder",
+  "bookings.status", "bookings.checkIn", "bookings.checkOut", "bookings.startsAt", "bookings.endsAt",
+  "bookings.slotName", "bookings.guests", "bookings.total", "bookings.expiresAt", ...approvedCover,
 ] as const;
 
 export async function tripsOf(
@@ -23,7 +23,7 @@ export async function tripsOf(
   const { order, read } = tabs[tab];
   const start = pageStart(page, order);
   const rows = await read(db, { ...start, guestId, now: clock.now() });
-  return toPage(rows, start, "startsAt", (row) => Object.assign(row, { cover: coverOf(row) }));
+  return toPage(rows, start, "startsAt", (row) => ({ ...row, cover: coverOf(row) }));
 }
 
 const tabs = {
@@ -42,13 +42,7 @@ const tabs = {
 };
 
 function tabOf(order: Order, belongs: (now: Expression<Date>) => RawBuilder<unknown>) {
-  const read = sharedRead<PageStart & { guestId: string; now: Date }>({
-    at: "timestamptz",
-    id: "uuid",
-    rows: "int",
-    guestId: "uuid",
-    now: "timestamptz",
-  })((db, arg) =>
+  const read = statement<PageStart & { guestId: string; now: Date }>()((db, arg) =>
     db
       .selectFrom("bookings")
       .innerJoin("properties", "properties.id", "bookings.propertyId")

@@ -1,16 +1,15 @@
+import { reckon } from "@amrai/core/bill";
 import { completesAt, isOpen, moves, requestDeadline, statusNames } from "@amrai/core/lifecycle";
 import type { Move, MoveName } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
-import { ownerShare } from "@amrai/core/pricing";
-import { policyRefund } from "@amrai/core/refunds";
 import type { Tx } from "../../platform/database";
 import { conflict } from "../../platform/errors";
 import { blockPeriod } from "../calendar/blocks";
 import { occupy, vacate } from "../calendar/occupancy";
-import { oweRefund } from "../payments/owe-refund";
 import { updateBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { announceMove } from "./notices";
+import { refundPayers } from "./refund-payers";
 import { shareOut } from "./share-out";
 
 interface Circumstances {
@@ -29,27 +28,32 @@ export async function makeMove(
   ensureOpen(name, before, now);
   const move = moves[name];
   const refund = chosenRefund ?? refundFor(name, before, now);
-  const changes = changesFor(move, before, refund, now);
-  const booking = { ...before, ...changes };
+  const changes = {
+    status: move.to,
+    expiresAt: deadlineAfter(move, before, now),
+    soldAt: sells(move) ? now : before.soldAt,
+    ...(move.refund && cancellation(move, before, refund, now)),
+  };
+  const booking = { ...before, ...changes, returned: before.returned + refund };
+  const { ownerPayout } = reckon(booking, now);
 
-  await updateBooking(tx, booking.id, changes);
+  await updateBooking(tx, booking.id, { ...changes, ownerPayout });
   await tx
     .insertInto("bookingMoves")
     .values({ bookingId: booking.id, move: name, reason, madeAt: now })
     .execute();
   await updateCalendar(tx, booking, move, now);
-  if (booking.paymentId) {
-    await oweRefund(tx, { paymentId: booking.paymentId, amount: refund, cause: "ended" }, now);
-  }
+  await refundPayers(tx, booking.id, { amount: refund, cause: "ended" }, now);
   if (move.to === "completed") await shareOut(tx, booking, now);
-  await announceMove(tx, { ...booking, refund }, name, now);
+  await announceMove(tx, { ...booking, refund, ownerPayout }, name, now);
   return booking;
 }
 
 export function refundFor(name: MoveName, booking: LockedBooking, now: Date): Paise {
   const { refund } = moves[name];
-  if (refund === "policy") return policyRefund(booking, now);
-  return refund === "full" ? booking.total : 0;
+  const { refundable, inHand } = reckon(booking, now);
+  if (refund === "policy") return refundable;
+  return refund === "full" ? inHand : 0;
 }
 
 export function ensureOpen(name: MoveName, booking: LockedBooking, now: Date) {
@@ -68,22 +72,28 @@ export function ensureOpen(name: MoveName, booking: LockedBooking, now: Date) {
   );
 }
 
-function changesFor(move: Move, booking: LockedBooking, refund: Paise, now: Date) {
-  const changes = {
-    status: move.to,
-    paymentId: booking.paymentId,
-    expiresAt: deadlineAfter(move, booking, now),
-  };
-  if (!move.refund) return changes;
+const sells = ({ from, to }: Move) => from === "pending_payment" && to !== "expired";
+
+function cancellation(move: Move, booking: LockedBooking, refund: Paise, now: Date) {
+  const cancellationFee = feeFor(move, booking, refund, now);
   return {
-    ...changes,
-    ownerPayout: ownerShare(booking, refund),
+    cancellationFee,
     cancelledBy: (["guest", "owner", "staff"] as const).find(
       (by) => move.to === `cancelled_by_${by}`,
     ),
     // What the guest doesn't get back is shared out on the day after check-in.
-    earnsAt: refund < booking.total ? completesAt(booking.checkIn) : null,
+    earnsAt: cancellationFee > 0 ? completesAt(booking.checkIn) : null,
   };
+}
+
+/**
+ * An earlier refund that the platform absorbed still costs the owner nothing, unless the guest now
+ * gets everything back.
+ */
+function feeFor(move: Move, booking: LockedBooking, refund: Paise, now: Date): Paise {
+  const { kept, inHand } = reckon(booking, now);
+  if (move.refund === "policy") return kept;
+  return refund < inHand ? inHand - refund + booking.absorbed : 0;
 }
 
 function deadlineAfter({ to }: Move, { startsAt, expiresAt }: LockedBooking, now: Date) {
@@ -92,16 +102,12 @@ function deadlineAfter({ to }: Move, { startsAt, expiresAt }: LockedBooking, now
   return null;
 }
 
-async function updateCalendar(
-  tx: Tx,
-  booking: LockedBooking,
-  { from, to, refund }: Move,
-  now: Date,
-) {
+async function updateCalendar(tx: Tx, booking: LockedBooking, move: Move, now: Date) {
   const { id, propertyId, startsAt, endsAt } = booking;
-  if (from === "pending_payment" || refund) await vacate(tx, id);
-  if (from === "pending_payment" && to !== "expired") {
+  if (move.from === "pending_payment" || move.refund) await vacate(tx, id);
+  if (sells(move)) {
     await occupy(tx, { propertyId, kind: "stay", sourceId: id, startsAt, endsAt }, now);
   }
-  if (to === "cancelled_by_owner") await blockPeriod(tx, propertyId, { startsAt, endsAt }, now);
+  if (move.to === "cancelled_by_owner")
+    await blockPeriod(tx, propertyId, { startsAt, endsAt }, now);
 }

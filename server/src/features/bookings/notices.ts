@@ -42,12 +42,9 @@ const channels = {
   owner: { link: "/host/bookings/", topic: "hosting" },
 } as const;
 
-export async function announceMove(
-  tx: Tx,
-  booking: LockedBooking & { refund: Paise },
-  name: MoveName,
-  now: Date,
-) {
+type MovedBooking = LockedBooking & Record<"refund" | "ownerPayout", Paise>;
+
+export async function announceMove(tx: Tx, booking: MovedBooking, name: MoveName, now: Date) {
   const { to, tells } = moves[name];
   for (const party of tells) {
     const [title, body] = wording(booking)[name]?.[party] ?? [];
@@ -65,7 +62,7 @@ export async function announceMove(
 type Wording = Partial<Record<MoveName, Partial<Record<Party, [title: string, body: string]>>>>;
 
 /** Nobody's name or own words are in these, so that none are left in the other person's inbox. */
-function wording(booking: LockedBooking & { refund: Paise }): Wording {
+function wording(booking: MovedBooking): Wording {
   const { propertyName, reference, expiresAt, refund, ownerPayout } = booking;
   const stay = `${propertyName}, ${formatDays(booking.checkIn, booking.checkOut)}`;
   const party = `${stay}, for ${counted(booking.guests, "guest")}`;
@@ -116,7 +113,7 @@ function wording(booking: LockedBooking & { refund: Paise }): Wording {
       guest: ["The owner cancelled your booking", toGuest],
       owner: [
         "You cancelled a booking",
-        `${stay}. The guest is refunded in full, and the dates are blocked.`,
+        `${stay}. The guest gets a full refund, and the dates are blocked.`,
       ],
     },
     staffCancel: {

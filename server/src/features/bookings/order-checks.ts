@@ -1,6 +1,6 @@
 import { after, minuteMs } from "@amrai/core/dates";
 import { holdMinutes, revivalMinutes } from "@amrai/core/lifecycle";
-import type { Booking } from "./tables";
+import type { Tables } from "../../platform/database";
 
 const day = 24 * 60;
 
@@ -10,9 +10,9 @@ const whilePayable = [1, 2, 4, 7, 10, holdMinutes, 22, 30, holdMinutes + revival
 /** A failed payment can turn into money for three days, and a paid order can be paid again. */
 const afterwards = [60, 6 * 60, day, 2 * day, 4 * day];
 
-/** When to next ask Razorpay about a booking's order, in case its webhooks are lost. */
+/** When to next ask Razorpay about a charge's order, in case its webhooks are lost. */
 export function nextOrderCheck(
-  { createdAt, paymentId }: Pick<Booking, "createdAt" | "paymentId">,
+  { createdAt, paymentId }: Pick<Tables["charges"], "createdAt" | "paymentId">,
   now: Date,
 ): Date | null {
   const age = (now.getTime() - createdAt.getTime()) / minuteMs;

@@ -4,7 +4,16 @@ export const bookingsData: PersonalData = {
   async collect({ db }, userId) {
     const bookings = db
       .selectFrom("bookings")
-      .select(["reference", "propertyName", "status", "checkIn", "checkOut", "guests", "createdAt"])
+      .select([
+        "id",
+        "reference",
+        "propertyName",
+        "status",
+        "checkIn",
+        "checkOut",
+        "guests",
+        "createdAt",
+      ])
       .orderBy("createdAt");
     return {
       trips: await bookings
@@ -14,11 +23,11 @@ export const bookingsData: PersonalData = {
       hostedStays: await bookings
         .select("ownerPayout")
         .where("ownerId", "=", userId)
-        .where("paymentId", "is not", null)
+        .where("soldAt", "is not", null)
         .execute(),
       payments: await db
         .selectFrom("payments")
-        .select(["id", "amount", "refunded", "method", "capturedAt"])
+        .select(["id", "bookingId", "amount", "refunded", "method", "capturedAt"])
         .where("payerId", "=", userId)
         .orderBy("capturedAt")
         .execute(),

@@ -1,65 +1,75 @@
 import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
+import { reckon } from "@amrai/core/bill";
 import type { createBooking } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
-import { maxLiveHolds } from "@amrai/core/lifecycle";
+import { maxLiveHolds, maxUnpaidHolds } from "@amrai/core/lifecycle";
 import { occasionNames } from "@amrai/core/occasions";
 import { sql } from "kysely";
+import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound, Refusal, signedOut } from "../../platform/errors";
-import { sharedRead } from "../../platform/shared-statement";
-import { enquiryFor, enquiryTypes, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
+import { statement } from "../../platform/statement";
+import { enquiryFor, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
 import type { Enquiry, DatedTerms } from "./quote-stay";
 
-type HoldRequest = RequestOf<typeof createBooking>["body"];
+type Checkout = RequestOf<typeof createBooking>["body"];
 
-export interface Wish {
+export interface HoldRequest {
   guestId: string;
-  request: HoldRequest;
+  checkout: Checkout;
   idempotencyKey?: string;
 }
 
 export type HoldPlan = Exclude<Awaited<ReturnType<typeof planHold>>, { repeatOf: string }>;
 
 /** Decides on one reading of the listing, its calendar and the guest's holds, and writes nothing. */
-export async function planHold({ clock, settings }: Deps, db: Db, wish: Wish) {
-  const { guestId, request, idempotencyKey } = wish;
+export async function planHold({ clock, settings }: Deps, db: Db, request: HoldRequest) {
+  const { guestId, checkout, idempotencyKey } = request;
   const now = clock.now();
-  const [found] = await readSituation(db, {
-    guestId,
-    idempotencyKey,
-    ...enquiryFor(request.propertyId, request, now),
-  });
+  const enquiry = enquiryFor(checkout.propertyId, checkout, now);
+  const [found] = await selectListingAndHolds(db, { guestId, idempotencyKey, ...enquiry });
   if (!found) throw notFound("property");
-  const { propertyVersion, guestVersion, repeat } = found;
-  if (!guestVersion) throw signedOut();
+  const { repeat, liveHolds, unpaidHere, ...listing } = found;
 
-  const requestDigest = idempotencyKey && digestOf(request);
+  const requestDigest = idempotencyKey ? digestOf(checkout) : null;
   if (repeat) {
-    if (repeat.digest === requestDigest) return { repeatOf: repeat.id };
+    if (repeat.requestDigest === requestDigest) return { repeatOf: repeat.id };
     throw conflict("key_reused", "This Idempotency-Key was used for a different booking.");
   }
 
-  const { stay, price } = priceIfFree(found, request, now);
-  if (found.ownerId === guestId) throw forbidden("You can't book your own property.");
-  ensureTermsAsShown(found, request);
-  ensurePartyWelcome(found, request);
-  const obstacle = paymentObstacle(price.total, settings);
+  const { stay, bill } = priceIfFree(listing, checkout, now);
+  const { total, due } = reckon(bill, now);
+  if (listing.ownerId === guestId) throw forbidden("You can't book your own property.");
+  ensureTermsAsShown(listing, checkout);
+  ensurePartyWelcome(listing, checkout);
+  const obstacle = paymentObstacle(due, settings);
   if (obstacle) throw new Refusal(400, "over_payment_limit", obstacle);
-  if (price.total !== request.expectedTotal) {
+  if (total !== checkout.expectedTotal) {
     throw conflict("price_changed", "The price has changed. Check the new total before you pay.");
   }
-  if (found.liveHolds >= maxLiveHolds) {
+  ensureRoomToHold(liveHolds, unpaidHere);
+  return { listing, stay, bill, payNow: due, requestDigest, now };
+}
+
+function ensureRoomToHold(liveHolds: number, unpaidHere: number) {
+  if (liveHolds >= maxLiveHolds) {
     const advice = "Finish paying for one under Trips, or let it lapse.";
     throw conflict("too_many_holds", `You already hold ${maxLiveHolds} stays. ${advice}`);
   }
-  return { wish, stay, price, requestDigest, propertyVersion, guestVersion, now };
+  // Otherwise one guest could keep an owner's nights off sale for ever, at no cost.
+  if (unpaidHere >= maxUnpaidHolds) {
+    throw conflict(
+      "too_many_unpaid",
+      `You have begun ${maxUnpaidHolds} bookings here in 24 hours without paying. Try again tomorrow.`,
+    );
+  }
 }
 
 function ensureTermsAsShown(
   { policy, instantBook, rules, partyRules }: DatedTerms & { rules: string },
-  { expectedTerms }: HoldRequest,
+  { expectedTerms }: Checkout,
 ) {
   if (!expectedTerms) return;
   const changed = [
@@ -77,9 +87,9 @@ function ensureTermsAsShown(
   );
 }
 
-function ensurePartyWelcome({ partyRules }: DatedTerms, request: HoldRequest) {
+function ensurePartyWelcome({ partyRules }: DatedTerms, checkout: Checkout) {
   if (!partyRules) return;
-  const { occasion, slotId, visitors, acceptsRules } = request;
+  const { occasion, slotId, visitors, acceptsRules } = checkout;
   if (occasion && !partyRules.occasions.includes(occasion)) {
     throw invalid("occasion", `This place doesn't host this occasion: ${occasionNames[occasion]}.`);
   }
@@ -88,29 +98,35 @@ function ensurePartyWelcome({ partyRules }: DatedTerms, request: HoldRequest) {
   }
 }
 
-function digestOf(request: HoldRequest) {
-  return hash("sha256", JSON.stringify(request, Object.keys(request).sort()), "base64");
+/** Keys are sorted at every depth, so that the order in which a program sends them is no change. */
+function digestOf(checkout: Checkout) {
+  const withSortedKeys = (_: string, value: unknown) =>
+    value && typeof value === "object" && !Array.isArray(value)
+      ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+      : value;
+  return hash("sha256", JSON.stringify(checkout, withSortedKeys), "base64");
 }
 
-const readSituation = sharedRead<Enquiry & Omit<Wish, "request">>({
-  ...enquiryTypes,
-  guestId: "uuid",
-  idempotencyKey: "text",
-})((db, arg) => {
-  const [guestId, now] = [arg("guestId"), arg("now")];
-  return selectTerms(db, arg).select([
-    "rules",
-    sql<string>`xmin`.as("propertyVersion"),
-    sql<string | null>`(select xmin from users where id = ${guestId} and deleted_at is null)`.as(
-      "guestVersion",
-    ),
-    sql<number>`(
-      select count(*) from bookings
-      where guest_id = ${guestId} and starts_at > ${now} and status = 'pending_payment' and expires_at > ${now}
-    )`.as("liveHolds"),
-    sql<{ id: string; digest: string } | null>`(
-      select json_build_object('id', id, 'digest', request_digest) from bookings
-      where guest_id = ${guestId} and idempotency_key = ${arg("idempotencyKey")}
-    )`.as("repeat"),
-  ]);
+// One statement, so that a second tap can't miss the first one's hold and then find its nights taken.
+const selectListingAndHolds = statement<Enquiry & Omit<HoldRequest, "checkout">>()((db, arg) => {
+  const theirs = db.selectFrom("bookings").where("guestId", "=", arg("guestId"));
+  const repeat = theirs
+    .select(["id", "requestDigest"])
+    .where("idempotencyKey", "=", arg("idempotencyKey"));
+  const dayAgo = sql<Date>`${arg("now")}::timestamptz - interval '24 hours'`;
+  const unpaid = theirs
+    .select([
+      sql<number>`count(*) filter (where status = 'pending_payment' and expires_at > ${arg("now")})`.as(
+        "liveHolds",
+      ),
+      sql<number>`count(*) filter (where property_id = ${arg("propertyId")})`.as("unpaidHere"),
+    ])
+    .where("soldAt", "is", null)
+    .where("createdAt", ">", dayAgo)
+    // A stay starts after it is booked, so this only lets the guest's index pass over old trips.
+    .where("startsAt", ">", dayAgo);
+  return selectTerms(db, arg)
+    .crossJoin(unpaid.as("unpaid"))
+    .select(["town", "address", "lat", "lng", "rules", "liveHolds", "unpaidHere"])
+    .select(jsonObjectFrom(repeat).as("repeat"));
 });

@@ -1,3 +1,4 @@
+import { newBill } from "@amrai/core/bill";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { formatRupees, rupees } from "@amrai/core/money";
@@ -5,12 +6,12 @@ import type { Paise } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { priceStay } from "@amrai/core/pricing";
-import { refundStepsAhead } from "@amrai/core/refunds";
+import { showBill } from "@amrai/core/show-bill";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import type { Settings } from "../../platform/settings";
-import { sharedRead } from "../../platform/shared-statement";
+import { statement } from "../../platform/statement";
 import type { Arg } from "../../platform/statement";
 import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
@@ -26,15 +27,14 @@ export async function quoteStay({ db, clock, settings }: Deps, id: string, reque
   const now = clock.now();
   const [terms] = await readTerms(db, enquiryFor(id, request, now));
   if (!terms) throw notFound("property");
-  const { stay, price } = priceIfFree(terms, request, now);
-  const { policy, instantBook } = terms;
+  const { stay, bill } = priceIfFree(terms, request, now);
+  const price = showBill(bill, stay, now);
   return {
     ...stay,
     ...price,
     slotName: stay.slot?.name ?? null,
-    policy,
-    instantBook,
-    refundSteps: refundStepsAhead({ ...price, policy, startsAt: stay.startsAt }, now),
+    policy: terms.policy,
+    instantBook: terms.instantBook,
     advice: price.total > upiLimit ? upiAdvice : null,
     obstacle: paymentObstacle(price.total, settings),
   };
@@ -52,7 +52,8 @@ export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date) 
   if (overlapsAny(stay, terms.taken)) {
     throw conflict("taken", "These dates are no longer free.");
   }
-  return { stay, price: priceStay(terms, stay, new Map(terms.prices)) };
+  const lines = priceStay(terms, stay, new Map(terms.prices));
+  return { stay, bill: newBill(lines, terms.policy, stay.startsAt) };
 }
 
 export function paymentObstacle(total: Paise, { PAYMENT_LIMIT_PAISE }: Settings): string | null {
@@ -77,15 +78,6 @@ export function enquiryFor(
   };
 }
 
-export const enquiryTypes = {
-  propertyId: "uuid",
-  now: "timestamptz",
-  checkIn: "date",
-  lastDay: "date",
-  startsAt: "timestamptz",
-  endsAt: "timestamptz",
-};
-
 /** A listing's terms, with what is taken and specially priced on the days asked about. */
 export function selectTerms(db: Db, arg: Arg<Enquiry>) {
   const propertyId = arg("propertyId");
@@ -100,4 +92,4 @@ export function selectTerms(db: Db, arg: Arg<Enquiry>) {
     .where("id", "=", propertyId);
 }
 
-const readTerms = sharedRead<Enquiry>(enquiryTypes)(selectTerms);
+const readTerms = statement<Enquiry>()(selectTerms);

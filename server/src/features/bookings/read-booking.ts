@@ -1,70 +1,83 @@
+import { reckon } from "@amrai/core/bill";
 import type { Booking as Reply } from "@amrai/core/contract/bookings";
-import { addDays, dateInIndia } from "@amrai/core/dates";
-import { isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
+import { addDays, after, dateInIndia, dayMs } from "@amrai/core/dates";
+import { contactDays, isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
 import { sum } from "@amrai/core/money";
-import { refundCauses, refundStepsAhead } from "@amrai/core/refunds";
+import { refundCauses } from "@amrai/core/refunds";
+import { showBill } from "@amrai/core/show-bill";
+import { sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
 import type { Unsent } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
-import { coverOf } from "../listings/cover";
-import { ensureVisible, bookingColumns } from "./booking-rows";
+import { approvedCover, coverOf } from "../listings/cover";
+import { bookingsWithBills, ensureVisible } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 
 /** Razorpay's "5 to 10 working days". */
 const refundArrivalDays = 14;
 
-export type BookingRow = Awaited<ReturnType<typeof selectBooking>>[number];
+type BookingRow = Awaited<ReturnType<typeof selectBooking>>[number];
 
 /** A booking as its guest sees it. The owner's and the staff's pages start from the same. */
-export async function readBooking(deps: Deps, key: BookingKey) {
-  return presentBooking(deps, ensureVisible((await selectBooking(deps.db, key))[0], key));
-}
-
-export function presentBooking({ clock, payments }: Deps, row: BookingRow) {
+export async function readBooking({ db, clock, payments }: Deps, key: BookingKey) {
+  const row = ensureVisible((await selectBooking(db, key))[0], key);
   const now = clock.now();
-  const showsArrival = ["confirmed", "completed"].includes(row.status) && row.address !== "";
-  // Spreading this many fields is several times slower than assigning them.
-  const own: Omit<BookingRow, keyof ReturnType<typeof moneyOf>> = row;
-  return Object.assign(own, row.breakdown, moneyOf(row), {
+  const reply = {
+    ...row,
+    ...showBill(row, row, now),
+    ...moneyOf(row),
     cover: coverOf(row),
     paymentKeyId: payments.keyId,
-    refundSteps: refundStepsAhead(row, now),
-    arrival: showsArrival ? row : null,
+    arrival: arrivalOf(row, now),
     actions: actionsOf(row, now),
-    timeline: row.moves.map(({ move, reason, at }) => ({
+    timeline: row.moves.map(({ move, reason, madeAt }) => ({
       move,
       reason,
       status: moves[move].to,
-      at: new Date(at),
+      at: new Date(madeAt),
     })),
-  }) satisfies Unsent<Reply>;
+  } satisfies Unsent<Reply>;
+  return { ...reply, reckoning: reckon(row, now) };
 }
 
-/** `paymentId` and the refund's figures are those of the booking's own payment, not of a repeat. */
+/**
+ * `refundAmount` and `refundStatus` leave out a payment that was sent back for being one too many.
+ * A hold that was never sold has no payment on its bill, so they tell of the first that came for it.
+ */
 function moneyOf(row: BookingRow) {
-  const paymentId = row.paymentId ?? row.payments[0]?.id ?? null;
-  const own = row.refunds.filter((refund) => refund.payment === paymentId);
+  const counted = row.soldAt
+    ? row.payments.filter(({ onBill }) => onBill)
+    : row.payments.slice(0, 1);
+  const own = row.refunds.filter(({ paymentId }) => counted.some(({ id }) => id === paymentId));
   const worst = (["failed", "pending", "done"] as const).find((status) =>
     own.some((refund) => refund.status === status),
   );
   return {
-    paymentId,
-    sold: row.paymentId !== null,
-    refundAmount: sum(own.map((refund) => refund.amount)),
+    paymentId: row.paymentId ?? counted[0]?.id ?? null,
+    sold: row.soldAt !== null,
+    refundAmount: sum(counted.map(({ refunded }) => refunded)),
     refundStatus: worst ?? ("none" as const),
-    payments: row.payments.map((paid) => ({ ...paid, capturedAt: new Date(paid.at) })),
+    payments: row.payments.map((paid) => ({ ...paid, capturedAt: new Date(paid.capturedAt) })),
     refunds: row.refunds.map((refund) => ({
       ...refund,
       why: refundCauses[refund.cause],
-      bankReference: refund.reference,
-      createdAt: new Date(refund.at),
+      createdAt: new Date(refund.createdAt),
       expectedBy:
         refund.status === "failed"
           ? null
-          : addDays(dateInIndia(new Date(refund.done ?? refund.at)), refundArrivalDays),
+          : addDays(dateInIndia(new Date(refund.doneAt ?? refund.createdAt)), refundArrivalDays),
     })),
   };
+}
+
+/** The phone and directions are the listing's current ones, and may hold a new gate code. */
+function arrivalOf(row: BookingRow, now: Date) {
+  const { status, address, lat, lng, hostName, directions, phone } = row;
+  if (!["confirmed", "completed"].includes(status) || address === "") return null;
+  const isRecent = now < after(row.endsAt, contactDays * dayMs);
+  const contact = isRecent ? { directions, phone } : { directions: "", phone: "" };
+  return { address, lat, lng, hostName, ...contact };
 }
 
 function actionsOf(row: BookingRow, now: Date) {
@@ -76,17 +89,18 @@ function actionsOf(row: BookingRow, now: Date) {
   return actions;
 }
 
-// Keys inside JSON are not turned back into camel case, so each is one word.
 const selectBooking = statement<{ id: string }>()((db, arg) =>
-  db
-    .selectFrom("bookings")
+  bookingsWithBills(db)
+    .innerJoin("charges as first", (join) =>
+      join.onRef("first.bookingId", "=", "bookings.id").on("first.purpose", "=", "booking"),
+    )
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users as host", "host.id", "bookings.ownerId")
-    .select(bookingColumns)
-    .select(["slotName", "visitors", "occasion", "note", "breakdown", "cancelledBy"])
-    .select(["bookings.contactPhone", "bookings.rules", "bookings.partyRules"])
+    .select(["first.orderId", "first.paymentId"])
+    .select(["slotName", "visitors", "occasion", "note", "cancelledBy", "bookings.contactPhone"])
+    .select(["bookings.policy", "bookings.rules", "bookings.partyRules"])
     .select(["bookings.town", "bookings.address", "bookings.lat", "bookings.lng"])
-    .select(["coverPhotoId", "coverPlaceholder", "directions", "properties.contactPhone as phone"])
+    .select([...approvedCover, "directions", "properties.contactPhone as phone"])
     .select((eb) => [
       "host.name as hostName",
       eb
@@ -95,14 +109,15 @@ const selectBooking = statement<{ id: string }>()((db, arg) =>
       jsonArrayFrom(
         eb
           .selectFrom("bookingMoves as m")
-          .select(["m.move", "m.reason", "m.madeAt as at"])
+          .select(["m.move", "m.reason", "m.madeAt"])
           .whereRef("m.bookingId", "=", "bookings.id")
           .orderBy("m.id"),
       ).as("moves"),
       jsonArrayFrom(
         eb
           .selectFrom("payments as p")
-          .select(["p.id", "p.amount", "p.method", "p.capturedAt as at"])
+          .select(["p.id", "p.amount", "p.refunded", "p.method", "p.capturedAt"])
+          .select(sql<boolean>`exists (select from charges where payment_id = p.id)`.as("onBill"))
           .whereRef("p.bookingId", "=", "bookings.id")
           .orderBy("p.capturedAt"),
       ).as("payments"),
@@ -110,8 +125,8 @@ const selectBooking = statement<{ id: string }>()((db, arg) =>
         eb
           .selectFrom("refunds as r")
           .innerJoin("payments as p", "p.id", "r.paymentId")
-          .select(["r.id", "r.paymentId as payment", "r.amount", "r.status", "r.cause"])
-          .select(["r.bankReference as reference", "r.createdAt as at", "r.doneAt as done"])
+          .select(["r.id", "r.paymentId", "r.amount", "r.status", "r.cause"])
+          .select(["r.bankReference", "r.createdAt", "r.doneAt"])
           .whereRef("p.bookingId", "=", "bookings.id")
           .orderBy("r.createdAt"),
       ).as("refunds"),

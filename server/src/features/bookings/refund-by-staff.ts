@@ -1,21 +1,19 @@
+import { reckon } from "@amrai/core/bill";
+import { leastRefund } from "@amrai/core/divide-refund";
 import { openMoves } from "@amrai/core/lifecycle";
-import { formatRupees, rupees } from "@amrai/core/money";
+import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
-import { ownerShare } from "@amrai/core/pricing";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
-import { oweRefund } from "../payments/owe-refund";
 import { updateBooking, withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";
-import { refundedSoFar, takeBack } from "./share-out";
-
-/** Razorpay's smallest refund. */
-const leastRefund = rupees(1);
+import { refundPayers } from "./refund-payers";
+import { reviseShares } from "./share-out";
 
 interface StaffRefund extends StaffRequest {
   amount: Paise;
@@ -29,31 +27,23 @@ export function refundByStaff(
   { id, staffId, reason, amount, expectedRefunded }: StaffRefund,
 ) {
   return withBooking(deps, { id }, async (tx, booking, now) => {
-    const { paymentId } = booking;
     const [cancellation] = openMoves("staff", booking, now);
     const action = `${cancellation ? "Cancelled and refunded" : "Refunded"} ${formatRupees(amount)}`;
     await logOnBooking(tx, { staffId, action, subjectId: id, reason }, now);
 
-    if (!paymentId) throw conflict("not_paid", "This booking was never paid.");
-    const refunded = await refundedSoFar(tx, booking);
-    if (refunded !== expectedRefunded) {
+    if (!booking.soldAt) throw conflict("not_paid", "This booking was never paid.");
+    if (booking.returned !== expectedRefunded) {
       throw conflict(
         "refund_changed",
-        `${formatRupees(refunded)} has been refunded by now. Look again first.`,
+        `${formatRupees(booking.returned)} has been refunded by now. Look again first.`,
       );
     }
-    ensureRefundable(booking, amount, booking.total - refunded);
+    ensureRefundable(booking, amount, reckon(booking, now).inHand);
 
     if (cancellation) {
       await makeMove(tx, booking, cancellation, { now, reason, chosenRefund: amount });
     } else {
-      await lowerShare(
-        tx,
-        booking,
-        { refund: amount, share: ownerShare(booking, refunded + amount) },
-        now,
-      );
-      await oweRefund(tx, { paymentId, amount, cause: "staff" }, now);
+      await refundMore(tx, booking, amount, now);
     }
   });
 }
@@ -68,19 +58,14 @@ function ensureRefundable({ status }: LockedBooking, amount: Paise, left: Paise)
   }
 }
 
-async function lowerShare(
-  tx: Tx,
-  booking: LockedBooking,
-  change: { refund: Paise; share: Paise },
-  now: Date,
-) {
-  if (booking.earnedAt) await takeBack(tx, booking, change, now);
-  await updateBooking(tx, booking.id, { ownerPayout: change.share });
+async function refundMore(tx: Tx, booking: LockedBooking, amount: Paise, now: Date) {
+  await refundPayers(tx, booking.id, { amount, cause: "staff" }, now);
+  const share = await reviseShares(tx, booking.id, now);
 
-  const refund = formatRupees(change.refund);
+  const refund = formatRupees(amount);
   const stay = `This is for booking ${booking.reference} at ${booking.propertyName}.`;
   const type = "refund_by_staff";
   await tell(tx, booking, "guest", { type, title: `We are refunding ${refund}`, body: stay }, now);
-  const body = `${stay} Your share is now ${formatRupees(change.share)}.`;
+  const body = `${stay} Your share is now ${formatRupees(share)}.`;
   await tell(tx, booking, "owner", { type, title: `We refunded a guest ${refund}`, body }, now);
 }

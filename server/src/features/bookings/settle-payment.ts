@@ -1,14 +1,18 @@
+import { reckon } from "@amrai/core/bill";
 import { after, minuteMs } from "@amrai/core/dates";
 import { isTooLateToPay, revivalMinutes } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import type { RefundCause } from "@amrai/core/refunds";
-import type { Db, Tx } from "../../platform/database";
+import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { GatewayPayment } from "../../ports/payments";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { isTaken } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
+import { chargeOfOrder, isSettled, updateCharge } from "../payments/charges";
+import type { Charge } from "../payments/charges";
 import { oweRefund } from "../payments/owe-refund";
 import { isRecorded, recordPayment } from "../payments/record-payment";
 import { unlessRefused } from "../payments/gateway-failures";
@@ -24,36 +28,35 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
   const hasMoney = seen.status === "authorized" || seen.status === "captured";
   if (!hasMoney || (await isRecorded(db, seen.id))) return;
 
-  const key = await bookingOfOrder(db, seen.orderId);
-  const payment = key && seen.status === "authorized" ? await capture(deps, seen) : seen;
+  const charge = await chargeOfOrder(db, seen.orderId);
+  const payment = charge && seen.status === "authorized" ? await capture(deps, seen) : seen;
   if (payment.status !== "captured") return;
 
-  if (!key) {
+  if (!charge) {
     await db.transaction().execute((tx) => recordPayment(tx, payment, undefined, clock.now()));
     return;
   }
-  await withBooking(deps, key, async (tx, booking, now) => {
-    if (!(await recordPayment(tx, payment, booking, now))) return;
-    const cause = await reasonToReturn(tx, booking, payment, now);
-    if (cause) await returnPayment(tx, booking, payment, cause, now);
-    else await sell(tx, booking, payment, now);
+  await withBooking(deps, { id: charge.bookingId }, async (tx, booking, now) => {
+    if (!(await recordPayment(tx, payment, charge, now))) return;
+    const cause =
+      (await reasonItIsNotOwed(tx, charge, payment, reckon(booking, now).due)) ??
+      (await reasonItIsTooLate(tx, booking, payment, now));
+    if (cause) return returnPayment(tx, booking, payment, cause, now);
+
+    await updateCharge(tx, charge.id, { paymentId: payment.id });
+    await sell(tx, { ...booking, paid: booking.paid + payment.amount }, now);
   });
 }
 
-function bookingOfOrder(db: Db, orderId: string | null) {
-  return db.selectFrom("bookings").select("id").where("orderId", "=", orderId).executeTakeFirst();
-}
-
-/** Old news of an authorisation can outlive it, since Razorpay returns what nobody captures. */
+/** Razorpay returns a payment that nobody captures, so an old authorisation may now be refused. */
 async function capture({ payments }: Deps, seen: GatewayPayment) {
   return (await payments.capturePayment(seen.id, seen.amount).catch(unlessRefused)) ?? seen;
 }
 
-async function sell(tx: Tx, booking: LockedBooking, payment: GatewayPayment, now: Date) {
+async function sell(tx: Tx, booking: LockedBooking, now: Date) {
   const hold =
     booking.status === "expired" ? await makeMove(tx, booking, "revive", { now }) : booking;
-  const move = booking.instantBook ? "payInstant" : "payRequest";
-  await makeMove(tx, { ...hold, paymentId: payment.id }, move, { now });
+  await makeMove(tx, hold, booking.instantBook ? "payInstant" : "payRequest", { now });
 }
 
 async function returnPayment(
@@ -75,15 +78,24 @@ async function returnPayment(
 /** Someone may have refunded it in Razorpay's dashboard before we heard of it. */
 const leftOf = ({ amount, amountRefunded }: GatewayPayment) => amount - amountRefunded;
 
-async function reasonToReturn(
+async function reasonItIsNotOwed(
+  tx: Tx,
+  charge: Charge,
+  payment: GatewayPayment,
+  due: Paise,
+): Promise<RefundCause | undefined> {
+  if (charge.amount > due || (await isSettled(tx, charge))) return "repeat";
+  return leftOf(payment) === charge.amount && payment.currency === "INR" ? undefined : "mismatch";
+}
+
+async function reasonItIsTooLate(
   tx: Tx,
   booking: LockedBooking,
   payment: GatewayPayment,
   now: Date,
 ): Promise<RefundCause | undefined> {
   const { expiresAt: holdEnd, status } = booking;
-  if (booking.paymentId || !holdEnd) return "repeat";
-  if (leftOf(payment) !== booking.total || payment.currency !== "INR") return "mismatch";
+  if (!holdEnd) return "late";
   if (status === "pending_payment" && now < holdEnd) return undefined;
 
   // While nobody has asked about the order, a payment begun in time is not the guest's lateness.

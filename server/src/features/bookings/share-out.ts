@@ -1,42 +1,55 @@
+import { reckon } from "@amrai/core/bill";
 import type { Paise } from "@amrai/core/money";
+import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import { postEntry } from "../ledger/post-entry";
 import { setOwnerShare } from "../payouts/set-owner-share";
-import { updateBooking } from "./booking-rows";
+import { findBooking, updateBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 
 /** Divides what the guest does not get back between the owner and the platform. */
 export async function shareOut(tx: Tx, booking: LockedBooking, now: Date) {
-  const { id: bookingId, ownerId, ownerPayout: share } = booking;
-  const kept = booking.total - (await refundedSoFar(tx, booking));
-  await postEntry(
-    tx,
-    { kind: "earning", amount: share, bookingId, ownerId, sourceId: bookingId },
-    now,
-  );
-  await postEntry(tx, { kind: "fee", amount: kept - share, bookingId, sourceId: bookingId }, now);
-  await setOwnerShare(tx, { bookingId, ownerId, share }, now);
-  await updateBooking(tx, bookingId, { earnsAt: null, earnedAt: now });
+  await postShares(tx, booking, now);
+  await updateBooking(tx, booking.id, { earnsAt: null, earnedAt: now });
 }
 
-/** Takes a refund back from both, after the money was shared out. `share` is the owner's new one. */
-export async function takeBack(
-  tx: Tx,
-  { id: bookingId, ownerId, ownerPayout }: LockedBooking,
-  { refund, share }: { refund: Paise; share: Paise },
-  now: Date,
-) {
-  const fromOwner = ownerPayout - share;
-  await postEntry(tx, { kind: "earning_returned", amount: fromOwner, bookingId, ownerId }, now);
-  await postEntry(tx, { kind: "fee_returned", amount: refund - fromOwner, bookingId }, now);
-  await setOwnerShare(tx, { bookingId, ownerId, share }, now);
+/**
+ * Brings both shares into line with a locked booking's bill after its money has changed, and gives
+ * the owner's. Repeating it changes nothing.
+ */
+export async function reviseShares(tx: Tx, id: string, now: Date): Promise<Paise> {
+  const booking = await findBooking(tx, { id });
+  const { ownerPayout } = reckon(booking, now);
+  await updateBooking(tx, id, { ownerPayout });
+  if (booking.earnedAt) await postShares(tx, booking, now);
+  return ownerPayout;
 }
 
-export async function refundedSoFar(tx: Tx, { paymentId }: LockedBooking): Promise<Paise> {
-  const { refunded } = await tx
-    .selectFrom("payments")
-    .select("refunded")
-    .where("id", "=", paymentId)
+/** Posts the difference between what the bill gives each party and what the ledger has given them. */
+async function postShares(tx: Tx, booking: LockedBooking, now: Date) {
+  const { id: bookingId, ownerId } = booking;
+  const { ownerPayout, platformShare } = reckon(booking, now);
+  // The first sharing names its source, so that the ledger itself refuses a second.
+  const sourceId = booking.earnedAt ? undefined : bookingId;
+
+  const shares = [
+    { kind: "earning", share: ownerPayout, ownerId },
+    { kind: "fee", share: platformShare },
+  ] as const;
+  for (const { share, ...entry } of shares) {
+    const change = share - (await postedSoFar(tx, bookingId, entry.kind));
+    const kind = change < 0 ? (`${entry.kind}_returned` as const) : entry.kind;
+    await postEntry(tx, { ...entry, kind, amount: Math.abs(change), bookingId, sourceId }, now);
+  }
+  await setOwnerShare(tx, { bookingId, ownerId, share: ownerPayout }, now);
+}
+
+async function postedSoFar(tx: Tx, bookingId: string, kind: "earning" | "fee"): Promise<Paise> {
+  const { net } = await tx
+    .selectFrom("ledgerEntries")
+    .select(sql<Paise | null>`sum(case kind when ${kind} then amount else -amount end)`.as("net"))
+    .where("bookingId", "=", bookingId)
+    .where("kind", "in", [kind, `${kind}_returned`])
     .executeTakeFirstOrThrow();
-  return refunded;
+  return net ?? 0;
 }

@@ -1,9 +1,10 @@
+import type { BillTerms } from "@amrai/core/bill";
+import type { Line } from "@amrai/core/bill-lines";
 import type { PartyRules } from "@amrai/core/contract/terms";
 import type { IsoDate } from "@amrai/core/dates";
 import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import type { Occasion } from "@amrai/core/occasions";
-import type { Price } from "@amrai/core/pricing";
 import type { Policy } from "@amrai/core/refunds";
 import type { Generated, Selectable } from "kysely";
 import type { Json, Tables } from "../../platform/database";
@@ -42,21 +43,23 @@ declare module "../../platform/database" {
       partyRules: Json<PartyRules | null, string | null>;
       policy: Policy;
       instantBook: boolean;
-      breakdown: Json<Omit<Price, "serviceFee" | "total" | "ownerPayout">>;
-      serviceFee: Paise;
+      terms: Json<BillTerms>;
+
+      /** The revision of the bill that is in force. */
+      revision: Generated<number>;
+      // Core's `Bill` explains these two.
+      absorbed: Generated<Paise>;
+      cancellationFee: Paise | null;
+      // Copies of what `reckon` gives, for lists and sums. No refund or payout is decided on them.
       total: Paise;
-      /** The owner's share as it stands: every refund lowers it. */
       ownerPayout: Paise;
 
       idempotencyKey: string | null;
       requestDigest: string | null;
-      orderId: string;
-      /** The payment that bought it. Null for a hold that was never paid. */
-      paymentId: string | null;
+      /** When its first charge was settled. Null for a hold that was never paid. */
+      soldAt: Date | null;
       /** When the hold or the request ends, or ended. */
       expiresAt: Date | null;
-      /** When to next ask Razorpay about the order. */
-      checkOrderAt: Date | null;
       cancelledBy: Party | "staff" | null;
       reminded: Generated<boolean>;
       /** When what was kept of a cancelled stay is due to be shared out. */
@@ -65,6 +68,8 @@ declare module "../../platform/database" {
       earnedAt: Date | null;
       createdAt: Date;
     };
+    /** A change to a bill adds a revision, and edits none. */
+    billRevisions: { bookingId: string; revision: number; lines: Json<Line[]>; createdAt: Date };
     bookingMoves: {
       id: Generated<number>;
       bookingId: string;

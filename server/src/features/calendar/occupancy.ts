@@ -42,7 +42,16 @@ export async function isTaken(db: Db, question: Question): Promise<boolean> {
 
 /** The caller holds the property's lock and has found the period free. */
 export async function occupy(tx: Tx, occupant: Occupant, now: Date) {
-  await insertOverLapsedHolds(tx, { ...occupant, now });
+  // A lapsed hold keeps nobody out, but its row would still meet the constraint.
+  await tx
+    .deleteFrom("occupancy")
+    .where("propertyId", "=", occupant.propertyId)
+    .where("endsAt", ">", occupant.startsAt)
+    .where("expiresAt", "<=", now)
+    .execute();
+  const { propertyId, kind, sourceId, startsAt, endsAt, expiresAt } = occupant;
+  const row = { propertyId, kind, sourceId, startsAt, endsAt, expiresAt };
+  await tx.insertInto("occupancy").values(row).execute();
 }
 
 export const vacate = (tx: Tx, sourceId: string) =>
@@ -58,27 +67,3 @@ const askIfTaken = statement<Question>()((db, arg) =>
     }).as("taken"),
   ),
 );
-
-const insertOverLapsedHolds = statement<Occupant & { now: Date }>()((_, arg) => {
-  const occupant = sql`(
-    select ${arg("propertyId")}::uuid as property_id, ${arg("kind")} as kind,
-           ${arg("sourceId")}::uuid as source_id, ${arg("startsAt")}::timestamptz as starts_at,
-           ${arg("endsAt")}::timestamptz as ends_at, ${arg("expiresAt")}::timestamptz as expires_at
-  )`;
-  return sql`with occupant as ${occupant}, ${occupying("occupant", arg("now"))} select`;
-});
-
-/** `occupy` as steps of a larger statement, for each row, as `next`, of its earlier step `occupant`. */
-export function occupying(occupant: string, now: Expression<Date>) {
-  const columns = sql`property_id, kind, source_id, starts_at, ends_at, expires_at`;
-  // Counting the lapsed holds makes their removal finish before the new row meets the constraint.
-  return sql`
-    lapsed as (
-      delete from occupancy o using ${sql.table(occupant)} as next
-      where o.property_id = next.property_id and o.ends_at > next.starts_at and o.expires_at <= ${now}
-      returning o.id
-    ), occupied as (
-      insert into occupancy (${columns})
-      select ${columns} from ${sql.table(occupant)}, (select count(*) from lapsed) as cleared
-    )`;
-}

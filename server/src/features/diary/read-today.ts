@@ -52,7 +52,7 @@ const selectStays = statement<{
              contact_phone as guest_phone, guests + visitors as guests, slot_name,
              check_in, check_out, starts_at, ends_at, 0 as balance_due
       from bookings b join users guest on guest.id = b.guest_id
-      where owner_id = ${arg("ownerId")} and payment_id is not null
+      where owner_id = ${arg("ownerId")} and sold_at is not null
         and b.status in ('confirmed', 'completed') and check_out >= ${arg("date")}
         and starts_at >= ${arg("earliestBooked")} and starts_at < ${arg("dayEnd")}
       union all

@@ -48,7 +48,7 @@ const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>(
            date_trunc('month', check_out::timestamp)::date as month, sum(earned) as value
     from (
       select status, check_out, sum(owner_payout) as earned from bookings
-      where owner_id = ${arg("ownerId")} and payment_id is not null and status <> 'requested'
+      where owner_id = ${arg("ownerId")} and sold_at is not null and status <> 'requested'
       group by status, check_out
     ) as by_day group by 1, 2
     union all

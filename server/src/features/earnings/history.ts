@@ -41,7 +41,7 @@ function tabOf(order: Order, statuses: string) {
                case when payouts.id is not null then payouts.status = 'paid' when owner_payout > 0 then false end as is_paid_out
         from bookings b join users guest on guest.id = guest_id
         left join payouts on booking_id = b.id and ${isBookingsOwn}
-        where payment_id is not null
+        where sold_at is not null
       ) as sold where ${wanted} ${firstPage})
       union all
       (select * from (

@@ -1,6 +1,5 @@
 import { isOpen } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
-import { ownerSharePercent } from "@amrai/core/pricing";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
@@ -26,21 +25,18 @@ export async function hostBooking(deps: Deps, ownerId: string, id: string) {
     contactPhone: booking.arrival ? booking.contactPhone : null,
     earningLines: earningLines(booking),
     payout: more.status && { ...more, status: more.status, waitingFor: waitingFor(more) },
-    actions: (["accept", "reject", "ownerCancel"] as const).filter((move) =>
-      isOpen(move, booking, now),
-    ),
+    actions: (["accept", "reject", "ownerCancel"] as const)
+      .filter((move) => isOpen(move, booking, now))
+      .filter((move) => move !== "accept" || more.listingStatus !== "suspended"),
   };
 }
 
-function earningLines(
-  sale: Record<"total" | "serviceFee" | "refundAmount" | "ownerPayout", Paise>,
-) {
-  const stay = sale.total - sale.serviceFee;
-  const refunded = Math.min(stay, sale.refundAmount);
+function earningLines({ reckoning, terms }: Awaited<ReturnType<typeof readBooking>>) {
+  const { stay, earnedStay, ownerPayout } = reckoning;
   return [
     { label: "Your price for the stay", amount: stay },
-    { label: "Refunded from that", amount: -refunded },
-    { label: `Amrai's ${100 - ownerSharePercent}%`, amount: sale.ownerPayout + refunded - stay },
+    { label: "Refund to the guest", amount: earnedStay - stay },
+    { label: `Amrai's ${100 - terms.ownerSharePercent}%`, amount: ownerPayout - earnedStay },
   ].filter((line) => line.amount !== 0);
 }
 
@@ -54,13 +50,15 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
   db
     .selectFrom("bookings")
     .innerJoin("users", "users.id", "bookings.guestId")
+    .innerJoin("properties", "properties.id", "bookings.propertyId")
     .leftJoin("payouts", (join) =>
       join.onRef("payouts.bookingId", "=", "bookings.id").on(isBookingsOwn),
     )
     .leftJoin("kyc", "kyc.userId", "bookings.ownerId")
     .select(["users.name as guestName", phoneConfirmed, takenElsewhere, "kyc.status as kycStatus"])
+    .select("properties.status as listingStatus")
     .select(["payouts.status", "amount", "deducted", "held", "bankReference", "paidAt"])
     .where("bookings.id", "=", arg("id"))
-    .where("paymentId", "is not", null)
+    .where("soldAt", "is not", null)
     .$narrowType<{ amount: Paise; deducted: Paise }>(),
 );

@@ -1,3 +1,4 @@
+import { reckon } from "@amrai/core/bill";
 import { completesAt } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import { splitCost } from "@amrai/core/shares";
@@ -8,8 +9,9 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
+import { bookingsWithBills } from "../bookings/booking-rows";
 import type { Booking } from "../bookings/tables";
-import { coverOf } from "../listings/cover";
+import { approvedCover, coverOf } from "../listings/cover";
 import { friendOn, linkEnded } from "./links";
 import type { Visit } from "./links";
 
@@ -22,11 +24,12 @@ export const isShareable = (booking: Pick<Booking, "status" | "checkOut">, now: 
 /** The page as a friend sees it. */
 export async function readTripPage({ db, clock }: Deps, { token, key }: Visit) {
   const [row] = await selectByToken(db, { token });
-  if (!row || !isShareable(row, clock.now())) throw linkEnded();
+  const now = clock.now();
+  if (!row || !isShareable(row, now)) throw linkEnded();
 
-  const group = groupOf(row);
+  const group = groupOf(row, now);
   const upiId = group.cost && row.upiId;
-  const reader = friendOn(row, key);
+  const reader = friendOn(group, key);
   const you = group.friends.find(({ friend }) => friend === reader);
   const linkToPay = (due: Paise) =>
     upiId && due > 0 ? upiLink({ upiId, name: group.organiserName }, due, row.propertyName) : null;
@@ -43,35 +46,36 @@ export async function readTripPage({ db, clock }: Deps, { token, key }: Visit) {
 export async function readGroup({ db, clock }: Deps, bookingId: string) {
   const [row] = await selectByBooking(db, { bookingId });
   if (!row) return { group: null };
-  const shareable = isShareable(row, clock.now());
-  return { group: { ...groupOf(row), shareable, token: shareable ? row.token : null } };
+  const now = clock.now();
+  const shareable = isShareable(row, now);
+  return { group: { ...groupOf(row, now), shareable, token: shareable ? row.token : null } };
 }
 
-function groupOf(row: Row) {
-  const { friends, comingHeads, ...shares } = splitCost(row);
+function groupOf(row: Row, now: Date) {
+  const { inHand, due } = reckon(row, now);
+  const cost = inHand + due;
+  const { friends, comingHeads, ...shares } = splitCost({ ...row, cost });
   return {
     ...row,
+    id: row.pageId,
     organiserName: firstName(row.organiserName),
     comingHeads,
-    cost: row.splitAmong === "nobody" ? null : { total: row.cost, ...shares },
+    cost: row.splitAmong === "nobody" ? null : { total: cost, ...shares },
     friends: friends.map((friend) => ({ ...friend, due: friend.share - friend.repaid })),
   };
 }
 
 const tripPages = (db: Db) =>
-  db
-    .selectFrom("tripPages as page")
-    .innerJoin("bookings as b", "b.id", "page.bookingId")
-    .innerJoin("properties as p", "p.id", "b.propertyId")
-    .innerJoin("users", "users.id", "b.guestId")
-    .select(["page.id", "token", "message", "organiserHeads", "splitAmong", "upiId"])
-    .select(["b.status", "checkIn", "checkOut", "startsAt", "endsAt", "b.rules", "b.partyRules"])
-    .select(["propertyName", "b.town", "b.address", "b.lat", "b.lng"])
-    .select(["directions", "coverPhotoId", "coverPlaceholder"])
+  bookingsWithBills(db)
+    .innerJoin("tripPages as page", "page.bookingId", "bookings.id")
+    .innerJoin("properties", "properties.id", "bookings.propertyId")
+    .innerJoin("users", "users.id", "bookings.guestId")
+    .select(["page.id as pageId", "token", "message", "organiserHeads", "splitAmong", "upiId"])
+    .select(["bookings.rules", "bookings.partyRules", "directions", ...approvedCover])
+    .select(["bookings.town", "bookings.address", "bookings.lat", "bookings.lng"])
     .select((eb) => [
       "users.name as organiserName",
-      sql<number>`b.guests + b.visitors`.as("bookedHeads"),
-      sql<Paise>`b.total - (select refunded from payments where id = b.payment_id)`.as("cost"),
+      sql<number>`bookings.guests + bookings.visitors`.as("bookedHeads"),
       jsonArrayFrom(
         eb
           .selectFrom("rsvps as r")

@@ -39,11 +39,6 @@ export async function lockOwnProperty(tx: Tx, ownerId: string, id: string) {
   return property;
 }
 
-/** The lock is a write that changes nothing, so the row's `xmin` tells `insertHold` that it was taken. */
 const lockAndRead = statement<{ id: string }>()((db, arg) =>
-  db
-    .updateTable("properties")
-    .set((eb) => ({ createdAt: eb.ref("createdAt") }))
-    .where("id", "=", arg("id"))
-    .returning(termColumns),
+  db.selectFrom("properties").select(termColumns).where("id", "=", arg("id")).forNoKeyUpdate(),
 );

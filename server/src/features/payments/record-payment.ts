@@ -1,18 +1,19 @@
 import type { Db, Tx } from "../../platform/database";
 import type { GatewayPayment } from "../../ports/payments";
 import { postEntry } from "../ledger/post-entry";
+import type { Charge } from "./charges";
 
 /** Records captured money. False if it was already recorded: the app, webhooks and polling all report it. */
 export async function recordPayment(
   tx: Tx,
   { id, orderId, amount, method }: GatewayPayment,
-  booking: { id: string; guestId: string } | undefined,
+  charge: Charge | undefined,
   now: Date,
 ): Promise<boolean> {
-  const bookingId = booking?.id ?? null;
+  const bookingId = charge?.bookingId ?? null;
   const recorded = await tx
     .insertInto("payments")
-    .values({ id, orderId, amount, method, bookingId, payerId: booking?.guestId, capturedAt: now })
+    .values({ id, orderId, amount, method, bookingId, payerId: charge?.payerId, capturedAt: now })
     .onConflict((clash) => clash.column("id").doNothing())
     .returning("id")
     .executeTakeFirst();

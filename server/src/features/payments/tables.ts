@@ -4,11 +4,27 @@ import type { Generated } from "kysely";
 
 declare module "../../platform/database" {
   interface Tables {
+    /** A sum that we have asked one payer for, with its one Razorpay order. */
+    charges: {
+      id: Generated<string>;
+      bookingId: string;
+      /** A booking has exactly one `booking` charge, which buys its hold. */
+      purpose: "booking";
+      payerId: string;
+      amount: Paise;
+      dueAt: Date;
+      orderId: string;
+      /** The payment that settled it. Any other payment of its order is returned. */
+      paymentId: string | null;
+      /** When to next ask Razorpay about the order. */
+      checkOrderAt: Date | null;
+      createdAt: Date;
+    };
     /** Captured money only, under Razorpay's id. */
     payments: {
       id: string;
       orderId: string | null;
-      /** Null for a payment that matches no booking. */
+      /** The booking and the payer are its charge's, and null for a payment that matches none. */
       bookingId: string | null;
       payerId: string | null;
       amount: Paise;

@@ -8,7 +8,7 @@ export async function needsBankDetails(db: Db, ownerId: string, now: Date): Prom
     .selectFrom("bookings")
     .select("id")
     .where("ownerId", "=", ownerId)
-    .where("paymentId", "is not", null)
+    .where("soldAt", "is not", null)
     .where((eb) => eb("status", "=", "confirmed").or("earnsAt", "is not", null));
   const toPay = db
     .selectFrom("payouts")

@@ -27,7 +27,8 @@ export async function lookUpBookings(
 
 /** What was typed shows by its shape which index to look in. */
 function bookingsKnownAs(typed: string) {
-  if (typed.startsWith("order_")) return sql`select id from bookings where order_id = ${typed}`;
+  if (typed.startsWith("order_"))
+    return sql`select booking_id from charges where order_id = ${typed}`;
   if (typed.startsWith("pay_")) return sql`select booking_id from payments where id = ${typed}`;
   if (typed.startsWith("pout_"))
     return sql`select booking_id from payouts where gateway_id = ${typed}`;
@@ -47,7 +48,7 @@ function bookingsKnownAs(typed: string) {
 
 function bookingsOf(people: unknown) {
   return sql`select id from bookings where guest_id in (${people})
-    union select id from bookings where owner_id in (${people}) and payment_id is not null`;
+    union select id from bookings where owner_id in (${people}) and sold_at is not null`;
 }
 
 function readAs(field: Schema<string>, typed: string) {

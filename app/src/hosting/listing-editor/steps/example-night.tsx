@@ -1,5 +1,7 @@
+import { newBill } from "@amrai/core/bill";
 import { ownerSharePercent, priceStay } from "@amrai/core/pricing";
 import type { Rates } from "@amrai/core/pricing";
+import { showBill } from "@amrai/core/show-bill";
 import { counted } from "@amrai/core/wording";
 import { useState } from "react";
 import { AmountLine, AmountLines } from "../../../ui/amount-lines";
@@ -13,13 +15,10 @@ const nights = { weekday: "Weekday", weekend: "Weekend" };
 export function ExampleNight({ rates }: { rates: Rates }) {
   const [night, setNight] = useState<keyof typeof nights>("weekday");
   const days = [{ date: "", weekend: night === "weekend" }];
-  const price = priceStay(rates, {
-    days,
-    slot: null,
-    guests: rates.baseGuests,
-    visitors: 0,
-    addOns: [],
-  });
+  const stay = { days, slot: null, guests: rates.baseGuests, visitors: 0, addOns: [] };
+  // Neither the policy nor the time affects the figures that are shown here.
+  const anyTime = new Date(0);
+  const price = showBill(newBill(priceStay(rates, stay), "flexible", anyTime), stay, anyTime);
   return (
     <Card>
       <Segments

@@ -1,0 +1,19 @@
+import type { IsoDate } from "./dates";
+import { sum } from "./money";
+import type { Paise } from "./money";
+import type { AddOn } from "./stay";
+
+/** One thing that is paid for, as codes and figures. `showBill` puts it into words. */
+export type Line = Item & { amount: Paise; payee: "owner" | "platform" };
+
+/** A slot or an add-on has no id if its listing had dropped it before bills kept ids. */
+type Item =
+  | { kind: "night"; date: IsoDate }
+  | { kind: "slot"; date: IsoDate; id: string | null; name: string }
+  | { kind: "extra_guests"; guests: number; days: number }
+  | { kind: "visitors"; visitors: number }
+  | ({ kind: "add_on"; id: string | null; heads: number } & Pick<AddOn, "name" | "price" | "per">)
+  | { kind: "cleaning" }
+  | { kind: "service_fee" };
+
+export const totalOf = (lines: readonly Line[]): Paise => sum(lines.map(({ amount }) => amount));

@@ -1,0 +1,86 @@
+import { totalOf } from "./bill-lines";
+import type { Line } from "./bill-lines";
+import { after, hourMs } from "./dates";
+import type { Paise } from "./money";
+import { ownerSharePercent, serviceFeePercent } from "./pricing";
+import { refundTiers } from "./refunds";
+import type { Policy, RefundTier } from "./refunds";
+
+/** What a booking was sold with, as figures, so that a later change of our rules passes it by. */
+export interface BillTerms {
+  refundTiers: readonly RefundTier[];
+  serviceFeePercent: number;
+  ownerSharePercent: number;
+}
+
+/** The facts about a booking's money. Every other figure comes from `reckon`. */
+export interface Bill {
+  lines: readonly Line[];
+  terms: BillTerms;
+  /** Refund deadlines count back from this moment. */
+  startsAt: Date;
+  /** The payments that settled its charges. One that we did not ask for is no part of a bill. */
+  paid: Paise;
+  /** How much of that has gone back or is on its way back, by a refund or in any other way. */
+  returned: Paise;
+  /** The part of `returned` that the platform bears alone. */
+  absorbed: Paise;
+  /** What the guest was left to bear when the booking was called off. Null while it stands. */
+  cancellationFee: Paise | null;
+}
+
+/** An unpaid bill on today's terms. */
+export const newBill = (lines: readonly Line[], policy: Policy, startsAt: Date): Bill => ({
+  lines,
+  terms: { refundTiers: refundTiers[policy], serviceFeePercent, ownerSharePercent },
+  startsAt,
+  paid: 0,
+  returned: 0,
+  absorbed: 0,
+  cancellationFee: null,
+});
+
+/** The one calculation behind every quote, preview, refund, payout and statement. */
+export function reckon(bill: Bill, now: Date) {
+  const { lines, terms, paid, returned, absorbed, cancellationFee } = bill;
+  const total = totalOf(lines);
+  const stay = totalOf(lines.filter(({ payee }) => payee === "owner"));
+  const serviceFee = total - stay;
+  const inHand = paid - returned;
+  const due = cancellationFee === null ? Math.max(0, total - paid) : 0;
+
+  const refundSteps = terms.refundTiers
+    .map(({ hoursAhead, percent }) => ({
+      until: after(bill.startsAt, -hoursAhead * hourMs),
+      percent,
+      amount: percent === 100 ? total : Math.ceil((stay * percent) / 100),
+    }))
+    .filter(({ until }) => now <= until);
+  const kept = cancellationFee ?? total - (refundSteps[0]?.amount ?? 0);
+
+  // Money that goes back comes out of the stay first, and out of the service fee last.
+  const earned = Math.min(cancellationFee ?? total, inHand + due + absorbed);
+  const earnedStay = Math.max(0, earned - serviceFee);
+  const ownerPayout = Math.floor((earnedStay * terms.ownerSharePercent) / 100);
+
+  return {
+    total,
+    stay,
+    serviceFee,
+    /** Paid, and not returned. */
+    inHand,
+    /** Still to be paid. */
+    due,
+    /** The refund deadlines that are still ahead, soonest first. */
+    refundSteps,
+    /** What the policy would not give back now. */
+    kept,
+    /** What a guest who cancels now gets back. */
+    refundable: Math.max(0, inHand - kept),
+    /** The part of the stay on which the owner earns, once what is due has been paid. */
+    earnedStay,
+    ownerPayout,
+    /** Below zero where the platform has absorbed more than it made. */
+    platformShare: inHand + due - ownerPayout,
+  };
+}

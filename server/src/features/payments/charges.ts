@@ -1,0 +1,50 @@
+import type { Insertable, Updateable } from "kysely";
+import type { Db, Tables, Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { unavailable } from "../../platform/errors";
+import type { PaymentGateway } from "../../ports/payments";
+
+export type Charge = NonNullable<Awaited<ReturnType<typeof chargeOfOrder>>>;
+
+/**
+ * Comes before the transaction that adds its charge, since no transaction waits on the network.
+ * If that transaction fails, the order is never stored or shown, so nobody can pay it.
+ */
+export async function openOrder(
+  { payments, log }: Deps,
+  order: Parameters<PaymentGateway["createOrder"]>[0],
+): Promise<string> {
+  try {
+    return (await payments.createOrder(order)).id;
+  } catch (err) {
+    log.error({ err }, "Razorpay did not open an order");
+    throw unavailable(
+      "Payments are down right now, and nothing was charged. Try again soon.",
+      "payments_down",
+    );
+  }
+}
+
+export async function addCharge(tx: Tx, charge: Insertable<Tables["charges"]>) {
+  await tx.insertInto("charges").values(charge).execute();
+}
+
+export const chargeOfOrder = (db: Db, orderId: string | null) =>
+  db
+    .selectFrom("charges")
+    .select(["id", "bookingId", "purpose", "payerId", "amount"])
+    .where("orderId", "=", orderId)
+    .executeTakeFirst();
+
+export async function isSettled(db: Db, { id }: Charge): Promise<boolean> {
+  const charge = db.selectFrom("charges").select("paymentId").where("id", "=", id);
+  return (await charge.executeTakeFirstOrThrow()).paymentId !== null;
+}
+
+export async function updateCharge(db: Db, id: string, changes: Updateable<Tables["charges"]>) {
+  await db.updateTable("charges").set(changes).where("id", "=", id).execute();
+}
+
+/** The payments that count on bills. Any other was not asked for, and goes back whole. */
+export const settledCharges = (db: Db) =>
+  db.selectFrom("charges").innerJoin("payments", "payments.id", "charges.paymentId");
