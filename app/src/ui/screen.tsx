@@ -3,12 +3,13 @@ import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { use } from "react";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
 import { Column, ColumnWidth } from "./column";
 import { OfflineBanner } from "./offline-banner";
 import { usePullToRefresh } from "./pull-to-refresh";
+import { Scroller } from "./scroller";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
 import { space, useColors } from "./theme";
@@ -67,7 +68,7 @@ export function Screen(props: ScreenProps) {
 /** A padded column that scrolls: the body of a screen, or of one pane. */
 export function ScrollBody(props: Pick<ScreenProps, "bleed" | "onRefresh" | "children">) {
   return (
-    <ScrollView
+    <Scroller
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(props.onRefresh)}
@@ -75,7 +76,7 @@ export function ScrollBody(props: Pick<ScreenProps, "bleed" | "onRefresh" | "chi
       contentContainerStyle={styles.grow}
     >
       <Column style={[styles.body, props.bleed && styles.bleed]}>{props.children}</Column>
-    </ScrollView>
+    </Scroller>
   );
 }
 

@@ -7,13 +7,13 @@ import {
   KeyboardAvoidingView,
   Modal,
   Platform,
-  ScrollView,
   StyleSheet,
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsShown } from "../api/shown";
 import { IconButton } from "./button";
+import { Scroller } from "./scroller";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
 import { gutter, shadows, space, useColors, useIsWide } from "./theme";
@@ -97,14 +97,14 @@ function Panel({ onClose, title, footer, tall, children }: SheetProps) {
           </Text>
           <IconButton icon={X} label="Close" onPress={onClose} />
         </Row>
-        <ScrollView
+        <Scroller
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           style={styles.scroller}
           contentContainerStyle={styles.body}
         >
           {children}
-        </ScrollView>
+        </Scroller>
         {footer ? (
           <Stack gap={2} style={[styles.footer, { borderColor: colors.border }]}>
             {footer}

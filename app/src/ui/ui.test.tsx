@@ -1,13 +1,16 @@
 import { amount, line, pan } from "@amrai/core/fields";
-import { object } from "@amrai/core/schema";
+import { boolean, object } from "@amrai/core/schema";
 import { fireEvent, fireEventAsync, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { ApiError } from "../api/api-error";
 import { MonthGrid } from "./calendar/month-grid";
 import { forgetDrafts } from "./forms/drafts";
+import { Field } from "./forms/field";
 import { RupeeField } from "./forms/rupee-field";
 import { SubmitButton } from "./forms/submit-button";
 import { TextField } from "./forms/text-field";
 import { useForm } from "./forms/use-form";
+import { Scroller } from "./scroller";
 import { Stepper } from "./stepper";
 import { palettes, tones } from "./theme";
 
@@ -40,8 +43,8 @@ describe("a form", () => {
     render(<Example onSubmit={onSubmit} />);
     fill();
     await save();
-    expect(onSubmit.mock.calls).toEqual([
-      [{ name: "Asha Rao", pan: "ABCDE1234F", price: 800_000 }],
+    expect(onSubmit.mock.calls.map(([values]) => values)).toEqual([
+      { name: "Asha Rao", pan: "ABCDE1234F", price: 800_000 },
     ]);
 
     screen.unmount();
@@ -77,6 +80,76 @@ describe("a form", () => {
     render(<Example />);
     expect(screen.getByLabelText("Price")).toHaveDisplayValue("8,000");
     expect(screen.getByLabelText("PAN")).toHaveDisplayValue("");
+  });
+
+  test("says that a restored draft is not saved, and discards it", async () => {
+    render(<Example />);
+    fill();
+    expect(screen.queryByText(/aren't saved yet/)).toBeNull();
+    screen.unmount();
+    render(<Example />);
+    expect(screen.getByText(/aren't saved yet/)).toBeVisible();
+
+    await fireEventAsync.press(screen.getByRole("button", { name: "Discard" }));
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
+    expect(screen.getByLabelText("Price")).toHaveDisplayValue("");
+    screen.unmount();
+    render(<Example />);
+    expect(screen.queryByText(/aren't saved yet/)).toBeNull();
+  });
+});
+
+describe("a form longer than the screen", () => {
+  function Long() {
+    const form = useForm(object({ note: line(1, 80), accepts: boolean }), {
+      defaults: { note: "Jain food" },
+      onSubmit: jest.fn(),
+    });
+    return (
+      <Scroller>
+        <TextField form={form} name="note" label="Note" multiline />
+        <Field form={form} name="accepts">
+          {() => null}
+        </Field>
+        <SubmitButton form={form} label="Pay" />
+      </Scroller>
+    );
+  }
+
+  const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
+  const resize = (height: number) =>
+    fireEvent(screen.UNSAFE_getByType(ScrollView), "layout", {
+      nativeEvent: { layout: { height } },
+    });
+
+  /** Nothing has a place without a device, so every field is given this one. */
+  function openWithFieldAt(top: number, height: number) {
+    render(<Long />);
+    screen.UNSAFE_getByType(ScrollView).props.innerViewRef.current = {};
+    jest
+      .mocked((View as any).prototype.measureLayout)
+      .mockImplementation((_: unknown, measured: any) => measured(0, top, 350, height));
+    resize(600);
+    scrollTo.mockClear();
+  }
+
+  test("scrolls to its first error, and announces it", async () => {
+    openWithFieldAt(1400, 50);
+    await fireEventAsync.press(screen.getByRole("button", { name: "Pay" }));
+    expect(scrollTo.mock.calls).toEqual([[{ y: 1400 + 50 + 48 - 600 }]]);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      "This is required.",
+    );
+  });
+
+  test("keeps the whole of a long field above the keyboard", () => {
+    openWithFieldAt(350, 200);
+    fireEvent(screen.getByLabelText("Note"), "focus");
+    expect(scrollTo).not.toHaveBeenCalled();
+
+    resize(300);
+    expect(scrollTo.mock.calls).toEqual([[{ y: 350 + 200 + 48 - 300 }]]);
+    expect(screen.getByLabelText("Note")).toHaveStyle({ maxHeight: 216 });
   });
 });
 

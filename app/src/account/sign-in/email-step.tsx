@@ -23,6 +23,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }) {
   const form = useForm(sendEmailCode.body, {
     defaults: { email: flow.lastEmail },
     draft: "email",
+    resumesSilently: true,
     onSubmit: ({ email }) => flow.withEmail(email),
   });
   return (

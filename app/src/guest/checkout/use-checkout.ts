@@ -41,6 +41,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
       occasion: property.partyRules?.occasions.find((welcome) => welcome === occasion),
     },
     draft: `checkout:${property.id}`,
+    resumesSilently: true,
     async onSubmit(values) {
       if (!stay || !quote.data) return;
       setLastPhone(values.contactPhone);

@@ -37,7 +37,12 @@ export function FilterSheet({ search, onChange, onClose }: SearchProps & { onClo
     onChange({ ...noFilters, ...chosen });
     onClose();
   };
-  const form = useForm(searchSchema, { defaults: search, draft, onSubmit: apply });
+  const form = useForm(searchSchema, {
+    defaults: search,
+    draft,
+    resumesSilently: true,
+    onSubmit: apply,
+  });
   const footer = (
     <Row gap={4}>
       <Button variant="quiet" label="Clear all" onPress={() => apply()} />

@@ -1,6 +1,5 @@
 import type { FieldValues } from "react-hook-form";
-import { Labelled } from "../../ui/forms/field";
-import { useField } from "../../ui/forms/use-field";
+import { Field } from "../../ui/forms/field";
 import type { FieldOf } from "../../ui/forms/use-field";
 import { Stepper } from "../../ui/stepper";
 import type { StepperProps } from "../../ui/stepper";
@@ -10,10 +9,11 @@ export function CountField<Values extends FieldValues>({
   name,
   ...stepper
 }: FieldOf<Values> & Omit<StepperProps, "value" | "onChange">) {
-  const { value, onChange, error } = useField({ form, name });
   return (
-    <Labelled error={error}>
-      <Stepper {...stepper} {...{ value, onChange }} />
-    </Labelled>
+    <Field {...{ form, name }}>
+      {({ value, onChange }) => (
+        <Stepper {...stepper} value={value} onChange={onChange as StepperProps["onChange"]} />
+      )}
+    </Field>
   );
 }

@@ -23,7 +23,7 @@ interface DateProps extends LabelledProps {
 
 export function DateField<Values extends FieldValues>(props: FieldOf<Values> & DateProps) {
   const { form, name, min, max, looks, onShowMonth, ...labelled } = props;
-  const { onChange, error, ...field } = useField({ form, name });
+  const { onChange, error, ref, ...field } = useField({ form, name });
   const value = field.value as IsoDate | undefined;
   const today = useToday();
   const [month, setMonth] = useState<IsoDate>();
@@ -37,7 +37,7 @@ export function DateField<Values extends FieldValues>(props: FieldOf<Values> & D
     <>
       <PickerButton
         {...labelled}
-        error={error}
+        {...{ error, ref }}
         icon={CalendarDays}
         text={value ? formatDay(value) + year : undefined}
         onPress={() => show([value, min].find(Boolean) ?? today)}

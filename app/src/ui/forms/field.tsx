@@ -28,7 +28,6 @@ export function Field<Values extends FieldValues, Name extends Path<Values>>(
 ) {
   const { value, onChange, error, ref } = useField(props);
   return (
-    // The form focuses its first wrong field, which brings it into view.
     <View ref={ref} tabIndex={-1} style={{ flex: props.flex ? 1 : undefined, outlineWidth: 0 }}>
       <Labelled label={props.label} hint={props.hint} error={error}>
         {props.children({ value, onChange })}

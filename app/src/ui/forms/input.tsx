@@ -1,10 +1,11 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useState } from "react";
+import { use, useEffect, useRef, useState } from "react";
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import type { TextInputProps } from "react-native";
 import { Icon } from "../icon";
 import type { Glyph } from "../icon";
+import { ScrollerContext } from "../scroller-context";
 import { Text } from "../text";
 import { fonts, radius, space, useColors } from "../theme";
 import { Touchable } from "../touchable";
@@ -26,9 +27,10 @@ export function Input(props: InputProps) {
   const { label, hideLabel, hint, error, flex, icon, prefix, trailing, style, ...rest } = props;
   const colors = useColors();
   const [isFocused, setFocused] = useState(false);
+  const { box, fit } = useAboveKeyboard(isFocused);
   return (
     <Labelled label={hideLabel ? undefined : label} {...{ hint, error, flex }}>
-      <View style={[useBox(error, isFocused), Boolean(trailing) && styles.withTrailing]}>
+      <View ref={box} style={[useBox(error, isFocused), Boolean(trailing) && styles.withTrailing]}>
         {icon && <Icon icon={icon} color="muted" />}
         {prefix !== undefined && (
           <Text color="muted" style={styles.prefix}>
@@ -48,12 +50,35 @@ export function Input(props: InputProps) {
             setFocused(false);
             rest.onBlur?.(event);
           }}
-          style={[styles.text, rest.multiline && styles.lines, { color: colors.text }, style]}
+          style={[
+            styles.text,
+            rest.multiline && styles.lines,
+            { color: colors.text },
+            style,
+            rest.multiline && fit,
+          ]}
         />
         {trailing}
       </View>
     </Labelled>
   );
+}
+
+const linesHeight = 116;
+
+/** Keeps a text box in view while it is typed in. One too tall for that scrolls its own text. */
+function useAboveKeyboard(isFocused: boolean) {
+  const { follow, room = Infinity } = use(ScrollerContext) ?? {};
+  const box = useRef<View>(null);
+  useEffect(
+    () => (isFocused && box.current ? follow?.(box.current) : undefined),
+    [isFocused, follow],
+  );
+  const isLimited = isFocused && room < Infinity;
+  return {
+    box,
+    fit: isLimited && { minHeight: linesHeight, maxHeight: Math.max(linesHeight, room) },
+  };
 }
 
 interface PickerButtonProps extends LabelledProps {
@@ -62,14 +87,16 @@ interface PickerButtonProps extends LabelledProps {
   placeholder?: string;
   icon?: Glyph;
   onPress: () => void;
+  ref?: Ref<View>;
 }
 
 /** Looks like a text box, and opens a sheet to choose in. */
 export function PickerButton(props: PickerButtonProps) {
-  const { text, placeholder = "Choose", icon = ChevronDown, onPress, ...labelled } = props;
+  const { text, placeholder = "Choose", icon = ChevronDown, onPress, ref, ...labelled } = props;
   return (
     <Labelled {...labelled}>
       <Touchable
+        ref={ref}
         aria-label={`${props.label}: ${text ?? placeholder}`}
         onPress={onPress}
         style={useBox(props.error, false)}
@@ -114,5 +141,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  lines: { minHeight: 116, paddingVertical: space(3), textAlignVertical: "top" },
+  lines: { minHeight: linesHeight, paddingVertical: space(3), textAlignVertical: "top" },
 });

@@ -19,7 +19,7 @@ export function TimeField<Values extends FieldValues>({
   name,
   ...labelled
 }: FieldOf<Values> & LabelledProps & { label: string }) {
-  const { value, onChange, error } = useField({ form, name });
+  const { value, onChange, error, ref } = useField({ form, name });
   const [open, setOpen] = useState(false);
   const { fontScale } = useWindowDimensions();
   const choose = (time: string) => {
@@ -30,7 +30,7 @@ export function TimeField<Values extends FieldValues>({
     <>
       <PickerButton
         {...labelled}
-        error={error}
+        {...{ error, ref }}
         icon={Clock}
         text={value ? formatTime(value) : undefined}
         onPress={() => setOpen(true)}

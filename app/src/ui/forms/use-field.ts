@@ -1,6 +1,9 @@
-import { useEffect } from "react";
+import { use, useCallback, useEffect, useRef } from "react";
 import { useController } from "react-hook-form";
 import type { FieldValues, Path } from "react-hook-form";
+import { ScrollerContext } from "../scroller-context";
+import type { Measurable } from "../scroller-context";
+import { errorsIn } from "./errors";
 import type { Form } from "./use-form";
 
 export interface FieldOf<Values extends FieldValues, Name extends Path<Values> = Path<Values>> {
@@ -8,25 +11,26 @@ export interface FieldOf<Values extends FieldValues, Name extends Path<Values> =
   name: Name;
 }
 
+type Control = Measurable & { focus: () => void };
+
+/** The field's control takes `ref`, so that the form can lead the person to its error. */
 export function useField<Values extends FieldValues, Name extends Path<Values>>({
   form: { control, shownFields },
   name,
 }: FieldOf<Values, Name>) {
   const { field, fieldState } = useController({ control, name });
+  const scroller = use(ScrollerContext);
+  const shown = useRef<Control>(null);
+  const ref = useCallback((view: Control | null) => {
+    shown.current = view;
+  }, []);
+  const reveal = scroller?.reveal;
   useEffect(() => {
-    shownFields.add(name);
+    shownFields.set(name, () => {
+      shown.current?.focus();
+      if (shown.current) reveal?.(shown.current);
+    });
     return () => void shownFields.delete(name);
-  }, [shownFields, name]);
-  return { ...field, error: errorsIn(fieldState.error)[0]?.message };
-}
-
-/** Each message in a tree of errors, with the dotted path that leads to it. */
-export function errorsIn(tree: unknown, path = ""): { path: string; message: string }[] {
-  if (typeof tree !== "object" || tree === null) return [];
-  if ("message" in tree && typeof tree.message === "string") {
-    return [{ path, message: tree.message }];
-  }
-  return Object.entries(tree).flatMap(([name, branch]) =>
-    errorsIn(branch, path ? `${path}.${name}` : name),
-  );
+  }, [shownFields, name, reveal]);
+  return { ...field, ref, error: errorsIn(fieldState.error)[0]?.message };
 }

@@ -95,6 +95,7 @@ function NameSheet({ voting: { usualName, voteAs, giveUp } }: { voting: Voting }
   const form = useForm(named, {
     defaults: { name: usualName },
     draft: "voter",
+    resumesSilently: true,
     onSubmit: ({ name }) => voteAs(name),
   });
   return (
