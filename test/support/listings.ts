@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { photoSizes } from "@amrai/core/contract/media";
-import { photoCount } from "@amrai/core/listing";
+import { holdsApproval, photoCount } from "@amrai/core/listing";
 import { rupees } from "@amrai/core/money";
 import { grantRole } from "@amrai/server/features/accounts/roles";
 import { sealBank } from "@amrai/server/features/kyc/bank-details";
+import { copyForApproval } from "@amrai/server/features/listings/approved-copy";
 import { photoKey } from "@amrai/server/features/media/present-photo";
 import type { Tables } from "@amrai/server/platform/database";
 import type { Selectable } from "kysely";
@@ -89,6 +90,7 @@ export async function publishListing(
   const { db, clock } = market.deps;
   const { id = randomUUID(), lat = listingForm.lat, lng = listingForm.lng } = overrides;
   const photos = await storePlainPhotos(market, id);
+  const copy = copyForApproval({ ...listingForm, ...overrides, photos });
   return db.transaction().execute(async (tx) => {
     const property = await tx
       .insertInto("properties")
@@ -105,6 +107,7 @@ export async function publishListing(
         stayRules: stayRules && JSON.stringify(stayRules),
         coverPhotoId: photos[0]!.id,
         coverPlaceholder: placeholder,
+        approvedCopy: holdsApproval(overrides.status ?? "approved") ? JSON.stringify(copy) : null,
         submittedAt: clock.now(),
         createdAt: clock.now(),
         ...overrides,
