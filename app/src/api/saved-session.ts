@@ -5,6 +5,12 @@ import type { SessionState } from "./session";
 
 const key = "amrai.session";
 
+/**
+ * Whether something saved belongs to the device, and so stays when an account signs out. A friend
+ * answers links without an account, and has only this key to change their answers with.
+ */
+export const outlastsSignOut = (savedAs: string): boolean => savedAs === "amrai.draft:friend";
+
 /** Restores the last session without asking the server, so that the app opens with no signal. */
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {
   const [token, saved] = await Promise.all([tokenStore.read(), readSaved()]);
@@ -29,7 +35,8 @@ export function keepSessionSaved(tokenStore: TokenStore): () => void {
       await AsyncStorage.setItem(key, JSON.stringify(rest));
       if (token !== before.token) await tokenStore.write(token);
     } else if (before.token) {
-      await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
+      const saved = await AsyncStorage.getAllKeys();
+      await AsyncStorage.multiRemove(saved.filter((name) => !outlastsSignOut(name)));
       await tokenStore.clear();
     }
   }

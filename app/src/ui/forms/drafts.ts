@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { outlastsSignOut } from "../../api/saved-session";
 
 /** Each is saved by itself, so that one browser tab never writes over another's. */
 const prefix = "amrai.draft:";
@@ -31,7 +32,12 @@ const save = (name: string, draft: unknown) =>
 /** Resolves once the draft last written is on the device. */
 export const draftSaved = (): Promise<void> => lastSave;
 
-export const forgetDrafts = (): void => useDrafts.setState({}, true);
+export function forgetDrafts(): void {
+  const kept = Object.entries(useDrafts.getState()).filter(([name]) =>
+    outlastsSignOut(prefix + name),
+  );
+  useDrafts.setState(Object.fromEntries(kept), true);
+}
 
 export const readDraft = (name: string): unknown => useDrafts.getState()[name];
 
