@@ -27,7 +27,7 @@ export function AnswerButtons({ request }: { request: HostRequest }) {
   }
   async function reject(reason: string) {
     await rejecting.mutateAsync({ params: { id }, body: { reason } });
-    toast.success("Request rejected, and the guest refunded");
+    toast.success("Request rejected. We're refunding the guest");
   }
   function explain(error: unknown) {
     if (error instanceof ApiError && error.code === "calendar_clash") setSheet("clash");

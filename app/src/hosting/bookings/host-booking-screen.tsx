@@ -3,6 +3,7 @@ import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
 import Phone from "lucide-react-native/icons/phone";
 import { refresh } from "../../api/queries";
+import { refundNames } from "../../shared/booking/refund-names";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
 import { HelpRow } from "../../shared/help-row";
@@ -79,7 +80,9 @@ function Booking({ booking }: { booking: HostBooking }) {
         hint={`${policyNames[booking.policy]} cancellation policy`}
       >
         <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
-        {refundAmount > 0 && <AmountLine label="Refund to the guest" amount={-refundAmount} />}
+        {refundAmount > 0 && (
+          <AmountLine label={refundNames[booking.refundStatus]} amount={-refundAmount} />
+        )}
       </Section>
       <Section title="Timeline">
         <Timeline reader="owner" {...booking} />

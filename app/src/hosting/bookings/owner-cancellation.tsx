@@ -12,7 +12,7 @@ export function OwnerCancellation({ booking }: { booking: HostBooking }) {
   const cancellation = useApiMutation(cancelAsOwner);
   async function cancel(reason: string) {
     await cancellation.mutateAsync({ params: { id: booking.id }, body: { reason } });
-    toast.success("Booking cancelled, and the guest refunded");
+    toast.success("Booking cancelled. We're refunding the guest");
   }
   return (
     <>
