@@ -53,20 +53,20 @@ export function stayRuleProblem(
     const notice = counted(rules.noticeDays, "day's", "days'");
     return { field: "checkIn", message: `This place needs ${notice} notice.` };
   }
-  const { nights, when } = minimumStay(rules, stay);
+  const { nights, when } = minimumStay(rules, stay, today);
   if (stay.slot || stay.days.length >= nights) return undefined;
   return { field: "checkOut", message: `The minimum stay ${when} is ${nights} nights.` };
 }
 
 /** The longest minimum that any night of the stay falls under. */
-function minimumStay(rules: StayRules, { days }: Pick<StayDates, "days">) {
+function minimumStay(rules: StayRules, { days }: Pick<StayDates, "days">, today: IsoDate) {
   let minimum = { nights: rules.minNights, when: "here" };
   if (rules.weekendMinNights > minimum.nights && days.some((day) => day.weekend)) {
     minimum = { nights: rules.weekendMinNights, when: "over a weekend" };
   }
   for (const { from, to, minNights } of rules.seasons) {
     if (minNights > minimum.nights && days.some(({ date }) => from <= date && date <= to)) {
-      minimum = { nights: minNights, when: `for ${formatDays(from, to)}` };
+      minimum = { nights: minNights, when: `for ${formatDays(from, to, today)}` };
     }
   }
   return minimum;

@@ -10,16 +10,25 @@ const monthNames =
 
 export const monthName = (date: IsoDate): string => monthNames[Number(date.slice(5, 7)) - 1] ?? "";
 
+const yearOf = (date: IsoDate) => date.slice(0, 4);
+
 /** February 2027 */
-export const formatMonth = (date: IsoDate): string => `${monthName(date)} ${date.slice(0, 4)}`;
+export const formatMonth = (date: IsoDate): string => `${monthName(date)} ${yearOf(date)}`;
 
-/** Fri 12 Feb */
-export const formatDay = (date: IsoDate): string =>
-  [weekdayNames[weekdayOf(date)], Number(date.slice(8)), monthName(date).slice(0, 3)].join(" ");
+/** Fri 12 Feb 2027 */
+export const formatDate = (date: IsoDate): string => `${formatDay(date)} ${yearOf(date)}`;
 
-/** Fri 12 Feb – Sun 14 Feb, or the one day. */
-export const formatDays = (from: IsoDate, to: IsoDate): string =>
-  from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
+/** Fri 12 Feb, and then its year if that is not the year of `today`. */
+export const formatDay = (date: IsoDate, today = date): string =>
+  yearOf(date) === yearOf(today)
+    ? [weekdayNames[weekdayOf(date)], Number(date.slice(8)), monthName(date).slice(0, 3)].join(" ")
+    : formatDate(date);
+
+/** Fri 12 Feb – Sun 14 Feb, or the one day. A year that both days share is given once. */
+export function formatDays(from: IsoDate, to: IsoDate, today = from): string {
+  if (from === to) return formatDay(from, today);
+  return `${formatDay(from, yearOf(from) === yearOf(to) ? to : today)} – ${formatDay(to, today)}`;
+}
 
 /** 10 am, 12 noon, 6:30 pm */
 export function formatTime(time: ClockTime): string {
@@ -30,9 +39,9 @@ export function formatTime(time: ClockTime): string {
 }
 
 /** Fri 12 Feb, 6:30 pm: always India's time, wherever the reader is. */
-export function formatInstant(instant: Date | Instant): string {
+export function formatInstant(instant: Date | Instant, today?: IsoDate): string {
   const at = new Date(instant);
-  return `${formatDay(dateInIndia(at))}, ${formatTime(timeInIndia(at))}`;
+  return `${formatDay(dateInIndia(at), today)}, ${formatTime(timeInIndia(at))}`;
 }
 
 /** 1 night, 3 nights */

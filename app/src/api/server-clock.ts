@@ -16,11 +16,11 @@ export function noteServerTime(header: string | null): void {
 /** Deadlines are the server's, and a phone's clock may be set to anything. */
 export const serverNow = (): Date => new Date(Date.now() + useOffsetMs.getState());
 
-const today = () => dateInIndia(serverNow());
+export const serverToday = (): IsoDate => dateInIndia(serverNow());
 
 export const useNow = (everyMs = minuteMs): Date => useReading(serverNow, everyMs);
 
-export const useToday = (): IsoDate => useReading(today, minuteMs);
+export const useToday = (): IsoDate => useReading(serverToday, minuteMs);
 
 function useReading<T>(read: () => T, everyMs: number): T {
   const offsetMs = useOffsetMs();

@@ -1,6 +1,6 @@
 import type { Notification } from "@amrai/core/contract/notifications";
 import { addDays, dateInIndia, minuteMs, timeInIndia } from "@amrai/core/dates";
-import { formatDay, formatMonth, formatTime, keepDatesWhole } from "@amrai/core/wording";
+import { formatTime, keepDatesWhole } from "@amrai/core/wording";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Bell from "lucide-react-native/icons/bell";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
@@ -11,6 +11,7 @@ import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import Star from "lucide-react-native/icons/star";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../ui/card";
+import { formatDay } from "../../ui/dates";
 import { IconBadge } from "../../ui/icon";
 import type { Glyph } from "../../ui/icon";
 import { Row, Stack } from "../../ui/stack";
@@ -79,7 +80,7 @@ function describeAge(at: Date, now: Date) {
   if (minutes < 60) return `${minutes} min ago`;
   if (day === today) return `Today, ${formatTime(timeInIndia(at))}`;
   if (day === addDays(today, -1)) return "Yesterday";
-  return day > addDays(today, -300) ? formatDay(day) : formatMonth(day);
+  return formatDay(day);
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,15 @@
-import type { Search } from "@amrai/core/contract/search";
+import type { PropertyCard as Found, Search } from "@amrai/core/contract/search";
+import type { SavedProperty } from "@amrai/core/contract/wishlist";
 import { daysBetween } from "@amrai/core/dates";
 import { propertyTypeNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
-import { counted, formatDay, formatDays } from "@amrai/core/wording";
+import { counted } from "@amrai/core/wording";
+import { formatDay, formatDays } from "../../ui/dates";
 import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
-import type { Shown } from "./property-card";
+
+export type Shown = Omit<SavedProperty, "onSale"> & Partial<SavedProperty & Found>;
 
 interface FactsProps {
   property: Shown;

@@ -1,5 +1,6 @@
 import type { Search } from "@amrai/core/contract/search";
-import { counted, formatDays, monthName } from "@amrai/core/wording";
+import { counted, monthName } from "@amrai/core/wording";
+import { formatDays } from "../../ui/dates";
 
 export function describeDates({ checkIn, checkOut, weekendsIn, kind }: Search): string {
   if (weekendsIn) return `Any weekend in ${monthName(weekendsIn)}`;

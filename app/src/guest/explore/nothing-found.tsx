@@ -1,6 +1,6 @@
-import { formatDays } from "@amrai/core/wording";
 import { Button } from "../../ui/button";
 import { Chip } from "../../ui/chips";
+import { formatDays } from "../../ui/dates";
 import { EmptyState } from "../../ui/empty-state";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";

@@ -1,9 +1,10 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import type { IsoDate } from "@amrai/core/dates";
-import { formatDay, formatInstant } from "@amrai/core/wording";
 import { useToday } from "../../api/server-clock";
+import { refundNames } from "../../shared/booking/refund-names";
 import { AmountLine } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
+import { formatDay, formatInstant } from "../../ui/dates";
 import { Text } from "../../ui/text";
 
 type Payment = Booking["payments"][number];
@@ -13,12 +14,6 @@ const methodNames: Partial<Record<string, string>> = {
   upi: "UPI",
   netbanking: "net banking",
   emi: "EMI",
-};
-
-const refundTitles: Record<Refund["status"], string> = {
-  pending: "Refund pending",
-  done: "Refunded",
-  failed: "Refund delayed",
 };
 
 export function PaymentCard({ payment: { id, amount, method, capturedAt } }: { payment: Payment }) {
@@ -35,7 +30,7 @@ export function RefundCard({ refund }: { refund: Refund }) {
   const today = useToday();
   return (
     <Card gap={0.5} tone={refund.status === "done" ? "success" : "warning"}>
-      <AmountLine strong label={refundTitles[refund.status]} amount={refund.amount} />
+      <AmountLine strong label={refundNames[refund.status]} amount={refund.amount} />
       <Notes notes={[refund.why, ...progressOf(refund, today)]} />
     </Card>
   );

@@ -50,14 +50,12 @@ export function TripCard({ trip }: { trip: Trip }) {
 }
 
 function Facts({ trip }: { trip: Trip }) {
-  const year = trip.checkIn.slice(0, 4);
-  const dates = describeDates(trip);
   return (
     <Stack flex gap={0.5}>
       <Text variant="strong" numberOfLines={2}>
         {trip.propertyName}
       </Text>
-      <Text variant="small">{useToday().startsWith(year) ? dates : `${dates} · ${year}`}</Text>
+      <Text variant="small">{describeDates(trip)}</Text>
       <Text variant="small" color="muted" numberOfLines={1}>
         {trip.town}
       </Text>

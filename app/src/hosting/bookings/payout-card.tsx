@@ -1,9 +1,9 @@
 import type { HostBooking } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
-import { formatInstant } from "@amrai/core/wording";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
+import { formatInstant } from "../../ui/dates";
 import { DetailRow } from "../../ui/list-row";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";

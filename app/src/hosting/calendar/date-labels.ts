@@ -2,7 +2,8 @@ import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
 import { eachNight, formatNights } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { formatDay, formatInstant, formatTime, keepDatesWhole } from "@amrai/core/wording";
+import { formatTime, keepDatesWhole } from "@amrai/core/wording";
+import { formatDay, formatInstant } from "../../ui/dates";
 import { isStay, takesAllOf } from "./entry-looks";
 
 /** "Nights of Fri 12 to Sun 14 Feb": the very days that the month colours. */

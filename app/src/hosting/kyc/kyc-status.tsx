@@ -1,6 +1,5 @@
 import { idKindNames, kycStatusNames } from "@amrai/core/contract/kyc";
 import type { Kyc } from "@amrai/core/contract/kyc";
-import { formatInstant } from "@amrai/core/wording";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -8,6 +7,7 @@ import { useNav } from "../../navigation/use-nav";
 import { BankRows } from "../../shared/kyc/bank-rows";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
+import { formatInstant } from "../../ui/dates";
 import { IconBadge } from "../../ui/icon";
 import { DetailRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";

@@ -1,7 +1,6 @@
 import { cancelOwnBooking, getOwnBooking, markOwnBalance } from "@amrai/core/contract/own-bookings";
 import type { OwnBooking } from "@amrai/core/contract/own-bookings";
 import { formatPhone } from "@amrai/core/phone";
-import { formatInstant } from "@amrai/core/wording";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
@@ -13,6 +12,7 @@ import { Avatar } from "../../ui/avatar";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { formatInstant } from "../../ui/dates";
 import { DetailRow } from "../../ui/list-row";
 import { Pill } from "../../ui/pill";
 import { QueryScreen } from "../../ui/query-screen";

@@ -1,6 +1,6 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
-import { formatInstant } from "@amrai/core/wording";
+import { formatInstant } from "../../ui/dates";
 import { Steps } from "../../ui/steps";
 import type { Step } from "../../ui/steps";
 

@@ -1,6 +1,7 @@
 import type { IsoDate } from "@amrai/core/dates";
 import type { Slot } from "@amrai/core/stay";
-import { counted, formatDay, formatDays } from "@amrai/core/wording";
+import { counted } from "@amrai/core/wording";
+import { formatDay, formatDays } from "../../ui/dates";
 
 export function describeDates(stay: {
   checkIn: IsoDate;

@@ -1,7 +1,8 @@
 import { dateInIndia, timeInIndia } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
-import { formatDay, formatTime } from "@amrai/core/wording";
+import { formatTime } from "@amrai/core/wording";
 import { Card } from "../../ui/card";
+import { formatDay } from "../../ui/dates";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 

@@ -1,7 +1,7 @@
 import type { IsoDate } from "@amrai/core/dates";
-import { formatDay } from "@amrai/core/wording";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatDay } from "../dates";
 import { Icon } from "../icon";
 import type { Glyph } from "../icon";
 import { onKeys } from "../keys";

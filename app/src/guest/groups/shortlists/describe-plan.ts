@@ -1,5 +1,6 @@
 import type { Shortlist } from "@amrai/core/contract/shortlists";
-import { counted, formatDay, formatDays } from "@amrai/core/wording";
+import { counted } from "@amrai/core/wording";
+import { formatDay, formatDays } from "../../../ui/dates";
 
 export function describePlan(
   { checkIn, checkOut, guests }: Pick<Shortlist, "checkIn" | "checkOut" | "guests">,

@@ -1,6 +1,6 @@
 import { renewTripLink, withdrawTripLink } from "@amrai/core/contract/trip-pages";
 import type { TripGroup } from "@amrai/core/contract/trip-pages";
-import { counted, formatDays } from "@amrai/core/wording";
+import { counted } from "@amrai/core/wording";
 import Eye from "lucide-react-native/icons/eye";
 import LinkOff from "lucide-react-native/icons/link-2-off";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -10,6 +10,7 @@ import { useApiMutation } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
 import { Button } from "../../../ui/button";
 import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { formatDays } from "../../../ui/dates";
 import { Divided } from "../../../ui/divider";
 import { ListRow } from "../../../ui/list-row";
 import { Notice } from "../../../ui/notice";

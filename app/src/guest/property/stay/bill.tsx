@@ -1,9 +1,9 @@
 import type { Quote } from "@amrai/core/contract/bookings";
 import { formatRupees } from "@amrai/core/money";
-import { formatDay } from "@amrai/core/wording";
 import { useState } from "react";
 import { AmountLines } from "../../../ui/amount-lines";
 import { Button } from "../../../ui/button";
+import { formatDay } from "../../../ui/dates";
 import { Notice } from "../../../ui/notice";
 import { Sheet } from "../../../ui/sheet";
 import { Skeleton } from "../../../ui/skeleton";

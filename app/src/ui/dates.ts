@@ -1,0 +1,12 @@
+// Core's wording of dates, told today's date, so that a day in another year shows its year.
+import type { Instant, IsoDate } from "@amrai/core/dates";
+import * as wording from "@amrai/core/wording";
+import { serverToday } from "../api/server-clock";
+
+export const formatDay = (date: IsoDate): string => wording.formatDay(date, serverToday());
+
+export const formatDays = (from: IsoDate, to: IsoDate): string =>
+  wording.formatDays(from, to, serverToday());
+
+export const formatInstant = (instant: Date | Instant): string =>
+  wording.formatInstant(instant, serverToday());
