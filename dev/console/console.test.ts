@@ -36,6 +36,25 @@ it("pays an order, and settles its refund two minutes of the clock later", async
   expect(items[0].subject).toMatch(/refund/i);
 });
 
+it("opens and decides a dispute, and refunds in the dashboard, with or without webhooks", async () => {
+  const { orderId } = await hold(scene.guest, scene.property, longWeekend(market));
+  const payment = `/payments/${(await call("POST", `/orders/${orderId}/payments`, {})).id}`;
+  const { delivered } = market.razorpay.webhooks;
+  delivered.length = 0;
+
+  const dispute = await call("POST", `${payment}/disputes`, { amount: 5000_00, webhook: false });
+  expect(dispute).toMatchObject({ amount: 5000_00, status: "open" });
+  await call("POST", `/disputes/${dispute.id}/outcome`, { outcome: "won" });
+  expect(await call("POST", `${payment}/refunds`, { amount: 1000_00 })).toMatchObject({
+    status: "processed",
+    receipt: null,
+  });
+  expect(delivered.map(({ event }) => event)).toEqual(["payment.dispute.won", "refund.processed"]);
+  expect(await call("POST", `${payment}/disputes`, { amount: 99_999_00 })).toMatchObject({
+    statusCode: 400,
+  });
+});
+
 it("turns the gateway off and on", async () => {
   const booking = () => hold(scene.guest, scene.property, longWeekend(market));
   await call("PUT", "/gateway", { up: false });

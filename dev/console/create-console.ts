@@ -4,10 +4,9 @@ import Fastify, { type FastifyInstance } from "fastify";
 import Joi from "joi";
 import { runJobs } from "../due-work";
 import { advance } from "../pass-time";
-import { payoutHandlings, refundHandlings, type Faults } from "../stand-ins/razorpay/gateway";
-import type { Attempt } from "../stand-ins/razorpay/payments";
 import type { StandIns } from "../stand-ins/start-stand-ins";
-import { addDevAppRoutes, attemptBody, type ById } from "./dev-app-routes";
+import { addDevAppRoutes, type ById } from "./dev-app-routes";
+import { addGatewayRoutes } from "./gateway-routes";
 
 const pageFiles = {
   "/": ["index.html", "text/html"],
@@ -62,41 +61,6 @@ function addClockRoutes(http: FastifyInstance, server: Server, standIns: StandIn
       return { now: clock.now() };
     },
   );
-}
-
-function addGatewayRoutes(http: FastifyInstance, server: Server, { razorpay }: StandIns) {
-  const { faults, books } = razorpay;
-  const state = () => ({ up: !faults.down, refunds: faults.refunds, payouts: faults.payouts });
-  const body = Joi.object({
-    up: Joi.boolean(),
-    refunds: Joi.valid(...refundHandlings),
-    payouts: Joi.valid(...payoutHandlings),
-  });
-
-  http.get("/gateway", state);
-  http.put<{ Body: Partial<ReturnType<typeof state>> }>(
-    "/gateway",
-    { schema: { body } },
-    (request) => {
-      const { up, ...handled } = { ...state(), ...request.body };
-      Object.assign(faults, { ...handled, down: !up } satisfies Partial<Faults>);
-      return state();
-    },
-  );
-
-  http.get<ById>("/orders/:id", ({ params }) => razorpay.order(params.id));
-  http.post<ById<Attempt>>("/orders/:id/payments", attemptBody, async (request) => {
-    const { paymentId } = await razorpay.pay(request.params.id, request.body);
-    await runJobs(server);
-    return books.payments.get(paymentId);
-  });
-
-  http.get("/payouts", () => ({ items: [...books.payouts.values()].reverse() }));
-  http.post<ById>("/payouts/:id/reversal", async ({ params }) => {
-    await razorpay.reversePayout(params.id);
-    await runJobs(server);
-    return books.payouts.get(params.id);
-  });
 }
 
 /** Plays another booking site: put a calendar here, then import it by its address. */

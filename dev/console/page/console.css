@@ -78,6 +78,7 @@ fieldset {
 a,
 button,
 select,
+input[type="number"],
 #channel label {
   padding: 10px 16px;
   border: 1px solid var(--line);
@@ -105,12 +106,18 @@ a {
   color: var(--terracotta);
   font-weight: 600;
 }
-#gateway label {
+:is(#gateway, #claim, #verdict) label {
+  gap: 12px;
   display: flex;
   align-items: center;
   justify-content: space-between;
   min-height: 52px;
-  & input {
+  & select,
+  & input[type="number"] {
+    box-sizing: border-box;
+    width: 210px;
+  }
+  & input[type="checkbox"] {
     width: 24px;
     height: 24px;
   }

@@ -1,14 +1,21 @@
 /* global document */
 
-const [problem, now, moves, gateway, channel, messages] = [
+const ids = [
   "problem",
   "now",
   "moves",
   "gateway",
+  "claim",
+  "verdict",
+  "result",
   "channel",
   "messages",
-].map((id) => document.getElementById(id));
+];
+const [problem, now, moves, gateway, claim, verdict, result, channel, messages] = ids.map((id) =>
+  document.getElementById(id),
+);
 
+const rupees = new Intl.NumberFormat("en-IN", { style: "currency", currency: "INR" });
 const indiaTime = new Intl.DateTimeFormat("en-IN", {
   timeZone: "Asia/Kolkata",
   weekday: "short",
@@ -18,7 +25,7 @@ const indiaTime = new Intl.DateTimeFormat("en-IN", {
   minute: "2-digit",
 });
 
-let shownMessages;
+const shown = new Map();
 
 moves.addEventListener("click", async ({ target }) => {
   if (!target.value) return;
@@ -29,22 +36,45 @@ moves.addEventListener("click", async ({ target }) => {
 gateway.addEventListener("change", ({ target }) => {
   refresh(call("/gateway", "PUT", { [target.name]: target.checked ?? target.value }));
 });
+claim.addEventListener("submit", (event) => {
+  const amount = claim.rupees.value ? Math.round(claim.rupees.value * 100) : undefined;
+  submit(event, `/payments/${claim.payment.value}/${event.submitter.value}`, { amount });
+});
+verdict.addEventListener("submit", (event) => {
+  submit(event, `/disputes/${verdict.dispute.value}/outcome`, { outcome: event.submitter.value });
+});
 channel.addEventListener("change", () => refresh());
 setInterval(refresh, 1500);
 refresh();
+
+async function submit(event, path, body) {
+  event.preventDefault();
+  result.textContent = await call(path, "POST", { ...body, webhook: claim.webhook.checked }).then(
+    ({ entity, id, amount, status }) =>
+      `The ${entity} ${id} of ${rupees.format(amount / 100)} is ${status}.`,
+    (error) => `${error.message}.`,
+  );
+  await refresh();
+}
 
 /** Shows the stand-ins' state, once any change under way has been made. */
 async function refresh(change) {
   try {
     await change;
-    const [clock, faults, sent] = await Promise.all(
-      ["clock", "gateway", channel.kind.value].map((name) => call(`/${name}`)),
+    const [clock, faults, payments, disputes, sent] = await Promise.all(
+      ["clock", "gateway", "payments", "disputes", channel.kind.value].map((name) =>
+        call(`/${name}`),
+      ),
     );
     now.value = indiaTime.format(new Date(clock.now));
     gateway.up.checked = faults.up;
-    gateway.refunds.value = faults.refunds;
-    gateway.payouts.value = faults.payouts;
-    showMessages(sent.items);
+    for (const name of ["setup", "refunds", "payouts"]) gateway[name].value = faults[name];
+    const captured = payments.items.filter(({ status }) => status === "captured");
+    const open = disputes.items.filter(({ status }) => ["open", "under_review"].includes(status));
+    show(claim.payment, captured, asOption);
+    show(verdict.dispute, open, asOption);
+    verdict.hidden = open.length === 0;
+    show(messages, sent.items, asMessage);
     problem.hidden = true;
   } catch (error) {
     problem.textContent = `That didn't work (${error.message}). Check the dev server's terminal.`;
@@ -52,19 +82,24 @@ async function refresh(change) {
   }
 }
 
-function showMessages(items) {
-  // Redrawing an unchanged list would drop a code that is being selected.
-  if (JSON.stringify(items) === shownMessages) return;
-  shownMessages = JSON.stringify(items);
-  messages.replaceChildren(
-    ...items.map(({ to, subject, title, text, body }) =>
-      element(
-        "li",
-        element("small", `To ${to}`),
-        element("h3", subject ?? title ?? "Text message"),
-        element("pre", text ?? body),
-      ),
-    ),
+function show(list, items, draw) {
+  // Redrawing an unchanged list would drop what is selected in it.
+  if (JSON.stringify(items) === shown.get(list)) return;
+  shown.set(list, JSON.stringify(items));
+  list.replaceChildren(...items.map((item) => draw(item, list.value)));
+}
+
+function asOption({ id, amount, created_at }, chosenId) {
+  const label = `${rupees.format(amount / 100)}, ${indiaTime.format(created_at * 1000)}`;
+  return Object.assign(element("option", label), { value: id, selected: id === chosenId });
+}
+
+function asMessage({ to, subject, title, text, body }) {
+  return element(
+    "li",
+    element("small", `To ${to}`),
+    element("h3", subject ?? title ?? "Text message"),
+    element("pre", text ?? body),
   );
 }
 

@@ -38,9 +38,18 @@
           <form id="gateway">
             <label>Gateway is on <input type="checkbox" role="switch" name="up" /></label>
             <label>
+              Our set-up
+              <select name="setup">
+                <option value="right">Is right</option>
+                <option value="wrong_key">Has a wrong key</option>
+                <option value="wrong_address">Has an unlisted IP</option>
+              </select>
+            </label>
+            <label>
               Refunds
               <select name="refunds">
                 <option value="process">Arrive in 2 minutes</option>
+                <option value="process_at_once">Arrive at once</option>
                 <option value="fail">Fail after 2 minutes</option>
                 <option value="refuse">Are refused</option>
               </select>
@@ -51,9 +60,43 @@
                 <option value="process">Arrive in 2 minutes</option>
                 <option value="fail">Fail after 2 minutes</option>
                 <option value="refuse">Are refused</option>
+                <option value="refuse_imps">Fail by IMPS</option>
+                <option value="queue">Wait for money</option>
+                <option value="await_approval">Wait for approval</option>
               </select>
             </label>
           </form>
+        </section>
+        <section>
+          <h2>After a payment</h2>
+          <form id="claim">
+            <label
+              >Payment
+              <select name="payment" required></select
+            ></label>
+            <label
+              >Rupees
+              <input name="rupees" type="number" min="1" step="0.01" placeholder="All of it"
+            /></label>
+            <label
+              >Send its webhook <input type="checkbox" role="switch" name="webhook" checked
+            /></label>
+            <fieldset aria-label="What happens to it">
+              <button value="disputes">Open a dispute</button>
+              <button value="refunds">Refund in the dashboard</button>
+            </fieldset>
+          </form>
+          <form id="verdict" hidden>
+            <label
+              >Dispute
+              <select name="dispute" required></select
+            ></label>
+            <fieldset aria-label="The bank's decision">
+              <button value="won">We win</button>
+              <button value="lost">We lose</button>
+            </fieldset>
+          </form>
+          <p id="result" role="status"></p>
         </section>
         <section>
           <h2>Demo accounts</h2>

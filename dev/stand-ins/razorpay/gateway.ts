@@ -1,10 +1,10 @@
 import { createHash } from "node:crypto";
 import type { InjectOptions } from "fastify";
 import type { Books } from "./books";
-import type { WebhookOutbox } from "./webhook-outbox";
+import type { Stamps, WebhookOutbox } from "./webhook-outbox";
 
 /** What every part of the stand-in works on. */
-export interface Gateway {
+export interface Gateway extends Stamps {
   books: Books;
   webhooks: WebhookOutbox;
   faults: Faults;
@@ -12,9 +12,6 @@ export interface Gateway {
   hung: { request: InjectOptions; since: number }[];
   /** How often each call has come, by names such as `GET /v1/payments/:id`. */
   calls: Map<string, number>;
-  newId(prefix: string): string;
-  /** Unix seconds on the movable clock. */
-  now(): number;
 }
 
 export interface Faults {

@@ -1,6 +1,11 @@
 import { createHmac } from "node:crypto";
 import type { Dispute, Order, Payment, Payout, Refund } from "./books";
-import type { Gateway } from "./gateway";
+
+export interface Stamps {
+  newId(prefix: string): string;
+  /** Unix seconds on the movable clock. */
+  now(): number;
+}
 
 interface Webhook {
   id: string;
@@ -25,7 +30,7 @@ export class WebhookOutbox {
 
   constructor(
     readonly secret: string,
-    private readonly stamps: Pick<Gateway, "newId" | "now">,
+    private readonly stamps: Stamps,
   ) {}
 
   /** The entities are written out now, so a late delivery tells old news, as Razorpay's do. */
