@@ -9,6 +9,7 @@ import { migrate } from "./platform/migrate";
 import type { Settings } from "./platform/settings";
 import { createVault } from "./platform/vault";
 import { createWorker } from "./platform/worker";
+import { GatewaySetupFault, GatewayUnavailable } from "./ports/gateway";
 import type { Services } from "./ports/services";
 
 export type Server = Awaited<ReturnType<typeof createServer>>;
@@ -25,6 +26,12 @@ export async function createServer(
   const endpoints = features.flatMap((feature) => feature.routes ?? []);
   const http = await createHttp(deps, endpoints, createAuthenticator(deps));
   const worker = createWorker(deps, pool, features);
+  for (const gateway of [services.payments, services.payouts]) {
+    gateway.watch((err) => {
+      if (err instanceof GatewaySetupFault) log.error({ err }, "Razorpay refuses our set-up");
+      else if (err instanceof GatewayUnavailable) log.warn({ err }, "A call to Razorpay failed");
+    });
+  }
   http.addHook("onListen", async () => {
     for (const { warmUp } of features) {
       await warmUp?.(deps).catch((err: unknown) => log.warn({ err }, "Warming up failed"));

@@ -20,6 +20,7 @@ import { webhooksMigration } from "./features/webhooks/migration";
 import { wishlistMigration } from "./features/wishlist/migration";
 import type { Migrations } from "./platform/migrate";
 import { rateLimitsMigration } from "./platform/rate-limits";
+import { sweepRunsMigration } from "./platform/sweep-runs";
 
 /** A released migration never changes: add a new one at the end. */
 export const migrations: Migrations = {
@@ -44,4 +45,5 @@ export const migrations: Migrations = {
   "019-staff": staffMigration,
   "020-privacy": privacyMigration,
   "021-bills": billMigration,
+  "022-sweep-runs": sweepRunsMigration,
 };

@@ -35,6 +35,15 @@ export class DatabaseFailure extends Error {
 const maxNamedStatements = 500;
 
 export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.Pool; db: Db } {
+  const pool = openPool(settings, log);
+  const nameOf = statementNames(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
+  const dialect = new PostgresDialect({
+    pool: { connect: () => borrow(pool, nameOf), end: () => pool.end() },
+  });
+  return { pool, db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }) };
+}
+
+export function openPool(settings: DatabaseSettings, log: Log) {
   const pool = new pg.Pool({
     connectionString: withDatabaseUser(settings.DATABASE_URL),
     max: settings.DATABASE_POOL_SIZE,
@@ -48,12 +57,7 @@ export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.P
   // Without listeners, a dropped connection would end the process.
   const noteDrop = (err: Error) => log.warn({ err }, "A database connection dropped");
   pool.on("error", noteDrop).on("connect", (client) => client.on("error", noteDrop));
-
-  const nameOf = statementNames(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
-  const dialect = new PostgresDialect({
-    pool: { connect: () => borrow(pool, nameOf), end: () => pool.end() },
-  });
-  return { pool, db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }) };
+  return pool;
 }
 
 function columnTypes() {

@@ -10,4 +10,12 @@ export interface Deps extends Services {
   settings: Settings;
   log: Log;
   vault: Vault;
+  /** Only within a run of a sweep. `sweepEach` keeps to it, and so must any other long loop. */
+  budget?: SweepBudget;
+}
+
+interface SweepBudget {
+  isSpent(): boolean;
+  /** Says that something due is left for the next run, so that the sweep's lag keeps growing. */
+  leaveWork(): void;
 }

@@ -6,8 +6,10 @@ import type { Job, Sweep } from "./jobs";
 export interface Feature {
   routes?: Endpoint[];
   jobs?: Job<never>[];
-  /** Timed rules by name. Each runs every minute, perhaps in several processes at once. */
+  /** Timed rules by name. Each runs every minute, in one process at a time. */
   sweeps?: Record<string, Sweep>;
+  /** Those that a paying guest waits for. They run in the `confirmations` lane. */
+  urgentSweeps?: Record<string, Sweep>;
   /** Runs once the API listens, to load what its first requests would otherwise wait for. */
   warmUp?: (deps: Deps) => Promise<unknown>;
   /** Encrypts again, with the newest key, whatever the feature has sealed. */

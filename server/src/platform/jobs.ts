@@ -7,7 +7,23 @@ import type { Deps } from "./deps";
 /** An effect that leaves after its transaction commits. It may run twice, and is retried if it throws. */
 export interface Job<Payload> {
   name: string;
+  /** By default, `general`. */
+  lane?: Lane;
+  /** Its place among the jobs that wait in its lane. By default, between the two. */
+  priority?: "first" | "last";
   run: (deps: Deps, payload: Payload) => Promise<unknown>;
+}
+
+/**
+ * `confirmations` is only for turning money that has arrived into bookings, and its jobs call no
+ * outside service. `gateway` is for the jobs that wait on Razorpay.
+ */
+export type Lane = "confirmations" | "gateway" | "general";
+
+/** Lower goes first. All lanes search one index, so the long backlogs of transfers go at its end. */
+export function priorityOf({ lane = "general", priority }: Pick<Job<never>, "lane" | "priority">) {
+  const inLane = priority ? { first: -1, last: 1 }[priority] : 0;
+  return { confirmations: -10, general: 0, gateway: 10 }[lane] + inLane;
 }
 
 export type Sweep = (deps: Deps) => Promise<unknown>;
@@ -25,7 +41,8 @@ export async function enqueue<Payload extends object>(
   await sql`
     select from graphile_worker.add_job(
       ${job.name}, ${JSON.stringify(payload)}::json,
-      job_key => ${key && `${job.name}:${key}`}, max_attempts => ${maxAttempts})
+      job_key => ${key && `${job.name}:${key}`}, max_attempts => ${maxAttempts},
+      priority => ${priorityOf(job)})
   `.execute(db);
 }
 
@@ -49,16 +66,22 @@ export async function releaseAbandonedJobs({ db }: Deps) {
 /** The most rows that one run of a sweep takes on. */
 export const sweepBatch = 500;
 
-/** Works through a sweep's rows, so that one that keeps failing holds up no other. */
+/** Works through a sweep's rows, within its budget. One that keeps failing holds up no other. */
 export async function sweepEach<Row extends { id: string }>(
-  { log, settings }: Deps,
+  { log, settings, budget }: Deps,
   rows: Row[],
   work: (row: Row) => Promise<unknown>,
 ) {
   // A third of the pool, so that requests still get connections.
   const limit = pLimit(Math.floor(settings.DATABASE_POOL_SIZE / 3));
-  const attempt = (row: Row) =>
-    work(row).catch((err: unknown) => log.error({ err, id: row.id }, "A sweep failed on one row"));
+  async function attempt(row: Row) {
+    if (budget?.isSpent()) return budget.leaveWork();
+    await work(row).catch((err: unknown) => {
+      budget?.leaveWork();
+      log.error({ err, id: row.id }, "A sweep failed on one row");
+    });
+  }
+  if (rows.length === sweepBatch) budget?.leaveWork();
   await Promise.all(rows.map((row) => limit(attempt, row)));
 }
 

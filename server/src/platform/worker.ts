@@ -1,44 +1,61 @@
 import { Logger, parseCronItems, run, runOnce } from "graphile-worker";
-import type { Runner, Task } from "graphile-worker";
+import type { Runner, TaskList } from "graphile-worker";
 import type pg from "pg";
+import { openPool } from "./database";
 import type { Deps } from "./deps";
 import type { Feature } from "./feature";
-import type { Job } from "./jobs";
+import { priorityOf, releaseAbandonedJobs } from "./jobs";
+import type { Job, Lane } from "./jobs";
 import type { Log } from "./log";
+import { runSweep } from "./sweep-runs";
 
-const concurrentJobs = 6;
+/** How many jobs of each lane one process runs at once. No lane can take another's places. */
+const places: Record<Lane, number> = { confirmations: 6, gateway: 6, general: 8 };
 
-export function createWorker(deps: Deps, pgPool: pg.Pool, features: Feature[]) {
-  const jobs = features.flatMap((feature) => feature.jobs ?? []);
-  const sweeps = features
-    .flatMap((feature) => Object.entries(feature.sweeps ?? {}))
-    .map(([name, sweep]) => ({ name: `sweep:${name}`, run: sweep }));
-  const taskList = Object.fromEntries(
-    [...jobs, ...sweeps].map((job) => [job.name, asTask(deps, job)]),
-  );
-  const options = () => ({
+/** Besides the one on which each lane listens for new jobs. */
+const queueConnections = 3;
+
+export function createWorker(deps: Deps, appPool: pg.Pool, features: Feature[]) {
+  const { log, settings } = deps;
+  const sweeps = features.flatMap(({ sweeps, urgentSweeps }) => [
+    ...asJobs(urgentSweeps, "confirmations"),
+    ...asJobs(sweeps, "general"),
+  ]);
+  const jobs = [...features.flatMap((feature) => feature.jobs ?? []), ...sweeps];
+  const options = (pgPool: pg.Pool, taken: Job<never>[]) => ({
     pgPool,
-    taskList,
-    logger: workerLog(deps.log),
+    taskList: asTasks(deps, taken),
+    logger: workerLog(log),
     noHandleSignals: true,
-    noPreparedStatements: !deps.settings.DATABASE_NAMED_STATEMENTS,
+    noPreparedStatements: !settings.DATABASE_NAMED_STATEMENTS,
   });
-  let runner: Runner | undefined;
+  const runners: Runner[] = [];
+  let queuePool: pg.Pool | undefined;
   // The queue records a job's end without awaiting it, so losing PostgreSQL just then would end
   // the process. The job stays locked until `releaseAbandonedJobs` frees it.
-  const survive = (err: unknown) => deps.log.error({ err }, "A promise failed unobserved");
+  const survive = (err: unknown) => log.error({ err }, "A promise failed unobserved");
 
   return {
     async start() {
-      const parsedCronItems = everyMinute(sweeps.map(({ name }) => name));
       process.on("unhandledRejection", survive);
-      runner = await run({ ...options(), concurrency: concurrentJobs, parsedCronItems });
+      const lanes = Object.entries(places);
+      const size = lanes.length + queueConnections;
+      queuePool = openPool({ ...settings, DATABASE_POOL_SIZE: size }, log);
+      for (const [name, concurrency] of lanes) {
+        const inLane = ({ lane = "general" }: Job<never>) => lane === name;
+        const parsedCronItems = everyMinute(sweeps.filter(inLane));
+        runners.push(
+          await run({ ...options(queuePool, jobs.filter(inLane)), concurrency, parsedCronItems }),
+        );
+      }
     },
     async stop() {
-      await runner?.stop();
+      await Promise.all(runners.splice(0).map((runner) => runner.stop()));
+      await queuePool?.end();
+      queuePool = undefined;
       process.off("unhandledRejection", survive);
     },
-    runOnce: () => runOnce(options()),
+    runOnce: () => runOnce(options(appPool, jobs)),
     sweeps,
   };
 }
@@ -49,18 +66,37 @@ export const workerLog = (log: Log) =>
     if (level === "error") log.error({ job, jobId, err: meta?.error }, "Background work failed");
   });
 
-function asTask(deps: Deps, job: Job<never>): Task {
-  return async (payload) => {
-    await job.run(deps, payload as never);
-  };
+function asJobs(sweeps: Feature["sweeps"], lane: Lane) {
+  return Object.entries(sweeps ?? {}).map(([name, sweep]) => {
+    const job = {
+      name: `sweep:${name}`,
+      lane,
+      priority: "first",
+      run: (deps: Deps) => runSweep(deps, name, sweep),
+    } as const;
+    // A named queue runs one job at a time across all processes, and the key lets only one wait.
+    // The sweep that frees a killed worker's queues can't be left waiting in one of them.
+    const queueName = sweep === releaseAbandonedJobs ? undefined : job.name;
+    const spec = { queueName, jobKey: job.name, priority: priorityOf(job), maxAttempts: 1 };
+    return { ...job, spec };
+  });
 }
 
-function everyMinute(tasks: string[]) {
+function asTasks(deps: Deps, jobs: Job<never>[]): TaskList {
+  return Object.fromEntries(
+    jobs.map(({ name, run }) => [
+      name,
+      async (payload) => void (await run(deps, payload as never)),
+    ]),
+  );
+}
+
+function everyMinute(sweeps: ReturnType<typeof asJobs>) {
   return parseCronItems(
-    tasks.map((name) => ({
+    sweeps.map(({ name, spec }) => ({
       task: name,
       match: "* * * * *",
-      options: { backfillPeriod: 0, maxAttempts: 1, jobKey: name },
+      options: { ...spec, backfillPeriod: 0 },
     })),
   );
 }

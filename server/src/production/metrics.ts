@@ -1,6 +1,6 @@
 import { fastify } from "fastify";
 import { sql } from "kysely";
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from "prom-client";
+import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from "prom-client";
 import type { Server } from "../create-server";
 import type { Deps } from "../platform/deps";
 
@@ -11,7 +11,7 @@ const backlogHelp = {
 };
 
 /** A server for a private port: Prometheus metrics, and health checks for a process with no API. */
-export function createMetricsServer({ http, deps }: Server) {
+export function createMetricsServer({ http, deps, worker }: Server) {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
@@ -35,12 +35,42 @@ export function createMetricsServer({ http, deps }: Server) {
     ]),
   );
 
+  const sweepLag = new Gauge({
+    name: "amrai_sweep_lag_seconds",
+    help: "How long ago a sweep last began a run that left nothing undone",
+    labelNames: ["sweep"],
+    registers,
+  });
+
+  const gatewayCalls = new Counter({
+    name: "amrai_gateway_calls_total",
+    help: "Calls to Razorpay and RazorpayX, by how they ended",
+    labelNames: ["gateway", "outcome"],
+    registers,
+  });
+  for (const gateway of ["payments", "payouts"] as const) {
+    deps[gateway].watch((failure) =>
+      gatewayCalls.inc({ gateway, outcome: failure?.name ?? "Answered" }),
+    );
+  }
+
   const metrics = fastify({ forceCloseConnections: true });
   metrics.get("/metrics", async (_request, reply) => {
     // While PostgreSQL is away the backlog is unknown, and the process's own figures matter most.
     const rows = await measureBacklog(deps).catch(() => []);
     for (const [name, gauge] of backlog) {
       gauge.set(rows.find((row) => row.name === name)?.value ?? NaN);
+    }
+    const runs = await deps.db
+      .selectFrom("sweepRuns")
+      .select(["name", "caughtUpAt"])
+      .execute()
+      .catch(() => []);
+    sweepLag.reset();
+    for (const { name: sweep, caughtUpAt } of runs) {
+      // The table also remembers the sweeps of earlier releases.
+      if (!worker.sweeps.some(({ name }) => name === `sweep:${sweep}`)) continue;
+      sweepLag.set({ sweep }, (deps.clock.now().getTime() - caughtUpAt.getTime()) / 1000);
     }
     return reply.type(registry.contentType).send(await registry.metrics());
   });

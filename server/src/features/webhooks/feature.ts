@@ -1,7 +1,12 @@
 import { receivePaymentEvent, receivePayoutEvent } from "@amrai/core/contract/webhooks";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
-import { forgetOldEvents, processEvent, processStalledEvents } from "./process-event";
+import {
+  forgetOldEvents,
+  processCapture,
+  processEvent,
+  processStalledEvents,
+} from "./process-event";
 import { receiveEvent } from "./receive-event";
 
 export const webhooks: Feature = {
@@ -13,6 +18,6 @@ export const webhooks: Feature = {
       receiveEvent(deps, deps.payouts.readWebhook(rawBody, rawHeaders)),
     ),
   ],
-  jobs: [processEvent],
+  jobs: [processEvent, processCapture],
   sweeps: { processStalledEvents, forgetOldEvents },
 };

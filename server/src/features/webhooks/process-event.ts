@@ -15,6 +15,8 @@ const stalledMinutes = 5;
 
 export const processEvent: Job<{ id: string }> = {
   name: "process-webhook",
+  lane: "gateway",
+  priority: "first",
   async run(deps, { id }) {
     const { db, clock } = deps;
     const stored = await db
@@ -33,7 +35,17 @@ export const processEvent: Job<{ id: string }> = {
   },
 };
 
-export const queueEvent = (db: Db, id: string) => enqueue(db, processEvent, { id });
+/** The event of a capture says all that we need, so it waits behind no call to Razorpay. */
+export const processCapture: Job<{ id: string }> = {
+  name: "process-capture",
+  lane: "confirmations",
+  run: processEvent.run,
+};
+
+export function queueEvent(db: Db, event: GatewayEvent) {
+  const isCapture = event.kind === "payment" && event.payment.status === "captured";
+  return enqueue(db, isCapture ? processCapture : processEvent, { id: event.id });
+}
 
 /** A job backs off for hours and then gives up, while a late payment has minutes to buy its stay. */
 export async function processStalledEvents(deps: Deps) {

@@ -15,7 +15,7 @@ export async function receiveEvent({ db, clock }: Deps, event: GatewayEvent | nu
       .onConflict((clash) => clash.doNothing())
       .returning("id")
       .executeTakeFirst();
-    if (isNew) await queueEvent(tx, event.id);
+    if (isNew) await queueEvent(tx, event);
   });
   return { received: true };
 }
