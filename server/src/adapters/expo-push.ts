@@ -46,5 +46,6 @@ function toTicket(ticket: ExpoPushTicket): PushTicket {
 /** Expo's message can quote the token, so only its code is passed on. */
 function failureOf({ details }: ExpoPushErrorReceipt): PushFailure {
   const cause = details?.error ?? "Unknown";
+  if (cause === "MessageRateExceeded") return { status: "too_fast" };
   return cause === "DeviceNotRegistered" ? { status: "dead_token" } : { status: "failed", cause };
 }

@@ -14,8 +14,9 @@ export interface PushMessage {
   data?: Record<string, unknown>;
 }
 
-/** `dead_token` means that the device is gone for good, so its token should be forgotten. */
-export type PushFailure = { status: "dead_token" } | { status: "failed"; cause: string };
+/** A `dead_token`'s device is gone for good. What was sent `too_fast` may pass later. */
+export type PushFailure =
+  { status: "dead_token" | "too_fast" } | { status: "failed"; cause: string };
 
 export type PushTicket = { status: "accepted"; id: string } | PushFailure;
 

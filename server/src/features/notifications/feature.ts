@@ -4,7 +4,7 @@ import { serve } from "../../platform/http/endpoint";
 import { countUnread, listInbox, markAllRead, markRead } from "./inbox";
 import { readPushReceipts } from "./read-push-receipts";
 import { sendMail } from "./send-mail";
-import { sendPush } from "./send-push";
+import { pushToDevice, sendPush } from "./send-push";
 import { readSettings, saveSettings } from "./settings";
 
 export const notifications: Feature = {
@@ -18,6 +18,6 @@ export const notifications: Feature = {
       saveSettings(db, viewer.id, body),
     ),
   ],
-  jobs: [sendPush, sendMail],
+  jobs: [sendPush, pushToDevice, sendMail],
   sweeps: { readPushReceipts },
 };

@@ -29,6 +29,13 @@ async function addDevice(person: Person, pushToken = `ExponentPushToken[${random
   return pushToken;
 }
 
+async function retryJobs() {
+  await sql`select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
+    market.db,
+  );
+  await market.settle();
+}
+
 describe("the inbox", () => {
   it("pages newest first, also through notices of one instant", async () => {
     const asha = await signUp(market);
@@ -66,10 +73,7 @@ describe("the inbox", () => {
     expect((await inboxOf(asha)).items).toMatchObject([{ title: "News" }]);
     expect([...pushedTo(device), ...mailedTo(asha)]).toEqual([]);
 
-    await sql`select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
-      market.db,
-    );
-    await market.settle();
+    await retryJobs();
     expect(pushedTo(device)).toEqual(["News"]);
     expect(mailedTo(asha)).toMatchObject([{ subject: "News" }]);
   });
@@ -117,6 +121,24 @@ describe("push", () => {
       ["Before"],
       ["After", "Before"],
     ]);
+  });
+
+  it.each([
+    ["fails its whole request", () => Promise.reject(new Error("Tokens of two projects"))],
+    ["is told to slow down", async () => [{ status: "too_fast" as const }]],
+  ])("reaches each device once, though one of them %s at first", async (_, refuse) => {
+    const asha = await signUp(market);
+    const [good, bad] = [await addDevice(asha), await addDevice(await signIn(market, asha.email))];
+    const { send } = market.deps.push;
+    const refusing = vi
+      .spyOn(market.deps.push, "send")
+      .mockImplementation((all) => (all.some(({ to }) => to === bad) ? refuse() : send(all)));
+    await tell(asha);
+    refusing.mockRestore();
+    expect([good, bad].map(pushedTo)).toEqual([["News"], []]);
+
+    await retryJobs();
+    expect([good, bad].map(pushedTo)).toEqual([["News"], ["News"]]);
   });
 
   it("logs why the push service refused one", async () => {

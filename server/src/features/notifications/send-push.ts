@@ -1,3 +1,5 @@
+import type { Db } from "../../platform/database";
+import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import type { Log } from "../../platform/log";
 import type { PushReceipt, PushTicket } from "../../ports/push";
@@ -6,43 +8,55 @@ import { forgetPushTokens } from "../accounts/devices";
 /** A push holds 4,096 bytes, and a character takes up to four. The inbox has the whole text. */
 const mostCharacters = { title: 100, body: 500 };
 
+/** Each device gets a job of its own, since one bad token can make Expo refuse a whole request. */
 export const sendPush: Job<{ id: string }> = {
   name: "send-push",
-  async run({ db, clock, push, log }, { id }) {
+  async run({ db }, { id }) {
+    const devices = await devicesFor(db, id).select("signIns.id as signInId").execute();
+    for (const { signInId } of devices) {
+      await enqueue(db, pushToDevice, { id, signInId }, `${id}:${signInId}`);
+    }
+  },
+};
+
+export const pushToDevice: Job<{ id: string; signInId: string }> = {
+  name: "push-to-device",
+  async run({ db, clock, push, log }, { id, signInId }) {
     const sentAt = clock.now();
-    const devices = await db
-      .selectFrom("notifications")
-      .innerJoin("signIns", "signIns.userId", "notifications.userId")
-      .select(["title", "body", "link", "signIns.id as signInId", "pushToken"])
-      .where("notifications.id", "=", id)
-      .where("pushToken", "is not", null)
+    const found = await devicesFor(db, id)
+      .select(["title", "body", "link", "pushToken"])
+      .where("signIns.id", "=", signInId)
       .where("signIns.expiresAt", ">", sentAt)
       .$narrowType<{ pushToken: string }>()
-      .execute();
-    if (devices.length === 0) return;
+      .executeTakeFirst();
+    if (!found) return;
 
-    const tickets = await push.send(
-      devices.map(({ pushToken, title, body, link }) => ({
+    const { pushToken, title, body, link } = found;
+    const tickets = await push.send([
+      {
         to: pushToken,
         title: shortened(title, mostCharacters.title),
         body: shortened(body, mostCharacters.body),
         data: { notificationId: id, link: link ?? "/inbox" },
-      })),
-    );
-
+      },
+    ]);
+    const [ticket] = tickets;
+    if (ticket?.status === "too_fast") throw new Error("The device is getting pushes too fast.");
     logRefusals(log, tickets);
-    const dead = devices.filter((_, index) => tickets[index]?.status === "dead_token");
-    await forgetPushTokens(
-      db,
-      dead.map(({ pushToken }) => pushToken),
-    );
-    const accepted = devices.flatMap(({ signInId }, index) => {
-      const ticket = tickets[index];
-      return ticket?.status === "accepted" ? { id: ticket.id, signInId, sentAt } : [];
-    });
-    if (accepted.length > 0) await db.insertInto("pushTickets").values(accepted).execute();
+    if (ticket?.status === "dead_token") await forgetPushTokens(db, [pushToken]);
+    if (ticket?.status === "accepted") {
+      await db.insertInto("pushTickets").values({ id: ticket.id, signInId, sentAt }).execute();
+    }
   },
 };
+
+function devicesFor(db: Db, notificationId: string) {
+  return db
+    .selectFrom("notifications")
+    .innerJoin("signIns", "signIns.userId", "notifications.userId")
+    .where("notifications.id", "=", notificationId)
+    .where("pushToken", "is not", null);
+}
 
 /** Wrong credentials for Apple or Google show nowhere else. */
 export function logRefusals(log: Log, answers: (PushTicket | PushReceipt)[]) {

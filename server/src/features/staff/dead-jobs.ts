@@ -7,7 +7,7 @@ import type { StaffRequest } from "../audit/log-staff-action";
 import { refreshFeedsJob } from "../calendar-sync/sync-feeds";
 import { removeFiles } from "../media/remove-files";
 import { sendMail } from "../notifications/send-mail";
-import { sendPush } from "../notifications/send-push";
+import { pushToDevice } from "../notifications/send-push";
 import { pursueRefund } from "../payments/pursue-refund";
 import { pursuePayout } from "../payouts/pursue-payout";
 import { processEvent } from "../webhooks/process-event";
@@ -16,7 +16,7 @@ import { offer } from "./open-actions";
 
 const errands = {
   [sendMail.name]: "sending an email",
-  [sendPush.name]: "sending a notification",
+  [pushToDevice.name]: "sending a notification",
   [pursueRefund.name]: "following up a refund",
   [pursuePayout.name]: "following up a payout",
   [processEvent.name]: "reading a message from Razorpay",
