@@ -1,10 +1,9 @@
 import type { ExpoConfig } from "expo/config";
+import version from "./version.json";
 
 const { env } = process;
 
-if (env.EAS_BUILD && !env.EXPO_PUBLIC_API_URL?.startsWith("https://")) {
-  throw new Error("Set EXPO_PUBLIC_API_URL to the server's https address.");
-}
+if (env.EAS_BUILD) checkBuildSettings();
 
 const identifier = "com.amrai.app";
 const hosts = env.EXPO_PUBLIC_API_URL ? [new URL(env.EXPO_PUBLIC_API_URL).hostname] : [];
@@ -14,7 +13,11 @@ const googleScheme = env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split(".").reverse().
 export default {
   name: "Amrai",
   slug: "amrai",
-  version: "1.0.0",
+  version: `${version.release}.${version.patch}`,
+  // An update over the air reaches only the builds of its own release.
+  runtimeVersion: version.release,
+  updates: env.EAS_PROJECT_ID ? { url: `https://u.expo.dev/${env.EAS_PROJECT_ID}` } : undefined,
+  orientation: "portrait",
   scheme: "amrai",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
@@ -32,9 +35,13 @@ export default {
       NSCameraUsageDescription: "Take photos of your farmhouse, or of your ID for verification.",
       NSPhotoLibraryUsageDescription:
         "Choose photos of your farmhouse, or of your ID for verification.",
+      // The App Store wants a reason for whatever a library could ask for, used or not.
+      NSLocationWhenInUseUsageDescription:
+        "The map could show where you are. Amrai doesn't use this.",
       // Razorpay offers only the UPI apps that iOS lets it look for.
       LSApplicationQueriesSchemes: ["tez", "phonepe", "paytmmp", "credpay", "bhim"],
     },
+    privacyManifests: privacyManifest(),
   },
   android: {
     package: identifier,
@@ -42,10 +49,12 @@ export default {
     googleServicesFile: env.GOOGLE_SERVICES_JSON,
     // Saved trips hold addresses and phone numbers.
     allowBackup: false,
-    // Expo's template and the map ask for these. The system's picker and camera need none.
+    // Libraries ask for these. The system's picker, camera and form for an event need none.
     blockedPermissions: [
       "android.permission.ACCESS_COARSE_LOCATION",
       "android.permission.ACCESS_FINE_LOCATION",
+      "android.permission.READ_CALENDAR",
+      "android.permission.WRITE_CALENDAR",
       "android.permission.RECEIVE_BOOT_COMPLETED",
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -61,6 +70,16 @@ export default {
     })),
   },
   plugins: [
+    "./plugins/with-launcher",
+    // Built with Xcode 27, an app with no scenes stops at its launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    [
+      "expo-calendar",
+      {
+        calendarPermission: "Add your stay to your calendar.",
+        remindersPermission: "The calendar could add reminders. Amrai doesn't use this.",
+      },
+    ],
     [
       "expo-splash-screen",
       {
@@ -87,3 +106,58 @@ export default {
       : []),
   ],
 } satisfies ExpoConfig;
+
+/** Without one of these an app builds and installs, and then fails in people's hands. */
+function checkBuildSettings() {
+  const isIos = env.EAS_BUILD_PLATFORM === "ios";
+  const isNeeded = {
+    EAS_PROJECT_ID: true,
+    GOOGLE_SERVICES_JSON: !isIos,
+    EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: isIos,
+    EXPO_PUBLIC_APP_STORE_ID: isIos && env.EAS_BUILD_PROFILE === "production",
+  };
+  const missing = Object.entries(isNeeded).flatMap(([name, needed]) =>
+    needed && !env[name] ? name : [],
+  );
+  if (!env.EXPO_PUBLIC_API_URL?.startsWith("https://")) missing.push("EXPO_PUBLIC_API_URL (https)");
+  if (missing.length > 0) throw new Error(`Set ${missing.join(", ")}. See docs/phone-builds.md.`);
+}
+
+/** docs/app-stores.md says what each of these is, and must agree with it. */
+function privacyManifest() {
+  const linkedToPerson = [
+    "Name",
+    "EmailAddress",
+    "PhoneNumber",
+    "PhysicalAddress",
+    "UserID",
+    "DeviceID",
+    "PaymentInfo",
+    "OtherFinancialInfo",
+    "PurchaseHistory",
+    "PhotosorVideos",
+    "OtherUserContent",
+    "CustomerSupport",
+    "OtherDataTypes",
+  ];
+  // React Native and Expo's modules give these reasons in their own manifests.
+  const reasons = {
+    UserDefaults: ["CA92.1"],
+    FileTimestamp: ["C617.1", "3B52.1"],
+    SystemBootTime: ["35F9.1"],
+    DiskSpace: ["E174.1"],
+  };
+  return {
+    NSPrivacyTracking: false,
+    NSPrivacyCollectedDataTypes: [...linkedToPerson, "CrashData"].map((kind) => ({
+      NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+      NSPrivacyCollectedDataTypeLinked: linkedToPerson.includes(kind),
+      NSPrivacyCollectedDataTypeTracking: false,
+      NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+    })),
+    NSPrivacyAccessedAPITypes: Object.entries(reasons).map(([category, codes]) => ({
+      NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      NSPrivacyAccessedAPITypeReasons: codes,
+    })),
+  };
+}
