@@ -1,16 +1,14 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
-import { serverNow } from "../../api/server-clock";
-import { saveFile } from "../../device/save-file";
 import { toast } from "../../device/toast";
 import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
 import { openOutside } from "../../ui/share";
 import { Sheet } from "../../ui/sheet";
-import { calendarFile, googleCalendarLink } from "./calendar-event";
+import { googleCalendarLink } from "./calendar-event";
 import type { CalendarStay } from "./calendar-event";
+import { ownCalendar } from "./own-calendar";
 
 export function AddToCalendar({ stay }: { stay: CalendarStay }) {
   const [isOpen, setOpen] = useState(false);
@@ -21,13 +19,8 @@ export function AddToCalendar({ stay }: { stay: CalendarStay }) {
     close();
   }
 
-  async function save() {
-    try {
-      const bytes = new TextEncoder().encode(await calendarFile(stay, serverNow()));
-      await saveFile({ name: "amrai-stay.ics", type: "text/calendar", bytes });
-    } catch {
-      toast.error("The calendar file couldn't be saved. Try again.");
-    }
+  function addToOwn() {
+    ownCalendar.add(stay).catch(() => toast.error(ownCalendar.failure));
     close();
   }
 
@@ -37,12 +30,7 @@ export function AddToCalendar({ stay }: { stay: CalendarStay }) {
       <Sheet title="Add to calendar" open={isOpen} onClose={close}>
         <Divided>
           <ListRow icon={CalendarDays} title="Google Calendar" onPress={addToGoogle} />
-          <ListRow
-            icon={Download}
-            title="Apple, Outlook or another"
-            subtitle="A calendar file to open there"
-            onPress={save}
-          />
+          <ListRow {...ownCalendar.row} onPress={addToOwn} />
         </Divided>
       </Sheet>
     </>
