@@ -50,13 +50,25 @@ const secondRootView = {
   message: "On Android a second root view swallows every touch. The shell has the only one.",
 };
 
+const nativeModal = {
+  regex: "^react-native$",
+  importNames: ["Modal"],
+  message: "iOS can strand this over the app. Use Sheet, or ui/modal.",
+};
+const webOnly = {
+  regex: "\\.web$",
+  message: "What serves a browser must not change what a phone mounts. Give this file a .web twin.",
+};
+const phoneTraps = [secondRootView, nativeModal, webOnly];
+
 export const importRules = [
   forbid("core/src/**", [theApp, theServer, nodeItself]),
   forbid("server/src/**", [theApp]),
   forbid("server/src/{platform,ports}/**", [theApp, adapters, { regex: "/features/" }]),
   ...onRows("server/src/features", serverRows, [theApp, adapters]),
-  ...onRows("app/src", appFloors, [theServer, adapters, secondRootView], appRows),
-  forbid("app/src/{shell/gesture-root,ui/toast-layer,ui/toast-layer.web}.tsx", [theServer]),
+  ...onRows("app/src", appFloors, [theServer, adapters, ...phoneTraps], appRows),
+  ...onRows("app/src", appFloors, [theServer, adapters], appRows).map(forWebFiles),
+  forbid("app/src/shell/root.tsx", [theServer, adapters, nativeModal, webOnly]),
 ];
 
 /** Where two entries match a file, the later one replaces the earlier. */
@@ -76,6 +88,10 @@ function onRows(parent, rows, patterns, innerRows = {}) {
     }),
   );
   return [forbid(`${parent}/*/**/*`, [...patterns, onNoRow]), ...placed];
+}
+
+function forWebFiles({ files: [folder], rules }) {
+  return { files: [folder.replace(/\*\*(\/\*)?$/, "**/*.web.{ts,tsx}")], rules };
 }
 
 function forbid(files, patterns) {

@@ -1,7 +1,9 @@
 import { App } from "@amrai/app/src/shell/app";
+import { crashReporter } from "@amrai/app/src/adapters/crash-reporter";
 import { MapCanvas } from "@amrai/app/src/adapters/map-canvas";
 import { photoPicker } from "@amrai/app/src/adapters/photo-picker";
 import { tokenStore } from "@amrai/app/src/adapters/token-store";
+import { updater } from "@amrai/app/src/adapters/updater";
 import type { DeviceServices } from "@amrai/app/src/device/services";
 import { registerRootComponent } from "expo";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -12,6 +14,8 @@ const services: DeviceServices = {
   tokenStore,
   photoPicker,
   MapCanvas,
+  crashReporter,
+  updater,
   paymentSheet,
   GoogleButton: StandInGoogleButton,
   // Pushes to this address show in the dev console.

@@ -1,3 +1,3 @@
-import { lazy } from "../ui/lazy";
+import { lazy } from "../ui/lazy.web";
 
 export const MapCanvas = lazy(async () => (await import("./leaflet-canvas")).LeafletCanvas);

@@ -116,9 +116,15 @@ function rasterStyle(tileUrl: string, brightness: number): StyleSpecification {
   const paint = { "raster-brightness-max": brightness };
   return {
     version: 8,
-    sources: { tiles: { type: "raster", tiles: [tileUrl], tileSize: 256 } },
+    sources: { tiles: { type: "raster", tiles: tileAddresses(tileUrl), tileSize: 256 } },
     layers: [{ id: "tiles", type: "raster", source: "tiles", paint }],
   };
+}
+
+/** The setting is written for Leaflet. MapLibre knows neither its `{s}` nor its `{r}`. */
+function tileAddresses(tileUrl: string) {
+  const subdomains = tileUrl.includes("{s}") ? ["a", "b", "c"] : [""];
+  return subdomains.map((subdomain) => tileUrl.replace("{s}", subdomain).replace("{r}", "{ratio}"));
 }
 
 const metresPerDegree = 111_320;

@@ -16,9 +16,9 @@ export class ApiError extends Error {
     this.fields = fields;
   }
 
-  /** Whether the same request could succeed later. */
+  /** Whether the same request could succeed later, if only from an updated app. */
   get isTemporary(): boolean {
-    return this.status === 0 || this.status === 429 || this.status >= 500;
+    return [0, 426, 429].includes(this.status) || this.status >= 500;
   }
 }
 

@@ -1,7 +1,9 @@
+import { appVersionHeader } from "@amrai/core/app-version";
 import { addressOf, needsAccount } from "@amrai/core/contract/route";
 import type { ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
 import { onApi } from "./address";
 import { ApiError, refusal, unreachable } from "./api-error";
+import { appVersion, useIsOutdated } from "./app-version";
 import { noteReply, noteSilence } from "./online";
 import { noteServerTime } from "./server-clock";
 import { loseSession, useSession } from "./session";
@@ -49,11 +51,16 @@ export function authorize(route: Route) {
   if (!token && needsAccount(route.access)) {
     throw new ApiError(401, { code: "signed_out", message: "Sign in to continue." });
   }
-  const headers: Record<string, string> = token ? { authorization: `Bearer ${token}` } : {};
+  const headers = {
+    [appVersionHeader]: appVersion,
+    ...(token && { authorization: `Bearer ${token}` }),
+  };
   function refused(status: number, body: string) {
     // A slow refusal of an old token must not end the session that has replaced it.
     if (status === 401 && token && token === useSession.getState().token) loseSession();
-    return refusal(status, body);
+    const error = refusal(status, body);
+    if (error.code === "app_outdated") useIsOutdated.setState(true);
+    return error;
   }
   return { headers, refused };
 }

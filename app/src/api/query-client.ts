@@ -8,6 +8,7 @@ import {
   removeOldestQuery,
 } from "@tanstack/react-query-persist-client";
 import { ApiError } from "./api-error";
+import { appRelease } from "./app-version";
 import { isAnotherAccountSaved } from "./saved-session";
 import { useSession } from "./session";
 import { trimForSaving } from "./trim-for-saving";
@@ -54,13 +55,14 @@ const persister = createAsyncStoragePersister({
   retry: removeOldestQuery,
 });
 
-const account = () => useSession.getState().user?.id ?? "nobody";
+/** What another account saved is dropped. So is another release's, which may lack a field. */
+const savedBy = () => `${appRelease} ${useSession.getState().user?.id ?? "nobody"}`;
 
 export const restoreQueries = (): Promise<void> =>
   persistQueryClientRestore({
     queryClient,
     persister,
-    buster: account(),
+    buster: savedBy(),
     maxAge: savedForMs,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
   });
@@ -71,7 +73,7 @@ export function keepQueriesSaved(): () => void {
     persistQueryClientSubscribe({
       queryClient,
       persister,
-      buster: account(),
+      buster: savedBy(),
       dehydrateOptions: {
         // Also after a failed refresh, which is just when the saved copy is needed.
         shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.keepOffline && state.data),
@@ -87,7 +89,7 @@ export function keepQueriesSaved(): () => void {
     void queryClient.resetQueries();
     stopSaving = startSaving();
     void persister.persistClient({
-      buster: account(),
+      buster: savedBy(),
       timestamp: Date.now(),
       clientState: { queries: [], mutations: [] },
     });

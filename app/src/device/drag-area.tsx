@@ -1,14 +1,8 @@
 import { useState } from "react";
-import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { holdMs, slop } from "./drag";
 import type { DragAreaProps, Point } from "./drag";
-
-/** Goes around the screen, because a drag can only hold still a page that scrolls inside this. */
-export function DragRoot({ children }: { children: ReactNode }) {
-  return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
-}
 
 /** Moving sideways, or holding first, drags. A swipe still scrolls the page, and a tap still taps. */
 export function DragArea({ onDrag, onDrop, children }: DragAreaProps) {

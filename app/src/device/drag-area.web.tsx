@@ -1,9 +1,7 @@
-import { Fragment, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import type { PointerEvent } from "react";
 import { holdMs, slop } from "./drag";
 import type { DragAreaProps, Point } from "./drag";
-
-export const DragRoot = Fragment;
 
 interface Press {
   from: Point;

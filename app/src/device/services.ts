@@ -1,3 +1,5 @@
+import type { reportCrash } from "@amrai/core/contract/crashes";
+import type { RequestOf } from "@amrai/core/contract/route";
 import type { Paise } from "@amrai/core/money";
 import { createContext, use } from "react";
 import type { ComponentType } from "react";
@@ -12,6 +14,8 @@ export interface DeviceServices {
   push: Push | undefined;
   photoPicker: PhotoPicker;
   MapCanvas: ComponentType<MapCanvasProps>;
+  crashReporter: CrashReporter;
+  updater: Updater;
 }
 
 export interface TokenStore {
@@ -69,6 +73,18 @@ export interface PickedFile {
   type: string;
   /** In bytes, where the device says. */
   size?: number;
+}
+
+export interface CrashReporter {
+  /** Never rejects. */
+  report: (crash: Crash) => Promise<void>;
+}
+
+export type Crash = Pick<RequestOf<typeof reportCrash>["body"], "type" | "screen" | "frames">;
+
+export interface Updater {
+  /** Restarts as the newest version, or leads to the store where only a new install will do. */
+  update: () => Promise<void>;
 }
 
 export const Device = createContext<DeviceServices | undefined>(undefined);

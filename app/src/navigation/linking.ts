@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
   ParamListBase,
 } from "@react-navigation/native";
+import { Linking } from "react-native";
 import { onApi } from "../api/address";
 import { isSignedIn, useSession } from "../api/session";
 import type { ScreenName } from "./params";
@@ -44,4 +45,7 @@ export function stateAt(address: string) {
 export const linking: LinkingOptions<Roots> = {
   prefixes: ["amrai://", onApi("/")],
   config,
+  // By default the answer gets 150 ms, and a slow phone that is starting up would lose its link.
+  getInitialURL: () => Linking.getInitialURL(),
+  getStateFromPath: stateAt,
 };

@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { NotificationListener } from "../account/inbox/notification-listener";
+import { useIsOutdated } from "../api/app-version";
 import { watchConnection } from "../api/online";
 import { useApiQuery } from "../api/queries";
 import { keepQueriesSaved, queryClient, restoreQueries } from "../api/query-client";
@@ -11,21 +12,37 @@ import { keepSessionSaved, restoreSession } from "../api/saved-session";
 import { updateUser, useIsSignedIn, whenSignedOut } from "../api/session";
 import { Device } from "../device/services";
 import type { DeviceServices, TokenStore } from "../device/services";
+import { onUncaughtError } from "../device/uncaught-errors";
+import { useReopening } from "../navigation/interruption";
 import { forgetDrafts, keepDraftsSaved, restoreDrafts } from "../ui/forms/drafts";
 import { loadFonts } from "../ui/load-fonts";
-import { Toasts } from "../ui/toasts";
+import { CrashGuard, describeCrash } from "./crashes";
 import { Navigation } from "./navigation";
+import { Root } from "./root";
+import { UpdateScreen } from "./update-screen";
 
 export function App({ services }: { services: DeviceServices }) {
   const isSignedIn = useIsSignedIn();
+  const isOutdated = useIsOutdated();
+  useEffect(
+    () => onUncaughtError((error) => services.crashReporter.report(describeCrash(error))),
+    [services],
+  );
   if (!useSavedState(services.tokenStore)) return null;
   return (
     <Device value={services}>
       <QueryClientProvider client={queryClient}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar />
-          <Navigation>{isSignedIn && <WhileSignedIn />}</Navigation>
-          <Toasts />
+          <CrashGuard>
+            <Root>
+              {isOutdated ? (
+                <UpdateScreen />
+              ) : (
+                <Navigation>{isSignedIn && <WhileSignedIn />}</Navigation>
+              )}
+            </Root>
+          </CrashGuard>
         </SafeAreaProvider>
       </QueryClientProvider>
     </Device>
@@ -63,5 +80,6 @@ function WhileSignedIn() {
   useEffect(() => {
     if (user) updateUser(user);
   }, [user]);
+  useReopening();
   return <NotificationListener />;
 }

@@ -3,17 +3,17 @@ import {
   DefaultTheme,
   NavigationContainer,
   StackActions,
-  findFocusedRoute,
   useIsFocused,
   useNavigationContainerRef,
 } from "@react-navigation/native";
+import type { NavigationState, PartialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useIsSignedIn, useSession } from "../api/session";
-import { linking, stackedScreens, stateAt } from "../navigation/linking";
+import { linking, stackedScreens } from "../navigation/linking";
 import type { Roots } from "../navigation/linking";
 import { screens } from "../navigation/screens";
 import { modes, tabs } from "../navigation/tabs";
@@ -21,7 +21,6 @@ import type { Mode } from "../navigation/tabs";
 import { useColors, useIsDark, useIsWide } from "../ui/theme";
 import { Coverable } from "./coverable";
 import { NotFoundScreen } from "./not-found-screen";
-import { loadLater, usePreloading } from "./screen-code";
 import { ScreenHost } from "./screen-host";
 import { TabBar } from "./tab-bar";
 
@@ -31,33 +30,37 @@ const Tabs = createBottomTabNavigator();
 // On the web this keeps a covered screen laid out, so that its list keeps its place.
 const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
-const linkingWithHeadStart: typeof linking = {
-  ...linking,
-  getStateFromPath(address) {
-    const state = stateAt(address);
-    // Its code travels while the navigators draw. A failure shows when the screen tries again.
-    if (state && findFocusedRoute(state)?.name !== "Explore") loadLater().catch(() => undefined);
-    return state;
-  },
-};
+const footOfStack = [...modes, "SignIn"];
 
 /** One stack, with the guest's or the owner's tabs at its foot. */
 export function Navigation({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
   const [firstMode] = useState(useSession.getState().mode);
   const root = useNavigationContainerRef<Roots>();
-  usePreloading();
+
+  // A link that starts the app opens its screen alone, where Back would quit and iOS has no swipe.
+  function keepTabsBeneath() {
+    const [first, ...rest] = root.getRootState()?.routes ?? [];
+    if (Platform.OS === "web" || !first || footOfStack.includes(first.name)) return;
+    const routes = [{ name: useSession.getState().mode }, first, ...rest];
+    root.resetRoot({ index: routes.length - 1, routes } as PartialState<NavigationState>);
+  }
+
   return (
     <NavigationContainer
       ref={root}
-      linking={linkingWithHeadStart}
+      linking={linking}
       theme={useNavigationTheme()}
       documentTitle={{
         formatter: (options) => [options?.title, "Amrai"].filter(Boolean).join(" · "),
       }}
-      onReady={hideSplash}
+      onReady={() => {
+        hideSplash();
+        keepTabsBeneath();
+      }}
+      onStateChange={keepTabsBeneath}
       onUnhandledAction={({ type }) => {
-        // A screen that a link opened has nothing behind it, so Back leads to the first tab.
+        // Nothing lies behind sign-in, or a browser's first page, so Back leads to the first tab.
         if (type === "GO_BACK") root.dispatch(StackActions.popTo(useSession.getState().mode));
       }}
     >

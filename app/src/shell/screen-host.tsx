@@ -7,7 +7,7 @@ import { useNav } from "../navigation/use-nav";
 import { EmptyState } from "../ui/empty-state";
 import { Screen } from "../ui/screen";
 import { Coverable } from "./coverable";
-import { ErrorBoundary } from "./error-boundary";
+import { CrashGuard } from "./crashes";
 import { NotFoundScreen } from "./not-found-screen";
 import { ScreenCode } from "./screen-code";
 
@@ -20,9 +20,9 @@ interface ScreenHostProps {
 export function ScreenHost(props: ScreenHostProps) {
   return (
     <Coverable>
-      <ErrorBoundary title={screens[props.name].title}>
+      <CrashGuard screen={props.name}>
         <Gate {...props} />
-      </ErrorBoundary>
+      </CrashGuard>
     </Coverable>
   );
 }

@@ -5,6 +5,7 @@ import { use } from "react";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBack } from "./back";
 import { IconButton } from "./button";
 import { Column, ColumnWidth } from "./column";
 import { OfflineBanner } from "./offline-banner";
@@ -21,6 +22,7 @@ interface HeaderProps {
   subtitle?: string;
   /** Icon buttons at the header's end. */
   actions?: ReactNode;
+  /** Takes the place of leaving, for the header's arrow, Android's Back and the iOS swipe. */
   onBack?: () => void;
 }
 
@@ -96,6 +98,7 @@ export function ActionBar(props: { bottomInset?: number; children: ReactNode }) 
 
 function Header({ title, subtitle, actions, onBack, isTab }: HeaderProps & { isTab: boolean }) {
   const navigation = useNavigation();
+  useBack(onBack);
   const isLarge = isTab && !onBack;
   return (
     <Column>

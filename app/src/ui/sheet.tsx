@@ -1,18 +1,11 @@
 import X from "lucide-react-native/icons/x";
-import { createContext, use, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Animated, Easing, KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsShown } from "../api/shown";
 import { IconButton } from "./button";
+import { Modal } from "./modal";
 import { Scroller } from "./scroller";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
@@ -32,31 +25,10 @@ export interface SheetProps {
 /** Rises from the bottom on a phone, and is a dialog on a desktop. Its content mounts on opening. */
 export function Sheet(props: SheetProps) {
   const isShown = useIsShown();
-  return props.open && isShown ? <Layer {...props} /> : null;
-}
-
-/** Tells the sheet beneath that another covers it, so that screen readers pass over it. */
-const CoverSheet = createContext<((isCovered: boolean) => void) | undefined>(undefined);
-
-function Layer(props: SheetProps) {
-  const [isCovered, setCovered] = useState(false);
-  const coverBeneath = use(CoverSheet);
-  useEffect(() => {
-    coverBeneath?.(true);
-    return () => coverBeneath?.(false);
-  }, [coverBeneath]);
+  if (!props.open || !isShown) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={props.title}
-      aria-hidden={isCovered}
-      onRequestClose={props.onClose}
-    >
-      <CoverSheet value={setCovered}>
-        <Panel {...props} />
-      </CoverSheet>
+    <Modal label={props.title} onClose={props.onClose}>
+      <Panel {...props} />
     </Modal>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 import { SlideInUp, SlideOutUp } from "react-native-reanimated";
 import { Toaster as Sonner, toast } from "sonner-native";
 import { useToast } from "../device/toast";
 import { fonts, shadows, useColors, useIsDark } from "./theme";
-import { ToastLayer } from "./toast-layer";
 
 // A browser can run only the built-in animations.
 const animation = { enter: SlideInUp.duration(220), exit: SlideOutUp.duration(160) };
@@ -12,20 +12,21 @@ export function Toaster() {
   const { latest } = useToast();
   const colors = useColors();
   useEffect(() => {
-    if (latest) toast[latest.kind](latest.text);
+    if (!latest) return;
+    toast[latest.kind](latest.text);
+    // A toast is a live region, and iOS has none.
+    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(latest.text);
   }, [latest]);
 
   return (
-    <ToastLayer>
-      <Sonner
-        theme={useIsDark() ? "dark" : "light"}
-        visibleToasts={1}
-        animation={animation}
-        toastOptions={{
-          style: { backgroundColor: colors.surface, boxShadow: shadows.floating },
-          titleStyle: { color: colors.text, fontFamily: fonts.medium, fontWeight: "normal" },
-        }}
-      />
-    </ToastLayer>
+    <Sonner
+      theme={useIsDark() ? "dark" : "light"}
+      visibleToasts={1}
+      animation={animation}
+      toastOptions={{
+        style: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+        titleStyle: { color: colors.text, fontFamily: fonts.medium, fontWeight: "normal" },
+      }}
+    />
   );
 }

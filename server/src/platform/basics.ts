@@ -1,10 +1,20 @@
 import { getConfig } from "@amrai/core/contract/config";
+import { reportCrash } from "@amrai/core/contract/crashes";
 import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
 import { sql } from "kysely";
 import type { Feature } from "./feature";
 import { serve } from "./http/endpoint";
 import { releaseAbandonedJobs } from "./jobs";
-import { clearSpentLimits } from "./rate-limits";
+import { clearSpentLimits, countAgainstLimit } from "./rate-limits";
+import type { RateLimit } from "./rate-limits";
+
+const crashReports: RateLimit = {
+  name: "crash-reports",
+  most: 60,
+  minutes: 60,
+  perClient: true,
+  message: "Too many crash reports from this network.",
+};
 
 /** The routes and the sweeps that belong to no feature. */
 export const basics: Feature = {
@@ -21,6 +31,10 @@ export const basics: Feature = {
       googleClientId: google?.webClientId ?? null,
       phoneConfirmation: sms !== undefined,
     })),
+    serve(reportCrash, async (deps, { body: crash, client }) => {
+      await countAgainstLimit(deps, crashReports, client);
+      deps.log.error({ crash }, "The app crashed");
+    }),
   ],
   sweeps: { clearSpentLimits, releaseAbandonedJobs },
 };

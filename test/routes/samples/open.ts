@@ -2,6 +2,7 @@ import * as accounts from "@amrai/core/contract/accounts";
 import { getQuote } from "@amrai/core/contract/bookings";
 import { getCalendarExport } from "@amrai/core/contract/calendar-sync";
 import { getConfig } from "@amrai/core/contract/config";
+import { reportCrash } from "@amrai/core/contract/crashes";
 import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
 import { getPhoto } from "@amrai/core/contract/media";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
@@ -26,6 +27,14 @@ export const openSamples = [
   sample(checkLiveness),
   sample(checkReadiness),
   sample(getConfig),
+  sample(reportCrash, () => ({
+    body: {
+      platform: "ios" as const,
+      appVersion: "1.1.0",
+      type: "TypeError",
+      frames: ["main.jsbundle:1:42"],
+    },
+  })),
   sample(getPaymentAvailability),
   sample(accounts.sendEmailCode, () => ({ body: { email } })),
   sample(accounts.createSession, async ({ market }) => {

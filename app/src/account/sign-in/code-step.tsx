@@ -1,6 +1,7 @@
 import { codeEntry } from "@amrai/core/contract/accounts";
 import { CodeField } from "../../shared/codes/code-field";
 import { ResendCode } from "../../shared/codes/resend-code";
+import { useBack } from "../../ui/back";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { useForm } from "../../ui/forms/use-form";
 import { Stack } from "../../ui/stack";
@@ -13,6 +14,7 @@ export function CodeStep({ flow, email }: { flow: SignInFlow; email: string }) {
     defaults: { code: "" },
     onSubmit: ({ code }) => flow.enterCode(email, code),
   });
+  useBack(flow.startOver);
   return (
     <>
       <StepHeading title="Check your email">

@@ -3,6 +3,7 @@ import MapIcon from "lucide-react-native/icons/map";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useNav } from "../../navigation/use-nav";
+import { useBack } from "../../ui/back";
 import { Button } from "../../ui/button";
 import { Column } from "../../ui/column";
 import { Notice } from "../../ui/notice";
@@ -10,7 +11,7 @@ import { Screen } from "../../ui/screen";
 import { PageSkeleton } from "../../ui/skeleton";
 import { Row } from "../../ui/stack";
 import { radius, shadows, space, useIsWide } from "../../ui/theme";
-import type { LazyParts } from "./lazy-parts";
+import type { ExploreParts } from "./parts";
 import { useResults } from "./queries";
 import { QuickFilters } from "./quick-filters";
 import { ResultList } from "./result-list";
@@ -18,7 +19,13 @@ import { SearchBar } from "./search-bar";
 import { useSearchInLink } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
 
-export function ExploreScreen({ params, parts }: { params: { view?: "map" }; parts: LazyParts }) {
+export function ExploreScreen({
+  params,
+  parts,
+}: {
+  params: { view?: "map" };
+  parts: ExploreParts;
+}) {
   const { FilterSheet, ResultMap, SearchSheet, searchReader } = parts;
   const nav = useNav();
   const isWide = useIsWide();
@@ -29,6 +36,8 @@ export function ExploreScreen({ params, parts }: { params: { view?: "map" }; par
   const { data, isError } = shown.results;
   const isEmpty = data ? data.items.length === 0 : isError;
   const onMap = params.view === "map";
+  const switchView = () => nav.setParams({ view: onMap ? undefined : "map" });
+  useBack(onMap ? switchView : undefined);
 
   const top = (
     <>
@@ -55,7 +64,7 @@ export function ExploreScreen({ params, parts }: { params: { view?: "map" }; par
           small
           label={onMap ? (isWide ? "Hide map" : "Show list") : "Show map"}
           icon={onMap ? List : MapIcon}
-          onPress={() => nav.setParams({ view: onMap ? undefined : "map" })}
+          onPress={switchView}
           style={styles.viewSwitch}
         />
       )}

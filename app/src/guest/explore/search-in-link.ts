@@ -1,9 +1,9 @@
 import type { Search } from "@amrai/core/contract/search";
 import { useMemo } from "react";
+import type { ReactNode } from "react";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
-import type { OnDemand } from "../../ui/lazy";
-import type { ReadSearch, readSearch } from "./read-search";
+import type { ReadSearch } from "./read-search";
 
 export interface SearchProps {
   search: Search;
@@ -29,10 +29,14 @@ export const countFilters = (search: Search): number =>
   Object.entries(search).flatMap(([name, value]) => (name in noFilters ? [value].flat() : []))
     .length;
 
+export interface SearchReader {
+  useCode: (isNeeded: boolean) => { code?: typeof readSearch; failure?: ReactNode };
+}
+
 const nothingAsked: ReadSearch = { search: {} };
 
 /** The search lives in the screen's address, so that it can be shared and survives a reload. */
-export function useSearchInLink(params: object, searchReader: OnDemand<typeof readSearch>) {
+export function useSearchInLink(params: object, searchReader: SearchReader) {
   const nav = useNav();
   const today = useToday();
   // A plain address has nothing to check, so it need not wait for joi.

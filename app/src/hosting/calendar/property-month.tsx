@@ -7,7 +7,7 @@ import { monthName } from "@amrai/core/wording";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
 import { useToday } from "../../api/server-clock";
-import { DragArea, DragRoot } from "../../device/drag-area";
+import { DragArea } from "../../device/drag-area";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { DayLegend } from "../../ui/calendar/day-cell";
@@ -71,35 +71,33 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
   const hasFailed = query.isError && !calendar;
   const entries = shown && <Entries calendar={shown} {...{ id, month, selection }} />;
   return (
-    <DragRoot>
-      <Screen
-        title="Calendar"
-        subtitle={calendar?.name}
-        width="wide"
-        top={<CalendarTools id={id} />}
-        footer={!isWide && actions}
-        onRefresh={query.refetch}
-      >
-        {isWide ? (
-          <Row gap={8} align="flex-start">
-            {nights}
-            {!hasFailed && (
-              <Stack gap={5} style={{ width: sideWidth }}>
-                {actions && selection ? <Card>{actions}</Card> : actions}
-                <SyncWarning id={id} />
-                {entries}
-              </Stack>
-            )}
-          </Row>
-        ) : (
-          <>
-            <SyncWarning id={id} />
-            {nights}
-            {entries}
-          </>
-        )}
-      </Screen>
-    </DragRoot>
+    <Screen
+      title="Calendar"
+      subtitle={calendar?.name}
+      width="wide"
+      top={<CalendarTools id={id} />}
+      footer={!isWide && actions}
+      onRefresh={query.refetch}
+    >
+      {isWide ? (
+        <Row gap={8} align="flex-start">
+          {nights}
+          {!hasFailed && (
+            <Stack gap={5} style={{ width: sideWidth }}>
+              {actions && selection ? <Card>{actions}</Card> : actions}
+              <SyncWarning id={id} />
+              {entries}
+            </Stack>
+          )}
+        </Row>
+      ) : (
+        <>
+          <SyncWarning id={id} />
+          {nights}
+          {entries}
+        </>
+      )}
+    </Screen>
   );
 }
 

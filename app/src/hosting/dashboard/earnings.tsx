@@ -4,15 +4,10 @@ import type { Paise } from "@amrai/core/money";
 import { AmountLines } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { Divider } from "../../ui/divider";
-import { lazy } from "../../ui/lazy";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
-
-const EarningsChart = lazy(
-  async () => (await import("./earnings-chart")).EarningsChart,
-  () => <Stack style={{ height: 190 }} />,
-);
+import { EarningsChart } from "./earnings-chart";
 
 export function Earnings({ dashboard }: { dashboard: Dashboard }) {
   const { earnings, months } = dashboard;

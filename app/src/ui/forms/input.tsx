@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { use, useEffect, useRef, useState } from "react";
+import { use, useEffect, useLayoutEffect, useRef, useState } from "react";
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import type { TextInputProps } from "react-native";
@@ -28,6 +28,7 @@ export function Input(props: InputProps) {
   const colors = useColors();
   const [isFocused, setFocused] = useState(false);
   const { box, fit } = useAboveKeyboard(isFocused);
+  const typing = useTyping(props);
   return (
     <Labelled label={hideLabel ? undefined : label} {...{ hint, error, flex }}>
       <View ref={box} style={[useBox(error, isFocused), Boolean(trailing) && styles.withTrailing]}>
@@ -42,6 +43,7 @@ export function Input(props: InputProps) {
           aria-invalid={error !== undefined}
           placeholderTextColor={colors.muted}
           {...rest}
+          {...typing}
           onFocus={(event) => {
             setFocused(true);
             rest.onFocus?.(event);
@@ -62,6 +64,22 @@ export function Input(props: InputProps) {
       </View>
     </Labelled>
   );
+}
+
+/**
+ * In a sheet, a new `value` can arrive one render after its keystroke. A phone would put the old
+ * text back in between, which moves the cursor and breaks the word that the keyboard is composing.
+ */
+function useTyping({ value, onChangeText }: TextInputProps) {
+  const [justTyped, setJustTyped] = useState<string>();
+  useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
+  return {
+    value: justTyped ?? value,
+    onChangeText: (text: string) => {
+      setJustTyped(text);
+      onChangeText?.(text);
+    },
+  };
 }
 
 const linesHeight = 116;

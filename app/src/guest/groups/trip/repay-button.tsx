@@ -4,13 +4,11 @@ import type { Paise } from "@amrai/core/money";
 import Copy from "lucide-react-native/icons/copy";
 import { useState } from "react";
 import { Button } from "../../../ui/button";
-import { lazy } from "../../../ui/lazy";
 import { copyText, openOutside } from "../../../ui/share";
 import { Sheet } from "../../../ui/sheet";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
-
-const UpiCode = lazy(async () => (await import("./upi-code")).UpiCode);
+import { UpiCode } from "./upi-code";
 
 interface RepayButtonProps {
   payee: Pick<TripPage, "organiserName" | "upiId">;

@@ -2,7 +2,6 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { holdsApproval, photoCount } from "@amrai/core/listing";
 import { counted } from "@amrai/core/wording";
 import { useState } from "react";
-import { DragRoot } from "../../../device/drag-area";
 import { PhotoGrid } from "../../../shared/photos/photo-grid";
 import { Button } from "../../../ui/button";
 import { EmptyState } from "../../../ui/empty-state";
@@ -34,29 +33,27 @@ export function PhotosStep({ listing }: { listing: Listing }) {
     </>
   );
   return (
-    <DragRoot>
-      <StepScreen
-        {...{ wizard, footer }}
-        exit={{ onPress: () => wizard.exit(listing) }}
-        question="Show it off"
-        advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
-      >
-        {holdsApproval(listing.status) && !isWarned ? (
-          <>
-            <Notice
-              tone="warning"
-              title="Any change to photos needs a review"
-              message={reviewWarning}
-            >
-              <Button variant="link" label="Change photos" onPress={() => setWarned(true)} />
-            </Notice>
-            <PhotoGrid photos={listing.photos} />
-          </>
-        ) : (
-          <PhotoEditor listing={listing} />
-        )}
-      </StepScreen>
-    </DragRoot>
+    <StepScreen
+      {...{ wizard, footer }}
+      exit={{ onPress: () => wizard.exit(listing) }}
+      question="Show it off"
+      advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
+    >
+      {holdsApproval(listing.status) && !isWarned ? (
+        <>
+          <Notice
+            tone="warning"
+            title="Any change to photos needs a review"
+            message={reviewWarning}
+          >
+            <Button variant="link" label="Change photos" onPress={() => setWarned(true)} />
+          </Notice>
+          <PhotoGrid photos={listing.photos} />
+        </>
+      ) : (
+        <PhotoEditor listing={listing} />
+      )}
+    </StepScreen>
   );
 }
 

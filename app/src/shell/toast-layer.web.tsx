@@ -1,14 +1,16 @@
-import type { ReactNode } from "react";
 import { createPortal } from "react-dom";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { widths } from "./theme";
+import { widths } from "../ui/theme";
+import { Toaster } from "../ui/toaster";
 
 /** Lies over any open sheet, and lets clicks through to what a toast covers. */
-export function ToastLayer({ children }: { children: ReactNode }) {
+export function ToastLayer() {
   return createPortal(
     <div id="toasts" role="status" style={layer}>
       <style>{"#toasts, #toasts * { pointer-events: none !important }"}</style>
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        <Toaster />
+      </GestureHandlerRootView>
     </div>,
     document.body,
   );

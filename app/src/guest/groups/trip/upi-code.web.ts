@@ -1,0 +1,3 @@
+import { lazy } from "../../../ui/lazy.web";
+
+export const UpiCode = lazy(async () => (await import("./upi-code.tsx")).UpiCode);

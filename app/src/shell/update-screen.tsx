@@ -1,0 +1,32 @@
+import { useMutation } from "@tanstack/react-query";
+import { useDevice } from "../device/services";
+import { Button } from "../ui/button";
+import { EmptyState } from "../ui/empty-state";
+import { Notice } from "../ui/notice";
+import { Screen } from "../ui/screen";
+
+/** Takes the whole app's place once the server has said that this version is too old. */
+export function UpdateScreen() {
+  const { updater } = useDevice();
+  const { mutate, isPending, isError } = useMutation({ mutationFn: updater.update });
+  const footer = (
+    <>
+      {isError && (
+        <Notice
+          tone="danger"
+          message="The update didn't start. Check your connection and try again."
+        />
+      )}
+      <Button label="Update Amrai" busy={isPending} onPress={() => mutate()} />
+    </>
+  );
+  return (
+    <Screen width="narrow" footer={footer}>
+      <EmptyState
+        drawing="signpost"
+        title="It's time to update"
+        message="This version of Amrai no longer works. Your bookings are safe, and you'll stay signed in."
+      />
+    </Screen>
+  );
+}
