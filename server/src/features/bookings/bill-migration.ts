@@ -100,6 +100,8 @@ export const billMigration = `
         select coalesce(sum(amount), 0) from refunds
         where refunds.payment_id = bookings.payment_id and cause = 'ended')
       end,
+    -- These left out nested fields, so no new digest would match them.
+    request_digest = null,
     sold_at = (select captured_at from payments where payments.id = payment_id);
 
   alter table bookings

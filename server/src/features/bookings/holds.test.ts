@@ -13,6 +13,7 @@ import {
   nightsFrom,
   reread,
 } from "../../../../test/support/bookings";
+import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { useScene } from "../../../../test/support/scene";
@@ -145,6 +146,46 @@ describe("a hold", () => {
     });
     expect(await trips()).toEqual([]);
     expect((await hold(scene.guest, scene.property, await asShown())).actions).toEqual(["pay"]);
+  });
+
+  it("tells a repeated key's request by its nested fields too, in whatever order they come", async () => {
+    await edit({ partyRules: JSON.stringify(partyRules) });
+    const { policy, instantBook, rules } = scene.property;
+    const body = await holdRequest(scene.guest, scene.property, nightsFrom(market, 10));
+    const tap = (shown) =>
+      scene.guest.call(api.createBooking, {
+        body: { ...body, expectedTerms: { policy, instantBook, rules, partyRules: shown } },
+        headers: { "idempotency-key": "tap" },
+      });
+
+    const { id } = await tap(partyRules);
+    expect(await tap(Object.fromEntries(Object.entries(partyRules).reverse()))).toMatchObject({
+      id,
+    });
+    await expect(tap({ ...partyRules, pets: true })).rejects.toMatchObject({ code: "key_reused" });
+  });
+
+  it("is refused for a day to a guest who has left five unpaid at that place", async () => {
+    const { guest, owner, property } = scene;
+    const stay = nightsFrom(market, 10);
+    await book(market, guest, property, nightsFrom(market, 20));
+    for (let unpaid = 0; unpaid < 5; unpaid++) {
+      await hold(guest, property, stay);
+      market.clock.advanceMinutes(15);
+    }
+    await expect(hold(guest, property, stay)).rejects.toMatchObject({ code: "too_many_unpaid" });
+
+    const elsewhere = await hold(guest, await publishListing(market, owner), stay);
+    const anothers = await hold(await signUp(market), property, stay);
+    market.clock.advanceMinutes(22 * 60);
+    await expect(hold(guest, property, stay)).rejects.toMatchObject({ code: "too_many_unpaid" });
+    market.clock.advanceMinutes(45);
+    const nextDay = await hold(guest, property, stay);
+    expect([elsewhere, anothers, nextDay].flatMap(({ actions }) => actions)).toEqual([
+      "pay",
+      "pay",
+      "pay",
+    ]);
   });
 
   it("is refused to the owner, and at a listing that is off sale", async () => {

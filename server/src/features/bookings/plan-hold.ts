@@ -35,7 +35,8 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
 
   const requestDigest = idempotencyKey ? digestOf(checkout) : null;
   if (repeat) {
-    if (repeat.requestDigest === requestDigest) return { repeatOf: repeat.id };
+    // A booking from the first release has a key, and no digest to compare.
+    if ([requestDigest, null].includes(repeat.requestDigest)) return { repeatOf: repeat.id };
     throw conflict("key_reused", "This Idempotency-Key was used for a different booking.");
   }
 

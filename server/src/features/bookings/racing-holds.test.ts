@@ -1,5 +1,6 @@
 import * as api from "@amrai/core/contract/bookings";
 import { blockNights, setNightPrices } from "@amrai/core/contract/calendar";
+import { deleteMe } from "@amrai/core/contract/privacy";
 import { rupees } from "@amrai/core/money";
 import { sql } from "kysely";
 import { afterEach, expect, it, vi } from "vitest";
@@ -59,7 +60,7 @@ it("a hold goes to each of many guests who ask for different nights at once", as
   expect(holds).toEqual(await Promise.all(holds.map((held, n) => reread(guests[n], held))));
 });
 
-it("a hold stays each guest's own when several are written together, two for each place", async () => {
+it("a hold stays each guest's own when several orders open together, two for each place", async () => {
   const names = ["Neem Creek", "Palm Court", "Jamun Ridge"];
   const places = await Promise.all(
     names.map((name) => publishListing(market, scene.owner, { name })),
@@ -101,14 +102,43 @@ it("a guest who asks for six holds at once gets three", async () => {
   );
 });
 
+async function untilWaitingForLocks(requests: number) {
+  const waiting = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  const look = async () => (await waiting.execute(market.db)).rows;
+  await expect.poll(look, { timeout: 5000 }).toHaveLength(requests);
+}
+
 it("a hold waits while another process has the guest, and is then made", async () => {
-  const waitingForLocks = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
   const [held] = await market.db.transaction().execute(async (tx) => {
     await lockAccount(tx, scene.guest.id);
     const holds = [hold(scene.guest, scene.property, nightsFrom(market, 10))];
-    const waiting = async () => (await waitingForLocks.execute(market.db)).rows;
-    await expect.poll(waiting, { timeout: 5000 }).toHaveLength(1);
+    await untilWaitingForLocks(1);
     return holds;
   });
   expect((await held).actions).toEqual(["pay"]);
+});
+
+it("an account is deleted between two of its own holds at one place, with no deadlock", async () => {
+  const { guest, property } = scene;
+  const [first, second] = await several(2, (_, n) =>
+    holdRequest(guest, property, nightsFrom(market, 10 + 5 * n)),
+  );
+  // The first hold takes the property and waits for the account. The deletion, which has found no
+  // booking, queues behind it. The second hold gets the property just as the deletion gets the account.
+  const requests = [
+    () => guest.send(api.createBooking, { body: first }),
+    () => guest.send(deleteMe),
+    () => guest.send(api.createBooking, { body: second }),
+  ];
+  const replies = await market.db.transaction().execute(async (tx) => {
+    await lockAccount(tx, guest.id);
+    const sent = [];
+    for (const send of requests) await untilWaitingForLocks(sent.push(send()));
+    return sent;
+  });
+
+  const statuses = (await Promise.all(replies)).map(({ status }) => status);
+  expect(statuses).toEqual([201, 204, expect.toBeOneOf([201, 401])]);
+  const held = market.db.selectFrom("occupancy").select("id").where("propertyId", "=", property.id);
+  expect(await held.execute()).toEqual([]);
 });

@@ -1,13 +1,13 @@
 import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { sharedRead } from "../../platform/shared-statement";
 import { taken } from "../calendar/occupancy";
 import type { Candidate } from "./candidates";
 import { Outdated } from "./catalogue/catalogue";
 import { isOutdated, noVersion, versionTypes } from "./catalogue/version";
 import type { Version } from "./catalogue/version";
 import { take } from "./take";
+import { sharedRead } from "./shared-read";
 
 const fewestAtOnce = 16;
 const mostAtOnce = 1000;

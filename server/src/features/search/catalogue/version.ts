@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 import type { Expression } from "kysely";
 import type { Db } from "../../../platform/database";
-import { sharedRead } from "../../../platform/shared-statement";
 import { statement } from "../../../platform/statement";
+import { sharedRead } from "../shared-read";
 
 /** Which transactions a catalogue has seen. Their numbers compare only within one run of PostgreSQL. */
 export interface Version {

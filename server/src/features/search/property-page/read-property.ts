@@ -2,8 +2,8 @@ import { firstName } from "@amrai/core/wording";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../../platform/deps";
 import { notFound } from "../../../platform/errors";
-import { sharedRead } from "../../../platform/shared-statement";
 import { presentPhoto } from "../../media/present-photo";
+import { sharedRead } from "../shared-read";
 
 const latestReviews = 5;
 

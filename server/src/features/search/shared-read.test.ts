@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { expect, test } from "vitest";
-import { useMarketplace } from "../../../test/support/marketplace";
-import { sharedRead } from "./shared-statement";
+import { useMarketplace } from "../../../../test/support/marketplace";
+import { sharedRead } from "./shared-read";
 
 const market = useMarketplace();
 
