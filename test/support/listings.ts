@@ -5,6 +5,7 @@ import { rupees } from "@amrai/core/money";
 import { grantRole } from "@amrai/server/features/accounts/roles";
 import { sealBank } from "@amrai/server/features/kyc/bank-details";
 import { copyForApproval } from "@amrai/server/features/listings/approved-copy";
+import { readListing } from "@amrai/server/features/listings/read-listing";
 import { photoKey } from "@amrai/server/features/media/present-photo";
 import type { Tables } from "@amrai/server/platform/database";
 import type { Selectable } from "kysely";
@@ -90,7 +91,6 @@ export async function publishListing(
   const { db, clock } = market.deps;
   const { id = randomUUID(), lat = listingForm.lat, lng = listingForm.lng } = overrides;
   const photos = await storePlainPhotos(market, id);
-  const copy = copyForApproval({ ...listingForm, ...overrides, photos });
   return db.transaction().execute(async (tx) => {
     const property = await tx
       .insertInto("properties")
@@ -107,7 +107,6 @@ export async function publishListing(
         stayRules: stayRules && JSON.stringify(stayRules),
         coverPhotoId: photos[0]!.id,
         coverPlaceholder: placeholder,
-        approvedCopy: holdsApproval(overrides.status ?? "approved") ? JSON.stringify(copy) : null,
         submittedAt: clock.now(),
         createdAt: clock.now(),
         ...overrides,
@@ -115,6 +114,10 @@ export async function publishListing(
       .returningAll()
       .executeTakeFirstOrThrow();
     await tx.insertInto("photos").values(photos).execute();
+    if (holdsApproval(property.status)) {
+      const approvedCopy = JSON.stringify(copyForApproval(await readListing(tx, id)));
+      await tx.updateTable("properties").set({ approvedCopy }).where("id", "=", id).execute();
+    }
     return property;
   });
 }
