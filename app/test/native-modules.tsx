@@ -32,5 +32,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 // Toasts animate on the device's own thread.
 jest.mock("../src/ui/toaster", () => {
   const { Text } = require("react-native");
-  return { Toaster: ({ latest }: any) => <Text>{latest?.text}</Text> };
+  const { useToast } = require("../src/device/toast");
+  return { Toaster: () => <Text>{useToast().latest?.text}</Text> };
 });

@@ -37,14 +37,23 @@ export async function renderScreen(path: string, options: Options = {}) {
     ],
     options.now,
   );
+  return { requests, ...(await openApp(path, { user, token: user && "token" }, options)) };
+}
+
+/** The same against whatever `fetch` reaches. */
+export async function openApp(
+  path: string,
+  session: { user: User | null; token: string | null },
+  options: Pick<Options, "services"> = {},
+) {
   await AsyncStorage.clear();
   forgetDrafts();
-  useSession.setState({ user, token: user && "token", mode: "guest" });
+  useSession.setState({ ...session, mode: "guest" });
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`amrai:/${path}`);
 
   const services = { ...standInServices(), ...options.services };
   await renderAsync(<App services={services} />);
-  return { requests, services };
+  return { services };
 }
 
 // Left in place, the timers that tidy the cache would keep the test run from ending.

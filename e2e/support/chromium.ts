@@ -14,10 +14,11 @@ export const launchOptions = {
 };
 
 function findChromium() {
-  const names = ["chromium", "chromium-browser", "google-chrome"];
-  const found = (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .flatMap((folder) => names.map((name) => path.join(folder, name)))
+  // The headless shell opens a page in a fraction of the time.
+  const names = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
+  const folders = (process.env.PATH ?? "").split(path.delimiter);
+  const found = names
+    .flatMap((name) => folders.map((folder) => path.join(folder, name)))
     .find((file) => existsSync(file));
   if (!found) throw new Error("Chromium is not on the PATH. Set CHROMIUM_PATH to its program.");
   return found;

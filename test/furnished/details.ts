@@ -1,6 +1,9 @@
 import { rupees } from "@amrai/core/money";
 import { daySlot } from "../support/calendar";
 import { kycForm, listingForm } from "../support/listings";
+import type { Person } from "../support/people";
+
+export type People = Record<keyof typeof profiles, Person>;
 
 export const openingDay = "2027-01-04T04:30:00Z";
 

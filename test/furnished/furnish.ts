@@ -3,13 +3,11 @@ import { listNotifications, saveNotificationSettings } from "@amrai/core/contrac
 import { saveProperty } from "@amrai/core/contract/wishlist";
 import type { FeedSite } from "../support/feeds";
 import { freshCode, signUp, signUpReviewer } from "../support/people";
-import type { Person } from "../support/people";
 import type { Marketplace } from "../support/start-marketplace";
 import { profiles, pushToken } from "./details";
+import type { People } from "./details";
 import { fillCalendar, openListings } from "./hosting";
 import { liveThroughStays, planStays } from "./stays";
-
-export type People = Record<keyof typeof profiles, Person>;
 
 /** Uses the product through its API until every table has a row, and gives the ids and tokens. */
 export async function furnish(market: Marketplace, site: FeedSite) {

@@ -12,7 +12,7 @@ import { kycForm, plainPhoto } from "../support/listings";
 import type { Person } from "../support/people";
 import type { Marketplace } from "../support/start-marketplace";
 import { draftName, walkIn, wholeListing } from "./details";
-import type { People } from "./furnish";
+import type { People } from "./details";
 
 /** A listing on sale, a finished draft, and another owner's KYC that awaits review. */
 export async function openListings({ owner, applicant, reviewer }: People) {

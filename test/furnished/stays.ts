@@ -15,7 +15,7 @@ import { friendWith } from "../support/groups";
 import type { Person } from "../support/people";
 import type { Marketplace } from "../support/start-marketplace";
 import { checkout, upiId } from "./details";
-import type { People } from "./furnish";
+import type { People } from "./details";
 
 type Identified = { id: string };
 

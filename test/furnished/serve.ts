@@ -1,0 +1,13 @@
+// A furnished marketplace for tests in another process. It runs until that process lets go of it.
+import { startFeedSite } from "../support/feeds";
+import { startMarketplace } from "../support/start-marketplace";
+import { openingDay } from "./details";
+import { furnish } from "./furnish";
+
+const market = await startMarketplace({ now: openingDay, frozen: true });
+const site = await startFeedSite();
+process.send!({ url: market.url, ...(await furnish(market, site)) });
+process.once("disconnect", async () => {
+  site.close();
+  await market.close();
+});
