@@ -2,8 +2,9 @@ import { isIsoDate } from "./dates";
 import type { ClockTime, Instant, IsoDate } from "./dates";
 import { formatRupees, rupees } from "./money";
 import type { Paise } from "./money";
-import { adjusted, declared, integer, invisible, parsed, string } from "./schema";
+import { adjusted, declared, integer, parsed, string } from "./schema";
 import type { Schema } from "./schema";
+import { plainly, unwrapped } from "./typing";
 
 export const id = adjusted(
   matching(
@@ -58,9 +59,9 @@ export const reason = paragraphs(3, 500);
 
 export const email: Schema<string> = adjusted(string(254), (text) =>
   text
-    .replace(/ ?\p{Cf} ?/gu, "")
     .trim()
     .lowercase()
+    .custom((typed: string) => unwrapped(plainly(typed)).replace(/^mailto:/, ""))
     .email({ tlds: false, allowUnicode: false })
     .message("Enter an email address, like asha@example.com."),
 );
@@ -84,7 +85,9 @@ export const bankAccount = matching(
 );
 
 function compact(typed: string) {
-  return typed.replace(/[\s-]/g, "").toUpperCase();
+  return unwrapped(typed)
+    .replace(/[\s\p{Pd}]/gu, "")
+    .toUpperCase();
 }
 
 function matching(pattern: RegExp, tidy: (typed: string) => string, message: string) {
@@ -102,7 +105,7 @@ function sized(min: number, max: number, tidy: (typed: string) => string): Schem
       .description(`${min} to ${max} characters.`)
       .custom((typed: string, helpers) => {
         const text = tidy(typed);
-        if (!text.replace(invisible, "").trim()) return helpers.error("string.empty");
+        if (!plainly(text).trim()) return helpers.error("string.empty");
         const { length } = Array.from(text);
         if (length < min) return helpers.message({ custom: `Write at least ${min} characters.` });
         return length > max ? helpers.message({ custom: tooLong }) : text;

@@ -1,3 +1,5 @@
+import { digitsIn, plainly, unwrapped } from "./typing";
+
 /** An amount of money: always a whole number of paise. */
 export type Paise = number;
 
@@ -25,12 +27,31 @@ export function formatRupeesShort(amount: Paise): string {
   return `₹${Math.round(amount / 100)}`;
 }
 
-const typedAmount =
-  /^(?:₹|rs\.?|inr)?\s*(\d{1,9}|\d{1,3}(?:[, ]\d{2,3}){0,2}[, ]\d{3})(?:\.(\d{0,2}))?\s*(?:\/-)?$/i;
+const currency = String.raw`(?:₹|rs\.?|inr|rupees?|रु\.?|रुपये|रुपए)`;
+const figure = String.raw`(\d{1,9}|\d{1,3}(?:[, ]\d{2,3}){0,2}[, ]\d{3})(?:\.(\d*))?`;
+const typedAmount = new RegExp(
+  `^${currency}? ?${figure} ?([^\\d ]*?) ?${currency}? ?(?:/[-=])?(?: only)?$`,
+);
 
-/** Reads `8000`, `8,000`, `₹ 8,000.00` or `Rs. 8000/-`. Anything unclear, like `80,00`, is refused. */
+/** The words that may follow a figure, by how many zeros each stands for. */
+const units = [
+  { zeros: 0, words: [""] },
+  { zeros: 3, words: ["k", "thousand", "हज़ार", "हजार"] },
+  { zeros: 5, words: ["l", "lakh", "lakhs", "lac", "lacs", "लाख"] },
+  { zeros: 7, words: ["cr", "crore", "crores", "करोड़"] },
+];
+
+/**
+ * Reads `8000`, `₹ 8,000.00`, `Rs. 8000/-`, `8k` or `1.5 lakh`. Anything unclear, like `80,00` or
+ * `8.000`, is refused.
+ */
 export function parseRupees(typed: string): Paise | undefined {
-  const [, whole, fraction = ""] = typedAmount.exec(typed.trim()) ?? [];
-  if (whole === undefined) return undefined;
-  return rupees(Number(whole.replace(/\D/g, ""))) + Number(fraction.padEnd(2, "0"));
+  const text = unwrapped(plainly(typed).normalize("NFKC")).toLowerCase().replace(/\s+/g, " ");
+  const [, whole, fraction = "", word = ""] = typedAmount.exec(text) ?? [];
+  const unit = units.find(({ words }) => words.includes(word));
+  if (whole === undefined || !unit) return undefined;
+  // Moving the point in the text keeps 1.1 lakh exact, which multiplying would not.
+  const places = unit.zeros + 2;
+  if (fraction.length > places) return undefined;
+  return Number(digitsIn(whole) + fraction.padEnd(places, "0"));
 }

@@ -1,6 +1,6 @@
-import { addDays, dateInIndia, datesBetween, timeInIndia } from "./dates";
+import { addDays, dateInIndia, datesBetween, instantAt, timeInIndia } from "./dates";
 import type { IsoDate } from "./dates";
-import { checkInTime, checkOutTime, periodOfNights } from "./stay";
+import { checkInTime, checkOutTime, overlaps, periodOfNights } from "./stay";
 import type { Period } from "./stay";
 import { formatDay } from "./wording";
 
@@ -16,6 +16,12 @@ export interface Nights {
 export const eachNight = ({ from, to }: Nights): IsoDate[] => datesBetween(from, addDays(to, 1));
 
 export const periodOf = ({ from, to }: Nights): Period => periodOfNights(from, addDays(to, 1));
+
+/** With the mornings on both sides, so that taking it out of whole nights leaves whole nights. */
+export const periodAround = ({ from, to }: Nights): Period => ({
+  startsAt: instantAt(from, checkOutTime),
+  endsAt: instantAt(addDays(to, 1), checkInTime),
+});
 
 /** The nights that a period touches. One between check-out and check-in counts for its own date. */
 export function nightsOf({ startsAt, endsAt }: Period): Nights {
@@ -49,3 +55,22 @@ export const overlapOf = (a: Period, b: Period): Period => ({
   startsAt: a.startsAt > b.startsAt ? a.startsAt : b.startsAt,
   endsAt: a.endsAt < b.endsAt ? a.endsAt : b.endsAt,
 });
+
+/** The same time in order, with the periods that overlap or meet made one. */
+export function joined(periods: readonly Period[]): Period[] {
+  const stretches: Period[] = [];
+  for (const { startsAt, endsAt } of [...periods].sort((a, b) => +a.startsAt - +b.startsAt)) {
+    const last = stretches.at(-1);
+    if (!last || last.endsAt < startsAt) stretches.push({ startsAt, endsAt });
+    else if (last.endsAt < endsAt) last.endsAt = endsAt;
+  }
+  return stretches;
+}
+
+/** The parts of a period that none of the others takes, in order. */
+export function restOf(period: Period, others: readonly Period[]): Period[] {
+  const taken = joined(others.filter((other) => overlaps(other, period)));
+  return [period.startsAt, ...taken.map(({ endsAt }) => endsAt)]
+    .map((startsAt, index) => ({ startsAt, endsAt: taken[index]?.startsAt ?? period.endsAt }))
+    .filter(({ startsAt, endsAt }) => startsAt < endsAt);
+}

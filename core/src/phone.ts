@@ -1,14 +1,39 @@
 import { parsed } from "./schema";
+import { unwrapped } from "./typing";
+
+/** A number that gets texts, as people type it, stored as `+919876543210`. */
+export const mobile = parsed(readMobile, "Enter a mobile number, like 98765 43210.");
+
+/** A number that people only ring, which may also be a landline. */
+export const phone = parsed(
+  (typed) => readMobile(typed) ?? readLandline(typed),
+  "Enter a mobile number, like 98765 43210, or a landline, like 040 2345 6789.",
+);
+
+/** +91 98765 43210, or +91 40 2345 6789 in the cities whose codes no mobile number begins with. */
+export const formatPhone = (stored: string): string =>
+  stored
+    .replace(/^\+91(11|20|22|33|40|44)(\d{4})/, "+91 $1 $2 ")
+    .replace(/^\+91(\d{5})/, "+91 $1 ");
 
 /**
- * A mobile number as people type it, stored as `+919876543210`. We text Indian mobiles only, so a
- * foreign number needs just its shape: every country's rules would add 54 kB to the app's start.
+ * We text Indian mobiles only, so a foreign number needs just its shape: every country's rules
+ * would add 54 kB to the app's start.
  */
-export const phone = parsed((typed) => {
-  const bare = typed.replace(/[\s().\p{Pd}]/gu, "").replace(/^00/, "+");
-  const [, indian] = /^(?:\+?91)?0?([6-9]\d{9})$/.exec(bare) ?? [];
-  return indian ? `+91${indian}` : /^\+(?!91)[1-9]\d{7,14}$/.exec(bare)?.[0];
-}, "Enter a mobile number, like 98765 43210.");
+function readMobile(typed: string) {
+  const number = bare(typed);
+  const [, indian] = /^(?:\+?91)?0?([6-9]\d{9})$/.exec(number) ?? [];
+  return indian ? `+91${indian}` : /^\+(?!91)[1-9]\d{7,14}$/.exec(number)?.[0];
+}
 
-/** +91 98765 43210 */
-export const formatPhone = (stored: string): string => stored.replace(/^\+91(\d{5})/, "+91 $1 ");
+/** It needs its 0 or +91 in front, since ten digits alone are more likely a mistyped mobile. */
+function readLandline(typed: string) {
+  const [, indian] = /^(?:\+?910?|0)([1-5]\d{9})$/.exec(bare(typed)) ?? [];
+  return indian && `+91${indian}`;
+}
+
+function bare(typed: string) {
+  return unwrapped(typed)
+    .replace(/^tel:|[\s().\p{Pd}]/gu, "")
+    .replace(/^00/, "+");
+}

@@ -1,4 +1,5 @@
 import type Joi from "joi";
+import { plainly } from "./typing";
 
 declare const checked: unique symbol;
 
@@ -107,9 +108,6 @@ export const worded = <T>(schema: Schema<T>, messages: Joi.LanguageMessages): Sc
 export const ignoringOthers = <T>(schema: Schema<T>): Schema<T> =>
   adjusted(schema, (base) => base.prefs({ stripUnknown: true }));
 
-/** Marks that show as nothing, and come along with text copied from a chat or a contact. */
-export const invisible = /\p{Cf}/gu;
-
 /** Text that `read` turns into its one stored form, or refuses by returning nothing. */
 export const parsed = (
   read: (typed: string) => string | undefined,
@@ -119,7 +117,7 @@ export const parsed = (
     text.description(message).custom((typed: string, helpers) => {
       // Overlong text is refused already, and is not worth reading.
       if (typed.length > usualMaxLength) return typed;
-      return read(typed.replace(invisible, "")) ?? helpers.message({ custom: message });
+      return read(plainly(typed)) ?? helpers.message({ custom: message });
     }),
   );
 

@@ -1,11 +1,21 @@
 import { plainRupees } from "./money";
 import type { Paise } from "./money";
-import { parsed } from "./schema";
+import { adjusted, parsed } from "./schema";
+import { unwrapped } from "./typing";
 
-export const upiId = parsed(
-  (typed) =>
-    /^[\w.-]{2,100}@[a-z][a-z\d.]{1,50}$/.exec(typed.replace(/\s/g, "").toLowerCase())?.[0],
-  "A UPI ID looks like asha@okhdfcbank.",
+const example = "A UPI ID looks like asha@okhdfcbank.";
+const shape = /^[\w.-]{2,100}@[a-z][a-z\d.-]{1,50}$/;
+/** A bank's handle is one word. Only NPCI's own, such as `hdfc0001234.ifsc.npci`, have stops. */
+const handle = /@[a-z\d]+$|\.npci$/;
+
+export const upiId = adjusted(
+  parsed((typed) => shape.exec(unwrapped(typed).replace(/\s/g, "").toLowerCase())?.[0], example),
+  (text) =>
+    text.custom((id: string, helpers) =>
+      shape.test(id) && !handle.test(id)
+        ? helpers.message({ custom: `That is an email address. ${example}` })
+        : id,
+    ),
 );
 
 /** Opens any UPI app with the payment filled in. Its QR code holds the same text. */

@@ -52,10 +52,17 @@ export const counted = (count: number, one: string, many = `${one}s`): string =>
 export const formatSize = (bytes: number): string =>
   bytes < 2 ** 20 ? `${bytes / 2 ** 10}\u00a0kB` : `${bytes / 2 ** 20}\u00a0MB`;
 
-/** How a person is named in public. Initials are passed over: "K. Asha Rao" is Asha. */
+const titles = new Set(
+  `mr mrs ms miss m/s dr prof adv ca er rev fr capt col lt maj gen brig cdr retd md mohd
+  shri sri sh smt shrimati srimati sushri kum km pt thiru tmt डॉ डा प्रो श्री श्रीमती सुश्री सौ`.split(
+    /\s+/,
+  ),
+);
+
+/** How a person is named in public. Titles and initials are passed over: "Dr. K. Asha Rao" is Asha. */
 export function firstName(name: string): string {
-  const words = name.split(" ");
-  return words.find((word) => !/^(\p{L}\.)*\p{L}\.?$/u.test(word)) ?? name;
+  const words = name.split(/[\s.,()]+/);
+  return words.find((word) => word.length > 1 && !titles.has(word.toLowerCase())) ?? name;
 }
 
 /** So that no line ends in the middle of a date or a time. */

@@ -1,5 +1,5 @@
 import { email, id, instant, line, oneTimeCode } from "../fields";
-import { phone } from "../phone";
+import { mobile } from "../phone";
 import { boolean, list, mayBeBlank, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
 import { route } from "./route";
@@ -78,7 +78,7 @@ export const updateMe = route({
   path: "/v1/me",
   summary: "Change your name or phone. An empty or null phone removes it",
   access: "account",
-  body: object({ name: line(1, 80), phone: mayBeBlank(optional(nullable(phone))) }),
+  body: object({ name: line(1, 80), phone: mayBeBlank(optional(nullable(mobile))) }),
   reply: user,
 });
 

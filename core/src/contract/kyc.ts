@@ -21,17 +21,20 @@ export const idKindNames = {
 export type IdKind = keyof typeof idKindNames;
 const idKind = oneOf(Object.keys(idKindNames) as IdKind[]);
 
-/** RazorpayX takes 4 to 120 characters of Latin script, and an iPhone curls the mark in D'Souza. */
+/** RazorpayX takes 4 to 120 Latin letters, digits and a few marks. An iPhone curls the one in D'Souza. */
 const bankHolder = parsed(
   (typed) =>
-    /^[a-z][a-z\d .'()/-]{3,119}$/i.exec(
+    /^(?=.*[a-z])[a-z\d][a-z\d .'()/-]{3,119}$/i.exec(
       typed
-        .replace(/\s+/g, " ")
+        .normalize("NFKD")
+        .replace(/[\u0300-\u036f]/g, "")
         .replace(/[\u2018\u2019]/g, "'")
-        .replace(/&/g, "and")
+        .replace(/\p{Pd}/gu, "-")
+        .replace(/&/g, " and ")
+        .replace(/[\s,]+/g, " ")
         .trim(),
     )?.[0],
-  "Enter the full name in English letters, as your bank prints it.",
+  "Enter the full name as your bank prints it, in English letters, digits and . ' ( ) / -",
 );
 
 export const identityFields = { legalName: line(2, 120), pan, idKind };

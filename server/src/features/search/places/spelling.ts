@@ -1,8 +1,9 @@
+import { plainly } from "@amrai/core/typing";
 import type SearchableMap from "minisearch/SearchableMap";
 
 /** The words of a text, in lower case and without accents. Any script is kept. */
 export const wordsOf = (text: string): string[] =>
-  text
+  plainly(text)
     .normalize("NFKD")
     .replace(/[\u0300-\u036f'’]/g, "")
     .toLowerCase()
