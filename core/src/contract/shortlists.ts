@@ -43,7 +43,8 @@ export type Shortlist = Infer<typeof shortlist>;
 
 const candidate = object({
   ...propertySummaryFields,
-  /** As it can be booked now. For a day out, its cheapest free slot. */
+  onSale: boolean,
+  /** As it can be booked now. For a day out, its cheapest free slot. Null once it is `chosen`. */
   stay: nullable(
     object({ slotId: nullable(id), slotName: nullable(string()), total: paise, perHead: paise }),
   ),
@@ -52,6 +53,8 @@ const candidate = object({
   voterNames: list(string()),
   /** The organiser has booked or requested it for these dates. */
   chosen: boolean,
+  /** The organiser holds it for these dates, and has yet to pay. */
+  held: boolean,
   /** None is chosen yet, and none that can be booked has more votes. */
   leading: boolean,
 });

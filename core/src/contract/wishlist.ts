@@ -8,7 +8,7 @@ export const maxWishlistItems = 500;
 
 const savedProperty = object({
   ...propertySummaryFields,
-  /** False while its owner has paused it. */
+  /** False while its owner has paused it, or a change to it awaits approval. */
   onSale: boolean,
 });
 export type SavedProperty = Infer<typeof savedProperty>;

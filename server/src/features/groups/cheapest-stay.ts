@@ -9,6 +9,7 @@ import type { TakenPeriods } from "../calendar/occupancy";
 import type { LockedProperty } from "../listings/lock-property";
 
 interface Place extends LockedProperty {
+  chosen: boolean;
   taken: TakenPeriods;
   prices: [IsoDate, Paise][] | null;
 }
@@ -18,6 +19,7 @@ type Verdict = Pick<Candidate, "stay" | "obstacle">;
 /** What the wanted dates cost at a place, or why they can't be had. No check-out means a day out. */
 export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate): Verdict {
   if (place.status !== "approved") return refused("Not taking bookings just now.");
+  if (place.chosen) return refused("Already booked for this plan.");
 
   // If no slot will do, the largest one's reason is the one that counts.
   const slots = place.slots.toSorted((a, b) => b.maxGuests - a.maxGuests);

@@ -10,7 +10,7 @@ import { conflict, invalid, notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { lockAccount } from "../accounts/lock-account";
 import { coverOf } from "../listings/cover";
-import { shownStatuses } from "../wishlist/read-wishlist";
+import { approvedColumns, isStillShown } from "../wishlist/shown-places";
 import { newToken } from "./links";
 
 export interface Organised {
@@ -73,7 +73,7 @@ async function readOwn(deps: Pick<Deps, "db" | "clock">, { id, organiserId }: Or
   return shortlist;
 }
 
-/** A place that is already `listed` stays, even while a review hides it. */
+/** A place that is already `listed` stays, even while a suspension hides it. */
 async function checked(db: Db, plan: ShortlistPlan, now: Date, listed: string[] = []) {
   const problem = datesProblem(plan.checkIn, plan.checkOut ?? undefined, dateInIndia(now));
   if (problem) throw invalid(problem.field, problem.message);
@@ -82,7 +82,7 @@ async function checked(db: Db, plan: ShortlistPlan, now: Date, listed: string[] 
     .selectFrom("properties")
     .select("id")
     .where(sql<boolean>`id = any(${plan.propertyIds})`)
-    .where("status", "in", shownStatuses)
+    .where(isStillShown)
     .execute();
   const allowed = new Set([...listed, ...shown.map(({ id }) => id)]);
   const propertyIds = plan.propertyIds.filter((id) => allowed.has(id));
@@ -97,11 +97,11 @@ async function checked(db: Db, plan: ShortlistPlan, now: Date, listed: string[] 
 const selectLive = statement<{ organiserId: string; now: Date }>()((db, arg) =>
   db
     .selectFrom("shortlists as s")
-    .leftJoin("properties as first", (join) =>
-      join.on("first.id", "=", sql`s.property_ids[1]`).on("first.status", "in", shownStatuses),
+    .leftJoin("properties", (join) =>
+      join.on("properties.id", "=", sql`s.property_ids[1]`).on(isStillShown),
     )
     .select(["s.id", "token", "title", "checkIn", "checkOut", "guests", "propertyIds"])
-    .select(["coverPhotoId", "coverPlaceholder"])
+    .select(approvedColumns)
     .select(sql<number>`(select count(*) from votes where shortlist_id = s.id)`.as("voterCount"))
     .where("organiserId", "=", arg("organiserId"))
     .where("endsAt", ">", arg("now"))

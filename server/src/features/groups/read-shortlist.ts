@@ -3,13 +3,14 @@ import type { IsoDate } from "@amrai/core/dates";
 import { fromPrice } from "@amrai/core/search";
 import { firstName } from "@amrai/core/wording";
 import { sql } from "kysely";
+import type { RawBuilder } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
 import { takenPeriods } from "../calendar/occupancy";
 import { coverOf } from "../listings/cover";
 import { termColumns } from "../listings/lock-property";
-import { shownStatuses } from "../wishlist/read-wishlist";
+import { approvedColumns, isStillShown } from "../wishlist/shown-places";
 import { cheapestStay } from "./cheapest-stay";
 import { friendOn, linkEnded } from "./links";
 import type { Visit } from "./links";
@@ -27,6 +28,7 @@ export async function readShortlist({ db, clock }: Deps, { token, key }: Visit) 
     ...cheapestStay(place, wanted, dateInIndia(now)),
     cover: coverOf(place),
     fromPrice: fromPrice(place),
+    onSale: place.status === "approved",
     voterNames: votes.filter((vote) => vote.places.includes(place.id)).map(({ name }) => name),
   }));
   const mostVotes = Math.max(
@@ -91,23 +93,24 @@ const selectPlaces = statement<{
     endsAt: sql<Date>`${arg("endsAt")}::timestamptz + interval '1 day'`,
     now: arg("now"),
   };
+  const organiserHas = (booking: RawBuilder<unknown>) => sql<boolean>`id = any(array(
+    select property_id from bookings
+    where guest_id = ${arg("organiserId")} and check_in = ${arg("checkIn")} and ${booking}
+  ))`;
   return db
     .selectFrom("properties")
-    .select(termColumns)
-    .select(["type", "town", "state", "bedrooms", "ratingAvg", "ratingCount"])
-    .select(["coverPhotoId", "coverPlaceholder"])
+    .select(termColumns.filter((column) => column !== "name"))
+    .select(["type", "bedrooms", "ratingAvg", "ratingCount"])
+    .select(approvedColumns)
     .select([
       takenPeriods(nearby).as("taken"),
       customPrices(sql`properties.id`, arg("checkIn"), sql`${arg("endsAt")}::timestamptz::date`).as(
         "prices",
       ),
-      sql<boolean>`id = any(array(
-        select property_id from bookings
-        where guest_id = ${arg("organiserId")} and check_in = ${arg("checkIn")}
-          and status in ('requested', 'confirmed')
-      ))`.as("chosen"),
+      organiserHas(sql`status in ('requested', 'confirmed')`).as("chosen"),
+      organiserHas(sql`status = 'pending_payment' and expires_at > ${arg("now")}`).as("held"),
     ])
     .where(sql<boolean>`id = any(${arg("propertyIds")})`)
-    .where("status", "in", shownStatuses)
+    .where(isStillShown)
     .orderBy(sql`array_position(${arg("propertyIds")}::uuid[], id)`);
 });

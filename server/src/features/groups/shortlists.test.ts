@@ -51,7 +51,7 @@ it("shows totals and availability as they are now, and nothing private", async (
 
   const held = await hold(guest, property, longWeekend(market));
   expect((await friend.readShortlist()).places).toMatchObject([
-    { stay: null, chosen: false, obstacle: "No longer free on these dates." },
+    { stay: null, chosen: false, held: true, obstacle: "No longer free on these dates." },
   ]);
   await pay(market, guest, held);
   expect((await friend.readShortlist()).places[0].chosen).toBe(true);
@@ -59,10 +59,12 @@ it("shows totals and availability as they are now, and nothing private", async (
   await owner.call(pauseListing, { params });
   expect((await friend.readShortlist()).places[0].obstacle).toMatch("Not taking bookings");
   await owner.call(editListing, { params, body: { name: "A name that nobody has reviewed" } });
-  expect((await friend.readShortlist()).places).toEqual([]);
+  expect((await friend.readShortlist()).places).toMatchObject([
+    { name: property.name, chosen: true, onSale: false },
+  ]);
 });
 
-it("prices a day out at the cheapest slot that is free", async () => {
+it("prices a day out at the cheapest slot that is free, until one is booked", async () => {
   const slot = (name: string, startTime: string, endTime: string, price: number) => ({
     id: randomUUID(),
     name,
@@ -85,15 +87,20 @@ it("prices a day out at the cheapest slot that is free", async () => {
     { obstacle: "This place takes overnight stays only." },
   ]);
 
-  await hold(scene.guest, venue, { checkIn: body.checkIn, slotId: slots[1].id });
+  const held = await hold(scene.guest, venue, { checkIn: body.checkIn, slotId: slots[1].id });
   expect((await friend.readShortlist()).places[0].stay.slotName).toBe("Evening");
 
   Object.assign(slots[0], { baseGuests: 15, maxGuests: 15 });
   await scene.owner.call(editListing, { params: { id: venue.id }, body: { slots } });
   expect((await friend.readShortlist()).places[0].obstacle).toBe("No longer free on these dates.");
+
+  Object.assign(slots[0], { maxGuests: 40 });
+  await scene.owner.call(editListing, { params: { id: venue.id }, body: { slots } });
+  await pay(market, scene.guest, held);
+  expect((await friend.readShortlist()).places[0]).toMatchObject({ chosen: true, stay: null });
 });
 
-it("keeps a place and its votes through edits made while it is back in review", async () => {
+it("keeps a place and its votes through edits made while it is suspended", async () => {
   const { guest, owner, property } = scene;
   const other = await publishListing(market, owner);
   const { friend, params, body } = await share({ propertyIds: [property.id, other.id] });
@@ -101,7 +108,7 @@ it("keeps a place and its votes through edits made while it is back in review", 
     market.db.updateTable("properties").set({ status }).where("id", "=", other.id).execute();
   await friend.vote(other);
 
-  await setStatus("in_review");
+  await setStatus("suspended");
   await guest.call(api.changeShortlist, { params, body: { ...body, guests: 12 } });
   expect(await friend.readShortlist()).toMatchObject({
     places: [{ id: property.id }],

@@ -6,9 +6,7 @@ import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { coverOf } from "../listings/cover";
-
-/** A listing in any other state may hold words or photos that no reviewer has approved. */
-export const shownStatuses = ["approved", "paused"] as const;
+import { approvedColumns, isStillShown } from "./shown-places";
 
 export async function readWishlist({ db }: Deps, userId: string, query: PageQuery) {
   const start = pageStart(query, "desc");
@@ -29,7 +27,7 @@ const savedBy = (db: Db, userId: Expression<string>) =>
     .selectFrom("wishlistItems as saved")
     .innerJoin("properties", "properties.id", "saved.propertyId")
     .where("saved.userId", "=", userId)
-    .where("status", "in", shownStatuses);
+    .where(isStillShown);
 
 const selectIds = statement<{ userId: string }>()((db, arg) =>
   savedBy(db, arg("userId")).select("id"),
@@ -37,8 +35,8 @@ const selectIds = statement<{ userId: string }>()((db, arg) =>
 
 const selectPage = statement<PageStart & { userId: string }>()((db, arg) =>
   savedBy(db, arg("userId"))
-    .select(["id", "name", "type", "town", "state", "status", "bedrooms", "maxGuests"])
+    .select(["id", "type", "status", "bedrooms", "maxGuests", "saved.createdAt"])
     .select(["instantBook", "ratingAvg", "ratingCount", "weekdayPrice", "weekendPrice"])
-    .select(["coverPhotoId", "coverPlaceholder", "saved.createdAt"])
+    .select(approvedColumns)
     .$call(onePage(arg, "desc", "saved.createdAt", "saved.propertyId")),
 );

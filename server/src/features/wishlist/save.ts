@@ -2,7 +2,8 @@ import { maxWishlistItems } from "@amrai/core/contract/wishlist";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { lockAccount } from "../accounts/lock-account";
-import { readSavedIds, shownStatuses } from "./read-wishlist";
+import { readSavedIds } from "./read-wishlist";
+import { listedStatuses } from "./shown-places";
 
 export function save({ db, clock }: Deps, userId: string, propertyId: string) {
   return db.transaction().execute(async (tx) => {
@@ -10,7 +11,7 @@ export function save({ db, clock }: Deps, userId: string, propertyId: string) {
       .selectFrom("properties")
       .select("id")
       .where("id", "=", propertyId)
-      .where("status", "in", shownStatuses)
+      .where("status", "in", listedStatuses)
       .executeTakeFirstOrThrow(() => notFound("property"));
     // The lock keeps the count true, and keeps a save from outliving the account's deletion.
     await lockAccount(tx, userId);

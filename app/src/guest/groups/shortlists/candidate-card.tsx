@@ -43,13 +43,14 @@ export function CandidateCard({
     <Card gap={0} padding={0} style={styles.fill}>
       <Touchable
         role="link"
+        disabled={!place.onSale}
         onPress={() => nav.go("Property", { id, ...dates })}
         style={styles.fill}
       >
         <Photo
           photo={place.cover}
           size="card"
-          style={[styles.photo, !stay && !place.chosen && styles.faded]}
+          style={[styles.photo, !stay && !place.chosen && !place.held && styles.faded]}
         />
         <Facts place={place} />
         <View style={styles.badge}>
@@ -84,10 +85,11 @@ export function CandidateCard({
 }
 
 function Facts({
-  place: { name, town, bedrooms, ratingAvg, ratingCount, stay, obstacle, chosen },
+  place: { name, town, bedrooms, ratingAvg, ratingCount, stay, obstacle, chosen, held },
 }: {
   place: Candidate;
 }) {
+  const news = chosen ? "Decided: this is the one." : held && "Held for you while it is paid for.";
   return (
     <Stack gap={0.5} padding={4}>
       <Row gap={3} align="flex-start">
@@ -107,8 +109,8 @@ function Facts({
           {` total · ${formatRupees(stay.perHead)} a head`}
         </Text>
       ) : (
-        <Text variant="label" color={chosen ? "primary" : "warning"}>
-          {chosen ? "Decided: this is the one." : obstacle}
+        <Text variant="label" color={news ? "primary" : "warning"}>
+          {news || obstacle}
         </Text>
       )}
     </Stack>
