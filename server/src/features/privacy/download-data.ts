@@ -4,6 +4,7 @@ import type { Download } from "../../platform/http/endpoint";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { holders } from "./holders";
+import { nameIds } from "./name-ids";
 
 const perAccount: RateLimit = {
   name: "data-downloads",
@@ -17,6 +18,7 @@ export async function downloadData(deps: Deps, userId: string): Promise<Download
   const collectedAt = deps.clock.now();
   const data = { about: "What Amrai holds about you. Amounts are in paise.", collectedAt };
   for (const holder of holders) Object.assign(data, await holder.collect(deps, userId));
+  await nameIds(deps.db, data);
   return {
     body: JSON.stringify(data, null, 2),
     filename: `amrai-data-${dateInIndia(collectedAt)}.json`,

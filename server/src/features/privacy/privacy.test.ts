@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { existsSync, readdirSync } from "node:fs";
 import * as accounts from "@amrai/core/contract/accounts";
 import { acceptRequest } from "@amrai/core/contract/booking-answers";
+import { editListing } from "@amrai/core/contract/listings";
 import { deleteMe, downloadMyData } from "@amrai/core/contract/privacy";
 import { describe, expect, it } from "vitest";
 import {
@@ -161,6 +162,25 @@ it("gives a person nothing of anyone else's in their download", async () => {
   for (const detail of [scene.guest.name, scene.guest.email, "9876543210", "We are vegetarian"]) {
     expect(download).not.toContain(detail);
   }
+});
+
+it("says in words which place or trip each record in a download is about", async () => {
+  const { guest, bookings } = await busyGuest(market, scene);
+  const { name, town, id } = scene.property;
+  await scene.owner.call(editListing, { params: { id }, body: { name: "An unreviewed name" } });
+
+  const { reference, checkIn, checkOut } = bookings[0];
+  const booking = { reference, propertyName: name, checkIn, checkOut };
+  const place = { name, town };
+  expect(JSON.parse(await guest.call(downloadMyData))).toMatchObject({
+    trips: [booking],
+    payments: [{ booking }],
+    reviews: [{ booking }],
+    tripPages: [{ booking }],
+    wishlist: [{ place }],
+    reports: [{ place }],
+    shortlists: [{ places: [place] }],
+  });
 });
 
 it("asks every feature that declares personal data", async () => {
