@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { rupees, sum } from "./money";
+import { perHead } from "./pricing";
 import { splitCost, splits } from "./shares";
 import { upiId, upiLink } from "./upi";
 import { validate } from "./validate";
@@ -15,6 +16,12 @@ describe("shares", () => {
       unclaimed: { heads: 6, share: 6666_66 },
       organiserShare: 1111_12,
     });
+  });
+
+  it("asks one head for what the quote said that a head costs", () => {
+    const party = { ...trip, cost: rupees(21_000), bookedHeads: 22, friends: [{ heads: 1 }] };
+    const [{ share }] = splitCost({ ...party, splitAmong: "booked" }).friends;
+    expect([share, perHead(party.cost, { guests: 16, visitors: 6 })]).toEqual([954_54, 954_54]);
   });
 
   it("can split among those who come, or not at all", () => {

@@ -1,9 +1,9 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import type { Property } from "@amrai/core/contract/property-page";
-import { timeInIndia } from "@amrai/core/dates";
+import { dateInIndia, timeInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { useOnline } from "../../api/online";
-import { useToday } from "../../api/server-clock";
+import { useNow, useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { openDirections } from "../../shared/booking/arrival";
 import { Button } from "../../ui/button";
@@ -17,9 +17,9 @@ import { useProperty } from "../property/queries";
 export function useNextStep(booking: Booking, payment: HoldPayment) {
   const { id, status, actions, arrival, payments } = booking;
   const nav = useNav();
-  const today = useToday();
+  const now = useNow();
   if (payment.canPay) return <FinishPaying {...{ booking, payment }} />;
-  if (arrival && booking.checkIn === today) {
+  if (arrival && booking.checkIn === dateInIndia(now) && now < new Date(booking.endsAt)) {
     return <Button label="Take me there" onPress={() => openDirections(arrival)} />;
   }
   if (actions.includes("review")) {

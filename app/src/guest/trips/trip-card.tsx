@@ -1,10 +1,10 @@
 import { listTrips } from "@amrai/core/contract/bookings";
 import type { Trip } from "@amrai/core/contract/bookings";
-import { daysBetween } from "@amrai/core/dates";
+import { dateInIndia, daysBetween } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { StyleSheet } from "react-native";
 import { refresh } from "../../api/queries";
-import { useToday } from "../../api/server-clock";
+import { useNow } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { describeDates } from "../../shared/stay/describe-stay";
@@ -63,14 +63,17 @@ function Facts({ trip }: { trip: Trip }) {
   );
 }
 
-function TimeLeft({ trip: { status, checkIn, expiresAt } }: { trip: Trip }) {
-  const days = daysBetween(useToday(), checkIn);
+function TimeLeft({ trip }: { trip: Trip }) {
+  const { status, expiresAt } = trip;
+  const now = useNow();
   const describe = waits[status];
   if (describe && expiresAt) {
     return <Countdown until={expiresAt} describe={describe} onEnd={() => refresh([listTrips])} />;
   }
-  const when = days < 0 ? "Under way" : (["Today", "Tomorrow"][days] ?? `In ${days} days`);
-  return <Pill tone="accent" label={when} />;
+  if (now >= new Date(trip.endsAt)) return <Pill label="Ended" />;
+  if (now >= new Date(trip.startsAt)) return <Pill tone="accent" label="Under way" />;
+  const days = daysBetween(dateInIndia(now), trip.checkIn);
+  return <Pill tone="accent" label={["Today", "Tomorrow"][days] ?? `In ${days} days`} />;
 }
 
 const styles = StyleSheet.create({

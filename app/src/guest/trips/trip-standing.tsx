@@ -58,7 +58,7 @@ export function TripStanding({
 }
 
 function wordsFor(booking: Booking, now: Date): [string, string] {
-  const { status, town, timeline, actions, payments, startsAt } = booking;
+  const { status, town, timeline, actions, payments, startsAt, endsAt } = booking;
   const { move, reason } = timeline.at(-1) ?? {};
   const said = reason ? `“${reason}”\n` : "";
   const isRefunded = booking.refundAmount > 0;
@@ -74,6 +74,9 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
         "If they don't accept in time, or you withdraw it first, you get everything back.",
       ];
     case "confirmed":
+      // A stay counts as completed only from the midnight after it.
+      if (now >= new Date(endsAt))
+        return [`You stayed in ${town}`, "You can review it from tomorrow."];
       return [
         now < new Date(startsAt) ? `You're going to ${town}!` : `Welcome to ${town}`,
         "This page opens even without signal.",

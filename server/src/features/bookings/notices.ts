@@ -1,3 +1,5 @@
+import { dateInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
 import { moves, reviewDays } from "@amrai/core/lifecycle";
 import type { MoveName, Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
@@ -47,7 +49,7 @@ type MovedBooking = LockedBooking & Record<"refund" | "ownerPayout", Paise>;
 export async function announceMove(tx: Tx, booking: MovedBooking, name: MoveName, now: Date) {
   const { to, tells } = moves[name];
   for (const party of tells) {
-    const [title, body] = wording(booking)[name]?.[party] ?? [];
+    const [title, body] = wording(booking, dateInIndia(now))[name]?.[party] ?? [];
     if (!title || !body) throw new Error(`${name} has no words for the ${party}.`);
     await tell(
       tx,
@@ -62,11 +64,11 @@ export async function announceMove(tx: Tx, booking: MovedBooking, name: MoveName
 type Wording = Partial<Record<MoveName, Partial<Record<Party, [title: string, body: string]>>>>;
 
 /** Nobody's name or own words are in these, so that none are left in the other person's inbox. */
-function wording(booking: MovedBooking): Wording {
+function wording(booking: MovedBooking, today: IsoDate): Wording {
   const { propertyName, reference, expiresAt, refund, ownerPayout } = booking;
-  const stay = `${propertyName}, ${formatDays(booking.checkIn, booking.checkOut)}`;
+  const stay = `${propertyName}, ${formatDays(booking.checkIn, booking.checkOut, today)}`;
   const party = `${stay}, for ${counted(booking.guests, "guest")}`;
-  const deadline = expiresAt ? formatInstant(expiresAt) : "";
+  const deadline = expiresAt ? formatInstant(expiresAt, today) : "";
   const refunded = refund > 0 ? `We are refunding ${formatRupees(refund)}.` : "No refund is due.";
   const earned = `You earn ${formatRupees(ownerPayout)}.`;
   const toGuest = `${stay}. ${refunded}`;
