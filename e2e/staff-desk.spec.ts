@@ -59,7 +59,7 @@ test("staff find a booking by email, cancel it with a chosen refund, and suspend
   await press(page, "Cancel with a refund");
   await fill(page, { Refund: "Rs. 16,500/-", Reason: "The road is flooded" });
   await press(page, "Cancel and refund ₹16,500.00");
-  await expect(shown(page, "Cancelled and refunded ₹16,500.00")).toBeVisible();
+  await expect(shown(page, "Cancelled with a refund of ₹16,500.00")).toBeVisible();
   await expectAccessible(page);
   expect(await reread(guest, booking)).toMatchObject({
     status: "cancelled_by_staff",

@@ -28,14 +28,14 @@ export function refundByStaff(
 ) {
   return withBooking(deps, { id }, async (tx, booking, now) => {
     const [cancellation] = openMoves("staff", booking, now);
-    const action = `${cancellation ? "Cancelled and refunded" : "Refunded"} ${formatRupees(amount)}`;
+    const action = `${cancellation ? "Cancelled with a refund of" : "Ordered a refund of"} ${formatRupees(amount)}`;
     await logOnBooking(tx, { staffId, action, subjectId: id, reason }, now);
 
     if (!booking.soldAt) throw conflict("not_paid", "This booking was never paid.");
     if (booking.returned !== expectedRefunded) {
       throw conflict(
         "refund_changed",
-        `${formatRupees(booking.returned)} has been refunded by now. Look again first.`,
+        `Refunds now come to ${formatRupees(booking.returned)}. Look again first.`,
       );
     }
     ensureRefundable(booking, amount, reckon(booking, now).inHand);
@@ -67,5 +67,11 @@ async function refundMore(tx: Tx, booking: LockedBooking, amount: Paise, now: Da
   const type = "refund_by_staff";
   await tell(tx, booking, "guest", { type, title: `We are refunding ${refund}`, body: stay }, now);
   const body = `${stay} Your share is now ${formatRupees(share)}.`;
-  await tell(tx, booking, "owner", { type, title: `We refunded a guest ${refund}`, body }, now);
+  await tell(
+    tx,
+    booking,
+    "owner",
+    { type, title: `We are refunding a guest ${refund}`, body },
+    now,
+  );
 }

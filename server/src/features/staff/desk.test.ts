@@ -86,7 +86,7 @@ it("cancels a stay that has begun, with a chosen refund, and logs who did and wh
     log: [
       {
         staffName: desk.staff.name,
-        action: "Cancelled and refunded ₹16,500.00",
+        action: "Cancelled with a refund of ₹16,500.00",
         reason: staffReason,
         booking: { id: booking.id, reference: booking.reference },
       },
