@@ -34,7 +34,7 @@ export function nightsOf({ startsAt, endsAt }: Period): Nights {
  * "night of Fri 12 Feb", "nights of Fri 12 to Sun 14 and Tue 16 Feb". It has no dash, since a dash
  * between dates runs from check-in to check-out.
  */
-export function formatNights(dates: readonly IsoDate[]): string {
+export function formatNights(dates: readonly IsoDate[], today?: IsoDate): string {
   const nights = new Set(dates);
   const isInsideRun = (date: IsoDate) =>
     [-1, 0, 1].every((days) => nights.has(addDays(date, days)));
@@ -43,7 +43,7 @@ export function formatNights(dates: readonly IsoDate[]): string {
   const runs: string[] = [];
   for (const [index, date] of named.entries()) {
     const sharesMonth = named[index + 1]?.startsWith(date.slice(0, 7));
-    const day = sharesMonth ? formatDay(date).replace(/\s\S+$/, "") : formatDay(date);
+    const day = sharesMonth ? formatDay(date).replace(/\s\S+$/, "") : formatDay(date, today);
     runs.push(isInsideRun(addDays(date, -1)) ? [runs.pop(), day].join(" to ") : day);
   }
   const listed = runs.join(", ").replace(/, (?=[^,]+$)/, " and ");

@@ -1,4 +1,5 @@
 import { expect, it } from "vitest";
+import { formatNights } from "./nights";
 import { formatDays, formatInstant } from "./wording";
 
 const today = "2027-01-09";
@@ -13,6 +14,9 @@ it.each([
   expect(formatDays(from, to, today)).toBe(words);
 });
 
-it("names another year for a moment", () => {
+it("names another year for a moment and for nights", () => {
   expect(formatInstant("2027-12-31T18:30:00Z", today)).toBe("Sat 1 Jan 2028, 12 am");
+  expect(formatNights(["2028-01-07", "2028-01-08"], today)).toBe(
+    "nights of Fri 7 and Sat 8 Jan 2028",
+  );
 });

@@ -84,3 +84,20 @@ test.each([
   await openTrip({ status: "rejected", refunds: [refund] as Booking["refunds"] });
   expect(await screen.findByText(words)).toBeOnTheScreen();
 });
+
+test.each([
+  ["2027-02-11T06:29:00Z", "Today"],
+  ["2027-02-11T06:31:00Z", "Under way"],
+  ["2027-02-14T14:30:00Z", "Ended"],
+  ["2026-02-12T06:30:00Z", "Thu 11 Feb – Sun 14 Feb 2027"],
+])("at %s a confirmed trip's card reads %s", async (now, words) => {
+  const replies = [reply(listTrips, { items: [sample.confirmed], nextCursor: null })];
+  await renderScreen("/trips", { now, replies });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test("a trip stops welcoming its guest at check-out", async () => {
+  const replies = [reply(getBooking, sample.confirmed)];
+  await renderScreen("/trips/trip", { now: "2027-02-14T14:30:00Z", replies });
+  expect(await screen.findByText("You stayed in Moinabad")).toBeOnTheScreen();
+});

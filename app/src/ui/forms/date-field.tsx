@@ -1,5 +1,4 @@
 import type { IsoDate } from "@amrai/core/dates";
-import { formatDay } from "@amrai/core/wording";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
@@ -7,6 +6,7 @@ import { useToday } from "../../api/server-clock";
 import type { DayLook } from "../calendar/day-cell";
 import { MonthGrid } from "../calendar/month-grid";
 import { MonthHeader } from "../calendar/month-header";
+import { formatDay } from "../dates";
 import { Sheet } from "../sheet";
 import type { LabelledProps } from "./field";
 import { PickerButton } from "./input";
