@@ -9,7 +9,7 @@ import { queryClient } from "../src/api/query-client";
 import { useSession } from "../src/api/session";
 import { App } from "../src/shell/app";
 import type { DeviceServices } from "../src/device/services";
-import { forgetDrafts } from "../src/ui/forms/drafts";
+import { forgetDrafts, writeDraft } from "../src/ui/forms/drafts";
 import { answerWith, reply } from "./stand-in-api";
 import type { Reply } from "./stand-in-api";
 
@@ -48,6 +48,7 @@ export async function openApp(
 ) {
   await AsyncStorage.clear();
   forgetDrafts();
+  writeDraft("friend", undefined);
   useSession.setState({ ...session, mode: "guest" });
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`amrai:/${path}`);
 

@@ -14,7 +14,7 @@ export interface ScreenParams {
   Explore: Search & { view?: "map" };
   Wishlist: object;
   Property: StayParams;
-  Checkout: CheckoutParams;
+  Checkout: StayParams;
   Trips: { tab?: TripTab };
   Trip: { id: string };
   Reviews: { id: string };
@@ -64,9 +64,11 @@ export interface StayChoice {
   visitors?: number;
 }
 
-export type StayParams = Partial<StayChoice> & { id: string; occasion?: string };
-
-export interface CheckoutParams extends StayParams {
+export interface StayParams extends Partial<StayChoice> {
+  id: string;
+  /** A day out is wanted, and no slot has been picked yet. */
+  kind?: "day";
+  occasion?: string;
   /** Their ids, with commas between. */
   addOns?: string;
 }

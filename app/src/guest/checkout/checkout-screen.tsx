@@ -1,7 +1,6 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { useState } from "react";
-import type { StayChoice } from "../../navigation/params";
-import type { CheckoutParams } from "../../navigation/params";
+import type { StayChoice, StayParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { BestRefund, CancellationPolicy } from "../../shared/stay/cancellation-policy";
@@ -22,6 +21,7 @@ import { useIsWide } from "../../ui/theme";
 import { QuoteBill } from "../property/stay/bill";
 import { StayRows } from "../property/stay/stay-rows";
 import { StaySheet } from "../property/stay/stay-sheet";
+import { useChoiceKeptForBack } from "../property/use-checkout-visit";
 import { WithProperty } from "../property/with-property";
 import { AddOnChoices, OccasionChoice } from "./extras";
 import { PayButton } from "./pay-button";
@@ -30,7 +30,8 @@ import { RulesToAccept } from "./rules-to-accept";
 import { useCheckout } from "./use-checkout";
 import type { CheckoutForm } from "./use-checkout";
 
-export function CheckoutScreen(params: CheckoutParams) {
+export function CheckoutScreen(params: StayParams) {
+  useChoiceKeptForBack(params);
   useFreshCalendars(params.id);
   return (
     <WithProperty id={params.id} title="Confirm and pay" width="wide">
@@ -39,7 +40,7 @@ export function CheckoutScreen(params: CheckoutParams) {
   );
 }
 
-function Checkout({ property, params }: { property: Property; params: CheckoutParams }) {
+function Checkout({ property, params }: { property: Property; params: StayParams }) {
   const { addOns, partyRules, rules } = property;
   const nav = useNav();
   const isWide = useIsWide();

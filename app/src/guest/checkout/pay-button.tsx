@@ -7,6 +7,7 @@ import { SubmitButton } from "../../ui/forms/submit-button";
 import { Notice } from "../../ui/notice";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
+import { OwnTripButton, OwnTripNotice } from "../property/own-trip";
 import { isRefused } from "../property/queries";
 import { QuoteProblem } from "../property/stay/bill";
 import { gatewayDownMessage } from "./queries";
@@ -19,9 +20,17 @@ interface PayButtonProps {
 }
 
 export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
-  const { form, quote, hold, isResuming, isGatewayDown } = checkout;
+  const { form, quote, hold, ownTrip, isResuming, isGatewayDown } = checkout;
   const online = useOnline();
   const isConfirming = useSheetEnding(hold?.id ?? "")?.proof !== undefined;
+  if (ownTrip) {
+    return (
+      <Stack gap={2}>
+        <OwnTripNotice trip={ownTrip} />
+        <OwnTripButton trip={ownTrip} />
+      </Stack>
+    );
+  }
   const price = quote.data;
   const pay = price ? `Pay ${formatRupees(price.total)}` : "Pay";
   return (

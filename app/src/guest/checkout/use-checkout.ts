@@ -16,6 +16,7 @@ import type { QuoteRequest } from "../../shared/stay/stay-choice";
 import { useDraft } from "../../ui/forms/drafts";
 import { useForm } from "../../ui/forms/use-form";
 import type { Form } from "../../ui/forms/use-form";
+import { useOwnTrip } from "../property/own-trip";
 import { useQuote } from "../property/queries";
 import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
 import { payForHold } from "./pay-for-hold";
@@ -33,6 +34,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
   const [hold, setHold] = useState<Booking>();
   // The guest's own hold would make a fresh quote say that the dates are taken.
   const quote = useQuote(property.id, request, !hold);
+  const ownTrip = useOwnTrip(property.id, request, quote);
   const stay = request && { ...request, propertyId: property.id };
 
   const form: CheckoutForm = useForm(details, {
@@ -84,7 +86,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
     if (isTaken || isGatewayDown) clearErrors("root");
   }, [isTaken, isGatewayDown, clearErrors]);
 
-  return { form, quote, hold, isResuming, isGatewayDown };
+  return { form, quote, hold, ownTrip, isResuming, isGatewayDown };
 }
 
 function notPaid() {

@@ -11,6 +11,7 @@ import { Screen } from "../../ui/screen";
 import { PageSkeleton } from "../../ui/skeleton";
 import { Row } from "../../ui/stack";
 import { radius, shadows, space, useIsWide } from "../../ui/theme";
+import { useKeptAsLatest } from "./latest-search";
 import type { ExploreParts } from "./parts";
 import { useResults } from "./queries";
 import { QuickFilters } from "./quick-filters";
@@ -30,6 +31,7 @@ export function ExploreScreen({
   const nav = useNav();
   const isWide = useIsWide();
   const { isRead, failure, lostDates, ...current } = useSearchInLink(params, searchReader);
+  useKeptAsLatest(isRead ? current.search : undefined);
   const [sheet, setSheet] = useState<Step | "filters">();
   const close = () => setSheet(undefined);
   const shown = useResults(current.search, isRead);

@@ -1,5 +1,4 @@
-import type { PropertyCard as Found, Search } from "@amrai/core/contract/search";
-import type { SavedProperty } from "@amrai/core/contract/wishlist";
+import type { Search } from "@amrai/core/contract/search";
 import Zap from "lucide-react-native/icons/zap";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,12 +9,12 @@ import { Pill } from "../../ui/pill";
 import { radius, space } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { CardFacts } from "./card-facts";
-
-export type Shown = Omit<SavedProperty, "onSale"> & Partial<SavedProperty & Found>;
+import type { Shown } from "./card-facts";
+import { carriedOver } from "./latest-search";
 
 interface PropertyCardProps {
   property: Shown;
-  /** The search that found it, whose party carries over to its page. */
+  /** The search whose dates and party carry over to its page. */
   search?: Search;
 }
 
@@ -23,12 +22,14 @@ export const cardGrid = { columnWidth: 270, gap: 7 };
 
 export const PropertyCard = memo(function PropertyCard({ property, search }: PropertyCardProps) {
   const { id, name, cover, instantBook, onSale = true } = property;
+  // A saved place has its nightly price, whatever was searched for.
+  const isFound = property.stay !== undefined;
   const open = useOpenProperty(property, search);
   return (
     <View>
       <Touchable role="link" disabled={!onSale} onPress={open} style={styles.card}>
         <Photo photo={cover} size="card" style={[styles.photo, !onSale && styles.faded]} />
-        <CardFacts {...{ property, search }} />
+        <CardFacts property={property} search={isFound ? search : undefined} />
         <View style={styles.badge}>
           {!onSale && <Pill label="Not taking bookings" />}
           {onSale && instantBook && <Pill label="Instant book" tone="success" icon={Zap} />}
@@ -39,13 +40,9 @@ export const PropertyCard = memo(function PropertyCard({ property, search }: Pro
   );
 });
 
-export function useOpenProperty({ id, stay }: Shown, { guests, visitors, occasion }: Search = {}) {
+export function useOpenProperty({ id, stay }: Shown, search: Search = {}) {
   const nav = useNav();
-  const dates = stay?.slotId
-    ? { checkIn: stay.checkIn, slotId: stay.slotId }
-    : { checkIn: stay?.checkIn, checkOut: stay?.checkOut };
-  const party = { guests, visitors, occasion };
-  return () => nav.go("Property", { id, ...dates, ...party });
+  return () => nav.go("Property", { id, ...carriedOver(search, stay) });
 }
 
 const styles = StyleSheet.create({

@@ -2,10 +2,13 @@ import * as shortlists from "@amrai/core/contract/shortlists";
 import * as trips from "@amrai/core/contract/trip-pages";
 import { listWishlist } from "@amrai/core/contract/wishlist";
 import { rupees } from "@amrai/core/money";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEventAsync, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { reply } from "../../../test/stand-in-api";
+import { signOut } from "../../api/session";
+import { readDraft } from "../../ui/forms/drafts";
 
 const dates = { checkIn: "2027-02-12", checkOut: "2027-02-14" };
 const place: any = {
@@ -116,4 +119,31 @@ test("an organiser ticks off the share that is on screen", async () => {
   expect(requests.find(({ route }) => route === trips.recordRepayment).body).toEqual({
     repaid: kiran.share,
   });
+});
+
+test("signing out forgets a friend's name, and keeps the key to their answers", async () => {
+  const { requests } = await renderScreen("/shortlists/secret", {
+    replies: [reply(shortlists.getSharedShortlist, shared), reply(shortlists.castVote, shared)],
+  });
+  await press(`Vote for ${place.name}`);
+  await fireEventAsync.changeText(await screen.findByLabelText("Your name"), "Kiran");
+  await press("Add my vote");
+  const key = requests.find(({ route }) => route === shortlists.castVote).headers["friend-key"];
+
+  await act(async () => signOut());
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  const onDevice = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(onDevice).toContain(key);
+  expect(onDevice).not.toContain("Kiran");
+  expect(readDraft("friend")).toEqual({ key });
+});
+
+test.each([
+  [{ chosen: true }, "Decided: this is the one."],
+  [{ held: true }, "Held for you while it is paid for."],
+])("a shortlist's place that is %o reads %s", async (standing, words) => {
+  const places = [{ ...shared.places[0], stay: null, obstacle: "No longer free", ...standing }];
+  const replies = [reply(shortlists.getSharedShortlist, { ...shared, places })];
+  await renderScreen("/shortlists/secret", { user: null, replies });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
 });

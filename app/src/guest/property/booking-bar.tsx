@@ -1,3 +1,4 @@
+import type { Trip } from "@amrai/core/contract/bookings";
 import type { Property } from "@amrai/core/contract/property-page";
 import { formatRupees } from "@amrai/core/money";
 import { fromPrice } from "@amrai/core/search";
@@ -10,6 +11,7 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { touchSize } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
+import { OwnTripButton, OwnTripNotice, ownTripWords } from "./own-trip";
 import { isRefused } from "./queries";
 import type { QuoteQuery } from "./queries";
 import { QuoteBill, QuoteProblem } from "./stay/bill";
@@ -19,17 +21,18 @@ interface BookingProps {
   property: Property;
   choice: StayChoice;
   quote: QuoteQuery;
+  ownTrip?: Trip;
   /** Absent under the calendar itself. */
   onChoose?: () => void;
   onBook: () => void;
+  onLeave: () => void;
 }
 
 /** On a phone: the price beside the page's one action. */
 export function BookingBar(props: BookingProps) {
-  const { property, choice, quote, onChoose } = props;
-  const online = useOnline();
-  const request = requestOf(choice);
-  const slot = slotOf(property, choice);
+  const { quote, ownTrip, onChoose } = props;
+  const [title, detail] = barLines(props, useOnline());
+  const isProblem = isRefused(quote) && !ownTrip;
   return (
     <Row gap={3}>
       <Touchable
@@ -38,20 +41,18 @@ export function BookingBar(props: BookingProps) {
         style={{ flex: 1, minHeight: touchSize, justifyContent: "center" }}
       >
         <Text
-          variant={isRefused(quote) ? "label" : "strong"}
-          color={isRefused(quote) ? "danger" : "text"}
+          variant={isProblem ? "label" : "strong"}
+          color={isProblem ? "danger" : "text"}
           aria-live="polite"
         >
-          {request ? headline(quote, online) : `From ${formatRupees(fromPrice(slot ?? property))}`}
+          {title}
         </Text>
         <Text
           variant="caption"
           color="muted"
           style={onChoose && { textDecorationLine: "underline" }}
         >
-          {request
-            ? describeDates({ ...request, slotName: slot?.name })
-            : `${slot?.name ?? "Per night"} · Add dates`}
+          {detail}
         </Text>
       </Touchable>
       <BookButton {...props} />
@@ -60,8 +61,8 @@ export function BookingBar(props: BookingProps) {
 }
 
 /** On a desktop: the price, what is chosen and the bill, beside the page. */
-export function BookingPanel(props: Required<BookingProps>) {
-  const { property, choice, quote, onChoose } = props;
+export function BookingPanel(props: BookingProps & { onChoose: () => void }) {
+  const { property, choice, quote, ownTrip, onChoose } = props;
   const slot = slotOf(property, choice);
   const unit = quote.data ? "total" : slot ? `for ${slot.name}` : "a night";
   return (
@@ -74,7 +75,7 @@ export function BookingPanel(props: Required<BookingProps>) {
         {` ${unit}`}
       </Text>
       <StayRows {...{ property, choice }} onPress={onChoose} />
-      <QuoteProblem quote={quote} />
+      {ownTrip ? <OwnTripNotice trip={ownTrip} /> : <QuoteProblem quote={quote} />}
       <BookButton {...props} />
       {requestOf(choice) && <QuoteBill quote={quote} />}
     </>
@@ -82,8 +83,9 @@ export function BookingPanel(props: Required<BookingProps>) {
 }
 
 /** Asks for dates first where it needs them. */
-function BookButton({ property, choice, quote, onChoose, onBook }: BookingProps) {
+function BookButton({ property, choice, quote, ownTrip, onChoose, onBook, onLeave }: BookingProps) {
   const online = useOnline();
+  if (ownTrip) return <OwnTripButton trip={ownTrip} onLeave={onLeave} />;
   const onPress = requestOf(choice) && !isRefused(quote) ? onBook : onChoose;
   const book = property.instantBook ? "Book now" : "Request to book";
   return (
@@ -93,6 +95,18 @@ function BookButton({ property, choice, quote, onChoose, onBook }: BookingProps)
       onPress={onPress}
     />
   );
+}
+
+function barLines({ property, choice, quote, ownTrip }: BookingProps, online: boolean) {
+  if (ownTrip) return [ownTripWords(ownTrip).news, describeDates(ownTrip)];
+  const request = requestOf(choice);
+  const slot = slotOf(property, choice);
+  return request
+    ? [headline(quote, online), describeDates({ ...request, slotName: slot?.name })]
+    : [
+        `From ${formatRupees(fromPrice(slot ?? property))}`,
+        `${slot?.name ?? "Per night"} · Add dates`,
+      ];
 }
 
 function headline({ data, error }: QuoteQuery, online: boolean) {

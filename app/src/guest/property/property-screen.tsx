@@ -13,11 +13,13 @@ import { shareLink } from "../../ui/share";
 import { useIsWide } from "../../ui/theme";
 import { BookingBar, BookingPanel } from "./booking-bar";
 import { LatestReviews } from "./latest-reviews";
+import { OwnTripNotice, useOwnTrip } from "./own-trip";
 import { PhoneLayout, WideLayout } from "./page-layouts";
 import { useQuote } from "./queries";
 import { QuoteBill, QuoteProblem } from "./stay/bill";
 import { StayPicker } from "./stay/stay-picker";
 import { StaySheet } from "./stay/stay-sheet";
+import { useCheckoutVisit } from "./use-checkout-visit";
 import { WithProperty } from "./with-property";
 
 export function PropertyScreen(params: StayParams) {
@@ -36,19 +38,22 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
   const choice = readChoice(property, params);
   const request = requestOf(choice);
   const quote = useQuote(property.id, request);
+  const ownTrip = useOwnTrip(property.id, request, quote);
+  const openCheckout = useCheckoutVisit();
   const picker = { property, choice, onChange: nav.setParams };
 
   const onChoose = () => setChoosing(true);
+  const onLeave = () => setChoosing(false);
   function onChooseSlot(slotId: string) {
     nav.setParams(withSlot(property, choice, slotId));
     onChoose();
   }
   function onBook() {
-    setChoosing(false);
-    nav.go("Checkout", { ...params, ...choice });
+    onLeave();
+    openCheckout({ ...params, ...choice });
   }
 
-  const booking = { property, choice, quote, onBook };
+  const booking = { property, choice, quote, ownTrip, onBook, onLeave };
   const [Layout, Booking] = isWide ? [WideLayout, BookingPanel] : [PhoneLayout, BookingBar];
   return (
     <Layout
@@ -64,8 +69,9 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
       >
         <Section title="Dates and guests">
           <StayPicker {...picker} />
+          {ownTrip && !isWide && <OwnTripNotice trip={ownTrip} />}
         </Section>
-        {request && !isWide && (
+        {request && !ownTrip && !isWide && (
           <Section title="Price details">
             <QuoteBill quote={quote} />
             <QuoteProblem quote={quote} />
@@ -76,7 +82,7 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
       <StaySheet
         {...picker}
         open={isChoosing}
-        onClose={() => setChoosing(false)}
+        onClose={onLeave}
         footer={<BookingBar {...booking} />}
       />
     </Layout>

@@ -6,11 +6,15 @@ import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { space } from "../../ui/theme";
+import { describeDates, describeParty } from "../explore/describe-search";
+import { useLatestSearch } from "../explore/latest-search";
 import { cardGrid, PropertyCard } from "../explore/property-card";
 
 export function WishlistScreen() {
   const nav = useNav();
   const wishlist = useWishlist();
+  const search = useLatestSearch();
+  const plan = [search.checkIn && describeDates(search), search.guests && describeParty(search)];
   const empty = (
     <EmptyState
       drawing="heart"
@@ -30,9 +34,15 @@ export function WishlistScreen() {
     />
   );
   return (
-    <Screen title="Wishlist" actions={decideTogether} width="wide" scroll={false}>
+    <Screen
+      title="Wishlist"
+      subtitle={plan.filter(Boolean).join(" · ") || undefined}
+      actions={decideTogether}
+      width="wide"
+      scroll={false}
+    >
       <QueryList query={wishlist} empty={empty} {...cardGrid}>
-        {(property) => <PropertyCard property={property} />}
+        {(property) => <PropertyCard {...{ property, search }} />}
       </QueryList>
     </Screen>
   );

@@ -2,17 +2,26 @@ import type { getQuote } from "@amrai/core/contract/bookings";
 import type { Property } from "@amrai/core/contract/property-page";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { isIsoDate } from "@amrai/core/dates";
+import { fromPrice } from "@amrai/core/search";
 import type { Slot } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
-import type { StayChoice } from "../../navigation/params";
+import type { StayChoice, StayParams } from "../../navigation/params";
 
 export type QuoteRequest = RequestOf<typeof getQuote>["query"];
+
+export interface StayPickerProps {
+  property: Property;
+  choice: StayChoice;
+  onChange: (change: Partial<StayChoice>) => void;
+}
 
 const usualGuests = 2;
 
 /** Anyone can edit an address, so whatever in it makes no sense counts as not chosen. */
-export function readChoice(property: Property, params: Partial<StayChoice>): StayChoice {
-  const slot = slotOf(property, params);
+export function readChoice(property: Property, params: StayParams): StayChoice {
+  const slot =
+    slotOf(property, params) ??
+    (params.kind === "day" ? likeliestSlot(property, params) : undefined);
   const checkIn = asDate(params.checkIn);
   return {
     checkIn,
@@ -30,14 +39,24 @@ export const requestOf = ({ checkIn, ...rest }: StayChoice): QuoteRequest | unde
 export const slotOf = ({ slots }: Pick<Property, "slots">, { slotId }: { slotId?: string }) =>
   slots.find(({ id }) => id === slotId);
 
-/** Changes to a slot, or else to an overnight stay, with no more guests than that takes. */
-export function withSlot(property: Property, { guests }: StayChoice, slotId: string) {
+/**
+ * Changes to a slot, or else to an overnight stay. The party stays whole even where it doesn't fit,
+ * since only the guest can say who stays behind. A slot counts day visitors as guests.
+ */
+export function withSlot(property: Property, { guests, visitors = 0 }: StayChoice, slotId: string) {
   const slot = slotOf(property, { slotId });
-  return { slotId: slot?.id, guests: Math.min(guests, (slot ?? property).maxGuests) };
+  const party = slot && { guests: guests + visitors, visitors: undefined };
+  return { slotId: slot?.id, kind: undefined, ...party };
 }
 
 export const slotHours = ({ startTime, endTime }: Slot): string =>
   `${formatTime(startTime)} – ${formatTime(endTime)}${endTime <= startTime ? " next day" : ""}`;
+
+/** The cheapest that has room for the party, as on a search's card, or else the largest. */
+function likeliestSlot({ slots }: Property, { guests = 1 }: StayParams) {
+  const leftOut = ({ maxGuests }: Slot) => Math.max(0, guests - maxGuests);
+  return [...slots].sort((a, b) => leftOut(a) - leftOut(b) || fromPrice(a) - fromPrice(b))[0];
+}
 
 function asDate(text?: string) {
   return text && isIsoDate(text) ? text : undefined;

@@ -13,6 +13,7 @@ import { IconBadge } from "../../../ui/icon";
 import { ListRow } from "../../../ui/list-row";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
+import { carriedOver } from "../latest-search";
 import { useSuggestions } from "../queries";
 import type { SearchProps } from "../search-in-link";
 
@@ -24,16 +25,8 @@ export function WhereStep(props: SearchProps & { onDone: () => void; onLeave: ()
 
   function choose(suggestion: PlaceSuggestion) {
     if (suggestion.propertyId) {
-      const { kind, checkIn, checkOut, guests, visitors, occasion } = props.search;
       props.onLeave();
-      const dates = kind === "day" ? {} : { checkIn, checkOut };
-      return nav.go("Property", {
-        id: suggestion.propertyId,
-        ...dates,
-        guests,
-        visitors,
-        occasion,
-      });
+      return nav.go("Property", { id: suggestion.propertyId, ...carriedOver(props.search) });
     }
     type(suggestion.place);
     props.onDone();

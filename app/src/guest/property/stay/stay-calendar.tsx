@@ -6,6 +6,7 @@ import { useState } from "react";
 import type { StayChoice } from "../../../navigation/params";
 import { describeDates } from "../../../shared/stay/describe-stay";
 import { requestOf } from "../../../shared/stay/stay-choice";
+import type { StayPickerProps } from "../../../shared/stay/stay-choice";
 import { Button } from "../../../ui/button";
 import { DayLegend } from "../../../ui/calendar/day-cell";
 import { MonthGrid } from "../../../ui/calendar/month-grid";
@@ -17,7 +18,6 @@ import { Text } from "../../../ui/text";
 import { touchSize } from "../../../ui/theme";
 import { useAvailability } from "../queries";
 import { calendarDays } from "./calendar-days";
-import type { StayPickerProps } from "./stay-picker";
 
 export function StayCalendar(props: StayPickerProps) {
   const { data, error, refetch } = useAvailability(props.property.id);

@@ -1,21 +1,16 @@
-import type { Property } from "@amrai/core/contract/property-page";
 import { formatRupees } from "@amrai/core/money";
 import { checkInTime, checkOutTime } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
-import type { StayChoice } from "../../../navigation/params";
 import { slotHours, slotOf, withSlot } from "../../../shared/stay/stay-choice";
+import type { StayPickerProps } from "../../../shared/stay/stay-choice";
+import { Button } from "../../../ui/button";
 import { ChipChoice } from "../../../ui/chips";
 import { Divider } from "../../../ui/divider";
+import { Notice } from "../../../ui/notice";
 import { Stack } from "../../../ui/stack";
 import { Stepper } from "../../../ui/stepper";
 import { Text } from "../../../ui/text";
 import { StayCalendar } from "./stay-calendar";
-
-export interface StayPickerProps {
-  property: Property;
-  choice: StayChoice;
-  onChange: (change: Partial<StayChoice>) => void;
-}
 
 const overnight = "overnight";
 const overnightHours = `Check in from ${formatTime(checkInTime)}, and out by ${formatTime(checkOutTime)}`;
@@ -25,6 +20,7 @@ export function StayPicker(props: StayPickerProps) {
   return (
     <Stack gap={2}>
       {props.property.slots.length > 0 && <KindOfStay {...props} />}
+      <PartyTooLarge {...props} />
       <StayCalendar key={props.choice.slotId} {...props} />
       <Divider />
       <Party {...props} />
@@ -47,6 +43,32 @@ function KindOfStay({ property, choice, onChange }: StayPickerProps) {
         {slot ? slotHours(slot) : overnightHours}
       </Text>
     </Stack>
+  );
+}
+
+function PartyTooLarge({ property, choice, onChange }: StayPickerProps) {
+  const slot = slotOf(property, choice);
+  const guests = (slot ?? property).maxGuests;
+  if (choice.guests <= guests) return null;
+  const visitors = choice.guests - guests + (choice.visitors ?? 0);
+  const room = slot ? `${slot.name} has room for ${guests}` : `This place sleeps ${guests}`;
+  return (
+    <Notice tone="warning" message={`${room}, and there are ${choice.guests} of you.`}>
+      {!slot && visitors <= property.maxVisitors && (
+        <Button
+          small
+          variant="link"
+          label={`${guests} overnight, ${visitors} for the day`}
+          onPress={() => onChange({ guests, visitors })}
+        />
+      )}
+      <Button
+        small
+        variant="link"
+        label={`Book for ${guests}`}
+        onPress={() => onChange({ guests })}
+      />
+    </Notice>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
+import type { StayPickerProps } from "../../../shared/stay/stay-choice";
 import { Sheet } from "../../../ui/sheet";
 import { StayPicker } from "./stay-picker";
-import type { StayPickerProps } from "./stay-picker";
 
 interface StaySheetProps extends StayPickerProps {
   open: boolean;
