@@ -136,7 +136,7 @@ test("a new account goes from KYC to a paid payout, and is reviewed again after 
   await expect(shown(page, "We are six cousins")).toBeVisible();
   await expectAccessible(page);
   await press(page, "Accept");
-  await expect(page.getByRole("heading", { name: "No requests waiting" })).toBeVisible();
+  await expect(shown(page, "The booking is confirmed.")).toBeVisible();
 
   await completeStay(market, stay);
   await sendPayouts(market);
@@ -190,7 +190,7 @@ test("an owner is warned before accepting nights that another calendar has taken
   await expect(page.getByRole("heading", { name: "Accept this request?" })).toBeVisible();
   expect((await reread(guest, request)).status).toBe("requested");
   await press(page, "Accept anyway");
-  await expect(page.getByRole("heading", { name: "No requests waiting" })).toBeVisible();
+  await expect(shown(page, "The booking is confirmed.")).toBeVisible();
   expect((await reread(guest, request)).status).toBe("confirmed");
 });
 

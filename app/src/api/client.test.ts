@@ -1,6 +1,9 @@
 import { getMe, updateMe } from "@amrai/core/contract/accounts";
+import { blockNights, unblockNights } from "@amrai/core/contract/calendar";
+import { createListing } from "@amrai/core/contract/listings";
 import { byId, route } from "@amrai/core/contract/route";
 import { object, string } from "@amrai/core/schema";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { answerWith, refusal, reply } from "../../test/stand-in-api";
 import { api } from "./client";
 import { serverNow } from "./server-clock";
@@ -106,4 +109,45 @@ test("browsing a thousand farmhouses keeps the saved copy small, and an older tr
   expect(keys).toContainEqual(["/trip", 0]);
   expect(keys).toContainEqual(["/property", 1000]);
   expect(JSON.stringify(trimmed).length).toBeLessThan(250_000);
+});
+
+describe("a write's key", () => {
+  const lost = () => Promise.reject(new TypeError("Network request failed"));
+  const start = (name: string, send = api) => send(createListing, { body: { name } });
+
+  async function keysOf(answer: any, ...writes: (() => Promise<unknown>)[]) {
+    const requests = answerWith(
+      [createListing, blockNights, unblockNights].map((each) => reply(each, answer)),
+    );
+    await Promise.allSettled(writes.map((write) => write()));
+    return requests.map(({ headers }) => headers["idempotency-key"]);
+  }
+
+  test("is the same for a second tap and after a lost reply, and new once it is answered", async () => {
+    const write = () => start("Twin Farm");
+    const [key] = await keysOf(lost, write);
+    expect(await keysOf({}, write, write)).toEqual([key, key]);
+    expect(await keysOf({}, write)).not.toEqual([key]);
+  });
+
+  test("is new when another write to the record came between", async () => {
+    const nights = { from: "2027-02-11", to: "2027-02-12" };
+    const input: any = { params: { id: "grove" }, body: nights, query: nights };
+    const first = await keysOf(lost, () => api(blockNights, input));
+    await keysOf(lost, () => api(unblockNights, input));
+    expect(await keysOf({}, () => api(blockNights, input))).not.toEqual(first);
+  });
+
+  test("outlasts a restart, with nothing of what was sent", async () => {
+    const first = await keysOf(lost, () => start("Neem Creek"));
+    expect(await AsyncStorage.getItem("amrai.retry-keys")).not.toContain("Neem");
+
+    let restarted = api;
+    jest.isolateModules(() => {
+      jest.doMock("@react-native-async-storage/async-storage", () => AsyncStorage);
+      require("./session").signIn({ token: "first", user });
+      restarted = require("./client").api;
+    });
+    expect(await keysOf({}, () => start("Neem Creek", restarted))).toEqual(first);
+  });
 });

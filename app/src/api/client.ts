@@ -5,6 +5,7 @@ import { onApi } from "./address";
 import { ApiError, refusal, unreachable } from "./api-error";
 import { appVersion, useIsOutdated } from "./app-version";
 import { noteReply, noteSilence } from "./online";
+import { withRetryKey } from "./retry-keys";
 import { noteServerTime } from "./server-clock";
 import { loseSession, useSession } from "./session";
 
@@ -34,7 +35,11 @@ export async function api<R extends Route>(
   route: R,
   ...[input, options]: InputArgs<R, { signal?: AbortSignal }>
 ): Promise<ReplyOf<R>> {
-  const text = await send(route, input ?? {}, (reply) => reply.text(), options?.signal);
+  const request: AnyInput = input ?? {};
+  const text = await withRetryKey(route, request, (retryKey) => {
+    const keyed = { ...request, headers: { ...retryKey, ...request.headers } };
+    return send(route, keyed, (reply) => reply.text(), options?.signal);
+  });
   return parseReply(route, text);
 }
 

@@ -10,7 +10,7 @@ import {
   useQuery,
 } from "@tanstack/react-query";
 import type { InfiniteData, UseMutationOptions, UseQueryOptions } from "@tanstack/react-query";
-import { useCallback, useEffect, useEffectEvent } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { toast } from "../device/toast";
 import { messageOf } from "./api-error";
 import type { ApiError } from "./api-error";
@@ -120,10 +120,14 @@ export function useApiMutation<R extends Route, Undo = unknown>(
   route: R,
   { refreshes, ...options }: WriteOptions<R, Undo> = {},
 ) {
+  const [isRefreshing, setRefreshing] = useState(false);
   const { mutate, ...mutation } = useMutation({
     mutationFn: (input: InputOf<R>) => call(route, input),
     // A refusal often means that the screen was out of date, so it refreshes too.
-    onSettled: () => void refresh(refreshes),
+    onSettled(_reply, error) {
+      setRefreshing(!error);
+      void refresh(refreshes).then(() => setRefreshing(false));
+    },
     ...options,
   });
   const mutateOrTell = useCallback(
@@ -131,7 +135,9 @@ export function useApiMutation<R extends Route, Undo = unknown>(
       mutate(input, { onError: (error) => toast.error(messageOf(error)), ...callbacks }),
     [mutate],
   );
-  return { ...mutation, mutate: mutateOrTell };
+  // Until the screen shows what was done, its button would only offer to do it again.
+  const state = { ...mutation, isPending: mutation.isPending || isRefreshing } as typeof mutation;
+  return { ...state, mutate: mutateOrTell };
 }
 
 const keptOffline = { meta: { keepOffline: true }, gcTime: Infinity };

@@ -8,6 +8,7 @@ import { unreachable } from "./api-error";
 import { authorize, parseReply } from "./client";
 import type { AnyInput, InputOf } from "./client";
 import { noteSilence } from "./online";
+import { withRetryKey } from "./retry-keys";
 
 interface Upload {
   file: PickedFile;
@@ -19,11 +20,19 @@ interface Upload {
 const timeoutMs = 10 * minuteMs;
 
 /** Sends a file as multipart, through XMLHttpRequest because `fetch` reports no progress. */
-export async function upload<R extends Route & { upload: object }>(
+export function upload<R extends Route & { upload: object }>(
   route: R,
   input: InputOf<R> & Upload,
 ): Promise<ReplyOf<R>> {
-  const { file, onProgress, ...parts } = input as AnyInput & Upload;
+  const request = input as AnyInput & Upload;
+  return withRetryKey(route, request, (retryKey) => send(route, request, retryKey));
+}
+
+async function send<R extends Route>(
+  route: R,
+  { file, onProgress, ...parts }: AnyInput & Upload,
+  retryKey: Record<string, string>,
+) {
   const { headers, refused } = authorize(route);
 
   const form = new FormData();
@@ -35,7 +44,9 @@ export async function upload<R extends Route & { upload: object }>(
   const request = new XMLHttpRequest();
   request.open(route.method, onApi(addressOf(route, parts)));
   request.timeout = timeoutMs;
-  for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
+  for (const [name, value] of Object.entries({ ...headers, ...retryKey })) {
+    request.setRequestHeader(name, value);
+  }
   request.upload.onprogress = ({ loaded, total }) => onProgress?.(total > 0 ? loaded / total : 0);
   await new Promise((resolve) => {
     request.onloadend = resolve;

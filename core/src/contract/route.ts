@@ -1,3 +1,4 @@
+import { dayMs } from "../dates";
 import { id } from "../fields";
 import { integer, list, nullable, object, optional, string } from "../schema";
 import type { FieldErrors, Infer, Schema } from "../schema";
@@ -43,6 +44,15 @@ export interface Route {
 }
 
 export const route = <const R extends Route>(declaration: R): R => declaration;
+
+/** Every write by an account takes an `Idempotency-Key`. One with headers of its own sees to that itself. */
+export const takesRetryKey = ({ method, access, headers }: Route): boolean =>
+  method !== "GET" && needsAccount(access) && !headers;
+
+export const retryHeader = object({ "idempotency-key": optional(string(200)) });
+
+/** For this long, a repeated request gets its first reply. */
+export const retryKeyMs = dayMs;
 
 export type RequestOf<R extends Route> = {
   -readonly [Part in keyof R & ("params" | "query" | "headers" | "body")]: Infer<R[Part]>;

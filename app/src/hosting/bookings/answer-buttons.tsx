@@ -13,11 +13,18 @@ import { ClashNotice } from "./clash-notice";
 
 const commonReasons = ["The dates are taken", "The group is too large", "Repairs are under way"];
 
-export function AnswerButtons({ request }: { request: HostRequest }) {
+export type Answer = "accepted" | "rejected";
+
+interface AnswerButtonsProps {
+  request: HostRequest;
+  onAnswered?: (answer: Answer) => void;
+}
+
+export function AnswerButtons({ request, onAnswered }: AnswerButtonsProps) {
   const { id } = request;
   const [sheet, setSheet] = useState<"reject" | "clash">();
-  const accepting = useApiMutation(acceptRequest);
-  const rejecting = useApiMutation(rejectRequest);
+  const accepting = useApiMutation(acceptRequest, { onSuccess: () => onAnswered?.("accepted") });
+  const rejecting = useApiMutation(rejectRequest, { onSuccess: () => onAnswered?.("rejected") });
   const offline = !useOnline();
   const close = () => setSheet(undefined);
 

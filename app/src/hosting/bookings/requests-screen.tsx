@@ -1,5 +1,6 @@
 import type { HostRequest } from "@amrai/core/contract/earnings";
 import { requestHours } from "@amrai/core/lifecycle";
+import { useState } from "react";
 import { refresh } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { PlaceSummary } from "../../shared/property/place-summary";
@@ -10,30 +11,56 @@ import { Card } from "../../ui/card";
 import { Countdown } from "../../ui/countdown";
 import { Divider } from "../../ui/divider";
 import { EmptyState } from "../../ui/empty-state";
+import { Notice } from "../../ui/notice";
+import { Pill } from "../../ui/pill";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
+import { useSteadyItems } from "../../ui/use-steady-items";
 import { AnswerButtons } from "./answer-buttons";
+import type { Answer } from "./answer-buttons";
 import { ClashNotice } from "./clash-notice";
 import { GuestSummary } from "./guest-summary";
 import { useRequests } from "./queries";
 
+const endings = {
+  accepted: { tone: "success", label: "Accepted", message: "The booking is confirmed." },
+  rejected: { tone: "neutral", label: "Rejected", message: "The guest gets a full refund." },
+  gone: { tone: "neutral", label: "Closed", message: "This request is no longer waiting." },
+} as const;
+
 export function RequestsScreen() {
+  const requests = useRequests();
+  const [answers, setAnswers] = useState<Record<string, Answer>>({});
+  const items = useSteadyItems(requests.data?.items ?? []);
   const message = `When a guest asks to book, you have up to ${requestHours} hours to answer here. We email you too.`;
   return (
     <Screen title="Requests" scroll={false}>
       <QueryList
-        query={useRequests()}
+        query={{ ...requests, data: requests.data && { items } }}
         gap={4}
         empty={<EmptyState drawing="done" title="No requests waiting" message={message} />}
       >
-        {(request) => <RequestCard request={request} />}
+        {(request) => (
+          <RequestCard
+            request={request}
+            ending={answers[request.id] ?? (request.isGone ? "gone" : undefined)}
+            onAnswered={(answer) => setAnswers((before) => ({ ...before, [request.id]: answer }))}
+          />
+        )}
       </QueryList>
     </Screen>
   );
 }
 
-function RequestCard({ request }: { request: HostRequest }) {
+interface RequestCardProps {
+  request: HostRequest;
+  ending: keyof typeof endings | undefined;
+  onAnswered: (answer: Answer) => void;
+}
+
+function RequestCard({ request, ending, onAnswered }: RequestCardProps) {
+  const ended = ending && endings[ending];
   const nav = useNav();
   return (
     <Card gap={4}>
@@ -42,7 +69,10 @@ function RequestCard({ request }: { request: HostRequest }) {
         name={request.propertyName}
         detail={describeDates(request)}
       >
-        {request.expiresAt && <Countdown until={request.expiresAt} onEnd={() => refresh()} />}
+        {ended && <Pill tone={ended.tone} label={ended.label} />}
+        {!ended && request.expiresAt && (
+          <Countdown until={request.expiresAt} onEnd={() => refresh()} />
+        )}
       </PlaceSummary>
       {request.takenElsewhere && <ClashNotice request={request} />}
       <GuestSummary booking={request} />
@@ -60,7 +90,11 @@ function RequestCard({ request }: { request: HostRequest }) {
           onPress={() => nav.go("HostBooking", { id: request.id })}
         />
       </Stack>
-      <AnswerButtons key={request.id} request={request} />
+      {ended ? (
+        <Notice tone={ended.tone} message={ended.message} />
+      ) : (
+        <AnswerButtons key={request.id} {...{ request, onAnswered }} />
+      )}
     </Card>
   );
 }

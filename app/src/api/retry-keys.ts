@@ -1,0 +1,77 @@
+import { retryKeyMs, takesRetryKey } from "@amrai/core/contract/route";
+import type { Route } from "@amrai/core/contract/route";
+import { minuteMs } from "@amrai/core/dates";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { hashKey } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { ApiError } from "./api-error";
+
+interface Unanswered {
+  key: string;
+  /** After this, the same request is meant anew, and is no retry. */
+  until: number;
+  /** Never saved, since it may hold a bank account. The server tells requests apart by itself. */
+  request?: string;
+}
+
+/** Asking for a code an hour after a lost reply must send one. Only a create is retried so late. */
+const actionRetryMs = 5 * minuteMs;
+
+/**
+ * The last write to each record, until it is answered. A different write to the record takes its
+ * place, so that blocking a date, opening it and blocking it again is not taken for a retry.
+ */
+let unanswered: Record<string, Unanswered> = {};
+
+const savedAs = "amrai.retry-keys";
+let restored: Promise<void> | undefined;
+
+/**
+ * Sends a write with an `Idempotency-Key`. A second tap, or a retry after a lost reply or a
+ * restart, carries the same key, and the server then answers it without acting again.
+ */
+export async function withRetryKey<T>(
+  route: Route,
+  input: { params?: { id?: string } },
+  send: (headers: Record<string, string>) => Promise<T>,
+): Promise<T> {
+  if (!takesRetryKey(route)) return send({});
+  await (restored ??= restore().catch(console.warn));
+  const subject = input.params?.id ?? route.path;
+  const key = keyFor(subject, route, hashKey([route.method, route.path, input]));
+  await save();
+  try {
+    const reply = await send({ "idempotency-key": key });
+    forget(key);
+    return reply;
+  } catch (error) {
+    if (error instanceof ApiError && !error.isTemporary) forget(key);
+    throw error;
+  }
+}
+
+function keyFor(subject: string, route: Route, request: string) {
+  const last = unanswered[subject];
+  const isRetry = last && last.until > Date.now() && (last.request ?? request) === request;
+  const until = Date.now() + (route.status === 201 ? retryKeyMs : actionRetryMs);
+  const write = { ...(isRetry ? last : { key: randomUUID(), until }), request };
+  unanswered[subject] = write;
+  return write.key;
+}
+
+function forget(answered: string) {
+  const others = Object.entries(unanswered).filter(
+    ([, { key, until }]) => key !== answered && until > Date.now(),
+  );
+  unanswered = Object.fromEntries(others);
+  void save();
+}
+
+async function restore() {
+  unanswered = JSON.parse((await AsyncStorage.getItem(savedAs)) ?? "{}") as typeof unanswered;
+}
+
+function save() {
+  const keysAlone = (name: string, value: unknown) => (name === "request" ? undefined : value);
+  return AsyncStorage.setItem(savedAs, JSON.stringify(unanswered, keysAlone)).catch(console.warn);
+}
