@@ -1,5 +1,6 @@
+import { getHostCalendar, setStayRules } from "@amrai/core/contract/calendar";
 import { editListing, getListing, listOwnListings } from "@amrai/core/contract/listings";
-import { editOwnBooking, getOwnBooking } from "@amrai/core/contract/own-bookings";
+import { editOwnBooking, getOwnBooking, markOwnBalance } from "@amrai/core/contract/own-bookings";
 import { addDays, dateInIndia, monthStart } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { formatDay } from "@amrai/core/wording";
@@ -140,4 +141,67 @@ test("an add-on whose reply was lost is saved once, and the next one starts blan
   await press(page, "New add-on");
   await expect(page.getByRole("textbox", { name: "Name" })).toBeEmpty();
   expect((await owner.call(getListing, { params })).addOns).toMatchObject([{ name: "DJ" }]);
+});
+
+test("an own booking is saved once after a lost reply, and edited beside another device", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { owner, params: listing } = await ownedListing(market);
+  const dates = nightsFrom(market, 10);
+  await open(
+    `/host/own-bookings/new?${new URLSearchParams({ propertyId: listing.id, ...dates })}`,
+    owner,
+  );
+  await fill(page, { "Guest's name": "Earlier Caller", "Advance paid": "5000" });
+  await page.reload();
+  await press(page, "Discard");
+  await fill(page, { "Guest's name": "Kiran Shah", "Total amount": "42000" });
+
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route("**/own-bookings", loseReply, { times: 1 });
+  await press(page, "Save booking");
+  await expect(shown(page, "Check your connection and try again")).toBeVisible();
+  await page.reload();
+  await press(page, "Save booking");
+  await expect(button(page, "Edit booking")).toBeVisible();
+
+  const params = { id: new URL(page.url()).pathname.split("/").at(-1)! };
+  await owner.call(markOwnBalance, { params, body: { paid: true } });
+  await press(page, "Edit booking");
+  await fill(page, { "Total amount": "30000" });
+  const elsewhere = {
+    ...dates,
+    guestName: "Kiran Shah",
+    amount: rupees(42_000),
+    note: "Jain food",
+  };
+  await owner.call(editOwnBooking, { params, body: elsewhere });
+  await press(page, "Save booking");
+  await expect(shown(page, "To give back")).toBeVisible();
+  await expect(shown(page, "₹12,000.00")).toBeVisible();
+  expect(await owner.call(getOwnBooking, { params })).toMatchObject({
+    note: "Jain food",
+    advance: 0,
+  });
+});
+
+test("stay rules say when they are unsaved, and keep what another device saved", async ({
+  page,
+  market,
+  open,
+}) => {
+  const { owner, params } = await ownedListing(market);
+  const rules = async () => (await owner.call(getHostCalendar, { params, query: {} })).stayRules;
+  await open(`/host/listings/${params.id}/stay-rules`, owner);
+  await fill(page, { "Minimum nights": "2" });
+  await page.reload();
+  await expect(shown(page, "aren't saved yet")).toBeVisible();
+
+  const { checkIn: from, checkOut: to } = nightsFrom(market, 30);
+  const elsewhere = { ...(await rules()), noticeDays: 3, seasons: [{ from, to, minNights: 3 }] };
+  await owner.call(setStayRules, { params, body: elsewhere });
+  await press(page, "Save rules");
+  await expect.poll(rules).toEqual({ ...elsewhere, minNights: 2 });
 });

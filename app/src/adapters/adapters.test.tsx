@@ -1,6 +1,7 @@
 import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
@@ -64,8 +65,30 @@ describe("the photo picker", () => {
     expect(await photoPicker.pick("library", 5)).toEqual({
       status: "picked",
       files: [{ uri: "file:///cache/converted.jpeg", name: "IMG_1.jpg", type: "image/jpeg" }],
+      unreadable: 0,
     });
     expect(mockContext.resize).toHaveBeenCalledWith({ width: 1920 });
+  });
+
+  test("leaves out only the photo that it can't read, counts its progress, and leaves no copies", async () => {
+    const copies = ["bad", "good"].map(
+      (name) => new File(Paths.cache, `rn_image_picker_lib_temp_${name}`),
+    );
+    copies.forEach((copy) => copy.create());
+    const assets = copies.map(({ uri }, index) => ({ uri, fileName: `IMG_${index}.jpg` }));
+    jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
+    jest.spyOn(mockContext, "renderAsync").mockRejectedValueOnce(new Error("Not an image"));
+
+    const onProgress = jest.fn();
+    expect(await photoPicker.pick("library", 5, onProgress)).toMatchObject({
+      files: [{ name: "IMG_1.jpg" }],
+      unreadable: 1,
+    });
+    expect(onProgress.mock.calls).toEqual([
+      [0, 2],
+      [1, 2],
+    ]);
+    expect(copies.filter(({ exists }) => exists)).toEqual([]);
   });
 
   test("reports a refused camera", async () => {

@@ -1,18 +1,22 @@
+import { Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import type { Asset } from "react-native-image-picker";
+import { discardFile } from "../device/picked-files";
 import type { PhotoPick, PhotoPicker, PickedFile } from "../device/services";
 
 export const photoPicker: PhotoPicker = {
   hasCamera: true,
-  pick: (source, limit) => pick(source, limit).catch(() => ({ status: "unavailable" })),
+  pick: (...asked) => pick(...asked).catch(() => ({ status: "unavailable" })),
 };
 
 /** More than the server keeps, and a fraction of the upload that a camera's full size would be. */
 const longestSide = 2560;
 
-async function pick(source: "library" | "camera", limit: number): Promise<PhotoPick> {
+async function pick(
+  ...[source, limit, onProgress]: Parameters<PhotoPicker["pick"]>
+): Promise<PhotoPick> {
   const refusal = source === "camera" ? await cameraRefusal() : undefined;
   if (refusal) return { status: refusal };
 
@@ -24,8 +28,22 @@ async function pick(source: "library" | "camera", limit: number): Promise<PhotoP
 
   const files = [];
   // One at a time, since a decoded photo can take 200 MB.
-  for (const asset of assets.slice(0, limit)) files.push(await asJpeg(asset));
-  return { status: "picked", files };
+  for (const [done, asset] of assets.entries()) {
+    onProgress?.(done, assets.length);
+    const file = await asJpeg(asset).catch(() => undefined);
+    if (file) files.push(file);
+  }
+  for (const { uri } of pickersCopies(assets)) if (uri) discardFile({ uri });
+  return { status: "picked", files, unreadable: assets.length - files.length };
+}
+
+/**
+ * The picker copies each photo and never removes the copy. On Android it makes a second one that
+ * it does not report, and an address that it does report may be the person's own original.
+ */
+function pickersCopies(assets: Asset[]): { uri?: string }[] {
+  if (Platform.OS === "ios") return assets;
+  return Paths.cache.list().filter(({ name }) => name.startsWith("rn_image_picker_lib_temp_"));
 }
 
 /** The picker never asks, and iOS then shows a black viewfinder. Android's camera app needs no leave. */

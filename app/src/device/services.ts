@@ -61,11 +61,17 @@ export interface Push {
 export interface PhotoPicker {
   /** False in a browser, whose own file chooser offers the camera. */
   hasCamera: boolean;
-  pick: (source: "library" | "camera", limit: number) => Promise<PhotoPick>;
+  /** Some pickers let a person choose more than `limit`. `onProgress` counts the photos prepared. */
+  pick: (
+    source: "library" | "camera",
+    limit: number,
+    onProgress?: (done: number, total: number) => void,
+  ) => Promise<PhotoPick>;
 }
 
 export type PhotoPick =
-  { status: "picked"; files: PickedFile[] } | { status: "cancelled" | "denied" | "unavailable" };
+  | { status: "picked"; files: PickedFile[]; unreadable?: number }
+  | { status: "cancelled" | "denied" | "unavailable" };
 
 export interface PickedFile {
   uri: string;

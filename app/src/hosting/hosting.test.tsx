@@ -71,6 +71,45 @@ it("warns before accepting a request that clashes with another calendar", async 
   expect(await screen.findByRole("button", { name: "Accept anyway" })).toBeOnTheScreen();
 });
 
+it("keeps an accepted request in its place, so that a second tap can't reach the next", async () => {
+  let waiting = [booking, { ...booking, id: "next", guestName: "Riya Sen" }];
+  await renderScreen("/host/requests", {
+    replies: [
+      reply(hosting.listRequests, () => pageOf(...waiting)),
+      reply(acceptRequest, () => {
+        waiting = [waiting[1], { ...booking, id: "newest", guestName: "Om Puri" }];
+        return { id: booking.id, status: "confirmed" as const };
+      }),
+    ],
+  });
+  await fireEventAsync.press((await screen.findAllByRole("button", { name: "Accept" }))[0]!);
+  await screen.findByText("Om Puri");
+
+  const shown = screen.getAllByText(/^(Accepted|Accept|Dev Malhotra|Riya Sen)$/);
+  expect(shown.map(({ props }) => props.children)).toEqual([
+    ...["Accepted", "Dev Malhotra"],
+    ...["Riya Sen", "Accept", "Accept"],
+  ]);
+});
+
+it("doesn't take an owner whose listing is back in review for a newcomer", async () => {
+  const listing = {
+    id: "grove",
+    name: "Mango Grove Farm",
+    status: "in_review",
+    approvedBefore: true,
+  };
+  await renderScreen("/host", {
+    replies: [
+      reply(listOwnListings, pageOf(listing)),
+      reply(getKyc, { kyc: { status: "verified" } as any }),
+      refusal(hosting.getDashboard, 503),
+    ],
+  });
+  await screen.findByRole("button", { name: "Try again" });
+  expect(screen.queryByText("Step 3 of 3")).toBeNull();
+});
+
 it("shows a request's clash before the owner answers", async () => {
   await renderScreen("/host/requests", {
     replies: [reply(hosting.listRequests, pageOf({ ...booking, takenElsewhere: true }))],

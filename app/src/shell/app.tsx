@@ -10,6 +10,7 @@ import { useApiQuery } from "../api/queries";
 import { keepQueriesSaved, queryClient, restoreQueries } from "../api/query-client";
 import { keepSessionSaved, restoreSession } from "../api/saved-session";
 import { updateUser, useIsSignedIn, whenSignedOut } from "../api/session";
+import { discardKeptFiles, discardLeftoverFiles } from "../device/picked-files";
 import { Device } from "../device/services";
 import type { DeviceServices, TokenStore } from "../device/services";
 import { onUncaughtError } from "../device/uncaught-errors";
@@ -54,6 +55,7 @@ function useSavedState(tokenStore: TokenStore) {
   const [isRestored, setRestored] = useState(false);
 
   useEffect(() => {
+    discardLeftoverFiles();
     const account = restoreSession(tokenStore).then(restoreQueries);
     const parts = [account, restoreDrafts(), loadFonts()];
     // Whatever cannot be read is simply not there, and the app starts without it.
@@ -67,6 +69,7 @@ function useSavedState(tokenStore: TokenStore) {
       keepQueriesSaved(),
       keepDraftsSaved(),
       whenSignedOut(forgetDrafts),
+      whenSignedOut(discardKeptFiles),
       watchConnection(),
     ];
     return () => stops.forEach((stop) => stop());

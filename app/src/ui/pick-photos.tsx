@@ -1,12 +1,15 @@
+import { counted } from "@amrai/core/wording";
 import Camera from "lucide-react-native/icons/camera";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useState } from "react";
 import { Linking } from "react-native";
 import { useDevice } from "../device/services";
-import type { PickedFile } from "../device/services";
+import type { PhotoPick, PickedFile } from "../device/services";
 import { Button } from "./button";
 import { Notice } from "./notice";
+import { ProgressBar } from "./progress-bar";
 import { Stack } from "./stack";
+import { Text } from "./text";
 
 interface PickPhotosProps {
   label: string;
@@ -22,14 +25,28 @@ type Source = keyof typeof sourceNames;
 /** Opens the library or the camera, and explains when the phone won't allow it. */
 export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps) {
   const { photoPicker } = useDevice();
-  const [last, setLast] = useState<{ status: string; source: string }>();
+  const [last, setLast] = useState<PhotoPick & { source: string }>();
+  const [progress, setProgress] = useState<{ done: number; total: number }>();
+  const unreadable = last?.status === "picked" ? (last.unreadable ?? 0) : 0;
 
   async function pick(source: Source) {
-    const result = await photoPicker.pick(source, limit);
-    setLast({ status: result.status, source: sourceNames[source] });
+    const result = await photoPicker.pick(source, limit, (done, total) =>
+      setProgress({ done, total }),
+    );
+    setProgress(undefined);
+    setLast({ ...result, source: sourceNames[source] });
     if (result.status === "picked") onPicked(result.files);
   }
 
+  if (progress) {
+    const preparing = `Preparing photo ${progress.done + 1} of ${progress.total}`;
+    return (
+      <Stack gap={2} justify="center" style={{ minHeight: 52 }}>
+        <Text variant="label">{preparing}</Text>
+        <ProgressBar label={preparing} value={progress.done / progress.total} />
+      </Stack>
+    );
+  }
   return (
     <Stack gap={2}>
       <Button variant="secondary" icon={ImagePlus} label={label} onPress={() => pick("library")} />
@@ -39,6 +56,12 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
           icon={Camera}
           label="Take a photo"
           onPress={() => pick("camera")}
+        />
+      )}
+      {unreadable > 0 && (
+        <Notice
+          tone="danger"
+          message={`We left out ${counted(unreadable, "photo")} that we couldn't read.`}
         />
       )}
       {last?.status === "denied" && (

@@ -54,6 +54,7 @@ const listingRow = object({
   town: string(),
   weekdayPrice: paise,
   instantBook: boolean,
+  approvedBefore: boolean,
 });
 export type ListingRow = Infer<typeof listingRow>;
 
@@ -118,7 +119,11 @@ export const addPhoto = route({
   path: "/v1/host/properties/:id/photos",
   summary: "Add a JPEG or PNG. An upload sent again with the same `uploadKey` is added once",
   upload: photoLimits,
-  body: object({ uploadKey: optional(id) }),
+  body: object({
+    uploadKey: optional(id),
+    /** Refuses the photo as `needs_review` if it would send an approved listing back to review. */
+    keepApproval: optional(boolean),
+  }),
   status: 201,
 });
 

@@ -43,6 +43,8 @@ const ownBooking = object({
   /** Received after the advance. */
   collected: paise,
   balanceDue: paise,
+  /** Received beyond the amount, after it was lowered. The owner gives this back. */
+  overpaid: paise,
   note: nullable(string()),
 });
 export type OwnBooking = Infer<typeof ownBooking>;

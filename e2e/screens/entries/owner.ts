@@ -1,7 +1,7 @@
 import { addDays, monthStart } from "@amrai/core/dates";
 import type { Page } from "@playwright/test";
 import { plainPhoto } from "../../../test/support/listings";
-import { button, chooseFiles, press } from "../../support/controls";
+import { button, chooseFiles, fill, press } from "../../support/controls";
 import { pickDays } from "../../support/stays";
 import type { World } from "../data/owners";
 import { loaded, loseSignal, pressing } from "../view";
@@ -20,6 +20,12 @@ const after = (view: View, ...buttons: (string | RegExp)[]) => ({
   ...view,
   act: pressing(...buttons),
 });
+
+const leaveUnsaved = (typed: Record<string, string>) => async (page: Page) => {
+  await fill(page, typed);
+  await page.reload();
+  await button(page, "Discard").waitFor();
+};
 
 const listingOf = (host: { token: string; listing: { id: string } }, part = "") => ({
   path: `/host/listings/${host.listing.id}${part}`,
@@ -153,6 +159,7 @@ function calendar({ owner, newcomer, palace, kothi, trips, hosts, day }: World):
     StayRules: {
       ...loaded(at("/stay-rules")),
       dates: after(at("/stay-rules"), "Add dates", "Add"),
+      unsaved: { ...at("/stay-rules"), act: leaveUnsaved({ "Minimum nights": "4" }) },
     },
     CalendarSync: {
       ...loaded(at("/calendar-sync")),

@@ -1,6 +1,7 @@
 import { getMe, updateMe } from "@amrai/core/contract/accounts";
 import type { User } from "@amrai/core/contract/accounts";
 import { formatPhone } from "@amrai/core/phone";
+import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { updateUser } from "../../api/session";
 import { TextField } from "../../ui/forms/text-field";
@@ -12,7 +13,11 @@ export function useProfileForm({ name, phone }: User, onSaved?: () => void) {
   return useForm(updateMe.body, {
     defaults: { name, phone: phone ? formatPhone(phone) : "" },
     draft: "profile",
-    onSubmit: (body) => save.mutateAsync({ body }).then(onSaved),
+    onSubmit: async (_, edits) => {
+      const latestName = edits.name ?? (await api(getMe)).name;
+      await save.mutateAsync({ body: { ...edits, name: latestName } });
+      onSaved?.();
+    },
   });
 }
 

@@ -1,7 +1,11 @@
-import { setStayRules } from "@amrai/core/contract/calendar";
+import { getHostCalendar, setStayRules } from "@amrai/core/contract/calendar";
 import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { maxNoticeDays } from "@amrai/core/contract/terms";
 import { maxNights } from "@amrai/core/stay";
+import type { StayRules } from "@amrai/core/stay-rules";
+import { hashKey } from "@tanstack/react-query";
+import { useState } from "react";
+import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
@@ -42,12 +46,18 @@ export function StayRulesScreen({ id }: { id: string }) {
 function StayRulesForm({ id, calendar }: { id: string; calendar: HostCalendar }) {
   const nav = useNav();
   const save = useApiMutation(setStayRules);
-  const { stayRules, today } = calendar;
+  const [opened] = useState(() => rulesAhead(calendar));
   const form = useForm(setStayRules.body, {
-    defaults: { ...stayRules, seasons: stayRules.seasons.filter(({ to }) => to >= today) },
+    defaults: opened,
     draft: `stay-rules:${id}`,
-    async onSubmit(body) {
-      await save.mutateAsync({ params: { id }, body });
+    async onSubmit(rules, edits) {
+      const query = { from: calendar.today, to: calendar.today };
+      const latest = rulesAhead(await api(getHostCalendar, { params: { id }, query }));
+      // Busy dates that another device has added or removed meanwhile stay that way.
+      const kept = without(latest.seasons, without(opened.seasons, rules.seasons));
+      const seasons = [...kept, ...without(rules.seasons, [...opened.seasons, ...kept])];
+      seasons.sort((a, b) => a.from.localeCompare(b.from));
+      await save.mutateAsync({ params: { id }, body: { ...latest, ...edits, seasons } });
       toast.success("Stay rules saved");
       nav.back();
     },
@@ -71,4 +81,13 @@ function StayRulesForm({ id, calendar }: { id: string; calendar: HostCalendar })
       </Field>
     </Screen>
   );
+}
+
+function rulesAhead({ stayRules, today }: HostCalendar) {
+  return { ...stayRules, seasons: stayRules.seasons.filter(({ to }) => to >= today) };
+}
+
+function without(seasons: StayRules["seasons"], others: StayRules["seasons"]) {
+  const unwanted = new Set(others.map((season) => hashKey([season])));
+  return seasons.filter((season) => !unwanted.has(hashKey([season])));
 }

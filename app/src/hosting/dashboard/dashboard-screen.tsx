@@ -1,5 +1,5 @@
 import type { ListingRow } from "@amrai/core/contract/listings";
-import { firstName } from "@amrai/core/wording";
+import { counted, firstName } from "@amrai/core/wording";
 import Bell from "lucide-react-native/icons/bell";
 import Plus from "lucide-react-native/icons/plus";
 import { useUser } from "../../api/session";
@@ -10,6 +10,7 @@ import { useUnreadCount } from "../../shared/use-unread-count";
 import { Button, IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { Drawing } from "../../ui/drawings/drawing";
+import { Pill } from "../../ui/pill";
 import { QueryList } from "../../ui/query-list";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
@@ -18,6 +19,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { useDashboard } from "../bookings/queries";
+import { useUploads } from "../listing-editor/photos/upload-queue";
 import { useOwnListings } from "../listing-editor/queries";
 import { titleOf } from "../listing-editor/title";
 import { BusinessSummary } from "./business-summary";
@@ -105,6 +107,7 @@ function Overview({ listings }: { listings: readonly ListingRow[] }) {
 
 function ListingCard({ listing }: { listing: ListingRow }) {
   const nav = useNav();
+  const unsent = useUploads(listing.id).length;
   return (
     <Card padding={3} style={{ flexGrow: 1 }} onPress={() => nav.go("Listing", { id: listing.id })}>
       <PlaceSummary
@@ -114,6 +117,7 @@ function ListingCard({ listing }: { listing: ListingRow }) {
       >
         <Row gap={2} wrap>
           <ListingStatusPill status={listing.status} />
+          {unsent > 0 && <Pill tone="warning" label={`${counted(unsent, "photo")} not uploaded`} />}
           {listing.ratingCount > 0 && (
             <Rating average={listing.ratingAvg} count={listing.ratingCount} />
           )}

@@ -29,9 +29,7 @@ const steps = 3;
 export function NextStep({ listings }: { listings: readonly ListingRow[] }) {
   const nav = useNav();
   const verification = useKyc();
-  if (listings.some(({ status }) => ["approved", "paused", "suspended"].includes(status))) {
-    return null;
-  }
+  if (listings.some(({ approvedBefore }) => approvedBefore)) return null;
   return (
     <QueryView query={verification} skeleton={<Skeleton height={220} />}>
       {({ kyc }) => <StepCard step={nextStep(kyc?.status, listings, nav)} />}

@@ -1,5 +1,7 @@
 import { adjusted, object } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
+import { useEffect } from "react";
+import { discardFile } from "../../device/picked-files";
 import type { PickedFile } from "../../device/services";
 import { IdPhoto } from "../../shared/kyc/id-photo";
 import { PickPhotos } from "../../ui/pick-photos";
@@ -17,6 +19,9 @@ export function IdPhotoPicker({
   value?: PickedFile;
   onChange: (file: PickedFile) => void;
 }) {
+  // An ID stays on the phone no longer than the form shows it.
+  const uri = value?.uri;
+  useEffect(() => (uri ? () => discardFile({ uri }) : undefined), [uri]);
   return (
     <Stack gap={2}>
       {value && <IdPhoto uri={value.uri} />}

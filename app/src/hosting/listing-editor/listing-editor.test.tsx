@@ -4,17 +4,27 @@ import { previewProperty } from "@amrai/core/contract/property-page";
 import { listingStatusNames } from "@amrai/core/listing";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
 import { Linking } from "react-native";
 import { catchUploads } from "../../../test/native-uploads";
 import { renderScreen } from "../../../test/render-screen";
 import { kyc, kycCase, listing } from "../../../test/sample-listing";
 import { refusal, reply } from "../../../test/stand-in-api";
 import { property } from "../../../test/stays";
+import { keepFile } from "../../device/picked-files";
 import type { PhotoPick } from "../../device/services";
+import { readDraft, writeDraft } from "../../ui/forms/drafts";
 
 const page = "/host/listings/grove";
 const draft: api.Listing = { ...listing, status: "draft", photos: [], cover: null };
-const pool = { uri: "file:///cache/pool.jpg", name: "pool.jpg", type: "image/jpeg", size: 4000 };
+const picked = new File(Paths.cache, "pool.jpg");
+const kept = new File(Paths.document, "uploads", "pool.jpg");
+const pool = { uri: picked.uri, name: "pool.jpg", type: "image/jpeg", size: 4000 };
+
+beforeEach(() => {
+  picked.create({ overwrite: true });
+  if (kept.exists) kept.delete();
+});
 
 const press = async (name: string | RegExp) =>
   fireEventAsync.press(await screen.findByRole("button", { name }));
@@ -98,6 +108,7 @@ test("KYC needs the account number twice, sends the ID as a file, and keeps neit
   );
   await uploads[0]!.answer(200, { kyc });
   await screen.findByText("Pending");
+  expect(picked.exists).toBe(false);
 });
 
 test.each([
@@ -123,8 +134,9 @@ test("an upload shows its progress, and after a lost signal waits through other 
     headers: { authorization: "Bearer token" },
     parts: [
       { fieldName: "uploadKey", string: expect.stringMatching(/^[\da-f-]{36}$/) },
+      { fieldName: "keepApproval", string: "true" },
       {
-        uri: pool.uri,
+        uri: kept.uri,
         headers: {
           "content-type": "image/jpeg",
           "content-disposition": expect.stringContaining('name="file"; filename="pool.jpg"'),
@@ -136,6 +148,7 @@ test("an upload shows its progress, and after a lost signal waits through other 
   expect(screen.getByLabelText("Uploading pool.jpg")).toHaveAccessibilityValue({ now: 25 });
 
   await uploads[0]!.loseSignal();
+  expect(readDraft("uploads")).toMatchObject([{ listingId: "grove", file: { uri: kept.uri } }]);
   await press("Next");
   await screen.findByText("Set your prices");
   await press("Back");
@@ -159,6 +172,116 @@ test("a damaged or oversized photo is explained, and is not tried again", async 
   expect(screen.getByText(/This photo is over 10 MB/)).toBeVisible();
   expect(screen.queryByRole("button", { name: "Try again" })).toBeNull();
   expect(uploads).toHaveLength(1);
+});
+
+test("an upload carries on after a restart, and asks before it takes the listing off sale", async () => {
+  const uploads = catchUploads();
+  await renderScreen(`${page}/edit/photos`, { replies: [reply(api.getListing, listing)] });
+  await screen.findByText("Any change to photos needs a review");
+  writeDraft("uploads", [{ key: "before", listingId: "grove", file: keepFile(pool) }]);
+  await press("Change photos");
+  const fields = (index: number) =>
+    uploads[index]!.parts.map((part: any) => part.string ?? part.uri);
+  expect(fields(0)).toEqual(["before", "true", kept.uri]);
+
+  await uploads[0]!.answer(409, { error: { code: "needs_review", message: "It needs a review." } });
+  await press("Add and send for review");
+  expect(fields(1)).toEqual(["before", "false", kept.uri]);
+  await uploads[1]!.answer(201, listing);
+  expect([kept.exists, readDraft("uploads")]).toEqual([false, undefined]);
+});
+
+test("photos past the limit are not dropped in silence", async () => {
+  const uploads = catchUploads();
+  const photos = Array.from({ length: 29 }, (_, id) => ({ ...listing.photos[0]!, id: `${id}` }));
+  const files = [pool, { ...pool, name: "lawn.jpg" }];
+  await renderScreen(`${page}/edit/photos`, {
+    replies: [reply(api.getListing, { ...draft, photos })],
+    services: picking({ status: "picked", files }),
+  });
+  await press("Add photos");
+  expect(screen.getByText("lawn.jpg")).toBeVisible();
+  expect(screen.getByText("Not added: a listing has at most 30 photos.")).toBeVisible();
+  expect(uploads).toHaveLength(1);
+});
+
+describe("saving", () => {
+  /** A listing that takes edits, and that another device can change. */
+  async function open(path: string, from: Partial<api.Listing> = {}) {
+    const stored = { ...listing, ...from };
+    const { requests } = await renderScreen(path, {
+      replies: [
+        reply(api.getListing, () => stored),
+        reply(api.editListing, ({ body }) => Object.assign(stored, body)),
+        reply(getKyc, { kyc }),
+      ],
+    });
+    const edits = () =>
+      requests.filter(({ route }) => route === api.editListing).map(({ body }) => body);
+    return { stored, edits };
+  }
+
+  test("a fee leaves alone the prices that were not touched", async () => {
+    const { edits } = await open(`${page}/edit/pricing`);
+    await type("Cleaning fee", "2500");
+    await press("Save");
+    await waitFor(() => expect(edits()).toEqual([{ cleaningFee: 2500_00 }]));
+  });
+
+  test("an add-on keeps one that was added elsewhere", async () => {
+    const { stored } = await open(`${page}/add-ons`);
+    await press("Bonfire");
+    stored.addOns = [{ id: "dj", name: "DJ", price: 5000_00, per: "booking" }];
+    await type("Price", "800");
+    await press("Save");
+    await waitFor(() => expect(stored.addOns).toMatchObject([{ name: "DJ" }, { name: "Bonfire" }]));
+  });
+
+  test("a deposit keeps a party rule that was changed elsewhere", async () => {
+    const partyRules: any = {
+      occasions: [],
+      musicUntil: null,
+      deposit: 0,
+      pets: false,
+      alcohol: false,
+      nonVegetarian: false,
+      outsideCaterers: false,
+    };
+    const { stored } = await open(`${page}/party-rules`, { partyRules });
+    await type("Deposit", "5000");
+    stored.partyRules = { ...partyRules, pets: true };
+    await press("Save");
+    await waitFor(() => expect(stored.partyRules).toMatchObject({ pets: true, deposit: 5000_00 }));
+  });
+
+  test("a location is refused while its map link can't be read", async () => {
+    const { edits } = await open(`${page}/edit/location`);
+    await type("Coordinates", "https://example.com/my-farm");
+    await press("Save");
+    expect(await screen.findByRole("alert")).toHaveTextContent(/can't read that/);
+    expect(edits()).toEqual([]);
+  });
+
+  test.each([
+    ["Contact phone", "98765", /number/],
+    ["Coordinates", "17.6, 7.71", /in India/],
+  ])("and exiting with a wrong %s says that it is not saved", async (label, text, problem) => {
+    const { edits } = await open(`${page}/edit/location`, { status: "draft" });
+    await type("Town or village", "Chevella");
+    await type(label, text);
+    await press("Save and exit");
+    await screen.findByText(/Part of Location isn't saved yet/);
+    expect(edits()).toEqual([{ town: "Chevella" }]);
+
+    await press("Continue setup");
+    expect(await screen.findByRole("alert")).toHaveTextContent(problem);
+  });
+
+  test("and continuing the setup asks for amenities before photos", async () => {
+    await open(page, { ...draft, amenities: [], rules: "", unfinishedSteps: ["photos"] });
+    await press("Continue setup");
+    expect(await screen.findByText("What does it offer?")).toBeVisible();
+  });
 });
 
 test("a denied camera explains itself and leads to the settings", async () => {

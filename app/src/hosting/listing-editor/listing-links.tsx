@@ -20,6 +20,7 @@ import { ListRow } from "../../ui/list-row";
 import { Pill } from "../../ui/pill";
 import { Section } from "../../ui/section";
 import { useUploads } from "./photos/upload-queue";
+import { useProgress } from "./use-progress";
 
 const stepIcons = {
   basics: House,
@@ -33,18 +34,20 @@ const stepIcons = {
 export function StepLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
   const summaries = summarise(listing, useUploads(listing.id).length);
+  const { unsaved } = useProgress(listing);
   return (
     <Section title="Details" gap={1}>
       <Divided>
         {wizardSteps.map((step) => {
           const isUnfinished = listing.unfinishedSteps.includes(step);
+          const toDo = unsaved.includes(step) ? "Not saved" : isUnfinished && "To do";
           return (
             <ListRow
               key={step}
               icon={stepIcons[step]}
               title={wizardStepNames[step]}
               subtitle={isUnfinished && step !== "photos" ? undefined : summaries[step]}
-              trailing={isUnfinished ? <Pill tone="accent" label="To do" /> : undefined}
+              trailing={toDo ? <Pill tone="accent" label={toDo} /> : undefined}
               onPress={() => nav.go("ListingStep", { id: listing.id, step })}
             />
           );

@@ -1,6 +1,7 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import { awaitsSubmission } from "@amrai/core/listing";
 import type { ListingStatus } from "@amrai/core/listing";
+import { wizardStepNames } from "@amrai/core/listing-fields";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Eye from "lucide-react-native/icons/eye";
 import { useNav } from "../../navigation/use-nav";
@@ -19,6 +20,7 @@ import { CelebrationLinks, StepLinks } from "./listing-links";
 import { useListing } from "./queries";
 import { SubmitListing } from "./submit-listing";
 import { titleOf } from "./title";
+import { useProgress } from "./use-progress";
 
 export function ListingScreen({ id }: { id: string }) {
   const query = useListing(id);
@@ -57,7 +59,7 @@ function Summary({ listing }: { listing: Listing }) {
         </Text>
         <ListingStatusPill status={status} />
       </Stack>
-      <Notice tone={statusTones[status]} {...standing[status](listing)} />
+      <StatusNotice listing={listing} />
       {status === "suspended" && <HelpRow subject={`Suspension of ${titleOf(listing)}`} />}
       {hasPage && (
         <Row gap={3}>
@@ -83,6 +85,16 @@ function Summary({ listing }: { listing: Listing }) {
       )}
     </Stack>
   );
+}
+
+function StatusNotice({ listing }: { listing: Listing }) {
+  const [unsaved] = useProgress(listing).unsaved;
+  const { status } = listing;
+  if (status === "draft" && unsaved) {
+    const message = `Part of ${wizardStepNames[unsaved]} isn't saved yet. Correct it or discard it before you submit.`;
+    return <Notice tone="warning" message={message} />;
+  }
+  return <Notice tone={statusTones[status]} {...standing[status](listing)} />;
 }
 
 const standing: Record<ListingStatus, (listing: Listing) => { title?: string; message: string }> = {

@@ -9,14 +9,16 @@ import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { useKyc } from "../kyc/queries";
 import { showListing } from "./queries";
+import { useProgress } from "./use-progress";
 
-export function SubmitListing({ listing: { id, unfinishedSteps } }: { listing: Listing }) {
+export function SubmitListing({ listing }: { listing: Listing }) {
+  const { id } = listing;
   const nav = useNav();
   const submit = useApiMutation(submitListing, { onSuccess: showListing });
   const isKycPending = useKyc().data?.kyc?.status === "pending";
   const [needsKyc, setNeedsKyc] = useState(false);
 
-  const [step] = unfinishedSteps;
+  const step = useProgress(listing).nextStep;
   if (step)
     return <Button label="Continue setup" onPress={() => nav.go("ListingStep", { id, step })} />;
 

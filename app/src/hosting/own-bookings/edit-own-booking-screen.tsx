@@ -1,5 +1,7 @@
 import { editOwnBooking, getOwnBooking } from "@amrai/core/contract/own-bookings";
+import type { OwnBooking, OwnBookingDetails } from "@amrai/core/contract/own-bookings";
 import { formatPhone } from "@amrai/core/phone";
+import { api } from "../../api/client";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { QueryScreen } from "../../ui/query-screen";
@@ -11,6 +13,10 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
   const edit = useApiMutation(editOwnBooking, {
     onSuccess: () => nav.backTo("OwnBooking", params),
   });
+  async function save(edits: Partial<OwnBookingDetails>) {
+    const latest = detailsOf(await api(getOwnBooking, { params }));
+    await edit.mutateAsync({ params, body: { ...latest, ...edits } });
+  }
   return (
     <QueryScreen
       fresh
@@ -18,20 +24,25 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
       width="narrow"
       query={useApiQuery(getOwnBooking, { params })}
     >
-      {({ propertyId, checkIn, checkOut, guestName, amount, advance, ...booking }) => (
+      {(booking) => (
         <OwnBookingForm
           title="Edit booking"
-          propertyId={propertyId}
-          defaults={{
-            ...{ checkIn, checkOut, guestName, amount, advance },
-            slotId: booking.slotId ?? "",
-            guestPhone: formatPhone(booking.guestPhone ?? ""),
-            note: booking.note ?? "",
-          }}
+          propertyId={booking.propertyId}
+          defaults={detailsOf(booking)}
           draft={`own-booking:${id}`}
-          onSubmit={(body) => edit.mutateAsync({ params, body })}
+          onSubmit={(_, edits) => save(edits)}
         />
       )}
     </QueryScreen>
   );
+}
+
+function detailsOf(booking: OwnBooking): OwnBookingDetails {
+  const { checkIn, checkOut, guestName, amount, advance } = booking;
+  return {
+    ...{ checkIn, checkOut, guestName, amount, advance },
+    slotId: booking.slotId ?? "",
+    guestPhone: formatPhone(booking.guestPhone ?? ""),
+    note: booking.note ?? "",
+  };
 }

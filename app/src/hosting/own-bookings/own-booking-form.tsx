@@ -24,7 +24,7 @@ interface OwnBookingFormProps {
   propertyId: string;
   defaults: Partial<OwnBookingDetails>;
   draft: string;
-  onSubmit: (details: OwnBookingDetails) => Promise<unknown>;
+  onSubmit: (details: OwnBookingDetails, edits: Partial<OwnBookingDetails>) => Promise<unknown>;
 }
 
 export function OwnBookingForm(props: OwnBookingFormProps) {

@@ -93,7 +93,7 @@ function Details({ booking }: { booking: OwnBooking }) {
 }
 
 function Money({
-  booking: { id, status, amount, advance, collected, balanceDue },
+  booking: { id, status, amount, advance, collected, balanceDue, overpaid },
 }: {
   booking: OwnBooking;
 }) {
@@ -108,6 +108,20 @@ function Money({
     return (
       <Section title="Payment" hint="Any refund is between you and your guest.">
         <AmountLines lines={lines} />
+      </Section>
+    );
+  }
+  if (overpaid > 0) {
+    return (
+      <Section title="Payment" hint="Your guest has paid more than the total amount.">
+        <AmountLines lines={lines} total={{ label: "To give back", amount: overpaid }} />
+        <Button
+          small
+          variant="soft"
+          label="Mark as given back"
+          busy={mark.isPending}
+          onPress={() => mark.mutate({ params: { id }, body: { paid: true } })}
+        />
       </Section>
     );
   }

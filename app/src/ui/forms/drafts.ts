@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { outlastsSignOut } from "../../api/saved-session";
 
 /** Each is saved by itself, so that one browser tab never writes over another's. */
@@ -43,6 +44,13 @@ export const readDraft = (name: string): unknown => useDrafts.getState()[name];
 
 export const writeDraft = (name: string, value: unknown): void =>
   useDrafts.setState({ [name]: value });
+
+export function useHasDraft(): (name: string) => boolean {
+  const names = useDrafts(
+    useShallow((drafts) => Object.keys(drafts).filter((name) => drafts[name] !== undefined)),
+  );
+  return (name) => names.includes(name);
+}
 
 /** Like `useState`, but kept as a draft. Setting `undefined` discards it. */
 export function useDraft<T>(name: string, initial: T): [T, (value: T | undefined) => void] {

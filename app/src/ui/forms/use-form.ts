@@ -46,6 +46,8 @@ export function useForm<Values extends FieldValues>(
   const [isResumed, setResumed] = useState(saved !== undefined && !options.resumesSilently);
   const [untouched] = useState<FieldValues>(options.defaults);
   const [shownFields] = useState(() => new Map<string, () => void>());
+  // A save whose reply was lost may have gone through, so changing these back is an edit too.
+  const [maybeSaved] = useState(() => new Set<string>());
   const form = useHookForm<Values>({
     defaultValues: Object.assign({}, options.defaults, saved),
     shouldFocusError: false,
@@ -57,6 +59,7 @@ export function useForm<Values extends FieldValues>(
   });
 
   function isEdited(name: string) {
+    if (maybeSaved.has(name)) return true;
     const values = form.getValues();
     const names = together.includes(name) ? together : [name];
     return names.some((each) => hashKey([values[each] ?? ""]) !== hashKey([untouched[each] ?? ""]));
@@ -77,6 +80,7 @@ export function useForm<Values extends FieldValues>(
 
   function forgetDraft() {
     if (draft) writeDraft(draft, undefined);
+    maybeSaved.clear();
     setResumed(false);
   }
 
@@ -106,6 +110,8 @@ export function useForm<Values extends FieldValues>(
       await onSubmit(values, edits as Partial<Values>);
       forgetDraft();
     } catch (error) {
+      if (error instanceof ApiError && error.isTemporary)
+        edited.forEach((name) => maybeSaved.add(name));
       const named = error instanceof ApiError ? error.fields : {};
       const fields = Object.keys(named).length > 0 ? named : { root: messageOf(error) };
       for (const [name, message] of Object.entries(fields)) {

@@ -2,21 +2,21 @@ import * as api from "@amrai/core/contract/kyc";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import { changeBankDetails } from "./change-bank-details";
-import { readKyc } from "./read-kyc";
+import { readOwnKyc } from "./read-kyc";
 import { resealKyc } from "./reseal";
 import { decideKyc, listKycQueue, openIdDocument, readKycCase } from "./review-kyc";
 import { submitKyc } from "./submit-kyc";
 
 export const kyc: Feature = {
   routes: [
-    serve(api.getKyc, async (deps, { viewer }) => ({ kyc: await readKyc(deps, viewer.id) })),
+    serve(api.getKyc, (deps, { viewer }) => readOwnKyc(deps, viewer.id)),
     serve(api.submitKyc, async (deps, { viewer, body, file }) => {
       await submitKyc(deps, viewer.id, body, file);
-      return { kyc: await readKyc(deps, viewer.id) };
+      return readOwnKyc(deps, viewer.id);
     }),
     serve(api.changeBankDetails, async (deps, { viewer, body }) => {
       await changeBankDetails(deps, viewer.id, body);
-      return { kyc: await readKyc(deps, viewer.id) };
+      return readOwnKyc(deps, viewer.id);
     }),
     serve(api.listKycQueue, (deps, { viewer, query }) => listKycQueue(deps, viewer.id, query)),
     serve(api.getKycCase, (deps, { params }) => readKycCase(deps, params.id)),

@@ -53,7 +53,13 @@ test("KYC is pending, then rejected with a reason, and verified once it is sent 
     reason: "The photo is blurred.",
   });
 
-  await decide(await applicant(owner));
+  await applicant(owner);
+  expect((await owner.call(api.getKyc)).kyc).toMatchObject({ status: "pending", reason: null });
+  expect(await reviewer.call(api.getKycCase, { params: { id: owner.id } })).toMatchObject({
+    reason: "The photo is blurred.",
+  });
+
+  await decide(owner);
   await market.settle();
   expect((await owner.call(api.getKyc)).kyc).toMatchObject({ status: "verified", reason: null });
   expect(await verifiedBankDetails(market.deps, owner.id)).toEqual(firstBank);

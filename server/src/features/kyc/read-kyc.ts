@@ -17,6 +17,12 @@ export async function readKyc({ db, vault }: Deps, userId: string) {
   };
 }
 
+/** Reviewers still see why it was last rejected. For the owner, sending it again has answered that. */
+export async function readOwnKyc(deps: Deps, userId: string) {
+  const kyc = await readKyc(deps, userId);
+  return { kyc: kyc && { ...kyc, reason: kyc.status === "rejected" ? kyc.reason : null } };
+}
+
 export async function isKycVerified(db: Db, userId: string) {
   const [row] = await selectKyc(db, { userId });
   return row?.status === "verified";

@@ -137,6 +137,27 @@ describe("photos", () => {
     expect(replies.map(({ photos }) => photos.length)).toEqual([1, 1]);
   });
 
+  test("a photo chosen for the draft does not take the approved listing off sale", async () => {
+    const body = { keepApproval: true };
+    const added = await owner.call(api.addPhoto, { params: await draft(), file, body });
+    expect(added.photos).toHaveLength(1);
+
+    const params = await publishListing(market, owner);
+    await expect(owner.call(api.addPhoto, { params, file, body })).rejects.toMatchObject({
+      code: "needs_review",
+    });
+    expect(await owner.call(api.getListing, { params })).toMatchObject({ status: "approved" });
+  });
+
+  test("a listing that is back in review is known to have been approved", async () => {
+    const [fresh, params] = [await draft(), await publishListing(market, owner)];
+    await owner.call(api.addPhoto, { params, file });
+    const { items } = await owner.call(api.listOwnListings, { query: { limit: 50 } });
+    const row = (listing: { id: string }) => items.find(({ id }) => id === listing.id);
+    expect(row(fresh)).toMatchObject({ approvedBefore: false });
+    expect(row(params)).toMatchObject({ status: "in_review", approvedBefore: true });
+  });
+
   test("a bad file is refused with its cause, and leaves the listing on sale", async () => {
     const params = await publishListing(market, owner);
     const upload = (bytes: Buffer) => owner.call(api.addPhoto, { params, file: bytes });

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
@@ -15,6 +16,7 @@ const selectPage = statement<PageStart & { ownerId: string }>()((db, arg) =>
     .selectFrom("properties")
     .select(["id", "status", "rejectReason", "name", "town", "weekdayPrice", "instantBook"])
     .select(["coverPhotoId", "coverPlaceholder", "ratingAvg", "ratingCount", "createdAt"])
+    .select(sql<boolean>`approved_copy is not null`.as("approvedBefore"))
     .where("ownerId", "=", arg("ownerId"))
     .$call(onePage(arg, "asc", "createdAt", "id")),
 );

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { awaitsSubmission, photoCount } from "@amrai/core/listing";
+import { awaitsSubmission, holdsApproval, photoCount } from "@amrai/core/listing";
 import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -22,12 +22,17 @@ const uploads: RateLimit = {
   message: "You have added many photos in a short time. Try again in an hour.",
 };
 
-export async function addPhoto(deps: Deps, own: OwnListing, file: Buffer, uploadKey?: string) {
+interface UploadTerms {
+  uploadKey?: string;
+  keepApproval?: boolean;
+}
+
+export async function addPhoto(deps: Deps, own: OwnListing, file: Buffer, terms: UploadTerms) {
   await readOwnListing(deps.db, own);
   await countAgainstLimit(deps, uploads, own.ownerId);
   const photo = await storePhoto(deps, file);
   try {
-    return await attachPhoto(deps, own, photo, uploadKey);
+    return await attachPhoto(deps, own, photo, terms);
   } catch (error) {
     // After any other failure the row may have been committed, so its files must stay.
     if (error instanceof Refusal) await removePhotos(deps.db, [photo.id]);
@@ -72,12 +77,23 @@ export async function removeAllPhotos(tx: Tx, propertyIds: string[]) {
   );
 }
 
-function attachPhoto(deps: Deps, own: OwnListing, photo: StoredPhoto, uploadKey?: string) {
+function attachPhoto(
+  deps: Deps,
+  own: OwnListing,
+  photo: StoredPhoto,
+  { uploadKey, keepApproval }: UploadTerms,
+) {
   return changeListing(deps, own, async (listing, now, tx) => {
     await lockAccount(tx, own.ownerId);
     if (uploadKey && (await hasUpload(tx, own.id, uploadKey))) {
       await removePhotos(tx, [photo.id]);
       return undefined;
+    }
+    if (keepApproval && [listing.status, listing.suspendedFrom].some(holdsApproval)) {
+      throw conflict(
+        "needs_review",
+        "Your listing was approved without this photo. Adding it now needs another review.",
+      );
     }
     const position = listing.photos.length;
     if (position >= photoCount.max) {

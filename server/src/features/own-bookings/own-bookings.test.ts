@@ -114,6 +114,19 @@ test("a paid balance falls due again only by what the amount later rises", async
   expect((await owner.call(api.getOwnBooking, { params })).balanceDue).toBe(rupees(17_000));
 });
 
+test("lowering a paid amount leaves money to give back, until the owner settles it", async () => {
+  const { owner, record } = await ownedListing(market);
+  const params = { id: (await record({ ...details, amount: rupees(42_000) })).id };
+  const settle = () => owner.call(api.markOwnBalance, { params, body: { paid: true } });
+  await settle();
+  const body = { ...details, amount: rupees(30_000) };
+  expect(await owner.call(api.editOwnBooking, { params, body })).toMatchObject({
+    balanceDue: 0,
+    overpaid: rupees(12_000),
+  });
+  expect(await settle()).toMatchObject({ balanceDue: 0, overpaid: 0 });
+});
+
 test("impossible details are refused by field", async () => {
   const { record } = await ownedListing(market);
   await expect(record({ ...weekend, advance: rupees(20_001) })).rejects.toHaveProperty(

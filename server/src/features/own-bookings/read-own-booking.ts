@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
 import { notFound } from "../../platform/errors";
 import { lockProperty } from "../listings/lock-property";
@@ -9,6 +10,7 @@ export const ownBookingsOf = (db: Db, ownerId: string) =>
     .select(["b.id", "b.status", "propertyId", "p.name as propertyName"])
     .select(["checkIn", "checkOut", "startsAt", "endsAt", "slotId", "slotName"])
     .select(["guestName", "guestPhone", "note", "amount", "advance", "collected", "balanceDue"])
+    .select(sql<number>`greatest(advance + collected - amount, 0)`.as("overpaid"))
     .where("b.ownerId", "=", ownerId);
 
 export const readOwnBooking = (db: Db, ownerId: string, id: string) =>

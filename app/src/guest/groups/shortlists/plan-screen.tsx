@@ -1,6 +1,7 @@
-import { changeShortlist, createShortlist } from "@amrai/core/contract/shortlists";
+import { changeShortlist, createShortlist, listShortlists } from "@amrai/core/contract/shortlists";
 import type { Shortlist, ShortlistPlan } from "@amrai/core/contract/shortlists";
 import { maxPartySize } from "@amrai/core/contract/terms";
+import { api } from "../../../api/client";
 import { useApiMutation } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
 import { Field } from "../../../ui/forms/field";
@@ -32,9 +33,12 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
     defaults: startingPlan(existing),
     draft: `shortlist:${existing?.id ?? "new"}`,
     together: ["checkIn", "checkOut"],
-    async onSubmit(body) {
+    async onSubmit(body, edits) {
       const { token } = await (existing
-        ? change.mutateAsync({ params: { id: existing.id }, body })
+        ? change.mutateAsync({
+            params: { id: existing.id },
+            body: { ...body, ...(await latestPlan(existing)), ...edits },
+          })
         : create.mutateAsync({ body }));
       nav.backTo("Shortlist", { token });
     },
@@ -55,6 +59,11 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
       </Field>
     </Screen>
   );
+}
+
+async function latestPlan(opened: Shortlist) {
+  const { items } = await api(listShortlists);
+  return startingPlan(items.find(({ id }) => id === opened.id) ?? opened);
 }
 
 function titleOf(id?: string) {

@@ -1,6 +1,7 @@
-import { saveTripPage, tripPageLimits } from "@amrai/core/contract/trip-pages";
+import { getTripGroup, saveTripPage, tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { TripGroup } from "@amrai/core/contract/trip-pages";
 import { useWatch } from "react-hook-form";
+import { api } from "../../../api/client";
 import { useApiMutation } from "../../../api/queries";
 import { Field } from "../../../ui/forms/field";
 import { SubmitButton } from "../../../ui/forms/submit-button";
@@ -36,14 +37,11 @@ interface PageSettingsProps {
 export function PageSettings({ id, group, onClose }: PageSettingsProps) {
   const save = useApiMutation(saveTripPage, showsNewGroup(id));
   const form = useForm(saveTripPage.body, {
-    defaults: {
-      message: group?.message ?? "",
-      organiserHeads: group?.organiserHeads ?? 1,
-      splitAmong: group?.splitAmong ?? "booked",
-      upiId: group?.upiId ?? "",
-    },
+    defaults: settingsOf(group),
     draft: `trip-page:${id}`,
-    async onSubmit(body) {
+    async onSubmit(_, edits) {
+      const latest = await api(getTripGroup, { params: { id } });
+      const body = { ...settingsOf(latest.group), ...edits };
       await save.mutateAsync({ params: { id }, body });
       onClose();
     },
@@ -86,4 +84,13 @@ export function PageSettings({ id, group, onClose }: PageSettingsProps) {
       )}
     </Screen>
   );
+}
+
+function settingsOf(group: TripGroup | null) {
+  return {
+    message: group?.message ?? "",
+    organiserHeads: group?.organiserHeads ?? 1,
+    splitAmong: group?.splitAmong ?? "booked",
+    upiId: group?.upiId ?? "",
+  };
 }

@@ -14,7 +14,7 @@ import { Section } from "../../../ui/section";
 import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { space } from "../../../ui/theme";
-import { useListing, useSaveListing } from "../queries";
+import { useAmendListing, useListing } from "../queries";
 import { ItemSheet } from "./item-sheet";
 import type { CelebrationItem, ItemForm } from "./item-sheet";
 
@@ -45,7 +45,7 @@ export function ItemListScreen<T extends CelebrationItem>(props: {
 function ItemList<T extends CelebrationItem>(props: { listing: Listing; kind: ItemKind<T> }) {
   const { listing, kind } = props;
   const items = kind.itemsOf(listing);
-  const save = useSaveListing(listing.id);
+  const amend = useAmendListing(listing.id);
   const [editing, setEditing] = useState<Partial<T> & Pick<CelebrationItem, "id">>();
   const start = (from?: Partial<T>) => setEditing({ ...kind.blank, ...from, id: randomUUID() });
   const hasRoom = items.length < kind.most;
@@ -98,7 +98,7 @@ function ItemList<T extends CelebrationItem>(props: { listing: Listing; kind: It
         <ItemSheet
           listingId={listing.id}
           {...{ kind, editing, items }}
-          onSave={(changed) => save(kind.asEdit(changed))}
+          onSave={(change) => amend((latest) => kind.asEdit(change(kind.itemsOf(latest))))}
           onClose={() => setEditing(undefined)}
         />
       )}

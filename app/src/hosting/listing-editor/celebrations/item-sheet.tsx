@@ -26,7 +26,7 @@ interface ItemSheetProps<T extends CelebrationItem> {
   kind: ItemForm<T>;
   editing: Partial<T> & Pick<CelebrationItem, "id">;
   items: T[];
-  onSave: (items: T[]) => Promise<unknown>;
+  onSave: (change: (latest: T[]) => T[]) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -38,17 +38,19 @@ export function ItemSheet<T extends CelebrationItem>({
   onSave,
   onClose,
 }: ItemSheetProps<T>) {
-  const others = items.filter(({ id }) => id !== editing.id);
-  const isNew = others.length === items.length;
+  const isThis = ({ id }: T) => id === editing.id;
+  const isNew = !items.some(isThis);
   const [isRemoving, setRemoving] = useState(false);
   // Set once, since a save whose reply is lost turns a new item into an old one.
   const [subject] = useState(isNew ? (editing.name ?? "new") : editing.id);
   const form = useForm(kind.schema, {
     defaults: editing as DefaultValues<T>,
     draft: `listing.${listingId}.${kind.noun}.${subject}`,
-    async onSubmit(item) {
-      await onSave(
-        isNew ? [...items, item] : items.map((old) => (old.id === item.id ? item : old)),
+    async onSubmit(item, edits) {
+      await onSave((latest) =>
+        latest.some(isThis)
+          ? latest.map((old) => (isThis(old) ? { ...old, ...edits } : old))
+          : [...latest, item],
       );
       onClose();
     },
@@ -76,7 +78,7 @@ export function ItemSheet<T extends CelebrationItem>({
         title={`Remove this ${kind.noun}?`}
         message="Guests can no longer choose it. Bookings that have it keep it."
         confirmLabel="Remove"
-        onConfirm={() => onSave(others).then(onClose)}
+        onConfirm={() => onSave((latest) => latest.filter((old) => !isThis(old))).then(onClose)}
       />
     </Sheet>
   );

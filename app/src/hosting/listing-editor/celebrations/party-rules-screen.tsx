@@ -22,7 +22,7 @@ import { Screen } from "../../../ui/screen";
 import { Section } from "../../../ui/section";
 import { Text } from "../../../ui/text";
 import { Switch } from "../../../ui/toggles";
-import { useListing, useSaveListing } from "../queries";
+import { useAmendListing, useListing } from "../queries";
 
 const startingRules: PartyRules = {
   occasions: [],
@@ -51,14 +51,16 @@ export function PartyRulesScreen({ id }: { id: string }) {
 
 function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing: Listing }) {
   const nav = useNav();
-  const saveListing = useSaveListing(id);
-  const save = (rules: PartyRules | null) =>
-    saveListing({ partyRules: rules }).then(() => nav.backTo("Listing", { id }));
+  const amend = useAmendListing(id);
+  const save = (change: (latest: PartyRules | null) => PartyRules | null) =>
+    amend((latest) => ({ partyRules: change(latest.partyRules) })).then(() =>
+      nav.backTo("Listing", { id }),
+    );
   const draft = `listing.${id}.party-rules`;
   const form = useForm(partyRules, {
     defaults: saved ?? startingRules,
     draft,
-    onSubmit: save,
+    onSubmit: (rules, edits) => save((latest) => ({ ...(latest ?? rules), ...edits })),
   });
   const [isRemoving, setRemoving] = useState(false);
   return (
@@ -98,7 +100,7 @@ function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing:
         title="Remove your party rules?"
         message="Guests who search for a celebration won't find you. Existing bookings keep their rules."
         confirmLabel="Remove"
-        onConfirm={() => save(null).then(() => writeDraft(draft, undefined))}
+        onConfirm={() => save(() => null).then(() => writeDraft(draft, undefined))}
       />
     </Screen>
   );

@@ -28,7 +28,7 @@ function VisitorsForm({ listing: { id, name, maxVisitors, visitorFee } }: { list
   const form = useForm(schema, {
     defaults: { maxVisitors, visitorFee },
     draft: `listing.${id}.visitors`,
-    onSubmit: (values) => save(values).then(() => nav.backTo("Listing", { id })),
+    onSubmit: (_, edits) => save(edits).then(() => nav.backTo("Listing", { id })),
   });
   return (
     <Screen

@@ -1,14 +1,19 @@
 import { addPhoto } from "@amrai/core/contract/listings";
+import type { Listing } from "@amrai/core/contract/listings";
 import { photoLimits } from "@amrai/core/contract/media";
+import { holdsApproval, photoCount } from "@amrai/core/listing";
 import { formatSize } from "@amrai/core/wording";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
+import { useEffect } from "react";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { ApiError, messageOf } from "../../../api/api-error";
 import { whenSignedOut } from "../../../api/session";
 import { upload } from "../../../api/upload";
+import { discardFile, findKeptFile, keepFile } from "../../../device/picked-files";
 import type { PickedFile } from "../../../device/services";
+import { readDraft, writeDraft } from "../../../ui/forms/drafts";
 import { showListing } from "../queries";
 
 export const largestPhoto = formatSize(photoLimits.maxBytes);
@@ -18,8 +23,13 @@ export interface Upload {
   key: string;
   listingId: string;
   file: PickedFile;
-  /** A `failed` upload can be tried again. A `refused` file would only be refused again. */
-  state: "waiting" | "sending" | "failed" | "refused";
+  /**
+   * A `failed` upload is tried again when the signal returns, and a `late` one only if the owner
+   * says so, since its listing has been approved meanwhile. A `refused` one would be refused again.
+   */
+  state: "waiting" | "sending" | "failed" | "late" | "refused";
+  /** False only while the owner has just agreed to lose the approval that the listing has now. */
+  keepApproval: boolean;
   progress: number;
   problem?: string;
 }
@@ -27,21 +37,33 @@ export interface Upload {
 // The queue lives outside any screen, so uploads carry on when the owner leaves the step.
 const useQueue = create((): { uploads: Upload[] } => ({ uploads: [] }));
 
-whenSignedOut(() => change(() => []));
+const draft = "uploads";
+
+whenSignedOut(() => useQueue.setState({ uploads: [] }));
 onlineManager.subscribe((isOnline) => isOnline && retryUploads());
 
-export const useUploads = (listingId: string) =>
-  useQueue(useShallow(({ uploads }) => uploads.filter((each) => each.listingId === listingId)));
+/** A listing's photos that are not on it yet. The first use after a restart carries on sending them. */
+export function useUploads(listingId: string) {
+  useEffect(resumeUploads, []);
+  return useQueue(
+    useShallow(({ uploads }) => uploads.filter((each) => each.listingId === listingId)),
+  );
+}
 
-export function queueUploads(listingId: string, files: PickedFile[]) {
-  const added = files.map((file) => ({
-    key: randomUUID(),
-    listingId,
-    file,
-    progress: 0,
-    ...admit(file),
-  }));
+/** `room` is how many more photos the listing can take. */
+export function queueUploads({ id, status }: Listing, files: PickedFile[], room: number) {
+  const keepApproval = !holdsApproval(status) && status !== "suspended";
+  const admitted = files.filter((file) => !isTooLarge(file)).slice(0, room);
+  const added = files.map((file): Upload => {
+    const upload = { key: randomUUID(), listingId: id, progress: 0, keepApproval };
+    if (admitted.includes(file)) return { ...upload, file: keepFile(file), state: "waiting" };
+    const problem = isTooLarge(file)
+      ? `This photo is over ${largestPhoto}. Choose a smaller one.`
+      : `Not added: a listing has at most ${photoCount.max} photos.`;
+    return { ...upload, file, state: "refused", problem };
+  });
   change((uploads) => [...uploads, ...added]);
+  saveQueue();
   sendNext();
 }
 
@@ -54,15 +76,35 @@ export function retryUploads() {
   sendNext();
 }
 
-export const dropUpload = (key: string) =>
-  change((uploads) => uploads.filter((each) => each.key !== key));
+export function sendForReview(key: string) {
+  update(key, { state: "waiting", problem: undefined, keepApproval: false });
+  sendNext();
+}
 
-function admit({ size = 0 }: PickedFile): Pick<Upload, "state" | "problem"> {
-  if (size <= photoLimits.maxBytes) return { state: "waiting" };
-  return {
-    state: "refused",
-    problem: `This photo is over ${largestPhoto}. Choose a smaller one.`,
-  };
+export function dropUpload({ key, file }: Upload) {
+  change((uploads) => uploads.filter((each) => each.key !== key));
+  discardFile(file);
+  saveQueue();
+}
+
+const isTooLarge = ({ size = 0 }: PickedFile) => size > photoLimits.maxBytes;
+
+function saveQueue() {
+  const kept = useQueue.getState().uploads.filter(({ file }) => findKeptFile(file));
+  const saved = kept.map(({ key, listingId, file }) => ({ key, listingId, file }));
+  writeDraft(draft, saved.length > 0 ? saved : undefined);
+}
+
+function resumeUploads() {
+  const saved = readDraft(draft) as Pick<Upload, "key" | "listingId" | "file">[] | undefined;
+  if (!saved || useQueue.getState().uploads.length > 0) return;
+  change(() =>
+    saved.flatMap((upload) => {
+      const file = findKeptFile(upload.file);
+      return file ? { ...upload, file, state: "waiting", progress: 0, keepApproval: true } : [];
+    }),
+  );
+  sendNext();
 }
 
 /** One at a time keeps the photos in the order chosen, and suits a weak signal. */
@@ -72,23 +114,35 @@ function sendNext() {
   if (next && !uploads.some(({ state }) => state === "sending")) void send(next).then(sendNext);
 }
 
-async function send({ key, listingId, file }: Upload) {
+async function send(sent: Upload) {
+  const { key, listingId, file, keepApproval } = sent;
   update(key, { state: "sending" });
   try {
     const onProgress = (progress: number) => update(key, { progress });
     const listing = await upload(addPhoto, {
       params: { id: listingId },
-      body: { uploadKey: key },
+      body: { uploadKey: key, keepApproval },
       file,
       onProgress,
     });
     // After a sign-out the queue is empty, and the next person must not be shown this reply.
     if (useQueue.getState().uploads.some((each) => each.key === key)) showListing(listing);
-    dropUpload(key);
+    dropUpload(sent);
+    // The owner agreed to one review. A photo that lags behind it must not cause another.
+    change((uploads) =>
+      uploads.map((each) =>
+        each.listingId === listingId ? { ...each, keepApproval: true } : each,
+      ),
+    );
   } catch (error) {
-    const state = error instanceof ApiError && error.isTemporary ? "failed" : "refused";
-    update(key, { state, progress: 0, problem: messageOf(error) });
+    update(key, { state: stateAfter(error), progress: 0, problem: messageOf(error) });
   }
+}
+
+function stateAfter(error: unknown): Upload["state"] {
+  if (!(error instanceof ApiError)) return "refused";
+  if (error.code === "needs_review") return "late";
+  return error.isTemporary || error.code === "outcome_unknown" ? "failed" : "refused";
 }
 
 function update(key: string, news: Partial<Upload>) {

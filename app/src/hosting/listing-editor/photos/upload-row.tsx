@@ -2,29 +2,31 @@ import { Image } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import X from "lucide-react-native/icons/x";
-import { IconButton } from "../../../ui/button";
+import { StyleSheet } from "react-native";
+import { Button, IconButton } from "../../../ui/button";
 import { IconBadge } from "../../../ui/icon";
 import { ProgressBar } from "../../../ui/progress-bar";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { radius } from "../../../ui/theme";
-import { dropUpload, retryUploads } from "./upload-queue";
+import { dropUpload, retryUploads, sendForReview } from "./upload-queue";
 import type { Upload } from "./upload-queue";
 
 const size = 52;
 
-export function UploadRow({ upload: { key, file, state, progress, problem } }: { upload: Upload }) {
+export function UploadRow({ upload }: { upload: Upload }) {
+  const { key, file, state, progress, problem } = upload;
   return (
     <Row gap={3}>
-      {state === "refused" ? (
-        <IconBadge icon={ImageOff} tone="danger" size={size} />
-      ) : (
+      <Stack>
+        {/* The badge shows through when the file is no picture at all. */}
+        <IconBadge icon={ImageOff} tone={state === "refused" ? "danger" : "neutral"} size={size} />
         <Image
           source={{ uri: file.uri }}
           accessibilityLabel=""
-          style={{ width: size, height: size, borderRadius: radius.small }}
+          style={[StyleSheet.absoluteFill, { borderRadius: radius.small }]}
         />
-      )}
+      </Stack>
       <Stack flex gap={1}>
         <Text variant="label" numberOfLines={1}>
           {file.name}
@@ -36,13 +38,21 @@ export function UploadRow({ upload: { key, file, state, progress, problem } }: {
         ) : (
           <ProgressBar label={`Uploading ${file.name}`} value={progress} />
         )}
+        {state === "late" && (
+          <Button
+            small
+            variant="link"
+            label="Add and send for review"
+            onPress={() => sendForReview(key)}
+          />
+        )}
       </Stack>
       <Row>
         {state === "failed" && (
           <IconButton icon={RotateCw} label="Try again" onPress={retryUploads} />
         )}
         {state !== "sending" && (
-          <IconButton icon={X} label={`Discard ${file.name}`} onPress={() => dropUpload(key)} />
+          <IconButton icon={X} label={`Discard ${file.name}`} onPress={() => dropUpload(upload)} />
         )}
       </Row>
     </Row>

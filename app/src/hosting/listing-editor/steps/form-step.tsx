@@ -4,19 +4,18 @@ import type { WizardStep } from "@amrai/core/listing-fields";
 import type { Schema } from "@amrai/core/schema";
 import { validate } from "@amrai/core/validate";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
-import type { DefaultValues } from "react-hook-form";
+import type { DefaultValues, Path } from "react-hook-form";
 import { messageOf } from "../../../api/api-error";
 import { toast } from "../../../device/toast";
-import { Button } from "../../../ui/button";
 import { ConfirmSheet } from "../../../ui/confirm-sheet";
 import { readDraft, writeDraft } from "../../../ui/forms/drafts";
 import { SubmitButton } from "../../../ui/forms/submit-button";
-import { useForm } from "../../../ui/forms/use-form";
+import { fieldsOf, useForm } from "../../../ui/forms/use-form";
 import type { Form } from "../../../ui/forms/use-form";
-import { Notice } from "../../../ui/notice";
 import { useSaveListing } from "../queries";
+import { stepDraft } from "../use-progress";
 import { reviewWarning } from "./review-warning";
 import { StepScreen } from "./step-screen";
 import type { StepWords } from "./step-screen";
@@ -28,25 +27,34 @@ interface FormStepProps<Values extends ListingEdit> extends StepWords {
   listing: Listing | undefined;
   schema: Schema<Values>;
   defaults: NoInfer<DefaultValues<Values>>;
+  together?: NoInfer<keyof Values & string>[];
   children: (form: Form<Values>) => ReactNode;
 }
 
 /** A step that is a form. What is typed stays on the device until the server has it. */
 export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values>) {
-  const { step, listing, schema, defaults, children, ...words } = props;
+  const { step, listing, schema, defaults, together, children, ...words } = props;
   const wizard = useWizard(step, listing);
   const save = useSaveListing(listing?.id);
-  const draft = draftName(step, listing);
-  const [isResumed, setResumed] = useState(() => !wizard.isGuided && Boolean(readDraft(draft)));
+  const draft = stepDraft(step, listing);
   const [isWarning, setWarning] = useState(false);
+  const [suggested] = useState(() => suggestions(defaults, listing));
   const form = useForm(schema, {
-    defaults,
-    draft,
-    onSubmit: (values) => save(values).then(wizard.forward),
+    ...{ defaults, draft, together },
+    onSubmit: (_, edits) => save({ ...suggested, ...edits }).then(wizard.forward),
   });
 
+  // What could not be saved last time says why as soon as the step opens.
+  const { trigger } = form;
+  useEffect(() => {
+    const unsaved = Object.keys(readDraft(draft) ?? {});
+    if (unsaved.length > 0) void trigger(unsaved as Path<Values>[]);
+  }, [draft, trigger]);
+
   function warnOrSubmit() {
-    if (listing && losesApproval(listing, schema, form.getValues())) setWarning(true);
+    const checked = validate(schema, form.getValues());
+    const edits = checked.fields ? {} : fieldsOf(checked.value, form.isEdited);
+    if (listing && losesApproval(listing, edits)) setWarning(true);
     else void form.submit();
   }
   // The server takes what it can of a half-filled step, and the rest stays on the device.
@@ -54,12 +62,16 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
     async mutationFn() {
       const { fields: wrong = {} } = validate(schema, form.getValues());
       const typed = readDraft(draft);
-      const unfinished = fieldsOf(typed ?? {}, (name) => name in wrong);
-      const saved = await save(fieldsOf(form.getValues(), (name) => !(name in wrong)));
+      const linked: string[] = together ?? [];
+      const isWrong = (name: string) =>
+        (linked.includes(name) ? linked : [name]).some((each) => each in wrong);
+      const unfinished = fieldsOf(typed ?? {}, isWrong);
+      const edit = { ...suggested, ...fieldsOf(form.getValues(), form.isEdited) };
+      const saved = await save(fieldsOf<ListingEdit>(edit, (name) => !isWrong(name)));
       // Back doesn't wait for the reply, so the step may have been opened and changed again.
       if (readDraft(draft) !== typed) return saved;
       writeDraft(draft, undefined);
-      if (Object.keys(unfinished).length > 0) writeDraft(draftName(step, saved), unfinished);
+      if (Object.keys(unfinished).length > 0) writeDraft(stepDraft(step, saved), unfinished);
       return saved;
     },
     onError: (error) => toast.error(messageOf(error)),
@@ -72,20 +84,10 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
     if (listing && wizard.isGuided && readDraft(draft)) leaving.mutate();
     wizard.back();
   }
-  function discard() {
-    form.reset(defaults);
-    writeDraft(draft, undefined);
-    setResumed(false);
-  }
 
   const footer = <SubmitButton form={form} label={wizard.forwardLabel} onPress={warnOrSubmit} />;
   return (
     <StepScreen {...words} {...{ footer, exit }} wizard={{ ...wizard, back }}>
-      {isResumed && (
-        <Notice tone="warning" message="These changes from earlier aren't saved yet.">
-          <Button variant="link" label="Discard them" onPress={discard} />
-        </Notice>
-      )}
       {children(form)}
       <ConfirmSheet
         open={isWarning}
@@ -99,23 +101,14 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
   );
 }
 
-function losesApproval<Values extends ListingEdit>(
-  listing: Listing,
-  schema: Schema<Values>,
-  typed: Values,
-) {
-  const checked = validate(schema, typed);
-  return (
-    holdsApproval(listing.status) &&
-    !checked.fields &&
-    changedReviewedFields(listing, checked.value).length > 0
+function losesApproval(listing: Listing, edits: ListingEdit) {
+  return holdsApproval(listing.status) && changedReviewedFields(listing, edits).length > 0;
+}
+
+/** What a step fills in where the listing has nothing yet. Leaving it as it is accepts it. */
+function suggestions(defaults: object, listing: Listing | undefined): ListingEdit {
+  const filled = Object.entries(defaults).filter(
+    ([name, value]) => Boolean(value) && !listing?.[name as keyof Listing],
   );
-}
-
-function fieldsOf(values: object, isWanted: (name: string) => boolean): ListingEdit {
-  return Object.fromEntries(Object.entries(values).filter(([name]) => isWanted(name)));
-}
-
-function draftName(step: WizardStep, listing: Listing | undefined) {
-  return `listing.${listing?.id ?? "new"}.${step}`;
+  return Object.fromEntries(filled);
 }

@@ -28,6 +28,7 @@ export function LocationStep({ listing }: { listing: Listing }) {
       step="location"
       {...{ listing, schema }}
       defaults={{ address, town, district, state, pin, lat, lng, directions, contactPhone }}
+      together={["lat", "lng"]}
       question="Where is it?"
       advice="Guests see only the town and a rough area until their booking is confirmed."
     >
@@ -76,19 +77,22 @@ export function LocationStep({ listing }: { listing: Listing }) {
   );
 }
 
+/** Text that is no position is held in place of one, so that the schema refuses it. */
 function PinField({ form }: { form: Form<Infer<typeof schema>> }) {
   const state = useWatch({ control: form.control, name: "state" });
   const lat = useField({ form, name: "lat" });
   const lng = useField({ form, name: "lng" });
+  const held: unknown = lat.value;
+  const pin = lat.value ? { lat: lat.value, lng: lng.value } : "";
   return (
     <PinMap
       ref={lat.ref}
       region={stateCentres[state]}
-      pin={lat.value ? { lat: lat.value, lng: lng.value } : undefined}
+      value={typeof held === "string" ? held : pin}
       error={lat.error ?? lng.error}
-      onMove={(position) => {
-        lat.onChange(position.lat);
-        lng.onChange(position.lng);
+      onChange={(value) => {
+        lat.onChange(typeof value === "string" ? value : value.lat);
+        lng.onChange(typeof value === "string" ? "" : value.lng);
       }}
     />
   );

@@ -68,7 +68,7 @@ function PhotoEditor({ listing }: { listing: Listing }) {
           label="Add photos"
           limit={room}
           purpose="add photos of your place"
-          onPicked={(files) => queueUploads(listing.id, files)}
+          onPicked={(files) => queueUploads(listing, files, room)}
         />
       )}
       {uploads.map((upload) => (

@@ -8,25 +8,28 @@ import { MapView } from "../../../ui/map/map";
 import { Section } from "../../../ui/section";
 
 interface PinMapProps {
-  pin: Position | undefined;
+  /** The pin, or else what was typed in its place. */
+  value: Position | string;
   /** Where to look until there is a pin. */
   region: Position | undefined;
   error: string | undefined;
-  onMove: (position: Position) => void;
+  onChange: (value: Position | string) => void;
   ref: Ref<TextInput>;
 }
 
-export function PinMap({ pin, region, error, onMove, ref }: PinMapProps) {
+const unreadable = "We can't read that. It should look like 17.3264, 78.2751.";
+
+export function PinMap({ value, region, error, onChange, ref }: PinMapProps) {
+  const pin = typeof value === "string" ? undefined : value;
   const [closeUp, setCloseUp] = useState(pin);
   const [typed, setTyped] = useState<string>();
-  const isUnread = Boolean(typed?.trim()) && !parseCoordinates(typed ?? "");
+  const isUnread = typeof value === "string" && value.trim() !== "";
 
   function type(text: string) {
     setTyped(text);
     const position = parseCoordinates(text);
-    if (!position) return;
-    onMove(toTheMetre(position));
-    setCloseUp(position);
+    onChange(position ? toTheMetre(position) : text);
+    if (position) setCloseUp(position);
   }
 
   return (
@@ -38,22 +41,21 @@ export function PinMap({ pin, region, error, onMove, ref }: PinMapProps) {
         pin={pin}
         onMovePin={(position) => {
           setTyped(undefined);
-          onMove(toTheMetre(position));
+          onChange(toTheMetre(position));
         }}
         style={{ height: 300 }}
       />
       <Input
-        {...{ ref, error }}
+        ref={ref}
+        error={error && isUnread ? unreadable : error}
         label="Coordinates"
         hint={
-          isUnread
-            ? "We can't read that yet. It should look like 17.3264, 78.2751."
-            : "Or hold the spot in Google Maps, and paste its numbers here."
+          isUnread ? unreadable : "Or hold the spot in Google Maps, and paste its numbers here."
         }
         autoCapitalize="none"
         autoCorrect={false}
-        maxLength={1000}
-        value={typed ?? (pin ? `${pin.lat}, ${pin.lng}` : "")}
+        maxLength={4000}
+        value={typed ?? (typeof value === "string" ? value : `${value.lat}, ${value.lng}`)}
         onChangeText={type}
       />
     </Section>
