@@ -104,6 +104,9 @@ test("at a desktop, a second refund is told from the one that failed", async ({
   await press(page, "Open the booking");
   await expect(shown(page, "Refund failed")).toBeVisible();
   await expect(shown(page, "A refund has failed")).toBeVisible();
+  await page.goBack();
+  await expect(shown(page, "No booking open")).toBeVisible();
+  await page.goForward();
 
   await press(page, "Make another refund");
   await expect(page.getByRole("dialog")).toContainText("This one is paid on top of it");

@@ -13,6 +13,7 @@ import { ownBookingsMigration } from "./features/own-bookings/migration";
 import { paymentsMigration } from "./features/payments/migration";
 import { payoutsMigration } from "./features/payouts/migration";
 import { privacyMigration } from "./features/privacy/migration";
+import { hiddenRepliesMigration } from "./features/reviews/hidden-replies-migration";
 import { reviewsMigration } from "./features/reviews/migration";
 import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
@@ -46,4 +47,5 @@ export const migrations: Migrations = {
   "020-privacy": privacyMigration,
   "021-bills": billMigration,
   "022-sweep-runs": sweepRunsMigration,
+  "023-hidden-replies": hiddenRepliesMigration,
 };

@@ -18,6 +18,7 @@ import type { Infer, Schema } from "../schema";
 import { approval, kycStatus, rejection } from "./kyc";
 import { photo, photoLimits } from "./media";
 import { byId, page, pageQuery, route } from "./route";
+import { openActions } from "./staff-actions";
 import { maxAddOns, partyRules } from "./terms";
 
 const editableFields = {
@@ -34,8 +35,9 @@ const editableFields = {
 
 const editable = object(editableFields);
 export type ListingEdit = Partial<Infer<typeof editable>>;
+export const editableNames = Object.keys(editableFields) as (keyof ListingEdit)[];
 const listingEdit: Schema<ListingEdit> = adjusted(editable, (all) =>
-  all.fork(Object.keys(editableFields), (field) => field.optional()),
+  all.fork(editableNames, (field) => field.optional()),
 );
 
 const standing = {
@@ -196,18 +198,21 @@ const listingCase = object({
   changes: nullable(
     object({
       fields: list(object({ field: oneOf(reviewedFields), before: string(), after: string() })),
+      /** What needs no review, such as prices and rules, as it then stood. Null if not recorded. */
+      formerTerms: nullable(listingEdit),
       addedPhotoIds: list(id),
       photosRemoved: integer(),
       photosReordered: boolean,
     }),
   ),
+  actions: openActions,
 });
 export type ListingCase = Infer<typeof listingCase>;
 
 export const getListingCase = route({
   method: "GET",
   path: "/v1/staff/submissions/:id",
-  summary: "Read a submitted listing, its owner, and what changed since its last approval",
+  summary: "Read any listing but a draft, its owner, and what changed since its last approval",
   access: "reviewer",
   params: byId,
   reply: listingCase,

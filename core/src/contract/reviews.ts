@@ -1,5 +1,5 @@
 import { id, instant, paragraphs } from "../fields";
-import { integer, nullable, object, string, worded } from "../schema";
+import { boolean, integer, nullable, object, optional, string, worded } from "../schema";
 import type { Infer } from "../schema";
 import { byId, page, pageQuery, route } from "./route";
 
@@ -41,7 +41,13 @@ export const writeReview = route({
   reply: review,
 });
 
-const reviewIfAny = object({ review: nullable(review) });
+const reviewIfAny = object({
+  review: nullable(review),
+  /** Staff have hidden the review, so `review` is null. */
+  hidden: optional(boolean),
+  /** Staff have hidden the owner's reply, and there can be no other. */
+  replyHidden: optional(boolean),
+});
 
 export const getOwnReview = route({
   method: "GET",

@@ -1,5 +1,5 @@
-import { amount, id, line, reason } from "../fields";
-import { object, parsed } from "../schema";
+import { amount, id, line, paise, reason } from "../fields";
+import { list, nullable, object, oneOf, parsed, string } from "../schema";
 import type { Schema } from "../schema";
 import { route } from "./route";
 
@@ -57,8 +57,14 @@ export const staffActions = {
     withReason,
   ),
   liftSuspension: action("properties/:id/reinstatement", "Lift a listing's suspension", withReason),
-  hideReview: action("reviews/:id/removal", "Hide a review", withReason),
+  hideReview: action("reviews/:id/removal", "Hide a review, and tell its guest why", withReason),
   restoreReview: action("reviews/:id/restoration", "Show a hidden review again", withReason),
+  hideReply: action(
+    "reviews/:id/reply/removal",
+    "Hide only the owner's reply to a review, and tell them why",
+    withReason,
+  ),
+  restoreReply: action("reviews/:id/reply/restoration", "Show a hidden reply again", withReason),
 };
 
 export const staffSettlements = {
@@ -79,6 +85,11 @@ export const staffActionNames = Object.keys({
   ...staffActions,
   ...staffSettlements,
 }) as StaffActionName[];
+
+/** What staff can do here and now. `id` goes in the action's path, and `amount` is at stake in it. */
+export const openActions = list(
+  object({ name: oneOf(staffActionNames), id: string(), amount: nullable(paise) }),
+);
 
 export const refundAsStaff = action(
   "bookings/:id/refund",

@@ -7,12 +7,8 @@ import { bookingFields, bookingSummaryFields } from "./bookings";
 import { statementPeriod } from "./earnings";
 import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
-import { staffActionNames } from "./staff-actions";
+import { openActions as actions } from "./staff-actions";
 
-/** What staff can do here and now. `id` goes in the action's path, and `amount` is at stake in it. */
-const actions = list(
-  object({ name: oneOf(staffActionNames), id: string(), amount: nullable(paise) }),
-);
 export type OpenActions = Infer<typeof actions>;
 
 const attentionItem = object({
@@ -37,7 +33,10 @@ const loggedAction = object({
   action: string(),
   /** The names of the people whose case it was. */
   concerning: list(string()),
+  /** Lines that name and quote the report or the review that it was about. */
+  details: list(string()),
   booking: nullable(object({ id, reference: string() })),
+  propertyId: nullable(id),
   reason: nullable(string()),
   createdAt: instant,
 });
@@ -68,7 +67,16 @@ const bookingCase = object({
   payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
   refunds: list(object({ ...transferFields, status: oneOf(["pending", "done", "failed"]) })),
   payout: nullable(object({ ...transferFields, status: oneOf(payoutStatuses), held: boolean })),
-  review: nullable(object({ stars: integer(), text: string(), hidden: boolean, actions })),
+  review: nullable(
+    object({
+      stars: integer(),
+      text: string(),
+      hidden: boolean,
+      reply: nullable(string()),
+      replyHidden: boolean,
+      actions,
+    }),
+  ),
   ledger: list(
     object({ name: string(), debit: string(), credit: string(), amount: paise, postedAt: instant }),
   ),

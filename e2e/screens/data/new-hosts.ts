@@ -36,6 +36,9 @@ export async function furnishNewHosts(market: BrowserMarketplace, { reviewer, pa
     params: { id: inReview.listing.id },
     body: {
       name: "आमराई Riverside Retreat and Organic Jackfruit Plantation",
+      rules: "Music stops at 2 am. Pay the caretaker in cash.",
+      contactPhone: "90000 22222",
+      bedrooms: 6,
       lat: 17.4,
       lng: 78.3,
     },

@@ -51,6 +51,8 @@ export const staffSamples = [
   action("liftSuspension", (s) => after(s, "suspendListing", s.property)),
   action("hideReview", (s) => s.review),
   action("restoreReview", (s) => after(s, "hideReview", s.review)),
+  action("hideReply", (s) => s.review),
+  action("restoreReply", (s) => after(s, "hideReply", s.review)),
   sample(staffSettlements.settleRefund, async (s) => ({
     ...at(await after(s, "takeOverRefund", s.troubles.refund)),
     body: { reason, bankReference },

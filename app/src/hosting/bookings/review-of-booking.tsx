@@ -5,16 +5,26 @@ import { ReviewCard } from "../../shared/reviews/review-card";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
+import { Notice } from "../../ui/notice";
 import { Section } from "../../ui/section";
 
 /** For the owner: what the guest wrote, if anything, and the one chance to reply. */
 export function ReviewOfBooking({ bookingId }: { bookingId: string }) {
-  const review = useReviewOfBooking(bookingId).data?.review;
+  const { review, hidden, replyHidden } = useReviewOfBooking(bookingId).data ?? {};
+  if (hidden) {
+    return <Notice message="We have hidden this guest's review, and left it out of your rating." />;
+  }
   if (!review) return null;
   return (
     <Section title="Your guest's review">
       <ReviewCard review={review} replyTitle="Your reply" />
-      {review.reply === null && <ReplyForm id={review.id} />}
+      {replyHidden && (
+        <Notice
+          title="We have hidden your reply"
+          message="Guests no longer see it. Write to us if you think that is a mistake."
+        />
+      )}
+      {review.reply === null && !replyHidden && <ReplyForm id={review.id} />}
     </Section>
   );
 }

@@ -1,16 +1,37 @@
 import { Image } from "expo-image";
-import { radius, useColors } from "../../ui/theme";
+import Maximize from "lucide-react-native/icons/maximize-2";
+import { useState } from "react";
+import { View } from "react-native";
+import { Pill } from "../../ui/pill";
+import { radius, space, useColors } from "../../ui/theme";
+import { Touchable } from "../../ui/touchable";
+import { PhotoViewer } from "../photos/photo-viewer";
 
 /** An ID, whole and uncropped. It is never written to the device's image cache. */
 export function IdPhoto({ uri }: { uri: string }) {
   const colors = useColors();
+  const [isEnlarged, setEnlarged] = useState(false);
   return (
-    <Image
-      source={{ uri }}
-      cachePolicy="none"
-      contentFit="contain"
-      accessibilityLabel="Photo of the ID"
-      style={{ aspectRatio: 3 / 2, borderRadius: radius.medium, backgroundColor: colors.sunken }}
-    />
+    <>
+      <Touchable aria-label="Enlarge the ID" onPress={() => setEnlarged(true)}>
+        <Image
+          source={{ uri }}
+          cachePolicy="none"
+          contentFit="contain"
+          accessibilityLabel="Photo of the ID"
+          style={{
+            aspectRatio: 3 / 2,
+            borderRadius: radius.medium,
+            backgroundColor: colors.sunken,
+          }}
+        />
+        <View style={{ position: "absolute", right: space(2), bottom: space(2) }}>
+          <Pill icon={Maximize} label="Enlarge" />
+        </View>
+      </Touchable>
+      {isEnlarged && (
+        <PhotoViewer photos={[{ id: "id", uri }]} first={0} onClose={() => setEnlarged(false)} />
+      )}
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import type { Photo } from "@amrai/core/contract/media";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
 import type { ReactNode, Ref } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
@@ -7,7 +6,7 @@ export interface PagerControls {
   turnTo: (index: number) => void;
 }
 
-interface PagerProps {
+interface PagerProps<Photo> {
   photos: Photo[];
   index: number;
   onTurn: (index: number) => void;
@@ -16,7 +15,8 @@ interface PagerProps {
 }
 
 /** Photos to swipe through. Only the one in view and its neighbours are loaded. */
-export function Pager({ photos, index, onTurn, ref, children }: PagerProps) {
+export function Pager<Photo extends { id: string }>(props: PagerProps<Photo>) {
+  const { photos, index, onTurn, ref, children } = props;
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(useWindowDimensions().width);
   const turnTo = (page: number) => scroller.current?.scrollTo({ x: page * width, animated: false });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Photo } from "../../ui/photo";
 import { Pill } from "../../ui/pill";
 import { radius, space, useIsWide } from "../../ui/theme";
+import { Touchable } from "../../ui/touchable";
 
 interface PhotoGridProps {
   photos: StoredPhoto[];
@@ -11,10 +12,11 @@ interface PhotoGridProps {
   corner?: (photo: StoredPhoto, index: number) => ReactNode;
   /** A photo that is being dragged, whose place shows faintly. */
   liftedId?: string;
+  onOpen?: (index: number) => void;
 }
 
 /** On a phone, the cover takes the full width and the others go in pairs. Otherwise, in threes. */
-export function PhotoGrid({ photos, corner, liftedId }: PhotoGridProps) {
+export function PhotoGrid({ photos, corner, liftedId, onOpen }: PhotoGridProps) {
   const isWide = useIsWide();
   const inRowOf = (index: number) => (isWide ? 3 : index === 0 ? 1 : 2);
   return (
@@ -31,6 +33,13 @@ export function PhotoGrid({ photos, corner, liftedId }: PhotoGridProps) {
             <View>{index === 0 && <Pill label="Cover" tone="success" />}</View>
             {corner?.(photo, index)}
           </View>
+          {onOpen && (
+            <Touchable
+              aria-label={`Open photo ${index + 1} of ${photos.length}`}
+              onPress={() => onOpen(index)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </View>
       ))}
     </View>

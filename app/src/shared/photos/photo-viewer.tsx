@@ -1,5 +1,6 @@
 import type { Photo } from "@amrai/core/contract/media";
 import { Image } from "expo-image";
+import type { ImageProps } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -16,8 +17,14 @@ import { palettes } from "../../ui/theme";
 import { Pager } from "./pager";
 import type { PagerControls } from "./pager";
 
+/** A picture that only this device holds, such as an ID. It is never written to the image cache. */
+interface PrivatePhoto {
+  id: string;
+  uri: string;
+}
+
 interface PhotoViewerProps {
-  photos: Photo[];
+  photos: (Photo | PrivatePhoto)[];
   first: number;
   onClose: () => void;
 }
@@ -47,8 +54,7 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
         <Pager ref={pager} photos={photos} index={index} onTurn={setIndex}>
           {(photo, page) => (
             <Image
-              source={{ uri: onApi(photo.url) }}
-              placeholder={{ uri: onApi(photo.cardUrl) }}
+              {...sourcesOf(photo)}
               contentFit="contain"
               placeholderContentFit="contain"
               accessibilityLabel={`Photo ${page + 1}`}
@@ -71,6 +77,11 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
       </Stack>
     </Modal>
   );
+}
+
+function sourcesOf(photo: Photo | PrivatePhoto): ImageProps {
+  if ("uri" in photo) return { source: { uri: photo.uri }, cachePolicy: "none" };
+  return { source: { uri: onApi(photo.url) }, placeholder: { uri: onApi(photo.cardUrl) } };
 }
 
 const styles = StyleSheet.create({ stage: { backgroundColor: palettes.dark.background } });

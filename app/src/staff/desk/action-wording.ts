@@ -94,14 +94,14 @@ export const actionWording: Record<StaffActionName, Wording> = {
   liftSuspension: {
     label: "Lift suspension",
     title: "Lift this suspension?",
-    effect: "The listing goes back to how it was.",
+    effect: "It goes on sale again, unless its owner has paused it or it needs a review first.",
     confirm: () => "Lift it and tell the owner",
   },
   hideReview: {
     label: "Hide review",
     title: "Hide this review?",
-    effect: "It leaves the listing's page and its average.",
-    confirm: () => "Hide the review",
+    effect: "It leaves the listing's page and its average. The guest reads your reason.",
+    confirm: () => "Hide it and tell the guest",
     danger: true,
   },
   restoreReview: {
@@ -109,5 +109,18 @@ export const actionWording: Record<StaffActionName, Wording> = {
     title: "Show this review again?",
     effect: "It returns to the listing's page and its average.",
     confirm: () => "Show the review",
+  },
+  hideReply: {
+    label: "Hide reply",
+    title: "Hide the host's reply?",
+    effect: "The review stays. The owner reads your reason, and can't reply again.",
+    confirm: () => "Hide it and tell the owner",
+    danger: true,
+  },
+  restoreReply: {
+    label: "Show reply again",
+    title: "Show the host's reply again?",
+    effect: "It returns under the review.",
+    confirm: () => "Show the reply",
   },
 };

@@ -7,17 +7,16 @@ import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import Landmark from "lucide-react-native/icons/landmark";
 import Scale from "lucide-react-native/icons/scale";
 import Undo from "lucide-react-native/icons/undo-2";
-import { useNav } from "../../navigation/use-nav";
-import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { EmptyState } from "../../ui/empty-state";
 import { IconBadge } from "../../ui/icon";
 import { QueryList } from "../../ui/query-list";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { useCases } from "../review-queue/use-cases";
+import type { OpenCase } from "../review-queue/use-cases";
 import { ActionButtons } from "./action-buttons";
-import { BesideBookingCase } from "./booking-case";
+import { BesideCase } from "./beside-case";
+import { CaseLink } from "./case-link";
 import { useAttention } from "./queries";
 
 const icons = {
@@ -29,24 +28,28 @@ const icons = {
   report: Flag,
 };
 
-export function Attention({ open }: { open?: string }) {
+export function Attention({ open, listing }: OpenCase) {
   const query = useAttention();
   const message = "Failed refunds and payouts, stray payments and users' reports show here.";
   return (
-    <BesideBookingCase {...{ open, query }}>
+    <BesideCase {...{ open, listing, query }}>
       <QueryList
         query={query}
         empty={<EmptyState drawing="done" title="Nothing needs attention" message={message} />}
       >
-        {(item) => <AttentionCard key={item.id} item={item} selected={item.bookingId === open} />}
+        {(item) => (
+          <AttentionCard
+            key={item.id}
+            item={item}
+            selected={item.bookingId === open || item.propertyId === listing}
+          />
+        )}
       </QueryList>
-    </BesideBookingCase>
+    </BesideCase>
   );
 }
 
 function AttentionCard({ item, selected }: { item: AttentionItem; selected: boolean }) {
-  const nav = useNav();
-  const cases = useCases();
   const { subject, amount, bookingId, propertyId } = item;
   return (
     <Card selected={selected}>
@@ -69,16 +72,8 @@ function AttentionCard({ item, selected }: { item: AttentionItem; selected: bool
             {detail}
           </Text>
         ))}
-        {bookingId !== null && (
-          <Button variant="link" label="Open the booking" onPress={() => cases.open(bookingId)} />
-        )}
-        {propertyId !== null && !item.actions.some(({ name }) => name === "liftSuspension") && (
-          <Button
-            variant="link"
-            label="Open the listing"
-            onPress={() => nav.go("Property", { id: propertyId })}
-          />
-        )}
+        {bookingId !== null && <CaseLink label="Open the booking" open={bookingId} />}
+        {propertyId !== null && <CaseLink label="Open the listing" listing={propertyId} />}
       </Stack>
       <ActionButtons actions={item.actions} subject={subject ?? item.title} />
     </Card>

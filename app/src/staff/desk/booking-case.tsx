@@ -3,61 +3,25 @@ import type { BookingCase } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
 import { formatInstant } from "@amrai/core/wording";
-import type { ReactNode } from "react";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { describeDates, describeParty } from "../../shared/stay/describe-stay";
 import { AmountLines } from "../../ui/amount-lines";
 import { Avatar } from "../../ui/avatar";
-import { EmptyState } from "../../ui/empty-state";
+import { Card } from "../../ui/card";
 import { Pill } from "../../ui/pill";
-import { QueryView } from "../../ui/query-view";
-import { ScrollBody } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Stars } from "../../ui/stars";
 import { Text } from "../../ui/text";
-import { TwoPane } from "../../ui/two-pane";
-import type { TwoPaneProps } from "../../ui/two-pane";
 import { ActionButtons } from "./action-buttons";
+import { CaseLink } from "./case-link";
 import { LogEntry } from "./log-entry";
-import { useBookingCase } from "./queries";
 import { StaffRefund } from "./staff-refund";
 import { Transfers } from "./transfers";
 
-interface BesideProps extends Pick<TwoPaneProps, "query"> {
-  open?: string;
-  children: ReactNode;
-}
-
-/** A list that leads to bookings, and the one that is open. */
-export function BesideBookingCase({ open, query, children }: BesideProps) {
-  return (
-    <TwoPane
-      query={query}
-      list={children}
-      detail={open && <CasePane key={open} id={open} />}
-      placeholder={
-        <EmptyState
-          drawing="money"
-          title="No booking open"
-          message="Open one to see its people, timeline and ledger here."
-        />
-      }
-    />
-  );
-}
-
-export function CasePane({ id }: { id: string }) {
-  return (
-    <ScrollBody>
-      <QueryView query={useBookingCase(id)}>{(booking) => <Case booking={booking} />}</QueryView>
-    </ScrollBody>
-  );
-}
-
-function Case({ booking }: { booking: BookingCase }) {
+export function BookingDetails({ booking }: { booking: BookingCase }) {
   const { guest, owner, review, ledger, log } = booking;
   const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
   return (
@@ -68,6 +32,7 @@ function Case({ booking }: { booking: BookingCase }) {
       <Section title="People">
         <Person {...guest} part="Guest" phone={booking.contactPhone ?? guest.phone} />
         <Person {...owner} part="Owner" />
+        <CaseLink label="Open the listing" listing={booking.propertyId} />
       </Section>
       <Section title="Money" hint={`${policyNames[booking.policy]} cancellation policy`}>
         <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
@@ -85,6 +50,16 @@ function Case({ booking }: { booking: BookingCase }) {
         <Section title="Review" action={review.hidden && <Pill label="Hidden" tone="danger" />}>
           <Stars value={review.stars} />
           <Text selectable>{review.text}</Text>
+          {review.reply !== null && (
+            <Card tone="neutral" gap={0.5} padding={3}>
+              <Text variant="small" weight="bold">
+                {review.replyHidden ? "The host's reply, hidden" : "The host's reply"}
+              </Text>
+              <Text selectable variant="small">
+                {review.reply}
+              </Text>
+            </Card>
+          )}
           <ActionButtons actions={review.actions} subject={bookingSubject(booking)} />
         </Section>
       )}

@@ -1,7 +1,6 @@
 import { getLedger } from "@amrai/core/contract/staff";
 import Download from "lucide-react-native/icons/download";
 import { useState } from "react";
-import { useNav } from "../../navigation/use-nav";
 import { StatementSheet } from "../../shared/statement-sheet";
 import { Button } from "../../ui/button";
 import { Screen } from "../../ui/screen";
@@ -10,41 +9,34 @@ import { space, useIsWide } from "../../ui/theme";
 import { useKycQueue, useListingQueue } from "../review-queue/queries";
 import { ReviewQueue } from "../review-queue/review-queue";
 import { useCases } from "../review-queue/use-cases";
+import type { DeskParams } from "../review-queue/use-cases";
 import { Attention } from "./attention";
 import { LookUp } from "./look-up";
 import { useAttention } from "./queries";
 import { StaffLog } from "./staff-log";
 
-interface DeskParams {
-  part?: string;
-  tab?: string;
-  /** The id of the case that is open in this part. */
-  open?: string;
-}
-
-export function DeskScreen({ part, tab, open }: DeskParams) {
-  const nav = useNav();
+export function DeskScreen({ part, tab, open, listing }: DeskParams) {
   const cases = useCases();
   const parts = useParts();
   const { value, Part } = parts.find((known) => known.value === part) ?? parts[0];
-  const caseFillsScreen = !useIsWide() && open !== undefined;
+  const caseFillsScreen = !useIsWide() && (open ?? listing) !== undefined;
   const top = (
     <Segments
       label="Parts of the desk"
       options={parts}
       value={value}
-      onChange={(chosen) => nav.setParams({ part: chosen, tab: undefined, open: undefined })}
+      onChange={(chosen) => cases.showList({ part: chosen, tab: undefined })}
     />
   );
   const frame = caseFillsScreen
     ? {
-        title: value === "reviews" ? "Review" : "Booking",
+        title: value === "reviews" ? "Review" : open ? "Booking" : "Listing",
         onBack: cases.close,
       }
     : { title: "Staff desk", top, actions: <LedgerButton /> };
   return (
     <Screen width="wide" scroll={false} {...frame}>
-      <Part tab={tab} open={open} />
+      <Part {...{ tab, open, listing }} />
     </Screen>
   );
 }

@@ -1,5 +1,4 @@
 import Search from "lucide-react-native/icons/search";
-import { useNav } from "../../navigation/use-nav";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { ListingStatusPill } from "../../shared/property/status-pill";
@@ -13,35 +12,37 @@ import { useDraft } from "../../ui/forms/drafts";
 import { Input } from "../../ui/forms/input";
 import { QueryList } from "../../ui/query-list";
 import { RowsSkeleton } from "../../ui/skeleton";
-import { Stack } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { gutter, useIsWide } from "../../ui/theme";
 import { listPaneWidth } from "../../ui/two-pane";
 import { useCases } from "../review-queue/use-cases";
+import type { DeskParams, OpenCase } from "../review-queue/use-cases";
 import { ActionButtons } from "./action-buttons";
-import { BesideBookingCase } from "./booking-case";
+import { BesideCase } from "./beside-case";
+import { CaseLink } from "./case-link";
 import { useFoundBookings, useFoundListings } from "./queries";
 
 const kinds = choicesOf({ bookings: "Bookings", listings: "Listings" });
 
-export function LookUp({ tab, open }: { tab?: string; open?: string }) {
-  return tab === "listings" ? <Listings /> : <Bookings open={open} />;
+export function LookUp({ tab, ...opened }: DeskParams) {
+  return tab === "listings" ? <Listings {...opened} /> : <Bookings {...opened} />;
 }
 
-function Bookings({ open }: { open?: string }) {
+function Bookings({ open, listing }: OpenCase) {
   const cases = useCases();
   const [asked, ask] = useDraft("staff-booking-search", "");
   const title = asked ? "No booking matches" : "Find a booking";
   const query = useFoundBookings(asked);
   return (
-    <BesideBookingCase {...{ open, query }}>
+    <BesideCase {...{ open, listing, query }}>
       <QueryList
         query={query}
         header={
           <SearchBox
             kind="bookings"
             label="Reference, email, phone or Razorpay id"
-            asked={asked}
+            {...{ asked, query }}
             onAsk={ask}
           />
         }
@@ -54,7 +55,11 @@ function Bookings({ open }: { open?: string }) {
         }
       >
         {(booking) => (
-          <Card padding={3} selected={booking.id === open} onPress={() => cases.open(booking.id)}>
+          <Card
+            padding={3}
+            selected={booking.id === open}
+            onPress={() => cases.open({ open: booking.id })}
+          >
             <PlaceSummary
               photo={booking.cover}
               name={booking.propertyName}
@@ -69,51 +74,60 @@ function Bookings({ open }: { open?: string }) {
           </Card>
         )}
       </QueryList>
-    </BesideBookingCase>
+    </BesideCase>
   );
 }
 
-function Listings() {
+function Listings(opened: OpenCase) {
   const [asked, ask] = useDraft("staff-listing-search", "");
   const title = asked ? "No listing matches" : "No listing is suspended";
+  const query = useFoundListings(asked);
   return (
-    <QueryList
-      query={useFoundListings(asked)}
-      columnWidth={340}
-      skeleton={<RowsSkeleton />}
-      header={
-        <SearchBox
-          kind="listings"
-          label="Listing's name or owner's email"
-          asked={asked}
-          onAsk={ask}
-        />
-      }
-      empty={
-        <EmptyState
-          drawing="farmhouse"
-          title={title}
-          message="Search by part of a name to find one to suspend."
-        />
-      }
-    >
-      {(listing) => (
-        <Card key={listing.id} padding={3} style={{ flexGrow: 1 }}>
-          <PlaceSummary photo={listing.cover} name={listing.name} detail={listing.town}>
-            <Text variant="small" numberOfLines={1}>
-              {listing.ownerName}
-            </Text>
-            <ListingStatusPill status={listing.status} />
-          </PlaceSummary>
-          {listing.suspensionReason !== null && (
-            <Text variant="small">{listing.suspensionReason}</Text>
-          )}
-          <Stack style={{ marginTop: "auto" }}>
-            <ActionButtons actions={listing.actions} subject={listing.name} />
-          </Stack>
-        </Card>
-      )}
-    </QueryList>
+    <BesideCase roomy {...opened} query={query}>
+      <QueryList
+        query={query}
+        columnWidth={340}
+        skeleton={<RowsSkeleton />}
+        header={
+          <SearchBox
+            kind="listings"
+            label="Listing's name or owner's email"
+            {...{ asked, query }}
+            onAsk={ask}
+          />
+        }
+        empty={
+          <EmptyState
+            drawing="farmhouse"
+            title={title}
+            message="Search by part of a name to find one to suspend."
+          />
+        }
+      >
+        {(listing) => (
+          <Card
+            key={listing.id}
+            selected={listing.id === opened.listing}
+            padding={3}
+            style={{ flexGrow: 1 }}
+          >
+            <PlaceSummary photo={listing.cover} name={listing.name} detail={listing.town}>
+              <Text variant="small" numberOfLines={1}>
+                {listing.ownerName}
+              </Text>
+              <ListingStatusPill status={listing.status} />
+            </PlaceSummary>
+            {listing.suspensionReason !== null && (
+              <Text variant="small">{listing.suspensionReason}</Text>
+            )}
+            <Row wrap gap={2} justify="space-between" style={{ marginTop: "auto" }}>
+              <CaseLink label="Open the listing" listing={listing.id} />
+              <ActionButtons actions={listing.actions} subject={listing.name} />
+            </Row>
+          </Card>
+        )}
+      </QueryList>
+    </BesideCase>
   );
 }
 
@@ -121,21 +135,22 @@ interface SearchBoxProps {
   kind: "bookings" | "listings";
   label: string;
   asked: string;
+  query: { refetch: () => Promise<unknown> };
   onAsk: (text: string) => void;
 }
 
-function SearchBox({ kind, label, asked, onAsk }: SearchBoxProps) {
-  const nav = useNav();
+function SearchBox({ kind, label, asked, query, onAsk }: SearchBoxProps) {
+  const cases = useCases();
   const [typed, setTyped] = useDraft(`staff-search-box:${kind}`, asked);
   const isWide = useIsWide();
-  const ask = () => onAsk(typed.trim());
+  const ask = () => (typed.trim() === asked ? void query.refetch() : onAsk(typed.trim()));
   return (
     <Stack gap={2} style={isWide && { maxWidth: listPaneWidth - 2 * gutter }}>
       <ChipChoice
         label="Search for"
         options={kinds}
         value={kind}
-        onChange={(tab) => nav.setParams({ tab, open: undefined })}
+        onChange={(tab) => cases.showList({ tab })}
       />
       <Input
         label={label}

@@ -6,12 +6,12 @@ import {
   listStaffLog,
 } from "@amrai/core/contract/staff";
 import { useApiQuery, usePagedQuery } from "../../api/queries";
+import { live } from "../review-queue/queries";
 
-export const useAttention = () =>
-  usePagedQuery(listAttention, { query: { limit: 50 } }, { refetchInterval: 15_000 });
+export const useAttention = () => usePagedQuery(listAttention, { query: { limit: 50 } }, live);
 export const useFoundBookings = (q: string) =>
   usePagedQuery(findBookings, { query: { q } }, { keepPrevious: true });
 export const useFoundListings = (q: string) =>
   usePagedQuery(findListings, { query: { q } }, { keepPrevious: true });
-export const useStaffLog = () => usePagedQuery(listStaffLog, { query: {} });
-export const useBookingCase = (id: string) => useApiQuery(getBookingCase, { params: { id } });
+export const useStaffLog = () => usePagedQuery(listStaffLog, { query: {} }, live);
+export const useBookingCase = (id: string) => useApiQuery(getBookingCase, { params: { id } }, live);

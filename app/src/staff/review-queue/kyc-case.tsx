@@ -13,6 +13,7 @@ import { DecisionBar } from "./decision-bar";
 import type { CaseProps } from "./decision-bar";
 import { EmailRow } from "./email-row";
 import { IdDocument } from "./id-document";
+import { live } from "./queries";
 
 const routes = { approve: approveKyc, reject: rejectKyc };
 const commonReasons = [
@@ -22,7 +23,7 @@ const commonReasons = [
 ];
 
 export function KycCase(props: CaseProps) {
-  const query = useApiQuery(getKycCase, { params: { id: props.id } }, { gcTime: 0 });
+  const query = useApiQuery(getKycCase, { params: { id: props.id } }, { ...live, gcTime: 0 });
   const kyc = query.data;
   return (
     <>

@@ -1,37 +1,50 @@
-import type { ListingCase } from "@amrai/core/contract/listings";
+import type { Listing, ListingCase } from "@amrai/core/contract/listings";
 import { reviewedFieldNames } from "@amrai/core/listing";
-import type { Position } from "../../device/map-content";
 import { Card } from "../../ui/card";
 import { Labelled } from "../../ui/forms/field";
 import { MapView } from "../../ui/map/map";
 import { Section } from "../../ui/section";
 import { Text } from "../../ui/text";
+import { ChangedWords } from "./changed-words";
+import { describeTerms } from "./describe-terms";
 import { isOfPin, pinMove } from "./pin-move";
 
-interface ListingChangesProps {
+interface ListingChangesProps extends Pick<ListingCase, "listing"> {
   changes: NonNullable<ListingCase["changes"]>;
-  pin: Position;
 }
 
-export function ListingChanges({ changes, pin }: ListingChangesProps) {
-  const { fields, addedPhotoIds, photosRemoved, photosReordered } = changes;
+export function ListingChanges({ listing, changes }: ListingChangesProps) {
+  const { fields, formerTerms, addedPhotoIds, photosRemoved, photosReordered } = changes;
+  const pin = { lat: listing.lat, lng: listing.lng };
   const move = pinMove(fields, pin);
+  const reworded = [
+    ...fields
+      .filter((change) => !isOfPin(change))
+      .map((change) => ({ ...change, label: reviewedFieldNames[change.field] })),
+    ...changedTerms({ ...listing, ...formerTerms }, listing),
+  ];
   const photoChanges = [
     addedPhotoIds.length > 0 && `${addedPhotoIds.length} added`,
     photosRemoved > 0 && `${photosRemoved} removed`,
     photosReordered && "Order changed",
   ].filter(Boolean);
+  const isUnchanged = !move && reworded.length + photoChanges.length === 0;
+  if (isUnchanged && listing.status !== "in_review") return null;
   return (
-    <Section title="Changed since the last approval">
+    <Section
+      title="Changed since the last approval"
+      hint={
+        formerTerms
+          ? undefined
+          : "That approval recorded no rules, phone, rooms or prices, so read those below."
+      }
+    >
       <Card gap={4}>
-        {fields
-          .filter((change) => !isOfPin(change))
-          .map(({ field, before, after }) => (
-            <Labelled key={field} label={reviewedFieldNames[field]}>
-              <Text color="muted">Was: {before}</Text>
-              <Text>Now: {after}</Text>
-            </Labelled>
-          ))}
+        {reworded.map(({ label, before, after }) => (
+          <Labelled key={label} label={label}>
+            <ChangedWords {...{ before, after }} />
+          </Labelled>
+        ))}
         {move && (
           <Labelled label="Pin on the map">
             <Text>Moved {move.distance}</Text>
@@ -49,10 +62,19 @@ export function ListingChanges({ changes, pin }: ListingChangesProps) {
             <Text>{photoChanges.join(" · ")}</Text>
           </Labelled>
         )}
-        {fields.length + photoChanges.length === 0 && (
-          <Text>Nothing: the owner has undone their edit.</Text>
-        )}
+        {isUnchanged && <Text>Nothing: the owner has undone their edit.</Text>}
       </Card>
     </Section>
   );
+}
+
+function changedTerms(approved: Listing, current: Listing) {
+  const wordsOf = (listing: Listing): Record<string, string> => {
+    const { facts, passages } = describeTerms(listing);
+    return { ...facts, ...passages };
+  };
+  const former = wordsOf(approved);
+  return Object.entries(wordsOf(current))
+    .map(([label, after]) => ({ label, before: former[label] ?? "", after }))
+    .filter(({ before, after }) => before !== after);
 }

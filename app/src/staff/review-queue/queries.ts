@@ -1,6 +1,13 @@
 import { listKycQueue } from "@amrai/core/contract/kyc";
-import { listListingQueue } from "@amrai/core/contract/listings";
-import { usePagedQuery } from "../../api/queries";
+import { getListingCase, listListingQueue } from "@amrai/core/contract/listings";
+import { useApiQuery, usePagedQuery } from "../../api/queries";
 
-export const useListingQueue = () => usePagedQuery(listListingQueue, { query: { limit: 50 } });
-export const useKycQueue = () => usePagedQuery(listKycQueue, { query: { limit: 50 } });
+/** The desk stays open all day while owners and colleagues work, so what it shows loads again. */
+export const live = { refetchInterval: 15_000 };
+
+const oldest = { query: { limit: 50 } };
+
+export const useListingQueue = () => usePagedQuery(listListingQueue, oldest, live);
+export const useListingCase = (id: string) =>
+  useApiQuery(getListingCase, { params: { id } }, { ...live, gcTime: 0 });
+export const useKycQueue = () => usePagedQuery(listKycQueue, oldest, live);

@@ -1,4 +1,3 @@
-import { useNav } from "../../navigation/use-nav";
 import { ChipChoice } from "../../ui/chips";
 import { EmptyState } from "../../ui/empty-state";
 import { TwoPane } from "../../ui/two-pane";
@@ -14,7 +13,6 @@ const panes = {
 };
 
 export function ReviewQueue({ tab, open }: { tab?: string; open?: string }) {
-  const nav = useNav();
   const cases = useCases();
   const shown = tab === "kyc" ? "kyc" : "listings";
   const { Queue, Case } = panes[shown];
@@ -27,13 +25,13 @@ export function ReviewQueue({ tab, open }: { tab?: string; open?: string }) {
         { value: "kyc", label: withLength("KYC", queues.kyc) },
       ]}
       value={shown}
-      onChange={(chosen) => nav.setParams({ tab: chosen, open: undefined })}
+      onChange={(chosen) => cases.showList({ tab: chosen })}
     />
   );
   return (
     <TwoPane
       query={queues[shown]}
-      list={<Queue header={header} openId={open} onOpen={cases.open} />}
+      list={<Queue header={header} openId={open} onOpen={(id) => cases.open({ open: id })} />}
       detail={open && <Case key={open} id={open} onDecided={cases.close} />}
       placeholder={
         <EmptyState

@@ -1,22 +1,49 @@
-import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
+import { CommonActions, StackActions, useNavigation, useRoute } from "@react-navigation/native";
+import type { NavigationState } from "@react-navigation/native";
+import type { ScreenParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { useIsWide } from "../../ui/theme";
 
-/** A case opens beside its list, or on a phone as a screen over it, so that Back leads to the list. */
+export type DeskParams = ScreenParams["StaffDesk"] & { listing?: string };
+
+/** `open` is a booking, or in the queue whatever awaits review. */
+export type OpenCase = Pick<DeskParams, "open" | "listing">;
+
+type Route = { name: string; params?: object };
+
+const noCase: OpenCase = { open: undefined, listing: undefined };
+
+/** A case opens beside its list, or on a phone as a screen over it. Back leads to the list in both. */
 export function useCases() {
   const nav = useNav();
   const navigation = useNavigation();
-  const { name, params } = useRoute();
+  const { key, name, params = {} } = useRoute();
   const isWide = useIsWide();
+  const isOverList = () => navigation.getState()?.routes.at(-2)?.name === name;
+
+  // A browser's history grows only with the stack, and a new screen would lose the list's place. So
+  // beside a list this screen stays on top, and the step for Back to take is kept underneath it.
+  const restack = (changes: DeskParams, beneath: (routes: Route[]) => Route[]) =>
+    navigation.dispatch((state: NavigationState) => {
+      const top = { key, name, params: { ...params, ...noCase, ...changes } };
+      const routes = [...beneath(state.routes.slice(0, -1)), top];
+      return CommonActions.reset({ key: state.key, routes, index: routes.length - 1 });
+    });
+
+  /** Closes any case, and turns to another list if one is named. */
+  function showList(list: Pick<DeskParams, "part" | "tab"> = {}) {
+    if (isOverList() && navigation.isFocused()) restack(list, (routes) => routes.slice(0, -1));
+    else nav.setParams({ ...noCase, ...list });
+  }
+
   return {
-    open: (id: string) => {
-      if (isWide) nav.setParams({ open: id });
-      else navigation.dispatch(StackActions.push(name, { ...params, open: id }));
+    showList,
+    open(chosen: OpenCase) {
+      if (!isWide)
+        navigation.dispatch(StackActions.push(name, { ...params, ...noCase, ...chosen }));
+      else if (isOverList()) nav.setParams({ ...noCase, ...chosen });
+      else restack(chosen, (routes) => [...routes, { name, params: { ...params, ...noCase } }]);
     },
-    close: () => {
-      const isOverList = navigation.getState()?.routes.at(-2)?.name === name;
-      if (isOverList && navigation.isFocused()) nav.back();
-      else nav.setParams({ open: undefined });
-    },
+    close: () => (!isWide && isOverList() && navigation.isFocused() ? nav.back() : showList()),
   };
 }

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { forbidden } from "../../platform/errors";
 
@@ -18,15 +19,25 @@ export interface StaffAction {
   reason?: string;
 }
 
+export const ownCase = "This case concerns you, so a colleague must handle it.";
+
 /** Every act of staff passes through here, so this is also where a case of one's own is refused. */
 export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
-  if (act.concerns.includes(act.staffId)) {
-    throw forbidden("This case concerns you, so a colleague must handle it.");
-  }
+  if (act.concerns.includes(act.staffId) || (await hasReported(db, act))) throw forbidden(ownCase);
   await db
     .insertInto("staffActions")
     .values({ ...act, createdAt: now })
     .execute();
+}
+
+function hasReported(db: Db, { staffId, subjectId }: StaffAction) {
+  return db
+    .selectFrom("reports")
+    .select("id")
+    .where("reporterId", "=", staffId)
+    .where("closedAt", "is", null)
+    .where(sql<boolean>`${subjectId} in (property_id::text, review_id::text)`)
+    .executeTakeFirst();
 }
 
 /** For an act whose subject is a booking, which concerns its guest and its owner. */

@@ -1,12 +1,16 @@
 import { isDeepStrictEqual } from "node:util";
-import { changedReviewedFields } from "@amrai/core/listing";
+import { editableNames } from "@amrai/core/contract/listings";
+import { changedReviewedFields, reviewedFieldNames } from "@amrai/core/listing";
 import type { StoredListing } from "./read-listing";
 import type { ApprovedCopy } from "./tables";
+
+const termNames = editableNames.filter((name) => !(name in reviewedFieldNames));
 
 export function copyForApproval(listing: StoredListing): ApprovedCopy {
   const { name, description, address, town, district, state, pin, lat, lng } = listing;
   const photoIds = listing.photos.map(({ id }) => id);
-  return { name, description, address, town, district, state, pin, lat, lng, photoIds };
+  const terms = Object.fromEntries(termNames.map((term) => [term, listing[term]]));
+  return { name, description, address, town, district, state, pin, lat, lng, photoIds, terms };
 }
 
 export function changesSince(approved: ApprovedCopy, listing: StoredListing) {
@@ -19,6 +23,7 @@ export function changesSince(approved: ApprovedCopy, listing: StoredListing) {
       before: String(approved[field]),
       after: String(current[field]),
     })),
+    formerTerms: approved.terms ?? null,
     addedPhotoIds: current.photoIds.filter((id) => !keptNow.includes(id)),
     photosRemoved: approved.photoIds.length - keptThen.length,
     photosReordered: !isDeepStrictEqual(keptThen, keptNow),

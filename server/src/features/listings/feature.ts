@@ -10,7 +10,7 @@ import { setPaused } from "./pause-listing";
 import { addPhoto, orderPhotos, removePhoto } from "./photos";
 import { readOwnListing } from "./read-listing";
 import type { OwnListing } from "./read-listing";
-import { listListingQueue, readListingCase } from "./review-queue";
+import { listListingQueue } from "./review-queue";
 import { submitListing } from "./submit-listing";
 
 export const listings: Feature = {
@@ -32,7 +32,6 @@ export const listings: Feature = {
     serve(api.listListingQueue, (deps, { viewer, query }) =>
       listListingQueue(deps, viewer.id, query),
     ),
-    serve(api.getListingCase, (deps, { params }) => readListingCase(deps, params.id)),
     serve(api.approveListing, (deps, { viewer, params, body }) =>
       decideListing(deps, { staffId: viewer.id, ...params, ...body }),
     ),

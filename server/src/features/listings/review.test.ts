@@ -120,7 +120,14 @@ test("saving without a change is no edit", async () => {
 test("each change to the photos needs review, and the reviewer sees what changed", async () => {
   const params = await approve(await submitted());
   const changes = async () => (await reviewer.call(api.getListingCase, { params })).changes;
-  const none = { fields: [], addedPhotoIds: [], photosRemoved: 0, photosReordered: false };
+  const formerTerms = expect.anything();
+  const none = {
+    fields: [],
+    formerTerms,
+    addedPhotoIds: [],
+    photosRemoved: 0,
+    photosReordered: false,
+  };
 
   const { photos } = await owner.call(api.addPhoto, { params, file: await plainPhoto() });
   const photoId = photos[5]!.id;
@@ -137,6 +144,22 @@ test("each change to the photos needs review, and the reviewer sees what changed
   await edit(params, { town: "Chevella" });
   const fields = [{ field: "town", before: "Moinabad", after: "Chevella" }];
   expect(await changes()).toEqual({ ...none, fields, photosRemoved: 1 });
+});
+
+test("the reviewer also gets the rules, phone, rooms and prices that were approved", async () => {
+  const params = await approve(await submitted());
+  const { rules, contactPhone, bedrooms, weekdayPrice, slots } = await read(params);
+  await edit(params, { rules: "Pay me in cash.", contactPhone: "90000 22222" });
+  await edit(params, { bedrooms: 9, weekdayPrice: rupees(900), name: "Neem Shade" });
+
+  const { changes } = await reviewer.call(api.getListingCase, { params });
+  expect(changes!.formerTerms).toMatchObject({
+    rules,
+    contactPhone,
+    bedrooms,
+    weekdayPrice,
+    slots,
+  });
 });
 
 test("a paused listing that is edited needs review, and stays paused after it", async () => {

@@ -16,12 +16,13 @@ export async function suspendListing(tx: Tx, id: string, reason: string) {
   return property;
 }
 
+/** Gives the listing with its new status, which an edit during the suspension may have changed. */
 export async function liftSuspension(tx: Tx, id: string) {
   const property = await lockProperty(tx, id);
   if (property.status !== "suspended") {
     throw conflict("not_suspended", "This listing is not suspended.");
   }
-  await tx
+  const { status } = await tx
     .updateTable("properties")
     .set(({ fn }) => ({
       status: fn.coalesce("suspendedFrom", "status"),
@@ -29,6 +30,7 @@ export async function liftSuspension(tx: Tx, id: string) {
       suspensionReason: null,
     }))
     .where("id", "=", id)
-    .execute();
-  return property;
+    .returning("status")
+    .executeTakeFirstOrThrow();
+  return { ...property, status };
 }

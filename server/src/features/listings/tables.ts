@@ -1,3 +1,4 @@
+import type { ListingEdit } from "@amrai/core/contract/listings";
 import type { PartyRules } from "@amrai/core/contract/terms";
 import type { Amenity, ListingStatus, PropertyType, ReviewedValues } from "@amrai/core/listing";
 import type { Paise } from "@amrai/core/money";
@@ -7,8 +8,8 @@ import type { StayRules } from "@amrai/core/stay-rules";
 import type { Generated } from "kysely";
 import type { Json } from "../../platform/database";
 
-/** What a reviewer last approved. */
-export type ApprovedCopy = ReviewedValues & { photoIds: string[] };
+/** What a reviewer last approved. `terms` is the rest of the listing, which older copies lack. */
+export type ApprovedCopy = ReviewedValues & { photoIds: string[]; terms?: ListingEdit };
 
 declare module "../../platform/database" {
   interface Tables {

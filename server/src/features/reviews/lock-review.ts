@@ -2,6 +2,8 @@ import type { Tx } from "../../platform/database";
 import { notFound } from "../../platform/errors";
 import { lockProperty } from "../listings/lock-property";
 
+export type LockedReview = Awaited<ReturnType<typeof lockReview>>;
+
 /** A review's lock is its property's. Only what never changes is returned. */
 export async function lockReview(tx: Tx, id: string) {
   const review = await tx

@@ -10,9 +10,9 @@ export const reviewsData: PersonalData = {
         .where("guestId", "=", userId)
         .execute(),
       reviewReplies: await all
-        .select("reply")
+        .select(["reply", "hiddenReply"])
         .where("propertyId", "in", propertiesOf(db, userId))
-        .where("reply", "is not", null)
+        .where((eb) => eb("reply", "is not", null).or("hiddenReply", "is not", null))
         .execute(),
     };
   },
@@ -20,12 +20,12 @@ export const reviewsData: PersonalData = {
   async erase(tx, userId) {
     await tx
       .updateTable("reviews")
-      .set({ guestName: "", text: "", reply: null })
+      .set({ guestName: "", text: "", reply: null, hiddenReply: null })
       .where("guestId", "=", userId)
       .execute();
     await tx
       .updateTable("reviews")
-      .set({ reply: null })
+      .set({ reply: null, hiddenReply: null })
       .where("propertyId", "in", propertiesOf(tx, userId))
       .execute();
   },

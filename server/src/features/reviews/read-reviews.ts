@@ -21,10 +21,12 @@ export async function readReviewOfBooking({ db }: Deps, key: BookingKey) {
   const review = await db
     .selectFrom("reviews")
     .select(publicColumns)
+    .select(["hidden", "hiddenReply"])
     .where("bookingId", "=", booking.id)
-    .where("hidden", "is", false)
     .executeTakeFirst();
-  return { review: review ?? null };
+  if (!review) return { review: null };
+  if (review.hidden) return { review: null, hidden: true };
+  return review.hiddenReply === null ? { review } : { review, replyHidden: true };
 }
 
 export const publicColumns = [

@@ -13,6 +13,7 @@ export function replyToReview({ db, clock }: Deps, ownerId: string, id: string, 
       .set({ reply })
       .where("id", "=", id)
       .where("reply", "is", null)
+      .where("hiddenReply", "is", null)
       .where("hidden", "is", false)
       .returning(publicColumns)
       .executeTakeFirst();

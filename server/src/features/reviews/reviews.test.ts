@@ -116,7 +116,7 @@ test("a hidden review leaves the page and the average, and makes no room for ano
 
   expect(await propertyPage()).toMatchObject({ ratingAvg: 0, ratingCount: 0, reviews: [] });
   expect((await listed()).items).toEqual([]);
-  expect(await ownReview(stay)).toEqual({ review: null });
+  expect(await ownReview(stay)).toEqual({ review: null, hidden: true });
   await expect(review(stay)).rejects.toMatchObject({ code: "already_reviewed" });
 });
 

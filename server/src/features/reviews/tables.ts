@@ -12,6 +12,8 @@ declare module "../../platform/database" {
       stars: number;
       text: string;
       reply: string | null;
+      /** A reply that staff hide moves here, so that no reader of `reply` can show it by mistake. */
+      hiddenReply: string | null;
       /** Hidden by staff: shown nowhere, and left out of the average. */
       hidden: Generated<boolean>;
       createdAt: Date;

@@ -9,7 +9,10 @@ import type { Arg } from "../../platform/statement";
 type Asked = PageStart & { now: Date };
 
 type Trouble = Pick<AttentionItem, "kind" | "title" | "details" | "actions"> &
-  Partial<Pick<AttentionItem, "subject" | "amount" | "bookingId" | "propertyId">>;
+  Partial<Pick<AttentionItem, "subject" | "amount" | "bookingId" | "propertyId">> & {
+    /** The people whose case it is, beside the guest and the owner of its booking. */
+    concerns?: (string | null)[];
+  };
 
 /** One kind of trouble on the staff's list, read a page at a time and oldest first. */
 export function attentionSource<DB, Table extends keyof DB, Row>(source: {

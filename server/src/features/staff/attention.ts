@@ -1,9 +1,9 @@
 import { bookingSubject } from "@amrai/core/contract/staff";
-import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { statement } from "../../platform/statement";
+import { ownCase } from "../audit/log-staff-action";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
 import { openReports } from "./reports";
@@ -19,7 +19,7 @@ const sources = [
 ];
 
 /** Read from the records themselves, so that an item leaves the list exactly when it is mended. */
-export async function needsAttention({ db, clock }: Deps, page: PageQuery) {
+export async function needsAttention({ db, clock }: Deps, staffId: string, page: PageQuery) {
   const start = pageStart(page, "asc");
   const found = await Promise.all(
     sources.map((source) => source(db, { ...start, now: clock.now() })),
@@ -27,22 +27,21 @@ export async function needsAttention({ db, clock }: Deps, page: PageQuery) {
   const items = found
     .flat()
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));
-  const subjects = await bookingSubjects(db, items);
-  return toPage(items, start, "since", (item) => ({
-    ...item,
-    subject: subjects.get(item.bookingId) ?? item.subject,
-  }));
+  const bookings = await readBookings(db, { ids: items.flatMap((item) => item.bookingId ?? []) });
+  return toPage(items, start, "since", ({ concerns = [], ...item }) => {
+    const booking = bookings.find(({ id }) => id === item.bookingId);
+    const isOwnCase = [...concerns, booking?.guestId, booking?.ownerId].includes(staffId);
+    return {
+      ...item,
+      subject: booking ? bookingSubject(booking) : item.subject,
+      ...(isOwnCase && { actions: [], details: [...item.details, ownCase] }),
+    };
+  });
 }
 
-async function bookingSubjects(db: Db, items: { bookingId: string | null }[]) {
-  const ids = items.flatMap(({ bookingId }) => bookingId ?? []);
-  const bookings = ids.length > 0 ? await readNames(db, { ids }) : [];
-  return new Map<string | null, string>(bookings.map((each) => [each.id, bookingSubject(each)]));
-}
-
-const readNames = statement<{ ids: string[] }>()((db, arg) =>
+const readBookings = statement<{ ids: string[] }>()((db, arg) =>
   db
     .selectFrom("bookings")
-    .select(["id", "reference", "propertyName"])
+    .select(["id", "reference", "propertyName", "guestId", "ownerId"])
     .where((eb) => eb("id", "=", eb.fn.any(arg("ids")))),
 );

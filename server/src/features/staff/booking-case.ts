@@ -8,16 +8,15 @@ import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { isBookingsOwn } from "../payouts/payout-rows";
 import { payoutActions, refundActions, reviewActions } from "./open-actions";
-import { selectLog } from "./staff-log";
+import { logAbout } from "./staff-log";
 import { isUnbanked, storyOf } from "./transfer-story";
 import type { TriedTransfer } from "./transfer-story";
 
 export async function bookingCase(deps: Deps, id: string) {
   const { db, clock } = deps;
-  const [booking, [behind], log] = await Promise.all([
+  const [booking, [behind]] = await Promise.all([
     readBooking(deps, { id }),
     readBehindTheBooking(db, { id }),
-    readLog(db, { id }),
   ]);
   if (!behind) throw notFound("booking");
   const { guest, owner, payout, review } = behind;
@@ -25,12 +24,17 @@ export async function bookingCase(deps: Deps, id: string) {
     ...booking,
     guest,
     owner,
-    log,
+    log: await logAbout(db, review ? [id, review.id] : [id]),
     cancellable: openMoves("staff", booking, clock.now()).length > 0,
     refundable: booking.sold ? booking.total - booking.refundAmount : 0,
     refunds: behind.refunds.map((refund) => presentTransfer(refund, refundActions)),
     payout: payout && presentTransfer(payout, payoutActions),
-    review: review && { ...review, actions: reviewActions(review) },
+    review: review && {
+      ...review,
+      reply: review.reply ?? review.hiddenReply,
+      replyHidden: review.hiddenReply !== null,
+      actions: reviewActions(review),
+    },
     ledger: behind.ledger.map(({ kind, debit, credit, amount, at }) => ({
       name: entryKinds[kind].name,
       debit: accountNames[debit],
@@ -80,7 +84,9 @@ const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
         .select([...transferColumns, "held"])
         .select((row) => isUnbanked(row.ref("t.ownerId")).as("unbanked"))
         .where(isBookingsOwn);
-      const review = db.selectFrom("reviews").select(["id", "stars", "text", "hidden"]);
+      const review = db
+        .selectFrom("reviews")
+        .select(["id", "stars", "text", "hidden", "reply", "hiddenReply"]);
       const ledger = db
         .selectFrom("ledgerEntries")
         .select(["kind", "debit", "credit", "amount", "postedAt as at"])
@@ -95,11 +101,4 @@ const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
       ];
     })
     .where("id", "=", arg("id")),
-);
-
-const readLog = statement<{ id: string }>()((db, arg) =>
-  selectLog(db)
-    .where("subjectId", "=", arg("id"))
-    .orderBy("log.createdAt", "desc")
-    .orderBy("log.id", "desc"),
 );

@@ -1,3 +1,4 @@
+import { getListingCase } from "@amrai/core/contract/listings";
 import { sendReport } from "@amrai/core/contract/reports";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
@@ -15,17 +16,20 @@ import { closeDifference } from "./differences";
 import { exportLedger } from "./export-ledger";
 import { lookUpBookings } from "./find-bookings";
 import { lookUpListings } from "./find-listings";
-import { moderateReview, reinstate, suspend } from "./moderation";
+import { listingCase } from "./listing-case";
+import { hideReply, hideReview, restoreReply, restoreReview } from "./moderate-review";
+import { reinstate, suspend } from "./moderation";
 import { reconcile } from "./reconcile";
 import { closeReport, fileReport } from "./reports";
 import { staffLog } from "./staff-log";
 
 export const staff: Feature = {
   routes: [
-    serve(desk.listAttention, (deps, { query }) => needsAttention(deps, query)),
+    serve(desk.listAttention, (deps, { viewer, query }) => needsAttention(deps, viewer.id, query)),
     serve(desk.findBookings, (deps, { query }) => lookUpBookings(deps, query)),
     serve(desk.getBookingCase, (deps, { params }) => bookingCase(deps, params.id)),
     serve(desk.findListings, (deps, { query }) => lookUpListings(deps, query)),
+    serve(getListingCase, (deps, { params }) => listingCase(deps, params.id)),
     serve(desk.listStaffLog, (deps, { query }) => staffLog(deps, query)),
     serve(desk.getLedger, (deps, { query }) => exportLedger(deps, query)),
     serve(sendReport, (deps, { viewer, body }) => fileReport(deps, viewer.id, body)),
@@ -46,14 +50,10 @@ export const staff: Feature = {
     serve(staffActions.closeReport, acting(closeReport)),
     serve(staffActions.suspendListing, acting(suspend)),
     serve(staffActions.liftSuspension, acting(reinstate)),
-    serve(
-      staffActions.hideReview,
-      acting((deps, request) => moderateReview(deps, request, true)),
-    ),
-    serve(
-      staffActions.restoreReview,
-      acting((deps, request) => moderateReview(deps, request, false)),
-    ),
+    serve(staffActions.hideReview, acting(hideReview)),
+    serve(staffActions.restoreReview, acting(restoreReview)),
+    serve(staffActions.hideReply, acting(hideReply)),
+    serve(staffActions.restoreReply, acting(restoreReply)),
   ],
   sweeps: { reconcile },
 };

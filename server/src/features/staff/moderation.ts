@@ -1,3 +1,4 @@
+import type { ListingStatus } from "@amrai/core/listing";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { logStaffAction } from "../audit/log-staff-action";
@@ -6,59 +7,52 @@ import { loseHoldsAt } from "../bookings/end-hold";
 import type { LockedProperty } from "../listings/lock-property";
 import { liftSuspension, suspendListing } from "../listings/suspension";
 import { notify } from "../notifications/notify";
-import { setReviewHidden } from "../reviews/hide-review";
+import type { Notice } from "../notifications/notify";
 
-export function suspend(deps: Deps, request: StaffRequest) {
-  async function takeOffSale(tx: Tx) {
-    const listing = await suspendListing(tx, request.id, request.reason);
-    await loseHoldsAt(tx, listing.id, deps.clock.now());
-    return listing;
-  }
-  return onListing(deps, request, takeOffSale, {
-    action: "Suspended the listing",
-    type: "listing_suspended",
-    news: "is suspended",
-    body: "Guests can't book it for now, but its bookings stand. Open the listing to see why.",
-  });
-}
-
-export function reinstate(deps: Deps, request: StaffRequest) {
-  return onListing(deps, request, (tx) => liftSuspension(tx, request.id), {
-    action: "Lifted the listing's suspension",
-    type: "listing_reinstated",
-    news: "is no longer suspended",
-    body: "It is back as it was before.",
-  });
-}
-
-function onListing(
-  { db, clock }: Deps,
-  { id, ...who }: StaffRequest,
-  change: (tx: Tx) => Promise<LockedProperty>,
-  { action, news, ...notice }: Record<"action" | "type" | "news" | "body", string>,
-) {
+export function suspend({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
-    const { ownerId, name } = await change(tx);
+    const listing = await suspendListing(tx, id, who.reason);
     const now = clock.now();
-    await logStaffAction(tx, { ...who, action, subjectId: id, concerns: [ownerId] }, now);
-    const about = {
-      userId: ownerId,
-      link: `/host/listings/${id}`,
-      topic: "hosting",
-      email: true,
-    } as const;
-    await notify(tx, { ...notice, ...about, title: `${name} ${news}` }, now);
+    await logStaffAction(tx, { ...who, ...about(listing), action: "Suspended the listing" }, now);
+    await loseHoldsAt(tx, id, now);
+    await tellOwner(tx, listing, now, {
+      type: "listing_suspended",
+      title: `${listing.name} is suspended`,
+      body: "Guests can't book it for now, but its bookings stand. Open the listing to see why.",
+    });
   });
 }
 
-export function moderateReview({ db, clock }: Deps, { id, ...who }: StaffRequest, hidden: boolean) {
+const afterSuspension: Partial<Record<ListingStatus, string>> = {
+  approved: "Guests can find and book it again.",
+  paused: "It stays paused until you resume it.",
+  in_review: "It now waits for review, and stays off sale until it is approved.",
+};
+
+export function reinstate({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
-    const { guestId, ownerId } = await setReviewHidden(tx, id, hidden);
-    const action = hidden ? "Hid the review" : "Restored the review";
-    await logStaffAction(
-      tx,
-      { ...who, action, subjectId: id, concerns: [guestId, ownerId] },
-      clock.now(),
-    );
+    const listing = await liftSuspension(tx, id);
+    const now = clock.now();
+    const action = "Lifted the listing's suspension";
+    await logStaffAction(tx, { ...who, ...about(listing), action }, now);
+    await tellOwner(tx, listing, now, {
+      type: "listing_reinstated",
+      title: `${listing.name} is no longer suspended`,
+      body: afterSuspension[listing.status] ?? "It still needs changes. Open it to see which.",
+    });
   });
+}
+
+function about({ id, ownerId }: LockedProperty) {
+  return { subjectId: id, concerns: [ownerId] };
+}
+
+function tellOwner(
+  tx: Tx,
+  { id, ownerId }: LockedProperty,
+  now: Date,
+  notice: Pick<Notice, "type" | "title" | "body">,
+) {
+  const link = `/host/listings/${id}`;
+  return notify(tx, { ...notice, userId: ownerId, link, topic: "hosting", email: true }, now);
 }

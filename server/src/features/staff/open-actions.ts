@@ -36,5 +36,15 @@ export function listingActions({ id, status }: { id: string; status: string }) {
   return offer({ id }, status === "suspended" ? "liftSuspension" : "suspendListing");
 }
 
-export const reviewActions = ({ id, hidden }: { id: string; hidden: boolean }) =>
-  offer({ id }, hidden ? "restoreReview" : "hideReview");
+interface ModeratedReview {
+  id: string;
+  hidden: boolean | null;
+  reply: string | null;
+  hiddenReply: string | null;
+}
+
+export function reviewActions({ id, hidden, reply, hiddenReply }: ModeratedReview) {
+  if (hidden) return offer({ id }, "restoreReview");
+  if (hiddenReply !== null) return offer({ id }, "hideReview", "restoreReply");
+  return reply === null ? offer({ id }, "hideReview") : offer({ id }, "hideReview", "hideReply");
+}

@@ -10,6 +10,7 @@ import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { attentionSource } from "./attention-source";
 import { listingActions, offer, reviewActions } from "./open-actions";
+import { quoteReview } from "./quote-review";
 
 const reporting: RateLimit = {
   name: "reports",
@@ -52,33 +53,31 @@ export async function fileReport(
 
 export const openReports = attentionSource({
   select: (db) =>
-    selectOpen(db).select([
-      "reports.id",
-      "reports.propertyId",
-      "reason",
-      "name",
-      "status",
-      "reviewId",
-      "text",
-      "hidden",
-    ]),
+    selectOpen(db)
+      .innerJoin("users as reporter", "reporter.id", "reports.reporterId")
+      .select(["reports.id", "reports.propertyId", "reason", "properties.name", "status"])
+      .select(["reporter.name as reporterName", "reporter.email as reporterEmail"])
+      .select(["reporterId", "ownerId", "guestId"])
+      .select(["reviewId", "guestName", "stars", "text", "hidden", "reply", "hiddenReply"]),
   orderBy: ["reports.createdAt", "reports.id"],
-  present: ({ reviewId, hidden, ...report }) => ({
-    ...report,
-    kind: "report",
-    title: reviewId ? "A review was reported" : "A listing was reported",
-    subject: report.name,
-    details: [
-      `The report: ${report.reason}`,
-      ...(report.text ? [`The review: ${report.text}`] : []),
-    ],
-    actions: [
-      ...(reviewId
-        ? reviewActions({ id: reviewId, hidden: hidden === true })
-        : listingActions({ id: report.propertyId, status: report.status })),
-      ...offer(report, "closeReport"),
-    ],
-  }),
+  present({ reviewId, reporterId, ownerId, guestId, ...report }) {
+    const part = reporterId === ownerId ? "the host" : reporterId === guestId && "its author";
+    const reporter = [report.reporterName, part, report.reporterEmail].filter(Boolean).join(", ");
+    return {
+      ...report,
+      kind: "report",
+      title: reviewId ? "A review was reported" : "A listing was reported",
+      subject: report.name,
+      concerns: [reporterId, ownerId, guestId],
+      details: [`The report: ${report.reason}`, `Reported by: ${reporter}`, ...quoteReview(report)],
+      actions: [
+        ...(reviewId
+          ? reviewActions({ ...report, id: reviewId })
+          : listingActions({ id: report.propertyId, status: report.status })),
+        ...offer(report, "closeReport"),
+      ],
+    };
+  },
 });
 
 export function closeReport({ db, clock }: Deps, { id, ...who }: StaffRequest) {

@@ -1,0 +1,109 @@
+import { getIdDocument, getKycCase } from "@amrai/core/contract/kyc";
+import { getListingCase, listListingQueue } from "@amrai/core/contract/listings";
+import { findListings, getLedger } from "@amrai/core/contract/staff";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderScreen } from "../../../test/render-screen";
+import { kycCase, listing } from "../../../test/sample-listing";
+import { reply } from "../../../test/stand-in-api";
+import type { Reply } from "../../../test/stand-in-api";
+
+const now = "2027-02-12T04:30:00.000Z";
+
+const openDesk = (address: string, ...replies: Reply[]) =>
+  renderScreen(`/staff${address}`, { now, replies, user: { roles: ["guest", "reviewer"] } });
+
+const press = async (name: string | RegExp, role = "button") =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+const pageOf = <T,>(...items: T[]) => ({ items, nextCursor: null });
+
+const owner = { id: "meera", name: "Meera", email: null, legalName: null, kycStatus: null };
+const listingCase = { listing, owner, changes: null, actions: [] };
+const found = { ...listing, ownerName: owner.name, actions: [] };
+
+afterEach(() => jest.useRealTimers());
+
+it("marks the words that changed since approval, in the rules, phone, rooms and price too", async () => {
+  const edited = { rules: "रात 12 बजे के बाद संगीत नहीं।", contactPhone: "+919000022222" };
+  const changes = {
+    fields: [{ field: "name" as const, before: "Neem Grove Farm", after: listing.name }],
+    formerTerms: {
+      rules: "रात 12 बजे के बाद शराब नहीं।",
+      contactPhone: "+919000011111",
+      bedrooms: 17,
+      weekdayPrice: 777_00,
+    },
+    addedPhotoIds: [],
+    photosRemoved: 0,
+    photosReordered: false,
+  };
+  await openDesk(
+    "/reviews?open=grove",
+    reply(getListingCase, { ...listingCase, listing: { ...listing, ...edited }, changes }),
+  );
+
+  for (const gone of ["Neem", "शराब", "11111", "17", "₹777.00"]) {
+    expect(await screen.findByText(gone)).toHaveStyle({ textDecorationLine: "line-through" });
+  }
+  for (const added of ["Mango", "संगीत", "22222"]) {
+    expect(screen.getByText(added)).toHaveStyle({ textDecorationLine: "underline" });
+  }
+  expect(screen.getAllByText(/^Was: /)).toHaveLength(5);
+});
+
+it("opens a suspended listing from a search, and enlarges its photos", async () => {
+  const suspended = { status: "suspended", suspensionReason: "Another farm's photos" } as const;
+  await openDesk(
+    "?part=search&tab=listings",
+    reply(findListings, pageOf({ ...found, ...suspended })),
+    reply(getListingCase, { ...listingCase, listing: { ...listing, ...suspended } }),
+  );
+  await press("Open the listing");
+  await press("Open photo 3 of 5");
+  expect(screen.getByText("3 of 5")).toBeOnTheScreen();
+});
+
+it("enlarges an ID", async () => {
+  await openDesk("/reviews?tab=kyc&open=meera", reply(getKycCase, kycCase), reply(getIdDocument));
+  await press("Show ID photo");
+  await press("Enlarge the ID");
+  expect(screen.getByRole("button", { name: "Close photos" })).toBeOnTheScreen();
+});
+
+it("asks again when the same search is repeated", async () => {
+  const answers = [pageOf<typeof found>(), pageOf(found)];
+  await openDesk(
+    "?part=search&tab=listings",
+    reply(findListings, () => answers.shift()!),
+  );
+  await screen.findByText("No listing is suspended");
+  await press("Search");
+  expect(await screen.findByText(listing.name)).toBeOnTheScreen();
+});
+
+it("shows a new submission in a queue that was left open", async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const submission = { ...found, approvedBefore: false, submittedAt: now } as const;
+  const waiting = pageOf<typeof submission>();
+  await openDesk("/reviews", reply(listListingQueue, waiting));
+  await screen.findByText("No listings are waiting");
+
+  waiting.items.push(submission);
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+  expect(await screen.findByText(listing.name)).toBeOnTheScreen();
+});
+
+it("downloads the ledger of any month", async () => {
+  const { requests } = await openDesk("");
+  await press("Download the ledger");
+  await press("Month", "tab");
+  for (let back = 0; back < 5; back++) await press("Earlier");
+  expect(screen.getByText("September 2026")).toBeOnTheScreen();
+  await press("Download");
+  await waitFor(() =>
+    expect(requests.find(({ path }) => path === getLedger.path)?.query).toEqual({
+      from: "2026-09-01",
+      to: "2026-09-30",
+    }),
+  );
+});
