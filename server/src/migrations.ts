@@ -19,6 +19,7 @@ import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
 import { webhooksMigration } from "./features/webhooks/migration";
 import { wishlistMigration } from "./features/wishlist/migration";
+import { keptRepliesMigration } from "./platform/http/act-once";
 import type { Migrations } from "./platform/migrate";
 import { rateLimitsMigration } from "./platform/rate-limits";
 import { sweepRunsMigration } from "./platform/sweep-runs";
@@ -48,4 +49,5 @@ export const migrations: Migrations = {
   "021-bills": billMigration,
   "022-sweep-runs": sweepRunsMigration,
   "023-hidden-replies": hiddenRepliesMigration,
+  "024-kept-replies": keptRepliesMigration,
 };

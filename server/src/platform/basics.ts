@@ -3,6 +3,7 @@ import { reportCrash } from "@amrai/core/contract/crashes";
 import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
 import { sql } from "kysely";
 import type { Feature } from "./feature";
+import { dropSealedReplies, forgetOldReplies } from "./http/act-once";
 import { serve } from "./http/endpoint";
 import { releaseAbandonedJobs } from "./jobs";
 import { clearSpentLimits, countAgainstLimit } from "./rate-limits";
@@ -36,5 +37,6 @@ export const basics: Feature = {
       deps.log.error({ crash }, "The app crashed");
     }),
   ],
-  sweeps: { clearSpentLimits, releaseAbandonedJobs },
+  sweeps: { clearSpentLimits, forgetOldReplies, releaseAbandonedJobs },
+  reseal: dropSealedReplies,
 };

@@ -1,4 +1,5 @@
 import type { PersonalData } from "../../platform/feature";
+import { forgetRepliesTo } from "../../platform/http/act-once";
 import { readProfile } from "./profile";
 
 /** How others see a person who has left, on the bookings that are kept. */
@@ -33,6 +34,7 @@ export const accountsData: PersonalData = {
       })
       .where("id", "=", userId)
       .execute();
+    await forgetRepliesTo(tx, userId);
     await tx.deleteFrom("signIns").where("userId", "=", userId).execute();
     await tx.deleteFrom("googleIdentities").where("userId", "=", userId).execute();
   },
