@@ -9,7 +9,7 @@ import type { Place } from "./open-listings";
 import { demoPhone } from "./people";
 import type { People, Person } from "./people";
 
-type Wish = Omit<
+type WantedStay = Omit<
   RequestOf<typeof createBooking>["body"],
   "propertyId" | "contactPhone" | "expectedTotal"
 >;
@@ -27,7 +27,7 @@ export function createStory(
   const date = (day: number) => addDays(today, day);
 
   /** Holds and pays. Where the owner must agree, this leaves a request. */
-  async function pay(guest: Person, place: Place, { note, occasion, ...query }: Wish) {
+  async function pay(guest: Person, place: Place, { note, occasion, ...query }: WantedStay) {
     const { total } = await guest.call(getQuote, { params: { id: place.id }, query });
     const sale = { propertyId: place.id, contactPhone: demoPhone, expectedTotal: total };
     const { id, orderId } = await guest.call(createBooking, {
@@ -54,8 +54,8 @@ export function createStory(
       return place;
     },
 
-    book: async (guest: Person, place: Place, wish: Wish) => {
-      const { id, status } = await pay(guest, place, wish);
+    book: async (guest: Person, place: Place, wanted: WantedStay) => {
+      const { id, status } = await pay(guest, place, wanted);
       if (status === "requested")
         await place.host.call(acceptRequest, { params: { id }, body: {} });
       return { id };

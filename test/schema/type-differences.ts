@@ -1,4 +1,5 @@
 import { spawnSync } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
 import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { Db } from "@amrai/server/platform/database";
@@ -71,7 +72,7 @@ async function failing(claims: Claim[]) {
   const source = [...claims.map(([type]) => `true satisfies ${type};`), definitions];
   const project = {
     extends: "../../tsconfig.json",
-    include: ["claims.ts", "../../server/src/**/tables.ts"],
+    include: ["claims.ts", ...filesDeclaringTables()],
   };
   await writeFile(path.join(folder, "claims.ts"), source.join("\n"));
   await writeFile(path.join(folder, "tsconfig.json"), JSON.stringify(project));
@@ -83,4 +84,14 @@ async function failing(claims: Claim[]) {
   const inWords = (error: string) =>
     claims[Number(/claims\.ts\((\d+)/.exec(error)?.[1]) - 1]?.[1] ?? error;
   return [...new Set(errors.map(inWords))];
+}
+
+/** Compiling these alone is several times quicker than compiling the whole server. */
+function filesDeclaringTables() {
+  const source = path.join(root, "server/src");
+  return readdirSync(source, { recursive: true, encoding: "utf8" })
+    .map((file) => path.join(source, file))
+    .filter(
+      (file) => file.endsWith(".ts") && readFileSync(file, "utf8").includes("interface Tables"),
+    );
 }

@@ -49,7 +49,7 @@ export async function updateBooking(db: Db, id: string, changes: Updateable<Tabl
 }
 
 /** Of a row of `bookings`, as a lateral join: the money that its bill has received and returned. */
-export const moneyOnBill = (db: Db) =>
+const moneyOnBill = (db: Db) =>
   settledCharges(db)
     .select([
       sql<Paise>`coalesce(sum(payments.amount), 0)`.as("paid"),

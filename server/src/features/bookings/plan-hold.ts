@@ -9,7 +9,7 @@ import { sql } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { conflict, forbidden, invalid, notFound, Refusal, signedOut } from "../../platform/errors";
+import { conflict, forbidden, invalid, notFound, Refusal } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { enquiryFor, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
 import type { Enquiry, DatedTerms } from "./quote-stay";

@@ -8,7 +8,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
-import { updateBooking, withBooking } from "./booking-rows";
+import { withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";

@@ -1,12 +1,12 @@
 import { shortlistLimits } from "@amrai/core/contract/shortlists";
 import type { Vote } from "@amrai/core/contract/shortlists";
 import type { Deps } from "../../platform/deps";
-import { ensureRoomFor, friendOn, linkEnded, spendAnswer } from "./links";
+import { ensureRoomFor, friendOn, linkEnded, countAnswer } from "./links";
 import type { AnsweringVisit } from "./links";
 import { readShortlist } from "./read-shortlist";
 
 export async function castVote(deps: Deps, visit: AnsweringVisit, { name, ...vote }: Vote) {
-  await spendAnswer(deps, visit);
+  await countAnswer(deps, visit);
   await deps.db.transaction().execute(async (tx) => {
     const now = deps.clock.now();
     const shortlist = await tx

@@ -33,7 +33,7 @@ export const linkEnded = () =>
 export const friendOn = ({ id }: { id: string }, key = "") =>
   createHash("sha256").update(`${id}:${key}`).digest("base64url");
 
-export async function spendAnswer(deps: Deps, { token, client }: AnsweringVisit) {
+export async function countAnswer(deps: Deps, { token, client }: AnsweringVisit) {
   await countAgainstLimit(deps, answersByClient, client);
   await countAgainstLimit(deps, answersByLink, token);
 }

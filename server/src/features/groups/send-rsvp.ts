@@ -3,12 +3,12 @@ import type { Rsvp } from "@amrai/core/contract/trip-pages";
 import { firstName } from "@amrai/core/wording";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { ensureRoomFor, friendOn, isSameName, linkEnded, spendAnswer } from "./links";
+import { ensureRoomFor, friendOn, isSameName, linkEnded, countAnswer } from "./links";
 import type { AnsweringVisit } from "./links";
 import { isShareable, readTripPage } from "./read-trip-page";
 
 export async function sendRsvp(deps: Deps, visit: AnsweringVisit, rsvp: Rsvp) {
-  await spendAnswer(deps, visit);
+  await countAnswer(deps, visit);
   await deps.db.transaction().execute(async (tx) => {
     const page = await tx
       .selectFrom("tripPages as page")

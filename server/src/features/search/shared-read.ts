@@ -1,6 +1,6 @@
 import DataLoader from "dataloader";
 import { sql } from "kysely";
-import type { Expression, RawBuilder } from "kysely";
+import type { Expression } from "kysely";
 import type { Db } from "../../platform/database";
 import { statement } from "../../platform/statement";
 import type { Arg } from "../../platform/statement";
