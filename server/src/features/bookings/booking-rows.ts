@@ -10,7 +10,7 @@ import { lockProperty } from "../listings/lock-property";
 import { settledCharges } from "../payments/charges";
 import type { Booking } from "./tables";
 
-/** A booking with its `Bill`: what its moves are decided on, once `lockBooking` has read it. */
+/** A booking with its `Bill`: what its moves are decided on, as `withBooking` hands it over. */
 export type LockedBooking = Awaited<ReturnType<typeof selectBooking>>[number];
 
 /** Names a booking. With a party's id, anyone else's booking is not found. */
@@ -29,12 +29,6 @@ export async function findBooking(db: Db, key: BookingKey): Promise<LockedBookin
   return ensureVisible((await selectBooking(db, key))[0], key);
 }
 
-/** A booking's lock is its property's, since every change to either takes that first. */
-export async function lockBooking(tx: Tx, key: BookingKey): Promise<LockedBooking> {
-  await lockProperty(tx, (await findBooking(tx, key)).propertyId);
-  return findBooking(tx, key);
-}
-
 /** One transaction on one locked booking, with the time read after the lock. */
 export function withBooking<Result>(
   { db, clock }: Deps,
@@ -42,6 +36,12 @@ export function withBooking<Result>(
   work: (tx: Tx, booking: LockedBooking, now: Date) => Promise<Result>,
 ) {
   return db.transaction().execute(async (tx) => work(tx, await lockBooking(tx, key), clock.now()));
+}
+
+/** A booking's lock is its property's, since every change to either takes that first. */
+async function lockBooking(tx: Tx, key: BookingKey): Promise<LockedBooking> {
+  await lockProperty(tx, (await findBooking(tx, key)).propertyId);
+  return findBooking(tx, key);
 }
 
 export async function updateBooking(db: Db, id: string, changes: Updateable<Tables["bookings"]>) {
