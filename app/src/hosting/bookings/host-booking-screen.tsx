@@ -35,7 +35,8 @@ export function HostBookingScreen({ id }: { id: string }) {
 
 function Booking({ booking }: { booking: HostBooking }) {
   const { id, reference, actions, contactPhone, expiresAt, refundAmount } = booking;
-  const awaitsAnswer = actions.includes("accept");
+  // A suspended listing can still reject, and a tap on Accept is told why it can't accept.
+  const awaitsAnswer = actions.includes("reject");
   return (
     <Screen
       title="Booking"
