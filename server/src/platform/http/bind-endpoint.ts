@@ -3,6 +3,7 @@ import type { Access } from "@amrai/core/contract/route";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { Deps } from "../deps";
 import { forbidden, signedOut } from "../errors";
+import { actOnce } from "./act-once";
 import { statusOf } from "./endpoint";
 import type { Download, Endpoint, Viewer } from "./endpoint";
 import { replySchema } from "./json-schema";
@@ -32,8 +33,20 @@ export function bindEndpoint(
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: needsAccount(route.access) ? admit(route.access, authenticate) : [],
     async handler(request, reply) {
-      const answer = await handle(deps, (await readCall(request, reply)) as never);
+      const call = await readCall(request, reply);
+      const act = () => handle(deps, call as never);
       reply.code(status);
+      if (call.viewer && call.retryKey) {
+        const { method, url } = request;
+        const sent = { method, url, body: call.body, bytes: call.file ?? call.rawBody };
+        const keyed = { ...sent, userId: call.viewer.id, key: call.retryKey };
+        const text = await actOnce(deps, keyed, async () => {
+          const answer = await act();
+          return route.reply ? (reply.serialize(answer) as string) : "";
+        });
+        return route.reply ? reply.type("application/json").send(text) : reply.send();
+      }
+      const answer = await act();
       if (route.produces) return attach(reply, route.produces, answer as Download);
       return route.reply ? answer : reply.send();
     },

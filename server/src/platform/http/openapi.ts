@@ -1,4 +1,4 @@
-import { accessRules, needsAccount } from "@amrai/core/contract/route";
+import { accessRules, needsAccount, retryHeader, takesRetryKey } from "@amrai/core/contract/route";
 import type { Route } from "@amrai/core/contract/route";
 import type { Schema } from "@amrai/core/schema";
 import { statusOf } from "./endpoint";
@@ -60,7 +60,7 @@ function operation(route: Route) {
     parameters: [
       ...parameters("path", route.params),
       ...parameters("query", route.query),
-      ...parameters("header", route.headers),
+      ...parameters("header", takesRetryKey(route) ? retryHeader : route.headers),
     ],
     requestBody: requestBody(route),
     responses: {

@@ -1,3 +1,4 @@
+import { retryHeader, takesRetryKey } from "@amrai/core/contract/route";
 import type { Route } from "@amrai/core/contract/route";
 import { ignoringOthers } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
@@ -13,6 +14,7 @@ const uploadRoom = { freeBytes: 256 * 2 ** 20 };
 /** Gives the function that validates each part of a request against its route. */
 export function callReader(route: Route) {
   const headers = route.headers && ignoringOthers(route.headers);
+  const retry = takesRetryKey(route) ? ignoringOthers(retryHeader) : undefined;
   return async (request: FastifyRequest, reply: FastifyReply) => {
     const params = route.params && validate(route.params, request.params);
     if (params?.fields) throw notFound("page");
@@ -21,9 +23,10 @@ export function callReader(route: Route) {
       params: params?.value,
       query: route.query && checked(route.query, withoutBlanks(request.query as object)),
       headers: checked(headers, request.headers),
+      retryKey: checked(retry, request.headers)?.["idempotency-key"],
       body: checked(route.body, form?.fields ?? request.body ?? {}),
       file: form?.file,
-      rawBody: route.rawBody && (request.body ?? Buffer.alloc(0)),
+      rawBody: route.rawBody && ((request.body ?? Buffer.alloc(0)) as Buffer),
       rawHeaders: request.headers,
       viewer: request.viewer,
       get client() {
@@ -33,7 +36,7 @@ export function callReader(route: Route) {
   };
 }
 
-function checked(schema: Schema | undefined, input: unknown) {
+function checked<T>(schema: Schema<T> | undefined, input: unknown) {
   if (!schema) return undefined;
   const result = validate(schema, input);
   if (!result.fields) return result.value;
