@@ -13,5 +13,7 @@ export const getConfig = route({
     /** Null where Google sign-in is not set up. */
     googleClientId: nullable(string()),
     phoneConfirmation: boolean,
+    /** An app that names an older version in `x-app-version` is refused with 426. */
+    minAppVersion: string(),
   }),
 });

@@ -31,6 +31,7 @@ export const basics: Feature = {
       supportEmail: settings.SUPPORT_EMAIL,
       googleClientId: google?.webClientId ?? null,
       phoneConfirmation: sms !== undefined,
+      minAppVersion: settings.MIN_APP_VERSION,
     })),
     serve(reportCrash, async (deps, { body: crash, client }) => {
       await countAgainstLimit(deps, crashReports, client);

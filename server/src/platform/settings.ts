@@ -1,4 +1,5 @@
 import { userInfo } from "node:os";
+import { versionPattern } from "@amrai/core/app-version";
 import { rupees } from "@amrai/core/money";
 import {
   adjusted,
@@ -66,6 +67,11 @@ export const serverSettings = {
   TRUSTED_PROXIES: withDefault(proxies, ""),
   /** Multiplies every limit that is counted by client address. */
   CLIENT_LIMIT_SCALE: withDefault(integer(1, 1_000_000), 1),
+  /** An older app is asked to update. */
+  MIN_APP_VERSION: withDefault(
+    adjusted(string(), (text) => text.pattern(versionPattern).message("Give a version like 1.1.0")),
+    "1.0.0",
+  ),
   LOG_LEVEL: withDefault(oneOf(["silent", "error", "warn", "info", "debug"]), "info"),
 };
 

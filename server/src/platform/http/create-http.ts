@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { appVersionHeader, isOlder, versionPattern } from "@amrai/core/app-version";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
@@ -6,7 +7,7 @@ import { fastify } from "fastify";
 import type { FastifyInstance } from "fastify";
 import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Deps } from "../deps";
-import { notFound, tooMany } from "../errors";
+import { notFound, Refusal, tooMany } from "../errors";
 import { answerErrors, answerUnreadable } from "./answer-errors";
 import { bindEndpoint } from "./bind-endpoint";
 import type { Authenticate } from "./bind-endpoint";
@@ -45,6 +46,7 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
   await http.register(multipart);
   acceptEmptyJson(http);
   stampAndLimit(http, deps);
+  refuseOldApps(http, deps.settings.MIN_APP_VERSION);
   hangUpWhenDrained(http);
 
   const bind = (scope: FastifyInstance, raw: boolean) => {
@@ -90,6 +92,16 @@ function stampAndLimit(http: FastifyInstance, { clock, settings }: Deps) {
     await limiter.consume(clientOf(request)).catch(() => {
       throw tooMany("Too many requests. Wait a minute and try again.");
     });
+  });
+}
+
+/** Other programs name no version, and are let in. */
+function refuseOldApps(http: FastifyInstance, oldest: string) {
+  const message = `Update Amrai to version ${oldest} or later to continue.`;
+  http.addHook("onRequest", ({ headers }, _reply, done) => {
+    const version = String(headers[appVersionHeader]);
+    const isOld = versionPattern.test(version) && isOlder(version, oldest);
+    done(isOld ? new Refusal(426, "app_outdated", message) : undefined);
   });
 }
 
