@@ -3,35 +3,35 @@ import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import * as own from "@amrai/core/contract/own-bookings";
 import { calendarOf, stayEvent } from "../../support/feeds";
 import { dateAt, hour, nights, overlap, spanOf, written } from "../model/arithmetic";
-import { ensureFree, isFree, isHeld, takersOf } from "../model/model";
+import type { Span } from "../model/arithmetic";
+import { ensureFree, isBooked, isFree, isHeld, takersOf } from "../model/model";
 import { ensure } from "../model/violation";
 import { datesBody, inWords, someDates } from "../offers";
 import type { World } from "../world";
 import { answerTo, judge, someListing } from "./action";
 
 export async function block(world: World) {
-  const { listing, call, params, range, span, booked, held, said } = someNights(world);
+  const { listing, call, params, range, span, bookedOvernight, slots, held, said } =
+    someNights(world);
   const answer = await answerTo(call(blockNights, { params, body: range }));
   if (answer.code === "ok") {
-    ensure("nights", !booked && !held, `A block covers a booking at ${said}.`);
-    listing.blocks.push(span);
+    ensure("nights", !bookedOvernight && !held, `A block covers a booking at ${said}.`);
+    listing.blocks.push(...slots.reduce(without, [span]));
   }
-  judge(answer, { nights_booked: booked || held });
+  judge(answer, { nights_booked: bookedOvernight || held });
   return `${said} ${answer.code}`;
 }
 
 export async function unblock(world: World) {
-  const { listing, call, params, range, span, booked, said } = someNights(world);
+  const { listing, call, params, range, span, bookedOvernight, said } = someNights(world);
   const answer = await answerTo(call(unblockNights, { params, query: range }));
-  judge(answer, { nights_booked: booked });
+  judge(answer, { nights_booked: bookedOvernight });
   if (answer.code === "ok") {
     // The two hours between check-out and check-in open too, on both sides.
-    listing.blocks = listing.blocks
-      .flatMap(({ from, to }) => [
-        { from, to: Math.min(to, span.from - 2 * hour) },
-        { from: Math.max(from, span.to + 2 * hour), to },
-      ])
-      .filter(({ from, to }) => from < to);
+    listing.blocks = without(listing.blocks, {
+      from: span.from - 2 * hour,
+      to: span.to + 2 * hour,
+    });
   }
   return `${said} ${answer.code}`;
 }
@@ -99,8 +99,14 @@ function someNights(world: World) {
   const listing = someListing(world);
   const { date: first, days: count } = someDates(world.dice, world.now);
   const span = nights(first, count);
+  const stays = [...listing.bookings, ...listing.ownBookings].filter(
+    (stay) => overlap(stay, span) && (!("status" in stay) || isBooked(stay)),
+  );
+  const slots = stays.filter(({ from, to }) => to - from < 22 * hour);
   return {
     listing,
+    slots,
+    bookedOvernight: slots.length < stays.length,
     first,
     count,
     span,
@@ -110,4 +116,13 @@ function someNights(world: World) {
     range: { from: written(first), to: written(first + count - 1) },
     said: `${listing.label} ${written(first)} +${count}`,
   };
+}
+
+function without(spans: Span[], cut: Span): Span[] {
+  return spans
+    .flatMap(({ from, to }) => [
+      { from, to: Math.min(to, cut.from) },
+      { from: Math.max(from, cut.to), to },
+    ])
+    .filter(({ from, to }) => from < to);
 }

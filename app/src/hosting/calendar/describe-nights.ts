@@ -1,11 +1,19 @@
-import type { HostCalendar } from "@amrai/core/contract/calendar";
-import { addDays } from "@amrai/core/dates";
+import type { CalendarEntry, HostCalendar } from "@amrai/core/contract/calendar";
+import { addDays, dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { calendarDaysAhead } from "@amrai/core/nights";
 import { firstName } from "@amrai/core/wording";
 import type { DayLook } from "../../ui/calendar/day-cell";
-import { byImportance, clashesOf, entriesOn, entryLooks, legend, takesAllOf } from "./entry-looks";
+import {
+  byImportance,
+  clashesOf,
+  entriesOn,
+  entryLooks,
+  leaveNothingOf,
+  legend,
+  takesAllOf,
+} from "./entry-looks";
 
 export function describeNights(calendar: HostCalendar): Map<IsoDate, DayLook> {
   const lastNight = addDays(calendar.today, calendarDaysAhead);
@@ -30,7 +38,7 @@ function lookOf(
     .join(", ");
   if (entries.some((entry) => clashesOf(entry, entries).length > 0))
     return { tone: "clash", caption: legend.clash, hint: `${legend.clash}, ${told}` };
-  const whole = entries.find((entry) => takesAllOf(entry, date));
+  const whole = entries.find((entry) => takesAllOf(entry, date)) ?? mainPart(entries, date);
   if (whole) {
     const { day, icon } = entryLooks[whole.kind];
     return {
@@ -47,4 +55,10 @@ function lookOf(
     tone: customPrice ? "custom" : undefined,
     hint: `${formatRupees(price)}${customPrice ? ", custom price" : ""}`,
   };
+}
+
+/** Where a slot and a block fill a night together, the slot shows, unless it is the next morning's. */
+function mainPart(entries: CalendarEntry[], date: IsoDate) {
+  if (!leaveNothingOf(entries, { from: date, to: date })) return undefined;
+  return entries.find(({ startsAt }) => dateInIndia(new Date(startsAt)) <= date);
 }

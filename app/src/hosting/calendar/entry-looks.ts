@@ -1,6 +1,6 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import type { IsoDate } from "@amrai/core/dates";
-import { periodOf } from "@amrai/core/nights";
+import { periodOf, restOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import Ban from "lucide-react-native/icons/ban";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
@@ -59,7 +59,13 @@ export function clashNote(stay: CalendarEntry, entries: CalendarEntry[]) {
 
 export const titleOf = (entry: CalendarEntry) => entry.name ?? entryLooks[entry.kind].label;
 
-export function takesAllOf(entry: CalendarEntry, from: IsoDate, to = from) {
-  const { startsAt, endsAt } = periodOf({ from, to });
-  return new Date(entry.startsAt) <= startsAt && endsAt <= new Date(entry.endsAt);
+export const takesAllOf = (entry: CalendarEntry, from: IsoDate, to = from) =>
+  leaveNothingOf([entry], { from, to });
+
+export function leaveNothingOf(entries: CalendarEntry[], nights: Nights) {
+  const periods = entries.map(({ startsAt, endsAt }) => ({
+    startsAt: new Date(startsAt),
+    endsAt: new Date(endsAt),
+  }));
+  return restOf(periodOf(nights), periods).length === 0;
 }

@@ -159,3 +159,38 @@ test("two taps choose the nights to block, and a refusal stays in view", async (
     to: "2027-02-16",
   });
 });
+
+test("a slot's date offers to block the rest, and the night before it shows as blocked", async () => {
+  const [from, to, nineAm] = ["2027-02-16", "2027-02-17", "2027-02-17T03:30:00.000Z"] as const;
+  const entries = [
+    { ...block, from, to: from, startsAt: "2027-02-16T06:30:00.000Z", endsAt: nineAm } as const,
+    {
+      ...entry,
+      slotName: "Day",
+      from,
+      to,
+      startsAt: nineAm,
+      endsAt: "2027-02-17T12:30:00.000Z",
+    } as const,
+  ];
+  const calendar = {
+    name,
+    today: "2027-02-12",
+    nights,
+    entries,
+    slots: [],
+    stayRules: noStayRules,
+  };
+  await renderScreen("/host/listings/p/calendar", {
+    replies: [reply(getHostCalendar, calendar), ...replies.slice(1)],
+    now,
+  });
+
+  fireEvent.press(
+    await screen.findByLabelText("Wed 17 Feb, Partly taken, Your own booking, Kiran Shah"),
+  );
+  expect(screen.getByText("Block the rest")).toBeOnTheScreen();
+  fireEvent.press(screen.getByLabelText("Tue 16 Feb, Your own booking, Kiran Shah, Blocked"));
+  expect(screen.getByText("Unblock")).toBeOnTheScreen();
+  expect(screen.queryByText("Block the rest")).toBeNull();
+});

@@ -13,7 +13,7 @@ import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { nightsLabel } from "./date-labels";
-import { entriesOn, takesAllOf } from "./entry-looks";
+import { entriesOn, leaveNothingOf, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 
 /** Each button takes the room of its words, and an equal part of what is left. */
@@ -41,6 +41,12 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
   const dates = eachNight(nights);
   const blocks = calendar.entries.filter(({ kind }) => kind === "blocked");
   const blocked = dates.filter((date) => entriesOn(blocks, { from: date, to: date }).length > 0);
+  // A slot that is cancelled leaves a gap in the block that was made around it.
+  const closed = blocked.filter((date) =>
+    leaveNothingOf(calendar.entries, { from: date, to: date }),
+  );
+  const canBlock = closed.length < dates.length;
+  const hasSlot = entriesOn(calendar.entries, nights).some(({ slotName }) => slotName !== null);
   const hasRoom =
     blocked.length === 0 &&
     entriesOn(calendar.entries, nights).every((entry) => !takesAllOf(entry, entry.from));
@@ -82,16 +88,16 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
         {blocked.length > 0 && (
           <Button
             {...sharing}
-            variant={blocked.length < dates.length ? "secondary" : "primary"}
+            variant={canBlock ? "secondary" : "primary"}
             label="Unblock"
             busy={unblock.isPending}
             onPress={() => unblock.mutate({ params, query: nights }, outcome)}
           />
         )}
-        {blocked.length < dates.length && (
+        {canBlock && (
           <Button
             {...sharing}
-            label="Block"
+            label={hasSlot ? "Block the rest" : "Block"}
             busy={block.isPending}
             onPress={() => block.mutate({ params, body: nights }, outcome)}
           />

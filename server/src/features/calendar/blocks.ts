@@ -1,35 +1,44 @@
-import { addDays, instantAt } from "@amrai/core/dates";
-import { eachNight, periodOf } from "@amrai/core/nights";
+import { eachNight, periodAround, periodOf, restOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { checkInTime, checkOutTime } from "@amrai/core/stay";
+import { overlaps } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { editNights, refuseBooked } from "./edit-nights";
+import type { Taken } from "./edit-nights";
 import { occupy } from "./occupancy";
+import { nightsShared } from "./occupants";
 
+/** On a date that a slot has partly taken, it closes the rest. */
 export const block = (deps: Deps, ownerId: string, propertyId: string, nights: Nights) =>
-  editNights(deps, ownerId, propertyId, nights, async (tx, { booked, held }, now) => {
-    refuseBooked(eachNight(nights), booked, held);
-    await blockPeriod(tx, propertyId, periodOf(nights), now);
+  editNights(deps, ownerId, propertyId, nights, async (tx, taken, now) => {
+    const period = periodOf(nights);
+    refuseBooked(eachNight(nights), whollyBooked(nights, taken), nightsShared(period, taken.holds));
+    for (const rest of restOf(period, taken.stays)) await blockPeriod(tx, propertyId, rest, now);
   });
 
 export const unblock = (deps: Deps, ownerId: string, propertyId: string, nights: Nights) =>
-  editNights(deps, ownerId, propertyId, nights, async (tx, { booked }, now) => {
-    refuseBooked(eachNight(nights), booked);
-    // With the mornings on both sides, so that what is left of a block is whole nights.
-    const opened = {
-      startsAt: instantAt(nights.from, checkOutTime),
-      endsAt: instantAt(addDays(nights.to, 1), checkInTime),
-    };
-    const lifted = await liftBlocks(tx, propertyId, opened);
-    await insertBlock(tx, propertyId, { startsAt: lifted.startsAt, endsAt: opened.startsAt }, now);
-    await insertBlock(tx, propertyId, { startsAt: opened.endsAt, endsAt: lifted.endsAt }, now);
+  editNights(deps, ownerId, propertyId, nights, async (tx, taken, now) => {
+    refuseBooked(eachNight(nights), whollyBooked(nights, taken));
+    const opened = periodAround(nights);
+    for (const rest of restOf(await liftBlocks(tx, propertyId, opened), [opened])) {
+      await insertBlock(tx, propertyId, rest, now);
+    }
   });
 
 /** The caller holds the property's lock, and no booking has any of the period. */
 export async function blockPeriod(tx: Tx, propertyId: string, period: Period, now: Date) {
   await insertBlock(tx, propertyId, await liftBlocks(tx, propertyId, period), now);
+}
+
+/** A slot leaves some of its night to block, unless it lasts from noon to the next morning. */
+function whollyBooked(nights: Nights, { stays }: Taken) {
+  return eachNight(nights).filter((date) => {
+    const night = periodOf({ from: date, to: date });
+    return stays.some((stay) =>
+      stay.slotName === null ? overlaps(stay, night) : restOf(night, [stay]).length === 0,
+    );
+  });
 }
 
 /** Removes the blocks that overlap a period, and gives the stretch that they and it cover. */
@@ -47,6 +56,5 @@ async function liftBlocks(tx: Tx, propertyId: string, period: Period): Promise<P
 }
 
 async function insertBlock(tx: Tx, propertyId: string, period: Period, now: Date) {
-  if (period.startsAt >= period.endsAt) return;
   await occupy(tx, { propertyId, kind: "block", sourceId: null, ...period }, now);
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { createBooking, getQuote } from "@amrai/core/contract/bookings";
 import * as api from "@amrai/core/contract/calendar";
 import { addDays } from "@amrai/core/dates";
@@ -5,7 +6,7 @@ import { rupees } from "@amrai/core/money";
 import { eachNight } from "@amrai/core/nights";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { book, hold } from "../../../../test/support/bookings";
+import { book, hold, pay } from "../../../../test/support/bookings";
 import { daySlot, ownedListing } from "../../../../test/support/calendar";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
@@ -157,6 +158,50 @@ test("a slot shows with its hours, on its own date", async () => {
       to: "2027-02-10",
       endsAt: "2027-02-10T12:30:00.000Z",
     },
+  ]);
+});
+
+test("blocking a date that a slot has partly taken closes the rest, until it is opened", async () => {
+  const evening = {
+    ...daySlot,
+    id: randomUUID(),
+    name: "Evening",
+    startTime: "19:00",
+    endTime: "23:00",
+  };
+  const { owner, property, params, entries } = await ownedListing(market, {
+    slots: [daySlot, evening],
+  });
+  const [guest, checkIn] = [await signUp(market), "2027-02-10"];
+  const quoteEvening = () =>
+    market.anyone.call(getQuote, { params, query: { checkIn, slotId: evening.id, guests: 4 } });
+  const held = await hold(guest, property, { checkIn, slotId: daySlot.id });
+  await expect(owner.call(api.blockNights, { params, body: week })).rejects.toThrow("is paying");
+
+  await pay(market, guest, held);
+  await owner.call(api.blockNights, { params, body: { from: checkIn, to: checkIn } });
+  await expect(quoteEvening()).rejects.toMatchObject({ status: 409 });
+  await owner.call(api.blockNights, { params, body: week });
+  expect(await entries()).toEqual([
+    "blocked 2027-02-08 2027-02-09",
+    "booked 2027-02-10 2027-02-10",
+    "blocked 2027-02-10 2027-02-15",
+  ]);
+
+  await owner.call(api.unblockNights, { params, query: { from: checkIn, to: checkIn } });
+  expect(await quoteEvening()).toMatchObject({ nightsTotal: evening.weekdayPrice });
+  expect((await entries()).at(-1)).toBe("blocked 2027-02-11 2027-02-15");
+});
+
+test("the night before a 9 am slot is blocked up to its start", async () => {
+  const early = { ...daySlot, startTime: "09:00" };
+  const { owner, params, record } = await ownedListing(market, { slots: [early] });
+  await record({ checkIn: "2027-02-10", slotId: early.id });
+  await owner.call(api.blockNights, { params, body: { from: "2027-02-09", to: "2027-02-09" } });
+
+  expect((await owner.call(api.getHostCalendar, { params, query: week })).entries).toMatchObject([
+    { kind: "blocked", startsAt: "2027-02-09T06:30:00.000Z", endsAt: "2027-02-10T03:30:00.000Z" },
+    { kind: "own", startsAt: "2027-02-10T03:30:00.000Z" },
   ]);
 });
 

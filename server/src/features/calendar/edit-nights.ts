@@ -6,11 +6,12 @@ import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { lockOwnProperty } from "../listings/lock-property";
-import { nightsShared, occupantsOf } from "./occupants";
+import { readEntries } from "./entries";
 
-type Edit = (tx: Tx, taken: { booked: IsoDate[]; held: IsoDate[] }, now: Date) => Promise<void>;
+export type Taken = Record<"stays" | "holds", Awaited<ReturnType<typeof readEntries>>>;
+type Edit = (tx: Tx, taken: Taken, now: Date) => Promise<void>;
 
-/** Runs an owner's edit under the property's lock, and tells it which of its nights guests have. */
+/** Runs an owner's edit under the property's lock, and tells it what guests have of its nights. */
 export function editNights(
   { db, clock }: Deps,
   ownerId: string,
@@ -27,11 +28,9 @@ export function editNights(
       throw invalid("to", `The calendar reaches ${calendarDaysAhead} days ahead.`);
     }
 
-    const period = periodOf(nights);
-    const occupants = await occupantsOf(tx, { propertyId, ...period, now });
-    const stays = occupants.filter(({ kind }) => kind === "stay" || kind === "own");
-    const holds = occupants.filter(({ kind }) => kind === "hold");
-    await edit(tx, { booked: nightsShared(period, stays), held: nightsShared(period, holds) }, now);
+    const entries = await readEntries(tx, { propertyId, ...periodOf(nights), now });
+    const stays = entries.filter(({ kind }) => ["booked", "requested", "own"].includes(kind));
+    await edit(tx, { stays, holds: entries.filter(({ kind }) => kind === "held") }, now);
   });
 }
 

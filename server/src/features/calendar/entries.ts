@@ -1,7 +1,10 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import { nightsOf } from "@amrai/core/nights";
 import { sql } from "kysely";
+import type { Db } from "../../platform/database";
+import { statement } from "../../platform/statement";
 import { takes } from "./occupancy";
+import type { Question } from "./occupancy";
 
 type EntryRow = Pick<CalendarEntry, "kind" | "sourceId" | "name" | "slotName"> & {
   startsAt: string;
@@ -36,3 +39,18 @@ export function presentEntry(row: EntryRow) {
   const { from, to } = nightsOf({ startsAt, endsAt });
   return { kind, sourceId, name, slotName, startsAt, endsAt, from, to };
 }
+
+export async function readEntries(db: Db, question: Question) {
+  return (await selectEntries(db, question)).flatMap(({ entries }) => entries.map(presentEntry));
+}
+
+const selectEntries = statement<Question>()((db, arg) =>
+  db.selectNoFrom(
+    entriesIn({
+      propertyId: arg("propertyId"),
+      startsAt: arg("startsAt"),
+      endsAt: arg("endsAt"),
+      now: arg("now"),
+    }).as("entries"),
+  ),
+);

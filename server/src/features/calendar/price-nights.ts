@@ -1,11 +1,12 @@
 import type { setNightPrices } from "@amrai/core/contract/calendar";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { weekdayOf } from "@amrai/core/dates";
-import { eachNight } from "@amrai/core/nights";
+import { eachNight, periodOf } from "@amrai/core/nights";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
 import { editNights, refuseBooked } from "./edit-nights";
+import { nightsShared } from "./occupants";
 
 export function priceNights(
   deps: Deps,
@@ -13,7 +14,8 @@ export function priceNights(
   propertyId: string,
   { price, weekdays, skipBooked, ...nights }: RequestOf<typeof setNightPrices>["body"],
 ) {
-  return editNights(deps, ownerId, propertyId, nights, async (tx, { booked }) => {
+  return editNights(deps, ownerId, propertyId, nights, async (tx, { stays }) => {
+    const booked = nightsShared(periodOf(nights), stays);
     const chosen = eachNight(nights).filter((date) => weekdays?.includes(weekdayOf(date)) ?? true);
     if (chosen.length === 0) throw invalid("weekdays", "None of these nights is on a chosen day.");
     const dates = chosen.filter((date) => !booked.includes(date));
