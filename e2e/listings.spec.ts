@@ -1,5 +1,6 @@
-import { getListing } from "@amrai/core/contract/listings";
+import { createListing, getListing } from "@amrai/core/contract/listings";
 import { rupees } from "@amrai/core/money";
+import sharp from "sharp";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { newestCode, signUp, signUpReviewer } from "../test/support/people";
 import { approveCase, submitForReview } from "./support/become-a-host";
@@ -137,6 +138,32 @@ test("an owner pauses a listing, sets it up for celebrations, and changes its co
   await press(page, "Done");
   await expect(shown(page, "In review")).toBeVisible();
   expect((await owner.call(getListing, { params })).cover).toEqual(photos[2]);
+});
+
+test("a browser shrinks photos that are too big for the server, and keeps them upright", async ({
+  page,
+  market,
+  open,
+}) => {
+  const owner = await signUp(market);
+  const params = await owner.call(createListing, { body: {} });
+  const plain = (width: number, height: number) =>
+    sharp({ create: { width, height, channels: 3, background: "green" } });
+  const files = await Promise.all([
+    plain(9248, 6936).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    plain(6240, 4160).jpeg({ progressive: true }).toBuffer(),
+  ]);
+  await open(`/host/listings/${params.id}`, owner);
+  await press(page, /^Photos/);
+  await chooseFiles(page, "Add photos", files);
+
+  const photos = async () => (await owner.call(getListing, { params })).photos;
+  await expect.poll(photos, { timeout: 60_000 }).toHaveLength(2);
+  const stored = await fetch(market.url + (await photos())[0]!.url);
+  expect(await sharp(await stored.arrayBuffer()).metadata()).toMatchObject({
+    width: 1440,
+    height: 1920,
+  });
 });
 
 test("new bank details take an emailed code, and wait for review", async ({

@@ -1,17 +1,49 @@
-import { launchImageLibrary } from "react-native-image-picker";
-import type { PhotoPicker } from "../device/services";
+import { sentPhoto } from "@amrai/core/contract/media";
+import { getDocumentAsync } from "expo-document-picker";
+import type { PhotoPicker, PickedFile } from "../device/services";
 
+/** The image picker's web version gives no file names, and decodes every photo at once. */
 export const photoPicker: PhotoPicker = {
   hasCamera: false,
   async pick(_source, limit) {
-    const { assets = [] } = await launchImageLibrary({ mediaType: "photo", selectionLimit: limit });
-    // Here the picker gives nothing but a data URL.
-    const files = assets.slice(0, limit).map(({ uri = "" }, index) => ({
-      uri,
-      name: `Photo ${index + 1}`,
-      type: uri.slice("data:".length, uri.indexOf(";")),
-      size: Math.floor((uri.length - uri.indexOf(",") - 3) * 0.75),
-    }));
+    const { output } = await getDocumentAsync({
+      type: "image/*",
+      multiple: limit > 1,
+      base64: false,
+    });
+    const chosen = Array.from(output ?? []);
+    const files = [];
+    // One at a time, since a decoded photo can take 250 MB.
+    for (const file of chosen) files.push(await toSend(file));
     return files.length > 0 ? { status: "picked", files } : { status: "cancelled" };
   },
 };
+
+/** A file that the browser can't draw goes as it is, and the server says what is wrong with it. */
+async function toSend(file: File): Promise<PickedFile> {
+  const sent = await shrunk(file).catch(() => file);
+  return { uri: await dataUrlOf(sent), name: file.name, type: sent.type, size: sent.size };
+}
+
+async function shrunk(file: File) {
+  const upright = await createImageBitmap(file);
+  const scale = Math.min(1, sentPhoto.longestSide / Math.max(upright.width, upright.height));
+  const [width, height] = [Math.ceil(upright.width * scale), Math.ceil(upright.height * scale)];
+  const canvas = new OffscreenCanvas(width, height);
+  const pen = canvas.getContext("2d");
+  if (!pen) return file;
+  // JPEG has no transparency, which would otherwise come out black.
+  Object.assign(pen, { fillStyle: "white", imageSmoothingQuality: "high" });
+  pen.fillRect(0, 0, width, height);
+  pen.drawImage(upright, 0, 0, width, height);
+  upright.close();
+  return canvas.convertToBlob({ type: "image/jpeg", quality: sentPhoto.quality });
+}
+
+function dataUrlOf(blob: Blob) {
+  const reader = new FileReader();
+  reader.readAsDataURL(blob);
+  return new Promise<string>((resolve) => {
+    reader.onloadend = () => resolve(typeof reader.result === "string" ? reader.result : "");
+  });
+}

@@ -8,9 +8,10 @@ const tints = [tones.success, tones.accent, tones.info, tones.warning];
 /** A person's initial, in a colour that is the same wherever they appear. */
 export function Avatar({ name, size = 40 }: { name: string; size?: number }) {
   const colors = useColors();
-  const [initial = "?"] = name.trim().toUpperCase();
   // Reviews and shared pages know only the first name.
-  const tint = (initial.charCodeAt(0) + firstName(name).length) % tints.length;
+  const known = firstName(name.trim());
+  const [initial = "?"] = known.toUpperCase();
+  const tint = (initial.charCodeAt(0) + known.length) % tints.length;
   const { ink, ground } = tints[tint] ?? tones.info;
   return (
     <Stack

@@ -1,3 +1,4 @@
+import { digitsIn } from "@amrai/core/typing";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -22,7 +23,7 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 999 }: St
   const [typed, setTyped] = useState<string>();
   const change = (count: number) => onChange(Math.min(max, Math.max(min, count)));
   const type = (text: string) => {
-    const digits = text.replace(/\D/g, "");
+    const digits = digitsIn(text);
     setTyped(Number(digits) > max ? String(max) : digits);
     if (digits) change(Number(digits));
   };
@@ -43,7 +44,6 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 999 }: St
         aria-label={label}
         inputMode="numeric"
         selectTextOnFocus
-        maxLength={String(max).length}
         value={typed ?? String(value)}
         onChangeText={type}
         onBlur={() => setTyped(undefined)}

@@ -6,6 +6,9 @@ import { route } from "./route";
 /** For any picture that people send: a listing's photo, or a photo of an ID. */
 export const photoLimits = { maxBytes: 10 * 1024 * 1024, maxMegapixels: 52 };
 
+/** What the app shrinks a photo to: more than the server keeps, and a fraction of a camera's upload. */
+export const sentPhoto = { longestSide: 2560, quality: 0.85 };
+
 export const photoSizes = ["full", "card", "thumb"] as const;
 export type PhotoSize = (typeof photoSizes)[number];
 

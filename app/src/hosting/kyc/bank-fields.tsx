@@ -23,8 +23,12 @@ export function BankFields<Values extends TypedBank>({ form }: { form: Form<Valu
         label="Account holder"
         hint="In English letters, as your bank prints it."
       />
-      <TextField {...field("bankAccount")} kind="digits" label="Account number" />
-      <TextField {...field("bankAccountAgain")} kind="digits" label="Confirm account number" />
+      <TextField {...field("bankAccount")} kind="mostlyDigits" label="Account number" />
+      <TextField
+        {...field("bankAccountAgain")}
+        kind="mostlyDigits"
+        label="Confirm account number"
+      />
       <TextField
         {...field("ifsc")}
         kind="capitals"

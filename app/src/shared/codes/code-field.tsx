@@ -1,3 +1,4 @@
+import { digitsIn } from "@amrai/core/typing";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { StyleSheet, TextInput } from "react-native";
@@ -24,7 +25,7 @@ export function CodeField<Values extends FieldValues>(props: FieldOf<Values> & C
   const code: string = value ?? "";
 
   function type(text: string) {
-    const digits = text.replace(/\D/g, "");
+    const digits = digitsIn(text);
     // Typing on after a full code, which was wrong, starts another.
     const isAnother = code.length === codeLength && digits.length > codeLength;
     const next = digits.slice(isAnother ? codeLength : 0).slice(0, codeLength);

@@ -1,4 +1,5 @@
 import type { FieldValues } from "react-hook-form";
+import { Platform } from "react-native";
 import type { TextInputProps } from "react-native";
 import { Input } from "./input";
 import type { InputProps } from "./input";
@@ -11,6 +12,15 @@ const kinds = {
   email: { inputMode: "email", autoComplete: "email", autoCapitalize: "none", autoCorrect: false },
   phone: { inputMode: "tel", autoComplete: "tel" },
   digits: { inputMode: "numeric", autoComplete: "off" },
+  /** Some co-operative banks' account numbers have letters, which a number pad can't type. */
+  mostlyDigits: {
+    keyboardType: Platform.select({
+      ios: "numbers-and-punctuation",
+      android: "visible-password",
+    } as const),
+    autoComplete: "off",
+    autoCorrect: false,
+  },
   capitals: { autoCapitalize: "characters", autoComplete: "off", autoCorrect: false },
   link: { inputMode: "url", autoCapitalize: "none", autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
