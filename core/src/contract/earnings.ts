@@ -34,6 +34,8 @@ const dashboard = object({
   /** From refunds made after a payout; it is taken from the next ones. */
   debt: paise,
   pendingRequests: integer(),
+  /** Imported calendars that have not synced for hours. */
+  stalledCalendars: list(object({ id, name: string(), propertyId: id, propertyName: string() })),
 });
 export type Dashboard = Infer<typeof dashboard>;
 

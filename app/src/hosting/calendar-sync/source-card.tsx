@@ -56,8 +56,11 @@ export function SourceCard({ source }: { source: CalendarSource }) {
       {skipped.length > 0 && (
         <Notice
           tone="warning"
-          title="Some dates were left out"
-          message={[...skipped, "Block those nights yourself if they are taken."].join("\n")}
+          title="Some events can't be read"
+          message={[
+            ...skipped,
+            "Nights that they took before stay closed. Block any others yourself.",
+          ].join("\n")}
         />
       )}
       <Row gap={3}>

@@ -32,10 +32,34 @@ export function BusinessSummary({ dashboard }: { dashboard: Dashboard }) {
       <Stack flex gap={3}>
         <WaitingRequests count={dashboard.pendingRequests} />
         {dashboard.failedPayouts > 0 && <FailedPayouts {...dashboard} />}
+        {dashboard.stalledCalendars.map((calendar) => (
+          <StalledCalendar key={calendar.id} {...calendar} />
+        ))}
         {!isWide && earnings}
         <MoneyLinks />
       </Stack>
     </Row>
+  );
+}
+
+function StalledCalendar({
+  name,
+  propertyId,
+  propertyName,
+}: Dashboard["stalledCalendars"][number]) {
+  const nav = useNav();
+  return (
+    <Notice
+      tone="warning"
+      title={`${name} has stopped syncing`}
+      message={`Nights sold there may still be on sale at ${propertyName}.`}
+    >
+      <Button
+        variant="link"
+        label="Check the link"
+        onPress={() => nav.go("CalendarSync", { id: propertyId })}
+      />
+    </Notice>
   );
 }
 

@@ -5,6 +5,7 @@ import type {
   importCalendarFile,
 } from "@amrai/core/contract/calendar-sync";
 import { dateInIndia } from "@amrai/core/dates";
+import { plainly, unwrapped } from "@amrai/core/typing";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
@@ -21,7 +22,7 @@ export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
   const { db, clock, vault } = deps;
   const { name, address } = call.body;
   const { ownerId, propertyId, exportPath } = await admit(deps, call);
-  const url = URL.parse(address.replace(/^webcals?:/i, "https:"));
+  const url = URL.parse(unwrapped(plainly(address)).replace(/^webcals?:/i, "https:"));
   if (!url) throw invalid("address", "Paste the whole link. It starts with https:// or webcal://.");
   if (url.pathname === exportPath) {
     throw invalid("address", "This is this property's own link. Paste it into the other site.");
@@ -47,9 +48,9 @@ export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
     const source = await tx
       .insertInto("calendarSources")
       .values({ propertyId, name, site: url.hostname, sealedAddress, triedAt: now, createdAt: now })
-      .returning(["id", "name", "digest"])
+      .returning("id")
       .executeTakeFirstOrThrow();
-    await storeReading(tx, property, source, reading, now);
+    await storeReading(tx, property, source.id, reading, now);
     return readSource(tx, ownerId, source.id);
   });
 }
@@ -69,9 +70,9 @@ export async function importFile(deps: Deps, call: Call<typeof importCalendarFil
       .onConflict((clash) =>
         clash.column("propertyId").where("site", "is", null).doUpdateSet({ triedAt: now }),
       )
-      .returning(["id", "name", "digest"])
+      .returning("id")
       .executeTakeFirstOrThrow();
-    await storeReading(tx, property, source, reading, now);
+    await storeReading(tx, property, source.id, reading, now);
     return readSource(tx, ownerId, source.id);
   });
 }

@@ -13,6 +13,16 @@ import { lockOwnProperty } from "../listings/lock-property";
 
 export const exportPathOf = (token: string) => addressOf(getCalendarExport, { params: { token } });
 
+/** Imported nights would let two sites keep each other blocked, and a hold ends before any site looks. */
+export const exportedKinds = ["stay", "own", "block"] as const;
+
+/** A booking is known by its id, and a block by when it starts. */
+export function exportedUid(propertyId: string, idOrStart: string | Date) {
+  const identity =
+    idOrStart instanceof Date ? `${propertyId} ${idOrStart.toISOString()}` : idOrStart;
+  return `${hash("sha256", identity).slice(0, 32)}@amrai`;
+}
+
 export const renewExport = ({ db }: Deps, ownerId: string, propertyId: string) =>
   db.transaction().execute(async (tx) => {
     await lockOwnProperty(tx, ownerId, propertyId);
@@ -30,13 +40,17 @@ export async function exportCalendar({ db, clock }: Deps, token: string): Promis
   const [found] = await selectTaken(db, { token, now });
   if (!found) throw notFound("calendar");
 
+  const readUpTo = Math.max(...found.taken.map(({ id }) => id));
+  if (readUpTo > found.readUpTo) {
+    await db.updateTable("calendarExports").set({ readUpTo }).where("token", "=", token).execute();
+  }
+
   const stamp = ICAL.Time.fromJSDate(now, true).toString();
   const events = found.taken.map(({ source, starts, ends }) => {
     const startsAt = new Date(starts);
     const { from, to } = nightsOf({ startsAt, endsAt: new Date(ends) });
-    const identity = source ?? `${found.propertyId} ${startsAt.toISOString()}`;
     const properties = [
-      ["uid", {}, "text", `${hash("sha256", identity).slice(0, 32)}@amrai`],
+      ["uid", {}, "text", exportedUid(found.propertyId, source ?? startsAt)],
       ["dtstamp", {}, "date-time", stamp],
       ["dtstart", {}, "date", from],
       ["dtend", {}, "date", addDays(to, 1)],
@@ -58,13 +72,13 @@ const selectTaken = statement<{ token: string; now: Date }>()((db, arg) =>
     .selectFrom("calendarExports as export")
     .select((eb) => [
       "propertyId",
+      "readUpTo",
       jsonArrayFrom(
         eb
           .selectFrom("occupancy as o")
-          .select(["sourceId as source", "startsAt as starts", "endsAt as ends"])
+          .select(["id", "sourceId as source", "startsAt as starts", "endsAt as ends"])
           .whereRef("o.propertyId", "=", "export.propertyId")
-          // Imported nights would let two sites keep each other blocked, and a hold ends before any site looks.
-          .where("kind", "in", ["stay", "own", "block"])
+          .where("kind", "in", exportedKinds)
           .where("endsAt", ">", arg("now"))
           .orderBy("endsAt"),
       ).as("taken"),

@@ -1,9 +1,9 @@
 import { acceptRequest } from "@amrai/core/contract/booking-answers";
 import { getBooking } from "@amrai/core/contract/bookings";
-import { blockNights } from "@amrai/core/contract/calendar";
+import { blockNights, unblockNights } from "@amrai/core/contract/calendar";
 import * as api from "@amrai/core/contract/calendar-sync";
 import { listNotifications } from "@amrai/core/contract/notifications";
-import { editOwnBooking } from "@amrai/core/contract/own-bookings";
+import { cancelOwnBooking, editOwnBooking } from "@amrai/core/contract/own-bookings";
 import ical from "node-ical";
 import { afterAll, describe, expect, test } from "vitest";
 import { book, hold, pay } from "../../../../test/support/bookings";
@@ -85,6 +85,69 @@ describe("an import that clashes", () => {
     });
     const accepted = await owner.call(acceptRequest, { params, body: { despiteClash: true } });
     expect(accepted.status).toBe("confirmed");
+  });
+});
+
+describe("a site that repeats our export", () => {
+  async function linked(overrides = {}) {
+    const scene = await setUp(overrides);
+    const { owner, params } = scene;
+    const { exportPath } = await owner.call(api.renewCalendarExport, { params });
+    return {
+      ...scene,
+      readExport: async () => (await fetch(market.url + exportPath)).text(),
+      shows: (rawBody: string) => owner.call(api.importCalendarFile, { params, rawBody }),
+    };
+  }
+  const titled = (title: string, checkOut = weekend.checkOut) =>
+    calendarOf(stayEvent(weekend.checkIn, checkOut, `SUMMARY:${title}`));
+
+  test("under our UIDs takes nothing, even after the nights have opened here", async () => {
+    const { owner, params, property, guest, record, readExport, shows, alerts, entries } =
+      await linked();
+    await book(market, guest, property, weekend);
+    const { id } = await record({ checkIn: "2027-04-02", checkOut: "2027-04-04" });
+    const nights = { from: "2027-03-01", to: "2027-03-03" };
+    await owner.call(blockNights, { params, body: nights });
+    const echo = await readExport();
+    await shows(echo);
+    expect(await alerts()).toEqual([]);
+
+    await owner.call(cancelOwnBooking, { params: { id } });
+    await owner.call(unblockNights, { params, query: nights });
+    await shows(echo);
+    expect(await entries()).toEqual(["booked 2027-02-12 2027-02-13"]);
+    expect(await (await linked()).shows(echo), "at another property").toMatchObject({ nights: 7 });
+  });
+
+  test("as a closure of its own takes only the nights that aren't ours", async () => {
+    const { owner, property, guest, readExport, shows, entries } = await linked({
+      instantBook: false,
+    });
+    const { id } = await book(market, guest, property, weekend);
+    await readExport();
+    await shows(titled("Airbnb (Not available)", "2027-02-16"));
+    await shows(titled("Airbnb (Not available)", "2027-02-16"));
+    await owner.call(acceptRequest, { params: { id }, body: {} });
+    expect(await entries()).toEqual([
+      "booked 2027-02-12 2027-02-13",
+      "imported 2027-02-14 2027-02-15",
+    ]);
+  });
+
+  test.each([
+    ["Reserved", true],
+    ["CLOSED - Not available", true],
+    ["Airbnb (Not available)", false],
+  ])("may have sold nights titled %j, if the export was read: %s", async (title, wasRead) => {
+    const { property, guest, readExport, shows, alerts, entries } = await linked();
+    await book(market, guest, property, weekend);
+    if (wasRead) await readExport();
+    await shows(titled(title));
+    await readExport();
+    await shows(titled(title));
+    expect(await alerts()).toHaveLength(1);
+    expect(await entries()).toContain("imported 2027-02-12 2027-02-13");
   });
 });
 

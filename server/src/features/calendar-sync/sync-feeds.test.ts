@@ -1,11 +1,13 @@
 import { randomBytes } from "node:crypto";
 import type { ServerResponse } from "node:http";
 import * as api from "@amrai/core/contract/calendar-sync";
+import { getDashboard } from "@amrai/core/contract/earnings";
+import { listNotifications } from "@amrai/core/contract/notifications";
 import { deleteMe } from "@amrai/core/contract/privacy";
 import { sql } from "kysely";
 import { afterAll, expect, test, vi } from "vitest";
 import { ownedListing } from "../../../../test/support/calendar";
-import { calendarOf, startFeedSite, stayEvent } from "../../../../test/support/feeds";
+import { calendarOf, eventOf, startFeedSite, stayEvent } from "../../../../test/support/feeds";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { resealAddresses } from "./reseal-addresses";
@@ -65,6 +67,47 @@ test.each([
   },
 );
 
+test.each([
+  ["its UID", ["UID:a", "DTSTART:soon"]],
+  ["its first night", ["UID:b", "DTSTART;TZID=Mars/Base:20270212T140000"]],
+  ["its check-out", ["DTEND:20270214"]],
+])("an event that becomes unreadable is known by %s, and keeps its nights", async (_, lines) => {
+  const whole = eventOf("UID:a", "DTSTART:20270212", "DTEND:20270214");
+  const { feed, entries, sync } = await importing(calendarOf(whole, march));
+  feed.answer = calendarOf(eventOf(...lines));
+  await sync();
+  expect(await sync()).toMatchObject({ nights: 2, skipped: [expect.any(String)] });
+  expect(await entries()).toEqual(["imported 2027-02-12 2027-02-13"]);
+
+  feed.answer = calendarOf();
+  await sync();
+  expect(await entries()).toEqual([]);
+});
+
+test("a feed that has failed for six hours is told to its owner, once for each outage", async () => {
+  const { owner, feed } = await importing(calendarOf(february));
+  async function alertsAfter(minutes: number, answer: string) {
+    feed.answer = answer;
+    market.clock.advanceMinutes(minutes);
+    await syncDueFeeds(market.deps);
+    const { items } = await owner.call(listNotifications);
+    return items.filter(({ type }) => type === "calendar_stalled");
+  }
+
+  expect(await alertsAfter(345, "<html>")).toEqual([]);
+  expect(await alertsAfter(15, "<html>")).toMatchObject([
+    { body: expect.stringContaining('"Airbnb" for 6 hours') },
+  ]);
+  expect(await alertsAfter(360, "<html>")).toHaveLength(1);
+  await market.settle();
+  expect(market.mail.sent(owner.email)[0]!.subject).toContain("stopped syncing");
+  expect((await owner.call(getDashboard)).stalledCalendars).toMatchObject([{ name: "Airbnb" }]);
+
+  expect(await alertsAfter(15, calendarOf())).toHaveLength(1);
+  expect((await owner.call(getDashboard)).stalledCalendars).toEqual([]);
+  expect(await alertsAfter(360, "<html>")).toHaveLength(2);
+});
+
 test("each source replaces and frees only its own nights", async () => {
   const { owner, params, source, add, entries } = await importing(calendarOf(february));
   const upload = (rawBody: string) => owner.call(api.importCalendarFile, { params, rawBody });
@@ -86,7 +129,7 @@ test("a link that is wrong, repeated or our own is refused as it is added", asyn
   const { exportPath } = await owner.call(api.renewCalendarExport, { params });
   await expect(add("my calendar")).rejects.toThrow("Paste the whole link");
   await expect(add(site.publish("<html>").address)).rejects.toHaveProperty("fields.address");
-  await expect(add(` ${feed.address} `)).rejects.toThrow("already import");
+  await expect(add(` \u202a<${feed.address}>. `)).rejects.toThrow("already import");
   await expect(add(market.url + exportPath)).rejects.toThrow("own link");
   expect((await owner.call(api.getCalendarSync, { params })).sources).toHaveLength(1);
 });

@@ -1,8 +1,8 @@
 import { syncMinutes } from "@amrai/core/contract/calendar-sync";
 import type { syncCalendarFeed } from "@amrai/core/contract/calendar-sync";
-import { after, dateInIndia, minuteMs } from "@amrai/core/dates";
+import { after, dateInIndia, hourMs, minuteMs } from "@amrai/core/dates";
 import pLimit from "p-limit";
-import type { Db } from "../../platform/database";
+import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
@@ -12,11 +12,14 @@ import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { FeedFailure } from "../../ports/feeds";
 import { lockProperty } from "../listings/lock-property";
+import type { LockedProperty } from "../listings/lock-property";
+import { notify } from "../notifications/notify";
 import { readFeed } from "./ical/read-feed";
 import { readSource } from "./sources";
 import { storeReading } from "./store-reading";
 
 const staleAtCheckoutMinutes = 2;
+const stalledAfterHours = 6;
 const feedsAtOnce = 8;
 const maxFeedsARun = 2000;
 /** A run starts no fetch after this, so that it ends before the next minute's run begins. */
@@ -106,8 +109,33 @@ async function syncFeed(deps: Deps, id: string, triedBy?: Date) {
       .set({ settledTry: feed.tries, failure: failed ? outcome.message : null })
       .where("id", "=", id)
       .where("settledTry", "<", feed.tries)
-      .returning(["id", "name", "digest"])
+      .returning("id")
       .executeTakeFirst();
-    if (source && !failed) await storeReading(tx, property, source, outcome, clock.now());
+    if (!source) return;
+    if (failed) await alertIfStalled(tx, property, id, clock.now());
+    else await storeReading(tx, property, id, outcome, clock.now());
   });
+}
+
+/** Tells the owner once, and again only if the feed has worked in between. */
+async function alertIfStalled(tx: Tx, property: LockedProperty, id: string, now: Date) {
+  const feed = await tx
+    .updateTable("calendarSources")
+    .set({ stalled: true })
+    .where("id", "=", id)
+    .where("stalled", "=", false)
+    .where("syncedAt", "<=", after(now, -stalledAfterHours * hourMs))
+    .returning("name")
+    .executeTakeFirst();
+  if (!feed) return;
+  const alert = {
+    userId: property.ownerId,
+    type: "calendar_stalled",
+    title: `A calendar has stopped syncing at ${property.name}`,
+    body: `We haven't been able to read "${feed.name}" for ${stalledAfterHours} hours, so nights sold there since are still on sale here. Check its link.`,
+    link: `/host/listings/${property.id}/calendar-sync`,
+    email: true,
+    topic: "hosting" as const,
+  };
+  await notify(tx, alert, now);
 }

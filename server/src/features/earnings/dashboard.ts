@@ -6,6 +6,7 @@ import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
 
 const chartMonths = 12;
+const mostStalledShown = 5;
 
 interface Figure {
   name: "completed" | "cancelled" | "confirmed" | "own" | "unpaid" | "failed" | "debt" | "requests";
@@ -39,8 +40,20 @@ export async function dashboardOf({ db, clock }: Deps, ownerId: string) {
     failedPayouts: total("failed"),
     debt: Math.max(0, total("debt")),
     pendingRequests: total("requests"),
+    stalledCalendars: await selectStalledCalendars(db, { ownerId }),
   };
 }
+
+const selectStalledCalendars = statement<{ ownerId: string }>()((db, arg) =>
+  db
+    .selectFrom("calendarSources as s")
+    .innerJoin("properties as p", "p.id", "s.propertyId")
+    .select(["s.id", "s.name", "propertyId", "p.name as propertyName"])
+    .where("p.ownerId", "=", arg("ownerId"))
+    .where(sql<boolean>`stalled`)
+    .orderBy("s.syncedAt")
+    .limit(mostStalledShown),
+);
 
 const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>()(
   (_, arg) => sql<Figure>`

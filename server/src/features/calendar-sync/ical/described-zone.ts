@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
 import { turnsOf } from "./follow-rule";
-import type { WallTime, Zone } from "./zones";
+import type { WallTime, Zone } from "./moments";
 
 /** Reads a `VTIMEZONE` a year at a time. ical.js would follow its rules, unbounded, from 1601. */
 export function describedZone(description: ICAL.Component): Zone {

@@ -1,12 +1,12 @@
-import { dayMs } from "@amrai/core/dates";
+import { addDays, dayMs } from "@amrai/core/dates";
 import { periodOfNights } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
 import ICAL from "ical.js";
 import { turnsOf } from "./follow-rule";
 import { ImpossibleEvent } from "./impossible-event";
-import { dateOf, instantOf } from "./parse-event";
-import type { FeedEvent, Moment } from "./parse-event";
-import type { WallTime } from "./zones";
+import { dateMeantBy, dateOf, instantOf, utc } from "./moments";
+import type { Moment, WallTime } from "./moments";
+import type { FeedEvent } from "./parse-event";
 
 type Times = NonNullable<FeedEvent["times"]>;
 
@@ -18,9 +18,10 @@ const maxRepeats = 12_000;
  * another event replaces, gives nothing, so that the caller can pause there too.
  */
 export function* expandEvent(times: Times, replaced: Moment[], window: Period) {
-  const { start, lengthMs, except } = times;
+  const { isAllDay, lengthMs, except } = times;
   const last = window.endsAt.getTime() + dayMs;
-  const isLeftOut = matcher([...except, ...replaced], start);
+  const isLeftOut = (isAllDay ? dateMatcher : timeMatcher)([...except, ...replaced]);
+  const periodFrom = isAllDay ? nightsFrom : hoursFrom;
   let count = 0;
   for (const turn of everyTurn(times, last)) {
     if (++count > maxRepeats) throw new ImpossibleEvent("repeats too often");
@@ -40,24 +41,34 @@ function* everyTurn({ start, rules, also }: Times, last: WallTime): Generator<Mo
   yield* also;
 }
 
-/** A timed event's `UNTIL` is in UTC, while its turns are counted on its own wall clock. */
+/** `UNTIL` may be in UTC, while an event's turns are counted on its own wall clock. */
 function lastTurnOf({ until }: ICAL.Recur, { zone }: Moment): WallTime {
   if (!until) return Infinity;
-  const written = until.toUnixTime() * 1000;
-  if (until.isDate) return written + dayMs - 1;
-  return zone && until.zone === ICAL.Timezone.utcTimezone ? written + zone(written) : written;
+  const wall = until.toUnixTime() * 1000;
+  if (until.isDate) return wall + dayMs - 1;
+  if (until.zone !== ICAL.Timezone.utcTimezone) return wall;
+  return zone ? wall + zone(wall) : Date.parse(dateMeantBy({ wall, zone: utc }));
 }
 
-function matcher(moments: Moment[], start: Moment) {
+function dateMatcher(moments: Moment[]) {
+  const dates = new Set(moments.map(dateMeantBy));
+  return (turn: Moment) => dates.size > 0 && dates.has(dateMeantBy(turn));
+}
+
+function timeMatcher(moments: Moment[]) {
   const keys = new Set(
-    moments.map((moment) => (moment.zone && start.zone ? instantOf(moment) : dateOf(moment.wall))),
+    moments.map((moment) => (moment.zone ? instantOf(moment) : dateOf(moment.wall))),
   );
   return (turn: Moment) =>
     keys.size > 0 && (keys.has(dateOf(turn.wall)) || keys.has(instantOf(turn)));
 }
 
-function periodFrom(turn: Moment, lengthMs: number): Period {
-  if (!turn.zone) return periodOfNights(dateOf(turn.wall), dateOf(turn.wall + lengthMs));
+function nightsFrom(turn: Moment, lengthMs: number): Period {
+  const checkIn = dateMeantBy(turn);
+  return periodOfNights(checkIn, addDays(checkIn, Math.ceil(lengthMs / dayMs)));
+}
+
+function hoursFrom(turn: Moment, lengthMs: number): Period {
   const startsAt = instantOf(turn);
   return { startsAt: new Date(startsAt), endsAt: new Date(startsAt + lengthMs) };
 }

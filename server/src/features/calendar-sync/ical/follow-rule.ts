@@ -1,6 +1,6 @@
 import ICAL from "ical.js";
 import { ImpossibleEvent } from "./impossible-event";
-import type { WallTime } from "./zones";
+import type { WallTime } from "./moments";
 
 /** Enough to find the next 29 February, a day at a time. */
 const maxDatesTried = 1500;

@@ -1,9 +1,9 @@
-import { dayMs } from "@amrai/core/dates";
-import type { IsoDate } from "@amrai/core/dates";
+import { dayMs, daysBetween, minuteMs } from "@amrai/core/dates";
 import ICAL from "ical.js";
 import { ImpossibleEvent } from "./impossible-event";
-import { india, utc } from "./zones";
-import type { FindZone, WallTime, Zone } from "./zones";
+import { dateMeantBy, india, instantOf, isMidnight, utc } from "./moments";
+import type { Moment } from "./moments";
+import type { FindZone } from "./zones";
 
 // Lenient mode reads `DTSTART:20270212`, which some sites write without `VALUE=DATE`.
 ICAL.design.strict = false;
@@ -11,17 +11,7 @@ ICAL.design.strict = false;
 /** For all of an event's rules. It is far above real ones, and ical.js is slow on long ones. */
 const maxRuleLength = 400;
 
-export interface Moment {
-  wall: WallTime;
-  /** A whole date has no zone. */
-  zone: Zone | null;
-}
-
 export type FeedEvent = ReturnType<typeof parseEvent>;
-
-export const instantOf = ({ wall, zone }: Moment): number => wall - (zone ?? india)(wall);
-
-export const dateOf = (wall: WallTime): IsoDate => new Date(wall).toISOString().slice(0, 10);
 
 export function parseEvent(text: string, findZone: FindZone) {
   const rules = text.match(/^RRULE.*/gim)?.join() ?? "";
@@ -30,36 +20,49 @@ export function parseEvent(text: string, findZone: FindZone) {
   const event = ICAL.Component.fromString(text);
   const moments = (name: string) =>
     event.getAllProperties(name).flatMap((property) => momentsIn(property, findZone));
-  const cancelled = String(event.getFirstPropertyValue("status")).toUpperCase() === "CANCELLED";
   return {
     uid: String(event.getFirstPropertyValue("uid")),
+    isClosure: event.hasProperty("summary"),
     /** The turn of a repeating event that this one moves or cancels. */
     replaces: moments("recurrence-id"),
-    times: cancelled ? null : timesOf(event, moments),
+    times: says(event, "status", "CANCELLED") ? null : timesOf(event, moments),
   };
 }
 
 function timesOf(event: ICAL.Component, moments: (name: string) => Moment[]) {
   const [start] = moments("dtstart");
   if (!start) throw new ImpossibleEvent("has no start date");
-  const [end] = moments("dtend");
   const duration = event.getFirstPropertyValue("duration");
+  const durationMs = duration instanceof ICAL.Duration ? duration.toSeconds() * 1000 : 0;
+  const [end = { ...start, wall: start.wall + durationMs }] = moments("dtend");
 
-  let lengthMs = duration instanceof ICAL.Duration ? duration.toSeconds() * 1000 : 0;
-  if (end) {
-    lengthMs = start.zone
-      ? instantOf(end) - instantOf(start)
-      : Date.parse(dateOf(end.wall)) - start.wall;
-  }
+  // Some calendars end a whole day at 23:59 or 23:59:59.
+  const nextMinute = { ...end, wall: (Math.floor(end.wall / minuteMs) + 1) * minuteMs };
+  const lastMidnight = [end, nextMinute].find(isMidnight);
+  const isAllDay =
+    !start.zone ||
+    (isMidnight(start) && lastMidnight !== undefined) ||
+    says(event, "x-microsoft-cdo-alldayevent", "TRUE");
+  // Google marks all-day events as free by default, so only a timed one is taken at its word.
+  if (!isAllDay && says(event, "transp", "TRANSPARENT")) return null;
+
+  const lengthMs = isAllDay
+    ? daysBetween(dateMeantBy(start), dateMeantBy(lastMidnight ?? end)) * dayMs
+    : instantOf(end) - instantOf(start);
   if (lengthMs < 0) throw new ImpossibleEvent("ends before it starts");
-  if (lengthMs === 0 && start.zone) throw new ImpossibleEvent("ends as soon as it starts");
+  if (lengthMs === 0 && !isAllDay) throw new ImpossibleEvent("ends as soon as it starts");
   return {
     start,
-    lengthMs: start.zone ? lengthMs : Math.max(lengthMs, dayMs),
+    isAllDay,
+    lengthMs: lengthMs || dayMs,
     rules: event.getAllProperties("rrule").map((rule) => rule.getFirstValue() as ICAL.Recur),
     also: moments("rdate"),
     except: moments("exdate"),
   };
+}
+
+function says(event: ICAL.Component, name: string, value: string) {
+  return String(event.getFirstPropertyValue(name)).toUpperCase() === value;
 }
 
 /** Reads the values as written, because ical.js would turn 30 February into 2 March. */

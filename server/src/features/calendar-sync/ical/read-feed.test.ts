@@ -1,5 +1,5 @@
 import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
-import { eachNight, nightsOf } from "@amrai/core/nights";
+import { eachNight, joined, nightsOf } from "@amrai/core/nights";
 import { describe, expect, test } from "vitest";
 import { calendarOf, eventOf, stayEvent } from "../../../../../test/support/feeds";
 import { readFeed } from "./read-feed";
@@ -7,11 +7,11 @@ import { readFeed } from "./read-feed";
 const today = "2027-01-04";
 const read = (...events: string[]) => readFeed(calendarOf(...events), today);
 const nightsIn = async (text: string) =>
-  (await readFeed(text, today)).periods.flatMap((period) => eachNight(nightsOf(period)));
+  joined((await readFeed(text, today)).periods).flatMap((period) => eachNight(nightsOf(period)));
 const nights = (...events: string[]) => nightsIn(calendarOf(...events));
 const inIndia = (at: Date) => `${dateInIndia(at)} ${timeInIndia(at)}`;
 const hours = async (...events: string[]) =>
-  (await read(...events)).periods.map(
+  joined((await read(...events)).periods).map(
     (each) => `${inIndia(each.startsAt)} to ${timeInIndia(each.endsAt)}`,
   );
 
@@ -27,6 +27,24 @@ describe("an all-day event", () => {
     ["may give a duration", ["DTSTART;VALUE=DATE:20270212", "DURATION:P3D"], 3],
     ["may leave out its type", ["DTEND:20270214", "DTSTART:20270212"], 2],
     ["counts though marked as free", ["DTSTART;VALUE=DATE:20270212", "TRANSP:TRANSPARENT"], 1],
+    ...[
+      ["its own zone", ";TZID=Asia/Dubai:20270212T000000", ";TZID=Asia/Dubai:20270214T000000"],
+      ["a Windows zone", ";TZID=India Standard Time:20270212T000000", ":20270214T000000"],
+      ["UTC", ":20270212T000000Z", ":20270214T000000Z"],
+      ["India, written in UTC", ":20270211T183000Z", ":20270213T183000Z"],
+      ["India, written in Dubai", ";TZID=Asia/Dubai:20270211T223000", ":20270213T183000Z"],
+      ["India, less a second", ":20270212T000000", ":20270213T235959"],
+    ].map(([zone, start, end]): [string, string[], number] => [
+      `may run between midnights in ${zone}`,
+      [`DTSTART${start}`, `DTEND${end}`, "TRANSP:TRANSPARENT"],
+      2,
+    ]),
+    ["may start and end at one midnight", ["DTSTART:20270212T000000", "DTEND:20270212T000000"], 1],
+    [
+      "may be timed, if Outlook marks it",
+      ["DTSTART:20270211T200000Z", "DTEND:20270213T200000Z", "X-MICROSOFT-CDO-ALLDAYEVENT:TRUE"],
+      2,
+    ],
     ["is skipped if cancelled", ["DTSTART;VALUE=DATE:20270212", "STATUS:CANCELLED"], 0],
     [
       "takes no length from its alarm",
@@ -55,9 +73,25 @@ describe("a timed event takes its hours in India", () => {
       "2027-02-12 14:30 to 16:30",
     ],
     ["in its summer", "DTSTART;TZID=Europe/London:20270712T090000", "2027-07-12 13:30 to 15:30"],
+    ["from midnight", "DTSTART:20270212T000000", "2027-02-12 00:00 to 02:00"],
+    [
+      "in a Windows zone that the file doesn't describe",
+      "DTSTART;TZID=GMT Standard Time:20270712T090000",
+      "2027-07-12 13:30 to 15:30",
+    ],
+    [
+      "in a zone as Windows labels it",
+      'DTSTART;TZID="(UTC+05:30) Chennai, Kolkata, Mumbai, New Delhi":20270212T140000',
+      "2027-02-12 14:00 to 16:00",
+    ],
     ["west of UTC", "DTSTART;TZID=America/St_Johns:20270212T090000", "2027-02-12 18:00 to 20:00"],
   ])("%s", async (_, start, expected) => {
     expect(await hours(eventOf(start, "DURATION:PT2H"))).toEqual([expected]);
+  });
+
+  test.each(["DURATION:PT15M", "DURATION:PT0S"])("unless it is marked free: %s", async (length) => {
+    const reminder = eventOf("DTSTART:20270910T160000", length, "TRANSP:TRANSPARENT");
+    expect(await read(reminder)).toMatchObject({ periods: [], skipped: [] });
   });
 
   test("in a zone that only the file describes", async () => {
@@ -99,6 +133,32 @@ describe("a repeating event", () => {
     );
     expect(taken).toHaveLength(109);
     expect(taken).toEqual(expect.arrayContaining(["2027-01-09", "2028-02-05"]));
+  });
+
+  const saturdays = (...lines: string[]) =>
+    nights(eventOf("DTSTART;VALUE=DATE:20270904", "DTEND;VALUE=DATE:20270905", ...lines));
+  const september = (...days: string[]) => days.map((day) => `2027-09-${day}`);
+
+  test.each([
+    ["India's midnight", "20270924T183000Z", "25"],
+    ["Dubai's", "20270924T200000Z", "25"],
+    ["Auckland's", "20270924T120000Z", "25"],
+    ["California's", "20270925T070000Z", "25"],
+    ["the midnight before", "20270923T183000Z", "18"],
+    ["the last second before it", "20270924T182959Z", "18"],
+  ])("that is all-day and ends at %s (%s) last takes the %sth", async (_, until, last) => {
+    const taken = await saturdays(`RRULE:FREQ=WEEKLY;UNTIL=${until};BYDAY=SA`);
+    expect(taken).toEqual(september(...new Set(["04", "11", "18", last])));
+  });
+
+  test("that is all-day loses and gains the dates whose midnights it names in UTC", async () => {
+    expect(
+      await saturdays(
+        "RRULE:FREQ=DAILY;COUNT=3",
+        "EXDATE:20270904T183000Z",
+        "RDATE:20270909T183000Z",
+      ),
+    ).toEqual(september("04", "06", "10"));
   });
 
   test("keeps its wall time, loses its exceptions and follows its moves", async () => {

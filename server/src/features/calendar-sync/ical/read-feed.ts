@@ -1,6 +1,7 @@
+import { hash } from "node:crypto";
 import { addDays, isIsoDate } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
-import { calendarDaysAhead, overlapOf, periodOf } from "@amrai/core/nights";
+import { calendarDaysAhead, joined, overlapOf, periodOf } from "@amrai/core/nights";
 import { overlaps } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
 import { formatDay } from "@amrai/core/wording";
@@ -8,17 +9,29 @@ import { FeedFailure } from "../../../ports/feeds";
 import { expandEvent } from "./expand-event";
 import { ImpossibleEvent } from "./impossible-event";
 import { inSlices } from "./in-slices";
+import type { Moment } from "./moments";
 import { parseEvent } from "./parse-event";
-import type { FeedEvent, Moment } from "./parse-event";
+import type { FeedEvent } from "./parse-event";
 import { splitCalendar } from "./split-calendar";
 import { zoneFinder } from "./zones";
 
 export interface Reading {
-  /** In order, and none overlaps another. */
-  periods: Period[];
+  periods: EventPeriod[];
+  /** What can still be told of each event that was left out: its first and last nights. */
+  unreadable: { event: EventPeriod["event"]; nights: IsoDate[] }[];
   /** A sentence for each event that was left out. */
   skipped: string[];
 }
+
+export interface EventPeriod extends Period {
+  /** The `eventKey` of the event that takes this time, if it has a UID. */
+  event: string | null;
+  /** Its title says that nobody has booked the time. */
+  isClosure?: boolean;
+}
+
+/** A UID may hold a guest's details, so only its hash is kept. */
+export const eventKey = (uid: string) => hash("sha256", uid.toLowerCase()).slice(0, 16);
 
 const daysKeptBack = 31;
 const maxPeriods = 20_000;
@@ -33,9 +46,12 @@ export function readFeed(text: string, today: IsoDate): Promise<Reading> {
 function* read(text: string, window: Period): Generator<undefined, Reading> {
   const { events, zones } = splitCalendar(text);
   const findZone = zoneFinder(zones);
-  const skipped: string[] = [];
-  const skip = (index: number, error: unknown) =>
-    skipped.push(nameFault(events[index] ?? "", index, error));
+  const { periods, unreadable, skipped }: Reading = { periods: [], unreadable: [], skipped: [] };
+  const skip = (index: number, error: unknown) => {
+    const eventText = events[index] ?? "";
+    unreadable.push({ event: keyIn(eventText), nights: endNightsIn(eventText) });
+    skipped.push(nameFault(eventText, index, error));
+  };
 
   const parsed = new Map<number, FeedEvent>();
   const replaced = new Map<string, Moment[]>();
@@ -51,10 +67,11 @@ function* read(text: string, window: Period): Generator<undefined, Reading> {
     }
   }
 
-  const periods: Period[] = [];
   for (const [index, event] of parsed) {
     try {
-      periods.push(...(yield* periodsOf(event, replaced.get(event.uid) ?? [], window)));
+      const taken = yield* periodsOf(event, replaced.get(event.uid) ?? [], window);
+      const origin = { event: keyIn(events[index] ?? ""), isClosure: event.isClosure };
+      periods.push(...joined(taken).map((period) => ({ ...period, ...origin })));
     } catch (error) {
       skip(index, error);
     }
@@ -62,7 +79,7 @@ function* read(text: string, window: Period): Generator<undefined, Reading> {
       throw new FeedFailure("This calendar has too many events to be one property's bookings.");
     }
   }
-  return { periods: merge(periods), skipped: shorten(skipped) };
+  return { periods, unreadable, skipped: shorten(skipped) };
 }
 
 function* periodsOf({ times, replaces }: FeedEvent, replaced: Moment[], window: Period) {
@@ -75,10 +92,27 @@ function* periodsOf({ times, replaces }: FeedEvent, replaced: Moment[], window: 
   return periods;
 }
 
+// These three look at an event's text, so that they also work on one that can't be parsed.
+function keyIn(event: string) {
+  const [, uid] = /^UID[^:\n]*:(.+)/im.exec(event) ?? [];
+  return uid === undefined ? null : eventKey(uid);
+}
+
+function endNightsIn(event: string) {
+  const [start, end] = [dateIn(event, "DTSTART"), dateIn(event, "DTEND")];
+  return [start, end && addDays(end, -1)].filter((night) => night !== undefined);
+}
+
+function dateIn(event: string, name: "DTSTART" | "DTEND") {
+  const [, ...parts] =
+    new RegExp(`^${name}.*:(\\d{4})-?(\\d\\d)-?(\\d\\d)`, "im").exec(event) ?? [];
+  return isIsoDate(parts.join("-")) ? parts.join("-") : undefined;
+}
+
 /** An owner finds an event by its date. Only one without a date goes by its place. */
 function nameFault(event: string, index: number, error: unknown) {
-  const date = /^DTSTART.*:(\d{4})(\d\d)(\d\d)/im.exec(event)?.slice(1).join("-") ?? "";
-  const which = isIsoDate(date)
+  const date = dateIn(event, "DTSTART");
+  const which = date
     ? `event on ${formatDay(date)} ${date.slice(0, 4)}`
     : `calendar's ${ordinal(index + 1)} event`;
   return `The ${which} ${error instanceof ImpossibleEvent ? error.message : "can't be read"}.`;
@@ -91,14 +125,4 @@ const ordinal = (place: number) => `${place}${endings[ordinals.select(place)] ??
 function shorten(faults: string[]) {
   const more = faults.length - maxEventsNamed;
   return more > 0 ? [...faults.slice(0, maxEventsNamed), `And ${more} more.`] : faults;
-}
-
-function merge(periods: Period[]) {
-  const merged: Period[] = [];
-  for (const period of periods.sort((a, b) => a.startsAt.getTime() - b.startsAt.getTime())) {
-    const last = merged.at(-1);
-    if (!last || last.endsAt < period.startsAt) merged.push(period);
-    else if (last.endsAt < period.endsAt) last.endsAt = period.endsAt;
-  }
-  return merged;
 }

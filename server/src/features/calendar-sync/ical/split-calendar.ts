@@ -2,11 +2,13 @@ import { FeedFailure } from "../../../ports/feeds";
 
 const fold = /\n[ \t]/g;
 const needed =
-  /^(BEGIN|END|UID|STATUS|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETFROM|TZOFFSETTO)[:;]/i;
+  /^(BEGIN|END|UID|STATUS|TRANSP|X-MICROSOFT-CDO-ALLDAYEVENT|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETFROM|TZOFFSETTO)[:;]/i;
+/** The titles that sites give to nights that are closed and not sold. Booking.com's means either. */
+const closureTitle = /^SUMMARY:(Airbnb \(Not available\)|Not available|Unavailable|Blocked)$/i;
 
 /**
  * Cuts a calendar into its events and time zones, so that one broken event can't fail the rest.
- * Titles, descriptions and every other line that may name a guest are dropped here.
+ * Every line that may name a guest is dropped here, so only a closure keeps its title.
  */
 export function splitCalendar(text: string): { events: string[]; zones: string[] } {
   const lines = text
@@ -17,7 +19,7 @@ export function splitCalendar(text: string): { events: string[]; zones: string[]
     .join("\n")
     .replace(fold, "")
     .split("\n")
-    .filter((line) => needed.test(line));
+    .filter((line) => needed.test(line) || closureTitle.test(line));
 
   if (lines[0]?.toUpperCase() !== "BEGIN:VCALENDAR") throw new FeedFailure(whatItIsInstead(text));
   if (lines.at(-1)?.toUpperCase() !== "END:VCALENDAR") throw cutShort();

@@ -1,23 +1,18 @@
-import { instantAt } from "@amrai/core/dates";
 import ICAL from "ical.js";
+import { WINDOWS_TO_IANA_MAP } from "windows-iana";
 import { describedZone } from "./described-zone";
-
-/** A reading of some place's wall clock, counted in milliseconds as if that place were on UTC. */
-export type WallTime = number;
-
-/** How far a zone's clock is ahead of UTC, in milliseconds, when it shows a given time. */
-export type Zone = (wall: WallTime) => number;
+import type { Zone } from "./moments";
 
 export type FindZone = (name: string) => Zone | undefined;
 
-export const utc: Zone = () => 0;
-export const india: Zone = () => -instantAt("1970-01-01", "00:00").getTime();
-
-/** Feeds often name a zone without describing it, and Outlook describes zones under its own names. */
+/** Feeds often name a zone without describing it, and Outlook and Exchange use Windows' names. */
 export function zoneFinder(descriptions: string[]): FindZone {
   const found = new Map<string, Zone | undefined>();
   return (name) => {
-    if (!found.has(name)) found.set(name, knownZone(name) ?? zoneAmong(descriptions, name));
+    if (!found.has(name)) {
+      const zone = knownZone(name) ?? zoneAmong(descriptions, name) ?? windowsZone(name);
+      found.set(name, zone ?? zoneOfLabel(name));
+    }
     return found.get(name);
   };
 }
@@ -44,5 +39,18 @@ function zoneAmong(descriptions: string[], name: string): Zone | undefined {
   return description && describedZone(description);
 }
 
+function windowsZone(name: string): Zone | undefined {
+  const wanted = unspaced(name);
+  const main = WINDOWS_TO_IANA_MAP.find(({ windowsName }) => unspaced(windowsName) === wanted);
+  return main && knownZone(main.iana[0]);
+}
+
+/** "(UTC+05:30) Chennai, Kolkata, Mumbai, New Delhi": its cities vary by version and language. */
+function zoneOfLabel(name: string): Zone | undefined {
+  const [, offset] = /^\(?(?:UTC|GMT)([+-]\d\d:\d\d)/i.exec(name) ?? [];
+  if (offset === undefined) return undefined;
+  return () => ICAL.UtcOffset.fromString(offset).toSeconds() * 1000;
+}
+
 /** Lines are trimmed before they are unfolded, so a name may have lost a space. */
-const unspaced = (name: string) => name.replaceAll(" ", "");
+const unspaced = (name: string) => name.replaceAll(" ", "").toLowerCase();
