@@ -51,7 +51,7 @@ async function signUp(
 ) {
   const { token, user } = await deps.db
     .transaction()
-    .execute((tx) => startSession(tx, deps, `${mailbox}@example.com`));
+    .execute((tx) => startSession(tx, deps, `${mailbox}@example.com`, { client: "127.0.0.1" }));
 
   async function call<R extends Route>(route: R, input: Partial<RequestOf<R>>, file?: Buffer) {
     const { body, headers, ...address } = input as Partial<

@@ -25,12 +25,15 @@ export type Session = Infer<typeof session>;
 export const codeMinutes = 10;
 export const codeEntry = object({ code: oneTimeCode });
 
+/** A random secret that the device makes once and keeps. It tells the device from others on its network. */
+const deviceKey = optional(line(16, 100));
+
 export const sendEmailCode = route({
   method: "POST",
   path: "/v1/auth/email-codes",
   summary: "Email a sign-in code",
   access: "anyone",
-  body: object({ email }),
+  body: object({ email, deviceKey }),
 });
 
 export const createSession = route({
@@ -38,7 +41,7 @@ export const createSession = route({
   path: "/v1/auth/sessions",
   summary: "Sign in with an emailed code",
   access: "anyone",
-  body: object({ email, code: oneTimeCode }),
+  body: object({ email, code: oneTimeCode, deviceKey }),
   reply: session,
 });
 
@@ -48,7 +51,7 @@ export const createGoogleSession = route({
   summary:
     "Sign in with Google. Where Google doesn't run the mailbox, repeat with our emailed code",
   access: "anyone",
-  body: object({ idToken: string(4096), code: optional(oneTimeCode) }),
+  body: object({ idToken: string(4096), code: optional(oneTimeCode), deviceKey }),
   reply: object({
     email: string(),
     /** As Google has it, to fill in the first profile form. */

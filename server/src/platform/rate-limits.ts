@@ -42,6 +42,7 @@ export async function countAgainstLimit(
     .executeTakeFirstOrThrow();
   const scale = limit.perClient ? settings.CLIENT_LIMIT_SCALE : 1;
   if (used > limit.most * scale) throw tooMany(limit.message);
+  return used;
 }
 
 export const clearSpentLimits = ({ db, clock }: Deps) =>

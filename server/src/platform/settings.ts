@@ -38,9 +38,23 @@ export const databaseSettings = {
 };
 
 const network = adjusted(string(), (text) => text.trim().ip({ cidr: "optional" }));
-const proxies = parsed(
-  (list) => (list.split(",").some((each) => validate(network, each).fields) ? undefined : list),
-  "Give addresses or ranges, separated by commas, like 127.0.0.1, 10.0.0.0/8",
+const isNetworks = (list: string) =>
+  list.split(",").every((each) => !validate(network, each).fields);
+const proxyAdvice =
+  "Give your proxies' addresses or ranges, separated by commas, like 127.0.0.1, 10.0.0.0/8. With no proxy, give none";
+
+/**
+ * Only a proxy on this machine can reach a server on loopback. Anywhere else there is no safe guess:
+ * believing nobody puts all users under one limit, and believing anybody lets them choose an address.
+ */
+const proxies = adjusted(
+  parsed((list) => (list === "none" || isNetworks(list) ? list : undefined), proxyAdvice),
+  (list, joi) =>
+    list.empty("").when("HOST", {
+      is: joi.string().pattern(/^(localhost|::1|127(\.\d+){3})$/),
+      then: joi.optional().default("127.0.0.0/8, ::1"),
+      otherwise: joi.any().messages({ "any.required": proxyAdvice }),
+    }),
 );
 
 /** What the server itself reads from the environment. An entry point adds its adapters' settings. */
@@ -64,7 +78,7 @@ export const serverSettings = {
   TILE_ATTRIBUTION: withDefault(string(), "© OpenStreetMap contributors"),
   PAYMENT_LIMIT_PAISE: withDefault(integer(100), rupees(5_00_000)),
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed, separated by commas. */
-  TRUSTED_PROXIES: withDefault(proxies, ""),
+  TRUSTED_PROXIES: proxies,
   /** Multiplies every limit that is counted by client address. */
   CLIENT_LIMIT_SCALE: withDefault(integer(1, 1_000_000), 1),
   /** An older app is asked to update. */

@@ -45,11 +45,13 @@ test("a pasted code signs a newcomer in, and their token goes to secure storage"
   const { requests, services } = await renderScreen("/", { user: null, replies });
   await type("Email", " Nisha@Example.com");
   await press("Email me a code");
-  await type("6-digit code", "Your code: 123 456");
+  await type("6-digit code", "Your code: 123 ४५६");
 
   await screen.findByText("Welcome to Amrai");
+  const { deviceKey } = requests.find(({ route }) => route === accounts.sendEmailCode)!.body;
+  expect(deviceKey).toEqual(expect.any(String));
   expect(requests).toContainEqual(
-    expect.objectContaining({ body: { email: user.email, code: "123456" } }),
+    expect.objectContaining({ body: { email: user.email, code: "123456", deviceKey } }),
   );
   await waitFor(() => expect(services.tokenStore.write).toHaveBeenCalledWith("fresh"));
 });

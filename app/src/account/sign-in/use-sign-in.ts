@@ -3,12 +3,14 @@ import type { Session } from "@amrai/core/contract/accounts";
 import { useState } from "react";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
+import { useDeviceKey } from "../../shared/use-device-key";
 import { useSentCode } from "../../shared/codes/use-sent-code";
 
 export type SignInFlow = ReturnType<typeof useSignIn>;
 
 export function useSignIn() {
   const user = useUser();
+  const deviceKey = useDeviceKey();
   const [codeSentTo, setSentTo] = useSentCode("sign-in");
   const [lastEmail, setLastEmail] = useState("");
   const [google, setGoogle] = useState<{ idToken: string; name: string | null }>();
@@ -19,12 +21,14 @@ export function useSignIn() {
   }
 
   async function sendCode(email: string) {
-    await api(sendEmailCode, { body: { email } });
+    await api(sendEmailCode, { body: { email, deviceKey } });
     setSentTo(email);
   }
 
   async function withGoogle(idToken: string, code?: string) {
-    const { email, name, session } = await api(createGoogleSession, { body: { idToken, code } });
+    const { email, name, session } = await api(createGoogleSession, {
+      body: { idToken, code, deviceKey },
+    });
     setGoogle({ idToken, name });
     if (session) finish(session);
     else setSentTo(email);
@@ -44,7 +48,7 @@ export function useSignIn() {
     },
     enterCode: async (email: string, code: string) => {
       if (google) await withGoogle(google.idToken, code);
-      else finish(await api(createSession, { body: { email, code } }));
+      else finish(await api(createSession, { body: { email, code, deviceKey } }));
     },
     startOver: () => {
       setLastEmail(codeSentTo ?? "");

@@ -3,6 +3,7 @@ import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import { registerDevice } from "./devices";
 import { sendFreshCode, sendSignInCode } from "./email-codes";
+import { forgetOldCallers } from "./familiar-callers";
 import { clearExpiredCodes } from "./one-time-codes";
 import { confirmPhone, sendPhoneCode } from "./phone-confirmation";
 import { readProfile, saveProfile } from "./profile";
@@ -11,11 +12,11 @@ import { signInWithGoogle } from "./sign-in-with-google";
 
 export const accounts: Feature = {
   routes: [
-    serve(api.sendEmailCode, (deps, { body, client }) => sendSignInCode(deps, body.email, client)),
-    serve(api.createSession, (deps, { body }) => signInWithCode(deps, body)),
-    serve(api.createGoogleSession, (deps, { body, client }) =>
-      signInWithGoogle(deps, body, client),
+    serve(api.sendEmailCode, (deps, { body: { email, deviceKey }, client }) =>
+      sendSignInCode(deps, email, { client, deviceKey }),
     ),
+    serve(api.createSession, signInWithCode),
+    serve(api.createGoogleSession, signInWithGoogle),
     serve(api.endSession, ({ db }, { viewer }) => signOut(db, viewer.signInId)),
     serve(api.getMe, ({ db }, { viewer }) => readProfile(db, viewer.id)),
     serve(api.updateMe, ({ db }, { viewer, body }) => saveProfile(db, viewer.id, body)),
@@ -26,5 +27,5 @@ export const accounts: Feature = {
     serve(api.sendPhoneCode, (deps, { viewer, client }) => sendPhoneCode(deps, viewer.id, client)),
     serve(api.confirmPhone, (deps, { viewer, body }) => confirmPhone(deps, viewer.id, body.code)),
   ],
-  sweeps: { clearExpiredCodes, clearExpiredSignIns },
+  sweeps: { clearExpiredCodes, clearExpiredSignIns, forgetOldCallers },
 };

@@ -2,7 +2,6 @@ import { randomInt } from "node:crypto";
 import { codeMinutes } from "@amrai/core/contract/accounts";
 import { after, minuteMs } from "@amrai/core/dates";
 import { counted } from "@amrai/core/wording";
-import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { invalid, unavailable } from "../../platform/errors";
 
@@ -12,11 +11,13 @@ const triesPerCode = 5;
 export interface Claim {
   purpose: "sign_in" | "bank_details" | "phone";
   address: string;
+  /** Who asks for the code, or enters it. */
+  by: string;
 }
 
 /**
- * Makes a code, which replaces any earlier one, and hands it to `deliver`. It is sent at once and
- * not by a job, because a job would have to store it.
+ * Makes a code, which replaces only the same caller's last one, and hands it to `deliver`. It is
+ * sent at once and not by a job, because a job would have to store it.
  */
 export async function issueCode(
   deps: Deps,
@@ -27,12 +28,13 @@ export async function issueCode(
   const row = {
     ...hashesOf(deps, claim, code),
     triesLeft: triesPerCode,
+    triesByOthers: 0,
     expiresAt: after(deps.clock.now(), codeMinutes * minuteMs),
   };
   await deps.db
     .insertInto("oneTimeCodes")
     .values(row)
-    .onConflict((clash) => clash.column("key").doUpdateSet(row))
+    .onConflict((clash) => clash.columns(["key", "askedBy"]).doUpdateSet(row))
     .execute();
   await deliver(code).catch((err: unknown) => {
     deps.log.error({ err }, "A code could not be sent");
@@ -42,17 +44,9 @@ export async function issueCode(
 
 /** Uses the code up, or refuses. Call it outside a transaction, so that a wrong try still counts. */
 export async function redeemCode(deps: Deps, claim: Claim, code: string) {
-  const { key, hash } = hashesOf(deps, claim, code);
-  const tried = await deps.db
-    .updateTable("oneTimeCodes")
-    .set({ triesLeft: sql`case when hash = ${hash} then 0 else tries_left - 1 end` })
-    .where("key", "=", key)
-    .where("triesLeft", ">", 0)
-    .where("expiresAt", ">", deps.clock.now())
-    .returning(["hash", "triesLeft"])
-    .executeTakeFirst();
+  const tried = await tryCode(deps, claim, code);
   if (!tried) throw invalid("code", "That code no longer works. Ask for a new one.");
-  if (tried.hash === hash) return;
+  if (tried.isRight) return;
 
   const next =
     tried.triesLeft > 0
@@ -64,7 +58,45 @@ export async function redeemCode(deps: Deps, claim: Claim, code: string) {
 export const clearExpiredCodes = ({ db, clock }: Deps) =>
   db.deleteFrom("oneTimeCodes").where("expiresAt", "<=", clock.now()).execute();
 
-function hashesOf({ vault }: Deps, { purpose, address }: Claim, code: string) {
+/**
+ * A caller who asked for no code tries the newest, since a phone's network can change while its
+ * owner reads their mail. Such tries are counted apart, so that a stranger's can't spoil the code.
+ */
+function tryCode(deps: Deps, claim: Claim, code: string) {
+  const { key, askedBy: caller, hash } = hashesOf(deps, claim, code);
+  return deps.db.transaction().execute(async (tx) => {
+    const live = await tx
+      .selectFrom("oneTimeCodes")
+      .select(["askedBy", "hash", "triesLeft", "triesByOthers"])
+      .where("key", "=", key)
+      .where("expiresAt", ">", deps.clock.now())
+      .orderBy((eb) => eb("askedBy", "=", caller), "desc")
+      .orderBy("expiresAt", "desc")
+      .limit(1)
+      .forUpdate()
+      .executeTakeFirst();
+    if (!live?.triesLeft) return undefined;
+    const isOwn = live.askedBy === caller;
+    const triesLeft = (isOwn ? live.triesLeft : triesPerCode - live.triesByOthers) - 1;
+    if (triesLeft < 0) return undefined;
+
+    const isRight = live.hash === hash;
+    const wrongTry = isOwn ? { triesLeft } : { triesByOthers: live.triesByOthers + 1 };
+    await tx
+      .updateTable("oneTimeCodes")
+      .set(isRight ? { triesLeft: 0, expiresAt: deps.clock.now() } : wrongTry)
+      .where("key", "=", key)
+      .where("askedBy", "=", live.askedBy)
+      .execute();
+    return { isRight, triesLeft };
+  });
+}
+
+function hashesOf({ vault }: Deps, { purpose, address, by }: Claim, code: string) {
   const key = vault.fingerprint(`code:${purpose}:${address}`);
-  return { key, hash: vault.fingerprint(`${key}:${code}`) };
+  return {
+    key,
+    askedBy: vault.fingerprint(`${key}:by:${by}`),
+    hash: vault.fingerprint(`${key}:${code}`),
+  };
 }

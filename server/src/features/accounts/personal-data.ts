@@ -36,6 +36,7 @@ export const accountsData: PersonalData = {
       .execute();
     await forgetRepliesTo(tx, userId);
     await tx.deleteFrom("signIns").where("userId", "=", userId).execute();
+    await tx.deleteFrom("familiarCallers").where("userId", "=", userId).execute();
     await tx.deleteFrom("googleIdentities").where("userId", "=", userId).execute();
   },
 };

@@ -93,12 +93,13 @@ describe("phone confirmation", () => {
     expect(market.sms.sent(visitor.phone!)).toEqual([]);
   });
 
-  it("texts a number four times an hour, whoever asks", async () => {
-    const first = await signUp(market, { phone: "9800000005" });
-    const second = await signUp(market, { phone: "9800000005" });
-    for (let sent = 0; sent < 4; sent++) await textedCode(first);
+  it("texts a number four times an hour for one account, and leaves another its own", async () => {
+    const stranger = await signUp(market, { phone: "9800000005" });
+    const asha = await signUp(market, { phone: "9800000005" });
+    for (let sent = 0; sent < 4; sent++) await textedCode(stranger);
 
-    await expect(textedCode(second)).rejects.toMatchObject({ status: 429 });
+    await expect(textedCode(stranger)).rejects.toMatchObject({ status: 429 });
+    expect((await confirm(asha, await textedCode(asha))).phoneConfirmed).toBe(true);
   });
 
   it("isn't offered without an SMS sender", async () => {

@@ -1,20 +1,26 @@
+import type { createSession } from "@amrai/core/contract/accounts";
 import { after, dayMs } from "@amrai/core/dates";
 import { createSigner } from "fast-jwt";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
+import type { Call } from "../../platform/http/endpoint";
 import { redeemSignInCode } from "./email-codes";
+import { rememberCaller } from "./familiar-callers";
+import type { Caller } from "./familiar-callers";
 import { profileColumns } from "./profile";
 
 const sessionDays = 400;
 
-export async function signInWithCode(deps: Deps, { email, code }: { email: string; code: string }) {
-  await redeemSignInCode(deps, email, code);
-  return deps.db.transaction().execute((tx) => startSession(tx, deps, email));
+export async function signInWithCode(deps: Deps, { body, client }: Call<typeof createSession>) {
+  const { email, code, deviceKey } = body;
+  const caller = { client, deviceKey };
+  await redeemSignInCode(deps, email, code, caller);
+  return deps.db.transaction().execute((tx) => startSession(tx, deps, email, caller));
 }
 
 /** Signs a device in to the account with this proven email, which is opened if it is new. */
-export async function startSession(tx: Tx, { clock, settings }: Deps, email: string) {
-  const now = clock.now();
+export async function startSession(tx: Tx, deps: Deps, email: string, caller: Caller) {
+  const now = deps.clock.now();
   const { authSubject, ...user } = await tx
     .insertInto("users")
     .values({ email, createdAt: now })
@@ -28,8 +34,9 @@ export async function startSession(tx: Tx, { clock, settings }: Deps, email: str
     .values({ userId: user.id, createdAt: now, expiresAt: after(now, sessionDays * dayMs) })
     .returning("id")
     .executeTakeFirstOrThrow();
+  await rememberCaller(tx, deps, user, caller);
 
-  const sign = createSigner({ key: settings.SESSION_SECRET, algorithm: "HS256" });
+  const sign = createSigner({ key: deps.settings.SESSION_SECRET, algorithm: "HS256" });
   return { token: sign({ sub: authSubject, sid: signIn.id }), user };
 }
 

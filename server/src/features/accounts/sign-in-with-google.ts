@@ -1,14 +1,14 @@
+import type { createGoogleSession } from "@amrai/core/contract/accounts";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, unavailable } from "../../platform/errors";
+import type { Call } from "../../platform/http/endpoint";
 import { redeemSignInCode, sendSignInCode } from "./email-codes";
 import { startSession } from "./sessions";
 
-export async function signInWithGoogle(
-  deps: Deps,
-  { idToken, code }: { idToken: string; code?: string },
-  client: string,
-) {
+export async function signInWithGoogle(deps: Deps, call: Call<typeof createGoogleSession>) {
+  const { idToken, code, deviceKey } = call.body;
+  const caller = { client: call.client, deviceKey };
   const { subject, email, vouchesForEmail, name } = await verify(deps, idToken);
   const linked = await findLinkedAccount(deps.db, subject);
 
@@ -16,14 +16,14 @@ export async function signInWithGoogle(
   // losing the address, so such a token alone joins no account.
   if (!linked && !vouchesForEmail) {
     if (code === undefined) {
-      await sendSignInCode(deps, email, client);
+      await sendSignInCode(deps, email, caller);
       return { email, name, session: null };
     }
-    await redeemSignInCode(deps, email, code);
+    await redeemSignInCode(deps, email, code, caller);
   }
 
   return deps.db.transaction().execute(async (tx) => {
-    const session = await startSession(tx, deps, linked?.email ?? email);
+    const session = await startSession(tx, deps, linked?.email ?? email, caller);
     await tx
       .insertInto("googleIdentities")
       .values({ subject, userId: session.user.id })

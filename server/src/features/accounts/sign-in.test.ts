@@ -102,13 +102,103 @@ describe("an emailed code", () => {
     expect((await ask("busy@example.com", atSecond)).status).toBe(429);
     expect(market.mail.sent("busy@example.com")).toHaveLength(8);
 
-    for (let asked = 9; asked < 29; asked++) await ask(`crowd-${asked}@example.com`);
-    expect((await ask("thirtieth@example.com", atSecond)).status).toBe(204);
+    // A carrier puts a crowd behind one address.
+    const crowd = Array.from({ length: 291 }, (_, n) => ask(`crowd-${n}@example.com`, atSecond));
+    expect(new Set((await Promise.all(crowd)).map(({ status }) => status))).toEqual(new Set([204]));
     expect((await ask("one-more@example.com", atSecond)).status).toBe(429);
 
     market.clock.advanceMinutes(15);
     expect((await ask("busy@example.com", atSecond)).status).toBe(204);
   });
+});
+
+describe("a stranger", () => {
+  /** A caller behind a proxy on loopback, which the default settings believe. */
+  function at(network: string, deviceKey?: string) {
+    const headers = { "x-forwarded-for": network };
+    const send = async (route: any, body: object) =>
+      (await market.anyone.send(route, { headers, body: { ...body, deviceKey } } as any)).status;
+    const ask = (email: string) => send(api.sendEmailCode, { email });
+    const enter = (email: string, code: string) => send(api.createSession, { email, code });
+    async function codeFor(email: string) {
+      expect(await ask(email)).toBe(204);
+      return newestCode(market.mail.sent(email));
+    }
+    return { ask, enter, codeFor, signIn: async (to: string) => enter(to, await codeFor(to)) };
+  }
+  const [home, elsewhere] = [at("203.0.113.1"), at("203.0.113.2")];
+  const many = (count: number) => Array.from({ length: count }, (_, n) => at(`198.51.100.${n}`));
+  const howMany = async (status: number, replies: Promise<number>[]) =>
+    (await Promise.all(replies)).filter((each) => each === status).length;
+
+  it("can't use up a person's codes, from one network or from forty", async () => {
+    const email = "wanted@example.com";
+    for (let round = 0; round < 6; round++) {
+      const sent = await howMany(
+        204,
+        Array.from({ length: 8 }, () => elsewhere.ask(email)),
+      );
+      expect(sent).toBe(round < 5 ? 8 : 0);
+      market.clock.advanceMinutes(15);
+    }
+    await Promise.all(many(40).flatMap((stranger) => [stranger.ask(email), stranger.ask(email)]));
+
+    expect(await home.signIn(email)).toBe(200);
+  });
+
+  it.each([
+    ["another network", home, elsewhere],
+    ["the same network", at("203.0.113.1", "the key of Asha's phone"), home],
+  ])("on %s can't spoil a live code by guessing or asking", async (where, person, stranger) => {
+    const email = `${where.replaceAll(" ", "-")}@example.com`;
+    const code = await person.codeFor(email);
+    for (let tried = 0; tried < 5; tried++) await stranger.enter(email, another(code));
+    expect(await stranger.enter(email, code), "a sixth guess").toBe(400);
+    await stranger.ask(email);
+
+    expect(await person.enter(email, code)).toBe(200);
+  });
+
+  it("is not a person whose network changed after they asked", async () => {
+    const email = "moving@example.com";
+    expect(await elsewhere.enter(email, await home.codeFor(email))).toBe(200);
+  });
+
+  it("with any number of networks gets 200 guesses a day, and locks out no familiar caller", async () => {
+    const [email, deviceKey] = ["besieged@example.com", "the key of Meera's phone"];
+    await at("203.0.113.1", deviceKey).signIn(email);
+    const twice = [...many(130), ...many(130)];
+    expect(
+      await howMany(
+        204,
+        twice.map((stranger) => stranger.ask(email)),
+      ),
+    ).toBe(180);
+    market.clock.advanceMinutes(10);
+    expect(
+      await howMany(
+        400,
+        twice.map((stranger) => stranger.enter(email, "000000")),
+      ),
+    ).toBe(200);
+
+    expect(await home.signIn(email)).toBe(200);
+    expect(await at("198.51.100.1", deviceKey).signIn(email)).toBe(200);
+  });
+
+  it("gains nothing from made-up device keys, or from many networks in one IPv6 /48", async () => {
+    const disguises = Array.from({ length: 12 }, (_, n) =>
+      at(`2001:db8:7:${n}::1`, `a made-up device key ${n}`).ask("disguised@example.com"),
+    );
+    expect(await howMany(204, disguises)).toBe(8);
+  });
+});
+
+it("must be told its proxies, unless it listens on loopback", () => {
+  const proxiesWith = (env: object) => readSettings({ ...market.env, ...env }).TRUSTED_PROXIES;
+  expect(proxiesWith({ HOST: "localhost", TRUSTED_PROXIES: "" })).toContain("127.0.0.0/8");
+  expect(() => proxiesWith({ HOST: "0.0.0.0" })).toThrow("TRUSTED_PROXIES: Give your proxies'");
+  expect(proxiesWith({ HOST: "0.0.0.0", TRUSTED_PROXIES: "none" })).toBe("none");
 });
 
 describe("Google sign-in", () => {

@@ -23,7 +23,16 @@ declare module "../../platform/database" {
       expiresAt: Date;
     };
     googleIdentities: { subject: string; userId: string };
-    /** Both `key` and `hash` are keyed hashes, so a row gives away no address and no code. */
-    oneTimeCodes: { key: string; hash: string; triesLeft: number; expiresAt: Date };
+    /** `key`, `askedBy` and `hash` are keyed hashes, so a row gives away no address and no code. */
+    oneTimeCodes: {
+      key: string;
+      askedBy: string;
+      hash: string;
+      triesLeft: number;
+      triesByOthers: number;
+      expiresAt: Date;
+    };
+    /** The devices and networks from which an account has signed in, as keyed hashes. */
+    familiarCallers: { key: string; userId: string; expiresAt: Date };
   }
 }

@@ -25,7 +25,7 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
     bodyLimit: maxJsonBytes,
     requestTimeout: 120_000,
     genReqId: () => randomUUID(),
-    trustProxy: deps.settings.TRUSTED_PROXIES || false,
+    trustProxy: deps.settings.TRUSTED_PROXIES !== "none" && deps.settings.TRUSTED_PROXIES,
     frameworkErrors: onError,
     clientErrorHandler: answerUnreadable,
     return503OnClosing: false,

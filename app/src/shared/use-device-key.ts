@@ -1,0 +1,14 @@
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState } from "react";
+import { readDraft, useDraft, writeDraft } from "../ui/forms/drafts";
+
+/** The secret by which the server knows this device without an account. It outlasts signing out. */
+export function useDeviceKey(): string {
+  const [newcomer] = useState(() => ({ key: randomUUID() }));
+  const [{ key }] = useDraft("friend", newcomer);
+  // Kept at once, since the copy of a page that is saved for the road is filed under the key.
+  useEffect(() => {
+    if (!readDraft("friend")) writeDraft("friend", newcomer);
+  }, [newcomer]);
+  return key;
+}

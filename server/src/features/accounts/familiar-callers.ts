@@ -1,0 +1,59 @@
+import { after, dayMs } from "@amrai/core/dates";
+import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import type { Claimant } from "./allowances";
+
+/** All that tells one person from another before they have signed in. */
+export interface Caller {
+  /** The network address, which a mobile carrier shares among many people. */
+  client: string;
+  deviceKey?: string;
+}
+
+const networkDays = 30;
+const deviceDays = 400;
+
+export const idOf = ({ client, deviceKey }: Caller) =>
+  deviceKey ? `device:${deviceKey}` : `network:${client}`;
+
+/** Anyone can make up device keys, so one counts only once it has signed in to this email. */
+export async function claimantOf(deps: Deps, email: string, caller: Caller): Promise<Claimant> {
+  for (const { key, id } of marksOf(deps, email, caller)) {
+    const known = deps.db.selectFrom("familiarCallers").select("key").where("key", "=", key);
+    if (await known.executeTakeFirst()) return { id, isFamiliar: true };
+  }
+  // One IPv6 subscriber can hold a /48, which is 65,536 clients.
+  return {
+    id: idOf({ client: caller.client.replace(/^((?:\w+:){3})\w+$/, "$1") }),
+    isFamiliar: false,
+  };
+}
+
+export async function rememberCaller(
+  tx: Tx,
+  deps: Deps,
+  user: { id: string; email: string },
+  caller: Caller,
+) {
+  const rows = marksOf(deps, user.email, caller).map(({ key, days }) => ({
+    key,
+    userId: user.id,
+    expiresAt: after(deps.clock.now(), days * dayMs),
+  }));
+  await tx
+    .insertInto("familiarCallers")
+    .values(rows)
+    .onConflict((clash) =>
+      clash.column("key").doUpdateSet((eb) => ({ expiresAt: eb.ref("excluded.expiresAt") })),
+    )
+    .execute();
+}
+
+export const forgetOldCallers = ({ db, clock }: Deps) =>
+  db.deleteFrom("familiarCallers").where("expiresAt", "<=", clock.now()).execute();
+
+function marksOf({ vault }: Deps, email: string, caller: Caller) {
+  const network = { id: idOf({ client: caller.client }), days: networkDays };
+  const marks = caller.deviceKey ? [{ id: idOf(caller), days: deviceDays }, network] : [network];
+  return marks.map((mark) => ({ ...mark, key: vault.fingerprint(`caller:${email}:${mark.id}`) }));
+}
