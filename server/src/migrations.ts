@@ -1,8 +1,10 @@
+import { callersMigration } from "./features/accounts/callers-migration";
 import { accountsMigration } from "./features/accounts/migration";
 import { auditMigration } from "./features/audit/migration";
 import { billMigration } from "./features/bookings/bill-migration";
 import { bookingsMigration } from "./features/bookings/migration";
 import { calendarMigration } from "./features/calendar/migration";
+import { calendarHistoryMigration } from "./features/calendar-sync/history-migration";
 import { calendarSyncMigration } from "./features/calendar-sync/migration";
 import { groupsMigration } from "./features/groups/migration";
 import { kycMigration } from "./features/kyc/migration";
@@ -15,6 +17,7 @@ import { payoutsMigration } from "./features/payouts/migration";
 import { privacyMigration } from "./features/privacy/migration";
 import { hiddenRepliesMigration } from "./features/reviews/hidden-replies-migration";
 import { reviewsMigration } from "./features/reviews/migration";
+import { freedTimeMigration } from "./features/search/freed-time-migration";
 import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
 import { webhooksMigration } from "./features/webhooks/migration";
@@ -50,4 +53,7 @@ export const migrations: Migrations = {
   "022-sweep-runs": sweepRunsMigration,
   "023-hidden-replies": hiddenRepliesMigration,
   "024-kept-replies": keptRepliesMigration,
+  "025-callers": callersMigration,
+  "026-calendar-history": calendarHistoryMigration,
+  "027-freed-time": freedTimeMigration,
 };
