@@ -167,6 +167,7 @@ describe("a stranger", () => {
   it("with any number of networks gets 200 guesses a day, and locks out no familiar caller", async () => {
     const [email, deviceKey] = ["besieged@example.com", "the key of Meera's phone"];
     await at("203.0.113.1", deviceKey).signIn(email);
+    market.clock.advanceMinutes(24 * 60);
     const twice = [...many(130), ...many(130)];
     expect(
       await howMany(
