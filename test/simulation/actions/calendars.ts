@@ -4,7 +4,7 @@ import * as own from "@amrai/core/contract/own-bookings";
 import { calendarOf, stayEvent } from "../../support/feeds";
 import { dateAt, hour, nights, overlap, spanOf, written } from "../model/arithmetic";
 import type { Span } from "../model/arithmetic";
-import { ensureFree, isBooked, isFree, isHeld, takersOf } from "../model/model";
+import { ensureFree, isFree, isHeld, takersOf } from "../model/model";
 import { ensure } from "../model/violation";
 import { datesBody, inWords, someDates } from "../offers";
 import type { World } from "../world";
@@ -100,7 +100,9 @@ function someNights(world: World) {
   const { date: first, days: count } = someDates(world.dice, world.now);
   const span = nights(first, count);
   const stays = [...listing.bookings, ...listing.ownBookings].filter(
-    (stay) => overlap(stay, span) && (!("status" in stay) || isBooked(stay)),
+    (stay) =>
+      overlap(stay, span) &&
+      (!("status" in stay) || /^(requested|confirmed|completed)$/.test(stay.status)),
   );
   const slots = stays.filter(({ from, to }) => to - from < 22 * hour);
   return {

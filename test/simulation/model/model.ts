@@ -90,7 +90,7 @@ export const isOnSale = ({ paused, suspended, owner }: Listing) =>
 export const isHeld = ({ status, deadline }: Booking, now: number) =>
   status === "pending_payment" && now < deadline;
 
-export const isBooked = ({ status }: Booking) =>
+const isBooked = ({ status }: Booking) =>
   status === "requested" || status === "confirmed" || status === "completed";
 
 /** Which kinds of thing take any of the span. */
