@@ -3,7 +3,7 @@ import { launchOptions, phone } from "./support/chromium";
 
 export default defineConfig({
   testDir: ".",
-  globalSetup: "./support/export-app.ts",
+  globalSetup: ["./support/export-app.ts", "../test/support/template-database.ts"],
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   timeout: 120_000,

@@ -1,6 +1,6 @@
 import path from "node:path";
 import { startDevServer } from "../../dev/start-dev-server";
-import { createScratchDatabase } from "../../test/support/database";
+import { createMigratedDatabase } from "../../test/support/database";
 import { freePort } from "../../test/support/free-port";
 import { testStart } from "../../test/support/settings";
 import { handlesOn } from "../../test/support/start-marketplace";
@@ -10,7 +10,7 @@ export type BrowserMarketplace = Awaited<ReturnType<typeof startBrowserMarketpla
 
 /** The dev server on a scratch database, in the shape that the server tests' set-up code takes. */
 export async function startBrowserMarketplace() {
-  const database = await createScratchDatabase();
+  const database = await createMigratedDatabase();
   const [port, consolePort] = await Promise.all([freePort(), freePort()]);
   const { apiUrl, consoleUrl, server, standIns, close } = await startDevServer({
     databaseUrl: database.url,

@@ -2,14 +2,20 @@ import { randomUUID } from "node:crypto";
 import { databaseNamed, runSql } from "../../dev/postgres";
 
 /** An empty database on `DATABASE_URL`'s server. The server that opens it migrates it. */
-export async function createScratchDatabase() {
+export async function createScratchDatabase(template = "template1") {
   const name = `farmhouse_test_${randomUUID().replaceAll("-", "")}`;
   const administer = (statement: string) => runSql(databaseNamed("postgres"), statement);
-  await administer(`create database ${name}`);
+  await administer(`create database ${name} template ${template}`);
+  // No test crashes PostgreSQL itself, so none needs to wait for its disk.
+  await administer(`alter database ${name} set synchronous_commit = off`);
   // Only a superuser can force autovacuum out, but it makes way for a plain drop by itself.
   const drop = () =>
     administer(`drop database ${name} with (force)`).catch(() =>
       administer(`drop database ${name}`),
     );
-  return { url: databaseNamed(name), drop };
+  return { name, url: databaseNamed(name), drop };
 }
+
+/** The same, already migrated where the run has made a template. */
+export const createMigratedDatabase = () =>
+  createScratchDatabase(process.env.TEST_TEMPLATE_DATABASE);

@@ -6,7 +6,7 @@ import { advance, settle } from "../../dev/pass-time";
 import { startStandIns } from "../../dev/stand-ins/start-stand-ins";
 import type { StandInOptions, StandIns } from "../../dev/stand-ins/start-stand-ins";
 import { createClient } from "./client";
-import { createScratchDatabase } from "./database";
+import { createMigratedDatabase } from "./database";
 import { testSettings } from "./settings";
 
 export interface MarketplaceOptions extends StandInOptions {
@@ -18,7 +18,7 @@ export type Marketplace = Awaited<ReturnType<typeof startMarketplace>>;
 
 /** The real server on a scratch database and stand-ins. Jobs and sweeps run only when asked to. */
 export async function startMarketplace(options: MarketplaceOptions = {}) {
-  const database = await createScratchDatabase();
+  const database = await createMigratedDatabase();
   const standIns = await startStandIns(options);
   const env = { ...testSettings(database.url), ...options.settings };
 
