@@ -3,8 +3,8 @@ import "react-native-gesture-handler/jestSetup";
 
 process.env.EXPO_PUBLIC_API_URL = "https://amrai.test";
 
-// A screen's code is compiled when it is first opened, which is slow on a cold cache.
-configure({ asyncUtilTimeout: 60_000 });
+// This is time on the tests' own clock, so a slow machine needs no more of it.
+configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
