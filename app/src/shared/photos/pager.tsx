@@ -10,13 +10,15 @@ interface PagerProps<Photo> {
   photos: Photo[];
   index: number;
   onTurn: (index: number) => void;
+  /** A swipe then turns no page. */
+  locked?: boolean;
   ref?: Ref<PagerControls>;
   children: (photo: Photo, index: number) => ReactNode;
 }
 
 /** Photos to swipe through. Only the one in view and its neighbours are loaded. */
 export function Pager<Photo extends { id: string }>(props: PagerProps<Photo>) {
-  const { photos, index, onTurn, ref, children } = props;
+  const { photos, index, onTurn, locked, ref, children } = props;
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(useWindowDimensions().width);
   const turnTo = (page: number) => scroller.current?.scrollTo({ x: page * width, animated: false });
@@ -30,6 +32,7 @@ export function Pager<Photo extends { id: string }>(props: PagerProps<Photo>) {
       ref={scroller}
       horizontal
       pagingEnabled
+      scrollEnabled={!locked}
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={32}

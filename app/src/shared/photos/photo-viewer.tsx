@@ -6,16 +6,18 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import X from "lucide-react-native/icons/x";
 import { useRef, useState } from "react";
-import { Modal, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { onApi } from "../../api/address";
 import { IconButton } from "../../ui/button";
 import { onKeys } from "../../ui/keys";
+import { Modal } from "../../ui/modal";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { palettes } from "../../ui/theme";
 import { Pager } from "./pager";
 import type { PagerControls } from "./pager";
+import { Zoomable } from "./zoomable";
 
 /** A picture that only this device holds, such as an ID. It is never written to the image cache. */
 interface PrivatePhoto {
@@ -33,15 +35,11 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
   const insets = useSafeAreaInsets();
   const pager = useRef<PagerControls>(null);
   const [index, setIndex] = useState(first);
+  const [isEnlarged, setEnlarged] = useState(false);
   const turn = (by: number) => () =>
     pager.current?.turnTo((index + by + photos.length) % photos.length);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Photos"
-      onRequestClose={onClose}
-    >
+    <Modal label="Photos" onClose={onClose}>
       <StatusBar style="light" />
       <Stack
         flex
@@ -51,15 +49,17 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
         <Row padding={2}>
           <IconButton icon={X} color="onPhoto" label="Close photos" onPress={onClose} />
         </Row>
-        <Pager ref={pager} photos={photos} index={index} onTurn={setIndex}>
+        <Pager ref={pager} photos={photos} index={index} onTurn={setIndex} locked={isEnlarged}>
           {(photo, page) => (
-            <Image
-              {...sourcesOf(photo)}
-              contentFit="contain"
-              placeholderContentFit="contain"
-              accessibilityLabel={`Photo ${page + 1}`}
-              style={StyleSheet.absoluteFill}
-            />
+            <Zoomable isInView={page === index} onEnlarged={setEnlarged}>
+              <Image
+                {...sourcesOf(photo)}
+                contentFit="contain"
+                placeholderContentFit="contain"
+                accessibilityLabel={`Photo ${page + 1}`}
+                style={StyleSheet.absoluteFill}
+              />
+            </Zoomable>
           )}
         </Pager>
         <Row gap={6} padding={3} justify="center">
