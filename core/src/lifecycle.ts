@@ -1,5 +1,6 @@
 import { addDays, after, hourMs, instantAt, minuteMs } from "./dates";
 import type { IsoDate } from "./dates";
+import { orElse } from "./or-else";
 
 export const holdMinutes = 15;
 export const requestHours = 24;
@@ -14,7 +15,7 @@ export const reviewDays = 30;
 /** For so long after check-out, a trip still shows the property's phone and directions. */
 export const contactDays = 7;
 
-export const statusNames = {
+export const statusNames = orElse("Update the app to see", {
   pending_payment: "Awaiting payment",
   requested: "Requested",
   confirmed: "Confirmed",
@@ -24,7 +25,7 @@ export const statusNames = {
   cancelled_by_guest: "Cancelled by guest",
   cancelled_by_owner: "Cancelled by owner",
   cancelled_by_staff: "Cancelled by Amrai",
-} as const;
+} as const);
 
 export type BookingStatus = keyof typeof statusNames;
 export const bookingStatuses = Object.keys(statusNames) as BookingStatus[];

@@ -1,26 +1,28 @@
-export const propertyTypeNames = {
+import { orElse } from "./or-else";
+
+export const propertyTypeNames = orElse("Stay", {
   farmhouse: "Farmhouse",
   villa: "Villa",
   cottage: "Cottage",
   estate: "Estate",
-} as const;
+} as const);
 
 export type PropertyType = keyof typeof propertyTypeNames;
 export const propertyTypes = Object.keys(propertyTypeNames) as PropertyType[];
 
-export const listingStatusNames = {
+export const listingStatusNames = orElse("Update the app to see", {
   draft: "Draft",
   in_review: "In review",
   approved: "Live",
   rejected: "Changes needed",
   paused: "Paused",
   suspended: "Suspended",
-} as const;
+} as const);
 
 export type ListingStatus = keyof typeof listingStatusNames;
 export const listingStatuses = Object.keys(listingStatusNames) as ListingStatus[];
 
-export const amenityNames = {
+export const amenityNames = orElse("Other", {
   pool: "Private pool",
   lawn: "Lawn",
   air_conditioning: "Air conditioning",
@@ -41,7 +43,7 @@ export const amenityNames = {
   tv: "TV",
   hot_water: "Hot water",
   step_free: "Step-free access",
-} as const;
+} as const);
 
 export type Amenity = keyof typeof amenityNames;
 export const amenities = Object.keys(amenityNames) as Amenity[];
@@ -51,11 +53,11 @@ export const photoCount = { min: 5, max: 30 };
 /** The property lies somewhere within this distance of the position that guests are shown. */
 export const approximateRadiusMetres = 1000;
 
-export const addOnUnitNames = {
+export const addOnUnitNames = orElse("Each", {
   booking: "per booking",
   guest: "per guest",
   guest_day: "per guest per day",
-} as const;
+} as const);
 
 /** What a reviewer vouches for. Changing any of it sends an approved listing back to review. */
 export const reviewedFieldNames = {

@@ -1,4 +1,6 @@
-export const occasionNames = {
+import { orElse } from "./or-else";
+
+export const occasionNames = orElse("Other", {
   birthday: "Birthday",
   anniversary: "Anniversary",
   pre_wedding: "Haldi or mehendi",
@@ -7,7 +9,7 @@ export const occasionNames = {
   friends_party: "Party with friends",
   team_outing: "Team outing",
   photo_shoot: "Photo shoot",
-} as const;
+} as const);
 
 export type Occasion = keyof typeof occasionNames;
 

@@ -1,13 +1,14 @@
+import { orElse } from "./or-else";
 import { counted } from "./wording";
 
 export const policies = ["flexible", "moderate", "strict"] as const;
 export type Policy = (typeof policies)[number];
 
-export const policyNames: Record<Policy, string> = {
+export const policyNames: Record<Policy, string> = orElse("Other", {
   flexible: "Flexible",
   moderate: "Moderate",
   strict: "Strict",
-};
+});
 
 /** What a guest gets back by cancelling at least so many hours before check-in. */
 export interface RefundTier {

@@ -136,14 +136,9 @@ describe("an app that the phone ended during a payment", () => {
 });
 
 describe("an old or bad release", () => {
-  const services = {
-    crashReporter: { report: jest.fn(async () => {}) },
-    updater: { update: jest.fn(async () => {}) },
-  };
-
   test("names its version, and gives way to the update screen when that is refused", async () => {
     const replies = [refusal(bookings.listTrips, 426, { code: "app_outdated" })];
-    const { requests } = await renderScreen("/trips", { replies, services });
+    const { requests, services } = await renderScreen("/trips", { replies });
     await press("Update Amrai");
     await waitFor(() => expect(services.updater.update).toHaveBeenCalled());
     expect(requests[0]!.headers["x-app-version"]).toBe(appVersion);
@@ -168,7 +163,7 @@ describe("an old or bad release", () => {
     jest.spyOn(console, "error").mockImplementationOnce(() => {});
     let booking: any = { ...sample.confirmed, timeline: undefined };
     const replies = [reply(bookings.getBooking, () => booking)];
-    await renderScreen("/trips/1", { replies, services, now: sample.now });
+    const { services } = await renderScreen("/trips/1", { replies, now: sample.now });
     await screen.findByText("Something went wrong");
     expect(services.crashReporter.report).toHaveBeenCalledWith(
       expect.objectContaining({ type: "TypeError", screen: "Trip" }),
@@ -183,7 +178,7 @@ describe("an old or bad release", () => {
   test("reports an uncaught error without its words, before the app closes", async () => {
     const close = jest.fn();
     ErrorUtils.setGlobalHandler(close);
-    await renderScreen("/policy", { services });
+    const { services } = await renderScreen("/policy");
     const error = new RangeError("No trip for asha@example.com at\nMoinabad:12:30");
     error.stack = `${error}\n    at pay (address at /data/asha/index.android.bundle:1:52)\n    at map (native)`;
     ErrorUtils.getGlobalHandler()(error, true);

@@ -1,4 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
+import CircleDot from "lucide-react-native/icons/circle-dot";
 import { memo } from "react";
 import { View } from "react-native";
 import { radius, tones, useColors } from "./theme";
@@ -7,14 +8,15 @@ import type { ColorName, Tone } from "./theme";
 export type Glyph = LucideIcon;
 
 interface IconProps {
-  icon: Glyph;
+  /** A table of icons has none for a kind that is newer than the app. */
+  icon: Glyph | undefined;
   size?: number;
   color?: ColorName;
   filled?: boolean;
 }
 
 export const Icon = memo(function Icon({
-  icon: Shape,
+  icon: Shape = CircleDot,
   size = 20,
   color = "text",
   filled,

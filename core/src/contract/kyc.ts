@@ -1,14 +1,15 @@
 import { bankAccount, id, ifsc, instant, line, oneTimeCode, pan, reason } from "../fields";
+import { orElse } from "../or-else";
 import { boolean, integer, nullable, object, oneOf, parsed, string } from "../schema";
 import type { Infer } from "../schema";
 import { photoLimits } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 
-export const kycStatusNames = {
+export const kycStatusNames = orElse("Update the app to see", {
   pending: "Pending",
   verified: "Verified",
   rejected: "Rejected",
-} as const;
+} as const);
 export type KycStatus = keyof typeof kycStatusNames;
 export const kycStatus = oneOf(Object.keys(kycStatusNames) as KycStatus[]);
 

@@ -239,6 +239,13 @@ function account(market: BrowserMarketplace, { guest, newcomer }: World): Entrie
       refused: { ...leaving, act: pressing("Delete my account", "Yes, delete it") },
       deleted: { path: leaving.path, act: deleteNewAccount },
     },
-    NotFound: { full: { path: "/no-such-page" } },
+    NotFound: { full: { path: "/no-such-page" }, outdated: { path: "/explore", act: outgrowApp } },
   };
+}
+
+async function outgrowApp(page: Page) {
+  const json = { error: { code: "app_outdated", message: "Update Amrai." } };
+  await page.route("**/v1/**", (route) => route.fulfill({ status: 426, json }));
+  await page.reload();
+  await heading(page, "It's time to update").waitFor();
 }

@@ -3,7 +3,7 @@ import { useMemo } from "react";
 import type { ReactNode } from "react";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
-import type { ReadSearch } from "./read-search";
+import type { ReadSearch, readSearch } from "./read-search";
 
 export interface SearchProps {
   search: Search;

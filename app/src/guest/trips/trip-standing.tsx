@@ -110,5 +110,7 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
         move === "release" ? "These dates were released" : "Your hold has ended",
         payments.length > 0 ? refunded : "No payment reached us, so nothing is booked.",
       ];
+    default:
+      return ["This booking has changed", "Update the app to see where it stands."];
   }
 }

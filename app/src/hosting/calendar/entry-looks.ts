@@ -2,6 +2,7 @@ import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import type { IsoDate } from "@amrai/core/dates";
 import { periodOf, restOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
+import { orElse } from "@amrai/core/or-else";
 import Ban from "lucide-react-native/icons/ban";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Globe from "lucide-react-native/icons/globe";
@@ -15,14 +16,17 @@ import type { Tone } from "../../ui/theme";
 export const entryLooks: Record<
   CalendarEntry["kind"],
   { label: string; icon: Glyph; tone: Tone; day: DayTone }
-> = {
-  booked: { label: "Booked", icon: CalendarCheck, tone: "success", day: "booked" },
-  own: { label: "Your own booking", icon: NotebookPen, tone: "success", day: "booked" },
-  requested: { label: "Requested", icon: Hourglass, tone: "warning", day: "held" },
-  held: { label: "Held", icon: Hourglass, tone: "warning", day: "held" },
-  imported: { label: "Taken elsewhere", icon: Globe, tone: "info", day: "elsewhere" },
-  blocked: { label: "Blocked", icon: Ban, tone: "neutral", day: "blocked" },
-};
+> = orElse(
+  { label: "Taken", icon: Ban, tone: "neutral", day: "blocked" },
+  {
+    booked: { label: "Booked", icon: CalendarCheck, tone: "success", day: "booked" },
+    own: { label: "Your own booking", icon: NotebookPen, tone: "success", day: "booked" },
+    requested: { label: "Requested", icon: Hourglass, tone: "warning", day: "held" },
+    held: { label: "Held", icon: Hourglass, tone: "warning", day: "held" },
+    imported: { label: "Taken elsewhere", icon: Globe, tone: "info", day: "elsewhere" },
+    blocked: { label: "Blocked", icon: Ban, tone: "neutral", day: "blocked" },
+  },
+);
 
 export const legend = {
   booked: entryLooks.booked.label,

@@ -2,6 +2,7 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { awaitsSubmission } from "@amrai/core/listing";
 import type { ListingStatus } from "@amrai/core/listing";
 import { wizardStepNames } from "@amrai/core/listing-fields";
+import { orElse } from "@amrai/core/or-else";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Eye from "lucide-react-native/icons/eye";
 import { useNav } from "../../navigation/use-nav";
@@ -97,24 +98,25 @@ function StatusNotice({ listing }: { listing: Listing }) {
   return <Notice tone={statusTones[status]} {...standing[status](listing)} />;
 }
 
-const standing: Record<ListingStatus, (listing: Listing) => { title?: string; message: string }> = {
-  draft: ({ unfinishedSteps }) => ({
-    message:
-      unfinishedSteps.length > 0
-        ? "Your draft is saved. Finish the steps below, then submit it for review."
-        : "Everything is filled in. Check the preview, then submit it for review.",
-  }),
-  in_review: () => ({
-    message: "We're checking your listing and will let you know. Guests can't see it until then.",
-  }),
-  approved: () => ({ message: "Guests can find and book your place." }),
-  rejected: ({ rejectReason }) => ({
-    title: "Fix this, then submit again",
-    message: rejectReason ?? "",
-  }),
-  paused: () => ({ message: "Guests can't find or book your place. Existing bookings stand." }),
-  suspended: ({ suspensionReason }) => ({
-    title: "We have taken this off sale. Existing bookings stand.",
-    message: suspensionReason ?? "",
-  }),
-};
+const standing: Record<ListingStatus, (listing: Listing) => { title?: string; message: string }> =
+  orElse(() => ({ message: "Update the app to see where this listing stands." }), {
+    draft: ({ unfinishedSteps }) => ({
+      message:
+        unfinishedSteps.length > 0
+          ? "Your draft is saved. Finish the steps below, then submit it for review."
+          : "Everything is filled in. Check the preview, then submit it for review.",
+    }),
+    in_review: () => ({
+      message: "We're checking your listing and will let you know. Guests can't see it until then.",
+    }),
+    approved: () => ({ message: "Guests can find and book your place." }),
+    rejected: ({ rejectReason }) => ({
+      title: "Fix this, then submit again",
+      message: rejectReason ?? "",
+    }),
+    paused: () => ({ message: "Guests can't find or book your place. Existing bookings stand." }),
+    suspended: ({ suspensionReason }) => ({
+      title: "We have taken this off sale. Existing bookings stand.",
+      message: suspensionReason ?? "",
+    }),
+  });

@@ -1,10 +1,11 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
+import { orElse } from "@amrai/core/or-else";
 import { formatInstant } from "../../ui/dates";
 import { Steps } from "../../ui/steps";
 import type { Step } from "../../ui/steps";
 
-const moveTitles: Record<MoveName, string> = {
+const moveTitles: Record<MoveName, string> = orElse("Booking updated", {
   payInstant: "Paid and confirmed",
   payRequest: "Paid, and request sent",
   release: "Dates released",
@@ -20,7 +21,7 @@ const moveTitles: Record<MoveName, string> = {
   ownerCancel: "Cancelled by the owner",
   staffCancel: "Cancelled by Amrai's staff",
   complete: "Stay completed",
-};
+});
 
 const onCourse: BookingStatus[] = ["pending_payment", "requested", "confirmed", "completed"];
 

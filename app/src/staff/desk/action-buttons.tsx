@@ -37,10 +37,11 @@ export const confirming = { onSuccess: () => toast.success("Done, and logged") }
 /** The server says which actions are open, so the desk holds no copy of those rules. */
 export function ActionButtons({ actions, subject }: ActionButtonsProps) {
   const [chosen, setChosen] = useState<OpenActions[number]>();
-  if (actions.length === 0) return null;
+  const known = actions.filter(({ name }) => name in actionWording);
+  if (known.length === 0) return null;
   return (
     <Row gap={2} wrap>
-      {actions.map((action, index) => (
+      {known.map((action, index) => (
         <Button
           small
           key={action.name}
