@@ -1,33 +1,36 @@
 import { Expo, type ExpoPushErrorReceipt, type ExpoPushTicket } from "expo-server-sdk";
 import { Agent } from "undici";
 import type { PushFailure, PushReceipt, PushSender, PushTicket } from "../ports/push";
+import { withDeadline } from "./deadline";
 
 /** Android shows nothing on a channel that the app hasn't created. */
 const delivery = { channelId: "bookings", priority: "high", sound: "default" } as const;
-const timeoutMs = 10_000;
 
-export function createExpoPush(accessToken?: string): PushSender {
-  const httpAgent = new Agent({
-    connectTimeout: timeoutMs,
-    headersTimeout: timeoutMs,
-    bodyTimeout: timeoutMs,
-  });
-  const expo = new Expo({ accessToken, httpAgent });
+export function createExpoPush(accessToken?: string, deadlineMs = 15_000): PushSender {
+  /** The SDK takes no signal, so each call has connections of its own, which close with it. */
+  function call<T>(ask: (expo: Expo) => Promise<T>[]) {
+    const httpAgent = new Agent();
+    const expo = new Expo({ accessToken, httpAgent });
+    return withDeadline("Expo", deadlineMs, () => Promise.all(ask(expo))).finally(() =>
+      httpAgent.destroy(),
+    );
+  }
+
   return {
     async send(messages) {
-      const chunks = expo.chunkPushNotifications(
-        messages.map((each) => ({ ...each, ...delivery })),
-      );
-      const tickets = await Promise.all(
-        chunks.map((chunk) => expo.sendPushNotificationsAsync(chunk)),
+      const tickets = await call((expo) =>
+        expo
+          .chunkPushNotifications(messages.map((each) => ({ ...each, ...delivery })))
+          .map((chunk) => expo.sendPushNotificationsAsync(chunk)),
       );
       return tickets.flat().map(toTicket);
     },
 
     async receipts(ticketIds) {
-      const chunks = expo.chunkPushNotificationReceiptIds(ticketIds);
-      const found = await Promise.all(
-        chunks.map((ids) => expo.getPushNotificationReceiptsAsync(ids)),
+      const found = await call((expo) =>
+        expo
+          .chunkPushNotificationReceiptIds(ticketIds)
+          .map((ids) => expo.getPushNotificationReceiptsAsync(ids)),
       );
       return found
         .flatMap((receipts) => Object.entries(receipts))

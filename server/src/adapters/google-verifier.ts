@@ -1,5 +1,6 @@
 import { OAuth2Client } from "google-auth-library";
 import type { GoogleVerifier } from "../ports/google";
+import { withDeadline } from "./deadline";
 
 interface GoogleAccess {
   webClientId: string;
@@ -7,20 +8,20 @@ interface GoogleAccess {
   certsUrl: string;
 }
 
-const timeoutMs = 5_000;
-
 /** Accepts only tokens that Google issued to one of our own OAuth clients. */
-export function createGoogleVerifier(access: GoogleAccess): GoogleVerifier {
+export function createGoogleVerifier(access: GoogleAccess, deadlineMs = 5000): GoogleVerifier {
   const { webClientId, iosClientId = webClientId, certsUrl } = access;
   const client = new OAuth2Client({
     endpoints: { oauth2FederatedSignonPemCertsUrl: certsUrl },
-    transporterOptions: { timeout: timeoutMs },
+    transporterOptions: { timeout: deadlineMs },
   });
   return {
     webClientId,
     async verify(idToken) {
       // Fetched apart from the check, so that an outage isn't taken for a bad token.
-      const { certs } = await client.getFederatedSignonCertsAsync();
+      const { certs } = await withDeadline("Google", deadlineMs, () =>
+        client.getFederatedSignonCertsAsync(),
+      );
       const ticket = await client
         .verifySignedJwtWithCertsAsync(idToken, certs, [webClientId, iosClientId], client.issuers)
         .catch(() => null); // Its errors quote the token, so they go no further.

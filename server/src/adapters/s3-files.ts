@@ -1,5 +1,7 @@
-import { AwsClient } from "aws4fetch";
+import { AwsV4Signer } from "aws4fetch";
+import got from "got";
 import type { FileStore } from "../ports/files";
+import { withDeadline } from "./deadline";
 
 interface S3Access {
   /** Such as `https://s3.ap-south-1.amazonaws.com`. The bucket follows it in the path. */
@@ -10,34 +12,45 @@ interface S3Access {
   secretAccessKey: string;
 }
 
-const timeoutMs = 20_000;
-
-export function createS3Files({ endpoint, bucket, ...credentials }: S3Access): FileStore {
-  const client = new AwsClient({ ...credentials, service: "s3", retries: 2 });
+export function createS3Files(access: S3Access, deadlineMs = 20_000): FileStore {
+  const { endpoint, bucket, ...credentials } = access;
+  const signing = { ...credentials, service: "s3", cache: new Map<string, ArrayBuffer>() };
 
   /** The reply's body, or null when the key holds nothing. */
-  async function call(key: string, request: RequestInit) {
+  async function call(
+    method: "GET" | "PUT" | "DELETE",
+    key: string,
+    content?: { body: Buffer; headers: Record<string, string> },
+  ) {
     const url = [endpoint, bucket, ...key.split("/").map(encodeURIComponent)].join("/");
-    const response = await client.fetch(url, {
-      ...request,
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    const body = Buffer.from(await response.arrayBuffer());
-    if (response.ok) return body;
+    const { headers } = await new AwsV4Signer({ ...signing, ...content, method, url }).sign();
+    const response = await withDeadline("File storage", deadlineMs, (signal) =>
+      got(url, {
+        method,
+        headers: Object.fromEntries(headers),
+        body: content?.body,
+        signal,
+        responseType: "buffer",
+        followRedirect: false,
+        throwHttpErrors: false,
+        retry: { limit: 2, backoffLimit: 100 },
+      }),
+    );
+    if (response.statusCode < 300) return response.body;
 
     // A missing bucket is a 404 too, and must not pass for a missing file.
-    const [, code = "no code"] = /<Code>(\w+)<\/Code>/.exec(body.toString()) ?? [];
-    if (code === "NoSuchKey" && request.method !== "PUT") return null;
-    throw new Error(`File storage answered ${response.status} (${code})`);
+    const [, code = "no code"] = /<Code>(\w+)<\/Code>/.exec(response.body.toString()) ?? [];
+    if (code === "NoSuchKey" && method !== "PUT") return null;
+    throw new Error(`File storage answered ${response.statusCode} (${code})`);
   }
 
   return {
     async put(key, body, contentType) {
-      await call(key, { method: "PUT", body, headers: { "content-type": contentType } });
+      await call("PUT", key, { body, headers: { "content-type": contentType } });
     },
-    get: (key) => call(key, { method: "GET" }),
+    get: (key) => call("GET", key),
     async remove(key) {
-      await call(key, { method: "DELETE" });
+      await call("DELETE", key);
     },
   };
 }

@@ -1,5 +1,7 @@
+import { Socket } from "node:net";
 import { createTransport } from "nodemailer";
 import type { MailSender } from "../ports/mail";
+import { withDeadline } from "./deadline";
 
 interface SmtpAccess {
   /** Such as `smtps://user:password@smtp.example.com`. */
@@ -9,26 +11,24 @@ interface SmtpAccess {
   requireTLS: boolean;
 }
 
-const timeoutMs = 10_000;
-
-export function createSmtpMail({ url, from, requireTLS }: SmtpAccess): MailSender {
-  const transport = createTransport({
-    url,
-    requireTLS,
-    connectionTimeout: timeoutMs,
-    greetingTimeout: timeoutMs,
-    socketTimeout: timeoutMs,
-  });
+export function createSmtpMail(access: SmtpAccess, deadlineMs = 15_000): MailSender {
+  const { url, from, requireTLS } = access;
   return {
-    async send({ to, ...content }) {
-      await transport
-        .sendMail({
-          ...content,
-          from: { name: "Amrai", address: from },
-          to: { name: "", address: to },
-        })
-        .catch(withoutAddress);
-    },
+    send: ({ to, ...content }) =>
+      withDeadline("The mail server", deadlineMs, async (signal) => {
+        // Nodemailer can't be told to stop, but it connects through a socket that we can close.
+        const socket = new Socket();
+        signal.addEventListener("abort", () => socket.destroy());
+        const transport = createTransport({ url, requireTLS, socket });
+        await transport
+          .sendMail({
+            ...content,
+            from: { name: "Amrai", address: from },
+            to: { name: "", address: to },
+          })
+          .catch(withoutAddress)
+          .finally(() => transport.close());
+      }),
   };
 }
 
