@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { bestRates, bestRatesOn } from "./best-rates";
+import { bestRates, bestRatesOn, withBestPrices } from "./best-rates";
 
 test.each([1, -1] as const)("a long shelf gives each listing's own rates, with sign %i", (sign) => {
   const listings: any[] = Array.from({ length: 700 }, (_, n) => ({
@@ -9,8 +9,10 @@ test.each([1, -1] as const)("a long shelf gives each listing's own rates, with s
     extraGuestFee: 40_000 + n,
     visitorFee: 30_000 + n,
     baseGuests: n,
-    customPrices: n % 3 === 0 ? new Map([["2027-02-12", 3000 * n]]) : undefined,
   }));
+  const custom = new Map([["2027-02-12", 2_097_000]]);
+  listings[699].lowestRates = withBestPrices(listings[699], custom, 1);
+  listings[699].highestRates = withBestPrices(listings[699], custom, -1);
   const ratesAt = bestRatesOn({ listings, ranks: [] }, sign);
 
   expect(ratesAt(699).weekendPrice).toBe(sign > 0 ? 900_699 : 2_097_000);

@@ -1,3 +1,5 @@
+import type { IsoDate } from "@amrai/core/dates";
+import type { Paise } from "@amrai/core/money";
 import type { Rates } from "@amrai/core/pricing";
 import { isWeekendNight } from "@amrai/core/stay";
 import type { Listing } from "./catalogue/listing";
@@ -6,11 +8,15 @@ import type { Sorted } from "./catalogue/shelf";
 export type Sign = 1 | -1;
 
 /** A listing's rates as if every night had its lowest price, or with a sign of −1 its highest. */
-export function bestRates(listing: Listing, sign: Sign): Rates {
+export const bestRates = (listing: Listing, sign: Sign): Rates =>
+  (sign > 0 ? listing.lowestRates : listing.highestRates) ?? listing;
+
+/** Works `bestRates` out, once, for a listing that has custom prices. */
+export function withBestPrices(rates: Rates, custom: Map<IsoDate, Paise>, sign: Sign): Rates {
   const best = sign > 0 ? Math.min : Math.max;
-  const { cleaningFee, extraGuestFee, visitorFee, baseGuests } = listing;
-  let { weekdayPrice, weekendPrice } = listing;
-  listing.customPrices?.forEach((price, date) => {
+  const { cleaningFee, extraGuestFee, visitorFee, baseGuests } = rates;
+  let { weekdayPrice, weekendPrice } = rates;
+  custom.forEach((price, date) => {
     if (isWeekendNight(date)) weekendPrice = best(weekendPrice, price);
     else weekdayPrice = best(weekdayPrice, price);
   });

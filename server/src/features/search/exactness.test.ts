@@ -3,7 +3,9 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createBooking, getQuote } from "@amrai/core/contract/bookings";
 import * as calendar from "@amrai/core/contract/calendar";
+import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import { editListing, pauseListing, resumeListing } from "@amrai/core/contract/listings";
+import { cancelOwnBooking } from "@amrai/core/contract/own-bookings";
 import { searchProperties } from "@amrai/core/contract/search";
 import type { Search } from "@amrai/core/contract/search";
 import { addDays } from "@amrai/core/dates";
@@ -12,8 +14,10 @@ import { sorts } from "@amrai/core/search";
 import fc from "fast-check";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
+import { ownedListing } from "../../../../test/support/calendar";
 import { createClient } from "../../../../test/support/client";
 import type { Client } from "../../../../test/support/client";
+import { calendarOf, stayEvent } from "../../../../test/support/feeds";
 import { publishListing, verifiedOwner } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
@@ -160,6 +164,25 @@ test("every page agrees with brute force while a second process changes listings
   expect(seen.changes).toBeGreaterThan(100);
   expect(seen.cards).toBeGreaterThan(700);
 }, 180_000);
+
+test("a place that a search found taken is found again as soon as its nights are freed", async () => {
+  const { owner, params, record } = await ownedListing(market, { town: "Chevella" });
+  const query = { place: "Chevella", checkIn: "2027-04-02", checkOut: "2027-04-04" };
+  const found = async () => (await everyPage(query)).length;
+  const importing = (...events: string[]) =>
+    owner.call(importCalendarFile, { params, rawBody: calendarOf(...events) });
+
+  const { id } = await record({ checkIn: "2027-04-03", checkOut: "2027-04-05" });
+  expect([await found(), await found()]).toEqual([0, 0]);
+  expect(await everyPage({ ...query, checkOut: "2027-04-03" })).toHaveLength(1);
+  await owner.call(cancelOwnBooking, { params: { id } });
+  expect(await found()).toBe(1);
+
+  await importing(stayEvent(query.checkIn, query.checkOut));
+  expect(await found()).toBe(0);
+  await importing();
+  expect(await found()).toBe(1);
+});
 
 test("an edit that began first and commits last still shows, and holds no other edit up", async () => {
   const owner = await verifiedOwner(market);

@@ -6,11 +6,16 @@ import { findProperties } from "./find-properties";
 import { nearestDates } from "./nearest-dates";
 import { suggest } from "./places/suggest";
 import { propertyPageRoutes } from "./property-page/routes";
+import { whenItsTurn } from "./search-queue";
 
 export const search: Feature = {
   routes: [
-    serve(searchProperties, (deps, { query }) => findProperties(deps, query)),
-    serve(findNearestDates, (deps, { query }) => nearestDates(deps, query)),
+    serve(searchProperties, (deps, { query, client }) =>
+      whenItsTurn(deps, client, () => findProperties(deps, query)),
+    ),
+    serve(findNearestDates, (deps, { query, client }) =>
+      whenItsTurn(deps, client, () => nearestDates(deps, query)),
+    ),
     serve(suggestPlaces, (deps, { query }) => suggest(deps, query.text)),
     ...propertyPageRoutes,
   ],

@@ -2,17 +2,19 @@ import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { taken } from "../calendar/occupancy";
-import type { Candidate } from "./candidates";
 import { Outdated } from "./catalogue/catalogue";
+import { takenTimesOf } from "./catalogue/taken-times";
+import type { TakenTimes } from "./catalogue/taken-times";
 import { isOutdated, noVersion, versionTypes } from "./catalogue/version";
 import type { Version } from "./catalogue/version";
 import { take } from "./take";
+import type { Candidate } from "./offers";
 import { sharedRead } from "./shared-read";
 
 const fewestAtOnce = 16;
 const mostAtOnce = 1000;
 /** Asking about a few more than should be needed usually saves a second statement. */
-const margin = 1.45;
+const margin = 1.2;
 
 /** The first free candidate of each group, in their order, until `wanted` of them count. */
 export async function firstFree(
@@ -49,6 +51,7 @@ export async function firstFree(
 }
 
 async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Version) {
+  if (batch.length === 0 && version === noVersion) return [];
   const now = clock.now();
   const [ids, starts, ends]: [string[], number[], number[]] = [[], [], []];
   for (const { id, offer } of batch) {
@@ -65,8 +68,14 @@ async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Versi
     ...version,
   });
   if (!answer || answer.outdated) throw new Outdated();
-  const takenNumbers = new Set(answer.taken);
-  return batch.filter((each, index) => !takenNumbers.has(index + 1) && !startsTooSoon(each, now));
+  const timesByNumber = new Map(answer.taken);
+  const free = [];
+  for (const [index, candidate] of batch.entries()) {
+    const takenTimes = timesByNumber.get(index + 1);
+    if (takenTimes) candidate.listing.takenTimes = takenTimes;
+    else if (!startsTooSoon(candidate, now)) free.push(candidate);
+  }
+  return free;
 }
 
 const startsTooSoon = ({ listing: { instantBook }, offer: { stay } }: Candidate, now: Date) =>
@@ -81,9 +90,9 @@ const askWhichAreTaken = sharedRead<Lists & Version & { now: Date }>({
   ...versionTypes,
   now: "timestamptz",
 })(
-  (_, arg) => sql<{ outdated: boolean | null; taken: number[] }>`(
+  (_, arg) => sql<{ outdated: boolean | null; taken: [number, TakenTimes][] }>`(
     select ${isOutdated(arg)} as outdated, to_json(array(
-      select number
+      select json_build_array(number, ${takenTimesOf(sql`asked.id`, arg("now"))})
       from unnest(
         string_to_array(${arg("ids")}, ',')::uuid[],
         string_to_array(${arg("starts")}, ',')::bigint[],

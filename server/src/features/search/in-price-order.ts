@@ -1,74 +1,64 @@
-import { stayTotals } from "@amrai/core/pricing";
-import type { Rates } from "@amrai/core/pricing";
-import type { Stay } from "@amrai/core/stay";
 import FlatQueue from "flatqueue";
-import { bestRatesOn } from "./best-rates";
 import type { Sign } from "./best-rates";
-import type { Candidate } from "./candidates";
 import { byRank } from "./catalogue/shelf";
-import type { Sorted } from "./catalogue/shelf";
-import { priceOf } from "./offers";
-import type { OffersOf } from "./offers";
+import { mayBeFree, priceOf } from "./offers";
+import type { Candidate, OffersOf } from "./offers";
 import type { Scope } from "./scope";
 
-/** Gives an offer as soon as no listing that is still unpriced could rank ahead of it. */
+/** An offer's `turn` is its place among its listing's offers. */
+type Priced = Candidate & { turn: number };
+
+/**
+ * Gives an offer as soon as no listing that is still unpriced could rank ahead of it. A listing
+ * waits on the shelf, by a rank that no stay can beat; then by an estimate that this stay can't
+ * beat; and only then are its offers priced.
+ */
 export function* inPriceOrder(
   { shelf, passes }: Scope,
   sign: Sign,
   offersOf: OffersOf,
-  overnightStays: Stay[],
+  estimate?: (position: number) => number,
 ): Generator<Candidate> {
-  const priced = new FlatQueue<Candidate>();
-  const nextUpTo = byEstimate(shelf, sign, overnightStays);
-  for (;;) {
-    const best = priced.peekValue();
-    const listing = nextUpTo(best ?? Infinity);
-    if (listing) {
-      const offers = passes(listing) ? offersOf(listing) : [];
-      for (const offer of offers) {
-        const rank = sign * priceOf(listing, offer);
-        priced.push({ rank, id: listing.id, listing, offer, offers }, rank);
-      }
-    } else if (best === undefined) {
-      return;
-    } else {
-      for (const candidate of popBest(priced)) yield candidate;
-    }
+  const estimated = new FlatQueue();
+  const priced = new FlatQueue<Priced>();
+  const listings = { tried: 0, withOffers: 0 };
+
+  function price(position: number) {
+    const listing = shelf.listings[position];
+    listings.tried += 1;
+    if (!listing || !passes(listing)) return;
+    const offers = offersOf(listing);
+    if (offers.length > 0) listings.withOffers += 1;
+    offers.forEach((offer, turn) => {
+      if (!mayBeFree(listing, offer)) return;
+      const rank = sign * priceOf(listing, offer);
+      priced.push({ rank, id: listing.id, listing, offer, turn }, rank);
+    });
+  }
+
+  // Where hardly any listing has an offer, finding that out costs less than an estimate does.
+  const estimatesPay = () => listings.tried < 200 + 20 * listings.withOffers;
+
+  for (let next = 0; ;) {
+    const bound = shelf.ranks[next] ?? Infinity;
+    const bestEstimate = estimated.peekValue() ?? Infinity;
+    const bestPrice = priced.peekValue() ?? Infinity;
+    if (bestPrice < Math.min(bound, bestEstimate)) yield* popBest(priced);
+    else if (estimated.length > 0 && bestEstimate <= bound) price(estimated.pop() ?? 0);
+    else if (bound === Infinity) return;
+    else if (estimate && estimatesPay()) {
+      const rank = estimate(next);
+      if (rank < Infinity) estimated.push(next, rank);
+      next += 1;
+    } else price(next++);
   }
 }
 
 /** All that share the best rank, by id and then by date. */
-function popBest(priced: FlatQueue<Candidate>) {
-  const tied: Candidate[] = [];
+function popBest(priced: FlatQueue<Priced>) {
+  const tied: Priced[] = [];
   for (const rank = priced.peekValue(); priced.peekValue() === rank;) {
-    tied.push(priced.pop() as Candidate);
+    tied.push(priced.pop() as Priced);
   }
-  const turn = ({ offers, offer }: Candidate) => offers.indexOf(offer);
-  return tied.length > 1 ? tied.sort((a, b) => byRank(a, b) || turn(a) - turn(b)) : tied;
-}
-
-/** Gives listings by a rank that they can't beat, which unlike the shelf's knows the stay. */
-function byEstimate(shelf: Sorted, sign: Sign, stays: Stay[]) {
-  const { listings, ranks } = shelf;
-  const ratesAt = bestRatesOn(shelf, sign);
-  const estimated = new FlatQueue<number>();
-  let next = 0;
-
-  return (limit: number) => {
-    for (; next < ranks.length; next++) {
-      const bound = ranks[next] ?? 0;
-      if (bound > limit || bound >= (estimated.peekValue() ?? Infinity)) break;
-      estimated.push(next, stays.length > 0 ? estimate(ratesAt(next), sign, stays) : bound);
-    }
-    const first = estimated.peekValue();
-    return first !== undefined && first <= limit ? listings[estimated.pop() ?? 0] : undefined;
-  };
-}
-
-function estimate(rates: Rates, sign: Sign, stays: Stay[]) {
-  let best = Infinity;
-  for (const stay of stays) {
-    best = Math.min(best, (sign * stayTotals(rates, stay).total) / stay.days.length);
-  }
-  return best;
+  return tied.sort((a, b) => byRank(a, b) || a.turn - b.turn);
 }

@@ -6,6 +6,10 @@ import { overnightDates, slotDates } from "@amrai/core/stay";
 import type { Slot, Stay, StayDates } from "@amrai/core/stay";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Listing } from "./catalogue/listing";
+import type { Ranked } from "./catalogue/shelf";
+import { isKnownTaken } from "./catalogue/taken-times";
+import { highestPrice, lowestPrice } from "./price-bounds";
+import type { Party } from "./price-bounds";
 
 /** One way in which a listing could take the party, whether or not it is free. */
 export interface Offer {
@@ -14,27 +18,45 @@ export interface Offer {
   slot: Slot | null;
 }
 
-/** A listing's offers within the price range, earliest first. */
-export type OffersOf = (listing: Listing) => readonly Offer[];
+/** An offer that passes every filter. It may yet be taken, or break its owner's stay rules. */
+export interface Candidate extends Ranked {
+  listing: Listing;
+  offer: Offer;
+}
 
-type Party = Pick<Stay, "guests" | "visitors">;
+/** A listing's offers within the price range, earliest first. None, if all are known to be taken. */
+export type OffersOf = (listing: Listing) => readonly Offer[];
 
 const none: readonly never[] = [];
 
 export function offerMaker(search: Search, dates: WantedDates[]): OffersOf {
-  const { kind, guests = 1, visitors = 0, minPrice = 0, maxPrice = Infinity } = search;
-  // On a day out nobody sleeps over, so everyone counts as a guest.
-  const offersOf =
+  const { kind = "overnight", minPrice = 0, maxPrice = Infinity } = search;
+  const party = partyOf(search);
+  const allOffers =
     kind === "day"
-      ? dayOffers({ guests: guests + visitors, visitors: 0 }, dates)
-      : overnightOffers({ guests, visitors }, overnightStays(search, dates));
+      ? dayOffers(party, dates)
+      : overnightOffers(party, overnightStays(search, dates));
+  const offersOf: OffersOf = (listing) => {
+    const offers = allOffers(listing);
+    return offers.some((offer) => mayBeFree(listing, offer)) ? offers : none;
+  };
   if (minPrice === 0 && maxPrice === Infinity) return offersOf;
-  return (listing) =>
-    offersOf(listing).filter((offer) => {
+  return (listing) => {
+    if (lowestPrice(listing, kind) > maxPrice) return none;
+    if (minPrice > 0 && highestPrice(listing, kind, party) < minPrice) return none;
+    return offersOf(listing).filter((offer) => {
       const price = priceOf(listing, offer);
       return price >= minPrice && price <= maxPrice;
     });
+  };
 }
+
+/** On a day out nobody sleeps over, so everyone counts as a guest. */
+export const partyOf = ({ kind, guests = 1, visitors = 0 }: Search): Party =>
+  kind === "day" ? { guests: guests + visitors, visitors: 0 } : { guests, visitors };
+
+export const mayBeFree = (listing: Listing, { stay }: Offer) =>
+  !isKnownTaken(listing.takenTimes, stay);
 
 export const totalOf = (listing: Listing, stay: Stay) =>
   stayTotals(listing, stay, listing.customPrices).total;
@@ -73,11 +95,18 @@ function dayOffers(party: Party, dates: WantedDates[]): OffersOf {
       const [cheapest] = slots.sort((a, b) => fromPrice(a) - fromPrice(b));
       return cheapest ? [{ stay: null, slot: cheapest }] : none;
     }
-    const offers = [];
-    for (const slot of slots) {
-      for (const each of datesOf(slot)) offers.push({ stay: stayOf(each, slot, party), slot });
+    const inOrder = slots.sort(
+      (a, b) => Number(a.startTime > b.startTime) - Number(a.startTime < b.startTime),
+    );
+    const datesOfSlots = inOrder.map(datesOf);
+    const offers: Offer[] = [];
+    for (let day = 0; day < dates.length; day++) {
+      inOrder.forEach((slot, index) => {
+        const when = datesOfSlots[index]?.[day];
+        if (when) offers.push({ stay: stayOf(when, slot, party), slot });
+      });
     }
-    return offers.sort((a, b) => a.stay.startsAt.getTime() - b.stay.startsAt.getTime());
+    return offers;
   };
 }
 

@@ -3,8 +3,8 @@ import { perHead } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import type { SearchKind } from "@amrai/core/search";
 import { coverOf } from "../listings/cover";
-import type { Candidate } from "./candidates";
 import { priceOf, totalOf } from "./offers";
+import type { Candidate } from "./offers";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
 

@@ -1,12 +1,9 @@
-import { rupees } from "@amrai/core/money";
-import { stayTotals } from "@amrai/core/pricing";
-import { fromPrice } from "@amrai/core/search";
 import type { SearchKind, Sort } from "@amrai/core/search";
-import { bestRates } from "./best-rates";
 import type { Sign } from "./best-rates";
 import type { Listing } from "./catalogue/listing";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
+import { highestPrice, lowestPrice } from "./price-bounds";
 
 /** An order of results. A lower rank comes first. */
 export interface Ranking {
@@ -41,24 +38,4 @@ function score(listing: Listing, city: City | undefined) {
     (ratingAvg * ratingCount + prior.stars * prior.reviews) / (ratingCount + prior.reviews);
   const km = city ? kmFrom(city, listing) : 0;
   return stars + (instantBook ? instantBookStars : 0) - km * starsLostPerKm;
-}
-
-/** Fees only ever add to a night's price. */
-function lowestPrice(listing: Listing, kind: SearchKind) {
-  return Math.min(...(kind === "day" ? listing.slots : [bestRates(listing, 1)]).map(fromPrice));
-}
-
-/** The dearest single night or slot with the house full, and a rupee for the fee's rounding. */
-function highestPrice(listing: Listing, kind: SearchKind) {
-  const dearest = bestRates(listing, -1);
-  let highest = 0;
-  for (const slot of kind === "day" ? listing.slots : [null]) {
-    const guests = (slot ?? listing).maxGuests;
-    for (const weekend of [false, true]) {
-      const days = [{ date: "", weekend }];
-      const stay = { days, slot, guests, visitors: listing.maxVisitors, addOns: [] };
-      highest = Math.max(highest, stayTotals(dearest, stay).total);
-    }
-  }
-  return highest + rupees(1);
 }

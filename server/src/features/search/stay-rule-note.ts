@@ -1,10 +1,14 @@
+import type { Search } from "@amrai/core/contract/search";
+import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { stayRuleProblem } from "@amrai/core/stay-rules";
+import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
-import type { Candidate } from "./candidates";
+import { candidates } from "./candidates";
 import type { Listing } from "./catalogue/listing";
 import { firstFree } from "./first-free";
 import type { Offer } from "./offers";
+import type { Scope } from "./scope";
 
 const mostCounted = 10;
 
@@ -12,12 +16,14 @@ export const brokenRule = ({ stayRules }: Listing, { stay }: Offer, today: IsoDa
   stayRules && stay && stayRuleProblem(stayRules, stay, today);
 
 /** Says how many free listings are missing only because of their stay rules, and gives one's rule. */
-export async function stayRuleNote(deps: Deps, ruledOut: Candidate[], today: IsoDate) {
-  const missing = ruledOut.filter(({ listing, offers }) =>
-    offers.every((offer) => brokenRule(listing, offer, today)),
-  );
-  if (missing.length === 0) return null;
-  const free = await firstFree(deps, missing.values(), { wanted: mostCounted });
+export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, dates: WantedDates[]) {
+  if (dates.length === 0) return null;
+  const today = dateInIndia(deps.clock.now());
+  const passes = (listing: Listing) => listing.stayRules !== null && scope.passes(listing);
+  const ruledOut = candidates({ ...scope, passes }, search, dates, {
+    keeps: (listing, offers) => offers.every((offer) => brokenRule(listing, offer, today)),
+  });
+  const free = await firstFree(deps, ruledOut, { wanted: mostCounted });
   const [first] = free;
   const rule = first && brokenRule(first.listing, first.offer, today);
   if (!first || !rule) return null;

@@ -4,6 +4,7 @@ import type { Paise } from "@amrai/core/money";
 import type { Rates } from "@amrai/core/pricing";
 import type { Slot } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
+import type { TakenTimes } from "./taken-times";
 
 export interface Locality {
   town: string;
@@ -31,8 +32,13 @@ export interface Listing extends Readonly<Rates> {
   readonly slots: readonly Slot[];
   readonly stayRules: StayRules | null;
   readonly customPrices: ReadonlyMap<IsoDate, Paise> | undefined;
+  /** With custom prices, its rates as if every night had the lowest of them, and the highest. */
+  readonly lowestRates: Rates | undefined;
+  readonly highestRates: Rates | undefined;
   readonly coverPhotoId: string | null;
   readonly coverPlaceholder: string;
   readonly ratingAvg: number;
   readonly ratingCount: number;
+  /** Learnt when a search finds it taken. Freeing any time counts as an edit, which forgets this. */
+  takenTimes: TakenTimes | undefined;
 }

@@ -5,6 +5,7 @@ import type { Expression, Selectable } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Db, Tables } from "../../../platform/database";
 import { statement } from "../../../platform/statement";
+import { withBestPrices } from "../best-rates";
 import type { Listing } from "./listing";
 import { amenityBits, partyBitsOf } from "./traits";
 
@@ -49,7 +50,9 @@ async function* allRows(db: Db, today: IsoDate) {
 // A literal's fields lie side by side in memory, so those that every search reads come first.
 function toListing(row: Row, share: <T>(value: T) => T): Listing {
   const { town, district, state, pin } = row;
-  const custom = row.customPrices?.map(([date, price]) => [share(date), price] as const);
+  const custom = row.customPrices
+    ? new Map(row.customPrices.map(([date, price]) => [share(date), price]))
+    : undefined;
   return {
     amenityBits: amenityBits(row.amenities),
     partyBits: partyBitsOf(row.partyRules),
@@ -57,9 +60,12 @@ function toListing(row: Row, share: <T>(value: T) => T): Listing {
     instantBook: row.instantBook,
     maxGuests: row.maxGuests,
     maxVisitors: row.maxVisitors,
+    takenTimes: undefined,
     id: row.id,
     stayRules: share(row.stayRules),
-    customPrices: custom && new Map(custom),
+    customPrices: custom,
+    lowestRates: custom && withBestPrices(row, custom, 1),
+    highestRates: custom && withBestPrices(row, custom, -1),
     weekdayPrice: row.weekdayPrice,
     weekendPrice: row.weekendPrice,
     cleaningFee: row.cleaningFee,

@@ -60,7 +60,8 @@ export class Shelf {
   }
 }
 
-function positionOf(sought: Ranked, { listings, ranks }: Sorted) {
+/** How many listings come before this place in the order. */
+export function positionOf(sought: Ranked, { listings, ranks }: Sorted) {
   let [low, high] = [0, ranks.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
