@@ -2,6 +2,11 @@ import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { brotliDecompressSync } from "node:zlib";
+import { getMe } from "@amrai/core/contract/accounts";
+import { reportPayment } from "@amrai/core/contract/bookings";
+import { checkLiveness } from "@amrai/core/contract/health";
+import { searchProperties } from "@amrai/core/contract/search";
+import { receivePaymentEvent } from "@amrai/core/contract/webhooks";
 import { createServer, type Server } from "@amrai/server/create-server";
 import { clientOf } from "@amrai/server/platform/http/client-address";
 import { readSettings } from "@amrai/server/platform/settings";
@@ -17,6 +22,7 @@ import { useMarketplace } from "../support/marketplace";
 
 const settings = {
   TRUSTED_PROXIES: "10.0.0.0/8",
+  PHOTO_CDN_URL: "https://photos.example/",
   TILE_URL: "https://{s}.tiles.example/{z}/{x}/{y}.png",
 };
 const market = useMarketplace({ settings });
@@ -78,6 +84,13 @@ describe("the web app", () => {
     expect(policy).toMatch(/img-src [^;]* https:\/\/\*\.tiles\.example;/);
   });
 
+  it("is told of the photos' CDN, and may load from it", async () => {
+    expect((await get("/v1/config")).json().photoCdnUrl).toBe("https://photos.example");
+    expect((await get("/")).headers["content-security-policy"]).toMatch(
+      /img-src [^;]* https:\/\/photos\.example /,
+    );
+  });
+
   it.each([
     ["/explore?place=St.+Thomas", undefined],
     ["/trips/123", "noindex"],
@@ -105,7 +118,7 @@ describe("the web app", () => {
     expect(body).toContain('"og:title" content="&quot;Aam&quot; &lt;Bagh&gt; $&amp;, Moinabad"');
     expect(body).toContain('"og:description" content="From ₹8,000.00 a night');
     expect(body).toContain(
-      `"og:image" content="http://localhost:8081/v1/photos/${coverPhotoId}/card"`,
+      `"og:image" content="https://photos.example/v1/photos/${coverPhotoId}/card"`,
     );
 
     const paused = await publishListing(market, owner, { status: "paused" });
@@ -126,24 +139,27 @@ it.each([
   expect((await get("/client", { "x-forwarded-for": forwardedFor }, peer)).body).toBe(client);
 });
 
-it("sheds all but liveness checks while the pool or the process is far behind", async () => {
+it("sheds searches first and then the rest, but never a payment, a webhook or a liveness check", async () => {
   const load = { queries: 0, eventLoopDelay: 0 };
-  const http = fastify().get("/*", async () => "done");
+  const routes = [searchProperties, getMe, reportPayment, receivePaymentEvent, checkLiveness].map(
+    ({ method, path }) => ({ method, url: path }),
+  );
+  const http = fastify();
+  for (const route of routes) http.route({ ...route, handler: async () => "done" });
   await shedLoad({ ...server, http, waitingQueries: () => load.queries });
   http.memoryUsage = () => load as any;
-  const statuses = () =>
-    Promise.all(
-      ["/v1/properties", "/health/live"].map(async (url) => (await http.inject(url)).statusCode),
-    );
+  const shedAt = async (queries: number, eventLoopDelay: number) => {
+    Object.assign(load, { queries, eventLoopDelay });
+    const replies = await Promise.all(routes.map((route) => http.inject(route)));
+    return routes.filter((_, n) => replies[n]!.statusCode !== 200).map(({ url }) => url);
+  };
 
-  load.queries = 1000;
-  expect(await statuses()).toEqual([503, 200]);
-  Object.assign(load, { queries: 999, eventLoopDelay: 1500 });
-  expect(await statuses()).toEqual([503, 200]);
-  load.queries = 0;
-  expect(await statuses()).toEqual([200, 200]);
-  Object.assign(load, { queries: 999, eventLoopDelay: 200 });
-  expect(await statuses()).toEqual([200, 200]);
+  expect(await shedAt(99, 200)).toEqual([]);
+  expect(await shedAt(0, 1500)).toEqual([]);
+  expect(await shedAt(999, 200)).toEqual([searchProperties.path]);
+  expect(await shedAt(1, 600)).toEqual([searchProperties.path]);
+  expect(await shedAt(1000, 0)).toEqual([searchProperties.path, getMe.path]);
+  expect(await shedAt(1, 1500)).toEqual([searchProperties.path, getMe.path]);
   await http.close();
 });
 

@@ -46,6 +46,7 @@ it("charts an owner's earnings", async () => {
     earnings: { thisMonth: 0, allTime: 1_20_000_00 },
     months: [{ month: "2026-12-01", amount: 1_20_000_00 }],
     ...{ cancellations: nothing, ownBookings: nothing, upcoming: 0, pendingPayouts: 0, debt: 0 },
+    stalledCalendars: [{ id: "s", name: "Airbnb", propertyId: "grove", propertyName: "Mango" }],
   };
   const listings = pageOf({ id: "grove", name: "Mango Grove Farm", status: "approved" });
   await renderScreen("/host", {
@@ -58,6 +59,7 @@ it("charts an owner's earnings", async () => {
   expect(
     await screen.findByLabelText("Earnings by month: December 2026 ₹1,20,000.00"),
   ).toBeOnTheScreen();
+  expect(screen.getByText("Airbnb has stopped syncing")).toBeOnTheScreen();
 });
 
 it("warns before accepting a request that clashes with another calendar", async () => {

@@ -5,6 +5,7 @@ import { useEffect, useState } from "react";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { NotificationListener } from "../account/inbox/notification-listener";
 import { useIsOutdated } from "../api/app-version";
+import { useConfig } from "../api/config";
 import { watchConnection } from "../api/online";
 import { useApiQuery } from "../api/queries";
 import { keepQueriesSaved, queryClient, restoreQueries } from "../api/query-client";
@@ -40,7 +41,10 @@ export function App({ services }: { services: DeviceServices }) {
               {isOutdated ? (
                 <UpdateScreen />
               ) : (
-                <Navigation>{isSignedIn && <WhileSignedIn />}</Navigation>
+                <Navigation>
+                  <Config />
+                  {isSignedIn && <WhileSignedIn />}
+                </Navigation>
               )}
             </Root>
           </CrashGuard>
@@ -76,6 +80,12 @@ function useSavedState(tokenStore: TokenStore) {
   }, [isRestored, tokenStore]);
 
   return isRestored;
+}
+
+/** Asked for at the start, since it says where photos come from. */
+function Config() {
+  useConfig();
+  return null;
 }
 
 function WhileSignedIn() {

@@ -2,7 +2,7 @@ import type { PhotoSize, Photo as StoredPhoto } from "@amrai/core/contract/media
 import House from "lucide-react-native/icons/house";
 import { StyleSheet, View } from "react-native";
 import type { StyleProp, ViewStyle } from "react-native";
-import { onApi } from "../api/address";
+import { usePhotoHost } from "../api/config";
 import { Icon } from "./icon";
 import { PhotoImage } from "./photo-image";
 import { useColors } from "./theme";
@@ -20,11 +20,12 @@ const addresses = { full: "url", card: "cardUrl", thumb: "thumbUrl" } as const;
 
 export function Photo({ photo, size, label = "", style }: PhotoProps) {
   const colors = useColors();
+  const host = usePhotoHost();
   return (
     <View style={[styles.frame, { backgroundColor: colors.sunken }, style]}>
       {photo ? (
         <PhotoImage
-          address={onApi(photo[addresses[size]])}
+          address={host + photo[addresses[size]]}
           thumbhash={photo.placeholder}
           label={label}
         />

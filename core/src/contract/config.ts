@@ -1,4 +1,4 @@
-import { boolean, nullable, object, string } from "../schema";
+import { boolean, nullable, object, optional, string } from "../schema";
 import { route } from "./route";
 
 export const getConfig = route({
@@ -9,6 +9,8 @@ export const getConfig = route({
   reply: object({
     tileUrl: string(),
     tileAttribution: string(),
+    /** Where there is a CDN, what to put before a photo's path in place of the API's address. */
+    photoCdnUrl: optional(string()),
     supportEmail: string(),
     /** Null where Google sign-in is not set up. */
     googleClientId: nullable(string()),

@@ -28,6 +28,7 @@ export const basics: Feature = {
     serve(getConfig, ({ settings, google, sms }) => ({
       tileUrl: settings.TILE_URL,
       tileAttribution: settings.TILE_ATTRIBUTION,
+      photoCdnUrl: settings.PHOTO_CDN_URL || undefined,
       supportEmail: settings.SUPPORT_EMAIL,
       googleClientId: google?.webClientId ?? null,
       phoneConfirmation: sms !== undefined,

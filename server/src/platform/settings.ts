@@ -74,6 +74,8 @@ export const serverSettings = {
       .pattern(new RegExp(`^${key}(, ?${key})*$`))
       .message("Give 32 random bytes in base64: openssl rand -base64 32"),
   ),
+  /** A CDN that fetches `/v1/photos/…` from this server. The app then loads photos from it. */
+  PHOTO_CDN_URL: withDefault(webAddress, ""),
   TILE_URL: string(),
   TILE_ATTRIBUTION: withDefault(string(), "© OpenStreetMap contributors"),
   PAYMENT_LIMIT_PAISE: withDefault(integer(100), rupees(5_00_000)),

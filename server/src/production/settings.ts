@@ -20,6 +20,7 @@ const neededByTwilio = adjusted(skippable(string()), (text, joi) =>
 const schema = object({
   ...serverSettings,
   PUBLIC_URL: secureAddress,
+  PHOTO_CDN_URL: withDefault(secureAddress, ""),
   SESSION_SECRET: secret,
   ENCRYPTION_KEYS: holding(
     serverSettings.ENCRYPTION_KEYS,

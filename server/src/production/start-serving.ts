@@ -1,5 +1,6 @@
 import { setFlagsFromString } from "node:v8";
 import type { Server } from "../create-server";
+import { connectionBacklog } from "../platform/http/arrivals";
 import { serveWebApp } from "../web/serve-web-app";
 import { logRequests } from "./log-requests";
 import { createMetricsServer } from "./metrics";
@@ -25,7 +26,9 @@ export async function startServing(server: Server, settings: ServingSettings) {
   logRequests(server);
   if (servesApi && WEB_ROOT !== "none") await serveWebApp(http, deps, WEB_ROOT);
 
-  const url = servesApi ? await http.listen({ host: HOST, port: PORT }) : undefined;
+  const url = servesApi
+    ? await http.listen({ host: HOST, port: PORT, backlog: connectionBacklog })
+    : undefined;
   const metricsUrl = await metrics?.listen({ host: METRICS_HOST, port: METRICS_PORT });
   if (role !== "api") await server.worker.start();
   deps.log.info({ role, url, metricsUrl }, "Started");

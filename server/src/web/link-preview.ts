@@ -36,7 +36,7 @@ async function aboutStay(deps: Deps, screen: string) {
   const cover = stay?.photos[0];
   if (!cover) return undefined;
 
-  const { PUBLIC_URL } = deps.settings;
+  const { PUBLIC_URL, PHOTO_CDN_URL } = deps.settings;
   return {
     title: `${stay.name}, ${stay.town}`,
     description: [
@@ -45,7 +45,7 @@ async function aboutStay(deps: Deps, screen: string) {
       counted(stay.bedrooms, "bedroom"),
     ].join(" · "),
     // WhatsApp leaves out a large image, so this is the card's size.
-    image: PUBLIC_URL + cover.cardUrl,
+    image: (PHOTO_CDN_URL || PUBLIC_URL) + cover.cardUrl,
     url: `${PUBLIC_URL}/stays/${stay.id}`,
   };
 }

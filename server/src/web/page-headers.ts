@@ -1,14 +1,17 @@
+import type { Settings } from "../platform/settings";
+
 const razorpay = "https://*.razorpay.com";
 const google = "https://accounts.google.com/gsi/";
 
-/** What the browser lets the web app load: its own files, Razorpay, Google sign-in and the map. */
-export function pageHeaders(tileUrl: string, otherApis: string[]) {
+/** What the browser lets the web app load: its own files and photos, Razorpay, Google sign-in and the map. */
+export function pageHeaders({ TILE_URL, PHOTO_CDN_URL }: Settings, otherApis: string[]) {
+  const cdn = URL.parse(PHOTO_CDN_URL)?.origin ?? [];
   const policy = {
     "default-src": ["'self'"],
     "script-src": ["'self'", razorpay, google],
     // React Native for Web writes its styles into the page as it runs.
     "style-src": ["'self'", "'unsafe-inline'", google],
-    "img-src": ["'self'", "data:", "blob:", razorpay, tileOrigin(tileUrl)],
+    "img-src": ["'self'", "data:", "blob:", razorpay, cdn, tileOrigin(TILE_URL)].flat(),
     "font-src": ["'self'", "data:"],
     // A picked photo is read from a data or blob address before it is uploaded.
     "connect-src": ["'self'", "data:", "blob:", razorpay, google, ...otherApis],

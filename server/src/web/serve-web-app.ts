@@ -25,7 +25,7 @@ export async function serveWebApp(
   });
   const files = new Set((await filesIn(folder)).filter((name) => !name.endsWith(".map")));
   const headers = {
-    ...pageHeaders(deps.settings.TILE_URL, otherApis),
+    ...pageHeaders(deps.settings, otherApis),
     "cache-control": "no-cache",
   };
 

@@ -8,7 +8,7 @@ import X from "lucide-react-native/icons/x";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { onApi } from "../../api/address";
+import { usePhotoHost } from "../../api/config";
 import { IconButton } from "../../ui/button";
 import { onKeys } from "../../ui/keys";
 import { Modal } from "../../ui/modal";
@@ -33,6 +33,7 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
   const insets = useSafeAreaInsets();
+  const host = usePhotoHost();
   const pager = useRef<PagerControls>(null);
   const [index, setIndex] = useState(first);
   const [isEnlarged, setEnlarged] = useState(false);
@@ -53,7 +54,7 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
           {(photo, page) => (
             <Zoomable isInView={page === index} onEnlarged={setEnlarged}>
               <Image
-                {...sourcesOf(photo)}
+                {...sourcesOf(photo, host)}
                 contentFit="contain"
                 placeholderContentFit="contain"
                 accessibilityLabel={`Photo ${page + 1}`}
@@ -79,9 +80,9 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
   );
 }
 
-function sourcesOf(photo: Photo | PrivatePhoto): ImageProps {
+function sourcesOf(photo: Photo | PrivatePhoto, host: string): ImageProps {
   if ("uri" in photo) return { source: { uri: photo.uri }, cachePolicy: "none" };
-  return { source: { uri: onApi(photo.url) }, placeholder: { uri: onApi(photo.cardUrl) } };
+  return { source: { uri: host + photo.url }, placeholder: { uri: host + photo.cardUrl } };
 }
 
 const styles = StyleSheet.create({ stage: { backgroundColor: palettes.dark.background } });

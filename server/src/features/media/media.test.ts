@@ -1,8 +1,9 @@
 import sharp from "sharp";
 import { thumbHashToAverageRGBA } from "thumbhash";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { readDocument, storeDocument } from "./documents";
+import { readPhoto } from "./photo-cache";
 import { presentPhoto } from "./present-photo";
 import { removeDocument, removePhotos } from "./remove-files";
 import { storePhoto } from "./store-photo";
@@ -97,6 +98,27 @@ describe("a photo", () => {
       status: 400,
       fields: { file: expect.stringContaining(cause) },
     });
+  });
+
+  it("is read from storage once, however often it is asked for, unless the read fails", async () => {
+    const { cardUrl } = await store(await plain(40, 30).jpeg().toBuffer());
+    const read = vi.spyOn(market.deps.files, "get").mockRejectedValueOnce(new Error("Hung"));
+    onTestFinished(() => read.mockRestore());
+    expect((await fetch(market.url + cardUrl)).status).toBe(503);
+
+    await Promise.all(Array.from({ length: 30 }, () => download(cardUrl)));
+    expect(await sharp(await download(cardUrl)).metadata()).toMatchObject({ width: 40 });
+    expect(read).toHaveBeenCalledTimes(2);
+  });
+
+  it("leaves the cache once 32 MB of others have been read", async () => {
+    const megabyte = Buffer.alloc(2 ** 20);
+    const files = { ...market.deps.files, get: vi.fn(async () => megabyte) };
+    for (let number = 0; number < 40; number++) await readPhoto(files, `photo ${number}`);
+    files.get.mockClear();
+
+    await Promise.all([readPhoto(files, "photo 39"), readPhoto(files, "photo 0")]);
+    expect(files.get.mock.calls).toEqual([["photo 0"]]);
   });
 
   it("is removed only if the transaction that forgets it commits", async () => {

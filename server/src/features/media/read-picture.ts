@@ -7,7 +7,7 @@ import { invalid } from "../../platform/errors";
 // No upload is read twice, so sharp's cache would only hold on to them.
 sharp.cache(false);
 
-/** Decoding takes a core and much memory, so a burst of uploads waits here and not in every request. */
+/** Decoding takes a core and much memory, so one upload is decoded while another is stored. */
 const decoders = pLimit(1);
 
 /** A progressive or interlaced file can't be shrunk as it is read: all of it must fit in memory. */

@@ -2,6 +2,7 @@ import { photoSizes } from "@amrai/core/contract/media";
 import type { Db } from "../../platform/database";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
+import { forgetPhoto } from "./photo-cache";
 import { photoKey } from "./present-photo";
 
 /** Call these in the transaction that forgets the files. They go once it commits. */
@@ -15,6 +16,9 @@ export const removeDocument = (db: Db, key: string) => enqueue(db, removeFiles, 
 export const removeFiles: Job<{ keys: string[] }> = {
   name: "remove-files",
   async run({ files }, { keys }) {
-    for (const key of keys) await files.remove(key);
+    for (const key of keys) {
+      await files.remove(key);
+      forgetPhoto(files, key);
+    }
   },
 };

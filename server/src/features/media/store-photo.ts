@@ -18,11 +18,14 @@ export async function storePhoto(
   const picture = await readPicture(file, widths.full);
   const id = randomUUID();
   const placeholder = await placeholderOf(picture);
+  // One size at a time, so that an upload takes one core and leaves the rest for requests.
+  const jpegs = new Map<PhotoSize, Buffer>();
+  for (const size of photoSizes) {
+    const resized = picture().resize({ width: widths[size], withoutEnlargement: true });
+    jpegs.set(size, await resized.jpeg().toBuffer());
+  }
   await Promise.all(
-    photoSizes.map(async (size) => {
-      const resized = picture().resize({ width: widths[size], withoutEnlargement: true });
-      await files.put(photoKey(id, size), await resized.jpeg().toBuffer(), "image/jpeg");
-    }),
+    [...jpegs].map(([size, jpeg]) => files.put(photoKey(id, size), jpeg, "image/jpeg")),
   );
   return { id, placeholder };
 }

@@ -1,6 +1,7 @@
 import * as fields from "@amrai/core/fields";
 import { phone } from "@amrai/core/phone";
 import type { Schema } from "@amrai/core/schema";
+import { plainly, unwrapped } from "@amrai/core/typing";
 import { validate } from "@amrai/core/validate";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
@@ -43,7 +44,9 @@ function bookingsKnownAs(typed: string) {
     return sql`select id from bookings where contact_phone = ${number}
       union ${bookingsOf(sql`select id from users where phone = ${number}`)}`;
   }
-  return sql`select id from bookings where reference = ${typed.replace(/[\s#-]/g, "").toUpperCase()}`;
+  return sql`select id from bookings where reference = ${unwrapped(plainly(typed))
+    .replace(/[\s#-]/g, "")
+    .toUpperCase()}`;
 }
 
 function bookingsOf(people: unknown) {

@@ -5,19 +5,17 @@ import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import { fastify } from "fastify";
 import type { FastifyInstance } from "fastify";
-import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { Deps } from "../deps";
-import { notFound, Refusal, tooMany } from "../errors";
+import { notFound, Refusal } from "../errors";
 import { answerErrors, answerUnreadable } from "./answer-errors";
+import { watchArrivals } from "./arrivals";
 import { bindEndpoint } from "./bind-endpoint";
 import type { Authenticate } from "./bind-endpoint";
-import { clientOf } from "./client-address";
 import type { Endpoint } from "./endpoint";
 import { describeApi } from "./openapi";
+import { carriesMoney, createAllowances, trafficOf } from "./traffic";
 
 const maxJsonBytes = 64 * 1024;
-/** For each client and process. It is high because mobile networks put many people on one address. */
-const requestsPerMinute = 3000;
 
 export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate: Authenticate) {
   const onError = answerErrors(deps.log);
@@ -81,17 +79,17 @@ function acceptEmptyJson(http: FastifyInstance) {
 }
 
 function stampAndLimit(http: FastifyInstance, { clock, settings }: Deps) {
-  const points = requestsPerMinute * settings.CLIENT_LIMIT_SCALE;
-  const limiter = new RateLimiterMemory({ points, duration: 60 });
+  const count = createAllowances(settings.CLIENT_LIMIT_SCALE);
+  const newConnections = watchArrivals(http.server);
   http.addHook("onRequest", async (request, reply) => {
     reply.headers({
       "x-request-id": request.id,
       "x-server-time": clock.now().getTime(),
       "cache-control": "no-store",
     });
-    await limiter.consume(clientOf(request)).catch(() => {
-      throw tooMany("Too many requests. Wait a minute and try again.");
-    });
+    const traffic = trafficOf(request);
+    if (!carriesMoney(traffic)) await newConnections();
+    await count(traffic, request);
   });
 }
 

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { request } from "node:http";
+import { setTimeout } from "node:timers/promises";
 import multipart from "@fastify/multipart";
 import { fastify } from "fastify";
 import { expect, onTestFinished, test } from "vitest";
@@ -36,10 +37,32 @@ test("a sender who hangs up halfway gives the room back", async () => {
   await expect.poll(free, patiently).toBe(maxBytes);
 });
 
-async function startEcho(freeBytes: number) {
+test("of twenty uploads at once, two are in memory at a time, and all arrive whole", async () => {
+  const inHand = { now: 0, most: 0 };
+  const { url } = await startEcho(20 * maxBytes, async () => {
+    inHand.most = Math.max(inHand.most, ++inHand.now);
+    await setTimeout(20);
+    inHand.now -= 1;
+  });
+  const uploads = Array.from({ length: 20 }, async () => {
+    const [file, body] = [randomBytes(maxBytes), new FormData()];
+    body.append("file", new Blob([file]), "upload");
+    const response = await fetch(url, { method: "POST", body });
+    return file.equals(Buffer.from(await response.arrayBuffer()));
+  });
+
+  expect(await Promise.all(uploads)).not.toContain(false);
+  expect(inHand.most).toBeLessThanOrEqual(2);
+});
+
+async function startEcho(freeBytes: number, handle?: () => Promise<void>) {
   const room = { freeBytes };
   const http = await fastify({ forceCloseConnections: true }).register(multipart);
   onTestFinished(() => http.close());
-  http.post("/", async (_, reply) => (await readForm(reply, maxBytes, room)).file);
+  http.post("/", async (_, reply) => {
+    const { file } = await readForm(reply, maxBytes, room);
+    await handle?.();
+    return file;
+  });
   return { url: await http.listen({ host: "127.0.0.1", port: 0 }), free: () => room.freeBytes };
 }

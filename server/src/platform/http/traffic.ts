@@ -1,0 +1,64 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import * as bookings from "@amrai/core/contract/bookings";
+import { getPhoto } from "@amrai/core/contract/media";
+import { getPaymentAvailability } from "@amrai/core/contract/payments";
+import type { Route } from "@amrai/core/contract/route";
+import { findNearestDates, searchProperties } from "@amrai/core/contract/search";
+import { receivePaymentEvent, receivePayoutEvent } from "@amrai/core/contract/webhooks";
+import type { FastifyRequest } from "fastify";
+import { RateLimiterMemory } from "rate-limiter-flexible";
+import type { RateLimiterRes } from "rate-limiter-flexible";
+import { tooMany } from "../errors";
+import { clientOf } from "./client-address";
+
+/** Each kind has its own allowance, so that a flood of one can't use up another's. */
+export type Traffic = "webhooks" | "payments" | "search" | "photos" | "other";
+
+const { createBooking, getBooking, reportPayment, releaseHold } = bookings;
+const kinds = new Map([
+  ...named("webhooks", receivePaymentEvent, receivePayoutEvent),
+  ...named(
+    "payments",
+    getPaymentAvailability,
+    createBooking,
+    getBooking,
+    reportPayment,
+    releaseHold,
+  ),
+  ...named("search", searchProperties, findNearestDates),
+  ...named("photos", getPhoto),
+]);
+
+export const trafficOf = ({ method, routeOptions }: FastifyRequest): Traffic =>
+  kinds.get(`${method === "HEAD" ? "GET" : method} ${routeOptions.url ?? ""}`) ?? "other";
+
+export const carriesMoney = (traffic: Traffic) => traffic === "webhooks" || traffic === "payments";
+
+/**
+ * Gives the function that counts a request against its client's allowance in this process. They are
+ * high because mobile networks put many people on one address. Webhooks have none: Razorpay sends
+ * them all from a few addresses, and refusing a bad signature costs no more than counting it would.
+ */
+export function createAllowances(scale: number) {
+  const allow = (requests: number, seconds: number) =>
+    new RateLimiterMemory({ points: requests * scale, duration: seconds });
+  const allowances = {
+    payments: allow(3000, 60),
+    search: allow(150, 10),
+    photos: allow(20_000, 60),
+    other: allow(3000, 60),
+  };
+  return async (traffic: Traffic, request: FastifyRequest) => {
+    if (traffic === "webhooks") return;
+    const allowance = allowances[traffic];
+    await allowance.consume(clientOf(request)).catch(async (used: unknown) => {
+      // A client that ignores refusals asks again as fast as it is answered, so it is answered slowly.
+      if ((used as RateLimiterRes).consumedPoints > 2 * allowance.points) await sleep(2000);
+      throw tooMany("Too many requests. Wait a minute and try again.");
+    });
+  };
+}
+
+function named(traffic: Traffic, ...routes: Route[]) {
+  return routes.map(({ method, path }) => [`${method} ${path}`, traffic] as [string, Traffic]);
+}
