@@ -84,6 +84,13 @@ export function isOpen(name: MoveName, booking: Movable, now: Date): boolean {
   return booking.status === from && (!deadline || now < deadline);
 }
 
+/** A hold has no deadline once proof of its payment has come, until that payment is settled. */
+export const isBeingConfirmed = (booking: { status: BookingStatus; expiresAt: unknown }): boolean =>
+  booking.status === "pending_payment" && booking.expiresAt === null;
+
+export const canPay = (booking: Movable, now: Date): boolean =>
+  isOpen("release", booking, now) && !isBeingConfirmed(booking);
+
 export const openMoves = (by: Move["by"], booking: Movable, now: Date): MoveName[] =>
   moveNames.filter((name) => moves[name].by === by && isOpen(name, booking, now));
 

@@ -48,6 +48,7 @@ export const refundCauses = {
   late_off_sale: "The payment reached us after your hold had ended, and the place had left sale.",
   late_replaced:
     "The payment reached us after your hold had ended and you had begun another booking.",
+  unwanted: "The payment reached us after you had said that you no longer wanted the stay.",
   mismatch: "The amount paid did not match the booking.",
 } as const;
 

@@ -2,6 +2,7 @@ import { callersMigration } from "./features/accounts/callers-migration";
 import { accountsMigration } from "./features/accounts/migration";
 import { auditMigration } from "./features/audit/migration";
 import { billMigration } from "./features/bookings/bill-migration";
+import { followingMigration } from "./features/bookings/following-migration";
 import { bookingsMigration } from "./features/bookings/migration";
 import { calendarMigration } from "./features/calendar/migration";
 import { calendarHistoryMigration } from "./features/calendar-sync/history-migration";
@@ -56,4 +57,5 @@ export const migrations: Migrations = {
   "025-callers": callersMigration,
   "026-calendar-history": calendarHistoryMigration,
   "027-freed-time": freedTimeMigration,
+  "028-following-payments": followingMigration,
 };

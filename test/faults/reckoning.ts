@@ -56,7 +56,7 @@ async function pass(world: World, ms: number) {
   const anyDue = sql`
     select from bookings where earns_at <= ${now}
       or status = 'confirmed' and ends_at < ${new Date(world.now - day)}
-    union all select from charges where check_order_at <= ${now}
+    union all select from bookings where status = 'pending_payment' and expires_at <= ${now}
     union all select from refunds where check_at <= ${now}
     union all select from payouts where check_at <= ${now}
     limit 1`;

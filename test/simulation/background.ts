@@ -3,6 +3,7 @@ import { GatewayUnavailable } from "@amrai/server/ports/gateway";
 import { sql } from "kysely";
 import type { WebhookOutbox } from "../../dev/stand-ins/razorpay/webhook-outbox";
 import { day, hour, minute } from "./model/arithmetic";
+import { prove } from "./model/model";
 import type { World } from "./world";
 
 interface Task {
@@ -13,7 +14,7 @@ interface Task {
 const jobs = new Map(features.flatMap((it) => it.jobs ?? []).map((job) => [job.name, job]));
 const housekeeping = /^(clear|forget|read|release|sync)|Groups$|Emails$/;
 const sweeps = features
-  .flatMap((feature) => Object.entries(feature.sweeps ?? {}))
+  .flatMap((feature) => Object.entries({ ...feature.urgentSweeps, ...feature.sweeps }))
   .flatMap(([name, sweep]) => (housekeeping.test(name) ? [] : sweep));
 
 /**
@@ -49,7 +50,7 @@ export class Background {
   }
 
   async #carryWebhooks() {
-    const { market, now, tally } = this.world;
+    const { market, model, now, tally } = this.world;
     const { webhooks } = market.razorpay;
     for (const webhook of webhooks.waiting.splice(0)) {
       const order = ++this.#sent;
@@ -62,6 +63,12 @@ export class Background {
       if (order < this.#newestDelivered) tally.add("fault: a webhook out of order");
       this.#newestDelivered = Math.max(this.#newestDelivered, order);
       if (!(await webhooks.deliver(webhook))) throw new Error(`${webhook.event} was refused.`);
+      if (/payment\.(authorized|captured)|order\.paid/.test(webhook.event)) {
+        prove(
+          model.bookings.find(({ orderId }) => webhook.body.includes(orderId)),
+          now,
+        );
+      }
     }
   }
 

@@ -42,7 +42,7 @@ export const bookingSummaryFields = {
   slotName: nullable(string()),
   guests: integer(),
   total: paise,
-  /** When the hold or the request ends. */
+  /** When the hold or the request ends. A hold whose payment is being confirmed has no end. */
   expiresAt: nullable(instant),
 };
 
@@ -76,8 +76,14 @@ export const bookingFields = {
   ),
 };
 
+/** Until when a payment that was begun within a hold, now ended, can still book the stay. */
+const awaitedUntil = optional(nullable(instant));
+
 const booking = object({
   ...bookingFields,
+  awaitedUntil,
+  /** The guest no longer wants it, so a payment that still arrives is refunded. */
+  abandoned: optional(boolean),
   contactPhone: nullable(string()),
   /** The order of its first charge. */
   orderId: string(),
@@ -134,7 +140,7 @@ export type Quote = Infer<typeof quote>;
 export const tripTabs = ["upcoming", "requests", "past", "cancelled"] as const;
 export type TripTab = (typeof tripTabs)[number];
 
-const trip = object({ ...bookingSummaryFields, startsAt: instant, endsAt: instant });
+const trip = object({ ...bookingSummaryFields, startsAt: instant, endsAt: instant, awaitedUntil });
 export type Trip = Infer<typeof trip>;
 
 export const getQuote = route({
@@ -213,6 +219,15 @@ export const releaseHold = route({
   method: "POST",
   path: "/v1/bookings/:id/release",
   summary: "Report that the sheet closed. The hold ends unless a payment is made or under way",
+  access: "guest",
+  params: byId,
+  reply: booking,
+});
+
+export const abandonBooking = route({
+  method: "POST",
+  path: "/v1/bookings/:id/abandonment",
+  summary: "Give up a hold, so that a payment which still arrives is refunded. 409 if it is paid",
   access: "guest",
   params: byId,
   reply: booking,

@@ -81,7 +81,8 @@ function addPaymentRoutes(http: FastifyInstance, gateway: Gateway) {
   http.get<Call>("/v1/orders/:id", ({ params }) => find(books.orders, params.id));
   http.get<Call>("/v1/orders/:id/payments", ({ params }) => {
     const payments = books.paymentsOf(find(books.orders, params.id).id);
-    return collection(payments, { count: Infinity, skip: 0 });
+    const answered = payments.filter(({ status }) => status !== "created");
+    return collection(answered, { count: Infinity, skip: 0 });
   });
   http.get<Call>("/v1/payments", list, ({ query }) => collection(books.payments.values(), query));
   http.get<Call>("/v1/payments/:id", ({ params }) => find(books.payments, params.id));

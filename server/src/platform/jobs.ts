@@ -15,8 +15,9 @@ export interface Job<Payload> {
 }
 
 /**
- * `confirmations` is only for turning money that has arrived into bookings, and its jobs call no
- * outside service. `gateway` is for the jobs that wait on Razorpay.
+ * `confirmations` is only for turning money that has arrived into bookings. Its jobs call no outside
+ * service, and its sweeps, which do, are too few to fill it.
+ * `gateway` is for the jobs that wait on Razorpay.
  */
 export type Lane = "confirmations" | "gateway" | "general";
 
@@ -64,7 +65,7 @@ export async function releaseAbandonedJobs({ db }: Deps) {
 }
 
 /** The most rows that one run of a sweep takes on. */
-export const sweepBatch = 500;
+export const sweepBatch = 2000;
 
 /** Works through a sweep's rows, within its budget. One that keeps failing holds up no other. */
 export async function sweepEach<Row extends { id: string }>(

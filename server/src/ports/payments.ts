@@ -12,7 +12,6 @@ export interface PaymentGateway extends Gateway {
   isUp(): Promise<boolean>;
   /** `receipt` is our own reference, at most 40 characters. */
   createOrder(order: { amount: number; receipt: string }): Promise<{ id: string }>;
-  orderPayments(orderId: string): Promise<GatewayPayment[]>;
   fetchOrder(orderId: string): Promise<GatewayOrder>;
   fetchPayment(paymentId: string): Promise<GatewayPayment>;
   /** Also succeeds when the gateway or another process captured it first. */
@@ -22,7 +21,7 @@ export interface PaymentGateway extends Gateway {
   createRefund(request: RefundRequest): Promise<GatewayRefund>;
   fetchRefund(refundId: string): Promise<GatewayRefund>;
   paymentRefunds(paymentId: string): Promise<GatewayRefund[]>;
-  /** Fetches page after page as the caller reads on. */
+  /** Those begun in the span, newest first. Fetches page after page as the caller reads on. */
   paymentsBetween(span: TimeSpan): AsyncIterable<GatewayPayment>;
   refundsBetween(span: TimeSpan): AsyncIterable<GatewayRefund>;
   fetchDispute(disputeId: string): Promise<GatewayDispute>;

@@ -17,6 +17,9 @@ const neededByTwilio = adjusted(skippable(string()), (text, joi) =>
   text.when("TWILIO_ACCOUNT_SID", { is: joi.exist(), then: joi.required() }),
 );
 
+/** Razorpay allows an account 5 to 10 calls a second, and guests' own calls come on top. */
+export const usualCallsPerSecond = 4;
+
 const schema = object({
   ...serverSettings,
   PUBLIC_URL: secureAddress,
@@ -48,7 +51,7 @@ const schema = object({
   RAZORPAY_KEY_SECRET: string(),
   RAZORPAY_WEBHOOK_SECRET: secret,
   RAZORPAY_PREVIOUS_WEBHOOK_SECRET: skippable(string()),
-  RAZORPAY_CALLS_PER_SECOND: withDefault(integer(1, 1_000_000), 4),
+  RAZORPAY_CALLS_PER_SECOND: withDefault(integer(1, 1_000_000), usualCallsPerSecond),
   RAZORPAYX_ACCOUNT_NUMBER: string(),
 
   SMTP_URL: adjusted(string(), (text) =>

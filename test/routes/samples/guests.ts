@@ -70,6 +70,7 @@ export const guestSamples = [
   sample(bookings.listTrips),
   sample(bookings.getBooking, (s) => at(s.confirmed)),
   sample(bookings.releaseHold, (s) => at(s.held)),
+  sample(bookings.abandonBooking, (s) => at(s.held)),
   sample(bookings.reportPayment, async (s) => ({ ...at(s.held), body: await paidSheet(s) })),
   sample(bookings.previewCancellation, (s) => at(s.confirmed)),
   sample(bookings.cancelBooking, (s) => ({

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import * as api from "@amrai/core/contract/bookings";
 import { day, hour, minute, policyRefund, priceOf, spanOf } from "../model/arithmetic";
-import { isFree, isHeld, isOnSale } from "../model/model";
+import { awaitsPayment, isFree, isHeld, isOnSale, prove } from "../model/model";
 import type { Booking } from "../model/model";
 import { ensure, ensureSame } from "../model/violation";
 import { holdBody, inWords, someDates, someWish } from "../offers";
@@ -16,7 +16,9 @@ export async function hold(world: World) {
   const wish = someWish(dice, someDates(dice, now));
   const sawOldPrice = dice.chance(0.03);
   const total = priceOf(listing.terms, listing.nightPrices, wish).total - (sawOldPrice ? 1 : 0);
-  const holds = model.bookings.filter((booking) => booking.guest === guest && isHeld(booking, now));
+  const holds = model.bookings.filter(
+    (booking) => booking.guest === guest && awaitsPayment(booking, now),
+  );
   const unpaid = listing.bookings.filter(
     (booking) => booking.guest === guest && !booking.sold && booking.createdAt > now - day,
   );
@@ -79,6 +81,7 @@ export async function pay(world: World) {
   const succeeded = outcome === "captured" || outcome === "authorized";
   const reports = succeeded && !booking.guest.deleted && dice.chance(0.7);
   if (reports) {
+    prove(booking, now);
     const report = { params: { id: booking.id }, body: { paymentId, signature } };
     const { status } = await world.as(booking.guest).call(api.reportPayment, report);
     const isKnown = outcome === "captured" && !market.razorpay.faults.down;
@@ -94,7 +97,7 @@ export async function closeSheet(world: World) {
   if (!booking) return;
   const { books, faults } = market.razorpay;
   const isQuiet = books.paymentsOf(booking.orderId).every(({ status }) => status === "failed");
-  if (isQuiet && !faults.down && isHeld(booking, now)) booking.awaited = { move: "release" };
+  if (isQuiet && !faults.down && awaitsPayment(booking, now)) booking.awaited = { move: "release" };
   await world.as(booking.guest).call(api.releaseHold, { params: { id: booking.id } });
   return booking.label;
 }

@@ -23,7 +23,14 @@ const both: Rule["tells"] = ["guest", "owner"];
 const full = ({ total }: Booking) => total;
 const chosen = ({ awaited }: Booking) => awaited!.refund!;
 const midnightAfter = (instant: number) => at(dateAt(instant) + 1, 0);
-const hasLapsed = ({ deadline }: Booking, { now }: Moment) => now >= deadline;
+const hasLapsed = (booking: Booking, moment: Moment) =>
+  moment.now >= booking.deadline && !(booking.proven && canStillBuy(booking, moment));
+const lastChance = ({ from, instantBook }: Booking) => from - (instantBook ? 0 : 3 * hour);
+const canStillBuy = (booking: Booking, { books, now }: Moment) =>
+  now < lastChance(booking) &&
+  books
+    .paymentsOf(booking.orderId)
+    .some(({ status, amount_refunded }) => /authorized|captured/.test(status) && !amount_refunded);
 const isOver = ({ to }: Booking, { now }: Moment) => now >= midnightAfter(to);
 const isPaid = (booking: Booking, moment: Moment) =>
   moment.books.paymentsOf(booking.orderId).some((payment) => buys(payment, booking, moment));
@@ -63,6 +70,7 @@ export function follow(booking: Booking, move: string, moment: Moment) {
     if (booking.refunded < booking.total) booking.earnsAt = midnightAfter(booking.from);
   }
   if (status === "pending_payment") booking.deadline = Math.min(booking.deadline, now);
+  booking.proven = false;
   if (move === "payInstant" || move === "payRequest") {
     ensureFree(listing, booking, now, label);
     booking.sold = true;
@@ -79,7 +87,7 @@ export function follow(booking: Booking, move: string, moment: Moment) {
 export function buys(payment: Payment, booking: Booking, { model, now }: Moment) {
   const { guest, listing, deadline } = booking;
   if (!payment.captured || booking.sold || booking.lastMove === "loseHold") return false;
-  if (isHeld(booking, now)) return true;
+  if (isHeld(booking, now)) return now < lastChance(booking);
 
   const onlySeenLate = booking.status === "pending_payment" && payment.created_at * 1000 < deadline;
   const movedOn = model.bookings.some(
@@ -87,7 +95,7 @@ export function buys(payment: Payment, booking: Booking, { model, now }: Moment)
   );
   return (
     (onlySeenLate || now <= deadline + 30 * minute) &&
-    now < booking.from - (booking.instantBook ? 0 : 3 * hour) &&
+    now < lastChance(booking) &&
     !guest.deleted &&
     !movedOn &&
     isOnSale(listing) &&
@@ -101,7 +109,7 @@ export function followSweeps(moment: Moment) {
     const { status, earnsAt = Infinity } = booking;
     const isWaiting = status === "pending_payment" || status === "requested";
     const isOverdue = isWaiting
-      ? hasLapsed(booking, moment)
+      ? !booking.proven && hasLapsed(booking, moment)
       : status === "confirmed" && isOver(booking, moment);
     ensure("moves", !isOverdue, `${booking.label} is still ${status} after its time.`);
     if (earnsAt <= moment.now) booking.firstShare ??= ownersShare(booking);

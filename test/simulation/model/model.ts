@@ -35,6 +35,8 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   lastMove?: string;
   /** When the hold or the request ends, or ended. */
   deadline: number;
+  /** A signature or a signed event came within the hold, which then outlasts its deadline. */
+  proven?: boolean;
   sold: boolean;
   /** Of the payment that bought it. */
   refunded: number;
@@ -87,8 +89,15 @@ export class Model {
 export const isOnSale = ({ paused, suspended, owner }: Listing) =>
   !paused && !suspended && !owner.deleted;
 
-export const isHeld = ({ status, deadline }: Booking, now: number) =>
-  status === "pending_payment" && now < deadline;
+export const isHeld = ({ status, deadline, proven = false }: Booking, now: number) =>
+  status === "pending_payment" && (proven || now < deadline);
+
+export const awaitsPayment = (booking: Booking, now: number) =>
+  isHeld(booking, now) && !booking.proven;
+
+export function prove(booking: Booking | undefined, now: number) {
+  if (booking && isHeld(booking, now)) booking.proven = true;
+}
 
 const isBooked = ({ status }: Booking) =>
   status === "requested" || status === "confirmed" || status === "completed";

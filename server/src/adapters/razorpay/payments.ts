@@ -39,8 +39,6 @@ export function createRazorpayPayments(access: RazorpayAccess): PaymentGateway {
       return { id };
     },
 
-    orderPayments: async (orderId) => (await gateway.fetchOrder(orderId)).payments,
-
     async fetchOrder(orderId) {
       const path = `/orders/${encodeURIComponent(orderId)}`;
       const order = await urgent.get(orderShape, path);

@@ -72,6 +72,21 @@ describe("payments", () => {
     },
   );
 
+  it("knows of a payment under way, though the order's list leaves it out", async () => {
+    const { orderId } = await pay({ outcome: "failed" });
+    expect((await payments.fetchOrder(orderId)).isUnderWay).toBe(false);
+    const { paymentId } = await razorpay.pay(orderId, { outcome: "under_way" });
+    expect(await payments.fetchOrder(orderId)).toMatchObject({
+      payments: [{ status: "failed" }],
+      isUnderWay: true,
+    });
+    await razorpay.finishPayment(paymentId);
+    expect(await payments.fetchOrder(orderId)).toMatchObject({
+      payments: [{ status: "failed" }, { status: "captured" }],
+      isUnderWay: false,
+    });
+  });
+
   it("accepts a signature only for its own order and payment", async () => {
     const [proof, other] = [await pay(), await pay()];
     expect(payments.verifyCheckoutSignature(proof)).toBe(true);

@@ -1,7 +1,10 @@
+import { formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
+import { awaitedUntil } from "./awaited-payment";
 import { findBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { makeMove } from "./make-move";
+import { tell } from "./notices";
 
 /** Ends a hold or a request whose time has run out, and leaves any other booking as it is. */
 export async function lapseIfDue(
@@ -12,7 +15,21 @@ export async function lapseIfDue(
   if (!booking.expiresAt || now < booking.expiresAt) return booking;
   if (booking.status === "requested") return makeMove(tx, booking, "lapseRequest", { now });
   if (booking.status !== "pending_payment") return booking;
+  await warnIfAwaited(tx, booking, now);
   return makeMove(tx, booking, "lapseHold", { now, reason: "It was not paid in time." });
+}
+
+/** A guest who believes that nothing is booked may book elsewhere, and then have two stays. */
+async function warnIfAwaited(tx: Tx, booking: LockedBooking, now: Date) {
+  const { until } = await tx
+    .selectFrom("bookings")
+    .select(awaitedUntil(now).as("until"))
+    .where("id", "=", booking.id)
+    .executeTakeFirstOrThrow();
+  if (!until) return;
+  const title = "Your payment may still arrive";
+  const body = `${booking.propertyName}: your bank hasn't confirmed it. If it does by ${formatInstant(until)} and the dates are free, your booking goes ahead. Open the trip if you no longer want it.`;
+  await tell(tx, booking, "guest", { type: "payment_awaited", title, body }, now);
 }
 
 /** Ends a hold whose nights can no longer be sold. The caller holds the property's lock. */

@@ -1,5 +1,6 @@
 import { acceptRequest, cancelAsOwner, rejectRequest } from "@amrai/core/contract/booking-answers";
 import {
+  abandonBooking,
   cancelBooking,
   createBooking,
   getBooking,
@@ -12,15 +13,19 @@ import {
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import type { Viewer } from "../../platform/http/endpoint";
+import { abandonHold } from "./abandon-hold";
 import { accept, turnAway } from "./answer-as-owner";
 import { cancelAsGuest, previewRefund } from "./cancel-booking";
-import { checkDueOrders, confirmPayment, releaseIfUnpaid } from "./follow-order";
+import { confirmPayment, releaseIfUnpaid } from "./follow-order";
 import { holdStay } from "./hold-stay";
 import { tripsOf } from "./list-trips";
+import { pollPayments } from "./poll-payments";
+import { settleProvenCharges } from "./proof-of-payment";
 import { quoteStay } from "./quote-stay";
 import { readBooking } from "./read-booking";
 import {
   completeStays,
+  lapseHolds,
   lapseRequests,
   remindOfArrivals,
   shareOutCancelledStays,
@@ -45,6 +50,7 @@ export const bookings: Feature = {
     ),
     serve(reportPayment, (deps, call) => confirmPayment(deps, asGuest(call), call.body)),
     serve(releaseHold, (deps, call) => releaseIfUnpaid(deps, asGuest(call))),
+    serve(abandonBooking, (deps, call) => abandonHold(deps, asGuest(call))),
     serve(listTrips, (deps, { viewer, query }) => tripsOf(deps, viewer.id, query)),
     serve(getBooking, (deps, call) => readBooking(deps, asGuest(call))),
     serve(previewCancellation, (deps, call) => previewRefund(deps, asGuest(call))),
@@ -57,8 +63,9 @@ export const bookings: Feature = {
       turnAway(deps, asOwner(call), "ownerCancel", call.body.reason),
     ),
   ],
+  urgentSweeps: { pollPayments, settleProvenCharges },
   sweeps: {
-    checkDueOrders,
+    lapseHolds,
     lapseRequests,
     remindOfArrivals,
     completeStays,

@@ -1,23 +1,17 @@
-import { after, minuteMs } from "@amrai/core/dates";
-import { isOpen } from "@amrai/core/lifecycle";
+import { canPay } from "@amrai/core/lifecycle";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { sweepBatch, sweepEach } from "../../platform/jobs";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { updateCharge } from "../payments/charges";
-import { unlessRefused, unlessUnanswered } from "../payments/gateway-failures";
+import { noteAttempts } from "../payments/charges";
+import { unlessUnanswered } from "../payments/gateway-failures";
 import { withBooking } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
-import { nextOrderCheck } from "./order-checks";
+import { noteProof } from "./proof-of-payment";
 import { readBooking } from "./read-booking";
-import { settlePayment } from "./settle-payment";
-
-const recheckMinutes = 5;
-/** After so many, a sweep stops asking: each can take a whole timeout, and other work is waiting. */
-const mostUnanswered = 8;
+import { settleOrder, settlePayment } from "./settle-payment";
 
 /** Each report costs a call to Razorpay, whose own limits we all share. */
 const reports: RateLimit = {
@@ -37,6 +31,7 @@ export async function confirmPayment(
   if (!deps.payments.verifyCheckoutSignature({ ...proof, orderId })) {
     throw invalid("signature", "We couldn't verify that payment.");
   }
+  await noteProof(deps, orderId);
   await countAgainstLimit(deps, reports, key.id);
   await deps.payments
     .fetchPayment(proof.paymentId)
@@ -50,9 +45,11 @@ export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
   const { orderId, status } = await readBooking(deps, key);
   await countAgainstLimit(deps, reports, key.id);
   if (status === "pending_payment") {
-    const answer = await settleOrder(deps, orderId).catch(unlessUnanswered);
+    const order = await settleOrder(deps, orderId).catch(unlessUnanswered);
+    // While Razorpay can't say, the guest may have paid.
+    if (order?.wasAttempted ?? true) await noteAttempts(deps.db, [orderId]);
     await withBooking(deps, key, async (tx, booking, now) => {
-      if (answer === "quiet" && isOpen("release", booking, now)) {
+      if (order && !order.isUnderWay && canPay(booking, now)) {
         await makeMove(tx, booking, "release", { now, reason: "The payment was not completed." });
       } else {
         await lapseIfDue(tx, booking, now);
@@ -60,44 +57,4 @@ export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
     });
   }
   return readBooking(deps, key);
-}
-
-/** Finds the payments that no app and no webhook reported, and ends the holds that had none. */
-export async function checkDueOrders(deps: Deps) {
-  const due = await deps.db
-    .selectFrom("charges")
-    .innerJoin("bookings", "bookings.id", "charges.bookingId")
-    .select(["charges.id", "bookingId", "orderId", "status", "dueAt", "paymentId"])
-    .select("charges.createdAt")
-    .where("checkOrderAt", "<=", deps.clock.now())
-    .orderBy("checkOrderAt")
-    .orderBy("charges.createdAt")
-    .limit(sweepBatch)
-    .execute();
-
-  let unanswered = 0;
-  await sweepEach(deps, due, async (charge) => {
-    const { id, bookingId, orderId, status, dueAt } = charge;
-    // The time of asking, so that a hold never lapses on an answer from before its deadline.
-    const now = deps.clock.now();
-    const answer =
-      unanswered < mostUnanswered
-        ? await settleOrder(deps, orderId).catch(unlessUnanswered)
-        : undefined;
-    if (!answer) unanswered += 1;
-    if (status === "pending_payment" && dueAt <= now) {
-      await withBooking(deps, { id: bookingId }, lapseIfDue);
-    }
-    const planned = nextOrderCheck(charge, now);
-    const soon = after(now, recheckMinutes * minuteMs);
-    const keepsPlan = answer !== undefined || (planned !== null && planned < soon);
-    await updateCharge(deps.db, id, { checkOrderAt: keepsPlan ? planned : soon });
-  });
-}
-
-async function settleOrder(deps: Deps, orderId: string) {
-  const payments = (await deps.payments.orderPayments(orderId).catch(unlessRefused)) ?? [];
-  const oldestFirst = payments.toSorted((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
-  for (const payment of oldestFirst) await settlePayment(deps, payment);
-  return payments.some(({ status }) => status === "under_way") ? "under_way" : "quiet";
 }

@@ -10,7 +10,6 @@ import { lockAccount } from "../accounts/lock-account";
 import { occupy } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
 import { addCharge, openOrder } from "../payments/charges";
-import { nextOrderCheck } from "./order-checks";
 import { planHold } from "./plan-hold";
 import type { HoldPlan, HoldRequest } from "./plan-hold";
 import { readBooking } from "./read-booking";
@@ -63,7 +62,6 @@ async function writeHold(tx: Tx, hold: Hold) {
     amount: hold.payNow,
     dueAt: expiresAt,
     orderId: hold.orderId,
-    checkOrderAt: nextOrderCheck({ createdAt: now, paymentId: null }, now),
     createdAt: now,
   });
   const period = { propertyId, startsAt, endsAt };

@@ -6,6 +6,7 @@ import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { Order, PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { approvedCover, coverOf } from "../listings/cover";
+import { awaitedUntil } from "./awaited-payment";
 
 /** The columns behind the contract's `bookingSummaryFields`, from bookings joined to properties. */
 // prettier-ignore
@@ -30,7 +31,9 @@ const tabs = {
   upcoming: tabOf(
     "asc",
     (now) =>
-      sql`bookings.status = 'confirmed' or bookings.status = 'pending_payment' and expires_at > ${now}`,
+      sql`bookings.status = 'confirmed'
+      or bookings.status = 'pending_payment' and (expires_at is null or expires_at > ${now})
+      or ${awaitedUntil(now)} is not null`,
   ),
   requests: tabOf("asc", () => sql`bookings.status = 'requested'`),
   past: tabOf("desc", () => sql`bookings.status = 'completed'`),
@@ -46,7 +49,7 @@ function tabOf(order: Order, belongs: (now: Expression<Date>) => RawBuilder<unkn
     db
       .selectFrom("bookings")
       .innerJoin("properties", "properties.id", "bookings.propertyId")
-      .select(summaryColumns)
+      .select([...summaryColumns, awaitedUntil(arg("now")).as("awaitedUntil")])
       .where("guestId", "=", arg("guestId"))
       .where(sql<boolean>`(${belongs(arg("now"))})`)
       .$call(onePage(arg, order, "startsAt", "bookings.id")),

@@ -1,7 +1,7 @@
 import { reckon } from "@amrai/core/bill";
 import type { Booking as Reply } from "@amrai/core/contract/bookings";
 import { addDays, after, dateInIndia, dayMs } from "@amrai/core/dates";
-import { contactDays, isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
+import { canPay, contactDays, isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
 import { sum } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import { showBill } from "@amrai/core/show-bill";
@@ -11,6 +11,7 @@ import type { Deps } from "../../platform/deps";
 import type { Unsent } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
 import { approvedCover, coverOf } from "../listings/cover";
+import { awaitedUntil } from "./awaited-payment";
 import { bookingsWithBills, ensureVisible } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
 
@@ -21,13 +22,14 @@ type BookingRow = Awaited<ReturnType<typeof selectBooking>>[number];
 
 /** A booking as its guest sees it. The owner's and the staff's pages start from the same. */
 export async function readBooking({ db, clock, payments }: Deps, key: BookingKey) {
-  const row = ensureVisible((await selectBooking(db, key))[0], key);
   const now = clock.now();
+  const row = ensureVisible((await selectBooking(db, { id: key.id, now }))[0], key);
   const reply = {
     ...row,
     ...showBill(row, row, now),
     ...moneyOf(row),
     cover: coverOf(row),
+    abandoned: row.abandonedAt !== null,
     paymentKeyId: payments.keyId,
     arrival: arrivalOf(row, now),
     actions: actionsOf(row, now),
@@ -82,21 +84,22 @@ function arrivalOf(row: BookingRow, now: Date) {
 
 function actionsOf(row: BookingRow, now: Date) {
   const actions: Reply["actions"] = [];
-  if (isOpen("release", row, now)) actions.push("pay");
+  if (canPay(row, now)) actions.push("pay");
   if (isOpen("withdraw", row, now)) actions.push("withdraw");
   if (isOpen("guestCancel", row, now)) actions.push("cancel");
   if (!row.reviewed && isReviewable(row, now)) actions.push("review");
   return actions;
 }
 
-const selectBooking = statement<{ id: string }>()((db, arg) =>
+const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
   bookingsWithBills(db)
     .innerJoin("charges as first", (join) =>
       join.onRef("first.bookingId", "=", "bookings.id").on("first.purpose", "=", "booking"),
     )
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users as host", "host.id", "bookings.ownerId")
-    .select(["first.orderId", "first.paymentId"])
+    .select(["first.orderId", "first.paymentId", "first.abandonedAt"])
+    .select(awaitedUntil(arg("now")).as("awaitedUntil"))
     .select(["slotName", "visitors", "occasion", "note", "cancelledBy", "bookings.contactPhone"])
     .select(["bookings.policy", "bookings.rules", "bookings.partyRules"])
     .select(["bookings.town", "bookings.address", "bookings.lat", "bookings.lng"])

@@ -1,6 +1,6 @@
 import { reckon } from "@amrai/core/bill";
 import { after, minuteMs } from "@amrai/core/dates";
-import { isTooLateToPay, revivalMinutes } from "@amrai/core/lifecycle";
+import { isBeingConfirmed, isTooLateToPay, revivalMinutes } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
@@ -11,7 +11,7 @@ import type { GatewayPayment } from "../../ports/payments";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { isTaken } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
-import { chargeOfOrder, isSettled, updateCharge } from "../payments/charges";
+import { chargeOfOrder, updateCharge } from "../payments/charges";
 import type { Charge } from "../payments/charges";
 import { oweRefund } from "../payments/owe-refund";
 import { isRecorded, recordPayment } from "../payments/record-payment";
@@ -25,8 +25,7 @@ import { tell } from "./notices";
 /** The one step that a signature, a webhook and polling all lead to. Repeating it changes nothing. */
 export async function settlePayment(deps: Deps, seen: GatewayPayment) {
   const { db, clock } = deps;
-  const hasMoney = seen.status === "authorized" || seen.status === "captured";
-  if (!hasMoney || (await isRecorded(db, seen.id))) return;
+  if (!hasMoney(seen) || (await isRecorded(db, seen.id))) return;
 
   const charge = await chargeOfOrder(db, seen.orderId);
   const payment = charge && seen.status === "authorized" ? await capture(deps, seen) : seen;
@@ -46,6 +45,20 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
     await updateCharge(tx, charge.id, { paymentId: payment.id });
     await sell(tx, { ...booking, paid: booking.paid + payment.amount }, now);
   });
+}
+
+export const hasMoney = ({ status }: GatewayPayment) =>
+  status === "authorized" || status === "captured";
+
+/** Settles every payment of an order, and says whether the money of one may still come. */
+export async function settleOrder(deps: Deps, orderId: string) {
+  const { payments = [], isUnderWay = false } =
+    (await deps.payments.fetchOrder(orderId).catch(unlessRefused)) ?? {};
+  for (const payment of payments) await settlePayment(deps, payment);
+  return {
+    wasAttempted: isUnderWay || payments.length > 0,
+    isUnderWay: isUnderWay || payments.some(({ status }) => status === "authorized"),
+  };
 }
 
 /** Razorpay returns a payment that nobody captures, so an old authorisation may now be refused. */
@@ -84,7 +97,10 @@ async function reasonItIsNotOwed(
   payment: GatewayPayment,
   due: Paise,
 ): Promise<RefundCause | undefined> {
-  if (charge.amount > due || (await isSettled(tx, charge))) return "repeat";
+  // The charge was read before the lock, and may have changed since.
+  const { paymentId, abandonedAt } = (await chargeOfOrder(tx, payment.orderId)) ?? charge;
+  if (abandonedAt) return "unwanted";
+  if (charge.amount > due || paymentId) return "repeat";
   return leftOf(payment) === charge.amount && payment.currency === "INR" ? undefined : "mismatch";
 }
 
@@ -95,6 +111,7 @@ async function reasonItIsTooLate(
   now: Date,
 ): Promise<RefundCause | undefined> {
   const { expiresAt: holdEnd, status } = booking;
+  if (isBeingConfirmed(booking)) return isTooLateToPay(booking, now) ? "late" : undefined;
   if (!holdEnd) return "late";
   if (status === "pending_payment" && now < holdEnd) return undefined;
 

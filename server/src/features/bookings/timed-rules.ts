@@ -15,6 +15,13 @@ import { shareOut } from "./share-out";
 /** Reminders go out from this hour on the day before arrival. */
 const reminderHour = 9;
 
+/** Its nights are already free. The status waits until Razorpay has been asked about its payments. */
+export const lapseHolds = timedRule(
+  () => sql`status = 'pending_payment'
+    and expires_at <= (select asked_at from payment_poll where resume_at is null)`,
+  lapseIfDue,
+);
+
 export const lapseRequests = timedRule(
   (now) => sql`status = 'requested' and expires_at <= ${now}`,
   lapseIfDue,

@@ -54,6 +54,15 @@ export async function occupy(tx: Tx, occupant: Occupant, now: Date) {
   await tx.insertInto("occupancy").values(row).execute();
 }
 
+/** Moves the end of a hold that has not lapsed. The caller holds the property's lock. */
+export const holdUntil = (tx: Tx, sourceId: string, expiresAt: Date) =>
+  tx
+    .updateTable("occupancy")
+    .set({ expiresAt })
+    .where("sourceId", "=", sourceId)
+    .where("kind", "=", "hold")
+    .execute();
+
 export const vacate = (tx: Tx, sourceId: string) =>
   tx.deleteFrom("occupancy").where("sourceId", "=", sourceId).execute();
 

@@ -33,16 +33,32 @@ export const chargeOfOrder = (db: Db, orderId: string | null) =>
   db
     .selectFrom("charges")
     .select(["id", "bookingId", "purpose", "payerId", "amount"])
+    .select(["paymentId", "provenAt", "abandonedAt"])
     .where("orderId", "=", orderId)
     .executeTakeFirst();
 
-export async function isSettled(db: Db, { id }: Charge): Promise<boolean> {
-  const charge = db.selectFrom("charges").select("paymentId").where("id", "=", id);
-  return (await charge.executeTakeFirstOrThrow()).paymentId !== null;
-}
-
 export async function updateCharge(db: Db, id: string, changes: Updateable<Tables["charges"]>) {
   await db.updateTable("charges").set(changes).where("id", "=", id).execute();
+}
+
+export async function noteAttempts(db: Db, orderIds: string[]) {
+  if (orderIds.length === 0) return;
+  await db
+    .updateTable("charges")
+    .set({ attempted: true })
+    .where((eb) => eb("orderId", "=", eb.fn.any(eb.val(orderIds))))
+    .where("attempted", "=", false)
+    .execute();
+}
+
+export async function abandonCharges(tx: Tx, bookingId: string, now: Date) {
+  await tx
+    .updateTable("charges")
+    .set({ abandonedAt: now })
+    .where("bookingId", "=", bookingId)
+    .where("paymentId", "is", null)
+    .where("abandonedAt", "is", null)
+    .execute();
 }
 
 /** The payments that count on bills. Any other was not asked for, and goes back whole. */

@@ -16,9 +16,25 @@ declare module "../../platform/database" {
       orderId: string;
       /** The payment that settled it. Any other payment of its order is returned. */
       paymentId: string | null;
-      /** When to next ask Razorpay about the order. */
-      checkOrderAt: Date | null;
+      /** Someone began to pay it, and we saw that payment under way or failed. */
+      attempted: Generated<boolean>;
+      /** When proof of a payment came in time. Until that is settled, the charge is not overdue. */
+      provenAt: Date | null;
+      /** When its payer said that they no longer want what it pays for. */
+      abandonedAt: Date | null;
       createdAt: Date;
+    };
+    /** One row: how far we have read Razorpay's list of payments. */
+    paymentPoll: {
+      id: Generated<true>;
+      /** When the last run began, whether or not Razorpay answered it. */
+      askedAt: Date;
+      /** The next run reads the payments begun since then. */
+      readFrom: Date;
+      /** The last run had no time for those begun before then. */
+      resumeAt: Date | null;
+      /** What Razorpay told the last run is wrong with our keys or account. */
+      setupFault: string | null;
     };
     /** Captured money only, under Razorpay's id. */
     payments: {
