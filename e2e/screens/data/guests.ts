@@ -1,4 +1,5 @@
 import { cancelAsOwner, rejectRequest } from "@amrai/core/contract/booking-answers";
+import { abandonBooking } from "@amrai/core/contract/bookings";
 import { replyToReview, writeReview } from "@amrai/core/contract/reviews";
 import { createShortlist } from "@amrai/core/contract/shortlists";
 import { refundAsStaff } from "@amrai/core/contract/staff-actions";
@@ -29,6 +30,7 @@ export async function furnishGuests(market: BrowserMarketplace, places: Places) 
   }
   const trips = {
     ...(await pastTrips(market, places, guest)),
+    ...(await slowPayments(market, places, guest)),
     ...(await comingTrips(market, places, guest)),
     refundDelayed: await delayRefund(market, places, guest),
   };
@@ -78,6 +80,20 @@ async function pastTrips(market: BrowserMarketplace, places: Places, guest: Pers
     params: { id },
     body: { text: "धन्यवाद! We are having that stretch levelled before the rains." },
   });
+  return trips;
+}
+
+/** Holds that ran out while the bank had not answered. */
+async function slowPayments(market: BrowserMarketplace, { grove }: Places, guest: Person) {
+  const trips = {
+    awaited: await hold(guest, grove, party(market, 14)),
+    abandoned: await hold(guest, grove, party(market, 100)),
+  };
+  for (const { orderId } of Object.values(trips)) {
+    await market.razorpay.pay(orderId, { outcome: "under_way" });
+  }
+  await market.advance(16);
+  await guest.call(abandonBooking, { params: { id: trips.abandoned.id } });
   return trips;
 }
 

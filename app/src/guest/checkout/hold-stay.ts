@@ -1,6 +1,7 @@
 import { createBooking, releaseHold } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
+import { isBeingConfirmed } from "@amrai/core/lifecycle";
 import { randomUUID } from "expo-crypto";
 import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
@@ -57,8 +58,9 @@ function unlessRefused(error: unknown) {
   throw error;
 }
 
-function keepsItsDates({ status, actions }: Booking) {
-  return actions.includes("pay") || status === "requested" || status === "confirmed";
+function keepsItsDates(booking: Booking) {
+  const isSold = booking.status === "requested" || booking.status === "confirmed";
+  return isSold || isBeingConfirmed(booking) || booking.actions.includes("pay");
 }
 
 function nameOf({ propertyId, checkIn, checkOut, slotId }: StayKey) {

@@ -1,6 +1,7 @@
 import { releaseHold, reportPayment } from "@amrai/core/contract/bookings";
 import type { Trip } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
+import { isBeingConfirmed } from "@amrai/core/lifecycle";
 import { api } from "../../api/client";
 import { refresh } from "../../api/queries";
 import { useDraft, writeDraft } from "../../ui/forms/drafts";
@@ -15,8 +16,9 @@ export const useSheetEnding = (bookingId: string) =>
   useDraft<SheetEnding | undefined>(nameOf(bookingId), undefined)[0];
 
 /** Money may be on its way, so nothing should urge the guest to pay again. */
-export const useIsConfirming = ({ id, status }: Pick<Trip, "id" | "status">) =>
-  useSheetEnding(id) !== undefined && status === "pending_payment";
+export const useIsConfirming = (trip: Pick<Trip, "id" | "status" | "expiresAt">) =>
+  (useSheetEnding(trip.id) !== undefined && trip.status === "pending_payment") ||
+  isBeingConfirmed(trip);
 
 export const keepSheetEnding = (bookingId: string, ending: SheetEnding | undefined): void =>
   writeDraft(nameOf(bookingId), ending);

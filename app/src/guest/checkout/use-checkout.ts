@@ -56,7 +56,8 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
         setHold(held);
         const booking = await payForHold(paymentSheet, held);
         if (booking.status !== "pending_payment") forgetAttempt(stay);
-        if (booking.status === "expired" && booking.payments.length === 0) throw notPaid();
+        const isUnpaid = booking.payments.length === 0 && !booking.awaitedUntil;
+        if (booking.status === "expired" && isUnpaid) throw notPaid();
         openTrip(booking);
       } catch (error) {
         setHold(undefined);

@@ -12,6 +12,7 @@ import { Stack } from "../../ui/stack";
 import { gatewayDownMessage } from "../checkout/queries";
 import type { HoldPayment } from "../checkout/use-hold-payment";
 import { useProperty } from "../property/queries";
+import { AbandonButton } from "./abandon-button";
 
 /** The trip's main action, where it has one. */
 export function useNextStep(booking: Booking, payment: HoldPayment) {
@@ -19,6 +20,7 @@ export function useNextStep(booking: Booking, payment: HoldPayment) {
   const nav = useNav();
   const now = useNow();
   if (payment.canPay) return <FinishPaying {...{ booking, payment }} />;
+  if (booking.awaitedUntil) return <AbandonButton booking={booking} />;
   if (arrival && booking.checkIn === dateInIndia(now) && now < new Date(booking.endsAt)) {
     return <Button label="Take me there" onPress={() => openDirections(arrival)} />;
   }
@@ -45,7 +47,9 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
         busy={isPaying}
         onPress={payment.pay}
       />
-      {!isConfirming && (
+      {isConfirming ? (
+        <AbandonButton quiet booking={booking} />
+      ) : (
         <Button
           small
           variant="quiet"

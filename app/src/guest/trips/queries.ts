@@ -25,8 +25,11 @@ export const useRefundPreview = (id: string) =>
 export const useCancelBooking = () =>
   useApiMutation(routes.cancelBooking, { onSuccess: rememberBooking });
 
-function pollingMs({ status, refunds }: Booking) {
-  if (status === "pending_payment") return 3000;
+export const useAbandonBooking = () =>
+  useApiMutation(routes.abandonBooking, { onSuccess: rememberBooking });
+
+function pollingMs({ status, refunds, awaitedUntil }: Booking) {
+  if (status === "pending_payment" || awaitedUntil) return 3000;
   const waits = status === "requested" || refunds.some((refund) => refund.status !== "done");
   return waits && 15_000;
 }

@@ -25,8 +25,8 @@ const waits: Partial<Record<Trip["status"], (left: string) => string>> = {
 /** A trip that is still to come leads with its photo. */
 export function TripCard({ trip }: { trip: Trip }) {
   const nav = useNav();
-  const isAhead = trip.status === "confirmed" || trip.status in waits;
-  const isConfirming = useIsConfirming(trip);
+  const isAhead = trip.status === "confirmed" || trip.status in waits || Boolean(trip.awaitedUntil);
+  const isConfirming = useIsConfirming(trip) || Boolean(trip.awaitedUntil);
   return (
     <Card gap={0} padding={0} style={styles.grow} onPress={() => nav.go("Trip", { id: trip.id })}>
       {isAhead && <Photo photo={trip.cover} size="card" style={styles.photo} />}
@@ -37,7 +37,10 @@ export function TripCard({ trip }: { trip: Trip }) {
         </Row>
         <Row wrap gap={1} justify="space-between">
           {isConfirming ? (
-            <Pill tone="info" label="Confirming payment" />
+            <Pill
+              tone="info"
+              label={trip.awaitedUntil ? "Payment may still arrive" : "Confirming payment"}
+            />
           ) : (
             <StatusPill reader="guest" status={trip.status} />
           )}

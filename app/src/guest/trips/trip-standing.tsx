@@ -6,6 +6,7 @@ import { useNow } from "../../api/server-clock";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { heldFor } from "../../shared/stay/describe-stay";
 import { Countdown } from "../../ui/countdown";
+import { formatInstant } from "../../ui/dates";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useColors } from "../../ui/theme";
@@ -34,7 +35,7 @@ export function TripStanding({
   return (
     <Stack gap={2}>
       <Row wrap gap={2}>
-        {isConfirming ? (
+        {isConfirming || booking.awaitedUntil ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : (
           <StatusPill reader="guest" status={status} />
@@ -63,6 +64,17 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
   const said = reason ? `“${reason}”\n` : "";
   const isRefunded = booking.refundAmount > 0;
   const refunded = "You get everything back.";
+  if (booking.awaitedUntil) {
+    const outcome = booking.instantBook ? "your stay is booked" : "your request goes to the owner";
+    return [
+      "Your payment may still arrive",
+      `Your bank hasn't confirmed it, so the dates are no longer held. If it does by ${formatInstant(booking.awaitedUntil)} and they are still free, ${outcome}. Otherwise you get back anything that you paid.`,
+    ];
+  }
+  if (booking.abandoned) {
+    const promise = "Nothing is booked. If your payment still arrives, you get all of it back.";
+    return ["You gave up this stay", payments.length > 0 ? refunded : promise];
+  }
   switch (status) {
     case "pending_payment":
       return actions.includes("pay")

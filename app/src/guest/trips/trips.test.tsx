@@ -1,4 +1,4 @@
-import { getBooking, getQuote, listTrips } from "@amrai/core/contract/bookings";
+import { abandonBooking, getBooking, getQuote, listTrips } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import { getProperty } from "@amrai/core/contract/property-page";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
@@ -73,6 +73,31 @@ test("the list stops asking for a payment that is being confirmed", async () => 
   act(() => keepSheetEnding(sample.hold.id, { proof: { paymentId: "pay", signature: "signed" } }));
   expect(screen.getByText("Confirming payment")).toBeOnTheScreen();
   expect(screen.queryByText(/left to pay|Awaiting payment/)).toBeNull();
+});
+
+test("another device sees that a payment is being confirmed, and can't pay again", async () => {
+  await openTrip({ expiresAt: null });
+  expect(await screen.findByText("Confirming your payment")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Pay ₹|Try again|no longer want/)).toBeNull();
+});
+
+test("a guest whose payment may still arrive can give up the stay", async () => {
+  const lapsed: Booking = { ...sample.hold, status: "expired", actions: [] };
+  let booking: Booking = { ...lapsed, awaitedUntil: sample.hold.expiresAt };
+  await renderScreen("/trips/trip", {
+    now: sample.now,
+    replies: [
+      reply(getBooking, () => booking),
+      reply(abandonBooking, () => (booking = { ...lapsed, abandoned: true })),
+      reply(getProperty, sample.property),
+    ],
+  });
+  await screen.findByText("Your payment may still arrive");
+  expect(screen.queryByText(/nothing is booked|Book again/)).toBeNull();
+
+  await fireEventAsync.press(screen.getByText("I no longer want this stay"));
+  await fireEventAsync.press(screen.getByText("Give it up"));
+  expect(await screen.findByText("You gave up this stay")).toBeOnTheScreen();
 });
 
 test.each([
