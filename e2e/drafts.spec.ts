@@ -23,6 +23,17 @@ async function delayWrites(page: Page) {
   return () => Promise.all([page.waitForEvent("requestfinished", isWrite), release()]);
 }
 
+/** The owner's next write reaches the server, and its reply is lost. */
+async function loseNextReply(page: Page) {
+  let isLost = false;
+  await page.route("**/v1/host/**", async (route) => {
+    if (isLost || route.request().method() === "GET") return route.continue();
+    isLost = true;
+    await route.fetch();
+    await route.abort();
+  });
+}
+
 test("a note typed earlier does not undo a move made on another device", async ({
   page,
   market,
@@ -131,8 +142,7 @@ test("an add-on whose reply was lost is saved once, and the next one starts blan
   await open(`/host/listings/${params.id}/add-ons`, owner);
   await press(page, "New add-on");
   await fill(page, { Name: "DJ", Price: "5000" });
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route(`**/v1/host/properties/${params.id}`, loseReply, { times: 1 });
+  await loseNextReply(page);
   await press(page, "Save");
   await expect(heading(page, "Edit add-on")).toBeVisible();
   await press(page, "Save");
@@ -159,8 +169,7 @@ test("an own booking is saved once after a lost reply, and edited beside another
   await press(page, "Discard");
   await fill(page, { "Guest's name": "Kiran Shah", "Total amount": "42000" });
 
-  const loseReply = (route) => route.fetch().then(() => route.abort());
-  await page.route("**/own-bookings", loseReply, { times: 1 });
+  await loseNextReply(page);
   await press(page, "Save booking");
   await expect(shown(page, "Check your connection and try again")).toBeVisible();
   await page.reload();
@@ -193,13 +202,14 @@ test("stay rules say when they are unsaved, and keep what another device saved",
   open,
 }) => {
   const { owner, params } = await ownedListing(market);
-  const rules = async () => (await owner.call(getHostCalendar, { params, query: {} })).stayRules;
+  const { checkIn: from, checkOut: to } = nightsFrom(market, 30);
+  const rules = async () =>
+    (await owner.call(getHostCalendar, { params, query: { from, to } })).stayRules;
   await open(`/host/listings/${params.id}/stay-rules`, owner);
   await fill(page, { "Minimum nights": "2" });
   await page.reload();
   await expect(shown(page, "aren't saved yet")).toBeVisible();
 
-  const { checkIn: from, checkOut: to } = nightsFrom(market, 30);
   const elsewhere = { ...(await rules()), noticeDays: 3, seasons: [{ from, to, minNights: 3 }] };
   await owner.call(setStayRules, { params, body: elsewhere });
   await press(page, "Save rules");

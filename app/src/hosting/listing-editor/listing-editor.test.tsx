@@ -282,6 +282,28 @@ describe("saving", () => {
     await press("Continue setup");
     expect(await screen.findByText("What does it offer?")).toBeVisible();
   });
+
+  test("a first step that was changed after a lost reply makes one draft", async () => {
+    const create = jest.fn().mockRejectedValueOnce(new TypeError()).mockResolvedValue(draft);
+    const edit = jest.fn((_: unknown) => draft);
+    await renderScreen("/host/listings/new", {
+      replies: [
+        reply(api.createListing, create),
+        reply(api.editListing, edit),
+        reply(api.getListing, draft),
+      ],
+    });
+    await type("Property name", "Twin Farm");
+    await press("Save and exit");
+    await screen.findByText(/can't reach Amrai/);
+    await type("Property name", "Twin Farms");
+    await press("Save and exit");
+
+    await waitFor(() =>
+      expect(edit.mock.calls).toMatchObject([[{ body: { name: "Twin Farms" } }]]),
+    );
+    expect(create.mock.calls[1]).toEqual(create.mock.calls[0]);
+  });
 });
 
 test("a denied camera explains itself and leads to the settings", async () => {
