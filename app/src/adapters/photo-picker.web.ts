@@ -5,7 +5,7 @@ import type { PhotoPicker, PickedFile } from "../device/services";
 /** The image picker's web version gives no file names, and decodes every photo at once. */
 export const photoPicker: PhotoPicker = {
   hasCamera: false,
-  async pick(_source, limit) {
+  async pick(_source, limit, onProgress) {
     const { output } = await getDocumentAsync({
       type: "image/*",
       multiple: limit > 1,
@@ -14,7 +14,10 @@ export const photoPicker: PhotoPicker = {
     const chosen = Array.from(output ?? []);
     const files = [];
     // One at a time, since a decoded photo can take 250 MB.
-    for (const file of chosen) files.push(await toSend(file));
+    for (const file of chosen) {
+      onProgress?.(files.length, chosen.length);
+      files.push(await toSend(file));
+    }
     return files.length > 0 ? { status: "picked", files } : { status: "cancelled" };
   },
 };

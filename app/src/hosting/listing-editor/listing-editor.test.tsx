@@ -285,7 +285,7 @@ describe("saving", () => {
 
   test("a first step that was changed after a lost reply makes one draft", async () => {
     const create = jest.fn().mockRejectedValueOnce(new TypeError()).mockResolvedValue(draft);
-    const edit = jest.fn((_: unknown) => draft);
+    const edit = jest.fn(() => draft);
     await renderScreen("/host/listings/new", {
       replies: [
         reply(api.createListing, create),

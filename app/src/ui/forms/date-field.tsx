@@ -7,6 +7,7 @@ import type { DayLook } from "../calendar/day-cell";
 import { MonthGrid } from "../calendar/month-grid";
 import { MonthHeader } from "../calendar/month-header";
 import { formatDay } from "../dates";
+import { formatDay } from "../dates";
 import { Sheet } from "../sheet";
 import type { LabelledProps } from "./field";
 import { PickerButton } from "./input";
@@ -32,14 +33,13 @@ export function DateField<Values extends FieldValues>(props: FieldOf<Values> & D
     setMonth(month);
     onShowMonth?.(month);
   }
-  const year = value && !value.startsWith(today.slice(0, 4)) ? ` ${value.slice(0, 4)}` : "";
   return (
     <>
       <PickerButton
         {...labelled}
         {...{ error, ref }}
         icon={CalendarDays}
-        text={value ? formatDay(value) + year : undefined}
+        text={value ? formatDay(value) : undefined}
         onPress={() => show([value, min].find(Boolean) ?? today)}
       />
       {month && (

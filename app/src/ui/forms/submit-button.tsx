@@ -26,7 +26,7 @@ export function SubmitButton<Values extends FieldValues>({
         <Row gap={2}>
           <Icon icon={CircleAlert} size={18} color="warning" />
           <Text flex variant="small" color="warning">
-            Your changes from earlier aren't saved yet.
+            Earlier changes aren't saved yet.
           </Text>
           <Button
             small
