@@ -7,7 +7,6 @@ import type { DayLook } from "../calendar/day-cell";
 import { MonthGrid } from "../calendar/month-grid";
 import { MonthHeader } from "../calendar/month-header";
 import { formatDay } from "../dates";
-import { formatDay } from "../dates";
 import { Sheet } from "../sheet";
 import type { LabelledProps } from "./field";
 import { PickerButton } from "./input";
