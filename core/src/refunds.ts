@@ -28,6 +28,8 @@ export const refundTiers: Record<Policy, readonly RefundTier[]> = {
 
 /** The published wording, made from the same tiers that compute the refund. */
 export function policyText(policy: Policy): string[] {
+  // A policy may be newer than the installed app, which then has only the server's own deadlines.
+  if (!policies.includes(policy)) return ["Choose dates to see what a cancellation gives back."];
   const promises = refundTiers[policy].map(({ hoursAhead, percent }) => {
     const refund =
       percent === 100
