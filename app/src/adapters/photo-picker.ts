@@ -1,3 +1,4 @@
+import { sentPhoto } from "@amrai/core/contract/media";
 import { Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
@@ -10,9 +11,6 @@ export const photoPicker: PhotoPicker = {
   hasCamera: true,
   pick: (...asked) => pick(...asked).catch(() => ({ status: "unavailable" })),
 };
-
-/** More than the server keeps, and a fraction of the upload that a camera's full size would be. */
-const longestSide = 2560;
 
 async function pick(
   ...[source, limit, onProgress]: Parameters<PhotoPicker["pick"]>
@@ -60,9 +58,9 @@ async function cameraRefusal() {
 async function asJpeg({ uri = "", fileName = "photo" }: Asset): Promise<PickedFile> {
   const context = ImageManipulator.manipulate(uri);
   const upright = await context.renderAsync();
-  const scale = Math.min(1, longestSide / Math.max(upright.width, upright.height));
+  const scale = Math.min(1, sentPhoto.longestSide / Math.max(upright.width, upright.height));
   const image = await context.resize({ width: Math.round(upright.width * scale) }).renderAsync();
-  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: sentPhoto.quality });
   for (const held of [context, upright, image]) held.release();
   return { uri: jpeg.uri, name: fileName.replace(/(\.\w+)?$/, ".jpg"), type: "image/jpeg" };
 }

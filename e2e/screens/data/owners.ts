@@ -19,6 +19,11 @@ export async function furnishOwners(market: BrowserMarketplace, world: Guests) {
   const ownBookings = await takeBookingsByPhone(world, day);
   await shapeCalendar(world, day);
   await linkCalendars(world, day);
+  await market.db
+    .updateTable("calendarSources")
+    .set({ stalled: true })
+    .where("failure", "is not", null)
+    .execute();
   const hosts = await furnishNewHosts(market, world);
   const troubled = await makeTrouble(market, world);
   return { ...world, day, ownBookings, hosts, troubled };

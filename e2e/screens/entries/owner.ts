@@ -145,6 +145,7 @@ function calendar({ owner, newcomer, palace, kothi, trips, hosts, day }: World):
       ...loaded(at("/calendar")),
       clash: at(`/calendar?month=${checkIn}`, kothi),
       chosen: { ...at("/calendar"), act: choose },
+      slotChosen: { ...at("/calendar"), act: (page) => pickDays(page, day(15), day(16)) },
       refused: {
         ...at("/calendar"),
         act: (page) => pickDays(page, day(1), day(6)).then(() => pressing("Block")(page)),
