@@ -1,6 +1,5 @@
 import type { AttentionItem } from "@amrai/core/contract/staff";
 import { formatRupees } from "@amrai/core/money";
-import { formatInstant } from "@amrai/core/wording";
 import Cog from "lucide-react-native/icons/cog";
 import Flag from "lucide-react-native/icons/flag";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
@@ -8,6 +7,7 @@ import Landmark from "lucide-react-native/icons/landmark";
 import Scale from "lucide-react-native/icons/scale";
 import Undo from "lucide-react-native/icons/undo-2";
 import { Card } from "../../ui/card";
+import { formatInstant } from "../../ui/dates";
 import { EmptyState } from "../../ui/empty-state";
 import { IconBadge } from "../../ui/icon";
 import { QueryList } from "../../ui/query-list";

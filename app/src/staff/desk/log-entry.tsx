@@ -1,7 +1,7 @@
 import type { LoggedAction } from "@amrai/core/contract/staff";
-import { formatInstant } from "@amrai/core/wording";
 import type { ReactNode } from "react";
 import { Card } from "../../ui/card";
+import { formatInstant } from "../../ui/dates";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";

@@ -1,9 +1,9 @@
 import type { Instant } from "@amrai/core/dates";
-import { formatInstant } from "@amrai/core/wording";
 import IdCard from "lucide-react-native/icons/id-card";
 import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactNode } from "react";
 import { Card } from "../../ui/card";
+import { formatInstant } from "../../ui/dates";
 import { EmptyState } from "../../ui/empty-state";
 import { IconBadge } from "../../ui/icon";
 import { Photo } from "../../ui/photo";
