@@ -28,11 +28,9 @@ export const useSuggestions = (text: string) =>
 export const useNearestDates = ({ checkIn, ...rest }: Search) =>
   useApiQuery(findNearestDates, checkIn ? { query: { ...rest, checkIn } } : null);
 
-export const latestSearch = (): Search | undefined => savedSearches()[0];
-
 function nearestSaved(wanted: Search) {
   const isSaved = savedSearches().some((each) => hashKey([each]) === hashKey([wanted]));
-  return isSaved ? wanted : (latestSearch() ?? wanted);
+  return isSaved ? wanted : (savedSearches()[0] ?? wanted);
 }
 
 function savedSearches() {

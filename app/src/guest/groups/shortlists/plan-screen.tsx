@@ -1,3 +1,4 @@
+import type { Search } from "@amrai/core/contract/search";
 import { changeShortlist, createShortlist, listShortlists } from "@amrai/core/contract/shortlists";
 import type { Shortlist, ShortlistPlan } from "@amrai/core/contract/shortlists";
 import { maxPartySize } from "@amrai/core/contract/terms";
@@ -11,7 +12,7 @@ import { useForm } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
 import { Stepper } from "../../../ui/stepper";
-import { latestSearch } from "../../explore/queries";
+import { useLatestSearch } from "../../explore/latest-search";
 import { PlaceChoices } from "./place-choices";
 import { PlanDates } from "./plan-dates";
 import { useShortlists } from "./queries";
@@ -30,7 +31,7 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
   const create = useApiMutation(createShortlist);
   const change = useApiMutation(changeShortlist);
   const form = useForm(createShortlist.body, {
-    defaults: startingPlan(existing),
+    defaults: startingPlan(existing, useLatestSearch()),
     draft: `shortlist:${existing?.id ?? "new"}`,
     together: ["checkIn", "checkOut"],
     async onSubmit(body, edits) {
@@ -70,10 +71,9 @@ function titleOf(id?: string) {
   return id ? "Edit shortlist" : "New shortlist";
 }
 
-function startingPlan(existing?: Shortlist): Partial<ShortlistPlan> {
+function startingPlan(existing?: Shortlist, search: Search = {}): Partial<ShortlistPlan> {
   const { title = "", propertyIds = [] } = existing ?? {};
-  const search = latestSearch();
-  const { checkIn, checkOut, guests = 8 } = existing ?? search ?? {};
-  const isDayOut = !existing && search?.kind === "day";
+  const { checkIn, checkOut, guests = 8 } = existing ?? search;
+  const isDayOut = !existing && search.kind === "day";
   return { title, propertyIds, guests, checkIn, checkOut: isDayOut ? null : checkOut };
 }
