@@ -119,6 +119,16 @@ it("shows a request's clash before the owner answers", async () => {
   expect(await screen.findByText("These dates are taken elsewhere")).toBeOnTheScreen();
 });
 
+it.each([
+  ["pending", "Refund pending"],
+  ["failed", "Refund delayed"],
+])("doesn't tell an owner that a %s refund is done", async (refundStatus, words) => {
+  const rejected = { ...booking, actions: [], refundAmount: booking.total, refundStatus };
+  await renderScreen("/host/bookings/stay", { replies: [reply(hosting.getHostBooking, rejected)] });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+  expect(screen.queryByText(/refunded/i)).toBeNull();
+});
+
 it("dates a completed stay by its check-out", async () => {
   const timeline = [{ move: "complete", status: "completed", at: "2027-02-14T18:30:00.000Z" }];
   await renderScreen("/host/bookings/stay", {

@@ -31,6 +31,21 @@ export const bookingsData: PersonalData = {
         .where("payerId", "=", userId)
         .orderBy("capturedAt")
         .execute(),
+      // A payment's `refunded` counts these whether or not they have arrived.
+      refunds: await db
+        .selectFrom("refunds")
+        .innerJoin("payments", "payments.id", "refunds.paymentId")
+        .select([
+          "paymentId",
+          "bookingId",
+          "refunds.amount",
+          "status",
+          "bankReference",
+          "refunds.createdAt",
+        ])
+        .where("payerId", "=", userId)
+        .orderBy("refunds.createdAt")
+        .execute(),
     };
   },
 
