@@ -4,6 +4,7 @@ import { createServer } from "@amrai/server/create-server";
 import { readSettings } from "@amrai/server/platform/settings";
 import { serveWebApp } from "@amrai/server/web/serve-web-app";
 import { createConsole } from "./console/create-console";
+import { sampleCompany } from "./demo/company";
 import { loadDemoData } from "./demo/load-demo-data";
 import { discardUnfinishedDemo } from "./demo/unfinished-demo";
 import { ensureDatabase } from "./ensure-database";
@@ -36,6 +37,7 @@ export async function startDevServer(options: DevServerOptions) {
   const settings = readSettings({
     PUBLIC_URL: options.appUrl ?? apiUrl,
     SUPPORT_EMAIL: "support@example.com",
+    ...sampleCompany,
     SESSION_SECRET: "a session secret that is only for development",
     ENCRYPTION_KEYS: btoa("thirty-two bytes for development"),
     TILE_URL: `${consoleUrl}/tiles/{z}/{x}/{y}.png`,

@@ -7,7 +7,7 @@ const serverRows = [
   ["bookings", "own-bookings"],
   ["calendar", "payouts"],
   ["listings", "payments"],
-  ["kyc"],
+  ["kyc", "agreements"],
   ["notifications"],
   ["accounts", "media", "ledger", "audit"],
 ];

@@ -14,6 +14,15 @@ export const sortNames = {
 export type Sort = keyof typeof sortNames;
 export const sorts = Object.keys(sortNames) as Sort[];
 
+/** The weights of the recommended order, in stars. The public pages quote them. */
+export const ranking = {
+  /** Every listing starts with this many imagined reviews, so that one review doesn't decide. */
+  priorReviews: 5,
+  priorStars: 4.3,
+  starsLostPerKm: 0.002,
+  instantBookStars: 0.1,
+};
+
 /** What a guest can ask of a listing's party rules. */
 export const partyNeedNames = {
   music: "Music",

@@ -1,4 +1,6 @@
+import { agreementKinds, presentEdition } from "@amrai/core/agreements";
 import { updateMe } from "@amrai/core/contract/accounts";
+import { acceptAgreements } from "@amrai/core/contract/agreements";
 import { addressOf } from "@amrai/core/contract/route";
 import type { ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
 import type { Server } from "@amrai/server/create-server";
@@ -68,6 +70,7 @@ async function signUp(
   }
 
   await call(updateMe, { body: { name, phone: demoPhone } });
+  await call(acceptAgreements, { body: { shown: agreementKinds.map(presentEdition) } });
   return { id: user.id, name, call };
 }
 

@@ -1,4 +1,6 @@
 import { parseArgs } from "node:util";
+import { agreementKinds, presentEdition } from "@amrai/core/agreements";
+import { acceptAgreements } from "@amrai/core/contract/agreements";
 import { screenNames } from "../../app/src/navigation/screens";
 import { startBrowserMarketplace } from "../support/browser-marketplace";
 import exportApp from "../support/export-app";
@@ -25,6 +27,10 @@ const market = await startBrowserMarketplace();
 try {
   const places = await openPlaces(market);
   const world = await furnishOwners(market, await furnishGuests(market, places));
+  // Everyone else is still asked to accept the terms.
+  for (const person of [world.guest, world.owner]) {
+    await person.call(acceptAgreements, { body: { shown: agreementKinds.map(presentEdition) } });
+  }
   const sides = {
     guest: guestEntries(market, world),
     owner: ownerEntries(world),

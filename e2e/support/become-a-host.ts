@@ -19,6 +19,7 @@ export async function completeKyc(page: Page, legalName: string, inspect?: Inspe
   await chooseFiles(page, "Choose ID photo", [await plainPhoto()]);
   await expect(page.getByRole("img", { name: "Photo of the ID" })).toBeVisible();
   await inspect?.(page);
+  await page.getByRole("checkbox", { name: "I agree to the Host terms" }).click();
   await press(page, "Submit for verification");
   await expect(page.getByRole("heading", { name: "Pending" })).toBeVisible();
 }

@@ -1,4 +1,5 @@
 import { accounts } from "./features/accounts/feature";
+import { agreements } from "./features/agreements/feature";
 import { bookings } from "./features/bookings/feature";
 import { calendar } from "./features/calendar/feature";
 import { calendarSync } from "./features/calendar-sync/feature";
@@ -39,6 +40,7 @@ export const features = [
   payments,
   listings,
   kyc,
+  agreements,
   notifications,
   media,
   accounts,

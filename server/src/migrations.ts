@@ -1,5 +1,6 @@
 import { callersMigration } from "./features/accounts/callers-migration";
 import { accountsMigration } from "./features/accounts/migration";
+import { agreementsMigration } from "./features/agreements/migration";
 import { auditMigration } from "./features/audit/migration";
 import { billMigration } from "./features/bookings/bill-migration";
 import { followingMigration } from "./features/bookings/following-migration";
@@ -58,4 +59,5 @@ export const migrations: Migrations = {
   "026-calendar-history": calendarHistoryMigration,
   "027-freed-time": freedTimeMigration,
   "028-following-payments": followingMigration,
+  "029-agreements": agreementsMigration,
 };

@@ -20,6 +20,12 @@ export interface ScreenParams {
   Reviews: { id: string };
   WriteReview: { id: string };
   Policy: object;
+  Terms: object;
+  Privacy: object;
+  HostTerms: object;
+  Pricing: object;
+  About: object;
+  Contact: object;
   Shortlists: object;
   PlanShortlist: { id?: string };
   Shortlist: { token: string };

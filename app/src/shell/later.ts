@@ -3,7 +3,7 @@
 import type { ComponentType } from "react";
 import { InboxScreen } from "../account/inbox/inbox-screen";
 import { NotificationSettingsScreen } from "../account/inbox/notification-settings-screen";
-import { PolicyScreen } from "../account/policy/policy-screen";
+import { PublicPageScreen } from "../account/policy/public-page-screen";
 import { ConfirmPhoneScreen } from "../account/profile/confirm-phone-screen";
 import { DeleteAccountScreen } from "../account/profile/delete-account-screen";
 import { EditProfileScreen } from "../account/profile/edit-profile-screen";
@@ -68,7 +68,13 @@ export const laterScreens: {
   Trip: () => TripScreen,
   Reviews: () => ReviewsScreen,
   WriteReview: () => WriteReviewScreen,
-  Policy: () => PolicyScreen,
+  Policy: () => PublicPageScreen,
+  Terms: () => PublicPageScreen,
+  Privacy: () => PublicPageScreen,
+  HostTerms: () => PublicPageScreen,
+  Pricing: () => PublicPageScreen,
+  About: () => PublicPageScreen,
+  Contact: () => PublicPageScreen,
   Shortlists: () => ShortlistsScreen,
   PlanShortlist: () => PlanScreen,
   Shortlist: () => VotingScreen,

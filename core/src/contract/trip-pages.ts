@@ -18,7 +18,12 @@ import { photo } from "./media";
 import { byId, route } from "./route";
 import { partyRules } from "./terms";
 
-export const tripPageLimits = { rsvps: 200, headsEach: 30 };
+export const tripPageLimits = {
+  rsvps: 200,
+  headsEach: 30,
+  /** After the stay, for friends to settle up. */
+  keptDays: 60,
+};
 
 const tripPageSettings = object({
   message: skippable(paragraphs(1, 500)),

@@ -50,6 +50,7 @@ function booking(market: BrowserMarketplace, world: World): Entries {
   const stay = { ...nightsFrom(market, 79), guests: 54, visitors: 40 };
   const dayOut = { checkIn: stay.checkIn, slotId: kothi.slots[1]!.id, guests: 60 };
   const taken = { checkIn: trips.confirmed.checkIn, checkOut: trips.confirmed.checkOut };
+  const held = { checkIn: trips.held.checkIn, checkOut: trips.held.checkOut };
   const property = { path: stayPath(palace, stay), as: guest };
   const checkout = { path: stayPath(palace, stay, "/checkout"), as: guest };
   return {
@@ -60,6 +61,12 @@ function booking(market: BrowserMarketplace, world: World): Entries {
       taken: { path: stayPath(palace, taken), act: pressing("Change stay"), only: "phone" },
       dayOut: { path: stayPath(kothi, dayOut), act: pressing(/Change$/), only: "desktop" },
       gallery: { ...property, act: pressing(/^Open photo 1 /) },
+      ownHold: { path: stayPath({ id: trips.held.propertyId }, held), as: guest },
+      tooMany: {
+        path: stayPath(palace, { ...stay, guests: 80, visitors: 0 }),
+        act: pressing("Change stay"),
+        only: "phone",
+      },
       gone: { path: stayPath({ id: randomUUID() }) },
     },
     Reviews: {
@@ -75,9 +82,16 @@ function booking(market: BrowserMarketplace, world: World): Entries {
       ...loaded(checkout),
       errors: { path: stayPath(kothi, dayOut, "/checkout"), as: newcomer, act: pressing(/^Pay/) },
       taken: { path: stayPath(palace, taken, "/checkout"), as: newcomer },
+      ownHold: { path: stayPath({ id: trips.held.propertyId }, held, "/checkout"), as: guest },
       change: { ...checkout, act: pressing(/Change$/) },
     },
     Policy: { full: { path: "/policy" } },
+    Terms: { full: { path: "/terms" } },
+    Privacy: { full: { path: "/privacy" } },
+    HostTerms: { full: { path: "/host-terms" } },
+    Pricing: { full: { path: "/pricing" } },
+    About: { full: { path: "/about" } },
+    Contact: loaded({ path: "/contact" }),
   };
 }
 
@@ -217,6 +231,7 @@ function account(market: BrowserMarketplace, { guest, newcomer }: World): Entrie
     Profile: {
       full: { path: "/profile", as: guest },
       offline: { path: "/profile", as: newcomer, api: "unreachable" },
+      termsDue: { path: "/profile", as: newcomer },
       signedOut: { path: "/profile" },
     },
     EditProfile: {

@@ -9,10 +9,11 @@ import {
   object,
   oneOf,
   parsed,
+  skippable,
   string,
 } from "@amrai/core/schema";
 import type { Infer, Schema } from "@amrai/core/schema";
-import { email } from "@amrai/core/fields";
+import { email, line } from "@amrai/core/fields";
 import { validate } from "@amrai/core/validate";
 import { StartupError } from "./errors";
 
@@ -57,6 +58,22 @@ const proxies = adjusted(
     }),
 );
 
+const detail = skippable(line(1, 300));
+
+/** What the public pages say of the company. The server starts without them, and warns. */
+export const companySettings = {
+  COMPANY_NAME: detail,
+  COMPANY_ADDRESS: detail,
+  COMPANY_CIN: detail,
+  SUPPORT_LANDLINE: detail,
+  SUPPORT_MOBILE: detail,
+  GRIEVANCE_OFFICER: detail,
+  GRIEVANCE_DESIGNATION: detail,
+  GRIEVANCE_EMAIL: skippable(email),
+  GRIEVANCE_LANDLINE: detail,
+  GRIEVANCE_MOBILE: detail,
+};
+
 /** What the server itself reads from the environment. An entry point adds its adapters' settings. */
 export const serverSettings = {
   ...databaseSettings,
@@ -65,6 +82,7 @@ export const serverSettings = {
   /** Where people open the app; links in mail start with it. */
   PUBLIC_URL: webAddress,
   SUPPORT_EMAIL: email,
+  ...companySettings,
   SESSION_SECRET: adjusted(string(), (text) =>
     text.min(32).message("Give 32 or more characters: openssl rand -base64 32"),
   ),

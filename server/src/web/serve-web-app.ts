@@ -1,5 +1,6 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
+import { publicPages } from "@amrai/core/pages/public-pages";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 import type { Deps } from "../platform/deps";
@@ -9,8 +10,8 @@ import { withLinkPreview } from "./link-preview";
 import { pageHeaders } from "./page-headers";
 
 const notAScreen = /^(v1|health|_expo|assets|\.well-known)\/|\.\w+$/;
-/** Every other screen is personal, or is reached by a secret link. */
-const searchableScreen = /^(explore|policy|stays\/[^/]+)?$/;
+/** But for these and the public pages, every screen is personal, or is reached by a secret link. */
+const searchableScreen = /^(explore|stays\/[^/]+)?$/;
 const contentHash = /[.-][\da-f]{32}[.@]/;
 
 /** Serves the exported web app in `folder`. Every screen's address gets the page, so links reload. */
@@ -50,7 +51,8 @@ export async function serveWebApp(
     }
     if (notAScreen.test(name)) throw notFound("page");
 
-    if (!searchableScreen.test(name)) reply.header("x-robots-tag", "noindex");
+    const isSearchable = searchableScreen.test(name) || `/${name}` in publicPages;
+    if (!isSearchable) reply.header("x-robots-tag", "noindex");
     reply.headers(headers).type("text/html; charset=utf-8");
     return withLinkPreview(deps, page, name);
   });

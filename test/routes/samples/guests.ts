@@ -1,4 +1,5 @@
 import * as accounts from "@amrai/core/contract/accounts";
+import { acceptAgreements, getAgreements } from "@amrai/core/contract/agreements";
 import * as bookings from "@amrai/core/contract/bookings";
 import { refreshCalendars } from "@amrai/core/contract/calendar-sync";
 import * as inbox from "@amrai/core/contract/notifications";
@@ -38,6 +39,10 @@ export async function paidSheet({ market, heldOrder }: Stage) {
 }
 
 export const guestSamples = [
+  sample(getAgreements),
+  sample(acceptAgreements, () => ({
+    body: { shown: [{ agreement: "terms" as const, version: 1 }] },
+  })),
   sample(accounts.getMe),
   sample(accounts.updateMe, () => ({ body: { name: "Usha", phone: "9000000009" } })),
   sample(accounts.registerDevice, () => ({ body: { pushToken: "ExponentPushToken[tablet]" } })),

@@ -1,4 +1,5 @@
 import * as accounts from "@amrai/core/contract/accounts";
+import { getCompany } from "@amrai/core/contract/agreements";
 import { getQuote } from "@amrai/core/contract/bookings";
 import { getCalendarExport } from "@amrai/core/contract/calendar-sync";
 import { getConfig } from "@amrai/core/contract/config";
@@ -27,6 +28,7 @@ export const openSamples = [
   sample(checkLiveness),
   sample(checkReadiness),
   sample(getConfig),
+  sample(getCompany),
   sample(reportCrash, () => ({
     body: {
       platform: "ios" as const,

@@ -3,8 +3,14 @@ import { downloadMyData } from "@amrai/core/contract/privacy";
 import Bell from "lucide-react-native/icons/bell";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Download from "lucide-react-native/icons/download";
+import FileText from "lucide-react-native/icons/file-text";
 import Headset from "lucide-react-native/icons/headset";
+import House from "lucide-react-native/icons/house";
+import IndianRupee from "lucide-react-native/icons/indian-rupee";
+import Info from "lucide-react-native/icons/info";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import Lock from "lucide-react-native/icons/lock";
+import Phone from "lucide-react-native/icons/phone";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import UserRound from "lucide-react-native/icons/user-round";
@@ -78,6 +84,20 @@ export function HelpMenu() {
           onPress={() => openOutside(`mailto:${supportEmail}`)}
         />
       )}
+      <ListRow icon={Phone} title="Contact and complaints" onPress={() => nav.go("Contact")} />
+    </Menu>
+  );
+}
+
+export function AboutMenu() {
+  const nav = useNav();
+  return (
+    <Menu title="Amrai">
+      <ListRow icon={Info} title="About us" onPress={() => nav.go("About")} />
+      <ListRow icon={IndianRupee} title="Pricing and fees" onPress={() => nav.go("Pricing")} />
+      <ListRow icon={FileText} title="Terms of use" onPress={() => nav.go("Terms")} />
+      <ListRow icon={House} title="Host terms" onPress={() => nav.go("HostTerms")} />
+      <ListRow icon={Lock} title="Privacy policy" onPress={() => nav.go("Privacy")} />
     </Menu>
   );
 }

@@ -1,11 +1,12 @@
 import { useIsSignedIn, useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
+import { AgreementPrompt } from "../../shared/agreements/agreement-prompt";
 import { BelowFold } from "../../ui/below-fold";
 import { EmptyState } from "../../ui/empty-state";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { IdentityCard, ModeCard } from "./profile-cards";
-import { AccountMenu, DataMenu, HelpMenu, StaffMenu } from "./profile-menus";
+import { AboutMenu, AccountMenu, DataMenu, HelpMenu, StaffMenu } from "./profile-menus";
 import { SignOutButton } from "./sign-out-button";
 
 export function ProfileScreen() {
@@ -17,11 +18,13 @@ export function ProfileScreen() {
         <IdentityCard user={user} />
         <ModeCard user={user} />
       </Stack>
+      <AgreementPrompt />
       {user.roles.includes("reviewer") && <StaffMenu />}
       <AccountMenu user={user} />
       <BelowFold>
         <HelpMenu />
         <DataMenu />
+        <AboutMenu />
         <SignOutButton />
       </BelowFold>
     </Screen>
@@ -39,6 +42,7 @@ function VisitorProfile() {
         action={{ label: "Sign in", onPress: () => nav.go("SignIn") }}
       />
       <HelpMenu />
+      <AboutMenu />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { forEveryone } from "@amrai/core/agreements";
 import { sendEmailCode } from "@amrai/core/contract/accounts";
 import { useRoute } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
@@ -6,6 +7,7 @@ import { useState } from "react";
 import { messageOf } from "../../api/api-error";
 import { useConfig } from "../../api/config";
 import { useDevice } from "../../device/services";
+import { AgreementLine } from "../../shared/agreements/agreement-line";
 import { Button } from "../../ui/button";
 import { Divider } from "../../ui/divider";
 import { SubmitButton } from "../../ui/forms/submit-button";
@@ -53,6 +55,7 @@ export function EmailStep({ flow }: { flow: SignInFlow }) {
           label={form.formState.errors.root ? "Try again" : "Email me a code"}
         />
         <GoogleChoice onToken={flow.withGoogle} />
+        <AgreementLine doing="signing in" to={forEveryone} />
       </Stack>
     </>
   );

@@ -1,8 +1,10 @@
+import { forEveryone } from "@amrai/core/agreements";
 import { createGoogleSession, createSession, sendEmailCode } from "@amrai/core/contract/accounts";
 import type { Session } from "@amrai/core/contract/accounts";
 import { useState } from "react";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
+import { accept } from "../../shared/agreements/use-agreements";
 import { useDeviceKey } from "../../shared/use-device-key";
 import { useSentCode } from "../../shared/codes/use-sent-code";
 
@@ -17,6 +19,8 @@ export function useSignIn() {
 
   function finish(session: Session) {
     signIn(session);
+    // If this is lost the terms stay due, and Profile and checkout ask for them.
+    accept(forEveryone).catch(() => undefined);
     setSentTo(undefined);
   }
 

@@ -2,6 +2,7 @@ import { holdMinutes, requestHours } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import Lock from "lucide-react-native/icons/lock";
 import { useOnline } from "../../api/online";
+import { AgreementLine } from "../../shared/agreements/agreement-line";
 import { Button } from "../../ui/button";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { Notice } from "../../ui/notice";
@@ -55,6 +56,7 @@ export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
             : `UPI, card or net banking · dates held for ${holdMinutes} minutes`}
         </Text>
       )}
+      {!quote.error && <AgreementLine doing="paying" to={checkout.dueAgreements} />}
     </Stack>
   );
 }

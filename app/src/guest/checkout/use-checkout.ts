@@ -1,3 +1,4 @@
+import { forEveryone } from "@amrai/core/agreements";
 import { checkoutFields, getQuote } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
@@ -12,6 +13,7 @@ import { ApiError } from "../../api/api-error";
 import { refresh } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { useDevice } from "../../device/services";
+import { accept, useDueAgreements } from "../../shared/agreements/use-agreements";
 import type { QuoteRequest } from "../../shared/stay/stay-choice";
 import { useDraft } from "../../ui/forms/drafts";
 import { useForm } from "../../ui/forms/use-form";
@@ -35,6 +37,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
   // The guest's own hold would make a fresh quote say that the dates are taken.
   const quote = useQuote(property.id, request, !hold);
   const ownTrip = useOwnTrip(property.id, request, quote);
+  const dueAgreements = useDueAgreements(forEveryone);
   const stay = request && { ...request, propertyId: property.id };
 
   const form: CheckoutForm = useForm(details, {
@@ -51,6 +54,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
       const { rules, partyRules } = property;
       const expectedTerms = { policy, instantBook, rules, partyRules };
       try {
+        await accept(dueAgreements);
         const held = await holdStay({ ...stay, ...values, expectedTotal: total, expectedTerms });
         if (held.total !== total) return openTrip(held);
         setHold(held);
@@ -87,7 +91,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
     if (isTaken || isGatewayDown) clearErrors("root");
   }, [isTaken, isGatewayDown, clearErrors]);
 
-  return { form, quote, hold, ownTrip, isResuming, isGatewayDown };
+  return { form, quote, hold, ownTrip, dueAgreements, isResuming, isGatewayDown };
 }
 
 function notPaid() {

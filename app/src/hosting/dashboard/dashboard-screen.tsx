@@ -4,6 +4,7 @@ import Bell from "lucide-react-native/icons/bell";
 import Plus from "lucide-react-native/icons/plus";
 import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
+import { AgreementPrompt } from "../../shared/agreements/agreement-prompt";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { ListingStatusPill } from "../../shared/property/status-pill";
 import { useUnreadCount } from "../../shared/use-unread-count";
@@ -84,6 +85,7 @@ function Overview({ listings }: { listings: readonly ListingRow[] }) {
   const hasSubmitted = listings.some(({ status }) => status !== "draft");
   return (
     <Stack gap={5}>
+      <AgreementPrompt about={["hostTerms"]} />
       <NextStep listings={listings} />
       {hasSubmitted && (
         <QueryView query={dashboard}>

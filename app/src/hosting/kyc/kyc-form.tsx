@@ -1,12 +1,15 @@
+import { agreements, kycConsent } from "@amrai/core/agreements";
 import { getKyc, identityFields, idKindNames, submitKyc } from "@amrai/core/contract/kyc";
 import type { Kyc } from "@amrai/core/contract/kyc";
-import { object, refined } from "@amrai/core/schema";
+import { adjusted, boolean, object, refined } from "@amrai/core/schema";
 import { validate } from "@amrai/core/validate";
 import Lock from "lucide-react-native/icons/lock";
 import { keyOf } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
 import { useUser } from "../../api/session";
 import { upload } from "../../api/upload";
+import { PageLinks } from "../../shared/agreements/agreement-line";
+import { accept } from "../../shared/agreements/use-agreements";
 import { ChipChoice } from "../../ui/chips";
 import { choicesOf } from "../../ui/choice";
 import { Field } from "../../ui/forms/field";
@@ -16,11 +19,16 @@ import { useForm } from "../../ui/forms/use-form";
 import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
+import { Checkbox } from "../../ui/toggles";
 import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
 import { idPhoto, IdPhotoPicker } from "./id-photo-picker";
 
+const consents = adjusted(boolean, (tick) =>
+  tick.valid(true).messages({ "any.only": "We need your consent to verify you." }),
+);
+
 const schema = refined(
-  object({ ...identityFields, file: idPhoto, ...typedBankFields }),
+  object({ ...identityFields, file: idPhoto, ...typedBankFields, consents }),
   accountMismatch,
 );
 
@@ -33,10 +41,12 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
       idKind: earlier?.idKind ?? "masked_aadhaar",
       bankHolder: earlier?.bankHolder ?? (banksTakeName ? name : undefined),
       ifsc: earlier?.ifsc,
+      consents: false,
     },
     draft: "kyc",
-    sensitive: ["pan", "file", "bankAccount", "bankAccountAgain"],
-    async onSubmit({ file, bankAccountAgain, ...body }) {
+    sensitive: ["pan", "file", "bankAccount", "bankAccountAgain", "consents"],
+    async onSubmit({ file, bankAccountAgain, consents, ...body }) {
+      await accept(["kycConsent", "hostTerms"]);
       queryClient.setQueryData(keyOf(getKyc), await upload(submitKyc, { body, file }));
       onSent?.();
     },
@@ -92,6 +102,14 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
       </Section>
       <Section title="Bank account" hint="Your payouts go here." gap={4}>
         <BankFields form={form} />
+      </Section>
+      <Section title="Your consent" gap={0}>
+        <Field form={form} name="consents">
+          {(control) => (
+            <Checkbox label="I agree to the Host terms" hint={kycConsent} {...control} />
+          )}
+        </Field>
+        <PageLinks pages={[agreements.hostTerms, agreements.privacy]} />
       </Section>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { acceptAgreements } from "@amrai/core/contract/agreements";
 import { getKyc, getKycCase, listKycQueue } from "@amrai/core/contract/kyc";
 import * as api from "@amrai/core/contract/listings";
 import { previewProperty } from "@amrai/core/contract/property-page";
@@ -79,10 +80,10 @@ test.each(Object.entries(listingStatusNames))(
   },
 );
 
-test("KYC needs the account number twice, sends the ID as a file, and keeps neither on the phone", async () => {
+test("KYC needs consent and the account number twice, sends the ID as a file, and keeps neither on the phone", async () => {
   const uploads = catchUploads();
-  await renderScreen("/host/verification", {
-    replies: [reply(getKyc, { kyc: null })],
+  const { requests } = await renderScreen("/host/verification", {
+    replies: [reply(getKyc, { kyc: null }), reply(acceptAgreements, { accepted: [], due: [] })],
     services: picking({ status: "picked", files: [pool] }),
   });
   await type("PAN", "abcpr1234f");
@@ -90,6 +91,9 @@ test("KYC needs the account number twice, sends the ID as a file, and keeps neit
   await type("Confirm account number", "50100234567891");
   await type("IFSC", "hdfc0001234");
   await press("Take a photo");
+  await press("Submit for verification");
+  await screen.findByText("We need your consent to verify you.");
+  await fireEventAsync.press(screen.getByText("I agree to the Host terms"));
   await press("Submit for verification");
   await screen.findByText("The two account numbers don't match.");
   const kept = String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -100,6 +104,10 @@ test("KYC needs the account number twice, sends the ID as a file, and keeps neit
   // Not awaited, since the press ends only when the upload has been answered.
   fireEvent.press(screen.getByRole("button", { name: "Submit for verification" }));
   await waitFor(() => expect(uploads).toHaveLength(1));
+  expect(requests.find(({ route }) => route === acceptAgreements)?.body.shown).toMatchObject([
+    { agreement: "kycConsent" },
+    { agreement: "hostTerms" },
+  ]);
   expect(uploads[0]!.parts).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ fieldName: "pan", string: "ABCPR1234F" }),

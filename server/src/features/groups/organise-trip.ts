@@ -1,3 +1,4 @@
+import { tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { TripPageSettings } from "@amrai/core/contract/trip-pages";
 import { after, dayMs } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
@@ -9,9 +10,6 @@ import { lockAccount } from "../accounts/lock-account";
 import { newToken } from "./links";
 import type { Organised } from "./own-shortlists";
 import { isShareable, readGroup } from "./read-trip-page";
-
-/** How long after the stay the organiser can still see who has repaid them. */
-const settlingDays = 60;
 
 type Trip = Awaited<ReturnType<typeof ownTrip>>;
 
@@ -29,7 +27,7 @@ export const saveTripPage = (deps: Deps, own: Organised, settings: TripPageSetti
     };
     if (trip.pageId) return tx.updateTable("tripPages").set(columns).where("id", "=", trip.pageId);
 
-    const eraseAt = after(trip.endsAt, settlingDays * dayMs);
+    const eraseAt = after(trip.endsAt, tripPageLimits.keptDays * dayMs);
     return tx
       .insertInto("tripPages")
       .values({ ...columns, bookingId: own.id, token: tokenFor(deps, trip), eraseAt });

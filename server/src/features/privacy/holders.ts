@@ -1,5 +1,6 @@
 import type { PersonalData } from "../../platform/feature";
 import { accountsData } from "../accounts/personal-data";
+import { agreementsData } from "../agreements/personal-data";
 import { auditData } from "../audit/personal-data";
 import { bookingsData } from "../bookings/personal-data";
 import { calendarSyncData } from "../calendar-sync/personal-data";
@@ -20,6 +21,7 @@ import { wishlistData } from "../wishlist/personal-data";
 export const holders: PersonalData[] = [
   payoutsData,
   accountsData,
+  agreementsData,
   auditData,
   bookingsData,
   calendarSyncData,

@@ -1,3 +1,4 @@
+import { ranking } from "@amrai/core/search";
 import type { SearchKind, Sort } from "@amrai/core/search";
 import type { Sign } from "./best-rates";
 import type { Listing } from "./catalogue/listing";
@@ -13,10 +14,7 @@ export interface Ranking {
   byPrice?: Sign;
 }
 
-/** Every listing starts with this many imagined reviews, so that one review doesn't decide. */
-const prior = { reviews: 5, stars: 4.3 };
-const instantBookStars = 0.1;
-const starsLostPerKm = 0.002;
+const { priorReviews, priorStars, starsLostPerKm, instantBookStars } = ranking;
 
 export function rankingFor(sort: Sort, kind: SearchKind, city: City | undefined): Ranking {
   if (sort === "price_low") {
@@ -35,7 +33,7 @@ export function rankingFor(sort: Sort, kind: SearchKind, city: City | undefined)
 function score(listing: Listing, city: City | undefined) {
   const { ratingAvg, ratingCount, instantBook } = listing;
   const stars =
-    (ratingAvg * ratingCount + prior.stars * prior.reviews) / (ratingCount + prior.reviews);
+    (ratingAvg * ratingCount + priorStars * priorReviews) / (ratingCount + priorReviews);
   const km = city ? kmFrom(city, listing) : 0;
   return stars + (instantBook ? instantBookStars : 0) - km * starsLostPerKm;
 }

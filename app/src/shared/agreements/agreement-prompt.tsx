@@ -1,0 +1,37 @@
+import { agreementKinds, agreements } from "@amrai/core/agreements";
+import type { Agreement } from "@amrai/core/agreements";
+import { useMutation } from "@tanstack/react-query";
+import ScrollText from "lucide-react-native/icons/scroll-text";
+import { messageOf } from "../../api/api-error";
+import { toast } from "../../device/toast";
+import { Button } from "../../ui/button";
+import { Notice } from "../../ui/notice";
+import { PageLinks } from "./agreement-line";
+import { accept, useDueAgreements } from "./use-agreements";
+
+/** Asks without standing in the way: a guest on the road must still reach their directions. */
+export function AgreementPrompt({ about = agreementKinds }: { about?: Agreement[] }) {
+  const due = useDueAgreements(about);
+  const accepting = useMutation({
+    mutationFn: accept,
+    onSuccess: () => toast.success("Thank you. That is recorded"),
+    onError: (error) => toast.error(messageOf(error)),
+  });
+  if (due.length === 0) return null;
+  return (
+    <Notice
+      icon={ScrollText}
+      title="Please read and accept"
+      message="Bookings already made keep their prices and policy."
+    >
+      <PageLinks pages={due.map((kind) => agreements[kind])} />
+      <Button
+        small
+        variant="secondary"
+        label="I agree"
+        busy={accepting.isPending}
+        onPress={() => accepting.mutate(due)}
+      />
+    </Notice>
+  );
+}

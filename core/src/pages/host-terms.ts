@@ -1,0 +1,83 @@
+import { agreements } from "../agreements";
+import { requestCutOffHours, requestHours } from "../lifecycle";
+import { payoutDelayHours } from "../payouts";
+import { ownerSharePercent, serviceFeePercent } from "../pricing";
+import { complaintPromise } from "./contact";
+import { bullets, contact, link } from "./page";
+import type { PublicPage } from "./page";
+import { howRankingWorks } from "./ranking";
+
+export const hostTermsPage: PublicPage = {
+  title: agreements.hostTerms.name,
+  summary: `You set the prices and the rules, and host the guests. We take their payment, and send you ${ownerSharePercent}% of your price after each stay.`,
+  agreement: "hostTerms",
+  sections: [
+    {
+      heading: "You and Amrai",
+      blocks: [
+        "These terms add to our Terms of use, whose rules on content also cover your listing and your replies. You host as an independent owner, and appoint us to collect guests' payments and to refund them as set out here. You are free to list elsewhere too. Every owner has the same terms.",
+        link("Terms of use", "/terms"),
+      ],
+    },
+    {
+      heading: "Before you list",
+      blocks: [
+        bullets(
+          "You must own the place, or have the right to let it.",
+          "You get the licences and permissions that it needs, keep any register of guests that the law asks for, and declare your own income and taxes.",
+          "You complete KYC with your own PAN, ID and bank account. A new bank account is checked again, and payouts wait until it has been.",
+        ),
+        link("Privacy policy", "/privacy"),
+      ],
+    },
+    {
+      heading: "Your listing",
+      blocks: [
+        bullets(
+          "Its words and photos must be true, and yours to use. You allow us to show them on Amrai and in links to it.",
+          "State every fee, rule and deposit in it. Don't ask a guest for anything more, or to pay outside Amrai.",
+          "Our staff read it before it goes on sale. Changing its name, description, location or photos takes it off sale until they have read it again.",
+          "Keep its calendar right, also for bookings that you take elsewhere. Imported calendars can lag.",
+          "You can pause it at any time. Bookings already made still stand.",
+        ),
+      ],
+    },
+    {
+      heading: "Bookings",
+      blocks: [
+        bullets(
+          `Answer a request within ${requestHours} hours, and at least ${requestCutOffHours} hours before check-in. Otherwise it ends, and the guest gets everything back.`,
+          "Don't refuse anyone for their religion, caste, race, gender or disability.",
+          "Hand the place over clean, safe and as listed, at the price that it was booked for.",
+          "If you cancel, you give a reason, the guest gets everything back, you earn nothing, and those dates are blocked.",
+          "Return any deposit at check-out, less the cost of damage that you can show.",
+          "Use a guest's name and phone only for their stay.",
+        ),
+      ],
+    },
+    {
+      heading: "Your money",
+      blocks: [
+        bullets(
+          `You earn ${ownerSharePercent}% of whatever part of the stay the guest doesn't get back, also when they cancel late. The rest is our commission. The guest pays our ${serviceFeePercent}% service fee on top of your price.`,
+          `We send it to your bank ${payoutDelayHours} hours after the check-out day ends, or after the check-in day for a cancelled stay.`,
+          "Our staff can hold a payout while they look into a complaint, and can refund a guest, which lowers your share. If you were already paid, we take the difference from your next payouts.",
+        ),
+        link("Pricing and fees", "/pricing"),
+      ],
+    },
+    howRankingWorks,
+    {
+      heading: "Suspension and leaving",
+      blocks: [
+        "Our staff can suspend a listing that is unsafe, untrue or against these terms, and tell you why. While it is suspended it is off sale, its requests can't be accepted, and its payouts are held.",
+        "You can delete your account once no confirmed stay is ahead or under way. We still pay what you have earned.",
+        "When these terms change, we tell you in your inbox and by email, and ask you to accept the new version. A booking keeps the share that it was sold with.",
+      ],
+    },
+    {
+      heading: "Complaints",
+      blocks: [`Write to our grievance officer. ${complaintPromise}`, contact("grievanceOfficer")],
+    },
+  ],
+};

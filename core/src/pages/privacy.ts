@@ -1,0 +1,99 @@
+import { agreements } from "../agreements";
+import { tripPageLimits } from "../contract/trip-pages";
+import { contactDays } from "../lifecycle";
+import { approximateRadiusMetres } from "../listing";
+import { reversibleDays } from "../payouts";
+import { complaintPromise } from "./contact";
+import { bullets, contact, link } from "./page";
+import type { PublicPage } from "./page";
+
+export const privacyPage: PublicPage = {
+  title: agreements.privacy.name,
+  summary:
+    "We keep what it takes to book a stay and to pay for it. We don't sell it, show advertisements or track you. You can download it, or delete it, from Profile.",
+  agreement: "privacy",
+  sections: [
+    {
+      heading: "What we keep, and why",
+      blocks: [
+        bullets(
+          "To sign you in: your email, your name, your phone if you give it, and your Google account's id if you use it.",
+          "To make a booking: its dates, the size of your group, the occasion, your contact phone and your note.",
+          "To take and return money: each payment's amount, method and reference. Your card number, UPI PIN and bank password go only to Razorpay or your bank.",
+          "To show them where you put them: your wishlist, shortlists, trip pages with any UPI ID, reviews and reports.",
+          "To keep you told: your inbox, your notification settings, and your phone's push token if you allow notifications.",
+          "To verify and pay an owner: legal name, PAN, ID photo and bank account. The last three are encrypted, and each opening of the photo is logged.",
+          "To run an owner's listing: its address, photos and calendars, and the guests that the owner records. We remove location data from photos.",
+          "For a friend with no account: the name, votes and head count that they give on a shared link.",
+          "To keep Amrai working: scrambled forms of your network address and of your device's random key, to tell you from a stranger and to limit abuse; crash reports that don't say who you are; and which version of our terms you accepted.",
+        ),
+        "The app doesn't read your location or your contacts, and opens only the photos that you pick. Amrai is not for anyone under 18.",
+      ],
+    },
+    {
+      heading: "Who sees it",
+      blocks: [
+        bullets(
+          `Anyone: a listing, its owner's first name, its position to within ${approximateRadiusMetres / 1000} km, and reviews with their writers' first names.`,
+          "The owner of a place that you have paid for: your name, booking and note, and your contact phone once it is confirmed.",
+          `A confirmed guest: the place's address and the owner's name, and the directions and the owner's phone until ${contactDays} days after check-out.`,
+          "Anyone with a link that you share: your first name, the plan and friends' answers. A trip page also shows the address, the shares and your UPI ID.",
+          "Our staff: what they need to verify owners, help with bookings and look into reports. Their decisions are logged.",
+          "The authorities, when the law requires it.",
+        ),
+      ],
+    },
+    {
+      heading: "Services that work for us",
+      blocks: [
+        bullets(
+          "Razorpay gets your name, email and phone when you pay. RazorpayX gets an owner's name and bank account, to pay them.",
+          "Our hosting, file storage and email providers hold or carry the data above.",
+          "Expo, with Apple or Google, carries notifications and the app's updates. Twilio carries texted codes.",
+          "Google learns that you use Amrai when its sign-in button loads.",
+          "Our map provider sees your network address and the area that you look at.",
+        ),
+        "Some of them handle data outside India.",
+      ],
+    },
+    {
+      heading: "On your device",
+      blocks: [
+        "The app saves your sign-in, unsent forms, and your trips and searches so that they open without signal. Signing out erases these, but for the random key by which we know this device when it signs in or answers a shared link. We set no cookies for advertising or analytics.",
+      ],
+    },
+    {
+      heading: "How long we keep it",
+      blocks: [
+        `A shortlist is erased when its dates pass, and a trip page ${tripPageLimits.keptDays} days after the stay. The rest stays until you delete your account. We then erase it, but for:`,
+        bullets(
+          "your email, encrypted, until your refunds are done;",
+          `an owner's bank account, encrypted, until ${reversibleDays} days after their last payout;`,
+          "bookings' dates and amounts, the stars of your reviews and the versions of our terms that you accepted, without your name.",
+        ),
+        "Deleting doesn't reach our backups until they are replaced, Razorpay's own records, or what someone else wrote about you.",
+      ],
+    },
+    {
+      heading: "Your rights",
+      blocks: [
+        bullets(
+          "See it: “Download my data” in Profile.",
+          "Correct it: change your name and phone in Profile, or write to us.",
+          "Withdraw your consent, and erase it: “Delete my account” in Profile, once no confirmed stay is ahead or under way.",
+          "Name someone to use these rights if you die or can't act: write to us.",
+        ),
+        link("Delete my account", "/delete-account"),
+        "When this policy changes, we tell you in your inbox and by email.",
+      ],
+    },
+    {
+      heading: "Questions and complaints",
+      blocks: [
+        `Write to our grievance officer. ${complaintPromise} After that, you can go to the Data Protection Board of India.`,
+        contact("grievanceOfficer"),
+      ],
+    },
+    { heading: "Who answers for your data", blocks: [contact("company")] },
+  ],
+};

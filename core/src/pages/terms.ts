@@ -1,0 +1,103 @@
+import { agreements } from "../agreements";
+import { holdMinutes, requestHours, reviewDays } from "../lifecycle";
+import { serviceFeePercent } from "../pricing";
+import { checkInTime, checkOutTime, maxDaysAhead, maxNights } from "../stay";
+import { formatTime } from "../wording";
+import { complaintPromise } from "./contact";
+import { bullets, contact, link } from "./page";
+import type { PublicPage } from "./page";
+
+export const termsPage: PublicPage = {
+  title: agreements.terms.name,
+  summary:
+    "You book a farmhouse from its owner, and pay through Amrai. These terms say what you can expect of us, and what we and the owner expect of you.",
+  agreement: "terms",
+  sections: [
+    {
+      heading: "Who we are",
+      blocks: [
+        "“Amrai” and “we” are the company below. We run the marketplace: we don't own or manage the places, and your stay is an agreement between you and the owner. We collect your payment for the owner, so paying us is paying them.",
+        contact("company"),
+        link("What we verify, and how results are ordered", "/about"),
+      ],
+    },
+    {
+      heading: "Your account",
+      blocks: [
+        "You must be 18 or older, and give your own name. Keep your sign-in codes to yourself: we never ask for one. You can delete your account from Profile, unless a confirmed stay is ahead or under way.",
+        link("Privacy policy", "/privacy"),
+      ],
+    },
+    {
+      heading: "Booking and paying",
+      blocks: [
+        bullets(
+          `You can book up to ${maxNights} nights, from tomorrow to ${maxDaysAhead} days ahead. Check-in is from ${formatTime(checkInTime)} and check-out by ${formatTime(checkOutTime)}; a slot has its own hours. All times are India's.`,
+          `You pay the total that checkout shows, which includes our ${serviceFeePercent}% service fee. We hold the dates for ${holdMinutes} minutes while you pay.`,
+          `With instant booking, your payment confirms the stay. Otherwise the owner has up to ${requestHours} hours to accept, and you get everything back if they don't.`,
+          "Your booking keeps the prices, rules and cancellation policy that you saw when you paid.",
+          "We can't refund or help with money that is paid outside Amrai, such as a deposit at the property or what friends repay each other.",
+        ),
+        link("Pricing and fees", "/pricing"),
+      ],
+    },
+    {
+      heading: "Cancelling",
+      blocks: [
+        "You can cancel until check-in, and see the exact refund first. If the owner cancels, you get everything back. Our staff can also cancel a booking, such as for safety or fraud, and tell you the reason and the refund. The cancellation policy is part of these terms.",
+        link("Cancellations and refunds", "/policy"),
+      ],
+    },
+    {
+      heading: "At the farmhouse",
+      blocks: [
+        bullets(
+          "Bring no more people than you booked for. You answer for everyone in your group.",
+          "Follow the house rules, any party rules, and the law on noise, alcohol and showing ID.",
+          "Watch children near pools, water and animals.",
+          "Pay the owner for any damage that your group causes.",
+        ),
+      ],
+    },
+    {
+      heading: "Reviews",
+      blocks: [
+        `You can review a completed stay once, within ${reviewDays} days. The review is public, with your first name, and the owner can reply. What you write stays yours, and you allow us to show it on Amrai. We don't hide a review for being unfavourable.`,
+      ],
+    },
+    {
+      heading: "What is not allowed",
+      blocks: [
+        "In a listing, a photo, a review, a reply, a note or a shared page, don't put anything that:",
+        bullets(
+          "is false or misleading, such as a paid review or a photo of another place;",
+          "belongs to someone else, or pretends to come from them;",
+          "shows a person, or gives their private details, without their consent;",
+          "is obscene or sexual, or harms a child;",
+          "threatens or harasses anyone, or stirs hatred by religion, caste, race, gender or disability;",
+          "promotes gambling, drugs, money laundering or any other offence;",
+          "threatens India's unity, security or public order;",
+          "advertises something else, asks for payment outside Amrai, or carries harmful software.",
+        ),
+        "Don't hold dates that you don't mean to book, or interfere with Amrai or with another person's account.",
+        "Use “Report this listing”, or the flag on a review, to tell our staff. They can hide a review, suspend a listing or cancel a booking that breaks these rules.",
+      ],
+    },
+    {
+      heading: "Who answers for what",
+      blocks: [
+        "The owner answers for the place, its safety and the truth of its listing. We answer for taking your booking correctly, for your money while we hold it, and for the refunds that these terms promise. Amrai may sometimes be unavailable. Nothing here takes away your rights as a consumer under Indian law, which governs these terms.",
+      ],
+    },
+    {
+      heading: "When these terms change",
+      blocks: [
+        "We tell you in your inbox and by email, and ask you to accept the new version before you next pay. A booking that you have already made keeps its prices and its policy.",
+      ],
+    },
+    {
+      heading: "Complaints",
+      blocks: [`Write to our grievance officer. ${complaintPromise}`, contact("grievanceOfficer")],
+    },
+  ],
+};
