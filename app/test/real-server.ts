@@ -14,19 +14,22 @@ export function useRealServer() {
   const underWay = new Set<Promise<unknown>>();
   let refused: string[] = [];
   let server: ChildProcess;
+  let description: any;
+  let isNewer = false;
 
   beforeAll(async () => {
     const root = path.join(__dirname, "../..");
     server = fork("test/furnished/serve.ts", { cwd: root, execArgv: ["--import", "tsx"] });
     server.once("exit", (code) => code && server.emit("error", new Error("The server failed.")));
     Object.assign(records, ...(await once(server, "message")));
+    description = await (await nodeFetch(`${records.url}/openapi.json`)).json();
     globalThis.fetch = (address: any, init: any): Promise<any> => {
       const answer = relay(new URL(address), init).finally(() => underWay.delete(answer));
       underWay.add(answer);
       return answer;
     };
   });
-  beforeEach(() => void (refused = []));
+  beforeEach(() => void ([refused, isNewer] = [[], false]));
   afterAll(async () => {
     server.disconnect();
     await once(server, "exit");
@@ -34,7 +37,9 @@ export function useRealServer() {
 
   async function relay({ pathname, search }: URL, { method, headers, body }: RequestInit) {
     const reply = await nodeFetch(records.url + pathname + search, { method, headers, body });
-    const text = await reply.text();
+    const sent = await reply.text();
+    const shape = isNewer && reply.ok && replyShape(description, pathname);
+    const text = shape ? JSON.stringify(fromNewerServer(JSON.parse(sent), shape)) : sent;
     if (!reply.ok) refused.push(`${method} ${pathname}: ${text}`);
     return { ok: reply.ok, status: reply.status, headers: reply.headers, text: async () => text };
   }
@@ -48,5 +53,27 @@ export function useRealServer() {
     return refused;
   }
 
-  return { records, settle };
+  /** For the rest of the test, replies hold statuses, kinds and fields that the app has never seen. */
+  const upgradeServer = () => void (isNewer = true);
+
+  return { records, settle, upgradeServer };
+}
+
+function replyShape({ paths }: any, pathname: string) {
+  const fits = (route: string) => RegExp(`^${route.replace(/{\w+}/g, "[^/]+")}$`).test(pathname);
+  const operations = paths[pathname] ?? paths[Object.keys(paths).find(fits)!];
+  return operations.get?.responses[200]?.content?.["application/json"]?.schema;
+}
+
+function fromNewerServer(value: any, shape: any): unknown {
+  if (value === null) return null;
+  if (shape.enum) return "something_new";
+  if (shape.items?.enum) return [...value, "something_new"];
+  if (shape.items) return value.map((item: unknown) => fromNewerServer(item, shape.items));
+  if (!shape.properties) return value;
+  const fields = Object.keys(value).map((name) => [
+    name,
+    fromNewerServer(value[name], shape.properties[name]),
+  ]);
+  return { ...Object.fromEntries(fields), newField: null };
 }
