@@ -22,9 +22,12 @@ export const discardFile = ({ uri }: Pick<PickedFile, "uri">): void => remove(ne
 
 export const discardKeptFiles = (): void => remove(keptFolder());
 
-/** Removes what was picked and not kept, such as the ID in a form that the app was closed on. */
-export const discardLeftoverFiles = (): void =>
-  remove(new Directory(Paths.cache, "ImageManipulator"));
+/** Removes what the last run left in the cache: the ID in an unsent form, a calendar, a download. */
+export function discardLeftoverFiles(): void {
+  for (const folder of ["ImageManipulator", "DocumentPicker", "Downloads"]) {
+    remove(new Directory(Paths.cache, folder));
+  }
+}
 
 function remove(entry: File | Directory) {
   try {

@@ -8,8 +8,8 @@ export interface FileToSave {
 }
 
 export async function saveFile({ name, type, bytes }: FileToSave): Promise<void> {
-  const file = new File(Paths.cache, name.replace(/[^\w.-]+/g, "-"));
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, "Downloads", name.replace(/[^\w.-]+/g, "-"));
+  file.create({ overwrite: true, intermediates: true });
   file.write(bytes);
   await shareAsync(file.uri, { mimeType: type.replace(/;.*/, "") });
 }

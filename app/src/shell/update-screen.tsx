@@ -1,4 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
+import { hide as hideSplash } from "expo-splash-screen";
+import { useEffect } from "react";
 import { useDevice } from "../device/services";
 import { Button } from "../ui/button";
 import { EmptyState } from "../ui/empty-state";
@@ -9,6 +11,8 @@ import { Screen } from "../ui/screen";
 export function UpdateScreen() {
   const { updater } = useDevice();
   const { mutate, isPending, isError } = useMutation({ mutationFn: updater.update });
+  // The refusal may have come before any screen could take the splash away.
+  useEffect(() => hideSplash(), []);
   const footer = (
     <>
       {isError && (
