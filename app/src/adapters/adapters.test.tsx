@@ -1,17 +1,25 @@
+import { Map as MapLibre } from "@maplibre/maplibre-react-native";
 import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import * as Updates from "expo-updates";
+import { Linking, Platform } from "react-native";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import { request } from "react-native-permissions";
 import RazorpayCheckout from "react-native-razorpay";
+import { answerWith } from "../../test/stand-in-api";
+import { appVersion } from "../api/app-version";
 import { queryClient } from "../api/query-client";
+import { signIn } from "../api/session";
+import { crashReporter } from "./crash-reporter";
 import { GoogleButton } from "./google-button";
+import { MapCanvas } from "./map-canvas";
 import { paymentSheet } from "./payment-sheet";
 import { photoPicker } from "./photo-picker";
 import { push } from "./push";
+import { updater } from "./updater";
 
 const mockImage = {
   width: 6000,
@@ -34,6 +42,15 @@ jest.mock("react-native-image-picker", () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock("react-native-permissions", () => require("react-native-permissions/mock"));
+jest.mock("@maplibre/maplibre-react-native", () => ({
+  Map: jest.fn(() => null),
+  Camera: "Camera",
+}));
+jest.mock("expo-updates", () => ({
+  checkForUpdateAsync: jest.fn(),
+  fetchUpdateAsync: jest.fn(),
+  reloadAsync: jest.fn(),
+}));
 jest.mock("react-native-razorpay", () => ({ open: jest.fn() }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: {},
@@ -160,4 +177,36 @@ test("Google's button hands over the ID token, and leaves no Google session behi
   await waitFor(() => expect(onToken).toHaveBeenCalledWith("id-token"));
   expect(GoogleSignin.configure).toHaveBeenCalledWith({ webClientId: "web-client" });
   expect(GoogleSignin.signOut).toHaveBeenCalled();
+});
+
+test("the map takes a tile address that was written for Leaflet", () => {
+  const tileUrl = "https://{s}.tiles.test/{z}/{x}/{y}{r}.png";
+  render(<MapCanvas label="Map" tileUrl={tileUrl} attribution="Test" tileBrightness={1} />);
+  expect(jest.mocked(MapLibre).mock.lastCall![0]).toHaveProperty(
+    "mapStyle.sources.tiles.tiles",
+    ["a", "b", "c"].map((host) => `https://${host}.tiles.test/{z}/{x}/{y}{ratio}.png`),
+  );
+});
+
+test("an update comes from the store, unless there is one over the air", async () => {
+  jest.mocked(Updates.checkForUpdateAsync).mockResolvedValue({ isAvailable: false } as any);
+  await updater.update();
+  const store = Platform.OS === "ios" ? "apps.apple.com" : "play.google.com";
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining(store));
+  expect(Updates.reloadAsync).not.toHaveBeenCalled();
+
+  jest.mocked(Updates.checkForUpdateAsync).mockResolvedValue({ isAvailable: true } as any);
+  await updater.update();
+  expect(Updates.reloadAsync).toHaveBeenCalled();
+});
+
+test("a crash is reported once, and without the session's token", async () => {
+  const requests = answerWith([]);
+  signIn({ token: "secret", user: { id: "asha" } as any });
+  const crash = { type: "TypeError", frames: ["main.jsbundle:1:52"] };
+  await crashReporter.report(crash);
+  await crashReporter.report(crash);
+  expect(requests.map(({ headers, body }) => [headers, body])).toEqual([
+    [{ "content-type": "application/json" }, { ...crash, platform: Platform.OS, appVersion }],
+  ]);
 });
