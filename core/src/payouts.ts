@@ -16,3 +16,13 @@ export const payoutStatusNames = orElse("Update the app to see", {
 
 export type PayoutStatus = keyof typeof payoutStatusNames;
 export const payoutStatuses = Object.keys(payoutStatusNames) as PayoutStatus[];
+
+/** Why a payout is held, as staff read it. */
+export const payoutStopTexts = {
+  suspension: "Nothing is sent while the listing is suspended.",
+  dispute: "Nothing is sent while the guest disputes the payment with their bank.",
+  unexplained_refund: "Nothing is sent until staff decide who bears a refund made outside Amrai.",
+  staff: "Nothing is sent until staff release it.",
+} as const;
+
+export type PayoutStop = keyof typeof payoutStopTexts;

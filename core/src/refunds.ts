@@ -44,6 +44,8 @@ export function policyText(policy: Policy): string[] {
 export const refundCauses = {
   ended: "The booking did not go ahead.",
   staff: "Amrai decided on this refund.",
+  outside: "Amrai decided on this refund.",
+  dispute: "Your bank took this back after you disputed the payment.",
   repeat: "This booking was paid for twice.",
   late: "The payment reached us after your hold had ended.",
   late_taken: "The payment reached us after your hold had ended, and the dates had gone.",

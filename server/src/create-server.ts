@@ -23,6 +23,7 @@ export async function createServer(
   await migrate(settings.DATABASE_URL, migrations, log);
   const { pool, db } = openDatabase(settings, log);
   const deps: Deps = { ...services, db, settings, log, vault: createVault(settings) };
+  for (const { onStart } of features) await onStart?.(deps);
   const endpoints = features.flatMap((feature) => feature.routes ?? []);
   const http = await createHttp(deps, endpoints, createAuthenticator(deps));
   const worker = createWorker(deps, pool, features);

@@ -4,6 +4,7 @@ import { bookings } from "./features/bookings/feature";
 import { calendar } from "./features/calendar/feature";
 import { calendarSync } from "./features/calendar-sync/feature";
 import { diary } from "./features/diary/feature";
+import { disputes } from "./features/disputes/feature";
 import { earnings } from "./features/earnings/feature";
 import { groups } from "./features/groups/feature";
 import { kyc } from "./features/kyc/feature";
@@ -27,6 +28,7 @@ export const features = [
   staff,
   webhooks,
   groups,
+  disputes,
   diary,
   calendarSync,
   earnings,

@@ -22,6 +22,7 @@ import { reviewsMigration } from "./features/reviews/migration";
 import { freedTimeMigration } from "./features/search/freed-time-migration";
 import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
+import { transfersMigration } from "./features/transfers/migration";
 import { webhooksMigration } from "./features/webhooks/migration";
 import { wishlistMigration } from "./features/wishlist/migration";
 import { keptRepliesMigration } from "./platform/http/act-once";
@@ -60,4 +61,5 @@ export const migrations: Migrations = {
   "027-freed-time": freedTimeMigration,
   "028-following-payments": followingMigration,
   "029-agreements": agreementsMigration,
+  "030-transfers": transfersMigration,
 };

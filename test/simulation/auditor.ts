@@ -5,6 +5,8 @@ import type { Client } from "../support/client";
 import type { Marketplace } from "../support/start-marketplace";
 import { closeBooks } from "./model/final-account";
 import { buys, follow, followSweeps } from "./model/lifecycle";
+import { followLoss, PayoutWatch } from "./model/losses";
+import type { OutsideRefund } from "./model/losses";
 import type { Booking, Member, Model } from "./model/model";
 import { checkMoney, LedgerCopy } from "./model/money";
 import type { Entry } from "./model/money";
@@ -14,6 +16,7 @@ interface Records {
   statuses: Record<string, string> | null;
   moves: { id: number; booking: string; move: string; at: string }[];
   entries: (Entry & { id: number })[];
+  losses: OutsideRefund[];
   notices: { id: string; person: string; booking: string; type: string }[];
 }
 
@@ -32,7 +35,9 @@ const noticeOfEntry: Record<string, string> = {
 
 /** Reads the rows that the server has written, as they are, and holds them against the model. */
 export class Auditor {
-  readonly #ledger = new LedgerCopy();
+  #ledger = new LedgerCopy();
+  readonly #payouts = new PayoutWatch();
+  #polledAt = 0;
   readonly #seen = { move: 0, entry: 0, notice: "00000000-0000-0000-0000-000000000000" };
 
   constructor(
@@ -45,10 +50,12 @@ export class Auditor {
     const { model, market } = this;
     const { books } = market.razorpay;
     const moment = { model, books, now: market.clock.now().getTime() };
-    const { statuses, moves, entries, notices } = await this.#readNews();
+    const { statuses, moves, entries, losses, notices } = await this.#readNews();
     const shouldBuy = ({ kind, source, booking }: Entry) => {
       const stay = model.bookingsById.get(booking!);
-      return kind === "capture" && stay && buys(books.payments.get(source!)!, stay, moment);
+      // One that was refunded before a restore is known again, and need not buy anything.
+      const isWhole = kind === "capture" && books.refundsOf(source!).length === 0;
+      return isWhole && stay && buys(books.payments.get(source!)!, stay, moment);
     };
     const buyers = entries.filter(shouldBuy);
 
@@ -60,6 +67,7 @@ export class Auditor {
       for (const person of told) due.push([person, booking, `booking_${booking.status}`]);
     }
     if (swept) followSweeps(moment);
+    for (const loss of losses) followLoss(this.#known(loss.booking), loss, books);
     ensure("moves", !buyers.some(shouldBuy), "A payment that came in time was sent back.");
     for (const id in statuses) this.#known(id);
     for (const { id, label, status, awaited } of model.bookings) {
@@ -74,9 +82,23 @@ export class Auditor {
       const booking = this.#known(entry.booking);
       due.push([type === "refund_done" ? booking.guest : booking.listing.owner, booking, type]);
     }
+    model.recorded = this.#ledger.payments;
     checkMoney(model, this.#ledger, books);
+    if (swept && !market.razorpay.faults.down) this.#polledAt = moment.now;
+    this.#payouts.check(model, books, this.#polledAt);
     this.#checkInboxes(notices, due);
     return { moves, entries };
+  }
+
+  /** The database has gone back to a dump, and has lost the entries that came after it. */
+  async followRestore() {
+    const { db, razorpay } = this.market;
+    const entries = await db
+      .selectFrom("ledgerEntries")
+      .select(["kind", "debit", "credit", "amount", "bookingId as booking", "sourceId as source"])
+      .execute();
+    this.#ledger = new LedgerCopy();
+    for (const entry of entries) this.#ledger.take(entry, razorpay.books);
   }
 
   async closeBooks(staff: Pick<Client, "call">) {
@@ -84,7 +106,16 @@ export class Auditor {
     const debts = await db.selectFrom("ownerDebts").selectAll().execute();
     return closeBooks(this.model, this.#ledger, razorpay.books, {
       listed: await staffList(staff),
-      differences: await db.selectFrom("differences").select(["kind", "amount"]).execute(),
+      differences: await db
+        .selectFrom("differences")
+        .select(["kind", "gatewayId", "amount"])
+        .execute(),
+      unpaid: await db
+        .selectFrom("payouts")
+        .select(["bookingId", "amount"])
+        .where("status", "<>", "paid")
+        .execute(),
+      now: this.market.clock.now().getTime(),
       debts: new Map(debts.map(({ ownerId, amount }) => [ownerId, amount])),
     });
   }
@@ -121,6 +152,13 @@ export class Auditor {
         (select coalesce(json_agg(e order by id), '[]') from (
           select id, kind, debit, credit, amount, booking_id as booking, source_id as source
           from ledger_entries where id > ${seen.entry}) e) as entries,
+        (select coalesce(json_agg(l order by turn), '[]') from (
+          select refunds.id, a.booking_id as booking, gateway_id as source, e.amount as lost, e.id as turn
+          from ledger_entries e join refunds on refunds.id::text = source_id
+          join transfer_attempts a on a.id = (
+            select min(id) from transfer_attempts where transfer_id = refunds.id)
+          where e.id > ${seen.entry} and kind = 'refund_owed' and e.booking_id is not null
+            and cause in ('outside', 'dispute')) l) as losses,
         (select coalesce(json_agg(n order by id), '[]') from (
           select id, user_id as person, booking_id as booking, type from notifications
           where id > ${seen.notice} and type ~ '^(booking_|refund_done|payout_paid)') n) as notices

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import type { GatewayRefund } from "@amrai/server/ports/payments";
 import { sql } from "kysely";
 import type { Marketplace } from "../support/start-marketplace";
 
@@ -21,20 +20,36 @@ export const controls = {
   /** The gateway never sees the key, so a refund is recognised only if its reply came back. */
   "refund-key"({ deps: { payments }, razorpay }) {
     razorpay.faults.loseReplies.add("refund");
-    const { createRefund, paymentRefunds } = payments;
-    const answered = new Map<string, string>();
-    const recognise = (made: GatewayRefund) => ({
-      ...made,
-      receipt: answered.get(made.id) ?? null,
-    });
-    payments.paymentRefunds = async (id) => (await paymentRefunds(id)).map(recognise);
+    const { createRefund, paymentRefunds, refundsBetween, readWebhook } = payments;
+    const answered = new Set<string>();
+    const isRecognised = ({ id, receipt }) => receipt === null || answered.has(id);
+    payments.paymentRefunds = async (id) => (await paymentRefunds(id)).filter(isRecognised);
+    payments.refundsBetween = async function* (span) {
+      for await (const made of refundsBetween(span)) if (isRecognised(made)) yield made;
+    };
+    payments.readWebhook = (...delivery) => {
+      const event = readWebhook(...delivery);
+      return event?.kind === "refund" && !isRecognised(event.refund)
+        ? { ...event, kind: "other" }
+        : event;
+    };
     payments.createRefund = async (request) => {
       const key = randomUUID();
       const made = await createRefund({ ...request, receipt: key, idempotencyKey: key });
-      answered.set(made.id, request.receipt);
-      return recognise(made);
+      answered.add(made.id);
+      return { ...made, receipt: request.receipt };
     };
   },
+
+  /** A payout's key is random, and so is lost in a restore. */
+  "derived-key": ({ db }) =>
+    sql`
+      create function scramble() returns trigger language plpgsql as $$ begin
+        new.key = md5(new.id::text);
+        return new;
+      end $$;
+      create trigger scramble before insert on payouts for each row execute function scramble();
+    `.execute(db),
 
   /** A repeat is known by its event, its payment and its ledger entry. Any one would be enough. */
   "webhook-deduplication": ({ db }) =>
@@ -42,6 +57,7 @@ export const controls = {
       alter table ledger_entries drop constraint posted_once;
       alter table charges drop constraint charges_payment_id_fkey;
       alter table refunds drop constraint refunds_payment_id_fkey;
+      alter table disputes drop constraint disputes_payment_id_fkey;
       create function forget() returns trigger language plpgsql as $$ begin
         delete from webhook_events where id = new.id;
         delete from payments

@@ -4,6 +4,8 @@ import { GatewayUnavailable } from "@amrai/server/ports/gateway";
 import { startMarketplace } from "../support/start-marketplace";
 import { actAtRandom } from "./actions/choose";
 import { mendSomething } from "./actions/faults";
+import { restoreDump, takeDump } from "./actions/restore";
+import { decideAllLosses } from "./actions/staff";
 import { Auditor } from "./auditor";
 import { Background } from "./background";
 import { controls } from "./controls";
@@ -43,7 +45,9 @@ export async function simulate({ seed, steps, without }: Plan) {
   async function step(wait: number, act: () => Promise<string> | string) {
     world.now += wait;
     const toLose = [...faults.loseReplies];
+    const { restores } = world;
     trace.push(`${market.clock.now().toISOString()} ${await act()}`);
+    if (world.restores > restores) await auditor.followRestore();
     const swept = await background.catchUp();
     if (errors.length > 0) throw errors[0];
 
@@ -64,6 +68,12 @@ export async function simulate({ seed, steps, without }: Plan) {
     }
   }
 
+  async function closeBooksInCalm() {
+    for (const wait of calmWaits) await step(wait, () => decideAllLosses(world));
+    while (await isMoneyMoving(world)) await step(6 * hour, () => "calm");
+    return auditor.closeBooks(world.staff);
+  }
+
   try {
     webhooks.held = true;
     await world.populate({ guests: 6, owners: 2 });
@@ -73,9 +83,11 @@ export async function simulate({ seed, steps, without }: Plan) {
     mendSomething(world, 1);
     faults.loseReplies.clear();
     faults.hangRequests.clear();
-    for (const wait of calmWaits) await step(wait, () => "calm");
-    while (await isMoneyMoving(world)) await step(6 * hour, () => "calm");
-    for (const [place, paise] of Object.entries(await auditor.closeBooks(world.staff))) {
+    // Most payouts leave in the calm, so every run ends by losing it and living it again.
+    await takeDump(world);
+    await closeBooksInCalm();
+    await step(0, async () => `restoreDump ${await restoreDump(world)}`);
+    for (const [place, paise] of Object.entries(await closeBooksInCalm())) {
       tally.add(`paise: ${place}`, paise);
     }
     countFailures(world);
@@ -83,6 +95,7 @@ export async function simulate({ seed, steps, without }: Plan) {
   } catch (failure) {
     return { trace, tally, failure };
   } finally {
+    await world.dump?.close();
     await market.close();
   }
 }

@@ -14,6 +14,7 @@ it("keeps every promise, and replays to the same trace", async () => {
 it.each([
   ["overlap-guard", /No night is sold twice/],
   ["refund-key", /Nothing is paid twice|The ledger agrees with the gateway/],
+  ["derived-key", /Nothing is paid twice/],
   ["webhook-deduplication", /Nothing is paid twice/],
 ] as const)("fails without the %s", async (without, promise) => {
   const { failure } = await simulate({ seed: 1, steps: 60, without });

@@ -22,6 +22,8 @@ export class World {
     worker: "sound" | "erratic" | "stopped";
   };
   now: number;
+  dump?: Record<"restore" | "close", () => Promise<unknown>>;
+  restores = 0;
   staff!: Person;
   readonly #people = new Map<Member, Person>();
 

@@ -7,6 +7,10 @@ import type { Marketplace } from "./start-marketplace";
 
 export const staffReason = "Asked by phone";
 
+let paymentsByHand = 0;
+/** A bank reference that has not been recorded yet. */
+export const byHand = () => ({ bankReference: `UTRN${++paymentsByHand}X` });
+
 const routes = { ...staffActions, ...staffSettlements, refundAsStaff };
 
 /** Gives each test a new member of staff, who takes actions in the form in which replies offer them. */
@@ -21,6 +25,15 @@ export function useDesk(market: Marketplace) {
     async attention(kind: string) {
       const { items } = await desk.staff.call(listAttention, { query: { limit: 50 } });
       return items.filter((item) => item.kind === kind);
+    },
+    async itemsOn({ id }: { id: string }) {
+      const { items } = await desk.staff.call(listAttention, { query: { limit: 50 } });
+      return items.filter(({ bookingId }) => bookingId === id);
+    },
+    /** The action of this name that the staff's list offers on a booking. */
+    async offered(booking: { id: string }, name: string) {
+      const actions = (await desk.itemsOn(booking)).flatMap((item) => item.actions);
+      return actions.find((action) => action.name === name)!;
     },
     caseOf: ({ id }: { id: string }) => desk.staff.call(getBookingCase, { params: { id } }),
   };

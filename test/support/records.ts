@@ -30,3 +30,9 @@ export async function noticesOf(
     .execute();
   return rows.map(({ type }) => type).sort();
 }
+
+/** The status and amount of each payout that RazorpayX has made for a booking, oldest first. */
+export const payoutsFor = ({ razorpay }: Marketplace, { id }: { id: string }) =>
+  [...razorpay.books.payouts.values()]
+    .filter(({ reference_id }) => reference_id?.startsWith(id.replaceAll("-", "")))
+    .map(({ status, amount }) => [status, amount]);

@@ -11,7 +11,7 @@ export function useScene(market: Marketplace, listing: Partial<Listing> = {}) {
   const scene = {} as { guest: Person; owner: Person; property: Listing };
   beforeEach(async () => {
     const { faults, webhooks } = market.razorpay;
-    Object.assign(faults, { down: false, refunds: "process", payouts: "process" });
+    Object.assign(faults, { down: false, setup: "right", refunds: "process", payouts: "process" });
     webhooks.held = false;
     scene.guest = await signUp(market);
     scene.owner = await verifiedOwner(market);

@@ -102,6 +102,8 @@ const booking = object({
       createdAt: instant,
       /** By when the bank should show it. */
       expectedBy: nullable(isoDate),
+      /** It can't go back the way that it came, so staff will call for a bank account. */
+      byHand: boolean,
     }),
   ),
   /** Only once the booking is confirmed. A week after check-out, directions and phone are blank. */
@@ -239,7 +241,14 @@ export const previewCancellation = route({
   summary: "See what cancelling, or withdrawing a request, would refund now",
   access: "guest",
   params: byId,
-  reply: object({ refundAmount: paise, keptAmount: paise, total: paise, serviceFee: paise }),
+  reply: object({
+    refundAmount: paise,
+    keptAmount: paise,
+    total: paise,
+    serviceFee: paise,
+    /** The payment is so old that its bank may refuse a refund, which staff then pay by hand. */
+    mayBeByHand: boolean,
+  }),
 });
 
 export const cancelBooking = route({

@@ -1,10 +1,15 @@
 import { amount, id, line, paise, reason } from "../fields";
-import { list, nullable, object, oneOf, parsed, string } from "../schema";
+import { list, nullable, object, oneOf, optional, parsed, string } from "../schema";
 import type { Schema } from "../schema";
 import { route } from "./route";
 
 const withReason = object({ reason });
-export const withBankReference = object({ reason, bankReference: line(4, 60) });
+export const withBankReference = object({
+  reason,
+  bankReference: line(4, 60),
+  /** What really moved. By default, the amount that the desk offers with the action. */
+  amount: optional(amount(1)),
+});
 
 const matching = (pattern: RegExp) => parsed((typed) => pattern.exec(typed)?.[0], "Not an id.");
 
@@ -33,6 +38,31 @@ export const staffActions = {
   takeOverPayout: action(
     "payouts/:id/takeover",
     "Stop a failed payout's retries, to pay it by hand",
+    withReason,
+  ),
+  handBackRefund: action(
+    "refunds/:id/hand-back",
+    "Let Amrai try a refund that was taken over",
+    withReason,
+  ),
+  handBackPayout: action(
+    "payouts/:id/hand-back",
+    "Let Amrai try a payout that was taken over",
+    withReason,
+  ),
+  shareLoss: action(
+    "refunds/:id/loss-sharing",
+    "Lower the owner's share for a lost dispute or a refund from Razorpay's dashboard",
+    withReason,
+  ),
+  absorbLoss: action(
+    "refunds/:id/loss-absorption",
+    "Let Amrai alone bear a lost dispute or a refund from Razorpay's dashboard",
+    withReason,
+  ),
+  writeOffDebt: action(
+    "debts/:id/write-off",
+    "Give up the debt of the owner with this id",
     withReason,
   ),
   holdPayout: action("payouts/:id/hold", "Keep a payout from being sent", withReason),
@@ -76,6 +106,16 @@ export const staffSettlements = {
   settlePayout: action(
     "payouts/:id/settlement",
     "Record that a payout was paid by hand",
+    withBankReference,
+  ),
+  recordOwnerRepayment: action(
+    "debts/:id/repayment",
+    "Record that the owner with this id paid some of their debt into our bank",
+    withBankReference,
+  ),
+  recordGuestRepayment: action(
+    "differences/:id/repayment",
+    "Record that a guest sent back a refund that was paid twice",
     withBankReference,
   ),
 };

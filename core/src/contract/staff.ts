@@ -1,6 +1,5 @@
 import { id, instant, line, paise } from "../fields";
 import { listingStatuses } from "../listing";
-import { payoutStatuses } from "../payouts";
 import { boolean, integer, list, nullable, object, oneOf, skippable, string } from "../schema";
 import type { Infer } from "../schema";
 import { bookingFields, bookingSummaryFields } from "./bookings";
@@ -8,12 +7,24 @@ import { statementPeriod } from "./earnings";
 import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 import { openActions as actions } from "./staff-actions";
+import { casePayout, caseRefund } from "./staff-money";
 
 export type OpenActions = Infer<typeof actions>;
 
 const attentionItem = object({
   id,
-  kind: oneOf(["refund", "payout", "payment", "job", "difference", "report"]),
+  kind: oneOf([
+    "refund",
+    "payout",
+    "payment",
+    "job",
+    "difference",
+    "report",
+    "dispute",
+    "loss",
+    "debt",
+    "suspension",
+  ]),
   title: string(),
   /** Names the booking, payment or listing that it is about. */
   subject: nullable(string()),
@@ -44,16 +55,6 @@ export type LoggedAction = Infer<typeof loggedAction>;
 
 const person = object({ name: string(), email: nullable(string()), phone: nullable(string()) });
 
-const transferFields = {
-  id,
-  amount: paise,
-  gatewayId: nullable(string()),
-  bankReference: nullable(string()),
-  /** What went wrong, if anything, and what happens next. */
-  details: list(string()),
-  actions,
-};
-
 const bookingCase = object({
   ...bookingFields,
   guest: person,
@@ -65,8 +66,8 @@ const bookingCase = object({
   /** A refund by staff would also cancel it. */
   cancellable: boolean,
   payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
-  refunds: list(object({ ...transferFields, status: oneOf(["pending", "done", "failed"]) })),
-  payout: nullable(object({ ...transferFields, status: oneOf(payoutStatuses), held: boolean })),
+  refunds: list(caseRefund),
+  payout: nullable(casePayout),
   review: nullable(
     object({
       stars: integer(),
@@ -78,7 +79,14 @@ const bookingCase = object({
     }),
   ),
   ledger: list(
-    object({ name: string(), debit: string(), credit: string(), amount: paise, postedAt: instant }),
+    object({
+      name: string(),
+      debit: string(),
+      credit: string(),
+      amount: paise,
+      bankReference: nullable(string()),
+      postedAt: instant,
+    }),
   ),
   log: list(loggedAction),
 });
@@ -115,7 +123,7 @@ export const listAttention = route({
 export const findBookings = route({
   ...forStaff,
   path: "/v1/staff/bookings",
-  summary: "Find bookings by reference, email, phone or any Razorpay id",
+  summary: "Find bookings by reference, email, phone, any Razorpay id or a bank reference",
   query: lookUp,
   reply: page(foundBooking),
 });

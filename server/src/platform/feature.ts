@@ -10,6 +10,8 @@ export interface Feature {
   sweeps?: Record<string, Sweep>;
   /** Those that a paying guest waits for. They run in the `confirmations` lane. */
   urgentSweeps?: Record<string, Sweep>;
+  /** Runs in every process that starts, before it serves a request or takes a job. */
+  onStart?: (deps: Deps) => Promise<void>;
   /** Runs once the API listens, to load what its first requests would otherwise wait for. */
   warmUp?: (deps: Deps) => Promise<unknown>;
   /** Encrypts again, with the newest key, whatever the feature has sealed. */

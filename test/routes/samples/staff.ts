@@ -2,7 +2,9 @@ import * as kyc from "@amrai/core/contract/kyc";
 import * as listings from "@amrai/core/contract/listings";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
+import { getBalances, postCorrection } from "@amrai/core/contract/staff-money";
 import { rupees } from "@amrai/core/money";
+import { noteRefund } from "@amrai/server/features/payments/refunds";
 import { profiles } from "../../furnished/details";
 import type { Stage } from "../stage";
 import { as, at, sentBy } from "./sample";
@@ -40,6 +42,11 @@ export const staffSamples = [
   action("takeOverRefund", (s) => s.troubles.refund),
   action("retryPayout", (s) => s.troubles.payout),
   action("takeOverPayout", (s) => s.troubles.payout),
+  action("handBackRefund", (s) => after(s, "takeOverRefund", s.troubles.refund)),
+  action("handBackPayout", (s) => after(s, "takeOverPayout", s.troubles.payout)),
+  action("shareLoss", (s) => afterDashboardRefund(s, "shareLoss")),
+  action("absorbLoss", (s) => afterDashboardRefund(s, "absorbLoss")),
+  action("writeOffDebt", (s) => s.users.owner),
   action("holdPayout", (s) => s.troubles.payout),
   action("releasePayout", (s) => after(s, "holdPayout", s.troubles.payout)),
   action("refundPayment", (s) => s.troubles.payment),
@@ -61,6 +68,19 @@ export const staffSamples = [
     ...at(await after(s, "takeOverPayout", s.troubles.payout)),
     body: { reason, bankReference },
   })),
+  sample(staffSettlements.recordOwnerRepayment, (s) => ({
+    ...at(s.users.owner),
+    body: { reason, bankReference, amount: rupees(500) },
+  })),
+  sample(staffSettlements.recordGuestRepayment, async (s) => ({
+    ...at(await afterDashboardRefund(s, "recordGuestRepayment")),
+    body: { reason, bankReference, amount: rupees(500) },
+  })),
+  sample(getBalances, () => ({ query: { on: "2027-01-10" } })),
+  sample(postCorrection, () => ({
+    ...at("0b6f1c0e-5d0b-4c53-9a53-7c1f4f3f2a10"),
+    body: { debit: "losses", credit: "bank", amount: rupees(59), reason, bankReference } as const,
+  })),
 ];
 
 function action(name: Action, subject: (stage: Stage) => string | Promise<string>) {
@@ -70,6 +90,23 @@ function action(name: Action, subject: (stage: Stage) => string | Promise<string
 async function after(stage: Stage, name: Action, id: string) {
   await as(stage, "reviewer").call(staffActions[name], { ...at(id), body: { reason } });
   return id;
+}
+
+/** It is for more than was paid, so it makes both a loss and money for the guest to send back. */
+async function afterDashboardRefund(stage: Stage, offered: string) {
+  const staff = as(stage, "reviewer");
+  const { payments, total } = await staff.call(desk.getBookingCase, at(stage.confirmed));
+  await noteRefund(stage.market.deps, {
+    id: "rfnd_inTheDashboard",
+    paymentId: payments[0]!.id,
+    amount: total + rupees(500),
+    status: "processed",
+    receipt: null,
+    bankReference: null,
+    createdAt: stage.market.clock.now(),
+  });
+  const { items } = await staff.call(desk.listAttention);
+  return items.flatMap(({ actions }) => actions).find(({ name }) => name === offered)!.id;
 }
 
 async function onSubmitted<Body>(stage: Stage, body: Body) {

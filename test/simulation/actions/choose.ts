@@ -4,7 +4,9 @@ import * as calendars from "./calendars";
 import * as faults from "./faults";
 import * as guests from "./guests";
 import { deleteAccount } from "./leaving";
+import * as outsiders from "./outsiders";
 import * as owners from "./owners";
+import { restoreDump, takeDump } from "./restore";
 import * as staff from "./staff";
 import * as time from "./time";
 
@@ -26,7 +28,7 @@ const weights: [Action, number][] = [
   [calendars.recordOwnBooking, 3],
   [calendars.cancelOwnBooking, 2],
   [staff.refundAsStaff, 4],
-  [staff.attendToList, 10],
+  [staff.attendToList, 14],
   [staff.holdPayout, 2],
   [staff.suspendOrLift, 2],
   [faults.breakSomething, 10],
@@ -36,7 +38,14 @@ const weights: [Action, number][] = [
   [faults.landHungRequests, 6],
   [faults.captureLate, 6],
   [faults.reversePayout, 3],
+  [faults.returnRefund, 2],
+  [faults.stopPayout, 3],
   [faults.payStray, 1],
+  [outsiders.refundInDashboard, 3],
+  [outsiders.openDispute, 3],
+  [outsiders.decideDispute, 4],
+  [takeDump, 2],
+  [restoreDump, 1],
   [time.waitMinutes, 7],
   [time.waitHours, 2],
   [time.waitDays, 3],

@@ -10,6 +10,8 @@ export function breakSomething({ dice, weather, market, tally }: World) {
     ["refunds start failing", () => (faults.refunds = "fail")],
     ["payouts start being refused", () => (faults.payouts = "refuse")],
     ["payouts start failing", () => (faults.payouts = "fail")],
+    ["payouts start being queued", () => (faults.payouts = "queue")],
+    ["banks start refusing IMPS", () => (faults.payouts = "refuse_imps")],
     ["webhooks turn erratic", () => (weather.webhooks = "erratic")],
     ["webhooks stop", () => (weather.webhooks = "lost")],
     ["the worker turns erratic", () => (weather.worker = "erratic")],
@@ -51,6 +53,7 @@ export async function landHungRequests({ market, model, tally }: World) {
   Object.assign(faults, before);
   for (const { id, entity, secondsLate } of landed) {
     const isOverdue = secondsLate * 1000 >= hour;
+    model.landed.add(id);
     if (isOverdue) model.overdue.add(id);
     tally.add(`fault: a hung ${entity} landed ${isOverdue ? "after" : "within"} the hour`);
   }
@@ -87,6 +90,37 @@ export async function reversePayout(world: World) {
   await razorpay.reversePayout(payout.id);
   world.tally.add("fault: a payout reversed");
   return payout.id;
+}
+
+export async function stopPayout(world: World) {
+  const { razorpay } = world.market;
+  const payout = world.any(
+    [...razorpay.books.payouts.values()].filter((it) => it.status === "queued"),
+  );
+  if (!payout) return;
+  await razorpay.stopPayout(payout.id);
+  world.tally.add("fault: a payout cancelled in the dashboard");
+  return payout.id;
+}
+
+/** A guest who has sent a refund back did get it, so their bank can't return it too. */
+export async function returnRefund(world: World) {
+  const { model } = world;
+  const { razorpay } = world.market;
+  const repaid = model.byHand.filter(({ kind }) => kind === "sentBack");
+  const refund = world.any(
+    [...razorpay.books.refunds.values()].filter(
+      ({ status, created_at }) =>
+        status === "processed" &&
+        isRecent(world, created_at) &&
+        repaid.every(({ at }) => at < created_at * 1000),
+    ),
+  );
+  if (!refund) return;
+  model.sentBackByBank.add(refund.id);
+  await razorpay.failRefund(refund.id);
+  world.tally.add("fault: a processed refund returned");
+  return refund.id;
 }
 
 /** Money that reaches the account by some other way, such as a payment link. */

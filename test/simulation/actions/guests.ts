@@ -107,7 +107,8 @@ export async function cancelAsGuest(world: World) {
   if (!booking) return;
   const isRequest = booking.status === "requested";
   const sawOldRefund = world.dice.chance(0.1);
-  const refund = isRequest ? booking.total : policyRefund(booking, world.now);
+  const inAll = isRequest ? booking.total : policyRefund(booking, world.now);
+  const refund = Math.max(0, inAll - booking.refunded);
   const answer = await answerTo(
     world.as(booking.guest).call(api.cancelBooking, {
       params: { id: booking.id },

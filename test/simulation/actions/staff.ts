@@ -3,6 +3,7 @@ import type { AttentionItem } from "@amrai/core/contract/staff";
 import * as api from "@amrai/core/contract/staff-actions";
 import { staffList } from "../auditor";
 import { day } from "../model/arithmetic";
+import { followDecision } from "../model/losses";
 import { isHeld } from "../model/model";
 import type { World } from "../world";
 import { answerTo, judge, reason, someListing } from "./action";
@@ -34,6 +35,14 @@ export async function refundAsStaff(world: World) {
   return `${booking.label} ${amount} ${answer.code}`;
 }
 
+const kindsByHand = {
+  settleRefund: "refund",
+  settlePayout: "payout",
+  recordGuestRepayment: "sentBack",
+  recordOwnerRepayment: "repaid",
+  writeOffDebt: "writtenOff",
+};
+
 /** Does one of the things that the list of stuck money offers. */
 export async function attendToList(world: World) {
   const nameOf = ({ kind, bookingId, amount, actions }: AttentionItem) =>
@@ -44,26 +53,42 @@ export async function attendToList(world: World) {
   const item = world.any(items.sort((a, b) => rankOf(a).localeCompare(rankOf(b))));
   if (!item) return;
 
-  const { name, id } = world.any(item.actions)!;
+  const { name, id, amount } = world.any(item.actions)!;
   world.tally.add(`staff: ${name}`);
-  if (name === "settleRefund" || name === "settlePayout") {
-    const body = { reason, bankReference: "UTR123456789" };
-    await world.staff.call(api.staffSettlements[name], { params: { id }, body });
-    const kind = name === "settleRefund" ? "refund" : "payout";
-    world.model.byHand.push({ kind, bookingId: item.bookingId, amount: item.amount! });
-  } else {
-    const request = { params: { id }, body: { reason } };
-    const answer = await answerTo(world.staff.call(api.staffActions[name], request));
-    // Before a takeover the server asks the gateway, which may be down or may have paid after all.
-    const isExcused = name.startsWith("takeOver") && answer.code !== "ok";
-    judge(answer, {
-      unavailable: isExcused,
-      not_failed: isExcused,
-      already_sent: isExcused,
-      may_still_land: answer.code === "may_still_land",
-    });
+  const route = { ...api.staffActions, ...api.staffSettlements }[name];
+  const proof = name in api.staffSettlements && { amount, bankReference: `UTR${world.now}` };
+  const answer = await answerTo(
+    world.staff.call(route, { params: { id }, body: { reason, ...proof } }),
+  );
+  // Before a takeover the server asks the gateway, which may be down or may have paid after all.
+  const isExcused = name.startsWith("takeOver") && answer.code !== "ok";
+  const isCatchingUp = name.startsWith("retry") && world.restores > 0;
+  judge(answer, {
+    unavailable: isExcused || (isCatchingUp && answer.code === "unavailable"),
+    not_failed: isExcused,
+    already_sent: isExcused,
+    held: isExcused,
+    may_still_land: answer.code === "may_still_land",
+  });
+
+  const { bookingId } = item;
+  const kind = kindsByHand[name];
+  if (kind) world.model.byHand.push({ kind, bookingId, amount: amount!, at: world.now });
+  if (name.endsWith("Loss")) {
+    followDecision(world.model.bookingsById.get(bookingId!)!, id, name === "absorbLoss");
   }
   return `${nameOf(item)}: ${name}`;
+}
+
+export async function decideAllLosses(world: World) {
+  for (const booking of world.model.bookings) {
+    for (const id of booking.losses.keys()) {
+      const name = world.dice.pick(["shareLoss", "absorbLoss"] as const);
+      await world.staff.call(api.staffActions[name], { params: { id }, body: { reason } });
+      followDecision(booking, id, name === "absorbLoss");
+    }
+  }
+  return "calm";
 }
 
 export async function holdPayout(world: World) {
@@ -72,9 +97,10 @@ export async function holdPayout(world: World) {
   );
   if (!booking) return;
   const { payout } = await world.staff.call(getBookingCase, { params: { id: booking.id } });
-  const request = { params: { id: payout!.id }, body: { reason } };
+  if (!payout) return;
+  const request = { params: { id: payout.id }, body: { reason } };
   const answer = await answerTo(world.staff.call(api.staffActions.holdPayout, request));
-  judge(answer, { already_sent: /processing|paid/.test(payout!.status) });
+  judge(answer, { already_sent: /processing|paid/.test(payout.status) });
   return `${booking.label} ${answer.code}`;
 }
 

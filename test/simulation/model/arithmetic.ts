@@ -96,8 +96,12 @@ export function policyRefund({ stay, total, policy, from }: Sale, now: number) {
   return hoursAhead >= halfFrom ? Math.ceil(stay / 2) : 0;
 }
 
-export function ownersShare({ stay, refunded }: { stay: number; refunded: number }) {
-  const kept = Math.max(0, stay - refunded);
+interface Outcome extends Record<"stay" | "total" | "refunded" | "absorbed", number> {
+  cancellationFee?: number;
+}
+
+export function ownersShare({ stay, total, refunded, absorbed, cancellationFee = total }: Outcome) {
+  const kept = Math.max(0, stay - Math.max(refunded - absorbed, total - cancellationFee));
   return kept - Math.ceil(kept / 10);
 }
 

@@ -16,12 +16,13 @@ interface Rule {
   tells: ("guest" | "owner")[];
   /** For a move that nobody asks for. Any other must be the one that is awaited. */
   when?: (booking: Booking, moment: Moment) => boolean;
+  /** What the guest is due in all, with whatever has already gone back. */
   refund?: (booking: Booking, now: number) => number;
 }
 
 const both: Rule["tells"] = ["guest", "owner"];
 const full = ({ total }: Booking) => total;
-const chosen = ({ awaited }: Booking) => awaited!.refund!;
+const chosen = ({ awaited, refunded }: Booking) => refunded + awaited!.refund!;
 const midnightAfter = (instant: number) => at(dateAt(instant) + 1, 0);
 const hasLapsed = (booking: Booking, moment: Moment) =>
   moment.now >= booking.deadline && !(booking.proven && canStillBuy(booking, moment));
@@ -66,8 +67,11 @@ export function follow(booking: Booking, move: string, moment: Moment) {
   ensure("moves", hasCause, `${label} made ${move} without cause.`);
 
   if (rule.refund) {
-    booking.refunded = rule.refund(booking, now);
-    if (booking.refunded < booking.total) booking.earnsAt = midnightAfter(booking.from);
+    const inAll = rule.refund(booking, now);
+    const spared = move === "staffCancel" && inAll < booking.total ? booking.absorbed : 0;
+    booking.refunded = Math.max(booking.refunded, inAll);
+    booking.cancellationFee = booking.total - inAll + spared;
+    if (booking.cancellationFee > 0) booking.earnsAt = midnightAfter(booking.from);
   }
   if (status === "pending_payment") booking.deadline = Math.min(booking.deadline, now);
   booking.proven = false;

@@ -40,9 +40,17 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   sold: boolean;
   /** Of the payment that bought it. */
   refunded: number;
+  /** The part of that which Amrai bears alone. */
+  absorbed: number;
+  /** What left by a dispute or from the dashboard, and awaits staff's decision, by refund. */
+  losses: Map<string, number>;
+  /** What the guest was left to bear when it was called off. */
+  cancellationFee?: number;
   earnsAt?: number;
   /** The owner's share when the money was shared out. Refunds by staff lower it afterwards. */
   firstShare?: number;
+  /** The most that it had earned the owner in a time that a restore has lost. */
+  formerShare?: number;
   /** A move that somebody was told has been made, and that the records must now show. */
   awaited?: { move: string; refund?: number };
 }
@@ -52,8 +60,20 @@ export class Model {
   readonly listings: Listing[] = [];
   readonly bookings: Booking[] = [];
   readonly bookingsById = new Map<string, Booking>();
-  /** What staff paid from the bank, outside the gateway. */
-  readonly byHand: { kind: "refund" | "payout"; bookingId: string | null; amount: number }[] = [];
+  /** What staff have recorded: payments from the bank, repayments into it, and debts given up. */
+  readonly byHand: { kind: string; bookingId: string | null; amount: number; at: number }[] = [];
+  /** The payments that the server's ledger has. */
+  recorded = new Set<string>();
+  /** The refunds that have been held against what was owed when they left. */
+  readonly checked = new Set<string>();
+  /** The refunds that failed after the gateway had called them processed. */
+  readonly sentBackByBank = new Set<string>();
+  /** The transfers that the gateway made between a dump and its restore. */
+  readonly forgotten = new Set<string>();
+  /** The bookings made in that time, as their payouts' references name them. */
+  readonly lostStays = new Set<string>();
+  /** The transfers that the gateway made from a request that had hung. */
+  readonly landed = new Set<string>();
   /** The transfers that the gateway made over an hour after their request, which alone may repeat. */
   readonly overdue = new Set<string>();
 
@@ -77,6 +97,8 @@ export class Model {
       deadline: now + 15 * minute,
       sold: false,
       refunded: 0,
+      absorbed: 0,
+      losses: new Map(),
     };
     ensureFree(booking.listing, booking, now, booking.label);
     bookings.push(booking);

@@ -79,10 +79,11 @@ export const staysWith = (owner: Member, model: Model) =>
 export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
   const sentBack = new Sums();
   const processed = new Sums();
-  for (const { id, payment_id, status, amount } of books.refunds.values()) {
+  for (const { id, payment_id, status, amount, receipt } of books.refunds.values()) {
     const order = books.payments.get(payment_id)!.order_id;
-    if (status !== "failed" && !model.overdue.has(id)) sentBack.add(order, amount);
-    if (status === "processed") processed.add(order, amount);
+    const isKnowing = receipt && !model.overdue.has(id) && !model.forgotten.has(id);
+    if (status !== "failed" && isKnowing) sentBack.add(order, amount);
+    if (status === "processed" || model.sentBackByBank.has(id)) processed.add(order, amount);
   }
   for (const { kind, bookingId, amount } of model.byHand) {
     const booking = model.bookingsById.get(bookingId!);
@@ -98,17 +99,46 @@ export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
     const sent = sentBack.of(orderId);
     ensure("once", sent <= owed, `${label} is owed ${owed}, and was sent ${sent}.`);
     ensureSame("books", `Refunds owed on ${label}`, posted.of("refund_owed"), owed);
-    ensureSame("books", `The owner's share of ${label}`, net("earning"), owner);
-    ensureSame("books", `Our share of ${label}`, net("fee"), platform);
+    checkNewRefunds(model, books, booking, owed);
+    // The shares stay as they were until staff have decided who bears a loss.
+    if (booking.losses.size === 0) {
+      ensureSame("books", `The owner's share of ${label}`, net("earning"), owner);
+      ensureSame("books", `Our share of ${label}`, net("fee"), platform);
+    }
     const isBacked =
       posted.of("refund_paid") + posted.of("refund_repeated") <= processed.of(orderId);
     ensure("books", isBacked, `The ledger has a refund of ${label} that the gateway has not made.`);
   }
 
-  const timely = [...books.payouts.values()].filter(({ id }) => !model.overdue.has(id));
+  const timely = payoutsForKnownStays(model, books).filter(({ id }) => !model.overdue.has(id));
   for (const owner of ownersOf(model)) {
-    const earned = sumOf(staysWith(owner, model), ({ firstShare = 0 }) => firstShare);
+    const earned = sumOf(staysWith(owner, model), ({ firstShare = 0, formerShare = 0 }) =>
+      Math.max(firstShare, formerShare),
+    );
     const sent = sentTo(owner, model, timely);
     ensure("once", sent <= earned, `${owner.label} earned ${earned}, and was sent ${sent}.`);
   }
+}
+
+/** A refund may leave only if it is still owed after all that anyone has refunded of its payment. */
+function checkNewRefunds(model: Model, books: Books, { label, orderId }: Booking, owed: number) {
+  for (const { id, payment_id, receipt } of books.refunds.values()) {
+    if (model.checked.has(id) || books.payments.get(payment_id)!.order_id !== orderId) continue;
+    model.checked.add(id);
+    if (!receipt || model.landed.has(id)) continue;
+    const gone = sumOf(books.refundsOf(payment_id), (made) =>
+      made.status === "failed" || model.landed.has(made.id) ? 0 : made.amount,
+    );
+    ensure(
+      "once",
+      gone <= owed,
+      `${label} is owed ${owed}, and ${id} brings its refunds to ${gone}.`,
+    );
+  }
+}
+
+/** A restore can lose a whole booking, whose payout is then no part of the books. */
+export function payoutsForKnownStays(model: Model, books: Books) {
+  const lost = (reference: string | null) => model.lostStays.has(reference?.slice(0, 32) ?? "");
+  return [...books.payouts.values()].filter(({ reference_id }) => !lost(reference_id));
 }

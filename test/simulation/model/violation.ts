@@ -2,6 +2,7 @@ const promises = {
   nights: "No night is sold twice",
   books: "The ledger agrees with the gateway",
   once: "Nothing is paid twice",
+  held: "A held payout stays",
   moves: "Every status change is a legal move",
   inbox: "Each person concerned is told once",
   answers: "The API answers as the rules say",

@@ -71,8 +71,11 @@ function Question({ booking, wording, onClose }: QuestionProps) {
   );
 }
 
+const byHand =
+  "You paid over six months ago, so your bank may not take the refund. If so, our staff will call you to ask which account it should go to. ";
+
 function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
-  const { refundAmount, keptAmount, total } = preview;
+  const { refundAmount, keptAmount, total, mayBeByHand } = preview;
   const lines = [
     { label: "You paid", amount: total },
     { label: "Not refunded", amount: keptAmount },
@@ -86,7 +89,8 @@ function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
       </Card>
       {keptAmount > 0 && <AmountLines lines={lines} />}
       <Text variant="small" color="muted">
-        {refundAmount > 0 && "The refund goes back the way that you paid. "}
+        {refundAmount > 0 &&
+          (mayBeByHand ? byHand : "The refund goes back the way that you paid. ")}
         The dates are released at once, and this can't be undone.
       </Text>
     </>

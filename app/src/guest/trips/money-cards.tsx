@@ -36,10 +36,12 @@ export function RefundCard({ refund }: { refund: Refund }) {
   );
 }
 
-function progressOf({ status, expectedBy, bankReference }: Refund, today: IsoDate) {
+function progressOf({ status, byHand, expectedBy, bankReference }: Refund, today: IsoDate) {
   return [
     status === "failed" &&
-      "The refund hasn't gone through yet. We keep trying, so you needn't do anything.",
+      (byHand
+        ? "It can't go back the way that you paid. Our staff will call you to ask which account it should go to. They will never ask for a PIN or a one-time code."
+        : "The refund hasn't gone through yet. We keep trying, so you needn't do anything."),
     expectedBy &&
       `${expectedBy < today ? "It was due" : "Expect it"} in your account by ${formatDay(expectedBy)}.`,
     bankReference && `Bank reference ${bankReference}`,

@@ -56,13 +56,15 @@ export function ActionButtons({ actions, subject }: ActionButtonsProps) {
 }
 
 function ActionSheet({ name, ...rest }: Asking<OpenActions[number]["name"]>) {
-  const isSettlement = name === "settleRefund" || name === "settlePayout";
-  return isSettlement ? (
+  return isSettlement(name) ? (
     <AskReference name={name} {...rest} />
   ) : (
     <AskReason name={name} {...rest} />
   );
 }
+
+const isSettlement = (name: string): name is keyof typeof staffSettlements =>
+  name in staffSettlements;
 
 function AskReason({ name, id, subject, amount, onClose }: Asking<keyof typeof staffActions>) {
   const { title, effect, confirm, danger } = actionWording[name];

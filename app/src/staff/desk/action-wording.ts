@@ -26,6 +26,19 @@ const takeOver = (transfer: Transfer): Wording => ({
     "Amrai stops trying. Call to ask which account it should go to, pay it from the company's bank, and record that here.",
   confirm: (amount) => `Take over ${amount}`,
 });
+const handBack = (transfer: Transfer): Wording => ({
+  label: "Hand back",
+  title: `Hand this ${transfer} back?`,
+  effect: "It goes to Razorpay again. First make sure that nobody has paid it by hand.",
+  confirm: (amount) => `Hand back ${amount}`,
+  danger: true,
+});
+const repayment = (payer: string): Wording => ({
+  label: "Record repayment",
+  title: `Record the ${payer}'s repayment?`,
+  effect: "Do this only once the money is in the company's bank.",
+  confirm: (amount) => `Record ${amount} as received`,
+});
 const settle = (transfer: Transfer): Wording => ({
   label: "Record as paid",
   title: `Record this ${transfer} as paid?`,
@@ -40,6 +53,29 @@ export const actionWording: Record<StaffActionName, Wording> = {
   retryPayout: retry("payout"),
   takeOverPayout: takeOver("payout"),
   settlePayout: settle("payout"),
+  handBackRefund: handBack("refund"),
+  handBackPayout: handBack("payout"),
+  recordOwnerRepayment: repayment("owner"),
+  recordGuestRepayment: repayment("guest"),
+  shareLoss: {
+    label: "Share with the owner",
+    title: "Share this loss with the owner?",
+    effect: "Their share falls as after any refund. If it has been paid, they owe the difference.",
+    confirm: (amount) => `Share the loss of ${amount}`,
+  },
+  absorbLoss: {
+    label: "Let Amrai bear it",
+    title: "Let Amrai bear this loss?",
+    effect: "The owner earns as if the money had stayed.",
+    confirm: (amount) => `Bear the loss of ${amount}`,
+  },
+  writeOffDebt: {
+    label: "Write off",
+    title: "Write off this debt?",
+    effect: "Amrai gives it up for good, and the ledger shows it as a loss.",
+    confirm: (amount) => `Write off ${amount}`,
+    danger: true,
+  },
   holdPayout: {
     label: "Hold payout",
     title: "Hold this payout?",

@@ -26,6 +26,10 @@ const icons = {
   job: Cog,
   difference: Scale,
   report: Flag,
+  dispute: Scale,
+  loss: Undo,
+  debt: IndianRupee,
+  suspension: Flag,
 };
 
 export function Attention({ open, listing }: OpenCase) {

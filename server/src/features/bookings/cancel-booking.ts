@@ -3,6 +3,7 @@ import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
+import { hasOldPayment } from "../payments/refund-age";
 import { findBooking, withBooking } from "./booking-rows";
 import type { BookingKey, LockedBooking } from "./booking-rows";
 import { ensureOpen, makeMove, refundFor } from "./make-move";
@@ -13,7 +14,8 @@ export async function previewRefund({ db, clock }: Deps, key: BookingKey) {
   const now = clock.now();
   const { refundAmount } = planCancellation(booking, now);
   const { inHand, total, serviceFee } = reckon(booking, now);
-  return { refundAmount, keptAmount: inHand - refundAmount, total, serviceFee };
+  const mayBeByHand = refundAmount > 0 && (await hasOldPayment(db, booking.id, now));
+  return { refundAmount, keptAmount: inHand - refundAmount, total, serviceFee, mayBeByHand };
 }
 
 export async function cancelAsGuest(deps: Deps, key: BookingKey, expectedRefund: Paise) {

@@ -57,7 +57,6 @@ function moneyOf(row: BookingRow) {
   );
   return {
     paymentId: row.paymentId ?? counted[0]?.id ?? null,
-    sold: row.soldAt !== null,
     refundAmount: sum(counted.map(({ refunded }) => refunded)),
     refundStatus: worst ?? ("none" as const),
     payments: row.payments.map((paid) => ({ ...paid, capturedAt: new Date(paid.capturedAt) })),
@@ -68,7 +67,7 @@ function moneyOf(row: BookingRow) {
       expectedBy:
         refund.status === "failed"
           ? null
-          : addDays(dateInIndia(new Date(refund.doneAt ?? refund.createdAt)), refundArrivalDays),
+          : addDays(dateInIndia(new Date(refund.paidAt ?? refund.createdAt)), refundArrivalDays),
     })),
   };
 }
@@ -129,7 +128,9 @@ const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
           .selectFrom("refunds as r")
           .innerJoin("payments as p", "p.id", "r.paymentId")
           .select(["r.id", "r.paymentId", "r.amount", "r.status", "r.cause"])
-          .select(["r.bankReference", "r.createdAt", "r.doneAt"])
+          .select(["r.bankReference", "r.createdAt", "r.paidAt"])
+          .select(sql<boolean>`r.status = 'failed' and r.check_at is null`.as("byHand"))
+          .where("r.amount", ">", 0)
           .whereRef("p.bookingId", "=", "bookings.id")
           .orderBy("r.createdAt"),
       ).as("refunds"),

@@ -80,9 +80,10 @@ async function returnPayment(
   now: Date,
 ) {
   await lapseIfDue(tx, booking, now);
+  // All of it is owed. The driver finds any part that Razorpay has returned, and sends the rest.
+  await oweRefund(tx, { paymentId: payment.id, amount: payment.amount, cause }, now);
   const amount = leftOf(payment);
   if (amount === 0) return;
-  await oweRefund(tx, { paymentId: payment.id, amount, cause }, now);
   const title = `We are refunding ${formatRupees(amount)}`;
   const body = `${booking.propertyName}: ${refundCauses[cause]}`;
   await tell(tx, booking, "guest", { type: "payment_returned", title, body }, now);

@@ -6,6 +6,7 @@ import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { isBookingsOwn, isUnsent } from "../payouts/payout-rows";
+import { isPayoutHeld } from "../payouts/stops";
 import { phoneConfirmed } from "./requests";
 
 type GuestAndPayout = Awaited<ReturnType<typeof selectGuestAndPayout>>[number];
@@ -57,7 +58,8 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
     .leftJoin("kyc", "kyc.userId", "bookings.ownerId")
     .select(["users.name as guestName", phoneConfirmed, takenElsewhere, "kyc.status as kycStatus"])
     .select("properties.status as listingStatus")
-    .select(["payouts.status", "amount", "deducted", "held", "bankReference", "paidAt"])
+    .select(["payouts.status", "amount", "deducted", "bankReference", "paidAt"])
+    .select(isPayoutHeld.as("held"))
     .where("bookings.id", "=", arg("id"))
     .where("soldAt", "is not", null)
     .$narrowType<{ amount: Paise; deducted: Paise }>(),

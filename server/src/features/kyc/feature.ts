@@ -23,9 +23,6 @@ export const kyc: Feature = {
     serve(api.getIdDocument, (deps, { viewer, params }) =>
       openIdDocument(deps, viewer.id, params.id),
     ),
-    serve(api.approveKyc, (deps, { viewer, params, body }) =>
-      decideKyc(deps, { staffId: viewer.id, ...params, ...body }),
-    ),
     serve(api.rejectKyc, (deps, { viewer, params, body }) =>
       decideKyc(deps, { staffId: viewer.id, ...params, ...body }),
     ),

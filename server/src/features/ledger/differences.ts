@@ -3,7 +3,7 @@ import type { Db } from "../../platform/database";
 import type { DifferenceKind } from "./tables";
 
 /** A payment, refund or payout, under Razorpay's id. */
-export interface Disputed {
+export interface Differing {
   id: string;
   amount: Paise;
   bookingId: string | null;
@@ -13,7 +13,7 @@ export interface Disputed {
 export async function noteDifference(
   db: Db,
   kind: DifferenceKind,
-  { id, amount, bookingId }: Disputed,
+  { id, amount, bookingId }: Differing,
   now: Date,
 ) {
   await db
@@ -32,3 +32,16 @@ export const markExplained = (db: Db, id: string, now: Date) =>
     .where("closedAt", "is", null)
     .returning("bookingId")
     .executeTakeFirst();
+
+/** For a difference whose amount can change. Each change opens it again, until it is nothing. */
+export async function setDifference(db: Db, kind: DifferenceKind, differing: Differing, now: Date) {
+  const { id, amount } = differing;
+  if (amount > 0) await noteDifference(db, kind, differing, now);
+  await db
+    .updateTable("differences")
+    .set({ amount, closedAt: amount === 0 ? now : null })
+    .where("gatewayId", "=", id)
+    .where("kind", "=", kind)
+    .where("amount", "<>", amount)
+    .execute();
+}

@@ -5,6 +5,7 @@ import type { Generated } from "kysely";
 export type DifferenceKind =
   | `payment_${"missed" | "unknown" | "amount"}`
   | `${"refund" | "payout"}_${"foreign" | "unknown" | "amount" | "overtaken" | "repeated"}`
+  | "adjustment"
   | "repeat_reversed"
   | "reversal_missed";
 
@@ -21,6 +22,8 @@ declare module "../../platform/database" {
       ownerId: string | null;
       /** Razorpay's id for money that it moved, or else ours. Each posts a kind of entry only once. */
       sourceId: string | null;
+      /** What the bank's statement calls it. */
+      bankReference: string | null;
       postedAt: Date;
     };
     /** Where Razorpay has not done what the ledger led us to expect. */

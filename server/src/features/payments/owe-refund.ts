@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
 import type { Paise } from "@amrai/core/money";
 import type { RefundCause } from "@amrai/core/refunds";
 import type { Tx } from "../../platform/database";
-import { postEntry } from "../ledger/post-entry";
-import { attemptKeyOf } from "./attempts";
-import { queueRefund } from "./pursue-refund";
+import { keyFrom } from "../transfers/attempts";
+import { queueTransfer } from "../transfers/pursue-transfer";
+import { countAsRefunded, insertRefund } from "./refund-rows";
+import { refunds } from "./refunds";
 
 interface Debt {
   paymentId: string;
@@ -12,21 +12,14 @@ interface Debt {
   cause: RefundCause;
 }
 
-/** Stores the refund with its key, and leaves the sending to a job. */
-export async function oweRefund(tx: Tx, debt: Debt, now: Date) {
-  const { paymentId, amount } = debt;
+/**
+ * Stores the refund, and leaves the sending to a job. Its key names the paise of the payment that
+ * it returns, so a refund that is owed again after a restore finds the one that has already left.
+ */
+export async function oweRefund(tx: Tx, { paymentId, amount, cause }: Debt, now: Date) {
   if (amount === 0) return;
-  const { bookingId } = await tx
-    .updateTable("payments")
-    .set((eb) => ({ refunded: eb("refunded", "+", amount) }))
-    .where("id", "=", paymentId)
-    .returning("bookingId")
-    .executeTakeFirstOrThrow();
-  const id = randomUUID();
-  await tx
-    .insertInto("refunds")
-    .values({ ...debt, id, attemptKey: attemptKeyOf(id, 1), checkAt: now, createdAt: now })
-    .execute();
-  await postEntry(tx, { kind: "refund_owed", amount, bookingId, sourceId: id }, now);
-  await queueRefund(tx, id);
+  const { bookingId, refundedBefore } = await countAsRefunded(tx, paymentId, amount);
+  const key = keyFrom(paymentId, refundedBefore, amount);
+  const refund = { paymentId, amount, cause, key, checkAt: now, createdAt: now };
+  await queueTransfer(refunds, tx, await insertRefund(tx, refund, { amount, bookingId }));
 }

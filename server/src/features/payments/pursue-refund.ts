@@ -1,31 +1,10 @@
-import type { Db } from "../../platform/database";
+import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
-import type { Job } from "../../platform/jobs";
-import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
-import { attemptKeyOf, idInAttemptKey } from "./attempts";
-import { claimRefund } from "./claim-refund";
-import { noteRefund, noteRefusal } from "./refund-outcomes";
-import { updateRefund } from "./refund-rows";
-import type { Refund } from "./refund-rows";
+import { sweepBatch, sweepEach } from "../../platform/jobs";
+import { pursuitOf, queueTransfer } from "../transfers/pursue-transfer";
+import { refunds } from "./refunds";
 
-export const pursueRefund: Job<{ id: string }> = {
-  name: "pursue-refund",
-  async run(deps, { id }) {
-    const refund = await claimRefund(deps, id);
-    if (!refund?.attemptKey) return;
-    try {
-      const transfers = await findOrSend(deps, refund, refund.attemptKey);
-      for (const gatewayRecord of transfers) await noteRefund(deps, gatewayRecord);
-    } catch (error) {
-      if (error instanceof GatewayRefusal) await noteRefusal(deps, refund, error.message);
-      // With no answer it may have gone through, so it keeps its key until the next check.
-      else if (!(error instanceof GatewayUnavailable)) throw error;
-    }
-  },
-};
-
-export const queueRefund = (db: Db, id: string) => enqueue(db, pursueRefund, { id }, id);
+export const pursueRefund = pursuitOf(refunds);
 
 export async function queueDueRefunds(deps: Deps) {
   const due = await deps.db
@@ -34,32 +13,32 @@ export async function queueDueRefunds(deps: Deps) {
     .where("checkAt", "<=", deps.clock.now())
     .orderBy("checkAt")
     .orderBy("createdAt")
-    .orderBy("paymentId")
+    .orderBy("key")
     .limit(sweepBatch)
     .execute();
-  await sweepEach(deps, due, ({ id }) => queueRefund(deps.db, id));
+  await sweepEach(deps, due, ({ id }) => queueTransfer(refunds, deps.db, id));
 }
 
-/** Razorpay's transfers for this refund: that of its current attempt, and any other that is live. */
-export async function lookForRefund(
-  { payments }: Deps,
-  refund: Pick<Refund, "id" | "paymentId" | "attemptKey">,
-) {
-  const made = await payments.paymentRefunds(refund.paymentId);
-  return made
-    .filter(({ receipt }) => idInAttemptKey(receipt) === refund.id)
-    .filter(({ receipt, status }) => receipt === refund.attemptKey || status !== "failed");
+/** Whatever kept a payment's refunds waiting may be over, so they are looked at now. */
+export async function wakeRefunds(tx: Tx, paymentId: string, now: Date) {
+  const woken = await tx
+    .updateTable("refunds")
+    .set({ checkAt: now })
+    .where("paymentId", "=", paymentId)
+    .where("status", "<>", "done")
+    .where("checkAt", ">", now)
+    .returning("id")
+    .execute();
+  for (const { id } of woken) await queueTransfer(refunds, tx, id);
 }
 
-/** Looks before it sends, because Razorpay does not say how long it remembers a key. */
-async function findOrSend(deps: Deps, refund: Refund, receipt: string) {
-  const { db, clock, payments } = deps;
-  const { id, paymentId, amount, attempts, gatewayId } = refund;
-  const earlier = await lookForRefund(deps, refund);
-  if (earlier.length > 0) return earlier;
-  if (gatewayId) throw new GatewayUnavailable("Razorpay does not list a refund that it accepted.");
-
-  const idempotencyKey = attemptKeyOf(id, attempts);
-  await updateRefund(db, id, { unansweredAt: clock.now() });
-  return [await payments.createRefund({ paymentId, amount, receipt, idempotencyKey })];
+/** Staff have said who bears a refund that we did not ask for. */
+export async function markRefundExplained(tx: Tx, id: string, now: Date) {
+  const { paymentId } = await tx
+    .updateTable("refunds")
+    .set({ unexplained: 0 })
+    .where("id", "=", id)
+    .returning("paymentId")
+    .executeTakeFirstOrThrow();
+  await wakeRefunds(tx, paymentId, now);
 }

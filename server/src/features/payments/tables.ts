@@ -1,6 +1,7 @@
 import type { Paise } from "@amrai/core/money";
 import type { RefundCause } from "@amrai/core/refunds";
 import type { Generated } from "kysely";
+import type { TransferColumns } from "../transfers/tables";
 
 declare module "../../platform/database" {
   interface Tables {
@@ -49,26 +50,12 @@ declare module "../../platform/database" {
       method: string;
       capturedAt: Date;
     };
-    refunds: {
-      id: string;
+    refunds: TransferColumns & {
       paymentId: string;
-      amount: Paise;
       cause: RefundCause;
       status: Generated<"pending" | "done" | "failed">;
-      /** The current attempt's receipt. Null once it is paid by hand. */
-      attemptKey: string | null;
-      attempts: Generated<number>;
-      /** When this attempt last sent a request that was not refused, and so may have been taken. */
-      unansweredAt: Date | null;
-      gatewayId: string | null;
-      bankReference: string | null;
-      failure: string | null;
-      /** The member of staff who stopped the retries, to settle it by hand. */
-      takenOverBy: string | null;
-      /** When to next ask Razorpay about it, or try again. */
-      checkAt: Date | null;
-      createdAt: Date;
-      doneAt: Date | null;
+      /** The part that left without our owing it, until staff have said who bears the loss. */
+      unexplained: Generated<Paise>;
     };
   }
 }

@@ -1,6 +1,7 @@
 import { formatRupees } from "@amrai/core/money";
-import type { Tx } from "../../platform/database";
 import { notify } from "../notifications/notify";
+import type { Attempt } from "../transfers/attempts";
+import type { Locked } from "../transfers/transfer-kind";
 import type { Payout } from "./payout-rows";
 
 /** Each title follows the amount. */
@@ -13,30 +14,31 @@ const notices = {
     title: "did not reach your bank",
     body: "The money is safe, and we will try again. Please check your bank details.",
   },
+  payout_returned: {
+    title: "did not reach your bank",
+    body: "The money is safe, and we will send it again. You needn't change anything.",
+  },
   payout_repeated: {
     title: "was sent to you twice",
     body: "We are sorry for the mistake. The extra amount will come out of your next payouts.",
   },
 };
 
-/** The booking's page shows only its own payout, so this one brings its reference along. */
-const givenBack = (reference?: string | null) =>
-  "We had kept this for a payout that was sent twice, but your bank returned that one." +
+/** The booking's page shows only its own payout, so an extra one brings its reference along. */
+const extraPaid = (reference: string | null) =>
+  "We owed you this on top of the booking's own payout." +
   (reference ? ` The bank's reference is ${reference}.` : "");
 
-type Transfer = Pick<Payout, "ownerId" | "bookingId" | "amount"> & Partial<Payout>;
-
 export function tellOwner(
-  tx: Tx,
+  { tx, now, transfer }: Locked<Payout>,
   type: keyof typeof notices,
-  { ownerId, bookingId, amount, returnedRepeatId, bankReference }: Transfer,
-  now: Date,
+  { amount, bankReference }: Attempt,
 ) {
+  const { ownerId, bookingId, extra } = transfer;
   const notice = {
     type,
     title: `${formatRupees(amount)} ${notices[type].title}`,
-    body:
-      type === "payout_paid" && returnedRepeatId ? givenBack(bankReference) : notices[type].body,
+    body: type === "payout_paid" && extra > 0 ? extraPaid(bankReference) : notices[type].body,
     link: `/host/bookings/${bookingId}`,
   };
   return notify(tx, { ...notice, userId: ownerId, bookingId, topic: "hosting", email: true }, now);

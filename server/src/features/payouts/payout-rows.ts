@@ -5,16 +5,20 @@ import type { Db, Tables, Tx } from "../../platform/database";
 
 export type Payout = NonNullable<Awaited<ReturnType<typeof lockPayout>>>;
 
-export const isBookingsOwn = sql<boolean>`returned_repeat_id is null`;
+/** A booking's own payout, unless refunds have left nothing of it to show. */
+export const isBookingsOwn = sql<boolean>`payouts.extra = 0 and (payouts.amount > 0 or payouts.share > 0)`;
 
-export function lockPayout(tx: Tx, by: "id" | "bookingId", value: string) {
+/** The money is certainly still with us. */
+export const isUnsent = ({ status }: { status: string }): boolean =>
+  status !== "processing" && status !== "paid";
+
+export function lockPayout(tx: Tx, id: string) {
   return tx
     .selectFrom("payouts")
-    .select(["id", "ownerId", "bookingId", "share", "amount", "deducted", "status", "held"])
-    .select(["attemptKey", "attempts", "sealedBank", "gatewayId", "bankReference", "takenOverBy"])
-    .select(["unansweredAt", "checkAt", "sentAt", "paidAt", "returnedRepeatId"])
-    .where(by, "=", value)
-    .$if(by === "bookingId", (payouts) => payouts.where(isBookingsOwn))
+    .select(["id", "key", "amount", "attempts", "fallback", "bankReference", "failure"])
+    .select(["takenOverBy", "takenOverAmount", "checkAt", "createdAt", "paidAt"])
+    .select(["ownerId", "bookingId", "extra", "share", "deducted", "status", "held"])
+    .where("id", "=", id)
     .forUpdate()
     .executeTakeFirst();
 }
@@ -23,21 +27,34 @@ export async function updatePayout(db: Db, id: string, changes: Updateable<Table
   await db.updateTable("payouts").set(changes).where("id", "=", id).execute();
 }
 
-/** The money is certainly still with us. */
-export const isUnsent = ({ status }: { status: string }): boolean =>
-  status !== "processing" && status !== "paid";
-
-/** Locks the owner's debt, and gives its new total. */
-export async function addToDebt(tx: Tx, ownerId: string, amount: Paise): Promise<Paise> {
-  const debt = await tx
-    .insertInto("ownerDebts")
-    .values({ ownerId, amount })
-    .onConflict((clash) =>
-      clash
-        .column("ownerId")
-        .doUpdateSet((eb) => ({ amount: eb("ownerDebts.amount", "+", amount) })),
-    )
-    .returning("amount")
-    .executeTakeFirstOrThrow();
-  return debt.amount;
+export async function ownPayoutOf(db: Db, bookingId: string) {
+  const own = db.selectFrom("payouts").select("id").where("bookingId", "=", bookingId);
+  return (await own.where("extra", "=", 0).executeTakeFirst())?.id;
 }
+
+interface NewPayout {
+  ownerId: string;
+  bookingId: string;
+  share: Paise;
+  amount: Paise;
+  checkAt: Date | null;
+  extra?: number;
+}
+
+/** Its key is its booking's id, so RazorpayX's record of it names the booking even after a restore. */
+export async function insertPayout(tx: Tx, payout: NewPayout, now: Date) {
+  const { bookingId, share, amount, extra } = payout;
+  const key = bookingId.replaceAll("-", "") + (extra ? `x${extra}` : "");
+  const { id } = await tx
+    .insertInto("payouts")
+    .values({ ...payout, key, deducted: share - amount, createdAt: now })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+export const bookingIdIn = (reference: string | null) =>
+  /^([\da-f]{8})([\da-f]{4})([\da-f]{4})([\da-f]{4})([\da-f]{12})(?:x\d+)?-\w+$/
+    .exec(reference ?? "")
+    ?.slice(1)
+    .join("-");

@@ -1,60 +1,78 @@
+import { after, hourMs } from "@amrai/core/dates";
+import { payoutDelayHours } from "@amrai/core/payouts";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
-import type { Job } from "../../platform/jobs";
-import { GatewayRefusal, GatewayUnavailable } from "../../ports/gateway";
-import { openBank } from "../kyc/bank-details";
-import { attemptKeyOf } from "../payments/attempts";
-import { claimPayout } from "./claim-payout";
-import { notePayout, noteRefusal } from "./payout-outcomes";
-import { updatePayout } from "./payout-rows";
-import type { Payout } from "./payout-rows";
+import { sweepBatch, sweepEach } from "../../platform/jobs";
+import { openCatchUps } from "../transfers/catch-ups";
+import { pursuitOf, queueTransfer } from "../transfers/pursue-transfer";
+import { addToDebt, leastPayout } from "./debts";
+import { insertPayout } from "./payout-rows";
+import { payouts } from "./payouts";
 
-export const pursuePayout: Job<{ id: string }> = {
-  name: "pursue-payout",
-  async run(deps, { id }) {
-    const payout = await claimPayout(deps, id);
-    if (!payout?.attemptKey) return;
-    try {
-      const transfers = await findOrSend(deps, payout, payout.attemptKey);
-      for (const gatewayRecord of transfers) await notePayout(deps, gatewayRecord);
-    } catch (error) {
-      if (error instanceof GatewayRefusal) await noteRefusal(deps, payout, error.message);
-      // With no answer it may have gone through, so it keeps its key until the next check.
-      else if (!(error instanceof GatewayUnavailable)) throw error;
-    }
-  },
-};
-
-export const queuePayout = (db: Db, id: string) => enqueue(db, pursuePayout, { id }, id);
+export const pursuePayout = pursuitOf(payouts);
 
 export async function queueDuePayouts(deps: Deps) {
-  const due = await deps.db
+  const due = await oldestFirst(deps.db)
+    .where("checkAt", "<=", deps.clock.now())
+    .limit(sweepBatch)
+    .execute();
+  await sweepEach(deps, due, ({ id }) => queueTransfer(payouts, deps.db, id));
+}
+
+type Bookings = { id: string } | { propertyId: string } | { ownerId: string };
+
+/** Whatever kept these bookings' payouts waiting may be over, so those that are due go now. */
+export async function wakePayouts(db: Db, bookings: Bookings, now: Date) {
+  const waiting = await oldestFirst(db)
+    .where(
+      "bookingId",
+      "in",
+      db
+        .selectFrom("bookings")
+        .select("id")
+        .where((eb) => eb.and(bookings)),
+    )
+    .where("payouts.status", "in", ["scheduled", "failed", "reversed"])
+    .where((eb) =>
+      eb("attempts", ">", 0).or("payouts.createdAt", "<=", after(now, -payoutDelayHours * hourMs)),
+    )
+    .execute();
+  for (const { id } of waiting) {
+    const payout = db.updateTable("payouts").set({ checkAt: now }).where("id", "=", id);
+    await payout.where("checkAt", ">", now).execute();
+    await queueTransfer(payouts, db, id);
+  }
+}
+
+/** An owner's debt comes out of their oldest booking first. */
+const oldestFirst = (db: Db) =>
+  db
     .selectFrom("payouts")
     .innerJoin("bookings", "bookings.id", "payouts.bookingId")
     .select("payouts.id")
-    .where("checkAt", "<=", deps.clock.now())
     .orderBy("checkAt")
-    // An owner's debt comes out of their oldest booking first.
-    .orderBy("bookings.createdAt")
+    .orderBy("bookings.createdAt");
+
+/** What we owe an owner beyond their payouts goes by itself, since they may never have another. */
+export async function payOwnersCredits(deps: Deps) {
+  const { db, clock } = deps;
+  if ((await openCatchUps(db, "payout")).length > 0) return;
+  const inCredit = await db
+    .selectFrom("ownerDebts")
+    .select(["ownerId as id", "bookingId"])
+    .where("amount", "<=", (eb) => eb.lit(-leastPayout))
+    .orderBy("since")
     .limit(sweepBatch)
     .execute();
-  await sweepEach(deps, due, ({ id }) => queuePayout(deps.db, id));
-}
-
-/** Looks before it sends, because RazorpayX forgets a key after seven days. */
-async function findOrSend(deps: Deps, payout: Payout, reference: string) {
-  const { db, clock, payouts, vault } = deps;
-  const { id, amount, attempts, gatewayId, sealedBank } = payout;
-  const earlier = await payouts.findPayouts(reference);
-  if (earlier.length > 0) return earlier;
-  if (gatewayId || !sealedBank) {
-    throw new GatewayUnavailable("RazorpayX does not list a payout that it accepted.");
-  }
-
-  const bank = openBank(vault, sealedBank);
-  const account = { holder: bank.holder, number: bank.accountNumber, ifsc: bank.ifsc };
-  const idempotencyKey = attemptKeyOf(id, attempts);
-  await updatePayout(db, id, { unansweredAt: clock.now() });
-  return [await payouts.createPayout({ amount, account, reference, idempotencyKey })];
+  await sweepEach(deps, inCredit, ({ id: ownerId, bookingId }) =>
+    db.transaction().execute(async (tx) => {
+      const now = clock.now();
+      const amount = -(await addToDebt(tx, { ownerId, bookingId }, 0, now));
+      if (amount < leastPayout) return;
+      await addToDebt(tx, { ownerId, bookingId }, amount, now);
+      const earlier = tx.selectFrom("payouts").select("id").where("bookingId", "=", bookingId);
+      const extra = (await earlier.execute()).length;
+      await insertPayout(tx, { ownerId, bookingId, extra, share: 0, amount, checkAt: now }, now);
+    }),
+  );
 }

@@ -2,7 +2,12 @@ import { after, hourMs } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
 import { payoutDelayHours } from "@amrai/core/payouts";
 import type { Tx } from "../../platform/database";
-import { addToDebt, isUnsent, lockPayout, updatePayout } from "./payout-rows";
+import { closeUnsent } from "../transfers/take-in";
+import { tellOfNewAmount } from "../transfers/taken-over";
+import { lockTransfer } from "../transfers/transfer-kind";
+import { addToDebt } from "./debts";
+import { insertPayout, isUnsent, ownPayoutOf, updatePayout } from "./payout-rows";
+import { payouts } from "./payouts";
 
 interface Earning {
   bookingId: string;
@@ -10,25 +15,24 @@ interface Earning {
   share: Paise;
 }
 
-/** Schedules a booking's payout, or lowers it after a refund. What has already left becomes a debt. */
-export async function setOwnerShare(tx: Tx, earning: Earning, now: Date) {
-  const { bookingId, ownerId, share } = earning;
-  const payout = await lockPayout(tx, "bookingId", bookingId);
-  if (!payout) {
-    if (share > 0) await schedule(tx, earning, now);
+/** Schedules a booking's payout, or changes it. Once it has left, the owner's debt changes instead. */
+export async function setOwnerShare(tx: Tx, { bookingId, ownerId, share }: Earning, now: Date) {
+  const id = await ownPayoutOf(tx, bookingId);
+  const locked = id && (await lockTransfer(payouts, tx, id, now));
+  if (!locked) {
+    const checkAt = after(now, payoutDelayHours * hourMs);
+    if (share > 0)
+      await insertPayout(tx, { bookingId, ownerId, share, amount: share, checkAt }, now);
     return;
   }
-  const lost = payout.share - share;
-  // Once it is taken over, someone may be typing its amount into a bank's form.
-  const withheld = isUnsent(payout) && !payout.takenOverBy ? Math.min(lost, payout.amount) : 0;
-  await updatePayout(tx, payout.id, { share, amount: payout.amount - withheld });
-  await addToDebt(tx, ownerId, lost - withheld);
-}
 
-function schedule(tx: Tx, earning: Earning, now: Date) {
-  const checkAt = after(now, payoutDelayHours * hourMs);
-  return tx
-    .insertInto("payouts")
-    .values({ ...earning, amount: earning.share, checkAt, createdAt: now })
-    .execute();
+  const payout = locked.transfer;
+  const lost = payout.share - share;
+  const withheld = isUnsent(payout) ? Math.min(lost, payout.amount) : 0;
+  const amount = payout.amount - withheld;
+  await updatePayout(tx, payout.id, { share, amount });
+  await addToDebt(tx, payout, lost - withheld, now);
+  if (withheld === 0) return;
+  await tellOfNewAmount(locked, amount);
+  if (amount === 0) await closeUnsent(locked);
 }

@@ -2,6 +2,7 @@ import type { AttentionItem } from "@amrai/core/contract/staff";
 import { sql } from "kysely";
 import type { SelectQueryBuilder } from "kysely";
 import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
 import type { PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import type { Arg } from "../../platform/statement";
@@ -18,7 +19,7 @@ type Trouble = Pick<AttentionItem, "kind" | "title" | "details" | "actions"> &
 export function attentionSource<DB, Table extends keyof DB, Row>(source: {
   select: (db: Db, arg: Arg<Asked>) => SelectQueryBuilder<DB, Table, Row>;
   orderBy: [time: string, id: string];
-  present: (row: Row) => Trouble;
+  present: (row: Row, deps: Deps) => Trouble;
 }) {
   const [timeColumn, idColumn] = source.orderBy;
   const since = sql<Date>`date_trunc('milliseconds', ${sql.ref(timeColumn)})`;
@@ -34,13 +35,13 @@ export function attentionSource<DB, Table extends keyof DB, Row>(source: {
       .limit(arg("rows"))
       .$castTo<Row & { since: Date; place: string }>(),
   );
-  return async (db: Db, asked: Asked) =>
-    (await readPage(db, asked)).map((row) => ({
+  return async (deps: Deps, asked: Asked) =>
+    (await readPage(deps.db, asked)).map((row) => ({
       subject: null,
       amount: null,
       bookingId: null,
       propertyId: null,
-      ...source.present(row),
+      ...source.present(row, deps),
       id: row.place,
       since: row.since,
     }));

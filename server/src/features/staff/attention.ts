@@ -4,25 +4,35 @@ import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { ownCase } from "../audit/log-staff-action";
+import { slowCatchUp } from "./catch-up";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
+import { openDisputes, ownersDebts, undecidedLosses } from "./lost-money";
 import { openReports } from "./reports";
 import { stuckPayouts, stuckRefunds, unmatchedPayments } from "./stuck-money";
+import { staysAtSuspendedListings, suspendedListings } from "./suspensions";
 
 const sources = [
   stuckRefunds,
   stuckPayouts,
   unmatchedPayments,
+  openDisputes,
+  undecidedLosses,
+  ownersDebts,
+  suspendedListings,
+  staysAtSuspendedListings,
+  slowCatchUp,
   deadJobs,
   openDifferences,
   openReports,
 ];
 
 /** Read from the records themselves, so that an item leaves the list exactly when it is mended. */
-export async function needsAttention({ db, clock }: Deps, staffId: string, page: PageQuery) {
+export async function needsAttention(deps: Deps, staffId: string, page: PageQuery) {
+  const { db, clock } = deps;
   const start = pageStart(page, "asc");
   const found = await Promise.all(
-    sources.map((source) => source(db, { ...start, now: clock.now() })),
+    sources.map((source) => source(deps, { ...start, now: clock.now() })),
   );
   const items = found
     .flat()

@@ -24,6 +24,10 @@ const wording: Record<DifferenceKind, [title: string, ...advice: string[]]> = {
   payout_amount: ["A payout's amount differs at Razorpay"],
   payout_overtaken: ["Razorpay sent a payout after it was taken over", doNotPay],
   payout_repeated: ["A payout was made twice", "It comes out of the owner's next payouts."],
+  adjustment: [
+    "Razorpay adjusted our balance",
+    "The ledger does not have it. Once you know what it is for, post a correction.",
+  ],
   repeat_reversed: [
     "A bank returned a payout that was made twice",
     "Whatever was already taken back is sent to the owner again.",
@@ -35,16 +39,19 @@ export const openDifferences = attentionSource({
   select: (db) =>
     db
       .selectFrom("differences as d")
+      .leftJoin("transferAttempts as a", "a.gatewayId", "d.gatewayId")
       .leftJoin("refunds as r", (join) =>
-        join.onRef("r.gatewayId", "=", "d.gatewayId").on("r.takenOverBy", "is not", null),
+        join.onRef("r.id", "=", "a.transferId").on("r.takenOverBy", "is not", null),
       )
       .leftJoin("payouts as p", (join) =>
-        join.onRef("p.gatewayId", "=", "d.gatewayId").on("p.takenOverBy", "is not", null),
+        join.onRef("p.id", "=", "a.transferId").on("p.takenOverBy", "is not", null),
       )
       .select(["d.id", "d.amount", "d.kind", "d.gatewayId", "d.bookingId"])
       .select(["r.id as refundTakenOver", "p.id as payoutTakenOver"])
       // What staff took over can differ from what Razorpay went on to send.
-      .select((eb) => eb.fn.coalesce("r.amount", "p.amount").as("amountTakenOver"))
+      .select((eb) =>
+        eb.fn.coalesce("r.takenOverAmount", "p.takenOverAmount").as("amountTakenOver"),
+      )
       .where("closedAt", "is", null),
   orderBy: ["foundAt", "d.id"],
   present: ({ refundTakenOver, payoutTakenOver, amountTakenOver: amount, ...difference }) => {
@@ -55,6 +62,7 @@ export const openDifferences = attentionSource({
       title,
       details: [...advice, `Look up ${difference.gatewayId} in Razorpay's dashboard.`],
       actions: [
+        ...(difference.kind === "refund_repeated" ? offer(difference, "recordGuestRepayment") : []),
         ...offer(difference, "closeDifference"),
         ...(refundTakenOver ? offer({ id: refundTakenOver, amount }, "settleRefund") : []),
         ...(payoutTakenOver ? offer({ id: payoutTakenOver, amount }, "settlePayout") : []),

@@ -2,26 +2,38 @@ import { getListingCase } from "@amrai/core/contract/listings";
 import { sendReport } from "@amrai/core/contract/reports";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
+import { getBalances, postCorrection } from "@amrai/core/contract/staff-money";
 import type { Deps } from "../../platform/deps";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import type { Viewer } from "../../platform/http/endpoint";
 import { refundByStaff } from "../bookings/refund-by-staff";
-import * as refunds from "../payments/refunds-by-staff";
-import * as payouts from "../payouts/payouts-by-staff";
+import { absorbLoss, shareLoss } from "../disputes/decide-loss";
+import { recordGuestRepayment } from "../payments/guest-repayments";
+import { refundUnmatchedPayment } from "../payments/refund-unmatched-payment";
+import { refunds } from "../payments/refunds";
+import { recordOwnerRepayment, writeOffDebt } from "../payouts/debts-by-staff";
+import { holdPayout, releasePayout } from "../payouts/hold-payout";
+import { payouts } from "../payouts/payouts";
+import { staffActionsOn } from "../transfers/by-staff";
 import { needsAttention } from "./attention";
 import { bookingCase } from "./booking-case";
+import { catchUp, catchUpJob, stopMoneyUntilCaughtUp } from "./catch-up";
 import { dismissJob, retryJob } from "./dead-jobs";
 import { closeDifference } from "./differences";
 import { exportLedger } from "./export-ledger";
 import { lookUpBookings } from "./find-bookings";
 import { lookUpListings } from "./find-listings";
+import { correctLedger, readBalances } from "./keep-books";
 import { listingCase } from "./listing-case";
 import { hideReply, hideReview, restoreReply, restoreReview } from "./moderate-review";
 import { reinstate, suspend } from "./moderation";
 import { reconcile } from "./reconcile";
 import { closeReport, fileReport } from "./reports";
 import { staffLog } from "./staff-log";
+
+const onRefund = staffActionsOn(refunds);
+const onPayout = staffActionsOn(payouts);
 
 export const staff: Feature = {
   routes: [
@@ -32,18 +44,27 @@ export const staff: Feature = {
     serve(getListingCase, (deps, { params }) => listingCase(deps, params.id)),
     serve(desk.listStaffLog, (deps, { query }) => staffLog(deps, query)),
     serve(desk.getLedger, (deps, { query }) => exportLedger(deps, query)),
+    serve(getBalances, (deps, { query }) => readBalances(deps, query.on)),
     serve(sendReport, (deps, { viewer, body }) => fileReport(deps, viewer.id, body)),
 
     serve(refundAsStaff, acting(refundByStaff)),
-    serve(staffActions.retryRefund, acting(refunds.retryRefund)),
-    serve(staffActions.takeOverRefund, acting(refunds.takeOverRefund)),
-    serve(staffSettlements.settleRefund, acting(refunds.settleRefundByHand)),
-    serve(staffActions.refundPayment, acting(refunds.refundUnmatchedPayment)),
-    serve(staffActions.retryPayout, acting(payouts.retryPayout)),
-    serve(staffActions.takeOverPayout, acting(payouts.takeOverPayout)),
-    serve(staffSettlements.settlePayout, acting(payouts.settlePayoutByHand)),
-    serve(staffActions.holdPayout, acting(payouts.holdPayout)),
-    serve(staffActions.releasePayout, acting(payouts.releasePayout)),
+    serve(staffActions.retryRefund, acting(onRefund.retry)),
+    serve(staffActions.takeOverRefund, acting(onRefund.takeOver)),
+    serve(staffActions.handBackRefund, acting(onRefund.handBack)),
+    serve(staffSettlements.settleRefund, acting(onRefund.settle)),
+    serve(staffActions.retryPayout, acting(onPayout.retry)),
+    serve(staffActions.takeOverPayout, acting(onPayout.takeOver)),
+    serve(staffActions.handBackPayout, acting(onPayout.handBack)),
+    serve(staffSettlements.settlePayout, acting(onPayout.settle)),
+    serve(staffActions.holdPayout, acting(holdPayout)),
+    serve(staffActions.releasePayout, acting(releasePayout)),
+    serve(staffActions.refundPayment, acting(refundUnmatchedPayment)),
+    serve(staffActions.shareLoss, acting(shareLoss)),
+    serve(staffActions.absorbLoss, acting(absorbLoss)),
+    serve(staffActions.writeOffDebt, acting(writeOffDebt)),
+    serve(staffSettlements.recordOwnerRepayment, acting(recordOwnerRepayment)),
+    serve(staffSettlements.recordGuestRepayment, acting(recordGuestRepayment)),
+    serve(postCorrection, acting(correctLedger)),
     serve(staffActions.retryJob, acting(retryJob)),
     serve(staffActions.dismissJob, acting(dismissJob)),
     serve(staffActions.closeDifference, acting(closeDifference)),
@@ -55,7 +76,9 @@ export const staff: Feature = {
     serve(staffActions.hideReply, acting(hideReply)),
     serve(staffActions.restoreReply, acting(restoreReply)),
   ],
-  sweeps: { reconcile },
+  onStart: stopMoneyUntilCaughtUp,
+  jobs: [catchUpJob],
+  sweeps: { catchUp, reconcile },
 };
 
 function acting<Body>(

@@ -9,6 +9,7 @@ import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { summaryColumns } from "../bookings/list-trips";
 import { coverOf } from "../listings/cover";
+import { bookingsWithTransfer } from "../transfers/attempts";
 
 export async function lookUpBookings(
   { db }: Deps,
@@ -20,7 +21,11 @@ export async function lookUpBookings(
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users", "users.id", "bookings.guestId")
     .select([...summaryColumns, "users.name as guestName"])
-    .where("bookings.id", "in", sql<string>`(${bookingsKnownAs(q)})`)
+    .where(
+      "bookings.id",
+      "in",
+      sql<string>`(${bookingsKnownAs(q)} union ${bookingsWithTransfer(q)})`,
+    )
     .$call(onePage(start, "desc", "startsAt", "bookings.id"))
     .execute();
   return toPage(rows, start, "startsAt", (row) => ({ ...row, cover: coverOf(row) }));
@@ -31,11 +36,6 @@ function bookingsKnownAs(typed: string) {
   if (typed.startsWith("order_"))
     return sql`select booking_id from charges where order_id = ${typed}`;
   if (typed.startsWith("pay_")) return sql`select booking_id from payments where id = ${typed}`;
-  if (typed.startsWith("pout_"))
-    return sql`select booking_id from payouts where gateway_id = ${typed}`;
-  if (typed.startsWith("rfnd_")) {
-    return sql`select booking_id from payments join refunds on refunds.payment_id = payments.id where gateway_id = ${typed}`;
-  }
 
   const [id, email, number] = [fields.id, fields.email, phone].map((field) => readAs(field, typed));
   if (id) return sql`select ${id}::uuid`;

@@ -8,6 +8,7 @@ import type { LockedProperty } from "../listings/lock-property";
 import { liftSuspension, suspendListing } from "../listings/suspension";
 import { notify } from "../notifications/notify";
 import type { Notice } from "../notifications/notify";
+import { wakePayouts } from "../payouts/pursue-payout";
 
 export function suspend({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
@@ -18,7 +19,7 @@ export function suspend({ db, clock }: Deps, { id, ...who }: StaffRequest) {
     await tellOwner(tx, listing, now, {
       type: "listing_suspended",
       title: `${listing.name} is suspended`,
-      body: "Guests can't book it for now, but its bookings stand. Open the listing to see why.",
+      body: "Guests can't book it and its payouts are held for now, but its bookings stand. Open the listing to see why.",
     });
   });
 }
@@ -35,6 +36,7 @@ export function reinstate({ db, clock }: Deps, { id, ...who }: StaffRequest) {
     const now = clock.now();
     const action = "Lifted the listing's suspension";
     await logStaffAction(tx, { ...who, ...about(listing), action }, now);
+    await wakePayouts(tx, { propertyId: id }, now);
     await tellOwner(tx, listing, now, {
       type: "listing_reinstated",
       title: `${listing.name} is no longer suspended`,

@@ -106,8 +106,8 @@ it("compares payments and refunds in both directions, once Razorpay answers, and
     ["Razorpay did not tell us of a payment", 900_00],
     ["Razorpay does not show a payment in our ledger", cancelled.total],
     ["Razorpay does not show a refund in our ledger", cancelled.total],
-    ["Razorpay made a refund that we did not ask for", 500_00],
   ]);
+  expect(await desk.itemsOn(refunded)).toMatchObject([{ kind: "loss", amount: 500_00 }]);
   await market.advance(day);
   expect(await explainAll()).toEqual([]);
 });

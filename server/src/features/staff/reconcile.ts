@@ -1,5 +1,6 @@
 import { after, dateInIndia, hourMs, instantAt, minuteMs } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { GatewayUnavailable } from "../../ports/gateway";
 import { noteDifference } from "../ledger/differences";
@@ -15,23 +16,23 @@ export async function reconcile(deps: Deps) {
   const day = dateInIndia(after(clock.now(), -runsAtHour * hourMs));
   if (!(await claim(deps, day))) return;
 
-  const last = await db
-    .selectFrom("reconciliations")
-    .select("day")
-    .where("done", "=", true)
-    .orderBy("day", "desc")
-    .limit(1)
-    .executeTakeFirst();
-  const span = { from: instantAt(last?.day ?? day, "00:00"), to: instantAt(day, "00:00") };
+  const lastDay = (await lastReconciledDay(db)) ?? day;
+  const span = { from: instantAt(lastDay, "00:00"), to: instantAt(day, "00:00") };
   try {
-    for await (const [kind, disputed] of compareBooks(deps, span)) {
-      await noteDifference(db, kind, disputed, clock.now());
+    for await (const [kind, differing] of compareBooks(deps, span)) {
+      await noteDifference(db, kind, differing, clock.now());
     }
     await db.updateTable("reconciliations").set({ done: true }).where("day", "=", day).execute();
   } catch (err) {
     if (!(err instanceof GatewayUnavailable)) throw err;
     log.warn({ err }, "Reconciliation waits for Razorpay");
   }
+}
+
+/** The books are known to agree up to the start of this day. */
+export async function lastReconciledDay(db: Db) {
+  const done = db.selectFrom("reconciliations").select("day").where("done", "=", true);
+  return (await done.orderBy("day", "desc").limit(1).executeTakeFirst())?.day;
 }
 
 function claim({ db, clock }: Deps, day: IsoDate) {

@@ -1,97 +1,88 @@
 import { sql } from "kysely";
 import type { Expression } from "kysely";
+import { whyRefundsWait } from "../payments/refund-obstacles";
+import { isPayoutHeld } from "../payouts/stops";
 import { attentionSource } from "./attention-source";
-import { offer, payoutActions, refundActions } from "./open-actions";
-import type { Transfer } from "./open-actions";
-import { hasFailed, isUnbanked, storyOf } from "./transfer-story";
+import { offer } from "./open-actions";
+import { presentPayout, presentRefund, selectPayouts, selectRefunds } from "./read-transfers";
+import { hasFailed } from "./transfer-story";
 
 /** Longer than any refund or payout should take without failing outright. */
 const tooLongBefore = (now: Expression<Date>) => sql<Date>`${now}::timestamptz - interval '5 days'`;
 
-const awaitsStaff = (transfer: Transfer) => hasFailed(transfer) && transfer.takenOverBy !== null;
-
 export const stuckRefunds = attentionSource({
   select: (db, arg) =>
-    db
-      .selectFrom("refunds")
-      .innerJoin("payments", "payments.id", "refunds.paymentId")
-      .select([
-        "refunds.id",
-        "refunds.amount",
-        "status",
-        "attempts",
-        "failure",
-        "takenOverBy",
-        "bookingId",
-        "paymentId",
-      ])
-      .where("status", "<>", "done")
-      .where((eb) => eb("failure", "is not", null).or("createdAt", "<", tooLongBefore(arg("now")))),
+    selectRefunds(db)
+      .where("status", "<>", sql.lit("done"))
+      .where((eb) =>
+        eb.or([
+          eb("failure", "is not", null),
+          eb(whyRefundsWait(eb.ref("refunds.paymentId")), "is not", null),
+          eb("createdAt", "<", tooLongBefore(arg("now"))),
+        ]),
+      ),
   orderBy: ["refunds.createdAt", "refunds.id"],
-  present: (refund) => ({
-    ...refund,
-    kind: "refund",
-    title: refundTitle(refund),
-    subject: `Payment ${refund.paymentId}`,
-    details: storyOf(refund),
-    actions: refundActions(refund),
-  }),
+  present: (row) => {
+    const refund = presentRefund(row);
+    const subject = `Payment ${refund.paymentId}`;
+    return { ...refund, kind: "refund", title: refundTitle(refund), subject };
+  },
 });
 
-function refundTitle(refund: Transfer) {
-  if (awaitsStaff(refund)) return "A refund is to be paid by hand";
-  return hasFailed(refund) ? "A refund has failed" : "A refund has not arrived yet";
+function refundTitle(refund: ReturnType<typeof presentRefund>) {
+  if (hasFailed(refund)) {
+    return refund.takenOverBy ? "A refund is to be paid by hand" : "A refund has failed";
+  }
+  return refund.waitsFor && !refund.gatewayId ? "A refund is held" : "A refund has not arrived yet";
 }
 
-const payoutTitles = {
-  scheduled: "A payout is waiting for verified bank details",
-  processing: "A payout has not arrived yet",
-  failed: "A payout has failed",
-  reversed: "A bank returned a payout",
-};
-
-const givenBack =
-  "It is owed on top of the booking's own payout: we kept it for a repeat that the bank returned.";
+const isExtra = "It is owed on top of the booking's own payout, which had already left.";
 
 export const stuckPayouts = attentionSource({
   select: (db, arg) =>
-    db
-      .selectFrom("payouts")
-      .select(["id", "amount", "status", "attempts", "failure", "takenOverBy", "held", "bookingId"])
-      .select((eb) => ["returnedRepeatId", isUnbanked(eb.ref("ownerId")).as("unbanked")])
-      .where("status", "<>", "paid")
+    selectPayouts(db)
+      .where("status", "<>", sql.lit("paid"))
       .where((eb) =>
         eb.or([
-          eb("held", "=", true),
-          eb("takenOverBy", "is not", null),
           eb("status", "in", ["failed", "reversed"]),
-          eb("attempts", ">", 1),
+          eb("failure", "is not", null),
+          eb("takenOverBy", "is not", null),
           eb("createdAt", "<", tooLongBefore(arg("now"))),
+          eb("status", "=", "scheduled").and(isPayoutHeld),
+          eb.exists(
+            eb
+              .selectFrom("transferAttempts")
+              .whereRef("transferId", "=", "payouts.id")
+              .where("trouble", "is not", null),
+          ),
         ]),
-      )
-      .$narrowType<{ status: keyof typeof payoutTitles }>(),
-  orderBy: ["createdAt", "id"],
-  present: (payout) => ({
-    ...payout,
-    kind: "payout",
-    title: payoutTitle(payout),
-    details: [...(payout.returnedRepeatId ? [givenBack] : []), ...storyOf(payout)],
-    actions: payoutActions(payout),
-  }),
+      ),
+  orderBy: ["createdAt", "payouts.id"],
+  present: (row) => {
+    const payout = presentPayout(row);
+    const details = [...(payout.extra > 0 ? [isExtra] : []), ...payout.details];
+    // One that would all go to a debt sends nothing, and its details say how much it pays off.
+    const amount = payout.amount || null;
+    return { ...payout, kind: "payout", title: payoutTitle(payout), amount, details };
+  },
 });
 
-function payoutTitle(payout: Transfer & { status: keyof typeof payoutTitles; held: boolean }) {
-  if (payout.held) return "A payout is held";
-  return awaitsStaff(payout) ? "A payout is to be paid by hand" : payoutTitles[payout.status];
+function payoutTitle(payout: ReturnType<typeof presentPayout>) {
+  const { status, held, unbanked, takenOverBy } = payout;
+  if (held) return "A payout is held";
+  if (status === "scheduled" && unbanked) return "A payout is waiting for verified bank details";
+  if (!hasFailed(payout)) return "A payout has not arrived yet";
+  if (takenOverBy) return "A payout is to be paid by hand";
+  return status === "failed" ? "A payout has failed" : "A bank returned a payout";
 }
 
 export const unmatchedPayments = attentionSource({
   select: (db) =>
     db
       .selectFrom("payments")
-      .select(["id", "amount"])
+      .select((eb) => ["id", eb("amount", "-", eb.ref("refunded")).as("amount")])
       .where("bookingId", "is", null)
-      .where("refunded", "=", 0),
+      .whereRef("refunded", "<", "payments.amount"),
   orderBy: ["capturedAt", "id"],
   present: (payment) => ({
     ...payment,

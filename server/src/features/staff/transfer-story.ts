@@ -1,49 +1,119 @@
-import { sql } from "kysely";
-import type { Expression } from "kysely";
+import { formatRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
+import { payoutStopTexts } from "@amrai/core/payouts";
+import type { PayoutStop } from "@amrai/core/payouts";
+import { refundObstacles } from "../payments/refund-obstacles";
 import { isUnsent } from "../payouts/payout-rows";
-import type { Transfer } from "./open-actions";
+import { unbankedText } from "../payouts/stops";
+import { isLive } from "../transfers/attempts";
+import type { Attempt } from "../transfers/attempts";
+import type { Trouble } from "../transfers/tables";
+import { offer } from "./open-actions";
 
-export interface TriedTransfer extends Pick<Transfer, "status" | "takenOverBy"> {
-  attempts: number;
+/** A refund or a payout, with what has been tried so far. */
+export interface TriedTransfer {
+  id: string;
+  amount: Paise;
+  status: string;
+  tries: number;
   failure: string | null;
-  held?: boolean;
-  /** The owner has no verified bank account, so nothing can be sent. */
-  unbanked?: boolean;
+  checkAt: Date | null;
+  takenOverBy: { name: string } | null;
+  takenOverAmount: Paise | null;
+  attempts: (Pick<
+    Attempt,
+    "way" | "status" | "amount" | "gatewayId" | "bankReference" | "trouble" | "isCurrent"
+  > & { since: string })[];
 }
 
-export const isUnbanked = (ownerId: Expression<string>) =>
-  sql<boolean>`not exists (select from kyc where user_id = ${ownerId} and kyc.status = 'verified')`;
+type TriedRefund = TriedTransfer & { waitsFor: keyof typeof refundObstacles | null };
+type TriedPayout = TriedTransfer & { stops: PayoutStop[]; unbanked: boolean; debt: Paise };
 
-export const hasFailed = ({ status }: Pick<Transfer, "status">) =>
+export const hasFailed = ({ status }: { status: string }) =>
   status === "failed" || status === "reversed";
 
-/** What went wrong with a refund or a payout, and what happens to it next. Empty if all is well. */
-export function storyOf(transfer: TriedTransfer): string[] {
-  const { failure } = transfer;
-  return [failure === null ? undefined : whyItFailed(failure), outlook(transfer)].filter(
-    (line) => line !== undefined,
-  );
+const currentOf = ({ attempts }: TriedTransfer) => attempts.find(({ isCurrent }) => isCurrent);
+
+export function refundStory(refund: TriedRefund) {
+  const { waitsFor, status } = refund;
+  const isWaiting = waitsFor && status !== "done" && !isLive(currentOf(refund));
+  return storyOf(refund, isWaiting ? [refundObstacles[waitsFor]] : []);
 }
 
+export function payoutStory(payout: TriedPayout) {
+  const { stops, unbanked, debt, takenOverBy } = payout;
+  const obstacles: string[] = stops.map((stop) => payoutStopTexts[stop]);
+  if (unbanked && !takenOverBy && isUnsent(payout)) obstacles.push(unbankedText);
+  const kept = `${formatRupees(debt)} is kept back for what the owner owes us.`;
+  return [...(debt > 0 ? [kept] : []), ...storyOf(payout, obstacles)];
+}
+
+/** What went wrong, and what happens next. Empty if all is well. */
+function storyOf(transfer: TriedTransfer, obstacles: string[]): string[] {
+  const { failure, takenOverBy } = transfer;
+  const mustWait = takenOverBy && `${nameOf(takenOverBy)} has it, and must not pay it for now.`;
+  const next = obstacles.length > 0 ? [mustWait, ...obstacles] : [outlook(transfer)];
+  return [failure && whyItFailed(failure), ...next].flatMap((line) => line || []);
+}
+
+const waits: Partial<Record<Trouble, string>> = {
+  balance: "RazorpayX has queued it, because our account is short of money. Add funds there.",
+  approval: "It waits for someone to approve it in RazorpayX's dashboard.",
+};
+
 function outlook(transfer: TriedTransfer) {
-  const { status, attempts, takenOverBy, held, unbanked } = transfer;
-  if (held) return "Nothing is sent until staff release it.";
-  if (unbanked && !takenOverBy && isUnsent(transfer)) {
-    return "Nothing is sent until staff have approved the owner's bank account.";
-  }
+  const { tries, takenOverBy, takenOverAmount, checkAt } = transfer;
   if (hasFailed(transfer)) {
-    const tried = attempts === 1 ? "Tried once." : `Tried ${attempts} times.`;
-    return takenOverBy
-      ? `${tried} Staff took it over, so it is not tried again.`
-      : `${tried} Amrai will try again by itself.`;
+    const tried = tries <= 1 ? "Tried once." : `Tried ${tries} times.`;
+    if (takenOverBy) return `${tried} ${nameOf(takenOverBy)} took it over, to pay it by hand.`;
+    return checkAt
+      ? `${tried} Amrai will try again by itself.`
+      : `${tried} The bank won't take it. Take it over, and call the guest for an account.`;
   }
   if (takenOverBy) return "Razorpay has sent it after all, so do not pay it by hand.";
-  const isUnderWay = status === "pending" || status === "processing";
-  return isUnderWay && attempts > 1 ? "A new try is with Razorpay now." : undefined;
+  if (takenOverAmount) return "Do not pay it by hand. If someone already has, record that here.";
+  const current = currentOf(transfer);
+  if (current?.status !== "under_way" && current?.status !== "asked") return undefined;
+  const wait = current.trouble && waits[current.trouble];
+  return wait ?? (tries > 1 ? "A new try is with Razorpay now." : undefined);
 }
+
+const nameOf = ({ name }: { name: string }) => name || "A former colleague";
 
 /** Razorpay explains in a sentence, and RazorpayX often in a code such as `bank_account_closed`. */
 function whyItFailed(failure: string) {
   const words = failure.replaceAll("_", " ").replace(/\.?$/, ".");
   return `Why it failed: ${words.charAt(0).toUpperCase()}${words.slice(1)}`;
+}
+
+export function refundActions(refund: TriedRefund) {
+  const isFree = hasFailed(refund) && !refund.takenOverBy && !refund.waitsFor;
+  return [
+    ...(isFree ? offer(refund, "retryRefund", "takeOverRefund") : []),
+    ...actionsByHand(refund, "Refund"),
+  ];
+}
+
+export function payoutActions(payout: TriedPayout) {
+  const { stops, unbanked, amount, takenOverBy } = payout;
+  const byHand = actionsByHand(payout, "Payout");
+  if (stops.length > 0) {
+    const isOnlyStaffs = stops.every((stop) => stop === "staff");
+    return [...(isOnlyStaffs ? offer(payout, "releasePayout") : []), ...byHand];
+  }
+  if (!isUnsent(payout) || takenOverBy) return byHand;
+  const canSend = hasFailed(payout) && amount > 0;
+  return [
+    ...(canSend && !unbanked ? offer(payout, "retryPayout") : []),
+    ...(canSend ? offer(payout, "takeOverPayout") : []),
+    ...offer(payout, "holdPayout"),
+    ...byHand,
+  ];
+}
+
+function actionsByHand(transfer: TriedTransfer, name: "Refund" | "Payout") {
+  const { id, takenOverBy, takenOverAmount } = transfer;
+  if (takenOverBy && hasFailed(transfer))
+    return offer(transfer, `settle${name}`, `handBack${name}`);
+  return takenOverAmount ? offer({ id, amount: takenOverAmount }, `settle${name}`) : [];
 }

@@ -42,7 +42,7 @@ it("finds a reversal though the last webhook to come says that the payout was pa
   await sendPayouts(market);
   const paid = webhooks.delivered.findLast(({ event }) => event === "payout.processed")!;
   webhooks.held = true;
-  await market.razorpay.reversePayout((await payoutOf(booking)).gatewayId!);
+  await market.razorpay.reversePayout([...market.razorpay.books.payouts.keys()].at(-1)!);
 
   await webhooks.deliver({ ...paid, id: "evt_sentAgain" });
   await market.advance(8 * day);

@@ -4,10 +4,11 @@ import type { Deps } from "../../platform/deps";
 import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { settlePayment } from "../bookings/settle-payment";
+import { noteDispute } from "../disputes/note-dispute";
 import { unlessRefused } from "../payments/gateway-failures";
-import { noteRefund } from "../payments/refund-outcomes";
-import { notePayout } from "../payouts/payout-outcomes";
+import { noteRefund } from "../payments/refunds";
 import { isUnsent } from "../payouts/payout-rows";
+import { notePayout } from "../payouts/payouts";
 import type { GatewayEvent } from "./tables";
 
 const keptDays = 30;
@@ -79,6 +80,9 @@ async function apply(deps: Deps, event: GatewayEvent) {
         ? await payments.fetchRefund(refund.id).catch(unlessRefused)
         : refund;
     if (gatewayRecord) await noteRefund(deps, gatewayRecord);
+  } else if (event.kind === "dispute") {
+    const gatewayRecord = await payments.fetchDispute(event.dispute.id).catch(unlessRefused);
+    if (gatewayRecord) await noteDispute(deps, gatewayRecord);
   } else if (event.kind === "payout") {
     const { payout } = event;
     const gatewayRecord = isUnsent(payout)

@@ -1,0 +1,56 @@
+import { formatRupees } from "@amrai/core/money";
+import type { Deps } from "../../platform/deps";
+import { conflict, notFound } from "../../platform/errors";
+import { logOnBooking } from "../audit/log-staff-action";
+import type { StaffRequest } from "../audit/log-staff-action";
+import { updateBooking, withBooking } from "../bookings/booking-rows";
+import { tell } from "../bookings/notices";
+import { reviseShares } from "../bookings/share-out";
+import { markRefundExplained } from "../payments/pursue-refund";
+import { wakePayouts } from "../payouts/pursue-payout";
+
+/** The owner's share falls as it would after any refund. */
+export const shareLoss = (deps: Deps, request: StaffRequest) => decideLoss(deps, request, "shared");
+
+/** The owner earns as if the money had stayed. */
+export const absorbLoss = (deps: Deps, request: StaffRequest) =>
+  decideLoss(deps, request, "absorbed");
+
+/** Says who bears a lost dispute or a refund from Razorpay's dashboard, which ends its holds. */
+async function decideLoss(deps: Deps, { id, ...who }: StaffRequest, how: "shared" | "absorbed") {
+  const findLoss = (db = deps.db) =>
+    db
+      .selectFrom("refunds")
+      .innerJoin("payments", "payments.id", "refunds.paymentId")
+      .select(["bookingId", "unexplained"])
+      .where("refunds.id", "=", id)
+      .executeTakeFirst();
+  const bookingId = (await findLoss())?.bookingId;
+  if (!bookingId) throw notFound("refund");
+
+  await withBooking(deps, { id: bookingId }, async (tx, booking, now) => {
+    const lost = (await findLoss(tx))?.unexplained ?? 0;
+    const loss = formatRupees(lost);
+    const action =
+      how === "shared"
+        ? `Shared a loss of ${loss} with the owner`
+        : `Let Amrai bear a loss of ${loss}`;
+    await logOnBooking(tx, { ...who, action, subjectId: bookingId }, now);
+    if (lost === 0) throw conflict("decided", "There is nothing left to decide about this refund.");
+
+    if (how === "absorbed")
+      await updateBooking(tx, bookingId, { absorbed: booking.absorbed + lost });
+    await markRefundExplained(tx, id, now);
+    const share = await reviseShares(tx, bookingId, now);
+    await wakePayouts(tx, { id: bookingId }, now);
+
+    const notice = {
+      type: "loss_decided",
+      title: `${loss} went back to a guest`,
+      body:
+        `This is for booking ${booking.reference} at ${booking.propertyName}. ` +
+        `${how === "absorbed" ? "Amrai bears that loss. " : ""}Your share is ${formatRupees(share)}.`,
+    };
+    if (booking.cancellationFee !== 0) await tell(tx, booking, "owner", notice, now);
+  });
+}

@@ -1,0 +1,36 @@
+import type { PayoutStop } from "@amrai/core/payouts";
+import { sql } from "kysely";
+import type { RawBuilder } from "kysely";
+import { isOpenDispute } from "../payments/refund-obstacles";
+
+/**
+ * Every reason for which a payout is held, as a condition on a row of `payouts`. Each is read from
+ * the record that causes it, so it also covers a payout that is scheduled later, and ends with its
+ * cause. Whatever ends a cause calls `wakePayouts`; without that, the payout leaves within an hour.
+ */
+const conditions: Record<PayoutStop, RawBuilder<unknown>> = {
+  suspension: sql`exists (
+    select from bookings join properties on properties.id = bookings.property_id
+    where bookings.id = payouts.booking_id and properties.status = 'suspended')`,
+  dispute: sql`exists (
+    select from disputes where disputes.booking_id = payouts.booking_id and ${isOpenDispute})`,
+  unexplained_refund: sql`exists (
+    select from refunds join payments on payments.id = refunds.payment_id
+    where payments.booking_id = payouts.booking_id and refunds.unexplained > 0)`,
+  staff: sql`payouts.held`,
+};
+
+/** The reasons for which a row of `payouts` would be held, if it has yet to leave. */
+export const payoutStops = sql<PayoutStop[]>`array_remove(array[${sql.join(
+  Object.entries(conditions).map(
+    ([reason, applies]) => sql`case when ${applies} then ${sql.lit(reason)} end`,
+  ),
+)}], null)`;
+
+export const isPayoutHeld = sql<boolean>`cardinality(${payoutStops}) > 0`;
+
+/** The owner has no verified bank account, so RazorpayX can send them nothing. */
+export const isUnbanked = sql<boolean>`not exists (
+  select from kyc where kyc.user_id = payouts.owner_id and kyc.status = 'verified')`;
+
+export const unbankedText = "Nothing is sent until staff have approved the owner's bank account.";

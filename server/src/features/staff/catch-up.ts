@@ -1,0 +1,88 @@
+import { instantAt } from "@amrai/core/dates";
+import { sql } from "kysely";
+import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { enqueue } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { GatewayUnavailable } from "../../ports/gateway";
+import { settlePayment } from "../bookings/settle-payment";
+import { completeStays, shareOutCancelledStays } from "../bookings/timed-rules";
+import { lookAtDisputes } from "../disputes/note-dispute";
+import { queueDueRefunds } from "../payments/pursue-refund";
+import { noteRefund } from "../payments/refunds";
+import { queueDuePayouts } from "../payouts/pursue-payout";
+import { notePayout } from "../payouts/payouts";
+import { beginCatchUp, endCatchUps, openCatchUps } from "../transfers/catch-ups";
+import { attentionSource } from "./attention-source";
+import { lastReconciledDay } from "./reconcile";
+
+/** A server can't tell that its database was restored from a dump, so every start assumes it. */
+export async function stopMoneyUntilCaughtUp({ db, clock }: Deps) {
+  if (!(await db.selectFrom("bookings").select("id").limit(1).executeTakeFirst())) return;
+  await beginCatchUp(db, clock.now());
+  await enqueue(db, catchUpJob, {}, "start");
+}
+
+export const catchUpJob: Job<object> = {
+  name: "catch-up",
+  lane: "gateway",
+  priority: "first",
+  run: catchUp,
+};
+
+/** Takes in all that Razorpay has done since the books were last compared, and lets money move. */
+export async function catchUp(deps: Deps) {
+  const { db, clock, log, payments, payouts } = deps;
+  const forRefunds = await openCatchUps(db, "refund");
+  const forPayouts = await openCatchUps(db, "payout");
+  if (forRefunds.length + forPayouts.length === 0) return;
+  const gap = { from: await startOfGap(db), to: clock.now() };
+  try {
+    for await (const payment of payments.paymentsBetween(gap)) await settlePayment(deps, payment);
+    for await (const refund of payments.refundsBetween(gap)) await noteRefund(deps, refund);
+    await lookAtDisputes(deps);
+    // Refunds go on from here, even if RazorpayX can't be reached.
+    await endCatchUps(db, forRefunds);
+    await queueDueRefunds(deps);
+
+    // The stays that ended in the gap get their payouts first, for RazorpayX's records to meet.
+    await completeStays(deps);
+    await shareOutCancelledStays(deps);
+    for await (const payout of payouts.payoutsBetween(gap)) await notePayout(deps, payout);
+    await endCatchUps(db, forPayouts);
+    await queueDuePayouts(deps);
+  } catch (err) {
+    if (!(err instanceof GatewayUnavailable)) throw err;
+    log.warn({ err }, "Money waits until Razorpay's books can be read");
+  }
+}
+
+async function startOfGap(db: Db) {
+  const day = await lastReconciledDay(db);
+  if (day) return instantAt(day, "00:00");
+  const first = db.selectFrom("bookings").select((eb) => eb.fn.min("createdAt").as("at"));
+  return (await first.executeTakeFirstOrThrow()).at;
+}
+
+export const slowCatchUp = attentionSource({
+  select: (db, arg) =>
+    db
+      .selectFrom("catchUps")
+      .select("transfer")
+      .where(
+        "id",
+        "=",
+        db.selectFrom("catchUps").select((eb) => eb.fn.min("id").as("first")),
+      )
+      .where("startedAt", "<", sql<Date>`${arg("now")}::timestamptz - interval '15 minutes'`),
+  orderBy: ["startedAt", "id"],
+  present: ({ transfer }) => ({
+    kind: "job",
+    title: `${transfer === "refund" ? "Refunds and payouts" : "Payouts"} are waiting`,
+    details: [
+      "Since it started, Amrai has not been able to read Razorpay's books, and it sends nothing until it has.",
+      "It tries every minute. Pass this on to whoever runs the server.",
+    ],
+    actions: [],
+  }),
+});

@@ -1,0 +1,87 @@
+import { getDashboard } from "@amrai/core/contract/earnings";
+import { expect, it } from "vitest";
+import { takeSnapshot } from "../../../../test/furnished/snapshot";
+import * as stays from "../../../../test/support/bookings";
+import { useDesk } from "../../../../test/support/desk";
+import { publishListing } from "../../../../test/support/listings";
+import { useMarketplace } from "../../../../test/support/marketplace";
+import { balances, payoutsFor } from "../../../../test/support/records";
+import { useScene } from "../../../../test/support/scene";
+
+const market = useMarketplace({ frozen: true });
+const scene = useScene(market);
+const desk = useDesk(market);
+
+const day = 24 * 60;
+const [total, share] = [34_650_00, 29_700_00];
+const book = (daysAhead: number, property = scene.property) =>
+  stays.book(market, scene.guest, property, stays.longWeekend(market, daysAhead));
+const sentSoFar = () => market.razorpay.books.refunds.size + market.razorpay.books.payouts.size;
+
+/** Lets things happen, and then loses them. By then Razorpay has forgotten our idempotency keys. */
+async function loseInARestore(happenings: () => Promise<unknown>) {
+  const dump = await takeSnapshot(market.env.DATABASE_URL);
+  await happenings();
+  await market.advance(8 * day);
+  await dump.restore();
+  await dump.close();
+  await market.restart();
+  return sentSoFar();
+}
+
+async function passDays() {
+  for (const minutes of [0, day, 3, day]) await market.advance(minutes);
+}
+
+it("pays no owner and refunds no guest twice, and pays no owner for a refunded stay", async () => {
+  const onRequest = await publishListing(market, scene.owner, { instantBook: false });
+  const [stayed, cancelled, lapsed] = [await book(1), await book(8), await book(8, onRequest)];
+  const sent = await loseInARestore(async () => {
+    await stays.cancel(scene.guest, cancelled);
+    await stays.completeStay(market, stayed);
+    market.razorpay.faults.payouts = "fail";
+    await stays.sendPayouts(market);
+    market.razorpay.faults.payouts = "process";
+    await stays.sendPayouts(market);
+  });
+  await passDays();
+
+  expect(sentSoFar()).toBe(sent);
+  expect(await desk.caseOf(stayed)).toMatchObject({ payout: { status: "paid", amount: share } });
+  expect(await desk.caseOf(cancelled)).toMatchObject({ refundAmount: total, payout: null });
+  expect(await desk.itemsOn(cancelled)).toMatchObject([{ kind: "loss", amount: total }]);
+  expect(await balances(market, stayed, cancelled, lapsed)).toEqual({
+    gateway: total,
+    bank: -share,
+    revenue: share - total,
+  });
+  expect((await scene.owner.call(getDashboard)).debt).toBe(0);
+});
+
+it("makes a debt of a payout for a stay that the restored books never earn", async () => {
+  const booking = await book(1);
+  await loseInARestore(async () => {
+    await stays.completeStay(market, booking);
+    await stays.sendPayouts(market);
+  });
+  await desk.act({ name: "refundAsStaff", id: booking.id }, { amount: total, expectedRefunded: 0 });
+  await passDays();
+  expect(payoutsFor(market, booking)).toEqual([["processed", share]]);
+  expect(await desk.itemsOn(booking)).toMatchObject([{ kind: "debt", amount: share }]);
+});
+
+it("moves no money after a start until Razorpay's books have been read", async () => {
+  const { faults } = market.razorpay;
+  const booking = await book(30);
+  await market.restart();
+  faults.delay = (call) => (call === "GET /v1/refunds" ? Promise.reject(new Error()) : undefined);
+  await stays.cancel(scene.guest, booking);
+  await market.advance(30);
+  expect(market.razorpay.order(booking.orderId).refunds).toEqual([]);
+  expect(await desk.attention("job")).toMatchObject([{ title: "Refunds and payouts are waiting" }]);
+
+  faults.delay = undefined;
+  await market.advance(1);
+  expect(market.razorpay.order(booking.orderId).refunds).toMatchObject([{ amount: total }]);
+  expect(await desk.attention("job")).toEqual([]);
+});
