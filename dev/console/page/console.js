@@ -89,8 +89,8 @@ function show(list, items, draw) {
   list.replaceChildren(...items.map((item) => draw(item, list.value)));
 }
 
-function asOption({ id, amount, created_at }, chosenId) {
-  const label = `${rupees.format(amount / 100)}, ${indiaTime.format(created_at * 1000)}`;
+function asOption({ id, amount }, chosenId) {
+  const label = `${rupees.format(amount / 100)}, ${id}`;
   return Object.assign(element("option", label), { value: id, selected: id === chosenId });
 }
 

@@ -34,7 +34,8 @@ export function createRazorpayApi(gateway: Gateway) {
       const extra = error?.params.additionalProperty;
       if (typeof extra === "string")
         return new Error(`${extra} is/are not required and should not be sent`);
-      return new Error(`The ${error?.instancePath.split("/").at(-1)} field ${error?.message}`);
+      const field = error?.instancePath.split("/").at(-1);
+      return new Error(["The", field, "field", error?.message].join(" "));
     },
   });
 
@@ -58,7 +59,7 @@ function admission({ faults, calls }: Gateway) {
   let second = { startMs: 0, calls: 0 };
 
   return async ({ method, routeOptions, headers }: FastifyRequest) => {
-    const call = `${method} ${routeOptions.url}`;
+    const call = `${method} ${routeOptions.url ?? "unknown"}`;
     calls.set(call, (calls.get(call) ?? 0) + 1);
     if (Date.now() - second.startMs >= 1000) second = { startMs: Date.now(), calls: 0 };
     if (++second.calls > faults.callsPerSecond) throw new Rejection("Too many requests", 429);

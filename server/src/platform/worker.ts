@@ -83,12 +83,10 @@ function asJobs(sweeps: Feature["sweeps"], lane: Lane) {
 }
 
 function asTasks(deps: Deps, jobs: Job<never>[]): TaskList {
-  return Object.fromEntries(
-    jobs.map(({ name, run }) => [
-      name,
-      async (payload) => void (await run(deps, payload as never)),
-    ]),
-  );
+  const asTask = (job: Job<never>) => async (payload: unknown) => {
+    await job.run(deps, payload as never);
+  };
+  return Object.fromEntries(jobs.map((job) => [job.name, asTask(job)]));
 }
 
 function everyMinute(sweeps: ReturnType<typeof asJobs>) {

@@ -1,4 +1,4 @@
-import { isOpen } from "@amrai/core/lifecycle";
+import { canPay } from "@amrai/core/lifecycle";
 import type { Deps } from "../../platform/deps";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import { holdUntil } from "../calendar/occupancy";
@@ -18,8 +18,9 @@ export async function noteProof(deps: Deps, orderId: string | null) {
   if (!charge || charge.paymentId || charge.provenAt) return;
 
   await withBooking(deps, { id: charge.bookingId }, async (tx, booking, now) => {
-    if (!isOpen("release", booking, now)) return;
+    if (now >= charge.dueAt) return;
     await updateCharge(tx, charge.id, { provenAt: now });
+    if (!canPay(booking, now)) return;
     await updateBooking(tx, booking.id, { expiresAt: null });
     await holdUntil(tx, booking.id, booking.endsAt);
   });

@@ -33,7 +33,7 @@ export const chargeOfOrder = (db: Db, orderId: string | null) =>
   db
     .selectFrom("charges")
     .select(["id", "bookingId", "purpose", "payerId", "amount"])
-    .select(["paymentId", "provenAt", "abandonedAt"])
+    .select(["dueAt", "paymentId", "provenAt", "abandonedAt"])
     .where("orderId", "=", orderId)
     .executeTakeFirst();
 
