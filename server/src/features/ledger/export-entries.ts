@@ -1,4 +1,5 @@
 import { pipeline } from "node:stream";
+import { setImmediate } from "node:timers/promises";
 import { addDays, dateInIndia, instantAt, timeInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { entryKinds } from "@amrai/core/ledger";
@@ -21,7 +22,9 @@ type Entry = Awaited<ReturnType<typeof entriesAfter>>[number] & { rupees: string
 /** By heading. They follow the columns that say when, what and for which booking. */
 type Columns = Record<string, (entry: Entry) => string | null>;
 
-const batchSize = 1000;
+const batchSize = 250;
+/** Other requests are served between slices, so that a long export never keeps one waiting. */
+const rowsInASlice = 25;
 
 const leading: Columns = {
   Date: ({ datedAt }) => dateInIndia(datedAt),
@@ -53,7 +56,8 @@ export function exportEntries({ db, log }: Deps, extract: Extract, own: Columns)
 async function* rowsOf(db: Db, extract: Extract, columns: Columns) {
   for (let lastId: number | undefined = 0; lastId !== undefined;) {
     const entries = await entriesAfter(db, extract, lastId);
-    for (const entry of entries) {
+    for (const [index, entry] of entries.entries()) {
+      if (index % rowsInASlice === 0) await setImmediate();
       const priced = { ...entry, rupees: plainRupees(entry.amount) };
       yield Object.values(columns).map((cell) => cell(priced));
     }
