@@ -1,20 +1,34 @@
+/** As in Metro, a module runs at its first use, so a test loads only what it draws. */
+const lazily = { lazy: { patterns: [".*"] } };
+
+/** Babel takes a minute over React Native for each phone, and SWC a few seconds for both. */
+const swc = (parser, module = lazily) => [
+  "@swc/jest",
+  {
+    jsc: { parser, target: "es2022", transform: { react: { runtime: "automatic" } } },
+    module,
+  },
+];
+
 const phone = (platform, files) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [, { caller }] = preset.transform["\\.[jt]sx?$"];
-  const babel = [
-    "<rootDir>/test/compile-once.js",
-    {
-      // As for the phones, whose engine needs far less rewritten.
-      caller: { ...caller, engine: "hermes" },
-      // As in Metro, a module runs at its first use, so a test compiles only what it draws.
-      presets: [[require.resolve("babel-preset-expo"), { lazyImports: true }]],
-      plugins: [require.resolve("@babel/plugin-transform-dynamic-import")],
-    },
-  ];
   const [untransformed, ...rest] = preset.transformIgnorePatterns;
+  const { "\\.[jt]sx?$": babel, ...assets } = preset.transform;
   return {
     ...preset,
-    transform: { ...preset.transform, "\\.[jt]sx?$": babel, "\\.mjs$": babel },
+    transform: {
+      "\\.test\\.tsx?$": swc({ syntax: "typescript", tsx: true }, {}),
+      "\\.ts$": swc({ syntax: "typescript" }),
+      "\\.tsx$": swc({ syntax: "typescript", tsx: true }),
+      "\\.m?js$": swc({
+        syntax: "flow",
+        jsx: true,
+        enums: true,
+        components: true,
+        patternMatching: true,
+      }),
+      ...assets,
+    },
     // These also ship only as ES modules.
     transformIgnorePatterns: [
       untransformed.replace("(?!(", "(?!(lucide-react-native|@shopify|gifted-charts|@maplibre|"),
@@ -24,6 +38,8 @@ const phone = (platform, files) => {
     fakeTimers: { enableGlobally: true },
     testMatch: files,
     roots: ["<rootDir>/src", "<rootDir>/test"],
+    globals: { platform },
+    setupFiles: ["<rootDir>/test/build-settings.js", ...preset.setupFiles],
     setupFilesAfterEnv: ["<rootDir>/test/native-modules.tsx"],
   };
 };
@@ -34,8 +50,6 @@ module.exports = {
     phone("android", ["**/*.test.ts?(x)"]),
     phone("ios", ["**/*.phones.test.ts?(x)", "**/adapters/*.test.ts?(x)"]),
   ],
-  // In one process, the platforms share what Babel has compiled.
   maxWorkers: 1,
-  // The first test on a cold cache compiles most of React Native.
-  testTimeout: 180_000,
+  testTimeout: 120_000,
 };

@@ -1,8 +1,6 @@
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
-process.env.EXPO_PUBLIC_API_URL = "https://amrai.test";
-
 // This is time on the tests' own clock, so a slow machine needs no more of it.
 configure({ asyncUtilTimeout: 10_000 });
 

@@ -40,7 +40,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
   };
 }
 
-async function settleIn(market: Marketplace, guest: Person, params: { id: string }) {
+async function settleIn(market: Marketplace, guest: People["guest"], params: { id: string }) {
   const channels = { push: true, email: true };
   const idToken = await market.google.signToken({ email: guest.email, hd: "example.com" });
   await market.anyone.call(createGoogleSession, { body: { idToken } });

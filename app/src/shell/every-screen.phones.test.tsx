@@ -2,6 +2,7 @@ import { getMe } from "@amrai/core/contract/accounts";
 import { wizardSteps } from "@amrai/core/listing-fields";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import { Platform } from "react-native";
 import { useRealServer } from "../../test/real-server";
 import { openApp } from "../../test/render-screen";
 import { refresh } from "../api/queries";
@@ -28,7 +29,10 @@ const ownAddresses: Record<string, string[]> = {
   WriteReview: ["trips/{unreviewed}/review"],
 };
 
-const addresses = screenNames.flatMap((name) => ownAddresses[name] ?? filled(screens[name].path));
+// The records are the same on both phones, so iOS opens each screen with only the first.
+const addresses = screenNames.flatMap((name) =>
+  (ownAddresses[name] ?? filled(screens[name].path)).slice(0, Platform.select({ ios: 1 })),
+);
 
 test.each(addresses)("/%s opens from its address, and draws the real replies", async (address) => {
   const role = { host: "owner", staff: "reviewer" }[address.split(/\W/)[0]!] ?? "guest";

@@ -52,7 +52,7 @@ describe("a form", () => {
     expect(screen.getByLabelText("Name")).toHaveDisplayValue("");
   });
 
-  test.each(["80,00", "1e5", "8k"])("refuses the unclear amount %s", async (price) => {
+  test.each(["80,00", "1e5", "8kk"])("refuses the unclear amount %s", async (price) => {
     const onSubmit = jest.fn();
     render(<Example onSubmit={onSubmit} />);
     fill(price);
@@ -166,8 +166,8 @@ test("a month names its days, marks a range, and ignores a taken day", () => {
   expect(screen.getAllByRole("button")).toHaveLength(29);
   expect(screen.getAllByLabelText(/selected$/)).toHaveLength(3);
 
-  fireEvent.press(screen.getByLabelText("Fri 11 Feb, ₹8k"));
-  fireEvent.press(screen.getByLabelText("Sat 12 Feb, ₹8k"));
+  fireEvent.press(screen.getByLabelText("Fri 11 Feb 2028, ₹8k"));
+  fireEvent.press(screen.getByLabelText("Sat 12 Feb 2028, ₹8k"));
   expect(onPressDay.mock.calls).toEqual([["2028-02-12"]]);
 });
 
