@@ -1,44 +1,37 @@
 import type { Search } from "@amrai/core/contract/search";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Sign } from "./best-rates";
-import type { Listing } from "./catalogue/listing";
 import { byRank, positionOf } from "./catalogue/shelf";
 import type { Ranked, Sorted } from "./catalogue/shelf";
 import { inPriceOrder } from "./in-price-order";
 import { mayBeFree, offerMaker, overnightStays, partyOf, priceOf } from "./offers";
 import type { Candidate, Offer, OffersOf } from "./offers";
-import { dayEstimates, overnightEstimates } from "./price-bounds";
+import { dayEstimates, highestPrice, lowestPrice, overnightEstimates } from "./price-bounds";
 import type { Scope } from "./scope";
 
-interface Narrowing {
-  /** Leaves out the listings that have nothing after this place in the order. */
-  after?: Ranked;
-  keeps?: (listing: Listing, offers: readonly Offer[]) => boolean;
-}
-
-/** Candidates in their order, found only as far as they are asked for. */
-export function candidates(
-  scope: Scope,
-  search: Search,
-  dates: WantedDates[],
-  { after, keeps }: Narrowing,
-) {
-  const { byPrice } = scope.ranking;
-  const offersOf = narrowed(offerMaker(search, dates), keeps);
-  if (!byPrice) return inShelfOrder(scope, offersOf, after && positionOf(after, scope.shelf));
-
-  const unseen = narrowed(offersOf, after && reachingPast(after, byPrice, search));
-  return inPriceOrder(scope, byPrice, unseen, estimates(scope.shelf, byPrice, search, dates));
+/** Candidates in their order, from those that reach past `after`, found only as far as asked for. */
+export function candidates(scope: Scope, search: Search, dates: WantedDates[], after?: Ranked) {
+  const { minPrice = 0, maxPrice = Infinity } = search;
+  const { byPrice: sign } = scope.ranking;
+  const offersOf = offerMaker(search, dates);
+  if (!sign) return inShelfOrder(scope, offersOf, after && positionOf(after, scope.shelf));
+  return inPriceOrder(scope, {
+    sign,
+    offersOf: after ? reachingPast(after, sign, search, offersOf) : offersOf,
+    estimate: estimates(scope.shelf, sign, search, dates),
+    lastRank: sign > 0 ? maxPrice : -minPrice,
+  });
 }
 
 /** Such a listing keeps its earlier offers too: were one of them free, it has been shown already. */
-function reachingPast(after: Ranked, sign: Sign, search: Search): Narrowing["keeps"] {
+function reachingPast(after: Ranked, sign: Sign, search: Search, offersOf: OffersOf): OffersOf {
   const [{ kind = "overnight" }, party] = [search, partyOf(search)];
-  return (listing, offers) => {
+  return (listing) => {
     const lastRank = sign > 0 ? highestPrice(listing, kind, party) : -lowestPrice(listing, kind);
+    const offers = lastRank < after.rank ? [] : offersOf(listing);
     const isPast = (offer: Offer) =>
       byRank({ rank: sign * priceOf(listing, offer), id: listing.id }, after) > 0;
-    return lastRank >= after.rank && offers.some(isPast);
+    return offers.some(isPast) ? offers : [];
   };
 }
 
@@ -62,12 +55,4 @@ export function* inShelfOrder(
       if (mayBeFree(listing, offer)) yield { rank, id: listing.id, listing, offer };
     }
   }
-}
-
-function narrowed(offersOf: OffersOf, keeps: Narrowing["keeps"]): OffersOf {
-  if (!keeps) return offersOf;
-  return (listing) => {
-    const offers = offersOf(listing);
-    return keeps(listing, offers) ? offers : [];
-  };
 }

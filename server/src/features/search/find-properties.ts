@@ -23,7 +23,7 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
 
   return consultCatalogue(deps, async ({ gazetteer, version }) => {
     const scope = scopeOf(gazetteer, search);
-    const inOrder = candidates(scope, search, dates, { after });
+    const inOrder = candidates(scope, search, dates, after);
     function* bookable() {
       for (const candidate of inOrder) {
         if (!brokenRule(candidate.listing, candidate.offer, today)) yield candidate;

@@ -8,6 +8,15 @@ import type { Scope } from "./scope";
 /** An offer's `turn` is its place among its listing's offers. */
 type Priced = Candidate & { turn: number };
 
+interface PriceOrder {
+  sign: Sign;
+  offersOf: OffersOf;
+  /** By position on the shelf. Infinity passes a listing over. */
+  estimate?: (position: number) => number;
+  /** Where the price range ends. */
+  lastRank: number;
+}
+
 /**
  * Gives an offer as soon as no listing that is still unpriced could rank ahead of it. A listing
  * waits on the shelf, by a rank that no stay can beat; then by an estimate that this stay can't
@@ -15,12 +24,11 @@ type Priced = Candidate & { turn: number };
  */
 export function* inPriceOrder(
   { shelf, passes }: Scope,
-  sign: Sign,
-  offersOf: OffersOf,
-  estimate?: (position: number) => number,
+  { sign, offersOf, estimate, lastRank }: PriceOrder,
 ): Generator<Candidate> {
   const estimated = new FlatQueue();
   const priced = new FlatQueue<Priced>();
+  const inRange = (rank = Infinity) => (rank > lastRank ? Infinity : rank);
   const listings = { tried: 0, withOffers: 0 };
 
   function price(position: number) {
@@ -40,14 +48,14 @@ export function* inPriceOrder(
   const estimatesPay = () => listings.tried < 200 + 20 * listings.withOffers;
 
   for (let next = 0; ;) {
-    const bound = shelf.ranks[next] ?? Infinity;
+    const bound = inRange(shelf.ranks[next]);
     const bestEstimate = estimated.peekValue() ?? Infinity;
     const bestPrice = priced.peekValue() ?? Infinity;
     if (bestPrice < Math.min(bound, bestEstimate)) yield* popBest(priced);
     else if (estimated.length > 0 && bestEstimate <= bound) price(estimated.pop() ?? 0);
     else if (bound === Infinity) return;
     else if (estimate && estimatesPay()) {
-      const rank = estimate(next);
+      const rank = inRange(estimate(next));
       if (rank < Infinity) estimated.push(next, rank);
       next += 1;
     } else price(next++);

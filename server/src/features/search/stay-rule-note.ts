@@ -4,9 +4,10 @@ import type { IsoDate } from "@amrai/core/dates";
 import { stayRuleProblem } from "@amrai/core/stay-rules";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
-import { candidates } from "./candidates";
+import { inShelfOrder } from "./candidates";
 import type { Listing } from "./catalogue/listing";
 import { firstFree } from "./first-free";
+import { offerMaker } from "./offers";
 import type { Offer } from "./offers";
 import type { Scope } from "./scope";
 
@@ -19,9 +20,10 @@ export const brokenRule = ({ stayRules }: Listing, { stay }: Offer, today: IsoDa
 export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, dates: WantedDates[]) {
   if (dates.length === 0) return null;
   const today = dateInIndia(deps.clock.now());
-  const passes = (listing: Listing) => listing.stayRules !== null && scope.passes(listing);
-  const ruledOut = candidates({ ...scope, passes }, search, dates, {
-    keeps: (listing, offers) => offers.every((offer) => brokenRule(listing, offer, today)),
+  const offersOf = offerMaker(search, dates);
+  const ruledOut = inShelfOrder(scope, (listing) => {
+    const offers = listing.stayRules ? offersOf(listing) : [];
+    return offers.every((offer) => brokenRule(listing, offer, today)) ? offers : [];
   });
   const free = await firstFree(deps, ruledOut, { wanted: mostCounted });
   const [first] = free;
