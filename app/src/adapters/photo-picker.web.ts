@@ -31,7 +31,8 @@ async function toSend(file: File): Promise<PickedFile> {
 async function shrunk(file: File) {
   const upright = await createImageBitmap(file);
   const scale = Math.min(1, sentPhoto.longestSide / Math.max(upright.width, upright.height));
-  const [width, height] = [Math.ceil(upright.width * scale), Math.ceil(upright.height * scale)];
+  const scaled = (side: number) => Math.max(1, Math.round(side * scale));
+  const [width, height] = [scaled(upright.width), scaled(upright.height)];
   const canvas = new OffscreenCanvas(width, height);
   const pen = canvas.getContext("2d");
   if (!pen) return file;

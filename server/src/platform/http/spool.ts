@@ -2,6 +2,10 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from "node:
 import { open, unlink } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import pLimit from "p-limit";
+
+/** Senders wait for these, so however many there are, little is read between other requests. */
+const writers = pLimit(2);
 
 export type Spool = Awaited<ReturnType<typeof openSpool>>;
 
@@ -23,7 +27,7 @@ export async function openSpool() {
     },
     async append(chunk: Buffer) {
       length += chunk.length;
-      await file.appendFile(cipher.update(chunk));
+      await writers(() => file.appendFile(cipher.update(chunk)));
     },
     async read() {
       const [whole, decipher] = [Buffer.allocUnsafe(length), createDecipheriv(...secret)];
