@@ -8,7 +8,7 @@ const serverRows = [
   ["calendar", "payouts"],
   ["payments"],
   ["listings", "transfers"],
-  ["kyc", "agreements"],
+  ["kyc", "agreements", "teams"],
   ["notifications"],
   ["accounts", "media", "ledger", "audit"],
 ];

@@ -1,5 +1,6 @@
 import { features } from "./features";
 import { createAuthenticator } from "./features/accounts/authenticate";
+import { forItsTeam } from "./features/teams/authorize";
 import { migrations } from "./migrations";
 import { openDatabase } from "./platform/database";
 import type { Deps } from "./platform/deps";
@@ -24,7 +25,7 @@ export async function createServer(
   const { pool, db } = openDatabase(settings, log);
   const deps: Deps = { ...services, db, settings, log, vault: createVault(settings) };
   for (const { onStart } of features) await onStart?.(deps);
-  const endpoints = features.flatMap((feature) => feature.routes ?? []);
+  const endpoints = features.flatMap((feature) => feature.routes ?? []).map(forItsTeam);
   const http = await createHttp(deps, endpoints, createAuthenticator(deps));
   const worker = createWorker(deps, pool, features);
   for (const gateway of [services.payments, services.payouts]) {

@@ -22,6 +22,7 @@ import { reviewsMigration } from "./features/reviews/migration";
 import { freedTimeMigration } from "./features/search/freed-time-migration";
 import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
+import { teamsMigration } from "./features/teams/migration";
 import { transfersMigration } from "./features/transfers/migration";
 import { webhooksMigration } from "./features/webhooks/migration";
 import { wishlistMigration } from "./features/wishlist/migration";
@@ -62,4 +63,5 @@ export const migrations: Migrations = {
   "028-following-payments": followingMigration,
   "029-agreements": agreementsMigration,
   "030-transfers": transfersMigration,
+  "031-teams": teamsMigration,
 };

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { accessRules, needsAccount } from "@amrai/core/contract/route";
+import { accessRules, isPermission, needsAccount } from "@amrai/core/contract/route";
 import type { Access } from "@amrai/core/contract/route";
+import type { Permission } from "@amrai/core/team";
 import { createServer } from "@amrai/server/create-server";
 import { statusOf } from "@amrai/server/platform/http/endpoint";
 import { readSettings } from "@amrai/server/platform/settings";
@@ -16,7 +17,7 @@ import { useStage } from "./use-stage";
 const stage = useStage();
 
 /** What each rule means for everyone but the rightful caller. */
-const keepsOthersOut: Record<Access, (sample: Sample) => Promise<void>> = {
+const keepsOthersOut: Record<Exclude<Access, Permission>, (sample: Sample) => Promise<void>> = {
   anyone: showsNothingPrivate,
 
   async link(sample) {
@@ -45,7 +46,6 @@ const keepsOthersOut: Record<Access, (sample: Sample) => Promise<void>> = {
   },
 
   guest: looksLikeNoRecord,
-  owner: looksLikeNoRecord,
 
   async reviewer(sample) {
     const { "a reviewer": _, ...others } = signedInOthers(sample);
@@ -65,7 +65,7 @@ describe("each route admits its rightful caller, and nobody else:", () => {
     for (const [who, token] of needsAccount(access) ? Object.entries(signedOut(sample)) : []) {
       expect(await attempt(sample, token), who).toMatchObject(refusal(401));
     }
-    await keepsOthersOut[access](sample);
+    await (isPermission(access) ? looksLikeNoRecord : keepsOthersOut[access])(sample);
     const rightful = await attempt(sample, stage.tokens[sample.by]);
     expect(rightful.status, rightful.text).toBe(statusOf(sample.route));
   });

@@ -26,7 +26,7 @@ export const getCalendarSync = route({
   method: "GET",
   path: "/v1/host/properties/:id/calendar-sync",
   summary: "See a property's imported calendars, and the path of its export",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   reply: object({ name: string(), sources: list(calendarSource), exportPath: nullable(string()) }),
 });
@@ -35,7 +35,7 @@ export const addCalendarFeed = route({
   method: "POST",
   path: "/v1/host/properties/:id/calendar-feeds",
   summary: "Import a calendar by its https or webcal address. 400 says why it can't be read",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   body: object({ name: line(1, 40), address: adjusted(string(2000), (text) => text.trim()) }),
   status: 201,
@@ -46,7 +46,7 @@ export const importCalendarFile = route({
   method: "POST",
   path: "/v1/host/properties/:id/calendar-imports",
   summary: "Import a calendar file, in place of the last one sent",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   rawBody: { type: "text/calendar", maxBytes: 5 * 1024 * 1024 },
   reply: calendarSource,
@@ -56,7 +56,7 @@ export const syncCalendarFeed = route({
   method: "POST",
   path: "/v1/host/calendar-sources/:id/sync",
   summary: "Fetch an imported calendar now. The reply's failure says if that went wrong",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   reply: calendarSource,
 });
@@ -65,7 +65,7 @@ export const removeCalendarSource = route({
   method: "DELETE",
   path: "/v1/host/calendar-sources/:id",
   summary: "Stop importing a calendar, and free its nights",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
 });
 
@@ -82,7 +82,7 @@ export const renewCalendarExport = route({
   method: "POST",
   path: "/v1/host/properties/:id/calendar-export",
   summary: "Make a secret export address. An earlier one stops working",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   reply: object({ exportPath: string() }),
 });

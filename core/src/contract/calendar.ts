@@ -56,7 +56,7 @@ export const getHostCalendar = route({
   method: "GET",
   path: "/v1/host/properties/:id/calendar",
   summary: "See each night's price, and what takes the nights, from one night to another",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   query: inOrder(object(nightFields)),
   reply: hostCalendar,
@@ -66,7 +66,7 @@ export const blockNights = route({
   method: "POST",
   path: "/v1/host/properties/:id/blocks",
   summary: "Block nights, the last included. 409 names any that are booked or held",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   body: inOrder(object(nightFields)),
 });
@@ -75,7 +75,7 @@ export const unblockNights = route({
   method: "DELETE",
   path: "/v1/host/properties/:id/blocks",
   summary: "Open blocked nights again. 409 names any that are booked",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   query: inOrder(object(nightFields)),
 });
@@ -84,7 +84,7 @@ export const setNightPrices = route({
   method: "PUT",
   path: "/v1/host/properties/:id/night-prices",
   summary: "Price nights, or clear their price with null. 409 names any that are booked",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   body: inOrder(
     object({
@@ -106,7 +106,7 @@ export const setStayRules = route({
   method: "PUT",
   path: "/v1/host/properties/:id/stay-rules",
   summary: "Set minimum stays and days of notice",
-  access: "owner",
+  access: "manage_calendar",
   params: byId,
   body: object({ ...stayRuleFields, seasons: list(seasonMinimum, { max: 24 }) }),
 });

@@ -17,6 +17,8 @@ import { byId, page, pageQuery, route } from "./route";
 import { occasion } from "./terms";
 
 const payoutStatus = oneOf(payoutStatuses);
+/** A co-host gets none of it, and no payout or earning lines either. */
+const ownerPayout = optional(paise);
 const income = object({ thisMonth: paise, allTime: paise });
 
 const dashboard = object({
@@ -54,7 +56,7 @@ const hostRequest = object({
   visitors: integer(),
   occasion: nullable(occasion),
   note: nullable(string()),
-  ownerPayout: paise,
+  ownerPayout,
 });
 export type HostRequest = Infer<typeof hostRequest>;
 
@@ -68,7 +70,7 @@ const historyRow = object({
   checkIn: isoDate,
   checkOut: isoDate,
   slotName: nullable(string()),
-  ownerPayout: paise,
+  ownerPayout,
   payoutStatus: nullable(payoutStatus),
 });
 export type HistoryRow = Infer<typeof historyRow>;
@@ -76,6 +78,7 @@ export type HistoryRow = Infer<typeof historyRow>;
 const hostBooking = object({
   ...bookingFields,
   ...weighedFields,
+  ownerPayout,
   /** Only once the booking is confirmed. */
   contactPhone: nullable(string()),
   /** `total` less the service fee, and what is taken from it, adding up to `ownerPayout`. */
@@ -134,7 +137,7 @@ export const getHostBooking = route({
   method: "GET",
   path: "/v1/host/bookings/:id",
   summary: "Read a booking at your property, with its payout",
-  access: "owner",
+  access: "manage_bookings",
   params: byId,
   reply: hostBooking,
 });

@@ -15,6 +15,7 @@ import {
   string,
 } from "../schema";
 import type { Infer, Schema } from "../schema";
+import { teamRoles } from "../team";
 import { approval, kycStatus, rejection } from "./kyc";
 import { photo, photoLimits } from "./media";
 import { byId, page, pageQuery, route } from "./route";
@@ -57,6 +58,8 @@ const listingRow = object({
   weekdayPrice: paise,
   instantBook: boolean,
   approvedBefore: boolean,
+  /** Yours, in its team. */
+  role: optional(oneOf(teamRoles)),
 });
 export type ListingRow = Infer<typeof listingRow>;
 
@@ -74,7 +77,7 @@ export type Listing = Infer<typeof listing>;
 export const listOwnListings = route({
   method: "GET",
   path: "/v1/host/properties",
-  summary: "List your properties, oldest first",
+  summary: "List the properties that you own or co-host, oldest first",
   access: "account",
   query: object(pageQuery),
   reply: page(listingRow),
@@ -90,7 +93,7 @@ export const createListing = route({
   reply: listing,
 });
 
-const ownListing = { access: "owner", params: byId, reply: listing } as const;
+const ownListing = { access: "edit_listing", params: byId, reply: listing } as const;
 
 export const getListing = route({
   ...ownListing,
@@ -111,7 +114,7 @@ export const deleteDraft = route({
   method: "DELETE",
   path: "/v1/host/properties/:id",
   summary: "Delete a draft",
-  access: "owner",
+  access: "delete_listing",
   params: byId,
 });
 

@@ -82,7 +82,7 @@ export const previewProperty = route({
   method: "GET",
   path: "/v1/host/properties/:id/preview",
   summary: "See your listing as guests will, whatever its status",
-  access: "owner",
+  access: "edit_listing",
   params: byId,
   reply: property,
 });

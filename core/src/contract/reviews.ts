@@ -62,7 +62,7 @@ export const getReviewOfBooking = route({
   method: "GET",
   path: "/v1/host/bookings/:id/review",
   summary: "Read what your guest wrote about a stay, if they have",
-  access: "owner",
+  access: "manage_bookings",
   params: byId,
   reply: reviewIfAny,
 });
@@ -71,7 +71,7 @@ export const replyToReview = route({
   method: "POST",
   path: "/v1/host/reviews/:id/reply",
   summary: "Reply in public to a review of your property, once",
-  access: "owner",
+  access: "manage_bookings",
   params: byId,
   body: object({ text: paragraphs(2, reviewLength.max) }),
   reply: review,

@@ -2,20 +2,39 @@ import { dayMs } from "../dates";
 import { id } from "../fields";
 import { integer, list, nullable, object, optional, string } from "../schema";
 import type { FieldErrors, Infer, Schema } from "../schema";
+import type { Permission } from "../team";
 
-/** Who may call a route. For `guest` and `owner`, anyone else's record is answered as not found. */
+const hosts = "The owner or a co-host of the property concerned.";
+const owner = "The owner of the property concerned.";
+
+const teamRules: Record<Permission, string> = {
+  edit_listing: hosts,
+  manage_calendar: hosts,
+  manage_bookings: hosts,
+  receive_guests: "Anyone in the team of the property concerned.",
+  see_earnings: owner,
+  manage_team: owner,
+  delete_listing: owner,
+};
+
+/**
+ * Who may call a route. One about a property names the permission that it needs there. Another
+ * guest's record, or another team's, is answered as not found.
+ */
 export const accessRules = {
   anyone: "No account is needed.",
   link: "Anyone who holds the secret link.",
   gateway: "Razorpay, proved by its signature.",
   account: "Anyone signed in, for their own data.",
   guest: "The guest whose booking or record it is.",
-  owner: "The owner of the property concerned.",
+  ...teamRules,
   reviewer: "Staff with the reviewer role.",
 } as const;
 
 export type Access = keyof typeof accessRules;
 export type OpenAccess = "anyone" | "link" | "gateway";
+
+export const isPermission = (access: Access): access is Permission => access in teamRules;
 
 export const needsAccount = (access: Access): boolean =>
   access !== "anyone" && access !== "link" && access !== "gateway";

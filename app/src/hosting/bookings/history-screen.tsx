@@ -116,7 +116,7 @@ function BookingCard({ row }: { row: HistoryRow }) {
       </Row>
       <Row gap={2} wrap justify="space-between">
         {isOwn ? <OwnBookingPill /> : standing}
-        {row.ownerPayout > 0 && (
+        {row.ownerPayout !== undefined && row.ownerPayout > 0 && (
           <Text variant="small" color="muted" style={{ marginLeft: "auto" }}>
             You earn <Text variant="strong">{formatRupees(row.ownerPayout)}</Text>
           </Text>

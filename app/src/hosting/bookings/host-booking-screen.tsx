@@ -68,13 +68,15 @@ function Booking({ booking }: { booking: HostBooking }) {
           />
         )}
       </Section>
-      <Section title="Your earnings">
-        <AmountLines
-          lines={booking.earningLines}
-          total={{ label: "You earn", amount: booking.ownerPayout }}
-        />
-        <PayoutCard booking={booking} />
-      </Section>
+      {booking.ownerPayout !== undefined && (
+        <Section title="Your earnings">
+          <AmountLines
+            lines={booking.earningLines}
+            total={{ label: "You earn", amount: booking.ownerPayout }}
+          />
+          <PayoutCard booking={booking} />
+        </Section>
+      )}
       {booking.status === "completed" && <ReviewOfBooking bookingId={id} />}
       <Section
         title="What the guest paid"

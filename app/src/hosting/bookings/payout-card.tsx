@@ -23,7 +23,7 @@ const explanations = {
 
 export function PayoutCard({ booking }: { booking: HostBooking }) {
   const nav = useNav();
-  const { payout, ownerPayout, cancelledBy } = booking;
+  const { payout, ownerPayout = 0, cancelledBy } = booking;
   if (!payout) {
     const when = `We pay your bank on the day after ${cancelledBy ? "check-in" : "check-out"}.`;
     return (

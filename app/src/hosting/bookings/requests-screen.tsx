@@ -78,12 +78,16 @@ function RequestCard({ request, ending, onAnswered }: RequestCardProps) {
       <GuestSummary booking={request} />
       <Divider />
       <Stack>
-        <AmountLine
-          strong
-          label="You earn"
-          hint="The guest has already paid"
-          amount={request.ownerPayout}
-        />
+        {request.ownerPayout === undefined ? (
+          <AmountLine strong label="Booking total" amount={request.total} />
+        ) : (
+          <AmountLine
+            strong
+            label="You earn"
+            hint="The guest has already paid"
+            amount={request.ownerPayout}
+          />
+        )}
         <Button
           variant="link"
           label="See the details"

@@ -23,7 +23,11 @@ export const ownCase = "This case concerns you, so a colleague must handle it.";
 
 /** Every act of staff passes through here, so this is also where a case of one's own is refused. */
 export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
-  if (act.concerns.includes(act.staffId) || (await hasReported(db, act))) throw forbidden(ownCase);
+  const isOwnCase =
+    act.concerns.includes(act.staffId) ||
+    (await hasReported(db, act)) ||
+    (await worksThere(db, act));
+  if (isOwnCase) throw forbidden(ownCase);
   await db
     .insertInto("staffActions")
     .values({ ...act, createdAt: now })
@@ -37,6 +41,19 @@ function hasReported(db: Db, { staffId, subjectId }: StaffAction) {
     .where("reporterId", "=", staffId)
     .where("closedAt", "is", null)
     .where(sql<boolean>`${subjectId} in (property_id::text, review_id::text)`)
+    .executeTakeFirst();
+}
+
+/** The subject is a property whose team they are in, or a booking, review or report of one. */
+function worksThere(db: Db, { staffId, subjectId }: StaffAction) {
+  const idsIn = (table: string) =>
+    sql`select id::text from ${sql.table(table)} where property_id = members.property_id`;
+  const ids = sql.join(["bookings", "reviews", "reports"].map(idsIn), sql` union all `);
+  return db
+    .selectFrom("members")
+    .select("role")
+    .where("userId", "=", staffId)
+    .where(sql<boolean>`(${subjectId} = property_id::text or ${subjectId} in (${ids}))`)
     .executeTakeFirst();
 }
 

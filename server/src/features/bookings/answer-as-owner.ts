@@ -3,12 +3,17 @@ import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { lockProperty } from "../listings/lock-property";
 import { withBooking } from "./booking-rows";
-import type { BookingKey } from "./booking-rows";
 import { ensureOpen, makeMove } from "./make-move";
 import { takenElsewhere } from "./taken-elsewhere";
 
-export function accept(deps: Deps, key: BookingKey, despiteClash = false) {
-  return withBooking(deps, key, async (tx, booking, now) => {
+/** The booking, and the owner or co-host who answers. */
+interface Answer {
+  id: string;
+  actorId: string;
+}
+
+export function accept(deps: Deps, { id, actorId }: Answer, despiteClash = false) {
+  return withBooking(deps, { id }, async (tx, booking, now) => {
     ensureOpen("accept", booking, now);
     if ((await lockProperty(tx, booking.propertyId)).status === "suspended") {
       throw conflict(
@@ -19,17 +24,19 @@ export function accept(deps: Deps, key: BookingKey, despiteClash = false) {
     if (!despiteClash && (await isTakenElsewhere(tx, booking.id))) {
       throw conflict("calendar_clash", "One of your other calendars shows these dates as taken.");
     }
-    return makeMove(tx, booking, "accept", { now });
+    return makeMove(tx, booking, "accept", { now, actorId });
   });
 }
 
 export function turnAway(
   deps: Deps,
-  key: BookingKey,
+  { id, actorId }: Answer,
   move: "reject" | "ownerCancel",
   reason: string,
 ) {
-  return withBooking(deps, key, (tx, booking, now) => makeMove(tx, booking, move, { now, reason }));
+  return withBooking(deps, { id }, (tx, booking, now) =>
+    makeMove(tx, booking, move, { now, actorId, reason }),
+  );
 }
 
 async function isTakenElsewhere(tx: Tx, id: string) {

@@ -1,4 +1,3 @@
-import type { Party } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import { sql } from "kysely";
 import type { Updateable } from "kysely";
@@ -13,15 +12,17 @@ import type { Booking } from "./tables";
 /** A booking with its `Bill`: what its moves are decided on, as `withBooking` hands it over. */
 export type LockedBooking = Awaited<ReturnType<typeof selectBooking>>[number];
 
-/** Names a booking. With a party's id, anyone else's booking is not found. */
-export type BookingKey = { id: string } & Partial<Record<`${Party}Id`, string>>;
+/** Names a booking. With a guest's id, anyone else's booking is not found. */
+export interface BookingKey {
+  id: string;
+  guestId?: string;
+}
 
-export function ensureVisible<Found extends Pick<Booking, "guestId" | "ownerId">>(
+export function ensureVisible<Found extends Pick<Booking, "guestId">>(
   booking: Found | undefined,
-  { guestId = booking?.guestId, ownerId = booking?.ownerId }: BookingKey,
+  { guestId = booking?.guestId }: BookingKey,
 ): Found {
-  if (!booking || booking.guestId !== guestId || booking.ownerId !== ownerId)
-    throw notFound("booking");
+  if (!booking || booking.guestId !== guestId) throw notFound("booking");
   return booking;
 }
 

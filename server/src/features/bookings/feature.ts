@@ -36,7 +36,7 @@ interface BookingCall {
   viewer: Viewer;
 }
 const asGuest = ({ params, viewer }: BookingCall) => ({ id: params.id, guestId: viewer.id });
-const asOwner = ({ params, viewer }: BookingCall) => ({ id: params.id, ownerId: viewer.id });
+const asHost = ({ params, viewer }: BookingCall) => ({ id: params.id, actorId: viewer.id });
 
 export const bookings: Feature = {
   routes: [
@@ -57,10 +57,10 @@ export const bookings: Feature = {
     serve(cancelBooking, (deps, call) =>
       cancelAsGuest(deps, asGuest(call), call.body.expectedRefund),
     ),
-    serve(acceptRequest, (deps, call) => accept(deps, asOwner(call), call.body.despiteClash)),
-    serve(rejectRequest, (deps, call) => turnAway(deps, asOwner(call), "reject", call.body.reason)),
+    serve(acceptRequest, (deps, call) => accept(deps, asHost(call), call.body.despiteClash)),
+    serve(rejectRequest, (deps, call) => turnAway(deps, asHost(call), "reject", call.body.reason)),
     serve(cancelAsOwner, (deps, call) =>
-      turnAway(deps, asOwner(call), "ownerCancel", call.body.reason),
+      turnAway(deps, asHost(call), "ownerCancel", call.body.reason),
     ),
   ],
   urgentSweeps: { pollPayments, settleProvenCharges },

@@ -14,6 +14,8 @@ import { shareOut } from "./share-out";
 
 interface Circumstances {
   now: Date;
+  /** Who made it. Unless given, the guest makes a guest's move, and the owner an owner's. */
+  actorId?: string;
   reason?: string;
   chosenRefund?: Paise;
 }
@@ -23,7 +25,7 @@ export async function makeMove(
   tx: Tx,
   before: LockedBooking,
   name: MoveName,
-  { now, reason, chosenRefund }: Circumstances,
+  { now, actorId = usualActor(name, before), reason, chosenRefund }: Circumstances,
 ): Promise<LockedBooking> {
   ensureOpen(name, before, now);
   const move = moves[name];
@@ -40,7 +42,7 @@ export async function makeMove(
   await updateBooking(tx, booking.id, { ...changes, ownerPayout });
   await tx
     .insertInto("bookingMoves")
-    .values({ bookingId: booking.id, move: name, reason, madeAt: now })
+    .values({ bookingId: booking.id, move: name, actorId, reason, madeAt: now })
     .execute();
   await updateCalendar(tx, booking, move, now);
   await refundPayers(tx, booking.id, { amount: refund, cause: "ended" }, now);
@@ -70,6 +72,11 @@ export function ensureOpen(name: MoveName, booking: LockedBooking, now: Date) {
       ? "The stay has begun, so only our staff can cancel it. Please contact support."
       : "The time for this ran out, and the booking has expired.",
   );
+}
+
+function usualActor(name: MoveName, booking: LockedBooking) {
+  const { by } = moves[name];
+  return by === "guest" || by === "owner" ? booking[`${by}Id`] : undefined;
 }
 
 const sells = ({ from, to }: Move) => from === "pending_payment" && to !== "expired";

@@ -11,6 +11,7 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound, Refusal } from "../../platform/errors";
 import { statement } from "../../platform/statement";
+import { isInTeam } from "../teams/who-may";
 import { enquiryFor, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
 import type { Enquiry, DatedTerms } from "./quote-stay";
 
@@ -31,7 +32,7 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
   const enquiry = enquiryFor(checkout.propertyId, checkout, now);
   const [found] = await selectListingAndHolds(db, { guestId, idempotencyKey, ...enquiry });
   if (!found) throw notFound("property");
-  const { repeat, liveHolds, unpaidHere, ...listing } = found;
+  const { repeat, liveHolds, unpaidHere, inTeam, ...listing } = found;
 
   const requestDigest = idempotencyKey ? digestOf(checkout) : null;
   if (repeat) {
@@ -42,7 +43,7 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
 
   const { stay, bill } = priceIfFree(listing, checkout, now);
   const { total, due } = reckon(bill, now);
-  if (listing.ownerId === guestId) throw forbidden("You can't book your own property.");
+  if (inTeam) throw forbidden("You can't book your own property, or one whose team you are in.");
   ensureTermsAsShown(listing, checkout);
   ensurePartyWelcome(listing, checkout);
   const obstacle = paymentObstacle(due, settings);
@@ -129,5 +130,6 @@ const selectListingAndHolds = statement<Enquiry & Omit<HoldRequest, "checkout">>
   return selectTerms(db, arg)
     .crossJoin(unpaid.as("unpaid"))
     .select(["town", "address", "lat", "lng", "rules", "liveHolds", "unpaidHere"])
+    .select(isInTeam(arg("guestId"), arg("propertyId")).as("inTeam"))
     .select(jsonObjectFrom(repeat).as("repeat"));
 });

@@ -41,7 +41,12 @@ export function refundByStaff(
     ensureRefundable(booking, amount, reckon(booking, now).inHand);
 
     if (cancellation) {
-      await makeMove(tx, booking, cancellation, { now, reason, chosenRefund: amount });
+      await makeMove(tx, booking, cancellation, {
+        now,
+        actorId: staffId,
+        reason,
+        chosenRefund: amount,
+      });
     } else {
       await refundMore(tx, booking, amount, now);
     }
@@ -66,12 +71,12 @@ async function refundMore(tx: Tx, booking: LockedBooking, amount: Paise, now: Da
   const stay = `This is for booking ${booking.reference} at ${booking.propertyName}.`;
   const type = "refund_by_staff";
   await tell(tx, booking, "guest", { type, title: `We are refunding ${refund}`, body: stay }, now);
-  const body = `${stay} Your share is now ${formatRupees(share)}.`;
+  const earnings = `Your share is now ${formatRupees(share)}.`;
   await tell(
     tx,
     booking,
     "owner",
-    { type, title: `We are refunding a guest ${refund}`, body },
+    { type, title: `We are refunding a guest ${refund}`, body: stay, earnings },
     now,
   );
 }

@@ -74,6 +74,8 @@ declare module "../../platform/database" {
       id: Generated<number>;
       bookingId: string;
       move: MoveName;
+      /** Null for a move by the clock, the gateway or a calendar. */
+      actorId: string | null;
       reason: string | null;
       madeAt: Date;
     };

@@ -11,7 +11,7 @@ import { conflict, invalid } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import { FeedFailure } from "../../ports/feeds";
-import { lockOwnProperty } from "../listings/lock-property";
+import { lockProperty } from "../listings/lock-property";
 import { readFeed } from "./ical/read-feed";
 import { readSource, readSync } from "./sources";
 import { storeReading } from "./store-reading";
@@ -21,7 +21,7 @@ import { fetchFeed, readsByClient } from "./sync-feeds";
 export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
   const { db, clock, vault } = deps;
   const { name, address } = call.body;
-  const { ownerId, propertyId, exportPath } = await admit(deps, call);
+  const { propertyId, exportPath } = await admit(deps, call);
   const url = URL.parse(unwrapped(plainly(address)).replace(/^webcals?:/i, "https:"));
   if (!url) throw invalid("address", "Paste the whole link. It starts with https:// or webcal://.");
   if (url.pathname === exportPath) {
@@ -30,7 +30,7 @@ export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
   const reading = await fetchFeed(deps, url.href).catch(refuseAs("address"));
 
   return db.transaction().execute(async (tx) => {
-    const property = await lockOwnProperty(tx, ownerId, propertyId);
+    const property = await lockProperty(tx, propertyId);
     const now = clock.now();
     const others = await tx
       .selectFrom("calendarSources")
@@ -51,18 +51,18 @@ export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
       .returning("id")
       .executeTakeFirstOrThrow();
     await storeReading(tx, property, source.id, reading, now);
-    return readSource(tx, ownerId, source.id);
+    return readSource(tx, source.id);
   });
 }
 
 export async function importFile(deps: Deps, call: Call<typeof importCalendarFile>) {
   const { db, clock } = deps;
-  const { ownerId, propertyId } = await admit(deps, call);
+  const { propertyId } = await admit(deps, call);
   const text = call.rawBody.toString();
   const reading = await readFeed(text, dateInIndia(clock.now())).catch(refuseAs("file"));
 
   return db.transaction().execute(async (tx) => {
-    const property = await lockOwnProperty(tx, ownerId, propertyId);
+    const property = await lockProperty(tx, propertyId);
     const now = clock.now();
     const source = await tx
       .insertInto("calendarSources")
@@ -73,15 +73,15 @@ export async function importFile(deps: Deps, call: Call<typeof importCalendarFil
       .returning("id")
       .executeTakeFirstOrThrow();
     await storeReading(tx, property, source.id, reading, now);
-    return readSource(tx, ownerId, source.id);
+    return readSource(tx, source.id);
   });
 }
 
-/** Fetching and reading are costly, so a stranger and a flood are turned away before either. */
-async function admit(deps: Deps, { viewer, params, client }: Call<typeof getCalendarSync>) {
-  const { exportPath } = await readSync(deps.db, viewer.id, params.id);
+/** Fetching and reading are costly, so a flood is turned away before either. */
+async function admit(deps: Deps, { params, client }: Call<typeof getCalendarSync>) {
+  const { exportPath } = await readSync(deps.db, params.id);
   await countAgainstLimit(deps, readsByClient, client);
-  return { ownerId: viewer.id, propertyId: params.id, exportPath };
+  return { propertyId: params.id, exportPath };
 }
 
 function refuseAs(field: string) {

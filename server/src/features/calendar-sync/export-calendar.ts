@@ -9,7 +9,7 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Download } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
-import { lockOwnProperty } from "../listings/lock-property";
+import { lockProperty } from "../listings/lock-property";
 
 export const exportPathOf = (token: string) => addressOf(getCalendarExport, { params: { token } });
 
@@ -23,9 +23,9 @@ export function exportedUid(propertyId: string, idOrStart: string | Date) {
   return `${hash("sha256", identity).slice(0, 32)}@amrai`;
 }
 
-export const renewExport = ({ db }: Deps, ownerId: string, propertyId: string) =>
+export const renewExport = ({ db }: Deps, propertyId: string) =>
   db.transaction().execute(async (tx) => {
-    await lockOwnProperty(tx, ownerId, propertyId);
+    await lockProperty(tx, propertyId);
     const token = randomBytes(24).toString("base64url");
     await tx
       .insertInto("calendarExports")

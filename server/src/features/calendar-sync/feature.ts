@@ -18,17 +18,13 @@ import { refreshFeedsJob, refreshStaleFeeds, syncDueFeeds, syncNow } from "./syn
 
 export const calendarSync: Feature = {
   routes: [
-    serve(getCalendarSync, ({ db }, { viewer, params }) => readSync(db, viewer.id, params.id)),
+    serve(getCalendarSync, ({ db }, { params }) => readSync(db, params.id)),
     serve(addCalendarFeed, addFeed),
     serve(importCalendarFile, importFile),
     serve(syncCalendarFeed, syncNow),
-    serve(removeCalendarSource, (deps, { viewer, params }) =>
-      removeSource(deps, viewer.id, params.id),
-    ),
+    serve(removeCalendarSource, (deps, { params }) => removeSource(deps, params.id)),
     serve(refreshCalendars, (deps, { params }) => refreshStaleFeeds(deps, params.id)),
-    serve(renewCalendarExport, (deps, { viewer, params }) =>
-      renewExport(deps, viewer.id, params.id),
-    ),
+    serve(renewCalendarExport, (deps, { params }) => renewExport(deps, params.id)),
     serve(getCalendarExport, (deps, { params }) => exportCalendar(deps, params.token)),
   ],
   jobs: [refreshFeedsJob],

@@ -1,9 +1,11 @@
 import type { PersonalData } from "../../platform/feature";
 import { vacate } from "../calendar/occupancy";
-import { sourcesOf } from "./sources";
+import { allSources } from "./sources";
 
 export const calendarSyncData: PersonalData = {
-  collect: async ({ db }, userId) => ({ importedCalendars: await sourcesOf(db, userId).execute() }),
+  collect: async ({ db }, userId) => ({
+    importedCalendars: await allSources(db).where("p.ownerId", "=", userId).execute(),
+  }),
   async erase(tx, userId) {
     const theirs = tx.selectFrom("properties").select("id").where("ownerId", "=", userId);
     await tx.deleteFrom("calendarExports").where("propertyId", "in", theirs).execute();

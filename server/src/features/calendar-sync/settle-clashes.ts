@@ -8,10 +8,10 @@ import { loseHold } from "../bookings/end-hold";
 import { takes } from "../calendar/occupancy";
 import { nightsShared } from "../calendar/occupants";
 import type { LockedProperty } from "../listings/lock-property";
-import { notify } from "../notifications/notify";
+import { notifyTeam } from "../teams/notify-team";
 
 /**
- * Ends the holds that an import overlaps, and tells the owner once of each confirmed stay that it
+ * Ends the holds that an import overlaps, and tells the hosts once of each confirmed stay that it
  * does. A request is left alone: accepting it warns the owner.
  */
 export async function settleClashes(
@@ -31,12 +31,12 @@ export async function settleClashes(
     }
     const nights = formatNights(nightsShared(stay, clashing));
     const alert = {
-      userId: property.ownerId,
+      propertyId: property.id,
+      to: "manage_calendar" as const,
       type: "calendar_clash",
       title: `Possible double booking at ${property.name}`,
       body: `"${source.name}" also has the ${nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.`,
       email: true,
-      topic: "hosting" as const,
       ...(stay.kind === "own"
         ? { link: `/host/own-bookings/${stay.id}` }
         : { link: `/host/bookings/${stay.id}`, bookingId: stay.id }),
@@ -45,7 +45,7 @@ export async function settleClashes(
       .insertInto("clashAlerts")
       .values({ sourceId, stayId: stay.id, during: stay.during, sentAt: now })
       .execute();
-    await notify(tx, alert, now);
+    await notifyTeam(tx, alert, now);
   }
 }
 

@@ -13,7 +13,7 @@ import type { RateLimit } from "../../platform/rate-limits";
 import { FeedFailure } from "../../ports/feeds";
 import { lockProperty } from "../listings/lock-property";
 import type { LockedProperty } from "../listings/lock-property";
-import { notify } from "../notifications/notify";
+import { notifyTeam } from "../teams/notify-team";
 import { readFeed } from "./ical/read-feed";
 import { readSource } from "./sources";
 import { storeReading } from "./store-reading";
@@ -38,13 +38,13 @@ export const fetchFeed = async ({ feeds, clock }: Deps, address: string) =>
 
 export async function syncNow(
   deps: Deps,
-  { viewer, client, params: { id } }: Call<typeof syncCalendarFeed>,
+  { client, params: { id } }: Call<typeof syncCalendarFeed>,
 ) {
-  const { site } = await readSource(deps.db, viewer.id, id);
+  const { site } = await readSource(deps.db, id);
   if (site === null) throw conflict("not_a_feed", "To update a file, upload it again.");
   await countAgainstLimit(deps, readsByClient, client);
   await syncFeed(deps, id);
-  return readSource(deps.db, viewer.id, id);
+  return readSource(deps.db, id);
 }
 
 /** All feeds share this one background task, so slow sites can't crowd out refunds and mail. */
@@ -117,7 +117,7 @@ async function syncFeed(deps: Deps, id: string, triedBy?: Date) {
   });
 }
 
-/** Tells the owner once, and again only if the feed has worked in between. */
+/** Tells the hosts once, and again only if the feed has worked in between. */
 async function alertIfStalled(tx: Tx, property: LockedProperty, id: string, now: Date) {
   const feed = await tx
     .updateTable("calendarSources")
@@ -129,13 +129,13 @@ async function alertIfStalled(tx: Tx, property: LockedProperty, id: string, now:
     .executeTakeFirst();
   if (!feed) return;
   const alert = {
-    userId: property.ownerId,
+    propertyId: property.id,
+    to: "manage_calendar" as const,
     type: "calendar_stalled",
     title: `A calendar has stopped syncing at ${property.name}`,
     body: `We haven't been able to read "${feed.name}" for ${stalledAfterHours} hours, so nights sold there since are still on sale here. Check its link.`,
     link: `/host/listings/${property.id}/calendar-sync`,
     email: true,
-    topic: "hosting" as const,
   };
-  await notify(tx, alert, now);
+  await notifyTeam(tx, alert, now);
 }

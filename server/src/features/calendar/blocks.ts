@@ -10,15 +10,15 @@ import { occupy } from "./occupancy";
 import { nightsShared } from "./occupants";
 
 /** On a date that a slot has partly taken, it closes the rest. */
-export const block = (deps: Deps, ownerId: string, propertyId: string, nights: Nights) =>
-  editNights(deps, ownerId, propertyId, nights, async (tx, taken, now) => {
+export const block = (deps: Deps, propertyId: string, nights: Nights) =>
+  editNights(deps, propertyId, nights, async (tx, taken, now) => {
     const period = periodOf(nights);
     refuseBooked(eachNight(nights), whollyBooked(nights, taken), nightsShared(period, taken.holds));
     for (const rest of restOf(period, taken.stays)) await blockPeriod(tx, propertyId, rest, now);
   });
 
-export const unblock = (deps: Deps, ownerId: string, propertyId: string, nights: Nights) =>
-  editNights(deps, ownerId, propertyId, nights, async (tx, taken, now) => {
+export const unblock = (deps: Deps, propertyId: string, nights: Nights) =>
+  editNights(deps, propertyId, nights, async (tx, taken, now) => {
     refuseBooked(eachNight(nights), whollyBooked(nights, taken));
     const opened = periodAround(nights);
     for (const rest of restOf(await liftBlocks(tx, propertyId, opened), [opened])) {

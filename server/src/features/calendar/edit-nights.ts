@@ -5,22 +5,16 @@ import type { Nights } from "@amrai/core/nights";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
-import { lockOwnProperty } from "../listings/lock-property";
+import { lockProperty } from "../listings/lock-property";
 import { readEntries } from "./entries";
 
 export type Taken = Record<"stays" | "holds", Awaited<ReturnType<typeof readEntries>>>;
 type Edit = (tx: Tx, taken: Taken, now: Date) => Promise<void>;
 
 /** Runs an owner's edit under the property's lock, and tells it what guests have of its nights. */
-export function editNights(
-  { db, clock }: Deps,
-  ownerId: string,
-  propertyId: string,
-  nights: Nights,
-  edit: Edit,
-) {
+export function editNights({ db, clock }: Deps, propertyId: string, nights: Nights, edit: Edit) {
   return db.transaction().execute(async (tx) => {
-    await lockOwnProperty(tx, ownerId, propertyId);
+    await lockProperty(tx, propertyId);
     const now = clock.now();
     const today = dateInIndia(now);
     if (nights.from < today) throw invalid("from", "Nights that have passed can't be changed.");

@@ -14,18 +14,10 @@ import { readCalendar } from "./read-calendar";
 
 export const calendar: Feature = {
   routes: [
-    serve(getHostCalendar, (deps, { viewer, params, query }) =>
-      readCalendar(deps, viewer.id, params.id, query),
-    ),
-    serve(blockNights, (deps, { viewer, params, body }) => block(deps, viewer.id, params.id, body)),
-    serve(unblockNights, (deps, { viewer, params, query }) =>
-      unblock(deps, viewer.id, params.id, query),
-    ),
-    serve(setNightPrices, (deps, { viewer, params, body }) =>
-      priceNights(deps, viewer.id, params.id, body),
-    ),
-    serve(setStayRules, (deps, { viewer, params, body }) =>
-      changeStayRules(deps, viewer.id, params.id, body),
-    ),
+    serve(getHostCalendar, (deps, { params, query }) => readCalendar(deps, params.id, query)),
+    serve(blockNights, (deps, { params, body }) => block(deps, params.id, body)),
+    serve(unblockNights, (deps, { params, query }) => unblock(deps, params.id, query)),
+    serve(setNightPrices, (deps, { params, body }) => priceNights(deps, params.id, body)),
+    serve(setStayRules, (deps, { params, body }) => changeStayRules(deps, params.id, body)),
   ],
 };

@@ -10,11 +10,10 @@ import { nightsShared } from "./occupants";
 
 export function priceNights(
   deps: Deps,
-  ownerId: string,
   propertyId: string,
   { price, weekdays, skipBooked, ...nights }: RequestOf<typeof setNightPrices>["body"],
 ) {
-  return editNights(deps, ownerId, propertyId, nights, async (tx, { stays }) => {
+  return editNights(deps, propertyId, nights, async (tx, { stays }) => {
     const booked = nightsShared(periodOf(nights), stays);
     const chosen = eachNight(nights).filter((date) => weekdays?.includes(weekdayOf(date)) ?? true);
     if (chosen.length === 0) throw invalid("weekdays", "None of these nights is on a chosen day.");

@@ -11,20 +11,9 @@ import { entriesIn, presentEntry } from "./entries";
 import type { Question } from "./occupancy";
 import { customPrices } from "./custom-prices";
 
-export async function readCalendar(
-  { db, clock }: Deps,
-  ownerId: string,
-  propertyId: string,
-  nights: Nights,
-) {
+export async function readCalendar({ db, clock }: Deps, propertyId: string, nights: Nights) {
   const now = clock.now();
-  const [row] = await selectCalendar(db, {
-    ownerId,
-    propertyId,
-    now,
-    ...nights,
-    ...periodOf(nights),
-  });
+  const [row] = await selectCalendar(db, { propertyId, now, ...nights, ...periodOf(nights) });
   if (!row) throw notFound("property");
   const custom = new Map(row.customPrices);
   return {
@@ -40,7 +29,7 @@ export async function readCalendar(
   };
 }
 
-const selectCalendar = statement<Question & Nights & { ownerId: string }>()((db, arg) =>
+const selectCalendar = statement<Question & Nights>()((db, arg) =>
   db
     .selectFrom("properties as p")
     .select((eb) => [
@@ -57,6 +46,5 @@ const selectCalendar = statement<Question & Nights & { ownerId: string }>()((db,
       }).as("entries"),
       customPrices(sql`p.id`, arg("from"), arg("to")).as("customPrices"),
     ])
-    .where("id", "=", arg("propertyId"))
-    .where("ownerId", "=", arg("ownerId")),
+    .where("id", "=", arg("propertyId")),
 );

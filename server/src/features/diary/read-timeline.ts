@@ -8,24 +8,26 @@ import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { entriesIn, presentEntry } from "../calendar/entries";
+import { whoMay } from "../teams/who-may";
 
 export async function readTimeline(
   { db, clock }: Deps,
-  ownerId: string,
+  userId: string,
   { from, ...query }: PageQuery & { from: IsoDate },
 ) {
   const start = pageStart(query, "asc");
   const period = periodOfNights(from, addDays(from, timelineNights));
-  const rows = await selectRows(db, { ownerId, now: clock.now(), ...period, ...start });
+  const rows = await selectRows(db, { userId, now: clock.now(), ...period, ...start });
   return toPage(rows, start, "createdAt", (row) => ({
     ...row,
     entries: row.entries.map(presentEntry),
   }));
 }
 
-const selectRows = statement<Period & PageStart & { ownerId: string; now: Date }>()((db, arg) =>
+const selectRows = statement<Period & PageStart & { userId: string; now: Date }>()((db, arg) =>
   db
     .selectFrom("properties as p")
+    .innerJoin(whoMay("manage_calendar"), "member.propertyId", "p.id")
     .select((eb) => [
       "id",
       "name",
@@ -37,7 +39,7 @@ const selectRows = statement<Period & PageStart & { ownerId: string; now: Date }
         now: arg("now"),
       }).as("entries"),
     ])
-    .where("ownerId", "=", arg("ownerId"))
+    .where("member.userId", "=", arg("userId"))
     .where("status", "<>", "draft")
     .$call(onePage(arg, "asc", "createdAt", "id")),
 );

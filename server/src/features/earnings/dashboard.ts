@@ -4,6 +4,7 @@ import { sum } from "@amrai/core/money";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
+import { whoMay } from "../teams/who-may";
 
 const chartMonths = 12;
 const mostStalledShown = 5;
@@ -48,8 +49,9 @@ const selectStalledCalendars = statement<{ ownerId: string }>()((db, arg) =>
   db
     .selectFrom("calendarSources as s")
     .innerJoin("properties as p", "p.id", "s.propertyId")
-    .select(["s.id", "s.name", "propertyId", "p.name as propertyName"])
-    .where("p.ownerId", "=", arg("ownerId"))
+    .innerJoin(whoMay("manage_calendar"), "member.propertyId", "p.id")
+    .select(["s.id", "s.name", "s.propertyId", "p.name as propertyName"])
+    .where("member.userId", "=", arg("ownerId"))
     .where(sql<boolean>`stalled`)
     .orderBy("s.syncedAt")
     .limit(mostStalledShown),
@@ -74,7 +76,7 @@ const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>(
     union all
     select 'debt', null, amount from owner_debts where owner_id = ${arg("ownerId")}
     union all
-    select 'requests', null, count(*) from bookings
-    where owner_id = ${arg("ownerId")} and status = 'requested' and expires_at > ${arg("now")}
+    select 'requests', null, count(*) from bookings join ${whoMay("manage_bookings")} using (property_id)
+    where user_id = ${arg("ownerId")} and status = 'requested' and expires_at > ${arg("now")}
   `,
 );

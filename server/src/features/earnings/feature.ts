@@ -18,7 +18,7 @@ export const earnings: Feature = {
     serve(getDashboard, (deps, { viewer }) => dashboardOf(deps, viewer.id)),
     serve(listRequests, (deps, { viewer, query }) => requestsTo(deps, viewer.id, query)),
     serve(listHostBookings, (deps, { viewer, query }) => historyOf(deps, viewer.id, query)),
-    serve(getHostBooking, (deps, { viewer, params }) => hostBooking(deps, viewer.id, params.id)),
+    serve(getHostBooking, (deps, { member, params }) => hostBooking(deps, member, params.id)),
     serve(getStatement, (deps, { viewer, query }) => statementOf(deps, viewer.id, query)),
   ],
 };

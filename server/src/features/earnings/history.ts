@@ -3,20 +3,24 @@ import type { RequestOf } from "@amrai/core/contract/route";
 import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { sql } from "kysely";
+import type { Expression } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { Order, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { isBookingsOwn } from "../payouts/payout-rows";
+import { whoMay } from "../teams/who-may";
 
 type Filters = RequestOf<typeof listHostBookings>["query"];
-type Args = Filters & PageStart & { ownerId: string; today: IsoDate };
+type Args = Filters & PageStart & { userId: string; today: IsoDate };
 
-export async function historyOf({ db, clock }: Deps, ownerId: string, filters: Filters) {
+export async function historyOf({ db, clock }: Deps, userId: string, filters: Filters) {
   const { order, read } = tabs[filters.tab ?? "upcoming"];
   const start = pageStart(filters, order);
-  const rows = await read(db, { ...filters, ...start, ownerId, today: dateInIndia(clock.now()) });
-  return toPage(rows, start, "startsAt", (row) => row);
+  const rows = await read(db, { ...filters, ...start, userId, today: dateInIndia(clock.now()) });
+  return toPage(rows, start, "startsAt", (row) =>
+    row.isOwn ? row : { ...row, ownerPayout: undefined, payoutStatus: null },
+  );
 }
 
 const tabs = {
@@ -29,12 +33,14 @@ function tabOf(order: Order, statuses: string) {
   const read = statement<Args>()((_, arg) => {
     const firstPage = sql`order by starts_at ${sql.raw(order)}, id ${sql.raw(order)} limit ${arg("rows")}`;
     const wanted = sql`
-      owner_id = ${arg("ownerId")} and status ${sql.raw(statuses)}
+      owner_id = reach.owner_id and (reach.is_own or property_id = any(reach.property_ids))
+      and status ${sql.raw(statuses)}
       and (starts_at, id) ${sql.raw(order === "asc" ? ">" : "<")} (${arg("at")}, ${arg("id")})
       and (${arg("propertyId")}::uuid is null or property_id = ${arg("propertyId")})
-      and (${arg("payout")}::text is null or is_paid_out = (${arg("payout")} = 'paid'))`;
+      and (${arg("payout")}::text is null or reach.is_own and is_paid_out = (${arg("payout")} = 'paid'))`;
 
-    return sql<HistoryRow & { startsAt: Date }>`
+    return sql<HistoryRow & { startsAt: Date; isOwn: boolean }>`
+      select stay.*, reach.is_own from ${reachOf(arg("userId"))} as reach, lateral (
       (select * from (
         select b.id, 'amrai' as source, b.owner_id, property_id, property_name, guest.name as guest_name,
                b.status, check_in, check_out, starts_at, slot_name, owner_payout, payouts.status as payout_status,
@@ -53,7 +59,14 @@ function tabOf(order: Order, statuses: string) {
                null::boolean as is_paid_out
         from own_bookings o join properties on properties.id = property_id
       ) as own where ${wanted} ${firstPage})
-      ${firstPage}`;
+      ) as stay ${firstPage}`;
   });
   return { order, read };
 }
+
+/** Bookings are indexed by owner, so a page is read for each owner whom the person works with. */
+const reachOf = (userId: Expression<string>) => sql`(
+  select owner_id, owner_id = ${userId} as is_own, array_agg(id) as property_ids
+  from properties join ${whoMay("manage_bookings")} on property_id = id
+  where user_id = ${userId} group by owner_id
+)`;

@@ -1,7 +1,9 @@
 import { isOpen } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
+import { may } from "@amrai/core/team";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
+import type { Member } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
@@ -11,8 +13,8 @@ import { phoneConfirmed } from "./requests";
 
 type GuestAndPayout = Awaited<ReturnType<typeof selectGuestAndPayout>>[number];
 
-export async function hostBooking(deps: Deps, ownerId: string, id: string) {
-  const booking = await readBooking(deps, { id, ownerId });
+export async function hostBooking(deps: Deps, { role }: Member, id: string) {
+  const booking = await readBooking(deps, { id });
   const [more] = await selectGuestAndPayout(deps.db, { id });
   // A hold that was never paid is the guest's business alone.
   if (!more) throw notFound("booking");
@@ -29,6 +31,7 @@ export async function hostBooking(deps: Deps, ownerId: string, id: string) {
     actions: (["accept", "reject", "ownerCancel"] as const)
       .filter((move) => isOpen(move, booking, now))
       .filter((move) => move !== "accept" || more.listingStatus !== "suspended"),
+    ...(!may(role, "see_earnings") && { ownerPayout: undefined, earningLines: [], payout: null }),
   };
 }
 

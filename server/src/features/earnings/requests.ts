@@ -1,3 +1,4 @@
+import { may } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
@@ -6,26 +7,32 @@ import { statement } from "../../platform/statement";
 import { summaryColumns } from "../bookings/list-trips";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { coverOf } from "../listings/cover";
+import { whoMay } from "../teams/who-may";
 
 /** Of a booking joined to its guest in `users`. */
 export const phoneConfirmed = sql<boolean>`
   users.phone_confirmed and users.phone is not distinct from bookings.contact_phone
 `.as("phoneConfirmed");
 
-export async function requestsTo({ db, clock }: Deps, ownerId: string, page: PageQuery) {
+export async function requestsTo({ db, clock }: Deps, userId: string, page: PageQuery) {
   const start = pageStart(page, "asc");
-  const rows = await selectRequests(db, { ...start, ownerId, now: clock.now() });
-  return toPage(rows, start, "expiresAt", (row) => ({ ...row, cover: coverOf(row) }));
+  const rows = await selectRequests(db, { ...start, userId, now: clock.now() });
+  return toPage(rows, start, "expiresAt", (row) => ({
+    ...row,
+    cover: coverOf(row),
+    ownerPayout: may(row.role, "see_earnings") ? row.ownerPayout : undefined,
+  }));
 }
 
-const selectRequests = statement<PageStart & { ownerId: string; now: Date }>()((db, arg) =>
+const selectRequests = statement<PageStart & { userId: string; now: Date }>()((db, arg) =>
   db
     .selectFrom("bookings")
+    .innerJoin(whoMay("manage_bookings"), "member.propertyId", "bookings.propertyId")
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users", "users.id", "bookings.guestId")
-    .select([...summaryColumns, "visitors", "occasion", "note", "ownerPayout"])
+    .select([...summaryColumns, "visitors", "occasion", "note", "ownerPayout", "role"])
     .select(["users.name as guestName", phoneConfirmed, takenElsewhere])
-    .where("bookings.ownerId", "=", arg("ownerId"))
+    .where("member.userId", "=", arg("userId"))
     .where("bookings.status", "=", sql.lit("requested"))
     .where("expiresAt", ">", arg("now"))
     .$call(onePage(arg, "asc", "expiresAt", "bookings.id"))

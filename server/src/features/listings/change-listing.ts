@@ -2,9 +2,9 @@ import { holdsApproval } from "@amrai/core/listing";
 import type { Updateable } from "kysely";
 import type { Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { lockOwnProperty } from "./lock-property";
+import { lockProperty } from "./lock-property";
 import { readListing } from "./read-listing";
-import type { OwnListing, StoredListing } from "./read-listing";
+import type { StoredListing } from "./read-listing";
 
 export type Columns = Updateable<Tables["properties"]>;
 
@@ -15,10 +15,10 @@ type Change = (
   tx: Tx,
 ) => Promise<Columns | undefined> | Columns | undefined;
 
-/** Makes an owner's change under the property's lock, and gives the listing as it then stands. */
-export function changeListing({ db, clock }: Deps, { ownerId, id }: OwnListing, change: Change) {
+/** Makes a host's change under the property's lock, and gives the listing as it then stands. */
+export function changeListing({ db, clock }: Deps, id: string, change: Change) {
   return db.transaction().execute(async (tx) => {
-    await lockOwnProperty(tx, ownerId, id);
+    await lockProperty(tx, id);
     const listing = await readListing(tx, id);
     return saveColumns(tx, listing, await change(listing, clock.now(), tx));
   });

@@ -2,7 +2,7 @@ import type { Deps } from "../../platform/deps";
 import { logStaffAction } from "../audit/log-staff-action";
 import { ensureStillAsRead } from "../kyc/decision";
 import type { Decision } from "../kyc/decision";
-import { notify } from "../notifications/notify";
+import { notifyTeam } from "../teams/notify-team";
 import { copyForApproval } from "./approved-copy";
 import { saveColumns } from "./change-listing";
 import { lockProperty } from "./lock-property";
@@ -23,7 +23,7 @@ export function decideListing({ db, clock }: Deps, { staffId, id, version, reaso
 
     await saveColumns(tx, listing, columns);
     const link = `/host/listings/${id}`;
-    await notify(tx, { ...notice, userId: ownerId, link, topic: "hosting", email: true }, now);
+    await notifyTeam(tx, { ...notice, propertyId: id, to: "edit_listing", link, email: true }, now);
   });
 }
 

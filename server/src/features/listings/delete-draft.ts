@@ -1,15 +1,14 @@
 import { DatabaseFailure } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
-import { lockOwnProperty } from "./lock-property";
+import { lockProperty } from "./lock-property";
 import { removeAllPhotos } from "./photos";
-import type { OwnListing } from "./read-listing";
 
 const foreignKeyViolation = "23503";
 
-export function deleteDraft({ db }: Deps, { ownerId, id }: OwnListing) {
+export function deleteDraft({ db }: Deps, id: string) {
   return db.transaction().execute(async (tx) => {
-    const { status } = await lockOwnProperty(tx, ownerId, id);
+    const { status } = await lockProperty(tx, id);
     if (status !== "draft") throw conflict("not_draft", "Only a draft can be deleted.");
     await removeAllPhotos(tx, [id]);
     await tx.deleteFrom("properties").where("id", "=", id).execute().catch(refuseIfInUse);

@@ -12,7 +12,7 @@ import { approximatePosition } from "./approximate-position";
 import { backToReview, changeListing, saveColumns } from "./change-listing";
 import type { Columns } from "./change-listing";
 import { readListing } from "./read-listing";
-import type { OwnListing, StoredListing } from "./read-listing";
+import type { StoredListing } from "./read-listing";
 
 const newListings: RateLimit = {
   name: "new-listings",
@@ -37,8 +37,8 @@ export async function createListing(deps: Deps, ownerId: string, edit: ListingEd
   });
 }
 
-export const editListing = (deps: Deps, own: OwnListing, edit: ListingEdit) =>
-  changeListing(deps, own, (listing, now) => editedColumns(listing, edit, now));
+export const editListing = (deps: Deps, id: string, edit: ListingEdit) =>
+  changeListing(deps, id, (listing, now) => editedColumns(listing, edit, now));
 
 function editedColumns(listing: StoredListing, edit: ListingEdit, now: Date): Columns | undefined {
   const edited = { ...listing, ...edit };

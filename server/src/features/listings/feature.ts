@@ -1,15 +1,13 @@
 import * as api from "@amrai/core/contract/listings";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
-import type { Viewer } from "../../platform/http/endpoint";
 import { decideListing } from "./decide-listing";
 import { deleteDraft } from "./delete-draft";
 import { createListing, editListing } from "./edit-listing";
 import { listOwnListings } from "./list-own-listings";
 import { setPaused } from "./pause-listing";
 import { addPhoto, orderPhotos, removePhoto } from "./photos";
-import { readOwnListing } from "./read-listing";
-import type { OwnListing } from "./read-listing";
+import { readListing } from "./read-listing";
 import { listListingQueue } from "./review-queue";
 import { submitListing } from "./submit-listing";
 
@@ -19,15 +17,15 @@ export const listings: Feature = {
       listOwnListings(deps, viewer.id, query),
     ),
     serve(api.createListing, (deps, { viewer, body }) => createListing(deps, viewer.id, body)),
-    serve(api.getListing, ({ db }, call) => readOwnListing(db, own(call))),
-    serve(api.editListing, (deps, call) => editListing(deps, own(call), call.body)),
-    serve(api.deleteDraft, (deps, call) => deleteDraft(deps, own(call))),
-    serve(api.addPhoto, (deps, call) => addPhoto(deps, own(call), call.file, call.body)),
-    serve(api.removePhoto, (deps, call) => removePhoto(deps, own(call), call.params.photoId)),
-    serve(api.orderPhotos, (deps, call) => orderPhotos(deps, own(call), call.body.photoIds)),
-    serve(api.submitListing, (deps, call) => submitListing(deps, own(call))),
-    serve(api.pauseListing, (deps, call) => setPaused(deps, own(call), true)),
-    serve(api.resumeListing, (deps, call) => setPaused(deps, own(call), false)),
+    serve(api.getListing, ({ db }, call) => readListing(db, call.params.id)),
+    serve(api.editListing, (deps, call) => editListing(deps, call.params.id, call.body)),
+    serve(api.deleteDraft, (deps, call) => deleteDraft(deps, call.params.id)),
+    serve(api.addPhoto, (deps, call) => addPhoto(deps, call.member, call.file, call.body)),
+    serve(api.removePhoto, (deps, call) => removePhoto(deps, call.params.id, call.params.photoId)),
+    serve(api.orderPhotos, (deps, call) => orderPhotos(deps, call.params.id, call.body.photoIds)),
+    serve(api.submitListing, (deps, call) => submitListing(deps, call.member)),
+    serve(api.pauseListing, (deps, call) => setPaused(deps, call.params.id, true)),
+    serve(api.resumeListing, (deps, call) => setPaused(deps, call.params.id, false)),
 
     serve(api.listListingQueue, (deps, { viewer, query }) =>
       listListingQueue(deps, viewer.id, query),
@@ -40,7 +38,3 @@ export const listings: Feature = {
     ),
   ],
 };
-
-function own({ viewer, params }: { viewer: Viewer; params: { id: string } }): OwnListing {
-  return { ownerId: viewer.id, id: params.id };
-}

@@ -33,12 +33,6 @@ export async function lockProperty(tx: Tx, id: string) {
   return property;
 }
 
-export async function lockOwnProperty(tx: Tx, ownerId: string, id: string) {
-  const property = await lockProperty(tx, id);
-  if (property.ownerId !== ownerId) throw notFound("property");
-  return property;
-}
-
 const lockAndRead = statement<{ id: string }>()((db, arg) =>
   db.selectFrom("properties").select(termColumns).where("id", "=", arg("id")).forNoKeyUpdate(),
 );

@@ -2,10 +2,9 @@ import { holdsApproval } from "@amrai/core/listing";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { changeListing } from "./change-listing";
-import type { OwnListing } from "./read-listing";
 
-export const setPaused = (deps: Deps, own: OwnListing, paused: boolean) =>
-  changeListing(deps, own, (listing) => {
+export const setPaused = (deps: Deps, id: string, paused: boolean) =>
+  changeListing(deps, id, (listing) => {
     if (!holdsApproval(listing.status)) {
       throw conflict("not_approved", "Only an approved listing can be paused or resumed.");
     }

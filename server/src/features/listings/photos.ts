@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound, Refusal } from "../../platform/errors";
+import type { Member } from "../../platform/http/endpoint";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
@@ -12,8 +13,7 @@ import { removePhotos } from "../media/remove-files";
 import { storePhoto } from "../media/store-photo";
 import { backToReview, changeListing } from "./change-listing";
 import type { Columns } from "./change-listing";
-import { readOwnListing } from "./read-listing";
-import type { OwnListing, StoredListing } from "./read-listing";
+import type { StoredListing } from "./read-listing";
 
 const uploads: RateLimit = {
   name: "photo-uploads",
@@ -27,12 +27,11 @@ interface UploadTerms {
   keepApproval?: boolean;
 }
 
-export async function addPhoto(deps: Deps, own: OwnListing, file: Buffer, terms: UploadTerms) {
-  await readOwnListing(deps.db, own);
-  await countAgainstLimit(deps, uploads, own.ownerId);
+export async function addPhoto(deps: Deps, member: Member, file: Buffer, terms: UploadTerms) {
+  await countAgainstLimit(deps, uploads, member.userId);
   const photo = await storePhoto(deps, file);
   try {
-    return await attachPhoto(deps, own, photo, terms);
+    return await attachPhoto(deps, member.propertyId, photo, terms);
   } catch (error) {
     // After any other failure the row may have been committed, so its files must stay.
     if (error instanceof Refusal) await removePhotos(deps.db, [photo.id]);
@@ -40,8 +39,8 @@ export async function addPhoto(deps: Deps, own: OwnListing, file: Buffer, terms:
   }
 }
 
-export const removePhoto = (deps: Deps, own: OwnListing, photoId: string) =>
-  changeListing(deps, own, async (listing, now, tx) => {
+export const removePhoto = (deps: Deps, propertyId: string, photoId: string) =>
+  changeListing(deps, propertyId, async (listing, now, tx) => {
     const kept = listing.photos.filter(({ id }) => id !== photoId);
     if (kept.length === listing.photos.length) throw notFound("photo");
     if (kept.length < photoCount.min && !awaitsSubmission(listing.status)) {
@@ -55,8 +54,8 @@ export const removePhoto = (deps: Deps, own: OwnListing, photoId: string) =>
     return arrange(tx, listing, kept, now);
   });
 
-export const orderPhotos = (deps: Deps, own: OwnListing, photoIds: string[]) =>
-  changeListing(deps, own, (listing, now, tx) => {
+export const orderPhotos = (deps: Deps, propertyId: string, photoIds: string[]) =>
+  changeListing(deps, propertyId, (listing, now, tx) => {
     const ordered = photoIds.flatMap((id) => listing.photos.filter((photo) => photo.id === id));
     // A photo that has arrived since the owner looked keeps its place at the end.
     const photos = [...new Set([...ordered, ...listing.photos])];
@@ -79,13 +78,13 @@ export async function removeAllPhotos(tx: Tx, propertyIds: string[]) {
 
 function attachPhoto(
   deps: Deps,
-  own: OwnListing,
+  propertyId: string,
   photo: StoredPhoto,
   { uploadKey, keepApproval }: UploadTerms,
 ) {
-  return changeListing(deps, own, async (listing, now, tx) => {
-    await lockAccount(tx, own.ownerId);
-    if (uploadKey && (await hasUpload(tx, own.id, uploadKey))) {
+  return changeListing(deps, propertyId, async (listing, now, tx) => {
+    await lockAccount(tx, listing.ownerId);
+    if (uploadKey && (await hasUpload(tx, propertyId, uploadKey))) {
       await removePhotos(tx, [photo.id]);
       return undefined;
     }
@@ -101,7 +100,7 @@ function attachPhoto(
     }
     await tx
       .insertInto("photos")
-      .values({ ...photo, propertyId: own.id, position, uploadKey })
+      .values({ ...photo, propertyId, position, uploadKey })
       .execute();
     return arrange(tx, listing, [...listing.photos, photo], now);
   });

@@ -10,13 +10,7 @@ import { unfinishedSteps } from "./unfinished-steps";
 
 export type StoredListing = Awaited<ReturnType<typeof readListing>>;
 
-/** A listing as its owner asks for it. */
-export interface OwnListing {
-  ownerId: string;
-  id: string;
-}
-
-/** The whole listing, private parts included: for its owner and for reviewers. */
+/** The whole listing, private parts included: for its hosts and for reviewers. */
 export async function readListing(db: Db, id: string) {
   const [row] = await selectListing(db, { id });
   if (!row) throw notFound("property");
@@ -27,12 +21,6 @@ export async function readListing(db: Db, id: string) {
     // No edit can leave a listing unfinished once it has been submitted.
     unfinishedSteps: awaitsSubmission(row.status) ? unfinishedSteps(row) : [],
   };
-}
-
-export async function readOwnListing(db: Db, { ownerId, id }: OwnListing) {
-  const listing = await readListing(db, id);
-  if (listing.ownerId !== ownerId) throw notFound("property");
-  return listing;
 }
 
 const selectListing = statement<{ id: string }>()((db, arg) =>

@@ -3,6 +3,7 @@ import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
+import { isInTeam } from "../teams/who-may";
 import { coverOf } from "./cover";
 
 export async function listListingQueue({ db }: Deps, staffId: string, query: PageQuery) {
@@ -21,7 +22,7 @@ const selectPage = statement<PageStart & { staffId: string }>()((db, arg) =>
       sql<boolean>`approved_copy is not null`.as("approvedBefore"),
     ])
     .where("status", "=", sql.lit("in_review"))
-    .where("ownerId", "<>", arg("staffId"))
+    .where((eb) => eb.not(isInTeam(arg("staffId"), eb.ref("p.id"))))
     .$call(onePage(arg, "asc", "submittedAt", "p.id"))
     .$narrowType<{ submittedAt: Date }>(),
 );

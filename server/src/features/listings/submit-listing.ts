@@ -2,12 +2,12 @@ import { awaitsSubmission } from "@amrai/core/listing";
 import { wizardStepNames } from "@amrai/core/listing-fields";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
+import type { Member } from "../../platform/http/endpoint";
 import { isKycVerified } from "../kyc/read-kyc";
 import { changeListing } from "./change-listing";
-import type { OwnListing } from "./read-listing";
 
-export const submitListing = (deps: Deps, own: OwnListing) =>
-  changeListing(deps, own, async ({ status, unfinishedSteps }, now, tx) => {
+export const submitListing = (deps: Deps, { propertyId, role }: Member) =>
+  changeListing(deps, propertyId, async ({ ownerId, status, unfinishedSteps }, now, tx) => {
     if (status === "in_review") return undefined;
     if (!awaitsSubmission(status))
       throw conflict("already_reviewed", "This listing has already been reviewed.");
@@ -15,10 +15,12 @@ export const submitListing = (deps: Deps, own: OwnListing) =>
       const steps = unfinishedSteps.map((step) => wizardStepNames[step]).join(", ");
       throw conflict("unfinished", `Finish these steps first: ${steps}.`);
     }
-    if (!(await isKycVerified(tx, own.ownerId))) {
+    if (!(await isKycVerified(tx, ownerId))) {
       throw conflict(
         "kyc_required",
-        "Complete your KYC first. You can submit this listing once it is verified.",
+        role === "owner"
+          ? "Complete your KYC first. You can submit this listing once it is verified."
+          : "You can submit this listing once the owner's KYC is verified.",
       );
     }
     return { status: "in_review", submittedAt: now };

@@ -14,16 +14,10 @@ import { edit, record } from "./save-own-booking";
 
 export const ownBookings: Feature = {
   routes: [
-    serve(recordOwnBooking, (deps, { viewer, params, body }) =>
-      record(deps, viewer.id, params.id, body),
-    ),
-    serve(getOwnBooking, ({ db }, { viewer, params }) => readOwnBooking(db, viewer.id, params.id)),
-    serve(editOwnBooking, (deps, { viewer, params, body }) =>
-      edit(deps, viewer.id, params.id, body),
-    ),
-    serve(markOwnBalance, (deps, { viewer, params, body }) =>
-      markBalance(deps, viewer.id, params.id, body.paid),
-    ),
-    serve(cancelOwnBooking, (deps, { viewer, params }) => cancel(deps, viewer.id, params.id)),
+    serve(recordOwnBooking, (deps, { params, body }) => record(deps, params.id, body)),
+    serve(getOwnBooking, ({ db }, { params }) => readOwnBooking(db, params.id)),
+    serve(editOwnBooking, (deps, { params, body }) => edit(deps, params.id, body)),
+    serve(markOwnBalance, (deps, { params, body }) => markBalance(deps, params.id, body.paid)),
+    serve(cancelOwnBooking, (deps, { params }) => cancel(deps, params.id)),
   ],
 };

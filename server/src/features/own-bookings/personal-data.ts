@@ -1,10 +1,13 @@
 import type { PersonalData } from "../../platform/feature";
 import { vacate } from "../calendar/occupancy";
-import { ownBookingsOf } from "./read-own-booking";
+import { allOwnBookings } from "./read-own-booking";
 
 export const ownBookingsData: PersonalData = {
   collect: async ({ db }, userId) => ({
-    ownBookings: await ownBookingsOf(db, userId).orderBy("startsAt").execute(),
+    ownBookings: await allOwnBookings(db)
+      .where("b.ownerId", "=", userId)
+      .orderBy("startsAt")
+      .execute(),
   }),
   // None of their money passed through us, so our accounts need no trace of them.
   async erase(tx, userId) {

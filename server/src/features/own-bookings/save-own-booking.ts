@@ -9,19 +9,14 @@ import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { occupy, vacate } from "../calendar/occupancy";
 import { nightsShared, occupantsOf } from "../calendar/occupants";
-import { lockOwnProperty } from "../listings/lock-property";
+import { lockProperty } from "../listings/lock-property";
 import { lockOwnBooking, readOwnBooking } from "./read-own-booking";
 
 export const maxOwnNights = 180;
 
-export function record(
-  { db, clock }: Deps,
-  ownerId: string,
-  propertyId: string,
-  details: OwnBookingDetails,
-) {
+export function record({ db, clock }: Deps, propertyId: string, details: OwnBookingDetails) {
   return db.transaction().execute(async (tx) => {
-    const { slots } = await lockOwnProperty(tx, ownerId, propertyId);
+    const { ownerId, slots } = await lockProperty(tx, propertyId);
     const now = clock.now();
     const booking = { id: randomUUID(), propertyId, ...dateColumns(plan(slots, details, now)) };
     await takeNights(tx, booking, now);
@@ -29,13 +24,13 @@ export function record(
       .insertInto("ownBookings")
       .values({ ...booking, ...guestColumns(details), ownerId, createdAt: now })
       .execute();
-    return readOwnBooking(tx, ownerId, booking.id);
+    return readOwnBooking(tx, booking.id);
   });
 }
 
-export function edit({ db, clock }: Deps, ownerId: string, id: string, details: OwnBookingDetails) {
+export function edit({ db, clock }: Deps, id: string, details: OwnBookingDetails) {
   return db.transaction().execute(async (tx) => {
-    const { property, booking } = await lockOwnBooking(tx, ownerId, id);
+    const { property, booking } = await lockOwnBooking(tx, id);
     if (booking.status === "cancelled") {
       throw conflict("cancelled", "This booking is cancelled. Record a new one.");
     }
@@ -50,7 +45,7 @@ export function edit({ db, clock }: Deps, ownerId: string, id: string, details: 
       await update.set(dates).execute();
     }
     await update.set(guestColumns(details)).execute();
-    return readOwnBooking(tx, ownerId, id);
+    return readOwnBooking(tx, id);
   });
 }
 

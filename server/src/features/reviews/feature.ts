@@ -14,11 +14,7 @@ export const reviews: Feature = {
     serve(api.getOwnReview, (deps, { viewer, params }) =>
       readReviewOfBooking(deps, { id: params.id, guestId: viewer.id }),
     ),
-    serve(api.getReviewOfBooking, (deps, { viewer, params }) =>
-      readReviewOfBooking(deps, { id: params.id, ownerId: viewer.id }),
-    ),
-    serve(api.replyToReview, (deps, { viewer, params, body }) =>
-      replyToReview(deps, viewer.id, params.id, body.text),
-    ),
+    serve(api.getReviewOfBooking, (deps, { params }) => readReviewOfBooking(deps, params)),
+    serve(api.replyToReview, (deps, { params, body }) => replyToReview(deps, params.id, body.text)),
   ],
 };

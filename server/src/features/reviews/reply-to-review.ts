@@ -1,13 +1,12 @@
 import type { Deps } from "../../platform/deps";
-import { conflict, notFound } from "../../platform/errors";
+import { conflict } from "../../platform/errors";
 import { notify } from "../notifications/notify";
 import { lockReview } from "./lock-review";
 import { publicColumns } from "./read-reviews";
 
-export function replyToReview({ db, clock }: Deps, ownerId: string, id: string, reply: string) {
+export function replyToReview({ db, clock }: Deps, id: string, reply: string) {
   return db.transaction().execute(async (tx) => {
     const review = await lockReview(tx, id);
-    if (review.ownerId !== ownerId) throw notFound("review");
     const replied = await tx
       .updateTable("reviews")
       .set({ reply })
@@ -17,7 +16,7 @@ export function replyToReview({ db, clock }: Deps, ownerId: string, id: string, 
       .where("hidden", "is", false)
       .returning(publicColumns)
       .executeTakeFirst();
-    if (!replied) throw conflict("reply_closed", "This review has your reply, or was removed.");
+    if (!replied) throw conflict("reply_closed", "This review has a reply, or was removed.");
 
     const notice = {
       userId: review.guestId,

@@ -6,7 +6,7 @@ import { conflict } from "../../platform/errors";
 import { lockAccount } from "../accounts/lock-account";
 import { withBooking } from "../bookings/booking-rows";
 import type { BookingKey, LockedBooking } from "../bookings/booking-rows";
-import { notify } from "../notifications/notify";
+import { notifyTeam } from "../teams/notify-team";
 import { publicColumns } from "./read-reviews";
 import { recountRating } from "./recount-rating";
 
@@ -24,7 +24,7 @@ export function writeReview(deps: Deps, key: BookingKey, written: { stars: numbe
     if (!review) throw conflict("already_reviewed", "You have already reviewed this stay.");
 
     await recountRating(tx, propertyId);
-    await notify(tx, noticeToOwner(booking, written.stars), now);
+    await notifyTeam(tx, noticeToHosts(booking, written.stars), now);
     return review;
   });
 }
@@ -43,11 +43,11 @@ async function signatureOf(tx: Tx, guestId: string) {
   return firstName((await guest.executeTakeFirstOrThrow()).name);
 }
 
-function noticeToOwner({ id, ownerId, propertyName }: LockedBooking, stars: number) {
+function noticeToHosts({ id, propertyId, propertyName }: LockedBooking, stars: number) {
   return {
-    userId: ownerId,
+    propertyId,
+    to: "manage_bookings",
     type: "review_received",
-    topic: "hosting",
     title: `A guest gave you ${counted(stars, "star")}`,
     body: `Read the new review of ${propertyName}, and reply if you wish.`,
     bookingId: id,

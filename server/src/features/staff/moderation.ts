@@ -6,9 +6,9 @@ import type { StaffRequest } from "../audit/log-staff-action";
 import { loseHoldsAt } from "../bookings/end-hold";
 import type { LockedProperty } from "../listings/lock-property";
 import { liftSuspension, suspendListing } from "../listings/suspension";
-import { notify } from "../notifications/notify";
 import type { Notice } from "../notifications/notify";
 import { wakePayouts } from "../payouts/pursue-payout";
+import { notifyTeam } from "../teams/notify-team";
 
 export function suspend({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
@@ -16,7 +16,7 @@ export function suspend({ db, clock }: Deps, { id, ...who }: StaffRequest) {
     const now = clock.now();
     await logStaffAction(tx, { ...who, ...about(listing), action: "Suspended the listing" }, now);
     await loseHoldsAt(tx, id, now);
-    await tellOwner(tx, listing, now, {
+    await tellHosts(tx, listing, now, {
       type: "listing_suspended",
       title: `${listing.name} is suspended`,
       body: "Guests can't book it and its payouts are held for now, but its bookings stand. Open the listing to see why.",
@@ -37,7 +37,7 @@ export function reinstate({ db, clock }: Deps, { id, ...who }: StaffRequest) {
     const action = "Lifted the listing's suspension";
     await logStaffAction(tx, { ...who, ...about(listing), action }, now);
     await wakePayouts(tx, { propertyId: id }, now);
-    await tellOwner(tx, listing, now, {
+    await tellHosts(tx, listing, now, {
       type: "listing_reinstated",
       title: `${listing.name} is no longer suspended`,
       body: afterSuspension[listing.status] ?? "It still needs changes. Open it to see which.",
@@ -49,12 +49,12 @@ function about({ id, ownerId }: LockedProperty) {
   return { subjectId: id, concerns: [ownerId] };
 }
 
-function tellOwner(
+function tellHosts(
   tx: Tx,
-  { id, ownerId }: LockedProperty,
+  { id }: LockedProperty,
   now: Date,
   notice: Pick<Notice, "type" | "title" | "body">,
 ) {
   const link = `/host/listings/${id}`;
-  return notify(tx, { ...notice, userId: ownerId, link, topic: "hosting", email: true }, now);
+  return notifyTeam(tx, { ...notice, propertyId: id, to: "edit_listing", link, email: true }, now);
 }

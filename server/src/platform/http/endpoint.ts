@@ -3,6 +3,7 @@ import type { Readable } from "node:stream";
 import type { Role } from "@amrai/core/contract/accounts";
 import type { OpenAccess, ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
 import type { Instant } from "@amrai/core/dates";
+import type { Permission, TeamRole } from "@amrai/core/team";
 import type { Deps } from "../deps";
 
 /** Whoever is signed in on a request. */
@@ -10,6 +11,13 @@ export interface Viewer {
   id: string;
   signInId: string;
   roles: Role[];
+}
+
+/** Someone in a property's team. */
+export interface Member {
+  userId: string;
+  propertyId: string;
+  role: TeamRole;
 }
 
 /** The reply of a route that `produces` a file. With a `filename`, browsers save it. */
@@ -32,6 +40,7 @@ export type Call<R extends Route> = RequestOf<R> & {
   /** The caller's network address, for rate limits. */
   client: string;
 } & (R["access"] extends OpenAccess ? unknown : { viewer: Viewer }) &
+  (R["access"] extends Permission ? { member: Member } : unknown) &
   (R extends { upload: object } ? { file: Buffer } : unknown) &
   (R extends { rawBody: object } ? { rawBody: Buffer; rawHeaders: IncomingHttpHeaders } : unknown);
 

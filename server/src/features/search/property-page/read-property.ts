@@ -13,9 +13,9 @@ export async function readProperty({ db }: Deps, id: string) {
   return present(row);
 }
 
-export async function readPreview({ db }: Deps, ownerId: string, id: string) {
+export async function readPreview({ db }: Deps, id: string) {
   const [row] = await selectProperty(db, { id });
-  if (row?.ownerId !== ownerId) throw notFound("property");
+  if (!row) throw notFound("property");
   return present(row);
 }
 
@@ -37,7 +37,7 @@ const selectProperty = sharedRead<{ id: string }>({ id: "uuid" })((db, arg) =>
   db
     .selectFrom("properties as p")
     .innerJoin("users as host", "host.id", "p.ownerId")
-    .select(["p.id", "ownerId", "status", "p.name", "type", "description", "host.name as hostName"])
+    .select(["p.id", "status", "p.name", "type", "description", "host.name as hostName"])
     .select(["town", "district", "state", "approxLat", "approxLng", "amenities", "rules"])
     .select(["bedrooms", "bathrooms", "baseGuests", "maxGuests", "maxVisitors"])
     .select(["weekdayPrice", "weekendPrice", "cleaningFee", "extraGuestFee", "visitorFee"])

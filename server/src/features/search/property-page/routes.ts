@@ -6,5 +6,5 @@ import { readPreview, readProperty } from "./read-property";
 export const propertyPageRoutes = [
   serve(getProperty, (deps, { params }) => readProperty(deps, params.id)),
   serve(getAvailability, (deps, { params }) => readAvailability(deps, params.id)),
-  serve(previewProperty, (deps, { viewer, params }) => readPreview(deps, viewer.id, params.id)),
+  serve(previewProperty, (deps, { params }) => readPreview(deps, params.id)),
 ];

@@ -1,0 +1,31 @@
+import { orElse } from "./or-else";
+
+export const teamRoleNames = orElse("Team member", {
+  owner: "Owner",
+  co_host: "Co-host",
+  caretaker: "Caretaker",
+} as const);
+
+export type TeamRole = keyof typeof teamRoleNames;
+export const teamRoles = Object.keys(teamRoleNames) as TeamRole[];
+
+const hosts = ["owner", "co_host"] as const;
+
+const table = {
+  edit_listing: hosts,
+  manage_calendar: hosts,
+  /** Requests, changes, cancellations, reviews and messages. */
+  manage_bookings: hosts,
+  receive_guests: [...hosts, "caretaker"],
+  see_earnings: ["owner"],
+  manage_team: ["owner"],
+  delete_listing: ["owner"],
+} as const satisfies Record<string, readonly TeamRole[]>;
+
+export type Permission = keyof typeof table;
+
+/** Who in a property's team may do what there. */
+export const permissions: Record<Permission, readonly TeamRole[]> = table;
+
+export const may = (role: TeamRole, permission: Permission): boolean =>
+  permissions[permission].includes(role);

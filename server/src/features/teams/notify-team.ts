@@ -1,0 +1,32 @@
+import { may } from "@amrai/core/team";
+import type { Permission } from "@amrai/core/team";
+import type { Db } from "../../platform/database";
+import { statement } from "../../platform/statement";
+import { notify } from "../notifications/notify";
+import type { Notice } from "../notifications/notify";
+import { whoMay } from "./who-may";
+
+export interface TeamNotice extends Omit<Notice, "userId"> {
+  propertyId: string;
+  /** It goes to each member who has this permission. */
+  to: Permission;
+  /** Sentences about the owner's money, which follow the body for the owner alone. */
+  earnings?: string;
+}
+
+/** Its topic is `hosting` unless given. */
+export async function notifyTeam(db: Db, teamNotice: TeamNotice, now: Date) {
+  const { propertyId, to, earnings, ...notice } = teamNotice;
+  for (const { userId, role } of await selectTeam(db, { propertyId })) {
+    if (!may(role, to)) continue;
+    const body = earnings && may(role, "see_earnings") ? `${notice.body} ${earnings}` : notice.body;
+    await notify(db, { topic: "hosting", ...notice, userId, body }, now);
+  }
+}
+
+const selectTeam = statement<{ propertyId: string }>()((db, arg) =>
+  db
+    .selectFrom(whoMay("receive_guests"))
+    .select(["userId", "role"])
+    .where("propertyId", "=", arg("propertyId")),
+);
