@@ -74,6 +74,7 @@ export async function attendToList(world: World) {
   const { bookingId } = item;
   const kind = kindsByHand[name];
   if (kind) world.model.byHand.push({ kind, bookingId, amount: amount!, at: world.now });
+  if (name === "liftSuspension") world.model.listings.find((it) => it.id === id)!.suspended = false;
   if (name.endsWith("Loss")) {
     followDecision(world.model.bookingsById.get(bookingId!)!, id, name === "absorbLoss");
   }

@@ -1,4 +1,5 @@
 import { getDashboard, getHostBooking } from "@amrai/core/contract/earnings";
+import { deleteMe } from "@amrai/core/contract/privacy";
 import { describe, expect, it } from "vitest";
 import * as stays from "../../../../test/support/bookings";
 import { useDesk } from "../../../../test/support/desk";
@@ -48,7 +49,7 @@ describe("a refund from Razorpay's dashboard", () => {
     expect(await desk.itemsOn(booking)).toEqual([]);
   });
 
-  it("costs the owner nothing if Amrai bears it", async () => {
+  it("costs the owner nothing if Amrai bears it, even one who has left by then", async () => {
     const booking = await book(1);
     await market.razorpay.refundInDashboard(booking.paymentId!);
     await stayAndPayOut(booking);
@@ -57,6 +58,8 @@ describe("a refund from Razorpay's dashboard", () => {
       "The owner earns ₹0.00 if they share the loss, and ₹29,700.00 if Amrai bears it.",
     );
 
+    await scene.owner.call(deleteMe);
+    await market.advance(60);
     await decide(booking, "absorbLoss");
     expect(payoutsFor(market, booking)).toEqual([["processed", share]]);
     expect(await balances(market, booking)).toEqual({ bank: -share, revenue: share });

@@ -1,6 +1,8 @@
 import { after, dayMs } from "@amrai/core/dates";
 import { reversibleDays } from "@amrai/core/payouts";
 import type { Db } from "../../platform/database";
+import { leastPayout } from "./debts";
+import { hasUndecidedLoss } from "./stops";
 
 /** True while any stay has yet to earn, any money is owed, or a payout could still come back. */
 export async function needsBankDetails(db: Db, ownerId: string, now: Date): Promise<boolean> {
@@ -15,12 +17,23 @@ export async function needsBankDetails(db: Db, ownerId: string, now: Date): Prom
     .select("id")
     .where("ownerId", "=", ownerId)
     .where((eb) => eb("status", "<>", "paid").or("checkAt", "is not", null));
-  // A transfer that repeated a payout has no row of its own, but can come back too.
+  // A repeat of a payout is not asked about again, but can come back too.
   const justSent = db
     .selectFrom("ledgerEntries")
     .select((eb) => eb.ref("ownerId").$notNull().as("id"))
     .where("ownerId", "=", ownerId)
     .where("kind", "in", ["payout", "payout_repeated"])
     .where("postedAt", ">", after(now, -reversibleDays * dayMs));
-  return (await toEarn.unionAll(toPay).unionAll(justSent).limit(1).execute()).length > 0;
+  const inCredit = db
+    .selectFrom("ownerDebts")
+    .select("ownerId as id")
+    .where("ownerId", "=", ownerId)
+    .where("amount", "<=", -leastPayout);
+  const mayEarn = db
+    .selectFrom("users")
+    .select("id")
+    .where("id", "=", ownerId)
+    .where(hasUndecidedLoss(ownerId));
+  const reasons = toEarn.unionAll([toPay, justSent, inCredit, mayEarn]);
+  return (await reasons.limit(1).execute()).length > 0;
 }

@@ -8,6 +8,7 @@ import { pursuitOf, queueTransfer } from "../transfers/pursue-transfer";
 import { addToDebt, leastPayout } from "./debts";
 import { insertPayout } from "./payout-rows";
 import { payouts } from "./payouts";
+import { hasUndecidedLoss } from "./stops";
 
 export const pursuePayout = pursuitOf(payouts);
 
@@ -61,6 +62,8 @@ export async function payOwnersCredits(deps: Deps) {
     .selectFrom("ownerDebts")
     .select(["ownerId as id", "bookingId"])
     .where("amount", "<=", (eb) => eb.lit(-leastPayout))
+    // After a restore, a credit can be a deduction for a refund that staff have yet to explain.
+    .where((eb) => eb.not(hasUndecidedLoss(eb.ref("ownerDebts.ownerId"))))
     .orderBy("since")
     .limit(sweepBatch)
     .execute();

@@ -29,6 +29,12 @@ export const payoutStops = sql<PayoutStop[]>`array_remove(array[${sql.join(
 
 export const isPayoutHeld = sql<boolean>`cardinality(${payoutStops}) > 0`;
 
+/** Staff's decision may yet raise or lower what this owner has earned. */
+export const hasUndecidedLoss = (ownerId: unknown) => sql<boolean>`exists (
+  select from refunds join payments on payments.id = refunds.payment_id
+  join bookings on bookings.id = payments.booking_id
+  where refunds.unexplained > 0 and bookings.owner_id = ${ownerId})`;
+
 /** The owner has no verified bank account, so RazorpayX can send them nothing. */
 export const isUnbanked = sql<boolean>`not exists (
   select from kyc where kyc.user_id = payouts.owner_id and kyc.status = 'verified')`;

@@ -70,6 +70,25 @@ it("makes a debt of a payout for a stay that the restored books never earn", asy
   expect(await desk.itemsOn(booking)).toMatchObject([{ kind: "debt", amount: share }]);
 });
 
+it("does not send an owner what a lost payout had kept back for their debt", async () => {
+  const [first, second] = [await book(1), await book(8)];
+  await stays.completeStay(market, first);
+  await stays.sendPayouts(market);
+  const sent = await loseInARestore(async () => {
+    await desk.act(
+      { name: "refundAsStaff", id: first.id },
+      { amount: 1000_00, expectedRefunded: 0 },
+    );
+    await stays.completeStay(market, second);
+    await stays.sendPayouts(market);
+  });
+  await passDays();
+  await desk.act(await desk.offered(first, "shareLoss"));
+  await market.advance(3);
+  expect(sentSoFar()).toBe(sent);
+  expect(await scene.owner.call(getDashboard)).toMatchObject({ debt: 0, pendingPayouts: 0 });
+});
+
 it("moves no money after a start until Razorpay's books have been read", async () => {
   const { faults } = market.razorpay;
   const booking = await book(30);
