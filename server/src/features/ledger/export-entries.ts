@@ -74,7 +74,7 @@ function entriesAfter(db: Db, { from, to, ownerId }: Extract, lastId: number) {
     .selectFrom("ledgerEntries as entry")
     .leftJoin("bookings", "bookings.id", "entry.bookingId")
     .select(["entry.id", "kind", "debit", "credit", "amount", "sourceId", datedAt.as("datedAt")])
-    .select(["reference", "propertyName", "checkIn", "checkOut"])
+    .select(["bankReference", "reference", "propertyName", "checkIn", "checkOut"])
     .where("entry.id", ">", lastId);
   if (from) query = query.where(datedAt, ">=", instantAt(from, "00:00"));
   if (to) query = query.where(datedAt, "<", instantAt(addDays(to, 1), "00:00"));

@@ -52,6 +52,7 @@ it("posts fees and settlements, so that both balances match the statements of an
     revenue: total - share,
   });
   const [{ settlement_utr }] = market.razorpay.books.lines.values();
+  expect(await desk.staff.call(getLedger)).toContain(settlement_utr);
   expect(await desk.attention("difference")).toEqual([]);
 });
 

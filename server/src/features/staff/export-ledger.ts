@@ -13,6 +13,7 @@ export function exportLedger(deps: Deps, period: { from?: IsoDate; to?: IsoDate 
       "Amount (₹)": ({ rupees }) => rupees,
       Source: ({ sourceId }) => sourceId,
       Number: ({ id }) => String(id),
+      "Bank reference": ({ bankReference }) => bankReference,
     },
   );
 }

@@ -63,6 +63,7 @@ describe.each(["Refund", "Payout"])("%s that has failed", (kind) => {
     const { amount, attempts } = await read();
     expect(attempts).toMatchObject([{ status: "failed" }, { way: "hand", ...proof }]);
     expect((await balances(market, booking)).bank).toBe(-amount);
+    expect(await desk.staff.call(getLedger)).toContain(proof.bankReference);
     for (const q of [attempts[0].gatewayId, proof.bankReference.toLowerCase()]) {
       const { items } = await desk.staff.call(findBookings, { query: { q } });
       expect(items, q).toMatchObject([{ id: booking.id }]);
