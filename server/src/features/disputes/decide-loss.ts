@@ -46,6 +46,7 @@ async function decideLoss(deps: Deps, { id, ...who }: StaffRequest, how: "shared
 
     const notice = {
       type: "loss_decided",
+      to: "see_earnings" as const,
       title: `${loss} went back to a guest`,
       body:
         `This is for booking ${booking.reference} at ${booking.propertyName}. ` +

@@ -77,6 +77,7 @@ async function tellOwner(tx: Tx, id: string, { amount }: GatewayDispute, now: Da
   if (!booking.soldAt || booking.cancellationFee === 0) return;
   const notice = {
     type: "payment_disputed",
+    to: "see_earnings" as const,
     title: `A guest has disputed ${formatRupees(amount)} with their bank`,
     body:
       `This is for booking ${booking.reference} at ${booking.propertyName}. We will answer the ` +
