@@ -81,7 +81,7 @@ test(
     await expectAccessible(page);
 
     await press(page, "Download statement");
-    await page.getByRole("radio", { name: "Everything" }).click();
+    await page.getByRole("tab", { name: "Everything" }).click();
     const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Download")]);
     expect(await readFile(await download.path(), "utf8")).toContain(stays[0].reference);
   },

@@ -26,3 +26,4 @@ export const payoutStopTexts = {
 } as const;
 
 export type PayoutStop = keyof typeof payoutStopTexts;
+export const payoutStopNames = Object.keys(payoutStopTexts) as PayoutStop[];

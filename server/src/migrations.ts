@@ -12,6 +12,7 @@ import { groupsMigration } from "./features/groups/migration";
 import { kycMigration } from "./features/kyc/migration";
 import { ledgerMigration } from "./features/ledger/migration";
 import { listingsMigration } from "./features/listings/migration";
+import { phoneIndexMigration } from "./features/listings/phone-index-migration";
 import { notificationsMigration } from "./features/notifications/migration";
 import { ownBookingsMigration } from "./features/own-bookings/migration";
 import { paymentsMigration } from "./features/payments/migration";
@@ -64,4 +65,5 @@ export const migrations: Migrations = {
   "029-agreements": agreementsMigration,
   "030-transfers": transfersMigration,
   "031-teams": teamsMigration,
+  "032-listing-phones": phoneIndexMigration,
 };

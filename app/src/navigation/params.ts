@@ -56,7 +56,8 @@ export interface ScreenParams {
   ListingPartyRules: { id: string };
   ListingAddOns: { id: string };
   ReviewQueue: { tab?: string; open?: string };
-  StaffDesk: { part?: string; tab?: string; open?: string };
+  StaffDesk: { part?: string; tab?: string; open?: string; listing?: string };
+  Ledger: object;
 }
 
 export type ScreenName = keyof ScreenParams;

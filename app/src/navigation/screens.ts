@@ -100,6 +100,7 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
   },
   ListingAddOns: { path: "host/listings/:id/add-ons", title: "Add-ons", access: "account" },
   ReviewQueue: { path: "staff/reviews", title: "Staff desk", access: "reviewer" },
+  Ledger: { path: "staff/ledger", title: "Ledger", access: "reviewer" },
   StaffDesk: { path: "staff", title: "Staff desk", access: "reviewer" },
 };
 

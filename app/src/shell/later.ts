@@ -44,6 +44,7 @@ import { OwnBookingScreen } from "../hosting/own-bookings/own-booking-screen";
 import { TodayScreen } from "../hosting/today/today-screen";
 import type { ScreenName, ScreenParams } from "../navigation/params";
 import { DeskAtReviews, DeskScreen } from "../staff/desk/desk-screen";
+import { LedgerScreen } from "../staff/desk/ledger-screen";
 
 export { FilterSheet } from "../guest/explore/filter-sheet";
 export { readSearch } from "../guest/explore/read-search";
@@ -105,5 +106,6 @@ export const laterScreens: {
   ListingPartyRules: () => PartyRulesScreen,
   ListingAddOns: () => AddOnsScreen,
   ReviewQueue: () => DeskAtReviews,
+  Ledger: () => LedgerScreen,
   StaffDesk: () => DeskScreen,
 };

@@ -1,5 +1,5 @@
 import { id, instant, isoDate, paise } from "../fields";
-import { payoutStatuses } from "../payouts";
+import { payoutStatuses, payoutStopNames } from "../payouts";
 import {
   boolean,
   integer,
@@ -26,6 +26,7 @@ const dashboard = object({
   earnings: income,
   /** The last twelve months of `earnings`, oldest first, each by its first day. */
   months: list(object({ month: isoDate, amount: paise })),
+  /** Each in the month in which it becomes the owner's, as on their statement. */
   cancellations: income,
   ownBookings: income,
   /** What the confirmed stays ahead will earn. */
@@ -33,6 +34,8 @@ const dashboard = object({
   pendingPayouts: paise,
   /** The part of `pendingPayouts` that a bank has refused or returned. */
   failedPayouts: paise,
+  /** The part of `pendingPayouts` that Amrai is holding. */
+  heldPayouts: paise,
   /** From refunds made after a payout; it is taken from the next ones. */
   debt: paise,
   pendingRequests: integer(),
@@ -72,6 +75,7 @@ const historyRow = object({
   slotName: nullable(string()),
   ownerPayout,
   payoutStatus: nullable(payoutStatus),
+  payoutHeld: boolean,
 });
 export type HistoryRow = Infer<typeof historyRow>;
 
@@ -90,6 +94,10 @@ const hostBooking = object({
       deducted: paise,
       /** Why a payout that is due has not left. */
       waitingFor: nullable(oneOf(["staff", "bank_details"])),
+      /** Why it is held, when it waits for staff. */
+      stops: list(oneOf(payoutStopNames)),
+      /** What would reach the bank if it left now, where a debt makes that less than `amount`. */
+      afterDebt: nullable(paise),
       bankReference: nullable(string()),
       paidAt: nullable(instant),
     }),

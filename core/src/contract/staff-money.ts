@@ -1,7 +1,6 @@
 import { amount, id, instant, isoDate, line, paise, reason } from "../fields";
 import { accounts, correctableAccounts } from "../ledger";
-import { payoutStatuses, payoutStopTexts } from "../payouts";
-import type { PayoutStop } from "../payouts";
+import { payoutStatuses, payoutStopNames } from "../payouts";
 import { boolean, list, nullable, object, oneOf, optional } from "../schema";
 import { refined, skippable, string } from "../schema";
 import { byId, route } from "./route";
@@ -43,7 +42,40 @@ export const casePayout = object({
   debt: paise,
   held: boolean,
   /** Why it is held. */
-  stops: list(oneOf(Object.keys(payoutStopTexts) as PayoutStop[])),
+  stops: list(oneOf(payoutStopNames)),
+});
+
+export const caseDispute = object({
+  id: string(),
+  paymentId: string(),
+  amount: paise,
+  status: oneOf(["open", "under_review", "won", "lost", "closed"]),
+  reason: nullable(string()),
+  respondBy: instant,
+});
+
+export const previewStaffRefund = route({
+  method: "GET",
+  path: "/v1/staff/bookings/:id/refund",
+  summary: "What a refund by staff would leave the owner with",
+  access: "reviewer",
+  params: byId,
+  query: object({ amount: amount() }),
+  reply: object({
+    ownerPayout: paise,
+    /** What the owner has had already, and would owe back. */
+    ownerOwes: paise,
+  }),
+});
+
+export const getPayoutAccount = route({
+  method: "GET",
+  path: "/v1/staff/payouts/:id/account",
+  summary:
+    "The verified bank account to which a failed payout is paid by hand. Each opening is logged",
+  access: "reviewer",
+  params: byId,
+  reply: object({ holder: string(), accountNumber: string(), ifsc: string() }),
 });
 
 export const getBalances = route({

@@ -1,30 +1,43 @@
 import { id, instant, line, paise } from "../fields";
 import { listingStatuses } from "../listing";
-import { boolean, integer, list, nullable, object, oneOf, skippable, string } from "../schema";
+import {
+  boolean,
+  integer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  setOf,
+  skippable,
+  string,
+} from "../schema";
 import type { Infer } from "../schema";
 import { bookingFields, bookingSummaryFields } from "./bookings";
 import { statementPeriod } from "./earnings";
 import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 import { openActions as actions } from "./staff-actions";
-import { casePayout, caseRefund } from "./staff-money";
+import { caseDispute, casePayout, caseRefund } from "./staff-money";
 
 export type OpenActions = Infer<typeof actions>;
 
+const attentionKind = oneOf([
+  "refund",
+  "payout",
+  "payment",
+  "job",
+  "difference",
+  "report",
+  "dispute",
+  "loss",
+  "debt",
+  "suspension",
+]);
+
 const attentionItem = object({
   id,
-  kind: oneOf([
-    "refund",
-    "payout",
-    "payment",
-    "job",
-    "difference",
-    "report",
-    "dispute",
-    "loss",
-    "debt",
-    "suspension",
-  ]),
+  kind: attentionKind,
   title: string(),
   /** Names the booking, payment or listing that it is about. */
   subject: nullable(string()),
@@ -34,6 +47,8 @@ const attentionItem = object({
   bookingId: nullable(id),
   propertyId: nullable(id),
   since: instant,
+  /** When it is too late to act, as with a dispute that is not answered. */
+  deadline: nullable(instant),
   actions,
 });
 export type AttentionItem = Infer<typeof attentionItem>;
@@ -60,6 +75,8 @@ const bookingCase = object({
   guest: person,
   owner: person,
   contactPhone: nullable(string()),
+  /** The listing's own number, which reaches an owner who has none in their profile. */
+  listingPhone: nullable(string()),
   orderId: string(),
   /** What is left to refund of the booking's own payment. */
   refundable: paise,
@@ -68,6 +85,11 @@ const bookingCase = object({
   payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
   refunds: list(caseRefund),
   payout: nullable(casePayout),
+  disputes: list(caseDispute),
+  /** What to tell the bank about the booking. Empty unless it has a dispute. */
+  evidence: list(object({ heading: string(), lines: list(string()) })),
+  /** Its losses, differences and owner's debt that wait for staff. */
+  decisions: list(attentionItem),
   review: nullable(
     object({
       stars: integer(),
@@ -115,8 +137,8 @@ const lookUp = object({ q: skippable(line(1, 254)), ...pageQuery });
 export const listAttention = route({
   ...forStaff,
   path: "/v1/staff/attention",
-  summary: "What needs a person, oldest first",
-  query: object(pageQuery),
+  summary: "What needs a person, oldest first: all of it, or only some kinds",
+  query: object({ kind: optional(setOf(attentionKind, 10)), ...pageQuery }),
   reply: page(attentionItem),
 });
 

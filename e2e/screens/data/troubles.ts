@@ -2,7 +2,7 @@ import { submitKyc } from "@amrai/core/contract/kyc";
 import { sendReport } from "@amrai/core/contract/reports";
 import { listReviews } from "@amrai/core/contract/reviews";
 import { findBookings, getBookingCase } from "@amrai/core/contract/staff";
-import { staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
+import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
 import { after, dayMs } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { sql } from "kysely";
@@ -27,6 +27,12 @@ export async function makeTrouble(market: BrowserMarketplace, world: Guests) {
   const stray = await market.deps.payments.createOrder({ amount: rupees(5100), receipt: "stray" });
   await market.razorpay.pay(stray.id);
 
+  const bookAhead = (days: number) =>
+    book(market, guest, world.palace, { ...nightsFrom(market, days), acceptsRules: true });
+  const [disputed, refundedOutside] = [await bookAhead(130), await bookAhead(140)];
+  await market.razorpay.openDispute(disputed.paymentId!);
+  await market.razorpay.refundInDashboard(refundedOutside.paymentId!, { amount: rupees(50_000) });
+
   market.razorpay.faults.refunds = "refuse";
   async function failRefund(daysAhead: number) {
     const stay = { ...nightsFrom(market, daysAhead), acceptsRules: true };
@@ -43,7 +49,16 @@ export async function makeTrouble(market: BrowserMarketplace, world: Guests) {
   });
   await applicant.call(submitKyc, { body: kycForm, file: await plainPhoto() });
 
-  return { applicant, failedRefund, ...(await failPayouts(market, world)) };
+  const payouts = await failPayouts(market, world);
+  await world.reviewer.call(refundAsStaff, {
+    params: { id: payouts.paidOut.id },
+    body: { amount: rupees(4000), expectedRefunded: 0, reason: "The pool was closed." },
+  });
+  const { payout } = await world.reviewer.call(getBookingCase, {
+    params: { id: world.trips.reviewed.id },
+  });
+  await act(world, "holdPayout", payout!);
+  return { applicant, failedRefund, disputed, refundedOutside, ...payouts };
 }
 
 /** Releasing a held payout sends it at once, so the clock stays where it is. */
@@ -61,7 +76,7 @@ async function failPayouts(market: BrowserMarketplace, world: Guests) {
   const [failedPayout, paidOut] = items.filter(
     ({ id, status }) => status === "completed" && id !== trips.reviewed.id,
   );
-  await failPayout(failedPayout!);
+  await act(world, "takeOverPayout", await failPayout(failedPayout!));
   const { id } = await failPayout(paidOut!);
   await act(world, "takeOverPayout", { id });
 

@@ -38,7 +38,13 @@ export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }:
       action: at("", "Take over"),
       recordAsPaid: { ...at(""), act: scrollingTo("Record as paid") },
       suspend: at("", "Suspend listing"),
-      ledger: at("", "Download the ledger"),
+      disputes: at("?tab=disputes"),
+      debts: at("?tab=debts"),
+      repayment: at("?tab=debts", "Record repayment"),
+      dispute: at(`?tab=disputes&open=${troubled.disputed.id}`),
+      evidence: at(`?tab=disputes&open=${troubled.disputed.id}`, "See the evidence"),
+      loss: at(`?tab=disputes&open=${troubled.refundedOutside.id}`),
+      payByHand: at(`?open=${troubled.failedPayout.id}`, "Show the account to pay"),
       failedRefund: at(`?open=${troubled.failedRefund.id}`),
       anotherRefund: at(`?open=${troubled.failedRefund.id}`, "Make another refund"),
       failedPayout: at(`?open=${troubled.failedPayout.id}`),
@@ -51,6 +57,11 @@ export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }:
       log: at("?part=log"),
       loggedBooking: at("?part=log", `Open booking ${troubled.paidOut.reference}`),
       emptyLog: { ...at("?part=log"), act: emptying },
+    },
+    Ledger: {
+      ...loaded(at("/ledger")),
+      download: at("/ledger", "Download the ledger"),
+      correction: at("/ledger", "Post a correction", "A bank's charge"),
     },
   };
 }

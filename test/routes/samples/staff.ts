@@ -2,7 +2,12 @@ import * as kyc from "@amrai/core/contract/kyc";
 import * as listings from "@amrai/core/contract/listings";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
-import { getBalances, postCorrection } from "@amrai/core/contract/staff-money";
+import {
+  getBalances,
+  getPayoutAccount,
+  postCorrection,
+  previewStaffRefund,
+} from "@amrai/core/contract/staff-money";
 import { rupees } from "@amrai/core/money";
 import { noteRefund } from "@amrai/server/features/payments/refunds";
 import { profiles } from "../../furnished/details";
@@ -76,6 +81,8 @@ export const staffSamples = [
     ...at(await afterDashboardRefund(s, "recordGuestRepayment")),
     body: { reason, bankReference, amount: rupees(500) },
   })),
+  sample(getPayoutAccount, (s) => at(s.troubles.payout)),
+  sample(previewStaffRefund, (s) => ({ ...at(s.confirmed), query: { amount: rupees(500) } })),
   sample(getBalances, () => ({ query: { on: "2027-01-10" } })),
   sample(postCorrection, () => ({
     ...at("0b6f1c0e-5d0b-4c53-9a53-7c1f4f3f2a10"),

@@ -96,7 +96,7 @@ function BookingCard({ row }: { row: HistoryRow }) {
   const nav = useNav();
   const isOwn = row.source === "own";
   const standing = row.payoutStatus ? (
-    <PayoutPill status={row.payoutStatus} />
+    <PayoutPill status={row.payoutStatus} held={row.payoutHeld} />
   ) : (
     <StatusPill reader="owner" status={row.status} />
   );

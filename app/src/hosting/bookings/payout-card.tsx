@@ -13,6 +13,11 @@ const tryingAgain = "The money is safe, and we will try again.";
 
 const explanations = {
   staff: "Our staff are holding this payout while they look into the stay.",
+  suspension: "We are holding this payout while the listing is suspended.",
+  dispute:
+    "The guest has disputed their payment, so we are holding this payout until their bank decides.",
+  unexplained_refund:
+    "Money went back to the guest, and our staff are deciding whether that changes your share.",
   bank_details: "This payout leaves once we have verified your bank details.",
   scheduled: "It leaves for your bank within a day.",
   processing: "It usually arrives within minutes, and can take three working days.",
@@ -34,12 +39,12 @@ export function PayoutCard({ booking }: { booking: HostBooking }) {
       )
     );
   }
-  const standing = payout.waitingFor ?? payout.status;
+  const standing = payout.stops[0] ?? payout.waitingFor ?? payout.status;
   const explanation = explanations[standing];
   return (
     <Card gap={2}>
       <Row gap={2} wrap justify="space-between">
-        <PayoutPill status={payout.status} />
+        <PayoutPill status={payout.status} held={payout.stops.length > 0} />
         <Text variant="strong">{formatRupees(payout.amount)}</Text>
       </Row>
       {explanation !== undefined && (
@@ -52,6 +57,9 @@ export function PayoutCard({ booking }: { booking: HostBooking }) {
       )}
       {payout.deducted > 0 && (
         <DetailRow label="Kept for what you owed" value={formatRupees(payout.deducted)} />
+      )}
+      {payout.afterDebt !== null && (
+        <DetailRow label="After what you owe" value={formatRupees(payout.afterDebt)} />
       )}
       {payout.paidAt && <DetailRow label="Sent" value={formatInstant(payout.paidAt)} />}
       {payout.bankReference !== null && (

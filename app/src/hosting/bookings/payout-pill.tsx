@@ -12,6 +12,7 @@ const payoutTones: Record<PayoutStatus, Tone> = {
   reversed: "danger",
 };
 
-export function PayoutPill({ status }: { status: PayoutStatus }) {
+export function PayoutPill({ status, held }: { status: PayoutStatus; held: boolean }) {
+  if (held) return <Pill icon={Landmark} label="Payout held" tone="warning" />;
   return <Pill icon={Landmark} label={payoutStatusNames[status]} tone={payoutTones[status]} />;
 }

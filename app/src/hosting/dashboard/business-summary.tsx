@@ -35,6 +35,8 @@ export function BusinessSummary({ dashboard }: { dashboard: Dashboard }) {
         {dashboard.stalledCalendars.map((calendar) => (
           <StalledCalendar key={calendar.id} {...calendar} />
         ))}
+        {dashboard.heldPayouts > 0 && <HeldPayouts {...dashboard} />}
+        {dashboard.debt > 0 && <Debt {...dashboard} />}
         {!isWide && earnings}
         <MoneyLinks />
       </Stack>
@@ -73,6 +75,32 @@ function FailedPayouts({ failedPayouts }: Dashboard) {
     >
       <Button variant="link" label="Check your bank details" onPress={() => nav.go("Kyc")} />
     </Notice>
+  );
+}
+
+function HeldPayouts({ heldPayouts }: Dashboard) {
+  const nav = useNav();
+  return (
+    <Notice
+      tone="warning"
+      title={`We are holding ${formatRupees(heldPayouts)} of your payouts`}
+      message="Each booking whose payout is held says why."
+    >
+      <Button
+        variant="link"
+        label="See unpaid bookings"
+        onPress={() => nav.go("HostBookings", { tab: "past", payout: "unpaid" })}
+      />
+    </Notice>
+  );
+}
+
+function Debt({ debt }: Dashboard) {
+  return (
+    <Notice
+      title={`You owe Amrai ${formatRupees(debt)}`}
+      message="You were paid more than your share, as when a guest is refunded after your payout. It comes out of your next payouts, and your statement names the booking."
+    />
   );
 }
 

@@ -6,9 +6,11 @@ import {
 } from "@amrai/core/contract/staff-actions";
 import { formatRupees } from "@amrai/core/money";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
 import { Button } from "../../ui/button";
+import { RupeeField } from "../../ui/forms/rupee-field";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
@@ -18,16 +20,11 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { actionWording } from "./action-wording";
 import { AtStake } from "./at-stake";
+import type { Stakes } from "./at-stake";
 
-interface ActionButtonsProps {
-  actions: OpenActions;
-  /** Names the booking, payment or listing that they act on. */
-  subject: string;
-}
-
-interface Asking<Name> extends Omit<OpenActions[number], "name"> {
+interface Asking<Name> extends Stakes {
   name: Name;
-  subject: string;
+  id: string;
   onClose: () => void;
 }
 
@@ -35,10 +32,12 @@ export const loggedHint = "It goes in the log with your name.";
 export const confirming = { onSuccess: () => toast.success("Done, and logged") };
 
 /** The server says which actions are open, so the desk holds no copy of those rules. */
-export function ActionButtons({ actions, subject }: ActionButtonsProps) {
+export function ActionButtons({ actions, ...stakes }: Stakes & { actions: OpenActions }) {
   const [chosen, setChosen] = useState<OpenActions[number]>();
   const known = actions.filter(({ name }) => name in actionWording);
-  if (known.length === 0) return null;
+  // The desk refreshes under an open sheet, which must confirm the amount as it now stands.
+  const asked = actions.find(({ name }) => name === chosen?.name) ?? chosen;
+  if (known.length === 0 && !asked) return null;
   return (
     <Row gap={2} wrap>
       {known.map((action, index) => (
@@ -50,7 +49,7 @@ export function ActionButtons({ actions, subject }: ActionButtonsProps) {
           onPress={() => setChosen(action)}
         />
       ))}
-      {chosen && <ActionSheet {...chosen} subject={subject} onClose={() => setChosen(undefined)} />}
+      {asked && <ActionSheet {...stakes} {...asked} onClose={() => setChosen(undefined)} />}
     </Row>
   );
 }
@@ -66,7 +65,7 @@ function ActionSheet({ name, ...rest }: Asking<OpenActions[number]["name"]>) {
 const isSettlement = (name: string): name is keyof typeof staffSettlements =>
   name in staffSettlements;
 
-function AskReason({ name, id, subject, amount, onClose }: Asking<keyof typeof staffActions>) {
+function AskReason({ name, id, onClose, ...stakes }: Asking<keyof typeof staffActions>) {
   const { title, effect, confirm, danger } = actionWording[name];
   const act = useApiMutation(staffActions[name], confirming);
   return (
@@ -75,38 +74,36 @@ function AskReason({ name, id, subject, amount, onClose }: Asking<keyof typeof s
       {...{ onClose, title, danger }}
       hint={loggedHint}
       draft={`${name}:${id}`}
-      confirmLabel={confirm(formatRupees(amount ?? 0))}
+      confirmLabel={confirm(formatRupees(stakes.amount ?? 0))}
       onConfirm={(reason) => act.mutateAsync({ params: { id }, body: { reason } })}
     >
-      <AtStake {...{ subject, amount }} />
+      <AtStake {...stakes} />
       <Text color="muted">{effect}</Text>
     </ReasonSheet>
   );
 }
 
-function AskReference({
-  name,
-  id,
-  subject,
-  amount,
-  onClose,
-}: Asking<keyof typeof staffSettlements>) {
+function AskReference({ name, id, onClose, ...stakes }: Asking<keyof typeof staffSettlements>) {
   const { title, effect, confirm } = actionWording[name];
   const settle = useApiMutation(staffSettlements[name], confirming);
   const form = useForm(withBankReference, {
-    defaults: { bankReference: "", reason: "" },
+    defaults: { bankReference: "", reason: "", amount: stakes.amount || undefined },
     draft: `${name}:${id}`,
     onSubmit: (body) => settle.mutateAsync({ params: { id }, body }).then(onClose),
   });
+  // The field holds text until what is typed reads as an amount.
+  const amount: unknown = useWatch({ control: form.control, name: "amount" });
+  const label = confirm(typeof amount === "number" ? formatRupees(amount) : "it");
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      title={title}
-      footer={<SubmitButton form={form} label={confirm(formatRupees(amount ?? 0))} />}
-    >
-      <AtStake {...{ subject, amount }} />
+    <Sheet open onClose={onClose} title={title} footer={<SubmitButton form={form} label={label} />}>
+      <AtStake {...stakes} />
       <Text color="muted">{effect}</Text>
+      <RupeeField
+        form={form}
+        name="amount"
+        label="Amount"
+        hint="As the bank's statement shows it."
+      />
       <TextField
         form={form}
         name="bankReference"

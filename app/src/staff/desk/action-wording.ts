@@ -19,11 +19,10 @@ const retry = (transfer: Transfer): Wording => ({
   effect: "It goes to Razorpay again. Do not retry what you have paid by hand.",
   confirm: (amount) => `Retry ${amount}`,
 });
-const takeOver = (transfer: Transfer): Wording => ({
+const takeOver = (transfer: Transfer, how: string): Wording => ({
   label: "Take over",
   title: `Take over this ${transfer}?`,
-  effect:
-    "Amrai stops trying. Call to ask which account it should go to, pay it from the company's bank, and record that here.",
+  effect: `Amrai stops trying, and your colleagues see that it is yours. ${how} Pay from the company's bank, and record that here.`,
   confirm: (amount) => `Take over ${amount}`,
 });
 const handBack = (transfer: Transfer): Wording => ({
@@ -48,10 +47,10 @@ const settle = (transfer: Transfer): Wording => ({
 
 export const actionWording: Record<StaffActionName, Wording> = {
   retryRefund: retry("refund"),
-  takeOverRefund: takeOver("refund"),
+  takeOverRefund: takeOver("refund", "Call the guest for an account in their name."),
   settleRefund: settle("refund"),
   retryPayout: retry("payout"),
-  takeOverPayout: takeOver("payout"),
+  takeOverPayout: takeOver("payout", "The booking then shows you the owner's verified account."),
   settlePayout: settle("payout"),
   handBackRefund: handBack("refund"),
   handBackPayout: handBack("payout"),
@@ -85,7 +84,7 @@ export const actionWording: Record<StaffActionName, Wording> = {
   releasePayout: {
     label: "Release payout",
     title: "Release this payout?",
-    effect: "It leaves for the owner's bank now.",
+    effect: "This amount is then free to leave for the owner's bank.",
     confirm: (amount) => `Release ${amount}`,
   },
   refundPayment: {

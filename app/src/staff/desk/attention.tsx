@@ -1,85 +1,104 @@
 import type { AttentionItem } from "@amrai/core/contract/staff";
-import { formatRupees } from "@amrai/core/money";
-import Cog from "lucide-react-native/icons/cog";
-import Flag from "lucide-react-native/icons/flag";
-import IndianRupee from "lucide-react-native/icons/indian-rupee";
-import Landmark from "lucide-react-native/icons/landmark";
-import Scale from "lucide-react-native/icons/scale";
-import Undo from "lucide-react-native/icons/undo-2";
-import { Card } from "../../ui/card";
-import { formatInstant } from "../../ui/dates";
+import { ChipChoice } from "../../ui/chips";
 import { EmptyState } from "../../ui/empty-state";
-import { IconBadge } from "../../ui/icon";
 import { QueryList } from "../../ui/query-list";
-import { Row, Stack } from "../../ui/stack";
-import { Text } from "../../ui/text";
-import type { OpenCase } from "../review-queue/use-cases";
-import { ActionButtons } from "./action-buttons";
+import { useCases } from "../review-queue/use-cases";
+import type { DeskParams } from "../review-queue/use-cases";
+import { AttentionCard } from "./attention-card";
 import { BesideCase } from "./beside-case";
 import { CaseLink } from "./case-link";
 import { useAttention } from "./queries";
 
-const icons = {
-  refund: Undo,
-  payout: Landmark,
-  payment: IndianRupee,
-  job: Cog,
-  difference: Scale,
-  report: Flag,
-  dispute: Scale,
-  loss: Undo,
-  debt: IndianRupee,
-  suspension: Flag,
-};
+interface View {
+  value: string;
+  label: string;
+  kinds?: AttentionItem["kind"][];
+  empty: { title: string; message: string };
+}
 
-export function Attention({ open, listing }: OpenCase) {
-  const query = useAttention();
-  const message = "Failed refunds and payouts, stray payments and users' reports show here.";
+const all: View = {
+  value: "all",
+  label: "All",
+  empty: {
+    title: "Nothing needs attention",
+    message: "Failed refunds and payouts, disputes, debts and users' reports show here.",
+  },
+};
+const disputes: View = {
+  value: "disputes",
+  label: "Disputes",
+  kinds: ["dispute", "loss"],
+  empty: {
+    title: "No disputes",
+    message: "A payment that a guest disputes with their bank shows here, with its deadline.",
+  },
+};
+const views: View[] = [
+  all,
+  disputes,
+  {
+    value: "payouts",
+    label: "Payouts",
+    kinds: ["payout"],
+    empty: { title: "No payout is stuck", message: "Held and failed payouts show here, with why." },
+  },
+  {
+    value: "debts",
+    label: "Debts",
+    kinds: ["debt"],
+    empty: {
+      title: "No owner owes us money",
+      message: "A refund after a payout leaves a debt, which shows here.",
+    },
+  },
+  {
+    value: "reports",
+    label: "Reports",
+    kinds: ["report"],
+    empty: { title: "No open reports", message: "Reports of listings and reviews show here." },
+  },
+];
+
+export function Attention({ tab, open, listing }: DeskParams) {
+  const view = views.find(({ value }) => value === tab) ?? all;
+  const query = useAttention(view.kinds);
   return (
     <BesideCase {...{ open, listing, query }}>
       <QueryList
+        key={view.value}
         query={query}
-        empty={<EmptyState drawing="done" title="Nothing needs attention" message={message} />}
+        header={<Views chosen={view} />}
+        empty={<EmptyState drawing="done" {...view.empty} />}
       >
         {(item) => (
           <AttentionCard
             key={item.id}
             item={item}
             selected={item.bookingId === open || item.propertyId === listing}
-          />
+          >
+            {item.bookingId !== null && <CaseLink label="Open the booking" open={item.bookingId} />}
+            {item.propertyId !== null && (
+              <CaseLink label="Open the listing" listing={item.propertyId} />
+            )}
+          </AttentionCard>
         )}
       </QueryList>
     </BesideCase>
   );
 }
 
-function AttentionCard({ item, selected }: { item: AttentionItem; selected: boolean }) {
-  const { subject, amount, bookingId, propertyId } = item;
+/** The list is oldest first, so the count keeps a new dispute's deadline from hiding at its foot. */
+function Views({ chosen }: { chosen: View }) {
+  const cases = useCases();
+  const count = useAttention(disputes.kinds).data?.items.length;
   return (
-    <Card selected={selected}>
-      <Row gap={3}>
-        <IconBadge icon={icons[item.kind]} tone={amount === null ? "warning" : "danger"} />
-        <Stack flex>
-          <Text variant="strong">{item.title}</Text>
-          <Text variant="small" color="muted">{`Since ${formatInstant(item.since)}`}</Text>
-        </Stack>
-      </Row>
-      <Stack gap={1}>
-        {amount !== null && <Text variant="strong">{formatRupees(amount)}</Text>}
-        {subject !== null && (
-          <Text selectable variant="label">
-            {subject}
-          </Text>
-        )}
-        {item.details.map((detail) => (
-          <Text key={detail} selectable variant="small">
-            {detail}
-          </Text>
-        ))}
-        {bookingId !== null && <CaseLink label="Open the booking" open={bookingId} />}
-        {propertyId !== null && <CaseLink label="Open the listing" listing={propertyId} />}
-      </Stack>
-      <ActionButtons actions={item.actions} subject={subject ?? item.title} />
-    </Card>
+    <ChipChoice
+      label="Show"
+      options={views.map((view) =>
+        view === disputes && count ? { ...view, label: `${view.label} · ${count}` } : view,
+      )}
+      value={chosen.value}
+      onChange={(tab) => cases.showList({ tab })}
+    />
   );
 }

@@ -2,7 +2,6 @@ import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
-import { formatInstant } from "@amrai/core/wording";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
 import { PlaceSummary } from "../../shared/property/place-summary";
@@ -10,28 +9,39 @@ import { describeDates, describeParty } from "../../shared/stay/describe-stay";
 import { AmountLines } from "../../ui/amount-lines";
 import { Avatar } from "../../ui/avatar";
 import { Card } from "../../ui/card";
+import { formatInstant } from "../../ui/dates";
 import { Pill } from "../../ui/pill";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Stars } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { ActionButtons } from "./action-buttons";
+import { AttentionCard } from "./attention-card";
 import { CaseLink } from "./case-link";
+import { Disputes } from "./disputes";
 import { LogEntry } from "./log-entry";
 import { StaffRefund } from "./staff-refund";
 import { Transfers } from "./transfers";
 
 export function BookingDetails({ booking }: { booking: BookingCase }) {
-  const { guest, owner, review, ledger, log } = booking;
+  const { guest, owner, review, ledger, log, decisions } = booking;
   const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
   return (
     <Stack gap={6}>
       <PlaceSummary photo={booking.cover} name={booking.propertyName} detail={detail}>
         <StatusPill status={booking.status} />
       </PlaceSummary>
+      {booking.disputes.length > 0 && <Disputes {...booking} />}
+      {decisions.length > 0 && (
+        <Section title="To settle">
+          {decisions.map((item) => (
+            <AttentionCard key={item.id} item={item} />
+          ))}
+        </Section>
+      )}
       <Section title="People">
         <Person {...guest} part="Guest" phone={booking.contactPhone ?? guest.phone} />
-        <Person {...owner} part="Owner" />
+        <Person {...owner} part="Owner" listingPhone={booking.listingPhone} />
         <CaseLink label="Open the listing" listing={booking.propertyId} />
       </Section>
       <Section title="Money" hint={`${policyNames[booking.policy]} cancellation policy`}>
@@ -63,7 +73,7 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
           <ActionButtons actions={review.actions} subject={bookingSubject(booking)} />
         </Section>
       )}
-      {booking.refundable > 0 && <StaffRefund booking={booking} />}
+      <StaffRefund booking={booking} />
       {log.length > 0 && (
         <Section title="What staff did">
           {log.map((entry) => (
@@ -75,7 +85,14 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
   );
 }
 
-function Person({ name, email, phone, part }: BookingCase["guest"] & { part: string }) {
+type PersonProps = BookingCase["guest"] & { part: string; listingPhone?: string | null };
+
+function Person({ name, email, phone, part, listingPhone }: PersonProps) {
+  const ways = [
+    email,
+    phone && formatPhone(phone),
+    listingPhone && listingPhone !== phone && `${formatPhone(listingPhone)} at the property`,
+  ];
   return (
     <Row gap={3} align="flex-start">
       <Avatar name={name} />
@@ -85,17 +102,19 @@ function Person({ name, email, phone, part }: BookingCase["guest"] & { part: str
         </Text>
         <Text weight="medium">{name}</Text>
         <Text selectable variant="small" color="muted">
-          {[email, phone && formatPhone(phone)].filter(Boolean).join("\n")}
+          {ways.filter(Boolean).join("\n")}
         </Text>
       </Stack>
     </Row>
   );
 }
 
-function ledgerLine({ name, amount, debit, credit, postedAt }: BookingCase["ledger"][number]) {
+function ledgerLine(entry: BookingCase["ledger"][number]) {
+  const { name, amount, debit, credit, bankReference, postedAt } = entry;
+  const reference = bankReference === null ? "" : `\nBank reference ${bankReference}`;
   return {
     label: name,
     amount,
-    hint: `Debit: ${debit}\nCredit: ${credit}\n${formatInstant(postedAt)}`,
+    hint: `Debit: ${debit}\nCredit: ${credit}\n${formatInstant(postedAt)}${reference}`,
   };
 }

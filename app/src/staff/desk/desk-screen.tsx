@@ -1,7 +1,5 @@
-import { getLedger } from "@amrai/core/contract/staff";
-import Download from "lucide-react-native/icons/download";
-import { useState } from "react";
-import { StatementSheet } from "../../shared/statement-sheet";
+import BookOpen from "lucide-react-native/icons/book-open";
+import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Screen } from "../../ui/screen";
 import { Segments } from "../../ui/segments";
@@ -58,19 +56,15 @@ function useParts() {
 }
 
 function LedgerButton() {
-  const [open, setOpen] = useState(false);
+  const nav = useNav();
   return (
-    <>
-      <Button
-        small
-        variant="secondary"
-        icon={Download}
-        label="Ledger"
-        aria-label="Download the ledger"
-        style={{ marginRight: space(2) }}
-        onPress={() => setOpen(true)}
-      />
-      <StatementSheet name="ledger" route={getLedger} open={open} onClose={() => setOpen(false)} />
-    </>
+    <Button
+      small
+      variant="secondary"
+      icon={BookOpen}
+      label="Ledger"
+      style={{ marginRight: space(2) }}
+      onPress={() => nav.go("Ledger")}
+    />
   );
 }

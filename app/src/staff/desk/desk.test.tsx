@@ -21,8 +21,6 @@ const owner = { id: "meera", name: "Meera", email: null, legalName: null, kycSta
 const listingCase = { listing, owner, changes: null, actions: [] };
 const found = { ...listing, ownerName: owner.name, actions: [] };
 
-afterEach(() => jest.useRealTimers());
-
 it("marks the words that changed since approval, in the rules, phone, rooms and price too", async () => {
   const edited = { rules: "रात 12 बजे के बाद संगीत नहीं।", contactPhone: "+919000022222" };
   const changes = {
@@ -82,7 +80,6 @@ it("asks again when the same search is repeated", async () => {
 });
 
 it("shows a new submission in a queue that was left open", async () => {
-  jest.useFakeTimers({ advanceTimers: true });
   const submission = { ...found, approvedBefore: false, submittedAt: now } as const;
   const waiting = pageOf<typeof submission>();
   await openDesk("/reviews", reply(listListingQueue, waiting));
@@ -94,7 +91,7 @@ it("shows a new submission in a queue that was left open", async () => {
 });
 
 it("downloads the ledger of any month", async () => {
-  const { requests } = await openDesk("");
+  const { requests } = await openDesk("/ledger");
   await press("Download the ledger");
   await press("Month", "tab");
   for (let back = 0; back < 5; back++) await press("Earlier");

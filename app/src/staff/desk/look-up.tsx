@@ -121,7 +121,9 @@ function Listings(opened: OpenCase) {
               <Text variant="small">{listing.suspensionReason}</Text>
             )}
             <Row wrap gap={2} justify="space-between" style={{ marginTop: "auto" }}>
-              <CaseLink label="Open the listing" listing={listing.id} />
+              {listing.status !== "draft" && (
+                <CaseLink label="Open the listing" listing={listing.id} />
+              )}
               <ActionButtons actions={listing.actions} subject={listing.name} />
             </Row>
           </Card>

@@ -5,10 +5,12 @@ import {
   listAttention,
   listStaffLog,
 } from "@amrai/core/contract/staff";
+import type { AttentionItem } from "@amrai/core/contract/staff";
 import { useApiQuery, usePagedQuery } from "../../api/queries";
 import { live } from "../review-queue/queries";
 
-export const useAttention = () => usePagedQuery(listAttention, { query: { limit: 50 } }, live);
+export const useAttention = (kind?: AttentionItem["kind"][]) =>
+  usePagedQuery(listAttention, { query: { kind, limit: 50 } }, live);
 export const useFoundBookings = (q: string) =>
   usePagedQuery(findBookings, { query: { q } }, { keepPrevious: true });
 export const useFoundListings = (q: string) =>

@@ -1,15 +1,21 @@
 import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
 import { refundAsStaff } from "@amrai/core/contract/staff-actions";
+import { previewStaffRefund } from "@amrai/core/contract/staff-money";
+import { amount as amountField, reason } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
+import { object } from "@amrai/core/schema";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useApiMutation } from "../../api/queries";
+import { useApiMutation, useApiQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { writeDraft } from "../../ui/forms/drafts";
 import { RupeeField } from "../../ui/forms/rupee-field";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
+import { DetailRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
 import { Section } from "../../ui/section";
 import { Sheet } from "../../ui/sheet";
@@ -20,39 +26,73 @@ import { AtStake } from "./at-stake";
 
 /** Stands apart from the booking's transfers, so that nobody takes it for a failed refund's fix. */
 export function StaffRefund({ booking }: { booking: BookingCase }) {
+  const { refundable, cancellable } = booking;
   const [open, setOpen] = useState(false);
+  const isPossible = refundable > 0 || cancellable;
   return (
-    <Section
-      title={booking.cancellable ? "Cancellation" : "A new refund"}
-      hint={`Up to ${formatRupees(booking.refundable)} can still go back to the guest.`}
-    >
-      <Row>
-        <Button small variant="secondary" label={titleFor(booking)} onPress={() => setOpen(true)} />
-        {open && <RefundSheet booking={booking} onClose={() => setOpen(false)} />}
-      </Row>
-    </Section>
+    <>
+      {isPossible && (
+        <Section title={cancellable ? "Cancellation" : "A new refund"} hint={whatIsLeft(booking)}>
+          <Row>
+            <Button
+              small
+              variant="secondary"
+              label={titleFor(booking)}
+              onPress={() => setOpen(true)}
+            />
+          </Row>
+        </Section>
+      )}
+      {open && <RefundSheet {...{ booking, isPossible }} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
-function RefundSheet({ booking, onClose }: { booking: BookingCase; onClose: () => void }) {
-  const { id, refundable, refundAmount, cancellable } = booking;
+interface RefundSheetProps {
+  booking: BookingCase;
+  isPossible: boolean;
+  onClose: () => void;
+}
+
+const typed = object({ reason, amount: amountField() });
+
+function RefundSheet({ booking, isPossible, onClose }: RefundSheetProps) {
+  const { id, refundAmount, cancellable } = booking;
+  // The case refreshes under the sheet. A refund that it brings must be read before another is made.
+  const [expectedRefunded, setExpected] = useState(refundAmount);
   const refund = useApiMutation(refundAsStaff, confirming);
-  const form = useForm(refundAsStaff.body, {
-    defaults: { reason: "", expectedRefunded: refundAmount },
-    draft: `staff-refund:${id}`,
-    // What was refunded already must be read afresh each time.
-    sensitive: ["expectedRefunded"],
-    onSubmit: (body) => refund.mutateAsync({ params: { id }, body }).then(onClose),
+  const draft = `staff-refund:${id}`;
+  const form = useForm(typed, {
+    defaults: { reason: "", amount: booking.refundable === 0 ? 0 : undefined },
+    draft,
+    onSubmit: (body) =>
+      refund.mutateAsync({ params: { id }, body: { ...body, expectedRefunded } }).then(onClose),
   });
   const amount: unknown = useWatch({ control: form.control, name: "amount" });
-  const label = confirmLabel(booking, amount);
+  const goOn = () => {
+    form.clearErrors();
+    setExpected(refundAmount);
+  };
+  const giveUp = () => {
+    writeDraft(draft, undefined);
+    onClose();
+  };
+  const footer =
+    refundAmount === expectedRefunded ? (
+      <SubmitButton form={form} variant="danger" label={confirmLabel(booking, amount)} />
+    ) : (
+      <>
+        <Notice
+          tone="warning"
+          title={`Refunds now come to ${formatRupees(refundAmount)}`}
+          message={`One was made while this was open. ${whatIsLeft(booking)}`}
+        />
+        {isPossible && <Button variant="secondary" label="Go on all the same" onPress={goOn} />}
+        <Button label="Leave it at that" onPress={giveUp} />
+      </>
+    );
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      title={titleFor(booking)}
-      footer={<SubmitButton form={form} variant="danger" label={label} />}
-    >
+    <Sheet open {...{ onClose, footer }} title={titleFor(booking)}>
       <AtStake subject={bookingSubject(booking)} />
       {booking.refunds.some(({ status }) => status !== "done") && (
         <Notice
@@ -60,16 +100,13 @@ function RefundSheet({ booking, onClose }: { booking: BookingCase; onClose: () =
           message="An earlier refund has not arrived, and is still owed. This one is paid on top of it."
         />
       )}
-      <Text color="muted">
-        The owner earns their share of whatever is not refunded. If they are already paid, the
-        difference comes from their next payouts.
-      </Text>
       <RupeeField
         form={form}
         name="amount"
         label="Refund"
-        hint={`Up to ${formatRupees(refundable)}.`}
+        hint={`Up to ${formatRupees(booking.refundable)}.`}
       />
+      <OwnersShare booking={booking} amount={amount} />
       <TextField
         form={form}
         name="reason"
@@ -81,8 +118,37 @@ function RefundSheet({ booking, onClose }: { booking: BookingCase; onClose: () =
   );
 }
 
-function titleFor({ cancellable, refunds }: BookingCase) {
-  if (cancellable) return "Cancel with a refund";
+function OwnersShare({ booking, amount }: { booking: BookingCase; amount: unknown }) {
+  const isValid = typeof amount === "number" && amount <= booking.refundable;
+  const { data, error } = useApiQuery(
+    previewStaffRefund,
+    isValid ? { params: { id: booking.id }, query: { amount } } : null,
+    { gcTime: 0 },
+  );
+  const unknown = error ? "Not known" : isValid ? "…" : "–";
+  return (
+    <Card gap={1} padding={3} aria-live="polite">
+      <DetailRow label="The owner earns now" value={formatRupees(booking.ownerPayout)} />
+      <DetailRow
+        label="They are left with"
+        value={data ? formatRupees(data.ownerPayout) : unknown}
+      />
+      {data && data.ownerOwes > 0 && (
+        <Text variant="small" color="warning">
+          {`They have been paid, so ${formatRupees(data.ownerOwes)} comes out of their next payouts.`}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function whatIsLeft({ refundable }: BookingCase) {
+  if (refundable === 0) return "Nothing is left to refund.";
+  return `Up to ${formatRupees(refundable)} can still go back to the guest.`;
+}
+
+function titleFor({ cancellable, refundable, refunds }: BookingCase) {
+  if (cancellable) return refundable > 0 ? "Cancel with a refund" : "Cancel the booking";
   return refunds.length > 0 ? "Make another refund" : "Refund the guest";
 }
 

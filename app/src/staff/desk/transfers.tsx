@@ -1,67 +1,109 @@
 import { bookingSubject } from "@amrai/core/contract/staff";
-import type { BookingCase, OpenActions } from "@amrai/core/contract/staff";
-import type { Paise } from "@amrai/core/money";
+import type { BookingCase } from "@amrai/core/contract/staff";
+import { formatRupees } from "@amrai/core/money";
 import { payoutStatusNames } from "@amrai/core/payouts";
+import Hand from "lucide-react-native/icons/hand";
+import type { ReactNode } from "react";
+import { useUser } from "../../api/session";
 import { AmountLine } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
+import { formatInstant } from "../../ui/dates";
+import { Pill } from "../../ui/pill";
 import { Text } from "../../ui/text";
 import { ActionButtons } from "./action-buttons";
+import { PayoutAccount } from "./payout-account";
 
-const refundNames = { pending: "Refund on its way", done: "Refunded", failed: "Refund failed" };
+type Transfer = Omit<BookingCase["refunds"][number], "status">;
+
+const refundNames = { pending: "Refund pending", done: "Refunded", failed: "Refund failed" };
 
 /** Each movement of a booking's money, with the ids that Razorpay and the bank know it by. */
 export function Transfers({ booking }: { booking: BookingCase }) {
   const { payments, refunds, payout, orderId } = booking;
   const subject = bookingSubject(booking);
+  const staffId = useUser()?.id;
+  const isYoursToPay =
+    payout?.takenOverBy?.id === staffId &&
+    payout?.actions.some(({ name }) => name === "handBackPayout");
   return (
     <>
       {payments.map(({ id, amount }) => (
-        <Transfer key={id} {...{ subject, amount }} label="Payment" ids={[id, orderId]} />
+        <Card key={id} gap={2}>
+          <AmountLine strong label="Payment" amount={amount} />
+          <Text selectable variant="small" color="muted">{`${id}\n${orderId}`}</Text>
+        </Card>
       ))}
       {refunds.map((refund) => (
-        <Transfer
+        <TransferCard
           key={refund.id}
-          {...{ ...refund, subject }}
+          transfer={refund}
           label={refundNames[refund.status]}
-          ids={idsOf(refund)}
+          subject={subject}
         />
       ))}
       {payout && (
-        <Transfer
-          {...{ ...payout, subject }}
+        <TransferCard
+          transfer={payout}
           label={payout.held ? "Payout held" : payoutStatusNames[payout.status]}
-          ids={idsOf(payout)}
-        />
+          subject={subject}
+        >
+          {isYoursToPay && !payout.held && <PayoutAccount id={payout.id} />}
+        </TransferCard>
       )}
     </>
   );
 }
 
-interface TransferProps {
+interface TransferCardProps {
+  transfer: Transfer;
   label: string;
   subject: string;
-  amount: Paise;
-  ids: (string | null)[];
-  details?: string[];
-  actions?: OpenActions;
+  children?: ReactNode;
 }
 
-function Transfer({ label, subject, amount, ids, details = [], actions = [] }: TransferProps) {
-  const known = ids.filter(Boolean).join("\n");
+function TransferCard({ transfer, label, subject, children }: TransferCardProps) {
+  const { amount, takenOverBy, attempts, details, actions } = transfer;
+  const isYours = useUser()?.id === takenOverBy?.id;
   return (
     <Card gap={2}>
       <AmountLine strong label={label} amount={amount} />
-      {details.length > 0 && <Text variant="small">{details.join("\n")}</Text>}
-      {known !== "" && (
-        <Text selectable variant="small" color="muted">
-          {known}
-        </Text>
+      {takenOverBy && (
+        <Pill
+          icon={Hand}
+          tone={isYours ? "info" : "warning"}
+          label={`Taken over by ${isYours ? "you" : takenOverBy.name || "a former colleague"}`}
+        />
       )}
-      <ActionButtons {...{ actions, subject }} />
+      {details.length > 0 && <Text variant="small">{details.join("\n")}</Text>}
+      {attempts.map((attempt, index) => (
+        <Text key={index} selectable variant="small" color="muted">
+          {describeAttempt(attempt)}
+        </Text>
+      ))}
+      {children}
+      <ActionButtons {...{ actions, subject, details }} />
     </Card>
   );
 }
 
-function idsOf({ gatewayId, bankReference }: Record<"gatewayId" | "bankReference", string | null>) {
-  return [gatewayId, bankReference && `Bank reference ${bankReference}`];
+const outcomes = {
+  asked: "asked for",
+  refused: "refused",
+  under_way: "on its way",
+  paid: "paid",
+  failed: "failed",
+  returned: "came back",
+};
+const ways = { gateway: "", hand: "by hand", dispute: "by a lost dispute" };
+
+function describeAttempt(attempt: Transfer["attempts"][number]) {
+  const { since, amount, status, way, gatewayId, bankReference } = attempt;
+  const outcome = [formatRupees(amount), outcomes[status], ways[way]].filter(Boolean).join(" ");
+  return [
+    `${formatInstant(since)} · ${outcome}`,
+    gatewayId,
+    bankReference && `Bank reference ${bankReference}`,
+  ]
+    .filter(Boolean)
+    .join("\n");
 }

@@ -4,12 +4,12 @@ import type { ScreenParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { useIsWide } from "../../ui/theme";
 
-export type DeskParams = ScreenParams["StaffDesk"] & { listing?: string };
+export type DeskParams = ScreenParams["StaffDesk"];
 
 /** `open` is a booking, or in the queue whatever awaits review. */
 export type OpenCase = Pick<DeskParams, "open" | "listing">;
 
-type Route = { name: string; params?: object };
+type Route = NavigationState["routes"][number];
 
 const noCase: OpenCase = { open: undefined, listing: undefined };
 
@@ -27,7 +27,7 @@ export function useCases() {
     navigation.dispatch((state: NavigationState) => {
       const top = { key, name, params: { ...params, ...noCase, ...changes } };
       const routes = [...beneath(state.routes.slice(0, -1)), top];
-      return CommonActions.reset({ key: state.key, routes, index: routes.length - 1 });
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
     });
 
   /** Closes any case, and turns to another list if one is named. */
@@ -42,7 +42,11 @@ export function useCases() {
       if (!isWide)
         navigation.dispatch(StackActions.push(name, { ...params, ...noCase, ...chosen }));
       else if (isOverList()) nav.setParams({ ...noCase, ...chosen });
-      else restack(chosen, (routes) => [...routes, { name, params: { ...params, ...noCase } }]);
+      else
+        restack(chosen, (routes) => [
+          ...routes,
+          { key: `${key}-list`, name, params: { ...params, ...noCase } },
+        ]);
     },
     close: () => (!isWide && isOverList() && navigation.isFocused() ? nav.back() : showList()),
   };

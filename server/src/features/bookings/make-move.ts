@@ -97,7 +97,7 @@ function cancellation(move: Move, booking: LockedBooking, refund: Paise, now: Da
  * An earlier refund that the platform absorbed still costs the owner nothing, unless the guest now
  * gets everything back.
  */
-function feeFor(move: Move, booking: LockedBooking, refund: Paise, now: Date): Paise {
+export function feeFor(move: Move, booking: LockedBooking, refund: Paise, now: Date): Paise {
   const { kept, inHand } = reckon(booking, now);
   if (move.refund === "policy") return kept;
   return refund < inHand ? inHand - refund + booking.absorbed : 0;

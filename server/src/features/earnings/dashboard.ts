@@ -5,12 +5,22 @@ import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
 import { whoMay } from "../teams/who-may";
+import { isPayoutHeld } from "../payouts/stops";
 
 const chartMonths = 12;
 const mostStalledShown = 5;
 
 interface Figure {
-  name: "completed" | "cancelled" | "confirmed" | "own" | "unpaid" | "failed" | "debt" | "requests";
+  name:
+    | "completed"
+    | "cancelled"
+    | "confirmed"
+    | "own"
+    | "unpaid"
+    | "failed"
+    | "held"
+    | "debt"
+    | "requests";
   month: IsoDate | null;
   value: number;
 }
@@ -39,6 +49,7 @@ export async function dashboardOf({ db, clock }: Deps, ownerId: string) {
     upcoming: total("confirmed"),
     pendingPayouts: total("unpaid") + total("failed") + Math.max(0, -total("debt")),
     failedPayouts: total("failed"),
+    heldPayouts: total("held"),
     debt: Math.max(0, total("debt")),
     pendingRequests: total("requests"),
     stalledCalendars: await selectStalledCalendars(db, { ownerId }),
@@ -59,13 +70,20 @@ const selectStalledCalendars = statement<{ ownerId: string }>()((db, arg) =>
 
 const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>()(
   (_, arg) => sql<Figure>`
-    select case when status in ('completed', 'confirmed') then status else 'cancelled' end as name,
-           date_trunc('month', check_out::timestamp)::date as month, sum(earned) as value
+    select status as name, date_trunc('month', check_out::timestamp)::date as month, sum(earned) as value
     from (
       select status, check_out, sum(owner_payout) as earned from bookings
-      where owner_id = ${arg("ownerId")} and sold_at is not null and status <> 'requested'
+      where owner_id = ${arg("ownerId")} and sold_at is not null and status in ('completed', 'confirmed')
       group by status, check_out
     ) as by_day group by 1, 2
+    union all
+    select 'cancelled',
+           date_trunc('month', least(ends_at, earned_at, earns_at) at time zone 'Asia/Kolkata')::date,
+           sum(owner_payout)
+    from bookings
+    where owner_id = ${arg("ownerId")} and sold_at is not null and owner_payout > 0
+      and status not in ('requested', 'completed', 'confirmed')
+    group by 2
     union all
     select 'own', date_trunc('month', check_out::timestamp)::date, sum(amount) from own_bookings
     where owner_id = ${arg("ownerId")} and status = 'confirmed' and check_out < ${arg("today")}
@@ -73,6 +91,10 @@ const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>(
     union all
     select case when status in ('failed', 'reversed') then 'failed' else 'unpaid' end, null, sum(amount)
     from payouts where owner_id = ${arg("ownerId")} and status <> 'paid' group by 1
+    union all
+    select 'held', null, sum(amount) from payouts
+    where owner_id = ${arg("ownerId")} and status not in ('processing', 'paid') and ${isPayoutHeld}
+    group by 1
     union all
     select 'debt', null, amount from owner_debts where owner_id = ${arg("ownerId")}
     union all

@@ -2,7 +2,7 @@ import { acceptRequest } from "@amrai/core/contract/booking-answers";
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import * as api from "@amrai/core/contract/earnings";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
-import { addDays } from "@amrai/core/dates";
+import { addDays, monthStart } from "@amrai/core/dates";
 import { expect, it } from "vitest";
 import {
   advanceTo,
@@ -164,4 +164,22 @@ it("dates a cancelled stay's share no later than its payout", async () => {
   const to = addDays(booking.checkIn, 1);
   await advanceTo(market, to);
   expect(await scene.owner.call(api.getStatement, { query: { to } })).toContain("Owner's share");
+});
+
+it("puts a cancellation's share in one month on the statement and on the dashboard", async () => {
+  const property = await publishListing(market, scene.owner, { policy: "strict" });
+  const turn = monthStart(nightsFrom(market, 0).checkIn, 2);
+  const stay = { checkIn: addDays(turn, -3), checkOut: addDays(turn, 1) };
+  const { ownerPayout } = await cancel(
+    scene.guest,
+    await book(market, scene.guest, property, stay),
+  );
+  await advanceTo(market, addDays(turn, -1));
+
+  const query = { from: monthStart(turn, -1), to: addDays(turn, -1) };
+  expect(await scene.owner.call(api.getStatement, { query })).toContain("Owner's share");
+  const cancellations = async () => (await scene.owner.call(api.getDashboard)).cancellations;
+  expect(await cancellations()).toEqual({ thisMonth: ownerPayout, allTime: ownerPayout });
+  await advanceTo(market, addDays(turn, 3));
+  expect(await cancellations()).toEqual({ thisMonth: 0, allTime: ownerPayout });
 });

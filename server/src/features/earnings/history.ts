@@ -10,6 +10,7 @@ import type { Order, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { isBookingsOwn } from "../payouts/payout-rows";
 import { whoMay } from "../teams/who-may";
+import { isPayoutHeld } from "../payouts/stops";
 
 type Filters = RequestOf<typeof listHostBookings>["query"];
 type Args = Filters & PageStart & { userId: string; today: IsoDate };
@@ -19,7 +20,7 @@ export async function historyOf({ db, clock }: Deps, userId: string, filters: Fi
   const start = pageStart(filters, order);
   const rows = await read(db, { ...filters, ...start, userId, today: dateInIndia(clock.now()) });
   return toPage(rows, start, "startsAt", (row) =>
-    row.isOwn ? row : { ...row, ownerPayout: undefined, payoutStatus: null },
+    row.isOwn ? row : { ...row, ownerPayout: undefined, payoutStatus: null, payoutHeld: false },
   );
 }
 
@@ -44,6 +45,7 @@ function tabOf(order: Order, statuses: string) {
       (select * from (
         select b.id, 'amrai' as source, b.owner_id, property_id, property_name, guest.name as guest_name,
                b.status, check_in, check_out, starts_at, slot_name, owner_payout, payouts.status as payout_status,
+               case when payouts.status not in ('processing', 'paid') then ${isPayoutHeld} else false end as payout_held,
                case when payouts.id is not null then payouts.status = 'paid' when owner_payout > 0 then false end as is_paid_out
         from bookings b join users guest on guest.id = guest_id
         left join payouts on booking_id = b.id and ${isBookingsOwn}
@@ -56,7 +58,7 @@ function tabOf(order: Order, statuses: string) {
                     when check_out < ${arg("today")} then 'completed' else 'confirmed' end as status,
                check_in, check_out, starts_at, slot_name,
                case when o.status = 'cancelled' then 0 else amount end, null::text as payout_status,
-               null::boolean as is_paid_out
+               false as payout_held, null::boolean as is_paid_out
         from own_bookings o join properties on properties.id = property_id
       ) as own where ${wanted} ${firstPage})
       ) as stay ${firstPage}`;

@@ -7,8 +7,9 @@ import type { Member } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
+import { netOfDebt } from "../payouts/debts";
 import { isBookingsOwn, isUnsent } from "../payouts/payout-rows";
-import { isPayoutHeld } from "../payouts/stops";
+import { payoutStops } from "../payouts/stops";
 import { phoneConfirmed } from "./requests";
 
 type GuestAndPayout = Awaited<ReturnType<typeof selectGuestAndPayout>>[number];
@@ -27,7 +28,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     takenElsewhere: more.takenElsewhere,
     contactPhone: booking.arrival ? booking.contactPhone : null,
     earningLines: earningLines(booking),
-    payout: more.status && { ...more, status: more.status, waitingFor: waitingFor(more) },
+    payout: more.status && { ...more, status: more.status, ...outlookOf(more) },
     actions: (["accept", "reject", "ownerCancel"] as const)
       .filter((move) => isOpen(move, booking, now))
       .filter((move) => move !== "accept" || more.listingStatus !== "suspended"),
@@ -44,10 +45,14 @@ function earningLines({ reckoning, terms }: Awaited<ReturnType<typeof readBookin
   ].filter((line) => line.amount !== 0);
 }
 
-function waitingFor({ status, held, kycStatus }: GuestAndPayout) {
-  if (!status || !isUnsent({ status })) return null;
-  if (held) return "staff" as const;
-  return kycStatus === "verified" ? null : ("bank_details" as const);
+function outlookOf({ status, amount, debt, stops, kycStatus }: GuestAndPayout) {
+  if (!status || !isUnsent({ status })) return { waitingFor: null, stops: [], afterDebt: null };
+  const forBank = kycStatus === "verified" ? null : ("bank_details" as const);
+  return {
+    waitingFor: stops.length > 0 ? ("staff" as const) : forBank,
+    stops,
+    afterDebt: debt && debt > 0 ? netOfDebt(amount, debt) : null,
+  };
 }
 
 const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
@@ -58,11 +63,15 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
     .leftJoin("payouts", (join) =>
       join.onRef("payouts.bookingId", "=", "bookings.id").on(isBookingsOwn),
     )
+    // One that staff have taken over has had its debt taken already.
+    .leftJoin("ownerDebts", (join) =>
+      join.onRef("ownerDebts.ownerId", "=", "payouts.ownerId").on("takenOverBy", "is", null),
+    )
     .leftJoin("kyc", "kyc.userId", "bookings.ownerId")
     .select(["users.name as guestName", phoneConfirmed, takenElsewhere, "kyc.status as kycStatus"])
     .select("properties.status as listingStatus")
-    .select(["payouts.status", "amount", "deducted", "bankReference", "paidAt"])
-    .select(isPayoutHeld.as("held"))
+    .select(["payouts.status", "payouts.amount", "deducted", "bankReference", "paidAt"])
+    .select([payoutStops.as("stops"), "ownerDebts.amount as debt"])
     .where("bookings.id", "=", arg("id"))
     .where("soldAt", "is not", null)
     .$narrowType<{ amount: Paise; deducted: Paise }>(),

@@ -7,17 +7,18 @@ import type { PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import type { Arg } from "../../platform/statement";
 
-type Asked = PageStart & { now: Date };
+type Placed<Row> = Row & { since: Date; place: string };
 
 type Trouble = Pick<AttentionItem, "kind" | "title" | "details" | "actions"> &
   Partial<Pick<AttentionItem, "subject" | "amount" | "bookingId" | "propertyId">> & {
+    deadline?: Date | null;
     /** The people whose case it is, beside the guest and the owner of its booking. */
     concerns?: (string | null)[];
   };
 
 /** One kind of trouble on the staff's list, read a page at a time and oldest first. */
 export function attentionSource<DB, Table extends keyof DB, Row>(source: {
-  select: (db: Db, arg: Arg<Asked>) => SelectQueryBuilder<DB, Table, Row>;
+  select: (db: Db, arg: Arg<{ now: Date }>) => SelectQueryBuilder<DB, Table, Row>;
   orderBy: [time: string, id: string];
   present: (row: Row, deps: Deps) => Trouble;
 }) {
@@ -25,24 +26,40 @@ export function attentionSource<DB, Table extends keyof DB, Row>(source: {
   const since = sql<Date>`date_trunc('milliseconds', ${sql.ref(timeColumn)})`;
   // The sources' ids differ in kind, and a cursor needs one kind.
   const place = sql<string>`md5(${sql.ref(idColumn)}::text)::uuid`;
-  const readPage = statement<Asked>()((db, arg) =>
+  const placed = (db: Db, arg: Arg<{ now: Date }>) =>
     source
       .select(db, arg)
       .select([since.as("since"), place.as("place")])
-      .where(sql<boolean>`(${since}, ${place}) > (${arg("at")}, ${arg("id")})`)
       .orderBy(since)
       .orderBy(place)
-      .limit(arg("rows"))
-      .$castTo<Row & { since: Date; place: string }>(),
+      .$castTo<Placed<Row>>();
+  const readPage = statement<PageStart & { now: Date }>()((db, arg) =>
+    placed(db, arg)
+      .where(sql<boolean>`(${since}, ${place}) > (${arg("at")}, ${arg("id")})`)
+      .limit(arg("rows")),
   );
-  return async (deps: Deps, asked: Asked) =>
-    (await readPage(deps.db, asked)).map((row) => ({
+  const readOfBooking = statement<{ bookingId: string; now: Date }>()(
+    (db, arg) =>
+      sql<
+        Placed<Row>
+      >`select * from ${placed(db, arg)} as found where booking_id = ${arg("bookingId")}`,
+  );
+  const present = (rows: Placed<Row>[], deps: Deps) =>
+    rows.map((row) => ({
       subject: null,
       amount: null,
       bookingId: null,
       propertyId: null,
+      deadline: null,
       ...source.present(row, deps),
       id: row.place,
       since: row.since,
     }));
+  return {
+    page: async (deps: Deps, start: PageStart) =>
+      present(await readPage(deps.db, { ...start, now: deps.clock.now() }), deps),
+    /** Only for a source that selects `bookingId`. */
+    ofBooking: async (deps: Deps, bookingId: string) =>
+      present(await readOfBooking(deps.db, { bookingId, now: deps.clock.now() }), deps),
+  };
 }

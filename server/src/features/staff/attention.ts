@@ -1,4 +1,5 @@
 import { bookingSubject } from "@amrai/core/contract/staff";
+import type { AttentionItem } from "@amrai/core/contract/staff";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
@@ -12,28 +13,29 @@ import { openReports } from "./reports";
 import { stuckPayouts, stuckRefunds, unmatchedPayments } from "./stuck-money";
 import { staysAtSuspendedListings, suspendedListings } from "./suspensions";
 
-const sources = [
-  stuckRefunds,
-  stuckPayouts,
-  unmatchedPayments,
-  openDisputes,
-  undecidedLosses,
-  ownersDebts,
-  suspendedListings,
-  staysAtSuspendedListings,
-  slowCatchUp,
-  deadJobs,
-  openDifferences,
-  openReports,
-];
+const sources = {
+  refund: [stuckRefunds],
+  payout: [stuckPayouts],
+  payment: [unmatchedPayments],
+  dispute: [openDisputes],
+  loss: [undecidedLosses],
+  debt: [ownersDebts],
+  suspension: [suspendedListings, staysAtSuspendedListings],
+  job: [slowCatchUp, deadJobs],
+  difference: [openDifferences],
+  report: [openReports],
+};
 
 /** Read from the records themselves, so that an item leaves the list exactly when it is mended. */
-export async function needsAttention(deps: Deps, staffId: string, page: PageQuery) {
+export async function needsAttention(
+  deps: Deps,
+  staffId: string,
+  { kind, ...page }: PageQuery & { kind?: AttentionItem["kind"][] },
+) {
   const { db, clock } = deps;
   const start = pageStart(page, "asc");
-  const found = await Promise.all(
-    sources.map((source) => source(deps, { ...start, now: clock.now() })),
-  );
+  const wanted = kind?.map((name) => sources[name]) ?? Object.values(sources);
+  const found = await Promise.all(wanted.flat().map((source) => source.page(deps, start)));
   const items = found
     .flat()
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));

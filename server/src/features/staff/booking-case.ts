@@ -5,27 +5,39 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
+import { openDifferences } from "./differences";
+import { evidenceFrom } from "./dispute-evidence";
+import { ownersDebts, undecidedLosses } from "./lost-money";
 import { reviewActions } from "./open-actions";
 import { transfersOf } from "./read-transfers";
 import { logAbout } from "./staff-log";
 
 export async function bookingCase(deps: Deps, id: string) {
   const { db, clock } = deps;
-  const [booking, [behind], transfers] = await Promise.all([
+  const [booking, [behind], transfers, ...decisions] = await Promise.all([
     readBooking(deps, { id }),
     readBehindTheBooking(db, { id }),
     transfersOf(db, id),
+    ...[undecidedLosses, openDifferences, ownersDebts].map((source) => source.ofBooking(deps, id)),
   ]);
   if (!behind) throw notFound("booking");
-  const { guest, owner, review } = behind;
+  const { guest, owner, review, disputes } = behind;
   return {
     ...booking,
     guest,
     owner,
+    listingPhone: booking.phone || null,
     log: await logAbout(db, review ? [id, review.id] : [id]),
     cancellable: openMoves("staff", booking, clock.now()).length > 0,
     refundable: booking.reckoning.inHand,
     ...transfers,
+    disputes: disputes.map((dispute) => ({
+      ...dispute,
+      reason: dispute.reasonCode?.replaceAll("_", " ") ?? null,
+      respondBy: new Date(dispute.respondBy),
+    })),
+    evidence: disputes.length > 0 ? evidenceFrom({ booking, guest, review, ...transfers }) : [],
+    decisions: decisions.flat(),
     review: review && {
       ...review,
       reply: review.reply ?? review.hiddenReply,
@@ -61,10 +73,15 @@ const readBehindTheBooking = statement<{ id: string }>()((db, arg) =>
         .selectFrom("ledgerEntries")
         .select(["kind", "debit", "credit", "amount", "bankReference", "postedAt as at"])
         .orderBy("id");
+      const disputes = db
+        .selectFrom("disputes")
+        .select(["id", "paymentId", "amount", "status", "reasonCode", "respondBy"])
+        .orderBy("createdAt");
       return [
         person("bookings.guestId").as("guest"),
         person("bookings.ownerId").as("owner"),
         jsonObjectFrom(review.where("bookingId", "=", arg("id"))).as("review"),
+        jsonArrayFrom(disputes.where("bookingId", "=", arg("id"))).as("disputes"),
         jsonArrayFrom(ledger.where("bookingId", "=", arg("id"))).as("ledger"),
       ];
     })

@@ -2,7 +2,12 @@ import { getListingCase } from "@amrai/core/contract/listings";
 import { sendReport } from "@amrai/core/contract/reports";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
-import { getBalances, postCorrection } from "@amrai/core/contract/staff-money";
+import {
+  getBalances,
+  getPayoutAccount,
+  postCorrection,
+  previewStaffRefund,
+} from "@amrai/core/contract/staff-money";
 import type { Deps } from "../../platform/deps";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
@@ -28,6 +33,8 @@ import { correctLedger, readBalances } from "./keep-books";
 import { listingCase } from "./listing-case";
 import { hideReply, hideReview, restoreReply, restoreReview } from "./moderate-review";
 import { reinstate, suspend } from "./moderation";
+import { openPayoutAccount } from "./payout-account";
+import { previewRefund } from "./preview-refund";
 import { reconcile } from "./reconcile";
 import { closeReport, fileReport } from "./reports";
 import { staffLog } from "./staff-log";
@@ -45,6 +52,12 @@ export const staff: Feature = {
     serve(desk.listStaffLog, (deps, { query }) => staffLog(deps, query)),
     serve(desk.getLedger, (deps, { query }) => exportLedger(deps, query)),
     serve(getBalances, (deps, { query }) => readBalances(deps, query.on)),
+    serve(getPayoutAccount, (deps, { viewer, params }) =>
+      openPayoutAccount(deps, viewer.id, params.id),
+    ),
+    serve(previewStaffRefund, (deps, { params, query }) =>
+      previewRefund(deps, params.id, query.amount),
+    ),
     serve(sendReport, (deps, { viewer, body }) => fileReport(deps, viewer.id, body)),
 
     serve(refundAsStaff, acting(refundByStaff)),

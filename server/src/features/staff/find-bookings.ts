@@ -36,12 +36,15 @@ function bookingsKnownAs(typed: string) {
   if (typed.startsWith("order_"))
     return sql`select booking_id from charges where order_id = ${typed}`;
   if (typed.startsWith("pay_")) return sql`select booking_id from payments where id = ${typed}`;
+  if (typed.startsWith("disp_")) return sql`select booking_id from disputes where id = ${typed}`;
 
   const [id, email, number] = [fields.id, fields.email, phone].map((field) => readAs(field, typed));
   if (id) return sql`select ${id}::uuid`;
   if (email) return bookingsOf(sql`select id from users where email = ${email}`);
   if (number) {
     return sql`select id from bookings where contact_phone = ${number}
+      union select id from bookings where sold_at is not null
+        and property_id in (select id from properties where contact_phone = ${number})
       union ${bookingsOf(sql`select id from users where phone = ${number}`)}`;
   }
   return sql`select id from bookings where reference = ${unwrapped(plainly(typed))

@@ -17,6 +17,7 @@ export const openDisputes = attentionSource({
   present: ({ id, reasonCode, respondBy, ...dispute }) => ({
     ...dispute,
     kind: "dispute",
+    deadline: dispute.status === "open" ? respondBy : null,
     title: dispute.status === "open" ? "A payment is disputed" : "A bank is deciding a dispute",
     subject: `Payment ${dispute.paymentId}`,
     details: [

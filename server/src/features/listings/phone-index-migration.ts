@@ -1,0 +1,3 @@
+export const phoneIndexMigration = `
+  create index on properties (contact_phone);
+`;

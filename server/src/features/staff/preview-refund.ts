@@ -1,0 +1,29 @@
+import { reckon } from "@amrai/core/bill";
+import { moves, openMoves } from "@amrai/core/lifecycle";
+import type { Paise } from "@amrai/core/money";
+import type { Deps } from "../../platform/deps";
+import { findBooking } from "../bookings/booking-rows";
+import { feeFor } from "../bookings/make-move";
+import { isUnsent } from "../payouts/payout-rows";
+
+export async function previewRefund({ db, clock }: Deps, id: string, amount: Paise) {
+  const booking = await findBooking(db, { id });
+  const now = clock.now();
+  const [cancellation] = openMoves("staff", booking, now);
+  const cancellationFee = cancellation
+    ? feeFor(moves[cancellation], booking, amount, now)
+    : booking.cancellationFee;
+  const { ownerPayout } = reckon(
+    { ...booking, cancellationFee, returned: booking.returned + amount },
+    now,
+  );
+
+  const payout = await db
+    .selectFrom("payouts")
+    .select(["share", "amount", "status"])
+    .where("bookingId", "=", id)
+    .where("extra", "=", 0)
+    .executeTakeFirst();
+  const alreadyTheirs = payout ? payout.share - (isUnsent(payout) ? payout.amount : 0) : 0;
+  return { ownerPayout, ownerOwes: Math.max(0, alreadyTheirs - ownerPayout) };
+}
