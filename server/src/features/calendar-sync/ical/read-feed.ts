@@ -4,7 +4,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import { calendarDaysAhead, joined, overlapOf, periodOf } from "@amrai/core/nights";
 import { overlaps } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
-import { formatDay } from "@amrai/core/wording";
+import { formatDate } from "@amrai/core/wording";
 import { FeedFailure } from "../../../ports/feeds";
 import { expandEvent } from "./expand-event";
 import { ImpossibleEvent } from "./impossible-event";
@@ -112,9 +112,7 @@ function dateIn(event: string, name: "DTSTART" | "DTEND") {
 /** An owner finds an event by its date. Only one without a date goes by its place. */
 function nameFault(event: string, index: number, error: unknown) {
   const date = dateIn(event, "DTSTART");
-  const which = date
-    ? `event on ${formatDay(date)} ${date.slice(0, 4)}`
-    : `calendar's ${ordinal(index + 1)} event`;
+  const which = date ? `event on ${formatDate(date)}` : `calendar's ${ordinal(index + 1)} event`;
   return `The ${which} ${error instanceof ImpossibleEvent ? error.message : "can't be read"}.`;
 }
 
