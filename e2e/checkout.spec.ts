@@ -38,9 +38,11 @@ test("a payment outlasts a new price, a lost reply, a released hold and a slow b
   for (const name of ["Book again", "Book now", "Pay ₹36,750.00"]) await button(page, name).click();
   await expect(button(page, "Leave pending")).toBeVisible();
 
-  // The app is closed with the sheet open, and the hold is finished from Trips.
+  // The app is closed with the sheet open, and the hold is found again in Trips and on the page.
   await page.goto("/trips");
-  await button(page, /Awaiting payment/).click();
+  await expect(button(page, /Awaiting payment/)).toBeVisible();
+  await page.goto(stayPath(property, stay));
+  await button(page, "Finish paying").click();
   await button(page, "Pay ₹36,750.00").click();
   await button(page, "Leave pending").click();
   await expect(heading(page, "Confirming your payment")).toBeVisible();
@@ -83,6 +85,11 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
   await expect(button(page, "Pay ₹35,700.00")).toBeVisible();
   await expect(lunch).not.toBeChecked();
   await lunch.click();
+  await expect(page).toHaveURL(/addOns=/);
+  await page.goBack();
+  await expect(page).toHaveURL(new RegExp(`${property.id}\\?.*addOns=`));
+  await button(page, "Request to book").click();
+  await expect(lunch).toBeChecked();
   await page.getByRole("radio", { name: "Birthday" }).click();
   await button(page, "Pay ₹42,000.00").click();
   await expect(shown(page, "Accept the party rules to book.")).toBeInViewport();

@@ -183,6 +183,14 @@ it("says in words which place or trip each record in a download is about", async
   });
 });
 
+it("says in a download how far each refund has come", async () => {
+  const stay = await book(market, scene.guest, scene.property, nightsFrom(market, 20));
+  await cancel(scene.guest, stay);
+  expect(JSON.parse(await scene.guest.call(downloadMyData)).refunds).toMatchObject([
+    { amount: stay.total, status: "pending", booking: { reference: stay.reference } },
+  ]);
+});
+
 it("asks every feature that declares personal data", async () => {
   const features = new URL("../", import.meta.url);
   const files = readdirSync(features).map((name) => new URL(`${name}/personal-data.ts`, features));
