@@ -16,7 +16,7 @@ it("keeps each version of an agreement to its words", () => {
   });
   expect(editions).toMatchInlineSnapshot(`
     [
-      "terms 1 4619e518",
+      "terms 1 eae74b82",
       "privacy 1 07bee6db",
       "hostTerms 1 d3801cb3",
       "kycConsent 1 efc9817c",

@@ -18,7 +18,7 @@ export const termsPage: PublicPage = {
       blocks: [
         "“Amrai” and “we” are the company below. We run the marketplace: we don't own or manage the places, and your stay is an agreement between you and the owner. We collect your payment for the owner, so paying us is paying them.",
         contact("company"),
-        link("What we verify, and how results are ordered", "/about"),
+        link("What we verify, and how we rank", "/about"),
       ],
     },
     {
@@ -97,7 +97,11 @@ export const termsPage: PublicPage = {
     },
     {
       heading: "Complaints",
-      blocks: [`Write to our grievance officer. ${complaintPromise}`, contact("grievanceOfficer")],
+      blocks: [
+        `Write to our grievance officer. ${complaintPromise}`,
+        contact("grievanceOfficer"),
+        link("Contact us", "/contact"),
+      ],
     },
   ],
 };

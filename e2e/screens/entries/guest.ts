@@ -63,7 +63,7 @@ function booking(market: BrowserMarketplace, world: World): Entries {
       gallery: { ...property, act: pressing(/^Open photo 1 /) },
       ownHold: { path: stayPath({ id: trips.held.propertyId }, held), as: guest },
       tooMany: {
-        path: stayPath(palace, { ...stay, guests: 80, visitors: 0 }),
+        path: stayPath(palace, { ...stay, guests: 120, visitors: 0 }),
         act: pressing("Change stay"),
         only: "phone",
       },

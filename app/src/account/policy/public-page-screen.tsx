@@ -2,7 +2,7 @@ import { agreements } from "@amrai/core/agreements";
 import { getCompany } from "@amrai/core/contract/agreements";
 import { hourMs } from "@amrai/core/dates";
 import { contactFacts } from "@amrai/core/pages/contact";
-import type { Block, Contact, PublicPage } from "@amrai/core/pages/page";
+import type { Block, Contact } from "@amrai/core/pages/page";
 import { publicPages } from "@amrai/core/pages/public-pages";
 import { formatDate } from "@amrai/core/wording";
 import { useRoute } from "@react-navigation/native";
@@ -27,7 +27,7 @@ import { space } from "../../ui/theme";
 /** Draws the page that has this screen's address. */
 export function PublicPageScreen() {
   const { path } = screens[useRoute().name as ScreenName];
-  const page: PublicPage = publicPages[`/${path}` as keyof typeof publicPages];
+  const page = publicPages[`/${path}` as keyof typeof publicPages];
   const edition = page.agreement && agreements[page.agreement];
   return (
     <Screen title={page.title}>

@@ -20,10 +20,7 @@ export interface Organised {
 
 export async function shortlistsOf({ db, clock }: Pick<Deps, "db" | "clock">, organiserId: string) {
   const rows = await selectLive(db, { organiserId, now: clock.now() });
-  return rows.map((row) => ({
-    ...row,
-    cover: coverOf({ ...row, coverPlaceholder: row.coverPlaceholder ?? "" }),
-  }));
+  return rows.map((row) => ({ ...row, cover: coverOf(row) }));
 }
 
 export function createShortlist({ db, clock }: Deps, organiserId: string, plan: ShortlistPlan) {
