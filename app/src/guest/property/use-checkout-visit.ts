@@ -1,5 +1,5 @@
-import { useEffect, useRef } from "react";
-import { useIsShown } from "../../api/shown";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import type { StayParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 
@@ -11,16 +11,13 @@ let atCheckout: StayParams | undefined;
  */
 export function useCheckoutVisit(): (params: StayParams) => void {
   const nav = useNav();
-  const isShown = useIsShown();
-  const leftWith = useRef<StayParams>(undefined);
-  useEffect(() => {
-    if (!isShown) return;
-    if (atCheckout && atCheckout.id === leftWith.current?.id) nav.setParams(atCheckout);
-    leftWith.current = undefined;
-  }, [isShown, nav]);
-
+  const navigation = useNavigation();
   return (params) => {
-    atCheckout = leftWith.current = params;
+    atCheckout = params;
+    const stopWaiting = navigation.addListener("focus", () => {
+      stopWaiting();
+      if (atCheckout?.id === params.id) nav.setParams(atCheckout);
+    });
     nav.go("Checkout", params);
   };
 }
