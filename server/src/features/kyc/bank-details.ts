@@ -30,15 +30,13 @@ export function sealBank(
   vault: Vault,
   form: { bankHolder: string; bankAccount: string; ifsc: string },
 ) {
-  return sealBankDetails(vault, {
+  const bank: BankDetails = {
     holder: form.bankHolder,
     accountNumber: form.bankAccount,
     ifsc: form.ifsc,
-  });
+  };
+  return vault.seal(JSON.stringify(bank));
 }
-
-export const sealBankDetails = (vault: Vault, bank: BankDetails) =>
-  vault.seal(JSON.stringify(bank));
 
 /** Enough to recognise an account by. The whole number leaves only in a payout. */
 export function summariseBank(vault: Vault, sealed: Buffer) {

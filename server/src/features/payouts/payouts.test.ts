@@ -112,7 +112,7 @@ it("waits while new bank details are unverified, and while staff hold it", async
 it("goes as soon as a corrected bank account is verified, and can't be retried before", async () => {
   const { booking, transfers } = await earned();
   market.razorpay.faults.payouts = "refuse";
-  for (const _ of [1, 2, 3]) await sendPayouts(market);
+  for (let round = 0; round < 3; round++) await sendPayouts(market);
   market.razorpay.faults.payouts = "process";
   const bank = { bankHolder: "Meera Reddy", bankAccount: "30012345678", ifsc: "SBIN0004321" };
   const code = await freshCode(market, scene.owner);
@@ -191,7 +191,7 @@ describe("without blaming the owner's bank details", () => {
       const { booking, transfers, isBlamed } = await sentWith({ payouts });
       await market.razorpay.stopPayout((await desk.caseOf(booking)).payout.gatewayId);
       market.razorpay.faults.payouts = "process";
-      for (const _ of [1, 2, 3]) await sendPayouts(market);
+      for (let round = 0; round < 3; round++) await sendPayouts(market);
       expect(transfers()).toHaveLength(1);
       expect(await isBlamed()).toBe(false);
 

@@ -41,7 +41,7 @@ it("posts fees and settlements, so that both balances match the statements of an
   const dayOfPayment = dateInIndia(market.clock.now());
   await paidOut();
   await market.razorpay.collectPayoutFees();
-  for (const _ of [1, 2, 3]) await market.advance(day);
+  for (let night = 0; night < 3; night++) await market.advance(day);
 
   expect(await accounts(dayOfPayment)).toMatchObject({ gateway: total - fee - tax, bank: 0 });
   expect(await accounts()).toMatchObject({

@@ -12,6 +12,7 @@ import { pursueRefund } from "../payments/pursue-refund";
 import { pursuePayout } from "../payouts/pursue-payout";
 import { processEvent } from "../webhooks/process-event";
 import { attentionSource } from "./attention-source";
+import { catchUpJob } from "./catch-up";
 import { offer } from "./open-actions";
 
 const errands = {
@@ -20,6 +21,7 @@ const errands = {
   [pursueRefund.name]: "following up a refund",
   [pursuePayout.name]: "following up a payout",
   [processEvent.name]: "reading a message from Razorpay",
+  [catchUpJob.name]: "reading Razorpay's books after a start",
   [refreshFeedsJob.name]: "syncing a listing's calendars",
   [removeFiles.name]: "deleting old files",
 };

@@ -7,26 +7,17 @@ import type { Attempt } from "./attempts";
 import type { Locked, Transfer } from "./transfer-kind";
 
 /** Whoever has taken a transfer over may be at a bank's form, so they hear of each change to it. */
-export async function tellWhoHasIt<T extends Transfer>(
-  { tx, now, transfer }: Locked<T>,
-  title: string,
-) {
+export async function tellOfNewAmount<T extends Transfer>(locked: Locked<T>, amount: Paise) {
+  const { kind, tx, now, transfer } = locked;
   if (!transfer.takenOverBy) return;
+  const what = `the ${kind.name} of ${formatRupees(transfer.amount)}`;
   const notice = {
     type: "taken_over_changed",
-    title,
+    title: amount === 0 ? `Do not pay ${what}` : `Pay ${formatRupees(amount)} in place of ${what}`,
     body: "If you have already paid it, record the amount that you paid on the booking's case.",
     link: transfer.bookingId ? `/staff?open=${transfer.bookingId}` : "/staff",
   };
   await notify(tx, { ...notice, userId: transfer.takenOverBy, email: "always" }, now);
-}
-
-export function tellOfNewAmount<T extends Transfer>(locked: Locked<T>, amount: Paise) {
-  const what = `the ${locked.kind.name} of ${formatRupees(locked.transfer.amount)}`;
-  return tellWhoHasIt(
-    locked,
-    amount === 0 ? `Do not pay ${what}` : `Pay ${formatRupees(amount)} in place of ${what}`,
-  );
 }
 
 /** Razorpay has sent money that staff were about to pay by hand. */
