@@ -99,7 +99,7 @@ function Debt({ debt }: Dashboard) {
   return (
     <Notice
       title={`You owe Amrai ${formatRupees(debt)}`}
-      message="You were paid more than your share, as when a guest is refunded after your payout. It comes out of your next payouts, and your statement names the booking."
+      message="You were paid more than your share of a booking, which your statement names. It comes out of your next payouts."
     />
   );
 }

@@ -63,18 +63,20 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
             </Zoomable>
           )}
         </Pager>
-        <Row gap={6} padding={3} justify="center">
-          <IconButton
-            icon={ChevronLeft}
-            color="onPhoto"
-            label="Previous photo"
-            onPress={turn(-1)}
-          />
-          <Text variant="label" color="onPhoto" aria-live="polite">
-            {`${index + 1} of ${photos.length}`}
-          </Text>
-          <IconButton icon={ChevronRight} color="onPhoto" label="Next photo" onPress={turn(1)} />
-        </Row>
+        {photos.length > 1 && (
+          <Row gap={6} padding={3} justify="center">
+            <IconButton
+              icon={ChevronLeft}
+              color="onPhoto"
+              label="Previous photo"
+              onPress={turn(-1)}
+            />
+            <Text variant="label" color="onPhoto" aria-live="polite">
+              {`${index + 1} of ${photos.length}`}
+            </Text>
+            <IconButton icon={ChevronRight} color="onPhoto" label="Next photo" onPress={turn(1)} />
+          </Row>
+        )}
       </Stack>
     </Modal>
   );

@@ -20,7 +20,7 @@ export function AtStake({ subject, amount, details = [] }: Stakes) {
         {subject}
       </Text>
       {details.map((detail) => (
-        <Text key={detail} variant="small" numberOfLines={3}>
+        <Text key={detail} variant="small" numberOfLines={5}>
           {detail}
         </Text>
       ))}

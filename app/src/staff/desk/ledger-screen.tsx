@@ -30,7 +30,7 @@ export function LedgerScreen() {
   const today = useToday();
   const [sheet, setSheet] = useState<"download" | "correction">();
   const close = () => setSheet(undefined);
-  const form = useForm(getBalances.query, { defaults: { on: today }, onSubmit: noop });
+  const form = useForm(getBalances.query, { defaults: {}, onSubmit: noop });
   const on = useWatch({ control: form.control, name: "on" });
   const balances = useApiQuery(getBalances, { query: { on } });
   return (
@@ -42,7 +42,7 @@ export function LedgerScreen() {
       }
     >
       <Section title="Balances">
-        <DateField form={form} name="on" label="At the end of" max={today} />
+        <DateField form={form} name="on" label="At the end of" placeholder="Today" max={today} />
         <QueryView query={balances} skeleton={<RowsSkeleton />}>
           {({ accounts }) => (
             <Card>

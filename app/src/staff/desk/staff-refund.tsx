@@ -128,7 +128,7 @@ function OwnersShare({ booking, amount }: { booking: BookingCase; amount: unknow
   const unknown = error ? "Not known" : isValid ? "…" : "–";
   return (
     <Card gap={1} padding={3} aria-live="polite">
-      <DetailRow label="The owner earns now" value={formatRupees(booking.ownerPayout)} />
+      <DetailRow label="The owner's share" value={formatRupees(booking.ownerPayout)} />
       <DetailRow
         label="They are left with"
         value={data ? formatRupees(data.ownerPayout) : unknown}

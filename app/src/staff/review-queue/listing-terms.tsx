@@ -19,8 +19,12 @@ export function ListingTerms({ listing }: { listing: Listing }) {
       {Object.entries(passages)
         .filter(([, text]) => text !== "")
         .map(([title, text]) => (
-          <Section key={title} title={title} gap={1}>
-            <Text selectable>{text}</Text>
+          <Section key={title} title={title} gap={1.5}>
+            {text.split(/\n+/).map((line, index) => (
+              <Text key={index} selectable>
+                {line}
+              </Text>
+            ))}
           </Section>
         ))}
     </>

@@ -15,6 +15,7 @@ import type { FieldOf } from "./use-field";
 
 interface DateProps extends LabelledProps {
   label: string;
+  placeholder?: string;
   min?: IsoDate;
   max?: IsoDate;
   looks?: Map<IsoDate, DayLook>;
