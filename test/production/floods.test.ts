@@ -20,7 +20,9 @@ const times = <T>(count: number, make: (n: number) => T) =>
 describe("one address's allowance", () => {
   const params = { id: "00000000-0000-4000-8000-000000000000", size: "card" };
   async function refusalsOf(route: Route, count: number, remoteAddress: string) {
-    const request = { method: route.method, url: addressOf(route, { params }), remoteAddress };
+    // A search for no results is counted and then refused, so none of them waits in the queue.
+    const url = addressOf(route, { params, query: { limit: 0 } });
+    const request = { method: route.method, url, remoteAddress };
     const replies = await Promise.all(times(count, () => market.server.http.inject(request)));
     return replies.filter(({ statusCode }) => statusCode === 429).length;
   }
