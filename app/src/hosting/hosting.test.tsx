@@ -144,6 +144,8 @@ const bookingCase = {
   owner: person,
   payments: [],
   refunds: [],
+  disputes: [],
+  decisions: [],
   ledger: [],
   log: [],
 };
@@ -163,6 +165,7 @@ const logged = {
   action: "Hid a review",
   staffName: "Ravi Menon",
   reason: null,
+  details: [],
   concerning: [],
   createdAt: booking.startsAt,
 };

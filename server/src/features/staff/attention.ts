@@ -32,14 +32,15 @@ export async function needsAttention(
   staffId: string,
   { kind, ...page }: PageQuery & { kind?: AttentionItem["kind"][] },
 ) {
-  const { db, clock } = deps;
   const start = pageStart(page, "asc");
   const wanted = kind?.map((name) => sources[name]) ?? Object.values(sources);
   const found = await Promise.all(wanted.flat().map((source) => source.page(deps, start)));
   const items = found
     .flat()
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));
-  const bookings = await readBookings(db, { ids: items.flatMap((item) => item.bookingId ?? []) });
+  const bookings = await readBookings(deps.db, {
+    ids: items.flatMap((item) => item.bookingId ?? []),
+  });
   return toPage(items, start, "since", ({ concerns = [], ...item }) => {
     const booking = bookings.find(({ id }) => id === item.bookingId);
     const isOwnCase = [...concerns, booking?.guestId, booking?.ownerId].includes(staffId);

@@ -56,14 +56,14 @@ function selectLog(db: Db) {
 function presentEntry(row: InferResult<ReturnType<typeof selectLog>>[number]) {
   const { action, listingName, report, bookingId: id, reference } = row;
   const quoted = [
-    ...(report === null ? [] : [`The report (by ${row.reporterName}): ${report}`]),
+    ...(report === null ? [] : [`The report (by ${row.reporterName ?? ""}): ${report}`]),
     ...quoteReview(row),
   ];
   const isOnListing = listingName !== null && quoted.length === 0;
   return {
     ...row,
     action: isOnListing ? `${action} “${listingName}”` : action,
-    details: quoted.length > 0 ? [`The listing: ${listingName}`, ...quoted] : [],
+    details: listingName !== null && !isOnListing ? [`The listing: ${listingName}`, ...quoted] : [],
     booking: id !== null && reference !== null ? { id, reference } : null,
   };
 }
