@@ -35,9 +35,6 @@ export default {
       NSCameraUsageDescription: "Take photos of your farmhouse, or of your ID for verification.",
       NSPhotoLibraryUsageDescription:
         "Choose photos of your farmhouse, or of your ID for verification.",
-      // The App Store wants a reason for whatever a library could ask for, used or not.
-      NSLocationWhenInUseUsageDescription:
-        "The map could show where you are. Amrai doesn't use this.",
       // Razorpay offers only the UPI apps that iOS lets it look for.
       LSApplicationQueriesSchemes: ["tez", "phonepe", "paytmmp", "credpay", "bhim"],
     },
@@ -51,8 +48,6 @@ export default {
     allowBackup: false,
     // Libraries ask for these. The system's picker, camera and form for an event need none.
     blockedPermissions: [
-      "android.permission.ACCESS_COARSE_LOCATION",
-      "android.permission.ACCESS_FINE_LOCATION",
       "android.permission.READ_CALENDAR",
       "android.permission.WRITE_CALENDAR",
       "android.permission.RECEIVE_BOOT_COMPLETED",
@@ -73,6 +68,16 @@ export default {
     "./plugins/with-launcher",
     // Built with Xcode 27, an app with no scenes stops at its launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    // The App Store wants a reason for whatever a library could ask for, used or not.
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Put your farmhouse's map pin where you are standing.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: "Finding a location could use motion. Amrai doesn't use this.",
+      },
+    ],
     [
       "expo-calendar",
       {
@@ -130,6 +135,7 @@ function privacyManifest() {
     "EmailAddress",
     "PhoneNumber",
     "PhysicalAddress",
+    "PreciseLocation",
     "UserID",
     "DeviceID",
     "PaymentInfo",

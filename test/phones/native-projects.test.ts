@@ -59,7 +59,12 @@ describe("Android's project", () => {
 
   it("asks for no permission that it doesn't use, and keeps saved trips out of backups", async () => {
     const asked = (await manifest()).matchAll(/android\.permission\.(\w+)"(?![^>]*"remove")/g);
-    expect([...asked].map(([, name]) => name)).toEqual(["INTERNET", "VIBRATE"]);
+    expect([...asked].map(([, name]) => name)).toEqual([
+      "ACCESS_COARSE_LOCATION",
+      "ACCESS_FINE_LOCATION",
+      "INTERNET",
+      "VIBRATE",
+    ]);
     expect(await manifest()).toContain('android:allowBackup="false"');
   });
 
@@ -87,7 +92,7 @@ describe("the iOS project", () => {
   it("gives a reason of its own for all that its libraries could ask for", async () => {
     const reasons = [...(await info()).matchAll(/<key>NS(\w+)UsageDescription</g)];
     expect(reasons.map(([, name]) => name).join(" ")).toBe(
-      "CalendarsFullAccess Calendars Camera LocationWhenInUse PhotoLibrary RemindersFullAccess Reminders",
+      "CalendarsFullAccess Calendars Camera LocationWhenInUse Motion PhotoLibrary RemindersFullAccess Reminders",
     );
     expect(await info()).not.toContain("Allow $(PRODUCT_NAME)");
   });
