@@ -10,10 +10,24 @@ export type Line = Item & { amount: Paise; payee: "owner" | "platform" };
 type Item =
   | { kind: "night"; date: IsoDate }
   | { kind: "slot"; date: IsoDate; id: string | null; name: string }
-  | { kind: "extra_guests"; guests: number; days: number }
+  | ({ kind: "extra_guests"; guests: number; days: number } & Partial<Cover>)
   | { kind: "visitors"; visitors: number }
   | ({ kind: "add_on"; id: string | null; heads: number } & Pick<AddOn, "name" | "price" | "per">)
   | { kind: "cleaning" }
   | { kind: "service_fee" };
+
+/**
+ * After a change, extra guests may have several prices. Each line then covers some dates, and the
+ * guests who follow the first `above` of the party. Without these it covers the whole stay.
+ */
+interface Cover {
+  dates: IsoDate[];
+  above: number;
+}
+
+export type LineOf<Kind> = Extract<Line, { kind: Kind }>;
+
+export const linesOf = <Kind extends Line["kind"]>(lines: readonly Line[], ...kinds: Kind[]) =>
+  lines.filter((line): line is LineOf<Kind> => kinds.some((kind) => kind === line.kind));
 
 export const totalOf = (lines: readonly Line[]): Paise => sum(lines.map(({ amount }) => amount));

@@ -13,6 +13,12 @@ export interface BillTerms {
   ownerSharePercent: number;
 }
 
+/** What a cancellation would not give back, of the owner's lines and of ours. */
+export interface Kept {
+  stay: Paise;
+  serviceFee: Paise;
+}
+
 /** The facts about a booking's money. Every other figure comes from `reckon`. */
 export interface Bill {
   lines: readonly Line[];
@@ -25,6 +31,10 @@ export interface Bill {
   returned: Paise;
   /** The part of `returned` that the platform bears alone. */
   absorbed: Paise;
+  /** The part of `returned` that went back because a change made the stay cheaper. */
+  changeRefunds: Paise;
+  /** What was kept when the guest last agreed to a change. New dates never bring it lower. */
+  leastKept: Kept;
   /** What the guest was left to bear when the booking was called off. Null while it stands. */
   cancellationFee: Paise | null;
 }
@@ -37,26 +47,40 @@ export const newBill = (lines: readonly Line[], policy: Policy, startsAt: Date):
   paid: 0,
   returned: 0,
   absorbed: 0,
+  changeRefunds: 0,
+  leastKept: { stay: 0, serviceFee: 0 },
   cancellationFee: null,
 });
 
 /** The one calculation behind every quote, preview, refund, payout and statement. */
 export function reckon(bill: Bill, now: Date) {
-  const { lines, terms, paid, returned, absorbed, cancellationFee } = bill;
+  const { lines, terms, paid, returned, absorbed, changeRefunds, leastKept, cancellationFee } =
+    bill;
   const total = totalOf(lines);
   const stay = totalOf(lines.filter(({ payee }) => payee === "owner"));
   const serviceFee = total - stay;
   const inHand = paid - returned;
-  const due = cancellationFee === null ? Math.max(0, total - paid) : 0;
+  const due = cancellationFee === null ? Math.max(0, total - paid + changeRefunds) : 0;
 
-  const refundSteps = terms.refundTiers
-    .map(({ hoursAhead, percent }) => ({
-      until: after(bill.startsAt, -hoursAhead * hourMs),
-      percent,
-      amount: percent === 100 ? total : Math.ceil((stay * percent) / 100),
-    }))
-    .filter(({ until }) => now <= until);
-  const kept = cancellationFee ?? total - (refundSteps[0]?.amount ?? 0);
+  const keptAfter = (percentBack: number): Kept => ({
+    stay: Math.max(leastKept.stay, stay - Math.ceil((stay * percentBack) / 100)),
+    serviceFee: percentBack === 100 ? leastKept.serviceFee : serviceFee,
+  });
+  const tiersAhead = terms.refundTiers.filter((tier) => now <= deadlineOf(bill, tier));
+  const keptParts = keptAfter(tiersAhead[0]?.percent ?? 0);
+  const kept = cancellationFee ?? keptParts.stay + keptParts.serviceFee;
+  const refundSteps = tiersAhead
+    .map((tier) => {
+      const then = keptAfter(tier.percent);
+      const percent = Math.floor(((stay - then.stay) * 100) / stay);
+      return {
+        until: deadlineOf(bill, tier),
+        percent,
+        amount: total - then.stay - then.serviceFee,
+      };
+    })
+    // After a change, a deadline may return no more than the next one does.
+    .filter((step, index, steps) => step.amount > (steps[index + 1]?.amount ?? 0));
 
   // Money that goes back comes out of the stay first, and out of the service fee last.
   const earned = Math.min(cancellationFee ?? total, inHand + due + absorbed);
@@ -75,6 +99,7 @@ export function reckon(bill: Bill, now: Date) {
     refundSteps,
     /** What the policy would not give back now. */
     kept,
+    keptParts,
     /** What a guest who cancels now gets back. */
     refundable: Math.max(0, inHand - kept),
     /** The part of the stay on which the owner earns, once what is due has been paid. */
@@ -84,3 +109,7 @@ export function reckon(bill: Bill, now: Date) {
     platformShare: inHand + due - ownerPayout,
   };
 }
+
+/** The policy's first deadline, unless another of its tiers is named. */
+export const deadlineOf = ({ terms, startsAt }: Bill, tier = terms.refundTiers[0]): Date =>
+  after(startsAt, -(tier?.hoursAhead ?? 0) * hourMs);

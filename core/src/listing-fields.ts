@@ -18,6 +18,7 @@ import {
   number,
   object,
   oneOf,
+  optional,
   parsed,
   refined,
   setOf,
@@ -70,6 +71,7 @@ export const stepFields = {
     baseGuests: headCount,
     extraGuestFee: fee,
     instantBook: boolean,
+    takesAdvance: optional(boolean),
     policy,
   },
 };

@@ -62,11 +62,14 @@ export function stayTotals(rates: Rates, stay: PricedStay, custom?: CustomPrices
   const extraGuestTotal = extraGuests(rates, stay) * rates.extraGuestFee * stay.days.length;
   const visitorTotal = stay.visitors * rates.visitorFee;
   const subtotal = nightsTotal + cleaningFee + extraGuestTotal + visitorTotal + addOnTotal;
-  // Half up, to the rupee.
-  const serviceFee = Math.floor((subtotal * serviceFeePercent + 5000) / 10_000) * 100;
+  const serviceFee = serviceFeeOn(subtotal, serviceFeePercent);
   const total = subtotal + serviceFee;
   return { nightsTotal, cleaningFee, extraGuestTotal, visitorTotal, addOnTotal, serviceFee, total };
 }
+
+/** Half up, to the rupee. */
+export const serviceFeeOn = (stay: Paise, percent: number): Paise =>
+  Math.floor((stay * percent + 5000) / 10_000) * 100;
 
 /** What a calendar shows on a date: the price of its night, or of a slot. */
 export function priceOn(
@@ -83,11 +86,11 @@ export function priceOn(
 export const perHead = (total: Paise, party: Pick<Stay, "guests" | "visitors">): Paise =>
   Math.floor(total / (party.guests + party.visitors));
 
-/** Day visitors count as guests who come for one day. */
-function addOnPrice({ price, per }: AddOn, { guests, visitors, days }: PricedStay): Paise {
-  if (per === "booking") return price;
-  return price * (guests * (per === "guest_day" ? days.length : 1) + visitors);
-}
+/** How many times an add-on's price is paid. Day visitors count as guests who come for one day. */
+export const addOnCount = (per: AddOn["per"], { guests, visitors, days }: PricedStay): number =>
+  per === "booking" ? 1 : guests * (per === "guest_day" ? days.length : 1) + visitors;
+
+const addOnPrice = ({ price, per }: AddOn, stay: PricedStay) => price * addOnCount(per, stay);
 
 function dayPrice(
   rates: DayRates,

@@ -52,6 +52,10 @@ export const refundCauses = {
   late_off_sale: "The payment reached us after your hold had ended, and the place had left sale.",
   late_replaced:
     "The payment reached us after your hold had ended and you had begun another booking.",
+  late_cancelled: "The payment reached us too late to keep the booking.",
+  excess: "This much of the booking had been paid by the time that your payment reached us.",
+  change: "A change made the stay cheaper.",
+  change_failed: "The change that it was for did not go ahead.",
   unwanted: "The payment reached us after you had said that you no longer wanted the stay.",
   mismatch: "The amount paid did not match the booking.",
 } as const;

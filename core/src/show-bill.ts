@@ -1,7 +1,8 @@
 import { reckon } from "./bill";
 import type { Bill } from "./bill";
-import { totalOf } from "./bill-lines";
+import { linesOf, totalOf } from "./bill-lines";
 import type { Line } from "./bill-lines";
+import { sum } from "./money";
 import type { Paise } from "./money";
 import { perHead } from "./pricing";
 import type { Stay } from "./stay";
@@ -9,9 +10,9 @@ import { counted } from "./wording";
 
 /** A bill as people read it, in a quote and on a booking. */
 export function showBill(bill: Bill, party: Pick<Stay, "guests" | "visitors">, now: Date) {
-  const { total, serviceFee, ownerPayout, refundSteps } = reckon(bill, now);
-  const ofKind = (kind: Line["kind"]) => bill.lines.filter((line) => line.kind === kind);
-  const days = bill.lines.filter((line) => line.kind === "night" || line.kind === "slot");
+  const { total, serviceFee, ownerPayout } = reckon(bill, now);
+  const ofKind = (kind: Line["kind"]) => linesOf(bill.lines, kind);
+  const days = linesOf(bill.lines, "night", "slot");
   return {
     nights: days.map(({ date, amount }) => ({ date, price: amount })),
     lines: inWords(bill.lines),
@@ -24,28 +25,42 @@ export function showBill(bill: Bill, party: Pick<Stay, "guests" | "visitors">, n
     total,
     perHead: perHead(total, party),
     ownerPayout,
-    refundSteps,
+    refundSteps: refundStepsOf(bill, now),
   };
 }
 
-/** The nights are read as one line, which comes first. */
-function inWords(lines: readonly Line[]): { label: string; amount: Paise }[] {
-  const nights = lines.filter((line) => line.kind === "night");
-  const others = lines
-    .filter((line) => line.kind !== "night")
-    .map((line) => ({ label: labelOf(line), amount: line.amount }));
-  if (nights.length === 0) return others;
-  return [{ label: counted(nights.length, "night"), amount: totalOf(nights) }, ...others];
+/** A balance is unpaid at the first deadline at the latest, so only that step returns less. */
+export function refundStepsOf(bill: Bill, now: Date) {
+  const { refundSteps, due, refundable } = reckon(bill, now);
+  const hasBalance = bill.paid > 0 && due > 0;
+  return refundSteps.map((step, index) =>
+    hasBalance && index === 0 ? { ...step, amount: refundable } : step,
+  );
 }
 
-function labelOf(line: Exclude<Line, { kind: "night" }>): string {
+/** The lines for one thing are read as one: all the nights, or an add-on bought at two prices. */
+export function inWords(lines: readonly Line[]): { label: string; amount: Paise }[] {
+  const subjectOf = (line: Line) => (line.kind === "add_on" ? (line.id ?? line.name) : line.kind);
+  return lines.flatMap((line) => {
+    const alike = lines.filter((other) => subjectOf(other) === subjectOf(line));
+    return alike[0] === line ? [{ label: labelOf(line, alike), amount: totalOf(alike) }] : [];
+  });
+}
+
+function labelOf(line: Line, alike: Line[]): string {
   switch (line.kind) {
+    case "night":
+      return counted(alike.length, "night");
     case "slot":
       return line.name;
-    case "extra_guests":
-      return counted(line.guests, "extra guest");
+    case "extra_guests": {
+      const places = linesOf(alike, "extra_guests").flatMap(({ guests, above = 0 }) =>
+        Array.from({ length: guests }, (_, index) => above + index),
+      );
+      return counted(new Set(places).size, "extra guest");
+    }
     case "visitors":
-      return counted(line.visitors, "day visitor");
+      return counted(sum(linesOf(alike, "visitors").map((each) => each.visitors)), "day visitor");
     case "add_on":
       return line.per === "booking" ? line.name : `${line.name} for ${line.heads}`;
     case "cleaning":

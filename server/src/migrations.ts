@@ -3,6 +3,7 @@ import { accountsMigration } from "./features/accounts/migration";
 import { agreementsMigration } from "./features/agreements/migration";
 import { auditMigration } from "./features/audit/migration";
 import { billMigration } from "./features/bookings/bill-migration";
+import { changesMigration } from "./features/bookings/changes-migration";
 import { followingMigration } from "./features/bookings/following-migration";
 import { bookingsMigration } from "./features/bookings/migration";
 import { calendarMigration } from "./features/calendar/migration";
@@ -66,4 +67,5 @@ export const migrations: Migrations = {
   "030-transfers": transfersMigration,
   "031-teams": teamsMigration,
   "032-listing-phones": phoneIndexMigration,
+  "033-changes": changesMigration,
 };

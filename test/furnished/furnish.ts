@@ -7,7 +7,7 @@ import type { Marketplace } from "../support/start-marketplace";
 import { profiles, pushToken } from "./details";
 import type { People } from "./details";
 import { fillCalendar, openListings } from "./hosting";
-import { liveThroughStays, planStays } from "./stays";
+import { liveThroughStays, planStays, shareAndChange } from "./stays";
 
 /** Uses the product through its API until every table has a row, and gives the ids and tokens. */
 export async function furnish(market: Marketplace, site: FeedSite) {
@@ -22,6 +22,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
   const property = { id: listings.property };
   await settleIn(market, people.guest, property);
   const past = await liveThroughStays(market, people, property);
+  const changing = await shareAndChange(market, people, property);
   const coming = await planStays(market, people, property);
   const calendar = await fillCalendar(market, people.owner, property, site);
   const { items: inbox } = await people.guest.call(listNotifications);
@@ -33,6 +34,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
     tokens: each("token") as Record<keyof People, string>,
     ...listings,
     ...past,
+    ...changing,
     ...coming,
     ...calendar,
     notification: inbox[0]!.id,

@@ -11,6 +11,7 @@ import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import { rupees } from "@amrai/core/money";
 import { sql } from "kysely";
 import * as stays from "../support/bookings";
+import { propose } from "../support/changes";
 import { friendWith } from "../support/groups";
 import type { Person } from "../support/people";
 import type { Marketplace } from "../support/start-marketplace";
@@ -86,6 +87,27 @@ export async function planStays(market: Marketplace, people: People, property: I
     troubles: troubles as Record<AttentionItem["kind"], string>,
     ...(await gatherFriends(market, guest, confirmed, upiId)),
   };
+}
+
+/** A stay bought with an advance that a friend has added to, and a change that awaits each side. */
+export async function shareAndChange(market: Marketplace, people: People, property: Identified) {
+  const { guest, owner } = people;
+  const book = (daysAhead: number, payNow?: "advance") =>
+    stays.book(market, guest, property, { ...stays.longWeekend(market, daysAhead), payNow });
+  const [shared, other] = [await book(120, "advance"), await book(135)];
+  const { group } = await guest.call(saveTripPage, {
+    params: { id: shared.id },
+    body: { organiserHeads: 2, splitAmong: "booked", upiId },
+  });
+  const friend = friendWith(market, group!.token!);
+  await friend.rsvp(2);
+  const { cost } = await friend.payShare();
+  const changeBy = {
+    guest: (await propose(guest, shared, stays.longWeekend(market, 150))).id,
+    owner: (await propose(owner, other, { guests: 12 }, "owner")).id,
+  };
+  await market.settle();
+  return { shared: shared.id, sharedLink: group!.token!, sharedDue: cost!.balance!.due, changeBy };
 }
 
 export async function gatherFriends(

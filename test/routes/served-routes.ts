@@ -1,10 +1,17 @@
 import { features } from "@amrai/server/features";
+import { changeSamples } from "./samples/changes";
 import { guestSamples } from "./samples/guests";
 import { openSamples } from "./samples/open";
 import { ownerSamples } from "./samples/owners";
 import { staffSamples } from "./samples/staff";
 
-const samples = [...openSamples, ...guestSamples, ...ownerSamples, ...staffSamples];
+const samples = [
+  ...openSamples,
+  ...guestSamples,
+  ...ownerSamples,
+  ...changeSamples,
+  ...staffSamples,
+];
 
 /** Every route that the server serves, each with a request that succeeds. */
 export const servedRoutes = features

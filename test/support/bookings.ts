@@ -41,7 +41,11 @@ export async function hold(guest: Guest, property: { id: string }, stay: Stay) {
 }
 
 /** Pays in the sheet, reports it as the app does, and runs the jobs that follow. */
-export async function pay(market: Marketplace, guest: Guest, { id, orderId }: Booking) {
+export async function pay(
+  market: Marketplace,
+  guest: Guest,
+  { id, orderId }: Pick<Booking, "id" | "orderId">,
+) {
   const { paymentId, signature } = await market.razorpay.pay(orderId);
   const paid = await guest.call(api.reportPayment, {
     params: { id },

@@ -1,3 +1,4 @@
+import { leastPayment } from "../balance";
 import { amount, id, instant, isoDate, paise, paragraphs } from "../fields";
 import { bookingStatuses, moveNames } from "../lifecycle";
 import { phone } from "../phone";
@@ -14,6 +15,7 @@ import {
   string,
 } from "../schema";
 import type { Infer } from "../schema";
+import { openChange, pastChange } from "./changes";
 import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 import {
@@ -44,6 +46,8 @@ export const bookingSummaryFields = {
   total: paise,
   /** When the hold or the request ends. A hold whose payment is being confirmed has no end. */
   expiresAt: nullable(instant),
+  /** When the booking is cancelled unless its balance is paid. Null if it has none. */
+  balanceDueAt: optional(nullable(instant)),
 };
 
 /** What a booking's page shows to both of its parties. */
@@ -61,6 +65,15 @@ export const bookingFields = {
   partyRules: nullable(partyRules),
   instantBook: boolean,
   ownerPayout: paise,
+  /** By the guest and by their friends. Refunds are not taken off. */
+  paid: optional(paise),
+  due: optional(paise),
+  /** A change can be proposed now. */
+  changeable: optional(boolean),
+  /** The change that is open. Until it is made, the rest of the booking stands as it is. */
+  change: optional(nullable(openChange)),
+  /** Oldest first. */
+  pastChanges: optional(list(pastChange)),
   refundAmount: paise,
   refundStatus: oneOf(["none", "pending", "done", "failed"]),
   cancelledBy: nullable(oneOf(["guest", "owner", "staff"])),
@@ -76,6 +89,15 @@ export const bookingFields = {
   ),
 };
 
+export const paymentFields = {
+  id: string(),
+  amount: paise,
+  method: string(),
+  capturedAt: instant,
+  /** Null for the guest's own. Blank once we have forgotten the friend. */
+  friendName: optional(nullable(string())),
+};
+
 /** Until when a payment that was begun within a hold, now ended, can still book the stay. */
 const awaitedUntil = optional(nullable(instant));
 
@@ -87,17 +109,35 @@ const booking = object({
   contactPhone: nullable(string()),
   /** The order of its first charge. */
   orderId: string(),
+  /** That order's amount: the total as it was sold, or the advance. */
+  orderAmount: optional(paise),
+  /** The order of the guest's own change, while that awaits its payment. */
+  changeOrderId: optional(nullable(string())),
   paymentId: nullable(string()),
   /** Razorpay's public key, to open the payment sheet with. */
   paymentKeyId: string(),
   refundSteps,
-  payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
+  payments: list(object(paymentFields)),
+  /** What can be paid towards the balance now. Null if nothing can. */
+  balance: optional(
+    nullable(
+      object({
+        /** False above the limit for one payment. */
+        payableAtOnce: boolean,
+        /** As much of it as UPI will carry, if that is not all of it. */
+        part: nullable(paise),
+      }),
+    ),
+  ),
+  /** The guest's payment of a balance or a change has been made, and is not yet settled. */
+  confirmingPayment: optional(boolean),
   refunds: list(
     object({
       id,
       amount: paise,
       status: oneOf(["pending", "done", "failed"]),
       why: string(),
+      friendName: paymentFields.friendName,
       bankReference: nullable(string()),
       createdAt: instant,
       /** By when the bank should show it. */
@@ -136,6 +176,12 @@ const quote = object({
   advice: nullable(string()),
   /** Why this stay can't be paid for in one go. */
   obstacle: nullable(string()),
+  /** The least that books the stay, if that is less than its total. */
+  advance: optional(
+    nullable(
+      object({ amount: paise, balance: paise, dueAt: instant, refundIfUnpaid: paise, refundSteps }),
+    ),
+  ),
 });
 export type Quote = Infer<typeof quote>;
 
@@ -184,6 +230,7 @@ export const createBooking = route({
     ...checkoutFields,
     expectedTotal: amount(0, Number.MAX_SAFE_INTEGER),
     expectedTerms: optional(shownTerms),
+    payNow: optional(oneOf(["total", "advance"])),
   }),
   status: 201,
   reply: booking,
@@ -207,20 +254,42 @@ export const getBooking = route({
   reply: booking,
 });
 
+/** What the payment sheet is opened with. */
+export const charge = object({
+  orderId: string(),
+  amount: paise,
+  dueAt: instant,
+  paymentKeyId: string(),
+});
+export type Charge = Infer<typeof charge>;
+
+export const paymentProof = object({ paymentId: string(100), signature: string(200) });
+
+export const createCharge = route({
+  method: "POST",
+  path: "/v1/bookings/:id/charges",
+  summary: "Open an order for the balance, or for a part of it. 409 if another amount is due",
+  access: "guest",
+  params: byId,
+  body: object({ expectedAmount: amount(), part: optional(amount(leastPayment)) }),
+  status: 201,
+  reply: charge,
+});
+
 export const reportPayment = route({
   method: "POST",
   path: "/v1/bookings/:id/payment",
   summary: "Report the payment sheet's success. The status stays as it is until the money is seen",
   access: "guest",
   params: byId,
-  body: object({ paymentId: string(100), signature: string(200) }),
+  body: paymentProof,
   reply: booking,
 });
 
 export const releaseHold = route({
   method: "POST",
   path: "/v1/bookings/:id/release",
-  summary: "Report that the sheet closed. The hold ends unless a payment is made or under way",
+  summary: "Report that the sheet closed. A hold or an unpaid change ends, unless it is being paid",
   access: "guest",
   params: byId,
   reply: booking,
@@ -244,6 +313,9 @@ export const previewCancellation = route({
   reply: object({
     refundAmount: paise,
     keptAmount: paise,
+    /** Paid, and not yet refunded. */
+    inHand: optional(paise),
+
     total: paise,
     serviceFee: paise,
     /** The payment is so old that its bank may refuse a refund, which staff then pay by hand. */

@@ -39,6 +39,7 @@ const dashboard = object({
   /** From refunds made after a payout; it is taken from the next ones. */
   debt: paise,
   pendingRequests: integer(),
+  pendingChanges: optional(integer()),
   /** Imported calendars that have not synced for hours. */
   stalledCalendars: list(object({ id, name: string(), propertyId: id, propertyName: string() })),
 });

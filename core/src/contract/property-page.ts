@@ -47,7 +47,7 @@ const property = object({
 });
 export type Property = Infer<typeof property>;
 
-const availability = object({
+export const availability = object({
   /** In India, by the server's clock. */
   today: isoDate,
   /** A night costs its custom price if it has one, and otherwise the price for its weekday. */

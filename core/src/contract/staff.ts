@@ -13,7 +13,7 @@ import {
   string,
 } from "../schema";
 import type { Infer } from "../schema";
-import { bookingFields, bookingSummaryFields } from "./bookings";
+import { bookingFields, bookingSummaryFields, paymentFields } from "./bookings";
 import { statementPeriod } from "./earnings";
 import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
@@ -82,7 +82,13 @@ const bookingCase = object({
   refundable: paise,
   /** A refund by staff would also cancel it. */
   cancellable: boolean,
-  payments: list(object({ id: string(), amount: paise, method: string(), capturedAt: instant })),
+  payments: list(
+    object({
+      ...paymentFields,
+      orderId: optional(nullable(string())),
+      friendEmail: optional(nullable(string())),
+    }),
+  ),
   refunds: list(caseRefund),
   payout: nullable(casePayout),
   disputes: list(caseDispute),

@@ -1,4 +1,4 @@
-import { amount, id, instant, isoDate, paise, paragraphs } from "../fields";
+import { amount, email, id, instant, isoDate, paise, paragraphs } from "../fields";
 import {
   boolean,
   integer,
@@ -7,16 +7,18 @@ import {
   number,
   object,
   oneOf,
+  optional,
   skippable,
   string,
 } from "../schema";
 import type { Infer } from "../schema";
 import { splits } from "../shares";
 import { upiId } from "../upi";
+import { charge, paymentProof } from "./bookings";
 import { answerByLink, friendName, readByLink } from "./friends";
 import { photo } from "./media";
 import { byId, route } from "./route";
-import { partyRules } from "./terms";
+import { partyRules, refundSteps } from "./terms";
 
 export const tripPageLimits = {
   rsvps: 200,
@@ -40,8 +42,17 @@ export type Rsvp = Infer<typeof rsvp>;
 
 const memberFields = { id, name: string(), heads: integer(), share: paise };
 
-/** `due` is negative where someone has repaid more than their share now is. */
-const accountFields = { ...memberFields, repaid: paise, due: paise };
+const accountFields = {
+  ...memberFields,
+  /** To the booking, less any refund. */
+  paid: optional(paise),
+  /** Their share, less that. */
+  shareLeft: optional(paise),
+  /** To the organiser. */
+  repaid: paise,
+  /** Negative where someone has given more than their share now is. */
+  due: paise,
+};
 
 const groupFields = {
   propertyName: string(),
@@ -58,6 +69,8 @@ const groupFields = {
       total: paise,
       organiserShare: paise,
       unclaimed: object({ heads: integer(), share: paise }),
+      /** Null once the booking is paid in full. */
+      balance: optional(nullable(object({ paid: paise, due: paise, dueAt: instant }))),
     }),
   ),
   bookedHeads: integer(),
@@ -90,7 +103,18 @@ const tripPage = object({
   rules: string(),
   partyRules: nullable(partyRules),
   friends: list(object(memberFields)),
-  you: nullable(object({ ...accountFields, upiLink: nullable(string()) })),
+  you: nullable(
+    object({
+      ...accountFields,
+      /** What is due goes to the booking as far as it has a balance, and the rest to the organiser. */
+      toBooking: optional(paise),
+      toOrganiser: optional(paise),
+      /** What a cancellation would return of `toBooking`. */
+      refundSteps: optional(refundSteps),
+      confirmingPayment: optional(boolean),
+      upiLink: nullable(string()),
+    }),
+  ),
 });
 export type TripPage = Infer<typeof tripPage>;
 
@@ -142,7 +166,7 @@ export const removeRsvp = route({
   ...ownFriend,
   method: "DELETE",
   path: "/v1/bookings/:id/group/rsvps/:rsvpId",
-  summary: "Remove someone's answer",
+  summary: "Remove someone's answer. 409 if they have paid towards the booking",
 });
 
 export const getTripPage = route({
@@ -159,5 +183,27 @@ export const sendRsvp = route({
   path: "/v1/trip-pages/:token/rsvp",
   summary: "Say how many of you are coming, or change your answer",
   body: rsvp,
+  reply: tripPage,
+});
+
+/** Where a friend's receipt goes, and word of any refund. */
+export const sharePayerFields = { email };
+
+export const createShareCharge = route({
+  ...answerByLink,
+  method: "POST",
+  path: "/v1/trip-pages/:token/charges",
+  summary: "Open an order for your share of the balance. 409 if another amount is due",
+  body: object({ ...sharePayerFields, expectedAmount: amount() }),
+  status: 201,
+  reply: charge,
+});
+
+export const reportSharePayment = route({
+  ...answerByLink,
+  method: "POST",
+  path: "/v1/trip-pages/:token/payment",
+  summary: "Report the payment sheet's success. Your share counts as paid once the money is seen",
+  body: paymentProof,
   reply: tripPage,
 });

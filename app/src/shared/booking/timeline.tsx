@@ -18,6 +18,7 @@ const moveTitles: Record<MoveName, string> = orElse("Booking updated", {
   lapseRequest: "Request not answered in time",
   staffDecline: "Request closed by Amrai",
   guestCancel: "Cancelled by the guest",
+  lapseBalance: "Cancelled for an unpaid balance",
   ownerCancel: "Cancelled by the owner",
   staffCancel: "Cancelled by Amrai's staff",
   complete: "Stay completed",

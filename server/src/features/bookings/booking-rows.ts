@@ -1,9 +1,11 @@
+import type { Party } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import { sql } from "kysely";
 import type { Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
+import type { Viewer } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
 import { lockProperty } from "../listings/lock-property";
 import { settledCharges } from "../payments/charges";
@@ -17,6 +19,15 @@ export interface BookingKey {
   id: string;
   guestId?: string;
 }
+
+export interface BookingCall {
+  params: { id: string };
+  viewer: Viewer;
+}
+
+/** A host's permission has been checked before their route runs. */
+export const keyFor = (party: Party, { params: { id }, viewer }: BookingCall): BookingKey =>
+  party === "guest" ? { id, guestId: viewer.id } : { id };
 
 export function ensureVisible<Found extends Pick<Booking, "guestId">>(
   booking: Found | undefined,
@@ -53,8 +64,8 @@ export async function updateBooking(db: Db, id: string, changes: Updateable<Tabl
 const moneyOnBill = (db: Db) =>
   settledCharges(db)
     .select([
-      sql<Paise>`coalesce(sum(payments.amount), 0)`.as("paid"),
-      sql<Paise>`coalesce(sum(payments.refunded), 0)`.as("returned"),
+      sql<Paise>`coalesce(sum(payments.amount - excess), 0)`.as("paid"),
+      sql<Paise>`coalesce(sum(payments.refunded - excess), 0)`.as("returned"),
     ])
     .where("charges.bookingId", "=", sql<string>`bookings.id`)
     .as("money");
@@ -66,7 +77,8 @@ const columns = [
   "bookings.checkIn", "bookings.checkOut", "bookings.startsAt", "bookings.endsAt",
   "bookings.instantBook", "bookings.terms", "bookings.absorbed", "bookings.cancellationFee",
   "bookings.soldAt", "bookings.expiresAt", "bookings.earnedAt", "bookings.createdAt",
-  "bill.lines", "money.paid", "money.returned",
+  "bookings.slotName", "bookings.visitors", "bookings.revision", "bookings.changeRefunds",
+  "bookings.leastKept", "bookings.balanceDueAt", "bill.lines", "money.paid", "money.returned",
 ] as const;
 
 export const bookingsWithBills = (db: Db) =>

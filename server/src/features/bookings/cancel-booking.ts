@@ -15,7 +15,14 @@ export async function previewRefund({ db, clock }: Deps, key: BookingKey) {
   const { refundAmount } = planCancellation(booking, now);
   const { inHand, total, serviceFee } = reckon(booking, now);
   const mayBeByHand = refundAmount > 0 && (await hasOldPayment(db, booking.id, now));
-  return { refundAmount, keptAmount: inHand - refundAmount, total, serviceFee, mayBeByHand };
+  return {
+    refundAmount,
+    keptAmount: inHand - refundAmount,
+    inHand,
+    total,
+    serviceFee,
+    mayBeByHand,
+  };
 }
 
 export async function cancelAsGuest(deps: Deps, key: BookingKey, expectedRefund: Paise) {

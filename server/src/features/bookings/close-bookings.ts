@@ -5,6 +5,7 @@ import { lockUnlessDeleted } from "../accounts/lock-account";
 import { lockProperty } from "../listings/lock-property";
 import { findBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
+import { dropOpenChange } from "./changes/end-change";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
 
@@ -71,5 +72,7 @@ async function close(tx: Tx, booking: LockedBooking, asGuest: boolean, now: Date
       "stay_ahead",
       `${whose} a confirmed stay at ${booking.propertyName}. You can delete your account once it is over or cancelled.`,
     );
+  } else {
+    await dropOpenChange(tx, booking, now);
   }
 }

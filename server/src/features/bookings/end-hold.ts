@@ -3,6 +3,7 @@ import type { Tx } from "../../platform/database";
 import { awaitedUntil } from "./awaited-payment";
 import { findBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
+import { dropOpenChange } from "./changes/end-change";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";
 
@@ -32,9 +33,10 @@ async function warnIfAwaited(tx: Tx, booking: LockedBooking, now: Date) {
   await tell(tx, booking, "guest", { type: "payment_awaited", title, body }, now);
 }
 
-/** Ends a hold whose nights can no longer be sold. The caller holds the property's lock. */
+/** Ends a hold, or a change, whose nights can no longer be sold. The caller holds the lock. */
 export async function loseHold(tx: Tx, id: string, reason: string, now: Date) {
   const booking = await lapseIfDue(tx, await findBooking(tx, { id }), now);
+  if (booking.status === "confirmed") await dropOpenChange(tx, booking, now);
   if (booking.status === "pending_payment")
     await makeMove(tx, booking, "loseHold", { now, reason });
 }

@@ -3,6 +3,7 @@ import {
   abandonBooking,
   cancelBooking,
   createBooking,
+  createCharge,
   getBooking,
   getQuote,
   listTrips,
@@ -12,10 +13,13 @@ import {
 } from "@amrai/core/contract/bookings";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
-import type { Viewer } from "../../platform/http/endpoint";
 import { abandonHold } from "./abandon-hold";
 import { accept, turnAway } from "./answer-as-owner";
+import { keyFor } from "./booking-rows";
+import type { BookingCall } from "./booking-rows";
 import { cancelAsGuest, previewRefund } from "./cancel-booking";
+import { changeEndpoints } from "./changes/routes";
+import { chargeBalance } from "./charge-balance";
 import { confirmPayment, releaseIfUnpaid } from "./follow-order";
 import { holdStay } from "./hold-stay";
 import { tripsOf } from "./list-trips";
@@ -25,17 +29,17 @@ import { quoteStay } from "./quote-stay";
 import { readBooking } from "./read-booking";
 import {
   completeStays,
+  lapseBalances,
+  lapseChanges,
   lapseHolds,
   lapseRequests,
+  postponeBalances,
   remindOfArrivals,
+  remindOfBalances,
   shareOutCancelledStays,
 } from "./timed-rules";
 
-interface BookingCall {
-  params: { id: string };
-  viewer: Viewer;
-}
-const asGuest = ({ params, viewer }: BookingCall) => ({ id: params.id, guestId: viewer.id });
+const asGuest = (call: BookingCall) => keyFor("guest", call);
 const asHost = ({ params, viewer }: BookingCall) => ({ id: params.id, actorId: viewer.id });
 
 export const bookings: Feature = {
@@ -48,6 +52,7 @@ export const bookings: Feature = {
         idempotencyKey: headers["idempotency-key"],
       }),
     ),
+    serve(createCharge, (deps, call) => chargeBalance(deps, asGuest(call), call.body)),
     serve(reportPayment, (deps, call) => confirmPayment(deps, asGuest(call), call.body)),
     serve(releaseHold, (deps, call) => releaseIfUnpaid(deps, asGuest(call))),
     serve(abandonBooking, (deps, call) => abandonHold(deps, asGuest(call))),
@@ -62,11 +67,17 @@ export const bookings: Feature = {
     serve(cancelAsOwner, (deps, call) =>
       turnAway(deps, asHost(call), "ownerCancel", call.body.reason),
     ),
+    ...changeEndpoints("guest"),
+    ...changeEndpoints("owner"),
   ],
   urgentSweeps: { pollPayments, settleProvenCharges },
   sweeps: {
     lapseHolds,
     lapseRequests,
+    lapseChanges,
+    postponeBalances,
+    lapseBalances,
+    remindOfBalances,
     remindOfArrivals,
     completeStays,
     shareOutCancelledStays,

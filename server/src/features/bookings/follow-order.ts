@@ -3,10 +3,11 @@ import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { noteAttempts } from "../payments/charges";
+import { chargesOf, noteAttempts, unpaidCharges } from "../payments/charges";
 import { unlessUnanswered } from "../payments/gateway-failures";
-import { withBooking } from "./booking-rows";
+import { findBooking, withBooking } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
+import { endChange, lapseChangeIfDue } from "./changes/end-change";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
 import { noteProof } from "./proof-of-payment";
@@ -21,35 +22,50 @@ const reports: RateLimit = {
   message: "We are still checking your payment. Try again in a minute.",
 };
 
+export interface Proof {
+  paymentId: string;
+  signature: string;
+}
+
+export async function confirmPayment(deps: Deps, key: BookingKey, proof: Proof) {
+  await takeInProof(deps, (await findBooking(deps.db, key)).id, proof);
+  return readBooking(deps, key);
+}
+
 /** The sheet says that it succeeded. Only Razorpay's own answer decides whether money arrived. */
-export async function confirmPayment(
-  deps: Deps,
-  key: BookingKey,
-  proof: { paymentId: string; signature: string },
-) {
-  const { orderId } = await readBooking(deps, key);
-  if (!deps.payments.verifyCheckoutSignature({ ...proof, orderId })) {
-    throw invalid("signature", "We couldn't verify that payment.");
-  }
-  await noteProof(deps, orderId);
-  await countAgainstLimit(deps, reports, key.id);
+export async function takeInProof(deps: Deps, bookingId: string, proof: Proof) {
+  const signed = (await chargesOf(deps.db, bookingId).execute()).find(({ orderId }) =>
+    deps.payments.verifyCheckoutSignature({ ...proof, orderId }),
+  );
+  if (!signed) throw invalid("signature", "We couldn't verify that payment.");
+  await noteProof(deps, signed.orderId);
+  await countAgainstLimit(deps, reports, bookingId);
   await deps.payments
     .fetchPayment(proof.paymentId)
     .then((payment) => settlePayment(deps, payment))
     .catch(unlessUnanswered);
-  return readBooking(deps, key);
 }
 
-/** The sheet closed. If a payment may still come, the hold keeps to its deadline. */
+/** The sheet closed. If a payment may still come, a hold or an unpaid change keeps to its deadline. */
 export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
-  const { orderId, status } = await readBooking(deps, key);
-  await countAgainstLimit(deps, reports, key.id);
-  if (status === "pending_payment") {
-    const order = await settleOrder(deps, orderId).catch(unlessUnanswered);
+  const { id, status } = await findBooking(deps.db, key);
+  await countAgainstLimit(deps, reports, id);
+  const charge = (await unpaidCharges(deps.db, id)).find(({ payerId }) => payerId);
+  if (charge && (status === "pending_payment" || status === "confirmed")) {
+    const order = await settleOrder(deps, charge.orderId).catch(unlessUnanswered);
     // While Razorpay can't say, the guest may have paid.
-    if (order?.wasAttempted ?? true) await noteAttempts(deps.db, [orderId]);
+    if (order?.wasAttempted ?? true) await noteAttempts(deps.db, [charge.orderId]);
+    const isUnpaid = order && !order.isUnderWay;
     await withBooking(deps, key, async (tx, booking, now) => {
-      if (order && !order.isUnderWay && canPay(booking, now)) {
+      const change = charge.changeId && (await lapseChangeIfDue(tx, booking, now));
+      if (
+        isUnpaid &&
+        change &&
+        change.id === charge.changeId &&
+        change.status === "awaiting_payment"
+      ) {
+        await endChange(tx, booking, change, { status: "withdrawn" }, now);
+      } else if (isUnpaid && canPay(booking, now)) {
         await makeMove(tx, booking, "release", { now, reason: "The payment was not completed." });
       } else {
         await lapseIfDue(tx, booking, now);

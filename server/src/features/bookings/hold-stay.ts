@@ -5,22 +5,14 @@ import { holdMinutes } from "@amrai/core/lifecycle";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { countAgainstLimit } from "../../platform/rate-limits";
-import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
 import { occupy } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
 import { addCharge, openOrder } from "../payments/charges";
+import { amountChanged, orders } from "./ask-for-payment";
 import { planHold } from "./plan-hold";
 import type { HoldPlan, HoldRequest } from "./plan-hold";
 import { readBooking } from "./read-booking";
-
-/** Requests sent at once can each open an order before one wins, and Razorpay's limits are shared. */
-const orders: RateLimit = {
-  name: "orders",
-  most: 60,
-  minutes: 1,
-  message: "You have tried to book many times just now. Try again in a minute.",
-};
 
 export async function holdStay(deps: Deps, request: HoldRequest) {
   // A first look, with no lock, so that a request which will be refused opens no order.
@@ -34,9 +26,10 @@ export async function holdStay(deps: Deps, request: HoldRequest) {
   const id = await deps.db.transaction().execute(async (tx) => {
     await lockProperty(tx, request.checkout.propertyId);
     await lockAccount(tx, request.guestId);
-    // This plan is the one that counts. The order fits it, since any other total is refused.
+    // This plan is the one that counts, and the order must fit it.
     const plan = await planHold(deps, tx, request);
     if (plan.repeatOf !== undefined) return plan.repeatOf;
+    if (plan.payNow !== draft.payNow) throw amountChanged();
     await writeHold(tx, { ...request, ...plan, id: newId, orderId });
     return newId;
   });

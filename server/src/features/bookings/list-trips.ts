@@ -13,7 +13,8 @@ import { awaitedUntil } from "./awaited-payment";
 export const summaryColumns = [
   "bookings.id", "bookings.reference", "bookings.propertyId", "bookings.propertyName", "bookings.town",
   "bookings.status", "bookings.checkIn", "bookings.checkOut", "bookings.startsAt", "bookings.endsAt",
-  "bookings.slotName", "bookings.guests", "bookings.total", "bookings.expiresAt", ...approvedCover,
+  "bookings.slotName", "bookings.guests", "bookings.total", "bookings.expiresAt", "bookings.balanceDueAt",
+  ...approvedCover,
 ] as const;
 
 export async function tripsOf(

@@ -1,4 +1,4 @@
-import { reckon } from "@amrai/core/bill";
+import { deadlineOf, reckon } from "@amrai/core/bill";
 import { completesAt, isOpen, moves, requestDeadline, statusNames } from "@amrai/core/lifecycle";
 import type { Move, MoveName } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
@@ -6,8 +6,10 @@ import type { Tx } from "../../platform/database";
 import { conflict } from "../../platform/errors";
 import { blockPeriod } from "../calendar/blocks";
 import { occupy, vacate } from "../calendar/occupancy";
+import { balanceDates, noBalance } from "./balance-dates";
 import { updateBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
+import { dropOpenChange } from "./changes/end-change";
 import { announceMove } from "./notices";
 import { refundPayers } from "./refund-payers";
 import { shareOut } from "./share-out";
@@ -34,6 +36,7 @@ export async function makeMove(
     status: move.to,
     expiresAt: deadlineAfter(move, before, now),
     soldAt: sells(move) ? now : before.soldAt,
+    ...(sells(move) && balanceDates(before, now)),
     ...(move.refund && cancellation(move, before, refund, now)),
   };
   const booking = { ...before, ...changes, returned: before.returned + refund };
@@ -45,15 +48,16 @@ export async function makeMove(
     .values({ bookingId: booking.id, move: name, actorId, reason, madeAt: now })
     .execute();
   await updateCalendar(tx, booking, move, now);
-  await refundPayers(tx, booking.id, { amount: refund, cause: "ended" }, now);
+  if (move.refund) await refundPayers(tx, booking, { amount: refund, cause: "ended" }, now);
   if (move.to === "completed") await shareOut(tx, booking, now);
   await announceMove(tx, { ...booking, refund, ownerPayout }, name, now);
+  if (move.from === "confirmed") await dropOpenChange(tx, booking, now);
   return booking;
 }
 
 export function refundFor(name: MoveName, booking: LockedBooking, now: Date): Paise {
   const { refund } = moves[name];
-  const { refundable, inHand } = reckon(booking, now);
+  const { refundable, inHand } = reckon(booking, judgedAt(booking, now));
   if (refund === "policy") return refundable;
   return refund === "full" ? inHand : 0;
 }
@@ -79,11 +83,16 @@ function usualActor(name: MoveName, booking: LockedBooking) {
   return by === "guest" || by === "owner" ? booking[`${by}Id`] : undefined;
 }
 
+/** A booking whose balance is overdue ends as it would have at the balance's deadline. */
+const judgedAt = (booking: LockedBooking, now: Date) =>
+  booking.balanceDueAt && now > deadlineOf(booking) ? deadlineOf(booking) : now;
+
 const sells = ({ from, to }: Move) => from === "pending_payment" && to !== "expired";
 
 function cancellation(move: Move, booking: LockedBooking, refund: Paise, now: Date) {
   const cancellationFee = feeFor(move, booking, refund, now);
   return {
+    ...noBalance,
     cancellationFee,
     cancelledBy: (["guest", "owner", "staff"] as const).find(
       (by) => move.to === `cancelled_by_${by}`,
@@ -98,7 +107,7 @@ function cancellation(move: Move, booking: LockedBooking, refund: Paise, now: Da
  * gets everything back.
  */
 export function feeFor(move: Move, booking: LockedBooking, refund: Paise, now: Date): Paise {
-  const { kept, inHand } = reckon(booking, now);
+  const { kept, inHand } = reckon(booking, judgedAt(booking, now));
   if (move.refund === "policy") return kept;
   return refund < inHand ? inHand - refund + booking.absorbed : 0;
 }

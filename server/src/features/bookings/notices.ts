@@ -1,3 +1,5 @@
+import { reckon } from "@amrai/core/bill";
+import type { Bill } from "@amrai/core/bill";
 import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { moves, reviewDays } from "@amrai/core/lifecycle";
@@ -5,14 +7,16 @@ import type { MoveName, Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import type { Permission } from "@amrai/core/team";
+import { inWords } from "@amrai/core/show-bill";
 import { counted, formatDays, formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
+import type { BillRow } from "../accounts/compose-mail";
 import { notify } from "../notifications/notify";
 import { notifyTeam } from "../teams/notify-team";
 import type { TeamNotice } from "../teams/notify-team";
 import type { LockedBooking } from "./booking-rows";
 
-interface Notice extends Pick<TeamNotice, "type" | "title" | "body" | "earnings"> {
+interface Notice extends Pick<TeamNotice, "type" | "title" | "body" | "bill" | "earnings"> {
   /** Who in the owner's team gets it: those who manage bookings, unless given. */
   to?: Permission;
   /** Reminders can be switched off, and are never emailed. */
@@ -38,6 +42,26 @@ export function tell(
     : notifyTeam(tx, { ...notice, propertyId, to, link: `/host/bookings/${id}` }, now);
 }
 
+export function billInMail(bill: Bill, now: Date): BillRow[] {
+  const { total, due } = reckon(bill, now);
+  return [
+    ...inWords(bill.lines),
+    { label: "Total", amount: total, isTotal: true },
+    { label: "Paid", amount: bill.paid },
+    { label: "Refunded", amount: bill.returned },
+    { label: "Still to pay", amount: due },
+  ].filter(({ amount }) => amount !== 0);
+}
+
+export const stayInWords = ({ propertyName, checkIn, checkOut }: LockedBooking, today: IsoDate) =>
+  `${propertyName}, ${formatDays(checkIn, checkOut, today)}`;
+
+export function balanceInWords(booking: LockedBooking, now: Date): string | undefined {
+  if (!booking.balanceDueAt) return undefined;
+  const deadline = formatInstant(booking.balanceDueAt, dateInIndia(now));
+  return `Pay the balance of ${formatRupees(reckon(booking, now).due)} by ${deadline}, or the booking is cancelled.`;
+}
+
 type MovedBooking = LockedBooking & Record<"refund" | "ownerPayout", Paise>;
 
 export async function announceMove(tx: Tx, booking: MovedBooking, name: MoveName, now: Date) {
@@ -45,13 +69,16 @@ export async function announceMove(tx: Tx, booking: MovedBooking, name: MoveName
   for (const party of tells) {
     const [title, body, earnings] = wording(booking, dateInIndia(now))[name]?.[party] ?? [];
     if (!title || !body) throw new Error(`${name} has no words for the ${party}.`);
-    await tell(
-      tx,
-      booking,
-      party,
-      { type: `booking_${to}`, title, body, earnings, reminder: to === "completed" },
-      now,
-    );
+    const balance = party === "guest" && to === "confirmed" && balanceInWords(booking, now);
+    const notice = {
+      type: `booking_${to}`,
+      title,
+      body: balance ? `${body} ${balance}` : body,
+      earnings,
+      bill: to === "confirmed" || to === "requested" ? billInMail(booking, now) : undefined,
+      reminder: to === "completed",
+    };
+    await tell(tx, booking, party, notice, now);
   }
 }
 
@@ -108,6 +135,10 @@ function wording(booking: MovedBooking, today: IsoDate): Wording {
     guestCancel: {
       guest: ["Booking cancelled", toGuest],
       owner: ["A guest cancelled", ...toOwner],
+    },
+    lapseBalance: {
+      guest: ["Booking cancelled, as its balance wasn't paid", toGuest],
+      owner: ["A booking was cancelled, as its balance wasn't paid", ...toOwner],
     },
     ownerCancel: {
       guest: ["The owner cancelled your booking", toGuest],

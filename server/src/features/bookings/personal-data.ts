@@ -25,6 +25,15 @@ export const bookingsData: PersonalData = {
         .where("ownerId", "=", userId)
         .where("soldAt", "is not", null)
         .execute(),
+      changes: await db
+        .selectFrom("bookingChanges")
+        .select(["bookingId", "proposedBy", "status", "before", "after", "reason", "createdAt"])
+        .where("bookingId", "in", (eb) => {
+          const sold = eb.selectFrom("bookings").select("id").where("soldAt", "is not", null);
+          return sold.where("guestId", "=", userId).union(sold.where("ownerId", "=", userId));
+        })
+        .orderBy("createdAt")
+        .execute(),
       payments: await db
         .selectFrom("payments")
         .select(["id", "bookingId", "amount", "refunded", "method", "capturedAt"])
@@ -72,6 +81,11 @@ export const bookingsData: PersonalData = {
       .execute();
     const ids = [...asGuest, ...asOwner].map(({ id }) => id);
     // Only the reasons that a person typed can name anyone.
+    await tx
+      .updateTable("bookingChanges")
+      .set({ reason: null })
+      .where((eb) => eb("bookingId", "=", eb.fn.any(eb.val(ids))))
+      .execute();
     await tx
       .updateTable("bookingMoves")
       .set({ reason: null })

@@ -12,7 +12,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound, Refusal } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { isInTeam } from "../teams/who-may";
-import { enquiryFor, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
+import { advanceFor, enquiryFor, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
 import type { Enquiry, DatedTerms } from "./quote-stay";
 
 type Checkout = RequestOf<typeof createBooking>["body"];
@@ -52,7 +52,9 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
     throw conflict("price_changed", "The price has changed. Check the new total before you pay.");
   }
   ensureRoomToHold(liveHolds, unpaidHere);
-  return { listing, stay, bill, payNow: due, requestDigest, now };
+  const payNow = checkout.payNow === "advance" ? advanceFor(listing, bill, now)?.amount : due;
+  if (!payNow) throw conflict("no_advance", "This stay can now be booked only by paying in full.");
+  return { listing, stay, bill, payNow, requestDigest, now };
 }
 
 function ensureRoomToHold(liveHolds: number, unpaidHere: number) {

@@ -1,4 +1,5 @@
 import { after, minuteMs } from "@amrai/core/dates";
+import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { sweepEach } from "../../platform/jobs";
@@ -16,6 +17,14 @@ const rereadMinutes = 60;
 /** Most payments have ended by then. */
 const freshMinutes = 3;
 const batchSize = 100;
+
+/** Razorpay has been asked about every payment begun before then, whether or not it answered. */
+export const askedUpTo = sql<Date | null>`(select asked_at from payment_poll where resume_at is null)`;
+
+/** Only a run that Razorpay answers brings `read_from` up to date. */
+export const paymentsAreDown = sql<boolean>`exists (
+  select from payment_poll
+  where resume_at is null and read_from <> asked_at - interval '1 minute' * ${sql.lit(rereadMinutes)})`;
 
 /** Finds the payments that no app and no webhook reported, at one call for a hundred of them. */
 export async function pollPayments(deps: Deps) {

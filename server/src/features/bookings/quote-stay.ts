@@ -1,7 +1,9 @@
+import { advanceOn, upiLimit } from "@amrai/core/balance";
 import { newBill } from "@amrai/core/bill";
+import type { Bill } from "@amrai/core/bill";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import { isTooLateToHold } from "@amrai/core/lifecycle";
-import { formatRupees, rupees } from "@amrai/core/money";
+import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
@@ -17,7 +19,6 @@ import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
 import { customPrices } from "../calendar/custom-prices";
 
-const upiLimit = rupees(1_00_000);
 const upiAdvice = `UPI may not carry more than ${formatRupees(upiLimit)}. Have a card or net banking ready.`;
 
 export type Enquiry = ReturnType<typeof enquiryFor>;
@@ -37,6 +38,7 @@ export async function quoteStay({ db, clock, settings }: Deps, id: string, reque
     instantBook: terms.instantBook,
     advice: price.total > upiLimit ? upiAdvice : null,
     obstacle: paymentObstacle(price.total, settings),
+    advance: advanceFor(terms, bill, now),
   };
 }
 
@@ -55,6 +57,9 @@ export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date) 
   const lines = priceStay(terms, stay, new Map(terms.prices));
   return { stay, bill: newBill(lines, terms.policy, stay.startsAt) };
 }
+
+export const advanceFor = ({ takesAdvance }: DatedTerms, bill: Bill, now: Date) =>
+  takesAdvance ? advanceOn(bill, now) : null;
 
 export function paymentObstacle(total: Paise, { PAYMENT_LIMIT_PAISE }: Settings): string | null {
   if (total <= PAYMENT_LIMIT_PAISE) return null;
@@ -92,4 +97,4 @@ export function selectTerms(db: Db, arg: Arg<Enquiry>) {
     .where("id", "=", propertyId);
 }
 
-const readTerms = statement<Enquiry>()(selectTerms);
+export const readTerms = statement<Enquiry>()(selectTerms);

@@ -1,8 +1,9 @@
+import { amountToAsk, upiLimit } from "@amrai/core/balance";
 import { reckon } from "@amrai/core/bill";
 import type { Booking as Reply } from "@amrai/core/contract/bookings";
 import { addDays, after, dateInIndia, dayMs } from "@amrai/core/dates";
 import { canPay, contactDays, isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
-import { sum } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import { showBill } from "@amrai/core/show-bill";
 import { sql } from "kysely";
@@ -11,9 +12,14 @@ import type { Deps } from "../../platform/deps";
 import type { Unsent } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
 import { approvedCover, coverOf } from "../listings/cover";
+import { isUnpaid } from "../payments/charges";
 import { awaitedUntil } from "./awaited-payment";
 import { bookingsWithBills, ensureVisible } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
+import { changeColumns } from "./changes/change-rows";
+import { isChangeable } from "./changes/quote-change";
+import { showChanges } from "./changes/show-changes";
+import { canPayBalance } from "./charge-balance";
 
 /** Razorpay's "5 to 10 working days". */
 const refundArrivalDays = 14;
@@ -21,13 +27,21 @@ const refundArrivalDays = 14;
 type BookingRow = Awaited<ReturnType<typeof selectBooking>>[number];
 
 /** A booking as its guest sees it. The owner's and the staff's pages start from the same. */
-export async function readBooking({ db, clock, payments }: Deps, key: BookingKey) {
+export async function readBooking({ db, clock, payments, settings }: Deps, key: BookingKey) {
   const now = clock.now();
   const row = ensureVisible((await selectBooking(db, { id: key.id, now }))[0], key);
+  const reckoning = reckon(row, now);
+  const changes = showChanges(row, row.changes, now);
   const reply = {
     ...row,
     ...showBill(row, row, now),
     ...moneyOf(row),
+    ...changes,
+    changeable: !changes.change && isChangeable(row, now) && row.listingStatus !== "suspended",
+    due: row.status === "expired" ? 0 : reckoning.due,
+    balance: canPayBalance(row, now)
+      ? waysToPay(reckoning.due, settings.PAYMENT_LIMIT_PAISE)
+      : null,
     cover: coverOf(row),
     abandoned: row.abandonedAt !== null,
     paymentKeyId: payments.keyId,
@@ -40,28 +54,36 @@ export async function readBooking({ db, clock, payments }: Deps, key: BookingKey
       at: new Date(madeAt),
     })),
   } satisfies Unsent<Reply>;
-  return { ...reply, reckoning: reckon(row, now) };
+  return { ...reply, reckoning };
+}
+
+function waysToPay(due: Paise, paymentLimit: Paise) {
+  const part = amountToAsk(due, Math.min(upiLimit, paymentLimit));
+  return { payableAtOnce: due <= paymentLimit, part: part < due ? part : null };
 }
 
 /**
- * `refundAmount` and `refundStatus` leave out a payment that was sent back for being one too many.
+ * `refundAmount` and `refundStatus` leave out money that was sent back for not being due.
  * A hold that was never sold has no payment on its bill, so they tell of the first that came for it.
  */
 function moneyOf(row: BookingRow) {
   const counted = row.soldAt
     ? row.payments.filter(({ onBill }) => onBill)
     : row.payments.slice(0, 1);
-  const own = row.refunds.filter(({ paymentId }) => counted.some(({ id }) => id === paymentId));
+  const own = row.refunds.filter(
+    ({ paymentId, cause }) => cause !== "excess" && counted.some(({ id }) => id === paymentId),
+  );
   const worst = (["failed", "pending", "done"] as const).find((status) =>
     own.some((refund) => refund.status === status),
   );
   return {
     paymentId: row.paymentId ?? counted[0]?.id ?? null,
-    refundAmount: sum(counted.map(({ refunded }) => refunded)),
+    refundAmount: row.soldAt ? row.returned : (counted[0]?.refunded ?? 0),
     refundStatus: worst ?? ("none" as const),
     payments: row.payments.map((paid) => ({ ...paid, capturedAt: new Date(paid.capturedAt) })),
     refunds: row.refunds.map((refund) => ({
       ...refund,
+      friendName: row.payments.find(({ id }) => id === refund.paymentId)?.friendName,
       why: refundCauses[refund.cause],
       createdAt: new Date(refund.createdAt),
       expectedBy:
@@ -97,14 +119,35 @@ const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
     )
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users as host", "host.id", "bookings.ownerId")
-    .select(["first.orderId", "first.paymentId", "first.abandonedAt"])
+    .select([
+      "first.orderId",
+      "first.amount as orderAmount",
+      "first.paymentId",
+      "first.abandonedAt",
+    ])
     .select(awaitedUntil(arg("now")).as("awaitedUntil"))
-    .select(["slotName", "visitors", "occasion", "note", "cancelledBy", "bookings.contactPhone"])
+    .select(["occasion", "note", "cancelledBy", "bookings.contactPhone"])
     .select(["bookings.policy", "bookings.rules", "bookings.partyRules"])
     .select(["bookings.town", "bookings.address", "bookings.lat", "bookings.lng"])
     .select([...approvedCover, "directions", "properties.contactPhone as phone"])
     .select((eb) => [
       "host.name as hostName",
+      "properties.status as listingStatus",
+      sql<boolean>`bookings.status = 'confirmed' and exists (
+        select from charges
+        where booking_id = bookings.id and friend_id is null and proven_at is not null and ${isUnpaid}
+      )`.as("confirmingPayment"),
+      jsonArrayFrom(
+        eb
+          .selectFrom("bookingChanges")
+          // A guest's own change has at most one charge.
+          .leftJoin("charges as c", (join) =>
+            join.onRef("c.changeId", "=", "bookingChanges.id").on("proposedBy", "=", "guest"),
+          )
+          .select([...changeColumns, "c.amount as asked", "c.orderId"])
+          .whereRef("bookingChanges.bookingId", "=", "bookings.id")
+          .orderBy("number"),
+      ).as("changes"),
       eb
         .exists(eb.selectFrom("reviews").select("id").whereRef("bookingId", "=", "bookings.id"))
         .as("reviewed"),
@@ -118,8 +161,16 @@ const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
       jsonArrayFrom(
         eb
           .selectFrom("payments as p")
-          .select(["p.id", "p.amount", "p.refunded", "p.method", "p.capturedAt"])
-          .select(sql<boolean>`exists (select from charges where payment_id = p.id)`.as("onBill"))
+          .leftJoin("charges as c", "c.orderId", "p.orderId")
+          .leftJoin("payingFriends as f", "f.id", "c.friendId")
+          .select(["p.id", "p.orderId", "p.amount", "p.refunded", "p.method", "p.capturedAt"])
+          .select(sql<boolean>`c.payment_id is not distinct from p.id`.as("onBill"))
+          .select(
+            sql<string | null>`case when f.id is not null then coalesce(f.name, '') end`.as(
+              "friendName",
+            ),
+          )
+          .select("f.email as friendEmail")
           .whereRef("p.bookingId", "=", "bookings.id")
           .orderBy("p.capturedAt"),
       ).as("payments"),

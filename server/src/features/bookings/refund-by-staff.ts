@@ -64,7 +64,7 @@ function ensureRefundable({ status }: LockedBooking, amount: Paise, left: Paise)
 }
 
 async function refundMore(tx: Tx, booking: LockedBooking, amount: Paise, now: Date) {
-  await refundPayers(tx, booking.id, { amount, cause: "staff" }, now);
+  await refundPayers(tx, booking, { amount, cause: "staff" }, now);
   const share = await reviseShares(tx, booking.id, now);
 
   const refund = formatRupees(amount);

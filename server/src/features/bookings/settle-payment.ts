@@ -1,9 +1,5 @@
-import { reckon } from "@amrai/core/bill";
 import { after, minuteMs } from "@amrai/core/dates";
 import { isBeingConfirmed, isTooLateToPay, revivalMinutes } from "@amrai/core/lifecycle";
-import { formatRupees } from "@amrai/core/money";
-import type { Paise } from "@amrai/core/money";
-import { refundCauses } from "@amrai/core/refunds";
 import type { RefundCause } from "@amrai/core/refunds";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -11,16 +7,18 @@ import type { GatewayPayment } from "../../ports/payments";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { isTaken } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
-import { chargeOfOrder, updateCharge } from "../payments/charges";
+import { chargeOfOrder } from "../payments/charges";
 import type { Charge } from "../payments/charges";
 import { oweRefund } from "../payments/owe-refund";
 import { isRecorded, recordPayment } from "../payments/record-payment";
 import { unlessRefused } from "../payments/gateway-failures";
 import { withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
+import { settleChange } from "./changes/settle-change";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
-import { tell } from "./notices";
+import { settleBalance } from "./settle-balance";
+import { takePayment, tellOfReturn } from "./take-payment";
 
 /** The one step that a signature, a webhook and polling all lead to. Repeating it changes nothing. */
 export async function settlePayment(deps: Deps, seen: GatewayPayment) {
@@ -37,15 +35,21 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
   }
   await withBooking(deps, { id: charge.bookingId }, async (tx, booking, now) => {
     if (!(await recordPayment(tx, payment, charge, now))) return;
+    // The charge was read before the lock, and may have changed since.
+    const paid = { payment, charge: (await chargeOfOrder(tx, charge.orderId)) ?? charge };
     const cause =
-      (await reasonItIsNotOwed(tx, charge, payment, reckon(booking, now).due)) ??
-      (await reasonItIsTooLate(tx, booking, payment, now));
-    if (cause) return returnPayment(tx, booking, payment, cause, now);
-
-    await updateCharge(tx, charge.id, { paymentId: payment.id });
-    await sell(tx, { ...booking, paid: booking.paid + payment.amount }, now);
+      reasonItIsNotOwed(paid) ?? (await settlers[charge.purpose](tx, booking, paid, now));
+    if (cause) await returnPayment(tx, booking, paid, cause, now);
   });
 }
+
+interface Paid {
+  charge: Charge;
+  payment: GatewayPayment;
+}
+
+/** Each gives a payment what it was for, or says why it must go back. */
+const settlers = { booking: settleHold, balance: settleBalance, change: settleChange };
 
 export const hasMoney = ({ status }: GatewayPayment) =>
   status === "authorized" || status === "captured";
@@ -66,42 +70,35 @@ async function capture({ payments }: Deps, seen: GatewayPayment) {
   return (await payments.capturePayment(seen.id, seen.amount).catch(unlessRefused)) ?? seen;
 }
 
-async function sell(tx: Tx, booking: LockedBooking, now: Date) {
+async function settleHold(tx: Tx, before: LockedBooking, { charge, payment }: Paid, now: Date) {
+  const cause = await reasonItIsTooLate(tx, before, payment, now);
+  if (cause) return cause;
+  const booking = await takePayment(tx, before, { ...charge, paymentId: payment.id }, now);
   const hold =
     booking.status === "expired" ? await makeMove(tx, booking, "revive", { now }) : booking;
   await makeMove(tx, hold, booking.instantBook ? "payInstant" : "payRequest", { now });
+  return undefined;
 }
 
 async function returnPayment(
   tx: Tx,
   booking: LockedBooking,
-  payment: GatewayPayment,
+  { charge, payment }: Paid,
   cause: RefundCause,
   now: Date,
 ) {
   await lapseIfDue(tx, booking, now);
   // All of it is owed. The driver finds any part that Razorpay has returned, and sends the rest.
   await oweRefund(tx, { paymentId: payment.id, amount: payment.amount, cause }, now);
-  const amount = leftOf(payment);
-  if (amount === 0) return;
-  const title = `We are refunding ${formatRupees(amount)}`;
-  const body = `${booking.propertyName}: ${refundCauses[cause]}`;
-  await tell(tx, booking, "guest", { type: "payment_returned", title, body }, now);
+  await tellOfReturn(tx, booking, { ...charge, amount: leftOf(payment), cause }, now);
 }
 
 /** Someone may have refunded it in Razorpay's dashboard before we heard of it. */
 const leftOf = ({ amount, amountRefunded }: GatewayPayment) => amount - amountRefunded;
 
-async function reasonItIsNotOwed(
-  tx: Tx,
-  charge: Charge,
-  payment: GatewayPayment,
-  due: Paise,
-): Promise<RefundCause | undefined> {
-  // The charge was read before the lock, and may have changed since.
-  const { paymentId, abandonedAt } = (await chargeOfOrder(tx, payment.orderId)) ?? charge;
-  if (abandonedAt) return "unwanted";
-  if (charge.amount > due || paymentId) return "repeat";
+function reasonItIsNotOwed({ charge, payment }: Paid): RefundCause | undefined {
+  if (charge.abandonedAt) return "unwanted";
+  if (charge.paymentId) return "repeat";
   return leftOf(payment) === charge.amount && payment.currency === "INR" ? undefined : "mismatch";
 }
 

@@ -1,15 +1,19 @@
-import type { BillTerms } from "@amrai/core/bill";
+import type { BillTerms, Kept } from "@amrai/core/bill";
 import type { Line } from "@amrai/core/bill-lines";
+import type { ChangeStatus } from "@amrai/core/changes";
 import type { PartyRules } from "@amrai/core/contract/terms";
 import type { IsoDate } from "@amrai/core/dates";
 import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import type { Occasion } from "@amrai/core/occasions";
+import type { SoldStay } from "@amrai/core/price-change";
 import type { Policy } from "@amrai/core/refunds";
+import type { Period } from "@amrai/core/stay";
 import type { Generated, Selectable } from "kysely";
 import type { Json, Tables } from "../../platform/database";
 
 export type Booking = Selectable<Tables["bookings"]>;
+export type StoredStay = Omit<SoldStay, keyof Period> & Record<keyof Period, string>;
 
 declare module "../../platform/database" {
   interface Tables {
@@ -47,8 +51,10 @@ declare module "../../platform/database" {
 
       /** The revision of the bill that is in force. */
       revision: Generated<number>;
-      // Core's `Bill` explains these two.
+      // Core's `Bill` explains these four.
       absorbed: Generated<Paise>;
+      changeRefunds: Generated<Paise>;
+      leastKept: Json<Kept, string | undefined>;
       cancellationFee: Paise | null;
       // Copies of what `reckon` gives, for lists and sums. No refund or payout is decided on them.
       total: Paise;
@@ -60,6 +66,9 @@ declare module "../../platform/database" {
       soldAt: Date | null;
       /** When the hold or the request ends, or ended. */
       expiresAt: Date | null;
+      /** The policy's first deadline, or later if payments were down. Null unless a balance is left. */
+      balanceDueAt: Date | null;
+      balanceReminderAt: Date | null;
       cancelledBy: Party | "staff" | null;
       reminded: Generated<boolean>;
       /** When what was kept of a cancelled stay is due to be shared out. */
@@ -70,6 +79,25 @@ declare module "../../platform/database" {
     };
     /** A change to a bill adds a revision, and edits none. */
     billRevisions: { bookingId: string; revision: number; lines: Json<Line[]>; createdAt: Date };
+    /** A proposal, and what came of it. */
+    bookingChanges: {
+      id: string;
+      bookingId: string;
+      /** Counts from 1 within its booking. */
+      number: number;
+      proposedBy: Party;
+      status: ChangeStatus;
+      before: Json<StoredStay>;
+      after: Json<StoredStay>;
+      needsAnswer: boolean;
+      /** What the guest paid while the owner had yet to answer. */
+      paymentId: string | null;
+      /** Why it was rejected, in the words of whoever did. */
+      reason: string | null;
+      expiresAt: Date;
+      createdAt: Date;
+      endedAt: Date | null;
+    };
     bookingMoves: {
       id: Generated<number>;
       bookingId: string;

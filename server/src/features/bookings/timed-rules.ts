@@ -1,15 +1,22 @@
-import { addDays, after, dateInIndia, hourMs, instantAt } from "@amrai/core/dates";
+import { nextReminder } from "@amrai/core/balance";
+import { addDays, after, dateInIndia, hourMs, instantAt, minuteMs } from "@amrai/core/dates";
+import { revivalMinutes } from "@amrai/core/lifecycle";
 import { counted, formatInstant } from "@amrai/core/wording";
 import { sql } from "kysely";
 import type { Expression, SqlBool } from "kysely";
 import type { Tx } from "../../platform/database";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Sweep } from "../../platform/jobs";
+import { isUnpaid } from "../payments/charges";
+import { graceEnd } from "./balance-dates";
 import { updateBooking, withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
+import { isBeingPaid } from "./changes/change-rows";
+import { lapseChangeIfDue } from "./changes/end-change";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
-import { tell } from "./notices";
+import { balanceInWords, billInMail, stayInWords, tell } from "./notices";
+import { askedUpTo, paymentsAreDown } from "./poll-payments";
 import { shareOut } from "./share-out";
 
 /** Reminders go out from this hour on the day before arrival. */
@@ -17,8 +24,7 @@ const reminderHour = 9;
 
 /** Its nights are already free. The status waits until Razorpay has been asked about its payments. */
 export const lapseHolds = timedRule(
-  () => sql`status = 'pending_payment'
-    and expires_at <= (select asked_at from payment_poll where resume_at is null)`,
+  () => sql`status = 'pending_payment' and expires_at <= ${askedUpTo}`,
   lapseIfDue,
 );
 
@@ -27,8 +33,53 @@ export const lapseRequests = timedRule(
   lapseIfDue,
 );
 
+export const lapseChanges = timedRule(
+  (now) => sql`id in (
+    select booking_id from booking_changes
+    where ended_at is null and expires_at <= ${now} and not (${isBeingPaid})
+      and (status = 'awaiting_owner' or expires_at <= ${askedUpTo}))`,
+  lapseChangeIfDue,
+);
+
+/** Each run puts the reminder off too, so the guest hears of the new deadline once payments are back. */
+export const postponeBalances = timedRule(
+  (now) => sql`balance_due_at < ${graceEnd(now)} and ${paymentsAreDown}`,
+  (tx, { id }, now) =>
+    updateBooking(tx, id, {
+      balanceDueAt: graceEnd(now),
+      balanceReminderAt: after(now, 3 * minuteMs),
+    }),
+);
+
+/** It waits for a proven payment however long that takes, and for one that was begun as a hold would. */
+export const lapseBalances = timedRule(
+  () => sql`status = 'confirmed' and balance_due_at <= ${askedUpTo} and not ${paymentsAreDown}
+    and not exists (
+      select from charges
+      where booking_id = bookings.id and ${isUnpaid} and (
+        proven_at is not null or attempted
+          and ${askedUpTo} <= balance_due_at + interval '1 minute' * ${sql.lit(revivalMinutes)}))`,
+  (tx, booking, now) =>
+    makeMove(tx, booking, "lapseBalance", { now, reason: "The balance was not paid in time." }),
+);
+
+export const remindOfBalances = timedRule(
+  (now) => sql`status = 'confirmed' and balance_reminder_at <= ${now} and balance_due_at > ${now}`,
+  async (tx, booking, now) => {
+    const balanceReminderAt = booking.balanceDueAt && nextReminder(booking.balanceDueAt, now);
+    await updateBooking(tx, booking.id, { balanceReminderAt });
+    const reminder = {
+      type: "balance_due",
+      title: "Your balance is due soon",
+      body: [`${stayInWords(booking, dateInIndia(now))}.`, balanceInWords(booking, now)].join(" "),
+      bill: billInMail(booking, now),
+    };
+    await tell(tx, booking, "guest", reminder, now);
+  },
+);
+
 export const completeStays = timedRule(
-  (now) => sql`status = 'confirmed' and check_out < ${dateInIndia(now)}`,
+  (now) => sql`status = 'confirmed' and check_out < ${dateInIndia(now)} and balance_due_at is null`,
   (tx, booking, now) => makeMove(tx, booking, "complete", { now }),
 );
 

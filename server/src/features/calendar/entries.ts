@@ -16,7 +16,7 @@ export const entriesIn = (question: Parameters<typeof takes>[0]) => sql<EntryRow
   select coalesce(json_agg(json_build_object(
     'kind', case o.kind
       when 'stay' then case b.status when 'requested' then 'requested' else 'booked' end
-      when 'hold' then 'held'
+      when 'hold' then case when change.id is null then 'held' else 'requested' end
       when 'block' then 'blocked'
       else o.kind end,
     'sourceId', o.source_id,
@@ -27,7 +27,9 @@ export const entriesIn = (question: Parameters<typeof takes>[0]) => sql<EntryRow
   ) order by o.starts_at, o.id), '[]')
   from occupancy o
   left join bookings b on b.id = o.source_id
-  left join users guest on guest.id = b.guest_id and o.kind = 'stay'
+  left join booking_changes change on change.booking_id = b.id and o.kind = 'hold'
+    and change.ended_at is null and change.status <> 'awaiting_payment'
+  left join users guest on guest.id = b.guest_id and (o.kind = 'stay' or change.id is not null)
   left join own_bookings own on own.id = o.source_id
   left join calendar_sources source on source.id = o.source_id
   where ${takes(question)}

@@ -42,17 +42,41 @@ export async function isTaken(db: Db, question: Question): Promise<boolean> {
 
 /** The caller holds the property's lock and has found the period free. */
 export async function occupy(tx: Tx, occupant: Occupant, now: Date) {
-  // A lapsed hold keeps nobody out, but its row would still meet the constraint.
-  await tx
-    .deleteFrom("occupancy")
-    .where("propertyId", "=", occupant.propertyId)
-    .where("endsAt", ">", occupant.startsAt)
-    .where("expiresAt", "<=", now)
-    .execute();
+  await clearLapsedHolds(tx, occupant, now);
   const { propertyId, kind, sourceId, startsAt, endsAt, expiresAt } = occupant;
   const row = { propertyId, kind, sourceId, startsAt, endsAt, expiresAt };
   await tx.insertInto("occupancy").values(row).execute();
 }
+
+/** Gives a booking's stay another period, in place of the holds that kept its new time. */
+export async function moveStay(
+  tx: Tx,
+  { from, to, ...stay }: Record<"propertyId" | "sourceId", string> & Record<"from" | "to", Period>,
+  now: Date,
+) {
+  const { startsAt, endsAt } = to;
+  if (!overlaps(from, to)) {
+    await vacate(tx, stay.sourceId);
+    return occupy(tx, { ...stay, kind: "stay", startsAt, endsAt }, now);
+  }
+  // It keeps its row, by whose id we recognise other sites' copies of the nights that remain.
+  await releaseHolds(tx, stay.sourceId);
+  await clearLapsedHolds(tx, { ...stay, startsAt }, now);
+  const row = tx.updateTable("occupancy").where("sourceId", "=", stay.sourceId);
+  await row.set({ startsAt, endsAt }).execute();
+}
+
+/** A lapsed hold keeps nobody out, but its row would still meet the constraint. */
+const clearLapsedHolds = (tx: Tx, at: Pick<Occupant, "propertyId" | "startsAt">, now: Date) =>
+  tx
+    .deleteFrom("occupancy")
+    .where("propertyId", "=", at.propertyId)
+    .where("endsAt", ">", at.startsAt)
+    .where("expiresAt", "<=", now)
+    .execute();
+
+export const releaseHolds = (tx: Tx, sourceId: string) =>
+  tx.deleteFrom("occupancy").where("sourceId", "=", sourceId).where("kind", "=", "hold").execute();
 
 /** Moves the end of a hold that has not lapsed. The caller holds the property's lock. */
 export const holdUntil = (tx: Tx, sourceId: string, expiresAt: Date) =>

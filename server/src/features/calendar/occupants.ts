@@ -9,7 +9,7 @@ import type { Question } from "./occupancy";
 export const occupantsOf = statement<Question>()((db, arg) =>
   db
     .selectFrom("occupancy as o")
-    .select(["kind", "startsAt", "endsAt"])
+    .select(["kind", "sourceId", "startsAt", "endsAt"])
     .where(
       takes({
         propertyId: arg("propertyId"),

@@ -20,7 +20,8 @@ interface Figure {
     | "failed"
     | "held"
     | "debt"
-    | "requests";
+    | "requests"
+    | "changes";
   month: IsoDate | null;
   value: number;
 }
@@ -52,6 +53,7 @@ export async function dashboardOf({ db, clock }: Deps, ownerId: string) {
     heldPayouts: total("held"),
     debt: Math.max(0, total("debt")),
     pendingRequests: total("requests"),
+    pendingChanges: total("changes"),
     stalledCalendars: await selectStalledCalendars(db, { ownerId }),
   };
 }
@@ -97,6 +99,11 @@ const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>(
     group by 1
     union all
     select 'debt', null, amount from owner_debts where owner_id = ${arg("ownerId")}
+    union all
+    select 'changes', null, count(*) from booking_changes c join bookings b on b.id = c.booking_id
+      join ${whoMay("manage_bookings")} using (property_id)
+    where user_id = ${arg("ownerId")}
+      and ended_at is null and c.status = 'awaiting_owner' and c.expires_at > ${arg("now")}
     union all
     select 'requests', null, count(*) from bookings join ${whoMay("manage_bookings")} using (property_id)
     where user_id = ${arg("ownerId")} and status = 'requested' and expires_at > ${arg("now")}

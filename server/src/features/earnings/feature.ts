@@ -1,3 +1,4 @@
+import { listWaitingChanges } from "@amrai/core/contract/changes";
 import {
   getDashboard,
   getHostBooking,
@@ -12,11 +13,13 @@ import { historyOf } from "./history";
 import { hostBooking } from "./host-booking";
 import { requestsTo } from "./requests";
 import { statementOf } from "./statement";
+import { changesAwaiting } from "./waiting-changes";
 
 export const earnings: Feature = {
   routes: [
     serve(getDashboard, (deps, { viewer }) => dashboardOf(deps, viewer.id)),
     serve(listRequests, (deps, { viewer, query }) => requestsTo(deps, viewer.id, query)),
+    serve(listWaitingChanges, (deps, { viewer, query }) => changesAwaiting(deps, viewer.id, query)),
     serve(listHostBookings, (deps, { viewer, query }) => historyOf(deps, viewer.id, query)),
     serve(getHostBooking, (deps, { member, params }) => hostBooking(deps, member, params.id)),
     serve(getStatement, (deps, { viewer, query }) => statementOf(deps, viewer.id, query)),

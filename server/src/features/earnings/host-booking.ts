@@ -5,6 +5,7 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
+import { asSeenBy } from "../bookings/changes/show-changes";
 import { readBooking } from "../bookings/read-booking";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { netOfDebt } from "../payouts/debts";
@@ -27,6 +28,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     phoneConfirmed: more.phoneConfirmed,
     takenElsewhere: more.takenElsewhere,
     contactPhone: booking.arrival ? booking.contactPhone : null,
+    change: booking.change && asSeenBy(role, booking.change),
     earningLines: earningLines(booking),
     payout: more.status && { ...more, status: more.status, ...outlookOf(more) },
     actions: (["accept", "reject", "ownerCancel"] as const)

@@ -19,6 +19,7 @@ import {
   shortlistsOf,
   withdrawShortlist,
 } from "./own-shortlists";
+import { chargeShare, confirmShare } from "./pay-share";
 import { eraseEndedGroups } from "./personal-data";
 import { readShortlist } from "./read-shortlist";
 import { readTripPage } from "./read-trip-page";
@@ -56,6 +57,12 @@ export const groups: Feature = {
     ),
     serve(trips.sendRsvp, (deps, { params, headers, client, body }) =>
       sendRsvp(deps, { ...params, key: headers["friend-key"], client }, body),
+    ),
+    serve(trips.createShareCharge, (deps, { params, headers, client, body }) =>
+      chargeShare(deps, { ...params, key: headers["friend-key"], client }, body),
+    ),
+    serve(trips.reportSharePayment, (deps, { params, headers, client, body }) =>
+      confirmShare(deps, { ...params, key: headers["friend-key"], client }, body),
     ),
   ],
   sweeps: { eraseEndedGroups },

@@ -7,6 +7,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { lockAccount } from "../accounts/lock-account";
+import { withBooking } from "../bookings/booking-rows";
 import { newToken } from "./links";
 import type { Organised } from "./own-shortlists";
 import { isShareable, readGroup } from "./read-trip-page";
@@ -55,10 +56,21 @@ export const recordRepayment = (deps: Deps, own: Organised, rsvpId: string, repa
       .where("tripPageId", "=", pageId),
   );
 
-export const removeRsvp = (deps: Deps, own: Organised, rsvpId: string) =>
-  changeGroup(deps, own, (tx, { pageId }) =>
-    tx.deleteFrom("rsvps").where("id", "=", rsvpId).where("tripPageId", "=", pageId),
-  );
+export async function removeRsvp(deps: Deps, { id, organiserId }: Organised, rsvpId: string) {
+  await withBooking(deps, { id, guestId: organiserId }, async (tx, { status }) => {
+    const { group } = await readGroup({ ...deps, db: tx }, id);
+    const friend = group?.friends.find((each) => each.id === rsvpId);
+    if (!friend) return;
+    if (friend.paid > 0 && status === "confirmed") {
+      throw conflict(
+        "has_paid",
+        `${friend.name} has paid towards the booking, so they stay on the list.`,
+      );
+    }
+    await tx.deleteFrom("rsvps").where("id", "=", rsvpId).execute();
+  });
+  return readGroup(deps, id);
+}
 
 /** Makes one change for the booking's own guest, and gives the group as it then stands. */
 async function changeGroup(

@@ -1,3 +1,4 @@
+import { amountToAsk, leastPayment, refundStepsOfShare } from "@amrai/core/balance";
 import { reckon } from "@amrai/core/bill";
 import { completesAt } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
@@ -10,8 +11,10 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
 import { bookingsWithBills } from "../bookings/booking-rows";
+import { canPayBalance } from "../bookings/charge-balance";
 import type { Booking } from "../bookings/tables";
 import { approvedCover, coverOf } from "../listings/cover";
+import { isUnpaid } from "../payments/charges";
 import { friendOn, linkEnded } from "./links";
 import type { Visit } from "./links";
 
@@ -22,23 +25,37 @@ export const isShareable = (booking: Pick<Booking, "status" | "checkOut">, now: 
   booking.status === "confirmed" && now < completesAt(booking.checkOut);
 
 /** The page as a friend sees it. */
-export async function readTripPage({ db, clock }: Deps, { token, key }: Visit) {
+export const readTripPage = ({ db, clock }: Deps, visit: Visit) =>
+  findTripPage(db, visit, clock.now());
+
+export async function findTripPage(db: Db, { token, key }: Visit, now: Date) {
   const [row] = await selectByToken(db, { token });
-  const now = clock.now();
   if (!row || !isShareable(row, now)) throw linkEnded();
 
   const group = groupOf(row, now);
   const upiId = group.cost && row.upiId;
   const reader = friendOn(group, key);
-  const you = group.friends.find(({ friend }) => friend === reader);
+  const friend = group.friends.find((each) => each.friend === reader);
+  const you = friend && { ...friend, ...whomToPay(row, friend.due, now) };
   const linkToPay = (due: Paise) =>
     upiId && due > 0 ? upiLink({ upiId, name: group.organiserName }, due, row.propertyName) : null;
   return {
     ...group,
+    bookingId: row.id,
     upiId,
     cover: coverOf(row),
     arrival: row,
-    you: you ? { ...you, upiLink: linkToPay(you.due) } : null,
+    you: you ? { ...you, upiLink: linkToPay(you.toOrganiser) } : null,
+  };
+}
+
+function whomToPay(row: Row, owed: Paise, now: Date) {
+  const balance = canPayBalance(row, now) && owed >= leastPayment ? reckon(row, now).due : 0;
+  const toBooking = amountToAsk(balance, owed);
+  return {
+    toBooking,
+    toOrganiser: Math.max(0, owed - toBooking),
+    refundSteps: toBooking > 0 ? refundStepsOfShare(row, toBooking, now) : [],
   };
 }
 
@@ -55,15 +72,27 @@ function groupOf(row: Row, now: Date) {
   const { inHand, due } = reckon(row, now);
   const cost = inHand + due;
   const { friends, comingHeads, ...shares } = splitCost({ ...row, cost });
+  const balance = row.balanceDueAt && { paid: inHand, due, dueAt: row.balanceDueAt };
   return {
     ...row,
     id: row.pageId,
     organiserName: firstName(row.organiserName),
     comingHeads,
-    cost: row.splitAmong === "nobody" ? null : { total: cost, ...shares },
-    friends: friends.map((friend) => ({ ...friend, due: friend.share - friend.repaid })),
+    cost: row.splitAmong === "nobody" ? null : { total: cost, ...shares, balance },
+    friends: friends.map((friend) => ({
+      ...friend,
+      shareLeft: friend.share - friend.paid,
+      due: friend.share - friend.paid - friend.repaid,
+    })),
   };
 }
+
+const paidByFriend = sql<Paise>`(
+  select coalesce(sum(payments.amount - refunded), 0)
+  from charges join payments on payments.id = charges.payment_id where friend_id = payer.id)`;
+
+const friendIsPaying = sql<boolean>`exists (
+  select from charges where friend_id = payer.id and proven_at is not null and ${isUnpaid})`;
 
 const tripPages = (db: Db) =>
   bookingsWithBills(db)
@@ -79,7 +108,9 @@ const tripPages = (db: Db) =>
       jsonArrayFrom(
         eb
           .selectFrom("rsvps as r")
+          .leftJoin("payingFriends as payer", "payer.rsvpId", "r.id")
           .select(["r.id", "r.friend", "r.name", "r.heads", "r.repaid"])
+          .select([paidByFriend.as("paid"), friendIsPaying.as("confirmingPayment")])
           .whereRef("r.tripPageId", "=", "page.id")
           .orderBy("r.createdAt"),
       ).as("friends"),

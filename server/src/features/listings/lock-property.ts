@@ -21,6 +21,7 @@ export const termColumns = [
   "stayRules",
   "partyRules",
   "instantBook",
+  "takesAdvance",
   "policy",
 ] as const;
 

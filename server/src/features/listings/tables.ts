@@ -52,6 +52,7 @@ declare module "../../platform/database" {
       cleaningFee: Generated<Paise>;
       extraGuestFee: Generated<Paise>;
       instantBook: Generated<boolean>;
+      takesAdvance: Generated<boolean>;
       policy: Generated<Policy>;
       maxVisitors: Generated<number>;
       visitorFee: Generated<Paise>;

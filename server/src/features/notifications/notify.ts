@@ -2,6 +2,7 @@ import type { Topic } from "@amrai/core/contract/notifications";
 import type { Db } from "../../platform/database";
 import { enqueue } from "../../platform/jobs";
 import { statement } from "../../platform/statement";
+import type { BillRow } from "../accounts/compose-mail";
 import { sendMail } from "./send-mail";
 import { sendPush } from "./send-push";
 import { defaultSettings } from "./settings";
@@ -17,6 +18,8 @@ export interface Notice {
   link?: string;
   /** It matters enough to go by email too; `always` even to someone who has turned that off. */
   email?: boolean | "always";
+  /** Shown in its email, under the body. */
+  bill?: BillRow[];
   /** Which of the person's settings it obeys; `bookings` unless given. */
   topic?: Topic;
 }
@@ -30,9 +33,10 @@ export async function notify(db: Db, notice: Notice, now: Date) {
   // Someone who has left hears from us only while we still owe them a refund.
   if (recipient?.deletedAt && !(mailDue && recipient.hasKeptEmail)) return;
 
+  const bill = mailDue && notice.bill ? JSON.stringify(notice.bill) : null;
   const { id } = await db
     .insertInto("notifications")
-    .values({ userId, type, title, body, bookingId, link, mailDue, createdAt: now })
+    .values({ userId, type, title, body, bookingId, link, bill, mailDue, createdAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
   if (wanted.push && recipient?.hasDevice) await enqueue(db, sendPush, { id });

@@ -8,19 +8,26 @@ export const sendMail: Job<{ id: string }> = {
       .selectFrom("notifications")
       .innerJoin("users", "users.id", "notifications.userId")
       .leftJoin("keptEmails", "keptEmails.userId", "users.id")
-      .select(["title", "body", "link", "users.email", "keptEmails.sealedEmail"])
+      .select(["title", "body", "link", "bill", "users.email", "keptEmails.sealedEmail"])
       .where("notifications.id", "=", id)
       .where("mailDue", "=", true)
       .executeTakeFirst();
     if (!notice) return;
 
-    const { title, body, email, sealedEmail } = notice;
+    const { title, body, bill, email, sealedEmail } = notice;
     const to = email ?? (sealedEmail && vault.open(sealedEmail).toString());
     if (to) {
       // A link is of no use to someone whose account is gone.
       const link = email && notice.link;
       await mail.send(
-        composeMail(settings, { to, subject: title, headline: title, paragraphs: [body], link }),
+        composeMail(settings, {
+          to,
+          subject: title,
+          headline: title,
+          paragraphs: [body],
+          bill,
+          link,
+        }),
       );
     }
     await db.updateTable("notifications").set({ mailDue: false }).where("id", "=", id).execute();

@@ -1,5 +1,6 @@
 import type { NotificationSettings } from "@amrai/core/contract/notifications";
 import type { Generated } from "kysely";
+import type { BillRow } from "../accounts/compose-mail";
 
 declare module "../../platform/database" {
   interface Tables {
@@ -11,6 +12,7 @@ declare module "../../platform/database" {
       title: string;
       body: string;
       link: string | null;
+      bill: Json<BillRow[] | null, string | null>;
       read: Generated<boolean>;
       /** Its email has yet to be sent. */
       mailDue: boolean;

@@ -1,8 +1,11 @@
+import { after, minuteMs } from "@amrai/core/dates";
+import { revivalMinutes } from "@amrai/core/lifecycle";
+import { sql } from "kysely";
 import type { Insertable, Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { unavailable } from "../../platform/errors";
-import type { PaymentGateway } from "../../ports/payments";
+import type { GatewayPayment, PaymentGateway } from "../../ports/payments";
 
 export type Charge = NonNullable<Awaited<ReturnType<typeof chargeOfOrder>>>;
 
@@ -30,12 +33,29 @@ export async function addCharge(tx: Tx, charge: Insertable<Tables["charges"]>) {
 }
 
 export const chargeOfOrder = (db: Db, orderId: string | null) =>
+  selectCharges(db).where("orderId", "=", orderId).executeTakeFirst();
+
+/** Newest first. */
+export const chargesOf = (db: Db, bookingId: string) =>
+  selectCharges(db).where("bookingId", "=", bookingId).orderBy("createdAt", "desc");
+
+/** Those whose orders can still be paid. */
+export const unpaidCharges = (db: Db, bookingId: string) =>
+  chargesOf(db, bookingId).where(isUnpaid).execute();
+
+/** Of a row of `charges`: no money has come for its order, not even money that went back. */
+export const isUnpaid = sql<boolean>`not exists (
+  select from payments p where p.booking_id = charges.booking_id and p.order_id = charges.order_id)`;
+
+const selectCharges = (db: Db) =>
   db
     .selectFrom("charges")
-    .select(["id", "bookingId", "purpose", "payerId", "amount"])
-    .select(["dueAt", "paymentId", "provenAt", "abandonedAt"])
-    .where("orderId", "=", orderId)
-    .executeTakeFirst();
+    .select(["id", "bookingId", "purpose", "changeId", "payerId", "friendId", "amount", "dueAt"])
+    .select(["orderId", "paymentId", "attempted", "provenAt", "abandonedAt", "createdAt"]);
+
+/** Neither our slowness nor a bank's is the payer's lateness. */
+export const cameInTime = ({ provenAt, dueAt }: Charge, payment: GatewayPayment, now: Date) =>
+  provenAt !== null || payment.createdAt < dueAt || now <= after(dueAt, revivalMinutes * minuteMs);
 
 export async function updateCharge(db: Db, id: string, changes: Updateable<Tables["charges"]>) {
   await db.updateTable("charges").set(changes).where("id", "=", id).execute();

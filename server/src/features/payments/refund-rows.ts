@@ -11,7 +11,7 @@ export function lockRefund(tx: Tx, id: string) {
     .innerJoin("payments", "payments.id", "refunds.paymentId")
     .select(["refunds.id", "key", "refunds.amount", "attempts", "fallback", "bankReference"])
     .select(["failure", "takenOverBy", "takenOverAmount", "checkAt", "createdAt", "paidAt"])
-    .select(["paymentId", "bookingId", "payerId", "capturedAt"])
+    .select(["paymentId", "orderId", "bookingId", "payerId", "capturedAt"])
     .where("refunds.id", "=", id)
     .forNoKeyUpdate("refunds")
     .executeTakeFirst();

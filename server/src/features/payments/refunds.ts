@@ -9,6 +9,8 @@ import type { Attempt } from "../transfers/attempts";
 import { takeIn, transferOf } from "../transfers/take-in";
 import { withTransfer } from "../transfers/transfer-kind";
 import type { GatewayRecord, Locked, NextTry, TransferKind } from "../transfers/transfer-kind";
+import { chargeOfOrder } from "./charges";
+import { tellFriend } from "./friends";
 import { unlessRefused } from "./gateway-failures";
 import { lockPayment, recordOutsideRefund } from "./outside-refunds";
 import { isTooOldToRefund } from "./refund-age";
@@ -117,7 +119,7 @@ async function decideNextTry(locked: Locked<Refund>, attempt: Attempt): Promise<
   if (attempt.trouble === "low_balance") return "in_an_hour";
 
   const body =
-    "Your bank won't take it back the way that you paid. Our staff will call you to ask which " +
+    "Your bank won't take it back the way that you paid. Our staff will contact you to ask which " +
     "account it should go to. They will never ask for a PIN or a one-time code.";
   await tellPayer(locked, "refund_needs_account", `${refund} needs a bank account`, body);
   return "when_staff_say";
@@ -134,7 +136,9 @@ export async function listOverpayments({ tx, now, transfer }: Locked<Refund>) {
 }
 
 async function tellPayer(locked: Locked<Refund>, type: string, title: string, body: string) {
-  const { bookingId, payerId } = locked.transfer;
+  const { bookingId, payerId, orderId } = locked.transfer;
+  const friendId = payerId ? null : (await chargeOfOrder(locked.tx, orderId))?.friendId;
+  if (friendId) return tellFriend(locked.tx, friendId, { title, body });
   if (!bookingId || !payerId) return;
   const about = { userId: payerId, bookingId, link: `/trips/${bookingId}`, email: true };
   await notify(locked.tx, { ...about, type, title, body }, locked.now);

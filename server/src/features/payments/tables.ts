@@ -10,9 +10,14 @@ declare module "../../platform/database" {
       id: Generated<string>;
       bookingId: string;
       /** A booking has exactly one `booking` charge, which buys its hold. */
-      purpose: "booking";
-      payerId: string;
+      purpose: "booking" | "balance" | "change";
+      changeId: string | null;
+      /** Its payer has an account, or else is a friend. */
+      payerId: string | null;
+      friendId: string | null;
       amount: Paise;
+      /** How much of its payment was no longer due when it came. That went back, outside the bill. */
+      excess: Generated<Paise>;
       dueAt: Date;
       orderId: string;
       /** The payment that settled it. Any other payment of its order is returned. */
@@ -24,6 +29,15 @@ declare module "../../platform/database" {
       /** When its payer said that they no longer want what it pays for. */
       abandonedAt: Date | null;
       createdAt: Date;
+    };
+    /** Someone with no account who pays a share. Their name and email are erased in the end. */
+    payingFriends: {
+      id: Generated<string>;
+      bookingId: string;
+      /** Their answer on the trip page, while that lasts. */
+      rsvpId: string | null;
+      name: string | null;
+      email: string | null;
     };
     /** One row: how far we have read Razorpay's list of payments. */
     paymentPoll: {
@@ -41,7 +55,7 @@ declare module "../../platform/database" {
     payments: {
       id: string;
       orderId: string | null;
-      /** The booking and the payer are its charge's, and null for a payment that matches none. */
+      /** The booking and the payer are its charge's. Both are null for one that matches none. */
       bookingId: string | null;
       payerId: string | null;
       amount: Paise;

@@ -12,6 +12,11 @@ import { whoMay } from "./who-may";
 const records = {
   properties: recordIn("properties", "property", "id"),
   bookings: recordIn("bookings", "booking"),
+  changes: recordIn(
+    "booking_changes",
+    "change",
+    "(select property_id from bookings where bookings.id = booking_id)",
+  ),
   "own-bookings": recordIn("own_bookings", "booking"),
   "calendar-sources": recordIn("calendar_sources", "calendar"),
   reviews: recordIn("reviews", "review"),

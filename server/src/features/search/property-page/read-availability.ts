@@ -10,19 +10,25 @@ import { takes } from "../../calendar/occupancy";
 import type { Question } from "../../calendar/occupancy";
 import { nightsShared } from "../../calendar/occupants";
 
-/** Says that a date is taken, and never by what or whom. */
-export async function readAvailability({ db, clock }: Deps, propertyId: string) {
+/** Says that a date is taken, and never by what or whom. A booking is not in its own way. */
+export async function readAvailability(
+  { db, clock }: Deps,
+  propertyId: string,
+  forBookingId?: string,
+) {
   const now = clock.now();
   const today = dateInIndia(now);
   const lastCheckOut = addDays(today, maxDaysAhead + maxNights);
   const horizon = periodOfNights(today, lastCheckOut);
   const [row] = await selectCalendar(db, { propertyId, now, today, lastCheckOut, ...horizon });
-  if (row?.status !== "approved") throw notFound("property");
+  if (!row || (row.status !== "approved" && !forBookingId)) throw notFound("property");
 
-  const occupants = row.occupants.map(({ from, to }) => ({
-    startsAt: new Date(from),
-    endsAt: new Date(to),
-  }));
+  const occupants = row.occupants
+    .filter(({ sourceId }) => sourceId !== forBookingId)
+    .map(({ from, to }) => ({
+      startsAt: new Date(from),
+      endsAt: new Date(to),
+    }));
   return {
     ...row,
     today,
@@ -67,6 +73,7 @@ const selectCalendar = statement<Question & { today: IsoDate; lastCheckOut: IsoD
         eb
           .selectFrom("occupancy as o")
           .select(({ fn }) => [
+            "o.sourceId",
             fn<Date>("greatest", ["o.startsAt", startsAt]).as("from"),
             fn<Date>("least", ["o.endsAt", endsAt]).as("to"),
           ])

@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from "node:util";
+import {
+  canOnlyAdd,
+  earlierStart,
+  needsOwner,
+  onlyAdds,
+  suitsStayUnderWay,
+} from "@amrai/core/changes";
+import type { ChangeQuote } from "@amrai/core/contract/changes";
+import { dateInIndia } from "@amrai/core/dates";
+import { isTooLateToHold } from "@amrai/core/lifecycle";
+import type { Party } from "@amrai/core/lifecycle";
+import { planChangedStay } from "@amrai/core/plan-change";
+import type { StayRequest } from "@amrai/core/plan-stay";
+import { priceChange } from "@amrai/core/price-change";
+import type { SoldStay } from "@amrai/core/price-change";
+import { showChange } from "@amrai/core/show-change";
+import type { Db } from "../../../platform/database";
+import type { Deps } from "../../../platform/deps";
+import { conflict, invalid, notFound } from "../../../platform/errors";
+import { findBooking } from "../booking-rows";
+import type { BookingKey, LockedBooking } from "../booking-rows";
+import { enquiryFor, readTerms } from "../quote-stay";
+import { newTimeOf, stayOf } from "./change-rows";
+import { isTakenByOthers } from "./new-time";
+
+export type Agreed = Pick<ChangeQuote, "payNow" | "refund" | "kept">;
+
+interface Proposal extends StayRequest {
+  by: Party;
+}
+
+export async function quoteChange({ db, clock }: Deps, key: BookingKey, proposal: Proposal) {
+  return (await planChange(db, await findBooking(db, key), proposal, clock.now())).quote;
+}
+
+/** A change's quote and its proposal both come from here, so that they cannot disagree. */
+export async function planChange(db: Db, booking: LockedBooking, proposal: Proposal, now: Date) {
+  ensureChangeable(booking, now);
+  const [listing] = await readTerms(db, enquiryFor(booking.propertyId, proposal, now));
+  if (!listing) throw notFound("property");
+  ensureNotSuspended(listing);
+
+  const stay = planChangedStay(listing, booking, proposal, dateInIndia(now));
+  if ("field" in stay) throw invalid(stay.field, stay.message);
+  const lines = priceChange(booking, listing, stay, new Map(listing.prices));
+  const before = stayOf(booking);
+  const after = stayOf({ ...stay, slotName: stay.slot?.name ?? null, lines });
+  if (onlyAdds(before, after) && onlyAdds(after, before)) {
+    throw conflict("no_change", "That is what is booked already.");
+  }
+
+  const isInstant = proposal.by === "guest" && listing.instantBook && listing.status === "approved";
+  const needsAnswer = !isInstant || needsOwner(before, after, now);
+  ensureInTime(before, after, needsAnswer, now);
+  if (await isTakenByOthers(db, booking, newTimeOf({ before, after }), now)) {
+    throw conflict("taken", "These dates are no longer free.");
+  }
+  return { before, after, quote: { ...showChange(booking, after, now), needsAnswer } };
+}
+
+/** An overdue booking is as good as cancelled, however late the sweep is. */
+export const isChangeable = ({ status, endsAt, balanceDueAt }: LockedBooking, now: Date): boolean =>
+  status === "confirmed" && now < endsAt && now < (balanceDueAt ?? endsAt);
+
+export function ensureChangeable(booking: LockedBooking, now: Date) {
+  if (isChangeable(booking, now)) return;
+  throw conflict("wrong_status", "Only a confirmed booking can be changed, until its check-out.");
+}
+
+export function ensureNotSuspended({ status }: { status: string }) {
+  if (status !== "suspended") return;
+  throw conflict(
+    "listing_suspended",
+    "Bookings at this place can't be changed right now. Please contact support.",
+  );
+}
+
+export function ensureAsAgreed({ payNow, refund, kept }: Agreed, expected?: Agreed) {
+  if (expected && !isDeepStrictEqual({ ...expected }, { payNow, refund, kept }))
+    throw figuresMoved();
+}
+
+export const figuresMoved = () =>
+  conflict("price_changed", "The figures have just changed. Look again before you go on.");
+
+function ensureInTime(before: SoldStay, after: SoldStay, needsAnswer: boolean, now: Date) {
+  if (suitsStayUnderWay(before, after)) return;
+  if (canOnlyAdd(before, now)) {
+    throw conflict(
+      "too_late",
+      "It is too late to move this stay or take from it. You can still add to it.",
+    );
+  }
+  if (isTooLateToHold({ instantBook: !needsAnswer, startsAt: earlierStart(before, after) }, now)) {
+    throw conflict("too_late", "Check-in is too close for this change.");
+  }
+}

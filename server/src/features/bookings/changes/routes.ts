@@ -1,0 +1,35 @@
+import { changeRoutes } from "@amrai/core/contract/changes";
+import type { Party } from "@amrai/core/lifecycle";
+import type { Deps } from "../../../platform/deps";
+import { serve } from "../../../platform/http/endpoint";
+import type { Member } from "../../../platform/http/endpoint";
+import { keyFor } from "../booking-rows";
+import type { BookingCall } from "../booking-rows";
+import { acceptChange, bookingOfChange, rejectChange, withdrawChange } from "./answer-change";
+import { proposeChange } from "./propose-change";
+import { quoteChange } from "./quote-change";
+import { asSeenBy } from "./show-changes";
+
+export function changeEndpoints(by: Party) {
+  const routes = changeRoutes[by];
+  async function wordIn(deps: Deps, { params: { id }, viewer }: BookingCall) {
+    const params = { id: await bookingOfChange(deps, id) };
+    return { id, by, key: keyFor(by, { params, viewer }) };
+  }
+  return [
+    serve(routes.quote, async (deps, call) => {
+      const quote = await quoteChange(deps, keyFor(by, call), { ...call.query, by });
+      return "member" in call ? asSeenBy((call.member as Member).role, quote) : quote;
+    }),
+    serve(routes.propose, (deps, call) =>
+      proposeChange(deps, keyFor(by, call), { ...call.body, by }),
+    ),
+    serve(routes.accept, async (deps, call) =>
+      acceptChange(deps, await wordIn(deps, call), call.body.expected),
+    ),
+    serve(routes.reject, async (deps, call) =>
+      rejectChange(deps, await wordIn(deps, call), call.body.reason),
+    ),
+    serve(routes.withdraw, async (deps, call) => withdrawChange(deps, await wordIn(deps, call))),
+  ];
+}

@@ -1,0 +1,78 @@
+import { after, dayMs } from "@amrai/core/dates";
+import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { enqueue } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { composeMail } from "../accounts/compose-mail";
+import type { BillRow } from "../accounts/compose-mail";
+
+interface Letter {
+  title: string;
+  body: string;
+  bill?: BillRow[];
+}
+
+/** Notes where a friend's receipts go, and gives the id that their charges bear. */
+export async function enrolFriend(
+  tx: Tx,
+  friend: Record<"bookingId" | "rsvpId" | "name" | "email", string>,
+) {
+  const { id } = await tx
+    .insertInto("payingFriends")
+    .values(friend)
+    .onConflict((again) => again.column("rsvpId").doUpdateSet(friend))
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** A friend has no inbox, so all that they hear of their money comes by email. */
+export const tellFriend = (tx: Tx, friendId: string, { title, body, bill }: Letter) =>
+  enqueue(tx, mailFriend, { friendId, title, body, bill });
+
+export const mailFriend: Job<Letter & { friendId: string }> = {
+  name: "mail-friend",
+  async run({ db, mail, settings }, { friendId, title, body, bill }) {
+    const friend = db.selectFrom("payingFriends").select("email").where("id", "=", friendId);
+    const to = (await friend.executeTakeFirst())?.email;
+    if (!to) return;
+    await mail.send(
+      composeMail(settings, { to, subject: title, headline: title, paragraphs: [body], bill }),
+    );
+  },
+};
+
+/**
+ * Forgets a friend once their answer has gone from the trip page, their booking has ended, and
+ * their last refund has had a day for its email.
+ */
+export async function forgetFriends({ db, clock }: Deps) {
+  const dayAgo = after(clock.now(), -dayMs);
+  await db
+    .updateTable("payingFriends as friend")
+    .set({ name: null, email: null })
+    .where("rsvpId", "is", null)
+    .where("email", "is not", null)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("bookings")
+            .whereRef("bookings.id", "=", "friend.bookingId")
+            .where("status", "=", "confirmed"),
+        ),
+      ),
+    )
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom("charges")
+            .innerJoin("payments", "payments.bookingId", "charges.bookingId")
+            .innerJoin("refunds", "refunds.paymentId", "payments.id")
+            .whereRef("charges.friendId", "=", "friend.id")
+            .whereRef("payments.orderId", "=", "charges.orderId")
+            .where((eb) => eb("refunds.status", "<>", "done").or("refunds.paidAt", ">", dayAgo)),
+        ),
+      ),
+    )
+    .execute();
+}
