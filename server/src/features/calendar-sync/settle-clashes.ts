@@ -1,3 +1,4 @@
+import { dateInIndia } from "@amrai/core/dates";
 import { formatNights } from "@amrai/core/nights";
 import { overlaps } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
@@ -29,7 +30,7 @@ export async function settleClashes(
       await loseHold(tx, stay.id, "The dates were booked elsewhere.", now);
       continue;
     }
-    const nights = formatNights(nightsShared(stay, clashing));
+    const nights = formatNights(nightsShared(stay, clashing), dateInIndia(now));
     const alert = {
       propertyId: property.id,
       to: "manage_calendar" as const,
