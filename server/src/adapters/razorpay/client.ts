@@ -3,6 +3,7 @@ import type Joi from "joi";
 import { RateLimiterMemory, RateLimiterQueue } from "rate-limiter-flexible";
 import { GatewayBusy, GatewayUnavailable } from "../../ports/gateway";
 import type { Gateway, TimeSpan } from "../../ports/gateway";
+import { withDeadline } from "../deadline";
 import { toFailure } from "./failures";
 
 export interface RazorpayAccess {
@@ -97,20 +98,22 @@ async function exchange<Reply>(
   { path, headers, ...request }: Call,
 ) {
   try {
-    const response = await fetch(apiUrl + path, {
-      ...request,
-      headers: { ...headers, authorization: `Basic ${btoa(`${keyId}:${keySecret}`)}` },
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    if (!response.ok) {
+    const { ok, status, body } = await withDeadline("Razorpay", timeoutMs, async (signal) => {
+      const response = await fetch(apiUrl + path, {
+        ...request,
+        headers: { ...headers, authorization: `Basic ${btoa(`${keyId}:${keySecret}`)}` },
+        signal,
+      });
       // A proxy in front of Razorpay answers in HTML, and its status still tells us enough.
-      const body = await response.json().catch(() => undefined);
-      return { failure: toFailure(request.method, response.status, body) };
-    }
-    const read = shape.validate(await response.json(), {
-      stripUnknown: true,
-      presence: "required",
+      return {
+        ok: response.ok,
+        status: response.status,
+        body: await response.json().catch(() => undefined),
+      };
     });
+    if (!ok) return { failure: toFailure(request.method, status, body) };
+
+    const read = shape.validate(body, { stripUnknown: true, presence: "required" });
     if (!read.error) return { reply: read.value };
     const why = `Razorpay's reply couldn't be read: ${read.error.message}`;
     return { failure: new GatewayUnavailable(why) };

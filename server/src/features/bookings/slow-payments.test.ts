@@ -2,6 +2,7 @@ import * as api from "@amrai/core/contract/bookings";
 import { after, minuteMs } from "@amrai/core/dates";
 import { afterEach, describe, expect, it } from "vitest";
 import { hold, longWeekend, nightsFrom, reread } from "../../../../test/support/bookings";
+import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { balances, noticesOf } from "../../../../test/support/records";
@@ -9,6 +10,7 @@ import { useScene } from "../../../../test/support/scene";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
+const desk = useDesk(market);
 afterEach(() => void Object.assign(market.razorpay.faults, { delay: undefined, setup: "right" }));
 
 const day = 24 * 60;
@@ -160,14 +162,19 @@ describe("with no webhook and no app", () => {
     ]);
   });
 
-  it("a payment is found however long a wrong key hid it", async () => {
+  it("staff hear of a wrong key, and the payment is found however long that hid it", async () => {
     const held = await holdWeekend();
     await market.razorpay.pay(held.orderId, { webhook: false });
     market.razorpay.faults.setup = "wrong_key";
     expect((await release(held)).status).toBe("pending_payment");
     await market.advance(120);
+    expect((await desk.attention("job"))[0]!.details.join()).toContain(
+      "api key provided is invalid",
+    );
+
     market.razorpay.faults.setup = "right";
     await market.advance(1);
+    expect(await desk.attention("job")).toEqual([]);
     expect((await now(held)).refundAmount).toBe(held.total);
   });
 });

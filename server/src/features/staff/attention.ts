@@ -10,6 +10,7 @@ import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
 import { openDisputes, ownersDebts, undecidedLosses } from "./lost-money";
 import { openReports } from "./reports";
+import { setupFault } from "./setup-fault";
 import { stuckPayouts, stuckRefunds, unmatchedPayments } from "./stuck-money";
 import { staysAtSuspendedListings, suspendedListings } from "./suspensions";
 
@@ -21,7 +22,7 @@ const sources = {
   loss: [undecidedLosses],
   debt: [ownersDebts],
   suspension: [suspendedListings, staysAtSuspendedListings],
-  job: [slowCatchUp, deadJobs],
+  job: [setupFault, slowCatchUp, deadJobs],
   difference: [openDifferences],
   report: [openReports],
 };

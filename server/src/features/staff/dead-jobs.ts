@@ -10,7 +10,7 @@ import { sendMail } from "../notifications/send-mail";
 import { pushToDevice } from "../notifications/send-push";
 import { pursueRefund } from "../payments/pursue-refund";
 import { pursuePayout } from "../payouts/pursue-payout";
-import { processEvent } from "../webhooks/process-event";
+import { processCapture, processEvent } from "../webhooks/process-event";
 import { attentionSource } from "./attention-source";
 import { catchUpJob } from "./catch-up";
 import { offer } from "./open-actions";
@@ -21,6 +21,7 @@ const errands = {
   [pursueRefund.name]: "following up a refund",
   [pursuePayout.name]: "following up a payout",
   [processEvent.name]: "reading a message from Razorpay",
+  [processCapture.name]: "recording a guest's payment",
   [catchUpJob.name]: "reading Razorpay's books after a start",
   [refreshFeedsJob.name]: "syncing a listing's calendars",
   [removeFiles.name]: "deleting old files",
