@@ -20,6 +20,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
   const { status, actions, rules, partyRules } = booking;
   const arrival = booking.arrival && withTown(booking.arrival, booking.town);
   const canCancel = actions.includes("cancel") || actions.includes("withdraw");
+  const mayBeSold = status === "pending_payment" || Boolean(booking.awaitedUntil);
   const isAhead = status === "confirmed" || status === "requested";
   return (
     <Divided gap={6}>
@@ -28,7 +29,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
           <AddToCalendar stay={{ ...booking, ...arrival }} />
         </Arrival>
       )}
-      {(canCancel || actions.includes("pay")) && (
+      {(canCancel || mayBeSold) && (
         <Stack gap={3}>
           <CancellationPolicy policy={booking.policy} steps={booking.refundSteps} />
           {canCancel && <Cancellation booking={booking} />}

@@ -7,6 +7,7 @@ import { StatusPill } from "../../shared/booking/status-pill";
 import { heldFor } from "../../shared/stay/describe-stay";
 import { Countdown } from "../../ui/countdown";
 import { formatInstant } from "../../ui/dates";
+import { Pill } from "../../ui/pill";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useColors } from "../../ui/theme";
@@ -35,8 +36,10 @@ export function TripStanding({
   return (
     <Stack gap={2}>
       <Row wrap gap={2}>
-        {isConfirming || booking.awaitedUntil ? (
+        {isConfirming ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
+        ) : booking.awaitedUntil ? (
+          <Pill tone="info" label="Waiting for your bank" />
         ) : (
           <StatusPill reader="guest" status={status} />
         )}
