@@ -149,6 +149,7 @@ const bookingCase = {
   ledger: [],
   log: [],
 };
+const emptied = { status: "paid", amount: 0, attempts: [], details: [], actions: [] };
 const trouble = {
   id: "job",
   kind: "job",
@@ -192,6 +193,11 @@ it.each([
   ],
   ["/staff", trouble.title, reply(desk.listAttention, pageOf(trouble))],
   ["/staff?open=stay", "Guest", reply(desk.getBookingCase, bookingCase)],
+  [
+    "/staff?open=refunded",
+    "No payout to send",
+    reply(desk.getBookingCase, { ...bookingCase, payout: emptied }),
+  ],
 ])("draws %s", async (path, text, answer) => {
   await renderScreen(path, { replies: [answer], user: { roles: ["reviewer"] } });
   expect(await screen.findByText(text)).toBeOnTheScreen();

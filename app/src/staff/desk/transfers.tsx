@@ -19,7 +19,7 @@ const refundNames = { pending: "Refund pending", done: "Refunded", failed: "Refu
 
 /** Each movement of a booking's money, with the ids that Razorpay and the bank know it by. */
 export function Transfers({ booking }: { booking: BookingCase }) {
-  const { payments, refunds, payout, orderId } = booking;
+  const { payments, refunds, payout } = booking;
   const subject = bookingSubject(booking);
   const staffId = useUser()?.id;
   const isYoursToPay =
@@ -27,15 +27,18 @@ export function Transfers({ booking }: { booking: BookingCase }) {
     payout?.actions.some(({ name }) => name === "handBackPayout");
   return (
     <>
-      {payments.map(({ id, amount }) => (
+      {payments.map(({ id, amount, orderId }) => (
         <Card key={id} gap={2}>
           <AmountLine strong label="Payment" amount={amount} />
-          <Text selectable variant="small" color="muted">{`${id}\n${orderId}`}</Text>
+          <Text selectable variant="small" color="muted">
+            {[id, orderId].filter(Boolean).join("\n")}
+          </Text>
         </Card>
       ))}
       {refunds.map((refund) => (
         <TransferCard
           key={refund.id}
+          name="refund"
           transfer={refund}
           label={refundNames[refund.status]}
           subject={subject}
@@ -43,6 +46,7 @@ export function Transfers({ booking }: { booking: BookingCase }) {
       ))}
       {payout && (
         <TransferCard
+          name="payout"
           transfer={payout}
           label={payout.held ? "Payout held" : payoutStatusNames[payout.status]}
           subject={subject}
@@ -55,18 +59,23 @@ export function Transfers({ booking }: { booking: BookingCase }) {
 }
 
 interface TransferCardProps {
+  name: "refund" | "payout";
   transfer: Transfer;
   label: string;
   subject: string;
   children?: ReactNode;
 }
 
-function TransferCard({ transfer, label, subject, children }: TransferCardProps) {
+function TransferCard({ name, transfer, label, subject, children }: TransferCardProps) {
   const { amount, takenOverBy, attempts, details, actions } = transfer;
   const isYours = useUser()?.id === takenOverBy?.id;
   return (
     <Card gap={2}>
-      <AmountLine strong label={label} amount={amount} />
+      {amount > 0 ? (
+        <AmountLine strong label={label} amount={amount} />
+      ) : (
+        <Text variant="strong">{`No ${name} to send`}</Text>
+      )}
       {takenOverBy && (
         <Pill
           icon={Hand}
