@@ -105,7 +105,7 @@ test.describe("in Los Angeles", () => {
       await expect(page.getByRole("img", { name: "Photo 2" }).last()).toBeInViewport();
       await button(page, "Close photos").click();
       await button(page, "Read the full policy").click();
-      await expect(shown(page, "at least 14 days before check-in time")).toBeVisible();
+      await expect(shown(page, "at least 14 days before check-in")).toBeVisible();
       await expectAccessible(page);
       await button(page, "Back").click();
     });

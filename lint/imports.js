@@ -3,14 +3,14 @@ const serverRows = [
   ["privacy"],
   ["staff"],
   ["groups", "webhooks"],
-  ["search", "reviews", "wishlist", "earnings", "calendar-sync", "diary", "disputes"],
+  ["search", "reviews", "wishlist", "earnings", "calendar-sync", "diary", "insights", "disputes"],
   ["bookings", "own-bookings"],
   ["calendar", "payouts"],
   ["payments"],
   ["listings", "transfers"],
   ["kyc", "agreements", "teams"],
   ["notifications"],
-  ["accounts", "media", "ledger", "audit"],
+  ["accounts", "media", "ledger", "audit", "locations"],
 ];
 
 /** The same holds for the app's folders, and for the features in each of its four sides. */

@@ -1,4 +1,5 @@
 import type { IsoDate } from "./dates";
+import type { Discount } from "./discounts";
 import { sum } from "./money";
 import type { Paise } from "./money";
 import type { AddOn } from "./stay";
@@ -13,6 +14,8 @@ type Item =
   | ({ kind: "extra_guests"; guests: number; days: number } & Partial<Cover>)
   | { kind: "visitors"; visitors: number }
   | ({ kind: "add_on"; id: string | null; heads: number } & Pick<AddOn, "name" | "price" | "per">)
+  // Its amount is below zero. After a change it may cover only some of the nights.
+  | ({ kind: "discount"; dates?: IsoDate[] } & Discount)
   | { kind: "cleaning" }
   | { kind: "service_fee" };
 

@@ -1,10 +1,11 @@
 import { totalOf } from "./bill-lines";
 import type { Line } from "./bill-lines";
-import { after, hourMs } from "./dates";
+import { after, dateInIndia, hourMs, instantAt } from "./dates";
 import type { Paise } from "./money";
 import { ownerSharePercent, serviceFeePercent } from "./pricing";
 import { refundTiers } from "./refunds";
 import type { Policy, RefundTier } from "./refunds";
+import { usualTimes } from "./stay";
 
 /** What a booking was sold with, as figures, so that a later change of our rules passes it by. */
 export interface BillTerms {
@@ -23,7 +24,6 @@ export interface Kept {
 export interface Bill {
   lines: readonly Line[];
   terms: BillTerms;
-  /** Refund deadlines count back from this moment. */
   startsAt: Date;
   /** The payments that settled its charges. One that we did not ask for is no part of a bill. */
   paid: Paise;
@@ -111,5 +111,11 @@ export function reckon(bill: Bill, now: Date) {
 }
 
 /** The policy's first deadline, unless another of its tiers is named. */
-export const deadlineOf = ({ terms, startsAt }: Bill, tier = terms.refundTiers[0]): Date =>
-  after(startsAt, -(tier?.hoursAhead ?? 0) * hourMs);
+export const deadlineOf = (bill: Bill, tier = bill.terms.refundTiers[0]): Date =>
+  after(countedFrom(bill), -(tier?.hoursAhead ?? 0) * hourMs);
+
+/** Nights count from noon, whatever their owner's check-in time. A slot counts from its start. */
+const countedFrom = ({ lines, startsAt }: Bill) =>
+  lines.some(({ kind }) => kind === "night")
+    ? instantAt(dateInIndia(startsAt), usualTimes.checkInTime)
+    : startsAt;

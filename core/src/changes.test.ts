@@ -43,6 +43,23 @@ function change(sold, wanted, listed: any = listing) {
   return { ...sold, ...stay, lines: priceChange(sold, listed, stay, new Map()) };
 }
 
+it("a discount stays with its nights while the stay is long enough for it", () => {
+  const offering = (...tiers: number[][]) => ({
+    ...listing,
+    discounts: tiers.map(([minNights, percent]) => ({ minNights, percent })),
+  });
+  const off = ({ lines }) => totalOf(lines.filter(({ kind }) => kind === "discount")) / 100;
+  const twoNights = sell({ checkIn: "2027-02-07", checkOut: "2027-02-09", guests: 2 });
+  const fourNights = change(twoNights, { checkOut: "2027-02-11" }, offering([4, 25]));
+  expect(off(fourNights)).toBe(-4000);
+
+  const later = offering([3, 10]);
+  expect(off(change(fourNights, { guests: 3 }, later))).toBe(-4000);
+  expect(off(change(fourNights, { checkOut: "2027-02-12" }, later))).toBe(-4800);
+  expect(off(change(fourNights, { checkOut: "2027-02-10" }, later))).toBe(-800);
+  expect(off(change(fourNights, { checkIn: "2027-02-09" }, later))).toBe(0);
+});
+
 describe("after the owner has raised every price and dropped the cake", () => {
   const sold = sell({
     checkIn: "2027-02-08",

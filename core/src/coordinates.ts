@@ -20,6 +20,12 @@ export function parseCoordinates(typed: string): { lat: number; lng: number } | 
     : undefined;
 }
 
+/** The short link in what Google Maps shares. Only the server can learn where it leads. */
+export function shortMapLinkIn(typed: string): string | undefined {
+  const [link] = /\b(?:maps\.app\.goo\.gl|goo\.gl\/maps)\/[\w-]{5,40}/i.exec(plainly(typed)) ?? [];
+  return link && `https://${link}`;
+}
+
 function numbersIn(text: string) {
   const pair = pairMeant(text);
   if (pair) return { lat: Number(pair[1]), lng: Number(pair[2]) };

@@ -1,5 +1,6 @@
 import {
   addOnFields,
+  discountFields,
   headCount,
   houseRules,
   maxPartySize,
@@ -7,13 +8,16 @@ import {
   policy,
   slotFields,
 } from "./contract/terms";
-import { amount, line, paragraphs, pin } from "./fields";
+import type { ClockTime } from "./dates";
+import { amount, clockTime, line, paragraphs, pin } from "./fields";
 import { amenities, propertyTypes } from "./listing";
 import { rupees } from "./money";
 import { phone } from "./phone";
 import {
+  adjusted,
   boolean,
   integer,
+  list,
   mayBeBlank,
   number,
   object,
@@ -26,7 +30,8 @@ import {
 } from "./schema";
 import type { Schema } from "./schema";
 import { states } from "./states";
-import { checkInTime } from "./stay";
+import { longestNight, shortestNight, usualTimes } from "./stay";
+import { formatTime } from "./wording";
 
 export const maxRooms = 50;
 
@@ -90,11 +95,27 @@ export const wizardSteps = Object.keys(wizardStepNames) as WizardStep[];
 
 export const visitorFields = { maxVisitors: integer(0, maxPartySize), visitorFee: fee };
 
+const timeBetween = (earliest: ClockTime, latest: ClockTime) =>
+  adjusted(clockTime, (base) =>
+    base.custom((time: ClockTime, helpers) => {
+      const custom = `Choose a time from ${formatTime(earliest)} to ${formatTime(latest)}.`;
+      return time >= earliest && time <= latest ? time : helpers.message({ custom });
+    }),
+  );
+
+export const timeFields = {
+  checkInTime: timeBetween(longestNight.checkInTime, shortestNight.checkInTime),
+  checkOutTime: timeBetween(shortestNight.checkOutTime, longestNight.checkOutTime),
+};
+
+export const maxDiscounts = 3;
+export const discounts = list(object(discountFields), { max: maxDiscounts });
+
 export const maxSlots = 6;
 
 export const slot = refined(object(slotFields), ({ startTime, endTime, baseGuests, maxGuests }) => {
   // A blocked date is taken from noon, so a slot that ended by then could still be sold on it.
-  if (startTime < endTime && endTime <= checkInTime) {
+  if (startTime < endTime && endTime <= usualTimes.checkInTime) {
     return { field: "endTime", message: "A slot must run past 12 noon." };
   }
   return baseGuests > maxGuests

@@ -59,6 +59,34 @@ export const addOnUnitNames = orElse("Each", {
   guest_day: "per guest per day",
 } as const);
 
+export const stayKindNames = orElse("Other", {
+  overnight: "Overnight stays",
+  day: "Day slots",
+  evening: "Evening slots",
+} as const);
+
+/** What shows that a place is the owner's to let. */
+export const proofKindNames = orElse("Document", {
+  electricity_bill: "Electricity bill",
+  tax_receipt: "Property tax receipt",
+  land_record: "Deed or land record",
+  lease: "Lease",
+} as const);
+
+export type ProofKind = keyof typeof proofKindNames;
+export const proofKinds = Object.keys(proofKindNames) as ProofKind[];
+
+/** A proof that was checked for one place says nothing once any of these has changed. */
+export const locationFields = [
+  "address",
+  "town",
+  "district",
+  "state",
+  "pin",
+  "lat",
+  "lng",
+] as const;
+
 /** What a reviewer vouches for. Changing any of it sends an approved listing back to review. */
 export const reviewedFieldNames = {
   name: "Name",

@@ -1,6 +1,6 @@
 import { addDays, dateInIndia, datesBetween, instantAt, timeInIndia } from "./dates";
 import type { IsoDate } from "./dates";
-import { checkInTime, checkOutTime, overlaps, periodOfNights } from "./stay";
+import { overlaps, periodOfNights, usualTimes } from "./stay";
 import type { Period } from "./stay";
 import { formatDay } from "./wording";
 
@@ -19,12 +19,13 @@ export const periodOf = ({ from, to }: Nights): Period => periodOfNights(from, a
 
 /** With the mornings on both sides, so that taking it out of whole nights leaves whole nights. */
 export const periodAround = ({ from, to }: Nights): Period => ({
-  startsAt: instantAt(from, checkOutTime),
-  endsAt: instantAt(addDays(to, 1), checkInTime),
+  startsAt: instantAt(from, usualTimes.checkOutTime),
+  endsAt: instantAt(addDays(to, 1), usualTimes.checkInTime),
 });
 
 /** The nights that a period touches. One between check-out and check-in counts for its own date. */
-export function nightsOf({ startsAt, endsAt }: Period): Nights {
+export function nightsOf({ startsAt, endsAt }: Period, times = usualTimes): Nights {
+  const { checkInTime, checkOutTime } = times;
   const from = addDays(dateInIndia(startsAt), timeInIndia(startsAt) < checkOutTime ? -1 : 0);
   const to = addDays(dateInIndia(endsAt), timeInIndia(endsAt) > checkInTime ? 0 : -1);
   return { from, to: to < from ? from : to };

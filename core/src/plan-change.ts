@@ -4,6 +4,7 @@ import type { IsoDate } from "./dates";
 import { planStay } from "./plan-stay";
 import type { StayRequest, Terms } from "./plan-stay";
 import type { SoldStay } from "./price-change";
+import { kindOf, suits } from "./stay";
 import type { AddOn, Slot, Stay } from "./stay";
 import type { StayProblem } from "./stay-rules";
 
@@ -44,12 +45,16 @@ export function withWhatWasSold<Listed extends Terms>(listed: Listed, sold: Sold
   const addOns = linesOf(sold.lines, "add_on").flatMap(({ id, name, price, per }): AddOn[] =>
     id === null ? [] : [{ id, name, price, per }],
   );
+  const stillSuiting = (each: AddOn) =>
+    each.goesWith && addOns.some(({ id }) => id === each.id) && !suits(each, slot)
+      ? { ...each, goesWith: [...each.goesWith, kindOf(slot)] }
+      : each;
   return {
     ...listed,
     maxGuests: Math.max(listed.maxGuests, slot ? 0 : sold.guests),
     maxVisitors: Math.max(listed.maxVisitors, sold.visitors),
     slots: firstOfEach([...listed.slots.map(withRoom), ...(slot ? [slot] : [])]),
-    addOns: firstOfEach([...listed.addOns, ...addOns.reverse()]),
+    addOns: firstOfEach([...listed.addOns.map(stillSuiting), ...addOns.reverse()]),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { IsoDate } from "./dates";
-import { overnightDates, slotDates } from "./stay";
-import type { AddOn, Slot, Stay, StayDates } from "./stay";
+import { overnightDates, slotDates, suits } from "./stay";
+import type { AddOn, Slot, Stay, StayDates, StayTimes } from "./stay";
 import { datesProblem, stayRuleProblem } from "./stay-rules";
 import type { StayProblem, StayRules } from "./stay-rules";
 import { counted } from "./wording";
@@ -20,7 +20,7 @@ interface Capacity {
 }
 
 /** What a listing offers, and on what conditions. */
-export interface Terms extends Capacity {
+export interface Terms extends Capacity, Partial<StayTimes> {
   slots: readonly Slot[];
   addOns: readonly AddOn[];
   stayRules: StayRules | null;
@@ -35,6 +35,10 @@ export function planStay(terms: Terms, request: StayRequest, today: IsoDate): St
   const addOns = terms.addOns.filter((addOn) => addOnIds.includes(addOn.id));
   if (addOns.length < addOnIds.length) {
     return { field: "addOnIds", message: "One of the add-ons is no longer offered." };
+  }
+  const misfit = addOns.find((addOn) => !suits(addOn, dates.slot));
+  if (misfit) {
+    return { field: "addOnIds", message: `${misfit.name} doesn't go with this kind of stay.` };
   }
   const stay = { ...dates, guests, visitors, addOns };
   return (
@@ -63,14 +67,14 @@ export function partyProblem(
 }
 
 function planDates(
-  { slots }: Terms,
+  terms: Terms,
   { checkIn, checkOut = checkIn, slotId }: StayRequest,
   today: IsoDate,
 ): StayDates | StayProblem {
   if (slotId === undefined) {
-    return datesProblem(checkIn, checkOut, today) ?? overnightDates(checkIn, checkOut);
+    return datesProblem(checkIn, checkOut, today) ?? overnightDates(checkIn, checkOut, terms);
   }
-  const slot = slots.find(({ id }) => id === slotId);
+  const slot = terms.slots.find(({ id }) => id === slotId);
   if (!slot) return { field: "slotId", message: "This slot is no longer offered." };
   return datesProblem(checkIn, undefined, today) ?? slotDates(checkIn, slot);
 }

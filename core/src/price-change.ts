@@ -2,6 +2,8 @@ import type { BillTerms } from "./bill";
 import { linesOf, totalOf } from "./bill-lines";
 import type { Line, LineOf } from "./bill-lines";
 import type { IsoDate } from "./dates";
+import { amountOff, discountFor } from "./discounts";
+import type { Discount } from "./discounts";
 import type { Paise } from "./money";
 import { addOnCount, priceStay, serviceFeeOn } from "./pricing";
 import type { CustomPrices, Rates } from "./pricing";
@@ -32,6 +34,7 @@ export function priceChange(
   );
   const lines = [
     ...days,
+    ...discountLines(sold, rates, days),
     ...extraGuestLines(sold, rates, stay, days),
     ...visitorLines(sold, rates, stay),
     // A request can't name an add-on that has no id, so such a one always stays.
@@ -47,6 +50,28 @@ export function priceChange(
 export function isSameDay(one: Day, other: Day): boolean {
   const slotOf = (day: Day) => day.kind === "slot" && day.id;
   return one.date === other.date && slotOf(one) === slotOf(other);
+}
+
+/**
+ * A night that stays keeps its discount, or its lack of one. If the stay has become too short for
+ * that discount, the night gets today's, as a new night does.
+ */
+function discountLines(sold: SoldStay, { discounts = [] }: Rates, days: Day[]): Line[] {
+  const todays = discountFor(discounts, days.length);
+  function discountOn(day: Day): Discount | undefined {
+    if (!sold.lines.includes(day)) return todays;
+    const had = linesOf(sold.lines, "discount").find(
+      ({ dates }) => dates?.includes(day.date) ?? true,
+    );
+    return had && had.minNights > days.length ? todays : had;
+  }
+  return [...new Set(days.flatMap((day) => discountOn(day) ?? []))].map((discount) => {
+    const { minNights, percent } = discount;
+    const nights = days.filter((day) => discountOn(day) === discount);
+    const dates = nights.map(({ date }) => date);
+    const amount = -amountOff(totalOf(nights), discount);
+    return { kind: "discount", minNights, percent, dates, amount, payee: "owner" };
+  });
 }
 
 function extraGuestLines(sold: SoldStay, rates: Rates, stay: Stay, days: Day[]): Line[] {

@@ -151,8 +151,8 @@ describe("for any stay", () => {
 
 it("publishes the deadlines that it computes with", () => {
   expect(policyText("moderate")).toEqual([
-    "Cancel at least 7 days before check-in time for a full refund, service fee included.",
-    "Cancel at least 2 days before check-in time for 50% of the stay back, without the service fee.",
-    "After that there is no refund.",
+    "Cancel at least 7 days before check-in for a full refund, service fee included.",
+    "Cancel at least 2 days before check-in for 50% of the stay back, without the service fee.",
+    "After that there is no refund. Days count back from 12 noon, or from a slot's start.",
   ]);
 });

@@ -1,8 +1,12 @@
 import type { Line } from "./bill-lines";
 import type { IsoDate } from "./dates";
+import { amountOff, discountFor } from "./discounts";
+import type { Discount } from "./discounts";
 import type { Paise } from "./money";
+import { seasonPrice } from "./seasons";
+import type { SeasonTerms } from "./seasons";
 import { isWeekendNight, slotDates } from "./stay";
-import type { AddOn, Slot, Stay } from "./stay";
+import type { AddOn, Day, Slot, Stay } from "./stay";
 
 export const serviceFeePercent = 5;
 export const ownerSharePercent = 90;
@@ -16,12 +20,14 @@ export interface Rates {
   baseGuests: number;
   /** For each day visitor, once a stay. */
   visitorFee: Paise;
+  seasons?: readonly SeasonTerms[];
+  discounts?: readonly Discount[];
 }
 
-/** Prices that an owner has set for single nights. Slots keep their own prices. */
+/** Prices that an owner has set for single nights. They come before a season's. */
 export type CustomPrices = Pick<ReadonlyMap<IsoDate, Paise>, "get">;
 
-type DayRates = Pick<Rates, "weekdayPrice" | "weekendPrice">;
+type DayRates = Pick<Rates, "weekdayPrice" | "weekendPrice" | "seasons">;
 type PricedStay = Pick<Stay, "days" | "slot" | "guests" | "visitors" | "addOns">;
 
 /** The lines of a stay's bill at today's prices, leaving out whatever costs nothing. */
@@ -33,12 +39,14 @@ export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices)
     ? { kind: "slot" as const, id: slot.id, name: slot.name }
     : { kind: "night" as const };
   const extra = { guests: extraGuests(rates, stay), days: days.length };
+  const discount = rates.discounts && discountFor(rates.discounts, days.length);
   const lines: Line[] = [
     ...days.map((day) => ({
       ...eachDay,
       date: day.date,
       ...toOwner(dayPrice(rates, stay, day, custom)),
     })),
+    ...(discount ? [{ kind: "discount" as const, ...discount, ...toOwner(-totals.discount) }] : []),
     { kind: "extra_guests", ...extra, ...toOwner(totals.extraGuestTotal) },
     { kind: "visitors", visitors, ...toOwner(totals.visitorTotal) },
     ...stay.addOns.map(({ id, name, price, per }) => {
@@ -55,16 +63,19 @@ export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices)
 export function stayTotals(rates: Rates, stay: PricedStay, custom?: CustomPrices) {
   let nightsTotal = 0;
   for (const day of stay.days) nightsTotal += dayPrice(rates, stay, day, custom);
+  const longStay = rates.discounts && discountFor(rates.discounts, stay.days.length);
+  const discount = longStay ? amountOff(nightsTotal, longStay) : 0;
   let addOnTotal = 0;
   for (const addOn of stay.addOns) addOnTotal += addOnPrice(addOn, stay);
 
   const { cleaningFee } = rates;
   const extraGuestTotal = extraGuests(rates, stay) * rates.extraGuestFee * stay.days.length;
   const visitorTotal = stay.visitors * rates.visitorFee;
-  const subtotal = nightsTotal + cleaningFee + extraGuestTotal + visitorTotal + addOnTotal;
+  const subtotal =
+    nightsTotal - discount + cleaningFee + extraGuestTotal + visitorTotal + addOnTotal;
   const serviceFee = serviceFeeOn(subtotal, serviceFeePercent);
   const total = subtotal + serviceFee;
-  return { nightsTotal, cleaningFee, extraGuestTotal, visitorTotal, addOnTotal, serviceFee, total };
+  return { discount, cleaningFee, extraGuestTotal, visitorTotal, serviceFee, total };
 }
 
 /** Half up, to the rupee. */
@@ -75,8 +86,8 @@ export const serviceFeeOn = (stay: Paise, percent: number): Paise =>
 export function priceOn(
   date: IsoDate,
   rates: DayRates,
-  custom: CustomPrices,
   slot: Slot | null = null,
+  custom?: CustomPrices,
 ): Paise {
   const [day = { date, weekend: isWeekendNight(date) }] = slot ? slotDates(date, slot).days : [];
   return dayPrice(rates, { slot }, day, custom);
@@ -92,22 +103,37 @@ export const addOnCount = (per: AddOn["per"], { guests, visitors, days }: Priced
 
 const addOnPrice = ({ price, per }: AddOn, stay: PricedStay) => price * addOnCount(per, stay);
 
-function dayPrice(
-  rates: DayRates,
-  { slot }: Pick<Stay, "slot">,
-  day: Stay["days"][number],
-  custom?: CustomPrices,
-) {
-  return slot ? nightPrice(slot, day) : nightPrice(rates, day, custom);
+function dayPrice(rates: DayRates, { slot }: Pick<Stay, "slot">, day: Day, custom?: CustomPrices) {
+  return slot ? slotPrice(rates, slot, day, custom) : nightPrice(rates, day, custom);
 }
 
-function nightPrice(
-  rates: DayRates,
-  { date, weekend }: Stay["days"][number],
-  custom?: CustomPrices,
-): Paise {
-  return custom?.get(date) ?? (weekend ? rates.weekendPrice : rates.weekdayPrice);
+const nightPrice = (rates: DayRates, day: Day, custom?: CustomPrices): Paise =>
+  custom?.get(day.date) ??
+  (rates.seasons && seasonPrice(rates.seasons, day, null)) ??
+  usualPrice(rates, day);
+
+function slotPrice(rates: DayRates, slot: Slot, day: Day, custom?: CustomPrices): Paise {
+  if (!custom && !rates.seasons) return usualPrice(slot, day);
+  // A Sunday's day slot has the weekend price, though its night has not.
+  const thatNight = { date: day.date, weekend: isWeekendNight(day.date) };
+  return (
+    (rates.seasons && seasonPrice(rates.seasons, day, slot)) ??
+    raisedLike(
+      usualPrice(slot, day),
+      usualPrice(rates, thatNight),
+      nightPrice(rates, thatNight, custom),
+    )
+  );
 }
+
+/** A slot takes its night off sale, so on a dearer night it rises in proportion, to the rupee. */
+export function raisedLike(price: Paise, usualNight: Paise, night: Paise): Paise {
+  if (night <= usualNight) return price;
+  return Math.max(price, Math.round((price * night) / (usualNight * 100)) * 100);
+}
+
+const usualPrice = (rates: DayRates, { weekend }: Day) =>
+  weekend ? rates.weekendPrice : rates.weekdayPrice;
 
 function extraGuests(rates: Rates, { slot, guests }: PricedStay) {
   return Math.max(0, guests - (slot ?? rates).baseGuests);

@@ -35,9 +35,12 @@ export function policyText(policy: Policy): string[] {
       percent === 100
         ? "a full refund, service fee included"
         : `${percent}% of the stay back, without the service fee`;
-    return `Cancel at least ${counted(hoursAhead / 24, "day")} before check-in time for ${refund}.`;
+    return `Cancel at least ${counted(hoursAhead / 24, "day")} before check-in for ${refund}.`;
   });
-  return [...promises, "After that there is no refund."];
+  return [
+    ...promises,
+    "After that there is no refund. Days count back from 12 noon, or from a slot's start.",
+  ];
 }
 
 /** Why money goes back, as the guest is told. */

@@ -17,6 +17,7 @@ export function showBill(bill: Bill, party: Pick<Stay, "guests" | "visitors">, n
     nights: days.map(({ date, amount }) => ({ date, price: amount })),
     lines: inWords(bill.lines),
     nightsTotal: totalOf(days),
+    discount: Math.abs(totalOf(ofKind("discount"))),
     cleaningFee: totalOf(ofKind("cleaning")),
     extraGuestTotal: totalOf(ofKind("extra_guests")),
     visitorTotal: totalOf(ofKind("visitors")),
@@ -63,6 +64,8 @@ function labelOf(line: Line, alike: Line[]): string {
       return counted(sum(linesOf(alike, "visitors").map((each) => each.visitors)), "day visitor");
     case "add_on":
       return line.per === "booking" ? line.name : `${line.name} for ${line.heads}`;
+    case "discount":
+      return "Long-stay discount";
     case "cleaning":
       return "Cleaning fee";
     case "service_fee":

@@ -1,5 +1,6 @@
 import { daysBetween } from "./dates";
 import type { IsoDate } from "./dates";
+import { covers } from "./seasons";
 import { maxDaysAhead, maxNights } from "./stay";
 import type { StayDates } from "./stay";
 import { counted, formatDays } from "./wording";
@@ -65,7 +66,7 @@ function minimumStay(rules: StayRules, { days }: Pick<StayDates, "days">, today:
     minimum = { nights: rules.weekendMinNights, when: "over a weekend" };
   }
   for (const { from, to, minNights } of rules.seasons) {
-    if (minNights > minimum.nights && days.some(({ date }) => from <= date && date <= to)) {
+    if (minNights > minimum.nights && days.some(({ date }) => covers({ from, to }, date))) {
       minimum = { nights: minNights, when: `for ${formatDays(from, to, today)}` };
     }
   }

@@ -2,8 +2,17 @@ import { addDays, datesBetween, instantAt, weekdayOf } from "./dates";
 import type { ClockTime, IsoDate } from "./dates";
 import type { Paise } from "./money";
 
-export const checkInTime: ClockTime = "12:00";
-export const checkOutTime: ClockTime = "10:00";
+export interface StayTimes {
+  checkInTime: ClockTime;
+  checkOutTime: ClockTime;
+}
+
+/** Unless the owner sets others. Blocks, imported nights and refund deadlines always keep these. */
+export const usualTimes: StayTimes = { checkInTime: "12:00", checkOutTime: "10:00" };
+/** An owner's times lie between these two, so that one night never runs into the next. */
+export const longestNight: StayTimes = { checkInTime: "12:00", checkOutTime: "12:00" };
+export const shortestNight: StayTimes = { checkInTime: "16:00", checkOutTime: "08:00" };
+
 export const maxNights = 30;
 export const maxDaysAhead = 365;
 
@@ -19,6 +28,17 @@ export interface Slot {
   maxGuests: number;
 }
 
+export const slotKinds = ["day", "evening"] as const;
+export const stayKinds = ["overnight", ...slotKinds] as const;
+export type StayKind = (typeof stayKinds)[number];
+
+const eveningStarts: ClockTime = "16:00";
+
+export function kindOf(slot: Pick<Slot, "startTime"> | null | undefined): StayKind {
+  if (!slot) return "overnight";
+  return slot.startTime < eveningStarts ? "day" : "evening";
+}
+
 export const addOnUnits = ["booking", "guest", "guest_day"] as const;
 
 export interface AddOn {
@@ -26,7 +46,14 @@ export interface AddOn {
   name: string;
   price: Paise;
   per: (typeof addOnUnits)[number];
+  /** What is included, or the menu. */
+  description?: string;
+  /** Without this, it goes with every kind. */
+  goesWith?: StayKind[];
 }
+
+export const suits = ({ goesWith }: AddOn, slot: Slot | null | undefined): boolean =>
+  goesWith?.includes(kindOf(slot)) ?? true;
 
 /** A stretch of time, up to but not including its end. */
 export interface Period {
@@ -34,11 +61,16 @@ export interface Period {
   endsAt: Date;
 }
 
+export interface Day {
+  date: IsoDate;
+  weekend: boolean;
+}
+
 /** When a stay is, and the dates that it is charged for: its nights, or a slot's one day. */
 export interface StayDates extends Period {
   checkIn: IsoDate;
   checkOut: IsoDate;
-  days: readonly { date: IsoDate; weekend: boolean }[];
+  days: readonly Day[];
   slot: Slot | null;
 }
 
@@ -48,17 +80,25 @@ export interface Stay extends StayDates {
   addOns: readonly AddOn[];
 }
 
-export const periodOfNights = (checkIn: IsoDate, checkOut: IsoDate): Period => ({
-  startsAt: instantAt(checkIn, checkInTime),
-  endsAt: instantAt(checkOut, checkOutTime),
+export const periodOfNights = (
+  checkIn: IsoDate,
+  checkOut: IsoDate,
+  times: Partial<StayTimes> = usualTimes,
+): Period => ({
+  startsAt: instantAt(checkIn, times.checkInTime ?? usualTimes.checkInTime),
+  endsAt: instantAt(checkOut, times.checkOutTime ?? usualTimes.checkOutTime),
 });
 
-export function overnightDates(checkIn: IsoDate, checkOut: IsoDate): StayDates {
+export function overnightDates(
+  checkIn: IsoDate,
+  checkOut: IsoDate,
+  times?: Partial<StayTimes>,
+): StayDates {
   const days = datesBetween(checkIn, checkOut).map((date) => ({
     date,
     weekend: isWeekendNight(date),
   }));
-  return { checkIn, checkOut, days, slot: null, ...periodOfNights(checkIn, checkOut) };
+  return { checkIn, checkOut, days, slot: null, ...periodOfNights(checkIn, checkOut, times) };
 }
 
 export function slotDates(date: IsoDate, slot: Slot): StayDates {

@@ -19,6 +19,7 @@ const table = {
   receive_guests: [...hosts, "caretaker"],
   see_earnings: ["owner"],
   manage_team: ["owner"],
+  copy_listing: ["owner"],
   delete_listing: ["owner"],
 } as const satisfies Record<string, readonly TeamRole[]>;
 

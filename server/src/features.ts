@@ -7,8 +7,10 @@ import { diary } from "./features/diary/feature";
 import { disputes } from "./features/disputes/feature";
 import { earnings } from "./features/earnings/feature";
 import { groups } from "./features/groups/feature";
+import { insights } from "./features/insights/feature";
 import { kyc } from "./features/kyc/feature";
 import { listings } from "./features/listings/feature";
+import { locations } from "./features/locations/feature";
 import { media } from "./features/media/feature";
 import { notifications } from "./features/notifications/feature";
 import { ownBookings } from "./features/own-bookings/feature";
@@ -30,6 +32,7 @@ export const features = [
   groups,
   disputes,
   diary,
+  insights,
   calendarSync,
   earnings,
   wishlist,
@@ -45,6 +48,7 @@ export const features = [
   agreements,
   notifications,
   media,
+  locations,
   accounts,
   basics,
 ];

@@ -10,10 +10,12 @@ import { calendarMigration } from "./features/calendar/migration";
 import { calendarHistoryMigration } from "./features/calendar-sync/history-migration";
 import { calendarSyncMigration } from "./features/calendar-sync/migration";
 import { groupsMigration } from "./features/groups/migration";
+import { insightsMigration } from "./features/insights/migration";
 import { kycMigration } from "./features/kyc/migration";
 import { ledgerMigration } from "./features/ledger/migration";
 import { listingsMigration } from "./features/listings/migration";
 import { phoneIndexMigration } from "./features/listings/phone-index-migration";
+import { sellingMigration } from "./features/listings/selling-migration";
 import { notificationsMigration } from "./features/notifications/migration";
 import { ownBookingsMigration } from "./features/own-bookings/migration";
 import { paymentsMigration } from "./features/payments/migration";
@@ -68,4 +70,6 @@ export const migrations: Migrations = {
   "031-teams": teamsMigration,
   "032-listing-phones": phoneIndexMigration,
   "033-changes": changesMigration,
+  "034-selling": sellingMigration,
+  "035-insights": insightsMigration,
 };

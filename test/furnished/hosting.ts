@@ -1,5 +1,6 @@
 import { blockNights, setNightPrices, setStayRules } from "@amrai/core/contract/calendar";
 import { addCalendarFeed, renewCalendarExport } from "@amrai/core/contract/calendar-sync";
+import { countView } from "@amrai/core/contract/insights";
 import { approveKyc, submitKyc } from "@amrai/core/contract/kyc";
 import * as listings from "@amrai/core/contract/listings";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
@@ -11,7 +12,7 @@ import type { FeedSite } from "../support/feeds";
 import { kycForm, plainPhoto } from "../support/listings";
 import type { Person } from "../support/people";
 import type { Marketplace } from "../support/start-marketplace";
-import { draftName, walkIn, wholeListing } from "./details";
+import { addOn, draftName, walkIn, wholeListing } from "./details";
 import type { People } from "./details";
 
 /** A listing on sale, a finished draft, and another owner's KYC that awaits review. */
@@ -26,12 +27,14 @@ export async function openListings({ owner, applicant, reviewer }: People) {
     for (let added = 0; added < photoCount.min; added += 1) {
       await owner.call(listings.addPhoto, { params: { id }, file });
     }
-    return owner.call(listings.getListing, { params: { id } });
+    await owner.call(listings.setAddOnPhoto, { params: { id, addOnId: addOn.id }, file });
+    return owner.call(listings.setProof, { params: { id }, body: { kind: "lease" }, file });
   }
   const [listed, draft] = [await finishDraft(wholeListing.name), await finishDraft(draftName)];
   const params = { id: listed.id };
   const { version } = await owner.call(listings.submitListing, { params });
-  await reviewer.call(listings.approveListing, { params, body: { version } });
+  await reviewer.call(listings.approveListing, { params, body: { version, proofChecked: true } });
+  await applicant.call(countView, { params });
   return {
     property: listed.id,
     photo: listed.photos[0]!.id,

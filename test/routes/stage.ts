@@ -79,5 +79,6 @@ function fetchOnlyFrom({ deps }: Marketplace, origin: string) {
       URL.parse(address)?.origin === origin
         ? feeds.fetch(address, ...rest)
         : Promise.reject(new FeedFailure("This is not the test's site.")),
+    redirectOf: () => Promise.resolve(null),
   };
 }

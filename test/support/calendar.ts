@@ -4,6 +4,7 @@ import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import type { OwnBookingDetails } from "@amrai/core/contract/own-bookings";
 import { addDays, dateInIndia } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
+import type { Season } from "@amrai/core/seasons";
 import { publishListing, verifiedOwner } from "./listings";
 import type { Marketplace } from "./start-marketplace";
 
@@ -17,6 +18,21 @@ export const daySlot = {
   baseGuests: 15,
   maxGuests: 40,
 };
+
+export const eveningSlot = {
+  ...daySlot,
+  id: randomUUID(),
+  name: "Evening",
+  startTime: "19:00",
+  endTime: "08:00",
+  weekdayPrice: rupees(9000),
+  weekendPrice: rupees(11_000),
+};
+
+export const seasonOf = (from: string, to: string, terms: Partial<Season> = {}): Season => ({
+  ...{ id: randomUUID(), name: "Diwali", from, to, minNights: 1, closed: false, slots: [] },
+  ...terms,
+});
 
 /** A new owner's listing, with ways to read and fill its calendar. */
 export async function ownedListing(

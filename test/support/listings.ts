@@ -86,8 +86,10 @@ export async function verifiedOwner(
 export async function publishListing(
   market: Marketplace,
   owner: { id: string },
-  { slots = [], addOns = [], partyRules, stayRules, ...overrides }: Partial<Property> = {},
+  given: Partial<Property> = {},
 ) {
+  const { slots = [], addOns = [], seasons = [], discounts = [], ...others } = given;
+  const { partyRules, stayRules, addOnPhotos, ...overrides } = others;
   const { db, clock } = market.deps;
   const { id = randomUUID(), lat = listingForm.lat, lng = listingForm.lng } = overrides;
   const photos = await storePlainPhotos(market, id);
@@ -103,6 +105,9 @@ export async function publishListing(
         approxLng: Number((lng - 0.003).toFixed(3)),
         slots: JSON.stringify(slots),
         addOns: JSON.stringify(addOns),
+        addOnPhotos: JSON.stringify(addOnPhotos ?? []),
+        seasons: JSON.stringify(seasons),
+        discounts: JSON.stringify(discounts),
         partyRules: partyRules && JSON.stringify(partyRules),
         stayRules: stayRules && JSON.stringify(stayRules),
         coverPhotoId: photos[0]!.id,

@@ -4,6 +4,7 @@ import type { IncomingMessage, ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import { buffer } from "node:stream/consumers";
 import { gunzipSync } from "node:zlib";
+import type { Services } from "@amrai/server/ports/services";
 
 type Received = IncomingMessage & { body: Buffer };
 
@@ -24,6 +25,23 @@ export async function serveOnLoopback(
   const { port } = server.address() as AddressInfo;
   const close = () => server.close().closeAllConnections();
   return { url: `http://127.0.0.1:${port}`, port, requests, close };
+}
+
+/** A link shortener. The server's own fetcher asks it, whatever host a short link names. */
+export async function standInForShortLinks(
+  deps: Pick<Services, "feeds">,
+  targets: Record<string, string>,
+) {
+  const site = await serveOnLoopback(({ url = "" }, response) => {
+    const location = targets[url];
+    return (location ? response.writeHead(302, { location }) : response.writeHead(404)).end();
+  });
+  const { feeds } = deps;
+  deps.feeds = {
+    ...feeds,
+    redirectOf: (link) => feeds.redirectOf(site.url + new URL(link).pathname),
+  };
+  return site;
 }
 
 /** One bucket, `amrai`, in memory. It checks no signature: a real S3 server does that in CI. */

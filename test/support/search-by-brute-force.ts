@@ -3,7 +3,9 @@ import type { Search } from "@amrai/core/contract/search";
 import { addDays, dateInIndia, weekdayOf } from "@amrai/core/dates";
 import { planStay } from "@amrai/core/plan-stay";
 import { priceStay } from "@amrai/core/pricing";
-import { overlaps } from "@amrai/core/stay";
+import { isClosed } from "@amrai/core/seasons";
+import { kindOf, overlaps } from "@amrai/core/stay";
+import type { Slot } from "@amrai/core/stay";
 import type { Marketplace } from "./start-marketplace";
 
 const hyderabad = { lat: 17.385, lng: 78.487, reachKm: 80 };
@@ -21,8 +23,10 @@ export async function searchByBruteForce({ db, clock }: Marketplace, search: Sea
   const { guests = 1, visitors = 0, minPrice = 0, maxPrice = Infinity, sort } = search;
   const isDayOut = search.kind === "day";
 
+  const isWanted = (slot: Slot) => !search.slotKind || kindOf(slot) === search.slotKind;
+
   function offersOf(property: (typeof properties)[number]) {
-    const slots = isDayOut ? property.slots : [undefined];
+    const slots = isDayOut ? property.slots.filter(isWanted) : [undefined];
     if (!search.checkIn && !search.weekendsIn) {
       const fromPrices = slots
         .map((slot) => slot ?? property)
@@ -40,6 +44,7 @@ export async function searchByBruteForce({ db, clock }: Marketplace, search: Sea
         const request = { ...dates, guests, visitors, slotId: slot?.id };
         const stay = planStay(property, request, dateInIndia(clock.now()));
         if ("field" in stay || live.some((row) => overlaps(row, stay))) return [];
+        if (isClosed(property.seasons, stay)) return [];
         const total = totalOf(priceStay(property, stay, custom));
         return { price: total / stay.days.length, total, checkIn: stay.checkIn };
       }),

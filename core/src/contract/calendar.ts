@@ -1,5 +1,6 @@
 import { daysBetween } from "../dates";
-import { id, instant, isoDate, paise } from "../fields";
+import { id, instant, isoDate, line, paise } from "../fields";
+import { maxSlots } from "../listing-fields";
 import { calendarDaysAhead } from "../nights";
 import type { Nights } from "../nights";
 import {
@@ -12,6 +13,7 @@ import {
   optional,
   refined,
   setOf,
+  skippable,
   string,
 } from "../schema";
 import type { Infer, Schema } from "../schema";
@@ -27,6 +29,21 @@ const inOrder = <T extends Nights>(schema: Schema<T>): Schema<T> =>
     if (daysBetween(from, to) <= calendarDaysAhead) return undefined;
     return { field: "to", message: `Choose at most ${calendarDaysAhead} nights.` };
   });
+
+export const maxSeasons = 24;
+
+export const season = inOrder(
+  object({
+    id,
+    name: line(2, 40),
+    ...nightFields,
+    price: skippable(nightlyPrice),
+    weekendPrice: skippable(nightlyPrice),
+    minNights: stayRuleFields.minNights,
+    closed: boolean,
+    slots: list(object({ id, price: skippable(nightlyPrice), closed: boolean }), { max: maxSlots }),
+  }),
+);
 
 /** Something that takes a property's time. `from` and `to` are its first and last night. */
 export const calendarEntry = object({
@@ -46,6 +63,7 @@ const hostCalendar = object({
   name: string(),
   today: isoDate,
   nights: list(object({ date: isoDate, price: paise, customPrice: boolean })),
+  seasons: list(season),
   entries: list(calendarEntry),
   slots: list(object(slotFields)),
   stayRules: object(stayRuleFields),
@@ -98,15 +116,14 @@ export const setNightPrices = route({
   ),
 });
 
-export const seasonMinimum = inOrder(
-  object({ ...nightFields, minNights: stayRuleFields.minNights }),
-);
+const busyDates = inOrder(object({ ...nightFields, minNights: stayRuleFields.minNights }));
 
 export const setStayRules = route({
   method: "PUT",
   path: "/v1/host/properties/:id/stay-rules",
-  summary: "Set minimum stays and days of notice",
+  summary:
+    "Set minimum stays and days of notice. `seasons`, if given, replaces every season's minimum",
   access: "manage_calendar",
   params: byId,
-  body: object({ ...stayRuleFields, seasons: list(seasonMinimum, { max: 24 }) }),
+  body: object({ ...stayRuleFields, seasons: optional(list(busyDates, { max: maxSeasons })) }),
 });

@@ -1,5 +1,5 @@
 import { changeEndings, openChangeStatuses } from "../changes";
-import { amount, id, instant, isoDate, paise, reason } from "../fields";
+import { amount, id, instant, isoDate, paise, reason, clockTime } from "../fields";
 import {
   boolean,
   integer,
@@ -14,7 +14,14 @@ import {
 import type { Infer } from "../schema";
 import { availability } from "./property-page";
 import { byId, page, pageQuery, route } from "./route";
-import { addOnFields, refundSteps, slotFields, stayRequestFields, stayRuleFields } from "./terms";
+import {
+  addOnFields,
+  discountFields,
+  refundSteps,
+  slotFields,
+  stayRequestFields,
+  stayRuleFields,
+} from "./terms";
 
 const party = oneOf(["guest", "owner"]);
 
@@ -88,6 +95,9 @@ const changeOptions = object({
     maxVisitors: integer(),
     extraGuestFee: paise,
     visitorFee: paise,
+    discounts: list(object(discountFields)),
+    checkInTime: clockTime,
+    checkOutTime: clockTime,
     slots: list(object(slotFields)),
     addOns: list(object(addOnFields)),
     stayRules: nullable(object(stayRuleFields)),

@@ -87,7 +87,7 @@ export const changeBankDetails = route({
 });
 
 /** A decision names the version that the reviewer read. */
-export const approval = object({ version: integer() });
+const approval = object({ version: integer() });
 export const rejection = object({ version: integer(), reason });
 
 const queued = { id, legalName: string(), identityVerified: boolean, submittedAt: instant };

@@ -1,6 +1,15 @@
 import { id, instant, paise } from "../fields";
-import { listingStatuses, photoCount, reviewedFields } from "../listing";
-import { addOn, maxSlots, slot, stepFields, visitorFields, wizardSteps } from "../listing-fields";
+import { listingStatuses, photoCount, proofKinds, reviewedFields } from "../listing";
+import {
+  addOn,
+  discounts,
+  maxSlots,
+  slot,
+  stepFields,
+  timeFields,
+  visitorFields,
+  wizardSteps,
+} from "../listing-fields";
 import {
   adjusted,
   boolean,
@@ -16,11 +25,12 @@ import {
 } from "../schema";
 import type { Infer, Schema } from "../schema";
 import { teamRoles } from "../team";
-import { approval, kycStatus, rejection } from "./kyc";
+import { maxSeasons, season } from "./calendar";
+import { kycStatus, rejection } from "./kyc";
 import { photo, photoLimits } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 import { openActions } from "./staff-actions";
-import { maxAddOns, partyRules } from "./terms";
+import { addOnPhotos, maxAddOns, partyRules } from "./terms";
 
 const editableFields = {
   ...stepFields.basics,
@@ -29,6 +39,9 @@ const editableFields = {
   ...stepFields.amenities,
   ...stepFields.pricing,
   ...visitorFields,
+  ...timeFields,
+  discounts,
+  seasons: list(season, { max: maxSeasons }),
   slots: list(slot, { max: maxSlots }),
   addOns: list(addOn, { max: maxAddOns }),
   partyRules: nullable(partyRules),
@@ -67,6 +80,11 @@ const listing = object({
   ...standing,
   ...editableFields,
   photos: list(photo),
+  addOnPhotos,
+  /** Of the proof of possession. Null if none was given. */
+  proofKind: nullable(oneOf(proofKinds)),
+  proofChecked: boolean,
+  submitsAfterKyc: boolean,
   suspensionReason: nullable(string()),
   unfinishedSteps: list(oneOf(wizardSteps)),
   /** Rises with each edit. */
@@ -148,6 +166,57 @@ export const orderPhotos = route({
   body: object({ photoIds: setOf(id, photoCount.max) }),
 });
 
+export const copyListing = route({
+  ...ownListing,
+  method: "POST",
+  path: "/v1/host/properties/:id/copies",
+  summary: "Start a draft as a copy of this listing, less its name, location, photos and proof",
+  access: "copy_listing",
+  status: 201,
+});
+
+const addOnPhoto = {
+  ...ownListing,
+  path: "/v1/host/properties/:id/add-ons/:addOnId/photo",
+  params: object({ id, addOnId: id }),
+} as const;
+
+export const setAddOnPhoto = route({
+  ...addOnPhoto,
+  method: "PUT",
+  summary: "Give an add-on a photo. The listing goes back to review",
+  upload: photoLimits,
+});
+
+export const removeAddOnPhoto = route({
+  ...addOnPhoto,
+  method: "DELETE",
+  summary: "Remove an add-on's photo",
+});
+
+export const setProof = route({
+  ...ownListing,
+  method: "PUT",
+  path: "/v1/host/properties/:id/proof",
+  summary: "Give a photo of a proof of possession. The listing goes back to review",
+  upload: photoLimits,
+  body: object({ kind: oneOf(proofKinds) }),
+});
+
+export const submitAfterKyc = route({
+  ...ownListing,
+  method: "PUT",
+  path: "/v1/host/properties/:id/waiting-submission",
+  summary: "Have the listing submitted as soon as KYC is verified",
+});
+
+export const cancelWaitingSubmission = route({
+  ...ownListing,
+  method: "DELETE",
+  path: "/v1/host/properties/:id/waiting-submission",
+  summary: "Keep the listing from submitting itself",
+});
+
 export const submitListing = route({
   ...ownListing,
   method: "POST",
@@ -221,13 +290,26 @@ export const getListingCase = route({
   reply: listingCase,
 });
 
+export const getProof = route({
+  method: "GET",
+  path: "/v1/staff/submissions/:id/proof",
+  summary: "Open a listing's proof of possession. Each opening is logged",
+  access: "reviewer",
+  params: byId,
+  produces: "image/jpeg",
+});
+
 export const approveListing = route({
   method: "POST",
   path: "/v1/staff/submissions/:id/approval",
   summary: "Approve a listing",
   access: "reviewer",
   params: byId,
-  body: approval,
+  body: object({
+    version: integer(),
+    /** The proof of possession names this owner and this place. */
+    proofChecked: optional(boolean),
+  }),
 });
 
 export const rejectListing = route({

@@ -1,11 +1,19 @@
-import { id, isoDate, paise } from "../fields";
+import { clockTime, id, isoDate, paise } from "../fields";
 import { amenities, propertyTypes } from "../listing";
 import { boolean, integer, list, nullable, number, object, oneOf, string } from "../schema";
 import type { Infer } from "../schema";
 import { photo } from "./media";
 import { review } from "./reviews";
 import { byId, route } from "./route";
-import { addOnFields, partyRules, policy, slotFields, stayRuleFields } from "./terms";
+import {
+  addOnFields,
+  addOnPhotos,
+  discountFields,
+  partyRules,
+  policy,
+  slotFields,
+  stayRuleFields,
+} from "./terms";
 
 const property = object({
   id,
@@ -32,10 +40,16 @@ const property = object({
   cleaningFee: paise,
   extraGuestFee: paise,
   visitorFee: paise,
+  discounts: list(object(discountFields)),
+  checkInTime: clockTime,
+  checkOutTime: clockTime,
+  /** A reviewer has seen a proof that the place is the owner's to let. */
+  proofChecked: boolean,
   instantBook: boolean,
   policy,
   slots: list(object(slotFields)),
   addOns: list(object(addOnFields)),
+  addOnPhotos,
   partyRules: nullable(partyRules),
   stayRules: nullable(object(stayRuleFields)),
   ratingAvg: number(0, 5),
@@ -47,16 +61,19 @@ const property = object({
 });
 export type Property = Infer<typeof property>;
 
+/** The dates on which the price is not the usual one, whatever the cause. */
+const customPrices = list(object({ date: isoDate, price: paise }));
+
 export const availability = object({
   /** In India, by the server's clock. */
   today: isoDate,
   /** A night costs its custom price if it has one, and otherwise the price for its weekday. */
   weekdayPrice: paise,
   weekendPrice: paise,
-  customPrices: list(object({ date: isoDate, price: paise })),
+  customPrices,
   takenNights: list(isoDate),
   /** Each slot that the property offers, with the dates on which it can't be had. */
-  slots: list(object({ id, takenDates: list(isoDate) })),
+  slots: list(object({ id, takenDates: list(isoDate), customPrices })),
 });
 export type Availability = Infer<typeof availability>;
 

@@ -14,6 +14,7 @@ const teamRules: Record<Permission, string> = {
   receive_guests: "Anyone in the team of the property concerned.",
   see_earnings: owner,
   manage_team: owner,
+  copy_listing: owner,
   delete_listing: owner,
 };
 

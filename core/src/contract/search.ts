@@ -18,6 +18,7 @@ import {
 } from "../schema";
 import type { Infer } from "../schema";
 import { partyNeeds, searchKinds, sorts } from "../search";
+import { slotKinds } from "../stay";
 import { photo } from "./media";
 import { pageQuery, route } from "./route";
 import { headCount, maxPartySize, occasion } from "./terms";
@@ -41,6 +42,8 @@ const searchFields = {
   /** A city, town, district, state, PIN code or property name. */
   place: placeText,
   kind: optional(oneOf(searchKinds)),
+  /** Narrows a day out to the slots that start before 4 pm, or to the others. */
+  slotKind: optional(oneOf(slotKinds)),
   /** A day out needs no `checkOut`. */
   checkIn: optional(isoDate),
   checkOut: optional(isoDate),
@@ -145,6 +148,15 @@ export const findNearestDates = route({
   access: "anyone",
   query: object({ ...searchFields, checkIn: isoDate }),
   reply: object({ items: list(object({ checkIn: isoDate, checkOut: nullable(isoDate) })) }),
+});
+
+export const countSlotMatches = route({
+  method: "GET",
+  path: "/v1/slot-matches",
+  summary: "Count the places that can't sleep a search's party, but have a free slot that holds it",
+  access: "anyone",
+  query: object(searchFields),
+  reply: object({ count: integer(), hasMore: boolean }),
 });
 
 export const suggestPlaces = route({

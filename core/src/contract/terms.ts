@@ -2,6 +2,7 @@ import { amount, clockTime, id, instant, isoDate, line, paise, paragraphs } from
 import { rupees } from "../money";
 import { policies } from "../refunds";
 import {
+  adjusted,
   boolean,
   integer,
   list,
@@ -14,12 +15,14 @@ import {
   string,
 } from "../schema";
 import type { Infer } from "../schema";
-import { addOnUnits, maxNights } from "../stay";
+import { addOnUnits, maxNights, stayKinds } from "../stay";
 import { occasions } from "../occasions";
+import { photo } from "./media";
 
 export const maxPartySize = 500;
 export const maxAddOns = 12;
 export const maxNoticeDays = 90;
+export const maxDiscountPercent = 50;
 
 export const policy = oneOf(policies);
 export const occasion = oneOf(occasions);
@@ -42,6 +45,19 @@ export const addOnFields = {
   name: line(2, 60),
   price: amount(rupees(1), rupees(2_00_000)),
   per: oneOf(addOnUnits),
+  description: optional(mayBeBlank(paragraphs(1, 1000))),
+  goesWith: optional(
+    adjusted(setOf(oneOf(stayKinds), stayKinds.length), (kinds) =>
+      kinds.min(1).message("Choose at least one kind of stay."),
+    ),
+  ),
+};
+
+export const addOnPhotos = list(object({ addOnId: id, photo }));
+
+export const discountFields = {
+  minNights: integer(2, maxNights),
+  percent: integer(1, maxDiscountPercent),
 };
 
 export const stayRuleFields = {
@@ -84,6 +100,8 @@ export const priceFields = {
   /** Ready to show, and adding up to `total`. */
   lines: list(object({ label: string(), amount: paise })),
   nightsTotal: paise,
+  /** What a long stay takes off `nightsTotal`. */
+  discount: paise,
   cleaningFee: paise,
   extraGuestTotal: paise,
   visitorTotal: paise,

@@ -15,11 +15,12 @@ export const pricingPage: PublicPage = {
       blocks: [
         "The stay is the sum of the owner's prices for:",
         bullets(
-          "each night, or the slot of a day out. Friday and Saturday nights have the weekend price, and an owner can price any night by itself;",
+          "each night, or the slot of a day out. Friday and Saturday nights have the weekend price, and an owner can price a season, or any night by itself. On a dearer night a slot rises in proportion;",
           "each guest above the number that the price includes;",
           "any day visitors, and the add-ons that you tick;",
           "cleaning, once.",
         ),
+        "An owner's long-stay discount takes a percentage off the nights.",
         `Our service fee is ${serviceFeePercent}% of the stay, rounded to the rupee. Once you choose dates you see the whole total, and we add nothing to it. You pay in rupees through Razorpay, by UPI, card or net banking.`,
         "Some owners take a deposit at the property. The listing says how much, and it doesn't pass through Amrai.",
         link("Cancellations and refunds", "/policy"),

@@ -16,8 +16,8 @@ it("keeps each version of an agreement to its words", () => {
   });
   expect(editions).toMatchInlineSnapshot(`
     [
-      "terms 1 eae74b82",
-      "privacy 1 07bee6db",
+      "terms 1 9e27af5a",
+      "privacy 1 7709e956",
       "hostTerms 1 d3801cb3",
       "kycConsent 1 efc9817c",
     ]

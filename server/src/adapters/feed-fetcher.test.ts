@@ -31,6 +31,13 @@ it("follows a redirect and reads a compressed calendar", async () => {
   expect(await feeds.fetch(` ${site.url}/?to=/feed `)).toBe(calendar);
 });
 
+it("says where a link leads, under the same guard, without going there", async () => {
+  const link = `${site.url}/?to=/feed`;
+  expect(await feeds.redirectOf(link)).toBe("/feed");
+  expect(await createFeedFetcher({ protocols: ["http:"] }).redirectOf(link)).toBeNull();
+  expect(site.requests).toHaveLength(1);
+});
+
 it.each([
   ["/404", "no calendar at this link"],
   ["/403", "refused this link"],

@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { BlockList, isIPv6 } from "node:net";
 import { formatSize } from "@amrai/core/wording";
 import got, { HTTPError, MaxRedirectsError, RequestError } from "got";
@@ -55,6 +56,21 @@ export function createFeedFetcher({
         throw new FeedFailure(
           signal.aborted ? "The calendar's site took too long to answer." : causeOf(error),
         );
+      }
+    },
+
+    async redirectOf(address) {
+      try {
+        const reply = got.stream(allowedUrl(address), {
+          agent,
+          signal: AbortSignal.timeout(timeoutSeconds * 1000),
+          followRedirect: false,
+          headers: { "user-agent": "Amrai" },
+        });
+        await once(reply, "response").finally(() => reply.destroy());
+        return reply.response?.headers.location ?? null;
+      } catch {
+        return null;
       }
     },
   };

@@ -5,6 +5,7 @@ import { getCalendarExport } from "@amrai/core/contract/calendar-sync";
 import { getConfig } from "@amrai/core/contract/config";
 import { reportCrash } from "@amrai/core/contract/crashes";
 import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
+import { countView } from "@amrai/core/contract/insights";
 import { getPhoto } from "@amrai/core/contract/media";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
@@ -49,8 +50,10 @@ export const openSamples = [
 
   sample(search.searchProperties, (s) => ({ query: { place: "Moinabad", ...freeStay(s) } })),
   sample(search.findNearestDates, (s) => ({ query: freeStay(s) })),
+  sample(search.countSlotMatches, (s) => ({ query: freeStay(s) })),
   sample(search.suggestPlaces, () => ({ query: { text: "m" } })),
   sample(getProperty, (s) => at(s.property)),
+  sample(countView, (s) => at(s.property)),
   sample(getAvailability, (s) => at(s.property)),
   sample(listReviews, (s) => at(s.property)),
   sample(getQuote, (s) => ({ ...at(s.property), query: { ...freeStay(s), addOnIds: [addOn.id] } })),

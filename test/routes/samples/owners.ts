@@ -3,13 +3,15 @@ import * as calendar from "@amrai/core/contract/calendar";
 import * as sync from "@amrai/core/contract/calendar-sync";
 import { getTimeline, getToday } from "@amrai/core/contract/diary";
 import * as earnings from "@amrai/core/contract/earnings";
+import { getInsights } from "@amrai/core/contract/insights";
 import * as kyc from "@amrai/core/contract/kyc";
 import * as listings from "@amrai/core/contract/listings";
+import { findDistricts, readMapLink } from "@amrai/core/contract/locations";
 import * as own from "@amrai/core/contract/own-bookings";
 import { previewProperty } from "@amrai/core/contract/property-page";
 import { getReviewOfBooking, replyToReview } from "@amrai/core/contract/reviews";
 import { rupees } from "@amrai/core/money";
-import { wholeListing } from "../../furnished/details";
+import { addOn, wholeListing } from "../../furnished/details";
 import { rangeFrom } from "../../furnished/hosting";
 import { nightsFrom } from "../../support/bookings";
 import { calendarOf, stayEvent } from "../../support/feeds";
@@ -56,6 +58,25 @@ export const ownerSamples = [
   sample(listings.removePhoto, (s) => ({ params: { id: s.draft, photoId: s.draftPhoto } })),
   sample(listings.orderPhotos, (s) => ({ ...at(s.draft), body: { photoIds: [s.draftPhoto] } })),
   sample(listings.submitListing, (s) => at(s.draft)),
+  sample(listings.submitAfterKyc, (s) => at(s.draft)),
+  sample(listings.cancelWaitingSubmission, async (s) => {
+    await as(s, "owner").call(listings.submitAfterKyc, at(s.draft));
+    return at(s.draft);
+  }),
+  sample(listings.copyListing, (s) => at(s.property)),
+  sample(listings.setAddOnPhoto, (s) => ({
+    params: { id: s.draft, addOnId: addOn.id },
+    file: s.file,
+  })),
+  sample(listings.removeAddOnPhoto, (s) => ({ params: { id: s.draft, addOnId: addOn.id } })),
+  sample(listings.setProof, (s) => ({
+    ...at(s.draft),
+    file: s.file,
+    body: { kind: "lease" as const },
+  })),
+  sample(findDistricts, () => ({ query: { pin: "410401" } })),
+  sample(readMapLink, () => ({ query: { link: "https://maps.example/?q=18.75,73.41" } })),
+  sample(getInsights, (s) => at(s.property)),
   sample(listings.pauseListing, (s) => at(s.property)),
   sample(listings.resumeListing, async (s) => {
     await as(s, "owner").call(listings.pauseListing, at(s.property));

@@ -29,6 +29,7 @@ export const staffSamples = [
 
   sample(listings.listListingQueue),
   sample(listings.getListingCase, (s) => at(s.property)),
+  sample(listings.getProof, (s) => at(s.property)),
   sample(listings.approveListing, (s) => onSubmitted(s, {})),
   sample(listings.rejectListing, (s) => onSubmitted(s, { reason })),
 

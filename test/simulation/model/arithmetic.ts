@@ -74,8 +74,11 @@ export function priceOf(terms: Terms, nightPrices: Map<number, number>, wish: Wi
   for (let date = wish.date; date < wish.date + days; date++) {
     const weekday = new Date(date * day).toUTCString().slice(0, 3);
     const isDear = (slot?.dearOn ?? ["Fri", "Sat"]).includes(weekday);
-    const custom = slot ? undefined : nightPrices.get(date);
-    stay += custom ?? (isDear ? tariff.weekendPrice : tariff.weekdayPrice);
+    const usual = isDear ? tariff.weekendPrice : tariff.weekdayPrice;
+    const usualNight = ["Fri", "Sat"].includes(weekday) ? terms.weekendPrice : terms.weekdayPrice;
+    const night = nightPrices.get(date) ?? usualNight;
+    const raised = night > usualNight ? Math.round((usual * night) / usualNight / 100) * 100 : 0;
+    stay += slot ? Math.max(usual, raised) : night;
     stay += Math.max(0, guests - tariff.baseGuests) * terms.extraGuestFee;
   }
   const units = { booking: 1, guest: guests + visitors, guest_day: guests * days + visitors };

@@ -1,12 +1,11 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import type { PartyRules } from "@amrai/core/contract/terms";
-import { addOnUnitNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
+import { kindOf } from "@amrai/core/stay";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
-import { AmountLines } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { Icon, IconBadge } from "../../ui/icon";
 import { Pill } from "../../ui/pill";
@@ -15,9 +14,8 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { describeRoom } from "../stay/describe-stay";
 import { slotHours } from "../stay/stay-choice";
+import { AddOnPhoto, describeAddOn } from "./add-on";
 import { PartyRuleFacts } from "./party-rules";
-
-const eveningStarts = "16:00";
 
 interface SlotsProps extends Pick<Property, "slots"> {
   onChoose?: (slotId: string) => void;
@@ -29,7 +27,7 @@ export function Slots({ slots, onChoose }: SlotsProps) {
       {slots.map((slot) => (
         <Card key={slot.id} onPress={onChoose && (() => onChoose(slot.id))}>
           <Row gap={3.5}>
-            <IconBadge tone="accent" icon={slot.startTime < eveningStarts ? Sun : Moon} />
+            <IconBadge tone="accent" icon={kindOf(slot) === "day" ? Sun : Moon} />
             <Stack flex>
               <Text variant="strong">{slot.name}</Text>
               <Text variant="small" color="muted">
@@ -46,15 +44,23 @@ export function Slots({ slots, onChoose }: SlotsProps) {
   );
 }
 
-export function AddOns({ addOns }: Pick<Property, "addOns">) {
-  const lines = addOns.map(({ name, price, per }) => ({
-    label: name,
-    amount: price,
-    hint: addOnUnitNames[per],
-  }));
+export function AddOns({ addOns, addOnPhotos }: Pick<Property, "addOns" | "addOnPhotos">) {
   return (
-    <Section title="Add-ons" hint="Choose any that you want at checkout.">
-      <AmountLines lines={lines} />
+    <Section title="Add-ons" hint="Choose any that you want at checkout." gap={4}>
+      {addOns.map((addOn) => (
+        <Row key={addOn.id} gap={4} align="flex-start">
+          <Stack flex>
+            <Text weight="medium">{addOn.name}</Text>
+            <Text variant="small">{describeAddOn(addOn)}</Text>
+            {Boolean(addOn.description) && (
+              <Text variant="small" color="muted">
+                {addOn.description}
+              </Text>
+            )}
+          </Stack>
+          <AddOnPhoto {...{ addOn, addOnPhotos }} />
+        </Row>
+      ))}
     </Section>
   );
 }

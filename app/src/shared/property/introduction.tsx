@@ -1,6 +1,7 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { requestHours } from "@amrai/core/lifecycle";
 import { propertyTypeNames } from "@amrai/core/listing";
+import type { Slot } from "@amrai/core/stay";
 import { counted } from "@amrai/core/wording";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -11,8 +12,9 @@ import { ListRow } from "../../ui/list-row";
 import { Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
+import { slotHours } from "../stay/stay-choice";
 
-export function Headline({ property }: { property: Property }) {
+export function Headline({ property, slot }: { property: Property; slot?: Slot }) {
   const { maxGuests, bedrooms, bathrooms } = property;
   const place = [property.town, property.state].filter(Boolean).join(", ");
   const size = Object.entries({ guest: maxGuests, bedroom: bedrooms, bathroom: bathrooms })
@@ -23,14 +25,18 @@ export function Headline({ property }: { property: Property }) {
       <Text variant="title">{property.name}</Text>
       <Text weight="medium">{propertyTypeNames[property.type] + (place && ` in ${place}`)}</Text>
       <Text variant="label" weight="regular" color="muted">
-        {size.join(" · ")}
+        {(slot ? [slot.name, counted(slot.maxGuests, "guest"), slotHours(slot)] : size).join(" · ")}
       </Text>
       <Rating average={property.ratingAvg} count={property.ratingCount} />
     </Stack>
   );
 }
 
-export function Assurances({ property: { hostName, instantBook } }: { property: Property }) {
+export function Assurances({
+  property: { hostName, instantBook, proofChecked },
+}: {
+  property: Property;
+}) {
   return (
     <Stack>
       <ListRow
@@ -41,7 +47,11 @@ export function Assurances({ property: { hostName, instantBook } }: { property: 
       <ListRow
         leading={<IconBadge icon={BadgeCheck} />}
         title="Checked by Amrai"
-        subtitle="We review every owner's ID and listing."
+        subtitle={
+          proofChecked
+            ? "We reviewed the owner's ID, this listing, and proof that the place is theirs to let."
+            : "We reviewed the owner's ID and this listing."
+        }
       />
       <ListRow
         leading={<IconBadge icon={instantBook ? Zap : Hourglass} />}

@@ -1,6 +1,6 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { approximateRadiusMetres } from "@amrai/core/listing";
-import { checkInTime, checkOutTime } from "@amrai/core/stay";
+import type { Slot } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
 import type { ReactNode } from "react";
 import { BelowFold } from "../../ui/below-fold";
@@ -19,6 +19,8 @@ import { Assurances, Headline } from "./introduction";
 
 interface PropertyDetailsProps {
   property: Property;
+  /** Once one is chosen, the page gives its capacity and hours in place of a night's. */
+  slot?: Slot;
   /** Known once dates are chosen. */
   refundSteps?: RefundSteps;
   /** The sections that only a live page has: its dates, price and reviews. */
@@ -28,12 +30,12 @@ interface PropertyDetailsProps {
 }
 
 export function PropertyDetails(props: PropertyDetailsProps) {
-  const { property, refundSteps, children, footer, onChooseSlot } = props;
+  const { property, slot, refundSteps, children, footer, onChooseSlot } = props;
   const { description, amenities, slots, addOns, partyRules, rules, policy } = property;
   return (
     <Divided gap={6}>
       <Stack gap={3}>
-        <Headline property={property} />
+        <Headline {...{ property, slot }} />
         <Assurances property={property} />
       </Stack>
       {description !== "" && <LongText text={description} />}
@@ -46,12 +48,18 @@ export function PropertyDetails(props: PropertyDetailsProps) {
           )}
           {slots.length > 0 && <Slots slots={slots} onChoose={onChooseSlot} />}
           {children}
-          {addOns.length > 0 && <AddOns addOns={addOns} />}
+          {addOns.length > 0 && <AddOns {...property} />}
           {partyRules && <Celebrations rules={partyRules} />}
           {property.approxLat !== 0 && <Whereabouts property={property} />}
           <Section title="House rules">
-            <DetailRow label="Check-in" value={`From ${formatTime(checkInTime)}`} />
-            <DetailRow label="Check-out" value={`By ${formatTime(checkOutTime)}`} />
+            <DetailRow
+              label="Check-in"
+              value={`From ${formatTime(slot?.startTime ?? property.checkInTime)}`}
+            />
+            <DetailRow
+              label="Check-out"
+              value={`By ${formatTime(slot?.endTime ?? property.checkOutTime)}`}
+            />
             {rules !== "" && <LongText text={rules} />}
           </Section>
           <CancellationPolicy policy={policy} steps={refundSteps} />

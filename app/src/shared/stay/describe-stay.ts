@@ -1,3 +1,4 @@
+import type { Discount } from "@amrai/core/discounts";
 import type { IsoDate } from "@amrai/core/dates";
 import type { Slot } from "@amrai/core/stay";
 import { counted } from "@amrai/core/wording";
@@ -21,3 +22,8 @@ export const describeRoom = ({ baseGuests, maxGuests }: Slot) =>
     : `Up to ${counted(maxGuests, "guest")}`;
 
 export const heldFor = (left: string) => `Your dates are held · ${left} left`;
+
+export const describeDiscounts = (discounts: readonly Discount[]): string =>
+  discounts
+    .map(({ percent, minNights }) => `${percent}% off ${minNights} nights or more`)
+    .join(" · ");

@@ -8,6 +8,7 @@ import type { Paise } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { priceStay } from "@amrai/core/pricing";
+import { isClosed } from "@amrai/core/seasons";
 import { showBill } from "@amrai/core/show-bill";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -51,7 +52,7 @@ export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date) 
   if (isTooLateToHold({ instantBook: terms.instantBook, startsAt: stay.startsAt }, now)) {
     throw invalid("checkIn", "This starts too soon to be booked. Choose a later date.");
   }
-  if (overlapsAny(stay, terms.taken)) {
+  if (overlapsAny(stay, terms.taken) || isClosed(terms.seasons, stay)) {
     throw conflict("taken", "These dates are no longer free.");
   }
   const lines = priceStay(terms, stay, new Map(terms.prices));

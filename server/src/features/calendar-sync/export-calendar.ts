@@ -2,7 +2,7 @@ import { hash, randomBytes } from "node:crypto";
 import { getCalendarExport } from "@amrai/core/contract/calendar-sync";
 import { addressOf } from "@amrai/core/contract/route";
 import { addDays } from "@amrai/core/dates";
-import { nightsOf } from "@amrai/core/nights";
+import { joined, nightsOf, periodOf } from "@amrai/core/nights";
 import ICAL from "ical.js";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
@@ -46,9 +46,8 @@ export async function exportCalendar({ db, clock }: Deps, token: string): Promis
   }
 
   const stamp = ICAL.Time.fromJSDate(now, true).toString();
-  const events = found.taken.map(({ source, starts, ends }) => {
-    const startsAt = new Date(starts);
-    const { from, to } = nightsOf({ startsAt, endsAt: new Date(ends) });
+  const events = takenPeriods(found, now).map(({ source, startsAt, endsAt }) => {
+    const { from, to } = nightsOf({ startsAt, endsAt }, found);
     const properties = [
       ["uid", {}, "text", exportedUid(found.propertyId, source ?? startsAt)],
       ["dtstamp", {}, "date-time", stamp],
@@ -61,6 +60,25 @@ export async function exportCalendar({ db, clock }: Deps, token: string): Promis
   return { body: ICAL.stringify(["vcalendar", heading, events]) };
 }
 
+/** To another site, a season that closes the nights is one more block. */
+function takenPeriods(
+  { taken, seasons }: Awaited<ReturnType<typeof selectTaken>>[number],
+  now: Date,
+) {
+  const periods = taken.map(({ source, starts, ends }) => ({
+    source,
+    startsAt: new Date(starts),
+    endsAt: new Date(ends),
+  }));
+  const closures = joined([
+    ...periods.filter(({ source }) => source === null),
+    ...seasons.filter(({ closed }) => closed).map(periodOf),
+  ]).map((period) => ({ ...period, source: null }));
+  return [...periods.filter(({ source }) => source !== null), ...closures]
+    .filter(({ endsAt }) => endsAt > now)
+    .sort((a, b) => +a.endsAt - +b.endsAt);
+}
+
 // As jCal (RFC 7265), which ical.js writes out directly.
 const heading = [
   ["version", {}, "text", "2.0"],
@@ -70,13 +88,15 @@ const heading = [
 const selectTaken = statement<{ token: string; now: Date }>()((db, arg) =>
   db
     .selectFrom("calendarExports as export")
+    .innerJoin("properties", "properties.id", "export.propertyId")
+    .select(["seasons", "checkInTime", "checkOutTime"])
     .select((eb) => [
       "propertyId",
       "readUpTo",
       jsonArrayFrom(
         eb
           .selectFrom("occupancy as o")
-          .select(["id", "sourceId as source", "startsAt as starts", "endsAt as ends"])
+          .select(["o.id", "sourceId as source", "startsAt as starts", "endsAt as ends"])
           .whereRef("o.propertyId", "=", "export.propertyId")
           .where("kind", "in", exportedKinds)
           .where("endsAt", ">", arg("now"))

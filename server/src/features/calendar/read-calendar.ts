@@ -1,5 +1,5 @@
 import { dateInIndia } from "@amrai/core/dates";
-import { eachNight, periodOf } from "@amrai/core/nights";
+import { eachNight, nightsOf, periodOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import { priceOn } from "@amrai/core/pricing";
 import { noStayRules } from "@amrai/core/stay-rules";
@@ -20,10 +20,10 @@ export async function readCalendar({ db, clock }: Deps, propertyId: string, nigh
     ...row,
     today: dateInIndia(now),
     stayRules: row.stayRules ?? noStayRules,
-    entries: row.entries.map(presentEntry),
+    entries: row.entries.map(presentEntry).map((entry) => ({ ...entry, ...nightsOf(entry, row) })),
     nights: eachNight(nights).map((date) => ({
       date,
-      price: priceOn(date, row, custom),
+      price: priceOn(date, row, null, custom),
       customPrice: custom.has(date),
     })),
   };
@@ -38,6 +38,9 @@ const selectCalendar = statement<Question & Nights>()((db, arg) =>
       "weekendPrice",
       "slots",
       "stayRules",
+      "seasons",
+      "checkInTime",
+      "checkOutTime",
       entriesIn({
         propertyId: eb.ref("p.id"),
         startsAt: arg("startsAt"),

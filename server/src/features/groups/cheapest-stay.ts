@@ -4,6 +4,7 @@ import type { Paise } from "@amrai/core/money";
 import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { perHead, stayTotals } from "@amrai/core/pricing";
+import { isClosed } from "@amrai/core/seasons";
 import { overlapsAny } from "../calendar/occupancy";
 import type { TakenPeriods } from "../calendar/occupancy";
 import type { LockedProperty } from "../listings/lock-property";
@@ -34,7 +35,7 @@ export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate):
 function judge(place: Place, request: StayRequest, today: IsoDate): Verdict {
   const stay = planStay(place, request, today);
   if ("field" in stay) return refused(stay.message);
-  if (overlapsAny(stay, place.taken)) {
+  if (overlapsAny(stay, place.taken) || isClosed(place.seasons, stay)) {
     return refused("No longer free on these dates.");
   }
   const { total } = stayTotals(place, stay, new Map(place.prices));

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { editableNames } from "@amrai/core/contract/listings";
 import { changedReviewedFields, reviewedFieldNames } from "@amrai/core/listing";
+import { allPhotosOf } from "./read-listing";
 import type { StoredListing } from "./read-listing";
 import type { ApprovedCopy } from "./tables";
 
@@ -8,7 +9,7 @@ const termNames = editableNames.filter((name) => !(name in reviewedFieldNames));
 
 export function copyForApproval(listing: StoredListing): ApprovedCopy {
   const { name, description, address, town, district, state, pin, lat, lng } = listing;
-  const photoIds = listing.photos.map(({ id }) => id);
+  const photoIds = allPhotosOf(listing).map(({ id }) => id);
   const terms = Object.fromEntries(termNames.map((term) => [term, listing[term]]));
   return { name, description, address, town, district, state, pin, lat, lng, photoIds, terms };
 }

@@ -9,12 +9,17 @@ import { lockProperty } from "./lock-property";
 import { readListing } from "./read-listing";
 import type { StoredListing } from "./read-listing";
 
-export function decideListing({ db, clock }: Deps, { staffId, id, version, reason }: Decision) {
+export function decideListing(
+  { db, clock }: Deps,
+  { staffId, id, version, reason, proofChecked }: Decision & { proofChecked?: boolean },
+) {
   return db.transaction().execute(async (tx) => {
     const { ownerId } = await lockProperty(tx, id);
     const listing = await readListing(tx, id);
     const now = clock.now();
-    const { action, columns, notice } = reason ? rejection(listing, reason) : approval(listing);
+    const { action, columns, notice } = reason
+      ? rejection(listing, reason)
+      : approval(listing, proofChecked);
     await logStaffAction(tx, { staffId, action, subjectId: id, concerns: [ownerId], reason }, now);
     ensureStillAsRead(
       { waiting: listing.status === "in_review", version: listing.version },
@@ -27,13 +32,14 @@ export function decideListing({ db, clock }: Deps, { staffId, id, version, reaso
   });
 }
 
-function approval(listing: StoredListing) {
+function approval(listing: StoredListing, proofChecked = listing.proofChecked) {
   const { name, staysPaused } = listing;
   return {
     action: "Approved the listing",
     columns: {
       status: staysPaused ? "paused" : "approved",
       rejectReason: null,
+      proofChecked: proofChecked && listing.proofKey !== null,
       approvedCopy: JSON.stringify(copyForApproval(listing)),
     },
     notice: {

@@ -2,7 +2,7 @@ import { DatabaseFailure } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { lockProperty } from "./lock-property";
-import { removeAllPhotos } from "./photos";
+import { removeListingFiles } from "./remove-listing-files";
 
 const foreignKeyViolation = "23503";
 
@@ -10,7 +10,7 @@ export function deleteDraft({ db }: Deps, id: string) {
   return db.transaction().execute(async (tx) => {
     const { status } = await lockProperty(tx, id);
     if (status !== "draft") throw conflict("not_draft", "Only a draft can be deleted.");
-    await removeAllPhotos(tx, [id]);
+    await removeListingFiles(tx, id);
     await tx.deleteFrom("properties").where("id", "=", id).execute().catch(refuseIfInUse);
   });
 }

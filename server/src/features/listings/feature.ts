@@ -1,14 +1,18 @@
 import * as api from "@amrai/core/contract/listings";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { removeAddOnPhoto, setAddOnPhoto } from "./add-on-photos";
+import { copyListing } from "./copy-listing";
 import { decideListing } from "./decide-listing";
 import { deleteDraft } from "./delete-draft";
 import { createListing, editListing } from "./edit-listing";
 import { listOwnListings } from "./list-own-listings";
 import { setPaused } from "./pause-listing";
 import { addPhoto, orderPhotos, removePhoto } from "./photos";
+import { openProof, resealProofs, setProof } from "./proof";
 import { readListing } from "./read-listing";
 import { listListingQueue } from "./review-queue";
+import { setSubmitsAfterKyc, submitWaitingListings } from "./submit-after-kyc";
 import { submitListing } from "./submit-listing";
 
 export const listings: Feature = {
@@ -24,12 +28,25 @@ export const listings: Feature = {
     serve(api.removePhoto, (deps, call) => removePhoto(deps, call.params.id, call.params.photoId)),
     serve(api.orderPhotos, (deps, call) => orderPhotos(deps, call.params.id, call.body.photoIds)),
     serve(api.submitListing, (deps, call) => submitListing(deps, call.member)),
+    serve(api.submitAfterKyc, (deps, call) => setSubmitsAfterKyc(deps, call.params.id, true)),
+    serve(api.cancelWaitingSubmission, (deps, call) =>
+      setSubmitsAfterKyc(deps, call.params.id, false),
+    ),
+    serve(api.copyListing, (deps, call) => copyListing(deps, call.params.id)),
+    serve(api.setAddOnPhoto, (deps, call) =>
+      setAddOnPhoto(deps, call.member, call.params.addOnId, call.file),
+    ),
+    serve(api.removeAddOnPhoto, (deps, { params }) =>
+      removeAddOnPhoto(deps, params.id, params.addOnId),
+    ),
+    serve(api.setProof, (deps, call) => setProof(deps, call.member, call.body.kind, call.file)),
     serve(api.pauseListing, (deps, call) => setPaused(deps, call.params.id, true)),
     serve(api.resumeListing, (deps, call) => setPaused(deps, call.params.id, false)),
 
     serve(api.listListingQueue, (deps, { viewer, query }) =>
       listListingQueue(deps, viewer.id, query),
     ),
+    serve(api.getProof, (deps, { viewer, params }) => openProof(deps, viewer.id, params.id)),
     serve(api.approveListing, (deps, { viewer, params, body }) =>
       decideListing(deps, { staffId: viewer.id, ...params, ...body }),
     ),
@@ -37,4 +54,6 @@ export const listings: Feature = {
       decideListing(deps, { staffId: viewer.id, ...params, ...body }),
     ),
   ],
+  sweeps: { submitWaitingListings },
+  reseal: resealProofs,
 };

@@ -27,11 +27,22 @@ interface UploadTerms {
   keepApproval?: boolean;
 }
 
-export async function addPhoto(deps: Deps, member: Member, file: Buffer, terms: UploadTerms) {
+export const addPhoto = (deps: Deps, member: Member, file: Buffer, terms: UploadTerms) =>
+  withStoredPhoto(deps, member, file, (photo) =>
+    attachPhoto(deps, member.propertyId, photo, terms),
+  );
+
+/** Stores an upload for `attach`, and removes it again if that refuses it. */
+export async function withStoredPhoto(
+  deps: Deps,
+  member: Member,
+  file: Buffer,
+  attach: (photo: StoredPhoto) => Promise<StoredListing>,
+) {
   await countAgainstLimit(deps, uploads, member.userId);
   const photo = await storePhoto(deps, file);
   try {
-    return await attachPhoto(deps, member.propertyId, photo, terms);
+    return await attach(photo);
   } catch (error) {
     // After any other failure the row may have been committed, so its files must stay.
     if (error instanceof Refusal) await removePhotos(deps.db, [photo.id]);
@@ -63,18 +74,6 @@ export const orderPhotos = (deps: Deps, propertyId: string, photoIds: string[]) 
       ? undefined
       : arrange(tx, listing, photos, now);
   });
-
-export async function removeAllPhotos(tx: Tx, propertyIds: string[]) {
-  const photos = await tx
-    .deleteFrom("photos")
-    .where(sql<boolean>`property_id = any(${propertyIds})`)
-    .returning("id")
-    .execute();
-  await removePhotos(
-    tx,
-    photos.map(({ id }) => id),
-  );
-}
 
 function attachPhoto(
   deps: Deps,

@@ -4,6 +4,7 @@ import type { Db } from "../../platform/database";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { presentPhoto } from "../media/present-photo";
+import type { StoredPhoto } from "../media/present-photo";
 import { coverOf } from "./cover";
 import { termColumns } from "./lock-property";
 import { unfinishedSteps } from "./unfinished-steps";
@@ -18,10 +19,21 @@ export async function readListing(db: Db, id: string) {
     ...row,
     cover: coverOf(row),
     photos: row.photos.map(presentPhoto),
+    addOnPhotos: row.addOnPhotos.map(presentAddOnPhoto),
     // No edit can leave a listing unfinished once it has been submitted.
     unfinishedSteps: awaitsSubmission(row.status) ? unfinishedSteps(row) : [],
   };
 }
+
+export const allPhotosOf = ({ photos, addOnPhotos }: StoredListing) => [
+  ...photos,
+  ...addOnPhotos.map(({ photo }) => photo),
+];
+
+export const presentAddOnPhoto = (stored: StoredPhoto & { addOnId: string }) => ({
+  addOnId: stored.addOnId,
+  photo: presentPhoto(stored),
+});
 
 const selectListing = statement<{ id: string }>()((db, arg) =>
   db
@@ -37,6 +49,7 @@ const selectListing = statement<{ id: string }>()((db, arg) =>
       "ratingCount",
     ])
     .select(["version", "submittedAt", "rejectReason", "approvedCopy"])
+    .select(["addOnPhotos", "proofKind", "proofKey", "proofChecked", "submitsAfterKyc"])
     .select(["staysPaused", "suspendedFrom", "suspensionReason"])
     .select((eb) =>
       jsonArrayFrom(

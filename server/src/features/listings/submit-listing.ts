@@ -23,5 +23,8 @@ export const submitListing = (deps: Deps, { propertyId, role }: Member) =>
           : "You can submit this listing once the owner's KYC is verified.",
       );
     }
-    return { status: "in_review", submittedAt: now };
+    return submitted(now);
   });
+
+export const submitted = (now: Date) =>
+  ({ status: "in_review", submittedAt: now, submitsAfterKyc: false }) as const;

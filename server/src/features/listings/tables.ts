@@ -1,12 +1,22 @@
 import type { ListingEdit } from "@amrai/core/contract/listings";
 import type { PartyRules } from "@amrai/core/contract/terms";
-import type { Amenity, ListingStatus, PropertyType, ReviewedValues } from "@amrai/core/listing";
+import type { ClockTime } from "@amrai/core/dates";
+import type { Discount } from "@amrai/core/discounts";
+import type {
+  Amenity,
+  ListingStatus,
+  ProofKind,
+  PropertyType,
+  ReviewedValues,
+} from "@amrai/core/listing";
 import type { Paise } from "@amrai/core/money";
 import type { Policy } from "@amrai/core/refunds";
+import type { Season } from "@amrai/core/seasons";
 import type { AddOn, Slot } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
 import type { Generated } from "kysely";
 import type { Json } from "../../platform/database";
+import type { StoredPhoto } from "../media/present-photo";
 
 /** What a reviewer last approved. `terms` is the rest of the listing, which older copies lack. */
 export type ApprovedCopy = ReviewedValues & { photoIds: string[]; terms?: ListingEdit };
@@ -60,6 +70,16 @@ declare module "../../platform/database" {
       addOns: Json<AddOn[], string | undefined>;
       partyRules: Json<PartyRules | null, string | null>;
       stayRules: Json<StayRules | null, string | null>;
+      seasons: Json<Season[], string | undefined>;
+      discounts: Json<Discount[], string | undefined>;
+      checkInTime: Generated<ClockTime>;
+      checkOutTime: Generated<ClockTime>;
+      addOnPhotos: Json<(StoredPhoto & { addOnId: string })[], string | undefined>;
+      proofKind: ProofKind | null;
+      /** The encrypted photo of the proof of possession, in the file store. */
+      proofKey: string | null;
+      proofChecked: Generated<boolean>;
+      submitsAfterKyc: Generated<boolean>;
       coverPhotoId: string | null;
       coverPlaceholder: Generated<string>;
       ratingAvg: Generated<number>;

@@ -3,22 +3,24 @@ import type { OwnBookingDetails } from "@amrai/core/contract/own-bookings";
 import { dateInIndia, daysBetween } from "@amrai/core/dates";
 import { calendarDaysAhead, eachNight, formatNights, nightsOf } from "@amrai/core/nights";
 import { overnightDates, slotDates } from "@amrai/core/stay";
-import type { Period, Slot, StayDates } from "@amrai/core/stay";
+import type { Period, StayDates } from "@amrai/core/stay";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { occupy, vacate } from "../calendar/occupancy";
 import { nightsShared, occupantsOf } from "../calendar/occupants";
 import { lockProperty } from "../listings/lock-property";
+import type { LockedProperty } from "../listings/lock-property";
 import { lockOwnBooking, readOwnBooking } from "./read-own-booking";
 
 export const maxOwnNights = 180;
 
 export function record({ db, clock }: Deps, propertyId: string, details: OwnBookingDetails) {
   return db.transaction().execute(async (tx) => {
-    const { ownerId, slots } = await lockProperty(tx, propertyId);
+    const property = await lockProperty(tx, propertyId);
+    const { ownerId } = property;
     const now = clock.now();
-    const booking = { id: randomUUID(), propertyId, ...dateColumns(plan(slots, details, now)) };
+    const booking = { id: randomUUID(), propertyId, ...dateColumns(plan(property, details, now)) };
     await takeNights(tx, booking, now);
     await tx
       .insertInto("ownBookings")
@@ -39,7 +41,7 @@ export function edit({ db, clock }: Deps, id: string, details: OwnBookingDetails
     const sameEnd = slotId !== null || checkOut === booking.checkOut;
     if (checkIn !== booking.checkIn || slotId !== booking.slotId || !sameEnd) {
       const now = clock.now();
-      const dates = dateColumns(plan(property.slots, details, now));
+      const dates = dateColumns(plan(property, details, now));
       await vacate(tx, id);
       await takeNights(tx, { ...booking, ...dates }, now, booking);
       await update.set(dates).execute();
@@ -50,12 +52,16 @@ export function edit({ db, clock }: Deps, id: string, details: OwnBookingDetails
 }
 
 /** The owner's stay rules are for guests: an owner may also write down tonight, or last month. */
-function plan(slots: Slot[], { checkIn, checkOut, slotId }: OwnBookingDetails, now: Date) {
+function plan(
+  property: LockedProperty,
+  { checkIn, checkOut, slotId }: OwnBookingDetails,
+  now: Date,
+) {
   if (Math.abs(daysBetween(dateInIndia(now), checkIn)) > calendarDaysAhead) {
     throw invalid("checkIn", `Choose a date within ${calendarDaysAhead} days of today.`);
   }
   if (slotId !== undefined) {
-    const slot = slots.find(({ id }) => id === slotId);
+    const slot = property.slots.find(({ id }) => id === slotId);
     if (!slot) throw invalid("slotId", "This slot is no longer offered.");
     return slotDates(checkIn, slot);
   }
@@ -65,7 +71,7 @@ function plan(slots: Slot[], { checkIn, checkOut, slotId }: OwnBookingDetails, n
   if (daysBetween(checkIn, checkOut) > maxOwnNights) {
     throw invalid("checkOut", `A booking is at most ${maxOwnNights} nights.`);
   }
-  return overnightDates(checkIn, checkOut);
+  return overnightDates(checkIn, checkOut, property);
 }
 
 async function takeNights(

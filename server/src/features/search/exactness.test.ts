@@ -17,7 +17,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { ownedListing } from "../../../../test/support/calendar";
 import { createClient } from "../../../../test/support/client";
 import type { Client } from "../../../../test/support/client";
-import { calendarOf, stayEvent } from "../../../../test/support/feeds";
+import { calendarOf, eventOf, stayEvent } from "../../../../test/support/feeds";
 import { publishListing, verifiedOwner } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
@@ -45,12 +45,43 @@ const location = fc
     approxLng: 78.4 - west / 1e6,
   }));
 
-const slot = (name: string, startTime: string, endTime: string) =>
+const slotIds = { Day: randomUUID(), Evening: randomUUID() };
+const slot = (name: keyof typeof slotIds, startTime: string, endTime: string) =>
   fc
     .record({ weekdayPrice: price, weekendPrice: price, maxGuests: between(10, 40) })
-    .map((terms) => ({ id: randomUUID(), name, startTime, endTime, baseGuests: 10, ...terms }));
+    .map((terms) => ({ id: slotIds[name], name, startTime, endTime, baseGuests: 10, ...terms }));
+
+// These reach well past the usual prices on both sides, and run to the paisa.
+const seasonPrice = fc.option(between(rupees(500), rupees(40_000)), { nil: undefined, freq: 2 });
+const closed = between(0, 4).map((draw) => draw === 0);
+const slotInSeason = fc.record({
+  id: fc.constantFrom(...Object.values(slotIds)),
+  price: seasonPrice,
+  closed,
+});
+const season = fc
+  .record({
+    id: fc.uuid(),
+    dates: nights,
+    price: seasonPrice,
+    weekendPrice: seasonPrice,
+    minNights: between(1, 2),
+    closed,
+    slots: fc.array(slotInSeason, { maxLength: 2 }),
+  })
+  .map(({ dates, ...rest }) => ({
+    ...rest,
+    name: "Holi",
+    from: dates.from,
+    to: addDays(dates.to, 3),
+  }));
+const discount = fc.record({ minNights: between(2, 5), percent: between(1, 50) });
 
 const terms = {
+  seasons: fc.array(season, { maxLength: 3 }),
+  discounts: fc.array(discount, { maxLength: 2 }),
+  checkInTime: fc.constantFrom("12:00", "14:00", "16:00"),
+  checkOutTime: fc.constantFrom("08:00", "10:00", "12:00"),
   weekdayPrice: price,
   weekendPrice: price,
   cleaningFee: between(0, 300_000),
@@ -94,6 +125,15 @@ const holding = nights.map<Change>(({ from, to }) => async (as, id) => {
   return guest.call(createBooking, { body });
 });
 
+// Whether these hours are in a stay's way depends on the owner's check-in and check-out times.
+const takingHours = fc
+  .tuple(nights, fc.constantFrom(["0830", "0930"], ["1030", "1130"], ["1230", "1330"]))
+  .map<Change>(([{ from }, [start, end]]) => (as, id) => {
+    const day = from.replaceAll("-", "");
+    const event = eventOf("UID:hours", `DTSTART:${day}T${start}00`, `DTEND:${day}T${end}00`);
+    return as.owner.call(importCalendarFile, { params: { id }, rawBody: calendarOf(event) });
+  });
+
 const repricing = fc.tuple(nights, fc.option(price)).map(([range, price]) => ({ ...range, price }));
 
 const change = fc.oneof(
@@ -105,17 +145,25 @@ const change = fc.oneof(
   byOwner(pauseListing, "body", fc.constant(undefined)),
   { arbitrary: byOwner(resumeListing, "body", fc.constant(undefined)), weight: 3 },
   holding,
+  { arbitrary: takingHours, weight: 2 },
   bySql(fc.oneof(location, rating)),
 );
 
 const search: fc.Arbitrary<Search & { limit: number }> = fc
   .record({
     place: fc.constantFrom(undefined, "Hyderabad", "Hyderabad", "Moinabad", "Telangana"),
-    party: fc.oneof(fc.record({ visitors: maybe(between(1, 12)) }), fc.constant({ kind: "day" })),
+    party: fc.oneof(
+      fc.record({ visitors: maybe(between(1, 12)) }),
+      fc.record({
+        kind: fc.constant("day"),
+        slotKind: fc.constantFrom(undefined, "day", "evening"),
+      }),
+    ),
     dates: fc.oneof(
       fc.constantFrom({}, { weekendsIn: "2027-02" }),
       fc.constant({ weekendsIn: "2027-03" }),
       nights.map(({ from, to }) => ({ checkIn: from, checkOut: addDays(to, 1) })),
+      nights.map(({ from, to }) => ({ checkIn: from, checkOut: addDays(to, 5) })),
     ),
     guests: between(1, 20),
     minPrice: maybe(price),

@@ -1,4 +1,4 @@
-import { findNearestDates, searchProperties, suggestPlaces } from "@amrai/core/contract/search";
+import * as api from "@amrai/core/contract/search";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import { refreshCatalogue } from "./catalogue/catalogue";
@@ -7,16 +7,20 @@ import { nearestDates } from "./nearest-dates";
 import { suggest } from "./places/suggest";
 import { propertyPageRoutes } from "./property-page/routes";
 import { whenItsTurn } from "./search-queue";
+import { countSlotMatches } from "./slot-matches";
 
 export const search: Feature = {
   routes: [
-    serve(searchProperties, (deps, { query, client }) =>
+    serve(api.searchProperties, (deps, { query, client }) =>
       whenItsTurn(deps, client, () => findProperties(deps, query)),
     ),
-    serve(findNearestDates, (deps, { query, client }) =>
+    serve(api.findNearestDates, (deps, { query, client }) =>
       whenItsTurn(deps, client, () => nearestDates(deps, query)),
     ),
-    serve(suggestPlaces, (deps, { query }) => suggest(deps, query.text)),
+    serve(api.countSlotMatches, (deps, { query, client }) =>
+      whenItsTurn(deps, client, () => countSlotMatches(deps, query)),
+    ),
+    serve(api.suggestPlaces, (deps, { query }) => suggest(deps, query.text)),
     ...propertyPageRoutes,
   ],
   warmUp: refreshCatalogue,

@@ -2,8 +2,9 @@ import type { Search } from "@amrai/core/contract/search";
 import { partyProblem } from "@amrai/core/plan-stay";
 import { stayTotals } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
-import { overnightDates, slotDates } from "@amrai/core/stay";
-import type { Slot, Stay, StayDates } from "@amrai/core/stay";
+import { isClosed } from "@amrai/core/seasons";
+import { kindOf, overnightDates, slotDates } from "@amrai/core/stay";
+import type { Slot, Stay, StayDates, StayKind, StayTimes } from "@amrai/core/stay";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Listing } from "./catalogue/listing";
 import type { Ranked } from "./catalogue/shelf";
@@ -33,11 +34,9 @@ export function offerMaker(search: Search, dates: WantedDates[]): OffersOf {
   const { kind = "overnight", minPrice = 0, maxPrice = Infinity } = search;
   const party = partyOf(search);
   const allOffers =
-    kind === "day"
-      ? dayOffers(party, dates)
-      : overnightOffers(party, overnightStays(search, dates));
+    kind === "day" ? dayOffers(party, dates, search.slotKind) : overnightOffers(party, dates);
   const offersOf: OffersOf = (listing) => {
-    const offers = allOffers(listing);
+    const offers = unlessClosed(listing, allOffers(listing));
     return offers.some((offer) => mayBeFree(listing, offer)) ? offers : none;
   };
   if (minPrice === 0 && maxPrice === Infinity) return offersOf;
@@ -65,19 +64,38 @@ export const totalOf = (listing: Listing, stay: Stay) =>
 export const priceOf = (listing: Listing, { stay, slot }: Offer) =>
   stay ? totalOf(listing, stay) / stay.days.length : fromPrice(slot ?? listing);
 
-/** The same at every listing, unlike a day out's, which depend on its slots. */
-export const overnightStays = ({ guests = 1, visitors = 0 }: Search, dates: WantedDates[]) =>
+/** The same at every listing but for its times, unlike a day out's, which depend on its slots. */
+export const overnightStays = (
+  { guests = 1, visitors = 0 }: Search,
+  dates: WantedDates[],
+  times?: StayTimes,
+) =>
   dates.flatMap(({ checkIn, checkOut }) =>
-    checkOut ? stayOf(overnightDates(checkIn, checkOut), null, { guests, visitors }) : [],
+    checkOut ? stayOf(overnightDates(checkIn, checkOut, times), null, { guests, visitors }) : [],
   );
 
-function overnightOffers(party: Party, stays: Stay[]): OffersOf {
-  const offers = (stays.length > 0 ? stays : [null]).map((stay) => ({ stay, slot: null }));
+const unlessClosed = ({ seasons }: Listing, offers: readonly Offer[]) =>
+  seasons ? offers.filter(({ stay }) => !stay || !isClosed(seasons, stay)) : offers;
+
+function overnightOffers(party: Party, dates: WantedDates[]): OffersOf {
+  function offersAt(times?: StayTimes) {
+    const stays = overnightStays(party, dates, times);
+    return (stays.length > 0 ? stays : [null]).map((stay) => ({ stay, slot: null }));
+  }
+  const usual = offersAt();
+  // Listings that were loaded together share one object for the same times.
+  const byTimes = new Map<StayTimes, Offer[]>();
   const overnight = { slot: null, guests: party.guests, visitors: party.visitors };
-  return (listing) => (partyProblem(listing, overnight) ? none : offers);
+  return (listing) => {
+    if (partyProblem(listing, overnight)) return none;
+    const { times } = listing;
+    if (!times) return usual;
+    if (!byTimes.has(times)) byTimes.set(times, offersAt(times));
+    return byTimes.get(times) ?? none;
+  };
 }
 
-function dayOffers(party: Party, dates: WantedDates[]): OffersOf {
+function dayOffers(party: Party, dates: WantedDates[], kind?: StayKind): OffersOf {
   const { guests, visitors } = party;
   // Most slots keep the same few hours, and working out their dates is the slow part.
   const datesByHours = new Map<string, StayDates[]>();
@@ -89,7 +107,8 @@ function dayOffers(party: Party, dates: WantedDates[]): OffersOf {
   };
   return (listing) => {
     const slots = listing.slots.filter(
-      (slot) => !partyProblem(listing, { slot, guests, visitors }),
+      (slot) =>
+        (!kind || kindOf(slot) === kind) && !partyProblem(listing, { slot, guests, visitors }),
     );
     if (dates.length === 0) {
       const [cheapest] = slots.sort((a, b) => fromPrice(a) - fromPrice(b));

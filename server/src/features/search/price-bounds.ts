@@ -1,7 +1,9 @@
+import { amountOff, discountFor } from "@amrai/core/discounts";
 import { rupees } from "@amrai/core/money";
 import { stayTotals } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import type { SearchKind } from "@amrai/core/search";
+import { maxNights, periodOfNights, shortestNight } from "@amrai/core/stay";
 import type { Stay } from "@amrai/core/stay";
 import { bestRates, bestRatesOn } from "./best-rates";
 import type { Sign } from "./best-rates";
@@ -13,9 +15,15 @@ import { isKnownTaken } from "./catalogue/taken-times";
 
 export type Party = Pick<Stay, "guests" | "visitors">;
 
-/** Fees only ever add to a night's price. */
-export const lowestPrice = (listing: Listing, kind: SearchKind) =>
-  kind === "day" ? Math.min(...listing.slots.map(fromPrice)) : fromPrice(bestRates(listing, 1));
+/** Fees only add to a night's price. A discount takes off its percentage, and may round up. */
+export function lowestPrice(listing: Listing, kind: SearchKind) {
+  const rates = bestRates(listing, 1);
+  if (kind === "day") return Math.min(...rates.slots.map(fromPrice));
+  const largest = listing.discounts && discountFor(listing.discounts, maxNights);
+  return largest
+    ? fromPrice(rates) - amountOff(fromPrice(rates), largest) - rupees(1)
+    : fromPrice(rates);
+}
 
 /** The dearest single night or slot, by default with the house full, and a rupee for rounding. */
 export const highestPrice = (listing: Listing, kind: SearchKind, party?: Party) =>
@@ -26,10 +34,14 @@ export function overnightEstimates(shelf: Sorted, sign: Sign, stay: Stay) {
   const ratesAt = bestRatesOn(shelf, sign);
   // A long stay is dear to estimate, and is taken at most listings.
   const isLong = stay.days.length > 5;
-  return (position: number) =>
-    isLong && isKnownTaken(shelf.listings[position]?.takenTimes, stay)
-      ? Infinity
-      : (sign * stayTotals(ratesAt(position), stay).total) / stay.days.length;
+  const atAnyListing = periodOfNights(stay.checkIn, stay.checkOut, shortestNight);
+  return (position: number) => {
+    if (isLong && isKnownTaken(shelf.listings[position]?.takenTimes, atAnyListing)) return Infinity;
+    const rates = ratesAt(position, stay.days.length);
+    // Nights dearer by a paisa can round to a rupee more of discount, and a rupee less of fee.
+    const rounding = rates.discounts ? rupees(2) : 0;
+    return (sign * stayTotals(rates, stay).total - rounding) / stay.days.length;
+  };
 }
 
 /** The same for a day out, whose slots differ from one listing to the next. */
@@ -45,7 +57,7 @@ function bestRankOfOneDay(listing: Listing, kind: SearchKind, sign: Sign, party?
   const rates = bestRates(listing, sign);
   const visitors = party?.visitors ?? listing.maxVisitors;
   let best = Infinity;
-  for (const slot of kind === "day" ? listing.slots : noSlot) {
+  for (const slot of kind === "day" ? rates.slots : noSlot) {
     const guests = party?.guests ?? (slot ?? listing).maxGuests;
     for (const days of kindsOfDay) {
       const { total } = stayTotals(rates, { days, slot, guests, visitors, addOns: noAddOns });

@@ -23,7 +23,8 @@ export function calendarDays(terms: Terms, availability: Availability, choice: S
   const { checkIn, checkOut, slotId } = choice;
   const slot = terms.slots.find(({ id }) => id === slotId);
   const { isTaken, isPartTaken } = takenDays(availability, slotId);
-  const customPrices = new Map(availability.customPrices.map(({ date, price }) => [date, price]));
+  const priced = availability.slots.find(({ id }) => id === slotId) ?? availability;
+  const customPrices = new Map(priced.customPrices.map(({ date, price }) => [date, price]));
 
   // A stay ends in the morning, so it may end on the first taken date, though not beyond it.
   const openFrom = slot || checkOut ? undefined : checkIn;
@@ -46,7 +47,7 @@ export function calendarDays(terms: Terms, availability: Availability, choice: S
       if (partly) return { disabled: true, tone: "partTaken", hint: "taken, other hours are free" };
       return { disabled: true, tone: "taken", hint: "taken" };
     }
-    const price = priceOn(date, availability, customPrices, slot);
+    const price = customPrices.get(date) ?? priceOn(date, availability, slot);
     return {
       caption: formatRupeesShort(price),
       hint: formatRupees(price) + (partly ? ", other hours are taken" : ""),

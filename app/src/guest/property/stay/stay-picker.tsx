@@ -1,6 +1,7 @@
 import { formatRupees } from "@amrai/core/money";
-import { checkInTime, checkOutTime } from "@amrai/core/stay";
+import type { StayTimes } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
+import { describeDiscounts } from "../../../shared/stay/describe-stay";
 import { slotHours, slotOf, withSlot } from "../../../shared/stay/stay-choice";
 import type { StayPickerProps } from "../../../shared/stay/stay-choice";
 import { Button } from "../../../ui/button";
@@ -13,7 +14,8 @@ import { Text } from "../../../ui/text";
 import { StayCalendar } from "./stay-calendar";
 
 const overnight = "overnight";
-const overnightHours = `Check in from ${formatTime(checkInTime)}, and out by ${formatTime(checkOutTime)}`;
+const overnightHours = ({ checkInTime, checkOutTime }: StayTimes) =>
+  `Check in from ${formatTime(checkInTime)}, and out by ${formatTime(checkOutTime)}`;
 
 /** The kind of stay, its dates and who is coming. */
 export function StayPicker(props: StayPickerProps) {
@@ -22,6 +24,11 @@ export function StayPicker(props: StayPickerProps) {
       {props.property.slots.length > 0 && <KindOfStay {...props} />}
       <PartyTooLarge {...props} />
       <StayCalendar key={props.choice.slotId} {...props} />
+      {!props.choice.slotId && props.property.discounts.length > 0 && (
+        <Text variant="small" color="primary">
+          {describeDiscounts(props.property.discounts)}
+        </Text>
+      )}
       <Divider />
       <Party {...props} />
     </Stack>
@@ -40,7 +47,7 @@ function KindOfStay({ property, choice, onChange }: StayPickerProps) {
         onChange={(slotId) => onChange(withSlot(property, choice, slotId))}
       />
       <Text variant="small" color="muted">
-        {slot ? slotHours(slot) : overnightHours}
+        {slot ? slotHours(slot) : overnightHours(property)}
       </Text>
     </Stack>
   );

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { linesOf } from "@amrai/core/bill-lines";
 import {
   canOnlyAdd,
   earlierStart,
@@ -12,8 +13,9 @@ import { isTooLateToHold } from "@amrai/core/lifecycle";
 import type { Party } from "@amrai/core/lifecycle";
 import { planChangedStay } from "@amrai/core/plan-change";
 import type { StayRequest } from "@amrai/core/plan-stay";
-import { priceChange } from "@amrai/core/price-change";
+import { isSameDay, priceChange } from "@amrai/core/price-change";
 import type { SoldStay } from "@amrai/core/price-change";
+import { isClosed } from "@amrai/core/seasons";
 import { showChange } from "@amrai/core/show-change";
 import type { Db } from "../../../platform/database";
 import type { Deps } from "../../../platform/deps";
@@ -53,7 +55,14 @@ export async function planChange(db: Db, booking: LockedBooking, proposal: Propo
   const isInstant = proposal.by === "guest" && listing.instantBook && listing.status === "approved";
   const needsAnswer = !isInstant || needsOwner(before, after, now);
   ensureInTime(before, after, needsAnswer, now);
-  if (await isTakenByOthers(db, booking, newTimeOf({ before, after }), now)) {
+  const soldDays = linesOf(before.lines, "night", "slot");
+  const days = linesOf(lines, "night", "slot").filter(
+    (day) => !soldDays.some((sold) => isSameDay(sold, day)),
+  );
+  if (
+    isClosed(listing.seasons, { days, slot: stay.slot }) ||
+    (await isTakenByOthers(db, booking, newTimeOf({ before, after }), now))
+  ) {
     throw conflict("taken", "These dates are no longer free.");
   }
   return { before, after, quote: { ...showChange(booking, after, now), needsAnswer } };

@@ -225,7 +225,9 @@ describe("an impossible event is named, and the others are read", () => {
     const events = [eventOf(...lines), stayEvent("2027-02-12", "2027-02-13")];
     const { skipped, periods } = await read(...events);
     expect(skipped).toEqual([sentence]);
-    expect(periods.map(nightsOf)).toEqual([{ from: "2027-02-12", to: "2027-02-12" }]);
+    expect(periods.map((period) => nightsOf(period))).toEqual([
+      { from: "2027-02-12", to: "2027-02-12" },
+    ]);
   });
 
   test("up to ten of them", async () => {

@@ -2,7 +2,7 @@ import type { ClockTime, IsoDate } from "@amrai/core/dates";
 import type { PropertyType } from "@amrai/core/listing";
 import type { Paise } from "@amrai/core/money";
 import type { Rates } from "@amrai/core/pricing";
-import type { Slot } from "@amrai/core/stay";
+import type { Slot, StayTimes } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
 import type { TakenTimes } from "./taken-times";
 
@@ -12,6 +12,8 @@ export interface Locality {
   state: string;
   pin: string;
 }
+
+export type RatesAndSlots = Rates & { slots: readonly Slot[] };
 
 /** An approved listing as the catalogue holds it. An edit replaces it whole. */
 export interface Listing extends Readonly<Rates> {
@@ -32,9 +34,11 @@ export interface Listing extends Readonly<Rates> {
   readonly slots: readonly Slot[];
   readonly stayRules: StayRules | null;
   readonly customPrices: ReadonlyMap<IsoDate, Paise> | undefined;
-  /** With custom prices, its rates as if every night had the lowest of them, and the highest. */
-  readonly lowestRates: Rates | undefined;
-  readonly highestRates: Rates | undefined;
+  /** Only where they are not the usual ones. */
+  readonly times: StayTimes | undefined;
+  /** With custom prices or seasons, its rates as if every date had the lowest, and the highest. */
+  readonly lowestRates: RatesAndSlots | undefined;
+  readonly highestRates: RatesAndSlots | undefined;
   readonly coverPhotoId: string | null;
   readonly coverPlaceholder: string;
   readonly ratingAvg: number;

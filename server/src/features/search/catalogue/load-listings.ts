@@ -1,11 +1,13 @@
 import type { IsoDate } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
+import { usualTimes } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Expression, Selectable } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Db, Tables } from "../../../platform/database";
 import { statement } from "../../../platform/statement";
 import { withBestPrices } from "../best-rates";
+import type { Sign } from "../best-rates";
 import type { Listing } from "./listing";
 import { amenityBits, partyBitsOf } from "./traits";
 
@@ -15,6 +17,7 @@ const columns = [
   "bedrooms", "baseGuests", "maxGuests", "maxVisitors", "instantBook", "amenities",
   "weekdayPrice", "weekendPrice", "cleaningFee", "extraGuestFee", "visitorFee",
   "slots", "partyRules", "stayRules", "coverPhotoId", "coverPlaceholder", "ratingAvg", "ratingCount",
+  "seasons", "discounts", "checkInTime", "checkOutTime",
 ] as const;
 
 interface Row extends Pick<Selectable<Tables["properties"]>, (typeof columns)[number]> {
@@ -29,7 +32,7 @@ const beforeEveryId = "00000000-0000-0000-0000-000000000000";
 export async function* loadListings(db: Db, ids: string[] | null, today: IsoDate) {
   const share = sharer();
   for await (const rows of ids ? someRows(db, ids, today) : allRows(db, today)) {
-    yield rows.map(({ row }) => toListing(row, share));
+    yield rows.map(({ row }) => toListing(row, share, today));
   }
 }
 
@@ -48,11 +51,26 @@ async function* allRows(db: Db, today: IsoDate) {
 }
 
 // A literal's fields lie side by side in memory, so those that every search reads come first.
-function toListing(row: Row, share: <T>(value: T) => T): Listing {
-  const { town, district, state, pin } = row;
+function toListing(row: Row, share: <T>(value: T) => T, today: IsoDate): Listing {
+  const { town, district, state, pin, checkInTime, checkOutTime } = row;
+  const keepsUsualTimes =
+    checkInTime === usualTimes.checkInTime && checkOutTime === usualTimes.checkOutTime;
+  const ahead = row.seasons
+    .filter(({ to }) => to > today)
+    .map(({ from, to, price, weekendPrice, closed, slots }) => ({
+      from: share(from),
+      to: share(to),
+      price,
+      weekendPrice,
+      closed,
+      slots: slots.length > 0 ? slots : share([]),
+    }));
+  const seasons = ahead.length > 0 ? ahead : undefined;
   const custom = row.customPrices
     ? new Map(row.customPrices.map(([date, price]) => [share(date), price]))
     : undefined;
+  const best = (sign: Sign) =>
+    (custom ?? seasons) && withBestPrices(row, { custom, seasons }, sign);
   return {
     amenityBits: amenityBits(row.amenities),
     partyBits: partyBitsOf(row.partyRules),
@@ -64,8 +82,11 @@ function toListing(row: Row, share: <T>(value: T) => T): Listing {
     id: row.id,
     stayRules: share(row.stayRules),
     customPrices: custom,
-    lowestRates: custom && withBestPrices(row, custom, 1),
-    highestRates: custom && withBestPrices(row, custom, -1),
+    seasons,
+    discounts: row.discounts.length > 0 ? share(row.discounts) : undefined,
+    times: keepsUsualTimes ? undefined : share({ checkInTime, checkOutTime }),
+    lowestRates: best(1),
+    highestRates: best(-1),
     weekdayPrice: row.weekdayPrice,
     weekendPrice: row.weekendPrice,
     cleaningFee: row.cleaningFee,

@@ -2,6 +2,7 @@ import { firstName } from "@amrai/core/wording";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../../platform/deps";
 import { notFound } from "../../../platform/errors";
+import { presentAddOnPhoto } from "../../listings/read-listing";
 import { presentPhoto } from "../../media/present-photo";
 import { sharedRead } from "../shared-read";
 
@@ -24,6 +25,7 @@ function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
     ...row,
     hostName: firstName(row.hostName),
     photos: row.photos.map(presentPhoto),
+    addOnPhotos: row.addOnPhotos.map(presentAddOnPhoto),
     reviews: row.reviews.map((review) => ({
       ...review,
       guestName: review.guest,
@@ -42,6 +44,7 @@ const selectProperty = sharedRead<{ id: string }>({ id: "uuid" })((db, arg) =>
     .select(["bedrooms", "bathrooms", "baseGuests", "maxGuests", "maxVisitors"])
     .select(["weekdayPrice", "weekendPrice", "cleaningFee", "extraGuestFee", "visitorFee"])
     .select(["instantBook", "policy", "slots", "addOns", "partyRules", "stayRules"])
+    .select(["discounts", "checkInTime", "checkOutTime", "addOnPhotos", "proofChecked"])
     .select(["ratingAvg", "ratingCount"])
     .select((eb) => [
       jsonArrayFrom(

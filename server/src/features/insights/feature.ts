@@ -1,0 +1,13 @@
+import * as api from "@amrai/core/contract/insights";
+import type { Feature } from "../../platform/feature";
+import { serve } from "../../platform/http/endpoint";
+import { readInsights } from "./read-insights";
+import { countView, forgetOldViews } from "./views";
+
+export const insights: Feature = {
+  routes: [
+    serve(api.countView, (deps, { params }) => countView(deps, params.id)),
+    serve(api.getInsights, (deps, { params }) => readInsights(deps, params.id)),
+  ],
+  sweeps: { forgetOldViews },
+};

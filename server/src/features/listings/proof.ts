@@ -1,0 +1,70 @@
+import type { ProofKind } from "@amrai/core/listing";
+import type { Deps } from "../../platform/deps";
+import { notFound, Refusal } from "../../platform/errors";
+import type { Member } from "../../platform/http/endpoint";
+import { countAgainstLimit } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { lockAccount } from "../accounts/lock-account";
+import { logStaffAction } from "../audit/log-staff-action";
+import { readDocument, resealDocument, storeDocument } from "../media/documents";
+import { removeDocument } from "../media/remove-files";
+import { backToReview, changeListing } from "./change-listing";
+import { readListing } from "./read-listing";
+
+const uploads: RateLimit = {
+  name: "proof-uploads",
+  most: 60,
+  minutes: 60,
+  message: "You have sent many documents in a short time. Try again in an hour.",
+};
+
+export async function setProof(deps: Deps, member: Member, proofKind: ProofKind, file: Buffer) {
+  await countAgainstLimit(deps, uploads, member.userId);
+  const proofKey = await storeDocument(deps, file);
+  try {
+    return await changeListing(deps, member.propertyId, async (listing, now, tx) => {
+      await lockAccount(tx, listing.ownerId);
+      if (listing.proofKey) await removeDocument(tx, listing.proofKey);
+      return { proofKind, proofKey, proofChecked: false, ...backToReview(listing, now) };
+    });
+  } catch (error) {
+    // After any other failure the row may have been committed, so its file must stay.
+    if (error instanceof Refusal) await removeDocument(deps.db, proofKey);
+    throw error;
+  }
+}
+
+export async function openProof(deps: Deps, staffId: string, id: string) {
+  const { status, proofKey, ownerId } = await readListing(deps.db, id);
+  if (status === "draft" || !proofKey) throw notFound("document");
+  const action = "Opened the proof of possession";
+  const act = { staffId, action, subjectId: id, concerns: [ownerId] };
+  await logStaffAction(deps.db, act, deps.clock.now());
+  return { body: await readDocument(deps, proofKey), cacheControl: "no-store" };
+}
+
+export async function resealProofs(deps: Deps) {
+  const rows = await deps.db
+    .selectFrom("properties")
+    .select(["id", "proofKey"])
+    .where("proofKey", "is not", null)
+    .$narrowType<{ proofKey: string }>()
+    .execute();
+  for (const { id, proofKey } of rows) await resealProof(deps, id, proofKey);
+}
+
+async function resealProof(deps: Deps, id: string, original: string) {
+  const copy = await resealDocument(deps, original);
+  if (!copy) return deps.log.warn({ id }, "A proof of possession is missing from the bucket");
+  await deps.db.transaction().execute(async (tx) => {
+    // The owner may have replaced or erased the document while it was being copied.
+    const tookCopy = await tx
+      .updateTable("properties")
+      .set({ proofKey: copy })
+      .where("id", "=", id)
+      .where("proofKey", "=", original)
+      .returning("id")
+      .executeTakeFirst();
+    await removeDocument(tx, tookCopy ? original : copy);
+  });
+}

@@ -1,0 +1,33 @@
+import type { Search } from "@amrai/core/contract/search";
+import { dateInIndia } from "@amrai/core/dates";
+import { partyProblem } from "@amrai/core/plan-stay";
+import { wantedDates } from "@amrai/core/wanted-dates";
+import type { Deps } from "../../platform/deps";
+import { invalid } from "../../platform/errors";
+import { inShelfOrder } from "./candidates";
+import { currentGazetteer } from "./catalogue/catalogue";
+import { firstFree } from "./first-free";
+import { offerMaker } from "./offers";
+import { scopeOf } from "./scope";
+import { brokenRule } from "./stay-rule-note";
+
+const mostCounted = 10;
+
+/** Counts the places that are too small for a party to sleep at, but have a free slot that holds it. */
+export async function countSlotMatches(deps: Deps, overnight: Search) {
+  const { guests = 1, visitors = 0 } = overnight;
+  const search: Search = { ...overnight, kind: "day", sort: undefined };
+  const today = dateInIndia(deps.clock.now());
+  const dates = wantedDates(search, today);
+  if ("field" in dates) throw invalid(dates.field, dates.message);
+
+  const offersOf = offerMaker(search, dates);
+  const sleepers = { slot: null, guests, visitors };
+  const matches = inShelfOrder(scopeOf(await currentGazetteer(deps), search), (listing) =>
+    partyProblem(listing, sleepers)
+      ? offersOf(listing).filter((offer) => !brokenRule(listing, offer, today))
+      : [],
+  );
+  const { length } = await firstFree(deps, matches, { wanted: mostCounted + 1 });
+  return { count: Math.min(length, mostCounted), hasMore: length > mostCounted };
+}
