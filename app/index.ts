@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
+import { AppleButton } from "./src/adapters/apple-button";
 import { crashReporter } from "./src/adapters/crash-reporter";
 import { GoogleButton } from "./src/adapters/google-button";
 import { MapCanvas } from "./src/adapters/map-canvas";
@@ -15,6 +16,7 @@ const services = {
   tokenStore,
   paymentSheet,
   GoogleButton,
+  AppleButton,
   push,
   photoPicker,
   MapCanvas,

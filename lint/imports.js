@@ -28,7 +28,7 @@ const appRows = {
   staff: [["desk"], ["review-queue"]],
   hosting: [
     ["dashboard"],
-    ["bookings", "today"],
+    ["bookings", "today", "team"],
     ["own-bookings"],
     ["calendar", "listing-editor"],
     ["calendar-sync", "kyc"],

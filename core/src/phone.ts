@@ -4,6 +4,13 @@ import { unwrapped } from "./typing";
 /** A number that gets texts, as people type it, stored as `+919876543210`. */
 export const mobile = parsed(readMobile, "Enter a mobile number, like 98765 43210.");
 
+export const canBeTexted = (stored: string): boolean => stored.startsWith("+91");
+
+export const indianMobile = parsed(
+  readIndianMobile,
+  "Enter an Indian mobile number, like 98765 43210.",
+);
+
 /** A number that people only ring, which may also be a landline. */
 export const phone = parsed(
   (typed) => readMobile(typed) ?? readLandline(typed),
@@ -24,6 +31,11 @@ function readMobile(typed: string) {
   const number = bare(typed);
   const [, indian] = /^(?:\+?91)?0?([6-9]\d{9})$/.exec(number) ?? [];
   return indian ? `+91${indian}` : /^\+(?!91)[1-9]\d{7,14}$/.exec(number)?.[0];
+}
+
+function readIndianMobile(typed: string) {
+  const number = readMobile(typed);
+  return number && canBeTexted(number) ? number : undefined;
 }
 
 /** It needs its 0 or +91 in front, since ten digits alone are more likely a mistyped mobile. */

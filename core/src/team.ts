@@ -9,6 +9,15 @@ export const teamRoleNames = orElse("Team member", {
 export type TeamRole = keyof typeof teamRoleNames;
 export const teamRoles = Object.keys(teamRoleNames) as TeamRole[];
 
+export const invitedRoles = ["co_host", "caretaker"] as const;
+export type InvitedRole = (typeof invitedRoles)[number];
+
+export const invitationDays = 7;
+/** Members and open invitations together, at one property. */
+export const maxTeamSize = 20;
+/** A caretaker learns of a stay this many days before it begins. */
+export const caretakerDaysAhead = 7;
+
 const hosts = ["owner", "co_host"] as const;
 
 const table = {

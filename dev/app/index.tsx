@@ -7,6 +7,7 @@ import { updater } from "@amrai/app/src/adapters/updater";
 import type { DeviceServices } from "@amrai/app/src/device/services";
 import { registerRootComponent } from "expo";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { StandInAppleButton } from "./stand-in-apple-button";
 import { StandInGoogleButton } from "./stand-in-google-button";
 import { StandInPaymentSheet, paymentSheet } from "./stand-in-payment-sheet";
 
@@ -18,6 +19,7 @@ const services: DeviceServices = {
   updater,
   paymentSheet,
   GoogleButton: StandInGoogleButton,
+  AppleButton: StandInAppleButton,
   // Pushes to this address show in the dev console.
   push: {
     register: () => Promise.resolve(`ExponentPushToken[stand-in-${deviceId}]`),

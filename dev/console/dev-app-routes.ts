@@ -1,6 +1,7 @@
 import cors from "@fastify/cors";
 import type { FastifyInstance } from "fastify";
 import Joi from "joi";
+import type { AppleAccount } from "../stand-ins/apple";
 import { drawMapTile, type Tile } from "../stand-ins/map-tiles";
 import { Rejection } from "../stand-ins/razorpay/gateway";
 import { paymentOutcomes, type Attempt } from "../stand-ins/razorpay/payments";
@@ -28,8 +29,11 @@ const claimsBody = {
 const whole = Joi.number().integer();
 const tileParams = { schema: { params: Joi.object({ z: whole, x: whole, y: whole }) } };
 
-/** What the dev app's payment sheet, Google button and maps call, from the app's own origin. */
-export async function addDevAppRoutes(http: FastifyInstance, { razorpay, google }: StandIns) {
+/** What the dev app's payment sheet, sign-in buttons and maps call, from the app's own origin. */
+export async function addDevAppRoutes(
+  http: FastifyInstance,
+  { razorpay, google, apple }: StandIns,
+) {
   await http.register(cors);
 
   http.post<ById<Attempt>>("/orders/:id/checkout", attemptBody, ({ params, body }) => {
@@ -42,6 +46,10 @@ export async function addDevAppRoutes(http: FastifyInstance, { razorpay, google 
 
   http.post<{ Body: { email: string } }>("/google/tokens", claimsBody, async ({ body }) => ({
     idToken: await google.signToken(body),
+  }));
+
+  http.post<{ Body: AppleAccount }>("/apple/codes", claimsBody, ({ body }) => ({
+    authorizationCode: apple.authorize(body),
   }));
 
   http.get<{ Params: Tile }>("/tiles/:z/:x/:y.png", tileParams, ({ params }, reply) => {

@@ -8,6 +8,7 @@ import { planGuestsGroup } from "./guests-group";
 import { planGuestsTrips } from "./guests-trips";
 import { openListings } from "./open-listings";
 import { planOwnersDiary } from "./owners-diary";
+import { planOwnersTeam } from "./owners-team";
 import { planPastStays } from "./past-stays";
 import { signUpEveryone } from "./people";
 import { giveReviewerWork } from "./reviewers-work";
@@ -40,6 +41,7 @@ async function liveThroughThePast(server: Server, standIns: StandIns) {
   planGuestsTrips(story);
   planGuestsGroup(story);
   planOwnersDiary(story);
+  planOwnersTeam(story);
   void story.on(-1, () => giveReviewerWork(story));
   for (const { call } of [people.guest, people.owner])
     void story.on(-1, () => call(markAllRead, {}));

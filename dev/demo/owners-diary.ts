@@ -15,7 +15,12 @@ export function planOwnersDiary(story: Story) {
   void on(-32, () => book(traveller(5), grove, { ...nights(-3, 2), guests: 10 }));
 
   void on(-2, async () => {
-    await book(traveller(0), grove, { ...nights(0, 2), guests: 8 });
+    await book(traveller(0), grove, {
+      ...nights(0, 2),
+      guests: 8,
+      occasion: "birthday",
+      addOnIds: grove.addOns.slice(0, 2).map(({ id }) => id),
+    });
     await book(traveller(1), rocks, { ...nights(-1, 1), guests: 12 });
     await book(traveller(2), grove, {
       checkIn: date(friday(9) - 3),

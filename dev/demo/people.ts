@@ -6,6 +6,7 @@ import type { ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
 import type { Server } from "@amrai/server/create-server";
 import { grantRole } from "@amrai/server/features/accounts/roles";
 import { startSession } from "@amrai/server/features/accounts/sessions";
+import { accountFor, wayAt } from "@amrai/server/features/accounts/ways";
 
 export const demoPhone = "+919876543210";
 
@@ -33,12 +34,14 @@ export type Person = Awaited<ReturnType<typeof signUp>>;
 export type People = Awaited<ReturnType<typeof signUpEveryone>>;
 
 export async function signUpEveryone(server: Server) {
-  const reviewer = await signUp(server, "Ravi Menon", "reviewer");
+  const reviewer = await signUp(server, "Ravi Menon", "reviewer@example.com");
   await grantRole(server.deps.db, reviewer.id, "reviewer");
   return {
     reviewer,
-    guest: await signUp(server, "Asha Rao", "guest"),
-    owner: await signUp(server, "Meera Reddy", "owner"),
+    guest: await signUp(server, "Asha Rao", "guest@example.com"),
+    owner: await signUp(server, "Meera Reddy", "owner@example.com"),
+    coHost: await signUp(server, "Arjun Reddy", "cohost@example.com"),
+    caretaker: await signUp(server, "Ramu Yadav", "+919876500000"),
     applicant: await signUp(server, "Vikram Rathore"),
     hosts: await Promise.all(hostNames.map((name) => signUp(server, name))),
     travellers: await Promise.all(travellerNames.map((name) => signUp(server, name))),
@@ -49,11 +52,13 @@ export async function signUpEveryone(server: Server) {
 async function signUp(
   { http, deps }: Server,
   name: string,
-  mailbox = name.toLowerCase().replace(/\W+/g, "."),
+  signsInAs = `${name.toLowerCase().replace(/\W+/g, ".")}@example.com`,
 ) {
-  const { token, user } = await deps.db
-    .transaction()
-    .execute((tx) => startSession(tx, deps, `${mailbox}@example.com`, { client: "127.0.0.1" }));
+  const way = wayAt(signsInAs);
+  const { token, user } = await deps.db.transaction().execute(async (tx) => {
+    const userId = await accountFor(tx, way, deps.clock.now());
+    return startSession(tx, deps, { userId, way, caller: { client: "127.0.0.1" } });
+  });
 
   async function call<R extends Route>(route: R, input: Partial<RequestOf<R>>, file?: Buffer) {
     const { body, headers, ...address } = input as Partial<
@@ -69,7 +74,7 @@ async function signUp(
     return (route.reply && reply.json<unknown>()) as ReplyOf<R>;
   }
 
-  await call(updateMe, { body: { name, phone: demoPhone } });
+  await call(updateMe, { body: { name, phone: user.phone ?? demoPhone } });
   await call(acceptAgreements, { body: { shown: agreementKinds.map(presentEdition) } });
   return { id: user.id, name, call };
 }

@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { createAppleSignIn } from "@amrai/server/adapters/apple-sign-in";
 import { createFeedFetcher } from "@amrai/server/adapters/feed-fetcher";
 import { createGoogleVerifier } from "@amrai/server/adapters/google-verifier";
 import { createRazorpayPayments } from "@amrai/server/adapters/razorpay/payments";
@@ -8,6 +9,7 @@ import { createRazorpayPayouts } from "@amrai/server/adapters/razorpay/payouts";
 import type { Mail } from "@amrai/server/ports/mail";
 import type { Services } from "@amrai/server/ports/services";
 import type { Sms } from "@amrai/server/ports/sms";
+import { startAppleStandIn } from "./apple";
 import { createMovableClock, type ClockOptions } from "./clock";
 import { createDiskFiles } from "./disk-files";
 import { startGoogleStandIn } from "./google";
@@ -33,6 +35,7 @@ export async function startStandIns(options: StandInOptions = {}) {
   const journal = dataFolder && path.join(dataFolder, "razorpay.jsonl");
   const razorpay = await startRazorpayStandIn(clock, { ...options, journal });
   const google = await startGoogleStandIn();
+  const apple = await startAppleStandIn();
   const mail = new Recorder<Mail>();
   const sms = new Recorder<Sms>();
   const push = new PushRecorder();
@@ -46,6 +49,7 @@ export async function startStandIns(options: StandInOptions = {}) {
     push: push.sender,
     files: createDiskFiles(filesFolder),
     google: createGoogleVerifier({ webClientId: google.clientId, certsUrl: google.certsUrl }),
+    apple: createAppleSignIn(apple.access),
     feeds: createFeedFetcher({
       protocols: ["https:", "http:"],
       privateRanges: ["127.0.0.0/8", "::1/128"],
@@ -53,9 +57,9 @@ export async function startStandIns(options: StandInOptions = {}) {
   };
 
   async function close() {
-    await Promise.all([razorpay.close(), google.close()]);
+    await Promise.all([razorpay.close(), google.close(), apple.close()]);
     if (!dataFolder) await rm(folder, { recursive: true, force: true });
   }
 
-  return { services, clock, razorpay, google, mail, sms, push, filesFolder, close };
+  return { services, clock, razorpay, google, apple, mail, sms, push, filesFolder, close };
 }

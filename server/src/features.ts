@@ -20,6 +20,7 @@ import { privacy } from "./features/privacy/feature";
 import { reviews } from "./features/reviews/feature";
 import { search } from "./features/search/feature";
 import { staff } from "./features/staff/feature";
+import { teams } from "./features/teams/feature";
 import { webhooks } from "./features/webhooks/feature";
 import { wishlist } from "./features/wishlist/feature";
 import { basics } from "./platform/basics";
@@ -46,6 +47,7 @@ export const features = [
   listings,
   kyc,
   agreements,
+  teams,
   notifications,
   media,
   locations,

@@ -1,3 +1,4 @@
+import { createAppleSignIn } from "./adapters/apple-sign-in";
 import { createExpoPush } from "./adapters/expo-push";
 import { createFeedFetcher } from "./adapters/feed-fetcher";
 import { createGoogleVerifier } from "./adapters/google-verifier";
@@ -57,6 +58,7 @@ function realServices(settings: ProductionSettings): Services {
       secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
     }),
     google: googleIfSet(settings),
+    apple: appleIfSet(settings),
     feeds: createFeedFetcher(),
   };
 }
@@ -69,6 +71,13 @@ function smsIfSet(settings: ProductionSettings) {
   } = settings;
   if (!accountSid || !authToken || !from) return undefined;
   return createTwilioSms({ apiUrl: settings.TWILIO_API_URL, accountSid, authToken, from });
+}
+
+function appleIfSet(settings: ProductionSettings) {
+  const { APPLE_TEAM_ID: teamId, APPLE_KEY_ID: keyId, APPLE_PRIVATE_KEY: privateKey } = settings;
+  if (!teamId || !keyId || !privateKey) return undefined;
+  const { APPLE_API_URL: apiUrl, APPLE_CLIENT_ID: clientId } = settings;
+  return createAppleSignIn({ apiUrl, clientId, teamId, keyId, privateKey });
 }
 
 function googleIfSet(settings: ProductionSettings) {

@@ -1,5 +1,6 @@
 import { callersMigration } from "./features/accounts/callers-migration";
 import { accountsMigration } from "./features/accounts/migration";
+import { waysMigration } from "./features/accounts/ways-migration";
 import { agreementsMigration } from "./features/agreements/migration";
 import { auditMigration } from "./features/audit/migration";
 import { billMigration } from "./features/bookings/bill-migration";
@@ -72,4 +73,5 @@ export const migrations: Migrations = {
   "033-changes": changesMigration,
   "034-selling": sellingMigration,
   "035-insights": insightsMigration,
+  "036-sign-in-ways": waysMigration,
 };

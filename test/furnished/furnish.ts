@@ -8,6 +8,7 @@ import { profiles, pushToken } from "./details";
 import type { People } from "./details";
 import { fillCalendar, openListings } from "./hosting";
 import { liveThroughStays, planStays, shareAndChange } from "./stays";
+import { formTeam } from "./team";
 
 /** Uses the product through its API until every table has a row, and gives the ids and tokens. */
 export async function furnish(market: Marketplace, site: FeedSite) {
@@ -25,6 +26,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
   const changing = await shareAndChange(market, people, property);
   const coming = await planStays(market, people, property);
   const calendar = await fillCalendar(market, people.owner, property, site);
+  const team = await formTeam(market, people.owner, property);
   const { items: inbox } = await people.guest.call(listNotifications);
   const each = (field: "id" | "token") =>
     Object.fromEntries(Object.entries(people).map(([role, person]) => [role, person[field]]));
@@ -37,6 +39,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
     ...changing,
     ...coming,
     ...calendar,
+    ...team,
     notification: inbox[0]!.id,
     bankCode: await freshCode(market, people.owner),
   };

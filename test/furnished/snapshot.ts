@@ -3,7 +3,7 @@ import pg from "pg";
 type Table = { name: string; columns: string; copy: string };
 
 /** These count tries, refused ones included, or follow other tables through a trigger. */
-const counters = ["rate_limits", "one_time_codes", "listing_changes"];
+const counters = ["rate_limits", "one_time_codes", "text_counts", "listing_changes"];
 
 /** Copies every table, so that a test can see what a request changed, and undo it. */
 export async function takeSnapshot(databaseUrl: string) {

@@ -26,6 +26,13 @@ const keepsOthersOut: Record<Exclude<Access, Permission>, (sample: Sample) => Pr
     expect(await attempt(sample, stage.tokens.guest, guess)).toMatchObject(refusal(404));
   },
 
+  async invited(sample) {
+    const guess = (input: Input) => ({ ...input, params: { token: stage.tripLink } });
+    for (const [who, token] of Object.entries(signedInOthers(sample))) {
+      expect(await attempt(sample, token, guess), who).toMatchObject(refusal(404));
+    }
+  },
+
   async gateway(sample) {
     for (const signature of ["", "0".repeat(64)]) {
       const missigned = (input: any) => ({
@@ -38,14 +45,20 @@ const keepsOthersOut: Record<Exclude<Access, Permission>, (sample: Sample) => Pr
 
   async account(sample) {
     const { guest, owner, reviewer } = stage.strangers;
-    for (const { id, token, name } of [guest, owner, reviewer]) {
-      const { status, shown, lost } = await attempt(sample, token);
-      expect(status, name).toBeLessThan(500);
-      expect({ shown, lost: lost.filter((row) => !row.includes(id)) }, name).toEqual(noHarm);
+    for (const [who, { id, token }] of Object.entries({ guest, owner, reviewer, ...stage.team })) {
+      const { status, text, shown, lost } = await attempt(sample, token);
+      expect(status, who).toBeLessThan(500);
+      expect(
+        lost.filter((row) => !row.includes(id)),
+        who,
+      ).toEqual([]);
+      if (who === "coHost") expect(text).not.toMatch(earnings);
+      else expect(shown, who).toEqual([]);
+      if (who === "caretaker") expect(text).not.toMatch(anyPrice);
     }
   },
 
-  guest: looksLikeNoRecord,
+  guest: (sample) => looksLikeNoRecord(sample, signedInOthers(sample)),
 
   async reviewer(sample) {
     const { "a reviewer": _, ...others } = signedInOthers(sample);
@@ -65,7 +78,7 @@ describe("each route admits its rightful caller, and nobody else:", () => {
     for (const [who, token] of needsAccount(access) ? Object.entries(signedOut(sample)) : []) {
       expect(await attempt(sample, token), who).toMatchObject(refusal(401));
     }
-    await (isPermission(access) ? looksLikeNoRecord : keepsOthersOut[access])(sample);
+    await (isPermission(access) ? keepsToTheTeam : keepsOthersOut[access])(sample);
     const rightful = await attempt(sample, stage.tokens[sample.by]);
     expect(rightful.status, rightful.text).toBe(statusOf(sample.route));
   });
@@ -120,7 +133,15 @@ const signedOut = ({ by }: Sample) => ({
   "a deleted account": stage.tokens.leaver,
 });
 
-const signedInOthers = ({ by }: Sample) => ({
+const signedInOthers = (sample: Sample) => ({
+  ...outsiders(sample),
+  "a co-host": stage.team.coHost.token,
+  "a caretaker": stage.team.caretaker.token,
+});
+
+const outsiders = ({ by }: Sample) => ({
+  "a removed member": stage.team.removed.token,
+  "a member of another property": stage.team.elsewhere.token,
   "another guest": stage.strangers.guest.token,
   "another owner": stage.strangers.owner.token,
   "the other party": stage.tokens[by === "owner" ? "guest" : "owner"],
@@ -135,10 +156,33 @@ async function showsNothingPrivate(sample: Sample, allowed: string[] = []) {
   }
 }
 
-async function looksLikeNoRecord(sample: Sample) {
+const earnings =
+  /"(ownerPayout|allTime|pendingPayouts)": ?[1-9]|"(payout|withheld)":\{|"payoutStatus":"|You earn/;
+const anyPrice = new RegExp(`${earnings.source}|"(total|amount|price|\\w+Price)": ?[1-9]|₹\\d`);
+
+/** Stated here again, so that a slip in core's table of permissions shows. */
+async function keepsToTheTeam(sample: Sample) {
+  const { access } = sample.route;
+  const { coHost, caretaker } = stage.team;
+  const allowed = (hidden: RegExp) => ({
+    status: statusOf(sample.route),
+    text: expect.not.stringMatching(hidden),
+  });
+  await looksLikeNoRecord(sample, outsiders(sample));
+  expect(await attempt(sample, coHost.token), "a co-host").toMatchObject(
+    ["see_earnings", "manage_team", "delete_listing"].includes(access)
+      ? refusal(403)
+      : allowed(earnings),
+  );
+  expect(await attempt(sample, caretaker.token), "a caretaker").toMatchObject(
+    access === "receive_guests" ? allowed(anyPrice) : refusal(403),
+  );
+}
+
+async function looksLikeNoRecord(sample: Sample, others: Record<string, string>) {
   const madeUp = (input: any) => ({ ...input, params: { ...input.params, id: randomUUID() } });
   const { text } = await attempt(sample, stage.tokens[sample.by], madeUp);
-  for (const [who, token] of Object.entries(signedInOthers(sample))) {
+  for (const [who, token] of Object.entries(others)) {
     expect(await attempt(sample, token), who).toMatchObject({ ...refusal(404), text });
   }
 }

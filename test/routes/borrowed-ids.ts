@@ -7,6 +7,7 @@ import { getAvailability, getProperty } from "@amrai/core/contract/property-page
 import { sendReport } from "@amrai/core/contract/reports";
 import { searchProperties, suggestPlaces } from "@amrai/core/contract/search";
 import { createShortlist, removeVote } from "@amrai/core/contract/shortlists";
+import { removeMember, withdrawInvitation } from "@amrai/core/contract/teams";
 import { recordRepayment, removeRsvp } from "@amrai/core/contract/trip-pages";
 import { saveProperty } from "@amrai/core/contract/wishlist";
 import { addOn, checkout, slot } from "../furnished/details";
@@ -23,6 +24,18 @@ export const borrowedIds: Record<string, [Sample, number]> = {
   "a property, as the filter of a history": [
     owner(listHostBookings, (s) => ({ query: { propertyId: s.property } })),
     200,
+  ],
+  "a member, to remove": [
+    owner(removeMember, (s) => ({
+      params: { id: s.strangers.property, memberId: s.caretaker.id },
+    })),
+    204,
+  ],
+  "an invitation, to withdraw": [
+    owner(withdrawInvitation, (s) => ({
+      params: { id: s.strangers.property, invitationId: s.invitation },
+    })),
+    204,
   ],
   "a photo, to remove": [
     owner(removePhoto, (s) => ({ params: { id: s.strangers.property, photoId: s.photo } })),

@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { createGoogleSession, createSession, endSession } from "@amrai/core/contract/accounts";
+import {
+  createAppleSession,
+  createGoogleSession,
+  createMobileSession,
+  createSession,
+  endSession,
+  linkAppleSession,
+} from "@amrai/core/contract/accounts";
 import { createListing } from "@amrai/core/contract/listings";
 import { cancelOwnBooking, recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import { deleteMe } from "@amrai/core/contract/privacy";
@@ -21,7 +28,14 @@ const keyed = (input: any) => ({
 });
 
 /** Each of these spends the code or the session that its repeat would need. */
-const refusedAgain: Route[] = [createSession, endSession, deleteMe];
+const refusedAgain: Route[] = [
+  createSession,
+  createMobileSession,
+  createAppleSession,
+  linkAppleSession,
+  endSession,
+  deleteMe,
+];
 /** Signing in twice is two sessions, as it is on two devices. */
 const actsAgain: Route[] = [createGoogleSession];
 const writes = servedRoutes.filter(

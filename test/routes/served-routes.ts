@@ -3,13 +3,17 @@ import { changeSamples } from "./samples/changes";
 import { guestSamples } from "./samples/guests";
 import { openSamples } from "./samples/open";
 import { ownerSamples } from "./samples/owners";
+import { signInWaySamples } from "./samples/sign-in-ways";
 import { staffSamples } from "./samples/staff";
+import { teamSamples } from "./samples/teams";
 
 const samples = [
   ...openSamples,
   ...guestSamples,
   ...ownerSamples,
   ...changeSamples,
+  ...signInWaySamples,
+  ...teamSamples,
   ...staffSamples,
 ];
 

@@ -1,4 +1,5 @@
 import { endSession } from "@amrai/core/contract/accounts";
+import { removeMember } from "@amrai/core/contract/teams";
 import { withdrawRole } from "@amrai/server/features/accounts/roles";
 import { FeedFailure } from "@amrai/server/ports/feeds";
 import { openingDay, privateDetails, profiles } from "../furnished/details";
@@ -11,6 +12,7 @@ import { plainPhoto, publishListing } from "../support/listings";
 import { signIn, signUp, signUpReviewer } from "../support/people";
 import { startMarketplace } from "../support/start-marketplace";
 import type { Marketplace } from "../support/start-marketplace";
+import { joinTeam } from "../support/teams";
 
 export type Stage = Awaited<ReturnType<typeof setStage>>;
 
@@ -22,15 +24,17 @@ export async function setStage() {
   fetchOnlyFrom(market, new URL(newFeed).origin);
   const records = await furnish(market, site);
   const strangers = await bringStrangers(market);
+  const team = await bringTeam(market, records, strangers);
   const snapshot = await takeSnapshot(market.env.DATABASE_URL);
   const { tokens, tripLink, shortlistLink, exportLink, feedAddress } = records;
-  const links = [tripLink, shortlistLink, exportLink, feedAddress];
+  const links = [tripLink, shortlistLink, exportLink, feedAddress, records.invitationLink];
   const bookings = [records.requested, records.held, records.reviewed, records.unreviewed];
 
   return {
     ...records,
     market,
     strangers,
+    team,
     snapshot,
     newFeed,
     file: await plainPhoto(),
@@ -69,6 +73,25 @@ async function bringStrangers(market: Marketplace) {
   }
   const records = { property: property.id, confirmed: confirmed.id, held: held.id, shortlist };
   return { guest, owner, reviewer, formerReviewer, signedOut, ...records };
+}
+
+async function bringTeam(
+  market: Marketplace,
+  { tokens, property: id, draft, caretaker }: Awaited<ReturnType<typeof furnish>>,
+  strangers: Awaited<ReturnType<typeof bringStrangers>>,
+) {
+  const owner = market.as(tokens.owner);
+  const coHost = await signUp(market, { name: "Arjun Reddy" });
+  const removed = await signUp(market, { name: "Dev Patil" });
+  const elsewhere = await signUp(market, { name: "Noor Khan" });
+  await joinTeam(owner, { id: draft }, "caretaker", market.as(caretaker.token));
+  await joinTeam(strangers.owner, { id: strangers.property }, "co_host", elsewhere);
+  for (const place of [{ id }, { id: draft }]) {
+    await joinTeam(owner, place, "co_host", coHost);
+    await joinTeam(owner, place, "co_host", removed);
+    await owner.call(removeMember, { params: { ...place, memberId: removed.id } });
+  }
+  return { coHost, caretaker, removed, elsewhere };
 }
 
 /** No address that a test makes up may lead anywhere but the test's own site. */

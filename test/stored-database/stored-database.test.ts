@@ -1,4 +1,5 @@
 import { cp, readFile } from "node:fs/promises";
+import { createGoogleSession } from "@amrai/core/contract/accounts";
 import { getBooking } from "@amrai/core/contract/bookings";
 import { getCalendarExport, syncCalendarFeed } from "@amrai/core/contract/calendar-sync";
 import { getDashboard } from "@amrai/core/contract/earnings";
@@ -20,6 +21,7 @@ import { createScratchDatabase } from "../support/database";
 import { calendarOf } from "../support/feeds";
 import { kycForm } from "../support/listings";
 import { useMarketplace } from "../support/marketplace";
+import { signIn, signInByText } from "../support/people";
 import { connectedTo, countRows, describeSchema } from "./inspect-database";
 import { now, records, rows } from "./records.json";
 import { dumpFile, filesFolder, storedSettings } from "./stored-copy";
@@ -44,7 +46,14 @@ test("migrating it gives a new database's schema, so no released migration has c
 test("no table has lost a row", async () => {
   // The server's start has added the job that catches up with Razorpay.
   const jobs = "graphile_worker._private_jobs";
-  expect(await countRows(stored.url)).toMatchObject({ ...rows, [jobs]: rows[jobs] + 1 });
+  // Each Google account, and the email of everyone but the leaver, is now a way to sign in.
+  const { google_identities: google, ...others } = rows;
+  const moved = { sign_in_ways: google + rows.users - 1 };
+  expect(await countRows(stored.url)).toMatchObject({
+    ...others,
+    ...moved,
+    [jobs]: rows[jobs] + 1,
+  });
 });
 
 test("every route that reads answers the sessions and links of that time", async () => {
@@ -53,6 +62,15 @@ test("every route that reads answers the sessions and links of that time", async
     const response = await as(by).send(route, await prepare({ ...records, market } as Stage));
     expect(response.status, `${name} ${await response.text()}`).toBe(200);
   }
+});
+
+test("an email and a Google account still open their account, and a profile's phone doesn't", async () => {
+  const { email, phone } = profiles.guest;
+  const idToken = await market.google.signToken({ email });
+  const { session } = await market.anyone.call(createGoogleSession, { body: { idToken } });
+  expect(session?.user.id).toBe(records.users.guest);
+  expect((await signIn(market, email)).id).toBe(records.users.guest);
+  expect((await signInByText(market, `+91${phone}`)).id).not.toBe(records.users.guest);
 });
 
 test("the listing, the trip and the money read as they were written", async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import * as api from "@amrai/core/contract/accounts";
+import { addAddress, sendAddressCode } from "@amrai/core/contract/sign-in-ways";
 import { grantRole } from "@amrai/server/features/accounts/roles";
 import type { Marketplace } from "./start-marketplace";
 
@@ -15,7 +16,8 @@ interface Details {
 export async function signUp(market: Marketplace, details: Details = {}): Promise<Person> {
   const { name = "Asha Rao", email = `${randomUUID()}@example.com`, phone } = details;
   const person = await signIn(market, email);
-  return { ...person, ...(await person.call(api.updateMe, { body: { name, phone } })) };
+  const profile = await person.call(api.updateMe, { body: { name, phone } });
+  return { ...person, ...profile, email: person.email };
 }
 
 export async function signUpReviewer(market: Marketplace, details: Details = {}) {
@@ -29,7 +31,40 @@ export async function signIn(market: Marketplace, email: string) {
   await market.anyone.call(api.sendEmailCode, { body: { email } });
   const body = { email, code: newestCode(market.mail.sent(email)) };
   const { token, user } = await market.anyone.call(api.createSession, { body });
-  return { ...user, ...market.as(token), token };
+  return { ...user, email: user.email!, ...market.as(token), token };
+}
+
+let mobilesMade = 0;
+export const newMobile = () => `+917${String(++mobilesMade).padStart(9, "0")}`;
+
+/** Opens an account that has no email, unless the number signs in to one already. */
+export async function signInByText(market: Marketplace, mobile = newMobile(), name = "Ramu Yadav") {
+  await market.anyone.call(api.sendMobileCode, { body: { mobile } });
+  const body = { mobile, code: newestCode(market.sms.sent(mobile)) };
+  const { token, user } = await market.anyone.call(api.createMobileSession, { body });
+  const named = user.name ? user : await market.as(token).call(api.updateMe, { body: { name } });
+  return { ...named, mobile, ...market.as(token), token };
+}
+
+/** The code that is sent to an address when a person asks to add it, or to give it up. */
+export async function addressCode(
+  market: Marketplace,
+  person: Pick<Person, "call">,
+  address: string,
+) {
+  await person.call(sendAddressCode, { body: { address } });
+  return newestCode((address.includes("@") ? market.mail : market.sms).sent(address));
+}
+
+export async function addMobile(
+  market: Marketplace,
+  person: Pick<Person, "call">,
+  address = newMobile(),
+) {
+  await person.call(addAddress, {
+    body: { address, code: await addressCode(market, person, address) },
+  });
+  return address;
 }
 
 /** The emailed code that a change of bank details needs. */

@@ -5,7 +5,7 @@ export interface SessionState {
   token: string | null;
   user: User | null;
   /** Which set of tabs was last in use. */
-  mode: "guest" | "hosting";
+  mode: "guest" | "hosting" | "caretaking";
   /** Signed out because the server refused the token, and not by choice. */
   wasRefused?: boolean;
 }
@@ -21,7 +21,11 @@ export const isSignedIn = ({ user }: SessionState): boolean => Boolean(user?.nam
 
 export const useIsSignedIn = (): boolean => useSession(isSignedIn);
 
-export const signIn = ({ token, user }: Session): void => useSession.setState({ token, user });
+/** Someone who is a caretaker and nothing else has come for their work, and not to travel. */
+export function signIn({ token, user }: Session): void {
+  const isCaretaker = user.teamRoles?.join() === "caretaker" && !user.roles.includes("owner");
+  useSession.setState({ token, user, ...(isCaretaker && { mode: "caretaking" }) });
+}
 
 /** Forgets the session on this device, and with it everything that was saved for the account. */
 export const signOut = (): void => useSession.setState(signedOut, true);

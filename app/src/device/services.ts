@@ -10,6 +10,8 @@ export interface DeviceServices {
   tokenStore: TokenStore;
   paymentSheet: PaymentSheet;
   GoogleButton: ComponentType<GoogleButtonProps>;
+  /** Only on iOS. */
+  AppleButton?: ComponentType<AppleButtonProps>;
   /** Absent in a browser, where the inbox does the job. */
   push: Push | undefined;
   photoPicker: PhotoPicker;
@@ -47,6 +49,16 @@ export interface GoogleButtonProps {
   onToken: (idToken: string) => void;
   /** Not called when the person only changes their mind. */
   onError: (message: string) => void;
+}
+
+export interface AppleButtonProps extends Pick<GoogleButtonProps, "onError"> {
+  onCode: (grant: AppleGrant) => void;
+}
+
+export interface AppleGrant {
+  authorizationCode: string;
+  /** Apple gives it only the first time, and only to the app. After that it is empty. */
+  name: string;
 }
 
 export interface Push {

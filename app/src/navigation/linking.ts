@@ -28,6 +28,7 @@ const config = {
   screens: {
     guest: { screens: tabPaths("guest") },
     hosting: { screens: { ...tabPaths("hosting"), Profile: "host/profile" } },
+    caretaking: { screens: { ...tabPaths("caretaking"), Profile: "host/gate/profile" } },
     ...pathsOf(stackedScreens),
     HostInbox: "host/inbox",
     NotFound: "*",

@@ -8,6 +8,11 @@ export interface ScreenParams {
   Profile: object;
   EditProfile: object;
   ConfirmPhone: object;
+  SignInWays: object;
+  SignInAddress: { kind: string };
+  RemoveEmail: object;
+  MyTeams: object;
+  Invitation: { token: string };
   DeleteAccount: object;
   Inbox: object;
   NotificationSettings: object;
@@ -36,6 +41,7 @@ export interface ScreenParams {
   HostBookings: { tab?: string; propertyId?: string; payout?: string };
   HostBooking: { id: string };
   Today: { day?: string };
+  Gate: object;
   Calendar: { month?: string; from?: string };
   HostCalendar: { id: string; month?: string };
   SeasonPrices: { id: string };
@@ -50,6 +56,7 @@ export interface ScreenParams {
   NewListing: object;
   Listing: { id: string };
   ListingStep: { id: string; step: string };
+  Team: { id: string };
   ListingPreview: { id: string };
   ListingSlots: { id: string };
   ListingVisitors: { id: string };

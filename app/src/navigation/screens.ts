@@ -7,6 +7,8 @@ interface ScreenDeclaration<Params> {
   title: string;
   /** Without an account, sign-in takes the screen's place until there is one. */
   access: "anyone" | "account" | "reviewer";
+  /** It makes someone an owner, and so first asks them for an email if they have none. */
+  needsEmail?: true;
   /** An address holds only text, so a param of another type says how it is read back. */
   parse?: { [Name in keyof Params]?: (text: string) => Params[Name] };
 }
@@ -16,6 +18,11 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
   Profile: { path: "profile", title: "Profile", access: "anyone" },
   EditProfile: { path: "profile/details", title: "Name and phone", access: "account" },
   ConfirmPhone: { path: "profile/phone", title: "Confirm your phone", access: "account" },
+  SignInWays: { path: "profile/sign-in", title: "Ways to sign in", access: "account" },
+  SignInAddress: { path: "profile/sign-in/:kind", title: "Ways to sign in", access: "account" },
+  RemoveEmail: { path: "profile/remove-email", title: "Remove your email", access: "account" },
+  MyTeams: { path: "profile/teams", title: "Your teams", access: "account" },
+  Invitation: { path: "invitations/:token", title: "Invitation", access: "anyone" },
   DeleteAccount: {
     path: "delete-account",
     title: "Delete my account",
@@ -64,6 +71,7 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
   HostBookings: { path: "host/bookings", title: "Bookings", access: "account" },
   HostBooking: { path: "host/bookings/:id", title: "Booking", access: "account" },
   Today: { path: "host/today", title: "Today", access: "account" },
+  Gate: { path: "host/gate", title: "Today", access: "account" },
   Calendar: { path: "host/calendar", title: "Calendar", access: "account" },
   HostCalendar: { path: "host/listings/:id/calendar", title: "Calendar", access: "account" },
   SeasonPrices: {
@@ -80,16 +88,22 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
   NewOwnBooking: { path: "host/own-bookings/new", title: "Add a booking", access: "account" },
   OwnBooking: { path: "host/own-bookings/:id", title: "Your own booking", access: "account" },
   EditOwnBooking: { path: "host/own-bookings/:id/edit", title: "Edit booking", access: "account" },
-  Kyc: { path: "host/verification", title: "KYC", access: "account" },
+  Kyc: { path: "host/verification", title: "KYC", access: "account", needsEmail: true },
   ResubmitKyc: { path: "host/verification/correction", title: "KYC", access: "account" },
   ChangeBank: { path: "host/verification/bank", title: "Change bank details", access: "account" },
-  NewListing: { path: "host/listings/new", title: "List your farmhouse", access: "account" },
+  NewListing: {
+    path: "host/listings/new",
+    title: "List your farmhouse",
+    access: "account",
+    needsEmail: true,
+  },
   Listing: { path: "host/listings/:id", title: "Your listing", access: "account" },
   ListingStep: {
     path: "host/listings/:id/edit/:step",
     title: "Edit your listing",
     access: "account",
   },
+  Team: { path: "host/listings/:id/team", title: "Team", access: "account" },
   ListingPreview: { path: "host/listings/:id/preview", title: "Preview", access: "account" },
   ListingSlots: { path: "host/listings/:id/slots", title: "Slots", access: "account" },
   ListingVisitors: { path: "host/listings/:id/visitors", title: "Day visitors", access: "account" },

@@ -70,10 +70,11 @@ export const tabs: Record<Mode, [Tab, ...Tab[]]> = {
     { name: "HostBookings", label: "Bookings", icon: NotebookText },
     profile,
   ],
+  caretaking: [{ name: "Gate", label: "Today", icon: Sunrise }, profile],
 };
 
-export const modes = ["guest", "hosting"] as const;
+export const modes = ["guest", "hosting", "caretaking"] as const;
 
-/** The set of tabs that holds a screen, if any does. Profile is in both, so `preferred` decides. */
+/** The set of tabs that holds a screen, if any does. Profile is in each, so `preferred` decides. */
 export const modeHolding = (name: ScreenName, preferred: Mode = "guest"): Mode | undefined =>
   [preferred, ...modes].find((mode) => tabs[mode].some((tab) => tab.name === name));

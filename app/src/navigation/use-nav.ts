@@ -39,8 +39,8 @@ export function useNav(): Nav {
       (action: (name: string, params?: object) => NavigationAction) =>
       (name: ScreenName, params?: object) => {
         const { mode } = useSession.getState();
-        // The hosting tabs have no room for the inbox, so there it opens over them.
-        if (name === "Inbox" && mode === "hosting") return navigation.dispatch(action("HostInbox"));
+        // Only the guest's tabs hold the inbox, so elsewhere it opens over them.
+        if (name === "Inbox" && mode !== "guest") return navigation.dispatch(action("HostInbox"));
         const holder = modeHolding(name, mode);
         if (!holder) return navigation.dispatch(action(name, params));
         navigation.dispatch(StackActions.popTo(holder, { screen: name, params }));

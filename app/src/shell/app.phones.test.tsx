@@ -58,11 +58,14 @@ describe("Android's Back, or the iOS swipe,", () => {
   test("leads from the code to the email", async () => {
     await renderScreen("/trips", { user: null, replies: [reply(sendEmailCode)] });
     await press("Sign in");
-    await fireEventAsync.changeText(await screen.findByLabelText("Email"), "asha@example.com");
+    await fireEventAsync.changeText(
+      await screen.findByLabelText(/^Email( or|$)/),
+      "asha@example.com",
+    );
     await press("Email me a code");
     await screen.findByText("Check your email");
     await goBack();
-    expect(screen.getByLabelText("Email")).toHaveDisplayValue("asha@example.com");
+    expect(screen.getByLabelText(/^Email( or|$)/)).toHaveDisplayValue("asha@example.com");
   });
 
   test("leads from a link that started the app to the tabs", async () => {

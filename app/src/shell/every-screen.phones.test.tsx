@@ -16,6 +16,8 @@ const recordsAfter: Record<string, string[]> = {
   trips: ["confirmed", "requested", "held", "reviewed", "unreviewed"],
   shortlists: ["shortlistLink"],
   "trip-pages": ["tripLink"],
+  invitations: ["invitationLink"],
+  "sign-in": ["email", "mobile"],
   bookings: ["confirmed", "requested", "reviewed"],
   listings: ["property", "draft"],
   edit: [...wizardSteps],

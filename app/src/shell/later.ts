@@ -8,6 +8,9 @@ import { ConfirmPhoneScreen } from "../account/profile/confirm-phone-screen";
 import { DeleteAccountScreen } from "../account/profile/delete-account-screen";
 import { EditProfileScreen } from "../account/profile/edit-profile-screen";
 import { ProfileScreen } from "../account/profile/profile-screen";
+import { RemoveEmailScreen } from "../account/profile/remove-email-screen";
+import { SignInAddressScreen } from "../account/profile/sign-in-address-screen";
+import { SignInWaysScreen } from "../account/profile/sign-in-ways-screen";
 import { SignInScreen } from "../account/sign-in/sign-in-screen";
 import { CheckoutScreen } from "../guest/checkout/checkout-screen";
 import { PlanScreen } from "../guest/groups/shortlists/plan-screen";
@@ -41,6 +44,10 @@ import { ListingStepScreen, NewListingScreen } from "../hosting/listing-editor/w
 import { EditOwnBookingScreen } from "../hosting/own-bookings/edit-own-booking-screen";
 import { NewOwnBookingScreen } from "../hosting/own-bookings/new-own-booking-screen";
 import { OwnBookingScreen } from "../hosting/own-bookings/own-booking-screen";
+import { InvitationScreen } from "../hosting/team/invitation-screen";
+import { MyTeamsScreen } from "../hosting/team/my-teams-screen";
+import { TeamScreen } from "../hosting/team/team-screen";
+import { GateScreen } from "../hosting/today/gate-screen";
 import { TodayScreen } from "../hosting/today/today-screen";
 import type { ScreenName, ScreenParams } from "../navigation/params";
 import { DeskAtReviews, DeskScreen } from "../staff/desk/desk-screen";
@@ -59,6 +66,11 @@ export const laterScreens: {
   Profile: () => ProfileScreen,
   EditProfile: () => EditProfileScreen,
   ConfirmPhone: () => ConfirmPhoneScreen,
+  SignInWays: () => SignInWaysScreen,
+  SignInAddress: () => SignInAddressScreen,
+  RemoveEmail: () => RemoveEmailScreen,
+  MyTeams: () => MyTeamsScreen,
+  Invitation: () => InvitationScreen,
   DeleteAccount: () => DeleteAccountScreen,
   Inbox: () => InboxScreen,
   NotificationSettings: () => NotificationSettingsScreen,
@@ -86,6 +98,7 @@ export const laterScreens: {
   HostBookings: () => HistoryScreen,
   HostBooking: () => HostBookingScreen,
   Today: () => TodayScreen,
+  Gate: () => GateScreen,
   Calendar: () => CalendarScreen,
   HostCalendar: () => CalendarScreen,
   SeasonPrices: () => SeasonPricesScreen,
@@ -100,6 +113,7 @@ export const laterScreens: {
   NewListing: () => NewListingScreen,
   Listing: () => ListingScreen,
   ListingStep: () => ListingStepScreen,
+  Team: () => TeamScreen,
   ListingPreview: () => PreviewScreen,
   ListingSlots: () => SlotsScreen,
   ListingVisitors: () => VisitorsScreen,

@@ -9,7 +9,7 @@ import {
 import type { NavigationState, PartialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplash } from "expo-splash-screen";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useIsSignedIn, useSession } from "../api/session";
@@ -32,10 +32,10 @@ const presentation = Platform.OS === "web" ? "transparentModal" : "card";
 
 const footOfStack = [...modes, "SignIn"];
 
-/** One stack, with the guest's or the owner's tabs at its foot. */
+/** One stack, with a guest's, a host's or a caretaker's tabs at its foot. */
 export function Navigation({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
-  const [firstMode] = useState(useSession.getState().mode);
+  const lastMode = useSession((session) => session.mode);
   const root = useNavigationContainerRef<Roots>();
 
   // A link that starts the app opens its screen alone, where Back would quit and iOS has no swipe.
@@ -65,7 +65,7 @@ export function Navigation({ children }: { children: ReactNode }) {
       }}
     >
       <Stack.Navigator
-        initialRouteName={isSignedIn ? firstMode : "SignIn"}
+        initialRouteName={isSignedIn ? lastMode : "SignIn"}
         screenOptions={{ headerShown: false, presentation }}
       >
         {modes.map((mode) => (

@@ -28,11 +28,13 @@ export function ScreenHost(props: ScreenHostProps) {
 }
 
 const Gate = memo(function Gate({ name, params }: ScreenHostProps) {
-  const { access } = screens[name];
+  const { access, needsEmail } = screens[name];
   const isSignedIn = useIsSignedIn();
   const isReviewer = useSession(({ user }) => user?.roles.includes("reviewer"));
+  const hasEmail = useSession(({ user }) => Boolean(user?.email));
   if (access !== "anyone" && !isSignedIn) return <SignInFirst name={name} />;
   if (access === "reviewer" && !isReviewer) return <NotFoundScreen />;
+  if (needsEmail && !hasEmail) return <EmailFirst name={name} />;
   return <ScreenCode name={name} params={params} />;
 });
 
@@ -44,6 +46,23 @@ function SignInFirst({ name }: { name: ScreenName }) {
   return (
     <Screen title={screens[name].title} width={width}>
       <EmptyState {...invitation} action={{ label: "Sign in", onPress: () => nav.go("SignIn") }} />
+    </Screen>
+  );
+}
+
+function EmailFirst({ name }: { name: ScreenName }) {
+  const nav = useNav();
+  return (
+    <Screen title={screens[name].title} width="narrow">
+      <EmptyState
+        drawing="inbox"
+        title="Add an email first"
+        message="A number can pass to someone else, so we guard an owner's bank account with emailed codes."
+        action={{
+          label: "Add an email",
+          onPress: () => nav.go("SignInAddress", { kind: "email" }),
+        }}
+      />
     </Screen>
   );
 }

@@ -4,11 +4,20 @@ import { writeClipboard } from "../device/clipboard";
 import { toast } from "../device/toast";
 
 /** The address at which anyone's browser opens one of the app's paths. */
-const webAddress = (path: string): string =>
+export const webAddress = (path: string): string =>
   Platform.OS === "web" ? window.location.origin + path : onApi(path);
 
+interface SharedLink {
+  message: string;
+  path: string;
+}
+
+/** WhatsApp asks whom to send it to. */
+export const shareOnWhatsApp = ({ message, path }: SharedLink): void =>
+  openOutside(`https://wa.me/?text=${encodeURIComponent(`${message}\n${webAddress(path)}`)}`);
+
 /** Opens the share sheet. Desktop browsers mostly have none, so there the link is copied. */
-export async function shareLink({ message, path }: { message: string; path: string }) {
+export async function shareLink({ message, path }: SharedLink) {
   const url = webAddress(path);
   if (Platform.OS === "web" && !("share" in navigator)) return copyText(url, "Link copied");
   // A browser reports a closed share sheet as an error.

@@ -47,6 +47,7 @@ const variants = StyleSheet.create({
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 31, letterSpacing: -0.3 },
   heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 26, letterSpacing: -0.1 },
   figure: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 36, letterSpacing: -0.4 },
+  large: { fontFamily: fonts.medium, fontSize: 20, lineHeight: 30 },
   strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 23 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 23 },
   label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 21 },

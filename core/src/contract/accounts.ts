@@ -1,7 +1,8 @@
 import { email, id, instant, line, oneTimeCode } from "../fields";
-import { mobile } from "../phone";
+import { indianMobile, mobile } from "../phone";
 import { boolean, list, mayBeBlank, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
+import { invitedRoles } from "../team";
 import { route } from "./route";
 
 const role = oneOf(["guest", "owner", "reviewer"]);
@@ -11,10 +12,13 @@ const user = object({
   id,
   /** Empty until the first profile form is saved. */
   name: string(),
-  email: string(),
+  /** Null for someone who signs in only by other ways. */
+  email: nullable(string()),
   phone: nullable(string()),
   phoneConfirmed: boolean,
   roles: list(role),
+  /** What they are in other people's teams. */
+  teamRoles: optional(list(oneOf(invitedRoles))),
   createdAt: instant,
 });
 export type User = Infer<typeof user>;
@@ -42,6 +46,45 @@ export const createSession = route({
   summary: "Sign in with an emailed code",
   access: "anyone",
   body: object({ email, code: oneTimeCode, deviceKey }),
+  reply: session,
+});
+
+export const sendMobileCode = route({
+  method: "POST",
+  path: "/v1/auth/mobile-codes",
+  summary: "Text a sign-in code to an Indian mobile",
+  access: "anyone",
+  body: object({ mobile: indianMobile, deviceKey }),
+});
+
+export const createMobileSession = route({
+  method: "POST",
+  path: "/v1/auth/mobile-sessions",
+  summary: "Sign in with a texted code. Staff can't",
+  access: "anyone",
+  body: object({ mobile: indianMobile, code: oneTimeCode, deviceKey }),
+  reply: session,
+});
+
+export const createAppleSession = route({
+  method: "POST",
+  path: "/v1/auth/apple-sessions",
+  summary: "Sign in with Apple",
+  access: "anyone",
+  body: object({ authorizationCode: string(), deviceKey }),
+  reply: object({
+    session: nullable(session),
+    /** In its place, where the Apple account's email has an account here: a code was sent to it. */
+    link: nullable(object({ email: string(), ticket: string() })),
+  }),
+});
+
+export const linkAppleSession = route({
+  method: "POST",
+  path: "/v1/auth/apple-links",
+  summary: "Finish signing in with Apple, with the ticket and our emailed code",
+  access: "anyone",
+  body: object({ ticket: string(4096), code: oneTimeCode, deviceKey }),
   reply: session,
 });
 
@@ -99,8 +142,6 @@ export const sendFreshCode = route({
   summary: "Email the code that a change of bank details needs",
   access: "account",
 });
-
-export const canBeTexted = (storedPhone: string): boolean => storedPhone.startsWith("+91");
 
 export const sendPhoneCode = route({
   method: "POST",

@@ -50,6 +50,13 @@ export const bookingSummaryFields = {
   balanceDueAt: optional(nullable(instant)),
 };
 
+export const moveFields = {
+  move: oneOf(moveNames),
+  status: bookingStatus,
+  reason: nullable(string()),
+  at: instant,
+};
+
 /** What a booking's page shows to both of its parties. */
 export const bookingFields = {
   ...bookingSummaryFields,
@@ -79,14 +86,7 @@ export const bookingFields = {
   cancelledBy: nullable(oneOf(["guest", "owner", "staff"])),
   createdAt: instant,
   /** Oldest first. */
-  timeline: list(
-    object({
-      move: oneOf(moveNames),
-      status: bookingStatus,
-      reason: nullable(string()),
-      at: instant,
-    }),
-  ),
+  timeline: list(object(moveFields)),
 };
 
 export const paymentFields = {

@@ -14,6 +14,8 @@ export const getConfig = route({
     supportEmail: string(),
     /** Null where Google sign-in is not set up. */
     googleClientId: nullable(string()),
+    appleSignIn: optional(boolean),
+    /** Texts are set up: for confirming a phone, for signing in and for notices. */
     phoneConfirmation: boolean,
     /** An app that names an older version in `x-app-version` is refused with 426. */
     minAppVersion: string(),

@@ -1,10 +1,17 @@
 import { id, instant, isoDate, paise } from "../fields";
-import { integer, list, nullable, object, oneOf, optional, string } from "../schema";
+import { boolean, integer, list, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
 import { calendarEntry } from "./calendar";
 import { page, pageQuery, route } from "./route";
+import { occasion } from "./terms";
 
 export const timelineNights = 28;
+
+export const ticks = ["arrived", "ids_seen", "left"] as const;
+export type Tick = (typeof ticks)[number];
+
+/** What the team has noted at the gate, oldest first. */
+export const madeTicks = list(object({ tick: oneOf(ticks), by: string(), at: instant }));
 
 const diaryStay = object({
   id,
@@ -12,6 +19,7 @@ const diaryStay = object({
   kind: oneOf(["booked", "own"]),
   propertyName: string(),
   guestName: string(),
+  /** A caretaker gets it from the day before the stay until its end. */
   guestPhone: nullable(string()),
   guests: nullable(integer()),
   slotName: nullable(string()),
@@ -19,16 +27,26 @@ const diaryStay = object({
   checkOut: isoDate,
   startsAt: instant,
   endsAt: instant,
+  /** Of an own booking: what is still to be taken at the property. */
   balanceDue: paise,
+  /** How many of `guests` come only for the day. */
+  visitors: optional(integer()),
+  occasion: optional(nullable(occasion)),
+  /** What was paid for and must be ready. `heads` is null for one that is not priced by the head. */
+  addOns: optional(list(object({ name: string(), heads: nullable(integer()) }))),
+  /** To take at the gate, and to give back. */
+  deposit: optional(paise),
+  ticks: optional(madeTicks),
 });
 export type DiaryStay = Infer<typeof diaryStay>;
 
 export const getToday = route({
   method: "GET",
   path: "/v1/host/today",
-  summary: "Arrivals, departures and balances due at all your properties, today or on a given date",
+  summary:
+    "Arrivals, departures and balances due wherever you own or help to run, today or on a given date",
   access: "account",
-  query: object({ date: optional(isoDate) }),
+  query: object({ date: optional(isoDate), ahead: optional(boolean) }),
   reply: object({
     date: isoDate,
     arrivals: list(diaryStay),
@@ -37,7 +55,18 @@ export const getToday = route({
     /** Own bookings that have begun by this date and are not paid in full. */
     balances: list(diaryStay),
     balanceTotal: paise,
+    /** With `ahead`: the arrivals of the seven days that follow. */
+    coming: optional(list(diaryStay)),
   }),
+});
+
+export const setTick = route({
+  method: "PUT",
+  path: "/v1/host/stays/:id/ticks/:tick",
+  summary: "Note that the guests of a booking, or an own booking, have arrived, shown IDs or left",
+  access: "receive_guests",
+  params: object({ id, tick: oneOf(ticks) }),
+  body: object({ done: boolean }),
 });
 
 const timelineRow = object({ id, name: string(), entries: list(calendarEntry) });

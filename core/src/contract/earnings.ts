@@ -12,7 +12,8 @@ import {
   string,
 } from "../schema";
 import type { Infer } from "../schema";
-import { bookingFields, bookingStatus, bookingSummaryFields } from "./bookings";
+import { bookingFields, bookingStatus, bookingSummaryFields, moveFields } from "./bookings";
+import { madeTicks } from "./diary";
 import { byId, page, pageQuery, route } from "./route";
 import { occasion } from "./terms";
 
@@ -84,6 +85,9 @@ const hostBooking = object({
   ...bookingFields,
   ...weighedFields,
   ownerPayout,
+  /** A move by the owner's side names the member who made it. */
+  timeline: list(object({ ...moveFields, actor: optional(object({ id, name: string() })) })),
+  ticks: optional(madeTicks),
   /** Only once the booking is confirmed. */
   contactPhone: nullable(string()),
   /** `total` less the service fee, and what is taken from it, adding up to `ownerPayout`. */

@@ -1,5 +1,5 @@
 import { id, instant } from "../fields";
-import { boolean, integer, nullable, object, string } from "../schema";
+import { boolean, integer, nullable, object, optional, string } from "../schema";
 import type { Infer } from "../schema";
 import { byId, page, pageQuery, route } from "./route";
 
@@ -17,9 +17,20 @@ const notification = object({
 export type Notification = Infer<typeof notification>;
 
 const channels = object({ push: boolean, email: boolean });
-const settings = object({ bookings: channels, reminders: channels, hosting: channels });
+const topics = { bookings: channels, reminders: channels, hosting: channels };
+const texts = object({
+  requests: boolean,
+  expiringRequests: boolean,
+  cancellations: boolean,
+  balances: boolean,
+  confirmations: boolean,
+});
+export type TextChoices = Infer<typeof texts>;
+
+/** Saving without `texts` leaves them as they are. */
+const settings = object({ ...topics, texts: optional(texts) });
 export type NotificationSettings = Infer<typeof settings>;
-export type Topic = keyof NotificationSettings;
+export type Topic = keyof typeof topics;
 
 export const mostUnreadCounted = 100;
 
@@ -58,7 +69,7 @@ export const markAllRead = route({
 export const getNotificationSettings = route({
   method: "GET",
   path: "/v1/me/notification-settings",
-  summary: "What reaches you by push and by email",
+  summary: "What reaches you by push, email and text",
   access: "account",
   reply: settings,
 });
@@ -66,7 +77,7 @@ export const getNotificationSettings = route({
 export const saveNotificationSettings = route({
   method: "PUT",
   path: "/v1/me/notification-settings",
-  summary: "Choose what reaches you by push and by email. The inbox always gets everything",
+  summary: "Choose what reaches you by push, email and text. The inbox always gets everything",
   access: "account",
   body: settings,
   reply: settings,

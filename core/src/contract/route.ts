@@ -27,6 +27,7 @@ export const accessRules = {
   link: "Anyone who holds the secret link.",
   gateway: "Razorpay, proved by its signature.",
   account: "Anyone signed in, for their own data.",
+  invited: "Anyone signed in who holds the secret link.",
   guest: "The guest whose booking or record it is.",
   ...teamRules,
   reviewer: "Staff with the reviewer role.",

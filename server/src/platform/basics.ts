@@ -25,12 +25,13 @@ export const basics: Feature = {
       await sql`select 1`.execute(db);
       return { status: "ok" as const };
     }),
-    serve(getConfig, ({ settings, google, sms }) => ({
+    serve(getConfig, ({ settings, google, apple, sms }) => ({
       tileUrl: settings.TILE_URL,
       tileAttribution: settings.TILE_ATTRIBUTION,
       photoCdnUrl: settings.PHOTO_CDN_URL || undefined,
       supportEmail: settings.SUPPORT_EMAIL,
       googleClientId: google?.webClientId ?? null,
+      appleSignIn: apple !== undefined,
       phoneConfirmation: sms !== undefined,
       minAppVersion: settings.MIN_APP_VERSION,
     })),

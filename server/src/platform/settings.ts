@@ -101,6 +101,8 @@ export const serverSettings = {
   TRUSTED_PROXIES: proxies,
   /** Multiplies every limit that is counted by client address. */
   CLIENT_LIMIT_SCALE: withDefault(integer(1, 1_000_000), 1),
+  /** The most texts that all processes together send in a day. */
+  SMS_DAILY_LIMIT: withDefault(integer(0, 10_000_000), 2000),
   /** An older app is asked to update. */
   MIN_APP_VERSION: withDefault(
     adjusted(string(), (text) => text.pattern(versionPattern).message("Give a version like 1.1.0")),

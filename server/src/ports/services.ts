@@ -1,3 +1,4 @@
+import type { AppleSignIn } from "./apple";
 import type { Clock } from "./clock";
 import type { FeedFetcher } from "./feeds";
 import type { FileStore } from "./files";
@@ -14,11 +15,13 @@ export interface Services {
   payments: PaymentGateway;
   payouts: PayoutGateway;
   mail: MailSender;
-  /** Without it, phone confirmation isn't offered. */
+  /** Without it, nothing is texted and nobody signs in by mobile. */
   sms?: SmsSender;
   push: PushSender;
   files: FileStore;
   /** Without it, Google sign-in isn't offered. */
   google?: GoogleVerifier;
+  /** Without it, Sign in with Apple isn't offered. */
+  apple?: AppleSignIn;
   feeds: FeedFetcher;
 }

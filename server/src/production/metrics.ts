@@ -1,3 +1,4 @@
+import { dateInIndia } from "@amrai/core/dates";
 import { fastify } from "fastify";
 import { sql } from "kysely";
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from "prom-client";
@@ -8,6 +9,9 @@ const backlogHelp = {
   job_lag_seconds: "How long the oldest job that is due has waited",
   dead_jobs: "Jobs that have used up their tries",
   oldest_unpaid_refund_age_seconds: "Age of the oldest refund that hasn't reached the guest",
+  texts_sent_today: "Texts sent since midnight in India",
+  texts_refused_today: "Texts not sent since midnight in India, because of SMS_DAILY_LIMIT",
+  texts_daily_limit: "SMS_DAILY_LIMIT",
 };
 
 /** A server for a private port: Prometheus metrics, and health checks for a process with no API. */
@@ -81,11 +85,15 @@ export function createMetricsServer({ http, deps, worker }: Server) {
   return metrics;
 }
 
-async function measureBacklog({ db, clock }: Deps) {
+async function measureBacklog({ db, clock, settings }: Deps) {
   const { rows } = await sql<{ name: keyof typeof backlogHelp; value: number }>`
     select 'job_lag_seconds' as name, coalesce(extract(epoch from now() - min(run_at)), 0) as value
     from graphile_worker.jobs
     where locked_at is null and attempts < max_attempts and run_at <= now()
+    union all
+    select unnest(array['texts_sent_today', 'texts_refused_today', 'texts_daily_limit']),
+           unnest(array[coalesce(max(sent), 0), coalesce(max(refused), 0), ${settings.SMS_DAILY_LIMIT}])
+    from text_counts where day = ${dateInIndia(clock.now())}
     union all
     select 'dead_jobs', count(*)
     from graphile_worker.jobs where locked_at is null and attempts >= max_attempts

@@ -13,8 +13,16 @@ const secret = holding(
   "Give 32 or more random characters: openssl rand -base64 32",
 );
 
-const neededByTwilio = adjusted(skippable(string()), (text, joi) =>
-  text.when("TWILIO_ACCOUNT_SID", { is: joi.exist(), then: joi.required() }),
+const neededWith = (other: string, setting: Schema<string> = string()) =>
+  adjusted(skippable(setting), (text, joi) =>
+    text.when(other, { is: joi.exist(), then: joi.required() }),
+  );
+
+/** Many hosts can't keep a line break in a setting, so `\n` stands for one. */
+const privateKey = holding(
+  adjusted(string(), (text) => text.replace(/\\n/g, "\n")),
+  (text) => /^-----BEGIN PRIVATE KEY-----\s[\s\w+/=]+-----END PRIVATE KEY-----\s*$/.test(text),
+  "Give the whole text of the .p8 file that Apple let you download.",
 );
 
 /** Razorpay allows an account 5 to 10 calls a second, and guests' own calls come on top. */
@@ -73,10 +81,16 @@ const schema = object({
   GOOGLE_IOS_CLIENT_ID: skippable(string()),
   GOOGLE_CERTS_URL: withDefault(secureAddress, "https://www.googleapis.com/oauth2/v1/certs"),
 
+  APPLE_API_URL: withDefault(secureAddress, "https://appleid.apple.com"),
+  APPLE_CLIENT_ID: withDefault(string(), "com.amrai.app"),
+  APPLE_KEY_ID: skippable(string()),
+  APPLE_TEAM_ID: neededWith("APPLE_KEY_ID"),
+  APPLE_PRIVATE_KEY: neededWith("APPLE_KEY_ID", privateKey),
+
   TWILIO_API_URL: withDefault(secureAddress, "https://api.twilio.com"),
   TWILIO_ACCOUNT_SID: skippable(string()),
-  TWILIO_AUTH_TOKEN: neededByTwilio,
-  TWILIO_FROM: neededByTwilio,
+  TWILIO_AUTH_TOKEN: neededWith("TWILIO_ACCOUNT_SID"),
+  TWILIO_FROM: neededWith("TWILIO_ACCOUNT_SID"),
 });
 
 export type ProductionSettings = Infer<typeof schema>;

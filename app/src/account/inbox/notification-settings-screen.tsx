@@ -15,6 +15,7 @@ import { RowsSkeleton } from "../../ui/skeleton";
 import { Text } from "../../ui/text";
 import { Switch } from "../../ui/toggles";
 import { PushPrompt } from "./push-prompt";
+import { TextSwitches } from "./text-switches";
 import { usePush } from "./use-push";
 
 const push = { channel: "push", label: "Push", icon: Smartphone } as const;
@@ -75,7 +76,7 @@ function Topics({ saved }: { saved: NotificationSettings }) {
   });
   const settings = save.isPending ? save.variables.body : saved;
 
-  return topics.map(({ topic, title, hint, channels }) => (
+  const sections = topics.map(({ topic, title, hint, channels }) => (
     <Section key={topic} title={title} hint={hint} gap={1}>
       <Divided role="group" aria-label={title}>
         {channels.map(({ channel, ...look }) => (
@@ -93,4 +94,15 @@ function Topics({ saved }: { saved: NotificationSettings }) {
       </Divided>
     </Section>
   ));
+  return (
+    <>
+      {sections}
+      {settings.texts && (
+        <TextSwitches
+          texts={settings.texts}
+          onChange={(texts) => save.mutate({ body: { ...settings, texts } })}
+        />
+      )}
+    </>
+  );
 }

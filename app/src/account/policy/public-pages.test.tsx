@@ -56,7 +56,7 @@ test("signing in links to the terms, and records their acceptance", async () => 
   await screen.findByText("What is not allowed");
   await fireEventAsync.press(screen.getByLabelText("Back"));
 
-  await fireEventAsync.changeText(await screen.findByLabelText("Email"), user.email);
+  await fireEventAsync.changeText(await screen.findByLabelText(/^Email( or|$)/), user.email);
   await press("Email me a code");
   await fireEventAsync.changeText(await screen.findByLabelText("6-digit code"), "123456");
   await waitFor(() =>

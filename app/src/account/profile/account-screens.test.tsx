@@ -43,7 +43,7 @@ test("a pasted code signs a newcomer in, and their token goes to secure storage"
     reply(accounts.createSession, { token: "fresh", user }),
   ];
   const { requests, services } = await renderScreen("/", { user: null, replies });
-  await type("Email", " Nisha@Example.com");
+  await type("Email or mobile number", " Nisha@Example.com");
   await press("Email me a code");
   await type("6-digit code", "Your code: 123 ४५६");
 

@@ -1,5 +1,5 @@
-import { canBeTexted, confirmPhone, getMe, sendPhoneCode } from "@amrai/core/contract/accounts";
-import { formatPhone } from "@amrai/core/phone";
+import { confirmPhone, getMe, sendPhoneCode } from "@amrai/core/contract/accounts";
+import { canBeTexted, formatPhone } from "@amrai/core/phone";
 import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { updateUser, useUser } from "../../api/session";

@@ -25,7 +25,7 @@ const consequences = [
     icon: Eraser,
     title: "Your personal details are erased",
     subtitle:
-      "Name, email, phone, ID, notes, wishlist, shared links and the words of your reviews.",
+      "Name, email, phone, ID, notes, wishlist, teams, shared links and the words of your reviews.",
   },
   {
     icon: CalendarX,
@@ -86,7 +86,7 @@ function DeleteButton({ user, onDeleted }: { user: User; onDeleted: () => void }
         open={isAsking}
         onClose={() => setAsking(false)}
         title="Delete for good?"
-        message={`The account of ${user.email} will be erased, and signed out on every device.`}
+        message={`The account of ${user.email ?? user.name} will be erased, and signed out on every device.`}
         confirmLabel="Yes, delete it"
         cancelLabel="Keep my account"
         onConfirm={deleteAccount}

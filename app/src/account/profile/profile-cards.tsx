@@ -23,9 +23,11 @@ export function IdentityCard({ user }: { user: User }) {
         </Text>
       </Row>
       <Stack>
-        <Text variant="small" color="muted">
-          {user.email}
-        </Text>
+        {user.email !== null && (
+          <Text variant="small" color="muted">
+            {user.email}
+          </Text>
+        )}
         {user.phone !== null && (
           <Text variant="small" color="muted">
             {formatPhone(user.phone)}
@@ -40,12 +42,11 @@ export function IdentityCard({ user }: { user: User }) {
   );
 }
 
-/** The way between the guest's tabs and the owner's. */
+/** The way between the guest's tabs and a host's or a caretaker's. */
 export function ModeCard({ user }: { user: User }) {
   const nav = useNav();
-  const isHosting = useSession(({ mode }) => mode === "hosting");
-  const toHosting = user.roles.includes("owner") ? offers.host : offers.startHosting;
-  const { title, message, drawing, to } = isHosting ? offers.travel : toHosting;
+  const isHosting = useSession(({ mode }) => mode !== "guest");
+  const { title, message, drawing, to } = isHosting ? offers.travel : offerOfWork(user);
   return (
     <Card tone="success" onPress={() => nav.go(to)}>
       <Row gap={4}>
@@ -61,6 +62,12 @@ export function ModeCard({ user }: { user: User }) {
   );
 }
 
+function offerOfWork({ roles, teamRoles = [] }: User) {
+  if (roles.includes("owner")) return offers.host;
+  if (teamRoles.includes("co_host")) return offers.coHost;
+  return teamRoles.includes("caretaker") ? offers.takeCare : offers.startHosting;
+}
+
 const hosting = { title: "Switch to hosting", drawing: "farmhouse", to: "Dashboard" } as const;
 
 const offers = {
@@ -69,6 +76,13 @@ const offers = {
     message: "Own a farmhouse? List it for free, and earn from its empty nights.",
   },
   host: { ...hosting, message: "Your requests, calendar and earnings." },
+  coHost: { ...hosting, message: "Requests, bookings and the calendar." },
+  takeCare: {
+    title: "Switch to caretaking",
+    message: "See who is coming, and what to prepare.",
+    drawing: "farmhouse",
+    to: "Gate",
+  },
   travel: {
     title: "Switch to travelling",
     message: "Find a farmhouse for a break of your own.",

@@ -8,6 +8,7 @@ import Headset from "lucide-react-native/icons/headset";
 import House from "lucide-react-native/icons/house";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import Info from "lucide-react-native/icons/info";
+import KeyRound from "lucide-react-native/icons/key-round";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Lock from "lucide-react-native/icons/lock";
 import Phone from "lucide-react-native/icons/phone";
@@ -15,6 +16,7 @@ import ScrollText from "lucide-react-native/icons/scroll-text";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import UserRound from "lucide-react-native/icons/user-round";
 import UserRoundX from "lucide-react-native/icons/user-round-x";
+import UsersRound from "lucide-react-native/icons/users-round";
 import type { ReactNode } from "react";
 import { useConfig } from "../../api/config";
 import { useDownload } from "../../api/download";
@@ -56,6 +58,10 @@ export function AccountMenu({ user }: { user: User }) {
           title="Confirm your phone"
           onPress={() => nav.go("ConfirmPhone")}
         />
+      )}
+      <ListRow icon={KeyRound} title="Ways to sign in" onPress={() => nav.go("SignInWays")} />
+      {Boolean(user.teamRoles?.length) && (
+        <ListRow icon={UsersRound} title="Your teams" onPress={() => nav.go("MyTeams")} />
       )}
       <ListRow
         icon={Bell}

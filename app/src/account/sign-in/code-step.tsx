@@ -1,4 +1,6 @@
 import { codeEntry } from "@amrai/core/contract/accounts";
+import { kindOf } from "@amrai/core/contract/sign-in-ways";
+import { formatPhone } from "@amrai/core/phone";
 import { CodeField } from "../../shared/codes/code-field";
 import { ResendCode } from "../../shared/codes/resend-code";
 import { useBack } from "../../ui/back";
@@ -9,22 +11,27 @@ import { Text } from "../../ui/text";
 import type { SignInFlow } from "./use-sign-in";
 import { StepHeading } from "./welcome-frame";
 
-export function CodeStep({ flow, email }: { flow: SignInFlow; email: string }) {
+const requests = {
+  plain: "Enter the code that we sent to",
+  google: "To link your Google account, just this once, enter the code that we sent to",
+  apple: "You have an account here. To link Apple to it, enter the code that we sent to",
+};
+
+export function CodeStep({ flow, address }: { flow: SignInFlow; address: string }) {
   const form = useForm(codeEntry, {
     defaults: { code: "" },
-    onSubmit: ({ code }) => flow.enterCode(email, code),
+    onSubmit: ({ code }) => flow.enterCode(address, code),
   });
   useBack(flow.startOver);
   return (
     <>
-      <StepHeading title="Check your email">
-        {flow.isLinkingGoogle ? "To link your Google account, just this once, enter" : "Enter"} the
-        code that we sent to <Text weight="medium">{email}</Text>.
+      <StepHeading title={kindOf(address) === "email" ? "Check your email" : "Check your texts"}>
+        {requests[flow.linking ?? "plain"]} <Text weight="medium">{formatPhone(address)}</Text>.
       </StepHeading>
       <CodeField form={form} name="code" label="6-digit code" onComplete={form.submit} />
       <Stack gap={1}>
         <SubmitButton form={form} label={form.formState.errors.root ? "Try again" : "Sign in"} />
-        <ResendCode onResend={() => flow.sendCode(email).then(() => form.reset())} />
+        <ResendCode onResend={() => flow.sendCode(address).then(() => form.reset())} />
       </Stack>
     </>
   );

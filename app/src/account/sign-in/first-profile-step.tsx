@@ -1,6 +1,11 @@
 import type { User } from "@amrai/core/contract/accounts";
+import { getMe } from "@amrai/core/contract/accounts";
+import { deleteMe } from "@amrai/core/contract/privacy";
+import { useState } from "react";
+import { api } from "../../api/client";
 import { signOut } from "../../api/session";
 import { Button } from "../../ui/button";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { Stack } from "../../ui/stack";
 import { ProfileFields, useProfileForm } from "./profile-form";
@@ -10,12 +15,44 @@ export function FirstProfileStep({ user }: { user: User }) {
   const form = useProfileForm(user);
   return (
     <>
-      <StepHeading title="Welcome to Amrai">What should your hosts call you?</StepHeading>
+      <StepHeading title="Welcome to Amrai">What should we call you?</StepHeading>
       <ProfileFields form={form} />
       <Stack gap={1}>
         <SubmitButton form={form} label="Save and continue" />
-        <Button small variant="quiet" label="Use another account" onPress={signOut} />
+        {user.email ? (
+          <Button small variant="quiet" label="Use another account" onPress={signOut} />
+        ) : (
+          <NotNew />
+        )}
       </Stack>
+    </>
+  );
+}
+
+/** A number on a profile doesn't sign in to it, and so has just opened a second, empty account. */
+function NotNew() {
+  const [isAsking, setAsking] = useState(false);
+  async function startAgain() {
+    // Another device may have begun to use this account since.
+    if (!(await api(getMe)).name) await api(deleteMe);
+    signOut();
+  }
+  return (
+    <>
+      <Button
+        small
+        variant="quiet"
+        label="I already have an account"
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        open={isAsking}
+        onClose={() => setAsking(false)}
+        title="Sign in as you did before"
+        message="We close this new, empty account. Once you are in your own, add this way in Profile, under Ways to sign in."
+        confirmLabel="Start again"
+        onConfirm={startAgain}
+      />
     </>
   );
 }

@@ -1,8 +1,9 @@
+import { kindOf } from "@amrai/core/contract/sign-in-ways";
 import { useEffect } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { forgetWaitingHeart } from "../../shared/wishlist/use-wishlist";
+import { AddressStep } from "./address-step";
 import { CodeStep } from "./code-step";
-import { EmailStep } from "./email-step";
 import { FirstProfileStep } from "./first-profile-step";
 import { useSignIn } from "./use-sign-in";
 import { WelcomeFrame } from "./welcome-frame";
@@ -20,15 +21,16 @@ export function SignInScreen() {
     );
   }
   if (flow.codeSentTo) {
+    const label = kindOf(flow.codeSentTo) === "email" ? "Change email" : "Change number";
     return (
-      <WelcomeFrame exit={{ label: "Change email", onPress: flow.startOver }}>
-        <CodeStep flow={flow} email={flow.codeSentTo} />
+      <WelcomeFrame exit={{ label, onPress: flow.startOver }}>
+        <CodeStep flow={flow} address={flow.codeSentTo} />
       </WelcomeFrame>
     );
   }
   return (
     <WelcomeFrame exit={{ label: "Browse first", onPress: nav.back }}>
-      <EmailStep flow={flow} />
+      <AddressStep flow={flow} />
     </WelcomeFrame>
   );
 }

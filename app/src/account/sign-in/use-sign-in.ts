@@ -1,21 +1,30 @@
 import { forEveryone } from "@amrai/core/agreements";
-import { createGoogleSession, createSession, sendEmailCode } from "@amrai/core/contract/accounts";
+import * as accounts from "@amrai/core/contract/accounts";
 import type { Session } from "@amrai/core/contract/accounts";
+import { kindOf } from "@amrai/core/contract/sign-in-ways";
 import { useState } from "react";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
+import type { AppleGrant } from "../../device/services";
 import { accept } from "../../shared/agreements/use-agreements";
 import { useDeviceKey } from "../../shared/use-device-key";
 import { useSentCode } from "../../shared/codes/use-sent-code";
 
 export type SignInFlow = ReturnType<typeof useSignIn>;
 
+/** A Google or Apple account that joins one of ours once our emailed code is entered. */
+interface Linking {
+  provider: "google" | "apple";
+  enterCode: (code: string) => Promise<void>;
+}
+
 export function useSignIn() {
   const user = useUser();
   const deviceKey = useDeviceKey();
   const [codeSentTo, setSentTo] = useSentCode("sign-in");
-  const [lastEmail, setLastEmail] = useState("");
-  const [google, setGoogle] = useState<{ idToken: string; name: string | null }>();
+  const [lastAddress, setLastAddress] = useState("");
+  const [givenName, setGivenName] = useState("");
+  const [linking, setLinking] = useState<Linking>();
 
   function finish(session: Session) {
     signIn(session);
@@ -24,38 +33,64 @@ export function useSignIn() {
     setSentTo(undefined);
   }
 
-  async function sendCode(email: string) {
-    await api(sendEmailCode, { body: { email, deviceKey } });
-    setSentTo(email);
+  async function sendCode(to: string) {
+    if (kindOf(to) === "email")
+      await api(accounts.sendEmailCode, { body: { email: to, deviceKey } });
+    else await api(accounts.sendMobileCode, { body: { mobile: to, deviceKey } });
+    setSentTo(to);
+  }
+
+  function redeem(to: string, code: string) {
+    return kindOf(to) === "email"
+      ? api(accounts.createSession, { body: { email: to, code, deviceKey } })
+      : api(accounts.createMobileSession, { body: { mobile: to, code, deviceKey } });
   }
 
   async function withGoogle(idToken: string, code?: string) {
-    const { email, name, session } = await api(createGoogleSession, {
+    const { email, name, session } = await api(accounts.createGoogleSession, {
       body: { idToken, code, deviceKey },
     });
-    setGoogle({ idToken, name });
+    setGivenName(name ?? "");
+    if (session) return finish(session);
+    setLinking({ provider: "google", enterCode: (entered) => withGoogle(idToken, entered) });
+    setSentTo(email);
+  }
+
+  async function withApple({ authorizationCode, name }: AppleGrant) {
+    // Kept before anything can fail, since Apple won't give it a second time.
+    if (name) setGivenName(name);
+    const { session, link } = await api(accounts.createAppleSession, {
+      body: { authorizationCode, deviceKey },
+    });
     if (session) finish(session);
-    else setSentTo(email);
+    if (!link) return;
+    const { email, ticket } = link;
+    const enterCode = async (code: string) =>
+      finish(await api(accounts.linkAppleSession, { body: { ticket, code, deviceKey } }));
+    setLinking({ provider: "apple", enterCode });
+    setSentTo(email);
   }
 
   return {
     /** Signed in, but yet to give a name. */
-    newcomer: user && { ...user, name: google?.name ?? "" },
+    newcomer: user && { ...user, name: givenName },
     codeSentTo,
-    lastEmail,
-    isLinkingGoogle: google !== undefined,
+    lastAddress,
+    linking: linking?.provider,
     sendCode,
     withGoogle,
-    withEmail: (email: string) => {
-      setGoogle(undefined);
-      return sendCode(email);
+    withApple,
+    withAddress: (address: string) => {
+      setLinking(undefined);
+      setGivenName("");
+      return sendCode(address);
     },
-    enterCode: async (email: string, code: string) => {
-      if (google) await withGoogle(google.idToken, code);
-      else finish(await api(createSession, { body: { email, code, deviceKey } }));
+    enterCode: async (address: string, code: string) => {
+      if (linking) await linking.enterCode(code);
+      else finish(await redeem(address, code));
     },
     startOver: () => {
-      setLastEmail(codeSentTo ?? "");
+      setLastAddress(codeSentTo ?? "");
       setSentTo(undefined);
     },
   };

@@ -19,7 +19,7 @@ export async function payForHold(sheet: PaymentSheet, hold: Booking): Promise<Bo
     amount: hold.total,
     description: `${hold.propertyName}, ${describeDates(hold)}`,
     timeoutSeconds: Math.max(1, Math.floor((Date.parse(expiresAt) - serverNow().getTime()) / 1000)),
-    payer: { name: user.name, email: user.email, phone: hold.contactPhone ?? "" },
+    payer: { name: user.name, email: user.email ?? "", phone: hold.contactPhone ?? "" },
   };
   const result = await reopeningAt(`/trips/${id}`, () => sheet.open(order));
   const ending: SheetEnding =

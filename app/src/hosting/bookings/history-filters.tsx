@@ -1,5 +1,6 @@
 import type { HistoryTab } from "@amrai/core/contract/earnings";
 import { useEffect } from "react";
+import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
 import { ChipChoice } from "../../ui/chips";
 import { choicesOf } from "../../ui/choice";
@@ -18,6 +19,7 @@ interface HistoryFiltersProps {
 export function HistoryFilters({ tab, propertyId, payout }: HistoryFiltersProps) {
   const nav = useNav();
   const properties = useEveryProperty();
+  const isOwner = useUser()?.roles.includes("owner");
   const choose = (filter: string) => (value: string) =>
     nav.setParams({ [filter]: value || undefined });
   return (
@@ -30,7 +32,7 @@ export function HistoryFilters({ tab, propertyId, payout }: HistoryFiltersProps)
           onChange={choose("propertyId")}
         />
       )}
-      {tab !== "upcoming" && (
+      {tab !== "upcoming" && isOwner && (
         <ChipChoice
           label="Payout"
           options={payoutChoices}

@@ -14,6 +14,7 @@ import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { space, useIsWide } from "../../ui/theme";
 import { useKyc } from "../kyc/queries";
+import { ArrivingToday } from "./arriving-today";
 import { Earnings } from "./earnings";
 import { WaitingRequests } from "../bookings/waiting-requests";
 
@@ -23,12 +24,18 @@ const kycNotes = {
   rejected: "Payouts wait until you correct it",
 };
 
-export function BusinessSummary({ dashboard }: { dashboard: Dashboard }) {
+export function BusinessSummary({
+  dashboard,
+  isOwner,
+}: {
+  dashboard: Dashboard;
+  isOwner: boolean;
+}) {
   const isWide = useIsWide();
-  const earnings = <Earnings dashboard={dashboard} />;
+  const earnings = isOwner && <Earnings dashboard={dashboard} />;
   return (
     <Row gap={5} align="flex-start">
-      {isWide && <Stack style={{ flex: 2 }}>{earnings}</Stack>}
+      {isWide && earnings && <Stack style={{ flex: 2 }}>{earnings}</Stack>}
       <Stack flex gap={3}>
         <WaitingRequests count={dashboard.pendingRequests} />
         {dashboard.failedPayouts > 0 && <FailedPayouts {...dashboard} />}
@@ -37,8 +44,9 @@ export function BusinessSummary({ dashboard }: { dashboard: Dashboard }) {
         ))}
         {dashboard.heldPayouts > 0 && <HeldPayouts {...dashboard} />}
         {dashboard.debt > 0 && <Debt {...dashboard} />}
+        <ArrivingToday />
         {!isWide && earnings}
-        <MoneyLinks />
+        {isOwner && <MoneyLinks />}
       </Stack>
     </Row>
   );

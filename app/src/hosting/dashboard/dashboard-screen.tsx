@@ -82,14 +82,15 @@ function Welcome() {
 function Overview({ listings }: { listings: readonly ListingRow[] }) {
   const nav = useNav();
   const dashboard = useDashboard();
+  const owned = listings.filter(({ role = "owner" }) => role === "owner");
   const hasSubmitted = listings.some(({ status }) => status !== "draft");
   return (
     <Stack gap={5}>
       <AgreementPrompt about={["hostTerms"]} />
-      <NextStep listings={listings} />
+      {owned.length > 0 && <NextStep listings={owned} />}
       {hasSubmitted && (
         <QueryView query={dashboard}>
-          {(loaded) => <BusinessSummary dashboard={loaded} />}
+          {(loaded) => <BusinessSummary dashboard={loaded} isOwner={owned.length > 0} />}
         </QueryView>
       )}
       <Row justify="space-between">
@@ -119,6 +120,7 @@ function ListingCard({ listing }: { listing: ListingRow }) {
       >
         <Row gap={2} wrap>
           <ListingStatusPill status={listing.status} />
+          {listing.role === "co_host" && <Pill label="You co-host" />}
           {unsent > 0 && <Pill tone="warning" label={`${counted(unsent, "photo")} not uploaded`} />}
           {listing.ratingCount > 0 && (
             <Rating average={listing.ratingAvg} count={listing.ratingCount} />

@@ -18,13 +18,15 @@ import { Text } from "../../ui/text";
 import { radius } from "../../ui/theme";
 import { DeleteDraft, PauseListing, ResumeListing } from "./listing-actions";
 import { CelebrationLinks, StepLinks } from "./listing-links";
-import { useListing } from "./queries";
+import { useIsCoHost, useListing } from "./queries";
 import { SubmitListing } from "./submit-listing";
+import { TeamLink } from "./team-link";
 import { titleOf } from "./title";
 import { useProgress } from "./use-progress";
 
 export function ListingScreen({ id }: { id: string }) {
   const query = useListing(id);
+  const isOwner = !useIsCoHost(id);
   return (
     <QueryScreen query={query} title="Your listing">
       {(listing) => (
@@ -32,8 +34,9 @@ export function ListingScreen({ id }: { id: string }) {
           <Summary listing={listing} />
           <StepLinks listing={listing} />
           <CelebrationLinks listing={listing} />
+          {isOwner && <TeamLink id={id} />}
           {listing.status === "approved" && <PauseListing id={id} />}
-          {listing.status === "draft" && <DeleteDraft id={id} />}
+          {isOwner && listing.status === "draft" && <DeleteDraft id={id} />}
         </Screen>
       )}
     </QueryScreen>

@@ -8,7 +8,7 @@ import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { useKyc } from "../kyc/queries";
-import { showListing } from "./queries";
+import { showListing, useIsCoHost } from "./queries";
 import { useProgress } from "./use-progress";
 
 export function SubmitListing({ listing }: { listing: Listing }) {
@@ -16,6 +16,7 @@ export function SubmitListing({ listing }: { listing: Listing }) {
   const nav = useNav();
   const submit = useApiMutation(submitListing, { onSuccess: showListing });
   const isKycPending = useKyc().data?.kyc?.status === "pending";
+  const isOwner = !useIsCoHost(id);
   const [needsKyc, setNeedsKyc] = useState(false);
 
   const step = useProgress(listing).nextStep;
@@ -23,7 +24,7 @@ export function SubmitListing({ listing }: { listing: Listing }) {
     return <Button label="Continue setup" onPress={() => nav.go("ListingStep", { id, step })} />;
 
   const onError = ({ code, message }: ApiError) =>
-    code === "kyc_required" ? setNeedsKyc(true) : toast.error(message);
+    code === "kyc_required" && isOwner ? setNeedsKyc(true) : toast.error(message);
   return (
     <>
       <Button

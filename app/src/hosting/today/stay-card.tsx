@@ -2,18 +2,22 @@ import type { DiaryStay } from "@amrai/core/contract/diary";
 import { daysBetween, timeInIndia } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
+import { occasionNames } from "@amrai/core/occasions";
 import { counted, formatTime } from "@amrai/core/wording";
 import Phone from "lucide-react-native/icons/phone";
 import { useNav } from "../../navigation/use-nav";
+import { tickNames } from "../../shared/booking/tick-names";
 import { Avatar } from "../../ui/avatar";
 import { IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { formatDay } from "../../ui/dates";
+import { Pill } from "../../ui/pill";
 import { openOutside } from "../../ui/share";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { Touchable } from "../../ui/touchable";
 import { OwnBookingPill } from "../own-bookings/own-booking-pill";
+import { toPrepare } from "./to-prepare";
 
 export type Group = keyof typeof facts;
 
@@ -33,6 +37,7 @@ const facts = {
 export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
   const nav = useNav();
   const { id, guestName, guestPhone } = stay;
+  const lastTick = stay.ticks?.at(-1);
   return (
     <Card padding={3}>
       <Row gap={1}>
@@ -56,6 +61,8 @@ export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
               >
                 {facts[group](stay).join(" · ")}
               </Text>
+              {group === "arrivals" && <Preparations stay={stay} />}
+              {lastTick && <Pill tone="success" label={tickNames[lastTick.tick]} />}
               {group === "arrivals" && stay.kind === "own" && <OwnBookingPill />}
             </Stack>
           </Row>
@@ -71,4 +78,14 @@ export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
       </Row>
     </Card>
   );
+}
+
+function Preparations({ stay }: { stay: DiaryStay }) {
+  const { occasion, deposit = 0 } = stay;
+  const parts = [
+    ...(occasion ? [occasionNames[occasion]] : []),
+    ...toPrepare(stay),
+    ...(deposit > 0 ? [`${formatRupees(deposit)} deposit`] : []),
+  ];
+  return parts.length > 0 && <Text variant="small">{parts.join(" · ")}</Text>;
 }

@@ -15,6 +15,8 @@ const clear = "#FFFFFF00";
 
 interface CodeFieldProps {
   label: string;
+  /** False for the second of two on a screen. */
+  autoFocus?: boolean;
   onComplete?: () => unknown;
 }
 
@@ -53,7 +55,7 @@ export function CodeField<Values extends FieldValues>(props: FieldOf<Values> & C
           aria-invalid={error !== undefined}
           inputMode="numeric"
           autoComplete="one-time-code"
-          autoFocus
+          autoFocus={props.autoFocus ?? true}
           caretHidden
           selectionColor={clear}
           value={code}

@@ -1,4 +1,5 @@
 import { createVerifier } from "fast-jwt";
+import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import type { Authenticate } from "../../platform/http/bind-endpoint";
 import { statement } from "../../platform/statement";
@@ -33,5 +34,7 @@ const findViewer = statement<{ signInId: string; now: Date }>()((db, arg) =>
     .select(["users.id", "users.authSubject", "users.roles", "signIns.id as signInId"])
     .where("signIns.id", "=", arg("signInId"))
     .where("signIns.expiresAt", ">", arg("now"))
-    .where("users.deletedAt", "is", null),
+    .where("users.deletedAt", "is", null)
+    // A device that signed in by text before its owner joined the staff must sign in again.
+    .where(sql<boolean>`(way <> 'mobile' or 'reviewer' <> all(roles))`),
 );

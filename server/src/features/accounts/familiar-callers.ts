@@ -16,9 +16,9 @@ const deviceDays = 400;
 export const idOf = ({ client, deviceKey }: Caller) =>
   deviceKey ? `device:${deviceKey}` : `network:${client}`;
 
-/** Anyone can make up device keys, so one counts only once it has signed in to this email. */
-export async function claimantOf(deps: Deps, email: string, caller: Caller): Promise<Claimant> {
-  for (const { key, id } of marksOf(deps, email, caller)) {
+/** Anyone can make up device keys, so one counts only once it has signed in to this email or mobile. */
+export async function claimantOf(deps: Deps, address: string, caller: Caller): Promise<Claimant> {
+  for (const { key, id } of marksOf(deps, address, caller)) {
     const known = deps.db.selectFrom("familiarCallers").select("key").where("key", "=", key);
     if (await known.executeTakeFirst()) return { id, isFamiliar: true };
   }
@@ -32,19 +32,22 @@ export async function claimantOf(deps: Deps, email: string, caller: Caller): Pro
 export async function rememberCaller(
   tx: Tx,
   deps: Deps,
-  user: { id: string; email: string },
+  userId: string,
+  address: string,
   caller: Caller,
 ) {
-  const rows = marksOf(deps, user.email, caller).map(({ key, days }) => ({
+  const rows = marksOf(deps, address, caller).map(({ key, days }) => ({
     key,
-    userId: user.id,
+    userId,
     expiresAt: after(deps.clock.now(), days * dayMs),
   }));
   await tx
     .insertInto("familiarCallers")
     .values(rows)
     .onConflict((clash) =>
-      clash.column("key").doUpdateSet((eb) => ({ expiresAt: eb.ref("excluded.expiresAt") })),
+      clash
+        .column("key")
+        .doUpdateSet((eb) => ({ userId, expiresAt: eb.ref("excluded.expiresAt") })),
     )
     .execute();
 }
@@ -52,8 +55,8 @@ export async function rememberCaller(
 export const forgetOldCallers = ({ db, clock }: Deps) =>
   db.deleteFrom("familiarCallers").where("expiresAt", "<=", clock.now()).execute();
 
-function marksOf({ vault }: Deps, email: string, caller: Caller) {
+function marksOf({ vault }: Deps, address: string, caller: Caller) {
   const network = { id: idOf({ client: caller.client }), days: networkDays };
   const marks = caller.deviceKey ? [{ id: idOf(caller), days: deviceDays }, network] : [network];
-  return marks.map((mark) => ({ ...mark, key: vault.fingerprint(`caller:${email}:${mark.id}`) }));
+  return marks.map((mark) => ({ ...mark, key: vault.fingerprint(`caller:${address}:${mark.id}`) }));
 }

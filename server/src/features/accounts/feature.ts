@@ -1,21 +1,36 @@
 import * as api from "@amrai/core/contract/accounts";
+import * as ways from "@amrai/core/contract/sign-in-ways";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { addAddress, addWay, listWays, removeWay, sendAddressCode } from "./change-ways";
 import { registerDevice } from "./devices";
-import { sendFreshCode, sendSignInCode } from "./email-codes";
+import { sendFreshCode } from "./email-codes";
 import { forgetOldCallers } from "./familiar-callers";
 import { clearExpiredCodes } from "./one-time-codes";
 import { confirmPhone, sendPhoneCode } from "./phone-confirmation";
 import { readProfile, saveProfile } from "./profile";
-import { clearExpiredSignIns, signInWithCode, signOut } from "./sessions";
-import { signInWithGoogle } from "./sign-in-with-google";
+import { resealAppleTokens, revokeAppleToken } from "./revoke-apple-token";
+import { clearExpiredSignIns, signOut } from "./sessions";
+import { sendSignInCode, signInWithCode } from "./sign-in-codes";
+import { linkApple, proveApple, signInWithApple } from "./sign-in-with-apple";
+import { askGoogle, signInWithGoogle } from "./sign-in-with-google";
 
 export const accounts: Feature = {
   routes: [
     serve(api.sendEmailCode, (deps, { body: { email, deviceKey }, client }) =>
       sendSignInCode(deps, email, { client, deviceKey }),
     ),
-    serve(api.createSession, signInWithCode),
+    serve(api.sendMobileCode, (deps, { body: { mobile, deviceKey }, client }) =>
+      sendSignInCode(deps, mobile, { client, deviceKey }),
+    ),
+    serve(api.createSession, (deps, { body: { email, code, deviceKey }, client }) =>
+      signInWithCode(deps, email, code, { client, deviceKey }),
+    ),
+    serve(api.createMobileSession, (deps, { body: { mobile, code, deviceKey }, client }) =>
+      signInWithCode(deps, mobile, code, { client, deviceKey }),
+    ),
+    serve(api.createAppleSession, signInWithApple),
+    serve(api.linkAppleSession, linkApple),
     serve(api.createGoogleSession, signInWithGoogle),
     serve(api.endSession, ({ db }, { viewer }) => signOut(db, viewer.signInId)),
     serve(api.getMe, ({ db }, { viewer }) => readProfile(db, viewer.id)),
@@ -26,6 +41,19 @@ export const accounts: Feature = {
     serve(api.sendFreshCode, (deps, { viewer, client }) => sendFreshCode(deps, viewer.id, client)),
     serve(api.sendPhoneCode, (deps, { viewer, client }) => sendPhoneCode(deps, viewer.id, client)),
     serve(api.confirmPhone, (deps, { viewer, body }) => confirmPhone(deps, viewer.id, body.code)),
+
+    serve(ways.listSignInWays, ({ db }, { viewer }) => listWays(db, viewer.id)),
+    serve(ways.sendAddressCode, sendAddressCode),
+    serve(ways.addAddress, addAddress),
+    serve(ways.addGoogle, async (deps, { viewer, body }) =>
+      addWay(deps, viewer, (await askGoogle(deps, body.idToken)).way),
+    ),
+    serve(ways.addApple, async (deps, { viewer, body }) =>
+      addWay(deps, viewer, await proveApple(deps, body.authorizationCode)),
+    ),
+    serve(ways.removeSignInWay, removeWay),
   ],
+  jobs: [revokeAppleToken],
+  reseal: resealAppleTokens,
   sweeps: { clearExpiredCodes, clearExpiredSignIns, forgetOldCallers },
 };

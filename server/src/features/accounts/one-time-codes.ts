@@ -3,13 +3,13 @@ import { codeMinutes } from "@amrai/core/contract/accounts";
 import { after, minuteMs } from "@amrai/core/dates";
 import { counted } from "@amrai/core/wording";
 import type { Deps } from "../../platform/deps";
-import { invalid, unavailable } from "../../platform/errors";
+import { invalid, Refusal, unavailable } from "../../platform/errors";
 
 const triesPerCode = 5;
 
 /** What a code proves. One that was sent for another purpose or address is refused. */
 export interface Claim {
-  purpose: "sign_in" | "bank_details" | "phone";
+  purpose: "sign_in" | "bank_details" | "phone" | "new_address" | "old_email";
   address: string;
   /** Who asks for the code, or enters it. */
   by: string;
@@ -31,28 +31,42 @@ export async function issueCode(
     triesByOthers: 0,
     expiresAt: after(deps.clock.now(), codeMinutes * minuteMs),
   };
+  // First, so that a code which could not be sent does not replace one that was.
+  await deliver(code).catch((err: unknown) => {
+    if (err instanceof Refusal) throw err;
+    deps.log.error({ err }, "A code could not be sent");
+    throw unavailable("We couldn't send the code. Try again.");
+  });
   await deps.db
     .insertInto("oneTimeCodes")
     .values(row)
     .onConflict((clash) => clash.columns(["key", "askedBy"]).doUpdateSet(row))
     .execute();
-  await deliver(code).catch((err: unknown) => {
-    deps.log.error({ err }, "A code could not be sent");
-    throw unavailable("We couldn't send the code. Try again.");
-  });
+}
+
+interface Redemption {
+  /** The request's field that held the code. */
+  field?: string;
+  /** A right code stays usable, for a request that has another code still to check. */
+  keep?: boolean;
 }
 
 /** Uses the code up, or refuses. Call it outside a transaction, so that a wrong try still counts. */
-export async function redeemCode(deps: Deps, claim: Claim, code: string) {
-  const tried = await tryCode(deps, claim, code);
-  if (!tried) throw invalid("code", "That code no longer works. Ask for a new one.");
+export async function redeemCode(
+  deps: Deps,
+  claim: Claim,
+  code: string,
+  { field = "code", keep = false }: Redemption = {},
+) {
+  const tried = await tryCode(deps, claim, code, keep);
+  if (!tried) throw invalid(field, "That code no longer works. Ask for a new one.");
   if (tried.isRight) return;
 
   const next =
     tried.triesLeft > 0
       ? `You have ${counted(tried.triesLeft, "try", "tries")} left.`
       : "Ask for a new one.";
-  throw invalid("code", `That isn't the code we sent. ${next}`);
+  throw invalid(field, `That isn't the code we sent. ${next}`);
 }
 
 export const clearExpiredCodes = ({ db, clock }: Deps) =>
@@ -62,7 +76,7 @@ export const clearExpiredCodes = ({ db, clock }: Deps) =>
  * A caller who asked for no code tries the newest, since a phone's network can change while its
  * owner reads their mail. Such tries are counted apart, so that a stranger's can't spoil the code.
  */
-function tryCode(deps: Deps, claim: Claim, code: string) {
+function tryCode(deps: Deps, claim: Claim, code: string, keep: boolean) {
   const { key, askedBy: caller, hash } = hashesOf(deps, claim, code);
   return deps.db.transaction().execute(async (tx) => {
     const live = await tx
@@ -81,6 +95,7 @@ function tryCode(deps: Deps, claim: Claim, code: string) {
     if (triesLeft < 0) return undefined;
 
     const isRight = live.hash === hash;
+    if (isRight && keep) return { isRight, triesLeft };
     const wrongTry = isOwn ? { triesLeft } : { triesByOthers: live.triesByOthers + 1 };
     await tx
       .updateTable("oneTimeCodes")

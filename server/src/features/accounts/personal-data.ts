@@ -1,6 +1,7 @@
 import type { PersonalData } from "../../platform/feature";
 import { forgetRepliesTo } from "../../platform/http/act-once";
 import { readProfile } from "./profile";
+import { detachWays, waysOf } from "./ways";
 
 /** How others see a person who has left, on the bookings that are kept. */
 const formerMember = "Former member";
@@ -14,12 +15,8 @@ export const accountsData: PersonalData = {
       .where("userId", "=", userId)
       .orderBy("createdAt")
       .execute();
-    const googleAccounts = await db
-      .selectFrom("googleIdentities")
-      .select("subject")
-      .where("userId", "=", userId)
-      .execute();
-    return { profile: await readProfile(db, userId), signedInDevices, googleAccounts };
+    const waysToSignIn = await waysOf(db, userId);
+    return { profile: await readProfile(db, userId), signedInDevices, waysToSignIn };
   },
   async erase(tx, userId, { clock }) {
     await tx
@@ -37,6 +34,6 @@ export const accountsData: PersonalData = {
     await forgetRepliesTo(tx, userId);
     await tx.deleteFrom("signIns").where("userId", "=", userId).execute();
     await tx.deleteFrom("familiarCallers").where("userId", "=", userId).execute();
-    await tx.deleteFrom("googleIdentities").where("userId", "=", userId).execute();
+    await detachWays(tx, userId);
   },
 };

@@ -1,3 +1,4 @@
+import type { InvitedRole } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { signedOut } from "../../platform/errors";
@@ -11,6 +12,9 @@ export const profileColumns = [
   "phoneConfirmed",
   "roles",
   "createdAt",
+  sql<InvitedRole[]>`array(select distinct role from members where user_id = users.id)`.as(
+    "teamRoles",
+  ),
 ] as const;
 
 export async function readProfile(db: Db, userId: string) {
@@ -37,14 +41,12 @@ export const changeProfile = (db: Db, userId: string) =>
     .updateTable("users")
     .where("id", "=", userId)
     .where("deletedAt", "is", null)
-    .returning(profileColumns)
-    .$narrowType<{ email: string }>();
+    .returning(profileColumns);
 
 const selectProfile = statement<{ userId: string }>()((db, arg) =>
   db
     .selectFrom("users")
     .select(profileColumns)
     .where("id", "=", arg("userId"))
-    .where("deletedAt", "is", null)
-    .$narrowType<{ email: string }>(),
+    .where("deletedAt", "is", null),
 );

@@ -1,40 +1,53 @@
-import type { createSession } from "@amrai/core/contract/accounts";
 import { after, dayMs } from "@amrai/core/dates";
 import { createSigner } from "fast-jwt";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import type { Call } from "../../platform/http/endpoint";
-import { redeemSignInCode } from "./email-codes";
+import { forbidden } from "../../platform/errors";
 import { rememberCaller } from "./familiar-callers";
 import type { Caller } from "./familiar-callers";
 import { profileColumns } from "./profile";
+import { accountFor, attachWay, lockHolderOf, wayAt } from "./ways";
+import type { Way } from "./ways";
 
 const sessionDays = 400;
 
-export async function signInWithCode(deps: Deps, { body, client }: Call<typeof createSession>) {
-  const { email, code, deviceKey } = body;
-  const caller = { client, deviceKey };
-  await redeemSignInCode(deps, email, code, caller);
-  return deps.db.transaction().execute((tx) => startSession(tx, deps, email, caller));
+/** Numbers are reissued, and whoever gets one next must not get the staff's desk with it. */
+export const notForStaff = () => forbidden("Staff can't sign in by text. Use your email.");
+
+/**
+ * Signs in by a Google or Apple account. One that is new to us joins or opens the account with
+ * `provenEmail`, and without that opens an account that has no email.
+ */
+export function signInLinked(deps: Deps, way: Way, provenEmail: string | null, caller: Caller) {
+  return deps.db.transaction().execute(async (tx) => {
+    const userId =
+      (await lockHolderOf(tx, way)) ??
+      (await accountFor(tx, provenEmail ? wayAt(provenEmail) : way, deps.clock.now()));
+    await attachWay(tx, userId, way);
+    return startSession(tx, deps, { userId, way, caller });
+  });
 }
 
-/** Signs a device in to the account with this proven email, which is opened if it is new. */
-export async function startSession(tx: Tx, deps: Deps, email: string, caller: Caller) {
+/** Signs a device in to a locked account. */
+export async function startSession(
+  tx: Tx,
+  deps: Deps,
+  { userId, way, caller }: { userId: string; way: Way; caller: Caller },
+) {
   const now = deps.clock.now();
   const { authSubject, ...user } = await tx
-    .insertInto("users")
-    .values({ email, createdAt: now })
-    // The update changes nothing, but returns the row and locks it against deletion.
-    .onConflict((clash) => clash.column("email").doUpdateSet({ deletedAt: null }))
-    .returning([...profileColumns, "authSubject"])
-    .$narrowType<{ email: string }>()
+    .selectFrom("users")
+    .select([...profileColumns, "authSubject"])
+    .where("id", "=", userId)
     .executeTakeFirstOrThrow();
+  if (way.kind === "mobile" && user.roles.includes("reviewer")) throw notForStaff();
   const signIn = await tx
     .insertInto("signIns")
-    .values({ userId: user.id, createdAt: now, expiresAt: after(now, sessionDays * dayMs) })
+    .values({ userId, way: way.kind, createdAt: now, expiresAt: after(now, sessionDays * dayMs) })
     .returning("id")
     .executeTakeFirstOrThrow();
-  await rememberCaller(tx, deps, user, caller);
+  const address = way.kind === "mobile" ? way.subject : user.email;
+  if (address) await rememberCaller(tx, deps, userId, address, caller);
 
   const sign = createSigner({ key: deps.settings.SESSION_SECRET, algorithm: "HS256" });
   return { token: sign({ sub: authSubject, sid: signIn.id }), user };

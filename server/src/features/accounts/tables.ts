@@ -1,4 +1,6 @@
 import type { Role } from "@amrai/core/contract/accounts";
+import type { WayKind } from "@amrai/core/contract/sign-in-ways";
+import type { IsoDate } from "@amrai/core/dates";
 import type { Generated } from "kysely";
 
 declare module "../../platform/database" {
@@ -7,7 +9,7 @@ declare module "../../platform/database" {
       id: Generated<string>;
       authSubject: Generated<string>;
       name: Generated<string>;
-      /** Null once the account is deleted. */
+      /** Where we write: a copy of their email among `signInWays`, if they have one. */
       email: string | null;
       phone: string | null;
       phoneConfirmed: Generated<boolean>;
@@ -18,11 +20,25 @@ declare module "../../platform/database" {
     signIns: {
       id: Generated<string>;
       userId: string;
+      /** How the device signed in. */
+      way: Generated<WayKind>;
       pushToken: string | null;
       createdAt: Date;
       expiresAt: Date;
     };
-    googleIdentities: { subject: string; userId: string };
+    signInWays: {
+      kind: WayKind;
+      /** The email, the number, or Google's or Apple's lasting id for the person. */
+      subject: string;
+      userId: string;
+      /** What the person knows it by. */
+      address: string | null;
+      /** Apple's refresh token, which is kept only so that it can be revoked. */
+      sealedToken: Buffer | null;
+    };
+    /** Tokens that Apple has yet to be told to revoke. */
+    appleRevocations: { id: Generated<string>; sealedToken: Buffer };
+    textCounts: { day: IsoDate; sent: Generated<number>; refused: Generated<number> };
     /** `key`, `askedBy` and `hash` are keyed hashes, so a row gives away no address and no code. */
     oneTimeCodes: {
       key: string;

@@ -35,6 +35,7 @@ import {
   lapseRequests,
   postponeBalances,
   remindOfArrivals,
+  remindOfRequests,
   remindOfBalances,
   shareOutCancelledStays,
 } from "./timed-rules";
@@ -79,6 +80,7 @@ export const bookings: Feature = {
     lapseBalances,
     remindOfBalances,
     remindOfArrivals,
+    remindOfRequests,
     completeStays,
     shareOutCancelledStays,
   },

@@ -15,8 +15,10 @@ import { notify } from "../notifications/notify";
 import { notifyTeam } from "../teams/notify-team";
 import type { TeamNotice } from "../teams/notify-team";
 import type { LockedBooking } from "./booking-rows";
+import { tellCaretakers } from "./tell-caretakers";
+import { textOfMove } from "./texts";
 
-interface Notice extends Pick<TeamNotice, "type" | "title" | "body" | "bill" | "earnings"> {
+interface Notice extends Pick<TeamNotice, "type" | "title" | "body" | "bill" | "sms" | "earnings"> {
   /** Who in the owner's team gets it: those who manage bookings, unless given. */
   to?: Permission;
   /** Reminders can be switched off, and are never emailed. */
@@ -65,7 +67,7 @@ export function balanceInWords(booking: LockedBooking, now: Date): string | unde
 type MovedBooking = LockedBooking & Record<"refund" | "ownerPayout", Paise>;
 
 export async function announceMove(tx: Tx, booking: MovedBooking, name: MoveName, now: Date) {
-  const { to, tells } = moves[name];
+  const { from, to, refund, tells } = moves[name];
   for (const party of tells) {
     const [title, body, earnings] = wording(booking, dateInIndia(now))[name]?.[party] ?? [];
     if (!title || !body) throw new Error(`${name} has no words for the ${party}.`);
@@ -75,11 +77,14 @@ export async function announceMove(tx: Tx, booking: MovedBooking, name: MoveName
       title,
       body: balance ? `${body} ${balance}` : body,
       earnings,
+      sms: textOfMove(booking, name, party, now),
       bill: to === "confirmed" || to === "requested" ? billInMail(booking, now) : undefined,
       reminder: to === "completed",
     };
     await tell(tx, booking, party, notice, now);
   }
+  if (to === "confirmed") await tellCaretakers(tx, booking, "guests_coming", now);
+  if (from === "confirmed" && refund) await tellCaretakers(tx, booking, "guests_not_coming", now);
 }
 
 type Words = [title: string, body: string, earnings?: string];

@@ -34,6 +34,13 @@ export const bookingsData: PersonalData = {
         })
         .orderBy("createdAt")
         .execute(),
+      answersAsHost: await db
+        .selectFrom("bookingMoves")
+        .select(["bookingId", "move", "reason", "madeAt"])
+        .where("actorId", "=", userId)
+        .where("move", "in", ["accept", "reject", "ownerCancel"])
+        .orderBy("madeAt")
+        .execute(),
       payments: await db
         .selectFrom("payments")
         .select(["id", "bookingId", "amount", "refunded", "method", "capturedAt"])
@@ -90,7 +97,7 @@ export const bookingsData: PersonalData = {
       .updateTable("bookingMoves")
       .set({ reason: null })
       .where("move", "in", ["reject", "ownerCancel", "staffDecline", "staffCancel"])
-      .where((eb) => eb("bookingId", "=", eb.fn.any(eb.val(ids))))
+      .where((eb) => eb("bookingId", "=", eb.fn.any(eb.val(ids))).or("actorId", "=", userId))
       .execute();
   },
 };

@@ -47,9 +47,11 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
     paymentKeyId: payments.keyId,
     arrival: arrivalOf(row, now),
     actions: actionsOf(row, now),
-    timeline: row.moves.map(({ move, reason, madeAt }) => ({
+    timeline: row.moves.map(({ move, reason, madeAt, actorId: id, actorName: name }) => ({
       move,
       reason,
+      // Only a host's reply declares it, so it reaches no guest.
+      actor: moves[move].by === "owner" && id && name ? { id, name } : undefined,
       status: moves[move].to,
       at: new Date(madeAt),
     })),
@@ -154,7 +156,8 @@ const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
       jsonArrayFrom(
         eb
           .selectFrom("bookingMoves as m")
-          .select(["m.move", "m.reason", "m.madeAt"])
+          .leftJoin("users as actor", "actor.id", "m.actorId")
+          .select(["m.move", "m.reason", "m.madeAt", "m.actorId", "actor.name as actorName"])
           .whereRef("m.bookingId", "=", "bookings.id")
           .orderBy("m.id"),
       ).as("moves"),

@@ -71,6 +71,8 @@ declare module "../../platform/database" {
       balanceReminderAt: Date | null;
       cancelledBy: Party | "staff" | null;
       reminded: Generated<boolean>;
+      /** That its request is about to expire. */
+      hostsReminded: Generated<boolean>;
       /** When what was kept of a cancelled stay is due to be shared out. */
       earnsAt: Date | null;
       /** When the money was shared between the owner and the platform. */

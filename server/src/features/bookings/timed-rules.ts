@@ -18,6 +18,8 @@ import { makeMove } from "./make-move";
 import { balanceInWords, billInMail, stayInWords, tell } from "./notices";
 import { askedUpTo, paymentsAreDown } from "./poll-payments";
 import { shareOut } from "./share-out";
+import { tellCaretakers } from "./tell-caretakers";
+import { textAbout } from "./texts";
 
 /** Reminders go out from this hour on the day before arrival. */
 const reminderHour = 9;
@@ -31,6 +33,24 @@ export const lapseHolds = timedRule(
 export const lapseRequests = timedRule(
   (now) => sql`status = 'requested' and expires_at <= ${now}`,
   lapseIfDue,
+);
+
+/** Four hours before a request ends, or halfway through one that is shorter than eight. */
+export const remindOfRequests = timedRule(
+  (now) => sql`status = 'requested' and not hosts_reminded and expires_at > ${now}
+    and expires_at - least(interval '4 hours', (expires_at - sold_at) / 2) <= ${now}`,
+  async (tx, booking, now) => {
+    await updateBooking(tx, booking.id, { hostsReminded: true });
+    const today = dateInIndia(now);
+    const deadline = formatInstant(booking.expiresAt ?? now, today);
+    const reminder = {
+      type: "request_expiring",
+      title: "A request is about to expire",
+      body: `${stayInWords(booking, today)}. Answer by ${deadline}, or the guest is refunded.`,
+      sms: textAbout(booking, "request_expiring", now),
+    };
+    await tell(tx, booking, "owner", reminder, now);
+  },
 );
 
 export const lapseChanges = timedRule(
@@ -73,6 +93,7 @@ export const remindOfBalances = timedRule(
       title: "Your balance is due soon",
       body: [`${stayInWords(booking, dateInIndia(now))}.`, balanceInWords(booking, now)].join(" "),
       bill: billInMail(booking, now),
+      sms: textAbout(booking, "balance_due", now),
     };
     await tell(tx, booking, "guest", reminder, now);
   },
@@ -105,6 +126,7 @@ async function remind(tx: Tx, booking: LockedBooking, now: Date) {
   );
   const title = `${counted(booking.guests, "guest")} arriving soon`;
   await tell(tx, booking, "owner", { ...reminder, title, body: `${arrival}.` }, now);
+  await tellCaretakers(tx, booking, "arrival_reminder", now);
 }
 
 /** Acts on each booking that is due, and asks again under its lock, since another process may have been first. */

@@ -1,32 +1,45 @@
-import type { DiaryStay } from "@amrai/core/contract/diary";
+import type { Line } from "@amrai/core/bill-lines";
+import type { DiaryStay, getToday } from "@amrai/core/contract/diary";
+import type { RequestOf } from "@amrai/core/contract/route";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { sum } from "@amrai/core/money";
 import { maxNights } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
+import { caretakerDaysAhead, may } from "@amrai/core/team";
+import type { TeamRole } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { statement } from "../../platform/statement";
 import { maxOwnNights } from "../own-bookings/save-own-booking";
+import { ticksOf } from "../teams/ticks-of";
+import { inReach, reachOf } from "../teams/who-may";
 
 /** Several stays a day at each of hundreds of properties. */
 const maxStays = 2000;
 
+type Row = Omit<DiaryStay, keyof Period | "addOns"> &
+  Period & { role: TeamRole; addOns: Extract<Line, { kind: "add_on" }>[] };
+
 export async function readToday(
   { db, clock }: Deps,
-  ownerId: string,
-  date = dateInIndia(clock.now()),
+  userId: string,
+  query: RequestOf<typeof getToday>["query"],
 ) {
+  const now = clock.now();
+  const { date = dateInIndia(now), ahead = false } = query;
+  const daysAhead = ahead ? caretakerDaysAhead : 0;
   const midnight = (days: number) => instantAt(addDays(date, days), "00:00");
   const latestFirst = await selectStays(db, {
-    ownerId,
+    userId,
     date,
-    dayEnd: midnight(1),
+    lastDate: addDays(date, daysAhead),
+    end: midnight(daysAhead + 1),
     earliestBooked: midnight(-maxNights),
     earliestOwn: midnight(-maxOwnNights),
   });
-  const stays = latestFirst.reverse();
-  const balances = stays.filter((stay) => stay.balanceDue > 0);
+  const stays = latestFirst.reverse().flatMap((row) => asSeenInRole(row, now) ?? []);
+  const balances = stays.filter((stay) => stay.balanceDue > 0 && stay.checkIn <= date);
   return {
     date,
     arrivals: stays.filter((stay) => stay.checkIn === date),
@@ -34,33 +47,57 @@ export async function readToday(
     staying: stays.filter((stay) => stay.checkIn < date && date < stay.checkOut),
     balances,
     balanceTotal: sum(balances.map((stay) => stay.balanceDue)),
+    coming: ahead ? stays.filter((stay) => stay.checkIn > date) : undefined,
   };
 }
 
+/** A caretaker's limits count from the real day, whatever date they ask about. */
+function asSeenInRole({ role, addOns, ...row }: Row, now: Date) {
+  const stay = {
+    ...row,
+    addOns: addOns.map(({ name, per, heads }) => ({
+      name,
+      heads: per === "booking" ? null : heads,
+    })),
+  };
+  if (may(role, "manage_bookings")) return stay;
+  const today = dateInIndia(now);
+  if (stay.checkOut < today || stay.checkIn > addDays(today, caretakerDaysAhead)) return undefined;
+  const mayCall = addDays(stay.checkIn, -1) <= today && now < stay.endsAt;
+  return mayCall ? stay : { ...stay, guestPhone: null };
+}
+
 const selectStays = statement<{
-  ownerId: string;
+  userId: string;
   date: IsoDate;
-  dayEnd: Date;
+  lastDate: IsoDate;
+  end: Date;
   earliestBooked: Date;
   earliestOwn: Date;
 }>()(
-  (_, arg) => sql<Omit<DiaryStay, keyof Period> & Period>`
-    select stay.id, kind, p.name as property_name, guest_name, guest_phone, guests, slot_name,
-           check_in, check_out, starts_at, ends_at, balance_due
-    from (
+  (_, arg) => sql<Row>`
+    select stay.id, kind, p.name as property_name, guest_name, guest_phone, guests, visitors,
+           slot_name, check_in, check_out, starts_at, ends_at, balance_due, occasion, deposit,
+           stay.add_ons, reach.role, ${ticksOf(sql`stay.id`)} as ticks
+    from ${reachOf(arg("userId"), "receive_guests")}, lateral (
       select b.id, 'booked' as kind, property_id, guest.name as guest_name,
-             contact_phone as guest_phone, guests + visitors as guests, slot_name,
-             check_in, check_out, starts_at, ends_at, 0 as balance_due
+             contact_phone as guest_phone, guests + visitors as guests, visitors, slot_name,
+             check_in, check_out, starts_at, ends_at, 0 as balance_due, occasion,
+             coalesce((party_rules ->> 'deposit')::integer, 0) as deposit,
+             (select jsonb_path_query_array(lines, '$[*] ? (@.kind == "add_on")')
+              from bill_revisions where booking_id = b.id and revision = b.revision) as add_ons
       from bookings b join users guest on guest.id = b.guest_id
-      where owner_id = ${arg("ownerId")} and sold_at is not null
+      where ${inReach} and sold_at is not null
         and b.status in ('confirmed', 'completed') and check_out >= ${arg("date")}
-        and starts_at >= ${arg("earliestBooked")} and starts_at < ${arg("dayEnd")}
+        and starts_at >= ${arg("earliestBooked")} and starts_at < ${arg("end")}
       union all
-      select id, 'own', property_id, guest_name, guest_phone, null, slot_name,
-             check_in, check_out, starts_at, ends_at, balance_due
+      select id, 'own', property_id, guest_name, guest_phone, null, 0, slot_name,
+             check_in, check_out, starts_at, ends_at, balance_due, null, 0, '[]'
       from own_bookings
-      where owner_id = ${arg("ownerId")} and status = 'confirmed' and check_in <= ${arg("date")}
+      where ${inReach} and status = 'confirmed' and check_in <= ${arg("lastDate")}
         and (balance_due > 0 or starts_at >= ${arg("earliestOwn")} and check_out >= ${arg("date")})
+      -- Keeps the planner from merging this with the outer query, and so on the owner's indexes.
+      offset 0
     ) as stay
     join properties p on p.id = stay.property_id
     order by starts_at desc, p.name desc, stay.id

@@ -2,15 +2,16 @@ import type { HistoryRow, HistoryTab, listHostBookings } from "@amrai/core/contr
 import type { RequestOf } from "@amrai/core/contract/route";
 import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { may } from "@amrai/core/team";
+import type { TeamRole } from "@amrai/core/team";
 import { sql } from "kysely";
-import type { Expression } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { Order, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { isBookingsOwn } from "../payouts/payout-rows";
-import { whoMay } from "../teams/who-may";
 import { isPayoutHeld } from "../payouts/stops";
+import { inReach, reachOf } from "../teams/who-may";
 
 type Filters = RequestOf<typeof listHostBookings>["query"];
 type Args = Filters & PageStart & { userId: string; today: IsoDate };
@@ -20,7 +21,9 @@ export async function historyOf({ db, clock }: Deps, userId: string, filters: Fi
   const start = pageStart(filters, order);
   const rows = await read(db, { ...filters, ...start, userId, today: dateInIndia(clock.now()) });
   return toPage(rows, start, "startsAt", (row) =>
-    row.isOwn ? row : { ...row, ownerPayout: undefined, payoutStatus: null, payoutHeld: false },
+    may(row.role, "see_earnings")
+      ? row
+      : { ...row, ownerPayout: undefined, payoutStatus: null, payoutHeld: false },
   );
 }
 
@@ -34,14 +37,13 @@ function tabOf(order: Order, statuses: string) {
   const read = statement<Args>()((_, arg) => {
     const firstPage = sql`order by starts_at ${sql.raw(order)}, id ${sql.raw(order)} limit ${arg("rows")}`;
     const wanted = sql`
-      owner_id = reach.owner_id and (reach.is_own or property_id = any(reach.property_ids))
-      and status ${sql.raw(statuses)}
+      ${inReach} and status ${sql.raw(statuses)}
       and (starts_at, id) ${sql.raw(order === "asc" ? ">" : "<")} (${arg("at")}, ${arg("id")})
       and (${arg("propertyId")}::uuid is null or property_id = ${arg("propertyId")})
-      and (${arg("payout")}::text is null or reach.is_own and is_paid_out = (${arg("payout")} = 'paid'))`;
+      and (${arg("payout")}::text is null or reach.role = 'owner' and is_paid_out = (${arg("payout")} = 'paid'))`;
 
-    return sql<HistoryRow & { startsAt: Date; isOwn: boolean }>`
-      select stay.*, reach.is_own from ${reachOf(arg("userId"))} as reach, lateral (
+    return sql<HistoryRow & { startsAt: Date; role: TeamRole }>`
+      select stay.*, reach.role from ${reachOf(arg("userId"), "manage_bookings")}, lateral (
       (select * from (
         select b.id, 'amrai' as source, b.owner_id, property_id, property_name, guest.name as guest_name,
                b.status, check_in, check_out, starts_at, slot_name, owner_payout, payouts.status as payout_status,
@@ -65,10 +67,3 @@ function tabOf(order: Order, statuses: string) {
   });
   return { order, read };
 }
-
-/** Bookings are indexed by owner, so a page is read for each owner whom the person works with. */
-const reachOf = (userId: Expression<string>) => sql`(
-  select owner_id, owner_id = ${userId} as is_own, array_agg(id) as property_ids
-  from properties join ${whoMay("manage_bookings")} on property_id = id
-  where user_id = ${userId} group by owner_id
-)`;

@@ -11,6 +11,7 @@ import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { netOfDebt } from "../payouts/debts";
 import { isBookingsOwn, isUnsent } from "../payouts/payout-rows";
 import { payoutStops } from "../payouts/stops";
+import { ticksOf } from "../teams/ticks-of";
 import { phoneConfirmed } from "./requests";
 
 type GuestAndPayout = Awaited<ReturnType<typeof selectGuestAndPayout>>[number];
@@ -27,6 +28,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     guestName: more.guestName,
     phoneConfirmed: more.phoneConfirmed,
     takenElsewhere: more.takenElsewhere,
+    ticks: more.ticks,
     contactPhone: booking.arrival ? booking.contactPhone : null,
     change: booking.change && asSeenBy(role, booking.change),
     earningLines: earningLines(booking),
@@ -71,7 +73,10 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
     )
     .leftJoin("kyc", "kyc.userId", "bookings.ownerId")
     .select(["users.name as guestName", phoneConfirmed, takenElsewhere, "kyc.status as kycStatus"])
-    .select("properties.status as listingStatus")
+    .select((eb) => [
+      "properties.status as listingStatus",
+      ticksOf(eb.ref("bookings.id")).as("ticks"),
+    ])
     .select(["payouts.status", "payouts.amount", "deducted", "bankReference", "paidAt"])
     .select([payoutStops.as("stops"), "ownerDebts.amount as debt"])
     .where("bookings.id", "=", arg("id"))

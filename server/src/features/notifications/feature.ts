@@ -6,6 +6,7 @@ import { readPushReceipts } from "./read-push-receipts";
 import { sendMail } from "./send-mail";
 import { pushToDevice, sendPush } from "./send-push";
 import { readSettings, saveSettings } from "./settings";
+import { textNotice } from "./text-notice";
 
 export const notifications: Feature = {
   routes: [
@@ -18,6 +19,6 @@ export const notifications: Feature = {
       saveSettings(db, viewer.id, body),
     ),
   ],
-  jobs: [sendPush, pushToDevice, sendMail],
+  jobs: [sendPush, pushToDevice, sendMail, textNotice],
   sweeps: { readPushReceipts },
 };

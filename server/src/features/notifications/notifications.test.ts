@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { endSession, registerDevice } from "@amrai/core/contract/accounts";
 import * as api from "@amrai/core/contract/notifications";
-import { sql } from "kysely";
 import { describe, expect, it, vi } from "vitest";
+import { retryJobs } from "../../../../test/support/jobs";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signIn, signUp } from "../../../../test/support/people";
 import type { Person } from "../../../../test/support/people";
@@ -27,13 +27,6 @@ const mailedTo = ({ email }: Person) => market.mail.sent(email).slice(0, -1);
 async function addDevice(person: Person, pushToken = `ExponentPushToken[${randomUUID()}]`) {
   await person.call(registerDevice, { body: { pushToken } });
   return pushToken;
-}
-
-async function retryJobs() {
-  await sql`select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())`.execute(
-    market.db,
-  );
-  await market.settle();
 }
 
 describe("the inbox", () => {
@@ -73,7 +66,7 @@ describe("the inbox", () => {
     expect((await inboxOf(asha)).items).toMatchObject([{ title: "News" }]);
     expect([...pushedTo(device), ...mailedTo(asha)]).toEqual([]);
 
-    await retryJobs();
+    await retryJobs(market);
     expect(pushedTo(device)).toEqual(["News"]);
     expect(mailedTo(asha)).toMatchObject([{ subject: "News" }]);
   });
@@ -137,7 +130,7 @@ describe("push", () => {
     refusing.mockRestore();
     expect([good, bad].map(pushedTo)).toEqual([["News"], []]);
 
-    await retryJobs();
+    await retryJobs(market);
     expect([good, bad].map(pushedTo)).toEqual([["News"], ["News"]]);
   });
 

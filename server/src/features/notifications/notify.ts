@@ -1,11 +1,14 @@
 import type { Topic } from "@amrai/core/contract/notifications";
+import { textSwitches } from "@amrai/core/texts";
+import type { NoticeText } from "@amrai/core/texts";
 import type { Db } from "../../platform/database";
 import { enqueue } from "../../platform/jobs";
 import { statement } from "../../platform/statement";
 import type { BillRow } from "../accounts/compose-mail";
 import { sendMail } from "./send-mail";
 import { sendPush } from "./send-push";
-import { defaultSettings } from "./settings";
+import { withDefaults } from "./settings";
+import { textedAt, textNotice } from "./text-notice";
 
 export interface Notice {
   userId: string;
@@ -20,6 +23,8 @@ export interface Notice {
   email?: boolean | "always";
   /** Shown in its email, under the body. */
   bill?: BillRow[];
+  /** It can't wait, and so goes by SMS too, to someone who has a confirmed mobile. */
+  sms?: NoticeText;
   /** Which of the person's settings it obeys; `bookings` unless given. */
   topic?: Topic;
 }
@@ -28,19 +33,26 @@ export interface Notice {
 export async function notify(db: Db, notice: Notice, now: Date) {
   const { userId, type, title, body, bookingId, link, email = false, topic = "bookings" } = notice;
   const [recipient] = await selectRecipient(db, { userId });
-  const wanted = (recipient?.choices ?? defaultSettings)[topic];
+  const { texts, [topic]: wanted } = withDefaults(recipient?.choices);
   const mailDue = email === "always" || (email && wanted.email);
   // Someone who has left hears from us only while we still owe them a refund.
   if (recipient?.deletedAt && !(mailDue && recipient.hasKeptEmail)) return;
 
   const bill = mailDue && notice.bill ? JSON.stringify(notice.bill) : null;
+  const { sms } = notice;
+  const textsWanted = { ...texts, confirmations: texts.confirmations && !recipient?.email };
+  const textDue =
+    sms && recipient?.mobile && textsWanted[textSwitches[sms.template]]
+      ? JSON.stringify(sms)
+      : null;
   const { id } = await db
     .insertInto("notifications")
-    .values({ userId, type, title, body, bookingId, link, bill, mailDue, createdAt: now })
+    .values({ userId, type, title, body, bookingId, link, bill, mailDue, textDue, createdAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
   if (wanted.push && recipient?.hasDevice) await enqueue(db, sendPush, { id });
   if (mailDue) await enqueue(db, sendMail, { id });
+  if (textDue) await enqueue(db, textNotice, { id });
 }
 
 const selectRecipient = statement<{ userId: string }>()((db, arg) =>
@@ -49,6 +61,8 @@ const selectRecipient = statement<{ userId: string }>()((db, arg) =>
     .leftJoin("notificationSettings", "notificationSettings.userId", "users.id")
     .select((eb) => [
       "users.deletedAt",
+      "users.email",
+      textedAt,
       "notificationSettings.choices",
       eb.exists(eb.selectFrom("keptEmails").whereRef("userId", "=", "users.id")).as("hasKeptEmail"),
       eb

@@ -1,4 +1,5 @@
 import type { NotificationSettings } from "@amrai/core/contract/notifications";
+import type { NoticeText } from "@amrai/core/texts";
 import type { Generated } from "kysely";
 import type { BillRow } from "../accounts/compose-mail";
 
@@ -16,6 +17,8 @@ declare module "../../platform/database" {
       read: Generated<boolean>;
       /** Its email has yet to be sent. */
       mailDue: boolean;
+      /** Its SMS, until that is sent. */
+      textDue: Json<NoticeText | null, string | null>;
       createdAt: Date;
     };
     notificationSettings: { userId: string; choices: Json<NotificationSettings> };

@@ -8,7 +8,7 @@ import { holders } from "./holders";
 import { keepEmail } from "./kept-emails";
 
 interface Leaver {
-  email: string;
+  email: string | null;
   awaitsRefund: boolean;
   awaitsPayout: boolean;
 }
@@ -19,7 +19,7 @@ export async function deleteAccount(deps: Deps, userId: string) {
     await closeBookingsOf(tx, userId, now);
     const { email } = await readProfile(tx, userId);
     const awaitsRefund = await isOwedRefund(tx, userId);
-    if (awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
+    if (email && awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
     for (const holder of holders) await holder.erase(tx, userId, deps);
     return { email, awaitsRefund, awaitsPayout: await needsBankDetails(tx, userId, now) };
   });
@@ -31,6 +31,7 @@ async function sayGoodbye(
   { mail, settings, log }: Deps,
   { email, awaitsRefund, awaitsPayout }: Leaver,
 ) {
+  if (!email) return;
   const subject = "Your Amrai account is deleted";
   const paragraphs = [
     "We have erased your personal details. Past bookings stay in our accounts, without your name.",

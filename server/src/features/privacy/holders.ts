@@ -4,6 +4,7 @@ import { agreementsData } from "../agreements/personal-data";
 import { auditData } from "../audit/personal-data";
 import { bookingsData } from "../bookings/personal-data";
 import { calendarSyncData } from "../calendar-sync/personal-data";
+import { diaryData } from "../diary/personal-data";
 import { groupsData } from "../groups/personal-data";
 import { kycData } from "../kyc/personal-data";
 import { listingsData } from "../listings/personal-data";
@@ -12,6 +13,7 @@ import { ownBookingsData } from "../own-bookings/personal-data";
 import { payoutsData } from "../payouts/personal-data";
 import { reviewsData } from "../reviews/personal-data";
 import { staffData } from "../staff/personal-data";
+import { teamsData } from "../teams/personal-data";
 import { wishlistData } from "../wishlist/personal-data";
 
 /**
@@ -31,6 +33,8 @@ export const holders: PersonalData[] = [
   ownBookingsData,
   staffData,
   reviewsData,
+  teamsData,
+  diaryData,
   wishlistData,
   notificationsData,
 ];

@@ -2,12 +2,14 @@ import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
+import { revokeAppleToken } from "../accounts/revoke-apple-token";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { refreshFeedsJob } from "../calendar-sync/sync-feeds";
 import { removeFiles } from "../media/remove-files";
 import { sendMail } from "../notifications/send-mail";
 import { pushToDevice } from "../notifications/send-push";
+import { textNotice } from "../notifications/text-notice";
 import { pursueRefund } from "../payments/pursue-refund";
 import { pursuePayout } from "../payouts/pursue-payout";
 import { processCapture, processEvent } from "../webhooks/process-event";
@@ -17,6 +19,8 @@ import { offer } from "./open-actions";
 
 const errands = {
   [sendMail.name]: "sending an email",
+  [textNotice.name]: "sending a text",
+  [revokeAppleToken.name]: "unlinking an Apple account",
   [pushToDevice.name]: "sending a notification",
   [pursueRefund.name]: "following up a refund",
   [pursuePayout.name]: "following up a payout",

@@ -19,6 +19,10 @@ const records = {
   ),
   "own-bookings": recordIn("own_bookings", "booking"),
   "calendar-sources": recordIn("calendar_sources", "calendar"),
+  stays: recordIn(
+    "(select id, property_id from bookings union all select id, property_id from own_bookings) stays",
+    "booking",
+  ),
   reviews: recordIn("reviews", "review"),
 };
 
@@ -53,13 +57,13 @@ async function authorize(db: Db, userId: string, permission: Permission, kind: K
   );
 }
 
-/** `propertyId` is SQL over the table's row. */
+/** `table` is SQL, and so is `propertyId`, over one of its rows. */
 function recordIn(table: string, noun: string, propertyId = "property_id") {
   const selectMember = statement<{ userId: string; id: string }>()(
     (_, arg) => sql<Member>`
       select user_id, property_id, role from ${whoMay("receive_guests")}
       where user_id = ${arg("userId")}
-        and property_id = (select ${sql.raw(propertyId)} from ${sql.table(table)} where id = ${arg("id")})`,
+        and property_id = (select ${sql.raw(propertyId)} from ${sql.raw(table)} where id = ${arg("id")})`,
   );
   return { noun, selectMember };
 }

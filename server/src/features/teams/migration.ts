@@ -8,6 +8,27 @@ export const teamsMigration = `
   );
   create index on members (user_id);
 
+  create table invitations (
+    id uuid primary key default gen_random_uuid(),
+    property_id uuid not null references properties on delete cascade,
+    role text not null check (role in ('co_host', 'caretaker')),
+    token_hash text not null unique,
+    accepted_by uuid references users,
+    expires_at timestamptz not null
+  );
+  create index on invitations (property_id);
+  create index on invitations (expires_at);
+
+  create table stay_ticks (
+    stay_id uuid not null,
+    tick text not null,
+    actor_id uuid not null references users,
+    made_at timestamptz not null,
+    primary key (stay_id, tick)
+  );
+  create index on stay_ticks (actor_id);
+
+  alter table bookings add column hosts_reminded boolean not null default false;
   create index on bookings (property_id, expires_at, id) where status = 'requested';
 
   alter table booking_moves add column actor_id uuid references users;
@@ -16,4 +37,5 @@ export const teamsMigration = `
   from bookings b
   where b.id = m.booking_id
     and move in ('accept', 'reject', 'ownerCancel', 'release', 'withdraw', 'guestCancel');
+  create index on booking_moves (actor_id) where actor_id is not null;
 `;

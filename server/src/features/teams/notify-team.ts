@@ -8,17 +8,20 @@ import { whoMay } from "./who-may";
 
 export interface TeamNotice extends Omit<Notice, "userId"> {
   propertyId: string;
-  /** It goes to each member who has this permission. */
-  to: Permission;
+  /** It goes to each member who has this permission, or to the caretakers alone. */
+  to: Permission | "caretakers";
+  /** The member who did what it tells of. */
+  except?: string;
   /** Sentences about the owner's money, which follow the body for the owner alone. */
   earnings?: string;
 }
 
 /** Its topic is `hosting` unless given. */
 export async function notifyTeam(db: Db, teamNotice: TeamNotice, now: Date) {
-  const { propertyId, to, earnings, ...notice } = teamNotice;
+  const { propertyId, to, except, earnings, ...notice } = teamNotice;
   for (const { userId, role } of await selectTeam(db, { propertyId })) {
-    if (!may(role, to)) continue;
+    const isFor = to === "caretakers" ? role === "caretaker" : may(role, to);
+    if (!isFor || userId === except) continue;
     const body = earnings && may(role, "see_earnings") ? `${notice.body} ${earnings}` : notice.body;
     await notify(db, { topic: "hosting", ...notice, userId, body }, now);
   }

@@ -1,4 +1,5 @@
-import type { TeamRole } from "@amrai/core/team";
+import type { InvitedRole } from "@amrai/core/team";
+import type { Generated } from "kysely";
 
 declare module "../../platform/database" {
   interface Tables {
@@ -6,8 +7,16 @@ declare module "../../platform/database" {
     members: {
       propertyId: string;
       userId: string;
-      role: Exclude<TeamRole, "owner">;
+      role: InvitedRole;
       joinedAt: Date;
+    };
+    invitations: {
+      id: Generated<string>;
+      propertyId: string;
+      role: InvitedRole;
+      tokenHash: string;
+      acceptedBy: string | null;
+      expiresAt: Date;
     };
   }
 }

@@ -18,6 +18,19 @@ export const whoMay = (permission: Permission) =>
     where role in (${sql.join(permissions[permission].map((role) => sql.lit(role)))})
   )`.as("member");
 
+/**
+ * The same, for one person, as a row named `reach` for each owner and role. Stays are indexed by
+ * owner, so a list of them is read once for each row, under the condition `inReach`.
+ */
+export const reachOf = (userId: Expression<string>, permission: Permission) => sql`(
+  select owner_id, role, array_agg(id) as property_ids
+  from properties join ${whoMay(permission)} on property_id = id
+  where user_id = ${userId} group by owner_id, role
+) as reach`;
+
+export const inReach = sql`
+  owner_id = reach.owner_id and (reach.role = 'owner' or property_id = any(reach.property_ids))`;
+
 /** In any role. Nobody books such a property, or judges it as staff. */
 export const isInTeam = (userId: Expression<string>, propertyId: Expression<string>) =>
   sql<boolean>`exists (

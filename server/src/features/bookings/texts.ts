@@ -1,0 +1,34 @@
+import { reckon } from "@amrai/core/bill";
+import { moves } from "@amrai/core/lifecycle";
+import type { MoveName, Party } from "@amrai/core/lifecycle";
+import { formatRupees } from "@amrai/core/money";
+import type { NoticeText } from "@amrai/core/texts";
+import { formatDay, formatInstant } from "@amrai/core/wording";
+import type { LockedBooking } from "./booking-rows";
+
+/** Nobody is texted about what their own side has just done. */
+export function textOfMove(booking: LockedBooking, name: MoveName, party: Party, now: Date) {
+  const { from, to, by, refund } = moves[name];
+  const text = (template: NoticeText["template"]) => textAbout(booking, template, now);
+  if (by === party) return undefined;
+  if (to === "confirmed") return text("booking_confirmed");
+  if (from === "confirmed" && refund) return text("booking_cancelled");
+  if (party === "owner") return to === "requested" ? text("new_request") : undefined;
+  return from === "requested" ? text("request_ended") : undefined;
+}
+
+export function textAbout(
+  booking: LockedBooking,
+  template: NoticeText["template"],
+  now: Date,
+): NoticeText {
+  const deadline = booking.expiresAt ?? booking.balanceDueAt;
+  const values = {
+    place: booking.propertyName,
+    date: formatDay(booking.checkIn),
+    deadline: deadline ? formatInstant(deadline) : "",
+    // One ₹ would make the whole text Unicode, which costs about three times as much.
+    amount: formatRupees(reckon(booking, now).due).replace("₹", ""),
+  };
+  return { template, values };
+}
