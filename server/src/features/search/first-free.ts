@@ -12,7 +12,8 @@ import type { Candidate } from "./offers";
 import { sharedRead } from "./shared-read";
 
 const fewestAtOnce = 16;
-const mostAtOnce = 1000;
+/** Each taken listing brings its periods back, and other requests wait while those are read. */
+const mostAtOnce = 200;
 /** Asking about a few more than should be needed usually saves a second statement. */
 const margin = 1.2;
 
