@@ -22,6 +22,7 @@ export interface ScreenParams {
   Checkout: StayParams;
   Trips: { tab?: TripTab };
   Trip: { id: string };
+  ChangeTrip: { id: string };
   Reviews: { id: string };
   WriteReview: { id: string };
   Policy: object;
@@ -40,6 +41,7 @@ export interface ScreenParams {
   HostRequests: object;
   HostBookings: { tab?: string; propertyId?: string; payout?: string };
   HostBooking: { id: string };
+  ChangeBooking: { id: string };
   Today: { day?: string };
   Gate: object;
   Calendar: { month?: string; from?: string };
@@ -85,4 +87,5 @@ export interface StayParams extends Partial<StayChoice> {
   occasion?: string;
   /** Their ids, with commas between. */
   addOns?: string;
+  payNow?: "advance";
 }

@@ -13,12 +13,12 @@ const { records, settle, upgradeServer } = useRealServer();
 /** By the part of an address before it, the records that a param is filled with, each in turn. */
 const recordsAfter: Record<string, string[]> = {
   stays: ["property"],
-  trips: ["confirmed", "requested", "held", "reviewed", "unreviewed"],
+  trips: ["confirmed", "shared", "requested", "held", "reviewed", "unreviewed"],
   shortlists: ["shortlistLink"],
-  "trip-pages": ["tripLink"],
+  "trip-pages": ["tripLink", "sharedLink"],
   invitations: ["invitationLink"],
   "sign-in": ["email", "mobile"],
-  bookings: ["confirmed", "requested", "reviewed"],
+  bookings: ["confirmed", "shared", "requested", "reviewed"],
   listings: ["property", "draft"],
   edit: [...wizardSteps],
   "own-bookings": ["ownBooking"],
@@ -27,7 +27,9 @@ const recordsAfter: Record<string, string[]> = {
 /** Screens that take only some of those, or that show more with a query. */
 const ownAddresses: Record<string, string[]> = {
   Checkout: ["stays/{property}/checkout?checkIn=2027-06-07&checkOut=2027-06-10&guests=4"],
-  TripGroup: ["trips/{confirmed}/group"],
+  ChangeTrip: ["trips/{confirmed}/change"],
+  ChangeBooking: ["host/bookings/{confirmed}/change"],
+  TripGroup: ["trips/{confirmed}/group", "trips/{shared}/group"],
   WriteReview: ["trips/{unreviewed}/review"],
 };
 

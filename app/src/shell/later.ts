@@ -21,9 +21,11 @@ import { TripPageScreen } from "../guest/groups/trip/trip-page-screen";
 import { PropertyScreen } from "../guest/property/property-screen";
 import { ReviewsScreen } from "../guest/reviews/reviews-screen";
 import { WriteReviewScreen } from "../guest/reviews/write-review-screen";
+import { ChangeTripScreen } from "../guest/trips/change-trip-screen";
 import { TripScreen } from "../guest/trips/trip-screen";
 import { TripsScreen } from "../guest/trips/trips-screen";
 import { WishlistScreen } from "../guest/wishlist/wishlist-screen";
+import { ChangeBookingScreen } from "../hosting/bookings/change-booking-screen";
 import { HistoryScreen } from "../hosting/bookings/history-screen";
 import { HostBookingScreen } from "../hosting/bookings/host-booking-screen";
 import { RequestsScreen } from "../hosting/bookings/requests-screen";
@@ -91,12 +93,14 @@ export const laterScreens: {
   Shortlists: () => ShortlistsScreen,
   PlanShortlist: () => PlanScreen,
   Shortlist: () => VotingScreen,
+  ChangeTrip: () => ChangeTripScreen,
   TripGroup: () => GroupScreen,
   TripPage: () => TripPageScreen,
   Dashboard: () => DashboardScreen,
   HostRequests: () => RequestsScreen,
   HostBookings: () => HistoryScreen,
   HostBooking: () => HostBookingScreen,
+  ChangeBooking: () => ChangeBookingScreen,
   Today: () => TodayScreen,
   Gate: () => GateScreen,
   Calendar: () => CalendarScreen,

@@ -3,6 +3,7 @@ import { useState } from "react";
 import type { StayChoice, StayParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { PlaceSummary } from "../../shared/property/place-summary";
+import { AddOnChoices } from "../../shared/stay/add-on-choices";
 import { BestRefund, CancellationPolicy } from "../../shared/stay/cancellation-policy";
 import type { RefundSteps } from "../../shared/stay/cancellation-policy";
 import { heldFor } from "../../shared/stay/describe-stay";
@@ -23,8 +24,9 @@ import { StayRows } from "../property/stay/stay-rows";
 import { StaySheet } from "../property/stay/stay-sheet";
 import { useChoiceKeptForBack } from "../property/use-checkout-visit";
 import { WithProperty } from "../property/with-property";
-import { AddOnChoices, OccasionChoice } from "./extras";
+import { OccasionChoice } from "./occasion-choice";
 import { PayButton } from "./pay-button";
+import { PaymentPlan } from "./payment-plan";
 import { useFreshCalendars } from "./queries";
 import { RulesToAccept } from "./rules-to-accept";
 import { useCheckout } from "./use-checkout";
@@ -48,8 +50,9 @@ function Checkout({ property, params }: { property: Property; params: StayParams
   const choice = readChoice(property, params);
   const dates = requestOf(choice);
   const addOnIds = addOns.map(({ id }) => id).filter((id) => params.addOns?.includes(id));
-  const checkout = useCheckout(property, dates && { ...dates, addOnIds }, params.occasion);
-  const { form, quote, hold } = checkout;
+  const checkout = useCheckout(property, dates && { ...dates, addOnIds }, params);
+  const { form, quote, advance, hold } = checkout;
+  const refundSteps = (advance ?? quote.data)?.refundSteps;
 
   const payButton = <PayButton checkout={checkout} onChangeStay={() => setChanging(true)} />;
   const bill = dates && (quote.data ?? !quote.error) && (
@@ -66,10 +69,7 @@ function Checkout({ property, params }: { property: Property; params: StayParams
     >
       <Row gap={16} align="flex-start">
         <Divided flex gap={5}>
-          <YourStay
-            {...{ property, choice, isChanging, setChanging }}
-            refundSteps={quote.data?.refundSteps}
-          />
+          <YourStay {...{ property, choice, isChanging, setChanging }} refundSteps={refundSteps} />
           {addOns.length > 0 && (
             <AddOnChoices
               addOns={addOns}
@@ -78,6 +78,14 @@ function Checkout({ property, params }: { property: Property; params: StayParams
             />
           )}
           {!isWide && bill}
+          {quote.data?.advance && (
+            <PaymentPlan
+              total={quote.data.total}
+              advance={quote.data.advance}
+              isChosen={advance !== undefined}
+              onChange={(isChosen) => nav.setParams({ payNow: isChosen ? "advance" : undefined })}
+            />
+          )}
           <BelowFold>
             <Divided gap={5}>
               <Contact form={form} hostName={property.hostName} />
@@ -85,10 +93,7 @@ function Checkout({ property, params }: { property: Property; params: StayParams
                 <OccasionChoice form={form} welcome={partyRules.occasions} />
               )}
               {(rules !== "" || partyRules) && <RulesToAccept {...{ form, property, choice }} />}
-              <CancellationPolicy
-                policy={(quote.data ?? property).policy}
-                steps={quote.data?.refundSteps}
-              />
+              <CancellationPolicy policy={(quote.data ?? property).policy} steps={refundSteps} />
             </Divided>
           </BelowFold>
         </Divided>

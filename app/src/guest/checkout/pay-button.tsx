@@ -21,7 +21,7 @@ interface PayButtonProps {
 }
 
 export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
-  const { form, quote, hold, ownTrip, isResuming, isGatewayDown } = checkout;
+  const { form, quote, advance, hold, ownTrip, isResuming, isGatewayDown } = checkout;
   const online = useOnline();
   const isConfirming = useSheetEnding(hold?.id ?? "")?.proof !== undefined;
   if (ownTrip) {
@@ -33,7 +33,7 @@ export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
     );
   }
   const price = quote.data;
-  const pay = price ? `Pay ${formatRupees(price.total)}` : "Pay";
+  const pay = price ? `Pay ${formatRupees(advance?.amount ?? price.total)}` : "Pay";
   return (
     <Stack gap={2}>
       {!isResuming && <QuoteProblem quote={quote} />}

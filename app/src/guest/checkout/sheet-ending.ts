@@ -2,6 +2,7 @@ import { releaseHold, reportPayment } from "@amrai/core/contract/bookings";
 import type { Trip } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { isBeingConfirmed } from "@amrai/core/lifecycle";
+import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
 import { refresh } from "../../api/queries";
 import { useDraft, writeDraft } from "../../ui/forms/drafts";
@@ -27,7 +28,10 @@ export const keepSheetEnding = (bookingId: string, ending: SheetEnding | undefin
 export async function reportSheetEnding(id: string, { proof }: SheetEnding) {
   const params = { id };
   const asking = proof ? api(reportPayment, { params, body: proof }) : api(releaseHold, { params });
-  const booking = await asking.catch(() => undefined);
+  const booking = await asking.catch((error: unknown) => {
+    if (error instanceof ApiError && error.status === 400) keepSheetEnding(id, undefined);
+    return undefined;
+  });
   if (booking && booking.status !== "pending_payment") {
     rememberBooking(booking);
     keepSheetEnding(id, undefined);

@@ -14,6 +14,7 @@ import { refresh } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { useDevice } from "../../device/services";
 import { accept, useDueAgreements } from "../../shared/agreements/use-agreements";
+import type { StayParams } from "../../navigation/params";
 import type { QuoteRequest } from "../../shared/stay/stay-choice";
 import { useDraft } from "../../ui/forms/drafts";
 import { useForm } from "../../ui/forms/use-form";
@@ -21,7 +22,7 @@ import type { Form } from "../../ui/forms/use-form";
 import { useOwnTrip } from "../property/own-trip";
 import { useQuote } from "../property/queries";
 import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
-import { payForHold } from "./pay-for-hold";
+import { payForHold } from "./pay-charge";
 import { useIsGatewayDown } from "./queries";
 import { useOpenTrip } from "./use-open-trip";
 
@@ -29,7 +30,11 @@ const details = object(checkoutFields);
 export type CheckoutForm = Form<Infer<typeof details>>;
 
 /** From the form to the trip's page: hold the dates at the price shown, then pay for them. */
-export function useCheckout(property: Property, request?: QuoteRequest, occasion?: string) {
+export function useCheckout(
+  property: Property,
+  request: QuoteRequest | undefined,
+  { occasion, payNow }: StayParams,
+) {
   const openTrip = useOpenTrip();
   const { paymentSheet } = useDevice();
   const [lastPhone, setLastPhone] = useDraft("contactPhone", "");
@@ -38,7 +43,8 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
   const quote = useQuote(property.id, request, !hold);
   const ownTrip = useOwnTrip(property.id, request, quote);
   const dueAgreements = useDueAgreements(forEveryone);
-  const stay = request && { ...request, propertyId: property.id };
+  const advance = (payNow === "advance" && quote.data?.advance) || undefined;
+  const stay = request && { ...request, propertyId: property.id, payNow: advance && payNow };
 
   const form: CheckoutForm = useForm(details, {
     defaults: {
@@ -91,7 +97,7 @@ export function useCheckout(property: Property, request?: QuoteRequest, occasion
     if (isTaken || isGatewayDown) clearErrors("root");
   }, [isTaken, isGatewayDown, clearErrors]);
 
-  return { form, quote, hold, ownTrip, dueAgreements, isResuming, isGatewayDown };
+  return { form, quote, advance, hold, ownTrip, dueAgreements, isResuming, isGatewayDown };
 }
 
 function notPaid() {

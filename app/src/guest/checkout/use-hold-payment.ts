@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useApiMutation } from "../../api/queries";
 import { useDevice } from "../../device/services";
-import { payForHold } from "./pay-for-hold";
+import { payForHold } from "./pay-charge";
 import { rememberBooking, useIsGatewayDown } from "./queries";
 import {
   keepSheetEnding,
@@ -23,6 +23,8 @@ export function useHoldPayment(booking: Booking) {
   const { paymentSheet } = useDevice();
   const ending = useSheetEnding(id);
   const isHeld = booking.status === "pending_payment";
+  const hasProofToReport =
+    ending?.proof !== undefined && (isHeld || booking.status === "confirmed");
   const paying = useMutation({ mutationFn: () => payForHold(paymentSheet, booking) });
   const releasing = useApiMutation(releaseHold, {
     onSuccess(released) {
@@ -33,14 +35,16 @@ export function useHoldPayment(booking: Booking) {
   });
 
   useEffect(() => {
-    if (ending && !isHeld) keepSheetEnding(id, undefined);
-    if (!ending?.proof || !isHeld) return;
+    if (ending && !isHeld && !hasProofToReport) keepSheetEnding(id, undefined);
+    if (!ending || !hasProofToReport) return;
     const timer = setInterval(() => void reportSheetEnding(id, ending), reportEveryMs);
     return () => clearInterval(timer);
-  }, [id, ending, isHeld]);
+  }, [id, ending, isHeld, hasProofToReport]);
 
   return {
     isConfirming: useIsConfirming(booking),
+    /** The same, of a payment towards a balance or a change. */
+    isConfirmingMore: !isHeld && (hasProofToReport || booking.confirmingPayment === true),
     canPay: booking.actions.includes("pay") && !ending?.proof,
     isGatewayDown: useIsGatewayDown(isHeld),
     isPaying: paying.isPending,

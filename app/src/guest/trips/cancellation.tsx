@@ -75,31 +75,43 @@ const byHand =
   "You paid over six months ago, so your bank may not take the refund. If so, our staff will call you to ask which account it should go to. ";
 
 function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
-  const { refundAmount, keptAmount, total, mayBeByHand } = preview;
+  const { refundAmount, keptAmount, inHand = preview.total, mayBeByHand } = preview;
+  const isShared = booking.payments.some(({ friendName }) => typeof friendName === "string");
   const lines = [
-    { label: "You paid", amount: total },
+    { label: isShared ? "You and your friends paid" : "You paid", amount: inHand },
     { label: "Not refunded", amount: keptAmount },
   ];
   return (
     <>
       <Card tone={refundAmount > 0 ? "success" : "warning"} gap={0.5}>
-        <Text variant="label">Your refund</Text>
+        <Text variant="label">{isShared ? "Your group's refund" : "Your refund"}</Text>
         <Text variant="figure">{formatRupees(refundAmount)}</Text>
         <Text variant="small">{explain(booking, preview)}</Text>
       </Card>
       {keptAmount > 0 && <AmountLines lines={lines} />}
       <Text variant="small" color="muted">
         {refundAmount > 0 &&
-          (mayBeByHand ? byHand : "The refund goes back the way that you paid. ")}
+          (mayBeByHand
+            ? byHand
+            : isShared
+              ? "Each of you gets their own part back, the way that they paid. "
+              : "The refund goes back the way that you paid. ")}
         The dates are released at once, and this can't be undone.
       </Text>
     </>
   );
 }
 
-function explain({ policy, refundSteps }: Booking, { refundAmount, total, serviceFee }: Preview) {
-  if (refundAmount === total) return "Everything that you paid, service fee included.";
-  if (refundAmount === 0) return `The ${policyNames[policy]} policy's last deadline has passed.`;
+function explain(
+  { policy, refundSteps }: Booking,
+  { refundAmount, keptAmount, serviceFee }: Preview,
+) {
+  if (keptAmount === 0) return "Everything that you paid, service fee included.";
+  if (refundAmount === 0) {
+    return refundSteps.length > 0
+      ? `The ${policyNames[policy]} policy keeps all that has been paid so far.`
+      : `The ${policyNames[policy]} policy's last deadline has passed.`;
+  }
   const step = refundSteps.find(({ amount }) => amount === refundAmount);
   return `${step ? `${step.percent}%` : "Part"} of the stay, without the ${formatRupees(serviceFee)} service fee.`;
 }

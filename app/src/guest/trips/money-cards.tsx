@@ -16,10 +16,17 @@ const methodNames: Partial<Record<string, string>> = {
   emi: "EMI",
 };
 
-export function PaymentCard({ payment: { id, amount, method, capturedAt } }: { payment: Payment }) {
+export function PaymentCard({ payment }: { payment: Payment }) {
+  const { id, amount, capturedAt } = payment;
+  const method = methodNames[payment.method] ?? payment.method;
+  const friend = friendOf(payment);
   return (
     <Card gap={0.5}>
-      <AmountLine strong label={`Paid by ${methodNames[method] ?? method}`} amount={amount} />
+      <AmountLine
+        strong
+        label={friend ? `${friend} paid by ${method}` : `Paid by ${method}`}
+        amount={amount}
+      />
       <Notes notes={[formatInstant(capturedAt), `Razorpay reference ${id}`]} />
     </Card>
   );
@@ -28,10 +35,14 @@ export function PaymentCard({ payment: { id, amount, method, capturedAt } }: { p
 /** A refund, as far as it has come. */
 export function RefundCard({ refund }: { refund: Refund }) {
   const today = useToday();
+  const friend = friendOf(refund);
+  const progress = friend
+    ? [`${friend} gets this back, and hears from us by email.`]
+    : progressOf(refund, today);
   return (
     <Card gap={0.5} tone={refund.status === "done" ? "success" : "warning"}>
       <AmountLine strong label={refundNames[refund.status]} amount={refund.amount} />
-      <Notes notes={[refund.why, ...progressOf(refund, today)]} />
+      <Notes notes={[refund.why, ...progress]} />
     </Card>
   );
 }
@@ -47,6 +58,10 @@ function progressOf({ status, byHand, expectedBy, bankReference }: Refund, today
     bankReference && `Bank reference ${bankReference}`,
   ];
 }
+
+/** We forget a friend's name some time after the trip. */
+const friendOf = ({ friendName }: Payment | Refund) =>
+  friendName === "" ? "A friend" : friendName;
 
 function Notes({ notes }: { notes: (string | false | null)[] }) {
   return (

@@ -13,6 +13,7 @@ import { gatewayDownMessage } from "../checkout/queries";
 import type { HoldPayment } from "../checkout/use-hold-payment";
 import { useProperty } from "../property/queries";
 import { AbandonButton } from "./abandon-button";
+import { moneyStep } from "./money-step";
 
 /** The trip's main action, where it has one. */
 export function useNextStep(booking: Booking, payment: HoldPayment) {
@@ -21,6 +22,15 @@ export function useNextStep(booking: Booking, payment: HoldPayment) {
   const now = useNow();
   if (payment.canPay) return <FinishPaying {...{ booking, payment }} />;
   if (booking.awaitedUntil) return <AbandonButton booking={booking} />;
+  if (payment.isConfirmingMore)
+    return (
+      <Notice
+        title="Confirming your payment"
+        message="We're waiting to hear from your bank. You needn't pay again."
+      />
+    );
+  const awaited = moneyStep(booking);
+  if (awaited) return awaited;
   if (arrival && booking.checkIn === dateInIndia(now) && now < new Date(booking.endsAt)) {
     return <Button label="Take me there" onPress={() => openDirections(arrival)} />;
   }
@@ -41,7 +51,11 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
     <Stack gap={2}>
       {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
       <Button
-        label={isConfirming ? "Didn't pay? Try again" : `Pay ${formatRupees(booking.total)}`}
+        label={
+          isConfirming
+            ? "Didn't pay? Try again"
+            : `Pay ${formatRupees(booking.orderAmount ?? booking.total)}`
+        }
         variant={isConfirming ? "secondary" : "primary"}
         disabled={!online || isGatewayDown || isReleasing}
         busy={isPaying}

@@ -10,7 +10,7 @@ export function useTrips(tab: TripTab, enabled = true) {
   return trips;
 }
 
-/** Follows the booking for as long as it waits on a bank or on the owner. */
+/** Follows the booking for as long as it waits on a bank, the owner or friends. */
 export const useBooking = (id: string) =>
   useApiQuery(
     routes.getBooking,
@@ -28,8 +28,10 @@ export const useCancelBooking = () =>
 export const useAbandonBooking = () =>
   useApiMutation(routes.abandonBooking, { onSuccess: rememberBooking });
 
-function pollingMs({ status, refunds, awaitedUntil }: Booking) {
-  if (status === "pending_payment" || awaitedUntil) return 3000;
+function pollingMs(booking: Booking) {
+  const { status, refunds, awaitedUntil, confirmingPayment, change, balance } = booking;
+  if (status === "pending_payment" || awaitedUntil || confirmingPayment) return 3000;
+  if (change ?? balance) return 15_000;
   const waits = status === "requested" || refunds.some((refund) => refund.status !== "done");
   return waits && 15_000;
 }

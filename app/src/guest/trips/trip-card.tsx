@@ -10,6 +10,7 @@ import { StatusPill } from "../../shared/booking/status-pill";
 import { describeDates } from "../../shared/stay/describe-stay";
 import { Card } from "../../ui/card";
 import { Countdown } from "../../ui/countdown";
+import { formatDay } from "../../ui/dates";
 import { Photo } from "../../ui/photo";
 import { Pill } from "../../ui/pill";
 import { Row, Stack } from "../../ui/stack";
@@ -40,6 +41,11 @@ export function TripCard({ trip }: { trip: Trip }) {
             <Pill
               tone="info"
               label={trip.awaitedUntil ? "Payment may still arrive" : "Confirming payment"}
+            />
+          ) : trip.balanceDueAt && trip.status === "confirmed" ? (
+            <Pill
+              tone="warning"
+              label={`Balance due ${formatDay(dateInIndia(new Date(trip.balanceDueAt)))}`}
             />
           ) : (
             <StatusPill reader="guest" status={trip.status} />

@@ -1,10 +1,14 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Pencil from "lucide-react-native/icons/pencil";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
+import { BalanceCard } from "../../shared/booking/balance-card";
+import { OpenChangeCard } from "../../shared/changes/open-change";
 import { describeParty } from "../../shared/stay/describe-stay";
 import { StayTimes } from "../../shared/stay/stay-times";
 import { Aside } from "../../ui/aside";
 import { BelowFold } from "../../ui/below-fold";
+import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list-row";
@@ -40,8 +44,8 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
   useTrips("upcoming", booking.status === "confirmed");
   return (
     <Screen
-      // A new status starts the page from its top, where the news is.
-      key={booking.status}
+      // A new status or change starts the page from its top, where the news is.
+      key={`${booking.status} ${booking.change?.id ?? ""}`}
       title="Your trip"
       width={isWide ? "wide" : "readable"}
       footer={!isWide && nextStep}
@@ -51,6 +55,12 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
         <Stack flex gap={6}>
           <Stack gap={4}>
             <TripStanding booking={booking} isConfirming={payment.isConfirming} />
+            {booking.change && <OpenChangeCard change={booking.change} reader="guest" />}
+            <BalanceCard
+              {...booking}
+              dueAt={booking.balanceDueAt}
+              note="If it isn't paid by then, the booking is cancelled. Friends can pay their shares from your trip page."
+            />
             {booking.refunds.map((refund) => (
               <RefundCard key={refund.id} refund={refund} />
             ))}
@@ -89,6 +99,14 @@ function Stay({ booking }: { booking: Booking }) {
         </Stack>
       </Card>
       <StayTimes {...booking} />
+      {booking.changeable && (
+        <Button
+          variant="secondary"
+          icon={Pencil}
+          label="Change booking"
+          onPress={() => nav.go("ChangeTrip", { id: booking.id })}
+        />
+      )}
     </>
   );
 }

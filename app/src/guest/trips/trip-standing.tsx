@@ -41,7 +41,7 @@ export function TripStanding({
         ) : booking.awaitedUntil ? (
           <Pill tone="info" label="Waiting for your bank" />
         ) : (
-          <StatusPill reader="guest" status={status} />
+          <StatusPill reader="guest" status={status} move={booking.timeline.at(-1)?.move} />
         )}
         {isWaiting && expiresAt && (
           <Countdown
@@ -113,11 +113,15 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
         said + (isRefunded ? "Your refund is below." : "There is no refund."),
       ];
     case "cancelled_by_guest":
+      if (move === "lapseBalance") {
+        const outcome = isRefunded ? "Your refund is below." : "There is no refund.";
+        return ["The balance wasn't paid in time", `The dates have been released. ${outcome}`];
+      }
       return [
         move === "withdraw" ? "You withdrew this request" : "You cancelled this booking",
         isRefunded
           ? "The dates have been released."
-          : "There is no refund, as the policy's last deadline had passed.",
+          : "There is no refund under this booking's cancellation policy.",
       ];
     case "expired":
       if (move === "lapseRequest") return ["The owner didn't answer in time", refunded];

@@ -14,7 +14,7 @@ import { Segments } from "../../ui/segments";
 import { RowsSkeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { WaitingRequests } from "./waiting-requests";
+import { waitingCount, WaitingRequests } from "./waiting-requests";
 import { AddBookingButton } from "../calendar/add-booking-button";
 import { OwnBookingPill } from "../own-bookings/own-booking-pill";
 import { HistoryFilters } from "./history-filters";
@@ -40,7 +40,7 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
   const tab = historyTabs.find((known) => known === params.tab) ?? "upcoming";
   const payout = (["paid", "unpaid"] as const).find((known) => known === params.payout);
   const { propertyId } = params;
-  const requests = useDashboard().data?.pendingRequests ?? 0;
+  const requests = waitingCount(useDashboard().data);
   const actions = <AddBookingButton propertyId={propertyId} />;
   const header = (
     <Stack gap={3}>

@@ -1,11 +1,18 @@
+import { changeRoutes } from "@amrai/core/contract/changes";
+import type { OpenChange } from "@amrai/core/contract/changes";
 import type { HostBooking } from "@amrai/core/contract/earnings";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
+import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
-import { refresh } from "../../api/queries";
+import { refresh, useApiMutation } from "../../api/queries";
+import { toast } from "../../device/toast";
+import { useNav } from "../../navigation/use-nav";
+import { BalanceCard } from "../../shared/booking/balance-card";
 import { refundNames } from "../../shared/booking/refund-names";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
+import { ChangeAnswers, OpenChangeCard } from "../../shared/changes/open-change";
 import { HelpRow } from "../../shared/help-row";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { describeDates } from "../../shared/stay/describe-stay";
@@ -34,14 +41,21 @@ export function HostBookingScreen({ id }: { id: string }) {
 }
 
 function Booking({ booking }: { booking: HostBooking }) {
-  const { id, reference, actions, contactPhone, expiresAt, refundAmount } = booking;
+  const { id, reference, actions, contactPhone, expiresAt, refundAmount, change } = booking;
+  const nav = useNav();
   // A suspended listing can still reject, and a tap on Accept is told why it can't accept.
   const awaitsAnswer = actions.includes("reject");
   return (
     <Screen
       title="Booking"
       subtitle={reference}
-      footer={awaitsAnswer && <AnswerButtons request={booking} />}
+      footer={
+        change?.status === "awaiting_owner" ? (
+          <AnswerChange change={change} />
+        ) : (
+          awaitsAnswer && <AnswerButtons request={booking} />
+        )
+      }
       onRefresh={() => refresh()}
     >
       <PlaceSummary
@@ -52,11 +66,20 @@ function Booking({ booking }: { booking: HostBooking }) {
         {awaitsAnswer && expiresAt ? (
           <Countdown until={expiresAt} onEnd={() => refresh()} />
         ) : (
-          <StatusPill reader="owner" status={booking.status} />
+          <StatusPill reader="owner" status={booking.status} move={booking.timeline.at(-1)?.move} />
         )}
       </PlaceSummary>
       {awaitsAnswer && booking.takenElsewhere && <ClashNotice request={booking} />}
+      {change && <OpenChangeCard change={change} reader="owner" />}
       <StayTimes {...booking} />
+      {booking.changeable && (
+        <Button
+          variant="secondary"
+          icon={Pencil}
+          label="Change booking"
+          onPress={() => nav.go("ChangeBooking", { id })}
+        />
+      )}
       <Section title="Your guest">
         <GuestSummary booking={booking} />
         {contactPhone !== null && (
@@ -79,10 +102,15 @@ function Booking({ booking }: { booking: HostBooking }) {
       )}
       {booking.status === "completed" && <ReviewOfBooking bookingId={id} />}
       <Section
-        title="What the guest paid"
+        title={booking.balanceDueAt ? "What the guest pays" : "What the guest paid"}
         hint={`${policyNames[booking.policy]} cancellation policy`}
       >
         <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
+        <BalanceCard
+          {...booking}
+          dueAt={booking.balanceDueAt}
+          note="We collect this. If it isn't paid by then, the booking is cancelled under your policy, and the dates are free again."
+        />
         {refundAmount > 0 && (
           <AmountLine label={refundNames[booking.refundStatus]} amount={-refundAmount} />
         )}
@@ -94,4 +122,13 @@ function Booking({ booking }: { booking: HostBooking }) {
       {actions.includes("ownerCancel") && <OwnerCancellation booking={booking} />}
     </Screen>
   );
+}
+
+function AnswerChange({ change }: { change: OpenChange }) {
+  const accepting = useApiMutation(changeRoutes.owner.accept, {
+    onSuccess: () => toast.success("Booking changed"),
+  });
+  const onPress = () => accepting.mutate({ params: { id: change.id }, body: {} });
+  const accept = { label: "Accept change", busy: accepting.isPending, onPress };
+  return <ChangeAnswers reader="owner" {...{ change, accept }} />;
 }

@@ -1,3 +1,4 @@
+import { listWaitingChanges } from "@amrai/core/contract/changes";
 import {
   getDashboard,
   getHostBooking,
@@ -12,8 +13,11 @@ const watching = { refetchInterval: 30_000 };
 
 export const useDashboard = () => useApiQuery(getDashboard, {}, watching);
 export const useRequests = () => usePagedQuery(listRequests, { query: {} }, watching);
+export const useWaitingChanges = () =>
+  useApiQuery(listWaitingChanges, { query: { limit: 50 } }, watching).data?.items ?? [];
 
 export const useHistory = (query: RequestOf<typeof listHostBookings>["query"]) =>
   usePagedQuery(listHostBookings, { query });
 
-export const useHostBooking = (id: string) => useApiQuery(getHostBooking, { params: { id } });
+export const useHostBooking = (id: string) =>
+  useApiQuery(getHostBooking, { params: { id } }, watching);

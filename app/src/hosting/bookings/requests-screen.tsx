@@ -21,7 +21,8 @@ import { AnswerButtons } from "./answer-buttons";
 import type { Answer } from "./answer-buttons";
 import { ClashNotice } from "./clash-notice";
 import { GuestSummary } from "./guest-summary";
-import { useRequests } from "./queries";
+import { useRequests, useWaitingChanges } from "./queries";
+import { WaitingChanges } from "./waiting-changes";
 
 const endings = {
   accepted: { tone: "success", label: "Accepted", message: "The booking is confirmed." },
@@ -31,6 +32,7 @@ const endings = {
 
 export function RequestsScreen() {
   const requests = useRequests();
+  const changes = useWaitingChanges();
   const [answers, setAnswers] = useState<Record<string, Answer>>({});
   const items = useSteadyItems(requests.data?.items ?? []);
   const message = `When a guest asks to book, you have up to ${requestHours} hours to answer here. We email you too.`;
@@ -39,7 +41,12 @@ export function RequestsScreen() {
       <QueryList
         query={{ ...requests, data: requests.data && { items } }}
         gap={4}
-        empty={<EmptyState drawing="done" title="No requests waiting" message={message} />}
+        header={changes.length > 0 ? <WaitingChanges changes={changes} /> : undefined}
+        empty={
+          changes.length === 0 && (
+            <EmptyState drawing="done" title="No requests waiting" message={message} />
+          )
+        }
       >
         {(request) => (
           <RequestCard
@@ -84,7 +91,9 @@ function RequestCard({ request, ending, onAnswered }: RequestCardProps) {
           <AmountLine
             strong
             label="You earn"
-            hint="The guest has already paid"
+            hint={
+              request.balanceDueAt ? "The guest has paid an advance" : "The guest has already paid"
+            }
             amount={request.ownerPayout}
           />
         )}

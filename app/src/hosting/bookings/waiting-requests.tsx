@@ -1,9 +1,13 @@
+import type { Dashboard } from "@amrai/core/contract/earnings";
 import { counted } from "@amrai/core/wording";
 import MailQuestion from "lucide-react-native/icons/mail-question-mark";
 import { useNav } from "../../navigation/use-nav";
 import { Card } from "../../ui/card";
 import { ListRow } from "../../ui/list-row";
 import { space } from "../../ui/theme";
+
+export const waitingCount = (dashboard?: Dashboard) =>
+  (dashboard?.pendingRequests ?? 0) + (dashboard?.pendingChanges ?? 0);
 
 export function WaitingRequests({ count }: { count: number }) {
   const nav = useNav();

@@ -16,7 +16,7 @@ import { space, useIsWide } from "../../ui/theme";
 import { useKyc } from "../kyc/queries";
 import { ArrivingToday } from "./arriving-today";
 import { Earnings } from "./earnings";
-import { WaitingRequests } from "../bookings/waiting-requests";
+import { waitingCount, WaitingRequests } from "../bookings/waiting-requests";
 
 const kycNotes = {
   verified: "Verified",
@@ -37,7 +37,7 @@ export function BusinessSummary({
     <Row gap={5} align="flex-start">
       {isWide && earnings && <Stack style={{ flex: 2 }}>{earnings}</Stack>}
       <Stack flex gap={3}>
-        <WaitingRequests count={dashboard.pendingRequests} />
+        <WaitingRequests count={waitingCount(dashboard)} />
         {dashboard.failedPayouts > 0 && <FailedPayouts {...dashboard} />}
         {dashboard.stalledCalendars.map((calendar) => (
           <StalledCalendar key={calendar.id} {...calendar} />

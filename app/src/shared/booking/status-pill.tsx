@@ -1,5 +1,5 @@
 import { statusNames } from "@amrai/core/lifecycle";
-import type { BookingStatus, Party } from "@amrai/core/lifecycle";
+import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
 import { Pill } from "../../ui/pill";
 import type { Tone } from "../../ui/theme";
 
@@ -20,8 +20,16 @@ const ownNames: Record<Party, Partial<Record<BookingStatus, string>>> = {
   owner: { cancelled_by_owner: "Cancelled by you", rejected: "Rejected by you" },
 };
 
-/** Without a `reader`, it is worded for staff. */
-export function StatusPill({ status, reader }: { status: BookingStatus; reader?: Party }) {
+interface StatusPillProps {
+  status: BookingStatus;
+  /** Without one, it is worded for staff. */
+  reader?: Party;
+  /** The move that led to it, where that is known. */
+  move?: MoveName;
+}
+
+export function StatusPill({ status, reader, move }: StatusPillProps) {
+  if (move === "lapseBalance") return <Pill label="Cancelled, unpaid" tone="danger" />;
   const ownName = reader && ownNames[reader][status];
   return <Pill label={ownName ?? statusNames[status]} tone={statusTones[status]} />;
 }

@@ -1,6 +1,10 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import type { PastChange } from "@amrai/core/contract/changes";
 import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
+import { formatRupees } from "@amrai/core/money";
 import { orElse } from "@amrai/core/or-else";
+import { whatChanges } from "@amrai/core/show-change";
+import { serverToday } from "../../api/server-clock";
 import { formatInstant } from "../../ui/dates";
 import { Steps } from "../../ui/steps";
 import type { Step } from "../../ui/steps";
@@ -24,6 +28,14 @@ const moveTitles: Record<MoveName, string> = orElse("Booking updated", {
   complete: "Stay completed",
 });
 
+const changeTitles: Record<PastChange["status"], string> = orElse("A change was not made", {
+  made: "Booking changed",
+  rejected: "A change was declined",
+  withdrawn: "A change was withdrawn",
+  expired: "A change was not answered in time",
+  dropped: "A change could not be made",
+});
+
 const onCourse: BookingStatus[] = ["pending_payment", "requested", "confirmed", "completed"];
 
 const ownTitles: Record<Party, Partial<Record<MoveName, string>>> = {
@@ -31,13 +43,17 @@ const ownTitles: Record<Party, Partial<Record<MoveName, string>>> = {
   owner: { accept: "Accepted by you", reject: "Rejected by you", ownerCancel: "Cancelled by you" },
 };
 
-interface TimelineProps extends Pick<Booking, "timeline" | "createdAt" | "startsAt" | "endsAt"> {
+interface TimelineProps extends Pick<
+  Booking,
+  "timeline" | "pastChanges" | "createdAt" | "startsAt" | "endsAt"
+> {
   /** Without one, it is worded for staff. */
   reader?: Party;
 }
 
 /** What has happened to a booking. */
-export function Timeline({ timeline, createdAt, startsAt, endsAt, reader }: TimelineProps) {
+export function Timeline(props: TimelineProps) {
+  const { timeline, pastChanges = [], createdAt, startsAt, endsAt, reader } = props;
   const titles = { ...moveTitles, ...(reader && ownTitles[reader]) };
   const steps = timeline.map(({ move, status, reason, at }): Step => ({
     title: titles[move],
@@ -45,9 +61,29 @@ export function Timeline({ timeline, createdAt, startsAt, endsAt, reader }: Time
     detail: [formatInstant(move === "complete" ? endsAt : at), reason].filter(Boolean).join("\n"),
     color: onCourse.includes(status) ? "primary" : "accent",
   }));
+  // Changes happen only while a booking is confirmed.
+  const confirmedAt = timeline.findIndex(({ status }) => status === "confirmed");
+  steps.splice(confirmedAt + 1, 0, ...pastChanges.map(stepOfChange));
   steps.unshift({ title: "Dates held", detail: formatInstant(createdAt) });
   if (timeline.at(-1)?.status === "confirmed") {
     steps.push({ title: "Stay begins", detail: formatInstant(startsAt), isAhead: true });
   }
   return <Steps steps={steps} />;
+}
+
+function stepOfChange(change: PastChange): Step {
+  const { status, before, after, reason, endedAt } = change;
+  const total = {
+    label: "Total",
+    before: formatRupees(before.total),
+    after: formatRupees(after.total),
+  };
+  const rows = [...whatChanges(change, serverToday()), total]
+    .filter((row) => row.before !== row.after)
+    .map((row) => `${row.label}: ${row.before} → ${row.after}`);
+  return {
+    title: changeTitles[status],
+    detail: [formatInstant(endedAt), ...rows, reason].filter(Boolean).join("\n"),
+    color: status === "made" ? "primary" : "outline",
+  };
 }

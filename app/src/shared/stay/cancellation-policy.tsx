@@ -45,7 +45,7 @@ export function BestRefund({ steps: [first] }: { steps: RefundSteps }) {
   );
 }
 
-function Deadlines({ steps }: { steps: RefundSteps }) {
+export function Deadlines({ steps }: { steps: RefundSteps }) {
   if (steps.length === 0) {
     const message = "Check-in is close, so cancelling a confirmed booking brings no refund.";
     return <Notice tone="warning" message={message} />;

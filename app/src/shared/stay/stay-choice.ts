@@ -1,4 +1,5 @@
 import type { getQuote } from "@amrai/core/contract/bookings";
+import type { ChangeOptions } from "@amrai/core/contract/changes";
 import type { Property } from "@amrai/core/contract/property-page";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { isIsoDate } from "@amrai/core/dates";
@@ -9,10 +10,15 @@ import type { StayChoice, StayParams } from "../../navigation/params";
 
 export type QuoteRequest = RequestOf<typeof getQuote>["query"];
 
-export interface StayPickerProps {
-  property: Property;
+/** The pickers serve a change too, which knows only these terms of its property. */
+export interface PickerProps {
+  property: ChangeOptions["terms"];
   choice: StayChoice;
   onChange: (change: Partial<StayChoice>) => void;
+}
+
+export interface StayPickerProps extends PickerProps {
+  property: Property;
 }
 
 const usualGuests = 2;
@@ -43,7 +49,11 @@ export const slotOf = ({ slots }: Pick<Property, "slots">, { slotId }: { slotId?
  * Changes to a slot, or else to an overnight stay. The party stays whole even where it doesn't fit,
  * since only the guest can say who stays behind. A slot counts day visitors as guests.
  */
-export function withSlot(property: Property, { guests, visitors = 0 }: StayChoice, slotId: string) {
+export function withSlot(
+  property: Pick<Property, "slots">,
+  { guests, visitors = 0 }: StayChoice,
+  slotId: string,
+) {
   const slot = slotOf(property, { slotId });
   const party = slot && { guests: guests + visitors, visitors: undefined };
   return { slotId: slot?.id, kind: undefined, ...party };

@@ -2,8 +2,10 @@ import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
+import { BalanceCard } from "../../shared/booking/balance-card";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
+import { BeforeAndAfter } from "../../shared/changes/change-summary";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { describeDates, describeParty } from "../../shared/stay/describe-stay";
 import { AmountLines } from "../../ui/amount-lines";
@@ -23,8 +25,14 @@ import { LogEntry } from "./log-entry";
 import { StaffRefund } from "./staff-refund";
 import { Transfers } from "./transfers";
 
+const changeWaits = {
+  awaiting_payment: "It awaits the guest's payment",
+  awaiting_owner: "It awaits the owner's answer",
+  awaiting_guest: "It awaits the guest's answer",
+};
+
 export function BookingDetails({ booking }: { booking: BookingCase }) {
-  const { guest, owner, review, ledger, log, decisions } = booking;
+  const { guest, owner, change, review, ledger, log, decisions } = booking;
   const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
   return (
     <Stack gap={6}>
@@ -39,6 +47,11 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
           ))}
         </Section>
       )}
+      {change && (
+        <Section title="An open change" hint={changeWaits[change.status]}>
+          <BeforeAndAfter change={change} />
+        </Section>
+      )}
       <Section title="People">
         <Person {...guest} part="Guest" phone={booking.contactPhone ?? guest.phone} />
         <Person {...owner} part="Owner" listingPhone={booking.listingPhone} />
@@ -46,6 +59,11 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
       </Section>
       <Section title="Money" hint={`${policyNames[booking.policy]} cancellation policy`}>
         <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
+        <BalanceCard
+          {...booking}
+          dueAt={booking.balanceDueAt}
+          note="If it isn't paid by then, the booking is cancelled under its policy."
+        />
         <Transfers booking={booking} />
       </Section>
       <Section title="Timeline">

@@ -27,11 +27,15 @@ export function Transfers({ booking }: { booking: BookingCase }) {
     payout?.actions.some(({ name }) => name === "handBackPayout");
   return (
     <>
-      {payments.map(({ id, amount, orderId }) => (
+      {payments.map(({ id, amount, orderId, friendName, friendEmail }) => (
         <Card key={id} gap={2}>
-          <AmountLine strong label="Payment" amount={amount} />
+          <AmountLine
+            strong
+            label={typeof friendName === "string" ? "A friend's payment" : "Payment"}
+            amount={amount}
+          />
           <Text selectable variant="small" color="muted">
-            {[id, orderId].filter(Boolean).join("\n")}
+            {[friendName, friendEmail, id, orderId].filter(Boolean).join("\n")}
           </Text>
         </Card>
       ))}

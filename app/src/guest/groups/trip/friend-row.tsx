@@ -8,8 +8,10 @@ import { useApiMutation } from "../../../api/queries";
 import { Avatar } from "../../../ui/avatar";
 import { IconButton } from "../../../ui/button";
 import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { Icon } from "../../../ui/icon";
 import { ListRow } from "../../../ui/list-row";
 import { Row, Stack } from "../../../ui/stack";
+import { touchSize } from "../../../ui/theme";
 import { describeHeads, ShareAmount } from "./guest-list";
 import { showsNewGroup } from "./queries";
 
@@ -17,7 +19,7 @@ type Friend = TripGroup["friends"][number];
 
 /** A friend as the organiser sees them: to tick off, or to remove. */
 export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Friend }) {
-  const { name, heads, share, repaid, due } = friend;
+  const { name, heads, share, paid = 0, shareLeft = share, repaid, due } = friend;
   const [isRemoving, setRemoving] = useState(false);
   const record = useApiMutation(recordRepayment, showsNewGroup(bookingId));
   const remove = useApiMutation(removeRsvp, showsNewGroup(bookingId));
@@ -31,17 +33,22 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
           title={name}
           subtitle={describeHeads(heads) + describeRepayment(friend)}
           trailing={null}
-          onPress={() => setRemoving(true)}
+          onPress={paid > 0 ? undefined : () => setRemoving(true)}
         />
       </Stack>
-      {(share > 0 || repaid > 0) && (
+      {shareLeft <= 0 && paid > 0 && (
+        <Stack align="center" style={{ width: touchSize }}>
+          <Icon icon={CircleCheck} size={22} color="primary" />
+        </Stack>
+      )}
+      {(shareLeft > 0 || (repaid > 0 && paid === 0)) && (
         <IconButton
           role="checkbox"
           aria-checked={isSettled}
           label={`${name} has settled up`}
           icon={isSettled ? CircleCheck : Circle}
           color={isSettled ? "primary" : "outline"}
-          onPress={() => record.mutate({ params, body: { repaid: isSettled ? 0 : share } })}
+          onPress={() => record.mutate({ params, body: { repaid: isSettled ? 0 : shareLeft } })}
         />
       )}
       <ShareAmount amount={share} />
@@ -58,8 +65,8 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
   );
 }
 
-function describeRepayment({ repaid, due }: Friend) {
-  if (repaid === 0) return due > 0 ? " · Not paid" : "";
-  if (due === 0) return " · Paid";
+function describeRepayment({ paid = 0, repaid, due }: Friend) {
+  if (repaid === 0 && paid === 0) return due > 0 ? " · Not paid" : "";
+  if (due === 0) return repaid > 0 ? " · Paid" : " · Paid online";
   return due > 0 ? ` · ${formatRupees(due)} more to pay` : ` · Give back ${formatRupees(-due)}`;
 }

@@ -10,9 +10,9 @@ import { useGroup } from "./queries";
 
 /** Leads from a trip to its group. After the trip it stays only where there is one to settle up with. */
 export function GroupCard({
-  booking: { id, status },
+  booking: { id, status, balance },
 }: {
-  booking: Pick<Booking, "id" | "status">;
+  booking: Pick<Booking, "id" | "status" | "balance">;
 }) {
   const nav = useNav();
   const group = useGroup(id).data?.group;
@@ -26,7 +26,9 @@ export function GroupCard({
           <Text variant="small" color="muted">
             {group
               ? `${group.comingHeads} of ${group.bookedHeads} said yes`
-              : "One link with directions, RSVPs and everyone's share"}
+              : balance
+                ? "One link, where friends pay their shares of the balance"
+                : "One link with directions, RSVPs and everyone's share"}
           </Text>
         </Stack>
         <Icon icon={ChevronRight} size={18} color="muted" />

@@ -8,6 +8,7 @@ import Share from "lucide-react-native/icons/share-2";
 import { useState } from "react";
 import { useApiMutation } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
+import { BalanceCard } from "../../../shared/booking/balance-card";
 import { Button } from "../../../ui/button";
 import { ConfirmSheet } from "../../../ui/confirm-sheet";
 import { formatDays } from "../../../ui/dates";
@@ -22,6 +23,7 @@ import { FriendRow } from "./friend-row";
 import { GuestList } from "./guest-list";
 import { PageSettings } from "./page-settings";
 import { showsNewGroup, useGroup } from "./queries";
+import { Reminder } from "./reminder";
 
 interface GroupProps {
   id: string;
@@ -45,7 +47,7 @@ export function GroupScreen({ id }: { id: string }) {
 
 function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
   const nav = useNav();
-  const { token, shareable, friends } = group;
+  const { token, shareable, friends, cost } = group;
   const extraHeads = group.comingHeads - group.bookedHeads;
   return (
     <Screen
@@ -62,7 +64,21 @@ function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
       {shareable && extraHeads > 0 && (
         <Notice
           tone="warning"
-          message={`That is ${counted(extraHeads, "person", "people")} more than you booked for. Call the owner before you go.`}
+          message={`That is ${counted(extraHeads, "person", "people")} more than you booked for.`}
+        >
+          <Button
+            small
+            variant="link"
+            label="Change the booking"
+            onPress={() => nav.go("ChangeTrip", { id })}
+          />
+        </Notice>
+      )}
+      {cost?.balance && (
+        <BalanceCard
+          {...cost.balance}
+          total={cost.total}
+          note="Friends pay their shares from the link. Whatever is left by then is yours to pay."
         />
       )}
       <GuestList group={group} organiser="You">
@@ -70,11 +86,16 @@ function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
           <FriendRow key={friend.id} bookingId={id} friend={friend} />
         ))}
       </GuestList>
+      <Reminder group={group} />
       {token !== null && friends.length === 0 && (
         <Notice
           tone="success"
           title="Your trip page is ready"
-          message="Share its link, and answers will show here. Tick people off as they repay you."
+          message={
+            cost?.balance
+              ? "Share its link. Answers and payments will show here."
+              : "Share its link, and answers will show here. Tick people off as they repay you."
+          }
         />
       )}
       <Section title="The trip page" gap={1}>

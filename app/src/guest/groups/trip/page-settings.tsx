@@ -79,7 +79,7 @@ export function PageSettings({ id, group, onClose }: PageSettingsProps) {
           name="upiId"
           label="Your UPI ID (optional)"
           kind="email"
-          hint="Friends pay you directly. That money never passes through Amrai."
+          hint="For whatever you have paid already, friends repay you directly."
         />
       )}
     </Screen>

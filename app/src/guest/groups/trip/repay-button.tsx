@@ -20,14 +20,13 @@ export function RepayButton({ payee: { organiserName, upiId }, due, link }: Repa
   const [isOpen, setOpen] = useState(false);
   const footer = (
     <>
-      <Button label="Open a UPI app" onPress={() => openOutside(link)} />
       <Button
-        small
-        variant="quiet"
         icon={Copy}
         label="Copy the UPI ID"
         onPress={() => copyText(upiId ?? "", "UPI ID copied")}
       />
+      {/* UPI apps often refuse a link to a personal ID, so this comes second. */}
+      <Button small variant="quiet" label="Open a UPI app" onPress={() => openOutside(link)} />
     </>
   );
   return (
@@ -47,7 +46,7 @@ export function RepayButton({ payee: { organiserName, upiId }, due, link }: Repa
           </Text>
         </Stack>
         <Text variant="small" color="muted" align="center">
-          {`Scan with any UPI app, and check the name that it shows. The money goes straight to ${organiserName}, who marks you as paid.`}
+          {`Paste the ID into any UPI app, or scan the code, and check the name that it shows. The money goes straight to ${organiserName}, who marks you as paid.`}
         </Text>
       </Sheet>
     </>

@@ -6,6 +6,7 @@ import { keyOf, useApiMutation, useApiQuery } from "../../../api/queries";
 import { queryClient } from "../../../api/query-client";
 import { AddToCalendar } from "../../../shared/booking/add-to-calendar";
 import { Arrival, withTown } from "../../../shared/booking/arrival";
+import { BalanceCard } from "../../../shared/booking/balance-card";
 import { HouseRules } from "../../../shared/property/house-rules";
 import { StayTimes } from "../../../shared/stay/stay-times";
 import { Avatar } from "../../../ui/avatar";
@@ -21,6 +22,8 @@ import { Text } from "../../../ui/text";
 import { radius } from "../../../ui/theme";
 import { useFriend, whileOthersAnswer } from "../use-friend";
 import { describeHeads, GuestList, ShareAmount } from "./guest-list";
+import { PayShare } from "./pay-share";
+import type { Visit } from "./pay-share";
 import { RepayButton } from "./repay-button";
 import { RsvpSheet } from "./rsvp-sheet";
 import { YourAnswer } from "./your-answer";
@@ -44,7 +47,7 @@ export function TripPageScreen({ token }: { token: string }) {
     <QueryScreen title="Trip page" query={query}>
       {(page) => (
         <>
-          <Invitation page={page} onAnswer={() => setAnswering(true)} />
+          <Invitation {...{ page, visit }} onAnswer={() => setAnswering(true)} />
           {isAnswering && (
             <RsvpSheet
               token={token}
@@ -59,16 +62,18 @@ export function TripPageScreen({ token }: { token: string }) {
   );
 }
 
-function Invitation({ page, onAnswer }: { page: TripPage; onAnswer: () => void }) {
-  const { you, organiserName, message } = page;
+interface InvitationProps {
+  page: TripPage;
+  visit: Visit;
+  onAnswer: () => void;
+}
+
+function Invitation(props: InvitationProps) {
+  const { page, onAnswer } = props;
+  const { you, organiserName, message, cost } = page;
   const arrival = withTown(page.arrival, page.town);
-  const footer = you ? (
-    you.upiLink !== null && <RepayButton payee={page} due={you.due} link={you.upiLink} />
-  ) : (
-    <Button label="Say if you're coming" onPress={onAnswer} />
-  );
   return (
-    <Screen title={`${organiserName} invites you`} footer={footer}>
+    <Screen title={`${organiserName} invites you`} footer={nextStep(props)}>
       <Stack gap={3}>
         <Photo photo={page.cover} size="card" style={styles.cover} />
         <Stack>
@@ -77,6 +82,13 @@ function Invitation({ page, onAnswer }: { page: TripPage; onAnswer: () => void }
         </Stack>
         {you && <YourAnswer {...{ you, organiserName }} onChange={onAnswer} />}
         <StayTimes {...page} />
+        {cost?.balance && (
+          <BalanceCard
+            {...cost.balance}
+            total={cost.total}
+            note={`${organiserName} has paid an advance. Each share goes straight to the booking.`}
+          />
+        )}
         {message !== null && (
           <Card tone="accent" gap={1}>
             <Text variant="caption" color="accent">{`From ${organiserName}`}</Text>
@@ -103,6 +115,14 @@ function Invitation({ page, onAnswer }: { page: TripPage; onAnswer: () => void }
       </Divided>
     </Screen>
   );
+}
+
+function nextStep({ page, visit, onAnswer }: InvitationProps) {
+  const { you } = page;
+  if (!you) return <Button label="Say if you're coming" onPress={onAnswer} />;
+  if (you.toBooking) return <PayShare {...{ page, you, visit }} />;
+  const { toOrganiser = you.due, upiLink } = you;
+  return upiLink !== null && <RepayButton payee={page} due={toOrganiser} link={upiLink} />;
 }
 
 const styles = StyleSheet.create({ cover: { aspectRatio: 16 / 10, borderRadius: radius.large } });

@@ -19,10 +19,20 @@ export function YourAnswer(props: YourAnswerProps) {
   );
 }
 
-function describeShare({ you: { share, repaid, due }, organiserName }: YourAnswerProps) {
-  if (due < 0) return `You have paid ${organiserName} ${formatRupees(-due)} more than your share.`;
+function describeShare({ you, organiserName }: YourAnswerProps) {
+  const { share, paid = 0, repaid, due, toBooking = 0, toOrganiser = due } = you;
+  if (due < 0) {
+    return `You have paid ${formatRupees(-due)} more than your share, which ${organiserName} owes you.`;
+  }
   if (share === 0) return `${organiserName} can see your answer.`;
   const yours = `Your share is ${formatRupees(share)}`;
-  if (due === 0) return `${yours}, and ${organiserName} has marked it as paid.`;
-  return repaid > 0 ? `${yours}, with ${formatRupees(due)} still to pay.` : `${yours}.`;
+  if (due === 0) {
+    return repaid > 0
+      ? `${yours}, and ${organiserName} has marked it as paid.`
+      : `You have paid your share of ${formatRupees(share)}. We've emailed your receipt.`;
+  }
+  if (toOrganiser > 0 && (toBooking > 0 || paid > 0)) {
+    return `${yours}, of which you owe ${organiserName} ${formatRupees(toOrganiser)} directly.`;
+  }
+  return due < share ? `${yours}, with ${formatRupees(due)} still to pay.` : `${yours}.`;
 }

@@ -1,91 +1,17 @@
-import type { Availability } from "@amrai/core/contract/property-page";
-import { addDays, datesBetween, monthStart } from "@amrai/core/dates";
-import type { IsoDate } from "@amrai/core/dates";
-import { maxDaysAhead, maxNights } from "@amrai/core/stay";
-import { useState } from "react";
-import type { StayChoice } from "../../../navigation/params";
-import { describeDates } from "../../../shared/stay/describe-stay";
-import { requestOf } from "../../../shared/stay/stay-choice";
 import type { StayPickerProps } from "../../../shared/stay/stay-choice";
+import { StayMonths } from "../../../shared/stay/stay-months";
 import { Button } from "../../../ui/button";
-import { DayLegend } from "../../../ui/calendar/day-cell";
-import { MonthGrid } from "../../../ui/calendar/month-grid";
-import { MonthHeader } from "../../../ui/calendar/month-header";
 import { Notice } from "../../../ui/notice";
 import { Skeleton } from "../../../ui/skeleton";
-import { Row, Stack } from "../../../ui/stack";
-import { Text } from "../../../ui/text";
-import { touchSize } from "../../../ui/theme";
 import { useAvailability } from "../queries";
-import { calendarDays } from "./calendar-days";
 
 export function StayCalendar(props: StayPickerProps) {
   const { data, error, refetch } = useAvailability(props.property.id);
-  if (data) return <Months {...props} availability={data} />;
+  if (data) return <StayMonths {...props} availability={data} />;
   if (!error) return <Skeleton height={380} corner="large" />;
   return (
     <Notice tone="neutral" title="Free dates can't be shown" message={error.message}>
       <Button small variant="link" label="Try again" onPress={refetch} />
     </Notice>
   );
-}
-
-function Months(props: StayPickerProps & { availability: Availability }) {
-  const { property, availability, choice, onChange } = props;
-  const tomorrow = addDays(availability.today, 1);
-  const [turnedTo, setTurnedTo] = useState<IsoDate>();
-  const [rule, setRule] = useState<string>();
-  const month =
-    turnedTo ?? (choice.checkIn && choice.checkIn > tomorrow ? choice.checkIn : tomorrow);
-  const days = calendarDays(property, availability, choice);
-  const hasPartTakenDay = datesBetween(monthStart(month), monthStart(month, 1)).some(
-    (date) => days.describe(date).tone === "partTaken",
-  );
-
-  function apply(outcome: ReturnType<typeof days.press>) {
-    setTurnedTo(month);
-    setRule(outcome.rule);
-    if (outcome.dates) onChange(outcome.dates);
-  }
-
-  return (
-    <Stack gap={1}>
-      <MonthHeader
-        month={month}
-        min={tomorrow}
-        max={addDays(availability.today, maxDaysAhead + maxNights)}
-        onChange={setTurnedTo}
-      />
-      <MonthGrid
-        month={month}
-        selection={{ from: choice.checkIn, to: choice.checkOut }}
-        describeDay={days.describe}
-        onPressDay={(date) => apply(days.press(date))}
-      />
-      {hasPartTakenDay && <DayLegend labels={{ partTaken: "Part of the day is taken" }} />}
-      <Stack aria-live="polite">
-        {rule !== undefined && <Notice tone="warning" message={rule} />}
-        <Row gap={3} style={{ minHeight: touchSize }}>
-          <Text flex variant="label" color={requestOf(choice) ? "text" : "muted"}>
-            {nextStep(choice)}
-          </Text>
-          {choice.checkIn !== undefined && (
-            <Button
-              small
-              variant="link"
-              label="Clear dates"
-              onPress={() => apply({ dates: { checkIn: undefined, checkOut: undefined } })}
-            />
-          )}
-        </Row>
-      </Stack>
-    </Stack>
-  );
-}
-
-function nextStep(choice: StayChoice) {
-  const request = requestOf(choice);
-  if (request) return describeDates(request);
-  if (choice.slotId) return "Choose your day";
-  return choice.checkIn ? "Now choose your check-out" : "Choose your check-in";
 }

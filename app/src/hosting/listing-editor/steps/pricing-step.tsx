@@ -6,6 +6,7 @@ import { policies, policyNames, policyText } from "@amrai/core/refunds";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
 import { validate } from "@amrai/core/validate";
+import HandCoins from "lucide-react-native/icons/hand-coins";
 import Zap from "lucide-react-native/icons/zap";
 import { useWatch } from "react-hook-form";
 import { useNav } from "../../../navigation/use-nav";
@@ -37,7 +38,7 @@ interface Props {
 
 export function PricingStep({ listing }: { listing: Listing }) {
   if (!listing.maxGuests) return <CapacityFirst listing={listing} />;
-  const { cleaningFee, extraGuestFee, instantBook, policy } = listing;
+  const { cleaningFee, extraGuestFee, instantBook, takesAdvance, policy } = listing;
   const unlessUnset = {
     weekdayPrice: listing.weekdayPrice || undefined,
     weekendPrice: listing.weekendPrice || undefined,
@@ -47,7 +48,7 @@ export function PricingStep({ listing }: { listing: Listing }) {
     <FormStep
       step="pricing"
       {...{ listing, schema }}
-      defaults={{ ...unlessUnset, cleaningFee, extraGuestFee, instantBook, policy }}
+      defaults={{ ...unlessUnset, cleaningFee, extraGuestFee, instantBook, takesAdvance, policy }}
       question={question}
       advice="Prices are for the whole place. You can price single dates on your calendar."
     >
@@ -142,6 +143,20 @@ function BookingTerms({ form }: Props) {
                 : `Off: you have ${requestHours} hours to answer each request.`
             }
             {...control}
+          />
+        )}
+      </Field>
+      <Field form={form} name="takesAdvance">
+        {({ value = true, onChange }) => (
+          <Switch
+            icon={HandCoins}
+            label="Take advances"
+            hint={
+              value
+                ? "Guests who book early can pay part now, and the rest by your policy's first deadline."
+                : "Off: guests pay in full when they book."
+            }
+            {...{ value, onChange }}
           />
         )}
       </Field>

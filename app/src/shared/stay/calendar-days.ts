@@ -6,8 +6,8 @@ import { planStay } from "@amrai/core/plan-stay";
 import type { Terms } from "@amrai/core/plan-stay";
 import { priceOn } from "@amrai/core/pricing";
 import { datesProblem } from "@amrai/core/stay-rules";
-import type { StayChoice } from "../../../navigation/params";
-import type { DayLook } from "../../../ui/calendar/day-cell";
+import type { StayChoice } from "../../navigation/params";
+import type { DayLook } from "../../ui/calendar/day-cell";
 
 type Dates = Pick<StayChoice, "checkIn" | "checkOut">;
 

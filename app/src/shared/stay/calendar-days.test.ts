@@ -1,6 +1,6 @@
 import { rupees } from "@amrai/core/money";
 import { noStayRules } from "@amrai/core/stay-rules";
-import { availability, property } from "../../../../test/stays";
+import { availability, property } from "../../../test/stays";
 import { calendarDays } from "./calendar-days";
 
 const feb = (day: number) => `2027-02-${String(day).padStart(2, "0")}`;

@@ -1,0 +1,192 @@
+import type { Trip } from "@amrai/core/contract/bookings";
+import { changeRoutes } from "@amrai/core/contract/changes";
+import type { ChangeOptions, ChangeQuote } from "@amrai/core/contract/changes";
+import type { RequestOf } from "@amrai/core/contract/route";
+import type { Party } from "@amrai/core/lifecycle";
+import { formatRupees } from "@amrai/core/money";
+import { hashKey, useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { messageOf } from "../../api/api-error";
+import { useOnline } from "../../api/online";
+import { refresh, useApiQuery } from "../../api/queries";
+import { AmountLines } from "../../ui/amount-lines";
+import { AsideCard } from "../../ui/aside";
+import { Button } from "../../ui/button";
+import { Divided } from "../../ui/divider";
+import { Notice } from "../../ui/notice";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
+import { Sheet } from "../../ui/sheet";
+import { Skeleton } from "../../ui/skeleton";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { useIsWide } from "../../ui/theme";
+import { PlaceSummary } from "../property/place-summary";
+import { describeDates, describeParty } from "../stay/describe-stay";
+import { requestOf } from "../stay/stay-choice";
+import { addOnsFor, ChangePickers } from "./change-pickers";
+import type { WantedStay } from "./change-pickers";
+import { BeforeAndAfter, ChangeMoney, NewDeadlines } from "./change-summary";
+
+export const changeTitle = "Change booking";
+
+interface ChangeFormProps {
+  booking: Trip & { visitors: number };
+  side: Party;
+  onPropose: (body: RequestOf<typeof changeRoutes.guest.propose>["body"]) => Promise<unknown>;
+}
+
+/** Proposes a change, for either side: the pickers, then before and after, money and deadlines. */
+export function ChangeForm(props: ChangeFormProps) {
+  const params = { id: props.booking.id };
+  const options = useApiQuery(changeRoutes[props.side].options, { params });
+  return (
+    <QueryScreen fresh title={changeTitle} width="wide" query={options}>
+      {(loaded) => <Form {...props} options={loaded} />}
+    </QueryScreen>
+  );
+}
+
+function Form(props: ChangeFormProps & { options: ChangeOptions }) {
+  const { booking, side, options } = props;
+  const isWide = useIsWide();
+  const change = useChange(props);
+  const { choice, onChange, quote, isLoading } = change;
+  const money = quote ? (
+    <WhatChanges {...{ quote, side }} />
+  ) : (
+    isLoading && <Skeleton height={200} corner="medium" />
+  );
+  const send = <SendButton {...{ change, side }} />;
+  return (
+    <Screen title={changeTitle} width={isWide ? "wide" : "readable"} footer={!isWide && send}>
+      <Row gap={16} align="flex-start">
+        <Divided flex gap={5}>
+          <Stack gap={3}>
+            <PlaceSummary
+              photo={booking.cover}
+              name={booking.propertyName}
+              detail={`${describeDates(booking)}\n${describeParty(booking)}`}
+            />
+            <ChangePickers {...{ options, choice, onChange }} />
+          </Stack>
+          {!isWide && money}
+          {quote && !options.canOnlyAdd && (
+            <Section title="Cancelling after this change" hint="India time">
+              <NewDeadlines change={quote} reader={side} />
+            </Section>
+          )}
+        </Divided>
+        {isWide && (
+          <AsideCard>
+            {money}
+            {send}
+          </AsideCard>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+function useChange(props: ChangeFormProps & { options: ChangeOptions }) {
+  const { current } = props.options;
+  const routes = changeRoutes[props.side];
+  const [wanted, setWanted] = useState<WantedStay>(current);
+  const choice = {
+    ...wanted,
+    checkOut: wanted.slotId ? undefined : wanted.checkOut,
+    addOnIds: addOnsFor(props.options, wanted)
+      .map(({ id }) => id)
+      .filter((id) => wanted.addOnIds?.includes(id)),
+  };
+  const query = fingerprint(choice) === fingerprint(current) ? undefined : requestOf(choice);
+
+  const sending = useMutation({
+    async mutationFn({ total, payNow, refund, kept }: ChangeQuote) {
+      const expected = { payNow, refund, kept };
+      if (query) await props.onPropose({ ...query, expectedTotal: total, expected });
+    },
+    onError: () => void refresh([routes.quote, routes.options]),
+  });
+  // Once it is sent, the booking may have changed, and a fresh quote would find nothing to do.
+  const isSent = sending.isPending || sending.isSuccess;
+  const asked = useApiQuery(
+    routes.quote,
+    query ? { params: { id: props.booking.id }, query } : null,
+    {
+      keepPrevious: query !== undefined,
+      enabled: query !== undefined && !isSent,
+      gcTime: 0,
+    },
+  );
+  return {
+    choice,
+    onChange: (edit: Partial<WantedStay>) => {
+      if (!sending.isPending) sending.reset();
+      setWanted((before) => ({ ...before, ...edit }));
+    },
+    quote: asked.error ? undefined : asked.data,
+    isLoading: asked.isLoading || asked.isPlaceholderData,
+    problem: asked.error ?? sending.error,
+    retry: asked.error?.isTemporary ? asked.refetch : undefined,
+    sending,
+  };
+}
+
+const fingerprint = ({ checkIn, checkOut, slotId, guests, visitors, addOnIds = [] }: WantedStay) =>
+  hashKey([checkIn, checkOut, slotId, guests, visitors ?? 0, [...addOnIds].sort()]);
+
+function WhatChanges({ quote, side }: { quote: ChangeQuote; side: Party }) {
+  const [showsBill, setShowsBill] = useState(false);
+  return (
+    <Section title="What changes" gap={4}>
+      <BeforeAndAfter change={quote} />
+      <Stack>
+        <ChangeMoney change={quote} reader={side} />
+        <Button small variant="link" label="See the new bill" onPress={() => setShowsBill(true)} />
+      </Stack>
+      <Sheet title="The new bill" open={showsBill} onClose={() => setShowsBill(false)}>
+        <AmountLines lines={quote.lines} total={{ label: "Total", amount: quote.total }} />
+      </Sheet>
+    </Section>
+  );
+}
+
+function SendButton({ change, side }: { change: ReturnType<typeof useChange>; side: Party }) {
+  const { quote, problem, retry, sending, isLoading } = change;
+  const online = useOnline();
+  const [label, caption] = wordsFor(quote, side);
+  return (
+    <Stack gap={2}>
+      {problem && (
+        <Notice tone="danger" message={messageOf(problem)}>
+          {retry && <Button small variant="link" label="Try again" onPress={retry} />}
+        </Notice>
+      )}
+      <Button
+        label={label}
+        disabled={!online || (!quote && !isLoading)}
+        busy={isLoading || sending.isPending}
+        onPress={() => quote && sending.mutate(quote)}
+      />
+      {!problem && (
+        <Text variant="caption" weight="regular" color="muted" align="center">
+          {caption}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+function wordsFor(quote: ChangeQuote | undefined, side: Party): [label: string, caption: string] {
+  if (!quote) return ["Continue", "Choose what to change, and you'll see its price"];
+  if (side === "owner") return ["Send to the guest", "Nothing changes until the guest accepts"];
+  const pay = formatRupees(quote.payNow);
+  if (!quote.needsAnswer) {
+    return [quote.payNow > 0 ? `Pay ${pay}` : "Confirm change", "Your booking changes at once"];
+  }
+  return quote.payNow > 0
+    ? [`Pay ${pay} and ask`, "If the owner doesn't accept, you get this back"]
+    : ["Send to the owner", "Nothing changes until the owner accepts"];
+}

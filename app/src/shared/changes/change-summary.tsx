@@ -1,0 +1,107 @@
+import type { ChangeQuote } from "@amrai/core/contract/changes";
+import type { Party } from "@amrai/core/lifecycle";
+import { whatChanges } from "@amrai/core/show-change";
+import ArrowRight from "lucide-react-native/icons/arrow-right";
+import { useToday } from "../../api/server-clock";
+import { AmountLines } from "../../ui/amount-lines";
+import { formatInstant } from "../../ui/dates";
+import { Icon } from "../../ui/icon";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { space } from "../../ui/theme";
+import { Deadlines } from "../stay/cancellation-policy";
+
+export type ChangeFigures = Omit<ChangeQuote, "needsAnswer">;
+
+interface SummaryProps {
+  change: ChangeFigures;
+  reader: Party;
+}
+
+export function BeforeAndAfter({ change }: { change: Pick<ChangeFigures, "before" | "after"> }) {
+  return (
+    <Stack gap={2.5}>
+      {whatChanges(change, useToday()).map(({ label, before, after }) => (
+        <Stack
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: was ${before}, now ${after}`}
+        >
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+          <Row wrap style={{ columnGap: space(2) }}>
+            <Text color="muted">{before}</Text>
+            <Icon icon={ArrowRight} size={16} color="muted" />
+            <Text variant="strong">{after}</Text>
+          </Row>
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+/** What a change does to the reader's money. `isPaid` says that the guest has paid for it already. */
+export function ChangeMoney({ change, reader, isPaid }: SummaryProps & { isPaid?: boolean }) {
+  const { total, difference, payNow, refund, due, balanceDueAt } = change;
+  const totals = [
+    { label: "Current total", amount: change.before.total, color: "muted" as const },
+    { label: "New total", amount: total },
+  ];
+  if (reader === "owner") {
+    const { ownerPayout, ownerPayoutBefore = 0 } = change;
+    if (ownerPayout === undefined) {
+      return <AmountLines lines={totals} total={{ label: "Difference", amount: difference }} />;
+    }
+    const now = { label: "You earn now", amount: ownerPayoutBefore, color: "muted" as const };
+    return (
+      <AmountLines
+        lines={[...totals, now]}
+        total={{ label: "You would earn", amount: ownerPayout }}
+      />
+    );
+  }
+
+  const outcome =
+    refund > 0
+      ? { label: "Refund", amount: refund, hint: "Back the way that it was paid" }
+      : { label: isPaid && payNow > 0 ? "Paid for this change" : "To pay now", amount: payNow };
+  const lines = [
+    ...totals,
+    ...(Math.abs(difference) === outcome.amount
+      ? []
+      : [{ label: "Difference", amount: difference }]),
+    ...(balanceDueAt
+      ? [{ label: "New balance", amount: due, hint: `Due by ${formatInstant(balanceDueAt)}` }]
+      : []),
+  ];
+  return <AmountLines lines={lines} total={outcome} />;
+}
+
+/** When the guest could cancel after the change, beside when they can now. */
+export function NewDeadlines({ change, reader }: SummaryProps) {
+  const lastNow = change.refundStepsBefore.at(-1)?.until;
+  const hasMoved = lastNow !== change.refundSteps.at(-1)?.until;
+  const asItStands = lastNow
+    ? `As it stands, refunds end on ${formatInstant(lastNow)}.`
+    : "As it stands, there is no refund.";
+  const promise = {
+    guest: "Whatever is already non-refundable stays so after a move.",
+    owner: "Whatever a cancellation would leave you today is still yours after a move.",
+  };
+  return (
+    <Stack gap={3}>
+      {change.refundSteps.length > 0 ? (
+        <Deadlines steps={change.refundSteps} />
+      ) : (
+        <Text>Cancelling after this change brings no refund.</Text>
+      )}
+      {(hasMoved || change.before.checkIn !== change.after.checkIn) && (
+        <Text variant="small" color="muted">
+          {change.kept > 0 ? `${asItStands} ${promise[reader]}` : asItStands}
+        </Text>
+      )}
+    </Stack>
+  );
+}
