@@ -69,8 +69,8 @@ const groupFields = {
       total: paise,
       organiserShare: paise,
       unclaimed: object({ heads: integer(), share: paise }),
-      /** Null once the booking is paid in full. */
-      balance: optional(nullable(object({ paid: paise, due: paise, dueAt: instant }))),
+      /** Left out once the booking is paid in full. */
+      balance: optional(object({ paid: paise, due: paise, dueAt: instant })),
     }),
   ),
   bookedHeads: integer(),

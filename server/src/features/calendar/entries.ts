@@ -21,7 +21,7 @@ export const entriesIn = (question: Parameters<typeof takes>[0]) => sql<EntryRow
       else o.kind end,
     'sourceId', o.source_id,
     'name', coalesce(guest.name, own.guest_name, source.name),
-    'slotName', coalesce(b.slot_name, own.slot_name),
+    'slotName', coalesce(change.after -> 'slotName', to_jsonb(coalesce(b.slot_name, own.slot_name))),
     'startsAt', o.starts_at,
     'endsAt', o.ends_at
   ) order by o.starts_at, o.id), '[]')

@@ -72,7 +72,7 @@ function groupOf(row: Row, now: Date) {
   const { inHand, due } = reckon(row, now);
   const cost = inHand + due;
   const { friends, comingHeads, ...shares } = splitCost({ ...row, cost });
-  const balance = row.balanceDueAt && { paid: inHand, due, dueAt: row.balanceDueAt };
+  const balance = row.balanceDueAt ? { paid: inHand, due, dueAt: row.balanceDueAt } : undefined;
   return {
     ...row,
     id: row.pageId,
