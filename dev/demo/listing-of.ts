@@ -4,6 +4,7 @@ import { amenities } from "@amrai/core/listing";
 import type { Amenity } from "@amrai/core/listing";
 import { rupees } from "@amrai/core/money";
 import { occasions } from "@amrai/core/occasions";
+import type { AddOn } from "@amrai/core/stay";
 import { seededDice } from "../pictures/dice";
 import type { Dice } from "../pictures/dice";
 import type { Farm } from "./farms/farm";
@@ -43,8 +44,29 @@ export function listingOf(farm: Farm) {
     extraGuestFee: share(farm, 1 / 16),
     instantBook: !farm.onRequest,
     policy: bedrooms < 4 ? "flexible" : bedrooms < 6 ? "moderate" : "strict",
+    ...(bedrooms >= 4 && seasonsAt(farm)),
+    ...(bedrooms < 4 && !farm.hostsParties && { checkInTime: "14:00", checkOutTime: "11:00" }),
     ...(farm.hostsParties && celebrationsAt(farm, dice)),
   } satisfies ListingEdit;
+}
+
+function seasonsAt(farm: Farm) {
+  const year = new Date().getFullYear();
+  const season = (name: string, from: string, to: string, multiple: number) => ({
+    ...{ id: randomUUID(), name, from, to, minNights: 1, closed: false, slots: [] },
+    price: share(farm, multiple),
+    weekendPrice: share(farm, multiple * 1.4),
+  });
+  return {
+    seasons: [
+      season("Summer holidays", `${year}-04-20`, `${year}-06-10`, 1.25),
+      season("Christmas and New Year", `${year}-12-23`, `${year + 1}-01-01`, 2),
+    ],
+    discounts: [
+      { minNights: 3, percent: 10 },
+      { minNights: 7, percent: 20 },
+    ],
+  };
 }
 
 function amenitiesOf({ look: [, , cover], about }: Farm, dice: Dice) {
@@ -67,15 +89,27 @@ function celebrationsAt(farm: Farm, dice: Dice) {
     maxGuests: farm.bedrooms * 15,
   });
   const addOns = [
-    { name: "Lunch buffet", price: rupees(dice.pick([450, 550, 650])), per: "guest" },
-    { name: "All meals", price: rupees(dice.pick([1100, 1400])), per: "guest_day" },
+    {
+      name: "Lunch buffet",
+      price: rupees(dice.pick([450, 550, 650])),
+      per: "guest",
+      goesWith: ["overnight", "day"],
+      description: "Two starters, biryani, two curries, dal, rotis, salad and a sweet.",
+    },
+    {
+      name: "All meals",
+      price: rupees(dice.pick([1100, 1400])),
+      per: "guest_day",
+      goesWith: ["overnight"],
+      description: "Breakfast, lunch, evening tea and dinner, cooked at the farm.",
+    },
     {
       name: "Flower and balloon decoration",
       price: rupees(dice.pick([3500, 6000])),
       per: "booking",
     },
-    { name: "Bonfire", price: rupees(1200), per: "booking" },
-  ] as const;
+    { name: "Bonfire", price: rupees(1200), per: "booking", goesWith: ["overnight", "evening"] },
+  ] satisfies Omit<AddOn, "id">[];
   return {
     slots: [slot("Day", "10:00", "18:00", 0.8), slot("Evening", "19:00", "08:00", 1.1)],
     addOns: addOns.map((addOn) => ({ id: randomUUID(), ...addOn })),

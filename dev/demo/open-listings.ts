@@ -3,6 +3,7 @@ import * as api from "@amrai/core/contract/listings";
 import type { Amenity } from "@amrai/core/listing";
 import { seededDice } from "../pictures/dice";
 import { drawPicture } from "../pictures/draw-picture";
+import { drawSpecimenBill } from "../pictures/specimen-bill";
 import { drawSpecimenId } from "../pictures/specimen-id";
 import { bengaluru } from "./farms/bengaluru";
 import { delhi } from "./farms/delhi";
@@ -33,7 +34,10 @@ export async function openListings({ owner, hosts, reviewer }: People): Promise<
       const host = demoOwnersFarms.includes(farm) ? owner : regionalHost;
       const listing = await submitFarm(host, farm);
       const { id, version } = listing;
-      await reviewer.call(api.approveListing, { params: { id }, body: { version } });
+      await reviewer.call(api.approveListing, {
+        params: { id },
+        body: { version, proofChecked: true },
+      });
       places.push({ ...listing, host });
     }
     return places;
@@ -55,9 +59,20 @@ export async function applyToHost({ name, call }: Person) {
 }
 
 export async function submitFarm(host: Person, farm: Farm) {
-  const { id, amenities } = await host.call(api.createListing, { body: listingOf(farm) });
-  for (const picture of await drawAlbum(farm, amenities)) {
-    await host.call(api.addPhoto, { params: { id } }, picture);
+  const {
+    id,
+    amenities,
+    addOns: [lunch],
+    address,
+    town,
+  } = await host.call(api.createListing, { body: listingOf(farm) });
+  const album = await drawAlbum(farm, amenities);
+  for (const picture of album) await host.call(api.addPhoto, { params: { id } }, picture);
+  if (lunch)
+    await host.call(api.setAddOnPhoto, { params: { id, addOnId: lunch.id } }, album.at(-1));
+  if (farm.hostsParties) {
+    const bill = await drawSpecimenBill(host.name, `${address}, ${town}`);
+    await host.call(api.setProof, { params: { id }, body: { kind: "electricity_bill" } }, bill);
   }
   return host.call(api.submitListing, { params: { id } });
 }

@@ -46,7 +46,7 @@ export interface ScreenParams {
   Gate: object;
   Calendar: { month?: string; from?: string };
   HostCalendar: { id: string; month?: string };
-  SeasonPrices: { id: string };
+  Seasons: { id: string };
   StayRules: { id: string };
   CalendarSync: { id: string };
   NewOwnBooking: { propertyId?: string; checkIn?: string; checkOut?: string };
@@ -64,6 +64,10 @@ export interface ScreenParams {
   ListingVisitors: { id: string };
   ListingPartyRules: { id: string };
   ListingAddOns: { id: string };
+  ListingDiscounts: { id: string };
+  ListingTimes: { id: string };
+  ListingProof: { id: string };
+  ListingInsights: { id: string };
   ReviewQueue: { tab?: string; open?: string };
   StaffDesk: { part?: string; tab?: string; open?: string; listing?: string };
   Ledger: object;
@@ -84,6 +88,7 @@ export interface StayParams extends Partial<StayChoice> {
   id: string;
   /** A day out is wanted, and no slot has been picked yet. */
   kind?: "day";
+  slotKind?: Search["slotKind"];
   occasion?: string;
   /** Their ids, with commas between. */
   addOns?: string;

@@ -76,11 +76,7 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
   Gate: { path: "host/gate", title: "Today", access: "account" },
   Calendar: { path: "host/calendar", title: "Calendar", access: "account" },
   HostCalendar: { path: "host/listings/:id/calendar", title: "Calendar", access: "account" },
-  SeasonPrices: {
-    path: "host/listings/:id/season-prices",
-    title: "Season prices",
-    access: "account",
-  },
+  Seasons: { path: "host/listings/:id/seasons", title: "Seasons", access: "account" },
   StayRules: { path: "host/listings/:id/stay-rules", title: "Stay rules", access: "account" },
   CalendarSync: {
     path: "host/listings/:id/calendar-sync",
@@ -115,6 +111,18 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
     access: "account",
   },
   ListingAddOns: { path: "host/listings/:id/add-ons", title: "Add-ons", access: "account" },
+  ListingDiscounts: { path: "host/listings/:id/discounts", title: "Discounts", access: "account" },
+  ListingTimes: { path: "host/listings/:id/times", title: "Check-in times", access: "account" },
+  ListingProof: {
+    path: "host/listings/:id/proof",
+    title: "Proof of possession",
+    access: "account",
+  },
+  ListingInsights: {
+    path: "host/listings/:id/insights",
+    title: "Why am I not booked?",
+    access: "account",
+  },
   ReviewQueue: { path: "staff/reviews", title: "Staff desk", access: "reviewer" },
   Ledger: { path: "staff/ledger", title: "Ledger", access: "reviewer" },
   StaffDesk: { path: "staff", title: "Staff desk", access: "reviewer" },

@@ -30,7 +30,6 @@ import { HistoryScreen } from "../hosting/bookings/history-screen";
 import { HostBookingScreen } from "../hosting/bookings/host-booking-screen";
 import { RequestsScreen } from "../hosting/bookings/requests-screen";
 import { CalendarScreen } from "../hosting/calendar/calendar-screen";
-import { SeasonPricesScreen } from "../hosting/calendar/season-prices-screen";
 import { StayRulesScreen } from "../hosting/calendar/stay-rules-screen";
 import { CalendarSyncScreen } from "../hosting/calendar-sync/calendar-sync-screen";
 import { DashboardScreen } from "../hosting/dashboard/dashboard-screen";
@@ -42,6 +41,11 @@ import { SlotsScreen } from "../hosting/listing-editor/celebrations/slots-screen
 import { VisitorsScreen } from "../hosting/listing-editor/celebrations/visitors-screen";
 import { ListingScreen } from "../hosting/listing-editor/listing-screen";
 import { PreviewScreen } from "../hosting/listing-editor/preview-screen";
+import { ProofScreen } from "../hosting/listing-editor/proof-screen";
+import { DiscountsScreen } from "../hosting/listing-editor/selling/discounts-screen";
+import { InsightsScreen } from "../hosting/listing-editor/selling/insights-screen";
+import { SeasonsScreen } from "../hosting/listing-editor/selling/seasons-screen";
+import { TimesScreen } from "../hosting/listing-editor/selling/times-screen";
 import { ListingStepScreen, NewListingScreen } from "../hosting/listing-editor/wizard-screen";
 import { EditOwnBookingScreen } from "../hosting/own-bookings/edit-own-booking-screen";
 import { NewOwnBookingScreen } from "../hosting/own-bookings/new-own-booking-screen";
@@ -105,7 +109,7 @@ export const laterScreens: {
   Gate: () => GateScreen,
   Calendar: () => CalendarScreen,
   HostCalendar: () => CalendarScreen,
-  SeasonPrices: () => SeasonPricesScreen,
+  Seasons: () => SeasonsScreen,
   StayRules: () => StayRulesScreen,
   CalendarSync: () => CalendarSyncScreen,
   NewOwnBooking: () => NewOwnBookingScreen,
@@ -123,6 +127,10 @@ export const laterScreens: {
   ListingVisitors: () => VisitorsScreen,
   ListingPartyRules: () => PartyRulesScreen,
   ListingAddOns: () => AddOnsScreen,
+  ListingDiscounts: () => DiscountsScreen,
+  ListingTimes: () => TimesScreen,
+  ListingProof: () => ProofScreen,
+  ListingInsights: () => InsightsScreen,
   ReviewQueue: () => DeskAtReviews,
   Ledger: () => LedgerScreen,
   StaffDesk: () => DeskScreen,

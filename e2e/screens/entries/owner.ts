@@ -69,6 +69,10 @@ function celebrations({ owner, palace, hosts }: World): Entries {
       time: after(full("/slots"), "New slot", /^Starts/),
     },
     ListingVisitors: states("/visitors"),
+    ListingDiscounts: states("/discounts"),
+    ListingTimes: { ...loaded(full("/times")), time: after(full("/times"), /^Check-out by/) },
+    ListingProof: states("/proof"),
+    ListingInsights: states("/insights"),
     ListingPartyRules: {
       ...states("/party-rules"),
       remove: after(full("/party-rules"), "Remove party rules"),
@@ -156,10 +160,15 @@ function calendar({ owner, newcomer, palace, kothi, trips, hosts, day }: World):
         act: (page) => choose(page).then(() => pressing("Set price")(page)),
       },
     },
-    SeasonPrices: { full: at("/season-prices"), date: after(at("/season-prices"), /^First night/) },
+    Seasons: {
+      ...loaded(at("/seasons")),
+      empty: listingOf(hosts.paused, "/seasons"),
+      edit: after(at("/seasons"), /^Christmas and New Year/),
+      date: after(at("/seasons"), "Diwali", /^First night/),
+      month: after(at("/seasons"), "Diwali", /^First night/, /^[A-Z][a-z]+ \d{4}$/),
+    },
     StayRules: {
       ...loaded(at("/stay-rules")),
-      dates: after(at("/stay-rules"), "Add dates", "Add"),
       unsaved: { ...at("/stay-rules"), act: leaveUnsaved({ "Minimum nights": "4" }) },
     },
     CalendarSync: {

@@ -1,4 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { suits } from "@amrai/core/stay";
 import { useState } from "react";
 import type { StayChoice, StayParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
@@ -7,7 +8,7 @@ import { AddOnChoices } from "../../shared/stay/add-on-choices";
 import { BestRefund, CancellationPolicy } from "../../shared/stay/cancellation-policy";
 import type { RefundSteps } from "../../shared/stay/cancellation-policy";
 import { heldFor } from "../../shared/stay/describe-stay";
-import { readChoice, requestOf } from "../../shared/stay/stay-choice";
+import { readChoice, requestOf, slotOf } from "../../shared/stay/stay-choice";
 import { AsideCard } from "../../ui/aside";
 import { BelowFold } from "../../ui/below-fold";
 import { Button } from "../../ui/button";
@@ -43,12 +44,13 @@ export function CheckoutScreen(params: StayParams) {
 }
 
 function Checkout({ property, params }: { property: Property; params: StayParams }) {
-  const { addOns, partyRules, rules } = property;
+  const { addOnPhotos, partyRules, rules } = property;
   const nav = useNav();
   const isWide = useIsWide();
   const [isChanging, setChanging] = useState(false);
   const choice = readChoice(property, params);
   const dates = requestOf(choice);
+  const addOns = property.addOns.filter((addOn) => suits(addOn, slotOf(property, choice)));
   const addOnIds = addOns.map(({ id }) => id).filter((id) => params.addOns?.includes(id));
   const checkout = useCheckout(property, dates && { ...dates, addOnIds }, params);
   const { form, quote, advance, hold } = checkout;
@@ -72,7 +74,7 @@ function Checkout({ property, params }: { property: Property; params: StayParams
           <YourStay {...{ property, choice, isChanging, setChanging }} refundSteps={refundSteps} />
           {addOns.length > 0 && (
             <AddOnChoices
-              addOns={addOns}
+              {...{ addOns, addOnPhotos }}
               chosen={addOnIds}
               onChange={(ids) => nav.setParams({ addOns: ids.join() || undefined })}
             />

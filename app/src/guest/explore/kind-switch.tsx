@@ -22,7 +22,7 @@ export function KindSwitch({ search, onChange }: SearchProps) {
 }
 
 /** Nobody sleeps over on a day out, so day visitors become guests. */
-const asDayOut = ({ guests = 0, visitors = 0 }: Search): Search => ({
+export const asDayOut = ({ guests = 0, visitors = 0 }: Search): Search => ({
   kind: "day",
   checkOut: undefined,
   guests: Math.min(guests + visitors, maxPartySize) || undefined,
@@ -31,5 +31,6 @@ const asDayOut = ({ guests = 0, visitors = 0 }: Search): Search => ({
 
 const asOvernight = ({ checkIn }: Search): Search => ({
   kind: undefined,
+  slotKind: undefined,
   checkOut: checkIn && addDays(checkIn, 1),
 });

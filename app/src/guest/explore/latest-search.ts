@@ -26,6 +26,6 @@ export function carriedOver(search: Search, stay?: PropertyCard["stay"]): Omit<S
   const { checkIn, checkOut } = stay ?? search;
   const party = { guests, visitors, occasion };
   if (stay?.slotId) return { checkIn, slotId: stay.slotId, ...party };
-  if (search.kind === "day") return { checkIn, kind: "day", ...party };
+  if (search.kind === "day") return { checkIn, kind: "day", slotKind: search.slotKind, ...party };
   return { checkIn, checkOut, ...party };
 }

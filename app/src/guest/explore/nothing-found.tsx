@@ -9,6 +9,7 @@ import { useNearestDates } from "./queries";
 import { countFilters, noFilters } from "./search-in-link";
 import type { SearchProps } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
+import { SlotMatches } from "./slot-matches";
 
 interface NothingFoundProps extends SearchProps {
   placeName?: string | null;
@@ -30,6 +31,7 @@ export function NothingFound(props: NothingFoundProps) {
       title={hasDates ? "No farmhouses match these dates" : "No farmhouses match this search"}
       message={props.stayRuleNote ?? advice}
     >
+      <SlotMatches {...{ search, onChange }} />
       <NearestDates {...{ search, onChange }} />
       <Row gap={3} wrap justify="center">
         {countFilters(search) > 0 && (

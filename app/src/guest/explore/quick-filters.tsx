@@ -4,6 +4,8 @@ import ChefHat from "lucide-react-native/icons/chef-hat";
 import Flame from "lucide-react-native/icons/flame";
 import Music from "lucide-react-native/icons/music";
 import PawPrint from "lucide-react-native/icons/paw-print";
+import Sun from "lucide-react-native/icons/sun";
+import Sunset from "lucide-react-native/icons/sunset";
 import Trees from "lucide-react-native/icons/trees";
 import WavesLadder from "lucide-react-native/icons/waves-ladder";
 import Zap from "lucide-react-native/icons/zap";
@@ -12,6 +14,11 @@ import { BelowFold } from "../../ui/below-fold";
 import { Chip, Rail } from "../../ui/chips";
 import { KindSwitch } from "./kind-switch";
 import type { SearchProps } from "./search-in-link";
+
+const timesOfDay = [
+  ["evening", "Evening", Sunset],
+  ["day", "Daytime", Sun],
+] as const;
 
 const popularAmenities = [
   ["pool", WavesLadder],
@@ -32,6 +39,17 @@ export function QuickFilters({ search, onChange }: SearchProps) {
       <View style={styles.kinds}>
         <KindSwitch {...{ search, onChange }} />
       </View>
+      {search.kind === "day" &&
+        timesOfDay.map(([slotKind, label, icon]) => (
+          <Chip
+            key={slotKind}
+            {...{ label, icon }}
+            selected={search.slotKind === slotKind}
+            onPress={() =>
+              onChange({ slotKind: search.slotKind === slotKind ? undefined : slotKind })
+            }
+          />
+        ))}
       <Chip
         label="Instant book"
         icon={Zap}

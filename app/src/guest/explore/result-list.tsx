@@ -12,6 +12,7 @@ import { cardGrid, PropertyCard } from "./property-card";
 import type { useResults } from "./queries";
 import type { SearchProps } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
+import { SlotMatches } from "./slot-matches";
 import { SortButton } from "./sort-button";
 
 interface ResultListProps extends SearchProps {
@@ -33,10 +34,11 @@ export function ResultList(props: ResultListProps) {
           message={`${describePlace(search) ?? "Anywhere"} · ${describeDates(search)}`}
         />
       )}
+      <SlotMatches search={search} onChange={props.onChange} />
       <Row gap={3}>
         {first ? (
           <Text flex variant="strong" role="heading" aria-level={1}>
-            {search.kind === "day" ? "Days out" : "Stays"} {whereabouts(search, placeName, city)}
+            {whatIsFound(search)} {whereabouts(search, placeName, city)}
           </Text>
         ) : (
           <Stack flex>
@@ -63,6 +65,11 @@ export function ResultList(props: ResultListProps) {
       {(property) => <PropertyCard {...{ property, search }} />}
     </QueryList>
   );
+}
+
+function whatIsFound({ kind, slotKind }: Search) {
+  if (kind !== "day") return "Stays";
+  return slotKind === "evening" ? "Evenings" : "Days out";
 }
 
 function whereabouts({ place, bounds }: Search, placeName?: string | null, city?: string) {

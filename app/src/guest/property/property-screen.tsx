@@ -5,7 +5,7 @@ import type { StayChoice, StayParams } from "../../navigation/params";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
 import { PropertyDetails } from "../../shared/property/property-details";
 import { ReportButton } from "../../shared/report-button";
-import { readChoice, requestOf, withSlot } from "../../shared/stay/stay-choice";
+import { readChoice, requestOf, slotOf, withSlot } from "../../shared/stay/stay-choice";
 import { Heart } from "../../shared/wishlist/heart";
 import { IconButton } from "../../ui/button";
 import { Section } from "../../ui/section";
@@ -15,7 +15,7 @@ import { BookingBar, BookingPanel } from "./booking-bar";
 import { LatestReviews } from "./latest-reviews";
 import { OwnTripNotice, useOwnTrip } from "./own-trip";
 import { PhoneLayout, WideLayout } from "./page-layouts";
-import { useQuote } from "./queries";
+import { useQuote, useViewCounted } from "./queries";
 import { QuoteBill, QuoteProblem } from "./stay/bill";
 import { StayPicker } from "./stay/stay-picker";
 import { StaySheet } from "./stay/stay-sheet";
@@ -32,6 +32,7 @@ export function PropertyScreen(params: StayParams) {
 
 function PropertyPage({ property, params }: { property: Property; params: StayParams }) {
   usePageTitle(property.name);
+  useViewCounted(property.id);
   const nav = useNav();
   const isWide = useIsWide();
   const [isChoosing, setChoosing] = useState(false);
@@ -63,6 +64,7 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
     >
       <PropertyDetails
         property={property}
+        slot={slotOf(property, choice)}
         refundSteps={quote.data?.refundSteps}
         onChooseSlot={onChooseSlot}
         footer={<ReportButton propertyId={property.id} />}

@@ -1,10 +1,24 @@
 import { getQuote } from "@amrai/core/contract/bookings";
+import { countView } from "@amrai/core/contract/insights";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
+import { noop } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { api } from "../../api/client";
 import { useApiQuery } from "../../api/queries";
 import type { QuoteRequest } from "../../shared/stay/stay-choice";
 
 export const useProperty = (id: string) =>
   useApiQuery(getProperty, { params: { id } }, { keepOffline: true });
+
+const viewed = new Set<string>();
+
+/** Counts one view for the owner, however often the page is opened while the app runs. */
+export function useViewCounted(id: string) {
+  useEffect(() => {
+    if (!viewed.has(id)) api(countView, { params: { id } }).catch(noop);
+    viewed.add(id);
+  }, [id]);
+}
 
 export const useAvailability = (id: string) => useApiQuery(getAvailability, { params: { id } });
 

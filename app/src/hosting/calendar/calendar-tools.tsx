@@ -15,7 +15,7 @@ export function CalendarTools({ id }: { id: string }) {
         label="Sync"
         onPress={() => nav.go("CalendarSync", { id })}
       />
-      <Chip label="Season prices" onPress={() => nav.go("SeasonPrices", { id })} />
+      <Chip label="Seasons" onPress={() => nav.go("Seasons", { id })} />
       <Chip label="Stay rules" onPress={() => nav.go("StayRules", { id })} />
     </Rail>
   );

@@ -1,15 +1,8 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
-import { eachNight, formatNights } from "@amrai/core/nights";
-import type { Nights } from "@amrai/core/nights";
 import { formatTime, keepDatesWhole } from "@amrai/core/wording";
-import { serverToday } from "../../api/server-clock";
-import { formatDay, formatInstant } from "../../ui/dates";
+import { formatDay, formatInstant, nightsLabel } from "../../ui/dates";
 import { isStay, takesAllOf } from "./entry-looks";
-
-/** "Nights of Fri 12 to Sun 14 Feb": the very days that the month colours. */
-export const nightsLabel = (nights: Nights) =>
-  keepDatesWhole(formatNights(eachNight(nights), serverToday()).replace(/^n/, "N"));
 
 /** An entry's nights and then any check-out, a line for each. Part of a day reads by its hours. */
 export function dateLines(entry: CalendarEntry): string[] {

@@ -3,6 +3,7 @@ import { addDays, dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { calendarDaysAhead } from "@amrai/core/nights";
+import { covers } from "@amrai/core/seasons";
 import { firstName } from "@amrai/core/wording";
 import type { DayLook } from "../../ui/calendar/day-cell";
 import {
@@ -50,10 +51,19 @@ function lookOf(
   if (entries.length > 0)
     return { tone: "partTaken", caption: "Partly", hint: `Partly taken, ${told}` };
   if (date < calendar.today) return {};
+  const seasons = calendar.seasons.filter((season) => covers(season, date));
+  const names = seasons.map(({ name }) => name);
+  if (seasons.some(({ closed }) => closed)) {
+    return {
+      tone: entryLooks.blocked.day,
+      caption: "Closed",
+      hint: ["Closed", ...names].join(", "),
+    };
+  }
   return {
     caption: formatRupeesShort(price),
-    tone: customPrice ? "custom" : undefined,
-    hint: `${formatRupees(price)}${customPrice ? ", custom price" : ""}`,
+    tone: customPrice || seasons.length > 0 ? "custom" : undefined,
+    hint: [formatRupees(price), ...(customPrice ? ["custom price"] : names)].join(", "),
   };
 }
 

@@ -1,11 +1,12 @@
 import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { formatRupees } from "@amrai/core/money";
 import type { Nights } from "@amrai/core/nights";
+import { Button } from "../../ui/button";
+import { nightsLabel } from "../../ui/dates";
 import { RupeeField } from "../../ui/forms/rupee-field";
+import { SubmitButton } from "../../ui/forms/submit-button";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
-import { nightsLabel } from "./date-labels";
-import { PriceActions } from "./price-actions";
 import { usePriceForm } from "./use-price-form";
 
 interface PriceSheetProps {
@@ -18,25 +19,37 @@ interface PriceSheetProps {
 
 export function PriceSheet({ id, calendar, nights, onClose, onDone }: PriceSheetProps) {
   const draft = `night-price:${id}:${nights.from}:${nights.to}`;
-  const pricing = usePriceForm(id, { defaults: nights, draft, onDone });
+  const { form, clear, busy, skipBooked } = usePriceForm(id, { defaults: nights, draft, onDone });
   const chosen = calendar.nights.filter(({ date }) => nights.from <= date && date <= nights.to);
   const prices = chosen.map(({ price }) => price);
   const span = [...new Set([Math.min(...prices), Math.max(...prices)])].map(formatRupees);
+  const footer = (
+    <>
+      <SubmitButton
+        {...{ form, busy }}
+        label={skipBooked ? "Change only the other nights" : "Save price"}
+        onPress={skipBooked ?? form.submit}
+      />
+      {chosen.some((night) => night.customPrice) && (
+        <Button small variant="quietDanger" label="Remove custom prices" onPress={clear} />
+      )}
+    </>
+  );
   return (
-    <Sheet
-      open
-      onClose={onClose}
-      title="Set price"
-      footer={<PriceActions {...pricing} canClear={chosen.some((night) => night.customPrice)} />}
-    >
+    <Sheet open title="Set price" {...{ onClose, footer }}>
       <Text>{nightsLabel(nights)}</Text>
       <RupeeField
-        form={pricing.form}
+        form={form}
         name="price"
         label="Price per night"
         hint={chosen.length > 0 ? `Now ${span.join(" to ")}` : undefined}
-        onSubmitEditing={pricing.form.submit}
+        onSubmitEditing={form.submit}
       />
+      {calendar.slots.length > 0 && (
+        <Text variant="small" color="muted">
+          On a dearer night, your slots rise in proportion.
+        </Text>
+      )}
     </Sheet>
   );
 }

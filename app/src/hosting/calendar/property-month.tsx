@@ -4,6 +4,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import { calendarDaysAhead } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import { monthName } from "@amrai/core/wording";
+import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
 import { useToday } from "../../api/server-clock";
@@ -14,7 +15,10 @@ import { DayLegend } from "../../ui/calendar/day-cell";
 import { MonthGrid } from "../../ui/calendar/month-grid";
 import { MonthHeader } from "../../ui/calendar/month-header";
 import { Card } from "../../ui/card";
+import { nightsLabel } from "../../ui/dates";
 import { Divided } from "../../ui/divider";
+import { IconBadge } from "../../ui/icon";
+import { ListRow } from "../../ui/list-row";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
@@ -130,7 +134,7 @@ function NightGrid(props: MonthProps & { select: (nights: Nights | undefined) =>
       <DayLegend
         labels={{
           ...legend,
-          custom: "Custom price",
+          custom: "Season or custom price",
           ...(hasPartDay && { partTaken: "Partly taken" }),
         }}
       />
@@ -144,13 +148,13 @@ function NightGrid(props: MonthProps & { select: (nights: Nights | undefined) =>
 }
 
 function Entries({ id, calendar, month, selection }: MonthProps & { id: string }) {
-  const listed = entriesOn(
-    calendar.entries,
-    selection ?? { from: month, to: addDays(monthStart(month, 1), -1) },
-  );
+  const nav = useNav();
+  const nights = selection ?? { from: month, to: addDays(monthStart(month, 1), -1) };
+  const listed = entriesOn(calendar.entries, nights);
+  const seasons = calendar.seasons.filter(({ from, to }) => from <= nights.to && nights.from <= to);
   const isWide = useIsWide();
   // Under a phone's month an empty list says nothing, but beside a wide one it would leave a hole.
-  if (listed.length === 0 && !isWide) return null;
+  if (listed.length + seasons.length === 0 && !isWide) return null;
   return (
     <Section
       gap={0}
@@ -158,6 +162,15 @@ function Entries({ id, calendar, month, selection }: MonthProps & { id: string }
       hint={listed.length === 0 ? "Nothing is booked or blocked." : undefined}
     >
       <Divided>
+        {seasons.map((season) => (
+          <ListRow
+            key={season.id}
+            leading={<IconBadge tone="accent" icon={CalendarRange} />}
+            title={season.name}
+            subtitle={nightsLabel(season)}
+            onPress={() => nav.go("Seasons", { id })}
+          />
+        ))}
         {listed.map((entry) => (
           <EntryRow
             key={`${entry.sourceId ?? ""} ${entry.startsAt}`}

@@ -70,6 +70,7 @@ const replies = [
     entries: [entry, block],
     slots: [],
     stayRules: noStayRules,
+    seasons: [],
   }),
   reply(getCalendarSync, {
     name,
@@ -106,7 +107,6 @@ test.each([
   ["/host/today", "12 noon · 2 nights"],
   ["/host/calendar", "Lake House"],
   ["/host/listings/p/calendar-sync", "Last good sync 3 hours ago"],
-  ["/host/listings/p/season-prices", "Price per night"],
   ["/host/listings/p/stay-rules", "Weekend minimum"],
   ["/host/own-bookings/new", "Lake House"],
   ["/host/own-bookings/b", "₹15,000.00"],
@@ -180,6 +180,7 @@ test("a slot's date offers to block the rest, and the night before it shows as b
     entries,
     slots: [],
     stayRules: noStayRules,
+    seasons: [],
   };
   await renderScreen("/host/listings/p/calendar", {
     replies: [reply(getHostCalendar, calendar), ...replies.slice(1)],

@@ -12,7 +12,7 @@ import { Button, IconButton } from "../../ui/button";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { nightsLabel } from "./date-labels";
+import { nightsLabel } from "../../ui/dates";
 import { entriesOn, leaveNothingOf, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 

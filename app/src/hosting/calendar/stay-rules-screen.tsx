@@ -70,7 +70,7 @@ function StayRulesForm({ id, calendar }: { id: string; calendar: HostCalendar })
         <ListRow
           title="Seasons"
           subtitle="Ask for a longer stay over Diwali or New Year"
-          onPress={() => nav.go("SeasonPrices", { id })}
+          onPress={() => nav.go("Seasons", { id })}
         />
       </Divided>
     </Screen>

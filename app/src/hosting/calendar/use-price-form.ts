@@ -7,8 +7,6 @@ import { useForm } from "../../ui/forms/use-form";
 
 type Prices = RequestOf<typeof setNightPrices>["body"];
 
-export type PriceForm = ReturnType<typeof usePriceForm>;
-
 /** Sets or clears the price of some nights. Once booked ones have been named, it can go round them. */
 export function usePriceForm(
   id: string,

@@ -1,10 +1,14 @@
 import type { Listing } from "@amrai/core/contract/listings";
-import { propertyTypeNames } from "@amrai/core/listing";
+import { proofKindNames, propertyTypeNames } from "@amrai/core/listing";
 import { wizardStepNames, wizardSteps } from "@amrai/core/listing-fields";
 import type { WizardStep } from "@amrai/core/listing-fields";
 import { formatRupees } from "@amrai/core/money";
-import { counted } from "@amrai/core/wording";
+import { counted, formatTime } from "@amrai/core/wording";
+import BadgePercent from "lucide-react-native/icons/badge-percent";
 import BedDouble from "lucide-react-native/icons/bed-double";
+import CalendarRange from "lucide-react-native/icons/calendar-range";
+import Clock from "lucide-react-native/icons/clock";
+import FileCheck from "lucide-react-native/icons/file-check";
 import House from "lucide-react-native/icons/house";
 import Images from "lucide-react-native/icons/images";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
@@ -15,6 +19,7 @@ import Sun from "lucide-react-native/icons/sun";
 import Users from "lucide-react-native/icons/users";
 import Utensils from "lucide-react-native/icons/utensils";
 import { useNav } from "../../navigation/use-nav";
+import { describeDiscounts } from "../../shared/stay/describe-stay";
 import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
 import { Pill } from "../../ui/pill";
@@ -52,6 +57,42 @@ export function StepLinks({ listing }: { listing: Listing }) {
             />
           );
         })}
+        <ListRow
+          icon={FileCheck}
+          title="Proof of possession"
+          subtitle={listing.proofKind ? proofKindNames[listing.proofKind] : "A bill, deed or lease"}
+          trailing={listing.proofChecked ? <Pill tone="success" label="Checked" /> : undefined}
+          onPress={() => nav.go("ListingProof", { id: listing.id })}
+        />
+      </Divided>
+    </Section>
+  );
+}
+
+export function SellingLinks({ listing }: { listing: Listing }) {
+  const nav = useNav();
+  const { id, seasons, discounts, checkInTime, checkOutTime } = listing;
+  return (
+    <Section title="How you sell" hint="These change without a review." gap={1}>
+      <Divided>
+        <ListRow
+          icon={CalendarRange}
+          title="Seasons"
+          subtitle={namesOf(seasons) || "Diwali, the summer, the monsoon"}
+          onPress={() => nav.go("Seasons", { id })}
+        />
+        <ListRow
+          icon={BadgePercent}
+          title="Long-stay discounts"
+          subtitle={describeDiscounts(discounts) || "Fill the middle of the week"}
+          onPress={() => nav.go("ListingDiscounts", { id })}
+        />
+        <ListRow
+          icon={Clock}
+          title="Check-in and check-out"
+          subtitle={`In from ${formatTime(checkInTime)}, out by ${formatTime(checkOutTime)}`}
+          onPress={() => nav.go("ListingTimes", { id })}
+        />
       </Divided>
     </Section>
   );
@@ -61,7 +102,7 @@ export function CelebrationLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
   const { id, slots, maxVisitors, visitorFee, partyRules, addOns } = listing;
   return (
-    <Section title="Celebrations" hint="Optional. These change without a review." gap={1}>
+    <Section title="Celebrations" hint="Optional. Only a photo needs a review." gap={1}>
       <Divided>
         <ListRow
           icon={Sun}

@@ -4,11 +4,15 @@ import type { ListingStatus } from "@amrai/core/listing";
 import { wizardStepNames } from "@amrai/core/listing-fields";
 import { orElse } from "@amrai/core/or-else";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import Eye from "lucide-react-native/icons/eye";
+import Share from "lucide-react-native/icons/share-2";
 import { useNav } from "../../navigation/use-nav";
 import { HelpRow } from "../../shared/help-row";
 import { ListingStatusPill, statusTones } from "../../shared/property/status-pill";
 import { Button } from "../../ui/button";
+import { Divided } from "../../ui/divider";
+import { ListRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
 import { Photo } from "../../ui/photo";
 import { QueryScreen } from "../../ui/query-screen";
@@ -17,8 +21,9 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius } from "../../ui/theme";
 import { DeleteDraft, PauseListing, ResumeListing } from "./listing-actions";
-import { CelebrationLinks, StepLinks } from "./listing-links";
+import { CelebrationLinks, SellingLinks, StepLinks } from "./listing-links";
 import { useIsCoHost, useListing } from "./queries";
+import { shareListing } from "./share-listing";
 import { SubmitListing } from "./submit-listing";
 import { TeamLink } from "./team-link";
 import { titleOf } from "./title";
@@ -33,6 +38,7 @@ export function ListingScreen({ id }: { id: string }) {
         <Screen title="Your listing" onRefresh={query.refetch} footer={mainAction(listing)}>
           <Summary listing={listing} />
           <StepLinks listing={listing} />
+          <SellingLinks listing={listing} />
           <CelebrationLinks listing={listing} />
           {isOwner && <TeamLink id={id} />}
           {listing.status === "approved" && <PauseListing id={id} />}
@@ -64,6 +70,19 @@ function Summary({ listing }: { listing: Listing }) {
         <ListingStatusPill status={status} />
       </Stack>
       <StatusNotice listing={listing} />
+      {awaitsSubmission(status) && listing.unfinishedSteps.length === 0 && !listing.proofKind && (
+        <Notice
+          title="Show that the place is yours"
+          message="Add an electricity bill, a deed or a lease, and your page can say that we checked it."
+        >
+          <Button
+            small
+            variant="link"
+            label="Add a proof"
+            onPress={() => nav.go("ListingProof", { id })}
+          />
+        </Notice>
+      )}
       {status === "suspended" && <HelpRow subject={`Suspension of ${titleOf(listing)}`} />}
       {hasPage && (
         <Row gap={3}>
@@ -87,6 +106,21 @@ function Summary({ listing }: { listing: Listing }) {
           )}
         </Row>
       )}
+      {status === "approved" && (
+        <Divided>
+          <ListRow
+            icon={Share}
+            title="Share my listing"
+            onPress={() => shareListing(id, listing)}
+          />
+          <ListRow
+            icon={ChartColumn}
+            title="Why am I not booked?"
+            subtitle="Views, saves, and what to fix"
+            onPress={() => nav.go("ListingInsights", { id })}
+          />
+        </Divided>
+      )}
     </Stack>
   );
 }
@@ -97,6 +131,9 @@ function StatusNotice({ listing }: { listing: Listing }) {
   if (status === "draft" && unsaved) {
     const message = `Part of ${wizardStepNames[unsaved]} isn't saved yet. Correct it or discard it before you submit.`;
     return <Notice tone="warning" message={message} />;
+  }
+  if (listing.submitsAfterKyc) {
+    return <Notice message="We'll submit this for review as soon as your KYC is verified." />;
   }
   return <Notice tone={statusTones[status]} {...standing[status](listing)} />;
 }

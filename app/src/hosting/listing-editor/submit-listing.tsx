@@ -1,4 +1,8 @@
-import { submitListing } from "@amrai/core/contract/listings";
+import {
+  cancelWaitingSubmission,
+  submitAfterKyc,
+  submitListing,
+} from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
 import { useState } from "react";
 import type { ApiError } from "../../api/api-error";
@@ -7,6 +11,7 @@ import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { Switch } from "../../ui/toggles";
 import { useKyc } from "../kyc/queries";
 import { showListing, useIsCoHost } from "./queries";
 import { useProgress } from "./use-progress";
@@ -39,7 +44,22 @@ export function SubmitListing({ listing }: { listing: Listing }) {
         message="Only verified owners can publish. Your listing is saved, and you can submit it once your KYC is verified."
         confirmLabel={isKycPending ? "See your KYC" : "Complete KYC"}
         onConfirm={() => nav.go("Kyc")}
-      />
+      >
+        <SubmitAfterKyc listing={listing} />
+      </ConfirmSheet>
     </>
+  );
+}
+
+function SubmitAfterKyc({ listing: { id, submitsAfterKyc } }: { listing: Listing }) {
+  const ask = useApiMutation(submitAfterKyc, { onSuccess: showListing });
+  const cancel = useApiMutation(cancelWaitingSubmission, { onSuccess: showListing });
+  return (
+    <Switch
+      label="Submit it for me"
+      hint="As soon as my KYC is verified"
+      value={submitsAfterKyc}
+      onChange={(wanted) => (wanted ? ask : cancel).mutate({ params: { id } })}
+    />
   );
 }

@@ -7,18 +7,18 @@ import { radius, space, useColors } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { PhotoViewer } from "../photos/photo-viewer";
 
-/** An ID, whole and uncropped. It is never written to the device's image cache. */
-export function IdPhoto({ uri }: { uri: string }) {
+/** An ID or a like document, whole and uncropped. It is never written to the device's image cache. */
+export function IdPhoto({ uri, noun = "ID" }: { uri: string; noun?: string }) {
   const colors = useColors();
   const [isEnlarged, setEnlarged] = useState(false);
   return (
     <>
-      <Touchable aria-label="Enlarge the ID" onPress={() => setEnlarged(true)}>
+      <Touchable aria-label={`Enlarge the ${noun}`} onPress={() => setEnlarged(true)}>
         <Image
           source={{ uri }}
           cachePolicy="none"
           contentFit="contain"
-          accessibilityLabel="Photo of the ID"
+          accessibilityLabel={`Photo of the ${noun}`}
           style={{
             aspectRatio: 3 / 2,
             borderRadius: radius.medium,

@@ -1,31 +1,37 @@
-import { addOnUnitNames } from "@amrai/core/listing";
-import { formatRupees } from "@amrai/core/money";
+import type { Property } from "@amrai/core/contract/property-page";
 import type { AddOn } from "@amrai/core/stay";
 import { Section } from "../../ui/section";
+import { Row, Stack } from "../../ui/stack";
 import { Checkbox } from "../../ui/toggles";
+import { AddOnPhoto, describeAddOnPrice } from "../property/add-on";
 
 interface AddOnChoicesProps {
   addOns: AddOn[];
+  addOnPhotos?: Property["addOnPhotos"];
   chosen: string[];
   /** Those that can't be taken off. */
   fixed?: string[];
   onChange: (ids: string[]) => void;
 }
 
-export function AddOnChoices({ addOns, chosen, fixed, onChange }: AddOnChoicesProps) {
+export function AddOnChoices({ addOns, addOnPhotos, chosen, fixed, onChange }: AddOnChoicesProps) {
+  const choose = ({ id }: AddOn, wanted: boolean) =>
+    onChange(wanted ? [...chosen, id] : chosen.filter((other) => other !== id));
   return (
     <Section title="Add-ons" gap={1}>
-      {addOns.map(({ id, name, price, per }) => (
-        <Checkbox
-          key={id}
-          label={name}
-          hint={`${formatRupees(price)} ${addOnUnitNames[per].toLowerCase()}`}
-          value={chosen.includes(id)}
-          disabled={fixed?.includes(id)}
-          onChange={(wanted) =>
-            onChange(wanted ? [...chosen, id] : chosen.filter((other) => other !== id))
-          }
-        />
+      {addOns.map((addOn) => (
+        <Row key={addOn.id} gap={3}>
+          <Stack flex>
+            <Checkbox
+              label={addOn.name}
+              hint={[describeAddOnPrice(addOn), addOn.description].filter(Boolean).join("\n")}
+              value={chosen.includes(addOn.id)}
+              disabled={fixed?.includes(addOn.id)}
+              onChange={(wanted) => choose(addOn, wanted)}
+            />
+          </Stack>
+          <AddOnPhoto {...{ addOn, addOnPhotos }} />
+        </Row>
       ))}
     </Section>
   );

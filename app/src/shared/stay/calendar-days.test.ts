@@ -44,7 +44,10 @@ test("a slot has its own prices, and can share a date with another", () => {
   const hours = { id: "day", name: "Day", startTime: "10:00", endTime: "18:00" };
   const terms = { weekdayPrice: rupees(5000), weekendPrice: rupees(7000), maxGuests: 40 };
   const offer = { slots: [{ ...hours, ...terms }] };
-  const calendar = { takenNights: [feb(7)], slots: [{ id: "day", takenDates: [] }] };
+  const calendar = {
+    takenNights: [feb(7)],
+    slots: [{ id: "day", takenDates: [], customPrices: [] }],
+  };
 
   const overnight = days({}, calendar, offer).describe(feb(7));
   expect(overnight).toMatchObject({ disabled: true, tone: "partTaken" });

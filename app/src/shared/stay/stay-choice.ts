@@ -4,6 +4,7 @@ import type { Property } from "@amrai/core/contract/property-page";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { isIsoDate } from "@amrai/core/dates";
 import { fromPrice } from "@amrai/core/search";
+import { kindOf } from "@amrai/core/stay";
 import type { Slot } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
 import type { StayChoice, StayParams } from "../../navigation/params";
@@ -56,16 +57,19 @@ export function withSlot(
 ) {
   const slot = slotOf(property, { slotId });
   const party = slot && { guests: guests + visitors, visitors: undefined };
-  return { slotId: slot?.id, kind: undefined, ...party };
+  return { slotId: slot?.id, kind: undefined, slotKind: undefined, ...party };
 }
 
 export const slotHours = ({ startTime, endTime }: Slot): string =>
   `${formatTime(startTime)} – ${formatTime(endTime)}${endTime <= startTime ? " next day" : ""}`;
 
 /** The cheapest that has room for the party, as on a search's card, or else the largest. */
-function likeliestSlot({ slots }: Property, { guests = 1 }: StayParams) {
+function likeliestSlot({ slots }: Property, { guests = 1, slotKind }: StayParams) {
+  const wanted = slots.filter((slot) => kindOf(slot) === slotKind);
   const leftOut = ({ maxGuests }: Slot) => Math.max(0, guests - maxGuests);
-  return [...slots].sort((a, b) => leftOut(a) - leftOut(b) || fromPrice(a) - fromPrice(b))[0];
+  return (wanted.length > 0 ? wanted : [...slots]).sort(
+    (a, b) => leftOut(a) - leftOut(b) || fromPrice(a) - fromPrice(b),
+  )[0];
 }
 
 function asDate(text?: string) {

@@ -22,6 +22,8 @@ interface DecisionBarProps extends CaseProps {
   commonReasons: string[];
   version: number;
   isWaiting: boolean;
+  /** Sent with an approval. */
+  findings?: { proofChecked: boolean };
 }
 
 export function DecisionBar(props: DecisionBarProps) {
@@ -48,7 +50,7 @@ export function DecisionBar(props: DecisionBarProps) {
   );
 }
 
-function Choices({ id, version, routes, commonReasons, onDecided }: DecisionBarProps) {
+function Choices({ id, version, findings, routes, commonReasons, onDecided }: DecisionBarProps) {
   const [isRejecting, setRejecting] = useState(false);
   const decided = (outcome: string) => () => {
     toast.success(`${outcome}. We've told the owner.`);
@@ -63,7 +65,7 @@ function Choices({ id, version, routes, commonReasons, onDecided }: DecisionBarP
         flex
         label="Approve"
         busy={approve.isPending}
-        onPress={() => approve.mutate({ params: { id }, body: { version } })}
+        onPress={() => approve.mutate({ params: { id }, body: { version, ...findings } })}
       />
       <ReasonSheet
         danger

@@ -1,12 +1,13 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import type { PartyRules } from "@amrai/core/contract/terms";
-import { addOnUnitNames, amenityNames, propertyTypeNames } from "@amrai/core/listing";
+import { amenityNames, propertyTypeNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
-import type { AddOn, Slot } from "@amrai/core/stay";
+import type { Slot } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
+import { describeAddOn } from "../../shared/property/add-on";
 import { describeRoom } from "../../shared/stay/describe-stay";
 import { slotHours } from "../../shared/stay/stay-choice";
 
@@ -37,7 +38,11 @@ export function describeTerms(listing: Listing) {
       "House rules": listing.rules,
       "Party rules": partyRules ? describePartyRules(partyRules) : "",
       Slots: listing.slots.map(describeSlot).join("\n"),
-      "Add-ons": listing.addOns.map(describeAddOn).join("\n"),
+      "Add-ons": listing.addOns
+        .map((addOn) =>
+          [addOn.name, describeAddOn(addOn), addOn.description].filter(Boolean).join(" · "),
+        )
+        .join("\n"),
     },
   };
 }
@@ -45,10 +50,6 @@ export function describeTerms(listing: Listing) {
 function describeSlot(slot: Slot) {
   const prices = `${formatRupees(slot.weekdayPrice)}, or ${formatRupees(slot.weekendPrice)} at weekends`;
   return [slot.name, slotHours(slot), describeRoom(slot), prices].join(" · ");
-}
-
-function describeAddOn({ name, price, per }: AddOn) {
-  return `${name} · ${formatRupees(price)} ${addOnUnitNames[per]}`;
 }
 
 function describePartyRules({ occasions, musicUntil, deposit, ...rules }: PartyRules) {

@@ -1,4 +1,10 @@
-import { approveKyc, getKycCase, idKindNames, rejectKyc } from "@amrai/core/contract/kyc";
+import {
+  approveKyc,
+  getIdDocument,
+  getKycCase,
+  idKindNames,
+  rejectKyc,
+} from "@amrai/core/contract/kyc";
 import type * as api from "@amrai/core/contract/kyc";
 import { formatPhone } from "@amrai/core/phone";
 import { useApiQuery } from "../../api/queries";
@@ -12,7 +18,7 @@ import { Section } from "../../ui/section";
 import { DecisionBar } from "./decision-bar";
 import type { CaseProps } from "./decision-bar";
 import { EmailRow } from "./email-row";
-import { IdDocument } from "./id-document";
+import { PrivateDocument } from "./private-document";
 import { live } from "./queries";
 
 const routes = { approve: approveKyc, reject: rejectKyc };
@@ -69,7 +75,12 @@ function Details({ kyc }: { kyc: api.KycCase }) {
         </Card>
       </Section>
       <Section title={idKindNames[kyc.idKind]} hint="Each opening is logged.">
-        <IdDocument key={kyc.version} id={kyc.id} />
+        <PrivateDocument
+          route={getIdDocument}
+          label="Show ID photo"
+          key={kyc.version}
+          id={kyc.id}
+        />
       </Section>
       <Section title={kyc.formerBank ? "New bank account" : "Bank account"}>
         <Card>

@@ -15,12 +15,17 @@ import { Section } from "../../ui/section";
 import { Text } from "../../ui/text";
 import { EmailRow } from "./email-row";
 import { ListingChanges } from "./listing-changes";
+import { ListingProof } from "./listing-proof";
+import type { ProofVerdict } from "./listing-proof";
 import { ListingTerms } from "./listing-terms";
 
 /** A whole listing as staff read it, whatever its status. `children` sit under its name. */
-export function ListingDetails(props: ListingCase & { children?: ReactNode }) {
-  const { listing, owner, changes, children } = props;
-  const { status, photos, address, town, district, state, pin, lat, lng } = listing;
+export function ListingDetails(
+  props: ListingCase & { children?: ReactNode; verdict?: ProofVerdict },
+) {
+  const { listing, owner, changes, children, verdict } = props;
+  const photos = [...listing.photos, ...listing.addOnPhotos.map(({ photo }) => photo)];
+  const { status, address, town, district, state, pin, lat, lng } = listing;
   const [enlarged, setEnlarged] = useState<number>();
   return (
     <>
@@ -69,6 +74,7 @@ export function ListingDetails(props: ListingCase & { children?: ReactNode }) {
         <Text selectable>{`${address}, ${town}, ${district}, ${state} ${pin}`}</Text>
         <MapView label="The owner's pin" pin={{ lat, lng }} style={{ height: 240 }} />
       </Section>
+      <ListingProof {...{ listing, verdict }} />
       <ListingTerms listing={listing} />
     </>
   );

@@ -1,3 +1,4 @@
+import type { ClockTime } from "@amrai/core/dates";
 import { formatTime } from "@amrai/core/wording";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
@@ -17,11 +18,19 @@ const firstHours = { Morning: 6, Afternoon: 12, Evening: 18, Night: 0 };
 export function TimeField<Values extends FieldValues>({
   form,
   name,
+  min = "00:00",
+  max = "23:30",
   ...labelled
-}: FieldOf<Values> & LabelledProps & { label: string }) {
+}: FieldOf<Values> & LabelledProps & { label: string; min?: ClockTime; max?: ClockTime }) {
   const { value, onChange, error, ref } = useField({ form, name });
   const [open, setOpen] = useState(false);
   const { fontScale } = useWindowDimensions();
+  const parts = Object.entries(firstHours)
+    .map(([part, hour]) => ({
+      part,
+      times: sixHoursFrom(hour).filter((time) => min <= time.value && time.value <= max),
+    }))
+    .filter(({ times }) => times.length > 0);
   const choose = (time: string) => {
     onChange(time);
     setOpen(false);
@@ -36,12 +45,12 @@ export function TimeField<Values extends FieldValues>({
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title={labelled.label}>
-        {Object.entries(firstHours).map(([part, hour]) => (
+        {parts.map(({ part, times }) => (
           <Labelled key={part} label={part}>
             <ChipChoice
               label={part}
               columnWidth={96 * fontScale}
-              options={sixHoursFrom(hour)}
+              options={times}
               value={value}
               onChange={choose}
             />

@@ -1,16 +1,25 @@
+import { removeAddOnPhoto, setAddOnPhoto } from "@amrai/core/contract/listings";
+import type { Listing } from "@amrai/core/contract/listings";
 import { maxAddOns } from "@amrai/core/contract/terms";
-import { addOnUnitNames } from "@amrai/core/listing";
+import { addOnUnitNames, stayKindNames } from "@amrai/core/listing";
 import { addOn } from "@amrai/core/listing-fields";
-import { formatRupees } from "@amrai/core/money";
+import { stayKinds } from "@amrai/core/stay";
 import type { AddOn } from "@amrai/core/stay";
-import { ChipChoice } from "../../../ui/chips";
+import { useApiMutation } from "../../../api/queries";
+import { upload } from "../../../api/upload";
+import { AddOnPhoto, describeAddOn } from "../../../shared/property/add-on";
+import { Button } from "../../../ui/button";
+import { ChipChoice, ChipChoices } from "../../../ui/chips";
 import { choicesOf } from "../../../ui/choice";
-import { Field } from "../../../ui/forms/field";
+import { Field, Labelled } from "../../../ui/forms/field";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import { TextField } from "../../../ui/forms/text-field";
-import type { Form } from "../../../ui/forms/use-form";
-import { ItemListScreen } from "./item-list";
-import type { ItemKind } from "./item-list";
+import { Row } from "../../../ui/stack";
+import { ItemListScreen } from "../item-list";
+import type { ItemKind } from "../item-list";
+import type { ItemFieldsProps } from "../item-sheet";
+import { showListing } from "../queries";
+import { ReviewedUpload } from "../reviewed-upload";
 
 const kind: ItemKind<AddOn> = {
   title: "Add-ons",
@@ -21,12 +30,13 @@ const kind: ItemKind<AddOn> = {
   most: maxAddOns,
   blank: { per: "booking" },
   suggestions: [
-    { name: "Lunch", per: "guest" },
+    { name: "Lunch", per: "guest", goesWith: ["overnight", "day"] },
     { name: "All meals", per: "guest_day" },
     { name: "Decoration" },
-    { name: "Bonfire" },
+    { name: "Bonfire", goesWith: ["overnight", "evening"] },
   ],
-  describe: ({ price, per }) => `${formatRupees(price)} ${addOnUnitNames[per]}`,
+  describe: describeAddOn,
+  toForm: (item) => ({ goesWith: [...stayKinds], ...item }),
   itemsOf: ({ addOns }) => addOns,
   asEdit: (addOns) => ({ addOns }),
   schema: addOn,
@@ -35,7 +45,7 @@ const kind: ItemKind<AddOn> = {
 
 export const AddOnsScreen = ({ id }: { id: string }) => <ItemListScreen {...{ id, kind }} />;
 
-function AddOnFields({ form }: { form: Form<AddOn> }) {
+function AddOnFields({ form, listing }: ItemFieldsProps<AddOn>) {
   return (
     <>
       <TextField form={form} name="name" label="Name" />
@@ -50,6 +60,48 @@ function AddOnFields({ form }: { form: Form<AddOn> }) {
           <ChipChoice label="Charged" options={choicesOf(addOnUnitNames)} {...control} />
         )}
       </Field>
+      <Field form={form} name="goesWith" label="Goes with">
+        {(control) => (
+          <ChipChoices label="Goes with" options={choicesOf(stayKindNames)} {...control} />
+        )}
+      </Field>
+      <TextField multiline form={form} name="description" label="Menu or description (optional)" />
+      <PhotoField listing={listing} addOnId={form.getValues("id")} />
     </>
+  );
+}
+
+function PhotoField({ listing, addOnId }: { listing: Listing; addOnId: string }) {
+  const { addOns, addOnPhotos } = listing;
+  const params = { id: listing.id, addOnId };
+  const remove = useApiMutation(removeAddOnPhoto, { onSuccess: showListing });
+  const saved = addOns.find(({ id }) => id === addOnId);
+  const hasPhoto = addOnPhotos.some((each) => each.addOnId === addOnId);
+  return (
+    <Labelled
+      label="Photo (optional)"
+      hint={saved ? undefined : "Save the add-on, then open it to add one."}
+    >
+      {saved && hasPhoto && (
+        <Row gap={3}>
+          <AddOnPhoto addOn={saved} addOnPhotos={addOnPhotos} />
+          <Button
+            small
+            variant="quietDanger"
+            label="Remove the photo"
+            busy={remove.isPending}
+            onPress={() => remove.mutate({ params })}
+          />
+        </Row>
+      )}
+      {saved && !hasPhoto && (
+        <ReviewedUpload
+          listing={listing}
+          label="Choose a photo"
+          purpose="add a photo of this add-on"
+          send={(file) => upload(setAddOnPhoto, { params, file })}
+        />
+      )}
+    </Labelled>
   );
 }

@@ -1,19 +1,28 @@
+import type { Listing } from "@amrai/core/contract/listings";
 import { maxPartySize } from "@amrai/core/contract/terms";
+import { addDays } from "@amrai/core/dates";
 import { maxSlots, slot } from "@amrai/core/listing-fields";
 import { formatRupees } from "@amrai/core/money";
-import type { Slot } from "@amrai/core/stay";
+import { kindOf, overlaps, periodOfNights, slotDates } from "@amrai/core/stay";
+import type { Slot, StayTimes } from "@amrai/core/stay";
+import Moon from "lucide-react-native/icons/moon";
 import { useWatch } from "react-hook-form";
+import { serverToday } from "../../../api/server-clock";
 import { describeRoom } from "../../../shared/stay/describe-stay";
 import { slotHours } from "../../../shared/stay/stay-choice";
+import { Button } from "../../../ui/button";
 import { Divided } from "../../../ui/divider";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import { TextField } from "../../../ui/forms/text-field";
 import { TimeField } from "../../../ui/forms/time-field";
 import type { Form } from "../../../ui/forms/use-form";
+import { Notice } from "../../../ui/notice";
 import { Row } from "../../../ui/stack";
 import { CountField } from "../count-field";
-import { ItemListScreen } from "./item-list";
-import type { ItemKind } from "./item-list";
+import { ItemListScreen } from "../item-list";
+import type { ItemKind } from "../item-list";
+
+const evening = { name: "Evening", startTime: "19:00", endTime: "08:00" };
 
 const kind: ItemKind<Slot> = {
   title: "Slots",
@@ -23,13 +32,12 @@ const kind: ItemKind<Slot> = {
     "Sell part of a day for picnics and parties. Slots share your calendar with overnight stays, so they never clash.",
   most: maxSlots,
   blank: { baseGuests: 15, maxGuests: 30 },
-  suggestions: [
-    { name: "Day", startTime: "10:00", endTime: "18:00" },
-    { name: "Evening", startTime: "19:00", endTime: "08:00" },
-  ],
-  describe: (slot) =>
+  suggestions: [{ name: "Day", startTime: "10:00", endTime: "18:00" }, evening],
+  describe: (slot, listing) =>
     `${slotHours(slot)}\n${describeRoom(slot)}\n` +
-    `${formatRupees(slot.weekdayPrice)} · ${formatRupees(slot.weekendPrice)} at weekends`,
+    `${formatRupees(slot.weekdayPrice)} · ${formatRupees(slot.weekendPrice)} at weekends\n` +
+    nightsTaken(slot, listing),
+  Tip: EveningTip,
   itemsOf: ({ slots }) => slots,
   asEdit: (slots) => ({ slots }),
   schema: slot,
@@ -37,6 +45,50 @@ const kind: ItemKind<Slot> = {
 };
 
 export const SlotsScreen = ({ id }: { id: string }) => <ItemListScreen {...{ id, kind }} />;
+
+function nightsTaken(slot: Slot, times: StayTimes) {
+  const today = serverToday();
+  const takes = (night: number) =>
+    overlaps(
+      slotDates(today, slot),
+      periodOfNights(addDays(today, night), addDays(today, night + 1), times),
+    );
+  if (takes(-1)) {
+    return takes(0)
+      ? "A booking takes that night and the one before off sale"
+      : "A booking takes the night before off sale";
+  }
+  if (takes(1)) return "A booking takes that night and the next off sale";
+  return takes(0) ? "A booking takes that night off sale" : "A booking leaves every night on sale";
+}
+
+/** A day slot costs its date's night, and only a slot that starts after it can sell those hours. */
+function EveningTip({
+  listing: { slots },
+  onStart,
+}: {
+  listing: Listing;
+  onStart: (from: Partial<Slot>) => void;
+}) {
+  const day = slots.find(
+    ({ startTime, endTime }) => startTime < endTime && endTime <= evening.startTime,
+  );
+  if (!day || slots.some((slot) => kindOf(slot) === "evening")) return null;
+  return (
+    <Notice
+      icon={Moon}
+      title="Sell the evening too"
+      message={`Once ${day.name} is booked, the rest of that date stands empty. An evening slot can fill it.`}
+    >
+      <Button
+        small
+        variant="link"
+        label="Add an evening slot"
+        onPress={() => onStart({ ...day, ...evening })}
+      />
+    </Notice>
+  );
+}
 
 function SlotFields({ form }: { form: Form<Slot> }) {
   const [startTime, endTime] = useWatch({ control: form.control, name: ["startTime", "endTime"] });

@@ -6,6 +6,7 @@ import { ChipChoice } from "../../../ui/chips";
 import { choicesOf } from "../../../ui/choice";
 import { Field } from "../../../ui/forms/field";
 import { TextField } from "../../../ui/forms/text-field";
+import { CopyOffer } from "./copy-offer";
 import { FormStep } from "./form-step";
 
 const schema = object(stepFields.basics);
@@ -22,6 +23,7 @@ export function BasicsStep({ listing }: { listing?: Listing }) {
     >
       {(form) => (
         <>
+          {!listing && <CopyOffer />}
           <TextField form={form} name="name" label="Property name" autoCapitalize="words" />
           <Field form={form} name="type" label="Type of place">
             {(control) => (

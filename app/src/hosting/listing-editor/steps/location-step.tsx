@@ -13,6 +13,7 @@ import { useField } from "../../../ui/forms/use-field";
 import type { Form } from "../../../ui/forms/use-form";
 import { Section } from "../../../ui/section";
 import { Row, Stack } from "../../../ui/stack";
+import { DistrictSuggestions } from "./district-suggestions";
 import { FormStep } from "./form-step";
 import { PinMap } from "./pin-map";
 
@@ -42,11 +43,12 @@ export function LocationStep({ listing }: { listing: Listing }) {
           />
           <TextField form={form} name="town" label="Town or village" autoCapitalize="words" />
           <Row gap={3} align="flex-start">
-            <TextField flex form={form} name="district" label="District" autoCapitalize="words" />
             <Stack style={{ width: "35%" }}>
               <TextField form={form} name="pin" kind="digits" label="PIN code" />
             </Stack>
+            <TextField flex form={form} name="district" label="District" autoCapitalize="words" />
           </Row>
+          <Suggestions form={form} />
           <Field form={form} name="state">
             {(control) => <Select label="State" options={stateChoices} {...control} />}
           </Field>
@@ -74,6 +76,23 @@ export function LocationStep({ listing }: { listing: Listing }) {
         </>
       )}
     </FormStep>
+  );
+}
+
+function Suggestions({ form }: { form: Form<Infer<typeof schema>> }) {
+  const [pin, district, state] = useWatch({
+    control: form.control,
+    name: ["pin", "district", "state"],
+  });
+  if (!form.isEdited("pin")) return null;
+  return (
+    <DistrictSuggestions
+      {...{ pin, district, state }}
+      onChoose={(place) => {
+        form.setValue("district", place.district, { shouldValidate: true });
+        form.setValue("state", place.state, { shouldValidate: true });
+      }}
+    />
   );
 }
 

@@ -1,11 +1,16 @@
-import { parseCoordinates } from "@amrai/core/coordinates";
+import { readMapLink } from "@amrai/core/contract/locations";
+import { parseCoordinates, shortMapLinkIn } from "@amrai/core/coordinates";
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import type { Ref } from "react";
 import type { TextInput } from "react-native";
+import { messageOf } from "../../../api/api-error";
+import { api } from "../../../api/client";
 import type { Position } from "../../../device/map-content";
 import { Input } from "../../../ui/forms/input";
 import { MapView } from "../../../ui/map/map";
 import { Section } from "../../../ui/section";
+import { HereButton } from "./here-button";
 
 interface PinMapProps {
   /** The pin, or else what was typed in its place. */
@@ -25,33 +30,50 @@ export function PinMap({ value, region, error, onChange, ref }: PinMapProps) {
   const [typed, setTyped] = useState<string>();
   const isUnread = typeof value === "string" && value.trim() !== "";
 
-  function type(text: string) {
+  const shortLink = useMutation({
+    mutationFn: (link: string) => api(readMapLink, { query: { link } }),
+  });
+  const trouble = shortLink.error ? messageOf(shortLink.error) : unreadable;
+  const advice = isUnread ? trouble : "Or paste a Google Maps link, or its numbers.";
+
+  // Resetting keeps a link that is still being opened from moving the pin afterwards.
+  function place(position: Position, text?: string) {
+    shortLink.reset();
     setTyped(text);
-    const position = parseCoordinates(text);
-    onChange(position ? toTheMetre(position) : text);
-    if (position) setCloseUp(position);
+    onChange(toTheMetre(position));
+  }
+
+  function goTo(position: Position, text?: string) {
+    place(position, text);
+    setCloseUp(position);
+  }
+
+  function type(text: string) {
+    const link = shortMapLinkIn(text);
+    const position = link ? undefined : parseCoordinates(text);
+    if (position) return goTo(position, text);
+    setTyped(text);
+    onChange(text);
+    if (link) shortLink.mutate(link, { onSuccess: (found) => goTo(found) });
+    else shortLink.reset();
   }
 
   return (
     <Section title="Map pin" hint="Zoom in and tap your gate. Drag the pin to adjust it.">
+      <HereButton onFound={goTo} />
       <MapView
         label="Map for your pin"
         center={closeUp ?? region}
         zoom={closeUp ? 15 : 7}
         pin={pin}
-        onMovePin={(position) => {
-          setTyped(undefined);
-          onChange(toTheMetre(position));
-        }}
+        onMovePin={place}
         style={{ height: 300 }}
       />
       <Input
         ref={ref}
-        error={error && isUnread ? unreadable : error}
+        error={error && isUnread ? trouble : error}
         label="Coordinates"
-        hint={
-          isUnread ? unreadable : "Or hold the spot in Google Maps, and paste its numbers here."
-        }
+        hint={shortLink.isPending ? "Opening the link…" : advice}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={4000}

@@ -1,0 +1,33 @@
+import { countSlotMatches } from "@amrai/core/contract/search";
+import Sun from "lucide-react-native/icons/sun";
+import { useApiQuery } from "../../api/queries";
+import { Button } from "../../ui/button";
+import { Notice } from "../../ui/notice";
+import { asDayOut } from "./kind-switch";
+import type { SearchProps } from "./search-in-link";
+
+/** Hardly any place that sells slots is too small to sleep fewer. */
+const largeParty = 10;
+
+/** Tells a large party about the places that can't sleep it, but would hold it for a slot. */
+export function SlotMatches({ search, onChange }: SearchProps) {
+  const party = (search.guests ?? 0) + (search.visitors ?? 0);
+  const isWorthAsking = search.kind !== "day" && party >= largeParty;
+  const { data } = useApiQuery(countSlotMatches, isWorthAsking ? { query: search } : null);
+  if (!data?.count) return null;
+  const count = data.hasMore ? `Over ${data.count}` : data.count;
+  const message =
+    count === 1
+      ? `1 more place has room for ${party} for a day or an evening.`
+      : `${count} more places have room for ${party} for a day or an evening.`;
+  return (
+    <Notice icon={Sun} message={message}>
+      <Button
+        small
+        variant="link"
+        label="See days and evenings"
+        onPress={() => onChange(asDayOut(search))}
+      />
+    </Notice>
+  );
+}
