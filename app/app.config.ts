@@ -7,7 +7,7 @@ if (env.EAS_BUILD) checkBuildSettings();
 
 const identifier = "com.amrai.app";
 const hosts = env.EXPO_PUBLIC_API_URL ? [new URL(env.EXPO_PUBLIC_API_URL).hostname] : [];
-const linkedPaths = ["/stays", "/trips", "/trip-pages", "/shortlists", "/host"];
+const linkedPaths = ["/stays", "/trips", "/trip-pages", "/shortlists", "/invitations", "/host"];
 const googleScheme = env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split(".").reverse().join(".");
 
 export default {
@@ -29,6 +29,7 @@ export default {
   },
   ios: {
     bundleIdentifier: identifier,
+    usesAppleSignIn: true,
     associatedDomains: hosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
@@ -98,6 +99,7 @@ export default {
       "expo-notifications",
       { icon: "./assets/notification-icon.png", color: "#1F5A3D", defaultChannel: "bookings" },
     ],
+    "expo-apple-authentication",
     "@maplibre/maplibre-react-native",
     ["react-native-permissions", { iosPermissions: ["Camera"] }],
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],

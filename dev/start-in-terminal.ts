@@ -26,6 +26,7 @@ export async function startInTerminal() {
   Console  ${dev.consoleUrl}  (sent mail, the clock, the payment gateway)
 
   Sign in as guest@example.com, owner@example.com, reviewer@example.com or anyone new.
+  The owner's team is cohost@example.com, and a caretaker with the mobile 98765 00000.
   Sign-in codes print here.
 `);
   return { ...dev, appPort, lanHost };

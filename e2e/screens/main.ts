@@ -13,6 +13,7 @@ import { openPlaces } from "./data/places";
 import { guestEntries } from "./entries/guest";
 import { ownerEntries } from "./entries/owner";
 import { staffEntries } from "./entries/staff";
+import { teamEntries } from "./entries/team";
 import type { Entries } from "./view";
 
 const { values: flags, positionals: chosen } = parseArgs({
@@ -34,6 +35,7 @@ try {
   const sides = {
     guest: guestEntries(market, world),
     owner: ownerEntries(world),
+    team: await teamEntries(market, world),
     staff: staffEntries(world),
   };
   for (const name of screenNames) {

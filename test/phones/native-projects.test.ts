@@ -89,6 +89,10 @@ describe("the iOS project", () => {
     expect(await info()).toContain("<string>com.googleusercontent.apps.ios-client</string>");
   });
 
+  it("is entitled to Sign in with Apple", async () => {
+    expect(await read("ios/Amrai/Amrai.entitlements")).toContain("com.apple.developer.applesignin");
+  });
+
   it("gives a reason of its own for all that its libraries could ask for", async () => {
     const reasons = [...(await info()).matchAll(/<key>NS(\w+)UsageDescription</g)];
     expect(reasons.map(([, name]) => name).join(" ")).toBe(

@@ -1,7 +1,8 @@
 import { Map as MapLibre } from "@maplibre/maplibre-react-native";
 import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import * as Apple from "expo-apple-authentication";
 import { File, Paths } from "expo-file-system";
 import * as Notifications from "expo-notifications";
 import * as Updates from "expo-updates";
@@ -13,6 +14,7 @@ import { answerWith } from "../../test/stand-in-api";
 import { appVersion } from "../api/app-version";
 import { queryClient } from "../api/query-client";
 import { signIn } from "../api/session";
+import { AppleButton } from "./apple-button";
 import { crashReporter } from "./crash-reporter";
 import { GoogleButton } from "./google-button";
 import { MapCanvas } from "./map-canvas";
@@ -50,6 +52,10 @@ jest.mock("expo-updates", () => ({
   checkForUpdateAsync: jest.fn(),
   fetchUpdateAsync: jest.fn(),
   reloadAsync: jest.fn(),
+}));
+jest.mock("expo-apple-authentication", () => ({
+  ...jest.requireActual("expo-apple-authentication"),
+  signInAsync: jest.fn(),
 }));
 jest.mock("react-native-razorpay", () => ({ open: jest.fn() }));
 jest.mock("expo-notifications", () => ({
@@ -177,6 +183,31 @@ test("Google's button hands over the ID token, and leaves no Google session behi
   await waitFor(() => expect(onToken).toHaveBeenCalledWith("id-token"));
   expect(GoogleSignin.configure).toHaveBeenCalledWith({ webClientId: "web-client" });
   expect(GoogleSignin.signOut).toHaveBeenCalled();
+});
+
+test("Apple's button, on iOS alone, hands over the code and the name, and minds no change of heart", async () => {
+  expect(AppleButton !== undefined).toBe(Platform.OS === "ios");
+  if (!AppleButton) return;
+  const [onCode, onError] = [jest.fn(), jest.fn()];
+  render(
+    <QueryClientProvider client={queryClient}>
+      <AppleButton onCode={onCode} onError={onError} />
+    </QueryClientProvider>,
+  );
+  jest
+    .mocked(Apple.signInAsync)
+    .mockRejectedValueOnce({ code: "ERR_REQUEST_CANCELED" })
+    .mockResolvedValueOnce({
+      authorizationCode: "code",
+      fullName: { givenName: "Asha", familyName: null },
+    } as any);
+  for (let taps = 0; taps < 2; taps++) {
+    fireEvent(screen.root, "buttonPress");
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+
+  expect(onCode.mock.calls).toEqual([[{ authorizationCode: "code", name: "Asha" }]]);
+  expect(onError).not.toHaveBeenCalled();
 });
 
 test("the map takes a tile address that was written for Leaflet", () => {

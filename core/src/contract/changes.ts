@@ -74,14 +74,15 @@ export const openChange = object({
 });
 export type OpenChange = Infer<typeof openChange>;
 
-export const pastChange = object({
+export const pastChangeFields = {
   ...beforeAndAfter,
   id,
   proposedBy: party,
   status: oneOf(changeEndings),
   reason: nullable(string()),
   endedAt: instant,
-});
+};
+export const pastChange = object(pastChangeFields);
 export type PastChange = Infer<typeof pastChange>;
 
 const changeOptions = object({

@@ -13,6 +13,7 @@ import {
 } from "../schema";
 import type { Infer } from "../schema";
 import { bookingFields, bookingStatus, bookingSummaryFields, moveFields } from "./bookings";
+import { pastChangeFields } from "./changes";
 import { madeTicks } from "./diary";
 import { byId, page, pageQuery, route } from "./route";
 import { occasion } from "./terms";
@@ -81,12 +82,16 @@ const historyRow = object({
 });
 export type HistoryRow = Infer<typeof historyRow>;
 
+/** The member who acted for the owner's side, if it acted. */
+const actor = optional(nullable(object({ id, name: string() })));
+export type Actor = NonNullable<Infer<typeof actor>>;
+
 const hostBooking = object({
   ...bookingFields,
   ...weighedFields,
   ownerPayout,
-  /** A move by the owner's side names the member who made it. */
-  timeline: list(object({ ...moveFields, actor: optional(object({ id, name: string() })) })),
+  timeline: list(object({ ...moveFields, actor })),
+  pastChanges: optional(list(object({ ...pastChangeFields, actor }))),
   ticks: optional(madeTicks),
   /** Only once the booking is confirmed. */
   contactPhone: nullable(string()),

@@ -26,6 +26,7 @@ export const hostTermsPage: PublicPage = {
           "You must own the place, or have the right to let it.",
           "You get the licences and permissions that it needs, keep any register of guests that the law asks for, and declare your own income and taxes.",
           "You complete KYC with your own PAN, ID and bank account. A new bank account is checked again, and payouts wait until it has been.",
+          "A co-host or caretaker whom you invite acts for you. What they accept, cancel or change binds you as if you had done it.",
         ),
         link("Privacy policy", "/privacy"),
       ],

@@ -3,6 +3,7 @@ import { tripPageLimits } from "../contract/trip-pages";
 import { contactDays } from "../lifecycle";
 import { approximateRadiusMetres } from "../listing";
 import { reversibleDays } from "../payouts";
+import { caretakerDaysAhead } from "../team";
 import { complaintPromise } from "./contact";
 import { bullets, contact, link } from "./page";
 import type { PublicPage } from "./page";
@@ -17,15 +18,16 @@ export const privacyPage: PublicPage = {
       heading: "What we keep, and why",
       blocks: [
         bullets(
-          "To sign you in: your email, your name, your phone if you give it, and your Google account's id if you use it.",
+          "To sign you in: your name, the email or mobile number that you give, and your Google or Apple account's id and email if you use one. With Apple we also keep a token, encrypted, to unlink you when you leave.",
           "To make a booking: its dates, the size of your group, the occasion, your contact phone and your note.",
           "To take and return money: each payment's amount, method and reference. Your card number, UPI PIN and bank password go only to Razorpay or your bank.",
           "To show them where you put them: your wishlist, shortlists, trip pages with any UPI ID, reviews and reports.",
-          "To keep you told: your inbox, your notification settings, and your phone's push token if you allow notifications.",
+          "To keep you told: your inbox, your notification settings, and your phone's push token if you allow notifications. We text a mobile that you have confirmed about what can't wait, unless you turn that off.",
           "To verify and pay an owner: legal name, PAN, ID photo and bank account. The last three are encrypted, and each opening of the photo is logged.",
           "To run an owner's listing: its address, photos and calendars, and the guests that the owner records. We remove location data from photos.",
           "To check that a place is the owner's to let: a photo of a bill, deed or lease, if they give one. It is encrypted, and each opening is logged.",
           "To tell an owner how a listing is doing: how many times its page was opened each day. We don't keep who opened it.",
+          "To let people run a farmhouse together: who is in its team, their role, and who answered or ticked each booking.",
           "For a friend with no account: the name, votes and head count that they give on a shared link.",
           "To keep Amrai working: scrambled forms of your network address and of your device's random key, to tell you from a stranger and to limit abuse; crash reports that don't say who you are; and which version of our terms you accepted.",
         ),
@@ -37,7 +39,9 @@ export const privacyPage: PublicPage = {
       blocks: [
         bullets(
           `Anyone: a listing, its owner's first name, its position to within ${approximateRadiusMetres / 1000} km, and reviews with their writers' first names.`,
-          "The owner of a place that you have paid for: your name, booking and note, and your contact phone once it is confirmed.",
+          "The owner and co-hosts of a place that you have paid for: your name, booking and note, and your contact phone once it is confirmed.",
+          `Its caretaker, from ${caretakerDaysAhead} days before your stay: your name, the size of your group, the occasion and your add-ons, and your contact phone from the day before until check-out.`,
+          "The owner of a place whose team you join: your name, and the mobile or email that you sign in with. The rest of the team sees your name beside what you did.",
           `A confirmed guest: the place's address and the owner's name, and the directions and the owner's phone until ${contactDays} days after check-out.`,
           "Anyone with a link that you share: your first name, the plan and friends' answers. A trip page also shows the address, the shares and your UPI ID.",
           "Our staff: what they need to verify owners, help with bookings and look into reports. Their decisions are logged.",
@@ -51,8 +55,8 @@ export const privacyPage: PublicPage = {
         bullets(
           "Razorpay gets your name, email and phone when you pay. RazorpayX gets an owner's name and bank account, to pay them.",
           "Our hosting, file storage and email providers hold or carry the data above.",
-          "Expo, with Apple or Google, carries notifications and the app's updates. Twilio carries texted codes.",
-          "Google learns that you use Amrai when its sign-in button loads. When an owner pastes a short Google Maps link, our server asks Google where it leads.",
+          "Expo, with Apple or Google, carries notifications and the app's updates. Twilio carries our texts.",
+          "Google learns that you use Amrai when its sign-in button loads, and Apple does if you sign in with it. When an owner pastes a short Google Maps link, our server asks Google where it leads.",
           "Our map provider sees your network address and the area that you look at.",
         ),
         "Some of them handle data outside India.",
@@ -82,7 +86,7 @@ export const privacyPage: PublicPage = {
       blocks: [
         bullets(
           "See it: “Download my data” in Profile.",
-          "Correct it: change your name and phone in Profile, or write to us.",
+          "Correct it: change your name, phone and email in Profile, or write to us.",
           "Withdraw your consent, and erase it: “Delete my account” in Profile, once no confirmed stay is ahead or under way.",
           "Name someone to use these rights if you die or can't act: write to us.",
         ),

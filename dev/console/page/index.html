@@ -104,6 +104,8 @@
             <li>guest@example.com</li>
             <li>owner@example.com</li>
             <li>reviewer@example.com</li>
+            <li>cohost@example.com</li>
+            <li>98765 00000, a caretaker</li>
           </ul>
           <p>Any other address makes a new account.</p>
         </section>

@@ -218,8 +218,11 @@ function account(market: BrowserMarketplace, { guest, newcomer }: World): Entrie
   return {
     SignIn: {
       full: { path: "/" },
-      errors: { path: "/", act: sending({ Email: "asha@" }, "Email me a code") },
-      code: { path: "/", act: sending({ Email: guest.email }, "Email me a code") },
+      errors: { path: "/", act: sending({ "Email or mobile number": "asha@" }, "Email me a code") },
+      code: {
+        path: "/",
+        act: sending({ "Email or mobile number": guest.email }, "Email me a code"),
+      },
       welcome: { path: "/", act: signInAnew },
     },
     Inbox: {

@@ -15,6 +15,7 @@ export const changesMigration = `
     booking_id uuid not null references bookings,
     number integer not null,
     proposed_by text not null,
+    host_id uuid references users,
     status text not null,
     before jsonb not null,
     after jsonb not null,
@@ -27,6 +28,7 @@ export const changesMigration = `
     unique (booking_id, number)
   );
   create unique index one_open_change on booking_changes (booking_id) where ended_at is null;
+  create index on booking_changes (host_id) where host_id is not null;
   create index on booking_changes (expires_at) where ended_at is null;
 
   create table paying_friends (

@@ -34,6 +34,12 @@ export const bookingsData: PersonalData = {
         })
         .orderBy("createdAt")
         .execute(),
+      changesAsHost: await db
+        .selectFrom("bookingChanges")
+        .select(["bookingId", "proposedBy", "status", "reason", "createdAt"])
+        .where("hostId", "=", userId)
+        .orderBy("createdAt")
+        .execute(),
       answersAsHost: await db
         .selectFrom("bookingMoves")
         .select(["bookingId", "move", "reason", "madeAt"])
@@ -91,7 +97,7 @@ export const bookingsData: PersonalData = {
     await tx
       .updateTable("bookingChanges")
       .set({ reason: null })
-      .where((eb) => eb("bookingId", "=", eb.fn.any(eb.val(ids))))
+      .where((eb) => eb("bookingId", "=", eb.fn.any(eb.val(ids))).or("hostId", "=", userId))
       .execute();
     await tx
       .updateTable("bookingMoves")

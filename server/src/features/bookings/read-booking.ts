@@ -1,12 +1,14 @@
 import { amountToAsk, upiLimit } from "@amrai/core/balance";
 import { reckon } from "@amrai/core/bill";
 import type { Booking as Reply } from "@amrai/core/contract/bookings";
+import type { Actor } from "@amrai/core/contract/earnings";
 import { addDays, after, dateInIndia, dayMs } from "@amrai/core/dates";
 import { canPay, contactDays, isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import { showBill } from "@amrai/core/show-bill";
 import { sql } from "kysely";
+import type { Expression } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
 import type { Unsent } from "../../platform/http/endpoint";
@@ -47,11 +49,10 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
     paymentKeyId: payments.keyId,
     arrival: arrivalOf(row, now),
     actions: actionsOf(row, now),
-    timeline: row.moves.map(({ move, reason, madeAt, actorId: id, actorName: name }) => ({
+    timeline: row.moves.map(({ move, reason, madeAt, actor }) => ({
       move,
       reason,
-      // Only a host's reply declares it, so it reaches no guest.
-      actor: moves[move].by === "owner" && id && name ? { id, name } : undefined,
+      actor: moves[move].by === "owner" && actor ? actor : undefined,
       status: moves[move].to,
       at: new Date(madeAt),
     })),
@@ -114,6 +115,12 @@ function actionsOf(row: BookingRow, now: Date) {
   return actions;
 }
 
+/** Only a host's reply declares an `actor`, so the name reaches no guest. */
+const actorAt = (userId: Expression<string | null>) =>
+  sql<Actor | null>`(select json_build_object('id', id, 'name', name) from users where id = ${userId})`.as(
+    "actor",
+  );
+
 const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
   bookingsWithBills(db)
     .innerJoin("charges as first", (join) =>
@@ -147,6 +154,7 @@ const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
             join.onRef("c.changeId", "=", "bookingChanges.id").on("proposedBy", "=", "guest"),
           )
           .select([...changeColumns, "c.amount as asked", "c.orderId"])
+          .select((change) => actorAt(change.ref("hostId")))
           .whereRef("bookingChanges.bookingId", "=", "bookings.id")
           .orderBy("number"),
       ).as("changes"),
@@ -156,8 +164,7 @@ const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
       jsonArrayFrom(
         eb
           .selectFrom("bookingMoves as m")
-          .leftJoin("users as actor", "actor.id", "m.actorId")
-          .select(["m.move", "m.reason", "m.madeAt", "m.actorId", "actor.name as actorName"])
+          .select((move) => ["m.move", "m.reason", "m.madeAt", actorAt(move.ref("m.actorId"))])
           .whereRef("m.bookingId", "=", "bookings.id")
           .orderBy("m.id"),
       ).as("moves"),

@@ -88,6 +88,8 @@ declare module "../../platform/database" {
       /** Counts from 1 within its booking. */
       number: number;
       proposedBy: Party;
+      /** The member who last spoke for the owner's side: who proposed, answered or withdrew it. */
+      hostId: string | null;
       status: ChangeStatus;
       before: Json<StoredStay>;
       after: Json<StoredStay>;

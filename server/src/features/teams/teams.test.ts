@@ -7,8 +7,9 @@ import * as inbox from "@amrai/core/contract/notifications";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import { deleteMe, downloadMyData } from "@amrai/core/contract/privacy";
 import * as teams from "@amrai/core/contract/teams";
-import { addDays, instantAt } from "@amrai/core/dates";
-import { rupees } from "@amrai/core/money";
+import { addDays, hourMs, instantAt } from "@amrai/core/dates";
+import { formatRupees, rupees } from "@amrai/core/money";
+import { formatInstant } from "@amrai/core/wording";
 import { describe, expect, it } from "vitest";
 import { wholeListing } from "../../../../test/furnished/details";
 import {
@@ -21,6 +22,7 @@ import {
   reread,
   sendPayouts,
 } from "../../../../test/support/bookings";
+import { acceptChange, change, propose } from "../../../../test/support/changes";
 import { retryJobs } from "../../../../test/support/jobs";
 import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
@@ -177,6 +179,24 @@ describe("a co-host", () => {
       new RegExp(`${request.ownerPayout}|You earn|payout is`),
     );
     expect(await titlesOf(coHost)).toContain("New booking request");
+  });
+
+  it("is named on a change that they accept or propose, which the caretaker hears of", async () => {
+    const [coHost, caretaker] = [await newCoHost(), await newCaretaker()];
+    const booking = await confirmed(nightsFrom(market, 3, 1));
+    await change(market, { guest: scene.guest, owner: coHost }, booking, nightsFrom(market, 10, 1));
+    await acceptChange(
+      scene.guest,
+      await propose(coHost, booking, { guests: 5 }, "owner"),
+      "guest",
+    );
+
+    const { pastChanges } = await scene.owner.call(earnings.getHostBooking, {
+      params: { id: booking.id },
+    });
+    expect(pastChanges!.map(({ actor }) => actor?.name)).toEqual(["Arjun Reddy", "Arjun Reddy"]);
+    expect(JSON.stringify(await reread(scene.guest, booking))).not.toContain("Arjun");
+    expect(await titlesOf(caretaker)).toEqual(["Guests are coming", "A stay has changed"]);
   });
 
   it("can't book the property, or judge it as staff", async () => {
@@ -341,6 +361,20 @@ describe("texts", () => {
     expect(textsTo(noEmail.mobile)).toEqual([expect.stringMatching(/is confirmed/)]);
     expect(textsTo(guestsMobile)).toEqual([expect.stringMatching(/is cancelled/)]);
     expect(textsTo(ownersMobile).filter((text) => /is cancelled/.test(text))).toHaveLength(1);
+  });
+
+  it("remind a guest of a balance, with its amount", async () => {
+    const mobile = await addMobile(market, scene.guest);
+    const { id } = await confirmed({ ...nightsFrom(market, 40), payNow: "advance" });
+    const { due, balanceDueAt } = await reread(scene.guest, { id });
+    await advanceTo(market, new Date(Date.parse(balanceDueAt!) - 72 * hourMs));
+
+    const amount = formatRupees(due!).slice(1);
+    expect(textsTo(mobile)).toEqual([
+      expect.stringContaining(
+        `Rs ${amount} for ${scene.property.name} by ${formatInstant(balanceDueAt!)} `,
+      ),
+    ]);
   });
 
   it("stop for the kind that is switched off, which an older app's save leaves off", async () => {

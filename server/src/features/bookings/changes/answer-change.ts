@@ -10,7 +10,7 @@ import { chargesOf } from "../../payments/charges";
 import { askForPayment } from "../ask-for-payment";
 import { withBooking } from "../booking-rows";
 import type { BookingKey, LockedBooking } from "../booking-rows";
-import { hasRunOut, openChangeOf } from "./change-rows";
+import { hasRunOut, openChangeOf, updateChange } from "./change-rows";
 import type { Change } from "./change-rows";
 import { endChange } from "./end-change";
 import { makeChange } from "./make-change";
@@ -21,6 +21,7 @@ import type { Agreed } from "./quote-change";
 interface Word {
   id: string;
   by: Party;
+  hostId?: string;
   key: BookingKey;
 }
 
@@ -32,6 +33,7 @@ export async function bookingOfChange({ db }: Deps, id: string) {
 export async function acceptChange(deps: Deps, word: Word, expected?: Agreed) {
   const made = await withBooking(deps, word.key, async (tx, booking, now) => {
     const change = await changeAwaiting(tx, booking, word, now);
+    await noteHost(tx, word);
     ensureChangeable(booking, now);
     ensureNotSuspended(await lockProperty(tx, booking.propertyId));
     if (word.by === "owner") return acceptAsOwner(tx, booking, change, now);
@@ -46,17 +48,23 @@ export async function acceptChange(deps: Deps, word: Word, expected?: Agreed) {
 export const rejectChange = (deps: Deps, word: Word, reason?: string) =>
   withBooking(deps, word.key, async (tx, booking, now) => {
     const change = await changeAwaiting(tx, booking, word, now);
+    await noteHost(tx, word);
     return endChange(tx, booking, change, { status: "rejected", reason }, now);
   });
 
 export const withdrawChange = (deps: Deps, word: Word) =>
   withBooking(deps, word.key, async (tx, booking, now) => {
     const change = await changeStillOpen(tx, booking, word, now);
+    await noteHost(tx, word);
     if (change.proposedBy !== word.by) {
       throw conflict("wrong_side", "Only the side that proposed a change can withdraw it.");
     }
     return endChange(tx, booking, change, { status: "withdrawn" }, now);
   });
+
+async function noteHost(tx: Tx, { id, hostId }: Word) {
+  if (hostId) await updateChange(tx, id, { hostId });
+}
 
 async function acceptAsOwner(tx: Tx, booking: LockedBooking, change: Change, now: Date) {
   const { id, paymentId, createdAt: agreedAt } = change;

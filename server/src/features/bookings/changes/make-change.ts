@@ -5,6 +5,7 @@ import { findBooking, updateBooking } from "../booking-rows";
 import type { LockedBooking } from "../booking-rows";
 import { reviseBill } from "../revise-bill";
 import { takePayment } from "../take-payment";
+import { tellCaretakers } from "../tell-caretakers";
 import { announceChange } from "./change-notices";
 import { updateChange } from "./change-rows";
 import type { Change } from "./change-rows";
@@ -35,5 +36,6 @@ export async function makeChange(
   const revised = await findBooking(tx, { id });
   const booking = paid ? await takePayment(tx, revised, paid, now) : revised;
   await announceChange(tx, booking, { ...change, refund }, now);
+  await tellCaretakers(tx, { ...booking, formerCheckIn: before.checkIn }, "stay_changed", now);
   return { id: change.id, status: "made" as const, orderId: null };
 }

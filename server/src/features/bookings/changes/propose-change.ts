@@ -24,6 +24,7 @@ import type { Agreed } from "./quote-change";
 
 interface Proposal extends StayRequest {
   by: Party;
+  hostId?: string;
   expectedTotal: Paise;
   expected?: Agreed;
 }
@@ -48,7 +49,8 @@ export async function proposeChange(deps: Deps, key: BookingKey, proposal: Propo
     await lapseChangeIfDue(tx, booking, now);
     const plan = await planProposal(tx, booking, proposal, now, deps);
     if (plan.amount !== amount) throw figuresMoved();
-    const change = await writeChange(tx, booking, { ...plan, id, proposedBy: proposal.by }, now);
+    const { by: proposedBy, hostId } = proposal;
+    const change = await writeChange(tx, booking, { ...plan, id, proposedBy, hostId }, now);
 
     if (orderId) {
       const charge = { amount, orderId, dueAt: change.expiresAt };
@@ -109,7 +111,7 @@ async function nextNumber(db: Db, bookingId: string, by: Party, now: Date) {
 async function writeChange(
   tx: Tx,
   booking: LockedBooking,
-  { amount, ...plan }: Plan & { id: string; proposedBy: Party },
+  { amount, ...plan }: Plan & { id: string; proposedBy: Party; hostId?: string },
   now: Date,
 ) {
   const { before, after, proposedBy } = plan;

@@ -12,9 +12,11 @@ import { asSeenBy } from "./show-changes";
 
 export function changeEndpoints(by: Party) {
   const routes = changeRoutes[by];
+  const hostIn = ({ viewer }: Pick<BookingCall, "viewer">) =>
+    by === "owner" ? viewer.id : undefined;
   async function wordIn(deps: Deps, { params: { id }, viewer }: BookingCall) {
     const params = { id: await bookingOfChange(deps, id) };
-    return { id, by, key: keyFor(by, { params, viewer }) };
+    return { id, by, hostId: hostIn({ viewer }), key: keyFor(by, { params, viewer }) };
   }
   return [
     serve(routes.quote, async (deps, call) => {
@@ -22,7 +24,7 @@ export function changeEndpoints(by: Party) {
       return "member" in call ? asSeenBy((call.member as Member).role, quote) : quote;
     }),
     serve(routes.propose, (deps, call) =>
-      proposeChange(deps, keyFor(by, call), { ...call.body, by }),
+      proposeChange(deps, keyFor(by, call), { ...call.body, by, hostId: hostIn(call) }),
     ),
     serve(routes.accept, async (deps, call) =>
       acceptChange(deps, await wordIn(deps, call), call.body.expected),
