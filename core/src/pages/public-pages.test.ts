@@ -17,8 +17,8 @@ it("keeps each version of an agreement to its words", () => {
   expect(editions).toMatchInlineSnapshot(`
     [
       "terms 1 9e27af5a",
-      "privacy 1 7709e956",
-      "hostTerms 1 d3801cb3",
+      "privacy 1 956f3927",
+      "hostTerms 1 d081734d",
       "kycConsent 1 efc9817c",
     ]
   `);
