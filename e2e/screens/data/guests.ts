@@ -10,6 +10,7 @@ import { friendWith } from "../../../test/support/groups";
 import { signUp } from "../../../test/support/people";
 import type { Person } from "../../../test/support/people";
 import type { BrowserMarketplace } from "../../support/browser-marketplace";
+import { changingTrips } from "./changes";
 import type { Places } from "./places";
 
 const friends = ["Tirumala Venkata Satyanarayana Murthy", "पद्मावती मौसी", "Zoya", "Arjun"];
@@ -34,9 +35,18 @@ export async function furnishGuests(market: BrowserMarketplace, places: Places) 
     ...(await comingTrips(market, places, guest)),
     refundDelayed: await delayRefund(market, places, guest),
   };
+  const { trips: changing, balanceLink } = await changingTrips(market, places, guest);
   const shortlist = await askFriends(market, places, guest);
   const tripLink = await inviteFriends(market, guest, trips.confirmed);
-  return { ...places, guest, newcomer, trips, shortlist, tripLink };
+  return {
+    ...places,
+    guest,
+    newcomer,
+    trips: { ...trips, ...changing },
+    shortlist,
+    tripLink,
+    balanceLink,
+  };
 }
 
 const party = (market: BrowserMarketplace, daysAhead: number, nights = 2) =>

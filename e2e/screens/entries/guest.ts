@@ -84,6 +84,7 @@ function booking(market: BrowserMarketplace, world: World): Entries {
       taken: { path: stayPath(palace, taken, "/checkout"), as: newcomer },
       ownHold: { path: stayPath({ id: trips.held.propertyId }, held, "/checkout"), as: guest },
       change: { ...checkout, act: pressing(/Change$/) },
+      advance: { ...checkout, path: `${checkout.path}&payNow=advance` },
     },
     Policy: { full: { path: "/policy" } },
     Terms: { full: { path: "/terms" } },
@@ -100,6 +101,7 @@ function travelling({ guest, newcomer, trips }: World): Entries {
   const { confirmed, ...others } = trips;
   const trip = at(`/${confirmed.id}`);
   const review = at(`/${trips.completed.id}/review`);
+  const change = at(`/${confirmed.id}/change`);
   const held = at(`/${trips.held.id}`);
   return {
     Trips: {
@@ -124,6 +126,17 @@ function travelling({ guest, newcomer, trips }: World): Entries {
       cancelling: { ...trip, act: pressing(/^Cancel booking/) },
       withdrawing: { ...at(`/${trips.requested.id}`), act: pressing(/^Withdraw/) },
     },
+    ChangeTrip: {
+      ...loaded(change),
+      dearer: { ...change, act: pressing("Increase nights") },
+      cheaper: { ...change, act: pressing("Decrease nights"), only: "desktop" },
+      withBalance: {
+        ...at(`/${trips.withBalance.id}/change`),
+        act: pressing("Increase nights"),
+        only: "desktop",
+      },
+      dates: { ...change, act: pressing(/Move to other dates/) },
+    },
     WriteReview: {
       ...loaded(review),
       errors: { ...review, act: pressing("Post review") },
@@ -145,7 +158,9 @@ const payingUnheard = (outcome: string) => async (page: Page) => {
     .evaluateAll((spinners) => spinners.forEach((each) => each.removeAttribute("role")));
 };
 
-function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): Entries {
+function withFriends(world: World): Entries {
+  const { guest, newcomer, trips, shortlist, tripLink } = world;
+  const unpaid = { path: `/trip-pages/${world.balanceLink}` };
   const plan = { path: "/plan-shortlist", as: guest };
   const voting = { path: `/shortlists/${shortlist.token}` };
   const group = { path: `/trips/${trips.confirmed.id}/group`, as: guest };
@@ -175,6 +190,7 @@ function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): En
     },
     TripGroup: {
       ...loaded(group),
+      balance: { ...group, path: `/trips/${trips.withBalance.id}/group` },
       settings: { ...group, act: pressing(/^Edit the message/) },
       withdrawing: { ...group, act: pressing("Withdraw the link") },
     },
@@ -185,6 +201,11 @@ function withFriends({ guest, newcomer, trips, shortlist, tripLink }: World): En
       repaying: {
         ...tripPage,
         act: (page) => answer(page, "Ira").then(() => press(page, /^Pay /)),
+      },
+      balance: { ...unpaid, act: answer },
+      payingShare: {
+        ...unpaid,
+        act: (page) => answer(page, "Ira").then(() => press(page, /^Pay your share/)),
       },
       ended: { path: "/trip-pages/ended" },
     },

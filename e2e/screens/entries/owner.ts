@@ -217,6 +217,17 @@ function business({ owner, newcomer, trips, hosts, troubled }: World): Entries {
       paidOut: booking(troubled.paidOut),
       failedPayout: booking(troubled.failedPayout),
       cancelled: booking(trips.cancelledByOwner),
+      balance: booking(trips.withBalance),
+      changeAsked: booking(trips.changeAsked),
+      changeOffered: booking(trips.changeOffered),
+      declining: after(booking(trips.changeAsked), "Decline"),
+    },
+    ChangeBooking: {
+      ...loaded(at(`/bookings/${trips.confirmed.id}/change`)),
+      larger: {
+        ...after(at(`/bookings/${trips.confirmed.id}/change`), "Increase guests"),
+        only: "desktop",
+      },
     },
   };
 }
