@@ -24,15 +24,15 @@ export async function changingTrips(market: BrowserMarketplace, places: Places, 
     return { trip, link };
   }
 
-  const { trip: withBalance, link: balanceLink } = await shared(120);
-  const changeAsked = await book(market, guest, grove, stay(120));
-  const wanted = { ...stay(127), guests: 14, addOnIds: [grove.addOns[0]!.id] };
+  const { trip: withBalance, link: balanceLink } = await shared(220);
+  const changeAsked = await book(market, guest, grove, stay(220));
+  const wanted = { ...stay(227), guests: 14, addOnIds: [grove.addOns[0]!.id] };
   const { orderId } = await propose(guest, changeAsked, wanted);
   await pay(market, guest, { id: changeAsked.id, orderId: orderId! });
 
-  const changeOffered = await book(market, guest, grove, stay(140));
-  await change(market, { guest, owner }, changeOffered, stay(147));
+  const changeOffered = await book(market, guest, grove, stay(240));
+  await change(market, { guest, owner }, changeOffered, stay(247));
   await propose(owner, changeOffered, { guests: 13 }, "owner");
-  const sharedRefund = await cancel(guest, (await shared(140)).trip);
+  const sharedRefund = await cancel(guest, (await shared(240)).trip);
   return { balanceLink, trips: { withBalance, changeAsked, changeOffered, sharedRefund } };
 }
