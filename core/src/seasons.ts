@@ -46,6 +46,7 @@ export function isClosed(
 
 function priceIn(season: SeasonTerms, { weekend }: Day, slot: Slot | null) {
   if (slot) return termsOf(season, slot)?.price;
+  if (season.closed) return undefined;
   return weekend ? (season.weekendPrice ?? season.price) : season.price;
 }
 

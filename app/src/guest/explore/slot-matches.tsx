@@ -18,8 +18,8 @@ export function SlotMatches({ search, onChange }: SearchProps) {
   const count = data.hasMore ? `Over ${data.count}` : data.count;
   const message =
     count === 1
-      ? `1 more place has room for ${party} for a day or an evening.`
-      : `${count} more places have room for ${party} for a day or an evening.`;
+      ? `1 place can't sleep ${party}, but has room for a day or an evening.`
+      : `${count} places can't sleep ${party}, but have room for a day or an evening.`;
   return (
     <Notice icon={Sun} message={message}>
       <Button

@@ -5,6 +5,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { useToday } from "../../api/server-clock";
 import { IconButton } from "../button";
 import { ChipChoice } from "../chips";
@@ -76,6 +77,7 @@ export function MonthHeader({ month, onChange, min, max }: MonthHeaderProps) {
 /** The months from this one on, a year at a time. */
 function MonthChoices({ month, onChange, min, max }: MonthHeaderProps) {
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const first = min && min > today ? min : today;
   const months = Array.from({ length: mostMonthsOffered }, (_, ahead) =>
     monthStart(first, ahead),
@@ -85,6 +87,7 @@ function MonthChoices({ month, onChange, min, max }: MonthHeaderProps) {
     <Labelled key={year} label={year}>
       <ChipChoice
         label={year}
+        columnWidth={104 * fontScale}
         options={months
           .filter((each) => each.startsWith(year))
           .map((value) => ({ value, label: monthName(value) }))}
