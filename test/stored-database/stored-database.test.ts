@@ -12,7 +12,7 @@ import { getTripPage } from "@amrai/core/contract/trip-pages";
 import sharp from "sharp";
 import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { checkout, profiles, upiId, wholeListing } from "../furnished/details";
-import type { People } from "../furnished/furnish";
+import type { People } from "../furnished/details";
 import { at } from "../routes/samples/sample";
 import { servedRoutes } from "../routes/served-routes";
 import type { Stage } from "../routes/stage";

@@ -2,7 +2,6 @@ import { getMe } from "@amrai/core/contract/accounts";
 import { wizardSteps } from "@amrai/core/listing-fields";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { Platform } from "react-native";
 import { useRealServer } from "../../test/real-server";
 import { openApp } from "../../test/render-screen";
 import { refresh } from "../api/queries";

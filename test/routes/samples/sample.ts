@@ -1,5 +1,5 @@
 import type { RequestOf, Route } from "@amrai/core/contract/route";
-import type { People } from "../../furnished/furnish";
+import type { People } from "../../furnished/details";
 import type { Stage } from "../stage";
 
 export type Input<R extends Route = Route> = Partial<RequestOf<R>> & {
