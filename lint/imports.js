@@ -2,10 +2,11 @@
 const serverRows = [
   ["privacy"],
   ["staff"],
-  ["groups", "webhooks"],
+  ["groups", "messages", "webhooks"],
   ["search", "reviews", "wishlist", "earnings", "calendar-sync", "diary", "insights", "disputes"],
+  ["offers", "problems", "deposits"],
   ["bookings", "own-bookings"],
-  ["calendar", "payouts"],
+  ["calendar", "threads", "payouts"],
   ["payments"],
   ["listings", "transfers"],
   ["kyc", "agreements", "teams"],

@@ -22,6 +22,7 @@ export const payoutStopTexts = {
   suspension: "Nothing is sent while the listing is suspended.",
   dispute: "Nothing is sent while the guest disputes the payment with their bank.",
   unexplained_refund: "Nothing is sent until staff decide who bears a refund made outside Amrai.",
+  problem: "Nothing is sent until staff decide the problem that the guest reported.",
   staff: "Nothing is sent until staff release it.",
 } as const;
 

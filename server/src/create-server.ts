@@ -5,6 +5,7 @@ import { migrations } from "./migrations";
 import { openDatabase } from "./platform/database";
 import type { Deps } from "./platform/deps";
 import { createHttp } from "./platform/http/create-http";
+import { serveLive } from "./platform/live";
 import { createLog } from "./platform/log";
 import { migrate } from "./platform/migrate";
 import type { Settings } from "./platform/settings";
@@ -26,7 +27,9 @@ export async function createServer(
   const deps: Deps = { ...services, db, settings, log, vault: createVault(settings) };
   for (const { onStart } of features) await onStart?.(deps);
   const endpoints = features.flatMap((feature) => feature.routes ?? []).map(forItsTeam);
-  const http = await createHttp(deps, endpoints, createAuthenticator(deps));
+  const authenticate = createAuthenticator(deps);
+  const http = await createHttp(deps, endpoints, authenticate);
+  const liveConnections = serveLive(http, deps, authenticate);
   const worker = createWorker(deps, pool, features);
   for (const gateway of [services.payments, services.payouts]) {
     gateway.watch((err) => {
@@ -44,6 +47,7 @@ export async function createServer(
     http,
     deps,
     worker,
+    liveConnections,
     waitingQueries: () => pool.waitingCount,
     close: async () => {
       await Promise.all([http.close(), worker.stop()]);

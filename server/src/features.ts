@@ -3,6 +3,7 @@ import { agreements } from "./features/agreements/feature";
 import { bookings } from "./features/bookings/feature";
 import { calendar } from "./features/calendar/feature";
 import { calendarSync } from "./features/calendar-sync/feature";
+import { deposits } from "./features/deposits/feature";
 import { diary } from "./features/diary/feature";
 import { disputes } from "./features/disputes/feature";
 import { earnings } from "./features/earnings/feature";
@@ -12,11 +13,14 @@ import { kyc } from "./features/kyc/feature";
 import { listings } from "./features/listings/feature";
 import { locations } from "./features/locations/feature";
 import { media } from "./features/media/feature";
+import { messages } from "./features/messages/feature";
 import { notifications } from "./features/notifications/feature";
+import { offers } from "./features/offers/feature";
 import { ownBookings } from "./features/own-bookings/feature";
 import { payments } from "./features/payments/feature";
 import { payouts } from "./features/payouts/feature";
 import { privacy } from "./features/privacy/feature";
+import { problems } from "./features/problems/feature";
 import { reviews } from "./features/reviews/feature";
 import { search } from "./features/search/feature";
 import { staff } from "./features/staff/feature";
@@ -31,6 +35,10 @@ export const features = [
   staff,
   webhooks,
   groups,
+  messages,
+  offers,
+  problems,
+  deposits,
   disputes,
   diary,
   insights,

@@ -10,6 +10,7 @@ import { bookingsMigration } from "./features/bookings/migration";
 import { calendarMigration } from "./features/calendar/migration";
 import { calendarHistoryMigration } from "./features/calendar-sync/history-migration";
 import { calendarSyncMigration } from "./features/calendar-sync/migration";
+import { depositsMigration } from "./features/deposits/migration";
 import { groupsMigration } from "./features/groups/migration";
 import { insightsMigration } from "./features/insights/migration";
 import { kycMigration } from "./features/kyc/migration";
@@ -18,16 +19,19 @@ import { listingsMigration } from "./features/listings/migration";
 import { phoneIndexMigration } from "./features/listings/phone-index-migration";
 import { sellingMigration } from "./features/listings/selling-migration";
 import { notificationsMigration } from "./features/notifications/migration";
+import { offersMigration } from "./features/offers/migration";
 import { ownBookingsMigration } from "./features/own-bookings/migration";
 import { paymentsMigration } from "./features/payments/migration";
 import { payoutsMigration } from "./features/payouts/migration";
 import { privacyMigration } from "./features/privacy/migration";
+import { problemsMigration } from "./features/problems/migration";
 import { hiddenRepliesMigration } from "./features/reviews/hidden-replies-migration";
 import { reviewsMigration } from "./features/reviews/migration";
 import { freedTimeMigration } from "./features/search/freed-time-migration";
 import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
 import { teamsMigration } from "./features/teams/migration";
+import { threadsMigration } from "./features/threads/migration";
 import { transfersMigration } from "./features/transfers/migration";
 import { webhooksMigration } from "./features/webhooks/migration";
 import { wishlistMigration } from "./features/wishlist/migration";
@@ -74,4 +78,8 @@ export const migrations: Migrations = {
   "034-selling": sellingMigration,
   "035-insights": insightsMigration,
   "036-sign-in-ways": waysMigration,
+  "037-threads": threadsMigration,
+  "038-offers": offersMigration,
+  "039-problems": problemsMigration,
+  "040-deposits": depositsMigration,
 };

@@ -44,6 +44,7 @@ export const wholeListing = {
 export const draftName = "Unlisted Tamarind House";
 export const checkout = { contactPhone: "9876503333", note: "नानी के लिए नीचे का कमरा चाहिए 🙏" };
 export const walkIn = { guestName: "Kiran Deshpande", guestPhone: "9876504444" };
+export const privateWords = "My father uses a wheelchair. Is there a ramp?";
 export const upiId = "asha.r@okhdfcbank";
 export const pushToken = "ExponentPushToken[ashas-phone]";
 
@@ -66,4 +67,5 @@ export const privateDetails = [
   kycForm.ifsc,
   draftName,
   pushToken,
+  privateWords,
 ];

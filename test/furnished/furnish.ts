@@ -7,6 +7,7 @@ import type { Marketplace } from "../support/start-marketplace";
 import { profiles, pushToken } from "./details";
 import type { People } from "./details";
 import { fillCalendar, openListings } from "./hosting";
+import { converse } from "./messages";
 import { liveThroughStays, planStays, shareAndChange } from "./stays";
 import { formTeam } from "./team";
 
@@ -27,6 +28,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
   const coming = await planStays(market, people, property);
   const calendar = await fillCalendar(market, people.owner, property, site);
   const team = await formTeam(market, people.owner, property);
+  const conversations = await converse(market, people, { ...listings, ...past, ...changing });
   const { items: inbox } = await people.guest.call(listNotifications);
   const each = (field: "id" | "token") =>
     Object.fromEntries(Object.entries(people).map(([role, person]) => [role, person[field]]));
@@ -40,6 +42,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
     ...coming,
     ...calendar,
     ...team,
+    ...conversations,
     notification: inbox[0]!.id,
     bankCode: await freshCode(market, people.owner),
   };

@@ -67,6 +67,11 @@ const keepsOthersOut: Record<Exclude<Access, Permission>, (sample: Sample) => Pr
 
   guest: (sample) => looksLikeNoRecord(sample, signedInOthers(sample)),
 
+  participant(sample) {
+    const { "the other party": _owner, "a co-host": _coHost, ...others } = signedInOthers(sample);
+    return looksLikeNoRecord(sample, others);
+  },
+
   async reviewer(sample) {
     const { "a reviewer": _, ...others } = signedInOthers(sample);
     for (const [who, token] of Object.entries(others)) {

@@ -1,6 +1,7 @@
 import { features } from "@amrai/server/features";
 import { changeSamples } from "./samples/changes";
 import { guestSamples } from "./samples/guests";
+import { messageSamples } from "./samples/messages";
 import { openSamples } from "./samples/open";
 import { ownerSamples } from "./samples/owners";
 import { signInWaySamples } from "./samples/sign-in-ways";
@@ -12,6 +13,7 @@ const samples = [
   ...guestSamples,
   ...ownerSamples,
   ...changeSamples,
+  ...messageSamples,
   ...signInWaySamples,
   ...teamSamples,
   ...staffSamples,

@@ -2,6 +2,7 @@ import * as accounts from "@amrai/core/contract/accounts";
 import { acceptRequest, rejectRequest } from "@amrai/core/contract/booking-answers";
 import * as kyc from "@amrai/core/contract/kyc";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
+import { closeProblem } from "@amrai/core/contract/problems";
 import { sendReport } from "@amrai/core/contract/reports";
 import { replyToReview, writeReview } from "@amrai/core/contract/reviews";
 import { createShortlist } from "@amrai/core/contract/shortlists";
@@ -9,6 +10,7 @@ import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import { saveProperty } from "@amrai/core/contract/wishlist";
 import { book, completeStay, nightsFrom } from "./bookings";
 import { kycForm, plainPhoto, publishListing } from "./listings";
+import { ask, reportProblem, say, uploadPhoto } from "./messages";
 import { signUp, signUpReviewer } from "./people";
 import type { Person } from "./people";
 import type { Marketplace } from "./start-marketplace";
@@ -60,9 +62,20 @@ export async function busyGuest(market: Marketplace, { owner, property }: Others
     body: { propertyId: property.id, reviewId: review.id, reason: "Zubeida meant five stars" },
   });
 
+  const thread = await ask(guest, property, "Did we leave a brass lamp?");
+  await say(owner, thread, "Is this yours, Zubeida?", { photoIds: [await uploadPhoto(owner)] });
+  const problem = await reportProblem(guest, stay, { text: "The gardener shouted at us" });
+  await (
+    await signUpReviewer(market)
+  ).call(closeProblem, {
+    params: { id: problem.id },
+    body: { outcome: "He has apologised to Zubeida" },
+  });
+
+  const said = ["brass lamp", "Is this yours", "gardener shouted", "has apologised"];
   const notes = ["turns forty", "Ammi uses", "carrom board", "fortieth birthday", "geyser sparked"];
   const ids = [email, phone, "zq40@okhdfc", "108234567890123456789"];
-  return { guest, bookings: [stay], details: [...name.split(" "), ...ids, ...notes] };
+  return { guest, bookings: [stay], details: [...name.split(" "), ...ids, ...notes, ...said] };
 }
 
 /** The same for an owner, whose one completed stay is still to be paid out. */
@@ -111,7 +124,12 @@ export async function busyOwner(market: Marketplace, { guest }: Others) {
     body: { text: "Come for the jamuns" },
   });
 
-  const notes = ["Neredu Lane", "Cousin Harsha", "for diesel", "the jamuns"];
+  const thread = await ask(guest, property, "Thank you, Tejomayi!");
+  await say(owner, thread, "Our custard apples", { photoIds: [await uploadPhoto(owner)] });
+  await reportProblem(owner, stay, { text: "They trampled my tulsi" }, "owner");
+
+  const said = ["custard apples", "my tulsi"];
+  const notes = ["Neredu Lane", "Cousin Harsha", "for diesel", "the jamuns", ...said];
   const identity = [...name.split(" "), email, phone, form.pan, ...notes];
   return {
     owner,

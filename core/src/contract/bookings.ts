@@ -21,6 +21,7 @@ import { byId, page, pageQuery, route } from "./route";
 import {
   houseRules,
   occasion,
+  offerToken,
   partyRules,
   policy,
   priceFields,
@@ -197,7 +198,7 @@ export const getQuote = route({
   summary: "Price a stay. 409 if it is taken",
   access: "anyone",
   params: byId,
-  query: object(stayRequestFields),
+  query: object({ ...stayRequestFields, offer: optional(offerToken) }),
   reply: quote,
 });
 
@@ -228,6 +229,7 @@ export const createBooking = route({
     propertyId: id,
     ...stayRequestFields,
     ...checkoutFields,
+    offer: optional(offerToken),
     expectedTotal: amount(0, Number.MAX_SAFE_INTEGER),
     expectedTerms: optional(shownTerms),
     payNow: optional(oneOf(["total", "advance"])),

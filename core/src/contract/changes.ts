@@ -17,6 +17,7 @@ import { byId, page, pageQuery, route } from "./route";
 import {
   addOnFields,
   discountFields,
+  ownPrice,
   refundSteps,
   slotFields,
   stayRequestFields,
@@ -61,7 +62,12 @@ const quoteFields = {
   ownerPayoutBefore: optional(paise),
 };
 
-const changeQuote = object({ ...quoteFields, needsAnswer: boolean });
+const changeQuote = object({
+  ...quoteFields,
+  needsAnswer: boolean,
+  /** What the changed stay costs before the service fee, unless the owner names a price. */
+  listedPrice: paise,
+});
 export type ChangeQuote = Infer<typeof changeQuote>;
 
 export const openChange = object({
@@ -118,6 +124,8 @@ const outcome = object({
 });
 export type ChangeOutcome = Infer<typeof outcome>;
 
+/** Only the owner's side can name a `price`. */
+const wantedFields = { ...stayRequestFields, price: optional(ownPrice) };
 const expected = optional(object(agreedFields));
 
 /** Each side has the same routes, the owner's under `/v1/host`. */
@@ -137,7 +145,7 @@ function routesFor<const Access extends "guest" | "manage_bookings">(access: Acc
       method: "GET",
       path: `${root}/bookings/:id/change-quote`,
       summary: "Price a change, given as the whole stay that is wanted. 409 if it is taken",
-      query: object(stayRequestFields),
+      query: object(wantedFields),
       reply: changeQuote,
     }),
     propose: route({
@@ -145,7 +153,7 @@ function routesFor<const Access extends "guest" | "manage_bookings">(access: Acc
       path: `${root}/bookings/:id/changes`,
       summary: "Propose a change. 409 if one is open, or its figures are not those expected",
       body: object({
-        ...stayRequestFields,
+        ...wantedFields,
         expectedTotal: amount(0, Number.MAX_SAFE_INTEGER),
         expected,
       }),

@@ -29,6 +29,8 @@ export const accessRules = {
   account: "Anyone signed in, for their own data.",
   invited: "Anyone signed in who holds the secret link.",
   guest: "The guest whose booking or record it is.",
+  participant:
+    "The thread's guest, the owner or a co-host of its property, or whoever reported its problem.",
   ...teamRules,
   reviewer: "Staff with the reviewer role.",
 } as const;

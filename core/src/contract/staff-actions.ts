@@ -80,6 +80,11 @@ export const staffActions = {
     "Mark a difference with Razorpay as explained",
     withReason,
   ),
+  extendHold: action(
+    "problems/:id/hold",
+    "Hold a problem's payout for seven days from now",
+    withReason,
+  ),
   closeReport: action("reports/:id/closure", "Close a report", withReason),
   suspendListing: action(
     "properties/:id/suspension",

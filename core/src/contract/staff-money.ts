@@ -1,6 +1,7 @@
 import { amount, id, instant, isoDate, line, paise, reason } from "../fields";
 import { accounts, correctableAccounts } from "../ledger";
 import { payoutStatuses, payoutStopNames } from "../payouts";
+import { bearers } from "../problems";
 import { boolean, list, nullable, object, oneOf, optional } from "../schema";
 import { refined, skippable, string } from "../schema";
 import { byId, route } from "./route";
@@ -57,10 +58,10 @@ export const caseDispute = object({
 export const previewStaffRefund = route({
   method: "GET",
   path: "/v1/staff/bookings/:id/refund",
-  summary: "What a refund by staff would leave the owner with",
+  summary: "What a refund by staff would leave the owner with. With a bearer, the stay stands",
   access: "reviewer",
   params: byId,
-  query: object({ amount: amount() }),
+  query: object({ amount: amount(), bearer: optional(oneOf(bearers)) }),
   reply: object({
     ownerPayout: paise,
     /** What the owner has had already, and would owe back. */

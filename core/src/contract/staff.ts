@@ -14,8 +14,10 @@ import {
 } from "../schema";
 import type { Infer } from "../schema";
 import { bookingFields, bookingSummaryFields, paymentFields } from "./bookings";
+import { depositRecord } from "./deposits";
 import { statementPeriod } from "./earnings";
 import { photo } from "./media";
+import { problem } from "./problems";
 import { byId, page, pageQuery, route } from "./route";
 import { openActions as actions } from "./staff-actions";
 import { caseDispute, casePayout, caseRefund } from "./staff-money";
@@ -33,6 +35,7 @@ const attentionKind = oneOf([
   "loss",
   "debt",
   "suspension",
+  "problem",
 ]);
 
 const attentionItem = object({
@@ -46,6 +49,8 @@ const attentionItem = object({
   amount: nullable(paise),
   bookingId: nullable(id),
   propertyId: nullable(id),
+  /** The thread of a problem, or one that was reported. */
+  threadId: optional(nullable(id)),
   since: instant,
   /** When it is too late to act, as with a dispute that is not answered. */
   deadline: nullable(instant),
@@ -92,6 +97,8 @@ const bookingCase = object({
   refunds: list(caseRefund),
   payout: nullable(casePayout),
   disputes: list(caseDispute),
+  problems: optional(list(problem)),
+  deposit: optional(depositRecord),
   /** What to tell the bank about the booking. Empty unless it has a dispute. */
   evidence: list(object({ heading: string(), lines: list(string()) })),
   /** Its losses, differences and owner's debt that wait for staff. */
@@ -144,7 +151,7 @@ export const listAttention = route({
   ...forStaff,
   path: "/v1/staff/attention",
   summary: "What needs a person, oldest first: all of it, or only some kinds",
-  query: object({ kind: optional(setOf(attentionKind, 10)), ...pageQuery }),
+  query: object({ kind: optional(setOf(attentionKind, 20)), ...pageQuery }),
   reply: page(attentionItem),
 });
 

@@ -29,6 +29,10 @@ export const occasion = oneOf(occasions);
 export const headCount = integer(1, maxPartySize);
 export const nightlyPrice = amount(rupees(100), rupees(5_00_000));
 
+/** What an owner asks for a whole stay, in an offer or a change. The service fee comes on top. */
+export const ownPrice = amount(rupees(100));
+export const offerToken = string(100);
+
 export const slotFields = {
   id,
   name: line(2, 40),

@@ -103,6 +103,8 @@ export const serverSettings = {
   CLIENT_LIMIT_SCALE: withDefault(integer(1, 1_000_000), 1),
   /** The most texts that all processes together send in a day. */
   SMS_DAILY_LIMIT: withDefault(integer(0, 10_000_000), 2000),
+  /** How many apps one process keeps a live connection to. Any more ask for their messages instead. */
+  LIVE_CONNECTIONS: withDefault(integer(0), 10_000),
   /** An older app is asked to update. */
   MIN_APP_VERSION: withDefault(
     adjusted(string(), (text) => text.pattern(versionPattern).message("Give a version like 1.1.0")),

@@ -15,7 +15,7 @@ const backlogHelp = {
 };
 
 /** A server for a private port: Prometheus metrics, and health checks for a process with no API. */
-export function createMetricsServer({ http, deps, worker }: Server) {
+export function createMetricsServer({ http, deps, worker, liveConnections }: Server) {
   const registry = new Registry();
   const registers = [registry];
   collectDefaultMetrics({ register: registry });
@@ -44,6 +44,15 @@ export function createMetricsServer({ http, deps, worker }: Server) {
     help: "How long ago a sweep last began a run that left nothing undone",
     labelNames: ["sweep"],
     registers,
+  });
+
+  new Gauge({
+    name: "amrai_live_connections",
+    help: "Apps that have a live connection to this process",
+    registers,
+    collect() {
+      this.set(liveConnections());
+    },
   });
 
   const gatewayCalls = new Counter({

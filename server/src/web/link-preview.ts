@@ -2,8 +2,9 @@ import { id } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
 import { fromPrice } from "@amrai/core/search";
 import { validate } from "@amrai/core/validate";
-import { counted } from "@amrai/core/wording";
+import { counted, formatDays } from "@amrai/core/wording";
 import escapeHtml from "escape-html";
+import { readOffer } from "../features/offers/read-offers";
 import { readProperty } from "../features/search/property-page/read-property";
 import type { Deps } from "../platform/deps";
 
@@ -14,7 +15,7 @@ const aboutAmrai = {
 
 /** Writes the tags from which WhatsApp and others draw a shared link's card, as they run no script. */
 export async function withLinkPreview(deps: Deps, page: string, screen: string) {
-  const preview = (await aboutStay(deps, screen)) ?? aboutAmrai;
+  const preview = (await aboutStay(deps, screen)) ?? (await aboutOffer(deps, screen)) ?? aboutAmrai;
   const tags = Object.entries({ type: "website", site_name: "Amrai", ...preview }).map(
     ([name, content]) => `<meta property="og:${name}" content="${escapeHtml(content)}" />`,
   );
@@ -47,5 +48,26 @@ async function aboutStay(deps: Deps, screen: string) {
     // WhatsApp leaves out a large image, so this is the card's size.
     image: (PHOTO_CDN_URL || PUBLIC_URL) + cover.cardUrl,
     url: `${PUBLIC_URL}/stays/${stay.id}`,
+  };
+}
+
+async function aboutOffer(deps: Deps, screen: string) {
+  const token = /^offers\/(\w+)\/?$/.exec(screen)?.[1];
+  const offer = token && (await readOffer(deps, token).catch(() => undefined));
+  if (!offer || !offer.cover || offer.status !== "open") return undefined;
+
+  const { PUBLIC_URL, PHOTO_CDN_URL } = deps.settings;
+  return {
+    title: `Your offer at ${offer.propertyName}, ${offer.town}`,
+    description: [
+      formatDays(offer.checkIn, offer.slotName ? offer.checkIn : offer.checkOut),
+      offer.slotName,
+      counted(offer.guests, "guest"),
+      `${formatRupees(offer.total)} in all`,
+    ]
+      .filter(Boolean)
+      .join(" · "),
+    image: (PHOTO_CDN_URL || PUBLIC_URL) + offer.cover.cardUrl,
+    url: `${PUBLIC_URL}/offers/${offer.token}`,
   };
 }

@@ -4,8 +4,13 @@ const razorpay = "https://*.razorpay.com";
 const google = "https://accounts.google.com/gsi/";
 
 /** What the browser lets the web app load: its own files and photos, Razorpay, Google sign-in and the map. */
-export function pageHeaders({ TILE_URL, PHOTO_CDN_URL }: Settings, otherApis: string[]) {
+export function pageHeaders(
+  { PUBLIC_URL, TILE_URL, PHOTO_CDN_URL }: Settings,
+  otherApis: string[],
+) {
   const cdn = URL.parse(PHOTO_CDN_URL)?.origin ?? [];
+  // Not every browser takes an origin to cover its WebSockets.
+  const live = [PUBLIC_URL, ...otherApis].map((origin) => origin.replace(/^http/, "ws"));
   const policy = {
     "default-src": ["'self'"],
     "script-src": ["'self'", razorpay, google],
@@ -14,7 +19,7 @@ export function pageHeaders({ TILE_URL, PHOTO_CDN_URL }: Settings, otherApis: st
     "img-src": ["'self'", "data:", "blob:", razorpay, cdn, tileOrigin(TILE_URL)].flat(),
     "font-src": ["'self'", "data:"],
     // A picked photo is read from a data or blob address before it is uploaded.
-    "connect-src": ["'self'", "data:", "blob:", razorpay, google, ...otherApis],
+    "connect-src": ["'self'", "data:", "blob:", razorpay, google, ...otherApis, ...live],
     "frame-src": [razorpay, google],
     "form-action": ["'self'", razorpay],
     "frame-ancestors": ["'none'"],

@@ -23,18 +23,24 @@ export const ownCase = "This case concerns you, so a colleague must handle it.";
 
 /** Every act of staff passes through here, so this is also where a case of one's own is refused. */
 export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
-  const isOwnCase =
-    act.concerns.includes(act.staffId) ||
-    (await hasReported(db, act)) ||
-    (await worksThere(db, act));
-  if (isOwnCase) throw forbidden(ownCase);
+  await refuseOwnCase(db, act);
   await db
     .insertInto("staffActions")
     .values({ ...act, createdAt: now })
     .execute();
 }
 
-function hasReported(db: Db, { staffId, subjectId }: StaffAction) {
+type Case = Pick<StaffAction, "staffId" | "subjectId" | "concerns">;
+
+export async function refuseOwnCase(db: Db, act: Case) {
+  const isOwnCase =
+    act.concerns.includes(act.staffId) ||
+    (await hasReported(db, act)) ||
+    (await worksThere(db, act));
+  if (isOwnCase) throw forbidden(ownCase);
+}
+
+function hasReported(db: Db, { staffId, subjectId }: Case) {
   return db
     .selectFrom("reports")
     .select("id")
@@ -45,7 +51,7 @@ function hasReported(db: Db, { staffId, subjectId }: StaffAction) {
 }
 
 /** The subject is a property whose team they are in, or a booking, review or report of one. */
-function worksThere(db: Db, { staffId, subjectId }: StaffAction) {
+function worksThere(db: Db, { staffId, subjectId }: Case) {
   const idsIn = (table: string) =>
     sql`select id::text from ${sql.table(table)} where property_id = members.property_id`;
   const ids = sql.join(["bookings", "reviews", "reports"].map(idsIn), sql` union all `);

@@ -81,6 +81,7 @@ function bookingRow(hold: Hold) {
     occasion: checkout.occasion ?? null,
     contactPhone: checkout.contactPhone,
     note: checkout.note ?? null,
+    offerId: hold.offerId,
 
     propertyName: listing.name,
     town: listing.town,

@@ -6,6 +6,7 @@ import type { Tx } from "../../platform/database";
 import { conflict } from "../../platform/errors";
 import { blockPeriod } from "../calendar/blocks";
 import { occupy, vacate } from "../calendar/occupancy";
+import { noteMove } from "../threads/booking-events";
 import { balanceDates, noBalance } from "./balance-dates";
 import { updateBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
@@ -51,6 +52,7 @@ export async function makeMove(
   if (move.refund) await refundPayers(tx, booking, { amount: refund, cause: "ended" }, now);
   if (move.to === "completed") await shareOut(tx, booking, now);
   await announceMove(tx, { ...booking, refund, ownerPayout }, name, now);
+  await noteMove(tx, booking, name, now);
   if (move.from === "confirmed") await dropOpenChange(tx, booking, now);
   return booking;
 }

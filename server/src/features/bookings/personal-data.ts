@@ -1,4 +1,11 @@
+import type { Db } from "../../platform/database";
 import type { PersonalData } from "../../platform/feature";
+
+/** The ids of a person's paid bookings, as guest and as owner. */
+export function bookingsOf(db: Db, userId: string) {
+  const sold = db.selectFrom("bookings").select("id").where("soldAt", "is not", null);
+  return sold.where("guestId", "=", userId).union(sold.where("ownerId", "=", userId));
+}
 
 export const bookingsData: PersonalData = {
   async collect({ db }, userId) {
@@ -28,10 +35,7 @@ export const bookingsData: PersonalData = {
       changes: await db
         .selectFrom("bookingChanges")
         .select(["bookingId", "proposedBy", "status", "before", "after", "reason", "createdAt"])
-        .where("bookingId", "in", (eb) => {
-          const sold = eb.selectFrom("bookings").select("id").where("soldAt", "is not", null);
-          return sold.where("guestId", "=", userId).union(sold.where("ownerId", "=", userId));
-        })
+        .where("bookingId", "in", bookingsOf(db, userId))
         .orderBy("createdAt")
         .execute(),
       changesAsHost: await db

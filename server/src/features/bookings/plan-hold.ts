@@ -12,6 +12,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound, Refusal } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { isInTeam } from "../teams/who-may";
+import { asOffered, offerFor } from "./offered-terms";
 import { advanceFor, enquiryFor, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
 import type { Enquiry, DatedTerms } from "./quote-stay";
 
@@ -32,7 +33,7 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
   const enquiry = enquiryFor(checkout.propertyId, checkout, now);
   const [found] = await selectListingAndHolds(db, { guestId, idempotencyKey, ...enquiry });
   if (!found) throw notFound("property");
-  const { repeat, liveHolds, unpaidHere, inTeam, ...listing } = found;
+  const { repeat, liveHolds, unpaidHere, inTeam, ...listed } = found;
 
   const requestDigest = idempotencyKey ? digestOf(checkout) : null;
   if (repeat) {
@@ -41,7 +42,12 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
     throw conflict("key_reused", "This Idempotency-Key was used for a different booking.");
   }
 
-  const { stay, bill } = priceIfFree(listing, checkout, now);
+  const offer = await offerFor(db, listed.id, checkout, now);
+  if (offer?.guestId && offer.guestId !== guestId) {
+    throw forbidden("This offer was made to someone else.");
+  }
+  const listing = offer ? asOffered(listed) : listed;
+  const { stay, bill } = priceIfFree(listing, checkout, now, offer?.lines);
   const { total, due } = reckon(bill, now);
   if (inTeam) throw forbidden("You can't book your own property, or one whose team you are in.");
   ensureTermsAsShown(listing, checkout);
@@ -54,7 +60,7 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
   ensureRoomToHold(liveHolds, unpaidHere);
   const payNow = checkout.payNow === "advance" ? advanceFor(listing, bill, now)?.amount : due;
   if (!payNow) throw conflict("no_advance", "This stay can now be booked only by paying in full.");
-  return { listing, stay, bill, payNow, requestDigest, now };
+  return { listing, stay, bill, payNow, requestDigest, offerId: offer?.id, now };
 }
 
 function ensureRoomToHold(liveHolds: number, unpaidHere: number) {

@@ -1,6 +1,7 @@
 import { advanceOn, upiLimit } from "@amrai/core/balance";
 import { newBill } from "@amrai/core/bill";
 import type { Bill } from "@amrai/core/bill";
+import type { Line } from "@amrai/core/bill-lines";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
@@ -19,17 +20,24 @@ import type { Arg } from "../../platform/statement";
 import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
 import { customPrices } from "../calendar/custom-prices";
+import { asOffered, offerFor } from "./offered-terms";
 
 const upiAdvice = `UPI may not carry more than ${formatRupees(upiLimit)}. Have a card or net banking ready.`;
 
 export type Enquiry = ReturnType<typeof enquiryFor>;
 export type DatedTerms = Awaited<ReturnType<typeof readTerms>>[number];
 
-export async function quoteStay({ db, clock, settings }: Deps, id: string, request: StayRequest) {
+export async function quoteStay(
+  { db, clock, settings }: Deps,
+  id: string,
+  request: StayRequest & { offer?: string },
+) {
   const now = clock.now();
-  const [terms] = await readTerms(db, enquiryFor(id, request, now));
-  if (!terms) throw notFound("property");
-  const { stay, bill } = priceIfFree(terms, request, now);
+  const [listed] = await readTerms(db, enquiryFor(id, request, now));
+  if (!listed) throw notFound("property");
+  const offer = await offerFor(db, id, request, now);
+  const terms = offer ? asOffered(listed) : listed;
+  const { stay, bill } = priceIfFree(terms, request, now, offer?.lines);
   const price = showBill(bill, stay, now);
   return {
     ...stay,
@@ -44,7 +52,7 @@ export async function quoteStay({ db, clock, settings }: Deps, id: string, reque
 }
 
 /** A quote and a hold both come from here, so that they cannot disagree. */
-export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date) {
+export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date, offered?: Line[]) {
   if (terms.status !== "approved") throw notFound("property");
   const stay = planStay(terms, request, dateInIndia(now));
   if ("field" in stay) throw invalid(stay.field, stay.message);
@@ -55,7 +63,7 @@ export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date) 
   if (overlapsAny(stay, terms.taken) || isClosed(terms.seasons, stay)) {
     throw conflict("taken", "These dates are no longer free.");
   }
-  const lines = priceStay(terms, stay, new Map(terms.prices));
+  const lines = offered ?? priceStay(terms, stay, new Map(terms.prices));
   return { stay, bill: newBill(lines, terms.policy, stay.startsAt) };
 }
 

@@ -3,12 +3,13 @@ import { leastRefund } from "@amrai/core/divide-refund";
 import { openMoves } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import type { Bearer } from "@amrai/core/problems";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
-import { withBooking } from "./booking-rows";
+import { updateBooking, withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { makeMove } from "./make-move";
 import { tell } from "./notices";
@@ -51,6 +52,23 @@ export function refundByStaff(
       await refundMore(tx, booking, amount, now);
     }
   });
+}
+
+/** Refunds some of a locked booking, which stands. What Amrai bears leaves the owner's share whole. */
+export async function refundPart(
+  tx: Tx,
+  booking: LockedBooking,
+  { amount, bearer }: { amount: Paise; bearer: Bearer },
+  now: Date,
+) {
+  if (booking.status === "requested") {
+    throw conflict("wrong_status", "A request is refunded in full, by cancelling it.");
+  }
+  ensureRefundable(booking, amount, reckon(booking, now).inHand);
+  if (bearer === "amrai") {
+    await updateBooking(tx, booking.id, { absorbed: booking.absorbed + amount });
+  }
+  await refundMore(tx, booking, amount, now);
 }
 
 function ensureRefundable({ status }: LockedBooking, amount: Paise, left: Paise) {

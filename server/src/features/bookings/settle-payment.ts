@@ -17,6 +17,7 @@ import type { LockedBooking } from "./booking-rows";
 import { settleChange } from "./changes/settle-change";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
+import { isOfferUsed } from "./offered-terms";
 import { settleBalance } from "./settle-balance";
 import { takePayment, tellOfReturn } from "./take-payment";
 
@@ -120,7 +121,10 @@ async function reasonItIsTooLate(
   if (!(await lockUnlessDeleted(tx, booking.guestId))) return "late";
   if ((await lockProperty(tx, booking.propertyId)).status !== "approved") return "late_off_sale";
   if (await startedAnother(tx, booking, holdEnd)) return "late_replaced";
-  const hasGone = (await wasLost(tx, booking)) || (await isTaken(tx, { ...booking, now }));
+  const hasGone =
+    (await wasLost(tx, booking)) ||
+    (await lostItsOffer(tx, booking)) ||
+    (await isTaken(tx, { ...booking, now }));
   return hasGone ? "late_taken" : undefined;
 }
 
@@ -133,6 +137,17 @@ async function wasLost(tx: Tx, { id }: LockedBooking) {
     .where("move", "=", "loseHold")
     .execute();
   return losses.length > 0;
+}
+
+/** Since the hold ended, its offer has been withdrawn, or used by another booking. */
+function lostItsOffer(tx: Tx, { id }: LockedBooking) {
+  return tx
+    .selectFrom("bookings as hold")
+    .innerJoin("offers", "offers.id", "hold.offerId")
+    .select("offers.id")
+    .where("hold.id", "=", id)
+    .where((eb) => eb.or([isOfferUsed, eb.ref("withdrawn")]))
+    .executeTakeFirst();
 }
 
 function startedAnother(tx: Tx, { id, guestId }: LockedBooking, since: Date) {

@@ -36,6 +36,8 @@ declare module "../../platform/database" {
       occasion: Occasion | null;
       contactPhone: string | null;
       note: string | null;
+      /** The owner's offer that it was booked from. */
+      offerId: string | null;
 
       // What the booking was sold with, whatever the listing says later.
       propertyName: string;

@@ -1,8 +1,9 @@
 import type { Db } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import type { Log } from "../../platform/log";
-import type { PushReceipt, PushTicket } from "../../ports/push";
+import type { PushMessage, PushReceipt, PushTicket } from "../../ports/push";
 import { forgetPushTokens } from "../accounts/devices";
 
 /** A push holds 4,096 bytes, and a character takes up to four. The inbox has the whole text. */
@@ -21,34 +22,50 @@ export const sendPush: Job<{ id: string }> = {
 
 export const pushToDevice: Job<{ id: string; signInId: string }> = {
   name: "push-to-device",
-  async run({ db, clock, push, log }, { id, signInId }) {
-    const sentAt = clock.now();
-    const found = await devicesFor(db, id)
-      .select(["title", "body", "link", "pushToken"])
-      .where("signIns.id", "=", signInId)
-      .where("signIns.expiresAt", ">", sentAt)
-      .$narrowType<{ pushToken: string }>()
+  async run(deps, { id, signInId }) {
+    const notice = await deps.db
+      .selectFrom("notifications")
+      .select(["title", "body", "link"])
+      .where("id", "=", id)
       .executeTakeFirst();
-    if (!found) return;
-
-    const { pushToken, title, body, link } = found;
-    const tickets = await push.send([
-      {
-        to: pushToken,
-        title: shortened(title, mostCharacters.title),
-        body: shortened(body, mostCharacters.body),
-        data: { notificationId: id, link: link ?? "/inbox" },
-      },
-    ]);
-    const [ticket] = tickets;
-    if (ticket?.status === "too_fast") throw new Error("The device is getting pushes too fast.");
-    logRefusals(log, tickets);
-    if (ticket?.status === "dead_token") await forgetPushTokens(db, [pushToken]);
-    if (ticket?.status === "accepted") {
-      await db.insertInto("pushTickets").values({ id: ticket.id, signInId, sentAt }).execute();
-    }
+    if (!notice) return;
+    const data = { notificationId: id, link: notice.link ?? "/inbox" };
+    await pushTo(deps, signInId, { ...notice, data });
   },
 };
+
+/** Does nothing if the device has signed out. Call it from a job, which tries again if it throws. */
+export async function pushTo(
+  { db, clock, push, log }: Deps,
+  signInId: string,
+  { title, body, data }: Omit<PushMessage, "to">,
+) {
+  const sentAt = clock.now();
+  const device = await db
+    .selectFrom("signIns")
+    .select("pushToken")
+    .where("id", "=", signInId)
+    .where("expiresAt", ">", sentAt)
+    .executeTakeFirst();
+  const pushToken = device?.pushToken;
+  if (!pushToken) return;
+
+  const tickets = await push.send([
+    {
+      to: pushToken,
+      title: shortened(title, mostCharacters.title),
+      body: shortened(body, mostCharacters.body),
+      data,
+    },
+  ]);
+  const [ticket] = tickets;
+  if (ticket?.status === "too_fast") throw new Error("The device is getting pushes too fast.");
+  logRefusals(log, tickets);
+  if (ticket?.status === "dead_token") await forgetPushTokens(db, [pushToken]);
+  if (ticket?.status === "accepted") {
+    await db.insertInto("pushTickets").values({ id: ticket.id, signInId, sentAt }).execute();
+  }
+}
 
 function devicesFor(db: Db, notificationId: string) {
   return db

@@ -17,6 +17,8 @@ const conditions: Record<PayoutStop, RawBuilder<unknown>> = {
   unexplained_refund: sql`exists (
     select from refunds join payments on payments.id = refunds.payment_id
     where payments.booking_id = payouts.booking_id and refunds.unexplained > 0)`,
+  problem: sql`exists (
+    select from problems where problems.booking_id = payouts.booking_id and holds_until is not null)`,
   staff: sql`payouts.held`,
 };
 

@@ -10,7 +10,7 @@ import type { Arg } from "../../platform/statement";
 type Placed<Row> = Row & { since: Date; place: string };
 
 type Trouble = Pick<AttentionItem, "kind" | "title" | "details" | "actions"> &
-  Partial<Pick<AttentionItem, "subject" | "amount" | "bookingId" | "propertyId">> & {
+  Partial<Pick<AttentionItem, "subject" | "amount" | "bookingId" | "propertyId" | "threadId">> & {
     deadline?: Date | null;
     /** The people whose case it is, beside the guest and the owner of its booking. */
     concerns?: (string | null)[];

@@ -9,6 +9,7 @@ import { slowCatchUp } from "./catch-up";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
 import { openDisputes, ownersDebts, undecidedLosses } from "./lost-money";
+import { openProblems } from "./open-problems";
 import { openReports } from "./reports";
 import { setupFault } from "./setup-fault";
 import { stuckPayouts, stuckRefunds, unmatchedPayments } from "./stuck-money";
@@ -25,6 +26,7 @@ const sources = {
   job: [setupFault, slowCatchUp, deadJobs],
   difference: [openDifferences],
   report: [openReports],
+  problem: [openProblems],
 };
 
 /** Read from the records themselves, so that an item leaves the list exactly when it is mended. */

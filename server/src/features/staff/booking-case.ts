@@ -5,6 +5,8 @@ import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
+import { readDeposit } from "../deposits/deposit-record";
+import { problemsOf } from "../problems/read-problems";
 import { openDifferences } from "./differences";
 import { evidenceFrom } from "./dispute-evidence";
 import { ownersDebts, undecidedLosses } from "./lost-money";
@@ -38,6 +40,8 @@ export async function bookingCase(deps: Deps, id: string) {
     })),
     evidence: disputes.length > 0 ? evidenceFrom({ booking, guest, review, ...transfers }) : [],
     decisions: decisions.flat(),
+    problems: await problemsOf(db, id),
+    deposit: await readDeposit(deps, { id }),
     review: review && {
       ...review,
       reply: review.reply ?? review.hiddenReply,

@@ -1,4 +1,6 @@
 import { getListingCase } from "@amrai/core/contract/listings";
+import { reportThread as reportThreadRoute } from "@amrai/core/contract/messages";
+import { closeProblem as closeProblemRoute } from "@amrai/core/contract/problems";
 import { sendReport } from "@amrai/core/contract/reports";
 import * as desk from "@amrai/core/contract/staff";
 import { refundAsStaff, staffActions, staffSettlements } from "@amrai/core/contract/staff-actions";
@@ -20,6 +22,7 @@ import { refunds } from "../payments/refunds";
 import { recordOwnerRepayment, writeOffDebt } from "../payouts/debts-by-staff";
 import { holdPayout, releasePayout } from "../payouts/hold-payout";
 import { payouts } from "../payouts/payouts";
+import { closeProblem, extendHold } from "../problems/decide-problem";
 import { staffActionsOn } from "../transfers/by-staff";
 import { needsAttention } from "./attention";
 import { bookingCase } from "./booking-case";
@@ -36,7 +39,7 @@ import { reinstate, suspend } from "./moderation";
 import { openPayoutAccount } from "./payout-account";
 import { previewRefund } from "./preview-refund";
 import { reconcile } from "./reconcile";
-import { closeReport, fileReport } from "./reports";
+import { closeReport, fileReport, reportThread } from "./reports";
 import { staffLog } from "./staff-log";
 
 const onRefund = staffActionsOn(refunds);
@@ -56,9 +59,12 @@ export const staff: Feature = {
       openPayoutAccount(deps, viewer.id, params.id),
     ),
     serve(previewStaffRefund, (deps, { params, query }) =>
-      previewRefund(deps, params.id, query.amount),
+      previewRefund(deps, params.id, query.amount, query.bearer),
     ),
     serve(sendReport, (deps, { viewer, body }) => fileReport(deps, viewer.id, body)),
+    serve(reportThreadRoute, (deps, { viewer, params, body }) =>
+      reportThread(deps, viewer.id, params.id, body.reason),
+    ),
 
     serve(refundAsStaff, acting(refundByStaff)),
     serve(staffActions.retryRefund, acting(onRefund.retry)),
@@ -81,6 +87,8 @@ export const staff: Feature = {
     serve(staffActions.retryJob, acting(retryJob)),
     serve(staffActions.dismissJob, acting(dismissJob)),
     serve(staffActions.closeDifference, acting(closeDifference)),
+    serve(closeProblemRoute, acting(closeProblem)),
+    serve(staffActions.extendHold, acting(extendHold)),
     serve(staffActions.closeReport, acting(closeReport)),
     serve(staffActions.suspendListing, acting(suspend)),
     serve(staffActions.liftSuspension, acting(reinstate)),

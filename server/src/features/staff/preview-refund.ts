@@ -1,20 +1,27 @@
 import { reckon } from "@amrai/core/bill";
 import { moves, openMoves } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
+import type { Bearer } from "@amrai/core/problems";
 import type { Deps } from "../../platform/deps";
 import { findBooking } from "../bookings/booking-rows";
 import { feeFor } from "../bookings/make-move";
 import { isUnsent } from "../payouts/payout-rows";
 
-export async function previewRefund({ db, clock }: Deps, id: string, amount: Paise) {
+export async function previewRefund(
+  { db, clock }: Deps,
+  id: string,
+  amount: Paise,
+  bearer?: Bearer,
+) {
   const booking = await findBooking(db, { id });
   const now = clock.now();
-  const [cancellation] = openMoves("staff", booking, now);
+  const [cancellation] = bearer ? [] : openMoves("staff", booking, now);
   const cancellationFee = cancellation
     ? feeFor(moves[cancellation], booking, amount, now)
     : booking.cancellationFee;
+  const absorbed = booking.absorbed + (bearer === "amrai" ? amount : 0);
   const { ownerPayout } = reckon(
-    { ...booking, cancellationFee, returned: booking.returned + amount },
+    { ...booking, cancellationFee, absorbed, returned: booking.returned + amount },
     now,
   );
 

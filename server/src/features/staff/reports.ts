@@ -1,13 +1,15 @@
 import type { RequestOf } from "@amrai/core/contract/route";
 import type { sendReport } from "@amrai/core/contract/reports";
 import { sql } from "kysely";
-import type { Db } from "../../platform/database";
+import type { Insertable } from "kysely";
+import type { Db, Tables } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { notFound } from "../../platform/errors";
+import { conflict, notFound } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { openThread } from "../messages/read-threads";
 import { attentionSource } from "./attention-source";
 import { listingActions, offer, reviewActions } from "./open-actions";
 import { quoteReview } from "./quote-review";
@@ -19,15 +21,13 @@ const reporting: RateLimit = {
   message: "You have sent many reports today. Please write to support instead.",
 };
 
-/** Reporting the same thing again, while the first report is open, rewrites its reason. */
 export async function fileReport(
   deps: Deps,
   reporterId: string,
   report: RequestOf<typeof sendReport>["body"],
 ) {
-  const { db, clock } = deps;
-  const { propertyId, reviewId = null, reason } = report;
-  const subject = await db
+  const { propertyId, reviewId = null } = report;
+  const subject = await deps.db
     .selectFrom("properties")
     .leftJoin("reviews", (join) =>
       join.onRef("propertyId", "=", "properties.id").on("reviews.id", "=", reviewId),
@@ -37,16 +37,28 @@ export async function fileReport(
     .where("status", "<>", "draft")
     .executeTakeFirst();
   if (subject?.reviewId !== reviewId) throw notFound(subject ? "review" : "property");
+  await storeReport(deps, { ...report, reporterId });
+}
 
-  await countAgainstLimit(deps, reporting, reporterId);
+export async function reportThread(deps: Deps, reporterId: string, id: string, reason: string) {
+  const { propertyId } = await openThread(deps.db, reporterId, id);
+  if (propertyId === null)
+    throw conflict("with_staff", "Our staff already read this conversation.");
+  await storeReport(deps, { reporterId, propertyId, threadId: id, reason });
+}
+
+/** Reporting the same thing again, while the first report is open, rewrites its reason. */
+async function storeReport(deps: Deps, report: Omit<Insertable<Tables["reports"]>, "createdAt">) {
+  const { db, clock } = deps;
+  await countAgainstLimit(deps, reporting, report.reporterId);
   await db
     .insertInto("reports")
-    .values({ ...report, reporterId, createdAt: clock.now() })
+    .values({ ...report, createdAt: clock.now() })
     .onConflict((clash) =>
       clash
-        .expression(sql`reporter_id, coalesce(review_id, property_id)`)
+        .expression(sql`reporter_id, coalesce(thread_id, review_id, property_id)`)
         .where("closedAt", "is", null)
-        .doUpdateSet({ reason }),
+        .doUpdateSet({ reason: report.reason }),
     )
     .execute();
 }
@@ -57,18 +69,19 @@ export const openReports = attentionSource({
       .innerJoin("users as reporter", "reporter.id", "reports.reporterId")
       .select(["reports.id", "reports.propertyId", "reason", "properties.name", "status"])
       .select(["reporter.name as reporterName", "reporter.email as reporterEmail"])
-      .select(["reporterId", "ownerId", "guestId"])
+      .select(["reporterId", "ownerId", "guestId", "threadId", "personId"])
       .select(["reviewId", "guestName", "stars", "text", "hidden", "reply", "hiddenReply"]),
   orderBy: ["reports.createdAt", "reports.id"],
-  present({ reviewId, reporterId, ownerId, guestId, ...report }) {
+  present({ reviewId, reporterId, ownerId, guestId, personId, ...report }) {
+    const what = report.threadId ? "conversation" : reviewId ? "review" : "listing";
     const part = reporterId === ownerId ? "the host" : reporterId === guestId && "its author";
     const reporter = [report.reporterName, part, report.reporterEmail].filter(Boolean).join(", ");
     return {
       ...report,
       kind: "report",
-      title: reviewId ? "A review was reported" : "A listing was reported",
+      title: `A ${what} was reported`,
       subject: report.name,
-      concerns: [reporterId, ownerId, guestId],
+      concerns: [reporterId, ownerId, guestId, personId],
       details: [`The report: ${report.reason}`, `Reported by: ${reporter}`, ...quoteReview(report)],
       actions: [
         ...(reviewId
@@ -83,7 +96,7 @@ export const openReports = attentionSource({
 export function closeReport({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
     const people = await selectOpen(tx)
-      .select(["reporterId", "ownerId", "guestId"])
+      .select(["reporterId", "ownerId", "guestId", "personId"])
       .where("reports.id", "=", id)
       .executeTakeFirst();
     if (!people) throw notFound("report");
@@ -98,7 +111,8 @@ export function selectReports(db: Db) {
   return db
     .selectFrom("reports")
     .innerJoin("properties", "properties.id", "reports.propertyId")
-    .leftJoin("reviews", "reviews.id", "reports.reviewId");
+    .leftJoin("reviews", "reviews.id", "reports.reviewId")
+    .leftJoin("threads", "threads.id", "reports.threadId");
 }
 
 function selectOpen(db: Db) {

@@ -7,8 +7,9 @@ declare module "../../platform/database" {
       id: Generated<string>;
       reporterId: string;
       propertyId: string;
-      /** Null when the listing itself is reported. */
+      /** Both are null when the listing itself is reported. */
       reviewId: string | null;
+      threadId: string | null;
       reason: string;
       createdAt: Date;
       closedAt: Date | null;

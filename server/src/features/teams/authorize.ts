@@ -23,6 +23,7 @@ const records = {
     "(select id, property_id from bookings union all select id, property_id from own_bookings) stays",
     "booking",
   ),
+  offers: recordIn("offers", "offer"),
   reviews: recordIn("reviews", "review"),
 };
 

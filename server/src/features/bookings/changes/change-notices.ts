@@ -8,6 +8,7 @@ import type { Paise } from "@amrai/core/money";
 import { outlineOf, whatChanges } from "@amrai/core/show-change";
 import { formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../../platform/database";
+import { noteInThread } from "../../threads/booking-events";
 import type { LockedBooking } from "../booking-rows";
 import { balanceInWords, billInMail, stayInWords, tell } from "../notices";
 import type { Change } from "./change-rows";
@@ -39,6 +40,7 @@ export async function announceProposal(
     const notice = { type: "change_proposed", title, body, bill: billInMail(proposed, now) };
     await tell(tx, booking, party, { ...notice, earnings }, now);
   }
+  await noteInThread(tx, booking, "change_proposed", now);
 }
 
 export async function announceChange(
@@ -63,6 +65,7 @@ export async function announceChange(
     };
     await tell(tx, booking, party, notice, now);
   }
+  await noteInThread(tx, booking, "changed", now);
 }
 
 const endings = {

@@ -24,6 +24,7 @@ import type { Agreed } from "./quote-change";
 
 interface Proposal extends StayRequest {
   by: Party;
+  price?: Paise;
   hostId?: string;
   expectedTotal: Paise;
   expected?: Agreed;

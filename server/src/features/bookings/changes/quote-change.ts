@@ -11,6 +11,8 @@ import type { ChangeQuote } from "@amrai/core/contract/changes";
 import { dateInIndia } from "@amrai/core/dates";
 import { isTooLateToHold } from "@amrai/core/lifecycle";
 import type { Party } from "@amrai/core/lifecycle";
+import type { Paise } from "@amrai/core/money";
+import { stayPriceOf } from "@amrai/core/own-price";
 import { planChangedStay } from "@amrai/core/plan-change";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { isSameDay, priceChange } from "@amrai/core/price-change";
@@ -22,6 +24,7 @@ import type { Deps } from "../../../platform/deps";
 import { conflict, invalid, notFound } from "../../../platform/errors";
 import { findBooking } from "../booking-rows";
 import type { BookingKey, LockedBooking } from "../booking-rows";
+import { linesAtOwnPrice } from "../offered-terms";
 import { enquiryFor, readTerms } from "../quote-stay";
 import { newTimeOf, stayOf } from "./change-rows";
 import { isTakenByOthers } from "./new-time";
@@ -30,6 +33,7 @@ export type Agreed = Pick<ChangeQuote, "payNow" | "refund" | "kept">;
 
 interface Proposal extends StayRequest {
   by: Party;
+  price?: Paise;
 }
 
 export async function quoteChange({ db, clock }: Deps, key: BookingKey, proposal: Proposal) {
@@ -45,7 +49,9 @@ export async function planChange(db: Db, booking: LockedBooking, proposal: Propo
 
   const stay = planChangedStay(listing, booking, proposal, dateInIndia(now));
   if ("field" in stay) throw invalid(stay.field, stay.message);
-  const lines = priceChange(booking, listing, stay, new Map(listing.prices));
+  const listed = priceChange(booking, listing, stay, new Map(listing.prices));
+  ensureMayName(booking, proposal, now);
+  const lines = linesAtOwnPrice({ ...booking, lines: listed }, proposal.price);
   const before = stayOf(booking);
   const after = stayOf({ ...stay, slotName: stay.slot?.name ?? null, lines });
   if (onlyAdds(before, after) && onlyAdds(after, before)) {
@@ -65,7 +71,8 @@ export async function planChange(db: Db, booking: LockedBooking, proposal: Propo
   ) {
     throw conflict("taken", "These dates are no longer free.");
   }
-  return { before, after, quote: { ...showChange(booking, after, now), needsAnswer } };
+  const listedPrice = stayPriceOf(listed);
+  return { before, after, quote: { ...showChange(booking, after, now), needsAnswer, listedPrice } };
 }
 
 /** An overdue booking is as good as cancelled, however late the sweep is. */
@@ -92,6 +99,14 @@ export function ensureAsAgreed({ payNow, refund, kept }: Agreed, expected?: Agre
 
 export const figuresMoved = () =>
   conflict("price_changed", "The figures have just changed. Look again before you go on.");
+
+function ensureMayName(booking: LockedBooking, { by, price }: Proposal, now: Date) {
+  if (price === undefined) return;
+  if (by === "guest") throw invalid("price", "Only the owner can name a price.");
+  if (canOnlyAdd(booking, now) && price < stayPriceOf(booking.lines)) {
+    throw invalid("price", "From check-in, a change can't make the stay cheaper.");
+  }
+}
 
 function ensureInTime(before: SoldStay, after: SoldStay, needsAnswer: boolean, now: Date) {
   if (suitsStayUnderWay(before, after)) return;

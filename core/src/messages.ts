@@ -1,0 +1,47 @@
+import { orElse } from "./or-else";
+
+export const messageLimits = {
+  characters: 2000,
+  photos: 6,
+  /** How many owners one account may write to for the first time in 24 hours. */
+  newThreadsDaily: 10,
+  /** How many messages a guest may send before the first reply, or a booking. */
+  unanswered: 10,
+};
+
+/** Stands in a message where a phone number, an email, a UPI ID or a link was. */
+export const maskMark = "•••••";
+
+export const sides = ["guest", "owner", "staff"] as const;
+export type Side = (typeof sides)[number];
+
+/** What a thread tells of its bookings, in line with the messages. */
+export const threadEventNames = orElse("The booking was updated", {
+  requested: "Booking requested",
+  confirmed: "Booking confirmed",
+  completed: "Stay completed",
+  rejected: "Request declined",
+  expired: "Request expired",
+  cancelled_by_guest: "Cancelled by the guest",
+  cancelled_by_owner: "Cancelled by the owner",
+  cancelled_by_staff: "Cancelled by Amrai",
+  change_proposed: "Change proposed",
+  changed: "Booking changed",
+  deposit_taken: "Deposit taken",
+  deposit_returned: "Deposit returned",
+  deposit_kept: "Money kept from the deposit",
+} as const);
+
+export type ThreadEvent = keyof typeof threadEventNames;
+export const threadEvents = Object.keys(threadEventNames) as ThreadEvent[];
+
+/**
+ * The live connection is a WebSocket. The app's first frame is its session token. The server then
+ * sends a `LiveNews` at once, whenever a thread changes, and on every beat.
+ */
+export const live = { path: "/v1/live", beatMs: 25_000 };
+
+/** It carries nobody's words: those are fetched, so that access is judged at each reading. */
+export interface LiveNews {
+  threadId?: string;
+}

@@ -1,0 +1,95 @@
+import { sql } from "kysely";
+import type { Deps } from "../../platform/deps";
+import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
+import type { Job } from "../../platform/jobs";
+import { composeMail } from "../accounts/compose-mail";
+import { pushTo } from "../notifications/send-push";
+import { readSettings } from "../notifications/settings";
+import { listMessages } from "./read-messages";
+import { findThread } from "./read-threads";
+
+interface Reader {
+  threadId: string;
+  userId: string;
+}
+
+const mostQuoted = 5;
+
+/** A message that stays unread is pushed, and later emailed. Neither leaves a row among notifications. */
+export async function nudgeReaders(deps: Deps) {
+  const { db, clock } = deps;
+  const now = clock.now();
+  const due = await db
+    .selectFrom("threadReaders")
+    .select(["threadId as id", "userId"])
+    .where(sql<Date>`least(push_at, mail_at)`, "<=", now)
+    .limit(sweepBatch)
+    .execute();
+  await sweepEach(deps, due, ({ id: threadId, userId }) =>
+    db.transaction().execute(async (tx) => {
+      const reader = { threadId, userId };
+      const theirs = tx
+        .updateTable("threadReaders")
+        .where((eb) => eb.and(reader))
+        .returning("unread");
+      const push = theirs.set({ pushAt: null }).where("pushAt", "<=", now);
+      const mail = theirs.set({ mailAt: null, mailed: true }).where("mailAt", "<=", now);
+      const devices = tx
+        .selectFrom("signIns")
+        .select("id as signInId")
+        .where("userId", "=", userId)
+        .where("pushToken", "is not", null);
+      for (const device of (await push.executeTakeFirst()) ? await devices.execute() : []) {
+        await enqueue(tx, pushUnread, { ...reader, ...device });
+      }
+      if (await mail.executeTakeFirst()) await enqueue(tx, mailUnread, reader);
+    }),
+  );
+}
+
+export const pushUnread: Job<Reader & { signInId: string }> = {
+  name: "push-unread",
+  async run(deps, { signInId, ...reader }) {
+    const unread = await stillUnread(deps, reader, "push");
+    if (!unread) return;
+    const { title, lines, link } = unread;
+    await pushTo(deps, signInId, { title, body: lines.at(-1) ?? "", data: { link } });
+  },
+};
+
+export const mailUnread: Job<Reader> = {
+  name: "mail-unread",
+  async run(deps, reader) {
+    const unread = await stillUnread(deps, reader, "email");
+    const user = deps.db.selectFrom("users").select("email").where("id", "=", reader.userId);
+    const to = (await user.executeTakeFirst())?.email;
+    if (!unread || !to) return;
+    const { title, lines, link } = unread;
+    const paragraphs = [...lines, "Answer in Amrai. A reply to this email won't reach them."];
+    await deps.mail.send(
+      composeMail(deps.settings, { to, subject: title, headline: title, paragraphs, link }),
+    );
+  },
+};
+
+/** Nothing, if they have since read it or left the team, or have turned this channel off. */
+async function stillUnread(deps: Deps, { threadId, userId }: Reader, channel: "push" | "email") {
+  const thread = await findThread(deps.db, userId, threadId);
+  if (!thread?.isParticipant || thread.unread === 0) return undefined;
+  const settings = await readSettings(deps.db, userId);
+  if (!settings[thread.side === "owner" ? "hosting" : "bookings"][channel]) return undefined;
+
+  const { items } = await listMessages(deps, thread, userId, {});
+  const said = items.filter(({ sender }) => sender).slice(0, Math.min(thread.unread, mostQuoted));
+  const sender = said[0]?.sender;
+  if (!sender) return undefined;
+  return {
+    title: thread.problem
+      ? `Amrai wrote about problem ${thread.problem.number}`
+      : `${sender.name} wrote about ${thread.name}`,
+    lines: said
+      .reverse()
+      .map(({ text, offer }) => text || (offer ? "Sent an offer." : "Sent a photo.")),
+    link: `/messages/${threadId}`,
+  };
+}

@@ -1,0 +1,132 @@
+import { randomBytes } from "node:crypto";
+import { reckon } from "@amrai/core/bill";
+import type { Offer } from "@amrai/core/contract/offers";
+import { after, hourMs, minuteMs } from "@amrai/core/dates";
+import { holdMinutes } from "@amrai/core/lifecycle";
+import type { Paise } from "@amrai/core/money";
+import { offerHours, stayPriceOf } from "@amrai/core/own-price";
+import { outlineOf } from "@amrai/core/show-change";
+import { may } from "@amrai/core/team";
+import type { Db, Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict, invalid, notFound } from "../../platform/errors";
+import type { Member } from "../../platform/http/endpoint";
+import { countAgainstLimit } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { lockUnlessDeleted } from "../accounts/lock-account";
+import { asOffered, linesAtOwnPrice } from "../bookings/offered-terms";
+import { enquiryFor, paymentObstacle, priceIfFree, readTerms } from "../bookings/quote-stay";
+import { lockProperty } from "../listings/lock-property";
+import { activeBlockers, blocked } from "../threads/active-blockers";
+import { findThreadId } from "../threads/booking-events";
+import { announceThread, postMessage } from "../threads/post-message";
+import { presentOffer, selectOffers } from "./read-offers";
+
+type Proposal = Offer["request"] & { price?: Paise };
+
+const offering: RateLimit = {
+  name: "offers",
+  most: 50,
+  minutes: 24 * 60,
+  message: "This property has made 50 offers today. Try again tomorrow.",
+};
+
+export async function quoteOffer(deps: Deps, { propertyId, role }: Member, proposal: Proposal) {
+  const { bill, listedPrice, now } = await planOffer(deps, deps.db, propertyId, proposal);
+  const { stay: price, serviceFee, total, ownerPayout } = reckon(bill, now);
+  return {
+    listedPrice,
+    price,
+    serviceFee,
+    total,
+    ...(may(role, "see_earnings") && { ownerPayout }),
+  };
+}
+
+export async function makeOffer(
+  deps: Deps,
+  { propertyId, userId }: Member,
+  { threadId, price, ...request }: Proposal & { threadId?: string },
+) {
+  await countAgainstLimit(deps, offering, propertyId);
+  return deps.db.transaction().execute(async (tx) => {
+    await lockProperty(tx, propertyId);
+    const guestId = threadId && (await guestOf(tx, threadId, propertyId));
+    const { stay, bill, now } = await planOffer(deps, tx, propertyId, { ...request, price });
+    const outline = outlineOf({ ...stay, slotName: stay.slot?.name ?? null, lines: bill.lines });
+    const ends = [after(now, offerHours * hourMs), after(stay.startsAt, -holdMinutes * minuteMs)];
+    const { id } = await tx
+      .insertInto("offers")
+      .values({
+        // In hex, because chat apps read a dash at a link's end as punctuation.
+        token: randomBytes(16).toString("hex"),
+        propertyId,
+        guestId,
+        request: JSON.stringify(request),
+        outline: JSON.stringify(outline),
+        lines: JSON.stringify(bill.lines),
+        expiresAt: new Date(Math.min(...ends.map(Number))),
+        createdAt: now,
+      })
+      .returning("id")
+      .executeTakeFirstOrThrow();
+    if (threadId)
+      await postMessage(tx, threadId, { id: userId, side: "owner" }, { offerId: id }, now);
+    return presentOffer(await selectOffers(tx).where("id", "=", id).executeTakeFirstOrThrow(), now);
+  });
+}
+
+export function withdrawOffer({ db, clock }: Deps, { propertyId }: Member, id: string) {
+  return db.transaction().execute(async (tx) => {
+    await lockProperty(tx, propertyId);
+    const bookings = await tx
+      .selectFrom("bookings")
+      .select(["soldAt", "expiresAt"])
+      .where("offerId", "=", id)
+      .execute();
+    if (
+      bookings.some(({ soldAt, expiresAt }) => soldAt ?? (!expiresAt || clock.now() < expiresAt))
+    ) {
+      throw conflict("offer_used", "A guest has booked this offer, or is paying for it now.");
+    }
+    const { guestId } = await tx
+      .updateTable("offers")
+      .set({ withdrawn: true })
+      .where("id", "=", id)
+      .returning("guestId")
+      .executeTakeFirstOrThrow(() => notFound("offer"));
+    const threadId = guestId && (await findThreadId(tx, { guestId, propertyId }));
+    if (threadId) await announceThread(tx, threadId);
+  });
+}
+
+/** An offer's quote and the offer both come from here, so that they cannot disagree. */
+async function planOffer(
+  { clock, settings }: Deps,
+  db: Db,
+  propertyId: string,
+  proposal: Proposal,
+) {
+  const now = clock.now();
+  const [terms] = await readTerms(db, enquiryFor(propertyId, proposal, now));
+  if (terms?.status !== "approved") {
+    throw conflict("off_sale", "Offers can be made only while the listing is on sale.");
+  }
+  const { stay, bill: listed } = priceIfFree(asOffered(terms), proposal, now);
+  const listedPrice = stayPriceOf(listed.lines);
+  const bill = { ...listed, lines: linesAtOwnPrice(listed, proposal.price) };
+  const obstacle = proposal.price && paymentObstacle(reckon(bill, now).total, settings);
+  if (obstacle) throw invalid("price", obstacle);
+  return { stay, bill, listedPrice, now };
+}
+
+async function guestOf(tx: Tx, id: string, propertyId: string) {
+  const thread = await tx
+    .selectFrom("threads")
+    .select(["personId", activeBlockers.as("blockers")])
+    .where((eb) => eb.and({ id, propertyId }))
+    .executeTakeFirst();
+  if (!thread || !(await lockUnlessDeleted(tx, thread.personId))) throw notFound("conversation");
+  if (thread.blockers.length > 0) throw blocked();
+  return thread.personId;
+}

@@ -1,0 +1,105 @@
+import { reckon } from "@amrai/core/bill";
+import type { sendComplaint } from "@amrai/core/contract/problems";
+import type { RequestOf } from "@amrai/core/contract/route";
+import { dateInIndia } from "@amrai/core/dates";
+import type { Party } from "@amrai/core/lifecycle";
+import { holdEnd, problemTopicNames } from "@amrai/core/problems";
+import { formatInstant } from "@amrai/core/wording";
+import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
+import { conflict } from "../../platform/errors";
+import { countAgainstLimit } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { lockAccount } from "../accounts/lock-account";
+import { withBooking } from "../bookings/booking-rows";
+import type { BookingKey, LockedBooking } from "../bookings/booking-rows";
+import { stayInWords, tell } from "../bookings/notices";
+import { notify } from "../notifications/notify";
+import { isUnsent, lockPayout, ownPayoutOf } from "../payouts/payout-rows";
+import { postMessage } from "../threads/post-message";
+import { presentProblem, problemsOf, selectProblems } from "./read-problems";
+
+type Report = RequestOf<typeof sendComplaint>["body"] & { reporterId: string; reportedBy: Party };
+
+const reporting: RateLimit = {
+  name: "problems",
+  most: 10,
+  minutes: 24 * 60,
+  message: "You have reported many problems today. Add to one of them, or call us.",
+};
+
+export async function complain(deps: Deps, report: Report) {
+  await countAgainstLimit(deps, reporting, report.reporterId);
+  return deps.db.transaction().execute((tx) => openProblem(tx, report, deps.clock.now()));
+}
+
+export async function reportProblem(deps: Deps, key: BookingKey, report: Report) {
+  await countAgainstLimit(deps, reporting, report.reporterId);
+  return withBooking(deps, key, async (tx, booking, now) => {
+    const open = (await problemsOf(tx, booking.id)).find(
+      ({ reporterId, closedAt }) => reporterId === report.reporterId && !closedAt,
+    );
+    if (open) {
+      throw conflict("problem_open", `Your problem ${open.number} is still open. Add to that one.`);
+    }
+    const holds = report.reportedBy === "guest" && (await hasPayoutToHold(tx, booking, now));
+    const holdsUntil = holds ? holdEnd(now) : null;
+    const problem = await openProblem(tx, { ...report, bookingId: booking.id, holdsUntil }, now);
+    if (holdsUntil) {
+      const today = dateInIndia(now);
+      const notice = {
+        type: "problem_reported",
+        title: "A guest has reported a problem",
+        body: `${stayInWords(booking, today)}. Amrai is looking into it, as problem ${problem.number}.`,
+        earnings: `Your payout waits for our decision, for now until ${formatInstant(holdsUntil, today)}.`,
+      };
+      await tell(tx, booking, "owner", notice, now);
+    }
+    return problem;
+  });
+}
+
+/** Takes the payout's lock, so that it can't be sent between this look and the hold. */
+async function hasPayoutToHold(tx: Tx, booking: LockedBooking, now: Date) {
+  if (!booking.soldAt || reckon(booking, now).ownerPayout === 0) return false;
+  const id = await ownPayoutOf(tx, booking.id);
+  const payout = id && (await lockPayout(tx, id));
+  return !payout || isUnsent(payout);
+}
+
+async function openProblem(
+  tx: Tx,
+  { text, photoIds, ...facts }: Report & { bookingId?: string; holdsUntil?: Date | null },
+  now: Date,
+) {
+  const { reporterId: userId, reportedBy: side, bookingId, topic } = facts;
+  await lockAccount(tx, userId);
+  const { id: threadId } = await tx
+    .insertInto("threads")
+    .values({ personId: userId })
+    .returning("id")
+    .executeTakeFirstOrThrow();
+  await postMessage(tx, threadId, { id: userId, side }, { text, photoIds }, now);
+  await tx
+    .insertInto("problems")
+    .values({ ...facts, threadId, createdAt: now })
+    .execute();
+  const problem = presentProblem(
+    await selectProblems(tx).where("threadId", "=", threadId).executeTakeFirstOrThrow(),
+  );
+
+  const by = (deadline: Date) => formatInstant(deadline, dateInIndia(now));
+  const copy = {
+    type: "problem_recorded",
+    title: `We have recorded your complaint as ${problem.number}`,
+    body: [
+      `We will reply by ${by(problem.replyBy)}, and resolve it by ${by(problem.resolveBy)}.`,
+      `Subject: ${problemTopicNames[topic]}`,
+      text,
+    ].join("\n\n"),
+    link: `/messages/${threadId}`,
+  };
+  // The law asks that whoever complains gets a copy of what was recorded.
+  await notify(tx, { ...copy, userId, bookingId, email: "always" }, now);
+  return problem;
+}

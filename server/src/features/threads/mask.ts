@@ -1,0 +1,125 @@
+import { maskMark } from "@amrai/core/messages";
+import { plainly } from "@amrai/core/typing";
+import { firstName } from "@amrai/core/wording";
+
+type Span = [start: number, end: number];
+
+const anyOf = (...patterns: RegExp[]) =>
+  new RegExp(patterns.map(({ source }) => source).join("|"), "giu");
+
+const addresses = anyOf(
+  /(?:https?:\/\/|upi:\/\/|\bwww\.)\S+/u,
+  // An email or a UPI ID. "Dinner@8" and "checkin@noon" are neither.
+  /[\w.+-]{2,64}@(?!(?:noon|night|midnight|home|gate|farm|rs)(?![a-z]))[a-z][\w-]+(?:\.[a-z]+)*/u,
+  // The same with spaces or words, which is taken for an address only before a well-known host.
+  /[\w.+-]{2,64}(?: ?@ ?| at(?: the rate(?: of)?)? | ?[([]at[)\]] ?)(?:g ?mail|yahoo|outlook|hotmail|rediffmail|icloud|ok(?:hdfcbank|icici|sbi|axis)|ybl|ibl|axl)\b(?:(?: ?\. ?| dot )(?:com|co|in)\b)*/u,
+  /[\w.+-]{2,64} ?@ ?(?:paytm|upi)\b/u,
+  /\b(?:[a-z\d-]{1,63}\.){1,4}(?:com|net|org|info|co\.in)\b(?! ?banking)(?:\/\S*)?/u,
+  /\b(?:[a-z\d-]{1,63}\.){1,4}(?:in|me|co|ly|gl|ee|io|app|link|site)\/\S+/u,
+  // People often leave out the space after a full stop: "tomorrow.in case it rains".
+  /\b(?!(?:check|drive)\.)[a-z][a-z\d-]{4,62}\.in\b(?! (?:the|an?|case|that|this|total|time|fact|all|advance|my|our|your|which|\d+)\b)/u,
+  /\b[a-z\d-]{2,63} dot (?:com|net|org|co dot in)\b/u,
+);
+
+/** Figures that are never part of a phone number: prices, dates and times. */
+const innocentFigures = anyOf(
+  /(?:₹|\b(?:rs|inr)\.?) ?\d{1,7}(?!\d)/u,
+  /(?<!\d)\d{1,3}(?:,\d{2,3})*,\d{3}(?!,?\d)/u,
+  /(?<!\d[./-]?)(?:[0-2]?\d|3[01])[./-](?:0?\d|1[0-2])[./-](?:20)?\d\d(?!\d)/u,
+  /(?<!\d)(?:[0-2]?\d|3[01])\/(?:0?\d|1[0-2])(?:\/(?:20)?\d\d)?(?!\d)/u,
+  /(?<!\d)(?:[0-2]?\d|3[01])[ .-](?:0?\d|1[0-2])[ .-]20[2-4]\d(?!\d)/u,
+  /(?<!\d)20[2-4]\d-[01]\d-[0-3]\d(?!\d)/u,
+  /(?<!\d)[0-2]?\d(?::[0-5]\d|\.[03]0)(?!\d)/u,
+);
+
+const digitWords = [
+  "zero shunya sunya शून्य ज़ीरो जीरो",
+  "one ek एक",
+  "two do दो",
+  "three teen तीन",
+  "four char chaar चार",
+  "five panch paanch पांच पाँच",
+  "six chhe che chah छह छः",
+  "seven saat सात",
+  "eight aath आठ",
+  "nine nau नौ",
+].map((words) => words.split(" "));
+const repeats: Record<string, number> = { double: 2, triple: 3 };
+
+/** Digits, in which an O may stand for a zero, or one digit as a word. "Double" may come first. */
+const digitGroup = new RegExp(
+  String.raw`(?:(double|triple) ?)?(?:(\d(?:[\do]*\d)?(?:o+(?!\p{L}))?)|(?<![\p{L}\p{M}])(${digitWords.flat().join("|")})(?![\p{L}\p{M}]))`,
+  "giu",
+);
+const separator = /^[\s\p{Pd}\p{Cf}\p{M}.,()/_*|~]{0,3}$/u;
+const indianNumber = /^(?:(?:0|91|0091)?[6-9]|(?:0|91)[1-5])\d{9}$/;
+const mostDigits = 14;
+
+interface Group {
+  digits: string;
+  span: Span;
+}
+
+/** Takes phone numbers, emails, UPI IDs and links out of a message. Prices, dates and PINs stay. */
+export function maskContacts(text: string): string {
+  // Each of these steps keeps the length, so a span of the result is the same span of the text.
+  const plain = text.replace(/[^\P{Nd}\d]/gu, plainly);
+  const unexplained = plain.replace(innocentFigures, (figure) => "#".repeat(figure.length));
+  const spans = [...[...plain.matchAll(addresses)].map(spanOf), ...phoneNumbersIn(unexplained)];
+
+  let [masked, done] = ["", 0];
+  for (const [start, end] of spans.sort(([a], [b]) => a - b)) {
+    if (start >= done) masked += text.slice(done, start) + maskMark;
+    done = Math.max(done, end);
+  }
+  return masked + text.slice(done);
+}
+
+/** A name is whatever its holder typed, and so could be their phone number. */
+export const shownName = (name: string) => firstName(maskContacts(name));
+
+const spanOf = (match: RegExpExecArray): Span => [match.index, match.index + match[0].length];
+
+function* phoneNumbersIn(text: string): Generator<Span> {
+  const groups = [...text.matchAll(digitGroup)].map(readGroup);
+  for (const [index, { span }] of groups.entries()) {
+    const prefix = /\+ ?$|\($/.exec(text.slice(Math.max(0, span[0] - 2), span[0]))?.[0] ?? "";
+    const parts: string[] = [];
+    let end = span[0];
+    for (const next of groups.slice(index, index + mostDigits)) {
+      if (!separator.test(text.slice(end, next.span[0]))) break;
+      parts.push(next.digits);
+      end = next.span[1];
+      if (isPhoneNumber(parts, prefix.startsWith("+"))) yield [span[0] - prefix.length, end];
+    }
+  }
+}
+
+function readGroup(match: RegExpExecArray): Group {
+  const [, repeat = "", figures, word = ""] = match;
+  const digits =
+    figures?.replace(/o/gi, "0") ??
+    String(digitWords.findIndex((words) => words.includes(word.toLowerCase())));
+  const first = digits.charAt(0).repeat(repeats[repeat.toLowerCase()] ?? 1);
+  return { digits: first + digits.slice(1), span: spanOf(match) };
+}
+
+function isPhoneNumber(parts: string[], followsPlus: boolean) {
+  const digits = parts.join("");
+  if (followsPlus && /^91\d{10}$/.test(digits)) return true;
+  const isForeign = followsPlus && !digits.startsWith("91") && /^\d{11,13}$/.test(digits);
+  return (isForeign || indianNumber.test(digits)) && !arePrices(parts) && !areDates(parts);
+}
+
+/** "65000-70000", or a price beside a PIN code or a head count. */
+function arePrices(parts: string[]) {
+  const isRound = (part: string) => /^[1-9]\d{0,4}(?:00|999)$/.test(part);
+  const isPinOrCount = (part: string) => /^[1-9](?:\d{5}|\d?)$/.test(part);
+  return parts.some(isRound) && parts.every((part) => isRound(part) || isPinOrCount(part));
+}
+
+/** "8, 9, 10, 11, 12, 13". */
+function areDates(parts: string[]) {
+  const days = parts.map(Number);
+  return days.every((day, index) => day <= 31 && day > (days[index - 1] ?? 0));
+}
