@@ -50,8 +50,10 @@ export async function takeInProof(deps: Deps, bookingId: string, proof: Proof) {
 export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
   const { id, status } = await findBooking(deps.db, key);
   await countAgainstLimit(deps, reports, id);
-  const charge = (await unpaidCharges(deps.db, id)).find(({ payerId }) => payerId);
-  if (charge && (status === "pending_payment" || status === "confirmed")) {
+  const isHeld = status === "pending_payment";
+  const charges = await (isHeld ? chargesOf(deps.db, id).execute() : unpaidCharges(deps.db, id));
+  const charge = charges.find(({ payerId }) => payerId);
+  if (charge && (isHeld || status === "confirmed")) {
     const order = await settleOrder(deps, charge.orderId).catch(unlessUnanswered);
     // While Razorpay can't say, the guest may have paid.
     if (order?.wasAttempted ?? true) await noteAttempts(deps.db, [charge.orderId]);
