@@ -4,7 +4,7 @@ import { acceptRequest, cancelAsOwner, rejectRequest } from "@amrai/core/contrac
 import * as api from "@amrai/core/contract/bookings";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import { reason, someListing } from "../simulation/actions/action";
-import { hour, policyRefund, priceOf, spanOf } from "../simulation/model/arithmetic";
+import { hour, keptOf, priceOf, spanOf } from "../simulation/model/arithmetic";
 import { ensureFree } from "../simulation/model/model";
 import type { Member } from "../simulation/model/model";
 import { ensure } from "../simulation/model/violation";
@@ -71,7 +71,7 @@ export class Crowd {
       dice.chance(0.5) &&
         (isRequest
           ? cancel("withdraw", stay.total)
-          : cancel("guestCancel", policyRefund(stay, Date.now()))),
+          : cancel("guestCancel", stay.total - keptOf(stay, Date.now()).all)),
       dice.chance(0.15) && turnAway("ownerCancel", cancelAsOwner),
     ]);
   }
@@ -89,7 +89,11 @@ export class Crowd {
 
     const { id, orderId, createdAt } = held;
     const enter = () =>
-      world.model.addHold({ id, orderId, listing, guest }, wish, Date.parse(createdAt));
+      world.model.addHold(
+        { id, orderId, listing, guest, payNow: price.total },
+        wish,
+        Date.parse(createdAt),
+      );
     this.granted.push({ at: Date.now(), id, enter });
     return {
       ...listing.terms,

@@ -10,19 +10,32 @@ import type { OutsideRefund } from "./model/losses";
 import type { Booking, Member, Model } from "./model/model";
 import { checkMoney, LedgerCopy } from "./model/money";
 import type { Entry } from "./model/money";
+import { followDeadline, followEnding, followPayment, followRefund } from "./model/payments";
 import { ensure, ensureSame } from "./model/violation";
 
+/** The transaction that wrote a row, which puts the rows of different tables in order. */
+interface Turn {
+  turn: number;
+}
+
 interface Records {
-  statuses: Record<string, string> | null;
-  moves: { id: number; booking: string; move: string; at: string }[];
-  entries: (Entry & { id: number })[];
-  losses: OutsideRefund[];
+  bookings: Record<
+    string,
+    [status: string, total: number, from: number, to: number, dueAt: number | null]
+  > | null;
+  moves: (Turn & { id: number; booking: string; move: string; at: string })[];
+  entries: (Turn &
+    Entry & { id: number; kept: boolean; friends: boolean; payment: string; cause: string })[];
+  losses: (Turn & OutsideRefund)[];
+  changes: (Turn & { id: string; booking: string; status: string })[];
   notices: { id: string; person: string; booking: string; type: string }[];
 }
 
 interface Occasion {
   /** The timed rules have just run. */
   swept: boolean;
+  /** The gateway may have left a call unanswered. */
+  hadTrouble?: boolean;
   beforeMove?: (at: number, bookingId: string, move: string) => void;
 }
 
@@ -46,11 +59,17 @@ export class Auditor {
   ) {}
 
   /** Checks every promise against what is new since the last audit, and gives that news. */
-  async audit({ swept, beforeMove }: Occasion) {
+  async audit({ swept, hadTrouble = false, beforeMove }: Occasion) {
     const { model, market } = this;
     const { books } = market.razorpay;
-    const moment = { model, books, now: market.clock.now().getTime() };
-    const { statuses, moves, entries, losses, notices } = await this.#readNews();
+    const moment = {
+      model,
+      books,
+      now: market.clock.now().getTime(),
+      isDown: market.razorpay.faults.down,
+    };
+    const news = await this.#readNews();
+    const { moves, entries, notices } = news;
     const shouldBuy = ({ kind, source, booking }: Entry) => {
       const stay = model.bookingsById.get(booking!);
       // One that was refunded before a restore is known again, and need not buy anything.
@@ -60,25 +79,35 @@ export class Auditor {
     const buyers = entries.filter(shouldBuy);
 
     const due: [Member, Booking, string][] = [];
-    for (const { booking: id, move, at } of moves) {
-      beforeMove?.(Date.parse(at), id, move);
-      const booking = this.#known(id);
-      const told = follow(booking, move, { ...moment, now: Date.parse(at) });
-      for (const person of told) due.push([person, booking, `booking_${booking.status}`]);
+    const events = moves.map(({ turn, booking: id, move, at }) => ({
+      turn,
+      follow: () => {
+        beforeMove?.(Date.parse(at), id, move);
+        const booking = this.#known(id);
+        const told = follow(booking, move, { ...moment, now: Date.parse(at) });
+        for (const person of told) due.push([person, booking, `booking_${booking.status}`]);
+      },
+    }));
+    // Moves keep their own order, since transactions that run at once don't commit in turn.
+    const others = this.#eventsIn(news, moment).sort((a, b) => a.turn - b.turn);
+    for (const event of events) {
+      while (others[0] && others[0].turn < event.turn) others.shift()!.follow();
+      event.follow();
     }
-    if (swept) followSweeps(moment);
-    for (const loss of losses) followLoss(this.#known(loss.booking), loss, books);
+    for (const event of others) event.follow();
     ensure("moves", !buyers.some(shouldBuy), "A payment that came in time was sent back.");
-    for (const id in statuses) this.#known(id);
-    for (const { id, label, status, awaited } of model.bookings) {
-      ensure("moves", !awaited, `${label} never made ${awaited?.move}.`);
-      ensureSame("moves", `The status of ${label}`, statuses?.[id], status);
+    this.#checkBookings(news, moment.now, hadTrouble);
+    if (swept) followSweeps(moment);
+    const changed = model.changed.splice(0);
+    for (const booking of changed) {
+      for (const person of [booking.guest, booking.listing.owner])
+        due.push([person, booking, "booking_changed"]);
     }
 
     for (const entry of entries) {
       this.#ledger.take(entry, books);
       const type = noticeOfEntry[entry.kind];
-      if (!type || !entry.booking) continue;
+      if (!type || !entry.booking || entry.friends) continue;
       const booking = this.#known(entry.booking);
       due.push([type === "refund_done" ? booking.guest : booking.listing.owner, booking, type]);
     }
@@ -87,7 +116,67 @@ export class Auditor {
     if (swept && !market.razorpay.faults.down) this.#polledAt = moment.now;
     this.#payouts.check(model, books, this.#polledAt);
     this.#checkInboxes(notices, due);
-    return { moves, entries };
+    return { moves, entries, changesMade: changed.length };
+  }
+
+  /** All that the server has done to bookings' money and changes, for the model to follow. */
+  #eventsIn({ entries, losses, changes }: Records, moment: Parameters<typeof follow>[2]) {
+    const ofKind = (kind: string) =>
+      entries.filter((entry) => entry.kind === kind && entry.booking);
+    const payments = ofKind("capture").map(({ turn, booking, source, kept }) => ({
+      turn,
+      follow: () => followPayment(this.#known(booking!), source!, kept, moment),
+    }));
+    const divided = ofKind("refund_owed").filter(({ cause }) =>
+      /^(ended|staff|change)$/.test(cause),
+    );
+    const refunds = [...new Set(divided.map(({ turn, booking }) => `${turn} ${booking}`))].map(
+      (key) => {
+        const parts = divided.filter(({ turn, booking }) => `${turn} ${booking}` === key);
+        return {
+          turn: parts[0]!.turn,
+          follow: () => followRefund(this.#known(parts[0]!.booking!), parts),
+        };
+      },
+    );
+    return [
+      ...payments,
+      ...refunds,
+      ...losses.map((loss) => ({
+        ...loss,
+        follow: () => followLoss(this.#known(loss.booking), loss, moment.books),
+      })),
+      ...changes
+        .filter(({ status }) => !status.startsWith("awaiting"))
+        .map(({ turn, id, booking, status }) => ({
+          turn,
+          follow: () => followEnding(this.#known(booking), id, status, moment),
+        })),
+    ];
+  }
+
+  #checkBookings({ bookings, changes }: Records, now: number, hadTrouble: boolean) {
+    for (const id in bookings) this.#known(id);
+    for (const booking of this.model.bookings) {
+      const { id, label, awaited, change } = booking;
+      const [status, total, from, to, dueAt = null] = bookings?.[id] ?? [];
+      ensure("moves", !awaited, `${label} never made ${awaited?.move}.`);
+      ensureSame("moves", `The status of ${label}`, status, booking.status);
+      ensureSame(
+        "moves",
+        `The total and times of ${label}`,
+        `${total} ${from} ${to}`,
+        `${booking.total} ${booking.from} ${booking.to}`,
+      );
+      const open = changes.find((it) => it.booking === id && it.status.startsWith("awaiting"));
+      ensureSame(
+        "moves",
+        `The change of ${label}`,
+        open?.status,
+        change && `awaiting_${change.awaits}`,
+      );
+      followDeadline(booking, dueAt, now, hadTrouble);
+    }
   }
 
   /** The database has gone back to a dump, and has lost the entries that came after it. */
@@ -143,17 +232,31 @@ export class Auditor {
 
   async #readNews() {
     const seen = this.#seen;
+    const openChanges = this.model.bookings.flatMap(({ change }) => change?.id ?? []);
+    const ms = (column: string) => sql`extract(epoch from ${sql.ref(column)}) * 1000`;
     const { rows } = await sql<Records>`
       select
-        (select json_object_agg(id, status) from bookings) as statuses,
+        (select json_object_agg(id, json_build_array(
+          status, total, ${ms("starts_at")}, ${ms("ends_at")}, ${ms("balance_due_at")})) from bookings) as bookings,
+        (select coalesce(json_agg(c), '[]') from (
+          select id, booking_id as booking, status, xmin::text::bigint as turn from booking_changes
+          where ended_at is null or id = any(${openChanges}::uuid[])) c) as changes,
         (select coalesce(json_agg(m order by id), '[]') from (
-          select id, booking_id as booking, move, made_at as at
+          select id, booking_id as booking, move, made_at as at, xmin::text::bigint as turn
           from booking_moves where id > ${seen.move}) m) as moves,
         (select coalesce(json_agg(e order by id), '[]') from (
-          select id, kind, debit, credit, amount, booking_id as booking, source_id as source
-          from ledger_entries where id > ${seen.entry}) e) as entries,
+          select e.id, kind, debit, credit, e.amount, booking_id as booking, source_id as source,
+            e.xmin::text::bigint as turn, payment_id as payment, cause,
+            source_id in (select payment_id from charges union select payment_id from booking_changes) is true as kept,
+            exists (
+              select from transfer_attempts a
+              join refunds r on r.id = a.transfer_id join payments p on p.id = r.payment_id
+              where e.source_id in (a.gateway_id, a.id::text, r.id::text) and p.payer_id is null) as friends
+          from ledger_entries e left join refunds on refunds.id::text = source_id
+          where e.id > ${seen.entry}) e) as entries,
         (select coalesce(json_agg(l order by turn), '[]') from (
-          select refunds.id, a.booking_id as booking, gateway_id as source, e.amount as lost, e.id as turn
+          select refunds.id, a.booking_id as booking, gateway_id as source, e.amount as lost,
+            payment_id as payment, e.xmin::text::bigint as turn
           from ledger_entries e join refunds on refunds.id::text = source_id
           join transfer_attempts a on a.id = (
             select min(id) from transfer_attempts where transfer_id = refunds.id)

@@ -3,7 +3,6 @@ import { GatewayUnavailable } from "@amrai/server/ports/gateway";
 import { sql } from "kysely";
 import type { WebhookOutbox } from "../../dev/stand-ins/razorpay/webhook-outbox";
 import { day, hour, minute } from "./model/arithmetic";
-import { prove } from "./model/model";
 import type { World } from "./world";
 
 interface Task {
@@ -64,10 +63,7 @@ export class Background {
       this.#newestDelivered = Math.max(this.#newestDelivered, order);
       if (!(await webhooks.deliver(webhook))) throw new Error(`${webhook.event} was refused.`);
       if (/payment\.(authorized|captured)|order\.paid/.test(webhook.event)) {
-        prove(
-          model.bookings.find(({ orderId }) => webhook.body.includes(orderId)),
-          now,
-        );
+        model.prove(JSON.parse(webhook.body).payload.payment.entity.order_id, now);
       }
     }
   }
@@ -109,7 +105,7 @@ export class Background {
       with taken as (delete from graphile_worker._private_jobs returning id, task_id, payload)
       select identifier as name, payload
       from taken join graphile_worker._private_tasks as tasks on tasks.id = task_id
-      where identifier <> ${"send-mail"}
+      where identifier not in ('send-mail', 'mail-friend')
       order by taken.id
     `.execute(this.world.market.db);
     return rows;

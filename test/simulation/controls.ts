@@ -56,6 +56,7 @@ export const controls = {
     sql`
       alter table ledger_entries drop constraint posted_once;
       alter table charges drop constraint charges_payment_id_fkey;
+      alter table booking_changes drop constraint booking_changes_payment_id_fkey;
       alter table refunds drop constraint refunds_payment_id_fkey;
       alter table disputes drop constraint disputes_payment_id_fkey;
       create function forget() returns trigger language plpgsql as $$ begin

@@ -39,6 +39,7 @@ export const someTerms = (dice: Dice): Terms => ({
   visitorFee: dice.whole(0, 30_000),
   baseGuests: dice.whole(4, 12),
   instantBook: dice.chance(0.55),
+  takesAdvance: dice.chance(0.9),
   policy: dice.pick(["flexible", "moderate", "strict"] as const),
 });
 
@@ -56,17 +57,35 @@ export const someWish = (dice: Dice, dates: Dates): Wish => ({
   addOns: addOns.filter(() => dice.chance(0.2)),
 });
 
+/** The commonest changes only add. The others take away, or are another stay altogether. */
+export function someChange(dice: Dice, wish: Wish, now: number): Wish {
+  const nights = (more: number) => (wish.slot ? 1 : Math.min(5, Math.max(1, wish.days + more)));
+  const edits: (() => Partial<Wish>)[] = [
+    () => ({ guests: Math.min(20, wish.guests + dice.whole(1, 6)) }),
+    () => ({ addOns: [...new Set([...wish.addOns, dice.pick(addOns)])] }),
+    () => ({ days: nights(1) }),
+    () => ({ days: nights(-1), guests: dice.whole(1, wish.guests) }),
+    () => ({ date: wish.date + dice.pick([-7, -1, 1, 7]), days: nights(dice.whole(0, 1)) }),
+    () => ({ slot: undefined, ...someWish(dice, someDates(dice, now)) }),
+  ];
+  return { ...wish, ...dice.pick(edits)() };
+}
+
 export const datesBody = ({ date, days, slot }: Dates) => ({
   checkIn: written(date),
   ...(slot ? { slotId: slot.id } : { checkOut: written(date + days) }),
 });
 
-export const holdBody = (propertyId: string, wish: Wish, expectedTotal: number) => ({
+export const stayBody = (wish: Wish) => ({
   ...datesBody(wish),
-  propertyId,
   guests: wish.guests,
   visitors: wish.visitors,
   addOnIds: wish.addOns.map(({ id }) => id),
+});
+
+export const holdBody = (propertyId: string, wish: Wish, expectedTotal: number) => ({
+  ...stayBody(wish),
+  propertyId,
   contactPhone: "98765 43210",
   expectedTotal,
 });

@@ -48,10 +48,15 @@ export async function simulate({ seed, steps, without }: Plan) {
     const { restores } = world;
     trace.push(`${market.clock.now().toISOString()} ${await act()}`);
     if (world.restores > restores) await auditor.followRestore();
+    const hadTrouble = faults.down || faults.loseReplies.size > 0;
     const swept = await background.catchUp();
     if (errors.length > 0) throw errors[0];
 
-    const { moves, entries } = await auditor.audit({ swept });
+    const { moves, entries, changesMade } = await auditor.audit({
+      swept,
+      hadTrouble,
+    });
+    tally.add("move: a change made", changesMade);
     const labelOf = (id: string | null) => model.bookingsById.get(id!)?.label ?? "unmatched";
     // An import ends its clashing holds in the order of their random ids.
     moves.sort((a, b) => labelOf(a.booking).localeCompare(labelOf(b.booking)));

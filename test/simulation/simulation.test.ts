@@ -16,7 +16,15 @@ it.each([
   ["refund-key", /Nothing is paid twice|The ledger agrees with the gateway/],
   ["derived-key", /Nothing is paid twice/],
   ["webhook-deduplication", /Nothing is paid twice/],
-] as const)("fails without the %s", async (without, promise) => {
-  const { failure } = await simulate({ seed: 1, steps: 60, without });
-  expect(String(failure)).toMatch(promise);
-});
+] as const)(
+  "fails without the %s",
+  async (without, promise) => {
+    // A short run may never need the safeguard, so the first few seeds are tried in turn.
+    let failure: unknown;
+    for (let seed = 1; seed <= 4 && !failure; seed++) {
+      ({ failure } = await simulate({ seed, steps: 60, without }));
+    }
+    expect(String(failure)).toMatch(promise);
+  },
+  120_000,
+);

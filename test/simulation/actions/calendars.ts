@@ -2,9 +2,8 @@ import { blockNights, setNightPrices, unblockNights } from "@amrai/core/contract
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import * as own from "@amrai/core/contract/own-bookings";
 import { calendarOf, stayEvent } from "../../support/feeds";
-import { dateAt, hour, nights, overlap, spanOf, written } from "../model/arithmetic";
-import type { Span } from "../model/arithmetic";
-import { ensureFree, isFree, isHeld, takersOf } from "../model/model";
+import { dateAt, hour, nights, overlap, spanOf, without, written } from "../model/arithmetic";
+import { ensureFree, isFree, isHeld, newTimeOf, takersOf } from "../model/model";
 import { ensure } from "../model/violation";
 import { datesBody, inWords, someDates } from "../offers";
 import type { World } from "../world";
@@ -64,6 +63,10 @@ export async function importCalendar(world: World) {
     const clashes = hold.listing === listing && listing.imported.some((it) => overlap(it, hold));
     if (clashes) hold.awaited = { move: "loseHold" };
   }
+  for (const booking of listing.bookings) {
+    const isLost = newTimeOf(booking, now).some((span) => takersOf(listing, span, now).imported);
+    if (isLost) booking.change = undefined;
+  }
   return `${listing.label} [${stays.map(({ date, days }) => inWords({ date, days }))}]`;
 }
 
@@ -99,12 +102,17 @@ function someNights(world: World) {
   const listing = someListing(world);
   const { date: first, days: count } = someDates(world.dice, world.now);
   const span = nights(first, count);
-  const stays = [...listing.bookings, ...listing.ownBookings].filter(
+  const asked = listing.bookings
+    .flatMap((it) => newTimeOf(it, world.now))
+    .filter((it) => !it.isHold);
+  const stays = [...asked, ...listing.bookings, ...listing.ownBookings].filter(
     (stay) =>
       overlap(stay, span) &&
       (!("status" in stay) || /^(requested|confirmed|completed)$/.test(stay.status)),
   );
-  const slots = stays.filter(({ from, to }) => to - from < 22 * hour);
+  const slots = stays.filter((stay) =>
+    "isSlot" in stay ? stay.isSlot : stay.to - stay.from < 22 * hour,
+  );
   return {
     listing,
     slots,
@@ -118,13 +126,4 @@ function someNights(world: World) {
     range: { from: written(first), to: written(first + count - 1) },
     said: `${listing.label} ${written(first)} +${count}`,
   };
-}
-
-function without(spans: Span[], cut: Span): Span[] {
-  return spans
-    .flatMap(({ from, to }) => [
-      { from, to: Math.min(to, cut.from) },
-      { from: Math.max(from, cut.to), to },
-    ])
-    .filter(({ from, to }) => from < to);
 }

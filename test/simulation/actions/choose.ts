@@ -1,6 +1,8 @@
 import type { World } from "../world";
 import type { Action } from "./action";
+import * as balances from "./balances";
 import * as calendars from "./calendars";
+import * as changes from "./changes";
 import * as faults from "./faults";
 import * as guests from "./guests";
 import { deleteAccount } from "./leaving";
@@ -15,6 +17,11 @@ const weights: [Action, number][] = [
   [guests.pay, 60],
   [guests.closeSheet, 5],
   [guests.cancelAsGuest, 4],
+  [balances.payBalance, 8],
+  [balances.payShares, 12],
+  [balances.payOldOrder, 5],
+  [changes.proposeChange, 16],
+  [changes.answerChange, 16],
   [deleteAccount, 2],
   [owners.accept, 14],
   [owners.reject, 2],

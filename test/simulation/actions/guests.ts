@@ -1,7 +1,16 @@
 import { randomUUID } from "node:crypto";
 import * as api from "@amrai/core/contract/bookings";
-import { day, hour, minute, policyRefund, priceOf, spanOf } from "../model/arithmetic";
-import { awaitsPayment, isFree, isHeld, isOnSale, prove } from "../model/model";
+import {
+  day,
+  firstDeadline,
+  hour,
+  leastAdvance,
+  minute,
+  priceOf,
+  spanOf,
+} from "../model/arithmetic";
+import { keptByPolicy } from "../model/lifecycle";
+import { awaitsPayment, inHand, isFree, isHeld, isOnSale, liveChange } from "../model/model";
 import type { Booking } from "../model/model";
 import { ensure, ensureSame } from "../model/violation";
 import { holdBody, inWords, someDates, someWish } from "../offers";
@@ -15,7 +24,15 @@ export async function hold(world: World) {
   const listing = someListing(world);
   const wish = someWish(dice, someDates(dice, now));
   const sawOldPrice = dice.chance(0.03);
-  const total = priceOf(listing.terms, listing.nightPrices, wish).total - (sawOldPrice ? 1 : 0);
+  const sale = {
+    ...listing.terms,
+    ...spanOf(wish),
+    ...priceOf(listing.terms, listing.nightPrices, wish),
+  };
+  const total = sale.total - (sawOldPrice ? 1 : 0);
+  const hasAdvance = sale.takesAdvance && firstDeadline(sale) - now >= 72 * hour;
+  const paysAdvance = dice.chance(hasAdvance ? 0.6 : 0.02);
+  const payNow = paysAdvance ? leastAdvance(sale, now) : total;
   const holds = model.bookings.filter(
     (booking) => booking.guest === guest && awaitsPayment(booking, now),
   );
@@ -26,6 +43,7 @@ export async function hold(world: World) {
     not_found: !isOnSale(listing),
     taken: !isFree(listing, spanOf(wish), now),
     price_changed: sawOldPrice,
+    no_advance: paysAdvance && !hasAdvance,
     too_many_holds: holds.length >= 3,
     too_many_unpaid: unpaid.length >= 5,
     payments_down: faults.down || faults.loseReplies.has("order"),
@@ -37,14 +55,17 @@ export async function hold(world: World) {
   const isTwice = !grounds.payments_down && dice.chance(0.2);
   const way = isTwice ? dice.pick(["double tap", "two devices"] as const) : "";
   if (way) tally.add(`fault: a hold raced by ${way}`);
-  const body = holdBody(listing.id, wish, total);
+  const body = {
+    ...holdBody(listing.id, wish, total),
+    payNow: paysAdvance ? ("advance" as const) : undefined,
+  };
   const send = (each: string) =>
     world.as(guest).call(api.createBooking, { body, headers: { "idempotency-key": each } });
   const answers = await Promise.all(ways[way].map((each) => answerTo(send(each))));
 
   const made = new Map(answers.flatMap(({ reply }) => (reply ? [[reply.id, reply]] : [])));
   const [booking] = [...made.values()].map(({ id, orderId }) =>
-    model.addHold({ id, orderId: orderId, listing, guest }, wish, now),
+    model.addHold({ id, orderId, listing, guest, payNow }, wish, now),
   );
   for (const answer of answers) {
     const isOutrun = way === "two devices" && booking && !answer.reply;
@@ -52,7 +73,8 @@ export async function hold(world: World) {
   }
   if (booking) {
     const { amount } = world.market.razorpay.books.orders.get(booking.orderId)!;
-    ensureSame("books", `The order for ${booking.label}`, amount, booking.total);
+    ensureSame("books", `The order for ${booking.label}`, amount, payNow);
+    if (paysAdvance) tally.add("held: with an advance");
     if (wish.slot) tally.add("held: a slot");
     else tally.add(wish.visitors > 0 ? "held: nights with visitors" : "held: nights");
     if (wish.addOns.length > 0) tally.add("held: with add-ons");
@@ -81,7 +103,7 @@ export async function pay(world: World) {
   const succeeded = outcome === "captured" || outcome === "authorized";
   const reports = succeeded && !booking.guest.deleted && dice.chance(0.7);
   if (reports) {
-    prove(booking, now);
+    world.model.prove(booking.orderId, now);
     const report = { params: { id: booking.id }, body: { paymentId, signature } };
     const { status } = await world.as(booking.guest).call(api.reportPayment, report);
     const isKnown = outcome === "captured" && !market.razorpay.faults.down;
@@ -93,11 +115,19 @@ export async function pay(world: World) {
 
 export async function closeSheet(world: World) {
   const { now, market } = world;
-  const booking = someBooking(world, (each) => !each.sold && now < each.createdAt + 20 * minute);
+  const booking = someBooking(world, (each) =>
+    each.sold ? each.change?.awaits === "payment" : now < each.createdAt + 20 * minute,
+  );
   if (!booking) return;
   const { books, faults } = market.razorpay;
-  const isQuiet = books.paymentsOf(booking.orderId).every(({ status }) => status === "failed");
-  if (isQuiet && !faults.down && awaitsPayment(booking, now)) booking.awaited = { move: "release" };
+  const [orderId = booking.orderId, charge] =
+    [...booking.charges].findLast(([, { payer, isPaid }]) => payer === "guest" && !isPaid) ?? [];
+  const isQuiet =
+    !faults.down && books.paymentsOf(orderId).every(({ status }) => status === "failed");
+  const change = liveChange(booking, now);
+  if (isQuiet && awaitsPayment(booking, now)) booking.awaited = { move: "release" };
+  if (isQuiet && change?.awaits === "payment" && change.id === charge?.changeId)
+    booking.change = undefined;
   await world.as(booking.guest).call(api.releaseHold, { params: { id: booking.id } });
   return booking.label;
 }
@@ -107,8 +137,7 @@ export async function cancelAsGuest(world: World) {
   if (!booking) return;
   const isRequest = booking.status === "requested";
   const sawOldRefund = world.dice.chance(0.1);
-  const inAll = isRequest ? booking.total : policyRefund(booking, world.now);
-  const refund = Math.max(0, inAll - booking.refunded);
+  const refund = Math.max(0, inHand(booking) - (isRequest ? 0 : keptByPolicy(booking, world.now)));
   const answer = await answerTo(
     world.as(booking.guest).call(api.cancelBooking, {
       params: { id: booking.id },

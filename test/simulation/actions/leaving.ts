@@ -24,6 +24,7 @@ export async function deleteAccount(world: World) {
     leaver.deleted = true;
     world.tally.add(`deleted: ${role}`);
     for (const booking of own) {
+      booking.change = undefined;
       const move = closingMoves[booking.status]?.[role];
       if (move && now < booking.deadline) booking.awaited = { move };
     }

@@ -4,7 +4,7 @@ import * as api from "@amrai/core/contract/staff-actions";
 import { staffList } from "../auditor";
 import { day } from "../model/arithmetic";
 import { followDecision } from "../model/losses";
-import { isHeld } from "../model/model";
+import { inHand, isHeld, newTimeOf } from "../model/model";
 import type { World } from "../world";
 import { answerTo, judge, reason, someListing } from "./action";
 
@@ -15,12 +15,12 @@ const cancellations: Record<string, string> = {
 
 export async function refundAsStaff(world: World) {
   const { dice, model } = world;
-  const booking = world.any(model.bookings.filter((it) => it.sold && it.refunded < it.total));
+  const booking = world.any(model.bookings.filter((it) => inHand(it) > 0));
   if (!booking) return;
   const { id, status, refunded } = booking;
-  const left = booking.total - refunded;
+  const left = inHand(booking);
   // The last of these leaves the owner less than a payout can carry.
-  const allButPaise = Math.max(0, booking.stay - refunded - 60);
+  const allButPaise = Math.max(0, left - (booking.total - booking.stay) - 60);
   const amount = dice.pick([left, left + 1, 0, dice.whole(1, left), left >> 3, allButPaise]);
   const body = { reason, amount, expectedRefunded: refunded };
   const answer = await answerTo(world.staff.call(api.refundAsStaff, { params: { id }, body }));
@@ -114,6 +114,9 @@ export async function suspendOrLift(world: World) {
   listing.suspended = !suspended;
   for (const hold of world.model.bookings) {
     if (hold.listing === listing && isHeld(hold, world.now)) hold.awaited = { move: "loseHold" };
+  }
+  for (const booking of listing.bookings) {
+    if (newTimeOf(booking, world.now).length > 0) booking.change = undefined;
   }
   return `${listing.label} ${suspended ? "lifted" : "suspended"}`;
 }

@@ -22,7 +22,8 @@ export function waitForDeadline(world: World) {
   return wait(world, gap - world.dice.whole(0, 2) * 1000);
 }
 
-function deadlinesOf({ status, sold, deadline, from }: Booking) {
+function deadlinesOf({ status, sold, deadline, from, change }: Booking) {
+  if (change) return [change.deadline];
   if (status === "confirmed") return [336, 168, 48, 0].map((hours) => from - hours * hour);
   if (status === "requested") return [deadline];
   return sold ? [] : [deadline, deadline + 30 * minute];

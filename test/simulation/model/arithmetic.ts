@@ -13,6 +13,15 @@ export interface Span {
 
 export const overlap = (a: Span, b: Span) => a.from < b.to && b.from < a.to;
 
+export function without(spans: Span[], cut: Span): Span[] {
+  return spans
+    .flatMap(({ from, to }) => [
+      { from, to: Math.min(to, cut.from) },
+      { from: Math.max(from, cut.to), to },
+    ])
+    .filter(({ from, to }) => from < to);
+}
+
 /** Dates are counts of days in India since 1970. */
 export const dateAt = (instant: number) => Math.floor((instant + indiaAhead) / day);
 export const at = (date: number, hours: number) => date * day + hours * hour - indiaAhead;
@@ -48,6 +57,7 @@ export interface Terms extends Tariff {
   extraGuestFee: number;
   visitorFee: number;
   instantBook: boolean;
+  takesAdvance: boolean;
   policy: "flexible" | "moderate" | "strict";
 }
 
@@ -67,10 +77,21 @@ export interface Wish extends Dates {
 export const spanOf = ({ date, days, slot }: Dates): Span =>
   slot ? { from: at(date, slot.hours[0]), to: at(date, slot.hours[1]) } : nights(date, days);
 
-export function priceOf(terms: Terms, nightPrices: Map<number, number>, wish: Wish) {
+/** Prices each night, each guest on it and each plate by itself. Those that are `sold` keep their price. */
+export function priceOf(
+  terms: Terms,
+  nightPrices: Map<number, number>,
+  wish: Wish,
+  sold?: Map<string, number>,
+) {
   const { slot, guests, visitors, days } = wish;
   const tariff = slot ?? terms;
-  let stay = terms.cleaningFee + visitors * terms.visitorFee;
+  const items = new Map<string, number>();
+  const add = (item: string, price: number) => items.set(item, sold?.get(item) ?? price);
+  const each = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
+
+  add("cleaning", terms.cleaningFee);
+  for (const n of each(visitors)) add(`visitor ${n}`, terms.visitorFee);
   for (let date = wish.date; date < wish.date + days; date++) {
     const weekday = new Date(date * day).toUTCString().slice(0, 3);
     const isDear = (slot?.dearOn ?? ["Fri", "Sat"]).includes(weekday);
@@ -78,33 +99,64 @@ export function priceOf(terms: Terms, nightPrices: Map<number, number>, wish: Wi
     const usualNight = ["Fri", "Sat"].includes(weekday) ? terms.weekendPrice : terms.weekdayPrice;
     const night = nightPrices.get(date) ?? usualNight;
     const raised = night > usualNight ? Math.round((usual * night) / usualNight / 100) * 100 : 0;
-    stay += slot ? Math.max(usual, raised) : night;
-    stay += Math.max(0, guests - tariff.baseGuests) * terms.extraGuestFee;
+    const when = `${slot?.name ?? "night"} ${date}`;
+    add(when, slot ? Math.max(usual, raised) : night);
+    for (const n of each(guests))
+      add(`${when} guest ${n}`, n > tariff.baseGuests ? terms.extraGuestFee : 0);
   }
   const units = { booking: 1, guest: guests + visitors, guest_day: guests * days + visitors };
-  for (const { price, per } of wish.addOns) stay += price * units[per];
-  return { stay, total: stay + Math.round(stay / 2000) * 100 };
+  for (const { name, price, per } of wish.addOns) {
+    for (const n of each(units[per])) add(`add-on ${name} ${n}`, price);
+  }
+  const stay = sumOf(items.values(), (price) => price);
+  return { items, stay, total: stay + Math.round(stay / 2000) * 100 };
 }
 
 interface Sale extends Span {
   stay: number;
   total: number;
   policy: Terms["policy"];
+  leastKept?: { stay: number; fee: number };
 }
 
-export function policyRefund({ stay, total, policy, from }: Sale, now: number) {
+export const firstDeadline = ({ from, policy }: Pick<Sale, "from" | "policy">) =>
+  from - { flexible: 48, moderate: 168, strict: 336 }[policy] * hour;
+
+/** What a guest who cancels now does not get back. */
+export function keptOf({ stay, total, policy, from, leastKept }: Sale, now: number) {
   const hoursAhead = (from - now) / hour;
-  if (hoursAhead >= { flexible: 48, moderate: 168, strict: Infinity }[policy]) return total;
-  const halfFrom = { flexible: Infinity, moderate: 48, strict: 336 }[policy];
-  return hoursAhead >= halfFrom ? Math.ceil(stay / 2) : 0;
+  const isFree = hoursAhead >= { flexible: 48, moderate: 168, strict: Infinity }[policy];
+  const isHalf = hoursAhead >= { flexible: Infinity, moderate: 48, strict: 336 }[policy];
+  const kept = {
+    stay: Math.max(leastKept?.stay ?? 0, isFree ? 0 : isHalf ? Math.floor(stay / 2) : stay),
+    fee: Math.max(leastKept?.fee ?? 0, isFree ? 0 : total - stay),
+  };
+  return { ...kept, all: kept.stay + kept.fee };
 }
 
-interface Outcome extends Record<"stay" | "total" | "refunded" | "absorbed", number> {
+export const leastAdvance = (sale: Sale, now: number) =>
+  Math.max(Math.ceil(sale.total / 400) * 100, keptOf(sale, now).all);
+
+/** The gateway takes no payment under a rupee, so none is asked for or left to pay. */
+export function toAsk(due: number, wanted = due) {
+  if (due <= 0 || wanted <= 0) return 0;
+  return Math.max(100, wanted > due - 100 ? due : wanted);
+}
+
+interface Outcome extends Record<"stay" | "total" | "paid" | "refunded" | "absorbed", number> {
   cancellationFee?: number;
 }
 
-export function ownersShare({ stay, total, refunded, absorbed, cancellationFee = total }: Outcome) {
-  const kept = Math.max(0, stay - Math.max(refunded - absorbed, total - cancellationFee));
+export function ownersShare({
+  stay,
+  total,
+  paid,
+  refunded,
+  absorbed,
+  cancellationFee = total,
+}: Outcome) {
+  const missing = total - paid + refunded - absorbed;
+  const kept = Math.max(0, stay - Math.max(missing, total - cancellationFee));
   return kept - Math.ceil(kept / 10);
 }
 

@@ -1,13 +1,15 @@
 import type { Books, Payment } from "../../../dev/stand-ins/razorpay/books";
-import { at, dateAt, hour, minute, ownersShare, policyRefund } from "./arithmetic";
-import { ensureFree, isFree, isHeld, isOnSale } from "./model";
+import { at, dateAt, firstDeadline, hour, keptOf, minute, ownersShare } from "./arithmetic";
+import { dueOn, ensureFree, inHand, liveChange, isFree, isHeld, isOnSale } from "./model";
 import type { Booking, Model } from "./model";
+import { isBeingPaid } from "./payments";
 import { ensure } from "./violation";
 
 interface Moment {
   model: Model;
   books: Books;
   now: number;
+  isDown?: boolean;
 }
 
 interface Rule {
@@ -16,13 +18,17 @@ interface Rule {
   tells: ("guest" | "owner")[];
   /** For a move that nobody asks for. Any other must be the one that is awaited. */
   when?: (booking: Booking, moment: Moment) => boolean;
-  /** What the guest is due in all, with whatever has already gone back. */
-  refund?: (booking: Booking, now: number) => number;
+  /** For a move that calls the booking off: what the guest does not get back. */
+  keeps?: (booking: Booking, now: number) => number;
 }
 
 const both: Rule["tells"] = ["guest", "owner"];
-const full = ({ total }: Booking) => total;
-const chosen = ({ awaited, refunded }: Booking) => refunded + awaited!.refund!;
+const nothing = () => 0;
+const unchosen = (booking: Booking) => inHand(booking) - booking.awaited!.refund!;
+export const keptByPolicy = (booking: Booking, now: number) =>
+  keptOf(booking, dueOn(booking) > 0 ? Math.min(now, firstDeadline(booking)) : now).all;
+const isUnpaid = (booking: Booking, { books, now, isDown }: Moment) =>
+  dueOn(booking) > 0 && now >= booking.balanceDueAt && !isDown && !isBeingPaid(booking, books);
 const midnightAfter = (instant: number) => at(dateAt(instant) + 1, 0);
 const hasLapsed = (booking: Booking, moment: Moment) =>
   moment.now >= booking.deadline && !(booking.proven && canStillBuy(booking, moment));
@@ -32,7 +38,8 @@ const canStillBuy = (booking: Booking, { books, now }: Moment) =>
   books
     .paymentsOf(booking.orderId)
     .some(({ status, amount_refunded }) => /authorized|captured/.test(status) && !amount_refunded);
-const isOver = ({ to }: Booking, { now }: Moment) => now >= midnightAfter(to);
+const isOver = (booking: Booking, { now }: Moment) =>
+  now >= midnightAfter(booking.to) && dueOn(booking) === 0;
 const isPaid = (booking: Booking, moment: Moment) =>
   moment.books.paymentsOf(booking.orderId).some((payment) => buys(payment, booking, moment));
 const isPaidAs = (instant: boolean) => (booking: Booking, moment: Moment) =>
@@ -47,13 +54,14 @@ const rules: Record<string, Rule> = {
   loseHold:     { from: "pending_payment", to: "expired",            tells: ["guest"] },
   revive:       { from: "expired",         to: "pending_payment",    tells: [],   when: isPaid },
   accept:       { from: "requested",       to: "confirmed",          tells: both },
-  reject:       { from: "requested",       to: "rejected",           tells: both, refund: full },
-  withdraw:     { from: "requested",       to: "cancelled_by_guest", tells: both, refund: full },
-  lapseRequest: { from: "requested",       to: "expired",            tells: both, refund: full, when: hasLapsed },
-  staffDecline: { from: "requested",       to: "cancelled_by_staff", tells: both, refund: full },
-  guestCancel:  { from: "confirmed",       to: "cancelled_by_guest", tells: both, refund: policyRefund },
-  ownerCancel:  { from: "confirmed",       to: "cancelled_by_owner", tells: both, refund: full },
-  staffCancel:  { from: "confirmed",       to: "cancelled_by_staff", tells: both, refund: chosen },
+  reject:       { from: "requested",       to: "rejected",           tells: both, keeps: nothing },
+  withdraw:     { from: "requested",       to: "cancelled_by_guest", tells: both, keeps: nothing },
+  lapseRequest: { from: "requested",       to: "expired",            tells: both, keeps: nothing, when: hasLapsed },
+  staffDecline: { from: "requested",       to: "cancelled_by_staff", tells: both, keeps: nothing },
+  guestCancel:  { from: "confirmed",       to: "cancelled_by_guest", tells: both, keeps: keptByPolicy },
+  lapseBalance: { from: "confirmed",       to: "cancelled_by_guest", tells: both, keeps: keptByPolicy, when: isUnpaid },
+  ownerCancel:  { from: "confirmed",       to: "cancelled_by_owner", tells: both, keeps: nothing },
+  staffCancel:  { from: "confirmed",       to: "cancelled_by_staff", tells: both, keeps: unchosen },
   complete:     { from: "confirmed",       to: "completed",          tells: both, when: isOver },
 };
 
@@ -66,18 +74,21 @@ export function follow(booking: Booking, move: string, moment: Moment) {
   const hasCause = rule.when?.(booking, moment) ?? booking.awaited?.move === move;
   ensure("moves", hasCause, `${label} made ${move} without cause.`);
 
-  if (rule.refund) {
-    const inAll = rule.refund(booking, now);
-    const spared = move === "staffCancel" && inAll < booking.total ? booking.absorbed : 0;
-    booking.refunded = Math.max(booking.refunded, inAll);
-    booking.cancellationFee = booking.total - inAll + spared;
+  if (rule.keeps) {
+    const kept = rule.keeps(booking, now);
+    const spared = move === "staffCancel" && kept > 0 ? booking.absorbed : 0;
+    booking.refunded += Math.max(0, inHand(booking) - kept);
+    booking.cancellationFee = kept + spared;
     if (booking.cancellationFee > 0) booking.earnsAt = midnightAfter(booking.from);
   }
   if (status === "pending_payment") booking.deadline = Math.min(booking.deadline, now);
   booking.proven = false;
+  booking.change = undefined;
   if (move === "payInstant" || move === "payRequest") {
     ensureFree(listing, booking, now, label);
     booking.sold = true;
+    booking.paid = booking.payNow;
+    booking.balanceDueAt = Math.max(firstDeadline(booking), now + hour);
     booking.deadline = Math.min(now + 24 * hour, booking.from - 3 * hour);
   }
   if (move === "ownerCancel") listing.blocks.push({ from: booking.from, to: booking.to });
@@ -116,6 +127,12 @@ export function followSweeps(moment: Moment) {
       ? !booking.proven && hasLapsed(booking, moment)
       : status === "confirmed" && isOver(booking, moment);
     ensure("moves", !isOverdue, `${booking.label} is still ${status} after its time.`);
+    const hasProof = [...booking.charges.values()].some(({ proven }) => proven);
+    const isLongOverdue =
+      !hasProof && isUnpaid(booking, { ...moment, now: moment.now - 31 * minute });
+    ensure("moves", !isLongOverdue, `${booking.label} still stands with its balance unpaid.`);
+    const isStale = booking.change && !liveChange(booking, moment.now);
+    ensure("moves", !isStale, `A change of ${booking.label} is still open after its time.`);
     if (earnsAt <= moment.now) booking.firstShare ??= ownersShare(booking);
   }
 }

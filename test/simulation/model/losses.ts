@@ -1,12 +1,15 @@
 import type { Books } from "../../../dev/stand-ins/razorpay/books";
 import { minute, ownersShare } from "./arithmetic";
+import { inHand } from "./model";
 import type { Booking, Model } from "./model";
+import { lowerPart } from "./payments";
 import { ensure } from "./violation";
 
 /** A refund that the server has recorded without having asked for it. */
 export interface OutsideRefund {
   id: string;
   booking: string;
+  payment: string;
   source: string;
   /** The part that it says it did not owe already. */
   lost: number;
@@ -19,12 +22,14 @@ export interface OutsideRefund {
 export function followLoss(booking: Booking, loss: OutsideRefund, books: Books) {
   const { id, source, lost } = loss;
   const left = books.refunds.get(source)?.amount ?? books.disputes.get(source)?.amount_deducted;
-  const most = Math.min(left ?? 0, booking.sold ? booking.total - booking.refunded : 0);
-  // A move that returned everything in this same step has counted the loss already.
-  const isCounted = booking.cancellationFee === 0 && lost <= (left ?? 0);
-  ensure("books", lost <= most || isCounted, `${booking.label} lost ${lost} by ${source}.`);
+  const { change } = booking;
+  const waiting = change?.payment?.id === loss.payment ? change.payment : undefined;
+  const most = Math.min(left ?? 0, waiting ? waiting.amount - waiting.lost : inHand(booking));
+  ensure("books", lost <= most, `${booking.label} lost ${lost} by ${source}.`);
   if (lost === 0) return;
-  booking.refunded += Math.min(lost, most);
+  if (waiting) booking.change = { ...change!, payment: { ...waiting, lost: waiting.lost + lost } };
+  else booking.refunded += lost;
+  lowerPart(booking, loss.payment, lost);
   booking.losses.set(id, lost);
 }
 
@@ -40,7 +45,9 @@ export function followDecision(booking: Booking, id: string, isAbsorbed: boolean
 function stopsOn(booking: Booking, books: Books, polledAt: number) {
   const disputes = [...books.disputes.values()].filter(
     ({ payment_id, status, created_at }) =>
-      books.payments.get(payment_id)!.order_id === booking.orderId &&
+      [booking.orderId, ...booking.charges.keys()].includes(
+        books.payments.get(payment_id)!.order_id,
+      ) &&
       /open|review/.test(status) &&
       (created_at + 1) * 1000 + 10 * minute <= polledAt,
   );

@@ -1,4 +1,4 @@
-import { minute, overlap, priceOf, spanOf } from "./arithmetic";
+import { minute, overlap, priceOf, spanOf, without } from "./arithmetic";
 import type { Span, Terms, Wish } from "./arithmetic";
 import { ensure } from "./violation";
 
@@ -22,14 +22,41 @@ export interface Listing {
   bookings: Booking[];
 }
 
+/** An order after a booking's first. Like a change, it is replaced and never edited, for a dump's sake. */
+export interface Charge {
+  /** `guest`, or a friend's name. */
+  payer: string;
+  changeId?: string;
+  createdAt: number;
+  dueAt: number;
+  proven?: boolean;
+  isPaid?: boolean;
+  isKept?: boolean;
+}
+
+export interface Change {
+  id: string;
+  by: "guest" | "owner";
+  stay: Pick<Booking, "wish" | "items" | "stay" | "total" | "from" | "to">;
+  needsAnswer: boolean;
+  awaits: "payment" | "guest" | "owner";
+  createdAt: number;
+  deadline: number;
+  payment?: { id: string; payer: string; amount: number; lost: number };
+}
+
 export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   id: string;
   orderId: string;
   label: string;
   listing: Listing;
   guest: Member;
+  wish: Wish;
+  items: Map<string, number>;
   stay: number;
   total: number;
+  /** The amount of its first order. */
+  payNow: number;
   createdAt: number;
   status: string;
   lastMove?: string;
@@ -38,7 +65,17 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   /** A signature or a signed event came within the hold, which then outlasts its deadline. */
   proven?: boolean;
   sold: boolean;
-  /** Of the payment that bought it. */
+  charges: Map<string, Charge>;
+  /** By the payments that count on its bill. */
+  paid: number;
+  /** What is left of each of those payments. */
+  parts: Map<string, { payer: string; inHand: number }>;
+  balanceDueAt: number;
+  friends: Map<string, object>;
+  change?: Change;
+  proposals: { by: string; at: number }[];
+  leastKept?: { stay: number; fee: number };
+  changeRefunds: number;
   refunded: number;
   /** The part of that which Amrai bears alone. */
   absorbed: number;
@@ -60,6 +97,9 @@ export class Model {
   readonly listings: Listing[] = [];
   readonly bookings: Booking[] = [];
   readonly bookingsById = new Map<string, Booking>();
+  readonly bookingsByOrder = new Map<string, Booking>();
+  /** Those whose change has been made since the last audit. */
+  readonly changed: Booking[] = [];
   /** What staff have recorded: payments from the bank, repayments into it, and debts given up. */
   readonly byHand: { kind: string; bookingId: string | null; amount: number; at: number }[] = [];
   /** The payments that the server's ledger has. */
@@ -83,10 +123,15 @@ export class Model {
     this.listings.push({ id, label, owner, terms, nightPrices: new Map(), ...calendar });
   }
 
-  addHold(made: Pick<Booking, "id" | "orderId" | "listing" | "guest">, wish: Wish, now: number) {
+  addHold(
+    made: Pick<Booking, "id" | "orderId" | "listing" | "guest" | "payNow">,
+    wish: Wish,
+    now: number,
+  ) {
     const { terms, nightPrices, bookings } = made.listing;
     const booking: Booking = {
       ...made,
+      wish,
       ...spanOf(wish),
       ...priceOf(terms, nightPrices, wish),
       label: `stay${this.bookings.length + 1}`,
@@ -96,6 +141,13 @@ export class Model {
       status: "pending_payment",
       deadline: now + 15 * minute,
       sold: false,
+      charges: new Map(),
+      paid: 0,
+      parts: new Map(),
+      balanceDueAt: Infinity,
+      friends: new Map(),
+      proposals: [],
+      changeRefunds: 0,
       refunded: 0,
       absorbed: 0,
       losses: new Map(),
@@ -104,8 +156,40 @@ export class Model {
     bookings.push(booking);
     this.bookings.push(booking);
     this.bookingsById.set(booking.id, booking);
+    this.bookingsByOrder.set(booking.orderId, booking);
     return booking;
   }
+
+  /** A signature or a signed event has come for the order. */
+  prove(orderId: string, now: number) {
+    const booking = this.bookingsByOrder.get(orderId);
+    if (!booking) return;
+    const charge = booking.charges.get(orderId);
+    if (!charge) return void (booking.proven ||= isHeld(booking, now));
+    const isInTime = charge.changeId
+      ? booking.change?.id === charge.changeId && now < charge.dueAt
+      : dueOn(booking) > 0 && now < booking.balanceDueAt;
+    if (isInTime && !charge.isPaid) booking.charges.set(orderId, { ...charge, proven: true });
+  }
+}
+
+export const inHand = ({ paid, refunded }: Booking) => paid - refunded;
+
+export const dueOn = ({ sold, total, paid, changeRefunds, cancellationFee }: Booking) =>
+  sold && cancellationFee === undefined ? Math.max(0, total - paid + changeRefunds) : 0;
+
+export function liveChange({ change, charges }: Booking, now: number) {
+  if (!change) return undefined;
+  const isProven = [...charges.values()].some((it) => it.changeId === change.id && it.proven);
+  return isProven || now < change.deadline ? change : undefined;
+}
+
+/** The time that a booking's change keeps from others. */
+export function newTimeOf(booking: Booking, now: number) {
+  const change = liveChange(booking, now);
+  if (!change) return [];
+  const kind = { isHold: change.awaits === "payment", isSlot: change.stay.wish.slot !== undefined };
+  return without([change.stay], booking).map((span) => ({ ...span, ...kind }));
 }
 
 export const isOnSale = ({ paused, suspended, owner }: Listing) =>
@@ -117,10 +201,6 @@ export const isHeld = ({ status, deadline, proven = false }: Booking, now: numbe
 export const awaitsPayment = (booking: Booking, now: number) =>
   isHeld(booking, now) && !booking.proven;
 
-export function prove(booking: Booking | undefined, now: number) {
-  if (booking && isHeld(booking, now)) booking.proven = true;
-}
-
 const isBooked = ({ status }: Booking) =>
   status === "requested" || status === "confirmed" || status === "completed";
 
@@ -128,9 +208,13 @@ const isBooked = ({ status }: Booking) =>
 export function takersOf(listing: Listing, span: Span, now: number) {
   const touches = (other: Span) => overlap(span, other);
   const bookings = listing.bookings.filter(touches);
+  const changes = listing.bookings.flatMap((booking) => newTimeOf(booking, now)).filter(touches);
   return {
-    booked: bookings.some(isBooked) || listing.ownBookings.some(touches),
-    held: bookings.some((booking) => isHeld(booking, now)),
+    booked:
+      bookings.some(isBooked) ||
+      changes.some(({ isHold }) => !isHold) ||
+      listing.ownBookings.some(touches),
+    held: bookings.some((booking) => isHeld(booking, now)) || changes.some(({ isHold }) => isHold),
     blocked: listing.blocks.some(touches),
     imported: listing.imported.some(touches),
   };

@@ -1,5 +1,6 @@
 import type { Books, Payout } from "../../../dev/stand-ins/razorpay/books";
 import { ownersShare, sumOf } from "./arithmetic";
+import { inHand } from "./model";
 import type { Booking, Member, Model } from "./model";
 import { ensure, ensureSame } from "./violation";
 
@@ -49,7 +50,8 @@ export class LedgerCopy {
 
 /** How a stay's money is divided by now. */
 export function divisionOf(booking: Booking) {
-  const kept = booking.sold ? booking.total - booking.refunded : 0;
+  const { amount = 0, lost = 0 } = booking.change?.payment ?? {};
+  const kept = inHand(booking) + amount - lost;
   if (booking.firstShare === undefined) return { held: kept, owner: 0, platform: 0 };
   const owner = ownersShare(booking);
   return { held: 0, owner, platform: kept - owner };
@@ -80,23 +82,23 @@ export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
   const sentBack = new Sums();
   const processed = new Sums();
   for (const { id, payment_id, status, amount, receipt } of books.refunds.values()) {
-    const order = books.payments.get(payment_id)!.order_id;
+    const stay = bookingPaidBy(model, books, payment_id)?.id ?? "";
     const isKnowing = receipt && !model.overdue.has(id) && !model.forgotten.has(id);
-    if (status !== "failed" && isKnowing) sentBack.add(order, amount);
-    if (status === "processed" || model.sentBackByBank.has(id)) processed.add(order, amount);
+    if (status !== "failed" && isKnowing) sentBack.add(stay, amount);
+    if (status === "processed" || model.sentBackByBank.has(id)) processed.add(stay, amount);
   }
   for (const { kind, bookingId, amount } of model.byHand) {
     const booking = model.bookingsById.get(bookingId!);
-    if (booking && kind === "refund") sentBack.add(booking.orderId, amount);
+    if (booking && kind === "refund") sentBack.add(booking.id, amount);
   }
 
   for (const booking of model.bookings) {
-    const { label, orderId } = booking;
+    const { label, id } = booking;
     const posted = ledger.postedOn(booking.id);
     const { held, owner, platform } = divisionOf(booking);
     const owed = posted.of("capture") - held - owner - platform;
     const net = (kind: string) => posted.of(kind) - posted.of(`${kind}_returned`);
-    const sent = sentBack.of(orderId);
+    const sent = sentBack.of(id);
     ensure("once", sent <= owed, `${label} is owed ${owed}, and was sent ${sent}.`);
     ensureSame("books", `Refunds owed on ${label}`, posted.of("refund_owed"), owed);
     checkNewRefunds(model, books, booking, owed);
@@ -105,8 +107,7 @@ export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
       ensureSame("books", `The owner's share of ${label}`, net("earning"), owner);
       ensureSame("books", `Our share of ${label}`, net("fee"), platform);
     }
-    const isBacked =
-      posted.of("refund_paid") + posted.of("refund_repeated") <= processed.of(orderId);
+    const isBacked = posted.of("refund_paid") + posted.of("refund_repeated") <= processed.of(id);
     ensure("books", isBacked, `The ledger has a refund of ${label} that the gateway has not made.`);
   }
 
@@ -120,10 +121,14 @@ export function checkMoney(model: Model, ledger: LedgerCopy, books: Books) {
   }
 }
 
+const bookingPaidBy = (model: Model, books: Books, paymentId: string) =>
+  model.bookingsByOrder.get(books.payments.get(paymentId)!.order_id);
+
 /** A refund may leave only if it is still owed after all that anyone has refunded of its payment. */
-function checkNewRefunds(model: Model, books: Books, { label, orderId }: Booking, owed: number) {
+function checkNewRefunds(model: Model, books: Books, booking: Booking, owed: number) {
+  const { label } = booking;
   for (const { id, payment_id, receipt } of books.refunds.values()) {
-    if (model.checked.has(id) || books.payments.get(payment_id)!.order_id !== orderId) continue;
+    if (model.checked.has(id) || bookingPaidBy(model, books, payment_id) !== booking) continue;
     model.checked.add(id);
     if (!receipt || model.landed.has(id)) continue;
     const gone = sumOf(books.refundsOf(payment_id), (made) =>
