@@ -33,7 +33,7 @@ it("loads once, and leaves the clock where it was", async () => {
 it("has trips that can really be refunded, and books that agree with the gateway", async () => {
   const guest = await signIn(market, "guest@example.com");
   const tabs = await Promise.all(tripTabs.map((tab) => guest.call(listTrips, { query: { tab } })));
-  expect(tabs.map(({ items }) => items.length)).toEqual([1, 1, 1, 1]);
+  expect(tabs.map(({ items }) => items.length)).toEqual([2, 1, 1, 1]);
 
   const [upcoming] = tabs[0].items;
   await cancel(guest, upcoming);

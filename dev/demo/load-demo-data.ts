@@ -4,6 +4,7 @@ import { maxLiveHolds } from "@amrai/core/lifecycle";
 import type { Server } from "@amrai/server/create-server";
 import { runDueWork, runJobs } from "../due-work";
 import type { StandIns } from "../stand-ins/start-stand-ins";
+import { planChanges } from "./changing-plans";
 import { planGuestsGroup } from "./guests-group";
 import { planGuestsTrips } from "./guests-trips";
 import { openListings } from "./open-listings";
@@ -41,6 +42,7 @@ async function liveThroughThePast(server: Server, standIns: StandIns) {
   planGuestsTrips(story);
   planGuestsGroup(story);
   planOwnersDiary(story);
+  planChanges(story);
   planOwnersTeam(story);
   void story.on(-1, () => giveReviewerWork(story));
   for (const { call } of [people.guest, people.owner])

@@ -26,16 +26,25 @@ export function createStory(
   const events = new Map<number, (() => Promise<unknown>)[]>();
   const date = (day: number) => addDays(today, day);
 
+  /** Gives what the payment sheet hands to the app. */
+  async function payOrder(orderId: string, method: "upi" | "card" = "upi") {
+    const { paymentId, signature } = await razorpay.pay(orderId, { method, webhook: false });
+    return { paymentId, signature };
+  }
+
   /** Holds and pays. Where the owner must agree, this leaves a request. */
-  async function pay(guest: Person, place: Place, { note, occasion, ...query }: WantedStay) {
+  async function pay(
+    guest: Person,
+    place: Place,
+    { note, occasion, payNow, ...query }: WantedStay,
+  ) {
     const { total } = await guest.call(getQuote, { params: { id: place.id }, query });
     const sale = { propertyId: place.id, contactPhone: demoPhone, expectedTotal: total };
     const { id, orderId } = await guest.call(createBooking, {
-      body: { ...query, ...sale, note, occasion, acceptsRules: true },
+      body: { ...query, ...sale, note, occasion, payNow, acceptsRules: true },
     });
-    const method = total > rupees(40_000) ? "card" : "upi";
-    const { paymentId, signature } = await razorpay.pay(orderId, { method, webhook: false });
-    return guest.call(reportPayment, { params: { id }, body: { paymentId, signature } });
+    const body = await payOrder(orderId, total > rupees(40_000) ? "card" : "upi");
+    return guest.call(reportPayment, { params: { id }, body });
   }
 
   return {
@@ -44,6 +53,7 @@ export function createStory(
     events,
     date,
     pay,
+    payOrder,
     nights: (day: number, count: number) => ({ checkIn: date(day), checkOut: date(day + count) }),
     /** The first Friday on or after this day. */
     friday: (day: number) => day + ((12 - weekdayOf(date(day))) % 7),
