@@ -110,11 +110,11 @@ describe("a payment", () => {
   });
 
   it.each([
-    [500_00, [{ amount: total - 500_00, status: "done" }]],
-    [total, []],
+    [500_00, [500_00, total - 500_00]],
+    [total, [total]],
   ])(
     "is not returned twice when %i paise went back before we heard of it",
-    async (amount, refunds) => {
+    async (amount, parts) => {
       const held = await holdWeekend();
       market.razorpay.webhooks.held = true;
       const { paymentId } = await market.razorpay.pay(held.orderId, { webhook: false });
@@ -122,7 +122,15 @@ describe("a payment", () => {
       await market.deps.payments.createRefund({ paymentId, amount, ...inDashboard });
       await market.advance(16);
       await market.advance(60);
-      expect(await now(held)).toMatchObject({ status: "expired", paymentId, refunds });
+
+      const sent = await market.deps.payments.paymentRefunds(paymentId);
+      expect(sent.map((refund) => refund.amount).reverse()).toEqual(parts);
+      expect(await now(held)).toMatchObject({
+        status: "expired",
+        paymentId,
+        refundAmount: total,
+        refunds: parts.map((part) => ({ amount: part, status: "done" })),
+      });
     },
   );
 

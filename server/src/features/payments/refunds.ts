@@ -118,9 +118,11 @@ async function decideNextTry(locked: Locked<Refund>, attempt: Attempt): Promise<
   }
   if (attempt.trouble === "low_balance") return "in_an_hour";
 
-  const body =
-    "Your bank won't take it back the way that you paid. Our staff will contact you to ask which " +
-    "account it should go to. They will never ask for a PIN or a one-time code.";
+  // Of a friend who paid a share, we have an email and no phone number.
+  const next = transfer.payerId
+    ? "Our staff will call you to ask which account it should go to."
+    : "Our staff will write to ask which account it should go to.";
+  const body = `Your bank won't take it back the way that you paid. ${next} They will never ask for a PIN or a one-time code.`;
   await tellPayer(locked, "refund_needs_account", `${refund} needs a bank account`, body);
   return "when_staff_say";
 }
