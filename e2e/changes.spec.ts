@@ -58,6 +58,8 @@ test("an advance, three friends' shares, a move and a larger party end in a half
     await press(page, "Done");
     await expect(heading(page, "What changes")).toBeVisible();
     await expectAccessible(page);
+    await press(page, "Review change");
+    await expect(page.getByRole("dialog").getByText("Full refund: ₹19,058.00")).toBeVisible();
     await press(page, "Send to the owner");
     await expect(heading(page, "Your change is with the owner")).toBeVisible();
 

@@ -6,7 +6,7 @@ import type { Paise } from "./money";
 import { refundStepsOf } from "./show-bill";
 
 /** A balance can be left only while the policy's first deadline is at least this far off. */
-const balanceNoticeHours = 72;
+export const balanceNoticeHours = 72;
 const reminderHours = [72, 24, 3];
 
 /** What most banks let one UPI payment carry. */

@@ -35,7 +35,7 @@ export function refundStepsOf(bill: Bill, now: Date) {
   const { refundSteps, due, refundable } = reckon(bill, now);
   const hasBalance = bill.paid > 0 && due > 0;
   return refundSteps.map((step, index) =>
-    hasBalance && index === 0 ? { ...step, amount: refundable } : step,
+    hasBalance && index === 0 ? { ...step, amount: refundable, lessBalance: true } : step,
   );
 }
 

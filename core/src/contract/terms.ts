@@ -116,4 +116,12 @@ export const priceFields = {
 };
 
 /** Cancelling up to `until` returns `amount`. After the last step nothing is returned. */
-export const refundSteps = list(object({ until: instant, percent: integer(), amount: paise }));
+export const refundSteps = list(
+  object({
+    until: instant,
+    percent: integer(),
+    amount: paise,
+    /** The amount is lower by a balance that has not been paid. */
+    lessBalance: optional(boolean),
+  }),
+);

@@ -51,6 +51,8 @@ export const hostTermsPage: PublicPage = {
           "Don't refuse anyone for their religion, caste, race, gender or disability.",
           "Hand the place over clean, safe and as listed, at the price that it was booked for.",
           "If you cancel, you give a reason, the guest gets everything back, you earn nothing, and those dates are blocked.",
+          "Unless you turn advances off, a guest who books early can pay in parts. If the balance isn't paid by your policy's first deadline, the booking is cancelled under that policy.",
+          "With instant booking, a guest can add nights, guests and add-ons at your prices, except add-ons within a day of check-in. Any other change needs your acceptance, and yours needs theirs.",
           "Return any deposit at check-out, less the cost of damage that you can show.",
           "Use a guest's name and phone only for their stay.",
         ),

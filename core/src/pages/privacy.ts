@@ -28,7 +28,7 @@ export const privacyPage: PublicPage = {
           "To check that a place is the owner's to let: a photo of a bill, deed or lease, if they give one. It is encrypted, and each opening is logged.",
           "To tell an owner how a listing is doing: how many times its page was opened each day. We don't keep who opened it.",
           "To let people run a farmhouse together: who is in its team, their role, and who answered or ticked each booking.",
-          "For a friend with no account: the name, votes and head count that they give on a shared link.",
+          "For a friend with no account: the name, votes and head count that they give on a shared link. If they pay a share, also their email, for the receipt and any refund. The organiser sees what they paid, and never that email.",
           "To keep Amrai working: scrambled forms of your network address and of your device's random key, to tell you from a stranger and to limit abuse; crash reports that don't say who you are; and which version of our terms you accepted.",
         ),
         "The app reads your location only when an owner taps “I'm here now”, to place their map pin. It doesn't read your contacts, and opens only the photos that you pick. Amrai is not for anyone under 18.",
@@ -71,7 +71,7 @@ export const privacyPage: PublicPage = {
     {
       heading: "How long we keep it",
       blocks: [
-        `A shortlist is erased when its dates pass, and a trip page ${tripPageLimits.keptDays} days after the stay. The rest stays until you delete your account. We then erase it, but for:`,
+        `A shortlist is erased when its dates pass, and a trip page ${tripPageLimits.keptDays} days after the stay. The name and email of a friend who paid go with it, once their refunds are done. The rest stays until you delete your account. We then erase it, but for:`,
         bullets(
           "your email, encrypted, until your refunds are done;",
           `an owner's bank account, encrypted, until ${reversibleDays} days after their last payout;`,

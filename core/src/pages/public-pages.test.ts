@@ -16,9 +16,9 @@ it("keeps each version of an agreement to its words", () => {
   });
   expect(editions).toMatchInlineSnapshot(`
     [
-      "terms 1 9e27af5a",
-      "privacy 1 956f3927",
-      "hostTerms 1 d081734d",
+      "terms 1 9920287d",
+      "privacy 1 71713a83",
+      "hostTerms 1 58adea43",
       "kycConsent 1 efc9817c",
     ]
   `);

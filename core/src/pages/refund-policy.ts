@@ -1,3 +1,4 @@
+import { balanceNoticeHours } from "../balance";
 import { holdMinutes, requestCutOffHours, requestHours, revivalMinutes } from "../lifecycle";
 import { serviceFeePercent } from "../pricing";
 import { policies, policyNames, policyText } from "../refunds";
@@ -30,6 +31,20 @@ export const refundPolicyPage: PublicPage = {
         "If they decline or don't answer, or you withdraw first, you get everything back under any policy.",
       ],
     },
+    {
+      heading: "If you pay an advance",
+      blocks: [
+        `Where the owner allows it and the policy's first deadline is at least ${balanceNoticeHours} hours off, you can pay a quarter of the total, or what the policy would keep if that is more.`,
+        "The balance is due at that deadline. If it isn't paid, the booking is cancelled as if you had cancelled just in time. You get back what was paid, less what the policy keeps, and owe nothing more.",
+      ],
+    },
+    {
+      heading: "If you change your booking",
+      blocks: [
+        "You pay the difference, or get back what was paid beyond the new total. If the change doesn't go ahead, whatever you paid for it is refunded in full.",
+        "Whatever was non-refundable when you agreed to a change stays so, however far the dates move. You see the new deadlines and amounts first.",
+      ],
+    },
     { heading: "If the owner cancels", blocks: ["You get everything back, service fee included."] },
     {
       heading: "After check-in",
@@ -46,6 +61,7 @@ export const refundPolicyPage: PublicPage = {
       heading: "How refunds reach you",
       blocks: [
         "A refund goes back the way that you paid, and banks take 5 to 10 working days to show it. Your trip's page follows it, and gives the bank's reference.",
+        "If friends paid shares, each of you gets a part in proportion to what you paid.",
         link("Contact us", "/contact"),
       ],
     },

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { addDays } from "@amrai/core/dates";
 import type { Page } from "@playwright/test";
 import { nightsFrom } from "../../../test/support/bookings";
 import type { BrowserMarketplace } from "../../support/browser-marketplace";
 import { fill, heading, press } from "../../support/controls";
 import { enterCode, newAddress, saveFirstProfile, signInByEmail } from "../../support/sign-in";
-import { stayPath } from "../../support/stays";
+import { pickDays, stayPath } from "../../support/stays";
 import type { World } from "../data/owners";
 import { loaded, loseSignal, pressing } from "../view";
 import type { Entries } from "../view";
@@ -136,6 +137,14 @@ function travelling({ guest, newcomer, trips }: World): Entries {
         only: "desktop",
       },
       dates: { ...change, act: pressing(/Move to other dates/) },
+      review: {
+        ...change,
+        async act(page) {
+          await press(page, /Move to other dates/);
+          await pickDays(page, addDays(confirmed.checkIn, 1), addDays(confirmed.checkOut, 1));
+          await pressing("Done", "Review change")(page);
+        },
+      },
     },
     WriteReview: {
       ...loaded(review),

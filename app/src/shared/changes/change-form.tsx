@@ -9,7 +9,7 @@ import { useState } from "react";
 import { messageOf } from "../../api/api-error";
 import { useOnline } from "../../api/online";
 import { refresh, useApiQuery } from "../../api/queries";
-import { AmountLines } from "../../ui/amount-lines";
+import { AmountLine, AmountLines } from "../../ui/amount-lines";
 import { AsideCard } from "../../ui/aside";
 import { Button } from "../../ui/button";
 import { Divided } from "../../ui/divider";
@@ -58,9 +58,27 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
   ) : (
     isLoading && <Skeleton height={200} corner="medium" />
   );
+  const deadlines = quote && !options.canOnlyAdd && (
+    <Section title="Cancelling after this change" hint="India time">
+      <NewDeadlines change={quote} reader={side} />
+    </Section>
+  );
   const send = <SendButton {...{ change, side }} />;
+
+  // On a phone the new deadlines lie below the fold, and nobody should agree to them unseen.
+  const [isReviewing, setReviewing] = useState(false);
+  const footer = (
+    <Stack gap={2}>
+      {quote && <AmountLine strong label="New total" amount={quote.total} />}
+      {quote && choice.checkIn !== booking.checkIn ? (
+        <Button label="Review change" busy={isLoading} onPress={() => setReviewing(true)} />
+      ) : (
+        !isReviewing && send
+      )}
+    </Stack>
+  );
   return (
-    <Screen title={changeTitle} width={isWide ? "wide" : "readable"} footer={!isWide && send}>
+    <Screen title={changeTitle} width={isWide ? "wide" : "readable"} footer={!isWide && footer}>
       <Row gap={16} align="flex-start">
         <Divided flex gap={5}>
           <Stack gap={3}>
@@ -72,11 +90,7 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
             <ChangePickers {...{ options, choice, onChange }} />
           </Stack>
           {!isWide && money}
-          {quote && !options.canOnlyAdd && (
-            <Section title="Cancelling after this change" hint="India time">
-              <NewDeadlines change={quote} reader={side} />
-            </Section>
-          )}
+          {deadlines}
         </Divided>
         {isWide && (
           <AsideCard>
@@ -85,6 +99,17 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
           </AsideCard>
         )}
       </Row>
+      <Sheet
+        title="Review change"
+        open={isReviewing}
+        onClose={() => setReviewing(false)}
+        footer={send}
+      >
+        <Divided gap={5}>
+          {money}
+          {deadlines}
+        </Divided>
+      </Sheet>
     </Screen>
   );
 }

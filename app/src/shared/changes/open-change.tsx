@@ -51,7 +51,16 @@ export function OpenChangeCard({ change, reader }: OpenChangeProps) {
       <Divided gap={4}>
         <BeforeAndAfter change={change} />
         <ChangeMoney {...{ change, reader }} isPaid={status === "awaiting_owner"} />
-        {status === `awaiting_${reader}` && <NewDeadlines {...{ change, reader }} />}
+        {status === `awaiting_${reader}` && (
+          <Stack gap={2}>
+            <Text variant="caption" color="muted">
+              {reader === "guest"
+                ? "If you cancel after this change"
+                : "If the guest cancels after this change"}
+            </Text>
+            <NewDeadlines {...{ change, reader }} />
+          </Stack>
+        )}
       </Divided>
       {proposedBy === reader && <Withdrawal {...{ change, reader }} />}
     </Card>

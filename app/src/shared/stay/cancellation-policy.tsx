@@ -34,6 +34,7 @@ export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: 
 /** The policy in one row, for the top of checkout: a guest may pay without scrolling. */
 export function BestRefund({ steps: [first] }: { steps: RefundSteps }) {
   if (!first) return <ListRow icon={Undo} title="No refund once confirmed" />;
+  if (first.amount === 0) return <ListRow icon={Undo} title="The advance is not refundable" />;
   return (
     <ListRow
       icon={Undo}
@@ -50,11 +51,18 @@ export function Deadlines({ steps }: { steps: RefundSteps }) {
     const message = "Check-in is close, so cancelling a confirmed booking brings no refund.";
     return <Notice tone="warning" message={message} />;
   }
-  const refunds = steps.map(({ until, percent, amount }): Step => ({
+  const refunds = steps.map(({ until, percent, amount, lessBalance }): Step => ({
     title: `Cancel by ${formatInstant(until)}`,
-    detail: `${percent === 100 ? "Full refund" : `${percent}% of the stay back`}: ${formatRupees(amount)}`,
+    detail: `${refundName(percent, lessBalance)}: ${formatRupees(amount)}`,
     color: percent === 100 ? "primary" : "warning",
   }));
   const end: Step = { title: "After that", detail: "No refund", color: "outline" };
   return <Steps steps={[...refunds, end]} />;
+}
+
+function refundName(percent: number, lessBalance = false) {
+  if (percent === 100) return "Full refund";
+  return lessBalance
+    ? `${percent}% of the stay, less the unpaid balance`
+    : `${percent}% of the stay back`;
 }

@@ -50,7 +50,7 @@ export async function chargeShare(
   );
   return askForPayment(deps, key, async (db, booking, now) => {
     await shareDue(db, now);
-    await ensureNoCardTesting(db, booking.id, now);
+    await ensureNoCardTesting(db, booking.id, { friendId, amount: expectedAmount }, now);
     const { dueAt } = openBalance(booking, now);
     return { purpose: "balance", friendId, amount: expectedAmount, dueAt };
   });
@@ -61,10 +61,17 @@ export async function confirmShare(deps: Deps, visit: AnsweringVisit, proof: Pro
   return readTripPage(deps, visit);
 }
 
-async function ensureNoCardTesting(db: Db, bookingId: string, now: Date) {
+async function ensureNoCardTesting(
+  db: Db,
+  bookingId: string,
+  wanted: { friendId: string; amount: Paise },
+  now: Date,
+) {
   const unpaid = (await unpaidCharges(db, bookingId)).filter(
     ({ friendId, createdAt }) => friendId && createdAt > after(now, -dayMs),
   );
+  // A friend who tries again gets the order that they already have.
+  if (unpaid.some((it) => it.friendId === wanted.friendId && it.amount === wanted.amount)) return;
   const failed = unpaid.filter(({ attempted }) => attempted);
   if (unpaid.length < cardTestingLimits.unpaid && failed.length < cardTestingLimits.failed) return;
   throw tooMany(

@@ -145,15 +145,18 @@ it("follows a change: the shares, the dates, and when the page is erased", async
   });
 });
 
-it("closes the link to new payments for a day once ten have failed", async () => {
+it("closes the link to new orders for a day once ten have failed", async () => {
   const { booking, join } = await trip();
-  for (let n = 0; n < 10; n++) {
-    const { orderId } = await (await join(`Friend ${n}`, 1)).openShare();
+  const friends = [];
+  for (let n = 0; n < 10; n++) friends.push(await join(`Friend ${n}`, 1));
+  const kiran = await join("Kiran", 1);
+  for (const friend of friends) {
+    const { orderId } = await friend.openShare();
     await market.razorpay.pay(orderId, { outcome: "failed", method: "card" });
   }
   await market.advance(1);
-  const kiran = await join("Kiran", 1);
   await expect(kiran.openShare()).rejects.toMatchObject({ status: 429 });
+  await friends[0].openShare();
   await payBalance(market, scene.guest, booking, 1000_00);
   await market.advance(24 * 60);
   expect((await kiran.payShare()).you?.due).toBe(0);

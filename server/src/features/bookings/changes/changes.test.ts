@@ -5,6 +5,7 @@ import { changeRoutes, listWaitingChanges } from "@amrai/core/contract/changes";
 import { getToday } from "@amrai/core/contract/diary";
 import { getHostBooking } from "@amrai/core/contract/earnings";
 import { editListing } from "@amrai/core/contract/listings";
+import { deleteMe, downloadMyData } from "@amrai/core/contract/privacy";
 import { getAvailability } from "@amrai/core/contract/property-page";
 import { addDays, after, datesBetween, hourMs } from "@amrai/core/dates";
 import { describe, expect, it } from "vitest";
@@ -21,6 +22,7 @@ import { useMarketplace } from "../../../../../test/support/marketplace";
 import { signUp } from "../../../../../test/support/people";
 import { balances, noticesOf } from "../../../../../test/support/records";
 import { useScene } from "../../../../../test/support/scene";
+import { findTraces } from "../../../../../test/support/traces";
 
 const cake = { id: randomUUID(), name: "Cake", price: 2000_00, per: "booking" } as const;
 const market = useMarketplace({ frozen: true });
@@ -280,6 +282,19 @@ describe("the difference", () => {
       scene.guest.call(changeRoutes.guest.propose, { params, body }),
     ).rejects.toMatchObject({ code: "price_changed" });
   });
+});
+
+it("is in both sides' data downloads, and the reason for declining it goes with an account", async () => {
+  const { booking, params } = await paidProposal();
+  const reason = "Sorry Usha, my daughter Mrinalini is visiting.";
+  await scene.owner.call(changeRoutes.owner.reject, { params, body: { reason } });
+  for (const person of [scene.guest, scene.owner]) {
+    const { changes } = JSON.parse(await person.call(downloadMyData));
+    expect(changes).toMatchObject([{ reason, after: { guests: 12 } }]);
+  }
+  await stays.cancel(scene.guest, booking);
+  await scene.guest.call(deleteMe);
+  expect(await findTraces(market, ["Mrinalini"])).toEqual([]);
 });
 
 describe("a race has one outcome:", () => {
