@@ -21,11 +21,7 @@ export const isSignedIn = ({ user }: SessionState): boolean => Boolean(user?.nam
 
 export const useIsSignedIn = (): boolean => useSession(isSignedIn);
 
-/** Someone who is a caretaker and nothing else has come for their work, and not to travel. */
-export function signIn({ token, user }: Session): void {
-  const isCaretaker = user.teamRoles?.join() === "caretaker" && !user.roles.includes("owner");
-  useSession.setState({ token, user, ...(isCaretaker && { mode: "caretaking" }) });
-}
+export const signIn = ({ token, user }: Session): void => useSession.setState({ token, user });
 
 /** Forgets the session on this device, and with it everything that was saved for the account. */
 export const signOut = (): void => useSession.setState(signedOut, true);

@@ -9,7 +9,7 @@ import {
 import type { NavigationState, PartialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { hide as hideSplash } from "expo-splash-screen";
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { useIsSignedIn, useSession } from "../api/session";
@@ -35,7 +35,7 @@ const footOfStack = [...modes, "SignIn"];
 /** One stack, with a guest's, a host's or a caretaker's tabs at its foot. */
 export function Navigation({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
-  const lastMode = useSession((session) => session.mode);
+  const [firstMode] = useState(useSession.getState().mode);
   const root = useNavigationContainerRef<Roots>();
 
   // A link that starts the app opens its screen alone, where Back would quit and iOS has no swipe.
@@ -65,7 +65,7 @@ export function Navigation({ children }: { children: ReactNode }) {
       }}
     >
       <Stack.Navigator
-        initialRouteName={isSignedIn ? lastMode : "SignIn"}
+        initialRouteName={isSignedIn ? firstMode : "SignIn"}
         screenOptions={{ headerShown: false, presentation }}
       >
         {modes.map((mode) => (

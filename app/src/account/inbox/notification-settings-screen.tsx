@@ -7,6 +7,7 @@ import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { keyOf, useApiMutation, useApiQuery } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
+import { useUser } from "../../api/session";
 import { Divided } from "../../ui/divider";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
@@ -74,23 +75,26 @@ function Topics({ saved }: { saved: NotificationSettings }) {
     onSuccess: (reply) => void queryClient.setQueryData(keyOf(getNotificationSettings), reply),
     refreshes: [],
   });
+  const hasEmail = Boolean(useUser()?.email);
   const settings = save.isPending ? save.variables.body : saved;
 
   const sections = topics.map(({ topic, title, hint, channels }) => (
     <Section key={topic} title={title} hint={hint} gap={1}>
       <Divided role="group" aria-label={title}>
-        {channels.map(({ channel, ...look }) => (
-          <Switch
-            key={channel}
-            {...look}
-            value={settings[topic][channel]}
-            onChange={(isOn) =>
-              save.mutate({
-                body: { ...settings, [topic]: { ...settings[topic], [channel]: isOn } },
-              })
-            }
-          />
-        ))}
+        {channels
+          .filter((each) => hasEmail || each !== email)
+          .map(({ channel, ...look }) => (
+            <Switch
+              key={channel}
+              {...look}
+              value={settings[topic][channel]}
+              onChange={(isOn) =>
+                save.mutate({
+                  body: { ...settings, [topic]: { ...settings[topic], [channel]: isOn } },
+                })
+              }
+            />
+          ))}
       </Divided>
     </Section>
   ));

@@ -8,7 +8,7 @@ import { FirstProfileStep } from "./first-profile-step";
 import { useSignIn } from "./use-sign-in";
 import { WelcomeFrame } from "./welcome-frame";
 
-/** It never navigates: once the person is signed in, it gives way to wherever they were. */
+/** Once the person is signed in, it gives way to wherever they were. */
 export function SignInScreen() {
   const nav = useNav();
   const flow = useSignIn();

@@ -2,10 +2,12 @@ import { forEveryone } from "@amrai/core/agreements";
 import * as accounts from "@amrai/core/contract/accounts";
 import type { Session } from "@amrai/core/contract/accounts";
 import { kindOf } from "@amrai/core/contract/sign-in-ways";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
 import type { AppleGrant } from "../../device/services";
+import { useNav } from "../../navigation/use-nav";
 import { accept } from "../../shared/agreements/use-agreements";
 import { useDeviceKey } from "../../shared/use-device-key";
 import { useSentCode } from "../../shared/codes/use-sent-code";
@@ -19,6 +21,9 @@ interface Linking {
 }
 
 export function useSignIn() {
+  const nav = useNav();
+  const navigation = useNavigation();
+  const isEntrance = useRoute().name === "SignIn";
   const user = useUser();
   const deviceKey = useDeviceKey();
   const [codeSentTo, setSentTo] = useSentCode("sign-in");
@@ -27,6 +32,10 @@ export function useSignIn() {
   const [linking, setLinking] = useState<Linking>();
 
   function finish(session: Session) {
+    const { roles, teamRoles } = session.user;
+    const isOnlyCaretaker = teamRoles?.join() === "caretaker" && !roles.includes("owner");
+    // With no screen to return to, a caretaker has come for their work, and not to travel.
+    if (isOnlyCaretaker && isEntrance && !navigation.canGoBack()) nav.go("Gate");
     signIn(session);
     // If this is lost the terms stay due, and Profile and checkout ask for them.
     accept(forEveryone).catch(() => undefined);

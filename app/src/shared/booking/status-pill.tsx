@@ -17,7 +17,8 @@ const statusTones: Record<BookingStatus, Tone> = {
 
 const ownNames: Record<Party, Partial<Record<BookingStatus, string>>> = {
   guest: { cancelled_by_guest: "Cancelled by you" },
-  owner: { cancelled_by_owner: "Cancelled by you", rejected: "Rejected by you" },
+  // The timeline says which member of the team it was.
+  owner: { cancelled_by_owner: "Cancelled by host", rejected: "Rejected" },
 };
 
 interface StatusPillProps {

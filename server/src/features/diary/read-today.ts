@@ -96,8 +96,6 @@ const selectStays = statement<{
       from own_bookings
       where ${inReach} and status = 'confirmed' and check_in <= ${arg("lastDate")}
         and (balance_due > 0 or starts_at >= ${arg("earliestOwn")} and check_out >= ${arg("date")})
-      -- Keeps the planner from merging this with the outer query, and so on the owner's indexes.
-      offset 0
     ) as stay
     join properties p on p.id = stay.property_id
     order by starts_at desc, p.name desc, stay.id

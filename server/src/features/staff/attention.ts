@@ -5,6 +5,7 @@ import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { ownCase } from "../audit/log-staff-action";
+import { isInTeam } from "../teams/who-may";
 import { slowCatchUp } from "./catch-up";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
@@ -42,11 +43,12 @@ export async function needsAttention(
     .flat()
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));
   const bookings = await readBookings(deps.db, {
+    staffId,
     ids: items.flatMap((item) => item.bookingId ?? []),
   });
   return toPage(items, start, "since", ({ concerns = [], ...item }) => {
     const booking = bookings.find(({ id }) => id === item.bookingId);
-    const isOwnCase = [...concerns, booking?.guestId, booking?.ownerId].includes(staffId);
+    const isOwnCase = [...concerns, booking?.guestId].includes(staffId) || booking?.worksThere;
     return {
       ...item,
       subject: booking ? bookingSubject(booking) : item.subject,
@@ -55,9 +57,10 @@ export async function needsAttention(
   });
 }
 
-const readBookings = statement<{ ids: string[] }>()((db, arg) =>
+const readBookings = statement<{ staffId: string; ids: string[] }>()((db, arg) =>
   db
     .selectFrom("bookings")
-    .select(["id", "reference", "propertyName", "guestId", "ownerId"])
+    .select(["id", "reference", "propertyName", "guestId"])
+    .select((eb) => isInTeam(arg("staffId"), eb.ref("bookings.propertyId")).as("worksThere"))
     .where((eb) => eb("id", "=", eb.fn.any(arg("ids")))),
 );
