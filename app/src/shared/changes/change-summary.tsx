@@ -1,4 +1,4 @@
-import type { ChangeQuote } from "@amrai/core/contract/changes";
+import type { ChangeQuote, OpenChange } from "@amrai/core/contract/changes";
 import type { Party } from "@amrai/core/lifecycle";
 import { whatChanges } from "@amrai/core/show-change";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
@@ -11,7 +11,7 @@ import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { Deadlines } from "../stay/cancellation-policy";
 
-export type ChangeFigures = Omit<ChangeQuote, "needsAnswer">;
+type ChangeFigures = ChangeQuote | OpenChange;
 
 interface SummaryProps {
   change: ChangeFigures;

@@ -1,14 +1,7 @@
 import { cancelAsOwner } from "@amrai/core/contract/booking-answers";
 import { getDashboard, getHostBooking } from "@amrai/core/contract/earnings";
 import { expect, it } from "vitest";
-import {
-  advanceTo,
-  book,
-  cancel,
-  completeStay,
-  longWeekend,
-  reread,
-} from "../../../../test/support/bookings";
+import { book, cancel, completeStay, longWeekend, reread } from "../../../../test/support/bookings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
@@ -21,8 +14,6 @@ const scene = useScene(market);
 
 const bookWeekend = () => book(market, scene.guest, scene.property, longWeekend(market));
 const asOwner = ({ id }) => scene.owner.call(getHostBooking, { params: { id } });
-const fourDaysBefore = ({ startsAt }) =>
-  advanceTo(market, new Date(Date.parse(startsAt) - 96 * 3_600_000));
 
 it("goes by the figures that it was sold with, and not by today's", async () => {
   const booking = await bookWeekend();
