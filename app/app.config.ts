@@ -7,7 +7,16 @@ if (env.EAS_BUILD) checkBuildSettings();
 
 const identifier = "com.amrai.app";
 const hosts = env.EXPO_PUBLIC_API_URL ? [new URL(env.EXPO_PUBLIC_API_URL).hostname] : [];
-const linkedPaths = ["/stays", "/trips", "/trip-pages", "/shortlists", "/invitations", "/host"];
+const linkedPaths = [
+  "/stays",
+  "/trips",
+  "/trip-pages",
+  "/shortlists",
+  "/invitations",
+  "/offers",
+  "/messages",
+  "/host",
+];
 const googleScheme = env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split(".").reverse().join(".");
 
 export default {

@@ -16,6 +16,11 @@ jest.mock(
 );
 jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
 
+// No test's app reaches for a real server's live connection.
+globalThis.WebSocket = class {
+  close() {}
+} as never;
+
 // A list draws only the rows that fit, and nothing has a size without a device.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });

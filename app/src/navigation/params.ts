@@ -16,13 +16,18 @@ export interface ScreenParams {
   DeleteAccount: object;
   Inbox: object;
   NotificationSettings: object;
+  Thread: { id: string };
+  Complaint: object;
   Explore: Search & { view?: "map" };
   Wishlist: object;
   Property: StayParams;
   Checkout: StayParams;
+  AskOwner: StayParams;
+  Offer: { token: string };
   Trips: { tab?: TripTab };
   Trip: { id: string };
   ChangeTrip: { id: string };
+  TripProblem: { id: string; topic?: string };
   Reviews: { id: string };
   WriteReview: { id: string };
   Policy: object;
@@ -42,6 +47,9 @@ export interface ScreenParams {
   HostBookings: { tab?: string; propertyId?: string; payout?: string };
   HostBooking: { id: string };
   ChangeBooking: { id: string };
+  BookingProblem: { id: string; topic?: string };
+  Offers: { id: string };
+  MakeOffer: StayParams & { threadId?: string };
   Today: { day?: string };
   Gate: object;
   Calendar: { month?: string; from?: string };
@@ -71,6 +79,8 @@ export interface ScreenParams {
   ReviewQueue: { tab?: string; open?: string };
   StaffDesk: { part?: string; tab?: string; open?: string; listing?: string };
   Ledger: object;
+  StaffThread: { id: string };
+  StaffReading: { id: string };
 }
 
 export type ScreenName = keyof ScreenParams;
@@ -93,4 +103,6 @@ export interface StayParams extends Partial<StayChoice> {
   /** Their ids, with commas between. */
   addOns?: string;
   payNow?: "advance";
+  /** The token of the owner's offer for this stay. */
+  offer?: string;
 }

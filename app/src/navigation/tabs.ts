@@ -1,9 +1,9 @@
-import Bell from "lucide-react-native/icons/bell";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import Heart from "lucide-react-native/icons/heart";
 import LayoutDashboard from "lucide-react-native/icons/layout-dashboard";
 import Luggage from "lucide-react-native/icons/luggage";
+import MessageSquare from "lucide-react-native/icons/message-square";
 import NotebookText from "lucide-react-native/icons/notebook-text";
 import Search from "lucide-react-native/icons/search";
 import Sunrise from "lucide-react-native/icons/sunrise";
@@ -54,11 +54,11 @@ export const tabs: Record<Mode, [Tab, ...Tab[]]> = {
     {
       name: "Inbox",
       label: "Inbox",
-      icon: Bell,
+      icon: MessageSquare,
       invitation: {
         drawing: "inbox",
         title: "Never miss an update",
-        message: "Sign in to hear when a booking is confirmed or a refund is on its way.",
+        message: "Sign in to write to owners, and to hear when a booking is confirmed.",
       },
     },
     profile,

@@ -16,6 +16,7 @@ import { Device } from "../device/services";
 import type { DeviceServices, TokenStore } from "../device/services";
 import { onUncaughtError } from "../device/uncaught-errors";
 import { useReopening } from "../navigation/interruption";
+import { useLiveMessages } from "../shared/messages/use-live-messages";
 import { forgetDrafts, keepDraftsSaved, restoreDrafts } from "../ui/forms/drafts";
 import { loadFonts } from "../ui/load-fonts";
 import { CrashGuard, describeCrash } from "./crashes";
@@ -94,5 +95,6 @@ function WhileSignedIn() {
     if (user) updateUser(user);
   }, [user]);
   useReopening();
+  useLiveMessages();
   return <NotificationListener />;
 }

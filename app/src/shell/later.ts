@@ -3,6 +3,12 @@
 import type { ComponentType } from "react";
 import { InboxScreen } from "../account/inbox/inbox-screen";
 import { NotificationSettingsScreen } from "../account/inbox/notification-settings-screen";
+import {
+  BookingProblemScreen,
+  ComplaintScreen,
+  TripProblemScreen,
+} from "../account/inbox/problem-screens";
+import { ThreadScreen } from "../account/inbox/thread-screen";
 import { PublicPageScreen } from "../account/policy/public-page-screen";
 import { ConfirmPhoneScreen } from "../account/profile/confirm-phone-screen";
 import { DeleteAccountScreen } from "../account/profile/delete-account-screen";
@@ -18,6 +24,8 @@ import { ShortlistsScreen } from "../guest/groups/shortlists/shortlists-screen";
 import { VotingScreen } from "../guest/groups/shortlists/voting-screen";
 import { GroupScreen } from "../guest/groups/trip/group-screen";
 import { TripPageScreen } from "../guest/groups/trip/trip-page-screen";
+import { OfferScreen } from "../guest/offers/offer-screen";
+import { AskOwnerScreen } from "../guest/property/ask-owner";
 import { PropertyScreen } from "../guest/property/property-screen";
 import { ReviewsScreen } from "../guest/reviews/reviews-screen";
 import { WriteReviewScreen } from "../guest/reviews/write-review-screen";
@@ -47,6 +55,8 @@ import { InsightsScreen } from "../hosting/listing-editor/selling/insights-scree
 import { SeasonsScreen } from "../hosting/listing-editor/selling/seasons-screen";
 import { TimesScreen } from "../hosting/listing-editor/selling/times-screen";
 import { ListingStepScreen, NewListingScreen } from "../hosting/listing-editor/wizard-screen";
+import { MakeOfferScreen } from "../hosting/offers/make-offer-screen";
+import { OffersScreen } from "../hosting/offers/offers-screen";
 import { EditOwnBookingScreen } from "../hosting/own-bookings/edit-own-booking-screen";
 import { NewOwnBookingScreen } from "../hosting/own-bookings/new-own-booking-screen";
 import { OwnBookingScreen } from "../hosting/own-bookings/own-booking-screen";
@@ -58,6 +68,7 @@ import { TodayScreen } from "../hosting/today/today-screen";
 import type { ScreenName, ScreenParams } from "../navigation/params";
 import { DeskAtReviews, DeskScreen } from "../staff/desk/desk-screen";
 import { LedgerScreen } from "../staff/desk/ledger-screen";
+import { StaffThreadScreen } from "../staff/desk/staff-thread-screen";
 
 export { FilterSheet } from "../guest/explore/filter-sheet";
 export { readSearch } from "../guest/explore/read-search";
@@ -80,9 +91,13 @@ export const laterScreens: {
   DeleteAccount: () => DeleteAccountScreen,
   Inbox: () => InboxScreen,
   NotificationSettings: () => NotificationSettingsScreen,
+  Thread: () => ThreadScreen,
+  Complaint: () => ComplaintScreen,
   Wishlist: () => WishlistScreen,
   Property: () => PropertyScreen,
   Checkout: () => CheckoutScreen,
+  AskOwner: () => AskOwnerScreen,
+  Offer: () => OfferScreen,
   Trips: () => TripsScreen,
   Trip: () => TripScreen,
   Reviews: () => ReviewsScreen,
@@ -98,6 +113,7 @@ export const laterScreens: {
   PlanShortlist: () => PlanScreen,
   Shortlist: () => VotingScreen,
   ChangeTrip: () => ChangeTripScreen,
+  TripProblem: () => TripProblemScreen,
   TripGroup: () => GroupScreen,
   TripPage: () => TripPageScreen,
   Dashboard: () => DashboardScreen,
@@ -105,6 +121,9 @@ export const laterScreens: {
   HostBookings: () => HistoryScreen,
   HostBooking: () => HostBookingScreen,
   ChangeBooking: () => ChangeBookingScreen,
+  BookingProblem: () => BookingProblemScreen,
+  Offers: () => OffersScreen,
+  MakeOffer: () => MakeOfferScreen,
   Today: () => TodayScreen,
   Gate: () => GateScreen,
   Calendar: () => CalendarScreen,
@@ -133,5 +152,7 @@ export const laterScreens: {
   ListingInsights: () => InsightsScreen,
   ReviewQueue: () => DeskAtReviews,
   Ledger: () => LedgerScreen,
+  StaffThread: () => StaffThreadScreen,
+  StaffReading: () => StaffThreadScreen,
   StaffDesk: () => DeskScreen,
 };

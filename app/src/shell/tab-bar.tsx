@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 import { tabs } from "../navigation/tabs";
 import type { Mode, Tab } from "../navigation/tabs";
-import { useUnreadCount } from "../shared/use-unread-count";
+import { useUnreadCount, useUnreadThreads } from "../shared/use-unread-count";
 import { Icon } from "../ui/icon";
 import { CountBadge } from "../ui/pill";
 import { Row } from "../ui/stack";
@@ -15,7 +15,11 @@ import { Wordmark } from "../ui/wordmark";
 export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & { mode: Mode }) {
   const colors = useColors();
   const isWide = useIsWide();
-  const unread = useUnreadCount();
+  // A host's tabs have no inbox, so the dashboard, which leads to it, shows who waits for an answer.
+  const unread: Partial<Record<Tab["name"], number>> = {
+    Inbox: useUnreadCount(),
+    Dashboard: useUnreadThreads(),
+  };
   const edge = isWide
     ? { borderBottomWidth: 1, paddingTop: insets.top }
     : { borderTopWidth: 1, paddingBottom: insets.bottom };
@@ -31,7 +35,7 @@ export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & 
             <TabButton
               key={tab.name}
               tab={tab}
-              unread={tab.name === "Inbox" ? unread : 0}
+              unread={unread[tab.name] ?? 0}
               selected={state.routes[state.index]?.name === tab.name}
               onPress={() => navigation.navigate<string>(tab.name, undefined, { merge: true })}
             />

@@ -1,51 +1,109 @@
+import { listThreads } from "@amrai/core/contract/messages";
+import type { ThreadSummary } from "@amrai/core/contract/messages";
 import { listNotifications } from "@amrai/core/contract/notifications";
 import Settings from "lucide-react-native/icons/settings";
+import { useState } from "react";
 import { usePagedQuery } from "../../api/queries";
-import { useNow } from "../../api/server-clock";
+import { useNow, useToday } from "../../api/server-clock";
+import { useIsShown } from "../../api/shown";
 import { useNav } from "../../navigation/use-nav";
-import { useUnreadCount } from "../../shared/use-unread-count";
+import { useUnreadNotifications, useUnreadThreads } from "../../shared/use-unread-count";
 import { Button, IconButton } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
+import { Segments } from "../../ui/segments";
 import { NotificationRow } from "./notification-row";
 import { PushPrompt } from "./push-prompt";
+import { ThreadRow } from "./thread-row";
 import { useMarkAllRead, useOpenNotification } from "./use-inbox";
 import { usePush } from "./use-push";
 
+type Part = "messages" | "notifications";
+
 export function InboxScreen() {
+  const nav = useNav();
+  const today = useToday();
+  const threads = usePagedQuery(listThreads, {}, { keepOffline: true });
+  const unread = { messages: useUnreadThreads(), notifications: useUnreadNotifications() };
+  const [part, setPart] = usePart(threads.data?.items, unread);
+  const options = [
+    { value: "messages", label: "Messages", count: unread.messages },
+    { value: "notifications", label: "Notifications", count: unread.notifications },
+  ] as const;
+  return (
+    <Screen
+      title="Inbox"
+      scroll={false}
+      actions={<InboxActions canMarkRead={part === "notifications" && unread.notifications > 0} />}
+      top={<Segments label="Show" options={options} value={part} onChange={setPart} />}
+    >
+      {part === "notifications" ? (
+        <Notifications />
+      ) : (
+        <QueryList
+          query={threads}
+          gap={2}
+          empty={
+            <EmptyState
+              drawing="people"
+              title="No messages yet"
+              message="Ask an owner anything from their farmhouse's page. Guests' questions arrive here too."
+              action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+            />
+          }
+        >
+          {(thread) => <ThreadRow {...{ thread, today }} />}
+        </QueryList>
+      )}
+    </Screen>
+  );
+}
+
+/** Each visit opens where the news is. While someone is reading, only they change the part. */
+function usePart(threads: ThreadSummary[] | undefined, unread: Record<Part, number>) {
+  const [part, setPart] = useState<Part>();
+  const isVisiting = useIsShown() && threads !== undefined;
+  const [wasVisiting, setVisiting] = useState(false);
+  if (isVisiting !== wasVisiting) {
+    setVisiting(isVisiting);
+    const isFirstChoice =
+      !part && threads?.some((each) => each.unread > 0 || unread.notifications === 0);
+    if (isVisiting && (unread.messages > 0 || isFirstChoice)) setPart("messages");
+  }
+  return [part ?? "notifications", setPart] as const;
+}
+
+function Notifications() {
   const nav = useNav();
   const now = useNow();
   const open = useOpenNotification();
   const { isOff, asking } = usePush();
   return (
-    <Screen title="Inbox" scroll={false} actions={<InboxActions />}>
-      <QueryList
-        query={usePagedQuery(listNotifications)}
-        gap={2}
-        header={isOff && <PushPrompt asking={asking} />}
-        empty={
-          <EmptyState
-            drawing="inbox"
-            title="Nothing here yet"
-            message="Confirmations, reminders and refunds arrive here once you book."
-            action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
-          />
-        }
-      >
-        {(item) => <NotificationRow notification={item} now={now} onPress={() => open(item)} />}
-      </QueryList>
-    </Screen>
+    <QueryList
+      query={usePagedQuery(listNotifications)}
+      gap={2}
+      header={isOff && <PushPrompt asking={asking} />}
+      empty={
+        <EmptyState
+          drawing="inbox"
+          title="Nothing here yet"
+          message="Confirmations, reminders and refunds arrive here once you book."
+          action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+        />
+      }
+    >
+      {(item) => <NotificationRow notification={item} now={now} onPress={() => open(item)} />}
+    </QueryList>
   );
 }
 
-function InboxActions() {
+function InboxActions({ canMarkRead }: { canMarkRead: boolean }) {
   const nav = useNav();
-  const unread = useUnreadCount();
   const readAll = useMarkAllRead();
   return (
     <>
-      {unread > 0 && (
+      {canMarkRead && (
         <Button
           small
           variant="quiet"

@@ -2,6 +2,7 @@ import { getUnread } from "@amrai/core/contract/notifications";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { refresh, useApiQuery } from "../../api/queries";
 import { useDevice } from "../../device/services";
+import { useNav } from "../../navigation/use-nav";
 import { useOpenNotification } from "./use-inbox";
 import { usePush } from "./use-push";
 
@@ -39,9 +40,13 @@ function useNewsPoll(onNews: () => void) {
 
 function usePushEvents() {
   const { push } = useDevice();
+  const nav = useNav();
   const open = useOpenNotification();
   const openTapped = useEffectEvent(({ notificationId: id, link }: Record<string, unknown>) => {
-    if (typeof id === "string" && typeof link === "string") open({ id, link });
+    if (typeof link !== "string") return;
+    // A message's push has no notification behind it.
+    if (typeof id === "string") open({ id, link });
+    else nav.open(link);
   });
 
   useEffect(() => push?.onOpen((data) => openTapped(data)), [push]);

@@ -8,6 +8,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Star from "lucide-react-native/icons/star";
 import { StyleSheet, View } from "react-native";
 import { Card } from "../../ui/card";
@@ -45,7 +46,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
             </Text>
             {!read && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
           </Row>
-          <Text variant="small" color={read ? "muted" : "text"}>
+          <Text variant="small" color={read ? "muted" : "text"} numberOfLines={12}>
             {keepDatesWhole(body)}
           </Text>
           <Text variant="caption" color="muted">
@@ -64,7 +65,8 @@ const looks: { types: RegExp; icon: Glyph; tone: Tone }[] = [
     icon: CircleAlert,
     tone: "danger",
   },
-  { types: /refund|payout|payment/, icon: IndianRupee, tone: "success" },
+  { types: /problem/, icon: LifeBuoy, tone: "info" },
+  { types: /refund|payout|payment|deposit/, icon: IndianRupee, tone: "success" },
   { types: /cancelled|rejected|expired/, icon: CalendarX, tone: "neutral" },
   { types: /requested/, icon: Hourglass, tone: "warning" },
   { types: /confirmed/, icon: CalendarCheck, tone: "success" },

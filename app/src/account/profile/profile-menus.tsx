@@ -24,7 +24,6 @@ import { useNav } from "../../navigation/use-nav";
 import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
 import { Section } from "../../ui/section";
-import { openOutside } from "../../ui/share";
 
 export function StaffMenu() {
   const nav = useNav();
@@ -74,7 +73,6 @@ export function AccountMenu({ user }: { user: User }) {
 
 export function HelpMenu() {
   const nav = useNav();
-  const supportEmail = useConfig().data?.supportEmail;
   return (
     <Menu title="Help">
       <ListRow
@@ -82,14 +80,7 @@ export function HelpMenu() {
         title="Cancellation and refund policy"
         onPress={() => nav.go("Policy")}
       />
-      {supportEmail !== undefined && (
-        <ListRow
-          icon={LifeBuoy}
-          title="Write to us"
-          subtitle={supportEmail}
-          onPress={() => openOutside(`mailto:${supportEmail}`)}
-        />
-      )}
+      <ListRow icon={LifeBuoy} title="Write to us" onPress={() => nav.go("Complaint")} />
       <ListRow icon={Phone} title="Contact and complaints" onPress={() => nav.go("Contact")} />
     </Menu>
   );

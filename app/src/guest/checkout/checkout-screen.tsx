@@ -1,8 +1,10 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { suits } from "@amrai/core/stay";
+import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
 import type { StayChoice, StayParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
+import { DepositCard } from "../../shared/deposit/deposit-card";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { AddOnChoices } from "../../shared/stay/add-on-choices";
 import { BestRefund, CancellationPolicy } from "../../shared/stay/cancellation-policy";
@@ -15,6 +17,7 @@ import { Button } from "../../ui/button";
 import { Countdown } from "../../ui/countdown";
 import { Divided } from "../../ui/divider";
 import { TextField } from "../../ui/forms/text-field";
+import { ListRow } from "../../ui/list-row";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
@@ -48,31 +51,43 @@ function Checkout({ property, params }: { property: Property; params: StayParams
   const nav = useNav();
   const isWide = useIsWide();
   const [isChanging, setChanging] = useState(false);
+  const { offer } = params;
   const choice = readChoice(property, params);
   const dates = requestOf(choice);
   const addOns = property.addOns.filter((addOn) => suits(addOn, slotOf(property, choice)));
   const addOnIds = addOns.map(({ id }) => id).filter((id) => params.addOns?.includes(id));
-  const checkout = useCheckout(property, dates && { ...dates, addOnIds }, params);
+  const checkout = useCheckout(property, dates && { ...dates, addOnIds, offer }, params);
   const { form, quote, advance, hold } = checkout;
   const refundSteps = (advance ?? quote.data)?.refundSteps;
 
-  const payButton = <PayButton checkout={checkout} onChangeStay={() => setChanging(true)} />;
+  // Other dates are no longer the owner's offer.
+  function changeStay() {
+    if (offer) nav.setParams({ offer: undefined });
+    setChanging(true);
+  }
+  const included = offer ? addOns.filter(({ id }) => addOnIds.includes(id)) : undefined;
+
+  const payButton = <PayButton checkout={checkout} onChangeStay={changeStay} />;
   const bill = dates && (quote.data ?? !quote.error) && (
     <Section title="Price details">
       <QuoteBill quote={quote} />
+      <DepositCard record={{ deposit: partyRules?.deposit }} />
     </Section>
   );
   return (
     <Screen
-      title={property.instantBook ? "Confirm and pay" : "Request and pay"}
+      title={property.instantBook || offer ? "Confirm and pay" : "Request and pay"}
       width={isWide ? "wide" : "readable"}
       top={hold?.expiresAt && <Countdown until={hold.expiresAt} describe={heldFor} />}
       footer={!isWide && payButton}
     >
       <Row gap={16} align="flex-start">
         <Divided flex gap={5}>
-          <YourStay {...{ property, choice, isChanging, setChanging }} refundSteps={refundSteps} />
-          {addOns.length > 0 && (
+          <YourStay
+            {...{ property, choice, included, isChanging, setChanging }}
+            refundSteps={refundSteps}
+          />
+          {addOns.length > 0 && !offer && (
             <AddOnChoices
               {...{ addOns, addOnPhotos }}
               chosen={addOnIds}
@@ -114,11 +129,14 @@ interface YourStayProps {
   property: Property;
   choice: StayChoice;
   refundSteps?: RefundSteps;
+  /** Given for an offer, whose stay is fixed: the add-ons that come with it. */
+  included?: Property["addOns"];
   isChanging: boolean;
   setChanging: (isChanging: boolean) => void;
 }
 
-function YourStay({ property, choice, refundSteps, isChanging, setChanging }: YourStayProps) {
+function YourStay(props: YourStayProps) {
+  const { property, choice, refundSteps, included, isChanging, setChanging } = props;
   const nav = useNav();
   const close = () => setChanging(false);
   const { photos, name, town, state } = property;
@@ -128,7 +146,17 @@ function YourStay({ property, choice, refundSteps, isChanging, setChanging }: Yo
         <Rating average={property.ratingAvg} count={property.ratingCount} />
       </PlaceSummary>
       <Stack>
-        <StayRows {...{ property, choice }} onPress={() => setChanging(true)} />
+        <StayRows
+          {...{ property, choice }}
+          onPress={included ? undefined : () => setChanging(true)}
+        />
+        {included && (
+          <ListRow
+            icon={Tag}
+            title={`At ${property.hostName}'s offered price`}
+            subtitle={included.map(({ name }) => name).join(", ") || undefined}
+          />
+        )}
         {refundSteps && <BestRefund steps={refundSteps} />}
       </Stack>
       <StaySheet

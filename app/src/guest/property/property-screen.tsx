@@ -11,6 +11,7 @@ import { IconButton } from "../../ui/button";
 import { Section } from "../../ui/section";
 import { shareLink } from "../../ui/share";
 import { useIsWide } from "../../ui/theme";
+import { AskOwnerButton } from "./ask-owner";
 import { BookingBar, BookingPanel } from "./booking-bar";
 import { LatestReviews } from "./latest-reviews";
 import { OwnTripNotice, useOwnTrip } from "./own-trip";
@@ -67,6 +68,7 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
         slot={slotOf(property, choice)}
         refundSteps={quote.data?.refundSteps}
         onChooseSlot={onChooseSlot}
+        contact={<AskOwnerButton {...{ property, choice }} />}
         footer={<ReportButton propertyId={property.id} />}
       >
         <Section title="Dates and guests">

@@ -1,10 +1,12 @@
 import { ReportButton } from "../../shared/report-button";
 import { Average } from "../../shared/reviews/average";
+import { BlockAuthor } from "../../shared/reviews/block-author";
 import { useReviews } from "../../shared/reviews/queries";
 import { ReviewCard } from "../../shared/reviews/review-card";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
+import { Row } from "../../ui/stack";
 import { WithProperty } from "../property/with-property";
 
 const noReviews = (
@@ -29,7 +31,12 @@ export function ReviewsScreen({ id }: { id: string }) {
             {(review) => (
               <ReviewCard
                 review={review}
-                action={<ReportButton key={review.id} propertyId={id} reviewId={review.id} />}
+                action={
+                  <Row key={review.id}>
+                    <BlockAuthor reviewId={review.id} />
+                    <ReportButton propertyId={id} reviewId={review.id} />
+                  </Row>
+                }
               />
             )}
           </QueryList>

@@ -4,7 +4,7 @@ import { formatPhone } from "@amrai/core/phone";
 import { AddToCalendar } from "../../shared/booking/add-to-calendar";
 import { Arrival, CallRow, withTown } from "../../shared/booking/arrival";
 import { Timeline } from "../../shared/booking/timeline";
-import { HelpRow } from "../../shared/help-row";
+import { HelpAtFoot } from "../../shared/problems/booking-help";
 import { HouseRules } from "../../shared/property/house-rules";
 import { CancellationPolicy } from "../../shared/stay/cancellation-policy";
 import { Divided } from "../../ui/divider";
@@ -15,6 +15,7 @@ import { Text } from "../../ui/text";
 import { Bill } from "../property/stay/bill";
 import { Cancellation } from "./cancellation";
 import { PaymentCard } from "./money-cards";
+import { TripDeposit } from "./trip-deposit";
 
 export function TripDetails({ booking }: { booking: Booking }) {
   const { status, actions, rules, partyRules } = booking;
@@ -40,6 +41,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
         {booking.payments.map((payment) => (
           <PaymentCard key={payment.id} payment={payment} />
         ))}
+        <TripDeposit booking={booking} />
       </Section>
       <Section title="Timeline">
         <Timeline reader="guest" {...booking} />
@@ -48,7 +50,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
       {isAhead && (rules !== "" || partyRules) && <HouseRules {...booking} />}
       <Stack>
         {arrival?.phone && !isAhead ? <CallRow {...arrival} /> : null}
-        <HelpRow subject={`Booking ${booking.reference}`} />
+        <HelpAtFoot booking={booking} reader="guest" />
       </Stack>
     </Divided>
   );

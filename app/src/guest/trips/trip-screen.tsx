@@ -4,6 +4,8 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
 import { BalanceCard } from "../../shared/booking/balance-card";
 import { OpenChangeCard } from "../../shared/changes/open-change";
+import { MessageButton } from "../../shared/messages/message-button";
+import { HelpAtTop } from "../../shared/problems/booking-help";
 import { describeParty } from "../../shared/stay/describe-stay";
 import { StayTimes } from "../../shared/stay/stay-times";
 import { Aside } from "../../ui/aside";
@@ -55,6 +57,7 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
         <Stack flex gap={6}>
           <Stack gap={4}>
             <TripStanding booking={booking} isConfirming={payment.isConfirming} />
+            <HelpAtTop booking={booking} reader="guest" />
             {booking.change && <OpenChangeCard change={booking.change} reader="guest" />}
             <BalanceCard
               {...booking}
@@ -99,6 +102,7 @@ function Stay({ booking }: { booking: Booking }) {
         </Stack>
       </Card>
       <StayTimes {...booking} />
+      {Boolean(booking.paid) && <MessageButton bookingId={booking.id} reader="guest" />}
       {booking.changeable && (
         <Button
           variant="secondary"

@@ -13,7 +13,9 @@ import { refundNames } from "../../shared/booking/refund-names";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
 import { ChangeAnswers, OpenChangeCard } from "../../shared/changes/open-change";
-import { HelpRow } from "../../shared/help-row";
+import { TeamDeposit } from "../../shared/deposit/team-deposit";
+import { MessageButton } from "../../shared/messages/message-button";
+import { HelpAtFoot, HelpAtTop } from "../../shared/problems/booking-help";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { describeDates } from "../../shared/stay/describe-stay";
 import { StayTimes } from "../../shared/stay/stay-times";
@@ -45,6 +47,8 @@ function Booking({ booking }: { booking: HostBooking }) {
   const nav = useNav();
   // A suspended listing can still reject, and a tap on Accept is told why it can't accept.
   const awaitsAnswer = actions.includes("reject");
+  const deposit = booking.partyRules?.deposit ?? 0;
+  const isStayed = booking.status === "confirmed" || booking.status === "completed";
   return (
     <Screen
       title="Booking"
@@ -71,6 +75,7 @@ function Booking({ booking }: { booking: HostBooking }) {
       </PlaceSummary>
       {awaitsAnswer && booking.takenElsewhere && <ClashNotice request={booking} />}
       {change && <OpenChangeCard change={change} reader="owner" />}
+      <HelpAtTop booking={booking} reader="owner" />
       <StayTimes {...booking} />
       {booking.changeable && (
         <Button
@@ -82,6 +87,7 @@ function Booking({ booking }: { booking: HostBooking }) {
       )}
       <Section title="Your guest">
         <GuestSummary booking={booking} />
+        <MessageButton bookingId={id} reader="owner" />
         {contactPhone !== null && (
           <Button
             variant="secondary"
@@ -91,6 +97,7 @@ function Booking({ booking }: { booking: HostBooking }) {
           />
         )}
       </Section>
+      {deposit > 0 && isStayed && <TeamDeposit bookingId={id} deposit={deposit} />}
       {booking.ownerPayout !== undefined && (
         <Section title="Your earnings">
           <AmountLines
@@ -118,7 +125,7 @@ function Booking({ booking }: { booking: HostBooking }) {
       <Section title="Timeline">
         <Timeline reader="owner" {...booking} />
       </Section>
-      <HelpRow subject={`Booking ${reference}`} />
+      <HelpAtFoot booking={booking} reader="owner" />
       {actions.includes("ownerCancel") && <OwnerCancellation booking={booking} />}
     </Screen>
   );

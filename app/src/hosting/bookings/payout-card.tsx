@@ -13,6 +13,7 @@ const tryingAgain = "The money is safe, and we will try again.";
 
 const explanations = {
   staff: "Our staff are holding this payout while they look into the stay.",
+  problem: "The guest has reported a problem, so this payout waits for our decision.",
   suspension: "We are holding this payout while the listing is suspended.",
   dispute:
     "The guest has disputed their payment, so we are holding this payout until their bank decides.",

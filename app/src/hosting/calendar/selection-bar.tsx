@@ -16,8 +16,8 @@ import { nightsLabel } from "../../ui/dates";
 import { entriesOn, leaveNothingOf, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 
-/** Each button takes the room of its words, and an equal part of what is left. */
-const sharing = { small: true, style: { flexGrow: 1 } };
+/** The buttons share their lines: two to a line on a phone. */
+const sharing = { small: true, style: { flexGrow: 1, minWidth: 140 } };
 
 interface SelectionBarProps {
   id: string;
@@ -76,6 +76,17 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
             onPress={() => {
               onDone();
               nav.go("NewOwnBooking", stay);
+            }}
+          />
+        )}
+        {hasRoom && (
+          <Button
+            {...sharing}
+            variant="secondary"
+            label="Make an offer"
+            onPress={() => {
+              onDone();
+              nav.go("MakeOffer", { id, checkIn: stay.checkIn, checkOut: stay.checkOut });
             }}
           />
         )}

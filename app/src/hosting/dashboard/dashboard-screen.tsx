@@ -1,6 +1,6 @@
 import type { ListingRow } from "@amrai/core/contract/listings";
 import { counted, firstName } from "@amrai/core/wording";
-import Bell from "lucide-react-native/icons/bell";
+import MessageSquare from "lucide-react-native/icons/message-square";
 import Plus from "lucide-react-native/icons/plus";
 import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
@@ -32,7 +32,7 @@ export function DashboardScreen() {
   const listings = useOwnListings();
   const inbox = (
     <IconButton
-      icon={Bell}
+      icon={MessageSquare}
       label="Inbox"
       badge={useUnreadCount()}
       onPress={() => nav.go("Inbox")}

@@ -6,9 +6,10 @@ import { orElse } from "@amrai/core/or-else";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Eye from "lucide-react-native/icons/eye";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Share from "lucide-react-native/icons/share-2";
+import Tag from "lucide-react-native/icons/tag";
 import { useNav } from "../../navigation/use-nav";
-import { HelpRow } from "../../shared/help-row";
 import { ListingStatusPill, statusTones } from "../../shared/property/status-pill";
 import { Button } from "../../ui/button";
 import { Divided } from "../../ui/divider";
@@ -83,7 +84,9 @@ function Summary({ listing }: { listing: Listing }) {
           />
         </Notice>
       )}
-      {status === "suspended" && <HelpRow subject={`Suspension of ${titleOf(listing)}`} />}
+      {status === "suspended" && (
+        <ListRow icon={LifeBuoy} title="Get help from Amrai" onPress={() => nav.go("Complaint")} />
+      )}
       {hasPage && (
         <Row gap={3}>
           <Button
@@ -108,6 +111,12 @@ function Summary({ listing }: { listing: Listing }) {
       )}
       {status === "approved" && (
         <Divided>
+          <ListRow
+            icon={Tag}
+            title="Offers"
+            subtitle="Send a guest your own price"
+            onPress={() => nav.go("Offers", { id })}
+          />
           <ListRow
             icon={Share}
             title="Share my listing"

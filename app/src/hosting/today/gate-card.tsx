@@ -12,6 +12,7 @@ import Phone from "lucide-react-native/icons/phone";
 import Users from "lucide-react-native/icons/users";
 import Utensils from "lucide-react-native/icons/utensils";
 import Wallet from "lucide-react-native/icons/wallet";
+import { TeamDeposit } from "../../shared/deposit/team-deposit";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { formatInstant } from "../../ui/dates";
@@ -78,6 +79,9 @@ export function GateCard({ stay, today }: { stay: DiaryStay; today: IsoDate }) {
         />
       )}
       {stay.checkIn <= today && <Ticks key={stay.id} stay={stay} />}
+      {stay.checkIn <= today && deposit > 0 && (
+        <TeamDeposit bookingId={stay.id} deposit={deposit} />
+      )}
     </Card>
   );
 }

@@ -22,6 +22,7 @@ import { Skeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { useIsWide } from "../../ui/theme";
+import { OwnPriceField } from "../offers/own-price-field";
 import { PlaceSummary } from "../property/place-summary";
 import { describeDates, describeParty } from "../stay/describe-stay";
 import { requestOf } from "../stay/stay-choice";
@@ -89,6 +90,13 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
             />
             <ChangePickers {...{ options, choice, onChange }} />
           </Stack>
+          {side === "owner" && change.isEdited && (
+            <OwnPriceField
+              listedPrice={quote?.listedPrice}
+              error={change.priceError}
+              onChange={change.setPrice}
+            />
+          )}
           {!isWide && money}
           {deadlines}
         </Divided>
@@ -125,7 +133,12 @@ function useChange(props: ChangeFormProps & { options: ChangeOptions }) {
       .map(({ id }) => id)
       .filter((id) => wanted.addOnIds?.includes(id)),
   };
-  const query = fingerprint(choice) === fingerprint(current) ? undefined : requestOf(choice);
+  const isEdited = fingerprint(choice) !== fingerprint(current);
+  const [price, setPrice] = useState<number>();
+  // Its field goes when the stay is put back as it was, and no unseen price may stay behind.
+  if (!isEdited && price !== undefined) setPrice(undefined);
+  const request = isEdited ? requestOf(choice) : undefined;
+  const query = request && { ...request, price };
 
   const sending = useMutation({
     async mutationFn({ total, payNow, refund, kept }: ChangeQuote) {
@@ -153,7 +166,10 @@ function useChange(props: ChangeFormProps & { options: ChangeOptions }) {
     },
     quote: asked.error ? undefined : asked.data,
     isLoading: asked.isLoading || asked.isPlaceholderData,
-    problem: asked.error ?? sending.error,
+    isEdited,
+    setPrice,
+    priceError: asked.error?.fields.price,
+    problem: asked.error?.fields.price ? null : (asked.error ?? sending.error),
     retry: asked.error?.isTemporary ? asked.refetch : undefined,
     sending,
   };

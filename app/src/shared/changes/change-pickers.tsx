@@ -20,7 +20,8 @@ import { StayMonths } from "../stay/stay-months";
 export type WantedStay = StayChoice & { addOnIds?: string[] };
 
 interface PickersProps {
-  options: ChangeOptions;
+  /** An offer uses these pickers too, and has no `current` stay. */
+  options: Omit<ChangeOptions, "current"> & Partial<Pick<ChangeOptions, "current">>;
   choice: WantedStay;
   onChange: (change: Partial<WantedStay>) => void;
 }
@@ -51,7 +52,7 @@ export function ChangePickers(props: PickersProps) {
   );
 }
 
-export const addOnsFor = ({ terms }: ChangeOptions, choice: WantedStay) =>
+export const addOnsFor = ({ terms }: Pick<ChangeOptions, "terms">, choice: WantedStay) =>
   terms.addOns.filter((addOn) => suits(addOn, slotOf(terms, choice)));
 
 function Dates({ options, choice, onChange }: PickersProps) {
@@ -66,12 +67,16 @@ function Dates({ options, choice, onChange }: PickersProps) {
       <ListRow
         icon={CalendarDays}
         title={request ? describeDates(request) : "Choose dates"}
-        subtitle={slot ? `${slot.name}, ${slotHours(slot)}` : hints[canOnlyAdd ? "fixed" : "free"]}
+        subtitle={
+          slot
+            ? `${slot.name}, ${slotHours(slot)}`
+            : options.current && hints[canOnlyAdd ? "fixed" : "free"]
+        }
         onPress={canOnlyAdd ? undefined : () => setOpen(true)}
       />
       <Sheet
         tall
-        title="New dates"
+        title={options.current ? "New dates" : "Dates"}
         open={isOpen}
         onClose={close}
         footer={<Button label="Done" disabled={!request} onPress={close} />}
@@ -97,7 +102,7 @@ function Nights({ options, choice: { checkIn, checkOut }, onChange }: PickersPro
     <Stepper
       label="Nights"
       hint={nextTaken === checkOut ? `${leaving}\nThe next night is taken` : leaving}
-      min={canOnlyAdd ? daysBetween(checkIn, current.checkOut ?? checkOut) : 1}
+      min={canOnlyAdd ? daysBetween(checkIn, current?.checkOut ?? checkOut) : 1}
       max={Math.min(maxNights, nextTaken ? daysBetween(checkIn, nextTaken) : maxNights)}
       value={nights}
       onChange={(count) => onChange({ checkOut: addDays(checkIn, count) })}

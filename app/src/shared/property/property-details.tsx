@@ -25,6 +25,8 @@ interface PropertyDetailsProps {
   refundSteps?: RefundSteps;
   /** The sections that only a live page has: its dates, price and reviews. */
   children?: ReactNode;
+  /** The way to ask the owner, which follows the description. */
+  contact?: ReactNode;
   footer?: ReactNode;
   onChooseSlot?: (slotId: string) => void;
 }
@@ -39,6 +41,7 @@ export function PropertyDetails(props: PropertyDetailsProps) {
         <Assurances property={property} />
       </Stack>
       {description !== "" && <LongText text={description} />}
+      {props.contact}
       <BelowFold>
         <Divided gap={6}>
           {amenities.length > 0 && (

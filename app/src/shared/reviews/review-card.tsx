@@ -8,6 +8,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Stars } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { radius } from "../../ui/theme";
+import { BlockAuthor, useIsBlocked } from "./block-author";
 
 interface ReviewCardProps {
   review: Review;
@@ -23,6 +24,18 @@ const briefLines = 4;
 export function ReviewCard(props: ReviewCardProps) {
   const { review, brief, action, replyTitle = "Reply from the host" } = props;
   const name = review.guestName || "A past guest";
+  if (useIsBlocked(review.id)) {
+    return (
+      <Card flex={brief}>
+        <Row gap={3}>
+          <Text flex color="muted">
+            You have blocked the author of this review.
+          </Text>
+          {!brief && <BlockAuthor reviewId={review.id} />}
+        </Row>
+      </Card>
+    );
+  }
   return (
     <Card flex={brief}>
       <Row gap={3}>

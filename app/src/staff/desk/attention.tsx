@@ -6,7 +6,7 @@ import { useCases } from "../review-queue/use-cases";
 import type { DeskParams } from "../review-queue/use-cases";
 import { AttentionCard } from "./attention-card";
 import { BesideCase } from "./beside-case";
-import { CaseLink } from "./case-link";
+import { CaseLink, ThreadLink } from "./case-link";
 import { useAttention } from "./queries";
 
 interface View {
@@ -33,8 +33,18 @@ const disputes: View = {
     message: "A payment that a guest disputes with their bank shows here, with its deadline.",
   },
 };
+const problems: View = {
+  value: "problems",
+  label: "Problems",
+  kinds: ["problem"],
+  empty: {
+    title: "No open problems",
+    message: "What guests and owners report shows here, with its deadlines.",
+  },
+};
 const views: View[] = [
   all,
+  problems,
   disputes,
   {
     value: "payouts",
@@ -55,7 +65,10 @@ const views: View[] = [
     value: "reports",
     label: "Reports",
     kinds: ["report"],
-    empty: { title: "No open reports", message: "Reports of listings and reviews show here." },
+    empty: {
+      title: "No open reports",
+      message: "Reports of listings, reviews and conversations show here.",
+    },
   },
 ];
 
@@ -76,6 +89,9 @@ export function Attention({ tab, open, listing }: DeskParams) {
             item={item}
             selected={item.bookingId === open || item.propertyId === listing}
           >
+            {item.threadId ? (
+              <ThreadLink id={item.threadId} isProblem={item.kind === "problem"} />
+            ) : null}
             {item.bookingId !== null && <CaseLink label="Open the booking" open={item.bookingId} />}
             {item.propertyId !== null && (
               <CaseLink label="Open the listing" listing={item.propertyId} />
@@ -87,15 +103,18 @@ export function Attention({ tab, open, listing }: DeskParams) {
   );
 }
 
-/** The list is oldest first, so the count keeps a new dispute's deadline from hiding at its foot. */
+/** The list is oldest first, so the counts keep a new deadline from hiding at its foot. */
 function Views({ chosen }: { chosen: View }) {
   const cases = useCases();
-  const count = useAttention(disputes.kinds).data?.items.length;
+  const counts = new Map([
+    [disputes, useAttention(disputes.kinds).data?.items.length],
+    [problems, useAttention(problems.kinds).data?.items.length],
+  ]);
   return (
     <ChipChoice
       label="Show"
       options={views.map((view) =>
-        view === disputes && count ? { ...view, label: `${view.label} · ${count}` } : view,
+        counts.get(view) ? { ...view, label: `${view.label} · ${counts.get(view)}` } : view,
       )}
       value={chosen.value}
       onChange={(tab) => cases.showList({ tab })}

@@ -6,6 +6,8 @@ import { BalanceCard } from "../../shared/booking/balance-card";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
 import { BeforeAndAfter } from "../../shared/changes/change-summary";
+import { DepositCard } from "../../shared/deposit/deposit-card";
+import { ProblemCard } from "../../shared/problems/problem-card";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { describeDates, describeParty } from "../../shared/stay/describe-stay";
 import { AmountLines } from "../../ui/amount-lines";
@@ -19,7 +21,7 @@ import { Stars } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { ActionButtons } from "./action-buttons";
 import { AttentionCard } from "./attention-card";
-import { CaseLink } from "./case-link";
+import { CaseLink, ThreadLink } from "./case-link";
 import { Disputes } from "./disputes";
 import { LogEntry } from "./log-entry";
 import { StaffRefund } from "./staff-refund";
@@ -32,7 +34,7 @@ const changeWaits = {
 };
 
 export function BookingDetails({ booking }: { booking: BookingCase }) {
-  const { guest, owner, change, review, ledger, log, decisions } = booking;
+  const { guest, owner, change, review, ledger, log, decisions, problems = [] } = booking;
   const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
   return (
     <Stack gap={6}>
@@ -44,6 +46,15 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
         <Section title="To settle">
           {decisions.map((item) => (
             <AttentionCard key={item.id} item={item} />
+          ))}
+        </Section>
+      )}
+      {problems.length > 0 && (
+        <Section title="Problems">
+          {problems.map((problem) => (
+            <ProblemCard key={problem.id} problem={problem}>
+              {problem.threadId !== null && <ThreadLink isProblem id={problem.threadId} />}
+            </ProblemCard>
           ))}
         </Section>
       )}
@@ -65,6 +76,7 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
           note="If it isn't paid by then, the booking is cancelled under its policy."
         />
         <Transfers booking={booking} />
+        <DepositCard record={booking.deposit} />
       </Section>
       <Section title="Timeline">
         <Timeline {...booking} />

@@ -4,6 +4,7 @@ import { refundAsStaff } from "@amrai/core/contract/staff-actions";
 import { previewStaffRefund } from "@amrai/core/contract/staff-money";
 import { amount as amountField, reason } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
+import type { Bearer } from "@amrai/core/problems";
 import { object } from "@amrai/core/schema";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
@@ -118,11 +119,13 @@ function RefundSheet({ booking, isPossible, onClose }: RefundSheetProps) {
   );
 }
 
-function OwnersShare({ booking, amount }: { booking: BookingCase; amount: unknown }) {
+/** With a `bearer`, it is a part refund and the booking stands. */
+export function OwnersShare(props: { booking: BookingCase; amount: unknown; bearer?: Bearer }) {
+  const { booking, amount, bearer } = props;
   const isValid = typeof amount === "number" && amount <= booking.refundable;
   const { data, error } = useApiQuery(
     previewStaffRefund,
-    isValid ? { params: { id: booking.id }, query: { amount } } : null,
+    isValid ? { params: { id: booking.id }, query: { amount, bearer } } : null,
     { gcTime: 0 },
   );
   const unknown = error ? "Not known" : isValid ? "…" : "–";

@@ -45,6 +45,16 @@ export const readDraft = (name: string): unknown => useDrafts.getState()[name];
 export const writeDraft = (name: string, value: unknown): void =>
   useDrafts.setState({ [name]: value });
 
+const under = (start: string) => (drafts: Record<string, unknown>) =>
+  Object.entries(drafts).flatMap(([name, draft]) =>
+    draft && name.startsWith(start) ? [draft] : [],
+  );
+
+/** Every draft whose name has this start. */
+export const draftsUnder = (start: string): unknown[] => under(start)(useDrafts.getState());
+
+export const useDraftsUnder = (start: string): unknown[] => useDrafts(useShallow(under(start)));
+
 export function useHasDraft(): (name: string) => boolean {
   const names = useDrafts(
     useShallow((drafts) => Object.keys(drafts).filter((name) => drafts[name] !== undefined)),

@@ -48,7 +48,7 @@ export const threadsMigration = `
   create table attachments (
     id uuid primary key,
     uploader_id uuid not null references users,
-    message_id uuid references messages,
+    message_id uuid references messages on delete set null,
     booking_id uuid references bookings,
     position integer not null default 0,
     created_at timestamptz not null

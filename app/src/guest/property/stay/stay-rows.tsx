@@ -8,12 +8,12 @@ import { ListRow } from "../../../ui/list-row";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 
-/** What is chosen, as rows that lead to changing it. */
-export function StayRows(props: { property: Property; choice: StayChoice; onPress: () => void }) {
+/** What is chosen, as rows that lead to changing it if it can be changed. */
+export function StayRows(props: { property: Property; choice: StayChoice; onPress?: () => void }) {
   const { property, choice, onPress } = props;
   const request = requestOf(choice);
   const slot = slotOf(property, choice);
-  const trailing = (
+  const trailing = onPress && (
     <Text variant="label" color="primary" style={{ textDecorationLine: "underline" }}>
       Change
     </Text>

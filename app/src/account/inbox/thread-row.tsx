@@ -1,0 +1,106 @@
+import type { ThreadSummary } from "@amrai/core/contract/messages";
+import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
+import { statusNames } from "@amrai/core/lifecycle";
+import { threadEventNames } from "@amrai/core/messages";
+import { formatTime } from "@amrai/core/wording";
+import Headset from "lucide-react-native/icons/headset";
+import { StyleSheet, View } from "react-native";
+import { useNav } from "../../navigation/use-nav";
+import { bookingInView, subjectOf, titleOf } from "../../shared/messages/wording";
+import { describeDates } from "../../shared/stay/describe-stay";
+import { Avatar } from "../../ui/avatar";
+import { formatDay } from "../../ui/dates";
+import { IconBadge } from "../../ui/icon";
+import { Photo } from "../../ui/photo";
+import { CountBadge } from "../../ui/pill";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
+import { radius, space, useColors } from "../../ui/theme";
+import { Touchable } from "../../ui/touchable";
+
+const pictureSize = 60;
+
+export function ThreadRow({ thread, today }: { thread: ThreadSummary; today: IsoDate }) {
+  const nav = useNav();
+  const colors = useColors();
+  const { id, property, unread, last } = thread;
+  const [title, subject, preview] = [titleOf(thread), subjectOf(thread), previewOf(last)];
+  const when = describeWhen(new Date(last.createdAt), today);
+  return (
+    <Touchable
+      aria-label={[unread > 0 && `${unread} unread`, title, subject, preview, when]
+        .filter(Boolean)
+        .join(", ")}
+      onPress={() => nav.go("Thread", { id })}
+      style={styles.row}
+    >
+      {property ? (
+        <View>
+          <Photo photo={property.cover} size="thumb" style={styles.photo} />
+          <View style={[styles.face, { borderColor: colors.background }]}>
+            <Avatar name={thread.withName} size={28} />
+          </View>
+        </View>
+      ) : (
+        <IconBadge icon={Headset} size={pictureSize} />
+      )}
+      <Stack flex>
+        <Row gap={2}>
+          <Text flex weight={unread > 0 ? "bold" : "medium"} numberOfLines={1}>
+            {property ? `${title} · ${property.name}` : title}
+          </Text>
+          <Text variant="caption" color={unread > 0 ? "accent" : "muted"} style={styles.when}>
+            {when}
+          </Text>
+        </Row>
+        <Row gap={2}>
+          <Text
+            flex
+            variant="label"
+            weight={unread > 0 ? "medium" : "regular"}
+            color={unread > 0 ? "text" : "muted"}
+            numberOfLines={1}
+          >
+            {preview}
+          </Text>
+          <CountBadge count={unread} />
+        </Row>
+        <Text variant="small" color="muted" numberOfLines={1}>
+          {standingOf(thread)}
+        </Text>
+      </Stack>
+    </Touchable>
+  );
+}
+
+function previewOf({ mine, text, event, isOffer }: ThreadSummary["last"]) {
+  if (event) return threadEventNames[event];
+  if (isOffer) return mine ? "You sent an offer" : "Sent an offer";
+  if (!text) return mine ? "You sent a photo" : "Sent a photo";
+  const line = text.replace(/\s+/g, " ");
+  return mine ? `You: ${line}` : line;
+}
+
+function standingOf(thread: ThreadSummary) {
+  const { problem, stay } = thread;
+  if (problem) return `${problem.closedAt ? "Closed" : "Open"} · ${subjectOf(thread)}`;
+  const booking = bookingInView(thread);
+  if (booking) return `${statusNames[booking.status]} · ${describeDates(booking)}`;
+  return stay?.checkIn
+    ? `Enquiry · ${describeDates({ ...stay, checkIn: stay.checkIn })}`
+    : "Enquiry";
+}
+
+function describeWhen(at: Date, today: IsoDate) {
+  const day = dateInIndia(at);
+  if (day === today) return formatTime(timeInIndia(at));
+  return day === addDays(today, -1) ? "Yesterday" : formatDay(day);
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space(4.5), paddingVertical: space(2) },
+  photo: { width: pictureSize, height: pictureSize, borderRadius: radius.medium },
+  face: { position: "absolute", right: -8, bottom: -8, borderWidth: 2, borderRadius: radius.round },
+  when: { flexShrink: 0 },
+});

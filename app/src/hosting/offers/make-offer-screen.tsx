@@ -1,0 +1,114 @@
+import { getOfferQuote, makeOffer } from "@amrai/core/contract/offers";
+import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
+import type { Availability, Property } from "@amrai/core/contract/property-page";
+import { offerHours } from "@amrai/core/own-price";
+import { useState } from "react";
+import { messageOf } from "../../api/api-error";
+import { useApiMutation, useApiQuery } from "../../api/queries";
+import type { ScreenParams } from "../../navigation/params";
+import { useNav } from "../../navigation/use-nav";
+import { addOnsFor, ChangePickers } from "../../shared/changes/change-pickers";
+import type { WantedStay } from "../../shared/changes/change-pickers";
+import { OwnPriceField } from "../../shared/offers/own-price-field";
+import { readChoice, requestOf } from "../../shared/stay/stay-choice";
+import { AmountLine, AmountLines } from "../../ui/amount-lines";
+import { Button } from "../../ui/button";
+import { Card } from "../../ui/card";
+import { Notice } from "../../ui/notice";
+import { QueryScreen } from "../../ui/query-screen";
+import { Screen } from "../../ui/screen";
+import { Text } from "../../ui/text";
+
+type Params = ScreenParams["MakeOffer"];
+
+const title = "Make an offer";
+
+export function MakeOfferScreen(params: Params) {
+  const input = { params: { id: params.id } };
+  const [listing, calendar] = [
+    useApiQuery(getProperty, input),
+    useApiQuery(getAvailability, input),
+  ];
+  return (
+    <QueryScreen title={title} query={listing}>
+      {(property) => (
+        <QueryScreen title={title} query={calendar}>
+          {(availability) => <OfferForm {...{ property, availability, params }} />}
+        </QueryScreen>
+      )}
+    </QueryScreen>
+  );
+}
+
+function OfferForm(props: { property: Property; availability: Availability; params: Params }) {
+  const { property, availability, params } = props;
+  const { id, threadId } = params;
+  const nav = useNav();
+  const [price, setPrice] = useState<number>();
+  const options = { terms: { ...property, stayRules: null }, availability, canOnlyAdd: false };
+  const dates = readChoice(property, params);
+  const addOnIds = addOnsFor(options, dates)
+    .map((addOn) => addOn.id)
+    .filter((each) => params.addOns?.includes(each));
+  const onChange = ({ addOnIds: chosen = addOnIds, ...rest }: Partial<WantedStay>) =>
+    nav.setParams({ ...rest, addOns: chosen.join() || undefined });
+
+  const stay = requestOf(dates);
+  const asked = useApiQuery(
+    getOfferQuote,
+    stay ? { params: { id }, query: { ...stay, addOnIds, price } } : null,
+    { keepPrevious: stay !== undefined, gcTime: 0 },
+  );
+  const quote = asked.error ? undefined : asked.data;
+  const making = useApiMutation(makeOffer, {
+    onSuccess: () =>
+      threadId ? nav.backTo("Thread", { id: threadId }) : nav.backTo("Offers", { id }),
+  });
+  const footer = (
+    <>
+      {asked.error && !asked.error.fields.price && (
+        <Notice tone="danger" message={messageOf(asked.error)} />
+      )}
+      <Button
+        label={threadId ? "Send the offer" : "Make the link"}
+        disabled={!quote}
+        busy={making.isPending || asked.isPlaceholderData}
+        onPress={() =>
+          stay &&
+          quote &&
+          making.mutate({
+            params: { id },
+            body: { ...stay, addOnIds, price: quote.price, threadId },
+          })
+        }
+      />
+      <Text variant="caption" weight="regular" color="muted" align="center">
+        {`It lasts ${offerHours} hours and holds no dates. Once paid, it is confirmed.`}
+      </Text>
+    </>
+  );
+  return (
+    <Screen title={title} subtitle={property.name} footer={footer}>
+      <ChangePickers options={options} choice={{ ...dates, addOnIds }} onChange={onChange} />
+      <OwnPriceField
+        listedPrice={quote?.listedPrice}
+        error={asked.error?.fields.price}
+        onChange={setPrice}
+      />
+      {quote && (
+        <Card aria-live="polite">
+          <AmountLines
+            lines={[
+              { label: "Your price", amount: quote.price },
+              { label: "Service fee", amount: quote.serviceFee },
+            ]}
+            total={{ label: "The guest pays", amount: quote.total }}
+          />
+          {quote.ownerPayout !== undefined && (
+            <AmountLine strong color="primary" label="You earn" amount={quote.ownerPayout} />
+          )}
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { listOpenOffers } from "@amrai/core/contract/offers";
+import type { Offer } from "@amrai/core/contract/offers";
+import { formatRupees } from "@amrai/core/money";
+import Link from "lucide-react-native/icons/link";
+import MessageCircle from "lucide-react-native/icons/message-circle";
+import { useApiQuery } from "../../api/queries";
+import { useNav } from "../../navigation/use-nav";
+import { OfferCard } from "../../shared/offers/offer-card";
+import { describeDates } from "../../shared/stay/describe-stay";
+import { Button } from "../../ui/button";
+import { EmptyState } from "../../ui/empty-state";
+import { QueryView } from "../../ui/query-view";
+import { Screen } from "../../ui/screen";
+import { copyText, shareOnWhatsApp, webAddress } from "../../ui/share";
+
+export function OffersScreen({ id }: { id: string }) {
+  const nav = useNav();
+  const query = useApiQuery(listOpenOffers, { params: { id } });
+  const variant = query.data?.items.length ? "secondary" : "primary";
+  return (
+    <Screen
+      title="Open offers"
+      width="narrow"
+      onRefresh={query.refetch}
+      footer={
+        <Button
+          variant={variant}
+          label="Make an offer"
+          onPress={() => nav.go("MakeOffer", { id })}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              drawing="money"
+              title="Agreed a price on WhatsApp?"
+              message="Make an offer at your own price and send its link. The guest pays, and it is booked."
+            />
+          ) : (
+            items.map(({ guestName, ...offer }) => (
+              <OfferCard
+                key={offer.id}
+                offer={offer}
+                reader="owner"
+                title={guestName ? `For ${guestName}` : "By link"}
+              >
+                {guestName === null && <Sharing offer={offer} />}
+              </OfferCard>
+            ))
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function Sharing({ offer }: { offer: Offer }) {
+  const path = `/offers/${offer.token}`;
+  const message = `Here is my offer for ${describeDates(offer)}: ${formatRupees(offer.total)} in all. You can book it here.`;
+  return (
+    <>
+      <Button
+        icon={MessageCircle}
+        label="Send on WhatsApp"
+        onPress={() => shareOnWhatsApp({ message, path })}
+      />
+      <Button
+        small
+        variant="secondary"
+        icon={Link}
+        label="Copy the link"
+        onPress={() => copyText(webAddress(path), "Link copied")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { uploadAttachment } from "@amrai/core/contract/attachments";
+import type { Attachment } from "@amrai/core/contract/attachments";
+import { messageLimits } from "@amrai/core/messages";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { messageOf } from "../../api/api-error";
+import { upload } from "../../api/upload";
+import { discardFile } from "../../device/picked-files";
+import type { PickedFile } from "../../device/services";
+import { Button } from "../../ui/button";
+import { Notice } from "../../ui/notice";
+import { PickPhotos } from "../../ui/pick-photos";
+import { ProgressBar } from "../../ui/progress-bar";
+import { Stack } from "../../ui/stack";
+import { Attachments } from "./attachments";
+
+type NewPhotos = ReturnType<typeof useNewPhotos>;
+
+/** Photos are uploaded as they are picked, so that what they go with is one small request. */
+export function useNewPhotos() {
+  const [uploaded, setUploaded] = useState<Attachment[]>([]);
+  const [unsent, setUnsent] = useState<PickedFile[]>([]);
+  const [progress, setProgress] = useState(0);
+  const room = messageLimits.photos - uploaded.length;
+  const sending = useMutation({
+    async mutationFn(picked: PickedFile[]) {
+      const files = picked.slice(0, room);
+      for (const [index, file] of files.entries()) {
+        setUnsent(files.slice(index));
+        const onProgress = (sent: number) => setProgress((index + sent) / files.length);
+        const photo = await upload(uploadAttachment, { file, onProgress });
+        setUploaded((before) => [...before, photo]);
+        discardFile(file);
+      }
+    },
+  });
+  return {
+    uploaded,
+    ids: uploaded.map(({ id }) => id),
+    room,
+    progress,
+    isUploading: sending.isPending,
+    error: sending.error,
+    add: (files: PickedFile[]) => sending.mutate(files),
+    retry: () => sending.mutate(unsent),
+    remove: (photo: Attachment) => setUploaded((before) => before.filter((it) => it !== photo)),
+    clear() {
+      setUploaded([]);
+      sending.reset();
+    },
+  };
+}
+
+export function PhotoField({ photos }: { photos: NewPhotos }) {
+  return (
+    <Stack gap={3}>
+      <PickedPhotos photos={photos} />
+      {photos.room > 0 && !photos.isUploading && <AddPhotos photos={photos} />}
+    </Stack>
+  );
+}
+
+export function AddPhotos({ photos, onPicked }: { photos: NewPhotos; onPicked?: () => void }) {
+  return (
+    <PickPhotos
+      label="Add photos"
+      limit={photos.room}
+      purpose="send a photo"
+      onPicked={(files) => {
+        photos.add(files);
+        onPicked?.();
+      }}
+    />
+  );
+}
+
+export function PickedPhotos({ photos }: { photos: NewPhotos }) {
+  return (
+    <>
+      <Attachments photos={photos.uploaded} onRemove={photos.remove} />
+      {photos.isUploading && <ProgressBar label="Uploading photos" value={photos.progress} />}
+      {photos.error && (
+        <Notice tone="danger" title="A photo wasn't uploaded" message={messageOf(photos.error)}>
+          <Button small variant="link" label="Try again" onPress={photos.retry} />
+        </Notice>
+      )}
+    </>
+  );
+}

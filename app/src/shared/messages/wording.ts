@@ -1,0 +1,23 @@
+import type { AskedStay, ThreadSummary } from "@amrai/core/contract/messages";
+import { problemTopicNames } from "@amrai/core/problems";
+import { describeDates, describeParty } from "../stay/describe-stay";
+
+type Named = Pick<ThreadSummary, "side" | "withName" | "property" | "problem">;
+
+export const whyGuarded =
+  "Until a booking is confirmed, we hide phone numbers, emails, UPI IDs and links, and photos are off. We can protect and refund only what is paid through Amrai.";
+
+export const titleOf = ({ side, problem, withName }: Named): string =>
+  problem && side !== "staff" ? "Amrai support" : withName;
+
+export const subjectOf = ({ property, problem }: Named): string | undefined =>
+  problem ? `${problem.number} · ${problemTopicNames[problem.topic]}` : property?.name;
+
+export const describeAsked = ({ checkIn, ...stay }: AskedStay): string =>
+  [checkIn && describeDates({ checkIn, ...stay }), describeParty(stay)].filter(Boolean).join(" · ");
+
+/** A booking that is over gives way to a question about later dates. */
+export function bookingInView({ booking, stay }: Pick<ThreadSummary, "booking" | "stay">) {
+  if (!booking || booking.status === "confirmed" || booking.status === "requested") return booking;
+  return (stay?.checkIn ?? "") > booking.checkIn ? null : booking;
+}

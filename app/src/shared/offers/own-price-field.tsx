@@ -1,0 +1,45 @@
+import { formatRupees, parseRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
+import { useState } from "react";
+import { Input } from "../../ui/forms/input";
+
+interface OwnPriceFieldProps {
+  /** Unknown while a quote loads, or is refused. */
+  listedPrice: Paise | undefined;
+  /** Why the server refuses the price. */
+  error: string | undefined;
+  /** Gives nothing for an empty field, and for unclear text 0, which no quote takes. */
+  onChange: (price: Paise | undefined) => void;
+}
+
+/** An owner's price for a whole stay, in an offer or a change. */
+export function OwnPriceField({ listedPrice, error, onChange }: OwnPriceFieldProps) {
+  const [text, setText] = useState("");
+  const [isTyping, setTyping] = useState(false);
+  const isUnclear = text.trim() !== "" && !parseRupees(text);
+  const problem = isUnclear ? "Enter an amount, like 8,000." : error;
+  const listed = listedPrice && formatRupees(listedPrice);
+  return (
+    <Input
+      label="Your price for the whole stay"
+      prefix="₹"
+      inputMode="decimal"
+      placeholder={listed ? listed.replace(/^₹|\.00$/g, "") : undefined}
+      // Every price is too low until its last digits are typed, and that is no error yet.
+      error={isTyping ? undefined : problem}
+      hint={
+        problem ??
+        (listed
+          ? `With cleaning and add-ons, before our service fee. Your usual prices come to ${listed}.`
+          : "With cleaning and add-ons, before our service fee.")
+      }
+      value={text}
+      onFocus={() => setTyping(true)}
+      onBlur={() => setTyping(false)}
+      onChangeText={(typed) => {
+        setText(typed);
+        onChange(typed.trim() ? (parseRupees(typed) ?? 0) : undefined);
+      }}
+    />
+  );
+}
