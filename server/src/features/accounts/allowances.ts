@@ -1,5 +1,6 @@
 import type { Deps } from "../../platform/deps";
 import { countAgainstLimit } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
 
 /** How often in a day a code may be sent to one email or phone, or be tried for it. */
 export interface Allowance {
@@ -14,9 +15,14 @@ export interface Allowance {
 /** Whoever says that an address is theirs: a device, a network or an account. */
 export interface Claimant {
   id: string;
+  /** Where anyone could make up more ids, the network that they would all come from. */
+  network?: string;
   /** They have proved the address before. */
   isFamiliar: boolean;
 }
+
+/** A network's allowance, in claimants' allowances. What is over one is left for the neighbours. */
+const networkShare = 1.25;
 
 /**
  * One count for an address would let a stranger use it up, and a count for each claimant alone
@@ -29,8 +35,22 @@ export async function countAgainstAllowance(
   address: string,
   claimant: Claimant,
 ) {
-  const count = (most: number, whose: string) =>
-    countAgainstLimit(deps, { name, most, minutes: 24 * 60, message }, `${address}:${whose}`);
-  const use = (await count(each, claimant.id)) === 1 ? "first" : "later";
-  if (!claimant.isFamiliar) await count(strangers[use], `strangers:${use}`);
+  const daily = (most: number) => ({ name, most, minutes: 24 * 60, message });
+  const used = await countClaimant(deps, daily(each), address, claimant);
+  if (claimant.isFamiliar) return;
+  const use = used === 1 ? "first" : "later";
+  await countAgainstLimit(deps, daily(strangers[use]), `${address}:strangers:${use}`);
+}
+
+/** Counts one use by a claimant, and gives the uses so far of their network, or else their own. */
+export async function countClaimant(
+  deps: Deps,
+  limit: RateLimit,
+  address: string,
+  { id, network }: Claimant,
+) {
+  const used = await countAgainstLimit(deps, limit, `${address}:${id}`);
+  if (!network) return used;
+  const most = Math.ceil(limit.most * networkShare);
+  return countAgainstLimit(deps, { ...limit, most }, `${address}:everyone:${network}`);
 }

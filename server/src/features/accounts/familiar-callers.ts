@@ -16,17 +16,16 @@ const deviceDays = 400;
 export const idOf = ({ client, deviceKey }: Caller) =>
   deviceKey ? `device:${deviceKey}` : `network:${client}`;
 
-/** Anyone can make up device keys, so one counts only once it has signed in to this email or mobile. */
+/** Anyone can make up device keys, so one stands apart from its network only once it has signed in here. */
 export async function claimantOf(deps: Deps, address: string, caller: Caller): Promise<Claimant> {
-  for (const { key, id } of marksOf(deps, address, caller)) {
-    const known = deps.db.selectFrom("familiarCallers").select("key").where("key", "=", key);
-    if (await known.executeTakeFirst()) return { id, isFamiliar: true };
+  const id = idOf(caller);
+  for (const mark of marksOf(deps, address, caller)) {
+    const known = deps.db.selectFrom("familiarCallers").select("key").where("key", "=", mark.key);
+    if (await known.executeTakeFirst()) return { id, network: mark.network, isFamiliar: true };
   }
   // One IPv6 subscriber can hold a /48, which is 65,536 clients.
-  return {
-    id: idOf({ client: caller.client.replace(/^((?:\w+:){3})\w+$/, "$1") }),
-    isFamiliar: false,
-  };
+  const network = caller.client.replace(/^((?:\w+:){3})\w+$/, "$1");
+  return { id: idOf({ ...caller, client: network }), network, isFamiliar: false };
 }
 
 export async function rememberCaller(
@@ -56,7 +55,12 @@ export const forgetOldCallers = ({ db, clock }: Deps) =>
   db.deleteFrom("familiarCallers").where("expiresAt", "<=", clock.now()).execute();
 
 function marksOf({ vault }: Deps, address: string, caller: Caller) {
-  const network = { id: idOf({ client: caller.client }), days: networkDays };
-  const marks = caller.deviceKey ? [{ id: idOf(caller), days: deviceDays }, network] : [network];
+  const network = {
+    id: idOf({ client: caller.client }),
+    network: caller.client,
+    days: networkDays,
+  };
+  const device = { id: idOf(caller), network: undefined, days: deviceDays };
+  const marks = caller.deviceKey ? [device, network] : [network];
   return marks.map((mark) => ({ ...mark, key: vault.fingerprint(`caller:${address}:${mark.id}`) }));
 }

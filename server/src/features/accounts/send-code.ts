@@ -3,7 +3,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, tooMany } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
-import { countAgainstAllowance } from "./allowances";
+import { countAgainstAllowance, countClaimant } from "./allowances";
 import type { Allowance, Claimant } from "./allowances";
 import { composeMail } from "./compose-mail";
 import { issueCode } from "./one-time-codes";
@@ -136,6 +136,6 @@ export async function textCode(deps: Deps, request: CodeRequest<keyof typeof tem
 async function countRequest(deps: Deps, limits: Limits, request: CodeRequest<unknown>) {
   const { claim, to, claimant, client } = request;
   for (const limit of limits.perClient) await countAgainstLimit(deps, limit, client);
-  await countAgainstLimit(deps, limits.perClaimant, `${claim.purpose}:${to}:${claimant.id}`);
+  await countClaimant(deps, limits.perClaimant, `${claim.purpose}:${to}`, claimant);
   await countAgainstAllowance(deps, limits.aDay, `${claim.purpose}:${to}`, claimant);
 }
