@@ -1,11 +1,13 @@
 import { once } from "node:events";
 import { connect } from "node:net";
-import { reportPayment } from "@amrai/core/contract/bookings";
+import { createCharge, reportPayment } from "@amrai/core/contract/bookings";
+import { changeRoutes } from "@amrai/core/contract/changes";
 import { checkLiveness } from "@amrai/core/contract/health";
 import { getPhoto } from "@amrai/core/contract/media";
 import { addressOf } from "@amrai/core/contract/route";
 import type { Route } from "@amrai/core/contract/route";
 import { searchProperties } from "@amrai/core/contract/search";
+import { createShareCharge, reportSharePayment } from "@amrai/core/contract/trip-pages";
 import { receivePaymentEvent } from "@amrai/core/contract/webhooks";
 import { whenItsTurn } from "@amrai/server/features/search/search-queue";
 import { connectionBacklog } from "@amrai/server/platform/http/arrivals";
@@ -18,7 +20,7 @@ const times = <T>(count: number, make: (n: number) => T) =>
   Array.from({ length: count }, (_, n) => make(n));
 
 describe("one address's allowance", () => {
-  const params = { id: "00000000-0000-4000-8000-000000000000", size: "card" };
+  const params = { id: "00000000-0000-4000-8000-000000000000", size: "card", token: "any" };
   async function refusalsOf(route: Route, count: number, remoteAddress: string) {
     // A search for no results is counted and then refused, so none of them waits in the queue.
     const url = addressOf(route, { params, query: { limit: 0 } });
@@ -43,7 +45,16 @@ describe("one address's allowance", () => {
     stopClocks();
     expect(await refusalsOf(getPhoto, 50, "203.0.113.3")).toBe(0);
     expect(await refusalsOf(checkLiveness, 3001, "203.0.113.3")).toBe(1);
-    for (const route of [getPhoto, reportPayment, receivePaymentEvent]) {
+    const { propose, accept } = changeRoutes.guest;
+    const payments = [
+      reportPayment,
+      createCharge,
+      propose,
+      accept,
+      createShareCharge,
+      reportSharePayment,
+    ];
+    for (const route of [getPhoto, ...payments, receivePaymentEvent]) {
       expect(await refusalsOf(route, 1, "203.0.113.3"), route.path).toBe(0);
     }
   });

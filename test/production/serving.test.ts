@@ -9,6 +9,7 @@ import { searchProperties } from "@amrai/core/contract/search";
 import { receivePaymentEvent } from "@amrai/core/contract/webhooks";
 import { createServer, type Server } from "@amrai/server/create-server";
 import { clientOf } from "@amrai/server/platform/http/client-address";
+import { trafficOn } from "@amrai/server/platform/http/traffic";
 import { readSettings } from "@amrai/server/platform/settings";
 import { shedLoad } from "@amrai/server/production/shed-load";
 import { serveWebApp } from "@amrai/server/web/serve-web-app";
@@ -142,7 +143,7 @@ it.each([
 it("sheds searches first and then the rest, but never a payment, a webhook or a liveness check", async () => {
   const load = { queries: 0, eventLoopDelay: 0 };
   const routes = [searchProperties, getMe, reportPayment, receivePaymentEvent, checkLiveness].map(
-    ({ method, path }) => ({ method, url: path }),
+    (route) => ({ method: route.method, url: route.path, config: { traffic: trafficOn(route) } }),
   );
   const http = fastify();
   for (const route of routes) http.route({ ...route, handler: async () => "done" });

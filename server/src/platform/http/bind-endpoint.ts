@@ -8,6 +8,7 @@ import { statusOf } from "./endpoint";
 import type { Download, Endpoint, Viewer } from "./endpoint";
 import { replySchema } from "./json-schema";
 import { callReader } from "./read-call";
+import { trafficOn } from "./traffic";
 
 declare module "fastify" {
   interface FastifyRequest {
@@ -25,11 +26,13 @@ export function bindEndpoint(
 ) {
   const status = statusOf(route);
   const readCall = callReader(route);
+  const replyShape = route.reply && replySchema(route.reply);
   http.route({
     method: route.method,
     url: route.path,
     bodyLimit: route.rawBody?.maxBytes,
-    schema: route.reply && { response: { [status]: replySchema(route.reply) } },
+    schema: replyShape && { response: { [status]: replyShape } },
+    config: { traffic: trafficOn(route, replyShape) },
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: needsAccount(route.access) ? admit(route.access, authenticate) : [],
     async handler(request, reply) {

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import * as bookings from "@amrai/core/contract/bookings";
+import { paymentProof } from "@amrai/core/contract/bookings";
 import { getPhoto } from "@amrai/core/contract/media";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
 import type { Route } from "@amrai/core/contract/route";
@@ -10,27 +10,39 @@ import { RateLimiterMemory } from "rate-limiter-flexible";
 import type { RateLimiterRes } from "rate-limiter-flexible";
 import { tooMany } from "../errors";
 import { clientOf } from "./client-address";
+import type { JsonSchema } from "./json-schema";
 
 /** Each kind has its own allowance, so that a flood of one can't use up another's. */
 export type Traffic = "webhooks" | "payments" | "search" | "photos" | "other";
 
-const { createBooking, getBooking, reportPayment, releaseHold } = bookings;
-const kinds = new Map([
-  ...named("webhooks", receivePaymentEvent, receivePayoutEvent),
-  ...named(
-    "payments",
-    getPaymentAvailability,
-    createBooking,
-    getBooking,
-    reportPayment,
-    releaseHold,
-  ),
-  ...named("search", searchProperties, findNearestDates),
-  ...named("photos", getPhoto),
+declare module "fastify" {
+  interface FastifyContextConfig {
+    traffic?: Traffic;
+  }
+}
+
+const listed = new Map<string, Traffic>([
+  [receivePaymentEvent.path, "webhooks"],
+  [receivePayoutEvent.path, "webhooks"],
+  [getPaymentAvailability.path, "payments"],
+  [searchProperties.path, "search"],
+  [findNearestDates.path, "search"],
+  [getPhoto.path, "photos"],
 ]);
 
-export const trafficOf = ({ method, routeOptions }: FastifyRequest): Traffic =>
-  kinds.get(`${method === "HEAD" ? "GET" : method} ${routeOptions.url ?? ""}`) ?? "other";
+/**
+ * A payment's routes are known by their contracts, so a new one can't be left off a list: each
+ * gives a payer an order, or takes the payment sheet's signature.
+ */
+export function trafficOn(route: Route, reply?: JsonSchema): Traffic {
+  const isPayment = reply?.properties?.orderId !== undefined || route.body === paymentProof;
+  return (
+    listed.get(route.path) ?? (isPayment && route.access !== "reviewer" ? "payments" : "other")
+  );
+}
+
+export const trafficOf = ({ routeOptions }: FastifyRequest): Traffic =>
+  routeOptions.config.traffic ?? "other";
 
 export const carriesMoney = (traffic: Traffic) => traffic === "webhooks" || traffic === "payments";
 
@@ -57,8 +69,4 @@ export function createAllowances(scale: number) {
       throw tooMany("Too many requests. Wait a minute and try again.");
     });
   };
-}
-
-function named(traffic: Traffic, ...routes: Route[]) {
-  return routes.map(({ method, path }) => [`${method} ${path}`, traffic] as [string, Traffic]);
 }
