@@ -1,10 +1,11 @@
 import * as api from "@amrai/core/contract/bookings";
+import { changeRoutes } from "@amrai/core/contract/changes";
 import { getHostBooking } from "@amrai/core/contract/earnings";
 import { editListing } from "@amrai/core/contract/listings";
-import { after, hourMs, minuteMs } from "@amrai/core/dates";
+import { addDays, after, hourMs, minuteMs } from "@amrai/core/dates";
 import { describe, expect, it } from "vitest";
 import * as stays from "../../../../test/support/bookings";
-import { openBalance, payBalance } from "../../../../test/support/changes";
+import { acceptChange, openBalance, payBalance, propose } from "../../../../test/support/changes";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances, noticesOf } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
@@ -186,6 +187,17 @@ describe("a balance paid at the deadline", () => {
     await market.razorpay.finishPayment(paymentId, {});
     await market.settle();
     expect(await now(booking)).toMatchObject(outcome);
+  });
+
+  it("is found before the booking is cancelled, though no webhook told of a late bank", async () => {
+    const booking = await advance();
+    await minutesBeforeDue(booking, 180);
+    const { orderId } = await openBalance(scene.guest, booking);
+    const { paymentId } = await market.razorpay.pay(orderId, { outcome: "failed" });
+    await minutesBeforeDue(booking, 1);
+    await market.razorpay.finishPayment(paymentId, { webhook: false });
+    await market.advance(35);
+    expect(await now(booking)).toMatchObject({ status: "confirmed", due: 0 });
   });
 
   it("has an hour more once payments are back, and the guest is told", async () => {

@@ -20,6 +20,7 @@ import type { BookingCall } from "./booking-rows";
 import { cancelAsGuest, previewRefund } from "./cancel-booking";
 import { changeEndpoints } from "./changes/routes";
 import { chargeBalance } from "./charge-balance";
+import { askAboutFailedPayments } from "./failed-payments";
 import { confirmPayment, releaseIfUnpaid } from "./follow-order";
 import { holdStay } from "./hold-stay";
 import { tripsOf } from "./list-trips";
@@ -73,6 +74,7 @@ export const bookings: Feature = {
   ],
   urgentSweeps: { pollPayments, settleProvenCharges },
   sweeps: {
+    askAboutFailedPayments,
     lapseHolds,
     lapseRequests,
     lapseChanges,

@@ -60,12 +60,9 @@ export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
     const isUnpaid = order && !order.isUnderWay;
     await withBooking(deps, key, async (tx, booking, now) => {
       const change = charge.changeId && (await lapseChangeIfDue(tx, booking, now));
-      if (
-        isUnpaid &&
-        change &&
-        change.id === charge.changeId &&
-        change.status === "awaiting_payment"
-      ) {
+      // Proof of a payment can have come since Razorpay answered.
+      const awaitsPayment = change && change.status === "awaiting_payment" && !change.isBeingPaid;
+      if (isUnpaid && awaitsPayment && change.id === charge.changeId) {
         await endChange(tx, booking, change, { status: "withdrawn" }, now);
       } else if (isUnpaid && canPay(booking, now)) {
         await makeMove(tx, booking, "release", { now, reason: "The payment was not completed." });

@@ -7,11 +7,12 @@ import { GatewaySetupFault, GatewayUnavailable } from "../../ports/gateway";
 import type { TimeSpan } from "../../ports/gateway";
 import type { GatewayPayment } from "../../ports/payments";
 import { noteAttempts } from "../payments/charges";
+import { noteProof } from "./proof-of-payment";
 import { hasMoney, settlePayment } from "./settle-payment";
 
 /**
  * Razorpay lists a payment by when it began, so each is read again for longer than a hold and its
- * revival last. One that turns into money later is left to its webhook and to reconciliation.
+ * revival last. One that turns into money later is left to `askAboutFailedPayments`.
  */
 const rereadMinutes = 60;
 /** Most payments have ended by then. */
@@ -21,10 +22,7 @@ const batchSize = 100;
 /** Razorpay has been asked about every payment begun before then, whether or not it answered. */
 export const askedUpTo = sql<Date | null>`(select asked_at from payment_poll where resume_at is null)`;
 
-/** Only a run that Razorpay answers brings `read_from` up to date. */
-export const paymentsAreDown = sql<boolean>`exists (
-  select from payment_poll
-  where resume_at is null and read_from <> asked_at - interval '1 minute' * ${sql.lit(rereadMinutes)})`;
+export const paymentsAreDown = sql<boolean>`exists (select from payment_poll where not answered)`;
 
 /** Finds the payments that no app and no webhook reported, at one call for a hundred of them. */
 export async function pollPayments(deps: Deps) {
@@ -45,12 +43,13 @@ export async function pollPayments(deps: Deps) {
       resumeAt ? { resumeAt } : { readFrom: after(askedAt, -rereadMinutes * minuteMs) },
     (error: unknown) => {
       if (!(error instanceof GatewayUnavailable)) throw error;
-      return { setupFault: error instanceof GatewaySetupFault ? error.message : null };
+      const setupFault = error instanceof GatewaySetupFault ? error.message : null;
+      return { answered: false, setupFault };
     },
   );
   if (!("readFrom" in outcome)) budget?.leaveWork();
 
-  const poll = { askedAt, readFrom: last.readFrom, resumeAt: null, setupFault: null, ...outcome };
+  const poll = { ...last, askedAt, answered: true, resumeAt: null, setupFault: null, ...outcome };
   await db
     .insertInto("paymentPoll")
     .values(poll)
@@ -111,8 +110,11 @@ async function takeIn(deps: Deps, newestFirst: GatewayPayment[]) {
 
   let unanswered: GatewayUnavailable | undefined;
   await sweepEach(deps, unsettled.toReversed(), async (payment) => {
-    // Each capture could take a whole timeout, while a captured payment needs no call.
-    if (unanswered && payment.status === "authorized") return;
+    if (payment.status === "authorized") {
+      await noteProof(deps, payment.orderId);
+      // Each capture could take a whole timeout, while a captured payment needs no call.
+      if (unanswered) return;
+    }
     await settlePayment(deps, payment).catch((error: unknown) => {
       if (!(error instanceof GatewayUnavailable)) throw error;
       unanswered = error;

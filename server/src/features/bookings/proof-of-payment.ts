@@ -15,9 +15,9 @@ import { lapseIfDue } from "./end-hold";
 import { settleOrder } from "./settle-payment";
 
 /**
- * Takes in proof that an order was paid: a valid signature from the payment sheet, or a signed
- * event. If it comes in time, the hold, balance or change has no deadline from then on, so the guest
- * keeps the nights however long our worker or Razorpay takes to settle the payment.
+ * Takes in proof that an order was paid: a valid signature from the payment sheet, a signed event,
+ * or Razorpay's own list. If it comes in time, the hold, balance or change has no deadline from then
+ * on, so the guest keeps the nights however long our worker or Razorpay takes to settle the payment.
  */
 export async function noteProof(deps: Deps, orderId: string | null) {
   const charge = await chargeOfOrder(deps.db, orderId);
@@ -65,7 +65,8 @@ export async function settleProvenCharges(deps: Deps) {
     await withBooking(deps, { id: bookingId }, async (tx, booking, now) => {
       await updateCharge(tx, id, { provenAt: null });
       const change = await lapseChangeIfDue(tx, booking, now);
-      if (change) await holdUntil(tx, bookingId, change.expiresAt);
+      // An open change may have a proven payment of its own, which is still to be settled.
+      if (change && !change.isBeingPaid) await holdUntil(tx, bookingId, change.expiresAt);
       if (booking.status !== "pending_payment") return;
       await updateBooking(tx, bookingId, { expiresAt: dueAt });
       await holdUntil(tx, bookingId, dueAt);

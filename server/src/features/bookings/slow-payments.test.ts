@@ -1,12 +1,22 @@
 import * as api from "@amrai/core/contract/bookings";
-import { after, minuteMs } from "@amrai/core/dates";
-import { afterEach, describe, expect, it } from "vitest";
-import { hold, longWeekend, nightsFrom, reread } from "../../../../test/support/bookings";
+import { changeRoutes } from "@amrai/core/contract/changes";
+import { addDays, after, minuteMs } from "@amrai/core/dates";
+import { afterEach, describe, expect, it, onTestFinished, vi } from "vitest";
+import {
+  book,
+  hold,
+  longWeekend,
+  nightsFrom,
+  pay,
+  reread,
+} from "../../../../test/support/bookings";
+import { propose } from "../../../../test/support/changes";
 import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { balances, noticesOf } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
+import { GatewayUnavailable } from "../../ports/gateway";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
@@ -23,6 +33,12 @@ const report = ({ id }, { paymentId, signature }) =>
 const upcoming = async () => (await scene.guest.call(api.listTrips, { query: {} })).items;
 const rivalHolds = async ({ checkIn, checkOut }) =>
   hold(await signUp(market), scene.property, { checkIn, checkOut });
+
+function capturesTimeOut() {
+  const captures = vi.spyOn(market.deps.payments, "capturePayment");
+  onTestFinished(() => captures.mockRestore());
+  return captures.mockRejectedValue(new GatewayUnavailable("Razorpay didn't answer"));
+}
 
 describe("a guest who paid in time", () => {
   it("keeps the stay on a signature, though Razorpay is silent for 35 minutes past the hold", async () => {
@@ -57,6 +73,19 @@ describe("a guest who paid in time", () => {
     },
   );
 
+  it("keeps the stay when only polling saw the payment, and its capture times out", async () => {
+    const held = await holdWeekend();
+    const captures = capturesTimeOut();
+    await market.razorpay.pay(held.orderId, { outcome: "authorized", webhook: false });
+    await market.advance(1);
+    await market.advance(60);
+    await expect(rivalHolds(held)).rejects.toMatchObject({ code: "taken" });
+
+    captures.mockRestore();
+    await market.advance(1);
+    expect(await now(held)).toMatchObject({ status: "confirmed", refunds: [] });
+  });
+
   it("is refunded if the stay has begun before Razorpay answers", async () => {
     const held = await hold(scene.guest, scene.property, nightsFrom(market, 1, 5));
     const proof = await market.razorpay.pay(held.orderId, { webhook: false });
@@ -66,6 +95,49 @@ describe("a guest who paid in time", () => {
     market.razorpay.faults.down = false;
     await market.advance(1);
     expect(await now(held)).toMatchObject({ status: "expired", refundAmount: held.total });
+  });
+});
+
+describe("a guest who paid in time for one more night", () => {
+  const bookWeekend = () => book(market, scene.guest, scene.property, longWeekend(market));
+  const nightAfter = ({ checkOut }) => ({ checkIn: checkOut, checkOut: addDays(checkOut, 1) });
+  const extend = (booking) =>
+    propose(scene.guest, booking, { checkOut: nightAfter(booking).checkOut });
+
+  it("keeps it when the question about an earlier payment is answered first", async () => {
+    const booking = await bookWeekend();
+    const earlier = await propose(scene.guest, booking, {
+      checkIn: addDays(booking.checkIn, 7),
+      checkOut: addDays(booking.checkOut, 8),
+    });
+    await pay(market, scene.guest, { ...booking, orderId: earlier.orderId! });
+    await scene.guest.call(changeRoutes.guest.withdraw, { params: earlier });
+
+    const { orderId } = await extend(booking);
+    const captures = capturesTimeOut();
+    const authorised = { outcome: "authorized", webhook: false } as const;
+    await report(booking, await market.razorpay.pay(orderId!, authorised));
+    await market.advance(20);
+    await expect(rivalHolds(nightAfter(booking))).rejects.toMatchObject({ code: "taken" });
+
+    captures.mockRestore();
+    await market.advance(1);
+    expect((await now(booking)).checkOut).toBe(nightAfter(booking).checkOut);
+  });
+
+  it("keeps it when the proof overtakes the report that the sheet closed", async () => {
+    const booking = await bookWeekend();
+    await extend(booking);
+    const { fetchOrder } = market.deps.payments;
+    vi.spyOn(market.deps.payments, "fetchOrder").mockImplementationOnce(async (orderId) => {
+      const unpaid = await fetchOrder(orderId);
+      await market.razorpay.pay(orderId);
+      return unpaid;
+    });
+    await release(booking);
+    await market.settle();
+    const { checkOut } = nightAfter(booking);
+    expect(await now(booking)).toMatchObject({ checkOut, refunds: [] });
   });
 });
 
@@ -160,6 +232,18 @@ describe("with no webhook and no app", () => {
       "expired",
       "confirmed",
     ]);
+  });
+
+  it("a failed payment that its bank authorises hours later goes back within the hour", async () => {
+    const held = await holdWeekend();
+    const failed = await market.razorpay.pay(held.orderId, { outcome: "failed", webhook: false });
+    await market.advance(120);
+    await market.razorpay.finishPayment(failed.paymentId, { webhook: false });
+    market.clock.advanceMinutes(60);
+    for (const sweep of market.server.worker.sweeps) {
+      if (sweep.name !== "sweep:reconcile") await sweep.run(market.deps);
+    }
+    expect((await now(held)).refundAmount).toBe(held.total);
   });
 
   it("staff hear of a wrong key, and the payment is found however long that hid it", async () => {

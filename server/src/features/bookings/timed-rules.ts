@@ -5,6 +5,7 @@ import { counted, formatInstant } from "@amrai/core/wording";
 import { sql } from "kysely";
 import type { Expression, SqlBool } from "kysely";
 import type { Tx } from "../../platform/database";
+import type { Deps } from "../../platform/deps";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Sweep } from "../../platform/jobs";
 import { isUnpaid } from "../payments/charges";
@@ -14,6 +15,7 @@ import type { LockedBooking } from "./booking-rows";
 import { isBeingPaid } from "./changes/change-rows";
 import { lapseChangeIfDue } from "./changes/end-change";
 import { lapseIfDue } from "./end-hold";
+import { askOnceMore } from "./failed-payments";
 import { makeMove } from "./make-move";
 import { balanceInWords, billInMail, stayInWords, tell } from "./notices";
 import { askedUpTo, paymentsAreDown } from "./poll-payments";
@@ -81,6 +83,7 @@ export const lapseBalances = timedRule(
           and ${askedUpTo} <= balance_due_at + interval '1 minute' * ${sql.lit(revivalMinutes)}))`,
   (tx, booking, now) =>
     makeMove(tx, booking, "lapseBalance", { now, reason: "The balance was not paid in time." }),
+  askOnceMore,
 );
 
 export const remindOfBalances = timedRule(
@@ -129,10 +132,15 @@ async function remind(tx: Tx, booking: LockedBooking, now: Date) {
   await tellCaretakers(tx, booking, "arrival_reminder", now);
 }
 
-/** Acts on each booking that is due, and asks again under its lock, since another process may have been first. */
+/**
+ * Acts on each booking that is due, and asks again under its lock, since another process may have
+ * been first. `prepare` runs before the lock, so it may call Razorpay. If it gives false, the
+ * booking waits for the next run.
+ */
 function timedRule(
   isDue: (now: Date) => Expression<SqlBool>,
   act: (tx: Tx, booking: LockedBooking, now: Date) => Promise<unknown>,
+  prepare?: (deps: Deps, bookingId: string) => Promise<boolean>,
 ): Sweep {
   return async (deps) => {
     const { db, clock } = deps;
@@ -143,11 +151,12 @@ function timedRule(
       .orderBy("createdAt")
       .limit(sweepBatch)
       .execute();
-    await sweepEach(deps, due, ({ id }) =>
-      withBooking(deps, { id }, async (tx, booking, now) => {
+    await sweepEach(deps, due, async ({ id }) => {
+      if (prepare && !(await prepare(deps, id))) return deps.budget?.leaveWork();
+      await withBooking(deps, { id }, async (tx, booking, now) => {
         const still = tx.selectFrom("bookings").select("id").where("id", "=", id).where(isDue(now));
         if (await still.executeTakeFirst()) await act(tx, booking, now);
-      }),
-    );
+      });
+    });
   };
 }

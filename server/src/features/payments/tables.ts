@@ -24,6 +24,8 @@ declare module "../../platform/database" {
       paymentId: string | null;
       /** Someone began to pay it, and we saw that payment under way or failed. */
       attempted: Generated<boolean>;
+      /** When we last asked whether a payment of it that had failed has gone through after all. */
+      askedAt: Date | null;
       /** When proof of a payment came in time. Until that is settled, the charge is not overdue. */
       provenAt: Date | null;
       /** When its payer said that they no longer want what it pays for. */
@@ -44,6 +46,7 @@ declare module "../../platform/database" {
       id: Generated<true>;
       /** When the last run began, whether or not Razorpay answered it. */
       askedAt: Date;
+      answered: Generated<boolean>;
       /** The next run reads the payments begun since then. */
       readFrom: Date;
       /** The last run had no time for those begun before then. */
