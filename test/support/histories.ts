@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import * as accounts from "@amrai/core/contract/accounts";
 import { acceptRequest, rejectRequest } from "@amrai/core/contract/booking-answers";
 import * as kyc from "@amrai/core/contract/kyc";
@@ -8,7 +9,10 @@ import { replyToReview, writeReview } from "@amrai/core/contract/reviews";
 import { createShortlist } from "@amrai/core/contract/shortlists";
 import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import { saveProperty } from "@amrai/core/contract/wishlist";
+import { storeDocument } from "@amrai/server/features/media/documents";
+import { storePhoto } from "@amrai/server/features/media/store-photo";
 import { book, completeStay, nightsFrom } from "./bookings";
+import { seasonOf } from "./calendar";
 import { kycForm, plainPhoto, publishListing } from "./listings";
 import { ask, reportProblem, say, uploadPhoto } from "./messages";
 import { signUp, signUpReviewer } from "./people";
@@ -95,7 +99,15 @@ export async function busyOwner(market: Marketplace, { guest }: Others) {
     directions: "Ask for Tejomayi",
     contactPhone: owner.phone!,
   };
-  const property = await publishListing(market, owner, { ...listing, instantBook: false });
+  const file = await plainPhoto();
+  const property = await publishListing(market, owner, {
+    ...listing,
+    instantBook: false,
+    seasons: [seasonOf("2027-12-01", "2027-12-05", { name: `${name} is away` })],
+    addOnPhotos: [{ ...(await storePhoto(market.deps, file)), addOnId: randomUUID() }],
+    proofKind: "lease",
+    proofKey: await storeDocument(market.deps, file),
+  });
   await owner.call(recordOwnBooking, {
     params: { id: property.id },
     body: {

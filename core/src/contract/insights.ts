@@ -18,6 +18,7 @@ const insights = object({
   onSale: boolean,
   views: integer(),
   saves: integer(),
+  questions: integer(),
   requestsMissed: integer(),
   bookings: integer(),
   /** What is most worth fixing, first things first. The figures below explain it. */

@@ -1,5 +1,6 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import { nightsOf } from "@amrai/core/nights";
+import type { StayTimes } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { statement } from "../../platform/statement";
@@ -35,15 +36,17 @@ export const entriesIn = (question: Parameters<typeof takes>[0]) => sql<EntryRow
   where ${takes(question)}
 )`;
 
-export function presentEntry(row: EntryRow) {
+export function presentEntry(row: EntryRow, times?: StayTimes) {
   const { kind, sourceId, name, slotName } = row;
   const [startsAt, endsAt] = [new Date(row.startsAt), new Date(row.endsAt)];
-  const { from, to } = nightsOf({ startsAt, endsAt });
+  const { from, to } = nightsOf({ startsAt, endsAt }, times);
   return { kind, sourceId, name, slotName, startsAt, endsAt, from, to };
 }
 
 export async function readEntries(db: Db, question: Question) {
-  return (await selectEntries(db, question)).flatMap(({ entries }) => entries.map(presentEntry));
+  return (await selectEntries(db, question)).flatMap(({ entries }) =>
+    entries.map((entry) => presentEntry(entry)),
+  );
 }
 
 const selectEntries = statement<Question>()((db, arg) =>

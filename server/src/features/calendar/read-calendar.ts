@@ -1,5 +1,5 @@
 import { dateInIndia } from "@amrai/core/dates";
-import { eachNight, nightsOf, periodOf } from "@amrai/core/nights";
+import { eachNight, periodOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import { priceOn } from "@amrai/core/pricing";
 import { noStayRules } from "@amrai/core/stay-rules";
@@ -20,7 +20,7 @@ export async function readCalendar({ db, clock }: Deps, propertyId: string, nigh
     ...row,
     today: dateInIndia(now),
     stayRules: row.stayRules ?? noStayRules,
-    entries: row.entries.map(presentEntry).map((entry) => ({ ...entry, ...nightsOf(entry, row) })),
+    entries: row.entries.map((entry) => presentEntry(entry, row)),
     nights: eachNight(nights).map((date) => ({
       date,
       price: priceOn(date, row, null, custom),

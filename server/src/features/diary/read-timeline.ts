@@ -1,7 +1,9 @@
 import { timelineNights } from "@amrai/core/contract/diary";
 import { addDays } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
-import { periodOfNights } from "@amrai/core/stay";
+import { periodOf } from "@amrai/core/nights";
+import type { Season } from "@amrai/core/seasons";
+import { overlaps, periodOfNights } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
 import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
@@ -20,9 +22,21 @@ export async function readTimeline(
   const rows = await selectRows(db, { userId, now: clock.now(), ...period, ...start });
   return toPage(rows, start, "createdAt", (row) => ({
     ...row,
-    entries: row.entries.map(presentEntry),
+    entries: [
+      ...row.entries.map((entry) => presentEntry(entry, row)),
+      ...closures(row.seasons, period),
+    ].sort((a, b) => +a.startsAt - +b.startsAt),
   }));
 }
+
+/** A season that closes the nights is drawn as a block. */
+const closures = (seasons: Season[], period: Period) =>
+  seasons
+    .filter((season) => season.closed && overlaps(periodOf(season), period))
+    .map(({ name, from, to }) => ({
+      ...{ kind: "blocked" as const, sourceId: null, name, slotName: null, from, to },
+      ...periodOf({ from, to }),
+    }));
 
 const selectRows = statement<Period & PageStart & { userId: string; now: Date }>()((db, arg) =>
   db
@@ -32,6 +46,9 @@ const selectRows = statement<Period & PageStart & { userId: string; now: Date }>
       "id",
       "name",
       "createdAt",
+      "seasons",
+      "checkInTime",
+      "checkOutTime",
       entriesIn({
         propertyId: eb.ref("p.id"),
         startsAt: arg("startsAt"),

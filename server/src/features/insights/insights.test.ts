@@ -7,6 +7,7 @@ import { expect, test } from "vitest";
 import { book, nightsFrom } from "../../../../test/support/bookings";
 import { ownedListing } from "../../../../test/support/calendar";
 import { useMarketplace } from "../../../../test/support/marketplace";
+import { ask } from "../../../../test/support/messages";
 import { signUp } from "../../../../test/support/people";
 
 const market = useMarketplace();
@@ -17,6 +18,7 @@ test("a listing's figures cover the last 30 days", async () => {
   const guest = await signUp(market);
   await Promise.all([1, 2, 3].map(() => market.anyone.call(countView, { params })));
   await guest.call(saveProperty, { params });
+  await ask(guest, params, "Is the pool heated?");
   await book(market, guest, params, nightsFrom(market, 40));
   const { id } = await book(market, guest, params, nightsFrom(market, 50));
   await owner.call(acceptRequest, { params: { id }, body: {} });
@@ -24,13 +26,14 @@ test("a listing's figures cover the last 30 days", async () => {
   await market.anyone.call(countView, { params });
 
   expect(await owner.call(getInsights, { params })).toMatchObject({
-    ...{ views: 4, saves: 1, requestsMissed: 1, bookings: 1 },
+    ...{ views: 4, saves: 1, questions: 1, requestsMissed: 1, bookings: 1 },
     advice: ["missed_requests", "few_photos"],
   });
   await days(29);
   expect(await owner.call(getInsights, { params })).toMatchObject({
     views: 1,
     saves: 0,
+    questions: 0,
     bookings: 0,
   });
   expect(await market.db.selectFrom("listingViews").select("views").execute()).toEqual([

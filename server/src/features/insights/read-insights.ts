@@ -45,7 +45,7 @@ async function countClosedNights(db: Db, { id, seasons }: StoredListing, now: Da
   ).length;
 }
 
-type Counts = Record<"views" | "saves" | "requestsMissed" | "bookings", number> & {
+type Counts = Record<"views" | "saves" | "questions" | "requestsMissed" | "bookings", number> & {
   nearbyPrice: Paise | null;
 };
 
@@ -57,6 +57,8 @@ const selectCounts = statement<{ id: string; firstDay: IsoDate; since: Date }>()
        where property_id = p.id and date >= ${arg("firstDay")}) as views,
       (select count(*) from wishlist_items
        where property_id = p.id and created_at >= ${arg("since")}) as saves,
+      (select count(*) from threads
+       where property_id = p.id and asked_at >= ${arg("since")}) as questions,
       answers.requests_missed,
       answers.bookings,
       (select percentile_disc(0.5) within group (order by weekday_price)

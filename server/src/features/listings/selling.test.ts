@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { getQuote, previewCancellation } from "@amrai/core/contract/bookings";
 import * as calendar from "@amrai/core/contract/calendar";
 import { renewCalendarExport } from "@amrai/core/contract/calendar-sync";
+import { getTimeline } from "@amrai/core/contract/diary";
 import { getHostBooking } from "@amrai/core/contract/earnings";
 import * as api from "@amrai/core/contract/listings";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
@@ -77,6 +78,8 @@ test("a season closes nights and slots, here and in the export, and bookings sta
     takenNights: [2, 3, 4, 5].map(march),
     slots: [{ takenDates: [march(2)] }, { takenDates: [2, 3, 4, 5].map(march) }],
   });
+  const { items } = await owner.call(getTimeline, { query: { from: march(4) } });
+  expect(items[0]!.entries).toMatchObject([{ kind: "blocked", name: "Diwali", to: march(5) }]);
   const { exportPath } = await owner.call(renewCalendarExport, { params });
   expect(await (await fetch(market.url + exportPath)).text()).toContain(
     "DTEND;VALUE=DATE:20270306",

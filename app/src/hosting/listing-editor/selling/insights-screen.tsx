@@ -45,10 +45,11 @@ export function InsightsScreen({ id }: { id: string }) {
   );
 }
 
-function Figures({ views, saves, requestsMissed, bookings }: Insights) {
+function Figures({ views, saves, questions, requestsMissed, bookings }: Insights) {
   const figures = {
     Views: views,
     Saves: saves,
+    Questions: questions,
     "Requests missed": requestsMissed,
     Bookings: bookings,
   };
