@@ -7,7 +7,7 @@ const serverRows = [
   ["offers", "problems", "deposits"],
   ["bookings", "own-bookings"],
   ["calendar", "threads", "payouts"],
-  ["payments"],
+  ["payments", "tax"],
   ["listings", "transfers"],
   ["kyc", "agreements", "teams"],
   ["notifications"],

@@ -85,7 +85,7 @@ export function reckon(bill: Bill, now: Date) {
   // Money that goes back comes out of the stay first, and out of the service fee last.
   const earned = Math.min(cancellationFee ?? total, inHand + due + absorbed);
   const earnedStay = Math.max(0, earned - serviceFee);
-  const ownerPayout = Math.floor((earnedStay * terms.ownerSharePercent) / 100);
+  const ownerPayout = ownersPart(earnedStay, terms.ownerSharePercent);
 
   return {
     total,
@@ -119,3 +119,6 @@ const countedFrom = ({ lines, startsAt }: Bill) =>
   lines.some(({ kind }) => kind === "night")
     ? instantAt(dateInIndia(startsAt), usualTimes.checkInTime)
     : startsAt;
+
+export const ownersPart = (stay: Paise, percent: number): Paise =>
+  Math.floor((stay * percent) / 100);

@@ -84,7 +84,7 @@ export const bankAccount = matching(
   "Enter the account number as your bank prints it.",
 );
 
-function compact(typed: string) {
+export function compact(typed: string): string {
   return unwrapped(typed)
     .replace(/[\s\p{Pd}]/gu, "")
     .toUpperCase();

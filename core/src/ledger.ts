@@ -9,10 +9,19 @@ export const accountNames = {
   fee_tax: "GST on Razorpay's fees",
   losses: "Losses and bank charges",
   own_funds: "Amrai's own funds",
+  gst_ahead: "GST invoiced on stays ahead",
+  stay_gst: "GST on stays",
+  service_gst: "GST on fees and commission",
+  tcs: "TCS",
+  tds: "TDS",
 } as const;
 
 export type Account = keyof typeof accountNames;
 export const accounts = Object.keys(accountNames) as Account[];
+
+/** What is owed to the government. */
+export const taxAccounts = ["stay_gst", "service_gst", "tcs", "tds"] as const satisfies Account[];
+export type TaxAccount = (typeof taxAccounts)[number];
 
 /** A credit adds to these accounts' balances, and a debit adds to the others'. */
 export const creditAccounts: Account[] = [
@@ -21,6 +30,7 @@ export const creditAccounts: Account[] = [
   "owners_owed",
   "revenue",
   "own_funds",
+  ...taxAccounts,
 ];
 
 /** The other accounts are sums of bookings, refunds and payouts, and change only with those. */
@@ -61,6 +71,22 @@ export const entryKinds = {
   settlement:       { debit: "bank",         credit: "gateway",      name: "Settlement to the bank" },
   // Staff choose a correction's two accounts.
   correction:       { debit: "losses",       credit: "bank",         name: "Correction by staff" },
+
+  // GST is owed from its invoice on, and comes out of the two shares when the stay earns.
+  stay_gst:              { debit: "gst_ahead",   credit: "stay_gst",    name: "GST invoiced on a stay" },
+  stay_gst_returned:     { debit: "stay_gst",    credit: "gst_ahead",   name: "GST credited on a stay" },
+  service_gst:           { debit: "gst_ahead",   credit: "service_gst", name: "GST invoiced on a fee or commission" },
+  service_gst_returned:  { debit: "service_gst", credit: "gst_ahead",   name: "GST credited on a fee or commission" },
+  gst_lost:              { debit: "losses",      credit: "gst_ahead",   name: "GST lost by a late credit note" },
+  own_gst:               { debit: "revenue",     credit: "gst_ahead",   name: "GST in Amrai's share" },
+  own_gst_returned:      { debit: "gst_ahead",   credit: "revenue",     name: "GST in Amrai's share returned" },
+  gst_withheld:          { debit: "owners_owed", credit: "gst_ahead",   name: "GST withheld" },
+  gst_withheld_returned: { debit: "gst_ahead",   credit: "owners_owed", name: "Withheld GST returned" },
+  tcs_withheld:          { debit: "owners_owed", credit: "tcs",         name: "TCS withheld" },
+  tcs_withheld_returned: { debit: "tcs",         credit: "owners_owed", name: "Withheld TCS returned" },
+  tds_withheld:          { debit: "owners_owed", credit: "tds",         name: "TDS withheld" },
+  // Its accounts are those of the tax, and of what paid it.
+  tax_paid:              { debit: "stay_gst",    credit: "bank",        name: "Tax paid" },
 } as const satisfies Record<string, { debit: Account; credit: Account; name: string }>;
 
 export type EntryKind = keyof typeof entryKinds;

@@ -29,7 +29,7 @@ import {
   worded,
 } from "./schema";
 import type { Schema } from "./schema";
-import { states } from "./states";
+import { state } from "./states";
 import { longestNight, shortestNight, usualTimes } from "./stay";
 import { formatTime } from "./wording";
 
@@ -44,11 +44,6 @@ const coordinate = (min: number, max: number): Schema<number> => {
     "number.max": message,
   });
 };
-const lettersOf = (name: string) => name.toLowerCase().replace(/&/g, "and").replace(/\s/g, "");
-const state = parsed(
-  (typed) => states.find((name) => lettersOf(name) === lettersOf(typed)),
-  "Choose a state or union territory of India.",
-);
 
 /** What each step of the wizard asks for. The photos step has routes of its own. */
 export const stepFields = {

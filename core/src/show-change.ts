@@ -6,11 +6,13 @@ import type { IsoDate } from "./dates";
 import type { Paise } from "./money";
 import type { SoldStay } from "./price-change";
 import { inWords, refundStepsOf } from "./show-bill";
+import { reckonTax } from "./tax/reckon-tax";
+import type { TaxTerms } from "./tax/reckon-tax";
 import { formatDay, formatDays } from "./wording";
 
 /** A change as both sides weigh it: before and after, the money, and the new deadlines. */
 export function showChange(
-  booking: SoldStay & Bill,
+  booking: SoldStay & Bill & { tax?: TaxTerms | null },
   changed: SoldStay,
   agreedAt: Date,
   alreadyAsked?: Paise,
@@ -35,6 +37,14 @@ export function showChange(
     refundStepsBefore: refundStepsOf(booking, agreedAt),
     ownerPayout,
     ownerPayoutBefore: was.ownerPayout,
+    afterGst: booking.tax && {
+      before: reckonTax(booking, booking.tax, agreedAt).afterGst,
+      after: reckonTax(
+        { ...paidFor, checkIn: changed.checkIn, checkOut: changed.checkOut },
+        booking.tax,
+        agreedAt,
+      ).afterGst,
+    },
   };
 }
 

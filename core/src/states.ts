@@ -1,3 +1,5 @@
+import { parsed } from "./schema";
+
 /** India's states and union territories, each with a point near its middle for a map to open on. */
 export const stateCentres: Record<string, { lat: number; lng: number }> = {
   "Andaman and Nicobar Islands": { lat: 11.7, lng: 92.7 },
@@ -39,3 +41,10 @@ export const stateCentres: Record<string, { lat: number; lng: number }> = {
 };
 
 export const states = Object.keys(stateCentres);
+
+const lettersOf = (name: string) => name.toLowerCase().replace(/&/g, "and").replace(/\s/g, "");
+
+export const state = parsed(
+  (typed) => states.find((name) => lettersOf(name) === lettersOf(typed)),
+  "Choose a state or union territory of India.",
+);

@@ -12,6 +12,7 @@ import { hyderabad } from "./farms/hyderabad";
 import { mumbai } from "./farms/mumbai";
 import { pune } from "./farms/pune";
 import { listingOf } from "./listing-of";
+import { declareNoGst, registerForGst } from "./owners-tax";
 import type { People, Person } from "./people";
 
 export type Place = api.Listing & { host: Person };
@@ -22,10 +23,13 @@ const demoOwnersFarms = hyderabad.slice(0, 3);
 /** Takes every host through KYC, and every farm through the wizard and its review. */
 export async function openListings({ owner, hosts, reviewer }: People): Promise<Place[]> {
   for (const host of [owner, ...hosts]) {
-    await applyToHost(host);
+    const pan = await applyToHost(host);
     const params = { id: host.id };
     const { version } = await reviewer.call(getKycCase, { params });
     await reviewer.call(approveKyc, { params, body: { version } });
+    await (host === owner
+      ? registerForGst(host, pan, reviewer)
+      : declareNoGst(host, regions[hosts.indexOf(host)]?.[0]));
   }
 
   const opened = hosts.map(async (regionalHost, region) => {
@@ -56,6 +60,7 @@ export async function applyToHost({ name, call }: Person) {
     ifsc: "HDFC0001234",
   } as const;
   await call(submitKyc, { body }, await drawSpecimenId(name));
+  return body.pan;
 }
 
 export async function submitFarm(host: Person, farm: Farm) {

@@ -9,7 +9,7 @@ import { webRoot } from "./export-app";
 export type BrowserMarketplace = Awaited<ReturnType<typeof startBrowserMarketplace>>;
 
 /** The dev server on a scratch database, in the shape that the server tests' set-up code takes. */
-export async function startBrowserMarketplace() {
+export async function startBrowserMarketplace({ isTaxed = true } = {}) {
   const database = await createMigratedDatabase();
   const [port, consolePort] = await Promise.all([freePort(), freePort()]);
   const { apiUrl, consoleUrl, server, standIns, close } = await startDevServer({
@@ -19,7 +19,8 @@ export async function startBrowserMarketplace() {
     consolePort,
     demoData: false,
     now: testStart,
-    env: { LOG_LEVEL: process.env.LOG_LEVEL ?? "silent" },
+    // Most journeys follow the specification's figures, which are before tax.
+    env: { ...(!isTaxed && { COMPANY_GSTINS: "" }), LOG_LEVEL: process.env.LOG_LEVEL ?? "silent" },
   });
 
   const handles = handlesOn(standIns, () => ({ server, url: apiUrl }));

@@ -29,7 +29,10 @@ export const test = base.extend<
       await use(async (file) => {
         if (current?.file !== file) {
           await current?.market.close();
-          current = { file, market: await startBrowserMarketplace() };
+          current = {
+            file,
+            market: await startBrowserMarketplace({ isTaxed: file.endsWith("tax.spec.ts") }),
+          };
         }
         return current.market;
       });

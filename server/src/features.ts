@@ -24,6 +24,7 @@ import { problems } from "./features/problems/feature";
 import { reviews } from "./features/reviews/feature";
 import { search } from "./features/search/feature";
 import { staff } from "./features/staff/feature";
+import { tax } from "./features/tax/feature";
 import { teams } from "./features/teams/feature";
 import { webhooks } from "./features/webhooks/feature";
 import { wishlist } from "./features/wishlist/feature";
@@ -52,6 +53,7 @@ export const features = [
   payouts,
   calendar,
   payments,
+  tax,
   listings,
   kyc,
   agreements,

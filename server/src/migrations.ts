@@ -30,6 +30,7 @@ import { reviewsMigration } from "./features/reviews/migration";
 import { freedTimeMigration } from "./features/search/freed-time-migration";
 import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
+import { taxMigration } from "./features/tax/migration";
 import { teamsMigration } from "./features/teams/migration";
 import { threadsMigration } from "./features/threads/migration";
 import { transfersMigration } from "./features/transfers/migration";
@@ -82,4 +83,5 @@ export const migrations: Migrations = {
   "038-offers": offersMigration,
   "039-problems": problemsMigration,
   "040-deposits": depositsMigration,
+  "041-tax": taxMigration,
 };

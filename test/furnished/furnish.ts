@@ -9,6 +9,7 @@ import type { People } from "./details";
 import { fillCalendar, openListings } from "./hosting";
 import { converse } from "./messages";
 import { liveThroughStays, planStays, shareAndChange } from "./stays";
+import { settleTax } from "./tax";
 import { formTeam } from "./team";
 
 /** Uses the product through its API until every table has a row, and gives the ids and tokens. */
@@ -29,6 +30,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
   const calendar = await fillCalendar(market, people.owner, property, site);
   const team = await formTeam(market, people.owner, property);
   const conversations = await converse(market, people, { ...listings, ...past, ...changing });
+  const tax = await settleTax(market, people, past.reviewed);
   const { items: inbox } = await people.guest.call(listNotifications);
   const each = (field: "id" | "token") =>
     Object.fromEntries(Object.entries(people).map(([role, person]) => [role, person[field]]));
@@ -41,6 +43,7 @@ export async function furnish(market: Marketplace, site: FeedSite) {
     ...changing,
     ...coming,
     ...calendar,
+    ...tax,
     ...team,
     ...conversations,
     notification: inbox[0]!.id,

@@ -19,6 +19,7 @@ export async function takeSnapshot(databaseUrl: string) {
   await client.query(`
     set jit = off;
     alter table ledger_entries disable trigger append_only;
+    alter table tax_documents disable trigger append_only;
     alter table bill_revisions disable trigger append_only`);
   await client.query("delete from rate_limits");
   await onEach(tables, ({ name, copy }) => `create temp table ${copy} as table ${name}`);

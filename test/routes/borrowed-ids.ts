@@ -1,5 +1,6 @@
 import { createBooking, getQuote, reportPayment } from "@amrai/core/contract/bookings";
 import { listHostBookings } from "@amrai/core/contract/earnings";
+import { getHostInvoice, getInvoice } from "@amrai/core/contract/invoices";
 import { changeBankDetails } from "@amrai/core/contract/kyc";
 import { orderPhotos, removePhoto } from "@amrai/core/contract/listings";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
@@ -80,6 +81,16 @@ export const borrowedIds: Record<string, [Sample, number]> = {
   "a payment of the same amount, with its signature": [
     guest(reportPayment, async (s) => ({ ...at(s.strangers.held), body: await paidSheet(s) })),
     400,
+  ],
+  "an invoice": [
+    guest(getInvoice, (s) => ({ params: { id: s.strangers.confirmed, documentId: s.invoice } })),
+    404,
+  ],
+  "an invoice for commission": [
+    owner(getHostInvoice, (s) => ({
+      params: { id: s.strangers.confirmed, documentId: s.commissionInvoice },
+    })),
+    404,
   ],
   "a vote": [
     guest(removeVote, (s) => ({ params: { id: s.strangers.shortlist, voteId: s.vote } })),

@@ -6,6 +6,7 @@ import { openSamples } from "./samples/open";
 import { ownerSamples } from "./samples/owners";
 import { signInWaySamples } from "./samples/sign-in-ways";
 import { staffSamples } from "./samples/staff";
+import { taxSamples } from "./samples/tax";
 import { teamSamples } from "./samples/teams";
 
 const samples = [
@@ -17,6 +18,7 @@ const samples = [
   ...signInWaySamples,
   ...teamSamples,
   ...staffSamples,
+  ...taxSamples,
 ];
 
 /** Every route that the server serves, each with a request that succeeds. */

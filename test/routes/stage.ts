@@ -2,6 +2,7 @@ import { endSession } from "@amrai/core/contract/accounts";
 import { removeMember } from "@amrai/core/contract/teams";
 import { withdrawRole } from "@amrai/server/features/accounts/roles";
 import { FeedFailure } from "@amrai/server/ports/feeds";
+import { sampleCompany } from "../../dev/demo/company";
 import { openingDay, privateDetails, profiles } from "../furnished/details";
 import { furnish } from "../furnished/furnish";
 import { takeSnapshot } from "../furnished/snapshot";
@@ -18,7 +19,7 @@ export type Stage = Awaited<ReturnType<typeof setStage>>;
 
 /** A furnished marketplace, and strangers with records of their own. */
 export async function setStage() {
-  const market = await startMarketplace({ now: openingDay, frozen: true });
+  const market = await startMarketplace({ now: openingDay, frozen: true, settings: sampleCompany });
   const site = await startFeedSite();
   const newFeed = site.publish(calendarOf()).address;
   fetchOnlyFrom(market, new URL(newFeed).origin);

@@ -1,6 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { cp, rm, writeFile } from "node:fs/promises";
 import { sql } from "kysely";
+import { sampleCompany } from "../../dev/demo/company";
 import { openingDay } from "../furnished/details";
 import { furnish } from "../furnished/furnish";
 import { startFeedSite } from "../support/feeds";
@@ -10,7 +11,11 @@ import { dumpFile, filesFolder, recordsFile, storedSettings } from "./stored-cop
 
 // Replaces the stored copy, using pg_dump. The copy stands for the oldest database in use, so a new
 // migration is no reason to run this.
-const market = await startMarketplace({ now: openingDay, frozen: true, settings: storedSettings });
+const market = await startMarketplace({
+  now: openingDay,
+  frozen: true,
+  settings: { ...storedSettings, ...sampleCompany },
+});
 const site = await startFeedSite();
 try {
   const records = await furnish(market, site);

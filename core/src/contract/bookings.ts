@@ -16,6 +16,7 @@ import {
 } from "../schema";
 import type { Infer } from "../schema";
 import { openChange, pastChange } from "./changes";
+import { billing } from "./invoices";
 import { photo } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 import {
@@ -76,6 +77,8 @@ export const bookingFields = {
   /** By the guest and by their friends. Refunds are not taken off. */
   paid: optional(paise),
   due: optional(paise),
+  /** It was paid while tax was on, and so has invoices. */
+  invoiced: optional(boolean),
   /** A change can be proposed now. */
   changeable: optional(boolean),
   /** The change that is open. Until it is made, the rest of the booking stands as it is. */
@@ -177,6 +180,8 @@ const quote = object({
   advice: nullable(string()),
   /** Why this stay can't be paid for in one go. */
   obstacle: nullable(string()),
+  /** Null where tax is off, and so no invoice is issued. */
+  invoice: optional(nullable(object({ needsAddress: boolean }))),
   /** The least that books the stay, if that is less than its total. */
   advance: optional(
     nullable(
@@ -233,6 +238,8 @@ export const createBooking = route({
     expectedTotal: amount(0, Number.MAX_SAFE_INTEGER),
     expectedTerms: optional(shownTerms),
     payNow: optional(oneOf(["total", "advance"])),
+    /** Without it, invoices bear the account's name and Amrai's own state. */
+    billing: optional(billing),
   }),
   status: 201,
   reply: booking,

@@ -57,9 +57,11 @@ const quoteFields = {
   balanceDueAt: nullable(instant),
   refundSteps,
   refundStepsBefore: refundSteps,
-  /** A co-host sees neither of these. */
+  /** A co-host sees none of these. */
   ownerPayout: optional(paise),
   ownerPayoutBefore: optional(paise),
+  /** What is left of those two after GST or TCS. Null if the booking is untaxed. */
+  afterGst: optional(nullable(object({ before: paise, after: paise }))),
 };
 
 const changeQuote = object({

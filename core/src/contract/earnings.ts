@@ -97,6 +97,8 @@ const hostBooking = object({
   contactPhone: nullable(string()),
   /** `total` less the service fee, and what is taken from it, adding up to `ownerPayout`. */
   earningLines: list(object({ label: string(), amount: paise })),
+  /** What comes off `ownerPayout` on its way to the bank. Until the stay earns, TDS is an estimate. */
+  withheld: optional(object({ gst: paise, tcs: paise, tds: paise })),
   payout: nullable(
     object({
       status: payoutStatus,

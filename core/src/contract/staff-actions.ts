@@ -85,6 +85,12 @@ export const staffActions = {
     "Hold a problem's payout for seven days from now",
     withReason,
   ),
+  verifyGstin: action("gstins/:id/approval", "Confirm that an owner's GSTIN is active", withReason),
+  rejectGstin: action(
+    "gstins/:id/rejection",
+    "Reject an owner's GSTIN, and tell them why",
+    withReason,
+  ),
   closeReport: action("reports/:id/closure", "Close a report", withReason),
   suspendListing: action(
     "properties/:id/suspension",

@@ -35,6 +35,7 @@ const attentionKind = oneOf([
   "loss",
   "debt",
   "suspension",
+  "tax",
   "problem",
 ]);
 

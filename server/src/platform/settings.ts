@@ -14,6 +14,7 @@ import {
 } from "@amrai/core/schema";
 import type { Infer, Schema } from "@amrai/core/schema";
 import { email, line } from "@amrai/core/fields";
+import { gstinProblem, registrationKind } from "@amrai/core/tax/gstin";
 import { validate } from "@amrai/core/validate";
 import { StartupError } from "./errors";
 
@@ -60,10 +61,37 @@ const proxies = adjusted(
 
 const detail = skippable(line(1, 300));
 
+const onInvoices = adjusted(detail, (text, joi) =>
+  text.when("COMPANY_GSTINS", {
+    is: joi.exist(),
+    then: joi.required().messages({ "any.required": "Tax is on, and its documents need this." }),
+  }),
+);
+
+/** Each GSTIN may be followed by its own address, if that is not the company's. */
+export const readGstins = (text: string) =>
+  text
+    .trim()
+    .split(/[\s,;]+(?=\d\d[a-z]{4}[a-z\d]{7,11}\b)/i)
+    .map((part) => {
+      const [, gstin = "", address = ""] = /^(\w*)[\s:,;]*(.*?)[\s,;]*$/s.exec(part) ?? [];
+      return { gstin: gstin.toUpperCase(), address };
+    });
+
+const gstins = adjusted(string(20_000), (setting) =>
+  setting.custom((text: string, helpers) => {
+    const given = readGstins(text).map(({ gstin }) => gstin);
+    const wrong = given.find(gstinProblem);
+    if (wrong !== undefined) return helpers.message({ custom: `${wrong}: ${gstinProblem(wrong)}` });
+    const hasRegular = given.some((gstin) => registrationKind(gstin) === "Z");
+    return hasRegular ? text : helpers.message({ custom: "Give the regular GSTIN too." });
+  }),
+);
+
 /** What the public pages say of the company. The server starts without them, and warns. */
 export const companySettings = {
-  COMPANY_NAME: detail,
-  COMPANY_ADDRESS: detail,
+  COMPANY_NAME: onInvoices,
+  COMPANY_ADDRESS: onInvoices,
   COMPANY_CIN: detail,
   SUPPORT_LANDLINE: detail,
   SUPPORT_MOBILE: detail,
@@ -83,6 +111,10 @@ export const serverSettings = {
   PUBLIC_URL: webAddress,
   SUPPORT_EMAIL: email,
   ...companySettings,
+  /** Turns tax on. The first regular one is the home registration. */
+  COMPANY_GSTINS: skippable(gstins),
+  /** Who signs credit notes. */
+  COMPANY_SIGNATORY: onInvoices,
   SESSION_SECRET: adjusted(string(), (text) =>
     text.min(32).message("Give 32 or more characters: openssl rand -base64 32"),
   ),

@@ -32,6 +32,20 @@ const schema = object({
   ...serverSettings,
   PUBLIC_URL: secureAddress,
   PHOTO_CDN_URL: withDefault(secureAddress, ""),
+  COMPANY_GSTINS: adjusted(serverSettings.COMPANY_GSTINS, (text, joi) =>
+    text.when("RAZORPAY_KEY_ID", {
+      is: joi
+        .string()
+        .pattern(/^rzp_live_/)
+        .required(),
+      then: joi
+        .required()
+        .messages({
+          "any.required":
+            "A live Razorpay key takes real money, which is taxed. Give the company's GSTIN, with COMPANY_NAME, COMPANY_ADDRESS and COMPANY_SIGNATORY.",
+        }),
+    }),
+  ),
   SESSION_SECRET: secret,
   ENCRYPTION_KEYS: holding(
     serverSettings.ENCRYPTION_KEYS,

@@ -113,6 +113,19 @@ export const actionWording: Record<StaffActionName, Wording> = {
     effect: "It leaves this list. The ledger does not change.",
     confirm: (amount) => `Mark ${amount} as explained`,
   },
+  verifyGstin: {
+    label: "Verify",
+    title: "Verify this GSTIN?",
+    effect: "For new bookings in its state, the owner pays the GST, and Amrai collects only TCS.",
+    confirm: () => "Verify the GSTIN",
+  },
+  rejectGstin: {
+    label: "Reject",
+    title: "Reject this GSTIN?",
+    effect: "The owner reads your reason, and is still treated as not registered.",
+    confirm: () => "Reject the GSTIN",
+    danger: true,
+  },
   closeReport: {
     label: "Close report",
     title: "Close this report?",

@@ -7,6 +7,7 @@ import Gavel from "lucide-react-native/icons/gavel";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import Landmark from "lucide-react-native/icons/landmark";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Scale from "lucide-react-native/icons/scale";
 import TrendingDown from "lucide-react-native/icons/trending-down";
 import Undo from "lucide-react-native/icons/undo-2";
@@ -30,6 +31,7 @@ const icons = {
   loss: TrendingDown,
   debt: HandCoins,
   suspension: Ban,
+  tax: ReceiptText,
 };
 
 interface AttentionCardProps {

@@ -10,6 +10,8 @@ export interface BillRow {
   isTotal?: boolean;
 }
 
+export type DocumentsLink = Record<"label" | "link", string>;
+
 interface Letter {
   to: string;
   subject: string;
@@ -18,6 +20,7 @@ interface Letter {
   bill?: BillRow[] | null;
   /** A path in the app, offered as a button. */
   link?: string | null;
+  documents?: DocumentsLink | null;
 }
 
 const styles = {
@@ -37,6 +40,10 @@ export function composeMail(settings: Settings, letter: Letter): Mail {
   const { to, subject, headline, paragraphs, link } = letter;
   const bills = letter.bill ? [letter.bill] : [];
   const addresses = link ? [settings.PUBLIC_URL + link] : [];
+  const documents = (letter.documents ? [letter.documents] : []).map(({ label, link }) => ({
+    label,
+    url: settings.PUBLIC_URL + link,
+  }));
   const footer = `Questions? Write to ${settings.SUPPORT_EMAIL}.`;
   const card = [
     `<p style="${styles.brand}">Amrai</p>`,
@@ -46,12 +53,23 @@ export function composeMail(settings: Settings, letter: Letter): Mail {
     ...addresses.map(
       (url) => `<a style="${styles.button}" href="${escape(url)}">Open in Amrai</a>`,
     ),
+    ...documents.map(
+      ({ label, url }) =>
+        `<p><a style="color:#1f5a3d" href="${escape(url)}">${escape(label)}</a></p>`,
+    ),
     `<p style="${styles.footer}">${escape(footer)}</p>`,
   ];
   return {
     to,
     subject,
-    text: [headline, ...paragraphs, ...bills.map(billAsText), ...addresses, footer].join("\n\n"),
+    text: [
+      headline,
+      ...paragraphs,
+      ...bills.map(billAsText),
+      ...addresses,
+      ...documents.map(({ label, url }) => `${label}: ${url}`),
+      footer,
+    ].join("\n\n"),
     html: `<div style="${styles.page}"><div style="${styles.card}">${card.join("")}</div></div>`,
   };
 }

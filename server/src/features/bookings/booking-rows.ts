@@ -78,7 +78,8 @@ const columns = [
   "bookings.instantBook", "bookings.terms", "bookings.absorbed", "bookings.cancellationFee",
   "bookings.soldAt", "bookings.expiresAt", "bookings.earnedAt", "bookings.createdAt",
   "bookings.slotName", "bookings.visitors", "bookings.revision", "bookings.changeRefunds",
-  "bookings.leastKept", "bookings.balanceDueAt", "bill.lines", "money.paid", "money.returned",
+  "bookings.leastKept", "bookings.balanceDueAt", "bookings.tax",
+  "bill.lines", "money.paid", "money.returned",
 ] as const;
 
 export const bookingsWithBills = (db: Db) =>

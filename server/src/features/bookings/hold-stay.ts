@@ -9,6 +9,7 @@ import { lockAccount } from "../accounts/lock-account";
 import { occupy } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
 import { addCharge, openOrder } from "../payments/charges";
+import { noteBilling } from "../tax/parties";
 import { amountChanged, orders } from "./ask-for-payment";
 import { planHold } from "./plan-hold";
 import type { HoldPlan, HoldRequest } from "./plan-hold";
@@ -31,6 +32,9 @@ export async function holdStay(deps: Deps, request: HoldRequest) {
     if (plan.repeatOf !== undefined) return plan.repeatOf;
     if (plan.payNow !== draft.payNow) throw amountChanged();
     await writeHold(tx, { ...request, ...plan, id: newId, orderId });
+    const { billing } = request.checkout;
+    if (billing)
+      await noteBilling(deps, tx, { bookingId: newId, userId: request.guestId, billing }, plan.now);
     return newId;
   });
   return readBooking(deps, { id });

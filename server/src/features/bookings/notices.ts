@@ -58,6 +58,11 @@ export function billInMail(bill: Bill, now: Date): BillRow[] {
 export const stayInWords = ({ propertyName, checkIn, checkOut }: LockedBooking, today: IsoDate) =>
   `${propertyName}, ${formatDays(checkIn, checkOut, today)}`;
 
+export const earningsInWords = ({ tax }: LockedBooking, ownerPayout: Paise) =>
+  tax
+    ? `You earn ${formatRupees(ownerPayout)} before tax.`
+    : `You earn ${formatRupees(ownerPayout)}.`;
+
 export function balanceInWords(booking: LockedBooking, now: Date): string | undefined {
   if (!booking.balanceDueAt) return undefined;
   const deadline = formatInstant(booking.balanceDueAt, dateInIndia(now));
@@ -97,7 +102,7 @@ function wording(booking: MovedBooking, today: IsoDate): Wording {
   const party = `${stay}, for ${counted(booking.guests, "guest")}`;
   const deadline = expiresAt ? formatInstant(expiresAt, today) : "";
   const refunded = refund > 0 ? `We are refunding ${formatRupees(refund)}.` : "No refund is due.";
-  const earned = `You earn ${formatRupees(ownerPayout)}.`;
+  const earned = earningsInWords(booking, ownerPayout);
   const toGuest = `${stay}. ${refunded}`;
   const toOwner = [`${stay}. The dates are free again.`, ownerPayout > 0 ? earned : ""] as const;
   const confirmed = `${party}. Your reference is ${reference}. Open your trip for directions.`;

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { reckon } from "@amrai/core/bill";
 import type { createBooking } from "@amrai/core/contract/bookings";
+import { addressNeeded } from "@amrai/core/contract/invoices";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { maxLiveHolds, maxUnpaidHolds } from "@amrai/core/lifecycle";
 import { occasionNames } from "@amrai/core/occasions";
@@ -13,7 +14,14 @@ import { conflict, forbidden, invalid, notFound, Refusal } from "../../platform/
 import { statement } from "../../platform/statement";
 import { isInTeam } from "../teams/who-may";
 import { asOffered, offerFor } from "./offered-terms";
-import { advanceFor, enquiryFor, paymentObstacle, priceIfFree, selectTerms } from "./quote-stay";
+import {
+  advanceFor,
+  enquiryFor,
+  invoiceFor,
+  paymentObstacle,
+  priceIfFree,
+  selectTerms,
+} from "./quote-stay";
 import type { Enquiry, DatedTerms } from "./quote-stay";
 
 type Checkout = RequestOf<typeof createBooking>["body"];
@@ -56,6 +64,14 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
   if (obstacle) throw new Refusal(400, "over_payment_limit", obstacle);
   if (total !== checkout.expectedTotal) {
     throw conflict("price_changed", "The price has changed. Check the new total before you pay.");
+  }
+  // A program that knows nothing of invoices sends no billing details, and can still book.
+  if (
+    checkout.billing &&
+    !checkout.billing.address &&
+    invoiceFor({ ...stay, ...bill }, settings, now)?.needsAddress
+  ) {
+    throw invalid("billing.address", addressNeeded);
   }
   ensureRoomToHold(liveHolds, unpaidHere);
   const payNow = checkout.payNow === "advance" ? advanceFor(listing, bill, now)?.amount : due;

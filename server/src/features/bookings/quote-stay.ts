@@ -11,6 +11,9 @@ import type { StayRequest } from "@amrai/core/plan-stay";
 import { priceStay } from "@amrai/core/pricing";
 import { isClosed } from "@amrai/core/seasons";
 import { showBill } from "@amrai/core/show-bill";
+import { ratesOn } from "@amrai/core/tax/rates";
+import { needsAddress } from "@amrai/core/tax/reckon-tax";
+import type { DatedBill } from "@amrai/core/tax/reckon-tax";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
@@ -20,6 +23,7 @@ import type { Arg } from "../../platform/statement";
 import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
 import { customPrices } from "../calendar/custom-prices";
+import { isTaxOn } from "../tax/registrations";
 import { asOffered, offerFor } from "./offered-terms";
 
 const upiAdvice = `UPI may not carry more than ${formatRupees(upiLimit)}. Have a card or net banking ready.`;
@@ -47,6 +51,7 @@ export async function quoteStay(
     instantBook: terms.instantBook,
     advice: price.total > upiLimit ? upiAdvice : null,
     obstacle: paymentObstacle(price.total, settings),
+    invoice: invoiceFor({ ...stay, ...bill }, settings, now),
     advance: advanceFor(terms, bill, now),
   };
 }
@@ -69,6 +74,9 @@ export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date, 
 
 export const advanceFor = ({ takesAdvance }: DatedTerms, bill: Bill, now: Date) =>
   takesAdvance ? advanceOn(bill, now) : null;
+
+export const invoiceFor = (bill: DatedBill, settings: Settings, now: Date) =>
+  isTaxOn(settings) ? { needsAddress: needsAddress(bill, ratesOn(dateInIndia(now)), now) } : null;
 
 export function paymentObstacle(total: Paise, { PAYMENT_LIMIT_PAISE }: Settings): string | null {
   if (total <= PAYMENT_LIMIT_PAISE) return null;

@@ -45,6 +45,7 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
       ? waysToPay(reckoning.due, settings.PAYMENT_LIMIT_PAISE)
       : null,
     cover: coverOf(row),
+    invoiced: row.tax !== null,
     abandoned: row.abandonedAt !== null,
     paymentKeyId: payments.keyId,
     arrival: arrivalOf(row, now),

@@ -8,6 +8,7 @@ import { settledCharges } from "../payments/charges";
 import { tellFriend } from "../payments/friends";
 import { oweRefund } from "../payments/owe-refund";
 import type { LockedBooking } from "./booking-rows";
+import { invoiceBill } from "./invoice-bill";
 
 /** Sends some of a locked booking's money back to the payments that it came from. */
 export async function refundPayers(
@@ -29,6 +30,7 @@ export async function refundPayers(
     payments.map((payment) => ({ ...payment, payerId: payment.friendId ?? booking.guestId })),
   );
   for (const part of parts) await oweRefund(tx, { ...part, cause }, now);
+  await invoiceBill(tx, booking, now);
 
   // A friend hears of a cancellation even if nothing comes back to them.
   for (const friendId of new Set(payments.flatMap((payment) => payment.friendId ?? []))) {

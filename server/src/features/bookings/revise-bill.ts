@@ -6,6 +6,7 @@ import type { Tx } from "../../platform/database";
 import { balanceDates } from "./balance-dates";
 import { updateBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
+import { invoiceBill } from "./invoice-bill";
 import { refundPayers } from "./refund-payers";
 
 /**
@@ -36,5 +37,6 @@ export async function reviseBill(
     ...(!keepsDeadline && balanceDates(bill, now)),
   });
   await refundPayers(tx, booking, { amount: refund, cause: "change" }, now);
+  await invoiceBill(tx, booking, now);
   return refund;
 }

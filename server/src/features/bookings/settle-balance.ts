@@ -1,7 +1,6 @@
 import { reckon } from "@amrai/core/bill";
 import { dateInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
-import type { Paise } from "@amrai/core/money";
 import type { RefundCause } from "@amrai/core/refunds";
 import type { Tx } from "../../platform/database";
 import type { GatewayPayment } from "../../ports/payments";
@@ -31,7 +30,7 @@ export async function settleBalance(
 async function sendReceipts(
   tx: Tx,
   booking: LockedBooking,
-  { friendId, amount }: { friendId: string | null; amount: Paise },
+  { id, friendId, amount }: Charge,
   now: Date,
 ) {
   const stay = stayInWords(booking, dateInIndia(now));
@@ -39,7 +38,8 @@ async function sendReceipts(
   const bill = billInMail(booking, now);
   if (friendId) {
     const body = `This is your share of ${stay}, booking ${booking.reference}. If it is cancelled, your part of any refund goes back the way that you paid.`;
-    await tellFriend(tx, friendId, { title: received, body, bill });
+    const documents = booking.tax && { label: "Your receipt", link: `/receipts/${id}` };
+    await tellFriend(tx, friendId, { title: received, body, bill, documents });
   }
 
   const receipt = {

@@ -1,6 +1,7 @@
 import { after, minuteMs } from "@amrai/core/dates";
 import { isBeingConfirmed, isTooLateToPay, revivalMinutes } from "@amrai/core/lifecycle";
 import type { RefundCause } from "@amrai/core/refunds";
+import { isTaxed } from "@amrai/core/tax/reckon-tax";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { GatewayPayment } from "../../ports/payments";
@@ -12,7 +13,9 @@ import type { Charge } from "../payments/charges";
 import { oweRefund } from "../payments/owe-refund";
 import { isRecorded, recordPayment } from "../payments/record-payment";
 import { unlessRefused } from "../payments/gateway-failures";
-import { withBooking } from "./booking-rows";
+import { fixTaxTerms } from "../tax/fix-terms";
+import { issueReceipt } from "../tax/issue-documents";
+import { updateBooking, withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { settleChange } from "./changes/settle-change";
 import { lapseIfDue } from "./end-hold";
@@ -39,8 +42,9 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
     // The charge was read before the lock, and may have changed since.
     const paid = { payment, charge: (await chargeOfOrder(tx, charge.orderId)) ?? charge };
     const cause =
-      reasonItIsNotOwed(paid) ?? (await settlers[charge.purpose](tx, booking, paid, now));
+      reasonItIsNotOwed(paid) ?? (await settlers[charge.purpose](tx, booking, paid, now, deps));
     if (cause) await returnPayment(tx, booking, paid, cause, now);
+    else if (isTaxed(booking)) await issueReceipt(tx, booking, paid, now);
   });
 }
 
@@ -71,10 +75,26 @@ async function capture({ payments }: Deps, seen: GatewayPayment) {
   return (await payments.capturePayment(seen.id, seen.amount).catch(unlessRefused)) ?? seen;
 }
 
-async function settleHold(tx: Tx, before: LockedBooking, { charge, payment }: Paid, now: Date) {
+async function settleHold(
+  tx: Tx,
+  before: LockedBooking,
+  { charge, payment }: Paid,
+  now: Date,
+  deps: Deps,
+) {
   const cause = await reasonItIsTooLate(tx, before, payment, now);
   if (cause) return cause;
-  const booking = await takePayment(tx, before, { ...charge, paymentId: payment.id }, now);
+  const tax = await fixTaxTerms(deps, tx, before.id, now);
+  if (tax) {
+    await updateBooking(tx, before.id, { tax: JSON.stringify(tax) });
+    await issueReceipt(tx, { ...before, tax }, { charge, payment }, now);
+  }
+  const booking = await takePayment(
+    tx,
+    { ...before, tax },
+    { ...charge, paymentId: payment.id },
+    now,
+  );
   const hold =
     booking.status === "expired" ? await makeMove(tx, booking, "revive", { now }) : booking;
   await makeMove(tx, hold, booking.instantBook ? "payInstant" : "payRequest", { now });

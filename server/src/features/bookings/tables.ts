@@ -9,6 +9,7 @@ import type { Occasion } from "@amrai/core/occasions";
 import type { SoldStay } from "@amrai/core/price-change";
 import type { Policy } from "@amrai/core/refunds";
 import type { Period } from "@amrai/core/stay";
+import type { TaxTerms } from "@amrai/core/tax/reckon-tax";
 import type { Generated, Selectable } from "kysely";
 import type { Json, Tables } from "../../platform/database";
 
@@ -50,6 +51,8 @@ declare module "../../platform/database" {
       policy: Policy;
       instantBook: boolean;
       terms: Json<BillTerms>;
+      /** Null until it is paid, and for one that was paid while tax was off. */
+      tax: Json<TaxTerms | null, string | null>;
 
       /** The revision of the bill that is in force. */
       revision: Generated<number>;

@@ -12,6 +12,7 @@ import { oweRefund } from "../payments/owe-refund";
 import { noBalance } from "./balance-dates";
 import { updateBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
+import { invoiceBill } from "./invoice-bill";
 import { tell } from "./notices";
 
 /**
@@ -31,6 +32,7 @@ export async function takePayment(
       ? 0
       : await sendBack(tx, booking, { paymentId, friendId, most: amount - due }, "excess", now);
   await updateCharge(tx, charge.id, { paymentId, excess });
+  await invoiceBill(tx, booking, now);
 
   const paid = booking.paid + amount - excess;
   if (!booking.balanceDueAt || amount < due) return { ...booking, paid };

@@ -6,11 +6,12 @@ import {
   listHostBookings,
   listRequests,
 } from "@amrai/core/contract/earnings";
+import { listHostInvoices } from "@amrai/core/contract/invoices";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import { dashboardOf } from "./dashboard";
 import { historyOf } from "./history";
-import { hostBooking } from "./host-booking";
+import { hostBooking, hostInvoices } from "./host-booking";
 import { requestsTo } from "./requests";
 import { statementOf } from "./statement";
 import { changesAwaiting } from "./waiting-changes";
@@ -22,6 +23,7 @@ export const earnings: Feature = {
     serve(listWaitingChanges, (deps, { viewer, query }) => changesAwaiting(deps, viewer.id, query)),
     serve(listHostBookings, (deps, { viewer, query }) => historyOf(deps, viewer.id, query)),
     serve(getHostBooking, (deps, { member, params }) => hostBooking(deps, member, params.id)),
+    serve(listHostInvoices, (deps, { params }) => hostInvoices(deps, params.id)),
     serve(getStatement, (deps, { viewer, query }) => statementOf(deps, viewer.id, query)),
   ],
 };

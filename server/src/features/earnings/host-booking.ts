@@ -1,16 +1,21 @@
 import { isOpen } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
+import { isTaxed } from "@amrai/core/tax/reckon-tax";
+import { nothingWithheld } from "@amrai/core/tax/withholding";
 import { may } from "@amrai/core/team";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
+import { findBooking } from "../bookings/booking-rows";
 import { asSeenBy } from "../bookings/changes/show-changes";
 import { readBooking } from "../bookings/read-booking";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { netOfDebt } from "../payouts/debts";
 import { isBookingsOwn, isUnsent } from "../payouts/payout-rows";
 import { payoutStops } from "../payouts/stops";
+import { documentsFor, figuresForOwner } from "../tax/read-documents";
+import { withheldFrom } from "../tax/withhold";
 import { ticksOf } from "../teams/ticks-of";
 import { phoneConfirmed } from "./requests";
 
@@ -23,6 +28,8 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
   if (!more) throw notFound("booking");
 
   const now = deps.clock.now();
+  const seesEarnings = may(role, "see_earnings");
+  const taxed = seesEarnings && booking.tax && (await findBooking(deps.db, { id }));
   return {
     ...booking,
     guestName: more.guestName,
@@ -32,11 +39,27 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     contactPhone: booking.arrival ? booking.contactPhone : null,
     change: booking.change && asSeenBy(role, booking.change),
     earningLines: earningLines(booking),
+    withheld: taxed && isTaxed(taxed) ? await withheldFrom(deps.db, taxed, now) : nothingWithheld,
     payout: more.status && { ...more, status: more.status, ...outlookOf(more) },
     actions: (["accept", "reject", "ownerCancel"] as const)
       .filter((move) => isOpen(move, booking, now))
       .filter((move) => move !== "accept" || more.listingStatus !== "suspended"),
-    ...(!may(role, "see_earnings") && { ownerPayout: undefined, earningLines: [], payout: null }),
+    ...(!seesEarnings && {
+      ownerPayout: undefined,
+      withheld: undefined,
+      earningLines: [],
+      payout: null,
+    }),
+  };
+}
+
+export async function hostInvoices(deps: Deps, id: string) {
+  const booking = await findBooking(deps.db, { id });
+  if (!booking.soldAt) throw notFound("booking");
+  return {
+    items: await documentsFor(deps, "owner", id),
+    nextCursor: null,
+    ownInvoice: isTaxed(booking) ? await figuresForOwner(deps, booking) : null,
   };
 }
 

@@ -4,6 +4,7 @@ import { addDays, dateInIndia, instantAt, timeInIndia } from "@amrai/core/dates"
 import type { IsoDate } from "@amrai/core/dates";
 import { entryKinds } from "@amrai/core/ledger";
 import { plainRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
 import { stringify } from "csv-stringify";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
@@ -17,10 +18,10 @@ interface Extract {
   ownerId?: string;
 }
 
-type Entry = Awaited<ReturnType<typeof entriesAfter>>[number] & { rupees: string };
+type Entry = Awaited<ReturnType<typeof entriesAfter>>[number];
 
 /** By heading. They follow the columns that say when, what and for which booking. */
-type Columns = Record<string, (entry: Entry) => string | null>;
+type Columns = Record<string, (entry: Entry) => string | Paise | null>;
 
 const batchSize = 250;
 /** Other requests are served between slices, so that a long export never keeps one waiting. */
@@ -36,18 +37,21 @@ const leading: Columns = {
   "Check-out": ({ checkOut }) => checkOut,
 };
 
-/** Streams ledger entries as CSV that Excel reads as UTF-8, and in which no text runs as a formula. */
-export function exportEntries({ db, log }: Deps, extract: Extract, own: Columns): Download {
-  const columns = { ...leading, ...own };
-  const csv = stringify({
-    columns: Object.keys(columns),
+/** CSV that Excel reads as UTF-8, and in which no text runs as a formula. A number is an amount. */
+export const csvWriter = (headings: string[]) =>
+  stringify({
+    columns: headings,
     header: true,
     bom: true,
     escape_formulas: true,
     record_delimiter: "windows",
     quoted_match: /[\n\r;\t]/,
+    cast: { number: (amount) => ({ value: plainRupees(amount), escape_formulas: false }) },
   });
-  const body = pipeline(rowsOf(db, extract, columns), csv, (err) => {
+
+export function exportEntries({ db, log }: Deps, extract: Extract, own: Columns): Download {
+  const columns = { ...leading, ...own };
+  const body = pipeline(rowsOf(db, extract, columns), csvWriter(Object.keys(columns)), (err) => {
     if (err) log.warn({ err }, "A ledger export was cut short");
   });
   return { body, filename: extract.filename, type: "text/csv; charset=utf-8" };
@@ -58,8 +62,7 @@ async function* rowsOf(db: Db, extract: Extract, columns: Columns) {
     const entries = await entriesAfter(db, extract, lastId);
     for (const [index, entry] of entries.entries()) {
       if (index % rowsInASlice === 0) await setImmediate();
-      const priced = { ...entry, rupees: plainRupees(entry.amount) };
-      yield Object.values(columns).map((cell) => cell(priced));
+      yield Object.values(columns).map((cell) => cell(entry));
     }
     lastId = entries[batchSize - 1]?.id;
   }
@@ -73,7 +76,22 @@ function entriesAfter(db: Db, { from, to, ownerId }: Extract, lastId: number) {
   let query = db
     .selectFrom("ledgerEntries as entry")
     .leftJoin("bookings", "bookings.id", "entry.bookingId")
-    .select(["entry.id", "kind", "debit", "credit", "amount", "sourceId", datedAt.as("datedAt")])
+    .leftJoin("withholdings as w", (join) =>
+      join
+        .onRef("w.sourceId", "=", "entry.sourceId")
+        .on("kind", "in", ["earning", "earning_returned"]),
+    )
+    .select(["gross", "commission", "gst", "tcs", "tds"])
+    .select(sql<Paise | null>`gross - commission - gst - tcs - tds`.as("transfer"))
+    .select([
+      "entry.id",
+      "kind",
+      "debit",
+      "credit",
+      "amount",
+      "entry.sourceId",
+      datedAt.as("datedAt"),
+    ])
     .select(["bankReference", "reference", "propertyName", "checkIn", "checkOut"])
     .where("entry.id", ">", lastId);
   if (from) query = query.where(datedAt, ">=", instantAt(from, "00:00"));

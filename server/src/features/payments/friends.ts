@@ -4,12 +4,13 @@ import type { Deps } from "../../platform/deps";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { composeMail } from "../accounts/compose-mail";
-import type { BillRow } from "../accounts/compose-mail";
+import type { BillRow, DocumentsLink } from "../accounts/compose-mail";
 
 interface Letter {
   title: string;
   body: string;
   bill?: BillRow[];
+  documents?: DocumentsLink | null;
 }
 
 /** Notes where a friend's receipts go, and gives the id that their charges bear. */
@@ -27,17 +28,17 @@ export async function enrolFriend(
 }
 
 /** A friend has no inbox, so all that they hear of their money comes by email. */
-export const tellFriend = (tx: Tx, friendId: string, { title, body, bill }: Letter) =>
-  enqueue(tx, mailFriend, { friendId, title, body, bill });
+export const tellFriend = (tx: Tx, friendId: string, { title, body, bill, documents }: Letter) =>
+  enqueue(tx, mailFriend, { friendId, title, body, bill, documents });
 
 export const mailFriend: Job<Letter & { friendId: string }> = {
   name: "mail-friend",
-  async run({ db, mail, settings }, { friendId, title, body, bill }) {
+  async run({ db, mail, settings }, { friendId, title, body, ...more }) {
     const friend = db.selectFrom("payingFriends").select("email").where("id", "=", friendId);
     const to = (await friend.executeTakeFirst())?.email;
     if (!to) return;
     await mail.send(
-      composeMail(settings, { to, subject: title, headline: title, paragraphs: [body], bill }),
+      composeMail(settings, { to, subject: title, headline: title, paragraphs: [body], ...more }),
     );
   },
 };

@@ -28,11 +28,11 @@ export async function setOwnerShare(tx: Tx, { bookingId, ownerId, share }: Earni
 
   const payout = locked.transfer;
   const lost = payout.share - share;
-  const withheld = isUnsent(payout) ? Math.min(lost, payout.amount) : 0;
-  const amount = payout.amount - withheld;
+  const cut = isUnsent(payout) ? Math.min(lost, payout.amount) : 0;
+  const amount = payout.amount - cut;
   await updatePayout(tx, payout.id, { share, amount });
-  await addToDebt(tx, payout, lost - withheld, now);
-  if (withheld === 0) return;
+  await addToDebt(tx, payout, lost - cut, now);
+  if (cut === 0) return;
   await tellOfNewAmount(locked, amount);
   if (amount === 0) await closeUnsent(locked);
 }

@@ -10,7 +10,7 @@ declare module "../../platform/database" {
       bookingId: string;
       /** 0 for a booking's own payout. Later ones pay what we came to owe after that had left. */
       extra: Generated<number>;
-      /** What the booking earns the owner, as it stands. */
+      /** What the booking earns the owner after tax. A refund can leave it below zero, by the TDS or TCS. */
       share: Paise;
       /** The debt that this payout paid off. */
       deducted: Generated<Paise>;

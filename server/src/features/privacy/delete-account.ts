@@ -4,6 +4,7 @@ import { readProfile } from "../accounts/profile";
 import { closeBookingsOf } from "../bookings/close-bookings";
 import { isOwedRefund } from "../payments/refunds-owed";
 import { needsBankDetails } from "../payouts/payouts-owed";
+import { isOnTaxRecords } from "../tax/personal-data";
 import { holders } from "./holders";
 import { keepEmail } from "./kept-emails";
 
@@ -11,6 +12,7 @@ interface Leaver {
   email: string | null;
   awaitsRefund: boolean;
   awaitsPayout: boolean;
+  isOnInvoices: boolean;
 }
 
 export async function deleteAccount(deps: Deps, userId: string) {
@@ -21,7 +23,12 @@ export async function deleteAccount(deps: Deps, userId: string) {
     const awaitsRefund = await isOwedRefund(tx, userId);
     if (email && awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
     for (const holder of holders) await holder.erase(tx, userId, deps);
-    return { email, awaitsRefund, awaitsPayout: await needsBankDetails(tx, userId, now) };
+    return {
+      email,
+      awaitsRefund,
+      awaitsPayout: await needsBankDetails(tx, userId, now),
+      isOnInvoices: await isOnTaxRecords(tx, userId),
+    };
   });
   await sayGoodbye(deps, leaver);
 }
@@ -29,12 +36,17 @@ export async function deleteAccount(deps: Deps, userId: string) {
 /** Tried once and not by a job, because a job would have to keep the address. */
 async function sayGoodbye(
   { mail, settings, log }: Deps,
-  { email, awaitsRefund, awaitsPayout }: Leaver,
+  { email, awaitsRefund, awaitsPayout, isOnInvoices }: Leaver,
 ) {
   if (!email) return;
   const subject = "Your Amrai account is deleted";
   const paragraphs = [
     "We have erased your personal details. Past bookings stay in our accounts, without your name.",
+    ...(isOnInvoices
+      ? [
+          "The law makes us keep tax records for about seven years. What they say of you stays encrypted until then, and is then erased.",
+        ]
+      : []),
     ...(awaitsPayout
       ? ["We keep your bank account, encrypted, until your last payout is safely in it."]
       : []),

@@ -16,6 +16,7 @@ import { payoutsData } from "../payouts/personal-data";
 import { problemsData } from "../problems/personal-data";
 import { reviewsData } from "../reviews/personal-data";
 import { staffData } from "../staff/personal-data";
+import { taxData } from "../tax/personal-data";
 import { teamsData } from "../teams/personal-data";
 import { threadsData } from "../threads/personal-data";
 import { wishlistData } from "../wishlist/personal-data";
@@ -44,6 +45,7 @@ export const holders: PersonalData[] = [
   reviewsData,
   teamsData,
   diaryData,
+  taxData,
   wishlistData,
   notificationsData,
 ];

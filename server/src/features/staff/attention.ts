@@ -11,6 +11,7 @@ import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
 import { openDisputes, ownersDebts, undecidedLosses } from "./lost-money";
 import { openProblems } from "./open-problems";
+import { ownersOverLimit, waitingGstins } from "./owners-tax";
 import { openReports } from "./reports";
 import { setupFault } from "./setup-fault";
 import { stuckPayouts, stuckRefunds, unmatchedPayments } from "./stuck-money";
@@ -26,6 +27,7 @@ const sources = {
   suspension: [suspendedListings, staysAtSuspendedListings],
   job: [setupFault, slowCatchUp, deadJobs],
   difference: [openDifferences],
+  tax: [waitingGstins, ownersOverLimit],
   report: [openReports],
   problem: [openProblems],
 };

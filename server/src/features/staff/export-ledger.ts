@@ -10,7 +10,7 @@ export function exportLedger(deps: Deps, period: { from?: IsoDate; to?: IsoDate 
     {
       Debit: ({ debit }) => accountNames[debit],
       Credit: ({ credit }) => accountNames[credit],
-      "Amount (₹)": ({ rupees }) => rupees,
+      "Amount (₹)": ({ amount }) => amount,
       Source: ({ sourceId }) => sourceId,
       Number: ({ id }) => String(id),
       "Bank reference": ({ bankReference }) => bankReference,

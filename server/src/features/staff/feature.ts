@@ -1,3 +1,4 @@
+import { getBusiness, getTaxReturn, recordTaxPayment } from "@amrai/core/contract/business";
 import { getListingCase } from "@amrai/core/contract/listings";
 import { reportThread as reportThreadRoute } from "@amrai/core/contract/messages";
 import { closeProblem as closeProblemRoute } from "@amrai/core/contract/problems";
@@ -23,9 +24,12 @@ import { recordOwnerRepayment, writeOffDebt } from "../payouts/debts-by-staff";
 import { holdPayout, releasePayout } from "../payouts/hold-payout";
 import { payouts } from "../payouts/payouts";
 import { closeProblem, extendHold } from "../problems/decide-problem";
+import { rejectGstin, verifyGstin } from "../tax/gstins";
+import { exportReturn } from "../tax/returns/export-return";
 import { staffActionsOn } from "../transfers/by-staff";
 import { needsAttention } from "./attention";
 import { bookingCase } from "./booking-case";
+import { readBusiness } from "./business";
 import { catchUp, catchUpJob, stopMoneyUntilCaughtUp } from "./catch-up";
 import { dismissJob, retryJob } from "./dead-jobs";
 import { closeDifference } from "./differences";
@@ -36,6 +40,7 @@ import { correctLedger, readBalances } from "./keep-books";
 import { listingCase } from "./listing-case";
 import { hideReply, hideReview, restoreReply, restoreReview } from "./moderate-review";
 import { reinstate, suspend } from "./moderation";
+import { recordTaxPaid } from "./pay-tax";
 import { openPayoutAccount } from "./payout-account";
 import { previewRefund } from "./preview-refund";
 import { reconcile } from "./reconcile";
@@ -55,6 +60,8 @@ export const staff: Feature = {
     serve(desk.listStaffLog, (deps, { query }) => staffLog(deps, query)),
     serve(desk.getLedger, (deps, { query }) => exportLedger(deps, query)),
     serve(getBalances, (deps, { query }) => readBalances(deps, query.on)),
+    serve(getBusiness, (deps, { query }) => readBusiness(deps, query.year)),
+    serve(getTaxReturn, (deps, { viewer, query }) => exportReturn(deps, viewer.id, query)),
     serve(getPayoutAccount, (deps, { viewer, params }) =>
       openPayoutAccount(deps, viewer.id, params.id),
     ),
@@ -84,6 +91,9 @@ export const staff: Feature = {
     serve(staffSettlements.recordOwnerRepayment, acting(recordOwnerRepayment)),
     serve(staffSettlements.recordGuestRepayment, acting(recordGuestRepayment)),
     serve(postCorrection, acting(correctLedger)),
+    serve(recordTaxPayment, acting(recordTaxPaid)),
+    serve(staffActions.verifyGstin, acting(verifyGstin)),
+    serve(staffActions.rejectGstin, acting(rejectGstin)),
     serve(staffActions.retryJob, acting(retryJob)),
     serve(staffActions.dismissJob, acting(dismissJob)),
     serve(staffActions.closeDifference, acting(closeDifference)),

@@ -2,10 +2,13 @@ import { reckon } from "@amrai/core/bill";
 import { moves, openMoves } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import type { Bearer } from "@amrai/core/problems";
+import { isTaxed } from "@amrai/core/tax/reckon-tax";
+import { nothingWithheld, transferOf } from "@amrai/core/tax/withholding";
 import type { Deps } from "../../platform/deps";
 import { findBooking } from "../bookings/booking-rows";
 import { feeFor } from "../bookings/make-move";
 import { isUnsent } from "../payouts/payout-rows";
+import { withheldFrom } from "../tax/withhold";
 
 export async function previewRefund(
   { db, clock }: Deps,
@@ -20,10 +23,9 @@ export async function previewRefund(
     ? feeFor(moves[cancellation], booking, amount, now)
     : booking.cancellationFee;
   const absorbed = booking.absorbed + (bearer === "amrai" ? amount : 0);
-  const { ownerPayout } = reckon(
-    { ...booking, cancellationFee, absorbed, returned: booking.returned + amount },
-    now,
-  );
+  const refunded = { ...booking, cancellationFee, absorbed, returned: booking.returned + amount };
+  const { ownerPayout } = reckon(refunded, now);
+  const withheld = isTaxed(refunded) ? await withheldFrom(db, refunded, now) : nothingWithheld;
 
   const payout = await db
     .selectFrom("payouts")
@@ -32,5 +34,5 @@ export async function previewRefund(
     .where("extra", "=", 0)
     .executeTakeFirst();
   const alreadyTheirs = payout ? payout.share - (isUnsent(payout) ? payout.amount : 0) : 0;
-  return { ownerPayout, ownerOwes: Math.max(0, alreadyTheirs - ownerPayout) };
+  return { ownerPayout, ownerOwes: Math.max(0, alreadyTheirs - transferOf(ownerPayout, withheld)) };
 }

@@ -5,12 +5,12 @@ import { dateInIndia } from "@amrai/core/dates";
 import type { Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
-import { outlineOf, whatChanges } from "@amrai/core/show-change";
+import { outlineOf, showChange, whatChanges } from "@amrai/core/show-change";
 import { formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../../platform/database";
 import { noteInThread } from "../../threads/booking-events";
 import type { LockedBooking } from "../booking-rows";
-import { balanceInWords, billInMail, stayInWords, tell } from "../notices";
+import { balanceInWords, billInMail, earningsInWords, stayInWords, tell } from "../notices";
 import type { Change } from "./change-rows";
 
 type Difference = Pick<Change, "before" | "after">;
@@ -28,7 +28,10 @@ export async function announceProposal(
   const deadline = formatInstant(expiresAt, dateInIndia(now));
   const { bill, payNow } = reckonChange(booking, change.after, change.createdAt);
   const proposed = { ...bill, paid: bill.paid + (proposedBy === "guest" ? payNow : 0) };
-  const earnings = `You would earn ${formatRupees(reckon(bill, now).ownerPayout)}.`;
+  const { ownerPayout, afterGst } = showChange(booking, change.after, change.createdAt);
+  const earnings = afterGst
+    ? `After GST or TCS you would get ${formatRupees(afterGst.after)}, in place of ${formatRupees(afterGst.before)}.`
+    : `You would earn ${formatRupees(ownerPayout)}.`;
   const asked = { guest: "The owner proposes a change", owner: "A guest asks for a change" };
 
   for (const party of parties) {
@@ -60,7 +63,7 @@ export async function announceChange(
       type: "booking_changed",
       title: "Booking changed",
       body: [differenceInWords(booking, change, now), money[party]].join(" ").trim(),
-      earnings: `You earn ${formatRupees(reckon(booking, now).ownerPayout)}.`,
+      earnings: earningsInWords(booking, reckon(booking, now).ownerPayout),
       bill: billInMail(booking, now),
     };
     await tell(tx, booking, party, notice, now);

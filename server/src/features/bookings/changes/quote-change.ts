@@ -59,7 +59,10 @@ export async function planChange(db: Db, booking: LockedBooking, proposal: Propo
   }
 
   const isInstant = proposal.by === "guest" && listing.instantBook && listing.status === "approved";
-  const needsAnswer = !isInstant || needsOwner(before, after, now);
+  const shown = showChange(booking, after, now);
+  // Adding to a stay can lift it to the higher rate of GST, and so leave its owner with less.
+  const costsOwner = shown.afterGst ? shown.afterGst.after < shown.afterGst.before : false;
+  const needsAnswer = !isInstant || costsOwner || needsOwner(before, after, now);
   ensureInTime(before, after, needsAnswer, now);
   const soldDays = linesOf(before.lines, "night", "slot");
   const days = linesOf(lines, "night", "slot").filter(
@@ -72,7 +75,7 @@ export async function planChange(db: Db, booking: LockedBooking, proposal: Propo
     throw conflict("taken", "These dates are no longer free.");
   }
   const listedPrice = stayPriceOf(listed);
-  return { before, after, quote: { ...showChange(booking, after, now), needsAnswer, listedPrice } };
+  return { before, after, quote: { ...shown, needsAnswer, listedPrice } };
 }
 
 /** An overdue booking is as good as cancelled, however late the sweep is. */

@@ -41,7 +41,7 @@ export function showChanges(booking: LockedBooking, rows: ChangeInJson[], now: D
 export const asSeenBy = <Figures>(role: TeamRole, figures: Figures) =>
   may(role, "see_earnings")
     ? figures
-    : { ...figures, ownerPayout: undefined, ownerPayoutBefore: undefined };
+    : { ...figures, ownerPayout: undefined, ownerPayoutBefore: undefined, afterGst: undefined };
 
 /** The guest agreed to their own change when they proposed it, and has yet to agree to the owner's. */
 function showOpen(

@@ -1,0 +1,45 @@
+import { ownersPart } from "../bill";
+import { rupees } from "../money";
+import type { Paise } from "../money";
+import { ownerSharePercent, serviceFeeOn, serviceFeePercent } from "../pricing";
+import { splitGst } from "./gst";
+import { lowRateCeiling, stayPercent } from "./rates";
+import type { TaxRates } from "./rates";
+import { withheldOn } from "./reckon-tax";
+import { nothingWithheld, tdsOn, transferOf } from "./withholding";
+
+/** How an owner would be taxed today on a stay at one property. */
+export interface OwnerTax {
+  rates: TaxRates;
+  ownerRegistered: boolean;
+  bearsTds: boolean;
+}
+
+/** What reaches the bank for a stay of one day at this price. */
+export function ownerGets(stay: Paise, tax: OwnerTax | null) {
+  const ownerPayout = ownersPart(stay, ownerSharePercent);
+  const withheld = tax ? withheldFrom(stay, tax) : nothingWithheld;
+  return { ownerPayout, withheld, transfer: transferOf(ownerPayout, withheld) };
+}
+
+/**
+ * Just above the low rate's ceiling, a higher price leaves the owner with less, whoever pays the
+ * GST. For such a price, this gives the ceiling and the price from which they are no worse off.
+ */
+export function rateStepAt(stay: Paise, rates: TaxRates) {
+  const ceiling = lowRateCeiling(rates);
+  const left = (price: Paise) =>
+    ownerGets(price, { rates, ownerRegistered: false, bearsTds: false }).transfer;
+  if (stay <= ceiling || left(stay) >= left(ceiling)) return null;
+  let evenAt = ceiling + rupees(1);
+  while (left(evenAt) < left(ceiling)) evenAt += rupees(1);
+  return { ceiling, evenAt, loss: left(ceiling) - left(stay) };
+}
+
+function withheldFrom(stay: Paise, tax: OwnerTax) {
+  const { rates, bearsTds } = tax;
+  const earned = splitGst(stay, stayPercent(rates, stay, 1), true);
+  const fee = splitGst(serviceFeeOn(stay, serviceFeePercent), rates.servicePercent, true);
+  const tds = bearsTds ? tdsOn(earned.taxable + fee.taxable, "other", rates) : 0;
+  return { ...withheldOn(earned, tax), tds };
+}

@@ -1,0 +1,136 @@
+import { reckonTax, sacCodes } from "@amrai/core/tax/reckon-tax";
+import type { Deps } from "../../platform/deps";
+import { notFound } from "../../platform/errors";
+import type { Download } from "../../platform/http/endpoint";
+import { countAgainstLimit } from "../../platform/rate-limits";
+import type { RateLimit } from "../../platform/rate-limits";
+import { statement } from "../../platform/statement";
+import { numberDocuments } from "./issue-documents";
+import { partiesOf } from "./parties";
+import { drawPdf } from "./pdf/draw-pdf";
+import { wordDocument } from "./pdf/word-document";
+import { collectorIn } from "./registrations";
+import type { TaxedBooking } from "./tables";
+
+type Reader = "guest" | "owner" | "friend";
+
+const downloads: RateLimit = {
+  name: "document-downloads",
+  most: 120,
+  minutes: 10,
+  message: "You have saved many documents just now. Try again in ten minutes.",
+};
+
+export async function guestsDocuments(deps: Deps, guestId: string, bookingId: string) {
+  const { tax } = await ownBooking(deps, guestId, bookingId);
+  const documents = await documentsFor(deps, "guest", bookingId);
+  return {
+    items: documents.filter(({ kind }) => kind !== "receipt"),
+    nextCursor: null,
+    receipts: documents.filter(({ kind }) => kind === "receipt"),
+    ownerInvoices: tax?.ownerRegistered ?? false,
+  };
+}
+
+/** What a registered owner needs to write their own invoice for the stay. */
+export async function figuresForOwner(deps: Deps, booking: TaxedBooking) {
+  const { ownersInvoice } = reckonTax(booking, booking.tax, deps.clock.now());
+  const { guest } = await partiesOf(deps, booking.id);
+  if (!ownersInvoice?.total || !guest) return null;
+  const state = booking.tax.states.stay;
+  return {
+    ...ownersInvoice,
+    sac: sacCodes.stay,
+    state,
+    billTo: guest,
+    collectorGstin: collectorIn(deps.settings, state),
+  };
+}
+
+interface Wanted {
+  id: string;
+  documentId: string;
+}
+
+export async function guestsPdf(deps: Deps, guestId: string, wanted: Wanted) {
+  await ownBooking(deps, guestId, wanted.id);
+  await countAgainstLimit(deps, downloads, guestId);
+  return pdfFor(deps, "guest", wanted);
+}
+
+export async function ownersPdf(deps: Deps, ownerId: string, wanted: Wanted) {
+  await countAgainstLimit(deps, downloads, ownerId);
+  return pdfFor(deps, "owner", wanted);
+}
+
+/** The link works for as long as we know the friend's name. */
+export async function friendsPdf(deps: Deps, documentId: string) {
+  const friend = await deps.db
+    .selectFrom("taxDocuments")
+    .innerJoin("payingFriends", "payingFriends.id", "friendId")
+    .select(["name", "taxDocuments.bookingId"])
+    .where("taxDocuments.id", "=", documentId)
+    .executeTakeFirst();
+  if (!friend?.name) throw notFound("receipt");
+  await countAgainstLimit(deps, downloads, documentId);
+  return pdfFor(deps, "friend", { id: friend.bookingId, documentId }, friend.name);
+}
+
+/** Oldest first. */
+export async function documentsFor(deps: Deps, reader: Reader, bookingId: string) {
+  let rows = await selectDocuments(deps.db, { bookingId });
+  if (rows.some(({ number }) => number === null)) {
+    await numberDocuments(deps);
+    rows = await selectDocuments(deps.db, { bookingId });
+  }
+  return rows
+    .filter((row) => readerOf(row) === reader)
+    .flatMap(({ number, ...row }) => (number ? [{ ...row, number }] : []));
+}
+
+function readerOf({
+  friendId,
+  supply,
+}: {
+  friendId: string | null;
+  supply: string | null;
+}): Reader {
+  if (friendId) return "friend";
+  return supply === "commission" ? "owner" : "guest";
+}
+
+async function pdfFor(
+  deps: Deps,
+  reader: Reader,
+  wanted: Wanted,
+  friendName?: string,
+): Promise<Download> {
+  const documents = await documentsFor(deps, reader, wanted.id);
+  const document = documents.find(({ id }) => id === wanted.documentId);
+  if (!document) throw notFound("document");
+  const page = wordDocument(document, {
+    ...(await partiesOf(deps, wanted.id)),
+    friendName,
+    invoices: documents.filter(({ id }) => document.against.includes(id)),
+  });
+  return {
+    body: await drawPdf(page),
+    filename: `amrai-${document.number.replaceAll("/", "-")}.pdf`,
+  };
+}
+
+const ownBooking = ({ db }: Deps, guestId: string, id: string) =>
+  db
+    .selectFrom("bookings")
+    .select("tax")
+    .where((eb) => eb.and({ id, guestId }))
+    .executeTakeFirstOrThrow(() => notFound("booking"));
+
+const selectDocuments = statement<{ bookingId: string }>()((db, arg) =>
+  db
+    .selectFrom("taxDocuments")
+    .select(["id", "number", "kind", "supply", "friendId", "against", "isLate", "details"])
+    .select(["percent", "total", "taxable", "cgst", "sgst", "igst", "issuedAt"])
+    .where("bookingId", "=", arg("bookingId"))
+    .orderBy("position"),
+);
