@@ -71,6 +71,10 @@ export function someChange(dice: Dice, wish: Wish, now: number): Wish {
   return { ...wish, ...dice.pick(edits)() };
 }
 
+/** What an owner might ask in place of the listed price: mostly less, and now and then too little. */
+export const somePrice = (dice: Dice, listed: number) =>
+  dice.whole(listed >> 2, listed + (listed >> 2));
+
 export const datesBody = ({ date, days, slot }: Dates) => ({
   checkIn: written(date),
   ...(slot ? { slotId: slot.id } : { checkOut: written(date + days) }),

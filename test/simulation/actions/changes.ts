@@ -1,11 +1,11 @@
 import { changeRoutes } from "@amrai/core/contract/changes";
-import { dateAt, day, hour, minute, without } from "../model/arithmetic";
+import { atOwnPrice, dateAt, day, hour, minute, without } from "../model/arithmetic";
 import * as rules from "../model/changes";
 import type { ChangedStay } from "../model/changes";
 import { dueOn, isFree, liveChange } from "../model/model";
 import type { Booking } from "../model/model";
 import { ensureSame } from "../model/violation";
-import { inWords, someChange, stayBody } from "../offers";
+import { inWords, someChange, somePrice, stayBody } from "../offers";
 import type { World } from "../world";
 import { answerTo, judge, reason, someBooking } from "./action";
 import { excusesFor, noteCharge, payOrder } from "./balances";
@@ -25,11 +25,15 @@ export async function proposeChange(world: World) {
   const booking = someBooking(world, (it) => !hasEnded(it, now) && !liveChange(it, now));
   if (!booking) return;
   const by = dice.chance(0.75) ? "guest" : "owner";
-  const stay = rules.changedStay(booking, someChange(dice, booking.wish, now));
+  const listed = rules.changedStay(booking, someChange(dice, booking.wish, now));
+  const price = by === "owner" && dice.chance(0.4) ? somePrice(dice, listed.stay) : undefined;
+  const { isTooLow = false, ...stay } = { ...listed, ...(price ? atOwnPrice(listed, price) : {}) };
+  const isLateDiscount =
+    price !== undefined && price < booking.stay && now >= booking.from - 3 * hour;
   const needsAnswer = rules.needsAnswer(booking, stay, by, now);
   const amount = by === "guest" ? rules.owedWith(booking, stay, now) : 0;
 
-  const body = { ...stayBody(stay.wish), expectedTotal: stay.total };
+  const body = { ...stayBody(stay.wish), price, expectedTotal: stay.total };
   const excuses = excusesFor(world, booking);
   const answer = await answerTo(
     personOn(world, booking, by).call(changeRoutes[by].propose, {
@@ -37,7 +41,11 @@ export async function proposeChange(world: World) {
       body,
     }),
   );
-  judge(answer, { ...groundsAgainst(booking, { stay, by, needsAnswer }, now), ...excuses(answer) });
+  judge(answer, {
+    ...groundsAgainst(booking, { stay, by, needsAnswer }, now),
+    ...((isTooLow || isLateDiscount) && { invalid: true }),
+    ...excuses(answer),
+  });
   const said = `${booking.label} by its ${by} to ${inWords(stay.wish)} for ${stay.total}`;
   if (!answer.reply) return `${said} ${answer.code}`;
 

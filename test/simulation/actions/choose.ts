@@ -6,8 +6,10 @@ import * as changes from "./changes";
 import * as faults from "./faults";
 import * as guests from "./guests";
 import { deleteAccount } from "./leaving";
+import * as offers from "./offers";
 import * as outsiders from "./outsiders";
 import * as owners from "./owners";
+import * as problems from "./problems";
 import { restoreDump, takeDump } from "./restore";
 import * as staff from "./staff";
 import * as time from "./time";
@@ -22,6 +24,11 @@ const weights: [Action, number][] = [
   [balances.payOldOrder, 5],
   [changes.proposeChange, 16],
   [changes.answerChange, 16],
+  [offers.makeOffer, 6],
+  [offers.holdOffer, 9],
+  [offers.withdrawOffer, 1],
+  [problems.reportProblem, 7],
+  [problems.closeProblem, 4],
   [deleteAccount, 2],
   [owners.accept, 14],
   [owners.reject, 2],

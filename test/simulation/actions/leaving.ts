@@ -25,6 +25,7 @@ export async function deleteAccount(world: World) {
     world.tally.add(`deleted: ${role}`);
     for (const booking of own) {
       booking.change = undefined;
+      if (role === "guest") booking.problem = undefined;
       const move = closingMoves[booking.status]?.[role];
       if (move && now < booking.deadline) booking.awaited = { move };
     }

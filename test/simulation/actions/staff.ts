@@ -75,6 +75,9 @@ export async function attendToList(world: World) {
   const kind = kindsByHand[name];
   if (kind) world.model.byHand.push({ kind, bookingId, amount: amount!, at: world.now });
   if (name === "liftSuspension") world.model.listings.find((it) => it.id === id)!.suspended = false;
+  if (name === "extendHold") {
+    world.model.bookingsById.get(bookingId!)!.problem = { id, heldUntil: world.now + 7 * day };
+  }
   if (name.endsWith("Loss")) {
     followDecision(world.model.bookingsById.get(bookingId!)!, id, name === "absorbLoss");
   }

@@ -112,6 +112,19 @@ export function priceOf(
   return { items, stay, total: stay + Math.round(stay / 2000) * 100 };
 }
 
+/** The same items for an owner's own price. Add-ons and cleaning stay, and the days share the rest. */
+export function atOwnPrice({ items: listed }: { items: Map<string, number> }, stay: number) {
+  const staysApart = (item: string) => /^(add-on|cleaning)/.test(item);
+  const items = new Map([...listed].map(([item, price]) => [item, staysApart(item) ? price : 0]));
+  const days = [...items.keys()].filter((item) => !staysApart(item) && !/guest|visitor/.test(item));
+  const rest = stay - sumOf(items.values(), (price) => price);
+  const odd = rest % (100 * days.length);
+  for (const item of days)
+    items.set(item, (rest - odd) / days.length + (item === days[0] ? odd : 0));
+  const total = stay + Math.round(stay / 2000) * 100;
+  return { items, stay, total, isTooLow: rest < 10_000 * days.length };
+}
+
 interface Sale extends Span {
   stay: number;
   total: number;

@@ -1,6 +1,6 @@
 import type { Books, Payment } from "../../../dev/stand-ins/razorpay/books";
 import { at, dateAt, firstDeadline, hour, keptOf, minute, ownersShare } from "./arithmetic";
-import { dueOn, ensureFree, inHand, liveChange, isFree, isHeld, isOnSale } from "./model";
+import { dueOn, ensureFree, inHand, liveChange, isFree, isHeld, isOnSale, isUsed } from "./model";
 import type { Booking, Model } from "./model";
 import { isBeingPaid } from "./payments";
 import { ensure } from "./violation";
@@ -108,11 +108,13 @@ export function buys(payment: Payment, booking: Booking, { model, now }: Moment)
   const movedOn = model.bookings.some(
     (other) => other.guest === guest && other !== booking && other.createdAt >= deadline,
   );
+  const offer = model.offers.get(booking.offerId!);
   return (
     (onlySeenLate || now <= deadline + 30 * minute) &&
     now < lastChance(booking) &&
     !guest.deleted &&
     !movedOn &&
+    !(offer && (offer.withdrawn || isUsed(offer))) &&
     isOnSale(listing) &&
     isFree(listing, booking, now)
   );
@@ -133,6 +135,8 @@ export function followSweeps(moment: Moment) {
     ensure("moves", !isLongOverdue, `${booking.label} still stands with its balance unpaid.`);
     const isStale = booking.change && !liveChange(booking, moment.now);
     ensure("moves", !isStale, `A change of ${booking.label} is still open after its time.`);
+    const { problem } = booking;
+    if (problem?.heldUntil && problem.heldUntil <= moment.now) booking.problem = { id: problem.id };
     if (earnsAt <= moment.now) booking.firstShare ??= ownersShare(booking);
   }
 }

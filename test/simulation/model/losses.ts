@@ -52,7 +52,8 @@ function stopsOn(booking: Booking, books: Books, polledAt: number) {
       (created_at + 1) * 1000 + 10 * minute <= polledAt,
   );
   const suspension = booking.listing.suspended ? ["a suspension"] : [];
-  return [...suspension, ...booking.losses.keys(), ...disputes.map(({ id }) => id)];
+  const problem = booking.problem?.heldUntil ? ["a problem"] : [];
+  return [...suspension, ...problem, ...booking.losses.keys(), ...disputes.map(({ id }) => id)];
 }
 
 /** No payout may begin in a step that one stop lasted through. */

@@ -45,6 +45,17 @@ export interface Change {
   payment?: { id: string; payer: string; amount: number; lost: number };
 }
 
+/** Replaced and never edited, like a change. */
+interface Offer {
+  id: string;
+  token: string;
+  listing: Listing;
+  wish: Wish;
+  price: Pick<Booking, "items" | "stay" | "total">;
+  deadline: number;
+  withdrawn?: boolean;
+}
+
 export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   id: string;
   orderId: string;
@@ -55,6 +66,9 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   items: Map<string, number>;
   stay: number;
   total: number;
+  offerId?: string;
+  /** The guest's open problem. Its hold on the payout lasts until a sweep ends it. */
+  problem?: { id: string; heldUntil?: number };
   /** The amount of its first order. */
   payNow: number;
   createdAt: number;
@@ -96,6 +110,7 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
 export class Model {
   readonly listings: Listing[] = [];
   readonly bookings: Booking[] = [];
+  readonly offers = new Map<string, Offer>();
   readonly bookingsById = new Map<string, Booking>();
   readonly bookingsByOrder = new Map<string, Booking>();
   /** Those whose change has been made since the last audit. */
@@ -191,6 +206,9 @@ export function newTimeOf(booking: Booking, now: number) {
   const kind = { isHold: change.awaits === "payment", isSlot: change.stay.wish.slot !== undefined };
   return without([change.stay], booking).map((span) => ({ ...span, ...kind }));
 }
+
+export const isUsed = ({ id, listing }: Offer) =>
+  listing.bookings.some(({ offerId, sold }) => offerId === id && sold);
 
 export const isOnSale = ({ paused, suspended, owner }: Listing) =>
   !paused && !suspended && !owner.deleted;

@@ -1,8 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { reckon } from "@amrai/core/bill";
 import type { Offer } from "@amrai/core/contract/offers";
-import { after, hourMs, minuteMs } from "@amrai/core/dates";
-import { holdMinutes } from "@amrai/core/lifecycle";
+import { after, hourMs, instantAt } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
 import { offerHours, stayPriceOf } from "@amrai/core/own-price";
 import { outlineOf } from "@amrai/core/show-change";
@@ -54,7 +53,8 @@ export async function makeOffer(
     const guestId = threadId && (await guestOf(tx, threadId, propertyId));
     const { stay, bill, now } = await planOffer(deps, tx, propertyId, { ...request, price });
     const outline = outlineOf({ ...stay, slotName: stay.slot?.name ?? null, lines: bill.lines });
-    const ends = [after(now, offerHours * hourMs), after(stay.startsAt, -holdMinutes * minuteMs)];
+    // Nothing can be booked on its own check-in day.
+    const ends = [after(now, offerHours * hourMs), instantAt(stay.checkIn, "00:00")];
     const { id } = await tx
       .insertInto("offers")
       .values({
