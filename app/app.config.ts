@@ -42,9 +42,10 @@ export default {
     associatedDomains: hosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSCameraUsageDescription: "Take photos of your farmhouse, or of your ID for verification.",
+      NSCameraUsageDescription:
+        "Take photos of your farmhouse, of your ID for verification, or to send in a message.",
       NSPhotoLibraryUsageDescription:
-        "Choose photos of your farmhouse, or of your ID for verification.",
+        "Choose photos of your farmhouse, of your ID for verification, or to send in a message.",
       // Razorpay offers only the UPI apps that iOS lets it look for.
       LSApplicationQueriesSchemes: ["tez", "phonepe", "paytmmp", "credpay", "bhim"],
     },
@@ -152,6 +153,7 @@ function privacyManifest() {
     "PaymentInfo",
     "OtherFinancialInfo",
     "PurchaseHistory",
+    "EmailsOrTextMessages",
     "PhotosorVideos",
     "OtherUserContent",
     "CustomerSupport",

@@ -15,7 +15,8 @@ export const contactPage: PublicPage = {
       heading: "Help",
       blocks: [
         contact("support"),
-        "For directions or anything at the farmhouse, call the owner from your trip's page. In an emergency, call 112.",
+        "Use “Report a problem” on your booking, or “Write to us” in Profile. You get a ticket number and a copy at once.",
+        "For directions or anything at the farmhouse, call or message the owner from your trip's page. In an emergency, call 112.",
       ],
     },
     {

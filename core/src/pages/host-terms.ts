@@ -1,7 +1,10 @@
 import { agreements } from "../agreements";
+import { depositClaimHours } from "../deposits";
 import { requestCutOffHours, requestHours } from "../lifecycle";
+import { offerHours } from "../own-price";
 import { payoutDelayHours } from "../payouts";
 import { ownerSharePercent, serviceFeePercent } from "../pricing";
+import { problemTimes } from "../problems";
 import { complaintPromise } from "./contact";
 import { bullets, contact, link } from "./page";
 import type { PublicPage } from "./page";
@@ -15,7 +18,7 @@ export const hostTermsPage: PublicPage = {
     {
       heading: "You and Amrai",
       blocks: [
-        "These terms add to our Terms of use, whose rules on content also cover your listing and your replies. You host as an independent owner, and appoint us to collect guests' payments and to refund them as set out here. You are free to list elsewhere too. Every owner has the same terms.",
+        "These terms add to our Terms of use, whose rules on content also cover your listing, your messages and your replies. You host as an independent owner, and appoint us to collect guests' payments and to refund them as set out here. You are free to list elsewhere too. Every owner has the same terms.",
         link("Terms of use", "/terms"),
       ],
     },
@@ -53,7 +56,8 @@ export const hostTermsPage: PublicPage = {
           "If you cancel, you give a reason, the guest gets everything back, you earn nothing, and those dates are blocked.",
           "Unless you turn advances off, a guest who books early can pay in parts. If the balance isn't paid by your policy's first deadline, the booking is cancelled under that policy.",
           "With instant booking, a guest can add nights, guests and add-ons at your prices, except add-ons within a day of check-in. Any other change needs your acceptance, and yours needs theirs.",
-          "Return any deposit at check-out, less the cost of damage that you can show.",
+          `An offer binds you for up to ${offerHours} hours, unless you withdraw it before a guest starts to pay.`,
+          `Return any deposit at check-out, less the cost of damage that you can show. Record what you keep, with a reason and photos, within ${depositClaimHours} hours.`,
           "Use a guest's name and phone only for their stay.",
         ),
       ],
@@ -64,6 +68,7 @@ export const hostTermsPage: PublicPage = {
         bullets(
           `You earn ${ownerSharePercent}% of whatever part of the stay the guest doesn't get back, also when they cancel late. The rest is our commission. The guest pays our ${serviceFeePercent}% service fee on top of your price.`,
           `We send it to your bank ${payoutDelayHours} hours after the check-out day ends, or after the check-in day for a cancelled stay.`,
+          `When a guest reports a problem, a payout that has not left waits for our decision, for up to ${problemTimes.holdDays} days unless we tell you that we need longer.`,
           "Our staff can hold a payout while they look into a complaint, and can refund a guest, which lowers your share. If you were already paid, we take the difference from your next payouts.",
         ),
         link("Pricing and fees", "/pricing"),

@@ -22,6 +22,7 @@ export const privacyPage: PublicPage = {
           "To make a booking: its dates, the size of your group, the occasion, your contact phone and your note.",
           "To take and return money: each payment's amount, method and reference. Your card number, UPI PIN and bank password go only to Razorpay or your bank.",
           "To show them where you put them: your wishlist, shortlists, trip pages with any UPI ID, reviews and reports.",
+          "To let you ask, agree a price and get help: your messages and their photos, offers, problems that you report, whom you have blocked, and what an owner records about your deposit.",
           "To keep you told: your inbox, your notification settings, and your phone's push token if you allow notifications. We text a mobile that you have confirmed about what can't wait, unless you turn that off.",
           "To verify and pay an owner: legal name, PAN, ID photo and bank account. The last three are encrypted, and each opening of the photo is logged.",
           "To run an owner's listing: its address, photos and calendars, and the guests that the owner records. We remove location data from photos.",
@@ -40,11 +41,12 @@ export const privacyPage: PublicPage = {
         bullets(
           `Anyone: a listing, its owner's first name, its position to within ${approximateRadiusMetres / 1000} km, and reviews with their writers' first names.`,
           "The owner and co-hosts of a place that you have paid for: your name, booking and note, and your contact phone once it is confirmed.",
+          "The owner and co-hosts of a place that you write to: your first name and your messages. If you report a problem with a booking, the other side sees its subject and our decision.",
           `Its caretaker, from ${caretakerDaysAhead} days before your stay: your name, the size of your group, the occasion and your add-ons, and your contact phone from the day before until check-out.`,
           "The owner of a place whose team you join: your name, and the mobile or email that you sign in with. The rest of the team sees your name beside what you did.",
           `A confirmed guest: the place's address and the owner's name, and the directions and the owner's phone until ${contactDays} days after check-out.`,
           "Anyone with a link that you share: your first name, the plan and friends' answers. A trip page also shows the address, the shares and your UPI ID.",
-          "Our staff: what they need to verify owners, help with bookings and look into reports. Their decisions are logged.",
+          "Our staff: what they need to verify owners, help with bookings and look into reports. They can read your messages with a host or guest only from a report or a problem. Each reading, and each decision, is logged.",
           "The authorities, when the law requires it.",
         ),
       ],
@@ -65,7 +67,7 @@ export const privacyPage: PublicPage = {
     {
       heading: "On your device",
       blocks: [
-        "The app saves your sign-in, unsent forms, and your trips and searches so that they open without signal. Signing out erases these, but for the random key by which we know this device when it signs in or answers a shared link. We set no cookies for advertising or analytics.",
+        "The app saves your sign-in, unsent forms and messages, and your trips, conversations and searches so that they open without signal. Signing out erases these, but for the random key by which we know this device when it signs in or answers a shared link. We set no cookies for advertising or analytics.",
       ],
     },
     {
@@ -76,8 +78,9 @@ export const privacyPage: PublicPage = {
           "your email, encrypted, until your refunds are done;",
           `an owner's bank account, encrypted, until ${reversibleDays} days after their last payout;`,
           "the legal name and PAN of an owner who owes us money, encrypted, until that debt ends;",
-          "bookings' dates and amounts, the stars of your reviews and the versions of our terms that you accepted, without your name.",
+          "bookings' dates and amounts, problems' numbers and subjects, the stars of your reviews and the versions of our terms that you accepted, without your name.",
         ),
+        "When a guest or an owner deletes their account, their conversations are erased for both sides.",
         "Deleting doesn't reach our backups until they are replaced, Razorpay's own records, or what someone else wrote about you.",
       ],
     },

@@ -48,7 +48,9 @@ export const refundPolicyPage: PublicPage = {
     { heading: "If the owner cancels", blocks: ["You get everything back, service fee included."] },
     {
       heading: "After check-in",
-      blocks: ["Only Amrai's staff can cancel or refund a stay that has begun. Write to us."],
+      blocks: [
+        "Only Amrai's staff can cancel or refund a stay that has begun. Use “Report a problem” on your trip, and they can refund part of it without cancelling it.",
+      ],
     },
     {
       heading: "If a payment goes wrong",

@@ -1,5 +1,6 @@
 import { agreements } from "../agreements";
 import { holdMinutes, requestHours, reviewDays } from "../lifecycle";
+import { offerHours } from "../own-price";
 import { serviceFeePercent } from "../pricing";
 import { maxDaysAhead, maxNights, usualTimes } from "../stay";
 import { formatTime } from "../wording";
@@ -39,7 +40,8 @@ export const termsPage: PublicPage = {
           "If you pay an advance, the balance is yours to pay by its deadline, whatever your friends pay towards it. Otherwise the booking is cancelled.",
           "A friend who pays a share pays towards your booking. Only you can change or cancel it for the group, and their part of any refund goes back to them.",
           "You or the owner can propose a change. Until it is made, the booking stands. What stays keeps its price, and what is new has the price of that day.",
-          "We can't refund or help with money that is paid outside Amrai, such as a deposit at the property or what friends repay each other.",
+          `An owner's offer lasts up to ${offerHours} hours, holds no dates and can be used once. Paying for it confirms the stay.`,
+          "We can't refund money that is paid outside Amrai, such as a deposit at the property or what friends repay each other. We keep the owner's record of a deposit, and you can contest it.",
         ),
         link("Pricing and fees", "/pricing"),
       ],
@@ -63,6 +65,12 @@ export const termsPage: PublicPage = {
       ],
     },
     {
+      heading: "Messages",
+      blocks: [
+        "Until a booking is confirmed, we hide phone numbers, emails, UPI IDs and links in messages, and photos are off. You can report a conversation, which lets our staff read it. You can block the other side, except during a confirmed booking.",
+      ],
+    },
+    {
       heading: "Reviews",
       blocks: [
         `You can review a completed stay once, within ${reviewDays} days. The review is public, with your first name, and the owner can reply. What you write stays yours, and you allow us to show it on Amrai. We don't hide a review for being unfavourable.`,
@@ -71,7 +79,7 @@ export const termsPage: PublicPage = {
     {
       heading: "What is not allowed",
       blocks: [
-        "In a listing, a photo, a review, a reply, a note or a shared page, don't put anything that:",
+        "In a listing, a photo, a review, a reply, a message, a note or a shared page, don't put anything that:",
         bullets(
           "is false or misleading, such as a paid review or a photo of another place;",
           "belongs to someone else, or pretends to come from them;",
@@ -83,7 +91,7 @@ export const termsPage: PublicPage = {
           "advertises something else, asks for payment outside Amrai, or carries harmful software.",
         ),
         "Don't hold dates that you don't mean to book, or interfere with Amrai or with another person's account.",
-        "Use “Report this listing”, or the flag on a review, to tell our staff. They can hide a review, suspend a listing or cancel a booking that breaks these rules.",
+        "Use “Report this listing”, the flag on a review, or “Report” in a conversation to tell our staff. They can hide a review, suspend a listing or cancel a booking that breaks these rules.",
       ],
     },
     {
@@ -101,7 +109,7 @@ export const termsPage: PublicPage = {
     {
       heading: "Complaints",
       blocks: [
-        `Write to our grievance officer. ${complaintPromise}`,
+        `Report a problem from your trip, or write to our grievance officer. ${complaintPromise}`,
         contact("grievanceOfficer"),
         link("Contact us", "/contact"),
       ],
