@@ -21,7 +21,7 @@ export const textTemplates = {
   guests_coming: "Amrai: guests arrive at {place} on {date}. See what to prepare: {site}/host/gate",
 } as const;
 
-export type TextTemplate = keyof typeof textTemplates;
+type TextTemplate = keyof typeof textTemplates;
 
 type Blanks<Words> = Words extends `${string}{${infer Name}}${infer Rest}`
   ? Name | Blanks<Rest>

@@ -52,7 +52,7 @@ export async function startAppleStandIn() {
       access_token: randomUUID(),
       token_type: "Bearer",
       expires_in: 3600,
-      refresh_token: `refresh.${grant.claims.sub}`,
+      refresh_token: `refresh.${String(grant.claims.sub)}`,
       id_token: await idToken.sign((await keys()).privateKey),
     };
   });
@@ -84,7 +84,7 @@ export async function startAppleStandIn() {
         sub,
         email: shown,
         email_verified: "true",
-        is_private_email: `${hideEmail}`,
+        is_private_email: String(hideEmail),
       };
       const code = randomUUID();
       grants.set(code, { claims: { ...claims, ...overrides }, untilMs: Date.now() + codeMs });

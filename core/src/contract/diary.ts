@@ -1,6 +1,7 @@
 import { id, instant, isoDate, paise } from "../fields";
 import { boolean, integer, list, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
+import { teamRoles } from "../team";
 import { calendarEntry } from "./calendar";
 import { page, pageQuery, route } from "./route";
 import { occasion } from "./terms";
@@ -37,6 +38,8 @@ const diaryStay = object({
   /** To take at the gate, and to give back. */
   deposit: optional(paise),
   ticks: optional(madeTicks),
+  /** Yours, at its property. */
+  role: optional(oneOf(teamRoles)),
 });
 export type DiaryStay = Infer<typeof diaryStay>;
 

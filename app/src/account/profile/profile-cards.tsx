@@ -46,9 +46,9 @@ export function IdentityCard({ user }: { user: User }) {
 export function ModeCard({ user }: { user: User }) {
   const nav = useNav();
   const isHosting = useSession(({ mode }) => mode !== "guest");
-  const { title, message, drawing, to } = isHosting ? offers.travel : offerOfWork(user);
-  return (
-    <Card tone="success" onPress={() => nav.go(to)}>
+  const offered = isHosting ? [offers.travel] : offersOfWork(user);
+  return offered.map(({ title, message, drawing, to }) => (
+    <Card key={to} tone="success" onPress={() => nav.go(to)}>
       <Row gap={4}>
         <Stack flex gap={0.5} padding={1}>
           <Text variant="strong" color="primary">
@@ -59,13 +59,13 @@ export function ModeCard({ user }: { user: User }) {
         <Drawing name={drawing} width={104} />
       </Row>
     </Card>
-  );
+  ));
 }
 
-function offerOfWork({ roles, teamRoles = [] }: User) {
-  if (roles.includes("owner")) return offers.host;
-  if (teamRoles.includes("co_host")) return offers.coHost;
-  return teamRoles.includes("caretaker") ? offers.takeCare : offers.startHosting;
+function offersOfWork({ roles, teamRoles = [] }: User) {
+  const notOwning = teamRoles.includes("co_host") ? offers.coHost : offers.startHosting;
+  const toHosting = roles.includes("owner") ? offers.host : notOwning;
+  return teamRoles.includes("caretaker") ? [offers.takeCare, toHosting] : [toHosting];
 }
 
 const hosting = { title: "Switch to hosting", drawing: "farmhouse", to: "Dashboard" } as const;

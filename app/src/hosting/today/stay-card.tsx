@@ -37,14 +37,16 @@ const facts = {
 export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
   const nav = useNav();
   const { id, guestName, guestPhone } = stay;
+  // A host may also be the caretaker of someone else's farm, where no booking opens for them.
+  const open = () =>
+    stay.role === "caretaker"
+      ? nav.go("Gate")
+      : nav.go(stay.kind === "own" ? "OwnBooking" : "HostBooking", { id });
   const lastTick = stay.ticks?.at(-1);
   return (
     <Card padding={3}>
       <Row gap={1}>
-        <Touchable
-          style={{ flex: 1 }}
-          onPress={() => nav.go(stay.kind === "own" ? "OwnBooking" : "HostBooking", { id })}
-        >
+        <Touchable style={{ flex: 1 }} onPress={open}>
           <Row gap={3}>
             <Avatar name={guestName} />
             <Stack flex gap={0.5}>

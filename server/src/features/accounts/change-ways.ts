@@ -92,12 +92,27 @@ async function proveOldEmail(deps: Deps, viewer: Viewer, code?: string) {
 }
 
 async function dropWays(tx: Tx, { id: userId, signInId }: Viewer, way: api.WayKind) {
+  if (way === "apple") await ensureNoRelay(tx, userId);
   await detachWays(tx, userId, way);
   await tx
     .deleteFrom("signIns")
     .where((eb) => eb.and({ userId, way }))
     .where("id", "<>", signInId)
     .execute();
+}
+
+/** A relay address may stop forwarding once its token is revoked, and then no code could reach them. */
+async function ensureNoRelay(tx: Tx, userId: string) {
+  const { email } = await readProfile(tx, userId);
+  const isApples = (await waysOf(tx, userId)).some(
+    ({ kind, address }) => kind === "apple" && address === email,
+  );
+  if (isApples && /@(privaterelay\.appleid|private\.icloud)\.com$/.test(email ?? "")) {
+    throw conflict(
+      "relay_email",
+      "Your email here is Apple's hidden one, which ends with this link. Change it first.",
+    );
+  }
 }
 
 /** Tells the email that the account had before. That is tried once, since it may be the one that went. */

@@ -19,6 +19,9 @@ import {
 } from "../../../../test/support/people";
 import { findTraces } from "../../../../test/support/traces";
 import { createAppleSignIn } from "../../adapters/apple-sign-in";
+import { createServer } from "../../create-server";
+import { createMetricsServer } from "../../production/metrics";
+import { readProductionSettings } from "../../production/settings";
 import { accounts } from "./feature";
 import { grantRole } from "./roles";
 
@@ -146,6 +149,15 @@ describe("a mobile number", () => {
     ]);
     expect(await known.enter(mobile, newestCode(market.sms.sent(mobile)))).toBe(200);
 
+    const watched = await createServer(market.deps.settings, market.services);
+    onTestFinished(watched.close);
+    const { body } = await createMetricsServer(watched).inject("/metrics");
+    expect(body.match(/(?<=^amrai_texts_).*/gm)).toEqual([
+      "sent_today 5",
+      "refused_today 7",
+      "daily_limit 5",
+    ]);
+
     market.clock.advanceMinutes(24 * 60);
     expect(await from("203.0.113.8").ask(newMobile())).toBe(204);
   });
@@ -240,6 +252,23 @@ describe("Sign in with Apple", () => {
     );
     expect((await finish()).user.id).toBe(id);
     expect((await withApple({ email })).session?.user.id).toBe(id);
+  });
+
+  it("stays linked while the account's email is its relay address", async () => {
+    const { session } = await withApple({ email: "hidden@gmail.com", hideEmail: true });
+    await expect(remove(market.as(session!.token), "apple")).rejects.toMatchObject({
+      code: "relay_email",
+    });
+  });
+
+  it("needs its whole key in production, which may be given on one line", () => {
+    const reading = (APPLE_PRIVATE_KEY?: string) => () =>
+      readProductionSettings({ APPLE_KEY_ID: "K", APPLE_TEAM_ID: "T", APPLE_PRIVATE_KEY });
+    const { privateKey } = market.apple.access;
+    for (const wrong of [undefined, "AuthKey.p8"])
+      expect(reading(wrong)).toThrow("APPLE_PRIVATE_KEY");
+    for (const right of [privateKey, privateKey.replaceAll("\n", "\\n")])
+      expect(reading(right)).not.toThrow("APPLE_");
   });
 
   it("takes no email that Apple has not verified", async () => {

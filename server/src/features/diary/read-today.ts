@@ -52,7 +52,7 @@ export async function readToday(
 }
 
 /** A caretaker's limits count from the real day, whatever date they ask about. */
-function asSeenInRole({ role, addOns, ...row }: Row, now: Date) {
+function asSeenInRole({ addOns, ...row }: Row, now: Date) {
   const stay = {
     ...row,
     addOns: addOns.map(({ name, per, heads }) => ({
@@ -60,7 +60,7 @@ function asSeenInRole({ role, addOns, ...row }: Row, now: Date) {
       heads: per === "booking" ? null : heads,
     })),
   };
-  if (may(role, "manage_bookings")) return stay;
+  if (may(stay.role, "manage_bookings")) return stay;
   const today = dateInIndia(now);
   if (stay.checkOut < today || stay.checkIn > addDays(today, caretakerDaysAhead)) return undefined;
   const mayCall = addDays(stay.checkIn, -1) <= today && now < stay.endsAt;
