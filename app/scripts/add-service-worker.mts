@@ -18,11 +18,13 @@ await writeFile(
   html.replace("</body>", `<script src="/register-sw.js" async></script></body>`),
 );
 
-await generateSW({
+const { warnings } = await generateSW({
   globDirectory: folder,
   globPatterns: ["**/*.{html,js,css,woff2,ico,jpg}"],
   // Expo files the fonts under a folder named node_modules, which Workbox would skip.
   globIgnores: [],
+  // This leaves room for the browser tests' export, which is not minified.
+  maximumFileSizeToCacheInBytes: 6 * 2 ** 20,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
   swDest: path.join(folder, "sw.js"),
   inlineWorkboxRuntime: true,
@@ -39,3 +41,6 @@ await generateSW({
     },
   ],
 });
+
+// Workbox only warns of a file that it leaves out, and the app would then not start offline.
+if (warnings.length > 0) throw new Error(warnings.join("\n"));
