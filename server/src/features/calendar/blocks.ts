@@ -13,13 +13,18 @@ import { nightsShared } from "./occupants";
 export const block = (deps: Deps, propertyId: string, nights: Nights) =>
   editNights(deps, propertyId, nights, async (tx, taken, now) => {
     const period = periodOf(nights);
-    refuseBooked(eachNight(nights), whollyBooked(nights, taken), nightsShared(period, taken.holds));
+    refuseBooked(
+      eachNight(nights),
+      whollyBooked(nights, taken),
+      now,
+      nightsShared(period, taken.holds),
+    );
     for (const rest of restOf(period, taken.stays)) await blockPeriod(tx, propertyId, rest, now);
   });
 
 export const unblock = (deps: Deps, propertyId: string, nights: Nights) =>
   editNights(deps, propertyId, nights, async (tx, taken, now) => {
-    refuseBooked(eachNight(nights), whollyBooked(nights, taken));
+    refuseBooked(eachNight(nights), whollyBooked(nights, taken), now);
     const opened = periodAround(nights);
     for (const rest of restOf(await liftBlocks(tx, propertyId, opened), [opened])) {
       await insertBlock(tx, propertyId, rest, now);

@@ -46,6 +46,18 @@ test("any run of blocks and unblocks leaves exactly the nights last blocked", as
   }
 });
 
+test("a refusal names the year of nights that are not in this one", async () => {
+  const { owner, property, params, record } = await ownedListing(market);
+  const newYear = { checkIn: "2028-01-01", checkOut: "2028-01-02" };
+  await record(newYear);
+  await hold(await signUp(market), property, { checkIn: "2028-01-02", checkOut: "2028-01-03" });
+
+  await expect(record(newYear)).rejects.toThrow("Sat 1 Jan 2028");
+  await expect(
+    owner.call(api.blockNights, { params, body: { from: "2028-01-01", to: "2028-01-02" } }),
+  ).rejects.toThrow(/Sat 1 Jan 2028.*Sun 2 Jan 2028/);
+});
+
 test("an edit that touches a booked night changes nothing and names the nights", async () => {
   const { owner, property, params, entries } = await ownedListing(market);
   await book(market, await signUp(market), property, weekend);

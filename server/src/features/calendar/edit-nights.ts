@@ -28,11 +28,17 @@ export function editNights({ db, clock }: Deps, propertyId: string, nights: Nigh
   });
 }
 
-export function refuseBooked(edited: IsoDate[], booked: IsoDate[], held: IsoDate[] = []) {
+export function refuseBooked(
+  edited: IsoDate[],
+  booked: IsoDate[],
+  now: Date,
+  held: IsoDate[] = [],
+) {
+  const today = dateInIndia(now);
   const touched = booked.filter((date) => edited.includes(date));
   const causes = [
-    touched.length > 0 && `Already booked: the ${formatNights(touched)}.`,
-    held.length > 0 && `A guest is paying for the ${formatNights(held)}.`,
+    touched.length > 0 && `Already booked: the ${formatNights(touched, today)}.`,
+    held.length > 0 && `A guest is paying for the ${formatNights(held, today)}.`,
   ].filter(Boolean);
   if (causes.length > 0)
     throw conflict("nights_booked", `${causes.join(" ")} Nothing was changed.`);

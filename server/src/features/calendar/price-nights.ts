@@ -13,12 +13,12 @@ export function priceNights(
   propertyId: string,
   { price, weekdays, skipBooked, ...nights }: RequestOf<typeof setNightPrices>["body"],
 ) {
-  return editNights(deps, propertyId, nights, async (tx, { stays }) => {
+  return editNights(deps, propertyId, nights, async (tx, { stays }, now) => {
     const booked = nightsShared(periodOf(nights), stays);
     const chosen = eachNight(nights).filter((date) => weekdays?.includes(weekdayOf(date)) ?? true);
     if (chosen.length === 0) throw invalid("weekdays", "None of these nights is on a chosen day.");
     const dates = chosen.filter((date) => !booked.includes(date));
-    if (!skipBooked || dates.length === 0) refuseBooked(chosen, booked);
+    if (!skipBooked || dates.length === 0) refuseBooked(chosen, booked, now);
 
     const change =
       price === null

@@ -89,7 +89,8 @@ async function takeNights(
     ),
   );
   if (taken.length > 0) {
-    throw conflict("nights_taken", `Already booked or blocked: the ${formatNights(taken)}.`);
+    const nights = formatNights(taken, dateInIndia(now));
+    throw conflict("nights_taken", `Already booked or blocked: the ${nights}.`);
   }
   await occupy(tx, { propertyId, kind: "own", sourceId: id, ...period }, now);
 }
