@@ -3,11 +3,15 @@ import {
   saveNotificationSettings,
 } from "@amrai/core/contract/notifications";
 import type { NotificationSettings, Topic } from "@amrai/core/contract/notifications";
+import { useMutation, useMutationState } from "@tanstack/react-query";
 import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import { keyOf, useApiMutation, useApiQuery } from "../../api/queries";
+import { messageOf } from "../../api/api-error";
+import { api } from "../../api/client";
+import { keyOf, useApiQuery } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
 import { useUser } from "../../api/session";
+import { toast } from "../../device/toast";
 import { Divided } from "../../ui/divider";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
@@ -69,15 +73,8 @@ export function NotificationSettingsScreen() {
 }
 
 function Topics({ saved }: { saved: NotificationSettings }) {
-  const save = useApiMutation(saveNotificationSettings, {
-    // One at a time, so that the last switch that was tapped is the last to be saved.
-    scope: { id: "notification-settings" },
-    onSuccess: (reply) => void queryClient.setQueryData(keyOf(getNotificationSettings), reply),
-    refreshes: [],
-  });
+  const { settings, change } = useSwitches(saved);
   const hasEmail = Boolean(useUser()?.email);
-  const settings = save.isPending ? save.variables.body : saved;
-
   const sections = topics.map(({ topic, title, hint, channels }) => (
     <Section key={topic} title={title} hint={hint} gap={1}>
       <Divided role="group" aria-label={title}>
@@ -89,9 +86,7 @@ function Topics({ saved }: { saved: NotificationSettings }) {
               {...look}
               value={settings[topic][channel]}
               onChange={(isOn) =>
-                save.mutate({
-                  body: { ...settings, [topic]: { ...settings[topic], [channel]: isOn } },
-                })
+                change((now) => ({ ...now, [topic]: { ...now[topic], [channel]: isOn } }))
               }
             />
           ))}
@@ -104,9 +99,33 @@ function Topics({ saved }: { saved: NotificationSettings }) {
       {settings.texts && (
         <TextSwitches
           texts={settings.texts}
-          onChange={(texts) => save.mutate({ body: { ...settings, texts } })}
+          onChange={(edit) =>
+            change((now) => ({ ...now, texts: now.texts && { ...now.texts, ...edit } }))
+          }
         />
       )}
     </>
   );
+}
+
+type Change = (settings: NotificationSettings) => NotificationSettings;
+
+const saving = { mutationKey: ["notification-settings"], status: "pending" } as const;
+
+/** A tap is laid over the newest settings, since another device may have changed the rest. */
+function useSwitches(saved: NotificationSettings) {
+  const { mutate } = useMutation({
+    mutationKey: saving.mutationKey,
+    // One at a time, so that the last switch that was tapped is the last to be saved.
+    scope: { id: "notification-settings" },
+    mutationFn: async (changed: Change) =>
+      api(saveNotificationSettings, { body: changed(await api(getNotificationSettings)) }),
+    onSuccess: (reply) => void queryClient.setQueryData(keyOf(getNotificationSettings), reply),
+    onError: (error) => toast.error(messageOf(error)),
+  });
+  const unsaved = useMutationState({
+    filters: saving,
+    select: ({ state }) => state.variables as Change,
+  });
+  return { settings: unsaved.reduce((before, changed) => changed(before), saved), change: mutate };
 }

@@ -21,7 +21,7 @@ const switches = choicesOf({
 
 export function TextSwitches(props: {
   texts: TextChoices;
-  onChange: (texts: TextChoices) => void;
+  onChange: (edit: Partial<TextChoices>) => void;
 }) {
   const { texts, onChange } = props;
   const nav = useNav();
@@ -54,7 +54,7 @@ export function TextSwitches(props: {
             key={kind}
             label={label}
             value={texts[kind]}
-            onChange={(isOn) => onChange({ ...texts, [kind]: isOn })}
+            onChange={(isOn) => onChange({ [kind]: isOn })}
           />
         ))}
       </Divided>
