@@ -35,6 +35,17 @@ const ownAddresses: Record<string, string[]> = {
   TripProblem: ["trips/{confirmed}/problem"],
   BookingProblem: ["host/bookings/{confirmed}/problem"],
   MakeOffer: ["host/listings/{property}/offers/new?checkIn=2027-09-07&checkOut=2027-09-09"],
+  ReviewQueue: [
+    "staff/reviews",
+    "staff/reviews?open={property}",
+    "staff/reviews?tab=kyc&open={applicant}",
+  ],
+  StaffDesk: [
+    "staff",
+    "staff?part=log",
+    "staff?part=search&listing={property}",
+    ...["confirmed", "shared", "held", "reviewed"].map((booking) => `staff?open={${booking}}`),
+  ],
   TripGroup: ["trips/{confirmed}/group", "trips/{shared}/group"],
   WriteReview: ["trips/{unreviewed}/review"],
 };
@@ -49,7 +60,10 @@ test.each(addresses)("/%s opens from its address, and draws the real replies", a
   const token = records.tokens[role];
   const headers = { authorization: `Bearer ${token}` };
   const user = JSON.parse(await (await fetch(records.url + getMe.path, { headers })).text());
-  const path = address.replace(/\{(\w+)\}/g, (_, name) => records[name] ?? name);
+  const path = address.replace(
+    /\{(\w+)\}/g,
+    (_, name) => records[name] ?? records.users[name] ?? name,
+  );
   await openApp(`/${path}`, { user, token });
 
   expect(await settle()).toEqual([]);

@@ -161,3 +161,36 @@ test("deleting the account asks first, then signs out", async () => {
   await screen.findByText("Your account is deleted");
   expect(useSession.getState().token).toBeNull();
 });
+
+test("two switches keep each other, and one that another device changed meanwhile", async () => {
+  const [on, off] = [true, false].map((push) => ({ push, email: true }));
+  let stored = { bookings: on, reminders: on, hosting: on };
+  await renderScreen("/profile/notifications", {
+    replies: [
+      reply(inbox.getNotificationSettings, () => stored),
+      reply(inbox.saveNotificationSettings, ({ body }) => (stored = body)),
+    ],
+  });
+  const [trips, reminders] = await screen.findAllByText("Push");
+  stored = { ...stored, hosting: off };
+  await fireEventAsync.press(trips);
+  await fireEventAsync.press(reminders);
+
+  await waitFor(() => expect(stored).toEqual({ bookings: off, reminders: off, hosting: off }));
+});
+
+test("a new phone keeps a name that another device changed meanwhile", async () => {
+  let name = "Asha Rao";
+  const replies = [accounts.getMe, accounts.updateMe].map((route) =>
+    reply(route, () => me({ name })()),
+  );
+  const { requests } = await renderScreen("/profile/details", { replies });
+  await type("Mobile number (optional)", "98123 45670");
+  name = "Asha Menon";
+  await press("Save");
+
+  expect(requests.find(({ route }) => route === accounts.updateMe)!.body).toEqual({
+    name,
+    phone: "+919812345670",
+  });
+});

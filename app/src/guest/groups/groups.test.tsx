@@ -55,11 +55,12 @@ const group: any = {
 const press = async (name: string | RegExp, role = "button") =>
   fireEventAsync.press(await screen.findByRole(role, { name }));
 
-test("an organiser opens a shortlist and turns it into a day out", async () => {
+test("an organiser opens a shortlist and turns it into a day out, beside another device's edit", async () => {
+  const stored = { ...own };
   const { requests } = await renderScreen("/shortlists", {
     now: "2027-01-10T06:00:00Z",
     replies: [
-      reply(shortlists.listShortlists, { items: [own], nextCursor: null }),
+      reply(shortlists.listShortlists, { items: [stored], nextCursor: null }),
       reply(shortlists.getSharedShortlist, shared),
       reply(shortlists.changeShortlist, own),
       reply(listWishlist, { items: [], nextCursor: null }),
@@ -71,10 +72,30 @@ test("an organiser opens a shortlist and turns it into a day out", async () => {
   await press("Change dates, guests or places");
   expect(await screen.findByRole("checkbox", { name: /Mango Grove Farm/ })).toBeChecked();
   await press("Day out", "tab");
+  stored.guests = 14;
   await press("Save");
   expect(requests.find(({ route }) => route === shortlists.changeShortlist).body).toEqual({
     ...plan,
+    guests: 14,
     checkOut: null,
+  });
+});
+
+test("a trip page's new message keeps a UPI ID that another device changed meanwhile", async () => {
+  const standing = { group: { ...group, splitAmong: "booked", token: "secret", shareable: true } };
+  const { requests } = await renderScreen("/trips/booking/group", {
+    replies: [reply(trips.getTripGroup, standing), reply(trips.saveTripPage, standing)],
+  });
+  await press(/^Edit/);
+  await fireEventAsync.changeText(
+    await screen.findByLabelText("Message (optional)"),
+    "Bring towels",
+  );
+  standing.group.upiId = "asha@okaxis";
+  await press("Save");
+  expect(requests.find(({ route }) => route === trips.saveTripPage).body).toMatchObject({
+    message: "Bring towels",
+    upiId: "asha@okaxis",
   });
 });
 

@@ -361,3 +361,12 @@ test("a KYC case opens from the queue, without opening the ID photo", async () =
   await screen.findByText("ABCPR1234F");
   expect(requests.filter(({ path }) => path.endsWith("/document"))).toEqual([]);
 });
+
+test("a visitor's fee is saved without the number of visitors, which was not touched", async () => {
+  const { requests } = await renderScreen(`${page}/visitors`, {
+    replies: [reply(api.getListing, listing)],
+  });
+  await type("Fee per visitor", "350");
+  await press("Save");
+  expect(requests.flatMap(({ body }) => body ?? [])).toEqual([{ visitorFee: 350_00 }]);
+});
