@@ -18,11 +18,14 @@ async function pick(
   const refusal = source === "camera" ? await cameraRefusal() : undefined;
   if (refusal) return { status: refusal };
 
-  const { didCancel, errorCode, assets } = await (source === "camera"
+  const {
+    didCancel,
+    errorCode,
+    assets = [],
+  } = await (source === "camera"
     ? launchCamera({ mediaType: "photo", presentationStyle: "fullScreen" })
     : launchImageLibrary({ mediaType: "photo", selectionLimit: limit }));
-  if (errorCode) return { status: errorCode === "permission" ? "denied" : "unavailable" };
-  if (didCancel || !assets) return { status: "cancelled" };
+  if (didCancel) return { status: "cancelled" };
 
   const files = [];
   // One at a time, since a decoded photo can take 200 MB.
@@ -32,6 +35,8 @@ async function pick(
     if (file) files.push(file);
   }
   for (const { uri } of pickersCopies(assets)) if (uri) discardFile({ uri });
+  // The picker gives up on all at a file that is no image, after copying those before it.
+  if (errorCode) return { status: errorCode === "permission" ? "denied" : "unavailable" };
   return { status: "picked", files, unreadable: assets.length - files.length };
 }
 

@@ -73,7 +73,14 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
         </Notice>
       )}
       {last?.status === "unavailable" && (
-        <Notice tone="warning" message={`We couldn't get a photo from your ${last.source}.`} />
+        <Notice
+          tone="warning"
+          message={
+            limit > 1 && last.source === sourceNames.library
+              ? "We couldn't get those photos. One of them may not be a photo, so try a few at a time."
+              : `We couldn't get a photo from your ${last.source}.`
+          }
+        />
       )}
     </Stack>
   );
