@@ -87,7 +87,7 @@ const standInServices = (): DeviceServices => ({
   photoPicker: { hasCamera: true, pick: jest.fn(async () => ({ status: "cancelled" as const })) },
   push: { register: async () => null, onOpen: () => () => {}, onReceive: () => () => {} },
   GoogleButton: () => null,
-  crashReporter: { report: jest.fn(async () => {}) },
+  crashReporter: { report: jest.fn(async () => {}), sendKept: jest.fn(async () => {}) },
   updater: { update: jest.fn(async () => {}) },
   MapCanvas: ({ label }) => <View aria-label={label} />,
 });

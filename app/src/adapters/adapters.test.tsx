@@ -114,6 +114,15 @@ describe("the photo picker", () => {
     expect(copies.filter(({ exists }) => exists)).toEqual([]);
   });
 
+  test("leaves no copy of an ID behind when the library gives up on a pick", async () => {
+    const copy = new File(Paths.cache, "rn_image_picker_lib_temp_id");
+    copy.create({ overwrite: true });
+    jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: "others" });
+
+    expect(await photoPicker.pick("library", 5)).toEqual({ status: "unavailable" });
+    if (Platform.OS === "android") expect(copy.exists).toBe(false);
+  });
+
   test("reports a refused camera", async () => {
     jest.mocked(request).mockResolvedValue("blocked");
     jest
@@ -240,4 +249,16 @@ test("a crash is reported once, and without the session's token", async () => {
   expect(requests.map(({ headers, body }) => [headers, body])).toEqual([
     [{ "content-type": "application/json" }, { ...crash, platform: Platform.OS, appVersion }],
   ]);
+});
+
+test("a crash with no signal is reported later, once", async () => {
+  const crash = { type: "RangeError", frames: [] };
+  globalThis.fetch = () => Promise.reject(new TypeError("Network request failed"));
+  await crashReporter.report(crash);
+  await crashReporter.sendKept();
+
+  const requests = answerWith([]);
+  await crashReporter.sendKept();
+  await crashReporter.sendKept();
+  expect(requests).toMatchObject([{ body: crash }]);
 });

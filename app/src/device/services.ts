@@ -96,6 +96,8 @@ export interface PickedFile {
 export interface CrashReporter {
   /** Never rejects. */
   report: (crash: Crash) => Promise<void>;
+  /** Sends the reports that were made with no signal. Never rejects. */
+  sendKept: () => Promise<void>;
 }
 
 export type Crash = Pick<RequestOf<typeof reportCrash>["body"], "type" | "screen" | "frames">;

@@ -178,6 +178,20 @@ describe("an old or bad release", () => {
     expect(screen.getByText(/You're going to/)).toBeOnTheScreen();
   });
 
+  test("reports a rejection that nothing handled, and what an earlier run couldn't send", async () => {
+    const enablePromiseRejectionTracker = jest.fn();
+    Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
+    const { crashReporter } = (await renderScreen("/policy")).services;
+    Reflect.deleteProperty(globalThis, "HermesInternal");
+    jest.spyOn(console, "error").mockImplementationOnce(() => {});
+    enablePromiseRejectionTracker.mock.lastCall[0].onUnhandled(1, new TypeError("No trip"));
+
+    expect(crashReporter.report).toHaveBeenCalledWith(
+      expect.objectContaining({ type: "TypeError" }),
+    );
+    expect(crashReporter.sendKept).toHaveBeenCalled();
+  });
+
   test("reports an uncaught error without its words, before the app closes", async () => {
     const close = jest.fn();
     ErrorUtils.setGlobalHandler(close);

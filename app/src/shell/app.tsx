@@ -14,12 +14,11 @@ import { updateUser, useIsSignedIn, whenSignedOut } from "../api/session";
 import { discardKeptFiles, discardLeftoverFiles } from "../device/picked-files";
 import { Device } from "../device/services";
 import type { DeviceServices, TokenStore } from "../device/services";
-import { onUncaughtError } from "../device/uncaught-errors";
 import { useReopening } from "../navigation/interruption";
 import { useLiveMessages } from "../shared/messages/use-live-messages";
 import { forgetDrafts, keepDraftsSaved, restoreDrafts } from "../ui/forms/drafts";
 import { loadFonts } from "../ui/load-fonts";
-import { CrashGuard, describeCrash } from "./crashes";
+import { CrashGuard, watchForCrashes } from "./crashes";
 import { Navigation } from "./navigation";
 import { Root } from "./root";
 import { UpdateScreen } from "./update-screen";
@@ -27,10 +26,7 @@ import { UpdateScreen } from "./update-screen";
 export function App({ services }: { services: DeviceServices }) {
   const isSignedIn = useIsSignedIn();
   const isOutdated = useIsOutdated();
-  useEffect(
-    () => onUncaughtError((error) => services.crashReporter.report(describeCrash(error))),
-    [services],
-  );
+  useEffect(() => watchForCrashes(services.crashReporter), [services]);
   if (!useSavedState(services.tokenStore)) return null;
   return (
     <Device value={services}>

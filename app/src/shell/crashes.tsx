@@ -4,7 +4,8 @@ import { hide as hideSplash } from "expo-splash-screen";
 import type { ReactNode } from "react";
 import { queryClient } from "../api/query-client";
 import { useDevice } from "../device/services";
-import type { Crash } from "../device/services";
+import type { Crash, CrashReporter } from "../device/services";
+import { onUncaughtError } from "../device/uncaught-errors";
 import type { ScreenName } from "../navigation/params";
 import { screens } from "../navigation/screens";
 import { EmptyState } from "../ui/empty-state";
@@ -41,8 +42,18 @@ export function CrashGuard({ screen, children }: { screen?: ScreenName; children
   return <ErrorBoundary {...{ onError, fallback }}>{children}</ErrorBoundary>;
 }
 
+/** Reports the faults that no screen catches, and those that had to wait for a signal. */
+export function watchForCrashes(reporter: CrashReporter): () => void {
+  void reporter.sendKept();
+  const stops = [
+    onlineManager.subscribe((isOnline) => isOnline && void reporter.sendKept()),
+    onUncaughtError((error) => reporter.report(describeCrash(error))),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
 /** An error's message can quote what someone typed, so only its type and its place in the code go. */
-export function describeCrash(thrown: unknown, screen?: ScreenName): Crash {
+function describeCrash(thrown: unknown, screen?: ScreenName): Crash {
   if (!(thrown instanceof Error)) return { type: typeof thrown, frames: [], screen };
   const calls = (thrown.stack ?? "").replace(`: ${thrown.message}`, "");
   const frames = calls.match(/[\w.-]{1,100}:\d+:\d+(?=\)?$)/gm) ?? [];
