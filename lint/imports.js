@@ -29,12 +29,17 @@ const appRows = {
   staff: [["desk"], ["review-queue"]],
   hosting: [
     ["dashboard"],
-    ["bookings", "today", "team"],
+    ["bookings", "offers", "today", "team"],
     ["own-bookings"],
     ["calendar", "listing-editor"],
     ["calendar-sync", "kyc"],
   ],
-  guest: [["reviews"], ["trips"], ["checkout", "groups", "wishlist"], ["property", "explore"]],
+  guest: [
+    ["reviews"],
+    ["trips"],
+    ["checkout", "offers", "groups", "wishlist"],
+    ["property", "explore"],
+  ],
   account: [["profile"], ["sign-in", "inbox", "policy"]],
 };
 

@@ -5,6 +5,9 @@ type Table = { name: string; columns: string; copy: string };
 /** These count tries, refused ones included, or follow other tables through a trigger. */
 const counters = ["rate_limits", "one_time_codes", "text_counts", "listing_changes"];
 
+/** A thread takes its messages with it, and they let go of their photos. */
+const longestCascade = 2;
+
 /** Copies every table, so that a test can see what a request changed, and undo it. */
 export async function takeSnapshot(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);
@@ -33,7 +36,7 @@ export async function takeSnapshot(databaseUrl: string) {
   /** Gives the rows that had been changed or removed. Putting one back can cascade to others. */
   async function restore() {
     const lost = await putBack();
-    if (lost.length > 0) await putBack();
+    for (let round = 0; lost.length > 0 && round < longestCascade; round++) await putBack();
     return lost.filter((row) => !counters.some((name) => row.startsWith(name)));
   }
 

@@ -126,6 +126,13 @@ export const actionWording: Record<StaffActionName, Wording> = {
     confirm: () => "Reject the GSTIN",
     danger: true,
   },
+  extendHold: {
+    label: "Hold the payout longer",
+    title: "Hold this payout longer?",
+    effect:
+      "It is held for seven days from now, or until the problem is closed. The owner is told.",
+    confirm: () => "Hold for seven days",
+  },
   closeReport: {
     label: "Close report",
     title: "Close this report?",

@@ -7,6 +7,7 @@ import Gavel from "lucide-react-native/icons/gavel";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import Landmark from "lucide-react-native/icons/landmark";
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import Scale from "lucide-react-native/icons/scale";
 import TrendingDown from "lucide-react-native/icons/trending-down";
@@ -31,6 +32,7 @@ const icons = {
   loss: TrendingDown,
   debt: HandCoins,
   suspension: Ban,
+  problem: LifeBuoy,
   tax: ReceiptText,
 };
 
@@ -53,9 +55,9 @@ export function AttentionCard({ item, selected, children }: AttentionCardProps) 
         </Stack>
       </Row>
       <Stack gap={1}>
-        {amount !== null && (
+        {(amount !== null || deadline) && (
           <Row wrap gap={2} justify="space-between">
-            <Text variant="strong">{formatRupees(amount)}</Text>
+            {amount !== null && <Text variant="strong">{formatRupees(amount)}</Text>}
             {deadline && <Deadline at={deadline} />}
           </Row>
         )}
