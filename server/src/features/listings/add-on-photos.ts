@@ -6,19 +6,27 @@ import { lockAccount } from "../accounts/lock-account";
 import { removePhotos } from "../media/remove-files";
 import { backToReview, changeListing } from "./change-listing";
 import { withStoredPhoto } from "./photos";
+import { readListing } from "./read-listing";
 import type { StoredListing } from "./read-listing";
 
 /** Guests see no photo that a reviewer has not, so this one too sends the listing back to review. */
-export const setAddOnPhoto = (deps: Deps, member: Member, addOnId: string, file: Buffer) =>
-  withStoredPhoto(deps, member, file, (photo) =>
+export async function setAddOnPhoto(deps: Deps, member: Member, addOnId: string, file: Buffer) {
+  // A first look, so that a photo which will be refused is not stored.
+  ensureOffered(await readListing(deps.db, member.propertyId), addOnId);
+  return withStoredPhoto(deps, member, file, (photo) =>
     changeListing(deps, member.propertyId, async (listing, now, tx) => {
       await lockAccount(tx, listing.ownerId);
-      if (!listing.addOns.some(({ id }) => id === addOnId)) throw notFound("add-on");
+      ensureOffered(listing, addOnId);
       const others = await keepAddOnPhotos(tx, listing, (id) => id !== addOnId);
       const addOnPhotos = JSON.stringify([...others, { ...photo, addOnId }]);
       return { addOnPhotos, ...backToReview(listing, now) };
     }),
   );
+}
+
+function ensureOffered({ addOns }: StoredListing, addOnId: string) {
+  if (!addOns.some(({ id }) => id === addOnId)) throw notFound("add-on");
+}
 
 export const removeAddOnPhoto = (deps: Deps, propertyId: string, addOnId: string) =>
   changeListing(deps, propertyId, async (listing, _, tx) => {
