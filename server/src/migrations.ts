@@ -27,6 +27,7 @@ import { privacyMigration } from "./features/privacy/migration";
 import { problemsMigration } from "./features/problems/migration";
 import { hiddenRepliesMigration } from "./features/reviews/hidden-replies-migration";
 import { reviewsMigration } from "./features/reviews/migration";
+import { signaturesMigration } from "./features/reviews/signatures-migration";
 import { freedTimeMigration } from "./features/search/freed-time-migration";
 import { searchMigration } from "./features/search/migration";
 import { staffMigration } from "./features/staff/migration";
@@ -84,4 +85,5 @@ export const migrations: Migrations = {
   "039-problems": problemsMigration,
   "040-deposits": depositsMigration,
   "041-tax": taxMigration,
+  "042-review-signatures": signaturesMigration,
 };

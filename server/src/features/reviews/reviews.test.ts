@@ -1,6 +1,7 @@
 import { listNotifications } from "@amrai/core/contract/notifications";
 import { getProperty } from "@amrai/core/contract/property-page";
 import * as api from "@amrai/core/contract/reviews";
+import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { book, completeStay, nightsFrom, reread } from "../../../../test/support/bookings";
 import { verifiedOwner } from "../../../../test/support/listings";
@@ -8,6 +9,7 @@ import { useMarketplace } from "../../../../test/support/marketplace";
 import { useScene } from "../../../../test/support/scene";
 import { setReviewHidden } from "./hide-review";
 import { reviewsData } from "./personal-data";
+import { signaturesMigration } from "./signatures-migration";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
@@ -129,4 +131,23 @@ test("erasing a guest keeps only the stars", async () => {
     ratingAvg: 4,
     reviews: [{ guestName: "", text: "", reply: null, stars: 4 }],
   });
+});
+
+test("a stored review that was signed with a title gets the first name, and no other changes", async () => {
+  const params = { id: (await completedStay()).id };
+  const { id } = await scene.guest.call(api.writeReview, { params, body: { stars: 5, text } });
+
+  for (const [name, before, after] of [
+    ["Dr. Nisha Kapoor", "Dr.", "Nisha"],
+    ["Lt.Col. (Retd) K. Vikram Rao", "Lt.Col.", "Vikram"],
+    ["श्रीमती आशा राव", "श्रीमती", "आशा"],
+    ["Dr. K", "Dr.", "Dr."],
+    ["Meera Rao", "Asha", "Asha"],
+  ]) {
+    await sql`update users set name = ${name} where id = ${scene.guest.id}`.execute(market.db);
+    await sql`update reviews set guest_name = ${before} where id = ${id}`.execute(market.db);
+    await sql.raw(signaturesMigration).execute(market.db);
+    const signed = market.db.selectFrom("reviews").select("guestName").where("id", "=", id);
+    expect(await signed.executeTakeFirst()).toEqual({ guestName: after });
+  }
 });
