@@ -32,35 +32,32 @@ export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
 
 type Case = Pick<StaffAction, "staffId" | "subjectId" | "concerns">;
 
-export async function refuseOwnCase(db: Db, act: Case) {
+export async function refuseOwnCase(db: Db, { staffId, subjectId, concerns }: Case) {
   const isOwnCase =
-    act.concerns.includes(act.staffId) ||
-    (await hasReported(db, act)) ||
-    (await worksThere(db, act));
+    concerns.includes(staffId) || (await ownSubjects(db, staffId, [subjectId])).length > 0;
   if (isOwnCase) throw forbidden(ownCase);
 }
 
-function hasReported(db: Db, { staffId, subjectId }: Case) {
-  return db
-    .selectFrom("reports")
-    .select("id")
-    .where("reporterId", "=", staffId)
-    .where("closedAt", "is", null)
-    .where(sql<boolean>`${subjectId} in (property_id::text, review_id::text)`)
-    .executeTakeFirst();
-}
-
-/** The subject is a property whose team they are in, or a booking, review or report of one. */
-function worksThere(db: Db, { staffId, subjectId }: Case) {
-  const idsIn = (table: string) =>
-    sql`select id::text from ${sql.table(table)} where property_id = members.property_id`;
-  const ids = sql.join(["bookings", "reviews", "reports"].map(idsIn), sql` union all `);
-  return db
-    .selectFrom("members")
-    .select("role")
-    .where("userId", "=", staffId)
-    .where(sql<boolean>`(${subjectId} = property_id::text or ${subjectId} in (${ids}))`)
-    .executeTakeFirst();
+/**
+ * Those of the subjects that a member of staff has an open report about, and those that are a
+ * property whose team they are in, or a booking, review or report of one.
+ */
+export async function ownSubjects(db: Db, staffId: string, subjectIds: string[]) {
+  const whereTheyWork = ["bookings", "reviews", "reports"].map(
+    (table) => sql`
+      select ${sql.id(table, "id")} from ${sql.table(table)} join members using (property_id)
+      where members.user_id = ${staffId}`,
+  );
+  const { rows } = await sql<{ id: string }>`
+    select id from (
+      select unnest(array[property_id, review_id]) as id
+      from reports where reporter_id = ${staffId} and closed_at is null
+      union all select property_id from members where user_id = ${staffId}
+      union all ${sql.join(whereTheyWork, sql` union all `)}
+    ) as own
+    where id::text = any(${subjectIds})
+  `.execute(db);
+  return rows.map(({ id }) => id);
 }
 
 /** For an act whose subject is a booking, which concerns its guest and its owner. */

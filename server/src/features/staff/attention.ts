@@ -4,8 +4,7 @@ import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { statement } from "../../platform/statement";
-import { ownCase } from "../audit/log-staff-action";
-import { isInTeam } from "../teams/who-may";
+import { ownCase, ownSubjects } from "../audit/log-staff-action";
 import { slowCatchUp } from "./catch-up";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
@@ -45,12 +44,14 @@ export async function needsAttention(
     .flat()
     .sort((a, b) => a.since.getTime() - b.since.getTime() || (a.id < b.id ? -1 : 1));
   const bookings = await readBookings(deps.db, {
-    staffId,
     ids: items.flatMap((item) => item.bookingId ?? []),
   });
+  const own = await ownSubjects(deps.db, staffId, items.flatMap(subjectsOf));
   return toPage(items, start, "since", ({ concerns = [], ...item }) => {
     const booking = bookings.find(({ id }) => id === item.bookingId);
-    const isOwnCase = [...concerns, booking?.guestId].includes(staffId) || booking?.worksThere;
+    const isOwnCase =
+      [...concerns, booking?.guestId, booking?.ownerId].includes(staffId) ||
+      subjectsOf(item).some((id) => own.includes(id));
     return {
       ...item,
       subject: booking ? bookingSubject(booking) : item.subject,
@@ -59,10 +60,13 @@ export async function needsAttention(
   });
 }
 
-const readBookings = statement<{ staffId: string; ids: string[] }>()((db, arg) =>
+function subjectsOf({ bookingId, actions }: Pick<AttentionItem, "bookingId" | "actions">) {
+  return actions.map(({ id }) => id).concat(bookingId ?? []);
+}
+
+const readBookings = statement<{ ids: string[] }>()((db, arg) =>
   db
     .selectFrom("bookings")
-    .select(["id", "reference", "propertyName", "guestId"])
-    .select((eb) => isInTeam(arg("staffId"), eb.ref("bookings.propertyId")).as("worksThere"))
+    .select(["id", "reference", "propertyName", "guestId", "ownerId"])
     .where((eb) => eb("id", "=", eb.fn.any(arg("ids")))),
 );

@@ -3,7 +3,7 @@ import { listNotifications } from "@amrai/core/contract/notifications";
 import { getProperty } from "@amrai/core/contract/property-page";
 import { sendReport } from "@amrai/core/contract/reports";
 import * as reviews from "@amrai/core/contract/reviews";
-import { listStaffLog } from "@amrai/core/contract/staff";
+import { listAttention, listStaffLog } from "@amrai/core/contract/staff";
 import { expect, it } from "vitest";
 import { book, completeStay, longWeekend } from "../../../../test/support/bookings";
 import { staffReason, useDesk } from "../../../../test/support/desk";
@@ -11,6 +11,7 @@ import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUpReviewer } from "../../../../test/support/people";
 import type { Person } from "../../../../test/support/people";
 import { useScene } from "../../../../test/support/scene";
+import { joinTeam } from "../../../../test/support/teams";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
@@ -93,6 +94,25 @@ it("leaves what a member of staff has reported to their colleagues", async () =>
     await expect(act(action)).rejects.toMatchObject({ status: 403 });
   }
   await act(suspension, {}, await signUpReviewer(market));
+});
+
+it("offers no action on a guest's report to staff who reported the same, or who work there", async () => {
+  const coHost = await joinTeam(
+    scene.owner,
+    scene.property,
+    "co_host",
+    await signUpReviewer(market),
+  );
+  await report(scene.guest);
+  await report(desk.staff);
+  const offeredTo = async (staff: Person) =>
+    (await staff.call(listAttention, { query: { limit: 50 } })).items
+      .filter(({ propertyId }) => propertyId === scene.property.id)
+      .flatMap(({ actions }) => actions);
+
+  expect(await offeredTo(desk.staff)).toEqual([]);
+  expect(await offeredTo(coHost)).toEqual([]);
+  expect(await offeredTo(await signUpReviewer(market))).toHaveLength(4);
 });
 
 it("logs which review and which report, with their booking and listing", async () => {
