@@ -112,6 +112,22 @@ it("doesn't take an owner whose listing is back in review for a newcomer", async
   expect(screen.queryByText("Step 3 of 3")).toBeNull();
 });
 
+it.each(["/host/requests", "/host/bookings/stay"])(
+  "%s offers a suspended listing only Reject",
+  async (path) => {
+    const request = { ...booking, listingSuspended: true, actions: ["reject"] };
+    await renderScreen(path, {
+      replies: [
+        reply(hosting.listRequests, pageOf(request)),
+        reply(hosting.getHostBooking, request),
+      ],
+    });
+    await screen.findByRole("button", { name: "Reject" });
+    expect(screen.getByText(/this listing is suspended/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+  },
+);
+
 it("shows a request's clash before the owner answers", async () => {
   await renderScreen("/host/requests", {
     replies: [reply(hosting.listRequests, pageOf({ ...booking, takenElsewhere: true }))],

@@ -54,6 +54,8 @@ const weighedFields = {
   phoneConfirmed: boolean,
   /** An imported calendar has some of the stay's time. */
   takenElsewhere: boolean,
+  /** Staff have suspended the listing, so a request can only be rejected. */
+  listingSuspended: optional(boolean),
 };
 
 const hostRequest = object({

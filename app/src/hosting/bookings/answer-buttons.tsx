@@ -9,6 +9,7 @@ import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { ReasonSheet } from "../../ui/reason-sheet";
 import { Row } from "../../ui/stack";
+import { Text } from "../../ui/text";
 import { ClashNotice } from "./clash-notice";
 
 const commonReasons = ["The dates are taken", "The group is too large", "Repairs are under way"];
@@ -50,13 +51,19 @@ export function AnswerButtons({ request, onAnswered }: AnswerButtonsProps) {
         disabled={offline}
         onPress={() => setSheet("reject")}
       />
-      <Button
-        flex
-        label="Accept"
-        disabled={offline}
-        busy={accepting.isPending}
-        onPress={() => accept(false).catch(explain)}
-      />
+      {request.listingSuspended ? (
+        <Text flex variant="small" color="muted">
+          You can't accept while this listing is suspended.
+        </Text>
+      ) : (
+        <Button
+          flex
+          label="Accept"
+          disabled={offline}
+          busy={accepting.isPending}
+          onPress={() => accept(false).catch(explain)}
+        />
+      )}
       <ReasonSheet
         danger
         open={sheet === "reject"}

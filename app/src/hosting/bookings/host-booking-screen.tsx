@@ -45,7 +45,7 @@ export function HostBookingScreen({ id }: { id: string }) {
 function Booking({ booking }: { booking: HostBooking }) {
   const { id, reference, actions, contactPhone, expiresAt, refundAmount, change } = booking;
   const nav = useNav();
-  // A suspended listing can still reject, and a tap on Accept is told why it can't accept.
+  // A suspended listing can't accept, but can still reject.
   const awaitsAnswer = actions.includes("reject");
   const deposit = booking.partyRules?.deposit ?? 0;
   const isStayed = booking.status === "confirmed" || booking.status === "completed";

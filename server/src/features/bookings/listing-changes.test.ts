@@ -1,6 +1,6 @@
 import { acceptRequest } from "@amrai/core/contract/booking-answers";
 import { listTrips } from "@amrai/core/contract/bookings";
-import { getHostBooking } from "@amrai/core/contract/earnings";
+import { getHostBooking, listRequests } from "@amrai/core/contract/earnings";
 import * as listings from "@amrai/core/contract/listings";
 import { listNotifications } from "@amrai/core/contract/notifications";
 import { downloadMyData } from "@amrai/core/contract/privacy";
@@ -86,7 +86,14 @@ it("a suspended listing accepts no request until the suspension is lifted", asyn
 
   await desk.act({ name: "suspendListing", id: property.id });
   await expect(accept()).rejects.toMatchObject({ status: 409, code: "listing_suspended" });
-  expect((await scene.owner.call(getHostBooking, { params })).actions).toEqual(["reject"]);
+  const marked = { ...params, listingSuspended: true };
+  expect(await scene.owner.call(getHostBooking, { params })).toMatchObject({
+    ...marked,
+    actions: ["reject"],
+  });
+  expect((await scene.owner.call(listRequests)).items).toContainEqual(
+    expect.objectContaining(marked),
+  );
 
   await desk.act({ name: "liftSuspension", id: property.id });
   expect((await accept()).status).toBe("confirmed");

@@ -17,7 +17,7 @@ import { payoutStops } from "../payouts/stops";
 import { documentsFor, figuresForOwner } from "../tax/read-documents";
 import { withheldFrom } from "../tax/withhold";
 import { ticksOf } from "../teams/ticks-of";
-import { phoneConfirmed } from "./requests";
+import { listingSuspended, phoneConfirmed } from "./requests";
 
 type GuestAndPayout = Awaited<ReturnType<typeof selectGuestAndPayout>>[number];
 
@@ -35,6 +35,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     guestName: more.guestName,
     phoneConfirmed: more.phoneConfirmed,
     takenElsewhere: more.takenElsewhere,
+    listingSuspended: more.listingSuspended,
     ticks: more.ticks,
     contactPhone: booking.arrival ? booking.contactPhone : null,
     change: booking.change && asSeenBy(role, booking.change),
@@ -43,7 +44,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     payout: more.status && { ...more, status: more.status, ...outlookOf(more) },
     actions: (["accept", "reject", "ownerCancel"] as const)
       .filter((move) => isOpen(move, booking, now))
-      .filter((move) => move !== "accept" || more.listingStatus !== "suspended"),
+      .filter((move) => move !== "accept" || !more.listingSuspended),
     ...(!seesEarnings && {
       ownerPayout: undefined,
       withheld: undefined,
@@ -96,10 +97,7 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
     )
     .leftJoin("kyc", "kyc.userId", "bookings.ownerId")
     .select(["users.name as guestName", phoneConfirmed, takenElsewhere, "kyc.status as kycStatus"])
-    .select((eb) => [
-      "properties.status as listingStatus",
-      ticksOf(eb.ref("bookings.id")).as("ticks"),
-    ])
+    .select((eb) => [listingSuspended, ticksOf(eb.ref("bookings.id")).as("ticks")])
     .select(["payouts.status", "payouts.amount", "deducted", "bankReference", "paidAt"])
     .select([payoutStops.as("stops"), "ownerDebts.amount as debt"])
     .where("bookings.id", "=", arg("id"))

@@ -14,6 +14,11 @@ export const phoneConfirmed = sql<boolean>`
   users.phone_confirmed and users.phone is not distinct from bookings.contact_phone
 `.as("phoneConfirmed");
 
+/** Of a booking joined to its property. */
+export const listingSuspended = sql<boolean>`properties.status = 'suspended'`.as(
+  "listingSuspended",
+);
+
 export async function requestsTo({ db, clock }: Deps, userId: string, page: PageQuery) {
   const start = pageStart(page, "asc");
   const rows = await selectRequests(db, { ...start, userId, now: clock.now() });
@@ -31,7 +36,7 @@ const selectRequests = statement<PageStart & { userId: string; now: Date }>()((d
     .innerJoin("properties", "properties.id", "bookings.propertyId")
     .innerJoin("users", "users.id", "bookings.guestId")
     .select([...summaryColumns, "visitors", "occasion", "note", "ownerPayout", "role"])
-    .select(["users.name as guestName", phoneConfirmed, takenElsewhere])
+    .select(["users.name as guestName", phoneConfirmed, takenElsewhere, listingSuspended])
     .where("member.userId", "=", arg("userId"))
     .where("bookings.status", "=", sql.lit("requested"))
     .where("expiresAt", ">", arg("now"))
