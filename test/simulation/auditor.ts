@@ -79,20 +79,14 @@ export class Auditor {
     const buyers = entries.filter(shouldBuy);
 
     const due: [Member, Booking, string][] = [];
-    const events = moves.map(({ turn, booking: id, move, at }) => ({
-      turn,
-      follow: () => {
-        beforeMove?.(Date.parse(at), id, move);
-        const booking = this.#known(id);
-        const told = follow(booking, move, { ...moment, now: Date.parse(at) });
-        for (const person of told) due.push([person, booking, `booking_${booking.status}`]);
-      },
-    }));
     // Moves keep their own order, since transactions that run at once don't commit in turn.
     const others = this.#eventsIn(news, moment).sort((a, b) => a.turn - b.turn);
-    for (const event of events) {
-      while (others[0] && others[0].turn < event.turn) others.shift()!.follow();
-      event.follow();
+    for (const { turn, booking: id, move, at } of moves) {
+      beforeMove?.(Date.parse(at), id, move);
+      while (others[0] && others[0].turn < turn) others.shift()!.follow();
+      const booking = this.#known(id);
+      const told = follow(booking, move, { ...moment, now: Date.parse(at) });
+      for (const person of told) due.push([person, booking, `booking_${booking.status}`]);
     }
     for (const event of others) event.follow();
     ensure("moves", !buyers.some(shouldBuy), "A payment that came in time was sent back.");

@@ -1,4 +1,11 @@
-import { abandonBooking, getBooking, getQuote, listTrips } from "@amrai/core/contract/bookings";
+import {
+  abandonBooking,
+  createCharge,
+  getBooking,
+  getQuote,
+  listTrips,
+  reportPayment,
+} from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import { getProperty } from "@amrai/core/contract/property-page";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
@@ -125,4 +132,46 @@ test("a trip stops welcoming its guest at check-out", async () => {
   const replies = [reply(getBooking, sample.confirmed)];
   await renderScreen("/trips/trip", { now: "2027-02-14T14:30:00Z", replies });
   expect(await screen.findByText("You stayed in Moinabad")).toBeOnTheScreen();
+});
+
+test("a part of a large balance is paid by UPI, and its lost report is sent again", async () => {
+  const [due, part] = [rupees(1_40_000), rupees(1_00_000)];
+  const dueAt = "2027-02-04T06:30:00.000Z";
+  const owing: Booking = {
+    ...sample.confirmed,
+    paid: rupees(50_000),
+    due,
+    balanceDueAt: dueAt,
+    balance: { payableAtOnce: true, part },
+  };
+  const proof = { paymentId: "pay_2", signature: "signed" };
+  const paymentSheet = { open: jest.fn().mockResolvedValue({ status: "paid", ...proof }) };
+  const reporting = jest
+    .fn(async () =>
+      Object.assign(owing, { due: due - part, balance: { payableAtOnce: true, part: null } }),
+    )
+    .mockRejectedValueOnce(new Error("No signal"));
+  const { requests } = await renderScreen("/trips/trip", {
+    now: sample.now,
+    services: { paymentSheet },
+    replies: [
+      reply(getBooking, owing),
+      reply(createCharge, { orderId: "order_2", amount: part, dueAt, paymentKeyId: "rzp_test" }),
+      reply(reportPayment, reporting),
+    ],
+  });
+
+  await fireEventAsync.press(await screen.findByText("Pay ₹1,00,000.00 of it, for UPI"));
+  await screen.findByText(/You needn't pay again/);
+  expect(screen.queryByText(/^Pay /)).toBeNull();
+  expect(requests.find(({ route }) => route === createCharge)?.body).toEqual({
+    expectedAmount: due,
+    part,
+  });
+  expect(paymentSheet.open.mock.calls).toMatchObject([
+    [{ orderId: "order_2", amount: part, timeoutSeconds: 900 }],
+  ]);
+
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(await screen.findByText("Pay balance · ₹40,000.00")).toBeOnTheScreen();
 });
