@@ -32,7 +32,7 @@ const appRows = {
     ["bookings", "offers", "today", "team"],
     ["own-bookings"],
     ["calendar", "listing-editor"],
-    ["calendar-sync", "kyc"],
+    ["calendar-sync", "kyc", "tax"],
   ],
   guest: [
     ["reviews"],
