@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { Dice } from "../../dev/pictures/dice";
-import { dateAt, written } from "./model/arithmetic";
+import { checkInHour, checkOutHour, dateAt, written } from "./model/arithmetic";
 import type { AddOn, Dates, Slot, Terms, Wish } from "./model/arithmetic";
 
 // prettier-ignore
@@ -21,6 +21,8 @@ const clockTime = (hours: number) => `${String(hours % 24).padStart(2, "0")}:00`
 export const commonOffer = {
   maxGuests: 20,
   maxVisitors: 15,
+  checkInTime: clockTime(checkInHour),
+  checkOutTime: clockTime(checkOutHour),
   addOns,
   slots: slots.map(({ hours, dearOn: _, ...slot }) => ({
     ...slot,
@@ -31,7 +33,11 @@ export const commonOffer = {
 };
 
 /** Prices run to the paisa, so that every rounding rule is met. */
-export const someTerms = (dice: Dice): Terms => ({
+export const someTerms = (dice: Dice, now: number): Terms => ({
+  seasons: dice.chance(0.6) ? [someSeason(dice, now)] : [],
+  discounts: [2, 3]
+    .filter(() => dice.chance(0.5))
+    .map((minNights) => ({ minNights, percent: dice.whole(1, 50) })),
   weekdayPrice: dice.whole(300_000, 900_000),
   weekendPrice: dice.whole(900_000, 1_500_000),
   cleaningFee: dice.pick([0, 100_000, 101_000]),
@@ -42,6 +48,20 @@ export const someTerms = (dice: Dice): Terms => ({
   takesAdvance: dice.chance(0.9),
   policy: dice.pick(["flexible", "moderate", "strict"] as const),
 });
+
+function someSeason(dice: Dice, now: number) {
+  const first = dateAt(now) + dice.whole(1, 15);
+  const price = () => dice.whole(200_000, 2_500_000);
+  return {
+    ...{ id: randomUUID(), name: "Festival", minNights: 1, closed: false },
+    from: written(first),
+    to: written(first + dice.whole(2, 20)),
+    price: price(),
+    slots: slots
+      .filter(() => dice.chance(0.3))
+      .map(({ id }) => ({ id, price: price(), closed: false })),
+  };
+}
 
 /** Mostly within three weeks, so that people compete. A few outlast the gateway's time to refund. */
 export function someDates(dice: Dice, now: number): Dates {

@@ -65,7 +65,7 @@ export class World {
       .set({ sealedBank: sealBank(market.deps.vault, bank) })
       .where("userId", "=", owner.id)
       .execute();
-    for (const terms of [someTerms(this.dice), someTerms(this.dice)]) {
+    for (const terms of [someTerms(this.dice, this.now), someTerms(this.dice, this.now)]) {
       const { id } = await publishListing(market, owner, { ...commonOffer, ...terms });
       this.model.addListing(id, owner, terms);
     }

@@ -2,7 +2,16 @@ import { blockNights, setNightPrices, unblockNights } from "@amrai/core/contract
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import * as own from "@amrai/core/contract/own-bookings";
 import { calendarOf, stayEvent } from "../../support/feeds";
-import { dateAt, hour, nights, overlap, spanOf, without, written } from "../model/arithmetic";
+import {
+  dateAt,
+  hour,
+  isOvernight,
+  nights,
+  overlap,
+  spanOf,
+  without,
+  written,
+} from "../model/arithmetic";
 import { ensureFree, isFree, isHeld, newTimeOf, takersOf } from "../model/model";
 import { ensure } from "../model/violation";
 import { datesBody, inWords, someDates } from "../offers";
@@ -110,9 +119,7 @@ function someNights(world: World) {
       overlap(stay, span) &&
       (!("status" in stay) || /^(requested|confirmed|completed)$/.test(stay.status)),
   );
-  const slots = stays.filter((stay) =>
-    "isSlot" in stay ? stay.isSlot : stay.to - stay.from < 22 * hour,
-  );
+  const slots = stays.filter((stay) => ("isSlot" in stay ? stay.isSlot : !isOvernight(stay)));
   return {
     listing,
     slots,

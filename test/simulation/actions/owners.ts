@@ -41,7 +41,7 @@ async function turnAway(world: World, move: string, from: string) {
 export async function changeTerms(world: World) {
   const listing = someListing(world);
   if (listing.suspended) return;
-  listing.terms = someTerms(world.dice);
+  listing.terms = someTerms(world.dice, world.now);
   const edit = { params: { id: listing.id }, body: listing.terms };
   await world.as(listing.owner).call(editListing, edit);
   return listing.label;

@@ -1,4 +1,4 @@
-import { day, hour, minute } from "../model/arithmetic";
+import { day, hour, minute, countedFrom } from "../model/arithmetic";
 import type { Booking } from "../model/model";
 import type { World } from "../world";
 
@@ -24,7 +24,8 @@ export function waitForDeadline(world: World) {
 
 function deadlinesOf({ status, sold, deadline, from, change }: Booking) {
   if (change) return [change.deadline];
-  if (status === "confirmed") return [336, 168, 48, 0].map((hours) => from - hours * hour);
+  if (status === "confirmed")
+    return [336, 168, 48, 0].map((hours) => countedFrom({ from }) - hours * hour);
   if (status === "requested") return [deadline];
   return sold ? [] : [deadline, deadline + 30 * minute];
 }

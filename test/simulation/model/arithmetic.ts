@@ -52,7 +52,15 @@ export interface AddOn {
   per: "booking" | "guest" | "guest_day";
 }
 
+interface Discount {
+  minNights: number;
+  percent: number;
+}
+
 export interface Terms extends Tariff {
+  discounts: Discount[];
+  /** They never overlap. */
+  seasons: { from: string; to: string; price: number; slots: { id: string; price: number }[] }[];
   cleaningFee: number;
   extraGuestFee: number;
   visitorFee: number;
@@ -74,20 +82,37 @@ export interface Wish extends Dates {
   addOns: AddOn[];
 }
 
+/** Every simulated owner keeps these hours. Blocks and imported nights keep the usual ones. */
+export const [checkInHour, checkOutHour] = [14, 11];
+
 export const spanOf = ({ date, days, slot }: Dates): Span =>
-  slot ? { from: at(date, slot.hours[0]), to: at(date, slot.hours[1]) } : nights(date, days);
+  slot
+    ? { from: at(date, slot.hours[0]), to: at(date, slot.hours[1]) }
+    : { from: at(date, checkInHour), to: at(date + days, checkOutHour) };
+
+export const isOvernight = ({ from }: Pick<Span, "from">) => from === at(dateAt(from), checkInHour);
+
+/** Refund deadlines count back from noon, or from a slot's start. */
+export const countedFrom = (stay: Pick<Span, "from">) =>
+  isOvernight(stay) ? at(dateAt(stay.from), 12) : stay.from;
+
+export interface Priced {
+  items: Map<string, number>;
+  /** The discount on each night, by its item. Nights that share one object are rounded together. */
+  off: Map<string, Discount | undefined>;
+}
 
 /** Prices each night, each guest on it and each plate by itself. Those that are `sold` keep their price. */
-export function priceOf(
-  terms: Terms,
-  nightPrices: Map<number, number>,
-  wish: Wish,
-  sold?: Map<string, number>,
-) {
+export function priceOf(terms: Terms, nightPrices: Map<number, number>, wish: Wish, sold?: Priced) {
   const { slot, guests, visitors, days } = wish;
   const tariff = slot ?? terms;
   const items = new Map<string, number>();
-  const add = (item: string, price: number) => items.set(item, sold?.get(item) ?? price);
+  const add = (item: string, price: number) => items.set(item, sold?.items.get(item) ?? price);
+  const off: Priced["off"] = new Map();
+  const [earned] = terms.discounts
+    .filter(({ minNights }) => days >= minNights)
+    .map((discount) => ({ ...discount }))
+    .sort((a, b) => b.percent - a.percent);
   const each = (count: number) => Array.from({ length: count }, (_, index) => index + 1);
 
   add("cleaning", terms.cleaningFee);
@@ -97,10 +122,16 @@ export function priceOf(
     const isDear = (slot?.dearOn ?? ["Fri", "Sat"]).includes(weekday);
     const usual = isDear ? tariff.weekendPrice : tariff.weekdayPrice;
     const usualNight = ["Fri", "Sat"].includes(weekday) ? terms.weekendPrice : terms.weekdayPrice;
-    const night = nightPrices.get(date) ?? usualNight;
+    const season = terms.seasons.find(
+      ({ from, to }) => from <= written(date) && written(date) <= to,
+    );
+    const night = nightPrices.get(date) ?? season?.price ?? usualNight;
     const raised = night > usualNight ? Math.round((usual * night) / usualNight / 100) * 100 : 0;
     const when = `${slot?.name ?? "night"} ${date}`;
-    add(when, slot ? Math.max(usual, raised) : night);
+    const inSeason = season?.slots.find(({ id }) => id === slot?.id)?.price;
+    add(when, slot ? (inSeason ?? Math.max(usual, raised)) : night);
+    const had = sold?.off.get(when);
+    off.set(when, sold?.items.has(when) && days >= (had?.minNights ?? 0) ? had : earned);
     for (const n of each(guests))
       add(`${when} guest ${n}`, n > tariff.baseGuests ? terms.extraGuestFee : 0);
   }
@@ -108,8 +139,12 @@ export function priceOf(
   for (const { name, price, per } of wish.addOns) {
     for (const n of each(units[per])) add(`add-on ${name} ${n}`, price);
   }
-  const stay = sumOf(items.values(), (price) => price);
-  return { items, stay, total: stay + Math.round(stay / 2000) * 100 };
+  const discount = sumOf(new Set(off.values()), (it) => {
+    const itsNights = sumOf(off, ([item, its]) => (its === it ? items.get(item)! : 0));
+    return Math.round((itsNights * (it?.percent ?? 0)) / 10_000) * 100;
+  });
+  const stay = sumOf(items.values(), (price) => price) - discount;
+  return { items, off, stay, total: stay + Math.round(stay / 2000) * 100 };
 }
 
 /** The same items for an owner's own price. Add-ons and cleaning stay, and the days share the rest. */
@@ -122,7 +157,7 @@ export function atOwnPrice({ items: listed }: { items: Map<string, number> }, st
   for (const item of days)
     items.set(item, (rest - odd) / days.length + (item === days[0] ? odd : 0));
   const total = stay + Math.round(stay / 2000) * 100;
-  return { items, stay, total, isTooLow: rest < 10_000 * days.length };
+  return { items, off: new Map(), stay, total, isTooLow: rest < 10_000 * days.length };
 }
 
 interface Sale extends Span {
@@ -133,11 +168,11 @@ interface Sale extends Span {
 }
 
 export const firstDeadline = ({ from, policy }: Pick<Sale, "from" | "policy">) =>
-  from - { flexible: 48, moderate: 168, strict: 336 }[policy] * hour;
+  countedFrom({ from }) - { flexible: 48, moderate: 168, strict: 336 }[policy] * hour;
 
 /** What a guest who cancels now does not get back. */
 export function keptOf({ stay, total, policy, from, leastKept }: Sale, now: number) {
-  const hoursAhead = (from - now) / hour;
+  const hoursAhead = (countedFrom({ from }) - now) / hour;
   const isFree = hoursAhead >= { flexible: 48, moderate: 168, strict: Infinity }[policy];
   const isHalf = hoursAhead >= { flexible: Infinity, moderate: 48, strict: 336 }[policy];
   const kept = {

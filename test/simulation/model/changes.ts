@@ -15,8 +15,12 @@ import type { Booking, Change, Model } from "./model";
 
 export type ChangedStay = ReturnType<typeof changedStay>;
 
-export function changedStay({ listing, items }: Booking, wish: Wish) {
-  return { wish, ...spanOf(wish), ...priceOf(listing.terms, listing.nightPrices, wish, items) };
+export function changedStay({ listing, items, off }: Booking, wish: Wish) {
+  return {
+    wish,
+    ...spanOf(wish),
+    ...priceOf(listing.terms, listing.nightPrices, wish, { items, off }),
+  };
 }
 
 export const addsOnly = (stay: Pick<ChangedStay, "items">, changed: Pick<ChangedStay, "items">) =>

@@ -1,5 +1,5 @@
 import { minute, overlap, priceOf, spanOf, without } from "./arithmetic";
-import type { Span, Terms, Wish } from "./arithmetic";
+import type { Priced, Span, Terms, Wish } from "./arithmetic";
 import { ensure } from "./violation";
 
 export interface Member {
@@ -64,6 +64,7 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   guest: Member;
   wish: Wish;
   items: Map<string, number>;
+  off: Priced["off"];
   stay: number;
   total: number;
   offerId?: string;
