@@ -2,6 +2,7 @@ import { getConfig } from "@amrai/core/contract/config";
 import { reportCrash } from "@amrai/core/contract/crashes";
 import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
 import { sql } from "kysely";
+import type { Deps } from "./deps";
 import type { Feature } from "./feature";
 import { dropSealedReplies, forgetOldReplies } from "./http/act-once";
 import { serve } from "./http/endpoint";
@@ -17,6 +18,17 @@ const crashReports: RateLimit = {
   message: "Too many crash reports from this network.",
 };
 
+export const readConfig = ({ settings, google, apple, sms }: Deps) => ({
+  tileUrl: settings.TILE_URL,
+  tileAttribution: settings.TILE_ATTRIBUTION,
+  photoCdnUrl: settings.PHOTO_CDN_URL || undefined,
+  supportEmail: settings.SUPPORT_EMAIL,
+  googleClientId: google?.webClientId ?? null,
+  appleSignIn: apple !== undefined,
+  phoneConfirmation: sms !== undefined,
+  minAppVersion: settings.MIN_APP_VERSION,
+});
+
 /** The routes and the sweeps that belong to no feature. */
 export const basics: Feature = {
   routes: [
@@ -25,16 +37,7 @@ export const basics: Feature = {
       await sql`select 1`.execute(db);
       return { status: "ok" as const };
     }),
-    serve(getConfig, ({ settings, google, apple, sms }) => ({
-      tileUrl: settings.TILE_URL,
-      tileAttribution: settings.TILE_ATTRIBUTION,
-      photoCdnUrl: settings.PHOTO_CDN_URL || undefined,
-      supportEmail: settings.SUPPORT_EMAIL,
-      googleClientId: google?.webClientId ?? null,
-      appleSignIn: apple !== undefined,
-      phoneConfirmation: sms !== undefined,
-      minAppVersion: settings.MIN_APP_VERSION,
-    })),
+    serve(getConfig, readConfig),
     serve(reportCrash, async (deps, { body: crash, client }) => {
       await countAgainstLimit(deps, crashReports, client);
       deps.log.error({ crash }, "The app crashed");

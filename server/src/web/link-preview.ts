@@ -1,73 +1,74 @@
-import { id } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
-import { fromPrice } from "@amrai/core/search";
-import { validate } from "@amrai/core/validate";
 import { counted, formatDays } from "@amrai/core/wording";
-import escapeHtml from "escape-html";
+import { readShortlist } from "../features/groups/read-shortlist";
+import { readTripPage } from "../features/groups/read-trip-page";
 import { readOffer } from "../features/offers/read-offers";
-import { readProperty } from "../features/search/property-page/read-property";
 import type { Deps } from "../platform/deps";
+import type { Preview } from "./write-page";
 
-const aboutAmrai = {
+export const aboutAmrai: Preview = {
   title: "Amrai",
   description: "Book a farmhouse for a weekend, a day out or a celebration.",
 };
 
-/** Writes the tags from which WhatsApp and others draw a shared link's card, as they run no script. */
-export async function withLinkPreview(deps: Deps, page: string, screen: string) {
-  const preview = (await aboutStay(deps, screen)) ?? (await aboutOffer(deps, screen)) ?? aboutAmrai;
-  const tags = Object.entries({ type: "website", site_name: "Amrai", ...preview }).map(
-    ([name, content]) => `<meta property="og:${name}" content="${escapeHtml(content)}" />`,
-  );
-  const head = [
-    `<title>${escapeHtml(preview.title)}</title>`,
-    `<meta name="description" content="${escapeHtml(preview.description)}" />`,
-    ...tags,
-  ];
-  // A function, because in a replacement string "$&" in a listing's name would be a command.
-  return page.replace(/<title>.*?<\/title>/s, () => head.join("\n"));
+const previews = new Map<string, (deps: Deps, token: string) => Promise<Preview | undefined>>([
+  ["shortlists", aboutShortlist],
+  ["trip-pages", aboutTrip],
+  ["offers", aboutOffer],
+]);
+
+/**
+ * The card that WhatsApp and others draw for a secret link. Their copy outlives the link, so it
+ * holds no address and nothing about the friends.
+ */
+export async function linkPreview(deps: Deps, screen: string): Promise<Preview> {
+  const [, kind = "", token = ""] = /^([\w-]+)\/(\w+)\/?$/.exec(screen) ?? [];
+  // If the link has ended or the database is away, the app still opens and says so.
+  const preview = await previews
+    .get(kind)?.(deps, token)
+    .catch(() => undefined);
+  return preview ? { ...preview, path: `/${kind}/${token}` } : aboutAmrai;
 }
 
-async function aboutStay(deps: Deps, screen: string) {
-  const propertyId = validate(id, /^stays\/([^/]+)\/?$/.exec(screen)?.[1]);
-  if (propertyId.fields) return undefined;
-
-  // If the listing is off sale or the database is away, the app still opens and says so.
-  const stay = await readProperty(deps, propertyId.value).catch(() => undefined);
-  const cover = stay?.photos[0];
-  if (!cover) return undefined;
-
-  const { PUBLIC_URL, PHOTO_CDN_URL } = deps.settings;
+async function aboutShortlist(deps: Deps, token: string) {
+  const { title, organiserName, places, checkIn, checkOut, guests } = await readShortlist(deps, {
+    token,
+  });
   return {
-    title: `${stay.name}, ${stay.town}`,
+    title: `Vote: ${title}`,
     description: [
-      `From ${formatRupees(fromPrice(stay))} a night`,
-      `up to ${counted(stay.maxGuests, "guest")}`,
-      counted(stay.bedrooms, "bedroom"),
+      `${organiserName} has shortlisted ${counted(places.length, "place")}`,
+      formatDays(checkIn, checkOut ?? checkIn),
+      counted(guests, "guest"),
     ].join(" · "),
-    // WhatsApp leaves out a large image, so this is the card's size.
-    image: (PHOTO_CDN_URL || PUBLIC_URL) + cover.cardUrl,
-    url: `${PUBLIC_URL}/stays/${stay.id}`,
+    photo: places[0]?.cover,
   };
 }
 
-async function aboutOffer(deps: Deps, screen: string) {
-  const token = /^offers\/(\w+)\/?$/.exec(screen)?.[1];
-  const offer = token && (await readOffer(deps, token).catch(() => undefined));
-  if (!offer || !offer.cover || offer.status !== "open") return undefined;
+async function aboutTrip(deps: Deps, token: string) {
+  const trip = await readTripPage(deps, { token });
+  return {
+    title: `${trip.organiserName} invites you to ${trip.propertyName}`,
+    description: [...describeStay(trip), "Say if you're coming"].join(" · "),
+    photo: trip.cover,
+  };
+}
 
-  const { PUBLIC_URL, PHOTO_CDN_URL } = deps.settings;
+async function aboutOffer(deps: Deps, token: string) {
+  const offer = await readOffer(deps, token);
+  if (offer.status !== "open") return undefined;
   return {
     title: `Your offer at ${offer.propertyName}, ${offer.town}`,
     description: [
-      formatDays(offer.checkIn, offer.slotName ? offer.checkIn : offer.checkOut),
-      offer.slotName,
+      ...describeStay(offer),
       counted(offer.guests, "guest"),
       `${formatRupees(offer.total)} in all`,
-    ]
-      .filter(Boolean)
-      .join(" · "),
-    image: (PHOTO_CDN_URL || PUBLIC_URL) + offer.cover.cardUrl,
-    url: `${PUBLIC_URL}/offers/${offer.token}`,
+    ].join(" · "),
+    photo: offer.cover,
   };
+}
+
+function describeStay(stay: { checkIn: string; checkOut: string; slotName?: string | null }) {
+  const { checkIn, checkOut, slotName } = stay;
+  return slotName ? [formatDays(checkIn, checkIn), slotName] : [formatDays(checkIn, checkOut)];
 }

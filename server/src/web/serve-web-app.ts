@@ -1,17 +1,18 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
-import { publicPages } from "@amrai/core/pages/public-pages";
 import fastifyStatic from "@fastify/static";
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyReply } from "fastify";
 import type { Deps } from "../platform/deps";
-import { notFound, StartupError } from "../platform/errors";
+import { notFound, Refusal, StartupError } from "../platform/errors";
 import { filesIn } from "./files-in";
-import { withLinkPreview } from "./link-preview";
+import { aboutAmrai, linkPreview } from "./link-preview";
 import { pageHeaders } from "./page-headers";
+import { drawPublicPage, publicPageAt } from "./pages/public-page";
+import { pageStyles } from "./pages/styles";
+import { serveSitemap } from "./sitemap";
+import { writePage } from "./write-page";
 
 const notAScreen = /^(v1|health|_expo|assets|\.well-known)\/|\.\w+$/;
-/** But for these and the public pages, every screen is personal, or is reached by a secret link. */
-const searchableScreen = /^(explore|stays\/[^/]+)?$/;
 const contentHash = /[.-][\da-f]{32}[.@]/;
 
 /** Serves the exported web app in `folder`. Every screen's address gets the page, so links reload. */
@@ -25,6 +26,7 @@ export async function serveWebApp(
     throw new StartupError(`The web app isn't in ${folder}. Build it with: npm run build`);
   });
   const files = new Set((await filesIn(folder)).filter((name) => !name.endsWith(".map")));
+  const styles = pageStyles([...files]);
   const headers = {
     ...pageHeaders(deps.settings, otherApis),
     "cache-control": "no-cache",
@@ -51,9 +53,28 @@ export async function serveWebApp(
     }
     if (notAScreen.test(name)) throw notFound("page");
 
-    const isSearchable = searchableScreen.test(name) || `/${name}` in publicPages;
-    if (!isSearchable) reply.header("x-robots-tag", "noindex");
     reply.headers(headers).type("text/html; charset=utf-8");
-    return withLinkPreview(deps, page, name);
+    return writeScreen(name, reply);
   });
+  serveSitemap(http, deps);
+
+  async function writeScreen(screen: string, reply: FastifyReply) {
+    const draw = publicPageAt(screen);
+    if (!draw) {
+      reply.header("x-robots-tag", "noindex");
+      return writePage(deps.settings, page, await linkPreview(deps, screen));
+    }
+    // Only the app reads a search, and the plain list would show other places until it had.
+    if (reply.request.url.startsWith("/explore?"))
+      return writePage(deps.settings, page, aboutAmrai);
+    try {
+      const drawn = await drawPublicPage(deps, reply, draw, styles);
+      return writePage(deps.settings, page, drawn, drawn);
+    } catch (err) {
+      // The app still opens, and says what is wrong. The status is for search engines.
+      if (!(err instanceof Refusal)) deps.log.error({ err }, "A public page failed");
+      reply.code(err instanceof Refusal ? err.status : 503);
+      return writePage(deps.settings, page, aboutAmrai);
+    }
+  }
 }

@@ -1,9 +1,13 @@
+import { partyOccasion } from "@amrai/core/pages/places";
 import type { Listing } from "../catalogue/listing";
 import { Shelf } from "../catalogue/shelf";
+import { hasAll, partyBits } from "../catalogue/traits";
 import type { City } from "./cities";
 
 /** Waiting edits keep old copies alive, and past this many a fresh sort is cheaper anyway. */
 const maxWaitingEdits = 400;
+
+const hostsParties = partyBits([partyOccasion]);
 
 const kinds = ["state", "town", "district", "pin"] as const;
 type Kind = (typeof kinds)[number];
@@ -13,6 +17,8 @@ export class Place {
   city?: City;
   readonly countByState = new Map<Place, number>();
   readonly filedAs = new Set<Kind>();
+  /** How many of its listings each version of its page would show. */
+  readonly countByVersion = { "day-out": 0, party: 0 };
   /** Built when an order is first asked for. */
   private readonly shelves = new Map<string, Shelf>();
   // A list and the few that have left it take a quarter of the memory of one set.
@@ -40,7 +46,10 @@ export class Place {
     const mostWaiting = Math.min(maxWaitingEdits, this.count / 8);
     if (present) this.joined.push(listing);
     else if (this.left.add(listing).size > mostWaiting) this.remaining();
-    this.countByState.set(state, (this.countByState.get(state) ?? 0) + (present ? 1 : -1));
+    const change = present ? 1 : -1;
+    this.countByState.set(state, (this.countByState.get(state) ?? 0) + change);
+    if (listing.slots.length > 0) this.countByVersion["day-out"] += change;
+    if (hasAll(listing.partyBits, hostsParties)) this.countByVersion.party += change;
     for (const [order, shelf] of this.shelves) {
       if (shelf.note(listing, present) > mostWaiting) this.shelves.delete(order);
     }
