@@ -1,9 +1,12 @@
+import type { Colors } from "@amrai/core/look";
 import * as Leaflet from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { boundsOf, marginOf, viewKey } from "../device/map-content";
+import { clustersAt, holds, pressCluster } from "../device/map-clusters";
+import type { Cluster } from "../device/map-clusters";
+import { boundsOf, marginOf, markerMargin, viewKey } from "../device/map-content";
 import type { MapCanvasProps } from "../device/map-content";
-import { palettes, radius, touchSize } from "../ui/theme";
+import { palettes, radius, touchSize, useColors } from "../ui/theme";
 import { asHtml, pinIcon, priceIcon } from "./leaflet-icons";
 
 export function LeafletCanvas(props: MapCanvasProps) {
@@ -16,7 +19,6 @@ export function LeafletCanvas(props: MapCanvasProps) {
     const created = Leaflet.map(container.current, still ? withoutGestures : {});
     created.attributionControl.setPrefix(false);
     Leaflet.tileLayer(tileUrl, { attribution: asHtml(attribution), maxZoom: 19 }).addTo(created);
-    fitControls(created);
     const resizes = new ResizeObserver(() => created.invalidateSize());
     resizes.observe(container.current);
     setMap(created);
@@ -30,6 +32,11 @@ export function LeafletCanvas(props: MapCanvasProps) {
     map?.getPane("tilePane")?.style.setProperty("filter", `brightness(${tileBrightness})`);
   }, [map, tileBrightness]);
 
+  const colors = useColors();
+  useEffect(() => {
+    if (map) dressControls(map, colors);
+  }, [map, colors]);
+
   useView(map, props);
   usePin(map, props);
   useCircle(map, props);
@@ -40,13 +47,15 @@ export function LeafletCanvas(props: MapCanvasProps) {
 
 const fill = { position: "absolute", inset: 0, background: "none" } as const;
 
-/** Leaflet's buttons are too small for a thumb, and its credit runs into our rounded corner. */
-function fitControls(map: Leaflet.Map) {
+/** Leaflet's buttons are always white and too small for a thumb, and its credit runs into our corner. */
+function dressControls(map: Leaflet.Map, { surface, text, border }: Colors) {
+  const paint = { background: surface, color: text, borderColor: border };
   const side = `${touchSize}px`;
   for (const button of map.getContainer().querySelectorAll<HTMLElement>(".leaflet-bar a")) {
-    Object.assign(button.style, { width: side, height: side, lineHeight: side });
+    Object.assign(button.style, paint, { width: side, height: side, lineHeight: side });
   }
-  map.attributionControl.getContainer()?.style.setProperty("padding-right", `${radius.medium}px`);
+  const credit = map.attributionControl.getContainer();
+  Object.assign(credit?.style ?? {}, paint, { paddingRight: `${radius.medium}px` });
 }
 
 const withoutGestures = {
@@ -122,19 +131,29 @@ function useCircle(map: Leaflet.Map | undefined, { circle }: MapCanvasProps) {
 
 function usePriceMarkers(map: Leaflet.Map | undefined, props: MapCanvasProps) {
   const { markers = [], selectedId } = props;
-  const press = useEffectEvent((id: string) => props.onPressMarker?.(id));
-  const draw = useEffectEvent(() =>
-    markers.map((marker) => {
-      const selected = marker.id === selectedId;
-      const icon = priceIcon(marker, selected);
-      const options = { icon, keyboard: false, zIndexOffset: selected ? 1000 : 0 };
-      return Leaflet.marker(marker, options).on("click", () => press(marker.id));
+  const colors = useColors();
+  const press = useEffectEvent((cluster: Cluster) =>
+    pressCluster(cluster, props, ({ south, west, north, east }) => {
+      const bounds = Leaflet.latLngBounds([south, west], [north, east]);
+      map?.fitBounds(bounds, { padding: [markerMargin, markerMargin] });
+    }),
+  );
+  const tagsAt = useEffectEvent((zoom: number) =>
+    clustersAt(markers, zoom).map((cluster) => {
+      const icon = priceIcon(cluster, holds(cluster, selectedId), colors);
+      return Leaflet.marker(cluster, { icon, keyboard: false }).on("click", () => press(cluster));
     }),
   );
   const drawn = markers.map(({ id, text }) => id + text).join();
   useEffect(() => {
     if (!map) return;
-    const layer = Leaflet.layerGroup(draw()).addTo(map);
-    return () => void layer.remove();
-  }, [map, drawn, selectedId]);
+    const layer = Leaflet.layerGroup().addTo(map);
+    const draw = () => layer.clearLayers().addLayer(Leaflet.layerGroup(tagsAt(map.getZoom())));
+    draw();
+    map.on("zoomend", draw);
+    return () => {
+      map.off("zoomend", draw);
+      layer.remove();
+    };
+  }, [map, drawn, selectedId, colors]);
 }

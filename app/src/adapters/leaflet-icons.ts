@@ -1,12 +1,12 @@
+import type { Colors } from "@amrai/core/look";
 import { divIcon } from "leaflet";
 import { pinShape } from "../device/map-content";
 import type { PriceMarker } from "../device/map-content";
 import { fonts, palettes, shadows } from "../ui/theme";
 
-// Tiles are light in both themes, so what lies on them is too.
-const colors = palettes.light;
-
 export function pinIcon() {
+  // Tiles are light in both themes, and the dark theme's accent would be lost on them.
+  const colors = palettes.light;
   const { width, height, path } = pinShape;
   const paint = `fill="${colors.accent}" stroke="${colors.surface}" stroke-width="2"`;
   return divIcon({
@@ -17,7 +17,7 @@ export function pinIcon() {
   });
 }
 
-export function priceIcon({ text, label }: PriceMarker, selected: boolean) {
+export function priceIcon({ text, label }: PriceMarker, selected: boolean, colors: Colors) {
   const tag = Object.assign(document.createElement("button"), {
     textContent: text,
     ariaLabel: label,

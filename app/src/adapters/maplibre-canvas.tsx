@@ -6,21 +6,29 @@ import {
   Marker,
   ViewAnnotation,
 } from "@maplibre/maplibre-react-native";
-import type { InitialViewState, LngLat, StyleSpecification } from "@maplibre/maplibre-react-native";
-import { useMemo, useState } from "react";
+import type { CameraRef, InitialViewState, LngLat, StyleSpecification } from "@maplibre/maplibre-react-native";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { boundsOf, marginOf, pinShape, viewKey } from "../device/map-content";
-import type { MapCanvasProps, MapContent, Position, PriceMarker } from "../device/map-content";
+import { closestZoom, clustersAt, holds, pressCluster } from "../device/map-clusters";
+import { boundsOf, marginOf, markerMargin, pinShape, viewKey } from "../device/map-content";
+import type { Bounds, MapCanvasProps, MapContent, Position, PriceMarker } from "../device/map-content";
 import { Text } from "../ui/text";
-import { palettes, radius, shadows, space } from "../ui/theme";
+import { palettes, radius, shadows, space, useColors } from "../ui/theme";
 
-// Tiles are light in both themes, so what lies on them is too.
+// Tiles are light in both themes, and the dark theme's accent would be lost on them.
 const colors = palettes.light;
+
+/** MapLibre counts zoom levels for tiles twice as wide as Leaflet's. */
+const levelsBelowLeaflet = 1;
 
 export function MapLibreCanvas(props: MapCanvasProps) {
   const { tileUrl, tileBrightness } = props;
-  const { pin, onMovePin, circle, markers, selectedId, onPressMarker } = props;
+  const { pin, onMovePin, circle, markers = [], selectedId } = props;
+  const camera = useRef<CameraRef>(null);
+  const [zoom, setZoom] = useState(closestZoom);
+  const zoomTo = ({ west, south, east, north }: Bounds) =>
+    camera.current?.fitBounds([west, south, east, north], { padding: allRound(markerMargin), duration: 400, easing: "ease" });
   const mapStyle = useMemo(() => rasterStyle(tileUrl, tileBrightness), [tileUrl, tileBrightness]);
   const movePin = ({ nativeEvent }: { nativeEvent: { lngLat: LngLat } }) =>
     onMovePin?.({ lng: nativeEvent.lngLat[0], lat: nativeEvent.lngLat[1] });
@@ -35,24 +43,26 @@ export function MapLibreCanvas(props: MapCanvasProps) {
         touchRotate={false}
         touchPitch={false}
         onPress={movePin}
-        onRegionDidChange={({ nativeEvent: { bounds, userInteraction } }) => {
+        onRegionDidChange={({ nativeEvent: { bounds, zoom: level, userInteraction } }) => {
+ setZoom(level + levelsBelowLeaflet);
           const [west, south, east, north] = bounds;
           if (userInteraction) props.onMoveView?.({ west, south, east, north });
         }}
       >
-        <Camera {...useView(props)} duration={0} maxZoom={18} />
+        <Camera ref={camera} {...useView(props)} duration={0} maxZoom={18} />
         {circle && (
           <GeoJSONSource id="area" data={{ type: "Polygon", coordinates: [ringAround(circle)] }}>
             <Layer type="fill" paint={{ "fill-color": colors.accent, "fill-opacity": 0.2 }} />
           </GeoJSONSource>
         )}
-        {markers?.map((marker) => (
+        {clustersAt(markers, zoom).map((cluster) => (
           <Marker
-            key={marker.id}
-            lngLat={lngLat(marker)}
-            onPress={() => onPressMarker?.(marker.id)}
+            // A tag of another width is a new marker, so that it is centred afresh.
+            key={cluster.id + cluster.text}
+            lngLat={lngLat(cluster)}
+            onPress={() => pressCluster(cluster, props, zoomTo)}
           >
-            <PriceTag {...marker} selected={marker.id === selectedId} />
+            <PriceTag {...cluster} selected={holds(cluster, selectedId)} />
           </Marker>
         ))}
         {pin && (
@@ -73,7 +83,7 @@ export function MapLibreCanvas(props: MapCanvasProps) {
           </ViewAnnotation>
         )}
       </MapLibre>
-      <Text variant="caption" style={styles.attribution}>
+      <Text variant="caption" color="muted" style={[styles.attribution, { backgroundColor: useColors().surface }]}>
         {props.attribution}
       </Text>
     </View>
@@ -81,11 +91,10 @@ export function MapLibreCanvas(props: MapCanvasProps) {
 }
 
 function PriceTag({ text, label, selected }: PriceMarker & { selected: boolean }) {
-  const backgroundColor = selected ? colors.primary : colors.surface;
-  const color = selected ? colors.onPrimary : colors.text;
+  const backgroundColor = useColors()[selected ? "primary" : "surface"];
   return (
     <View accessible role="button" aria-label={label} style={[styles.tag, { backgroundColor }]}>
-      <Text variant="small" weight="bold" style={{ color }}>
+      <Text variant="small" weight="bold" color={selected ? "onPrimary" : "text"}>
         {text}
       </Text>
     </View>
@@ -104,13 +113,12 @@ function useView(content: MapContent) {
 
 function viewOf(content: MapContent): InitialViewState {
   const { center, zoom = 13 } = content;
-  // MapLibre counts zoom levels for tiles twice as wide as Leaflet's.
-  if (center) return { center: lngLat(center), zoom: zoom - 1 };
+  if (center) return { center: lngLat(center), zoom: zoom - levelsBelowLeaflet };
   const { west, south, east, north } = boundsOf(content);
-  const margin = marginOf(content);
-  const padding = { top: margin, right: margin, bottom: margin, left: margin };
-  return { bounds: [west, south, east, north], padding };
+  return { bounds: [west, south, east, north], padding: allRound(marginOf(content)) };
 }
+
+const allRound = (margin: number) => ({ top: margin, right: margin, bottom: margin, left: margin });
 
 function rasterStyle(tileUrl: string, brightness: number): StyleSpecification {
   const paint = { "raster-brightness-max": brightness };
@@ -153,7 +161,5 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingHorizontal: space(3),
-    color: colors.muted,
-    backgroundColor: colors.surface,
   },
 });

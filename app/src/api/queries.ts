@@ -61,16 +61,43 @@ export function usePagedQuery<R extends Route>(
   ...[input, options]: InputArgs<R, ReadOptions & { refetchInterval?: number | false }>
 ) {
   type Reply = ReplyOf<R> & Pick<Page<unknown>, "nextCursor">;
-  const { query, ...rest }: AnyInput = input ?? {};
   return useInfiniteQuery<Reply, ApiError, ReplyOf<R>, unknown[], string | null>({
-    queryKey: [route.path, input ?? {}, "pages"],
-    queryFn: ({ pageParam: cursor, signal }) =>
-      call(route, { ...rest, query: { ...query, cursor } }, signal) as Promise<Reply>,
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }: Pick<Page<unknown>, "nextCursor">) => nextCursor,
+    ...pagesOf<Reply>(route, input ?? {}),
     select: joinPages,
     ...useReadOptions(options ?? {}),
   });
+}
+
+const pagesKey = (path: string, input: object): unknown[] => [path, input, "pages"];
+
+function pagesOf<Reply extends Pick<Page<unknown>, "nextCursor">>(route: Route, input: AnyInput) {
+  return {
+    queryKey: pagesKey(route.path, input),
+    queryFn: ({ pageParam: cursor, signal }: { pageParam: string | null; signal: AbortSignal }) =>
+      call(route, { ...input, query: { ...input.query, cursor } }, signal) as Promise<Reply>,
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }: Reply) => nextCursor,
+  };
+}
+
+/** Starts a read that a screen is about to make, unless there is a reply for it to draw meanwhile. */
+export function readAhead<R extends Route>(route: R, input: InputOf<R>): void {
+  const read = { queryKey: keyOf(route, input), queryFn: () => call(route, input) };
+  queryClient.query({ ...read, staleTime: "static" }).catch(noop);
+}
+
+/** The same for the first page of a list. */
+export function readPageAhead<R extends Route>(route: R, input: InputOf<R>): void {
+  queryClient.infiniteQuery({ ...pagesOf(route, input), staleTime: "static" }).catch(noop);
+}
+
+/** Takes a reply that came by another way. It is drawn at once, and read again like any old one. */
+export function keepReply(path: string, input: object, reply: object): void {
+  const [key, data] =
+    "nextCursor" in reply
+      ? [pagesKey(path, input), { pages: [reply], pageParams: [null] }]
+      : [keyOf({ path } as Route, input), reply];
+  queryClient.setQueryData(key, data, { updatedAt: 1 });
 }
 
 const mostSavedAhead = 20;

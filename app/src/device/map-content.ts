@@ -52,14 +52,17 @@ const leastMarginDegrees = 0.015;
 export function boundsOf({ view, pin, circle, markers = [] }: MapContent): Bounds {
   if (view) return view;
   const points = [pin, circle, ...markers].filter((point) => point !== undefined);
-  if (points.length === 0) return india;
+  return points.length === 0 ? india : boundsAround(points, leastMarginDegrees);
+}
+
+export function boundsAround(points: Position[], marginDegrees: number): Bounds {
   const lats = points.map(({ lat }) => lat);
   const lngs = points.map(({ lng }) => lng);
   return {
-    south: Math.min(...lats) - leastMarginDegrees,
-    west: Math.min(...lngs) - leastMarginDegrees,
-    north: Math.max(...lats) + leastMarginDegrees,
-    east: Math.max(...lngs) + leastMarginDegrees,
+    south: Math.min(...lats) - marginDegrees,
+    west: Math.min(...lngs) - marginDegrees,
+    north: Math.max(...lats) + marginDegrees,
+    east: Math.max(...lngs) + marginDegrees,
   };
 }
 
@@ -68,4 +71,6 @@ export const viewKey = ({ view, center, zoom, circle, markers }: MapContent): st
   JSON.stringify(view ?? [center?.lat, center?.lng, zoom, circle, markers?.map(({ id }) => id)]);
 
 /** Room, in points, for the markers at the edges of what is framed. */
-export const marginOf = ({ view }: MapContent): number => (view ? 0 : 40);
+export const markerMargin = 48;
+
+export const marginOf = ({ view }: MapContent): number => (view ? 0 : markerMargin);

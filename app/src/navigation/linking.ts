@@ -1,3 +1,6 @@
+import { addressOf } from "@amrai/core/contract/route";
+import { searchOfPlace } from "@amrai/core/pages/places";
+import type { PlaceVersion } from "@amrai/core/pages/places";
 import { getStateFromPath } from "@react-navigation/native";
 import type {
   LinkingOptions,
@@ -37,10 +40,29 @@ const config = {
 
 /** The app's own address opens sign-in, or the first tab for someone who is signed in. */
 export function stateAt(address: string) {
+  const search = searchAt(address);
+  if (search) {
+    // With its `path`, a place's page keeps its own address until the search is changed.
+    const routes = [{ name: "Explore", params: search, path: address }];
+    return { routes: [{ name: "guest", state: { routes } }] };
+  }
   const session = useSession.getState();
   const start = isSignedIn(session) ? tabs[session.mode][0].name : "SignIn";
   const isEntrance = /^\/?(sign-in)?\/?(\?|$)/.test(address);
   return getStateFromPath<Roots>(isEntrance ? screens[start].path : address, config);
+}
+
+function searchAt(address: string) {
+  const page = { screens: { Place: "farmhouses/:place/:version?" } };
+  const [route] = getStateFromPath(address.replace(/\?.*/, ""), page)?.routes ?? [];
+  const { place, version } = (route?.params ?? {}) as { place?: string; version?: PlaceVersion };
+  return place ? searchOfPlace(place, version) : undefined;
+}
+
+export function addressOfScreen(name: ScreenName, params: object = {}): string {
+  const path = `/${screens[name].path}`;
+  const unnamed = Object.entries(params).filter(([param]) => !path.includes(`:${param}`));
+  return addressOf({ path }, { params, query: Object.fromEntries(unnamed) });
 }
 
 export const linking: LinkingOptions<Roots> = {

@@ -7,7 +7,8 @@ import {
 import type { NavigationAction, NavigationProp, ParamListBase } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
 import { useSession } from "../api/session";
-import { stateAt } from "./linking";
+import { startFirstRead } from "./first-reads";
+import { addressOfScreen, stateAt } from "./linking";
 import type { ScreenName, ScreenParams } from "./params";
 import { modeHolding } from "./tabs";
 
@@ -16,6 +17,13 @@ type Destination = {
     ? [name: Name, params?: ScreenParams[Name]]
     : [name: Name, params: ScreenParams[Name]];
 }[ScreenName];
+
+/** The props that make a `Touchable`, or anything built on one, a link. */
+interface Link {
+  href: string;
+  onPress: () => void;
+  onPressIn?: () => void;
+}
 
 interface Nav {
   /** Opens a screen or a tab. A tab of the other mode switches to that mode. */
@@ -28,6 +36,10 @@ interface Nav {
   back: () => void;
   /** Opens one of the app's addresses, such as a notification's. */
   open: (path: string) => void;
+  /** A link that does as `go` does, and starts to load its screen's data when it is touched. */
+  link: (...to: Destination) => Link;
+  /** A link that does as `open` does. */
+  linkTo: (path: string) => Link;
   /** Changes this screen's params, and so its address. */
   setParams: (params: object) => void;
 }
@@ -38,6 +50,7 @@ export function useNav(): Nav {
     const by =
       (action: (name: string, params?: object) => NavigationAction) =>
       (name: ScreenName, params?: object) => {
+        startFirstRead(name, params);
         const { mode } = useSession.getState();
         // Only the guest's tabs hold the inbox, so elsewhere it opens over them.
         if (name === "Inbox" && mode !== "guest") return navigation.dispatch(action("HostInbox"));
@@ -46,16 +59,23 @@ export function useNav(): Nav {
         navigation.dispatch(StackActions.popTo(holder, { screen: name, params }));
       };
     const go = by((name, params) => CommonActions.navigate(name, params));
+    function open(path: string) {
+      const state = stateAt(path);
+      const route = state && findFocusedRoute(state);
+      if (route) go(route.name as ScreenName, route.params);
+    }
     return {
       go,
       replace: by((name, params) => StackActions.replace(name, params)),
       backTo: by((name, params) => StackActions.popTo(name, params)),
       back: () => navigation.goBack(),
-      open(path) {
-        const state = stateAt(path);
-        const route = state && findFocusedRoute(state);
-        if (route) go(route.name as ScreenName, route.params);
-      },
+      open,
+      link: (name: ScreenName, params?: object) => ({
+        href: addressOfScreen(name, params),
+        onPress: () => go(name, params),
+        onPressIn: () => startFirstRead(name, params),
+      }),
+      linkTo: (path) => ({ href: path, onPress: () => open(path) }),
       setParams: (params) => navigation.setParams(params),
     };
   }, [navigation]);

@@ -1,9 +1,10 @@
+import { useState } from "react";
 import type { ReactNode } from "react";
 import { useToast } from "../device/toast";
 import { lazy } from "../ui/lazy.web";
 import { usePreloading } from "./screen-code.web";
+import { takeReplies } from "./server-page.web";
 
-// The animation library behind toasts is large, so it loads with the first of them.
 const ToastLayer = lazy(
   async () => (await import("./toast-layer.web")).ToastLayer,
   () => null,
@@ -11,6 +12,7 @@ const ToastLayer = lazy(
 
 export function Root({ children }: { children: ReactNode }) {
   const hasToasted = useToast(({ latest }) => latest !== undefined);
+  useState(takeReplies);
   usePreloading();
   return (
     <>

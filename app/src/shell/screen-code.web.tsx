@@ -1,5 +1,5 @@
 import { findFocusedRoute } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import type { ComponentType } from "react";
 import { useOnline } from "../api/online";
 import { ExploreScreen } from "../guest/explore/explore-screen";
@@ -9,6 +9,7 @@ import { screens } from "../navigation/screens";
 import { lazy, onDemand } from "../ui/lazy.web";
 import { Screen } from "../ui/screen";
 import { PageSkeleton } from "../ui/skeleton";
+import { takeOver } from "./server-page.web";
 
 const headStartMs = 1000;
 
@@ -26,6 +27,13 @@ const noParams = {};
 /** Draws a screen once its code is here. Most visits start on Explore, so that one never waits. */
 export function ScreenCode({ name, params = noParams }: { name: ScreenName; params?: object }) {
   const { code, failure } = laterScreens.useCode(name !== "Explore");
+  const isAsked = name === "Explore" && Object.keys(params).length > 0;
+  const reader = exploreParts.searchReader.useCode(isAsked);
+  const isDrawn = name === "Explore" ? !isAsked || reader.code : code;
+  useLayoutEffect(() => {
+    if (isDrawn) takeOver();
+  }, [isDrawn]);
+
   if (name === "Explore") return <ExploreScreen params={params} parts={exploreParts} />;
   if (!code) return <Screen title={screens[name].title}>{failure ?? <PageSkeleton />}</Screen>;
   const Loaded = code[name]() as ComponentType<object>;
@@ -46,8 +54,9 @@ export function usePreloading(): void {
 
 /** Its code travels while the navigators draw. A failure shows when the screen tries again. */
 function fetchFirstScreen() {
-  const state = stateAt(location.pathname);
-  if (state && findFocusedRoute(state)?.name !== "Explore") loadLater().catch(() => undefined);
+  const state = stateAt(location.pathname + location.search);
+  const { name, params } = (state && findFocusedRoute(state)) ?? {};
+  if (name !== "Explore" || params) loadLater().catch(() => undefined);
 }
 
 async function preloadAll() {

@@ -10,6 +10,7 @@ import { Coverable } from "./coverable";
 import { CrashGuard } from "./crashes";
 import { NotFoundScreen } from "./not-found-screen";
 import { ScreenCode } from "./screen-code";
+import { SiteFrame } from "./site-frame";
 
 interface ScreenHostProps {
   name: ScreenName;
@@ -21,7 +22,7 @@ export function ScreenHost(props: ScreenHostProps) {
   return (
     <Coverable>
       <CrashGuard screen={props.name}>
-        <Gate {...props} />
+        <SiteFrame name={props.name}><Gate {...props} /></SiteFrame>
       </CrashGuard>
     </Coverable>
   );

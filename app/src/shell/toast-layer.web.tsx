@@ -1,26 +1,40 @@
+import { typeScale } from "@amrai/core/look";
+import { useEffect } from "react";
 import { createPortal } from "react-dom";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { widths } from "../ui/theme";
-import { Toaster } from "../ui/toaster";
+import { Toaster, toast } from "sonner";
+import { useToast } from "../device/toast";
+import { fonts, radius, shadows, useColors } from "../ui/theme";
 
-/** Lies over any open sheet, and lets clicks through to what a toast covers. */
+/**
+ * Lies over any open sheet, and lets clicks through to what a toast covers. Sonner is what
+ * sonner-native's authors advise for a browser, where theirs needs all of Reanimated.
+ */
 export function ToastLayer() {
+  const { latest } = useToast();
+  const colors = useColors();
+  useEffect(() => {
+    if (!latest) return;
+    const id = toast[latest.kind](latest.text);
+    return () => void toast.dismiss(id);
+  }, [latest]);
+
+  const style = {
+    borderColor: colors.border,
+    borderRadius: radius.medium,
+    background: colors.surface,
+    boxShadow: shadows.floating,
+    color: colors.text,
+    fontFamily: fonts.medium,
+    fontSize: typeScale.label.fontSize,
+  };
   return createPortal(
-    <div id="toasts" role="status" style={layer}>
-      <style>{"#toasts, #toasts * { pointer-events: none !important }"}</style>
-      <GestureHandlerRootView>
-        <Toaster />
-      </GestureHandlerRootView>
+    <div id="toasts" role="status">
+      <style>{`#toasts * { pointer-events: none !important }
+        #toasts [data-type="success"] svg { color: ${colors.primary} }
+        #toasts [data-type="error"] svg { color: ${colors.danger} }
+        #toasts [data-removed="false"] { opacity: 1 !important }`}</style>
+      <Toaster position="top-center" toastOptions={{ style }} />
     </div>,
     document.body,
   );
 }
-
-const layer = {
-  position: "fixed",
-  inset: 0,
-  zIndex: 10_000,
-  display: "flex",
-  maxWidth: widths.narrow,
-  margin: "auto",
-} as const;

@@ -7,6 +7,8 @@ import { Touchable } from "./touchable";
 interface CardProps extends Omit<StackProps, "align" | "justify"> {
   /** Makes the whole card one button, so it must hold no other. */
   onPress?: () => void;
+  /** Makes it a link instead. */
+  href?: string;
   selected?: boolean;
   tone?: Tone;
 }

@@ -1,5 +1,8 @@
-import type { ReactNode } from "react";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import { useRef, useState } from "react";
+import type { ComponentProps, ReactNode, RefAttributes } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { IconButton } from "./button";
 import type { ChoicesProps } from "./choice";
 import { Icon } from "./icon";
 import type { Glyph } from "./icon";
@@ -15,10 +18,10 @@ interface ChipProps extends Omit<TouchableProps, "children"> {
   selected?: boolean;
 }
 
-/** A checkbox when it is given `selected`, and otherwise a button. */
+/** A checkbox when it is given `selected`, and otherwise a button or a link. */
 export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
   const colors = useColors();
-  const role = rest.role ?? (selected === undefined ? "button" : "checkbox");
+  const role = rest.role ?? (selected === undefined ? undefined : "checkbox");
   const ink = selected ? "onPrimary" : "text";
   return (
     <Touchable
@@ -85,7 +88,7 @@ export function ChipChoices<T extends string | number>(props: ChoicesProps<T, T[
 }
 
 /** One line that scrolls sideways, out to the screen's edges. */
-export function Rail({ gap = 2, children }: { gap?: number; children: ReactNode }) {
+export function Rail({ gap = 2, ...rest }: { gap?: number } & ComponentProps<typeof ScrollView> & RefAttributes<ScrollView>) {
   return (
     <ScrollView
       horizontal
@@ -93,9 +96,43 @@ export function Rail({ gap = 2, children }: { gap?: number; children: ReactNode 
       keyboardShouldPersistTaps="handled"
       style={styles.rail}
       contentContainerStyle={{ gap: space(gap), paddingHorizontal: gutter }}
-    >
-      {children}
-    </ScrollView>
+      {...rest}
+    />
+  );
+}
+
+/** Chips can end just at the screen's edge and seem to be all, so an arrow says that more follow. */
+export function ChipRail({ children }: { children: ReactNode }) {
+  const { background } = useColors();
+  const rail = useRef<ScrollView>(null);
+  const measures = useRef({ passed: 0, shown: Infinity, all: 0 });
+  const [hasMore, setHasMore] = useState(false);
+  function note(measure: Partial<typeof measures.current>) {
+    const { passed, shown, all } = Object.assign(measures.current, measure);
+    setHasMore(passed + shown < all - gutter);
+  }
+  function showMore() {
+    const { passed, shown } = measures.current;
+    rail.current?.scrollTo({ x: passed + shown * 0.6 });
+  }
+  const fade = { backgroundColor: background, boxShadow: `-10px 0 8px ${background}` };
+  return (
+    <View>
+      <Rail
+        ref={rail}
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => note({ passed: nativeEvent.contentOffset.x })}
+        onLayout={({ nativeEvent }) => note({ shown: nativeEvent.layout.width })}
+        onContentSizeChange={(all) => note({ all })}
+      >
+        {children}
+      </Rail>
+      {hasMore && (
+        <View style={[styles.more, fade]}>
+          <IconButton icon={ChevronRight} label="Scroll on" tabIndex={-1} onPress={showMore} />
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -113,5 +150,6 @@ const styles = StyleSheet.create({
   },
   faded: { opacity: 0.45 },
   group: { columnGap: space(2) },
+  more: { position: "absolute", top: 0, bottom: 0, right: -gutter, justifyContent: "center" },
   rail: { flexGrow: 0, flexShrink: 0, marginHorizontal: -gutter },
 });

@@ -4,11 +4,9 @@ import { Stack } from "./stack";
 import { Text } from "./text";
 import { useIsWide } from "./theme";
 
-const linesShown = 7;
-
-export function LongText({ text }: { text: string }) {
+export function LongText({ text, linesShown = 7 }: { text: string; linesShown?: number }) {
   const [isOpen, setOpen] = useState(false);
-  const charactersShown = useIsWide() ? 700 : 420;
+  const charactersShown = linesShown * (useIsWide() ? 100 : 60);
   const isLong = text.length > charactersShown || text.split("\n").length > linesShown;
   const isCut = isLong && !isOpen;
   return (

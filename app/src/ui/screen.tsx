@@ -1,7 +1,7 @@
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
-import { use } from "react";
+import { createContext, use } from "react";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,8 +13,7 @@ import { usePullToRefresh } from "./pull-to-refresh";
 import { Scroller } from "./scroller";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
-import { space, useColors } from "./theme";
-import type { widths } from "./theme";
+import { space, useColors, widths } from "./theme";
 
 interface HeaderProps {
   /** Without one there is no header, and the screen draws its own top. */
@@ -39,6 +38,9 @@ interface ScreenProps extends HeaderProps {
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
+
+/** What follows the last of a screen's content: the site's footer, where the shell gives one. */
+export const PageEnd = createContext<ReactNode>(null);
 
 export function Screen(props: ScreenProps) {
   const { top, footer, width = "readable", scroll = true, bleed, children } = props;
@@ -69,6 +71,7 @@ export function Screen(props: ScreenProps) {
 
 /** A padded column that scrolls: the body of a screen, or of one pane. */
 export function ScrollBody(props: Pick<ScreenProps, "bleed" | "onRefresh" | "children">) {
+  const end = use(PageEnd);
   return (
     <Scroller
       tabIndex={0}
@@ -78,6 +81,7 @@ export function ScrollBody(props: Pick<ScreenProps, "bleed" | "onRefresh" | "chi
       contentContainerStyle={styles.grow}
     >
       <Column style={[styles.body, props.bleed && styles.bleed]}>{props.children}</Column>
+      {end ? <Column style={styles.end}>{end}</Column> : null}
     </Scroller>
   );
 }
@@ -137,6 +141,7 @@ const styles = StyleSheet.create({
   actions: { marginRight: -space(2) },
   top: { gap: space(2), paddingBottom: space(2) },
   body: { flexGrow: 1, gap: space(6), paddingTop: space(2), paddingBottom: space(8) },
+  end: { maxWidth: widths.wide, paddingBottom: space(8) },
   bleed: { paddingTop: 0, paddingHorizontal: 0 },
   bar: { paddingTop: space(3), borderTopWidth: 1 },
 });

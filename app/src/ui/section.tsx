@@ -8,7 +8,7 @@ interface SectionProps {
   /** Sits at the end of the title's line. */
   action?: ReactNode;
   gap?: number;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({ title, hint, action, gap = 3, children }: SectionProps) {

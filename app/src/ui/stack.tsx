@@ -1,4 +1,4 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { ViewProps, ViewStyle } from "react-native";
 import { space } from "./theme";
 
@@ -11,18 +11,29 @@ export interface StackProps extends ViewProps {
   flex?: boolean;
 }
 
-export function Stack({ gap, padding, align, justify, flex, style, ...rest }: StackProps) {
-  const layout: ViewStyle = {
-    gap: gap && space(gap),
-    padding: padding && space(padding),
-    alignItems: align,
-    justifyContent: justify,
-    flex: flex ? 1 : undefined,
-  };
+export const Stack = (props: StackProps) => layOut(props);
+
+export const Row = ({ wrap, ...props }: StackProps & { wrap?: boolean }) =>
+  layOut(props, wrap ? styles.wrappingRow : styles.row);
+
+/** A browser gets a sheet's style as a class, but converts any other for each view that has it. */
+function layOut(props: StackProps, direction?: ViewStyle) {
+  const { gap, padding, align, justify, flex, style, ...rest } = props;
+  const layout = [
+    direction,
+    flex && styles.flex,
+    gap !== undefined && { gap: space(gap) },
+    padding !== undefined && { padding: space(padding) },
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+  ];
   return <View {...rest} style={[layout, style]} />;
 }
 
-export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
-  const layout: ViewStyle = { flexDirection: "row", flexWrap: wrap ? "wrap" : undefined };
-  return <Stack align="center" {...rest} style={[layout, style]} />;
-}
+const row = { flexDirection: "row", alignItems: "center" } as const;
+
+const styles = StyleSheet.create({
+  row,
+  wrappingRow: { ...row, flexWrap: "wrap" },
+  flex: { flex: 1 },
+});

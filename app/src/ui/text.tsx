@@ -1,6 +1,7 @@
+import { typeScale } from "@amrai/core/look";
 import { Text as NativeText, StyleSheet } from "react-native";
-import type { TextProps as NativeTextProps } from "react-native";
-import { fonts, useColors } from "./theme";
+import type { TextProps as NativeTextProps, TextStyle } from "react-native";
+import { fonts, palettes, useIsDark } from "./theme";
 import type { ColorName } from "./theme";
 
 interface TextProps extends NativeTextProps {
@@ -21,7 +22,7 @@ export function Text({
   style,
   ...rest
 }: TextProps) {
-  const colors = useColors();
+  const inks = useIsDark() ? darkInks : lightInks;
   const level = headingLevels[variant];
   return (
     <NativeText
@@ -34,38 +35,30 @@ export function Text({
         weight && weights[weight],
         flex && styles.flex,
         align === "center" && styles.centred,
-        { color: colors[color], textAlign: align },
+        align && { textAlign: align },
+ inks[color],
         style,
       ]}
     />
   );
 }
 
-// Lines are tall enough for Devanagari's marks above and below.
-const variants = StyleSheet.create({
-  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 38, letterSpacing: -0.5 },
-  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 31, letterSpacing: -0.3 },
-  heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 26, letterSpacing: -0.1 },
-  figure: { fontFamily: fonts.bold, fontSize: 26, lineHeight: 36, letterSpacing: -0.4 },
-  large: { fontFamily: fonts.medium, fontSize: 20, lineHeight: 30 },
-  strong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 23 },
-  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 23 },
-  label: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 21 },
-  small: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 20 },
-  caption: { fontFamily: fonts.medium, fontSize: 11.5, lineHeight: 17 },
-});
+/** A browser gets a sheet's style as a class, but converts any other for each text that has it. */
+function sheetOf<Name extends string, Token>(tokens: Record<Name, Token>, styleOf: (token: Token) => TextStyle) {
+  const named = Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]);
+  return StyleSheet.create(Object.fromEntries(named) as Record<Name, TextStyle>);
+}
+
+const variants = sheetOf(typeScale, ({ weight, ...size }) => ({ fontFamily: fonts[weight], ...size }));
+const weights = sheetOf(fonts, (fontFamily) => ({ fontFamily }));
+const lightInks = sheetOf(palettes.light, (color) => ({ color }));
+const darkInks = sheetOf(palettes.dark, (color) => ({ color }));
 
 const headingLevels: Partial<Record<keyof typeof variants, number>> = {
   display: 1,
   title: 1,
   heading: 2,
 };
-
-const weights = StyleSheet.create({
-  regular: { fontFamily: fonts.regular },
-  medium: { fontFamily: fonts.medium },
-  bold: { fontFamily: fonts.bold },
-});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

@@ -1,57 +1,10 @@
+import { palettes, wideFrom } from "@amrai/core/look";
+import type { Colors } from "@amrai/core/look";
 import { useSyncExternalStore } from "react";
 import { Appearance, Platform, useWindowDimensions } from "react-native";
 import { createStore } from "zustand";
 
-const light = {
-  background: "#FAF6EF",
-  surface: "#FFFFFF",
-  sunken: "#F1EBDF",
-  raised: "#FFFFFF",
-  border: "#E6DECF",
-  outline: "#8C8674",
-  text: "#1E2921",
-  muted: "#5C645A",
-  primary: "#1F5A3D",
-  primarySoft: "#E1EDE1",
-  onPrimary: "#FFFFFF",
-  accent: "#A8431C",
-  accentSoft: "#FAE7DB",
-  danger: "#B0261E",
-  dangerSoft: "#FBE6E3",
-  warning: "#775000",
-  warningSoft: "#FBEFCF",
-  info: "#1F5678",
-  infoSoft: "#E1EEF5",
-  onPhoto: "#FFFFFF",
-  scrim: "rgba(16, 22, 18, 0.55)",
-};
-
-const dark: Colors = {
-  background: "#131814",
-  surface: "#1C231E",
-  sunken: "#272F29",
-  raised: "#3D4A40",
-  border: "#333D35",
-  outline: "#7C887E",
-  text: "#F1EEE4",
-  muted: "#AAB3A7",
-  primary: "#8FD0A4",
-  primarySoft: "#20382A",
-  onPrimary: "#0E2417",
-  accent: "#F0A07A",
-  accentSoft: "#3C281E",
-  danger: "#F4A29A",
-  dangerSoft: "#40211E",
-  warning: "#E9C46F",
-  warningSoft: "#382F16",
-  info: "#93C8E8",
-  infoSoft: "#1A2F3B",
-  onPhoto: "#FFFFFF",
-  scrim: "rgba(0, 0, 0, 0.65)",
-};
-
-export const palettes = { light, dark };
-export type Colors = typeof light;
+export { palettes };
 export type ColorName = keyof Colors;
 
 // Nearly every view asks, so they share one listener where `useColorScheme` would add one each.
@@ -98,4 +51,4 @@ export const fonts = {
 };
 
 /** Whether there is room for grids, dialogs and two panes. */
-export const useIsWide = (): boolean => useWindowDimensions().width >= 840;
+export const useIsWide = (): boolean => useWindowDimensions().width >= wideFrom;

@@ -101,7 +101,7 @@ export interface Page<T> {
 
 /** The route's path with its parameters and query filled in. */
 export function addressOf(
-  { path }: Route,
+  { path }: { path: string },
   { params = {}, query = {} }: { params?: object; query?: object } = {},
 ): string {
   const named = new Map<string, string>(Object.entries(params));

@@ -93,7 +93,7 @@ function PageBlock({ block }: { block: Block }) {
       );
     case "link":
       return (
-        <Button small variant="link" label={block.label} onPress={() => nav.open(block.path)} />
+        <Button small variant="link" label={block.label} {...nav.linkTo(block.path)} />
       );
     case "contact":
       return <ContactCard of={block.of} />;

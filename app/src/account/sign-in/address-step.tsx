@@ -1,6 +1,7 @@
 import { forEveryone } from "@amrai/core/agreements";
 import { address } from "@amrai/core/contract/sign-in-ways";
 import { email } from "@amrai/core/fields";
+import { welcome } from "@amrai/core/pages/site";
 import { object } from "@amrai/core/schema";
 import { useRoute } from "@react-navigation/native";
 import Mail from "lucide-react-native/icons/mail";
@@ -44,9 +45,7 @@ export function AddressStep({ flow }: { flow: SignInFlow }) {
           We'll bring you straight back here. New to Amrai? This opens your account too.
         </StepHeading>
       ) : (
-        <StepHeading title={"A whole farmhouse,\njust for your people"}>
-          Verified stays for weekends and celebrations. Sign in, or join in a minute.
-        </StepHeading>
+        <StepHeading title={welcome.title}>{welcome.text}</StepHeading>
       )}
       <Stack gap={3}>
         <TextField

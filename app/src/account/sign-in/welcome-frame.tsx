@@ -1,4 +1,5 @@
 import { Image } from "expo-image";
+import { createContext, use } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,17 +28,22 @@ interface WelcomeFrameProps {
   children: ReactNode;
 }
 
+/** What a desktop shows on the picture and under it. The shell hands it in from the guest's side. */
+export const BesideSignIn = createContext<{ search: ReactNode; places: ReactNode } | undefined>(undefined);
+
 /** The picture takes whatever room the step leaves: above it on a phone, beside it on a desktop. */
 export function WelcomeFrame({ exit, children }: WelcomeFrameProps) {
   const colors = useColors();
   const isWide = useIsWide();
+  const offered = use(BesideSignIn);
+  const beside = isWide ? offered : undefined;
   const paddingTop = useSafeAreaInsets().top + space(4);
   const floating = [styles.floating, { backgroundColor: colors.surface }];
   return (
     <Screen bleed width="full">
       <Stack style={[styles.grow, isWide && styles.sideBySide]}>
-        <Stack
-          style={[isWide ? styles.widePicture : styles.picture, { backgroundColor: colors.sunken }]}
+        <Stack gap={4} flex={isWide} style={styles.grow}><Stack
+          style={[styles.picture, isWide && styles.widePicture, { backgroundColor: colors.sunken }]}
         >
           <Image
             source={useIsDark() ? night : golden}
@@ -54,9 +60,10 @@ export function WelcomeFrame({ exit, children }: WelcomeFrameProps) {
               </Touchable>
             )}
           </Row>
-        </Stack>
+          {beside && <Stack padding={4}>{beside.search}</Stack>}
+        </Stack>{beside?.places}</Stack>
         <Stack
-          style={[isWide ? styles.widePanel : styles.panel, { backgroundColor: colors.background }]}
+          style={[isWide ? styles.widePanel : styles.panel, beside && styles.besidePlaces, { backgroundColor: colors.background }]}
         >
           <Stack gap={5} style={styles.step}>
             {children}
@@ -80,9 +87,9 @@ const corner = space(7);
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  sideBySide: { flexDirection: "row", paddingTop: space(8), paddingLeft: space(8) },
+  sideBySide: { flexDirection: "row", alignSelf: "center", width: "100%", maxWidth: 1440, paddingTop: space(8), paddingLeft: space(8) },
   picture: { flexGrow: 1, minHeight: 160 },
-  widePicture: { flex: 1, overflow: "hidden", borderRadius: corner },
+  widePicture: { minHeight: 260, justifyContent: "space-between", overflow: "hidden", borderRadius: corner },
   panel: {
     marginTop: -corner,
     paddingTop: corner,
@@ -91,6 +98,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corner,
   },
   widePanel: { width: widths.narrow, justifyContent: "center", paddingHorizontal: space(14) },
+  besidePlaces: { justifyContent: "flex-start", paddingTop: space(16) },
   step: { width: "100%", maxWidth: widths.narrow, alignSelf: "center" },
   floating: {
     minHeight: touchSize,

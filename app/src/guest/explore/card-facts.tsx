@@ -1,8 +1,8 @@
 import type { PropertyCard as Found, Search } from "@amrai/core/contract/search";
 import type { SavedProperty } from "@amrai/core/contract/wishlist";
 import { daysBetween } from "@amrai/core/dates";
-import { propertyTypeNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
+import { describeLocation, describeOffer, priceUnit } from "@amrai/core/pages/places";
 import { counted } from "@amrai/core/wording";
 import { formatDay, formatDays } from "../../ui/dates";
 import { Row, Stack } from "../../ui/stack";
@@ -17,7 +17,7 @@ interface FactsProps {
 }
 
 export function CardFacts({ property, search }: FactsProps) {
-  const { name, town, state, distance, ratingAvg, ratingCount } = property;
+  const { name, ratingAvg, ratingCount } = property;
   return (
     <Stack gap={1}>
       <Stack>
@@ -28,12 +28,10 @@ export function CardFacts({ property, search }: FactsProps) {
           <Rating average={ratingAvg} count={ratingCount} />
         </Row>
         <Text variant="small" color="muted" numberOfLines={1}>
-          {distance && distance.from !== town
-            ? `${town} · ${distance.km} km from ${distance.from}`
-            : `${town}, ${state}`}
+{describeLocation(property)}
         </Text>
         <Text variant="small" color="muted" numberOfLines={1}>
-          {whatIsOffered(property, search).join(" · ")}
+          {describeOffer(property, stayFound(property, search))}
         </Text>
       </Stack>
       <Price {...{ property, search }} />
@@ -42,11 +40,9 @@ export function CardFacts({ property, search }: FactsProps) {
 }
 
 /** Names the slot and the dates where the search left them open. */
-function whatIsOffered({ type, bedrooms, maxGuests, stay }: Shown, search?: Search) {
-  const room = `up to ${counted(maxGuests, "guest")}`;
-  if (stay?.slotName) return [stay.slotName, formatDay(stay.checkIn), room];
-  if (stay && search?.weekendsIn) return [formatDays(stay.checkIn, stay.checkOut), room];
-  return [propertyTypeNames[type], counted(bedrooms, "bedroom"), room];
+function stayFound({ stay }: Shown, search?: Search) {
+  if (stay?.slotName) return [stay.slotName, formatDay(stay.checkIn)];
+  return stay && search?.weekendsIn ? [formatDays(stay.checkIn, stay.checkOut)] : undefined;
 }
 
 function Price({ property: { stay, fromPrice }, search }: FactsProps) {
@@ -54,7 +50,7 @@ function Price({ property: { stay, fromPrice }, search }: FactsProps) {
     return (
       <Text variant="small">
         From <Text variant="strong">{formatRupees(fromPrice)}</Text>{" "}
-        {search?.kind === "day" ? "a slot" : "a night"}
+        {priceUnit(search)}
       </Text>
     );
   }

@@ -10,6 +10,7 @@ import { radius, space } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { CardFacts } from "./card-facts";
 import type { Shown } from "./card-facts";
+import { CardPhotos } from "./card-photos";
 import { carriedOver } from "./latest-search";
 
 interface PropertyCardProps {
@@ -20,34 +21,47 @@ interface PropertyCardProps {
 
 export const cardGrid = { columnWidth: 270, gap: 7 };
 
-export const PropertyCard = memo(function PropertyCard({ property, search }: PropertyCardProps) {
-  const { id, name, cover, instantBook, onSale = true } = property;
-  // A saved place has its nightly price, whatever was searched for.
-  const isFound = property.stay !== undefined;
-  const open = useOpenProperty(property, search);
+export const PropertyCard = memo(function PropertyCard(props: PropertyCardProps) {
+  const { id, name } = props.property;
   return (
     <View>
-      <Touchable role="link" disabled={!onSale} onPress={open} style={styles.card}>
-        <Photo photo={cover} size="card" style={[styles.photo, !onSale && styles.faded]} />
-        <CardFacts property={property} search={isFound ? search : undefined} />
-        <View style={styles.badge}>
-          {!onSale && <Pill label="Not taking bookings" />}
-          {onSale && instantBook && <Pill label="Instant book" tone="success" icon={Zap} />}
-        </View>
-      </Touchable>
+      <PropertyLink {...props} />
       <Heart propertyId={id} name={name} style={styles.heart} />
     </View>
   );
 });
 
-export function useOpenProperty({ id, stay }: Shown, search: Search = {}) {
-  const nav = useNav();
-  return () => nav.go("Property", { id, ...carriedOver(search, stay) });
+/** A card without its heart. */
+export function PropertyLink({ property, search }: PropertyCardProps) {
+  const { id, cover, instantBook, onSale = true } = property;
+  // A saved place has its nightly price, whatever was searched for.
+  const isFound = property.stay !== undefined;
+  const link = useLinkToProperty(property, search);
+  return (
+    <Touchable {...link} disabled={!onSale} style={styles.card}>
+      {onSale ? (
+        <View style={styles.photo}>
+          {/* A phone recycles rows, and the key turns the next place's photos back to its cover. */}
+          <CardPhotos key={id} property={property} onPress={link.onPress} />
+        </View>
+      ) : (
+        <Photo photo={cover} size="card" style={[styles.photo, styles.faded]} />
+      )}
+      <CardFacts property={property} search={isFound ? search : undefined} />
+      <View style={styles.badge}>
+        {!onSale && <Pill label="Not taking bookings" />}
+        {onSale && instantBook && <Pill label="Instant book" tone="success" icon={Zap} />}
+      </View>
+    </Touchable>
+  );
 }
+
+export const useLinkToProperty = ({ id, stay }: Shown, search: Search = {}) =>
+  useNav().link("Property", { id, ...carriedOver(search, stay) });
 
 const styles = StyleSheet.create({
   card: { gap: space(2.5), borderRadius: radius.large },
-  photo: { aspectRatio: 4 / 3, borderRadius: radius.large },
+  photo: { aspectRatio: 4 / 3, overflow: "hidden", borderRadius: radius.large },
   faded: { opacity: 0.5 },
   badge: { position: "absolute", top: space(3.5), left: space(3) },
   heart: { position: "absolute", top: space(1.5), right: space(1.5) },

@@ -1,6 +1,7 @@
 import { findNearestDates, searchProperties, suggestPlaces } from "@amrai/core/contract/search";
 import type { Search } from "@amrai/core/contract/search";
-import { minuteMs } from "@amrai/core/dates";
+import { hourMs, minuteMs } from "@amrai/core/dates";
+import { placePath } from "@amrai/core/pages/places";
 import { hashKey } from "@tanstack/react-query";
 import { useOnline } from "../../api/online";
 import { keyOf, useApiQuery, usePagedQuery } from "../../api/queries";
@@ -24,6 +25,12 @@ export const useMapResults = (search: Search) =>
 
 export const useSuggestions = (text: string) =>
   useApiQuery(suggestPlaces, { query: { text } }, { keepPrevious: true, staleTime: minuteMs });
+
+/** The pages of the cities that have the most listings. */
+export function useCityLinks() {
+  const { data } = useApiQuery(suggestPlaces, {}, { staleTime: hourMs });
+  return data?.items.map(({ name }) => ({ name, path: placePath(name) })) ?? [];
+}
 
 export const useNearestDates = ({ checkIn, ...rest }: Search) =>
   useApiQuery(findNearestDates, checkIn ? { query: { ...rest, checkIn } } : null);

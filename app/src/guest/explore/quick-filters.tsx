@@ -11,7 +11,7 @@ import WavesLadder from "lucide-react-native/icons/waves-ladder";
 import Zap from "lucide-react-native/icons/zap";
 import { StyleSheet, View } from "react-native";
 import { BelowFold } from "../../ui/below-fold";
-import { Chip, Rail } from "../../ui/chips";
+import { Chip, ChipRail } from "../../ui/chips";
 import { KindSwitch } from "./kind-switch";
 import type { SearchProps } from "./search-in-link";
 
@@ -35,7 +35,7 @@ const popularNeeds = [
 export function QuickFilters({ search, onChange }: SearchProps) {
   const { instantBook = false, amenities = [], partyNeeds = [] } = search;
   return (
-    <Rail>
+    <ChipRail>
       <View style={styles.kinds}>
         <KindSwitch {...{ search, onChange }} />
       </View>
@@ -76,7 +76,7 @@ export function QuickFilters({ search, onChange }: SearchProps) {
           />
         ))}
       </BelowFold>
-    </Rail>
+    </ChipRail>
   );
 }
 

@@ -1,7 +1,11 @@
-import type { Search } from "@amrai/core/contract/search";
-import { StyleSheet, View } from "react-native";
+import { resultsHeading } from "@amrai/core/pages/places";
+import { use } from "react";
+import { StyleSheet } from "react-native";
+import { screens } from "../../navigation/screens";
+import { usePageTitle } from "../../navigation/use-nav";
 import { Notice } from "../../ui/notice";
 import { QueryList } from "../../ui/query-list";
+import { PageEnd } from "../../ui/screen";
 import { Skeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
@@ -24,6 +28,9 @@ export function ResultList(props: ResultListProps) {
   const { search, results } = props.shown;
   const { items: [first] = [], placeName, placeHasListings, stayRuleNote } = results.data ?? {};
   const city = first?.distance?.from;
+  const heading = resultsHeading(search, placeName, city);
+  usePageTitle(placeName ? heading : screens.Explore.title);
+  const pageEnd = use(PageEnd);
 
   // It holds its place while the cards load, so that they don't jump.
   const header = (first ?? results.isLoading) && (
@@ -38,7 +45,7 @@ export function ResultList(props: ResultListProps) {
       <Row gap={3}>
         {first ? (
           <Text flex variant="strong" role="heading" aria-level={1}>
-            {whatIsFound(search)} {whereabouts(search, placeName, city)}
+            {heading}
           </Text>
         ) : (
           <Stack flex>
@@ -51,7 +58,8 @@ export function ResultList(props: ResultListProps) {
   );
   // The space keeps the last card clear of the map button.
   const footer = (
-    <View style={styles.footer}>{first && stayRuleNote && <Notice message={stayRuleNote} />}</View>
+    <Stack gap={6} style={styles.footer}>{first && stayRuleNote && <Notice message={stayRuleNote} />}
+{first && !results.hasNextPage && pageEnd}</Stack>
   );
   return (
     <QueryList
@@ -65,18 +73,6 @@ export function ResultList(props: ResultListProps) {
       {(property) => <PropertyCard {...{ property, search }} />}
     </QueryList>
   );
-}
-
-function whatIsFound({ kind, slotKind }: Search) {
-  if (kind !== "day") return "Stays";
-  return slotKind === "evening" ? "Evenings" : "Days out";
-}
-
-function whereabouts({ place, bounds }: Search, placeName?: string | null, city?: string) {
-  if (bounds) return "in this area";
-  if (!place) return "across India";
-  if (!placeName) return `matching “${place}”`;
-  return `${placeName === city ? "near" : "in"} ${placeName}`;
 }
 
 const styles = StyleSheet.create({

@@ -16,7 +16,7 @@ import { Row, Stack } from "../../ui/stack";
 import { gutter, radius, shadows, space, useColors } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { CardFacts } from "./card-facts";
-import { useOpenProperty } from "./property-card";
+import { useLinkToProperty } from "./property-card";
 import { useMapResults } from "./queries";
 import type { SearchProps } from "./search-in-link";
 
@@ -84,8 +84,7 @@ function Preview(props: { property: PropertyCard; search: Search; onClose: () =>
   return (
     <View style={styles.preview}>
       <Touchable
-        role="link"
-        onPress={useOpenProperty(property, search)}
+        {...useLinkToProperty(property, search)}
         style={[styles.card, { backgroundColor: useColors().surface }]}
       >
         <Photo photo={property.cover} size="card" style={styles.photo} />

@@ -46,12 +46,12 @@ export function useSearchInLink(params: object, searchReader: SearchReader) {
     () => (isPlain ? nothingAsked : code?.(params, today)),
     [isPlain, code, params, today],
   );
-  const onChange = (changes: Search) => {
-    const entries = Object.entries(changes).map(([name, value]) => [name, unlessBlank(value)]);
-    nav.setParams(Object.fromEntries(entries) as Search);
-  };
+  const onChange = (changes: Search) => nav.setParams(withoutBlanks(changes));
   return { ...(read ?? nothingAsked), isRead: read !== undefined, failure, onChange };
 }
+
+export const withoutBlanks = (search: Search): Search =>
+  Object.fromEntries(Object.entries(search).map(([name, value]) => [name, unlessBlank(value)]));
 
 function unlessBlank(value: unknown) {
   const isBlank = Array.isArray(value) ? value.length === 0 : !value;

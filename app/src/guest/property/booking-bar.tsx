@@ -1,6 +1,7 @@
 import type { Trip } from "@amrai/core/contract/bookings";
 import type { Property } from "@amrai/core/contract/property-page";
 import { formatRupees } from "@amrai/core/money";
+import { bookingLabel } from "@amrai/core/pages/farmhouse";
 import { fromPrice } from "@amrai/core/search";
 import { useOnline } from "../../api/online";
 import type { StayChoice } from "../../navigation/params";
@@ -87,10 +88,9 @@ function BookButton({ property, choice, quote, ownTrip, onChoose, onBook, onLeav
   const online = useOnline();
   if (ownTrip) return <OwnTripButton trip={ownTrip} onLeave={onLeave} />;
   const onPress = requestOf(choice) && !isRefused(quote) ? onBook : onChoose;
-  const book = property.instantBook ? "Book now" : "Request to book";
   return (
     <Button
-      label={isRefused(quote) && onChoose ? "Change stay" : book}
+      label={isRefused(quote) && onChoose ? "Change stay" : bookingLabel(property)}
       disabled={!online || !onPress}
       onPress={onPress}
     />

@@ -14,7 +14,7 @@ import { Touchable } from "../../ui/touchable";
 export function LatestReviews({ property }: { property: Property }) {
   const nav = useNav();
   const isWide = useIsWide();
-  const seeAll = () => nav.go("Reviews", { id: property.id });
+  const seeAll = nav.link("Reviews", { id: property.id });
   if (property.reviews.length === 0) {
     return (
       <Section title="Reviews">
@@ -23,7 +23,7 @@ export function LatestReviews({ property }: { property: Property }) {
     );
   }
   const cards = property.reviews.map((review) => (
-    <Touchable key={review.id} onPress={seeAll} style={isWide ? styles.inGrid : styles.inRail}>
+    <Touchable key={review.id} {...seeAll} style={isWide ? styles.inGrid : styles.inRail}>
       <ReviewCard brief review={review} />
     </Touchable>
   ));
@@ -37,7 +37,7 @@ export function LatestReviews({ property }: { property: Property }) {
       ) : (
         <Rail gap={3}>{cards}</Rail>
       )}
-      <Button variant="secondary" label="See all reviews" onPress={seeAll} />
+      <Button variant="secondary" label="See all reviews" {...seeAll} />
     </Section>
   );
 }

@@ -29,7 +29,7 @@ export function TripCard({ trip }: { trip: Trip }) {
   const isAhead = trip.status === "confirmed" || trip.status in waits || Boolean(trip.awaitedUntil);
   const isConfirming = useIsConfirming(trip) || Boolean(trip.awaitedUntil);
   return (
-    <Card gap={0} padding={0} style={styles.grow} onPress={() => nav.go("Trip", { id: trip.id })}>
+    <Card gap={0} padding={0} style={styles.grow} {...nav.link("Trip", { id: trip.id })}>
       {isAhead && <Photo photo={trip.cover} size="card" style={styles.photo} />}
       <Stack gap={3} padding={4} justify="space-between" style={styles.grow}>
         <Row gap={3.5} align="flex-start">

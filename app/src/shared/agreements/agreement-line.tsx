@@ -26,8 +26,7 @@ export function PageLinks(props: { pages: { name: string; path: string }[]; cent
       {props.pages.map(({ name, path }) => (
         <Touchable
           key={path}
-          role="link"
-          onPress={() => nav.open(path)}
+          {...nav.linkTo(path)}
           style={{ minHeight: touchSize, minWidth: touchSize, justifyContent: "center" }}
         >
           <Text

@@ -24,8 +24,10 @@ export function Pager<Photo extends { id: string }>(props: PagerProps<Photo>) {
   const turnTo = (page: number) => scroller.current?.scrollTo({ x: page * width, animated: false });
   useImperativeHandle(ref, () => ({ turnTo }));
 
-  const keepPlace = useEffectEvent(() => turnTo(index));
-  useEffect(() => keepPlace(), [width]);
+  // The first page needs no scrolling, which would make a browser lay the whole screen out early.
+  const keepPlace = () => (index > 0 ? turnTo(index) : undefined);
+  const onResize = useEffectEvent(keepPlace);
+  useEffect(() => onResize(), [width]);
 
   return (
     <ScrollView
@@ -38,7 +40,7 @@ export function Pager<Photo extends { id: string }>(props: PagerProps<Photo>) {
       scrollEventThrottle={32}
       // A covered screen measures nothing on the web, and must keep its place.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      onContentSizeChange={() => turnTo(index)}
+      onContentSizeChange={keepPlace}
       onScroll={({ nativeEvent }) => {
         const page = Math.round(nativeEvent.contentOffset.x / width);
         if (photos[page]) onTurn(page);

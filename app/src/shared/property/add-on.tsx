@@ -1,23 +1,10 @@
 import type { Property } from "@amrai/core/contract/property-page";
-import { addOnUnitNames, stayKindNames } from "@amrai/core/listing";
-import { formatRupees } from "@amrai/core/money";
-import { stayKinds } from "@amrai/core/stay";
 import type { AddOn } from "@amrai/core/stay";
 import { useState } from "react";
 import { Photo } from "../../ui/photo";
 import { radius } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { PhotoViewer } from "../photos/photo-viewer";
-
-export const describeAddOnPrice = ({ price, per }: AddOn) =>
-  `${formatRupees(price)} ${addOnUnitNames[per]}`;
-
-/** Its price, and the kinds of stay that it goes with unless that is all of them. */
-export function describeAddOn(addOn: AddOn) {
-  const { goesWith = stayKinds } = addOn;
-  const kinds = goesWith.length < stayKinds.length ? goesWith : [];
-  return [describeAddOnPrice(addOn), ...kinds.map((kind) => stayKindNames[kind])].join(" · ");
-}
 
 /** Nothing, for an add-on that has no photo. */
 export function AddOnPhoto(props: { addOn: AddOn } & Partial<Pick<Property, "addOnPhotos">>) {

@@ -1,22 +1,28 @@
 import { amenityNames } from "@amrai/core/listing";
 import type { Amenity } from "@amrai/core/listing";
-import { Icon } from "../../ui/icon";
-import { Row } from "../../ui/stack";
-import { Text } from "../../ui/text";
-import { space } from "../../ui/theme";
+import { useState } from "react";
+import { Button } from "../../ui/button";
 import { amenityIcons } from "./amenity-icons";
+import { Fact, Facts } from "./facts";
 
-export function Amenities({ amenities }: { amenities: Amenity[] }) {
+export function Amenities({ amenities, atFirst }: { amenities: Amenity[]; atFirst?: number }) {
+  const [isOpen, setOpen] = useState(false);
   return (
-    <Row wrap role="list" style={{ rowGap: space(4) }}>
-      {amenities.map((amenity) => (
-        <Row key={amenity} role="listitem" gap={3} style={{ width: "50%", paddingRight: space(2) }}>
-          <Icon icon={amenityIcons[amenity]} size={22} />
-          <Text flex variant="label" weight="regular">
-            {amenityNames[amenity]}
-          </Text>
-        </Row>
-      ))}
-    </Row>
+    <>
+      <Facts>
+        {amenities.slice(0, isOpen ? undefined : atFirst).map((amenity) => (
+          <Fact key={amenity} icon={amenityIcons[amenity]} text={amenityNames[amenity]} />
+        ))}
+      </Facts>
+      {amenities.length > (atFirst ?? Infinity) && (
+        <Button
+          small
+          variant="link"
+          aria-expanded={isOpen}
+          label={isOpen ? "Show fewer" : `Show all ${amenities.length}`}
+          onPress={() => setOpen(!isOpen)}
+        />
+      )}
+    </>
   );
 }

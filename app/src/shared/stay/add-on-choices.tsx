@@ -1,9 +1,10 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { describeAddOnPrice } from "@amrai/core/pages/farmhouse";
 import type { AddOn } from "@amrai/core/stay";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Checkbox } from "../../ui/toggles";
-import { AddOnPhoto, describeAddOnPrice } from "../property/add-on";
+import { AddOnPhoto } from "../property/add-on";
 
 interface AddOnChoicesProps {
   addOns: AddOn[];

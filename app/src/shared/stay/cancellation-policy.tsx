@@ -26,7 +26,7 @@ export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: 
       ) : (
         policyText(policy).map((promise) => <Text key={promise}>{promise}</Text>)
       )}
-      <Button small variant="link" label="Read the full policy" onPress={() => nav.go("Policy")} />
+      <Button small variant="link" label="Read the full policy" {...nav.link("Policy")} />
     </Section>
   );
 }

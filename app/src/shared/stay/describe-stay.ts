@@ -1,6 +1,5 @@
 import type { Discount } from "@amrai/core/discounts";
 import type { IsoDate } from "@amrai/core/dates";
-import type { Slot } from "@amrai/core/stay";
 import { counted } from "@amrai/core/wording";
 import { formatDay, formatDays } from "../../ui/dates";
 
@@ -15,11 +14,6 @@ export function describeDates(stay: {
 
 export const describeParty = ({ guests, visitors }: { guests: number; visitors?: number }) =>
   counted(guests, "guest") + (visitors ? ` and ${counted(visitors, "day visitor")}` : "");
-
-export const describeRoom = ({ baseGuests, maxGuests }: Slot) =>
-  baseGuests < maxGuests
-    ? `${counted(baseGuests, "guest")} included, up to ${maxGuests}`
-    : `Up to ${counted(maxGuests, "guest")}`;
 
 export const heldFor = (left: string) => `Your dates are held · ${left} left`;
 

@@ -1,7 +1,8 @@
 import { formatRupees } from "@amrai/core/money";
+import { slotHours } from "@amrai/core/pages/farmhouse";
 import type { StayTimes } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
-import { slotHours, slotOf, withSlot } from "./stay-choice";
+import { slotOf, withSlot } from "./stay-choice";
 import type { PickerProps } from "./stay-choice";
 import { Button } from "../../ui/button";
 import { ChipChoice } from "../../ui/chips";

@@ -6,7 +6,6 @@ import { isIsoDate } from "@amrai/core/dates";
 import { fromPrice } from "@amrai/core/search";
 import { kindOf } from "@amrai/core/stay";
 import type { Slot } from "@amrai/core/stay";
-import { formatTime } from "@amrai/core/wording";
 import type { StayChoice, StayParams } from "../../navigation/params";
 
 export type QuoteRequest = RequestOf<typeof getQuote>["query"];
@@ -59,9 +58,6 @@ export function withSlot(
   const party = slot && { guests: guests + visitors, visitors: undefined };
   return { slotId: slot?.id, kind: undefined, slotKind: undefined, ...party };
 }
-
-export const slotHours = ({ startTime, endTime }: Slot): string =>
-  `${formatTime(startTime)} – ${formatTime(endTime)}${endTime <= startTime ? " next day" : ""}`;
 
 /** The cheapest that has room for the party, as on a search's card, or else the largest. */
 function likeliestSlot({ slots }: Property, { guests = 1, slotKind }: StayParams) {

@@ -3,13 +3,11 @@ import type { PartyRules } from "@amrai/core/contract/terms";
 import { amenityNames, propertyTypeNames } from "@amrai/core/listing";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
+import { describeAddOn, describeRoom, slotHours } from "@amrai/core/pages/farmhouse";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
 import type { Slot } from "@amrai/core/stay";
 import { formatTime } from "@amrai/core/wording";
-import { describeAddOn } from "../../shared/property/add-on";
-import { describeRoom } from "../../shared/stay/describe-stay";
-import { slotHours } from "../../shared/stay/stay-choice";
 
 /** All that an owner can change without a review, in words and by label, to be read or compared. */
 export function describeTerms(listing: Listing) {

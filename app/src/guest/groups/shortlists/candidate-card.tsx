@@ -42,9 +42,8 @@ export function CandidateCard({
   return (
     <Card gap={0} padding={0} style={styles.fill}>
       <Touchable
-        role="link"
         disabled={!place.onSale}
-        onPress={() => nav.go("Property", { id, ...dates })}
+        {...nav.link("Property", { id, ...dates })}
         style={styles.fill}
       >
         <Photo

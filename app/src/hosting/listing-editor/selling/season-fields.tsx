@@ -1,11 +1,11 @@
 import { addDays } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { calendarDaysAhead } from "@amrai/core/nights";
+import { slotHours } from "@amrai/core/pages/farmhouse";
 import type { Season } from "@amrai/core/seasons";
 import { maxNights } from "@amrai/core/stay";
 import { useWatch } from "react-hook-form";
 import { useToday } from "../../../api/server-clock";
-import { slotHours } from "../../../shared/stay/stay-choice";
 import { Divided } from "../../../ui/divider";
 import { DateField } from "../../../ui/forms/date-field";
 import { Field } from "../../../ui/forms/field";

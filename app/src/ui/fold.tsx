@@ -1,0 +1,22 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { useState } from "react";
+import type { ReactNode } from "react";
+import { Icon } from "./icon";
+import { Section } from "./section";
+import { Stack } from "./stack";
+import { Touchable } from "./touchable";
+
+/** A section that shows only its gist, and draws nothing more, until it is opened. */
+export function Fold(props: { title: string; gist: string; children: ReactNode }) {
+  const [isOpen, setOpen] = useState(false);
+  const chevron = <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" />;
+  return (
+    <Stack gap={4}>
+      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+        <Section title={props.title} hint={props.gist} action={chevron} />
+      </Touchable>
+      {isOpen && props.children}
+    </Stack>
+  );
+}
