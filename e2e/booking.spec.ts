@@ -6,7 +6,7 @@ import { formatDay, formatDays } from "@amrai/core/wording";
 import type { Locator, Page } from "@playwright/test";
 import { longWeekend, nightsFrom, reread } from "../test/support/bookings";
 import { newestCode } from "../test/support/people";
-import { button, heading } from "./support/controls";
+import { button, heading, link } from "./support/controls";
 import { newAddress, saveFirstProfile } from "./support/sign-in";
 import type { BrowserMarketplace } from "./support/browser-marketplace";
 import { findDay, listingAndGuest, pickDays, stayPath } from "./support/stays";
@@ -76,7 +76,7 @@ test.describe("in India", () => {
       .poll(() => market.push.sent(pushToken))
       .toMatchObject([{ title: "Booking confirmed" }]);
 
-    await button(page, /Mango Grove Farm/).click();
+    await link(page, /Mango Grove Farm/).click();
     await expectTomorrowFirst(page, market);
     for (const night of datesBetween(stay.checkIn, stay.checkOut)) {
       await expect(await findDay(page, night)).toBeDisabled();
@@ -84,7 +84,7 @@ test.describe("in India", () => {
     await button(page, "Back").click();
     await expect(heading(page, "Your trip")).toBeVisible();
     await button(page, "Back").click();
-    await expect(button(page, /Mango Grove Farm.+Confirmed/)).toBeVisible();
+    await expect(link(page, /Mango Grove Farm.+Confirmed/)).toBeVisible();
     await page.getByRole("tab", { name: /Inbox/ }).click();
     await expect(shown(page, "Booking confirmed")).toBeVisible();
   });
@@ -104,7 +104,7 @@ test.describe("in Los Angeles", () => {
       await button(page, "Next photo").click();
       await expect(page.getByRole("img", { name: "Photo 2" }).last()).toBeInViewport();
       await button(page, "Close photos").click();
-      await button(page, "Read the full policy").click();
+      await link(page, "Read the full policy").click();
       await expect(shown(page, "at least 14 days before check-in")).toBeVisible();
       await expectAccessible(page);
       await button(page, "Back").click();
@@ -164,7 +164,7 @@ test.describe("in Los Angeles", () => {
     await test.step("finds it under Trips, though that is first opened with no signal", async () => {
       await page.context().setOffline(true);
       await button(page, "Back").click();
-      await expect(button(page, /Neem Tree House.+Confirmed/)).toBeVisible();
+      await expect(link(page, /Neem Tree House.+Confirmed/)).toBeVisible();
     });
   });
 });

@@ -125,6 +125,7 @@ test("a listing with a proof submits itself after KYC, and its owner sees how it
   await approveCase(desk);
   await Promise.all([desk.waitForResponse(/\/views$/), desk.goto(`/stays/${id}`)]);
   await expect(shown(desk, "proof that the place is theirs to let")).toBeVisible();
+  await press(desk, /^Add-ons/);
   await expect(button(desk, "Enlarge the photo of Bonfire")).toBeVisible();
 
   await context.grantPermissions(["clipboard-read", "clipboard-write"]);

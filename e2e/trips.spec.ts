@@ -8,7 +8,7 @@ import {
   nightsFrom,
   reread,
 } from "../test/support/bookings";
-import { button, heading } from "./support/controls";
+import { button, heading, link } from "./support/controls";
 import { listingAndGuest } from "./support/stays";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
@@ -25,7 +25,7 @@ test(
     await expect(shown(page, "In 4 days")).toBeVisible();
     await expectAccessible(page);
 
-    await button(page, /Mango Grove Farm/).click();
+    await link(page, /Mango Grove Farm/).click();
     await button(page, "Cancel booking").click();
     await expect(page.getByRole("dialog")).toContainText("Your refund₹16,500.00");
     await expect(shown(page, "50% of the stay, without the ₹1,650.00 service fee.")).toBeVisible();
@@ -43,7 +43,7 @@ test(
     await button(page, "Back").click();
     await expect(shown(page, "No upcoming trips")).toBeVisible();
     await page.getByRole("tab", { name: "Cancelled" }).click();
-    await button(page, /Mango Grove Farm/).click();
+    await link(page, /Mango Grove Farm/).click();
     await expect(page.getByRole("main")).toContainText("Refunded₹16,500.00");
     await expect(shown(page, /Expect it in your account by.+Bank reference \w+/s)).toBeVisible();
   },
@@ -73,10 +73,10 @@ test("a completed stay takes one review", acceptance, async ({ page, market, ope
   await button(page, "Post review").click();
   await expect(heading(page, "Your review")).toBeVisible();
 
-  await button(page, /Mango Grove Farm/).click();
+  await link(page, /Mango Grove Farm/).click();
   await expect(page.getByRole("img", { name: "Rated 4.5 from 2 reviews" })).toBeVisible();
   await expect(shown(page, text)).toBeVisible();
-  await button(page, "See all reviews").click();
+  await link(page, "See all reviews").click();
   await expect(shown(page, body.text)).toBeInViewport();
   await expectAccessible(page);
 

@@ -106,6 +106,9 @@ async function startAfresh(page: Page, { api, only }: View) {
   await page.emulateMedia({ colorScheme: "light" });
   if (!api) return;
   await page.route("**", (route, request) => {
+    // A public page would bring its own data.
+    if (request.isNavigationRequest())
+      return route.continue({ url: new URL("/index.html", request.url()).href });
     const isCut = api === "unreachable" && request.resourceType() === "fetch";
     return isCut || isApi(request.url()) ? answers[api](route) : route.continue();
   });

@@ -3,6 +3,9 @@ import type { Locator, Page } from "@playwright/test";
 export const button = (scope: Page | Locator, name: string | RegExp) =>
   scope.getByRole("button", { name });
 
+export const link = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole("link", { name });
+
 export const heading = (page: Page, name: string | RegExp) => page.getByRole("heading", { name });
 
 /** Takes the whole name, where `button` also finds a part of one. */

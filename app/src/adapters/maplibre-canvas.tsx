@@ -6,13 +6,24 @@ import {
   Marker,
   ViewAnnotation,
 } from "@maplibre/maplibre-react-native";
-import type { CameraRef, InitialViewState, LngLat, StyleSpecification } from "@maplibre/maplibre-react-native";
+import type {
+  CameraRef,
+  InitialViewState,
+  LngLat,
+  StyleSpecification,
+} from "@maplibre/maplibre-react-native";
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { closestZoom, clustersAt, holds, pressCluster } from "../device/map-clusters";
 import { boundsOf, marginOf, markerMargin, pinShape, viewKey } from "../device/map-content";
-import type { Bounds, MapCanvasProps, MapContent, Position, PriceMarker } from "../device/map-content";
+import type {
+  Bounds,
+  MapCanvasProps,
+  MapContent,
+  Position,
+  PriceMarker,
+} from "../device/map-content";
 import { Text } from "../ui/text";
 import { palettes, radius, shadows, space, useColors } from "../ui/theme";
 
@@ -28,7 +39,11 @@ export function MapLibreCanvas(props: MapCanvasProps) {
   const camera = useRef<CameraRef>(null);
   const [zoom, setZoom] = useState(closestZoom);
   const zoomTo = ({ west, south, east, north }: Bounds) =>
-    camera.current?.fitBounds([west, south, east, north], { padding: allRound(markerMargin), duration: 400, easing: "ease" });
+    camera.current?.fitBounds([west, south, east, north], {
+      padding: allRound(markerMargin),
+      duration: 400,
+      easing: "ease",
+    });
   const mapStyle = useMemo(() => rasterStyle(tileUrl, tileBrightness), [tileUrl, tileBrightness]);
   const movePin = ({ nativeEvent }: { nativeEvent: { lngLat: LngLat } }) =>
     onMovePin?.({ lng: nativeEvent.lngLat[0], lat: nativeEvent.lngLat[1] });
@@ -44,7 +59,7 @@ export function MapLibreCanvas(props: MapCanvasProps) {
         touchPitch={false}
         onPress={movePin}
         onRegionDidChange={({ nativeEvent: { bounds, zoom: level, userInteraction } }) => {
- setZoom(level + levelsBelowLeaflet);
+          setZoom(level + levelsBelowLeaflet);
           const [west, south, east, north] = bounds;
           if (userInteraction) props.onMoveView?.({ west, south, east, north });
         }}
@@ -83,7 +98,11 @@ export function MapLibreCanvas(props: MapCanvasProps) {
           </ViewAnnotation>
         )}
       </MapLibre>
-      <Text variant="caption" color="muted" style={[styles.attribution, { backgroundColor: useColors().surface }]}>
+      <Text
+        variant="caption"
+        color="muted"
+        style={[styles.attribution, { backgroundColor: useColors().surface }]}
+      >
         {props.attribution}
       </Text>
     </View>

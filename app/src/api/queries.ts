@@ -60,23 +60,24 @@ export function usePagedQuery<R extends Route>(
   route: R,
   ...[input, options]: InputArgs<R, ReadOptions & { refetchInterval?: number | false }>
 ) {
-  type Reply = ReplyOf<R> & Pick<Page<unknown>, "nextCursor">;
-  return useInfiniteQuery<Reply, ApiError, ReplyOf<R>, unknown[], string | null>({
-    ...pagesOf<Reply>(route, input ?? {}),
+  return useInfiniteQuery<PageOf<R>, ApiError, ReplyOf<R>, unknown[], string | null>({
+    ...pagesOf(route, input ?? {}),
     select: joinPages,
     ...useReadOptions(options ?? {}),
   });
 }
 
+type PageOf<R extends Route> = ReplyOf<R> & Pick<Page<unknown>, "nextCursor">;
+
 const pagesKey = (path: string, input: object): unknown[] => [path, input, "pages"];
 
-function pagesOf<Reply extends Pick<Page<unknown>, "nextCursor">>(route: Route, input: AnyInput) {
+function pagesOf<R extends Route>(route: R, input: AnyInput) {
   return {
     queryKey: pagesKey(route.path, input),
     queryFn: ({ pageParam: cursor, signal }: { pageParam: string | null; signal: AbortSignal }) =>
-      call(route, { ...input, query: { ...input.query, cursor } }, signal) as Promise<Reply>,
+      call(route, { ...input, query: { ...input.query, cursor } }, signal) as Promise<PageOf<R>>,
     initialPageParam: null,
-    getNextPageParam: ({ nextCursor }: Reply) => nextCursor,
+    getNextPageParam: ({ nextCursor }: Pick<Page<unknown>, "nextCursor">) => nextCursor,
   };
 }
 

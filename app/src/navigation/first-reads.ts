@@ -1,6 +1,11 @@
 import { getBooking, listTrips } from "@amrai/core/contract/bookings";
 import { getToday } from "@amrai/core/contract/diary";
-import { getDashboard, getHostBooking, listHostBookings, listRequests } from "@amrai/core/contract/earnings";
+import {
+  getDashboard,
+  getHostBooking,
+  listHostBookings,
+  listRequests,
+} from "@amrai/core/contract/earnings";
 import { getProperty } from "@amrai/core/contract/property-page";
 import { listWishlist } from "@amrai/core/contract/wishlist";
 import { readAhead, readPageAhead } from "../api/queries";

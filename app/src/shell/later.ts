@@ -17,7 +17,6 @@ import { ProfileScreen } from "../account/profile/profile-screen";
 import { RemoveEmailScreen } from "../account/profile/remove-email-screen";
 import { SignInAddressScreen } from "../account/profile/sign-in-address-screen";
 import { SignInWaysScreen } from "../account/profile/sign-in-ways-screen";
-import { SignInScreen } from "../account/sign-in/sign-in-screen";
 import { CheckoutScreen } from "../guest/checkout/checkout-screen";
 import { PlanScreen } from "../guest/groups/shortlists/plan-screen";
 import { ShortlistsScreen } from "../guest/groups/shortlists/shortlists-screen";
@@ -69,6 +68,7 @@ import type { ScreenName, ScreenParams } from "../navigation/params";
 import { DeskAtReviews, DeskScreen } from "../staff/desk/desk-screen";
 import { LedgerScreen } from "../staff/desk/ledger-screen";
 import { StaffThreadScreen } from "../staff/desk/staff-thread-screen";
+import { FirstScreen } from "./first-screen";
 
 export { FilterSheet } from "../guest/explore/filter-sheet";
 export { readSearch } from "../guest/explore/read-search";
@@ -79,7 +79,7 @@ export { SearchSheet } from "../guest/explore/search-sheet/search-sheet";
 export const laterScreens: {
   [Name in Exclude<ScreenName, "Explore">]: () => ComponentType<ScreenParams[Name]>;
 } = {
-  SignIn: () => SignInScreen,
+  SignIn: () => FirstScreen,
   Profile: () => ProfileScreen,
   EditProfile: () => EditProfileScreen,
   ConfirmPhone: () => ConfirmPhoneScreen,

@@ -22,7 +22,9 @@ export function ScreenHost(props: ScreenHostProps) {
   return (
     <Coverable>
       <CrashGuard screen={props.name}>
-        <SiteFrame name={props.name}><Gate {...props} /></SiteFrame>
+        <SiteFrame name={props.name}>
+          <Gate {...props} />
+        </SiteFrame>
       </CrashGuard>
     </Coverable>
   );

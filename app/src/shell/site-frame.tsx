@@ -3,6 +3,7 @@ import { use } from "react";
 import type { ReactNode } from "react";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsSignedIn, useSession } from "../api/session";
+import { addressOfScreen } from "../navigation/linking";
 import type { ScreenName } from "../navigation/params";
 import { screens } from "../navigation/screens";
 import { useNav } from "../navigation/use-nav";
@@ -35,7 +36,9 @@ export function SiteFrame({ name, children }: { name: ScreenName; children: Reac
   const hasBar = isWide && !isTab && !isSigningIn;
   return (
     <>
-      {hasBar && <NavigationBar {...{ mode, insets }} onOpen={(tab) => nav.go(tab)} />}
+      {hasBar && (
+        <NavigationBar {...{ mode, insets }} onOpen={(tab) => nav.open(addressOfScreen(tab))} />
+      )}
       <SafeAreaInsetsContext value={hasBar ? { ...insets, top: 0 } : insets}>
         <PageEnd value={isWide && withFooter.includes(name) ? footer : null}>{children}</PageEnd>
       </SafeAreaInsetsContext>

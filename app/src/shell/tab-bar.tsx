@@ -1,5 +1,8 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
+import { startFirstRead } from "../navigation/first-reads";
+import { addressOfScreen } from "../navigation/linking";
+import type { ScreenName } from "../navigation/params";
 import { tabs } from "../navigation/tabs";
 import type { Mode, Tab } from "../navigation/tabs";
 import { useUnreadCount, useUnreadThreads } from "../shared/use-unread-count";
@@ -11,8 +14,26 @@ import { gutter, radius, space, touchSize, useColors, useIsWide, widths } from "
 import { Touchable } from "../ui/touchable";
 import { Wordmark } from "../ui/wordmark";
 
-/** Along the bottom on a phone, and along the top beside the name on a desktop. */
 export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & { mode: Mode }) {
+  function open(tab: ScreenName) {
+    startFirstRead(tab);
+    navigation.navigate<string>(tab, undefined, { merge: true });
+  }
+  return (
+    <NavigationBar {...{ mode, insets }} selected={state.routes[state.index]?.name} onOpen={open} />
+  );
+}
+
+interface NavigationBarProps extends Pick<BottomTabBarProps, "insets"> {
+  mode: Mode;
+  /** Over any other screen than a tab none is selected, and they are plain links. */
+  selected?: string;
+  onOpen: (tab: ScreenName) => void;
+}
+
+/** Along the bottom on a phone, and along the top beside the name on a desktop. */
+export function NavigationBar({ mode, insets, selected, onOpen }: NavigationBarProps) {
+  const [home] = tabs[mode];
   const colors = useColors();
   const isWide = useIsWide();
   // A host's tabs have no inbox, so the dashboard, which leads to it, shows who waits for an answer.
@@ -29,15 +50,23 @@ export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & 
       style={[edge, { borderColor: colors.border, backgroundColor: colors.surface }]}
     >
       <Row justify="space-between" style={isWide && styles.wideBar}>
-        {isWide && <Wordmark />}
-        <Row role="tablist" aria-label="Main" flex={!isWide} gap={isWide ? 1 : 0}>
+        {isWide && (
+          <Touchable href="/" onPress={() => onOpen(home.name)} style={styles.logo}>
+            <Wordmark />
+          </Touchable>
+        )}
+        <Row
+          {...(selected && { role: "tablist", "aria-label": "Main" })}
+          flex={!isWide}
+          gap={isWide ? 1 : 0}
+        >
           {tabs[mode].map((tab) => (
             <TabButton
               key={tab.name}
               tab={tab}
               unread={unread[tab.name] ?? 0}
-              selected={state.routes[state.index]?.name === tab.name}
-              onPress={() => navigation.navigate<string>(tab.name, undefined, { merge: true })}
+              selected={selected ? selected === tab.name : undefined}
+              onPress={() => onOpen(tab.name)}
             />
           ))}
         </Row>
@@ -46,7 +75,7 @@ export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & 
   );
 }
 
-function TabButton(props: { tab: Tab; unread: number; selected: boolean; onPress: () => void }) {
+function TabButton(props: { tab: Tab; unread: number; selected?: boolean; onPress: () => void }) {
   const { tab, unread, selected, onPress } = props;
   const colors = useColors();
   const isWide = useIsWide();
@@ -54,7 +83,9 @@ function TabButton(props: { tab: Tab; unread: number; selected: boolean; onPress
   const glow = selected && { backgroundColor: colors.primarySoft };
   return (
     <Touchable
-      role="tab"
+      role={selected === undefined ? "link" : "tab"}
+      href={addressOfScreen(tab.name)}
+      onPressIn={() => startFirstRead(tab.name)}
       aria-label={unread > 0 ? `${tab.label}, ${unread} unread` : tab.label}
       aria-selected={selected}
       onPress={onPress}
@@ -80,6 +111,7 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: space(2), paddingBottom: space(1.5) },
   icon: { paddingHorizontal: space(4), paddingVertical: space(1), borderRadius: radius.round },
   badge: { position: "absolute", top: space(1), left: "54%" },
+  logo: { minHeight: touchSize, justifyContent: "center" },
   wideBar: {
     width: "100%",
     maxWidth: widths.wide,

@@ -88,7 +88,10 @@ export function ChipChoices<T extends string | number>(props: ChoicesProps<T, T[
 }
 
 /** One line that scrolls sideways, out to the screen's edges. */
-export function Rail({ gap = 2, ...rest }: { gap?: number } & ComponentProps<typeof ScrollView> & RefAttributes<ScrollView>) {
+export function Rail({
+  gap = 2,
+  ...rest
+}: { gap?: number } & ComponentProps<typeof ScrollView> & RefAttributes<ScrollView>) {
   return (
     <ScrollView
       horizontal

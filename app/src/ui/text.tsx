@@ -36,7 +36,7 @@ export function Text({
         flex && styles.flex,
         align === "center" && styles.centred,
         align && { textAlign: align },
- inks[color],
+        inks[color],
         style,
       ]}
     />
@@ -44,12 +44,18 @@ export function Text({
 }
 
 /** A browser gets a sheet's style as a class, but converts any other for each text that has it. */
-function sheetOf<Name extends string, Token>(tokens: Record<Name, Token>, styleOf: (token: Token) => TextStyle) {
+function sheetOf<Name extends string, Token>(
+  tokens: Record<Name, Token>,
+  styleOf: (token: Token) => TextStyle,
+) {
   const named = Object.entries<Token>(tokens).map(([name, token]) => [name, styleOf(token)]);
   return StyleSheet.create(Object.fromEntries(named) as Record<Name, TextStyle>);
 }
 
-const variants = sheetOf(typeScale, ({ weight, ...size }) => ({ fontFamily: fonts[weight], ...size }));
+const variants = sheetOf(typeScale, ({ weight, ...size }) => ({
+  fontFamily: fonts[weight],
+  ...size,
+}));
 const weights = sheetOf(fonts, (fontFamily) => ({ fontFamily }));
 const lightInks = sheetOf(palettes.light, (color) => ({ color }));
 const darkInks = sheetOf(palettes.dark, (color) => ({ color }));

@@ -5,7 +5,6 @@ import { Toaster as Sonner, toast } from "sonner-native";
 import { useToast } from "../device/toast";
 import { fonts, shadows, useColors, useIsDark } from "./theme";
 
-// A browser can run only the built-in animations.
 const animation = { enter: SlideInUp.duration(220), exit: SlideOutUp.duration(160) };
 
 export function Toaster() {

@@ -1,6 +1,12 @@
 import type { Ref } from "react";
 import { Platform, Pressable, StyleSheet } from "react-native";
-import type { GestureResponderEvent, PressableProps, StyleProp, View, ViewStyle } from "react-native";
+import type {
+  GestureResponderEvent,
+  PressableProps,
+  StyleProp,
+  View,
+  ViewStyle,
+} from "react-native";
 import { onKeys } from "./keys";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {

@@ -8,7 +8,9 @@ export function Wordmark({ size = 24 }: { size?: number }) {
   return (
     <Row accessible role="img" aria-label="Amrai" gap={1.5}>
       <Svg width={size * 1.25} height={size * 1.25} viewBox="0 0 32 32">
-{logo.map((shape) => <Path key={shape.d} {...shape} />)}
+        {logo.map((shape) => (
+          <Path key={shape.d} {...shape} />
+        ))}
       </Svg>
       <Text
         weight="bold"

@@ -92,9 +92,7 @@ function PageBlock({ block }: { block: Block }) {
         </Card>
       );
     case "link":
-      return (
-        <Button small variant="link" label={block.label} {...nav.linkTo(block.path)} />
-      );
+      return <Button small variant="link" label={block.label} {...nav.linkTo(block.path)} />;
     case "contact":
       return <ContactCard of={block.of} />;
   }

@@ -29,7 +29,9 @@ interface WelcomeFrameProps {
 }
 
 /** What a desktop shows on the picture and under it. The shell hands it in from the guest's side. */
-export const BesideSignIn = createContext<{ search: ReactNode; places: ReactNode } | undefined>(undefined);
+export const BesideSignIn = createContext<{ search: ReactNode; places: ReactNode } | undefined>(
+  undefined,
+);
 
 /** The picture takes whatever room the step leaves: above it on a phone, beside it on a desktop. */
 export function WelcomeFrame({ exit, children }: WelcomeFrameProps) {
@@ -42,28 +44,39 @@ export function WelcomeFrame({ exit, children }: WelcomeFrameProps) {
   return (
     <Screen bleed width="full">
       <Stack style={[styles.grow, isWide && styles.sideBySide]}>
-        <Stack gap={4} flex={isWide} style={styles.grow}><Stack
-          style={[styles.picture, isWide && styles.widePicture, { backgroundColor: colors.sunken }]}
-        >
-          <Image
-            source={useIsDark() ? night : golden}
-            accessibilityLabel=""
-            style={StyleSheet.absoluteFill}
-          />
-          <Row justify="space-between" gap={3} padding={4} style={{ paddingTop }}>
-            <Stack style={floating}>
-              <Wordmark size={20} />
-            </Stack>
-            {exit && (
-              <Touchable onPress={exit.onPress} style={floating}>
-                <Text variant="label">{exit.label}</Text>
-              </Touchable>
-            )}
-          </Row>
-          {beside && <Stack padding={4}>{beside.search}</Stack>}
-        </Stack>{beside?.places}</Stack>
+        <Stack gap={4} flex={isWide} style={styles.grow}>
+          <Stack
+            style={[
+              styles.picture,
+              isWide && styles.widePicture,
+              { backgroundColor: colors.sunken },
+            ]}
+          >
+            <Image
+              source={useIsDark() ? night : golden}
+              accessibilityLabel=""
+              style={StyleSheet.absoluteFill}
+            />
+            <Row justify="space-between" gap={3} padding={4} style={{ paddingTop }}>
+              <Stack style={floating}>
+                <Wordmark size={20} />
+              </Stack>
+              {exit && (
+                <Touchable onPress={exit.onPress} style={floating}>
+                  <Text variant="label">{exit.label}</Text>
+                </Touchable>
+              )}
+            </Row>
+            {beside && <Stack padding={4}>{beside.search}</Stack>}
+          </Stack>
+          {beside?.places}
+        </Stack>
         <Stack
-          style={[isWide ? styles.widePanel : styles.panel, beside && styles.besidePlaces, { backgroundColor: colors.background }]}
+          style={[
+            isWide ? styles.widePanel : styles.panel,
+            beside && styles.besidePlaces,
+            { backgroundColor: colors.background },
+          ]}
         >
           <Stack gap={5} style={styles.step}>
             {children}
@@ -87,9 +100,21 @@ const corner = space(7);
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  sideBySide: { flexDirection: "row", alignSelf: "center", width: "100%", maxWidth: 1440, paddingTop: space(8), paddingLeft: space(8) },
+  sideBySide: {
+    flexDirection: "row",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 1440,
+    paddingTop: space(8),
+    paddingLeft: space(8),
+  },
   picture: { flexGrow: 1, minHeight: 160 },
-  widePicture: { minHeight: 260, justifyContent: "space-between", overflow: "hidden", borderRadius: corner },
+  widePicture: {
+    minHeight: 260,
+    justifyContent: "space-between",
+    overflow: "hidden",
+    borderRadius: corner,
+  },
   panel: {
     marginTop: -corner,
     paddingTop: corner,

@@ -28,7 +28,7 @@ export function CardFacts({ property, search }: FactsProps) {
           <Rating average={ratingAvg} count={ratingCount} />
         </Row>
         <Text variant="small" color="muted" numberOfLines={1}>
-{describeLocation(property)}
+          {describeLocation(property)}
         </Text>
         <Text variant="small" color="muted" numberOfLines={1}>
           {describeOffer(property, stayFound(property, search))}
@@ -49,8 +49,7 @@ function Price({ property: { stay, fromPrice }, search }: FactsProps) {
   if (!stay) {
     return (
       <Text variant="small">
-        From <Text variant="strong">{formatRupees(fromPrice)}</Text>{" "}
-        {priceUnit(search)}
+        From <Text variant="strong">{formatRupees(fromPrice)}</Text> {priceUnit(search)}
       </Text>
     );
   }

@@ -35,7 +35,11 @@ export function CardPhotos({ property, onPress }: { property: Shown; onPress: ()
 
 /** A search gives only covers. The rest come with the farmhouse's page, which then opens at once. */
 function LaterPhoto({ id, page }: { id: string; page: number }) {
-  const { data } = useApiQuery(getProperty, { params: { id } }, { keepOffline: true, staleTime: hourMs });
+  const { data } = useApiQuery(
+    getProperty,
+    { params: { id } },
+    { keepOffline: true, staleTime: hourMs },
+  );
   return <Photo photo={data?.photos[page]} size="card" style={styles.photo} />;
 }
 

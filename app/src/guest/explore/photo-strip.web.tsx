@@ -31,7 +31,9 @@ export function PhotoStrip({ pages, current, photoOn, onTurn }: PhotoStripProps)
         ref={strip}
         tabIndex={-1}
         style={styles.strip}
-        onScroll={({ currentTarget: view }) => onTurn(Math.round(view.scrollLeft / view.clientWidth))}
+        onScroll={({ currentTarget: view }) =>
+          onTurn(Math.round(view.scrollLeft / view.clientWidth))
+        }
       >
         {pages.map((page) => (
           <div key={page} style={styles.page}>
@@ -44,8 +46,17 @@ export function PhotoStrip({ pages, current, photoOn, onTurn }: PhotoStripProps)
           .filter(({ step }) => pages.includes(current + step))
           .map(({ step, side, ...arrow }) => (
             // The card around it is a link, which the click must not follow.
-            <div key={side} style={{ ...styles.arrow, [side]: 4 }} onClickCapture={(click) => click.preventDefault()}>
-              <IconButton {...arrow} variant="floating" tabIndex={-1} onPress={() => turnBy(step)} />
+            <div
+              key={side}
+              style={{ ...styles.arrow, [side]: 4 }}
+              onClickCapture={(click) => click.preventDefault()}
+            >
+              <IconButton
+                {...arrow}
+                variant="floating"
+                tabIndex={-1}
+                onPress={() => turnBy(step)}
+              />
             </div>
           ))}
     </div>

@@ -58,8 +58,10 @@ export function ResultList(props: ResultListProps) {
   );
   // The space keeps the last card clear of the map button.
   const footer = (
-    <Stack gap={6} style={styles.footer}>{first && stayRuleNote && <Notice message={stayRuleNote} />}
-{first && !results.hasNextPage && pageEnd}</Stack>
+    <Stack gap={6} style={styles.footer}>
+      {first && stayRuleNote && <Notice message={stayRuleNote} />}
+      {first && !results.hasNextPage && pageEnd}
+    </Stack>
   );
   return (
     <QueryList

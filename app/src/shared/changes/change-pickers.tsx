@@ -1,5 +1,6 @@
 import type { ChangeOptions } from "@amrai/core/contract/changes";
 import { addDays, daysBetween } from "@amrai/core/dates";
+import { slotHours } from "@amrai/core/pages/farmhouse";
 import { maxNights, suits } from "@amrai/core/stay";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useState } from "react";
@@ -14,7 +15,7 @@ import { Stepper } from "../../ui/stepper";
 import { AddOnChoices } from "../stay/add-on-choices";
 import { describeDates } from "../stay/describe-stay";
 import { KindOfStay, Party, PartyTooLarge } from "../stay/party-pickers";
-import { requestOf, slotHours, slotOf } from "../stay/stay-choice";
+import { requestOf, slotOf } from "../stay/stay-choice";
 import { StayMonths } from "../stay/stay-months";
 
 export type WantedStay = StayChoice & { addOnIds?: string[] };

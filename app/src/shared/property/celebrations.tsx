@@ -1,5 +1,11 @@
 import type { Property } from "@amrai/core/contract/property-page";
-import { describeAddOn, describeRoom, sectionTitles, slotHours, slotPrices } from "@amrai/core/pages/farmhouse";
+import {
+  describeAddOn,
+  describeRoom,
+  sectionTitles,
+  slotHours,
+  slotPrices,
+} from "@amrai/core/pages/farmhouse";
 import { kindOf } from "@amrai/core/stay";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Moon from "lucide-react-native/icons/moon";
@@ -28,14 +34,15 @@ export function Slots({ slots, onChoose }: SlotsProps) {
               <Text variant="small" color="muted">
                 {`${slotHours(slot)}\n${describeRoom(slot)}`}
               </Text>
-<Text variant="small">{slotPrices(slot)}</Text>
+              <Text variant="small">{slotPrices(slot)}</Text>
             </Stack>
             {onChoose && <Icon icon={ChevronRight} size={18} color="muted" />}
           </Row>
         </Card>
       ))}
     </Section>
-  ); }
+  );
+}
 
 export function AddOns({ addOns, addOnPhotos }: Pick<Property, "addOns" | "addOnPhotos">) {
   return (
@@ -54,7 +61,9 @@ export function AddOns({ addOns, addOnPhotos }: Pick<Property, "addOns" | "addOn
           <AddOnPhoto {...{ addOn, addOnPhotos }} />
         </Row>
       ))}
-      <Text variant="small" color="muted">Choose any that you want at checkout.</Text>
+      <Text variant="small" color="muted">
+        Choose any that you want at checkout.
+      </Text>
     </Fold>
   );
 }

@@ -30,7 +30,12 @@ export function KeyFacts({ facts }: { facts: KeyFact[] }) {
     <Facts>
       {facts.map(({ about, text, isBarred }) =>
         isBarred ? (
-          <Fact key={about} text={text} color="accent" icon={about === "nonVegetarian" ? Leaf : Ban} />
+          <Fact
+            key={about}
+            text={text}
+            color="accent"
+            icon={about === "nonVegetarian" ? Leaf : Ban}
+          />
         ) : (
           <Fact key={about} text={text} color="primary" icon={icons[about]} />
         ),

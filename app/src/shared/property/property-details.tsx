@@ -1,11 +1,18 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { approximateRadiusMetres } from "@amrai/core/listing";
+import {
+  addressPromise,
+  describeArea,
+  describeTimes,
+  keyFactsOf,
+  sectionTitles,
+  shownAtFirst,
+} from "@amrai/core/pages/farmhouse";
 import type { Slot } from "@amrai/core/stay";
-import { formatTime } from "@amrai/core/wording";
 import type { ReactNode } from "react";
 import { BelowFold } from "../../ui/below-fold";
 import { Divided } from "../../ui/divider";
-import { DetailRow } from "../../ui/list-row";
+import { Fold } from "../../ui/fold";
 import { LongText } from "../../ui/long-text";
 import { MapView } from "../../ui/map/map";
 import { Section } from "../../ui/section";
@@ -14,8 +21,9 @@ import { Text } from "../../ui/text";
 import { CancellationPolicy } from "../stay/cancellation-policy";
 import type { RefundSteps } from "../stay/cancellation-policy";
 import { Amenities } from "./amenities";
-import { AddOns, Celebrations, Slots } from "./celebrations";
+import { AddOns, Slots } from "./celebrations";
 import { Assurances, Headline } from "./introduction";
+import { KeyFacts } from "./party-rules";
 
 interface PropertyDetailsProps {
   property: Property;
@@ -25,7 +33,7 @@ interface PropertyDetailsProps {
   refundSteps?: RefundSteps;
   /** The sections that only a live page has: its dates, price and reviews. */
   children?: ReactNode;
-  /** The way to ask the owner, which follows the description. */
+  /** The way to ask the owner, which follows their name. */
   contact?: ReactNode;
   footer?: ReactNode;
   onChooseSlot?: (slotId: string) => void;
@@ -33,38 +41,39 @@ interface PropertyDetailsProps {
 
 export function PropertyDetails(props: PropertyDetailsProps) {
   const { property, slot, refundSteps, children, footer, onChooseSlot } = props;
-  const { description, amenities, slots, addOns, partyRules, rules, policy } = property;
+  const { description, amenities, slots, addOns, rules, policy } = property;
+  const times = describeTimes(property, slot);
   return (
     <Divided gap={6}>
-      <Stack gap={3}>
-        <Headline {...{ property, slot }} />
-        <Assurances property={property} />
-      </Stack>
-      {description !== "" && <LongText text={description} />}
-      {props.contact}
+      <Headline {...{ property, slot }} />
+      <Section title={sectionTitles.keyFacts}>
+        <KeyFacts facts={keyFactsOf(property)} />
+      </Section>
       <BelowFold>
         <Divided gap={6}>
           {amenities.length > 0 && (
-            <Section title="What this place offers" gap={4}>
-              <Amenities amenities={amenities} />
+            <Section title={sectionTitles.amenities}>
+              <Amenities amenities={amenities} atFirst={shownAtFirst.amenities} />
             </Section>
           )}
+          <Stack gap={3}>
+            {description !== "" && (
+              <LongText text={description} linesShown={shownAtFirst.descriptionLines} />
+            )}
+            <Assurances property={property} />
+            {props.contact}
+          </Stack>
           {slots.length > 0 && <Slots slots={slots} onChoose={onChooseSlot} />}
           {children}
           {addOns.length > 0 && <AddOns {...property} />}
-          {partyRules && <Celebrations rules={partyRules} />}
           {property.approxLat !== 0 && <Whereabouts property={property} />}
-          <Section title="House rules">
-            <DetailRow
-              label="Check-in"
-              value={`From ${formatTime(slot?.startTime ?? property.checkInTime)}`}
-            />
-            <DetailRow
-              label="Check-out"
-              value={`By ${formatTime(slot?.endTime ?? property.checkOutTime)}`}
-            />
-            {rules !== "" && <LongText text={rules} />}
-          </Section>
+          {rules === "" ? (
+            <Section title={sectionTitles.rules} hint={times} />
+          ) : (
+            <Fold title={sectionTitles.rules} gist={times}>
+              <Text selectable>{rules}</Text>
+            </Fold>
+          )}
           <CancellationPolicy policy={policy} steps={refundSteps} />
           {footer}
         </Divided>
@@ -74,9 +83,9 @@ export function PropertyDetails(props: PropertyDetailsProps) {
 }
 
 function Whereabouts({ property }: { property: Property }) {
-  const { approxLat: lat, approxLng: lng, town, district, state } = property;
+  const { approxLat: lat, approxLng: lng, town } = property;
   return (
-    <Section title="Where you'll be" hint={[...new Set([town, district, state])].join(", ")}>
+    <Fold title={sectionTitles.whereabouts} gist={describeArea(property)}>
       <MapView
         still
         label={`Map of the area around ${town}`}
@@ -84,8 +93,8 @@ function Whereabouts({ property }: { property: Property }) {
         style={{ height: 240 }}
       />
       <Text variant="small" color="muted">
-        You get the exact address and directions once your booking is confirmed.
+        {addressPromise}
       </Text>
-    </Section>
+    </Fold>
   );
 }

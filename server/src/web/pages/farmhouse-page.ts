@@ -77,6 +77,7 @@ function introduction(property: Property) {
   const { name, description, slots } = property;
   const { kind, size } = words.headlineOf(property);
   const amenities = property.amenities.map((amenity) => amenityNames[amenity]);
+  const assurances = Object.values(words.assurancesOf(property));
   const others = amenities.slice(shownAtFirst.amenities);
   return html`<section class="headline">
       <h1 class="title">${name}</h1>
@@ -98,7 +99,10 @@ function introduction(property: Property) {
         }`,
       ])
     }
-    <section><p class="lines">${description}</p></section>
+    <section>
+      <p class="lines">${description}</p>
+      ${assurances.map(({ title, subtitle }) => entry(title, subtitle))}
+    </section>
     ${
       slots.length > 0 &&
       section(
@@ -117,7 +121,6 @@ function introduction(property: Property) {
 
 function details(property: Property) {
   const { reviews, addOns, rules, policy } = property;
-  const assurances = Object.values(words.assurancesOf(property));
   const sections: [string, Markup[]][] = [
     [
       sectionTitles.reviews,
@@ -130,8 +133,7 @@ function details(property: Property) {
     [sectionTitles.rules, [entry(words.describeTimes(property), rules)]],
     [sectionTitles.policy, policyText(policy).map((promise) => html`<p>${promise}</p>`)],
   ];
-  return html`<section>${assurances.map(({ title, subtitle }) => entry(title, subtitle))}</section>
-    ${sections.map(([title, entries]) => entries.length > 0 && section(title, entries))}`;
+  return sections.map(([title, entries]) => entries.length > 0 && section(title, entries));
 }
 
 const section = (title: string, content: Markup | Markup[]) =>

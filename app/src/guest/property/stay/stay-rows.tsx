@@ -1,9 +1,10 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { slotHours } from "@amrai/core/pages/farmhouse";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Users from "lucide-react-native/icons/users";
 import type { StayChoice } from "../../../navigation/params";
 import { describeDates, describeParty } from "../../../shared/stay/describe-stay";
-import { requestOf, slotHours, slotOf } from "../../../shared/stay/stay-choice";
+import { requestOf, slotOf } from "../../../shared/stay/stay-choice";
 import { ListRow } from "../../../ui/list-row";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
