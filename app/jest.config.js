@@ -5,7 +5,12 @@ const lazily = { lazy: { patterns: [".*"] } };
 const swc = (parser, module = lazily) => [
   "@swc/jest",
   {
-    jsc: { parser, target: "es2022", transform: { react: { runtime: "automatic" } } },
+    jsc: {
+      parser,
+      target: "es2022",
+      // FlatList declares `state` only for its type, and defining it again would throw.
+      transform: { react: { runtime: "automatic" }, useDefineForClassFields: false },
+    },
     module,
   },
 ];

@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useRef } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { BottomUpListProps } from "./bottom-up-list";
 
 /**
@@ -23,8 +23,11 @@ export function BottomUpList<T>(props: BottomUpListProps<T>) {
       }}
       style={{ flexDirection: "column-reverse", outlineOffset: -2 }}
     >
-      {props.top}
+      <View style={notAnAnchor}>{props.top}</View>
       {rows.reverse()}
     </ScrollView>
   );
 }
+
+/** Otherwise the browser would keep the top in view as rows load beneath it, and lose the reader's place. */
+const notAnAnchor: object = { overflowAnchor: "none" };

@@ -41,8 +41,9 @@ export const getOfferQuote = route({
     price: paise,
     serviceFee: paise,
     total: paise,
-    /** A co-host doesn't see this. */
+    /** The owner's share, and what reaches their bank after tax. A co-host sees neither. */
     ownerPayout: optional(paise),
+    transfer: optional(paise),
   }),
 });
 

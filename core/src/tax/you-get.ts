@@ -15,10 +15,10 @@ export interface OwnerTax {
   bearsTds: boolean;
 }
 
-/** What reaches the bank for a stay of one day at this price. */
-export function ownerGets(stay: Paise, tax: OwnerTax | null) {
+/** What reaches the bank for a stay of so many days at this price. */
+export function ownerGets(stay: Paise, tax: OwnerTax | null, days = 1) {
   const ownerPayout = ownersPart(stay, ownerSharePercent);
-  const withheld = tax ? withheldFrom(stay, tax) : nothingWithheld;
+  const withheld = tax ? withheldFrom(stay, tax, days) : nothingWithheld;
   return { ownerPayout, withheld, transfer: transferOf(ownerPayout, withheld) };
 }
 
@@ -36,9 +36,9 @@ export function rateStepAt(stay: Paise, rates: TaxRates) {
   return { ceiling, evenAt, loss: left(ceiling) - left(stay) };
 }
 
-function withheldFrom(stay: Paise, tax: OwnerTax) {
+function withheldFrom(stay: Paise, tax: OwnerTax, days: number) {
   const { rates, bearsTds } = tax;
-  const earned = splitGst(stay, stayPercent(rates, stay, 1), true);
+  const earned = splitGst(stay, stayPercent(rates, stay, days), true);
   const fee = splitGst(serviceFeeOn(stay, serviceFeePercent), rates.servicePercent, true);
   const tds = bearsTds ? tdsOn(earned.taxable + fee.taxable, "other", rates) : 0;
   return { ...withheldOn(earned, tax), tds };

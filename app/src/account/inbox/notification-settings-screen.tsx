@@ -35,7 +35,7 @@ const topics: {
   {
     topic: "bookings",
     title: "Your trips",
-    hint: "Confirmations, cancellations and refunds",
+    hint: "Confirmations, cancellations, refunds and messages",
     channels: [push, email],
   },
   {
@@ -47,7 +47,7 @@ const topics: {
   {
     topic: "hosting",
     title: "Hosting",
-    hint: "Requests, bookings, listings and payouts",
+    hint: "Requests, bookings, listings, payouts and messages",
     channels: [push, email],
   },
 ];

@@ -92,7 +92,7 @@ function Subject({ thread }: { thread: StayThread }) {
         onPress: () => nav.go(side === "guest" ? "Trip" : "HostBooking", { id: booking.id }),
       }
     : side === "guest"
-      ? { label: "Book", onPress: () => nav.go("Property", asked) }
+      ? { label: "View", onPress: () => nav.go("Property", asked) }
       : thread.actions.includes("offer") && {
           label: "Make an offer",
           onPress: () => nav.go("MakeOffer", { ...asked, threadId }),

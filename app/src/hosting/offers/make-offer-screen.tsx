@@ -11,12 +11,12 @@ import { addOnsFor, ChangePickers } from "../../shared/changes/change-pickers";
 import type { WantedStay } from "../../shared/changes/change-pickers";
 import { OwnPriceField } from "../../shared/offers/own-price-field";
 import { readChoice, requestOf } from "../../shared/stay/stay-choice";
-import { AmountLine, AmountLines } from "../../ui/amount-lines";
+import { AmountLine } from "../../ui/amount-lines";
 import { Button } from "../../ui/button";
-import { Card } from "../../ui/card";
 import { Notice } from "../../ui/notice";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
+import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 
 type Params = ScreenParams["MakeOffer"];
@@ -69,6 +69,14 @@ function OfferForm(props: { property: Property; availability: Availability; para
       {asked.error && !asked.error.fields.price && (
         <Notice tone="danger" message={messageOf(asked.error)} />
       )}
+      {quote && (
+        <Stack gap={0.5} aria-live="polite">
+          <AmountLine label="The guest pays, with our fee" amount={quote.total} />
+          {quote.transfer !== undefined && (
+            <AmountLine strong color="primary" label="You get" amount={quote.transfer} />
+          )}
+        </Stack>
+      )}
       <Button
         label={threadId ? "Send the offer" : "Make the link"}
         disabled={!quote}
@@ -83,7 +91,7 @@ function OfferForm(props: { property: Property; availability: Availability; para
         }
       />
       <Text variant="caption" weight="regular" color="muted" align="center">
-        {`It lasts ${offerHours} hours and holds no dates. Once paid, it is confirmed.`}
+        {`It lasts up to ${offerHours} hours, and holds no dates`}
       </Text>
     </>
   );
@@ -95,20 +103,6 @@ function OfferForm(props: { property: Property; availability: Availability; para
         error={asked.error?.fields.price}
         onChange={setPrice}
       />
-      {quote && (
-        <Card aria-live="polite">
-          <AmountLines
-            lines={[
-              { label: "Your price", amount: quote.price },
-              { label: "Service fee", amount: quote.serviceFee },
-            ]}
-            total={{ label: "The guest pays", amount: quote.total }}
-          />
-          {quote.ownerPayout !== undefined && (
-            <AmountLine strong color="primary" label="You earn" amount={quote.ownerPayout} />
-          )}
-        </Card>
-      )}
     </Screen>
   );
 }

@@ -91,7 +91,7 @@ export function Conversation({ thread, asStaff, actions, top, closed }: Conversa
                   reader={thread.side}
                 />
               ) : (
-                <UnsentRow message={row} />
+                <UnsentRow message={row} startsRun={row === unsent.at(-1) && !messages[0]?.mine} />
               )}
             </Stack>
           )}

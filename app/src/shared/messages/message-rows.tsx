@@ -72,7 +72,7 @@ export const MessageRow = memo(function MessageRow({ message, previous, reader }
           {offer ? (
             <OfferCard {...{ offer, reader }} style={styles.offer} />
           ) : (
-            <Said {...message} />
+            <Said mine={mine} text={message.text} photos={message.photos} />
           )}
           {stay && <Caption icon={CalendarDays} text={describeAsked(stay)} />}
           {message.masked && (
@@ -84,12 +84,12 @@ export const MessageRow = memo(function MessageRow({ message, previous, reader }
   );
 });
 
-export function UnsentRow({ message }: { message: Unsent }) {
+export function UnsentRow({ message, startsRun }: { message: Unsent; startsRun: boolean }) {
   const isOnline = useOnline();
   return (
     <Column>
-      <Turn mine>
-        <Said mine isUnsent {...message} />
+      <Turn mine heading={startsRun ? "You" : undefined}>
+        <Said mine isUnsent text={message.text} photos={message.photos} />
         {message.refusal ? (
           <>
             <Text role="alert" variant="small" color="danger" align="right">

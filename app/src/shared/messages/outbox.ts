@@ -5,6 +5,7 @@ import { create } from "zustand";
 import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
 import { serverNow } from "../../api/server-clock";
+import { toast } from "../../device/toast";
 import { draftsUnder, useDraftsUnder, writeDraft } from "../../ui/forms/drafts";
 import { refreshThreads, routesOf, showSent } from "./queries";
 import type { ThreadAddress } from "./queries";
@@ -60,6 +61,8 @@ async function sendAll() {
       if (!(error instanceof ApiError) || error.isTemporary || error.status === 401) return;
       if (error.code === "outcome_unknown") continue;
       writeDraft(prefix + message.key, { ...message, refusal: error.message });
+      // The person may have left the thread long ago.
+      toast.error("One of your messages wasn't sent.");
     }
     void refreshThreads();
   }

@@ -1,10 +1,12 @@
 import { randomBytes } from "node:crypto";
 import { reckon } from "@amrai/core/bill";
 import type { Offer } from "@amrai/core/contract/offers";
-import { after, hourMs, instantAt } from "@amrai/core/dates";
+import { after, dateInIndia, hourMs, instantAt } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
 import { offerHours, stayPriceOf } from "@amrai/core/own-price";
 import { outlineOf } from "@amrai/core/show-change";
+import { ratesOn } from "@amrai/core/tax/rates";
+import { ownerGets } from "@amrai/core/tax/you-get";
 import { may } from "@amrai/core/team";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -16,6 +18,7 @@ import { lockUnlessDeleted } from "../accounts/lock-account";
 import { asOffered, linesAtOwnPrice } from "../bookings/offered-terms";
 import { enquiryFor, paymentObstacle, priceIfFree, readTerms } from "../bookings/quote-stay";
 import { lockProperty } from "../listings/lock-property";
+import { taxStatusOf } from "../tax/owner-status";
 import { activeBlockers, blocked } from "../threads/active-blockers";
 import { findThreadId } from "../threads/booking-events";
 import { announceThread, postMessage } from "../threads/post-message";
@@ -30,16 +33,17 @@ const offering: RateLimit = {
   message: "This property has made 50 offers today. Try again tomorrow.",
 };
 
-export async function quoteOffer(deps: Deps, { propertyId, role }: Member, proposal: Proposal) {
-  const { bill, listedPrice, now } = await planOffer(deps, deps.db, propertyId, proposal);
-  const { stay: price, serviceFee, total, ownerPayout } = reckon(bill, now);
-  return {
-    listedPrice,
-    price,
-    serviceFee,
-    total,
-    ...(may(role, "see_earnings") && { ownerPayout }),
-  };
+export async function quoteOffer(deps: Deps, member: Member, proposal: Proposal) {
+  const { stay, bill, listedPrice, now } = await planOffer(
+    deps,
+    deps.db,
+    member.propertyId,
+    proposal,
+  );
+  const { stay: price, serviceFee, total } = reckon(bill, now);
+  const quote = { listedPrice, price, serviceFee, total };
+  if (!may(member.role, "see_earnings")) return quote;
+  return { ...quote, ...ownerGets(price, await taxOf(deps, member, now), stay.days.length) };
 }
 
 export async function makeOffer(
@@ -118,6 +122,18 @@ async function planOffer(
   const obstacle = proposal.price && paymentObstacle(reckon(bill, now).total, settings);
   if (obstacle) throw invalid("price", obstacle);
   return { stay, bill, listedPrice, now };
+}
+
+async function taxOf(deps: Deps, { userId, propertyId }: Member, now: Date) {
+  const { isOn, gstins, bearsTds } = await taxStatusOf(deps, userId);
+  if (!isOn) return null;
+  const { state } = await deps.db
+    .selectFrom("properties")
+    .select("state")
+    .where("id", "=", propertyId)
+    .executeTakeFirstOrThrow();
+  const ownerRegistered = gstins.some((each) => each.status === "verified" && each.state === state);
+  return { rates: ratesOn(dateInIndia(now)), ownerRegistered, bearsTds };
 }
 
 async function guestOf(tx: Tx, id: string, propertyId: string) {

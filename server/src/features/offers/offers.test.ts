@@ -5,11 +5,22 @@ import * as api from "@amrai/core/contract/offers";
 import { rupees } from "@amrai/core/money";
 import { noStayRules } from "@amrai/core/stay-rules";
 import { expect, it } from "vitest";
-import { book, cancel, hold, longWeekend, pay, reread } from "../../../../test/support/bookings";
+import { sampleCompany } from "../../../../dev/demo/company";
+import {
+  book,
+  cancel,
+  completeStay,
+  hold,
+  longWeekend,
+  pay,
+  reread,
+  sendPayouts,
+} from "../../../../test/support/bookings";
 import { acceptChange, change, propose } from "../../../../test/support/changes";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { ask, holdOffer, messagesIn } from "../../../../test/support/messages";
 import { signUp } from "../../../../test/support/people";
+import { payoutsFor } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
 
 const market = useMarketplace();
@@ -122,4 +133,20 @@ it("lets an owner, and no guest, name the price of a change", async () => {
   expect(amount).toBe(rupees(1050));
   await pay(market, guest, { id: booking.id, orderId: orderId! });
   expect(await reread(guest, booking)).toMatchObject({ guests: 14, total: rupees(35_700), due: 0 });
+});
+
+it("shows an owner, with tax on, the very sum that later reaches their bank", async () => {
+  await market.restart(sampleCompany);
+  // Three nights at this price bear the lower rate of GST, which one night would not.
+  const stay = { ...longWeekend(market, 1), price: rupees(21_000) };
+  const quote = await scene.owner.call(api.getOfferQuote, { ...atProperty(), query: stay });
+  const booking = await pay(
+    market,
+    scene.guest,
+    await holdOffer(scene.guest, await newOffer(stay)),
+  );
+  await completeStay(market, booking);
+  await sendPayouts(market);
+  expect(quote.transfer).toBe(rupees(17_900));
+  expect(payoutsFor(market, booking)).toEqual([["processed", quote.transfer]]);
 });
