@@ -45,7 +45,7 @@ export function SignInWaysScreen() {
             <Stack gap={3}>
               {items.map((way, index) => (
                 <WayCard
-                  key={`${way.kind} ${way.address ?? index}`}
+                  key={`${way.kind} ${index}`}
                   way={way}
                   isOnly={items.every(({ kind }) => kind === way.kind)}
                 />
