@@ -19,6 +19,7 @@ export const orders: RateLimit = {
   name: "orders",
   most: 60,
   minutes: 1,
+  perClient: true,
   message: "You have tried to pay many times just now. Try again in a minute.",
 };
 
