@@ -1,6 +1,6 @@
 import { sql } from "kysely";
-import type { Compilable, CompiledQuery, RawBuilder } from "kysely";
-import type { Db } from "./database";
+import type { Compilable, CompiledQuery, Insertable, RawBuilder, Updateable } from "kysely";
+import type { Db, Tables } from "./database";
 
 class Placeholder<Args> {
   constructor(readonly name: keyof Args) {}
@@ -20,4 +20,48 @@ export function statement<Args extends object>() {
       return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
     };
   };
+}
+
+export const insertRow = <Name extends keyof Tables>(
+  db: Db,
+  table: Name,
+  row: Insertable<Tables[Name]>,
+) =>
+  writeRow(db, `insert ${table}`, row, (values) =>
+    db.insertInto<keyof Tables>(table).values(values),
+  );
+
+export const updateRow = <Name extends keyof Tables>(
+  db: Db,
+  table: Name,
+  id: string,
+  changes: Updateable<Tables[Name]>,
+) =>
+  writeRow(db, `update ${table}`, { ...changes, id }, ({ id: rowId, ...values }) =>
+    db
+      .updateTable<keyof Tables>(table)
+      .set(values)
+      .where(sql<boolean>`id = ${rowId}`),
+  );
+
+type Columns = Record<string, unknown>;
+
+const writes = new Map<string, (db: Db, row: Columns) => Promise<unknown>>();
+
+/** Keeps one statement for each kind of write and each set of columns. */
+async function writeRow(
+  db: Db,
+  kind: string,
+  row: Columns,
+  build: (values: Columns) => Compilable,
+) {
+  const columns = Object.keys(row).filter((column) => row[column] !== undefined);
+  const key = `${kind} ${columns.join()}`;
+  const write =
+    writes.get(key) ??
+    statement<Columns>()((_, arg) =>
+      build(Object.fromEntries(columns.map((column) => [column, arg(column)]))),
+    );
+  writes.set(key, write);
+  await write(db, row);
 }

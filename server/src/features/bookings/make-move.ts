@@ -4,6 +4,7 @@ import type { Move, MoveName } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import type { Tx } from "../../platform/database";
 import { conflict } from "../../platform/errors";
+import { insertRow } from "../../platform/statement";
 import { blockPeriod } from "../calendar/blocks";
 import { occupy, vacate } from "../calendar/occupancy";
 import { noteMove } from "../threads/booking-events";
@@ -44,10 +45,8 @@ export async function makeMove(
   const { ownerPayout } = reckon(booking, now);
 
   await updateBooking(tx, booking.id, { ...changes, ownerPayout });
-  await tx
-    .insertInto("bookingMoves")
-    .values({ bookingId: booking.id, move: name, actorId, reason, madeAt: now })
-    .execute();
+  const made = { bookingId: booking.id, move: name, actorId, reason, madeAt: now };
+  await insertRow(tx, "bookingMoves", made);
   await updateCalendar(tx, booking, move, now);
   if (move.refund) await refundPayers(tx, booking, { amount: refund, cause: "ended" }, now);
   if (move.to === "completed") await shareOut(tx, booking, now);

@@ -3,7 +3,7 @@ import type { Period } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Expression } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
-import { statement } from "../../platform/statement";
+import { insertRow, statement } from "../../platform/statement";
 
 interface Occupant extends Period {
   propertyId: string;
@@ -42,10 +42,9 @@ export async function isTaken(db: Db, question: Question): Promise<boolean> {
 
 /** The caller holds the property's lock and has found the period free. */
 export async function occupy(tx: Tx, occupant: Occupant, now: Date) {
-  await clearLapsedHolds(tx, occupant, now);
+  await clearLapsedHolds(tx, { ...occupant, now });
   const { propertyId, kind, sourceId, startsAt, endsAt, expiresAt } = occupant;
-  const row = { propertyId, kind, sourceId, startsAt, endsAt, expiresAt };
-  await tx.insertInto("occupancy").values(row).execute();
+  await insertRow(tx, "occupancy", { propertyId, kind, sourceId, startsAt, endsAt, expiresAt });
 }
 
 /** Gives a booking's stay another period, in place of the holds that kept its new time. */
@@ -61,19 +60,19 @@ export async function moveStay(
   }
   // It keeps its row, by whose id we recognise other sites' copies of the nights that remain.
   await releaseHolds(tx, stay.sourceId);
-  await clearLapsedHolds(tx, { ...stay, startsAt }, now);
+  await clearLapsedHolds(tx, { ...stay, startsAt, now });
   const row = tx.updateTable("occupancy").where("sourceId", "=", stay.sourceId);
   await row.set({ startsAt, endsAt }).execute();
 }
 
 /** A lapsed hold keeps nobody out, but its row would still meet the constraint. */
-const clearLapsedHolds = (tx: Tx, at: Pick<Occupant, "propertyId" | "startsAt">, now: Date) =>
-  tx
+const clearLapsedHolds = statement<Omit<Question, "endsAt">>()((db, arg) =>
+  db
     .deleteFrom("occupancy")
-    .where("propertyId", "=", at.propertyId)
-    .where("endsAt", ">", at.startsAt)
-    .where("expiresAt", "<=", now)
-    .execute();
+    .where("propertyId", "=", arg("propertyId"))
+    .where("endsAt", ">", arg("startsAt"))
+    .where("expiresAt", "<=", arg("now")),
+);
 
 export const releaseHolds = (tx: Tx, sourceId: string) =>
   tx.deleteFrom("occupancy").where("sourceId", "=", sourceId).where("kind", "=", "hold").execute();

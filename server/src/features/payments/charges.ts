@@ -5,6 +5,7 @@ import type { Insertable, Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { unavailable } from "../../platform/errors";
+import { insertRow, statement, updateRow } from "../../platform/statement";
 import type { GatewayPayment, PaymentGateway } from "../../ports/payments";
 
 export type Charge = NonNullable<Awaited<ReturnType<typeof chargeOfOrder>>>;
@@ -28,12 +29,15 @@ export async function openOrder(
   }
 }
 
-export async function addCharge(tx: Tx, charge: Insertable<Tables["charges"]>) {
-  await tx.insertInto("charges").values(charge).execute();
-}
+export const addCharge = (tx: Tx, charge: Insertable<Tables["charges"]>) =>
+  insertRow(tx, "charges", charge);
 
-export const chargeOfOrder = (db: Db, orderId: string | null) =>
-  selectCharges(db).where("orderId", "=", orderId).executeTakeFirst();
+export const chargeOfOrder = async (db: Db, orderId: string | null) =>
+  (await selectByOrder(db, { orderId }))[0];
+
+const selectByOrder = statement<{ orderId: string | null }>()((db, arg) =>
+  selectCharges(db).where("orderId", "=", arg("orderId")),
+);
 
 /** Newest first. */
 export const chargesOf = (db: Db, bookingId: string) =>
@@ -57,9 +61,8 @@ const selectCharges = (db: Db) =>
 export const cameInTime = ({ provenAt, dueAt }: Charge, payment: GatewayPayment, now: Date) =>
   provenAt !== null || payment.createdAt < dueAt || now <= after(dueAt, revivalMinutes * minuteMs);
 
-export async function updateCharge(db: Db, id: string, changes: Updateable<Tables["charges"]>) {
-  await db.updateTable("charges").set(changes).where("id", "=", id).execute();
-}
+export const updateCharge = (db: Db, id: string, changes: Updateable<Tables["charges"]>) =>
+  updateRow(db, "charges", id, changes);
 
 export async function noteAttempts(db: Db, orderIds: string[]) {
   if (orderIds.length === 0) return;

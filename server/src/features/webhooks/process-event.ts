@@ -3,6 +3,7 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
+import { updateRow } from "../../platform/statement";
 import { settlePayment } from "../bookings/settle-payment";
 import { noteDispute } from "../disputes/note-dispute";
 import { unlessRefused } from "../payments/gateway-failures";
@@ -28,11 +29,7 @@ export const processEvent: Job<{ id: string }> = {
       .executeTakeFirst();
     if (!stored) return;
     await apply(deps, stored.event);
-    await db
-      .updateTable("webhookEvents")
-      .set({ processedAt: clock.now() })
-      .where("id", "=", id)
-      .execute();
+    await updateRow(db, "webhookEvents", id, { processedAt: clock.now() });
   },
 };
 

@@ -13,14 +13,18 @@ export async function receiveEvent(deps: Deps, event: GatewayEvent | null) {
   if (event.kind === "payment" && hasMoney(event.payment))
     await noteProof(deps, event.payment.orderId);
 
-  await db.transaction().execute(async (tx) => {
-    const isNew = await tx
-      .insertInto("webhookEvents")
-      .values({ id: event.id, event: JSON.stringify(event), receivedAt: clock.now() })
-      .onConflict((clash) => clash.doNothing())
-      .returning("id")
-      .executeTakeFirst();
-    if (isNew) await queueEvent(tx, event);
-  });
+  const id = idOf(event);
+  const isNew = await db
+    .insertInto("webhookEvents")
+    .values({ id, event: JSON.stringify(event), receivedAt: clock.now() })
+    .onConflict((clash) => clash.doNothing())
+    .returning("id")
+    .executeTakeFirst();
+  // These need no transaction, since `processStalledEvents` finds an event that is left with no job.
+  if (isNew) await queueEvent(db, { ...event, id });
   return { received: true };
 }
+
+/** `payment.captured` and `order.paid` say the same thing, so the second is a repeat. */
+const idOf = (event: GatewayEvent) =>
+  event.kind === "payment" ? `${event.payment.id} ${event.payment.status}` : event.id;
