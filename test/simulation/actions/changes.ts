@@ -1,5 +1,5 @@
 import { changeRoutes } from "@amrai/core/contract/changes";
-import { atOwnPrice, dateAt, day, hour, minute, without } from "../model/arithmetic";
+import { atOwnPrice, dateAt, day, firstDeadline, hour, minute, without } from "../model/arithmetic";
 import * as rules from "../model/changes";
 import type { ChangedStay } from "../model/changes";
 import { dueOn, isFree, liveChange } from "../model/model";
@@ -114,6 +114,10 @@ export async function answerChange(world: World) {
   });
   const said = `${booking.label} ${word} ${answer.code}`;
   if (!answer.reply) return said;
+  if (word === "withdraw") {
+    const usual = Math.max(firstDeadline(booking), now + hour);
+    booking.balanceDueAt = Math.min(booking.balanceDueAt, usual);
+  }
   if (word !== "accept") {
     booking.change = undefined;
     return said;

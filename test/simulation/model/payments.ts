@@ -1,5 +1,5 @@
 import type { Books } from "../../../dev/stand-ins/razorpay/books";
-import { hour, minute, sumOf } from "./arithmetic";
+import { firstDeadline, hour, minute, sumOf } from "./arithmetic";
 import { answerBy, canBeMade, makeChange, takePayment } from "./changes";
 import { dueOn } from "./model";
 import type { Booking, Model } from "./model";
@@ -44,7 +44,9 @@ export function followPayment(booking: Booking, id: string, isKept: boolean, mom
   const deadlineToAnswer = answerBy(booking, change.stay, now);
   booking.change = { ...change, payment, awaits: "owner", deadline: deadlineToAnswer };
   if (change.by === "owner" || !change.needsAnswer)
-    makeChange(model, booking, charge.createdAt, now);
+    return makeChange(model, booking, charge.createdAt, now);
+  if (amount >= dueOn(booking) && charge.createdAt < firstDeadline(booking))
+    booking.balanceDueAt = Math.max(booking.balanceDueAt, deadlineToAnswer + hour);
 }
 
 /** Whether proof came in time of money that the server has yet to take in. */

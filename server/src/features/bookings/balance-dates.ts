@@ -11,6 +11,10 @@ export const graceEnd = (now: Date) => after(now, hourMs);
 /** The columns that the sweeps read, for a bill that has just been sold or given new dates. */
 export function balanceDates(bill: Bill, now: Date) {
   if (reckon(bill, now).due === 0) return noBalance;
-  const balanceDueAt = new Date(Math.max(+deadlineOf(bill), +graceEnd(now)));
-  return { balanceDueAt, balanceReminderAt: nextReminder(balanceDueAt, now) };
+  return balanceDueBy(new Date(Math.max(+deadlineOf(bill), +graceEnd(now))), now);
 }
+
+export const balanceDueBy = (balanceDueAt: Date, now: Date) => ({
+  balanceDueAt,
+  balanceReminderAt: nextReminder(balanceDueAt, now),
+});

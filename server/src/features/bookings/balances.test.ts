@@ -218,3 +218,37 @@ describe("a balance paid at the deadline", () => {
     });
   });
 });
+
+describe("a balance paid with a change that the owner has yet to answer", () => {
+  async function paidWithMove() {
+    const booking = await advance();
+    await minutesBeforeDue(booking, 120);
+    const { id, orderId } = await propose(scene.guest, booking, {
+      checkIn: addDays(booking.checkIn, 1),
+      checkOut: addDays(booking.checkOut, 1),
+    });
+    await stays.pay(market, scene.guest, { ...booking, orderId: orderId! });
+    return { booking, params: { id } };
+  }
+
+  it("keeps the booking past its deadline, for the owner to accept", async () => {
+    const { booking, params } = await paidWithMove();
+    await market.advance(20 * 60);
+    await acceptChange(scene.owner, params);
+    expect(await now(booking)).toMatchObject({ status: "confirmed", due: 0, refunds: [] });
+  });
+
+  it("can be paid again for an hour if the owner never answers", async () => {
+    const { booking } = await paidWithMove();
+    await market.advance(24 * 60 + 59);
+    expect(await now(booking)).toMatchObject({ change: null, balance: { part: null } });
+    await market.advance(1);
+    expect((await now(booking)).status).toBe("cancelled_by_guest");
+  });
+
+  it("buys no time for a guest who withdraws it", async () => {
+    const { booking, params } = await paidWithMove();
+    await scene.guest.call(changeRoutes.guest.withdraw, { params });
+    expect((await now(booking)).balanceDueAt).toBe(booking.balanceDueAt);
+  });
+});

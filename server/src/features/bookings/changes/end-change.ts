@@ -1,6 +1,8 @@
 import type { ChangeEnding } from "@amrai/core/changes";
 import type { Tx } from "../../../platform/database";
 import { releaseHolds } from "../../calendar/occupancy";
+import { balanceDates } from "../balance-dates";
+import { updateBooking } from "../booking-rows";
 import type { LockedBooking } from "../booking-rows";
 import { sendBack } from "../take-payment";
 import { announceEnding } from "./change-notices";
@@ -25,7 +27,16 @@ export async function endChange(
   await releaseHolds(tx, booking.id);
   await announceEnding(tx, booking, change, status, now);
   if (paymentId) await sendBack(tx, booking, { paymentId, friendId: null }, "change_failed", now);
+  if (status === "withdrawn") await restoreBalanceDeadline(tx, booking, now);
   return { id, status, orderId: null };
+}
+
+/** A paid change can put a balance off, and a guest who withdraws it does not keep that time. */
+async function restoreBalanceDeadline(tx: Tx, booking: LockedBooking, now: Date) {
+  const usual = balanceDates(booking, now);
+  if (usual.balanceDueAt && booking.balanceDueAt && usual.balanceDueAt < booking.balanceDueAt) {
+    await updateBooking(tx, booking.id, usual);
+  }
 }
 
 /** Gives the change that is still open, if any. */

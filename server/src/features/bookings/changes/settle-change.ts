@@ -1,3 +1,4 @@
+import { deadlineOf, reckon } from "@amrai/core/bill";
 import { answerDeadline, earlierStart, suitsStayUnderWay } from "@amrai/core/changes";
 import type { RefundCause } from "@amrai/core/refunds";
 import type { Tx } from "../../../platform/database";
@@ -5,6 +6,8 @@ import type { GatewayPayment } from "../../../ports/payments";
 import { lockProperty } from "../../listings/lock-property";
 import { cameInTime } from "../../payments/charges";
 import type { Charge } from "../../payments/charges";
+import { balanceDueBy, graceEnd } from "../balance-dates";
+import { updateBooking } from "../booking-rows";
 import type { LockedBooking } from "../booking-rows";
 import { announceProposal } from "./change-notices";
 import { newTimeOf, openChangeOf, updateChange } from "./change-rows";
@@ -40,12 +43,24 @@ export async function settleChange(
     const expiresAt = answerDeadline(change.before, change.after, now);
     await updateChange(tx, change.id, { status: "awaiting_owner", paymentId, expiresAt });
     await holdNewTime(tx, booking, { time: newTimeOf(change), expiresAt }, now);
+    await putOffBalance(tx, booking, charge, graceEnd(expiresAt), now);
     await announceProposal(tx, booking, { ...change, expiresAt }, now);
   } else {
     const agreement = { agreedAt: charge.createdAt, paid: { ...charge, paymentId } };
     await makeChange(tx, booking, change, agreement, now);
   }
   return undefined;
+}
+
+/**
+ * A guest who has sent enough to cover their balance must not lose the booking while that money
+ * waits for the owner. Only a change proposed before the policy's deadline counts, so that proposing
+ * again and again gains nothing.
+ */
+async function putOffBalance(tx: Tx, booking: LockedBooking, paid: Charge, until: Date, now: Date) {
+  if (!booking.balanceDueAt || until <= booking.balanceDueAt) return;
+  if (paid.amount < reckon(booking, now).due || paid.createdAt >= deadlineOf(booking)) return;
+  await updateBooking(tx, booking.id, balanceDueBy(until, now));
 }
 
 const goesToOwner = (change: Change) => change.proposedBy === "guest" && change.needsAnswer;
