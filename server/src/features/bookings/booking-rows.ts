@@ -6,8 +6,7 @@ import type { Db, Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Viewer } from "../../platform/http/endpoint";
-import { statement } from "../../platform/statement";
-import { lockProperty } from "../listings/lock-property";
+import { statement, updateRow } from "../../platform/statement";
 import { settledCharges } from "../payments/charges";
 import type { Booking } from "./tables";
 
@@ -52,13 +51,17 @@ export function withBooking<Result>(
 
 /** A booking's lock is its property's, since every change to either takes that first. */
 async function lockBooking(tx: Tx, key: BookingKey): Promise<LockedBooking> {
-  await lockProperty(tx, (await findBooking(tx, key)).propertyId);
+  await lockPropertyOf(tx, key);
   return findBooking(tx, key);
 }
 
-export async function updateBooking(db: Db, id: string, changes: Updateable<Tables["bookings"]>) {
-  await db.updateTable("bookings").set(changes).where("id", "=", id).execute();
-}
+const lockPropertyOf = statement<{ id: string }>()((db, arg) => {
+  const itsProperty = db.selectFrom("bookings").select("propertyId").where("id", "=", arg("id"));
+  return db.selectFrom("properties").select("id").where("id", "=", itsProperty).forNoKeyUpdate();
+});
+
+export const updateBooking = (db: Db, id: string, changes: Updateable<Tables["bookings"]>) =>
+  updateRow(db, "bookings", id, changes);
 
 /** Of a row of `bookings`, as a lateral join: the money that its bill has received and returned. */
 const moneyOnBill = (db: Db) =>

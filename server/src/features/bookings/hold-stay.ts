@@ -5,6 +5,7 @@ import { holdMinutes } from "@amrai/core/lifecycle";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { countAgainstLimit } from "../../platform/rate-limits";
+import { insertRow } from "../../platform/statement";
 import { lockAccount } from "../accounts/lock-account";
 import { occupy } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
@@ -47,11 +48,9 @@ async function writeHold(tx: Tx, hold: Hold) {
   const booking = bookingRow(hold);
   const { propertyId, startsAt, endsAt, expiresAt } = booking;
 
-  await tx.insertInto("bookings").values(booking).execute();
-  await tx
-    .insertInto("billRevisions")
-    .values({ bookingId, revision: 1, lines: JSON.stringify(bill.lines), createdAt: now })
-    .execute();
+  await insertRow(tx, "bookings", booking);
+  const lines = JSON.stringify(bill.lines);
+  await insertRow(tx, "billRevisions", { bookingId, revision: 1, lines, createdAt: now });
   await addCharge(tx, {
     bookingId,
     purpose: "booking",
