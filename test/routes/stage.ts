@@ -1,6 +1,7 @@
 import { endSession } from "@amrai/core/contract/accounts";
 import { removeMember } from "@amrai/core/contract/teams";
 import { withdrawRole } from "@amrai/server/features/accounts/roles";
+import { numberDocuments } from "@amrai/server/features/tax/issue-documents";
 import { FeedFailure } from "@amrai/server/ports/feeds";
 import { sampleCompany } from "../../dev/demo/company";
 import { openingDay, privateDetails, profiles } from "../furnished/details";
@@ -26,6 +27,7 @@ export async function setStage() {
   const records = await furnish(market, site);
   const strangers = await bringStrangers(market);
   const team = await bringTeam(market, records, strangers);
+  await numberDocuments(market.deps);
   const snapshot = await takeSnapshot(market.env.DATABASE_URL);
   const { tokens, tripLink, shortlistLink, exportLink, feedAddress } = records;
   const links = [tripLink, shortlistLink, exportLink, feedAddress, records.invitationLink];

@@ -27,6 +27,8 @@ export interface ScreenParams {
   Trips: { tab?: TripTab };
   Trip: { id: string };
   ChangeTrip: { id: string };
+  Invoices: { id: string };
+  Receipt: { token: string };
   TripProblem: { id: string; topic?: string };
   Reviews: { id: string };
   WriteReview: { id: string };
@@ -63,6 +65,7 @@ export interface ScreenParams {
   Kyc: object;
   ResubmitKyc: object;
   ChangeBank: object;
+  Tax: object;
   NewListing: object;
   Listing: { id: string };
   ListingStep: { id: string; step: string };

@@ -63,6 +63,8 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
   Trip: { path: "trips/:id", title: "Your trip", access: "account" },
   ChangeTrip: { path: "trips/:id/change", title: "Change booking", access: "account" },
   TripProblem: { path: "trips/:id/problem", title: "Report a problem", access: "account" },
+  Invoices: { path: "trips/:id/invoices", title: "Receipts and invoices", access: "account" },
+  Receipt: { path: "receipts/:token", title: "Your receipt", access: "anyone" },
   Reviews: { path: "stays/:id/reviews", title: "Reviews", access: "anyone" },
   WriteReview: { path: "trips/:id/review", title: "Write a review", access: "account" },
   Policy: { path: "policy", title: "Cancellation and refund policy", access: "anyone" },
@@ -111,6 +113,7 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
   Kyc: { path: "host/verification", title: "KYC", access: "account", needsEmail: true },
   ResubmitKyc: { path: "host/verification/correction", title: "KYC", access: "account" },
   ChangeBank: { path: "host/verification/bank", title: "Change bank details", access: "account" },
+  Tax: { path: "host/tax", title: "GST and tax", access: "account" },
   NewListing: {
     path: "host/listings/new",
     title: "List your farmhouse",

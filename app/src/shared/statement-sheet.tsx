@@ -2,18 +2,16 @@ import type { getStatement } from "@amrai/core/contract/earnings";
 import type { getLedger } from "@amrai/core/contract/staff";
 import { addDays, monthStart } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { financialYearOf, firstDayOf, formatFinancialYear } from "@amrai/core/tax/financial-year";
 import { formatMonth } from "@amrai/core/wording";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { useDownload } from "../api/download";
 import { useToday } from "../api/server-clock";
-import { Button, IconButton } from "../ui/button";
-import { Card } from "../ui/card";
+import { Button } from "../ui/button";
 import { choicesOf } from "../ui/choice";
+import { PeriodStepper } from "../ui/period-stepper";
 import { Segments } from "../ui/segments";
 import { Sheet } from "../ui/sheet";
-import { Row } from "../ui/stack";
 import { Text } from "../ui/text";
 
 interface StatementSheetProps {
@@ -48,25 +46,11 @@ export function StatementSheet({ name, route, open, onClose }: StatementSheetPro
         value={span}
         onChange={(chosen) => choose({ span: chosen, ago: 0 })}
       />
-      <Card padding={2}>
-        <Row>
-          <IconButton
-            icon={ChevronLeft}
-            label="Earlier"
-            disabled={span === "all"}
-            onPress={() => choose({ span, ago: ago + 1 })}
-          />
-          <Text flex variant="strong" align="center" aria-live="polite">
-            {label}
-          </Text>
-          <IconButton
-            icon={ChevronRight}
-            label="Later"
-            disabled={ago === 0}
-            onPress={() => choose({ span, ago: ago - 1 })}
-          />
-        </Row>
-      </Card>
+      <PeriodStepper
+        {...{ label, ago }}
+        mostAgo={span === "all" ? 0 : undefined}
+        onChange={(chosen) => choose({ span, ago: chosen })}
+      />
     </Sheet>
   );
 }
@@ -86,6 +70,6 @@ function periodOf(
     const month = monthStart(today, -ago);
     return { label: formatMonth(month), ...months(month, 1) };
   }
-  const year = Number(monthStart(today, -3).slice(0, 4)) - ago;
-  return { label: `Apr ${year} – Mar ${year + 1}`, ...months(`${year}-04-01`, 12) };
+  const year = financialYearOf(today) - ago;
+  return { label: formatFinancialYear(year), ...months(firstDayOf(year), 12) };
 }

@@ -13,6 +13,7 @@ const { records, settle, upgradeServer } = useRealServer();
 const recordsAfter: Record<string, string[]> = {
   stays: ["property"],
   trips: ["confirmed", "shared", "requested", "held", "reviewed", "unreviewed"],
+  receipts: ["receiptLink"],
   shortlists: ["shortlistLink"],
   "trip-pages": ["tripLink", "sharedLink"],
   messages: ["thread", "problemThread"],

@@ -22,6 +22,7 @@ import { PlanScreen } from "../guest/groups/shortlists/plan-screen";
 import { ShortlistsScreen } from "../guest/groups/shortlists/shortlists-screen";
 import { VotingScreen } from "../guest/groups/shortlists/voting-screen";
 import { GroupScreen } from "../guest/groups/trip/group-screen";
+import { ReceiptScreen } from "../guest/groups/trip/receipt-screen";
 import { TripPageScreen } from "../guest/groups/trip/trip-page-screen";
 import { OfferScreen } from "../guest/offers/offer-screen";
 import { AskOwnerScreen } from "../guest/property/ask-owner";
@@ -29,6 +30,7 @@ import { PropertyScreen } from "../guest/property/property-screen";
 import { ReviewsScreen } from "../guest/reviews/reviews-screen";
 import { WriteReviewScreen } from "../guest/reviews/write-review-screen";
 import { ChangeTripScreen } from "../guest/trips/change-trip-screen";
+import { InvoicesScreen } from "../guest/trips/invoices-screen";
 import { TripScreen } from "../guest/trips/trip-screen";
 import { TripsScreen } from "../guest/trips/trips-screen";
 import { WishlistScreen } from "../guest/wishlist/wishlist-screen";
@@ -59,6 +61,7 @@ import { OffersScreen } from "../hosting/offers/offers-screen";
 import { EditOwnBookingScreen } from "../hosting/own-bookings/edit-own-booking-screen";
 import { NewOwnBookingScreen } from "../hosting/own-bookings/new-own-booking-screen";
 import { OwnBookingScreen } from "../hosting/own-bookings/own-booking-screen";
+import { TaxScreen } from "../hosting/tax/tax-screen";
 import { InvitationScreen } from "../hosting/team/invitation-screen";
 import { MyTeamsScreen } from "../hosting/team/my-teams-screen";
 import { TeamScreen } from "../hosting/team/team-screen";
@@ -114,6 +117,8 @@ export const laterScreens: {
   Shortlist: () => VotingScreen,
   ChangeTrip: () => ChangeTripScreen,
   TripProblem: () => TripProblemScreen,
+  Invoices: () => InvoicesScreen,
+  Receipt: () => ReceiptScreen,
   TripGroup: () => GroupScreen,
   TripPage: () => TripPageScreen,
   Dashboard: () => DashboardScreen,
@@ -137,6 +142,7 @@ export const laterScreens: {
   Kyc: () => KycScreen,
   ResubmitKyc: () => ResubmitKycScreen,
   ChangeBank: () => ChangeBankScreen,
+  Tax: () => TaxScreen,
   NewListing: () => NewListingScreen,
   Listing: () => ListingScreen,
   ListingStep: () => ListingStepScreen,

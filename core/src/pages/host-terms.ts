@@ -6,13 +6,14 @@ import { payoutDelayHours } from "../payouts";
 import { ownerSharePercent, serviceFeePercent } from "../pricing";
 import { problemTimes } from "../problems";
 import { complaintPromise } from "./contact";
+import { ownersTax } from "./owners-tax";
 import { bullets, contact, link } from "./page";
 import type { PublicPage } from "./page";
 import { howRankingWorks } from "./ranking";
 
 export const hostTermsPage: PublicPage = {
   title: agreements.hostTerms.name,
-  summary: `You set the prices and the rules, and host the guests. We take their payment, and send you ${ownerSharePercent}% of your price after each stay.`,
+  summary: `You set the prices and the rules, and host the guests. We take their payment, and send you ${ownerSharePercent}% of your price, less tax, after each stay.`,
   agreement: "hostTerms",
   sections: [
     {
@@ -29,6 +30,7 @@ export const hostTermsPage: PublicPage = {
           "You must own the place, or have the right to let it.",
           "You get the licences and permissions that it needs, keep any register of guests that the law asks for, and declare your own income and taxes.",
           "You complete KYC with your own PAN, ID and bank account. A new bank account is checked again, and payouts wait until it has been.",
+          "You give us your GSTIN, or declare each year that you need not register, and tell us if that changes.",
           "A co-host or caretaker whom you invite acts for you. What they accept, cancel or change binds you as if you had done it.",
         ),
         link("Privacy policy", "/privacy"),
@@ -67,13 +69,14 @@ export const hostTermsPage: PublicPage = {
       blocks: [
         bullets(
           `You earn ${ownerSharePercent}% of whatever part of the stay the guest doesn't get back, also when they cancel late. The rest is our commission. The guest pays our ${serviceFeePercent}% service fee on top of your price.`,
-          `We send it to your bank ${payoutDelayHours} hours after the check-out day ends, or after the check-in day for a cancelled stay.`,
+          `We send it, less tax, to your bank ${payoutDelayHours} hours after the check-out day ends, or after the check-in day for a cancelled stay.`,
           `When a guest reports a problem, a payout that has not left waits for our decision, for up to ${problemTimes.holdDays} days unless we tell you that we need longer.`,
           "Our staff can hold a payout while they look into a complaint, and can refund a guest, which lowers your share. If you were already paid, we take the difference from your next payouts.",
         ),
         link("Pricing and fees", "/pricing"),
       ],
     },
+    ownersTax,
     howRankingWorks,
     {
       heading: "Suspension and leaving",

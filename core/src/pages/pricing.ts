@@ -3,6 +3,7 @@ import { formatRupees, rupees } from "../money";
 import { payoutDelayHours } from "../payouts";
 import { ownerSharePercent, priceStay, serviceFeePercent } from "../pricing";
 import { overnightDates } from "../stay";
+import { ownersTax } from "./owners-tax";
 import { bullets, link } from "./page";
 import type { Block, PublicPage } from "./page";
 
@@ -22,6 +23,7 @@ export const pricingPage: PublicPage = {
         ),
         "An owner's long-stay discount takes a percentage off the nights.",
         `Our service fee is ${serviceFeePercent}% of the stay, rounded to the rupee. Once you choose dates you see the whole total, and we add nothing to it. You pay in rupees through Razorpay, by UPI, card or net banking.`,
+        "Every price includes GST. Your receipts and invoices are on your trip, and you can give a company's GSTIN at checkout.",
         "Some owners take a deposit at the property. The listing says how much, and it doesn't pass through Amrai.",
         link("Cancellations and refunds", "/policy"),
       ],
@@ -29,10 +31,11 @@ export const pricingPage: PublicPage = {
     {
       heading: "What an owner earns",
       blocks: [
-        `${ownerSharePercent}% of whatever part of the stay the guest doesn't get back. The other ${100 - ownerSharePercent}% is our commission, and there is no other charge. We send it to the owner's bank ${payoutDelayHours} hours after the check-out day ends.`,
+        `${ownerSharePercent}% of whatever part of the stay the guest doesn't get back. The other ${100 - ownerSharePercent}% is our commission, and there is no other charge. We send it, less tax, to the owner's bank ${payoutDelayHours} hours after the check-out day ends.`,
         link("Host terms", "/host-terms"),
       ],
     },
+    ownersTax,
     { heading: "An example", blocks: [example()] },
   ],
 };
@@ -55,7 +58,7 @@ function example(): Block {
     "Three nights and cleaning": bill.stay,
     "Service fee": bill.serviceFee,
     "The guest pays": bill.total,
-    "The owner earns": bill.ownerPayout,
+    "The owner earns, before tax": bill.ownerPayout,
   });
   return {
     kind: "figures",

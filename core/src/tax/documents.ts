@@ -61,9 +61,9 @@ export function documentsToIssue(issued: Issued[], wanted: Taxed, now: Date): Dr
     : invoice(figuresOf((part) => wanted[part] - net[part]));
 }
 
-/** 36I/2627: the registration's state, a letter for the kind, and the financial year. */
+/** 36T/2627: the registration's state, a letter for the kind, and the financial year. */
 export function seriesOf(kind: DocumentKind, supply: Supply | null, gstin: string, at: Date) {
-  const letter = { receipt: "R", invoice: supply === "commission" ? "H" : "I", credit_note: "C" };
+  const letter = { receipt: "R", invoice: supply === "commission" ? "H" : "T", credit_note: "C" };
   const year = financialYearAt(at) % 100;
   return `${gstin.slice(0, 2)}${letter[kind]}/${year}${year + 1}`;
 }

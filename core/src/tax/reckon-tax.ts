@@ -21,8 +21,7 @@ export interface TaxTerms {
   home: Supplier;
   /** Invoices an unregistered owner's stay: the registration in the property's state, or else `home`. */
   local: Supplier;
-  /** Each supply's place of supply. */
-  states: Record<Supply, string>;
+  states: Record<"property" | "guest" | "owner", string>;
   ownerRegistered: boolean;
   /** The owner has a GSTIN, though perhaps not in the property's state. */
   ownerHasGstin: boolean;
@@ -42,6 +41,9 @@ export const sacCodes: Record<Supply, string> = {
 export const supplierOf = (terms: TaxTerms, supply: Supply | null): Supplier =>
   supply === "stay" ? terms.local : terms.home;
 
+export const placeOf = ({ states }: TaxTerms, supply: Supply): string =>
+  ({ stay: states.property, service_fee: states.guest, commission: states.owner })[supply];
+
 export type DatedBill = Bill & Record<"checkIn" | "checkOut", IsoDate>;
 
 export const isTaxed = <Booking extends { tax?: TaxTerms | null }>(
@@ -50,10 +52,10 @@ export const isTaxed = <Booking extends { tax?: TaxTerms | null }>(
 
 /** The tax inside what `reckon` gives. It changes none of those figures. */
 export function reckonTax(bill: DatedBill, terms: TaxTerms, now: Date) {
-  const { rates, states, ownerRegistered } = terms;
+  const { rates, ownerRegistered } = terms;
   const { stay, inHand, due, earnedStay, ownerPayout, platformShare } = reckon(bill, now);
   const isLocal = (supply: Supply) =>
-    stateOfGstin(supplierOf(terms, supply).gstin) === states[supply];
+    stateOfGstin(supplierOf(terms, supply).gstin) === placeOf(terms, supply);
   // The rate follows the bill's lines, so a change can move it and a refund can't.
   const percent = stayPercent(rates, stay, daysOf(bill));
   const onStay = (total: Paise) => splitGst(total, percent, ownerRegistered || isLocal("stay"));

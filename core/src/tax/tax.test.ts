@@ -15,7 +15,7 @@ import { ownerGets, rateStepAt } from "./you-get";
 const now = new Date("2027-01-09T06:00:00Z");
 const rates = ratesOn("2027-01-09");
 const amrai = { name: "Amrai", address: "", signatory: "", gstin: "36AAACE0000A1ZX" };
-const allIn = (state: string) => ({ stay: "Telangana", service_fee: state, commission: state });
+const allIn = (state: string) => ({ property: "Telangana", guest: state, owner: state });
 
 function billOf(stay: number, nights: number, returned = 0) {
   const lines = [
@@ -134,8 +134,8 @@ describe("documents", () => {
   it("starts a new series at midnight on 31 March in India", () => {
     const series = (at) => seriesOf("invoice", "stay", amrai.gstin, new Date(at));
     expect(["2027-03-31T18:29:59Z", "2027-03-31T18:30:00Z"].map(series)).toEqual([
-      "36I/2627",
-      "36I/2728",
+      "36T/2627",
+      "36T/2728",
     ]);
   });
 

@@ -1,5 +1,5 @@
 import { ownersPart } from "../bill";
-import { rupees } from "../money";
+import { formatRupees, rupees } from "../money";
 import type { Paise } from "../money";
 import { ownerSharePercent, serviceFeeOn, serviceFeePercent } from "../pricing";
 import { splitGst } from "./gst";
@@ -43,3 +43,22 @@ function withheldFrom(stay: Paise, tax: OwnerTax, days: number) {
   const tds = bearsTds ? tdsOn(earned.taxable + fee.taxable, "other", rates) : 0;
   return { ...withheldOn(earned, tax), tds };
 }
+
+export const howOwnersAreTaxed = (rates: TaxRates) => [
+  {
+    title: "Your prices include GST",
+    detail: `It is ${rates.lowStayPercent}% up to ${formatRupees(lowRateCeiling(rates))} a day, cleaning and extras included, and ${rates.highStayPercent}% above that.`,
+  },
+  {
+    title: "Without a GSTIN, we pay it for you",
+    detail: "We invoice the guest, and take that GST out of your payout.",
+  },
+  {
+    title: "With a GSTIN, you pay it",
+    detail: `If it is for the property's state, you invoice the guest. We withhold ${rates.tcsBasisPoints / 100}% as TCS, which you claim on the GST portal.`,
+  },
+  {
+    title: "We withhold some income tax",
+    detail: `TDS is ${rates.tdsBasisPoints / 100}%, credited to your PAN. An individual or an HUF bears none until the year passes ${formatRupees(rates.tdsFreeUpTo)}, and then bears it on the whole year.`,
+  },
+];

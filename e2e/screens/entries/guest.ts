@@ -85,6 +85,7 @@ function booking(market: BrowserMarketplace, world: World): Entries {
       taken: { path: stayPath(palace, taken, "/checkout"), as: newcomer },
       ownHold: { path: stayPath({ id: trips.held.propertyId }, held, "/checkout"), as: guest },
       change: { ...checkout, act: pressing(/Change$/) },
+      billing: { ...checkout, act: pressing(/add a company|must show your address/) },
       advance: { ...checkout, path: `${checkout.path}&payNow=advance` },
     },
     Policy: { full: { path: "/policy" } },
@@ -127,6 +128,11 @@ function travelling({ guest, newcomer, trips }: World): Entries {
       cancelling: { ...trip, act: pressing(/^Cancel booking/) },
       withdrawing: { ...at(`/${trips.requested.id}`), act: pressing(/^Withdraw/) },
     },
+    Invoices: {
+      ...loaded(at(`/${confirmed.id}/invoices`)),
+      empty: at(`/${trips.held.id}/invoices`),
+    },
+    Receipt: { full: { path: `/receipts/${confirmed.id}` } },
     ChangeTrip: {
       ...loaded(change),
       dearer: { ...change, act: pressing("Increase nights") },

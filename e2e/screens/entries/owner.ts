@@ -36,6 +36,7 @@ function verification({ owner, newcomer, hosts }: World): Entries {
   const path = "/host/verification";
   const form = { path, as: newcomer };
   const bank = { path: `${path}/bank`, as: owner };
+  const tax = { ...bank, path: "/host/tax" };
   return {
     Kyc: {
       ...loaded({ path, as: owner }),
@@ -50,6 +51,11 @@ function verification({ owner, newcomer, hosts }: World): Entries {
       newBank: { path, as: hosts.paused },
     },
     ResubmitKyc: loaded({ path: `${path}/correction`, as: hosts.refused }),
+    Tax: {
+      ...loaded(tax),
+      gstin: after(tax, "Add my GSTIN", "Send for review"),
+      declaration: after(tax, "I don't need to register"),
+    },
     ChangeBank: { full: bank, wrong: after(bank, "Email me a code", "Submit for verification") },
   };
 }

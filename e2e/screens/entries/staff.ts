@@ -39,6 +39,8 @@ export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }:
       recordAsPaid: { ...at(""), act: scrollingTo("Record as paid") },
       suspend: at("", "Suspend listing"),
       disputes: at("?tab=disputes"),
+      business: at("?part=business"),
+      tax: { ...at("?part=business"), act: pressing(/^Tax and returns/) },
       debts: at("?tab=debts"),
       repayment: at("?tab=debts", "Record repayment"),
       dispute: at(`?tab=disputes&open=${troubled.disputed.id}`),

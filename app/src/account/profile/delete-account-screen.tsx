@@ -40,7 +40,7 @@ const consequences = [
   {
     icon: BookLock,
     title: "Past bookings stay in our accounts",
-    subtitle: "They no longer say who you are.",
+    subtitle: "Only tax records still name you. The law makes us keep those for about seven years.",
   },
   {
     icon: CalendarCheck,

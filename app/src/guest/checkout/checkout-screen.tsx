@@ -28,6 +28,7 @@ import { StayRows } from "../property/stay/stay-rows";
 import { StaySheet } from "../property/stay/stay-sheet";
 import { useChoiceKeptForBack } from "../property/use-checkout-visit";
 import { WithProperty } from "../property/with-property";
+import { BillingSheet, BillingSummary } from "./billing";
 import { OccasionChoice } from "./occasion-choice";
 import { PayButton } from "./pay-button";
 import { PaymentPlan } from "./payment-plan";
@@ -57,7 +58,7 @@ function Checkout({ property, params }: { property: Property; params: StayParams
   const addOns = property.addOns.filter((addOn) => suits(addOn, slotOf(property, choice)));
   const addOnIds = addOns.map(({ id }) => id).filter((id) => params.addOns?.includes(id));
   const checkout = useCheckout(property, dates && { ...dates, addOnIds, offer }, params);
-  const { form, quote, advance, hold } = checkout;
+  const { form, quote, billing, advance, hold } = checkout;
   const refundSteps = (advance ?? quote.data)?.refundSteps;
 
   // Other dates are no longer the owner's offer.
@@ -106,6 +107,7 @@ function Checkout({ property, params }: { property: Property; params: StayParams
           <BelowFold>
             <Divided gap={5}>
               <Contact form={form} hostName={property.hostName} />
+              {billing && <BillingSummary billing={billing} />}
               {partyRules?.occasions[0] && (
                 <OccasionChoice form={form} welcome={partyRules.occasions} />
               )}
@@ -121,6 +123,7 @@ function Checkout({ property, params }: { property: Property; params: StayParams
           </AsideCard>
         )}
       </Row>
+      {billing?.isEditing && <BillingSheet billing={billing} />}
     </Screen>
   );
 }

@@ -24,6 +24,7 @@ import { useQuote } from "../property/queries";
 import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
 import { payForHold } from "./pay-charge";
 import { useIsGatewayDown } from "./queries";
+import { useBilling } from "./use-billing";
 import { useOpenTrip } from "./use-open-trip";
 
 const details = object(checkoutFields);
@@ -43,6 +44,7 @@ export function useCheckout(
   const quote = useQuote(property.id, request, !hold);
   const ownTrip = useOwnTrip(property.id, request, quote);
   const dueAgreements = useDueAgreements(forEveryone);
+  const billing = useBilling(property, quote.data?.invoice);
   const advance = (payNow === "advance" && quote.data?.advance) || undefined;
   const stay = request && { ...request, propertyId: property.id, payNow: advance && payNow };
 
@@ -55,19 +57,30 @@ export function useCheckout(
     resumesSilently: true,
     async onSubmit(values) {
       if (!stay || !quote.data) return;
+      if (billing?.lacksAddress) {
+        billing.setEditing(true);
+        return;
+      }
       setLastPhone(values.contactPhone);
       const { total, policy, instantBook } = quote.data;
       const { rules, partyRules } = property;
       const expectedTerms = { policy, instantBook, rules, partyRules };
       try {
         await accept(dueAgreements);
-        const held = await holdStay({ ...stay, ...values, expectedTotal: total, expectedTerms });
+        const held = await holdStay({
+          ...stay,
+          ...values,
+          billing: billing?.details,
+          expectedTotal: total,
+          expectedTerms,
+        });
         if (held.total !== total) return openTrip(held);
         setHold(held);
         const booking = await payForHold(paymentSheet, held);
         if (booking.status !== "pending_payment") forgetAttempt(stay);
         const isUnpaid = booking.payments.length === 0 && !booking.awaitedUntil;
         if (booking.status === "expired" && isUnpaid) throw notPaid();
+        billing?.choose(undefined);
         openTrip(booking);
       } catch (error) {
         setHold(undefined);
@@ -97,7 +110,7 @@ export function useCheckout(
     if (isTaken || isGatewayDown) clearErrors("root");
   }, [isTaken, isGatewayDown, clearErrors]);
 
-  return { form, quote, advance, hold, ownTrip, dueAgreements, isResuming, isGatewayDown };
+  return { form, quote, billing, advance, hold, ownTrip, dueAgreements, isResuming, isGatewayDown };
 }
 
 function notPaid() {

@@ -10,6 +10,7 @@ import { Heart } from "../../shared/wishlist/heart";
 import { IconButton } from "../../ui/button";
 import { Section } from "../../ui/section";
 import { shareLink } from "../../ui/share";
+import { Stack } from "../../ui/stack";
 import { useIsWide } from "../../ui/theme";
 import { AskOwnerButton } from "./ask-owner";
 import { BookingBar, BookingPanel } from "./booking-bar";
@@ -17,6 +18,7 @@ import { LatestReviews } from "./latest-reviews";
 import { OwnTripNotice, useOwnTrip } from "./own-trip";
 import { PhoneLayout, WideLayout } from "./page-layouts";
 import { useQuote, useViewCounted } from "./queries";
+import { Seller } from "./seller";
 import { QuoteBill, QuoteProblem } from "./stay/bill";
 import { StayPicker } from "./stay/stay-picker";
 import { StaySheet } from "./stay/stay-sheet";
@@ -69,7 +71,12 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
         refundSteps={quote.data?.refundSteps}
         onChooseSlot={onChooseSlot}
         contact={<AskOwnerButton {...{ property, choice }} />}
-        footer={<ReportButton propertyId={property.id} />}
+        footer={
+          <Stack gap={2}>
+            <Seller id={property.id} />
+            <ReportButton propertyId={property.id} />
+          </Stack>
+        }
       >
         <Section title="Dates and guests">
           <StayPicker {...picker} />

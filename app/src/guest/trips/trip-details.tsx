@@ -1,6 +1,8 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { occasionNames } from "@amrai/core/occasions";
 import { formatPhone } from "@amrai/core/phone";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
+import { useNav } from "../../navigation/use-nav";
 import { AddToCalendar } from "../../shared/booking/add-to-calendar";
 import { Arrival, CallRow, withTown } from "../../shared/booking/arrival";
 import { Timeline } from "../../shared/booking/timeline";
@@ -8,7 +10,7 @@ import { HelpAtFoot } from "../../shared/problems/booking-help";
 import { HouseRules } from "../../shared/property/house-rules";
 import { CancellationPolicy } from "../../shared/stay/cancellation-policy";
 import { Divided } from "../../ui/divider";
-import { DetailRow } from "../../ui/list-row";
+import { DetailRow, ListRow } from "../../ui/list-row";
 import { Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
@@ -19,6 +21,7 @@ import { TripDeposit } from "./trip-deposit";
 
 export function TripDetails({ booking }: { booking: Booking }) {
   const { status, actions, rules, partyRules } = booking;
+  const nav = useNav();
   const arrival = booking.arrival && withTown(booking.arrival, booking.town);
   const canCancel = actions.includes("cancel") || actions.includes("withdraw");
   const mayBeSold = status === "pending_payment" || Boolean(booking.awaitedUntil);
@@ -41,6 +44,13 @@ export function TripDetails({ booking }: { booking: Booking }) {
         {booking.payments.map((payment) => (
           <PaymentCard key={payment.id} payment={payment} />
         ))}
+        {booking.invoiced && (
+          <ListRow
+            icon={ReceiptText}
+            title="Receipts and invoices"
+            onPress={() => nav.go("Invoices", { id: booking.id })}
+          />
+        )}
         <TripDeposit booking={booking} />
       </Section>
       <Section title="Timeline">

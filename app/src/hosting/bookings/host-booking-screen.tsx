@@ -27,10 +27,10 @@ import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { openOutside } from "../../ui/share";
 import { AnswerButtons } from "./answer-buttons";
+import { BookingEarnings } from "./booking-earnings";
 import { ClashNotice } from "./clash-notice";
 import { GuestSummary } from "./guest-summary";
 import { OwnerCancellation } from "./owner-cancellation";
-import { PayoutCard } from "./payout-card";
 import { useHostBooking } from "./queries";
 import { ReviewOfBooking } from "./review-of-booking";
 
@@ -99,13 +99,7 @@ function Booking({ booking }: { booking: HostBooking }) {
       </Section>
       {deposit > 0 && isStayed && <TeamDeposit bookingId={id} deposit={deposit} />}
       {booking.ownerPayout !== undefined && (
-        <Section title="Your earnings">
-          <AmountLines
-            lines={booking.earningLines}
-            total={{ label: "You earn", amount: booking.ownerPayout }}
-          />
-          <PayoutCard booking={booking} />
-        </Section>
+        <BookingEarnings booking={booking} ownerPayout={booking.ownerPayout} />
       )}
       {booking.status === "completed" && <ReviewOfBooking bookingId={id} />}
       <Section

@@ -1,12 +1,14 @@
 import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { formatRupees } from "@amrai/core/money";
 import type { Nights } from "@amrai/core/nights";
+import { useWatch } from "react-hook-form";
 import { Button } from "../../ui/button";
 import { nightsLabel } from "../../ui/dates";
 import { RupeeField } from "../../ui/forms/rupee-field";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
+import { WhatPricesGive } from "../tax/you-get";
 import { usePriceForm } from "./use-price-form";
 
 interface PriceSheetProps {
@@ -23,6 +25,7 @@ export function PriceSheet({ id, calendar, nights, onClose, onDone }: PriceSheet
   const chosen = calendar.nights.filter(({ date }) => nights.from <= date && date <= nights.to);
   const prices = chosen.map(({ price }) => price);
   const span = [...new Set([Math.min(...prices), Math.max(...prices)])].map(formatRupees);
+  const typed = useWatch({ control: form.control, name: "price" });
   const footer = (
     <>
       <SubmitButton
@@ -45,6 +48,7 @@ export function PriceSheet({ id, calendar, nights, onClose, onDone }: PriceSheet
         hint={chosen.length > 0 ? `Now ${span.join(" to ")}` : undefined}
         onSubmitEditing={form.submit}
       />
+      <WhatPricesGive id={id} prices={{ "For one night, with cleaning": typed }} />
       {calendar.slots.length > 0 && (
         <Text variant="small" color="muted">
           On a dearer night, your slots rise in proportion.

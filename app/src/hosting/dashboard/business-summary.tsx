@@ -3,6 +3,7 @@ import type { Dashboard } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
 import Download from "lucide-react-native/icons/download";
 import Landmark from "lucide-react-native/icons/landmark";
+import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { StatementSheet } from "../../shared/statement-sheet";
@@ -17,6 +18,8 @@ import { useKyc } from "../kyc/queries";
 import { ArrivingToday } from "./arriving-today";
 import { Earnings } from "./earnings";
 import { waitingCount, WaitingRequests } from "../bookings/waiting-requests";
+import { useTaxStatus } from "../tax/queries";
+import { TaxPrompt } from "../tax/tax-prompt";
 
 const kycNotes = {
   verified: "Verified",
@@ -45,6 +48,7 @@ export function BusinessSummary({
         {dashboard.heldPayouts > 0 && <HeldPayouts {...dashboard} />}
         {dashboard.debt > 0 && <Debt {...dashboard} />}
         <ArrivingToday />
+        {isOwner && <TaxPrompt />}
         {!isWide && earnings}
         {isOwner && <MoneyLinks />}
       </Stack>
@@ -115,6 +119,7 @@ function Debt({ debt }: Dashboard) {
 function MoneyLinks() {
   const nav = useNav();
   const [downloading, setDownloading] = useState(false);
+  const isTaxed = useTaxStatus().data?.isOn;
   const kycStatus = useKyc().data?.kyc?.status;
   return (
     <>
@@ -131,6 +136,14 @@ function MoneyLinks() {
             subtitle={kycStatus && kycNotes[kycStatus]}
             onPress={() => nav.go("Kyc")}
           />
+          {isTaxed && (
+            <ListRow
+              icon={ReceiptText}
+              title="GST and tax"
+              subtitle="What is withheld, and your year"
+              onPress={() => nav.go("Tax")}
+            />
+          )}
         </Divided>
       </Card>
       <StatementSheet

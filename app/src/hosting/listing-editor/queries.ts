@@ -5,23 +5,15 @@ import {
   listOwnListings,
 } from "@amrai/core/contract/listings";
 import type { Listing, ListingEdit } from "@amrai/core/contract/listings";
-import { listMemberships } from "@amrai/core/contract/teams";
 import { useRef } from "react";
 import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
 import { keyOf, useApiMutation, useApiQuery, usePagedQuery } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
-import { useUser } from "../../api/session";
 
 export const useOwnListings = () => usePagedQuery(listOwnListings, { query: { limit: 50 } });
 
 export const useListing = (id: string) => useApiQuery(getListing, { params: { id } });
-
-export function useIsCoHost(id: string) {
-  const enabled = useUser()?.teamRoles?.includes("co_host") ?? false;
-  const teams = useApiQuery(listMemberships, {}, { enabled }).data?.items;
-  return enabled && (teams?.some(({ propertyId }) => propertyId === id) ?? true);
-}
 
 /** Every change answers with the whole listing, so the next screen has no need to wait for it. */
 export function showListing(listing: Listing) {

@@ -9,11 +9,12 @@ import type { ApiError } from "../../api/api-error";
 import { useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
+import { useIsCoHost } from "../../shared/use-is-co-host";
 import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { Switch } from "../../ui/toggles";
 import { useKyc } from "../kyc/queries";
-import { showListing, useIsCoHost } from "./queries";
+import { showListing } from "./queries";
 import { useProgress } from "./use-progress";
 
 export function SubmitListing({ listing }: { listing: Listing }) {

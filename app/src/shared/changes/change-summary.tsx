@@ -54,11 +54,19 @@ export function ChangeMoney({ change, reader, isPaid }: SummaryProps & { isPaid?
     if (ownerPayout === undefined) {
       return <AmountLines lines={totals} total={{ label: "Difference", amount: difference }} />;
     }
-    const now = { label: "You earn now", amount: ownerPayoutBefore, color: "muted" as const };
+    const { before, after } = change.afterGst ?? { before: ownerPayoutBefore, after: ownerPayout };
+    const afterTax =
+      difference > 0 && after < before
+        ? "Less, as the stay moves to the higher rate of GST"
+        : "After GST or TCS";
     return (
       <AmountLines
-        lines={[...totals, now]}
-        total={{ label: "You would earn", amount: ownerPayout }}
+        lines={[...totals, { label: "You earn now", amount: before, color: "muted" }]}
+        total={{
+          label: "You would earn",
+          amount: after,
+          hint: change.afterGst ? afterTax : undefined,
+        }}
       />
     );
   }

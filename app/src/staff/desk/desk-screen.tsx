@@ -9,6 +9,7 @@ import { ReviewQueue } from "../review-queue/review-queue";
 import { useCases } from "../review-queue/use-cases";
 import type { DeskParams } from "../review-queue/use-cases";
 import { Attention } from "./attention";
+import { Business } from "./business";
 import { LookUp } from "./look-up";
 import { useAttention } from "./queries";
 import { StaffLog } from "./staff-log";
@@ -51,6 +52,7 @@ function useParts() {
     { value: "attention", label: "Attention", Part: Attention, count: lengthOf(troubles) },
     { value: "reviews", label: "Queue", Part: ReviewQueue, count: waiting },
     { value: "search", label: "Search", Part: LookUp },
+    { value: "business", label: "Business", Part: Business },
     { value: "log", label: "Log", Part: StaffLog },
   ] as const;
 }

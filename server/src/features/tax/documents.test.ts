@@ -63,8 +63,8 @@ it("invoices the whole bill at an advance, and gives each payer a receipt", asyn
 
   const { items, receipts } = await invoicesOf(scene.guest, booking);
   expect(items).toMatchObject([
-    { number: "36I/2627/000001", supply: "stay", taxable: 27_966_10, cgst: 2516_95, sgst: 2516_95 },
-    { number: "36I/2627/000002", supply: "service_fee", total: 1650_00, igst: 251_69 },
+    { number: "36T/2627/000001", supply: "stay", taxable: 27_966_10, cgst: 2516_95, sgst: 2516_95 },
+    { number: "36T/2627/000002", supply: "service_fee", total: 1650_00, igst: 251_69 },
   ]);
   expect(receipts.map(({ total }) => total)).toEqual([8663_00, 34_650_00 - 8663_00 - 6930_00]);
   expect(await scene.guest.call(api.getBilling)).toEqual({ billing: company });
@@ -85,7 +85,7 @@ it("charges local tax where Amrai is registered, and IGST on a stay anywhere els
       )
     ).items;
   expect(await stayIn("Maharashtra")).toMatchObject([
-    { number: "27I/2627/000001", cgst: 2516_95 },
+    { number: "27T/2627/000001", cgst: 2516_95 },
     { cgst: 125_85 },
   ]);
   expect(await stayIn("Goa")).toMatchObject([{ cgst: 0, igst: 5033_90 }, { cgst: 125_85 }]);

@@ -50,7 +50,7 @@ export async function fixTaxTerms(
   return {
     ...suppliers,
     rates: ratesOn(dateInIndia(now)),
-    states: { stay: facts.state, service_fee: guest.state, commission: owner.state },
+    states: { property: facts.state, guest: guest.state, owner: owner.state },
     ownerRegistered: owner.gstin !== undefined && owner.state === facts.state,
     ownerHasGstin: owner.gstin !== undefined,
     guestHasGstin: guest.gstin !== undefined,

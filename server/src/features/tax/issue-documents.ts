@@ -1,7 +1,7 @@
 import type { Paise } from "@amrai/core/money";
 import { documentsToIssue, seriesOf } from "@amrai/core/tax/documents";
 import { gstIn, splitGst } from "@amrai/core/tax/gst";
-import { reckonTax, supplierOf, supplies } from "@amrai/core/tax/reckon-tax";
+import { placeOf, reckonTax, supplierOf, supplies } from "@amrai/core/tax/reckon-tax";
 import type { Supply } from "@amrai/core/tax/reckon-tax";
 import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
@@ -31,7 +31,7 @@ export async function issueDocuments(
     const earlier = issued.filter((document) => document.supply === supply);
     for (const draft of documentsToIssue(earlier, invoiced[supply], now)) {
       const toBusiness = supply === "commission" ? tax.ownerHasGstin : tax.guestHasGstin;
-      const details = { placeOfSupply: tax.states[supply], toBusiness };
+      const details = { placeOfSupply: placeOf(tax, supply), toBusiness };
       const sourceId = await insertDocument(tx, booking, { ...draft, supply }, details, now);
       const amount = draft.kind === "invoice" ? gstIn(draft) : -gstIn(draft);
       const kind = entryFor({ ...draft, supply }, amount);

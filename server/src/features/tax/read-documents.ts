@@ -37,7 +37,7 @@ export async function figuresForOwner(deps: Deps, booking: TaxedBooking) {
   const { ownersInvoice } = reckonTax(booking, booking.tax, deps.clock.now());
   const { guest } = await partiesOf(deps, booking.id);
   if (!ownersInvoice?.total || !guest) return null;
-  const state = booking.tax.states.stay;
+  const state = booking.tax.states.property;
   return {
     ...ownersInvoice,
     sac: sacCodes.stay,

@@ -38,7 +38,7 @@ export async function withhold(tx: Tx, booking: TaxedBooking, sharing: Sharing):
   const { change, withheld, year } = await planWithholding(tx, booking, panKey, sharing);
   if (Object.values(change).every((amount) => amount === 0)) return withheld;
 
-  const where = { state: tax.states.stay, isRegistered: tax.ownerRegistered };
+  const where = { state: tax.states.property, isRegistered: tax.ownerRegistered };
   await tx
     .insertInto("withholdings")
     .values({ ...change, ...where, sourceId, bookingId, ownerId, panKey, countsAt })
@@ -84,7 +84,7 @@ async function planWithholding(
     gst: gst - before.gst,
   };
 
-  const year = await yearSoFar(db, { ownerId, panKey, state: tax.states.stay }, countsAt);
+  const year = await yearSoFar(db, { ownerId, panKey, state: tax.states.property }, countsAt);
   const tcs = tcsToWithhold(year.tcsDueThisMonth, change.tcsDue);
   // Without a PAN there is nothing to add bookings up under, so each stands alone.
   const credited = panKey ? year : before;

@@ -126,7 +126,7 @@ it("gives back the GST on a refund after the payout, and sets its TDS against th
   expect(payoutsFor(market, next)).toEqual([["processed", 24_666_10 - 15_39 - debt]]);
 });
 
-it("credits a lost dispute that Amrai bears, and pays the owner as if the money had stayed", async () => {
+it("credits a loss that Amrai bears, and pays the owner as if the money had stayed", async () => {
   const booking = await book();
   await market.razorpay.refundInDashboard(booking.paymentId);
   await market.settle();
@@ -256,10 +256,10 @@ describe("the accountant, after all of the above,", () => {
     }
     const april = (name) => desk.staff.call(getTaxReturn, { query: { name, month: "2027-04-15" } });
     expect(await april("gstr-1")).toContain(
-      `4A B2B,${company.gstin},${company.companyName},Tax invoice,36I/2728/`,
+      `4A B2B,${company.gstin},${company.companyName},Tax invoice,36T/2728/`,
     );
     expect(await april("gstr-1-documents")).toMatch(
-      /Tax invoice,36I\/2728\/000001,36I\/2728\/0*(\d+),\1,0/,
+      /Tax invoice,36T\/2728\/000001,36T\/2728\/0*(\d+),\1,0/,
     );
   });
 

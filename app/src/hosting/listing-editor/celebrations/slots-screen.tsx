@@ -17,6 +17,7 @@ import { TimeField } from "../../../ui/forms/time-field";
 import type { Form } from "../../../ui/forms/use-form";
 import { Notice } from "../../../ui/notice";
 import { Row } from "../../../ui/stack";
+import { WhatPricesGive } from "../../tax/you-get";
 import { CountField } from "../count-field";
 import { ItemListScreen } from "../item-list";
 import type { ItemKind } from "../item-list";
@@ -89,7 +90,11 @@ function EveningTip({
   );
 }
 
-function SlotFields({ form }: { form: Form<Slot> }) {
+function SlotFields({ form, listing }: { form: Form<Slot>; listing: Listing }) {
+  const [weekday, weekend] = useWatch({
+    control: form.control,
+    name: ["weekdayPrice", "weekendPrice"],
+  });
   const [startTime, endTime] = useWatch({ control: form.control, name: ["startTime", "endTime"] });
   const isOvernight = endTime <= startTime;
   return (
@@ -121,6 +126,10 @@ function SlotFields({ form }: { form: Form<Slot> }) {
           hint={isOvernight ? "Friday and Saturday" : "Saturday and Sunday"}
         />
       </Row>
+      <WhatPricesGive
+        id={listing.id}
+        prices={{ "On a weekday, with cleaning": weekday, "At a weekend, with cleaning": weekend }}
+      />
       <Divided>
         <CountField
           form={form}

@@ -1,24 +1,32 @@
-import { newBill } from "@amrai/core/bill";
-import { ownerSharePercent, priceStay } from "@amrai/core/pricing";
+import { newBill, reckon } from "@amrai/core/bill";
+import { priceStay } from "@amrai/core/pricing";
 import type { Rates } from "@amrai/core/pricing";
 import { showBill } from "@amrai/core/show-bill";
 import { counted } from "@amrai/core/wording";
 import { useState } from "react";
-import { AmountLine, AmountLines } from "../../../ui/amount-lines";
+import { AmountLines } from "../../../ui/amount-lines";
 import { Card } from "../../../ui/card";
 import { choicesOf } from "../../../ui/choice";
+import { Divider } from "../../../ui/divider";
 import { Segments } from "../../../ui/segments";
+import { RateStepWarning, YouGet } from "../../tax/you-get";
 
 const nights = { weekday: "Weekday", weekend: "Weekend" };
 
 /** One night, priced by the same function as a real booking. */
-export function ExampleNight({ rates }: { rates: Rates }) {
+export function ExampleNight({ id, rates }: { id: string; rates: Rates }) {
   const [night, setNight] = useState<keyof typeof nights>("weekday");
-  const days = [{ date: "", weekend: night === "weekend" }];
-  const stay = { days, slot: null, guests: rates.baseGuests, visitors: 0, addOns: [] };
+  const stayOf = (kind: string) => ({
+    days: [{ date: "", weekend: kind === "weekend" }],
+    slot: null,
+    guests: rates.baseGuests,
+    visitors: 0,
+    addOns: [],
+  });
   // Neither the policy nor the time affects the figures that are shown here.
   const anyTime = new Date(0);
-  const price = showBill(newBill(priceStay(rates, stay), "flexible", anyTime), stay, anyTime);
+  const billFor = (kind: string) => newBill(priceStay(rates, stayOf(kind)), "flexible", anyTime);
+  const price = showBill(billFor(night), stayOf(night), anyTime);
   return (
     <Card>
       <Segments
@@ -35,12 +43,10 @@ export function ExampleNight({ rates }: { rates: Rates }) {
           amount: price.total,
         }}
       />
-      <AmountLine
-        strong
-        color="primary"
-        label="You get"
-        hint={`${ownerSharePercent}% of night and cleaning`}
-        amount={price.ownerPayout}
+      <Divider />
+      <YouGet id={id} stay={reckon(billFor(night), anyTime).stay} hint="In your bank" />
+      <RateStepWarning
+        stays={[night, "weekday", "weekend"].map((each) => reckon(billFor(each), anyTime).stay)}
       />
     </Card>
   );

@@ -3,11 +3,10 @@ import { stepFields } from "@amrai/core/listing-fields";
 import { formatPhone } from "@amrai/core/phone";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
-import { stateCentres, states } from "@amrai/core/states";
+import { stateCentres } from "@amrai/core/states";
 import { useWatch } from "react-hook-form";
 import { useUser } from "../../../api/session";
-import { Field } from "../../../ui/forms/field";
-import { Select } from "../../../ui/forms/select";
+import { StateField } from "../../../shared/state-field";
 import { TextField } from "../../../ui/forms/text-field";
 import { useField } from "../../../ui/forms/use-field";
 import type { Form } from "../../../ui/forms/use-form";
@@ -18,8 +17,6 @@ import { FormStep } from "./form-step";
 import { PinMap } from "./pin-map";
 
 const schema = object(stepFields.location);
-const stateChoices = states.map((state) => ({ value: state, label: state }));
-
 export function LocationStep({ listing }: { listing: Listing }) {
   const { address, town, district, state, pin, lat, lng, directions } = listing;
   const ownPhone = useUser()?.phone ?? "";
@@ -49,9 +46,7 @@ export function LocationStep({ listing }: { listing: Listing }) {
             <TextField flex form={form} name="district" label="District" autoCapitalize="words" />
           </Row>
           <Suggestions form={form} />
-          <Field form={form} name="state">
-            {(control) => <Select label="State" options={stateChoices} {...control} />}
-          </Field>
+          <StateField form={form} name="state" />
           <PinField form={form} />
           <Section
             title="For arriving guests"

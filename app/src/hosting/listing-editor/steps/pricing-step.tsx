@@ -96,7 +96,7 @@ export function PricingStep({ listing }: { listing: Listing }) {
               hint="Once a stay"
             />
           </Row>
-          <Example form={form} />
+          <Example id={listing.id} form={form} />
           <BookingTerms form={form} />
         </>
       )}
@@ -117,7 +117,7 @@ function CapacityFirst({ listing }: { listing: Listing }) {
   );
 }
 
-function Example({ form }: Props) {
+function Example({ id, form }: Props & { id: string }) {
   const typed = validate(schema, useWatch({ control: form.control }));
   if (typed.fields)
     return (
@@ -126,7 +126,7 @@ function Example({ form }: Props) {
         message="Enter your prices to see what a guest pays and what you get."
       />
     );
-  return <ExampleNight rates={{ ...typed.value, visitorFee: 0 }} />;
+  return <ExampleNight id={id} rates={{ ...typed.value, visitorFee: 0 }} />;
 }
 
 function BookingTerms({ form }: Props) {

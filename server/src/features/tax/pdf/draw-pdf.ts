@@ -69,7 +69,7 @@ export async function drawPdf(page: Page): Promise<Buffer> {
   // Each step starts at a height, and gives the height at which it ended.
   let y = drawHeading(pen, page, margin);
   y = drawParties(pen, page.parties, rule(pen, y));
-  y = rule(pen, y - gap);
+  y = rule(pen, y);
   y = Math.max(drawBlock(pen, page.item, left, y), drawAmounts(pen, page, y));
   y = rule(pen, y);
   if (page.signature) drawBlock(pen, page.signature, { ...right, align: "right" }, y);
@@ -98,13 +98,14 @@ function drawHeading(pen: Pen, { title, number, facts }: Page, top: number) {
   return Math.max(...ends);
 }
 
-function drawParties(pen: Pen, [first, second, ...others]: Block[], y: number): number {
-  if (!first) return y;
-  const end = Math.max(
-    drawBlock(pen, first, left, y),
-    second ? drawBlock(pen, second, right, y) : y,
+/** They take turns at the left and at the right. */
+function drawParties(pen: Pen, parties: Block[], top: number) {
+  const ends = [left, right].map((span, side) =>
+    parties
+      .filter((_, index) => index % 2 === side)
+      .reduce((y, party) => drawBlock(pen, party, span, y) + gap, top),
   );
-  return drawParties(pen, others, end + gap);
+  return Math.max(...ends) - gap;
 }
 
 function drawBlock(pen: Pen, { label, title, lines }: Block, span: Span, top: number) {

@@ -51,7 +51,11 @@ export function wordDocument(document: Document, context: Context): Page {
     number,
     facts: [["Date", dayOf(document)], ["Booking", details.reference], ...factsOf(details)],
     parties: [
-      { label: "From", title: supplier.name, lines: [supplier.address, `GSTIN ${supplier.gstin}`] },
+      {
+        label: supply ? "From" : "Received by",
+        title: supplier.name,
+        lines: [supplier.address, `GSTIN ${supplier.gstin}`],
+      },
       context.friendName
         ? { label: "Received from", title: context.friendName, lines: [] }
         : partyBlock(supply ? "To" : "Received from", recipient),
@@ -122,7 +126,8 @@ function notesOn({ kind, supply, isLate, details }: Document, { invoices }: Cont
     return ["This receipt is not a tax invoice. The amount includes any GST."];
   const isCredit = kind === "credit_note";
   return [
-    ...invoices.map((invoice) => `Against invoice ${invoice.number} of ${dayOf(invoice)}.`),
+    isCredit &&
+      `Against invoice ${invoices.map((it) => `${it.number} of ${dayOf(it)}`).join(", ")}.`,
     supply === "stay" &&
       `${details.supplier.name} pays this tax as an electronic commerce operator, under section 9(5) of the CGST Act or section 5(5) of the IGST Act.`,
     isLate &&
