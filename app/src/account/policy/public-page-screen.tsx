@@ -10,6 +10,7 @@ import { useApiQuery } from "../../api/queries";
 import type { ScreenName } from "../../navigation/params";
 import { screens } from "../../navigation/screens";
 import { useNav } from "../../navigation/use-nav";
+import { PageLinks } from "../../shared/agreements/agreement-line";
 import { AgreementPrompt } from "../../shared/agreements/agreement-prompt";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -23,6 +24,8 @@ import { Skeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
+
+const everyPage = Object.entries(publicPages).map(([path, { title }]) => ({ path, name: title }));
 
 /** Draws the page that has this screen's address. */
 export function PublicPageScreen() {
@@ -49,6 +52,9 @@ export function PublicPageScreen() {
       {page.agreement && edition?.path === `/${path}` && (
         <AgreementPrompt about={[page.agreement]} />
       )}
+      <Section title="More about Amrai" gap={0}>
+        <PageLinks pages={everyPage.filter(({ name }) => name !== page.title)} />
+      </Section>
     </Screen>
   );
 }

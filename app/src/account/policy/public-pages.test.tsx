@@ -16,10 +16,13 @@ const accepting = reply(acceptAgreements, { accepted: [], due: [] });
 const press = async (text: string) => fireEventAsync.press(await screen.findByText(text));
 
 test.each(Object.entries(publicPages))(
-  "%s can be read with no account and no server",
+  "%s can be read with no account and no server, and leads to every other page",
   async (path, page) => {
     await renderScreen(path, { user: null, replies: [refusal(getCompany, 503)] });
     expect(await screen.findByText(page.summary)).toBeOnTheScreen();
+    for (const { title } of Object.values(publicPages).filter((other) => other !== page)) {
+      expect(screen.getAllByRole("link", { name: title })).not.toEqual([]);
+    }
   },
 );
 
