@@ -51,6 +51,13 @@ const adapters = { regex: "/adapters/", message: "Only an entry point imports an
 const theApp = { regex: "^@amrai/app|/app/src/", message: "Share code through core." };
 const theServer = { regex: "^@amrai/server|/server/src/", message: "Share code through core." };
 const nodeItself = { regex: "^node:", message: "Core does no I/O." };
+const yearlessDates = {
+  regex: "^@amrai/core/(wording|nights)$",
+  importNames: ["formatDay", "formatDays", "formatInstant", "formatNights"],
+  message: "Use ui/dates, which shows the year of a date that is not in this one.",
+};
+const inTheApp = [theServer, adapters, yearlessDates];
+
 const secondRootView = {
   regex: "^react-native-gesture-handler$",
   importNames: ["GestureHandlerRootView"],
@@ -73,9 +80,9 @@ export const importRules = [
   forbid("server/src/**", [theApp]),
   forbid("server/src/{platform,ports}/**", [theApp, adapters, { regex: "/features/" }]),
   ...onRows("server/src/features", serverRows, [theApp, adapters]),
-  ...onRows("app/src", appFloors, [theServer, adapters, ...phoneTraps], appRows),
-  ...onRows("app/src", appFloors, [theServer, adapters], appRows).map(forWebFiles),
-  forbid("app/src/shell/root.tsx", [theServer, adapters, nativeModal, webOnly]),
+  ...onRows("app/src", appFloors, [...inTheApp, ...phoneTraps], appRows),
+  ...onRows("app/src", appFloors, inTheApp, appRows).map(forWebFiles),
+  forbid("app/src/shell/root.tsx", [...inTheApp, nativeModal, webOnly]),
 ];
 
 /** Where two entries match a file, the later one replaces the earlier. */

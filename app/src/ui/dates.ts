@@ -1,4 +1,5 @@
 // Core's wording of dates, told today's date, so that a day in another year shows its year.
+/* oxlint-disable no-restricted-imports -- The rest of the app gets these functions from here. */
 import type { Instant, IsoDate } from "@amrai/core/dates";
 import { eachNight, formatNights } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
