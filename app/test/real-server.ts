@@ -9,7 +9,7 @@ import { act } from "@testing-library/react-native";
 const nodeFetch: typeof fetch = runInThisContext("fetch");
 
 /** Points `fetch` at the real server, with a row in every table. Gives its ids and tokens. */
-export function useRealServer() {
+export function withRealServer() {
   const records: Record<string, any> = {};
   const underWay = new Set<Promise<unknown>>();
   let refused: string[] = [];

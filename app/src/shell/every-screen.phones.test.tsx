@@ -2,12 +2,12 @@ import { getMe } from "@amrai/core/contract/accounts";
 import { wizardSteps } from "@amrai/core/listing-fields";
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { useRealServer } from "../../test/real-server";
+import { withRealServer } from "../../test/real-server";
 import { openApp } from "../../test/render-screen";
 import { refresh } from "../api/queries";
 import { screenNames, screens } from "../navigation/screens";
 
-const { records, settle, upgradeServer } = useRealServer();
+const { records, settle, upgradeServer } = withRealServer();
 
 /** By the part of an address before it, the records that a param is filled with, each in turn. */
 const recordsAfter: Record<string, string[]> = {
