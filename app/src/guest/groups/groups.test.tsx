@@ -142,6 +142,17 @@ test("an organiser ticks off the share that is on screen", async () => {
   });
 });
 
+test("a reminder for WhatsApp names only those who have yet to pay", async () => {
+  const friends = [kiran, { ...kiran, id: "dev", name: "Dev", paid: kiran.share, due: 0 }];
+  const standing = { group: { ...group, friends, token: "secret", shareable: true } };
+  const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
+  await renderScreen("/trips/booking/group", { replies: [reply(trips.getTripGroup, standing)] });
+  await press("Remind them on WhatsApp");
+  expect(new URL(openURL.mock.lastCall![0]).searchParams.get("text")).toMatch(
+    /Mango Grove Farm\.\nKiran: ₹5,250.00\n\S+\/trip-pages\/secret$/,
+  );
+});
+
 test("signing out forgets a friend's name, and keeps the key to their answers", async () => {
   const { requests } = await renderScreen("/shortlists/secret", {
     replies: [reply(shortlists.getSharedShortlist, shared), reply(shortlists.castVote, shared)],

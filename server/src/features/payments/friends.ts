@@ -1,4 +1,5 @@
 import { after, dayMs } from "@amrai/core/dates";
+import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { enqueue } from "../../platform/jobs";
@@ -48,32 +49,19 @@ export const mailFriend: Job<Letter & { friendId: string }> = {
  * their last refund has had a day for its email.
  */
 export async function forgetFriends({ db, clock }: Deps) {
-  const dayAgo = after(clock.now(), -dayMs);
+  const hasEnded = sql<boolean>`
+    (select status from bookings where id = friend.booking_id) <> 'confirmed'`;
+  const hasAllRefunds = sql<boolean>`not exists (
+    select from charges c
+    join payments p on p.booking_id = c.booking_id and p.order_id = c.order_id
+    join refunds r on r.payment_id = p.id
+    where c.friend_id = friend.id and (r.status <> 'done' or r.paid_at > ${after(clock.now(), -dayMs)}))`;
   await db
     .updateTable("payingFriends as friend")
     .set({ name: null, email: null })
     .where("rsvpId", "is", null)
     .where("email", "is not", null)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom("bookings")
-            .whereRef("bookings.id", "=", "friend.bookingId")
-            .where("status", "=", "confirmed"),
-        ),
-      ),
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom("charges")
-            .innerJoin("payments", "payments.bookingId", "charges.bookingId")
-            .innerJoin("refunds", "refunds.paymentId", "payments.id")
-            .whereRef("charges.friendId", "=", "friend.id")
-            .whereRef("payments.orderId", "=", "charges.orderId")
-            .where((eb) => eb("refunds.status", "<>", "done").or("refunds.paidAt", ">", dayAgo)),
-        ),
-      ),
-    )
+    .where(hasEnded)
+    .where(hasAllRefunds)
     .execute();
 }
