@@ -18,6 +18,9 @@ await writeFile(
   html.replace("</body>", `<script src="/register-sw.js" async></script></body>`),
 );
 
+/** These come with their content, which shows long before the saved app could start. */
+const drawnByServer = /^\/(explore$|farmhouses\/|stays\/[^/]+$)/;
+
 const { warnings } = await generateSW({
   globDirectory: folder,
   globPatterns: ["**/*.{html,js,css,woff2,ico,jpg}"],
@@ -31,8 +34,19 @@ const { warnings } = await generateSW({
   sourcemap: false,
   clientsClaim: true,
   navigateFallback: "/index.html",
-  navigateFallbackDenylist: [/^\/(v1|health)\//, /^[^?]*\./],
+  navigateFallbackDenylist: [/^\/(v1|health)\//, /^[^?]*\./, drawnByServer],
   runtimeCaching: [
+    {
+      // Workbox copies these two functions as text, so they can use nothing from this file.
+      urlPattern: ({ request, url }) =>
+        request.mode === "navigate" && /^\/(explore|farmhouses|stays)/.test(url.pathname),
+      handler: async ({ request }) => {
+        const tooSlow = new Promise<undefined>((resolve) => setTimeout(resolve, 2000, undefined));
+        const drawn = await Promise.race([fetch(request), tooSlow]).catch(() => undefined);
+        if (drawn?.ok) return drawn;
+        return (await caches.match("/index.html", { ignoreSearch: true })) ?? fetch(request);
+      },
+    },
     {
       // Only listing photos, which are public. The app saves an account's data itself.
       urlPattern: /\/v1\/photos\//,

@@ -21,7 +21,12 @@ for (const script of names.filter((name) => /\/(index|later)-\w+\.js$/.test(name
 const fonts = names
   .filter((name) => /poppins-latin-(\d+|ext-600)-.*\.woff2$/.test(name))
   .map((font) => `<link rel="preload" as="font" href="/${font}" crossorigin />`);
-await rewrite("index.html", (page) => page.replace("</head>", `${fonts.join("")}</head>`));
+// Every screen but Explore needs the second script, which would wait for the first one to run.
+const later = names
+  .filter((name) => /\/later-\w+\.js$/.test(name))
+  .map((script) => `<link rel="preload" as="script" href="/${script}" fetchpriority="low" />`);
+const hints = [...fonts, ...later].join("");
+await rewrite("index.html", (page) => page.replace("</head>", `${hints}</head>`));
 
 async function rewrite(name: string, change: (text: string) => string) {
   const file = path.join(folder, name);

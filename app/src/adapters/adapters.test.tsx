@@ -44,9 +44,11 @@ jest.mock("react-native-image-picker", () => ({
   launchImageLibrary: jest.fn(),
 }));
 jest.mock("react-native-permissions", () => require("react-native-permissions/mock"));
+const mockFitBounds = jest.fn();
 jest.mock("@maplibre/maplibre-react-native", () => ({
-  Map: jest.fn(() => null),
-  Camera: "Camera",
+  Map: jest.fn(({ children }) => children),
+  Camera: ({ ref }: any) => void (ref.current = { fitBounds: mockFitBounds }),
+  Marker: "Marker",
 }));
 jest.mock("expo-updates", () => ({
   checkForUpdateAsync: jest.fn(),
@@ -226,6 +228,32 @@ test("the map takes a tile address that was written for Leaflet", () => {
     "mapStyle.sources.tiles.tiles",
     ["a", "b", "c"].map((host) => `https://${host}.tiles.test/{z}/{x}/{y}{ratio}.png`),
   );
+});
+
+test("the map gathers tags that would overlap, and a press parts them or selects each in turn", () => {
+  const markers = Object.entries({ a: 78.3, b: 78.31, c: 78.31, d: 79 }).map(([id, lng]) => ({
+    id,
+    lat: 17.3,
+    lng,
+    text: id,
+    label: id,
+  }));
+  const onPressMarker = jest.fn();
+  const tiles = { label: "Map", tileUrl: "", attribution: "Test", tileBrightness: 1 };
+  render(<MapCanvas {...tiles} {...{ markers, onPressMarker }} selectedId="b" />);
+  function tagsAt(zoom: number) {
+    const { onRegionDidChange } = jest.mocked(MapLibre).mock.lastCall![0];
+    act(() => onRegionDidChange!({ nativeEvent: { zoom, bounds: [0, 0, 0, 0] } } as any));
+    return screen.getAllByRole("button").map((tag) => tag.props["aria-label"]);
+  }
+
+  expect(tagsAt(8)).toEqual(["3 places, with a", "d"]);
+  fireEvent.press(screen.getByText("3 places"));
+  expect(mockFitBounds.mock.lastCall[0]).toEqual([78.3, 17.3, 78.31, 17.3]);
+
+  expect(tagsAt(14)).toEqual(["a", "2 places, with b", "d"]);
+  fireEvent.press(screen.getByText("2 places"));
+  expect(onPressMarker.mock.calls).toEqual([["c"]]);
 });
 
 test("an update comes from the store, unless there is one over the air", async () => {

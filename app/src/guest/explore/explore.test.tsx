@@ -1,9 +1,13 @@
+import { getProperty } from "@amrai/core/contract/property-page";
 import { searchProperties, suggestPlaces } from "@amrai/core/contract/search";
 import type { PropertyCard } from "@amrai/core/contract/search";
 import { listSavedIds, listWishlist, saveProperty } from "@amrai/core/contract/wishlist";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { refusal, reply } from "../../../test/stand-in-api";
+import { property } from "../../../test/stays";
+import { PhotoImage } from "../../ui/photo-image";
 
 const card: PropertyCard = {
   id: "mango",
@@ -55,6 +59,22 @@ test("Explore searches from its sheet, and opens the filters and the map", async
   await screen.findByLabelText("Map of farmhouses and their prices");
   fireEvent.press(screen.getByLabelText("Filters"));
   await screen.findByText("For your whole group, fees included.");
+});
+
+test("a place's link opens its search, whose cards load more photos only when swiped", async () => {
+  const photos = [...property.photos, { ...property.photos[0], id: "pool", cardUrl: "/pool" }];
+  const replies = [found, reply(getProperty, { ...property, photos })];
+  const { requests } = await renderScreen("/farmhouses/navi-mumbai/day-out?utm=x", {
+    replies,
+    user: null,
+  });
+  const link = await screen.findByRole("link");
+  const asked = () => requests.map(({ query }) => query);
+  expect(asked()).toContainEqual({ place: "Navi Mumbai", kind: "day" });
+  expect(link.findAllByType(PhotoImage)).toHaveLength(0);
+
+  fireEvent.scroll(link.findByType(ScrollView), { nativeEvent: { contentOffset: { x: 1 } } });
+  await waitFor(() => expect(link.findByType(PhotoImage).props.address).toContain("/pool"));
 });
 
 test("a heart fills at once, and empties again if saving fails", async () => {

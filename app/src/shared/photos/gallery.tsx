@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     backgroundColor: palettes.dark.scrim,
     pointerEvents: "none",
   },
-  mosaic: { height: 420, overflow: "hidden", borderRadius: radius.large },
+  mosaic: { height: 360, overflow: "hidden", borderRadius: radius.large },
   lead: { flex: 2 },
   seeAll: { position: "absolute", right: space(4), bottom: space(4) },
 });

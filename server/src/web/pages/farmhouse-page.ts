@@ -16,7 +16,7 @@ import type { Markup } from "../html";
 import { photoAddress } from "../write-page";
 import { citiesWithPages, linkTo, placeWithPage } from "./directory";
 import type { Page, Visit } from "./page";
-import { breadcrumbs, chips, footer, picture, rating, siteBar } from "./parts";
+import { breadcrumbs, chips, footer, mark, picture, rating, siteBar } from "./parts";
 
 const { sectionTitles, shownAtFirst } = words;
 
@@ -43,7 +43,7 @@ export async function farmhousePage(visit: Visit, typedId: string): Promise<Page
       <header class="column heading titled wide-only">${town}</header>
       <main>
         <div class="farmhouse">
-          ${gallery(visit, property)}
+          ${mark}${gallery(visit, property)}
           <article>
             ${introduction(property)}${details(property)}${places.length > 0 && chips(places)}
           </article>
@@ -144,7 +144,7 @@ const section = (title: string, content: Markup | Markup[]) =>
 
 const facts = (texts: string[]) =>
   html`<ul class="facts label regular">
-    ${texts.map((text) => html`<li>${text}</li>`)}
+    ${texts.map((text) => html`<li><span>${text}</span></li>`)}
   </ul>`;
 
 const entry = (title: string, text: string) =>

@@ -19,7 +19,7 @@ export async function homePage(visit: Visit): Promise<Page> {
     photo: items[0]?.cover,
     structuredData: [{ "@type": "WebSite", name: "Amrai", url: `${deps.settings.PUBLIC_URL}/` }],
     body: html`<main>
-      <div class="home">
+      <div class="home ${deps.google && "with-google"}">
         <div class="hero">
           <div class="row">${wordmark}<a class="label" href="/explore">Browse first</a></div>
           ${searchBar()}

@@ -7,7 +7,7 @@ import { formatDate } from "@amrai/core/wording";
 import { readCompany } from "../../features/agreements/company";
 import { html } from "../html";
 import type { Page, Visit } from "./page";
-import { breadcrumbs, footer, siteBar } from "./parts";
+import { breadcrumbs, footer, mark, siteBar } from "./parts";
 
 export function legalPage(visit: Visit, path: string, page: PublicPage): Page {
   const { title, summary, agreement, sections } = page;
@@ -19,7 +19,10 @@ export function legalPage(visit: Visit, path: string, page: PublicPage): Page {
     path,
     structuredData: [breadcrumbs(visit, [{ name: title, path }])],
     body: html`${siteBar}
-      <header class="column readable titled"><h1 class="heading">${title}</h1></header>
+      <header class="column readable titled">
+        ${mark}
+        <h1 class="heading">${title}</h1>
+      </header>
       <main>
         <article class="column readable legal">
           <section>

@@ -12,14 +12,16 @@ import { html } from "../html";
 import { citiesWithPages, linkTo } from "./directory";
 import type { Visit } from "./page";
 
-export const wordmark = html`<a class="wordmark" href="/" aria-label="Amrai">
-  <svg viewBox="0 0 32 32">
-    ${logo.map(({ d, fill }) => html`<path d="${d}" fill="${fill}" />`)}
-  </svg>
-  amrai
-</a>`;
+const mango = html`<svg viewBox="0 0 32 32">
+  ${logo.map(({ d, fill }) => html`<path d="${d}" fill="${fill}" />`)}
+</svg>`;
 
-/** Stands where the app's tabs will: along the top on a desktop, and along the bottom on a phone. */
+export const wordmark = html`<a class="wordmark" href="/" aria-label="Amrai">${mango}amrai</a>`;
+
+/** A phone's way to the home page, where the app will have its Back button. */
+export const mark = html`<a class="mark" href="/" aria-label="Amrai">${mango}</a>`;
+
+/** Stands where a desktop's tabs will. */
 export const siteBar = html`<nav class="site-bar" aria-label="Main">
   <div class="column row">${wordmark}<a class="label" href="/explore">Explore</a></div>
 </nav>`;

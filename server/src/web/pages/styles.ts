@@ -51,6 +51,8 @@ body { margin: 0 }
 #page .column { width: 100%; max-width: 1200px; margin: 0 auto; padding: 0 20px }
 #page .readable { max-width: 720px }
 #page .box { padding: 16px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface) }
+#page .mark { position: absolute; top: 8px; left: 8px; width: 44px; height: 44px; padding: 5px; border: 4px solid transparent; border-radius: 22px; background: var(--surface) padding-box }
+#page .titled, #page .farmhouse { position: relative }
 #page .titled { padding: 17px 20px 17px 56px }
 #page .titled h1, #page .cards p, #page .cards h2 { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 #page .rating { flex: none; display: flex; align-items: center; gap: 4px }
@@ -69,7 +71,7 @@ body { margin: 0 }
 #page .chips { display: flex; column-gap: 8px; min-height: 44px; overflow-x: auto; scrollbar-width: none }
 #page .chips a { flex: none; padding: 4px 0 }
 #page .chips span { display: block; padding: 7px 14px; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); font-size: 13px; line-height: 20px; font-weight: 500 }
-#page .found { display: flex; align-items: center; height: 46px; margin-bottom: 8px }
+#page .found { display: flex; align-items: center; height: 44px; margin-bottom: 8px }
 #page .cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(270px, 1fr)); gap: 28px 20px }
 #page .cards a { position: relative }
 #page .cards img { aspect-ratio: 4 / 3; margin-bottom: 10px; border-radius: 20px }
@@ -90,12 +92,13 @@ body { margin: 0 }
 #page dl { grid-template-columns: fit-content(50%) 1fr }
 #page dd { text-align: right }
 
-#page .home { display: grid }
+#page .home { display: grid; --form: 209px }
+#page .with-google { --form: 297px }
 #page .hero { display: grid; align-content: space-between; padding: 16px; background: var(--sunken) var(--picture) center / cover }
 #page .hero a { padding: 0 16px; border-radius: 22px; background: var(--surface); line-height: 44px }
 #page .hero .wordmark { font-size: 20px }
 #page .welcome h1 { margin-bottom: 6px }
-#page .form { height: 310px; margin-top: 20px; overflow: auto }
+#page .form { height: var(--form); margin-top: 20px; overflow: auto }
 #page .form .chips { flex-wrap: wrap }
 
 @media (max-width: ${wideFrom - 0.1}px) {
@@ -105,13 +108,13 @@ body { margin: 0 }
   #page aside { position: fixed; inset: auto 0 0; display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; padding: 12px 20px; border-top: 1px solid var(--border); background: var(--surface) }
   #page aside .muted { display: block; font-size: 11.5px; line-height: 17px; font-weight: 500 }
   #page .farmhouse + footer { padding-bottom: 120px }
-  #page .hero { height: calc(100dvh - 490px); min-height: 160px }
+  #page .hero { height: calc(100dvh - 180px - var(--form)); min-height: 160px }
   #page .welcome { margin-top: -28px; padding: 28px 20px 32px; border-radius: 28px 28px 0 0; background: var(--background) }
   #page .places { padding: 0 20px }
 }
 @media (min-width: ${wideFrom}px) {
   #page .farmhouse { display: grid; grid-template-columns: 1fr min(42%, 420px); align-items: start; gap: 24px 64px; max-width: 1200px; margin: 0 auto; padding: 8px 20px 0 }
-  #page .gallery { grid-column: span 2; display: grid; grid: repeat(2, 206px) / 2fr 1fr 1fr; grid-auto-flow: column; gap: 8px; overflow: hidden; border-radius: 20px }
+  #page .gallery { grid-column: span 2; display: grid; grid: repeat(2, 176px) / 2fr 1fr 1fr; grid-auto-flow: column; gap: 8px; overflow: hidden; border-radius: 20px }
   #page .gallery img { height: 100% }
   #page .gallery img:first-child { grid-row: span 2 }
   #page aside { display: grid; gap: 16px; padding: 24px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface) }
@@ -120,6 +123,6 @@ body { margin: 0 }
   #page .home { grid: auto 1fr / 1fr 480px; max-width: 1440px; margin: 0 auto; padding: 32px 0 0 32px }
   #page .hero { height: 260px; border-radius: 28px }
   #page .welcome { grid-area: 1 / 2 / 3; padding: 64px 56px 0 }
-  #page .form .chips { display: none }
+  #page .form .chips, #page .mark { display: none }
   #page .places .chips { margin: 16px 0 }
 }`;
