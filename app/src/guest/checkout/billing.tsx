@@ -26,7 +26,7 @@ export function BillingSummary({ billing }: { billing: BillingChoice }) {
   const name = useUser()?.name;
   const lines = [
     details.address,
-    details.gstin ? `GSTIN ${details.gstin}` : "Change your state, or add a company's GSTIN",
+    details.gstin ? `GSTIN ${details.gstin}` : "Change state, or add a company",
   ];
   return (
     <Section title="Invoice to" hint="The price includes GST." gap={1}>

@@ -82,7 +82,7 @@ export async function drawPdf(page: Page): Promise<Buffer> {
 
 function drawHeading(pen: Pen, { title, number, facts }: Page, top: number) {
   fill(pen, colors.primary, { x: 0, width: a4.width }, 0, 8);
-  write(pen, "Amrai", styles.brand, left, top);
+  write(pen, "amrai", styles.brand, left, top);
   const corner = { ...right, align: "right" } as const;
   const y = write(pen, number, styles.strong, corner, write(pen, title, styles.title, corner, top));
 
