@@ -46,7 +46,11 @@ it("has trips that can really be refunded, and books that agree with the gateway
 
   await market.advance(2 * 24 * 60);
   const reviewer = await signIn(market, "reviewer@example.com");
-  expect((await reviewer.call(listAttention)).items).toMatchObject([{ kind: "report" }]);
+  expect((await reviewer.call(listAttention)).items).toMatchObject([
+    { kind: "report" },
+    { kind: "problem" },
+    { kind: "payout", title: "A payout is held" },
+  ]);
 });
 
 it("discards a load that was cut short, but never a real person's data", async () => {

@@ -5,6 +5,7 @@ import type { Server } from "@amrai/server/create-server";
 import { runDueWork, runJobs } from "../due-work";
 import type { StandIns } from "../stand-ins/start-stand-ins";
 import { planChanges } from "./changing-plans";
+import { planConversations } from "./conversations";
 import { planGuestsGroup } from "./guests-group";
 import { planGuestsTrips } from "./guests-trips";
 import { openListings } from "./open-listings";
@@ -44,6 +45,7 @@ async function liveThroughThePast(server: Server, standIns: StandIns) {
   planOwnersDiary(story);
   planChanges(story);
   planOwnersTeam(story);
+  planConversations(story);
   void story.on(-1, () => giveReviewerWork(story));
   for (const { call } of [people.guest, people.owner])
     void story.on(-1, () => call(markAllRead, {}));

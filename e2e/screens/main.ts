@@ -11,6 +11,7 @@ import { furnishGuests } from "./data/guests";
 import { furnishOwners } from "./data/owners";
 import { openPlaces } from "./data/places";
 import { guestEntries } from "./entries/guest";
+import { messageEntries } from "./entries/messages";
 import { ownerEntries } from "./entries/owner";
 import { staffEntries } from "./entries/staff";
 import { teamEntries } from "./entries/team";
@@ -36,6 +37,7 @@ try {
     guest: guestEntries(market, world),
     owner: ownerEntries(world),
     team: await teamEntries(market, world),
+    messages: await messageEntries(market, world),
     staff: staffEntries(world),
   };
   for (const name of screenNames) {
