@@ -54,7 +54,7 @@ const threadFields = {
   id,
   /** The reader's own. */
   side,
-  /** The first name of the guest or of the owner, whichever the reader is not. Blank for staff. */
+  /** The first name of the guest or of the owner, whichever the reader is not. Blank for Amrai. */
   withName: string(),
   property: nullable(object({ id, name: string(), cover: nullable(photo) })),
   stay: nullable(askedStay),

@@ -6,6 +6,8 @@ import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-nat
 import { Button, Linking } from "react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { refusal, reply } from "../../../test/stand-in-api";
+import { keyOf } from "../../api/queries";
+import { queryClient } from "../../api/query-client";
 import { useSession } from "../../api/session";
 
 const press = async (name: string | RegExp) =>
@@ -82,6 +84,7 @@ test("the profile offers only what this person and this deployment have", async 
   };
   await renderScreen("/profile", { replies: [reply(getConfig, config)] });
   await screen.findByText("Write to us");
+  await waitFor(() => expect(queryClient.getQueryData(keyOf(getConfig))).toEqual(config));
 
   expect(screen.queryByText("Confirm your phone")).toBeNull();
   expect(screen.queryByText("Staff desk")).toBeNull();

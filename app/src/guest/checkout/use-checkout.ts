@@ -93,12 +93,12 @@ export function useCheckout(
     },
   });
 
-  // After a reload or a lost reply, the dates may be taken by this very guest.
+  // After a reload or a lost reply, the dates or the offer may be taken by this very guest.
   const { mutate: resume, isPending: isResuming } = useMutation({
     mutationFn: async () => stay && (await findEarlierHold(stay)),
     onSuccess: (booking) => booking && openTrip(booking),
   });
-  const isTaken = quote.error?.code === "taken";
+  const isTaken = quote.error?.code === "taken" || quote.error?.code === "offer_used";
   useEffect(() => {
     if (isTaken) resume();
   }, [isTaken, resume]);

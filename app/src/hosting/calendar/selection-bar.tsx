@@ -17,7 +17,7 @@ import { entriesOn, leaveNothingOf, takesAllOf } from "./entry-looks";
 import { PriceSheet } from "./price-sheet";
 
 /** The buttons share their lines: two to a line on a phone. */
-const sharing = { small: true, style: { flexGrow: 1, minWidth: 140 } };
+const sharing = { small: true, style: { flexGrow: 1, flexBasis: 140 } };
 
 interface SelectionBarProps {
   id: string;
