@@ -8,7 +8,7 @@ import { hour, keptOf, priceOf, spanOf } from "../simulation/model/arithmetic";
 import { ensureFree } from "../simulation/model/model";
 import type { Member } from "../simulation/model/model";
 import { ensure } from "../simulation/model/violation";
-import { datesBody, holdBody, someDates, someWish } from "../simulation/offers";
+import { datesBody, holdBody, someDates, someWantedStay } from "../simulation/offers";
 import type { World } from "../simulation/world";
 import { createClient } from "../support/client";
 import type { Client } from "../support/client";
@@ -80,9 +80,9 @@ export class Crowd {
     const { world } = this;
     const guest = world.any(world.guests)!;
     const listing = someListing(world);
-    const wish = someWish(world.dice, this.#someDates());
-    const price = priceOf(listing.terms, listing.nightPrices, wish);
-    const body = holdBody(listing.id, wish, price.total);
+    const wanted = someWantedStay(world.dice, this.#someDates());
+    const price = priceOf(listing.terms, listing.nightPrices, wanted);
+    const body = holdBody(listing.id, wanted, price.total);
     const headers = { "idempotency-key": randomUUID() };
     const held = await this.send(guest, (call) => call(api.createBooking, { body, headers }));
     if (!held) return;
@@ -91,14 +91,14 @@ export class Crowd {
     const enter = () =>
       world.model.addHold(
         { id, orderId, listing, guest, payNow: price.total },
-        wish,
+        wanted,
         Date.parse(createdAt),
       );
     this.granted.push({ at: Date.now(), id, enter });
     return {
       ...listing.terms,
       ...price,
-      ...spanOf(wish),
+      ...spanOf(wanted),
       id,
       orderId,
       guest,

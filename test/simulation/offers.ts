@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Dice } from "../../dev/pictures/dice";
 import { checkInHour, checkOutHour, dateAt, written } from "./model/arithmetic";
-import type { AddOn, Dates, Slot, Terms, Wish } from "./model/arithmetic";
+import type { AddOn, Dates, Slot, Terms, WantedStay } from "./model/arithmetic";
 
 // prettier-ignore
 const slots: [Slot, Slot] = [
@@ -70,7 +70,7 @@ export function someDates(dice: Dice, now: number): Dates {
   return { date, days: dice.whole(1, 3) };
 }
 
-export const someWish = (dice: Dice, dates: Dates): Wish => ({
+export const someWantedStay = (dice: Dice, dates: Dates): WantedStay => ({
   ...dates,
   guests: dice.whole(1, 20),
   visitors: !dates.slot && dice.chance(0.3) ? dice.whole(1, 15) : 0,
@@ -78,17 +78,17 @@ export const someWish = (dice: Dice, dates: Dates): Wish => ({
 });
 
 /** The commonest changes only add. The others take away, or are another stay altogether. */
-export function someChange(dice: Dice, wish: Wish, now: number): Wish {
-  const nights = (more: number) => (wish.slot ? 1 : Math.min(5, Math.max(1, wish.days + more)));
-  const edits: (() => Partial<Wish>)[] = [
-    () => ({ guests: Math.min(20, wish.guests + dice.whole(1, 6)) }),
-    () => ({ addOns: [...new Set([...wish.addOns, dice.pick(addOns)])] }),
+export function someChange(dice: Dice, wanted: WantedStay, now: number): WantedStay {
+  const nights = (more: number) => (wanted.slot ? 1 : Math.min(5, Math.max(1, wanted.days + more)));
+  const edits: (() => Partial<WantedStay>)[] = [
+    () => ({ guests: Math.min(20, wanted.guests + dice.whole(1, 6)) }),
+    () => ({ addOns: [...new Set([...wanted.addOns, dice.pick(addOns)])] }),
     () => ({ days: nights(1) }),
-    () => ({ days: nights(-1), guests: dice.whole(1, wish.guests) }),
-    () => ({ date: wish.date + dice.pick([-7, -1, 1, 7]), days: nights(dice.whole(0, 1)) }),
-    () => ({ slot: undefined, ...someWish(dice, someDates(dice, now)) }),
+    () => ({ days: nights(-1), guests: dice.whole(1, wanted.guests) }),
+    () => ({ date: wanted.date + dice.pick([-7, -1, 1, 7]), days: nights(dice.whole(0, 1)) }),
+    () => ({ slot: undefined, ...someWantedStay(dice, someDates(dice, now)) }),
   ];
-  return { ...wish, ...dice.pick(edits)() };
+  return { ...wanted, ...dice.pick(edits)() };
 }
 
 /** What an owner might ask in place of the listed price: mostly less, and now and then too little. */
@@ -100,15 +100,15 @@ export const datesBody = ({ date, days, slot }: Dates) => ({
   ...(slot ? { slotId: slot.id } : { checkOut: written(date + days) }),
 });
 
-export const stayBody = (wish: Wish) => ({
-  ...datesBody(wish),
-  guests: wish.guests,
-  visitors: wish.visitors,
-  addOnIds: wish.addOns.map(({ id }) => id),
+export const stayBody = (wanted: WantedStay) => ({
+  ...datesBody(wanted),
+  guests: wanted.guests,
+  visitors: wanted.visitors,
+  addOnIds: wanted.addOns.map(({ id }) => id),
 });
 
-export const holdBody = (propertyId: string, wish: Wish, expectedTotal: number) => ({
-  ...stayBody(wish),
+export const holdBody = (propertyId: string, wanted: WantedStay, expectedTotal: number) => ({
+  ...stayBody(wanted),
   propertyId,
   contactPhone: "98765 43210",
   expectedTotal,

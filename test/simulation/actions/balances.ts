@@ -67,7 +67,7 @@ export async function payOldOrder(world: World) {
 
 async function openShare(world: World, booking: Booking, name: string) {
   const { visit, email } = await friendOf(world, booking, name);
-  const { guests, visitors } = booking.wish;
+  const { guests, visitors } = booking.wanted;
   const coming = 1 + sumOf(booking.friends.keys(), (each) => headsOf[each]);
   const cost = inHand(booking) + dueOn(booking);
   const share = Math.floor((cost * headsOf[name]) / Math.max(coming, guests + visitors));

@@ -25,7 +25,7 @@ export async function proposeChange(world: World) {
   const booking = someBooking(world, (it) => !hasEnded(it, now) && !liveChange(it, now));
   if (!booking) return;
   const by = dice.chance(0.75) ? "guest" : "owner";
-  const listed = rules.changedStay(booking, someChange(dice, booking.wish, now));
+  const listed = rules.changedStay(booking, someChange(dice, booking.wanted, now));
   const price = by === "owner" && dice.chance(0.4) ? somePrice(dice, listed.stay) : undefined;
   const { isTooLow = false, ...stay } = { ...listed, ...(price ? atOwnPrice(listed, price) : {}) };
   const isLateDiscount =
@@ -33,7 +33,7 @@ export async function proposeChange(world: World) {
   const needsAnswer = rules.needsAnswer(booking, stay, by, now);
   const amount = by === "guest" ? rules.owedWith(booking, stay, now) : 0;
 
-  const body = { ...stayBody(stay.wish), price, expectedTotal: stay.total };
+  const body = { ...stayBody(stay.wanted), price, expectedTotal: stay.total };
   const excuses = excusesFor(world, booking);
   const answer = await answerTo(
     personOn(world, booking, by).call(changeRoutes[by].propose, {
@@ -46,7 +46,7 @@ export async function proposeChange(world: World) {
     ...((isTooLow || isLateDiscount) && { invalid: true }),
     ...excuses(answer),
   });
-  const said = `${booking.label} by its ${by} to ${inWords(stay.wish)} for ${stay.total}`;
+  const said = `${booking.label} by its ${by} to ${inWords(stay.wanted)} for ${stay.total}`;
   if (!answer.reply) return `${said} ${answer.code}`;
 
   const { id, orderId } = answer.reply;
@@ -80,7 +80,7 @@ function groundsAgainst(
     too_many_changes: theirs.length >= 40 || theirs.filter(({ at }) => at > now - day).length >= 10,
     wrong_status: hasEnded(booking, now),
     listing_suspended: booking.listing.suspended,
-    invalid: stay.from !== booking.from && stay.wish.date <= dateAt(now),
+    invalid: stay.from !== booking.from && stay.wanted.date <= dateAt(now),
     no_change: rules.addsOnly(booking, stay) && rules.addsOnly(stay, booking),
     too_late:
       !rules.extendsOnly(booking, stay) &&

@@ -13,7 +13,7 @@ import { keptByPolicy } from "../model/lifecycle";
 import { awaitsPayment, inHand, isFree, isHeld, isOnSale, liveChange } from "../model/model";
 import type { Booking } from "../model/model";
 import { ensure, ensureSame } from "../model/violation";
-import { holdBody, inWords, someDates, someWish } from "../offers";
+import { holdBody, inWords, someDates, someWantedStay } from "../offers";
 import type { World } from "../world";
 import { answerTo, groundsAgainst, judge, someBooking, someListing } from "./action";
 
@@ -22,12 +22,12 @@ export async function hold(world: World) {
   const { faults } = world.market.razorpay;
   const guest = world.any(world.guests.filter(({ deleted }) => !deleted))!;
   const listing = someListing(world);
-  const wish = someWish(dice, someDates(dice, now));
+  const wanted = someWantedStay(dice, someDates(dice, now));
   const sawOldPrice = dice.chance(0.03);
   const sale = {
     ...listing.terms,
-    ...spanOf(wish),
-    ...priceOf(listing.terms, listing.nightPrices, wish),
+    ...spanOf(wanted),
+    ...priceOf(listing.terms, listing.nightPrices, wanted),
   };
   const total = sale.total - (sawOldPrice ? 1 : 0);
   const hasAdvance = sale.takesAdvance && firstDeadline(sale) - now >= 72 * hour;
@@ -41,7 +41,7 @@ export async function hold(world: World) {
   );
   const grounds = {
     not_found: !isOnSale(listing),
-    taken: !isFree(listing, spanOf(wish), now),
+    taken: !isFree(listing, spanOf(wanted), now),
     price_changed: sawOldPrice,
     no_advance: paysAdvance && !hasAdvance,
     too_many_holds: holds.length >= 3,
@@ -56,7 +56,7 @@ export async function hold(world: World) {
   const way = isTwice ? dice.pick(["double tap", "two devices"] as const) : "";
   if (way) tally.add(`fault: a hold raced by ${way}`);
   const body = {
-    ...holdBody(listing.id, wish, total),
+    ...holdBody(listing.id, wanted, total),
     payNow: paysAdvance ? ("advance" as const) : undefined,
   };
   const send = (each: string) =>
@@ -65,7 +65,7 @@ export async function hold(world: World) {
 
   const made = new Map(answers.flatMap(({ reply }) => (reply ? [[reply.id, reply]] : [])));
   const [booking] = [...made.values()].map(({ id, orderId }) =>
-    model.addHold({ id, orderId, listing, guest, payNow }, wish, now),
+    model.addHold({ id, orderId, listing, guest, payNow }, wanted, now),
   );
   for (const answer of answers) {
     const isOutrun = way === "two devices" && booking && !answer.reply;
@@ -75,11 +75,11 @@ export async function hold(world: World) {
     const { amount } = world.market.razorpay.books.orders.get(booking.orderId)!;
     ensureSame("books", `The order for ${booking.label}`, amount, payNow);
     if (paysAdvance) tally.add("held: with an advance");
-    if (wish.slot) tally.add("held: a slot");
-    else tally.add(wish.visitors > 0 ? "held: nights with visitors" : "held: nights");
-    if (wish.addOns.length > 0) tally.add("held: with add-ons");
+    if (wanted.slot) tally.add("held: a slot");
+    else tally.add(wanted.visitors > 0 ? "held: nights with visitors" : "held: nights");
+    if (wanted.addOns.length > 0) tally.add("held: with add-ons");
   }
-  return `${guest.label} ${listing.label} ${inWords(wish)} ${booking?.label ?? answers[0]!.code}`;
+  return `${guest.label} ${listing.label} ${inWords(wanted)} ${booking?.label ?? answers[0]!.code}`;
 }
 
 /** The sheet can outlive its hold, and a guest who is unsure can pay again. */

@@ -11,33 +11,33 @@ import {
   spanOf,
 } from "../model/arithmetic";
 import { awaitsPayment, isFree, isHeld, isOnSale, isUsed } from "../model/model";
-import { holdBody, inWords, someDates, somePrice, someWish, stayBody } from "../offers";
+import { holdBody, inWords, someDates, somePrice, someWantedStay, stayBody } from "../offers";
 import type { World } from "../world";
 import { answerTo, judge, someListing } from "./action";
 
 export async function makeOffer(world: World) {
   const { dice, model, now } = world;
   const listing = someListing(world);
-  const wish = someWish(dice, someDates(dice, now));
-  const listed = priceOf(listing.terms, listing.nightPrices, wish);
+  const wanted = someWantedStay(dice, someDates(dice, now));
+  const listed = priceOf(listing.terms, listing.nightPrices, wanted);
   const { isTooLow, ...price } = atOwnPrice(listed, somePrice(dice, listed.stay));
   const answer = await answerTo(
     world.as(listing.owner).call(api.makeOffer, {
       params: { id: listing.id },
-      body: { ...stayBody(wish), price: price.stay },
+      body: { ...stayBody(wanted), price: price.stay },
     }),
   );
   judge(answer, {
     off_sale: !isOnSale(listing),
-    taken: !isFree(listing, spanOf(wish), now),
+    taken: !isFree(listing, spanOf(wanted), now),
     invalid: isTooLow,
   });
   if (answer.reply) {
     const { id, token } = answer.reply;
-    const deadline = Math.min(now + 48 * hour, at(wish.date, 0));
-    model.offers.set(id, { id, token, listing, wish, price, deadline });
+    const deadline = Math.min(now + 48 * hour, at(wanted.date, 0));
+    model.offers.set(id, { id, token, listing, wanted, price, deadline });
   }
-  return `${listing.label} ${inWords(wish)} for ${price.stay} ${answer.code}`;
+  return `${listing.label} ${inWords(wanted)} for ${price.stay} ${answer.code}`;
 }
 
 export async function holdOffer(world: World) {
@@ -45,9 +45,9 @@ export async function holdOffer(world: World) {
   const { faults } = world.market.razorpay;
   const offer = someOffer(world);
   if (!offer) return;
-  const { listing, wish, price } = offer;
+  const { listing, wanted, price } = offer;
   const guest = world.any(world.guests.filter(({ deleted }) => !deleted))!;
-  const sale = { ...listing.terms, ...spanOf(wish), ...price };
+  const sale = { ...listing.terms, ...spanOf(wanted), ...price };
   const paysAdvance =
     sale.takesAdvance && firstDeadline(sale) - now >= 72 * hour && dice.chance(0.5);
   const theirs = model.bookings.filter((booking) => booking.guest === guest);
@@ -59,13 +59,13 @@ export async function holdOffer(world: World) {
     offer_withdrawn: offer.withdrawn,
     offer_expired: now >= offer.deadline,
     not_found: !isOnSale(listing),
-    taken: !isFree(listing, spanOf(wish), now),
+    taken: !isFree(listing, spanOf(wanted), now),
     too_many_holds: theirs.filter((booking) => awaitsPayment(booking, now)).length >= 3,
     too_many_unpaid: unpaid.length >= 5,
     payments_down: faults.down || faults.loseReplies.has("order"),
   };
   const body = {
-    ...holdBody(listing.id, wish, price.total),
+    ...holdBody(listing.id, wanted, price.total),
     offer: offer.token,
     payNow: paysAdvance ? ("advance" as const) : undefined,
   };
@@ -75,7 +75,7 @@ export async function holdOffer(world: World) {
 
   const { id, orderId } = answer.reply;
   const payNow = paysAdvance ? leastAdvance(sale, now) : price.total;
-  const booking = model.addHold({ id, orderId, listing, guest, payNow }, wish, now);
+  const booking = model.addHold({ id, orderId, listing, guest, payNow }, wanted, now);
   Object.assign(booking, price, { instantBook: true, offerId: offer.id });
   world.tally.add("held: an offer");
   return `${guest.label} ${listing.label} ${booking.label}`;

@@ -76,7 +76,7 @@ export interface Dates {
   slot?: Slot;
 }
 
-export interface Wish extends Dates {
+export interface WantedStay extends Dates {
   guests: number;
   visitors: number;
   addOns: AddOn[];
@@ -103,8 +103,13 @@ export interface Priced {
 }
 
 /** Prices each night, each guest on it and each plate by itself. Those that are `sold` keep their price. */
-export function priceOf(terms: Terms, nightPrices: Map<number, number>, wish: Wish, sold?: Priced) {
-  const { slot, guests, visitors, days } = wish;
+export function priceOf(
+  terms: Terms,
+  nightPrices: Map<number, number>,
+  wanted: WantedStay,
+  sold?: Priced,
+) {
+  const { slot, guests, visitors, days } = wanted;
   const tariff = slot ?? terms;
   const items = new Map<string, number>();
   const add = (item: string, price: number) => items.set(item, sold?.items.get(item) ?? price);
@@ -117,7 +122,7 @@ export function priceOf(terms: Terms, nightPrices: Map<number, number>, wish: Wi
 
   add("cleaning", terms.cleaningFee);
   for (const n of each(visitors)) add(`visitor ${n}`, terms.visitorFee);
-  for (let date = wish.date; date < wish.date + days; date++) {
+  for (let date = wanted.date; date < wanted.date + days; date++) {
     const weekday = new Date(date * day).toUTCString().slice(0, 3);
     const isDear = (slot?.dearOn ?? ["Fri", "Sat"]).includes(weekday);
     const usual = isDear ? tariff.weekendPrice : tariff.weekdayPrice;
@@ -136,7 +141,7 @@ export function priceOf(terms: Terms, nightPrices: Map<number, number>, wish: Wi
       add(`${when} guest ${n}`, n > tariff.baseGuests ? terms.extraGuestFee : 0);
   }
   const units = { booking: 1, guest: guests + visitors, guest_day: guests * days + visitors };
-  for (const { name, price, per } of wish.addOns) {
+  for (const { name, price, per } of wanted.addOns) {
     for (const n of each(units[per])) add(`add-on ${name} ${n}`, price);
   }
   const discount = sumOf(new Set(off.values()), (it) => {

@@ -9,17 +9,17 @@ import {
   toAsk,
   without,
 } from "./arithmetic";
-import type { Wish } from "./arithmetic";
+import type { WantedStay } from "./arithmetic";
 import { dueOn, inHand, isFree, liveChange } from "./model";
 import type { Booking, Change, Model } from "./model";
 
 export type ChangedStay = ReturnType<typeof changedStay>;
 
-export function changedStay({ listing, items, off }: Booking, wish: Wish) {
+export function changedStay({ listing, items, off }: Booking, wanted: WantedStay) {
   return {
-    wish,
-    ...spanOf(wish),
-    ...priceOf(listing.terms, listing.nightPrices, wish, { items, off }),
+    wanted,
+    ...spanOf(wanted),
+    ...priceOf(listing.terms, listing.nightPrices, wanted, { items, off }),
   };
 }
 

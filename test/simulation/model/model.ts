@@ -1,5 +1,5 @@
 import { minute, overlap, priceOf, spanOf, without } from "./arithmetic";
-import type { Priced, Span, Terms, Wish } from "./arithmetic";
+import type { Priced, Span, Terms, WantedStay } from "./arithmetic";
 import { ensure } from "./violation";
 
 export interface Member {
@@ -37,7 +37,7 @@ export interface Charge {
 export interface Change {
   id: string;
   by: "guest" | "owner";
-  stay: Pick<Booking, "wish" | "items" | "stay" | "total" | "from" | "to">;
+  stay: Pick<Booking, "wanted" | "items" | "stay" | "total" | "from" | "to">;
   needsAnswer: boolean;
   awaits: "payment" | "guest" | "owner";
   createdAt: number;
@@ -50,7 +50,7 @@ interface Offer {
   id: string;
   token: string;
   listing: Listing;
-  wish: Wish;
+  wanted: WantedStay;
   price: Pick<Booking, "items" | "stay" | "total">;
   deadline: number;
   withdrawn?: boolean;
@@ -62,7 +62,7 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   label: string;
   listing: Listing;
   guest: Member;
-  wish: Wish;
+  wanted: WantedStay;
   items: Map<string, number>;
   off: Priced["off"];
   stay: number;
@@ -141,15 +141,15 @@ export class Model {
 
   addHold(
     made: Pick<Booking, "id" | "orderId" | "listing" | "guest" | "payNow">,
-    wish: Wish,
+    wanted: WantedStay,
     now: number,
   ) {
     const { terms, nightPrices, bookings } = made.listing;
     const booking: Booking = {
       ...made,
-      wish,
-      ...spanOf(wish),
-      ...priceOf(terms, nightPrices, wish),
+      wanted,
+      ...spanOf(wanted),
+      ...priceOf(terms, nightPrices, wanted),
       label: `stay${this.bookings.length + 1}`,
       policy: terms.policy,
       instantBook: terms.instantBook,
@@ -204,7 +204,10 @@ export function liveChange({ change, charges }: Booking, now: number) {
 export function newTimeOf(booking: Booking, now: number) {
   const change = liveChange(booking, now);
   if (!change) return [];
-  const kind = { isHold: change.awaits === "payment", isSlot: change.stay.wish.slot !== undefined };
+  const kind = {
+    isHold: change.awaits === "payment",
+    isSlot: change.stay.wanted.slot !== undefined,
+  };
   return without([change.stay], booking).map((span) => ({ ...span, ...kind }));
 }
 
