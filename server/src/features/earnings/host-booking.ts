@@ -13,7 +13,7 @@ import { readBooking } from "../bookings/read-booking";
 import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { netOfDebt } from "../payouts/debts";
 import { isBookingsOwn, isUnsent } from "../payouts/payout-rows";
-import { payoutStops } from "../payouts/stops";
+import { hasUnexplainedRefund, payoutStops } from "../payouts/stops";
 import { documentsFor, figuresForOwner } from "../tax/read-documents";
 import { withheldFrom } from "../tax/withhold";
 import { ticksOf } from "../teams/ticks-of";
@@ -39,7 +39,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     ticks: more.ticks,
     contactPhone: booking.arrival ? booking.contactPhone : null,
     change: booking.change && asSeenBy(role, booking.change),
-    earningLines: earningLines(booking),
+    earningLines: earningLines(booking, more),
     withheld: taxed && isTaxed(taxed) ? await withheldFrom(deps.db, taxed, now) : nothingWithheld,
     payout: more.status && { ...more, status: more.status, ...outlookOf(more) },
     actions: (["accept", "reject", "ownerCancel"] as const)
@@ -64,11 +64,17 @@ export async function hostInvoices(deps: Deps, id: string) {
   };
 }
 
-function earningLines({ reckoning, terms }: Awaited<ReturnType<typeof readBooking>>) {
+function earningLines(
+  { reckoning, terms }: Awaited<ReturnType<typeof readBooking>>,
+  { isLossUndecided }: GuestAndPayout,
+) {
   const { stay, earnedStay, ownerPayout } = reckoning;
+  const refund = isLossUndecided
+    ? "Refund to the guest (Amrai is deciding who bears it)"
+    : "Refund to the guest";
   return [
     { label: "Your price for the stay", amount: stay },
-    { label: "Refund to the guest", amount: earnedStay - stay },
+    { label: refund, amount: earnedStay - stay },
     { label: `Amrai's ${100 - terms.ownerSharePercent}%`, amount: ownerPayout - earnedStay },
   ].filter((line) => line.amount !== 0);
 }
@@ -100,6 +106,7 @@ const selectGuestAndPayout = statement<{ id: string }>()((db, arg) =>
     .select((eb) => [listingSuspended, ticksOf(eb.ref("bookings.id")).as("ticks")])
     .select(["payouts.status", "payouts.amount", "deducted", "bankReference", "paidAt"])
     .select([payoutStops.as("stops"), "ownerDebts.amount as debt"])
+    .select(hasUnexplainedRefund(arg("id")).as("isLossUndecided"))
     .where("bookings.id", "=", arg("id"))
     .where("soldAt", "is not", null)
     .$narrowType<{ amount: Paise; deducted: Paise }>(),

@@ -3,6 +3,10 @@ import { sql } from "kysely";
 import type { RawBuilder } from "kysely";
 import { isOpenDispute } from "../payments/refund-obstacles";
 
+export const hasUnexplainedRefund = (bookingId: unknown) => sql<boolean>`exists (
+  select from refunds join payments on payments.id = refunds.payment_id
+  where payments.booking_id = ${bookingId} and refunds.unexplained > 0)`;
+
 /**
  * Every reason for which a payout is held, as a condition on a row of `payouts`. Each is read from
  * the record that causes it, so it also covers a payout that is scheduled later, and ends with its
@@ -14,9 +18,7 @@ const conditions: Record<PayoutStop, RawBuilder<unknown>> = {
     where bookings.id = payouts.booking_id and properties.status = 'suspended')`,
   dispute: sql`exists (
     select from disputes where disputes.booking_id = payouts.booking_id and ${isOpenDispute})`,
-  unexplained_refund: sql`exists (
-    select from refunds join payments on payments.id = refunds.payment_id
-    where payments.booking_id = payouts.booking_id and refunds.unexplained > 0)`,
+  unexplained_refund: hasUnexplainedRefund(sql`payouts.booking_id`),
   problem: sql`exists (
     select from problems where problems.booking_id = payouts.booking_id and holds_until is not null)`,
   staff: sql`payouts.held`,
