@@ -30,11 +30,13 @@ export function followLoss(booking: Booking, loss: OutsideRefund, books: Books) 
   if (waiting) booking.change = { ...change!, payment: { ...waiting, lost: waiting.lost + lost } };
   else booking.refunded += lost;
   lowerPart(booking, loss.payment, lost);
-  booking.losses.set(id, lost);
+  booking.losses.set(id, loss);
 }
 
 export function followDecision(booking: Booking, id: string, isAbsorbed: boolean) {
-  if (isAbsorbed) booking.absorbed += booking.losses.get(id)!;
+  const { payment, lost } = booking.losses.get(id)!;
+  if (booking.change?.payment?.id === payment) booking.change = undefined;
+  if (isAbsorbed && booking.parts.has(payment)) booking.absorbed += lost;
   booking.losses.delete(id);
   if (booking.firstShare !== undefined) {
     booking.firstShare = Math.max(booking.firstShare, ownersShare(booking));

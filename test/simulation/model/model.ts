@@ -95,7 +95,7 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   /** The part of that which Amrai bears alone. */
   absorbed: number;
   /** What left by a dispute or from the dashboard, and awaits staff's decision, by refund. */
-  losses: Map<string, number>;
+  losses: Map<string, { payment: string; lost: number }>;
   /** What the guest was left to bear when it was called off. */
   cancellationFee?: number;
   earnsAt?: number;

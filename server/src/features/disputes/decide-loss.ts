@@ -4,6 +4,8 @@ import { conflict, notFound } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { updateBooking, withBooking } from "../bookings/booking-rows";
+import { openChangeOf } from "../bookings/changes/change-rows";
+import { dropOpenChange } from "../bookings/changes/end-change";
 import { tell } from "../bookings/notices";
 import { reviseShares } from "../bookings/share-out";
 import { markRefundExplained } from "../payments/pursue-refund";
@@ -22,14 +24,16 @@ async function decideLoss(deps: Deps, { id, ...who }: StaffRequest, how: "shared
     db
       .selectFrom("refunds")
       .innerJoin("payments", "payments.id", "refunds.paymentId")
-      .select(["bookingId", "unexplained"])
+      .leftJoin("charges", "charges.paymentId", "payments.id")
+      .select(["payments.bookingId", "refunds.paymentId", "unexplained"])
+      .select((eb) => eb("charges.id", "is not", null).as("isOnBill"))
       .where("refunds.id", "=", id)
       .executeTakeFirst();
   const bookingId = (await findLoss())?.bookingId;
   if (!bookingId) throw notFound("refund");
 
   await withBooking(deps, { id: bookingId }, async (tx, booking, now) => {
-    const lost = (await findLoss(tx))?.unexplained ?? 0;
+    const { unexplained: lost = 0, paymentId, isOnBill } = (await findLoss(tx)) ?? {};
     const loss = formatRupees(lost);
     const action =
       how === "shared"
@@ -38,8 +42,14 @@ async function decideLoss(deps: Deps, { id, ...who }: StaffRequest, how: "shared
     await logOnBooking(tx, { ...who, action, subjectId: bookingId }, now);
     if (lost === 0) throw conflict("decided", "There is nothing left to decide about this refund.");
 
-    if (how === "absorbed")
+    if (!isOnBill) {
+      // The money was for a change that has not been made, so it was still the guest's and nobody
+      // has lost it. The change can't go ahead without it.
+      const change = await openChangeOf(tx, bookingId);
+      if (change?.paymentId === paymentId) await dropOpenChange(tx, booking, now);
+    } else if (how === "absorbed") {
       await updateBooking(tx, bookingId, { absorbed: booking.absorbed + lost });
+    }
     await markRefundExplained(tx, id, now);
     const share = await reviseShares(tx, bookingId, now);
     await wakePayouts(tx, { id: bookingId }, now);
@@ -52,6 +62,6 @@ async function decideLoss(deps: Deps, { id, ...who }: StaffRequest, how: "shared
         `This is for booking ${booking.reference} at ${booking.propertyName}. ` +
         `${how === "absorbed" ? "Amrai bears that loss. " : ""}Your share is ${formatRupees(share)}.`,
     };
-    if (booking.cancellationFee !== 0) await tell(tx, booking, "owner", notice, now);
+    if (isOnBill && booking.cancellationFee !== 0) await tell(tx, booking, "owner", notice, now);
   });
 }

@@ -1,7 +1,9 @@
 import { getDashboard, getHostBooking } from "@amrai/core/contract/earnings";
 import { deleteMe } from "@amrai/core/contract/privacy";
+import { addDays } from "@amrai/core/dates";
 import { describe, expect, it } from "vitest";
 import * as stays from "../../../../test/support/bookings";
+import { propose } from "../../../../test/support/changes";
 import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances, noticesOf, payoutsFor } from "../../../../test/support/records";
@@ -63,6 +65,41 @@ describe("a refund from Razorpay's dashboard", () => {
     await decide(booking, "absorbLoss");
     expect(payoutsFor(market, booking)).toEqual([["processed", share]]);
     expect(await balances(market, booking)).toEqual({ bank: -share, revenue: share });
+  });
+
+  it("reads as undecided to the owner until staff decide, though no payout exists yet", async () => {
+    const booking = await book(1);
+    const refundLine = async () =>
+      (await scene.owner.call(getHostBooking, { params: booking })).earningLines[1];
+    await market.razorpay.refundInDashboard(booking.paymentId!, { amount: 1000_00 });
+    await market.settle();
+    expect(await refundLine()).toEqual({
+      label: "Refund to the guest (Amrai is deciding who bears it)",
+      amount: -1000_00,
+    });
+    await decide(booking, "shareLoss");
+    expect(await refundLine()).toEqual({ label: "Refund to the guest", amount: -1000_00 });
+  });
+
+  it("of a waiting change's payment ends the change, and is no loss to the booking", async () => {
+    const booking = await book(12);
+    const { orderId } = await propose(scene.guest, booking, {
+      checkIn: addDays(booking.checkIn, 7),
+      checkOut: addDays(booking.checkOut, 8),
+    });
+    const { paymentId } = await market.razorpay.pay(orderId!);
+    await market.settle();
+    await market.razorpay.refundInDashboard(paymentId);
+    await market.settle();
+    await desk.act(await desk.offered(booking, "absorbLoss"));
+
+    await market.razorpay.refundInDashboard(booking.paymentId!, { amount: 1000_00 });
+    await market.settle();
+    await desk.act(await desk.offered(booking, "shareLoss"));
+    expect(await stays.reread(scene.guest, booking)).toMatchObject({
+      ownerPayout: share - 900_00,
+      pastChanges: [{ status: "dropped" }],
+    });
   });
 
   it("makes a debt of the owner's part only once staff say so", async () => {
