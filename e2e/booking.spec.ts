@@ -76,7 +76,7 @@ test.describe("in India", () => {
       .poll(() => market.push.sent(pushToken))
       .toMatchObject([{ title: "Booking confirmed" }]);
 
-    await link(page, /Mango Grove Farm/).click();
+    await button(page, /Mango Grove Farm/).click();
     await expectTomorrowFirst(page, market);
     for (const night of datesBetween(stay.checkIn, stay.checkOut)) {
       await expect(await findDay(page, night)).toBeDisabled();

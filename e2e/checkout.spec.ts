@@ -5,7 +5,7 @@ import { editListing } from "@amrai/core/contract/listings";
 import { rupees } from "@amrai/core/money";
 import type { Locator, Page } from "@playwright/test";
 import { longWeekend, reread } from "../test/support/bookings";
-import { button, heading } from "./support/controls";
+import { button, heading, link } from "./support/controls";
 import { listingAndGuest, stayPath } from "./support/stays";
 import { expect, shown, test } from "./support/test";
 
@@ -40,7 +40,7 @@ test("a payment outlasts a new price, a lost reply, a released hold and a slow b
 
   // The app is closed with the sheet open, and the hold is found again in Trips and on the page.
   await page.goto("/trips");
-  await expect(button(page, /Awaiting payment/)).toBeVisible();
+  await expect(link(page, /Awaiting payment/)).toBeVisible();
   await page.goto(stayPath(property, stay));
   await button(page, "Finish paying").click();
   await button(page, "Pay ₹36,750.00").click();
@@ -137,7 +137,7 @@ test("a booking can be made by keyboard alone, and Back skips its pages", async 
 
   await expect(page).toHaveURL(/\/trips\/.+/);
   await page.goBack();
-  await expect(button(page, /Peepal Porch.+Confirmed/)).toBeVisible();
+  await expect(link(page, /Peepal Porch.+Confirmed/)).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL("/explore?place=Peepal");
   await expect(page.getByRole("link", { name: /Peepal Porch/ })).toBeVisible();

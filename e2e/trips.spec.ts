@@ -73,7 +73,7 @@ test("a completed stay takes one review", acceptance, async ({ page, market, ope
   await button(page, "Post review").click();
   await expect(heading(page, "Your review")).toBeVisible();
 
-  await link(page, /Mango Grove Farm/).click();
+  await button(page, /Mango Grove Farm/).click();
   await expect(page.getByRole("img", { name: "Rated 4.5 from 2 reviews" })).toBeVisible();
   await expect(shown(page, text)).toBeVisible();
   await link(page, "See all reviews").click();

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { memo, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { startFirstRead } from "../navigation/first-reads";
 import { addressOfScreen } from "../navigation/linking";
@@ -15,10 +16,13 @@ import { Touchable } from "../ui/touchable";
 import { Wordmark } from "../ui/wordmark";
 
 export function TabBar({ mode, state, navigation, insets }: BottomTabBarProps & { mode: Mode }) {
-  function open(tab: ScreenName) {
-    startFirstRead(tab);
-    navigation.navigate<string>(tab, undefined, { merge: true });
-  }
+  const open = useCallback(
+    (tab: ScreenName) => {
+      startFirstRead(tab);
+      navigation.navigate<string>(tab, undefined, { merge: true });
+    },
+    [navigation],
+  );
   return (
     <NavigationBar {...{ mode, insets }} selected={state.routes[state.index]?.name} onOpen={open} />
   );
@@ -66,7 +70,7 @@ export function NavigationBar({ mode, insets, selected, onOpen }: NavigationBarP
               tab={tab}
               unread={unread[tab.name] ?? 0}
               selected={selected ? selected === tab.name : undefined}
-              onPress={() => onOpen(tab.name)}
+              onOpen={onOpen}
             />
           ))}
         </Row>
@@ -75,8 +79,13 @@ export function NavigationBar({ mode, insets, selected, onOpen }: NavigationBarP
   );
 }
 
-function TabButton(props: { tab: Tab; unread: number; selected?: boolean; onPress: () => void }) {
-  const { tab, unread, selected, onPress } = props;
+const TabButton = memo(function TabButton(props: {
+  tab: Tab;
+  unread: number;
+  selected?: boolean;
+  onOpen: (tab: ScreenName) => void;
+}) {
+  const { tab, unread, selected, onOpen } = props;
   const colors = useColors();
   const isWide = useIsWide();
   const ink = selected ? "primary" : "muted";
@@ -88,7 +97,7 @@ function TabButton(props: { tab: Tab; unread: number; selected?: boolean; onPres
       onPressIn={() => startFirstRead(tab.name)}
       aria-label={unread > 0 ? `${tab.label}, ${unread} unread` : tab.label}
       aria-selected={selected}
-      onPress={onPress}
+      onPress={() => onOpen(tab.name)}
       style={isWide ? [styles.wideTab, glow] : styles.tab}
     >
       <View style={!isWide && [styles.icon, glow]}>
@@ -105,7 +114,7 @@ function TabButton(props: { tab: Tab; unread: number; selected?: boolean; onPres
       <CountBadge count={unread} style={!isWide && styles.badge} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: "center", gap: 2, paddingTop: space(2), paddingBottom: space(1.5) },

@@ -1,11 +1,11 @@
-import { useIsFocused, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
 /** Has Android's Back and the iOS swipe take a step back inside a screen, in place of leaving it. */
 export function useBack(stepBack: (() => void) | undefined): void {
   const navigation = useNavigation();
-  useAndroidBack(useIsFocused() ? stepBack : undefined);
+  useAndroidBack(stepBack, () => navigation.isFocused());
   usePreventRemove(Platform.OS === "ios" && stepBack !== undefined, ({ data: { action } }) => {
     // The swipe arrives as a pop. The app's own ways out of a screen are other actions, and go on.
     if (action.type === "POP") stepBack?.();
@@ -13,10 +13,11 @@ export function useBack(stepBack: (() => void) | undefined): void {
   });
 }
 
-/** Of all that are mounted, the one that began last gets the press. */
-export function useAndroidBack(onBack: (() => void) | undefined): void {
+/** Of all that are on show, the one that began last gets the press. */
+export function useAndroidBack(onBack: (() => void) | undefined, isOnShow = () => true): void {
   const isListening = Platform.OS === "android" && onBack !== undefined;
   const press = useEffectEvent(() => {
+    if (!isOnShow()) return false;
     onBack?.();
     return true;
   });

@@ -25,9 +25,14 @@ export function QueryScreen<T>({ query, fresh, title, width, ...view }: QueryScr
   if (isWaiting && query.isFetchedAfterMount && !query.error) setWaiting(false);
   const data = isWaiting ? undefined : query.data;
   if (data !== undefined) return view.children(data);
+
+  // A query redraws its screen whenever a field that was ever read changes, so a spread would
+  // redraw it at the start and the end of every refresh.
+  const { error, refetch } = query;
+  const fetchStatus = error ? query.fetchStatus : "fetching";
   return (
     <Screen {...{ title, width }}>
-      <QueryView {...view} query={{ ...query, data }} />
+      <QueryView {...view} query={{ data, error, refetch, fetchStatus }} />
     </Screen>
   );
 }

@@ -9,6 +9,8 @@ export function VirtualList<T>(props: VirtualListProps<T>) {
   return (
     <FlatList
       {...props}
+      // Without this, each batch draws every earlier row again.
+      {...{ strictMode: true }}
       tabIndex={0}
       initialNumToRender={2}
       maxToRenderPerBatch={1}

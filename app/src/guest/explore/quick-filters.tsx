@@ -9,6 +9,7 @@ import Sunset from "lucide-react-native/icons/sunset";
 import Trees from "lucide-react-native/icons/trees";
 import WavesLadder from "lucide-react-native/icons/waves-ladder";
 import Zap from "lucide-react-native/icons/zap";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { BelowFold } from "../../ui/below-fold";
 import { Chip, ChipRail } from "../../ui/chips";
@@ -32,7 +33,7 @@ const popularNeeds = [
   ["pets", PawPrint],
 ] as const;
 
-export function QuickFilters({ search, onChange }: SearchProps) {
+export const QuickFilters = memo(function QuickFilters({ search, onChange }: SearchProps) {
   const { instantBook = false, amenities = [], partyNeeds = [] } = search;
   return (
     <ChipRail>
@@ -78,7 +79,7 @@ export function QuickFilters({ search, onChange }: SearchProps) {
       </BelowFold>
     </ChipRail>
   );
-}
+});
 
 function toggled<T>(chosen: T[], value: T) {
   return chosen.includes(value) ? chosen.filter((each) => each !== value) : [...chosen, value];

@@ -1,5 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import type { ReactNode } from "react";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
@@ -46,7 +46,7 @@ export function useSearchInLink(params: object, searchReader: SearchReader) {
     () => (isPlain ? nothingAsked : code?.(params, today)),
     [isPlain, code, params, today],
   );
-  const onChange = (changes: Search) => nav.setParams(withoutBlanks(changes));
+  const onChange = useCallback((changes: Search) => nav.setParams(withoutBlanks(changes)), [nav]);
   return { ...(read ?? nothingAsked), isRead: read !== undefined, failure, onChange };
 }
 

@@ -1,4 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { useNav } from "../../navigation/use-nav";
 import { Average } from "../../shared/reviews/average";
@@ -11,7 +12,7 @@ import { Text } from "../../ui/text";
 import { useIsWide } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 
-export function LatestReviews({ property }: { property: Property }) {
+export const LatestReviews = memo(function LatestReviews({ property }: { property: Property }) {
   const nav = useNav();
   const isWide = useIsWide();
   const seeAll = nav.link("Reviews", { id: property.id });
@@ -40,7 +41,7 @@ export function LatestReviews({ property }: { property: Property }) {
       <Button variant="secondary" label="See all reviews" {...seeAll} />
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   inRail: { flexDirection: "row", width: 290 },

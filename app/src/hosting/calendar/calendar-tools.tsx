@@ -1,12 +1,13 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { memo } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Chip, Rail } from "../../ui/chips";
 import { Notice } from "../../ui/notice";
 import { useCalendarSync } from "../calendar-sync/queries";
 
-export function CalendarTools({ id }: { id: string }) {
+export const CalendarTools = memo(function CalendarTools({ id }: { id: string }) {
   const nav = useNav();
   return (
     <Rail>
@@ -19,7 +20,7 @@ export function CalendarTools({ id }: { id: string }) {
       <Chip label="Stay rules" onPress={() => nav.go("StayRules", { id })} />
     </Rail>
   );
-}
+});
 
 export function SyncWarning({ id }: { id: string }) {
   const nav = useNav();

@@ -6,7 +6,7 @@ import type { Nights } from "@amrai/core/nights";
 import { monthName } from "@amrai/core/wording";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Plus from "lucide-react-native/icons/plus";
-import { useMemo, useState } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useToday } from "../../api/server-clock";
 import { DragArea } from "../../device/drag-area";
 import { useNav } from "../../navigation/use-nav";
@@ -43,6 +43,9 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
   const isWide = useIsWide();
   const month = monthStart(isIsoDate(asked) ? asked : today);
   const [selection, select] = useState<Nights>();
+  // The days follow a drag at once. The bar and the list follow in steps that the drag can cut.
+  const settled = useDeferredValue(selection);
+  const clear = useCallback(() => select(undefined), []);
   const query = useHostCalendar(id, month, selection);
 
   const calendar = query.data;
@@ -50,8 +53,8 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
   const shown = calendar?.nights.some(({ date }) => date === month) ? calendar : undefined;
   const actions =
     calendar &&
-    (selection ? (
-      <SelectionBar {...{ id, calendar }} nights={selection} onDone={() => select(undefined)} />
+    (settled ? (
+      <SelectionBar {...{ id, calendar }} nights={settled} onDone={clear} />
     ) : (
       <Button
         icon={Plus}
@@ -73,7 +76,7 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
     </Stack>
   );
   const hasFailed = query.isError && !calendar;
-  const entries = shown && <Entries calendar={shown} {...{ id, month, selection }} />;
+  const entries = shown && <Entries calendar={shown} {...{ id, month }} selection={settled} />;
   return (
     <Screen
       title="Calendar"
@@ -88,7 +91,7 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
           {nights}
           {!hasFailed && (
             <Stack gap={5} style={{ width: sideWidth }}>
-              {actions && selection ? <Card>{actions}</Card> : actions}
+              {actions && settled ? <Card>{actions}</Card> : actions}
               <SyncWarning id={id} />
               {entries}
             </Stack>
@@ -147,7 +150,12 @@ function NightGrid(props: MonthProps & { select: (nights: Nights | undefined) =>
   );
 }
 
-function Entries({ id, calendar, month, selection }: MonthProps & { id: string }) {
+const Entries = memo(function Entries({
+  id,
+  calendar,
+  month,
+  selection,
+}: MonthProps & { id: string }) {
   const nav = useNav();
   const nights = selection ?? { from: month, to: addDays(monthStart(month, 1), -1) };
   const listed = entriesOn(calendar.entries, nights);
@@ -182,7 +190,7 @@ function Entries({ id, calendar, month, selection }: MonthProps & { id: string }
       </Divided>
     </Section>
   );
-}
+});
 
 /** A second tap on a later night makes a range, which may end in another month. */
 function afterTap(selection: Nights | undefined, date: IsoDate): Nights | undefined {

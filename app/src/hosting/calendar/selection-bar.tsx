@@ -5,7 +5,7 @@ import { eachNight } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import { counted, keepDatesWhole } from "@amrai/core/wording";
 import X from "lucide-react-native/icons/x";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Button, IconButton } from "../../ui/button";
@@ -26,7 +26,12 @@ interface SelectionBarProps {
   onDone: () => void;
 }
 
-export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps) {
+export const SelectionBar = memo(function SelectionBar({
+  id,
+  calendar,
+  nights,
+  onDone,
+}: SelectionBarProps) {
   const nav = useNav();
   const [isPricing, setPricing] = useState(false);
   const [refusal, setRefusal] = useState<{ nights: Nights; message: string }>();
@@ -119,4 +124,4 @@ export function SelectionBar({ id, calendar, nights, onDone }: SelectionBarProps
       )}
     </>
   );
-}
+});

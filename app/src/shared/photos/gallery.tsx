@@ -1,6 +1,6 @@
 import type { Photo as StoredPhoto } from "@amrai/core/contract/media";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../ui/button";
 import { Photo } from "../../ui/photo";
@@ -17,7 +17,13 @@ interface LayoutProps {
 }
 
 /** A strip to swipe, or a mosaic where there is room. Any photo opens full screen. */
-export function Gallery({ photos, mosaic }: { photos: StoredPhoto[]; mosaic?: boolean }) {
+export const Gallery = memo(function Gallery({
+  photos,
+  mosaic,
+}: {
+  photos: StoredPhoto[];
+  mosaic?: boolean;
+}) {
   const [opened, setOpened] = useState<number>();
   const Layout = mosaic ? Mosaic : Strip;
   if (photos.length === 0) return <Photo photo={null} size="card" style={styles.strip} />;
@@ -29,7 +35,7 @@ export function Gallery({ photos, mosaic }: { photos: StoredPhoto[]; mosaic?: bo
       )}
     </>
   );
-}
+});
 
 function Strip(props: LayoutProps) {
   const [index, setIndex] = useState(0);

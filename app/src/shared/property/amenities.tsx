@@ -1,11 +1,17 @@
 import { amenityNames } from "@amrai/core/listing";
 import type { Amenity } from "@amrai/core/listing";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Button } from "../../ui/button";
 import { amenityIcons } from "./amenity-icons";
 import { Fact, Facts } from "./facts";
 
-export function Amenities({ amenities, atFirst }: { amenities: Amenity[]; atFirst?: number }) {
+export const Amenities = memo(function Amenities({
+  amenities,
+  atFirst,
+}: {
+  amenities: Amenity[];
+  atFirst?: number;
+}) {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -25,4 +31,4 @@ export function Amenities({ amenities, atFirst }: { amenities: Amenity[]; atFirs
       )}
     </>
   );
-}
+});

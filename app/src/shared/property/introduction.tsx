@@ -4,6 +4,7 @@ import type { Slot } from "@amrai/core/stay";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Zap from "lucide-react-native/icons/zap";
+import { memo } from "react";
 import { Avatar } from "../../ui/avatar";
 import { IconBadge } from "../../ui/icon";
 import { ListRow } from "../../ui/list-row";
@@ -11,7 +12,13 @@ import { Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
 
-export function Headline({ property, slot }: { property: Property; slot?: Slot }) {
+export const Headline = memo(function Headline({
+  property,
+  slot,
+}: {
+  property: Property;
+  slot?: Slot;
+}) {
   const { kind, size } = headlineOf(property, slot);
   return (
     <Stack gap={1} align="flex-start">
@@ -23,9 +30,9 @@ export function Headline({ property, slot }: { property: Property; slot?: Slot }
       <Rating average={property.ratingAvg} count={property.ratingCount} />
     </Stack>
   );
-}
+});
 
-export function Assurances({ property }: { property: Property }) {
+export const Assurances = memo(function Assurances({ property }: { property: Property }) {
   const { host, checks, booking } = assurancesOf(property);
   return (
     <Stack>
@@ -34,4 +41,4 @@ export function Assurances({ property }: { property: Property }) {
       <ListRow leading={<IconBadge icon={property.instantBook ? Zap : Hourglass} />} {...booking} />
     </Stack>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { Quote } from "@amrai/core/contract/bookings";
 import { formatRupees } from "@amrai/core/money";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { AmountLines } from "../../../ui/amount-lines";
 import { Button } from "../../../ui/button";
 import { formatDay } from "../../../ui/dates";
@@ -11,7 +11,11 @@ import { Stack } from "../../../ui/stack";
 import type { QuoteQuery } from "../queries";
 
 /** The itemised price of a quote or of a booking. */
-export function Bill({ price }: { price: Pick<Quote, "lines" | "nights" | "total" | "perHead"> }) {
+export const Bill = memo(function Bill({
+  price,
+}: {
+  price: Pick<Quote, "lines" | "nights" | "total" | "perHead">;
+}) {
   const [showsNights, setShowsNights] = useState(false);
   const hint = `${formatRupees(price.perHead)} a head`;
   const nights = price.nights.map((night) => ({
@@ -29,7 +33,7 @@ export function Bill({ price }: { price: Pick<Quote, "lines" | "nights" | "total
       </Sheet>
     </Stack>
   );
-}
+});
 
 /** The bill for what is chosen. */
 export function QuoteBill({ quote: { data, error } }: { quote: QuoteQuery }) {
