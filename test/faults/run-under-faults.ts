@@ -2,6 +2,7 @@ import { setTimeout } from "node:timers/promises";
 import { getBooking } from "@amrai/core/contract/bookings";
 import { pursueRefund } from "@amrai/server/features/payments/pursue-refund";
 import { enqueue } from "@amrai/server/platform/jobs";
+import { sampleCompany } from "../../dev/demo/company";
 import { ensure } from "../simulation/model/violation";
 import { World } from "../simulation/world";
 import { startMarketplace } from "../support/start-marketplace";
@@ -16,7 +17,7 @@ const gatewayPace = 60;
 
 /** Mixed load on two real processes, with at least one kill and one cut. Throws at a broken promise. */
 export async function runUnderFaults(seconds: number) {
-  const market = await startMarketplace();
+  const market = await startMarketplace({ settings: sampleCompany });
   const world = new World(market, Date.now());
   let fleet: Fleet | undefined;
   try {

@@ -11,6 +11,7 @@ import type { Booking, Member, Model } from "./model/model";
 import { checkMoney, LedgerCopy } from "./model/money";
 import type { Entry } from "./model/money";
 import { followDeadline, followEnding, followPayment, followRefund } from "./model/payments";
+import { checkTax } from "./model/tax";
 import { ensure, ensureSame } from "./model/violation";
 
 /** The transaction that wrote a row, which puts the rows of different tables in order. */
@@ -107,6 +108,7 @@ export class Auditor {
     }
     model.recorded = this.#ledger.payments;
     checkMoney(model, this.#ledger, books);
+    checkTax(model, this.#ledger, await this.#readTaxRecords());
     if (swept && !market.razorpay.faults.down) this.#polledAt = moment.now;
     this.#payouts.check(model, books, this.#polledAt);
     this.#checkInboxes(notices, due);
@@ -222,6 +224,21 @@ export class Auditor {
         .sort()
         .join(", ");
     ensureSame("inbox", "New notices", `[${inWords(written)}]`, `[${inWords(due)}]`);
+  }
+
+  async #readTaxRecords() {
+    const { db } = this.market;
+    return {
+      documents: await db
+        .selectFrom("taxDocuments")
+        .select(["bookingId", "kind", "supply", "total", "series", "serial"])
+        .execute(),
+      sharings: await db
+        .selectFrom("withholdings")
+        .selectAll()
+        .orderBy(sql`(select min(id) from ledger_entries where source_id = withholdings.source_id)`)
+        .execute(),
+    };
   }
 
   async #readNews() {

@@ -1,6 +1,7 @@
 import { Refusal } from "@amrai/server/platform/errors";
 import { createLog } from "@amrai/server/platform/log";
 import { GatewayUnavailable } from "@amrai/server/ports/gateway";
+import { sampleCompany } from "../../dev/demo/company";
 import { startMarketplace } from "../support/start-marketplace";
 import { actAtRandom } from "./actions/choose";
 import { mendSomething } from "./actions/faults";
@@ -30,7 +31,7 @@ export async function simulate({ seed, steps, without }: Plan) {
     now: "2027-03-01T09:00:00+05:30",
     frozen: true,
     // On the smallest pool a sweep takes its rows one by one.
-    settings: { DATABASE_POOL_SIZE: "4" },
+    settings: { ...sampleCompany, DATABASE_POOL_SIZE: "4" },
     log: Object.assign(createLog("silent"), {
       error: ({ err }: any) => void (isOutage(err) || errors.push(err)),
     }),

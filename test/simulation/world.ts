@@ -5,9 +5,11 @@ import { kycForm, publishListing, verifiedOwner } from "../support/listings";
 import { signUp, signUpReviewer } from "../support/people";
 import type { Person } from "../support/people";
 import type { Marketplace } from "../support/start-marketplace";
+import { givePan, gstinOf, register } from "../support/tax";
 import { Model } from "./model/model";
 import type { Member } from "./model/model";
 import { accountEndingOf, Sums } from "./model/money";
+import { isFirm } from "./model/tax";
 import { commonOffer, someTerms } from "./offers";
 
 /** The marketplace, its people, the model of it and the dice. */
@@ -65,8 +67,15 @@ export class World {
       .set({ sealedBank: sealBank(market.deps.vault, bank) })
       .where("userId", "=", owner.id)
       .execute();
+    const pan = `ABC${isFirm(owner) ? "F" : "P"}R${accountEndingOf(owner)}F`;
+    await givePan(market, owner, pan);
+    if (isFirm(owner)) await register(this.as(owner), this.staff, gstinOf(pan));
     for (const terms of [someTerms(this.dice, this.now), someTerms(this.dice, this.now)]) {
-      const { id } = await publishListing(market, owner, { ...commonOffer, ...terms });
+      const { id } = await publishListing(market, owner, {
+        state: this.model.listings.length % 2 === 0 ? "Telangana" : "Goa",
+        ...commonOffer,
+        ...terms,
+      });
       this.model.addListing(id, owner, terms);
     }
   }

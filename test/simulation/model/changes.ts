@@ -12,6 +12,7 @@ import {
 import type { WantedStay } from "./arithmetic";
 import { dueOn, inHand, isFree, liveChange } from "./model";
 import type { Booking, Change, Model } from "./model";
+import { lowersTransfer } from "./tax";
 
 export type ChangedStay = ReturnType<typeof changedStay>;
 
@@ -36,7 +37,9 @@ export function needsAnswer(booking: Booking, changed: ChangedStay, by: string, 
     sumOf(items, ([item]) => Number(item.startsWith("add-on")));
   const isShortNotice = addOns(changed) > addOns(booking) && changed.from - now < 24 * hour;
   const isInstant = by === "guest" && terms.instantBook && !paused;
-  return !isInstant || !addsOnly(booking, changed) || isShortNotice;
+  return (
+    !isInstant || !addsOnly(booking, changed) || isShortNotice || lowersTransfer(booking, changed)
+  );
 }
 
 export function answerBy(booking: Booking, changed: ChangedStay, now: number) {

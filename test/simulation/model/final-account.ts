@@ -1,8 +1,9 @@
 import type { Books } from "../../../dev/stand-ins/razorpay/books";
 import { at, dateAt, hour, sumOf } from "./arithmetic";
-import type { Model } from "./model";
+import type { Booking, Model } from "./model";
 import { divisionOf, ownersOf, payoutsForKnownStays, sentTo, staysWith } from "./money";
 import type { LedgerCopy } from "./money";
+import { taxOn, tcsAndTds } from "./tax";
 import { ensure, ensureSame } from "./violation";
 
 export interface Outstanding {
@@ -21,7 +22,24 @@ export interface Outstanding {
 export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open: Outstanding) {
   const amountOf = (items: { kind: string; amount: number | null }[], wanted: string) =>
     sumOf(items, ({ kind, amount }) => (kind === wanted ? amount! : 0));
-  const divisions = model.bookings.map(divisionOf);
+  function afterTax(booking: Booking) {
+    const { held, owner, platform } = divisionOf(booking);
+    const tax = { ...taxOn(booking), ...tcsAndTds(ledger, booking) };
+    return {
+      ...tax,
+      held,
+      owner: owner - tax.gst - tax.tcs - tax.tds,
+      platform: platform - tax.ownGst,
+    };
+  }
+  const divisions = model.bookings.map(afterTax);
+  const taxes = {
+    stay_gst: sumOf(divisions, ({ stayGst }) => stayGst),
+    service_gst: sumOf(divisions, ({ serviceGst }) => serviceGst),
+    gst_ahead: sumOf(divisions, (it) => it.gst + it.ownGst - it.stayGst - it.serviceGst),
+    tcs: sumOf(divisions, ({ tcs }) => tcs),
+    tds: sumOf(divisions, ({ tds }) => tds),
+  };
   const captured = sumOf(books.payments.values(), (paid) => (paid.captured ? paid.amount : 0));
   const payouts = payoutsForKnownStays(model, books);
   const returned =
@@ -36,6 +54,7 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
       sumOf(ownersOf(model), (owner) => sentTo(owner, model, payouts)) -
       amountOf(model.byHand, "repaid"),
     earned: sumOf(divisions, ({ platform }) => platform) - writtenOff,
+    taxes: sumOf(Object.values(taxes), (amount) => amount),
     heldForStays: sumOf(divisions, ({ held }) => held),
     listed: amountOf(open.listed, "refund") + amountOf(open.listed, "payment") + unpaid,
     guestsDebts: -amountOf(open.differences, "refund_repeated"),
@@ -54,7 +73,7 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
       debt;
     const listedDebt = amountOf(theirs(open.listed), "debt");
     ensureSame("accounted", `The listed debt of ${owner.label}`, listedDebt, Math.max(0, debt));
-    const earned = sumOf(stays, (stay) => divisionOf(stay).owner);
+    const earned = sumOf(stays, (stay) => afterTax(stay).owner);
     ensureSame("accounted", `Sent or listed for ${owner.label}`, provided, earned);
     ensure("accounted", -debt < 100, `${-debt} is carried forward for ${owner.label}, unsent.`);
   }
@@ -79,6 +98,7 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
   const payoutFees = sumOf(payouts, ({ purpose, amount }) => (purpose === "rzp_fees" ? amount : 0));
 
   const balances = {
+    ...taxes,
     gateway: returned + fees + settled - captured,
     bank: places.paidOut + guestsByHand + payoutFees - settled,
     gateway_fees: tax - fees - payoutFees,

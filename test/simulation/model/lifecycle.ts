@@ -1,8 +1,9 @@
 import type { Books, Payment } from "../../../dev/stand-ins/razorpay/books";
-import { at, dateAt, firstDeadline, hour, keptOf, minute, ownersShare } from "./arithmetic";
+import { at, dateAt, firstDeadline, hour, keptOf, minute } from "./arithmetic";
 import { dueOn, ensureFree, inHand, liveChange, isFree, isHeld, isOnSale, isUsed } from "./model";
 import type { Booking, Model } from "./model";
 import { isBeingPaid } from "./payments";
+import { shareAfterGst } from "./tax";
 import { ensure } from "./violation";
 
 interface Moment {
@@ -92,7 +93,7 @@ export function follow(booking: Booking, move: string, moment: Moment) {
     booking.deadline = Math.min(now + 24 * hour, booking.from - 3 * hour);
   }
   if (move === "ownerCancel") listing.blocks.push({ from: booking.from, to: booking.to });
-  if (move === "complete") booking.firstShare = ownersShare(booking);
+  if (move === "complete") booking.firstShare = shareAfterGst(booking);
   if (booking.awaited?.move === move) booking.awaited = undefined;
   Object.assign(booking, { status: rule.to, lastMove: move });
   return rule.tells.map((party) => (party === "guest" ? booking.guest : listing.owner));
@@ -137,6 +138,6 @@ export function followSweeps(moment: Moment) {
     ensure("moves", !isStale, `A change of ${booking.label} is still open after its time.`);
     const { problem } = booking;
     if (problem?.heldUntil && problem.heldUntil <= moment.now) booking.problem = { id: problem.id };
-    if (earnsAt <= moment.now) booking.firstShare ??= ownersShare(booking);
+    if (earnsAt <= moment.now) booking.firstShare ??= shareAfterGst(booking);
   }
 }

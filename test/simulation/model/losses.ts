@@ -1,8 +1,9 @@
 import type { Books } from "../../../dev/stand-ins/razorpay/books";
-import { minute, ownersShare } from "./arithmetic";
+import { minute } from "./arithmetic";
 import { inHand } from "./model";
 import type { Booking, Model } from "./model";
 import { lowerPart } from "./payments";
+import { shareAfterGst } from "./tax";
 import { ensure } from "./violation";
 
 /** A refund that the server has recorded without having asked for it. */
@@ -39,7 +40,7 @@ export function followDecision(booking: Booking, id: string, isAbsorbed: boolean
   if (isAbsorbed && booking.parts.has(payment)) booking.absorbed += lost;
   booking.losses.delete(id);
   if (booking.firstShare !== undefined) {
-    booking.firstShare = Math.max(booking.firstShare, ownersShare(booking));
+    booking.firstShare = Math.max(booking.firstShare, shareAfterGst(booking));
   }
 }
 

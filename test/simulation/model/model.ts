@@ -99,7 +99,7 @@ export interface Booking extends Span, Pick<Terms, "policy" | "instantBook"> {
   /** What the guest was left to bear when it was called off. */
   cancellationFee?: number;
   earnsAt?: number;
-  /** The owner's share when the money was shared out. Refunds by staff lower it afterwards. */
+  /** The owner's share after GST when it was shared out. Refunds by staff lower it afterwards. */
   firstShare?: number;
   /** The most that it had earned the owner in a time that a restore has lost. */
   formerShare?: number;

@@ -7,6 +7,7 @@ const promises = {
   inbox: "Each person concerned is told once",
   answers: "The API answers as the rules say",
   accounted: "Every rupee is accounted for",
+  tax: "Invoices and taxes follow what was kept",
   survives: "What was acknowledged survives, and work goes on",
 };
 
