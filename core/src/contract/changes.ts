@@ -57,30 +57,34 @@ const quoteFields = {
   balanceDueAt: nullable(instant),
   refundSteps,
   refundStepsBefore: refundSteps,
-  /** A co-host sees none of these. */
+  /** A co-host sees neither of these. */
   ownerPayout: optional(paise),
   ownerPayoutBefore: optional(paise),
-  /** What is left of those two after GST or TCS. Null if the booking is untaxed. */
-  afterGst: optional(nullable(object({ before: paise, after: paise }))),
 };
+
+/** For the owner alone: what is left of their share after GST or TCS. Null if it is untaxed. */
+const afterGst = optional(nullable(object({ before: paise, after: paise })));
 
 const changeQuote = object({
   ...quoteFields,
+  afterGst,
   needsAnswer: boolean,
   /** What the changed stay costs before the service fee, unless the owner names a price. */
   listedPrice: paise,
 });
 export type ChangeQuote = Infer<typeof changeQuote>;
 
-export const openChange = object({
+const openChangeFields = {
   ...quoteFields,
   id,
   proposedBy: party,
   status: oneOf(openChangeStatuses),
   /** Null while a payment for it is being confirmed. */
   expiresAt: nullable(instant),
-});
-export type OpenChange = Infer<typeof openChange>;
+};
+export const openChange = object(openChangeFields);
+export const hostsOpenChange = object({ ...openChangeFields, afterGst });
+export type OpenChange = Infer<typeof hostsOpenChange>;
 
 export const pastChangeFields = {
   ...beforeAndAfter,

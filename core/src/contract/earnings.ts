@@ -13,7 +13,7 @@ import {
 } from "../schema";
 import type { Infer } from "../schema";
 import { bookingFields, bookingStatus, bookingSummaryFields, moveFields } from "./bookings";
-import { pastChangeFields } from "./changes";
+import { hostsOpenChange, pastChangeFields } from "./changes";
 import { madeTicks } from "./diary";
 import { byId, page, pageQuery, route } from "./route";
 import { occasion } from "./terms";
@@ -95,6 +95,7 @@ const hostBooking = object({
   timeline: list(object({ ...moveFields, actor })),
   pastChanges: optional(list(object({ ...pastChangeFields, actor }))),
   ticks: optional(madeTicks),
+  change: optional(nullable(hostsOpenChange)),
   /** Only once the booking is confirmed. */
   contactPhone: nullable(string()),
   /** `total` less the service fee, and what is taken from it, adding up to `ownerPayout`. */

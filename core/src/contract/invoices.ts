@@ -69,7 +69,7 @@ const listed = {
   total: paise,
   issuedAt: instant,
 };
-const listedDocument = object(listed);
+export const listedDocument = object(listed);
 export type ListedDocument = Infer<typeof listedDocument>;
 
 /** Oldest first, and all on one page. */
@@ -140,6 +140,15 @@ export const getHostInvoice = route({
   path: "/v1/host/bookings/:id/invoices/:documentId",
   summary: "An invoice or a credit note for Amrai's commission",
   access: "see_earnings",
+  params: ofBooking,
+  produces: "application/pdf",
+});
+
+export const getCaseInvoice = route({
+  method: "GET",
+  path: "/v1/staff/bookings/:id/invoices/:documentId",
+  summary: "One of a booking's documents, also after its guest or owner has left",
+  access: "reviewer",
   params: ofBooking,
   produces: "application/pdf",
 });

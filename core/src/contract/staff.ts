@@ -16,6 +16,7 @@ import type { Infer } from "../schema";
 import { bookingFields, bookingSummaryFields, paymentFields } from "./bookings";
 import { depositRecord } from "./deposits";
 import { statementPeriod } from "./earnings";
+import { listedDocument } from "./invoices";
 import { photo } from "./media";
 import { problem } from "./problems";
 import { byId, page, pageQuery, route } from "./route";
@@ -100,6 +101,7 @@ const bookingCase = object({
   disputes: list(caseDispute),
   problems: optional(list(problem)),
   deposit: optional(depositRecord),
+  documents: optional(list(listedDocument)),
   /** What to tell the bank about the booking. Empty unless it has a dispute. */
   evidence: list(object({ heading: string(), lines: list(string()) })),
   /** Its losses, differences and owner's debt that wait for staff. */

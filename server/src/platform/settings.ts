@@ -81,8 +81,10 @@ export const readGstins = (text: string) =>
 const gstins = adjusted(string(20_000), (setting) =>
   setting.custom((text: string, helpers) => {
     const given = readGstins(text).map(({ gstin }) => gstin);
-    const wrong = given.find(gstinProblem);
-    if (wrong !== undefined) return helpers.message({ custom: `${wrong}: ${gstinProblem(wrong)}` });
+    for (const gstin of given) {
+      const problem = gstinProblem(gstin);
+      if (problem) return helpers.message({ custom: `${gstin}: ${problem}` });
+    }
     const hasRegular = given.some((gstin) => registrationKind(gstin) === "Z");
     return hasRegular ? text : helpers.message({ custom: "Give the regular GSTIN too." });
   }),

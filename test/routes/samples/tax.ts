@@ -29,6 +29,7 @@ export const taxSamples = [
 
   reviewer(staffActions.verifyGstin, (s) => ({ ...at(s.gstin), body: { reason: "Active" } })),
   reviewer(staffActions.rejectGstin, (s) => ({ ...at(s.gstin), body: { reason: "Cancelled" } })),
+  reviewer(invoices.getCaseInvoice, (s) => ({ params: { id: s.reviewed, documentId: s.invoice } })),
   reviewer(getBusiness, thisYear),
   reviewer(getTaxReturn, () => ({ query: { name: "gstr-1" as const, month: taxPayment.month } })),
   reviewer(recordTaxPayment, () => ({

@@ -90,7 +90,7 @@ function RequestCard({ request, ending, onAnswered }: RequestCardProps) {
         ) : (
           <AmountLine
             strong
-            label="You earn"
+            label="You earn, before tax"
             hint={
               request.balanceDueAt ? "The guest has paid an advance" : "The guest has already paid"
             }

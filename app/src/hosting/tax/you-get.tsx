@@ -82,14 +82,12 @@ export function RateStepWarning({ stays }: { stays: Paise[] }) {
   const stay = stays.find((each) => rateStepAt(each, rates)) ?? 0;
   const step = rateStepAt(stay, rates);
   if (!isOn || !step) return null;
-  const [price, ceiling, evenAt, loss] = [stay, step.ceiling, step.evenAt, step.loss].map(
-    formatRupees,
-  );
+  const ceiling = formatRupees(step.ceiling);
   return (
     <Notice
       tone="warning"
-      title={`${price} leaves you less than ${ceiling} would`}
-      message={`Above ${ceiling} a day, cleaning and extras included, GST rises from ${rates.lowStayPercent}% to ${rates.highStayPercent}%. After GST you are ${loss} worse off, and catch up only at ${evenAt}.`}
+      title={`${formatRupees(stay)} leaves you less than ${ceiling} would`}
+      message={`Above ${ceiling} a day, cleaning and extras included, GST rises from ${rates.lowStayPercent}% to ${rates.highStayPercent}%. After GST you are ${formatRupees(step.loss)} worse off, and catch up only at ${formatRupees(step.evenAt)}.`}
     />
   );
 }

@@ -1,4 +1,9 @@
-import type { getHostInvoice, getInvoice, ListedDocument } from "@amrai/core/contract/invoices";
+import type {
+  getCaseInvoice,
+  getHostInvoice,
+  getInvoice,
+  ListedDocument,
+} from "@amrai/core/contract/invoices";
 import { dateInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { documentNames, supplyNames } from "@amrai/core/tax/documents";
@@ -12,7 +17,7 @@ import { ListRow } from "../../ui/list-row";
 import { space } from "../../ui/theme";
 
 interface Source {
-  route: typeof getInvoice | typeof getHostInvoice;
+  route: typeof getInvoice | typeof getHostInvoice | typeof getCaseInvoice;
   bookingId: string;
 }
 

@@ -1,3 +1,4 @@
+import { getCaseInvoice } from "@amrai/core/contract/invoices";
 import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
@@ -10,6 +11,7 @@ import { DepositCard } from "../../shared/deposit/deposit-card";
 import { ProblemCard } from "../../shared/problems/problem-card";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { describeDates, describeParty } from "../../shared/stay/describe-stay";
+import { DocumentList } from "../../shared/tax/document-list";
 import { AmountLines } from "../../ui/amount-lines";
 import { Avatar } from "../../ui/avatar";
 import { Card } from "../../ui/card";
@@ -34,7 +36,17 @@ const changeWaits = {
 };
 
 export function BookingDetails({ booking }: { booking: BookingCase }) {
-  const { guest, owner, change, review, ledger, log, decisions, problems = [] } = booking;
+  const {
+    guest,
+    owner,
+    change,
+    review,
+    ledger,
+    log,
+    decisions,
+    problems = [],
+    documents = [],
+  } = booking;
   const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
   return (
     <Stack gap={6}>
@@ -78,6 +90,11 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
         <Transfers booking={booking} />
         <DepositCard record={booking.deposit} />
       </Section>
+      {documents.length > 0 && (
+        <Section title="Receipts and invoices">
+          <DocumentList route={getCaseInvoice} bookingId={booking.id} documents={documents} />
+        </Section>
+      )}
       <Section title="Timeline">
         <Timeline {...booking} />
       </Section>

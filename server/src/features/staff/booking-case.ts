@@ -7,6 +7,7 @@ import { statement } from "../../platform/statement";
 import { readBooking } from "../bookings/read-booking";
 import { readDeposit } from "../deposits/deposit-record";
 import { problemsOf } from "../problems/read-problems";
+import { documentsFor } from "../tax/read-documents";
 import { openDifferences } from "./differences";
 import { evidenceFrom } from "./dispute-evidence";
 import { ownersDebts, undecidedLosses } from "./lost-money";
@@ -41,6 +42,7 @@ export async function bookingCase(deps: Deps, id: string) {
     evidence: disputes.length > 0 ? evidenceFrom({ booking, guest, review, ...transfers }) : [],
     decisions: decisions.flat(),
     problems: await problemsOf(db, id),
+    documents: booking.invoiced ? await documentsFor(deps, "staff", id) : [],
     deposit: await readDeposit(deps, { id }),
     review: review && {
       ...review,

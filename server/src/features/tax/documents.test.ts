@@ -121,7 +121,13 @@ it("follows changes, and asks the owner about one that crosses into the higher r
   const longer = { checkOut: addDays(booking.checkOut, 1) };
   expect(await quoteFor(longer)).toMatchObject({ needsAnswer: false });
   await change(market, scene, booking, longer);
-  expect(await quoteFor({ guests: 11 })).toMatchObject({ needsAnswer: true });
+  const forGuest = await quoteFor({ guests: 11 });
+  const forOwner = (await changeRequest(scene.owner, booking, { guests: 11 }, "owner")).quote;
+  expect([forGuest.needsAnswer, forGuest.afterGst, forOwner.afterGst]).toEqual([
+    true,
+    undefined,
+    { before: 25_571_42, after: 23_918_64 },
+  ]);
   await change(market, scene, booking, { guests: 11 });
 
   expect((await summary(booking)).filter(([, supply]) => supply === "stay")).toEqual([
@@ -158,6 +164,10 @@ it("never changes a document, whatever becomes of its guest, its stay, the compa
   const keys = market.env.ENCRYPTION_KEYS;
   await market.restart({ ENCRYPTION_KEYS: newKey, COMPANY_NAME: "Renamed Limited" });
   expect((await pdfOf(booking, invoice)).equals(original)).toBe(true);
+  const params = { id: booking.id, documentId: invoice.id };
+  expect((await bytesOf(desk.staff.send(api.getCaseInvoice, { params }))).equals(original)).toBe(
+    true,
+  );
   await market.restart({ ...settings, ENCRYPTION_KEYS: keys });
 
   const { db } = market;

@@ -8,7 +8,7 @@ import { numberDocuments } from "./issue-documents";
 import { taxStatusOf, taxYearOf } from "./owner-status";
 import { lastBilling } from "./parties";
 import { eraseOldRecords, resealTax } from "./personal-data";
-import { friendsPdf, guestsDocuments, guestsPdf, ownersPdf } from "./read-documents";
+import { friendsPdf, guestsDocuments, guestsPdf, readersPdf } from "./read-documents";
 
 export const tax: Feature = {
   routes: [
@@ -18,7 +18,10 @@ export const tax: Feature = {
     ),
     serve(invoices.getInvoice, (deps, { viewer, params }) => guestsPdf(deps, viewer.id, params)),
     serve(invoices.getHostInvoice, (deps, { viewer, params }) =>
-      ownersPdf(deps, viewer.id, params),
+      readersPdf(deps, "owner", viewer.id, params),
+    ),
+    serve(invoices.getCaseInvoice, (deps, { viewer, params }) =>
+      readersPdf(deps, "staff", viewer.id, params),
     ),
     serve(invoices.getFriendsReceipt, (deps, { params }) => friendsPdf(deps, params.token)),
 

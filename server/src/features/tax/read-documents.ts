@@ -12,7 +12,7 @@ import { wordDocument } from "./pdf/word-document";
 import { collectorIn } from "./registrations";
 import type { TaxedBooking } from "./tables";
 
-type Reader = "guest" | "owner" | "friend";
+type Reader = "guest" | "owner" | "friend" | "staff";
 
 const downloads: RateLimit = {
   name: "document-downloads",
@@ -54,13 +54,13 @@ interface Wanted {
 
 export async function guestsPdf(deps: Deps, guestId: string, wanted: Wanted) {
   await ownBooking(deps, guestId, wanted.id);
-  await countAgainstLimit(deps, downloads, guestId);
-  return pdfFor(deps, "guest", wanted);
+  return readersPdf(deps, "guest", guestId, wanted);
 }
 
-export async function ownersPdf(deps: Deps, ownerId: string, wanted: Wanted) {
-  await countAgainstLimit(deps, downloads, ownerId);
-  return pdfFor(deps, "owner", wanted);
+/** For someone whose right to the booking has been checked. */
+export async function readersPdf(deps: Deps, reader: Reader, userId: string, wanted: Wanted) {
+  await countAgainstLimit(deps, downloads, userId);
+  return pdfFor(deps, reader, wanted);
 }
 
 /** The link works for as long as we know the friend's name. */
@@ -84,7 +84,7 @@ export async function documentsFor(deps: Deps, reader: Reader, bookingId: string
     rows = await selectDocuments(deps.db, { bookingId });
   }
   return rows
-    .filter((row) => readerOf(row) === reader)
+    .filter((row) => (reader === "staff" ? !row.friendId : readerOf(row) === reader))
     .flatMap(({ number, ...row }) => (number ? [{ ...row, number }] : []));
 }
 

@@ -211,7 +211,7 @@ describe("the accountant, after all of the above,", () => {
   const monthsOf = async () =>
     (await desk.staff.call(getBusiness, { query: { year: 2027 } })).items;
 
-  async function taxIn(name, month, keep = (_: Record<string, string>) => true) {
+  async function taxIn(name, month, keep: (row: any) => boolean = () => true) {
     const csv = await desk.staff.call(getTaxReturn, { query: { name, month } });
     const [headings, ...lines] = csv
       .trim()

@@ -14,6 +14,7 @@ import { TextField } from "../../../ui/forms/text-field";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { Switch } from "../../../ui/toggles";
+import { WhatPricesGive } from "../../tax/you-get";
 import { CountField } from "../count-field";
 import type { ItemFieldsProps } from "../item-sheet";
 
@@ -69,7 +70,7 @@ export function SeasonFields({ form, listing }: ItemFieldsProps<Season>) {
 }
 
 function NightFields({ form, listing }: ItemFieldsProps<Season>) {
-  const closed = useWatch({ control: form.control, name: "closed" });
+  const { closed, price, weekendPrice } = useWatch({ control: form.control });
   return (
     <Stack gap={2}>
       <Field form={form} name="closed">
@@ -99,6 +100,13 @@ function NightFields({ form, listing }: ItemFieldsProps<Season>) {
               hint="If it differs"
             />
           </Row>
+          <WhatPricesGive
+            id={listing.id}
+            prices={{
+              "For one night, with cleaning": price,
+              "For a weekend night, with cleaning": weekendPrice,
+            }}
+          />
           <Text variant="small" color="muted">
             A night that you priced on the calendar keeps that price.
           </Text>

@@ -21,7 +21,9 @@ export function changeEndpoints(by: Party) {
   return [
     serve(routes.quote, async (deps, call) => {
       const quote = await quoteChange(deps, keyFor(by, call), { ...call.query, by });
-      return "member" in call ? asSeenBy((call.member as Member).role, quote) : quote;
+      return "member" in call
+        ? asSeenBy((call.member as Member).role, quote)
+        : { ...quote, afterGst: undefined };
     }),
     serve(routes.propose, (deps, call) =>
       proposeChange(deps, keyFor(by, call), { ...call.body, by, hostId: hostIn(call) }),
