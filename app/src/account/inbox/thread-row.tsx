@@ -84,7 +84,7 @@ function previewOf({ mine, text, event, isOffer }: ThreadSummary["last"]) {
 
 function standingOf(thread: ThreadSummary) {
   const { problem, stay } = thread;
-  if (problem) return `${problem.closedAt ? "Closed" : "Open"} · ${subjectOf(thread)}`;
+  if (problem) return [problem.closedAt ? "Closed" : "Open", subjectOf(thread)].join(" · ");
   const booking = bookingInView(thread);
   if (booking) return `${statusNames[booking.status]} · ${describeDates(booking)}`;
   return stay?.checkIn

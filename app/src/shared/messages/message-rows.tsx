@@ -114,7 +114,7 @@ export function UnsentRow({ message, startsRun }: { message: Unsent; startsRun: 
 function nameOf({ mine, sender }: Message) {
   if (mine) return "You";
   if (sender?.side === "staff") return `${sender.name} from Amrai`;
-  if (sender?.side !== "owner") return sender?.name;
+  if (sender?.side !== "owner") return sender?.name ?? "";
   return sender.isCoHost ? `${sender.name}, co-host` : `${sender.name}, host`;
 }
 

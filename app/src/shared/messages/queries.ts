@@ -58,10 +58,13 @@ export function useMessages(address: ThreadAddress) {
       ),
   });
   const cursor = all?.nextCursor;
+  function loadEarlier() {
+    if (cursor && !earlier.isPending) earlier.mutate(cursor);
+  }
   return {
     query: { ...latest, data: all },
     isLoadingEarlier: earlier.isPending,
-    loadEarlier: cursor ? () => void (earlier.isPending || earlier.mutate(cursor)) : undefined,
+    loadEarlier: cursor ? loadEarlier : undefined,
   };
 }
 

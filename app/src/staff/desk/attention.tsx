@@ -114,7 +114,7 @@ function Views({ chosen }: { chosen: View }) {
     <ChipChoice
       label="Show"
       options={views.map((view) =>
-        counts.get(view) ? { ...view, label: `${view.label} · ${counts.get(view)}` } : view,
+        counts.get(view) ? { ...view, label: [view.label, counts.get(view)].join(" · ") } : view,
       )}
       value={chosen.value}
       onChange={(tab) => cases.showList({ tab })}

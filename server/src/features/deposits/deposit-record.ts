@@ -5,7 +5,6 @@ import { depositClaimHours, nextDepositSteps } from "@amrai/core/deposits";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { sql } from "kysely";
-import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { ensureVisible, withBooking } from "../bookings/booking-rows";
@@ -21,7 +20,7 @@ import { noteInThread } from "../threads/booking-events";
 
 type Entry = RequestOf<typeof route>["body"];
 
-export async function readDeposit(deps: Deps, key: BookingKey, db: Db = deps.db) {
+export async function readDeposit(deps: Deps, key: BookingKey, db = deps.db) {
   const found = await db
     .selectFrom("bookings")
     .leftJoin("deposits", "deposits.bookingId", "bookings.id")

@@ -45,7 +45,7 @@ export function closeProblem(deps: Deps, { id, staffId, outcome, refund }: Closu
 
     const closed = { type: "problem_closed", title: `Problem ${number} is closed` };
     if (!booking) {
-      const link = `/messages/${problem.threadId}`;
+      const link = problem.threadId ? `/messages/${problem.threadId}` : undefined;
       const notice = { ...closed, userId: problem.reporterId, body: outcome, link };
       return notify(tx, { ...notice, email: "always" }, now);
     }
