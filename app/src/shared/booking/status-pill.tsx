@@ -16,7 +16,8 @@ const statusTones: Record<BookingStatus, Tone> = {
 };
 
 const ownNames: Record<Party, Partial<Record<BookingStatus, string>>> = {
-  guest: { cancelled_by_guest: "Cancelled by you" },
+  // The timeline says whether it was the guest, or their unpaid balance.
+  guest: { cancelled_by_guest: "Cancelled" },
   // The timeline says which member of the team it was.
   owner: { cancelled_by_owner: "Cancelled by host", rejected: "Rejected" },
 };
