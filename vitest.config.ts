@@ -1,7 +1,11 @@
 import { defineConfig } from "vitest/config";
 
 // These replace a module or load one afresh. The rest share theirs, which halves the run.
-const isolated = ["dev/demo/demo.test.ts", "server/src/adapters/{senders,deadline}.test.ts"];
+const isolated = [
+  "dev/demo/demo.test.ts",
+  "test/words/loading.test.ts",
+  "server/src/adapters/{senders,deadline}.test.ts",
+];
 
 const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
 

@@ -36,7 +36,10 @@ const phone = (platform, files) => {
     },
     // These also ship only as ES modules.
     transformIgnorePatterns: [
-      untransformed.replace("(?!(", "(?!(lucide-react-native|@shopify|gifted-charts|@maplibre|"),
+      untransformed.replace(
+        "(?!(",
+        "(?!(lucide-react-native|@shopify|gifted-charts|@maplibre|@formatjs|intl-messageformat|",
+      ),
       ...rest,
     ],
     // Time passes only while a test waits for something, and so always inside act().

@@ -2,7 +2,8 @@ import { addDays, dateInIndia, datesBetween, instantAt, timeInIndia } from "./da
 import type { IsoDate } from "./dates";
 import { overlaps, periodOfNights, usualTimes } from "./stay";
 import type { Period } from "./stay";
-import { formatDay } from "./wording";
+import { t } from "./translate";
+import { formatDay, formatDayOfMonth, formatList } from "./wording";
 
 /** An owner's calendar reaches well past the last night that a guest can book. */
 export const calendarDaysAhead = 730;
@@ -44,11 +45,14 @@ export function formatNights(dates: readonly IsoDate[], today?: IsoDate): string
   const runs: string[] = [];
   for (const [index, date] of named.entries()) {
     const sharesMonth = named[index + 1]?.startsWith(date.slice(0, 7));
-    const day = sharesMonth ? formatDay(date).replace(/\s\S+$/, "") : formatDay(date, today);
-    runs.push(isInsideRun(addDays(date, -1)) ? [runs.pop(), day].join(" to ") : day);
+    const day = sharesMonth ? formatDayOfMonth(date) : formatDay(date, today);
+    const first = isInsideRun(addDays(date, -1)) && runs.pop();
+    runs.push(first ? t("{first} to {last}", { first, last: day }) : day);
   }
-  const listed = runs.join(", ").replace(/, (?=[^,]+$)/, " and ");
-  return `${nights.size === 1 ? "night" : "nights"} of ${listed}`;
+  return t("{count, plural, one {night} other {nights}} of {dates}", {
+    count: nights.size,
+    dates: formatList(runs),
+  });
 }
 
 /** The time that two overlapping periods share. */

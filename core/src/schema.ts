@@ -1,4 +1,7 @@
 import type Joi from "joi";
+import { currentLanguage } from "./language";
+import type { Language } from "./language";
+import { t } from "./translate";
 import { plainly } from "./typing";
 
 declare const checked: unique symbol;
@@ -25,11 +28,12 @@ type Fields<S extends Shape> = Flat<
 /** One message for each field that is wrong, by its dotted path. */
 export type FieldErrors = Record<string, string>;
 
+/** Its messages are built into it, so each language has its own. */
 export function declared<Kind extends Joi.AnySchema>(
   build: (joi: Joi.Root) => Kind,
 ): Declared<Kind> {
-  let built: Kind | undefined;
-  return { build: (joi) => (built ??= build(joi)) };
+  const built: Partial<Record<Language, Kind>> = {};
+  return { build: (joi) => (built[currentLanguage()] ??= build(joi)) };
 }
 
 /** The same schema with more of joi's own rules. */
@@ -50,7 +54,7 @@ export const string = (max = usualMaxLength): Schema<string, Joi.StringSchema> =
       .max(max)
       .custom((text: string, helpers) =>
         unreadable.test(text)
-          ? helpers.message({ custom: "Remove the unreadable characters." })
+          ? helpers.message({ custom: t("Remove the unreadable characters.") })
           : text,
       )
       .required(),

@@ -6,7 +6,8 @@ import { sum } from "./money";
 import type { Paise } from "./money";
 import { perHead } from "./pricing";
 import type { Stay } from "./stay";
-import { counted } from "./wording";
+import { t } from "./translate";
+import { howMany } from "./wording";
 
 /** A bill as people read it, in a quote and on a booking. */
 export function showBill(bill: Bill, party: Pick<Stay, "guests" | "visitors">, now: Date) {
@@ -51,24 +52,29 @@ export function inWords(lines: readonly Line[]): { label: string; amount: Paise 
 function labelOf(line: Line, alike: Line[]): string {
   switch (line.kind) {
     case "night":
-      return counted(alike.length, "night");
+      return howMany.nights(alike.length);
     case "slot":
       return line.name;
     case "extra_guests": {
       const places = linesOf(alike, "extra_guests").flatMap(({ guests, above = 0 }) =>
         Array.from({ length: guests }, (_, index) => above + index),
       );
-      return counted(new Set(places).size, "extra guest");
+      const count = new Set(places).size;
+      return t("{count, plural, one {# extra guest} other {# extra guests}}", { count });
     }
     case "visitors":
-      return counted(sum(linesOf(alike, "visitors").map((each) => each.visitors)), "day visitor");
+      return t("{count, plural, one {# day visitor} other {# day visitors}}", {
+        count: sum(linesOf(alike, "visitors").map((each) => each.visitors)),
+      });
     case "add_on":
-      return line.per === "booking" ? line.name : `${line.name} for ${line.heads}`;
+      return line.per === "booking"
+        ? line.name
+        : t("{name} for {heads}", { name: line.name, heads: line.heads });
     case "discount":
-      return "Long-stay discount";
+      return t("Long-stay discount");
     case "cleaning":
-      return "Cleaning fee";
+      return t("Cleaning fee");
     case "service_fee":
-      return "Service fee";
+      return t("Service fee");
   }
 }

@@ -1,5 +1,6 @@
 import Joi from "joi";
 import type { FieldErrors, Schema } from "./schema";
+import { t, translated } from "./translate";
 
 export function validate<T>(
   schema: Schema<T>,
@@ -18,26 +19,30 @@ export function validate<T>(
 export const inJoi = (schema: Schema): Joi.AnySchema => schema.build(Joi);
 
 const mostErrorsNamed = 40;
-const explained: Joi.ValidationOptions = {
+
+/** joi fills these in. */
+const [limit, valids] = ["{{#limit}}", "{{#valids}}"];
+
+const explained: Joi.ValidationOptions = translated(() => ({
   abortEarly: false,
   errors: { wrap: { label: false, array: false } },
   messages: {
-    "any.required": "This is required.",
-    "any.only": "Choose one of: {{#valids}}.",
-    "string.base": "Enter some text.",
-    "string.empty": "This is required.",
-    "string.max": "Use at most {{#limit}} characters.",
-    "number.base": "Enter a number.",
-    "number.integer": "Enter a whole number.",
-    "number.unsafe": "This number is too large.",
-    "number.min": "Enter {{#limit}} or more.",
-    "number.max": "Enter {{#limit}} or less.",
-    "boolean.base": "Choose true or false.",
-    "array.base": "Send a list.",
-    "array.min": "Choose at least {{#limit}}.",
-    "array.max": "Choose at most {{#limit}}.",
-    "array.unique": "This is in the list twice.",
-    "object.base": "Send a JSON object.",
-    "object.unknown": "This field is not known.",
+    "any.required": t("This is required."),
+    "any.only": t("Choose one of: {valids}.", { valids }),
+    "string.base": t("Enter some text."),
+    "string.empty": t("This is required."),
+    "string.max": t("Use at most {limit} characters.", { limit }),
+    "number.base": t("Enter a number."),
+    "number.integer": t("Enter a whole number."),
+    "number.unsafe": t("This number is too large."),
+    "number.min": t("Enter {limit} or more.", { limit }),
+    "number.max": t("Enter {limit} or less.", { limit }),
+    "boolean.base": t("Choose true or false."),
+    "array.base": t("Send a list."),
+    "array.min": t("Choose at least {limit}.", { limit }),
+    "array.max": t("Choose at most {limit}.", { limit }),
+    "array.unique": t("This is in the list twice."),
+    "object.base": t("Send a JSON object."),
+    "object.unknown": t("This field is not known."),
   },
-};
+}));

@@ -1,4 +1,5 @@
 import { callersMigration } from "./features/accounts/callers-migration";
+import { languagesMigration } from "./features/accounts/languages-migration";
 import { accountsMigration } from "./features/accounts/migration";
 import { waysMigration } from "./features/accounts/ways-migration";
 import { agreementsMigration } from "./features/agreements/migration";
@@ -86,4 +87,5 @@ export const migrations: Migrations = {
   "040-deposits": depositsMigration,
   "041-tax": taxMigration,
   "042-review-signatures": signaturesMigration,
+  "043-languages": languagesMigration,
 };

@@ -1,6 +1,7 @@
 import { appVersionHeader } from "@amrai/core/app-version";
 import { addressOf, needsAccount } from "@amrai/core/contract/route";
 import type { ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
+import { currentLanguage } from "@amrai/core/language";
 import { onApi } from "./address";
 import { ApiError, refusal, unreachable } from "./api-error";
 import { appVersion, useIsOutdated } from "./app-version";
@@ -58,6 +59,7 @@ export function authorize(route: Route) {
   }
   const headers = {
     [appVersionHeader]: appVersion,
+    "accept-language": currentLanguage(),
     ...(token && { authorization: `Bearer ${token}` }),
   };
   function refused(status: number, body: string) {

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { TokenStore } from "../device/services";
+import { languageSavedAs } from "./language";
 import { useSession } from "./session";
 import type { SessionState } from "./session";
 
@@ -9,7 +10,8 @@ const key = "amrai.session";
  * Whether something saved belongs to the device, and so stays when an account signs out. A friend
  * answers links without an account, and has only this key to change their answers with.
  */
-export const outlastsSignOut = (savedAs: string): boolean => savedAs === "amrai.draft:friend";
+export const outlastsSignOut = (savedAs: string): boolean =>
+  ["amrai.draft:friend", languageSavedAs].includes(savedAs);
 
 /** Restores the last session without asking the server, so that the app opens with no signal. */
 export async function restoreSession(tokenStore: TokenStore): Promise<void> {

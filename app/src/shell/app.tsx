@@ -1,11 +1,14 @@
+import "../device/plural-rules";
 import { getMe } from "@amrai/core/contract/accounts";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { NotificationListener } from "../account/inbox/notification-listener";
+import { keepRepliesInLanguage, useAccountLanguage } from "../api/account-language";
 import { useIsOutdated } from "../api/app-version";
 import { useConfig } from "../api/config";
+import { restoreLanguage, useLanguage } from "../api/language";
 import { watchConnection } from "../api/online";
 import { useApiQuery } from "../api/queries";
 import { keepQueriesSaved, queryClient, restoreQueries } from "../api/query-client";
@@ -26,6 +29,7 @@ import { UpdateScreen } from "./update-screen";
 export function App({ services }: { services: DeviceServices }) {
   const isSignedIn = useIsSignedIn();
   const isOutdated = useIsOutdated();
+  useLanguage();
   useEffect(() => watchForCrashes(services.crashReporter), [services]);
   if (!useSavedState(services.tokenStore)) return null;
   return (
@@ -58,7 +62,7 @@ function useSavedState(tokenStore: TokenStore) {
   useEffect(() => {
     discardLeftoverFiles();
     const account = restoreSession(tokenStore).then(restoreQueries);
-    const parts = [account, restoreDrafts(), loadFonts()];
+    const parts = [account, restoreDrafts(), restoreLanguage(), loadFonts()];
     // Whatever cannot be read is simply not there, and the app starts without it.
     void Promise.allSettled(parts).then(() => setRestored(true));
   }, [tokenStore]);
@@ -68,6 +72,7 @@ function useSavedState(tokenStore: TokenStore) {
     const stops = [
       keepSessionSaved(tokenStore),
       keepQueriesSaved(),
+      keepRepliesInLanguage(),
       keepDraftsSaved(),
       whenSignedOut(forgetDrafts),
       whenSignedOut(discardKeptFiles),
@@ -90,6 +95,7 @@ function WhileSignedIn() {
   useEffect(() => {
     if (user) updateUser(user);
   }, [user]);
+  useAccountLanguage();
   useReopening();
   useLiveMessages();
   return <NotificationListener />;

@@ -1,4 +1,5 @@
 import { memo } from "react";
+import { useLanguage } from "../api/language";
 import { useIsSignedIn, useSession } from "../api/session";
 import type { ScreenName } from "../navigation/params";
 import { screens } from "../navigation/screens";
@@ -31,6 +32,7 @@ export function ScreenHost(props: ScreenHostProps) {
 }
 
 const Gate = memo(function Gate({ name, params }: ScreenHostProps) {
+  useLanguage();
   const { access, needsEmail } = screens[name];
   const isSignedIn = useIsSignedIn();
   const isReviewer = useSession(({ user }) => user?.roles.includes("reviewer"));

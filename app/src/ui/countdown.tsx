@@ -1,3 +1,5 @@
+import { t } from "@amrai/core/translate";
+import { formatDuration } from "@amrai/core/wording";
 import Timer from "lucide-react-native/icons/timer";
 import { useEffect, useEffectEvent } from "react";
 import { useNow } from "../api/server-clock";
@@ -14,7 +16,11 @@ interface CountdownProps {
 const urgentSeconds = 120;
 
 /** Time left by the server's clock, whatever the device's says. */
-export function Countdown({ until, describe = (left) => `${left} left`, onEnd }: CountdownProps) {
+export function Countdown({
+  until,
+  describe = (left) => t("{time} left", { time: left }),
+  onEnd,
+}: CountdownProps) {
   const seconds = Math.max(0, Math.ceil((Date.parse(until) - useNow(1000).getTime()) / 1000));
   const isOver = seconds === 0;
   const end = useEffectEvent(() => onEnd?.());
@@ -27,7 +33,7 @@ export function Countdown({ until, describe = (left) => `${left} left`, onEnd }:
       <Pill
         icon={Timer}
         tone={seconds < urgentSeconds ? "danger" : "warning"}
-        label={isOver ? "Time is up" : describe(formatTimeLeft(seconds))}
+        label={isOver ? t("Time is up") : describe(formatTimeLeft(seconds))}
       />
     </Stack>
   );
@@ -35,6 +41,6 @@ export function Countdown({ until, describe = (left) => `${left} left`, onEnd }:
 
 function formatTimeLeft(seconds: number) {
   const minutes = Math.floor(seconds / 60);
-  if (minutes >= 60) return `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  if (minutes >= 60) return formatDuration(minutes);
   return `${minutes}:${String(seconds % 60).padStart(2, "0")}`;
 }

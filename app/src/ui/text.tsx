@@ -1,3 +1,4 @@
+import { currentLanguage } from "@amrai/core/language";
 import { typeScale } from "@amrai/core/look";
 import { Text as NativeText, StyleSheet } from "react-native";
 import type { TextProps as NativeTextProps, TextStyle } from "react-native";
@@ -32,6 +33,7 @@ export function Text({
       style={[
         styles.text,
         variants[variant],
+        currentLanguage() !== "en" && roomy[variant],
         weight && weights[weight],
         flex && styles.flex,
         align === "center" && styles.centred,
@@ -55,6 +57,11 @@ function sheetOf<Name extends string, Token>(
 const variants = sheetOf(typeScale, ({ weight, ...size }) => ({
   fontFamily: fonts[weight],
   ...size,
+}));
+// Indian scripts stack marks above and below a letter, and join letters along their tops.
+const roomy = sheetOf(typeScale, ({ fontSize }) => ({
+  lineHeight: Math.round(fontSize * 1.65),
+  letterSpacing: 0,
 }));
 const weights = sheetOf(fonts, (fontFamily) => ({ fontFamily }));
 const lightInks = sheetOf(palettes.light, (color) => ({ color }));

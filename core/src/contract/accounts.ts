@@ -1,4 +1,5 @@
 import { email, id, instant, line, oneTimeCode } from "../fields";
+import { languages } from "../language";
 import { indianMobile, mobile } from "../phone";
 import { boolean, list, mayBeBlank, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
@@ -19,6 +20,8 @@ const user = object({
   roles: list(role),
   /** What they are in other people's teams. */
   teamRoles: optional(list(oneOf(invitedRoles))),
+  /** What we write to them in. Null until they have said, and that is English. */
+  language: optional(nullable(oneOf(languages))),
   createdAt: instant,
 });
 export type User = Infer<typeof user>;
@@ -125,6 +128,15 @@ export const updateMe = route({
   summary: "Change your name or phone. An empty or null phone removes it",
   access: "account",
   body: object({ name: line(1, 80), phone: mayBeBlank(optional(nullable(mobile))) }),
+  reply: user,
+});
+
+export const saveLanguage = route({
+  method: "PUT",
+  path: "/v1/me/language",
+  summary: "Choose the language of your pushes, emails and texts, and of the app on each device",
+  access: "account",
+  body: object({ language: oneOf(languages) }),
   reply: user,
 });
 

@@ -1,4 +1,5 @@
 import type { Photo } from "@amrai/core/contract/media";
+import { currentLanguage, languageTag } from "@amrai/core/language";
 import type { Settings } from "../platform/settings";
 import { html } from "./html";
 import type { Markup } from "./html";
@@ -35,7 +36,9 @@ export function writePage(
     )}
     ${content?.head}`;
   // Functions, because in a replacement string "$&" in a listing's name would be a command.
-  const page = template.replace(/<title>.*?<\/title>/s, () => head.text);
+  const page = template
+    .replace(/(?<=<html lang=")[\w-]+/, languageTag(currentLanguage()))
+    .replace(/<title>.*?<\/title>/s, () => head.text);
   if (!content) return page;
   return page
     .replace(/<noscript>.*?<\/noscript>/s, "")

@@ -1,6 +1,7 @@
 import type { User } from "@amrai/core/contract/accounts";
 import { dateInIndia } from "@amrai/core/dates";
 import { formatPhone } from "@amrai/core/phone";
+import { t, translated } from "@amrai/core/translate";
 import { formatMonth } from "@amrai/core/wording";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import { useSession } from "../../api/session";
@@ -35,8 +36,10 @@ export function IdentityCard({ user }: { user: User }) {
         )}
       </Stack>
       <Row wrap gap={2}>
-        <Pill label={`Joined ${joined}`} />
-        {user.phoneConfirmed && <Pill tone="success" icon={BadgeCheck} label="Phone confirmed" />}
+        <Pill label={t("Joined {month}", { month: joined })} />
+        {user.phoneConfirmed && (
+          <Pill tone="success" icon={BadgeCheck} label={t("Phone confirmed")} />
+        )}
       </Row>
     </Card>
   );
@@ -68,25 +71,29 @@ function offersOfWork({ roles, teamRoles = [] }: User) {
   return teamRoles.includes("caretaker") ? [offers.takeCare, toHosting] : [toHosting];
 }
 
-const hosting = { title: "Switch to hosting", drawing: "farmhouse", to: "Dashboard" } as const;
+const hosting = translated(() => ({
+  title: t("Switch to hosting"),
+  drawing: "farmhouse",
+  to: "Dashboard",
+}));
 
-const offers = {
+const offers = translated(() => ({
   startHosting: {
     ...hosting,
-    message: "Own a farmhouse? List it for free, and earn from its empty nights.",
+    message: t("Own a farmhouse? List it for free, and earn from its empty nights."),
   },
-  host: { ...hosting, message: "Your requests, calendar and earnings." },
-  coHost: { ...hosting, message: "Requests, bookings and the calendar." },
+  host: { ...hosting, message: t("Your requests, calendar and earnings.") },
+  coHost: { ...hosting, message: t("Requests, bookings and the calendar.") },
   takeCare: {
-    title: "Switch to caretaking",
-    message: "See who is coming, and what to prepare.",
+    title: t("Switch to caretaking"),
+    message: t("See who is coming, and what to prepare."),
     drawing: "farmhouse",
     to: "Gate",
   },
   travel: {
-    title: "Switch to travelling",
-    message: "Find a farmhouse for a break of your own.",
+    title: t("Switch to travelling"),
+    message: t("Find a farmhouse for a break of your own."),
     drawing: "trips",
     to: "Explore",
   },
-} as const;
+}));

@@ -1,5 +1,7 @@
 import type { User } from "@amrai/core/contract/accounts";
 import { downloadMyData } from "@amrai/core/contract/privacy";
+import { currentLanguage, languageNames } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import Bell from "lucide-react-native/icons/bell";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Download from "lucide-react-native/icons/download";
@@ -9,6 +11,7 @@ import House from "lucide-react-native/icons/house";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import Info from "lucide-react-native/icons/info";
 import KeyRound from "lucide-react-native/icons/key-round";
+import Languages from "lucide-react-native/icons/languages";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Lock from "lucide-react-native/icons/lock";
 import Phone from "lucide-react-native/icons/phone";
@@ -21,6 +24,7 @@ import type { ReactNode } from "react";
 import { useConfig } from "../../api/config";
 import { useDownload } from "../../api/download";
 import { useNav } from "../../navigation/use-nav";
+import { LanguagePicker } from "../../shared/language-picker";
 import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
 import { Section } from "../../ui/section";
@@ -28,17 +32,17 @@ import { Section } from "../../ui/section";
 export function StaffMenu() {
   const nav = useNav();
   return (
-    <Menu title="Staff">
+    <Menu title={t("Staff")}>
       <ListRow
         icon={ClipboardCheck}
-        title="Review queue"
-        subtitle="Owners and listings waiting to be verified"
+        title={t("Review queue")}
+        subtitle={t("Owners and listings waiting to be verified")}
         onPress={() => nav.go("ReviewQueue")}
       />
       <ListRow
         icon={Headset}
-        title="Staff desk"
-        subtitle="Bookings, refunds, payouts and reports"
+        title={t("Staff desk")}
+        subtitle={t("Bookings, refunds, payouts and reports")}
         onPress={() => nav.go("StaffDesk")}
       />
     </Menu>
@@ -49,39 +53,49 @@ export function AccountMenu({ user }: { user: User }) {
   const nav = useNav();
   const canConfirmPhone = useConfig().data?.phoneConfirmation && !user.phoneConfirmed;
   return (
-    <Menu title="Account">
-      <ListRow icon={UserRound} title="Name and phone" onPress={() => nav.go("EditProfile")} />
+    <Menu title={t("Account")}>
+      <ListRow icon={UserRound} title={t("Name and phone")} onPress={() => nav.go("EditProfile")} />
       {canConfirmPhone && (
         <ListRow
           icon={Smartphone}
-          title="Confirm your phone"
+          title={t("Confirm your phone")}
           onPress={() => nav.go("ConfirmPhone")}
         />
       )}
-      <ListRow icon={KeyRound} title="Ways to sign in" onPress={() => nav.go("SignInWays")} />
+      <ListRow icon={KeyRound} title={t("Ways to sign in")} onPress={() => nav.go("SignInWays")} />
       {Boolean(user.teamRoles?.length) && (
-        <ListRow icon={UsersRound} title="Your teams" onPress={() => nav.go("MyTeams")} />
+        <ListRow icon={UsersRound} title={t("Your teams")} onPress={() => nav.go("MyTeams")} />
       )}
       <ListRow
         icon={Bell}
-        title="Notification settings"
+        title={t("Notification settings")}
         onPress={() => nav.go("NotificationSettings")}
       />
+      <LanguageRow />
     </Menu>
+  );
+}
+
+export function LanguageRow() {
+  const name = languageNames[currentLanguage()];
+  return (
+    <LanguagePicker>
+      {(open) => <ListRow icon={Languages} title={t("Language")} subtitle={name} onPress={open} />}
+    </LanguagePicker>
   );
 }
 
 export function HelpMenu() {
   const nav = useNav();
   return (
-    <Menu title="Help">
+    <Menu title={t("Help")}>
       <ListRow
         icon={ScrollText}
-        title="Cancellation and refund policy"
+        title={t("Cancellation and refund policy")}
         onPress={() => nav.go("Policy")}
       />
-      <ListRow icon={LifeBuoy} title="Write to us" onPress={() => nav.go("Complaint")} />
-      <ListRow icon={Phone} title="Contact and complaints" onPress={() => nav.go("Contact")} />
+      <ListRow icon={LifeBuoy} title={t("Write to us")} onPress={() => nav.go("Complaint")} />
+      <ListRow icon={Phone} title={t("Contact and complaints")} onPress={() => nav.go("Contact")} />
     </Menu>
   );
 }
@@ -90,11 +104,11 @@ export function AboutMenu() {
   const nav = useNav();
   return (
     <Menu title="Amrai">
-      <ListRow icon={Info} title="About us" onPress={() => nav.go("About")} />
-      <ListRow icon={IndianRupee} title="Pricing and fees" onPress={() => nav.go("Pricing")} />
-      <ListRow icon={FileText} title="Terms of use" onPress={() => nav.go("Terms")} />
-      <ListRow icon={House} title="Host terms" onPress={() => nav.go("HostTerms")} />
-      <ListRow icon={Lock} title="Privacy policy" onPress={() => nav.go("Privacy")} />
+      <ListRow icon={Info} title={t("About us")} onPress={() => nav.go("About")} />
+      <ListRow icon={IndianRupee} title={t("Pricing and fees")} onPress={() => nav.go("Pricing")} />
+      <ListRow icon={FileText} title={t("Terms of use")} onPress={() => nav.go("Terms")} />
+      <ListRow icon={House} title={t("Host terms")} onPress={() => nav.go("HostTerms")} />
+      <ListRow icon={Lock} title={t("Privacy policy")} onPress={() => nav.go("Privacy")} />
     </Menu>
   );
 }
@@ -103,18 +117,18 @@ export function DataMenu() {
   const nav = useNav();
   const { download, isPending } = useDownload(downloadMyData);
   return (
-    <Menu title="Your data">
+    <Menu title={t("Your data")}>
       <ListRow
         icon={Download}
-        title="Download my data"
-        subtitle={isPending ? "Gathering it…" : "Everything that we hold about you"}
+        title={t("Download my data")}
+        subtitle={isPending ? t("Gathering it…") : t("Everything that we hold about you")}
         disabled={isPending}
         onPress={() => download({ fileName: "amrai-data.json" })}
       />
       <ListRow
         icon={UserRoundX}
         color="danger"
-        title="Delete my account"
+        title={t("Delete my account")}
         onPress={() => nav.go("DeleteAccount")}
       />
     </Menu>

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useIsSignedIn, useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
 import { AgreementPrompt } from "../../shared/agreements/agreement-prompt";
@@ -6,14 +7,21 @@ import { EmptyState } from "../../ui/empty-state";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { IdentityCard, ModeCard } from "./profile-cards";
-import { AboutMenu, AccountMenu, DataMenu, HelpMenu, StaffMenu } from "./profile-menus";
+import {
+  AboutMenu,
+  AccountMenu,
+  DataMenu,
+  HelpMenu,
+  LanguageRow,
+  StaffMenu,
+} from "./profile-menus";
 import { SignOutButton } from "./sign-out-button";
 
 export function ProfileScreen() {
   const user = useUser();
   if (!useIsSignedIn() || !user) return <VisitorProfile />;
   return (
-    <Screen title="Profile">
+    <Screen title={t("Profile")}>
       <Stack gap={3}>
         <IdentityCard user={user} />
         <ModeCard user={user} />
@@ -34,13 +42,14 @@ export function ProfileScreen() {
 function VisitorProfile() {
   const nav = useNav();
   return (
-    <Screen title="Profile">
+    <Screen title={t("Profile")}>
       <EmptyState
         drawing="door"
-        title="Come on in"
-        message="Sign in to book a farmhouse, or to host guests at your own."
-        action={{ label: "Sign in", onPress: () => nav.go("SignIn") }}
+        title={t("Come on in")}
+        message={t("Sign in to book a farmhouse, or to host guests at your own.")}
+        action={{ label: t("Sign in"), onPress: () => nav.go("SignIn") }}
       />
+      <LanguageRow />
       <HelpMenu />
       <AboutMenu />
     </Screen>

@@ -1,4 +1,5 @@
 import { endSession } from "@amrai/core/contract/accounts";
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import LogOut from "lucide-react-native/icons/log-out";
 import { api } from "../../api/client";
@@ -19,16 +20,18 @@ export function SignOutButton() {
       <Button
         variant="secondary"
         icon={LogOut}
-        label="Sign out"
+        label={t("Sign out")}
         busy={end.isPending}
         onPress={end.mutate}
       />
       <ConfirmSheet
         open={end.isError}
         onClose={end.reset}
-        title="We can't reach Amrai"
-        message="You can still clear your account from this device, but it may show your notifications until someone signs in on it again."
-        confirmLabel="Sign out anyway"
+        title={t("We can't reach Amrai")}
+        message={t(
+          "You can still clear your account from this device, but it may show your notifications until someone signs in on it again.",
+        )}
+        confirmLabel={t("Sign out anyway")}
         onConfirm={leave}
       />
     </>

@@ -1,4 +1,5 @@
 import { kindOf } from "@amrai/core/contract/sign-in-ways";
+import { t } from "@amrai/core/translate";
 import { useEffect } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { forgetWaitingHeart } from "../../shared/wishlist/use-wishlist";
@@ -21,7 +22,7 @@ export function SignInScreen() {
     );
   }
   if (flow.codeSentTo) {
-    const label = kindOf(flow.codeSentTo) === "email" ? "Change email" : "Change number";
+    const label = kindOf(flow.codeSentTo) === "email" ? t("Change email") : t("Change number");
     return (
       <WelcomeFrame exit={{ label, onPress: flow.startOver }}>
         <CodeStep flow={flow} address={flow.codeSentTo} />
@@ -29,7 +30,7 @@ export function SignInScreen() {
     );
   }
   return (
-    <WelcomeFrame exit={{ label: "Browse first", onPress: nav.back }}>
+    <WelcomeFrame exit={{ label: t("Browse first"), onPress: nav.back }}>
       <AddressStep flow={flow} />
     </WelcomeFrame>
   );

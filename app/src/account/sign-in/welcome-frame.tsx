@@ -1,10 +1,14 @@
+import { t } from "@amrai/core/translate";
 import { Image } from "expo-image";
+import Languages from "lucide-react-native/icons/languages";
 import { createContext, use } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import golden from "../../../assets/welcome-golden.jpg";
 import night from "../../../assets/welcome-night.jpg";
+import { LanguagePicker } from "../../shared/language-picker";
+import { Icon } from "../../ui/icon";
 import { Screen } from "../../ui/screen";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
@@ -57,10 +61,21 @@ export function WelcomeFrame({ exit, children }: WelcomeFrameProps) {
               accessibilityLabel=""
               style={StyleSheet.absoluteFill}
             />
-            <Row justify="space-between" gap={3} padding={4} style={{ paddingTop }}>
-              <Stack style={floating}>
+            <Row wrap gap={2} padding={4} style={{ paddingTop }}>
+              <Stack style={[floating, styles.wordmark]}>
                 <Wordmark size={20} />
               </Stack>
+              <LanguagePicker>
+                {(open) => (
+                  <Touchable
+                    aria-label={t("Language")}
+                    onPress={open}
+                    style={[floating, styles.round]}
+                  >
+                    <Icon icon={Languages} size={20} />
+                  </Touchable>
+                )}
+              </LanguagePicker>
               {exit && (
                 <Touchable onPress={exit.onPress} style={floating}>
                   <Text variant="label">{exit.label}</Text>
@@ -125,6 +140,8 @@ const styles = StyleSheet.create({
   widePanel: { width: widths.narrow, justifyContent: "center", paddingHorizontal: space(14) },
   besidePlaces: { justifyContent: "flex-start", paddingTop: space(16) },
   step: { width: "100%", maxWidth: widths.narrow, alignSelf: "center" },
+  wordmark: { marginRight: "auto" },
+  round: { paddingHorizontal: space(3) },
   floating: {
     minHeight: touchSize,
     justifyContent: "center",

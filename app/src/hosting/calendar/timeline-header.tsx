@@ -1,6 +1,6 @@
 import { addDays, datesBetween, weekdayOf } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
-import { monthName, weekdayNames } from "@amrai/core/wording";
+import { monthName, shortMonthName, weekdayNames } from "@amrai/core/wording";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useToday } from "../../api/server-clock";
@@ -62,7 +62,7 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
 
 /** "11 – 17 Feb". The weekdays are just below, and would not fit beside the buttons. */
 function headingOf(first: IsoDate, last: IsoDate) {
-  const withMonth = (date: IsoDate) => `${dayOf(date)}\u00a0${monthName(date).slice(0, 3)}`;
+  const withMonth = (date: IsoDate) => `${dayOf(date)}\u00a0${shortMonthName(date)}`;
   const isOneMonth = monthName(first) === monthName(last);
   return `${isOneMonth ? dayOf(first) : withMonth(first)}\u00a0– ${withMonth(last)}`;
 }

@@ -1,6 +1,6 @@
 import type { Dashboard } from "@amrai/core/contract/earnings";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
-import { formatMonth, monthName } from "@amrai/core/wording";
+import { formatMonth, shortMonthName } from "@amrai/core/wording";
 import { useState } from "react";
 import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
@@ -21,7 +21,7 @@ export function EarningsChart({ months }: Pick<Dashboard, "months">) {
   const bars = shown.map(({ month, amount }) => ({
     // An empty month keeps a sliver, so that the row of months still reads as a chart.
     value: Math.max(2, (amount / highest) * 100),
-    label: monthName(month).slice(0, 3),
+    label: shortMonthName(month),
     frontColor: amount > 0 ? colors.primary : colors.border,
     topLabelComponent: () => (
       <Text variant="caption" align="center" style={{ width: monthWidth, maxWidth: monthWidth }}>

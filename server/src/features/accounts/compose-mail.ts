@@ -1,5 +1,7 @@
+import { currentLanguage, languageTag } from "@amrai/core/language";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import escape from "escape-html";
 import type { Settings } from "../../platform/settings";
 import type { Mail } from "../../ports/mail";
@@ -23,6 +25,7 @@ interface Letter {
   documents?: DocumentsLink | null;
 }
 
+// Not translated: this is CSS.
 const styles = {
   page: "background:#faf6ef;padding:32px 16px;font:16px/1.5 Poppins,Arial,sans-serif;color:#1e2921",
   card: "max-width:480px;margin:auto;padding:32px;border-radius:20px;background:#fff",
@@ -44,14 +47,14 @@ export function composeMail(settings: Settings, letter: Letter): Mail {
     label,
     url: settings.PUBLIC_URL + link,
   }));
-  const footer = `Questions? Write to ${settings.SUPPORT_EMAIL}.`;
+  const footer = t("Questions? Write to {email}.", { email: settings.SUPPORT_EMAIL });
   const card = [
     `<p style="${styles.brand}">Amrai</p>`,
     `<h1 style="font-size:26px">${escape(headline)}</h1>`,
     ...paragraphs.map((text) => `<p style="white-space:pre-line">${escape(text)}</p>`),
     ...bills.map(billAsTable),
     ...addresses.map(
-      (url) => `<a style="${styles.button}" href="${escape(url)}">Open in Amrai</a>`,
+      (url) => `<a style="${styles.button}" href="${escape(url)}">${t("Open in Amrai")}</a>`,
     ),
     ...documents.map(
       ({ label, url }) =>
@@ -70,7 +73,7 @@ export function composeMail(settings: Settings, letter: Letter): Mail {
       ...documents.map(({ label, url }) => `${label}: ${url}`),
       footer,
     ].join("\n\n"),
-    html: `<div style="${styles.page}"><div style="${styles.card}">${card.join("")}</div></div>`,
+    html: `<div lang="${languageTag(currentLanguage())}" style="${styles.page}"><div style="${styles.card}">${card.join("")}</div></div>`,
   };
 }
 

@@ -8,7 +8,7 @@ import { sendFreshCode } from "./email-codes";
 import { forgetOldCallers } from "./familiar-callers";
 import { clearExpiredCodes } from "./one-time-codes";
 import { confirmPhone, sendPhoneCode } from "./phone-confirmation";
-import { readProfile, saveProfile } from "./profile";
+import { readProfile, saveLanguage, saveProfile } from "./profile";
 import { resealAppleTokens, revokeAppleToken } from "./revoke-apple-token";
 import { clearExpiredSignIns, signOut } from "./sessions";
 import { sendSignInCode, signInWithCode } from "./sign-in-codes";
@@ -35,6 +35,9 @@ export const accounts: Feature = {
     serve(api.endSession, ({ db }, { viewer }) => signOut(db, viewer.signInId)),
     serve(api.getMe, ({ db }, { viewer }) => readProfile(db, viewer.id)),
     serve(api.updateMe, ({ db }, { viewer, body }) => saveProfile(db, viewer.id, body)),
+    serve(api.saveLanguage, ({ db }, { viewer, body }) =>
+      saveLanguage(db, viewer.id, body.language),
+    ),
     serve(api.registerDevice, ({ db }, { viewer, body }) =>
       registerDevice(db, viewer.signInId, body.pushToken),
     ),

@@ -1,3 +1,4 @@
+import type { Language } from "@amrai/core/language";
 import type { InvitedRole } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
@@ -11,6 +12,7 @@ export const profileColumns = [
   "phone",
   "phoneConfirmed",
   "roles",
+  "language",
   "createdAt",
   sql<InvitedRole[]>`array(select distinct role from members where user_id = users.id)`.as(
     "teamRoles",
@@ -34,6 +36,9 @@ export function saveProfile(
     .set(phone === undefined ? { name } : { name, phone, phoneConfirmed: stillConfirmed })
     .executeTakeFirstOrThrow(signedOut);
 }
+
+export const saveLanguage = (db: Db, userId: string, language: Language) =>
+  changeProfile(db, userId).set({ language }).executeTakeFirstOrThrow(signedOut);
 
 /** An update that can't write to an account deleted a moment ago. */
 export const changeProfile = (db: Db, userId: string) =>

@@ -1,6 +1,7 @@
 import type { Role } from "@amrai/core/contract/accounts";
 import type { WayKind } from "@amrai/core/contract/sign-in-ways";
 import type { IsoDate } from "@amrai/core/dates";
+import type { Language } from "@amrai/core/language";
 import type { Generated } from "kysely";
 
 declare module "../../platform/database" {
@@ -14,6 +15,8 @@ declare module "../../platform/database" {
       phone: string | null;
       phoneConfirmed: Generated<boolean>;
       roles: Generated<Role[]>;
+      /** Null until they have said, and that is English. */
+      language: Language | null;
       createdAt: Date;
       deletedAt: Date | null;
     };

@@ -5,11 +5,12 @@ import { notFound } from "../../platform/errors";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
+import { wordNotice } from "./wording";
 
 export async function listInbox(db: Db, userId: string, query: PageQuery) {
   const start = pageStart(query, "desc");
   const rows = await selectPage(db, { userId, ...start });
-  return toPage(rows, start, "createdAt", (row) => row);
+  return toPage(rows, start, "createdAt", (row) => ({ ...row, ...wordNotice(row) }));
 }
 
 export async function countUnread(db: Db, userId: string) {
@@ -35,7 +36,8 @@ const reading = (db: Db, userId: string) =>
 const selectPage = statement<PageStart & { userId: string }>()((db, arg) =>
   db
     .selectFrom("notifications")
-    .select(["id", "type", "bookingId", "title", "body", "link", "read", "createdAt"])
+    .select(["wording", "title", "body"])
+    .select(["id", "type", "bookingId", "link", "read", "createdAt"])
     .where("userId", "=", arg("userId"))
     .$call(onePage(arg, "desc", "createdAt", "id")),
 );

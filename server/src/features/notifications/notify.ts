@@ -1,30 +1,25 @@
 import type { Topic } from "@amrai/core/contract/notifications";
 import { textSwitches } from "@amrai/core/texts";
-import type { NoticeText } from "@amrai/core/texts";
 import type { Db } from "../../platform/database";
 import { enqueue } from "../../platform/jobs";
 import { statement } from "../../platform/statement";
-import type { BillRow } from "../accounts/compose-mail";
 import { sendMail } from "./send-mail";
 import { sendPush } from "./send-push";
 import { withDefaults } from "./settings";
 import { textedAt, textNotice } from "./text-notice";
+import type { Wording, Words } from "./wording";
 
-export interface Notice {
+export interface Notice extends Words {
   userId: string;
   /** In snake case: `booking_confirmed`. */
   type: string;
-  title: string;
-  body: string;
+  /** It comes with the words, from `noticeWords`. */
+  wording?: Wording;
   bookingId?: string;
   /** The path in the app that a tap opens. */
   link?: string;
   /** It matters enough to go by email too; `always` even to someone who has turned that off. */
   email?: boolean | "always";
-  /** Shown in its email, under the body. */
-  bill?: BillRow[];
-  /** It can't wait, and so goes by SMS too, to someone who has a confirmed mobile. */
-  sms?: NoticeText;
   /** Which of the person's settings it obeys; `bookings` unless given. */
   topic?: Topic;
 }
@@ -45,9 +40,10 @@ export async function notify(db: Db, notice: Notice, now: Date) {
     sms && recipient?.mobile && textsWanted[textSwitches[sms.template]]
       ? JSON.stringify(sms)
       : null;
+  const words = { title, body, bill, wording: notice.wording && JSON.stringify(notice.wording) };
   const { id } = await db
     .insertInto("notifications")
-    .values({ userId, type, title, body, bookingId, link, bill, mailDue, textDue, createdAt: now })
+    .values({ ...words, userId, type, bookingId, link, mailDue, textDue, createdAt: now })
     .returning("id")
     .executeTakeFirstOrThrow();
   if (wanted.push && recipient?.hasDevice) await enqueue(db, sendPush, { id });

@@ -1,14 +1,19 @@
 import type { PersonalData } from "../../platform/feature";
 import { readSettings } from "./settings";
+import { wordNotice } from "./wording";
 
 export const notificationsData: PersonalData = {
   async collect({ db }, userId) {
-    const notifications = await db
+    const rows = await db
       .selectFrom("notifications")
-      .select(["title", "body", "read", "createdAt"])
+      .select(["wording", "title", "body", "read", "createdAt"])
       .where("userId", "=", userId)
       .orderBy("createdAt")
       .execute();
+    const notifications = rows.map(({ read, createdAt, ...stored }) => {
+      const { title, body } = wordNotice(stored);
+      return { title, body, read, createdAt };
+    });
     return { notifications, notificationSettings: await readSettings(db, userId) };
   },
   async erase(tx, userId) {

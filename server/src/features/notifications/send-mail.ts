@@ -1,5 +1,8 @@
+import { inLanguage } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import type { Job } from "../../platform/jobs";
 import { composeMail } from "../accounts/compose-mail";
+import { wordNotice } from "./wording";
 
 export const sendMail: Job<{ id: string }> = {
   name: "send-mail",
@@ -15,31 +18,27 @@ export const sendMail: Job<{ id: string }> = {
           .on("invoiced.tax", "is not", null),
       )
       .select("invoiced.id as invoicedId")
-      .select(["title", "body", "link", "bill", "users.email", "keptEmails.sealedEmail"])
+      .select(["wording", "title", "body", "link", "bill"])
+      .select(["users.email", "users.language", "keptEmails.sealedEmail"])
       .where("notifications.id", "=", id)
       .where("mailDue", "=", true)
       .executeTakeFirst();
     if (!notice) return;
 
-    const { title, body, bill, email, sealedEmail, invoicedId } = notice;
+    const { email, language, sealedEmail, invoicedId } = notice;
     const to = email ?? (sealedEmail && vault.open(sealedEmail).toString());
     if (to) {
       // A link is of no use to someone whose account is gone.
       const link = email && notice.link;
-      await mail.send(
-        composeMail(settings, {
-          to,
-          subject: title,
-          headline: title,
-          paragraphs: [body],
-          bill,
-          link,
-          documents:
-            link && invoicedId
-              ? { label: "Receipts and invoices", link: `/trips/${invoicedId}/invoices` }
-              : null,
-        }),
-      );
+      await inLanguage(language, () => {
+        const { title, body, bill } = wordNotice(notice);
+        const documents =
+          link && invoicedId
+            ? { label: t("Receipts and invoices"), link: `/trips/${invoicedId}/invoices` }
+            : null;
+        const letter = { to, subject: title, headline: title, paragraphs: [body] };
+        return mail.send(composeMail(settings, { ...letter, bill, link, documents }));
+      });
     }
     await db.updateTable("notifications").set({ mailDue: false }).where("id", "=", id).execute();
   },

@@ -1,3 +1,4 @@
+import { inLanguage } from "@amrai/core/language";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { enqueue } from "../../platform/jobs";
@@ -5,6 +6,7 @@ import type { Job } from "../../platform/jobs";
 import type { Log } from "../../platform/log";
 import type { PushMessage, PushReceipt, PushTicket } from "../../ports/push";
 import { forgetPushTokens } from "../accounts/devices";
+import { wordNotice } from "./wording";
 
 /** A push holds 4,096 bytes, and a character takes up to four. The inbox has the whole text. */
 const mostCharacters = { title: 100, body: 500 };
@@ -25,12 +27,14 @@ export const pushToDevice: Job<{ id: string; signInId: string }> = {
   async run(deps, { id, signInId }) {
     const notice = await deps.db
       .selectFrom("notifications")
-      .select(["title", "body", "link"])
-      .where("id", "=", id)
+      .innerJoin("users", "users.id", "notifications.userId")
+      .select(["wording", "title", "body", "link", "language"])
+      .where("notifications.id", "=", id)
       .executeTakeFirst();
     if (!notice) return;
     const data = { notificationId: id, link: notice.link ?? "/inbox" };
-    await pushTo(deps, signInId, { ...notice, data });
+    const { title, body } = inLanguage(notice.language, () => wordNotice(notice));
+    await pushTo(deps, signInId, { title, body, data });
   },
 };
 

@@ -2,6 +2,7 @@ import type { NotificationSettings } from "@amrai/core/contract/notifications";
 import type { NoticeText } from "@amrai/core/texts";
 import type { Generated } from "kysely";
 import type { BillRow } from "../accounts/compose-mail";
+import type { Wording } from "./wording";
 
 declare module "../../platform/database" {
   interface Tables {
@@ -10,6 +11,8 @@ declare module "../../platform/database" {
       userId: string;
       type: string;
       bookingId: string | null;
+      wording: Json<Wording | null, string | null>;
+      /** Its English when it was written, for a notice that has no wording that we know. */
       title: string;
       body: string;
       link: string | null;

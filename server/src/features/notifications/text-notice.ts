@@ -1,7 +1,9 @@
 import { after, hourMs } from "@amrai/core/dates";
+import { inLanguage } from "@amrai/core/language";
 import { sql } from "kysely";
 import type { Job } from "../../platform/jobs";
 import { sendText } from "../accounts/send-text";
+import { wordNotice } from "./wording";
 
 /** A text says "now", so after an outage an old one would only mislead. */
 const staleAfterMs = 3 * hourMs;
@@ -19,11 +21,14 @@ export const textNotice: Job<{ id: string }> = {
     const notice = await db
       .selectFrom("notifications")
       .innerJoin("users", "users.id", "notifications.userId")
-      .select(["textDue", textedAt])
+      .select(["wording", "title", "body", "textDue as sms", "language", textedAt])
       .where("notifications.id", "=", id)
       .where("notifications.createdAt", ">", after(clock.now(), -staleAfterMs))
       .executeTakeFirst();
-    if (notice?.textDue && notice.mobile) await sendText(deps, notice.mobile, notice.textDue);
+    if (notice?.sms && notice.mobile) {
+      const { language, mobile, sms } = notice;
+      await inLanguage(language, () => sendText(deps, mobile, wordNotice(notice).sms ?? sms));
+    }
     await db.updateTable("notifications").set({ textDue: null }).where("id", "=", id).execute();
   },
 };

@@ -1,24 +1,22 @@
 import { after, dayMs } from "@amrai/core/dates";
 import { sql } from "kysely";
+import { currentLanguage, inLanguage } from "@amrai/core/language";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { composeMail } from "../accounts/compose-mail";
-import type { BillRow, DocumentsLink } from "../accounts/compose-mail";
+import { wordNotice } from "../notifications/wording";
+import type { Wording, Words } from "../notifications/wording";
 
-interface Letter {
-  title: string;
-  body: string;
-  bill?: BillRow[];
-  documents?: DocumentsLink | null;
-}
+type Letter = Words & { wording?: Wording };
 
 /** Notes where a friend's receipts go, and gives the id that their charges bear. */
 export async function enrolFriend(
   tx: Tx,
-  friend: Record<"bookingId" | "rsvpId" | "name" | "email", string>,
+  details: Record<"bookingId" | "rsvpId" | "name" | "email", string>,
 ) {
+  const friend = { ...details, language: currentLanguage() };
   const { id } = await tx
     .insertInto("payingFriends")
     .values(friend)
@@ -29,18 +27,23 @@ export async function enrolFriend(
 }
 
 /** A friend has no inbox, so all that they hear of their money comes by email. */
-export const tellFriend = (tx: Tx, friendId: string, { title, body, bill, documents }: Letter) =>
-  enqueue(tx, mailFriend, { friendId, title, body, bill, documents });
+export function tellFriend(tx: Tx, friendId: string, letter: Letter) {
+  const { wording, title, body, bill, documents } = letter;
+  return enqueue(tx, mailFriend, { friendId, wording, title, body, bill, documents });
+}
 
 export const mailFriend: Job<Letter & { friendId: string }> = {
   name: "mail-friend",
-  async run({ db, mail, settings }, { friendId, title, body, ...more }) {
-    const friend = db.selectFrom("payingFriends").select("email").where("id", "=", friendId);
-    const to = (await friend.executeTakeFirst())?.email;
+  async run({ db, mail, settings }, { friendId, ...stored }) {
+    const friend = db.selectFrom("payingFriends").where("id", "=", friendId);
+    const { to, language } =
+      (await friend.select(["email as to", "language"]).executeTakeFirst()) ?? {};
     if (!to) return;
-    await mail.send(
-      composeMail(settings, { to, subject: title, headline: title, paragraphs: [body], ...more }),
-    );
+    await inLanguage(language, () => {
+      const { title, body, bill, documents } = wordNotice(stored);
+      const letter = { to, subject: title, headline: title, paragraphs: [body] };
+      return mail.send(composeMail(settings, { ...letter, bill, documents }));
+    });
   },
 };
 

@@ -1,3 +1,4 @@
+import type { Language } from "@amrai/core/language";
 import type { Paise } from "@amrai/core/money";
 import type { RefundCause } from "@amrai/core/refunds";
 import type { Generated } from "kysely";
@@ -40,6 +41,8 @@ declare module "../../platform/database" {
       rsvpId: string | null;
       name: string | null;
       email: string | null;
+      /** The one that they paid in. */
+      language: Language | null;
     };
     /** One row: how far we have read Razorpay's list of payments. */
     paymentPoll: {

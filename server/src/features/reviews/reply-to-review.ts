@@ -1,6 +1,8 @@
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { notify } from "../notifications/notify";
+import { noticeWords } from "../notifications/wording";
 import { lockReview } from "./lock-review";
 import { publicColumns } from "./read-reviews";
 
@@ -16,13 +18,12 @@ export function replyToReview({ db, clock }: Deps, id: string, reply: string) {
       .where("hidden", "is", false)
       .returning(publicColumns)
       .executeTakeFirst();
-    if (!replied) throw conflict("reply_closed", "This review has a reply, or was removed.");
+    if (!replied) throw conflict("reply_closed", t("This review has a reply, or was removed."));
 
     const notice = {
       userId: review.guestId,
       type: "review_answered",
-      title: "Your host replied to your review",
-      body: `Read it on your trip to ${review.propertyName}.`,
+      ...reviewAnswered({ place: review.propertyName }),
       bookingId: review.bookingId,
       link: `/trips/${review.bookingId}`,
     };
@@ -30,3 +31,8 @@ export function replyToReview({ db, clock }: Deps, id: string, reply: string) {
     return replied;
   });
 }
+
+const reviewAnswered = noticeWords("review_answered", ({ place }: { place: string }) => ({
+  title: t("Your host replied to your review"),
+  body: t("Read it on your trip to {place}.", { place }),
+}));

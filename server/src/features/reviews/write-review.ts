@@ -1,11 +1,13 @@
 import { isReviewable, reviewDays } from "@amrai/core/lifecycle";
-import { counted, firstName } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { firstName } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { lockAccount } from "../accounts/lock-account";
 import { withBooking } from "../bookings/booking-rows";
 import type { BookingKey, LockedBooking } from "../bookings/booking-rows";
+import { noticeWords } from "../notifications/wording";
 import { notifyTeam } from "../teams/notify-team";
 import { publicColumns } from "./read-reviews";
 import { recountRating } from "./recount-rating";
@@ -21,7 +23,7 @@ export function writeReview(deps: Deps, key: BookingKey, written: { stars: numbe
       .onConflict((clash) => clash.column("bookingId").doNothing())
       .returning(publicColumns)
       .executeTakeFirst();
-    if (!review) throw conflict("already_reviewed", "You have already reviewed this stay.");
+    if (!review) throw conflict("already_reviewed", t("You have already reviewed this stay."));
 
     await recountRating(tx, propertyId);
     await notifyTeam(tx, noticeToHosts(booking, written.stars), now);
@@ -32,8 +34,8 @@ export function writeReview(deps: Deps, key: BookingKey, written: { stars: numbe
 function ensureReviewable(booking: LockedBooking, now: Date) {
   if (isReviewable(booking, now)) return;
   throw booking.status === "completed"
-    ? conflict("review_closed", `Reviews close ${reviewDays} days after a stay.`)
-    : conflict("not_completed", "You can review a stay once it is completed.");
+    ? conflict("review_closed", t("Reviews close {days} days after a stay.", { days: reviewDays }))
+    : conflict("not_completed", t("You can review a stay once it is completed."));
 }
 
 /** Under the guest's lock, so that a name is never copied while the account is being deleted. */
@@ -48,9 +50,16 @@ function noticeToHosts({ id, propertyId, propertyName }: LockedBooking, stars: n
     propertyId,
     to: "manage_bookings",
     type: "review_received",
-    title: `A guest gave you ${counted(stars, "star")}`,
-    body: `Read the new review of ${propertyName}, and reply if you wish.`,
+    ...reviewReceived({ stars, place: propertyName }),
     bookingId: id,
     link: `/host/bookings/${id}`,
   } as const;
 }
+
+const reviewReceived = noticeWords(
+  "review_received",
+  ({ stars, place }: { stars: number; place: string }) => ({
+    title: t("A guest gave you {stars, plural, one {# star} other {# stars}}", { stars }),
+    body: t("Read the new review of {place}, and reply if you wish.", { place }),
+  }),
+);

@@ -4,6 +4,7 @@ import type { Permission } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { forbidden, notFound } from "../../platform/errors";
+import type { Findable } from "../../platform/errors";
 import type { Endpoint, Member, Viewer } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
 import { whoMay } from "./who-may";
@@ -59,7 +60,7 @@ async function authorize(db: Db, userId: string, permission: Permission, kind: K
 }
 
 /** `table` is SQL, and so is `propertyId`, over one of its rows. */
-function recordIn(table: string, noun: string, propertyId = "property_id") {
+function recordIn(table: string, noun: Findable, propertyId = "property_id") {
   const selectMember = statement<{ userId: string; id: string }>()(
     (_, arg) => sql<Member>`
       select user_id, property_id, role from ${whoMay("receive_guests")}

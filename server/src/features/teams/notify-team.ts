@@ -4,6 +4,7 @@ import type { Db } from "../../platform/database";
 import { statement } from "../../platform/statement";
 import { notify } from "../notifications/notify";
 import type { Notice } from "../notifications/notify";
+import { withEarnings } from "../notifications/wording";
 import { whoMay } from "./who-may";
 
 export interface TeamNotice extends Omit<Notice, "userId"> {
@@ -12,18 +13,16 @@ export interface TeamNotice extends Omit<Notice, "userId"> {
   to: Permission | "caretakers";
   /** The member who did what it tells of. */
   except?: string;
-  /** Sentences about the owner's money, which follow the body for the owner alone. */
-  earnings?: string;
 }
 
 /** Its topic is `hosting` unless given. */
 export async function notifyTeam(db: Db, teamNotice: TeamNotice, now: Date) {
-  const { propertyId, to, except, earnings, ...notice } = teamNotice;
+  const { propertyId, to, except, ...notice } = teamNotice;
   for (const { userId, role } of await selectTeam(db, { propertyId })) {
     const isFor = to === "caretakers" ? role === "caretaker" : may(role, to);
     if (!isFor || userId === except) continue;
-    const body = earnings && may(role, "see_earnings") ? `${notice.body} ${earnings}` : notice.body;
-    await notify(db, { topic: "hosting", ...notice, userId, body }, now);
+    const theirs = may(role, "see_earnings") ? withEarnings(notice) : notice;
+    await notify(db, { topic: "hosting", ...theirs, userId }, now);
   }
 }
 

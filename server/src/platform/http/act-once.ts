@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { createHash } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { retryKeyMs } from "@amrai/core/contract/route";
@@ -72,12 +73,12 @@ export async function actOnce(deps: Deps, sent: KeyedRequest, act: () => Promise
     if (first && after(first.createdAt, abandonedAfterMs) < clock.now()) {
       throw conflict(
         "outcome_unknown",
-        "We can't tell whether your last try went through. Check before you send it again.",
+        t("We can't tell whether your last try went through. Check before you send it again."),
       );
     }
     await sleep(pollMs);
   }
-  throw unavailable("We're still working on your last try. Try again in a moment.");
+  throw unavailable(t("We're still working on your last try. Try again in a moment."));
 }
 
 async function actAndKeepReply(

@@ -1,5 +1,6 @@
 import { needsAccount } from "@amrai/core/contract/route";
 import type { Access } from "@amrai/core/contract/route";
+import { t } from "@amrai/core/translate";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { Deps } from "../deps";
 import { forbidden, signedOut } from "../errors";
@@ -62,14 +63,17 @@ function admit(access: Access, authenticate: Authenticate) {
     request.viewer = token === undefined ? undefined : await authenticate(token);
     if (!request.viewer) throw signedOut();
     if (access === "reviewer" && !request.viewer.roles.includes("reviewer")) {
-      throw forbidden("This is for staff only.");
+      throw forbidden(t("This is for staff only."));
     }
   };
 }
 
 function attach(reply: FastifyReply, type: string, download: Download) {
   reply.type(download.type ?? type);
-  if (download.cacheControl) reply.header("cache-control", download.cacheControl);
+  if (download.cacheControl) {
+    // These are pictures, and so the same in every language.
+    reply.header("cache-control", download.cacheControl).removeHeader("vary");
+  }
   if (download.filename) {
     const filename = download.filename.replace(/[^\w.-]/g, "-");
     reply.header("content-disposition", `attachment; filename="${filename}"`);

@@ -1,5 +1,7 @@
+import { t } from "@amrai/core/translate";
 import { randomUUID } from "node:crypto";
 import { appVersionHeader, isOlder, versionPattern } from "@amrai/core/app-version";
+import { inLanguage } from "@amrai/core/language";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
@@ -12,6 +14,7 @@ import { watchArrivals } from "./arrivals";
 import { bindEndpoint } from "./bind-endpoint";
 import type { Authenticate } from "./bind-endpoint";
 import type { Endpoint } from "./endpoint";
+import { answerInReadersLanguage } from "./language";
 import { describeApi } from "./openapi";
 import { carriesMoney, createAllowances, trafficOf } from "./traffic";
 
@@ -34,6 +37,7 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
     throw notFound("page");
   });
 
+  answerInReadersLanguage(http);
   await http.register(helmet, { crossOriginResourcePolicy: { policy: "cross-origin" } });
   // Any origin is safe, because a session is a bearer token and never a cookie.
   await http.register(cors, {
@@ -60,9 +64,10 @@ export async function createHttp(deps: Deps, endpoints: Endpoint[], authenticate
     done();
   });
 
+  const routes = endpoints.map(({ route }) => route);
   let description: string | undefined;
   http.get("/openapi.json", (_, reply) => {
-    description ??= JSON.stringify(describeApi(endpoints.map(({ route }) => route)));
+    description ??= JSON.stringify(inLanguage("en", () => describeApi(routes)));
     return reply.type("application/json").send(description);
   });
   return http;
@@ -95,11 +100,11 @@ function stampAndLimit(http: FastifyInstance, { clock, settings }: Deps) {
 
 /** Other programs name no version, and are let in. */
 function refuseOldApps(http: FastifyInstance, oldest: string) {
-  const message = `Update Amrai to version ${oldest} or later to continue.`;
+  const message = () => t("Update Amrai to version {oldest} or later to continue.", { oldest });
   http.addHook("onRequest", ({ headers }, _reply, done) => {
     const version = String(headers[appVersionHeader]);
     const isOld = versionPattern.test(version) && isOlder(version, oldest);
-    done(isOld ? new Refusal(426, "app_outdated", message) : undefined);
+    done(isOld ? new Refusal(426, "app_outdated", message()) : undefined);
   });
 }
 

@@ -2,6 +2,7 @@ import { retryHeader, takesRetryKey } from "@amrai/core/contract/route";
 import type { Route } from "@amrai/core/contract/route";
 import { ignoringOthers } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { notFound, Refusal } from "../errors";
@@ -40,8 +41,10 @@ function checked<T>(schema: Schema<T> | undefined, input: unknown) {
   if (!schema) return undefined;
   const result = validate(schema, input);
   if (!result.fields) return result.value;
-  const [field, problem] = Object.entries(result.fields).at(-1) ?? [];
-  const message = field ? `Check ${field}. ${problem ?? ""}` : "Send a JSON object.";
+  const [field, problem = ""] = Object.entries(result.fields).at(-1) ?? [];
+  const message = field
+    ? t("Check {field}. {problem}", { field, problem })
+    : t("Send a JSON object.");
   throw new Refusal(400, "invalid", message, result.fields);
 }
 

@@ -1,0 +1,6 @@
+export const deviceLanguages = (): string[] =>
+  navigator.languages.map((tag) => tag.replace(/-.*/, ""));
+
+export function declareLanguage(tag: string): void {
+  document.documentElement.lang = tag;
+}
