@@ -21,11 +21,14 @@ await writeFile(
 /** These come with their content, which shows long before the saved app could start. */
 const drawnByServer = /^\/(explore$|farmhouses\/|stays\/[^/]+$)/;
 
+/** Other languages' words and fonts, which are kept only once a reader has fetched them. */
+const forSomeReaders = ["app-words-", "poppins-devanagari-"];
+
 const { warnings } = await generateSW({
   globDirectory: folder,
   globPatterns: ["**/*.{html,js,css,woff2,ico,jpg}"],
-  // Expo files the fonts under a folder named node_modules, which Workbox would skip.
-  globIgnores: [],
+  // Expo files the fonts under a folder named node_modules, which Workbox's default would skip.
+  globIgnores: forSomeReaders.map((name) => `**/${name}*`),
   // This leaves room for the browser tests' export, which is not minified.
   maximumFileSizeToCacheInBytes: 6 * 2 ** 20,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
@@ -36,6 +39,11 @@ const { warnings } = await generateSW({
   navigateFallback: "/index.html",
   navigateFallbackDenylist: [/^\/(v1|health)\//, /^[^?]*\./, drawnByServer],
   runtimeCaching: [
+    {
+      urlPattern: new RegExp(forSomeReaders.join("|")),
+      handler: "CacheFirst",
+      options: { cacheName: "languages", expiration: { maxEntries: 8 } },
+    },
     {
       // Workbox copies these two functions as text, so they can use nothing from this file.
       urlPattern: ({ request, url }) =>

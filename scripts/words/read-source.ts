@@ -43,7 +43,8 @@ export function readSource(file: string, code: string) {
         fault("Call useLanguage() in it, or it keeps its words when the language changes.");
       }
     }
-    const text = isRead ? textOf(node, above[0]) : undefined;
+    const namesScreen = /\/(navigation|shell)\//.test(file) && nameOf(above[0], source) === "name";
+    const text = isRead && !namesScreen ? textOf(node, above[0]) : undefined;
     if (text && isWords(text, path, source)) fault(`Bare words: ${text.trim().slice(0, 70)}`);
     for (const child of children) visit(child, path, isRead);
   }
