@@ -1,4 +1,7 @@
 import type { Agreement } from "../agreements";
+import type { ClockTime } from "../dates";
+import { inLanguage } from "../language";
+import { formatTime } from "../wording";
 
 /** A public page as plain data, so that the app and the server can each draw the same words. */
 export interface PublicPage {
@@ -34,3 +37,6 @@ export const bullets = (...items: string[]): Block => ({ kind: "list", items });
 export const link = (label: string, path: string): Block => ({ kind: "link", label, path });
 
 export const contact = (of: Contact): Block => ({ kind: "contact", of });
+
+/** These pages are in English for every reader. */
+export const timeInEnglish = (time: ClockTime): string => inLanguage("en", () => formatTime(time));

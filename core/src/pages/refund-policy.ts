@@ -3,8 +3,7 @@ import { holdMinutes, requestCutOffHours, requestHours, revivalMinutes } from ".
 import { serviceFeePercent } from "../pricing";
 import { policies, policyNames, policyText } from "../refunds";
 import { usualTimes } from "../stay";
-import { formatTime } from "../wording";
-import { link } from "./page";
+import { link, timeInEnglish } from "./page";
 import type { Block, PublicPage } from "./page";
 
 export const refundPolicyPage: PublicPage = {
@@ -21,7 +20,7 @@ export const refundPolicyPage: PublicPage = {
           title: policyNames[policy],
           paragraphs: policyText(policy),
         })),
-        `Deadlines count back from ${formatTime(usualTimes.checkInTime)} India time on the day of check-in, or from the start of a slot. The stay is everything that you pay except the ${serviceFeePercent}% service fee.`,
+        `Deadlines count back from ${timeInEnglish(usualTimes.checkInTime)} India time on the day of check-in, or from the start of a slot. The stay is everything that you pay except the ${serviceFeePercent}% service fee.`,
       ],
     },
     {

@@ -3,9 +3,8 @@ import { holdMinutes, requestHours, reviewDays } from "../lifecycle";
 import { offerHours } from "../own-price";
 import { serviceFeePercent } from "../pricing";
 import { maxDaysAhead, maxNights, usualTimes } from "../stay";
-import { formatTime } from "../wording";
 import { complaintPromise } from "./contact";
-import { bullets, contact, link } from "./page";
+import { bullets, contact, link, timeInEnglish } from "./page";
 import type { PublicPage } from "./page";
 
 export const termsPage: PublicPage = {
@@ -33,7 +32,7 @@ export const termsPage: PublicPage = {
       heading: "Booking and paying",
       blocks: [
         bullets(
-          `You can book up to ${maxNights} nights, from tomorrow to ${maxDaysAhead} days ahead. Check-in is from ${formatTime(usualTimes.checkInTime)} and check-out by ${formatTime(usualTimes.checkOutTime)}, unless the listing gives other times; a slot has its own hours. All times are India's.`,
+          `You can book up to ${maxNights} nights, from tomorrow to ${maxDaysAhead} days ahead. Check-in is from ${timeInEnglish(usualTimes.checkInTime)} and check-out by ${timeInEnglish(usualTimes.checkOutTime)}, unless the listing gives other times; a slot has its own hours. All times are India's.`,
           `You pay the total that checkout shows, which includes our ${serviceFeePercent}% service fee. We hold the dates for ${holdMinutes} minutes while you pay.`,
           `With instant booking, your payment confirms the stay. Otherwise the owner has up to ${requestHours} hours to accept, and you get everything back if they don't.`,
           "Your booking keeps the prices, rules and cancellation policy that you saw when you paid.",

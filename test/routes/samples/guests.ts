@@ -45,7 +45,7 @@ export const guestSamples = [
   })),
   sample(accounts.getMe),
   sample(accounts.updateMe, () => ({ body: { name: "Usha", phone: "9000000009" } })),
-  sample(accounts.saveLanguage, () => ({ body: { language: "en" } })),
+  sample(accounts.saveLanguage, () => ({ body: { language: "en" as const } })),
   sample(accounts.registerDevice, () => ({ body: { pushToken: "ExponentPushToken[tablet]" } })),
   sample(accounts.sendFreshCode),
   sample(accounts.sendPhoneCode),

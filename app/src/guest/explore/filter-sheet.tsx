@@ -3,6 +3,7 @@ import type { Search } from "@amrai/core/contract/search";
 import { amenityNames, propertyTypeNames } from "@amrai/core/listing";
 import { occasionNames } from "@amrai/core/occasions";
 import { partyNeedNames } from "@amrai/core/search";
+import { translated } from "@amrai/core/translate";
 import { formatTime } from "@amrai/core/wording";
 import Zap from "lucide-react-native/icons/zap";
 import { Button } from "../../ui/button";
@@ -24,10 +25,12 @@ import { Switch } from "../../ui/toggles";
 import { noFilters } from "./search-in-link";
 import type { SearchProps } from "./search-in-link";
 
-const musicTimes = ["22:00", "23:00", "00:00", "02:00"].map((value) => ({
-  value,
-  label: formatTime(value),
-}));
+const musicTimes = translated(() =>
+  ["22:00", "23:00", "00:00", "02:00"].map((value) => ({
+    value,
+    label: formatTime(value),
+  })),
+);
 
 export function FilterSheet({ search, onChange, onClose }: SearchProps & { onClose: () => void }) {
   // Named for the search, so that an old draft never undoes a later change to it.
