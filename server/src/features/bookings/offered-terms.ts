@@ -8,6 +8,7 @@ import type { StayRequest, Terms } from "@amrai/core/plan-stay";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { conflict, invalid, notFound } from "../../platform/errors";
+import { whoMay } from "../teams/who-may";
 
 const endings = {
   used: "This offer has already been used.",
@@ -18,6 +19,11 @@ const endings = {
 /** Of a row of `offers`. A booking that was paid and then cancelled has still used it. */
 export const isOfferUsed = sql<boolean>`exists (
   select from bookings where offer_id = offers.id and sold_at is not null)`;
+
+/** An offer also ends when its maker leaves the team, or they could book it at their own price. */
+export const isOfferWithdrawn = sql<boolean>`(offers.withdrawn or not exists (
+  select from ${whoMay("manage_bookings")}
+  where member.user_id = offers.made_by and member.property_id = offers.property_id))`;
 
 export function offerStatus(
   { used, withdrawn, expiresAt }: { used: boolean; withdrawn: boolean; expiresAt: Date },
@@ -45,7 +51,8 @@ export async function offerFor(
   if (token === undefined) return undefined;
   const offer = await db
     .selectFrom("offers")
-    .select(["id", "guestId", "request", "lines", "withdrawn", "expiresAt", isOfferUsed.as("used")])
+    .select(["id", "guestId", "request", "lines", "expiresAt"])
+    .select([isOfferUsed.as("used"), isOfferWithdrawn.as("withdrawn")])
     .where((eb) => eb.and({ token, propertyId }))
     .executeTakeFirstOrThrow(() => notFound("offer"));
   const status = offerStatus(offer, now);

@@ -20,7 +20,7 @@ import type { LockedBooking } from "./booking-rows";
 import { settleChange } from "./changes/settle-change";
 import { lapseIfDue } from "./end-hold";
 import { makeMove } from "./make-move";
-import { isOfferUsed } from "./offered-terms";
+import { isOfferUsed, isOfferWithdrawn } from "./offered-terms";
 import { settleBalance } from "./settle-balance";
 import { takePayment, tellOfReturn } from "./take-payment";
 
@@ -166,7 +166,7 @@ function lostItsOffer(tx: Tx, { id }: LockedBooking) {
     .innerJoin("offers", "offers.id", "hold.offerId")
     .select("offers.id")
     .where("hold.id", "=", id)
-    .where((eb) => eb.or([isOfferUsed, eb.ref("withdrawn")]))
+    .where((eb) => eb.or([isOfferUsed, isOfferWithdrawn]))
     .executeTakeFirst();
 }
 

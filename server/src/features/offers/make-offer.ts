@@ -65,6 +65,7 @@ export async function makeOffer(
         // In hex, because chat apps read a dash at a link's end as punctuation.
         token: randomBytes(16).toString("hex"),
         propertyId,
+        madeBy: userId,
         guestId,
         request: JSON.stringify(request),
         outline: JSON.stringify(outline),

@@ -3,6 +3,7 @@ export const offersMigration = `
     id uuid primary key default gen_random_uuid(),
     token text not null unique,
     property_id uuid not null references properties,
+    made_by uuid not null references users,
     guest_id uuid references users,
     request jsonb not null,
     outline jsonb not null,

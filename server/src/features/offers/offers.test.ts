@@ -2,6 +2,7 @@ import { getQuote, releaseHold } from "@amrai/core/contract/bookings";
 import { changeRoutes } from "@amrai/core/contract/changes";
 import { editListing } from "@amrai/core/contract/listings";
 import * as api from "@amrai/core/contract/offers";
+import { leaveTeam } from "@amrai/core/contract/teams";
 import { rupees } from "@amrai/core/money";
 import { noStayRules } from "@amrai/core/stay-rules";
 import { expect, it } from "vitest";
@@ -22,6 +23,7 @@ import { ask, holdOffer, messagesIn } from "../../../../test/support/messages";
 import { signUp } from "../../../../test/support/people";
 import { payoutsFor } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
+import { joinTeam } from "../../../../test/support/teams";
 
 const market = useMarketplace();
 const scene = useScene(market);
@@ -68,6 +70,18 @@ it("books at the owner's price with an advance, past stay rules and with no acce
     ownerPayout: rupees(27_000),
   });
   expect((await messagesIn(guest, thread))[1].offer).toMatchObject({ status: "used" });
+});
+
+it("ends when the co-host who made it leaves, so that they can't then book it", async () => {
+  const coHost = await joinTeam(scene.owner, scene.property, "co_host", await signUp(market));
+  const body = { ...wanted(), price: rupees(2000) };
+  const theirs = await coHost.call(api.makeOffer, { ...atProperty(), body });
+  const owners = await newOffer();
+  expect(await statusOf(theirs)).toBe("open");
+
+  await coHost.call(leaveTeam, atProperty());
+  await expect(holdOffer(coHost, theirs)).rejects.toMatchObject({ code: "offer_withdrawn" });
+  expect([await statusOf(theirs), await statusOf(owners)]).toEqual(["withdrawn", "open"]);
 });
 
 it("holds no nights, and lasts 48 hours", async () => {

@@ -2,7 +2,7 @@ import type { InferResult } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
-import { isOfferUsed, offerStatus } from "../bookings/offered-terms";
+import { isOfferUsed, isOfferWithdrawn, offerStatus } from "../bookings/offered-terms";
 import { coverOf } from "../listings/cover";
 import { shownName } from "../threads/mask";
 
@@ -11,8 +11,8 @@ type OfferRow = Omit<InferResult<ReturnType<typeof selectOffers>>[number], "expi
 export const selectOffers = (db: Db) =>
   db
     .selectFrom("offers")
-    .select(["offers.id", "token", "propertyId", "request", "outline", "withdrawn", "expiresAt"])
-    .select(isOfferUsed.as("used"));
+    .select(["offers.id", "token", "propertyId", "request", "outline", "expiresAt"])
+    .select([isOfferUsed.as("used"), isOfferWithdrawn.as("withdrawn")]);
 
 export function presentOffer(row: OfferRow & { expiresAt: Date | string }, now: Date) {
   const offer = { ...row, ...row.outline, expiresAt: new Date(row.expiresAt) };

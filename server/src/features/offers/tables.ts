@@ -10,6 +10,7 @@ declare module "../../platform/database" {
       id: Generated<string>;
       token: string;
       propertyId: string;
+      madeBy: string;
       /** Null if it is for whoever gets the link. */
       guestId: string | null;
       request: Json<Offer["request"]>;
