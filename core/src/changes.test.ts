@@ -60,6 +60,13 @@ it("a discount stays with its nights while the stay is long enough for it", () =
   expect(off(change(fourNights, { checkIn: "2027-02-09" }, later))).toBe(0);
 });
 
+it("an end of the stay that doesn't move keeps the time that it was sold with", () => {
+  const sold = sell({ checkIn: "2027-02-07", checkOut: "2027-02-09", guests: 2 });
+  const later = { ...listing, checkInTime: "16:00", checkOutTime: "08:00" };
+  expect(change(sold, { checkOut: "2027-02-10" }, later).startsAt).toEqual(sold.startsAt);
+  expect(change(sold, { checkIn: "2027-02-06" }, later).endsAt).toEqual(sold.endsAt);
+});
+
 describe("after the owner has raised every price and dropped the cake", () => {
   const sold = sell({
     checkIn: "2027-02-08",

@@ -19,7 +19,10 @@ export function planChangedStay(
   const terms = withWhatWasSold(listed, sold);
   if (!keepsStart) {
     const slots = terms.slots.filter((slot) => listed.slots.some(({ id }) => id === slot.id));
-    return planStay({ ...terms, slots }, request, today);
+    const moved = planStay({ ...terms, slots }, request, today);
+    if ("field" in moved) return moved;
+    const keepsEnd = !moved.slot && !sold.slotName && moved.checkOut === sold.checkOut;
+    return keepsEnd ? { ...moved, endsAt: sold.endsAt } : moved;
   }
 
   const isShorter = !request.slotId && (request.checkOut ?? "") < sold.checkOut;
