@@ -1,6 +1,16 @@
 import { amount, id, instant, isoDate, line, paise, paragraphs } from "../fields";
 import { phone } from "../phone";
-import { adjusted, boolean, nullable, object, oneOf, refined, skippable, string } from "../schema";
+import {
+  adjusted,
+  boolean,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  refined,
+  skippable,
+  string,
+} from "../schema";
 import type { Infer } from "../schema";
 import { byId, route } from "./route";
 
@@ -16,6 +26,8 @@ const ownBookingDetails = refined(
     guestPhone: skippable(phone),
     amount: amount(),
     advance: skippable(amount()),
+    /** For whoever is at the gate to take, and give back. An edit that leaves it out keeps it. */
+    deposit: skippable(amount()),
     note: skippable(paragraphs(1, 1000)),
   }),
   ({ advance = 0, ...details }) =>
@@ -45,6 +57,7 @@ const ownBooking = object({
   balanceDue: paise,
   /** Received beyond the amount, after it was lowered. The owner gives this back. */
   overpaid: paise,
+  deposit: optional(paise),
   note: nullable(string()),
 });
 export type OwnBooking = Infer<typeof ownBooking>;

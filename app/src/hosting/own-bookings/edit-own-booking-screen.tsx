@@ -15,7 +15,8 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
   });
   async function save(edits: Partial<OwnBookingDetails>) {
     const latest = detailsOf(await api(getOwnBooking, { params }));
-    await edit.mutateAsync({ params, body: { ...latest, ...edits } });
+    const { deposit = 0, ...details } = { ...latest, ...edits };
+    await edit.mutateAsync({ params, body: { ...details, deposit } });
   }
   return (
     <QueryScreen
@@ -38,9 +39,9 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
 }
 
 function detailsOf(booking: OwnBooking): OwnBookingDetails {
-  const { checkIn, checkOut, guestName, amount, advance } = booking;
+  const { checkIn, checkOut, guestName, amount, advance, deposit } = booking;
   return {
-    ...{ checkIn, checkOut, guestName, amount, advance },
+    ...{ checkIn, checkOut, guestName, amount, advance, deposit },
     slotId: booking.slotId ?? "",
     guestPhone: formatPhone(booking.guestPhone ?? ""),
     note: booking.note ?? "",

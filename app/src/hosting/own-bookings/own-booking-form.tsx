@@ -105,6 +105,12 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
           <RupeeField flex form={form} name="amount" label="Total amount" />
           <RupeeField flex form={form} name="advance" label="Advance paid" placeholder="0" />
         </Row>
+        <RupeeField
+          form={form}
+          name="deposit"
+          label="Deposit to take (optional)"
+          hint="Your caretaker sees it on Today."
+        />
         <TextField form={form} name="note" label="Note (optional)" multiline />
       </Stack>
     </Screen>

@@ -1,5 +1,6 @@
 import { cancelOwnBooking, getOwnBooking, markOwnBalance } from "@amrai/core/contract/own-bookings";
 import type { OwnBooking } from "@amrai/core/contract/own-bookings";
+import { formatRupees } from "@amrai/core/money";
 import { formatPhone } from "@amrai/core/phone";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -32,7 +33,7 @@ export function OwnBookingScreen({ id }: { id: string }) {
 
 function Details({ booking }: { booking: OwnBooking }) {
   const nav = useNav();
-  const { id, guestName, guestPhone, slotName, note } = booking;
+  const { id, guestName, guestPhone, slotName, note, deposit = 0 } = booking;
   const stands = booking.status === "confirmed";
   const edit = (
     <Button icon={Pencil} label="Edit booking" onPress={() => nav.go("EditOwnBooking", { id })} />
@@ -80,6 +81,7 @@ function Details({ booking }: { booking: OwnBooking }) {
         {slotName !== null && <DetailRow label="Slot" value={slotName} />}
         <DetailRow label="Check-in" value={formatInstant(booking.startsAt)} />
         <DetailRow label="Check-out" value={formatInstant(booking.endsAt)} />
+        {deposit > 0 && <DetailRow label="Deposit to take" value={formatRupees(deposit)} />}
       </Card>
       <Money booking={booking} />
       {note !== null && (

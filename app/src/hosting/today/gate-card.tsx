@@ -79,7 +79,7 @@ export function GateCard({ stay, today }: { stay: DiaryStay; today: IsoDate }) {
         />
       )}
       {stay.checkIn <= today && <Ticks key={stay.id} stay={stay} />}
-      {stay.checkIn <= today && deposit > 0 && (
+      {stay.kind === "booked" && stay.checkIn <= today && deposit > 0 && (
         <TeamDeposit bookingId={stay.id} deposit={deposit} />
       )}
     </Card>

@@ -6,4 +6,6 @@ export const depositsMigration = `
     reason text,
     recorded_at timestamptz not null
   );
+
+  alter table own_bookings add column deposit integer not null default 0;
 `;

@@ -92,7 +92,7 @@ const selectStays = statement<{
         and starts_at >= ${arg("earliestBooked")} and starts_at < ${arg("end")}
       union all
       select id, 'own', property_id, guest_name, guest_phone, null, 0, slot_name,
-             check_in, check_out, starts_at, ends_at, balance_due, null, 0, '[]'
+             check_in, check_out, starts_at, ends_at, balance_due, null, deposit, '[]'
       from own_bookings
       where ${inReach} and status = 'confirmed' and check_in <= ${arg("lastDate")}
         and (balance_due > 0 or starts_at >= ${arg("earliestOwn")} and check_out >= ${arg("date")})

@@ -10,7 +10,7 @@ export const allOwnBookings = (db: Db) =>
     .select(["b.id", "b.status", "propertyId", "p.name as propertyName"])
     .select(["checkIn", "checkOut", "startsAt", "endsAt", "slotId", "slotName"])
     .select(["guestName", "guestPhone", "note", "amount", "advance", "collected", "balanceDue"])
-    .select(sql<number>`greatest(advance + collected - amount, 0)`.as("overpaid"));
+    .select(["deposit", sql<number>`greatest(advance + collected - amount, 0)`.as("overpaid")]);
 
 export const readOwnBooking = (db: Db, id: string) =>
   allOwnBookings(db)

@@ -106,6 +106,7 @@ function dateColumns({ checkIn, checkOut, startsAt, endsAt, slot }: StayDates) {
   };
 }
 
-function guestColumns({ guestName, guestPhone, note, amount, advance = 0 }: OwnBookingDetails) {
-  return { guestName, guestPhone: guestPhone ?? null, note: note ?? null, amount, advance };
+function guestColumns(details: OwnBookingDetails) {
+  const { guestName, guestPhone = null, note = null, amount, advance = 0, deposit } = details;
+  return { guestName, guestPhone, note, amount, advance, deposit };
 }

@@ -25,6 +25,7 @@ declare module "../../platform/database" {
       /** Received after the advance. */
       collected: Generated<Paise>;
       balanceDue: GeneratedAlways<Paise>;
+      deposit: Generated<Paise>;
       createdAt: Date;
     };
   }

@@ -289,13 +289,14 @@ describe("a caretaker", () => {
     ).toHaveLength(1);
   });
 
-  it("sees an own booking's balance, at their own property alone", async () => {
+  it("sees an own booking's balance and deposit, at their own property alone", async () => {
     const caretaker = await newCaretaker();
     const body = {
       ...nightsFrom(market, 0),
       guestName: "Kiran",
       amount: rupees(21_000),
       advance: rupees(6000),
+      deposit: rupees(3000),
       note: "Agreed 21k",
     };
     for (const { id } of [scene.property, await publishListing(market, scene.owner)]) {
@@ -303,7 +304,7 @@ describe("a caretaker", () => {
     }
     const diary = await caretaker.call(getToday);
     expect(diary).toMatchObject({
-      arrivals: [{ balanceDue: rupees(15_000) }],
+      arrivals: [{ balanceDue: rupees(15_000), deposit: rupees(3000) }],
       balanceTotal: rupees(15_000),
     });
     expect(JSON.stringify(diary)).not.toMatch(/:2100000|21k/);
