@@ -34,7 +34,7 @@ export async function openListings({ owner, applicant, reviewer }: People) {
   const params = { id: listed.id };
   const { version } = await owner.call(listings.submitListing, { params });
   await reviewer.call(listings.approveListing, { params, body: { version, proofChecked: true } });
-  await applicant.call(countView, { params });
+  await applicant.call(countView, { params, body: {} });
   return {
     property: listed.id,
     photo: listed.photos[0]!.id,

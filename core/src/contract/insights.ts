@@ -1,6 +1,6 @@
 import { adviceCodes, insightDays } from "../advice";
-import { paise } from "../fields";
-import { boolean, integer, list, nullable, object, oneOf, string } from "../schema";
+import { id, paise } from "../fields";
+import { boolean, integer, list, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
 import { byId, route } from "./route";
 
@@ -10,6 +10,8 @@ export const countView = route({
   summary: "Count one look at a property's page. Who looked is not stored",
   access: "anyone",
   params: byId,
+  /** A look by the property's own team is left out. */
+  body: object({ viewerId: optional(id) }),
 });
 
 const insights = object({

@@ -5,6 +5,7 @@ import { noop } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { api } from "../../api/client";
 import { useApiQuery } from "../../api/queries";
+import { useUser } from "../../api/session";
 import type { QuoteRequest } from "../../shared/stay/stay-choice";
 
 export const useProperty = (id: string) =>
@@ -14,10 +15,11 @@ const viewed = new Set<string>();
 
 /** Counts one view for the owner, however often the page is opened while the app runs. */
 export function useViewCounted(id: string) {
+  const viewerId = useUser()?.id;
   useEffect(() => {
-    if (!viewed.has(id)) api(countView, { params: { id } }).catch(noop);
+    if (!viewed.has(id)) api(countView, { params: { id }, body: { viewerId } }).catch(noop);
     viewed.add(id);
-  }, [id]);
+  }, [id, viewerId]);
 }
 
 export const useAvailability = (id: string) => useApiQuery(getAvailability, { params: { id } });

@@ -6,7 +6,7 @@ import { countView, forgetOldViews } from "./views";
 
 export const insights: Feature = {
   routes: [
-    serve(api.countView, (deps, { params }) => countView(deps, params.id)),
+    serve(api.countView, (deps, { params, body }) => countView(deps, params.id, body.viewerId)),
     serve(api.getInsights, (deps, { params }) => readInsights(deps, params.id)),
   ],
   sweeps: { forgetOldViews },

@@ -16,14 +16,17 @@ const days = (count: number) => market.advance(count * 24 * 60);
 test("a listing's figures cover the last 30 days", async () => {
   const { owner, params } = await ownedListing(market, { instantBook: false });
   const guest = await signUp(market);
-  await Promise.all([1, 2, 3].map(() => market.anyone.call(countView, { params })));
+  await Promise.all([1, 2].map(() => market.anyone.call(countView, { params, body: {} })));
+  for (const viewer of [guest, owner]) {
+    await viewer.call(countView, { params, body: { viewerId: viewer.id } });
+  }
   await guest.call(saveProperty, { params });
   await ask(guest, params, "Is the pool heated?");
   await book(market, guest, params, nightsFrom(market, 40));
   const { id } = await book(market, guest, params, nightsFrom(market, 50));
   await owner.call(acceptRequest, { params: { id }, body: {} });
   await days(2);
-  await market.anyone.call(countView, { params });
+  await market.anyone.call(countView, { params, body: {} });
 
   expect(await owner.call(getInsights, { params })).toMatchObject({
     ...{ views: 4, saves: 1, questions: 1, requestsMissed: 1, bookings: 1 },
