@@ -102,6 +102,15 @@ test("an owner drags by mouse and by touch to block, unblock and price nights ar
   await press(page, "Remove custom prices");
   await expect(day(page, on(16))).toHaveAccessibleName(/₹8,000.00$/);
 
+  // The booked night's weekday is left out, so nothing is refused.
+  await day(page, on(10)).click();
+  await day(page, on(17)).click();
+  await press(page, "Set price");
+  await page.getByRole("checkbox", { name: formatDay(on(15)).slice(0, 3) }).click();
+  await fill(page, { "Price per night": "9500" });
+  await press(page, "Save price");
+  await expect(day(page, on(17))).toHaveAccessibleName(/₹9,500.00, custom price$/);
+
   const top = async () => (await day(page, on(18)).boundingBox())!.y;
   const beforeSwipe = await top();
   await dragByTouch(day(page, on(18)), day(page, on(4)));

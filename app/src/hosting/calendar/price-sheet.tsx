@@ -1,15 +1,22 @@
 import type { HostCalendar } from "@amrai/core/contract/calendar";
+import { daysBetween } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import type { Nights } from "@amrai/core/nights";
+import { weekdayNames } from "@amrai/core/wording";
 import { useWatch } from "react-hook-form";
 import { Button } from "../../ui/button";
+import { ChipChoices } from "../../ui/chips";
 import { nightsLabel } from "../../ui/dates";
+import { Field } from "../../ui/forms/field";
 import { RupeeField } from "../../ui/forms/rupee-field";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
 import { WhatPricesGive } from "../tax/you-get";
 import { usePriceForm } from "./use-price-form";
+
+const weekdays = weekdayNames.map((label, value) => ({ label, value }));
+const everyDay = weekdays.map(({ value }) => value);
 
 interface PriceSheetProps {
   id: string;
@@ -41,6 +48,13 @@ export function PriceSheet({ id, calendar, nights, onClose, onDone }: PriceSheet
   return (
     <Sheet open title="Set price" {...{ onClose, footer }}>
       <Text>{nightsLabel(nights)}</Text>
+      {daysBetween(nights.from, nights.to) >= weekdays.length && (
+        <Field form={form} name="weekdays" label="On these nights">
+          {({ value = everyDay, onChange }) => (
+            <ChipChoices label="On these nights" options={weekdays} {...{ value, onChange }} />
+          )}
+        </Field>
+      )}
       <RupeeField
         form={form}
         name="price"
