@@ -84,3 +84,10 @@ export const removeSignInWay = route({
   body: object({ emailCode }),
   reply: ways,
 });
+
+export const endOtherSessions = route({
+  method: "DELETE",
+  path: "/v1/me/other-sessions",
+  summary: "Sign out every device but this one",
+  access: "account",
+});

@@ -36,4 +36,5 @@ export const signInWaySamples = [
     body: { authorizationCode: market.apple.authorize({ email }) },
   })),
   sample(ways.removeSignInWay, () => ({ params: { kind: "google" as const }, body: {} })),
+  sample(ways.endOtherSessions),
 ];

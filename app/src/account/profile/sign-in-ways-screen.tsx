@@ -11,6 +11,7 @@ import { useState } from "react";
 import { useConfig } from "../../api/config";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useUser } from "../../api/session";
+import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -52,6 +53,7 @@ export function SignInWaysScreen() {
               ))}
             </Stack>
             <MoreWays lacks={(wanted) => items.every(({ kind }) => kind !== wanted)} />
+            <SignOutOthers />
           </>
         )}
       </QueryView>
@@ -144,5 +146,20 @@ function MoreWays({ lacks }: { lacks: (kind: WayKind) => boolean }) {
         }
       />
     </Stack>
+  );
+}
+
+function SignOutOthers() {
+  const end = useApiMutation(ways.endOtherSessions, {
+    refreshes: [],
+    onSuccess: () => toast.success("Your other devices are signed out"),
+  });
+  return (
+    <Button
+      variant="quiet"
+      label="Sign out my other devices"
+      busy={end.isPending}
+      onPress={() => end.mutate({})}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { kindOf } from "@amrai/core/contract/sign-in-ways";
 import type * as api from "@amrai/core/contract/sign-in-ways";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { conflict, invalid } from "../../platform/errors";
+import { conflict, invalid, StartupError } from "../../platform/errors";
 import type { Call, Viewer } from "../../platform/http/endpoint";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import { composeMail } from "./compose-mail";
@@ -58,6 +58,21 @@ export function addWay(deps: Deps, viewer: Viewer, way: Way) {
     }
     if (!holder) await dropWays(tx, viewer, way.kind);
     await attachWay(tx, viewer.id, way);
+  });
+}
+
+/** For an operator who has made sure that the person has lost their mailbox. It asks for no code. */
+export async function replaceLostEmail(deps: Deps, lost: string, address: string) {
+  const id = await holderOf(deps.db, wayAt(lost));
+  if (!id) throw new StartupError(`${lost} has no account.`);
+  const way = wayAt(address);
+  await changeWays(deps, { id }, async (tx) => {
+    await lockWay(tx, way);
+    await lockAccount(tx, id);
+    if (await holderOf(tx, way)) throw new StartupError(`${address} already has an account.`);
+    await detachWays(tx, id, "email");
+    await attachWay(tx, id, way);
+    await tx.deleteFrom("signIns").where("userId", "=", id).execute();
   });
 }
 
@@ -116,7 +131,7 @@ async function ensureNoRelay(tx: Tx, userId: string) {
 }
 
 /** Tells the email that the account had before. That is tried once, since it may be the one that went. */
-async function changeWays(deps: Deps, { id }: Viewer, change: (tx: Tx) => Promise<void>) {
+async function changeWays(deps: Deps, { id }: { id: string }, change: (tx: Tx) => Promise<void>) {
   const { db, mail, settings, log } = deps;
   const { email: to } = await readProfile(db, id);
   const before = await listWays(db, id);
@@ -124,7 +139,9 @@ async function changeWays(deps: Deps, { id }: Viewer, change: (tx: Tx) => Promis
   const after = await listWays(db, id);
   if (to && !isDeepStrictEqual(before, after)) {
     const subject = "The ways to sign in to your Amrai account have changed";
-    const paragraphs = ["If that was you, there is nothing to do. If not, write to us at once."];
+    const paragraphs = [
+      "If that was you, there is nothing to do. If not, sign out your other devices under Ways to sign in, and write to us at once.",
+    ];
     await mail
       .send(
         composeMail(settings, {

@@ -10,7 +10,7 @@ import { clearExpiredCodes } from "./one-time-codes";
 import { confirmPhone, sendPhoneCode } from "./phone-confirmation";
 import { readProfile, saveLanguage, saveProfile } from "./profile";
 import { resealAppleTokens, revokeAppleToken } from "./revoke-apple-token";
-import { clearExpiredSignIns, signOut } from "./sessions";
+import { clearExpiredSignIns, signOut, signOutOthers } from "./sessions";
 import { sendSignInCode, signInWithCode } from "./sign-in-codes";
 import { linkApple, proveApple, signInWithApple } from "./sign-in-with-apple";
 import { askGoogle, signInWithGoogle } from "./sign-in-with-google";
@@ -55,6 +55,9 @@ export const accounts: Feature = {
       addWay(deps, viewer, await proveApple(deps, body.authorizationCode)),
     ),
     serve(ways.removeSignInWay, removeWay),
+    serve(ways.endOtherSessions, ({ db }, { viewer }) =>
+      signOutOthers(db, viewer.id, viewer.signInId),
+    ),
   ],
   jobs: [revokeAppleToken],
   reseal: resealAppleTokens,

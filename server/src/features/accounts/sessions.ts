@@ -56,5 +56,9 @@ export async function startSession(
 export const signOut = (db: Db, signInId: string) =>
   db.deleteFrom("signIns").where("id", "=", signInId).execute();
 
+/** A device can outlast the way that it came in by, so removing ways doesn't reach them all. */
+export const signOutOthers = (db: Db, userId: string, signInId: string) =>
+  db.deleteFrom("signIns").where("userId", "=", userId).where("id", "<>", signInId).execute();
+
 export const clearExpiredSignIns = ({ db, clock }: Deps) =>
   db.deleteFrom("signIns").where("expiresAt", "<=", clock.now()).execute();

@@ -22,6 +22,7 @@ import { createAppleSignIn } from "../../adapters/apple-sign-in";
 import { createServer } from "../../create-server";
 import { createMetricsServer } from "../../production/metrics";
 import { readProductionSettings } from "../../production/settings";
+import { replaceLostEmail } from "./change-ways";
 import { accounts } from "./feature";
 import { grantRole } from "./roles";
 
@@ -201,6 +202,28 @@ describe("changing the ways to sign in", () => {
     await expect(oldPhone.call(api.getMe)).rejects.toMatchObject({ status: 401 });
     await remove(asha, "mobile");
     expect((await asha.call(api.getMe)).phoneConfirmed).toBe(false);
+  });
+
+  it("can sign out a device that came in by a number and then removed it", async () => {
+    const asha = await signUp(market);
+    const nextHolder = await signInByText(market, await addMobile(market, asha));
+    await remove(nextHolder, "mobile");
+    expect((await nextHolder.call(api.getMe)).id).toBe(asha.id);
+
+    await asha.call(ways.endOtherSessions);
+    await expect(nextHolder.call(api.getMe)).rejects.toMatchObject({ status: 401 });
+    expect(await kindsOf(asha)).toEqual(["email"]);
+  });
+
+  it("lets an operator replace a lost email, but never with another account's", async () => {
+    const [asha, ravi] = [await signUp(market), await signUp(market)];
+    await expect(replaceLostEmail(market.deps, asha.email, ravi.email)).rejects.toThrow(/already/);
+    await replaceLostEmail(market.deps, asha.email, "found@example.com");
+
+    expect(market.mail.sent(asha.email)[0]!.subject).toMatch(/ways to sign in/);
+    await expect(asha.call(api.getMe)).rejects.toMatchObject({ status: 401 });
+    expect((await signIn(market, "found@example.com")).id).toBe(asha.id);
+    expect((await signIn(market, asha.email)).id).not.toBe(asha.id);
   });
 
   it("never removes the last, even when two devices each remove one", async () => {
