@@ -30,7 +30,7 @@ export function ProblemCard({ problem, children }: { problem: Problem; children?
   );
 }
 
-export function ProblemPill({ problem }: { problem: Problem }) {
+function ProblemPill({ problem }: { problem: Problem }) {
   return problem.closedAt ? <Pill label="Closed" /> : <Pill tone="warning" label="Open" />;
 }
 
