@@ -1,5 +1,6 @@
 import { acceptRequest, rejectRequest } from "@amrai/core/contract/booking-answers";
 import type { HostRequest } from "@amrai/core/contract/earnings";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { ApiError, messageOf } from "../../api/api-error";
 import { useOnline } from "../../api/online";
@@ -12,7 +13,11 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { ClashNotice } from "./clash-notice";
 
-const commonReasons = ["The dates are taken", "The group is too large", "Repairs are under way"];
+const commonReasons = translated(() => [
+  t("The dates are taken"),
+  t("The group is too large"),
+  t("Repairs are under way"),
+]);
 
 export type Answer = "accepted" | "rejected";
 
@@ -31,11 +36,11 @@ export function AnswerButtons({ request, onAnswered }: AnswerButtonsProps) {
 
   async function accept(despiteClash: boolean) {
     await accepting.mutateAsync({ params: { id }, body: { despiteClash } });
-    toast.success("Booking confirmed");
+    toast.success(t("Booking confirmed"));
   }
   async function reject(reason: string) {
     await rejecting.mutateAsync({ params: { id }, body: { reason } });
-    toast.success("Request rejected. We're refunding the guest");
+    toast.success(t("Request rejected. We're refunding the guest"));
   }
   function explain(error: unknown) {
     if (error instanceof ApiError && error.code === "calendar_clash") setSheet("clash");
@@ -47,18 +52,18 @@ export function AnswerButtons({ request, onAnswered }: AnswerButtonsProps) {
       <Button
         flex
         variant="secondary"
-        label="Reject"
+        label={t("Reject")}
         disabled={offline}
         onPress={() => setSheet("reject")}
       />
       {request.listingSuspended ? (
         <Text flex variant="small" color="muted">
-          You can't accept while this listing is suspended.
+          {t("You can't accept while this listing is suspended.")}
         </Text>
       ) : (
         <Button
           flex
-          label="Accept"
+          label={t("Accept")}
           disabled={offline}
           busy={accepting.isPending}
           onPress={() => accept(false).catch(explain)}
@@ -68,20 +73,24 @@ export function AnswerButtons({ request, onAnswered }: AnswerButtonsProps) {
         danger
         open={sheet === "reject"}
         onClose={close}
-        title="Reject this request?"
-        message={`The guest gets a full refund. ${request.takenElsewhere ? "Nights taken elsewhere stay closed." : "The dates are free again."}`}
-        hint="The guest will read this."
+        title={t("Reject this request?")}
+        message={
+          request.takenElsewhere
+            ? t("The guest gets a full refund. Nights taken elsewhere stay closed.")
+            : t("The guest gets a full refund. The dates are free again.")
+        }
+        hint={t("The guest will read this.")}
         suggestions={commonReasons}
         draft={`request-rejection:${id}`}
-        confirmLabel="Reject request"
+        confirmLabel={t("Reject request")}
         onConfirm={reject}
       />
       <ConfirmSheet
         danger
         open={sheet === "clash"}
         onClose={close}
-        title="Accept this request?"
-        confirmLabel="Accept anyway"
+        title={t("Accept this request?")}
+        confirmLabel={t("Accept anyway")}
         onConfirm={() => accept(true)}
       >
         <ClashNotice request={request} />

@@ -5,6 +5,7 @@ import type { Paise } from "@amrai/core/money";
 import { headsOf } from "@amrai/core/tax/documents";
 import { withStateCode } from "@amrai/core/tax/gstin";
 import { nothingWithheld, transferOf, withheldLines } from "@amrai/core/tax/withholding";
+import { t } from "@amrai/core/translate";
 import { useApiQuery } from "../../api/queries";
 import { DocumentList } from "../../shared/tax/document-list";
 import { AmountLines } from "../../ui/amount-lines";
@@ -28,16 +29,16 @@ export function BookingEarnings({
   const taxes = withheldLines(withheld);
   return (
     <>
-      <Section title="Your earnings">
+      <Section title={t("Your earnings")}>
         <AmountLines
           lines={booking.earningLines}
-          total={{ label: "You earn", amount: ownerPayout }}
+          total={{ label: t("You earn"), amount: ownerPayout }}
         />
         {taxes.length > 0 && (
           <AmountLines
             lines={taxes}
             total={{
-              label: "For your bank",
+              label: t("For your bank"),
               amount: transferOf(ownerPayout, withheld),
               color: "primary",
             }}
@@ -57,7 +58,7 @@ function Invoices({ bookingId }: { bookingId: string }) {
         <>
           {ownInvoice && <OwnInvoice {...ownInvoice} />}
           {items.length > 0 && (
-            <Section title="Amrai's invoices to you">
+            <Section title={t("Amrai's invoices to you")}>
               <DocumentList route={getHostInvoice} bookingId={bookingId} documents={items} />
             </Section>
           )}
@@ -71,8 +72,8 @@ function OwnInvoice(invoice: NonNullable<ReplyOf<typeof listHostInvoices>["ownIn
   const { billTo, sac, state, collectorGstin } = invoice;
   return (
     <Section
-      title="For your invoice"
-      hint="Send the guest your own tax invoice within 30 days of the stay."
+      title={t("For your invoice")}
+      hint={t("Send the guest your own tax invoice within 30 days of the stay.")}
     >
       <Card>
         <Stack>
@@ -85,13 +86,13 @@ function OwnInvoice(invoice: NonNullable<ReplyOf<typeof listHostInvoices>["ownIn
               .join("\n")}
           </Text>
         </Stack>
-        <DetailRow label="SAC" value={sac} />
-        <DetailRow label="Place of supply" value={withStateCode(state)} />
-        {collectorGstin !== null && <DetailRow label="Amrai's GSTIN" value={collectorGstin} />}
+        <DetailRow label={t("SAC")} value={sac} />
+        <DetailRow label={t("Place of supply")} value={withStateCode(state)} />
+        {collectorGstin !== null && <DetailRow label={t("Amrai's GSTIN")} value={collectorGstin} />}
         <Divider />
         <AmountLines
           lines={headsOf(invoice, state)}
-          total={{ label: "Invoice total", amount: invoice.total }}
+          total={{ label: t("Invoice total"), amount: invoice.total }}
         />
       </Card>
     </Section>

@@ -1,4 +1,5 @@
 import { changeRoutes } from "@amrai/core/contract/changes";
+import { t } from "@amrai/core/translate";
 import { useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
@@ -10,7 +11,7 @@ export function ChangeBookingScreen({ id }: { id: string }) {
   const nav = useNav();
   const proposing = useApiMutation(changeRoutes.owner.propose, {
     onSuccess() {
-      toast.success("Sent to the guest");
+      toast.success(t("Sent to the guest"));
       nav.backTo("HostBooking", { id });
     },
   });

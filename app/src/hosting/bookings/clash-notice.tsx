@@ -1,4 +1,5 @@
 import type { HostRequest } from "@amrai/core/contract/earnings";
+import { t } from "@amrai/core/translate";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Notice } from "../../ui/notice";
@@ -8,12 +9,14 @@ export function ClashNotice({ request: { propertyId, checkIn } }: { request: Hos
   return (
     <Notice
       tone="warning"
-      title="These dates are taken elsewhere"
-      message="One of your other calendars shows them as taken. Accept only if you are sure that they are free."
+      title={t("These dates are taken elsewhere")}
+      message={t(
+        "One of your other calendars shows them as taken. Accept only if you are sure that they are free.",
+      )}
     >
       <Button
         variant="link"
-        label="See the calendar"
+        label={t("See the calendar")}
         onPress={() => nav.go("HostCalendar", { id: propertyId, month: checkIn })}
       />
     </Notice>

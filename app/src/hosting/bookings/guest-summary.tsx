@@ -1,5 +1,6 @@
 import type { HostRequest } from "@amrai/core/contract/earnings";
 import { occasionNames } from "@amrai/core/occasions";
+import { t } from "@amrai/core/translate";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import PartyPopper from "lucide-react-native/icons/party-popper";
 import { describeParty } from "../../shared/stay/describe-stay";
@@ -24,7 +25,7 @@ export function GuestSummary({ booking }: { booking: HostRequest }) {
       </Row>
       {(phoneConfirmed || occasion) && (
         <Row gap={2} wrap>
-          {phoneConfirmed && <Pill tone="success" icon={BadgeCheck} label="Phone confirmed" />}
+          {phoneConfirmed && <Pill tone="success" icon={BadgeCheck} label={t("Phone confirmed")} />}
           {occasion && <Pill tone="accent" icon={PartyPopper} label={occasionNames[occasion]} />}
         </Row>
       )}

@@ -1,4 +1,5 @@
 import type { HistoryTab } from "@amrai/core/contract/earnings";
+import { t, translated } from "@amrai/core/translate";
 import { useEffect } from "react";
 import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
@@ -8,7 +9,9 @@ import { Select } from "../../ui/forms/select";
 import { Stack } from "../../ui/stack";
 import { useOwnListings } from "../listing-editor/queries";
 
-const payoutChoices = choicesOf({ "": "All", unpaid: "Payout due", paid: "Paid out" });
+const payoutChoices = translated(() =>
+  choicesOf({ "": t("All"), unpaid: t("Payout due"), paid: t("Paid out") }),
+);
 
 interface HistoryFiltersProps {
   tab: HistoryTab;
@@ -26,15 +29,15 @@ export function HistoryFilters({ tab, propertyId, payout }: HistoryFiltersProps)
     <Stack gap={2} style={{ maxWidth: 420 }}>
       {properties.length > 1 && (
         <Select
-          label="Property"
-          options={[{ value: "", label: "All properties" }, ...properties]}
+          label={t("Property")}
+          options={[{ value: "", label: t("All properties") }, ...properties]}
           value={propertyId ?? ""}
           onChange={choose("propertyId")}
         />
       )}
       {tab !== "upcoming" && isOwner && (
         <ChipChoice
-          label="Payout"
+          label={t("Payout")}
           options={payoutChoices}
           value={payout ?? ""}
           onChange={choose("payout")}

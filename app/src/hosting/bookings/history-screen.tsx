@@ -1,6 +1,7 @@
 import { historyTabs } from "@amrai/core/contract/earnings";
 import type { HistoryRow, HistoryTab } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
+import { t, translated } from "@amrai/core/translate";
 import { useNav } from "../../navigation/use-nav";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { describeDates } from "../../shared/stay/describe-stay";
@@ -9,6 +10,7 @@ import { Card } from "../../ui/card";
 import { choicesOf } from "../../ui/choice";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
+import { rich } from "../../ui/rich";
 import { Screen } from "../../ui/screen";
 import { Segments } from "../../ui/segments";
 import { RowsSkeleton } from "../../ui/skeleton";
@@ -21,19 +23,24 @@ import { HistoryFilters } from "./history-filters";
 import { PayoutPill } from "./payout-pill";
 import { useDashboard, useHistory } from "./queries";
 
-const tabs = choicesOf<HistoryTab>({ upcoming: "Upcoming", past: "Past", cancelled: "Cancelled" });
+const tabs = translated(() =>
+  choicesOf<HistoryTab>({ upcoming: t("Upcoming"), past: t("Past"), cancelled: t("Cancelled") }),
+);
 
-const whenEmpty: Record<HistoryTab, { title: string; message: string }> = {
+const whenEmpty: Record<HistoryTab, { title: string; message: string }> = translated(() => ({
   upcoming: {
-    title: "No bookings ahead",
-    message: "Took one by phone? Add it, and its nights close here too.",
+    title: t("No bookings ahead"),
+    message: t("Took one by phone? Add it, and its nights close here too."),
   },
-  past: { title: "No past stays", message: "Completed stays show here, each with its payout." },
+  past: {
+    title: t("No past stays"),
+    message: t("Completed stays show here, each with its payout."),
+  },
   cancelled: {
-    title: "Nothing cancelled",
-    message: "Cancelled bookings and rejected requests show here.",
+    title: t("Nothing cancelled"),
+    message: t("Cancelled bookings and rejected requests show here."),
   },
-};
+}));
 
 export function HistoryScreen(params: { tab?: string; propertyId?: string; payout?: string }) {
   const nav = useNav();
@@ -50,23 +57,23 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
   );
   const top = (
     <Segments
-      label="Kinds of booking"
+      label={t("Kinds of booking")}
       options={tabs}
       value={tab}
       onChange={(chosen) => nav.setParams({ tab: chosen, payout: undefined })}
     />
   );
-  const add = { label: "Add a booking", onPress: () => nav.go("NewOwnBooking") };
+  const add = { label: t("Add a booking"), onPress: () => nav.go("NewOwnBooking") };
   const clear = {
-    label: "Clear filters",
+    label: t("Clear filters"),
     onPress: () => nav.setParams({ propertyId: undefined, payout: undefined }),
   };
   const empty =
     (propertyId ?? payout) ? (
       <EmptyState
         drawing="search"
-        title="No bookings match"
-        message="Try without the filters."
+        title={t("No bookings match")}
+        message={t("Try without the filters.")}
         action={clear}
       />
     ) : (
@@ -77,7 +84,7 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
       />
     );
   return (
-    <Screen title="Bookings" width="wide" scroll={false} {...{ actions, top }}>
+    <Screen title={t("Bookings")} width="wide" scroll={false} {...{ actions, top }}>
       <QueryList
         key={tab}
         query={useHistory({ tab, propertyId, payout })}
@@ -118,7 +125,9 @@ function BookingCard({ row }: { row: HistoryRow }) {
         {isOwn ? <OwnBookingPill /> : standing}
         {row.ownerPayout !== undefined && row.ownerPayout > 0 && (
           <Text variant="small" color="muted" style={{ marginLeft: "auto" }}>
-            You earn <Text variant="strong">{formatRupees(row.ownerPayout)}</Text>
+            {rich("You earn {amount}", {
+              amount: <Text variant="strong">{formatRupees(row.ownerPayout)}</Text>,
+            })}
           </Text>
         )}
       </Row>

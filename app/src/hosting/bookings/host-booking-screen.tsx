@@ -3,6 +3,7 @@ import type { OpenChange } from "@amrai/core/contract/changes";
 import type { HostBooking } from "@amrai/core/contract/earnings";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
+import { t } from "@amrai/core/translate";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
 import { refresh, useApiMutation } from "../../api/queries";
@@ -36,7 +37,7 @@ import { ReviewOfBooking } from "./review-of-booking";
 
 export function HostBookingScreen({ id }: { id: string }) {
   return (
-    <QueryScreen title="Booking" query={useHostBooking(id)}>
+    <QueryScreen title={t("Booking")} query={useHostBooking(id)}>
       {(booking) => <Booking booking={booking} />}
     </QueryScreen>
   );
@@ -51,7 +52,7 @@ function Booking({ booking }: { booking: HostBooking }) {
   const isStayed = booking.status === "confirmed" || booking.status === "completed";
   return (
     <Screen
-      title="Booking"
+      title={t("Booking")}
       subtitle={reference}
       footer={
         change?.status === "awaiting_owner" ? (
@@ -81,18 +82,18 @@ function Booking({ booking }: { booking: HostBooking }) {
         <Button
           variant="secondary"
           icon={Pencil}
-          label="Change booking"
+          label={t("Change booking")}
           onPress={() => nav.go("ChangeBooking", { id })}
         />
       )}
-      <Section title="Your guest">
+      <Section title={t("Your guest")}>
         <GuestSummary booking={booking} />
         <MessageButton bookingId={id} reader="owner" />
         {contactPhone !== null && (
           <Button
             variant="secondary"
             icon={Phone}
-            label={`Call ${formatPhone(contactPhone)}`}
+            label={t("Call {phone}", { phone: formatPhone(contactPhone) })}
             onPress={() => openOutside(`tel:${contactPhone}`)}
           />
         )}
@@ -103,20 +104,22 @@ function Booking({ booking }: { booking: HostBooking }) {
       )}
       {booking.status === "completed" && <ReviewOfBooking bookingId={id} />}
       <Section
-        title={booking.balanceDueAt ? "What the guest pays" : "What the guest paid"}
-        hint={`${policyNames[booking.policy]} cancellation policy`}
+        title={booking.balanceDueAt ? t("What the guest pays") : t("What the guest paid")}
+        hint={t("{policy} cancellation policy", { policy: policyNames[booking.policy] })}
       >
-        <AmountLines lines={booking.lines} total={{ label: "Total", amount: booking.total }} />
+        <AmountLines lines={booking.lines} total={{ label: t("Total"), amount: booking.total }} />
         <BalanceCard
           {...booking}
           dueAt={booking.balanceDueAt}
-          note="We collect this. If it isn't paid by then, the booking is cancelled under your policy, and the dates are free again."
+          note={t(
+            "We collect this. If it isn't paid by then, the booking is cancelled under your policy, and the dates are free again.",
+          )}
         />
         {refundAmount > 0 && (
           <AmountLine label={refundNames[booking.refundStatus]} amount={-refundAmount} />
         )}
       </Section>
-      <Section title="Timeline">
+      <Section title={t("Timeline")}>
         <Timeline reader="owner" {...booking} />
       </Section>
       <HelpAtFoot booking={booking} reader="owner" />
@@ -127,9 +130,9 @@ function Booking({ booking }: { booking: HostBooking }) {
 
 function AnswerChange({ change }: { change: OpenChange }) {
   const accepting = useApiMutation(changeRoutes.owner.accept, {
-    onSuccess: () => toast.success("Booking changed"),
+    onSuccess: () => toast.success(t("Booking changed")),
   });
   const onPress = () => accepting.mutate({ params: { id: change.id }, body: {} });
-  const accept = { label: "Accept change", busy: accepting.isPending, onPress };
+  const accept = { label: t("Accept change"), busy: accepting.isPending, onPress };
   return <ChangeAnswers reader="owner" {...{ change, accept }} />;
 }

@@ -1,5 +1,6 @@
 import type { HostBooking } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
+import { t, translated } from "@amrai/core/translate";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -9,29 +10,31 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { PayoutPill } from "./payout-pill";
 
-const tryingAgain = "The money is safe, and we will try again.";
-
-const explanations = {
-  staff: "Our staff are holding this payout while they look into the stay.",
-  problem: "The guest has reported a problem, so this payout waits for our decision.",
-  suspension: "We are holding this payout while the listing is suspended.",
-  dispute:
+const explanations = translated(() => ({
+  staff: t("Our staff are holding this payout while they look into the stay."),
+  problem: t("The guest has reported a problem, so this payout waits for our decision."),
+  suspension: t("We are holding this payout while the listing is suspended."),
+  dispute: t(
     "The guest has disputed their payment, so we are holding this payout until their bank decides.",
-  unexplained_refund:
+  ),
+  unexplained_refund: t(
     "Money went back to the guest, and our staff are deciding whether that changes your share.",
-  bank_details: "This payout leaves once we have verified your bank details.",
-  scheduled: "It leaves for your bank within a day.",
-  processing: "It usually arrives within minutes, and can take three working days.",
+  ),
+  bank_details: t("This payout leaves once we have verified your bank details."),
+  scheduled: t("It leaves for your bank within a day."),
+  processing: t("It usually arrives within minutes, and can take three working days."),
   paid: undefined,
-  failed: tryingAgain,
-  reversed: `Your bank sent it back. ${tryingAgain}`,
-};
+  failed: t("The money is safe, and we will try again."),
+  reversed: t("Your bank sent it back. The money is safe, and we will try again."),
+}));
 
 export function PayoutCard({ booking }: { booking: HostBooking }) {
   const nav = useNav();
   const { payout, ownerPayout = 0, cancelledBy } = booking;
   if (!payout) {
-    const when = `We pay your bank on the day after ${cancelledBy ? "check-in" : "check-out"}.`;
+    const when = cancelledBy
+      ? t("We pay your bank on the day after check-in.")
+      : t("We pay your bank on the day after check-out.");
     return (
       ownerPayout > 0 && (
         <Text variant="small" color="muted">
@@ -54,18 +57,20 @@ export function PayoutCard({ booking }: { booking: HostBooking }) {
         </Text>
       )}
       {["bank_details", "failed", "reversed"].includes(standing) && (
-        <Button variant="link" label="Check your bank details" onPress={() => nav.go("Kyc")} />
+        <Button variant="link" label={t("Check your bank details")} onPress={() => nav.go("Kyc")} />
       )}
       {payout.deducted > 0 && (
-        <DetailRow label="Kept for what you owed" value={formatRupees(payout.deducted)} />
+        <DetailRow label={t("Kept for what you owed")} value={formatRupees(payout.deducted)} />
       )}
       {payout.afterDebt !== null && (
-        <DetailRow label="After what you owe" value={formatRupees(payout.afterDebt)} />
+        <DetailRow label={t("After what you owe")} value={formatRupees(payout.afterDebt)} />
       )}
-      {payout.paidAt && <DetailRow label="Sent" value={formatInstant(payout.paidAt)} />}
+      {payout.paidAt && (
+        <DetailRow label={t("Sent|of money")} value={formatInstant(payout.paidAt)} />
+      )}
       {payout.bankReference !== null && (
         <Stack>
-          <Text color="muted">Bank reference</Text>
+          <Text color="muted">{t("Bank reference")}</Text>
           <Text selectable weight="medium">
             {payout.bankReference}
           </Text>

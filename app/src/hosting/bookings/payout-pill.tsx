@@ -1,5 +1,6 @@
 import { payoutStatusNames } from "@amrai/core/payouts";
 import type { PayoutStatus } from "@amrai/core/payouts";
+import { t } from "@amrai/core/translate";
 import Landmark from "lucide-react-native/icons/landmark";
 import { Pill } from "../../ui/pill";
 import type { Tone } from "../../ui/theme";
@@ -13,6 +14,6 @@ const payoutTones: Record<PayoutStatus, Tone> = {
 };
 
 export function PayoutPill({ status, held }: { status: PayoutStatus; held: boolean }) {
-  if (held) return <Pill icon={Landmark} label="Payout held" tone="warning" />;
+  if (held) return <Pill icon={Landmark} label={t("Payout held")} tone="warning" />;
   return <Pill icon={Landmark} label={payoutStatusNames[status]} tone={payoutTones[status]} />;
 }

@@ -1,5 +1,6 @@
 import type { HostRequest } from "@amrai/core/contract/earnings";
 import { requestHours } from "@amrai/core/lifecycle";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { refresh } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
@@ -24,27 +25,41 @@ import { GuestSummary } from "./guest-summary";
 import { useRequests, useWaitingChanges } from "./queries";
 import { WaitingChanges } from "./waiting-changes";
 
-const endings = {
-  accepted: { tone: "success", label: "Accepted", message: "The booking is confirmed." },
-  rejected: { tone: "neutral", label: "Rejected", message: "The guest gets a full refund." },
-  gone: { tone: "neutral", label: "Closed", message: "This request is no longer waiting." },
-} as const;
+const endings = translated(
+  () =>
+    ({
+      accepted: { tone: "success", label: t("Accepted"), message: t("The booking is confirmed.") },
+      rejected: {
+        tone: "neutral",
+        label: t("Rejected"),
+        message: t("The guest gets a full refund."),
+      },
+      gone: {
+        tone: "neutral",
+        label: t("Closed"),
+        message: t("This request is no longer waiting."),
+      },
+    }) as const,
+);
 
 export function RequestsScreen() {
   const requests = useRequests();
   const changes = useWaitingChanges();
   const [answers, setAnswers] = useState<Record<string, Answer>>({});
   const items = useSteadyItems(requests.data?.items ?? []);
-  const message = `When a guest asks to book, you have up to ${requestHours} hours to answer here. We email you too.`;
+  const message = t(
+    "When a guest asks to book, you have up to {hours} hours to answer here. We email you too.",
+    { hours: requestHours },
+  );
   return (
-    <Screen title="Requests" scroll={false}>
+    <Screen title={t("Requests")} scroll={false}>
       <QueryList
         query={{ ...requests, data: requests.data && { items } }}
         gap={4}
         header={changes.length > 0 ? <WaitingChanges changes={changes} /> : undefined}
         empty={
           changes.length === 0 && (
-            <EmptyState drawing="done" title="No requests waiting" message={message} />
+            <EmptyState drawing="done" title={t("No requests waiting")} message={message} />
           )
         }
       >
@@ -86,20 +101,22 @@ function RequestCard({ request, ending, onAnswered }: RequestCardProps) {
       <Divider />
       <Stack>
         {request.ownerPayout === undefined ? (
-          <AmountLine strong label="Booking total" amount={request.total} />
+          <AmountLine strong label={t("Booking total")} amount={request.total} />
         ) : (
           <AmountLine
             strong
-            label="You earn, before tax"
+            label={t("You earn, before tax")}
             hint={
-              request.balanceDueAt ? "The guest has paid an advance" : "The guest has already paid"
+              request.balanceDueAt
+                ? t("The guest has paid an advance")
+                : t("The guest has already paid")
             }
             amount={request.ownerPayout}
           />
         )}
         <Button
           variant="link"
-          label="See the details"
+          label={t("See the details")}
           onPress={() => nav.go("HostBooking", { id: request.id })}
         />
       </Stack>

@@ -1,4 +1,5 @@
 import { replyToReview } from "@amrai/core/contract/reviews";
+import { t } from "@amrai/core/translate";
 import { useApiMutation } from "../../api/queries";
 import { useReviewOfBooking } from "../../shared/reviews/queries";
 import { ReviewCard } from "../../shared/reviews/review-card";
@@ -12,16 +13,18 @@ import { Section } from "../../ui/section";
 export function ReviewOfBooking({ bookingId }: { bookingId: string }) {
   const { review, hidden, replyHidden } = useReviewOfBooking(bookingId).data ?? {};
   if (hidden) {
-    return <Notice message="We have hidden this guest's review, and left it out of your rating." />;
+    return (
+      <Notice message={t("We have hidden this guest's review, and left it out of your rating.")} />
+    );
   }
   if (!review) return null;
   return (
-    <Section title="Your guest's review">
-      <ReviewCard review={review} replyTitle="Your reply" />
+    <Section title={t("Your guest's review")}>
+      <ReviewCard review={review} replyTitle={t("Your reply")} />
       {replyHidden && (
         <Notice
-          title="We have hidden your reply"
-          message="Guests no longer see it. Write to us if you think that is a mistake."
+          title={t("We have hidden your reply")}
+          message={t("Guests no longer see it. Write to us if you think that is a mistake.")}
         />
       )}
       {review.reply === null && !replyHidden && <ReplyForm id={review.id} />}
@@ -42,10 +45,10 @@ function ReplyForm({ id }: { id: string }) {
         form={form}
         name="text"
         multiline
-        label="Your reply"
-        hint="Everyone can read it, and you can reply only once."
+        label={t("Your reply")}
+        hint={t("Everyone can read it, and you can reply only once.")}
       />
-      <SubmitButton form={form} variant="secondary" label="Post reply" />
+      <SubmitButton form={form} variant="secondary" label={t("Post reply")} />
     </>
   );
 }

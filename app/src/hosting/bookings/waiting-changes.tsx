@@ -1,4 +1,5 @@
 import type { WaitingChange } from "@amrai/core/contract/changes";
+import { t } from "@amrai/core/translate";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { refresh } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
@@ -19,7 +20,9 @@ export function WaitingChanges({ changes }: { changes: readonly WaitingChange[] 
           <Countdown until={change.expiresAt} onEnd={() => refresh()} />
           <Row gap={3}>
             <Stack flex>
-              <Text variant="strong">{`${change.guestName} asks for a change`}</Text>
+              <Text variant="strong">
+                {t("{name} asks for a change", { name: change.guestName })}
+              </Text>
               <Text variant="small" color="muted">
                 {change.propertyName}
               </Text>

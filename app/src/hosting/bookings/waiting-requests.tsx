@@ -1,5 +1,5 @@
 import type { Dashboard } from "@amrai/core/contract/earnings";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
 import MailQuestion from "lucide-react-native/icons/mail-question-mark";
 import { useNav } from "../../navigation/use-nav";
 import { Card } from "../../ui/card";
@@ -17,7 +17,11 @@ export function WaitingRequests({ count }: { count: number }) {
       <ListRow
         icon={MailQuestion}
         color={tone}
-        title={count > 0 ? `${counted(count, "request")} to answer` : "No requests waiting"}
+        title={
+          count > 0
+            ? t("{count, plural, one {# request} other {# requests}} to answer", { count })
+            : t("No requests waiting")
+        }
         onPress={() => nav.go("HostRequests")}
       />
     </Card>

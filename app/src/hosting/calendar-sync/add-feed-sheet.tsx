@@ -1,4 +1,5 @@
 import { addCalendarFeed } from "@amrai/core/contract/calendar-sync";
+import { t } from "@amrai/core/translate";
 import { useApiMutation } from "../../api/queries";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
@@ -17,17 +18,24 @@ export function AddFeedSheet({ id, onClose }: { id: string; onClose: () => void 
     <Sheet
       open
       onClose={onClose}
-      title="Add a calendar"
-      footer={<SubmitButton form={form} label="Import calendar" />}
+      title={t("Add a calendar")}
+      footer={<SubmitButton form={form} label={t("Import calendar")} />}
     >
-      <TextField form={form} name="name" label="Name" placeholder="Airbnb" />
+      <TextField
+        form={form}
+        name="name"
+        label={t("Name")}
+        // Not translated: a brand.
+        placeholder="Airbnb"
+      />
       <TextField
         form={form}
         name="address"
         kind="link"
-        label="Calendar link"
+        label={t("Calendar link")}
+        // Not translated: an address.
         placeholder="https://…/calendar.ics"
-        hint="On the other site, open the calendar's settings and look for “Export” or “iCal”."
+        hint={t("On the other site, open the calendar's settings and look for “Export” or “iCal”.")}
         onSubmitEditing={form.submit}
       />
     </Sheet>

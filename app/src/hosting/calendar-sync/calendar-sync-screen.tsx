@@ -1,4 +1,5 @@
 import { syncMinutes } from "@amrai/core/contract/calendar-sync";
+import { t } from "@amrai/core/translate";
 import Link from "lucide-react-native/icons/link";
 import Upload from "lucide-react-native/icons/upload";
 import { useState } from "react";
@@ -27,17 +28,17 @@ export function CalendarSyncScreen({ id }: { id: string }) {
           flex
           variant="secondary"
           icon={Upload}
-          label="Upload a file"
+          label={t("Upload a file")}
           busy={file.busy}
           onPress={file.start}
         />
-        <Button flex icon={Link} label="Add a link" onPress={() => setAdding(true)} />
+        <Button flex icon={Link} label={t("Add a link")} onPress={() => setAdding(true)} />
       </Row>
     </>
   );
   return (
     <Screen
-      title="Sync calendars"
+      title={t("Sync calendars")}
       subtitle={sync.data?.name}
       footer={sync.data && footer}
       onRefresh={sync.refetch}
@@ -48,16 +49,20 @@ export function CalendarSyncScreen({ id }: { id: string }) {
             {sources.length === 0 ? (
               <EmptyState
                 drawing="calendar"
-                title="Also on Airbnb or Booking.com?"
-                message="Add that calendar's link, and nights sold there close here by themselves."
+                title={t("Also on Airbnb or Booking.com?")}
+                message={t(
+                  "Add that calendar's link, and nights sold there close here by themselves.",
+                )}
               />
             ) : (
               <Section
-                title="Coming into Amrai"
+                title={t("Coming into Amrai")}
                 hint={
                   sources.some(({ site }) => site !== null)
-                    ? `Links are checked every ${syncMinutes} minutes.`
-                    : "A file doesn't update by itself. Upload it again when it changes, or add a link."
+                    ? t("Links are checked every {minutes} minutes.", { minutes: syncMinutes })
+                    : t(
+                        "A file doesn't update by itself. Upload it again when it changes, or add a link.",
+                      )
                 }
               >
                 {sources.map((source) => (

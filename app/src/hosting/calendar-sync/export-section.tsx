@@ -1,4 +1,5 @@
 import { renewCalendarExport } from "@amrai/core/contract/calendar-sync";
+import { t } from "@amrai/core/translate";
 import Copy from "lucide-react-native/icons/copy";
 import { useState } from "react";
 import { onApi } from "../../api/address";
@@ -17,13 +18,15 @@ export function ExportSection({ id, exportPath }: { id: string; exportPath: stri
   const params = { id };
   return (
     <Section
-      title="Going out to other sites"
-      hint="Give them a secret link, and they close the nights that are booked or blocked here. It shows no guest's details."
+      title={t("Going out to other sites")}
+      hint={t(
+        "Give them a secret link, and they close the nights that are booked or blocked here. It shows no guest's details.",
+      )}
     >
       {exportPath === null ? (
         <Button
           variant="soft"
-          label="Make my link"
+          label={t("Make my link")}
           busy={renew.isPending}
           onPress={() => renew.mutate({ params })}
         />
@@ -38,14 +41,14 @@ export function ExportSection({ id, exportPath }: { id: string; exportPath: stri
               flex
               variant="soft"
               icon={Copy}
-              label="Copy link"
-              onPress={() => copyText(onApi(exportPath), "Link copied")}
+              label={t("Copy link")}
+              onPress={() => copyText(onApi(exportPath), t("Link copied"))}
             />
             <Button
               small
               flex
               variant="quiet"
-              label="Renew link"
+              label={t("Renew link")}
               onPress={() => setRenewing(true)}
             />
           </Row>
@@ -54,9 +57,11 @@ export function ExportSection({ id, exportPath }: { id: string; exportPath: stri
       <ConfirmSheet
         open={isRenewing}
         onClose={() => setRenewing(false)}
-        title="Renew the link?"
-        message="The old link stops working at once. Paste the new one into every site that uses it."
-        confirmLabel="Make a new link"
+        title={t("Renew the link?")}
+        message={t(
+          "The old link stops working at once. Paste the new one into every site that uses it.",
+        )}
+        confirmLabel={t("Make a new link")}
         onConfirm={() => renew.mutateAsync({ params })}
       />
     </Section>

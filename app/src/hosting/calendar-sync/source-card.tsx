@@ -2,7 +2,7 @@ import { removeCalendarSource, syncCalendarFeed } from "@amrai/core/contract/cal
 import type { CalendarSource } from "@amrai/core/contract/calendar-sync";
 import { minuteMs } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
 import FileText from "lucide-react-native/icons/file-text";
 import Globe from "lucide-react-native/icons/globe";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -25,7 +25,7 @@ export function SourceCard({ source }: { source: CalendarSource }) {
   const remove = useApiMutation(removeCalendarSource);
   const [isRemoving, setRemoving] = useState(false);
   const now = useNow();
-  const verb = site === null ? "Uploaded" : failure === null ? "Synced" : "Last good sync";
+  const age = syncedAt && formatAge(syncedAt, now).replaceAll(" ", "\u00a0");
   return (
     <Card>
       <Row gap={3}>
@@ -36,43 +36,48 @@ export function SourceCard({ source }: { source: CalendarSource }) {
         <Stack flex>
           <Text variant="strong">{name}</Text>
           <Text variant="small" color="muted">
-            {[site, `${counted(source.nights, "night")} taken`].filter(Boolean).join(" · ")}
+            {[
+              site,
+              t("{count, plural, one {# night} other {# nights}} taken", { count: source.nights }),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
           </Text>
         </Stack>
         <IconButton
           icon={Trash}
           color="muted"
-          label={`Remove ${name}`}
+          label={t("Remove {name}", { name })}
           onPress={() => setRemoving(true)}
         />
       </Row>
       {failure !== null && (
         <Notice
           tone="danger"
-          title="Not syncing"
-          message={`${failure} Nights already imported stay closed. To change the link, add the new one before you remove this one.`}
+          title={t("Not syncing")}
+          message={`${failure} ${t("Nights already imported stay closed. To change the link, add the new one before you remove this one.")}`}
         />
       )}
       {skipped.length > 0 && (
         <Notice
           tone="warning"
-          title="Some events can't be read"
+          title={t("Some events can't be read")}
           message={[
             ...skipped,
-            "Nights that they took before stay closed. Block any others yourself.",
+            t("Nights that they took before stay closed. Block any others yourself."),
           ].join("\n")}
         />
       )}
       <Row gap={3}>
         <Text flex variant="small" color="muted">
-          {syncedAt && `${verb} ${formatAge(syncedAt, now).replaceAll(" ", "\u00a0")}`}
+          {age && lastRead(source, age)}
         </Text>
         {site !== null && (
           <Button
             small
             variant="soft"
             icon={RefreshCw}
-            label="Sync now"
+            label={t("Sync now")}
             busy={sync.isPending}
             onPress={() => sync.mutate({ params })}
           />
@@ -81,9 +86,9 @@ export function SourceCard({ source }: { source: CalendarSource }) {
       <ConfirmSheet
         open={isRemoving}
         onClose={() => setRemoving(false)}
-        title={`Remove ${name}?`}
-        message="Its nights open to guests on Amrai again."
-        confirmLabel="Remove calendar"
+        title={t("Remove {name}?", { name })}
+        message={t("Its nights open to guests on Amrai again.")}
+        confirmLabel={t("Remove calendar")}
         danger
         onConfirm={() => remove.mutateAsync({ params })}
       />
@@ -91,10 +96,17 @@ export function SourceCard({ source }: { source: CalendarSource }) {
   );
 }
 
+function lastRead({ site, failure }: CalendarSource, when: string) {
+  if (site === null) return t("Uploaded {when}", { when });
+  return failure === null ? t("Synced {when}", { when }) : t("Last good sync {when}", { when });
+}
+
 function formatAge(instant: Instant, now: Date) {
   const minutes = Math.floor((now.getTime() - Date.parse(instant)) / minuteMs);
   const hours = Math.floor(minutes / 60);
-  if (minutes < 1) return "just now";
-  if (hours < 1) return `${counted(minutes, "minute")} ago`;
-  return `${hours < 48 ? counted(hours, "hour") : counted(Math.floor(hours / 24), "day")} ago`;
+  if (minutes < 1) return t("just now");
+  if (hours < 1) return t("{minutes, plural, one {# minute} other {# minutes}} ago", { minutes });
+  return hours < 48
+    ? t("{hours, plural, one {# hour} other {# hours}} ago", { hours })
+    : t("{days, plural, one {# day} other {# days}} ago", { days: Math.floor(hours / 24) });
 }

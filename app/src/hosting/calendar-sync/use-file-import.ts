@@ -1,4 +1,5 @@
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { messageOf } from "../../api/api-error";
 import { useApiMutation } from "../../api/queries";
@@ -13,7 +14,8 @@ export function useFileImport(id: string) {
     setProblem(undefined);
     const file = await pickTextFile();
     if (!file) return;
-    if (file.size > maxBytes) setProblem(`A calendar file is at most ${maxBytes / 2 ** 20} MB.`);
+    if (file.size > maxBytes)
+      setProblem(t("A calendar file is at most {size} MB.", { size: maxBytes / 2 ** 20 }));
     else await upload.mutateAsync({ params: { id }, body: await file.read() });
   }
 

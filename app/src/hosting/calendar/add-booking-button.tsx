@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import Plus from "lucide-react-native/icons/plus";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
@@ -11,8 +12,8 @@ export function AddBookingButton({ propertyId }: { propertyId?: string }) {
       small
       variant="soft"
       icon={Plus}
-      label="Add"
-      aria-label="Add your own booking"
+      label={t("Add")}
+      aria-label={t("Add your own booking")}
       style={{ marginRight: space(2) }}
       onPress={() => nav.go("NewOwnBooking", { propertyId })}
     />

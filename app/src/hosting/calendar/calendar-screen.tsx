@@ -1,4 +1,5 @@
 import { isIsoDate } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { DayLegend } from "../../ui/calendar/day-cell";
@@ -38,14 +39,16 @@ function Timeline({ month, from = "" }: { month?: string; from?: string }) {
   const empty = (
     <EmptyState
       drawing="calendar"
-      title="No calendar yet"
-      message="List your farmhouse, then block dates, set prices and bring in your other bookings here."
-      action={{ label: "Go to the dashboard", onPress: () => nav.go("Dashboard") }}
+      title={t("No calendar yet")}
+      message={t(
+        "List your farmhouse, then block dates, set prices and bring in your other bookings here.",
+      )}
+      action={{ label: t("Go to the dashboard"), onPress: () => nav.go("Dashboard") }}
     />
   );
   return (
     <Screen
-      title="Calendar"
+      title={t("Calendar")}
       width="wide"
       scroll={false}
       actions={first && <AddBookingButton />}

@@ -4,6 +4,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { calendarDaysAhead } from "@amrai/core/nights";
 import { covers } from "@amrai/core/seasons";
+import { t } from "@amrai/core/translate";
 import { firstName } from "@amrai/core/wording";
 import type { DayLook } from "../../ui/calendar/day-cell";
 import {
@@ -49,21 +50,21 @@ function lookOf(
     };
   }
   if (entries.length > 0)
-    return { tone: "partTaken", caption: "Partly", hint: `Partly taken, ${told}` };
+    return { tone: "partTaken", caption: t("Partly"), hint: t("Partly taken, {told}", { told }) };
   if (date < calendar.today) return {};
   const seasons = calendar.seasons.filter((season) => covers(season, date));
   const names = seasons.map(({ name }) => name);
   if (seasons.some(({ closed }) => closed)) {
     return {
       tone: entryLooks.blocked.day,
-      caption: "Closed",
-      hint: ["Closed", ...names].join(", "),
+      caption: t("Closed"),
+      hint: [t("Closed"), ...names].join(", "),
     };
   }
   return {
     caption: formatRupeesShort(price),
     tone: customPrice || seasons.length > 0 ? "custom" : undefined,
-    hint: [formatRupees(price), ...(customPrice ? ["custom price"] : names)].join(", "),
+    hint: [formatRupees(price), ...(customPrice ? [t("custom price")] : names)].join(", "),
   };
 }
 

@@ -3,6 +3,8 @@ import type { IsoDate } from "@amrai/core/dates";
 import { periodOf, restOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import { orElse } from "@amrai/core/or-else";
+import { t, translated } from "@amrai/core/translate";
+import { formatList } from "@amrai/core/wording";
 import Ban from "lucide-react-native/icons/ban";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Globe from "lucide-react-native/icons/globe";
@@ -16,25 +18,32 @@ import type { Tone } from "../../ui/theme";
 export const entryLooks: Record<
   CalendarEntry["kind"],
   { label: string; icon: Glyph; tone: Tone; day: DayTone }
-> = orElse(
-  { label: "Taken", icon: Ban, tone: "neutral", day: "blocked" },
-  {
-    booked: { label: "Booked", icon: CalendarCheck, tone: "success", day: "booked" },
-    own: { label: "Your own booking", icon: NotebookPen, tone: "success", day: "booked" },
-    requested: { label: "Requested", icon: Hourglass, tone: "warning", day: "held" },
-    held: { label: "Held", icon: Hourglass, tone: "warning", day: "held" },
-    imported: { label: "Taken elsewhere", icon: Globe, tone: "info", day: "elsewhere" },
-    blocked: { label: "Blocked", icon: Ban, tone: "neutral", day: "blocked" },
-  },
+> = translated(() =>
+  orElse(
+    { label: t("Taken|of dates"), icon: Ban, tone: "neutral", day: "blocked" },
+    {
+      booked: { label: t("Booked"), icon: CalendarCheck, tone: "success", day: "booked" },
+      own: { label: t("Your own booking"), icon: NotebookPen, tone: "success", day: "booked" },
+      requested: {
+        label: t("Requested|of a host's dates"),
+        icon: Hourglass,
+        tone: "warning",
+        day: "held",
+      },
+      held: { label: t("Held|of dates"), icon: Hourglass, tone: "warning", day: "held" },
+      imported: { label: t("Taken elsewhere"), icon: Globe, tone: "info", day: "elsewhere" },
+      blocked: { label: t("Blocked"), icon: Ban, tone: "neutral", day: "blocked" },
+    },
+  ),
 );
 
-export const legend = {
+export const legend = translated(() => ({
   booked: entryLooks.booked.label,
-  held: "Held or requested",
+  held: t("Held or requested"),
   blocked: entryLooks.blocked.label,
   elsewhere: entryLooks.imported.label,
-  clash: "Clash",
-};
+  clash: t("Clash"),
+}));
 
 const kinds = Object.keys(entryLooks);
 
@@ -58,7 +67,7 @@ export const clashesOf = (stay: CalendarEntry, entries: CalendarEntry[]) =>
 
 export function clashNote(stay: CalendarEntry, entries: CalendarEntry[]) {
   const names = new Set(clashesOf(stay, entries).map(titleOf));
-  return names.size > 0 ? `Clashes with ${[...names].join(" and ")}` : undefined;
+  return names.size > 0 ? t("Clashes with {names}", { names: formatList([...names]) }) : undefined;
 }
 
 export const titleOf = (entry: CalendarEntry) => entry.name ?? entryLooks[entry.kind].label;

@@ -1,4 +1,5 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import { t } from "@amrai/core/translate";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useNav } from "../../navigation/use-nav";
 import { IconBadge } from "../../ui/icon";
@@ -17,7 +18,7 @@ export function EntryRow({ entry, propertyId, clash }: EntryRowProps) {
   const nav = useNav();
   const { kind, sourceId: id } = entry;
   const { label, icon, tone } = entryLooks[kind];
-  const what = kind === "held" ? "A guest is paying" : entry.name && label;
+  const what = kind === "held" ? t("A guest is paying") : entry.name && label;
   const heading = [what, entry.slotName].filter(Boolean).join(" · ");
 
   function opener() {

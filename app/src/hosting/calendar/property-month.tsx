@@ -1,12 +1,15 @@
 import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { addDays, isIsoDate, monthStart } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { inLanguage } from "@amrai/core/language";
 import { calendarDaysAhead } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
+import { t } from "@amrai/core/translate";
 import { monthName } from "@amrai/core/wording";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useLanguage } from "../../api/language";
 import { useToday } from "../../api/server-clock";
 import { DragArea } from "../../device/drag-area";
 import { useNav } from "../../navigation/use-nav";
@@ -58,7 +61,7 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
     ) : (
       <Button
         icon={Plus}
-        label="Add a booking"
+        label={t("Add a booking")}
         onPress={() => nav.go("NewOwnBooking", { propertyId: id })}
       />
     ));
@@ -79,7 +82,7 @@ export function PropertyMonth({ id, month: asked = "" }: { id: string; month?: s
   const entries = shown && <Entries calendar={shown} {...{ id, month }} selection={settled} />;
   return (
     <Screen
-      title="Calendar"
+      title={t("Calendar")}
       subtitle={calendar?.name}
       width="wide"
       top={<CalendarTools id={id} />}
@@ -116,7 +119,11 @@ interface MonthProps {
 
 function NightGrid(props: MonthProps & { select: (nights: Nights | undefined) => void }) {
   const { calendar, month, selection, select } = props;
-  const looks = useMemo(() => describeNights(calendar), [calendar]);
+  const language = useLanguage();
+  const looks = useMemo(
+    () => inLanguage(language, () => describeNights(calendar)),
+    [calendar, language],
+  );
   const hasPartDay = [...looks].some(
     ([date, { tone }]) => monthStart(date) === month && tone === "partTaken",
   );
@@ -137,13 +144,13 @@ function NightGrid(props: MonthProps & { select: (nights: Nights | undefined) =>
       <DayLegend
         labels={{
           ...legend,
-          custom: "Season or custom price",
-          ...(hasPartDay && { partTaken: "Partly taken" }),
+          custom: t("Season or custom price"),
+          ...(hasPartDay && { partTaken: t("Partly taken") }),
         }}
       />
       {!selection && (
         <Text variant="small" color="muted">
-          Tap nights, or hold and drag, to block or price.
+          {t("Tap nights, or hold and drag, to block or price.")}
         </Text>
       )}
     </Stack>
@@ -156,6 +163,7 @@ const Entries = memo(function Entries({
   month,
   selection,
 }: MonthProps & { id: string }) {
+  useLanguage();
   const nav = useNav();
   const nights = selection ?? { from: month, to: addDays(monthStart(month, 1), -1) };
   const listed = entriesOn(calendar.entries, nights);
@@ -166,8 +174,8 @@ const Entries = memo(function Entries({
   return (
     <Section
       gap={0}
-      title={selection ? "On these nights" : `In ${monthName(month)}`}
-      hint={listed.length === 0 ? "Nothing is booked or blocked." : undefined}
+      title={selection ? t("On these nights") : t("In {month}", { month: monthName(month) })}
+      hint={listed.length === 0 ? t("Nothing is booked or blocked.") : undefined}
     >
       <Divided>
         {seasons.map((season) => (

@@ -3,9 +3,11 @@ import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { addDays } from "@amrai/core/dates";
 import { eachNight } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
-import { counted, keepDatesWhole } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { keepDatesWhole } from "@amrai/core/wording";
 import X from "lucide-react-native/icons/x";
 import { memo, useState } from "react";
+import { useLanguage } from "../../api/language";
 import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Button, IconButton } from "../../ui/button";
@@ -32,6 +34,7 @@ export const SelectionBar = memo(function SelectionBar({
   nights,
   onDone,
 }: SelectionBarProps) {
+  useLanguage();
   const nav = useNav();
   const [isPricing, setPricing] = useState(false);
   const [refusal, setRefusal] = useState<{ nights: Nights; message: string }>();
@@ -63,11 +66,13 @@ export const SelectionBar = memo(function SelectionBar({
           <Text variant="strong">{nightsLabel(nights)}</Text>
           <Text variant="small" color="muted">
             {dates.length === 1
-              ? "Tap a later night to choose several."
-              : `${counted(dates.length, "night")} chosen`}
+              ? t("Tap a later night to choose several.")
+              : t("{count, plural, one {# night} other {# nights}} chosen", {
+                  count: dates.length,
+                })}
           </Text>
         </Stack>
-        <IconButton icon={X} label="Clear selection" onPress={onDone} />
+        <IconButton icon={X} label={t("Clear selection")} onPress={onDone} />
       </Row>
       {refusal?.nights === nights && (
         <Notice tone="danger" message={keepDatesWhole(refusal.message)} />
@@ -77,7 +82,7 @@ export const SelectionBar = memo(function SelectionBar({
           <Button
             {...sharing}
             variant="secondary"
-            label="Add booking"
+            label={t("Add booking")}
             onPress={() => {
               onDone();
               nav.go("NewOwnBooking", stay);
@@ -88,7 +93,7 @@ export const SelectionBar = memo(function SelectionBar({
           <Button
             {...sharing}
             variant="secondary"
-            label="Make an offer"
+            label={t("Make an offer")}
             onPress={() => {
               onDone();
               nav.go("MakeOffer", { id, checkIn: stay.checkIn, checkOut: stay.checkOut });
@@ -98,14 +103,14 @@ export const SelectionBar = memo(function SelectionBar({
         <Button
           {...sharing}
           variant="secondary"
-          label="Set price"
+          label={t("Set price")}
           onPress={() => setPricing(true)}
         />
         {blocked.length > 0 && (
           <Button
             {...sharing}
             variant={canBlock ? "secondary" : "primary"}
-            label="Unblock"
+            label={t("Unblock|of dates")}
             busy={unblock.isPending}
             onPress={() => unblock.mutate({ params, query: nights }, outcome)}
           />
@@ -113,7 +118,7 @@ export const SelectionBar = memo(function SelectionBar({
         {canBlock && (
           <Button
             {...sharing}
-            label={hasSlot ? "Block the rest" : "Block"}
+            label={hasSlot ? t("Block the rest") : t("Block|of dates")}
             busy={block.isPending}
             onPress={() => block.mutate({ params, body: nights }, outcome)}
           />

@@ -2,6 +2,7 @@ import { getHostCalendar, setStayRules } from "@amrai/core/contract/calendar";
 import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { maxNoticeDays } from "@amrai/core/contract/terms";
 import { maxNights } from "@amrai/core/stay";
+import { t, translated } from "@amrai/core/translate";
 import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
@@ -16,25 +17,28 @@ import { Screen } from "../../ui/screen";
 import { Stepper } from "../../ui/stepper";
 import { useHostCalendar } from "./queries";
 
-const counts = [
-  { name: "minNights", label: "Minimum nights", hint: "For any stay", max: maxNights },
-  {
-    name: "weekendMinNights",
-    label: "Weekend minimum",
-    hint: "With a Friday or Saturday night",
-    max: maxNights,
-  },
-  {
-    name: "noticeDays",
-    label: "Days of notice",
-    hint: "With 1, guests can book for tomorrow",
-    max: maxNoticeDays,
-  },
-] as const;
+const counts = translated(
+  () =>
+    [
+      { name: "minNights", label: t("Minimum nights"), hint: t("For any stay"), max: maxNights },
+      {
+        name: "weekendMinNights",
+        label: t("Weekend minimum"),
+        hint: t("With a Friday or Saturday night"),
+        max: maxNights,
+      },
+      {
+        name: "noticeDays",
+        label: t("Days of notice"),
+        hint: t("With 1, guests can book for tomorrow"),
+        max: maxNoticeDays,
+      },
+    ] as const,
+);
 
 export function StayRulesScreen({ id }: { id: string }) {
   return (
-    <QueryScreen fresh title="Stay rules" width="narrow" query={useHostCalendar(id)}>
+    <QueryScreen fresh title={t("Stay rules")} width="narrow" query={useHostCalendar(id)}>
       {(calendar) => <StayRulesForm {...{ id, calendar }} />}
     </QueryScreen>
   );
@@ -50,16 +54,16 @@ function StayRulesForm({ id, calendar }: { id: string; calendar: HostCalendar })
       const query = { from: calendar.today, to: calendar.today };
       const latest = countsOf(await api(getHostCalendar, { params: { id }, query }));
       await save.mutateAsync({ params: { id }, body: { ...latest, ...edits } });
-      toast.success("Stay rules saved");
+      toast.success(t("Stay rules saved"));
       nav.back();
     },
   });
   return (
     <Screen
-      title="Stay rules"
+      title={t("Stay rules")}
       subtitle={calendar.name}
       width="narrow"
-      footer={<SubmitButton form={form} label="Save rules" />}
+      footer={<SubmitButton form={form} label={t("Save rules")} />}
     >
       <Divided>
         {counts.map(({ name, ...stepper }) => (
@@ -68,8 +72,8 @@ function StayRulesForm({ id, calendar }: { id: string; calendar: HostCalendar })
           </Field>
         ))}
         <ListRow
-          title="Seasons"
-          subtitle="Ask for a longer stay over Diwali or New Year"
+          title={t("Seasons")}
+          subtitle={t("Ask for a longer stay over Diwali or New Year")}
           onPress={() => nav.go("Seasons", { id })}
         />
       </Divided>

@@ -1,5 +1,6 @@
 import { addDays, datesBetween, weekdayOf } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { monthName, shortMonthName, weekdayNames } from "@amrai/core/wording";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
@@ -23,16 +24,16 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
           {headingOf(first, addDays(first, days - 1))}
         </Text>
         {first !== today && (
-          <Button small variant="quiet" label="Today" onPress={() => onTurn(today)} />
+          <Button small variant="quiet" label={t("Today")} onPress={() => onTurn(today)} />
         )}
         <IconButton
           icon={ChevronLeft}
-          label="Previous week"
+          label={t("Previous week")}
           onPress={() => onTurn(addDays(first, -7))}
         />
         <IconButton
           icon={ChevronRight}
-          label="Next week"
+          label={t("Next week")}
           onPress={() => onTurn(addDays(first, 7))}
         />
       </Row>
@@ -44,7 +45,7 @@ export function TimelineHeader({ first, days, onTurn }: TimelineHeaderProps) {
               color={date === today ? "accent" : "muted"}
               maxFontSizeMultiplier={1.3}
             >
-              {date === today ? "Today" : weekdayNames[weekdayOf(date)]}
+              {date === today ? t("Today") : weekdayNames[weekdayOf(date)]}
             </Text>
             <Text
               variant="strong"

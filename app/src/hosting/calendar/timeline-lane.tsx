@@ -1,6 +1,7 @@
 import type { TimelineRow } from "@amrai/core/contract/diary";
 import { addDays, datesBetween } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { StyleSheet, View } from "react-native";
 import { useNav } from "../../navigation/use-nav";
@@ -39,7 +40,7 @@ export function TimelineLane({ row, first, days }: TimelineLaneProps) {
     .join(". ");
   return (
     <Touchable
-      aria-label={`${row.name}. ${told || "Free"}`}
+      aria-label={`${row.name}. ${told || t("Free|of dates")}`}
       onPress={() => nav.go("HostCalendar", { id: row.id, month: first })}
     >
       <Row gap={1} style={styles.name}>

@@ -1,6 +1,7 @@
 import { getStatement } from "@amrai/core/contract/earnings";
 import type { Dashboard } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
+import { t, translated } from "@amrai/core/translate";
 import Download from "lucide-react-native/icons/download";
 import Landmark from "lucide-react-native/icons/landmark";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
@@ -21,11 +22,11 @@ import { waitingCount, WaitingRequests } from "../bookings/waiting-requests";
 import { useTaxStatus } from "../tax/queries";
 import { TaxPrompt } from "../tax/tax-prompt";
 
-const kycNotes = {
-  verified: "Verified",
-  pending: "Payouts wait while we check it",
-  rejected: "Payouts wait until you correct it",
-};
+const kycNotes = translated(() => ({
+  verified: t("Verified"),
+  pending: t("Payouts wait while we check it"),
+  rejected: t("Payouts wait until you correct it"),
+}));
 
 export function BusinessSummary({
   dashboard,
@@ -65,12 +66,12 @@ function StalledCalendar({
   return (
     <Notice
       tone="warning"
-      title={`${name} has stopped syncing`}
-      message={`Nights sold there may still be on sale at ${propertyName}.`}
+      title={t("{name} has stopped syncing", { name })}
+      message={t("Nights sold there may still be on sale at {place}.", { place: propertyName })}
     >
       <Button
         variant="link"
-        label="Check the link"
+        label={t("Check the link")}
         onPress={() => nav.go("CalendarSync", { id: propertyId })}
       />
     </Notice>
@@ -82,10 +83,10 @@ function FailedPayouts({ failedPayouts }: Dashboard) {
   return (
     <Notice
       tone="warning"
-      title={`${formatRupees(failedPayouts)} did not reach your bank`}
-      message="The money is safe, and we will try again."
+      title={t("{amount} did not reach your bank", { amount: formatRupees(failedPayouts) })}
+      message={t("The money is safe, and we will try again.")}
     >
-      <Button variant="link" label="Check your bank details" onPress={() => nav.go("Kyc")} />
+      <Button variant="link" label={t("Check your bank details")} onPress={() => nav.go("Kyc")} />
     </Notice>
   );
 }
@@ -95,12 +96,12 @@ function HeldPayouts({ heldPayouts }: Dashboard) {
   return (
     <Notice
       tone="warning"
-      title={`We are holding ${formatRupees(heldPayouts)} of your payouts`}
-      message="Each booking whose payout is held says why."
+      title={t("We are holding {amount} of your payouts", { amount: formatRupees(heldPayouts) })}
+      message={t("Each booking whose payout is held says why.")}
     >
       <Button
         variant="link"
-        label="See unpaid bookings"
+        label={t("See unpaid bookings")}
         onPress={() => nav.go("HostBookings", { tab: "past", payout: "unpaid" })}
       />
     </Notice>
@@ -110,8 +111,10 @@ function HeldPayouts({ heldPayouts }: Dashboard) {
 function Debt({ debt }: Dashboard) {
   return (
     <Notice
-      title={`You owe Amrai ${formatRupees(debt)}`}
-      message="You were paid more than your share of a booking, which your statement names. It comes out of your next payouts."
+      title={t("You owe Amrai {amount}", { amount: formatRupees(debt) })}
+      message={t(
+        "You were paid more than your share of a booking, which your statement names. It comes out of your next payouts.",
+      )}
     />
   );
 }
@@ -127,20 +130,20 @@ function MoneyLinks() {
         <Divided>
           <ListRow
             icon={Download}
-            title="Download statement"
+            title={t("Download statement")}
             onPress={() => setDownloading(true)}
           />
           <ListRow
             icon={Landmark}
-            title="KYC and bank account"
+            title={t("KYC and bank account")}
             subtitle={kycStatus && kycNotes[kycStatus]}
             onPress={() => nav.go("Kyc")}
           />
           {isTaxed && (
             <ListRow
               icon={ReceiptText}
-              title="GST and tax"
-              subtitle="What is withheld, and your year"
+              title={t("GST and tax")}
+              subtitle={t("What is withheld, and your year")}
               onPress={() => nav.go("Tax")}
             />
           )}

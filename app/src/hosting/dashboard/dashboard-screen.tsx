@@ -1,5 +1,6 @@
 import type { ListingRow } from "@amrai/core/contract/listings";
-import { counted, firstName } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { firstName } from "@amrai/core/wording";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Plus from "lucide-react-native/icons/plus";
 import { useUser } from "../../api/session";
@@ -33,7 +34,7 @@ export function DashboardScreen() {
   const inbox = (
     <IconButton
       icon={MessageSquare}
-      label="Inbox"
+      label={t("Inbox")}
       badge={useUnreadCount()}
       onPress={() => nav.go("Inbox")}
     />
@@ -41,8 +42,8 @@ export function DashboardScreen() {
   const items = listings.data?.items ?? [];
   return (
     <Screen
-      title="Hosting"
-      subtitle={`Namaste, ${name}`}
+      title={t("Hosting")}
+      subtitle={t("Namaste, {name}", { name })}
       actions={inbox}
       width="wide"
       scroll={false}
@@ -65,10 +66,12 @@ function Welcome() {
     <Stack gap={5}>
       <Stack gap={1}>
         <Text variant="title" aria-level={2}>
-          Earn from your farmhouse
+          {t("Earn from your farmhouse")}
         </Text>
         <Text color="muted">
-          Listing is free. You set the prices and the rules, and we pay your bank after each stay.
+          {t(
+            "Listing is free. You set the prices and the rules, and we pay your bank after each stay.",
+          )}
         </Text>
       </Stack>
       <NextStep listings={[]} />
@@ -94,13 +97,13 @@ function Overview({ listings }: { listings: readonly ListingRow[] }) {
         </QueryView>
       )}
       <Row justify="space-between">
-        <Text variant="heading">Your properties</Text>
+        <Text variant="heading">{t("Your properties")}</Text>
         <Button
           small
           variant="soft"
           icon={Plus}
-          label="Add"
-          aria-label="Add a property"
+          label={t("Add")}
+          aria-label={t("Add a property")}
           onPress={() => nav.go("NewListing")}
         />
       </Row>
@@ -116,12 +119,19 @@ function ListingCard({ listing }: { listing: ListingRow }) {
       <PlaceSummary
         photo={listing.cover}
         name={titleOf(listing)}
-        detail={listing.town || "No location yet"}
+        detail={listing.town || t("No location yet")}
       >
         <Row gap={2} wrap>
           <ListingStatusPill status={listing.status} />
-          {listing.role === "co_host" && <Pill label="You co-host" />}
-          {unsent > 0 && <Pill tone="warning" label={`${counted(unsent, "photo")} not uploaded`} />}
+          {listing.role === "co_host" && <Pill label={t("You co-host")} />}
+          {unsent > 0 && (
+            <Pill
+              tone="warning"
+              label={t("{count, plural, one {# photo} other {# photos}} not uploaded", {
+                count: unsent,
+              })}
+            />
+          )}
           {listing.ratingCount > 0 && (
             <Rating average={listing.ratingAvg} count={listing.ratingCount} />
           )}

@@ -1,5 +1,6 @@
 import type { Dashboard } from "@amrai/core/contract/earnings";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { formatMonth, shortMonthName } from "@amrai/core/wording";
 import { useState } from "react";
 import { View } from "react-native";
@@ -35,7 +36,7 @@ export function EarningsChart({ months }: Pick<Dashboard, "months">) {
     <View
       accessible
       role="img"
-      aria-label={`Earnings by month: ${spoken.join(", ")}`}
+      aria-label={t("Earnings by month: {months}", { months: spoken.join(", ") })}
       style={{ height: 190, overflow: "hidden" }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >

@@ -1,6 +1,7 @@
 import type { Dashboard } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { AmountLines } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { Divider } from "../../ui/divider";
@@ -15,14 +16,14 @@ export function Earnings({ dashboard }: { dashboard: Dashboard }) {
   return (
     <Card gap={4}>
       <Row gap={4} wrap justify="space-between" align="flex-end">
-        <Figure label="Earned this month" amount={earnings.thisMonth} variant="figure" />
-        <Figure label="All time" amount={earnings.allTime} variant="strong" />
+        <Figure label={t("Earned this month")} amount={earnings.thisMonth} variant="figure" />
+        <Figure label={t("All time")} amount={earnings.allTime} variant="strong" />
       </Row>
       {earnings.allTime > 0 ? (
         <EarningsChart months={months} />
       ) : (
         <Text variant="small" color="muted">
-          Each stay counts here from the day after check-out.
+          {t("Each stay counts here from the day after check-out.")}
         </Text>
       )}
       <Divider />
@@ -31,7 +32,7 @@ export function Earnings({ dashboard }: { dashboard: Dashboard }) {
         <>
           <Divider />
           <Text variant="small" color="muted">
-            On top of your completed stays
+            {t("On top of your completed stays")}
           </Text>
           <AmountLines lines={beyond} />
         </>
@@ -62,25 +63,29 @@ function Figure({
 }
 
 function payoutLines({ pendingPayouts, debt }: Dashboard) {
-  const pending = { label: "Pending payouts", amount: pendingPayouts };
+  const pending = { label: t("Pending payouts"), amount: pendingPayouts };
   const owed = {
-    label: "To be paid back",
+    label: t("To be paid back"),
     amount: -debt,
-    hint: "Taken from your next payouts",
+    hint: t("Taken from your next payouts"),
   };
   return debt > 0 ? [pending, owed] : [pending];
 }
 
 /** What the headline and the chart leave out. */
 function otherIncome({ upcoming, cancellations, ownBookings }: Dashboard) {
-  const income = (label: string, { allTime, thisMonth }: Dashboard["earnings"], note = "") => ({
+  const income = (
+    label: string,
+    { allTime, thisMonth }: Dashboard["earnings"],
+    ...notes: string[]
+  ) => ({
     label,
     amount: allTime,
-    hint: `${formatRupees(thisMonth)} this month${note}`,
+    hint: [t("{amount} this month", { amount: formatRupees(thisMonth) }), ...notes].join("\n"),
   });
   return [
-    { label: "Confirmed stays ahead", amount: upcoming },
-    income("From cancellations", cancellations, "\nPaid after check-in day"),
-    income("Your own bookings", ownBookings),
+    { label: t("Confirmed stays ahead"), amount: upcoming },
+    income(t("From cancellations"), cancellations, t("Paid after check-in day")),
+    income(t("Your own bookings"), ownBookings),
   ].filter((line) => line.amount !== 0);
 }

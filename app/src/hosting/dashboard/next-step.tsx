@@ -1,6 +1,7 @@
 import type { KycStatus } from "@amrai/core/contract/kyc";
 import type { ListingRow } from "@amrai/core/contract/listings";
 import { photoCount } from "@amrai/core/listing";
+import { t } from "@amrai/core/translate";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import type { ButtonProps } from "../../ui/button";
@@ -47,12 +48,12 @@ function StepCard({ step }: { step: Step }) {
         <Stack flex={isWide} gap={3}>
           <Stack gap={1}>
             <Text variant="caption" color={tones[tone].ink}>
-              {`Step ${step.number} of ${steps}`}
+              {t("Step {number} of {count}", { number: step.number, count: steps })}
             </Text>
             <Text variant="heading">{step.title}</Text>
             <Text>{step.message}</Text>
           </Stack>
-          <ProgressBar label="Getting started" value={(step.number - 0.5) / steps} />
+          <ProgressBar label={t("Getting started")} value={(step.number - 0.5) / steps} />
         </Stack>
         <Stack gap={1} style={isWide && { width: 300 }}>
           <Button {...step.action} />
@@ -72,13 +73,13 @@ function nextStep(
     return {
       number: 1,
       isSetback: kyc === "rejected",
-      title: kyc ? "Your KYC needs another try" : "Complete your KYC",
+      title: kyc ? t("Your KYC needs another try") : t("Complete your KYC"),
       message: kyc
-        ? "See what our reviewer said, and submit it again."
-        : "Have your PAN, an ID and your bank details ready. It takes a few minutes.",
-      action: { label: kyc ? "See why" : "Start KYC", onPress: () => nav.go("Kyc") },
+        ? t("See what our reviewer said, and submit it again.")
+        : t("Have your PAN, an ID and your bank details ready. It takes a few minutes."),
+      action: { label: kyc ? t("See why") : t("Start KYC"), onPress: () => nav.go("Kyc") },
       ...(listings.length === 0 && {
-        alternative: { label: "Start the listing first", onPress: () => nav.go("NewListing") },
+        alternative: { label: t("Start the listing first"), onPress: () => nav.go("NewListing") },
       }),
     };
   }
@@ -86,10 +87,12 @@ function nextStep(
   if (submitted) {
     return {
       number: 3,
-      title: "We're reviewing your listing",
-      message: "We'll tell you as soon as it is live. Meanwhile, block the dates that are taken.",
+      title: t("We're reviewing your listing"),
+      message: t(
+        "We'll tell you as soon as it is live. Meanwhile, block the dates that are taken.",
+      ),
       action: {
-        label: "Set up its calendar",
+        label: t("Set up its calendar"),
         onPress: () => nav.go("HostCalendar", { id: submitted.id }),
       },
     };
@@ -99,25 +102,27 @@ function nextStep(
     return {
       number: 3,
       isSetback: true,
-      title: "Your listing needs changes",
-      message: "See what our reviewer said, and submit it again.",
-      action: { label: "See why", onPress: () => nav.go("Listing", { id: rejected.id }) },
+      title: t("Your listing needs changes"),
+      message: t("See what our reviewer said, and submit it again."),
+      action: { label: t("See why"), onPress: () => nav.go("Listing", { id: rejected.id }) },
     };
   }
   const [unfinished] = listings;
-  const meanwhile = kyc === "pending" ? "We're checking your KYC. " : "";
+  const meanwhile = kyc === "pending" ? `${t("We're checking your KYC.")} ` : "";
   if (unfinished) {
     return {
       number: 2,
-      title: "Finish your listing",
-      message: `${meanwhile}Your draft is saved. Complete it, then submit it for review.`,
-      action: { label: "Continue", onPress: () => nav.go("Listing", { id: unfinished.id }) },
+      title: t("Finish your listing"),
+      message: meanwhile + t("Your draft is saved. Complete it, then submit it for review."),
+      action: { label: t("Continue"), onPress: () => nav.go("Listing", { id: unfinished.id }) },
     };
   }
   return {
     number: 2,
-    title: "Tell guests about your place",
-    message: `${meanwhile}Have ${photoCount.min} photos ready. Your listing is saved as you go.`,
-    action: { label: "List your farmhouse", onPress: () => nav.go("NewListing") },
+    title: t("Tell guests about your place"),
+    message:
+      meanwhile +
+      t("Have {count} photos ready. Your listing is saved as you go.", { count: photoCount.min }),
+    action: { label: t("List your farmhouse"), onPress: () => nav.go("NewListing") },
   };
 }

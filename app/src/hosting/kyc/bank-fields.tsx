@@ -1,4 +1,5 @@
 import { bankFields } from "@amrai/core/contract/kyc";
+import { t } from "@amrai/core/translate";
 import type { Path } from "react-hook-form";
 import { TextField } from "../../ui/forms/text-field";
 import type { Form } from "../../ui/forms/use-form";
@@ -11,7 +12,7 @@ type TypedBank = Record<keyof typeof typedBankFields, string>;
 export const accountMismatch = ({ bankAccount, bankAccountAgain }: TypedBank) =>
   bankAccount === bankAccountAgain
     ? undefined
-    : ({ field: "bankAccountAgain", message: "The two account numbers don't match." } as const);
+    : ({ field: "bankAccountAgain", message: t("The two account numbers don't match.") } as const);
 
 export function BankFields<Values extends TypedBank>({ form }: { form: Form<Values> }) {
   const field = (name: keyof TypedBank) => ({ form, name: name as Path<Values> });
@@ -20,20 +21,20 @@ export function BankFields<Values extends TypedBank>({ form }: { form: Form<Valu
       <TextField
         {...field("bankHolder")}
         kind="name"
-        label="Account holder"
-        hint="In English letters, as your bank prints it."
+        label={t("Account holder")}
+        hint={t("In English letters, as your bank prints it.")}
       />
-      <TextField {...field("bankAccount")} kind="mostlyDigits" label="Account number" />
+      <TextField {...field("bankAccount")} kind="mostlyDigits" label={t("Account number")} />
       <TextField
         {...field("bankAccountAgain")}
         kind="mostlyDigits"
-        label="Confirm account number"
+        label={t("Confirm account number")}
       />
       <TextField
         {...field("ifsc")}
         kind="capitals"
-        label="IFSC"
-        hint="It is on your cheque book and passbook."
+        label={t("IFSC")}
+        hint={t("It is on your cheque book and passbook.")}
       />
     </>
   );

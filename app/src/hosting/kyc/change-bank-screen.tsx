@@ -2,6 +2,7 @@ import { sendFreshCode } from "@amrai/core/contract/accounts";
 import { changeBankDetails } from "@amrai/core/contract/kyc";
 import { oneTimeCode } from "@amrai/core/fields";
 import { object, refined } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import Mail from "lucide-react-native/icons/mail";
 import { useApiMutation } from "../../api/queries";
 import { useUser } from "../../api/session";
@@ -40,33 +41,39 @@ export function ChangeBankScreen() {
   });
   return (
     <Screen
-      title="Change bank details"
+      title={t("Change bank details")}
       width="narrow"
       footer={
         sentTo ? (
-          <SubmitButton form={form} label="Submit for verification" />
+          <SubmitButton form={form} label={t("Submit for verification")} />
         ) : (
           <Button
             icon={Mail}
-            label="Email me a code"
+            label={t("Email me a code")}
             busy={sendCode.isPending}
             onPress={() => sendCode.mutate({})}
           />
         )
       }
     >
-      <Notice message="Payouts wait until we have verified the new account. Your listings stay live." />
-      <Section title="New account" gap={4}>
+      <Notice
+        message={t("Payouts wait until we have verified the new account. Your listings stay live.")}
+      />
+      <Section title={t("New account")} gap={4}>
         <BankFields form={form} />
       </Section>
       <Section
-        title="Confirm it's you"
-        hint={`${sentTo ? "We've sent" : "We'll send"} a code to ${email}.`}
+        title={t("Confirm it's you")}
+        hint={
+          sentTo
+            ? t("We've sent a code to {email}.", { email })
+            : t("We'll send a code to {email}.", { email })
+        }
         gap={4}
       >
         {sentTo && (
           <>
-            <CodeField form={form} name="code" label="6-digit code" />
+            <CodeField form={form} name="code" label={t("6-digit code")} />
             <ResendCode onResend={() => sendCode.mutateAsync({})} />
           </>
         )}

@@ -1,5 +1,6 @@
 import { adjusted, object } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { useEffect } from "react";
 import { discardFile } from "../../device/picked-files";
 import type { PickedFile } from "../../device/services";
@@ -9,7 +10,7 @@ import { Stack } from "../../ui/stack";
 
 /** Any picked file passes here. The server judges it by its bytes. */
 export const idPhoto = adjusted(object({}), (file) =>
-  file.prefs({ allowUnknown: true }).messages({ "any.required": "Add a photo of your ID." }),
+  file.prefs({ allowUnknown: true }).messages({ "any.required": t("Add a photo of your ID.") }),
 ) as Schema<PickedFile>;
 
 export function IdPhotoPicker({
@@ -26,7 +27,7 @@ export function IdPhotoPicker({
     <Stack gap={2}>
       {value && <IdPhoto uri={value.uri} />}
       <PickPhotos
-        label={value ? "Choose another photo" : "Choose ID photo"}
+        label={value ? t("Choose another photo") : t("Choose ID photo")}
         limit={1}
         purpose="add a photo of your ID"
         onPicked={([file]) => file && onChange(file)}

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useNav } from "../../navigation/use-nav";
 import { QueryScreen } from "../../ui/query-screen";
 import { KycForm } from "./kyc-form";
@@ -6,7 +7,7 @@ import { useKyc } from "./queries";
 
 export function KycScreen() {
   return (
-    <QueryScreen query={useKyc()} title="KYC" width="narrow">
+    <QueryScreen query={useKyc()} title={t("KYC")} width="narrow">
       {({ kyc }) => (kyc ? <KycStatus kyc={kyc} /> : <KycForm earlier={null} />)}
     </QueryScreen>
   );
@@ -15,7 +16,7 @@ export function KycScreen() {
 export function ResubmitKycScreen() {
   const nav = useNav();
   return (
-    <QueryScreen query={useKyc()} title="KYC" width="narrow">
+    <QueryScreen query={useKyc()} title={t("KYC")} width="narrow">
       {({ kyc }) => <KycForm earlier={kyc} onSent={() => nav.backTo("Kyc")} />}
     </QueryScreen>
   );

@@ -1,5 +1,6 @@
 import { idKindNames, kycStatusNames } from "@amrai/core/contract/kyc";
 import type { Kyc } from "@amrai/core/contract/kyc";
+import { t } from "@amrai/core/translate";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -25,21 +26,25 @@ const badges = {
 export function KycStatus({ kyc }: { kyc: Kyc }) {
   const nav = useNav();
   const correction = kyc.identityVerified
-    ? { label: "Change bank details", onPress: () => nav.go("ChangeBank") }
-    : { label: "Correct and submit again", onPress: () => nav.go("ResubmitKyc") };
+    ? { label: t("Change bank details"), onPress: () => nav.go("ChangeBank") }
+    : { label: t("Correct and submit again"), onPress: () => nav.go("ResubmitKyc") };
   const isRejected = kyc.status === "rejected";
   const change = !isRejected && (
     <Button
       small
       variant="soft"
-      label={kyc.identityVerified ? "Change" : "Edit"}
-      aria-label={kyc.identityVerified ? correction.label : "Edit your details"}
+      label={kyc.identityVerified ? t("Change|a button") : t("Edit")}
+      aria-label={kyc.identityVerified ? correction.label : t("Edit your details")}
       onPress={correction.onPress}
     />
   );
-  const carryOn = { label: "Continue", onPress: nav.back };
+  const carryOn = { label: t("Continue"), onPress: nav.back };
   return (
-    <Screen title="KYC" width="narrow" footer={<Button {...(isRejected ? correction : carryOn)} />}>
+    <Screen
+      title={t("KYC")}
+      width="narrow"
+      footer={<Button {...(isRejected ? correction : carryOn)} />}
+    >
       <Stack align="center" gap={2} padding={2}>
         <IconBadge {...badges[kyc.status]} size={72} />
         <Text variant="title" aria-level={2}>
@@ -49,18 +54,18 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
           {explanation(kyc)}
         </Text>
       </Stack>
-      {isRejected && <Notice tone="warning" title="What to fix" message={kyc.reason ?? ""} />}
-      <Section title="About you" action={!kyc.identityVerified && change}>
+      {isRejected && <Notice tone="warning" title={t("What to fix")} message={kyc.reason ?? ""} />}
+      <Section title={t("About you")} action={!kyc.identityVerified && change}>
         <Card>
-          <DetailRow label="Legal name" value={kyc.legalName} />
-          <DetailRow label="PAN" value={`•••• ${kyc.panLast4}`} />
-          <DetailRow label="ID" value={idKindNames[kyc.idKind]} />
+          <DetailRow label={t("Legal name")} value={kyc.legalName} />
+          <DetailRow label={t("PAN")} value={`•••• ${kyc.panLast4}`} />
+          <DetailRow label={t("ID")} value={idKindNames[kyc.idKind]} />
           {kyc.status === "pending" && (
-            <DetailRow label="Submitted" value={formatInstant(kyc.submittedAt)} />
+            <DetailRow label={t("Submitted")} value={formatInstant(kyc.submittedAt)} />
           )}
         </Card>
       </Section>
-      <Section title="Bank account" action={kyc.identityVerified && change}>
+      <Section title={t("Bank account")} action={kyc.identityVerified && change}>
         <Card>
           <BankRows bank={kyc} />
         </Card>
@@ -70,9 +75,11 @@ export function KycStatus({ kyc }: { kyc: Kyc }) {
 }
 
 function explanation({ status, identityVerified }: Kyc) {
-  if (status === "rejected") return "We couldn't verify these details. You can send them again.";
-  if (status === "verified") return "You can submit listings for review and receive payouts.";
+  if (status === "rejected") return t("We couldn't verify these details. You can send them again.");
+  if (status === "verified") return t("You can submit listings for review and receive payouts.");
   return identityVerified
-    ? "We're checking your new bank account. Payouts wait until it is verified."
-    : "We're checking your details and will let you know. Meanwhile, you can prepare your listing.";
+    ? t("We're checking your new bank account. Payouts wait until it is verified.")
+    : t(
+        "We're checking your details and will let you know. Meanwhile, you can prepare your listing.",
+      );
 }

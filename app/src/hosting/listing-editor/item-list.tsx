@@ -1,4 +1,5 @@
 import type { Listing, ListingEdit } from "@amrai/core/contract/listings";
+import { t } from "@amrai/core/translate";
 import { randomUUID } from "expo-crypto";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -57,18 +58,14 @@ function ItemList<T extends Item>(props: { listing: Listing; kind: ItemKind<T> }
       title={kind.title}
       subtitle={listing.name || undefined}
       width="narrow"
-      footer={hasRoom && <Button icon={Plus} label={`New ${kind.noun}`} onPress={start} />}
+      footer={hasRoom && <Button icon={Plus} label={kind.words.add} onPress={start} />}
     >
       {items.length === 0 ? (
-        <EmptyState
-          drawing={kind.drawing}
-          title={`No ${kind.noun}s yet`}
-          message={kind.explanation}
-        />
+        <EmptyState drawing={kind.drawing} title={kind.words.none} message={kind.explanation} />
       ) : (
         <>
           <Text color="muted">
-            {kind.explanation} You can have up to {kind.most}.
+            {kind.explanation} {t("You can have up to {most}.", { most: kind.most })}
           </Text>
           <Divided>
             {items.map((item) => (
@@ -84,7 +81,7 @@ function ItemList<T extends Item>(props: { listing: Listing; kind: ItemKind<T> }
       )}
       {hasRoom && kind.Tip && <kind.Tip listing={listing} onStart={start} />}
       {hasRoom && unused.length > 0 && (
-        <Section title="Start from one of these" gap={1}>
+        <Section title={t("Start from one of these")} gap={1}>
           <Row wrap style={{ columnGap: space(2) }}>
             {unused.map((suggestion) => (
               <Chip

@@ -1,5 +1,6 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import type { Schema } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import type { ComponentType } from "react";
 import type { DefaultValues } from "react-hook-form";
@@ -22,7 +23,9 @@ export interface ItemFieldsProps<T extends Item> {
 }
 
 export interface ItemForm<T extends Item> {
-  noun: string;
+  /** Names the kind in the keys of its drafts. */
+  code: string;
+  words: Record<"none" | "add" | "edit" | "remove" | "askToRemove", string>;
   schema: Schema<T>;
   Fields: ComponentType<ItemFieldsProps<T>>;
   afterRemoval?: string;
@@ -52,7 +55,7 @@ export function ItemSheet<T extends Item>({
   const [subject] = useState(isNew ? (editing.name ?? "new") : editing.id);
   const form = useForm(kind.schema, {
     defaults: editing as DefaultValues<T>,
-    draft: `listing.${listing.id}.${kind.noun}.${subject}`,
+    draft: `listing.${listing.id}.${kind.code}.${subject}`,
     async onSubmit(item, edits) {
       await onSave((latest) =>
         latest.some(isThis)
@@ -64,29 +67,29 @@ export function ItemSheet<T extends Item>({
   });
   const footer = (
     <>
-      <SubmitButton form={form} label="Save" />
+      <SubmitButton form={form} label={t("Save")} />
       {!isNew && (
         <Button
           small
           variant="quietDanger"
-          label={`Remove this ${kind.noun}`}
+          label={kind.words.remove}
           onPress={() => setRemoving(true)}
         />
       )}
     </>
   );
   return (
-    <Sheet open {...{ onClose, footer }} title={`${isNew ? "New" : "Edit"} ${kind.noun}`}>
+    <Sheet open {...{ onClose, footer }} title={isNew ? kind.words.add : kind.words.edit}>
       <kind.Fields {...{ form, listing }} />
       <ConfirmSheet
         danger
         open={isRemoving}
         onClose={() => setRemoving(false)}
-        title={`Remove this ${kind.noun}?`}
+        title={kind.words.askToRemove}
         message={
-          kind.afterRemoval ?? "Guests can no longer choose it. Bookings that have it keep it."
+          kind.afterRemoval ?? t("Guests can no longer choose it. Bookings that have it keep it.")
         }
-        confirmLabel="Remove"
+        confirmLabel={t("Remove")}
         onConfirm={() => onSave((latest) => latest.filter((old) => !isThis(old))).then(onClose)}
       />
     </Sheet>

@@ -1,4 +1,5 @@
 import { deleteDraft, pauseListing, resumeListing } from "@amrai/core/contract/listings";
+import { t } from "@amrai/core/translate";
 import Pause from "lucide-react-native/icons/pause";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -16,15 +17,15 @@ export function PauseListing({ id }: { id: string }) {
       <Button
         variant="secondary"
         icon={Pause}
-        label="Pause listing"
+        label={t("Pause listing")}
         onPress={() => setOpen(true)}
       />
       <ConfirmSheet
         open={open}
         onClose={() => setOpen(false)}
-        title="Pause this listing?"
-        message="Guests can't find or book it until you resume. Existing bookings stand."
-        confirmLabel="Pause"
+        title={t("Pause this listing?")}
+        message={t("Guests can't find or book it until you resume. Existing bookings stand.")}
+        confirmLabel={t("Pause")}
         onConfirm={() => pause.mutateAsync({ params: { id } })}
       />
     </>
@@ -35,7 +36,7 @@ export function ResumeListing({ id }: { id: string }) {
   const resume = useApiMutation(resumeListing, { onSuccess: showListing });
   return (
     <Button
-      label="Resume listing"
+      label={t("Resume listing")}
       busy={resume.isPending}
       onPress={() => resume.mutate({ params: { id } })}
     />
@@ -51,16 +52,16 @@ export function DeleteDraft({ id }: { id: string }) {
       <Button
         variant="quietDanger"
         icon={Trash}
-        label="Delete draft"
+        label={t("Delete draft")}
         onPress={() => setOpen(true)}
       />
       <ConfirmSheet
         danger
         open={open}
         onClose={() => setOpen(false)}
-        title="Delete this draft?"
-        message="Its details and photos are removed for good."
-        confirmLabel="Delete"
+        title={t("Delete this draft?")}
+        message={t("Its details and photos are removed for good.")}
+        confirmLabel={t("Delete")}
         onConfirm={() => remove.mutateAsync({ params: { id } })}
       />
     </>

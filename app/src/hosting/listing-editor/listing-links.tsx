@@ -3,7 +3,8 @@ import { proofKindNames, propertyTypeNames } from "@amrai/core/listing";
 import { wizardStepNames, wizardSteps } from "@amrai/core/listing-fields";
 import type { WizardStep } from "@amrai/core/listing-fields";
 import { formatRupees } from "@amrai/core/money";
-import { counted, formatTime } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { formatTime, howMany } from "@amrai/core/wording";
 import BadgePercent from "lucide-react-native/icons/badge-percent";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
@@ -41,11 +42,11 @@ export function StepLinks({ listing }: { listing: Listing }) {
   const summaries = summarise(listing, useUploads(listing.id).length);
   const { unsaved } = useProgress(listing);
   return (
-    <Section title="Details" gap={1}>
+    <Section title={t("Details")} gap={1}>
       <Divided>
         {wizardSteps.map((step) => {
           const isUnfinished = listing.unfinishedSteps.includes(step);
-          const toDo = unsaved.includes(step) ? "Not saved" : isUnfinished && "To do";
+          const toDo = unsaved.includes(step) ? t("Not saved") : isUnfinished && t("To do");
           return (
             <ListRow
               key={step}
@@ -59,9 +60,11 @@ export function StepLinks({ listing }: { listing: Listing }) {
         })}
         <ListRow
           icon={FileCheck}
-          title="Proof of possession"
-          subtitle={listing.proofKind ? proofKindNames[listing.proofKind] : "A bill, deed or lease"}
-          trailing={listing.proofChecked ? <Pill tone="success" label="Checked" /> : undefined}
+          title={t("Proof of possession")}
+          subtitle={
+            listing.proofKind ? proofKindNames[listing.proofKind] : t("A bill, deed or lease")
+          }
+          trailing={listing.proofChecked ? <Pill tone="success" label={t("Checked")} /> : undefined}
           onPress={() => nav.go("ListingProof", { id: listing.id })}
         />
       </Divided>
@@ -73,24 +76,27 @@ export function SellingLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
   const { id, seasons, discounts, checkInTime, checkOutTime } = listing;
   return (
-    <Section title="How you sell" hint="These change without a review." gap={1}>
+    <Section title={t("How you sell")} hint={t("These change without a review.")} gap={1}>
       <Divided>
         <ListRow
           icon={CalendarRange}
-          title="Seasons"
-          subtitle={namesOf(seasons) || "Diwali, the summer, the monsoon"}
+          title={t("Seasons")}
+          subtitle={namesOf(seasons) || t("Diwali, the summer, the monsoon")}
           onPress={() => nav.go("Seasons", { id })}
         />
         <ListRow
           icon={BadgePercent}
-          title="Long-stay discounts"
-          subtitle={describeDiscounts(discounts) || "Fill the middle of the week"}
+          title={t("Long-stay discounts")}
+          subtitle={describeDiscounts(discounts) || t("Fill the middle of the week")}
           onPress={() => nav.go("ListingDiscounts", { id })}
         />
         <ListRow
           icon={Clock}
-          title="Check-in and check-out"
-          subtitle={`In from ${formatTime(checkInTime)}, out by ${formatTime(checkOutTime)}`}
+          title={t("Check-in and check-out")}
+          subtitle={t("In from {checkInTime}, out by {checkOutTime}", {
+            checkInTime: formatTime(checkInTime),
+            checkOutTime: formatTime(checkOutTime),
+          })}
           onPress={() => nav.go("ListingTimes", { id })}
         />
       </Divided>
@@ -102,38 +108,43 @@ export function CelebrationLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
   const { id, slots, maxVisitors, visitorFee, partyRules, addOns } = listing;
   return (
-    <Section title="Celebrations" hint="Optional. Only a photo needs a review." gap={1}>
+    <Section title={t("Celebrations")} hint={t("Optional. Only a photo needs a review.")} gap={1}>
       <Divided>
         <ListRow
           icon={Sun}
-          title="Slots"
-          subtitle={namesOf(slots) || "Sell a day out or an evening"}
+          title={t("Slots")}
+          subtitle={namesOf(slots) || t("Sell a day out or an evening")}
           onPress={() => nav.go("ListingSlots", { id })}
         />
         <ListRow
           icon={Users}
-          title="Day visitors"
+          title={t("Day visitors")}
           subtitle={
             maxVisitors > 0
-              ? `Up to ${maxVisitors}, ${formatRupees(visitorFee)} each`
-              : "Let guests invite people for the day"
+              ? t("Up to {count}, {amount} each", {
+                  count: maxVisitors,
+                  amount: formatRupees(visitorFee),
+                })
+              : t("Let guests invite people for the day")
           }
           onPress={() => nav.go("ListingVisitors", { id })}
         />
         <ListRow
           icon={PartyPopper}
-          title="Party rules"
+          title={t("Party rules")}
           subtitle={
             partyRules
-              ? `${counted(partyRules.occasions.length, "occasion")} welcome`
-              : "Occasions, music, food and pets"
+              ? t("{count, plural, one {# occasion} other {# occasions}} welcome", {
+                  count: partyRules.occasions.length,
+                })
+              : t("Occasions, music, food and pets")
           }
           onPress={() => nav.go("ListingPartyRules", { id })}
         />
         <ListRow
           icon={Utensils}
-          title="Add-ons"
-          subtitle={namesOf(addOns) || "Meals, decoration, a bonfire"}
+          title={t("Add-ons")}
+          subtitle={namesOf(addOns) || t("Meals, decoration, a bonfire")}
           onPress={() => nav.go("ListingAddOns", { id })}
         />
       </Divided>
@@ -142,17 +153,19 @@ export function CelebrationLinks({ listing }: { listing: Listing }) {
 }
 
 function summarise(listing: Listing, unsent: number): Record<WizardStep, string> {
-  const photos = listing.photos.length > 0 ? counted(listing.photos.length, "photo") : "None yet";
+  const photos = listing.photos.length > 0 ? howMany.photos(listing.photos.length) : t("None yet");
   return {
-    basics: `${propertyTypeNames[listing.type]} · name and description`,
+    basics: t("{type} · name and description", { type: propertyTypeNames[listing.type] }),
     location: `${listing.town}, ${listing.state}`,
-    rooms: `${counted(listing.maxGuests, "guest")} · ${counted(listing.bedrooms, "bedroom")}`,
+    rooms: `${howMany.guests(listing.maxGuests)} · ${howMany.bedrooms(listing.bedrooms)}`,
     amenities:
       listing.amenities.length > 0
-        ? counted(listing.amenities.length, "amenity", "amenities")
-        : "None chosen yet",
-    photos: unsent > 0 ? `${photos} · ${unsent} not uploaded yet` : photos,
-    pricing: `${formatRupees(listing.weekdayPrice)} · ${formatRupees(listing.weekendPrice)} at weekends`,
+        ? t("{count, plural, one {# amenity} other {# amenities}}", {
+            count: listing.amenities.length,
+          })
+        : t("None chosen yet"),
+    photos: unsent > 0 ? `${photos} · ${t("{count} not uploaded yet", { count: unsent })}` : photos,
+    pricing: `${formatRupees(listing.weekdayPrice)} · ${t("{amount} at weekends", { amount: formatRupees(listing.weekendPrice) })}`,
   };
 }
 

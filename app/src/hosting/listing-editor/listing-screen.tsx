@@ -3,6 +3,7 @@ import { awaitsSubmission } from "@amrai/core/listing";
 import type { ListingStatus } from "@amrai/core/listing";
 import { wizardStepNames } from "@amrai/core/listing-fields";
 import { orElse } from "@amrai/core/or-else";
+import { t } from "@amrai/core/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Eye from "lucide-react-native/icons/eye";
@@ -35,9 +36,9 @@ export function ListingScreen({ id }: { id: string }) {
   const query = useListing(id);
   const isOwner = !useIsCoHost(id);
   return (
-    <QueryScreen query={query} title="Your listing">
+    <QueryScreen query={query} title={t("Your listing")}>
       {(listing) => (
-        <Screen title="Your listing" onRefresh={query.refetch} footer={mainAction(listing)}>
+        <Screen title={t("Your listing")} onRefresh={query.refetch} footer={mainAction(listing)}>
           <Summary listing={listing} />
           <StepLinks listing={listing} />
           <SellingLinks listing={listing} />
@@ -74,19 +75,25 @@ function Summary({ listing }: { listing: Listing }) {
       <StatusNotice listing={listing} />
       {awaitsSubmission(status) && listing.unfinishedSteps.length === 0 && !listing.proofKind && (
         <Notice
-          title="Show that the place is yours"
-          message="Add an electricity bill, a deed or a lease, and your page can say that we checked it."
+          title={t("Show that the place is yours")}
+          message={t(
+            "Add an electricity bill, a deed or a lease, and your page can say that we checked it.",
+          )}
         >
           <Button
             small
             variant="link"
-            label="Add a proof"
+            label={t("Add a proof")}
             onPress={() => nav.go("ListingProof", { id })}
           />
         </Notice>
       )}
       {status === "suspended" && (
-        <ListRow icon={LifeBuoy} title="Get help from Amrai" onPress={() => nav.go("Complaint")} />
+        <ListRow
+          icon={LifeBuoy}
+          title={t("Get help from Amrai")}
+          onPress={() => nav.go("Complaint")}
+        />
       )}
       {hasPage && (
         <Row gap={3}>
@@ -95,7 +102,7 @@ function Summary({ listing }: { listing: Listing }) {
             small
             variant="secondary"
             icon={Eye}
-            label="Preview"
+            label={t("Preview")}
             onPress={() => nav.go("ListingPreview", { id })}
           />
           {status !== "draft" && (
@@ -104,7 +111,7 @@ function Summary({ listing }: { listing: Listing }) {
               small
               variant="secondary"
               icon={CalendarDays}
-              label="Calendar"
+              label={t("Calendar")}
               onPress={() => nav.go("HostCalendar", { id })}
             />
           )}
@@ -114,19 +121,19 @@ function Summary({ listing }: { listing: Listing }) {
         <Divided>
           <ListRow
             icon={Tag}
-            title="Offers"
-            subtitle="Send a guest your own price"
+            title={t("Offers")}
+            subtitle={t("Send a guest your own price")}
             onPress={() => nav.go("Offers", { id })}
           />
           <ListRow
             icon={Share}
-            title="Share my listing"
+            title={t("Share my listing")}
             onPress={() => shareListing(id, listing)}
           />
           <ListRow
             icon={ChartColumn}
-            title="Why am I not booked?"
-            subtitle="Views, saves, and what to fix"
+            title={t("Why am I not booked?")}
+            subtitle={t("Views, saves, and what to fix")}
             onPress={() => nav.go("ListingInsights", { id })}
           />
         </Divided>
@@ -139,34 +146,41 @@ function StatusNotice({ listing }: { listing: Listing }) {
   const [unsaved] = useProgress(listing).unsaved;
   const { status } = listing;
   if (status === "draft" && unsaved) {
-    const message = `Part of ${wizardStepNames[unsaved]} isn't saved yet. Correct it or discard it before you submit.`;
+    const message = t(
+      "Part of {step} isn't saved yet. Correct it or discard it before you submit.",
+      { step: wizardStepNames[unsaved] },
+    );
     return <Notice tone="warning" message={message} />;
   }
   if (listing.submitsAfterKyc) {
-    return <Notice message="We'll submit this for review as soon as your KYC is verified." />;
+    return <Notice message={t("We'll submit this for review as soon as your KYC is verified.")} />;
   }
   return <Notice tone={statusTones[status]} {...standing[status](listing)} />;
 }
 
 const standing: Record<ListingStatus, (listing: Listing) => { title?: string; message: string }> =
-  orElse(() => ({ message: "Update the app to see where this listing stands." }), {
+  orElse(() => ({ message: t("Update the app to see where this listing stands.") }), {
     draft: ({ unfinishedSteps }) => ({
       message:
         unfinishedSteps.length > 0
-          ? "Your draft is saved. Finish the steps below, then submit it for review."
-          : "Everything is filled in. Check the preview, then submit it for review.",
+          ? t("Your draft is saved. Finish the steps below, then submit it for review.")
+          : t("Everything is filled in. Check the preview, then submit it for review."),
     }),
     in_review: () => ({
-      message: "We're checking your listing and will let you know. Guests can't see it until then.",
+      message: t(
+        "We're checking your listing and will let you know. Guests can't see it until then.",
+      ),
     }),
-    approved: () => ({ message: "Guests can find and book your place." }),
+    approved: () => ({ message: t("Guests can find and book your place.") }),
     rejected: ({ rejectReason }) => ({
-      title: "Fix this, then submit again",
+      title: t("Fix this, then submit again"),
       message: rejectReason ?? "",
     }),
-    paused: () => ({ message: "Guests can't find or book your place. Existing bookings stand." }),
+    paused: () => ({
+      message: t("Guests can't find or book your place. Existing bookings stand."),
+    }),
     suspended: ({ suspensionReason }) => ({
-      title: "We have taken this off sale. Existing bookings stand.",
+      title: t("We have taken this off sale. Existing bookings stand."),
       message: suspensionReason ?? "",
     }),
   });

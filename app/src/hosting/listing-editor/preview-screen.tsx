@@ -2,6 +2,7 @@ import { previewProperty } from "@amrai/core/contract/property-page";
 import type { Property } from "@amrai/core/contract/property-page";
 import { formatRupees } from "@amrai/core/money";
 import { fromPrice } from "@amrai/core/search";
+import { t } from "@amrai/core/translate";
 import { useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Gallery } from "../../shared/photos/gallery";
@@ -19,7 +20,7 @@ export function PreviewScreen({ id }: { id: string }) {
   const query = useApiQuery(previewProperty, { params: { id } });
   const footer = query.data && <PriceBar property={query.data} />;
   return (
-    <Screen title="Preview" subtitle="As guests will see it" footer={footer}>
+    <Screen title={t("Preview")} subtitle={t("As guests will see it")} footer={footer}>
       <QueryView query={query}>
         {(property) => (
           <Stack gap={5}>
@@ -40,9 +41,11 @@ function PriceBar({ property }: { property: Property }) {
   return (
     <Row gap={3}>
       <Text flex variant="strong">
-        {price > 0 ? `From ${formatRupees(price)} a night` : "No price yet"}
+        {price > 0
+          ? t("From {amount} a night", { amount: formatRupees(price) })
+          : t("No price yet")}
       </Text>
-      <Button label="Done" onPress={nav.back} />
+      <Button label={t("Done")} onPress={nav.back} />
     </Row>
   );
 }

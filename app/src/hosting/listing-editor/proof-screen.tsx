@@ -1,6 +1,7 @@
 import { setProof } from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
 import { proofKindNames } from "@amrai/core/listing";
+import { t } from "@amrai/core/translate";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
 import { upload } from "../../api/upload";
@@ -16,11 +17,11 @@ import { Text } from "../../ui/text";
 import { useListing } from "./queries";
 import { ReviewedUpload } from "./reviewed-upload";
 
-const title = "Proof of possession";
+const title = () => t("Proof of possession");
 
 export function ProofScreen({ id }: { id: string }) {
   return (
-    <QueryScreen query={useListing(id)} title={title} width="narrow">
+    <QueryScreen query={useListing(id)} title={title()} width="narrow">
       {(listing) => <Proof listing={listing} />}
     </QueryScreen>
   );
@@ -32,10 +33,12 @@ function Proof({ listing }: { listing: Listing }) {
   const [kind, setKind] = useState(proofKind ?? "electricity_bill");
   return (
     <Screen
-      title={title}
+      title={title()}
       subtitle={name || undefined}
       width="narrow"
-      footer={proofKind && <Button label="Done" onPress={() => nav.backTo("Listing", { id })} />}
+      footer={
+        proofKind && <Button label={t("Done")} onPress={() => nav.backTo("Listing", { id })} />
+      }
     >
       {proofKind && (
         <Notice
@@ -43,18 +46,19 @@ function Proof({ listing }: { listing: Listing }) {
           title={proofKindNames[proofKind]}
           message={
             proofChecked
-              ? "We have checked it, and your page tells guests so."
-              : "We have it, and will check it with your listing."
+              ? t("We have checked it, and your page tells guests so.")
+              : t("We have it, and will check it with your listing.")
           }
         />
       )}
       <Text color="muted">
-        Add a document that shows the owner's name and this address. Once we have checked it, your
-        page tells guests that the place is yours to let.
+        {t(
+          "Add a document that shows the owner's name and this address. Once we have checked it, your page tells guests that the place is yours to let.",
+        )}
       </Text>
-      <Labelled label="Document">
+      <Labelled label={t("Document")}>
         <ChipChoice
-          label="Document"
+          label={t("Document")}
           options={choicesOf(proofKindNames)}
           value={kind}
           onChange={setKind}
@@ -62,14 +66,16 @@ function Proof({ listing }: { listing: Listing }) {
       </Labelled>
       <ReviewedUpload
         listing={listing}
-        label={proofKind ? "Replace the photo" : "Choose a photo of it"}
+        label={proofKind ? t("Replace the photo") : t("Choose a photo of it")}
         purpose="add a photo of the document"
         send={(file) => upload(setProof, { params: { id }, body: { kind }, file })}
       />
       <Notice
         tone="neutral"
         icon={Lock}
-        message="It is stored encrypted. Only our reviewers can open it, and each opening is logged."
+        message={t(
+          "It is stored encrypted. Only our reviewers can open it, and each opening is logged.",
+        )}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import { holdsApproval } from "@amrai/core/listing";
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { messageOf } from "../../api/api-error";
@@ -46,21 +47,21 @@ export function ReviewedUpload({ listing, send, ...words }: ReviewedUploadProps)
   return (
     <>
       {sending.isPending ? (
-        <Button busy variant="secondary" label="Uploading" />
+        <Button busy variant="secondary" label={t("Uploading")} />
       ) : (
         <PickPhotos {...words} limit={1} onPicked={take} />
       )}
       {sending.error && (
         <Notice tone="danger" message={messageOf(sending.error)}>
-          <Button small variant="link" label="Try again" onPress={sendFile} />
+          <Button small variant="link" label={t("Try again")} onPress={sendFile} />
         </Notice>
       )}
       <ConfirmSheet
         open={isWarning}
         onClose={() => setWarning(false)}
-        title="This change needs a review"
-        message={reviewWarning}
-        confirmLabel="Add and send for review"
+        title={t("This change needs a review")}
+        message={reviewWarning()}
+        confirmLabel={t("Add and send for review")}
         onConfirm={sendFile}
       />
     </>

@@ -4,6 +4,7 @@ import {
   submitListing,
 } from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import type { ApiError } from "../../api/api-error";
 import { useApiMutation } from "../../api/queries";
@@ -27,23 +28,27 @@ export function SubmitListing({ listing }: { listing: Listing }) {
 
   const step = useProgress(listing).nextStep;
   if (step)
-    return <Button label="Continue setup" onPress={() => nav.go("ListingStep", { id, step })} />;
+    return (
+      <Button label={t("Continue setup")} onPress={() => nav.go("ListingStep", { id, step })} />
+    );
 
   const onError = ({ code, message }: ApiError) =>
     code === "kyc_required" && isOwner ? setNeedsKyc(true) : toast.error(message);
   return (
     <>
       <Button
-        label="Submit for review"
+        label={t("Submit for review")}
         busy={submit.isPending}
         onPress={() => submit.mutate({ params: { id } }, { onError })}
       />
       <ConfirmSheet
         open={needsKyc}
         onClose={() => setNeedsKyc(false)}
-        title={isKycPending ? "We're still checking your KYC" : "Complete your KYC first"}
-        message="Only verified owners can publish. Your listing is saved, and you can submit it once your KYC is verified."
-        confirmLabel={isKycPending ? "See your KYC" : "Complete KYC"}
+        title={isKycPending ? t("We're still checking your KYC") : t("Complete your KYC first")}
+        message={t(
+          "Only verified owners can publish. Your listing is saved, and you can submit it once your KYC is verified.",
+        )}
+        confirmLabel={isKycPending ? t("See your KYC") : t("Complete KYC")}
         onConfirm={() => nav.go("Kyc")}
       >
         <SubmitAfterKyc listing={listing} />
@@ -57,8 +62,8 @@ function SubmitAfterKyc({ listing: { id, submitsAfterKyc } }: { listing: Listing
   const cancel = useApiMutation(cancelWaitingSubmission, { onSuccess: showListing });
   return (
     <Switch
-      label="Submit it for me"
-      hint="As soon as my KYC is verified"
+      label={t("Submit it for me")}
+      hint={t("As soon as my KYC is verified")}
       value={submitsAfterKyc}
       onChange={(wanted) => (wanted ? ask : cancel).mutate({ params: { id } })}
     />

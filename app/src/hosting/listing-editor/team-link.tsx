@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { useNav } from "../../navigation/use-nav";
 import { ListRow } from "../../ui/list-row";
@@ -6,11 +7,11 @@ import { Section } from "../../ui/section";
 export function TeamLink({ id }: { id: string }) {
   const nav = useNav();
   return (
-    <Section title="Who runs it" gap={1}>
+    <Section title={t("Who runs it")} gap={1}>
       <ListRow
         icon={UsersRound}
-        title="Team"
-        subtitle="Co-hosts and caretakers"
+        title={t("Team")}
+        subtitle={t("Co-hosts and caretakers")}
         onPress={() => nav.go("Team", { id })}
       />
     </Section>

@@ -1,2 +1,4 @@
+import { t } from "@amrai/core/translate";
+
 /** A draft may have no name yet. */
-export const titleOf = ({ name }: { name: string }) => name || "Untitled listing";
+export const titleOf = ({ name }: { name: string }) => name || t("Untitled listing");

@@ -1,4 +1,5 @@
 import { wizardSteps } from "@amrai/core/listing-fields";
+import { t } from "@amrai/core/translate";
 import { QueryScreen } from "../../ui/query-screen";
 import { useListing } from "./queries";
 import { AmenitiesStep } from "./steps/amenities-step";
@@ -24,7 +25,7 @@ export function NewListingScreen() {
 export function ListingStepScreen({ id, step }: { id: string; step: string }) {
   const Step = steps[wizardSteps.find((known) => known === step) ?? "basics"];
   return (
-    <QueryScreen fresh query={useListing(id)} title="Your listing">
+    <QueryScreen fresh query={useListing(id)} title={t("Your listing")}>
       {(listing) => <Step listing={listing} />}
     </QueryScreen>
   );

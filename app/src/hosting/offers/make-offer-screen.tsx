@@ -2,6 +2,7 @@ import { getOfferQuote, makeOffer } from "@amrai/core/contract/offers";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
 import type { Availability, Property } from "@amrai/core/contract/property-page";
 import { offerHours } from "@amrai/core/own-price";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { messageOf } from "../../api/api-error";
 import { useApiMutation, useApiQuery } from "../../api/queries";
@@ -21,7 +22,7 @@ import { Text } from "../../ui/text";
 
 type Params = ScreenParams["MakeOffer"];
 
-const title = "Make an offer";
+const title = () => t("Make an offer");
 
 export function MakeOfferScreen(params: Params) {
   const input = { params: { id: params.id } };
@@ -30,9 +31,9 @@ export function MakeOfferScreen(params: Params) {
     useApiQuery(getAvailability, input),
   ];
   return (
-    <QueryScreen title={title} query={listing}>
+    <QueryScreen title={title()} query={listing}>
       {(property) => (
-        <QueryScreen title={title} query={calendar}>
+        <QueryScreen title={title()} query={calendar}>
           {(availability) => <OfferForm {...{ property, availability, params }} />}
         </QueryScreen>
       )}
@@ -71,14 +72,14 @@ function OfferForm(props: { property: Property; availability: Availability; para
       )}
       {quote && (
         <Stack gap={0.5} aria-live="polite">
-          <AmountLine label="The guest pays, with our fee" amount={quote.total} />
+          <AmountLine label={t("The guest pays, with our fee")} amount={quote.total} />
           {quote.transfer !== undefined && (
-            <AmountLine strong color="primary" label="You get" amount={quote.transfer} />
+            <AmountLine strong color="primary" label={t("You get")} amount={quote.transfer} />
           )}
         </Stack>
       )}
       <Button
-        label={threadId ? "Send the offer" : "Make the link"}
+        label={threadId ? t("Send the offer") : t("Make the link")}
         disabled={!quote}
         busy={making.isPending || asked.isPlaceholderData}
         onPress={() =>
@@ -91,12 +92,12 @@ function OfferForm(props: { property: Property; availability: Availability; para
         }
       />
       <Text variant="caption" weight="regular" color="muted" align="center">
-        {`It lasts up to ${offerHours} hours, and holds no dates`}
+        {t("It lasts up to {hours} hours, and holds no dates", { hours: offerHours })}
       </Text>
     </>
   );
   return (
-    <Screen title={title} subtitle={property.name} footer={footer}>
+    <Screen title={title()} subtitle={property.name} footer={footer}>
       <ChangePickers options={options} choice={{ ...dates, addOnIds }} onChange={onChange} />
       <OwnPriceField
         listedPrice={quote?.listedPrice}

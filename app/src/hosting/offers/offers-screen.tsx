@@ -1,6 +1,7 @@
 import { listOpenOffers } from "@amrai/core/contract/offers";
 import type { Offer } from "@amrai/core/contract/offers";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import Link from "lucide-react-native/icons/link";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useApiQuery } from "../../api/queries";
@@ -19,13 +20,13 @@ export function OffersScreen({ id }: { id: string }) {
   const variant = query.data?.items.length ? "secondary" : "primary";
   return (
     <Screen
-      title="Open offers"
+      title={t("Open offers|a heading")}
       width="narrow"
       onRefresh={query.refetch}
       footer={
         <Button
           variant={variant}
-          label="Make an offer"
+          label={t("Make an offer")}
           onPress={() => nav.go("MakeOffer", { id })}
         />
       }
@@ -35,8 +36,10 @@ export function OffersScreen({ id }: { id: string }) {
           items.length === 0 ? (
             <EmptyState
               drawing="money"
-              title="Agreed a price on WhatsApp?"
-              message="Make an offer at your own price and send its link. The guest pays, and it is booked."
+              title={t("Agreed a price on WhatsApp?")}
+              message={t(
+                "Make an offer at your own price and send its link. The guest pays, and it is booked.",
+              )}
             />
           ) : (
             items.map(({ guestName, ...offer }) => (
@@ -44,7 +47,7 @@ export function OffersScreen({ id }: { id: string }) {
                 key={offer.id}
                 offer={offer}
                 reader="owner"
-                title={guestName ? `For ${guestName}` : "By link"}
+                title={guestName ? t("For {name}", { name: guestName }) : t("By link")}
               >
                 {guestName === null && <Sharing offer={offer} />}
               </OfferCard>
@@ -58,20 +61,23 @@ export function OffersScreen({ id }: { id: string }) {
 
 function Sharing({ offer }: { offer: Offer }) {
   const path = `/offers/${offer.token}`;
-  const message = `Here is my offer for ${describeDates(offer)}: ${formatRupees(offer.total)} in all. You can book it here.`;
+  const message = t("Here is my offer for {dates}: {amount} in all. You can book it here.", {
+    dates: describeDates(offer),
+    amount: formatRupees(offer.total),
+  });
   return (
     <>
       <Button
         icon={MessageCircle}
-        label="Send on WhatsApp"
+        label={t("Send on WhatsApp")}
         onPress={() => shareOnWhatsApp({ message, path })}
       />
       <Button
         small
         variant="secondary"
         icon={Link}
-        label="Copy the link"
-        onPress={() => copyText(webAddress(path), "Link copied")}
+        label={t("Copy the link")}
+        onPress={() => copyText(webAddress(path), t("Link copied"))}
       />
     </>
   );

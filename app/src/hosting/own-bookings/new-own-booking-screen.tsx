@@ -1,5 +1,6 @@
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import { isIsoDate } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { PlaceSummary } from "../../shared/property/place-summary";
@@ -26,7 +27,7 @@ function NewBooking({ propertyId, checkIn = "", checkOut = "" }: Dates & { prope
   });
   return (
     <OwnBookingForm
-      title="Add a booking"
+      title={t("Add a booking")}
       propertyId={propertyId}
       defaults={[checkIn, checkOut].every(isIsoDate) ? { checkIn, checkOut } : {}}
       draft={`own-booking:${propertyId}:${checkIn}:${checkOut}`}
@@ -44,15 +45,15 @@ function ChooseProperty() {
   const empty = (
     <EmptyState
       drawing="farmhouse"
-      title="List your farmhouse first"
-      message="Then you can write down the bookings that you take yourself."
-      action={{ label: "Go to the dashboard", onPress: () => nav.go("Dashboard") }}
+      title={t("List your farmhouse first")}
+      message={t("Then you can write down the bookings that you take yourself.")}
+      action={{ label: t("Go to the dashboard"), onPress: () => nav.go("Dashboard") }}
     />
   );
   return (
     <Screen
-      title="Add a booking"
-      subtitle={first && "At which property?"}
+      title={t("Add a booking")}
+      subtitle={first && t("At which property?")}
       width="narrow"
       scroll={false}
     >

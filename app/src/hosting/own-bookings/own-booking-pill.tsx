@@ -1,5 +1,6 @@
+import { t } from "@amrai/core/translate";
 import { Pill } from "../../ui/pill";
 
 export function OwnBookingPill() {
-  return <Pill label="Your own booking" tone="accent" />;
+  return <Pill label={t("Your own booking")} tone="accent" />;
 }

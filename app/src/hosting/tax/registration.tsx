@@ -5,6 +5,7 @@ import { formatRupees } from "@amrai/core/money";
 import { orElse } from "@amrai/core/or-else";
 import { financialYearOf, formatFinancialYear } from "@amrai/core/tax/financial-year";
 import { ratesOn, registrationLimit } from "@amrai/core/tax/rates";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useApiMutation } from "../../api/queries";
@@ -31,8 +32,8 @@ export function Registration({ status }: { status: TaxStatus }) {
   const year = financialYearOf(useToday());
   return (
     <Section
-      title="Your GST registration"
-      hint={needsAnswer ? "Until you answer, we treat you as not registered." : undefined}
+      title={t("Your GST registration")}
+      hint={needsAnswer ? t("Until you answer, we treat you as not registered.") : undefined}
     >
       {status.mustRegister ? (
         <Notice {...mustRegister} />
@@ -41,8 +42,10 @@ export function Registration({ status }: { status: TaxStatus }) {
         gstins.length === 0 && (
           <Notice
             tone="success"
-            title="You needn't register"
-            message={`You declared this for ${formatFinancialYear(year)}. We ask again each April.`}
+            title={t("You needn't register")}
+            message={t("You declared this for {year}. We ask again each April.", {
+              year: formatFinancialYear(year),
+            })}
           />
         )
       )}
@@ -51,13 +54,13 @@ export function Registration({ status }: { status: TaxStatus }) {
       ))}
       <Button
         variant={needsAnswer || status.mustRegister ? "primary" : "secondary"}
-        label={gstins.length > 0 ? "Add another GSTIN" : "Add my GSTIN"}
+        label={gstins.length > 0 ? t("Add another GSTIN") : t("Add my GSTIN")}
         onPress={() => setSheet("gstin")}
       />
       {needsAnswer && !status.mustRegister && (
         <Button
           variant="secondary"
-          label="I don't need to register"
+          label={t("I don't need to register")}
           onPress={() => setSheet("declaration")}
         />
       )}
@@ -78,8 +81,8 @@ function GstinCard({ id, gstin, state, address, status, reason }: TaxStatus["gst
   const remove = useApiMutation(removeGstin);
   const standing =
     status === "verified"
-      ? `It counts for your properties in ${state}.`
-      : `Once we have checked it, it counts for new bookings in ${state}.`;
+      ? t("It counts for your properties in {state}.", { state })
+      : t("Once we have checked it, it counts for new bookings in {state}.", { state });
   return (
     <Card gap={1}>
       <Row wrap gap={2} justify="space-between">
@@ -96,17 +99,20 @@ function GstinCard({ id, gstin, state, address, status, reason }: TaxStatus["gst
       </Text>
       <Button
         variant="link"
-        label="Remove"
-        aria-label={`Remove ${gstin}`}
+        label={t("Remove")}
+        aria-label={t("Remove {name}", { name: gstin })}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
         danger
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Remove this GSTIN?"
-        message={`For new bookings in ${state}, we pay the GST out of your payout. Bookings that are already paid stay as they are.`}
-        confirmLabel="Remove it"
+        title={t("Remove this GSTIN?")}
+        message={t(
+          "For new bookings in {state}, we pay the GST out of your payout. Bookings that are already paid stay as they are.",
+          { state },
+        )}
+        confirmLabel={t("Remove it")}
         onConfirm={() => remove.mutateAsync({ params: { id } })}
       />
     </Card>
@@ -124,21 +130,22 @@ function GstinSheet({ onClose }: { onClose: () => void }) {
   return (
     <Sheet
       open
-      title="Add a GSTIN"
+      title={t("Add a GSTIN")}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="Send for review" />}
+      footer={<SubmitButton form={form} label={t("Send for review")} />}
     >
       <Text color="muted">
-        It must be a regular registration under the PAN in your KYC. A composition one can't be used
-        here.
+        {t(
+          "It must be a regular registration under the PAN in your KYC. A composition one can't be used here.",
+        )}
       </Text>
-      <TextField form={form} name="gstin" kind="capitals" label="GSTIN" />
+      <TextField form={form} name="gstin" kind="capitals" label={t("GSTIN")} />
       <TextField
         form={form}
         name="address"
         multiline
-        label="Address"
-        hint="As on your GST certificate"
+        label={t("Address")}
+        hint={t("As on your GST certificate")}
       />
     </Sheet>
   );
@@ -161,22 +168,25 @@ function DeclarationSheet({
   return (
     <Sheet
       open
-      title="Declare that you needn't register"
+      title={t("Declare that you needn't register")}
       onClose={onClose}
-      footer={<SubmitButton form={form} label="I declare this" />}
+      footer={<SubmitButton form={form} label={t("I declare this")} />}
     >
-      <Text color="muted">Tell us where you live. It goes on our invoices to you.</Text>
+      <Text color="muted">{t("Tell us where you live. It goes on our invoices to you.")}</Text>
       <StateField form={form} name="state" />
       <TextField
         form={form}
         name="address"
         multiline
         autoComplete="street-address"
-        label="Address"
+        label={t("Address")}
       />
       <Notice
         tone="neutral"
-        message={`My turnover from all businesses under my PAN is not above ${formatRupees(limit)} a year, and I am not liable to register for GST. I will tell Amrai if that changes.`}
+        message={t(
+          "My turnover from all businesses under my PAN is not above {amount} a year, and I am not liable to register for GST. I will tell Amrai if that changes.",
+          { amount: formatRupees(limit) },
+        )}
       />
     </Sheet>
   );

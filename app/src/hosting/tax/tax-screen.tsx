@@ -3,6 +3,7 @@ import { formatRupees } from "@amrai/core/money";
 import { ratesOn } from "@amrai/core/tax/rates";
 import { withheldLines } from "@amrai/core/tax/withholding";
 import { howOwnersAreTaxed } from "@amrai/core/tax/you-get";
+import { t } from "@amrai/core/translate";
 import { refresh, useApiQuery } from "../../api/queries";
 import { useToday } from "../../api/server-clock";
 import { useFinancialYear } from "../../shared/tax/use-financial-year";
@@ -22,7 +23,7 @@ import { Registration } from "./registration";
 
 export function TaxScreen() {
   return (
-    <Screen title="GST and tax" onRefresh={() => refresh()}>
+    <Screen title={t("GST and tax")} onRefresh={() => refresh()}>
       <QueryView query={useTaxStatus()}>
         {(status) =>
           status.isOn ? (
@@ -34,8 +35,8 @@ export function TaxScreen() {
           ) : (
             <EmptyState
               drawing="money"
-              title="We withhold no tax"
-              message="Your whole share goes to your bank."
+              title={t("We withhold no tax")}
+              message={t("Your whole share goes to your bank.")}
             />
           )
         }
@@ -47,7 +48,10 @@ export function TaxScreen() {
 function YearSummary() {
   const { year, stepper } = useFinancialYear();
   return (
-    <Section title="Your financial year" hint="Each taxed stay counts from its check-out.">
+    <Section
+      title={t("Your financial year")}
+      hint={t("Each taxed stay counts from its check-out.")}
+    >
       <PeriodStepper {...stepper} />
       <QueryView
         query={useApiQuery(getTaxYear, { query: { year } })}
@@ -55,20 +59,20 @@ function YearSummary() {
       >
         {({ gross, commission, commissionGst, transfer, ...withheld }) =>
           gross === 0 && transfer === 0 ? (
-            <Text color="muted">No stay has earned in this year.</Text>
+            <Text color="muted">{t("No stay has earned in this year.")}</Text>
           ) : (
             <Card>
               <AmountLines
                 lines={[
-                  { label: "Your prices, less refunds", amount: gross },
+                  { label: t("Your prices, less refunds"), amount: gross },
                   {
-                    label: "Amrai's commission",
+                    label: t("Amrai's commission"),
                     amount: -commission,
-                    hint: `Includes ${formatRupees(commissionGst)} of GST`,
+                    hint: t("Includes {amount} of GST", { amount: formatRupees(commissionGst) }),
                   },
                   ...withheldLines(withheld),
                 ]}
-                total={{ label: "For your bank", amount: transfer }}
+                total={{ label: t("For your bank"), amount: transfer }}
               />
             </Card>
           )
@@ -81,7 +85,7 @@ function YearSummary() {
 function HowItWorks() {
   const rates = ratesOn(useToday());
   return (
-    <Section title="How it works" gap={1}>
+    <Section title={t("How it works")} gap={1}>
       <Divided>
         {howOwnersAreTaxed(rates).map(({ title, detail }) => (
           <ListRow key={title} title={title} subtitle={detail} />

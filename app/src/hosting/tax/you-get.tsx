@@ -5,6 +5,7 @@ import { ownerSharePercent } from "@amrai/core/pricing";
 import { ratesOn } from "@amrai/core/tax/rates";
 import { withheldLines } from "@amrai/core/tax/withholding";
 import { ownerGets, rateStepAt } from "@amrai/core/tax/you-get";
+import { t } from "@amrai/core/translate";
 import { useApiQuery } from "../../api/queries";
 import { useToday } from "../../api/server-clock";
 import { useIsCoHost } from "../../shared/use-is-co-host";
@@ -32,7 +33,7 @@ export function YouGet({ id, stay, hint, brief }: YouGetProps) {
     return (
       <AmountLine
         strong
-        label="The owner's share, before tax"
+        label={t("The owner's share, before tax")}
         hint={hint}
         amount={ownerGets(stay, null).transfer}
       />
@@ -46,13 +47,13 @@ export function YouGet({ id, stay, hint, brief }: YouGetProps) {
     status.isOn ? { ...status, rates, ownerRegistered } : null,
   );
   const steps = [
-    { label: `Your ${ownerSharePercent}%`, amount: ownerPayout },
+    { label: t("Your {percent}%", { percent: ownerSharePercent }), amount: ownerPayout },
     ...withheldLines(withheld),
   ];
   return (
     <Stack gap={2.5}>
       {status.isOn && !brief && steps.map((step) => <AmountLine key={step.label} {...step} />)}
-      <AmountLine strong color="primary" label="You get" hint={hint} amount={transfer} />
+      <AmountLine strong color="primary" label={t("You get")} hint={hint} amount={transfer} />
     </Stack>
   );
 }
@@ -86,8 +87,20 @@ export function RateStepWarning({ stays }: { stays: Paise[] }) {
   return (
     <Notice
       tone="warning"
-      title={`${formatRupees(stay)} leaves you less than ${ceiling} would`}
-      message={`Above ${ceiling} a day, cleaning and extras included, GST rises from ${rates.lowStayPercent}% to ${rates.highStayPercent}%. After GST you are ${formatRupees(step.loss)} worse off, and catch up only at ${formatRupees(step.evenAt)}.`}
+      title={t("{amount} leaves you less than {ceiling} would", {
+        amount: formatRupees(stay),
+        ceiling,
+      })}
+      message={t(
+        "Above {ceiling} a day, cleaning and extras included, GST rises from {low}% to {high}%. After GST you are {loss} worse off, and catch up only at {evenAt}.",
+        {
+          ceiling,
+          low: rates.lowStayPercent,
+          high: rates.highStayPercent,
+          loss: formatRupees(step.loss),
+          evenAt: formatRupees(step.evenAt),
+        },
+      )}
     />
   );
 }

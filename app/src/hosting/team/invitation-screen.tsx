@@ -1,4 +1,5 @@
 import { acceptInvitation, getInvitation } from "@amrai/core/contract/teams";
+import { t, translated } from "@amrai/core/translate";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useIsSignedIn, useUser } from "../../api/session";
 import { toast } from "../../device/toast";
@@ -10,7 +11,7 @@ import { Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 import { roleWords } from "./roles";
 
-const frame = { title: "Invitation", width: "narrow" } as const;
+const frame = translated(() => ({ title: t("Invitation"), width: "narrow" }) as const);
 
 export function InvitationScreen({ token }: { token: string }) {
   const nav = useNav();
@@ -19,7 +20,7 @@ export function InvitationScreen({ token }: { token: string }) {
   const query = useApiQuery(getInvitation, { params });
   const accept = useApiMutation(acceptInvitation, {
     onSuccess({ role, propertyName }) {
-      toast.success(`You have joined the team of ${propertyName}`);
+      toast.success(t("You have joined the team of {place}", { place: propertyName }));
       nav.go(role === "caretaker" ? "Gate" : "Dashboard");
     },
   });
@@ -27,12 +28,12 @@ export function InvitationScreen({ token }: { token: string }) {
 
   const footer = isSignedIn ? (
     <Button
-      label="Join the team"
+      label={t("Join the team")}
       busy={accept.isPending}
       onPress={() => accept.mutate({ params, body: {} })}
     />
   ) : (
-    <Button label="Sign in to join" onPress={() => nav.go("SignIn")} />
+    <Button label={t("Sign in to join")} onPress={() => nav.go("SignIn")} />
   );
   return (
     <QueryScreen query={query} {...frame}>
@@ -44,7 +45,10 @@ export function InvitationScreen({ token }: { token: string }) {
             message={roleWords[role].forInvitee}
           >
             <Text variant="small" color="muted" align="center">
-              {`${ownerName} owns ${propertyName}, and will see your name and the number or email that you sign in with.`}
+              {t(
+                "{name} owns {place}, and will see your name and the number or email that you sign in with.",
+                { name: ownerName, place: propertyName },
+              )}
             </Text>
           </EmptyState>
         </Screen>
@@ -59,16 +63,18 @@ function Ended() {
   const user = useUser();
   const [role] = user?.teamRoles ?? [];
   const toWork = role && {
-    label: "Open my work",
+    label: t("Open my work"),
     onPress: () => nav.go(role === "caretaker" ? "Gate" : "Dashboard"),
   };
   return (
     <Screen {...frame}>
       <EmptyState
         drawing="door"
-        title="This link has been used, or has ended"
-        message="If you joined with it, you don't need it again. If not, ask the owner for a new one."
-        action={user ? toWork : { label: "Sign in", onPress: () => nav.go("SignIn") }}
+        title={t("This link has been used, or has ended")}
+        message={t(
+          "If you joined with it, you don't need it again. If not, ask the owner for a new one.",
+        )}
+        action={user ? toWork : { label: t("Sign in"), onPress: () => nav.go("SignIn") }}
       />
     </Screen>
   );

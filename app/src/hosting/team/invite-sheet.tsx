@@ -1,6 +1,7 @@
 import { createInvitation, getTeam } from "@amrai/core/contract/teams";
 import { invitationDays, invitedRoles, teamRoleNames } from "@amrai/core/team";
 import type { InvitedRole } from "@amrai/core/team";
+import { t, translated } from "@amrai/core/translate";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { useState } from "react";
 import { messageOf } from "../../api/api-error";
@@ -14,11 +15,13 @@ import { Text } from "../../ui/text";
 import { RadioChoices } from "../../ui/toggles";
 import { roleWords } from "./roles";
 
-const roles = invitedRoles.map((value) => ({
-  value,
-  label: teamRoleNames[value],
-  hint: roleWords[value].forOwner,
-}));
+const roles = translated(() =>
+  invitedRoles.map((value) => ({
+    value,
+    label: teamRoleNames[value],
+    hint: roleWords[value].forOwner,
+  })),
+);
 
 interface InviteSheetProps {
   propertyId: string;
@@ -36,38 +39,47 @@ export function InviteSheet({ propertyId, propertyName, onClose }: InviteSheetPr
       <>
         {create.error && <Notice tone="danger" message={messageOf(create.error)} />}
         <Button
-          label="Make the link"
+          label={t("Make the link")}
           busy={create.isPending}
           onPress={() => create.mutate(request, { onError: undefined })}
         />
       </>
     );
     return (
-      <Sheet open title="Invite someone" {...{ onClose, footer }}>
-        <RadioChoices label="Role" options={roles} value={role} onChange={setRole} />
+      <Sheet open title={t("Invite someone")} {...{ onClose, footer }}>
+        <RadioChoices label={t("Role")} options={roles} value={role} onChange={setRole} />
       </Sheet>
     );
   }
 
   const link = {
-    message: `Please join the team of ${propertyName} on Amrai. This link is only for you.`,
+    message: t("Please join the team of {place} on Amrai. This link is only for you.", {
+      place: propertyName,
+    }),
     path: `/invitations/${create.data.token}`,
   };
   const footer = (
     <>
-      <Button icon={MessageCircle} label="Send on WhatsApp" onPress={() => shareOnWhatsApp(link)} />
+      <Button
+        icon={MessageCircle}
+        label={t("Send on WhatsApp")}
+        onPress={() => shareOnWhatsApp(link)}
+      />
       <Button
         small
         variant="quiet"
-        label="Share another way"
+        label={t("Share another way")}
         onPress={() => void shareLink(link)}
       />
     </>
   );
   return (
-    <Sheet open title="Your link is ready" {...{ onClose, footer }}>
+    <Sheet open title={t("Your link is ready")} {...{ onClose, footer }}>
       <Text color="muted">
-        {`It works once, for ${invitationDays} days, and for whoever opens it first. Send it to one person, not to a group. We can't show it again.`}
+        {t(
+          "It works once, for {days} days, and for whoever opens it first. Send it to one person, not to a group. We can't show it again.",
+          { days: invitationDays },
+        )}
       </Text>
       <Card padding={3}>
         <Text selectable variant="small">

@@ -1,6 +1,7 @@
 import { leaveTeam, listMemberships } from "@amrai/core/contract/teams";
 import type { Membership } from "@amrai/core/contract/teams";
 import { teamRoleNames } from "@amrai/core/team";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
@@ -20,12 +21,12 @@ export function MyTeamsScreen() {
   const empty = (
     <EmptyState
       drawing="door"
-      title="You are in no team"
-      message="To help run a farmhouse, ask its owner to send you an invitation."
+      title={t("You are in no team")}
+      message={t("To help run a farmhouse, ask its owner to send you an invitation.")}
     />
   );
   return (
-    <Screen title="Your teams" width="narrow" scroll={false}>
+    <Screen title={t("Your teams")} width="narrow" scroll={false}>
       <QueryList
         query={useApiQuery(listMemberships)}
         keyOf={({ propertyId }) => propertyId}
@@ -36,7 +37,10 @@ export function MyTeamsScreen() {
             <Stack>
               <Text variant="strong">{team.propertyName}</Text>
               <Text variant="small" color="muted">
-                {`${teamRoleNames[team.role]} · owned by ${team.ownerName}`}
+                {t("{role} · owned by {name}", {
+                  role: teamRoleNames[team.role],
+                  name: team.ownerName,
+                })}
               </Text>
             </Stack>
             <Row gap={2}>
@@ -44,7 +48,7 @@ export function MyTeamsScreen() {
                 flex
                 small
                 variant="soft"
-                label="Open"
+                label={t("Open|a button")}
                 onPress={() =>
                   team.role === "caretaker"
                     ? nav.go("Gate")
@@ -55,7 +59,7 @@ export function MyTeamsScreen() {
                 flex
                 small
                 variant="quietDanger"
-                label="Leave"
+                label={t("Leave|a team")}
                 onPress={() => setLeaving(team)}
               />
             </Row>
@@ -67,9 +71,9 @@ export function MyTeamsScreen() {
           open
           danger
           onClose={() => setLeaving(undefined)}
-          title={`Leave ${leaving.propertyName}?`}
-          message="We tell the owner. To come back, you need a new invitation."
-          confirmLabel="Leave the team"
+          title={t("Leave {place}?", { place: leaving.propertyName })}
+          message={t("We tell the owner. To come back, you need a new invitation.")}
+          confirmLabel={t("Leave the team")}
           onConfirm={() => leave.mutateAsync({ params: { id: leaving.propertyId } })}
         />
       )}

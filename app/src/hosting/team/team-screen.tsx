@@ -3,6 +3,7 @@ import type { Team, TeamMember } from "@amrai/core/contract/teams";
 import { dateInIndia } from "@amrai/core/dates";
 import { formatPhone } from "@amrai/core/phone";
 import { teamRoleNames } from "@amrai/core/team";
+import { t } from "@amrai/core/translate";
 import Link from "lucide-react-native/icons/link";
 import UserRoundMinus from "lucide-react-native/icons/user-round-minus";
 import UserRoundPlus from "lucide-react-native/icons/user-round-plus";
@@ -27,26 +28,32 @@ export function TeamScreen({ id }: { id: string }) {
   const query = useApiQuery(getTeam, { params: { id } });
   const [isInviting, setInviting] = useState(false);
   return (
-    <QueryScreen query={query} title="Team" width="narrow">
+    <QueryScreen query={query} title={t("Team")} width="narrow">
       {({ propertyName, members, invitations }) => (
         <Screen
-          title="Team"
+          title={t("Team")}
           subtitle={propertyName}
           width="narrow"
           onRefresh={query.refetch}
           footer={
-            <Button icon={UserRoundPlus} label="Invite someone" onPress={() => setInviting(true)} />
+            <Button
+              icon={UserRoundPlus}
+              label={t("Invite someone")}
+              onPress={() => setInviting(true)}
+            />
           }
         >
           {members.length + invitations.length === 0 && (
             <EmptyState
               drawing="door"
-              title="Run it together"
-              message="Invite a relative to answer requests, or the caretaker who opens the gate. Each signs in on their own phone."
+              title={t("Run it together")}
+              message={t(
+                "Invite a relative to answer requests, or the caretaker who opens the gate. Each signs in on their own phone.",
+              )}
             />
           )}
           {members.length > 0 && (
-            <Section title="In your team" gap={1}>
+            <Section title={t("In your team")} gap={1}>
               <Divided>
                 {members.map((member) => (
                   <MemberRow key={member.id} propertyId={id} member={member} />
@@ -55,7 +62,7 @@ export function TeamScreen({ id }: { id: string }) {
             </Section>
           )}
           {invitations.length > 0 && (
-            <Section title="Invited" hint="Nobody has used these links yet." gap={1}>
+            <Section title={t("Invited")} hint={t("Nobody has used these links yet.")} gap={1}>
               <Divided>
                 {invitations.map((invitation) => (
                   <InvitationRow key={invitation.id} propertyId={id} {...invitation} />
@@ -80,7 +87,10 @@ function MemberRow({ propertyId, member }: { propertyId: string; member: TeamMem
   const { id: memberId, name, address, role, joinedAt } = member;
   const [isAsking, setAsking] = useState(false);
   const remove = useApiMutation(removeMember, { refreshes: [getTeam] });
-  const standing = `${teamRoleNames[role]} · joined ${dayOf(joinedAt)}`;
+  const standing = t("{role} · joined {date}", {
+    role: teamRoleNames[role],
+    date: dayOf(joinedAt),
+  });
   return (
     <>
       <ListRow
@@ -91,7 +101,7 @@ function MemberRow({ propertyId, member }: { propertyId: string; member: TeamMem
           <IconButton
             icon={UserRoundMinus}
             color="danger"
-            label={`Remove ${name}`}
+            label={t("Remove {name}", { name })}
             onPress={() => setAsking(true)}
           />
         }
@@ -100,9 +110,11 @@ function MemberRow({ propertyId, member }: { propertyId: string; member: TeamMem
         danger
         open={isAsking}
         onClose={() => setAsking(false)}
-        title={`Remove ${name}?`}
-        message="They lose access at once, and we tell them. To bring them back, send a new invitation."
-        confirmLabel="Remove"
+        title={t("Remove {name}?", { name })}
+        message={t(
+          "They lose access at once, and we tell them. To bring them back, send a new invitation.",
+        )}
+        confirmLabel={t("Remove")}
         onConfirm={() => remove.mutateAsync({ params: { id: propertyId, memberId } })}
       />
     </>
@@ -120,12 +132,12 @@ function InvitationRow({
     <ListRow
       leading={<IconBadge icon={Link} tone="warning" />}
       title={teamRoleNames[role]}
-      subtitle={`Works until ${dayOf(expiresAt)}`}
+      subtitle={t("Works until {date}", { date: dayOf(expiresAt) })}
       trailing={
         <Button
           small
           variant="quietDanger"
-          label="Withdraw"
+          label={t("Withdraw")}
           busy={withdraw.isPending}
           onPress={() => withdraw.mutate({ params: { id: propertyId, invitationId: id } })}
         />

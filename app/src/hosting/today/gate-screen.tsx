@@ -4,6 +4,7 @@ import type { ReplyOf } from "@amrai/core/contract/route";
 import { addDays, minuteMs } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { caretakerDaysAhead } from "@amrai/core/team";
+import { t } from "@amrai/core/translate";
 import Bell from "lucide-react-native/icons/bell";
 import { useApiQuery } from "../../api/queries";
 import { useToday } from "../../api/server-clock";
@@ -31,13 +32,13 @@ export function GateScreen() {
   const inbox = (
     <IconButton
       icon={Bell}
-      label="Inbox"
+      label={t("Inbox")}
       badge={useUnreadCount()}
       onPress={() => nav.go("Inbox")}
     />
   );
   return (
-    <Screen title="Today" subtitle={formatDay(today)} actions={inbox} scroll={false}>
+    <Screen title={t("Today")} subtitle={formatDay(today)} actions={inbox} scroll={false}>
       <QueryList
         query={{ ...diary, data: diary.data && { items: rowsOf(diary.data, today) } }}
         keyOf={({ stay }) => stay.id}
@@ -66,17 +67,17 @@ function Nobody() {
     return (
       <EmptyState
         drawing="door"
-        title="You are in no team now"
-        message="To see who is coming, ask the owner for a new invitation."
-        action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+        title={t("You are in no team now")}
+        message={t("To see who is coming, ask the owner for a new invitation.")}
+        action={{ label: t("Explore farmhouses"), onPress: () => nav.go("Explore") }}
       />
     );
   }
   return (
     <EmptyState
       drawing="door"
-      title={`Nobody is coming in the next ${caretakerDaysAhead} days`}
-      message="We will tell you when that changes."
+      title={t("Nobody is coming in the next {days} days", { days: caretakerDaysAhead })}
+      message={t("We will tell you when that changes.")}
     />
   );
 }
@@ -99,7 +100,7 @@ function rowsOf(diary: ReplyOf<typeof getToday>, today: IsoDate) {
 }
 
 function headingOf({ checkIn }: DiaryStay, today: IsoDate) {
-  if (checkIn < today) return "Staying now";
-  if (checkIn === today) return "Arriving today";
-  return checkIn === addDays(today, 1) ? "Tomorrow" : formatDay(checkIn);
+  if (checkIn < today) return t("Staying now");
+  if (checkIn === today) return t("Arriving today");
+  return checkIn === addDays(today, 1) ? t("Tomorrow") : formatDay(checkIn);
 }

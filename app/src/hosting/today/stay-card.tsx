@@ -3,7 +3,8 @@ import { daysBetween, timeInIndia } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
-import { counted, formatTime } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { formatTime, howMany } from "@amrai/core/wording";
 import Phone from "lucide-react-native/icons/phone";
 import { useNav } from "../../navigation/use-nav";
 import { tickNames } from "../../shared/booking/tick-names";
@@ -26,12 +27,15 @@ const timeOf = (instant: Instant) => formatTime(timeInIndia(new Date(instant)));
 const facts = {
   arrivals: (stay) => [
     timeOf(stay.startsAt),
-    stay.slotName ?? counted(daysBetween(stay.checkIn, stay.checkOut), "night"),
-    ...(stay.guests === null ? [] : [counted(stay.guests, "guest")]),
+    stay.slotName ?? howMany.nights(daysBetween(stay.checkIn, stay.checkOut)),
+    ...(stay.guests === null ? [] : [howMany.guests(stay.guests)]),
   ],
-  departures: (stay) => [`Leaves by ${timeOf(stay.endsAt)}`],
-  staying: (stay) => [`Until ${formatDay(stay.checkOut)}`],
-  balances: (stay) => [`${formatRupees(stay.balanceDue)} due`, formatDay(stay.checkIn)],
+  departures: (stay) => [t("Leaves by {time}", { time: timeOf(stay.endsAt) })],
+  staying: (stay) => [t("Until {date}", { date: formatDay(stay.checkOut) })],
+  balances: (stay) => [
+    t("{amount} due", { amount: formatRupees(stay.balanceDue) }),
+    formatDay(stay.checkIn),
+  ],
 } satisfies Record<string, (stay: DiaryStay) => string[]>;
 
 export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
@@ -73,7 +77,7 @@ export function StayCard({ group, stay }: { group: Group; stay: DiaryStay }) {
           <IconButton
             icon={Phone}
             variant="outlined"
-            label={`Call ${guestName}`}
+            label={t("Call {name}", { name: guestName })}
             onPress={() => openOutside(`tel:${guestPhone}`)}
           />
         )}
@@ -87,7 +91,7 @@ function Preparations({ stay }: { stay: DiaryStay }) {
   const parts = [
     ...(occasion ? [occasionNames[occasion]] : []),
     ...toPrepare(stay),
-    ...(deposit > 0 ? [`${formatRupees(deposit)} deposit`] : []),
+    ...(deposit > 0 ? [t("{amount} deposit", { amount: formatRupees(deposit) })] : []),
   ];
   return parts.length > 0 && <Text variant="small">{parts.join(" · ")}</Text>;
 }

@@ -3,6 +3,7 @@ import type { DiaryStay } from "@amrai/core/contract/diary";
 import type { ReplyOf } from "@amrai/core/contract/route";
 import { addDays } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
+import { t, translated } from "@amrai/core/translate";
 import { useApiQuery } from "../../api/queries";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
@@ -20,14 +21,14 @@ import { AddBookingButton } from "../calendar/add-booking-button";
 import { StayCard } from "./stay-card";
 import type { Group } from "./stay-card";
 
-const days = { today: "Today", tomorrow: "Tomorrow" };
+const days = translated(() => ({ today: t("Today"), tomorrow: t("Tomorrow") }));
 
-const headings: Record<Group, string> = {
-  arrivals: "Arriving",
-  departures: "Leaving",
-  balances: "Balances due",
-  staying: "Staying on",
-};
+const headings: Record<Group, string> = translated(() => ({
+  arrivals: t("Arriving"),
+  departures: t("Leaving"),
+  balances: t("Balances due"),
+  staying: t("Staying on"),
+}));
 
 export function TodayScreen(params: { day?: string }) {
   const nav = useNav();
@@ -37,9 +38,9 @@ export function TodayScreen(params: { day?: string }) {
   const empty = (
     <EmptyState
       drawing="door"
-      title="A quiet day"
-      message={`Nobody arrives or leaves ${day}. Took a booking by phone? Add it, and its nights close here too.`}
-      action={{ label: "Add a booking", onPress: () => nav.go("NewOwnBooking") }}
+      title={t("A quiet day")}
+      message={`${day === "today" ? t("Nobody arrives or leaves today.") : t("Nobody arrives or leaves tomorrow.")} ${t("Took a booking by phone? Add it, and its nights close here too.")}`}
+      action={{ label: t("Add a booking"), onPress: () => nav.go("NewOwnBooking") }}
     />
   );
   return (
@@ -50,7 +51,7 @@ export function TodayScreen(params: { day?: string }) {
       actions={<AddBookingButton />}
       top={
         <Segments
-          label="Day"
+          label={t("Day")}
           options={choicesOf(days)}
           value={day}
           onChange={(chosen) => nav.setParams({ day: chosen })}

@@ -6,6 +6,7 @@ import { addOn } from "@amrai/core/listing-fields";
 import { describeAddOn } from "@amrai/core/pages/farmhouse";
 import { stayKinds } from "@amrai/core/stay";
 import type { AddOn } from "@amrai/core/stay";
+import { t, translated } from "@amrai/core/translate";
 import { useApiMutation } from "../../../api/queries";
 import { upload } from "../../../api/upload";
 import { AddOnPhoto } from "../../../shared/property/add-on";
@@ -22,19 +23,27 @@ import type { ItemFieldsProps } from "../item-sheet";
 import { showListing } from "../queries";
 import { ReviewedUpload } from "../reviewed-upload";
 
-const kind: ItemKind<AddOn> = {
-  title: "Add-ons",
-  noun: "add-on",
+const kind: ItemKind<AddOn> = translated(() => ({
+  title: t("Add-ons"),
+  code: "add-on",
+  words: {
+    none: t("No add-ons yet"),
+    add: t("New add-on"),
+    edit: t("Edit add-on"),
+    remove: t("Remove this add-on"),
+    askToRemove: t("Remove this add-on?"),
+  },
   drawing: "money",
-  explanation:
+  explanation: t(
     "Offer meals, decoration or a bonfire. Guests choose them when they book, and pay with the stay.",
+  ),
   most: maxAddOns,
   blank: { per: "booking" },
   suggestions: [
-    { name: "Lunch", per: "guest", goesWith: ["overnight", "day"] },
-    { name: "All meals", per: "guest_day" },
-    { name: "Decoration" },
-    { name: "Bonfire", goesWith: ["overnight", "evening"] },
+    { name: t("Lunch"), per: "guest", goesWith: ["overnight", "day"] },
+    { name: t("All meals"), per: "guest_day" },
+    { name: t("Decoration") },
+    { name: t("Bonfire"), goesWith: ["overnight", "evening"] },
   ],
   describe: describeAddOn,
   toForm: (item) => ({ goesWith: [...stayKinds], ...item }),
@@ -42,31 +51,40 @@ const kind: ItemKind<AddOn> = {
   asEdit: (addOns) => ({ addOns }),
   schema: addOn,
   Fields: AddOnFields,
-};
+}));
 
 export const AddOnsScreen = ({ id }: { id: string }) => <ItemListScreen {...{ id, kind }} />;
 
 function AddOnFields({ form, listing }: ItemFieldsProps<AddOn>) {
   return (
     <>
-      <TextField form={form} name="name" label="Name" />
-      <RupeeField form={form} name="price" label="Price" />
+      <TextField form={form} name="name" label={t("Name")} />
+      <RupeeField form={form} name="price" label={t("Price")} />
       <Field
         form={form}
         name="per"
-        label="Charged"
-        hint="A day visitor counts as a guest for one day."
+        label={t("Charged|by which unit")}
+        hint={t("A day visitor counts as a guest for one day.")}
       >
         {(control) => (
-          <ChipChoice label="Charged" options={choicesOf(addOnUnitNames)} {...control} />
+          <ChipChoice
+            label={t("Charged|by which unit")}
+            options={choicesOf(addOnUnitNames)}
+            {...control}
+          />
         )}
       </Field>
-      <Field form={form} name="goesWith" label="Goes with">
+      <Field form={form} name="goesWith" label={t("Goes with")}>
         {(control) => (
-          <ChipChoices label="Goes with" options={choicesOf(stayKindNames)} {...control} />
+          <ChipChoices label={t("Goes with")} options={choicesOf(stayKindNames)} {...control} />
         )}
       </Field>
-      <TextField multiline form={form} name="description" label="Menu or description (optional)" />
+      <TextField
+        multiline
+        form={form}
+        name="description"
+        label={t("Menu or description (optional)")}
+      />
       <PhotoField listing={listing} addOnId={form.getValues("id")} />
     </>
   );
@@ -80,8 +98,8 @@ function PhotoField({ listing, addOnId }: { listing: Listing; addOnId: string })
   const hasPhoto = addOnPhotos.some((each) => each.addOnId === addOnId);
   return (
     <Labelled
-      label="Photo (optional)"
-      hint={saved ? undefined : "Save the add-on, then open it to add one."}
+      label={t("Photo (optional)")}
+      hint={saved ? undefined : t("Save the add-on, then open it to add one.")}
     >
       {saved && hasPhoto && (
         <Row gap={3}>
@@ -89,7 +107,7 @@ function PhotoField({ listing, addOnId }: { listing: Listing; addOnId: string })
           <Button
             small
             variant="quietDanger"
-            label="Remove the photo"
+            label={t("Remove the photo")}
             busy={remove.isPending}
             onPress={() => remove.mutate({ params })}
           />
@@ -98,7 +116,7 @@ function PhotoField({ listing, addOnId }: { listing: Listing; addOnId: string })
       {saved && !hasPhoto && (
         <ReviewedUpload
           listing={listing}
-          label="Choose a photo"
+          label={t("Choose a photo")}
           purpose="add a photo of this add-on"
           send={(file) => upload(setAddOnPhoto, { params, file })}
         />

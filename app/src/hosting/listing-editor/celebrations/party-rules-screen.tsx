@@ -2,6 +2,7 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { partyRules } from "@amrai/core/contract/terms";
 import type { PartyRules } from "@amrai/core/contract/terms";
 import { occasionNames } from "@amrai/core/occasions";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { useNav } from "../../../navigation/use-nav";
 import { Button } from "../../../ui/button";
@@ -34,16 +35,18 @@ const startingRules: PartyRules = {
   deposit: 0,
 };
 
-const permissions = choicesOf({
-  alcohol: "Alcohol",
-  nonVegetarian: "Non-vegetarian food",
-  outsideCaterers: "Outside caterers",
-  pets: "Pets",
-});
+const permissions = translated(() =>
+  choicesOf({
+    alcohol: t("Alcohol"),
+    nonVegetarian: t("Non-vegetarian food"),
+    outsideCaterers: t("Outside caterers"),
+    pets: t("Pets"),
+  }),
+);
 
 export function PartyRulesScreen({ id }: { id: string }) {
   return (
-    <QueryScreen fresh query={useListing(id)} title="Party rules" width="narrow">
+    <QueryScreen fresh query={useListing(id)} title={t("Party rules")} width="narrow">
       {(listing) => <PartyRulesForm listing={listing} />}
     </QueryScreen>
   );
@@ -65,16 +68,18 @@ function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing:
   const [isRemoving, setRemoving] = useState(false);
   return (
     <Screen
-      title="Party rules"
+      title={t("Party rules")}
       subtitle={name || undefined}
       width="narrow"
-      footer={<SubmitButton form={form} label="Save" />}
+      footer={<SubmitButton form={form} label={t("Save")} />}
     >
-      <Text color="muted">Guests filter by these rules, and accept them before they pay.</Text>
-      <Section title="Occasions you welcome" gap={2}>
+      <Text color="muted">
+        {t("Guests filter by these rules, and accept them before they pay.")}
+      </Text>
+      <Section title={t("Occasions you welcome")} gap={2}>
         <Field form={form} name="occasions">
           {(control) => (
-            <ChipChoices label="Occasions" options={choicesOf(occasionNames)} {...control} />
+            <ChipChoices label={t("Occasions")} options={choicesOf(occasionNames)} {...control} />
           )}
         </Field>
       </Section>
@@ -83,13 +88,13 @@ function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing:
         form={form}
         name="deposit"
         whenEmpty={0}
-        label="Deposit"
-        hint="You take and return it at the property. It never passes through us."
+        label={t("Deposit")}
+        hint={t("You take and return it at the property. It never passes through us.")}
       />
       {saved && (
         <Button
           variant="quietDanger"
-          label="Remove party rules"
+          label={t("Remove party rules")}
           onPress={() => setRemoving(true)}
         />
       )}
@@ -97,9 +102,11 @@ function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing:
         danger
         open={isRemoving}
         onClose={() => setRemoving(false)}
-        title="Remove your party rules?"
-        message="Guests who search for a celebration won't find you. Existing bookings keep their rules."
-        confirmLabel="Remove"
+        title={t("Remove your party rules?")}
+        message={t(
+          "Guests who search for a celebration won't find you. Existing bookings keep their rules.",
+        )}
+        confirmLabel={t("Remove")}
         onConfirm={() => save(() => null).then(() => writeDraft(draft, undefined))}
       />
     </Screen>
@@ -109,7 +116,7 @@ function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing:
 function Permissions({ form }: { form: Form<PartyRules> }) {
   const music = useField({ form, name: "musicUntil" });
   return (
-    <Section title="What you allow" gap={1}>
+    <Section title={t("What you allow")} gap={1}>
       <Divided>
         {permissions.map(({ value, label }) => (
           <Field key={value} form={form} name={value}>
@@ -117,12 +124,14 @@ function Permissions({ form }: { form: Form<PartyRules> }) {
           </Field>
         ))}
         <Switch
-          label="Music"
+          label={t("Music")}
           value={music.value !== null}
           onChange={(isAllowed) => music.onChange(isAllowed ? startingRules.musicUntil : null)}
         />
       </Divided>
-      {music.value !== null && <TimeField form={form} name="musicUntil" label="Music stops at" />}
+      {music.value !== null && (
+        <TimeField form={form} name="musicUntil" label={t("Music stops at")} />
+      )}
     </Section>
   );
 }

@@ -6,6 +6,7 @@ import { formatRupees } from "@amrai/core/money";
 import { describeRoom, slotHours } from "@amrai/core/pages/farmhouse";
 import { kindOf, overlaps, periodOfNights, slotDates } from "@amrai/core/stay";
 import type { Slot, StayTimes } from "@amrai/core/stay";
+import { t, translated } from "@amrai/core/translate";
 import Moon from "lucide-react-native/icons/moon";
 import { useWatch } from "react-hook-form";
 import { serverToday } from "../../../api/server-clock";
@@ -22,27 +23,35 @@ import { CountField } from "../count-field";
 import { ItemListScreen } from "../item-list";
 import type { ItemKind } from "../item-list";
 
-const evening = { name: "Evening", startTime: "19:00", endTime: "08:00" };
+const evening = translated(() => ({ name: t("Evening"), startTime: "19:00", endTime: "08:00" }));
 
-const kind: ItemKind<Slot> = {
-  title: "Slots",
-  noun: "slot",
+const kind: ItemKind<Slot> = translated(() => ({
+  title: t("Slots"),
+  code: "slot",
+  words: {
+    none: t("No slots yet"),
+    add: t("New slot"),
+    edit: t("Edit slot"),
+    remove: t("Remove this slot"),
+    askToRemove: t("Remove this slot?"),
+  },
   drawing: "calendar",
-  explanation:
+  explanation: t(
     "Sell part of a day for picnics and parties. Slots share your calendar with overnight stays, so they never clash.",
+  ),
   most: maxSlots,
   blank: { baseGuests: 15, maxGuests: 30 },
-  suggestions: [{ name: "Day", startTime: "10:00", endTime: "18:00" }, evening],
+  suggestions: [{ name: t("Day"), startTime: "10:00", endTime: "18:00" }, evening],
   describe: (slot, listing) =>
     `${slotHours(slot)}\n${describeRoom(slot)}\n` +
-    `${formatRupees(slot.weekdayPrice)} · ${formatRupees(slot.weekendPrice)} at weekends\n` +
+    `${formatRupees(slot.weekdayPrice)} · ${t("{amount} at weekends", { amount: formatRupees(slot.weekendPrice) })}\n` +
     nightsTaken(slot, listing),
   Tip: EveningTip,
   itemsOf: ({ slots }) => slots,
   asEdit: (slots) => ({ slots }),
   schema: slot,
   Fields: SlotFields,
-};
+}));
 
 export const SlotsScreen = ({ id }: { id: string }) => <ItemListScreen {...{ id, kind }} />;
 
@@ -55,11 +64,13 @@ function nightsTaken(slot: Slot, times: StayTimes) {
     );
   if (takes(-1)) {
     return takes(0)
-      ? "A booking takes that night and the one before off sale"
-      : "A booking takes the night before off sale";
+      ? t("A booking takes that night and the one before off sale")
+      : t("A booking takes the night before off sale");
   }
-  if (takes(1)) return "A booking takes that night and the next off sale";
-  return takes(0) ? "A booking takes that night off sale" : "A booking leaves every night on sale";
+  if (takes(1)) return t("A booking takes that night and the next off sale");
+  return takes(0)
+    ? t("A booking takes that night off sale")
+    : t("A booking leaves every night on sale");
 }
 
 /** A day slot costs its date's night, and only a slot that starts after it can sell those hours. */
@@ -77,13 +88,16 @@ function EveningTip({
   return (
     <Notice
       icon={Moon}
-      title="Sell the evening too"
-      message={`Once ${day.name} is booked, the rest of that date stands empty. An evening slot can fill it.`}
+      title={t("Sell the evening too")}
+      message={t(
+        "Once {name} is booked, the rest of that date stands empty. An evening slot can fill it.",
+        { name: day.name },
+      )}
     >
       <Button
         small
         variant="link"
-        label="Add an evening slot"
+        label={t("Add an evening slot")}
         onPress={() => onStart({ ...day, ...evening })}
       />
     </Notice>
@@ -99,15 +113,15 @@ function SlotFields({ form, listing }: { form: Form<Slot>; listing: Listing }) {
   const isOvernight = endTime <= startTime;
   return (
     <>
-      <TextField form={form} name="name" label="Name" autoCapitalize="words" />
+      <TextField form={form} name="name" label={t("Name")} autoCapitalize="words" />
       <Row gap={3}>
-        <TimeField flex form={form} name="startTime" label="Starts" />
+        <TimeField flex form={form} name="startTime" label={t("Starts")} />
         <TimeField
           flex
           form={form}
           name="endTime"
-          label="Ends"
-          hint={isOvernight ? "The next day" : undefined}
+          label={t("Ends")}
+          hint={isOvernight ? t("The next day") : undefined}
         />
       </Row>
       <Row gap={3}>
@@ -115,31 +129,40 @@ function SlotFields({ form, listing }: { form: Form<Slot>; listing: Listing }) {
           flex
           form={form}
           name="weekdayPrice"
-          label="Weekday price"
-          hint="Plus your cleaning fee"
+          label={t("Weekday price")}
+          hint={t("Plus your cleaning fee")}
         />
         <RupeeField
           flex
           form={form}
           name="weekendPrice"
-          label="Weekend price"
-          hint={isOvernight ? "Friday and Saturday" : "Saturday and Sunday"}
+          label={t("Weekend price")}
+          hint={isOvernight ? t("Friday and Saturday") : t("Saturday and Sunday")}
         />
       </Row>
       <WhatPricesGive
         id={listing.id}
-        prices={{ "On a weekday, with cleaning": weekday, "At a weekend, with cleaning": weekend }}
+        prices={{
+          [t("On a weekday, with cleaning")]: weekday,
+          [t("At a weekend, with cleaning")]: weekend,
+        }}
       />
       <Divided>
         <CountField
           form={form}
           name="baseGuests"
-          label="Guests included"
-          hint="Others pay your extra-guest fee"
+          label={t("Guests included")}
+          hint={t("Others pay your extra-guest fee")}
           min={1}
           max={maxPartySize}
         />
-        <CountField form={form} name="maxGuests" label="Most guests" min={1} max={maxPartySize} />
+        <CountField
+          form={form}
+          name="maxGuests"
+          label={t("Most guests")}
+          min={1}
+          max={maxPartySize}
+        />
       </Divided>
     </>
   );

@@ -2,6 +2,7 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { maxPartySize } from "@amrai/core/contract/terms";
 import { visitorFields } from "@amrai/core/listing-fields";
 import { object } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { useNav } from "../../../navigation/use-nav";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import { SubmitButton } from "../../../ui/forms/submit-button";
@@ -16,7 +17,7 @@ const schema = object(visitorFields);
 
 export function VisitorsScreen({ id }: { id: string }) {
   return (
-    <QueryScreen fresh query={useListing(id)} title="Day visitors" width="narrow">
+    <QueryScreen fresh query={useListing(id)} title={t("Day visitors")} width="narrow">
       {(listing) => <VisitorsForm listing={listing} />}
     </QueryScreen>
   );
@@ -32,28 +33,29 @@ function VisitorsForm({ listing: { id, name, maxVisitors, visitorFee } }: { list
   });
   return (
     <Screen
-      title="Day visitors"
+      title={t("Day visitors")}
       subtitle={name || undefined}
       width="narrow"
-      footer={<SubmitButton form={form} label="Save" />}
+      footer={<SubmitButton form={form} label={t("Save")} />}
     >
       <Text color="muted">
-        Visitors join an overnight group for the day and don't sleep over. Guests count them when
-        they book.
+        {t(
+          "Visitors join an overnight group for the day and don't sleep over. Guests count them when they book.",
+        )}
       </Text>
       <CountField
         form={form}
         name="maxVisitors"
-        label="Most visitors"
-        hint="0 if you take none"
+        label={t("Most visitors")}
+        hint={t("0 if you take none")}
         max={maxPartySize}
       />
       <RupeeField
         form={form}
         name="visitorFee"
         whenEmpty={0}
-        label="Fee per visitor"
-        hint="Charged once a stay."
+        label={t("Fee per visitor")}
+        hint={t("Charged once a stay.")}
       />
     </Screen>
   );

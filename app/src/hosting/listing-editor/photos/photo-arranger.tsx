@@ -1,6 +1,7 @@
 import { orderPhotos, removePhoto } from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
 import type { Photo as StoredPhoto } from "@amrai/core/contract/media";
+import { t } from "@amrai/core/translate";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Star from "lucide-react-native/icons/star";
 import Trash from "lucide-react-native/icons/trash";
@@ -33,7 +34,7 @@ export function PhotoArranger({ listing }: { listing: Listing }) {
           <IconButton
             icon={Ellipsis}
             variant="floating"
-            label={`Move or remove photo ${index + 1}`}
+            label={t("Move or remove photo {number}", { number: index + 1 })}
             onPress={() => setChosenId(id)}
           />
         )}
@@ -76,7 +77,7 @@ function PhotoSheet({
     <Sheet
       open
       onClose={onClose}
-      title={`Photo ${index + 1}`}
+      title={t("Photo {number}", { number: index + 1 })}
       footer={problem && <Notice tone="danger" message={problem} />}
     >
       <Photo
@@ -84,14 +85,14 @@ function PhotoSheet({
         size="card"
         style={{ aspectRatio: 3 / 2, borderRadius: radius.medium }}
       />
-      <Labelled label="Move to place">
-        <ChipChoice label="Move to place" options={places} value={index} onChange={moveTo} />
+      <Labelled label={t("Move to place")}>
+        <ChipChoice label={t("Move to place")} options={places} value={index} onChange={moveTo} />
       </Labelled>
       <Divided>
         {index > 0 && (
           <ListRow
             icon={Star}
-            title="Make this the cover"
+            title={t("Make this the cover")}
             disabled={disabled}
             trailing={null}
             onPress={() => moveTo(0)}
@@ -100,7 +101,7 @@ function PhotoSheet({
         <ListRow
           icon={Trash}
           color="danger"
-          title="Remove this photo"
+          title={t("Remove this photo")}
           disabled={disabled}
           trailing={null}
           onPress={() => remove.mutate({ params: { id, photoId: photo.id } }, outcomes)}

@@ -2,6 +2,7 @@ import { addPhoto } from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
 import { photoLimits } from "@amrai/core/contract/media";
 import { holdsApproval, photoCount } from "@amrai/core/listing";
+import { t } from "@amrai/core/translate";
 import { formatSize } from "@amrai/core/wording";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
@@ -58,8 +59,8 @@ export function queueUploads({ id, status }: Listing, files: PickedFile[], room:
     const upload = { key: randomUUID(), listingId: id, progress: 0, keepApproval };
     if (admitted.includes(file)) return { ...upload, file: keepFile(file), state: "waiting" };
     const problem = isTooLarge(file)
-      ? `This photo is over ${largestPhoto}. Choose a smaller one.`
-      : `Not added: a listing has at most ${photoCount.max} photos.`;
+      ? t("This photo is over {size}. Choose a smaller one.", { size: largestPhoto })
+      : t("Not added: a listing has at most {max} photos.", { max: photoCount.max });
     return { ...upload, file, state: "refused", problem };
   });
   change((uploads) => [...uploads, ...added]);

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { Image } from "expo-image";
 import ImageOff from "lucide-react-native/icons/image-off";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
@@ -36,23 +37,27 @@ export function UploadRow({ upload }: { upload: Upload }) {
             {problem}
           </Text>
         ) : (
-          <ProgressBar label={`Uploading ${file.name}`} value={progress} />
+          <ProgressBar label={t("Uploading {name}", { name: file.name })} value={progress} />
         )}
         {state === "late" && (
           <Button
             small
             variant="link"
-            label="Add and send for review"
+            label={t("Add and send for review")}
             onPress={() => sendForReview(key)}
           />
         )}
       </Stack>
       <Row>
         {state === "failed" && (
-          <IconButton icon={RotateCw} label="Try again" onPress={retryUploads} />
+          <IconButton icon={RotateCw} label={t("Try again")} onPress={retryUploads} />
         )}
         {state !== "sending" && (
-          <IconButton icon={X} label={`Discard ${file.name}`} onPress={() => dropUpload(upload)} />
+          <IconButton
+            icon={X}
+            label={t("Discard {name}", { name: file.name })}
+            onPress={() => dropUpload(upload)}
+          />
         )}
       </Row>
     </Row>

@@ -4,6 +4,7 @@ import type { Discount } from "@amrai/core/discounts";
 import { discounts, maxDiscounts } from "@amrai/core/listing-fields";
 import { object } from "@amrai/core/schema";
 import { maxNights } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import { useNav } from "../../../navigation/use-nav";
@@ -20,7 +21,7 @@ import { Stepper } from "../../../ui/stepper";
 import { Text } from "../../../ui/text";
 import { useListing, useSaveListing } from "../queries";
 
-const title = "Long-stay discounts";
+const title = () => t("Long-stay discounts");
 const schema = object({ discounts });
 const suggestions: Discount[] = [
   { minNights: 3, percent: 10 },
@@ -30,7 +31,7 @@ const suggestions: Discount[] = [
 
 export function DiscountsScreen({ id }: { id: string }) {
   return (
-    <QueryScreen fresh query={useListing(id)} title={title} width="narrow">
+    <QueryScreen fresh query={useListing(id)} title={title()} width="narrow">
       {(listing) => <DiscountsForm listing={listing} />}
     </QueryScreen>
   );
@@ -47,14 +48,15 @@ function DiscountsForm({ listing }: { listing: Listing }) {
   });
   return (
     <Screen
-      title={title}
+      title={title()}
       subtitle={name || undefined}
       width="narrow"
-      footer={<SubmitButton form={form} label="Save" />}
+      footer={<SubmitButton form={form} label={t("Save")} />}
     >
       <Text color="muted">
-        A discount comes off the nights, and not off your fees or add-ons. A guest gets the largest
-        that their stay earns.
+        {t(
+          "A discount comes off the nights, and not off your fees or add-ons. A guest gets the largest that their stay earns.",
+        )}
       </Text>
       <Field form={form} name="discounts">
         {(control) => <DiscountList {...control} />}
@@ -86,18 +88,22 @@ function DiscountList({
               <Text flex variant="strong">
                 {words}
               </Text>
-              <IconButton icon={Trash} label={`Remove ${words}`} onPress={remove} />
+              <IconButton
+                icon={Trash}
+                label={t("Remove {discount}", { discount: words })}
+                onPress={remove}
+              />
             </Row>
             <Stepper
-              label="Nights"
-              hint="At least"
+              label={t("Nights")}
+              hint={t("At least")}
               min={2}
               max={maxNights}
               value={discount.minNights}
               onChange={(minNights) => change({ minNights })}
             />
             <Stepper
-              label="Percent off"
+              label={t("Percent off")}
               min={1}
               max={maxDiscountPercent}
               value={discount.percent}
@@ -110,7 +116,7 @@ function DiscountList({
         <Button
           variant="secondary"
           icon={Plus}
-          label="Add a discount"
+          label={t("Add a discount")}
           onPress={() => onChange([...value, next])}
         />
       )}

@@ -1,6 +1,7 @@
 import { insightDays } from "@amrai/core/advice";
 import { getInsights } from "@amrai/core/contract/insights";
 import type { Insights } from "@amrai/core/contract/insights";
+import { t } from "@amrai/core/translate";
 import Share from "lucide-react-native/icons/share-2";
 import { useApiQuery } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
@@ -15,15 +16,15 @@ import { Text } from "../../../ui/text";
 import { shareListing } from "../share-listing";
 import { adviceWords } from "./advice-words";
 
-const title = "Why am I not booked?";
+const title = () => t("Why am I not booked?");
 
 export function InsightsScreen({ id }: { id: string }) {
   const query = useApiQuery(getInsights, { params: { id } });
   return (
-    <QueryScreen {...{ query, title }} width="narrow">
+    <QueryScreen query={query} title={title()} width="narrow">
       {(insights) => (
         <Screen
-          title={title}
+          title={title()}
           subtitle={insights.name || undefined}
           width="narrow"
           onRefresh={query.refetch}
@@ -31,7 +32,7 @@ export function InsightsScreen({ id }: { id: string }) {
             insights.onSale && (
               <Button
                 icon={Share}
-                label="Share my listing"
+                label={t("Share my listing")}
                 onPress={() => shareListing(id, insights)}
               />
             )
@@ -46,17 +47,17 @@ export function InsightsScreen({ id }: { id: string }) {
 }
 
 function Figures({ views, saves, questions, requestsMissed, bookings }: Insights) {
-  const figures = {
-    Views: views,
-    Saves: saves,
-    Questions: questions,
-    "Requests missed": requestsMissed,
-    Bookings: bookings,
-  };
+  const figures = [
+    [t("Views|of a listing"), views],
+    [t("Saves"), saves],
+    [t("Questions"), questions],
+    [t("Requests missed"), requestsMissed],
+    [t("Bookings"), bookings],
+  ] as const;
   return (
-    <Section title={`The last ${insightDays} days`}>
+    <Section title={t("The last {days} days", { days: insightDays })}>
       <Row wrap gap={3} align="stretch">
-        {Object.entries(figures).map(([label, count]) => (
+        {figures.map(([label, count]) => (
           <Card key={label} accessible gap={0} style={{ flexGrow: 1, flexBasis: "40%" }}>
             <Text variant="figure">{count}</Text>
             <Text variant="small" color="muted">
@@ -75,11 +76,11 @@ function WorthFixing({ id, insights }: { id: string; insights: Insights }) {
     (code) => adviceWords[code]({ ...insights, id }, nav) ?? [],
   );
   return (
-    <Section title="Most worth fixing">
+    <Section title={t("Most worth fixing")}>
       {advice.length === 0 && (
         <Notice
           tone="success"
-          message="We see nothing in the way. Sharing your listing brings more guests to it."
+          message={t("We see nothing in the way. Sharing your listing brings more guests to it.")}
         />
       )}
       {advice.map(({ heading, message, action }) => (

@@ -4,6 +4,7 @@ import { calendarDaysAhead } from "@amrai/core/nights";
 import { slotHours } from "@amrai/core/pages/farmhouse";
 import type { Season } from "@amrai/core/seasons";
 import { maxNights } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import { useWatch } from "react-hook-form";
 import { useToday } from "../../../api/server-clock";
 import { Divided } from "../../../ui/divider";
@@ -24,14 +25,14 @@ export function SeasonFields({ form, listing }: ItemFieldsProps<Season>) {
   const { from, slots } = useWatch({ control: form.control });
   return (
     <>
-      <TextField form={form} name="name" label="Name" autoCapitalize="words" />
+      <TextField form={form} name="name" label={t("Name")} autoCapitalize="words" />
       <Row gap={3}>
-        <DateField flex form={form} name="from" label="First night" min={today} max={max} />
+        <DateField flex form={form} name="from" label={t("First night")} min={today} max={max} />
         <DateField
           flex
           form={form}
           name="to"
-          label="Last night"
+          label={t("Last night")}
           min={from && from > today ? from : today}
           max={max}
         />
@@ -46,7 +47,7 @@ export function SeasonFields({ form, listing }: ItemFieldsProps<Season>) {
               <Field form={form} name={`slots.${index}.closed`}>
                 {({ value, onChange }) => (
                   <Switch
-                    label={`Sell ${slot.name}`}
+                    label={t("Sell {name}", { name: slot.name })}
                     hint={slotHours(slot)}
                     value={!value}
                     onChange={(sells) => onChange(!sells)}
@@ -57,8 +58,8 @@ export function SeasonFields({ form, listing }: ItemFieldsProps<Season>) {
                 <RupeeField
                   form={form}
                   name={`slots.${index}.price`}
-                  label={`${slot.name} price`}
-                  hint="If empty, it rises in step with the night."
+                  label={t("{name} price", { name: slot.name })}
+                  hint={t("If empty, it rises in step with the night.")}
                 />
               )}
             </Stack>
@@ -76,7 +77,7 @@ function NightFields({ form, listing }: ItemFieldsProps<Season>) {
       <Field form={form} name="closed">
         {({ value, onChange }) => (
           <Switch
-            label="Sell overnight stays"
+            label={t("Sell overnight stays")}
             value={!value}
             onChange={(sells) => onChange(!sells)}
           />
@@ -89,32 +90,32 @@ function NightFields({ form, listing }: ItemFieldsProps<Season>) {
               flex
               form={form}
               name="price"
-              label="Price per night"
-              hint={`Usually ${formatRupees(listing.weekdayPrice)}`}
+              label={t("Price per night")}
+              hint={t("Usually {amount}", { amount: formatRupees(listing.weekdayPrice) })}
             />
             <RupeeField
               flex
               form={form}
               name="weekendPrice"
-              label="Weekend night"
-              hint="If it differs"
+              label={t("Weekend night")}
+              hint={t("If it differs")}
             />
           </Row>
           <WhatPricesGive
             id={listing.id}
             prices={{
-              "For one night, with cleaning": price,
-              "For a weekend night, with cleaning": weekendPrice,
+              [t("For one night, with cleaning")]: price,
+              [t("For a weekend night, with cleaning")]: weekendPrice,
             }}
           />
           <Text variant="small" color="muted">
-            A night that you priced on the calendar keeps that price.
+            {t("A night that you priced on the calendar keeps that price.")}
           </Text>
           <CountField
             form={form}
             name="minNights"
-            label="Shortest stay"
-            hint="In nights"
+            label={t("Shortest stay")}
+            hint={t("In nights")}
             min={1}
             max={maxNights}
           />

@@ -2,6 +2,7 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { timeFields } from "@amrai/core/listing-fields";
 import { object } from "@amrai/core/schema";
 import { longestNight, shortestNight } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import { useNav } from "../../../navigation/use-nav";
 import { SubmitButton } from "../../../ui/forms/submit-button";
 import { TimeField } from "../../../ui/forms/time-field";
@@ -12,12 +13,12 @@ import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { useListing, useSaveListing } from "../queries";
 
-const title = "Check-in and check-out";
+const title = () => t("Check-in and check-out");
 const schema = object(timeFields);
 
 export function TimesScreen({ id }: { id: string }) {
   return (
-    <QueryScreen fresh query={useListing(id)} title={title} width="narrow">
+    <QueryScreen fresh query={useListing(id)} title={title()} width="narrow">
       {(listing) => <TimesForm listing={listing} />}
     </QueryScreen>
   );
@@ -33,21 +34,22 @@ function TimesForm({ listing: { id, name, checkInTime, checkOutTime } }: { listi
   });
   return (
     <Screen
-      title={title}
+      title={title()}
       subtitle={name || undefined}
       width="narrow"
-      footer={<SubmitButton form={form} label="Save" />}
+      footer={<SubmitButton form={form} label={t("Save")} />}
     >
       <Text color="muted">
-        Leave yourself time to clean between groups. Bookings already made keep their times, and
-        refund deadlines always count from 12 noon.
+        {t(
+          "Leave yourself time to clean between groups. Bookings already made keep their times, and refund deadlines always count from 12 noon.",
+        )}
       </Text>
       <Row gap={3}>
         <TimeField
           flex
           form={form}
           name="checkInTime"
-          label="Check-in from"
+          label={t("Check-in from")}
           min={longestNight.checkInTime}
           max={shortestNight.checkInTime}
         />
@@ -55,7 +57,7 @@ function TimesForm({ listing: { id, name, checkInTime, checkOutTime } }: { listi
           flex
           form={form}
           name="checkOutTime"
-          label="Check-out by"
+          label={t("Check-out by")}
           min={shortestNight.checkOutTime}
           max={longestNight.checkOutTime}
         />

@@ -2,6 +2,7 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { amenityNames } from "@amrai/core/listing";
 import { stepFields } from "@amrai/core/listing-fields";
 import { object } from "@amrai/core/schema";
+import { t, translated } from "@amrai/core/translate";
 import { amenityIcons } from "../../../shared/property/amenity-icons";
 import { ChipChoices } from "../../../ui/chips";
 import { choicesOf } from "../../../ui/choice";
@@ -10,10 +11,12 @@ import { TextField } from "../../../ui/forms/text-field";
 import { FormStep } from "./form-step";
 
 const schema = object(stepFields.amenities);
-const amenityChoices = choicesOf(amenityNames).map((choice) => ({
-  ...choice,
-  icon: amenityIcons[choice.value],
-}));
+const amenityChoices = translated(() =>
+  choicesOf(amenityNames).map((choice) => ({
+    ...choice,
+    icon: amenityIcons[choice.value],
+  })),
+);
 
 export function AmenitiesStep({ listing }: { listing: Listing }) {
   const { amenities, rules } = listing;
@@ -22,19 +25,21 @@ export function AmenitiesStep({ listing }: { listing: Listing }) {
       step="amenities"
       {...{ listing, schema }}
       defaults={{ amenities, rules }}
-      question="What does it offer?"
-      advice="Guests filter by these, so choose everything that they can count on."
+      question={t("What does it offer?")}
+      advice={t("Guests filter by these, so choose everything that they can count on.")}
     >
       {(form) => (
         <>
           <Field form={form} name="amenities">
-            {(control) => <ChipChoices label="Amenities" options={amenityChoices} {...control} />}
+            {(control) => (
+              <ChipChoices label={t("Amenities")} options={amenityChoices} {...control} />
+            )}
           </Field>
           <TextField
             form={form}
             name="rules"
-            label="House rules (optional)"
-            hint="Smoking, pool hours, ID at the gate. Guests see these before they pay."
+            label={t("House rules (optional)")}
+            hint={t("Smoking, pool hours, ID at the gate. Guests see these before they pay.")}
             multiline
           />
         </>

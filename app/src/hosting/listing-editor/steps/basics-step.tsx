@@ -2,6 +2,7 @@ import type { Listing } from "@amrai/core/contract/listings";
 import { propertyTypeNames } from "@amrai/core/listing";
 import { stepFields } from "@amrai/core/listing-fields";
 import { object } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { ChipChoice } from "../../../ui/chips";
 import { choicesOf } from "../../../ui/choice";
 import { Field } from "../../../ui/forms/field";
@@ -18,17 +19,17 @@ export function BasicsStep({ listing }: { listing?: Listing }) {
       step="basics"
       {...{ listing, schema }}
       defaults={{ name, type, description }}
-      question="Tell us about your place"
-      advice="A short name and an honest description help the right guests choose you."
+      question={t("Tell us about your place")}
+      advice={t("A short name and an honest description help the right guests choose you.")}
     >
       {(form) => (
         <>
           {!listing && <CopyOffer />}
-          <TextField form={form} name="name" label="Property name" autoCapitalize="words" />
-          <Field form={form} name="type" label="Type of place">
+          <TextField form={form} name="name" label={t("Property name")} autoCapitalize="words" />
+          <Field form={form} name="type" label={t("Type of place")}>
             {(control) => (
               <ChipChoice
-                label="Type of place"
+                label={t("Type of place")}
                 options={choicesOf(propertyTypeNames)}
                 {...control}
               />
@@ -37,8 +38,8 @@ export function BasicsStep({ listing }: { listing?: Listing }) {
           <TextField
             form={form}
             name="description"
-            label="Description"
-            hint="The house, the grounds, and what a day here is like."
+            label={t("Description")}
+            hint={t("The house, the grounds, and what a day here is like.")}
             multiline
             style={{ minHeight: 252 }}
           />

@@ -1,5 +1,6 @@
 import { copyListing } from "@amrai/core/contract/listings";
 import { may } from "@amrai/core/team";
+import { t } from "@amrai/core/translate";
 import Copy from "lucide-react-native/icons/copy";
 import { useApiMutation } from "../../../api/queries";
 import { toast } from "../../../device/toast";
@@ -19,7 +20,7 @@ export function CopyOffer() {
   const copy = useApiMutation(copyListing, {
     onSuccess(listing) {
       showListing(listing);
-      toast.success("Copied. Give it a name, a location and photos of its own.");
+      toast.success(t("Copied. Give it a name, a location and photos of its own."));
       nav.replace("ListingStep", { id: listing.id, step: "basics" });
     },
   });
@@ -29,15 +30,15 @@ export function CopyOffer() {
   if (originals.length === 0) return null;
   return (
     <Card tone="success" gap={1}>
-      <Text variant="strong">Start from a copy</Text>
-      <Text variant="small">It brings the prices, seasons, rules, slots and add-ons.</Text>
+      <Text variant="strong">{t("Start from a copy")}</Text>
+      <Text variant="small">{t("It brings the prices, seasons, rules, slots and add-ons.")}</Text>
       <Row wrap style={{ columnGap: space(2) }}>
         {originals.map(({ id, name }) => (
           <Chip
             key={id}
             icon={Copy}
             label={name}
-            aria-label={`Copy ${name}`}
+            aria-label={t("Copy {name}", { name })}
             disabled={copy.isPending}
             style={{ maxWidth: "100%" }}
             onPress={() => copy.mutate({ params: { id } })}

@@ -1,5 +1,6 @@
 import { findDistricts } from "@amrai/core/contract/locations";
 import { stepFields } from "@amrai/core/listing-fields";
+import { t } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import { useEffect, useEffectEvent } from "react";
 import { useApiQuery } from "../../../api/queries";
@@ -29,7 +30,7 @@ export function DistrictSuggestions({ pin, district, state, onChoose }: District
   const isChosen = (place: Place) => place.district === district && place.state === state;
   if (!places?.length || places.some(isChosen)) return null;
   return (
-    <Labelled label="This PIN code is in">
+    <Labelled label={t("This PIN code is in")}>
       <Row wrap style={{ columnGap: space(2) }}>
         {places.map((place) => {
           const label = `${place.district}, ${place.state}`;

@@ -2,7 +2,7 @@ import { newBill, reckon } from "@amrai/core/bill";
 import { priceStay } from "@amrai/core/pricing";
 import type { Rates } from "@amrai/core/pricing";
 import { showBill } from "@amrai/core/show-bill";
-import { counted } from "@amrai/core/wording";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { AmountLines } from "../../../ui/amount-lines";
 import { Card } from "../../../ui/card";
@@ -11,7 +11,7 @@ import { Divider } from "../../../ui/divider";
 import { Segments } from "../../../ui/segments";
 import { RateStepWarning, YouGet } from "../../tax/you-get";
 
-const nights = { weekday: "Weekday", weekend: "Weekend" };
+const nights = translated(() => ({ weekday: t("Weekday"), weekend: t("Weekend") }));
 
 /** One night, priced by the same function as a real booking. */
 export function ExampleNight({ id, rates }: { id: string; rates: Rates }) {
@@ -30,7 +30,7 @@ export function ExampleNight({ id, rates }: { id: string; rates: Rates }) {
   return (
     <Card>
       <Segments
-        label="Example night"
+        label={t("Example night")}
         options={choicesOf(nights)}
         value={night}
         onChange={setNight}
@@ -38,13 +38,15 @@ export function ExampleNight({ id, rates }: { id: string; rates: Rates }) {
       <AmountLines
         lines={price.lines}
         total={{
-          label: "A guest pays",
-          hint: `For ${counted(rates.baseGuests, "guest")}`,
+          label: t("A guest pays"),
+          hint: t("For {count, plural, one {# guest} other {# guests}}", {
+            count: rates.baseGuests,
+          }),
           amount: price.total,
         }}
       />
       <Divider />
-      <YouGet id={id} stay={reckon(billFor(night), anyTime).stay} hint="In your bank" />
+      <YouGet id={id} stay={reckon(billFor(night), anyTime).stay} hint={t("In your bank")} />
       <RateStepWarning
         stays={[night, "weekday", "weekend"].map((each) => reckon(billFor(each), anyTime).stay)}
       />

@@ -2,6 +2,7 @@ import type { Listing, ListingEdit } from "@amrai/core/contract/listings";
 import { changedReviewedFields, holdsApproval } from "@amrai/core/listing";
 import type { WizardStep } from "@amrai/core/listing-fields";
 import type { Schema } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
@@ -92,9 +93,9 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
       <ConfirmSheet
         open={isWarning}
         onClose={() => setWarning(false)}
-        title="This change needs a review"
-        message={reviewWarning}
-        confirmLabel="Save and send for review"
+        title={t("This change needs a review")}
+        message={reviewWarning()}
+        confirmLabel={t("Save and send for review")}
         onConfirm={form.submit}
       />
     </StepScreen>

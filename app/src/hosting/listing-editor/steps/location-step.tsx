@@ -4,6 +4,7 @@ import { formatPhone } from "@amrai/core/phone";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
 import { stateCentres } from "@amrai/core/states";
+import { t } from "@amrai/core/translate";
 import { useWatch } from "react-hook-form";
 import { useUser } from "../../../api/session";
 import { StateField } from "../../../shared/state-field";
@@ -27,44 +28,50 @@ export function LocationStep({ listing }: { listing: Listing }) {
       {...{ listing, schema }}
       defaults={{ address, town, district, state, pin, lat, lng, directions, contactPhone }}
       together={["lat", "lng"]}
-      question="Where is it?"
-      advice="Guests see only the town and a rough area until their booking is confirmed."
+      question={t("Where is it?")}
+      advice={t("Guests see only the town and a rough area until their booking is confirmed.")}
     >
       {(form) => (
         <>
           <TextField
             form={form}
             name="address"
-            label="Street address"
+            label={t("Street address")}
             autoComplete="street-address"
           />
-          <TextField form={form} name="town" label="Town or village" autoCapitalize="words" />
+          <TextField form={form} name="town" label={t("Town or village")} autoCapitalize="words" />
           <Row gap={3} align="flex-start">
             <Stack style={{ width: "35%" }}>
-              <TextField form={form} name="pin" kind="digits" label="PIN code" />
+              <TextField form={form} name="pin" kind="digits" label={t("PIN code")} />
             </Stack>
-            <TextField flex form={form} name="district" label="District" autoCapitalize="words" />
+            <TextField
+              flex
+              form={form}
+              name="district"
+              label={t("District")}
+              autoCapitalize="words"
+            />
           </Row>
           <Suggestions form={form} />
           <StateField form={form} name="state" />
           <PinField form={form} />
           <Section
-            title="For arriving guests"
-            hint="You can change these at any time, without a review."
+            title={t("For arriving guests")}
+            hint={t("You can change these at any time, without a review.")}
             gap={4}
           >
             <TextField
               form={form}
               name="contactPhone"
               kind="phone"
-              label="Contact phone"
-              hint="Yours, or your caretaker's."
+              label={t("Contact phone")}
+              hint={t("Yours, or your caretaker's.")}
             />
             <TextField
               form={form}
               name="directions"
-              label="Directions (optional)"
-              hint="The last few turns, where maps go wrong."
+              label={t("Directions (optional)")}
+              hint={t("The last few turns, where maps go wrong.")}
               multiline
             />
           </Section>

@@ -1,6 +1,6 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import { holdsApproval, photoCount } from "@amrai/core/listing";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { PhotoGrid } from "../../../shared/photos/photo-grid";
 import { Button } from "../../../ui/button";
@@ -23,11 +23,14 @@ export function PhotosStep({ listing }: { listing: Listing }) {
     <>
       {missing > 0 && (
         <Text variant="small" color="muted" align="center">
-          You need {counted(missing, "more photo")} before you submit.
+          {t(
+            "You need {count, plural, one {# more photo} other {# more photos}} before you submit.",
+            { count: missing },
+          )}
         </Text>
       )}
       <Button
-        label={wizard.isGuided ? wizard.forwardLabel : "Done"}
+        label={wizard.isGuided ? wizard.forwardLabel : t("Done")}
         onPress={() => wizard.forward(listing)}
       />
     </>
@@ -36,17 +39,20 @@ export function PhotosStep({ listing }: { listing: Listing }) {
     <StepScreen
       {...{ wizard, footer }}
       exit={{ onPress: () => wizard.exit(listing) }}
-      question="Show it off"
-      advice={`Add ${photoCount.min} to ${photoCount.max} photos, JPEG or PNG, up to ${largestPhoto} each. The first is your cover.`}
+      question={t("Show it off")}
+      advice={t(
+        "Add {min} to {max} photos, JPEG or PNG, up to {size} each. The first is your cover.",
+        { min: photoCount.min, max: photoCount.max, size: largestPhoto },
+      )}
     >
       {holdsApproval(listing.status) && !isWarned ? (
         <>
           <Notice
             tone="warning"
-            title="Any change to photos needs a review"
-            message={reviewWarning}
+            title={t("Any change to photos needs a review")}
+            message={reviewWarning()}
           >
-            <Button variant="link" label="Change photos" onPress={() => setWarned(true)} />
+            <Button variant="link" label={t("Change photos")} onPress={() => setWarned(true)} />
           </Notice>
           <PhotoGrid photos={listing.photos} />
         </>
@@ -65,7 +71,7 @@ function PhotoEditor({ listing }: { listing: Listing }) {
     <>
       {room > 0 && (
         <PickPhotos
-          label="Add photos"
+          label={t("Add photos")}
           limit={room}
           purpose="add photos of your place"
           onPicked={(files) => queueUploads(listing, files, room)}
@@ -76,7 +82,7 @@ function PhotoEditor({ listing }: { listing: Listing }) {
       ))}
       {listing.photos.length > 1 && (
         <Text variant="small" color="muted">
-          Hold a photo and drag it to change the order.
+          {t("Hold a photo and drag it to change the order.")}
         </Text>
       )}
       {listing.photos.length + uploads.length > 0 ? (
@@ -84,8 +90,8 @@ function PhotoEditor({ listing }: { listing: Listing }) {
       ) : (
         <EmptyState
           drawing="farmhouse"
-          title="No photos yet"
-          message="Start with the house in daylight, then the pool, the lawn and each bedroom."
+          title={t("No photos yet")}
+          message={t("Start with the house in daylight, then the pool, the lawn and each bedroom.")}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import { readMapLink } from "@amrai/core/contract/locations";
 import { parseCoordinates, shortMapLinkIn } from "@amrai/core/coordinates";
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import type { Ref } from "react";
@@ -22,8 +23,6 @@ interface PinMapProps {
   ref: Ref<TextInput>;
 }
 
-const unreadable = "We can't read that. It should look like 17.3264, 78.2751.";
-
 export function PinMap({ value, region, error, onChange, ref }: PinMapProps) {
   const pin = typeof value === "string" ? undefined : value;
   const [closeUp, setCloseUp] = useState(pin);
@@ -33,8 +32,10 @@ export function PinMap({ value, region, error, onChange, ref }: PinMapProps) {
   const shortLink = useMutation({
     mutationFn: (link: string) => api(readMapLink, { query: { link } }),
   });
-  const trouble = shortLink.error ? messageOf(shortLink.error) : unreadable;
-  const advice = isUnread ? trouble : "Or paste a Google Maps link, or its numbers.";
+  const trouble = shortLink.error
+    ? messageOf(shortLink.error)
+    : t("We can't read that. It should look like 17.3264, 78.2751.");
+  const advice = isUnread ? trouble : t("Or paste a Google Maps link, or its numbers.");
 
   // Resetting keeps a link that is still being opened from moving the pin afterwards.
   function place(position: Position, text?: string) {
@@ -59,10 +60,10 @@ export function PinMap({ value, region, error, onChange, ref }: PinMapProps) {
   }
 
   return (
-    <Section title="Map pin" hint="Zoom in and tap your gate. Drag the pin to adjust it.">
+    <Section title={t("Map pin")} hint={t("Zoom in and tap your gate. Drag the pin to adjust it.")}>
       <HereButton onFound={goTo} />
       <MapView
-        label="Map for your pin"
+        label={t("Map for your pin")}
         center={closeUp ?? region}
         zoom={closeUp ? 15 : 7}
         pin={pin}
@@ -72,8 +73,8 @@ export function PinMap({ value, region, error, onChange, ref }: PinMapProps) {
       <Input
         ref={ref}
         error={error && isUnread ? trouble : error}
-        label="Coordinates"
-        hint={shortLink.isPending ? "Opening the link…" : advice}
+        label={t("Coordinates")}
+        hint={shortLink.isPending ? t("Opening the link…") : advice}
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={4000}

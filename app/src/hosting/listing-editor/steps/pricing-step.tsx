@@ -5,6 +5,7 @@ import { ownerSharePercent } from "@amrai/core/pricing";
 import { policies, policyNames, policyText } from "@amrai/core/refunds";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
+import { t, translated } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import Zap from "lucide-react-native/icons/zap";
@@ -24,13 +25,15 @@ import { FormStep } from "./form-step";
 import { StepScreen } from "./step-screen";
 import { useWizard } from "./use-wizard";
 
-const question = "Set your prices";
+const question = () => t("Set your prices");
 const schema = object(stepFields.pricing);
-const policyChoices = policies.map((value) => ({
-  value,
-  label: policyNames[value],
-  hint: policyText(value).join("\n"),
-}));
+const policyChoices = translated(() =>
+  policies.map((value) => ({
+    value,
+    label: policyNames[value],
+    hint: policyText(value).join("\n"),
+  })),
+);
 
 interface Props {
   form: Form<Infer<typeof schema>>;
@@ -49,8 +52,8 @@ export function PricingStep({ listing }: { listing: Listing }) {
       step="pricing"
       {...{ listing, schema }}
       defaults={{ ...unlessUnset, cleaningFee, extraGuestFee, instantBook, takesAdvance, policy }}
-      question={question}
-      advice="Prices are for the whole place. You can price single dates on your calendar."
+      question={question()}
+      advice={t("Prices are for the whole place. You can price single dates on your calendar.")}
     >
       {(form) => (
         <>
@@ -59,22 +62,22 @@ export function PricingStep({ listing }: { listing: Listing }) {
               flex
               form={form}
               name="weekdayPrice"
-              label="Weekday night"
-              hint="Sunday to Thursday"
+              label={t("Weekday night")}
+              hint={t("Sunday to Thursday")}
             />
             <RupeeField
               flex
               form={form}
               name="weekendPrice"
-              label="Weekend night"
-              hint="Friday and Saturday"
+              label={t("Weekend night")}
+              hint={t("Friday and Saturday")}
             />
           </Row>
           <CountField
             form={form}
             name="baseGuests"
-            label="Guests included"
-            hint="Covered by the price"
+            label={t("Guests included")}
+            hint={t("Covered by the price")}
             min={1}
             max={listing.maxGuests}
           />
@@ -84,16 +87,16 @@ export function PricingStep({ listing }: { listing: Listing }) {
               form={form}
               name="extraGuestFee"
               whenEmpty={0}
-              label="Extra-guest fee"
-              hint="Per guest, per night"
+              label={t("Extra-guest fee")}
+              hint={t("Per guest, per night")}
             />
             <RupeeField
               flex
               form={form}
               name="cleaningFee"
               whenEmpty={0}
-              label="Cleaning fee"
-              hint="Once a stay"
+              label={t("Cleaning fee")}
+              hint={t("Once a stay")}
             />
           </Row>
           <Example id={listing.id} form={form} />
@@ -109,10 +112,13 @@ function CapacityFirst({ listing }: { listing: Listing }) {
   const wizard = useWizard("pricing", listing);
   return (
     <StepScreen
-      {...{ wizard, question }}
-      advice="A price covers a number of guests, so first say how many you have room for."
+      wizard={wizard}
+      question={question()}
+      advice={t("A price covers a number of guests, so first say how many you have room for.")}
       exit={{ onPress: () => wizard.exit(listing) }}
-      footer={<Button label="Set your capacity" onPress={() => nav.setParams({ step: "rooms" })} />}
+      footer={
+        <Button label={t("Set your capacity")} onPress={() => nav.setParams({ step: "rooms" })} />
+      }
     />
   );
 }
@@ -123,7 +129,7 @@ function Example({ id, form }: Props & { id: string }) {
     return (
       <Notice
         tone="neutral"
-        message="Enter your prices to see what a guest pays and what you get."
+        message={t("Enter your prices to see what a guest pays and what you get.")}
       />
     );
   return <ExampleNight id={id} rates={{ ...typed.value, visitorFee: 0 }} />;
@@ -136,11 +142,11 @@ function BookingTerms({ form }: Props) {
         {(control) => (
           <Switch
             icon={Zap}
-            label="Instant booking"
+            label={t("Instant booking")}
             hint={
               control.value
-                ? "Guests are confirmed as soon as they pay."
-                : `Off: you have ${requestHours} hours to answer each request.`
+                ? t("Guests are confirmed as soon as they pay.")
+                : t("Off: you have {hours} hours to answer each request.", { hours: requestHours })
             }
             {...control}
           />
@@ -150,23 +156,28 @@ function BookingTerms({ form }: Props) {
         {({ value = true, onChange }) => (
           <Switch
             icon={HandCoins}
-            label="Take advances"
+            label={t("Take advances")}
             hint={
               value
-                ? "Guests who book early can pay part now, and the rest by your policy's first deadline."
-                : "Off: guests pay in full when they book."
+                ? t(
+                    "Guests who book early can pay part now, and the rest by your policy's first deadline.",
+                  )
+                : t("Off: guests pay in full when they book.")
             }
             {...{ value, onChange }}
           />
         )}
       </Field>
       <Section
-        title="Cancellation policy"
-        hint={`As guests will read it. You earn ${ownerSharePercent}% of any part of the stay that isn't refunded.`}
+        title={t("Cancellation policy")}
+        hint={t(
+          "As guests will read it. You earn {percent}% of any part of the stay that isn't refunded.",
+          { percent: ownerSharePercent },
+        )}
       >
         <Field form={form} name="policy">
           {(control) => (
-            <RadioChoices label="Cancellation policy" options={policyChoices} {...control} />
+            <RadioChoices label={t("Cancellation policy")} options={policyChoices} {...control} />
           )}
         </Field>
       </Section>

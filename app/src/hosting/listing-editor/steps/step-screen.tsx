@@ -1,4 +1,5 @@
 import { wizardStepNames, wizardSteps } from "@amrai/core/listing-fields";
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { Button } from "../../../ui/button";
 import type { ButtonProps } from "../../../ui/button";
@@ -21,11 +22,14 @@ interface StepScreenProps extends StepWords {
 }
 
 export function StepScreen({ wizard, question, advice, footer, exit, children }: StepScreenProps) {
-  const progress = `Step ${wizard.number} of ${wizardSteps.length}`;
+  const progress = t("Step {number} of {count}", {
+    number: wizard.number,
+    count: wizardSteps.length,
+  });
   const header = wizard.isGuided
     ? {
         title: progress,
-        actions: <Button small variant="quiet" label="Save and exit" {...exit} />,
+        actions: <Button small variant="quiet" label={t("Save and exit")} {...exit} />,
         top: <ProgressBar label={progress} value={wizard.number / wizardSteps.length} />,
       }
     : { title: wizardStepNames[wizard.step] };

@@ -1,6 +1,7 @@
 import type { Listing } from "@amrai/core/contract/listings";
 import { wizardSteps } from "@amrai/core/listing-fields";
 import type { WizardStep } from "@amrai/core/listing-fields";
+import { t } from "@amrai/core/translate";
 import { useNav } from "../../../navigation/use-nav";
 
 export type Wizard = ReturnType<typeof useWizard>;
@@ -16,7 +17,7 @@ export function useWizard(step: WizardStep, listing: Listing | undefined) {
     step,
     number: index + 1,
     isGuided,
-    forwardLabel: isGuided ? (next ? "Next" : "Finish") : "Save",
+    forwardLabel: isGuided ? (next ? t("Next") : t("Finish")) : t("Save"),
     exit,
     back: () => (previous ? nav.setParams({ step: previous }) : nav.back()),
     forward: (saved: Listing) => {
