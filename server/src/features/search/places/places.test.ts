@@ -2,6 +2,8 @@ import { searchProperties, suggestPlaces } from "@amrai/core/contract/search";
 import { beforeAll, expect, test } from "vitest";
 import { publishListing, verifiedOwner } from "../../../../../test/support/listings";
 import { useMarketplace } from "../../../../../test/support/marketplace";
+import { cities } from "./cities";
+import { otherNames } from "./other-names";
 
 const market = useMarketplace();
 
@@ -39,6 +41,30 @@ test("a city finds the villages around it, and says how far each is", async () =
     { town: "Moinabad", distance: { km: 23, from: "Hyderabad" } },
     { town: "Shamirpet", distance: { km: 32, from: "Hyderabad" } },
   ]);
+});
+
+const scriptOf = {
+  "Andhra Pradesh": "Telugu",
+  Assam: "Bengali",
+  Gujarat: "Gujarati",
+  Karnataka: "Kannada",
+  Kerala: "Malayalam",
+  Odisha: "Oriya",
+  Puducherry: "Tamil",
+  Punjab: "Gurmukhi",
+  "Tamil Nadu": "Tamil",
+  Telangana: "Telugu",
+  "West Bengal": "Bengali",
+};
+
+test("every city is found by its name in Hindi, and in its own state's script", async () => {
+  expect((await search({ place: "અમદાવાદ" })).placeName).toBe("Ahmedabad");
+  for (const { name, state } of cities) {
+    for (const script of new Set(["Devanagari", scriptOf[state] ?? "Devanagari"])) {
+      const place = otherNames[name]?.find((other) => RegExp(`\\p{sc=${script}}`, "u").test(other));
+      expect((await search({ place })).placeName, `${name} in ${script}`).toBe(name);
+    }
+  }
 });
 
 test.each([
