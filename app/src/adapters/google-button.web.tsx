@@ -1,4 +1,6 @@
+import { t } from "@amrai/core/translate";
 import { useEffect, useEffectEvent, useRef } from "react";
+import { useLanguage } from "../api/language";
 import { useOnline } from "../api/online";
 import type { GoogleButtonProps } from "../device/services";
 import { touchSize, useIsDark } from "../ui/theme";
@@ -23,6 +25,7 @@ export function GoogleButton({ clientId, onToken, onError }: GoogleButtonProps) 
   const parent = useRef<HTMLDivElement>(null);
   const theme = useIsDark() ? "filled_black" : "outline";
   const online = useOnline();
+  const locale = useLanguage();
   const succeed = useEffectEvent(onToken);
   const fail = useEffectEvent(onError);
 
@@ -32,13 +35,19 @@ export function GoogleButton({ clientId, onToken, onError }: GoogleButtonProps) 
       const { id } = google.accounts;
       const width = Math.min(widestButton, parent.current.clientWidth);
       id.initialize({ client_id: clientId, callback: ({ credential }) => succeed(credential) });
-      id.renderButton(parent.current, { theme, width, size: "large", text: "continue_with" });
+      id.renderButton(parent.current, {
+        theme,
+        width,
+        locale,
+        size: "large",
+        text: "continue_with",
+      });
     }
     if (!online) return;
     loadScript("https://accounts.google.com/gsi/client").then(draw, () =>
-      fail("Google sign-in isn't available right now. Use your email instead."),
+      fail(t("Google sign-in isn't available right now. Use your email instead.")),
     );
-  }, [clientId, theme, online]);
+  }, [clientId, theme, locale, online]);
 
   return (
     <div

@@ -1,4 +1,5 @@
 import type { Colors } from "@amrai/core/look";
+import { t } from "@amrai/core/translate";
 import * as Leaflet from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
@@ -37,6 +38,7 @@ export function LeafletCanvas(props: MapCanvasProps) {
     if (map) dressControls(map, colors);
   }, [map, colors]);
 
+  useZoomLabels(map);
   useView(map, props);
   usePin(map, props);
   useCircle(map, props);
@@ -67,6 +69,17 @@ const withoutGestures = {
   boxZoom: false,
   keyboard: false,
 };
+
+function useZoomLabels(map: Leaflet.Map | undefined) {
+  const [zoomIn, zoomOut] = [t("Zoom in"), t("Zoom out")];
+  useEffect(() => {
+    for (const [way, title] of Object.entries({ in: zoomIn, out: zoomOut })) {
+      const button = map?.getContainer().querySelector(`.leaflet-control-zoom-${way}`);
+      button?.setAttribute("title", title);
+      button?.setAttribute("aria-label", title);
+    }
+  }, [map, zoomIn, zoomOut]);
+}
 
 function useView(map: Leaflet.Map | undefined, props: MapCanvasProps) {
   const look = useEffectEvent(() => {

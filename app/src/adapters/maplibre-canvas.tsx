@@ -66,7 +66,14 @@ export function MapLibreCanvas(props: MapCanvasProps) {
       >
         <Camera ref={camera} {...useView(props)} duration={0} maxZoom={18} />
         {circle && (
-          <GeoJSONSource id="area" data={{ type: "Polygon", coordinates: [ringAround(circle)] }}>
+          <GeoJSONSource
+            id="area"
+            data={{
+              // Not translated: GeoJSON's own word.
+              type: "Polygon",
+              coordinates: [ringAround(circle)],
+            }}
+          >
             <Layer type="fill" paint={{ "fill-color": colors.accent, "fill-opacity": 0.2 }} />
           </GeoJSONSource>
         )}

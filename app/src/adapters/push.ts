@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import * as Notifications from "expo-notifications";
 import type { Push } from "../device/services";
 
@@ -5,7 +6,7 @@ export const push: Push | undefined = {
   async register({ ask }) {
     // Android 13 shows no permission prompt until a channel exists. Elsewhere this does nothing.
     await Notifications.setNotificationChannelAsync("bookings", {
-      name: "Bookings and hosting",
+      name: t("Bookings and hosting"),
       importance: Notifications.AndroidImportance.HIGH,
     });
     const { granted } = await (ask

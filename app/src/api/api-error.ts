@@ -1,5 +1,6 @@
 import type { ErrorReply } from "@amrai/core/contract/route";
 import type { FieldErrors } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 
 /** A request that did not succeed. Its message is fit to show. */
 export class ApiError extends Error {
@@ -22,15 +23,15 @@ export class ApiError extends Error {
   }
 }
 
-const unexplained = "Something went wrong. Try again.";
+const unexplained = () => t("Something went wrong. Try again.");
 
 export const messageOf = (error: unknown): string =>
-  error instanceof ApiError ? error.message : unexplained;
+  error instanceof ApiError ? error.message : unexplained();
 
 export const unreachable = (): ApiError =>
   new ApiError(0, {
     code: "unreachable",
-    message: "We can't reach Amrai. Check your connection and try again.",
+    message: t("We can't reach Amrai. Check your connection and try again."),
   });
 
 /** A proxy in front of the API answers with a page of its own, so the body may be anything. */
@@ -41,5 +42,5 @@ export function refusal(status: number, body: string): ApiError {
   } catch {
     // Explained below, like any other body that is not ours.
   }
-  return new ApiError(status, { code: "unexplained", message: unexplained });
+  return new ApiError(status, { code: "unexplained", message: unexplained() });
 }

@@ -2,6 +2,7 @@ import { appVersionHeader } from "@amrai/core/app-version";
 import { addressOf, needsAccount } from "@amrai/core/contract/route";
 import type { ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
 import { currentLanguage } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import { onApi } from "./address";
 import { ApiError, refusal, unreachable } from "./api-error";
 import { appVersion, useIsOutdated } from "./app-version";
@@ -55,11 +56,12 @@ export const parseReply = <R extends Route>(route: R, text: string) =>
 export function authorize(route: Route) {
   const { token } = useSession.getState();
   if (!token && needsAccount(route.access)) {
-    throw new ApiError(401, { code: "signed_out", message: "Sign in to continue." });
+    throw new ApiError(401, { code: "signed_out", message: t("Sign in to continue.") });
   }
   const headers = {
     [appVersionHeader]: appVersion,
     "accept-language": currentLanguage(),
+    // Not translated: a header.
     ...(token && { authorization: `Bearer ${token}` }),
   };
   function refused(status: number, body: string) {

@@ -1,3 +1,5 @@
+import { t } from "@amrai/core/translate";
+import { howMany } from "@amrai/core/wording";
 import { boundsAround } from "./map-content";
 import type { Bounds, MapContent, Position, PriceMarker } from "./map-content";
 
@@ -23,8 +25,9 @@ export function clustersAt(markers: readonly PriceMarker[], zoom: number): Clust
   return groups.map((members) => {
     const [first] = members;
     if (members.length === 1) return { ...first, members };
-    const text = `${members.length} places`;
-    return { ...first, text, label: `${text}, with ${first.label}`, members };
+    const count = members.length;
+    const label = t("{count} places, with {first}", { count, first: first.label });
+    return { ...first, text: howMany.places(count), label, members };
   });
 }
 

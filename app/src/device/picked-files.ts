@@ -24,6 +24,7 @@ export const discardKeptFiles = (): void => remove(keptFolder());
 
 /** Removes what the last run left in the cache: the ID in an unsent form, a calendar, a download. */
 export function discardLeftoverFiles(): void {
+  // Not translated: folders' names.
   for (const folder of ["ImageManipulator", "DocumentPicker", "Downloads"]) {
     remove(new Directory(Paths.cache, folder));
   }

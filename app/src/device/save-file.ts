@@ -8,6 +8,7 @@ export interface FileToSave {
 }
 
 export async function saveFile({ name, type, bytes }: FileToSave): Promise<void> {
+  // Not translated: a folder's name.
   const file = new File(Paths.cache, "Downloads", name.replace(/[^\w.-]+/g, "-"));
   file.create({ overwrite: true, intermediates: true });
   file.write(bytes);

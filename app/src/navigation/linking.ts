@@ -1,4 +1,5 @@
 import { addressOf } from "@amrai/core/contract/route";
+import { inLanguage } from "@amrai/core/language";
 import { searchOfPlace } from "@amrai/core/pages/places";
 import type { PlaceVersion } from "@amrai/core/pages/places";
 import { getStateFromPath } from "@react-navigation/native";
@@ -16,7 +17,9 @@ import { modeHolding, tabs } from "./tabs";
 import type { Mode } from "./tabs";
 
 /** The screens that open over the tabs. */
-export const stackedScreens = screenNames.filter((name) => !modeHolding(name));
+export const stackedScreens = inLanguage("en", () =>
+  screenNames.filter((name) => !modeHolding(name)),
+);
 
 const pathsOf = (names: ScreenName[]) =>
   Object.fromEntries(
@@ -27,7 +30,8 @@ const tabPaths = (mode: Mode) => pathsOf(tabs[mode].map(({ name }) => name));
 
 export type Roots = Record<Mode, NavigatorScreenParams<ParamListBase>>;
 
-const config = {
+// Addresses are the same in every language.
+const config = inLanguage("en", () => ({
   screens: {
     guest: { screens: tabPaths("guest") },
     hosting: { screens: { ...tabPaths("hosting"), Profile: "host/profile" } },
@@ -36,7 +40,7 @@ const config = {
     HostInbox: "host/inbox",
     NotFound: "*",
   },
-};
+}));
 
 /** The app's own address opens sign-in, or the first tab for someone who is signed in. */
 export function stateAt(address: string) {

@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import Heart from "lucide-react-native/icons/heart";
@@ -24,54 +25,58 @@ export interface Tab {
   width?: "wide";
 }
 
-const profile: Tab = { name: "Profile", label: "Profile", icon: CircleUserRound };
+const profile: Tab = translated(() => ({
+  name: "Profile",
+  label: t("Profile"),
+  icon: CircleUserRound,
+}));
 
-export const tabs: Record<Mode, [Tab, ...Tab[]]> = {
+export const tabs: Record<Mode, [Tab, ...Tab[]]> = translated(() => ({
   guest: [
-    { name: "Explore", label: "Explore", icon: Search },
+    { name: "Explore", label: t("Explore"), icon: Search },
     {
       name: "Wishlist",
-      label: "Wishlist",
+      label: t("Wishlist"),
       icon: Heart,
       width: "wide",
       invitation: {
         drawing: "heart",
-        title: "Keep the ones you love",
-        message: "Sign in to save farmhouses and choose between them with friends.",
+        title: t("Keep the ones you love"),
+        message: t("Sign in to save farmhouses and choose between them with friends."),
       },
     },
     {
       name: "Trips",
-      label: "Trips",
+      label: t("Trips"),
       icon: Luggage,
       width: "wide",
       invitation: {
         drawing: "trips",
-        title: "All your trips in one place",
-        message: "Sign in to see your bookings, directions and refunds.",
+        title: t("All your trips in one place"),
+        message: t("Sign in to see your bookings, directions and refunds."),
       },
     },
     {
       name: "Inbox",
-      label: "Inbox",
+      label: t("Inbox"),
       icon: MessageSquare,
       invitation: {
         drawing: "inbox",
-        title: "Never miss an update",
-        message: "Sign in to write to owners, and to hear when a booking is confirmed.",
+        title: t("Never miss an update"),
+        message: t("Sign in to write to owners, and to hear when a booking is confirmed."),
       },
     },
     profile,
   ],
   hosting: [
-    { name: "Dashboard", label: "Dashboard", icon: LayoutDashboard },
-    { name: "Today", label: "Today", icon: Sunrise },
-    { name: "Calendar", label: "Calendar", icon: CalendarDays },
-    { name: "HostBookings", label: "Bookings", icon: NotebookText },
+    { name: "Dashboard", label: t("Dashboard"), icon: LayoutDashboard },
+    { name: "Today", label: t("Today"), icon: Sunrise },
+    { name: "Calendar", label: t("Calendar"), icon: CalendarDays },
+    { name: "HostBookings", label: t("Bookings"), icon: NotebookText },
     profile,
   ],
-  caretaking: [{ name: "Gate", label: "Today", icon: Sunrise }, profile],
-};
+  caretaking: [{ name: "Gate", label: t("Today"), icon: Sunrise }, profile],
+}));
 
 export const modes = ["guest", "hosting", "caretaking"] as const;
 

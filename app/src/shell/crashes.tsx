@@ -1,4 +1,5 @@
 import { mostFrames } from "@amrai/core/contract/crashes";
+import { t } from "@amrai/core/translate";
 import { onlineManager } from "@tanstack/react-query";
 import { hide as hideSplash } from "expo-splash-screen";
 import type { ReactNode } from "react";
@@ -32,9 +33,9 @@ export function CrashGuard({ screen, children }: { screen?: ScreenName; children
       <Screen title={screen && screens[screen].title}>
         <EmptyState
           drawing="signpost"
-          title="Something went wrong"
-          message="This page ran into a problem. Your bookings and payments are not affected."
-          action={{ label: "Try again", onPress: retry }}
+          title={t("Something went wrong")}
+          message={t("This page ran into a problem. Your bookings and payments are not affected.")}
+          action={{ label: t("Try again"), onPress: retry }}
         />
       </Screen>
     );

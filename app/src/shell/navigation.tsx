@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import {
   DefaultTheme,
@@ -94,7 +95,7 @@ export function Navigation({ children }: { children: ReactNode }) {
           name="NotFound"
           component={NotFoundScreen}
           layout={({ children }) => <Coverable>{children}</Coverable>}
-          options={{ title: "Not found" }}
+          options={{ title: t("Not found") }}
         />
       </Stack.Navigator>
       {children}

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { memo } from "react";
 import { useLanguage } from "../api/language";
 import { useIsSignedIn, useSession } from "../api/session";
@@ -50,7 +51,10 @@ function SignInFirst({ name }: { name: ScreenName }) {
   if (!invitation) return <ScreenCode name="SignIn" />;
   return (
     <Screen title={screens[name].title} width={width}>
-      <EmptyState {...invitation} action={{ label: "Sign in", onPress: () => nav.go("SignIn") }} />
+      <EmptyState
+        {...invitation}
+        action={{ label: t("Sign in"), onPress: () => nav.go("SignIn") }}
+      />
     </Screen>
   );
 }
@@ -61,10 +65,12 @@ function EmailFirst({ name }: { name: ScreenName }) {
     <Screen title={screens[name].title} width="narrow">
       <EmptyState
         drawing="inbox"
-        title="Add an email first"
-        message="A number can pass to someone else, so we guard an owner's bank account with emailed codes."
+        title={t("Add an email first")}
+        message={t(
+          "A number can pass to someone else, so we guard an owner's bank account with emailed codes.",
+        )}
         action={{
-          label: "Add an email",
+          label: t("Add an email"),
           onPress: () => nav.go("SignInAddress", { kind: "email" }),
         }}
       />

@@ -1,4 +1,5 @@
 import { footerLinks } from "@amrai/core/pages/site";
+import { t } from "@amrai/core/translate";
 import { StyleSheet } from "react-native";
 import { useCityLinks } from "../guest/explore/queries";
 import { useNav } from "../navigation/use-nav";
@@ -11,7 +12,7 @@ import { Touchable } from "../ui/touchable";
 export function SiteFooter() {
   const nav = useNav();
   return (
-    <Stack role="navigation" aria-label="More from Amrai" gap={8}>
+    <Stack role="navigation" aria-label={t("More from Amrai")} gap={8}>
       <Divider />
       <Row gap={6} align="flex-start">
         {footerLinks(useCityLinks()).map(({ heading, links }) => (

@@ -14,6 +14,7 @@ import { SiteFooter } from "./site-footer";
 import { NavigationBar } from "./tab-bar";
 
 /** What a visitor reads or pays on. The screens that people work in have no footer. */
+// Not translated: screens' names.
 const withFooter: ScreenName[] = [
   ...(["SignIn", "Explore", "Property", "Checkout", "Trip", "Shortlist", "TripPage"] as const),
   ...(["Policy", "Terms", "Privacy", "HostTerms", "Pricing", "About", "Contact"] as const),

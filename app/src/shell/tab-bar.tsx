@@ -1,6 +1,8 @@
+import { t } from "@amrai/core/translate";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { memo, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLanguage } from "../api/language";
 import { startFirstRead } from "../navigation/first-reads";
 import { addressOfScreen } from "../navigation/linking";
 import type { ScreenName } from "../navigation/params";
@@ -60,7 +62,7 @@ export function NavigationBar({ mode, insets, selected, onOpen }: NavigationBarP
           </Touchable>
         )}
         <Row
-          {...(selected && { role: "tablist", "aria-label": "Main" })}
+          {...(selected && { role: "tablist", "aria-label": t("Main") })}
           flex={!isWide}
           gap={isWide ? 1 : 0}
         >
@@ -86,6 +88,7 @@ const TabButton = memo(function TabButton(props: {
   onOpen: (tab: ScreenName) => void;
 }) {
   const { tab, unread, selected, onOpen } = props;
+  useLanguage();
   const colors = useColors();
   const isWide = useIsWide();
   const ink = selected ? "primary" : "muted";
@@ -95,7 +98,9 @@ const TabButton = memo(function TabButton(props: {
       role={selected === undefined ? "link" : "tab"}
       href={addressOfScreen(tab.name)}
       onPressIn={() => startFirstRead(tab.name)}
-      aria-label={unread > 0 ? `${tab.label}, ${unread} unread` : tab.label}
+      aria-label={
+        unread > 0 ? `${tab.label}, ${t("{count} unread", { count: unread })}` : tab.label
+      }
       aria-selected={selected}
       onPress={() => onOpen(tab.name)}
       style={isWide ? [styles.wideTab, glow] : styles.tab}

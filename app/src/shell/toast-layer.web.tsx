@@ -27,12 +27,14 @@ export function ToastLayer() {
     fontFamily: fonts.medium,
     fontSize: typeScale.label.fontSize,
   };
+  // Not translated: CSS.
+  const rules = `#toasts * { pointer-events: none !important }
+    #toasts [data-type="success"] svg { color: ${colors.primary} }
+    #toasts [data-type="error"] svg { color: ${colors.danger} }
+    #toasts [data-removed="false"] { opacity: 1 !important }`;
   return createPortal(
     <div id="toasts" role="status">
-      <style>{`#toasts * { pointer-events: none !important }
-        #toasts [data-type="success"] svg { color: ${colors.primary} }
-        #toasts [data-type="error"] svg { color: ${colors.danger} }
-        #toasts [data-removed="false"] { opacity: 1 !important }`}</style>
+      <style>{rules}</style>
       <Toaster position="top-center" toastOptions={{ style }} />
     </div>,
     document.body,

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect } from "react";
@@ -18,18 +19,20 @@ export function UpdateScreen() {
       {isError && (
         <Notice
           tone="danger"
-          message="The update didn't start. Check your connection and try again."
+          message={t("The update didn't start. Check your connection and try again.")}
         />
       )}
-      <Button label="Update Amrai" busy={isPending} onPress={() => mutate()} />
+      <Button label={t("Update Amrai")} busy={isPending} onPress={() => mutate()} />
     </>
   );
   return (
     <Screen width="narrow" footer={footer}>
       <EmptyState
         drawing="signpost"
-        title="It's time to update"
-        message="This version of Amrai no longer works. Your bookings are safe, and you'll stay signed in."
+        title={t("It's time to update")}
+        message={t(
+          "This version of Amrai no longer works. Your bookings are safe, and you'll stay signed in.",
+        )}
       />
     </Screen>
   );

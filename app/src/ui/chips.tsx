@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useRef, useState } from "react";
 import type { ComponentProps, ReactNode, RefAttributes } from "react";
@@ -132,7 +133,7 @@ export function ChipRail({ children }: { children: ReactNode }) {
       </Rail>
       {hasMore && (
         <View style={[styles.more, fade]}>
-          <IconButton icon={ChevronRight} label="Scroll on" tabIndex={-1} onPress={showMore} />
+          <IconButton icon={ChevronRight} label={t("Scroll on")} tabIndex={-1} onPress={showMore} />
         </View>
       )}
     </View>

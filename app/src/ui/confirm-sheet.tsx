@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { messageOf } from "../api/api-error";
 import { Button } from "./button";
@@ -21,7 +22,7 @@ export function ConfirmSheet(props: ConfirmSheetProps) {
 }
 
 function Question(props: ConfirmSheetProps) {
-  const { onClose, title, message, cancelLabel = "Not now" } = props;
+  const { onClose, title, message, cancelLabel = t("Not now") } = props;
   const confirm = useMutation({
     mutationFn: async () => await props.onConfirm(),
     onSuccess: () => onClose(),

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { Button } from "./button";
 import { Stack } from "./stack";
@@ -20,7 +21,7 @@ export function LongText({ text, linesShown = 7 }: { text: string; linesShown?: 
           small
           variant="link"
           aria-expanded={isOpen}
-          label={isOpen ? "Show less" : "Show more"}
+          label={isOpen ? t("Show less") : t("Show more")}
           onPress={() => setOpen(!isOpen)}
         />
       )}

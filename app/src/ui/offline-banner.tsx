@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import { useOnline } from "../api/online";
 import { Icon } from "./icon";
@@ -18,7 +19,7 @@ export function OfflineBanner({ topInset }: { topInset: number }) {
     >
       <Icon icon={WifiOff} size={16} color="warning" />
       <Text variant="small" weight="medium" color="warning">
-        You're offline. Saved pages still open.
+        {t("You're offline. Saved pages still open.")}
       </Text>
     </Row>
   );

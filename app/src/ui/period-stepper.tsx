@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { IconButton } from "./button";
@@ -19,7 +20,7 @@ export function PeriodStepper({ label, ago, mostAgo = Infinity, onChange }: Peri
       <Row>
         <IconButton
           icon={ChevronLeft}
-          label="Earlier"
+          label={t("Earlier|a period")}
           disabled={ago >= mostAgo}
           onPress={() => onChange(ago + 1)}
         />
@@ -28,7 +29,7 @@ export function PeriodStepper({ label, ago, mostAgo = Infinity, onChange }: Peri
         </Text>
         <IconButton
           icon={ChevronRight}
-          label="Later"
+          label={t("Later|a period")}
           disabled={ago === 0}
           onPress={() => onChange(ago - 1)}
         />

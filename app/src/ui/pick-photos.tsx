@@ -1,4 +1,4 @@
-import { counted } from "@amrai/core/wording";
+import { t, translated } from "@amrai/core/translate";
 import Camera from "lucide-react-native/icons/camera";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useState } from "react";
@@ -14,18 +14,41 @@ import { Text } from "./text";
 interface PickPhotosProps {
   label: string;
   limit: number;
-  /** Completes "Amrai needs your camera to…". */
-  purpose: string;
+  purpose: PhotoPurpose;
   onPicked: (files: PickedFile[]) => void;
 }
 
-const sourceNames = { library: "photo library", camera: "camera" };
-type Source = keyof typeof sourceNames;
+type Source = "library" | "camera";
+
+const needs = translated(() => ({
+  message: {
+    library: t("Amrai needs your photo library to send a photo."),
+    camera: t("Amrai needs your camera to send a photo."),
+  },
+  id: {
+    library: t("Amrai needs your photo library to add a photo of your ID."),
+    camera: t("Amrai needs your camera to add a photo of your ID."),
+  },
+  addOn: {
+    library: t("Amrai needs your photo library to add a photo of this add-on."),
+    camera: t("Amrai needs your camera to add a photo of this add-on."),
+  },
+  document: {
+    library: t("Amrai needs your photo library to add a photo of the document."),
+    camera: t("Amrai needs your camera to add a photo of the document."),
+  },
+  place: {
+    library: t("Amrai needs your photo library to add photos of your place."),
+    camera: t("Amrai needs your camera to add photos of your place."),
+  },
+}));
+
+export type PhotoPurpose = keyof typeof needs;
 
 /** Opens the library or the camera, and explains when the phone won't allow it. */
 export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps) {
   const { photoPicker } = useDevice();
-  const [last, setLast] = useState<PhotoPick & { source: string }>();
+  const [last, setLast] = useState<PhotoPick & { source: Source }>();
   const [progress, setProgress] = useState<{ done: number; total: number }>();
   const unreadable = last?.status === "picked" ? (last.unreadable ?? 0) : 0;
 
@@ -34,12 +57,15 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
       setProgress({ done, total }),
     );
     setProgress(undefined);
-    setLast({ ...result, source: sourceNames[source] });
+    setLast({ ...result, source });
     if (result.status === "picked") onPicked(result.files);
   }
 
   if (progress) {
-    const preparing = `Preparing photo ${progress.done + 1} of ${progress.total}`;
+    const preparing = t("Preparing photo {number} of {total}", {
+      number: progress.done + 1,
+      total: progress.total,
+    });
     return (
       <Stack gap={2} justify="center" style={{ minHeight: 52 }}>
         <Text variant="label">{preparing}</Text>
@@ -54,34 +80,41 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
         <Button
           variant="secondary"
           icon={Camera}
-          label="Take a photo"
+          label={t("Take a photo")}
           onPress={() => pick("camera")}
         />
       )}
       {unreadable > 0 && (
         <Notice
           tone="danger"
-          message={`We left out ${counted(unreadable, "photo")} that we couldn't read.`}
+          message={t(
+            "We left out {count, plural, one {# photo} other {# photos}} that we couldn't read.",
+            { count: unreadable },
+          )}
         />
       )}
       {last?.status === "denied" && (
         <Notice
           tone="warning"
-          message={`Amrai needs your ${last.source} to ${purpose}. Allow it in your phone's settings.`}
+          message={`${needs[purpose][last.source]} ${t("Allow it in your phone's settings.")}`}
         >
-          <Button variant="link" label="Open settings" onPress={() => Linking.openSettings()} />
+          <Button
+            variant="link"
+            label={t("Open settings")}
+            onPress={() => Linking.openSettings()}
+          />
         </Notice>
       )}
       {last?.status === "unavailable" && (
-        <Notice
-          tone="warning"
-          message={
-            limit > 1 && last.source === sourceNames.library
-              ? "We couldn't get those photos. One of them may not be a photo, so try a few at a time."
-              : `We couldn't get a photo from your ${last.source}.`
-          }
-        />
+        <Notice tone="warning" message={failureOf(last.source, limit)} />
       )}
     </Stack>
   );
+}
+
+function failureOf(source: Source, limit: number) {
+  if (source === "camera") return t("We couldn't get a photo from your camera.");
+  return limit > 1
+    ? t("We couldn't get those photos. One of them may not be a photo, so try a few at a time.")
+    : t("We couldn't get a photo from your photo library.");
 }

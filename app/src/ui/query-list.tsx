@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { use, useMemo, useState } from "react";
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, View, useWindowDimensions } from "react-native";
@@ -95,8 +96,8 @@ function useGrid(columnWidth = Infinity) {
 
 function More({ failed, onRetry }: { failed?: boolean; onRetry: () => void }) {
   const colors = useColors();
-  if (failed) return <Button small variant="secondary" label="Load more" onPress={onRetry} />;
-  return <ActivityIndicator aria-label="Loading more" color={colors.primary} />;
+  if (failed) return <Button small variant="secondary" label={t("Load more")} onPress={onRetry} />;
+  return <ActivityIndicator aria-label={t("Loading more")} color={colors.primary} />;
 }
 
 function Cards({ columns }: { columns: number }) {

@@ -1,5 +1,6 @@
 import { reason } from "@amrai/core/fields";
 import { object } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { Chip } from "./chips";
 import { SubmitButton } from "./forms/submit-button";
 import { TextField } from "./forms/text-field";
@@ -55,7 +56,7 @@ export function ReasonSheet(props: ReasonSheetProps) {
           ))}
         </Row>
       )}
-      <TextField form={form} name="reason" label="Reason" hint={hint} multiline />
+      <TextField form={form} name="reason" label={t("Reason")} hint={hint} multiline />
     </Sheet>
   );
 }

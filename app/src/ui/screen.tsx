@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
@@ -110,7 +111,7 @@ function Header({ title, subtitle, actions, onBack, isTab }: HeaderProps & { isT
         {!isLarge && (
           <IconButton
             icon={ArrowLeft}
-            label="Back"
+            label={t("Back")}
             onPress={onBack ?? (() => navigation.goBack())}
             style={styles.back}
           />

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState } from "react";
 import type { ReactNode } from "react";
@@ -67,7 +68,7 @@ function Panel({ onClose, title, footer, tall, children }: SheetProps) {
           <Text flex variant="heading" style={styles.title}>
             {title}
           </Text>
-          <IconButton icon={X} label="Close" onPress={onClose} />
+          <IconButton icon={X} label={t("Close")} onPress={onClose} />
         </Row>
         <Scroller
           tabIndex={0}

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { DimensionValue } from "react-native";
@@ -62,7 +63,7 @@ export function PageSkeleton() {
 
 export function Loading({ gap = 5, children }: { gap?: number; children: ReactNode }) {
   return (
-    <Stack accessible role="progressbar" aria-label="Loading" gap={gap}>
+    <Stack accessible role="progressbar" aria-label={t("Loading")} gap={gap}>
       {children}
     </Stack>
   );

@@ -1,3 +1,5 @@
+import { t } from "@amrai/core/translate";
+import { howMany } from "@amrai/core/wording";
 import Star from "lucide-react-native/icons/star";
 import { Icon } from "./icon";
 import { Row } from "./stack";
@@ -10,7 +12,7 @@ const scale = [1, 2, 3, 4, 5];
 /** One review's stars. */
 export function Stars({ value, size = 14 }: { value: number; size?: number }) {
   return (
-    <Row accessible role="img" aria-label={`${value} out of 5 stars`} gap={0.5}>
+    <Row accessible role="img" aria-label={t("{stars} out of 5 stars", { stars: value })} gap={0.5}>
       {scale.map((star) => (
         <OneStar key={star} size={size} lit={star <= Math.round(value)} />
       ))}
@@ -20,12 +22,17 @@ export function Stars({ value, size = 14 }: { value: number; size?: number }) {
 
 /** A property's average, as "★ 4.8 (12)", or "New" before its first review. */
 export function Rating({ average, count }: { average: number; count: number }) {
-  const reviews = count === 1 ? "1 review" : `${count} reviews`;
-  const spoken = count > 0 ? `Rated ${average.toFixed(1)} from ${reviews}` : "No reviews yet";
+  const spoken =
+    count > 0
+      ? t("Rated {average} from {count, plural, one {# review} other {# reviews}}", {
+          average: average.toFixed(1),
+          count,
+        })
+      : t("No reviews yet");
   return (
     <Row accessible role="img" aria-label={spoken} gap={1}>
       <OneStar size={14} lit />
-      <Text variant="label">{count > 0 ? average.toFixed(1) : "New"}</Text>
+      <Text variant="label">{count > 0 ? average.toFixed(1) : t("New|of a farmhouse")}</Text>
       {count > 0 && <Text variant="small" color="muted">{`(${count})`}</Text>}
     </Row>
   );
@@ -36,12 +43,12 @@ export function StarPicker(props: {
   onChange: (stars: number) => void;
 }) {
   return (
-    <Row role="radiogroup" aria-label="Your rating" style={{ marginHorizontal: -space(1.5) }}>
+    <Row role="radiogroup" aria-label={t("Your rating")} style={{ marginHorizontal: -space(1.5) }}>
       {scale.map((star) => (
         <Touchable
           key={star}
           role="radio"
-          aria-label={star === 1 ? "1 star" : `${star} stars`}
+          aria-label={howMany.stars(star)}
           aria-checked={star === props.value}
           onPress={() => props.onChange(star)}
           style={{ padding: space(1.5) }}

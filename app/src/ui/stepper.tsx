@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { digitsIn } from "@amrai/core/typing";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
@@ -36,7 +37,7 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 999 }: St
       <IconButton
         icon={Minus}
         variant="outlined"
-        label={`Decrease ${label.toLowerCase()}`}
+        label={t("Decrease {name}", { name: label.toLowerCase() })}
         disabled={value <= min}
         onPress={() => step(-1)}
       />
@@ -52,7 +53,7 @@ export function Stepper({ label, hint, value, onChange, min = 0, max = 999 }: St
       <IconButton
         icon={Plus}
         variant="outlined"
-        label={`Increase ${label.toLowerCase()}`}
+        label={t("Increase {name}", { name: label.toLowerCase() })}
         disabled={value >= max}
         onPress={() => step(1)}
       />

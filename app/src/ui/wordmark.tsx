@@ -5,6 +5,7 @@ import { Text } from "./text";
 
 /** An amrai is a mango grove. */
 export function Wordmark({ size = 24 }: { size?: number }) {
+  // Not translated: the brand.
   return (
     <Row accessible role="img" aria-label="Amrai" gap={1.5}>
       <Svg width={size * 1.25} height={size * 1.25} viewBox="0 0 32 32">

@@ -1,6 +1,7 @@
 import { listThreads } from "@amrai/core/contract/messages";
 import type { ThreadSummary } from "@amrai/core/contract/messages";
 import { listNotifications } from "@amrai/core/contract/notifications";
+import { t } from "@amrai/core/translate";
 import Settings from "lucide-react-native/icons/settings";
 import { useState } from "react";
 import { usePagedQuery } from "../../api/queries";
@@ -28,15 +29,15 @@ export function InboxScreen() {
   const unread = { messages: useUnreadThreads(), notifications: useUnreadNotifications() };
   const [part, setPart] = usePart(threads.data?.items, unread);
   const options = [
-    { value: "messages", label: "Messages", count: unread.messages },
-    { value: "notifications", label: "Notifications", count: unread.notifications },
+    { value: "messages", label: t("Messages"), count: unread.messages },
+    { value: "notifications", label: t("Notifications"), count: unread.notifications },
   ] as const;
   return (
     <Screen
-      title="Inbox"
+      title={t("Inbox")}
       scroll={false}
       actions={<InboxActions canMarkRead={part === "notifications" && unread.notifications > 0} />}
-      top={<Segments label="Show" options={options} value={part} onChange={setPart} />}
+      top={<Segments label={t("Show")} options={options} value={part} onChange={setPart} />}
     >
       {part === "notifications" ? (
         <Notifications />
@@ -47,9 +48,11 @@ export function InboxScreen() {
           empty={
             <EmptyState
               drawing="people"
-              title="No messages yet"
-              message="Ask an owner anything from their farmhouse's page. Guests' questions arrive here too."
-              action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+              title={t("No messages yet")}
+              message={t(
+                "Ask an owner anything from their farmhouse's page. Guests' questions arrive here too.",
+              )}
+              action={{ label: t("Explore farmhouses"), onPress: () => nav.go("Explore") }}
             />
           }
         >
@@ -87,9 +90,9 @@ function Notifications() {
       empty={
         <EmptyState
           drawing="inbox"
-          title="Nothing here yet"
-          message="Confirmations, reminders and refunds arrive here once you book."
-          action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+          title={t("Nothing here yet")}
+          message={t("Confirmations, reminders and refunds arrive here once you book.")}
+          action={{ label: t("Explore farmhouses"), onPress: () => nav.go("Explore") }}
         />
       }
     >
@@ -107,14 +110,14 @@ function InboxActions({ canMarkRead }: { canMarkRead: boolean }) {
         <Button
           small
           variant="quiet"
-          label="Mark all read"
+          label={t("Mark all read")}
           busy={readAll.isPending}
           onPress={() => readAll.mutate({})}
         />
       )}
       <IconButton
         icon={Settings}
-        label="Notification settings"
+        label={t("Notification settings")}
         onPress={() => nav.go("NotificationSettings")}
       />
     </>

@@ -1,5 +1,6 @@
 import type { Notification } from "@amrai/core/contract/notifications";
 import { addDays, dateInIndia, minuteMs, timeInIndia } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { formatTime, keepDatesWhole } from "@amrai/core/wording";
 import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Bell from "lucide-react-native/icons/bell";
@@ -33,7 +34,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
   const when = describeAge(new Date(createdAt), now);
   return (
     <Card
-      aria-label={`${read ? "" : "Unread: "}${title}. ${body} ${when}`}
+      aria-label={`${read ? title : t("Unread: {title}", { title })}. ${body} ${when}`}
       onPress={onPress}
       style={read && styles.read}
     >
@@ -78,10 +79,10 @@ const plainLook = { icon: Bell, tone: "info" } as const;
 function describeAge(at: Date, now: Date) {
   const minutes = Math.floor((now.getTime() - at.getTime()) / minuteMs);
   const [day, today] = [dateInIndia(at), dateInIndia(now)];
-  if (minutes < 1) return "Just now";
-  if (minutes < 60) return `${minutes} min ago`;
-  if (day === today) return `Today, ${formatTime(timeInIndia(at))}`;
-  if (day === addDays(today, -1)) return "Yesterday";
+  if (minutes < 1) return t("Just now");
+  if (minutes < 60) return t("{minutes} min ago", { minutes });
+  if (day === today) return t("Today, {time}", { time: formatTime(timeInIndia(at)) });
+  if (day === addDays(today, -1)) return t("Yesterday");
   return formatDay(day);
 }
 

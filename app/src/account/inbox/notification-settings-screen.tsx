@@ -3,6 +3,7 @@ import {
   saveNotificationSettings,
 } from "@amrai/core/contract/notifications";
 import type { NotificationSettings, Topic } from "@amrai/core/contract/notifications";
+import { t, translated } from "@amrai/core/translate";
 import { useMutation, useMutationState } from "@tanstack/react-query";
 import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -23,47 +24,48 @@ import { PushPrompt } from "./push-prompt";
 import { TextSwitches } from "./text-switches";
 import { usePush } from "./use-push";
 
-const push = { channel: "push", label: "Push", icon: Smartphone } as const;
-const email = { channel: "email", label: "Email", icon: Mail } as const;
+const push = translated(() => ({ channel: "push", label: t("Push"), icon: Smartphone }) as const);
+const email = translated(() => ({ channel: "email", label: t("Email"), icon: Mail }) as const);
 
 const topics: {
   topic: Topic;
   title: string;
   hint: string;
   channels: (typeof push | typeof email)[];
-}[] = [
+}[] = translated(() => [
   {
     topic: "bookings",
-    title: "Your trips",
-    hint: "Confirmations, cancellations, refunds and messages",
+    title: t("Your trips"),
+    hint: t("Confirmations, cancellations, refunds and messages"),
     channels: [push, email],
   },
   {
     topic: "reminders",
-    title: "Reminders",
-    hint: "The day before a stay, and after it ends",
+    title: t("Reminders"),
+    hint: t("The day before a stay, and after it ends"),
     channels: [push],
   },
   {
     topic: "hosting",
-    title: "Hosting",
-    hint: "Requests, bookings, listings, payouts and messages",
+    title: t("Hosting"),
+    hint: t("Requests, bookings, listings, payouts and messages"),
     channels: [push, email],
   },
-];
+]);
 
 export function NotificationSettingsScreen() {
   const { isOff, asking } = usePush();
   return (
-    <Screen title="Notification settings" width="narrow">
+    <Screen title={t("Notification settings")} width="narrow">
       {isOff && <PushPrompt asking={asking} />}
       <QueryView query={useApiQuery(getNotificationSettings)} skeleton={<RowsSkeleton />}>
         {(saved) => (
           <>
             <Topics saved={saved} />
             <Text variant="small" color="muted">
-              Your inbox always gets everything. Pushes go to each phone where you use the Amrai
-              app.
+              {t(
+                "Your inbox always gets everything. Pushes go to each phone where you use the Amrai app.",
+              )}
             </Text>
           </>
         )}

@@ -4,6 +4,7 @@ import type { RequestOf } from "@amrai/core/contract/route";
 import { problemTimes, problemTopicNames } from "@amrai/core/problems";
 import type { ProblemTopic } from "@amrai/core/problems";
 import { object } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import Phone from "lucide-react-native/icons/phone";
 import { useApiMutation } from "../../api/queries";
 import type { ScreenParams } from "../../navigation/params";
@@ -24,7 +25,7 @@ export function TripProblemScreen({ id, topic }: ScreenParams["TripProblem"]) {
   const report = useApiMutation(problemRoutes.guest.report);
   return (
     <ProblemForm
-      title="Report a problem"
+      title={t("Report a problem")}
       topics={[
         "cant_get_in",
         "not_clean",
@@ -34,7 +35,7 @@ export function TripProblemScreen({ id, topic }: ScreenParams["TripProblem"]) {
         "payment",
         "other",
       ]}
-      note="If the owner hasn't been paid yet, their payout waits while we look into it."
+      note={t("If the owner hasn't been paid yet, their payout waits while we look into it.")}
       {...{ id, topic }}
       onSend={(body) => report.mutateAsync({ params: { id }, body })}
     />
@@ -45,9 +46,9 @@ export function BookingProblemScreen({ id, topic }: ScreenParams["BookingProblem
   const report = useApiMutation(problemRoutes.owner.report);
   return (
     <ProblemForm
-      title="Report a problem"
+      title={t("Report a problem")}
       topics={["damage", "rules_broken", "safety", "deposit", "payment", "other"]}
-      note="The guest sees its subject and our decision, but not what you write."
+      note={t("The guest sees its subject and our decision, but not what you write.")}
       {...{ id, topic }}
       onSend={(body) => report.mutateAsync({ params: { id }, body })}
     />
@@ -58,9 +59,9 @@ export function ComplaintScreen() {
   const complain = useApiMutation(sendComplaint);
   return (
     <ProblemForm
-      title="Write to Amrai"
+      title={t("Write to Amrai")}
       topics={["payment", "account", "safety", "other"]}
-      note="If it is about a booking, report it from that booking's page."
+      note={t("If it is about a booking, report it from that booking's page.")}
       onSend={(body) => complain.mutateAsync({ body })}
     />
   );
@@ -95,20 +96,30 @@ function ProblemForm({ title, topics, note, id = "complaint", topic, onSend }: P
   return (
     <Screen
       title={title}
-      footer={<SubmitButton form={form} label="Send to Amrai" disabled={photos.isUploading} />}
+      footer={<SubmitButton form={form} label={t("Send to Amrai")} disabled={photos.isUploading} />}
     >
       {phone && (
-        <Notice icon={Phone} message="If it can't wait, call us. In an emergency, call 112 first.">
-          <Button small variant="link" label={`Call ${phone.number}`} onPress={phone.call} />
+        <Notice
+          icon={Phone}
+          message={t("If it can't wait, call us. In an emergency, call 112 first.")}
+        >
+          <Button
+            small
+            variant="link"
+            label={t("Call {number}", { number: phone.number })}
+            onPress={phone.call}
+          />
         </Notice>
       )}
-      <Field form={form} name="topic" label="What is it about?">
-        {(control) => <ChipChoice label="What is it about?" options={options} {...control} />}
+      <Field form={form} name="topic" label={t("What is it about?")}>
+        {(control) => <ChipChoice label={t("What is it about?")} options={options} {...control} />}
       </Field>
-      <TextField form={form} name="text" multiline label="What happened?" hint={note} />
+      <TextField form={form} name="text" multiline label={t("What happened?")} hint={note} />
       <PhotoField photos={photos} />
       <Text variant="small" color="muted">
-        {`You get a number and a copy at once, and we reply within ${problemTimes.replyHours} hours.`}
+        {t("You get a number and a copy at once, and we reply within {hours} hours.", {
+          hours: problemTimes.replyHours,
+        })}
       </Text>
     </Screen>
   );

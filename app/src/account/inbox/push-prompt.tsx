@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import BellOff from "lucide-react-native/icons/bell-off";
 import { Linking } from "react-native";
 import { messageOf } from "../../api/api-error";
@@ -11,20 +12,27 @@ export function PushPrompt({ asking }: Pick<ReturnType<typeof usePush>, "asking"
   return (
     <Notice
       icon={BellOff}
-      title="Notifications are off on this phone"
+      title={t("Notifications are off on this phone")}
       message={
         wasDenied
-          ? "Allow them for Amrai in your phone's settings. Your inbox gets everything either way."
-          : "Turn them on to hear at once about bookings and refunds."
+          ? t(
+              "Allow them for Amrai in your phone's settings. Your inbox gets everything either way.",
+            )
+          : t("Turn them on to hear at once about bookings and refunds.")
       }
     >
       {wasDenied ? (
-        <Button small variant="link" label="Open settings" onPress={() => Linking.openSettings()} />
+        <Button
+          small
+          variant="link"
+          label={t("Open settings")}
+          onPress={() => Linking.openSettings()}
+        />
       ) : (
         <Button
           small
           variant="link"
-          label="Turn on notifications"
+          label={t("Turn on notifications")}
           busy={asking.isPending}
           onPress={() =>
             asking.mutate(undefined, { onError: (error) => toast.error(messageOf(error)) })

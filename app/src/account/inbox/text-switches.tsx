@@ -1,6 +1,7 @@
 import type { TextChoices } from "@amrai/core/contract/notifications";
 import { listSignInWays } from "@amrai/core/contract/sign-in-ways";
 import { formatPhone } from "@amrai/core/phone";
+import { t, translated } from "@amrai/core/translate";
 import { useConfig } from "../../api/config";
 import { useApiQuery } from "../../api/queries";
 import { useUser } from "../../api/session";
@@ -11,13 +12,15 @@ import { Divided } from "../../ui/divider";
 import { Section } from "../../ui/section";
 import { Switch } from "../../ui/toggles";
 
-const switches = choicesOf({
-  requests: "A new request to answer",
-  expiringRequests: "A request is about to expire",
-  cancellations: "A booking is cancelled",
-  balances: "A balance is due",
-  confirmations: "Confirmations and arrivals",
-});
+const switches = translated(() =>
+  choicesOf({
+    requests: t("A new request to answer"),
+    expiringRequests: t("A request is about to expire"),
+    cancellations: t("A booking is cancelled"),
+    balances: t("A balance is due"),
+    confirmations: t("Confirmations and arrivals"),
+  }),
+);
 
 export function TextSwitches(props: {
   texts: TextChoices;
@@ -33,12 +36,12 @@ export function TextSwitches(props: {
   if (!mobile) {
     return (
       <Section
-        title="Texts"
-        hint="For what can't wait. We text only a number that you have confirmed."
+        title={t("Texts")}
+        hint={t("For what can't wait. We text only a number that you have confirmed.")}
       >
         <Button
           variant="secondary"
-          label="Confirm your phone"
+          label={t("Confirm your phone")}
           onPress={() => nav.go("ConfirmPhone")}
         />
       </Section>
@@ -47,8 +50,12 @@ export function TextSwitches(props: {
   // Someone who has an email gets confirmations there.
   const offered = switches.filter(({ value }) => value !== "confirmations" || !email);
   return (
-    <Section title="Texts" hint={`For what can't wait, to ${formatPhone(mobile)}`} gap={1}>
-      <Divided role="group" aria-label="Texts">
+    <Section
+      title={t("Texts")}
+      hint={t("For what can't wait, to {mobile}", { mobile: formatPhone(mobile) })}
+      gap={1}
+    >
+      <Divided role="group" aria-label={t("Texts")}>
         {offered.map(({ value: kind, label }) => (
           <Switch
             key={kind}

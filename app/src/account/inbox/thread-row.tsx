@@ -3,6 +3,7 @@ import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { statusNames } from "@amrai/core/lifecycle";
 import { threadEventNames } from "@amrai/core/messages";
+import { t } from "@amrai/core/translate";
 import { formatTime } from "@amrai/core/wording";
 import Headset from "lucide-react-native/icons/headset";
 import { StyleSheet, View } from "react-native";
@@ -29,7 +30,13 @@ export function ThreadRow({ thread, today }: { thread: ThreadSummary; today: Iso
   const when = describeWhen(new Date(last.createdAt), today);
   return (
     <Touchable
-      aria-label={[unread > 0 && `${unread} unread`, title, subject, preview, when]
+      aria-label={[
+        unread > 0 && t("{count} unread", { count: unread }),
+        title,
+        subject,
+        preview,
+        when,
+      ]
         .filter(Boolean)
         .join(", ")}
       onPress={() => nav.go("Thread", { id })}
@@ -76,26 +83,30 @@ export function ThreadRow({ thread, today }: { thread: ThreadSummary; today: Iso
 
 function previewOf({ mine, text, event, isOffer }: ThreadSummary["last"]) {
   if (event) return threadEventNames[event];
-  if (isOffer) return mine ? "You sent an offer" : "Sent an offer";
-  if (!text) return mine ? "You sent a photo" : "Sent a photo";
+  if (isOffer) return mine ? t("You sent an offer") : t("Sent an offer");
+  if (!text) return mine ? t("You sent a photo") : t("Sent a photo");
   const line = text.replace(/\s+/g, " ");
-  return mine ? `You: ${line}` : line;
+  return mine ? t("You: {text}", { text: line }) : line;
 }
 
 function standingOf(thread: ThreadSummary) {
   const { problem, stay } = thread;
-  if (problem) return [problem.closedAt ? "Closed" : "Open", subjectOf(thread)].join(" · ");
+  if (problem)
+    return [
+      problem.closedAt ? t("Closed|of a problem") : t("Open|of a problem"),
+      subjectOf(thread),
+    ].join(" · ");
   const booking = bookingInView(thread);
   if (booking) return `${statusNames[booking.status]} · ${describeDates(booking)}`;
   return stay?.checkIn
-    ? `Enquiry · ${describeDates({ ...stay, checkIn: stay.checkIn })}`
-    : "Enquiry";
+    ? `${t("Enquiry")} · ${describeDates({ ...stay, checkIn: stay.checkIn })}`
+    : t("Enquiry");
 }
 
 function describeWhen(at: Date, today: IsoDate) {
   const day = dateInIndia(at);
   if (day === today) return formatTime(timeInIndia(at));
-  return day === addDays(today, -1) ? "Yesterday" : formatDay(day);
+  return day === addDays(today, -1) ? t("Yesterday") : formatDay(day);
 }
 
 const styles = StyleSheet.create({

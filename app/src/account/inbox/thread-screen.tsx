@@ -1,6 +1,7 @@
 import { reportThread, setThreadBlock } from "@amrai/core/contract/messages";
 import type { Thread } from "@amrai/core/contract/messages";
 import type { Problem } from "@amrai/core/contract/problems";
+import { t, translated } from "@amrai/core/translate";
 import Ban from "lucide-react-native/icons/ban";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Flag from "lucide-react-native/icons/flag";
@@ -37,7 +38,7 @@ type StayThread = Thread & { property: NonNullable<Thread["property"]> };
 
 export function ThreadScreen({ id }: { id: string }) {
   return (
-    <QueryScreen title="Messages" query={useThread({ id })} skeleton={<RowsSkeleton />}>
+    <QueryScreen title={t("Messages")} query={useThread({ id })} skeleton={<RowsSkeleton />}>
       {(thread) => {
         const { problem, property } = thread;
         if (problem) return <WithSupport {...{ thread, problem }} />;
@@ -59,7 +60,7 @@ function WithSupport({ thread, problem }: { thread: Thread; problem: Problem }) 
   return (
     <Conversation
       thread={thread}
-      actions={phone && <IconButton icon={Phone} label="Call Amrai" onPress={phone.call} />}
+      actions={phone && <IconButton icon={Phone} label={t("Call Amrai")} onPress={phone.call} />}
       top={
         !problem.closedAt && (
           <Card tone="info" padding={3} style={{ borderRadius: radius.medium }}>
@@ -70,7 +71,7 @@ function WithSupport({ thread, problem }: { thread: Thread; problem: Problem }) 
       closed={
         <ScrollView tabIndex={0} style={{ maxHeight: 240 }}>
           <Stack gap={1}>
-            <Text variant="strong">We have closed this problem</Text>
+            <Text variant="strong">{t("We have closed this problem")}</Text>
             <ProblemStanding problem={problem} />
           </Stack>
         </ScrollView>
@@ -88,13 +89,13 @@ function Subject({ thread }: { thread: StayThread }) {
   const asked = { id: property.id, ...choiceOf(thread) };
   const step = booking
     ? {
-        label: "Details",
+        label: t("Details"),
         onPress: () => nav.go(side === "guest" ? "Trip" : "HostBooking", { id: booking.id }),
       }
     : side === "guest"
-      ? { label: "View", onPress: () => nav.go("Property", asked) }
+      ? { label: t("View"), onPress: () => nav.go("Property", asked) }
       : thread.actions.includes("offer") && {
-          label: "Make an offer",
+          label: t("Make an offer"),
           onPress: () => nav.go("MakeOffer", { ...asked, threadId }),
         };
   return (
@@ -107,7 +108,7 @@ function Subject({ thread }: { thread: StayThread }) {
         />
         <Stack flex gap={0.5}>
           <Text variant="small" weight="bold">
-            {checkIn ? describeDates({ checkIn, checkOut }) : "No dates yet"}
+            {checkIn ? describeDates({ checkIn, checkOut }) : t("No dates yet")}
           </Text>
           {booking ? (
             <StatusPill status={booking.status} />
@@ -130,7 +131,11 @@ function choiceOf({ stay }: Thread) {
   return choice;
 }
 
-const commonReasons = ["They are abusive", "I was asked to pay outside Amrai", "It is spam"];
+const commonReasons = translated(() => [
+  t("They are abusive"),
+  t("I was asked to pay outside Amrai"),
+  t("It is spam"),
+]);
 
 function Menu({ thread }: { thread: StayThread }) {
   const nav = useNav();
@@ -140,31 +145,41 @@ function Menu({ thread }: { thread: StayThread }) {
   const block = useApiMutation(setThreadBlock);
   const report = useApiMutation(reportThread, {
     refreshes: [],
-    onSuccess: () => toast.success("Thank you. Our staff will look into it."),
+    onSuccess: () => toast.success(t("Thank you. Our staff will look into it.")),
   });
-  const leaveFor = (screen: "Property" | "MakeOffer", more = {}) => {
+  const leaveFor = ({
+    screen,
+    threadId,
+  }: {
+    screen: "Property" | "MakeOffer";
+    threadId?: string;
+  }) => {
     close();
-    nav.go(screen, { id: property.id, ...more });
+    nav.go(screen, { id: property.id, ...(threadId && { threadId }) });
   };
   return (
     <>
-      <IconButton icon={Ellipsis} label="More" onPress={() => show("menu")} />
-      <Sheet title="This conversation" open={shown === "menu"} onClose={close}>
+      <IconButton icon={Ellipsis} label={t("More")} onPress={() => show("menu")} />
+      <Sheet title={t("This conversation")} open={shown === "menu"} onClose={close}>
         <Divided>
-          <ListRow icon={House} title="See the farmhouse" onPress={() => leaveFor("Property")} />
+          <ListRow
+            icon={House}
+            title={t("See the farmhouse")}
+            onPress={() => leaveFor({ screen: "Property" })}
+          />
           {actions.includes("offer") && (
             <ListRow
               icon={Tag}
-              title="Make an offer"
-              onPress={() => leaveFor("MakeOffer", { threadId: id })}
+              title={t("Make an offer")}
+              onPress={() => leaveFor({ screen: "MakeOffer", threadId: id })}
             />
           )}
-          <ListRow icon={Flag} title="Report" onPress={() => show("report")} />
+          <ListRow icon={Flag} title={t("Report|an action")} onPress={() => show("report")} />
           {actions.includes("block") && (
             <ListRow
               icon={Ban}
               color="danger"
-              title={`Block ${withName}`}
+              title={t("Block {name}", { name: withName })}
               onPress={() => show("block")}
             />
           )}
@@ -174,11 +189,11 @@ function Menu({ thread }: { thread: StayThread }) {
         <ReasonSheet
           open
           onClose={close}
-          title="Report this conversation"
-          hint={`Our staff will read the conversation. ${withName} isn't told.`}
+          title={t("Report this conversation")}
+          hint={t("Our staff will read the conversation. {name} isn't told.", { name: withName })}
           suggestions={commonReasons}
           draft={`report:${id}`}
-          confirmLabel="Send report"
+          confirmLabel={t("Send report")}
           onConfirm={(reason) => report.mutateAsync({ params: { id }, body: { reason } })}
         />
       )}
@@ -186,9 +201,11 @@ function Menu({ thread }: { thread: StayThread }) {
         danger
         open={shown === "block"}
         onClose={close}
-        title={`Block ${withName}?`}
-        message="Neither of you can write to the other until you unblock them, or a booking is confirmed."
-        confirmLabel="Block"
+        title={t("Block {name}?", { name: withName })}
+        message={t(
+          "Neither of you can write to the other until you unblock them, or a booking is confirmed.",
+        )}
+        confirmLabel={t("Block|a person")}
         onConfirm={() => block.mutateAsync({ params: { id }, body: { blocked: true } })}
       />
     </>
@@ -201,14 +218,14 @@ function Blocked({ thread: { id, blockedBy, withName } }: { thread: Thread }) {
     <Row gap={3}>
       <Text flex color="muted">
         {blockedBy === "you"
-          ? `You have blocked ${withName}.`
-          : "You can't write in this conversation."}
+          ? t("You have blocked {name}.", { name: withName })
+          : t("You can't write in this conversation.")}
       </Text>
       {blockedBy === "you" && (
         <Button
           small
           variant="secondary"
-          label="Unblock"
+          label={t("Unblock")}
           busy={unblock.isPending}
           onPress={() => unblock.mutate({ params: { id }, body: { blocked: false } })}
         />

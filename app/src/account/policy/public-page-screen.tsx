@@ -4,6 +4,7 @@ import { hourMs } from "@amrai/core/dates";
 import { contactFacts } from "@amrai/core/pages/contact";
 import type { Block, Contact } from "@amrai/core/pages/page";
 import { publicPages } from "@amrai/core/pages/public-pages";
+import { t, translated } from "@amrai/core/translate";
 import { formatDate } from "@amrai/core/wording";
 import { useRoute } from "@react-navigation/native";
 import { useApiQuery } from "../../api/queries";
@@ -25,7 +26,9 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 
-const everyPage = Object.entries(publicPages).map(([path, { title }]) => ({ path, name: title }));
+const everyPage = translated(() =>
+  Object.entries(publicPages).map(([path, { title }]) => ({ path, name: title })),
+);
 
 /** Draws the page that has this screen's address. */
 export function PublicPageScreen() {
@@ -38,7 +41,10 @@ export function PublicPageScreen() {
         <Text weight="medium">{page.summary}</Text>
         {edition && (
           <Text variant="small" color="muted">
-            {`Version ${edition.version} · ${formatDate(edition.since)}`}
+            {t("Version {version} · {date}", {
+              version: edition.version,
+              date: formatDate(edition.since),
+            })}
           </Text>
         )}
       </Stack>
@@ -52,7 +58,7 @@ export function PublicPageScreen() {
       {page.agreement && edition?.path === `/${path}` && (
         <AgreementPrompt about={[page.agreement]} />
       )}
-      <Section title="More about Amrai" gap={0}>
+      <Section title={t("More about Amrai")} gap={0}>
         <PageLinks pages={everyPage.filter(({ name }) => name !== page.title)} />
       </Section>
     </Screen>
@@ -113,8 +119,8 @@ function ContactCard({ of }: { of: Contact }) {
   if (!data && !error) return <Skeleton height={120} corner="large" />;
   if (!data) {
     return (
-      <Notice tone="neutral" title="These details didn't load" message={error.message}>
-        <Button small variant="link" label="Try again" onPress={refetch} />
+      <Notice tone="neutral" title={t("These details didn't load")} message={error.message}>
+        <Button small variant="link" label={t("Try again")} onPress={refetch} />
       </Notice>
     );
   }

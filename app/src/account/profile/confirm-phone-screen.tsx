@@ -1,5 +1,6 @@
 import { confirmPhone, getMe, sendPhoneCode } from "@amrai/core/contract/accounts";
 import { canBeTexted, formatPhone } from "@amrai/core/phone";
+import { t, translated } from "@amrai/core/translate";
 import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { updateUser, useUser } from "../../api/session";
@@ -12,10 +13,11 @@ import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { useForm } from "../../ui/forms/use-form";
+import { rich } from "../../ui/rich";
 import { Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
 
-const frame = { title: "Confirm your phone", width: "narrow" } as const;
+const frame = translated(() => ({ title: t("Confirm your phone"), width: "narrow" }) as const);
 
 export function ConfirmPhoneScreen() {
   const nav = useNav();
@@ -30,11 +32,11 @@ export function ConfirmPhoneScreen() {
   if (phoneConfirmed && !send.isSuccess) return <AlreadyConfirmed />;
   if (!phone || !canBeTexted(phone)) {
     return (
-      <Screen {...frame} footer={<Button label="Add a number" onPress={changeNumber} />}>
+      <Screen {...frame} footer={<Button label={t("Add a number")} onPress={changeNumber} />}>
         <EmptyState
           drawing="inbox"
-          title="Add an Indian mobile first"
-          message="We can text a code only to a number that starts with +91."
+          title={t("Add an Indian mobile first")}
+          message={t("We can text a code only to a number that starts with +91.")}
         />
       </Screen>
     );
@@ -44,14 +46,16 @@ export function ConfirmPhoneScreen() {
     <Screen
       {...frame}
       footer={
-        <Button label="Text me a code" busy={send.isPending} onPress={() => send.mutate({})} />
+        <Button label={t("Text me a code")} busy={send.isPending} onPress={() => send.mutate({})} />
       }
     >
       <EmptyState
         drawing="inbox"
         title={formatPhone(phone)}
-        message="Once you confirm this number, owners see “Phone confirmed” on your booking requests."
-        action={{ label: "Use another number", variant: "quiet", onPress: changeNumber }}
+        message={t(
+          "Once you confirm this number, owners see “Phone confirmed” on your booking requests.",
+        )}
+        action={{ label: t("Use another number"), variant: "quiet", onPress: changeNumber }}
       />
     </Screen>
   );
@@ -64,17 +68,18 @@ function EnterCode({ phone }: { phone: string }) {
     defaults: { code: "" },
     async onSubmit(body) {
       await confirm.mutateAsync({ body });
-      toast.success("Your phone is confirmed");
+      toast.success(t("Your phone is confirmed"));
       nav.back();
     },
   });
   return (
-    <Screen {...frame} footer={<SubmitButton form={form} label="Confirm" />}>
+    <Screen {...frame} footer={<SubmitButton form={form} label={t("Confirm")} />}>
       <Text color="muted">
-        Enter the code that we texted to{"\n"}
-        <Text weight="medium">{formatPhone(phone)}</Text>
+        {rich("Enter the code that we texted to\n{phone}", {
+          phone: <Text weight="medium">{formatPhone(phone)}</Text>,
+        })}
       </Text>
-      <CodeField form={form} name="code" label="6-digit code" onComplete={form.submit} />
+      <CodeField form={form} name="code" label={t("6-digit code")} onComplete={form.submit} />
       <ResendCode onResend={() => api(sendPhoneCode).then(() => form.reset())} />
     </Screen>
   );
@@ -83,11 +88,11 @@ function EnterCode({ phone }: { phone: string }) {
 function AlreadyConfirmed() {
   const nav = useNav();
   return (
-    <Screen {...frame} footer={<Button label="Done" onPress={nav.back} />}>
+    <Screen {...frame} footer={<Button label={t("Done")} onPress={nav.back} />}>
       <EmptyState
         drawing="done"
-        title="Your phone is confirmed"
-        message="Owners see that on your booking requests."
+        title={t("Your phone is confirmed")}
+        message={t("Owners see that on your booking requests.")}
       />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import type { User } from "@amrai/core/contract/accounts";
 import { deleteMe } from "@amrai/core/contract/privacy";
+import { t, translated } from "@amrai/core/translate";
 import BookLock from "lucide-react-native/icons/book-lock";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import CalendarX from "lucide-react-native/icons/calendar-x";
@@ -18,36 +19,39 @@ import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { useRestart } from "./use-restart";
 
-const frame = { title: "Delete my account", width: "narrow" } as const;
+const frame = translated(() => ({ title: t("Delete my account"), width: "narrow" }) as const);
 
-const consequences = [
+const consequences = translated(() => [
   {
     icon: Eraser,
-    title: "Your personal details are erased",
-    subtitle:
+    title: t("Your personal details are erased"),
+    subtitle: t(
       "Name, email, phone, ID, notes, wishlist, teams, shared links and the words of your reviews.",
+    ),
   },
   {
     icon: CalendarX,
-    title: "Requests and listings close",
-    subtitle: "Open requests are refunded in full, and your listings leave Amrai.",
+    title: t("Requests and listings close"),
+    subtitle: t("Open requests are refunded in full, and your listings leave Amrai."),
   },
   {
     icon: IndianRupee,
-    title: "What we owe still reaches you",
-    subtitle: "We keep your email or bank details, encrypted, only until it has.",
+    title: t("What we owe still reaches you"),
+    subtitle: t("We keep your email or bank details, encrypted, only until it has."),
   },
   {
     icon: BookLock,
-    title: "Past bookings stay in our accounts",
-    subtitle: "Only tax records still name you. The law makes us keep those for about seven years.",
+    title: t("Past bookings stay in our accounts"),
+    subtitle: t(
+      "Only tax records still name you. The law makes us keep those for about seven years.",
+    ),
   },
   {
     icon: CalendarCheck,
-    title: "Confirmed stays come first",
-    subtitle: "Finish or cancel them, as a guest or as a host, before you delete.",
+    title: t("Confirmed stays come first"),
+    subtitle: t("Finish or cancel them, as a guest or as a host, before you delete."),
   },
-];
+]);
 
 export function DeleteAccountScreen() {
   const nav = useNav();
@@ -58,11 +62,15 @@ export function DeleteAccountScreen() {
   const action = user ? (
     <DeleteButton user={user} onDeleted={() => setDeleted(true)} />
   ) : (
-    <Button label="Sign in to delete your account" onPress={() => nav.go("SignIn")} />
+    <Button label={t("Sign in to delete your account")} onPress={() => nav.go("SignIn")} />
   );
   return (
     <Screen {...frame} footer={action}>
-      <Section title="Before you go" hint="Deleting your Amrai account can't be undone." gap={2}>
+      <Section
+        title={t("Before you go")}
+        hint={t("Deleting your Amrai account can't be undone.")}
+        gap={2}
+      >
         {consequences.map(({ icon, ...words }) => (
           <ListRow key={words.title} leading={<IconBadge icon={icon} tone="accent" />} {...words} />
         ))}
@@ -80,15 +88,17 @@ function DeleteButton({ user, onDeleted }: { user: User; onDeleted: () => void }
   }
   return (
     <>
-      <Button variant="danger" label="Delete my account" onPress={() => setAsking(true)} />
+      <Button variant="danger" label={t("Delete my account")} onPress={() => setAsking(true)} />
       <ConfirmSheet
         danger
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Delete for good?"
-        message={`The account of ${user.email ?? user.name} will be erased, and signed out on every device.`}
-        confirmLabel="Yes, delete it"
-        cancelLabel="Keep my account"
+        title={t("Delete for good?")}
+        message={t("The account of {name} will be erased, and signed out on every device.", {
+          name: user.email ?? user.name,
+        })}
+        confirmLabel={t("Yes, delete it")}
+        cancelLabel={t("Keep my account")}
         onConfirm={deleteAccount}
       />
     </>
@@ -98,11 +108,11 @@ function DeleteButton({ user, onDeleted }: { user: User; onDeleted: () => void }
 function Farewell() {
   const restart = useRestart();
   return (
-    <Screen {...frame} onBack={restart} footer={<Button label="Done" onPress={restart} />}>
+    <Screen {...frame} onBack={restart} footer={<Button label={t("Done")} onPress={restart} />}>
       <EmptyState
         drawing="door"
-        title="Your account is deleted"
-        message="Thank you for staying with us. You are welcome back any time."
+        title={t("Your account is deleted")}
+        message={t("Thank you for staying with us. You are welcome back any time.")}
       />
     </Screen>
   );

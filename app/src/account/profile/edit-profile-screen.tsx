@@ -1,4 +1,5 @@
 import type { User } from "@amrai/core/contract/accounts";
+import { t } from "@amrai/core/translate";
 import { useUser } from "../../api/session";
 import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
@@ -15,18 +16,18 @@ export function EditProfileScreen() {
 function EditProfile({ user }: { user: User }) {
   const nav = useNav();
   const form = useProfileForm(user, () => {
-    toast.success("Profile saved");
+    toast.success(t("Profile saved"));
     nav.back();
   });
   return (
     <Screen
-      title="Name and phone"
+      title={t("Name and phone")}
       width="narrow"
-      footer={<SubmitButton form={form} label="Save" />}
+      footer={<SubmitButton form={form} label={t("Save")} />}
     >
       <ProfileFields form={form} />
       {user.phoneConfirmed && (
-        <Notice message="Your number is confirmed. A new one needs confirming again." />
+        <Notice message={t("Your number is confirmed. A new one needs confirming again.")} />
       )}
     </Screen>
   );

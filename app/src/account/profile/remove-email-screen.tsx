@@ -4,6 +4,7 @@ import {
   removeSignInWay,
   sendAddressCode,
 } from "@amrai/core/contract/sign-in-ways";
+import { t, translated } from "@amrai/core/translate";
 import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { useUser } from "../../api/session";
@@ -18,7 +19,7 @@ import { SubmitButton } from "../../ui/forms/submit-button";
 import { useForm } from "../../ui/forms/use-form";
 import { Screen } from "../../ui/screen";
 
-const frame = { title: "Remove your email", width: "narrow" } as const;
+const frame = translated(() => ({ title: t("Remove your email"), width: "narrow" }) as const);
 
 export function RemoveEmailScreen() {
   const nav = useNav();
@@ -34,15 +35,15 @@ export function RemoveEmailScreen() {
     async onSubmit(body) {
       await remove.mutateAsync({ params: { kind: "email" }, body });
       setSentTo(undefined);
-      toast.success("Your email is removed");
+      toast.success(t("Your email is removed"));
       nav.back();
     },
   });
 
   if (!address) {
     return (
-      <Screen {...frame} footer={<Button label="Done" onPress={nav.back} />}>
-        <EmptyState drawing="done" title="Your account has no email" />
+      <Screen {...frame} footer={<Button label={t("Done")} onPress={nav.back} />}>
+        <EmptyState drawing="done" title={t("Your account has no email")} />
       </Screen>
     );
   }
@@ -53,7 +54,7 @@ export function RemoveEmailScreen() {
         {...frame}
         footer={
           <Button
-            label="Email me a code"
+            label={t("Email me a code")}
             busy={send.isPending}
             onPress={() => send.mutate(request)}
           />
@@ -61,15 +62,18 @@ export function RemoveEmailScreen() {
       >
         <EmptyState
           drawing="inbox"
-          title="First, a code"
-          message={`Without ${address}, you get no emails from us and can't sign in with it. We send it a code, to be sure that this is you.`}
+          title={t("First, a code")}
+          message={t(
+            "Without {address}, you get no emails from us and can't sign in with it. We send it a code, to be sure that this is you.",
+            { address },
+          )}
         />
       </Screen>
     );
   }
   return (
-    <Screen {...frame} footer={<SubmitButton form={form} label="Remove my email" />}>
-      <CodeField form={form} name="emailCode" label={`Code sent to ${address}`} />
+    <Screen {...frame} footer={<SubmitButton form={form} label={t("Remove my email")} />}>
+      <CodeField form={form} name="emailCode" label={t("Code sent to {address}", { address })} />
       <ResendCode onResend={() => api(sendAddressCode, request).then(() => form.reset())} />
     </Screen>
   );

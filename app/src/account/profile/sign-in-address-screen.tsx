@@ -3,6 +3,7 @@ import { addAddress, listSignInWays, sendAddressCode } from "@amrai/core/contrac
 import { email } from "@amrai/core/fields";
 import { formatPhone, indianMobile } from "@amrai/core/phone";
 import { object, refined } from "@amrai/core/schema";
+import { t, translated } from "@amrai/core/translate";
 import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { useUser } from "../../api/session";
@@ -19,24 +20,27 @@ import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 
-const kinds = {
-  email: {
-    title: "Your email",
-    schema: email,
-    field: { kind: "email", label: "New email" },
-    purpose: "You will sign in with it, and we will send your confirmations there.",
-    action: "Email me a code",
-    done: "Your email is saved",
-  },
-  mobile: {
-    title: "Your mobile number",
-    schema: indianMobile,
-    field: { kind: "phone", label: "Indian mobile number" },
-    purpose: "You will sign in with it, and we will text it about what can't wait.",
-    action: "Text me a code",
-    done: "You can now sign in with this number",
-  },
-} as const;
+const kinds = translated(
+  () =>
+    ({
+      email: {
+        title: t("Your email"),
+        schema: email,
+        field: { kind: "email", label: t("New email") },
+        purpose: t("You will sign in with it, and we will send your confirmations there."),
+        action: t("Email me a code"),
+        done: t("Your email is saved"),
+      },
+      mobile: {
+        title: t("Your mobile number"),
+        schema: indianMobile,
+        field: { kind: "phone", label: t("Indian mobile number") },
+        purpose: t("You will sign in with it, and we will text it about what can't wait."),
+        action: t("Text me a code"),
+        done: t("You can now sign in with this number"),
+      },
+    }) as const,
+);
 
 interface StepProps {
   words: (typeof kinds)[keyof typeof kinds];
@@ -63,7 +67,9 @@ export function SignInAddressScreen(params: { kind: string }) {
 
 function EnterAddress({ words, oldEmail, send }: StepProps) {
   const schema = refined(object({ address: words.schema }), ({ address }) =>
-    address === oldEmail ? { field: "address", message: "This is your email already." } : undefined,
+    address === oldEmail
+      ? { field: "address", message: t("This is your email already.") }
+      : undefined,
   );
   const form = useForm(schema, {
     defaults: { address: "" },
@@ -83,7 +89,9 @@ function EnterAddress({ words, oldEmail, send }: StepProps) {
         onSubmitEditing={form.submit}
       />
       {oldEmail !== undefined && (
-        <Text color="muted">{`To be sure that it is you, we also send a code to ${oldEmail}.`}</Text>
+        <Text color="muted">
+          {t("To be sure that it is you, we also send a code to {address}.", { address: oldEmail })}
+        </Text>
       )}
     </Screen>
   );
@@ -111,26 +119,26 @@ function EnterCodes({
     <Screen
       title={words.title}
       width="narrow"
-      footer={<SubmitButton form={form} label="Confirm" />}
+      footer={<SubmitButton form={form} label={t("Confirm")} />}
     >
       <CodeField
         form={form}
         name="code"
-        label={`Code sent to ${formatPhone(address)}`}
+        label={t("Code sent to {address}", { address: formatPhone(address) })}
         onComplete={oldEmail ? () => form.setFocus("emailCode") : form.submit}
       />
       {oldEmail !== undefined && (
         <CodeField
           form={form}
           name="emailCode"
-          label={`Code sent to ${oldEmail}`}
+          label={t("Code sent to {address}", { address: oldEmail })}
           autoFocus={false}
           onComplete={form.submit}
         />
       )}
       <Stack>
         <ResendCode onResend={() => send(address).then(() => form.reset())} />
-        <Button small variant="quiet" label="Start again" onPress={onEnd} />
+        <Button small variant="quiet" label={t("Start again")} onPress={onEnd} />
       </Stack>
     </Screen>
   );

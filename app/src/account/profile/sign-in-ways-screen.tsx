@@ -3,6 +3,7 @@ import * as ways from "@amrai/core/contract/sign-in-ways";
 import type { SignInWay, WayKind } from "@amrai/core/contract/sign-in-ways";
 import { orElse } from "@amrai/core/or-else";
 import { formatPhone } from "@amrai/core/phone";
+import { t, translated } from "@amrai/core/translate";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Mail from "lucide-react-native/icons/mail";
 import Plus from "lucide-react-native/icons/plus";
@@ -25,21 +26,27 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { ProviderButtons } from "../sign-in/provider-buttons";
 
-const kinds = orElse(
-  { name: "Another account", icon: KeyRound, question: "Stop signing in this way?" },
-  {
-    email: { name: "Email", icon: Mail, question: "Remove your email?" },
-    mobile: { name: "Mobile", icon: Smartphone, question: "Stop signing in with this number?" },
-    google: { name: "Google", icon: KeyRound, question: "Stop signing in with Google?" },
-    apple: { name: "Apple", icon: KeyRound, question: "Stop signing in with Apple?" },
-  },
+const kinds = translated(() =>
+  orElse(
+    { name: t("Another account"), icon: KeyRound, question: t("Stop signing in this way?") },
+    {
+      email: { name: t("Email"), icon: Mail, question: t("Remove your email?") },
+      mobile: {
+        name: t("Mobile"),
+        icon: Smartphone,
+        question: t("Stop signing in with this number?"),
+      },
+      google: { name: t("Google"), icon: KeyRound, question: t("Stop signing in with Google?") },
+      apple: { name: t("Apple"), icon: KeyRound, question: t("Stop signing in with Apple?") },
+    },
+  ),
 );
 
 const refreshes = [ways.listSignInWays, getMe];
 
 export function SignInWaysScreen() {
   return (
-    <Screen title="Ways to sign in" width="narrow">
+    <Screen title={t("Ways to sign in")} width="narrow">
       <QueryView query={useApiQuery(ways.listSignInWays)} skeleton={<RowsSkeleton />}>
         {({ items }) => (
           <>
@@ -74,7 +81,7 @@ function WayCard({ way: { kind, address }, isOnly }: { way: SignInWay; isOnly: b
       <ListRow
         leading={<IconBadge icon={icon} />}
         title={name}
-        subtitle={address ? formatPhone(address) : "Linked"}
+        subtitle={address ? formatPhone(address) : t("Linked")}
       />
       {(canChange || canRemove) && (
         <Row gap={2}>
@@ -83,7 +90,7 @@ function WayCard({ way: { kind, address }, isOnly }: { way: SignInWay; isOnly: b
               flex
               small
               variant="soft"
-              label="Change"
+              label={t("Change|an action")}
               onPress={() => nav.go("SignInAddress", { kind })}
             />
           )}
@@ -92,7 +99,7 @@ function WayCard({ way: { kind, address }, isOnly }: { way: SignInWay; isOnly: b
               flex
               small
               variant="quietDanger"
-              label="Remove"
+              label={t("Remove")}
               onPress={() => (kind === "email" ? nav.go("RemoveEmail") : setAsking(true))}
             />
           )}
@@ -103,8 +110,8 @@ function WayCard({ way: { kind, address }, isOnly }: { way: SignInWay; isOnly: b
         open={isAsking}
         onClose={() => setAsking(false)}
         title={question}
-        message="Your other devices that signed in this way are signed out."
-        confirmLabel="Yes, remove it"
+        message={t("Your other devices that signed in this way are signed out.")}
+        confirmLabel={t("Yes, remove it")}
         onConfirm={() => remove.mutateAsync({ params: { kind }, body: {} })}
       />
     </Card>
@@ -127,15 +134,15 @@ function MoreWays({ lacks }: { lacks: (kind: WayKind) => boolean }) {
     );
   return (
     <Stack gap={3}>
-      {adding("email", "Add an email")}
-      {canText && adding("mobile", "Add a mobile number")}
+      {adding("email", t("Add an email"))}
+      {canText && adding("mobile", t("Add a mobile number"))}
       <ProviderButtons
         above={
           <Text variant="small" color="muted" align="center">
-            Link an account, to sign in with one tap.
+            {t("Link an account, to sign in with one tap.")}
           </Text>
         }
-        busyLabel="Linking it"
+        busyLabel={t("Linking it")}
         onGoogle={
           lacks("google") ? (idToken) => google.mutateAsync({ body: { idToken } }) : undefined
         }

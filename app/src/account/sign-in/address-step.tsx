@@ -3,6 +3,7 @@ import { address } from "@amrai/core/contract/sign-in-ways";
 import { email } from "@amrai/core/fields";
 import { welcome } from "@amrai/core/pages/site";
 import { object } from "@amrai/core/schema";
+import { t, translated } from "@amrai/core/translate";
 import { useRoute } from "@react-navigation/native";
 import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -19,10 +20,15 @@ import { ProviderButtons } from "./provider-buttons";
 import type { SignInFlow } from "./use-sign-in";
 import { StepHeading } from "./welcome-frame";
 
-const fields = {
-  either: { schema: object({ address }), label: "Email or mobile number", hint: undefined },
-  emailOnly: { schema: object({ address: email }), label: "Email", hint: "you@example.com" },
-};
+const fields = translated(() => ({
+  either: { schema: object({ address }), label: t("Email or mobile number"), hint: undefined },
+  emailOnly: {
+    schema: object({ address: email }),
+    label: t("Email"),
+    // Not translated: an address.
+    hint: "you@example.com",
+  },
+}));
 
 export function AddressStep({ flow }: { flow: SignInFlow }) {
   const isInTheWay = useRoute().name !== "SignIn";
@@ -36,13 +42,13 @@ export function AddressStep({ flow }: { flow: SignInFlow }) {
   });
   const typed = useWatch({ control: form.control, name: "address" }).trim();
   const isEmail = !canText || /[@a-z]/i.test(typed);
-  const otherAction = typed ? "Text me a code" : "Send me a code";
-  const action = isEmail ? "Email me a code" : otherAction;
+  const otherAction = typed ? t("Text me a code") : t("Send me a code");
+  const action = isEmail ? t("Email me a code") : otherAction;
   return (
     <>
       {isInTheWay ? (
-        <StepHeading title="Sign in to continue">
-          We'll bring you straight back here. New to Amrai? This opens your account too.
+        <StepHeading title={t("Sign in to continue")}>
+          {t("We'll bring you straight back here. New to Amrai? This opens your account too.")}
         </StepHeading>
       ) : (
         <StepHeading title={welcome.title}>{welcome.text}</StepHeading>
@@ -58,14 +64,14 @@ export function AddressStep({ flow }: { flow: SignInFlow }) {
           returnKeyType="go"
           onSubmitEditing={form.submit}
         />
-        <SubmitButton form={form} label={form.formState.errors.root ? "Try again" : action} />
+        <SubmitButton form={form} label={form.formState.errors.root ? t("Try again") : action} />
         <ProviderButtons
           above={<Or />}
-          busyLabel="Signing you in"
+          busyLabel={t("Signing you in")}
           onGoogle={flow.withGoogle}
           onApple={flow.withApple}
         />
-        <AgreementLine doing="signing in" to={forEveryone} />
+        <AgreementLine doing="signIn" to={forEveryone} />
       </Stack>
     </>
   );
@@ -78,7 +84,7 @@ function Or() {
         <Divider />
       </Stack>
       <Text variant="small" color="muted">
-        or
+        {t("or")}
       </Text>
       <Stack flex>
         <Divider />

@@ -1,6 +1,7 @@
 import type { User } from "@amrai/core/contract/accounts";
 import { getMe } from "@amrai/core/contract/accounts";
 import { deleteMe } from "@amrai/core/contract/privacy";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { api } from "../../api/client";
 import { signOut } from "../../api/session";
@@ -15,12 +16,12 @@ export function FirstProfileStep({ user }: { user: User }) {
   const form = useProfileForm(user);
   return (
     <>
-      <StepHeading title="Welcome to Amrai">What should we call you?</StepHeading>
+      <StepHeading title={t("Welcome to Amrai")}>{t("What should we call you?")}</StepHeading>
       <ProfileFields form={form} />
       <Stack gap={1}>
-        <SubmitButton form={form} label="Save and continue" />
+        <SubmitButton form={form} label={t("Save and continue")} />
         {user.email ? (
-          <Button small variant="quiet" label="Use another account" onPress={signOut} />
+          <Button small variant="quiet" label={t("Use another account")} onPress={signOut} />
         ) : (
           <NotNew />
         )}
@@ -42,15 +43,17 @@ function NotNew() {
       <Button
         small
         variant="quiet"
-        label="I already have an account"
+        label={t("I already have an account")}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Sign in as you did before"
-        message="We close this new, empty account. Once you are in your own, add this way in Profile, under Ways to sign in."
-        confirmLabel="Start again"
+        title={t("Sign in as you did before")}
+        message={t(
+          "We close this new, empty account. Once you are in your own, add this way in Profile, under Ways to sign in.",
+        )}
+        confirmLabel={t("Start again")}
         onConfirm={startAgain}
       />
     </>

@@ -1,6 +1,7 @@
 import { getMe, updateMe } from "@amrai/core/contract/accounts";
 import type { User } from "@amrai/core/contract/accounts";
 import { formatPhone } from "@amrai/core/phone";
+import { t } from "@amrai/core/translate";
 import { api } from "../../api/client";
 import { useApiMutation } from "../../api/queries";
 import { updateUser } from "../../api/session";
@@ -28,7 +29,7 @@ export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm
         form={form}
         name="name"
         kind="name"
-        label="Full name"
+        label={t("Full name")}
         onSubmitEditing={() => form.setFocus("phone")}
         returnKeyType="next"
       />
@@ -36,8 +37,8 @@ export function ProfileFields({ form }: { form: ReturnType<typeof useProfileForm
         form={form}
         name="phone"
         kind="phone"
-        label="Mobile number (optional)"
-        hint="So that your host can reach you about a stay."
+        label={t("Mobile number (optional)")}
+        hint={t("So that your host can reach you about a stay.")}
         onSubmitEditing={form.submit}
       />
     </Stack>

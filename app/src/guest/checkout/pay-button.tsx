@@ -56,7 +56,7 @@ export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
             : `UPI, card or net banking · dates held for ${holdMinutes} minutes`}
         </Text>
       )}
-      {!quote.error && <AgreementLine doing="paying" to={checkout.dueAgreements} />}
+      {!quote.error && <AgreementLine doing="pay" to={checkout.dueAgreements} />}
     </Stack>
   );
 }

@@ -29,7 +29,7 @@ export function IdPhotoPicker({
       <PickPhotos
         label={value ? t("Choose another photo") : t("Choose ID photo")}
         limit={1}
-        purpose="add a photo of your ID"
+        purpose="id"
         onPicked={([file]) => file && onChange(file)}
       />
     </Stack>

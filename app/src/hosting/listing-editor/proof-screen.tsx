@@ -67,7 +67,7 @@ function Proof({ listing }: { listing: Listing }) {
       <ReviewedUpload
         listing={listing}
         label={proofKind ? t("Replace the photo") : t("Choose a photo of it")}
-        purpose="add a photo of the document"
+        purpose="document"
         send={(file) => upload(setProof, { params: { id }, body: { kind }, file })}
       />
       <Notice

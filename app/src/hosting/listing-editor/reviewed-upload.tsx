@@ -11,13 +11,14 @@ import { Button } from "../../ui/button";
 import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { Notice } from "../../ui/notice";
 import { PickPhotos } from "../../ui/pick-photos";
+import type { PhotoPurpose } from "../../ui/pick-photos";
 import { showListing } from "./queries";
 import { reviewWarning } from "./steps/review-warning";
 
 interface ReviewedUploadProps {
   listing: Listing;
   label: string;
-  purpose: string;
+  purpose: PhotoPurpose;
   send: (file: PickedFile) => Promise<Listing>;
 }
 

@@ -1,18 +1,24 @@
 import { agreements } from "@amrai/core/agreements";
 import type { Agreement } from "@amrai/core/agreements";
+import { t, translated } from "@amrai/core/translate";
 import { useNav } from "../../navigation/use-nav";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space, touchSize } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 
+const leadIns = translated(() => ({
+  signIn: t("By signing in, you agree to our"),
+  pay: t("By paying, you agree to our"),
+}));
+
 /** Stands beside the button that accepts these agreements, and links to each. */
-export function AgreementLine({ doing, to }: { doing: string; to: Agreement[] }) {
+export function AgreementLine({ doing, to }: { doing: keyof typeof leadIns; to: Agreement[] }) {
   if (to.length === 0) return null;
   return (
     <Stack align="center">
       <Text variant="small" color="muted" align="center" style={{ marginBottom: -space(2.5) }}>
-        {`By ${doing}, you agree to our`}
+        {leadIns[doing]}
       </Text>
       <PageLinks centred pages={to.map((kind) => agreements[kind])} />
     </Stack>

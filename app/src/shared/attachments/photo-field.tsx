@@ -65,7 +65,7 @@ export function AddPhotos({ photos, onPicked }: { photos: NewPhotos; onPicked?: 
     <PickPhotos
       label="Add photos"
       limit={photos.room}
-      purpose="send a photo"
+      purpose="message"
       onPicked={(files) => {
         photos.add(files);
         onPicked?.();

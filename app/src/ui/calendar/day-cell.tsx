@@ -1,6 +1,9 @@
 import type { IsoDate } from "@amrai/core/dates";
+import { currentLanguage } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLanguage } from "../../api/language";
 import { formatDay } from "../dates";
 import { Icon } from "../icon";
 import type { Glyph } from "../icon";
@@ -60,6 +63,7 @@ const paints: Record<DayTone, { ink: ColorName; ground?: ColorName; isStruck?: b
 export const DayCell = memo(function DayCell(props: DayCellProps) {
   const { date, caption, hint = caption, tone, disabled, place, isToday, actions } = props;
   const colors = useColors();
+  useLanguage();
   const paint = tone && paints[tone];
   const isEnd = place !== undefined && place !== "between";
   const ink = isEnd ? "onPrimary" : paint?.ink;
@@ -69,7 +73,9 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
     <Touchable
       ref={(cell) => actions.register(date, disabled ? null : cell)}
       testID={`day-${date}`}
-      aria-label={[formatDay(date), hint, place && "selected"].filter(Boolean).join(", ")}
+      aria-label={[formatDay(date), hint, place && t("selected|of a date")]
+        .filter(Boolean)
+        .join(", ")}
       tabIndex={props.isTabStop ? 0 : -1}
       disabled={disabled}
       onPress={() => actions.press(date)}
@@ -114,6 +120,7 @@ export const DayCell = memo(function DayCell(props: DayCellProps) {
 
 function Caption({ caption = "", icon, tone, ink }: DayLook & { ink: ColorName }) {
   const isTwoWords = caption.includes(" ");
+  const size = isTwoWords ? "twoWords" : "caption";
   const isOnTile = tone && paints[tone].ground;
   if (icon) {
     return (
@@ -129,7 +136,7 @@ function Caption({ caption = "", icon, tone, ink }: DayLook & { ink: ColorName }
       align="center"
       numberOfLines={isTwoWords ? 2 : 1}
       maxFontSizeMultiplier={1.1}
-      style={[isTwoWords ? styles.twoWords : styles.caption, isOnTile && styles.inset]}
+      style={[styles[size], currentLanguage() !== "en" && roomy[size], isOnTile && styles.inset]}
     >
       {caption}
     </Text>
@@ -178,6 +185,12 @@ const bands = StyleSheet.create({
   first: { left: "50%", right: 0 },
   between: { left: 0, right: 0 },
   last: { left: 0, right: "50%" },
+});
+
+// Vowel marks need taller lines, and the margins give the room back.
+const roomy = StyleSheet.create({
+  caption: { lineHeight: captionHeight + 2, marginVertical: -1 },
+  twoWords: { height: 24, marginTop: -5, marginBottom: -4, lineHeight: 12, letterSpacing: 0 },
 });
 
 const styles = StyleSheet.create({

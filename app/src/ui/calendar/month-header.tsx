@@ -1,5 +1,6 @@
 import { monthStart } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { formatMonth, monthName } from "@amrai/core/wording";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
@@ -37,7 +38,7 @@ export function MonthHeader({ month, onChange, min, max }: MonthHeaderProps) {
     <Row>
       <Row flex>
         <Touchable
-          accessibilityHint="Jumps to another month"
+          accessibilityHint={t("Jumps to another month")}
           onPress={() => setJumping(true)}
           style={{
             flexDirection: "row",
@@ -54,19 +55,19 @@ export function MonthHeader({ month, onChange, min, max }: MonthHeaderProps) {
         </Touchable>
       </Row>
       {isJumping && (
-        <Sheet open title="Go to a month" onClose={() => setJumping(false)}>
+        <Sheet open title={t("Go to a month")} onClose={() => setJumping(false)}>
           <MonthChoices {...{ month, min, max }} onChange={jump} />
         </Sheet>
       )}
       <IconButton
         icon={ChevronLeft}
-        label="Previous month"
+        label={t("Previous month")}
         disabled={Boolean(min && monthStart(month) <= min)}
         onPress={() => onChange(monthStart(month, -1))}
       />
       <IconButton
         icon={ChevronRight}
-        label="Next month"
+        label={t("Next month")}
         disabled={Boolean(max && monthStart(month, 1) > max)}
         onPress={() => onChange(monthStart(month, 1))}
       />

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { use, useEffect, useLayoutEffect, useRef, useState } from "react";
 import type { ReactNode, Ref } from "react";
@@ -110,7 +111,7 @@ interface PickerButtonProps extends LabelledProps {
 
 /** Looks like a text box, and opens a sheet to choose in. */
 export function PickerButton(props: PickerButtonProps) {
-  const { text, placeholder = "Choose", icon = ChevronDown, onPress, ref, ...labelled } = props;
+  const { text, placeholder = t("Choose"), icon = ChevronDown, onPress, ref, ...labelled } = props;
   return (
     <Labelled {...labelled}>
       <Touchable

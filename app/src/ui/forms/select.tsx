@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import Check from "lucide-react-native/icons/check";
 import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
@@ -36,14 +37,14 @@ export function Select<T extends string | number>(
         {isLong && (
           <Input
             hideLabel
-            label="Search"
-            placeholder="Search"
+            label={t("Search")}
+            placeholder={t("Search")}
             icon={Search}
             value={typed}
             onChangeText={setTyped}
           />
         )}
-        {matches.length === 0 && <Text color="muted">Nothing matches that.</Text>}
+        {matches.length === 0 && <Text color="muted">{t("Nothing matches that.")}</Text>}
         <Divided role="radiogroup" aria-label={label}>
           {matches.map((option) => (
             <ListRow

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import { useFormState } from "react-hook-form";
 import type { FieldValues } from "react-hook-form";
@@ -26,12 +27,12 @@ export function SubmitButton<Values extends FieldValues>({
         <Row gap={2}>
           <Icon icon={CircleAlert} size={18} color="warning" />
           <Text flex variant="small" color="warning">
-            Earlier changes aren't saved yet.
+            {t("Earlier changes aren't saved yet.")}
           </Text>
           <Button
             small
             variant="link"
-            label="Discard"
+            label={t("Discard")}
             disabled={isSubmitting}
             onPress={form.discardDraft}
           />

@@ -1,4 +1,6 @@
 import type { ClockTime } from "@amrai/core/dates";
+import { currentLanguage } from "@amrai/core/language";
+import { t, translated } from "@amrai/core/translate";
 import { formatTime } from "@amrai/core/wording";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
@@ -12,7 +14,12 @@ import { PickerButton } from "./input";
 import { useField } from "./use-field";
 import type { FieldOf } from "./use-field";
 
-const firstHours = { Morning: 6, Afternoon: 12, Evening: 18, Night: 0 };
+const partsOfDay = translated(() => [
+  { part: t("Morning"), firstHour: 6 },
+  { part: t("Afternoon"), firstHour: 12 },
+  { part: t("Evening"), firstHour: 18 },
+  { part: t("Night"), firstHour: 0 },
+]);
 
 /** A time of day, to the half hour. */
 export function TimeField<Values extends FieldValues>({
@@ -25,10 +32,12 @@ export function TimeField<Values extends FieldValues>({
   const { value, onChange, error, ref } = useField({ form, name });
   const [open, setOpen] = useState(false);
   const { fontScale } = useWindowDimensions();
-  const parts = Object.entries(firstHours)
-    .map(([part, hour]) => ({
+  // Other languages name the part of the day in each time.
+  const chipWidth = currentLanguage() === "en" ? 96 : 140;
+  const parts = partsOfDay
+    .map(({ part, firstHour }) => ({
       part,
-      times: sixHoursFrom(hour).filter((time) => min <= time.value && time.value <= max),
+      times: sixHoursFrom(firstHour).filter((time) => min <= time.value && time.value <= max),
     }))
     .filter(({ times }) => times.length > 0);
   const choose = (time: string) => {
@@ -49,7 +58,7 @@ export function TimeField<Values extends FieldValues>({
           <Labelled key={part} label={part}>
             <ChipChoice
               label={part}
-              columnWidth={96 * fontScale}
+              columnWidth={chipWidth * fontScale}
               options={times}
               value={value}
               onChange={choose}

@@ -117,7 +117,7 @@ function PhotoField({ listing, addOnId }: { listing: Listing; addOnId: string })
         <ReviewedUpload
           listing={listing}
           label={t("Choose a photo")}
-          purpose="add a photo of this add-on"
+          purpose="addOn"
           send={(file) => upload(setAddOnPhoto, { params, file })}
         />
       )}

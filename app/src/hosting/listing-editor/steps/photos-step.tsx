@@ -73,7 +73,7 @@ function PhotoEditor({ listing }: { listing: Listing }) {
         <PickPhotos
           label={t("Add photos")}
           limit={room}
-          purpose="add photos of your place"
+          purpose="place"
           onPicked={(files) => queueUploads(listing, files, room)}
         />
       )}
