@@ -18,10 +18,10 @@ function gstWithin(price: number, percent: number, isOneState: boolean) {
   return heads * Math.round((price * percent) / (heads * (100 + percent)));
 }
 
-type Stay = Pick<Booking, "stay" | "wish">;
+type Stay = Pick<Booking, "stay" | "wanted">;
 
-function onStay(listing: Listing, { stay, wish }: Stay, price: number) {
-  const gst = gstWithin(price, stay > 787_500 * wish.days ? 18 : 5, isAtHome(listing));
+function onStay(listing: Listing, { stay, wanted }: Stay, price: number) {
+  const gst = gstWithin(price, stay > 787_500 * wanted.days ? 18 : 5, isAtHome(listing));
   const value = price - gst;
   return isRegistered(listing)
     ? { value, gst: 0, tcs: 2 * Math.round(value / 400) }
