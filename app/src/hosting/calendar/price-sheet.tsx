@@ -2,6 +2,7 @@ import type { HostCalendar } from "@amrai/core/contract/calendar";
 import { daysBetween } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import type { Nights } from "@amrai/core/nights";
+import { t, translated } from "@amrai/core/translate";
 import { weekdayNames } from "@amrai/core/wording";
 import { useWatch } from "react-hook-form";
 import { Button } from "../../ui/button";
@@ -15,8 +16,8 @@ import { Text } from "../../ui/text";
 import { WhatPricesGive } from "../tax/you-get";
 import { usePriceForm } from "./use-price-form";
 
-const weekdays = weekdayNames.map((label, value) => ({ label, value }));
-const everyDay = weekdays.map(({ value }) => value);
+const weekdays = translated(() => weekdayNames.map((label, value) => ({ label, value })));
+const everyDay = [0, 1, 2, 3, 4, 5, 6];
 
 interface PriceSheetProps {
   id: string;
@@ -31,43 +32,49 @@ export function PriceSheet({ id, calendar, nights, onClose, onDone }: PriceSheet
   const { form, clear, busy, skipBooked } = usePriceForm(id, { defaults: nights, draft, onDone });
   const chosen = calendar.nights.filter(({ date }) => nights.from <= date && date <= nights.to);
   const prices = chosen.map(({ price }) => price);
-  const span = [...new Set([Math.min(...prices), Math.max(...prices)])].map(formatRupees);
   const typed = useWatch({ control: form.control, name: "price" });
   const footer = (
     <>
       <SubmitButton
         {...{ form, busy }}
-        label={skipBooked ? "Change only the other nights" : "Save price"}
+        label={skipBooked ? t("Change only the other nights") : t("Save price")}
         onPress={skipBooked ?? form.submit}
       />
       {chosen.some((night) => night.customPrice) && (
-        <Button small variant="quietDanger" label="Remove custom prices" onPress={clear} />
+        <Button small variant="quietDanger" label={t("Remove custom prices")} onPress={clear} />
       )}
     </>
   );
   return (
-    <Sheet open title="Set price" {...{ onClose, footer }}>
+    <Sheet open title={t("Set price")} {...{ onClose, footer }}>
       <Text>{nightsLabel(nights)}</Text>
       {daysBetween(nights.from, nights.to) >= weekdays.length && (
-        <Field form={form} name="weekdays" label="On these nights">
+        <Field form={form} name="weekdays" label={t("On these nights")}>
           {({ value = everyDay, onChange }) => (
-            <ChipChoices label="On these nights" options={weekdays} {...{ value, onChange }} />
+            <ChipChoices label={t("On these nights")} options={weekdays} {...{ value, onChange }} />
           )}
         </Field>
       )}
       <RupeeField
         form={form}
         name="price"
-        label="Price per night"
-        hint={chosen.length > 0 ? `Now ${span.join(" to ")}` : undefined}
+        label={t("Price per night")}
+        hint={chosen.length > 0 ? describePrices(prices) : undefined}
         onSubmitEditing={form.submit}
       />
-      <WhatPricesGive id={id} prices={{ "For one night, with cleaning": typed }} />
+      <WhatPricesGive id={id} prices={{ [t("For one night, with cleaning")]: typed }} />
       {calendar.slots.length > 0 && (
         <Text variant="small" color="muted">
-          On a dearer night, your slots rise in proportion.
+          {t("On a dearer night, your slots rise in proportion.")}
         </Text>
       )}
     </Sheet>
   );
+}
+
+function describePrices(prices: number[]) {
+  const [least, most] = [formatRupees(Math.min(...prices)), formatRupees(Math.max(...prices))];
+  return least === most
+    ? t("Now {price}", { price: least })
+    : t("Now {least} to {most}", { least, most });
 }

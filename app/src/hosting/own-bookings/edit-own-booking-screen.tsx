@@ -1,6 +1,7 @@
 import { editOwnBooking, getOwnBooking } from "@amrai/core/contract/own-bookings";
 import type { OwnBooking, OwnBookingDetails } from "@amrai/core/contract/own-bookings";
 import { formatPhone } from "@amrai/core/phone";
+import { t } from "@amrai/core/translate";
 import { api } from "../../api/client";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
@@ -21,13 +22,13 @@ export function EditOwnBookingScreen({ id }: { id: string }) {
   return (
     <QueryScreen
       fresh
-      title="Edit booking"
+      title={t("Edit booking")}
       width="narrow"
       query={useApiQuery(getOwnBooking, { params })}
     >
       {(booking) => (
         <OwnBookingForm
-          title="Edit booking"
+          title={t("Edit booking")}
           propertyId={booking.propertyId}
           defaults={detailsOf(booking)}
           draft={`own-booking:${id}`}

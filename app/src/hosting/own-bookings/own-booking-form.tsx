@@ -3,6 +3,7 @@ import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import type { OwnBookingDetails } from "@amrai/core/contract/own-bookings";
 import { addDays } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { ChipChoice } from "../../ui/chips";
@@ -45,7 +46,7 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
   const shown = useHostCalendar(options.propertyId, month).data;
   const picker = { form, looks: shown && describeNights(shown), onShowMonth };
   const kinds = [
-    { value: "", label: "Overnight" },
+    { value: "", label: t("Overnight") },
     ...calendar.slots.map(({ id, name }) => ({ value: id, label: name })),
   ];
   return (
@@ -53,18 +54,19 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
       title={title}
       subtitle={calendar.name}
       width="narrow"
-      footer={<SubmitButton form={form} label="Save booking" />}
+      footer={<SubmitButton form={form} label={t("Save booking")} />}
     >
       <Stack gap={4}>
         <Text variant="small" color="muted">
-          For a booking that you took by phone or WhatsApp. The guest pays you directly, and Amrai
-          takes no fee.
+          {t(
+            "For a booking that you took by phone or WhatsApp. The guest pays you directly, and Amrai takes no fee.",
+          )}
         </Text>
         {(kinds.length > 1 || Boolean(slotId)) && (
           <Field form={form} name="slotId">
             {({ value = "", onChange }) => (
               <ChipChoice
-                label="Kind of stay"
+                label={t("Kind of stay")}
                 options={kinds}
                 value={value}
                 onChange={(kind) => {
@@ -76,13 +78,13 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
           </Field>
         )}
         <Row gap={3}>
-          <DateField flex {...picker} name="checkIn" label={slotId ? "Date" : "Check-in"} />
+          <DateField flex {...picker} name="checkIn" label={slotId ? t("Date") : t("Check-in")} />
           {!slotId && (
             <DateField
               flex
               {...picker}
               name="checkOut"
-              label="Check-out"
+              label={t("Check-out")}
               min={checkIn && addDays(checkIn, 1)}
             />
           )}
@@ -92,26 +94,26 @@ function Fields({ title, calendar, ...options }: OwnBookingFormProps & { calenda
           name="guestName"
           kind="name"
           autoComplete="off"
-          label="Guest's name"
+          label={t("Guest's name")}
         />
         <TextField
           form={form}
           name="guestPhone"
           kind="phone"
           autoComplete="off"
-          label="Phone (optional)"
+          label={t("Phone (optional)")}
         />
         <Row gap={3}>
-          <RupeeField flex form={form} name="amount" label="Total amount" />
-          <RupeeField flex form={form} name="advance" label="Advance paid" placeholder="0" />
+          <RupeeField flex form={form} name="amount" label={t("Total amount")} />
+          <RupeeField flex form={form} name="advance" label={t("Advance paid")} placeholder="0" />
         </Row>
         <RupeeField
           form={form}
           name="deposit"
-          label="Deposit to take (optional)"
-          hint="Your caretaker sees it on Today."
+          label={t("Deposit to take (optional)")}
+          hint={t("Your caretaker sees it on Today.")}
         />
-        <TextField form={form} name="note" label="Note (optional)" multiline />
+        <TextField form={form} name="note" label={t("Note (optional)")} multiline />
       </Stack>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { cancelOwnBooking, getOwnBooking, markOwnBalance } from "@amrai/core/con
 import type { OwnBooking } from "@amrai/core/contract/own-bookings";
 import { formatRupees } from "@amrai/core/money";
 import { formatPhone } from "@amrai/core/phone";
+import { t } from "@amrai/core/translate";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
@@ -25,7 +26,10 @@ import { Text } from "../../ui/text";
 
 export function OwnBookingScreen({ id }: { id: string }) {
   return (
-    <QueryScreen title="Your own booking" query={useApiQuery(getOwnBooking, { params: { id } })}>
+    <QueryScreen
+      title={t("Your own booking")}
+      query={useApiQuery(getOwnBooking, { params: { id } })}
+    >
       {(booking) => <Details booking={booking} />}
     </QueryScreen>
   );
@@ -36,10 +40,14 @@ function Details({ booking }: { booking: OwnBooking }) {
   const { id, guestName, guestPhone, slotName, note, deposit = 0 } = booking;
   const stands = booking.status === "confirmed";
   const edit = (
-    <Button icon={Pencil} label="Edit booking" onPress={() => nav.go("EditOwnBooking", { id })} />
+    <Button
+      icon={Pencil}
+      label={t("Edit booking")}
+      onPress={() => nav.go("EditOwnBooking", { id })}
+    />
   );
   return (
-    <Screen title="Your own booking" subtitle={booking.propertyName} footer={stands && edit}>
+    <Screen title={t("Your own booking")} subtitle={booking.propertyName} footer={stands && edit}>
       <Stack gap={3}>
         <Row gap={3} align="flex-start">
           <Avatar name={guestName} size={52} />
@@ -51,7 +59,7 @@ function Details({ booking }: { booking: OwnBooking }) {
               </Text>
             )}
             <Pill
-              label={stands ? "Confirmed" : "Cancelled"}
+              label={stands ? t("Confirmed") : t("Cancelled")}
               tone={stands ? "success" : "neutral"}
             />
           </Stack>
@@ -63,7 +71,7 @@ function Details({ booking }: { booking: OwnBooking }) {
               flex
               variant="secondary"
               icon={Phone}
-              label="Call"
+              label={t("Call")}
               onPress={() => openOutside(`tel:${guestPhone}`)}
             />
             <Button
@@ -71,21 +79,21 @@ function Details({ booking }: { booking: OwnBooking }) {
               flex
               variant="secondary"
               icon={MessageCircle}
-              label="WhatsApp"
+              label={t("WhatsApp")}
               onPress={() => openOutside(`https://wa.me/${guestPhone.slice(1)}`)}
             />
           </Row>
         )}
       </Stack>
       <Card>
-        {slotName !== null && <DetailRow label="Slot" value={slotName} />}
-        <DetailRow label="Check-in" value={formatInstant(booking.startsAt)} />
-        <DetailRow label="Check-out" value={formatInstant(booking.endsAt)} />
-        {deposit > 0 && <DetailRow label="Deposit to take" value={formatRupees(deposit)} />}
+        {slotName !== null && <DetailRow label={t("Slot")} value={slotName} />}
+        <DetailRow label={t("Check-in")} value={formatInstant(booking.startsAt)} />
+        <DetailRow label={t("Check-out")} value={formatInstant(booking.endsAt)} />
+        {deposit > 0 && <DetailRow label={t("Deposit to take")} value={formatRupees(deposit)} />}
       </Card>
       <Money booking={booking} />
       {note !== null && (
-        <Section title="Note" gap={1}>
+        <Section title={t("Note")} gap={1}>
           <Text selectable>{note}</Text>
         </Section>
       )}
@@ -102,25 +110,25 @@ function Money({
   const mark = useApiMutation(markOwnBalance);
   const isDue = balanceDue > 0;
   const lines = [
-    { label: "Total amount", amount },
-    { label: "Advance paid", amount: advance },
-    ...(collected > 0 ? [{ label: "Balance paid", amount: collected }] : []),
+    { label: t("Total amount"), amount },
+    { label: t("Advance paid"), amount: advance },
+    ...(collected > 0 ? [{ label: t("Balance paid"), amount: collected }] : []),
   ];
   if (status === "cancelled") {
     return (
-      <Section title="Payment" hint="Any refund is between you and your guest.">
+      <Section title={t("Payment")} hint={t("Any refund is between you and your guest.")}>
         <AmountLines lines={lines} />
       </Section>
     );
   }
   if (overpaid > 0) {
     return (
-      <Section title="Payment" hint="Your guest has paid more than the total amount.">
-        <AmountLines lines={lines} total={{ label: "To give back", amount: overpaid }} />
+      <Section title={t("Payment")} hint={t("Your guest has paid more than the total amount.")}>
+        <AmountLines lines={lines} total={{ label: t("To give back"), amount: overpaid }} />
         <Button
           small
           variant="soft"
-          label="Mark as given back"
+          label={t("Mark as given back")}
           busy={mark.isPending}
           onPress={() => mark.mutate({ params: { id }, body: { paid: true } })}
         />
@@ -128,13 +136,13 @@ function Money({
     );
   }
   return (
-    <Section title="Payment" hint="Paid to you directly, with no Amrai fee.">
-      <AmountLines lines={lines} total={{ label: "Balance due", amount: balanceDue }} />
+    <Section title={t("Payment")} hint={t("Paid to you directly, with no Amrai fee.")}>
+      <AmountLines lines={lines} total={{ label: t("Balance due"), amount: balanceDue }} />
       {(isDue || collected > 0) && (
         <Button
           small
           variant={isDue ? "soft" : "quiet"}
-          label={isDue ? "Mark balance as paid" : "Mark balance as unpaid"}
+          label={isDue ? t("Mark balance as paid") : t("Mark balance as unpaid")}
           busy={mark.isPending}
           onPress={() => mark.mutate({ params: { id }, body: { paid: isDue } })}
         />
@@ -148,14 +156,16 @@ function Cancel({ id }: { id: string }) {
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <Button variant="quietDanger" label="Cancel booking" onPress={() => setAsking(true)} />
+      <Button variant="quietDanger" label={t("Cancel booking")} onPress={() => setAsking(true)} />
       <ConfirmSheet
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Cancel this booking?"
-        message="Other guests can book these dates again. We don't tell your guest or return their advance."
-        confirmLabel="Yes, cancel it"
-        cancelLabel="Keep it"
+        title={t("Cancel this booking?")}
+        message={t(
+          "Other guests can book these dates again. We don't tell your guest or return their advance.",
+        )}
+        confirmLabel={t("Yes, cancel it")}
+        cancelLabel={t("Keep it")}
         danger
         onConfirm={() => cancel.mutateAsync({ params: { id } })}
       />

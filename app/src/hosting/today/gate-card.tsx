@@ -3,7 +3,8 @@ import { dateInIndia, timeInIndia } from "@amrai/core/dates";
 import type { Instant, IsoDate } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
-import { counted, firstName, formatTime } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { firstName, formatTime, howMany } from "@amrai/core/wording";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -41,40 +42,46 @@ export function GateCard({ stay, today }: { stay: DiaryStay; today: IsoDate }) {
         <Text color="muted">{stay.propertyName}</Text>
       </Stack>
       <Stack gap={3}>
-        {stay.checkIn >= today && <Fact icon={LogIn} label="Arrives" value={when(stay.startsAt)} />}
-        <Fact icon={LogOut} label="Leaves" value={when(stay.endsAt)} />
+        {stay.checkIn >= today && (
+          <Fact icon={LogIn} label={t("Arrives|of a guest")} value={when(stay.startsAt)} />
+        )}
+        <Fact icon={LogOut} label={t("Leaves|of a guest")} value={when(stay.endsAt)} />
         {guests !== null && (
           <Fact
             icon={Users}
-            label="How many"
+            label={t("How many|people")}
             value={
               visitors > 0
-                ? `${guests} people, ${visitors} only for the day`
-                : counted(guests, "person", "people")
+                ? t("{guests} people, {visitors} only for the day", { guests, visitors })
+                : howMany.people(guests)
             }
           />
         )}
         {occasion ? (
-          <Fact icon={PartyPopper} label="Occasion" value={occasionNames[occasion]} />
+          <Fact icon={PartyPopper} label={t("Occasion")} value={occasionNames[occasion]} />
         ) : null}
         {preparations.length > 0 && (
-          <Fact icon={Utensils} label="To prepare" value={preparations.join("\n")} />
+          <Fact icon={Utensils} label={t("To prepare")} value={preparations.join("\n")} />
         )}
         {deposit > 0 && (
           <Fact
             icon={Wallet}
-            label="Deposit to take, and give back"
+            label={t("Deposit to take, and give back")}
             value={formatRupees(deposit)}
           />
         )}
         {balanceDue > 0 && (
-          <Fact icon={IndianRupee} label="Balance to collect" value={formatRupees(balanceDue)} />
+          <Fact
+            icon={IndianRupee}
+            label={t("Balance to collect")}
+            value={formatRupees(balanceDue)}
+          />
         )}
       </Stack>
       {guestPhone !== null && (
         <Button
           icon={Phone}
-          label={`Call ${firstName(guestName)}`}
+          label={t("Call {name}", { name: firstName(guestName) })}
           onPress={() => openOutside(`tel:${guestPhone}`)}
         />
       )}

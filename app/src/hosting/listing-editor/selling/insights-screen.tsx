@@ -49,7 +49,7 @@ export function InsightsScreen({ id }: { id: string }) {
 function Figures({ views, saves, questions, requestsMissed, bookings }: Insights) {
   const figures = [
     [t("Views|of a listing"), views],
-    [t("Saves"), saves],
+    [t("Saves|of a listing"), saves],
     [t("Questions"), questions],
     [t("Requests missed"), requestsMissed],
     [t("Bookings"), bookings],

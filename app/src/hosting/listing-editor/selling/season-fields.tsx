@@ -32,7 +32,7 @@ export function SeasonFields({ form, listing }: ItemFieldsProps<Season>) {
           flex
           form={form}
           name="to"
-          label={t("Last night")}
+          label={t("Last night|of a season")}
           min={from && from > today ? from : today}
           max={max}
         />
