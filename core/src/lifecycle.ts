@@ -1,6 +1,7 @@
 import { addDays, after, hourMs, instantAt, minuteMs } from "./dates";
 import type { IsoDate } from "./dates";
 import { orElse } from "./or-else";
+import { t, translated } from "./translate";
 
 export const holdMinutes = 15;
 export const requestHours = 24;
@@ -15,17 +16,19 @@ export const reviewDays = 30;
 /** For so long after check-out, a trip still shows the property's phone and directions. */
 export const contactDays = 7;
 
-export const statusNames = orElse("Update the app to see", {
-  pending_payment: "Awaiting payment",
-  requested: "Requested",
-  confirmed: "Confirmed",
-  completed: "Completed",
-  rejected: "Declined",
-  expired: "Expired",
-  cancelled_by_guest: "Cancelled by guest",
-  cancelled_by_owner: "Cancelled by owner",
-  cancelled_by_staff: "Cancelled by Amrai",
-} as const);
+export const statusNames = translated(() =>
+  orElse(t("Update the app to see"), {
+    pending_payment: t("Awaiting payment"),
+    requested: t("Requested"),
+    confirmed: t("Confirmed"),
+    completed: t("Completed"),
+    rejected: t("Declined"),
+    expired: t("Expired"),
+    cancelled_by_guest: t("Cancelled by guest"),
+    cancelled_by_owner: t("Cancelled by owner"),
+    cancelled_by_staff: t("Cancelled by Amrai"),
+  } as const),
+);
 
 export type BookingStatus = keyof typeof statusNames;
 export const bookingStatuses = Object.keys(statusNames) as BookingStatus[];

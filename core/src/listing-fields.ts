@@ -23,7 +23,6 @@ import {
   object,
   oneOf,
   optional,
-  parsed,
   refined,
   setOf,
   worded,
@@ -31,13 +30,14 @@ import {
 import type { Schema } from "./schema";
 import { state } from "./states";
 import { longestNight, shortestNight, usualTimes } from "./stay";
+import { t, translated } from "./translate";
 import { formatTime } from "./wording";
 
 export const maxRooms = 50;
 
 const fee = amount(0, rupees(1_00_000));
 const coordinate = (min: number, max: number): Schema<number> => {
-  const message = "Put the pin on your property, in India.";
+  const message = t("Put the pin on your property, in India.");
   return worded(number(min, max), {
     "any.required": message,
     "number.min": message,
@@ -76,14 +76,17 @@ export const stepFields = {
   },
 };
 
-export const wizardStepNames = {
-  basics: "Basics",
-  location: "Location",
-  rooms: "Capacity and rooms",
-  amenities: "Amenities and house rules",
-  photos: "Photos",
-  pricing: "Pricing",
-} as const;
+export const wizardStepNames = translated(
+  () =>
+    ({
+      basics: t("Basics"),
+      location: t("Location"),
+      rooms: t("Capacity and rooms"),
+      amenities: t("Amenities and house rules"),
+      photos: t("Photos"),
+      pricing: t("Pricing"),
+    }) as const,
+);
 
 export type WizardStep = keyof typeof wizardStepNames;
 export const wizardSteps = Object.keys(wizardStepNames) as WizardStep[];
@@ -93,7 +96,10 @@ export const visitorFields = { maxVisitors: integer(0, maxPartySize), visitorFee
 const timeBetween = (earliest: ClockTime, latest: ClockTime) =>
   adjusted(clockTime, (base) =>
     base.custom((time: ClockTime, helpers) => {
-      const custom = `Choose a time from ${formatTime(earliest)} to ${formatTime(latest)}.`;
+      const custom = t("Choose a time from {earliest} to {latest}.", {
+        earliest: formatTime(earliest),
+        latest: formatTime(latest),
+      });
       return time >= earliest && time <= latest ? time : helpers.message({ custom });
     }),
   );
@@ -111,7 +117,7 @@ export const maxSlots = 6;
 export const slot = refined(object(slotFields), ({ startTime, endTime, baseGuests, maxGuests }) => {
   // A blocked date is taken from noon, so a slot that ended by then could still be sold on it.
   if (startTime < endTime && endTime <= usualTimes.checkInTime) {
-    return { field: "endTime", message: "A slot must run past 12 noon." };
+    return { field: "endTime", message: t("A slot must run past 12 noon.") };
   }
   return baseGuests > maxGuests
     ? { field: "baseGuests", message: tooManyIncluded(maxGuests) }
@@ -121,4 +127,4 @@ export const slot = refined(object(slotFields), ({ startTime, endTime, baseGuest
 export const addOn = object(addOnFields);
 
 export const tooManyIncluded = (maxGuests: number) =>
-  `The price can't include more guests than the ${maxGuests} you have room for.`;
+  t("The price can't include more guests than the {maxGuests} you have room for.", { maxGuests });

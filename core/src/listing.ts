@@ -1,49 +1,56 @@
 import { orElse } from "./or-else";
+import { t, translated } from "./translate";
 
-export const propertyTypeNames = orElse("Stay", {
-  farmhouse: "Farmhouse",
-  villa: "Villa",
-  cottage: "Cottage",
-  estate: "Estate",
-} as const);
+export const propertyTypeNames = translated(() =>
+  orElse(t("Stay"), {
+    farmhouse: t("Farmhouse"),
+    villa: t("Villa"),
+    cottage: t("Cottage"),
+    estate: t("Estate"),
+  } as const),
+);
 
 export type PropertyType = keyof typeof propertyTypeNames;
 export const propertyTypes = Object.keys(propertyTypeNames) as PropertyType[];
 
-export const listingStatusNames = orElse("Update the app to see", {
-  draft: "Draft",
-  in_review: "In review",
-  approved: "Live",
-  rejected: "Changes needed",
-  paused: "Paused",
-  suspended: "Suspended",
-} as const);
+export const listingStatusNames = translated(() =>
+  orElse(t("Update the app to see"), {
+    draft: t("Draft"),
+    in_review: t("In review"),
+    approved: t("Live|of a listing"),
+    rejected: t("Changes needed"),
+    paused: t("Paused"),
+    suspended: t("Suspended"),
+  } as const),
+);
 
 export type ListingStatus = keyof typeof listingStatusNames;
 export const listingStatuses = Object.keys(listingStatusNames) as ListingStatus[];
 
-export const amenityNames = orElse("Other", {
-  pool: "Private pool",
-  lawn: "Lawn",
-  air_conditioning: "Air conditioning",
-  wifi: "Wi-Fi",
-  kitchen: "Kitchen",
-  cook: "Cook on call",
-  caretaker: "Caretaker",
-  parking: "Parking",
-  power_backup: "Power backup",
-  barbecue: "Barbecue",
-  bonfire: "Bonfire pit",
-  music_system: "Music system",
-  indoor_games: "Indoor games",
-  outdoor_games: "Outdoor games",
-  play_area: "Children's play area",
-  rain_dance: "Rain dance",
-  orchard: "Orchard or farm",
-  tv: "TV",
-  hot_water: "Hot water",
-  step_free: "Step-free access",
-} as const);
+export const amenityNames = translated(() =>
+  orElse(t("Other"), {
+    pool: t("Private pool"),
+    lawn: t("Lawn"),
+    air_conditioning: t("Air conditioning"),
+    wifi: t("Wi-Fi"),
+    kitchen: t("Kitchen"),
+    cook: t("Cook on call"),
+    caretaker: t("Caretaker"),
+    parking: t("Parking"),
+    power_backup: t("Power backup"),
+    barbecue: t("Barbecue"),
+    bonfire: t("Bonfire pit"),
+    music_system: t("Music system"),
+    indoor_games: t("Indoor games"),
+    outdoor_games: t("Outdoor games"),
+    play_area: t("Children's play area"),
+    rain_dance: t("Rain dance"),
+    orchard: t("Orchard or farm"),
+    tv: t("TV"),
+    hot_water: t("Hot water"),
+    step_free: t("Step-free access"),
+  } as const),
+);
 
 export type Amenity = keyof typeof amenityNames;
 export const amenities = Object.keys(amenityNames) as Amenity[];
@@ -53,25 +60,31 @@ export const photoCount = { min: 5, max: 30 };
 /** The property lies somewhere within this distance of the position that guests are shown. */
 export const approximateRadiusMetres = 1000;
 
-export const addOnUnitNames = orElse("Each", {
-  booking: "per booking",
-  guest: "per guest",
-  guest_day: "per guest per day",
-} as const);
+export const addOnUnitNames = translated(() =>
+  orElse(t("Each"), {
+    booking: t("per booking"),
+    guest: t("per guest"),
+    guest_day: t("per guest per day"),
+  } as const),
+);
 
-export const stayKindNames = orElse("Other", {
-  overnight: "Overnight stays",
-  day: "Day slots",
-  evening: "Evening slots",
-} as const);
+export const stayKindNames = translated(() =>
+  orElse(t("Other"), {
+    overnight: t("Overnight stays"),
+    day: t("Day slots"),
+    evening: t("Evening slots"),
+  } as const),
+);
 
 /** What shows that a place is the owner's to let. */
-export const proofKindNames = orElse("Document", {
-  electricity_bill: "Electricity bill",
-  tax_receipt: "Property tax receipt",
-  land_record: "Deed or land record",
-  lease: "Lease",
-} as const);
+export const proofKindNames = translated(() =>
+  orElse(t("Document"), {
+    electricity_bill: t("Electricity bill"),
+    tax_receipt: t("Property tax receipt"),
+    land_record: t("Deed or land record"),
+    lease: t("Lease"),
+  } as const),
+);
 
 export type ProofKind = keyof typeof proofKindNames;
 export const proofKinds = Object.keys(proofKindNames) as ProofKind[];
@@ -88,6 +101,7 @@ export const locationFields = [
 ] as const;
 
 /** What a reviewer vouches for. Changing any of it sends an approved listing back to review. */
+// Not translated: for staff.
 export const reviewedFieldNames = {
   name: "Name",
   description: "Description",

@@ -1,4 +1,5 @@
 import { orElse } from "./or-else";
+import { t, translated } from "./translate";
 
 export const messageLimits = {
   characters: 2000,
@@ -16,21 +17,23 @@ export const sides = ["guest", "owner", "staff"] as const;
 export type Side = (typeof sides)[number];
 
 /** What a thread tells of its bookings, in line with the messages. */
-export const threadEventNames = orElse("The booking was updated", {
-  requested: "Booking requested",
-  confirmed: "Booking confirmed",
-  completed: "Stay completed",
-  rejected: "Request declined",
-  expired: "Request expired",
-  cancelled_by_guest: "Cancelled by the guest",
-  cancelled_by_owner: "Cancelled by the owner",
-  cancelled_by_staff: "Cancelled by Amrai",
-  change_proposed: "Change proposed",
-  changed: "Booking changed",
-  deposit_taken: "Deposit taken",
-  deposit_returned: "Deposit returned",
-  deposit_kept: "Money kept from the deposit",
-} as const);
+export const threadEventNames = translated(() =>
+  orElse(t("The booking was updated"), {
+    requested: t("Booking requested"),
+    confirmed: t("Booking confirmed"),
+    completed: t("Stay completed"),
+    rejected: t("Request declined"),
+    expired: t("Request expired"),
+    cancelled_by_guest: t("Cancelled by the guest"),
+    cancelled_by_owner: t("Cancelled by the owner"),
+    cancelled_by_staff: t("Cancelled by Amrai"),
+    change_proposed: t("Change proposed"),
+    changed: t("Booking changed"),
+    deposit_taken: t("Deposit taken"),
+    deposit_returned: t("Deposit returned"),
+    deposit_kept: t("Money kept from the deposit"),
+  } as const),
+);
 
 export type ThreadEvent = keyof typeof threadEventNames;
 export const threadEvents = Object.keys(threadEventNames) as ThreadEvent[];

@@ -1,20 +1,24 @@
 import { parsed } from "./schema";
+import { t, translated } from "./translate";
 import { unwrapped } from "./typing";
 
 /** A number that gets texts, as people type it, stored as `+919876543210`. */
-export const mobile = parsed(readMobile, "Enter a mobile number, like 98765 43210.");
+export const mobile = translated(() =>
+  parsed(readMobile, t("Enter a mobile number, like 98765 43210.")),
+);
 
 export const canBeTexted = (stored: string): boolean => stored.startsWith("+91");
 
-export const indianMobile = parsed(
-  readIndianMobile,
-  "Enter an Indian mobile number, like 98765 43210.",
+export const indianMobile = translated(() =>
+  parsed(readIndianMobile, t("Enter an Indian mobile number, like 98765 43210.")),
 );
 
 /** A number that people only ring, which may also be a landline. */
-export const phone = parsed(
-  (typed) => readMobile(typed) ?? readLandline(typed),
-  "Enter a mobile number, like 98765 43210, or a landline, like 040 2345 6789.",
+export const phone = translated(() =>
+  parsed(
+    (typed) => readMobile(typed) ?? readLandline(typed),
+    t("Enter a mobile number, like 98765 43210, or a landline, like 040 2345 6789."),
+  ),
 );
 
 /** +91 98765 43210, or +91 40 2345 6789 in the cities whose codes no mobile number begins with. */

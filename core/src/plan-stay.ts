@@ -3,7 +3,7 @@ import { overnightDates, slotDates, suits } from "./stay";
 import type { AddOn, Slot, Stay, StayDates, StayTimes } from "./stay";
 import { datesProblem, stayRuleProblem } from "./stay-rules";
 import type { StayProblem, StayRules } from "./stay-rules";
-import { counted } from "./wording";
+import { t } from "./translate";
 
 export interface StayRequest {
   checkIn: IsoDate;
@@ -34,11 +34,14 @@ export function planStay(terms: Terms, request: StayRequest, today: IsoDate): St
   const { guests, visitors = 0, addOnIds = [] } = request;
   const addOns = terms.addOns.filter((addOn) => addOnIds.includes(addOn.id));
   if (addOns.length < addOnIds.length) {
-    return { field: "addOnIds", message: "One of the add-ons is no longer offered." };
+    return { field: "addOnIds", message: t("One of the add-ons is no longer offered.") };
   }
   const misfit = addOns.find((addOn) => !suits(addOn, dates.slot));
   if (misfit) {
-    return { field: "addOnIds", message: `${misfit.name} doesn't go with this kind of stay.` };
+    return {
+      field: "addOnIds",
+      message: t("{name} doesn't go with this kind of stay.", { name: misfit.name }),
+    };
   }
   const stay = { ...dates, guests, visitors, addOns };
   return (
@@ -54,14 +57,21 @@ export function partyProblem(
 ): StayProblem | undefined {
   const { maxGuests } = slot ?? capacity;
   if (guests > maxGuests) {
-    return { field: "guests", message: `There is room for only ${counted(maxGuests, "guest")}.` };
+    const message = t("There is room for only {count, plural, one {# guest} other {# guests}}.", {
+      count: maxGuests,
+    });
+    return { field: "guests", message };
   }
   if (slot && visitors > 0) {
-    return { field: "visitors", message: "For a day out, count everyone as a guest." };
+    return { field: "visitors", message: t("For a day out, count everyone as a guest.") };
   }
   if (visitors > capacity.maxVisitors) {
-    const most = capacity.maxVisitors > 0 ? `at most ${capacity.maxVisitors}` : "no";
-    return { field: "visitors", message: `This place takes ${most} day visitors.` };
+    const count = capacity.maxVisitors;
+    const message =
+      count > 0
+        ? t("This place takes at most {count} day visitors.", { count })
+        : t("This place takes no day visitors.");
+    return { field: "visitors", message };
   }
   return undefined;
 }
@@ -75,6 +85,6 @@ function planDates(
     return datesProblem(checkIn, checkOut, today) ?? overnightDates(checkIn, checkOut, terms);
   }
   const slot = terms.slots.find(({ id }) => id === slotId);
-  if (!slot) return { field: "slotId", message: "This slot is no longer offered." };
+  if (!slot) return { field: "slotId", message: t("This slot is no longer offered.") };
   return datesProblem(checkIn, undefined, today) ?? slotDates(checkIn, slot);
 }

@@ -1,21 +1,24 @@
 import { after, dayMs, hourMs } from "./dates";
 import { orElse } from "./or-else";
+import { t, translated } from "./translate";
 
 /** The law gives a month to resolve a complaint, and four weeks is within any month. */
 export const problemTimes = { replyHours: 48, resolveDays: 28, holdDays: 7 };
 
-export const problemTopicNames = orElse("Something else", {
-  cant_get_in: "We can't get in",
-  not_clean: "It isn't clean",
-  not_as_listed: "It isn't as listed",
-  damage: "Something was damaged",
-  rules_broken: "The rules were broken",
-  safety: "Safety",
-  deposit: "The deposit",
-  payment: "A payment, refund or payout",
-  account: "My account or my data",
-  other: "Something else",
-} as const);
+export const problemTopicNames = translated(() =>
+  orElse(t("Something else"), {
+    cant_get_in: t("We can't get in"),
+    not_clean: t("It isn't clean"),
+    not_as_listed: t("It isn't as listed"),
+    damage: t("Something was damaged"),
+    rules_broken: t("The rules were broken"),
+    safety: t("Safety"),
+    deposit: t("The deposit"),
+    payment: t("A payment, refund or payout"),
+    account: t("My account or my data"),
+    other: t("Something else"),
+  } as const),
+);
 
 export type ProblemTopic = keyof typeof problemTopicNames;
 export const problemTopics = Object.keys(problemTopicNames) as ProblemTopic[];

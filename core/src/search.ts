@@ -1,15 +1,19 @@
 import type { Paise } from "./money";
+import { t, translated } from "./translate";
 
 export const searchKinds = ["overnight", "day"] as const;
 export type SearchKind = (typeof searchKinds)[number];
 
-export const sortNames = {
-  recommended: "Recommended",
-  price_low: "Lowest price",
-  price_high: "Highest price",
-  rating: "Best rated",
-  distance: "Nearest",
-} as const;
+export const sortNames = translated(
+  () =>
+    ({
+      recommended: t("Recommended"),
+      price_low: t("Lowest price"),
+      price_high: t("Highest price"),
+      rating: t("Best rated"),
+      distance: t("Nearest"),
+    }) as const,
+);
 
 export type Sort = keyof typeof sortNames;
 export const sorts = Object.keys(sortNames) as Sort[];
@@ -24,14 +28,17 @@ export const ranking = {
 };
 
 /** What a guest can ask of a listing's party rules. */
-export const partyNeedNames = {
-  music: "Music",
-  alcohol: "Alcohol",
-  nonVegetarian: "Non-vegetarian food",
-  outsideCaterers: "Outside caterers",
-  pets: "Pets",
-  noDeposit: "No deposit",
-} as const;
+export const partyNeedNames = translated(
+  () =>
+    ({
+      music: t("Music"),
+      alcohol: t("Alcohol"),
+      nonVegetarian: t("Non-vegetarian food"),
+      outsideCaterers: t("Outside caterers"),
+      pets: t("Pets"),
+      noDeposit: t("No deposit"),
+    }) as const,
+);
 
 export type PartyNeed = keyof typeof partyNeedNames;
 export const partyNeeds = Object.keys(partyNeedNames) as PartyNeed[];

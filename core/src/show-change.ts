@@ -8,6 +8,7 @@ import type { SoldStay } from "./price-change";
 import { inWords, refundStepsOf } from "./show-bill";
 import { reckonTax } from "./tax/reckon-tax";
 import type { TaxTerms } from "./tax/reckon-tax";
+import { t } from "./translate";
 import { formatDay, formatDays } from "./wording";
 
 /** A change as both sides weigh it: before and after, the money, and the new deadlines. */
@@ -61,13 +62,13 @@ export function whatChanges(
   today: IsoDate,
 ) {
   const readings: Record<string, (stay: Outline) => string> = {
-    Dates: ({ checkIn, checkOut, slotName }) =>
+    [t("Dates")]: ({ checkIn, checkOut, slotName }) =>
       slotName
         ? `${formatDay(checkIn, today)} · ${slotName}`
         : formatDays(checkIn, checkOut, today),
-    Guests: ({ guests }) => String(guests),
-    "Day visitors": ({ visitors }) => String(visitors),
-    "Add-ons": ({ addOns }) => addOns.join(", ") || "None",
+    [t("Guests")]: ({ guests }) => String(guests),
+    [t("Day visitors")]: ({ visitors }) => String(visitors),
+    [t("Add-ons")]: ({ addOns }) => addOns.join(", ") || t("None"),
   };
   return Object.entries(readings)
     .map(([label, read]) => ({ label, before: read(before), after: read(after) }))

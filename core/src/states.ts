@@ -1,4 +1,5 @@
 import { parsed } from "./schema";
+import { t, translated } from "./translate";
 
 /** India's states and union territories, each with a point near its middle for a map to open on. */
 export const stateCentres: Record<string, { lat: number; lng: number }> = {
@@ -42,9 +43,54 @@ export const stateCentres: Record<string, { lat: number; lng: number }> = {
 
 export const states = Object.keys(stateCentres);
 
+/** For showing only: a state is stored and sent by its English name. Any other name is kept. */
+export const stateName = (name: string): string =>
+  states.includes(name) ? (shownNames[name] ?? name) : name;
+
+const shownNames: Record<string, string> = translated(() => ({
+  "Andaman and Nicobar Islands": t("Andaman and Nicobar Islands"),
+  "Andhra Pradesh": t("Andhra Pradesh"),
+  "Arunachal Pradesh": t("Arunachal Pradesh"),
+  Assam: t("Assam"),
+  Bihar: t("Bihar"),
+  Chandigarh: t("Chandigarh"),
+  Chhattisgarh: t("Chhattisgarh"),
+  "Dadra and Nagar Haveli and Daman and Diu": t("Dadra and Nagar Haveli and Daman and Diu"),
+  Delhi: t("Delhi"),
+  Goa: t("Goa"),
+  Gujarat: t("Gujarat"),
+  Haryana: t("Haryana"),
+  "Himachal Pradesh": t("Himachal Pradesh"),
+  "Jammu and Kashmir": t("Jammu and Kashmir"),
+  Jharkhand: t("Jharkhand"),
+  Karnataka: t("Karnataka"),
+  Kerala: t("Kerala"),
+  Ladakh: t("Ladakh"),
+  Lakshadweep: t("Lakshadweep"),
+  "Madhya Pradesh": t("Madhya Pradesh"),
+  Maharashtra: t("Maharashtra"),
+  Manipur: t("Manipur"),
+  Meghalaya: t("Meghalaya"),
+  Mizoram: t("Mizoram"),
+  Nagaland: t("Nagaland"),
+  Odisha: t("Odisha"),
+  Puducherry: t("Puducherry"),
+  Punjab: t("Punjab"),
+  Rajasthan: t("Rajasthan"),
+  Sikkim: t("Sikkim"),
+  "Tamil Nadu": t("Tamil Nadu"),
+  Telangana: t("Telangana"),
+  Tripura: t("Tripura"),
+  "Uttar Pradesh": t("Uttar Pradesh"),
+  Uttarakhand: t("Uttarakhand"),
+  "West Bengal": t("West Bengal"),
+}));
+
 const lettersOf = (name: string) => name.toLowerCase().replace(/&/g, "and").replace(/\s/g, "");
 
-export const state = parsed(
-  (typed) => states.find((name) => lettersOf(name) === lettersOf(typed)),
-  "Choose a state or union territory of India.",
+export const state = translated(() =>
+  parsed(
+    (typed) => states.find((name) => lettersOf(name) === lettersOf(typed)),
+    t("Choose a state or union territory of India."),
+  ),
 );

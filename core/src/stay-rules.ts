@@ -3,7 +3,8 @@ import type { IsoDate } from "./dates";
 import { covers } from "./seasons";
 import { maxDaysAhead, maxNights } from "./stay";
 import type { StayDates } from "./stay";
-import { counted, formatDays } from "./wording";
+import { t } from "./translate";
+import { formatDays } from "./wording";
 
 /** An owner's own limits on stays. A season runs from one night to another, both included. */
 export interface StayRules {
@@ -31,16 +32,23 @@ export function datesProblem(
   checkOut: IsoDate | undefined,
   today: IsoDate,
 ): StayProblem | undefined {
-  if (checkIn <= today) return { field: "checkIn", message: "Check-in is from tomorrow onwards." };
+  if (checkIn <= today)
+    return { field: "checkIn", message: t("Check-in is from tomorrow onwards.") };
   if (daysBetween(today, checkIn) > maxDaysAhead) {
-    return { field: "checkIn", message: `You can book up to ${maxDaysAhead} days ahead.` };
+    return {
+      field: "checkIn",
+      message: t("You can book up to {days} days ahead.", { days: maxDaysAhead }),
+    };
   }
   if (checkOut === undefined) return undefined;
   if (checkOut <= checkIn) {
-    return { field: "checkOut", message: "Check-out must be after check-in." };
+    return { field: "checkOut", message: t("Check-out must be after check-in.") };
   }
   if (daysBetween(checkIn, checkOut) > maxNights) {
-    return { field: "checkOut", message: `A stay is at most ${maxNights} nights.` };
+    return {
+      field: "checkOut",
+      message: t("A stay is at most {nights} nights.", { nights: maxNights }),
+    };
   }
   return undefined;
 }
@@ -51,24 +59,43 @@ export function stayRuleProblem(
   today: IsoDate,
 ): StayProblem | undefined {
   if (daysBetween(today, stay.checkIn) < rules.noticeDays) {
-    const notice = counted(rules.noticeDays, "day's", "days'");
-    return { field: "checkIn", message: `This place needs ${notice} notice.` };
+    const message = t(
+      "This place needs {days, plural, one {# day's notice} other {# days' notice}}.",
+      { days: rules.noticeDays },
+    );
+    return { field: "checkIn", message };
   }
-  const { nights, when } = minimumStay(rules, stay, today);
-  if (stay.slot || stay.days.length >= nights) return undefined;
-  return { field: "checkOut", message: `The minimum stay ${when} is ${nights} nights.` };
+  const minimum = minimumStay(rules, stay);
+  if (stay.slot || stay.days.length >= minimum.nights) return undefined;
+  return { field: "checkOut", message: minimumInWords(minimum, today) };
+}
+
+interface Minimum {
+  nights: number;
+  isWeekend?: boolean;
+  season?: { from: IsoDate; to: IsoDate };
 }
 
 /** The longest minimum that any night of the stay falls under. */
-function minimumStay(rules: StayRules, { days }: Pick<StayDates, "days">, today: IsoDate) {
-  let minimum = { nights: rules.minNights, when: "here" };
+function minimumStay(rules: StayRules, { days }: Pick<StayDates, "days">) {
+  let minimum: Minimum = { nights: rules.minNights };
   if (rules.weekendMinNights > minimum.nights && days.some((day) => day.weekend)) {
-    minimum = { nights: rules.weekendMinNights, when: "over a weekend" };
+    minimum = { nights: rules.weekendMinNights, isWeekend: true };
   }
   for (const { from, to, minNights } of rules.seasons) {
     if (minNights > minimum.nights && days.some(({ date }) => covers({ from, to }, date))) {
-      minimum = { nights: minNights, when: `for ${formatDays(from, to, today)}` };
+      minimum = { nights: minNights, season: { from, to } };
     }
   }
   return minimum;
+}
+
+function minimumInWords({ nights, isWeekend, season }: Minimum, today: IsoDate) {
+  if (season) {
+    const dates = formatDays(season.from, season.to, today);
+    return t("The minimum stay for {dates} is {nights} nights.", { dates, nights });
+  }
+  return isWeekend
+    ? t("The minimum stay over a weekend is {nights} nights.", { nights })
+    : t("The minimum stay here is {nights} nights.", { nights });
 }

@@ -1,10 +1,13 @@
 import { orElse } from "./or-else";
+import { t, translated } from "./translate";
 
-export const teamRoleNames = orElse("Team member", {
-  owner: "Owner",
-  co_host: "Co-host",
-  caretaker: "Caretaker",
-} as const);
+export const teamRoleNames = translated(() =>
+  orElse(t("Team member"), {
+    owner: t("Owner"),
+    co_host: t("Co-host"),
+    caretaker: t("Caretaker"),
+  } as const),
+);
 
 export type TeamRole = keyof typeof teamRoleNames;
 export const teamRoles = Object.keys(teamRoleNames) as TeamRole[];

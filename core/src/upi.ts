@@ -1,19 +1,25 @@
 import { plainRupees } from "./money";
 import type { Paise } from "./money";
 import { adjusted, parsed } from "./schema";
+import { t, translated } from "./translate";
 import { unwrapped } from "./typing";
 
-const example = "A UPI ID looks like asha@okhdfcbank.";
+const example = () => t("A UPI ID looks like asha@okhdfcbank.");
 const shape = /^[\w.-]{2,100}@[a-z][a-z\d.-]{1,50}$/;
 /** A bank's handle is one word. Only NPCI's own, such as `hdfc0001234.ifsc.npci`, have stops. */
 const handle = /@[a-z\d]+$|\.npci$/;
 
 export const upiId = adjusted(
-  parsed((typed) => shape.exec(unwrapped(typed).replace(/\s/g, "").toLowerCase())?.[0], example),
+  translated(() =>
+    parsed(
+      (typed) => shape.exec(unwrapped(typed).replace(/\s/g, "").toLowerCase())?.[0],
+      example(),
+    ),
+  ),
   (text) =>
     text.custom((id: string, helpers) =>
       shape.test(id) && !handle.test(id)
-        ? helpers.message({ custom: `That is an email address. ${example}` })
+        ? helpers.message({ custom: `${t("That is an email address.")} ${example()}` })
         : id,
     ),
 );

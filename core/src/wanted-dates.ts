@@ -3,6 +3,7 @@ import { addDays, datesBetween, monthStart, weekdayOf } from "./dates";
 import type { IsoDate } from "./dates";
 import { datesProblem } from "./stay-rules";
 import type { StayProblem } from "./stay-rules";
+import { t } from "./translate";
 import { formatMonth } from "./wording";
 
 /** A day out has no `checkOut`. */
@@ -22,12 +23,12 @@ export function wantedDates(search: Search, today: IsoDate): WantedDates[] | Pro
   const checkOut = dayOut ? undefined : search.checkOut;
   if (weekendsIn) {
     if (checkIn ?? checkOut)
-      return { field: "weekendsIn", message: "Choose dates or a month, not both." };
+      return { field: "weekendsIn", message: t("Choose dates or a month, not both.") };
     return weekendsOf(`${weekendsIn}-01`, dayOut, today);
   }
   if (!checkIn && !checkOut) return [];
-  if (!checkIn) return { field: "checkIn", message: "Choose a check-in date." };
-  if (!checkOut && !dayOut) return { field: "checkOut", message: "Choose a check-out date." };
+  if (!checkIn) return { field: "checkIn", message: t("Choose a check-in date.") };
+  if (!checkOut && !dayOut) return { field: "checkOut", message: t("Choose a check-out date.") };
   return datesProblem(checkIn, checkOut, today) ?? [{ checkIn, checkOut }];
 }
 
@@ -42,5 +43,8 @@ function weekendsOf(month: IsoDate, dayOut: boolean, today: IsoDate): WantedDate
     )
     .filter(({ checkIn, checkOut }) => !datesProblem(checkIn, checkOut, today));
   if (weekends.length > 0) return weekends;
-  return { field: "weekendsIn", message: `No weekend in ${formatMonth(month)} can be booked now.` };
+  return {
+    field: "weekendsIn",
+    message: t("No weekend in {month} can be booked now.", { month: formatMonth(month) }),
+  };
 }

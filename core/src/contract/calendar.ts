@@ -17,6 +17,7 @@ import {
   string,
 } from "../schema";
 import type { Infer, Schema } from "../schema";
+import { t } from "../translate";
 import { byId, route } from "./route";
 import { nightlyPrice, slotFields, stayRuleFields } from "./terms";
 
@@ -25,9 +26,12 @@ const nightFields = { from: isoDate, to: isoDate };
 /** For anything that names a first and a last night. */
 const inOrder = <T extends Nights>(schema: Schema<T>): Schema<T> =>
   refined(schema, ({ from, to }) => {
-    if (to < from) return { field: "to", message: "The last night can't be before the first." };
+    if (to < from) return { field: "to", message: t("The last night can't be before the first.") };
     if (daysBetween(from, to) <= calendarDaysAhead) return undefined;
-    return { field: "to", message: `Choose at most ${calendarDaysAhead} nights.` };
+    return {
+      field: "to",
+      message: t("Choose at most {count} nights.", { count: calendarDaysAhead }),
+    };
   });
 
 export const maxSeasons = 24;

@@ -12,6 +12,7 @@ import {
   string,
 } from "../schema";
 import type { Infer } from "../schema";
+import { t } from "../translate";
 import { bookingFields, bookingStatus, bookingSummaryFields, moveFields } from "./bookings";
 import { hostsOpenChange, pastChangeFields } from "./changes";
 import { madeTicks } from "./diary";
@@ -169,7 +170,9 @@ export const getHostBooking = route({
 export const statementPeriod = refined(
   object({ from: optional(isoDate), to: optional(isoDate) }),
   ({ from, to }) =>
-    from && to && to < from ? { field: "to", message: "The end is before the start." } : undefined,
+    from && to && to < from
+      ? { field: "to", message: t("The end is before the start.") }
+      : undefined,
 );
 
 export const getStatement = route({

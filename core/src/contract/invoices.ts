@@ -2,8 +2,9 @@ import { id, instant, line, paise } from "../fields";
 import { boolean, integer, list, nullable, object, oneOf } from "../schema";
 import { optional, refined, skippable, string } from "../schema";
 import type { Infer } from "../schema";
-import { state } from "../states";
+import { state, stateName } from "../states";
 import { gstin, stateOfGstin } from "../tax/gstin";
+import { t } from "../translate";
 import { byId, route } from "./route";
 
 export const postalAddress = line(10, 300);
@@ -19,19 +20,24 @@ export const billingFields = {
 const billingDetails = object(billingFields);
 export type Billing = Infer<typeof billingDetails>;
 
-export const addressNeeded = "An invoice of this size must show your address.";
+export const addressNeeded = (): string => t("An invoice of this size must show your address.");
 
 function billingProblem(given: Billing) {
   const problem = (field: keyof Billing, message: string) => ({ field, message });
   if (!given.gstin) {
-    return given.companyName ? problem("gstin", "Enter the company's GSTIN.") : undefined;
+    return given.companyName ? problem("gstin", t("Enter the company's GSTIN.")) : undefined;
   }
-  if (!given.companyName) return problem("companyName", "Enter the company's registered name.");
-  if (!given.address) return problem("address", "Enter the company's registered address.");
+  if (!given.companyName) return problem("companyName", t("Enter the company's registered name."));
+  if (!given.address) return problem("address", t("Enter the company's registered address."));
   const itsState = stateOfGstin(given.gstin);
   return itsState === given.state
     ? undefined
-    : problem("state", `This GSTIN is registered in ${itsState}. Choose that state.`);
+    : problem(
+        "state",
+        t("This GSTIN is registered in {state}. Choose that state.", {
+          state: stateName(itsState ?? ""),
+        }),
+      );
 }
 
 export const billing = refined(billingDetails, billingProblem);

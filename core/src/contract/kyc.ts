@@ -2,40 +2,51 @@ import { bankAccount, id, ifsc, instant, line, oneTimeCode, pan, reason } from "
 import { orElse } from "../or-else";
 import { boolean, integer, nullable, object, oneOf, parsed, string } from "../schema";
 import type { Infer } from "../schema";
+import { t, translated } from "../translate";
 import { photoLimits } from "./media";
 import { byId, page, pageQuery, route } from "./route";
 
-export const kycStatusNames = orElse("Update the app to see", {
-  pending: "Pending",
-  verified: "Verified",
-  rejected: "Rejected",
-} as const);
+export const kycStatusNames = translated(() =>
+  orElse(t("Update the app to see"), {
+    pending: t("Pending"),
+    verified: t("Verified"),
+    rejected: t("Rejected"),
+  } as const),
+);
 export type KycStatus = keyof typeof kycStatusNames;
 export const kycStatus = oneOf(Object.keys(kycStatusNames) as KycStatus[]);
 
-export const idKindNames = {
-  masked_aadhaar: "Masked Aadhaar",
-  driving_licence: "Driving licence",
-  voter_id: "Voter ID",
-  passport: "Passport",
-} as const;
+export const idKindNames = translated(
+  () =>
+    ({
+      masked_aadhaar: t("Masked Aadhaar"),
+      driving_licence: t("Driving licence"),
+      voter_id: t("Voter ID"),
+      passport: t("Passport"),
+    }) as const,
+);
 export type IdKind = keyof typeof idKindNames;
 const idKind = oneOf(Object.keys(idKindNames) as IdKind[]);
 
 /** RazorpayX takes 4 to 120 Latin letters, digits and a few marks. An iPhone curls the one in D'Souza. */
-const bankHolder = parsed(
-  (typed) =>
-    /^(?=.*[a-z])[a-z\d][a-z\d .'()/-]{3,119}$/i.exec(
-      typed
-        .normalize("NFKD")
-        .replace(/[\u0300-\u036f]/g, "")
-        .replace(/[\u2018\u2019]/g, "'")
-        .replace(/\p{Pd}/gu, "-")
-        .replace(/&/g, " and ")
-        .replace(/[\s,]+/g, " ")
-        .trim(),
-    )?.[0],
-  "Enter the full name as your bank prints it, in English letters, digits and . ' ( ) / -",
+// Not translated: banks take a name in English letters.
+const readHolder = (typed: string) =>
+  /^(?=.*[a-z])[a-z\d][a-z\d .'()/-]{3,119}$/i.exec(
+    typed
+      .normalize("NFKD")
+      .replace(/[\u0300-\u036f]/g, "")
+      .replace(/[\u2018\u2019]/g, "'")
+      .replace(/\p{Pd}/gu, "-")
+      .replace(/&/g, " and ")
+      .replace(/[\s,]+/g, " ")
+      .trim(),
+  )?.[0];
+
+const bankHolder = translated(() =>
+  parsed(
+    readHolder,
+    t("Enter the full name as your bank prints it, in English letters, digits and . ' ( ) / -"),
+  ),
 );
 
 export const identityFields = { legalName: line(2, 120), pan, idKind };

@@ -12,6 +12,7 @@ import {
   string,
 } from "../schema";
 import type { Infer } from "../schema";
+import { t } from "../translate";
 import { byId, route } from "./route";
 
 /** A slot needs no `checkOut`. */
@@ -32,7 +33,7 @@ const ownBookingDetails = refined(
   }),
   ({ advance = 0, ...details }) =>
     advance > details.amount
-      ? { field: "advance", message: "The advance can't be more than the amount." }
+      ? { field: "advance", message: t("The advance can't be more than the amount.") }
       : undefined,
 );
 export type OwnBookingDetails = Infer<typeof ownBookingDetails>;

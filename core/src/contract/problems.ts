@@ -4,6 +4,7 @@ import { messageLimits } from "../messages";
 import { bearers, problemTopics } from "../problems";
 import { boolean, list, nullable, object, oneOf, optional, string, worded } from "../schema";
 import type { Infer } from "../schema";
+import { t, translated } from "../translate";
 import { photoIds } from "./attachments";
 import { byId, route } from "./route";
 
@@ -32,7 +33,9 @@ export const problem = object({
 export type Problem = Infer<typeof problem>;
 
 export const problemFields = {
-  topic: worded(oneOf(problemTopics), { "any.required": "Choose what it is about." }),
+  topic: translated(() =>
+    worded(oneOf(problemTopics), { "any.required": t("Choose what it is about.") }),
+  ),
   text: paragraphs(10, messageLimits.characters),
 };
 

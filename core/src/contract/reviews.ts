@@ -1,6 +1,7 @@
 import { id, instant, paragraphs } from "../fields";
 import { boolean, integer, nullable, object, optional, string, worded } from "../schema";
 import type { Infer } from "../schema";
+import { t, translated } from "../translate";
 import { byId, page, pageQuery, route } from "./route";
 
 export const reviewLength = { min: 20, max: 1000 };
@@ -34,7 +35,9 @@ export const writeReview = route({
   access: "guest",
   params: byId,
   body: object({
-    stars: worded(integer(1, 5), { "any.required": "Choose from one to five stars." }),
+    stars: translated(() =>
+      worded(integer(1, 5), { "any.required": t("Choose from one to five stars.") }),
+    ),
     text: paragraphs(reviewLength.min, reviewLength.max),
   }),
   status: 201,

@@ -4,9 +4,12 @@ import { integer, list, nullable, object, optional, string } from "../schema";
 import type { FieldErrors, Infer, Schema } from "../schema";
 import type { Permission } from "../team";
 
+// Not translated: for the API's manual.
 const hosts = "The owner or a co-host of the property concerned.";
+// Not translated: for the API's manual.
 const owner = "The owner of the property concerned.";
 
+// Not translated: for the API's manual.
 const teamRules: Record<Permission, string> = {
   edit_listing: hosts,
   manage_calendar: hosts,
@@ -22,6 +25,7 @@ const teamRules: Record<Permission, string> = {
  * Who may call a route. One about a property names the permission that it needs there. Another
  * guest's record, or another team's, is answered as not found.
  */
+// Not translated: for the API's manual.
 export const accessRules = {
   anyone: "No account is needed.",
   link: "Anyone who holds the secret link.",

@@ -19,6 +19,7 @@ import {
 import type { Infer } from "../schema";
 import { partyNeeds, searchKinds, sorts } from "../search";
 import { slotKinds } from "../stay";
+import { t, translated } from "../translate";
 import { photo } from "./media";
 import { pageQuery, route } from "./route";
 import { headCount, maxPartySize, occasion } from "./terms";
@@ -28,14 +29,18 @@ export const maxBedrooms = 50;
 
 const placeText = skippable(line(1, maxPlaceLength));
 
-const month = parsed(
-  (typed) => (isIsoDate(`${typed.trim()}-01`) ? typed.trim() : undefined),
-  "Enter a month as YYYY-MM.",
+const month = translated(() =>
+  parsed(
+    (typed) => (isIsoDate(`${typed.trim()}-01`) ? typed.trim() : undefined),
+    t("Enter a month as YYYY-MM."),
+  ),
 );
 
-const mapBounds = parsed(
-  (typed) => /^(-?\d{1,3}(\.\d+)?,){3}-?\d{1,3}(\.\d+)?$/.exec(typed.replace(/\s/g, ""))?.[0],
-  "Enter degrees as west,south,east,north.",
+const mapBounds = translated(() =>
+  parsed(
+    (typed) => /^(-?\d{1,3}(\.\d+)?,){3}-?\d{1,3}(\.\d+)?$/.exec(typed.replace(/\s/g, ""))?.[0],
+    t("Enter degrees as west,south,east,north."),
+  ),
 );
 
 const searchFields = {
@@ -68,7 +73,9 @@ const searchFields = {
 export const searchSchema = refined(
   object(searchFields),
   ({ minPrice = 0, maxPrice = Infinity }) =>
-    maxPrice < minPrice ? { field: "maxPrice", message: "This is below the minimum." } : undefined,
+    maxPrice < minPrice
+      ? { field: "maxPrice", message: t("This is below the minimum.") }
+      : undefined,
 );
 export type Search = Infer<typeof searchSchema>;
 

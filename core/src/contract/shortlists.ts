@@ -1,6 +1,7 @@
 import { id, isoDate, line, paise } from "../fields";
 import { adjusted, boolean, integer, list, nullable, object, setOf, string } from "../schema";
 import type { Infer } from "../schema";
+import { t } from "../translate";
 import { answerByLink, friendName, readByLink } from "./friends";
 import { photo } from "./media";
 import { byId, page, route } from "./route";
@@ -18,7 +19,7 @@ const shortlistPlan = object({
   checkOut: nullable(isoDate),
   guests: headCount,
   propertyIds: adjusted(placeIds, (ids) =>
-    ids.min(1).messages({ "array.min": "Choose at least one place." }),
+    ids.min(1).messages({ "array.min": t("Choose at least one place.") }),
   ),
 });
 export type ShortlistPlan = Infer<typeof shortlistPlan>;

@@ -2,6 +2,7 @@ import { email, oneTimeCode } from "../fields";
 import { indianMobile } from "../phone";
 import { adjusted, list, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
+import { t } from "../translate";
 import { route } from "./route";
 
 const kind = oneOf(["email", "mobile", "google", "apple"]);
@@ -20,7 +21,7 @@ const ways = object({ items: list(way) });
 export const address = adjusted(string(254), (text, joi) =>
   text.custom((typed: string, helpers) => {
     const read = [email, indianMobile].map((field) => field.build(joi).validate(typed));
-    const message = "Enter an email address or an Indian mobile number.";
+    const message = t("Enter an email address or an Indian mobile number.");
     return (
       (read.find(({ error }) => !error)?.value as unknown) ?? helpers.message({ custom: message })
     );

@@ -17,6 +17,7 @@ import {
 import type { Infer } from "../schema";
 import { addOnUnits, maxNights, stayKinds } from "../stay";
 import { occasions } from "../occasions";
+import { t } from "../translate";
 import { photo } from "./media";
 
 export const maxPartySize = 500;
@@ -52,7 +53,7 @@ export const addOnFields = {
   description: optional(mayBeBlank(paragraphs(1, 1000))),
   goesWith: optional(
     adjusted(setOf(oneOf(stayKinds), stayKinds.length), (kinds) =>
-      kinds.min(1).message("Choose at least one kind of stay."),
+      kinds.min(1).message(t("Choose at least one kind of stay.")),
     ),
   ),
 };

@@ -7,40 +7,46 @@ import { formatRupees } from "../money";
 import { occasionNames } from "../occasions";
 import { policies, refundTiers } from "../refunds";
 import type { Policy } from "../refunds";
+import { stateName } from "../states";
 import { stayKinds } from "../stay";
 import type { AddOn, Slot } from "../stay";
-import { counted, formatTime } from "../wording";
+import { t, translated } from "../translate";
+import { formatTime, howMany } from "../wording";
 
-export const sectionTitles = {
-  keyFacts: "Good to know",
-  amenities: "What this place offers",
-  slots: "Come for part of a day",
-  reviews: "Reviews",
-  addOns: "Add-ons",
-  whereabouts: "Where you'll be",
-  rules: "House rules",
-  policy: "Cancellation policy",
-};
+export const sectionTitles = translated(() => ({
+  keyFacts: t("Good to know"),
+  amenities: t("What this place offers"),
+  slots: t("Come for part of a day"),
+  reviews: t("Reviews"),
+  addOns: t("Add-ons"),
+  whereabouts: t("Where you'll be"),
+  rules: t("House rules"),
+  policy: t("Cancellation policy"),
+}));
 
 /** How much of a long section shows before it is opened. */
 export const shownAtFirst = { amenities: 6, descriptionLines: 4 };
 
 export function headlineOf(property: Property, slot?: Slot) {
   const { maxGuests, bedrooms, bathrooms } = property;
-  const place = [property.town, property.state].filter(Boolean).join(", ");
-  const size = Object.entries({ guest: maxGuests, bedroom: bedrooms, bathroom: bathrooms })
-    .filter(([, count]) => count > 0)
-    .map(([one, count]) => counted(count, one));
+  const place = [property.town, stateName(property.state)].filter(Boolean).join(", ");
+  const kind = propertyTypeNames[property.type];
+  const size = slot
+    ? [slot.name, howMany.guests(slot.maxGuests), slotHours(slot)]
+    : [
+        maxGuests > 0 && howMany.guests(maxGuests),
+        bedrooms > 0 && howMany.bedrooms(bedrooms),
+        bathrooms > 0 &&
+          t("{count, plural, one {# bathroom} other {# bathrooms}}", { count: bathrooms }),
+      ];
   return {
-    kind: propertyTypeNames[property.type] + (place && ` in ${place}`),
-    size: (slot ? [slot.name, counted(slot.maxGuests, "guest"), slotHours(slot)] : size).join(
-      " · ",
-    ),
+    kind: place ? t("{kind} in {place}", { kind, place }) : kind,
+    size: size.filter(Boolean).join(" · "),
   };
 }
 
 export const bookingLabel = ({ instantBook }: Property): string =>
-  instantBook ? "Book now" : "Request to book";
+  instantBook ? t("Book now") : t("Request to book");
 
 export interface KeyFact {
   about: keyof PartyRules | "refund";
@@ -55,31 +61,40 @@ export function keyFactsOf({ partyRules, policy }: Property): KeyFact[] {
   const welcome = partyRules.occasions.map((occasion) => occasionNames[occasion]).join(", ");
   return [
     ...partyFacts(partyRules),
-    permission("occasions", welcome !== "", `Welcome here: ${welcome}`, "No events are hosted"),
+    permission(
+      "occasions",
+      welcome !== "",
+      t("Welcome here: {occasions}", { occasions: welcome }),
+      t("No events are hosted"),
+    ),
     ...bestRefund(policy),
   ];
 }
 
 export function partyFacts(rules: PartyRules): KeyFact[] {
   const { musicUntil, alcohol, pets, deposit, nonVegetarian, outsideCaterers } = rules;
-  const music = musicUntil ? `Music until ${formatTime(musicUntil)}` : "No music";
-  const owed = deposit ? `${formatRupees(deposit)} deposit, taken at the property` : "No deposit";
+  const music = musicUntil
+    ? t("Music until {time}", { time: formatTime(musicUntil) })
+    : t("No music");
+  const owed = deposit
+    ? t("{amount} deposit, taken at the property", { amount: formatRupees(deposit) })
+    : t("No deposit");
   return [
     { about: "musicUntil", text: music, isBarred: !musicUntil },
-    permission("alcohol", alcohol, "Alcohol allowed", "No alcohol"),
-    permission("pets", pets, "Pets allowed", "No pets"),
+    permission("alcohol", alcohol, t("Alcohol allowed"), t("No alcohol")),
+    permission("pets", pets, t("Pets allowed"), t("No pets")),
     { about: "deposit", text: owed },
     permission(
       "nonVegetarian",
       nonVegetarian,
-      "Non-vegetarian food allowed",
-      "Vegetarian food only",
+      t("Non-vegetarian food allowed"),
+      t("Vegetarian food only"),
     ),
     permission(
       "outsideCaterers",
       outsideCaterers,
-      "Outside caterers allowed",
-      "No outside caterers",
+      t("Outside caterers allowed"),
+      t("No outside caterers"),
     ),
   ];
 }
@@ -92,40 +107,54 @@ function bestRefund(policy: Policy): KeyFact[] {
   // A policy may be newer than the installed app.
   const [best] = policies.includes(policy) ? refundTiers[policy] : [];
   if (!best) return [];
-  const days = counted(best.hoursAhead / 24, "day");
+  const figures = { days: best.hoursAhead / 24, percent: best.percent };
   const text =
     best.percent === 100
-      ? `Cancel free until ${days} before`
-      : `${best.percent}% of the stay back until ${days} before`;
+      ? t("Cancel free until {days, plural, one {# day} other {# days}} before", figures)
+      : t(
+          "{percent}% of the stay back until {days, plural, one {# day} other {# days}} before",
+          figures,
+        );
   return [{ about: "refund", text }];
 }
 
 export const assurancesOf = ({ hostName, instantBook, proofChecked }: Property) => ({
-  host: { title: `Hosted by ${hostName}`, subtitle: "You get their number when you book." },
+  host: {
+    title: t("Hosted by {name}", { name: hostName }),
+    subtitle: t("You get their number when you book."),
+  },
   checks: {
-    title: "Checked by Amrai",
+    title: t("Checked by Amrai"),
     subtitle: proofChecked
-      ? "We reviewed the owner's ID, this listing, and proof that the place is theirs to let."
-      : "We reviewed the owner's ID and this listing.",
+      ? t("We reviewed the owner's ID, this listing, and proof that the place is theirs to let.")
+      : t("We reviewed the owner's ID and this listing."),
   },
   booking: instantBook
-    ? { title: "Instant booking", subtitle: "Confirmed as soon as you pay." }
+    ? { title: t("Instant booking"), subtitle: t("Confirmed as soon as you pay.") }
     : {
-        title: "Booked by request",
-        subtitle: `A yes within ${requestHours} hours, or all your money back.`,
+        title: t("Booked by request"),
+        subtitle: t("A yes within {hours} hours, or all your money back.", { hours: requestHours }),
       },
 });
 
-export const slotHours = ({ startTime, endTime }: Slot): string =>
-  `${formatTime(startTime)} – ${formatTime(endTime)}${endTime <= startTime ? " next day" : ""}`;
+export function slotHours({ startTime, endTime }: Slot): string {
+  const [from, to] = [formatTime(startTime), formatTime(endTime)];
+  return endTime <= startTime ? t("{from} – {to} next day", { from, to }) : `${from} – ${to}`;
+}
 
 export const describeRoom = ({ baseGuests, maxGuests }: Slot): string =>
   baseGuests < maxGuests
-    ? `${counted(baseGuests, "guest")} included, up to ${maxGuests}`
-    : `Up to ${counted(maxGuests, "guest")}`;
+    ? t("{baseGuests, plural, one {# guest} other {# guests}} included, up to {maxGuests}", {
+        baseGuests,
+        maxGuests,
+      })
+    : t("Up to {count, plural, one {# guest} other {# guests}}", { count: maxGuests });
 
 export const slotPrices = ({ weekdayPrice, weekendPrice }: Slot): string =>
-  `${formatRupees(weekdayPrice)} on weekdays\n${formatRupees(weekendPrice)} at weekends`;
+  t("{weekday} on weekdays\n{weekend} at weekends", {
+    weekday: formatRupees(weekdayPrice),
+    weekend: formatRupees(weekendPrice),
+  });
 
 export const describeAddOnPrice = ({ price, per }: AddOn): string =>
   `${formatRupees(price)} ${addOnUnitNames[per]}`;
@@ -138,12 +167,12 @@ export function describeAddOn(addOn: AddOn): string {
 }
 
 export const describeArea = ({ town, district, state }: Property): string =>
-  [...new Set([town, district, state])].join(", ");
+  [...new Set([town, district, state])].map(stateName).join(", ");
 
-export const addressPromise =
-  "You get the exact address and directions once your booking is confirmed.";
+export const addressPromise = (): string =>
+  t("You get the exact address and directions once your booking is confirmed.");
 
 export function describeTimes({ checkInTime, checkOutTime }: Property, slot?: Slot): string {
   const [from, by] = [slot?.startTime ?? checkInTime, slot?.endTime ?? checkOutTime];
-  return `Check in from ${formatTime(from)}, and out by ${formatTime(by)}`;
+  return t("Check in from {from}, and out by {by}", { from: formatTime(from), by: formatTime(by) });
 }

@@ -1,4 +1,3 @@
-import { agreements } from "../agreements";
 import { depositClaimHours } from "../deposits";
 import { requestCutOffHours, requestHours } from "../lifecycle";
 import { offerHours } from "../own-price";
@@ -7,12 +6,12 @@ import { ownerSharePercent, serviceFeePercent } from "../pricing";
 import { problemTimes } from "../problems";
 import { complaintPromise } from "./contact";
 import { ownersTax } from "./owners-tax";
-import { bullets, contact, link } from "./page";
+import { bullets, contact, link, titleOf } from "./page";
 import type { PublicPage } from "./page";
 import { howRankingWorks } from "./ranking";
 
 export const hostTermsPage: PublicPage = {
-  title: agreements.hostTerms.name,
+  title: titleOf("hostTerms"),
   summary: `You set the prices and the rules, and host the guests. We take their payment, and send you ${ownerSharePercent}% of your price, less tax, after each stay.`,
   agreement: "hostTerms",
   sections: [

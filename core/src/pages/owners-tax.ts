@@ -1,4 +1,5 @@
 import { agreements } from "../agreements";
+import { inLanguage } from "../language";
 import { ratesOn } from "../tax/rates";
 import { howOwnersAreTaxed } from "../tax/you-get";
 import { bullets } from "./page";
@@ -7,7 +8,7 @@ export const ownersTax = {
   heading: "Tax on an owner's earnings",
   blocks: [
     bullets(
-      ...howOwnersAreTaxed(ratesOn(agreements.hostTerms.since)).map(
+      ...inLanguage("en", () => howOwnersAreTaxed(ratesOn(agreements.hostTerms.since))).map(
         ({ title, detail }) => `${title}. ${detail}`,
       ),
     ),

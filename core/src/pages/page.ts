@@ -1,3 +1,4 @@
+import { agreements } from "../agreements";
 import type { Agreement } from "../agreements";
 import type { ClockTime } from "../dates";
 import { inLanguage } from "../language";
@@ -40,3 +41,6 @@ export const contact = (of: Contact): Block => ({ kind: "contact", of });
 
 /** These pages are in English for every reader. */
 export const timeInEnglish = (time: ClockTime): string => inLanguage("en", () => formatTime(time));
+
+export const titleOf = (agreement: Agreement): string =>
+  inLanguage("en", () => agreements[agreement].name);

@@ -1,7 +1,9 @@
 // The addresses and words of a city's or a farm belt's page, and of the cards in any list.
 import type { PropertyCard, Search } from "../contract/search";
 import { propertyTypeNames } from "../listing";
-import { counted } from "../wording";
+import { stateName } from "../states";
+import { t } from "../translate";
+import { howMany } from "../wording";
 
 export const partyOccasion = "friends_party";
 
@@ -26,35 +28,35 @@ export const searchOfPlace = (slug: string, version?: PlaceVersion): Search => (
 
 /** `city` is the one that distances are measured from, if the place is a city. */
 export function resultsHeading(search: Search, placeName?: string | null, city?: string): string {
-  return `${whatIsFound(search)} ${whereabouts(search, placeName, city)}`;
+  const kind = whatIsFound(search);
+  if (search.bounds) return t("{kind} in this area", { kind });
+  if (!search.place) return t("{kind} across India", { kind });
+  if (!placeName) return t("{kind} matching “{typed}”", { kind, typed: search.place });
+  const names = { kind, place: stateName(placeName) };
+  return placeName === city ? t("{kind} near {place}", names) : t("{kind} in {place}", names);
 }
 
 function whatIsFound({ kind, slotKind, occasion }: Search) {
-  if (kind === "day") return slotKind === "evening" ? "Evenings" : "Days out";
-  return occasion === partyOccasion ? "Party farmhouses" : "Farmhouses";
-}
-
-function whereabouts({ place, bounds }: Search, placeName?: string | null, city?: string) {
-  if (bounds) return "in this area";
-  if (!place) return "across India";
-  if (!placeName) return `matching “${place}”`;
-  return `${placeName === city ? "near" : "in"} ${placeName}`;
+  if (kind === "day")
+    return slotKind === "evening" ? t("Evenings|places to book") : t("Days out|places to book");
+  return occasion === partyOccasion ? t("Party farmhouses") : t("Farmhouses");
 }
 
 type Located = Pick<PropertyCard, "town" | "state"> & Partial<Pick<PropertyCard, "distance">>;
 
 export const describeLocation = ({ town, state, distance }: Located): string =>
   distance && distance.from !== town
-    ? `${town} · ${distance.km} km from ${distance.from}`
-    : `${town}, ${state}`;
+    ? `${town} · ${t("{km} km from {from}", distance)}`
+    : `${town}, ${stateName(state)}`;
 
 /** `stay` names a slot or dates, in place of the kind of house and its bedrooms. */
 export function describeOffer(
   { type, bedrooms, maxGuests }: Pick<PropertyCard, "type" | "bedrooms" | "maxGuests">,
-  stay: string[] = [propertyTypeNames[type], counted(bedrooms, "bedroom")],
+  stay: string[] = [propertyTypeNames[type], howMany.bedrooms(bedrooms)],
 ): string {
-  return [...stay, `up to ${counted(maxGuests, "guest")}`].join(" · ");
+  const room = t("up to {count, plural, one {# guest} other {# guests}}", { count: maxGuests });
+  return [...stay, room].join(" · ");
 }
 
 export const priceUnit = (search?: Search): string =>
-  search?.kind === "day" ? "a slot" : "a night";
+  search?.kind === "day" ? t("a slot|after a price") : t("a night|after a price");

@@ -1,15 +1,14 @@
-import { agreements } from "../agreements";
 import { tripPageLimits } from "../contract/trip-pages";
 import { contactDays } from "../lifecycle";
 import { approximateRadiusMetres } from "../listing";
 import { reversibleDays } from "../payouts";
 import { caretakerDaysAhead } from "../team";
 import { complaintPromise } from "./contact";
-import { bullets, contact, link } from "./page";
+import { bullets, contact, link, titleOf } from "./page";
 import type { PublicPage } from "./page";
 
 export const privacyPage: PublicPage = {
-  title: agreements.privacy.name,
+  title: titleOf("privacy"),
   summary:
     "We keep what it takes to book a stay and to pay for it. We don't sell it, show advertisements or track you. You can download it, or delete it, from Profile.",
   agreement: "privacy",

@@ -10,7 +10,7 @@ const pages = Object.values(publicPages);
 it("keeps each version of an agreement to its words", () => {
   const editions = agreementKinds.map((kind) => {
     const words =
-      kind === "kycConsent" ? kycConsent : pages.filter(({ agreement }) => agreement === kind);
+      kind === "kycConsent" ? kycConsent() : pages.filter(({ agreement }) => agreement === kind);
     const digest = createHash("sha256").update(JSON.stringify(words)).digest("hex");
     return `${kind} ${agreements[kind].version} ${digest.slice(0, 8)}`;
   });

@@ -1,3 +1,4 @@
+import { inLanguage } from "../language";
 import { ranking, sortNames } from "../search";
 import type { PublicPage } from "./page";
 
@@ -5,7 +6,7 @@ import type { PublicPage } from "./page";
 export const howRankingWorks: PublicPage["sections"][number] = {
   heading: "How results are ordered",
   blocks: [
-    `A search shows the approved places that are free and fit your group and filters. “${sortNames.recommended}” orders them by these, most important first:`,
+    `A search shows the approved places that are free and fit your group and filters. “${inLanguage("en", () => sortNames.recommended)}” orders them by these, most important first:`,
     {
       kind: "list",
       numbered: true,

@@ -1,4 +1,5 @@
 import { balanceNoticeHours } from "../balance";
+import { inLanguage } from "../language";
 import { holdMinutes, requestCutOffHours, requestHours, revivalMinutes } from "../lifecycle";
 import { serviceFeePercent } from "../pricing";
 import { policies, policyNames, policyText } from "../refunds";
@@ -15,11 +16,13 @@ export const refundPolicyPage: PublicPage = {
     {
       heading: "If you cancel",
       blocks: [
-        ...policies.map((policy): Block => ({
-          kind: "card",
-          title: policyNames[policy],
-          paragraphs: policyText(policy),
-        })),
+        ...policies.map((policy) =>
+          inLanguage("en", (): Block => ({
+            kind: "card",
+            title: policyNames[policy],
+            paragraphs: policyText(policy),
+          })),
+        ),
         `Deadlines count back from ${timeInEnglish(usualTimes.checkInTime)} India time on the day of check-in, or from the start of a slot. The stay is everything that you pay except the ${serviceFeePercent}% service fee.`,
       ],
     },

@@ -1,7 +1,9 @@
-export const welcome = {
-  title: "A whole farmhouse,\njust for your people",
-  text: "Verified stays for weekends and celebrations. Sign in, or join in a minute.",
-};
+import { t, translated } from "../translate";
+
+export const welcome = translated(() => ({
+  title: t("A whole farmhouse,\njust for your people"),
+  text: t("Verified stays for weekends and celebrations. Sign in, or join in a minute."),
+}));
 
 /** The search whose results the first screen shows. */
 export const firstScreenSearch = { limit: 6 };
@@ -12,23 +14,26 @@ export interface LinkGroup {
 }
 
 export const footerLinks = (cities: LinkGroup["links"]): LinkGroup[] => [
-  { heading: "Find a farmhouse", links: [...cities, { name: "All of India", path: "/explore" }] },
   {
-    heading: "For owners",
+    heading: t("Find a farmhouse"),
+    links: [...cities, { name: t("All of India"), path: "/explore" }],
+  },
+  {
+    heading: t("For owners"),
     links: [
-      { name: "List your farmhouse", path: "/host/listings/new" },
-      { name: "Pricing and fees", path: "/pricing" },
-      { name: "Host terms", path: "/host-terms" },
+      { name: t("List your farmhouse"), path: "/host/listings/new" },
+      { name: t("Pricing and fees"), path: "/pricing" },
+      { name: t("Host terms"), path: "/host-terms" },
     ],
   },
   {
     heading: "Amrai",
     links: [
-      { name: "About", path: "/about" },
-      { name: "Contact us", path: "/contact" },
-      { name: "Cancellations and refunds", path: "/policy" },
-      { name: "Terms", path: "/terms" },
-      { name: "Privacy", path: "/privacy" },
+      { name: t("About"), path: "/about" },
+      { name: t("Contact us"), path: "/contact" },
+      { name: t("Cancellations and refunds"), path: "/policy" },
+      { name: t("Terms"), path: "/terms" },
+      { name: t("Privacy"), path: "/privacy" },
     ],
   },
 ];

@@ -1,14 +1,13 @@
-import { agreements } from "../agreements";
 import { holdMinutes, requestHours, reviewDays } from "../lifecycle";
 import { offerHours } from "../own-price";
 import { serviceFeePercent } from "../pricing";
 import { maxDaysAhead, maxNights, usualTimes } from "../stay";
 import { complaintPromise } from "./contact";
-import { bullets, contact, link, timeInEnglish } from "./page";
+import { bullets, contact, link, timeInEnglish, titleOf } from "./page";
 import type { PublicPage } from "./page";
 
 export const termsPage: PublicPage = {
-  title: agreements.terms.name,
+  title: titleOf("terms"),
   summary:
     "You book a farmhouse from its owner, and pay through Amrai. These terms say what you can expect of us, and what we and the owner expect of you.",
   agreement: "terms",

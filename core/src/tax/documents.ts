@@ -1,31 +1,38 @@
 import { sum } from "../money";
 import { orElse } from "../or-else";
+import { t, translated } from "../translate";
 import { canReduceTax, financialYearAt } from "./financial-year";
 import type { Figures, Taxed } from "./gst";
 import { localTaxName } from "./gstin";
 import type { Supply } from "./reckon-tax";
 
-export const documentNames = orElse("Document", {
-  receipt: "Receipt",
-  invoice: "Tax invoice",
-  credit_note: "Credit note",
-} as const);
+export const documentNames = translated(() =>
+  orElse(t("Document"), {
+    receipt: t("Receipt"),
+    invoice: t("Tax invoice"),
+    credit_note: t("Credit note"),
+  } as const),
+);
 export type DocumentKind = keyof typeof documentNames;
 
-export const supplyNames = orElse("Booking", {
-  stay: "Stay",
-  service_fee: "Service fee",
-  commission: "Commission",
-} satisfies Record<Supply, string>);
+export const supplyNames = translated(() =>
+  orElse(t("Booking"), {
+    stay: t("Stay"),
+    service_fee: t("Service fee"),
+    commission: t("Commission"),
+  } satisfies Record<Supply, string>),
+);
 
 /** A supply's taxable value and each head of its tax, in words. */
 export const headsOf = ({ percent, taxable, cgst, sgst, igst }: Taxed, placeOfSupply: string) =>
   [
-    { label: "Taxable value", amount: taxable },
-    { label: `CGST at ${percent / 2}%`, amount: cgst },
-    { label: `${localTaxName(placeOfSupply)} at ${percent / 2}%`, amount: sgst },
-    { label: `IGST at ${percent}%`, amount: igst },
+    { label: t("Taxable value"), amount: taxable },
+    { label: atRate("CGST", percent / 2), amount: cgst },
+    { label: atRate(localTaxName(placeOfSupply), percent / 2), amount: sgst },
+    { label: atRate("IGST", percent), amount: igst },
   ].filter(({ amount }) => amount !== 0);
+
+const atRate = (tax: string, percent: number) => t("{tax} at {percent}%", { tax, percent });
 
 interface Draft extends Taxed {
   kind: DocumentKind;

@@ -1,5 +1,6 @@
 import { dateInIndia, instantAt, monthStart } from "../dates";
 import type { IsoDate } from "../dates";
+import { t } from "../translate";
 
 /** April to March, named by the year in which it begins. */
 export type FinancialYear = number;
@@ -12,7 +13,8 @@ export const financialYearAt = (at: Date): FinancialYear => financialYearOf(date
 export const firstDayOf = (year: FinancialYear): IsoDate => `${year}-04-01`;
 
 /** Apr 2026 – Mar 2027 */
-export const formatFinancialYear = (year: FinancialYear): string => `Apr ${year} – Mar ${year + 1}`;
+export const formatFinancialYear = (year: FinancialYear): string =>
+  t("Apr {year} – Mar {next}", { year, next: year + 1 });
 
 /** From the start of a date's month in India up to, but not including, so many months later. */
 export const monthsFrom = (date: IsoDate, count = 1) => ({

@@ -1,9 +1,11 @@
 import { compact } from "../fields";
 import { adjusted, string } from "../schema";
 import type { Schema } from "../schema";
+import { t } from "../translate";
 import { plainly } from "../typing";
 
 // prettier-ignore
+// Not translated: these are the stored names.
 const statesByCode: Record<string, string> = {
   "01": "Jammu and Kashmir", "02": "Himachal Pradesh", "03": "Punjab", "04": "Chandigarh",
   "05": "Uttarakhand", "06": "Haryana", "07": "Delhi", "08": "Rajasthan", "09": "Uttar Pradesh",
@@ -42,11 +44,11 @@ export function withCheckCharacter(first14: string): string {
 
 export function gstinProblem(text: string): string | undefined {
   if (!/^\d{2}[A-Z]{5}\d{4}[A-Z][1-9A-Z][\dA-Z]{2}$/.test(text) || !stateOfGstin(text)) {
-    return "A GSTIN has 15 characters, like 36ABCDE1234F1Z1.";
+    return t("A GSTIN has 15 characters, like 36ABCDE1234F1Z1.");
   }
   return withCheckCharacter(text.slice(0, 14)) === text
     ? undefined
-    : "One character of this GSTIN is wrong. Check it against the GST certificate.";
+    : t("One character of this GSTIN is wrong. Check it against the GST certificate.");
 }
 
 /** Of someone who sells or buys. */
@@ -55,7 +57,7 @@ export const gstin: Schema<string> = adjusted(string(40), (base) =>
     const text = compact(plainly(typed)).replace(/^GST(IN|NO\.?)?:?/, "");
     const problem =
       gstinProblem(text) ??
-      (registrationKind(text) === "C" && "This GSTIN only collects TCS. Give the regular one.");
+      (registrationKind(text) === "C" && t("This GSTIN only collects TCS. Give the regular one."));
     return problem ? helpers.message({ custom: problem }) : text;
   }),
 );

@@ -48,6 +48,7 @@ export const lowRateCeiling = ({ lowRateUpTo, lowStayPercent }: TaxRates): Paise
 export const stayPercent = (rates: TaxRates, stay: Paise, days: number): number =>
   stay <= lowRateCeiling(rates) * days ? rates.lowStayPercent : rates.highStayPercent;
 
+// Not translated: these are the stored names.
 export const registrationLimit = (rates: TaxRates, state: string): Paise =>
   ["Manipur", "Mizoram", "Nagaland", "Tripura"].includes(state)
     ? rates.registerAboveInSpecialStates

@@ -1,4 +1,5 @@
 import type { Paise } from "../money";
+import { t } from "../translate";
 import { portion } from "./gst";
 import type { TaxRates } from "./rates";
 
@@ -12,9 +13,9 @@ export const transferOf = (ownerPayout: Paise, { gst, tcs, tds }: Withheld): Pai
 
 export const withheldLines = ({ gst, tcs, tds }: Withheld) =>
   [
-    { label: "GST on the stay, paid for you", amount: -gst },
-    { label: "TCS, credited to your GSTIN", amount: -tcs },
-    { label: "TDS, credited to your PAN", amount: -tds },
+    { label: t("GST on the stay, paid for you"), amount: -gst },
+    { label: t("TCS, credited to your GSTIN"), amount: -tcs },
+    { label: t("TDS, credited to your PAN"), amount: -tds },
   ].filter(({ amount }) => amount !== 0);
 
 /** `person` is an individual or a Hindu undivided family. */

@@ -2,6 +2,7 @@ import { ownersPart } from "../bill";
 import { formatRupees, rupees } from "../money";
 import type { Paise } from "../money";
 import { ownerSharePercent, serviceFeeOn, serviceFeePercent } from "../pricing";
+import { t } from "../translate";
 import { splitGst } from "./gst";
 import { lowRateCeiling, stayPercent } from "./rates";
 import type { TaxRates } from "./rates";
@@ -46,19 +47,32 @@ function withheldFrom(stay: Paise, tax: OwnerTax, days: number) {
 
 export const howOwnersAreTaxed = (rates: TaxRates) => [
   {
-    title: "Your prices include GST",
-    detail: `It is ${rates.lowStayPercent}% up to ${formatRupees(lowRateCeiling(rates))} a day, cleaning and extras included, and ${rates.highStayPercent}% above that.`,
+    title: t("Your prices include GST"),
+    detail: t(
+      "It is {low}% up to {amount} a day, cleaning and extras included, and {high}% above that.",
+      {
+        low: rates.lowStayPercent,
+        amount: formatRupees(lowRateCeiling(rates)),
+        high: rates.highStayPercent,
+      },
+    ),
   },
   {
-    title: "Without a GSTIN, we pay it for you",
-    detail: "We invoice the guest, and take that GST out of your payout.",
+    title: t("Without a GSTIN, we pay it for you"),
+    detail: t("We invoice the guest, and take that GST out of your payout."),
   },
   {
-    title: "With a GSTIN, you pay it",
-    detail: `If it is for the property's state, you invoice the guest. We withhold ${rates.tcsBasisPoints / 100}% as TCS, which you claim on the GST portal.`,
+    title: t("With a GSTIN, you pay it"),
+    detail: t(
+      "If it is for the property's state, you invoice the guest. We withhold {percent}% as TCS, which you claim on the GST portal.",
+      { percent: rates.tcsBasisPoints / 100 },
+    ),
   },
   {
-    title: "We withhold some income tax",
-    detail: `TDS is ${rates.tdsBasisPoints / 100}%, credited to your PAN. An individual or an HUF bears none until the year passes ${formatRupees(rates.tdsFreeUpTo)}, and then bears it on the whole year.`,
+    title: t("We withhold some income tax"),
+    detail: t(
+      "TDS is {percent}%, credited to your PAN. An individual or an HUF bears none until the year passes {amount}, and then bears it on the whole year.",
+      { percent: rates.tdsBasisPoints / 100, amount: formatRupees(rates.tdsFreeUpTo) },
+    ),
   },
 ];

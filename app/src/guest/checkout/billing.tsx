@@ -8,6 +8,7 @@ import type { Billing } from "@amrai/core/contract/invoices";
 import { ignoringOthers, object, worded } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
 import { gstin, stateOfGstin } from "@amrai/core/tax/gstin";
+import { translated } from "@amrai/core/translate";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState } from "react";
 import { useUser } from "../../api/session";
@@ -33,7 +34,7 @@ export function BillingSummary({ billing }: { billing: BillingChoice }) {
       <ListRow
         icon={ReceiptText}
         title={[details.companyName ?? name, details.state].join(" · ")}
-        subtitle={lacksAddress ? addressNeeded : lines.filter(Boolean).join("\n")}
+        subtitle={lacksAddress ? addressNeeded() : lines.filter(Boolean).join("\n")}
         onPress={() => billing.setEditing(true)}
       />
     </Section>
@@ -44,7 +45,10 @@ const { state, address } = billingFields;
 const schemas = {
   person: ignoringOthers(object({ state, address })),
   large: ignoringOthers(
-    object({ state, address: worded(postalAddress, { "string.empty": addressNeeded }) }),
+    object({
+      state,
+      address: translated(() => worded(postalAddress, { "string.empty": addressNeeded() })),
+    }),
   ),
   company: ignoringOthers(object({ state, companyName, gstin, address: postalAddress })),
 };

@@ -106,7 +106,7 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
       <Section title="Your consent" gap={0}>
         <Field form={form} name="consents">
           {(control) => (
-            <Checkbox label="I agree to the Host terms" hint={kycConsent} {...control} />
+            <Checkbox label="I agree to the Host terms" hint={kycConsent()} {...control} />
           )}
         </Field>
         <PageLinks pages={[agreements.hostTerms, agreements.privacy]} />

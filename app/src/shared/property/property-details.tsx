@@ -93,7 +93,7 @@ function Whereabouts({ property }: { property: Property }) {
         style={{ height: 240 }}
       />
       <Text variant="small" color="muted">
-        {addressPromise}
+        {addressPromise()}
       </Text>
     </Fold>
   );

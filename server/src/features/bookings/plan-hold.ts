@@ -71,7 +71,7 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
     !checkout.billing.address &&
     invoiceFor({ ...stay, ...bill }, settings, now)?.needsAddress
   ) {
-    throw invalid("billing.address", addressNeeded);
+    throw invalid("billing.address", addressNeeded());
   }
   ensureRoomToHold(liveHolds, unpaidHere);
   const payNow = checkout.payNow === "advance" ? advanceFor(listing, bill, now)?.amount : due;

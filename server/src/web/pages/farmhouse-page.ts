@@ -129,7 +129,7 @@ function details(property: Property) {
       ),
     ],
     [sectionTitles.addOns, addOns.map((addOn) => entry(addOn.name, words.describeAddOn(addOn)))],
-    [sectionTitles.whereabouts, [entry(words.describeArea(property), words.addressPromise)]],
+    [sectionTitles.whereabouts, [entry(words.describeArea(property), words.addressPromise())]],
     [sectionTitles.rules, [entry(words.describeTimes(property), rules)]],
     [sectionTitles.policy, policyText(policy).map((promise) => html`<p>${promise}</p>`)],
   ];
