@@ -2,6 +2,7 @@ import { agreements, kycConsent } from "@amrai/core/agreements";
 import { getKyc, identityFields, idKindNames, submitKyc } from "@amrai/core/contract/kyc";
 import type { Kyc } from "@amrai/core/contract/kyc";
 import { adjusted, boolean, object, refined } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import Lock from "lucide-react-native/icons/lock";
 import { keyOf } from "../../api/queries";
@@ -24,7 +25,7 @@ import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
 import { idPhoto, IdPhotoPicker } from "./id-photo-picker";
 
 const consents = adjusted(boolean, (tick) =>
-  tick.valid(true).messages({ "any.only": "We need your consent to verify you." }),
+  tick.valid(true).messages({ "any.only": t("We need your consent to verify you.") }),
 );
 
 const schema = refined(
@@ -53,22 +54,26 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
   });
   return (
     <Screen
-      title="Complete your KYC"
+      title={t("Complete your KYC")}
       width="narrow"
-      footer={<SubmitButton form={form} label="Submit for verification" />}
+      footer={<SubmitButton form={form} label={t("Submit for verification")} />}
     >
       {earlier?.reason ? (
-        <Notice tone="warning" title="What to fix" message={earlier.reason} />
+        <Notice tone="warning" title={t("What to fix")} message={earlier.reason} />
       ) : (
         <Notice
           icon={Lock}
-          message="We verify every owner once. Your PAN, ID and account number are stored encrypted, and guests never see them."
+          message={t(
+            "We verify every owner once. Your PAN, ID and account number are stored encrypted, and guests never see them.",
+          )}
         />
       )}
       <Section
-        title="About you"
+        title={t("About you")}
         hint={
-          earlier ? "For your safety, we ask for your PAN, ID and account number again." : undefined
+          earlier
+            ? t("For your safety, we ask for your PAN, ID and account number again.")
+            : undefined
         }
         gap={4}
       >
@@ -76,37 +81,37 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
           form={form}
           name="legalName"
           kind="name"
-          label="Legal name"
-          hint="As it is on your PAN card."
+          label={t("Legal name")}
+          hint={t("As it is on your PAN card.")}
         />
         <TextField
           form={form}
           name="pan"
           kind="capitals"
-          label="PAN"
-          hint="Ten characters, such as ABCDE1234F."
+          label={t("PAN")}
+          hint={t("Ten characters, such as ABCDE1234F.")}
         />
       </Section>
       <Section
-        title="Government ID"
-        hint="For Aadhaar, use the masked copy, which shows only the last four digits."
+        title={t("Government ID")}
+        hint={t("For Aadhaar, use the masked copy, which shows only the last four digits.")}
       >
         <Field form={form} name="idKind">
           {(control) => (
-            <ChipChoice label="Kind of ID" options={choicesOf(idKindNames)} {...control} />
+            <ChipChoice label={t("Kind of ID")} options={choicesOf(idKindNames)} {...control} />
           )}
         </Field>
-        <Field form={form} name="file" hint="Show your name, your face and all four corners.">
+        <Field form={form} name="file" hint={t("Show your name, your face and all four corners.")}>
           {(control) => <IdPhotoPicker {...control} />}
         </Field>
       </Section>
-      <Section title="Bank account" hint="Your payouts go here." gap={4}>
+      <Section title={t("Bank account")} hint={t("Your payouts go here.")} gap={4}>
         <BankFields form={form} />
       </Section>
-      <Section title="Your consent" gap={0}>
+      <Section title={t("Your consent")} gap={0}>
         <Field form={form} name="consents">
           {(control) => (
-            <Checkbox label="I agree to the Host terms" hint={kycConsent()} {...control} />
+            <Checkbox label={t("I agree to the Host terms")} hint={kycConsent()} {...control} />
           )}
         </Field>
         <PageLinks pages={[agreements.hostTerms, agreements.privacy]} />

@@ -3,6 +3,7 @@ import { proofKindNames, propertyTypeNames } from "@amrai/core/listing";
 import { wizardStepNames, wizardSteps } from "@amrai/core/listing-fields";
 import type { WizardStep } from "@amrai/core/listing-fields";
 import { formatRupees } from "@amrai/core/money";
+import { stateName } from "@amrai/core/states";
 import { t } from "@amrai/core/translate";
 import { formatTime, howMany } from "@amrai/core/wording";
 import BadgePercent from "lucide-react-native/icons/badge-percent";
@@ -156,7 +157,7 @@ function summarise(listing: Listing, unsent: number): Record<WizardStep, string>
   const photos = listing.photos.length > 0 ? howMany.photos(listing.photos.length) : t("None yet");
   return {
     basics: t("{type} · name and description", { type: propertyTypeNames[listing.type] }),
-    location: `${listing.town}, ${listing.state}`,
+    location: `${listing.town}, ${stateName(listing.state)}`,
     rooms: `${howMany.guests(listing.maxGuests)} · ${howMany.bedrooms(listing.bedrooms)}`,
     amenities:
       listing.amenities.length > 0

@@ -3,6 +3,7 @@ import { addGstin, declareUnregistered, removeGstin } from "@amrai/core/contract
 import type { TaxStatus } from "@amrai/core/contract/owner-tax";
 import { formatRupees } from "@amrai/core/money";
 import { orElse } from "@amrai/core/or-else";
+import { stateName } from "@amrai/core/states";
 import { financialYearOf, formatFinancialYear } from "@amrai/core/tax/financial-year";
 import { ratesOn, registrationLimit } from "@amrai/core/tax/rates";
 import { t } from "@amrai/core/translate";
@@ -81,8 +82,10 @@ function GstinCard({ id, gstin, state, address, status, reason }: TaxStatus["gst
   const remove = useApiMutation(removeGstin);
   const standing =
     status === "verified"
-      ? t("It counts for your properties in {state}.", { state })
-      : t("Once we have checked it, it counts for new bookings in {state}.", { state });
+      ? t("It counts for your properties in {state}.", { state: stateName(state) })
+      : t("Once we have checked it, it counts for new bookings in {state}.", {
+          state: stateName(state),
+        });
   return (
     <Card gap={1}>
       <Row wrap gap={2} justify="space-between">
@@ -110,7 +113,7 @@ function GstinCard({ id, gstin, state, address, status, reason }: TaxStatus["gst
         title={t("Remove this GSTIN?")}
         message={t(
           "For new bookings in {state}, we pay the GST out of your payout. Bookings that are already paid stay as they are.",
-          { state },
+          { state: stateName(state) },
         )}
         confirmLabel={t("Remove it")}
         onConfirm={() => remove.mutateAsync({ params: { id } })}

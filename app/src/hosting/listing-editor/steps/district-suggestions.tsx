@@ -1,5 +1,6 @@
 import { findDistricts } from "@amrai/core/contract/locations";
 import { stepFields } from "@amrai/core/listing-fields";
+import { stateName } from "@amrai/core/states";
 import { t } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import { useEffect, useEffectEvent } from "react";
@@ -33,7 +34,7 @@ export function DistrictSuggestions({ pin, district, state, onChoose }: District
     <Labelled label={t("This PIN code is in")}>
       <Row wrap style={{ columnGap: space(2) }}>
         {places.map((place) => {
-          const label = `${place.district}, ${place.state}`;
+          const label = `${place.district}, ${stateName(place.state)}`;
           return <Chip key={label} label={label} onPress={() => onChoose(place)} />;
         })}
       </Row>
