@@ -68,6 +68,7 @@ test("an owner's season, discount, times and evening reach guests", async ({
 
   const dates = { checkIn: monday, checkOut: addDays(monday, 3) };
   const guest = await openElsewhere(stayPath(property, dates), await signUp(market));
+  await press(guest, /^Add-ons/);
   for (const words of ["−₹7,200.00", "₹69,090.00", "Check in from 2 pm", "Biryani and dal."]) {
     await expect(shown(guest, words)).toBeVisible();
   }
