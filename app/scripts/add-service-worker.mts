@@ -18,6 +18,10 @@ await writeFile(
   html.replace("</body>", `<script src="/register-sw.js" async></script></body>`),
 );
 
+declare const caches: {
+  match(address: string, options: { ignoreSearch: boolean }): Promise<Response | undefined>;
+};
+
 /** These come with their content, which shows long before the saved app could start. */
 const drawnByServer = /^\/(explore$|farmhouses\/|stays\/[^/]+$)/;
 
