@@ -36,14 +36,15 @@ import { formatTime } from "./wording";
 export const maxRooms = 50;
 
 const fee = amount(0, rupees(1_00_000));
-const coordinate = (min: number, max: number): Schema<number> => {
-  const message = t("Put the pin on your property, in India.");
-  return worded(number(min, max), {
-    "any.required": message,
-    "number.min": message,
-    "number.max": message,
+const coordinate = (min: number, max: number): Schema<number> =>
+  translated(() => {
+    const message = t("Put the pin on your property, in India.");
+    return worded(number(min, max), {
+      "any.required": message,
+      "number.min": message,
+      "number.max": message,
+    });
   });
-};
 
 /** What each step of the wizard asks for. The photos step has routes of its own. */
 export const stepFields = {
