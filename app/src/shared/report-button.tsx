@@ -1,4 +1,5 @@
 import { sendReport } from "@amrai/core/contract/reports";
+import { t, translated } from "@amrai/core/translate";
 import Flag from "lucide-react-native/icons/flag";
 import { useState } from "react";
 import { useApiMutation } from "../api/queries";
@@ -9,10 +10,14 @@ import { IconButton } from "../ui/button";
 import { ListRow } from "../ui/list-row";
 import { ReasonSheet } from "../ui/reason-sheet";
 
-const commonReasons = {
-  listing: ["The photos are not of this place", "I was asked to pay outside Amrai", "It is unsafe"],
-  review: ["It is abusive", "It is not about a stay here", "It shows personal details"],
-};
+const commonReasons = translated(() => ({
+  listing: [
+    t("The photos are not of this place"),
+    t("I was asked to pay outside Amrai"),
+    t("It is unsafe"),
+  ],
+  review: [t("It is abusive"), t("It is not about a stay here"), t("It shows personal details")],
+}));
 
 /** Reports a listing to staff, or, given `reviewId`, one of its reviews. */
 export function ReportButton(subject: { propertyId: string; reviewId?: string }) {
@@ -21,10 +26,10 @@ export function ReportButton(subject: { propertyId: string; reviewId?: string })
   const [open, setOpen] = useState(false);
   const report = useApiMutation(sendReport, {
     refreshes: [],
-    onSuccess: () => toast.success("Thank you. Our staff will look into it."),
+    onSuccess: () => toast.success(t("Thank you. Our staff will look into it.")),
   });
   const kind = subject.reviewId ? "review" : "listing";
-  const title = `Report this ${kind}`;
+  const title = kind === "review" ? t("Report this review") : t("Report this listing");
   const onPress = () => (signedIn ? setOpen(true) : nav.go("SignIn"));
   return (
     <>
@@ -38,10 +43,10 @@ export function ReportButton(subject: { propertyId: string; reviewId?: string })
           open
           onClose={() => setOpen(false)}
           title={title}
-          hint="Only our staff read this."
+          hint={t("Only our staff read this.")}
           suggestions={commonReasons[kind]}
           draft={`report:${subject.reviewId ?? subject.propertyId}`}
-          confirmLabel="Send report"
+          confirmLabel={t("Send report")}
           onConfirm={(reason) => report.mutateAsync({ body: { ...subject, reason } })}
         />
       )}

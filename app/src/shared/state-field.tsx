@@ -1,10 +1,11 @@
-import { states } from "@amrai/core/states";
+import { stateName, states } from "@amrai/core/states";
+import { t, translated } from "@amrai/core/translate";
 import type { FieldValues } from "react-hook-form";
 import { Field } from "../ui/forms/field";
 import { Select } from "../ui/forms/select";
 import type { FieldOf } from "../ui/forms/use-field";
 
-const options = states.map((value) => ({ value, label: value }));
+const options = translated(() => states.map((value) => ({ value, label: stateName(value) })));
 
 export function StateField<Values extends FieldValues>(field: FieldOf<Values>) {
   return (
@@ -13,7 +14,7 @@ export function StateField<Values extends FieldValues>(field: FieldOf<Values>) {
         <Select<string>
           {...control}
           onChange={control.onChange as (state: string) => void}
-          label="State"
+          label={t("State")}
           options={options}
         />
       )}

@@ -3,6 +3,7 @@ import type { getLedger } from "@amrai/core/contract/staff";
 import { addDays, monthStart } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { financialYearOf, firstDayOf, formatFinancialYear } from "@amrai/core/tax/financial-year";
+import { t, translated } from "@amrai/core/translate";
 import { formatMonth } from "@amrai/core/wording";
 import { useState } from "react";
 import { useDownload } from "../api/download";
@@ -15,13 +16,17 @@ import { Sheet } from "../ui/sheet";
 import { Text } from "../ui/text";
 
 interface StatementSheetProps {
-  name: string;
+  name: "statement" | "ledger";
   route: typeof getStatement | typeof getLedger;
   open: boolean;
   onClose: () => void;
 }
 
-const spanNames = { month: "Month", year: "Financial year", all: "Everything" };
+const spanNames = translated(() => ({
+  month: t("Month"),
+  year: t("Financial year"),
+  all: t("Everything"),
+}));
 type Span = keyof typeof spanNames;
 
 export function StatementSheet({ name, route, open, onClose }: StatementSheetProps) {
@@ -36,12 +41,12 @@ export function StatementSheet({ name, route, open, onClose }: StatementSheetPro
   return (
     <Sheet
       {...{ open, onClose }}
-      title={`Download the ${name}`}
-      footer={<Button label="Download" busy={isPending} onPress={save} />}
+      title={name === "ledger" ? t("Download the ledger") : t("Download the statement")}
+      footer={<Button label={t("Download")} busy={isPending} onPress={save} />}
     >
-      <Text color="muted">A CSV file, which opens in Excel.</Text>
+      <Text color="muted">{t("A CSV file, which opens in Excel.")}</Text>
       <Segments
-        label="Period"
+        label={t("Period")}
         options={choicesOf(spanNames)}
         value={span}
         onChange={(chosen) => choose({ span: chosen, ago: 0 })}
@@ -61,7 +66,7 @@ function periodOf(
   ago: number,
   today: IsoDate,
 ): { label: string; from?: IsoDate; to?: IsoDate } {
-  if (span === "all") return { label: "From the start" };
+  if (span === "all") return { label: t("From the start") };
   const months = (from: IsoDate, count: number) => ({
     from,
     to: addDays(monthStart(from, count), -1),

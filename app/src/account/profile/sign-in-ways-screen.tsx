@@ -159,12 +159,12 @@ function MoreWays({ lacks }: { lacks: (kind: WayKind) => boolean }) {
 function SignOutOthers() {
   const end = useApiMutation(ways.endOtherSessions, {
     refreshes: [],
-    onSuccess: () => toast.success("Your other devices are signed out"),
+    onSuccess: () => toast.success(t("Your other devices are signed out")),
   });
   return (
     <Button
       variant="quiet"
-      label="Sign out my other devices"
+      label={t("Sign out my other devices")}
       busy={end.isPending}
       onPress={() => end.mutate({})}
     />

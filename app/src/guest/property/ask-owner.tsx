@@ -111,7 +111,7 @@ function Question({ property, choice }: AskProps) {
         label="Your question"
         placeholder="What you are planning, and what you'd like to know"
       />
-      <Notice tone="neutral" icon={ShieldCheck} message={whyGuarded} />
+      <Notice tone="neutral" icon={ShieldCheck} message={whyGuarded()} />
       <StaySheet
         {...{ property, choice }}
         open={isChanging}

@@ -31,7 +31,7 @@ export function ChangeTripScreen({ id }: { id: string }) {
   }
 
   return (
-    <QueryScreen title={changeTitle} width="wide" query={useBooking(id)}>
+    <QueryScreen title={changeTitle()} width="wide" query={useBooking(id)}>
       {(booking) => (
         <ChangeForm
           side="guest"

@@ -16,7 +16,7 @@ export function ChangeBookingScreen({ id }: { id: string }) {
     },
   });
   return (
-    <QueryScreen title={changeTitle} width="wide" query={useHostBooking(id)}>
+    <QueryScreen title={changeTitle()} width="wide" query={useHostBooking(id)}>
       {(booking) => (
         <ChangeForm
           side="owner"

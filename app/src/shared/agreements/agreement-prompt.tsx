@@ -1,5 +1,6 @@
 import { agreementKinds, agreements } from "@amrai/core/agreements";
 import type { Agreement } from "@amrai/core/agreements";
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import { messageOf } from "../../api/api-error";
@@ -14,21 +15,21 @@ export function AgreementPrompt({ about = agreementKinds }: { about?: Agreement[
   const due = useDueAgreements(about);
   const accepting = useMutation({
     mutationFn: accept,
-    onSuccess: () => toast.success("Thank you. That is recorded"),
+    onSuccess: () => toast.success(t("Thank you. That is recorded")),
     onError: (error) => toast.error(messageOf(error)),
   });
   if (due.length === 0) return null;
   return (
     <Notice
       icon={ScrollText}
-      title="Please read and accept"
-      message="Bookings already made keep their prices and policy."
+      title={t("Please read and accept")}
+      message={t("Bookings already made keep their prices and policy.")}
     >
       <PageLinks pages={due.map((kind) => agreements[kind])} />
       <Button
         small
         variant="secondary"
-        label="I agree"
+        label={t("I agree")}
         busy={accepting.isPending}
         onPress={() => accepting.mutate(due)}
       />

@@ -1,4 +1,5 @@
 import type { Attachment } from "@amrai/core/contract/attachments";
+import { t } from "@amrai/core/translate";
 import { Image } from "expo-image";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -27,7 +28,10 @@ export function Attachments({ photos, size = 96, justify, onRemove }: Attachment
     <Row wrap gap={1.5} justify={justify}>
       {photos.map((photo, index) => (
         <View key={photo.id}>
-          <Touchable aria-label={`Open photo ${index + 1}`} onPress={() => setOpened(index)}>
+          <Touchable
+            aria-label={t("Open photo {number}", { number: index + 1 })}
+            onPress={() => setOpened(index)}
+          >
             <Image
               source={{ uri: onApi(photo.url), cacheKey: photo.id }}
               cachePolicy="memory"
@@ -39,7 +43,7 @@ export function Attachments({ photos, size = 96, justify, onRemove }: Attachment
             <IconButton
               icon={X}
               variant="floating"
-              label={`Remove photo ${index + 1}`}
+              label={t("Remove photo {number}", { number: index + 1 })}
               onPress={() => onRemove(photo)}
               style={{ position: "absolute", top: 0, right: 0 }}
             />

@@ -1,6 +1,7 @@
 import { uploadAttachment } from "@amrai/core/contract/attachments";
 import type { Attachment } from "@amrai/core/contract/attachments";
 import { messageLimits } from "@amrai/core/messages";
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { messageOf } from "../../api/api-error";
@@ -63,7 +64,7 @@ export function PhotoField({ photos }: { photos: NewPhotos }) {
 export function AddPhotos({ photos, onPicked }: { photos: NewPhotos; onPicked?: () => void }) {
   return (
     <PickPhotos
-      label="Add photos"
+      label={t("Add photos")}
       limit={photos.room}
       purpose="message"
       onPicked={(files) => {
@@ -78,10 +79,14 @@ export function PickedPhotos({ photos }: { photos: NewPhotos }) {
   return (
     <>
       <Attachments photos={photos.uploaded} onRemove={photos.remove} />
-      {photos.isUploading && <ProgressBar label="Uploading photos" value={photos.progress} />}
+      {photos.isUploading && <ProgressBar label={t("Uploading photos")} value={photos.progress} />}
       {photos.error && (
-        <Notice tone="danger" title="A photo wasn't uploaded" message={messageOf(photos.error)}>
-          <Button small variant="link" label="Try again" onPress={photos.retry} />
+        <Notice
+          tone="danger"
+          title={t("A photo wasn't uploaded")}
+          message={messageOf(photos.error)}
+        >
+          <Button small variant="link" label={t("Try again")} onPress={photos.retry} />
         </Notice>
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import { useState } from "react";
@@ -26,10 +27,10 @@ export function AddToCalendar({ stay }: { stay: CalendarStay }) {
 
   return (
     <>
-      <ListRow icon={CalendarPlus} title="Add to calendar" onPress={() => setOpen(true)} />
-      <Sheet title="Add to calendar" open={isOpen} onClose={close}>
+      <ListRow icon={CalendarPlus} title={t("Add to calendar")} onPress={() => setOpen(true)} />
+      <Sheet title={t("Add to calendar")} open={isOpen} onClose={close}>
         <Divided>
-          <ListRow icon={CalendarDays} title="Google Calendar" onPress={addToGoogle} />
+          <ListRow icon={CalendarDays} title={t("Google Calendar")} onPress={addToGoogle} />
           <ListRow {...ownCalendar.row} onPress={addToOwn} />
         </Divided>
       </Sheet>

@@ -1,4 +1,5 @@
 import { formatPhone } from "@amrai/core/phone";
+import { t } from "@amrai/core/translate";
 import { firstName } from "@amrai/core/wording";
 import Copy from "lucide-react-native/icons/copy";
 import Navigation from "lucide-react-native/icons/navigation";
@@ -23,8 +24,8 @@ interface ArrivalProps {
 export function Arrival({ arrival, children }: ArrivalProps) {
   const { address, directions, lat, lng, phone, hostName } = arrival;
   return (
-    <Section title="Getting there">
-      {useOnline() && <MapView still label="Map of the property" pin={{ lat, lng }} />}
+    <Section title={t("Getting there")}>
+      {useOnline() && <MapView still label={t("Map of the property")} pin={{ lat, lng }} />}
       <Stack gap={1}>
         <Text selectable weight="medium">
           {address}
@@ -36,12 +37,16 @@ export function Arrival({ arrival, children }: ArrivalProps) {
         )}
       </Stack>
       <Divided>
-        <ListRow icon={Navigation} title="Get directions" onPress={() => openDirections(arrival)} />
+        <ListRow
+          icon={Navigation}
+          title={t("Get directions")}
+          onPress={() => openDirections(arrival)}
+        />
         {phone ? <CallRow {...{ phone, hostName }} /> : null}
         <ListRow
           icon={Copy}
-          title="Copy the address"
-          onPress={() => copyText(address, "Address copied")}
+          title={t("Copy the address")}
+          onPress={() => copyText(address, t("Address copied"))}
         />
         {children}
       </Divided>
@@ -58,7 +63,7 @@ export function CallRow({ phone, hostName }: { phone: string; hostName?: string 
   return (
     <ListRow
       icon={Phone}
-      title={`Call ${hostName ? firstName(hostName) : "the host"}`}
+      title={hostName ? t("Call {name}", { name: firstName(hostName) }) : t("Call the host")}
       subtitle={formatPhone(phone)}
       onPress={() => openOutside(`tel:${phone}`)}
     />

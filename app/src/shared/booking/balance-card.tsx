@@ -1,6 +1,7 @@
 import type { Instant } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { Card } from "../../ui/card";
 import { formatInstant } from "../../ui/dates";
@@ -24,13 +25,15 @@ export function BalanceCard({ paid = 0, due = 0, total, dueAt, note, children }:
   return (
     <Card>
       <Stack>
-        <Text variant="label" color="muted">{`Balance due by ${formatInstant(dueAt)}`}</Text>
+        <Text variant="label" color="muted">
+          {t("Balance due by {time}", { time: formatInstant(dueAt) })}
+        </Text>
         <Text variant="figure">{formatRupees(due)}</Text>
       </Stack>
       <Stack gap={1.5}>
-        <ProgressBar label="Paid so far" value={paid / total} />
+        <ProgressBar label={t("Paid so far")} value={paid / total} />
         <Text variant="small" weight="medium">
-          {`${formatRupees(paid)} of ${formatRupees(total)} paid`}
+          {t("{paid} of {total} paid", { paid: formatRupees(paid), total: formatRupees(total) })}
         </Text>
       </Stack>
       <Text variant="small" color="muted">

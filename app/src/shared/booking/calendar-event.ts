@@ -1,4 +1,5 @@
 import type { Instant } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 
 export interface CalendarStay {
   /** Stays the same, so that adding a stay twice makes one event. */
@@ -23,7 +24,7 @@ export function googleCalendarLink(stay: CalendarStay): string {
 }
 
 export function titleOf({ propertyName }: CalendarStay): string {
-  return `Stay at ${propertyName}`;
+  return t("Stay at {place}", { place: propertyName });
 }
 
 export function toSeconds(instant: string): string {

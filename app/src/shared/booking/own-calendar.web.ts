@@ -1,22 +1,23 @@
+import { t, translated } from "@amrai/core/translate";
 import Download from "lucide-react-native/icons/download";
 import { serverNow } from "../../api/server-clock";
 import { saveFile } from "../../device/save-file";
 import { titleOf, toSeconds } from "./calendar-event";
 import type { CalendarStay } from "./calendar-event";
 
-export const ownCalendar = {
+export const ownCalendar = translated(() => ({
   row: {
     icon: Download,
-    title: "Apple, Outlook or another",
-    subtitle: "A calendar file to open there",
+    title: t("Apple, Outlook or another"),
+    subtitle: t("A calendar file to open there"),
   },
-  failure: "The calendar file couldn't be saved. Try again.",
+  failure: t("The calendar file couldn't be saved. Try again."),
 
   async add(stay: CalendarStay): Promise<void> {
     const bytes = new TextEncoder().encode(await calendarFile(stay, serverNow()));
     await saveFile({ name: "amrai-stay.ics", type: "text/calendar", bytes });
   },
-};
+}));
 
 /** Made on the device, so that it needs no signal. */
 async function calendarFile(stay: CalendarStay, now: Date): Promise<string> {

@@ -1,9 +1,10 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import { t, translated } from "@amrai/core/translate";
 
 /** Money is "refunded" only once Razorpay says so. A failed refund is tried again, so it is late. */
-export const refundNames: Record<Booking["refundStatus"], string> = {
-  none: "No refund",
-  pending: "Refund pending",
-  done: "Refunded",
-  failed: "Refund delayed",
-};
+export const refundNames: Record<Booking["refundStatus"], string> = translated(() => ({
+  none: t("No refund"),
+  pending: t("Refund pending"),
+  done: t("Refunded"),
+  failed: t("Refund delayed"),
+}));

@@ -1,5 +1,6 @@
 import { statusNames } from "@amrai/core/lifecycle";
 import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
+import { t, translated } from "@amrai/core/translate";
 import { Pill } from "../../ui/pill";
 import type { Tone } from "../../ui/theme";
 
@@ -15,12 +16,12 @@ const statusTones: Record<BookingStatus, Tone> = {
   cancelled_by_staff: "danger",
 };
 
-const ownNames: Record<Party, Partial<Record<BookingStatus, string>>> = {
+const ownNames: Record<Party, Partial<Record<BookingStatus, string>>> = translated(() => ({
   // The timeline says whether it was the guest, or their unpaid balance.
-  guest: { cancelled_by_guest: "Cancelled" },
+  guest: { cancelled_by_guest: t("Cancelled") },
   // The timeline says which member of the team it was.
-  owner: { cancelled_by_owner: "Cancelled by host", rejected: "Rejected" },
-};
+  owner: { cancelled_by_owner: t("Cancelled by host"), rejected: t("Rejected") },
+}));
 
 interface StatusPillProps {
   status: BookingStatus;
@@ -31,7 +32,7 @@ interface StatusPillProps {
 }
 
 export function StatusPill({ status, reader, move }: StatusPillProps) {
-  if (move === "lapseBalance") return <Pill label="Cancelled, unpaid" tone="danger" />;
+  if (move === "lapseBalance") return <Pill label={t("Cancelled, unpaid")} tone="danger" />;
   const ownName = reader && ownNames[reader][status];
   return <Pill label={ownName ?? statusNames[status]} tone={statusTones[status]} />;
 }

@@ -1,7 +1,10 @@
 import { orElse } from "@amrai/core/or-else";
+import { t, translated } from "@amrai/core/translate";
 
-export const tickNames = orElse("Noted at the gate", {
-  arrived: "Guests arrived",
-  ids_seen: "IDs seen",
-  left: "Guests left",
-});
+export const tickNames = translated(() =>
+  orElse(t("Noted at the gate"), {
+    arrived: t("Guests arrived"),
+    ids_seen: t("IDs seen"),
+    left: t("Guests left"),
+  }),
+);

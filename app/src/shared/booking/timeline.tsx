@@ -4,6 +4,7 @@ import type { BookingStatus, MoveName, Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import { orElse } from "@amrai/core/or-else";
 import { whatChanges } from "@amrai/core/show-change";
+import { t, translated } from "@amrai/core/translate";
 import { serverToday } from "../../api/server-clock";
 import { useUser } from "../../api/session";
 import { formatInstant } from "../../ui/dates";
@@ -11,44 +12,52 @@ import { Steps } from "../../ui/steps";
 import type { Step } from "../../ui/steps";
 import { tickNames } from "./tick-names";
 
-const moveTitles: Record<MoveName, string> = orElse("Booking updated", {
-  payInstant: "Paid and confirmed",
-  payRequest: "Paid, and request sent",
-  release: "Dates released",
-  lapseHold: "Hold ended",
-  loseHold: "Hold ended",
-  revive: "Payment arrived late",
-  accept: "Accepted by the owner",
-  reject: "Declined by the owner",
-  withdraw: "Request withdrawn",
-  lapseRequest: "Request not answered in time",
-  staffDecline: "Request closed by Amrai",
-  guestCancel: "Cancelled by the guest",
-  lapseBalance: "Cancelled for an unpaid balance",
-  ownerCancel: "Cancelled by the owner",
-  staffCancel: "Cancelled by Amrai's staff",
-  complete: "Stay completed",
-});
+const moveTitles: Record<MoveName, string> = translated(() =>
+  orElse(t("Booking updated"), {
+    payInstant: t("Paid and confirmed"),
+    payRequest: t("Paid, and request sent"),
+    release: t("Dates released"),
+    lapseHold: t("Hold ended"),
+    loseHold: t("Hold ended"),
+    revive: t("Payment arrived late"),
+    accept: t("Accepted by the owner"),
+    reject: t("Declined by the owner"),
+    withdraw: t("Request withdrawn"),
+    lapseRequest: t("Request not answered in time"),
+    staffDecline: t("Request closed by Amrai"),
+    guestCancel: t("Cancelled by the guest"),
+    lapseBalance: t("Cancelled for an unpaid balance"),
+    ownerCancel: t("Cancelled by the owner"),
+    staffCancel: t("Cancelled by Amrai's staff"),
+    complete: t("Stay completed"),
+  }),
+);
 
-const changeTitles: Record<PastChange["status"], string> = orElse("A change was not made", {
-  made: "Booking changed",
-  rejected: "A change was declined",
-  withdrawn: "A change was withdrawn",
-  expired: "A change was not answered in time",
-  dropped: "A change could not be made",
-});
+const changeTitles: Record<PastChange["status"], string> = translated(() =>
+  orElse(t("A change was not made"), {
+    made: t("Booking changed"),
+    rejected: t("A change was declined"),
+    withdrawn: t("A change was withdrawn"),
+    expired: t("A change was not answered in time"),
+    dropped: t("A change could not be made"),
+  }),
+);
 
 const onCourse: BookingStatus[] = ["pending_payment", "requested", "confirmed", "completed"];
 
-const ownTitles: Record<Party, Partial<Record<MoveName, string>>> = {
-  guest: { guestCancel: "Cancelled by you" },
-  owner: { accept: "Accepted by you", reject: "Rejected by you", ownerCancel: "Cancelled by you" },
-};
+const ownTitles: Record<Party, Partial<Record<MoveName, string>>> = translated(() => ({
+  guest: { guestCancel: t("Cancelled by you") },
+  owner: {
+    accept: t("Accepted by you"),
+    reject: t("Rejected by you"),
+    ownerCancel: t("Cancelled by you"),
+  },
+}));
 
 const titlesBy = (name: string): Partial<Record<MoveName, string>> => ({
-  accept: `Accepted by ${name}`,
-  reject: `Rejected by ${name}`,
-  ownerCancel: `Cancelled by ${name}`,
+  accept: t("Accepted by {name}", { name }),
+  reject: t("Rejected by {name}", { name }),
+  ownerCancel: t("Cancelled by {name}", { name }),
 });
 
 interface TimelineProps extends Pick<
@@ -73,24 +82,29 @@ export function Timeline(props: TimelineProps) {
   // Changes and ticks happen only while a booking is confirmed.
   const confirmedAt = timeline.findIndex(({ status }) => status === "confirmed");
   steps.splice(confirmedAt + 1, 0, ...pastChanges.map(stepOfChange), ...ticks.map(stepOfTick));
-  steps.unshift({ title: "Dates held", detail: formatInstant(createdAt) });
+  steps.unshift({ title: t("Dates held"), detail: formatInstant(createdAt) });
   if (timeline.at(-1)?.status === "confirmed" && ticks.length === 0) {
-    steps.push({ title: "Stay begins", detail: formatInstant(startsAt), isAhead: true });
+    steps.push({ title: t("Stay begins"), detail: formatInstant(startsAt), isAhead: true });
   }
   return <Steps steps={steps} />;
 }
 
 function stepOfTick({ tick, by, at }: NonNullable<HostBooking["ticks"]>[number]): Step {
-  return { title: tickNames[tick], detail: `${formatInstant(at)}\nNoted by ${by}` };
+  return {
+    title: tickNames[tick],
+    detail: `${formatInstant(at)}\n${t("Noted by {name}", { name: by })}`,
+  };
 }
 
 function stepOfChange(change: PastChange & { actor?: Actor | null }): Step {
   const { status, before, after, reason, actor, endedAt } = change;
   const hand =
     actor &&
-    (change.proposedBy === "guest" ? `Answered by ${actor.name}` : `Handled by ${actor.name}`);
+    (change.proposedBy === "guest"
+      ? t("Answered by {name}", { name: actor.name })
+      : t("Handled by {name}", { name: actor.name }));
   const total = {
-    label: "Total",
+    label: t("Total"),
     before: formatRupees(before.total),
     after: formatRupees(after.total),
   };

@@ -4,6 +4,7 @@ import type { ChangeOptions, ChangeQuote } from "@amrai/core/contract/changes";
 import type { RequestOf } from "@amrai/core/contract/route";
 import type { Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { hashKey, useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { messageOf } from "../../api/api-error";
@@ -30,7 +31,7 @@ import { addOnsFor, ChangePickers } from "./change-pickers";
 import type { WantedStay } from "./change-pickers";
 import { BeforeAndAfter, ChangeMoney, NewDeadlines } from "./change-summary";
 
-export const changeTitle = "Change booking";
+export const changeTitle = () => t("Change booking");
 
 interface ChangeFormProps {
   booking: Trip & { visitors: number };
@@ -43,7 +44,7 @@ export function ChangeForm(props: ChangeFormProps) {
   const params = { id: props.booking.id };
   const options = useApiQuery(changeRoutes[props.side].options, { params });
   return (
-    <QueryScreen fresh title={changeTitle} width="wide" query={options}>
+    <QueryScreen fresh title={changeTitle()} width="wide" query={options}>
       {(loaded) => <Form {...props} options={loaded} />}
     </QueryScreen>
   );
@@ -60,7 +61,7 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
     isLoading && <Skeleton height={200} corner="medium" />
   );
   const deadlines = quote && !options.canOnlyAdd && (
-    <Section title="Cancelling after this change" hint="India time">
+    <Section title={t("Cancelling after this change")} hint={t("India time")}>
       <NewDeadlines change={quote} reader={side} />
     </Section>
   );
@@ -70,16 +71,16 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
   const [isReviewing, setReviewing] = useState(false);
   const footer = (
     <Stack gap={2}>
-      {quote && <AmountLine strong label="New total" amount={quote.total} />}
+      {quote && <AmountLine strong label={t("New total")} amount={quote.total} />}
       {quote && choice.checkIn !== booking.checkIn ? (
-        <Button label="Review change" busy={isLoading} onPress={() => setReviewing(true)} />
+        <Button label={t("Review change")} busy={isLoading} onPress={() => setReviewing(true)} />
       ) : (
         !isReviewing && send
       )}
     </Stack>
   );
   return (
-    <Screen title={changeTitle} width={isWide ? "wide" : "readable"} footer={!isWide && footer}>
+    <Screen title={changeTitle()} width={isWide ? "wide" : "readable"} footer={!isWide && footer}>
       <Row gap={16} align="flex-start">
         <Divided flex gap={5}>
           <Stack gap={3}>
@@ -108,7 +109,7 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
         )}
       </Row>
       <Sheet
-        title="Review change"
+        title={t("Review change")}
         open={isReviewing}
         onClose={() => setReviewing(false)}
         footer={send}
@@ -181,14 +182,19 @@ const fingerprint = ({ checkIn, checkOut, slotId, guests, visitors, addOnIds = [
 function WhatChanges({ quote, side }: { quote: ChangeQuote; side: Party }) {
   const [showsBill, setShowsBill] = useState(false);
   return (
-    <Section title="What changes" gap={4}>
+    <Section title={t("What changes")} gap={4}>
       <BeforeAndAfter change={quote} />
       <Stack>
         <ChangeMoney change={quote} reader={side} />
-        <Button small variant="link" label="See the new bill" onPress={() => setShowsBill(true)} />
+        <Button
+          small
+          variant="link"
+          label={t("See the new bill")}
+          onPress={() => setShowsBill(true)}
+        />
       </Stack>
-      <Sheet title="The new bill" open={showsBill} onClose={() => setShowsBill(false)}>
-        <AmountLines lines={quote.lines} total={{ label: "Total", amount: quote.total }} />
+      <Sheet title={t("The new bill")} open={showsBill} onClose={() => setShowsBill(false)}>
+        <AmountLines lines={quote.lines} total={{ label: t("Total"), amount: quote.total }} />
       </Sheet>
     </Section>
   );
@@ -202,7 +208,7 @@ function SendButton({ change, side }: { change: ReturnType<typeof useChange>; si
     <Stack gap={2}>
       {problem && (
         <Notice tone="danger" message={messageOf(problem)}>
-          {retry && <Button small variant="link" label="Try again" onPress={retry} />}
+          {retry && <Button small variant="link" label={t("Try again")} onPress={retry} />}
         </Notice>
       )}
       <Button
@@ -221,13 +227,17 @@ function SendButton({ change, side }: { change: ReturnType<typeof useChange>; si
 }
 
 function wordsFor(quote: ChangeQuote | undefined, side: Party): [label: string, caption: string] {
-  if (!quote) return ["Continue", "Choose what to change, and you'll see its price"];
-  if (side === "owner") return ["Send to the guest", "Nothing changes until the guest accepts"];
-  const pay = formatRupees(quote.payNow);
+  if (!quote) return [t("Continue"), t("Choose what to change, and you'll see its price")];
+  if (side === "owner")
+    return [t("Send to the guest"), t("Nothing changes until the guest accepts")];
+  const amount = formatRupees(quote.payNow);
   if (!quote.needsAnswer) {
-    return [quote.payNow > 0 ? `Pay ${pay}` : "Confirm change", "Your booking changes at once"];
+    return [
+      quote.payNow > 0 ? t("Pay {amount}", { amount }) : t("Confirm change"),
+      t("Your booking changes at once"),
+    ];
   }
   return quote.payNow > 0
-    ? [`Pay ${pay} and ask`, "If the owner doesn't accept, you get this back"]
-    : ["Send to the owner", "Nothing changes until the owner accepts"];
+    ? [t("Pay {amount} and ask", { amount }), t("If the owner doesn't accept, you get this back")]
+    : [t("Send to the owner"), t("Nothing changes until the owner accepts")];
 }

@@ -2,6 +2,7 @@ import type { ChangeOptions } from "@amrai/core/contract/changes";
 import { addDays, daysBetween } from "@amrai/core/dates";
 import { slotHours } from "@amrai/core/pages/farmhouse";
 import { maxNights, suits } from "@amrai/core/stay";
+import { t, translated } from "@amrai/core/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { useState } from "react";
 import type { StayChoice } from "../../navigation/params";
@@ -67,7 +68,7 @@ function Dates({ options, choice, onChange }: PickersProps) {
     <>
       <ListRow
         icon={CalendarDays}
-        title={request ? describeDates(request) : "Choose dates"}
+        title={request ? describeDates(request) : t("Choose dates")}
         subtitle={
           slot
             ? `${slot.name}, ${slotHours(slot)}`
@@ -77,10 +78,10 @@ function Dates({ options, choice, onChange }: PickersProps) {
       />
       <Sheet
         tall
-        title={options.current ? "New dates" : "Dates"}
+        title={options.current ? t("New dates") : t("Dates")}
         open={isOpen}
         onClose={close}
-        footer={<Button label="Done" disabled={!request} onPress={close} />}
+        footer={<Button label={t("Done")} disabled={!request} onPress={close} />}
       >
         <Stack gap={2}>
           {property.slots.length > 0 && <KindOfStay {...picker} />}
@@ -91,18 +92,21 @@ function Dates({ options, choice, onChange }: PickersProps) {
   );
 }
 
-const hints = { free: "Move to other dates", fixed: "From now on, a change can only add" };
+const hints = translated(() => ({
+  free: t("Move to other dates"),
+  fixed: t("From now on, a change can only add"),
+}));
 
 function Nights({ options, choice: { checkIn, checkOut }, onChange }: PickersProps) {
   if (!checkIn || !checkOut) return null;
   const { current, availability, canOnlyAdd } = options;
   const nights = daysBetween(checkIn, checkOut);
   const nextTaken = availability.takenNights.find((night) => night >= checkOut);
-  const leaving = `Check out on ${formatDay(checkOut)}`;
+  const leaving = t("Check out on {date}", { date: formatDay(checkOut) });
   return (
     <Stepper
-      label="Nights"
-      hint={nextTaken === checkOut ? `${leaving}\nThe next night is taken` : leaving}
+      label={t("Nights")}
+      hint={nextTaken === checkOut ? `${leaving}\n${t("The next night is taken")}` : leaving}
       min={canOnlyAdd ? daysBetween(checkIn, current?.checkOut ?? checkOut) : 1}
       max={Math.min(maxNights, nextTaken ? daysBetween(checkIn, nextTaken) : maxNights)}
       value={nights}

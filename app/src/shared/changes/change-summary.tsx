@@ -1,6 +1,7 @@
 import type { ChangeQuote, OpenChange } from "@amrai/core/contract/changes";
 import type { Party } from "@amrai/core/lifecycle";
 import { whatChanges } from "@amrai/core/show-change";
+import { t } from "@amrai/core/translate";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import { useToday } from "../../api/server-clock";
 import { AmountLines } from "../../ui/amount-lines";
@@ -26,7 +27,7 @@ export function BeforeAndAfter({ change }: { change: Pick<ChangeFigures, "before
           key={label}
           accessible
           role="group"
-          aria-label={`${label}: was ${before}, now ${after}`}
+          aria-label={t("{label}: was {before}, now {after}", { label, before, after })}
         >
           <Text variant="caption" color="muted">
             {label}
@@ -46,24 +47,24 @@ export function BeforeAndAfter({ change }: { change: Pick<ChangeFigures, "before
 export function ChangeMoney({ change, reader, isPaid }: SummaryProps & { isPaid?: boolean }) {
   const { total, difference, payNow, refund, due, balanceDueAt } = change;
   const totals = [
-    { label: "Current total", amount: change.before.total, color: "muted" as const },
-    { label: "New total", amount: total },
+    { label: t("Current total"), amount: change.before.total, color: "muted" as const },
+    { label: t("New total"), amount: total },
   ];
   if (reader === "owner") {
     const { ownerPayout, ownerPayoutBefore = 0 } = change;
     if (ownerPayout === undefined) {
-      return <AmountLines lines={totals} total={{ label: "Difference", amount: difference }} />;
+      return <AmountLines lines={totals} total={{ label: t("Difference"), amount: difference }} />;
     }
     const { before, after } = change.afterGst ?? { before: ownerPayoutBefore, after: ownerPayout };
     const afterTax =
       difference > 0 && after < before
-        ? "Less, as the stay moves to the higher rate of GST"
-        : "After GST or TCS";
+        ? t("Less, as the stay moves to the higher rate of GST")
+        : t("After GST or TCS");
     return (
       <AmountLines
-        lines={[...totals, { label: "You earn now", amount: before, color: "muted" }]}
+        lines={[...totals, { label: t("You earn now"), amount: before, color: "muted" }]}
         total={{
-          label: "You would earn",
+          label: t("You would earn"),
           amount: after,
           hint: change.afterGst ? afterTax : undefined,
         }}
@@ -73,15 +74,24 @@ export function ChangeMoney({ change, reader, isPaid }: SummaryProps & { isPaid?
 
   const outcome =
     refund > 0
-      ? { label: "Refund", amount: refund, hint: "Back the way that it was paid" }
-      : { label: isPaid && payNow > 0 ? "Paid for this change" : "To pay now", amount: payNow };
+      ? { label: t("Refund"), amount: refund, hint: t("Back the way that it was paid") }
+      : {
+          label: isPaid && payNow > 0 ? t("Paid for this change") : t("To pay now"),
+          amount: payNow,
+        };
   const lines = [
     ...totals,
     ...(Math.abs(difference) === outcome.amount
       ? []
-      : [{ label: "Difference", amount: difference }]),
+      : [{ label: t("Difference"), amount: difference }]),
     ...(balanceDueAt
-      ? [{ label: "New balance", amount: due, hint: `Due by ${formatInstant(balanceDueAt)}` }]
+      ? [
+          {
+            label: t("New balance"),
+            amount: due,
+            hint: t("Due by {time}", { time: formatInstant(balanceDueAt) }),
+          },
+        ]
       : []),
   ];
   return <AmountLines lines={lines} total={outcome} />;
@@ -92,18 +102,18 @@ export function NewDeadlines({ change, reader }: SummaryProps) {
   const lastNow = change.refundStepsBefore.at(-1)?.until;
   const hasMoved = lastNow !== change.refundSteps.at(-1)?.until;
   const asItStands = lastNow
-    ? `As it stands, refunds end on ${formatInstant(lastNow)}.`
-    : "As it stands, there is no refund.";
+    ? t("As it stands, refunds end on {time}.", { time: formatInstant(lastNow) })
+    : t("As it stands, there is no refund.");
   const promise = {
-    guest: "Whatever is already non-refundable stays so after a move.",
-    owner: "Whatever a cancellation would leave you today is still yours after a move.",
+    guest: t("Whatever is already non-refundable stays so after a move."),
+    owner: t("Whatever a cancellation would leave you today is still yours after a move."),
   };
   return (
     <Stack gap={3}>
       {change.refundSteps.length > 0 ? (
         <Deadlines steps={change.refundSteps} />
       ) : (
-        <Text>Cancelling after this change brings no refund.</Text>
+        <Text>{t("Cancelling after this change brings no refund.")}</Text>
       )}
       {(hasMoved || change.before.checkIn !== change.after.checkIn) && (
         <Text variant="small" color="muted">

@@ -1,6 +1,7 @@
 import { changeRoutes } from "@amrai/core/contract/changes";
 import type { OpenChange } from "@amrai/core/contract/changes";
 import type { Party } from "@amrai/core/lifecycle";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { useOnline } from "../../api/online";
 import { refresh, useApiMutation } from "../../api/queries";
@@ -21,18 +22,18 @@ interface OpenChangeProps {
   reader: Party;
 }
 
-const titles: Record<Party, Record<OpenChange["status"], string>> = {
+const titles: Record<Party, Record<OpenChange["status"], string>> = translated(() => ({
   guest: {
-    awaiting_payment: "Your change awaits its payment",
-    awaiting_owner: "Your change is with the owner",
-    awaiting_guest: "The owner proposes a change",
+    awaiting_payment: t("Your change awaits its payment"),
+    awaiting_owner: t("Your change is with the owner"),
+    awaiting_guest: t("The owner proposes a change"),
   },
   owner: {
-    awaiting_payment: "The guest is paying for a change",
-    awaiting_owner: "The guest asks for a change",
-    awaiting_guest: "Your change is with the guest",
+    awaiting_payment: t("The guest is paying for a change"),
+    awaiting_owner: t("The guest asks for a change"),
+    awaiting_guest: t("Your change is with the guest"),
   },
-};
+}));
 
 /** A change that waits for a payment or an answer. Whoever must answer also sees its deadlines. */
 export function OpenChangeCard({ change, reader }: OpenChangeProps) {
@@ -44,7 +45,7 @@ export function OpenChangeCard({ change, reader }: OpenChangeProps) {
         <Stack>
           <Text variant="heading">{titles[reader][status]}</Text>
           <Text variant="small" color="muted">
-            Until it is settled, the booking stands as it is.
+            {t("Until it is settled, the booking stands as it is.")}
           </Text>
         </Stack>
       </Stack>
@@ -55,8 +56,8 @@ export function OpenChangeCard({ change, reader }: OpenChangeProps) {
           <Stack gap={2}>
             <Text variant="caption" color="muted">
               {reader === "guest"
-                ? "If you cancel after this change"
-                : "If the guest cancels after this change"}
+                ? t("If you cancel after this change")
+                : t("If the guest cancels after this change")}
             </Text>
             <NewDeadlines {...{ change, reader }} />
           </Stack>
@@ -70,32 +71,34 @@ export function OpenChangeCard({ change, reader }: OpenChangeProps) {
 function Withdrawal({ change, reader }: OpenChangeProps) {
   const [isAsking, setAsking] = useState(false);
   const withdrawing = useApiMutation(changeRoutes[reader].withdraw);
-  const stands = "The booking stays as it is.";
+  const stands = t("The booking stays as it is.");
   const mayHavePaid = reader === "guest" && change.payNow > 0;
   return (
     <>
       <Button
         variant="secondary"
-        label="Withdraw change"
+        label={t("Withdraw change")}
         disabled={!useOnline()}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Withdraw this change?"
-        message={mayHavePaid ? `${stands} Whatever you paid for the change comes back.` : stands}
-        confirmLabel="Yes, withdraw it"
+        title={t("Withdraw this change?")}
+        message={
+          mayHavePaid ? `${stands} ${t("Whatever you paid for the change comes back.")}` : stands
+        }
+        confirmLabel={t("Yes, withdraw it")}
         onConfirm={() => withdrawing.mutateAsync({ params: { id: change.id } })}
       />
     </>
   );
 }
 
-const commonReasons = {
-  guest: ["That isn't what we agreed", "It doesn't suit us"],
-  owner: ["Those dates don't suit", "The group is too large", "It is too late to arrange"],
-};
+const commonReasons = translated(() => ({
+  guest: [t("That isn't what we agreed"), t("It doesn't suit us")],
+  owner: [t("Those dates don't suit"), t("The group is too large"), t("It is too late to arrange")],
+}));
 
 /** Decline, beside the reader's own way to accept. */
 export function ChangeAnswers({
@@ -108,13 +111,13 @@ export function ChangeAnswers({
   const offline = !useOnline();
   async function decline(reason: string) {
     await rejecting.mutateAsync({ params: { id: change.id }, body: { reason } });
-    toast.success("Change declined");
+    toast.success(t("Change declined"));
   }
   return (
     <Row gap={3}>
       <Button
         variant="secondary"
-        label="Decline"
+        label={t("Decline")}
         disabled={offline || accept.busy}
         onPress={() => setDeclining(true)}
       />
@@ -123,12 +126,12 @@ export function ChangeAnswers({
         danger
         open={isDeclining}
         onClose={() => setDeclining(false)}
-        title="Decline this change?"
-        message="The booking stays as it is."
-        hint={reader === "guest" ? "The owner will read this." : "The guest will read this."}
+        title={t("Decline this change?")}
+        message={t("The booking stays as it is.")}
+        hint={reader === "guest" ? t("The owner will read this.") : t("The guest will read this.")}
         suggestions={commonReasons[reader]}
         draft={`change-rejection:${change.id}`}
-        confirmLabel="Decline change"
+        confirmLabel={t("Decline change")}
         onConfirm={decline}
       />
     </Row>

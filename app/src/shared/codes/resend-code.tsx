@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { messageOf } from "../../api/api-error";
@@ -17,7 +18,7 @@ export function ResendCode({ onResend }: { onResend: () => Promise<unknown> }) {
     mutationFn: onResend,
     onSuccess() {
       setSecondsLeft(waitSeconds);
-      toast.success("A new code is on its way");
+      toast.success(t("A new code is on its way"));
     },
     onError: (error) => toast.error(messageOf(error)),
   });
@@ -25,7 +26,11 @@ export function ResendCode({ onResend }: { onResend: () => Promise<unknown> }) {
     <Button
       small
       variant="quiet"
-      label={secondsLeft > 0 ? `Send a new code in ${secondsLeft} s` : "Send a new code"}
+      label={
+        secondsLeft > 0
+          ? t("Send a new code in {seconds} s", { seconds: secondsLeft })
+          : t("Send a new code")
+      }
       disabled={secondsLeft > 0}
       busy={resend.isPending}
       onPress={resend.mutate}

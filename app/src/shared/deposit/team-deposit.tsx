@@ -4,6 +4,7 @@ import type { DepositStep } from "@amrai/core/deposits";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { object } from "@amrai/core/schema";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
@@ -22,11 +23,11 @@ interface DepositProps {
   deposit: Paise;
 }
 
-const labels = {
-  taken: "I have taken it",
-  returned: "I have returned it",
-  kept: "I have kept some",
-};
+const labels = translated(() => ({
+  taken: t("I have taken it"),
+  returned: t("I have returned it"),
+  kept: t("I have kept some"),
+}));
 const refreshes = [getDeposit.owner];
 
 /** A booking's deposit for the owner, a co-host or the caretaker, any of whom can record it. */
@@ -54,10 +55,12 @@ export function TeamDeposit({ bookingId, deposit }: DepositProps) {
           open
           onClose={close}
           title={
-            chosen === "taken" ? `Have you taken ${amount}?` : `Have you returned all ${amount}?`
+            chosen === "taken"
+              ? t("Have you taken {amount}?", { amount })
+              : t("Have you returned all {amount}?", { amount })
           }
-          message="We tell the guest, and it can't be undone."
-          confirmLabel="Yes, record it"
+          message={t("We tell the guest, and it can't be undone.")}
+          confirmLabel={t("Yes, record it")}
           onConfirm={() => save.mutateAsync({ params, body: { status: chosen } })}
         />
       )}
@@ -79,19 +82,24 @@ function KeptSheet({ bookingId, deposit, onClose }: DepositProps & { onClose: ()
       onClose();
     },
   });
-  const footer = <SubmitButton form={form} label="Tell the guest" disabled={photos.isUploading} />;
+  const footer = (
+    <SubmitButton form={form} label={t("Tell the guest")} disabled={photos.isUploading} />
+  );
   return (
-    <Sheet open title="What did you keep?" {...{ onClose, footer }}>
+    <Sheet open title={t("What did you keep?")} {...{ onClose, footer }}>
       <Text color="muted">
-        {`Record it within ${depositClaimHours} hours of check-out, with at least one photo. The guest can contest it.`}
+        {t(
+          "Record it within {hours} hours of check-out, with at least one photo. The guest can contest it.",
+          { hours: depositClaimHours },
+        )}
       </Text>
       <RupeeField
         form={form}
         name="kept"
-        label="Amount kept"
-        hint={`Up to ${formatRupees(deposit)}.`}
+        label={t("Amount kept")}
+        hint={t("Up to {amount}.", { amount: formatRupees(deposit) })}
       />
-      <TextField form={form} name="reason" label="Reason" multiline />
+      <TextField form={form} name="reason" label={t("Reason")} multiline />
       <PhotoField photos={photos} />
     </Sheet>
   );

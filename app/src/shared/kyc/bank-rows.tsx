@@ -1,4 +1,5 @@
 import type { Kyc } from "@amrai/core/contract/kyc";
+import { t } from "@amrai/core/translate";
 import { DetailRow } from "../../ui/list-row";
 
 export function BankRows({
@@ -8,9 +9,9 @@ export function BankRows({
 }) {
   return (
     <>
-      <DetailRow label="Holder" value={bank.bankHolder} />
-      <DetailRow label="Account" value={`•••• ${bank.bankAccountLast4}`} />
-      <DetailRow label="IFSC" value={bank.ifsc} />
+      <DetailRow label={t("Holder")} value={bank.bankHolder} />
+      <DetailRow label={t("Account|at a bank")} value={`•••• ${bank.bankAccountLast4}`} />
+      <DetailRow label={t("IFSC")} value={bank.ifsc} />
     </>
   );
 }

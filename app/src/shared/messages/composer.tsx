@@ -1,4 +1,5 @@
 import { messageLimits } from "@amrai/core/messages";
+import { t } from "@amrai/core/translate";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useState } from "react";
@@ -57,14 +58,17 @@ export function Composer({ to, guarded, onSend }: ComposerProps) {
       <PickedPhotos photos={photos} />
       {excess > 0 && (
         <Text role="alert" variant="small" color="danger">
-          {`A message takes ${messageLimits.characters} characters, and this has ${excess} more.`}
+          {t("A message takes {limit} characters, and this has {excess} more.", {
+            limit: messageLimits.characters,
+            excess,
+          })}
         </Text>
       )}
       <Row gap={2} align="flex-end">
         <IconButton
           icon={ImagePlus}
           color="muted"
-          label="Attach photos"
+          label={t("Attach photos")}
           disabled={photos.room === 0 || photos.isUploading}
           onPress={() => setPicking(true)}
           style={styles.attach}
@@ -72,8 +76,8 @@ export function Composer({ to, guarded, onSend }: ComposerProps) {
         <TextInput
           multiline
           {...Platform.select({ web: { rows: 1, onKeyPress: isWide ? sendOnEnter : undefined } })}
-          aria-label="Message"
-          placeholder="Write a message"
+          aria-label={t("Message")}
+          placeholder={t("Write a message")}
           placeholderTextColor={colors.muted}
           value={text}
           onChangeText={(typed) => setText(typed || undefined)}
@@ -85,7 +89,7 @@ export function Composer({ to, guarded, onSend }: ComposerProps) {
           ]}
         />
         <Touchable
-          aria-label="Send"
+          aria-label={t("Send")}
           disabled={!canSend}
           onPress={send}
           style={[styles.send, { backgroundColor: canSend ? colors.primary : colors.sunken }]}
@@ -93,9 +97,9 @@ export function Composer({ to, guarded, onSend }: ComposerProps) {
           <Icon icon={ArrowUp} size={22} color={canSend ? "onPrimary" : "muted"} />
         </Touchable>
       </Row>
-      <Sheet title="Photos" open={isPicking} onClose={() => setPicking(false)}>
+      <Sheet title={t("Photos")} open={isPicking} onClose={() => setPicking(false)}>
         {guarded ? (
-          <Text color="muted">{whyGuarded}</Text>
+          <Text color="muted">{whyGuarded()}</Text>
         ) : (
           <AddPhotos photos={photos} onPicked={() => setPicking(false)} />
         )}

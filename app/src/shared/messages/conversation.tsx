@@ -1,4 +1,5 @@
 import type { Message, Thread } from "@amrai/core/contract/messages";
+import { t } from "@amrai/core/translate";
 import { focusManager, noop } from "@tanstack/react-query";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import { useEffect, useState, useSyncExternalStore } from "react";
@@ -53,12 +54,12 @@ export function Conversation({ thread, asStaff, actions, top, closed }: Conversa
         <Button
           small
           variant="quiet"
-          label="Earlier messages"
+          label={t("Earlier messages")}
           busy={isLoadingEarlier}
           onPress={loadEarlier}
         />
       ) : (
-        thread.guarded && <Notice tone="neutral" icon={ShieldCheck} message={whyGuarded} />
+        thread.guarded && <Notice tone="neutral" icon={ShieldCheck} message={whyGuarded()} />
       )}
     </Column>
   );

@@ -1,12 +1,13 @@
 import { openBookingThread } from "@amrai/core/contract/messages";
 import type { Party } from "@amrai/core/lifecycle";
+import { t, translated } from "@amrai/core/translate";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { useDraft } from "../../ui/forms/drafts";
 
-const labels = { guest: "Message the owner", owner: "Message the guest" };
+const labels = translated(() => ({ guest: t("Message the owner"), owner: t("Message the guest") }));
 
 export function MessageButton({ bookingId, reader }: { bookingId: string; reader: Party }) {
   const nav = useNav();

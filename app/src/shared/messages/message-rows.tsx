@@ -1,6 +1,7 @@
 import type { Message, Thread } from "@amrai/core/contract/messages";
 import { addDays, dateInIndia, minuteMs, timeInIndia } from "@amrai/core/dates";
 import { threadEventNames } from "@amrai/core/messages";
+import { t } from "@amrai/core/translate";
 import { formatTime } from "@amrai/core/wording";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Clock from "lucide-react-native/icons/clock";
@@ -9,6 +10,7 @@ import Headset from "lucide-react-native/icons/headset";
 import { memo } from "react";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLanguage } from "../../api/language";
 import { useOnline } from "../../api/online";
 import { useToday } from "../../api/server-clock";
 import { Avatar } from "../../ui/avatar";
@@ -37,6 +39,7 @@ const avatarSize = 32;
 const pauseMs = 10 * minuteMs;
 
 export const MessageRow = memo(function MessageRow({ message, previous, reader }: MessageRowProps) {
+  useLanguage();
   const { sender, mine, event, stay, offer } = message;
   const at = new Date(message.createdAt);
   const isNewDay = !previous || dateInIndia(new Date(previous.createdAt)) !== dateInIndia(at);
@@ -76,7 +79,7 @@ export const MessageRow = memo(function MessageRow({ message, previous, reader }
           )}
           {stay && <Caption icon={CalendarDays} text={describeAsked(stay)} />}
           {message.masked && (
-            <Caption icon={EyeOff} text="Contact details are hidden before a booking" />
+            <Caption icon={EyeOff} text={t("Contact details are hidden before a booking")} />
           )}
         </Turn>
       )}
@@ -88,22 +91,32 @@ export function UnsentRow({ message, startsRun }: { message: Unsent; startsRun: 
   const isOnline = useOnline();
   return (
     <Column>
-      <Turn mine heading={startsRun ? "You" : undefined}>
+      <Turn mine heading={startsRun ? t("You") : undefined}>
         <Said mine isUnsent text={message.text} photos={message.photos} />
         {message.refusal ? (
           <>
             <Text role="alert" variant="small" color="danger" align="right">
-              {`Not sent. ${message.refusal}`}
+              {`${t("Not sent.")} ${message.refusal}`}
             </Text>
             <Row gap={4}>
-              <Button small variant="link" label="Delete" onPress={() => discardUnsent(message)} />
-              <Button small variant="link" label="Try again" onPress={() => sendAgain(message)} />
+              <Button
+                small
+                variant="link"
+                label={t("Delete")}
+                onPress={() => discardUnsent(message)}
+              />
+              <Button
+                small
+                variant="link"
+                label={t("Try again")}
+                onPress={() => sendAgain(message)}
+              />
             </Row>
           </>
         ) : (
           <Caption
             icon={Clock}
-            text={isOnline ? "Sending…" : "Will be sent when you have signal"}
+            text={isOnline ? t("Sending…") : t("Will be sent when you have signal")}
           />
         )}
       </Turn>
@@ -112,10 +125,11 @@ export function UnsentRow({ message, startsRun }: { message: Unsent; startsRun: 
 }
 
 function nameOf({ mine, sender }: Message) {
-  if (mine) return "You";
-  if (sender?.side === "staff") return `${sender.name} from Amrai`;
+  if (mine) return t("You");
+  if (sender?.side === "staff") return t("{name} from Amrai", { name: sender.name });
   if (sender?.side !== "owner") return sender?.name ?? "";
-  return sender.isCoHost ? `${sender.name}, co-host` : `${sender.name}, host`;
+  const { name } = sender;
+  return sender.isCoHost ? t("{name}, co-host", { name }) : t("{name}, host", { name });
 }
 
 function Turn(props: { mine: boolean; heading?: string; avatar?: ReactNode; children: ReactNode }) {
@@ -161,7 +175,7 @@ function Said(props: Pick<Message, "mine" | "text" | "photos"> & { isUnsent?: bo
 
 function Day({ at }: { at: Date }) {
   const [day, today] = [dateInIndia(at), useToday()];
-  const name = { [today]: "Today", [addDays(today, -1)]: "Yesterday" }[day];
+  const name = { [today]: t("Today"), [addDays(today, -1)]: t("Yesterday") }[day];
   return (
     <Text variant="small" weight="bold" color="muted" align="center" style={styles.day}>
       {name ?? formatDay(day)}

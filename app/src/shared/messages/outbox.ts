@@ -1,5 +1,6 @@
 import { askOwner } from "@amrai/core/contract/messages";
 import type { AskedStay, Message } from "@amrai/core/contract/messages";
+import { t } from "@amrai/core/translate";
 import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { ApiError } from "../../api/api-error";
@@ -62,7 +63,7 @@ async function sendAll() {
       if (error.code === "outcome_unknown") continue;
       writeDraft(prefix + message.key, { ...message, refusal: error.message });
       // The person may have left the thread long ago.
-      toast.error("One of your messages wasn't sent.");
+      toast.error(t("One of your messages wasn't sent."));
     }
     void refreshThreads();
   }

@@ -1,14 +1,17 @@
 import type { AskedStay, ThreadSummary } from "@amrai/core/contract/messages";
 import { problemTopicNames } from "@amrai/core/problems";
+import { t } from "@amrai/core/translate";
 import { describeDates, describeParty } from "../stay/describe-stay";
 
 type Named = Pick<ThreadSummary, "side" | "withName" | "property" | "problem">;
 
-export const whyGuarded =
-  "Until a booking is confirmed, we hide phone numbers, emails, UPI IDs and links, and photos are off. We can protect and refund only what is paid through Amrai.";
+export const whyGuarded = () =>
+  t(
+    "Until a booking is confirmed, we hide phone numbers, emails, UPI IDs and links, and photos are off. We can protect and refund only what is paid through Amrai.",
+  );
 
 export const titleOf = ({ side, problem, withName }: Named): string =>
-  problem && side !== "staff" ? "Amrai support" : withName;
+  problem && side !== "staff" ? t("Amrai support") : withName;
 
 export const subjectOf = ({ property, problem }: Named): string | undefined =>
   problem ? `${problem.number} · ${problemTopicNames[problem.topic]}` : property?.name;

@@ -3,6 +3,7 @@ import type { Offer } from "@amrai/core/contract/offers";
 import type { Side } from "@amrai/core/messages";
 import { formatRupees } from "@amrai/core/money";
 import { orElse } from "@amrai/core/or-else";
+import { t, translated } from "@amrai/core/translate";
 import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
 import type { ReactNode } from "react";
@@ -20,7 +21,9 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { describeDates, describeParty } from "../stay/describe-stay";
 
-const endings = orElse("Closed", { used: "Booked", expired: "Expired", withdrawn: "Withdrawn" });
+const endings = translated(() =>
+  orElse(t("Closed"), { used: t("Booked"), expired: t("Expired"), withdrawn: t("Withdrawn") }),
+);
 
 interface OfferCardProps {
   offer: Offer;
@@ -31,7 +34,7 @@ interface OfferCardProps {
   children?: ReactNode;
 }
 
-export function OfferCard({ offer, reader, title = "Offer", style, children }: OfferCardProps) {
+export function OfferCard({ offer, reader, title = t("Offer"), style, children }: OfferCardProps) {
   const nav = useNav();
   const { status, addOns } = offer;
   return (
@@ -58,12 +61,15 @@ export function OfferCard({ offer, reader, title = "Offer", style, children }: O
       <Stack>
         <Text variant="figure">{formatRupees(offer.total)}</Text>
         <Text variant="small" color="muted">
-          In all, with fees and taxes
+          {t("In all, with fees and taxes")}
         </Text>
       </Stack>
       {children}
       {status === "open" && reader === "guest" && (
-        <Button label="Book this offer" onPress={() => nav.go("Checkout", checkoutOf(offer))} />
+        <Button
+          label={t("Book this offer")}
+          onPress={() => nav.go("Checkout", checkoutOf(offer))}
+        />
       )}
       {status === "open" && reader === "owner" && <Withdrawal id={offer.id} />}
     </Card>
@@ -80,14 +86,14 @@ function Withdrawal({ id }: { id: string }) {
   const withdraw = useApiMutation(withdrawOffer);
   return (
     <>
-      <Button small variant="quietDanger" label="Withdraw" onPress={() => setAsking(true)} />
+      <Button small variant="quietDanger" label={t("Withdraw")} onPress={() => setAsking(true)} />
       <ConfirmSheet
         danger
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Withdraw this offer?"
-        message="Nobody will be able to book at this price."
-        confirmLabel="Withdraw the offer"
+        title={t("Withdraw this offer?")}
+        message={t("Nobody will be able to book at this price.")}
+        confirmLabel={t("Withdraw the offer")}
         onConfirm={() => withdraw.mutateAsync({ params: { id } })}
       />
     </>

@@ -1,5 +1,6 @@
 import { formatRupees, parseRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { Input } from "../../ui/forms/input";
 
@@ -17,11 +18,11 @@ export function OwnPriceField({ listedPrice, error, onChange }: OwnPriceFieldPro
   const [text, setText] = useState("");
   const [isTyping, setTyping] = useState(false);
   const isUnclear = text.trim() !== "" && !parseRupees(text);
-  const problem = isUnclear ? "Enter an amount, like 8,000." : error;
+  const problem = isUnclear ? t("Enter an amount, like 8,000.") : error;
   const listed = listedPrice && formatRupees(listedPrice);
   return (
     <Input
-      label="Your price for the whole stay"
+      label={t("Your price for the whole stay")}
       prefix="₹"
       inputMode="decimal"
       placeholder={listed ? listed.replace(/^₹|\.00$/g, "") : undefined}
@@ -30,8 +31,11 @@ export function OwnPriceField({ listedPrice, error, onChange }: OwnPriceFieldPro
       hint={
         problem ??
         (listed
-          ? `With cleaning and add-ons, before our service fee. Your usual prices come to ${listed}.`
-          : "With cleaning and add-ons, before our service fee.")
+          ? t(
+              "With cleaning and add-ons, before our service fee. Your usual prices come to {amount}.",
+              { amount: listed },
+            )
+          : t("With cleaning and add-ons, before our service fee."))
       }
       value={text}
       onFocus={() => setTyping(true)}

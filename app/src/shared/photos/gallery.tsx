@@ -1,7 +1,9 @@
 import type { Photo as StoredPhoto } from "@amrai/core/contract/media";
+import { t } from "@amrai/core/translate";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLanguage } from "../../api/language";
 import { Button } from "../../ui/button";
 import { Photo } from "../../ui/photo";
 import { Row, Stack } from "../../ui/stack";
@@ -24,6 +26,7 @@ export const Gallery = memo(function Gallery({
   photos: StoredPhoto[];
   mosaic?: boolean;
 }) {
+  useLanguage();
   const [opened, setOpened] = useState<number>();
   const Layout = mosaic ? Mosaic : Strip;
   if (photos.length === 0) return <Photo photo={null} size="card" style={styles.strip} />;
@@ -67,7 +70,7 @@ function Mosaic(props: LayoutProps) {
         small
         variant="secondary"
         icon={LayoutGrid}
-        label={`See all ${props.photos.length} photos`}
+        label={t("See all {count} photos", { count: props.photos.length })}
         onPress={() => props.onOpen(0)}
         style={styles.seeAll}
       />
@@ -80,7 +83,7 @@ function Tile(props: LayoutProps & { index: number; isLarge?: boolean; isOutOfVi
   if (!photos[index]) return null;
   return (
     <Touchable
-      aria-label={`Open photo ${index + 1} of ${photos.length}`}
+      aria-label={t("Open photo {number} of {total}", { number: index + 1, total: photos.length })}
       tabIndex={props.isOutOfView ? -1 : 0}
       onPress={() => props.onOpen(index)}
       style={styles.fill}

@@ -1,4 +1,5 @@
 import type { Photo as StoredPhoto } from "@amrai/core/contract/media";
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Photo } from "../../ui/photo";
@@ -26,16 +27,19 @@ export function PhotoGrid({ photos, corner, liftedId, onOpen }: PhotoGridProps) 
           <Photo
             photo={photo}
             size="card"
-            label={`Photo ${index + 1}`}
+            label={t("Photo {number}", { number: index + 1 })}
             style={[styles.photo, photo.id === liftedId && styles.lifted]}
           />
           <View style={styles.overlay}>
-            <View>{index === 0 && <Pill label="Cover" tone="success" />}</View>
+            <View>{index === 0 && <Pill label={t("Cover")} tone="success" />}</View>
             {corner?.(photo, index)}
           </View>
           {onOpen && (
             <Touchable
-              aria-label={`Open photo ${index + 1} of ${photos.length}`}
+              aria-label={t("Open photo {number} of {total}", {
+                number: index + 1,
+                total: photos.length,
+              })}
               onPress={() => onOpen(index)}
               style={StyleSheet.absoluteFill}
             />

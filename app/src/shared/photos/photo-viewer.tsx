@@ -1,4 +1,5 @@
 import type { Photo } from "@amrai/core/contract/media";
+import { t } from "@amrai/core/translate";
 import { Image } from "expo-image";
 import type { ImageProps } from "expo-image";
 import { StatusBar } from "expo-status-bar";
@@ -40,7 +41,7 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
   const turn = (by: number) => () =>
     pager.current?.turnTo((index + by + photos.length) % photos.length);
   return (
-    <Modal label="Photos" onClose={onClose}>
+    <Modal label={t("Photos")} onClose={onClose}>
       <StatusBar style="light" />
       <Stack
         flex
@@ -48,7 +49,7 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
         style={[styles.stage, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Row padding={2}>
-          <IconButton icon={X} color="onPhoto" label="Close photos" onPress={onClose} />
+          <IconButton icon={X} color="onPhoto" label={t("Close photos")} onPress={onClose} />
         </Row>
         <Pager ref={pager} photos={photos} index={index} onTurn={setIndex} locked={isEnlarged}>
           {(photo, page) => (
@@ -57,7 +58,7 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
                 {...sourcesOf(photo, host)}
                 contentFit="contain"
                 placeholderContentFit="contain"
-                accessibilityLabel={`Photo ${page + 1}`}
+                accessibilityLabel={t("Photo {number}", { number: page + 1 })}
                 style={StyleSheet.absoluteFill}
               />
             </Zoomable>
@@ -68,13 +69,18 @@ export function PhotoViewer({ photos, first, onClose }: PhotoViewerProps) {
             <IconButton
               icon={ChevronLeft}
               color="onPhoto"
-              label="Previous photo"
+              label={t("Previous photo")}
               onPress={turn(-1)}
             />
             <Text variant="label" color="onPhoto" aria-live="polite">
-              {`${index + 1} of ${photos.length}`}
+              {t("{number} of {total}", { number: index + 1, total: photos.length })}
             </Text>
-            <IconButton icon={ChevronRight} color="onPhoto" label="Next photo" onPress={turn(1)} />
+            <IconButton
+              icon={ChevronRight}
+              color="onPhoto"
+              label={t("Next photo")}
+              onPress={turn(1)}
+            />
           </Row>
         )}
       </Stack>

@@ -3,6 +3,7 @@ import type { Booking } from "@amrai/core/contract/bookings";
 import { problemRoutes } from "@amrai/core/contract/problems";
 import type { Party } from "@amrai/core/lifecycle";
 import type { ProblemTopic } from "@amrai/core/problems";
+import { t } from "@amrai/core/translate";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
 import Phone from "lucide-react-native/icons/phone";
 import { useApiQuery } from "../../api/queries";
@@ -58,7 +59,7 @@ export function HelpAtTop(props: HelpProps) {
             <Button
               small
               variant="soft"
-              label="Messages with Amrai"
+              label={t("Messages with Amrai")}
               onPress={() => nav.go("Thread", { id: threadId })}
             />
           )}
@@ -90,10 +91,15 @@ function HelpRows({ booking, reader }: HelpProps) {
   const phone = useSupportPhone();
   return (
     <>
-      <ListRow icon={LifeBuoy} title="Report a problem" onPress={report} />
+      <ListRow icon={LifeBuoy} title={t("Report a problem")} onPress={report} />
       {phone && <Divider />}
       {phone && (
-        <ListRow icon={Phone} title="Call Amrai" subtitle={phone.number} onPress={phone.call} />
+        <ListRow
+          icon={Phone}
+          title={t("Call Amrai")}
+          subtitle={phone.number}
+          onPress={phone.call}
+        />
       )}
     </>
   );

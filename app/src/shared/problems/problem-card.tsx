@@ -1,6 +1,7 @@
 import type { Problem } from "@amrai/core/contract/problems";
 import { formatRupees } from "@amrai/core/money";
 import { problemTopicNames } from "@amrai/core/problems";
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { Card } from "../../ui/card";
 import { formatInstant } from "../../ui/dates";
@@ -18,8 +19,8 @@ export function ProblemCard({ problem, children }: { problem: Problem; children?
           <Text variant="strong">{problemTopicNames[problem.topic]}</Text>
           <Text variant="small" color="muted">
             {reportedBy === "owner"
-              ? `${number}, reported by the host`
-              : `${number}, reported by the guest`}
+              ? t("{number}, reported by the host", { number })
+              : t("{number}, reported by the guest", { number })}
           </Text>
         </Stack>
         <ProblemPill problem={problem} />
@@ -31,7 +32,11 @@ export function ProblemCard({ problem, children }: { problem: Problem; children?
 }
 
 function ProblemPill({ problem }: { problem: Problem }) {
-  return problem.closedAt ? <Pill label="Closed" /> : <Pill tone="warning" label="Open" />;
+  return problem.closedAt ? (
+    <Pill label={t("Closed|of a problem")} />
+  ) : (
+    <Pill tone="warning" label={t("Open|of a problem")} />
+  );
 }
 
 /** What we have promised, or once it is closed, what we decided. */
@@ -41,15 +46,17 @@ export function ProblemStanding({ problem }: { problem: Problem }) {
     return (
       <Text variant="small">
         {answered
-          ? `Amrai will resolve this by ${formatInstant(problem.resolveBy)}.`
-          : `Amrai will reply by ${formatInstant(problem.replyBy)}.`}
+          ? t("Amrai will resolve this by {time}.", { time: formatInstant(problem.resolveBy) })
+          : t("Amrai will reply by {time}.", { time: formatInstant(problem.replyBy) })}
       </Text>
     );
   }
   return (
     <>
       {outcome !== null && <Text selectable>{outcome}</Text>}
-      {refunded > 0 && <DetailRow label="Refund to the guest" value={formatRupees(refunded)} />}
+      {refunded > 0 && (
+        <DetailRow label={t("Refund to the guest")} value={formatRupees(refunded)} />
+      )}
     </>
   );
 }

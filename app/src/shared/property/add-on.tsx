@@ -1,5 +1,6 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import type { AddOn } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { Photo } from "../../ui/photo";
 import { radius } from "../../ui/theme";
@@ -15,7 +16,7 @@ export function AddOnPhoto(props: { addOn: AddOn } & Partial<Pick<Property, "add
   return (
     <>
       <Touchable
-        aria-label={`Enlarge the photo of ${addOn.name}`}
+        aria-label={t("Enlarge the photo of {name}", { name: addOn.name })}
         onPress={() => setEnlarged(true)}
       >
         <Photo

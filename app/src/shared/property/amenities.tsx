@@ -1,6 +1,8 @@
 import { amenityNames } from "@amrai/core/listing";
 import type { Amenity } from "@amrai/core/listing";
+import { t } from "@amrai/core/translate";
 import { memo, useState } from "react";
+import { useLanguage } from "../../api/language";
 import { Button } from "../../ui/button";
 import { amenityIcons } from "./amenity-icons";
 import { Fact, Facts } from "./facts";
@@ -12,6 +14,7 @@ export const Amenities = memo(function Amenities({
   amenities: Amenity[];
   atFirst?: number;
 }) {
+  useLanguage();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -25,7 +28,7 @@ export const Amenities = memo(function Amenities({
           small
           variant="link"
           aria-expanded={isOpen}
-          label={isOpen ? "Show fewer" : `Show all ${amenities.length}`}
+          label={isOpen ? t("Show fewer") : t("Show all {count}", { count: amenities.length })}
           onPress={() => setOpen(!isOpen)}
         />
       )}

@@ -7,6 +7,7 @@ import {
   slotPrices,
 } from "@amrai/core/pages/farmhouse";
 import { kindOf } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Moon from "lucide-react-native/icons/moon";
 import Sun from "lucide-react-native/icons/sun";
@@ -62,7 +63,7 @@ export function AddOns({ addOns, addOnPhotos }: Pick<Property, "addOns" | "addOn
         </Row>
       ))}
       <Text variant="small" color="muted">
-        Choose any that you want at checkout.
+        {t("Choose any that you want at checkout.")}
       </Text>
     </Fold>
   );

@@ -1,4 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { LongText } from "../../ui/long-text";
 import { Section } from "../../ui/section";
@@ -9,7 +10,7 @@ type HouseRulesProps = Pick<Property, "rules" | "partyRules"> & { children?: Rea
 /** The rules that a stay is sold with. */
 export function HouseRules({ rules, partyRules, children }: HouseRulesProps) {
   return (
-    <Section title="House rules">
+    <Section title={t("House rules")}>
       {rules !== "" && <LongText text={rules} />}
       {partyRules && <PartyRuleFacts rules={partyRules} />}
       {children}

@@ -5,6 +5,7 @@ import BadgeCheck from "lucide-react-native/icons/badge-check";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import Zap from "lucide-react-native/icons/zap";
 import { memo } from "react";
+import { useLanguage } from "../../api/language";
 import { Avatar } from "../../ui/avatar";
 import { IconBadge } from "../../ui/icon";
 import { ListRow } from "../../ui/list-row";
@@ -19,6 +20,7 @@ export const Headline = memo(function Headline({
   property: Property;
   slot?: Slot;
 }) {
+  useLanguage();
   const { kind, size } = headlineOf(property, slot);
   return (
     <Stack gap={1} align="flex-start">
@@ -33,6 +35,7 @@ export const Headline = memo(function Headline({
 });
 
 export const Assurances = memo(function Assurances({ property }: { property: Property }) {
+  useLanguage();
   const { host, checks, booking } = assurancesOf(property);
   return (
     <Stack>

@@ -9,6 +9,7 @@ import {
   shownAtFirst,
 } from "@amrai/core/pages/farmhouse";
 import type { Slot } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { BelowFold } from "../../ui/below-fold";
 import { Divided } from "../../ui/divider";
@@ -88,7 +89,7 @@ function Whereabouts({ property }: { property: Property }) {
     <Fold title={sectionTitles.whereabouts} gist={describeArea(property)}>
       <MapView
         still
-        label={`Map of the area around ${town}`}
+        label={t("Map of the area around {town}", { town })}
         circle={{ lat, lng, radiusMetres: approximateRadiusMetres }}
         style={{ height: 240 }}
       />

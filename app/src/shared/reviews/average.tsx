@@ -1,5 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
 import Star from "lucide-react-native/icons/star";
 import { Icon } from "../../ui/icon";
 import { Row } from "../../ui/stack";
@@ -11,7 +11,9 @@ export function Average({ property: { ratingAvg, ratingCount } }: { property: Pr
       <Icon filled icon={Star} size={24} color="accent" />
       <Text variant="figure">{ratingAvg.toFixed(1)}</Text>
       <Text flex color="muted">
-        {`from ${counted(ratingCount, "completed stay")}`}
+        {t("from {count, plural, one {# completed stay} other {# completed stays}}", {
+          count: ratingCount,
+        })}
       </Text>
     </Row>
   );

@@ -1,5 +1,6 @@
 import { listBlockedReviews, setReviewBlock } from "@amrai/core/contract/messages";
 import { minuteMs } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import Ban from "lucide-react-native/icons/ban";
 import { useState } from "react";
 import { useApiMutation, useApiQuery } from "../../api/queries";
@@ -23,7 +24,7 @@ export function BlockAuthor({ reviewId }: { reviewId: string }) {
       <Button
         small
         variant="quiet"
-        label="Unblock"
+        label={t("Unblock")}
         busy={save.isPending}
         onPress={() => save.mutate(input)}
       />
@@ -34,16 +35,16 @@ export function BlockAuthor({ reviewId }: { reviewId: string }) {
       <IconButton
         icon={Ban}
         color="muted"
-        label="Block this guest"
+        label={t("Block this guest")}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
         danger
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Block this guest?"
-        message="You won't see their reviews, and they can't write to you. They aren't told."
-        confirmLabel="Block"
+        title={t("Block this guest?")}
+        message={t("You won't see their reviews, and they can't write to you. They aren't told.")}
+        confirmLabel={t("Block|a person")}
         onConfirm={() => save.mutateAsync(input)}
       />
     </>

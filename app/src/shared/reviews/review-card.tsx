@@ -1,5 +1,6 @@
 import type { Review } from "@amrai/core/contract/reviews";
 import { dateInIndia } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { formatMonth } from "@amrai/core/wording";
 import type { ReactNode } from "react";
 import { Avatar } from "../../ui/avatar";
@@ -22,14 +23,14 @@ interface ReviewCardProps {
 const briefLines = 4;
 
 export function ReviewCard(props: ReviewCardProps) {
-  const { review, brief, action, replyTitle = "Reply from the host" } = props;
-  const name = review.guestName || "A past guest";
+  const { review, brief, action, replyTitle = t("Reply from the host") } = props;
+  const name = review.guestName || t("A past guest");
   if (useIsBlocked(review.id)) {
     return (
       <Card flex={brief}>
         <Row gap={3}>
           <Text flex color="muted">
-            You have blocked the author of this review.
+            {t("You have blocked the author of this review.")}
           </Text>
           {!brief && <BlockAuthor reviewId={review.id} />}
         </Row>

@@ -6,6 +6,7 @@ import { planStay } from "@amrai/core/plan-stay";
 import type { Terms } from "@amrai/core/plan-stay";
 import { priceOn } from "@amrai/core/pricing";
 import { datesProblem } from "@amrai/core/stay-rules";
+import { t } from "@amrai/core/translate";
 import type { StayChoice } from "../../navigation/params";
 import type { DayLook } from "../../ui/calendar/day-cell";
 
@@ -41,16 +42,23 @@ export function calendarDays(terms: Terms, availability: Availability, choice: S
     if (datesProblem(date, undefined, today)) return { disabled: date <= today || !endsStay(date) };
     const partly = isPartTaken(date);
     // No night is paid for on the day of leaving, so it shows no price.
-    if (date === checkOut) return { caption: "Out", hint: "check-out", disabled: isTaken(date) };
+    if (date === checkOut)
+      return {
+        caption: t("Out|check-out, under a date"),
+        hint: t("check-out"),
+        disabled: isTaken(date),
+      };
     if (isTaken(date)) {
-      if (endsStay(date)) return { caption: "Check-out only" };
-      if (partly) return { disabled: true, tone: "partTaken", hint: "taken, other hours are free" };
-      return { disabled: true, tone: "taken", hint: "taken" };
+      if (endsStay(date)) return { caption: t("Check-out only") };
+      if (partly)
+        return { disabled: true, tone: "partTaken", hint: t("taken, other hours are free") };
+      return { disabled: true, tone: "taken", hint: t("taken|of a date") };
     }
     const price = customPrices.get(date) ?? priceOn(date, availability, slot);
+    const amount = formatRupees(price);
     return {
       caption: formatRupeesShort(price),
-      hint: formatRupees(price) + (partly ? ", other hours are taken" : ""),
+      hint: partly ? t("{amount}, other hours are taken", { amount }) : amount,
       tone: partly ? "partTaken" : undefined,
     };
   }

@@ -2,6 +2,7 @@ import type { Quote } from "@amrai/core/contract/bookings";
 import { formatRupees } from "@amrai/core/money";
 import { policyNames, policyText } from "@amrai/core/refunds";
 import type { Policy } from "@amrai/core/refunds";
+import { t } from "@amrai/core/translate";
 import Undo from "lucide-react-native/icons/undo-2";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
@@ -18,51 +19,53 @@ export type RefundSteps = Quote["refundSteps"];
 /** The policy in words, or as a stay's own deadlines and amounts once those are known. */
 export function CancellationPolicy({ policy, steps }: { policy: Policy; steps?: RefundSteps }) {
   const nav = useNav();
-  const hint = policyNames[policy] + (steps?.length ? " · India time" : "");
+  const hint = policyNames[policy] + (steps?.length ? ` · ${t("India time")}` : "");
   return (
-    <Section title="Cancellation policy" hint={hint}>
+    <Section title={t("Cancellation policy")} hint={hint}>
       {steps ? (
         <Deadlines steps={steps} />
       ) : (
         policyText(policy).map((promise) => <Text key={promise}>{promise}</Text>)
       )}
-      <Button small variant="link" label="Read the full policy" {...nav.link("Policy")} />
+      <Button small variant="link" label={t("Read the full policy")} {...nav.link("Policy")} />
     </Section>
   );
 }
 
 /** The policy in one row, for the top of checkout: a guest may pay without scrolling. */
 export function BestRefund({ steps: [first] }: { steps: RefundSteps }) {
-  if (!first) return <ListRow icon={Undo} title="No refund once confirmed" />;
-  if (first.amount === 0) return <ListRow icon={Undo} title="The advance is not refundable" />;
+  if (!first) return <ListRow icon={Undo} title={t("No refund once confirmed")} />;
+  if (first.amount === 0) return <ListRow icon={Undo} title={t("The advance is not refundable")} />;
   return (
     <ListRow
       icon={Undo}
       title={
-        first.percent === 100 ? "Free cancellation" : `${first.percent}% of the stay refundable`
+        first.percent === 100
+          ? t("Free cancellation")
+          : t("{percent}% of the stay refundable", { percent: first.percent })
       }
-      subtitle={`Until ${formatInstant(first.until)}`}
+      subtitle={t("Until {time}", { time: formatInstant(first.until) })}
     />
   );
 }
 
 export function Deadlines({ steps }: { steps: RefundSteps }) {
   if (steps.length === 0) {
-    const message = "Check-in is close, so cancelling a confirmed booking brings no refund.";
+    const message = t("Check-in is close, so cancelling a confirmed booking brings no refund.");
     return <Notice tone="warning" message={message} />;
   }
   const refunds = steps.map(({ until, percent, amount, lessBalance }): Step => ({
-    title: `Cancel by ${formatInstant(until)}`,
+    title: t("Cancel by {time}", { time: formatInstant(until) }),
     detail: `${refundName(percent, lessBalance)}: ${formatRupees(amount)}`,
     color: percent === 100 ? "primary" : "warning",
   }));
-  const end: Step = { title: "After that", detail: "No refund", color: "outline" };
+  const end: Step = { title: t("After that"), detail: t("No refund"), color: "outline" };
   return <Steps steps={[...refunds, end]} />;
 }
 
 function refundName(percent: number, lessBalance = false) {
-  if (percent === 100) return "Full refund";
+  if (percent === 100) return t("Full refund");
   return lessBalance
-    ? `${percent}% of the stay, less the unpaid balance`
-    : `${percent}% of the stay back`;
+    ? t("{percent}% of the stay, less the unpaid balance", { percent })
+    : t("{percent}% of the stay back", { percent });
 }

@@ -1,6 +1,7 @@
 import type { Discount } from "@amrai/core/discounts";
 import type { IsoDate } from "@amrai/core/dates";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { howMany } from "@amrai/core/wording";
 import { formatDay, formatDays } from "../../ui/dates";
 
 export function describeDates(stay: {
@@ -13,11 +14,18 @@ export function describeDates(stay: {
 }
 
 export const describeParty = ({ guests, visitors }: { guests: number; visitors?: number }) =>
-  counted(guests, "guest") + (visitors ? ` and ${counted(visitors, "day visitor")}` : "");
+  visitors
+    ? t(
+        "{guests, plural, one {# guest} other {# guests}} and {visitors, plural, one {# day visitor} other {# day visitors}}",
+        { guests, visitors },
+      )
+    : howMany.guests(guests);
 
-export const heldFor = (left: string) => `Your dates are held · ${left} left`;
+export const heldFor = (left: string) => t("Your dates are held · {time} left", { time: left });
 
 export const describeDiscounts = (discounts: readonly Discount[]): string =>
   discounts
-    .map(({ percent, minNights }) => `${percent}% off ${minNights} nights or more`)
+    .map(({ percent, minNights }) =>
+      t("{percent}% off {nights} nights or more", { percent, nights: minNights }),
+    )
     .join(" · ");

@@ -1,6 +1,7 @@
 import { formatRupees } from "@amrai/core/money";
 import { slotHours } from "@amrai/core/pages/farmhouse";
 import type { StayTimes } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import { formatTime } from "@amrai/core/wording";
 import { slotOf, withSlot } from "./stay-choice";
 import type { PickerProps } from "./stay-choice";
@@ -13,7 +14,10 @@ import { Text } from "../../ui/text";
 
 const overnight = "overnight";
 const overnightHours = ({ checkInTime, checkOutTime }: StayTimes) =>
-  `Check in from ${formatTime(checkInTime)}, and out by ${formatTime(checkOutTime)}`;
+  t("Check in from {checkIn}, and out by {checkOut}", {
+    checkIn: formatTime(checkInTime),
+    checkOut: formatTime(checkOutTime),
+  });
 
 export function KindOfStay({ property, choice, onChange }: PickerProps) {
   const slot = slotOf(property, choice);
@@ -21,8 +25,8 @@ export function KindOfStay({ property, choice, onChange }: PickerProps) {
   return (
     <Stack gap={1}>
       <ChipChoice
-        label="Kind of stay"
-        options={[{ value: overnight, label: "Overnight" }, ...slots]}
+        label={t("Kind of stay")}
+        options={[{ value: overnight, label: t("Overnight") }, ...slots]}
         value={slot?.id ?? overnight}
         onChange={(slotId) => onChange(withSlot(property, choice, slotId))}
       />
@@ -38,21 +42,24 @@ export function PartyTooLarge({ property, choice, onChange }: PickerProps) {
   const guests = (slot ?? property).maxGuests;
   if (choice.guests <= guests) return null;
   const visitors = choice.guests - guests + (choice.visitors ?? 0);
-  const room = slot ? `${slot.name} has room for ${guests}` : `This place sleeps ${guests}`;
+  const sizes = { most: guests, count: choice.guests };
+  const message = slot
+    ? t("{slot} has room for {most}, and there are {count} of you.", { ...sizes, slot: slot.name })
+    : t("This place sleeps {most}, and there are {count} of you.", sizes);
   return (
-    <Notice tone="warning" message={`${room}, and there are ${choice.guests} of you.`}>
+    <Notice tone="warning" message={message}>
       {!slot && visitors <= property.maxVisitors && (
         <Button
           small
           variant="link"
-          label={`${guests} overnight, ${visitors} for the day`}
+          label={t("{guests} overnight, {visitors} for the day", { guests, visitors })}
           onPress={() => onChange({ guests, visitors })}
         />
       )}
       <Button
         small
         variant="link"
-        label={`Book for ${guests}`}
+        label={t("Book for {guests}", { guests })}
         onPress={() => onChange({ guests })}
       />
     </Notice>
@@ -68,13 +75,17 @@ export function Party({ property, choice, onChange, least }: PartyProps) {
   const slot = slotOf(property, choice);
   const { baseGuests, maxGuests } = slot ?? property;
   const { extraGuestFee, maxVisitors, visitorFee } = property;
-  const extra = `${formatRupees(extraGuestFee)}${slot ? "" : " a night"} for each after the first ${baseGuests}`;
+  const fee = { amount: formatRupees(extraGuestFee), included: baseGuests };
+  const extra = slot
+    ? t("{amount} for each after the first {included}", fee)
+    : t("{amount} a night for each after the first {included}", fee);
+  const upTo = t("Up to {most}|of guests", { most: maxGuests });
   const hasExtra = extraGuestFee > 0 && baseGuests < maxGuests;
   return (
     <Stack>
       <Stepper
-        label="Guests"
-        hint={hasExtra ? `Up to ${maxGuests}\n${extra}` : `Up to ${maxGuests}`}
+        label={t("Guests")}
+        hint={hasExtra ? `${upTo}\n${extra}` : upTo}
         min={least?.guests ?? 1}
         max={maxGuests}
         value={choice.guests}
@@ -82,8 +93,15 @@ export function Party({ property, choice, onChange, least }: PartyProps) {
       />
       {!slot && (maxVisitors > 0 || Boolean(choice.visitors)) && (
         <Stepper
-          label="Day visitors"
-          hint={`Up to ${maxVisitors} who don't stay over, ${visitorFee ? `${formatRupees(visitorFee)} each` : "free"}`}
+          label={t("Day visitors")}
+          hint={
+            visitorFee
+              ? t("Up to {most} who don't stay over, {amount} each", {
+                  most: maxVisitors,
+                  amount: formatRupees(visitorFee),
+                })
+              : t("Up to {most} who don't stay over, free", { most: maxVisitors })
+          }
           min={least?.visitors}
           max={maxVisitors}
           value={choice.visitors ?? 0}

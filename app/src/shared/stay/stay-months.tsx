@@ -2,6 +2,7 @@ import type { Availability } from "@amrai/core/contract/property-page";
 import { addDays, datesBetween, monthStart } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { maxDaysAhead, maxNights } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import type { StayChoice } from "../../navigation/params";
 import { describeDates } from "./describe-stay";
@@ -49,7 +50,7 @@ export function StayMonths(props: PickerProps & { availability: Availability }) 
         describeDay={days.describe}
         onPressDay={(date) => apply(days.press(date))}
       />
-      {hasPartTakenDay && <DayLegend labels={{ partTaken: "Part of the day is taken" }} />}
+      {hasPartTakenDay && <DayLegend labels={{ partTaken: t("Part of the day is taken") }} />}
       <Stack aria-live="polite">
         {rule !== undefined && <Notice tone="warning" message={rule} />}
         <Row gap={3} style={{ minHeight: touchSize }}>
@@ -60,7 +61,7 @@ export function StayMonths(props: PickerProps & { availability: Availability }) 
             <Button
               small
               variant="link"
-              label="Clear dates"
+              label={t("Clear dates")}
               onPress={() => apply({ dates: { checkIn: undefined, checkOut: undefined } })}
             />
           )}
@@ -73,6 +74,6 @@ export function StayMonths(props: PickerProps & { availability: Availability }) 
 function nextStep(choice: StayChoice) {
   const request = requestOf(choice);
   if (request) return describeDates(request);
-  if (choice.slotId) return "Choose your day";
-  return choice.checkIn ? "Now choose your check-out" : "Choose your check-in";
+  if (choice.slotId) return t("Choose your day");
+  return choice.checkIn ? t("Now choose your check-out") : t("Choose your check-in");
 }

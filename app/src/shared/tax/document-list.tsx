@@ -7,6 +7,7 @@ import type {
 import { dateInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { documentNames, supplyNames } from "@amrai/core/tax/documents";
+import { t } from "@amrai/core/translate";
 import Download from "lucide-react-native/icons/download";
 import { useDownload } from "../../api/download";
 import { Button } from "../../ui/button";
@@ -50,8 +51,8 @@ function DocumentRow({ route, bookingId, document }: Source & { document: Listed
           small
           variant="soft"
           icon={Download}
-          label="PDF"
-          aria-label={`Save ${number} as PDF`}
+          label={t("PDF")}
+          aria-label={t("Save {number} as PDF", { number })}
           busy={isPending}
           onPress={save}
         />

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import HeartIcon from "lucide-react-native/icons/heart";
 import type { StyleProp, ViewStyle } from "react-native";
 import { useIsSignedIn } from "../../api/session";
@@ -24,7 +25,7 @@ export function Heart({ propertyId, name, style }: HeartProps) {
     <IconButton
       role="checkbox"
       aria-checked={saved}
-      label={`Save ${name}`}
+      label={t("Save {name}", { name })}
       icon={HeartIcon}
       color={saved ? "accent" : "text"}
       filled={saved}

@@ -6,6 +6,7 @@ import {
   unsaveProperty,
 } from "@amrai/core/contract/wishlist";
 import { minuteMs } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { create } from "zustand";
 import { messageOf } from "../../api/api-error";
 import { api } from "../../api/client";
@@ -65,7 +66,7 @@ async function send(id: string, saved: boolean) {
       return others && { ids: saved ? [...others, id] : others };
     });
   } catch (error) {
-    toast.error(`Your wishlist wasn't changed. ${messageOf(error)}`);
+    toast.error(`${t("Your wishlist wasn't changed.")} ${messageOf(error)}`);
   }
   void refresh([listSavedIds, listWishlist]);
 }

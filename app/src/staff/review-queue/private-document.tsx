@@ -7,13 +7,14 @@ import { messageOf } from "../../api/api-error";
 import { fetchFile } from "../../api/client";
 import { toast } from "../../device/toast";
 import { IdPhoto } from "../../shared/kyc/id-photo";
+import type { DocumentNoun } from "../../shared/kyc/id-photo";
 import { Button } from "../../ui/button";
 
 interface PrivateDocumentProps {
   route: typeof getIdDocument | typeof getProof;
   id: string;
   label: string;
-  noun?: string;
+  noun?: DocumentNoun;
   /** Shown under it once it is open. */
   children?: ReactNode;
 }
