@@ -35,7 +35,7 @@ export function seasonPrice(seasons: readonly SeasonTerms[], day: Day, slot: Slo
 /** Whether any season closes any night of a stay, or its slot. */
 export function isClosed(
   seasons: readonly SeasonTerms[],
-  { days, slot }: { days: readonly Pick<Day, "date">[]; slot: Slot | null },
+  { days, slot }: { days: readonly Pick<Day, "date">[]; slot: { id: string | null } | null },
 ): boolean {
   for (const season of seasons) {
     const { closed } = (slot && termsOf(season, slot)) ?? season;
@@ -50,6 +50,7 @@ function priceIn(season: SeasonTerms, { weekend }: Day, slot: Slot | null) {
   return weekend ? (season.weekendPrice ?? season.price) : season.price;
 }
 
-const termsOf = ({ slots }: SeasonTerms, slot: Slot) => slots.find(({ id }) => id === slot.id);
+const termsOf = ({ slots }: SeasonTerms, slot: { id: string | null }) =>
+  slots.find(({ id }) => id === slot.id);
 
 const lengthOf = ({ from, to }: SeasonTerms) => daysBetween(from, to);

@@ -1,6 +1,8 @@
+import { linesOf } from "@amrai/core/bill-lines";
 import { after, minuteMs } from "@amrai/core/dates";
 import { isBeingConfirmed, isTooLateToPay, revivalMinutes } from "@amrai/core/lifecycle";
 import type { RefundCause } from "@amrai/core/refunds";
+import { isClosed } from "@amrai/core/seasons";
 import { isTaxed } from "@amrai/core/tax/reckon-tax";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -139,9 +141,12 @@ async function reasonItIsTooLate(
   const inTime = begunInTime || now <= after(holdEnd, revivalMinutes * minuteMs);
   if (!inTime || isTooLateToPay(booking, now)) return "late";
   if (!(await lockUnlessDeleted(tx, booking.guestId))) return "late";
-  if ((await lockProperty(tx, booking.propertyId)).status !== "approved") return "late_off_sale";
+  const property = await lockProperty(tx, booking.propertyId);
+  if (property.status !== "approved") return "late_off_sale";
   if (await startedAnother(tx, booking, holdEnd)) return "late_replaced";
+  const days = linesOf(booking.lines, "night", "slot");
   const hasGone =
+    isClosed(property.seasons, { days, slot: linesOf(days, "slot")[0] ?? null }) ||
     (await wasLost(tx, booking)) ||
     (await lostItsOffer(tx, booking)) ||
     (await isTaken(tx, { ...booking, now }));

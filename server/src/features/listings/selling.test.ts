@@ -11,7 +11,7 @@ import { instantAt } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { noStayRules } from "@amrai/core/stay-rules";
 import { expect, test } from "vitest";
-import { advanceTo, book } from "../../../../test/support/bookings";
+import { advanceTo, book, hold, pay } from "../../../../test/support/bookings";
 import { daySlot, eveningSlot, ownedListing, seasonOf } from "../../../../test/support/calendar";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
@@ -170,6 +170,15 @@ test("guests can ask for evenings, and hear of places that hold them only as a s
   expect(await Promise.all([20, 25, 41].map(matches))).toEqual([0, 1, 0]);
   await record({ checkIn: march(1), checkOut: march(2) });
   expect(await matches(25)).toBe(0);
+});
+
+test("late money doesn't revive a hold whose dates a season has closed since", async () => {
+  const { params, change } = await farmWith({});
+  const guest = await signUp(market);
+  const held = await hold(guest, params, { checkIn: march(20), checkOut: march(22) });
+  await market.advance(16);
+  await change({ seasons: [seasonOf(march(21), march(25), { closed: true })] });
+  expect(await pay(market, guest, held)).toMatchObject({ status: "expired" });
 });
 
 test("a stay keeps its owner's times, and its refund deadlines still count from noon", async () => {
