@@ -7,6 +7,7 @@ import {
   endSession,
   linkAppleSession,
 } from "@amrai/core/contract/accounts";
+import { countView } from "@amrai/core/contract/insights";
 import { createListing } from "@amrai/core/contract/listings";
 import { cancelOwnBooking, recordOwnBooking } from "@amrai/core/contract/own-bookings";
 import { deleteMe } from "@amrai/core/contract/privacy";
@@ -36,8 +37,8 @@ const refusedAgain: Route[] = [
   endSession,
   deleteMe,
 ];
-/** Signing in twice is two sessions, as it is on two devices. */
-const actsAgain: Route[] = [createGoogleSession];
+/** Signing in twice is two sessions, as it is on two devices. A view leaves nothing to know it by. */
+const actsAgain: Route[] = [createGoogleSession, countView];
 const writes = servedRoutes.filter(
   ({ route }) => route.method !== "GET" && !actsAgain.includes(route),
 );
