@@ -52,7 +52,9 @@ export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
 export function ChipChoice<T extends string | number>(
   props: ChoicesProps<T> & { columnWidth?: number },
 ) {
-  const inColumn = props.columnWidth ? { flexGrow: 1, flexBasis: props.columnWidth } : undefined;
+  const { columnWidth: least } = props;
+  // Without the limit, a chip that is alone on the last line would fill it.
+  const inColumn = least ? { flexGrow: 1, flexBasis: least, maxWidth: least * 1.5 } : undefined;
   return (
     <Row wrap role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label, icon, disabled }) => (
