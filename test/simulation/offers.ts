@@ -53,13 +53,13 @@ function someSeason(dice: Dice, now: number) {
   const first = dateAt(now) + dice.whole(1, 15);
   const price = () => dice.whole(200_000, 2_500_000);
   return {
-    ...{ id: randomUUID(), name: "Festival", minNights: 1, closed: false },
+    ...{ id: randomUUID(), name: "Festival", minNights: 1, closed: dice.chance(0.2) },
     from: written(first),
     to: written(first + dice.whole(2, 20)),
     price: price(),
     slots: slots
       .filter(() => dice.chance(0.3))
-      .map(({ id }) => ({ id, price: price(), closed: false })),
+      .map(({ id }) => ({ id, price: price(), closed: dice.chance(0.3) })),
   };
 }
 

@@ -1,5 +1,14 @@
 import { changeRoutes } from "@amrai/core/contract/changes";
-import { atOwnPrice, dateAt, day, firstDeadline, hour, minute, without } from "../model/arithmetic";
+import {
+  atOwnPrice,
+  dateAt,
+  day,
+  firstDeadline,
+  hour,
+  isClosed,
+  minute,
+  without,
+} from "../model/arithmetic";
 import * as rules from "../model/changes";
 import type { ChangedStay } from "../model/changes";
 import { dueOn, isFree, liveChange } from "../model/model";
@@ -85,7 +94,9 @@ function groundsAgainst(
     too_late:
       !rules.extendsOnly(booking, stay) &&
       (now >= booking.from - 3 * hour || now + 15 * minute >= lastToPay),
-    taken: !without([stay], booking).every((span) => isFree(booking.listing, span, now)),
+    taken:
+      isClosed(booking.listing.terms, stay.wanted, booking.wanted) ||
+      !without([stay], booking).every((span) => isFree(booking.listing, span, now)),
   };
 }
 

@@ -8,6 +8,7 @@ import {
   minute,
   priceOf,
   spanOf,
+  isClosed,
 } from "../model/arithmetic";
 import { keptByPolicy } from "../model/lifecycle";
 import { awaitsPayment, inHand, isFree, isHeld, isOnSale, liveChange } from "../model/model";
@@ -41,7 +42,7 @@ export async function hold(world: World) {
   );
   const grounds = {
     not_found: !isOnSale(listing),
-    taken: !isFree(listing, spanOf(wanted), now),
+    taken: !isFree(listing, spanOf(wanted), now) || isClosed(listing.terms, wanted),
     price_changed: sawOldPrice,
     no_advance: paysAdvance && !hasAdvance,
     too_many_holds: holds.length >= 3,

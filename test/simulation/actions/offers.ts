@@ -9,6 +9,7 @@ import {
   leastAdvance,
   priceOf,
   spanOf,
+  isClosed,
 } from "../model/arithmetic";
 import { awaitsPayment, isFree, isHeld, isOnSale, isUsed } from "../model/model";
 import { holdBody, inWords, someDates, somePrice, someWantedStay, stayBody } from "../offers";
@@ -29,7 +30,7 @@ export async function makeOffer(world: World) {
   );
   judge(answer, {
     off_sale: !isOnSale(listing),
-    taken: !isFree(listing, spanOf(wanted), now),
+    taken: !isFree(listing, spanOf(wanted), now) || isClosed(listing.terms, wanted),
     invalid: isTooLow,
   });
   if (answer.reply) {
@@ -59,7 +60,7 @@ export async function holdOffer(world: World) {
     offer_withdrawn: offer.withdrawn,
     offer_expired: now >= offer.deadline,
     not_found: !isOnSale(listing),
-    taken: !isFree(listing, spanOf(wanted), now),
+    taken: !isFree(listing, spanOf(wanted), now) || isClosed(listing.terms, wanted),
     too_many_holds: theirs.filter((booking) => awaitsPayment(booking, now)).length >= 3,
     too_many_unpaid: unpaid.length >= 5,
     payments_down: faults.down || faults.loseReplies.has("order"),

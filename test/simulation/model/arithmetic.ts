@@ -60,7 +60,13 @@ interface Discount {
 export interface Terms extends Tariff {
   discounts: Discount[];
   /** They never overlap. */
-  seasons: { from: string; to: string; price: number; slots: { id: string; price: number }[] }[];
+  seasons: {
+    from: string;
+    to: string;
+    price: number;
+    closed: boolean;
+    slots: { id: string; price: number; closed: boolean }[];
+  }[];
   cleaningFee: number;
   extraGuestFee: number;
   visitorFee: number;
@@ -89,6 +95,15 @@ export const spanOf = ({ date, days, slot }: Dates): Span =>
   slot
     ? { from: at(date, slot.hours[0]), to: at(date, slot.hours[1]) }
     : { from: at(date, checkInHour), to: at(date + days, checkOutHour) };
+
+/** Whether a season closes any night or slot of a stay, other than those that were `sold`. */
+export const isClosed = ({ seasons }: Terms, { date, days, slot }: Dates, sold?: Dates) =>
+  Array.from({ length: days }, (_, n) => date + n)
+    .filter(
+      (it) => !sold || sold.slot?.id !== slot?.id || it < sold.date || it >= sold.date + sold.days,
+    )
+    .flatMap((it) => seasons.filter(({ from, to }) => from <= written(it) && written(it) <= to))
+    .some((season) => (season.slots.find(({ id }) => id === slot?.id) ?? season).closed);
 
 export const isOvernight = ({ from }: Pick<Span, "from">) => from === at(dateAt(from), checkInHour);
 
@@ -130,7 +145,7 @@ export function priceOf(
     const season = terms.seasons.find(
       ({ from, to }) => from <= written(date) && written(date) <= to,
     );
-    const night = nightPrices.get(date) ?? season?.price ?? usualNight;
+    const night = nightPrices.get(date) ?? (season && !season.closed ? season.price : usualNight);
     const raised = night > usualNight ? Math.round((usual * night) / usualNight / 100) * 100 : 0;
     const when = `${slot?.name ?? "night"} ${date}`;
     const inSeason = season?.slots.find(({ id }) => id === slot?.id)?.price;

@@ -1,5 +1,5 @@
 import type { Books, Payment } from "../../../dev/stand-ins/razorpay/books";
-import { at, dateAt, firstDeadline, hour, keptOf, minute } from "./arithmetic";
+import { at, dateAt, firstDeadline, hour, isClosed, keptOf, minute } from "./arithmetic";
 import { dueOn, ensureFree, inHand, liveChange, isFree, isHeld, isOnSale, isUsed } from "./model";
 import type { Booking, Model } from "./model";
 import { isBeingPaid } from "./payments";
@@ -117,6 +117,7 @@ export function buys(payment: Payment, booking: Booking, { model, now }: Moment)
     !movedOn &&
     !(offer && (offer.withdrawn || isUsed(offer))) &&
     isOnSale(listing) &&
+    !isClosed(listing.terms, booking.wanted) &&
     isFree(listing, booking, now)
   );
 }
