@@ -9,7 +9,7 @@ import { policies, refundTiers } from "../refunds";
 import type { Policy } from "../refunds";
 import { stateName } from "../states";
 import { stayKinds } from "../stay";
-import type { AddOn, Slot } from "../stay";
+import type { AddOn, Slot, StayTimes } from "../stay";
 import { t, translated } from "../translate";
 import { formatTime, howMany } from "../wording";
 
@@ -172,7 +172,7 @@ export const describeArea = ({ town, district, state }: Property): string =>
 export const addressPromise = (): string =>
   t("You get the exact address and directions once your booking is confirmed.");
 
-export function describeTimes({ checkInTime, checkOutTime }: Property, slot?: Slot): string {
+export function describeTimes({ checkInTime, checkOutTime }: StayTimes, slot?: Slot): string {
   const [from, by] = [slot?.startTime ?? checkInTime, slot?.endTime ?? checkOutTime];
   return t("Check in from {from}, and out by {by}", { from: formatTime(from), by: formatTime(by) });
 }

@@ -1,4 +1,5 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { useOnline } from "../../api/online";
 import { Button } from "../../ui/button";
@@ -14,7 +15,7 @@ export function AbandonButton({ booking: { id }, quiet }: { booking: Booking; qu
       <Button
         small={quiet}
         variant={quiet ? "quiet" : "secondary"}
-        label="I no longer want this stay"
+        label={t("I no longer want this stay")}
         disabled={!useOnline()}
         onPress={() => setAsking(true)}
       />
@@ -22,10 +23,12 @@ export function AbandonButton({ booking: { id }, quiet }: { booking: Booking; qu
         danger
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Give up this stay?"
-        message="Nothing will be booked. If your bank still sends the payment, we'll refund all of it and tell you."
-        confirmLabel="Give it up"
-        cancelLabel="Keep waiting"
+        title={t("Give up this stay?")}
+        message={t(
+          "Nothing will be booked. If your bank still sends the payment, we'll refund all of it and tell you.",
+        )}
+        confirmLabel={t("Give it up")}
+        cancelLabel={t("Keep waiting")}
         onConfirm={() => abandon.mutateAsync({ params: { id } })}
       />
     </>

@@ -2,6 +2,7 @@ import type { Booking, previewCancellation } from "@amrai/core/contract/bookings
 import type { ReplyOf } from "@amrai/core/contract/route";
 import { formatRupees } from "@amrai/core/money";
 import { policyNames } from "@amrai/core/refunds";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { useOnline } from "../../api/online";
 import { AmountLines } from "../../ui/amount-lines";
@@ -15,14 +16,18 @@ import { useCancelBooking, useRefundPreview } from "./queries";
 
 type Preview = ReplyOf<typeof previewCancellation>;
 
-const wordings = {
-  cancel: { open: "Cancel booking", title: "Cancel this booking?", confirm: "Yes, cancel it" },
-  withdraw: {
-    open: "Withdraw request",
-    title: "Withdraw this request?",
-    confirm: "Yes, withdraw it",
+const wordings = translated(() => ({
+  cancel: {
+    open: t("Cancel booking"),
+    title: t("Cancel this booking?"),
+    confirm: t("Yes, cancel it"),
   },
-};
+  withdraw: {
+    open: t("Withdraw request"),
+    title: t("Withdraw this request?"),
+    confirm: t("Yes, withdraw it"),
+  },
+}));
 
 /** Cancels a booking or withdraws a request, after showing exactly what comes back. */
 export function Cancellation({ booking }: { booking: Booking }) {
@@ -59,7 +64,7 @@ function Question({ booking, wording, onClose }: QuestionProps) {
       danger
       title={wording.title}
       confirmLabel={wording.confirm}
-      cancelLabel="Keep it"
+      cancelLabel={t("Keep it")}
       disabled={!preview.data}
       onConfirm={() => preview.data && confirm(preview.data)}
       onClose={onClose}
@@ -71,47 +76,55 @@ function Question({ booking, wording, onClose }: QuestionProps) {
   );
 }
 
-const byHand =
-  "You paid over six months ago, so your bank may not take the refund. If so, our staff will call you to ask which account it should go to. ";
-
 function Refund({ booking, preview }: { booking: Booking; preview: Preview }) {
   const { refundAmount, keptAmount, inHand = preview.total, mayBeByHand } = preview;
   const isShared = booking.payments.some(({ friendName }) => typeof friendName === "string");
   const lines = [
-    { label: isShared ? "You and your friends paid" : "You paid", amount: inHand },
-    { label: "Not refunded", amount: keptAmount },
+    { label: isShared ? t("You and your friends paid") : t("You paid"), amount: inHand },
+    { label: t("Not refunded"), amount: keptAmount },
   ];
   return (
     <>
       <Card tone={refundAmount > 0 ? "success" : "warning"} gap={0.5}>
-        <Text variant="label">{isShared ? "Your group's refund" : "Your refund"}</Text>
+        <Text variant="label">{isShared ? t("Your group's refund") : t("Your refund")}</Text>
         <Text variant="figure">{formatRupees(refundAmount)}</Text>
         <Text variant="small">{explain(booking, preview)}</Text>
       </Card>
       {keptAmount > 0 && <AmountLines lines={lines} />}
       <Text variant="small" color="muted">
-        {refundAmount > 0 &&
-          (mayBeByHand
-            ? byHand
-            : isShared
-              ? "Each of you gets their own part back, the way that they paid. "
-              : "The refund goes back the way that you paid. ")}
-        The dates are released at once, and this can't be undone.
+        {refundAmount > 0 && `${wayBack(mayBeByHand, isShared)} `}
+        {t("The dates are released at once, and this can't be undone.")}
       </Text>
     </>
   );
+}
+
+function wayBack(mayBeByHand: boolean | undefined, isShared: boolean) {
+  if (mayBeByHand) {
+    return t(
+      "You paid over six months ago, so your bank may not take the refund. If so, our staff will call you to ask which account it should go to.",
+    );
+  }
+  return isShared
+    ? t("Each of you gets their own part back, the way that they paid.")
+    : t("The refund goes back the way that you paid.");
 }
 
 function explain(
   { policy, refundSteps }: Booking,
   { refundAmount, keptAmount, serviceFee }: Preview,
 ) {
-  if (keptAmount === 0) return "Everything that you paid, service fee included.";
+  if (keptAmount === 0) return t("Everything that you paid, service fee included.");
   if (refundAmount === 0) {
     return refundSteps.length > 0
-      ? `The ${policyNames[policy]} policy keeps all that has been paid so far.`
-      : `The ${policyNames[policy]} policy's last deadline has passed.`;
+      ? t("The {policy} policy keeps all that has been paid so far.", {
+          policy: policyNames[policy],
+        })
+      : t("The {policy} policy's last deadline has passed.", { policy: policyNames[policy] });
   }
   const step = refundSteps.find(({ amount }) => amount === refundAmount);
-  return `${step ? `${step.percent}%` : "Part"} of the stay, without the ${formatRupees(serviceFee)} service fee.`;
+  const fee = formatRupees(serviceFee);
+  return step
+    ? t("{percent}% of the stay, without the {fee} service fee.", { percent: step.percent, fee })
+    : t("Part of the stay, without the {fee} service fee.", { fee });
 }

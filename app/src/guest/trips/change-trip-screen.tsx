@@ -1,6 +1,7 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { changeRoutes } from "@amrai/core/contract/changes";
 import type { RequestOf } from "@amrai/core/contract/route";
+import { t } from "@amrai/core/translate";
 import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
 import { refresh } from "../../api/queries";
@@ -22,10 +23,10 @@ export function ChangeTripScreen({ id }: { id: string }) {
     const proposal = await api(propose, { params: { id }, body });
     const status = await payForChange(paymentSheet, booking, proposal);
     if (status === "withdrawn") {
-      const message = "The payment wasn't completed, so nothing has changed. You can try again.";
+      const message = t("The payment wasn't completed, so nothing has changed. You can try again.");
       throw new ApiError(402, { code: "not_paid", message });
     }
-    if (status === "made") toast.success("Booking changed");
+    if (status === "made") toast.success(t("Booking changed"));
     nav.backTo("Trip", { id });
     void refresh();
   }

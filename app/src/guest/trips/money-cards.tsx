@@ -1,5 +1,6 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import type { IsoDate } from "@amrai/core/dates";
+import { t, translated } from "@amrai/core/translate";
 import { useToday } from "../../api/server-clock";
 import { refundNames } from "../../shared/booking/refund-names";
 import { AmountLine } from "../../ui/amount-lines";
@@ -10,11 +11,13 @@ import { Text } from "../../ui/text";
 type Payment = Booking["payments"][number];
 type Refund = Booking["refunds"][number];
 
-const methodNames: Partial<Record<string, string>> = {
+const methodNames: Partial<Record<string, string>> = translated(() => ({
   upi: "UPI",
-  netbanking: "net banking",
+  card: t("card"),
+  netbanking: t("net banking"),
+  wallet: t("wallet"),
   emi: "EMI",
-};
+}));
 
 export function PaymentCard({ payment }: { payment: Payment }) {
   const { id, amount, capturedAt } = payment;
@@ -24,10 +27,14 @@ export function PaymentCard({ payment }: { payment: Payment }) {
     <Card gap={0.5}>
       <AmountLine
         strong
-        label={friend ? `${friend} paid by ${method}` : `Paid by ${method}`}
+        label={
+          friend
+            ? t("{name} paid by {method}", { name: friend, method })
+            : t("Paid by {method}", { method })
+        }
         amount={amount}
       />
-      <Notes notes={[formatInstant(capturedAt), `Razorpay reference ${id}`]} />
+      <Notes notes={[formatInstant(capturedAt), t("Razorpay reference {id}", { id })]} />
     </Card>
   );
 }
@@ -37,7 +44,7 @@ export function RefundCard({ refund }: { refund: Refund }) {
   const today = useToday();
   const friend = friendOf(refund);
   const progress = friend
-    ? [`${friend} gets this back, and hears from us by email.`]
+    ? [t("{name} gets this back, and hears from us by email.", { name: friend })]
     : progressOf(refund, today);
   return (
     <Card gap={0.5} tone={refund.status === "done" ? "success" : "warning"}>
@@ -51,17 +58,21 @@ function progressOf({ status, byHand, expectedBy, bankReference }: Refund, today
   return [
     status === "failed" &&
       (byHand
-        ? "It can't go back the way that you paid. Our staff will call you to ask which account it should go to. They will never ask for a PIN or a one-time code."
-        : "The refund hasn't gone through yet. We keep trying, so you needn't do anything."),
+        ? t(
+            "It can't go back the way that you paid. Our staff will call you to ask which account it should go to. They will never ask for a PIN or a one-time code.",
+          )
+        : t("The refund hasn't gone through yet. We keep trying, so you needn't do anything.")),
     expectedBy &&
-      `${expectedBy < today ? "It was due" : "Expect it"} in your account by ${formatDay(expectedBy)}.`,
-    bankReference && `Bank reference ${bankReference}`,
+      (expectedBy < today
+        ? t("It was due in your account by {date}.", { date: formatDay(expectedBy) })
+        : t("Expect it in your account by {date}.", { date: formatDay(expectedBy) })),
+    bankReference && t("Bank reference {id}", { id: bankReference }),
   ];
 }
 
 /** We forget a friend's name some time after the trip. */
 const friendOf = ({ friendName }: Payment | Refund) =>
-  friendName === "" ? "A friend" : friendName;
+  friendName === "" ? t("A friend") : friendName;
 
 function Notes({ notes }: { notes: (string | false | null)[] }) {
   return (

@@ -4,6 +4,7 @@ import { changeRoutes } from "@amrai/core/contract/changes";
 import type { OpenChange } from "@amrai/core/contract/changes";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { messageOf } from "../../api/api-error";
 import { api } from "../../api/client";
@@ -35,9 +36,11 @@ function AnswerChange({ booking, change }: ChangeProps) {
   const accept = usePayButton(async (sheet) => {
     const body = { expected: { payNow, refund, kept } };
     const accepted = await api(changeRoutes.guest.accept, { params: { id }, body });
-    if ((await payForChange(sheet, booking, accepted)) === "made") toast.success("Booking changed");
+    if ((await payForChange(sheet, booking, accepted)) === "made")
+      toast.success(t("Booking changed"));
   });
-  const label = payNow > 0 ? `Accept for ${formatRupees(payNow)}` : "Accept change";
+  const label =
+    payNow > 0 ? t("Accept for {amount}", { amount: formatRupees(payNow) }) : t("Accept change");
   return <ChangeAnswers change={change} reader="guest" accept={{ ...accept, label }} />;
 }
 
@@ -46,7 +49,7 @@ function FinishChange({ booking, change: { payNow: amount, expiresAt: dueAt } }:
   const pay = usePayButton(async (sheet) => {
     if (orderId && dueAt) await payCharge(sheet, booking, { orderId, amount, dueAt });
   });
-  return <Button label={`Pay ${formatRupees(amount)}`} {...pay} />;
+  return <Button label={t("Pay {amount}", { amount: formatRupees(amount) })} {...pay} />;
 }
 
 function PayBalance(props: { booking: Booking; balance: NonNullable<Booking["balance"]> }) {
@@ -55,7 +58,8 @@ function PayBalance(props: { booking: Booking; balance: NonNullable<Booking["bal
   const paying = (part?: Paise) => async (sheet: PaymentSheet) => {
     const charge = await api(createCharge, { params: { id }, body: { expectedAmount: due, part } });
     const paid = await payCharge(sheet, booking, charge);
-    if (paid && paid.payments.length > booking.payments.length) toast.success("Payment received");
+    if (paid && paid.payments.length > booking.payments.length)
+      toast.success(t("Payment received"));
   };
   const whole = usePayButton(paying());
   const part = usePayButton(paying(balance.part ?? undefined));
@@ -63,7 +67,7 @@ function PayBalance(props: { booking: Booking; balance: NonNullable<Booking["bal
     <Stack gap={2}>
       {balance.payableAtOnce && (
         <Button
-          label={`Pay balance · ${formatRupees(due)}`}
+          label={t("Pay balance · {amount}", { amount: formatRupees(due) })}
           {...whole}
           disabled={whole.disabled || part.busy}
         />
@@ -71,7 +75,7 @@ function PayBalance(props: { booking: Booking; balance: NonNullable<Booking["bal
       {balance.part !== null && (
         <Button
           variant={balance.payableAtOnce ? "secondary" : "primary"}
-          label={`Pay ${formatRupees(balance.part)} of it, for UPI`}
+          label={t("Pay {amount} of it, for UPI", { amount: formatRupees(balance.part) })}
           {...part}
           disabled={part.disabled || whole.busy}
         />

@@ -2,6 +2,7 @@ import type { Booking } from "@amrai/core/contract/bookings";
 import type { Property } from "@amrai/core/contract/property-page";
 import { dateInIndia, timeInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { useOnline } from "../../api/online";
 import { useNow, useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
@@ -25,23 +26,23 @@ export function useNextStep(booking: Booking, payment: HoldPayment) {
   if (payment.isConfirmingMore)
     return (
       <Notice
-        title="Confirming your payment"
-        message="We're waiting to hear from your bank. You needn't pay again."
+        title={t("Confirming your payment")}
+        message={t("We're waiting to hear from your bank. You needn't pay again.")}
       />
     );
   const awaited = moneyStep(booking);
   if (awaited) return awaited;
   if (arrival && booking.checkIn === dateInIndia(now) && now < new Date(booking.endsAt)) {
-    return <Button label="Take me there" onPress={() => openDirections(arrival)} />;
+    return <Button label={t("Take me there")} onPress={() => openDirections(arrival)} />;
   }
   if (actions.includes("review")) {
-    return <Button label="Write review" onPress={() => nav.go("WriteReview", { id })} />;
+    return <Button label={t("Write review")} onPress={() => nav.go("WriteReview", { id })} />;
   }
   if (status === "completed" || (status === "expired" && payments.length === 0)) {
     return <BookAgain booking={booking} />;
   }
   if (status === "pending_payment" || status === "requested" || status === "confirmed") return null;
-  return <Button label="Find another farmhouse" onPress={() => nav.go("Explore")} />;
+  return <Button label={t("Find another farmhouse")} onPress={() => nav.go("Explore")} />;
 }
 
 function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPayment }) {
@@ -53,8 +54,8 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
       <Button
         label={
           isConfirming
-            ? "Didn't pay? Try again"
-            : `Pay ${formatRupees(booking.orderAmount ?? booking.total)}`
+            ? t("Didn't pay? Try again")
+            : t("Pay {amount}", { amount: formatRupees(booking.orderAmount ?? booking.total) })
         }
         variant={isConfirming ? "secondary" : "primary"}
         disabled={!online || isGatewayDown || isReleasing}
@@ -67,7 +68,7 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
         <Button
           small
           variant="quiet"
-          label="Release these dates"
+          label={t("Release these dates")}
           disabled={!online || isPaying}
           busy={isReleasing}
           onPress={payment.release}
@@ -88,7 +89,7 @@ function BookAgain({ booking }: { booking: Booking }) {
   const sameStay = isSameKind && { slotId, guests, visitors: visitors || undefined, ...dates };
   return (
     <Button
-      label="Book again"
+      label={t("Book again")}
       busy={slotName !== null && property.isLoading}
       onPress={() => nav.go("Property", { id, ...sameStay })}
     />

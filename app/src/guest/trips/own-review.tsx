@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useOwnReview } from "../../shared/reviews/queries";
 import { ReviewCard } from "../../shared/reviews/review-card";
 import { Notice } from "../../ui/notice";
@@ -9,14 +10,16 @@ export function OwnReview({ bookingId }: { bookingId: string }) {
   if (hidden) {
     return (
       <Notice
-        title="We have hidden your review"
-        message="It no longer shows on the farmhouse's page. Write to us if you think that is a mistake."
+        title={t("We have hidden your review")}
+        message={t(
+          "It no longer shows on the farmhouse's page. Write to us if you think that is a mistake.",
+        )}
       />
     );
   }
   if (!review) return null;
   return (
-    <Section title="Your review">
+    <Section title={t("Your review")}>
       <ReviewCard review={review} />
     </Section>
   );

@@ -2,6 +2,7 @@ import { listTrips } from "@amrai/core/contract/bookings";
 import type { Trip } from "@amrai/core/contract/bookings";
 import { dateInIndia, daysBetween } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { StyleSheet } from "react-native";
 import { refresh } from "../../api/queries";
 import { useNow } from "../../api/server-clock";
@@ -19,8 +20,8 @@ import { radius, space } from "../../ui/theme";
 import { useIsConfirming } from "../checkout/sheet-ending";
 
 const waits: Partial<Record<Trip["status"], (left: string) => string>> = {
-  pending_payment: (left) => `${left} left to pay`,
-  requested: (left) => `The owner has ${left} to answer`,
+  pending_payment: (time) => t("{time} left to pay", { time }),
+  requested: (time) => t("The owner has {time} to answer", { time }),
 };
 
 /** A trip that is still to come leads with its photo. */
@@ -40,12 +41,14 @@ export function TripCard({ trip }: { trip: Trip }) {
           {isConfirming ? (
             <Pill
               tone="info"
-              label={trip.awaitedUntil ? "Payment may still arrive" : "Confirming payment"}
+              label={trip.awaitedUntil ? t("Payment may still arrive") : t("Confirming payment")}
             />
           ) : trip.balanceDueAt && trip.status === "confirmed" ? (
             <Pill
               tone="warning"
-              label={`Balance due ${formatDay(dateInIndia(new Date(trip.balanceDueAt)))}`}
+              label={t("Balance due {date}", {
+                date: formatDay(dateInIndia(new Date(trip.balanceDueAt))),
+              })}
             />
           ) : (
             <StatusPill reader="guest" status={trip.status} />
@@ -79,10 +82,15 @@ function TimeLeft({ trip }: { trip: Trip }) {
   if (describe && expiresAt) {
     return <Countdown until={expiresAt} describe={describe} onEnd={() => refresh([listTrips])} />;
   }
-  if (now >= new Date(trip.endsAt)) return <Pill label="Ended" />;
-  if (now >= new Date(trip.startsAt)) return <Pill tone="accent" label="Under way" />;
+  if (now >= new Date(trip.endsAt)) return <Pill label={t("Ended|of a stay")} />;
+  if (now >= new Date(trip.startsAt)) return <Pill tone="accent" label={t("Under way")} />;
   const days = daysBetween(dateInIndia(now), trip.checkIn);
-  return <Pill tone="accent" label={["Today", "Tomorrow"][days] ?? `In ${days} days`} />;
+  return (
+    <Pill
+      tone="accent"
+      label={[t("Today"), t("Tomorrow")][days] ?? t("In {days} days", { days })}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

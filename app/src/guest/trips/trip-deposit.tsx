@@ -1,5 +1,6 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { getDeposit } from "@amrai/core/contract/deposits";
+import { t } from "@amrai/core/translate";
 import { useApiQuery } from "../../api/queries";
 import { DepositCard } from "../../shared/deposit/deposit-card";
 import { useReportProblem } from "../../shared/problems/booking-help";
@@ -19,7 +20,7 @@ export function TripDeposit({
   return (
     <DepositCard record={record ?? { deposit }}>
       {record?.status && (
-        <Button small variant="link" label="Contest this" onPress={() => report("deposit")} />
+        <Button small variant="link" label={t("Contest this")} onPress={() => report("deposit")} />
       )}
     </DepositCard>
   );

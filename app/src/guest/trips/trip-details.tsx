@@ -1,6 +1,7 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { occasionNames } from "@amrai/core/occasions";
 import { formatPhone } from "@amrai/core/phone";
+import { t } from "@amrai/core/translate";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useNav } from "../../navigation/use-nav";
 import { AddToCalendar } from "../../shared/booking/add-to-calendar";
@@ -39,7 +40,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
           {canCancel && <Cancellation booking={booking} />}
         </Stack>
       )}
-      <Section title="Price details">
+      <Section title={t("Price details")}>
         <Bill price={booking} />
         {booking.payments.map((payment) => (
           <PaymentCard key={payment.id} payment={payment} />
@@ -47,13 +48,13 @@ export function TripDetails({ booking }: { booking: Booking }) {
         {booking.invoiced && (
           <ListRow
             icon={ReceiptText}
-            title="Receipts and invoices"
+            title={t("Receipts and invoices")}
             onPress={() => nav.go("Invoices", { id: booking.id })}
           />
         )}
         <TripDeposit booking={booking} />
       </Section>
-      <Section title="Timeline">
+      <Section title={t("Timeline")}>
         <Timeline reader="guest" {...booking} />
       </Section>
       <Particulars booking={booking} />
@@ -69,13 +70,15 @@ export function TripDetails({ booking }: { booking: Booking }) {
 function Particulars({ booking }: { booking: Booking }) {
   const { reference, occasion, contactPhone, note } = booking;
   return (
-    <Section title="Your booking">
-      <DetailRow label="Reference" value={reference} />
-      {occasion && <DetailRow label="Occasion" value={occasionNames[occasion]} />}
-      {contactPhone !== null && <DetailRow label="Your phone" value={formatPhone(contactPhone)} />}
+    <Section title={t("Your booking")}>
+      <DetailRow label={t("Reference")} value={reference} />
+      {occasion && <DetailRow label={t("Occasion")} value={occasionNames[occasion]} />}
+      {contactPhone !== null && (
+        <DetailRow label={t("Your phone")} value={formatPhone(contactPhone)} />
+      )}
       {note !== null && (
         <Stack gap={0.5}>
-          <Text color="muted">Your note to the owner</Text>
+          <Text color="muted">{t("Your note to the owner")}</Text>
           <Text selectable>{note}</Text>
         </Stack>
       )}

@@ -1,4 +1,5 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import { t } from "@amrai/core/translate";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
@@ -32,7 +33,7 @@ export function TripScreen({ id }: { id: string }) {
   const query = useBooking(id);
   usePageTitle(query.data?.propertyName);
   return (
-    <QueryScreen title="Your trip" width="wide" query={query}>
+    <QueryScreen title={t("Your trip")} width="wide" query={query}>
       {(booking) => <TripPage booking={booking} onRefresh={query.refetch} />}
     </QueryScreen>
   );
@@ -48,7 +49,7 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
     <Screen
       // A new status or change starts the page from its top, where the news is.
       key={`${booking.status} ${booking.change?.id ?? ""}`}
-      title="Your trip"
+      title={t("Your trip")}
       width={isWide ? "wide" : "readable"}
       footer={!isWide && nextStep}
       onRefresh={onRefresh}
@@ -62,7 +63,9 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
             <BalanceCard
               {...booking}
               dueAt={booking.balanceDueAt}
-              note="If it isn't paid by then, the booking is cancelled. Friends can pay their shares from your trip page."
+              note={t(
+                "If it isn't paid by then, the booking is cancelled. Friends can pay their shares from your trip page.",
+              )}
             />
             {booking.refunds.map((refund) => (
               <RefundCard key={refund.id} refund={refund} />
@@ -107,7 +110,7 @@ function Stay({ booking }: { booking: Booking }) {
         <Button
           variant="secondary"
           icon={Pencil}
-          label="Change booking"
+          label={t("Change booking")}
           onPress={() => nav.go("ChangeTrip", { id: booking.id })}
         />
       )}

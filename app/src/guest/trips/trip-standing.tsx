@@ -1,5 +1,6 @@
 import { getBooking } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
+import { t, translated } from "@amrai/core/translate";
 import { ActivityIndicator } from "react-native";
 import { refresh } from "../../api/queries";
 import { useNow } from "../../api/server-clock";
@@ -15,10 +16,12 @@ import { useColors } from "../../ui/theme";
 /** A town's name that a small phone would break in two at the size of a title. */
 const overlongWord = /\S{24}/;
 
-const confirming: [string, string] = [
-  "Confirming your payment",
-  "We're waiting to hear from your bank. You can leave this page: we'll tell you if it goes through.",
-];
+const confirming: [string, string] = translated(() => [
+  t("Confirming your payment"),
+  t(
+    "We're waiting to hear from your bank. You can leave this page: we'll tell you if it goes through.",
+  ),
+]);
 
 /** Where the booking stands, and what happens next. */
 export function TripStanding({
@@ -39,7 +42,7 @@ export function TripStanding({
         {isConfirming ? (
           <ActivityIndicator aria-hidden color={colors.primary} />
         ) : booking.awaitedUntil ? (
-          <Pill tone="info" label="Waiting for your bank" />
+          <Pill tone="info" label={t("Waiting for your bank")} />
         ) : (
           <StatusPill reader="guest" status={status} move={booking.timeline.at(-1)?.move} />
         )}
@@ -66,70 +69,80 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
   const { move, reason } = timeline.at(-1) ?? {};
   const said = reason ? `“${reason}”\n` : "";
   const isRefunded = booking.refundAmount > 0;
-  const refunded = "You get everything back.";
+  const refunded = t("You get everything back.");
+  const outcome = isRefunded ? t("Your refund is below.") : t("There is no refund.");
   if (booking.awaitedUntil) {
-    const outcome = booking.instantBook ? "your stay is booked" : "your request goes to the owner";
+    const time = formatInstant(booking.awaitedUntil);
     return [
-      "Your payment may still arrive",
-      `Your bank hasn't confirmed it, so the dates are no longer held. If it does by ${formatInstant(booking.awaitedUntil)} and they are still free, ${outcome}. Otherwise you get back anything that you paid.`,
+      t("Your payment may still arrive"),
+      booking.instantBook
+        ? t(
+            "Your bank hasn't confirmed it, so the dates are no longer held. If it does by {time} and they are still free, your stay is booked. Otherwise you get back anything that you paid.",
+            { time },
+          )
+        : t(
+            "Your bank hasn't confirmed it, so the dates are no longer held. If it does by {time} and they are still free, your request goes to the owner. Otherwise you get back anything that you paid.",
+            { time },
+          ),
     ];
   }
   if (booking.abandoned) {
-    const promise = "Nothing is booked. If your payment still arrives, you get all of it back.";
-    return ["You gave up this stay", payments.length > 0 ? refunded : promise];
+    const promise = t("Nothing is booked. If your payment still arrives, you get all of it back.");
+    return [t("You gave up this stay"), payments.length > 0 ? refunded : promise];
   }
   switch (status) {
     case "pending_payment":
       return actions.includes("pay")
-        ? ["Your dates are on hold", "To keep them, finish paying before the time runs out."]
-        : ["Your hold has ended", "We're making a last check for any payment."];
+        ? [t("Your dates are on hold"), t("To keep them, finish paying before the time runs out.")]
+        : [t("Your hold has ended"), t("We're making a last check for any payment.")];
     case "requested":
       return [
-        "Your request is with the owner",
-        "If they don't accept in time, or you withdraw it first, you get everything back.",
+        t("Your request is with the owner"),
+        t("If they don't accept in time, or you withdraw it first, you get everything back."),
       ];
     case "confirmed":
       // A stay counts as completed only from the midnight after it.
       if (now >= new Date(endsAt))
-        return [`You stayed in ${town}`, "You can review it from tomorrow."];
+        return [t("You stayed in {town}", { town }), t("You can review it from tomorrow.")];
       return [
-        now < new Date(startsAt) ? `You're going to ${town}!` : `Welcome to ${town}`,
-        "This page opens even without signal.",
+        now < new Date(startsAt)
+          ? t("You're going to {town}!", { town })
+          : t("Welcome to {town}", { town }),
+        t("This page opens even without signal."),
       ];
     case "completed":
       return [
-        `You stayed in ${town}`,
+        t("You stayed in {town}", { town }),
         actions.includes("review")
-          ? "How was it? Your review helps the next group choose."
-          : "Thank you for booking with Amrai.",
+          ? t("How was it? Your review helps the next group choose.")
+          : t("Thank you for booking with Amrai."),
       ];
     case "rejected":
-      return ["The owner declined", said + refunded];
+      return [t("The owner declined"), said + refunded];
     case "cancelled_by_owner":
-      return ["The owner had to cancel", said + refunded];
+      return [t("The owner had to cancel"), said + refunded];
     case "cancelled_by_staff":
-      return [
-        "Amrai cancelled this booking",
-        said + (isRefunded ? "Your refund is below." : "There is no refund."),
-      ];
+      return [t("Amrai cancelled this booking"), said + outcome];
     case "cancelled_by_guest":
       if (move === "lapseBalance") {
-        const outcome = isRefunded ? "Your refund is below." : "There is no refund.";
-        return ["The balance wasn't paid in time", `The dates have been released. ${outcome}`];
+        return [
+          t("The balance wasn't paid in time"),
+          `${t("The dates have been released.")} ${outcome}`,
+        ];
       }
       return [
-        move === "withdraw" ? "You withdrew this request" : "You cancelled this booking",
+        move === "withdraw" ? t("You withdrew this request") : t("You cancelled this booking"),
         isRefunded
-          ? "The dates have been released."
-          : "There is no refund under this booking's cancellation policy.",
+          ? t("The dates have been released.")
+          : t("There is no refund under this booking's cancellation policy."),
       ];
     case "expired":
-      if (move === "lapseRequest") return ["The owner didn't answer in time", refunded];
+      if (move === "lapseRequest") return [t("The owner didn't answer in time"), refunded];
       return [
-        move === "release" ? "These dates were released" : "Your hold has ended",
-        payments.length > 0 ? refunded : "No payment reached us, so nothing is booked.",
+        move === "release" ? t("These dates were released") : t("Your hold has ended"),
+        payments.length > 0 ? refunded : t("No payment reached us, so nothing is booked."),
       ];
     default:
-      return ["This booking has changed", "Update the app to see where it stands."];
+      return [t("This booking has changed"), t("Update the app to see where it stands.")];
   }
 }

@@ -1,8 +1,6 @@
 import { formatRupees } from "@amrai/core/money";
-import { slotHours } from "@amrai/core/pages/farmhouse";
-import type { StayTimes } from "@amrai/core/stay";
+import { describeTimes, slotHours } from "@amrai/core/pages/farmhouse";
 import { t } from "@amrai/core/translate";
-import { formatTime } from "@amrai/core/wording";
 import { slotOf, withSlot } from "./stay-choice";
 import type { PickerProps } from "./stay-choice";
 import { Button } from "../../ui/button";
@@ -13,11 +11,6 @@ import { Stepper } from "../../ui/stepper";
 import { Text } from "../../ui/text";
 
 const overnight = "overnight";
-const overnightHours = ({ checkInTime, checkOutTime }: StayTimes) =>
-  t("Check in from {checkIn}, and out by {checkOut}", {
-    checkIn: formatTime(checkInTime),
-    checkOut: formatTime(checkOutTime),
-  });
 
 export function KindOfStay({ property, choice, onChange }: PickerProps) {
   const slot = slotOf(property, choice);
@@ -31,7 +24,7 @@ export function KindOfStay({ property, choice, onChange }: PickerProps) {
         onChange={(slotId) => onChange(withSlot(property, choice, slotId))}
       />
       <Text variant="small" color="muted">
-        {slot ? slotHours(slot) : overnightHours(property)}
+        {slot ? slotHours(slot) : describeTimes(property)}
       </Text>
     </Stack>
   );

@@ -1,6 +1,7 @@
 import type { Candidate, SharedShortlist } from "@amrai/core/contract/shortlists";
 import { formatRupees } from "@amrai/core/money";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { howMany } from "@amrai/core/wording";
 import Check from "lucide-react-native/icons/check";
 import ThumbsUp from "lucide-react-native/icons/thumbs-up";
 import Trophy from "lucide-react-native/icons/trophy";
@@ -11,6 +12,7 @@ import { Card } from "../../../ui/card";
 import { Divider } from "../../../ui/divider";
 import { Photo } from "../../../ui/photo";
 import { Pill } from "../../../ui/pill";
+import { rich } from "../../../ui/rich";
 import { Row, Stack } from "../../../ui/stack";
 import { Rating } from "../../../ui/stars";
 import { Text } from "../../../ui/text";
@@ -32,7 +34,7 @@ export function CandidateCard({
   const { id, name, stay, voterNames } = place;
   const nav = useNav();
   const isLiked = voting.likedIds.includes(id);
-  const verb = isLiked ? "Voted" : "Vote";
+
   const dates = stay && {
     checkIn,
     checkOut: checkOut ?? undefined,
@@ -53,14 +55,16 @@ export function CandidateCard({
         />
         <Facts place={place} />
         <View style={styles.badge}>
-          {place.leading && <Pill tone="accent" icon={Trophy} label="Most votes" />}
+          {place.leading && <Pill tone="accent" icon={Trophy} label={t("Most votes")} />}
         </View>
       </Touchable>
       <Divider />
       <Row gap={3} padding={4}>
         <Stack flex>
           <Text variant="label">
-            {voterNames.length > 0 ? counted(voterNames.length, "vote") : "No votes yet"}
+            {voterNames.length > 0
+              ? t("{count, plural, one {# vote} other {# votes}}", { count: voterNames.length })
+              : t("No votes yet")}
           </Text>
           {voterNames.length > 0 && (
             <Text variant="small" color="muted" numberOfLines={3}>
@@ -72,8 +76,8 @@ export function CandidateCard({
           small
           variant={isLiked ? "primary" : "soft"}
           icon={isLiked ? Check : ThumbsUp}
-          label={verb}
-          aria-label={`${verb} for ${name}`}
+          label={isLiked ? t("Voted") : t("Vote")}
+          aria-label={isLiked ? t("Voted for {name}", { name }) : t("Vote for {name}", { name })}
           disabled={!stay && !isLiked}
           busy={voting.sendingId === id}
           onPress={() => voting.toggle(id)}
@@ -88,7 +92,9 @@ function Facts({
 }: {
   place: Candidate;
 }) {
-  const news = chosen ? "Decided: this is the one." : held && "Held for you while it is paid for.";
+  const news = chosen
+    ? t("Decided: this is the one.")
+    : held && t("Held for you while it is paid for.");
   return (
     <Stack gap={0.5} padding={4}>
       <Row gap={3} align="flex-start">
@@ -101,11 +107,13 @@ function Facts({
         variant="small"
         color="muted"
         numberOfLines={1}
-      >{`${stay?.slotName ?? counted(bedrooms, "bedroom")} · ${town}`}</Text>
+      >{`${stay?.slotName ?? howMany.bedrooms(bedrooms)} · ${town}`}</Text>
       {stay ? (
         <Text variant="small">
-          <Text variant="strong">{formatRupees(stay.total)}</Text>
-          {` total · ${formatRupees(stay.perHead)} a head`}
+          {rich("{total} total · {each} a head", {
+            total: <Text variant="strong">{formatRupees(stay.total)}</Text>,
+            each: formatRupees(stay.perHead),
+          })}
         </Text>
       ) : (
         <Text variant="label" color={news ? "primary" : "warning"}>

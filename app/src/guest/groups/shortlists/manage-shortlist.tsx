@@ -1,5 +1,6 @@
 import { removeVote, withdrawShortlist } from "@amrai/core/contract/shortlists";
 import type { SharedShortlist } from "@amrai/core/contract/shortlists";
+import { t } from "@amrai/core/translate";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
@@ -29,19 +30,19 @@ export function ManageShortlist({ id, voters }: { id: string } & Pick<SharedShor
 
   return (
     <>
-      <IconButton icon={Ellipsis} label="Manage shortlist" onPress={() => show("menu")} />
-      <Sheet open={shown === "menu"} onClose={close} title="Manage shortlist">
+      <IconButton icon={Ellipsis} label={t("Manage shortlist")} onPress={() => show("menu")} />
+      <Sheet open={shown === "menu"} onClose={close} title={t("Manage shortlist")}>
         <Divided>
-          <ListRow icon={Pencil} title="Change dates, guests or places" onPress={edit} />
+          <ListRow icon={Pencil} title={t("Change dates, guests or places")} onPress={edit} />
           <ListRow
             icon={Trash}
             color="danger"
-            title="Delete and end the link"
+            title={t("Delete and end the link")}
             onPress={() => show("deletion")}
           />
         </Divided>
         {voters.length > 0 && (
-          <Section title="Who has voted" gap={0}>
+          <Section title={t("Who has voted")} gap={0}>
             {voters.map(({ id: voteId, name }) => (
               <ListRow
                 key={voteId}
@@ -50,7 +51,7 @@ export function ManageShortlist({ id, voters }: { id: string } & Pick<SharedShor
                 trailing={
                   <IconButton
                     icon={X}
-                    label={`Remove ${name}'s vote`}
+                    label={t("Remove {name}'s vote", { name })}
                     onPress={() => remove.mutate({ params: { id, voteId } })}
                   />
                 }
@@ -62,9 +63,9 @@ export function ManageShortlist({ id, voters }: { id: string } & Pick<SharedShor
       <ConfirmSheet
         open={shown === "deletion"}
         onClose={close}
-        title="Delete this shortlist?"
-        message="Its link stops working for everyone, and the votes are erased."
-        confirmLabel="Delete"
+        title={t("Delete this shortlist?")}
+        message={t("Its link stops working for everyone, and the votes are erased.")}
+        confirmLabel={t("Delete")}
         danger
         onConfirm={() => withdraw.mutateAsync({ params: { id } })}
       />

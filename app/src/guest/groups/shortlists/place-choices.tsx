@@ -1,4 +1,5 @@
 import { getSharedShortlist, shortlistLimits } from "@amrai/core/contract/shortlists";
+import { t } from "@amrai/core/translate";
 import { StyleSheet } from "react-native";
 import { useApiQuery } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
@@ -28,8 +29,8 @@ export function PlaceChoices({ token, value, onChange }: PlaceChoicesProps) {
   const isFull = value.length >= shortlistLimits.places;
   return (
     <Section
-      title="Places"
-      hint={`Choose up to ${shortlistLimits.places} from your wishlist`}
+      title={t("Places")}
+      hint={t("Choose up to {most} from your wishlist", { most: shortlistLimits.places })}
       gap={1}
     >
       <QueryView query={wishlist} skeleton={<RowsSkeleton />}>
@@ -63,7 +64,7 @@ export function PlaceChoices({ token, value, onChange }: PlaceChoicesProps) {
         <Button
           small
           variant="quiet"
-          label="Show more"
+          label={t("Show more")}
           busy={wishlist.isFetchingNextPage}
           onPress={() => wishlist.fetchNextPage()}
         />
@@ -75,8 +76,15 @@ export function PlaceChoices({ token, value, onChange }: PlaceChoicesProps) {
 function NothingSaved() {
   const nav = useNav();
   return (
-    <Notice message="Your wishlist is empty. Tap the heart on a few farmhouses, then come back.">
-      <Button small variant="link" label="Explore farmhouses" onPress={() => nav.go("Explore")} />
+    <Notice
+      message={t("Your wishlist is empty. Tap the heart on a few farmhouses, then come back.")}
+    >
+      <Button
+        small
+        variant="link"
+        label={t("Explore farmhouses")}
+        onPress={() => nav.go("Explore")}
+      />
     </Notice>
   );
 }

@@ -1,6 +1,7 @@
 import type { ShortlistPlan } from "@amrai/core/contract/shortlists";
 import { addDays } from "@amrai/core/dates";
 import { maxDaysAhead, maxNights } from "@amrai/core/stay";
+import { t, translated } from "@amrai/core/translate";
 import { useWatch } from "react-hook-form";
 import { useToday } from "../../../api/server-clock";
 import { DateField } from "../../../ui/forms/date-field";
@@ -8,10 +9,13 @@ import type { Form } from "../../../ui/forms/use-form";
 import { Segments } from "../../../ui/segments";
 import { Row, Stack } from "../../../ui/stack";
 
-const kinds = [
-  { value: "overnight", label: "Overnight" },
-  { value: "day", label: "Day out" },
-] as const;
+const kinds = translated(
+  () =>
+    [
+      { value: "overnight", label: t("Overnight") },
+      { value: "day", label: t("Day out") },
+    ] as const,
+);
 
 export function PlanDates({ form }: { form: Form<ShortlistPlan> }) {
   const today = useToday();
@@ -22,7 +26,7 @@ export function PlanDates({ form }: { form: Form<ShortlistPlan> }) {
   return (
     <Stack gap={3}>
       <Segments
-        label="Kind of stay"
+        label={t("Kind of stay")}
         options={kinds}
         value={isDayOut ? "day" : "overnight"}
         onChange={(kind) =>
@@ -34,7 +38,7 @@ export function PlanDates({ form }: { form: Form<ShortlistPlan> }) {
           flex
           form={form}
           name="checkIn"
-          label={isDayOut ? "Date" : "Check-in"}
+          label={isDayOut ? t("Date") : t("Check-in")}
           min={tomorrow}
           max={addDays(today, maxDaysAhead)}
         />
@@ -43,7 +47,7 @@ export function PlanDates({ form }: { form: Form<ShortlistPlan> }) {
             flex
             form={form}
             name="checkOut"
-            label="Check-out"
+            label={t("Check-out")}
             min={nextMorning}
             max={addDays(checkIn, maxNights)}
           />

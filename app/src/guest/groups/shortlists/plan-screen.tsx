@@ -2,6 +2,7 @@ import type { Search } from "@amrai/core/contract/search";
 import { changeShortlist, createShortlist, listShortlists } from "@amrai/core/contract/shortlists";
 import type { Shortlist, ShortlistPlan } from "@amrai/core/contract/shortlists";
 import { maxPartySize } from "@amrai/core/contract/terms";
+import { t } from "@amrai/core/translate";
 import { api } from "../../../api/client";
 import { useApiMutation } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
@@ -48,12 +49,17 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
     <Screen
       title={titleOf(existing?.id)}
       width="narrow"
-      footer={<SubmitButton form={form} label={existing ? "Save" : "Make the shortlist"} />}
+      footer={<SubmitButton form={form} label={existing ? t("Save") : t("Make the shortlist")} />}
     >
-      <TextField form={form} name="title" label="What's the plan?" placeholder="Riya's birthday" />
+      <TextField
+        form={form}
+        name="title"
+        label={t("What's the plan?")}
+        placeholder={t("Riya's birthday")}
+      />
       <PlanDates form={form} />
       <Field form={form} name="guests">
-        {(field) => <Stepper label="Guests" min={1} max={maxPartySize} {...field} />}
+        {(field) => <Stepper label={t("Guests")} min={1} max={maxPartySize} {...field} />}
       </Field>
       <Field form={form} name="propertyIds">
         {(field) => <PlaceChoices token={existing?.token} {...field} />}
@@ -68,7 +74,7 @@ async function latestPlan(opened: Shortlist) {
 }
 
 function titleOf(id?: string) {
-  return id ? "Edit shortlist" : "New shortlist";
+  return id ? t("Edit shortlist") : t("New shortlist");
 }
 
 function startingPlan(existing?: Shortlist, search: Search = {}): Partial<ShortlistPlan> {

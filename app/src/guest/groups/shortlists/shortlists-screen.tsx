@@ -1,5 +1,6 @@
 import type { Shortlist } from "@amrai/core/contract/shortlists";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { howMany } from "@amrai/core/wording";
 import { StyleSheet } from "react-native";
 import { useNav } from "../../../navigation/use-nav";
 import { Button } from "../../../ui/button";
@@ -19,15 +20,17 @@ export function ShortlistsScreen() {
   const empty = (
     <EmptyState
       drawing="people"
-      title="Let your friends choose"
-      message="Pick a few saved places and share one link. Friends see the totals for your dates and vote, with no account."
+      title={t("Let your friends choose")}
+      message={t(
+        "Pick a few saved places and share one link. Friends see the totals for your dates and vote, with no account.",
+      )}
     />
   );
   return (
     <Screen
-      title="Decide together"
+      title={t("Decide together")}
       scroll={false}
-      footer={<Button label="New shortlist" onPress={() => nav.go("PlanShortlist")} />}
+      footer={<Button label={t("New shortlist")} onPress={() => nav.go("PlanShortlist")} />}
     >
       <QueryList query={useShortlists()} empty={empty}>
         {(shortlist) => <ShortlistCard shortlist={shortlist} />}
@@ -38,6 +41,10 @@ export function ShortlistsScreen() {
 
 function ShortlistCard({ shortlist }: { shortlist: Shortlist }) {
   const { token, title, cover, propertyIds, voterCount } = shortlist;
+  const voters =
+    voterCount > 0
+      ? t("{count, plural, one {# voter} other {# voters}}", { count: voterCount })
+      : t("No votes yet");
   const nav = useNav();
   return (
     <Card padding={3} onPress={() => nav.go("Shortlist", { token })}>
@@ -50,7 +57,7 @@ function ShortlistCard({ shortlist }: { shortlist: Shortlist }) {
           <Text variant="small" color="muted">
             {describePlan(shortlist, "\n")}
           </Text>
-          <Text variant="small">{`${counted(propertyIds.length, "place")} · ${voterCount > 0 ? counted(voterCount, "voter") : "No votes yet"}`}</Text>
+          <Text variant="small">{`${howMany.places(propertyIds.length)} · ${voters}`}</Text>
         </Stack>
       </Row>
     </Card>

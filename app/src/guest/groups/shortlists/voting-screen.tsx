@@ -1,6 +1,7 @@
 import { friendName } from "@amrai/core/contract/friends";
 import type { SharedShortlist } from "@amrai/core/contract/shortlists";
 import { object } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import Share from "lucide-react-native/icons/share-2";
 import { usePageTitle } from "../../../navigation/use-nav";
 import { Button } from "../../../ui/button";
@@ -26,7 +27,7 @@ export function VotingScreen({ token }: { token: string }) {
   const voting = useVoting(token);
   usePageTitle(voting.query.data?.title);
   return (
-    <QueryScreen title="Shortlist" width="wide" query={voting.query}>
+    <QueryScreen title={t("Shortlist")} width="wide" query={voting.query}>
       {(shortlist) => <Ballot {...{ token, shortlist, voting }} />}
     </QueryScreen>
   );
@@ -45,16 +46,19 @@ function Ballot({
   const isWide = useIsWide();
   const own = useShortlists().data?.items.find((each) => each.token === token);
   const share = () =>
-    shareLink({ message: `${title}: where shall we go? Vote here.`, path: `/shortlists/${token}` });
+    shareLink({
+      message: t("{title}: where shall we go? Vote here.", { title }),
+      path: `/shortlists/${token}`,
+    });
   return (
     <Screen
-      title={own ? "Your shortlist" : `${organiserName}'s shortlist`}
+      title={own ? t("Your shortlist") : t("{name}'s shortlist", { name: organiserName })}
       width="wide"
       actions={own && <ManageShortlist id={own.id} voters={shortlist.voters} />}
       footer={
         own && (
           <Button
-            label="Share the link"
+            label={t("Share the link")}
             icon={Share}
             onPress={share}
             style={isWide && { alignSelf: "flex-end" }}
@@ -67,7 +71,7 @@ function Ballot({
         <Text variant="title">{title}</Text>
         <Text weight="medium">{describePlan(shortlist)}</Text>
         <Text variant="small" color="muted">
-          Vote for every place you like. Totals are live, with all fees included.
+          {t("Vote for every place you like. Totals are live, with all fees included.")}
         </Text>
       </Stack>
       <Row wrap align="stretch" style={{ margin: -space(2.5) }}>
@@ -80,8 +84,12 @@ function Ballot({
       {places.length === 0 && (
         <EmptyState
           drawing="signpost"
-          title="These places are no longer listed"
-          message={`${own ? "You" : organiserName} can add others to the shortlist.`}
+          title={t("These places are no longer listed")}
+          message={
+            own
+              ? t("You can add others to the shortlist.")
+              : t("{name} can add others to the shortlist.", { name: organiserName })
+          }
         />
       )}
       {voting.needsName && <NameSheet voting={voting} />}
@@ -102,8 +110,8 @@ function NameSheet({ voting: { usualName, voteAs, giveUp } }: { voting: Voting }
     <Sheet
       open
       onClose={giveUp}
-      title="Who's voting?"
-      footer={<SubmitButton form={form} label="Add my vote" />}
+      title={t("Who's voting?")}
+      footer={<SubmitButton form={form} label={t("Add my vote")} />}
     >
       <FriendNameField form={form} name="name" />
     </Sheet>

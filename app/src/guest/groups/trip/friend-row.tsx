@@ -1,6 +1,7 @@
 import { recordRepayment, removeRsvp } from "@amrai/core/contract/trip-pages";
 import type { TripGroup } from "@amrai/core/contract/trip-pages";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check-big";
 import { useState } from "react";
@@ -31,7 +32,7 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
         <ListRow
           leading={<Avatar name={name} />}
           title={name}
-          subtitle={describeHeads(heads) + describeRepayment(friend)}
+          subtitle={[describeHeads(heads), describeRepayment(friend)].filter(Boolean).join(" · ")}
           trailing={null}
           onPress={paid > 0 ? undefined : () => setRemoving(true)}
         />
@@ -45,7 +46,7 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
         <IconButton
           role="checkbox"
           aria-checked={isSettled}
-          label={`${name} has settled up`}
+          label={t("{name} has settled up", { name })}
           icon={isSettled ? CircleCheck : Circle}
           color={isSettled ? "primary" : "outline"}
           onPress={() => record.mutate({ params, body: { repaid: isSettled ? 0 : shareLeft } })}
@@ -55,9 +56,11 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
       <ConfirmSheet
         open={isRemoving}
         onClose={() => setRemoving(false)}
-        title={`Remove ${name}?`}
-        message="Their answer goes, with your note of what they paid. They can answer again while the link works."
-        confirmLabel="Remove"
+        title={t("Remove {name}?", { name })}
+        message={t(
+          "Their answer goes, with your note of what they paid. They can answer again while the link works.",
+        )}
+        confirmLabel={t("Remove")}
         danger
         onConfirm={() => remove.mutateAsync({ params })}
       />
@@ -66,7 +69,8 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
 }
 
 function describeRepayment({ paid = 0, repaid, due }: Friend) {
-  if (repaid === 0 && paid === 0) return due > 0 ? " · Not paid" : "";
-  if (due === 0) return repaid > 0 ? " · Paid" : " · Paid online";
-  return due > 0 ? ` · ${formatRupees(due)} more to pay` : ` · Give back ${formatRupees(-due)}`;
+  if (repaid === 0 && paid === 0) return due > 0 ? t("Not paid|of a share") : "";
+  if (due === 0) return repaid > 0 ? t("Paid|of a share") : t("Paid online");
+  const amount = formatRupees(Math.abs(due));
+  return due > 0 ? t("{amount} more to pay", { amount }) : t("Give back {amount}", { amount });
 }

@@ -1,4 +1,5 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import { t } from "@amrai/core/translate";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Users from "lucide-react-native/icons/users";
 import { useNav } from "../../../navigation/use-nav";
@@ -22,13 +23,16 @@ export function GroupCard({
       <Row gap={3}>
         <IconBadge icon={Users} tone="accent" />
         <Stack flex>
-          <Text variant="strong">{group ? "Your group" : "Invite your group"}</Text>
+          <Text variant="strong">{group ? t("Your group") : t("Invite your group")}</Text>
           <Text variant="small" color="muted">
             {group
-              ? `${group.comingHeads} of ${group.bookedHeads} said yes`
+              ? t("{coming} of {booked} said yes", {
+                  coming: group.comingHeads,
+                  booked: group.bookedHeads,
+                })
               : balance
-                ? "One link, where friends pay their shares of the balance"
-                : "One link with directions, RSVPs and everyone's share"}
+                ? t("One link, where friends pay their shares of the balance")
+                : t("One link with directions, RSVPs and everyone's share")}
           </Text>
         </Stack>
         <Icon icon={ChevronRight} size={18} color="muted" />

@@ -1,6 +1,6 @@
 import { renewTripLink, withdrawTripLink } from "@amrai/core/contract/trip-pages";
 import type { TripGroup } from "@amrai/core/contract/trip-pages";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
 import Eye from "lucide-react-native/icons/eye";
 import LinkOff from "lucide-react-native/icons/link-2-off";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -33,7 +33,7 @@ interface GroupProps {
 export function GroupScreen({ id }: { id: string }) {
   const [isEditing, setEditing] = useState(false);
   return (
-    <QueryScreen title="Your group" width="narrow" query={useGroup(id)}>
+    <QueryScreen title={t("Your group")} width="narrow" query={useGroup(id)}>
       {({ group }) =>
         group && !isEditing ? (
           <Group {...{ id, group }} onEdit={() => setEditing(true)} />
@@ -51,25 +51,32 @@ function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
   const extraHeads = group.comingHeads - group.bookedHeads;
   return (
     <Screen
-      title="Your group"
+      title={t("Your group")}
       subtitle={group.propertyName}
       width="narrow"
       footer={shareable && <ShareButton {...{ id, group }} />}
     >
       {token === null && (
         <Notice
-          message={`The link ${shareable ? "is withdrawn" : "has ended"}. Only you can see this list.`}
+          message={
+            shareable
+              ? t("The link is withdrawn. Only you can see this list.")
+              : t("The link has ended. Only you can see this list.")
+          }
         />
       )}
       {shareable && extraHeads > 0 && (
         <Notice
           tone="warning"
-          message={`That is ${counted(extraHeads, "person", "people")} more than you booked for.`}
+          message={t(
+            "That is {count, plural, one {# person} other {# people}} more than you booked for.",
+            { count: extraHeads },
+          )}
         >
           <Button
             small
             variant="link"
-            label="Change the booking"
+            label={t("Change the booking")}
             onPress={() => nav.go("ChangeTrip", { id })}
           />
         </Notice>
@@ -78,10 +85,12 @@ function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
         <BalanceCard
           {...cost.balance}
           total={cost.total}
-          note="Friends pay their shares from the link. Whatever is left by then is yours to pay."
+          note={t(
+            "Friends pay their shares from the link. Whatever is left by then is yours to pay.",
+          )}
         />
       )}
-      <GuestList group={group} organiser="You">
+      <GuestList group={group} organiser={t("You")}>
         {friends.map((friend) => (
           <FriendRow key={friend.id} bookingId={id} friend={friend} />
         ))}
@@ -90,24 +99,24 @@ function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
       {token !== null && friends.length === 0 && (
         <Notice
           tone="success"
-          title="Your trip page is ready"
+          title={t("Your trip page is ready")}
           message={
             cost?.balance
-              ? "Share its link. Answers and payments will show here."
-              : "Share its link, and answers will show here. Tick people off as they repay you."
+              ? t("Share its link. Answers and payments will show here.")
+              : t("Share its link, and answers will show here. Tick people off as they repay you.")
           }
         />
       )}
-      <Section title="The trip page" gap={1}>
+      <Section title={t("The trip page")} gap={1}>
         <Divided>
           {token !== null && (
             <ListRow
               icon={Eye}
-              title="See what friends see"
+              title={t("See what friends see")}
               onPress={() => nav.go("TripPage", { token })}
             />
           )}
-          <ListRow icon={Pencil} title="Edit the message, split or UPI ID" onPress={onEdit} />
+          <ListRow icon={Pencil} title={t("Edit the message, split or UPI ID")} onPress={onEdit} />
           {token !== null && <WithdrawLink id={id} />}
         </Divided>
       </Section>
@@ -120,16 +129,19 @@ function ShareButton({ id, group: { token, propertyName, checkIn, checkOut } }: 
   if (token === null) {
     return (
       <Button
-        label="Make a new link"
+        label={t("Make a new link")}
         busy={renew.isPending}
         onPress={() => renew.mutate({ params: { id } })}
       />
     );
   }
-  const message = `We're going to ${propertyName}, ${formatDays(checkIn, checkOut)}. Are you in?`;
+  const message = t("We're going to {place}, {dates}. Are you in?", {
+    place: propertyName,
+    dates: formatDays(checkIn, checkOut),
+  });
   return (
     <Button
-      label="Share the link"
+      label={t("Share the link")}
       icon={Share}
       onPress={() => shareLink({ message, path: `/trip-pages/${token}` })}
     />
@@ -144,15 +156,15 @@ function WithdrawLink({ id }: { id: string }) {
       <ListRow
         icon={LinkOff}
         color="danger"
-        title="Withdraw the link"
+        title={t("Withdraw the link")}
         onPress={() => setAsking(true)}
       />
       <ConfirmSheet
         open={isAsking}
         onClose={() => setAsking(false)}
-        title="Withdraw the link?"
-        message="It stops working for everyone. The answers stay, and you can make a new link."
-        confirmLabel="Withdraw"
+        title={t("Withdraw the link?")}
+        message={t("It stops working for everyone. The answers stay, and you can make a new link.")}
+        confirmLabel={t("Withdraw")}
         danger
         onConfirm={() => withdraw.mutateAsync({ params: { id } })}
       />

@@ -1,7 +1,8 @@
 import type { TripPage } from "@amrai/core/contract/trip-pages";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
-import { counted } from "@amrai/core/wording";
+import { t } from "@amrai/core/translate";
+import { howMany } from "@amrai/core/wording";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import type { ReactNode } from "react";
 import { AmountLine } from "../../../ui/amount-lines";
@@ -29,8 +30,11 @@ interface GuestListProps {
 export function GuestList({ group, organiser, children }: GuestListProps) {
   const { comingHeads, bookedHeads, cost } = group;
   return (
-    <Section title="Who's coming" hint={`${comingHeads} of ${bookedHeads} said yes`}>
-      <ProgressBar label="Places taken" value={Math.min(1, comingHeads / bookedHeads)} />
+    <Section
+      title={t("Who's coming")}
+      hint={t("{coming} of {booked} said yes", { coming: comingHeads, booked: bookedHeads })}
+    >
+      <ProgressBar label={t("Places taken")} value={Math.min(1, comingHeads / bookedHeads)} />
       <Stack>
         <ListRow
           leading={<Avatar name={group.organiserName} />}
@@ -42,20 +46,20 @@ export function GuestList({ group, organiser, children }: GuestListProps) {
         {cost && cost.unclaimed.heads > 0 && (
           <ListRow
             leading={<IconBadge icon={Hourglass} tone="neutral" size={40} />}
-            title="Not yet taken"
-            subtitle={counted(cost.unclaimed.heads, "place")}
+            title={t("Not yet taken")}
+            subtitle={howMany.places(cost.unclaimed.heads)}
             trailing={<ShareAmount amount={cost.unclaimed.share} />}
           />
         )}
       </Stack>
       {cost && <Divider />}
-      {cost && <AmountLine strong label="Total" amount={cost.total} />}
+      {cost && <AmountLine strong label={t("Total")} amount={cost.total} />}
     </Section>
   );
 }
 
 export const describeHeads = (heads: number) =>
-  heads > 0 ? counted(heads, "person", "people") : "Can't come";
+  heads > 0 ? howMany.people(heads) : t("Can't come");
 
 export function ShareAmount({ amount }: { amount?: Paise }) {
   return amount ? (

@@ -1,5 +1,6 @@
 import { getTripGroup, saveTripPage, tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { TripGroup } from "@amrai/core/contract/trip-pages";
+import { t, translated } from "@amrai/core/translate";
 import { useWatch } from "react-hook-form";
 import { api } from "../../../api/client";
 import { useApiMutation } from "../../../api/queries";
@@ -13,19 +14,22 @@ import { Text } from "../../../ui/text";
 import { RadioChoices } from "../../../ui/toggles";
 import { showsNewGroup } from "./queries";
 
-const splitChoices = [
-  {
-    value: "booked",
-    label: "Split by the number I booked for",
-    hint: "Each share is known from the start",
-  },
-  {
-    value: "coming",
-    label: "Split among those who say yes",
-    hint: "Shares fall as more people answer",
-  },
-  { value: "nobody", label: "It's my treat", hint: "The page shows no amounts" },
-] as const;
+const splitChoices = translated(
+  () =>
+    [
+      {
+        value: "booked",
+        label: t("Split by the number I booked for"),
+        hint: t("Each share is known from the start"),
+      },
+      {
+        value: "coming",
+        label: t("Split among those who say yes"),
+        hint: t("Shares fall as more people answer"),
+      },
+      { value: "nobody", label: t("It's my treat"), hint: t("The page shows no amounts") },
+    ] as const,
+);
 
 interface PageSettingsProps {
   id: string;
@@ -49,37 +53,38 @@ export function PageSettings({ id, group, onClose }: PageSettingsProps) {
   const isSplit = useWatch({ control: form.control, name: "splitAmong" }) !== "nobody";
   return (
     <Screen
-      title={group ? "Edit the trip page" : "Invite your group"}
+      title={group ? t("Edit the trip page") : t("Invite your group")}
       width="narrow"
       onBack={group ? onClose : undefined}
-      footer={<SubmitButton form={form} label={group ? "Save" : "Make the trip page"} />}
+      footer={<SubmitButton form={form} label={group ? t("Save") : t("Make the trip page")} />}
     >
       <Text color="muted">
-        Anyone with the link sees the address, times and rules, and can say if they're coming. They
-        need no account.
+        {t(
+          "Anyone with the link sees the address, times and rules, and can say if they're coming. They need no account.",
+        )}
       </Text>
-      <TextField form={form} name="message" label="Message (optional)" multiline />
+      <TextField form={form} name="message" label={t("Message (optional)")} multiline />
       <Field form={form} name="organiserHeads">
         {(field) => (
           <Stepper
-            label="Your own party"
-            hint="Count yourself too"
+            label={t("Your own party")}
+            hint={t("Count yourself too")}
             min={1}
             max={tripPageLimits.headsEach}
             {...field}
           />
         )}
       </Field>
-      <Field form={form} name="splitAmong" label="The cost">
-        {(field) => <RadioChoices label="The cost" options={splitChoices} {...field} />}
+      <Field form={form} name="splitAmong" label={t("The cost")}>
+        {(field) => <RadioChoices label={t("The cost")} options={splitChoices} {...field} />}
       </Field>
       {(isSplit || form.formState.errors.upiId) && (
         <TextField
           form={form}
           name="upiId"
-          label="Your UPI ID (optional)"
+          label={t("Your UPI ID (optional)")}
           kind="email"
-          hint="For whatever you have paid already, friends repay you directly."
+          hint={t("For whatever you have paid already, friends repay you directly.")}
         />
       )}
     </Screen>

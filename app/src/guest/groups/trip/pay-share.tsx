@@ -7,8 +7,10 @@ import {
 import type { TripPage } from "@amrai/core/contract/trip-pages";
 import type { Charge } from "@amrai/core/contract/bookings";
 import type { RequestOf } from "@amrai/core/contract/route";
+import { inLanguage } from "@amrai/core/language";
 import { formatRupees } from "@amrai/core/money";
 import { object } from "@amrai/core/schema";
+import { t, translated } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
@@ -56,11 +58,14 @@ export function PayShare(props: PayShareProps) {
     },
   });
   const amount = formatRupees(toBooking);
+  const name = page.organiserName;
   const isConfirming = isReporting || you.confirmingPayment === true;
   return (
     <>
       <Button
-        label={isConfirming ? "Confirming your payment" : `Pay your share · ${amount}`}
+        label={
+          isConfirming ? t("Confirming your payment") : t("Pay your share · {amount}", { amount })
+        }
         disabled={!online}
         busy={isPaying || isConfirming}
         onPress={() => setOpen(true)}
@@ -68,24 +73,26 @@ export function PayShare(props: PayShareProps) {
       <Sheet
         open={isOpen}
         onClose={() => setOpen(false)}
-        title="Pay your share"
-        footer={<SubmitButton form={form} icon={Lock} label={`Pay ${amount}`} />}
+        title={t("Pay your share")}
+        footer={<SubmitButton form={form} icon={Lock} label={t("Pay {amount}", { amount })} />}
       >
         <Text color="muted">
-          {`It goes to Amrai, towards ${page.organiserName}'s booking. Pay by UPI, card or net banking.`}
+          {t("It goes to Amrai, towards {name}'s booking. Pay by UPI, card or net banking.", {
+            name,
+          })}
         </Text>
         <TextField
           form={form}
           name="email"
           kind="email"
-          label="Your email"
-          hint={`Only for your receipt and any refund. ${page.organiserName} doesn't see it.`}
+          label={t("Your email")}
+          hint={t("Only for your receipt and any refund. {name} doesn't see it.", { name })}
         />
         <Stack gap={2}>
-          <Text variant="strong">{`If ${page.organiserName} cancels`}</Text>
+          <Text variant="strong">{t("If {name} cancels", { name })}</Text>
           <Steps steps={[...refundSteps.map(refundStep), afterThat]} />
           <Text variant="small" color="muted">
-            If the owner cancels, you get all of it back.
+            {t("If the owner cancels, you get all of it back.")}
           </Text>
         </Stack>
       </Sheet>
@@ -94,13 +101,20 @@ export function PayShare(props: PayShareProps) {
 }
 
 const payer = object(sharePayerFields);
-const afterThat: Step = { title: "After that", detail: "No refund", color: "outline" };
+const afterThat: Step = translated(() => ({
+  title: t("After that"),
+  detail: t("No refund"),
+  color: "outline",
+}));
 
 function refundStep(step: NonNullable<PayShareProps["you"]["refundSteps"]>[number]): Step {
   const amount = formatRupees(step.amount);
   return {
-    title: `By ${formatInstant(step.until)}`,
-    detail: step.percent === 100 ? `You get all ${amount} back` : `You get at least ${amount} back`,
+    title: t("By {time}", { time: formatInstant(step.until) }),
+    detail:
+      step.percent === 100
+        ? t("You get all {amount} back", { amount })
+        : t("You get at least {amount} back", { amount }),
     color: step.percent === 100 ? "primary" : "warning",
   };
 }
@@ -117,7 +131,11 @@ function useSharePayment({ page, you, visit }: PayShareProps) {
   const paying = useMutation({
     mutationFn: ({ charge, email }: { charge: Charge; email: string }) =>
       openPaymentSheet(paymentSheet, charge, {
-        description: `Your share of ${page.propertyName}, ${describeDates(page)}`,
+        // Not translated: Razorpay keeps it.
+        description: inLanguage(
+          "en",
+          () => `Your share of ${page.propertyName}, ${describeDates(page)}`,
+        ),
         payer: { name: you.name, email, phone: "" },
         path: `/trip-pages/${visit.params.token}`,
       }),

@@ -1,4 +1,5 @@
 import { getFriendsReceipt } from "@amrai/core/contract/invoices";
+import { t } from "@amrai/core/translate";
 import Download from "lucide-react-native/icons/download";
 import { useDownload } from "../../../api/download";
 import { EmptyState } from "../../../ui/empty-state";
@@ -9,12 +10,12 @@ export function ReceiptScreen({ token }: { token: string }) {
   const { download, isPending } = useDownload(getFriendsReceipt);
   const onPress = () => download({ params: { token }, fileName: "amrai-receipt.pdf" });
   return (
-    <Screen title="Your receipt">
+    <Screen title={t("Your receipt")}>
       <EmptyState
         drawing="money"
-        title="The receipt for your share"
-        message="Save a copy now, since this link stops working some time after the trip."
-        action={{ label: "Save as PDF", icon: Download, busy: isPending, onPress }}
+        title={t("The receipt for your share")}
+        message={t("Save a copy now, since this link stops working some time after the trip.")}
+        action={{ label: t("Save as PDF"), icon: Download, busy: isPending, onPress }}
       />
     </Screen>
   );

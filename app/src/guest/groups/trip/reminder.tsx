@@ -1,5 +1,6 @@
 import type { TripGroup } from "@amrai/core/contract/trip-pages";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import { Button } from "../../../ui/button";
 import { formatInstant } from "../../../ui/dates";
@@ -12,15 +13,18 @@ export function Reminder({ group }: { group: TripGroup }) {
   if (token === null || owing.length === 0) return null;
   const message = [
     cost?.balance
-      ? `Please pay your share for ${propertyName} by ${formatInstant(cost.balance.dueAt)}, so that we keep the booking.`
-      : `Please pay your share for ${propertyName}.`,
+      ? t("Please pay your share for {place} by {time}, so that we keep the booking.", {
+          place: propertyName,
+          time: formatInstant(cost.balance.dueAt),
+        })
+      : t("Please pay your share for {place}.", { place: propertyName }),
     ...owing.map(({ name, due }) => `${name}: ${formatRupees(due)}`),
   ].join("\n");
   return (
     <Button
       variant="secondary"
       icon={MessageCircle}
-      label="Remind them on WhatsApp"
+      label={t("Remind them on WhatsApp")}
       onPress={() => shareOnWhatsApp({ message, path: `/trip-pages/${token}` })}
     />
   );

@@ -1,6 +1,7 @@
 import type { TripPage } from "@amrai/core/contract/trip-pages";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import Copy from "lucide-react-native/icons/copy";
 import { useState } from "react";
 import { Button } from "../../../ui/button";
@@ -22,20 +23,23 @@ export function RepayButton({ payee: { organiserName, upiId }, due, link }: Repa
     <>
       <Button
         icon={Copy}
-        label="Copy the UPI ID"
-        onPress={() => copyText(upiId ?? "", "UPI ID copied")}
+        label={t("Copy the UPI ID")}
+        onPress={() => copyText(upiId ?? "", t("UPI ID copied"))}
       />
       {/* UPI apps often refuse a link to a personal ID, so this comes second. */}
-      <Button small variant="quiet" label="Open a UPI app" onPress={() => openOutside(link)} />
+      <Button small variant="quiet" label={t("Open a UPI app")} onPress={() => openOutside(link)} />
     </>
   );
   return (
     <>
-      <Button label={`Pay ${organiserName} ${formatRupees(due)}`} onPress={() => setOpen(true)} />
+      <Button
+        label={t("Pay {name} {amount}", { name: organiserName, amount: formatRupees(due) })}
+        onPress={() => setOpen(true)}
+      />
       <Sheet
         open={isOpen}
         onClose={() => setOpen(false)}
-        title={`Pay ${organiserName}`}
+        title={t("Pay {name}", { name: organiserName })}
         footer={footer}
       >
         <Stack align="center" gap={2}>
@@ -46,7 +50,10 @@ export function RepayButton({ payee: { organiserName, upiId }, due, link }: Repa
           </Text>
         </Stack>
         <Text variant="small" color="muted" align="center">
-          {`Paste the ID into any UPI app, or scan the code, and check the name that it shows. The money goes straight to ${organiserName}, who marks you as paid.`}
+          {t(
+            "Paste the ID into any UPI app, or scan the code, and check the name that it shows. The money goes straight to {name}, who marks you as paid.",
+            { name: organiserName },
+          )}
         </Text>
       </Sheet>
     </>

@@ -1,5 +1,6 @@
 import { sendRsvp, tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { Rsvp } from "@amrai/core/contract/trip-pages";
+import { t, translated } from "@amrai/core/translate";
 import { Field } from "../../../ui/forms/field";
 import { SubmitButton } from "../../../ui/forms/submit-button";
 import { useForm } from "../../../ui/forms/use-form";
@@ -8,10 +9,13 @@ import { Sheet } from "../../../ui/sheet";
 import { Stepper } from "../../../ui/stepper";
 import { FriendNameField } from "../friend-name-field";
 
-const answers = [
-  { value: "yes", label: "I'm coming" },
-  { value: "no", label: "I can't come" },
-] as const;
+const answers = translated(
+  () =>
+    [
+      { value: "yes", label: t("I'm coming") },
+      { value: "no", label: t("I can't come") },
+    ] as const,
+);
 
 interface RsvpSheetProps {
   /** Of the trip page. */
@@ -31,23 +35,23 @@ export function RsvpSheet({ token, earlier: { name, heads }, onAnswer, onClose }
     <Sheet
       open
       onClose={onClose}
-      title="Are you coming?"
-      footer={<SubmitButton form={form} label="Send" />}
+      title={t("Are you coming?")}
+      footer={<SubmitButton form={form} label={t("Send")} />}
     >
       <FriendNameField form={form} name="name" />
       <Field form={form} name="heads">
         {({ value, onChange }) => (
           <>
             <Segments
-              label="Your answer"
+              label={t("Your answer")}
               options={answers}
               value={value > 0 ? "yes" : "no"}
               onChange={(answer) => onChange(answer === "yes" ? value || heads || 1 : 0)}
             />
             {value > 0 && (
               <Stepper
-                label="People"
-                hint="Count yourself too"
+                label={t("People")}
+                hint={t("Count yourself too")}
                 min={1}
                 max={tripPageLimits.headsEach}
                 {...{ value, onChange }}

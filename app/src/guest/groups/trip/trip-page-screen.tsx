@@ -1,5 +1,6 @@
 import { getTripPage, sendRsvp } from "@amrai/core/contract/trip-pages";
 import type { Rsvp, TripPage } from "@amrai/core/contract/trip-pages";
+import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { keyOf, useApiMutation, useApiQuery } from "../../../api/queries";
@@ -44,7 +45,7 @@ export function TripPageScreen({ token }: { token: string }) {
   }
 
   return (
-    <QueryScreen title="Trip page" query={query}>
+    <QueryScreen title={t("Trip page")} query={query}>
       {(page) => (
         <>
           <Invitation {...{ page, visit }} onAnswer={() => setAnswering(true)} />
@@ -73,7 +74,7 @@ function Invitation(props: InvitationProps) {
   const { you, organiserName, message, cost } = page;
   const arrival = withTown(page.arrival, page.town);
   return (
-    <Screen title={`${organiserName} invites you`} footer={nextStep(props)}>
+    <Screen title={t("{name} invites you", { name: organiserName })} footer={nextStep(props)}>
       <Stack gap={3}>
         <Photo photo={page.cover} size="card" style={styles.cover} />
         <Stack>
@@ -86,12 +87,16 @@ function Invitation(props: InvitationProps) {
           <BalanceCard
             {...cost.balance}
             total={cost.total}
-            note={`${organiserName} has paid an advance. Each share goes straight to the booking.`}
+            note={t("{name} has paid an advance. Each share goes straight to the booking.", {
+              name: organiserName,
+            })}
           />
         )}
         {message !== null && (
           <Card tone="accent" gap={1}>
-            <Text variant="caption" color="accent">{`From ${organiserName}`}</Text>
+            <Text variant="caption" color="accent">
+              {t("From {name}", { name: organiserName })}
+            </Text>
             <Text selectable>{message}</Text>
           </Card>
         )}
@@ -105,7 +110,7 @@ function Invitation(props: InvitationProps) {
             <ListRow
               key={id}
               leading={<Avatar name={name} />}
-              title={id === you?.id ? `${name} (you)` : name}
+              title={id === you?.id ? t("{name} (you)", { name }) : name}
               subtitle={describeHeads(heads)}
               trailing={<ShareAmount amount={share} />}
             />
@@ -119,7 +124,7 @@ function Invitation(props: InvitationProps) {
 
 function nextStep({ page, visit, onAnswer }: InvitationProps) {
   const { you } = page;
-  if (!you) return <Button label="Say if you're coming" onPress={onAnswer} />;
+  if (!you) return <Button label={t("Say if you're coming")} onPress={onAnswer} />;
   if (you.toBooking) return <PayShare {...{ page, you, visit }} />;
   const { toOrganiser = you.due, upiLink } = you;
   return upiLink !== null && <RepayButton payee={page} due={toOrganiser} link={upiLink} />;

@@ -1,10 +1,11 @@
+import { t } from "@amrai/core/translate";
 import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { radius, space } from "../../../ui/theme";
 
 export function UpiCode({ link }: { link: string }) {
   return (
-    <View accessible role="img" aria-label="UPI QR code" style={styles.margin}>
+    <View accessible role="img" aria-label={t("UPI QR code")} style={styles.margin}>
       <QRCode value={link} size={190} />
     </View>
   );

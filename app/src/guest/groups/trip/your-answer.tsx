@@ -1,5 +1,6 @@
 import type { TripPage } from "@amrai/core/contract/trip-pages";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { Button } from "../../../ui/button";
 import { Notice } from "../../../ui/notice";
 
@@ -11,28 +12,42 @@ interface YourAnswerProps {
 
 export function YourAnswer(props: YourAnswerProps) {
   const { heads } = props.you;
-  const title = ["You can't come", "You're coming"][heads] ?? `${heads} of you are coming`;
+  const title =
+    [t("You can't come"), t("You're coming")][heads] ??
+    t("{count} of you are coming", { count: heads });
   return (
     <Notice tone={heads > 0 ? "success" : "neutral"} title={title} message={describeShare(props)}>
-      <Button small variant="link" label="Change your answer" onPress={props.onChange} />
+      <Button small variant="link" label={t("Change your answer")} onPress={props.onChange} />
     </Notice>
   );
 }
 
-function describeShare({ you, organiserName }: YourAnswerProps) {
+function describeShare({ you, organiserName: name }: YourAnswerProps) {
   const { share, paid = 0, repaid, due, toBooking = 0, toOrganiser = due } = you;
   if (due < 0) {
-    return `You have paid ${formatRupees(-due)} more than your share, which ${organiserName} owes you.`;
+    return t("You have paid {amount} more than your share, which {name} owes you.", {
+      amount: formatRupees(-due),
+      name,
+    });
   }
-  if (share === 0) return `${organiserName} can see your answer.`;
-  const yours = `Your share is ${formatRupees(share)}`;
+  if (share === 0) return t("{name} can see your answer.", { name });
+  const yours = { share: formatRupees(share) };
   if (due === 0) {
     return repaid > 0
-      ? `${yours}, and ${organiserName} has marked it as paid.`
-      : `You have paid your share of ${formatRupees(share)}. We've emailed your receipt.`;
+      ? t("Your share is {share}, and {name} has marked it as paid.", { ...yours, name })
+      : t("You have paid your share of {share}. We've emailed your receipt.", yours);
   }
   if (toOrganiser > 0 && (toBooking > 0 || paid > 0)) {
-    return `${yours}, of which you owe ${organiserName} ${formatRupees(toOrganiser)} directly.`;
+    return t("Your share is {share}, of which you owe {name} {amount} directly.", {
+      ...yours,
+      name,
+      amount: formatRupees(toOrganiser),
+    });
   }
-  return due < share ? `${yours}, with ${formatRupees(due)} still to pay.` : `${yours}.`;
+  return due < share
+    ? t("Your share is {share}, with {amount} still to pay.", {
+        ...yours,
+        amount: formatRupees(due),
+      })
+    : t("Your share is {share}.", yours);
 }
