@@ -7,8 +7,9 @@ import {
 import type { Billing } from "@amrai/core/contract/invoices";
 import { ignoringOthers, object, worded } from "@amrai/core/schema";
 import type { Schema } from "@amrai/core/schema";
+import { stateName } from "@amrai/core/states";
 import { gstin, stateOfGstin } from "@amrai/core/tax/gstin";
-import { translated } from "@amrai/core/translate";
+import { t, translated } from "@amrai/core/translate";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState } from "react";
 import { useUser } from "../../api/session";
@@ -27,13 +28,13 @@ export function BillingSummary({ billing }: { billing: BillingChoice }) {
   const name = useUser()?.name;
   const lines = [
     details.address,
-    details.gstin ? `GSTIN ${details.gstin}` : "Change state, or add a company",
+    details.gstin ? `GSTIN ${details.gstin}` : t("Change state, or add a company"),
   ];
   return (
-    <Section title="Invoice to" hint="The price includes GST." gap={1}>
+    <Section title={t("Invoice to")} hint={t("The price includes GST.")} gap={1}>
       <ListRow
         icon={ReceiptText}
-        title={[details.companyName ?? name, details.state].join(" · ")}
+        title={[details.companyName ?? name, stateName(details.state)].join(" · ")}
         subtitle={lacksAddress ? addressNeeded() : lines.filter(Boolean).join("\n")}
         onPress={() => billing.setEditing(true)}
       />
@@ -76,20 +77,20 @@ export function BillingSheet({ billing }: { billing: BillingChoice }) {
   return (
     <Sheet
       open
-      title="Invoice details"
+      title={t("Invoice details")}
       onClose={close}
-      footer={<SubmitButton form={form} label="Done" />}
+      footer={<SubmitButton form={form} label={t("Done")} />}
     >
       <Switch
-        label="This is for a company"
-        hint="Its name and GSTIN go on the invoices"
+        label={t("This is for a company")}
+        hint={t("Its name and GSTIN go on the invoices")}
         value={isCompany}
         onChange={switchTo}
       />
       {isCompany ? (
         <>
-          <TextField form={form} name="companyName" label="Company's registered name" />
-          <TextField form={form} name="gstin" kind="capitals" label="GSTIN" />
+          <TextField form={form} name="companyName" label={t("Company's registered name")} />
+          <TextField form={form} name="gstin" kind="capitals" label={t("GSTIN")} />
         </>
       ) : (
         <StateField form={form} name="state" />
@@ -99,8 +100,8 @@ export function BillingSheet({ billing }: { billing: BillingChoice }) {
         name="address"
         multiline
         autoComplete="street-address"
-        label={isCompany || needsAddress ? "Address" : "Address (optional)"}
-        hint="An invoice can't be changed once you have paid."
+        label={isCompany || needsAddress ? t("Address") : t("Address (optional)")}
+        hint={t("An invoice can't be changed once you have paid.")}
       />
     </Sheet>
   );

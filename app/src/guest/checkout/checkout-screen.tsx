@@ -1,5 +1,7 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { stateName } from "@amrai/core/states";
 import { suits } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import Tag from "lucide-react-native/icons/tag";
 import { useState } from "react";
 import type { StayChoice, StayParams } from "../../navigation/params";
@@ -41,7 +43,7 @@ export function CheckoutScreen(params: StayParams) {
   useChoiceKeptForBack(params);
   useFreshCalendars(params.id);
   return (
-    <WithProperty id={params.id} title="Confirm and pay" width="wide">
+    <WithProperty id={params.id} title={t("Confirm and pay")} width="wide">
       {(property) => <Checkout {...{ property, params }} />}
     </WithProperty>
   );
@@ -70,14 +72,14 @@ function Checkout({ property, params }: { property: Property; params: StayParams
 
   const payButton = <PayButton checkout={checkout} onChangeStay={changeStay} />;
   const bill = dates && (quote.data ?? !quote.error) && (
-    <Section title="Price details">
+    <Section title={t("Price details")}>
       <QuoteBill quote={quote} />
       <DepositCard record={{ deposit: partyRules?.deposit }} />
     </Section>
   );
   return (
     <Screen
-      title={property.instantBook || offer ? "Confirm and pay" : "Request and pay"}
+      title={property.instantBook || offer ? t("Confirm and pay") : t("Request and pay")}
       width={isWide ? "wide" : "readable"}
       top={hold?.expiresAt && <Countdown until={hold.expiresAt} describe={heldFor} />}
       footer={!isWide && payButton}
@@ -145,7 +147,7 @@ function YourStay(props: YourStayProps) {
   const { photos, name, town, state } = property;
   return (
     <Stack gap={3}>
-      <PlaceSummary photo={photos[0]} name={name} detail={`${town}, ${state}`}>
+      <PlaceSummary photo={photos[0]} name={name} detail={`${town}, ${stateName(state)}`}>
         <Rating average={property.ratingAvg} count={property.ratingCount} />
       </PlaceSummary>
       <Stack>
@@ -156,7 +158,7 @@ function YourStay(props: YourStayProps) {
         {included && (
           <ListRow
             icon={Tag}
-            title={`At ${property.hostName}'s offered price`}
+            title={t("At {name}'s offered price", { name: property.hostName })}
             subtitle={included.map(({ name }) => name).join(", ") || undefined}
           />
         )}
@@ -167,7 +169,7 @@ function YourStay(props: YourStayProps) {
         open={isChanging}
         onChange={nav.setParams}
         onClose={close}
-        footer={<Button label="Done" disabled={!requestOf(choice)} onPress={close} />}
+        footer={<Button label={t("Done")} disabled={!requestOf(choice)} onPress={close} />}
       />
     </Stack>
   );
@@ -175,20 +177,20 @@ function YourStay(props: YourStayProps) {
 
 function Contact({ form, hostName }: { form: CheckoutForm; hostName: string }) {
   return (
-    <Section title="For the owner">
+    <Section title={t("For the owner")}>
       <TextField
         form={form}
         name="contactPhone"
         kind="phone"
-        label="Contact phone"
-        hint={`So that ${hostName} can reach you about your arrival.`}
+        label={t("Contact phone")}
+        hint={t("So that {name} can reach you about your arrival.", { name: hostName })}
       />
       <TextField
         form={form}
         name="note"
         multiline
-        label="Note to the owner (optional)"
-        placeholder="Who is coming, and when you expect to arrive"
+        label={t("Note to the owner (optional)")}
+        placeholder={t("Who is coming, and when you expect to arrive")}
       />
     </Section>
   );

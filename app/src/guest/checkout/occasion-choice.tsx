@@ -1,5 +1,6 @@
 import { occasionNames } from "@amrai/core/occasions";
 import type { Occasion } from "@amrai/core/occasions";
+import { t } from "@amrai/core/translate";
 import { ChipChoice } from "../../ui/chips";
 import { Field } from "../../ui/forms/field";
 import { Section } from "../../ui/section";
@@ -10,14 +11,14 @@ const noOccasion = "" as Occasion;
 
 export function OccasionChoice({ form, welcome }: { form: CheckoutForm; welcome: Occasion[] }) {
   const options = [
-    { value: noOccasion, label: "Just a getaway" },
+    { value: noOccasion, label: t("Just a getaway") },
     ...welcome.map((value) => ({ value, label: occasionNames[value] })),
   ];
   return (
-    <Section title="What's the occasion?" gap={2}>
+    <Section title={t("What's the occasion?")} gap={2}>
       <Field form={form} name="occasion">
         {({ value = noOccasion, onChange }) => (
-          <ChipChoice label="Occasion" {...{ options, value, onChange }} />
+          <ChipChoice label={t("Occasion")} {...{ options, value, onChange }} />
         )}
       </Field>
     </Section>

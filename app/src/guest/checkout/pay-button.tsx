@@ -1,5 +1,6 @@
 import { holdMinutes, requestHours } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import Lock from "lucide-react-native/icons/lock";
 import { useOnline } from "../../api/online";
 import { AgreementLine } from "../../shared/agreements/agreement-line";
@@ -33,18 +34,20 @@ export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
     );
   }
   const price = quote.data;
-  const pay = price ? `Pay ${formatRupees(advance?.amount ?? price.total)}` : "Pay";
+  const pay = price
+    ? t("Pay {amount}", { amount: formatRupees(advance?.amount ?? price.total) })
+    : t("Pay");
   return (
     <Stack gap={2}>
       {!isResuming && <QuoteProblem quote={quote} />}
-      {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
+      {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage()} />}
       {isRefused(quote) && !isResuming ? (
-        <Button label="Change stay" onPress={onChangeStay} />
+        <Button label={t("Change stay")} onPress={onChangeStay} />
       ) : (
         <SubmitButton
           form={form}
           icon={Lock}
-          label={isConfirming ? "Confirming your payment" : pay}
+          label={isConfirming ? t("Confirming your payment") : pay}
           disabled={!online || isGatewayDown || price?.obstacle !== null}
           busy={quote.isPlaceholderData || isResuming}
         />
@@ -52,8 +55,10 @@ export function PayButton({ checkout, onChangeStay }: PayButtonProps) {
       {!quote.error && (
         <Text variant="caption" weight="regular" color="muted" align="center">
           {price?.instantBook === false
-            ? `A yes within ${requestHours} hours, or all your money back`
-            : `UPI, card or net banking · dates held for ${holdMinutes} minutes`}
+            ? t("A yes within {hours} hours, or all your money back", { hours: requestHours })
+            : t("UPI, card or net banking · dates held for {minutes} minutes", {
+                minutes: holdMinutes,
+              })}
         </Text>
       )}
       {!quote.error && <AgreementLine doing="pay" to={checkout.dueAgreements} />}

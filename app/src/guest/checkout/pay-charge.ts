@@ -1,5 +1,6 @@
 import type { Booking, Charge } from "@amrai/core/contract/bookings";
 import type { ChangeOutcome } from "@amrai/core/contract/changes";
+import { inLanguage } from "@amrai/core/language";
 import { useSession } from "../../api/session";
 import type { PaymentSheet } from "../../device/services";
 import { openPaymentSheet } from "../../shared/open-payment-sheet";
@@ -20,7 +21,8 @@ export async function payCharge(
   if (!user) return undefined;
 
   const purchase = {
-    description: `${booking.propertyName}, ${describeDates(booking)}`,
+    // Not translated: Razorpay keeps it.
+    description: inLanguage("en", () => `${booking.propertyName}, ${describeDates(booking)}`),
     payer: { name: user.name, email: user.email ?? "", phone: booking.contactPhone ?? "" },
     path: `/trips/${id}`,
   };

@@ -1,6 +1,7 @@
 import type { Quote } from "@amrai/core/contract/bookings";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { formatInstant } from "../../ui/dates";
 import { Notice } from "../../ui/notice";
 import { Section } from "../../ui/section";
@@ -16,28 +17,38 @@ interface PaymentPlanProps {
 /** Paying in full, beside paying an advance. */
 export function PaymentPlan({ total, advance, isChosen, onChange }: PaymentPlanProps) {
   const { amount, balance, dueAt, refundIfUnpaid } = advance;
+  const due = t("{amount} is due by {time}.", {
+    amount: formatRupees(balance),
+    time: formatInstant(dueAt),
+  });
   const ifUnpaid =
     refundIfUnpaid > 0
-      ? `If it isn't paid, the booking is cancelled and ${formatRupees(refundIfUnpaid)} comes back.`
-      : "If it isn't paid, the booking is cancelled and the advance is not refunded.";
+      ? t("If it isn't paid, the booking is cancelled and {amount} comes back.", {
+          amount: formatRupees(refundIfUnpaid),
+        })
+      : t("If it isn't paid, the booking is cancelled and the advance is not refunded.");
   const options = [
-    { value: "total", label: `Pay ${formatRupees(total)} now` },
+    { value: "total", label: t("Pay {amount} now", { amount: formatRupees(total) }) },
     {
       value: "advance",
-      label: `Pay ${formatRupees(amount)} now, the rest later`,
-      hint: `${formatRupees(balance)} is due by ${formatInstant(dueAt)}. ${ifUnpaid}`,
+      label: t("Pay {amount} now, the rest later", { amount: formatRupees(amount) }),
+      hint: `${due} ${ifUnpaid}`,
     },
   ];
   return (
-    <Section title="How to pay">
+    <Section title={t("How to pay")}>
       <RadioChoices
-        label="How to pay"
+        label={t("How to pay")}
         options={options}
         value={isChosen ? "advance" : "total"}
         onChange={(plan) => onChange(plan === "advance")}
       />
       {isChosen && (
-        <Notice message="Friends can pay their shares towards the balance from one link, with no account. We remind you before it is due." />
+        <Notice
+          message={t(
+            "Friends can pay their shares towards the balance from one link, with no account. We remind you before it is due.",
+          )}
+        />
       )}
     </Section>
   );

@@ -2,13 +2,14 @@ import { getBooking } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
 import { refreshCalendars } from "@amrai/core/contract/calendar-sync";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
+import { t } from "@amrai/core/translate";
 import { useEffect } from "react";
 import { api } from "../../api/client";
 import { keyOf, useApiQuery } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
 
-export const gatewayDownMessage =
-  "Payments are down right now. You can pay as soon as they're back.";
+export const gatewayDownMessage = () =>
+  t("Payments are down right now. You can pay as soon as they're back.");
 
 export const useIsGatewayDown = (enabled = true): boolean =>
   useApiQuery(getPaymentAvailability, {}, { enabled, refetchInterval: 10_000 }).data?.available ===

@@ -1,4 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { t } from "@amrai/core/translate";
 import { useWatch } from "react-hook-form";
 import type { StayChoice } from "../../navigation/params";
 import { HouseRules } from "../../shared/property/house-rules";
@@ -21,7 +22,7 @@ export function RulesToAccept({ form, property, choice }: RulesToAcceptProps) {
       {property.partyRules && isParty && (
         <Field form={form} name="acceptsRules">
           {({ value = false, onChange }) => (
-            <Checkbox label="My group accepts these rules" {...{ value, onChange }} />
+            <Checkbox label={t("My group accepts these rules")} {...{ value, onChange }} />
           )}
         </Field>
       )}

@@ -7,6 +7,7 @@ import type { Property } from "@amrai/core/contract/property-page";
 import { formatPhone } from "@amrai/core/phone";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { ApiError } from "../../api/api-error";
@@ -114,6 +115,6 @@ export function useCheckout(
 }
 
 function notPaid() {
-  const message = "The payment wasn't completed, so the dates were released. You can try again.";
+  const message = t("The payment wasn't completed, so the dates were released. You can try again.");
   return new ApiError(402, { code: "not_paid", message });
 }

@@ -26,6 +26,7 @@ export function useOpenTrip() {
     // Its history gets an entry only for a screen that has been drawn.
     const stopWaiting = root.addListener("state", () => {
       stopWaiting();
+      // Not translated: a screen's name.
       setTimeout(() => root.dispatch(StackActions.push("Trip", { id: booking.id })));
     });
   };

@@ -2,9 +2,10 @@ import type { PropertyCard as Found, Search } from "@amrai/core/contract/search"
 import type { SavedProperty } from "@amrai/core/contract/wishlist";
 import { daysBetween } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
-import { describeLocation, describeOffer, priceUnit } from "@amrai/core/pages/places";
-import { counted } from "@amrai/core/wording";
+import { describeLocation, describeOffer } from "@amrai/core/pages/places";
+import { t } from "@amrai/core/translate";
 import { formatDay, formatDays } from "../../ui/dates";
+import { rich } from "../../ui/rich";
 import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
@@ -46,23 +47,30 @@ function stayFound({ stay }: Shown, search?: Search) {
 }
 
 function Price({ property: { stay, fromPrice }, search }: FactsProps) {
+  const amount = <Text variant="strong">{formatRupees(stay?.total ?? fromPrice)}</Text>;
   if (!stay) {
     return (
       <Text variant="small">
-        From <Text variant="strong">{formatRupees(fromPrice)}</Text> {priceUnit(search)}
+        {search?.kind === "day"
+          ? rich("From {amount} a slot", { amount })
+          : rich("From {amount} a night", { amount })}
       </Text>
     );
   }
   const nights = stay.slotId ? 0 : daysBetween(stay.checkIn, stay.checkOut);
   const shares = [
-    nights > 1 && `${formatRupees(stay.perNight)} a night`,
-    stay.perHead < stay.total && `${formatRupees(stay.perHead)} a head`,
+    nights > 1 && t("{amount} a night", { amount: formatRupees(stay.perNight) }),
+    stay.perHead < stay.total && t("{amount} a head", { amount: formatRupees(stay.perHead) }),
   ].filter(Boolean);
   return (
     <Stack>
       <Text variant="small">
-        <Text variant="strong">{formatRupees(stay.total)}</Text>{" "}
-        {nights > 0 ? `for ${counted(nights, "night")}` : "total"}, fees included
+        {nights > 0
+          ? rich("{amount} for {nights, plural, one {# night} other {# nights}}, fees included", {
+              amount,
+              nights,
+            })
+          : rich("{amount} total, fees included", { amount })}
       </Text>
       {shares.length > 0 && (
         <Text variant="small" color="muted">

@@ -1,17 +1,25 @@
 import type { Search } from "@amrai/core/contract/search";
-import { counted, monthName } from "@amrai/core/wording";
+import { t, translated } from "@amrai/core/translate";
+import { howMany, monthName } from "@amrai/core/wording";
 import { formatDays } from "../../ui/dates";
 
+export const stepNames = translated(() => ({ where: t("Where"), when: t("When"), who: t("Who") }));
+
 export function describeDates({ checkIn, checkOut, weekendsIn, kind }: Search): string {
-  if (weekendsIn) return `Any weekend in ${monthName(weekendsIn)}`;
-  if (!checkIn) return kind === "day" ? "Any day" : "Any dates";
+  if (weekendsIn) return t("Any weekend in {month}", { month: monthName(weekendsIn) });
+  if (!checkIn) return kind === "day" ? t("Any day") : t("Any dates");
   return formatDays(checkIn, kind === "day" ? checkIn : (checkOut ?? checkIn));
 }
 
 export function describeParty({ guests, visitors }: Search): string {
-  if (!guests) return "Add guests";
-  return counted(guests, "guest") + (visitors ? `, ${counted(visitors, "visitor")}` : "");
+  if (!guests) return t("Add guests");
+  return visitors
+    ? t(
+        "{guests, plural, one {# guest} other {# guests}}, {visitors, plural, one {# visitor} other {# visitors}}",
+        { guests, visitors },
+      )
+    : howMany.guests(guests);
 }
 
 export const describePlace = ({ place, bounds }: Search): string | undefined =>
-  place ?? (bounds && "Map area");
+  place ?? (bounds && t("Map area"));

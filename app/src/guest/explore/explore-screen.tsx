@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import List from "lucide-react-native/icons/list";
 import MapIcon from "lucide-react-native/icons/map";
 import { useState } from "react";
@@ -45,7 +46,9 @@ export function ExploreScreen({
     <>
       <SearchBar search={current.search} onOpen={setSheet} />
       <QuickFilters {...current} />
-      {lostDates && <Notice message={`The dates in this link can't be used. ${lostDates}`} />}
+      {lostDates && (
+        <Notice message={`${t("The dates in this link can't be used.")} ${lostDates}`} />
+      )}
     </>
   );
   if (!isRead) {
@@ -64,7 +67,7 @@ export function ExploreScreen({
       {(onMap || !isEmpty) && (
         <Button
           small
-          label={onMap ? (isWide ? "Hide map" : "Show list") : "Show map"}
+          label={onMap ? (isWide ? t("Hide map") : t("Show list")) : t("Show map")}
           icon={onMap ? List : MapIcon}
           onPress={switchView}
           style={styles.viewSwitch}

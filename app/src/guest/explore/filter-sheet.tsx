@@ -3,7 +3,7 @@ import type { Search } from "@amrai/core/contract/search";
 import { amenityNames, propertyTypeNames } from "@amrai/core/listing";
 import { occasionNames } from "@amrai/core/occasions";
 import { partyNeedNames } from "@amrai/core/search";
-import { translated } from "@amrai/core/translate";
+import { t, translated } from "@amrai/core/translate";
 import { formatTime } from "@amrai/core/wording";
 import Zap from "lucide-react-native/icons/zap";
 import { Button } from "../../ui/button";
@@ -48,20 +48,20 @@ export function FilterSheet({ search, onChange, onClose }: SearchProps & { onClo
   });
   const footer = (
     <Row gap={4}>
-      <Button variant="quiet" label="Clear all" onPress={() => apply()} />
-      <SubmitButton flex form={form} label="Show places" />
+      <Button variant="quiet" label={t("Clear all")} onPress={() => apply()} />
+      <SubmitButton flex form={form} label={t("Show places")} />
     </Row>
   );
   return (
-    <Sheet open tall title="Filters" {...{ onClose, footer }}>
+    <Sheet open tall title={t("Filters")} {...{ onClose, footer }}>
       <Divided gap={4}>
         <PriceFilters {...{ form, search }} />
         <PartyFilters form={form} />
         <HouseFilters form={form} />
-        <Section title="Amenities" gap={1}>
+        <Section title={t("Amenities")} gap={1}>
           <Field form={form} name="amenities">
             {(field) => (
-              <ChipChoices label="Amenities" options={choicesOf(amenityNames)} {...field} />
+              <ChipChoices label={t("Amenities")} options={choicesOf(amenityNames)} {...field} />
             )}
           </Field>
         </Section>
@@ -74,19 +74,21 @@ function PriceFilters({ form, search }: { form: Form<Search>; search: Search }) 
   const hasDates = search.checkIn ?? search.weekendsIn;
   return (
     <Section
-      title={search.kind === "day" ? "Price for a slot" : "Price for a night"}
-      hint={hasDates ? "For your whole group, fees included." : "Add dates to include all fees."}
+      title={search.kind === "day" ? t("Price for a slot") : t("Price for a night")}
+      hint={
+        hasDates ? t("For your whole group, fees included.") : t("Add dates to include all fees.")
+      }
     >
       <Row gap={3}>
-        <RupeeField flex form={form} name="minPrice" label="Minimum" placeholder="Any" />
-        <RupeeField flex form={form} name="maxPrice" label="Maximum" placeholder="Any" />
+        <RupeeField flex form={form} name="minPrice" label={t("Minimum")} placeholder={t("Any")} />
+        <RupeeField flex form={form} name="maxPrice" label={t("Maximum")} placeholder={t("Any")} />
       </Row>
       <Field form={form} name="instantBook">
         {({ value = false, onChange }) => (
           <Switch
             icon={Zap}
-            label="Instant book only"
-            hint="No waiting for the owner"
+            label={t("Instant book only")}
+            hint={t("No waiting for the owner")}
             {...{ value, onChange }}
           />
         )}
@@ -97,17 +99,19 @@ function PriceFilters({ form, search }: { form: Form<Search>; search: Search }) 
 
 function PartyFilters({ form }: { form: Form<Search> }) {
   return (
-    <Section title="Celebrations" hint="Only places whose owners welcome it.">
-      <Field form={form} name="occasion" label="Occasion">
-        {(field) => <OneOrAny label="Occasion" options={choicesOf(occasionNames)} {...field} />}
-      </Field>
-      <Field form={form} name="partyNeeds" label="House rules">
+    <Section title={t("Celebrations")} hint={t("Only places whose owners welcome it.")}>
+      <Field form={form} name="occasion" label={t("Occasion")}>
         {(field) => (
-          <ChipChoices label="House rules" options={choicesOf(partyNeedNames)} {...field} />
+          <OneOrAny label={t("Occasion")} options={choicesOf(occasionNames)} {...field} />
         )}
       </Field>
-      <Field form={form} name="musicUntil" label="Music until at least">
-        {(field) => <OneOrAny label="Music until at least" options={musicTimes} {...field} />}
+      <Field form={form} name="partyNeeds" label={t("House rules")}>
+        {(field) => (
+          <ChipChoices label={t("House rules")} options={choicesOf(partyNeedNames)} {...field} />
+        )}
+      </Field>
+      <Field form={form} name="musicUntil" label={t("Music until at least")}>
+        {(field) => <OneOrAny label={t("Music until at least")} options={musicTimes} {...field} />}
       </Field>
     </Section>
   );
@@ -115,13 +119,20 @@ function PartyFilters({ form }: { form: Form<Search> }) {
 
 function HouseFilters({ form }: { form: Form<Search> }) {
   return (
-    <Section title="The house" gap={1}>
+    <Section title={t("The house")} gap={1}>
       <Field form={form} name="types">
-        {(field) => <ChipChoices label="Type" options={choicesOf(propertyTypeNames)} {...field} />}
+        {(field) => (
+          <ChipChoices label={t("Type")} options={choicesOf(propertyTypeNames)} {...field} />
+        )}
       </Field>
       <Field form={form} name="bedrooms">
         {({ value = 0, onChange }) => (
-          <Stepper label="Bedrooms" hint="At least" max={maxBedrooms} {...{ value, onChange }} />
+          <Stepper
+            label={t("Bedrooms")}
+            hint={t("At least")}
+            max={maxBedrooms}
+            {...{ value, onChange }}
+          />
         )}
       </Field>
     </Section>
@@ -130,6 +141,6 @@ function HouseFilters({ form }: { form: Form<Search> }) {
 
 /** "Any" is held as blank text, which the schema reads as not given. */
 function OneOrAny<T extends string>({ options, value, ...choice }: ChoicesProps<T>) {
-  const any = { value: "" as T, label: "Any" };
+  const any = { value: "" as T, label: t("Any") };
   return <ChipChoice {...choice} options={[any, ...options]} value={value ?? any.value} />;
 }

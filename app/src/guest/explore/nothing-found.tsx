@@ -1,3 +1,5 @@
+import { stateName } from "@amrai/core/states";
+import { t } from "@amrai/core/translate";
 import { Button } from "../../ui/button";
 import { Chip } from "../../ui/chips";
 import { formatDays } from "../../ui/dates";
@@ -24,24 +26,26 @@ export function NothingFound(props: NothingFoundProps) {
   if (!props.placeHasListings) return <EmptyPlace {...props} />;
 
   const hasDates = Boolean(search.checkIn ?? search.weekendsIn);
-  const advice = `Try ${hasDates ? "other dates" : "a wider area"}, a smaller group or fewer filters.`;
+  const advice = hasDates
+    ? t("Try other dates, a smaller group or fewer filters.")
+    : t("Try a wider area, a smaller group or fewer filters.");
   return (
     <EmptyState
       drawing="search"
-      title={hasDates ? "No farmhouses match these dates" : "No farmhouses match this search"}
+      title={hasDates ? t("No farmhouses match these dates") : t("No farmhouses match this search")}
       message={props.stayRuleNote ?? advice}
     >
       <SlotMatches {...{ search, onChange }} />
       <NearestDates {...{ search, onChange }} />
       <Row gap={3} wrap justify="center">
         {countFilters(search) > 0 && (
-          <Button small label="Clear filters" onPress={() => onChange(noFilters)} />
+          <Button small label={t("Clear filters")} onPress={() => onChange(noFilters)} />
         )}
         <Button
           small
           variant="secondary"
-          label={hasDates ? "Change dates" : "Change search"}
-          onPress={() => onEdit(hasDates ? "When" : "Where")}
+          label={hasDates ? t("Change dates") : t("Change search")}
+          onPress={() => onEdit(hasDates ? "when" : "where")}
         />
       </Row>
     </EmptyState>
@@ -50,15 +54,19 @@ export function NothingFound(props: NothingFoundProps) {
 
 function EmptyPlace({ search: { place }, placeName, onEdit }: NothingFoundProps) {
   if (!place) {
-    const message = "The first ones are being checked. Come back soon.";
-    return <EmptyState drawing="farmhouse" title="No farmhouses yet" message={message} />;
+    const message = t("The first ones are being checked. Come back soon.");
+    return <EmptyState drawing="farmhouse" title={t("No farmhouses yet")} message={message} />;
   }
   return (
     <EmptyState
       drawing="signpost"
-      title={placeName ? `No farmhouses around ${placeName} yet` : `We couldn't find “${place}”`}
-      message="Try a city near it, a district or a PIN code."
-      action={{ label: "Search another place", onPress: () => onEdit("Where") }}
+      title={
+        placeName
+          ? t("No farmhouses around {place} yet", { place: stateName(placeName) })
+          : t("We couldn't find “{place}”", { place })
+      }
+      message={t("Try a city near it, a district or a PIN code.")}
+      action={{ label: t("Search another place"), onPress: () => onEdit("where") }}
     />
   );
 }
@@ -68,7 +76,7 @@ function NearestDates({ search, onChange }: SearchProps) {
   if (free.length === 0) return null;
   return (
     <Stack align="center">
-      <Text variant="label">The nearest free dates</Text>
+      <Text variant="label">{t("The nearest free dates")}</Text>
       <Row wrap justify="center" style={{ columnGap: space(2) }}>
         {free.map(({ checkIn, checkOut }) => (
           <Chip

@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useRef, useState } from "react";
@@ -5,10 +6,10 @@ import type { CSSProperties } from "react";
 import { IconButton } from "../../ui/button";
 import type { PhotoStripProps } from "./photo-strip";
 
-const arrows = [
-  { step: -1, side: "left", icon: ChevronLeft, label: "Previous photo" },
-  { step: 1, side: "right", icon: ChevronRight, label: "Next photo" },
-];
+const arrows = translated(() => [
+  { step: -1, side: "left", icon: ChevronLeft, label: t("Previous photo") },
+  { step: 1, side: "right", icon: ChevronRight, label: t("Next photo") },
+]);
 
 /** The browser's own snapping, which measures nothing while a list scrolls. A mouse gets arrows. */
 export function PhotoStrip({ pages, current, photoOn, onTurn }: PhotoStripProps) {
@@ -63,6 +64,7 @@ export function PhotoStrip({ pages, current, photoOn, onTurn }: PhotoStripProps)
   );
 }
 
+// Not translated: CSS.
 const styles = {
   frame: { position: "absolute", inset: 0 },
   strip: {

@@ -1,7 +1,9 @@
 import type { Search } from "@amrai/core/contract/search";
+import { t } from "@amrai/core/translate";
 import Zap from "lucide-react-native/icons/zap";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLanguage } from "../../api/language";
 import { useNav } from "../../navigation/use-nav";
 import { Heart } from "../../shared/wishlist/heart";
 import { Photo } from "../../ui/photo";
@@ -22,6 +24,7 @@ interface PropertyCardProps {
 export const cardGrid = { columnWidth: 270, gap: 7 };
 
 export const PropertyCard = memo(function PropertyCard(props: PropertyCardProps) {
+  useLanguage();
   const { id, name } = props.property;
   return (
     <View>
@@ -49,8 +52,8 @@ export function PropertyLink({ property, search }: PropertyCardProps) {
       )}
       <CardFacts property={property} search={isFound ? search : undefined} />
       <View style={styles.badge}>
-        {!onSale && <Pill label="Not taking bookings" />}
-        {onSale && instantBook && <Pill label="Instant book" tone="success" icon={Zap} />}
+        {!onSale && <Pill label={t("Not taking bookings")} />}
+        {onSale && instantBook && <Pill label={t("Instant book")} tone="success" icon={Zap} />}
       </View>
     </Touchable>
   );

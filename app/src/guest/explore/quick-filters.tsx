@@ -1,5 +1,6 @@
 import { amenityNames } from "@amrai/core/listing";
 import { partyNeedNames } from "@amrai/core/search";
+import { t, translated } from "@amrai/core/translate";
 import ChefHat from "lucide-react-native/icons/chef-hat";
 import Flame from "lucide-react-native/icons/flame";
 import Music from "lucide-react-native/icons/music";
@@ -11,15 +12,19 @@ import WavesLadder from "lucide-react-native/icons/waves-ladder";
 import Zap from "lucide-react-native/icons/zap";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useLanguage } from "../../api/language";
 import { BelowFold } from "../../ui/below-fold";
 import { Chip, ChipRail } from "../../ui/chips";
 import { KindSwitch } from "./kind-switch";
 import type { SearchProps } from "./search-in-link";
 
-const timesOfDay = [
-  ["evening", "Evening", Sunset],
-  ["day", "Daytime", Sun],
-] as const;
+const timesOfDay = translated(
+  () =>
+    [
+      ["evening", t("Evening"), Sunset],
+      ["day", t("Daytime"), Sun],
+    ] as const,
+);
 
 const popularAmenities = [
   ["pool", WavesLadder],
@@ -34,6 +39,7 @@ const popularNeeds = [
 ] as const;
 
 export const QuickFilters = memo(function QuickFilters({ search, onChange }: SearchProps) {
+  useLanguage();
   const { instantBook = false, amenities = [], partyNeeds = [] } = search;
   return (
     <ChipRail>
@@ -52,7 +58,7 @@ export const QuickFilters = memo(function QuickFilters({ search, onChange }: Sea
           />
         ))}
       <Chip
-        label="Instant book"
+        label={t("Instant book")}
         icon={Zap}
         selected={instantBook}
         onPress={() => onChange({ instantBook: !instantBook })}

@@ -1,4 +1,5 @@
 import { resultsHeading } from "@amrai/core/pages/places";
+import { t } from "@amrai/core/translate";
 import { use } from "react";
 import { StyleSheet } from "react-native";
 import { screens } from "../../navigation/screens";
@@ -37,8 +38,8 @@ export function ResultList(props: ResultListProps) {
     <Stack gap={2} style={styles.header}>
       {search !== props.search && (
         <Notice
-          title="Showing your last search"
-          message={`${describePlace(search) ?? "Anywhere"} · ${describeDates(search)}`}
+          title={t("Showing your last search")}
+          message={`${describePlace(search) ?? t("Anywhere")} · ${describeDates(search)}`}
         />
       )}
       <SlotMatches search={search} onChange={props.onChange} />

@@ -1,6 +1,7 @@
 import type { PropertyCard, Search } from "@amrai/core/contract/search";
 import { formatRupees, formatRupeesShort } from "@amrai/core/money";
 import { readBounds, writeBounds } from "@amrai/core/search";
+import { t } from "@amrai/core/translate";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -21,7 +22,7 @@ import { useMapResults } from "./queries";
 import type { SearchProps } from "./search-in-link";
 
 export function ResultMap(props: SearchProps) {
-  const loading = <Stack flex role="progressbar" aria-label="Loading the map" />;
+  const loading = <Stack flex role="progressbar" aria-label={t("Loading the map")} />;
   return (
     <Stack flex style={{ backgroundColor: useColors().sunken }}>
       <QueryView query={useMapResults(props.search)} skeleton={loading}>
@@ -44,7 +45,7 @@ function Prices(props: SearchProps & { found: PropertyCard[]; hasMore: boolean }
   return (
     <>
       <MapView
-        label="Map of farmhouses and their prices"
+        label={t("Map of farmhouses and their prices")}
         view={search.bounds ? readBounds(search.bounds) : undefined}
         markers={found.map(toMarker)}
         selectedId={selectedId}
@@ -58,13 +59,15 @@ function Prices(props: SearchProps & { found: PropertyCard[]; hasMore: boolean }
             small
             variant="secondary"
             icon={RotateCw}
-            label="Search this area"
+            label={t("Search this area")}
             onPress={() => searchWithin(movedTo)}
             style={styles.floatingButton}
           />
         )}
-        {found.length === 0 && <Pill label="No farmhouses match here" />}
-        {hasMore && <Pill label={`The first ${found.length}. Zoom in for more.`} />}
+        {found.length === 0 && <Pill label={t("No farmhouses match here")} />}
+        {hasMore && (
+          <Pill label={t("The first {count}. Zoom in for more.", { count: found.length })} />
+        )}
       </Stack>
       {selected && (
         <Preview property={selected} search={search} onClose={() => select(undefined)} />
@@ -75,7 +78,8 @@ function Prices(props: SearchProps & { found: PropertyCard[]; hasMore: boolean }
 
 function toMarker({ id, name, approxLat, approxLng, stay, fromPrice }: PropertyCard) {
   const price = stay?.total ?? fromPrice;
-  const label = `${name}, ${stay ? "total" : "from"} ${formatRupees(price)}`;
+  const facts = { name, amount: formatRupees(price) };
+  const label = stay ? t("{name}, total {amount}", facts) : t("{name}, from {amount}", facts);
   return { id, lat: approxLat, lng: approxLng, text: formatRupeesShort(price), label };
 }
 
@@ -94,7 +98,7 @@ function Preview(props: { property: PropertyCard; search: Search; onClose: () =>
       </Touchable>
       <Row style={styles.actions}>
         <Heart propertyId={property.id} name={property.name} />
-        <IconButton variant="floating" icon={X} label="Close" onPress={onClose} />
+        <IconButton variant="floating" icon={X} label={t("Close")} onPress={onClose} />
       </Row>
     </View>
   );

@@ -1,4 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
+import { t } from "@amrai/core/translate";
 import SearchIcon from "lucide-react-native/icons/search";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { StyleSheet } from "react-native";
@@ -8,7 +9,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius, shadows, space, useColors, useIsWide, widths } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
-import { describeDates, describeParty, describePlace } from "./describe-search";
+import { describeDates, describeParty, describePlace, stepNames } from "./describe-search";
 import { countFilters } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
 
@@ -26,7 +27,7 @@ export function SearchBar(props: SearchBarProps) {
       <IconButton
         variant="outlined"
         icon={SlidersHorizontal}
-        label={filters > 0 ? `Filters, ${filters} chosen` : "Filters"}
+        label={filters > 0 ? t("Filters, {count} chosen", { count: filters }) : t("Filters")}
         badge={filters}
         onPress={() => props.onOpen("filters")}
       />
@@ -35,12 +36,12 @@ export function SearchBar(props: SearchBarProps) {
 }
 
 function OnePart({ search, onOpen }: SearchBarProps) {
-  const where = describePlace(search) ?? "Where to?";
+  const where = describePlace(search) ?? t("Where to?");
   const rest = `${describeDates(search)} · ${describeParty(search)}`;
   return (
     <Touchable
-      aria-label={`Search: ${where} ${rest}`}
-      onPress={() => onOpen("Where")}
+      aria-label={t("Search: {place} {details}", { place: where, details: rest })}
+      onPress={() => onOpen("where")}
       style={styles.part}
     >
       <Icon icon={SearchIcon} color="primary" />
@@ -58,16 +59,16 @@ function OnePart({ search, onOpen }: SearchBarProps) {
 
 function ThreeParts({ search, onOpen }: SearchBarProps) {
   const parts: [Step, string][] = [
-    ["Where", describePlace(search) ?? "Anywhere"],
-    ["When", describeDates(search)],
-    ["Who", describeParty(search)],
+    ["where", describePlace(search) ?? t("Anywhere")],
+    ["when", describeDates(search)],
+    ["who", describeParty(search)],
   ];
   return parts.map(([step, chosen]) => (
     <Touchable key={step} onPress={() => onOpen(step)} style={styles.part}>
-      {step === "Where" && <Icon icon={SearchIcon} color="primary" />}
+      {step === "where" && <Icon icon={SearchIcon} color="primary" />}
       <Stack flex>
         <Text variant="caption" color="muted">
-          {step}
+          {stepNames[step]}
         </Text>
         <Text variant="label" weight="bold" numberOfLines={1}>
           {chosen}

@@ -1,6 +1,8 @@
 import type { Search } from "@amrai/core/contract/search";
+import { inLanguage } from "@amrai/core/language";
 import { useCallback, useMemo } from "react";
 import type { ReactNode } from "react";
+import { useLanguage } from "../../api/language";
 import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import type { ReadSearch, readSearch } from "./read-search";
@@ -39,12 +41,13 @@ const nothingAsked: ReadSearch = { search: {} };
 export function useSearchInLink(params: object, searchReader: SearchReader) {
   const nav = useNav();
   const today = useToday();
+  const language = useLanguage();
   // A plain address has nothing to check, so it need not wait for joi.
   const isPlain = Object.values(params).every((value) => value === undefined);
   const { code, failure } = searchReader.useCode(!isPlain);
   const read = useMemo(
-    () => (isPlain ? nothingAsked : code?.(params, today)),
-    [isPlain, code, params, today],
+    () => (isPlain ? nothingAsked : inLanguage(language, () => code?.(params, today))),
+    [isPlain, code, params, today, language],
   );
   const onChange = useCallback((changes: Search) => nav.setParams(withoutBlanks(changes)), [nav]);
   return { ...(read ?? nothingAsked), isRead: read !== undefined, failure, onChange };

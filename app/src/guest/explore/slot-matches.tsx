@@ -1,4 +1,5 @@
 import { countSlotMatches } from "@amrai/core/contract/search";
+import { t } from "@amrai/core/translate";
 import Sun from "lucide-react-native/icons/sun";
 import { useApiQuery } from "../../api/queries";
 import { Button } from "../../ui/button";
@@ -15,17 +16,19 @@ export function SlotMatches({ search, onChange }: SearchProps) {
   const isWorthAsking = search.kind !== "day" && party >= largeParty;
   const { data } = useApiQuery(countSlotMatches, isWorthAsking ? { query: search } : null);
   if (!data?.count) return null;
-  const count = data.hasMore ? `Over ${data.count}` : data.count;
-  const message =
-    count === 1
-      ? `1 place can't sleep ${party}, but has room for a day or an evening.`
-      : `${count} places can't sleep ${party}, but have room for a day or an evening.`;
+  const sizes = { count: data.count, party };
+  const message = data.hasMore
+    ? t("Over {count} places can't sleep {party}, but have room for a day or an evening.", sizes)
+    : t(
+        "{count, plural, one {# place can't sleep {party}, but has} other {# places can't sleep {party}, but have}} room for a day or an evening.",
+        sizes,
+      );
   return (
     <Notice icon={Sun} message={message}>
       <Button
         small
         variant="link"
-        label="See days and evenings"
+        label={t("See days and evenings")}
         onPress={() => onChange(asDayOut(search))}
       />
     </Notice>

@@ -1,5 +1,6 @@
 import { sortNames } from "@amrai/core/search";
 import type { Sort } from "@amrai/core/search";
+import { t } from "@amrai/core/translate";
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -25,12 +26,12 @@ export function SortButton({ search, onChange, city }: SearchProps & { city?: st
         variant="quiet"
         icon={ArrowUpDown}
         label={sortNames[sort]}
-        aria-label={`Sort: ${sortNames[sort]}`}
+        aria-label={t("Sort: {order}", { order: sortNames[sort] })}
         onPress={() => setOpen(true)}
         style={styles.flush}
       />
-      <Sheet title="Sort by" open={open} onClose={() => setOpen(false)}>
-        <RadioChoices label="Sort by" options={options} value={sort} onChange={choose} />
+      <Sheet title={t("Sort by")} open={open} onClose={() => setOpen(false)}>
+        <RadioChoices label={t("Sort by")} options={options} value={sort} onChange={choose} />
       </Sheet>
     </>
   );

@@ -1,4 +1,5 @@
 import { getOffer } from "@amrai/core/contract/offers";
+import { t, translated } from "@amrai/core/translate";
 import { useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { checkoutOf, OfferCard } from "../../shared/offers/offer-card";
@@ -13,7 +14,7 @@ import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 
-const frame = { title: "Your offer", width: "narrow" } as const;
+const frame = translated(() => ({ title: t("Your offer"), width: "narrow" }) as const);
 
 /** Where an offer's link leads. It opens without an account. */
 export function OfferScreen({ token }: { token: string }) {
@@ -24,9 +25,9 @@ export function OfferScreen({ token }: { token: string }) {
       <Screen {...frame}>
         <EmptyState
           drawing="farmhouse"
-          title="This offer has ended"
-          message="Ask the owner for a new link."
-          action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+          title={t("This offer has ended")}
+          message={t("Ask the owner for a new link.")}
+          action={{ label: t("Explore farmhouses"), onPress: () => nav.go("Explore") }}
         />
       </Screen>
     );
@@ -37,9 +38,12 @@ export function OfferScreen({ token }: { token: string }) {
         const isOpen = offer.status === "open";
         const seePlace = () => nav.go("Property", { id: offer.propertyId });
         const footer = isOpen ? (
-          <Button label="Book this offer" onPress={() => nav.go("Checkout", checkoutOf(offer))} />
+          <Button
+            label={t("Book this offer")}
+            onPress={() => nav.go("Checkout", checkoutOf(offer))}
+          />
         ) : (
-          <Button label="See the farmhouse" onPress={seePlace} />
+          <Button label={t("See the farmhouse")} onPress={seePlace} />
         );
         return (
           <Screen {...frame} footer={footer}>
@@ -50,11 +54,13 @@ export function OfferScreen({ token }: { token: string }) {
                   <ListRow title={offer.propertyName} subtitle={offer.town} />
                 </Stack>
               </Card>
-              <OfferCard offer={offer} title="The owner's offer" />
+              <OfferCard offer={offer} title={t("The owner's offer")} />
               <Text variant="small" color="muted">
                 {isOpen
-                  ? "The dates aren't held until you book. Your booking is confirmed as soon as you pay."
-                  : "This offer can no longer be booked. You can ask the owner for a new one."}
+                  ? t(
+                      "The dates aren't held until you book. Your booking is confirmed as soon as you pay.",
+                    )
+                  : t("This offer can no longer be booked. You can ask the owner for a new one.")}
               </Text>
             </Stack>
           </Screen>

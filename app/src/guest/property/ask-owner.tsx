@@ -3,6 +3,7 @@ import type { Property } from "@amrai/core/contract/property-page";
 import { paragraphs } from "@amrai/core/fields";
 import { messageLimits } from "@amrai/core/messages";
 import { object } from "@amrai/core/schema";
+import { t } from "@amrai/core/translate";
 import Clock from "lucide-react-native/icons/clock";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -46,7 +47,7 @@ export function AskOwnerButton({ property, choice }: AskProps) {
       <Button
         variant="secondary"
         icon={MessageSquare}
-        label="Ask the owner"
+        label={t("Ask the owner")}
         onPress={() => nav.go("AskOwner", { id: property.id, ...choice })}
       />
       {replyTime && (
@@ -60,7 +61,7 @@ export function AskOwnerButton({ property, choice }: AskProps) {
 
 export function AskOwnerScreen(params: StayParams) {
   return (
-    <WithProperty id={params.id} title="Ask the owner">
+    <WithProperty id={params.id} title={t("Ask the owner")}>
       {(property) => <Question property={property} choice={readChoice(property, params)} />}
     </WithProperty>
   );
@@ -89,16 +90,16 @@ function Question({ property, choice }: AskProps) {
     isWaiting && !isOnline ? (
       <Notice
         icon={Clock}
-        message="Your question is saved, and will be sent when you have signal."
+        message={t("Your question is saved, and will be sent when you have signal.")}
       />
     ) : (
       <>
         {unsent?.refusal && <Notice tone="danger" message={unsent.refusal} />}
-        <SubmitButton form={form} label="Send" busy={isWaiting} />
+        <SubmitButton form={form} label={t("Send")} busy={isWaiting} />
       </>
     );
   return (
-    <Screen title={`Ask ${hostName}`} footer={footer}>
+    <Screen title={t("Ask {name}", { name: hostName })} footer={footer}>
       <Stack gap={3}>
         <PlaceSummary photo={photos[0]} name={name} detail={replyTime ?? town} />
         <StayRows {...{ property, choice }} onPress={() => setChanging(true)} />
@@ -108,8 +109,8 @@ function Question({ property, choice }: AskProps) {
         name="text"
         multiline
         readOnly={isWaiting}
-        label="Your question"
-        placeholder="What you are planning, and what you'd like to know"
+        label={t("Your question")}
+        placeholder={t("What you are planning, and what you'd like to know")}
       />
       <Notice tone="neutral" icon={ShieldCheck} message={whyGuarded()} />
       <StaySheet
@@ -117,7 +118,7 @@ function Question({ property, choice }: AskProps) {
         open={isChanging}
         onChange={nav.setParams}
         onClose={() => setChanging(false)}
-        footer={<Button label="Done" onPress={() => setChanging(false)} />}
+        footer={<Button label={t("Done")} onPress={() => setChanging(false)} />}
       />
     </Screen>
   );
@@ -137,12 +138,12 @@ function useUnsentQuestion(propertyId: string) {
   return unsent;
 }
 
-function useReplyTime({ id, hostName }: Property) {
+function useReplyTime({ id, hostName: name }: Property) {
   const minutes = useApiQuery(getReplyTime, { params: { id } }).data?.minutes ?? undefined;
   if (minutes === undefined) return undefined;
-  if (minutes <= 10) return `${hostName} usually replies within minutes`;
-  if (minutes <= 60) return `${hostName} usually replies within an hour`;
-  if (minutes <= 6 * 60) return `${hostName} usually replies within a few hours`;
-  if (minutes <= 24 * 60) return `${hostName} usually replies within a day`;
-  return `${hostName} usually takes more than a day to reply`;
+  if (minutes <= 10) return t("{name} usually replies within minutes", { name });
+  if (minutes <= 60) return t("{name} usually replies within an hour", { name });
+  if (minutes <= 6 * 60) return t("{name} usually replies within a few hours", { name });
+  if (minutes <= 24 * 60) return t("{name} usually replies within a day", { name });
+  return t("{name} usually takes more than a day to reply", { name });
 }

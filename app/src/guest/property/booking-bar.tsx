@@ -3,11 +3,13 @@ import type { Property } from "@amrai/core/contract/property-page";
 import { formatRupees } from "@amrai/core/money";
 import { bookingLabel } from "@amrai/core/pages/farmhouse";
 import { fromPrice } from "@amrai/core/search";
+import { t } from "@amrai/core/translate";
 import { useOnline } from "../../api/online";
 import type { StayChoice } from "../../navigation/params";
 import { describeDates } from "../../shared/stay/describe-stay";
 import { requestOf, slotOf } from "../../shared/stay/stay-choice";
 import { Button } from "../../ui/button";
+import { rich } from "../../ui/rich";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { touchSize } from "../../ui/theme";
@@ -64,16 +66,10 @@ export function BookingBar(props: BookingProps) {
 /** On a desktop: the price, what is chosen and the bill, beside the page. */
 export function BookingPanel(props: BookingProps & { onChoose: () => void }) {
   const { property, choice, quote, ownTrip, onChoose } = props;
-  const slot = slotOf(property, choice);
-  const unit = quote.data ? "total" : slot ? `for ${slot.name}` : "a night";
   return (
     <>
       <Text color="muted" aria-live="polite">
-        {!quote.data && "From "}
-        <Text variant="figure">
-          {formatRupees(quote.data?.total ?? fromPrice(slot ?? property))}
-        </Text>
-        {` ${unit}`}
+        {panelPrice(props)}
       </Text>
       <StayRows {...{ property, choice }} onPress={onChoose} />
       {ownTrip ? <OwnTripNotice trip={ownTrip} /> : <QuoteProblem quote={quote} />}
@@ -83,6 +79,17 @@ export function BookingPanel(props: BookingProps & { onChoose: () => void }) {
   );
 }
 
+function panelPrice({ property, choice, quote }: BookingProps) {
+  const slot = slotOf(property, choice);
+  const amount = (
+    <Text variant="figure">{formatRupees(quote.data?.total ?? fromPrice(slot ?? property))}</Text>
+  );
+  if (quote.data) return rich("{amount} total", { amount });
+  return slot
+    ? rich("From {amount} for {slot}", { amount, slot: slot.name })
+    : rich("From {amount} a night", { amount });
+}
+
 /** Asks for dates first where it needs them. */
 function BookButton({ property, choice, quote, ownTrip, onChoose, onBook, onLeave }: BookingProps) {
   const online = useOnline();
@@ -90,7 +97,7 @@ function BookButton({ property, choice, quote, ownTrip, onChoose, onBook, onLeav
   const onPress = requestOf(choice) && !isRefused(quote) ? onBook : onChoose;
   return (
     <Button
-      label={isRefused(quote) && onChoose ? "Change stay" : bookingLabel(property)}
+      label={isRefused(quote) && onChoose ? t("Change stay") : bookingLabel(property)}
       disabled={!online || !onPress}
       onPress={onPress}
     />
@@ -104,14 +111,14 @@ function barLines({ property, choice, quote, ownTrip }: BookingProps, online: bo
   return request
     ? [headline(quote, online), describeDates({ ...request, slotName: slot?.name })]
     : [
-        `From ${formatRupees(fromPrice(slot ?? property))}`,
-        `${slot?.name ?? "Per night"} · Add dates`,
+        t("From {amount}", { amount: formatRupees(fromPrice(slot ?? property)) }),
+        `${slot?.name ?? t("Per night")} · ${t("Add dates")}`,
       ];
 }
 
 function headline({ data, error }: QuoteQuery, online: boolean) {
-  if (data) return `${formatRupees(data.total)} total`;
-  if (!online) return "Go online to book";
-  if (!error) return "Finding the price…";
-  return error.isTemporary ? "The price didn't load" : error.message;
+  if (data) return t("{amount} total", { amount: formatRupees(data.total) });
+  if (!online) return t("Go online to book");
+  if (!error) return t("Finding the price…");
+  return error.isTemporary ? t("The price didn't load") : error.message;
 }

@@ -1,6 +1,8 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { t } from "@amrai/core/translate";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { useLanguage } from "../../api/language";
 import { useNav } from "../../navigation/use-nav";
 import { Average } from "../../shared/reviews/average";
 import { ReviewCard } from "../../shared/reviews/review-card";
@@ -13,13 +15,14 @@ import { useIsWide } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 
 export const LatestReviews = memo(function LatestReviews({ property }: { property: Property }) {
+  useLanguage();
   const nav = useNav();
   const isWide = useIsWide();
   const seeAll = nav.link("Reviews", { id: property.id });
   if (property.reviews.length === 0) {
     return (
-      <Section title="Reviews">
-        <Text color="muted">No reviews yet. Stay here, and yours can be the first.</Text>
+      <Section title={t("Reviews")}>
+        <Text color="muted">{t("No reviews yet. Stay here, and yours can be the first.")}</Text>
       </Section>
     );
   }
@@ -29,7 +32,7 @@ export const LatestReviews = memo(function LatestReviews({ property }: { propert
     </Touchable>
   ));
   return (
-    <Section title="Reviews" gap={4}>
+    <Section title={t("Reviews")} gap={4}>
       <Average property={property} />
       {isWide ? (
         <Row wrap gap={3} align="stretch">
@@ -38,7 +41,7 @@ export const LatestReviews = memo(function LatestReviews({ property }: { propert
       ) : (
         <Rail gap={3}>{cards}</Rail>
       )}
-      <Button variant="secondary" label="See all reviews" {...seeAll} />
+      <Button variant="secondary" label={t("See all reviews")} {...seeAll} />
     </Section>
   );
 });

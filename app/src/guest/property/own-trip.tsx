@@ -1,6 +1,7 @@
 import { listTrips } from "@amrai/core/contract/bookings";
 import type { Trip, TripTab } from "@amrai/core/contract/bookings";
 import { addDays } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { refresh, usePagedQuery } from "../../api/queries";
 import { useIsSignedIn } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
@@ -29,10 +30,10 @@ export function useOwnTrip(
 }
 
 export function ownTripWords(trip: Trip) {
-  if (isHold(trip)) return { news: "Held for you", action: "Finish paying" };
+  if (isHold(trip)) return { news: t("Held for you"), action: t("Finish paying") };
   return trip.status === "requested"
-    ? { news: "You've asked for these dates", action: "See your request" }
-    : { news: "You've booked these dates", action: "See your trip" };
+    ? { news: t("You've asked for these dates"), action: t("See your request") }
+    : { news: t("You've booked these dates"), action: t("See your trip") };
 }
 
 export function OwnTripNotice({ trip }: { trip: Trip }) {

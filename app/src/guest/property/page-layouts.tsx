@@ -1,4 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { t } from "@amrai/core/translate";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import { useState } from "react";
 import type { ReactNode } from "react";
@@ -40,7 +41,7 @@ export function PhoneLayout({ property, actions, booking, children }: LayoutProp
   return (
     <Screen bleed scroll={false} footer={booking}>
       <Row style={[styles.header, { paddingTop: top }, isPastPhotos && [styles.solid, paper]]}>
-        <IconButton variant="floating" icon={ArrowLeft} label="Back" onPress={nav.back} />
+        <IconButton variant="floating" icon={ArrowLeft} label={t("Back")} onPress={nav.back} />
         <Stack flex justify="center" style={styles.title}>
           {isPastPhotos && (
             <Text variant="strong" numberOfLines={1}>

@@ -1,4 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { t } from "@amrai/core/translate";
 import Share from "lucide-react-native/icons/share-2";
 import { useState } from "react";
 import type { StayChoice, StayParams } from "../../navigation/params";
@@ -27,7 +28,7 @@ import { WithProperty } from "./with-property";
 
 export function PropertyScreen(params: StayParams) {
   return (
-    <WithProperty id={params.id} title="Farmhouse" width="wide">
+    <WithProperty id={params.id} title={t("Farmhouse")} width="wide">
       {(property) => <PropertyPage {...{ property, params }} />}
     </WithProperty>
   );
@@ -78,12 +79,12 @@ function PropertyPage({ property, params }: { property: Property; params: StayPa
           </Stack>
         }
       >
-        <Section title="Dates and guests">
+        <Section title={t("Dates and guests")}>
           <StayPicker {...picker} />
           {ownTrip && !isWide && <OwnTripNotice trip={ownTrip} />}
         </Section>
         {request && !ownTrip && !isWide && (
-          <Section title="Price details">
+          <Section title={t("Price details")}>
             <QuoteBill quote={quote} />
             <QuoteProblem quote={quote} />
           </Section>
@@ -109,7 +110,7 @@ function Actions({ property, choice }: { property: Property; choice: StayChoice 
   }
   return (
     <>
-      <IconButton variant="floating" icon={Share} label="Share" onPress={share} />
+      <IconButton variant="floating" icon={Share} label={t("Share|an action")} onPress={share} />
       <Heart propertyId={id} name={name} />
     </>
   );

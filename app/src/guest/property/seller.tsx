@@ -1,4 +1,5 @@
 import { getSeller } from "@amrai/core/contract/owner-tax";
+import { t } from "@amrai/core/translate";
 import { useApiQuery } from "../../api/queries";
 import { Text } from "../../ui/text";
 
@@ -6,11 +7,9 @@ export function Seller({ id }: { id: string }) {
   const seller = useApiQuery(getSeller, { params: { id } }).data?.seller;
   return (
     seller && (
-      <Text
-        selectable
-        variant="small"
-        color="muted"
-      >{`Sold by ${seller.name}, GSTIN ${seller.gstin}`}</Text>
+      <Text selectable variant="small" color="muted">
+        {t("Sold by {name}, GSTIN {gstin}", { name: seller.name, gstin: seller.gstin })}
+      </Text>
     )
   );
 }

@@ -1,4 +1,5 @@
 import type { Property } from "@amrai/core/contract/property-page";
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { EmptyState } from "../../ui/empty-state";
@@ -23,9 +24,11 @@ export function WithProperty({ id, title, width, children }: WithPropertyProps) 
     <Screen {...{ title, width }}>
       <EmptyState
         drawing="farmhouse"
-        title="This place isn't taking bookings"
-        message="It isn't listed right now. Any booking that you already have there still stands."
-        action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+        title={t("This place isn't taking bookings")}
+        message={t(
+          "It isn't listed right now. Any booking that you already have there still stands.",
+        )}
+        action={{ label: t("Explore farmhouses"), onPress: () => nav.go("Explore") }}
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { ReportButton } from "../../shared/report-button";
 import { Average } from "../../shared/reviews/average";
 import { BlockAuthor } from "../../shared/reviews/block-author";
@@ -9,24 +10,22 @@ import { Screen } from "../../ui/screen";
 import { Row } from "../../ui/stack";
 import { WithProperty } from "../property/with-property";
 
-const noReviews = (
-  <EmptyState
-    drawing="reviews"
-    title="No reviews yet"
-    message="Stay here, and yours can be the first."
-  />
-);
-
 export function ReviewsScreen({ id }: { id: string }) {
   const reviews = useReviews(id);
   return (
-    <WithProperty id={id} title="Reviews">
+    <WithProperty id={id} title={t("Reviews")}>
       {(property) => (
-        <Screen title="Reviews" subtitle={property.name} scroll={false}>
+        <Screen title={t("Reviews")} subtitle={property.name} scroll={false}>
           <QueryList
             query={reviews}
             header={property.ratingCount > 0 && <Average property={property} />}
-            empty={noReviews}
+            empty={
+              <EmptyState
+                drawing="reviews"
+                title={t("No reviews yet")}
+                message={t("Stay here, and yours can be the first.")}
+              />
+            }
           >
             {(review) => (
               <ReviewCard

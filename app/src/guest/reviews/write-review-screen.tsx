@@ -1,6 +1,7 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { reviewLength, writeReview } from "@amrai/core/contract/reviews";
 import { reviewDays } from "@amrai/core/lifecycle";
+import { t, translated } from "@amrai/core/translate";
 import { useWatch } from "react-hook-form";
 import { useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
@@ -19,12 +20,19 @@ import { StarPicker } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { useBooking } from "../trips/queries";
 
-const title = "Write a review";
-const verdicts = ["Tap a star", "Terrible", "Poor", "Fine", "Very good", "Wonderful"];
+const frame = translated(() => ({ title: t("Write a review"), width: "narrow" }));
+const verdicts = translated(() => [
+  t("Tap a star"),
+  t("Terrible"),
+  t("Poor"),
+  t("Fine"),
+  t("Very good"),
+  t("Wonderful"),
+]);
 
 export function WriteReviewScreen({ id }: { id: string }) {
   return (
-    <QueryScreen title={title} width="narrow" query={useBooking(id)}>
+    <QueryScreen {...frame} query={useBooking(id)}>
       {(booking) =>
         booking.actions.includes("review") ? <ReviewForm booking={booking} /> : <Closed id={id} />
       }
@@ -41,14 +49,14 @@ function ReviewForm({ booking }: { booking: Booking }) {
     draft: `review:${id}`,
     async onSubmit(body) {
       await write.mutateAsync({ params: { id }, body });
-      toast.success("Thank you. Your review is posted.");
+      toast.success(t("Thank you. Your review is posted."));
       nav.backTo("Trip", { id });
     },
   });
   const { length } = Array.from(useWatch({ control: form.control, name: "text" }).trim());
   const { min, max } = reviewLength;
   return (
-    <Screen title={title} width="narrow" footer={<SubmitButton form={form} label="Post review" />}>
+    <Screen {...frame} footer={<SubmitButton form={form} label={t("Post review")} />}>
       <PlaceSummary
         photo={booking.cover}
         name={booking.propertyName}
@@ -57,7 +65,7 @@ function ReviewForm({ booking }: { booking: Booking }) {
       <Field form={form} name="stars">
         {(stars) => (
           <Stack gap={1}>
-            <Text variant="heading">How was your stay?</Text>
+            <Text variant="heading">{t("How was your stay?")}</Text>
             <StarPicker {...stars} />
             <Text color="muted">{verdicts[stars.value] ?? verdicts[0]}</Text>
           </Stack>
@@ -67,12 +75,16 @@ function ReviewForm({ booking }: { booking: Booking }) {
         form={form}
         name="text"
         multiline
-        label="Your review"
-        placeholder="What should the next group know?"
-        hint={length < min ? `At least ${min} characters` : `${length} of ${max} characters`}
+        label={t("Your review")}
+        placeholder={t("What should the next group know?")}
+        hint={
+          length < min
+            ? t("At least {min} characters", { min })
+            : t("{length} of {max} characters", { length, max })
+        }
       />
       <Text variant="small" color="muted">
-        Your review is public, is signed with your first name, and can't be changed later.
+        {t("Your review is public, is signed with your first name, and can't be changed later.")}
       </Text>
     </Screen>
   );
@@ -81,12 +93,14 @@ function ReviewForm({ booking }: { booking: Booking }) {
 function Closed({ id }: { id: string }) {
   const nav = useNav();
   return (
-    <Screen title={title} width="narrow">
+    <Screen {...frame}>
       <EmptyState
         drawing="reviews"
-        title="This stay can't be reviewed now"
-        message={`A stay takes one review, in the ${reviewDays} days after it is completed.`}
-        action={{ label: "See your trip", onPress: () => nav.backTo("Trip", { id }) }}
+        title={t("This stay can't be reviewed now")}
+        message={t("A stay takes one review, in the {days} days after it is completed.", {
+          days: reviewDays,
+        })}
+        action={{ label: t("See your trip"), onPress: () => nav.backTo("Trip", { id }) }}
       />
     </Screen>
   );

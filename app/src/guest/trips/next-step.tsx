@@ -50,7 +50,7 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
   const { isConfirming, isGatewayDown, isPaying, isReleasing } = payment;
   return (
     <Stack gap={2}>
-      {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage} />}
+      {isGatewayDown && <Notice tone="warning" message={gatewayDownMessage()} />}
       <Button
         label={
           isConfirming

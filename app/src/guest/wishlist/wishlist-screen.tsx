@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import Users from "lucide-react-native/icons/users";
 import { useNav } from "../../navigation/use-nav";
 import { useWishlist } from "../../shared/wishlist/use-wishlist";
@@ -18,9 +19,9 @@ export function WishlistScreen() {
   const empty = (
     <EmptyState
       drawing="heart"
-      title="Nothing saved yet"
-      message="Tap the heart on any farmhouse to keep it here."
-      action={{ label: "Explore farmhouses", onPress: () => nav.go("Explore") }}
+      title={t("Nothing saved yet")}
+      message={t("Tap the heart on any farmhouse to keep it here.")}
+      action={{ label: t("Explore farmhouses"), onPress: () => nav.go("Explore") }}
     />
   );
   const decideTogether = (
@@ -28,14 +29,14 @@ export function WishlistScreen() {
       small
       variant="soft"
       icon={Users}
-      label="Decide together"
+      label={t("Decide together")}
       style={{ marginRight: space(2) }}
       onPress={() => nav.go("Shortlists")}
     />
   );
   return (
     <Screen
-      title="Wishlist"
+      title={t("Wishlist")}
       subtitle={plan.filter(Boolean).join(" · ") || undefined}
       actions={decideTogether}
       width="wide"

@@ -1,5 +1,6 @@
 import type { Search } from "@amrai/core/contract/search";
 import { addDays } from "@amrai/core/dates";
+import { t, translated } from "@amrai/core/translate";
 import SearchIcon from "lucide-react-native/icons/search";
 import { useState } from "react";
 import type { ReactNode } from "react";
@@ -10,7 +11,7 @@ import { Sheet } from "../../../ui/sheet";
 import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { shadows } from "../../../ui/theme";
-import { describeDates, describeParty, describePlace } from "../describe-search";
+import { describeDates, describeParty, describePlace, stepNames } from "../describe-search";
 import { KindSwitch } from "../kind-switch";
 import { noDates } from "../search-in-link";
 import type { SearchProps } from "../search-in-link";
@@ -18,7 +19,11 @@ import { WhenStep } from "./when-step";
 import { WhereStep } from "./where-step";
 import { WhoStep } from "./who-step";
 
-const questions = { Where: "Where to?", When: "When?", Who: "Who's coming?" };
+const questions = translated(() => ({
+  where: t("Where to?"),
+  when: t("When?"),
+  who: t("Who's coming?"),
+}));
 export type Step = keyof typeof questions;
 
 const nothingChosen: Search = {
@@ -45,20 +50,24 @@ export function SearchSheet(props: SearchProps & { first: Step; onClose: () => v
   }
   const footer = (
     <Row gap={4}>
-      <Button variant="quiet" label="Clear all" onPress={() => draft.onChange(nothingChosen)} />
-      <Button flex icon={SearchIcon} label="Search" onPress={submit} />
+      <Button
+        variant="quiet"
+        label={t("Clear all")}
+        onPress={() => draft.onChange(nothingChosen)}
+      />
+      <Button flex icon={SearchIcon} label={t("Search")} onPress={submit} />
     </Row>
   );
   return (
-    <Sheet open tall title="Find a farmhouse" {...{ onClose, footer }}>
+    <Sheet open tall title={t("Find a farmhouse")} {...{ onClose, footer }}>
       <KindSwitch {...draft} />
-      <StepCard {...steps} step="Where" chosen={describePlace(search) ?? "Anywhere"}>
-        <WhereStep {...draft} onDone={() => openAt("When")} onLeave={onClose} />
+      <StepCard {...steps} step="where" chosen={describePlace(search) ?? t("Anywhere")}>
+        <WhereStep {...draft} onDone={() => openAt("when")} onLeave={onClose} />
       </StepCard>
-      <StepCard {...steps} step="When" chosen={describeDates(search)}>
-        <WhenStep {...draft} onDone={() => openAt("Who")} />
+      <StepCard {...steps} step="when" chosen={describeDates(search)}>
+        <WhenStep {...draft} onDone={() => openAt("who")} />
       </StepCard>
-      <StepCard {...steps} step="Who" chosen={describeParty(search)}>
+      <StepCard {...steps} step="who" chosen={describeParty(search)}>
         <WhoStep {...draft} />
       </StepCard>
     </Sheet>
@@ -83,10 +92,10 @@ function StepCard({ step, chosen, openStep, openAt, children }: StepCardProps) {
     );
   }
   return (
-    <Card aria-label={`${step}: ${chosen}`} onPress={() => openAt(step)}>
+    <Card aria-label={`${stepNames[step]}: ${chosen}`} onPress={() => openAt(step)}>
       <Row gap={4}>
         <Text variant="label" color="muted">
-          {step}
+          {stepNames[step]}
         </Text>
         <Text flex variant="label" align="right" numberOfLines={1}>
           {chosen}

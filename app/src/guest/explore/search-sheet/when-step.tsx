@@ -2,6 +2,7 @@ import { addDays, monthStart } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { maxDaysAhead } from "@amrai/core/stay";
 import { datesProblem } from "@amrai/core/stay-rules";
+import { t, translated } from "@amrai/core/translate";
 import { wantedDates } from "@amrai/core/wanted-dates";
 import { monthName } from "@amrai/core/wording";
 import { useState } from "react";
@@ -18,7 +19,9 @@ import type { SearchProps } from "../search-in-link";
 
 type StepProps = SearchProps & { onDone: () => void };
 
-const ways = choicesOf({ dates: "Dates", weekends: "Any weekend", any: "Any time" });
+const ways = translated(() =>
+  choicesOf({ dates: t("Dates"), weekends: t("Any weekend"), any: t("Any time|to travel") }),
+);
 const monthsOffered = 12;
 
 export function WhenStep(props: StepProps) {
@@ -32,7 +35,7 @@ export function WhenStep(props: StepProps) {
   }
   return (
     <Stack gap={1}>
-      <Segments label="How to choose dates" options={ways} value={way} onChange={choose} />
+      <Segments label={t("How to choose dates")} options={ways} value={way} onChange={choose} />
       {way === "dates" ? <Dates {...props} /> : <Weekends {...props} />}
     </Stack>
   );
@@ -66,7 +69,7 @@ function Dates({ search: { kind, checkIn, checkOut }, onChange, onDone }: StepPr
       />
       {awaitsCheckOut && (
         <Text variant="small" color="muted" align="center" role="status">
-          Now choose the day you leave.
+          {t("Now choose the day you leave.")}
         </Text>
       )}
     </>
@@ -85,9 +88,11 @@ function Weekends({ search: { kind, weekendsIn }, onChange, onDone }: StepProps)
   return (
     <Stack gap={2} padding={1}>
       <Text variant="small" color="muted">
-        We look for a free {kind === "day" ? "Saturday or Sunday" : "Friday to Sunday"} in:
+        {kind === "day"
+          ? t("We look for a free Saturday or Sunday in:")
+          : t("We look for a free Friday to Sunday in:")}
       </Text>
-      <ChipChoice label="Month" options={months} value={weekendsIn} onChange={choose} />
+      <ChipChoice label={t("Month")} options={months} value={weekendsIn} onChange={choose} />
     </Stack>
   );
 }

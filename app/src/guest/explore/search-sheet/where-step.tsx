@@ -1,6 +1,8 @@
 import { maxPlaceLength } from "@amrai/core/contract/search";
 import type { PlaceSuggestion } from "@amrai/core/contract/search";
-import { counted } from "@amrai/core/wording";
+import { stateName } from "@amrai/core/states";
+import { t } from "@amrai/core/translate";
+import { howMany } from "@amrai/core/wording";
 import Building from "lucide-react-native/icons/building";
 import House from "lucide-react-native/icons/house";
 import MapPin from "lucide-react-native/icons/map-pin";
@@ -36,21 +38,24 @@ export function WhereStep(props: SearchProps & { onDone: () => void; onLeave: ()
       <Input
         hideLabel
         autoFocus
-        label="Place"
+        label={t("Place")}
         icon={SearchIcon}
-        placeholder="City, village, PIN or name"
+        placeholder={t("City, village, PIN or name")}
         autoCorrect={false}
         autoComplete="off"
+        // Not translated: the keyboard words it.
         enterKeyHint="next"
         maxLength={maxPlaceLength}
         value={place}
         onChangeText={type}
         onSubmitEditing={props.onDone}
         trailing={
-          place !== "" && <IconButton icon={X} label="Clear the place" onPress={() => type("")} />
+          place !== "" && (
+            <IconButton icon={X} label={t("Clear the place")} onPress={() => type("")} />
+          )
         }
       />
-      <Stack role="group" aria-label="Suggestions">
+      <Stack role="group" aria-label={t("Suggestions")}>
         {suggestions?.map((suggestion) => (
           <ListRow
             key={suggestion.propertyId ?? suggestion.place}
@@ -63,7 +68,7 @@ export function WhereStep(props: SearchProps & { onDone: () => void; onLeave: ()
         ))}
         {place !== "" && suggestions?.length === 0 && (
           <Text variant="small" color="muted">
-            No suggestions. Try the nearest city, or search anyway.
+            {t("No suggestions. Try the nearest city, or search anyway.")}
           </Text>
         )}
       </Stack>
@@ -76,10 +81,16 @@ function Badge({ kind }: Pick<PlaceSuggestion, "kind">) {
   return <IconBadge icon={kind === "city" ? Building : MapPin} />;
 }
 
-function describe({ kind, region, count }: PlaceSuggestion) {
-  if (kind === "property") return `In ${region}`;
-  const places = counted(count, "place");
-  if (kind === "city") return `${places} nearby`;
-  const what = { town: "", district: "District, ", state: "", pin: "PIN code, " }[kind];
-  return `${what}${region} · ${places}`;
+function describe({ kind, count, ...suggestion }: PlaceSuggestion) {
+  const region = stateName(suggestion.region);
+  if (kind === "property") return t("In {region}", { region });
+  if (kind === "city")
+    return t("{count, plural, one {# place} other {# places}} nearby", { count });
+  const where = {
+    town: region,
+    district: t("District, {region}", { region }),
+    state: region,
+    pin: t("PIN code, {region}", { region }),
+  }[kind];
+  return `${where} · ${howMany.places(count)}`;
 }

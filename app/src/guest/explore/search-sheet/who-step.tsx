@@ -1,4 +1,5 @@
 import { maxPartySize } from "@amrai/core/contract/terms";
+import { t } from "@amrai/core/translate";
 import { Stack } from "../../../ui/stack";
 import { Stepper } from "../../../ui/stepper";
 import type { SearchProps } from "../search-in-link";
@@ -8,8 +9,8 @@ export function WhoStep({ search: { kind, guests = 0, visitors = 0 }, onChange }
   return (
     <Stack>
       <Stepper
-        label="Guests"
-        hint={isDayOut ? "Everyone coming" : "Staying the night"}
+        label={t("Guests")}
+        hint={isDayOut ? t("Everyone coming") : t("Staying the night")}
         min={visitors > 0 ? 1 : 0}
         max={maxPartySize}
         value={guests}
@@ -17,8 +18,8 @@ export function WhoStep({ search: { kind, guests = 0, visitors = 0 }, onChange }
       />
       {!isDayOut && (
         <Stepper
-          label="Day visitors"
-          hint="Not sleeping over"
+          label={t("Day visitors")}
+          hint={t("Not sleeping over")}
           max={maxPartySize}
           value={visitors}
           onChange={(count) => onChange({ visitors: count, guests: Math.max(guests, 1) })}

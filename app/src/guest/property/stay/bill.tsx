@@ -1,6 +1,8 @@
 import type { Quote } from "@amrai/core/contract/bookings";
 import { formatRupees } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { memo, useState } from "react";
+import { useLanguage } from "../../../api/language";
 import { AmountLines } from "../../../ui/amount-lines";
 import { Button } from "../../../ui/button";
 import { formatDay } from "../../../ui/dates";
@@ -16,19 +18,25 @@ export const Bill = memo(function Bill({
 }: {
   price: Pick<Quote, "lines" | "nights" | "total" | "perHead">;
 }) {
+  useLanguage();
   const [showsNights, setShowsNights] = useState(false);
-  const hint = `${formatRupees(price.perHead)} a head`;
+  const hint = t("{amount} a head", { amount: formatRupees(price.perHead) });
   const nights = price.nights.map((night) => ({
     label: formatDay(night.date),
     amount: night.price,
   }));
   return (
     <Stack>
-      <AmountLines lines={price.lines} total={{ label: "Total", amount: price.total, hint }} />
+      <AmountLines lines={price.lines} total={{ label: t("Total"), amount: price.total, hint }} />
       {nights.length > 1 && (
-        <Button small variant="link" label="See each night" onPress={() => setShowsNights(true)} />
+        <Button
+          small
+          variant="link"
+          label={t("See each night")}
+          onPress={() => setShowsNights(true)}
+        />
       )}
-      <Sheet title="Each night" open={showsNights} onClose={() => setShowsNights(false)}>
+      <Sheet title={t("Each night")} open={showsNights} onClose={() => setShowsNights(false)}>
         <AmountLines lines={nights} />
       </Sheet>
     </Stack>
@@ -52,7 +60,9 @@ export function QuoteProblem({ quote: { data, error, refetch } }: { quote: Quote
   if (!message) return null;
   return (
     <Notice tone="danger" message={message}>
-      {error?.isTemporary && <Button small variant="link" label="Try again" onPress={refetch} />}
+      {error?.isTemporary && (
+        <Button small variant="link" label={t("Try again")} onPress={refetch} />
+      )}
     </Notice>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import type { StayPickerProps } from "../../../shared/stay/stay-choice";
 import { StayMonths } from "../../../shared/stay/stay-months";
 import { Button } from "../../../ui/button";
@@ -10,8 +11,8 @@ export function StayCalendar(props: StayPickerProps) {
   if (data) return <StayMonths {...props} availability={data} />;
   if (!error) return <Skeleton height={380} corner="large" />;
   return (
-    <Notice tone="neutral" title="Free dates can't be shown" message={error.message}>
-      <Button small variant="link" label="Try again" onPress={refetch} />
+    <Notice tone="neutral" title={t("Free dates can't be shown")} message={error.message}>
+      <Button small variant="link" label={t("Try again")} onPress={refetch} />
     </Notice>
   );
 }

@@ -1,5 +1,6 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { slotHours } from "@amrai/core/pages/farmhouse";
+import { t } from "@amrai/core/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Users from "lucide-react-native/icons/users";
 import type { StayChoice } from "../../../navigation/params";
@@ -16,14 +17,14 @@ export function StayRows(props: { property: Property; choice: StayChoice; onPres
   const slot = slotOf(property, choice);
   const trailing = onPress && (
     <Text variant="label" color="primary" style={{ textDecorationLine: "underline" }}>
-      Change
+      {t("Change|an action")}
     </Text>
   );
   return (
     <Stack>
       <ListRow
         icon={CalendarDays}
-        title={request ? describeDates(request) : "Choose dates"}
+        title={request ? describeDates(request) : t("Choose dates")}
         subtitle={slot && `${slot.name}, ${slotHours(slot)}`}
         trailing={request && trailing}
         onPress={onPress}

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
 import type { StayPickerProps } from "../../../shared/stay/stay-choice";
 import { Sheet } from "../../../ui/sheet";
@@ -11,7 +12,7 @@ interface StaySheetProps extends StayPickerProps {
 
 export function StaySheet({ open, onClose, footer, ...picker }: StaySheetProps) {
   return (
-    <Sheet tall title="Dates and guests" {...{ open, onClose, footer }}>
+    <Sheet tall title={t("Dates and guests")} {...{ open, onClose, footer }}>
       <StayPicker {...picker} />
     </Sheet>
   );
