@@ -9,7 +9,7 @@ const isOdd = ({ label }: Member | Listing) => Number(label.replace(/\D/g, "")) 
 /** Every other owner is a firm with a GSTIN in Amrai's state, and the rest are individuals without one. */
 export const isFirm = isOdd;
 /** Every other listing is in Amrai's state, and the rest are in Goa. */
-export const isAtHome = isOdd;
+const isAtHome = isOdd;
 const isRegistered = (listing: Listing) => isFirm(listing.owner) && isAtHome(listing);
 
 /** Within a state the tax is two halves, each rounded by itself. */
