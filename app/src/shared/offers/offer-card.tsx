@@ -22,7 +22,11 @@ import { Text } from "../../ui/text";
 import { describeDates, describeParty } from "../stay/describe-stay";
 
 const endings = translated(() =>
-  orElse(t("Closed"), { used: t("Booked"), expired: t("Expired"), withdrawn: t("Withdrawn") }),
+  orElse(t("Closed"), {
+    used: t("Booked|of an offer"),
+    expired: t("Expired"),
+    withdrawn: t("Withdrawn"),
+  }),
 );
 
 interface OfferCardProps {
