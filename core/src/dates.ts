@@ -60,3 +60,5 @@ function dateAt(utcMs: number): IsoDate {
   if (writtenDates.size < mostWrittenDates) writtenDates.set(day, date);
   return date;
 }
+
+export const instantOf = (at: Date): Instant => at.toISOString() as Instant;

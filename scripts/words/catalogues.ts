@@ -36,6 +36,8 @@ export const catalogueOf = (file: string) =>
 
 const english = {
   forStaff: /\/(staff|audit|ledger)[/.-]|\/by-staff\.ts|contract\/business\.ts/,
+  staffsOwnWork:
+    /\/(transfers\/|(debts-by-staff|guest-repayments|hold-payout|refund-obstacles|refund-unmatched-payment|kyc\/decision|review-kyc|listings\/suspension)\.ts)/,
   legalPages: /^core\/src\/pages\/(?!(farmhouse|places|site)\.ts)/,
   taxDocuments: /\/tax\/(pdf|returns)\//,
   forOperators:

@@ -104,7 +104,7 @@ function fetchOnlyFrom({ deps }: Marketplace, origin: string) {
     fetch: (address, ...rest) =>
       URL.parse(address)?.origin === origin
         ? feeds.fetch(address, ...rest)
-        : Promise.reject(new FeedFailure("This is not the test's site.")),
+        : Promise.reject(new FeedFailure("no_site")),
     redirectOf: () => Promise.resolve(null),
   };
 }

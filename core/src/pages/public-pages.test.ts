@@ -16,9 +16,9 @@ it("keeps each version of an agreement to its words", () => {
   });
   expect(editions).toMatchInlineSnapshot(`
     [
-      "terms 1 9920287d",
-      "privacy 1 71713a83",
-      "hostTerms 1 58adea43",
+      "terms 1 63b39349",
+      "privacy 1 4e8bf14d",
+      "hostTerms 1 e6e0fbdc",
       "kycConsent 1 efc9817c",
     ]
   `);

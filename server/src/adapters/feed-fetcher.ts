@@ -1,6 +1,5 @@
 import { once } from "node:events";
 import { BlockList, isIPv6 } from "node:net";
-import { formatSize } from "@amrai/core/wording";
 import got, { HTTPError, MaxRedirectsError, RequestError } from "got";
 import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
 import type { RequestFilteringAgentOptions } from "request-filtering-agent";
@@ -36,7 +35,7 @@ export function createFeedFetcher({
   function allowedUrl(address: string) {
     const url = URL.parse(address);
     if (url && protocols.includes(url.protocol)) return url;
-    throw new FeedFailure("This link doesn't lead to a secure (https or webcal) address.");
+    throw new FeedFailure("not_secure");
   }
 
   return {
@@ -53,9 +52,7 @@ export function createFeedFetcher({
         // Left open, the finished stream would raise an unheard error when the time limit passes.
         return await readWithinLimit(body).finally(() => body.destroy());
       } catch (error) {
-        throw new FeedFailure(
-          signal.aborted ? "The calendar's site took too long to answer." : causeOf(error),
-        );
+        throw signal.aborted ? new FeedFailure("slow_site") : failureOf(error);
       }
     },
 
@@ -92,33 +89,27 @@ async function readWithinLimit(body: AsyncIterable<Buffer>) {
   let bytes = 0;
   for await (const chunk of body) {
     bytes += chunk.length;
-    if (bytes > maxBytes) {
-      throw new FeedFailure(`This calendar is larger than ${formatSize(maxBytes)}.`);
-    }
+    if (bytes > maxBytes) throw new FeedFailure("too_large", maxBytes);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks).toString();
 }
 
-function causeOf(error: unknown): string {
-  if (error instanceof FeedFailure) return error.message;
-  if (error instanceof MaxRedirectsError) return "This link redirects too many times.";
-  if (error instanceof HTTPError) return causeOfStatus(error.response.statusCode);
+function failureOf(error: unknown): FeedFailure {
+  if (error instanceof FeedFailure) return error;
+  if (error instanceof MaxRedirectsError) return new FeedFailure("redirects");
+  if (error instanceof HTTPError) return failureOfStatus(error.response.statusCode);
   if (error instanceof RequestError) {
-    if (error.cause instanceof FeedFailure) return error.cause.message;
-    if (error.code === "ENOTFOUND") return "No site has this address. Check the link.";
+    if (error.cause instanceof FeedFailure) return error.cause;
+    if (error.code === "ENOTFOUND") return new FeedFailure("no_site");
     // The filtering agent's errors carry no code.
-    if (error.message.includes("is not allowed")) return "This link isn't on the public internet.";
+    if (error.message.includes("is not allowed")) return new FeedFailure("not_public");
   }
-  return "We couldn't download the calendar from its site.";
+  return new FeedFailure("not_downloaded");
 }
 
-function causeOfStatus(status: number) {
-  if (status === 401 || status === 403) {
-    return "The site refused this link. Copy the calendar's export link again.";
-  }
-  if (status === 404 || status === 410) {
-    return "There is no calendar at this link any more. Copy its export link again.";
-  }
-  return `The calendar's site had a problem (error ${status}).`;
+function failureOfStatus(status: number) {
+  if (status === 401 || status === 403) return new FeedFailure("refused");
+  if (status === 404 || status === 410) return new FeedFailure("gone");
+  return new FeedFailure("site_error", status);
 }

@@ -1,6 +1,7 @@
 import { getConfig } from "@amrai/core/contract/config";
 import { reportCrash } from "@amrai/core/contract/crashes";
 import { checkLiveness, checkReadiness } from "@amrai/core/contract/health";
+import { t, translated } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Deps } from "./deps";
 import type { Feature } from "./feature";
@@ -10,13 +11,13 @@ import { releaseAbandonedJobs } from "./jobs";
 import { clearSpentLimits, countAgainstLimit } from "./rate-limits";
 import type { RateLimit } from "./rate-limits";
 
-const crashReports: RateLimit = {
+const crashReports: RateLimit = translated(() => ({
   name: "crash-reports",
   most: 60,
   minutes: 60,
   perClient: true,
-  message: "Too many crash reports from this network.",
-};
+  message: t("Too many crash reports from this network."),
+}));
 
 export const readConfig = ({ settings, google, apple, sms }: Deps) => ({
   tileUrl: settings.TILE_URL,

@@ -24,6 +24,7 @@ export class DatabaseFailure extends Error {
   readonly constraint?: string;
 
   constructor(cause: unknown) {
+    // Not translated: for the log.
     super(cause instanceof Error ? cause.message : "The database failed.", { cause });
     if (cause instanceof pg.DatabaseError) {
       this.code = cause.code;

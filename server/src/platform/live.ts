@@ -125,6 +125,7 @@ function createListener(
     });
     client.on("error", (err) => lose(client, err));
     client.on("notification", ({ payload = "" }) => onHeard(JSON.parse(payload) as Announcement));
+    // Not translated: this is SQL.
     const listening = client.connect().then(() => client.query(`listen ${channel}`));
     return { client, ready: listening.catch((err: unknown) => lose(client, err)) };
   }

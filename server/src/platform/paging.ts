@@ -1,4 +1,5 @@
 import type { Page } from "@amrai/core/contract/route";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { SelectQueryBuilder, StringReference } from "kysely";
 import { invalid } from "./errors";
@@ -30,7 +31,7 @@ export function pageStart({ cursor, limit = defaultPageSize }: PageQuery, order:
 }
 
 export const notAPage = () =>
-  invalid("cursor", "This is not a page of the list. Start from the top.");
+  invalid("cursor", t("This is not a page of the list. Start from the top."));
 
 /** For `$call`: orders a query and cuts it down to one page. A `statement` passes its `arg`. */
 export function onePage<DB, Table extends keyof DB, Row>(

@@ -13,6 +13,7 @@ export interface RateLimit {
   message: string;
 }
 
+// Not translated: this is SQL.
 export const rateLimitsMigration = `
   create unlogged table rate_limits (
     key text primary key,

@@ -22,6 +22,7 @@ export function statement<Args extends object>() {
   };
 }
 
+// Not translated: this names a statement.
 export const insertRow = <Name extends keyof Tables>(
   db: Db,
   table: Name,
@@ -31,6 +32,7 @@ export const insertRow = <Name extends keyof Tables>(
     db.insertInto<keyof Tables>(table).values(values),
   );
 
+// Not translated: this names a statement.
 export const updateRow = <Name extends keyof Tables>(
   db: Db,
   table: Name,

@@ -1,15 +1,16 @@
 import { formatRupees } from "@amrai/core/money";
-import { counted, formatDays } from "@amrai/core/wording";
+import { t, translated } from "@amrai/core/translate";
+import { formatDays, howMany } from "@amrai/core/wording";
 import { readShortlist } from "../features/groups/read-shortlist";
 import { readTripPage } from "../features/groups/read-trip-page";
 import { readOffer } from "../features/offers/read-offers";
 import type { Deps } from "../platform/deps";
 import type { Preview } from "./write-page";
 
-export const aboutAmrai: Preview = {
+export const aboutAmrai: Preview = translated(() => ({
   title: "Amrai",
-  description: "Book a farmhouse for a weekend, a day out or a celebration.",
-};
+  description: t("Book a farmhouse for a weekend, a day out or a celebration."),
+}));
 
 const previews = new Map<string, (deps: Deps, token: string) => Promise<Preview | undefined>>([
   ["shortlists", aboutShortlist],
@@ -35,11 +36,14 @@ async function aboutShortlist(deps: Deps, token: string) {
     token,
   });
   return {
-    title: `Vote: ${title}`,
+    title: t("Vote: {title}", { title }),
     description: [
-      `${organiserName} has shortlisted ${counted(places.length, "place")}`,
+      t("{name} has shortlisted {count, plural, one {# place} other {# places}}", {
+        name: organiserName,
+        count: places.length,
+      }),
       formatDays(checkIn, checkOut ?? checkIn),
-      counted(guests, "guest"),
+      howMany.guests(guests),
     ].join(" · "),
     photo: places[0]?.cover,
   };
@@ -48,8 +52,11 @@ async function aboutShortlist(deps: Deps, token: string) {
 async function aboutTrip(deps: Deps, token: string) {
   const trip = await readTripPage(deps, { token });
   return {
-    title: `${trip.organiserName} invites you to ${trip.propertyName}`,
-    description: [...describeStay(trip), "Say if you're coming"].join(" · "),
+    title: t("{name} invites you to {place}", {
+      name: trip.organiserName,
+      place: trip.propertyName,
+    }),
+    description: [...describeStay(trip), t("Say if you're coming")].join(" · "),
     photo: trip.cover,
   };
 }
@@ -58,11 +65,11 @@ async function aboutOffer(deps: Deps, token: string) {
   const offer = await readOffer(deps, token);
   if (offer.status !== "open") return undefined;
   return {
-    title: `Your offer at ${offer.propertyName}, ${offer.town}`,
+    title: t("Your offer at {place}, {town}", { place: offer.propertyName, town: offer.town }),
     description: [
       ...describeStay(offer),
-      counted(offer.guests, "guest"),
-      `${formatRupees(offer.total)} in all`,
+      howMany.guests(offer.guests),
+      t("{amount} in all", { amount: formatRupees(offer.total) }),
     ].join(" · "),
     photo: offer.cover,
   };

@@ -149,3 +149,18 @@ it("still opens the app while the database is away", async () => {
   expect([statusCode, body]).toEqual([503, expect.stringContaining('id="root"')]);
   await cutOff.http.close();
 });
+
+it("words each page for a Hindi reader, and leaves a legal page's text in English", async () => {
+  const inHindi = async (url: string) =>
+    (await server.http.inject({ url, headers: { "accept-language": "hi" } })).body;
+  const farmhouse = await inHindi(`/stays/${scene.property.id}`);
+  expect(farmhouse).toContain("<b><span>₹8,000.00</span> से शुरू</b>");
+  expect(farmhouse).toContain("Moinabad, तेलंगाना में फ़ार्महाउस");
+  expect(scriptsOf(farmhouse)[0]["@graph"][0].address.addressRegion).toBe("Telangana");
+  expect(await inHindi("/farmhouses/hyderabad")).toContain("<title>Hyderabad के पास फ़ार्महाउस");
+
+  const article = (page: string) => /<article.*<\/article>/s.exec(page)![0];
+  for (const path of Object.keys(publicPages)) {
+    expect(article(await inHindi(path))).toBe(article((await get(path)).body));
+  }
+});

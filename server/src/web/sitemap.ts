@@ -8,6 +8,7 @@ import { hasPage, versionsOf } from "./pages/directory";
 
 /** The protocol allows 50,000, but other requests wait while a file is written. */
 const staysPerFile = 5000;
+// Not translated: this is a header.
 const keptForAnHour = { "cache-control": "public, max-age=3600" };
 
 /** Tells search engines of every public page. */
@@ -25,6 +26,7 @@ export function serveSitemap(http: FastifyInstance, deps: Deps) {
   // Personal screens are not barred here, since a crawler must fetch one to read its `noindex`.
   http.get("/robots.txt", (_, reply) => {
     reply.headers(keptForAnHour);
+    // Not translated: for crawlers.
     return `User-agent: *\nDisallow: /explore?\nSitemap: ${PUBLIC_URL}/sitemap.xml\n`;
   });
 

@@ -1,3 +1,5 @@
+import { inLanguage } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import { isDeepStrictEqual } from "node:util";
 import { kindOf } from "@amrai/core/contract/sign-in-ways";
 import type * as api from "@amrai/core/contract/sign-in-ways";
@@ -53,7 +55,9 @@ export function addWay(deps: Deps, viewer: Viewer, way: Way) {
     if (holder && holder !== viewer.id) {
       throw conflict(
         "way_taken",
-        "That already opens another Amrai account. Sign in with it, and remove it there or delete that account.",
+        t(
+          "That already opens another Amrai account. Sign in with it, and remove it there or delete that account.",
+        ),
       );
     }
     if (!holder) await dropWays(tx, viewer, way.kind);
@@ -91,10 +95,13 @@ export async function removeWay(deps: Deps, call: Call<typeof api.removeSignInWa
 
 async function ensureRemovable(db: Db, userId: string, kind: api.WayKind) {
   if ((await waysOf(db, userId)).every((way) => way.kind === kind)) {
-    throw conflict("last_way", "This is your only way to sign in. Add another first.");
+    throw conflict("last_way", t("This is your only way to sign in. Add another first."));
   }
   if (kind === "email" && (await readProfile(db, userId)).roles.some(needsEmail)) {
-    throw conflict("email_required", "Owners and staff need an email. You can change it instead.");
+    throw conflict(
+      "email_required",
+      t("Owners and staff need an email. You can change it instead."),
+    );
   }
 }
 
@@ -102,7 +109,7 @@ async function ensureRemovable(db: Db, userId: string, kind: api.WayKind) {
 async function proveOldEmail(deps: Deps, viewer: Viewer, code?: string) {
   const { email } = await readProfile(deps.db, viewer.id);
   if (!email) return;
-  if (!code) throw invalid("emailCode", "Enter the code that we sent to your present email.");
+  if (!code) throw invalid("emailCode", t("Enter the code that we sent to your present email."));
   await redeemCode(deps, claimOf("old_email", viewer, email), code, { field: "emailCode" });
 }
 
@@ -125,7 +132,7 @@ async function ensureNoRelay(tx: Tx, userId: string) {
   if (isApples && /@(privaterelay\.appleid|private\.icloud)\.com$/.test(email ?? "")) {
     throw conflict(
       "relay_email",
-      "Your email here is Apple's hidden one, which ends with this link. Change it first.",
+      t("Your email here is Apple's hidden one, which ends with this link. Change it first."),
     );
   }
 }
@@ -133,28 +140,25 @@ async function ensureNoRelay(tx: Tx, userId: string) {
 /** Tells the email that the account had before. That is tried once, since it may be the one that went. */
 async function changeWays(deps: Deps, { id }: { id: string }, change: (tx: Tx) => Promise<void>) {
   const { db, mail, settings, log } = deps;
-  const { email: to } = await readProfile(db, id);
+  const { email: to, language } = await readProfile(db, id);
   const before = await listWays(db, id);
   await db.transaction().execute(change);
   const after = await listWays(db, id);
   if (to && !isDeepStrictEqual(before, after)) {
-    const subject = "The ways to sign in to your Amrai account have changed";
-    const paragraphs = [
-      "If that was you, there is nothing to do. If not, sign out your other devices under Ways to sign in, and write to us at once.",
-    ];
+    // Whoever made the change may not be the one who must understand this.
     await mail
-      .send(
-        composeMail(settings, {
-          to,
-          subject,
-          headline: subject,
-          paragraphs,
-          link: "/profile/sign-in",
-        }),
-      )
+      .send(inLanguage(language, () => composeMail(settings, { to, ...waysChanged() })))
       .catch((err: unknown) => log.warn({ err }, "The email about a way to sign in was not sent"));
   }
   return after;
+}
+
+function waysChanged() {
+  const subject = t("The ways to sign in to your Amrai account have changed");
+  const advice = t(
+    "If that was you, there is nothing to do. If not, sign out your other devices under Ways to sign in, and write to us at once.",
+  );
+  return { subject, headline: subject, paragraphs: [advice], link: "/profile/sign-in" };
 }
 
 const claimOf = <Purpose extends string>(purpose: Purpose, { id }: Viewer, address: string) => ({

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { redeemCode } from "./one-time-codes";
@@ -17,6 +18,6 @@ export async function redeemFreshCode(deps: Deps, userId: string, code: string) 
 
 async function freshClaim({ db }: Deps, userId: string) {
   const { email } = await readProfile(db, userId);
-  if (!email) throw conflict("email_required", "First add an email, under Ways to sign in.");
+  if (!email) throw conflict("email_required", t("First add an email, under Ways to sign in."));
   return { purpose: "bank_details", address: email, by: userId } as const;
 }

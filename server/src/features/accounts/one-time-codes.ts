@@ -1,7 +1,7 @@
+import { t } from "@amrai/core/translate";
 import { randomInt } from "node:crypto";
 import { codeMinutes } from "@amrai/core/contract/accounts";
 import { after, minuteMs } from "@amrai/core/dates";
-import { counted } from "@amrai/core/wording";
 import type { Deps } from "../../platform/deps";
 import { invalid, Refusal, unavailable } from "../../platform/errors";
 
@@ -35,7 +35,7 @@ export async function issueCode(
   await deliver(code).catch((err: unknown) => {
     if (err instanceof Refusal) throw err;
     deps.log.error({ err }, "A code could not be sent");
-    throw unavailable("We couldn't send the code. Try again.");
+    throw unavailable(t("We couldn't send the code. Try again."));
   });
   await deps.db
     .insertInto("oneTimeCodes")
@@ -59,14 +59,14 @@ export async function redeemCode(
   { field = "code", keep = false }: Redemption = {},
 ) {
   const tried = await tryCode(deps, claim, code, keep);
-  if (!tried) throw invalid(field, "That code no longer works. Ask for a new one.");
+  if (!tried) throw invalid(field, t("That code no longer works. Ask for a new one."));
   if (tried.isRight) return;
 
   const next =
     tried.triesLeft > 0
-      ? `You have ${counted(tried.triesLeft, "try", "tries")} left.`
-      : "Ask for a new one.";
-  throw invalid(field, `That isn't the code we sent. ${next}`);
+      ? t("You have {count, plural, one {# try} other {# tries}} left.", { count: tried.triesLeft })
+      : t("Ask for a new one.");
+  throw invalid(field, `${t("That isn't the code we sent.")} ${next}`);
 }
 
 export const clearExpiredCodes = ({ db, clock }: Deps) =>

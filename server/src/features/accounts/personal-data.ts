@@ -4,6 +4,7 @@ import { readProfile } from "./profile";
 import { detachWays, waysOf } from "./ways";
 
 /** How others see a person who has left, on the bookings that are kept. */
+// Not translated: it is stored as their name.
 const formerMember = "Former member";
 
 export const accountsData: PersonalData = {

@@ -1,4 +1,5 @@
 import { canBeTexted } from "@amrai/core/phone";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
@@ -18,14 +19,14 @@ export async function confirmPhone(deps: Deps, userId: string, code: string) {
   return changeProfile(deps.db, userId)
     .set({ phoneConfirmed: true })
     .where("phone", "=", phone)
-    .executeTakeFirstOrThrow(() => invalid("code", "Your number changed. Ask for a new code."));
+    .executeTakeFirstOrThrow(() => invalid("code", t("Your number changed. Ask for a new code.")));
 }
 
 async function phoneToConfirm({ db }: Deps, userId: string) {
   const { phone, phoneConfirmed } = await readProfile(db, userId);
-  if (phone === null) throw invalid("phone", "Add a mobile number to your profile first.");
-  if (!canBeTexted(phone)) throw invalid("phone", "We can only confirm Indian mobiles.");
-  if (phoneConfirmed) throw conflict("already_confirmed", "This number is already confirmed.");
+  if (phone === null) throw invalid("phone", t("Add a mobile number to your profile first."));
+  if (!canBeTexted(phone)) throw invalid("phone", t("We can only confirm Indian mobiles."));
+  if (phoneConfirmed) throw conflict("already_confirmed", t("This number is already confirmed."));
   const claim = { purpose: "phone", address: `${userId}:${phone}`, by: userId } as const;
   return { phone, claim };
 }

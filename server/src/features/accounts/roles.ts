@@ -1,4 +1,5 @@
 import type { Role } from "@amrai/core/contract/accounts";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { conflict } from "../../platform/errors";
@@ -12,7 +13,7 @@ export async function grantRole(db: Db, userId: string, role: Role) {
   if (needsEmail(role) && !(await readProfile(db, userId)).email) {
     throw conflict(
       "email_required",
-      "To host, first add an email in Profile, under Ways to sign in.",
+      t("To host, first add an email in Profile, under Ways to sign in."),
     );
   }
   await db

@@ -1,4 +1,5 @@
 import { after, dayMs } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { createSigner } from "fast-jwt";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -12,7 +13,7 @@ import type { Way } from "./ways";
 const sessionDays = 400;
 
 /** Numbers are reissued, and whoever gets one next must not get the staff's desk with it. */
-export const notForStaff = () => forbidden("Staff can't sign in by text. Use your email.");
+export const notForStaff = () => forbidden(t("Staff can't sign in by text. Use your email."));
 
 /**
  * Signs in by a Google or Apple account. One that is new to us joins or opens the account with

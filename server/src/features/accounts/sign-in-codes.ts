@@ -1,4 +1,5 @@
 import { kindOf } from "@amrai/core/contract/sign-in-ways";
+import { t, translated } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { countAgainstAllowance } from "./allowances";
 import type { Allowance } from "./allowances";
@@ -10,12 +11,12 @@ import { startSession } from "./sessions";
 import { accountFor, wayAt } from "./ways";
 
 /** Together, strangers have 200 chances in a million each day. */
-const triesADay: Allowance = {
+const triesADay: Allowance = translated(() => ({
   name: "sign-in-tries",
   each: 60,
   strangers: { first: 120, later: 80 },
-  message: "Too many codes have been tried for this account today. Try again tomorrow.",
-};
+  message: t("Too many codes have been tried for this account today. Try again tomorrow."),
+}));
 
 /** `address` is an email or a mobile, here and below. */
 export async function sendSignInCode(deps: Deps, address: string, caller: Caller) {

@@ -1,5 +1,6 @@
 import type { createAppleSession, linkAppleSession } from "@amrai/core/contract/accounts";
 import { hourMs } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, unavailable } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
@@ -38,7 +39,7 @@ export async function signInWithApple(
 export async function linkApple(deps: Deps, { body, client }: Call<typeof linkAppleSession>) {
   const caller = { client, deviceKey: body.deviceKey };
   const apple = readTicket(deps, body.ticket);
-  if (!apple) throw invalid("ticket", "That took too long. Sign in with Apple again.");
+  if (!apple) throw invalid("ticket", t("That took too long. Sign in with Apple again."));
   await redeemSignInCode(deps, apple.email, body.code, caller);
   return signInLinked(deps, wayOf(deps, apple), apple.email, caller);
 }
@@ -47,12 +48,14 @@ export const proveApple = async (deps: Deps, authorizationCode: string) =>
   wayOf(deps, await askApple(deps, authorizationCode));
 
 async function askApple({ apple, log }: Deps, authorizationCode: string) {
-  if (!apple) throw conflict("not_offered", "Sign in with Apple isn't available. Use your email.");
+  if (!apple)
+    throw conflict("not_offered", t("Sign in with Apple isn't available. Use your email."));
   const identity = await apple.redeem(authorizationCode).catch((err: unknown) => {
     log.error({ err }, "Apple did not take a sign-in");
-    throw unavailable("We couldn't reach Apple. Try again, or use your email.");
+    throw unavailable(t("We couldn't reach Apple. Try again, or use your email."));
   });
-  if (!identity) throw invalid("authorizationCode", "Apple didn't confirm who you are. Try again.");
+  if (!identity)
+    throw invalid("authorizationCode", t("Apple didn't confirm who you are. Try again."));
   return identity;
 }
 

@@ -1,4 +1,5 @@
 import type { createGoogleSession } from "@amrai/core/contract/accounts";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, unavailable } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
@@ -28,12 +29,12 @@ export async function signInWithGoogle(deps: Deps, call: Call<typeof createGoogl
 }
 
 export async function askGoogle({ google, log }: Deps, idToken: string) {
-  if (!google) throw conflict("not_offered", "Google sign-in isn't available. Use your email.");
+  if (!google) throw conflict("not_offered", t("Google sign-in isn't available. Use your email."));
   const identity = await google.verify(idToken).catch((err: unknown) => {
     log.error({ err }, "Google's keys could not be fetched");
-    throw unavailable("We couldn't reach Google. Try again, or use your email.");
+    throw unavailable(t("We couldn't reach Google. Try again, or use your email."));
   });
-  if (!identity) throw invalid("idToken", "Google didn't confirm who you are. Try again.");
+  if (!identity) throw invalid("idToken", t("Google didn't confirm who you are. Try again."));
   const way: Way = { kind: "google", subject: identity.subject, address: identity.email };
   return { ...identity, way };
 }

@@ -7,6 +7,7 @@ import {
 } from "@amrai/core/agreements";
 import type { Edition } from "@amrai/core/agreements";
 import type { Role } from "@amrai/core/contract/accounts";
+import { t } from "@amrai/core/translate";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
@@ -15,7 +16,7 @@ import { lockAccount } from "../accounts/lock-account";
 /** An older app shows older words, so an earlier version is recorded as just that, and stays due. */
 export function accept({ db, clock }: Deps, userId: string, shown: Edition[]) {
   if (shown.some(({ agreement, version }) => version > agreements[agreement].version)) {
-    throw invalid("shown", "This version has not been published.");
+    throw invalid("shown", t("This version has not been published."));
   }
   return db.transaction().execute(async (tx) => {
     await lockAccount(tx, userId);

@@ -1,10 +1,13 @@
 import { agreements, forOwners } from "@amrai/core/agreements";
 import type { Agreement } from "@amrai/core/agreements";
+import type { IsoDate } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { formatDate } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { notify } from "../notifications/notify";
+import { noticeWords } from "../notifications/wording";
 
 /** For each agreement and each minute, so that these emails never crowd out a booking's. */
 const batchSize = 100;
@@ -27,7 +30,7 @@ export async function announceChanges({ db, clock }: Deps) {
 
 async function announce(tx: Tx, userId: string, agreement: Agreement, now: Date) {
   if (!(await lockUnlessDeleted(tx, userId))) return;
-  const { name, path, version, since } = agreements[agreement];
+  const { path, version, since } = agreements[agreement];
   const alreadyKnows = await tx
     .selectFrom("acceptances")
     .select("version")
@@ -42,11 +45,17 @@ async function announce(tx: Tx, userId: string, agreement: Agreement, now: Date)
     .execute();
   if (alreadyKnows) return;
 
-  const title = `We have changed our ${name}`;
-  const body = `The new version applies from ${formatDate(since)}. Please read it. Bookings already made keep their prices and policy.`;
-  await notify(
-    tx,
-    { userId, type: "terms_changed", title, body, link: path, email: "always" },
-    now,
-  );
+  const words = termsChanged({ agreement, since });
+  await notify(tx, { ...words, userId, type: "terms_changed", link: path, email: "always" }, now);
 }
+
+const termsChanged = noticeWords(
+  "terms_changed",
+  ({ agreement, since }: { agreement: Agreement; since: IsoDate }) => ({
+    title: t("We have changed our {agreement}", { agreement: agreements[agreement].name }),
+    body: t(
+      "The new version applies from {date}. Please read it. Bookings already made keep their prices and policy.",
+      { date: formatDate(since) },
+    ),
+  }),
+);

@@ -1,6 +1,8 @@
 import { isBeingConfirmed } from "@amrai/core/lifecycle";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
+import { stockWords } from "../../platform/stock-words";
 import { abandonCharges } from "../payments/charges";
 import { withBooking } from "./booking-rows";
 import type { BookingKey } from "./booking-rows";
@@ -14,13 +16,15 @@ export async function abandonHold(deps: Deps, key: BookingKey) {
     if (locked.soldAt || isBeingConfirmed(locked)) {
       throw conflict(
         "already_paid",
-        "Your payment has just arrived, so this booking stands. Its page shows what cancelling would refund.",
+        t(
+          "Your payment has just arrived, so this booking stands. Its page shows what cancelling would refund.",
+        ),
       );
     }
     await abandonCharges(tx, locked.id, now);
     const booking = await lapseIfDue(tx, locked, now);
     if (booking.status === "pending_payment") {
-      await makeMove(tx, booking, "release", { now, reason: "The stay was no longer wanted." });
+      await makeMove(tx, booking, "release", { now, reason: stockWords.unwanted });
     }
   });
   return readBooking(deps, key);

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
@@ -18,11 +19,14 @@ export function accept(deps: Deps, { id, actorId }: Answer, despiteClash = false
     if ((await lockProperty(tx, booking.propertyId)).status === "suspended") {
       throw conflict(
         "listing_suspended",
-        "This listing is suspended, so it can't accept requests. Please contact support.",
+        t("This listing is suspended, so it can't accept requests. Please contact support."),
       );
     }
     if (!despiteClash && (await isTakenElsewhere(tx, booking.id))) {
-      throw conflict("calendar_clash", "One of your other calendars shows these dates as taken.");
+      throw conflict(
+        "calendar_clash",
+        t("One of your other calendars shows these dates as taken."),
+      );
     }
     return makeMove(tx, booking, "accept", { now, actorId });
   });

@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import { randomUUID } from "node:crypto";
 import type { Paise } from "@amrai/core/money";
 import type { Db } from "../../platform/database";
@@ -15,13 +16,13 @@ type Wanted = Pick<Charge, "purpose" | "amount" | "dueAt"> &
 type Plan = (db: Db, booking: LockedBooking, now: Date) => Wanted | Promise<Wanted>;
 
 /** Requests sent at once can each open an order before one wins, and Razorpay's limits are shared. */
-export const orders: RateLimit = {
+export const orders: RateLimit = translated(() => ({
   name: "orders",
   most: 60,
   minutes: 1,
   perClient: true,
-  message: "You have tried to pay many times just now. Try again in a minute.",
-};
+  message: t("You have tried to pay many times just now. Try again in a minute."),
+}));
 
 /**
  * Adds a charge to a booking that is already sold, and gives what the payment sheet needs. Asking
@@ -53,13 +54,13 @@ export async function askForPayment(deps: Deps, key: BookingKey, plan: Plan) {
 }
 
 export const amountChanged = () =>
-  conflict("amount_changed", "The amount has just changed. Look again before you pay.");
+  conflict("amount_changed", t("The amount has just changed. Look again before you pay."));
 
 async function openChargeLike(db: Db, bookingId: string, wanted: Wanted, now: Date) {
   const { friendId = null, changeId = null, amount } = wanted;
   const theirs = (await unpaidCharges(db, bookingId)).filter((it) => it.friendId === friendId);
   if (theirs.some(({ provenAt }) => provenAt)) {
-    throw conflict("payment_under_way", "We are still confirming your last payment.");
+    throw conflict("payment_under_way", t("We are still confirming your last payment."));
   }
   return theirs.find((it) => it.changeId === changeId && it.amount === amount && now < it.dueAt);
 }

@@ -1,6 +1,7 @@
 import { reckon } from "@amrai/core/bill";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { hasOldPayment } from "../payments/refund-age";
@@ -31,7 +32,9 @@ export async function cancelAsGuest(deps: Deps, key: BookingKey, expectedRefund:
     if (refundAmount !== expectedRefund) {
       throw conflict(
         "refund_changed",
-        `The refund is now ${formatRupees(refundAmount)}. Nothing was cancelled.`,
+        t("The refund is now {amount}. Nothing was cancelled.", {
+          amount: formatRupees(refundAmount),
+        }),
       );
     }
     await makeMove(tx, booking, move, { now });

@@ -2,6 +2,7 @@ import { amountToAsk } from "@amrai/core/balance";
 import { reckon } from "@amrai/core/bill";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, Refusal } from "../../platform/errors";
 import { amountChanged, askForPayment } from "./ask-for-payment";
@@ -17,7 +18,7 @@ export function chargeBalance(
     const { due, dueAt } = openBalance(booking, now);
     if (due !== expectedAmount) throw amountChanged();
     const amount = amountToAsk(due, part);
-    ensureWithinLimit(deps, amount, "Pay it in parts.");
+    ensureWithinLimit(deps, amount, t("Pay it in parts."));
     return { purpose: "balance", payerId: booking.guestId, amount, dueAt };
   });
 }
@@ -28,14 +29,15 @@ export const canPayBalance = ({ status, balanceDueAt }: LockedBooking, now: Date
 export function openBalance(booking: LockedBooking, now: Date) {
   const { status, balanceDueAt: dueAt } = booking;
   if (status !== "confirmed" || !dueAt) {
-    throw conflict("nothing_due", "This booking has no balance to pay now.");
+    throw conflict("nothing_due", t("This booking has no balance to pay now."));
   }
-  if (now >= dueAt) throw conflict("too_late", "The time to pay this balance has run out.");
+  if (now >= dueAt) throw conflict("too_late", t("The time to pay this balance has run out."));
   return { due: reckon(booking, now).due, dueAt };
 }
 
 export function ensureWithinLimit({ settings }: Deps, amount: Paise, advice: string) {
   if (amount <= settings.PAYMENT_LIMIT_PAISE) return;
   const most = formatRupees(settings.PAYMENT_LIMIT_PAISE);
-  throw new Refusal(400, "over_payment_limit", `One payment can be at most ${most}. ${advice}`);
+  const limit = t("One payment can be at most {amount}.", { amount: most });
+  throw new Refusal(400, "over_payment_limit", `${limit} ${advice}`);
 }

@@ -1,6 +1,8 @@
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import { conflict, unavailable } from "../../platform/errors";
+import { stockWords } from "../../platform/stock-words";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { lockProperty } from "../listings/lock-property";
 import { findBooking } from "./booking-rows";
@@ -61,16 +63,24 @@ function openBookingsOf(tx: Tx, userId: string) {
 }
 
 async function close(tx: Tx, booking: LockedBooking, asGuest: boolean, now: Date) {
-  const closing = { now, reason: `The ${asGuest ? "guest" : "owner"} closed their account.` };
+  const closing = { now, reason: asGuest ? stockWords.guestLeft : stockWords.ownerLeft };
   if (booking.status === "pending_payment") {
     await makeMove(tx, booking, asGuest ? "release" : "loseHold", closing);
   } else if (booking.status === "requested") {
     await makeMove(tx, booking, asGuest ? "withdraw" : "reject", closing);
   } else if (booking.status === "confirmed" && now < booking.endsAt) {
-    const whose = asGuest ? "You have" : "A guest of yours has";
+    const place = booking.propertyName;
     throw conflict(
       "stay_ahead",
-      `${whose} a confirmed stay at ${booking.propertyName}. You can delete your account once it is over or cancelled.`,
+      asGuest
+        ? t(
+            "You have a confirmed stay at {place}. You can delete your account once it is over or cancelled.",
+            { place },
+          )
+        : t(
+            "A guest of yours has a confirmed stay at {place}. You can delete your account once it is over or cancelled.",
+            { place },
+          ),
     );
   } else {
     await dropOpenChange(tx, booking, now);

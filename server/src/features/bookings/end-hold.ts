@@ -1,5 +1,10 @@
+import { instantOf } from "@amrai/core/dates";
+import type { Instant } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
+import { stockWords } from "../../platform/stock-words";
+import { noticeWords } from "../notifications/wording";
 import { awaitedUntil } from "./awaited-payment";
 import { findBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
@@ -17,7 +22,7 @@ export async function lapseIfDue(
   if (booking.status === "requested") return makeMove(tx, booking, "lapseRequest", { now });
   if (booking.status !== "pending_payment") return booking;
   await warnIfAwaited(tx, booking, now);
-  return makeMove(tx, booking, "lapseHold", { now, reason: "It was not paid in time." });
+  return makeMove(tx, booking, "lapseHold", { now, reason: stockWords.holdUnpaid });
 }
 
 /** A guest who believes that nothing is booked may book elsewhere, and then have two stays. */
@@ -28,10 +33,20 @@ async function warnIfAwaited(tx: Tx, booking: LockedBooking, now: Date) {
     .where("id", "=", booking.id)
     .executeTakeFirstOrThrow();
   if (!until) return;
-  const title = "Your payment may still arrive";
-  const body = `${booking.propertyName}: your bank hasn't confirmed it. If it does by ${formatInstant(until)} and the dates are free, your booking goes ahead. Open the trip if you no longer want it.`;
-  await tell(tx, booking, "guest", { type: "payment_awaited", title, body }, now);
+  const words = paymentAwaited({ place: booking.propertyName, until: instantOf(until) });
+  await tell(tx, booking, "guest", { ...words, type: "payment_awaited" }, now);
 }
+
+const paymentAwaited = noticeWords(
+  "payment_awaited",
+  ({ place, until }: { place: string; until: Instant }) => ({
+    title: t("Your payment may still arrive"),
+    body: t(
+      "{place}: your bank hasn't confirmed it. If it does by {deadline} and the dates are free, your booking goes ahead. Open the trip if you no longer want it.",
+      { place, deadline: formatInstant(until) },
+    ),
+  }),
+);
 
 /** Ends a hold, or a change, whose nights can no longer be sold. The caller holds the lock. */
 export async function loseHold(tx: Tx, id: string, reason: string, now: Date) {
@@ -50,5 +65,5 @@ export async function loseHoldsAt(tx: Tx, propertyId: string, now: Date) {
     .where("occupancy.expiresAt", ">", now)
     .orderBy("bookings.startsAt")
     .execute();
-  for (const { id } of holds) await loseHold(tx, id, "The place was taken off sale.", now);
+  for (const { id } of holds) await loseHold(tx, id, stockWords.offSale, now);
 }

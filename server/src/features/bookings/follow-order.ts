@@ -1,8 +1,10 @@
 import { canPay } from "@amrai/core/lifecycle";
+import { t, translated } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
+import { stockWords } from "../../platform/stock-words";
 import { chargesOf, noteAttempts, unpaidCharges } from "../payments/charges";
 import { unlessUnanswered } from "../payments/gateway-failures";
 import { findBooking, withBooking } from "./booking-rows";
@@ -15,12 +17,12 @@ import { readBooking } from "./read-booking";
 import { settleOrder, settlePayment } from "./settle-payment";
 
 /** Each report costs a call to Razorpay, whose own limits we all share. */
-const reports: RateLimit = {
+const reports: RateLimit = translated(() => ({
   name: "payment-reports",
   most: 60,
   minutes: 1,
-  message: "We are still checking your payment. Try again in a minute.",
-};
+  message: t("We are still checking your payment. Try again in a minute."),
+}));
 
 export interface Proof {
   paymentId: string;
@@ -37,7 +39,7 @@ export async function takeInProof(deps: Deps, bookingId: string, proof: Proof) {
   const signed = (await chargesOf(deps.db, bookingId).execute()).find(({ orderId }) =>
     deps.payments.verifyCheckoutSignature({ ...proof, orderId }),
   );
-  if (!signed) throw invalid("signature", "We couldn't verify that payment.");
+  if (!signed) throw invalid("signature", t("We couldn't verify that payment."));
   await noteProof(deps, signed.orderId);
   await countAgainstLimit(deps, reports, bookingId);
   await deps.payments
@@ -65,7 +67,7 @@ export async function releaseIfUnpaid(deps: Deps, key: BookingKey) {
       if (isUnpaid && awaitsPayment && change.id === charge.changeId) {
         await endChange(tx, booking, change, { status: "withdrawn" }, now);
       } else if (isUnpaid && canPay(booking, now)) {
-        await makeMove(tx, booking, "release", { now, reason: "The payment was not completed." });
+        await makeMove(tx, booking, "release", { now, reason: stockWords.paymentIncomplete });
       } else {
         await lapseIfDue(tx, booking, now);
       }

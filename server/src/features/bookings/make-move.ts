@@ -2,6 +2,7 @@ import { deadlineOf, reckon } from "@amrai/core/bill";
 import { completesAt, isOpen, moves, requestDeadline, statusNames } from "@amrai/core/lifecycle";
 import type { Move, MoveName } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import { conflict } from "../../platform/errors";
 import { insertRow } from "../../platform/statement";
@@ -68,14 +69,16 @@ export function ensureOpen(name: MoveName, booking: LockedBooking, now: Date) {
   if (booking.status !== moves[name].from) {
     throw conflict(
       "wrong_status",
-      `That can't be done now. The booking's status is: ${statusNames[booking.status]}.`,
+      t("That can't be done now. The booking's status is: {status}.", {
+        status: statusNames[booking.status],
+      }),
     );
   }
   throw conflict(
     "too_late",
     moves[name].before === "startsAt"
-      ? "The stay has begun, so only our staff can cancel it. Please contact support."
-      : "The time for this ran out, and the booking has expired.",
+      ? t("The stay has begun, so only our staff can cancel it. Please contact support.")
+      : t("The time for this ran out, and the booking has expired."),
   );
 }
 

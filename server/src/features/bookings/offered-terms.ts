@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import { isDeepStrictEqual } from "node:util";
 import type { Bill } from "@amrai/core/bill";
 import type { Offer } from "@amrai/core/contract/offers";
@@ -10,11 +11,11 @@ import type { Db } from "../../platform/database";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import { whoMay } from "../teams/who-may";
 
-const endings = {
-  used: "This offer has already been used.",
-  withdrawn: "The owner has withdrawn this offer.",
-  expired: "This offer has expired. Ask the owner for a new one.",
-};
+const endings = translated(() => ({
+  used: t("This offer has already been used."),
+  withdrawn: t("The owner has withdrawn this offer."),
+  expired: t("This offer has expired. Ask the owner for a new one."),
+}));
 
 /** Of a row of `offers`. A booking that was paid and then cancelled has still used it. */
 export const isOfferUsed = sql<boolean>`exists (
@@ -58,7 +59,7 @@ export async function offerFor(
   const status = offerStatus(offer, now);
   if (status !== "open") throw conflict(`offer_${status}`, endings[status]);
   if (!isDeepStrictEqual(essenceOf(request), essenceOf(offer.request))) {
-    throw conflict("not_as_offered", "This offer is for other dates, guests or add-ons.");
+    throw conflict("not_as_offered", t("This offer is for other dates, guests or add-ons."));
   }
   return offer;
 }
@@ -70,7 +71,9 @@ export function linesAtOwnPrice({ lines, terms }: Pick<Bill, "lines" | "terms">,
   if (price >= least) return atOwnPrice(lines, price, terms.serviceFeePercent);
   throw invalid(
     "price",
-    `Enter ${formatRupees(least)} or more, since the price includes cleaning and add-ons.`,
+    t("Enter {amount} or more, since the price includes cleaning and add-ons.", {
+      amount: formatRupees(least),
+    }),
   );
 }
 

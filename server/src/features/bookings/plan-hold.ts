@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { hash } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { reckon } from "@amrai/core/bill";
@@ -6,6 +7,7 @@ import { addressNeeded } from "@amrai/core/contract/invoices";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { maxLiveHolds, maxUnpaidHolds } from "@amrai/core/lifecycle";
 import { occasionNames } from "@amrai/core/occasions";
+import { formatList } from "@amrai/core/wording";
 import { sql } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Db } from "../../platform/database";
@@ -47,23 +49,26 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
   if (repeat) {
     // A booking from the first release has a key, and no digest to compare.
     if ([requestDigest, null].includes(repeat.requestDigest)) return { repeatOf: repeat.id };
-    throw conflict("key_reused", "This Idempotency-Key was used for a different booking.");
+    throw conflict("key_reused", t("This Idempotency-Key was used for a different booking."));
   }
 
   const offer = await offerFor(db, listed.id, checkout, now);
   if (offer?.guestId && offer.guestId !== guestId) {
-    throw forbidden("This offer was made to someone else.");
+    throw forbidden(t("This offer was made to someone else."));
   }
   const listing = offer ? asOffered(listed) : listed;
   const { stay, bill } = priceIfFree(listing, checkout, now, offer?.lines);
   const { total, due } = reckon(bill, now);
-  if (inTeam) throw forbidden("You can't book your own property, or one whose team you are in.");
+  if (inTeam) throw forbidden(t("You can't book your own property, or one whose team you are in."));
   ensureTermsAsShown(listing, checkout);
   ensurePartyWelcome(listing, checkout);
   const obstacle = paymentObstacle(due, settings);
   if (obstacle) throw new Refusal(400, "over_payment_limit", obstacle);
   if (total !== checkout.expectedTotal) {
-    throw conflict("price_changed", "The price has changed. Check the new total before you pay.");
+    throw conflict(
+      "price_changed",
+      t("The price has changed. Check the new total before you pay."),
+    );
   }
   // A program that knows nothing of invoices sends no billing details, and can still book.
   if (
@@ -75,20 +80,27 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
   }
   ensureRoomToHold(liveHolds, unpaidHere);
   const payNow = checkout.payNow === "advance" ? advanceFor(listing, bill, now)?.amount : due;
-  if (!payNow) throw conflict("no_advance", "This stay can now be booked only by paying in full.");
+  if (!payNow)
+    throw conflict("no_advance", t("This stay can now be booked only by paying in full."));
   return { listing, stay, bill, payNow, requestDigest, offerId: offer?.id, now };
 }
 
 function ensureRoomToHold(liveHolds: number, unpaidHere: number) {
   if (liveHolds >= maxLiveHolds) {
-    const advice = "Finish paying for one under Trips, or let it lapse.";
-    throw conflict("too_many_holds", `You already hold ${maxLiveHolds} stays. ${advice}`);
+    throw conflict(
+      "too_many_holds",
+      t("You already hold {count} stays. Finish paying for one under Trips, or let it lapse.", {
+        count: maxLiveHolds,
+      }),
+    );
   }
   // Otherwise one guest could keep an owner's nights off sale for ever, at no cost.
   if (unpaidHere >= maxUnpaidHolds) {
     throw conflict(
       "too_many_unpaid",
-      `You have begun ${maxUnpaidHolds} bookings here in 24 hours without paying. Try again tomorrow.`,
+      t("You have begun {count} bookings here in 24 hours without paying. Try again tomorrow.", {
+        count: maxUnpaidHolds,
+      }),
     );
   }
 }
@@ -99,17 +111,16 @@ function ensureTermsAsShown(
 ) {
   if (!expectedTerms) return;
   const changed = [
-    policy !== expectedTerms.policy && "the cancellation policy",
-    !isDeepStrictEqual(partyRules, expectedTerms.partyRules) && "the party rules",
-    rules !== expectedTerms.rules && "the house rules",
-    instantBook !== expectedTerms.instantBook && "how bookings are confirmed",
-  ]
-    .filter(Boolean)
-    .join(" and ");
-  if (!changed) return;
+    policy !== expectedTerms.policy && t("the cancellation policy"),
+    !isDeepStrictEqual(partyRules, expectedTerms.partyRules) && t("the party rules"),
+    rules !== expectedTerms.rules && t("the house rules"),
+    instantBook !== expectedTerms.instantBook && t("how bookings are confirmed"),
+  ].filter((name) => name !== false);
+  if (changed.length === 0) return;
+  const terms = changed.reduce((others, last) => formatList([others, last]));
   throw conflict(
     "terms_changed",
-    `The owner has just changed ${changed}. Look again before you pay.`,
+    t("The owner has just changed {terms}. Look again before you pay.", { terms }),
   );
 }
 
@@ -117,10 +128,15 @@ function ensurePartyWelcome({ partyRules }: DatedTerms, checkout: Checkout) {
   if (!partyRules) return;
   const { occasion, slotId, visitors, acceptsRules } = checkout;
   if (occasion && !partyRules.occasions.includes(occasion)) {
-    throw invalid("occasion", `This place doesn't host this occasion: ${occasionNames[occasion]}.`);
+    throw invalid(
+      "occasion",
+      t("This place doesn't host this occasion: {occasion}.", {
+        occasion: occasionNames[occasion],
+      }),
+    );
   }
   if ((occasion ?? slotId ?? visitors) && !acceptsRules) {
-    throw invalid("acceptsRules", "Accept the party rules to book.");
+    throw invalid("acceptsRules", t("Accept the party rules to book."));
   }
 }
 

@@ -14,6 +14,7 @@ import { showBill } from "@amrai/core/show-bill";
 import { ratesOn } from "@amrai/core/tax/rates";
 import { needsAddress } from "@amrai/core/tax/reckon-tax";
 import type { DatedBill } from "@amrai/core/tax/reckon-tax";
+import { t } from "@amrai/core/translate";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
@@ -26,7 +27,10 @@ import { customPrices } from "../calendar/custom-prices";
 import { isTaxOn } from "../tax/registrations";
 import { asOffered, offerFor } from "./offered-terms";
 
-const upiAdvice = `UPI may not carry more than ${formatRupees(upiLimit)}. Have a card or net banking ready.`;
+const upiAdvice = () =>
+  t("UPI may not carry more than {amount}. Have a card or net banking ready.", {
+    amount: formatRupees(upiLimit),
+  });
 
 export type Enquiry = ReturnType<typeof enquiryFor>;
 export type DatedTerms = Awaited<ReturnType<typeof readTerms>>[number];
@@ -49,7 +53,7 @@ export async function quoteStay(
     slotName: stay.slot?.name ?? null,
     policy: terms.policy,
     instantBook: terms.instantBook,
-    advice: price.total > upiLimit ? upiAdvice : null,
+    advice: price.total > upiLimit ? upiAdvice() : null,
     obstacle: paymentObstacle(price.total, settings),
     invoice: invoiceFor({ ...stay, ...bill }, settings, now),
     advance: advanceFor(terms, bill, now),
@@ -63,10 +67,10 @@ export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date, 
   if ("field" in stay) throw invalid(stay.field, stay.message);
 
   if (isTooLateToHold({ instantBook: terms.instantBook, startsAt: stay.startsAt }, now)) {
-    throw invalid("checkIn", "This starts too soon to be booked. Choose a later date.");
+    throw invalid("checkIn", t("This starts too soon to be booked. Choose a later date."));
   }
   if (overlapsAny(stay, terms.taken) || isClosed(terms.seasons, stay)) {
-    throw conflict("taken", "These dates are no longer free.");
+    throw conflict("taken", t("These dates are no longer free."));
   }
   const lines = offered ?? priceStay(terms, stay, new Map(terms.prices));
   return { stay, bill: newBill(lines, terms.policy, stay.startsAt) };
@@ -80,7 +84,9 @@ export const invoiceFor = (bill: DatedBill, settings: Settings, now: Date) =>
 
 export function paymentObstacle(total: Paise, { PAYMENT_LIMIT_PAISE }: Settings): string | null {
   if (total <= PAYMENT_LIMIT_PAISE) return null;
-  return `One payment can be at most ${formatRupees(PAYMENT_LIMIT_PAISE)}, so this stay must be booked in parts.`;
+  return t("One payment can be at most {amount}, so this stay must be booked in parts.", {
+    amount: formatRupees(PAYMENT_LIMIT_PAISE),
+  });
 }
 
 /** Asks about whole days, because a slot's hours are not known until the listing has been read. */

@@ -13,6 +13,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
 import type { Unsent } from "../../platform/http/endpoint";
 import { statement } from "../../platform/statement";
+import { wordStock } from "../../platform/stock-words";
 import { approvedCover, coverOf } from "../listings/cover";
 import { isUnpaid } from "../payments/charges";
 import { awaitedUntil } from "./awaited-payment";
@@ -52,7 +53,7 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
     actions: actionsOf(row, now),
     timeline: row.moves.map(({ move, reason, madeAt, actor }) => ({
       move,
-      reason,
+      reason: wordStock(reason),
       actor: moves[move].by === "owner" && actor ? actor : undefined,
       status: moves[move].to,
       at: new Date(madeAt),

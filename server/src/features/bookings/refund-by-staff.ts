@@ -4,14 +4,18 @@ import { openMoves } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import type { Bearer } from "@amrai/core/problems";
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { noticeWords } from "../notifications/wording";
 import { updateBooking, withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { makeMove } from "./make-move";
+import { stayFacts, whatItIsFor } from "./notice-facts";
+import type { StayFacts } from "./notice-facts";
 import { tell } from "./notices";
 import { refundPayers } from "./refund-payers";
 import { reviseShares } from "./share-out";
@@ -23,6 +27,7 @@ interface StaffRefund extends StaffRequest {
 }
 
 /** Cancels a live booking with the chosen refund, or refunds more of one that has ended. */
+// Not translated: for staff.
 export function refundByStaff(
   deps: Deps,
   { id, staffId, reason, amount, expectedRefunded }: StaffRefund,
@@ -55,6 +60,7 @@ export function refundByStaff(
 }
 
 /** Refunds some of a locked booking, which stands. What Amrai bears leaves the owner's share whole. */
+// Not translated: for staff.
 export async function refundPart(
   tx: Tx,
   booking: LockedBooking,
@@ -71,6 +77,7 @@ export async function refundPart(
   await refundMore(tx, booking, amount, now);
 }
 
+// Not translated: for staff.
 function ensureRefundable({ status }: LockedBooking, amount: Paise, left: Paise) {
   if (amount > left) throw invalid("amount", `At most ${formatRupees(left)} is left to refund.`);
   if (status === "requested" && amount < left) {
@@ -85,16 +92,25 @@ async function refundMore(tx: Tx, booking: LockedBooking, amount: Paise, now: Da
   await refundPayers(tx, booking, { amount, cause: "staff" }, now);
   const share = await reviseShares(tx, booking.id, now);
 
-  const refund = formatRupees(amount);
-  const stay = `This is for booking ${booking.reference} at ${booking.propertyName}.`;
+  const stay = stayFacts(booking, now);
   const type = "refund_by_staff";
-  await tell(tx, booking, "guest", { type, title: `We are refunding ${refund}`, body: stay }, now);
-  const earnings = `Your share is now ${formatRupees(share)}.`;
-  await tell(
-    tx,
-    booking,
-    "owner",
-    { type, title: `We are refunding a guest ${refund}`, body: stay, earnings },
-    now,
-  );
+  await tell(tx, booking, "guest", { ...refundedByStaff({ stay, amount }), type }, now);
+  await tell(tx, booking, "owner", { ...guestRefunded({ stay, amount, share }), type }, now);
 }
+
+const refundedByStaff = noticeWords(
+  "refunded_by_staff",
+  ({ stay, amount }: { stay: StayFacts; amount: Paise }) => ({
+    title: t("We are refunding {amount}", { amount: formatRupees(amount) }),
+    body: whatItIsFor(stay),
+  }),
+);
+
+const guestRefunded = noticeWords(
+  "guest_refunded",
+  ({ stay, amount, share }: { stay: StayFacts; amount: Paise; share: Paise }) => ({
+    title: t("We are refunding a guest {amount}", { amount: formatRupees(amount) }),
+    body: whatItIsFor(stay),
+    earnings: t("Your share is now {amount}.", { amount: formatRupees(share) }),
+  }),
+);

@@ -3,12 +3,16 @@ import { formatRupees, sum } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import type { RefundCause } from "@amrai/core/refunds";
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
+import { noticeWords } from "../notifications/wording";
 import { settledCharges } from "../payments/charges";
 import { tellFriend } from "../payments/friends";
 import { oweRefund } from "../payments/owe-refund";
 import type { LockedBooking } from "./booking-rows";
 import { invoiceBill } from "./invoice-bill";
+import { referenceInWords, sentences, stayFacts } from "./notice-facts";
+import type { StayFacts } from "./notice-facts";
 
 /** Sends some of a locked booking's money back to the payments that it came from. */
 export async function refundPayers(
@@ -37,17 +41,27 @@ export async function refundPayers(
     const theirs = parts.filter(({ paymentId }) =>
       payments.some((payment) => payment.id === paymentId && payment.friendId === friendId),
     );
-    await tellFriend(tx, friendId, letter(booking, sum(theirs.map((part) => part.amount)), cause));
+    const refund = sum(theirs.map((part) => part.amount));
+    await tellFriend(
+      tx,
+      friendId,
+      friendRefunded({ stay: stayFacts(booking, now), refund, cause }),
+    );
   }
 }
 
-function letter({ propertyName, reference }: LockedBooking, amount: Paise, cause: RefundCause) {
-  const outcome =
-    amount > 0
-      ? `We are refunding ${formatRupees(amount)} to you, the way that you paid.`
-      : "No refund is due to you.";
-  return {
-    title: cause === "ended" ? "Your trip is cancelled" : "A refund for your trip",
-    body: `${propertyName}, booking ${reference}. ${refundCauses[cause]} ${outcome}`,
-  };
-}
+const friendRefunded = noticeWords(
+  "friend_refunded",
+  ({ stay, refund, cause }: { stay: StayFacts; refund: Paise; cause: RefundCause }) => ({
+    title: cause === "ended" ? t("Your trip is cancelled") : t("A refund for your trip"),
+    body: sentences(
+      referenceInWords(stay),
+      refundCauses[cause],
+      refund > 0
+        ? t("We are refunding {amount} to you, the way that you paid.", {
+            amount: formatRupees(refund),
+          })
+        : t("No refund is due to you."),
+    ),
+  }),
+);

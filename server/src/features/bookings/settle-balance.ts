@@ -1,14 +1,26 @@
-import { reckon } from "@amrai/core/bill";
-import { dateInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
 import type { RefundCause } from "@amrai/core/refunds";
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { GatewayPayment } from "../../ports/payments";
+import { noticeWords } from "../notifications/wording";
 import { cameInTime } from "../payments/charges";
 import type { Charge } from "../payments/charges";
 import { tellFriend } from "../payments/friends";
 import type { LockedBooking } from "./booking-rows";
-import { balanceInWords, billInMail, stayInWords, tell } from "./notices";
+import {
+  balanceFacts,
+  balanceInWords,
+  billFacts,
+  billInMail,
+  placeAndDates,
+  sentences,
+  stayFacts,
+  stayInWords,
+} from "./notice-facts";
+import type { BalanceFacts, BillFacts, StayFacts } from "./notice-facts";
+import { tell } from "./notices";
 import { takePayment } from "./take-payment";
 
 /** Takes the guest's or a friend's payment towards a balance, or says why it must go back. */
@@ -33,23 +45,59 @@ async function sendReceipts(
   { id, friendId, amount }: Charge,
   now: Date,
 ) {
-  const stay = stayInWords(booking, dateInIndia(now));
-  const received = `We received ${formatRupees(amount)}`;
-  const bill = billInMail(booking, now);
+  const [stay, bill] = [stayFacts(booking, now), billFacts(booking, now)];
   if (friendId) {
-    const body = `This is your share of ${stay}, booking ${booking.reference}. If it is cancelled, your part of any refund goes back the way that you paid.`;
-    const documents = booking.tax && { label: "Your receipt", link: `/receipts/${id}` };
-    await tellFriend(tx, friendId, { title: received, body, bill, documents });
+    const receiptId = booking.tax && id;
+    await tellFriend(tx, friendId, shareReceived({ stay, bill, amount, receiptId }));
   }
 
-  const receipt = {
-    type: friendId ? "share_paid" : "balance_paid",
-    title: friendId ? `A friend paid ${formatRupees(amount)}` : received,
-    body: `${stay}. ${balanceInWords(booking, now) ?? "Your booking is now paid in full."}`,
-    bill,
-  };
-  await tell(tx, booking, "guest", receipt, now);
-  if (reckon(booking, now).due > 0) return;
-  const paidUp = { type: "balance_paid", title: "A booking is now paid in full", body: `${stay}.` };
-  await tell(tx, booking, "owner", { ...paidUp, bill: billInMail(booking, now) }, now);
+  const balance = balanceFacts(booking, now);
+  const receipt = balanceReceived({ stay, bill, amount, balance, byFriend: Boolean(friendId) });
+  const type = friendId ? "share_paid" : "balance_paid";
+  await tell(tx, booking, "guest", { ...receipt, type }, now);
+  if (bill.due > 0) return;
+  await tell(tx, booking, "owner", { ...paidUp({ stay, bill }), type: "balance_paid" }, now);
 }
+
+interface Received {
+  stay: StayFacts;
+  bill: BillFacts;
+  amount: Paise;
+}
+
+const shareReceived = noticeWords(
+  "share_received",
+  ({ stay, bill, amount, receiptId }: Received & { receiptId: string | null }) => ({
+    title: t("We received {amount}", { amount: formatRupees(amount) }),
+    body: t(
+      "This is your share of {place}, {dates}, booking {reference}. If it is cancelled, your part of any refund goes back the way that you paid.",
+      { ...placeAndDates(stay), reference: stay.reference },
+    ),
+    bill: billInMail(bill),
+    documents: receiptId ? { label: t("Your receipt"), link: `/receipts/${receiptId}` } : null,
+  }),
+);
+
+const balanceReceived = noticeWords(
+  "balance_received",
+  (facts: Received & { balance: BalanceFacts; byFriend: boolean }) => {
+    const { stay, balance } = facts;
+    const amount = formatRupees(facts.amount);
+    return {
+      title: facts.byFriend
+        ? t("A friend paid {amount}", { amount })
+        : t("We received {amount}", { amount }),
+      body: sentences(
+        stayInWords(stay),
+        balanceInWords(balance, stay.today) ?? t("Your booking is now paid in full."),
+      ),
+      bill: billInMail(facts.bill),
+    };
+  },
+);
+
+const paidUp = noticeWords("paid_up", ({ stay, bill }: Omit<Received, "amount">) => ({
+  title: t("A booking is now paid in full"),
+  body: stayInWords(stay),
+  bill: billInMail(bill),
+}));

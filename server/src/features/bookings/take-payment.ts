@@ -4,7 +4,9 @@ import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import type { RefundCause } from "@amrai/core/refunds";
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
+import { noticeWords } from "../notifications/wording";
 import { updateCharge } from "../payments/charges";
 import type { Charge } from "../payments/charges";
 import { tellFriend } from "../payments/friends";
@@ -70,8 +72,15 @@ export async function tellOfReturn(
   now: Date,
 ) {
   if (amount === 0) return;
-  const title = `We are refunding ${formatRupees(amount)}`;
-  const body = `${booking.propertyName}: ${refundCauses[cause]}`;
-  if (friendId) await tellFriend(tx, friendId, { title, body });
-  else await tell(tx, booking, "guest", { type: "payment_returned", title, body }, now);
+  const words = paymentReturned({ place: booking.propertyName, amount, cause });
+  if (friendId) await tellFriend(tx, friendId, words);
+  else await tell(tx, booking, "guest", { ...words, type: "payment_returned" }, now);
 }
+
+const paymentReturned = noticeWords(
+  "payment_returned",
+  ({ place, amount, cause }: { place: string; amount: Paise; cause: RefundCause }) => ({
+    title: t("We are refunding {amount}", { amount: formatRupees(amount) }),
+    body: `${place}: ${refundCauses[cause]}`,
+  }),
+);

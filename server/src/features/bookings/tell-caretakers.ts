@@ -1,18 +1,25 @@
 import { addDays, dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { caretakerDaysAhead } from "@amrai/core/team";
-import { counted, formatDays } from "@amrai/core/wording";
+import { t, translated } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
+import { noticeWords } from "../notifications/wording";
 import { notifyTeam } from "../teams/notify-team";
 import type { LockedBooking } from "./booking-rows";
-import { textAbout } from "./texts";
+import { partyInWords, stayFacts } from "./notice-facts";
+import type { StayFacts } from "./notice-facts";
+import { textAbout, wordText } from "./texts";
+import type { TextFacts } from "./texts";
 
-const news = {
-  guests_coming: { title: "Guests are coming", text: "guests_coming" },
-  arrival_reminder: { title: "Guests are arriving soon", text: "guests_coming" },
-  stay_changed: { title: "A stay has changed", text: "guests_coming" },
-  guests_not_coming: { title: "These guests are not coming", text: "booking_cancelled" },
-} as const;
+const news = translated(
+  () =>
+    ({
+      guests_coming: { title: t("Guests are coming"), text: "guests_coming" },
+      arrival_reminder: { title: t("Guests are arriving soon"), text: "guests_coming" },
+      stay_changed: { title: t("A stay has changed"), text: "guests_coming" },
+      guests_not_coming: { title: t("These guests are not coming"), text: "booking_cancelled" },
+    }) as const,
+);
 
 /** Only of a stay that is on their screen, or that was until it moved from `formerCheckIn`. */
 export async function tellCaretakers(
@@ -21,11 +28,10 @@ export async function tellCaretakers(
   type: keyof typeof news,
   now: Date,
 ) {
-  const { propertyId, propertyName, guests, checkIn, checkOut, formerCheckIn = checkIn } = booking;
-  const today = dateInIndia(now);
-  const horizon = addDays(today, caretakerDaysAhead);
+  const { propertyId, checkIn, formerCheckIn = checkIn } = booking;
+  const horizon = addDays(dateInIndia(now), caretakerDaysAhead);
   if (checkIn > horizon && formerCheckIn > horizon) return;
-  const { title, text } = news[type];
+  const text = textAbout(booking, news[type].text, now);
   const isReminder = type === "arrival_reminder";
   await notifyTeam(
     tx,
@@ -33,13 +39,20 @@ export async function tellCaretakers(
       propertyId,
       to: "caretakers",
       type,
-      title,
-      body: `${propertyName}, ${formatDays(checkIn, checkOut, today)}, for ${counted(guests, "guest")}.`,
+      ...newsForCaretakers({ type, stay: stayFacts(booking, now), text }),
       link: "/host/gate",
       topic: isReminder ? "reminders" : "hosting",
       email: !isReminder,
-      sms: textAbout(booking, text, now),
     },
     now,
   );
 }
+
+const newsForCaretakers = noticeWords(
+  "news_for_caretakers",
+  ({ type, stay, text }: { type: keyof typeof news; stay: StayFacts; text: TextFacts }) => ({
+    title: news[type].title,
+    body: partyInWords(stay),
+    sms: wordText(text),
+  }),
+);

@@ -1,4 +1,5 @@
 import { reckon } from "@amrai/core/bill";
+import { instantOf } from "@amrai/core/dates";
 import { moves } from "@amrai/core/lifecycle";
 import type { MoveName, Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
@@ -17,18 +18,26 @@ export function textOfMove(booking: LockedBooking, name: MoveName, party: Party,
   return from === "requested" ? text("request_ended") : undefined;
 }
 
-export function textAbout(
-  booking: LockedBooking,
-  template: NoticeText["template"],
-  now: Date,
-): NoticeText {
+export function textAbout(booking: LockedBooking, template: NoticeText["template"], now: Date) {
   const deadline = booking.expiresAt ?? booking.balanceDueAt;
-  const values = {
+  return {
+    template,
     place: booking.propertyName,
-    date: formatDay(booking.checkIn),
+    checkIn: booking.checkIn,
+    deadline: deadline && instantOf(deadline),
+    due: reckon(booking, now).due,
+  };
+}
+
+export type TextFacts = ReturnType<typeof textAbout>;
+
+export function wordText({ template, place, checkIn, deadline, due }: TextFacts): NoticeText {
+  const values = {
+    place,
+    date: formatDay(checkIn),
     deadline: deadline ? formatInstant(deadline) : "",
     // One ₹ would make the whole text Unicode, which costs about three times as much.
-    amount: formatRupees(reckon(booking, now).due).replace("₹", ""),
+    amount: formatRupees(due).replace("₹", ""),
   };
   return { template, values };
 }

@@ -1,13 +1,21 @@
 import { nextReminder } from "@amrai/core/balance";
-import { addDays, after, dateInIndia, hourMs, instantAt, minuteMs } from "@amrai/core/dates";
+import {
+  addDays,
+  after,
+  dateInIndia,
+  hourMs,
+  instantAt,
+  instantOf,
+  minuteMs,
+} from "@amrai/core/dates";
 import { revivalMinutes } from "@amrai/core/lifecycle";
-import { counted, formatInstant } from "@amrai/core/wording";
 import { sql } from "kysely";
 import type { Expression, SqlBool } from "kysely";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Sweep } from "../../platform/jobs";
+import { stockWords } from "../../platform/stock-words";
 import { isUnpaid } from "../payments/charges";
 import { graceEnd } from "./balance-dates";
 import { updateBooking, withBooking } from "./booking-rows";
@@ -17,8 +25,10 @@ import { lapseChangeIfDue } from "./changes/end-change";
 import { lapseIfDue } from "./end-hold";
 import { askOnceMore } from "./failed-payments";
 import { makeMove } from "./make-move";
-import { balanceInWords, billInMail, stayInWords, tell } from "./notices";
+import { balanceFacts, billFacts, stayFacts } from "./notice-facts";
+import { tell } from "./notices";
 import { askedUpTo, paymentsAreDown } from "./poll-payments";
+import { balanceDue, guestsAreNear, requestExpiring, stayIsNear } from "./reminders";
 import { shareOut } from "./share-out";
 import { tellCaretakers } from "./tell-caretakers";
 import { textAbout } from "./texts";
@@ -43,15 +53,12 @@ export const remindOfRequests = timedRule(
     and expires_at - least(interval '4 hours', (expires_at - sold_at) / 2) <= ${now}`,
   async (tx, booking, now) => {
     await updateBooking(tx, booking.id, { hostsReminded: true });
-    const today = dateInIndia(now);
-    const deadline = formatInstant(booking.expiresAt ?? now, today);
-    const reminder = {
-      type: "request_expiring",
-      title: "A request is about to expire",
-      body: `${stayInWords(booking, today)}. Answer by ${deadline}, or the guest is refunded.`,
-      sms: textAbout(booking, "request_expiring", now),
-    };
-    await tell(tx, booking, "owner", reminder, now);
+    const words = requestExpiring({
+      stay: stayFacts(booking, now),
+      expiresAt: instantOf(booking.expiresAt ?? now),
+      text: textAbout(booking, "request_expiring", now),
+    });
+    await tell(tx, booking, "owner", { ...words, type: "request_expiring" }, now);
   },
 );
 
@@ -82,7 +89,7 @@ export const lapseBalances = timedRule(
         proven_at is not null or attempted
           and ${askedUpTo} <= balance_due_at + interval '1 minute' * ${sql.lit(revivalMinutes)}))`,
   (tx, booking, now) =>
-    makeMove(tx, booking, "lapseBalance", { now, reason: "The balance was not paid in time." }),
+    makeMove(tx, booking, "lapseBalance", { now, reason: stockWords.balanceUnpaid }),
   askOnceMore,
 );
 
@@ -91,14 +98,13 @@ export const remindOfBalances = timedRule(
   async (tx, booking, now) => {
     const balanceReminderAt = booking.balanceDueAt && nextReminder(booking.balanceDueAt, now);
     await updateBooking(tx, booking.id, { balanceReminderAt });
-    const reminder = {
-      type: "balance_due",
-      title: "Your balance is due soon",
-      body: [`${stayInWords(booking, dateInIndia(now))}.`, balanceInWords(booking, now)].join(" "),
-      bill: billInMail(booking, now),
-      sms: textAbout(booking, "balance_due", now),
-    };
-    await tell(tx, booking, "guest", reminder, now);
+    const words = balanceDue({
+      stay: stayFacts(booking, now),
+      balance: balanceFacts(booking, now),
+      bill: billFacts(booking, now),
+      text: textAbout(booking, "balance_due", now),
+    });
+    await tell(tx, booking, "guest", { ...words, type: "balance_due" }, now);
   },
 );
 
@@ -117,18 +123,11 @@ export const remindOfArrivals = timedRule((now) => {
 
 async function remind(tx: Tx, booking: LockedBooking, now: Date) {
   await updateBooking(tx, booking.id, { reminded: true });
-  const arrival = `${booking.propertyName}, from ${formatInstant(booking.startsAt)}`;
+  const { propertyName: place, startsAt, guests } = booking;
+  const arrival = { place, startsAt: instantOf(startsAt), guests };
   const reminder = { type: "arrival_reminder", reminder: true };
-  const advice = "Open your trip now, so that the directions are there without signal.";
-  await tell(
-    tx,
-    booking,
-    "guest",
-    { ...reminder, title: "Your stay is nearly here", body: `${arrival}. ${advice}` },
-    now,
-  );
-  const title = `${counted(booking.guests, "guest")} arriving soon`;
-  await tell(tx, booking, "owner", { ...reminder, title, body: `${arrival}.` }, now);
+  await tell(tx, booking, "guest", { ...stayIsNear(arrival), ...reminder }, now);
+  await tell(tx, booking, "owner", { ...guestsAreNear(arrival), ...reminder }, now);
   await tellCaretakers(tx, booking, "arrival_reminder", now);
 }
 

@@ -5,11 +5,13 @@ import type {
   importCalendarFile,
 } from "@amrai/core/contract/calendar-sync";
 import { dateInIndia } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { plainly, unwrapped } from "@amrai/core/typing";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
 import { countAgainstLimit } from "../../platform/rate-limits";
+import { stockWords } from "../../platform/stock-words";
 import { FeedFailure } from "../../ports/feeds";
 import { lockProperty } from "../listings/lock-property";
 import { readFeed } from "./ical/read-feed";
@@ -23,9 +25,10 @@ export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
   const { name, address } = call.body;
   const { propertyId, exportPath } = await admit(deps, call);
   const url = URL.parse(unwrapped(plainly(address)).replace(/^webcals?:/i, "https:"));
-  if (!url) throw invalid("address", "Paste the whole link. It starts with https:// or webcal://.");
+  if (!url)
+    throw invalid("address", t("Paste the whole link. It starts with https:// or webcal://."));
   if (url.pathname === exportPath) {
-    throw invalid("address", "This is this property's own link. Paste it into the other site.");
+    throw invalid("address", t("This is this property's own link. Paste it into the other site."));
   }
   const reading = await fetchFeed(deps, url.href).catch(refuseAs("address"));
 
@@ -40,9 +43,13 @@ export async function addFeed(deps: Deps, call: Call<typeof addCalendarFeed>) {
     const addresses = others.flatMap(({ sealedAddress }) =>
       sealedAddress ? vault.open(sealedAddress).toString() : [],
     );
-    if (addresses.includes(url.href)) throw invalid("address", "You already import this calendar.");
+    if (addresses.includes(url.href))
+      throw invalid("address", t("You already import this calendar."));
     if (addresses.length >= maxFeeds) {
-      throw conflict("too_many_feeds", `A property imports at most ${maxFeeds} calendars.`);
+      throw conflict(
+        "too_many_feeds",
+        t("A property imports at most {count} calendars.", { count: maxFeeds }),
+      );
     }
     const sealedAddress = vault.seal(url.href);
     const source = await tx
@@ -66,7 +73,7 @@ export async function importFile(deps: Deps, call: Call<typeof importCalendarFil
     const now = clock.now();
     const source = await tx
       .insertInto("calendarSources")
-      .values({ propertyId, name: "Uploaded file", triedAt: now, createdAt: now })
+      .values({ propertyId, name: stockWords.uploadedFile, triedAt: now, createdAt: now })
       .onConflict((clash) =>
         clash.column("propertyId").where("site", "is", null).doUpdateSet({ triedAt: now }),
       )

@@ -53,6 +53,7 @@ export async function exportCalendar({ db, clock }: Deps, token: string): Promis
       ["dtstamp", {}, "date-time", stamp],
       ["dtstart", {}, "date", from],
       ["dtend", {}, "date", addDays(to, 1)],
+      // Not translated: other sites read these words.
       ["summary", {}, "text", source ? "Reserved" : "Not available"],
     ];
     return ["vevent", properties, []];

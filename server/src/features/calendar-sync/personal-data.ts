@@ -1,10 +1,12 @@
 import type { PersonalData } from "../../platform/feature";
 import { vacate } from "../calendar/occupancy";
-import { allSources } from "./sources";
+import { allSources, wordSource } from "./sources";
 
 export const calendarSyncData: PersonalData = {
   collect: async ({ db }, userId) => ({
-    importedCalendars: await allSources(db).where("p.ownerId", "=", userId).execute(),
+    importedCalendars: (await allSources(db).where("p.ownerId", "=", userId).execute()).map(
+      wordSource,
+    ),
   }),
   async erase(tx, userId) {
     const theirs = tx.selectFrom("properties").select("id").where("ownerId", "=", userId);

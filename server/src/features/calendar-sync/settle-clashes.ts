@@ -1,14 +1,18 @@
 import { dateInIndia } from "@amrai/core/dates";
+import type { IsoDate } from "@amrai/core/dates";
 import { formatNights } from "@amrai/core/nights";
 import { overlaps } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import { statement } from "../../platform/statement";
+import { stockWords, wordStock } from "../../platform/stock-words";
 import { loseHold } from "../bookings/end-hold";
 import { takes } from "../calendar/occupancy";
 import { nightsShared } from "../calendar/occupants";
 import type { LockedProperty } from "../listings/lock-property";
+import { noticeWords } from "../notifications/wording";
 import { notifyTeam } from "../teams/notify-team";
 
 /**
@@ -27,16 +31,20 @@ export async function settleClashes(
     const clashing = imported.filter((period) => overlaps(period, stay));
     if (clashing.length === 0) continue;
     if (stay.kind === "hold") {
-      await loseHold(tx, stay.id, "The dates were booked elsewhere.", now);
+      await loseHold(tx, stay.id, stockWords.bookedElsewhere, now);
       continue;
     }
-    const nights = formatNights(nightsShared(stay, clashing), dateInIndia(now));
+    const nights = nightsShared(stay, clashing);
     const alert = {
       propertyId: property.id,
       to: "manage_calendar" as const,
       type: "calendar_clash",
-      title: `Possible double booking at ${property.name}`,
-      body: `"${source.name}" also has the ${nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.`,
+      ...calendarClash({
+        place: property.name,
+        calendar: source.name,
+        nights,
+        today: dateInIndia(now),
+      }),
       email: true,
       ...(stay.kind === "own"
         ? { link: `/host/own-bookings/${stay.id}` }
@@ -49,6 +57,17 @@ export async function settleClashes(
     await notifyTeam(tx, alert, now);
   }
 }
+
+const calendarClash = noticeWords(
+  "calendar_clash",
+  (clash: { place: string; calendar: string; nights: IsoDate[]; today: IsoDate }) => ({
+    title: t("Possible double booking at {place}", { place: clash.place }),
+    body: t(
+      '"{calendar}" also has the {nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.',
+      { calendar: wordStock(clash.calendar), nights: formatNights(clash.nights, clash.today) },
+    ),
+  }),
+);
 
 /** A clash is new if its calendar is, or if the stay has moved. */
 const selectUnalerted = statement<{ propertyId: string; sourceId: string; now: Date }>()(

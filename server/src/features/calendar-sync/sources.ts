@@ -1,9 +1,12 @@
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
+import { wordStock } from "../../platform/stock-words";
+import { wordFailure } from "../../ports/feeds";
 import { vacate } from "../calendar/occupancy";
 import { lockProperty } from "../listings/lock-property";
 import { exportPathOf } from "./export-calendar";
+import { wordSkipped } from "./ical/impossible-event";
 
 export const allSources = (db: Db) =>
   db
@@ -13,10 +16,20 @@ export const allSources = (db: Db) =>
     .orderBy("s.createdAt")
     .orderBy("s.name");
 
+export const wordSource = <Row extends { name: string; failure: string | null; skipped: string[] }>(
+  row: Row,
+) => ({
+  ...row,
+  name: wordStock(row.name),
+  failure: row.failure && wordFailure(row.failure),
+  skipped: row.skipped.map(wordSkipped),
+});
+
 export const readSource = (db: Db, id: string) =>
   allSources(db)
     .where("s.id", "=", id)
-    .executeTakeFirstOrThrow(() => notFound("calendar"));
+    .executeTakeFirstOrThrow(() => notFound("calendar"))
+    .then(wordSource);
 
 export async function readSync(db: Db, propertyId: string) {
   const { name, token } = await db
@@ -25,11 +38,8 @@ export async function readSync(db: Db, propertyId: string) {
     .select(["name", "token"])
     .where("id", "=", propertyId)
     .executeTakeFirstOrThrow(() => notFound("property"));
-  return {
-    name,
-    exportPath: token && exportPathOf(token),
-    sources: await allSources(db).where("propertyId", "=", propertyId).execute(),
-  };
+  const sources = await allSources(db).where("propertyId", "=", propertyId).execute();
+  return { name, exportPath: token && exportPathOf(token), sources: sources.map(wordSource) };
 }
 
 export const removeSource = ({ db }: Deps, id: string) =>

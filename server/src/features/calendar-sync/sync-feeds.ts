@@ -1,6 +1,7 @@
 import { syncMinutes } from "@amrai/core/contract/calendar-sync";
 import type { syncCalendarFeed } from "@amrai/core/contract/calendar-sync";
 import { after, dateInIndia, hourMs, minuteMs } from "@amrai/core/dates";
+import { t, translated } from "@amrai/core/translate";
 import pLimit from "p-limit";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -13,6 +14,7 @@ import type { RateLimit } from "../../platform/rate-limits";
 import { FeedFailure } from "../../ports/feeds";
 import { lockProperty } from "../listings/lock-property";
 import type { LockedProperty } from "../listings/lock-property";
+import { noticeWords } from "../notifications/wording";
 import { notifyTeam } from "../teams/notify-team";
 import { readFeed } from "./ical/read-feed";
 import { readSource } from "./sources";
@@ -25,13 +27,13 @@ const maxFeedsARun = 2000;
 /** A run starts no fetch after this, so that it ends before the next minute's run begins. */
 const runMs = 40_000;
 
-export const readsByClient: RateLimit = {
+export const readsByClient: RateLimit = translated(() => ({
   name: "calendar-reads",
   most: 60,
   minutes: 10,
   perClient: true,
-  message: "You have synced many calendars just now. Try again in a few minutes.",
-};
+  message: t("You have synced many calendars just now. Try again in a few minutes."),
+}));
 
 export const fetchFeed = async ({ feeds, clock }: Deps, address: string) =>
   readFeed(await feeds.fetch(address), dateInIndia(clock.now()));
@@ -41,7 +43,7 @@ export async function syncNow(
   { client, params: { id } }: Call<typeof syncCalendarFeed>,
 ) {
   const { site } = await readSource(deps.db, id);
-  if (site === null) throw conflict("not_a_feed", "To update a file, upload it again.");
+  if (site === null) throw conflict("not_a_feed", t("To update a file, upload it again."));
   await countAgainstLimit(deps, readsByClient, client);
   await syncFeed(deps, id);
   return readSource(deps.db, id);
@@ -106,7 +108,7 @@ async function syncFeed(deps: Deps, id: string, triedBy?: Date) {
     const property = await lockProperty(tx, feed.propertyId);
     const source = await tx
       .updateTable("calendarSources")
-      .set({ settledTry: feed.tries, failure: failed ? outcome.message : null })
+      .set({ settledTry: feed.tries, failure: failed ? outcome.stored : null })
       .where("id", "=", id)
       .where("settledTry", "<", feed.tries)
       .returning("id")
@@ -132,10 +134,20 @@ async function alertIfStalled(tx: Tx, property: LockedProperty, id: string, now:
     propertyId: property.id,
     to: "manage_calendar" as const,
     type: "calendar_stalled",
-    title: `A calendar has stopped syncing at ${property.name}`,
-    body: `We haven't been able to read "${feed.name}" for ${stalledAfterHours} hours, so nights sold there since are still on sale here. Check its link.`,
+    ...calendarStalled({ place: property.name, calendar: feed.name, hours: stalledAfterHours }),
     link: `/host/listings/${property.id}/calendar-sync`,
     email: true,
   };
   await notifyTeam(tx, alert, now);
 }
+
+const calendarStalled = noticeWords(
+  "calendar_stalled",
+  (facts: { place: string; calendar: string; hours: number }) => ({
+    title: t("A calendar has stopped syncing at {place}", facts),
+    body: t(
+      'We haven\'t been able to read "{calendar}" for {hours} hours, so nights sold there since are still on sale here. Check its link.',
+      facts,
+    ),
+  }),
+);

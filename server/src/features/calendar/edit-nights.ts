@@ -2,6 +2,7 @@ import { addDays, dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { calendarDaysAhead, formatNights, periodOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
@@ -17,9 +18,12 @@ export function editNights({ db, clock }: Deps, propertyId: string, nights: Nigh
     await lockProperty(tx, propertyId);
     const now = clock.now();
     const today = dateInIndia(now);
-    if (nights.from < today) throw invalid("from", "Nights that have passed can't be changed.");
+    if (nights.from < today) throw invalid("from", t("Nights that have passed can't be changed."));
     if (nights.to > addDays(today, calendarDaysAhead)) {
-      throw invalid("to", `The calendar reaches ${calendarDaysAhead} days ahead.`);
+      throw invalid(
+        "to",
+        t("The calendar reaches {days} days ahead.", { days: calendarDaysAhead }),
+      );
     }
 
     const entries = await readEntries(tx, { propertyId, ...periodOf(nights), now });
@@ -37,9 +41,11 @@ export function refuseBooked(
   const today = dateInIndia(now);
   const touched = booked.filter((date) => edited.includes(date));
   const causes = [
-    touched.length > 0 && `Already booked: the ${formatNights(touched, today)}.`,
-    held.length > 0 && `A guest is paying for the ${formatNights(held, today)}.`,
+    touched.length > 0 &&
+      t("Already booked: the {nights}.", { nights: formatNights(touched, today) }),
+    held.length > 0 &&
+      t("A guest is paying for the {nights}.", { nights: formatNights(held, today) }),
   ].filter(Boolean);
   if (causes.length > 0)
-    throw conflict("nights_booked", `${causes.join(" ")} Nothing was changed.`);
+    throw conflict("nights_booked", [...causes, t("Nothing was changed.")].join(" "));
 }

@@ -4,6 +4,7 @@ import type { StayTimes } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { statement } from "../../platform/statement";
+import { wordStock } from "../../platform/stock-words";
 import { takes } from "./occupancy";
 import type { Question } from "./occupancy";
 
@@ -40,7 +41,7 @@ export function presentEntry(row: EntryRow, times?: StayTimes) {
   const { kind, sourceId, name, slotName } = row;
   const [startsAt, endsAt] = [new Date(row.startsAt), new Date(row.endsAt)];
   const { from, to } = nightsOf({ startsAt, endsAt }, times);
-  return { kind, sourceId, name, slotName, startsAt, endsAt, from, to };
+  return { kind, sourceId, name: wordStock(name), slotName, startsAt, endsAt, from, to };
 }
 
 export async function readEntries(db: Db, question: Question) {

@@ -2,6 +2,7 @@ import type { setNightPrices } from "@amrai/core/contract/calendar";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { weekdayOf } from "@amrai/core/dates";
 import { eachNight, periodOf } from "@amrai/core/nights";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
@@ -16,7 +17,8 @@ export function priceNights(
   return editNights(deps, propertyId, nights, async (tx, { stays }, now) => {
     const booked = nightsShared(periodOf(nights), stays);
     const chosen = eachNight(nights).filter((date) => weekdays?.includes(weekdayOf(date)) ?? true);
-    if (chosen.length === 0) throw invalid("weekdays", "None of these nights is on a chosen day.");
+    if (chosen.length === 0)
+      throw invalid("weekdays", t("None of these nights is on a chosen day."));
     const dates = chosen.filter((date) => !booked.includes(date));
     if (!skipBooked || dates.length === 0) refuseBooked(chosen, booked, now);
 

@@ -1,15 +1,18 @@
 import type { recordDeposit as route } from "@amrai/core/contract/deposits";
 import type { RequestOf } from "@amrai/core/contract/route";
-import { dateInIndia } from "@amrai/core/dates";
 import { depositClaimHours, nextDepositSteps } from "@amrai/core/deposits";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
 import { ensureVisible, withBooking } from "../bookings/booking-rows";
 import type { BookingKey } from "../bookings/booking-rows";
-import { stayInWords, tell } from "../bookings/notices";
+import { sentences, stayFacts, stayInWords } from "../bookings/notice-facts";
+import type { StayFacts } from "../bookings/notice-facts";
+import { tell } from "../bookings/notices";
+import { noticeWords } from "../notifications/wording";
 import {
   attach,
   attachmentIds,
@@ -63,31 +66,40 @@ export function recordDeposit(deps: Deps, userId: string, bookingId: string, ent
     await attach(tx, userId, photoIds, { bookingId });
     await noteInThread(tx, booking, `deposit_${status}`, now);
 
-    const deposit = formatRupees(before.deposit);
-    const titles = {
-      taken: `Your deposit of ${deposit} is recorded as taken`,
-      returned: `Your deposit of ${deposit} is recorded as returned`,
-      kept: `The owner has kept ${formatRupees(claim.kept)} of your deposit`,
-    };
-    const body = `${stayInWords(booking, dateInIndia(now))}. If that isn't right, contest it from your trip.`;
-    await tell(
-      tx,
-      booking,
-      "guest",
-      { type: `deposit_${status}`, title: titles[status], body },
-      now,
-    );
+    const words = depositRecorded({
+      stay: stayFacts(booking, now),
+      status,
+      amount: status === "kept" ? claim.kept : before.deposit,
+    });
+    await tell(tx, booking, "guest", { ...words, type: `deposit_${status}` }, now);
     return readDeposit(deps, key, tx);
   });
 }
 
+const depositRecorded = noticeWords(
+  "deposit_recorded",
+  (facts: { stay: StayFacts; status: Entry["status"]; amount: Paise }) => {
+    const amount = formatRupees(facts.amount);
+    const titles = {
+      taken: t("Your deposit of {amount} is recorded as taken", { amount }),
+      returned: t("Your deposit of {amount} is recorded as returned", { amount }),
+      kept: t("The owner has kept {amount} of your deposit", { amount }),
+    };
+    const advice = t("If that isn't right, contest it from your trip.");
+    return { title: titles[facts.status], body: sentences(stayInWords(facts.stay), advice) };
+  },
+);
+
 function claimIn({ status, kept, reason, photoIds = [] }: Entry, deposit: Paise) {
   if (status !== "kept") return { kept: 0, reason: null, photoIds: [] };
   if (!kept || kept > deposit) {
-    throw invalid("kept", `Enter how much you kept, up to ${formatRupees(deposit)}.`);
+    throw invalid(
+      "kept",
+      t("Enter how much you kept, up to {amount}.", { amount: formatRupees(deposit) }),
+    );
   }
-  if (!reason) throw invalid("reason", "Tell the guest why.");
-  if (photoIds.length === 0) throw invalid("photoIds", "Add a photo that shows why.");
+  if (!reason) throw invalid("reason", t("Tell the guest why."));
+  if (photoIds.length === 0) throw invalid("photoIds", t("Add a photo that shows why."));
   return { kept, reason, photoIds };
 }
 
@@ -95,11 +107,13 @@ function notNow(
   { status }: Entry,
   { deposit, nextSteps }: Awaited<ReturnType<typeof readDeposit>>,
 ) {
-  if (deposit === 0) return conflict("no_deposit", "This booking has no deposit.");
+  if (deposit === 0) return conflict("no_deposit", t("This booking has no deposit."));
   return conflict(
     "wrong_step",
     status === "kept" && nextSteps.length > 0
-      ? `Money that was kept can be recorded once, within ${depositClaimHours} hours of check-out.`
-      : "That can't be recorded for this deposit now.",
+      ? t("Money that was kept can be recorded once, within {hours} hours of check-out.", {
+          hours: depositClaimHours,
+        })
+      : t("That can't be recorded for this deposit now."),
   );
 }

@@ -1,17 +1,22 @@
-import type { setTick, Tick } from "@amrai/core/contract/diary";
+import type { setTick } from "@amrai/core/contract/diary";
 import { addDays, dateInIndia } from "@amrai/core/dates";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import type { Call } from "../../platform/http/endpoint";
 import { lockProperty } from "../listings/lock-property";
+import { noticeWords } from "../notifications/wording";
 import { notifyTeam } from "../teams/notify-team";
 
-const news: Partial<Record<Tick, string>> = {
-  arrived: "Your guests have arrived",
-  left: "Your guests have left",
-};
+const stayTicked = noticeWords(
+  "stay_ticked",
+  ({ tick, place }: { tick: "arrived" | "left"; place: string }) => ({
+    title: tick === "arrived" ? t("Your guests have arrived") : t("Your guests have left"),
+    body: t("Your team noted it at {place}.", { place }),
+  }),
+);
 
 export function tickStay({ db, clock }: Deps, { member, params, body }: Call<typeof setTick>) {
   const { id: stayId, tick } = params;
@@ -20,10 +25,14 @@ export function tickStay({ db, clock }: Deps, { member, params, body }: Call<typ
     const { name } = await lockProperty(tx, propertyId);
     const now = clock.now();
     const stay = await findStay(tx, stayId);
-    if (!stay) throw conflict("wrong_status", "This booking is not confirmed, or was cancelled.");
+    if (!stay)
+      throw conflict("wrong_status", t("This booking is not confirmed, or was cancelled."));
     const today = dateInIndia(now);
     if (today < stay.checkIn || today > addDays(stay.checkOut, 1)) {
-      throw conflict("not_today", "A stay is ticked from its first day to the day after its last.");
+      throw conflict(
+        "not_today",
+        t("A stay is ticked from its first day to the day after its last."),
+      );
     }
     if (!body.done) {
       await tx
@@ -39,8 +48,7 @@ export function tickStay({ db, clock }: Deps, { member, params, body }: Call<typ
       .onConflict((clash) => clash.doNothing())
       .returning("tick")
       .executeTakeFirst();
-    const title = news[tick];
-    if (!isNew || !title) return;
+    if (!isNew || (tick !== "arrived" && tick !== "left")) return;
     await notifyTeam(
       tx,
       {
@@ -49,8 +57,7 @@ export function tickStay({ db, clock }: Deps, { member, params, body }: Call<typ
         except: actorId,
         type: `guests_${tick}`,
         topic: "reminders",
-        title,
-        body: `Your team noted it at ${name}.`,
+        ...stayTicked({ tick, place: name }),
         link: stay.link,
       },
       now,

@@ -1,4 +1,6 @@
 import { formatRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { logOnBooking } from "../audit/log-staff-action";
@@ -6,8 +8,11 @@ import type { StaffRequest } from "../audit/log-staff-action";
 import { updateBooking, withBooking } from "../bookings/booking-rows";
 import { openChangeOf } from "../bookings/changes/change-rows";
 import { dropOpenChange } from "../bookings/changes/end-change";
+import { sentences, stayFacts, whatItIsFor } from "../bookings/notice-facts";
+import type { StayFacts } from "../bookings/notice-facts";
 import { tell } from "../bookings/notices";
 import { reviseShares } from "../bookings/share-out";
+import { noticeWords } from "../notifications/wording";
 import { markRefundExplained } from "../payments/pursue-refund";
 import { wakePayouts } from "../payouts/pursue-payout";
 
@@ -19,6 +24,7 @@ export const absorbLoss = (deps: Deps, request: StaffRequest) =>
   decideLoss(deps, request, "absorbed");
 
 /** Says who bears a lost dispute or a refund from Razorpay's dashboard, which ends its holds. */
+// Not translated: for staff.
 async function decideLoss(deps: Deps, { id, ...who }: StaffRequest, how: "shared" | "absorbed") {
   const findLoss = (db = deps.db) =>
     db
@@ -57,11 +63,25 @@ async function decideLoss(deps: Deps, { id, ...who }: StaffRequest, how: "shared
     const notice = {
       type: "loss_decided",
       to: "see_earnings" as const,
-      title: `${loss} went back to a guest`,
-      body:
-        `This is for booking ${booking.reference} at ${booking.propertyName}. ` +
-        `${how === "absorbed" ? "Amrai bears that loss. " : ""}Your share is ${formatRupees(share)}.`,
+      ...lossDecided({
+        stay: stayFacts(booking, now),
+        lost,
+        share,
+        isAbsorbed: how === "absorbed",
+      }),
     };
     if (isOnBill && booking.cancellationFee !== 0) await tell(tx, booking, "owner", notice, now);
   });
 }
+
+const lossDecided = noticeWords(
+  "loss_decided",
+  (facts: { stay: StayFacts; lost: Paise; share: Paise; isAbsorbed: boolean }) => ({
+    title: t("{amount} went back to a guest", { amount: formatRupees(facts.lost) }),
+    body: sentences(
+      whatItIsFor(facts.stay),
+      facts.isAbsorbed && t("Amrai bears that loss."),
+      t("Your share is {amount}.", { amount: formatRupees(facts.share) }),
+    ),
+  }),
+);

@@ -1,9 +1,14 @@
 import { formatRupees } from "@amrai/core/money";
+import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { GatewayDispute } from "../../ports/payments";
 import { findBooking } from "../bookings/booking-rows";
+import { sentences, stayFacts, whatItIsFor } from "../bookings/notice-facts";
+import type { StayFacts } from "../bookings/notice-facts";
 import { tell } from "../bookings/notices";
+import { noticeWords } from "../notifications/wording";
 import { wakeRefunds } from "../payments/pursue-refund";
 import { lockPayment, recordOutsideRefund } from "../payments/outside-refunds";
 import { refunds } from "../payments/refunds";
@@ -75,13 +80,17 @@ const deductionOf = (id: string, amount: number): GatewayRecord => ({
 async function tellOwner(tx: Tx, id: string, { amount }: GatewayDispute, now: Date) {
   const booking = await findBooking(tx, { id });
   if (!booking.soldAt || booking.cancellationFee === 0) return;
-  const notice = {
-    type: "payment_disputed",
-    to: "see_earnings" as const,
-    title: `A guest has disputed ${formatRupees(amount)} with their bank`,
-    body:
-      `This is for booking ${booking.reference} at ${booking.propertyName}. We will answer the ` +
-      "bank. If its payout has not left, it waits for the bank's decision.",
-  };
-  await tell(tx, booking, "owner", notice, now);
+  const words = paymentDisputed({ stay: stayFacts(booking, now), amount });
+  await tell(tx, booking, "owner", { ...words, type: "payment_disputed", to: "see_earnings" }, now);
 }
+
+const paymentDisputed = noticeWords(
+  "payment_disputed",
+  ({ stay, amount }: { stay: StayFacts; amount: Paise }) => ({
+    title: t("A guest has disputed {amount} with their bank", { amount: formatRupees(amount) }),
+    body: sentences(
+      whatItIsFor(stay),
+      t("We will answer the bank. If its payout has not left, it waits for the bank's decision."),
+    ),
+  }),
+);

@@ -27,6 +27,7 @@ export async function historyOf({ db, clock }: Deps, userId: string, filters: Fi
   );
 }
 
+// Not translated: these are SQL.
 const tabs = {
   upcoming: tabOf("asc", "= 'confirmed'"),
   past: tabOf("desc", "= 'completed'"),

@@ -3,6 +3,7 @@ import type { Paise } from "@amrai/core/money";
 import { isTaxed } from "@amrai/core/tax/reckon-tax";
 import { nothingWithheld } from "@amrai/core/tax/withholding";
 import { may } from "@amrai/core/team";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
@@ -70,12 +71,15 @@ function earningLines(
 ) {
   const { stay, earnedStay, ownerPayout } = reckoning;
   const refund = isLossUndecided
-    ? "Refund to the guest (Amrai is deciding who bears it)"
-    : "Refund to the guest";
+    ? t("Refund to the guest (Amrai is deciding who bears it)")
+    : t("Refund to the guest");
   return [
-    { label: "Your price for the stay", amount: stay },
+    { label: t("Your price for the stay"), amount: stay },
     { label: refund, amount: earnedStay - stay },
-    { label: `Amrai's ${100 - terms.ownerSharePercent}%`, amount: ownerPayout - earnedStay },
+    {
+      label: t("Amrai's {percent}%", { percent: 100 - terms.ownerSharePercent }),
+      amount: ownerPayout - earnedStay,
+    },
   ].filter((line) => line.amount !== 0);
 }
 

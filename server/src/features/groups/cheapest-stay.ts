@@ -5,6 +5,7 @@ import { planStay } from "@amrai/core/plan-stay";
 import type { StayRequest } from "@amrai/core/plan-stay";
 import { perHead, stayTotals } from "@amrai/core/pricing";
 import { isClosed } from "@amrai/core/seasons";
+import { t } from "@amrai/core/translate";
 import { overlapsAny } from "../calendar/occupancy";
 import type { TakenPeriods } from "../calendar/occupancy";
 import type { LockedProperty } from "../listings/lock-property";
@@ -19,8 +20,8 @@ type Verdict = Pick<Candidate, "stay" | "obstacle">;
 
 /** What the wanted dates cost at a place, or why they can't be had. No check-out means a day out. */
 export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate): Verdict {
-  if (place.status !== "approved") return refused("Not taking bookings just now.");
-  if (place.chosen) return refused("Already booked for this plan.");
+  if (place.status !== "approved") return refused(t("Not taking bookings just now."));
+  if (place.chosen) return refused(t("Already booked for this plan."));
 
   // If no slot will do, the largest one's reason is the one that counts.
   const slots = place.slots.toSorted((a, b) => b.maxGuests - a.maxGuests);
@@ -29,14 +30,14 @@ export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate):
   const [cheapest] = requests
     .map((request) => judge(place, request, today))
     .sort((a, b) => totalOf(a) - totalOf(b));
-  return cheapest ?? refused("This place takes overnight stays only.");
+  return cheapest ?? refused(t("This place takes overnight stays only."));
 }
 
 function judge(place: Place, request: StayRequest, today: IsoDate): Verdict {
   const stay = planStay(place, request, today);
   if ("field" in stay) return refused(stay.message);
   if (overlapsAny(stay, place.taken) || isClosed(place.seasons, stay)) {
-    return refused("No longer free on these dates.");
+    return refused(t("No longer free on these dates."));
   }
   const { total } = stayTotals(place, stay, new Map(place.prices));
   const slot = { slotId: stay.slot?.id ?? null, slotName: stay.slot?.name ?? null };

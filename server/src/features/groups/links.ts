@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import { createHash, randomBytes } from "node:crypto";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, Refusal } from "../../platform/errors";
@@ -12,22 +13,26 @@ export interface Visit {
 
 export type AnsweringVisit = Required<Visit> & { client: string };
 
-const message = "That was a lot of answers at once. Try again in ten minutes.";
-const answersByClient: RateLimit = {
+const answersByClient: RateLimit = translated(() => ({
   name: "answers-by-client",
   most: 120,
   minutes: 10,
   perClient: true,
-  message,
-};
-const answersByLink: RateLimit = { name: "answers-by-link", most: 600, minutes: 10, message };
+  message: t("That was a lot of answers at once. Try again in ten minutes."),
+}));
+const answersByLink: RateLimit = translated(() => ({
+  name: "answers-by-link",
+  most: 600,
+  minutes: 10,
+  message: answersByClient.message,
+}));
 
 /** In hex, because chat apps read a dash or an underscore at a link's end as punctuation. */
 export const newToken = () => randomBytes(16).toString("hex");
 
 /** The same whether the link never existed, was withdrawn or is over. */
 export const linkEnded = () =>
-  new Refusal(404, "not_found", "This link has ended. Ask whoever sent it for a new one.");
+  new Refusal(404, "not_found", t("This link has ended. Ask whoever sent it for a new one."));
 
 /** Differs from one shortlist or page to the next, so that a friend can't be followed across them. */
 export const friendOn = ({ id }: { id: string }, key = "") =>
@@ -43,12 +48,17 @@ export const isSameName = (one: string, other: string) => one.toLowerCase() === 
 /** The caller holds the lock of the shortlist or page that `others` have answered. */
 export function ensureRoomFor(name: string, others: { name: string }[], most: number) {
   if (others.length >= most) {
-    throw conflict("group_full", `${most} people have answered, which is all that a link takes.`);
+    throw conflict(
+      "group_full",
+      t("{count} people have answered, which is all that a link takes.", { count: most }),
+    );
   }
   if (others.some((other) => isSameName(other.name, name))) {
     throw invalid(
       "name",
-      "Someone has answered with this name. Add your surname or, if that was you, ask the organiser to remove that answer.",
+      t(
+        "Someone has answered with this name. Add your surname or, if that was you, ask the organiser to remove that answer.",
+      ),
     );
   }
 }

@@ -2,6 +2,7 @@ import { tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { TripPageSettings } from "@amrai/core/contract/trip-pages";
 import { after, dayMs } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
+import { t } from "@amrai/core/translate";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
@@ -64,7 +65,7 @@ export async function removeRsvp(deps: Deps, { id, organiserId }: Organised, rsv
     if (friend.paid > 0 && status === "confirmed") {
       throw conflict(
         "has_paid",
-        `${friend.name} has paid towards the booking, so they stay on the list.`,
+        t("{name} has paid towards the booking, so they stay on the list.", { name: friend.name }),
       );
     }
     await tx.deleteFrom("rsvps").where("id", "=", rsvpId).execute();
@@ -87,7 +88,7 @@ async function changeGroup(
 
 function tokenFor({ clock }: Deps, trip: Trip) {
   if (isShareable(trip, clock.now())) return newToken();
-  throw conflict("not_confirmed", "A trip can be shared only while its booking is confirmed.");
+  throw conflict("not_confirmed", t("A trip can be shared only while its booking is confirmed."));
 }
 
 async function ownTrip(db: Db, own: Organised) {

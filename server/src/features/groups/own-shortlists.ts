@@ -3,6 +3,7 @@ import type { ShortlistPlan } from "@amrai/core/contract/shortlists";
 import { dateInIndia } from "@amrai/core/dates";
 import { completesAt } from "@amrai/core/lifecycle";
 import { datesProblem } from "@amrai/core/stay-rules";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -30,7 +31,7 @@ export function createShortlist({ db, clock }: Deps, organiserId: string, plan: 
     if ((await shortlistsOf({ db: tx, clock }, organiserId)).length >= perAccount) {
       throw conflict(
         "too_many_shortlists",
-        `You have ${perAccount} shortlists. Delete one to make another.`,
+        t("You have {count} shortlists. Delete one to make another.", { count: perAccount }),
       );
     }
     const now = clock.now();
@@ -84,7 +85,7 @@ async function checked(db: Db, plan: ShortlistPlan, now: Date, listed: string[] 
   const allowed = new Set([...listed, ...shown.map(({ id }) => id)]);
   const propertyIds = plan.propertyIds.filter((id) => allowed.has(id));
   if (propertyIds.length === 0) {
-    throw invalid("propertyIds", "Choose a place that is taking bookings.");
+    throw invalid("propertyIds", t("Choose a place that is taking bookings."));
   }
 
   const endsAt = completesAt(plan.checkOut ?? plan.checkIn);

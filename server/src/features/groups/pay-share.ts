@@ -1,5 +1,6 @@
 import { after, dayMs } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
+import { t, translated } from "@amrai/core/translate";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, tooMany } from "../../platform/errors";
@@ -20,13 +21,13 @@ import { findTripPage, readTripPage } from "./read-trip-page";
  * So a booking has only so many friends' orders unpaid, or tried and failed, in 24 hours.
  */
 const cardTestingLimits = { unpaid: 40, failed: 10 };
-const sheetsByClient: RateLimit = {
+const sheetsByClient: RateLimit = translated(() => ({
   name: "shares-by-client",
   most: 40,
   minutes: 60,
   perClient: true,
-  message: "Many payments have been begun from here. Try again in an hour.",
-};
+  message: t("Many payments have been begun from here. Try again in an hour."),
+}));
 
 /** Asks a friend for their share, as far as the booking has a balance left. */
 export async function chargeShare(
@@ -36,10 +37,11 @@ export async function chargeShare(
 ) {
   async function shareDue(db: Db, now: Date) {
     const { you, bookingId } = await findTripPage(db, visit, now);
-    if (!you) throw conflict("no_answer", "First say how many of you are coming.");
-    if (you.toBooking === 0) throw conflict("nothing_due", "Nothing is left for you to pay here.");
+    if (!you) throw conflict("no_answer", t("First say how many of you are coming."));
+    if (you.toBooking === 0)
+      throw conflict("nothing_due", t("Nothing is left for you to pay here."));
     if (you.toBooking !== expectedAmount) throw amountChanged();
-    ensureWithinLimit(deps, expectedAmount, "Ask the organiser to pay it in parts.");
+    ensureWithinLimit(deps, expectedAmount, t("Ask the organiser to pay it in parts."));
     return { bookingId, rsvpId: you.id, name: you.name };
   }
 
@@ -75,6 +77,8 @@ async function ensureNoCardTesting(
   const failed = unpaid.filter(({ attempted }) => attempted);
   if (unpaid.length < cardTestingLimits.unpaid && failed.length < cardTestingLimits.failed) return;
   throw tooMany(
-    "Too many payments from this link have not gone through. Try again tomorrow, or pay the organiser.",
+    t(
+      "Too many payments from this link have not gone through. Try again tomorrow, or pay the organiser.",
+    ),
   );
 }

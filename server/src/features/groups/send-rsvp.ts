@@ -1,5 +1,6 @@
 import { tripPageLimits } from "@amrai/core/contract/trip-pages";
 import type { Rsvp } from "@amrai/core/contract/trip-pages";
+import { t } from "@amrai/core/translate";
 import { firstName } from "@amrai/core/wording";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
@@ -32,7 +33,9 @@ export async function sendRsvp(deps: Deps, visit: AnsweringVisit, rsvp: Rsvp) {
     if (isSameName(rsvp.name, organiser)) {
       throw invalid(
         "name",
-        `${organiser} is counted already. If you share the name, add your surname.`,
+        t("{name} is counted already. If you share the name, add your surname.", {
+          name: organiser,
+        }),
       );
     }
     ensureRoomFor(rsvp.name, others, tripPageLimits.rsvps);

@@ -1,5 +1,6 @@
 import type * as api from "@amrai/core/contract/kyc";
 import type { RequestOf } from "@amrai/core/contract/route";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { redeemFreshCode } from "../accounts/email-codes";
@@ -19,7 +20,7 @@ export async function changeBankDetails(deps: Deps, userId: string, form: BankFo
     if (!before?.identityVerified) {
       throw conflict(
         "kyc_required",
-        "Until your KYC is verified, correct it by submitting it again.",
+        t("Until your KYC is verified, correct it by submitting it again."),
       );
     }
     const now = deps.clock.now();

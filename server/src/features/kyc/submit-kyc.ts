@@ -1,5 +1,6 @@
 import type * as api from "@amrai/core/contract/kyc";
 import type { RequestOf } from "@amrai/core/contract/route";
+import { t, translated } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, Refusal } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
@@ -13,12 +14,12 @@ import { lockKyc } from "./lock-kyc";
 
 type KycForm = RequestOf<typeof api.submitKyc>["body"];
 
-const submissions: RateLimit = {
+const submissions: RateLimit = translated(() => ({
   name: "kyc-submissions",
   most: 20,
   minutes: 24 * 60,
-  message: "You have sent your KYC many times today. Try again tomorrow.",
-};
+  message: t("You have sent your KYC many times today. Try again tomorrow."),
+}));
 
 export async function submitKyc(deps: Deps, userId: string, form: KycForm, idPhoto: Buffer) {
   await countAgainstLimit(deps, submissions, userId);
@@ -39,7 +40,7 @@ function saveKyc({ db, vault, clock }: Deps, userId: string, form: KycForm, idDo
     if (before?.identityVerified) {
       throw conflict(
         "already_verified",
-        "Your identity is verified. You can still change your bank details.",
+        t("Your identity is verified. You can still change your bank details."),
       );
     }
     const row = {

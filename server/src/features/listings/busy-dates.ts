@@ -24,6 +24,7 @@ export function seasonsWithBusyDates(seasons: Season[], busyDates: BusyDates): S
       ...season,
       minNights: Math.max(1, ...minimums(season).map(({ minNights }) => minNights)),
     }));
+  // Not translated: it is stored as the season's name, which its owner can change.
   const added = busyDates
     .filter((busy) => !seasons.some((season) => haveSameDates(busy, season)))
     .map((busy) => ({ ...busy, id: randomUUID(), name: "Busy dates", closed: false, slots: [] }));

@@ -1,7 +1,9 @@
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { logStaffAction } from "../audit/log-staff-action";
 import { ensureStillAsRead } from "../kyc/decision";
 import type { Decision } from "../kyc/decision";
+import { noticeWords } from "../notifications/wording";
 import { notifyTeam } from "../teams/notify-team";
 import { copyForApproval } from "./approved-copy";
 import { saveColumns } from "./change-listing";
@@ -35,6 +37,7 @@ export function decideListing(
 function approval(listing: StoredListing, proofChecked = listing.proofChecked) {
   const { name, staysPaused } = listing;
   return {
+    // Not translated: for staff.
     action: "Approved the listing",
     columns: {
       status: staysPaused ? "paused" : "approved",
@@ -42,20 +45,33 @@ function approval(listing: StoredListing, proofChecked = listing.proofChecked) {
       proofChecked: proofChecked && listing.proofKey !== null,
       approvedCopy: JSON.stringify(copyForApproval(listing)),
     },
-    notice: {
-      type: "listing_approved",
-      title: `${name} is approved`,
-      body: staysPaused
-        ? "It stays paused until you resume it."
-        : "Guests can now find and book it.",
-    },
+    notice: { type: "listing_approved", ...listingApproved({ place: name, staysPaused }) },
   } as const;
 }
 
 function rejection({ name }: StoredListing, reason: string) {
   return {
+    // Not translated: for staff.
     action: "Rejected the listing",
     columns: { status: "rejected", rejectReason: reason },
-    notice: { type: "listing_rejected", title: `${name} needs changes`, body: reason },
+    notice: { type: "listing_rejected", ...listingRejected({ place: name, reason }) },
   } as const;
 }
+
+const listingApproved = noticeWords(
+  "listing_approved",
+  ({ place, staysPaused }: { place: string; staysPaused: boolean }) => ({
+    title: t("{place} is approved", { place }),
+    body: staysPaused
+      ? t("It stays paused until you resume it.")
+      : t("Guests can now find and book it."),
+  }),
+);
+
+const listingRejected = noticeWords(
+  "listing_rejected",
+  ({ place, reason }: Record<"place" | "reason", string>) => ({
+    title: t("{place} needs changes", { place }),
+    body: reason,
+  }),
+);

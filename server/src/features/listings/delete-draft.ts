@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { DatabaseFailure } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
@@ -9,7 +10,7 @@ const foreignKeyViolation = "23503";
 export function deleteDraft({ db }: Deps, id: string) {
   return db.transaction().execute(async (tx) => {
     const { status } = await lockProperty(tx, id);
-    if (status !== "draft") throw conflict("not_draft", "Only a draft can be deleted.");
+    if (status !== "draft") throw conflict("not_draft", t("Only a draft can be deleted."));
     await removeListingFiles(tx, id);
     await tx.deleteFrom("properties").where("id", "=", id).execute().catch(refuseIfInUse);
   });
@@ -17,7 +18,7 @@ export function deleteDraft({ db }: Deps, id: string) {
 
 function refuseIfInUse(error: unknown): never {
   if (error instanceof DatabaseFailure && error.code === foreignKeyViolation) {
-    throw conflict("in_use", "This draft has entries on its calendar, so it can't be deleted.");
+    throw conflict("in_use", t("This draft has entries on its calendar, so it can't be deleted."));
   }
   throw error;
 }

@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import { isDeepStrictEqual } from "node:util";
 import type { ListingEdit } from "@amrai/core/contract/listings";
 import { changedReviewedFields, locationFields } from "@amrai/core/listing";
@@ -18,12 +19,12 @@ import type { Columns } from "./change-listing";
 import { readListing } from "./read-listing";
 import type { StoredListing } from "./read-listing";
 
-const newListings: RateLimit = {
+const newListings: RateLimit = translated(() => ({
   name: "new-listings",
   most: 250,
   minutes: 24 * 60,
-  message: "You have started many listings today. Try again tomorrow.",
-};
+  message: t("You have started many listings today. Try again tomorrow."),
+}));
 
 export async function createListing(
   deps: Deps,
@@ -88,7 +89,7 @@ async function editedColumns(
 /** In order of date, and with nothing about slots that the listing no longer has. */
 function seasonsOf({ seasons, slots }: StoredListing) {
   if (new Set(seasons.map(({ id }) => id)).size < seasons.length) {
-    throw invalid("seasons", "Each one needs an id of its own.");
+    throw invalid("seasons", t("Each one needs an id of its own."));
   }
   const isOffered = (slot: { id: string }) => slots.some(({ id }) => id === slot.id);
   return seasons
@@ -101,12 +102,17 @@ function includedGuests({ status, baseGuests, maxGuests }: StoredListing, edit: 
   if (edit.baseGuests === undefined) {
     // A draft's prices are still ahead. Elsewhere, more room later would raise the price unseen.
     if (status === "draft") return maxGuests;
-    const included = `Your price includes ${baseGuests} guests.`;
-    throw invalid("maxGuests", `${included} To have room for fewer, first lower that in Pricing.`);
+    throw invalid(
+      "maxGuests",
+      t(
+        "Your price includes {count} guests. To have room for fewer, first lower that in Pricing.",
+        { count: baseGuests },
+      ),
+    );
   }
   throw invalid(
     "baseGuests",
-    maxGuests > 0 ? tooManyIncluded(maxGuests) : "First say how many guests you have room for.",
+    maxGuests > 0 ? tooManyIncluded(maxGuests) : t("First say how many guests you have room for."),
   );
 }
 
@@ -116,7 +122,7 @@ function positionColumns(
 ): Columns {
   if (lat === undefined && lng === undefined) return {};
   if (lat === undefined || lng === undefined)
-    throw invalid("lat", "Give the latitude and longitude together.");
+    throw invalid("lat", t("Give the latitude and longitude together."));
   const shown = approximatePosition({ lat, lng }, { lat: approxLat, lng: approxLng });
   return { approxLat: shown.lat, approxLng: shown.lng };
 }
@@ -124,6 +130,6 @@ function positionColumns(
 function refuseRepeats(field: string, offers: { id: string; name: string }[]) {
   const ids = new Set(offers.map(({ id }) => id));
   const names = new Set(offers.map(({ name }) => name.toLowerCase()));
-  if (ids.size < offers.length) throw invalid(field, "Each one needs an id of its own.");
-  if (names.size < offers.length) throw invalid(field, "You already have one with that name.");
+  if (ids.size < offers.length) throw invalid(field, t("Each one needs an id of its own."));
+  if (names.size < offers.length) throw invalid(field, t("You already have one with that name."));
 }

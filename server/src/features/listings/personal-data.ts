@@ -19,7 +19,13 @@ export const listingsData: PersonalData = {
     await tx
       .updateTable("properties")
       .set({ status: "draft", suspendedFrom: null, suspensionReason: null, rejectReason: null })
-      .set({ name: "Removed listing", description: "", rules: "", approvedCopy: null })
+      .set({
+        // Not translated: it is stored as the listing's name.
+        name: "Removed listing",
+        description: "",
+        rules: "",
+        approvedCopy: null,
+      })
       .set({ address: "", directions: "", contactPhone: "", lat: 0, lng: 0 })
       .set({ slots: "[]", addOns: "[]", coverPhotoId: null, coverPlaceholder: "" })
       .set({ seasons: "[]", addOnPhotos: "[]", submitsAfterKyc: false })

@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import { isDeepStrictEqual } from "node:util";
 import { awaitsSubmission, holdsApproval, photoCount } from "@amrai/core/listing";
 import { sql } from "kysely";
@@ -15,12 +16,12 @@ import { backToReview, changeListing } from "./change-listing";
 import type { Columns } from "./change-listing";
 import type { StoredListing } from "./read-listing";
 
-const uploads: RateLimit = {
+const uploads: RateLimit = translated(() => ({
   name: "photo-uploads",
   most: 600,
   minutes: 60,
-  message: "You have added many photos in a short time. Try again in an hour.",
-};
+  message: t("You have added many photos in a short time. Try again in an hour."),
+}));
 
 interface UploadTerms {
   uploadKey?: string;
@@ -57,7 +58,9 @@ export const removePhoto = (deps: Deps, propertyId: string, photoId: string) =>
     if (kept.length < photoCount.min && !awaitsSubmission(listing.status)) {
       throw conflict(
         "too_few_photos",
-        `A listing needs ${photoCount.min} photos. Add another before you remove this one.`,
+        t("A listing needs {count} photos. Add another before you remove this one.", {
+          count: photoCount.min,
+        }),
       );
     }
     await tx.deleteFrom("photos").where("id", "=", photoId).execute();
@@ -90,12 +93,15 @@ function attachPhoto(
     if (keepApproval && [listing.status, listing.suspendedFrom].some(holdsApproval)) {
       throw conflict(
         "needs_review",
-        "Your listing was approved without this photo. Adding it now needs another review.",
+        t("Your listing was approved without this photo. Adding it now needs another review."),
       );
     }
     const position = listing.photos.length;
     if (position >= photoCount.max) {
-      throw conflict("too_many_photos", `A listing has at most ${photoCount.max} photos.`);
+      throw conflict(
+        "too_many_photos",
+        t("A listing has at most {count} photos.", { count: photoCount.max }),
+      );
     }
     await tx
       .insertInto("photos")

@@ -1,4 +1,5 @@
 import type { ProofKind } from "@amrai/core/listing";
+import { t, translated } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { notFound, Refusal } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
@@ -11,12 +12,12 @@ import { removeDocument } from "../media/remove-files";
 import { backToReview, changeListing } from "./change-listing";
 import { readListing } from "./read-listing";
 
-const uploads: RateLimit = {
+const uploads: RateLimit = translated(() => ({
   name: "proof-uploads",
   most: 60,
   minutes: 60,
-  message: "You have sent many documents in a short time. Try again in an hour.",
-};
+  message: t("You have sent many documents in a short time. Try again in an hour."),
+}));
 
 export async function setProof(deps: Deps, member: Member, proofKind: ProofKind, file: Buffer) {
   await countAgainstLimit(deps, uploads, member.userId);
@@ -37,6 +38,7 @@ export async function setProof(deps: Deps, member: Member, proofKind: ProofKind,
 export async function openProof(deps: Deps, staffId: string, id: string) {
   const { status, proofKey, ownerId } = await readListing(deps.db, id);
   if (status === "draft" || !proofKey) throw notFound("document");
+  // Not translated: for staff.
   const action = "Opened the proof of possession";
   const act = { staffId, action, subjectId: id, concerns: [ownerId] };
   await logStaffAction(deps.db, act, deps.clock.now());

@@ -1,5 +1,6 @@
 import { maxSeasons } from "@amrai/core/contract/calendar";
 import type { StayRules } from "@amrai/core/stay-rules";
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import { invalid } from "../../platform/errors";
 import { seasonsWithBusyDates } from "./busy-dates";
@@ -13,7 +14,10 @@ export async function saveStayRules(tx: Tx, property: LockedProperty, rules: New
     ? seasonsWithBusyDates(property.seasons, rules.seasons)
     : property.seasons;
   if (seasons.length > maxSeasons) {
-    throw invalid("seasons", `A listing has at most ${maxSeasons} seasons and busy dates in all.`);
+    throw invalid(
+      "seasons",
+      t("A listing has at most {count} seasons and busy dates in all.", { count: maxSeasons }),
+    );
   }
   const stayRules = { ...rules, seasons: rules.seasons ?? property.stayRules?.seasons ?? [] };
   await tx

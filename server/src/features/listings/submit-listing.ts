@@ -1,5 +1,6 @@
 import { awaitsSubmission } from "@amrai/core/listing";
 import { wizardStepNames } from "@amrai/core/listing-fields";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
@@ -10,17 +11,17 @@ export const submitListing = (deps: Deps, { propertyId, role }: Member) =>
   changeListing(deps, propertyId, async ({ ownerId, status, unfinishedSteps }, now, tx) => {
     if (status === "in_review") return undefined;
     if (!awaitsSubmission(status))
-      throw conflict("already_reviewed", "This listing has already been reviewed.");
+      throw conflict("already_reviewed", t("This listing has already been reviewed."));
     if (unfinishedSteps.length > 0) {
       const steps = unfinishedSteps.map((step) => wizardStepNames[step]).join(", ");
-      throw conflict("unfinished", `Finish these steps first: ${steps}.`);
+      throw conflict("unfinished", t("Finish these steps first: {steps}.", { steps }));
     }
     if (!(await isKycVerified(tx, ownerId))) {
       throw conflict(
         "kyc_required",
         role === "owner"
-          ? "Complete your KYC first. You can submit this listing once it is verified."
-          : "You can submit this listing once the owner's KYC is verified.",
+          ? t("Complete your KYC first. You can submit this listing once it is verified.")
+          : t("You can submit this listing once the owner's KYC is verified."),
       );
     }
     return submitted(now);

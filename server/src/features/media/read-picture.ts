@@ -1,4 +1,5 @@
 import { photoLimits } from "@amrai/core/contract/media";
+import { t } from "@amrai/core/translate";
 import pLimit from "p-limit";
 import sharp from "sharp";
 import type { Sharp } from "sharp";
@@ -26,10 +27,12 @@ export async function readPicture(file: Buffer, longestSide: number): Promise<Pi
     .catch(refuseAsDamaged);
   const most = isProgressive ? maxProgressiveMegapixels : photoLimits.maxMegapixels;
   if (width * height > most * 1e6) {
-    const size = `${width} × ${height} pixels`;
     throw invalid(
       "file",
-      `This photo is too big at ${size}. Save it at ${most} megapixels or less.`,
+      t(
+        "This photo is too big at {width} × {height} pixels. Save it at {most} megapixels or less.",
+        { width, height, most },
+      ),
     );
   }
 
@@ -48,13 +51,13 @@ export async function readPicture(file: Buffer, longestSide: number): Promise<Pi
 function refuseOtherKinds(file: Buffer) {
   const start = file.toString("hex", 0, 8);
   if (signatures.some((signature) => start.startsWith(signature))) return;
-  if (file.length === 0) throw invalid("file", "This file is empty. Choose another photo.");
+  if (file.length === 0) throw invalid("file", t("This file is empty. Choose another photo."));
   if (/^ftyp(hei|hev|mif1)/.test(file.toString("latin1", 4, 12))) {
-    throw invalid("file", "This is an HEIC photo. Save it as a JPEG or PNG, and add it again.");
+    throw invalid("file", t("This is an HEIC photo. Save it as a JPEG or PNG, and add it again."));
   }
-  throw invalid("file", "This file is not a JPEG or PNG photo. Choose another.");
+  throw invalid("file", t("This file is not a JPEG or PNG photo. Choose another."));
 }
 
 function refuseAsDamaged(): never {
-  throw invalid("file", "This photo is incomplete or damaged. Choose another copy of it.");
+  throw invalid("file", t("This photo is incomplete or damaged. Choose another copy of it."));
 }

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
@@ -16,11 +17,13 @@ export function blockInThread({ db, clock }: Deps, userId: string, id: string, b
   return db.transaction().execute(async (tx) => {
     const { side, personId, ownerId, booking } = await openThread(tx, userId, id);
     if (ownerId === null)
-      throw conflict("with_staff", "A conversation with Amrai can't be blocked.");
+      throw conflict("with_staff", t("A conversation with Amrai can't be blocked."));
     if (blocked && booking?.status === "confirmed") {
       throw conflict(
         "booking_confirmed",
-        "You can't block each other during a confirmed booking. Report the conversation instead.",
+        t(
+          "You can't block each other during a confirmed booking. Report the conversation instead.",
+        ),
       );
     }
     const [blockerId, blockedId] = side === "guest" ? [personId, ownerId] : [ownerId, personId];
@@ -40,7 +43,7 @@ export async function blockAuthor(
     .select("guestId")
     .where("id", "=", id)
     .executeTakeFirstOrThrow(() => notFound("review"));
-  if (guestId === userId) throw conflict("own_review", "This is your own review.");
+  if (guestId === userId) throw conflict("own_review", t("This is your own review."));
   await setBlock(db, { blockerId: userId, blockedId: guestId }, blocked, clock.now());
 }
 

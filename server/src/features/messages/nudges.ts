@@ -1,3 +1,5 @@
+import { inLanguage } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
@@ -61,14 +63,14 @@ export const mailUnread: Job<Reader> = {
   name: "mail-unread",
   async run(deps, reader) {
     const unread = await stillUnread(deps, reader, "email");
-    const user = deps.db.selectFrom("users").select("email").where("id", "=", reader.userId);
-    const to = (await user.executeTakeFirst())?.email;
-    if (!unread || !to) return;
-    const { title, lines, link } = unread;
-    const paragraphs = [...lines, "Answer in Amrai. A reply to this email won't reach them."];
-    await deps.mail.send(
-      composeMail(deps.settings, { to, subject: title, headline: title, paragraphs, link }),
-    );
+    if (!unread?.email) return;
+    const { title, lines, link, email: to, language } = unread;
+    await inLanguage(language, () => {
+      const paragraphs = [...lines, t("Answer in Amrai. A reply to this email won't reach them.")];
+      return deps.mail.send(
+        composeMail(deps.settings, { to, subject: title, headline: title, paragraphs, link }),
+      );
+    });
   },
 };
 
@@ -83,13 +85,19 @@ async function stillUnread(deps: Deps, { threadId, userId }: Reader, channel: "p
   const said = items.filter(({ sender }) => sender).slice(0, Math.min(thread.unread, mostQuoted));
   const sender = said[0]?.sender;
   if (!sender) return undefined;
-  return {
+  const user = await deps.db
+    .selectFrom("users")
+    .select(["email", "language"])
+    .where("id", "=", userId)
+    .executeTakeFirstOrThrow();
+  return inLanguage(user.language, () => ({
+    ...user,
     title: thread.problem
-      ? `Amrai wrote about problem ${thread.problem.number}`
-      : `${sender.name} wrote about ${thread.name}`,
+      ? t("Amrai wrote about problem {number}", { number: thread.problem.number })
+      : t("{name} wrote about {place}", { name: sender.name, place: thread.name }),
     lines: said
       .reverse()
-      .map(({ text, offer }) => text || (offer ? "Sent an offer." : "Sent a photo.")),
+      .map(({ text, offer }) => text || (offer ? t("Sent an offer.") : t("Sent a photo."))),
     link: `/messages/${threadId}`,
-  };
+  }));
 }

@@ -1,6 +1,7 @@
 import type { AskedStay } from "@amrai/core/contract/messages";
 import { after, dayMs } from "@amrai/core/dates";
 import { messageLimits } from "@amrai/core/messages";
+import { t, translated } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, forbidden, invalid, notFound } from "../../platform/errors";
@@ -26,12 +27,12 @@ interface Draft {
   stay?: AskedStay;
 }
 
-const sending: RateLimit = {
+const sending: RateLimit = translated(() => ({
   name: "messages",
   most: 150,
   minutes: 10,
-  message: "You are sending messages very quickly. Wait a few minutes.",
-};
+  message: t("You are sending messages very quickly. Wait a few minutes."),
+}));
 
 export function sendMessage(deps: Deps, userId: string, threadId: string, draft: Draft) {
   return sendInto(deps, userId, draft, async (tx) => {
@@ -60,7 +61,7 @@ export function openThreadOfBooking(deps: Deps, key: BookingKey) {
     if (!booking.soldAt) throw notFound("booking");
     for (const userId of [booking.guestId, booking.ownerId].sort()) {
       if (await lockUnlessDeleted(tx, userId)) continue;
-      throw conflict("account_closed", "They have closed their account.");
+      throw conflict("account_closed", t("They have closed their account."));
     }
     return { threadId: await ensureThread(tx, booking) };
   });
@@ -80,7 +81,7 @@ export async function sendInto(
     if (!earlier)
       return { thread, ...(await write(tx, thread, senderId, draft, deps.clock.now())) };
     if (earlier.threadId !== thread.id)
-      throw invalid("key", "This key belongs to another message.");
+      throw invalid("key", t("This key belongs to another message."));
     return { thread, ...earlier };
   });
   return readMessage(deps, sent.thread, senderId, sent.number);
@@ -107,18 +108,18 @@ function findByKey(tx: Tx, senderId: string, key: string) {
 }
 
 function ensureMayWrite(thread: OpenedThread, { text, photoIds = [] }: Draft) {
-  if (!text && photoIds.length === 0) throw invalid("text", "Write something, or add a photo.");
+  if (!text && photoIds.length === 0) throw invalid("text", t("Write something, or add a photo."));
   if (thread.blockedBy) throw blocked();
   if (thread.problem?.closedAt) {
-    throw conflict("closed", "This problem is closed. If you still need help, report it again.");
+    throw conflict("closed", t("This problem is closed. If you still need help, report it again."));
   }
   if (!thread.guarded) return;
   if (photoIds.length > 0) {
-    throw conflict("photos_off", "Photos can be sent once a booking is confirmed.");
+    throw conflict("photos_off", t("Photos can be sent once a booking is confirmed."));
   }
   const isUnanswered = thread.side === "guest" && !thread.answeredAt && !thread.booking;
   if (isUnanswered && thread.lastNumber >= messageLimits.unanswered) {
-    throw conflict("unanswered", "Wait for the owner's reply before you write again.");
+    throw conflict("unanswered", t("Wait for the owner's reply before you write again."));
   }
 }
 
@@ -129,7 +130,7 @@ async function ensureMayAsk(tx: Tx, userId: string, propertyId: string, now: Dat
     .where((eb) => eb.and({ userId, propertyId }))
     .executeTakeFirst();
   if (inTeam)
-    throw forbidden("You can't ask about your own property, or one whose team you are in.");
+    throw forbidden(t("You can't ask about your own property, or one whose team you are in."));
 
   const recent = await tx
     .selectFrom("threads")
@@ -141,6 +142,8 @@ async function ensureMayAsk(tx: Tx, userId: string, propertyId: string, now: Dat
   if (recent.length < messageLimits.newThreadsDaily) return;
   throw conflict(
     "too_many_threads",
-    `You have written to ${messageLimits.newThreadsDaily} new places in 24 hours. Try again tomorrow.`,
+    t("You have written to {count} new places in 24 hours. Try again tomorrow.", {
+      count: messageLimits.newThreadsDaily,
+    }),
   );
 }

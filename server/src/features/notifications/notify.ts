@@ -7,14 +7,12 @@ import { sendMail } from "./send-mail";
 import { sendPush } from "./send-push";
 import { withDefaults } from "./settings";
 import { textedAt, textNotice } from "./text-notice";
-import type { Wording, Words } from "./wording";
+import type { Worded } from "./wording";
 
-export interface Notice extends Words {
+export interface Notice extends Worded {
   userId: string;
   /** In snake case: `booking_confirmed`. */
   type: string;
-  /** It comes with the words, from `noticeWords`. */
-  wording?: Wording;
   bookingId?: string;
   /** The path in the app that a tap opens. */
   link?: string;
@@ -40,7 +38,7 @@ export async function notify(db: Db, notice: Notice, now: Date) {
     sms && recipient?.mobile && textsWanted[textSwitches[sms.template]]
       ? JSON.stringify(sms)
       : null;
-  const words = { title, body, bill, wording: notice.wording && JSON.stringify(notice.wording) };
+  const words = { title, body, bill, wording: JSON.stringify(notice.wording) };
   const { id } = await db
     .insertInto("notifications")
     .values({ ...words, userId, type, bookingId, link, mailDue, textDue, createdAt: now })

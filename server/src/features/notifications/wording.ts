@@ -22,6 +22,8 @@ export interface Wording {
   withEarnings?: boolean;
 }
 
+export type Worded = Words & { wording: Wording };
+
 /** Figures go through JSON, which would turn a `Date` into text. */
 type Storable<Figures> = Figures extends Date
   ? never
@@ -36,7 +38,7 @@ const wordings = new Map<string, (figures: never) => Words>();
 export function noticeWords<Figures = void>(code: string, word: (figures: Figures) => Words) {
   if (wordings.has(code)) throw new Error(`Two notices have the code ${code}.`);
   wordings.set(code, word);
-  return (figures: Storable<Figures>): Words & { wording: Wording } => ({
+  return (figures: Storable<Figures>): Worded => ({
     ...inLanguage("en", () => word(figures as Figures)),
     wording: { code, figures },
   });

@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import { randomBytes } from "node:crypto";
 import { reckon } from "@amrai/core/bill";
 import type { Offer } from "@amrai/core/contract/offers";
@@ -26,12 +27,12 @@ import { presentOffer, selectOffers } from "./read-offers";
 
 type Proposal = Offer["request"] & { price?: Paise };
 
-const offering: RateLimit = {
+const offering: RateLimit = translated(() => ({
   name: "offers",
   most: 50,
   minutes: 24 * 60,
-  message: "This property has made 50 offers today. Try again tomorrow.",
-};
+  message: t("This property has made 50 offers today. Try again tomorrow."),
+}));
 
 export async function quoteOffer(deps: Deps, member: Member, proposal: Proposal) {
   const { stay, bill, listedPrice, now } = await planOffer(
@@ -92,7 +93,7 @@ export function withdrawOffer({ db, clock }: Deps, { propertyId }: Member, id: s
     if (
       bookings.some(({ soldAt, expiresAt }) => soldAt ?? (!expiresAt || clock.now() < expiresAt))
     ) {
-      throw conflict("offer_used", "A guest has booked this offer, or is paying for it now.");
+      throw conflict("offer_used", t("A guest has booked this offer, or is paying for it now."));
     }
     const { guestId } = await tx
       .updateTable("offers")
@@ -115,7 +116,7 @@ async function planOffer(
   const now = clock.now();
   const [terms] = await readTerms(db, enquiryFor(propertyId, proposal, now));
   if (terms?.status !== "approved") {
-    throw conflict("off_sale", "Offers can be made only while the listing is on sale.");
+    throw conflict("off_sale", t("Offers can be made only while the listing is on sale."));
   }
   const { stay, bill: listed } = priceIfFree(asOffered(terms), proposal, now);
   const listedPrice = stayPriceOf(listed.lines);

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { randomUUID } from "node:crypto";
 import type { OwnBookingDetails } from "@amrai/core/contract/own-bookings";
 import { dateInIndia, daysBetween } from "@amrai/core/dates";
@@ -34,7 +35,7 @@ export function edit({ db, clock }: Deps, id: string, details: OwnBookingDetails
   return db.transaction().execute(async (tx) => {
     const { property, booking } = await lockOwnBooking(tx, id);
     if (booking.status === "cancelled") {
-      throw conflict("cancelled", "This booking is cancelled. Record a new one.");
+      throw conflict("cancelled", t("This booking is cancelled. Record a new one."));
     }
     const update = tx.updateTable("ownBookings").where("id", "=", id);
     const { checkIn, checkOut, slotId = null } = details;
@@ -58,18 +59,21 @@ function plan(
   now: Date,
 ) {
   if (Math.abs(daysBetween(dateInIndia(now), checkIn)) > calendarDaysAhead) {
-    throw invalid("checkIn", `Choose a date within ${calendarDaysAhead} days of today.`);
+    throw invalid(
+      "checkIn",
+      t("Choose a date within {days} days of today.", { days: calendarDaysAhead }),
+    );
   }
   if (slotId !== undefined) {
     const slot = property.slots.find(({ id }) => id === slotId);
-    if (!slot) throw invalid("slotId", "This slot is no longer offered.");
+    if (!slot) throw invalid("slotId", t("This slot is no longer offered."));
     return slotDates(checkIn, slot);
   }
   if (checkOut === undefined || checkOut <= checkIn) {
-    throw invalid("checkOut", "Check-out must be after check-in.");
+    throw invalid("checkOut", t("Check-out must be after check-in."));
   }
   if (daysBetween(checkIn, checkOut) > maxOwnNights) {
-    throw invalid("checkOut", `A booking is at most ${maxOwnNights} nights.`);
+    throw invalid("checkOut", t("A booking is at most {nights} nights.", { nights: maxOwnNights }));
   }
   return overnightDates(checkIn, checkOut, property);
 }
@@ -90,7 +94,7 @@ async function takeNights(
   );
   if (taken.length > 0) {
     const nights = formatNights(taken, dateInIndia(now));
-    throw conflict("nights_taken", `Already booked or blocked: the ${nights}.`);
+    throw conflict("nights_taken", t("Already booked or blocked: the {nights}.", { nights }));
   }
   await occupy(tx, { propertyId, kind: "own", sourceId: id, ...period }, now);
 }

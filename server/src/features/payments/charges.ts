@@ -1,5 +1,6 @@
 import { after, minuteMs } from "@amrai/core/dates";
 import { revivalMinutes } from "@amrai/core/lifecycle";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Insertable, Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
@@ -23,7 +24,7 @@ export async function openOrder(
   } catch (err) {
     log.error({ err }, "Razorpay did not open an order");
     throw unavailable(
-      "Payments are down right now, and nothing was charged. Try again soon.",
+      t("Payments are down right now, and nothing was charged. Try again soon."),
       "payments_down",
     );
   }

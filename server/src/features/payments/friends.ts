@@ -7,9 +7,7 @@ import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { composeMail } from "../accounts/compose-mail";
 import { wordNotice } from "../notifications/wording";
-import type { Wording, Words } from "../notifications/wording";
-
-type Letter = Words & { wording?: Wording };
+import type { Worded } from "../notifications/wording";
 
 /** Notes where a friend's receipts go, and gives the id that their charges bear. */
 export async function enrolFriend(
@@ -27,12 +25,12 @@ export async function enrolFriend(
 }
 
 /** A friend has no inbox, so all that they hear of their money comes by email. */
-export function tellFriend(tx: Tx, friendId: string, letter: Letter) {
+export function tellFriend(tx: Tx, friendId: string, letter: Worded) {
   const { wording, title, body, bill, documents } = letter;
   return enqueue(tx, mailFriend, { friendId, wording, title, body, bill, documents });
 }
 
-export const mailFriend: Job<Letter & { friendId: string }> = {
+export const mailFriend: Job<Worded & { friendId: string }> = {
   name: "mail-friend",
   async run({ db, mail, settings }, { friendId, ...stored }) {
     const friend = db.selectFrom("payingFriends").where("id", "=", friendId);

@@ -1,9 +1,9 @@
-import { formatRupees } from "@amrai/core/money";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { GatewayRefund } from "../../ports/payments";
 import { setDifference } from "../ledger/differences";
 import { notify } from "../notifications/notify";
+import type { Worded } from "../notifications/wording";
 import { asDifference, attemptsOf, isLive } from "../transfers/attempts";
 import type { Attempt } from "../transfers/attempts";
 import { takeIn, transferOf } from "../transfers/take-in";
@@ -14,6 +14,7 @@ import { tellFriend } from "./friends";
 import { unlessRefused } from "./gateway-failures";
 import { lockPayment, recordOutsideRefund } from "./outside-refunds";
 import { isTooOldToRefund } from "./refund-age";
+import { refundDone, refundNeedsAccount, refundReturned } from "./refund-notices";
 import { refundObstacles, whyRefundsWait } from "./refund-obstacles";
 import { lockRefund } from "./refund-rows";
 import type { Refund } from "./refund-rows";
@@ -58,8 +59,7 @@ export const refunds: TransferKind<Refund> = {
 
   async onPaid(locked, attempt) {
     if (attempt.way === "dispute") return;
-    const body = "We have sent your refund. Banks take up to 10 working days to show it.";
-    await tellPayer(locked, "refund_done", `${formatRupees(attempt.amount)} refunded`, body);
+    await tellPayer(locked, "refund_done", refundDone({ amount: attempt.amount }));
   },
 
   onFailed: decideNextTry,
@@ -98,16 +98,16 @@ async function refundOf(db: Db, record: GatewayRecord) {
 
 function recordOf(made: GatewayRefund): GatewayRecord {
   const statuses = { pending: "under_way", processed: "paid", failed: "failed" } as const;
+  // Not translated: it is stored for staff.
   const failure = made.status === "failed" ? "The bank did not accept it." : null;
   return { ...made, status: statuses[made.status], trouble: null, failure };
 }
 
 async function decideNextTry(locked: Locked<Refund>, attempt: Attempt): Promise<NextTry> {
   const { transfer, current, now } = locked;
-  const refund = `Your refund of ${formatRupees(transfer.amount)}`;
+  const { amount } = transfer;
   if (current?.status === "paid") {
-    const body = "The money is safe, and we will send it again.";
-    await tellPayer(locked, "refund_returned", `${refund} came back from your bank`, body);
+    await tellPayer(locked, "refund_returned", refundReturned({ amount }));
   }
 
   const bankWillNotTakeIt =
@@ -119,11 +119,8 @@ async function decideNextTry(locked: Locked<Refund>, attempt: Attempt): Promise<
   if (attempt.trouble === "low_balance") return "in_an_hour";
 
   // Of a friend who paid a share, we have an email and no phone number.
-  const next = transfer.payerId
-    ? "Our staff will call you to ask which account it should go to."
-    : "Our staff will write to ask which account it should go to.";
-  const body = `Your bank won't take it back the way that you paid. ${next} They will never ask for a PIN or a one-time code.`;
-  await tellPayer(locked, "refund_needs_account", `${refund} needs a bank account`, body);
+  const willCall = Boolean(transfer.payerId);
+  await tellPayer(locked, "refund_needs_account", refundNeedsAccount({ amount, willCall }));
   return "when_staff_say";
 }
 
@@ -137,11 +134,11 @@ export async function listOverpayments({ tx, now, transfer }: Locked<Refund>) {
   }
 }
 
-async function tellPayer(locked: Locked<Refund>, type: string, title: string, body: string) {
+async function tellPayer(locked: Locked<Refund>, type: string, words: Worded) {
   const { bookingId, payerId, orderId } = locked.transfer;
   const friendId = payerId ? null : (await chargeOfOrder(locked.tx, orderId))?.friendId;
-  if (friendId) return tellFriend(locked.tx, friendId, { title, body });
+  if (friendId) return tellFriend(locked.tx, friendId, words);
   if (!bookingId || !payerId) return;
   const about = { userId: payerId, bookingId, link: `/trips/${bookingId}`, email: true };
-  await notify(locked.tx, { ...about, type, title, body }, locked.now);
+  await notify(locked.tx, { ...about, ...words, type }, locked.now);
 }

@@ -43,4 +43,5 @@ export const hasUndecidedLoss = (ownerId: unknown) => sql<boolean>`exists (
 export const isUnbanked = sql<boolean>`not exists (
   select from kyc where kyc.user_id = payouts.owner_id and kyc.status = 'verified')`;
 
+// Not translated: for staff.
 export const unbankedText = "Nothing is sent until staff have approved the owner's bank account.";

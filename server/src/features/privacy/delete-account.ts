@@ -1,3 +1,5 @@
+import { inLanguage } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { composeMail } from "../accounts/compose-mail";
 import { readProfile } from "../accounts/profile";
@@ -19,18 +21,19 @@ export async function deleteAccount(deps: Deps, userId: string) {
   const leaver = await deps.db.transaction().execute(async (tx) => {
     const now = deps.clock.now();
     await closeBookingsOf(tx, userId, now);
-    const { email } = await readProfile(tx, userId);
+    const { email, language } = await readProfile(tx, userId);
     const awaitsRefund = await isOwedRefund(tx, userId);
     if (email && awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
     for (const holder of holders) await holder.erase(tx, userId, deps);
     return {
       email,
+      language,
       awaitsRefund,
       awaitsPayout: await needsBankDetails(tx, userId, now),
       isOnInvoices: await isOnTaxRecords(tx, userId),
     };
   });
-  await sayGoodbye(deps, leaver);
+  await inLanguage(leaver.language, () => sayGoodbye(deps, leaver));
 }
 
 /** Tried once and not by a job, because a job would have to keep the address. */
@@ -39,20 +42,26 @@ async function sayGoodbye(
   { email, awaitsRefund, awaitsPayout, isOnInvoices }: Leaver,
 ) {
   if (!email) return;
-  const subject = "Your Amrai account is deleted";
+  const subject = t("Your Amrai account is deleted");
   const paragraphs = [
-    "We have erased your personal details. Past bookings stay in our accounts, without your name.",
+    t(
+      "We have erased your personal details. Past bookings stay in our accounts, without your name.",
+    ),
     ...(isOnInvoices
       ? [
-          "The law makes us keep tax records for about seven years. What they say of you stays encrypted until then, and is then erased.",
+          t(
+            "The law makes us keep tax records for about seven years. What they say of you stays encrypted until then, and is then erased.",
+          ),
         ]
       : []),
     ...(awaitsPayout
-      ? ["We keep your bank account, encrypted, until your last payout is safely in it."]
+      ? [t("We keep your bank account, encrypted, until your last payout is safely in it.")]
       : []),
     awaitsRefund
-      ? "A refund is still on its way to you. We will write once it is done, and then forget this address."
-      : "We have forgotten this address, so this is our last email.",
+      ? t(
+          "A refund is still on its way to you. We will write once it is done, and then forget this address.",
+        )
+      : t("We have forgotten this address, so this is our last email."),
   ];
   await mail
     .send(composeMail(settings, { to: email, subject, headline: subject, paragraphs }))

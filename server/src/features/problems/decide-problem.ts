@@ -1,9 +1,8 @@
 import type { closeProblem as route } from "@amrai/core/contract/problems";
 import type { RequestOf } from "@amrai/core/contract/route";
-import { dateInIndia } from "@amrai/core/dates";
+import { instantOf } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { holdEnd, problemNumber } from "@amrai/core/problems";
-import { formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
@@ -12,18 +11,22 @@ import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { withBooking } from "../bookings/booking-rows";
 import type { LockedBooking } from "../bookings/booking-rows";
-import { stayInWords, tell } from "../bookings/notices";
+import { stayFacts } from "../bookings/notice-facts";
+import { tell } from "../bookings/notices";
 import { refundPart } from "../bookings/refund-by-staff";
 import { notify } from "../notifications/notify";
 import { wakePayouts } from "../payouts/pursue-payout";
 import { announceThread } from "../threads/post-message";
+import { complaintClosed, holdExtended, problemClosed } from "./notices";
 import { caseOfProblem, selectProblems } from "./read-problems";
 
 type Closure = RequestOf<typeof route>["body"] & Omit<StaffRequest, "reason">;
 
+// Not translated: for staff.
 const bearerNames = { owner: "the owner", amrai: "Amrai" };
 
 /** A problem closes once, so its refund can't be given twice. */
+// Not translated: for staff.
 export function closeProblem(deps: Deps, { id, staffId, outcome, refund }: Closure) {
   const terms = refund
     ? ` with a refund of ${formatRupees(refund.amount)}, borne by ${bearerNames[refund.bearer]}`
@@ -43,22 +46,27 @@ export function closeProblem(deps: Deps, { id, staffId, outcome, refund }: Closu
       .execute();
     if (problem.threadId) await announceThread(tx, problem.threadId);
 
-    const closed = { type: "problem_closed", title: `Problem ${number} is closed` };
+    const type = "problem_closed";
     if (!booking) {
       const link = problem.threadId ? `/messages/${problem.threadId}` : undefined;
-      const notice = { ...closed, userId: problem.reporterId, body: outcome, link };
+      const notice = {
+        ...complaintClosed({ number, outcome }),
+        type,
+        userId: problem.reporterId,
+        link,
+      };
       return notify(tx, { ...notice, email: "always" }, now);
     }
     if (refund) await refundPart(tx, booking, refund, now);
     await wakePayouts(tx, { id: booking.id }, now);
-    // The outcome may name either side, so it stays on the booking, where a deletion finds it.
-    const body = `${stayInWords(booking, dateInIndia(now))}. Open the booking to read what we decided.`;
-    await tell(tx, booking, "guest", { ...closed, body }, now);
-    if (booking.soldAt) await tell(tx, booking, "owner", { ...closed, body }, now);
+    const closed = { ...problemClosed({ number, stay: stayFacts(booking, now) }), type };
+    await tell(tx, booking, "guest", closed, now);
+    if (booking.soldAt) await tell(tx, booking, "owner", closed, now);
   });
 }
 
 /** The days count from now, so that a second tap adds nothing. */
+// Not translated: for staff.
 export function extendHold(deps: Deps, request: StaffRequest) {
   const act = {
     ...request,
@@ -70,12 +78,14 @@ export function extendHold(deps: Deps, request: StaffRequest) {
     }
     const holdsUntil = holdEnd(now);
     await tx.updateTable("problems").set({ holdsUntil }).where("id", "=", problem.id).execute();
-    const today = dateInIndia(now);
     const notice = {
       type: "problem_hold_extended",
       to: "see_earnings" as const,
-      title: `We need longer for problem ${number}`,
-      body: `${stayInWords(booking, today)}. Your payout waits for our decision, for now until ${formatInstant(holdsUntil, today)}.`,
+      ...holdExtended({
+        number,
+        stay: stayFacts(booking, now),
+        holdsUntil: instantOf(holdsUntil),
+      }),
     };
     await tell(tx, booking, "owner", notice, now);
   });
@@ -121,6 +131,7 @@ async function actOnProblem(
     const problem = await lockProblem(tx, id);
     const [number, now] = [problemNumber(problem.serial), deps.clock.now()];
     await logStaffAction(tx, { ...who, ...about, action: action(number) }, now);
+    // Not translated: for staff.
     if (problem.closedAt) throw conflict("closed", "This problem is closed already.");
     await work({ tx, problem, number, booking, now });
   }

@@ -1,10 +1,10 @@
 import { reckon } from "@amrai/core/bill";
 import type { sendComplaint } from "@amrai/core/contract/problems";
 import type { RequestOf } from "@amrai/core/contract/route";
-import { dateInIndia } from "@amrai/core/dates";
+import { dateInIndia, instantOf } from "@amrai/core/dates";
 import type { Party } from "@amrai/core/lifecycle";
-import { holdEnd, problemTopicNames } from "@amrai/core/problems";
-import { formatInstant } from "@amrai/core/wording";
+import { holdEnd } from "@amrai/core/problems";
+import { t, translated } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
@@ -13,20 +13,22 @@ import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
 import { withBooking } from "../bookings/booking-rows";
 import type { BookingKey, LockedBooking } from "../bookings/booking-rows";
-import { stayInWords, tell } from "../bookings/notices";
+import { stayFacts } from "../bookings/notice-facts";
+import { tell } from "../bookings/notices";
 import { notify } from "../notifications/notify";
 import { isUnsent, lockPayout, ownPayoutOf } from "../payouts/payout-rows";
 import { postMessage } from "../threads/post-message";
+import { problemRecorded, problemReported } from "./notices";
 import { presentProblem, problemsOf, selectProblems } from "./read-problems";
 
 type Report = RequestOf<typeof sendComplaint>["body"] & { reporterId: string; reportedBy: Party };
 
-const reporting: RateLimit = {
+const reporting: RateLimit = translated(() => ({
   name: "problems",
   most: 10,
   minutes: 24 * 60,
-  message: "You have reported many problems today. Add to one of them, or call us.",
-};
+  message: t("You have reported many problems today. Add to one of them, or call us."),
+}));
 
 export async function complain(deps: Deps, report: Report) {
   await countAgainstLimit(deps, reporting, report.reporterId);
@@ -40,20 +42,21 @@ export async function reportProblem(deps: Deps, key: BookingKey, report: Report)
       ({ reporterId, closedAt }) => reporterId === report.reporterId && !closedAt,
     );
     if (open) {
-      throw conflict("problem_open", `Your problem ${open.number} is still open. Add to that one.`);
+      throw conflict(
+        "problem_open",
+        t("Your problem {number} is still open. Add to that one.", { number: open.number }),
+      );
     }
     const holds = report.reportedBy === "guest" && (await hasPayoutToHold(tx, booking, now));
     const holdsUntil = holds ? holdEnd(now) : null;
     const problem = await openProblem(tx, { ...report, bookingId: booking.id, holdsUntil }, now);
     if (holdsUntil) {
-      const today = dateInIndia(now);
-      const notice = {
-        type: "problem_reported",
-        title: "A guest has reported a problem",
-        body: `${stayInWords(booking, today)}. Amrai is looking into it, as problem ${problem.number}.`,
-        earnings: `Your payout waits for our decision, for now until ${formatInstant(holdsUntil, today)}.`,
-      };
-      await tell(tx, booking, "owner", notice, now);
+      const words = problemReported({
+        number: problem.number,
+        stay: stayFacts(booking, now),
+        holdsUntil: instantOf(holdsUntil),
+      });
+      await tell(tx, booking, "owner", { ...words, type: "problem_reported" }, now);
     }
     return problem;
   });
@@ -88,15 +91,16 @@ async function openProblem(
     await selectProblems(tx).where("threadId", "=", threadId).executeTakeFirstOrThrow(),
   );
 
-  const by = (deadline: Date) => formatInstant(deadline, dateInIndia(now));
   const copy = {
     type: "problem_recorded",
-    title: `We have recorded your complaint as ${problem.number}`,
-    body: [
-      `We will reply by ${by(problem.replyBy)}, and resolve it by ${by(problem.resolveBy)}.`,
-      `Subject: ${problemTopicNames[topic]}`,
+    ...problemRecorded({
+      number: problem.number,
+      topic,
       text,
-    ].join("\n\n"),
+      replyBy: instantOf(problem.replyBy),
+      resolveBy: instantOf(problem.resolveBy),
+      today: dateInIndia(now),
+    }),
     link: `/messages/${threadId}`,
   };
   // The law asks that whoever complains gets a copy of what was recorded.

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import pLimit from "p-limit";
 import type { LimitFunction } from "p-limit";
 import type { Deps } from "../../platform/deps";
@@ -11,7 +12,7 @@ const patienceMs = 3000;
 
 const byClient = new Map<string, { inTurn: LimitFunction; searches: number }>();
 
-const busy = () => unavailable("Many people are searching just now. Try again.", "busy");
+const busy = () => unavailable(t("Many people are searching just now. Try again."), "busy");
 
 /**
  * Runs a search when its turn comes, first among its client's and then among everyone's. Searches
@@ -29,7 +30,7 @@ export async function whenItsTurn<T>({ settings }: Deps, client: string, search:
   own.searches += 1;
   try {
     return await own.inTurn(() => {
-      if (performance.now() > tooLateAt) throw tooMany("Too many searches at once. Try again.");
+      if (performance.now() > tooLateAt) throw tooMany(t("Too many searches at once. Try again."));
       return inAll(() => (performance.now() > tooLateAt ? Promise.reject(busy()) : search()));
     });
   } finally {

@@ -2,6 +2,7 @@ import type { Search } from "@amrai/core/contract/search";
 import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { stayRuleProblem } from "@amrai/core/stay-rules";
+import { t } from "@amrai/core/translate";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { inShelfOrder } from "./candidates";
@@ -31,7 +32,12 @@ export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, dat
   if (!first || !rule) return null;
 
   const { name } = first.listing;
-  if (free.length === 1) return `${name} is free, but has a stay rule. ${rule.message}`;
-  const count = free.length === mostCounted ? `At least ${mostCounted}` : free.length;
-  return `${count} places are free but have stay rules, such as ${name}. ${rule.message}`;
+  return `${countInWords(free.length, name)} ${rule.message}`;
+}
+
+function countInWords(count: number, place: string) {
+  if (count === 1) return t("{place} is free, but has a stay rule.", { place });
+  return count === mostCounted
+    ? t("At least {count} places are free but have stay rules, such as {place}.", { count, place })
+    : t("{count} places are free but have stay rules, such as {place}.", { count, place });
 }

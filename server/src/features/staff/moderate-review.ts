@@ -1,9 +1,11 @@
+import { t } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { notify } from "../notifications/notify";
 import type { Notice } from "../notifications/notify";
+import { noticeWords } from "../notifications/wording";
 import { setReplyHidden, setReviewHidden } from "../reviews/hide-review";
 import type { LockedReview } from "../reviews/lock-review";
 
@@ -13,8 +15,7 @@ export const hideReview = moderation({
   notice: (review, reason) => ({
     ...toGuest(review),
     type: "review_hidden",
-    title: `We have hidden your review of ${review.propertyName}`,
-    body: reason,
+    ...reviewHidden({ place: review.propertyName, reason }),
     email: true,
   }),
 });
@@ -25,8 +26,7 @@ export const restoreReview = moderation({
   notice: (review) => ({
     ...toGuest(review),
     type: "review_restored",
-    title: "Your review shows again",
-    body: `It is back on the page of ${review.propertyName}.`,
+    ...reviewRestored({ place: review.propertyName }),
   }),
 });
 
@@ -36,8 +36,7 @@ export const hideReply = moderation({
   notice: (review, reason) => ({
     ...toOwner(review),
     type: "reply_hidden",
-    title: `We have hidden your reply to a review of ${review.propertyName}`,
-    body: reason,
+    ...replyHidden({ place: review.propertyName, reason }),
     email: true,
   }),
 });
@@ -48,8 +47,7 @@ export const restoreReply = moderation({
   notice: (review) => ({
     ...toOwner(review),
     type: "reply_restored",
-    title: "Your reply shows again",
-    body: `It is back under the review of ${review.propertyName}.`,
+    ...replyRestored({ place: review.propertyName }),
   }),
 });
 
@@ -82,3 +80,25 @@ function toOwner({ ownerId, bookingId }: LockedReview) {
   const link = `/host/bookings/${bookingId}`;
   return { userId: ownerId, bookingId, link, topic: "hosting" } as const;
 }
+
+type Hiding = Record<"place" | "reason", string>;
+
+const reviewHidden = noticeWords("review_hidden", ({ place, reason }: Hiding) => ({
+  title: t("We have hidden your review of {place}", { place }),
+  body: reason,
+}));
+
+const reviewRestored = noticeWords("review_restored", ({ place }: { place: string }) => ({
+  title: t("Your review shows again"),
+  body: t("It is back on the page of {place}.", { place }),
+}));
+
+const replyHidden = noticeWords("reply_hidden", ({ place, reason }: Hiding) => ({
+  title: t("We have hidden your reply to a review of {place}", { place }),
+  body: reason,
+}));
+
+const replyRestored = noticeWords("reply_restored", ({ place }: { place: string }) => ({
+  title: t("Your reply shows again"),
+  body: t("It is back under the review of {place}.", { place }),
+}));

@@ -1,4 +1,5 @@
 import { financialYearAt } from "@amrai/core/tax/financial-year";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -32,7 +33,7 @@ export function declare(
     if (!overLimitAt) return;
     throw conflict(
       "must_register",
-      "Your sales on Amrai have passed the limit, so you must register.",
+      t("Your sales on Amrai have passed the limit, so you must register."),
     );
   });
 }

@@ -1,4 +1,5 @@
 import { panOfGstin, stateOfGstin } from "@amrai/core/tax/gstin";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import { lockAccount, lockUnlessDeleted } from "../accounts/lock-account";
@@ -21,13 +22,15 @@ export function submitGstin(
     if (!kyc?.identityVerified) {
       throw conflict(
         "kyc_required",
-        "We check a GSTIN against your PAN, so add it once your KYC is verified.",
+        t("We check a GSTIN against your PAN, so add it once your KYC is verified."),
       );
     }
     if (panOfGstin(given.gstin) !== kyc.pan) {
       throw invalid(
         "gstin",
-        `This GSTIN is not under the PAN in your KYC, which ends in ${kyc.panLast4}.`,
+        t("This GSTIN is not under the PAN in your KYC, which ends in {ending}.", {
+          ending: kyc.panLast4,
+        }),
       );
     }
     const key = { ownerId, state: stateOfGstin(given.gstin) };
@@ -72,6 +75,7 @@ export async function sellerOf({ db, vault }: Deps, propertyId: string) {
   return { seller: sealed && { ...sealedGstin.open(vault, sealed), name: legalName ?? "" } };
 }
 
+// Not translated: for staff.
 function decide(
   { db, clock }: Deps,
   { id, ...who }: StaffRequest,

@@ -1,4 +1,6 @@
+import { inLanguage } from "@amrai/core/language";
 import { reckonTax, sacCodes } from "@amrai/core/tax/reckon-tax";
+import { t, translated } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Download } from "../../platform/http/endpoint";
@@ -14,12 +16,12 @@ import type { TaxedBooking } from "./tables";
 
 type Reader = "guest" | "owner" | "friend" | "staff";
 
-const downloads: RateLimit = {
+const downloads: RateLimit = translated(() => ({
   name: "document-downloads",
   most: 120,
   minutes: 10,
-  message: "You have saved many documents just now. Try again in ten minutes.",
-};
+  message: t("You have saved many documents just now. Try again in ten minutes."),
+}));
 
 export async function guestsDocuments(deps: Deps, guestId: string, bookingId: string) {
   const { tax } = await ownBooking(deps, guestId, bookingId);
@@ -108,11 +110,12 @@ async function pdfFor(
   const documents = await documentsFor(deps, reader, wanted.id);
   const document = documents.find(({ id }) => id === wanted.documentId);
   if (!document) throw notFound("document");
-  const page = wordDocument(document, {
+  const context = {
     ...(await partiesOf(deps, wanted.id)),
     friendName,
     invoices: documents.filter(({ id }) => document.against.includes(id)),
-  });
+  };
+  const page = inLanguage("en", () => wordDocument(document, context));
   return {
     body: await drawPdf(page),
     filename: `amrai-${document.number.replaceAll("/", "-")}.pdf`,

@@ -1,6 +1,7 @@
 import { isPermission } from "@amrai/core/contract/route";
 import { may } from "@amrai/core/team";
 import type { Permission } from "@amrai/core/team";
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { forbidden, notFound } from "../../platform/errors";
@@ -54,8 +55,8 @@ async function authorize(db: Db, userId: string, permission: Permission, kind: K
   if (may(member.role, permission)) return member;
   throw forbidden(
     may("co_host", permission)
-      ? "Only the owner or a co-host can do that."
-      : "Only the owner can do that.",
+      ? t("Only the owner or a co-host can do that.")
+      : t("Only the owner can do that."),
   );
 }
 

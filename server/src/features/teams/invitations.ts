@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { hash, randomBytes } from "node:crypto";
 import { after, dayMs } from "@amrai/core/dates";
 import { invitationDays, maxTeamSize } from "@amrai/core/team";
@@ -6,8 +7,10 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, Refusal } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
+import { wordStock } from "../../platform/stock-words";
 import { lockAccount } from "../accounts/lock-account";
-import { placeOf, readTeam, tellOwner } from "./members";
+import { noticeWords } from "../notifications/wording";
+import { placeOf, readTeam, storedNameOf, tellOwner } from "./members";
 
 export function invite({ db, clock }: Deps, { userId, propertyId }: Member, role: InvitedRole) {
   return db.transaction().execute(async (tx) => {
@@ -17,7 +20,9 @@ export function invite({ db, clock }: Deps, { userId, propertyId }: Member, role
     if (members.length + invitations.length >= maxTeamSize) {
       throw conflict(
         "team_full",
-        `A team has at most ${maxTeamSize} people and invitations. Remove one first.`,
+        t("A team has at most {count} people and invitations. Remove one first.", {
+          count: maxTeamSize,
+        }),
       );
     }
     // In hex, because chat apps read a dash or an underscore at a link's end as punctuation.
@@ -38,10 +43,18 @@ export async function readInvitation({ db, clock }: Deps, token: string) {
   return { ...(await placeOf(db, invitation.propertyId)), role: invitation.role };
 }
 
-const joined: Record<InvitedRole, string> = {
-  co_host: "A co-host has joined your team",
-  caretaker: "A caretaker has joined your team",
-};
+const memberJoined = noticeWords(
+  "member_joined",
+  ({ role, place }: { role: InvitedRole; place: string }) => ({
+    title: {
+      co_host: t("A co-host has joined your team"),
+      caretaker: t("A caretaker has joined your team"),
+    }[role],
+    body: t("Open the team of {place} to check that it is who you meant.", {
+      place: wordStock(place),
+    }),
+  }),
+);
 
 export function join({ db, clock }: Deps, userId: string, token: string) {
   return db.transaction().execute(async (tx) => {
@@ -56,7 +69,7 @@ export function join({ db, clock }: Deps, userId: string, token: string) {
     if (place.ownerId === userId) {
       throw conflict(
         "own_invitation",
-        "You own this property. Send the link to the person that it is for.",
+        t("You own this property. Send the link to the person that it is for."),
       );
     }
 
@@ -66,8 +79,8 @@ export function join({ db, clock }: Deps, userId: string, token: string) {
       .values({ propertyId, userId, role, joinedAt: now })
       .onConflict((clash) => clash.columns(["propertyId", "userId"]).doUpdateSet({ role }))
       .execute();
-    const body = `Open the team of ${place.propertyName} to check that it is who you meant.`;
-    await tellOwner(tx, propertyId, { type: "member_joined", title: joined[role], body }, now);
+    const words = memberJoined({ role, place: await storedNameOf(tx, propertyId) });
+    await tellOwner(tx, propertyId, { ...words, type: "member_joined" }, now);
     return { ...place, role };
   });
 }
@@ -83,7 +96,7 @@ export async function withdraw(db: Db, propertyId: string, id: string) {
   if (await accepted.executeTakeFirst()) {
     throw conflict(
       "already_accepted",
-      "Someone has just joined with it. You can remove them instead.",
+      t("Someone has just joined with it. You can remove them instead."),
     );
   }
 }
@@ -104,5 +117,5 @@ const ended = () =>
   new Refusal(
     404,
     "not_found",
-    "This invitation has been used or has ended. Ask the owner for a new one.",
+    t("This invitation has been used or has ended. Ask the owner for a new one."),
   );

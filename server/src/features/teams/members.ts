@@ -1,10 +1,14 @@
+import { inLanguage } from "@amrai/core/language";
+import { t } from "@amrai/core/translate";
 import { firstName } from "@amrai/core/wording";
 import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
+import { stockWords, wordStock } from "../../platform/stock-words";
 import { notify } from "../notifications/notify";
-import type { Notice } from "../notifications/notify";
+import { noticeWords } from "../notifications/wording";
+import type { Worded } from "../notifications/wording";
 import { notifyTeam } from "./notify-team";
 
 /** Far more farms than one person can help to run. */
@@ -51,34 +55,36 @@ export async function placeOf(db: Db, propertyId: string) {
 export const remove = ({ db, clock }: Deps, propertyId: string, userId: string) =>
   db.transaction().execute(async (tx) => {
     if (!(await takeOut(tx, propertyId, userId))) return;
-    const { propertyName } = await placeOf(tx, propertyId);
-    const title = `You are no longer in the team of ${propertyName}`;
-    const body = "The owner has removed you. Your own account and trips are as they were.";
-    await notify(tx, { userId, type: "member_removed", title, body }, clock.now());
+    const place = await storedNameOf(tx, propertyId);
+    const words = memberRemoved({ place });
+    await notify(tx, { ...words, userId, type: "member_removed" }, clock.now());
   });
+
+const memberRemoved = noticeWords("member_removed", ({ place }: { place: string }) => ({
+  title: t("You are no longer in the team of {place}", { place: wordStock(place) }),
+  body: t("The owner has removed you. Your own account and trips are as they were."),
+}));
 
 export const leave = ({ db, clock }: Deps, propertyId: string, userId: string) =>
   db.transaction().execute((tx) => leaveTeam(tx, propertyId, userId, clock.now()));
 
 export async function leaveTeam(tx: Tx, propertyId: string, userId: string, now: Date) {
   if (!(await takeOut(tx, propertyId, userId))) return;
-  const { propertyName } = await placeOf(tx, propertyId);
-  const body = `Open the team of ${propertyName} to see who is still in it.`;
-  await tellOwner(
-    tx,
-    propertyId,
-    { type: "member_left", title: "Someone has left your team", body },
-    now,
-  );
+  const place = await storedNameOf(tx, propertyId);
+  await tellOwner(tx, propertyId, { ...memberLeft({ place }), type: "member_left" }, now);
 }
 
+const memberLeft = noticeWords("member_left", ({ place }: { place: string }) => ({
+  title: t("Someone has left your team"),
+  body: t("Open the team of {place} to see who is still in it.", { place: wordStock(place) }),
+}));
+
+/** For a notice, whose reader may not share the caller's language. */
+export const storedNameOf = async (db: Db, propertyId: string) =>
+  (await inLanguage("en", () => placeOf(db, propertyId))).propertyName;
+
 /** It names nobody, so that no name is left in the owner's inbox once an account is deleted. */
-export function tellOwner(
-  tx: Tx,
-  propertyId: string,
-  words: Pick<Notice, "type" | "title" | "body">,
-  now: Date,
-) {
+export function tellOwner(tx: Tx, propertyId: string, words: Worded & { type: string }, now: Date) {
   const link = `/host/listings/${propertyId}/team`;
   return notifyTeam(tx, { ...words, propertyId, to: "manage_team", link, email: true }, now);
 }
@@ -100,6 +106,6 @@ const places = (db: Db) =>
 
 const presentPlace = <Row extends { propertyName: string; ownerName: string }>(row: Row) => ({
   ...row,
-  propertyName: row.propertyName || "Untitled listing",
+  propertyName: row.propertyName || wordStock(stockWords.untitledListing),
   ownerName: firstName(row.ownerName),
 });

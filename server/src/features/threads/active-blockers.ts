@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import { conflict } from "../../platform/errors";
 
@@ -12,4 +13,4 @@ export const activeBlockers = sql<string[]>`array(
     select from bookings
     where guest_id = threads.person_id and property_id = place.id and status = 'confirmed'))`;
 
-export const blocked = () => conflict("blocked", "Messages can't be sent in this conversation.");
+export const blocked = () => conflict("blocked", t("Messages can't be sent in this conversation."));

@@ -1,3 +1,4 @@
+import { t, translated } from "@amrai/core/translate";
 import { randomUUID, timingSafeEqual } from "node:crypto";
 import { getAttachment } from "@amrai/core/contract/attachments";
 import { addressOf } from "@amrai/core/contract/route";
@@ -15,12 +16,12 @@ import { removeFiles } from "../media/remove-files";
 
 const longestSide = 1600;
 
-const uploads: RateLimit = {
+const uploads: RateLimit = translated(() => ({
   name: "attachments",
   most: 60,
   minutes: 60,
-  message: "That is a lot of photos. Try again in an hour.",
-};
+  message: t("That is a lot of photos. Try again in an hour."),
+}));
 
 const keyOf = (id: string) => `attachments/${id}.jpg`;
 
@@ -72,7 +73,7 @@ export async function attach(
       .where((eb) => eb.and({ id, uploaderId }))
       .where(isUnused)
       .returning("id")
-      .executeTakeFirstOrThrow(() => invalid("photoIds", "A photo is missing. Add it again."));
+      .executeTakeFirstOrThrow(() => invalid("photoIds", t("A photo is missing. Add it again.")));
   }
 }
 

@@ -32,6 +32,7 @@ const innocentFigures = anyOf(
   /(?<!\d)[0-2]?\d(?::[0-5]\d|\.[03]0)(?!\d)/u,
 );
 
+// Not translated: these are looked for in messages.
 const digitWords = [
   "zero shunya sunya शून्य ज़ीरो जीरो",
   "one ek एक",

@@ -8,6 +8,7 @@ import type { GatewayEvent } from "./tables";
 /** Leaves the work to a job: Razorpay switches off a webhook that is slow or keeps failing. */
 export async function receiveEvent(deps: Deps, event: GatewayEvent | null) {
   const { db, clock } = deps;
+  // Not translated: for Razorpay.
   if (!event) throw new Refusal(400, "bad_signature", "The signature does not match this body.");
   if (event.kind === "other") return { received: true };
   if (event.kind === "payment" && hasMoney(event.payment))

@@ -1,4 +1,5 @@
 import { maxWishlistItems } from "@amrai/core/contract/wishlist";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { lockAccount } from "../accounts/lock-account";
@@ -18,7 +19,9 @@ export function save({ db, clock }: Deps, userId: string, propertyId: string) {
 
     const { ids } = await readSavedIds({ db: tx }, userId);
     if (ids.length >= maxWishlistItems && !ids.includes(propertyId)) {
-      const message = `A wishlist holds ${maxWishlistItems} places. Remove one to save another.`;
+      const message = t("A wishlist holds {count} places. Remove one to save another.", {
+        count: maxWishlistItems,
+      });
       throw conflict("wishlist_full", message);
     }
     await tx

@@ -33,7 +33,7 @@ export function bindEndpoint(
     url: route.path,
     bodyLimit: route.rawBody?.maxBytes,
     schema: replyShape && { response: { [status]: replyShape } },
-    config: { traffic: trafficOn(route, replyShape) },
+    config: { traffic: trafficOn(route, replyShape), isForStaff: route.access === "reviewer" },
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: needsAccount(route.access) ? admit(route.access, authenticate) : [],
     async handler(request, reply) {

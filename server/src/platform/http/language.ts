@@ -6,6 +6,13 @@ import { catalogues as hindi } from "@amrai/core/translations/hi/server-words";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import Negotiator from "negotiator";
 
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** The desk is in English, and so is all that it logs, files and sends to banks. */
+    isForStaff?: boolean;
+  }
+}
+
 addCatalogues("hi", hindi);
 
 const readers = new AsyncLocalStorage<Language>();
@@ -21,7 +28,8 @@ setLanguageScope({
 export function answerInReadersLanguage(http: FastifyInstance) {
   http.addHook("onRequest", (request, reply, done) => {
     reply.header("vary", "accept-language");
-    inLanguage(languageOf(request), done);
+    const language = languageOf(request);
+    inLanguage(language && request.routeOptions.config.isForStaff ? "en" : language, done);
   });
 }
 

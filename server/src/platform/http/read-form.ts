@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import type { ServerResponse } from "node:http";
 import { finished } from "node:stream/promises";
 import type { FastifyReply } from "fastify";
@@ -15,7 +16,7 @@ const maxFormFields = 20;
 /** The other uploads wait on disk, so that a burst of them takes no more memory than this many. */
 const inMemory = pLimit(2);
 
-const busy = () => unavailable("Many photos are arriving just now. Try again.", "busy");
+const busy = () => unavailable(t("Many photos are arriving just now. Try again."), "busy");
 
 /** A multipart request's one file, and the fields beside it, once its turn to be handled has come. */
 export async function readForm(reply: FastifyReply, maxBytes: number, room: Room) {
@@ -44,9 +45,9 @@ async function receive({ request }: FastifyReply, maxBytes: number, room: Room, 
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw tooLarge(maxBytes);
     }
-    throw invalid("file", "The upload was incomplete. Send one file as multipart/form-data.");
+    throw invalid("file", t("The upload was incomplete. Send one file as multipart/form-data."));
   }
-  if (hasFitted === undefined) throw invalid("file", "Choose a file to upload.");
+  if (hasFitted === undefined) throw invalid("file", t("Choose a file to upload."));
   if (!hasFitted) throw busy();
   return Object.fromEntries(fields);
 }

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { setTimeout as sleep } from "node:timers/promises";
 import { paymentProof } from "@amrai/core/contract/bookings";
 import { getPhoto } from "@amrai/core/contract/media";
@@ -66,7 +67,7 @@ export function createAllowances(scale: number) {
     await allowance.consume(clientOf(request)).catch(async (used: unknown) => {
       // A client that ignores refusals asks again as fast as it is answered, so it is answered slowly.
       if ((used as RateLimiterRes).consumedPoints > 2 * allowance.points) await sleep(2000);
-      throw tooMany("Too many requests. Wait a minute and try again.");
+      throw tooMany(t("Too many requests. Wait a minute and try again."));
     });
   };
 }

@@ -6,8 +6,9 @@ import { formatRupees } from "@amrai/core/money";
 import * as words from "@amrai/core/pages/farmhouse";
 import { policyText } from "@amrai/core/refunds";
 import { fromPrice } from "@amrai/core/search";
+import { t, tParts } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
-import { counted } from "@amrai/core/wording";
+import { howMany } from "@amrai/core/wording";
 import { reaches } from "../../features/search/places/cities";
 import { readProperty } from "../../features/search/property-page/read-property";
 import { notFound } from "../../platform/errors";
@@ -28,18 +29,22 @@ export async function farmhousePage(visit: Visit, typedId: string): Promise<Page
 
   const { name, town, maxGuests, bedrooms } = property;
   const path = `/stays/${property.id}`;
-  const price = formatRupees(fromPrice(property));
+  const price = html`<span>${formatRupees(fromPrice(property))}</span>`;
   const places = placesAround(visit, property).map(linkTo);
   return {
     title: `${name}, ${town}`,
-    description: `From ${price} a night · up to ${counted(maxGuests, "guest")} · ${counted(bedrooms, "bedroom")}`,
+    description: [
+      nightlyPrice(property),
+      t("up to {count, plural, one {# guest} other {# guests}}", { count: maxGuests }),
+      howMany.bedrooms(bedrooms),
+    ].join(" · "),
     path,
     photo: property.photos[0],
     structuredData: [
       lodging(visit, property, path),
       breadcrumbs(visit, [...places, { name, path }]),
     ],
-    body: html`${siteBar}
+    body: html`${siteBar()}
       <header class="column heading titled wide-only">${town}</header>
       <main>
         <div class="farmhouse">
@@ -49,16 +54,22 @@ export async function farmhousePage(visit: Visit, typedId: string): Promise<Page
           </article>
           <aside>
             <p>
-              <b>From <span>${price}</span></b> <span class="muted">a night</span>
+              <b>${tParts("From {price}", { price })}</b>
+              <span class="muted">${t("a night|after a price")}</span>
             </p>
             <span class="button strong" aria-hidden="true">${words.bookingLabel(property)}</span>
-            <noscript><p class="small">Turn on JavaScript to see free dates and book.</p></noscript>
+            <noscript
+              ><p class="small">${t("Turn on JavaScript to see free dates and book.")}</p></noscript
+            >
           </aside>
         </div>
         ${footer(visit)}
       </main>`,
   };
 }
+
+const nightlyPrice = (property: Property) =>
+  t("From {amount} a night", { amount: formatRupees(fromPrice(property)) });
 
 /** The largest city that reaches it, and then its farm belt. */
 function placesAround({ gazetteer }: Visit, { approxLat: lat, approxLng: lng, town }: Property) {
@@ -70,7 +81,7 @@ function placesAround({ gazetteer }: Visit, { approxLat: lat, approxLng: lng, to
 
 const gallery = (visit: Visit, { photos, name }: Property) =>
   html`<div class="gallery">
-    ${photos.slice(0, 5).map(({ cardUrl }, index) => picture(visit, cardUrl, `${name}, photo ${index + 1}`, index === 0))}
+    ${photos.slice(0, 5).map(({ cardUrl }, index) => picture(visit, cardUrl, t("{name}, photo {number}", { name, number: index + 1 }), index === 0))}
   </div>`;
 
 function introduction(property: Property) {
@@ -93,7 +104,7 @@ function introduction(property: Property) {
         html`${
           others.length > 0 &&
           html`<details class="more">
-            <summary class="label">Show all ${amenities.length}</summary>
+            <summary class="label">${t("Show all {count}", { count: amenities.length })}</summary>
             ${facts(others)}
           </details>`
         }`,
@@ -125,7 +136,7 @@ function details(property: Property) {
     [
       sectionTitles.reviews,
       reviews.map(({ guestName, stars, text }) =>
-        entry(`${guestName} · ${counted(stars, "star")}`, text),
+        entry(`${guestName} · ${howMany.stars(stars)}`, text),
       ),
     ],
     [sectionTitles.addOns, addOns.map((addOn) => entry(addOn.name, words.describeAddOn(addOn)))],
@@ -168,7 +179,7 @@ function lodging({ deps: { settings } }: Visit, property: Property, path: string
       addressRegion: state,
       addressCountry: "IN",
     },
-    priceRange: `From ${formatRupees(fromPrice(property))} a night`,
+    priceRange: nightlyPrice(property),
     numberOfRooms: property.bedrooms,
     checkinTime: `${property.checkInTime}:00+05:30`,
     checkoutTime: `${property.checkOutTime}:00+05:30`,

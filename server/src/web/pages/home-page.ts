@@ -1,5 +1,6 @@
 import { suggestPlaces } from "@amrai/core/contract/search";
 import { firstScreenSearch, welcome } from "@amrai/core/pages/site";
+import { t } from "@amrai/core/translate";
 import { suggest } from "../../features/search/places/suggest";
 import { html } from "../html";
 import { aboutAmrai } from "../link-preview";
@@ -14,21 +15,25 @@ export async function homePage(visit: Visit): Promise<Page> {
   const cities = chips(citiesWithPages(gazetteer).map(linkTo));
   return {
     ...aboutAmrai,
-    title: "Amrai: farmhouses for a weekend, a day out or a party",
+    title: t("Amrai: farmhouses for a weekend, a day out or a party"),
     path: "/",
     photo: items[0]?.cover,
     structuredData: [{ "@type": "WebSite", name: "Amrai", url: `${deps.settings.PUBLIC_URL}/` }],
     body: html`<main>
       <div class="home ${deps.google && "with-google"}">
         <div class="hero">
-          <div class="row">${wordmark}<a class="label" href="/explore">Browse first</a></div>
+          <div class="row">
+            ${wordmark}<a class="label" href="/explore">${t("Browse first")}</a>
+          </div>
           ${searchBar()}
         </div>
         <div class="welcome">
           <h1 class="display lines">${welcome.title}</h1>
           <p class="muted">${welcome.text}</p>
           <div class="form">
-            <noscript><p class="label">Turn on JavaScript to sign in and book.</p></noscript>
+            <noscript
+              ><p class="label">${t("Turn on JavaScript to sign in and book.")}</p></noscript
+            >
             ${cities}
           </div>
         </div>

@@ -1,6 +1,8 @@
 import { agreements } from "@amrai/core/agreements";
+import type { Agreement } from "@amrai/core/agreements";
 import { getCompany } from "@amrai/core/contract/agreements";
 import type { Company } from "@amrai/core/contract/agreements";
+import { inLanguage } from "@amrai/core/language";
 import { contactFacts } from "@amrai/core/pages/contact";
 import type { Block, Fact, PublicPage } from "@amrai/core/pages/page";
 import { formatDate } from "@amrai/core/wording";
@@ -12,22 +14,22 @@ import { breadcrumbs, footer, mark, siteBar } from "./parts";
 export function legalPage(visit: Visit, path: string, page: PublicPage): Page {
   const { title, summary, agreement, sections } = page;
   const company = visit.handOver(getCompany, {}, readCompany(visit.deps));
-  const edition = agreement && agreements[agreement];
+  const edition = agreement && inLanguage("en", () => describeEdition(agreement));
   return {
     title,
     description: summary,
     path,
     structuredData: [breadcrumbs(visit, [{ name: title, path }])],
-    body: html`${siteBar}
+    body: html`${siteBar()}
       <header class="column readable titled">
         ${mark}
-        <h1 class="heading">${title}</h1>
+        <h1 class="heading" lang="en-IN">${title}</h1>
       </header>
       <main>
-        <article class="column readable legal">
+        <article class="column readable legal" lang="en-IN">
           <section>
             <p class="medium">${summary}</p>
-            ${edition && html`<p class="small muted">Version ${edition.version} · ${formatDate(edition.since)}</p>`}
+            ${edition && html`<p class="small muted">${edition}</p>`}
           </section>
           ${sections.map(
             ({ heading, blocks }) =>
@@ -40,6 +42,12 @@ export function legalPage(visit: Visit, path: string, page: PublicPage): Page {
         ${footer(visit)}
       </main>`,
   };
+}
+
+// Not translated: the legal pages are in English.
+function describeEdition(agreement: Agreement) {
+  const { version, since } = agreements[agreement];
+  return `Version ${version} · ${formatDate(since)}`;
 }
 
 function drawBlock(block: Block, company: Company) {

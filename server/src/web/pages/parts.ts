@@ -6,6 +6,7 @@ import { formatRupees } from "@amrai/core/money";
 import { describeLocation, describeOffer, priceUnit } from "@amrai/core/pages/places";
 import { footerLinks } from "@amrai/core/pages/site";
 import type { LinkGroup } from "@amrai/core/pages/site";
+import { t, tParts } from "@amrai/core/translate";
 import { findProperties } from "../../features/search/find-properties";
 import { whenItsTurn } from "../../features/search/search-queue";
 import { html } from "../html";
@@ -16,20 +17,23 @@ const mango = html`<svg viewBox="0 0 32 32">
   ${logo.map(({ d, fill }) => html`<path d="${d}" fill="${fill}" />`)}
 </svg>`;
 
+// Not translated: it is the brand.
 export const wordmark = html`<a class="wordmark" href="/" aria-label="Amrai">${mango}amrai</a>`;
 
 /** A phone's way to the home page, where the app will have its Back button. */
 export const mark = html`<a class="mark" href="/" aria-label="Amrai">${mango}</a>`;
 
 /** Stands where a desktop's tabs will. */
-export const siteBar = html`<nav class="site-bar" aria-label="Main">
-  <div class="column row">${wordmark}<a class="label" href="/explore">Explore</a></div>
-</nav>`;
+export const siteBar = () =>
+  html`<nav class="site-bar" aria-label="${t("Main|the site's menu")}">
+    <div class="column row">${wordmark}<a class="label" href="/explore">${t("Explore")}</a></div>
+  </nav>`;
 
 /** Holds the place of the app's search, which needs its script. */
-export const searchBar = (place = "Where to?") =>
+export const searchBar = (place = t("Where to?")) =>
   html`<div class="search-bar" aria-hidden="true">
-    <b class="label">${place}</b><span class="caption muted">Any dates · Add guests</span>
+    <b class="label">${place}</b
+    ><span class="caption muted">${t("Any dates")} · ${t("Add guests")}</span>
   </div>`;
 
 export const chips = (links: LinkGroup["links"]) =>
@@ -63,7 +67,7 @@ export const rating = ({
     ? html`<span class="rating label">
         ${ratingAvg.toFixed(1)} <span class="small muted">(${ratingCount})</span>
       </span>`
-    : html`<span class="rating label">New</span>`;
+    : html`<span class="rating label">${t("New|a place with no reviews")}</span>`;
 
 export async function find({ deps, client, handOver }: Visit, query: Search & { limit?: number }) {
   const found = await whenItsTurn(deps, client, () => findProperties(deps, query));
@@ -83,9 +87,9 @@ const card = (visit: Visit, found: PropertyCard, index: number, search?: Search)
     <p class="small muted">${describeLocation(found)}</p>
     <p class="small muted">${describeOffer(found)}</p>
     <p class="small price">
-      From <b class="strong">${formatRupees(found.fromPrice)}</b> ${priceUnit(search)}
+      ${tParts("From {price} {unit}", { price: html`<b class="strong">${formatRupees(found.fromPrice)}</b>`, unit: priceUnit(search) })}
     </p>
-    ${found.instantBook && html`<span class="pill caption">Instant book</span>`}
+    ${found.instantBook && html`<span class="pill caption">${t("Instant book")}</span>`}
   </a>`;
 
 export const breadcrumbs = ({ deps }: Visit, links: LinkGroup["links"]) => ({

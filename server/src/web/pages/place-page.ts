@@ -1,7 +1,7 @@
 import type { PropertyCard, Search } from "@amrai/core/contract/search";
 import { placePath, resultsHeading, searchOfPlace } from "@amrai/core/pages/places";
 import type { PlaceVersion } from "@amrai/core/pages/places";
-import { counted } from "@amrai/core/wording";
+import { t, translated } from "@amrai/core/translate";
 import type { Place } from "../../features/search/places/place";
 import { notFound } from "../../platform/errors";
 import { html } from "../html";
@@ -9,7 +9,10 @@ import { citiesWithPages, linkTo, placeWithPage, versionsOf } from "./directory"
 import type { Page, Visit } from "./page";
 import { breadcrumbs, cards, chips, find, footer, searchBar, siteBar } from "./parts";
 
-const versionNames: Record<PlaceVersion, string> = { "day-out": "Days out", party: "For parties" };
+const versionNames: Record<PlaceVersion, string> = translated(() => ({
+  "day-out": t("Days out"),
+  party: t("For parties"),
+}));
 
 export const explorePage = (visit: Visit) => resultsPage(visit, {});
 
@@ -31,7 +34,7 @@ async function resultsPage(
   const title = resultsHeading(search, placeName, place?.city?.name);
   const path = place ? placePath(place.name, version) : "/explore";
   const { count, countByVersion } = place ?? visit.gazetteer.everywhere;
-  const listed = counted(version ? countByVersion[version] : count, "verified place");
+  const listed = version ? countByVersion[version] : count;
   const itemListElement = items.map(({ id, name }, index) => ({
     "@type": "ListItem",
     position: index + 1,
@@ -40,14 +43,17 @@ async function resultsPage(
   }));
   return {
     title,
-    description: `${title}: ${listed}, with free dates, party rules and the full price before you pay.`,
+    description: t(
+      "{title}: {listed, plural, one {# verified place} other {# verified places}}, with free dates, party rules and the full price before you pay.",
+      { title, listed },
+    ),
     path,
     photo: items[0]?.cover,
     structuredData: [
       { "@type": "ItemList", name: title, itemListElement },
       breadcrumbs(visit, [{ name: title, path }]),
     ],
-    body: html`${siteBar}
+    body: html`${siteBar()}
       <header class="column search">
         ${searchBar(search.place)}${chips(waysOnward(visit, items, place).filter((link) => link.path !== path))}
       </header>

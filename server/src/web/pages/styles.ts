@@ -13,6 +13,7 @@ const fontParts = {
  * The public pages' styles, with the fonts and pictures among the app's `files`. Their measures are
  * those of the app's screens, and a browser test fails if the two drift apart.
  */
+// Not translated: this is CSS.
 export function pageStyles(files: string[]) {
   const address = (name: string) => `url("/${files.find((file) => file.includes(name)) ?? ""}")`;
   const faces = Object.values(weights).flatMap((weight) =>
@@ -21,9 +22,13 @@ export function pageStyles(files: string[]) {
         `@font-face { font-family: Poppins; font-weight: ${weight}; font-display: swap; unicode-range: ${range}; src: ${address(`poppins-${part}-${weight}-`)} }`,
     ),
   );
-  const type = Object.entries(typeScale).map(([name, style]) => {
+  const type = Object.entries(typeScale).flatMap(([name, style]) => {
     const { weight, fontSize, lineHeight, letterSpacing } = { letterSpacing: 0, ...style };
-    return `#page .${name} { font-weight: ${weights[weight]}; font-size: ${fontSize}px; line-height: ${lineHeight}px; letter-spacing: ${letterSpacing}px }`;
+    return [
+      `#page .${name} { font-weight: ${weights[weight]}; font-size: ${fontSize}px; line-height: ${lineHeight}px; letter-spacing: ${letterSpacing}px }`,
+      // Vowel marks stand above and below the line, and spacing would break the stroke that joins a word.
+      `#page .${name}:where(:lang(hi)) { line-height: max(${lineHeight}px, 1.65em); letter-spacing: 0 }`,
+    ];
   });
   const theme = (colors: Colors, picture: string) => {
     const tokens = Object.entries(colors).map(([name, color]) => `--${name}: ${color};`);
@@ -34,6 +39,7 @@ export function pageStyles(files: string[]) {
   return new Markup(`<style>${rules.join("\n")}</style>`);
 }
 
+// Not translated: this is CSS.
 const layout = `
 body { margin: 0 }
 #page { position: fixed; inset: 0; z-index: 1; display: flex; flex-direction: column; background: var(--background); color: var(--text); font: 15px/23px Poppins, system-ui, sans-serif; overflow-wrap: anywhere }

@@ -2,6 +2,7 @@ import { after, minuteMs } from "@amrai/core/dates";
 import { holdMinutes } from "@amrai/core/lifecycle";
 import type { Party } from "@amrai/core/lifecycle";
 import { showChange } from "@amrai/core/show-change";
+import { t } from "@amrai/core/translate";
 import type { Db, Tx } from "../../../platform/database";
 import type { Deps } from "../../../platform/deps";
 import { conflict, notFound } from "../../../platform/errors";
@@ -57,7 +58,7 @@ export const withdrawChange = (deps: Deps, word: Word) =>
     const change = await changeStillOpen(tx, booking, word, now);
     await noteHost(tx, word);
     if (change.proposedBy !== word.by) {
-      throw conflict("wrong_side", "Only the side that proposed a change can withdraw it.");
+      throw conflict("wrong_side", t("Only the side that proposed a change can withdraw it."));
     }
     return endChange(tx, booking, change, { status: "withdrawn" }, now);
   });
@@ -90,7 +91,7 @@ async function askGuestToPay(deps: Deps, word: Word, expected?: Agreed) {
 async function changeAwaiting(db: Db, booking: LockedBooking, word: Word, now: Date) {
   const change = await changeStillOpen(db, booking, word, now);
   if (change.status === `awaiting_${word.by}`) return change;
-  throw conflict("wrong_side", "This change is not waiting for your answer.");
+  throw conflict("wrong_side", t("This change is not waiting for your answer."));
 }
 
 async function changeStillOpen(db: Db, booking: LockedBooking, { id }: Word, now: Date) {
@@ -98,6 +99,6 @@ async function changeStillOpen(db: Db, booking: LockedBooking, { id }: Word, now
   if (change?.id === id && !hasRunOut(change, now)) return change;
   throw conflict(
     "change_ended",
-    "This change is no longer open. The booking shows what came of it.",
+    t("This change is no longer open. The booking shows what came of it."),
   );
 }

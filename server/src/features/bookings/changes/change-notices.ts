@@ -1,19 +1,42 @@
 import { reckon } from "@amrai/core/bill";
 import { reckonChange } from "@amrai/core/changes";
 import type { ChangeEnding } from "@amrai/core/changes";
-import { dateInIndia } from "@amrai/core/dates";
+import { instantOf } from "@amrai/core/dates";
+import type { Instant } from "@amrai/core/dates";
 import type { Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { outlineOf, showChange, whatChanges } from "@amrai/core/show-change";
+import { t, translated } from "@amrai/core/translate";
 import { formatInstant } from "@amrai/core/wording";
 import type { Tx } from "../../../platform/database";
+import { noticeWords } from "../../notifications/wording";
 import { noteInThread } from "../../threads/booking-events";
 import type { LockedBooking } from "../booking-rows";
-import { balanceInWords, billInMail, earningsInWords, stayInWords, tell } from "../notices";
+import {
+  balanceFacts,
+  balanceInWords,
+  billFacts,
+  billInMail,
+  earningsFacts,
+  earningsInWords,
+  referenceInWords,
+  refundInWords,
+  sentences,
+  stayFacts,
+  stayInWords,
+} from "../notice-facts";
+import type { BalanceFacts, BillFacts, EarningsFacts, StayFacts } from "../notice-facts";
+import { tell } from "../notices";
 import type { Change } from "./change-rows";
 
 type Difference = Pick<Change, "before" | "after">;
+
+interface ChangeFacts extends Record<keyof Difference, ReturnType<typeof outlineOf>> {
+  stay: StayFacts;
+  bill: BillFacts;
+  party: Party;
+}
 
 const parties = ["guest", "owner"] as const;
 
@@ -25,26 +48,55 @@ export async function announceProposal(
   now: Date,
 ) {
   const { proposedBy, expiresAt } = change;
-  const deadline = formatInstant(expiresAt, dateInIndia(now));
   const { bill, payNow } = reckonChange(booking, change.after, change.createdAt);
   const proposed = { ...bill, paid: bill.paid + (proposedBy === "guest" ? payNow : 0) };
   const { ownerPayout, afterGst } = showChange(booking, change.after, change.createdAt);
-  const earnings = afterGst
-    ? `After GST or TCS you would get ${formatRupees(afterGst.after)}, in place of ${formatRupees(afterGst.before)}.`
-    : `You would earn ${formatRupees(ownerPayout)}.`;
-  const asked = { guest: "The owner proposes a change", owner: "A guest asks for a change" };
-
+  const facts = {
+    ...differenceFacts(booking, change, now),
+    bill: billFacts(proposed, now),
+    proposedBy,
+    expiresAt: instantOf(expiresAt),
+    ownerPayout,
+    afterGst,
+  };
   for (const party of parties) {
-    const [title, next] =
-      party === proposedBy
-        ? ["Change proposed", `Unless it is accepted by ${deadline}, the booking stays as it is.`]
-        : [asked[party], `Answer by ${deadline}.`];
-    const body = `${differenceInWords(booking, change, now)} ${next}`;
-    const notice = { type: "change_proposed", title, body, bill: billInMail(proposed, now) };
-    await tell(tx, booking, party, { ...notice, earnings }, now);
+    const words = changeProposed({ ...facts, party });
+    await tell(tx, booking, party, { ...words, type: "change_proposed" }, now);
   }
   await noteInThread(tx, booking, "change_proposed", now);
 }
+
+interface ProposalFacts extends ChangeFacts {
+  proposedBy: Party;
+  expiresAt: Instant;
+  ownerPayout: Paise;
+  afterGst?: Record<keyof Difference, Paise> | null;
+}
+
+const changeProposed = noticeWords("change_proposed", (facts: ProposalFacts) => {
+  const { party, afterGst } = facts;
+  const deadline = formatInstant(facts.expiresAt, facts.stay.today);
+  const asked = { guest: t("The owner proposes a change"), owner: t("A guest asks for a change") };
+  const [title, next] =
+    party === facts.proposedBy
+      ? [
+          t("Change proposed"),
+          t("Unless it is accepted by {deadline}, the booking stays as it is.", { deadline }),
+        ]
+      : [asked[party], t("Answer by {deadline}.", { deadline })];
+  const earnings = afterGst
+    ? t("After GST or TCS you would get {after}, in place of {before}.", {
+        after: formatRupees(afterGst.after),
+        before: formatRupees(afterGst.before),
+      })
+    : t("You would earn {amount}.", { amount: formatRupees(facts.ownerPayout) });
+  return {
+    title,
+    body: sentences(differenceInWords(facts), next),
+    earnings,
+    bill: billInMail(facts.bill),
+  };
+});
 
 export async function announceChange(
   tx: Tx,
@@ -52,31 +104,33 @@ export async function announceChange(
   change: Difference & { refund: Paise },
   now: Date,
 ) {
-  const money: Record<Party, string | undefined> = {
-    guest: change.refund
-      ? `We are refunding ${formatRupees(change.refund)}.`
-      : balanceInWords(booking, now),
-    owner: undefined,
+  const facts = {
+    ...differenceFacts(booking, change, now),
+    bill: billFacts(booking, now),
+    refund: change.refund,
+    balance: balanceFacts(booking, now),
+    earnings: earningsFacts(booking, reckon(booking, now).ownerPayout),
   };
   for (const party of parties) {
-    const notice = {
-      type: "booking_changed",
-      title: "Booking changed",
-      body: [differenceInWords(booking, change, now), money[party]].join(" ").trim(),
-      earnings: earningsInWords(booking, reckon(booking, now).ownerPayout),
-      bill: billInMail(booking, now),
-    };
-    await tell(tx, booking, party, notice, now);
+    const words = bookingChanged({ ...facts, party });
+    await tell(tx, booking, party, { ...words, type: "booking_changed" }, now);
   }
   await noteInThread(tx, booking, "changed", now);
 }
 
-const endings = {
-  rejected: "The change was declined",
-  withdrawn: "The change was withdrawn",
-  expired: "The change ran out of time",
-  dropped: "The change can't be made",
-};
+const bookingChanged = noticeWords(
+  "booking_changed",
+  (facts: ChangeFacts & { refund: Paise; balance: BalanceFacts; earnings: EarningsFacts }) => {
+    const { refund, balance, stay, party } = facts;
+    const money = refund ? refundInWords(refund) : balanceInWords(balance, stay.today);
+    return {
+      title: t("Booking changed"),
+      body: sentences(differenceInWords(facts), party === "guest" && money),
+      earnings: earningsInWords(facts.earnings),
+      bill: billInMail(facts.bill),
+    };
+  },
+);
 
 export async function announceEnding(
   tx: Tx,
@@ -90,18 +144,42 @@ export async function announceEnding(
   const isUnpaid = was === "awaiting_payment";
   if (isUnpaid && ending === "withdrawn") return;
 
-  const body = `${stayInWords(booking, dateInIndia(now))}. The booking stays as it was.`;
+  const words = changeEnded({
+    ending,
+    stay: stayFacts(booking, now),
+    bill: billFacts(booking, now),
+  });
   for (const party of isUnpaid ? (["guest"] as const) : parties) {
-    const notice = { type: `change_${ending}`, title: endings[ending], body };
-    await tell(tx, booking, party, { ...notice, bill: billInMail(booking, now) }, now);
+    await tell(tx, booking, party, { ...words, type: `change_${ending}` }, now);
   }
 }
 
-function differenceInWords(booking: LockedBooking, { before, after }: Difference, now: Date) {
-  const rows = whatChanges(
-    { before: outlineOf(before), after: outlineOf(after) },
-    dateInIndia(now),
+const endings = translated(() => ({
+  rejected: t("The change was declined"),
+  withdrawn: t("The change was withdrawn"),
+  expired: t("The change ran out of time"),
+  dropped: t("The change can't be made"),
+}));
+
+const changeEnded = noticeWords(
+  "change_ended",
+  ({ ending, stay, bill }: { ending: keyof typeof endings; stay: StayFacts; bill: BillFacts }) => ({
+    title: endings[ending],
+    body: sentences(stayInWords(stay), t("The booking stays as it was.")),
+    bill: billInMail(bill),
+  }),
+);
+
+const differenceFacts = (booking: LockedBooking, { before, after }: Difference, now: Date) => ({
+  stay: stayFacts(booking, now),
+  before: outlineOf(before),
+  after: outlineOf(after),
+});
+
+const differenceInWords = ({ stay, before, after }: ChangeFacts) =>
+  sentences(
+    referenceInWords(stay),
+    ...whatChanges({ before, after }, stay.today).map((row) =>
+      t("{label}: {before} → {after}.", row),
+    ),
   );
-  const sentences = rows.map((row) => `${row.label}: ${row.before} → ${row.after}.`);
-  return [`${booking.propertyName}, booking ${booking.reference}.`, ...sentences].join(" ");
-}

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { randomUUID } from "node:crypto";
 import { answerDeadline, changeLimits } from "@amrai/core/changes";
 import { after as later, dayMs, minuteMs } from "@amrai/core/dates";
@@ -76,7 +77,7 @@ async function planProposal(
   const { before, after, quote } = await planChange(db, booking, proposal, now);
   if (quote.total !== proposal.expectedTotal) throw figuresMoved();
   ensureAsAgreed(quote, proposal.expected);
-  ensureWithinLimit(deps, quote.payNow, "Make this change in smaller steps.");
+  ensureWithinLimit(deps, quote.payNow, t("Make this change in smaller steps."));
   const amount = proposal.by === "guest" ? quote.payNow : 0;
   return { number, before, after, amount, needsAnswer: quote.needsAnswer };
 }
@@ -89,13 +90,16 @@ async function nextNumber(db: Db, bookingId: string, by: Party, now: Date) {
     .where("bookingId", "=", bookingId)
     .execute();
   if (earlier.some((change) => !change.endedAt && !hasRunOut(change, now))) {
-    throw conflict("change_open", "Another change to this booking is waiting. Settle that first.");
+    throw conflict(
+      "change_open",
+      t("Another change to this booking is waiting. Settle that first."),
+    );
   }
   const theirs = earlier.filter(({ proposedBy }) => proposedBy === by);
   if (theirs.length >= changeLimits.inAll) {
     throw conflict(
       "too_many_changes",
-      "This booking has had all the changes that it can. Please contact support.",
+      t("This booking has had all the changes that it can. Please contact support."),
     );
   }
   if (
@@ -103,7 +107,9 @@ async function nextNumber(db: Db, bookingId: string, by: Party, now: Date) {
   ) {
     throw conflict(
       "too_many_changes",
-      `You have proposed ${changeLimits.daily} changes in 24 hours. Try again tomorrow.`,
+      t("You have proposed {count} changes in 24 hours. Try again tomorrow.", {
+        count: changeLimits.daily,
+      }),
     );
   }
   return earlier.length + 1;

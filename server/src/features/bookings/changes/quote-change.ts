@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { isDeepStrictEqual } from "node:util";
 import { linesOf } from "@amrai/core/bill-lines";
 import {
@@ -55,7 +56,7 @@ export async function planChange(db: Db, booking: LockedBooking, proposal: Propo
   const before = stayOf(booking);
   const after = stayOf({ ...stay, slotName: stay.slot?.name ?? null, lines });
   if (onlyAdds(before, after) && onlyAdds(after, before)) {
-    throw conflict("no_change", "That is what is booked already.");
+    throw conflict("no_change", t("That is what is booked already."));
   }
 
   const isInstant = proposal.by === "guest" && listing.instantBook && listing.status === "approved";
@@ -72,7 +73,7 @@ export async function planChange(db: Db, booking: LockedBooking, proposal: Propo
     isClosed(listing.seasons, { days, slot: stay.slot }) ||
     (await isTakenByOthers(db, booking, newTimeOf({ before, after }), now))
   ) {
-    throw conflict("taken", "These dates are no longer free.");
+    throw conflict("taken", t("These dates are no longer free."));
   }
   const listedPrice = stayPriceOf(listed);
   return { before, after, quote: { ...shown, needsAnswer, listedPrice } };
@@ -84,14 +85,17 @@ export const isChangeable = ({ status, endsAt, balanceDueAt }: LockedBooking, no
 
 export function ensureChangeable(booking: LockedBooking, now: Date) {
   if (isChangeable(booking, now)) return;
-  throw conflict("wrong_status", "Only a confirmed booking can be changed, until its check-out.");
+  throw conflict(
+    "wrong_status",
+    t("Only a confirmed booking can be changed, until its check-out."),
+  );
 }
 
 export function ensureNotSuspended({ status }: { status: string }) {
   if (status !== "suspended") return;
   throw conflict(
     "listing_suspended",
-    "Bookings at this place can't be changed right now. Please contact support.",
+    t("Bookings at this place can't be changed right now. Please contact support."),
   );
 }
 
@@ -101,13 +105,13 @@ export function ensureAsAgreed({ payNow, refund, kept }: Agreed, expected?: Agre
 }
 
 export const figuresMoved = () =>
-  conflict("price_changed", "The figures have just changed. Look again before you go on.");
+  conflict("price_changed", t("The figures have just changed. Look again before you go on."));
 
 function ensureMayName(booking: LockedBooking, { by, price }: Proposal, now: Date) {
   if (price === undefined) return;
-  if (by === "guest") throw invalid("price", "Only the owner can name a price.");
+  if (by === "guest") throw invalid("price", t("Only the owner can name a price."));
   if (canOnlyAdd(booking, now) && price < stayPriceOf(booking.lines)) {
-    throw invalid("price", "From check-in, a change can't make the stay cheaper.");
+    throw invalid("price", t("From check-in, a change can't make the stay cheaper."));
   }
 }
 
@@ -116,10 +120,10 @@ function ensureInTime(before: SoldStay, after: SoldStay, needsAnswer: boolean, n
   if (canOnlyAdd(before, now)) {
     throw conflict(
       "too_late",
-      "It is too late to move this stay or take from it. You can still add to it.",
+      t("It is too late to move this stay or take from it. You can still add to it."),
     );
   }
   if (isTooLateToHold({ instantBook: !needsAnswer, startsAt: earlierStart(before, after) }, now)) {
-    throw conflict("too_late", "Check-in is too close for this change.");
+    throw conflict("too_late", t("Check-in is too close for this change."));
   }
 }

@@ -24,7 +24,7 @@ export function* expandEvent(times: Times, replaced: Moment[], window: Period) {
   const periodFrom = isAllDay ? nightsFrom : hoursFrom;
   let count = 0;
   for (const turn of everyTurn(times, last)) {
-    if (++count > maxRepeats) throw new ImpossibleEvent("repeats too often");
+    if (++count > maxRepeats) throw new ImpossibleEvent("too_often");
     const isNear = turn.wall < last && turn.wall + lengthMs + dayMs > window.startsAt.getTime();
     yield isNear && !isLeftOut(turn)
       ? periodFrom(turn, Math.min(lengthMs, last - turn.wall))

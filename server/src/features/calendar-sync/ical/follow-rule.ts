@@ -10,11 +10,10 @@ const maxDaysPassed = 40 * 366;
 /** A rule's turns from `start` to `end`. Finding each takes little work, or it throws. */
 export function* turnsOf(rule: ICAL.Recur, start: WallTime, end: WallTime): Generator<WallTime> {
   if (["SECONDLY", "MINUTELY", "HOURLY"].includes(rule.freq)) {
-    throw new ImpossibleEvent("repeats too often");
+    throw new ImpossibleEvent("too_often");
   }
   // ical.js gives the wrong dates for these, or none, or never returns.
-  if (rule.parts.BYWEEKNO)
-    throw new ImpossibleEvent("repeats by week numbers, which we can't follow");
+  if (rule.parts.BYWEEKNO) throw new ImpossibleEvent("week_numbers");
 
   const ending = Object.assign(rule.clone(), { until: toIcalTime(end) });
   const turns = new BoundedIterator({ rule: ending, dtstart: toIcalTime(start) });
@@ -58,7 +57,7 @@ class BoundedIterator extends ICAL.RecurIterator {
 }
 
 function atMost(most: number, count: number) {
-  if (count > most) throw new ImpossibleEvent("repeats on dates that never come");
+  if (count > most) throw new ImpossibleEvent("never_comes");
   return count;
 }
 

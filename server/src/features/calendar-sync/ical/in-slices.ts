@@ -24,7 +24,7 @@ export async function inSlices<Result>(work: Generator<undefined, Result>): Prom
     if (step.done) return step.value;
     spentMs += performance.now() - began;
   }
-  throw new FeedFailure("This calendar takes too long to read. Check its repeating events.");
+  throw new FeedFailure("slow_to_read");
 }
 
 function interruptible<T>(slice: () => T): T | undefined {

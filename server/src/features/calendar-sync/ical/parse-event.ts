@@ -15,8 +15,7 @@ export type FeedEvent = ReturnType<typeof parseEvent>;
 
 export function parseEvent(text: string, findZone: FindZone) {
   const rules = text.match(/^RRULE.*/gim)?.join() ?? "";
-  if (rules.length > maxRuleLength)
-    throw new ImpossibleEvent("repeats in a pattern that we can't follow");
+  if (rules.length > maxRuleLength) throw new ImpossibleEvent("odd_pattern");
   const event = ICAL.Component.fromString(text);
   const moments = (name: string) =>
     event.getAllProperties(name).flatMap((property) => momentsIn(property, findZone));
@@ -31,7 +30,7 @@ export function parseEvent(text: string, findZone: FindZone) {
 
 function timesOf(event: ICAL.Component, moments: (name: string) => Moment[]) {
   const [start] = moments("dtstart");
-  if (!start) throw new ImpossibleEvent("has no start date");
+  if (!start) throw new ImpossibleEvent("no_start");
   const duration = event.getFirstPropertyValue("duration");
   const durationMs = duration instanceof ICAL.Duration ? duration.toSeconds() * 1000 : 0;
   const [end = { ...start, wall: start.wall + durationMs }] = moments("dtend");
@@ -49,8 +48,8 @@ function timesOf(event: ICAL.Component, moments: (name: string) => Moment[]) {
   const lengthMs = isAllDay
     ? daysBetween(dateMeantBy(start), dateMeantBy(lastMidnight ?? end)) * dayMs
     : instantOf(end) - instantOf(start);
-  if (lengthMs < 0) throw new ImpossibleEvent("ends before it starts");
-  if (lengthMs === 0 && !isAllDay) throw new ImpossibleEvent("ends as soon as it starts");
+  if (lengthMs < 0) throw new ImpossibleEvent("backwards");
+  if (lengthMs === 0 && !isAllDay) throw new ImpossibleEvent("no_length");
   return {
     start,
     isAllDay,
@@ -73,17 +72,17 @@ function momentsIn(property: ICAL.Property, findZone: FindZone): Moment[] {
     type: string,
     ...values: string[],
   ];
-  if (range) throw new ImpossibleEvent("changes all later repeats, which we can't follow");
+  if (range) throw new ImpossibleEvent("changes_later");
   return values.map((value) => {
     const written = value.replace(/Z$/, "");
     const wall = Date.parse(`${written}Z`);
     if (Number.isNaN(wall) || !new Date(wall).toISOString().startsWith(written)) {
-      throw new ImpossibleEvent("has a date that doesn't exist");
+      throw new ImpossibleEvent("no_such_date");
     }
     if (!written.includes("T")) return { wall, zone: null };
     if (written !== value) return { wall, zone: utc };
     const zone = tzid === undefined ? india : findZone(tzid);
-    if (!zone) throw new ImpossibleEvent("is in a time zone that we don't know");
+    if (!zone) throw new ImpossibleEvent("unknown_zone");
     return { wall, zone };
   });
 }

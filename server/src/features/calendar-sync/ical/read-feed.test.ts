@@ -2,6 +2,7 @@ import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
 import { eachNight, joined, nightsOf } from "@amrai/core/nights";
 import { describe, expect, test } from "vitest";
 import { calendarOf, eventOf, stayEvent } from "../../../../../test/support/feeds";
+import { wordSkipped } from "./impossible-event";
 import { readFeed } from "./read-feed";
 
 const today = "2027-01-04";
@@ -122,7 +123,9 @@ RRULE:${rule};BYDAY=1SU;BYMONTH=10\nEND:DAYLIGHT\nEND:VTIMEZONE`;
 
   test("unless its zone's own rule is impossible", async () => {
     const reading = await read(outlookZone("FREQ=SECONDLY"), dailyIn("AUS Eastern Standard Time"));
-    expect(reading.skipped).toEqual(["The event on Tue 5 Jan 2027 repeats too often."]);
+    expect(reading.skipped.map(wordSkipped)).toEqual([
+      "The event on Tue 5 Jan 2027 repeats too often.",
+    ]);
   });
 });
 
@@ -224,7 +227,7 @@ describe("an impossible event is named, and the others are read", () => {
   ])("%j", async (lines, sentence) => {
     const events = [eventOf(...lines), stayEvent("2027-02-12", "2027-02-13")];
     const { skipped, periods } = await read(...events);
-    expect(skipped).toEqual([sentence]);
+    expect(skipped.map(wordSkipped)).toEqual([sentence]);
     expect(periods.map((period) => nightsOf(period))).toEqual([
       { from: "2027-02-12", to: "2027-02-12" },
     ]);
@@ -232,7 +235,7 @@ describe("an impossible event is named, and the others are read", () => {
 
   test("up to ten of them", async () => {
     const { skipped } = await read(...Array(14).fill(eventOf("UID:a")));
-    expect(skipped.slice(9)).toEqual([
+    expect(skipped.slice(9).map(wordSkipped)).toEqual([
       "The calendar's 10th event has no start date.",
       "And 4 more.",
     ]);

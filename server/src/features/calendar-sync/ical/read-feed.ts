@@ -4,7 +4,6 @@ import type { IsoDate } from "@amrai/core/dates";
 import { calendarDaysAhead, joined, overlapOf, periodOf } from "@amrai/core/nights";
 import { overlaps } from "@amrai/core/stay";
 import type { Period } from "@amrai/core/stay";
-import { formatDate } from "@amrai/core/wording";
 import { FeedFailure } from "../../../ports/feeds";
 import { expandEvent } from "./expand-event";
 import { ImpossibleEvent } from "./impossible-event";
@@ -19,7 +18,7 @@ export interface Reading {
   periods: EventPeriod[];
   /** What can still be told of each event that was left out: its first and last nights. */
   unreadable: { event: EventPeriod["event"]; nights: IsoDate[] }[];
-  /** A sentence for each event that was left out. */
+  /** Why each event was left out, as `wordSkipped` reads it. */
   skipped: string[];
 }
 
@@ -75,9 +74,7 @@ function* read(text: string, window: Period): Generator<undefined, Reading> {
     } catch (error) {
       skip(index, error);
     }
-    if (periods.length > maxPeriods) {
-      throw new FeedFailure("This calendar has too many events to be one property's bookings.");
-    }
+    if (periods.length > maxPeriods) throw new FeedFailure("too_many_events");
   }
   return { periods, unreadable, skipped: shorten(skipped) };
 }
@@ -111,16 +108,11 @@ function dateIn(event: string, name: "DTSTART" | "DTEND") {
 
 /** An owner finds an event by its date. Only one without a date goes by its place. */
 function nameFault(event: string, index: number, error: unknown) {
-  const date = dateIn(event, "DTSTART");
-  const which = date ? `event on ${formatDate(date)}` : `calendar's ${ordinal(index + 1)} event`;
-  return `The ${which} ${error instanceof ImpossibleEvent ? error.message : "can't be read"}.`;
+  const fault = error instanceof ImpossibleEvent ? error.fault : "unreadable";
+  return `${fault} ${dateIn(event, "DTSTART") ?? index + 1}`;
 }
-
-const ordinals = new Intl.PluralRules("en", { type: "ordinal" });
-const endings: Partial<Record<Intl.LDMLPluralRule, string>> = { one: "st", two: "nd", few: "rd" };
-const ordinal = (place: number) => `${place}${endings[ordinals.select(place)] ?? "th"}`;
 
 function shorten(faults: string[]) {
   const more = faults.length - maxEventsNamed;
-  return more > 0 ? [...faults.slice(0, maxEventsNamed), `And ${more} more.`] : faults;
+  return more > 0 ? [...faults.slice(0, maxEventsNamed), ["more", more].join(" ")] : faults;
 }

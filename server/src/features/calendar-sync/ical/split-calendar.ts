@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { FeedFailure } from "../../../ports/feeds";
 
 const fold = /\n[ \t]/g;
@@ -39,13 +40,10 @@ function components(calendar: string, name: string) {
 }
 
 function cutShort() {
-  return new FeedFailure("Part of this calendar is missing: it seems to have been cut short.");
+  return new FeedFailure("cut_short");
 }
 
 function whatItIsInstead(text: string) {
-  if (text.trim() === "") return "This is empty. Use the calendar's export link or .ics file.";
-  if (text.trimStart().startsWith("<")) {
-    return "This is a web page, perhaps a sign-in page, and not a calendar. Use the calendar's export link.";
-  }
-  return "This isn't a calendar that we can read. Use the calendar's export link or .ics file.";
+  if (text.trim() === "") return "empty";
+  return text.trimStart().startsWith("<") ? "web_page" : "not_a_calendar";
 }

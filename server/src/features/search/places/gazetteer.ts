@@ -7,6 +7,7 @@ import { keyOf, wordsOf } from "./spelling";
 
 /** The listings on sale, filed under their places and under the words of their names. */
 export class Gazetteer {
+  // Not translated: places are filed under their English names.
   readonly everywhere = new Place("India");
   readonly places = new SearchableMap<Place>();
   readonly nameWords = new SearchableMap<Set<Listing>>();

@@ -10,9 +10,11 @@ interface Where {
   named?: Listing[];
 }
 
+// Not translated: these are looked for in what is typed.
 const fillers = new Set(
   wordsOf("in at near around district dist mandal taluka tehsil india farmhouse"),
 );
+// Not translated: these are looked for in what is typed.
 const kindsOfPlace = new Set(
   wordsOf("farm villa cottage estate resort stay").flatMap((one) => [one, `${one}s`]),
 );

@@ -34,6 +34,7 @@ function placesLike({ places, cities }: Gazetteer, text: string) {
 /** Towns in different states can share a name, and then each is suggested by itself. */
 function suggestionsFor({ kind, name, city, count, countByState }: Place): PlaceSuggestion[] {
   const whole = { kind, name, place: name, count, propertyId: null };
+  // Not translated: places are sent by their English names.
   if (city ?? kind === "state") return [{ ...whole, region: city?.state ?? "India" }];
   const states = [...countByState].filter(([, inState]) => inState > 0).sort((a, b) => b[1] - a[1]);
   return states.map(([state, inState]) => ({
