@@ -35,7 +35,7 @@ function billingProblem(given: Billing) {
     : problem(
         "state",
         t("This GSTIN is registered in {state}. Choose that state.", {
-          state: stateName(itsState ?? ""),
+          state: stateName(itsState),
         }),
       );
 }

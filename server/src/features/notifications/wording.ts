@@ -2,7 +2,7 @@ import { inLanguage } from "@amrai/core/language";
 import type { NoticeText } from "@amrai/core/texts";
 import type { BillRow, DocumentsLink } from "../accounts/compose-mail";
 
-export interface Words {
+interface Words {
   title: string;
   body: string;
   /** Sentences about the owner's money, which follow the body for the owner alone. */

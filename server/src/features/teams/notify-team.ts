@@ -7,7 +7,7 @@ import type { Notice } from "../notifications/notify";
 import { withEarnings } from "../notifications/wording";
 import { whoMay } from "./who-may";
 
-export interface TeamNotice extends Omit<Notice, "userId"> {
+interface TeamNotice extends Omit<Notice, "userId"> {
   propertyId: string;
   /** It goes to each member who has this permission, or to the caretakers alone. */
   to: Permission | "caretakers";

@@ -1,4 +1,3 @@
-import { t } from "@amrai/core/translate";
 import { FeedFailure } from "../../../ports/feeds";
 
 const fold = /\n[ \t]/g;
