@@ -1,11 +1,14 @@
 import { setTimeout } from "node:timers/promises";
 import type { Server } from "@amrai/server/create-server";
+import { features } from "@amrai/server/features";
 import { sql } from "kysely";
 
 /** Does now, in order, what the worker's next minute would do. */
 export async function runDueWork(server: Server) {
   await runJobs(server);
-  for (const sweep of server.worker.sweeps) await sweep.run(server.deps);
+  for (const { urgentSweeps, sweeps } of features) {
+    for (const sweep of Object.values({ ...urgentSweeps, ...sweeps })) await sweep(server.deps);
+  }
   await runJobs(server);
 }
 

@@ -8,6 +8,8 @@ export async function createScratchDatabase(template = "template1") {
   await administer(`create database ${name} template ${template}`);
   // No test crashes PostgreSQL itself, so none needs to wait for its disk.
   await administer(`alter database ${name} set synchronous_commit = off`);
+  // On tables this small, planning a statement again costs more than running it.
+  await administer(`alter database ${name} set plan_cache_mode = force_generic_plan`);
   // Only a superuser can force autovacuum out, but it makes way for a plain drop by itself.
   const drop = () =>
     administer(`drop database ${name} with (force)`).catch(() =>
