@@ -4,6 +4,7 @@ import type { Deps } from "../../../platform/deps";
 import { notFound } from "../../../platform/errors";
 import { presentAddOnPhoto } from "../../listings/read-listing";
 import { presentPhoto } from "../../media/present-photo";
+import { maskContacts } from "../../threads/mask";
 import { sharedRead } from "../shared-read";
 
 const latestReviews = 5;
@@ -25,6 +26,12 @@ function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
     ...row,
     hostName: firstName(row.hostName),
     photos: row.photos.map(presentPhoto),
+    // No reviewer reads what an owner writes of an add-on.
+    addOns: row.addOns.map((addOn) => ({
+      ...addOn,
+      name: maskContacts(addOn.name),
+      description: addOn.description && maskContacts(addOn.description),
+    })),
     addOnPhotos: row.addOnPhotos.map(presentAddOnPhoto),
     reviews: row.reviews.map((review) => ({
       ...review,
