@@ -15,10 +15,14 @@ export async function enrolFriend(
   details: Record<"bookingId" | "rsvpId" | "name" | "email", string>,
 ) {
   const friend = { ...details, language: currentLanguage() };
+  // A receipt never changes, so a friend who has one keeps the name that is on it.
+  const name = sql<string>`case
+    when exists (select from charges where friend_id = paying_friends.id and payment_id is not null)
+    then paying_friends.name else excluded.name end`;
   const { id } = await tx
     .insertInto("payingFriends")
     .values(friend)
-    .onConflict((again) => again.column("rsvpId").doUpdateSet(friend))
+    .onConflict((again) => again.column("rsvpId").doUpdateSet({ ...friend, name }))
     .returning("id")
     .executeTakeFirstOrThrow();
   return id;

@@ -4,7 +4,7 @@ import { rejectRequest } from "@amrai/core/contract/booking-answers";
 import { reportPayment } from "@amrai/core/contract/bookings";
 import * as api from "@amrai/core/contract/invoices";
 import { deleteMe, downloadMyData } from "@amrai/core/contract/privacy";
-import { saveTripPage } from "@amrai/core/contract/trip-pages";
+import { saveTripPage, sendRsvp } from "@amrai/core/contract/trip-pages";
 import { addDays } from "@amrai/core/dates";
 import { expect, it } from "vitest";
 import { sampleCompany } from "../../../../dev/demo/company";
@@ -74,6 +74,25 @@ it("invoices the whole bill at an advance, and gives each payer a receipt", asyn
   const open = (token) => market.anyone.send(api.getFriendsReceipt, { params: { token } });
   expect(String(await bytesOf(open(token)))).toMatch(/^%PDF/);
   expect((await open(receipts[0].id)).status).toBe(404);
+});
+
+it("leaves a friend's receipt as it was when they pay again under another name", async () => {
+  const booking = await book({ ...stays.longWeekend(market, 30), payNow: "advance" });
+  const { group } = await scene.guest.call(saveTripPage, {
+    params: { id: booking.id },
+    body: { organiserHeads: 2, splitAmong: "booked" },
+  });
+  const friend = friendWith(market, group.token, "Dev");
+  await friend.rsvp(2);
+  await friend.payShare();
+  await market.settle();
+  const [, token] = /receipts\/(\S+)/.exec(market.mail.sent(friend.email)[0].text)!;
+  const receipt = () => bytesOf(market.anyone.send(api.getFriendsReceipt, { params: { token } }));
+  const issued = await receipt();
+
+  await market.anyone.call(sendRsvp, { ...friend.visit, body: { name: "Isha", heads: 3 } });
+  await friend.payShare();
+  expect((await receipt()).equals(issued)).toBe(true);
 });
 
 it("charges local tax where Amrai is registered, and IGST on a stay anywhere else", async () => {
