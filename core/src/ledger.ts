@@ -52,6 +52,7 @@ export const entryKinds = {
   refund_paid:      { debit: "refunds_owed", credit: "gateway",      name: "Refund paid" },
   refund_by_hand:   { debit: "refunds_owed", credit: "bank",         name: "Refund paid by hand" },
   refund_repeated:  { debit: "refunds_owed", credit: "gateway",      name: "Refund paid twice" },
+  refund_too_small: { debit: "refunds_owed", credit: "revenue",      name: "Refund too small to send" },
   earning:          { debit: "held",         credit: "owners_owed",  name: "Owner's share" },
   earning_returned: { debit: "owners_owed",  credit: "held",         name: "Owner's share returned" },
   fee:              { debit: "held",         credit: "revenue",      name: "Amrai's share" },

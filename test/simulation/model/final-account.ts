@@ -48,12 +48,15 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
   const guestsByHand = amountOf(model.byHand, "refund") - amountOf(model.byHand, "sentBack");
   const writtenOff = amountOf(model.byHand, "writtenOff");
   const unpaid = sumOf(open.unpaid, ({ amount }) => amount);
+  const tooSmall = sumOf([null, ...model.bookingsById.keys()], (id) =>
+    ledger.postedOn(id).of("refund_too_small"),
+  );
   const places = {
     refunded: returned + guestsByHand,
     paidOut:
       sumOf(ownersOf(model), (owner) => sentTo(owner, model, payouts)) -
       amountOf(model.byHand, "repaid"),
-    earned: sumOf(divisions, ({ platform }) => platform) - writtenOff,
+    earned: sumOf(divisions, ({ platform }) => platform) + tooSmall - writtenOff,
     taxes: sumOf(Object.values(taxes), (amount) => amount),
     heldForStays: sumOf(divisions, ({ held }) => held),
     listed: amountOf(open.listed, "refund") + amountOf(open.listed, "payment") + unpaid,

@@ -34,6 +34,7 @@ export class LedgerCopy {
     this.accounts.add(debit, -amount);
     this.accounts.add(credit, amount);
     this.postedOn(booking).add(kind, amount);
+    ensure("accounted", kind !== "refund_too_small" || amount < 100, `${amount} was not refunded.`);
     if (kind !== "capture") return;
     const payment = books.payments.get(source!);
     ensure("once", !this.payments.has(source!), `The ledger has ${source} twice.`);

@@ -3,6 +3,7 @@ import { reckon } from "@amrai/core/bill";
 import type { Booking as Reply } from "@amrai/core/contract/bookings";
 import type { Actor } from "@amrai/core/contract/earnings";
 import { addDays, after, dateInIndia, dayMs } from "@amrai/core/dates";
+import { leastRefund } from "@amrai/core/divide-refund";
 import { canPay, contactDays, isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
 import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
@@ -193,7 +194,7 @@ const selectBooking = statement<{ id: string; now: Date }>()((db, arg) =>
           .select(["r.id", "r.paymentId", "r.amount", "r.status", "r.cause"])
           .select(["r.bankReference", "r.createdAt", "r.paidAt"])
           .select(sql<boolean>`r.status = 'failed' and r.check_at is null`.as("byHand"))
-          .where("r.amount", ">", 0)
+          .where("r.amount", ">=", leastRefund)
           .whereRef("p.bookingId", "=", "bookings.id")
           .orderBy("r.createdAt"),
       ).as("refunds"),

@@ -1,7 +1,9 @@
+import { leastRefund } from "@amrai/core/divide-refund";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { GatewayRefund } from "../../ports/payments";
 import { setDifference } from "../ledger/differences";
+import { postEntry } from "../ledger/post-entry";
 import { notify } from "../notifications/notify";
 import type { Worded } from "../notifications/wording";
 import { asDifference, attemptsOf, isLive } from "../transfers/attempts";
@@ -50,6 +52,13 @@ export const refunds: TransferKind<Refund> = {
       .selectNoFrom(whyRefundsWait(transfer.paymentId).as("why"))
       .executeTakeFirstOrThrow();
     return why ? refundObstacles[why] : undefined;
+  },
+
+  /** Razorpay refuses under ₹1 however often it is asked, so such a refund ends unsent. */
+  async finalAmount({ tx, now, transfer: { id, amount, bookingId } }) {
+    if (amount >= leastRefund) return amount;
+    await postEntry(tx, { kind: "refund_too_small", amount, bookingId, sourceId: id }, now);
+    return 0;
   },
 
   async send({ payments }, { paymentId, fallback }, { amount, receipt, idempotencyKey }) {

@@ -39,6 +39,22 @@ async function completedStay() {
 }
 
 describe("a guest's problem", () => {
+  it("can leave paise too few for Razorpay to refund, which then end in the ledger", async () => {
+    const stay = stays.longWeekend(market, 30);
+    const booking = await stays.book(market, scene.guest, scene.property, stay);
+    const problem = await reportProblem(scene.guest, booking);
+    await close(problem, { amount: booking.total - 40, bearer: "owner" });
+    await stays.cancel(scene.guest, booking);
+    for (const minutes of [1, 5]) await market.advance(minutes);
+
+    expect(await stays.reread(scene.guest, booking)).toMatchObject({
+      refundStatus: "done",
+      refunds: [{ amount: booking.total - 40 }],
+    });
+    expect(await desk.itemsOn(booking)).toEqual([]);
+    expect(await balances(market, booking)).toEqual({ gateway: 40, revenue: -40 });
+  });
+
   it.each([
     ["owner", 25_200],
     ["amrai", 29_700],

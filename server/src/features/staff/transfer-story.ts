@@ -1,3 +1,4 @@
+import { leastRefund } from "@amrai/core/divide-refund";
 import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { payoutStopTexts } from "@amrai/core/payouts";
@@ -35,7 +36,10 @@ export const hasFailed = ({ status }: { status: string }) =>
 const currentOf = ({ attempts }: TriedTransfer) => attempts.find(({ isCurrent }) => isCurrent);
 
 export function refundStory(refund: TriedRefund) {
-  const { waitsFor, status } = refund;
+  const { waitsFor, status, amount } = refund;
+  if (amount > 0 && amount < leastRefund && !isLive(currentOf(refund))) {
+    return [`Nothing is sent, since Razorpay refunds no less than ${formatRupees(leastRefund)}.`];
+  }
   const isWaiting = waitsFor && status !== "done" && !isLive(currentOf(refund));
   return storyOf(refund, isWaiting ? [refundObstacles[waitsFor]] : []);
 }
