@@ -34,6 +34,7 @@ export interface PaymentGateway extends Gateway {
 }
 
 interface GatewayOrder {
+  receipt: string | null;
   /** Oldest first. */
   payments: GatewayPayment[];
   /** The payer has begun a payment that their bank has yet to answer. It need not be listed. */

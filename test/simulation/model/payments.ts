@@ -15,6 +15,12 @@ interface Moment {
 export function followPayment(booking: Booking, id: string, isKept: boolean, moment: Moment) {
   const { model, books, now } = moment;
   const { order_id, amount, created_at } = books.payments.get(id)!;
+  if (order_id !== booking.orderId && !booking.charges.has(order_id)) {
+    // A restore lost its charge, and with it any friend's name. It counts towards the balance.
+    const payer = books.orders.get(order_id)!.receipt!.startsWith("s") ? order_id : "guest";
+    booking.charges.set(order_id, { payer, createdAt: now, dueAt: now, proven: true });
+    model.bookingsByOrder.set(order_id, booking);
+  }
   const charge = booking.charges.get(order_id);
   // The lifecycle judges the payments of a booking's first order.
   if (!charge) return void (isKept && booking.parts.set(id, { payer: "guest", inHand: amount }));

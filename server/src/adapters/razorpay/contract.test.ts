@@ -27,8 +27,9 @@ const lastDays = (days: number) => ({
 
 describe("orders and payments", () => {
   it("opens an order with no payment", async () => {
-    const { id } = await payments.createOrder({ amount: 34_650_00, receipt: randomUUID() });
-    expect(await payments.fetchOrder(id)).toEqual({ payments: [], isUnderWay: false });
+    const receipt = randomUUID();
+    const { id } = await payments.createOrder({ amount: 34_650_00, receipt });
+    expect(await payments.fetchOrder(id)).toEqual({ receipt, payments: [], isUnderWay: false });
     expect(await payments.isUp()).toBe(true);
   });
 

@@ -5,11 +5,17 @@ import { createRazorpayClient, largestPage, within, type RazorpayAccess } from "
 import { unlessAlreadyDone } from "./failures";
 import { disputeShape, paymentShape, refundShape, settledShape } from "./payment-entities";
 import { toDispute, toPayment, toRefund, toSettledLine } from "./payment-entities";
-import { collectionOf, text, whole } from "./shapes";
+import { collectionOf, text, textOrNull, whole } from "./shapes";
 import { isSigned, openWebhook } from "./signatures";
 
-const orderShape = Joi.object<{ id: string; status: string; attempts: number }>({
+const orderShape = Joi.object<{
+  id: string;
+  status: string;
+  attempts: number;
+  receipt: string | null;
+}>({
   id: text,
+  receipt: textOrNull,
   status: text,
   attempts: whole,
 });
@@ -42,7 +48,8 @@ export function createRazorpayPayments(access: RazorpayAccess): PaymentGateway {
     async fetchOrder(orderId) {
       const path = `/orders/${encodeURIComponent(orderId)}`;
       const order = await urgent.get(orderShape, path);
-      if (order.status === "created") return { payments: [], isUnderWay: false };
+      const { receipt } = order;
+      if (order.status === "created") return { receipt, payments: [], isUnderWay: false };
 
       const { items } = await urgent.get(paymentsShape, `${path}/payments`);
       const payments = items
@@ -54,7 +61,7 @@ export function createRazorpayPayments(access: RazorpayAccess): PaymentGateway {
       const isAhead =
         Math.max(order.attempts, 1) > payments.length ||
         (order.status === "paid" && !has("captured"));
-      return { payments, isUnderWay: isAhead || has("under_way") };
+      return { receipt, payments, isUnderWay: isAhead || has("under_way") };
     },
 
     async fetchPayment(paymentId) {

@@ -1,6 +1,4 @@
 import { t, translated } from "@amrai/core/translate";
-import { randomUUID } from "node:crypto";
-import type { Paise } from "@amrai/core/money";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
@@ -10,6 +8,7 @@ import { addCharge, openOrder, unpaidCharges } from "../payments/charges";
 import type { Charge } from "../payments/charges";
 import { findBooking, withBooking } from "./booking-rows";
 import type { BookingKey, LockedBooking } from "./booking-rows";
+import { balanceReceipt } from "./lost-charges";
 
 type Wanted = Pick<Charge, "purpose" | "amount" | "dueAt"> &
   Partial<Pick<Charge, "payerId" | "friendId" | "changeId">>;
@@ -35,21 +34,20 @@ export async function askForPayment(deps: Deps, key: BookingKey, plan: Plan) {
     return { wanted, open: await openChargeLike(on, booking.id, wanted, now) };
   }
 
-  async function addOne(amount: Paise) {
+  async function addOne({ amount, friendId }: Wanted) {
     await countAgainstLimit(deps, orders, key.id);
-    const id = randomUUID();
-    const orderId = await openOrder(deps, { amount, receipt: id });
+    const orderId = await openOrder(deps, { amount, receipt: balanceReceipt(key.id, friendId) });
     return withBooking(deps, key, async (tx, booking, now) => {
       const { wanted, open } = await look(tx, booking, now);
       if (open) return open;
       if (wanted.amount !== amount) throw amountChanged();
-      await addCharge(tx, { ...wanted, id, bookingId: booking.id, orderId, createdAt: now });
+      await addCharge(tx, { ...wanted, bookingId: booking.id, orderId, createdAt: now });
       return { ...wanted, orderId };
     });
   }
 
   const draft = await look(db, await findBooking(db, key), clock.now());
-  const { orderId, amount, dueAt } = draft.open ?? (await addOne(draft.wanted.amount));
+  const { orderId, amount, dueAt } = draft.open ?? (await addOne(draft.wanted));
   return { orderId, amount, dueAt, paymentKeyId: payments.keyId };
 }
 

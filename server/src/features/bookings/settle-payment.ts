@@ -21,6 +21,7 @@ import { updateBooking, withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
 import { settleChange } from "./changes/settle-change";
 import { lapseIfDue } from "./end-hold";
+import { findLostCharge, restoreCharge } from "./lost-charges";
 import { makeMove } from "./make-move";
 import { isOfferUsed, isOfferWithdrawn } from "./offered-terms";
 import { settleBalance } from "./settle-balance";
@@ -31,7 +32,7 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
   const { db, clock } = deps;
   if (!hasMoney(seen) || (await isRecorded(db, seen.id))) return;
 
-  const charge = await chargeOfOrder(db, seen.orderId);
+  const charge = (await chargeOfOrder(db, seen.orderId)) ?? (await findLostCharge(deps, seen));
   const payment = charge && seen.status === "authorized" ? await capture(deps, seen) : seen;
   if (payment.status !== "captured") return;
 
@@ -41,8 +42,7 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
   }
   await withBooking(deps, { id: charge.bookingId }, async (tx, booking, now) => {
     if (!(await recordPayment(tx, payment, charge, now))) return;
-    // The charge was read before the lock, and may have changed since.
-    const paid = { payment, charge: (await chargeOfOrder(tx, charge.orderId)) ?? charge };
+    const paid = await withStoredCharge(tx, { charge, payment });
     const cause =
       reasonItIsNotOwed(paid) ?? (await settlers[charge.purpose](tx, booking, paid, now, deps));
     if (cause) await returnPayment(tx, booking, paid, cause, now);
@@ -53,6 +53,15 @@ export async function settlePayment(deps: Deps, seen: GatewayPayment) {
 interface Paid {
   charge: Charge;
   payment: GatewayPayment;
+}
+
+/** The charge was read before the lock, and may have changed since. A lost one is stored now. */
+async function withStoredCharge(tx: Tx, { charge, payment }: Paid): Promise<Paid> {
+  const stored = await chargeOfOrder(tx, charge.orderId);
+  if (stored) return { charge: stored, payment };
+  await restoreCharge(tx, charge);
+  // All of it was on the bill. A part refunded since then is taken in as a refund, and goes to staff.
+  return { charge, payment: { ...payment, amountRefunded: 0 } };
 }
 
 /** Each gives a payment what it was for, or says why it must go back. */

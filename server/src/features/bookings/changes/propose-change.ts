@@ -14,6 +14,7 @@ import { addCharge, openOrder } from "../../payments/charges";
 import { orders } from "../ask-for-payment";
 import { findBooking, withBooking } from "../booking-rows";
 import type { BookingKey, LockedBooking } from "../booking-rows";
+import { balanceReceipt } from "../lost-charges";
 import { ensureWithinLimit } from "../charge-balance";
 import { announceProposal } from "./change-notices";
 import { changeColumns, hasRunOut, newTimeOf } from "./change-rows";
@@ -37,15 +38,12 @@ export async function proposeChange(deps: Deps, key: BookingKey, proposal: Propo
   const { db, clock } = deps;
   const id = randomUUID();
   // A first look, with no lock, so that a proposal which will be refused opens no order.
-  const { amount } = await planProposal(
-    db,
-    await findBooking(db, key),
-    proposal,
-    clock.now(),
-    deps,
-  );
+  const seen = await findBooking(db, key);
+  const { amount } = await planProposal(db, seen, proposal, clock.now(), deps);
   if (amount > 0) await countAgainstLimit(deps, orders, key.id);
-  const orderId = amount > 0 ? await openOrder(deps, { amount, receipt: id }) : null;
+  // Its payment may take in the balance, which must stay paid even if a restore loses the change.
+  const receipt = seen.balanceDueAt ? balanceReceipt(seen.id) : id;
+  const orderId = amount > 0 ? await openOrder(deps, { amount, receipt }) : null;
 
   return withBooking(deps, key, async (tx, booking, now) => {
     await lapseChangeIfDue(tx, booking, now);
