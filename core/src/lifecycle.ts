@@ -62,7 +62,7 @@ const table = {
   lapseRequest: { from: "requested",       to: "expired",            by: "clock",    tells: both, refund: "full" },
   staffDecline: { from: "requested",       to: "cancelled_by_staff", by: "staff",    tells: both, refund: "full" },
   guestCancel:  { from: "confirmed",       to: "cancelled_by_guest", by: "guest",    tells: both, before: "startsAt", refund: "policy" },
-  lapseBalance: { from: "confirmed",       to: "cancelled_by_guest", by: "clock",    tells: both, refund: "policy" },
+  lapseBalance: { from: "confirmed",       to: "cancelled_by_guest", by: "clock",    tells: both, before: "startsAt", refund: "policy" },
   ownerCancel:  { from: "confirmed",       to: "cancelled_by_owner", by: "owner",    tells: both, before: "startsAt", refund: "full" },
   staffCancel:  { from: "confirmed",       to: "cancelled_by_staff", by: "staff",    tells: both, refund: "chosen" },
   complete:     { from: "confirmed",       to: "completed",          by: "clock",    tells: both },

@@ -2,7 +2,7 @@ import { createCharge, reportPayment } from "@amrai/core/contract/bookings";
 import { createShareCharge, saveTripPage } from "@amrai/core/contract/trip-pages";
 import { friendWith } from "../../support/groups";
 import { hour, sumOf, toAsk } from "../model/arithmetic";
-import { dueOn, inHand } from "../model/model";
+import { dueOn, inHand, takesBalance } from "../model/model";
 import type { Booking, Charge } from "../model/model";
 import { ensureSame } from "../model/violation";
 import type { World } from "../world";
@@ -27,7 +27,7 @@ export async function payBalance(world: World) {
   const answer = await answerTo(world.as(booking.guest).call(createCharge, request));
   judge(answer, {
     nothing_due: !hasBalance(booking),
-    too_late: world.now >= booking.balanceDueAt,
+    too_late: !takesBalance(booking, world.now),
     ...excuses(answer),
   });
   if (!answer.reply) return `${booking.label} ${answer.code}`;
@@ -72,7 +72,7 @@ async function openShare(world: World, booking: Booking, name: string) {
   const cost = inHand(booking) + dueOn(booking);
   const share = Math.floor((cost * headsOf[name]) / Math.max(coming, guests + visitors));
   const owed = share - sumOf(booking.parts.values(), (it) => (it.payer === name ? it.inHand : 0));
-  const amount = owed >= 100 && world.now < booking.balanceDueAt ? toAsk(dueOn(booking), owed) : 0;
+  const amount = owed >= 100 && takesBalance(booking, world.now) ? toAsk(dueOn(booking), owed) : 0;
 
   const body = { email, expectedAmount: amount };
   const excuses = excusesFor(world, booking);

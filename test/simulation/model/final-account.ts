@@ -1,5 +1,6 @@
 import type { Books } from "../../../dev/stand-ins/razorpay/books";
 import { at, dateAt, hour, sumOf } from "./arithmetic";
+import { dueOn } from "./model";
 import type { Booking, Model } from "./model";
 import { divisionOf, ownersOf, payoutsForKnownStays, sentTo, staysWith } from "./money";
 import type { LedgerCopy } from "./money";
@@ -21,7 +22,7 @@ export interface Outstanding {
 /** Once the faults have stopped and all news is in, every captured rupee has exactly one place. */
 export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open: Outstanding) {
   const amountOf = (items: { kind: string; amount: number | null }[], wanted: string) =>
-    sumOf(items, ({ kind, amount }) => (kind === wanted ? amount! : 0));
+    sumOf(items, ({ kind, amount }) => (kind === wanted ? (amount ?? 0) : 0));
   function afterTax(booking: Booking) {
     const { held, owner, platform } = divisionOf(booking);
     const tax = { ...taxOn(booking), ...tcsAndTds(ledger, booking) };
@@ -83,6 +84,11 @@ export function closeBooks(model: Model, ledger: LedgerCopy, books: Books, open:
 
   const listedPayouts = open.listed.filter(({ kind }) => kind === "payout").length;
   ensureSame("accounted", "Unpaid payouts on the staff's list", listedPayouts, open.unpaid.length);
+  for (const booking of model.bookings) {
+    const isListed = open.listed.some((it) => it.kind === "payment" && it.bookingId === booking.id);
+    const isUnpaidStay = dueOn(booking) > 0 && booking.from <= open.now;
+    ensureSame("accounted", `${booking.label} is listed as unpaid`, isListed, isUnpaidStay);
+  }
 
   const isOfLostStay = (id: string) => books.payouts.has(id) && !payouts.some((it) => it.id === id);
   const falseAlarm = open.differences.find(

@@ -1,6 +1,16 @@
 import type { Books, Payment } from "../../../dev/stand-ins/razorpay/books";
 import { at, dateAt, firstDeadline, hour, isClosed, keptOf, minute } from "./arithmetic";
-import { dueOn, ensureFree, inHand, liveChange, isFree, isHeld, isOnSale, isUsed } from "./model";
+import {
+  dueOn,
+  ensureFree,
+  inHand,
+  liveChange,
+  isFree,
+  isHeld,
+  isOnSale,
+  isUsed,
+  takesBalance,
+} from "./model";
 import type { Booking, Model } from "./model";
 import { isBeingPaid } from "./payments";
 import { shareAfterGst } from "./tax";
@@ -29,7 +39,7 @@ const unchosen = (booking: Booking) => inHand(booking) - booking.awaited!.refund
 export const keptByPolicy = (booking: Booking, now: number) =>
   keptOf(booking, dueOn(booking) > 0 ? Math.min(now, firstDeadline(booking)) : now).all;
 const isUnpaid = (booking: Booking, { books, now, isDown }: Moment) =>
-  dueOn(booking) > 0 && now >= booking.balanceDueAt && !isDown && !isBeingPaid(booking, books);
+  dueOn(booking) > 0 && !takesBalance(booking, now) && !isDown && !isBeingPaid(booking, books);
 const midnightAfter = (instant: number) => at(dateAt(instant) + 1, 0);
 const hasLapsed = (booking: Booking, moment: Moment) =>
   moment.now >= booking.deadline && !(booking.proven && canStillBuy(booking, moment));

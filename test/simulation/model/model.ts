@@ -184,7 +184,7 @@ export class Model {
     if (!charge) return void (booking.proven ||= isHeld(booking, now));
     const isInTime = charge.changeId
       ? booking.change?.id === charge.changeId && now < charge.dueAt
-      : dueOn(booking) > 0 && now < booking.balanceDueAt;
+      : dueOn(booking) > 0 && takesBalance(booking, now);
     if (isInTime && !charge.isPaid) booking.charges.set(orderId, { ...charge, proven: true });
   }
 }
@@ -249,3 +249,6 @@ export function ensureFree(listing: Listing, span: Span, now: number, newcomer: 
   const evidence = `${newcomer} got time at ${listing.label} that was already taken.`;
   ensure("nights", isFree(listing, span, now), evidence);
 }
+
+export const takesBalance = ({ balanceDueAt, from }: Booking, now: number) =>
+  now < balanceDueAt || now >= from;

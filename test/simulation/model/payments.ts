@@ -28,7 +28,8 @@ export function followPayment(booking: Booking, id: string, isKept: boolean, mom
   const isWanted = charge.changeId
     ? change?.id === charge.changeId && !change.payment && canBeMade(booking, change, now)
     : booking.status === "confirmed" && dueOn(booking) > 0 && !charge.isKept;
-  const deadline = charge.changeId ? charge.dueAt : booking.balanceDueAt;
+  const balanceDeadline = now < booking.from ? booking.balanceDueAt : Infinity;
+  const deadline = charge.changeId ? charge.dueAt : balanceDeadline;
   const isInTime = charge.proven || created_at * 1000 < deadline || now <= deadline + 30 * minute;
   // One that was refunded before a restore is known again, and need not count.
   const isOwed = isWanted && isInTime && books.refundsOf(id).length === 0;

@@ -3,6 +3,7 @@ import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
 import type { ReactNode } from "react";
+import { useNow } from "../../api/server-clock";
 import { Card } from "../../ui/card";
 import { formatInstant } from "../../ui/dates";
 import { ProgressBar } from "../../ui/progress-bar";
@@ -14,14 +15,18 @@ interface BalanceCardProps {
   due?: Paise;
   total: Paise;
   dueAt: Instant | null | undefined;
-  /** What it means for whoever reads it. */
+  startsAt?: Instant;
+  /** What the deadline means for whoever reads it, while it can still cancel the booking. */
   note: string;
   children?: ReactNode;
 }
 
 /** How far a booking has been paid for, while it has a balance. */
-export function BalanceCard({ paid = 0, due = 0, total, dueAt, note, children }: BalanceCardProps) {
+export function BalanceCard(props: BalanceCardProps) {
+  const { paid = 0, due = 0, total, dueAt, startsAt, note, children } = props;
+  const now = useNow();
   if (!dueAt) return null;
+  const isDueInStay = startsAt && Math.max(Date.parse(dueAt), +now) >= Date.parse(startsAt);
   return (
     <Card>
       <Stack>
@@ -37,7 +42,7 @@ export function BalanceCard({ paid = 0, due = 0, total, dueAt, note, children }:
         </Text>
       </Stack>
       <Text variant="small" color="muted">
-        {note}
+        {isDueInStay ? t("The booking stands, and this balance is still to be paid.") : note}
       </Text>
       {children}
     </Card>

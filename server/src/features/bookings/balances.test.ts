@@ -6,12 +6,14 @@ import { addDays, after, hourMs, minuteMs } from "@amrai/core/dates";
 import { describe, expect, it } from "vitest";
 import * as stays from "../../../../test/support/bookings";
 import { acceptChange, openBalance, payBalance, propose } from "../../../../test/support/changes";
+import { useDesk } from "../../../../test/support/desk";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances, noticesOf } from "../../../../test/support/records";
 import { useScene } from "../../../../test/support/scene";
 
 const market = useMarketplace({ frozen: true });
 const scene = useScene(market);
+const desk = useDesk(market);
 
 const weekend = () => stays.longWeekend(market, 20);
 const advance = (stay = weekend()) =>
@@ -122,7 +124,7 @@ describe("a balance", () => {
     const notices = await noticesOf(market, scene.guest, booking);
     expect(notices.filter((type) => type === "balance_due")).toHaveLength(3);
 
-    await minutesBeforeDue(booking, -20 * 24 * 60);
+    await minutesBeforeDue(booking, -6 * 24 * 60);
     expect(await now(booking)).toMatchObject({
       status: "cancelled_by_guest",
       refundAmount: 8663_00,
@@ -216,6 +218,26 @@ describe("a balance paid at the deadline", () => {
       status: "cancelled_by_guest",
       refundAmount: 8663_00,
     });
+  });
+});
+
+describe("a balance that an outage leaves unpaid until after check-in", () => {
+  it("keeps the stay and goes to staff, until the guest pays it", async () => {
+    const booking = await advance();
+    await minutesBeforeDue(booking, 1);
+    market.razorpay.faults.down = true;
+    await stays.advanceTo(market, after(new Date(booking.startsAt), hourMs));
+    market.razorpay.faults.down = false;
+    for (const minutes of [5, 120]) await market.advance(minutes);
+    expect(await now(booking)).toMatchObject({ status: "confirmed", balance: { part: null } });
+    expect(await desk.itemsOn(booking)).toMatchObject([{ kind: "payment" }]);
+    const reminders = market.mail.sent(scene.guest.email).map(({ text }) => text);
+    expect(reminders.join()).toContain("Pay the balance of ₹25,987.00 from your trip.");
+
+    await payBalance(market, scene.guest, booking);
+    expect(await desk.itemsOn(booking)).toEqual([]);
+    await stays.completeStay(market, booking);
+    expect(await now(booking)).toMatchObject({ status: "completed", due: 0, refunds: [] });
   });
 });
 

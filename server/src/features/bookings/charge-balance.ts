@@ -6,6 +6,7 @@ import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, Refusal } from "../../platform/errors";
 import { amountChanged, askForPayment } from "./ask-for-payment";
+import { graceEnd } from "./balance-dates";
 import type { BookingKey, LockedBooking } from "./booking-rows";
 
 /** Asks the guest for their balance, or for a part of it. */
@@ -23,16 +24,22 @@ export function chargeBalance(
   });
 }
 
-export const canPayBalance = ({ status, balanceDueAt }: LockedBooking, now: Date): boolean =>
-  status === "confirmed" && balanceDueAt !== null && now < balanceDueAt;
+/** A stay that has begun no longer lapses, so its balance is taken however late. */
+export const canPayBalance = (
+  { status, balanceDueAt, startsAt }: LockedBooking,
+  now: Date,
+): boolean =>
+  status === "confirmed" && balanceDueAt !== null && (now < balanceDueAt || now >= startsAt);
 
 export function openBalance(booking: LockedBooking, now: Date) {
   const { status, balanceDueAt: dueAt } = booking;
   if (status !== "confirmed" || !dueAt) {
     throw conflict("nothing_due", t("This booking has no balance to pay now."));
   }
-  if (now >= dueAt) throw conflict("too_late", t("The time to pay this balance has run out."));
-  return { due: reckon(booking, now).due, dueAt };
+  if (!canPayBalance(booking, now)) {
+    throw conflict("too_late", t("The time to pay this balance has run out."));
+  }
+  return { due: reckon(booking, now).due, dueAt: now < dueAt ? dueAt : graceEnd(now) };
 }
 
 export function ensureWithinLimit({ settings }: Deps, amount: Paise, advice: string) {

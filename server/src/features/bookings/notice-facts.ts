@@ -56,16 +56,20 @@ export const balanceFacts = (booking: LockedBooking, now: Date) =>
   booking.balanceDueAt && {
     due: reckon(booking, now).due,
     dueAt: instantOf(booking.balanceDueAt),
+    isDueInStay: Math.max(+booking.balanceDueAt, +now) >= +booking.startsAt,
   };
 
 export type BalanceFacts = ReturnType<typeof balanceFacts>;
 
-export const balanceInWords = (balance: BalanceFacts, today: IsoDate) =>
-  balance &&
-  t("Pay the balance of {amount} by {deadline}, or the booking is cancelled.", {
-    amount: formatRupees(balance.due),
+export function balanceInWords(balance: BalanceFacts, today: IsoDate) {
+  if (!balance) return null;
+  const amount = formatRupees(balance.due);
+  if (balance.isDueInStay) return t("Pay the balance of {amount} from your trip.", { amount });
+  return t("Pay the balance of {amount} by {deadline}, or the booking is cancelled.", {
+    amount,
     deadline: formatInstant(balance.dueAt, today),
   });
+}
 
 export const earningsFacts = ({ tax }: LockedBooking, ownerPayout: Paise) => ({
   ownerPayout,

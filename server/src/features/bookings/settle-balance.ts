@@ -32,7 +32,8 @@ export async function settleBalance(
 ): Promise<RefundCause | undefined> {
   if (before.cancellationFee !== null) return "late_cancelled";
   if (!before.balanceDueAt) return "excess";
-  if (!cameInTime({ ...charge, dueAt: before.balanceDueAt }, payment, now)) return "late_cancelled";
+  const isLate = !cameInTime({ ...charge, dueAt: before.balanceDueAt }, payment, now);
+  if (isLate && now < before.startsAt) return "late_cancelled";
 
   const booking = await takePayment(tx, before, { ...charge, paymentId: payment.id }, now);
   await sendReceipts(tx, booking, { ...charge, amount: booking.paid - before.paid }, now);

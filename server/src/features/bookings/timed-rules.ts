@@ -17,6 +17,7 @@ import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Sweep } from "../../platform/jobs";
 import { stockWords } from "../../platform/stock-words";
 import { isUnpaid } from "../payments/charges";
+import { paymentsAreUnread } from "../transfers/catch-ups";
 import { graceEnd } from "./balance-dates";
 import { updateBooking, withBooking } from "./booking-rows";
 import type { LockedBooking } from "./booking-rows";
@@ -80,9 +81,14 @@ export const postponeBalances = timedRule(
     }),
 );
 
-/** It waits for a proven payment however long that takes, and for one that was begun as a hold would. */
+/**
+ * It waits for a proven payment however long that takes, and for one that was begun as a hold would.
+ * After a start it waits for the payments that a restore may have lost. A stay that has begun is
+ * left to staff.
+ */
 export const lapseBalances = timedRule(
-  () => sql`status = 'confirmed' and balance_due_at <= ${askedUpTo} and not ${paymentsAreDown}
+  (now) => sql`status = 'confirmed' and balance_due_at <= ${askedUpTo} and starts_at > ${now}
+    and not ${paymentsAreDown} and not ${paymentsAreUnread}
     and not exists (
       select from charges
       where booking_id = bookings.id and ${isUnpaid} and (

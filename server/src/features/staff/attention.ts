@@ -13,13 +13,13 @@ import { openProblems } from "./open-problems";
 import { ownersOverLimit, waitingGstins } from "./owners-tax";
 import { openReports } from "./reports";
 import { setupFault } from "./setup-fault";
-import { stuckPayouts, stuckRefunds, unmatchedPayments } from "./stuck-money";
+import { stuckPayouts, stuckRefunds, unmatchedPayments, unpaidStays } from "./stuck-money";
 import { staysAtSuspendedListings, suspendedListings } from "./suspensions";
 
 const sources = {
   refund: [stuckRefunds],
   payout: [stuckPayouts],
-  payment: [unmatchedPayments],
+  payment: [unmatchedPayments, unpaidStays],
   dispute: [openDisputes],
   loss: [undecidedLosses],
   debt: [ownersDebts],

@@ -1,8 +1,11 @@
 import { getDashboard } from "@amrai/core/contract/earnings";
+import { saveTripPage } from "@amrai/core/contract/trip-pages";
 import { expect, it } from "vitest";
 import { takeSnapshot } from "../../../../test/furnished/snapshot";
 import * as stays from "../../../../test/support/bookings";
+import { payBalance } from "../../../../test/support/changes";
 import { useDesk } from "../../../../test/support/desk";
+import { friendWith } from "../../../../test/support/groups";
 import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { balances, payoutsFor } from "../../../../test/support/records";
@@ -18,11 +21,11 @@ const book = (daysAhead: number, property = scene.property) =>
   stays.book(market, scene.guest, property, stays.longWeekend(market, daysAhead));
 const sentSoFar = () => market.razorpay.books.refunds.size + market.razorpay.books.payouts.size;
 
-/** Lets things happen, and then loses them. By then Razorpay has forgotten our idempotency keys. */
-async function loseInARestore(happenings: () => Promise<unknown>) {
+/** Lets things happen, and then loses them. In eight days Razorpay forgets our idempotency keys. */
+async function loseInARestore(happenings: () => Promise<unknown>, days = 8) {
   const dump = await takeSnapshot(market.env.DATABASE_URL);
   await happenings();
-  await market.advance(8 * day);
+  await market.advance(days * day);
   await dump.restore();
   await dump.close();
   await market.restart();
@@ -87,6 +90,39 @@ it("does not send an owner what a lost payout had kept back for their debt", asy
   await market.advance(3);
   expect(sentSoFar()).toBe(sent);
   expect(await scene.owner.call(getDashboard)).toMatchObject({ debt: 0, pendingPayouts: 0 });
+});
+
+it("keeps the stay of a guest and a friend who paid its balance since the dump", async () => {
+  const { faults } = market.razorpay;
+  const stay = { ...stays.longWeekend(market, 20), payNow: "advance" };
+  const booking = await stays.book(market, scene.guest, scene.property, stay);
+  await loseInARestore(async () => {
+    const { group } = await scene.guest.call(saveTripPage, {
+      params: { id: booking.id },
+      body: { organiserHeads: 2, splitAmong: "booked" },
+    });
+    const friend = friendWith(market, group.token);
+    await friend.rsvp(2);
+    await friend.payShare();
+    await payBalance(market, scene.guest, booking);
+    await stays.advanceTo(market, booking.balanceDueAt);
+    // The restored server meets the deadline before it can learn whose the payments are.
+    faults.delay = (call) =>
+      call.startsWith("GET /v1/orders/") ? Promise.reject(new Error()) : undefined;
+  }, 1);
+  await market.advance(2);
+  faults.delay = undefined;
+  await market.advance(2);
+
+  expect(await stays.reread(scene.guest, booking)).toMatchObject({
+    status: "confirmed",
+    paid: total,
+    refunds: [],
+    payments: expect.arrayContaining([
+      expect.objectContaining({ amount: 6930_00, friendName: "" }),
+    ]),
+  });
+  expect(await desk.attention("payment")).toEqual([]);
 });
 
 it("moves no money after a start until Razorpay's books have been read", async () => {

@@ -93,3 +93,25 @@ export const unmatchedPayments = attentionSource({
     actions: offer(payment, "refundPayment"),
   }),
 });
+
+/** An outage has kept such a booking from being either paid or cancelled before check-in. */
+export const unpaidStays = attentionSource({
+  select: (db, arg) =>
+    db
+      .selectFrom("bookings")
+      .select("id as bookingId")
+      .where("balanceDueAt", "is not", null)
+      .where("status", "=", "confirmed")
+      .where("startsAt", "<=", arg("now")),
+  orderBy: ["startsAt", "id"],
+  present: ({ bookingId }) => ({
+    bookingId,
+    kind: "payment",
+    title: "A stay has begun with its balance unpaid",
+    details: [
+      "Payments or Amrai were down at the deadline, so the booking stands. The owner is not paid until this is settled.",
+      "Ask the guest to pay from their trip. If they won't, cancel the booking and choose its refund.",
+    ],
+    actions: [],
+  }),
+});

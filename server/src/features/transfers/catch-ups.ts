@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import type { TransferName } from "./tables";
 
@@ -14,6 +15,9 @@ export async function openCatchUps(db: Db, transfer: TransferName): Promise<numb
   const open = db.selectFrom("catchUps").select("id").where("transfer", "=", transfer);
   return (await open.execute()).map(({ id }) => id);
 }
+
+/** Razorpay's payments are read before its refunds, so the refunds' catch-up stands for both. */
+export const paymentsAreUnread = sql<boolean>`exists (select from catch_ups where transfer = 'refund')`;
 
 export async function endCatchUps(db: Db, ids: number[]) {
   if (ids.length > 0) await db.deleteFrom("catchUps").where("id", "in", ids).execute();
