@@ -1,9 +1,13 @@
+import { hash } from "node:crypto";
 import pg from "pg";
 
 type Table = { name: string; columns: string; copy: string };
 
-/** These count tries, refused ones included, or follow other tables through a trigger. */
-const counters = ["rate_limits", "one_time_codes", "text_counts", "listing_changes"];
+/** These count tries, refused ones included. */
+const counters = ["one_time_codes", "text_counts"];
+
+/** The first is only ever emptied, and the second follows other tables through a trigger. */
+const notCopied = ["rate_limits", "listing_changes"];
 
 /** A thread takes its messages with it, and they let go of their photos. */
 const longestCascade = 2;
@@ -12,26 +16,42 @@ const longestCascade = 2;
 export async function takeSnapshot(databaseUrl: string) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
-  const tables = (await listTables(client)).map((table, n) => ({ ...table, copy: `copy_${n}` }));
+  const tables = (await listTables(client))
+    .filter(({ name }) => !notCopied.includes(name))
+    .map((table, n) => ({ ...table, copy: `copy_${n}` }));
   const data = tables.filter(({ name }) => !counters.includes(name));
   const onEach = async (some: Table[], statement: (table: Table) => string) =>
     void (await client.query(some.map(statement).join(";")));
-  const prepared = (name: string, text: string) => async (): Promise<string[]> =>
-    (await client.query({ name, text, rowMode: "array" })).rows.flat();
+  const ask = async (text: string): Promise<string[]> =>
+    (await client.query({ name: hash("sha1", text), text, rowMode: "array" })).rows.flat();
 
   await client.query(`
     set jit = off;
     alter table ledger_entries disable trigger append_only;
     alter table tax_documents disable trigger append_only;
     alter table bill_revisions disable trigger append_only`);
-  await client.query("delete from rate_limits");
   await onEach(tables, ({ name, copy }) => `create temp table ${copy} as table ${name}`);
-  const digest = prepared("digest", digestOf(data));
-  const putBack = prepared(
-    "put back",
-    restorationOf(tables.filter(({ name }) => name !== "listing_changes")),
-  );
-  const [original] = await digest();
+  const digests = new Map<Table, string | undefined>();
+  let isNotingWrites = false;
+  const original = await digest();
+  const originals = new Map(digests);
+
+  /** It also forgets the rate limits, which a test would otherwise run into. */
+  async function digest() {
+    const written = await ask(isNotingWrites ? takeWrites : "delete from rate_limits");
+    const stale = tables.filter(({ name }) => !isNotingWrites || written.includes(name));
+    if (stale.length > 0) {
+      const sums = await ask(digestsOf(stale));
+      stale.forEach((table, index) => digests.set(table, sums[index]));
+    }
+    return data.map((table) => digests.get(table)).join();
+  }
+
+  async function putBack() {
+    await digest();
+    const changed = tables.filter((table) => digests.get(table) !== originals.get(table));
+    return changed.length > 0 ? ask(restorationOf(changed)) : [];
+  }
 
   /** Gives the rows that had been changed or removed. Putting one back can cascade to others. */
   async function restore() {
@@ -44,10 +64,12 @@ export async function takeSnapshot(databaseUrl: string) {
     restore,
     /** Sends a request, notes what it did, and undoes it. */
     async tryOut(send: () => Promise<Response>) {
-      const [before] = await digest();
+      if (!isNotingWrites) await client.query(noteWritesTo(tables));
+      const before = await digest();
+      isNotingWrites = true;
       const response = await send();
       const text = await response.text();
-      const [after] = await digest();
+      const after = await digest();
       const lost = after === original ? [] : await restore();
       return { status: response.status, text, changed: after !== before, lost };
     },
@@ -75,12 +97,29 @@ export async function listTables(client: pg.Client) {
   return rows;
 }
 
-/** It also forgets the rate limits, which a test would otherwise run into. */
-function digestOf(tables: Table[]) {
-  const rows = tables.map(({ name }) => `select t::text as row from ${name} t`);
+/** Thousands of requests are tried out, so only the tables that one wrote to are read again. */
+function noteWritesTo(tables: Table[]) {
+  const triggers = tables.map(
+    ({ name }) => `
+      create trigger note_write after insert or update or delete on ${name}
+      execute function snapshot.note_write('${name}')`,
+  );
   return `
-    with forgotten as (delete from rate_limits)
-    select sum(hashtextextended(row, 0)) from (${rows.join(" union all ")}) every_row`;
+    create schema snapshot;
+    create unlogged table snapshot.writes (name text);
+    create function snapshot.note_write() returns trigger language plpgsql
+      as 'begin insert into snapshot.writes values (tg_argv[0]); return null; end';
+    ${triggers.join(";")}`;
+}
+
+const takeWrites = `
+  with forgotten as (delete from rate_limits) delete from snapshot.writes returning name`;
+
+function digestsOf(tables: Table[]) {
+  const sums = tables.map(
+    ({ name }) => `(select sum(hashtextextended(t::text, 0)) from ${name} t)`,
+  );
+  return `select ${sums.join()}`;
 }
 
 /** One statement, since references are checked at its end. Counting what is gone deletes it first. */
