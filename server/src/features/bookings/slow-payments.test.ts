@@ -211,6 +211,11 @@ describe("with no webhook and no app", () => {
 
   it("a list too long for one run is resumed, newest first, and ends no hold meanwhile", async () => {
     const { razorpay, clock } = market;
+    async function sweepOnBudgetAfter(minutes: number) {
+      clock.advanceMinutes(minutes);
+      for (const sweep of market.server.worker.sweeps) await sweep.run(market.deps);
+      await market.settle();
+    }
     await market.advance(120);
     const [oldest, unlucky, newest] = await manyHolds(3);
     await razorpay.pay(oldest.orderId, { webhook: false });
@@ -220,13 +225,13 @@ describe("with no webhook and no app", () => {
     }
     razorpay.faults.delay = (call) =>
       void (call === "GET /v1/payments" && clock.advanceMinutes(1 / 4));
-    await market.advance(10);
+    await sweepOnBudgetAfter(10);
     expect(await statusesOf([oldest, unlucky])).toEqual(["pending_payment", "pending_payment"]);
 
     razorpay.faults.delay = (call) =>
       void (call === "GET /v1/payments" && clock.advanceMinutes(1 / 5));
     await razorpay.pay(newest.orderId, { webhook: false });
-    await market.advance(1);
+    await sweepOnBudgetAfter(1);
     expect(await statusesOf([oldest, unlucky, newest])).toEqual([
       "confirmed",
       "expired",
