@@ -5,7 +5,7 @@ import { wholeListing } from "../test/furnished/details";
 import { advanceTo, book, nightsFrom } from "../test/support/bookings";
 import { publishListing, verifiedOwner } from "../test/support/listings";
 import { newestCode, signUp } from "../test/support/people";
-import { button, fill, heading, press } from "./support/controls";
+import { button, fill, heading, press, tick } from "./support/controls";
 import { enterCode, saveFirstProfile } from "./support/sign-in";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
@@ -19,11 +19,6 @@ const buffet = {
 async function askForText(page: Page, typed: string) {
   await fill(page, { "Email or mobile number": typed });
   await press(page, "Text me a code");
-}
-
-async function tick(page: Page, name: string) {
-  await page.getByRole("checkbox", { name }).click();
-  await expect(page.getByRole("checkbox", { name })).toBeChecked();
 }
 
 test("a caretaker with only a mobile goes from the invitation to a guest's departure", async ({

@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import type { Locator, Page } from "@playwright/test";
 
 export const button = (scope: Page | Locator, name: string | RegExp) =>
@@ -16,6 +17,11 @@ export async function fill(page: Page, fields: Record<string, string>) {
   for (const [name, text] of Object.entries(fields)) {
     await page.getByRole("textbox", { name, exact: true }).fill(text);
   }
+}
+
+export async function tick(page: Page, name: string) {
+  await page.getByRole("checkbox", { name }).click();
+  await expect(page.getByRole("checkbox", { name })).toBeChecked();
 }
 
 export async function chooseFiles(page: Page, button: string, contents: Buffer[]) {
