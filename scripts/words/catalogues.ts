@@ -1,5 +1,3 @@
-import { readdirSync, readFileSync } from "node:fs";
-
 export const sourceRoots = ["core/src", "server/src", "app/src"];
 
 const within = (parent: string, names: string) =>
@@ -51,9 +49,3 @@ export const staysEnglish = new RegExp(
     .map(({ source }) => source)
     .join("|"),
 );
-
-const converted = readdirSync("scripts/words/converted").flatMap(
-  (list) => readFileSync(`scripts/words/converted/${list}`, "utf8").match(/\S+/g) ?? [],
-);
-
-export const isConverted = (file: string) => converted.some((start) => file.startsWith(start));

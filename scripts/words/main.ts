@@ -5,7 +5,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { languages } from "@amrai/core/language";
 import type { Catalogue } from "@amrai/core/translate";
-import { catalogueNames, catalogueOf, isConverted, sourceRoots, staysEnglish } from "./catalogues";
+import { catalogueNames, catalogueOf, sourceRoots, staysEnglish } from "./catalogues";
 import { checkTranslation } from "./check-translation";
 import { readSource } from "./read-source";
 
@@ -30,7 +30,7 @@ for (const name of positionals.length > 0 ? positionals : catalogueNames) {
 
 function messagesIn(file: string) {
   const { messages, faults } = readSource(file, readFileSync(file, "utf8"));
-  if (!staysEnglish.test(file) && (!options.check || isConverted(file))) {
+  if (!staysEnglish.test(file)) {
     for (const { line, advice } of faults) report(`${file}:${line}`, advice);
   }
   return messages;

@@ -81,7 +81,8 @@ function isWords(text: string, [node, ...above]: Node[], source: (node: Node) =>
   const holder = above.find(({ type }) => !passesOn.test(type));
   if (node?.type === "JSXText" || holder?.type === "JSXElement") return true;
   if (textNames.test(nameOf(holder, source))) return true;
-  const isPhrase = /\s/.test(text) && /(^|\s)[A-Za-z][a-z']+[.,:?!…]?(\s|$)/.test(text);
+  const isPhrase =
+    /\s/.test(text) && /(^|\s)([A-Z][a-z'-]+|[a-z][a-z']+)[.,:?!…]?(\s|$)/.test(text);
   return (isPhrase && !looksLikeSql.test(text)) || /^[A-Z][a-z'-]+[.:?!…]?$/.test(text);
 }
 

@@ -9,6 +9,7 @@ test.each([
   '<Row aria-label={isOn ? "selected" : undefined} />',
   'toast.success("Saved")',
   "show(`${count} left`)",
+  "show(`Check-out ${day}`)",
   'const names = { paid: "Paid in full" }',
   'const title = t("Trips")',
   "() => t(title)",
