@@ -57,7 +57,7 @@ export function Button(props: ButtonProps) {
       <Text
         variant={small ? "label" : "strong"}
         color={ink}
-        align="center"
+        align={variant === "link" ? "left" : "center"}
         style={variant === "link" && styles.underlined}
       >
         {label}

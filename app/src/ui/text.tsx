@@ -60,7 +60,7 @@ const variants = sheetOf(typeScale, ({ weight, ...size }) => ({
 }));
 // Indian scripts stack marks above and below a letter, and join letters along their tops.
 const roomy = sheetOf(typeScale, ({ fontSize }) => ({
-  lineHeight: Math.round(fontSize * 1.65),
+  lineHeight: Math.round(fontSize * 1.7),
   letterSpacing: 0,
 }));
 const weights = sheetOf(fonts, (fontFamily) => ({ fontFamily }));

@@ -6,7 +6,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 import { Text } from "../../ui/text";
-import { fonts, useColors } from "../../ui/theme";
+import { useColors } from "../../ui/theme";
+import type { ColorName } from "../../ui/theme";
 
 const leastMonthWidth = 46;
 const gap = 12;
@@ -19,16 +20,23 @@ export function EarningsChart({ months }: Pick<Dashboard, "months">) {
   const monthWidth = Math.floor(width / shown.length);
   const highest = Math.max(1, ...shown.map(({ amount }) => amount));
 
+  const caption = (words: string, color: ColorName) => (
+    <Text
+      variant="caption"
+      color={color}
+      align="center"
+      maxFontSizeMultiplier={1.1}
+      style={{ width: monthWidth, maxWidth: monthWidth, flexShrink: 0 }}
+    >
+      {words}
+    </Text>
+  );
   const bars = shown.map(({ month, amount }) => ({
     // An empty month keeps a sliver, so that the row of months still reads as a chart.
     value: Math.max(2, (amount / highest) * 100),
-    label: shortMonthName(month),
     frontColor: amount > 0 ? colors.primary : colors.border,
-    topLabelComponent: () => (
-      <Text variant="caption" align="center" style={{ width: monthWidth, maxWidth: monthWidth }}>
-        {amount > 0 ? formatRupeesShort(amount) : ""}
-      </Text>
-    ),
+    topLabelComponent: () => caption(amount > 0 ? formatRupeesShort(amount) : "", "text"),
+    labelComponent: () => caption(shortMonthName(month), "muted"),
   }));
   const spoken = shown.map(({ month, amount }) => `${formatMonth(month)} ${formatRupees(amount)}`);
 
@@ -58,7 +66,6 @@ export function EarningsChart({ months }: Pick<Dashboard, "months">) {
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
-        xAxisLabelTextStyle={{ color: colors.muted, fontFamily: fonts.medium, fontSize: 12 }}
       />
     </View>
   );

@@ -51,7 +51,7 @@ function Figure({
   variant: "figure" | "strong";
 }) {
   return (
-    <Stack role="group" aria-label={label} align={variant === "strong" ? "flex-end" : undefined}>
+    <Stack role="group" aria-label={label}>
       <Text variant="small" color="muted">
         {label}
       </Text>

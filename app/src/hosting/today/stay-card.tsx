@@ -4,7 +4,7 @@ import type { Instant } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
 import { t } from "@amrai/core/translate";
-import { formatTime, howMany } from "@amrai/core/wording";
+import { formatTime, howMany, keepDatesWhole } from "@amrai/core/wording";
 import Phone from "lucide-react-native/icons/phone";
 import { useNav } from "../../navigation/use-nav";
 import { tickNames } from "../../shared/booking/tick-names";
@@ -34,7 +34,7 @@ const facts = {
   staying: (stay) => [t("Until {date}", { date: formatDay(stay.checkOut) })],
   balances: (stay) => [
     t("{amount} due", { amount: formatRupees(stay.balanceDue) }),
-    formatDay(stay.checkIn),
+    keepDatesWhole(formatDay(stay.checkIn)),
   ],
 } satisfies Record<string, (stay: DiaryStay) => string[]>;
 

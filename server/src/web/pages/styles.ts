@@ -27,7 +27,7 @@ export function pageStyles(files: string[]) {
     return [
       `#page .${name} { font-weight: ${weights[weight]}; font-size: ${fontSize}px; line-height: ${lineHeight}px; letter-spacing: ${letterSpacing}px }`,
       // Vowel marks stand above and below the line, and spacing would break the stroke that joins a word.
-      `#page .${name}:where(:lang(hi)) { line-height: max(${lineHeight}px, 1.65em); letter-spacing: 0 }`,
+      `#page .${name}:where(:lang(hi)) { line-height: max(${lineHeight}px, 1.7em); letter-spacing: 0 }`,
     ];
   });
   const theme = (colors: Colors, picture: string) => {
