@@ -1,9 +1,13 @@
 // Each of these is sent to the browser as text, so none can use anything outside itself.
 
 export function isDrawn(mayBeLoading: boolean) {
+  // A list with more pages always ends in a spinner, which waits to be scrolled to.
+  const spinners = [...document.querySelectorAll("[role=progressbar]:not([aria-valuenow])")].filter(
+    (spinner) => spinner.getBoundingClientRect().top < innerHeight,
+  );
   const unfinished = [
     ...[...document.images].filter((image) => !image.complete && image.loading !== "lazy"),
-    ...(mayBeLoading ? [] : document.querySelectorAll("[role=progressbar]:not([aria-valuenow])")),
+    ...(mayBeLoading ? [] : spinners),
   ];
   return (
     document.querySelector("main") !== null &&
