@@ -70,7 +70,7 @@ export const textSwitches = {
 export type NoticeText = Text<keyof typeof textSwitches>;
 
 /** The most that the carriers allow in one blank. */
-const blankLength = 30;
+export const blankLength = 30;
 
 export function fillText({ template, values }: Text, site: string): string {
   const shortened = Object.entries<string>(values).map(

@@ -4,9 +4,12 @@ import * as sync from "@amrai/core/contract/calendar-sync";
 import { getInvoice } from "@amrai/core/contract/invoices";
 import { getKycCase } from "@amrai/core/contract/kyc";
 import { listNotifications } from "@amrai/core/contract/notifications";
+import { inLanguage } from "@amrai/core/language";
+import { fillText } from "@amrai/core/texts";
 import { sql } from "kysely";
 import { afterAll, afterEach, expect, test } from "vitest";
 import { sampleCompany } from "../../dev/demo/company";
+import { wordText } from "../../server/src/features/bookings/texts";
 import { book, cancel, hold, longWeekend, nightsFrom, reread } from "../support/bookings";
 import { calendarOf, startFeedSite, stayEvent } from "../support/feeds";
 import { useMarketplace } from "../support/marketplace";
@@ -71,7 +74,7 @@ test("a guest hears of a booking in Hindi, and its owner in English", async () =
 
   const confirmed = {
     title: "बुकिंग कन्फ़र्म हो गई",
-    body: `${property.name}, गुरु 21 जन – रवि 24 जन, 10 मेहमानों के लिए। आपका रेफ़रेंस ${booking.reference} है। रास्ता देखने के लिए अपनी ट्रिप खोलें।`,
+    body: `${property.name}, गुरु 21 जनवरी – रवि 24 जनवरी, 10 मेहमानों के लिए। आपका रेफ़रेंस ${booking.reference} है। रास्ता देखने के लिए अपनी ट्रिप खोलें।`,
   };
   const sold = {
     title: "New booking",
@@ -146,4 +149,12 @@ test("a calendar's faults are worded for whoever reads them", async () => {
   const released = { failure: "This link redirects too many times.", skipped: ["And 2 more."] };
   await market.db.updateTable("calendarSources").set(released).where("id", "=", id).execute();
   expect((await owner.call(sync.getCalendarSync, { params })).sources).toMatchObject([released]);
+});
+
+test("the longest deadline keeps its hour in a Hindi text", () => {
+  const deadline = "2027-10-22T07:00:00Z";
+  const facts = { template: "new_request", place: "Farm", checkIn: "2027-10-29", deadline, due: 0 };
+  expect(inLanguage("hi", () => fillText(wordText(facts), market.url))).toContain(
+    "22 अक्टूबर, दोपहर 12:30 बजे तक",
+  );
 });

@@ -83,11 +83,13 @@ test("a push, an email and a text go in the account's language", async () => {
   await notifyTeam(market.db, { ...notice, to: "manage_bookings" }, market.clock.now());
   await market.settle();
 
-  expect(market.push.sent(pushToken)).toMatchObject([{ title: "शुक्र 12 फ़र", body: "2 रातें 3 दिन" }]);
+  expect(market.push.sent(pushToken)).toMatchObject([
+    { title: "शुक्र 12 फ़रवरी", body: "2 रातें 3 दिन" },
+  ]);
   expect(market.mail.sent(owner.email).map((mail) => mail.text)).toContainEqual(
-    expect.stringMatching(/^शुक्र 12 फ़र[^]*कोई सवाल है/),
+    expect.stringMatching(/^शुक्र 12 फ़रवरी[^]*कोई सवाल है/),
   );
-  expect(market.sms.sent(phone)[0]!.text).toContain("Farm की शुक्र 12 फ़र की बुकिंग कैंसल");
+  expect(market.sms.sent(phone)[0]!.text).toContain("Farm की शुक्र 12 फ़रवरी की बुकिंग कैंसल");
 });
 
 const text = "A lovely lawn, and the pool was spotless.";

@@ -1,10 +1,11 @@
 import { reckon } from "@amrai/core/bill";
-import { instantOf } from "@amrai/core/dates";
+import { dateInIndia, instantOf, weekdayOf } from "@amrai/core/dates";
 import { moves } from "@amrai/core/lifecycle";
 import type { MoveName, Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
+import { blankLength } from "@amrai/core/texts";
 import type { NoticeText } from "@amrai/core/texts";
-import { formatDay, formatInstant } from "@amrai/core/wording";
+import { formatDay, formatInstant, weekdayNames } from "@amrai/core/wording";
 import type { LockedBooking } from "./booking-rows";
 
 /** Nobody is texted about what their own side has just done. */
@@ -35,9 +36,16 @@ export function wordText({ template, place, checkIn, deadline, due }: TextFacts)
   const values = {
     place,
     date: formatDay(checkIn),
-    deadline: deadline ? formatInstant(deadline) : "",
+    deadline: deadline ? formatDeadline(new Date(deadline)) : "",
     // One ₹ would make the whole text Unicode, which costs about three times as much.
     amount: formatRupees(due).replace("₹", ""),
   };
   return { template, values };
+}
+
+/** In Hindi it can outgrow its blank, and the weekday matters less than the hour at its end. */
+function formatDeadline(deadline: Date) {
+  const whole = formatInstant(deadline);
+  const weekday = weekdayNames[weekdayOf(dateInIndia(deadline))] ?? "";
+  return whole.length > blankLength ? whole.replace(`${weekday} `, "") : whole;
 }
