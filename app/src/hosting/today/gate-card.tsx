@@ -4,7 +4,7 @@ import type { Instant, IsoDate } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
 import { t } from "@amrai/core/translate";
-import { firstName, formatTime, howMany } from "@amrai/core/wording";
+import { firstName, formatTime, howMany, keepDatesWhole } from "@amrai/core/wording";
 import IndianRupee from "lucide-react-native/icons/indian-rupee";
 import LogIn from "lucide-react-native/icons/log-in";
 import LogOut from "lucide-react-native/icons/log-out";
@@ -33,7 +33,7 @@ export function GateCard({ stay, today }: { stay: DiaryStay; today: IsoDate }) {
   const when = (instant: Instant) =>
     dateInIndia(new Date(instant)) === day
       ? formatTime(timeInIndia(new Date(instant)))
-      : formatInstant(instant);
+      : keepDatesWhole(formatInstant(instant));
   const preparations = toPrepare(stay);
   return (
     <Card role="group" aria-label={guestName} gap={4} padding={5}>
