@@ -1,6 +1,9 @@
 import { configure } from "@testing-library/react-native";
 import "react-native-gesture-handler/jestSetup";
 
+// React notes a stack for every element that it makes, and jest's default is a hundred frames.
+Error.stackTraceLimit = 8;
+
 // This is time on the tests' own clock, so a slow machine needs no more of it.
 configure({ asyncUtilTimeout: 10_000 });
 
