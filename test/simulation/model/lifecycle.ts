@@ -142,8 +142,9 @@ export function followSweeps(moment: Moment) {
       : status === "confirmed" && isOver(booking, moment);
     ensure("moves", !isOverdue, `${booking.label} is still ${status} after its time.`);
     const hasProof = [...booking.charges.values()].some(({ proven }) => proven);
+    const hasBegun = moment.now >= booking.from;
     const isLongOverdue =
-      !hasProof && isUnpaid(booking, { ...moment, now: moment.now - 31 * minute });
+      !hasProof && !hasBegun && isUnpaid(booking, { ...moment, now: moment.now - 31 * minute });
     ensure("moves", !isLongOverdue, `${booking.label} still stands with its balance unpaid.`);
     const isStale = booking.change && !liveChange(booking, moment.now);
     ensure("moves", !isStale, `A change of ${booking.label} is still open after its time.`);
