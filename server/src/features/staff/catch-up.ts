@@ -1,6 +1,4 @@
-import { instantAt } from "@amrai/core/dates";
 import { sql } from "kysely";
-import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
@@ -14,7 +12,7 @@ import { queueDuePayouts } from "../payouts/pursue-payout";
 import { notePayout } from "../payouts/payouts";
 import { beginCatchUp, endCatchUps, openCatchUps } from "../transfers/catch-ups";
 import { attentionSource } from "./attention-source";
-import { lastReconciledDay } from "./reconcile";
+import { uncomparedSince } from "./reconcile";
 
 /** A server can't tell that its database was restored from a dump, so every start assumes it. */
 export async function stopMoneyUntilCaughtUp({ db, clock }: Deps) {
@@ -36,7 +34,8 @@ export async function catchUp(deps: Deps) {
   const forRefunds = await openCatchUps(db, "refund");
   const forPayouts = await openCatchUps(db, "payout");
   if (forRefunds.length + forPayouts.length === 0) return;
-  const gap = { from: await startOfGap(db), to: clock.now() };
+  const to = clock.now();
+  const gap = { from: await uncomparedSince(db, to), to };
   try {
     for await (const payment of payments.paymentsBetween(gap)) await settlePayment(deps, payment);
     for await (const refund of payments.refundsBetween(gap)) await noteRefund(deps, refund);
@@ -55,13 +54,6 @@ export async function catchUp(deps: Deps) {
     if (!(err instanceof GatewayUnavailable)) throw err;
     log.warn({ err }, "Money waits until Razorpay's books can be read");
   }
-}
-
-async function startOfGap(db: Db) {
-  const day = await lastReconciledDay(db);
-  if (day) return instantAt(day, "00:00");
-  const first = db.selectFrom("bookings").select((eb) => eb.fn.min("createdAt").as("at"));
-  return (await first.executeTakeFirstOrThrow()).at;
 }
 
 export const slowCatchUp = attentionSource({

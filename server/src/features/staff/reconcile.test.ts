@@ -1,3 +1,4 @@
+import { getBalances } from "@amrai/core/contract/staff-money";
 import { expect, it } from "vitest";
 import {
   book,
@@ -34,6 +35,20 @@ async function explainAll() {
   for (const { actions } of found) await desk.act(actions[0]);
   return found.map(({ title, amount }) => [title, amount]).sort();
 }
+
+it("goes back to the first booking when its first run is weeks late", async () => {
+  await bookWeekend(300);
+  market.razorpay.faults.down = true;
+  await market.advance(3 * day);
+  await market.advance(14 * day);
+  market.razorpay.faults.down = false;
+  await market.advance(30);
+
+  const { accounts } = await desk.staff.call(getBalances, { query: {} });
+  const balanceOf = (name: string) => accounts.find(({ account }) => account === name)!.balance;
+  expect([balanceOf("gateway"), balanceOf("gateway_fees")]).toEqual([0, 693_00]);
+  expect(await explainAll()).toEqual([]);
+});
 
 it("finds a payout that came back after two months with no webhook, and sends it again", async () => {
   const { booking, payout } = await paidOut();

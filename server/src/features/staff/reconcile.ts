@@ -16,8 +16,8 @@ export async function reconcile(deps: Deps) {
   const day = dateInIndia(after(clock.now(), -runsAtHour * hourMs));
   if (!(await claim(deps, day))) return;
 
-  const lastDay = (await lastReconciledDay(db)) ?? day;
-  const span = { from: instantAt(lastDay, "00:00"), to: instantAt(day, "00:00") };
+  const to = instantAt(day, "00:00");
+  const span = { from: await uncomparedSince(db, to), to };
   try {
     for await (const [kind, differing] of compareBooks(deps, span)) {
       await noteDifference(db, kind, differing, clock.now());
@@ -29,10 +29,16 @@ export async function reconcile(deps: Deps) {
   }
 }
 
-/** The books are known to agree up to the start of this day. */
-export async function lastReconciledDay(db: Db) {
+/** Where the last finished run ended. Before any has, the first booking or `latest`, if sooner. */
+export async function uncomparedSince(db: Db, latest: Date) {
   const done = db.selectFrom("reconciliations").select("day").where("done", "=", true);
-  return (await done.orderBy("day", "desc").limit(1).executeTakeFirst())?.day;
+  const last = await done.orderBy("day", "desc").limit(1).executeTakeFirst();
+  if (last) return instantAt(last.day, "00:00");
+  const { first } = await db
+    .selectFrom("bookings")
+    .select((eb) => eb.fn.min<Date | null>("createdAt").as("first"))
+    .executeTakeFirstOrThrow();
+  return first && first < latest ? first : latest;
 }
 
 function claim({ db, clock }: Deps, day: IsoDate) {
