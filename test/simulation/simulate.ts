@@ -110,13 +110,19 @@ export async function simulate({ seed, steps, without }: Plan) {
 const isOutage = (error: unknown) =>
   error instanceof GatewayUnavailable || (error instanceof Refusal && error.status === 503);
 
-/** Stays go on completing in the calm. A payout older than a day is stuck, and is not waited for. */
-function isMoneyMoving({ market, now }: World) {
-  return market.db
-    .selectFrom("payouts")
-    .select("id")
+/**
+ * Stays go on completing in the calm, and balances lapsing. A payout or a refund older than a day
+ * is stuck, and is not waited for.
+ */
+function isMoneyMoving({ market: { db }, now }: World) {
+  const recent = (transfers: "payouts" | "refunds") =>
+    db
+      .selectFrom(transfers)
+      .select("id")
+      .where("createdAt", ">", new Date(now - day));
+  return recent("payouts")
     .where("status", "in", ["scheduled", "processing"])
-    .where("createdAt", ">", new Date(now - day))
+    .unionAll(recent("refunds").where("status", "=", "pending"))
     .executeTakeFirst();
 }
 
