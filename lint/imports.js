@@ -47,6 +47,10 @@ const standIns = {
   regex: "(^|/)(dev|test|e2e|bench)/|^@amrai/dev",
   message: "Stand-ins are handed in by the dev entry point.",
 };
+const withExtension = {
+  regex: "\\.tsx?$",
+  message: "Metro's dev server drops the extension, so a .web file would be sent itself.",
+};
 const adapters = { regex: "/adapters/", message: "Only an entry point imports an adapter." };
 const theApp = { regex: "^@amrai/app|/app/src/", message: "Share code through core." };
 const theServer = { regex: "^@amrai/server|/server/src/", message: "Share code through core." };
@@ -111,6 +115,8 @@ function forWebFiles({ files: [folder], rules }) {
 function forbid(files, patterns) {
   return {
     files: [files],
-    rules: { "no-restricted-imports": ["error", { patterns: [standIns, ...patterns] }] },
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [standIns, withExtension, ...patterns] }],
+    },
   };
 }

@@ -2,6 +2,6 @@ import { lazy } from "../../ui/lazy.web";
 import { Stack } from "../../ui/stack";
 
 export const EarningsChart = lazy(
-  async () => (await import("./earnings-chart.tsx")).EarningsChart,
+  async () => (await import("./month-bars")).MonthBars,
   () => <Stack style={{ height: 190 }} />,
 );

@@ -1,3 +1,3 @@
 import { lazy } from "../../../ui/lazy.web";
 
-export const UpiCode = lazy(async () => (await import("./upi-code.tsx")).UpiCode);
+export const UpiCode = lazy(async () => (await import("./upi-qr")).UpiQr);

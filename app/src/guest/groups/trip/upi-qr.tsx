@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { radius, space } from "../../../ui/theme";
 
-export function UpiCode({ link }: { link: string }) {
+export function UpiQr({ link }: { link: string }) {
   return (
     <View accessible role="img" aria-label={t("UPI QR code")} style={styles.margin}>
       <QRCode value={link} size={190} />

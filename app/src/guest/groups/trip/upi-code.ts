@@ -1,0 +1,1 @@
+export { UpiQr as UpiCode } from "./upi-qr";
