@@ -45,6 +45,8 @@ export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.P
 }
 
 export function openPool(settings: DatabaseSettings, log: Log) {
+  // Without listeners, a dropped connection would end the process.
+  const noteDrop = (err: Error) => log.warn({ err }, "A database connection dropped");
   const pool = new pg.Pool({
     connectionString: withDatabaseUser(settings.DATABASE_URL),
     max: settings.DATABASE_POOL_SIZE,
@@ -54,11 +56,12 @@ export function openPool(settings: DatabaseSettings, log: Log) {
     statement_timeout: 15_000,
     query_timeout: 20_000,
     idle_in_transaction_session_timeout: 30_000,
+    // On large tables PostgreSQL would compile a short query each time, which can take 80 ms.
+    // oxlint-disable-next-line typescript/no-misused-promises -- The pool awaits it, whatever its type says.
+    onConnect: (client) => client.on("error", noteDrop).query("set jit = off"),
   });
-  // Without listeners, a dropped connection would end the process.
-  const noteDrop = (err: Error) => log.warn({ err }, "A database connection dropped");
-  pool.on("error", noteDrop).on("connect", (client) => client.on("error", noteDrop));
-  return pool;
+  // The job queue warns of a pool with no listener for "connect", which fires only after the hook.
+  return pool.on("error", noteDrop).on("connect", () => undefined);
 }
 
 function columnTypes() {

@@ -91,8 +91,10 @@ const paidByFriend = sql<Paise>`(
   select coalesce(sum(payments.amount - refunded), 0)
   from charges join payments on payments.id = charges.payment_id where friend_id = payer.id)`;
 
+// Without `is not null`, PostgreSQL may read every charge once in place of using the index.
 const friendIsPaying = sql<boolean>`exists (
-  select from charges where friend_id = payer.id and proven_at is not null and ${isUnpaid})`;
+  select from charges
+  where friend_id = payer.id and friend_id is not null and proven_at is not null and ${isUnpaid})`;
 
 const tripPages = (db: Db) =>
   bookingsWithBills(db)

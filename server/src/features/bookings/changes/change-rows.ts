@@ -7,9 +7,13 @@ import type { StoredStay } from "../tables";
 
 export type Change = NonNullable<Awaited<ReturnType<typeof openChangeOf>>>;
 
-/** Of a row of `booking_changes`: proof of its payment came in time, so it has no deadline. */
+/**
+ * Of a row of `booking_changes`: proof of its payment came in time, so it has no deadline.
+ * Without `is not null`, PostgreSQL may read every charge once in place of using the index.
+ */
 export const isBeingPaid = sql<boolean>`booking_changes.payment_id is null and exists (
-  select from charges where change_id = booking_changes.id and proven_at is not null)`;
+  select from charges
+  where change_id = booking_changes.id and change_id is not null and proven_at is not null)`;
 
 // prettier-ignore
 export const changeColumns = [
