@@ -57,6 +57,7 @@ export function openPool(settings: DatabaseSettings, log: Log) {
     query_timeout: 20_000,
     idle_in_transaction_session_timeout: 30_000,
     // On large tables PostgreSQL would compile a short query each time, which can take 80 ms.
+    // Not translated: it is SQL.
     // oxlint-disable-next-line typescript/no-misused-promises -- The pool awaits it, whatever its type says.
     onConnect: (client) => client.on("error", noteDrop).query("set jit = off"),
   });
