@@ -35,6 +35,10 @@ export class DatabaseFailure extends Error {
 
 const maxNamedStatements = 500;
 
+// On large tables PostgreSQL would compile a short query each time, which can take 80 ms.
+// Not translated: it is SQL.
+const noJit = "set jit = off";
+
 export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.Pool; db: Db } {
   const pool = openPool(settings, log);
   const nameOf = statementNames(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
@@ -56,10 +60,8 @@ export function openPool(settings: DatabaseSettings, log: Log) {
     statement_timeout: 15_000,
     query_timeout: 20_000,
     idle_in_transaction_session_timeout: 30_000,
-    // On large tables PostgreSQL would compile a short query each time, which can take 80 ms.
-    // Not translated: it is SQL.
     // oxlint-disable-next-line typescript/no-misused-promises -- The pool awaits it, whatever its type says.
-    onConnect: (client) => client.on("error", noteDrop).query("set jit = off"),
+    onConnect: (client) => client.on("error", noteDrop).query(noJit),
   });
   // The job queue warns of a pool with no listener for "connect", which fires only after the hook.
   return pool.on("error", noteDrop).on("connect", () => undefined);
