@@ -38,12 +38,10 @@ const schema = object({
         .string()
         .pattern(/^rzp_live_/)
         .required(),
-      then: joi
-        .required()
-        .messages({
-          "any.required":
-            "A live Razorpay key takes real money, which is taxed. Give the company's GSTIN, with COMPANY_NAME, COMPANY_ADDRESS and COMPANY_SIGNATORY.",
-        }),
+      then: joi.required().messages({
+        "any.required":
+          "A live Razorpay key takes real money, which is taxed. Give the company's GSTIN, with COMPANY_NAME, COMPANY_ADDRESS and COMPANY_SIGNATORY.",
+      }),
     }),
   ),
   SESSION_SECRET: secret,
