@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { Logger, parseCronItems, run, runOnce } from "graphile-worker";
 import type { Runner, TaskList } from "graphile-worker";
 import type pg from "pg";
@@ -51,13 +52,20 @@ export function createWorker(deps: Deps, appPool: pg.Pool, features: Feature[]) 
     },
     async stop() {
       await Promise.all(runners.splice(0).map((runner) => runner.stop()));
-      await queuePool?.end();
+      if (queuePool) await endOnceServed(queuePool);
       queuePool = undefined;
       process.off("unhandledRejection", survive);
     },
     runOnce: () => runOnce(options(appPool, jobs)),
     sweeps,
   };
+}
+
+/** The record of a last job's end may still wait for a connection, which an ending pool never gives. */
+async function endOnceServed(pool: pg.Pool) {
+  do await sleep(10);
+  while (pool.waitingCount > 0);
+  await pool.end();
 }
 
 /** The worker's own lines quote payloads and errors whole, so only the fact of a failure is kept. */
