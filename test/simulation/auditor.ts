@@ -233,11 +233,7 @@ export class Auditor {
         .selectFrom("taxDocuments")
         .select(["bookingId", "kind", "supply", "total", "series", "serial"])
         .execute(),
-      sharings: await db
-        .selectFrom("withholdings")
-        .selectAll()
-        .orderBy(sql`(select min(id) from ledger_entries where source_id = withholdings.source_id)`)
-        .execute(),
+      sharings: await db.selectFrom("withholdings").selectAll().orderBy("position").execute(),
     };
   }
 

@@ -49,6 +49,7 @@ export const taxMigration = `
 
   create table withholdings (
     source_id text primary key,
+    position bigint generated always as identity,
     booking_id uuid not null references bookings,
     owner_id uuid not null,
     pan_key text,

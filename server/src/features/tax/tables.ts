@@ -77,6 +77,8 @@ declare module "../../platform/database" {
       Withheld & {
         /** That of its entries in the ledger. */
         sourceId: string;
+        /** A row's TCS and TDS depend on the owner's rows before it, so their order is kept. */
+        position: Generated<number>;
         bookingId: string;
         ownerId: string;
         panKey: string | null;
