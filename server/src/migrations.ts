@@ -14,6 +14,7 @@ import { calendarSyncMigration } from "./features/calendar-sync/migration";
 import { depositsMigration } from "./features/deposits/migration";
 import { groupsMigration } from "./features/groups/migration";
 import { insightsMigration } from "./features/insights/migration";
+import { journalMigration } from "./features/journal/migration";
 import { kycMigration } from "./features/kyc/migration";
 import { ledgerMigration } from "./features/ledger/migration";
 import { listingsMigration } from "./features/listings/migration";
@@ -88,4 +89,5 @@ export const migrations: Migrations = {
   "041-tax": taxMigration,
   "042-review-signatures": signaturesMigration,
   "043-languages": languagesMigration,
+  "044-journal": journalMigration,
 };

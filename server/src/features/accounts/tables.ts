@@ -38,6 +38,8 @@ declare module "../../platform/database" {
       address: string | null;
       /** Apple's refresh token, which is kept only so that it can be revoked. */
       sealedToken: Buffer | null;
+      /** When a mobile's holder last entered a code that was texted to it. */
+      provedAt: Date | null;
     };
     /** Tokens that Apple has yet to be told to revoke. */
     appleRevocations: { id: Generated<string>; sealedToken: Buffer };

@@ -5,6 +5,7 @@ export const waysMigration = `
     user_id uuid not null references users,
     address text,
     sealed_token bytea,
+    proved_at timestamptz,
     primary key (kind, subject)
   );
   create index on sign_in_ways (user_id, kind);
