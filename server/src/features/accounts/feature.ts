@@ -2,6 +2,7 @@ import * as api from "@amrai/core/contract/accounts";
 import * as ways from "@amrai/core/contract/sign-in-ways";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { resealing } from "../../platform/reseal";
 import { addAddress, addWay, listWays, removeWay, sendAddressCode } from "./change-ways";
 import { registerDevice } from "./devices";
 import { sendFreshCode } from "./email-codes";
@@ -9,7 +10,7 @@ import { forgetOldCallers } from "./familiar-callers";
 import { clearExpiredCodes } from "./one-time-codes";
 import { confirmPhone, sendPhoneCode } from "./phone-confirmation";
 import { readProfile, saveLanguage, saveProfile } from "./profile";
-import { resealAppleTokens, revokeAppleToken } from "./revoke-apple-token";
+import { revokeAppleToken } from "./revoke-apple-token";
 import { clearExpiredSignIns, signOut, signOutOthers } from "./sessions";
 import { sendSignInCode, signInWithCode } from "./sign-in-codes";
 import { linkApple, proveApple, signInWithApple } from "./sign-in-with-apple";
@@ -60,6 +61,6 @@ export const accounts: Feature = {
     ),
   ],
   jobs: [revokeAppleToken],
-  reseal: resealAppleTokens,
+  reseal: resealing({ table: "signInWays", column: "sealedToken", key: "userId" }, { table: "appleRevocations", column: "sealedToken", key: "id" }),
   sweeps: { clearExpiredCodes, clearExpiredSignIns, forgetOldCallers },
 };

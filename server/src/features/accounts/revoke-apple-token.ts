@@ -1,5 +1,4 @@
 import type { Tx } from "../../platform/database";
-import type { Deps } from "../../platform/deps";
 import { enqueue } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 
@@ -24,31 +23,3 @@ export const revokeAppleToken: Job<{ id: string }> = {
     await db.deleteFrom("appleRevocations").where("id", "=", id).execute();
   },
 };
-
-export async function resealAppleTokens({ db, vault }: Deps) {
-  const linked = await db
-    .selectFrom("signInWays")
-    .select(["kind", "subject", "sealedToken"])
-    .where("sealedToken", "is not", null)
-    .$narrowType<{ sealedToken: Buffer }>()
-    .execute();
-  for (const way of linked) {
-    const sealedToken = vault.reseal(way.sealedToken);
-    await db
-      .updateTable("signInWays")
-      .set({ sealedToken })
-      .where((eb) => eb.and(way))
-      .execute();
-  }
-  for (const row of await db
-    .selectFrom("appleRevocations")
-    .select(["id", "sealedToken"])
-    .execute()) {
-    const sealedToken = vault.reseal(row.sealedToken);
-    await db
-      .updateTable("appleRevocations")
-      .set({ sealedToken })
-      .where("id", "=", row.id)
-      .execute();
-  }
-}

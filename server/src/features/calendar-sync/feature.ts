@@ -10,9 +10,9 @@ import {
 } from "@amrai/core/contract/calendar-sync";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { resealing } from "../../platform/reseal";
 import { addFeed, importFile } from "./add-source";
 import { exportCalendar, renewExport } from "./export-calendar";
-import { resealAddresses } from "./reseal-addresses";
 import { readSync, removeSource } from "./sources";
 import { refreshFeedsJob, refreshStaleFeeds, syncDueFeeds, syncNow } from "./sync-feeds";
 
@@ -29,5 +29,5 @@ export const calendarSync: Feature = {
   ],
   jobs: [refreshFeedsJob],
   sweeps: { syncDueFeeds },
-  reseal: resealAddresses,
+  reseal: resealing({ table: "calendarSources", column: "sealedAddress", key: "id" }),
 };

@@ -10,7 +10,7 @@ import { ownedListing } from "../../../../test/support/calendar";
 import { calendarOf, eventOf, startFeedSite, stayEvent } from "../../../../test/support/feeds";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
-import { resealAddresses } from "./reseal-addresses";
+import { calendarSync } from "./feature";
 import { syncDueFeeds } from "./sync-feeds";
 
 const market = useMarketplace({ now: "2027-01-04T04:30:00Z" });
@@ -203,7 +203,7 @@ test("a feed still syncs once the encryption key has been replaced", async () =>
   const { source, owner } = await importing(calendarOf(march));
   const key = randomBytes(32).toString("base64");
   await market.restart({ ENCRYPTION_KEYS: `${key},${market.env.ENCRYPTION_KEYS}` });
-  await resealAddresses(market.deps);
+  await calendarSync.reseal(market.deps);
   await market.restart({ ENCRYPTION_KEYS: key });
   const synced = await owner.call(api.syncCalendarFeed, { params: { id: source.id } });
   expect(synced).toMatchObject({ failure: null, nights: 1 });

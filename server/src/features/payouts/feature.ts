@@ -1,8 +1,8 @@
 import { approveKyc } from "@amrai/core/contract/kyc";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { resealing } from "../../platform/reseal";
 import { payOwnersCredits, pursuePayout, queueDuePayouts } from "./pursue-payout";
-import { resealPayouts } from "./reseal";
 import { verifyKyc } from "./verify-kyc";
 
 export const payouts: Feature = {
@@ -13,5 +13,5 @@ export const payouts: Feature = {
   ],
   jobs: [pursuePayout],
   sweeps: { payOwnersCredits, queueDuePayouts },
-  reseal: resealPayouts,
+  reseal: resealing({ table: "transferAttempts", column: "sealedBank", key: "id" }, { table: "ownerDebts", column: "sealedIdentity", key: "ownerId" }),
 };

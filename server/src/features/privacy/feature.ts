@@ -1,10 +1,11 @@
 import { deleteMe, downloadMyData } from "@amrai/core/contract/privacy";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { resealing } from "../../platform/reseal";
 import { deleteAccount } from "./delete-account";
 import { downloadData } from "./download-data";
 import { eraseKeptBankDetails } from "./kept-bank-details";
-import { eraseKeptEmails, resealKeptEmails } from "./kept-emails";
+import { eraseKeptEmails } from "./kept-emails";
 
 export const privacy: Feature = {
   routes: [
@@ -12,5 +13,5 @@ export const privacy: Feature = {
     serve(deleteMe, (deps, { viewer }) => deleteAccount(deps, viewer.id)),
   ],
   sweeps: { eraseKeptEmails, eraseKeptBankDetails },
-  reseal: resealKeptEmails,
+  reseal: resealing({ table: "keptEmails", column: "sealedEmail", key: "userId" }),
 };

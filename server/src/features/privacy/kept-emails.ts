@@ -30,17 +30,6 @@ export async function eraseKeptEmails(deps: Deps) {
   });
 }
 
-export async function resealKeptEmails({ db, vault }: Deps) {
-  const kept = await db.selectFrom("keptEmails").select(["userId", "sealedEmail"]).execute();
-  for (const { userId, sealedEmail } of kept) {
-    await db
-      .updateTable("keptEmails")
-      .set({ sealedEmail: vault.reseal(sealedEmail) })
-      .where("userId", "=", userId)
-      .execute();
-  }
-}
-
 /** An email that is still unsent after a day has run out of tries. */
 function awaitsMail({ db, clock }: Deps, userId: string) {
   return db

@@ -2,12 +2,13 @@ import * as invoices from "@amrai/core/contract/invoices";
 import * as owners from "@amrai/core/contract/owner-tax";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { resealing } from "../../platform/reseal";
 import { askOwners, declare } from "./declarations";
 import { dropGstin, sellerOf, submitGstin } from "./gstins";
 import { numberDocuments } from "./issue-documents";
 import { taxStatusOf, taxYearOf } from "./owner-status";
 import { lastBilling } from "./parties";
-import { eraseOldRecords, resealTax } from "./personal-data";
+import { eraseOldRecords } from "./personal-data";
 import { friendsPdf, guestsDocuments, guestsPdf, readersPdf } from "./read-documents";
 
 export const tax: Feature = {
@@ -42,5 +43,5 @@ export const tax: Feature = {
     }),
   ],
   sweeps: { numberDocuments, askOwners, eraseOldRecords },
-  reseal: resealTax,
+  reseal: resealing({ table: "taxParties", column: "sealed", key: "bookingId" }, { table: "ownerGstins", column: "sealed", key: "id" }, { table: "ownerDeclarations", column: "sealed", key: "ownerId" }),
 };

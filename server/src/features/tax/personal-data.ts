@@ -71,17 +71,3 @@ export async function eraseOldRecords({ db, clock }: Deps) {
     update withholdings set pan_key = null
     where booking_id in (select booking_id from erased where role = 'owner')`.execute(db);
 }
-
-export async function resealTax({ db, vault }: Deps) {
-  const keys = { tax_parties: "booking_id", owner_gstins: "id", owner_declarations: "owner_id" };
-  for (const [name, column] of Object.entries(keys)) {
-    const [table, key] = [sql.table(name), sql.ref(column)];
-    const { rows } = await sql<{ id: string; sealed: Buffer }>`
-      select ${key} as id, sealed from ${table} where sealed is not null`.execute(db);
-    for (const { id, sealed } of rows) {
-      await sql`update ${table} set sealed = ${vault.reseal(sealed)} where ${key} = ${id} and sealed = ${sealed}`.execute(
-        db,
-      );
-    }
-  }
-}
