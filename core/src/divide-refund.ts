@@ -43,11 +43,11 @@ function joinSmallParts(parts: Part[]) {
   const largestFirst = [...parts].sort((a, b) => b.amount - a.amount);
   for (const small of parts) {
     if (small.amount >= leastRefund) continue;
-    const host = largestFirst.find(
+    const larger = largestFirst.find(
       (part) => part !== small && part.amount > 0 && part.amount + small.amount <= part.inHand,
     );
-    if (!host) continue;
-    host.amount += small.amount;
+    if (!larger) continue;
+    larger.amount += small.amount;
     small.amount = 0;
   }
 }

@@ -76,5 +76,5 @@ function soldSlot({ lines, startsAt, endsAt, guests }: SoldStay): Slot | undefin
   };
 }
 
-const firstOfEach = <Offer extends { id: string }>(offers: Offer[]) =>
-  offers.filter((offer) => offers.find(({ id }) => id === offer.id) === offer);
+const firstOfEach = <Item extends { id: string }>(items: Item[]) =>
+  items.filter((item) => items.find(({ id }) => id === item.id) === item);

@@ -34,4 +34,4 @@ export const problemDeadlines = (openedAt: Date) => ({
   resolveBy: after(openedAt, problemTimes.resolveDays * dayMs),
 });
 
-export const holdEnd = (from: Date): Date => after(from, problemTimes.holdDays * dayMs);
+export const payoutHeldUntil = (from: Date): Date => after(from, problemTimes.holdDays * dayMs);

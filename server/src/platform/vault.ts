@@ -11,6 +11,9 @@ export interface Vault {
   fingerprint: (text: string) => string;
 }
 
+/** A link's secret. In hex, because chat apps read a dash or an underscore at its end as punctuation. */
+export const newToken = () => randomBytes(16).toString("hex");
+
 // A sealed value is the key's id, a nonce, the tag and then the AES-256-GCM text.
 const [nonceAt, tagAt, textAt] = [4, 16, 32];
 

@@ -61,6 +61,9 @@ export const accounts: Feature = {
     ),
   ],
   jobs: [revokeAppleToken],
-  reseal: resealing({ table: "signInWays", column: "sealedToken", key: "userId" }, { table: "appleRevocations", column: "sealedToken", key: "id" }),
+  reseal: resealing(
+    { table: "signInWays", column: "sealedToken", key: "userId" },
+    { table: "appleRevocations", column: "sealedToken", key: "id" },
+  ),
   sweeps: { clearExpiredCodes, clearExpiredSignIns, forgetOldCallers },
 };

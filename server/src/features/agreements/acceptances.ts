@@ -31,7 +31,7 @@ export function accept({ db, clock }: Deps, userId: string, shown: Edition[]) {
   });
 }
 
-export async function readStanding(db: Db, { id, roles }: { id: string; roles: Role[] }) {
+export async function agreementsOf(db: Db, { id, roles }: { id: string; roles: Role[] }) {
   const accepted = await acceptancesOf(db, id);
   const applying = roles.includes("owner") ? forOwners : forEveryone;
   return {

@@ -1,11 +1,11 @@
 import { t } from "@amrai/core/translate";
+import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
 import { lockProperty } from "../listings/lock-property";
 import { withBooking } from "./booking-rows";
 import { ensureOpen, makeMove } from "./make-move";
-import { takenElsewhere } from "./taken-elsewhere";
 
 /** The booking, and the owner or co-host who answers. */
 interface Answer {
@@ -47,3 +47,10 @@ async function isTakenElsewhere(tx: Tx, id: string) {
   const asked = tx.selectFrom("bookings").select(takenElsewhere).where("id", "=", id);
   return (await asked.executeTakeFirstOrThrow()).takenElsewhere;
 }
+
+/** Whether an imported calendar has any of the time of a row of `bookings`. */
+export const takenElsewhere = sql<boolean>`exists (
+  select from occupancy o
+  where o.property_id = bookings.property_id and o.kind = 'imported'
+    and o.ends_at > bookings.starts_at and o.starts_at < bookings.ends_at
+)`.as("takenElsewhere");

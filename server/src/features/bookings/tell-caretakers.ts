@@ -11,7 +11,7 @@ import type { StayFacts } from "./notice-facts";
 import { textAbout, wordText } from "./texts";
 import type { TextFacts } from "./texts";
 
-const news = translated(
+const notices = translated(
   () =>
     ({
       guests_coming: { title: t("Guests are coming"), text: "guests_coming" },
@@ -25,13 +25,13 @@ const news = translated(
 export async function tellCaretakers(
   tx: Tx,
   booking: LockedBooking & { formerCheckIn?: IsoDate },
-  type: keyof typeof news,
+  type: keyof typeof notices,
   now: Date,
 ) {
   const { propertyId, checkIn, formerCheckIn = checkIn } = booking;
   const horizon = addDays(dateInIndia(now), caretakerDaysAhead);
   if (checkIn > horizon && formerCheckIn > horizon) return;
-  const text = textAbout(booking, news[type].text, now);
+  const text = textAbout(booking, notices[type].text, now);
   const isReminder = type === "arrival_reminder";
   await notifyTeam(
     tx,
@@ -39,7 +39,7 @@ export async function tellCaretakers(
       propertyId,
       to: "caretakers",
       type,
-      ...newsForCaretakers({ type, stay: stayFacts(booking, now), text }),
+      ...noticeForCaretakers({ type, stay: stayFacts(booking, now), text }),
       link: "/host/gate",
       topic: isReminder ? "reminders" : "hosting",
       email: !isReminder,
@@ -48,10 +48,10 @@ export async function tellCaretakers(
   );
 }
 
-const newsForCaretakers = noticeWords(
+const noticeForCaretakers = noticeWords(
   "news_for_caretakers",
-  ({ type, stay, text }: { type: keyof typeof news; stay: StayFacts; text: TextFacts }) => ({
-    title: news[type].title,
+  ({ type, stay, text }: { type: keyof typeof notices; stay: StayFacts; text: TextFacts }) => ({
+    title: notices[type].title,
     body: partyInWords(stay),
     sms: wordText(text),
   }),

@@ -4,8 +4,8 @@ import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
+import { takenElsewhere } from "../bookings/answer-as-owner";
 import { summaryColumns } from "../bookings/list-trips";
-import { takenElsewhere } from "../bookings/taken-elsewhere";
 import { coverOf } from "../listings/cover";
 import { whoMay } from "../teams/who-may";
 

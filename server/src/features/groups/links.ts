@@ -1,5 +1,5 @@
 import { t, translated } from "@amrai/core/translate";
-import { createHash, randomBytes } from "node:crypto";
+import { createHash } from "node:crypto";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, Refusal } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
@@ -26,9 +26,6 @@ const answersByLink: RateLimit = translated(() => ({
   minutes: 10,
   message: answersByClient.message,
 }));
-
-/** In hex, because chat apps read a dash or an underscore at a link's end as punctuation. */
-export const newToken = () => randomBytes(16).toString("hex");
 
 /** The same whether the link never existed, was withdrawn or is over. */
 export const linkEnded = () =>

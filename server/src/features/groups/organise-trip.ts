@@ -7,9 +7,9 @@ import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
+import { newToken } from "../../platform/vault";
 import { lockAccount } from "../accounts/lock-account";
 import { withBooking } from "../bookings/booking-rows";
-import { newToken } from "./links";
 import type { Organised } from "./own-shortlists";
 import { isShareable, readGroup } from "./read-trip-page";
 

@@ -9,10 +9,10 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid, notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
+import { newToken } from "../../platform/vault";
 import { lockAccount } from "../accounts/lock-account";
+import { approvedColumns, isStillShown } from "../listings/as-approved";
 import { coverOf } from "../listings/cover";
-import { approvedColumns, isStillShown } from "../wishlist/shown-places";
-import { newToken } from "./links";
 
 export interface Organised {
   id: string;

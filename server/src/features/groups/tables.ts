@@ -36,6 +36,7 @@ declare module "../../platform/database" {
       organiserHeads: number;
       splitAmong: Split;
       upiId: string | null;
+      /** A trigger moves it whenever a change moves the booking's end. */
       eraseAt: Date;
     };
     rsvps: Answer & { tripPageId: string; heads: number; repaid: Generated<Paise> };

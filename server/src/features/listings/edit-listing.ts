@@ -127,9 +127,9 @@ function positionColumns(
   return { approxLat: shown.lat, approxLng: shown.lng };
 }
 
-function refuseRepeats(field: string, offers: { id: string; name: string }[]) {
-  const ids = new Set(offers.map(({ id }) => id));
-  const names = new Set(offers.map(({ name }) => name.toLowerCase()));
-  if (ids.size < offers.length) throw invalid(field, t("Each one needs an id of its own."));
-  if (names.size < offers.length) throw invalid(field, t("You already have one with that name."));
+function refuseRepeats(field: string, items: { id: string; name: string }[]) {
+  const ids = new Set(items.map(({ id }) => id));
+  const names = new Set(items.map(({ name }) => name.toLowerCase()));
+  if (ids.size < items.length) throw invalid(field, t("Each one needs an id of its own."));
+  if (names.size < items.length) throw invalid(field, t("You already have one with that name."));
 }

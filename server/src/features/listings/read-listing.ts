@@ -1,4 +1,7 @@
-import { awaitsSubmission, reviewedFields } from "@amrai/core/listing";
+import { awaitsSubmission, photoCount, reviewedFields } from "@amrai/core/listing";
+import { stepFields, wizardSteps } from "@amrai/core/listing-fields";
+import type { Schema } from "@amrai/core/schema";
+import { validate } from "@amrai/core/validate";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Db } from "../../platform/database";
 import { notFound } from "../../platform/errors";
@@ -7,7 +10,6 @@ import { presentPhoto } from "../media/present-photo";
 import type { StoredPhoto } from "../media/present-photo";
 import { coverOf } from "./cover";
 import { termColumns } from "./lock-property";
-import { unfinishedSteps } from "./unfinished-steps";
 
 export type StoredListing = Awaited<ReturnType<typeof readListing>>;
 
@@ -24,6 +26,16 @@ export async function readListing(db: Db, id: string) {
     unfinishedSteps: awaitsSubmission(row.status) ? unfinishedSteps(row) : [],
   };
 }
+
+/** The steps that stand between a listing and its review. */
+const unfinishedSteps = (listing: Record<string, unknown> & { photos: unknown[] }) =>
+  wizardSteps.filter((step) =>
+    step === "photos"
+      ? listing.photos.length < photoCount.min
+      : Object.entries<Schema>(stepFields[step]).some(
+          ([name, rule]) => validate(rule, listing[name]).fields,
+        ),
+  );
 
 export const allPhotosOf = ({ photos, addOnPhotos }: StoredListing) => [
   ...photos,

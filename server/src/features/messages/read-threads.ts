@@ -9,12 +9,12 @@ import { notFound } from "../../platform/errors";
 import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
+import { approved } from "../listings/as-approved";
 import { approvedCover, coverOf } from "../listings/cover";
 import { presentProblem, selectProblems } from "../problems/read-problems";
 import { whoMay } from "../teams/who-may";
 import { activeBlockers } from "../threads/active-blockers";
 import { shownName } from "../threads/mask";
-import { approved } from "../wishlist/shown-places";
 
 export type OpenedThread = NonNullable<Awaited<ReturnType<typeof findThread>>>;
 

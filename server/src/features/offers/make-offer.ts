@@ -1,5 +1,4 @@
 import { t, translated } from "@amrai/core/translate";
-import { randomBytes } from "node:crypto";
 import { reckon } from "@amrai/core/bill";
 import type { Offer } from "@amrai/core/contract/offers";
 import { after, dateInIndia, hourMs, instantAt } from "@amrai/core/dates";
@@ -15,6 +14,7 @@ import { conflict, invalid, notFound } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
+import { newToken } from "../../platform/vault";
 import { lockUnlessDeleted } from "../accounts/lock-account";
 import { asOffered, linesAtOwnPrice } from "../bookings/offered-terms";
 import { enquiryFor, paymentObstacle, priceIfFree, readTerms } from "../bookings/quote-stay";
@@ -63,8 +63,7 @@ export async function makeOffer(
     const { id } = await tx
       .insertInto("offers")
       .values({
-        // In hex, because chat apps read a dash at a link's end as punctuation.
-        token: randomBytes(16).toString("hex"),
+        token: newToken(),
         propertyId,
         madeBy: userId,
         guestId,

@@ -13,5 +13,8 @@ export const payouts: Feature = {
   ],
   jobs: [pursuePayout],
   sweeps: { payOwnersCredits, queueDuePayouts },
-  reseal: resealing({ table: "transferAttempts", column: "sealedBank", key: "id" }, { table: "ownerDebts", column: "sealedIdentity", key: "ownerId" }),
+  reseal: resealing(
+    { table: "transferAttempts", column: "sealedBank", key: "id" },
+    { table: "ownerDebts", column: "sealedIdentity", key: "ownerId" },
+  ),
 };

@@ -22,13 +22,13 @@ export function tellOwner(
   const { ownerId, bookingId, extra } = transfer;
   const notice = {
     type,
-    ...payoutNews({ type, amount, isExtra: extra > 0, bankReference }),
+    ...payoutNotice({ type, amount, isExtra: extra > 0, bankReference }),
     link: `/host/bookings/${bookingId}`,
   };
   return notify(tx, { ...notice, userId: ownerId, bookingId, topic: "hosting", email: true }, now);
 }
 
-const payoutNews = noticeWords("payout_news", (sent: Sent) => {
+const payoutNotice = noticeWords("payout_news", (sent: Sent) => {
   const amount = formatRupees(sent.amount);
   const notices = {
     payout_paid: {

@@ -4,7 +4,7 @@ import type { Deps } from "../../platform/deps";
 import { composeMail } from "../accounts/compose-mail";
 import { readProfile } from "../accounts/profile";
 import { closeBookingsOf } from "../bookings/close-bookings";
-import { isOwedRefund } from "../payments/refunds-owed";
+import { isOwedRefund } from "../payments/owe-refund";
 import { needsBankDetails } from "../payouts/payouts-owed";
 import { isOnTaxRecords } from "../tax/personal-data";
 import { holders } from "./holders";

@@ -4,7 +4,7 @@ import type { Deps } from "../../platform/deps";
 import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Vault } from "../../platform/vault";
 import { notificationsData } from "../notifications/personal-data";
-import { isOwedRefund } from "../payments/refunds-owed";
+import { isOwedRefund } from "../payments/owe-refund";
 
 export const keepEmail = (tx: Tx, vault: Vault, userId: string, email: string) =>
   tx

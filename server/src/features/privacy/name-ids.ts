@@ -1,5 +1,5 @@
 import type { Db } from "../../platform/database";
-import { approved } from "../wishlist/shown-places";
+import { approved } from "../listings/as-approved";
 
 interface Naming {
   bookingId?: string | null;

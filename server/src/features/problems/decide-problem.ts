@@ -2,7 +2,7 @@ import type { closeProblem as route } from "@amrai/core/contract/problems";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { instantOf } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
-import { holdEnd, problemNumber } from "@amrai/core/problems";
+import { payoutHeldUntil, problemNumber } from "@amrai/core/problems";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { conflict, invalid } from "../../platform/errors";
@@ -76,7 +76,7 @@ export function extendHold(deps: Deps, request: StaffRequest) {
     if (!problem.holdsUntil || !booking) {
       throw conflict("not_held", "This problem no longer holds a payout.");
     }
-    const holdsUntil = holdEnd(now);
+    const holdsUntil = payoutHeldUntil(now);
     await tx.updateTable("problems").set({ holdsUntil }).where("id", "=", problem.id).execute();
     const notice = {
       type: "problem_hold_extended",

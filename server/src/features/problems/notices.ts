@@ -31,27 +31,27 @@ export const problemRecorded = noticeWords(
   }),
 );
 
-interface Hold {
+interface HeldPayout {
   number: string;
   stay: StayFacts;
   holdsUntil: Instant;
 }
 
-export const problemReported = noticeWords("problem_reported", (hold: Hold) => ({
+export const problemReported = noticeWords("problem_reported", (held: HeldPayout) => ({
   title: t("A guest has reported a problem"),
   body: sentences(
-    stayInWords(hold.stay),
-    t("Amrai is looking into it, as problem {number}.", { number: hold.number }),
+    stayInWords(held.stay),
+    t("Amrai is looking into it, as problem {number}.", { number: held.number }),
   ),
-  earnings: holdInWords(hold),
+  earnings: holdInWords(held),
 }));
 
-export const holdExtended = noticeWords("problem_hold_extended", (hold: Hold) => ({
-  title: t("We need longer for problem {number}", { number: hold.number }),
-  body: sentences(stayInWords(hold.stay), holdInWords(hold)),
+export const holdExtended = noticeWords("problem_hold_extended", (held: HeldPayout) => ({
+  title: t("We need longer for problem {number}", { number: held.number }),
+  body: sentences(stayInWords(held.stay), holdInWords(held)),
 }));
 
-const holdInWords = ({ holdsUntil, stay }: Hold) =>
+const holdInWords = ({ holdsUntil, stay }: HeldPayout) =>
   t("Your payout waits for our decision, for now until {deadline}.", {
     deadline: formatInstant(holdsUntil, stay.today),
   });

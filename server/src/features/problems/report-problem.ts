@@ -3,7 +3,7 @@ import type { sendComplaint } from "@amrai/core/contract/problems";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { dateInIndia, instantOf } from "@amrai/core/dates";
 import type { Party } from "@amrai/core/lifecycle";
-import { holdEnd } from "@amrai/core/problems";
+import { payoutHeldUntil } from "@amrai/core/problems";
 import { t, translated } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -48,7 +48,7 @@ export async function reportProblem(deps: Deps, key: BookingKey, report: Report)
       );
     }
     const holds = report.reportedBy === "guest" && (await hasPayoutToHold(tx, booking, now));
-    const holdsUntil = holds ? holdEnd(now) : null;
+    const holdsUntil = holds ? payoutHeldUntil(now) : null;
     const problem = await openProblem(tx, { ...report, bookingId: booking.id, holdsUntil }, now);
     if (holdsUntil) {
       const words = problemReported({

@@ -15,7 +15,7 @@ import { pursuePayout } from "../payouts/pursue-payout";
 import { processCapture, processEvent } from "../webhooks/process-event";
 import { attentionSource } from "./attention-source";
 import { catchUpJob } from "./catch-up";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 
 const errands = {
   [sendMail.name]: "sending an email",
@@ -44,7 +44,7 @@ export const deadJobs = attentionSource({
       "Pass this on to whoever runs the server, and run it again once the cause is mended:",
       `“${job.taskIdentifier}: ${job.lastError}”`,
     ],
-    actions: offer(job, "retryJob", "dismissJob"),
+    actions: actionsOn(job, "retryJob", "dismissJob"),
   }),
 });
 

@@ -5,7 +5,7 @@ import type { StaffRequest } from "../audit/log-staff-action";
 import { markExplained } from "../ledger/differences";
 import type { DifferenceKind } from "../ledger/tables";
 import { attentionSource } from "./attention-source";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 
 const doNotPay = "Do not pay it by hand. If you already have, record it as paid.";
 const alreadyRecorded = "The nightly check found it, and it is in the ledger now.";
@@ -62,10 +62,12 @@ export const openDifferences = attentionSource({
       title,
       details: [...advice, `Look up ${difference.gatewayId} in Razorpay's dashboard.`],
       actions: [
-        ...(difference.kind === "refund_repeated" ? offer(difference, "recordGuestRepayment") : []),
-        ...offer(difference, "closeDifference"),
-        ...(refundTakenOver ? offer({ id: refundTakenOver, amount }, "settleRefund") : []),
-        ...(payoutTakenOver ? offer({ id: payoutTakenOver, amount }, "settlePayout") : []),
+        ...(difference.kind === "refund_repeated"
+          ? actionsOn(difference, "recordGuestRepayment")
+          : []),
+        ...actionsOn(difference, "closeDifference"),
+        ...(refundTakenOver ? actionsOn({ id: refundTakenOver, amount }, "settleRefund") : []),
+        ...(payoutTakenOver ? actionsOn({ id: payoutTakenOver, amount }, "settlePayout") : []),
       ],
     };
   },

@@ -5,7 +5,7 @@ import { sql } from "kysely";
 import { bookingsWithBills } from "../bookings/booking-rows";
 import { isOpenDispute } from "../payments/refund-obstacles";
 import { attentionSource } from "./attention-source";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 
 export const openDisputes = attentionSource({
   select: (db) =>
@@ -62,7 +62,9 @@ export const undecidedLosses = attentionSource({
           : `The owner earns ${ifShared} if they share the loss, and ${ifAbsorbed} if Amrai bears it.`,
         ...(stands ? ["The booking still stands. Cancel it if the guest is not coming."] : []),
       ],
-      actions: isMoot ? offer(refund, "absorbLoss") : offer(refund, "shareLoss", "absorbLoss"),
+      actions: isMoot
+        ? actionsOn(refund, "absorbLoss")
+        : actionsOn(refund, "shareLoss", "absorbLoss"),
     };
   },
 });
@@ -87,6 +89,6 @@ export const ownersDebts = attentionSource({
             : []),
         ]
       : [`It comes out of ${name}'s next payouts, unless they pay it into our bank first.`],
-    actions: offer(debt, "recordOwnerRepayment", "writeOffDebt"),
+    actions: actionsOn(debt, "recordOwnerRepayment", "writeOffDebt"),
   }),
 });

@@ -2,14 +2,14 @@ import type { OpenActions } from "@amrai/core/contract/staff";
 import type { StaffActionName } from "@amrai/core/contract/staff-actions";
 import type { Paise } from "@amrai/core/money";
 
-export const offer = (
+export const actionsOn = (
   { id, amount }: { id: string; amount?: Paise | null },
   ...names: StaffActionName[]
 ): OpenActions => names.map((name) => ({ name, id, amount: amount ?? null }));
 
 export function listingActions({ id, status }: { id: string; status: string }) {
   if (status === "draft") return [];
-  return offer({ id }, status === "suspended" ? "liftSuspension" : "suspendListing");
+  return actionsOn({ id }, status === "suspended" ? "liftSuspension" : "suspendListing");
 }
 
 interface ModeratedReview {
@@ -20,7 +20,9 @@ interface ModeratedReview {
 }
 
 export function reviewActions({ id, hidden, reply, hiddenReply }: ModeratedReview) {
-  if (hidden) return offer({ id }, "restoreReview");
-  if (hiddenReply !== null) return offer({ id }, "hideReview", "restoreReply");
-  return reply === null ? offer({ id }, "hideReview") : offer({ id }, "hideReview", "hideReply");
+  if (hidden) return actionsOn({ id }, "restoreReview");
+  if (hiddenReply !== null) return actionsOn({ id }, "hideReview", "restoreReply");
+  return reply === null
+    ? actionsOn({ id }, "hideReview")
+    : actionsOn({ id }, "hideReview", "hideReply");
 }

@@ -4,7 +4,7 @@ import { formatInstant } from "@amrai/core/wording";
 import { sql } from "kysely";
 import { selectProblems } from "../problems/read-problems";
 import { attentionSource } from "./attention-source";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 
 /** What was said is left out, since it is read from the thread, where the reading is logged. */
 export const openProblems = attentionSource({
@@ -43,7 +43,7 @@ export const openProblems = attentionSource({
         ),
       ],
       deadline: new Date(Math.min(...deadlines.map(({ at }) => at.getTime()))),
-      actions: holdsUntil ? offer(problem, "extendHold") : [],
+      actions: holdsUntil ? actionsOn(problem, "extendHold") : [],
     };
   },
 });

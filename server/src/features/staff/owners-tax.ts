@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import { sealedGstin } from "../tax/parties";
 import { collectorIn } from "../tax/registrations";
 import { attentionSource } from "./attention-source";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 
 export const waitingGstins = attentionSource({
   select: (db) =>
@@ -27,7 +27,7 @@ export const waitingGstins = attentionSource({
         !collectorIn(settings, state) &&
           `Amrai has no registration to collect TCS in ${state}. Tell the accountant.`,
       ].filter((line) => line !== false),
-      actions: offer({ id }, "verifyGstin", "rejectGstin"),
+      actions: actionsOn({ id }, "verifyGstin", "rejectGstin"),
       concerns: [ownerId],
     };
   },

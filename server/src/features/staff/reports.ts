@@ -1,5 +1,6 @@
 import type { RequestOf } from "@amrai/core/contract/route";
 import type { sendReport } from "@amrai/core/contract/reports";
+import { t, translated } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Insertable } from "kysely";
 import type { Db, Tables } from "../../platform/database";
@@ -11,15 +12,15 @@ import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { openThread } from "../messages/read-threads";
 import { attentionSource } from "./attention-source";
-import { listingActions, offer, reviewActions } from "./open-actions";
+import { actionsOn, listingActions, reviewActions } from "./open-actions";
 import { quoteReview } from "./quote-review";
 
-const reporting: RateLimit = {
+const reporting: RateLimit = translated(() => ({
   name: "reports",
   most: 20,
   minutes: 24 * 60,
-  message: "You have sent many reports today. Please write to support instead.",
-};
+  message: t("You have sent many reports today. Please write to support instead."),
+}));
 
 export async function fileReport(
   deps: Deps,
@@ -43,7 +44,7 @@ export async function fileReport(
 export async function reportThread(deps: Deps, reporterId: string, id: string, reason: string) {
   const { propertyId } = await openThread(deps.db, reporterId, id);
   if (propertyId === null)
-    throw conflict("with_staff", "Our staff already read this conversation.");
+    throw conflict("with_staff", t("Our staff already read this conversation."));
   await storeReport(deps, { reporterId, propertyId, threadId: id, reason });
 }
 
@@ -87,7 +88,7 @@ export const openReports = attentionSource({
         ...(reviewId
           ? reviewActions({ ...report, id: reviewId })
           : listingActions({ id: report.propertyId, status: report.status })),
-        ...offer(report, "closeReport"),
+        ...actionsOn(report, "closeReport"),
       ],
     };
   },

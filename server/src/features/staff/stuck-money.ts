@@ -3,7 +3,7 @@ import type { Expression } from "kysely";
 import { whyRefundsWait } from "../payments/refund-obstacles";
 import { isPayoutHeld } from "../payouts/stops";
 import { attentionSource } from "./attention-source";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 import { presentPayout, presentRefund, selectPayouts, selectRefunds } from "./read-transfers";
 import { hasFailed } from "./transfer-story";
 
@@ -90,7 +90,7 @@ export const unmatchedPayments = attentionSource({
     title: "A payment matches no booking",
     subject: `Payment ${payment.id}`,
     details: ["Look it up in Razorpay's dashboard to see who paid it, and what for."],
-    actions: offer(payment, "refundPayment"),
+    actions: actionsOn(payment, "refundPayment"),
   }),
 });
 

@@ -4,7 +4,7 @@ import { counted, formatInstant } from "@amrai/core/wording";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { attentionSource } from "./attention-source";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 
 const isComing = sql<boolean>`bookings.status in ('requested', 'confirmed')`;
 
@@ -48,7 +48,7 @@ export const suspendedListings = attentionSource({
       ...(stays > 0 ? [`It has ${counted(stays, "coming stay")}, each on this list.`] : []),
       `${held > 0 ? `Payouts of ${formatRupees(held)} are` : "Any payout will be"} held until the suspension is lifted.`,
     ],
-    actions: offer({ id }, "liftSuspension"),
+    actions: actionsOn({ id }, "liftSuspension"),
   }),
 });
 

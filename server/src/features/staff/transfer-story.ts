@@ -9,7 +9,7 @@ import { unbankedText } from "../payouts/stops";
 import { isLive } from "../transfers/attempts";
 import type { Attempt } from "../transfers/attempts";
 import type { Trouble } from "../transfers/tables";
-import { offer } from "./open-actions";
+import { actionsOn } from "./open-actions";
 
 /** A refund or a payout, with what has been tried so far. */
 export interface TriedTransfer {
@@ -93,7 +93,7 @@ function whyItFailed(failure: string) {
 export function refundActions(refund: TriedRefund) {
   const isFree = hasFailed(refund) && !refund.takenOverBy && !refund.waitsFor;
   return [
-    ...(isFree ? offer(refund, "retryRefund", "takeOverRefund") : []),
+    ...(isFree ? actionsOn(refund, "retryRefund", "takeOverRefund") : []),
     ...actionsByHand(refund, "Refund"),
   ];
 }
@@ -103,14 +103,14 @@ export function payoutActions(payout: TriedPayout) {
   const byHand = actionsByHand(payout, "Payout");
   if (stops.length > 0) {
     const isOnlyStaffs = stops.every((stop) => stop === "staff");
-    return [...(isOnlyStaffs ? offer(payout, "releasePayout") : []), ...byHand];
+    return [...(isOnlyStaffs ? actionsOn(payout, "releasePayout") : []), ...byHand];
   }
   if (!isUnsent(payout) || takenOverBy) return byHand;
   const canSend = hasFailed(payout) && amount > 0;
   return [
-    ...(canSend && !unbanked ? offer(payout, "retryPayout") : []),
-    ...(canSend ? offer(payout, "takeOverPayout") : []),
-    ...offer(payout, "holdPayout"),
+    ...(canSend && !unbanked ? actionsOn(payout, "retryPayout") : []),
+    ...(canSend ? actionsOn(payout, "takeOverPayout") : []),
+    ...actionsOn(payout, "holdPayout"),
     ...byHand,
   ];
 }
@@ -118,6 +118,6 @@ export function payoutActions(payout: TriedPayout) {
 function actionsByHand(transfer: TriedTransfer, name: "Refund" | "Payout") {
   const { id, takenOverBy, takenOverAmount } = transfer;
   if (takenOverBy && hasFailed(transfer))
-    return offer(transfer, `settle${name}`, `handBack${name}`);
-  return takenOverAmount ? offer({ id, amount: takenOverAmount }, `settle${name}`) : [];
+    return actionsOn(transfer, `settle${name}`, `handBack${name}`);
+  return takenOverAmount ? actionsOn({ id, amount: takenOverAmount }, `settle${name}`) : [];
 }

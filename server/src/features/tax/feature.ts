@@ -43,5 +43,9 @@ export const tax: Feature = {
     }),
   ],
   sweeps: { numberDocuments, askOwners, eraseOldRecords },
-  reseal: resealing({ table: "taxParties", column: "sealed", key: "bookingId" }, { table: "ownerGstins", column: "sealed", key: "id" }, { table: "ownerDeclarations", column: "sealed", key: "ownerId" }),
+  reseal: resealing(
+    { table: "taxParties", column: "sealed", key: "bookingId" },
+    { table: "ownerGstins", column: "sealed", key: "id" },
+    { table: "ownerDeclarations", column: "sealed", key: "ownerId" },
+  ),
 };

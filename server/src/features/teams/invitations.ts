@@ -1,5 +1,5 @@
 import { t } from "@amrai/core/translate";
-import { hash, randomBytes } from "node:crypto";
+import { hash } from "node:crypto";
 import { after, dayMs } from "@amrai/core/dates";
 import { invitationDays, maxTeamSize } from "@amrai/core/team";
 import type { InvitedRole } from "@amrai/core/team";
@@ -8,6 +8,7 @@ import type { Deps } from "../../platform/deps";
 import { conflict, Refusal } from "../../platform/errors";
 import type { Member } from "../../platform/http/endpoint";
 import { wordStock } from "../../platform/stock-words";
+import { newToken } from "../../platform/vault";
 import { lockAccount } from "../accounts/lock-account";
 import { noticeWords } from "../notifications/wording";
 import { placeOf, readTeam, storedNameOf, tellOwner } from "./members";
@@ -25,8 +26,7 @@ export function invite({ db, clock }: Deps, { userId, propertyId }: Member, role
         }),
       );
     }
-    // In hex, because chat apps read a dash or an underscore at a link's end as punctuation.
-    const token = randomBytes(16).toString("hex");
+    const token = newToken();
     const expiresAt = after(now, invitationDays * dayMs);
     const { id } = await tx
       .insertInto("invitations")

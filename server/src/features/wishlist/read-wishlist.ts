@@ -5,8 +5,8 @@ import type { Deps } from "../../platform/deps";
 import { onePage, pageStart, toPage } from "../../platform/paging";
 import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
+import { approvedColumns, isStillShown } from "../listings/as-approved";
 import { coverOf } from "../listings/cover";
-import { approvedColumns, isStillShown } from "./shown-places";
 
 export async function readWishlist({ db }: Deps, userId: string, query: PageQuery) {
   const start = pageStart(query, "desc");

@@ -3,8 +3,8 @@ import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict, notFound } from "../../platform/errors";
 import { lockAccount } from "../accounts/lock-account";
+import { listedStatuses } from "../listings/as-approved";
 import { readSavedIds } from "./read-wishlist";
-import { listedStatuses } from "./shown-places";
 
 export function save({ db, clock }: Deps, userId: string, propertyId: string) {
   return db.transaction().execute(async (tx) => {

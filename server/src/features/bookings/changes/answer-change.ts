@@ -18,8 +18,8 @@ import { makeChange } from "./make-change";
 import { ensureAsAgreed, ensureChangeable, ensureNotSuspended, figuresMoved } from "./quote-change";
 import type { Agreed } from "./quote-change";
 
-/** One side's word on a change. `key` names the change's booking, as that side's own. */
-interface Word {
+/** One side accepts, rejects or withdraws a change. `key` names the change's booking, as that side's own. */
+interface Decision {
   id: string;
   by: Party;
   hostId?: string;
@@ -31,39 +31,39 @@ export async function bookingOfChange({ db }: Deps, id: string) {
   return (await change.executeTakeFirstOrThrow(() => notFound("booking"))).bookingId;
 }
 
-export async function acceptChange(deps: Deps, word: Word, expected?: Agreed) {
-  const made = await withBooking(deps, word.key, async (tx, booking, now) => {
-    const change = await changeAwaiting(tx, booking, word, now);
-    await noteHost(tx, word);
+export async function acceptChange(deps: Deps, decision: Decision, expected?: Agreed) {
+  const made = await withBooking(deps, decision.key, async (tx, booking, now) => {
+    const change = await changeAwaiting(tx, booking, decision, now);
+    await noteHost(tx, decision);
     ensureChangeable(booking, now);
     ensureNotSuspended(await lockProperty(tx, booking.propertyId));
-    if (word.by === "owner") return acceptAsOwner(tx, booking, change, now);
+    if (decision.by === "owner") return acceptAsOwner(tx, booking, change, now);
 
     const figures = showChange(booking, change.after, now);
     ensureAsAgreed(figures, expected);
     return figures.payNow > 0 ? undefined : makeChange(tx, booking, change, { agreedAt: now }, now);
   });
-  return made ?? askGuestToPay(deps, word, expected);
+  return made ?? askGuestToPay(deps, decision, expected);
 }
 
-export const rejectChange = (deps: Deps, word: Word, reason?: string) =>
-  withBooking(deps, word.key, async (tx, booking, now) => {
-    const change = await changeAwaiting(tx, booking, word, now);
-    await noteHost(tx, word);
+export const rejectChange = (deps: Deps, decision: Decision, reason?: string) =>
+  withBooking(deps, decision.key, async (tx, booking, now) => {
+    const change = await changeAwaiting(tx, booking, decision, now);
+    await noteHost(tx, decision);
     return endChange(tx, booking, change, { status: "rejected", reason }, now);
   });
 
-export const withdrawChange = (deps: Deps, word: Word) =>
-  withBooking(deps, word.key, async (tx, booking, now) => {
-    const change = await changeStillOpen(tx, booking, word, now);
-    await noteHost(tx, word);
-    if (change.proposedBy !== word.by) {
+export const withdrawChange = (deps: Deps, decision: Decision) =>
+  withBooking(deps, decision.key, async (tx, booking, now) => {
+    const change = await changeStillOpen(tx, booking, decision, now);
+    await noteHost(tx, decision);
+    if (change.proposedBy !== decision.by) {
       throw conflict("wrong_side", t("Only the side that proposed a change can withdraw it."));
     }
     return endChange(tx, booking, change, { status: "withdrawn" }, now);
   });
 
-async function noteHost(tx: Tx, { id, hostId }: Word) {
+async function noteHost(tx: Tx, { id, hostId }: Decision) {
   if (hostId) await updateChange(tx, id, { hostId });
 }
 
@@ -75,9 +75,9 @@ async function acceptAsOwner(tx: Tx, booking: LockedBooking, change: Change, now
 }
 
 /** The guest accepts a dearer change by paying for it. Until then, it stays open as it was. */
-async function askGuestToPay(deps: Deps, word: Word, expected?: Agreed) {
-  const charge = await askForPayment(deps, word.key, async (db, booking, now) => {
-    const change = await changeAwaiting(db, booking, word, now);
+async function askGuestToPay(deps: Deps, decision: Decision, expected?: Agreed) {
+  const charge = await askForPayment(deps, decision.key, async (db, booking, now) => {
+    const change = await changeAwaiting(db, booking, decision, now);
     const figures = showChange(booking, change.after, now);
     ensureAsAgreed(figures, expected);
     if (figures.payNow === 0) throw figuresMoved();
@@ -85,16 +85,16 @@ async function askGuestToPay(deps: Deps, word: Word, expected?: Agreed) {
     const about = { payerId: booking.guestId, changeId: change.id };
     return { ...about, purpose: "change", amount: figures.payNow, dueAt };
   });
-  return { ...charge, id: word.id, status: "awaiting_guest" as const };
+  return { ...charge, id: decision.id, status: "awaiting_guest" as const };
 }
 
-async function changeAwaiting(db: Db, booking: LockedBooking, word: Word, now: Date) {
-  const change = await changeStillOpen(db, booking, word, now);
-  if (change.status === `awaiting_${word.by}`) return change;
+async function changeAwaiting(db: Db, booking: LockedBooking, decision: Decision, now: Date) {
+  const change = await changeStillOpen(db, booking, decision, now);
+  if (change.status === `awaiting_${decision.by}`) return change;
   throw conflict("wrong_side", t("This change is not waiting for your answer."));
 }
 
-async function changeStillOpen(db: Db, booking: LockedBooking, { id }: Word, now: Date) {
+async function changeStillOpen(db: Db, booking: LockedBooking, { id }: Decision, now: Date) {
   const change = await openChangeOf(db, booking.id);
   if (change?.id === id && !hasRunOut(change, now)) return change;
   throw conflict(

@@ -14,7 +14,7 @@ export function changeEndpoints(by: Party) {
   const routes = changeRoutes[by];
   const hostIn = ({ viewer }: Pick<BookingCall, "viewer">) =>
     by === "owner" ? viewer.id : undefined;
-  async function wordIn(deps: Deps, { params: { id }, viewer }: BookingCall) {
+  async function decisionIn(deps: Deps, { params: { id }, viewer }: BookingCall) {
     const params = { id: await bookingOfChange(deps, id) };
     return { id, by, hostId: hostIn({ viewer }), key: keyFor(by, { params, viewer }) };
   }
@@ -29,11 +29,13 @@ export function changeEndpoints(by: Party) {
       proposeChange(deps, keyFor(by, call), { ...call.body, by, hostId: hostIn(call) }),
     ),
     serve(routes.accept, async (deps, call) =>
-      acceptChange(deps, await wordIn(deps, call), call.body.expected),
+      acceptChange(deps, await decisionIn(deps, call), call.body.expected),
     ),
     serve(routes.reject, async (deps, call) =>
-      rejectChange(deps, await wordIn(deps, call), call.body.reason),
+      rejectChange(deps, await decisionIn(deps, call), call.body.reason),
     ),
-    serve(routes.withdraw, async (deps, call) => withdrawChange(deps, await wordIn(deps, call))),
+    serve(routes.withdraw, async (deps, call) =>
+      withdrawChange(deps, await decisionIn(deps, call)),
+    ),
   ];
 }

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { approvedCover } from "../listings/cover";
+import { approvedCover } from "./cover";
 
 /** Places that a guest can add to a wishlist or a shortlist. */
 export const listedStatuses = ["approved", "paused"] as const;
