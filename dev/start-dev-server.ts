@@ -7,7 +7,7 @@ import { createConsole } from "./console/create-console";
 import { sampleCompany } from "./demo/company";
 import { loadDemoData } from "./demo/load-demo-data";
 import { discardUnfinishedDemo } from "./demo/unfinished-demo";
-import { ensureDatabase } from "./ensure-database";
+import { ensureDatabase } from "./postgres";
 import { startStandIns, type StandInOptions } from "./stand-ins/start-stand-ins";
 
 interface DevServerOptions extends Omit<StandInOptions, "dataFolder"> {

@@ -7,9 +7,8 @@ import { updater } from "@amrai/app/src/adapters/updater";
 import type { DeviceServices } from "@amrai/app/src/device/services";
 import { registerRootComponent } from "expo";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { StandInAppleButton } from "./stand-in-apple-button";
-import { StandInGoogleButton } from "./stand-in-google-button";
 import { StandInPaymentSheet, paymentSheet } from "./stand-in-payment-sheet";
+import { StandInAppleButton, StandInGoogleButton } from "./stand-in-sign-in-buttons";
 
 const services: DeviceServices = {
   tokenStore,

@@ -2,7 +2,7 @@ import { createServer } from "@amrai/server/create-server";
 import type { Server } from "@amrai/server/create-server";
 import type { Log } from "@amrai/server/platform/log";
 import { readSettings } from "@amrai/server/platform/settings";
-import { advance, settle } from "../../dev/pass-time";
+import { advance, settle } from "../../dev/due-work";
 import { startStandIns } from "../../dev/stand-ins/start-stand-ins";
 import type { StandInOptions, StandIns } from "../../dev/stand-ins/start-stand-ins";
 import { createClient } from "./client";
