@@ -111,6 +111,18 @@ test("browsing a thousand farmhouses keeps the saved copy small, and an older tr
   expect(JSON.stringify(trimmed).length).toBeLessThan(250_000);
 });
 
+test("many routes full of Hindi stay within what Android can read back, each with its newest reply", () => {
+  const queries = Array.from({ length: 20 * 50 }, (_, index) => ({
+    queryKey: [`/route-${index % 20}`, index],
+    state: { dataUpdatedAt: index, data: { text: "आम".repeat(1000) } },
+  }));
+  const trimmed = trimForSaving({ clientState: { queries } } as any);
+
+  expect(Buffer.byteLength(JSON.stringify(trimmed))).toBeLessThan(2_000_000);
+  const keys = trimmed.clientState.queries.map(({ queryKey }) => queryKey);
+  for (const { queryKey } of queries.slice(-20)) expect(keys).toContainEqual(queryKey);
+});
+
 describe("a write's key", () => {
   const lost = () => Promise.reject(new TypeError("Network request failed"));
   const start = (name: string, send = api) => send(createListing, { body: { name } });

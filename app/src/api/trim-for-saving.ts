@@ -3,29 +3,45 @@ import type { PersistedClient } from "@tanstack/react-query-persist-client";
 
 type SavedQuery = PersistedClient["clientState"]["queries"][number];
 
-/**
- * Android cannot read back more than 2 MB. Each route has its own share of that, so that browsing
- * many farmhouses never pushes out a trip.
- */
-const mostCharactersPerRoute = 200_000;
+/** Android saves a value of over 2 MB, but can't read it back, and every reply in it is then lost. */
+const mostBytes = { inAll: 1_500_000, perRoute: 200_000 };
 const mostPages = 3;
 
-/** Keeps the newest replies of each route, as if each had just loaded well. */
+/**
+ * Keeps the newest replies of each route. The routes share the room evenly, so that browsing many
+ * farmhouses never pushes out a trip.
+ */
 export function trimForSaving(client: PersistedClient): PersistedClient {
-  const used = new Map<unknown, number>();
-  const queries = client.clientState.queries
-    .map(settled)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ queryKey: [path], state }) => {
-      const characters = used.get(path) ?? 0;
-      if (characters >= mostCharactersPerRoute) return false;
-      used.set(path, characters + JSON.stringify(state.data).length);
-      return true;
-    });
+  const queries = [];
+  let room = mostBytes.inAll;
+  const inTurn = measured(client.clientState.queries).sort((a, b) => a.bytesAhead - b.bytesAhead);
+  for (const { query, bytes } of inTurn) {
+    if (bytes > room) continue;
+    room -= bytes;
+    queries.push(query);
+  }
   return { ...client, clientState: { queries, mutations: [] } };
 }
 
-function settled(query: SavedQuery): SavedQuery {
+/** Those that their route has room for. `bytesAhead` is what the route's newer replies take. */
+function measured(queries: SavedQuery[]) {
+  const bytesOfRoute = new Map<unknown, number>();
+  return queries
+    .map(asJustLoaded)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap((query) => {
+      const [route] = query.queryKey;
+      const bytesAhead = bytesOfRoute.get(route) ?? 0;
+      if (bytesAhead >= mostBytes.perRoute) return [];
+      // A letter of Hindi takes three bytes.
+      const bytes = new TextEncoder().encode(JSON.stringify(query)).length;
+      bytesOfRoute.set(route, bytesAhead + bytes);
+      return { query, bytes, bytesAhead };
+    });
+}
+
+/** Leaves out a list's later pages, and the error of a refresh that failed. */
+function asJustLoaded(query: SavedQuery): SavedQuery {
   const { pages, pageParams } = query.state.data as Partial<InfiniteData<unknown>>;
   const data = pages
     ? { pages: pages.slice(0, mostPages), pageParams: pageParams?.slice(0, mostPages) }
