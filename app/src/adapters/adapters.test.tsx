@@ -83,6 +83,13 @@ jest.mock("@react-native-google-signin/google-signin", () => {
 });
 
 describe("the photo picker", () => {
+  function copyOf(name: string, content = name) {
+    const copy = new File(Paths.cache, `rn_image_picker_lib_temp_${name}`);
+    copy.create({ overwrite: true });
+    copy.write(content);
+    return copy;
+  }
+
   test("turns a HEIC photo into a smaller JPEG, though it is labelled as one", async () => {
     const assets = [{ uri: "file:///tmp/a", fileName: "IMG_1.HEIC", type: "image/jpg" }];
     jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
@@ -96,12 +103,11 @@ describe("the photo picker", () => {
   });
 
   test("leaves out only the photo that it can't read, counts its progress, and leaves no copies", async () => {
-    const copies = ["bad", "good"].map(
-      (name) => new File(Paths.cache, `rn_image_picker_lib_temp_${name}`),
-    );
-    copies.forEach((copy) => copy.create());
-    const assets = copies.map(({ uri }, index) => ({ uri, fileName: `IMG_${index}.jpg` }));
-    jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
+    const copies: File[] = [];
+    jest.mocked(launchImageLibrary).mockImplementation(async () => {
+      copies.push(copyOf("bad"), copyOf("good"));
+      return { assets: copies.map(({ uri }, index) => ({ uri, fileName: `IMG_${index}.jpg` })) };
+    });
     jest.spyOn(mockContext, "renderAsync").mockRejectedValueOnce(new Error("Not an image"));
 
     const onProgress = jest.fn();
@@ -116,13 +122,22 @@ describe("the photo picker", () => {
     expect(copies.filter(({ exists }) => exists)).toEqual([]);
   });
 
-  test("leaves no copy of an ID behind when the library gives up on a pick", async () => {
-    const copy = new File(Paths.cache, "rn_image_picker_lib_temp_id");
-    copy.create({ overwrite: true });
-    jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: "others" });
+  test("on Android keeps the photos before a file that is no image, and no ID from an earlier pick", async () => {
+    const copies = [copyOf("id", "an ID that was left behind")];
+    jest.mocked(launchImageLibrary).mockImplementation(async () => {
+      copies.push(
+        copyOf("1", "pool"),
+        copyOf("2", "pool"),
+        copyOf("3", "garden"),
+        copyOf("4", "garden"),
+      );
+      return { errorCode: "others" };
+    });
 
-    expect(await photoPicker.pick("library", 5)).toEqual({ status: "unavailable" });
-    if (Platform.OS === "android") expect(copy.exists).toBe(false);
+    const pick = await photoPicker.pick("library", 5);
+    if (Platform.OS === "ios") return expect(pick).toEqual({ status: "unavailable" });
+    expect(pick).toMatchObject({ status: "picked", files: [{}, {}], isCutShort: true });
+    expect(copies.filter(({ exists }) => exists)).toEqual([]);
   });
 
   test("reports a refused camera", async () => {

@@ -1,11 +1,13 @@
 import { sentPhoto } from "@amrai/core/contract/media";
-import { Paths } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { Platform } from "react-native";
 import { launchCamera, launchImageLibrary } from "react-native-image-picker";
 import type { Asset } from "react-native-image-picker";
 import { discardFile } from "../device/picked-files";
-import type { PhotoPick, PhotoPicker, PickedFile } from "../device/services";
+import type { PhotoPick, PhotoPicker, PhotoSource, PickedFile } from "../device/services";
+
+const isAndroid = Platform.OS === "android";
 
 export const photoPicker: PhotoPicker = {
   hasCamera: true,
@@ -18,40 +20,55 @@ async function pick(
   const refusal = source === "camera" ? await cameraRefusal() : undefined;
   if (refusal) return { status: refusal };
 
-  const {
-    didCancel,
-    errorCode,
-    assets = [],
-  } = await (source === "camera"
-    ? launchCamera({ mediaType: "photo", presentationStyle: "fullScreen" })
-    : launchImageLibrary({ mediaType: "photo", selectionLimit: limit }));
+  // If the app was ended during the last pick, its copies must not pass for this one's.
+  copiesOnAndroid().forEach(discardFile);
+  const { didCancel, errorCode, assets = [] } = await launch(source, limit);
   if (didCancel) return { status: "cancelled" };
 
+  const chosen = errorCode ? copiedBeforeFailure() : assets;
   const files = [];
   // One at a time, since a decoded photo can take 200 MB.
-  for (const [done, asset] of assets.entries()) {
-    onProgress?.(done, assets.length);
+  for (const [done, asset] of chosen.entries()) {
+    onProgress?.(done, chosen.length);
     const file = await asJpeg(asset).catch(() => undefined);
     if (file) files.push(file);
   }
-  for (const { uri } of pickersCopies(assets)) if (uri) discardFile({ uri });
-  // The picker gives up on all at a file that is no image, after copying those before it.
-  if (errorCode) return { status: errorCode === "permission" ? "denied" : "unavailable" };
-  return { status: "picked", files, unreadable: assets.length - files.length };
+  // The picker never removes its copies.
+  for (const { uri } of isAndroid ? copiesOnAndroid() : assets) if (uri) discardFile({ uri });
+
+  if (!errorCode) return { status: "picked", files, unreadable: assets.length - files.length };
+  if (files.length > 0) return { status: "picked", files, isCutShort: true };
+  return { status: errorCode === "permission" ? "denied" : "unavailable" };
+}
+
+function launch(source: PhotoSource, selectionLimit: number) {
+  if (source === "camera")
+    return launchCamera({ mediaType: "photo", presentationStyle: "fullScreen" });
+  // Android's picker would otherwise convert each HEIC photo at full size, before `asJpeg` does.
+  const assetRepresentationMode = isAndroid ? "current" : "auto";
+  return launchImageLibrary({ mediaType: "photo", selectionLimit, assetRepresentationMode });
 }
 
 /**
- * The picker copies each photo and never removes the copy. On Android it makes a second one that
- * it does not report, and an address that it does report may be the person's own original.
+ * Android's picker copies each photo twice and reports at most one of the copies. An address that
+ * it reports may also be the person's own original, so its copies are known by their names.
  */
-function pickersCopies(assets: Asset[]): { uri?: string }[] {
-  if (Platform.OS === "ios") return assets;
-  return Paths.cache.list().filter(({ name }) => name.startsWith("rn_image_picker_lib_temp_"));
+function copiesOnAndroid() {
+  return (isAndroid ? Paths.cache.list() : [])
+    .filter((entry) => entry instanceof File)
+    .filter(({ name }) => name.startsWith("rn_image_picker_lib_temp_"));
 }
 
-/** The picker never asks, and iOS then shows a black viewfinder. Android's camera app needs no leave. */
+/** Android's picker stops at a file that is no image, and reports none of the photos before it. */
+function copiedBeforeFailure(): Asset[] {
+  const copies = copiesOnAndroid().sort((a, b) => (a.lastModified ?? 0) - (b.lastModified ?? 0));
+  const oneOfEach = new Map(copies.map(({ size, uri }) => [size, { uri }]));
+  return [...oneOfEach.values()];
+}
+
+/** The picker never asks for the camera, and iOS shows a black viewfinder without it. Android needs no permission. */
 async function cameraRefusal() {
-  if (Platform.OS !== "ios") return undefined;
+  if (isAndroid) return undefined;
   const { request, PERMISSIONS, RESULTS } = await import("react-native-permissions");
   const answer = await request(PERMISSIONS.IOS.CAMERA);
   if (answer === RESULTS.GRANTED) return undefined;
@@ -66,6 +83,6 @@ async function asJpeg({ uri = "", fileName = "photo" }: Asset): Promise<PickedFi
   const scale = Math.min(1, sentPhoto.longestSide / Math.max(upright.width, upright.height));
   const image = await context.resize({ width: Math.round(upright.width * scale) }).renderAsync();
   const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: sentPhoto.quality });
-  for (const held of [context, upright, image]) held.release();
+  for (const native of [context, upright, image]) native.release();
   return { uri: jpeg.uri, name: fileName.replace(/(\.\w+)?$/, ".jpg"), type: "image/jpeg" };
 }

@@ -75,14 +75,17 @@ export interface PhotoPicker {
   hasCamera: boolean;
   /** Some pickers let a person choose more than `limit`. `onProgress` counts the photos prepared. */
   pick: (
-    source: "library" | "camera",
+    source: PhotoSource,
     limit: number,
     onProgress?: (done: number, total: number) => void,
   ) => Promise<PhotoPick>;
 }
 
+export type PhotoSource = "library" | "camera";
+
+/** A pick that `isCutShort` stopped at a file that is no photo, and nobody knows how many followed. */
 export type PhotoPick =
-  | { status: "picked"; files: PickedFile[]; unreadable?: number }
+  | { status: "picked"; files: PickedFile[]; unreadable?: number; isCutShort?: boolean }
   | { status: "cancelled" | "denied" | "unavailable" };
 
 export interface PickedFile {

@@ -4,7 +4,8 @@ import ImagePlus from "lucide-react-native/icons/image-plus";
 import { useState } from "react";
 import { Linking } from "react-native";
 import { useDevice } from "../device/services";
-import type { PhotoPick, PickedFile } from "../device/services";
+import type { PhotoPick, PhotoSource, PickedFile } from "../device/services";
+import { toast } from "../device/toast";
 import { Button } from "./button";
 import { Notice } from "./notice";
 import { ProgressBar } from "./progress-bar";
@@ -17,8 +18,6 @@ interface PickPhotosProps {
   purpose: PhotoPurpose;
   onPicked: (files: PickedFile[]) => void;
 }
-
-type Source = "library" | "camera";
 
 const needs = translated(() => ({
   message: {
@@ -48,17 +47,18 @@ export type PhotoPurpose = keyof typeof needs;
 /** Opens the library or the camera, and explains when the phone won't allow it. */
 export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps) {
   const { photoPicker } = useDevice();
-  const [last, setLast] = useState<PhotoPick & { source: Source }>();
+  const [last, setLast] = useState<PhotoPick & { source: PhotoSource }>();
   const [progress, setProgress] = useState<{ done: number; total: number }>();
-  const unreadable = last?.status === "picked" ? (last.unreadable ?? 0) : 0;
 
-  async function pick(source: Source) {
+  async function pick(source: PhotoSource) {
     const result = await photoPicker.pick(source, limit, (done, total) =>
       setProgress({ done, total }),
     );
     setProgress(undefined);
     setLast({ ...result, source });
-    if (result.status === "picked") onPicked(result.files);
+    if (result.status !== "picked") return;
+    onPicked(result.files);
+    sayWhatIsMissing(result);
   }
 
   if (progress) {
@@ -84,15 +84,6 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
           onPress={() => pick("camera")}
         />
       )}
-      {unreadable > 0 && (
-        <Notice
-          tone="danger"
-          message={t(
-            "We left out {count, plural, one {# photo} other {# photos}} that we couldn't read.",
-            { count: unreadable },
-          )}
-        />
-      )}
       {last?.status === "denied" && (
         <Notice
           tone="warning"
@@ -112,7 +103,20 @@ export function PickPhotos({ label, limit, purpose, onPicked }: PickPhotosProps)
   );
 }
 
-function failureOf(source: Source, limit: number) {
+/** A toast, because many screens take the picker's buttons away as soon as they have photos. */
+function sayWhatIsMissing({ unreadable: count, isCutShort }: PhotoPick & { status: "picked" }) {
+  if (isCutShort) {
+    toast.error(t("We stopped at a file that isn't a photo. Add any photos that are missing."));
+  } else if (count) {
+    toast.error(
+      t("We left out {count, plural, one {# photo} other {# photos}} that we couldn't read.", {
+        count,
+      }),
+    );
+  }
+}
+
+function failureOf(source: PhotoSource, limit: number) {
   if (source === "camera") return t("We couldn't get a photo from your camera.");
   return limit > 1
     ? t("We couldn't get those photos. One of them may not be a photo, so try a few at a time.")
