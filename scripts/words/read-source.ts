@@ -87,7 +87,7 @@ function isWords(text: string, [node, ...above]: Node[], source: (node: Node) =>
 }
 
 const machineCalls =
-  /^(?!ApiError)\w*(Error|Fault)$|^(RegExp|require|Symbol)$|\b(log|console|sql)\.\w+$|\.(description|header|headers|type|startsWith|endsWith|includes|split)$/;
+  /^(?!ApiError)([A-Z]\w*)?(Error|Fault)$|^(RegExp|require|Symbol)$|\b(log|console|sql)\.\w+$|\.(description|header|headers|type|startsWith|endsWith|includes|split)$/;
 const screenCalls = /\b(nav|navigation|useNav\(\))\.\w+$|^addressOfScreen$/;
 const machineNames = /^(summary|to|screen|key|testID|style|rel|d|fontFamily|cacheControl)$/;
 

@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
 import * as Apple from "expo-apple-authentication";
 import { Platform } from "react-native";
@@ -17,7 +18,7 @@ function SystemButton({ onCode, onError }: AppleButtonProps) {
     },
     onError(error: Error & { code?: string }) {
       if (error.code === "ERR_REQUEST_CANCELED") return;
-      onError("Sign in with Apple didn't work. Try again, or use your email.");
+      onError(t("Sign in with Apple didn't work. Try again, or use your email."));
     },
   });
   return (

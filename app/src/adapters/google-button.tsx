@@ -1,3 +1,4 @@
+import { t } from "@amrai/core/translate";
 import { GoogleSignin, GoogleSigninButton } from "@react-native-google-signin/google-signin";
 import { useMutation } from "@tanstack/react-query";
 import type { GoogleButtonProps } from "../device/services";
@@ -9,7 +10,7 @@ export function GoogleButton({ clientId, onToken, onError }: GoogleButtonProps) 
     onSuccess(idToken) {
       if (idToken) onToken(idToken);
     },
-    onError: () => onError("Google sign-in didn't work. Try again, or use your email."),
+    onError: () => onError(t("Google sign-in didn't work. Try again, or use your email.")),
   });
   return (
     <GoogleSigninButton
