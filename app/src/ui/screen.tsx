@@ -2,14 +2,16 @@ import { t } from "@amrai/core/translate";
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
+import WifiOff from "lucide-react-native/icons/wifi-off";
 import { createContext, use } from "react";
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOnline } from "../api/online";
 import { useBack } from "./back";
 import { IconButton } from "./button";
 import { Column, ColumnWidth } from "./column";
-import { OfflineBanner } from "./offline-banner";
+import { Icon } from "./icon";
 import { usePullToRefresh } from "./pull-to-refresh";
 import { Scroller } from "./scroller";
 import { Row, Stack } from "./stack";
@@ -43,6 +45,8 @@ interface ScreenProps extends HeaderProps {
 /** What follows the last of a screen's content: the site's footer, where the shell gives one. */
 export const PageEnd = createContext<ReactNode>(null);
 
+const barPadding = space(3);
+
 export function Screen(props: ScreenProps) {
   const { top, footer, width = "readable", scroll = true, bleed, children } = props;
   const colors = useColors();
@@ -57,7 +61,13 @@ export function Screen(props: ScreenProps) {
   };
   return (
     <ColumnWidth value={width}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, frame]}>
+      <KeyboardAvoidingView
+        role="main"
+        behavior="padding"
+        // The keyboard covers the home bar, so the room that is kept for that goes under it too.
+        keyboardVerticalOffset={-Math.max(0, bottomInset - barPadding)}
+        style={[styles.fill, frame]}
+      >
         <OfflineBanner topInset={bleed ? insets.top : 0} />
         {props.title !== undefined && <Header {...props} isTab={isTab} />}
         {top ? <Column style={styles.top}>{top}</Column> : null}
@@ -90,7 +100,7 @@ export function ScrollBody(props: Pick<ScreenProps, "bleed" | "onRefresh" | "chi
 export function ActionBar(props: { bottomInset?: number; children: ReactNode }) {
   const colors = useColors();
   const look = {
-    paddingBottom: Math.max(space(3), props.bottomInset ?? 0),
+    paddingBottom: Math.max(barPadding, props.bottomInset ?? 0),
     borderColor: colors.border,
     backgroundColor: colors.surface,
   };
@@ -132,6 +142,25 @@ function Header({ title, subtitle, actions, onBack, isTab }: HeaderProps & { isT
   );
 }
 
+function OfflineBanner({ topInset }: { topInset: number }) {
+  const colors = useColors();
+  if (useOnline()) return null;
+  return (
+    <Row
+      role="status"
+      gap={2}
+      padding={2}
+      justify="center"
+      style={{ paddingTop: topInset + space(2), backgroundColor: colors.warningSoft }}
+    >
+      <Icon icon={WifiOff} size={16} color="warning" />
+      <Text variant="small" weight="medium" color="warning">
+        {t("You're offline. Saved pages still open.")}
+      </Text>
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
@@ -144,5 +173,5 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, gap: space(6), paddingTop: space(2), paddingBottom: space(8) },
   end: { maxWidth: widths.wide, paddingBottom: space(8) },
   bleed: { paddingTop: 0, paddingHorizontal: 0 },
-  bar: { paddingTop: space(3), borderTopWidth: 1 },
+  bar: { paddingTop: barPadding, borderTopWidth: 1 },
 });

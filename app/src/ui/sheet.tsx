@@ -48,6 +48,8 @@ function Panel({ onClose, title, footer, tall, children }: SheetProps) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room that is kept for that goes under it too.
+      keyboardVerticalOffset={-look.paddingBottom}
       style={[
         styles.scrim,
         isWide && styles.centred,
