@@ -15,9 +15,31 @@ const linkedPaths = [
   "/invitations",
   "/offers",
   "/messages",
+  "/inbox",
+  "/profile",
   "/host",
 ];
 const googleScheme = env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split(".").reverse().join(".");
+
+/** What iOS shows when it asks for a permission. It follows the phone's language, and not the app's. */
+const whyWeAsk = {
+  en: {
+    NSCameraUsageDescription:
+      "Take photos of your farmhouse, of your ID or a document for verification, or to send in a message.",
+    NSPhotoLibraryUsageDescription:
+      "Choose photos of your farmhouse, of your ID or a document for verification, or to send in a message.",
+    NSLocationWhenInUseUsageDescription: "Put your farmhouse's map pin where you are standing.",
+    NSCalendarsUsageDescription: "Add your stay to your calendar.",
+  },
+  hi: {
+    NSCameraUsageDescription:
+      "अपने फ़ार्महाउस की, वेरिफ़िकेशन के लिए ID या दस्तावेज़ की, या मैसेज में भेजने के लिए फ़ोटो लें।",
+    NSPhotoLibraryUsageDescription:
+      "अपने फ़ार्महाउस की, वेरिफ़िकेशन के लिए ID या दस्तावेज़ की, या मैसेज में भेजने के लिए फ़ोटो चुनें।",
+    NSLocationWhenInUseUsageDescription: "फ़ार्महाउस का मैप पिन अपनी अभी की जगह पर लगाएँ।",
+    NSCalendarsUsageDescription: "अपना स्टे अपने कैलेंडर में जोड़ें।",
+  },
+};
 
 export default {
   name: "Amrai",
@@ -30,6 +52,7 @@ export default {
   scheme: "amrai",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
+  locales: { en: { ios: whyWeAsk.en }, hi: { ios: whyWeAsk.hi } },
   extra: { eas: { projectId: env.EAS_PROJECT_ID } },
   web: {
     output: "single",
@@ -42,10 +65,7 @@ export default {
     associatedDomains: hosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
-      NSCameraUsageDescription:
-        "Take photos of your farmhouse, of your ID for verification, or to send in a message.",
-      NSPhotoLibraryUsageDescription:
-        "Choose photos of your farmhouse, of your ID for verification, or to send in a message.",
+      ...whyWeAsk.en,
       // Razorpay offers only the UPI apps that iOS lets it look for.
       LSApplicationQueriesSchemes: ["tez", "phonepe", "paytmmp", "credpay", "bhim"],
     },
@@ -83,7 +103,7 @@ export default {
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Put your farmhouse's map pin where you are standing.",
+        locationWhenInUsePermission: whyWeAsk.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: "Finding a location could use motion. Amrai doesn't use this.",
@@ -92,7 +112,7 @@ export default {
     [
       "expo-calendar",
       {
-        calendarPermission: "Add your stay to your calendar.",
+        calendarPermission: whyWeAsk.en.NSCalendarsUsageDescription,
         remindersPermission: "The calendar could add reminders. Amrai doesn't use this.",
       },
     ],
@@ -157,6 +177,7 @@ function privacyManifest() {
     "PhotosorVideos",
     "OtherUserContent",
     "CustomerSupport",
+    "ProductInteraction",
     "OtherDataTypes",
   ];
   // React Native and Expo's modules give these reasons in their own manifests.

@@ -57,6 +57,11 @@ describe("Android's project", () => {
     expect(main).toContain('android:screenOrientation="portrait"');
   });
 
+  it("opens every link that a text holds", async () => {
+    const links = (await readFile("docs/texts.md", "utf8")).match(/(?<=\{site\})\/\w+/g)!;
+    for (const link of new Set(links)) expect(await manifest()).toContain(`pathPrefix="${link}"`);
+  });
+
   it("asks for no permission that it doesn't use, and keeps saved trips out of backups", async () => {
     const asked = (await manifest()).matchAll(/android\.permission\.(\w+)"(?![^>]*"remove")/g);
     expect([...asked].map(([, name]) => name)).toEqual([
@@ -99,6 +104,9 @@ describe("the iOS project", () => {
       "CalendarsFullAccess Calendars Camera LocationWhenInUse Motion PhotoLibrary RemindersFullAccess Reminders",
     );
     expect(await info()).not.toContain("Allow $(PRODUCT_NAME)");
+    expect(await read("ios/Amrai/Supporting/hi.lproj/InfoPlist.strings")).toMatch(
+      /NSCameraUsageDescription"? = "\p{Script=Devanagari}/u,
+    );
   });
 
   it("declares no tracking, and the same data as the manual's answers for the stores", async () => {

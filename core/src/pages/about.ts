@@ -20,9 +20,10 @@ export const aboutPage: PublicPage = {
         bullets(
           "Our staff have read the owner's PAN, government ID and bank details.",
           "They have read the listing, and read it again whenever its name, description, location or photos change.",
+          "Where a page says that we checked the place, they have also seen a bill, tax receipt, deed or lease that names the owner and its address.",
           "Only a guest who completed a stay there can review it.",
         ),
-        "We don't visit the places, or check who holds their title or their licences.",
+        "We don't visit the places, search their titles or check their licences.",
       ],
     },
     howRankingWorks,

@@ -16,9 +16,9 @@ it("keeps each version of an agreement to its words", () => {
   });
   expect(editions).toMatchInlineSnapshot(`
     [
-      "terms 1 63b39349",
-      "privacy 1 4e8bf14d",
-      "hostTerms 1 e6e0fbdc",
+      "terms 1 26c4a9cb",
+      "privacy 1 f03c9c13",
+      "hostTerms 1 4f502b3e",
       "kycConsent 1 efc9817c",
     ]
   `);

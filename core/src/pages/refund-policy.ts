@@ -23,7 +23,7 @@ export const refundPolicyPage: PublicPage = {
             paragraphs: policyText(policy),
           })),
         ),
-        `Deadlines count back from ${timeInEnglish(usualTimes.checkInTime)} India time on the day of check-in, or from the start of a slot. The stay is everything that you pay except the ${serviceFeePercent}% service fee.`,
+        `Deadlines count back from ${timeInEnglish(usualTimes.checkInTime)} India time on the day of check-in, whatever the place's own check-in time, or from the start of a slot. The stay is everything that you pay except the ${serviceFeePercent}% service fee.`,
       ],
     },
     {
@@ -59,6 +59,7 @@ export const refundPolicyPage: PublicPage = {
       blocks: [
         `We hold your dates for ${holdMinutes} minutes while you pay. A payment that reaches us up to ${revivalMinutes} minutes after that still books them if it can. Otherwise it is refunded in full.`,
         "If you pay twice, the second payment is refunded in full.",
+        "If you dispute a payment with your bank, any refund of it waits for the bank's decision. What the bank returns counts towards that refund.",
       ],
     },
     {

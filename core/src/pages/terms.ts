@@ -23,7 +23,7 @@ export const termsPage: PublicPage = {
     {
       heading: "Your account",
       blocks: [
-        "You must be 18 or older, and give your own name. Keep your sign-in codes to yourself: we never ask for one. You can delete your account from Profile, unless a confirmed stay is ahead or under way.",
+        "You must be 18 or older, and give your own name. Keep your sign-in codes to yourself: we never ask for one. Before you give up a mobile number that signs you in, remove it from your account, or whoever gets it next can sign in as you. You can delete your account from Profile, unless a confirmed stay is ahead or under way.",
         link("Privacy policy", "/privacy"),
       ],
     },
@@ -32,7 +32,8 @@ export const termsPage: PublicPage = {
       blocks: [
         bullets(
           `You can book up to ${maxNights} nights, from tomorrow to ${maxDaysAhead} days ahead. Check-in is from ${timeInEnglish(usualTimes.checkInTime)} and check-out by ${timeInEnglish(usualTimes.checkOutTime)}, unless the listing gives other times; a slot has its own hours. All times are India's.`,
-          `You pay the total that checkout shows, which includes our ${serviceFeePercent}% service fee. We hold the dates for ${holdMinutes} minutes while you pay.`,
+          `You pay the total that checkout shows, which includes GST and our ${serviceFeePercent}% service fee. We hold the dates for ${holdMinutes} minutes while you pay.`,
+          "Your invoices carry the state, address and GSTIN that you give, so give only true ones that are yours or your company's.",
           `With instant booking, your payment confirms the stay. Otherwise the owner has up to ${requestHours} hours to accept, and you get everything back if they don't.`,
           "Your booking keeps the prices, rules and cancellation policy that you saw when you paid.",
           "If you pay an advance, the balance is yours to pay by its deadline, whatever your friends pay towards it. Otherwise the booking is cancelled.",
@@ -95,7 +96,7 @@ export const termsPage: PublicPage = {
     {
       heading: "Who answers for what",
       blocks: [
-        "The owner answers for the place, its safety and the truth of its listing. We answer for taking your booking correctly, for your money while we hold it, and for the refunds that these terms promise. Amrai may sometimes be unavailable. Nothing here takes away your rights as a consumer under Indian law, which governs these terms.",
+        "The owner answers for the place, its safety and the truth of its listing. We answer for taking your booking correctly, for your money while we hold it, and for the refunds that these terms promise. Amrai may sometimes be unavailable. Nothing here takes away your rights as a consumer under Indian law, which governs these terms. They are written in English, whichever language you use the app in.",
       ],
     },
     {
