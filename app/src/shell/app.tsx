@@ -76,6 +76,7 @@ function useSavedState(tokenStore: TokenStore) {
       keepDraftsSaved(),
       whenSignedOut(forgetDrafts),
       whenSignedOut(discardKeptFiles),
+      whenSignedOut(discardLeftoverFiles),
       watchConnection(),
     ];
     return () => stops.forEach((stop) => stop());
