@@ -3,7 +3,7 @@ import { t } from "@amrai/core/translate";
 import * as Leaflet from "leaflet";
 import "leaflet/dist/leaflet.css";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
-import { clustersAt, holds, pressCluster } from "../device/map-clusters";
+import { clustersAt, hasMember, pressCluster } from "../device/map-clusters";
 import type { Cluster } from "../device/map-clusters";
 import { boundsOf, marginOf, markerMargin, viewKey } from "../device/map-content";
 import type { MapCanvasProps } from "../device/map-content";
@@ -153,7 +153,7 @@ function usePriceMarkers(map: Leaflet.Map | undefined, props: MapCanvasProps) {
   );
   const tagsAt = useEffectEvent((zoom: number) =>
     clustersAt(markers, zoom).map((cluster) => {
-      const icon = priceIcon(cluster, holds(cluster, selectedId), colors);
+      const icon = priceIcon(cluster, hasMember(cluster, selectedId), colors);
       return Leaflet.marker(cluster, { icon, keyboard: false }).on("click", () => press(cluster));
     }),
   );

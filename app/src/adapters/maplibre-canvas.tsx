@@ -15,7 +15,7 @@ import type {
 import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { closestZoom, clustersAt, holds, pressCluster } from "../device/map-clusters";
+import { closestZoom, clustersAt, hasMember, pressCluster } from "../device/map-clusters";
 import { boundsOf, marginOf, markerMargin, pinShape, viewKey } from "../device/map-content";
 import type {
   Bounds,
@@ -84,7 +84,7 @@ export function MapLibreCanvas(props: MapCanvasProps) {
             lngLat={lngLat(cluster)}
             onPress={() => pressCluster(cluster, props, zoomTo)}
           >
-            <PriceTag {...cluster} selected={holds(cluster, selectedId)} />
+            <PriceTag {...cluster} selected={hasMember(cluster, selectedId)} />
           </Marker>
         ))}
         {pin && (

@@ -3,7 +3,7 @@ import type { Language } from "@amrai/core/language";
 import { noop, useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { api } from "./client";
-import { chooseLanguage, isOurs, useLanguageChoice } from "./language";
+import { chooseLanguage, isKnownLanguage, useLanguageChoice } from "./language";
 import { keyOf, refresh, useApiQuery } from "./queries";
 import { queryClient } from "./query-client";
 
@@ -18,7 +18,7 @@ export function useAccountLanguage(): void {
   useEffect(() => {
     if (!user) return;
     if (isUnsent || (!user.language && language !== "en")) mutate(language);
-    else if (isOurs(user.language) && user.language !== language) {
+    else if (isKnownLanguage(user.language) && user.language !== language) {
       chooseLanguage({ language: user.language, isUnsent: false }).catch(noop);
     }
   }, [user, dataUpdatedAt, language, isUnsent, mutate]);

@@ -24,23 +24,26 @@ export const useLanguage = (): Language => useLanguageChoice(({ language }) => l
 /** The language that was last chosen, or else the device's. */
 export async function restoreLanguage(): Promise<void> {
   const saved = await AsyncStorage.getItem(languageSavedAs);
-  const language = deviceLanguages().find(isOurs) ?? "en";
-  await show(saved ? (JSON.parse(saved) as Choice) : { language, isUnsent: false });
+  const language = deviceLanguages().find(isKnownLanguage) ?? "en";
+  await switchTo(saved ? (JSON.parse(saved) as Choice) : { language, isUnsent: false });
 }
 
 /** Fails, and changes nothing, if the language's words can't be fetched. */
 export async function chooseLanguage(choice: Choice): Promise<void> {
-  await show(choice);
+  await switchTo(choice);
   await AsyncStorage.setItem(languageSavedAs, JSON.stringify(useLanguageChoice.getState()));
 }
 
 /** A newer server may know a language that this app doesn't. */
-export const isOurs = (code: unknown): code is Language => languages.some((ours) => ours === code);
+export const isKnownLanguage = (code: unknown): code is Language =>
+  languages.some((ours) => ours === code);
 
+/** A choice whose words are still being fetched gives way to any made after it. */
 let latest: Choice | undefined;
 
-async function show(choice: Choice) {
-  const { language } = (latest = choice);
+async function switchTo(choice: Choice) {
+  latest = choice;
+  const { language } = choice;
   if (language !== "en") addCatalogues(language, (await words[language]()).catalogues);
   if (latest !== choice) return;
   setLanguage(language);

@@ -6,10 +6,10 @@ import { onApi } from "./address";
 const longestWaitMs = 30_000;
 
 /**
- * Keeps a live connection while the app is in front and online. `onNews` is called when a thread
+ * Keeps a live connection while the app is in front and online. `onChange` is called when a thread
  * has changed, and whenever one may have: on connecting, and after each try that fails.
  */
-export function stayLive(token: string, onNews: () => void): () => void {
+export function stayLive(token: string, onChange: () => void): () => void {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -28,7 +28,7 @@ export function stayLive(token: string, onNews: () => void): () => void {
 
   function tryLater() {
     hangUp();
-    if (failures > 0) onNews();
+    if (failures > 0) onChange();
     // Spread out, so that the apps of a server that restarts don't all return at once.
     wait(Math.min(longestWaitMs, 2000 * 2 ** failures++) * (0.5 + Math.random()), connect);
   }
@@ -47,8 +47,9 @@ export function stayLive(token: string, onNews: () => void): () => void {
     own.onmessage = ({ data }) => {
       if (socket !== own) return;
       const { threadId } = JSON.parse(String(data)) as LiveNews;
-      if (threadId ?? !isAdmitted) onNews();
-      [isAdmitted, failures] = [true, 0];
+      if (threadId !== undefined || !isAdmitted) onChange();
+      isAdmitted = true;
+      failures = 0;
       expectBeat();
     };
   }

@@ -14,7 +14,10 @@ interface Unanswered {
   request?: string;
 }
 
-/** Asking for a code an hour after a lost reply must send one. Only a create is retried so late. */
+/**
+ * How long a repeated action counts as a retry. It is short, because someone who asks for a code
+ * again an hour after a lost reply wants a new one. A write that creates a record has a whole day.
+ */
 const actionRetryMs = 5 * minuteMs;
 
 /**

@@ -7,8 +7,8 @@ import type { SessionState } from "./session";
 const key = "amrai.session";
 
 /**
- * Whether something saved belongs to the device, and so stays when an account signs out. A friend
- * answers links without an account, and has only this key to change their answers with.
+ * Whether something saved belongs to the device, and so stays when an account signs out: its
+ * language, and the key by which the server knows it when it signs in or answers a shared link.
  */
 export const outlastsSignOut = (savedAs: string): boolean =>
   ["amrai.draft:friend", languageSavedAs].includes(savedAs);

@@ -42,7 +42,7 @@ export function pressCluster(
   if (next) onPressMarker?.(next.id);
 }
 
-export const holds = ({ members }: Cluster, id?: string): boolean =>
+export const hasMember = ({ members }: Cluster, id?: string): boolean =>
   members.some((member) => member.id === id);
 
 function overlap(one: Position, other: Position, zoom: number) {

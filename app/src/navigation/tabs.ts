@@ -20,7 +20,7 @@ export interface Tab {
   label: string;
   icon: Glyph;
   /** What someone without an account sees there. */
-  invitation?: { drawing: DrawingName; title: string; message: string };
+  signInPrompt?: { drawing: DrawingName; title: string; message: string };
   /** Its screen is a grid, so its title sits further out on a desktop. */
   width?: "wide";
 }
@@ -39,7 +39,7 @@ export const tabs: Record<Mode, [Tab, ...Tab[]]> = translated(() => ({
       label: t("Wishlist"),
       icon: Heart,
       width: "wide",
-      invitation: {
+      signInPrompt: {
         drawing: "heart",
         title: t("Keep the ones you love"),
         message: t("Sign in to save farmhouses and choose between them with friends."),
@@ -50,7 +50,7 @@ export const tabs: Record<Mode, [Tab, ...Tab[]]> = translated(() => ({
       label: t("Trips"),
       icon: Luggage,
       width: "wide",
-      invitation: {
+      signInPrompt: {
         drawing: "trips",
         title: t("All your trips in one place"),
         message: t("Sign in to see your bookings, directions and refunds."),
@@ -60,7 +60,7 @@ export const tabs: Record<Mode, [Tab, ...Tab[]]> = translated(() => ({
       name: "Inbox",
       label: t("Inbox"),
       icon: MessageSquare,
-      invitation: {
+      signInPrompt: {
         drawing: "inbox",
         title: t("Never miss an update"),
         message: t("Sign in to write to owners, and to hear when a booking is confirmed."),

@@ -5,8 +5,8 @@ import { lazy } from "../ui/lazy.web";
 import { usePreloading } from "./screen-code.web";
 import { takeReplies } from "./server-page.web";
 
-const ToastLayer = lazy(
-  async () => (await import("./toast-layer.web")).ToastLayer,
+const Toaster = lazy(
+  async () => (await import("../ui/toaster.web")).Toaster,
   () => null,
 );
 
@@ -17,7 +17,7 @@ export function Root({ children }: { children: ReactNode }) {
   return (
     <>
       {children}
-      {hasToasted && <ToastLayer />}
+      {hasToasted && <Toaster />}
     </>
   );
 }

@@ -25,14 +25,14 @@ export function ScreenHost(props: ScreenHostProps) {
     <Coverable>
       <CrashGuard screen={props.name}>
         <SiteFrame name={props.name}>
-          <Gate {...props} />
+          <IfAllowed {...props} />
         </SiteFrame>
       </CrashGuard>
     </Coverable>
   );
 }
 
-const Gate = memo(function Gate({ name, params }: ScreenHostProps) {
+const IfAllowed = memo(function IfAllowed({ name, params }: ScreenHostProps) {
   useLanguage();
   const { access, needsEmail } = screens[name];
   const isSignedIn = useIsSignedIn();
@@ -47,12 +47,12 @@ const Gate = memo(function Gate({ name, params }: ScreenHostProps) {
 /** Signing in happens at the screen's own address, so nothing is needed to find the way back. */
 function SignInFirst({ name }: { name: ScreenName }) {
   const nav = useNav();
-  const { invitation, width } = tabs.guest.find((tab) => tab.name === name) ?? {};
-  if (!invitation) return <ScreenCode name="SignIn" />;
+  const { signInPrompt, width } = tabs.guest.find((tab) => tab.name === name) ?? {};
+  if (!signInPrompt) return <ScreenCode name="SignIn" />;
   return (
     <Screen title={screens[name].title} width={width}>
       <EmptyState
-        {...invitation}
+        {...signInPrompt}
         action={{ label: t("Sign in"), onPress: () => nav.go("SignIn") }}
       />
     </Screen>

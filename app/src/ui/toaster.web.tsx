@@ -1,15 +1,15 @@
 import { typeScale } from "@amrai/core/look";
 import { useEffect } from "react";
 import { createPortal } from "react-dom";
-import { Toaster, toast } from "sonner";
+import { Toaster as Sonner, toast } from "sonner";
 import { useToast } from "../device/toast";
-import { fonts, radius, shadows, useColors } from "../ui/theme";
+import { fonts, radius, shadows, useColors } from "./theme";
 
 /**
  * Lies over any open sheet, and lets clicks through to what a toast covers. Sonner is what
  * sonner-native's authors advise for a browser, where theirs needs all of Reanimated.
  */
-export function ToastLayer() {
+export function Toaster() {
   const { latest } = useToast();
   const colors = useColors();
   useEffect(() => {
@@ -35,7 +35,7 @@ export function ToastLayer() {
   return createPortal(
     <div id="toasts" role="status">
       <style>{rules}</style>
-      <Toaster position="top-center" toastOptions={{ style }} />
+      <Sonner position="top-center" toastOptions={{ style }} />
     </div>,
     document.body,
   );
