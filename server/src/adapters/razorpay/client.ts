@@ -3,7 +3,7 @@ import type Joi from "joi";
 import { RateLimiterMemory, RateLimiterQueue } from "rate-limiter-flexible";
 import { GatewayBusy, GatewayUnavailable } from "../../ports/gateway";
 import type { Gateway, TimeSpan } from "../../ports/gateway";
-import { withDeadline } from "../deadline";
+import { callService } from "../call-service";
 import { toFailure } from "./failures";
 
 export interface RazorpayAccess {
@@ -98,20 +98,13 @@ async function exchange<Reply>(
   { path, headers, ...request }: Call,
 ) {
   try {
-    const { ok, status, body } = await withDeadline("Razorpay", timeoutMs, async (signal) => {
-      const response = await fetch(apiUrl + path, {
-        ...request,
-        headers: { ...headers, authorization: `Basic ${btoa(`${keyId}:${keySecret}`)}` },
-        signal,
-      });
-      // A proxy in front of Razorpay answers in HTML, and its status still tells us enough.
-      return {
-        ok: response.ok,
-        status: response.status,
-        body: await response.json().catch(() => undefined),
-      };
+    const response = await callService("Razorpay", timeoutMs, {
+      ...request,
+      url: apiUrl + path,
+      headers: { ...headers, authorization: `Basic ${btoa(`${keyId}:${keySecret}`)}` },
     });
-    if (!ok) return { failure: toFailure(request.method, status, body) };
+    const body = jsonIn(response.body);
+    if (!response.ok) return { failure: toFailure(request.method, response.status, body) };
 
     const read = shape.validate(body, { stripUnknown: true, presence: "required" });
     if (!read.error) return { reply: read.value };
@@ -119,5 +112,14 @@ async function exchange<Reply>(
     return { failure: new GatewayUnavailable(why) };
   } catch (cause) {
     return { failure: new GatewayUnavailable("Razorpay didn't answer", { cause }) };
+  }
+}
+
+/** A proxy in front of Razorpay answers in HTML, and its status still tells us enough. */
+function jsonIn(body: Buffer): unknown {
+  try {
+    return JSON.parse(body.toString());
+  } catch {
+    return undefined;
   }
 }
