@@ -5,9 +5,9 @@ import type { Infer, Schema } from "@amrai/core/schema";
 import { readEnvironment, serverSettings, webAddress, withDefault } from "../platform/settings";
 
 const isSecure = (address: string) => address.startsWith("https://") || isLoopback(address);
-const secureAddress = holding(webAddress, isSecure, "Give an address that starts with https://.");
+const secureAddress = withRule(webAddress, isSecure, "Give an address that starts with https://.");
 
-const secret = holding(
+const secret = withRule(
   string(),
   (text) => text.length >= 32 && new Set(text).size >= 10 && !text.includes(" "),
   "Give 32 or more random characters: openssl rand -base64 32",
@@ -19,7 +19,7 @@ const neededWith = (other: string, setting: Schema<string> = string()) =>
   );
 
 /** Many hosts can't keep a line break in a setting, so `\n` stands for one. */
-const privateKey = holding(
+const privateKey = withRule(
   adjusted(string(), (text) => text.replace(/\\n/g, "\n")),
   (text) => /^-----BEGIN PRIVATE KEY-----\s[\s\w+/=]+-----END PRIVATE KEY-----\s*$/.test(text),
   "Give the whole text of the .p8 file that Apple let you download.",
@@ -45,12 +45,12 @@ const schema = object({
     }),
   ),
   SESSION_SECRET: secret,
-  ENCRYPTION_KEYS: holding(
+  ENCRYPTION_KEYS: withRule(
     serverSettings.ENCRYPTION_KEYS,
     (keys) => !isAscii(Buffer.from(keys.split(",", 1).join(), "base64")),
     "Give 32 random bytes in base64: openssl rand -base64 32",
   ),
-  TILE_URL: holding(
+  TILE_URL: withRule(
     serverSettings.TILE_URL,
     (address) => isSecure(address) && address.includes("{z}"),
     "Give an address like https://tiles.example.com/{z}/{x}/{y}.png",
@@ -115,7 +115,7 @@ export function isLoopback(address: string) {
   return ["localhost", "127.0.0.1", "[::1]"].includes(URL.parse(address)?.hostname ?? "");
 }
 
-function holding(
+function withRule(
   base: Schema<string>,
   rule: (text: string) => boolean,
   advice: string,

@@ -27,7 +27,7 @@ const statuses = {
   rejected: "failed",
 } as const;
 
-/** Every other reason that RazorpayX documents is an outage, for which it advises another try. */
+/** RazorpayX's other reasons for a bank transfer are outages, its own or a bank's. */
 const failures: Record<string, PayoutFailure> = {
   bank_account_closed: "bank_details",
   bank_account_frozen: "bank_details",
@@ -38,6 +38,7 @@ const failures: Record<string, PayoutFailure> = {
   invalid_ifsc_code: "bank_details",
   transaction_limit_exceeded: "bank_details",
   imps_not_allowed: "no_imps",
+  amount_limit_exhausted: "our_account",
   amount_limit_exhausted_neft: "our_account",
   insufficient_funds: "our_account",
 };

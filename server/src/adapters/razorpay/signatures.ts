@@ -12,14 +12,14 @@ interface Payload {
   payout?: { entity: PayoutEntity };
 }
 
-const holding = (entity: Joi.Schema) => Joi.object({ entity }).optional();
+const wrapped = (entity: Joi.Schema) => Joi.object({ entity }).optional();
 
 const envelopeShape = Joi.object<{ payload: Payload }>({
   payload: Joi.object({
-    payment: holding(paymentShape),
-    refund: holding(refundShape),
-    dispute: holding(disputeShape),
-    payout: holding(payoutShape),
+    payment: wrapped(paymentShape),
+    refund: wrapped(refundShape),
+    dispute: wrapped(disputeShape),
+    payout: wrapped(payoutShape),
   }),
 }).prefs({ stripUnknown: true, presence: "required" });
 
