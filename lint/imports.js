@@ -12,6 +12,7 @@ const serverRows = [
   ["kyc", "agreements", "teams"],
   ["notifications"],
   ["accounts", "media", "ledger", "audit", "locations"],
+  ["journal"],
 ];
 
 /** The same holds for the app's folders, and for the features in each of its four sides. */

@@ -1,6 +1,7 @@
 import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import type { FileStore } from "@amrai/server/ports/files";
+import { filesIn } from "@amrai/server/web/files-in";
 
 /** Keeps each key as a file under `root`. */
 export function createDiskFiles(root: string): FileStore {
@@ -9,7 +10,7 @@ export function createDiskFiles(root: string): FileStore {
   return {
     async put(key, bytes) {
       const file = fileOf(key);
-      const draft = `${file}.${crypto.randomUUID()}`;
+      const draft = `${file}.${crypto.randomUUID()}.draft`;
       await mkdir(path.dirname(file), { recursive: true });
       await writeFile(draft, bytes);
       await rename(draft, file);
@@ -21,6 +22,11 @@ export function createDiskFiles(root: string): FileStore {
         if (error instanceof Error && "code" in error && error.code === "ENOENT") return null;
         throw error;
       }
+    },
+    async list(folder, after) {
+      await mkdir(fileOf(folder), { recursive: true });
+      const keys = (await filesIn(fileOf(folder))).map((name) => folder + name);
+      return keys.filter((key) => key > after && !key.endsWith(".draft")).sort();
     },
     remove: (key) => rm(fileOf(key), { force: true }),
   };

@@ -9,6 +9,7 @@ import { disputes } from "./features/disputes/feature";
 import { earnings } from "./features/earnings/feature";
 import { groups } from "./features/groups/feature";
 import { insights } from "./features/insights/feature";
+import { journal } from "./features/journal/feature";
 import { kyc } from "./features/kyc/feature";
 import { listings } from "./features/listings/feature";
 import { locations } from "./features/locations/feature";
@@ -62,5 +63,6 @@ export const features = [
   media,
   locations,
   accounts,
+  journal,
   basics,
 ];

@@ -99,13 +99,16 @@ export class Background {
     }
   }
 
-  /** Mail is left unsent: like the housekeeping sweeps, it moves no money. */
+  /**
+   * Mail is left unsent: like the housekeeping sweeps, it moves no money. The journal is not copied,
+   * since a restore winds the model's deletions and payments by hand back too.
+   */
   async #takeJobs() {
     const { rows } = await sql<Task>`
       with taken as (delete from graphile_worker._private_jobs returning id, task_id, payload)
       select identifier as name, payload
       from taken join graphile_worker._private_tasks as tasks on tasks.id = task_id
-      where identifier not in ('send-mail', 'mail-friend')
+      where identifier not in ('send-mail', 'mail-friend', 'copy-journal-entry')
       order by taken.id
     `.execute(this.world.market.db);
     return rows;

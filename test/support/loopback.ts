@@ -50,6 +50,7 @@ export function startBucket() {
   return serveOnLoopback(({ method, url = "", body }, response) => {
     const missing = (code: string) =>
       response.writeHead(404).end(`<Error><Code>${code}</Code></Error>`);
+    if (url.startsWith("/amrai?list-type=2&")) return response.end(listingOf(objects.keys(), url));
     if (!url.startsWith("/amrai/")) return missing("NoSuchBucket");
     if (method === "GET")
       return objects.has(url) ? response.end(objects.get(url)) : missing("NoSuchKey");
@@ -57,6 +58,16 @@ export function startBucket() {
     if (method === "DELETE") objects.delete(url);
     return response.end();
   });
+}
+
+/** Two keys to a page, where S3 gives a thousand. */
+function listingOf(paths: Iterable<string>, url: string) {
+  const query = new URL(url, "http://bucket").searchParams;
+  const keys = Array.from(paths, (path) => path.slice("/amrai/".length))
+    .filter((key) => key.startsWith(query.get("prefix")!) && key > query.get("start-after")!)
+    .sort();
+  const page = keys.slice(0, 2).map((key) => `<Contents><Key>${key}</Key></Contents>`);
+  return `<ListBucketResult><IsTruncated>${keys.length > 2}</IsTruncated>${page.join("")}</ListBucketResult>`;
 }
 
 /** Expo's push service. A token or ticket with `dead` or `huge` in it gets that error. */

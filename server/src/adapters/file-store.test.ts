@@ -52,6 +52,18 @@ describe.each([
     expect(String(await files.get(`${key}-2`))).toBe("neighbour");
     await files.remove(`${key}-2`);
   });
+
+  it("lists a folder's later keys in order, over several pages", async () => {
+    const root = randomUUID();
+    const names = ["a/5", "a/3", "a/1", "a/4", "b/6"];
+    expect(await files.list(`${root}/a/`, `${root}/a/`)).toEqual([]);
+    for (const name of names) await files.put(`${root}/${name}`, Buffer.from("{}"), "text/plain");
+
+    expect(await files.list(`${root}/a/`, `${root}/a/2`)).toEqual(
+      [3, 4, 5].map((name) => `${root}/a/${name}`),
+    );
+    for (const name of names) await files.remove(`${root}/${name}`);
+  });
 });
 
 it("doesn't take a missing bucket for a missing file", async () => {

@@ -16,13 +16,15 @@ export function createS3Files(access: S3Access, deadlineMs = 20_000): FileStore 
   const { endpoint, bucket, ...credentials } = access;
   const signing = { ...credentials, service: "s3", cache: new Map<string, ArrayBuffer>() };
 
+  const urlOf = (key: string) =>
+    [endpoint, bucket, ...key.split("/").map(encodeURIComponent)].join("/");
+
   /** The reply's body, or null when the key holds nothing. */
   async function call(
     method: "GET" | "PUT" | "DELETE",
-    key: string,
+    url: string,
     content?: { body: Buffer; headers: Record<string, string> },
   ) {
-    const url = [endpoint, bucket, ...key.split("/").map(encodeURIComponent)].join("/");
     const { headers } = await new AwsV4Signer({ ...signing, ...content, method, url }).sign();
     const response = await withDeadline("File storage", deadlineMs, (signal) =>
       got(url, {
@@ -46,11 +48,23 @@ export function createS3Files(access: S3Access, deadlineMs = 20_000): FileStore 
 
   return {
     async put(key, body, contentType) {
-      await call("PUT", key, { body, headers: { "content-type": contentType } });
+      await call("PUT", urlOf(key), { body, headers: { "content-type": contentType } });
     },
-    get: (key) => call("GET", key),
+    get: (key) => call("GET", urlOf(key)),
+    async list(prefix, after) {
+      const keys: string[] = [];
+      for (let hasMore = true; hasMore; ) {
+        const page = { "list-type": "2", prefix, "start-after": keys.at(-1) ?? after };
+        const query = new URLSearchParams(page).toString();
+        const reply = String(await call("GET", `${endpoint}/${bucket}?${query}`));
+        // Our keys have no character that XML escapes.
+        keys.push(...(reply.match(/(?<=<Key>)[^<]+/g) ?? []));
+        hasMore = /<IsTruncated>true/.test(reply);
+      }
+      return keys;
+    },
     async remove(key) {
-      await call("DELETE", key);
+      await call("DELETE", urlOf(key));
     },
   };
 }

@@ -4,6 +4,8 @@ export interface FileStore {
   put(key: string, bytes: Buffer, contentType: string): Promise<void>;
   /** Null when the key holds nothing. */
   get(key: string): Promise<Buffer | null>;
+  /** The keys in a folder, such as `journal/`, that sort after a text. They come in order. */
+  list(folder: string, after: string): Promise<string[]>;
   /** Also succeeds when the key holds nothing. */
   remove(key: string): Promise<void>;
 }

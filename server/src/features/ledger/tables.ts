@@ -5,6 +5,7 @@ import type { Generated } from "kysely";
 export type DifferenceKind =
   | `payment_${"missed" | "unknown" | "amount"}`
   | `${"refund" | "payout"}_${"foreign" | "unknown" | "amount" | "overtaken" | "repeated"}`
+  | `${"takeover" | "bank_entry"}_lost`
   | "adjustment"
   | "repeat_reversed"
   | "reversal_missed";
@@ -26,7 +27,7 @@ declare module "../../platform/database" {
       bankReference: string | null;
       postedAt: Date;
     };
-    /** Where Razorpay has not done what the ledger led us to expect. */
+    /** Where Razorpay or the bank has not done what the ledger led us to expect. */
     differences: {
       id: Generated<string>;
       kind: DifferenceKind;

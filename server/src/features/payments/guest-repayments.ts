@@ -16,17 +16,18 @@ export async function recordGuestRepayment(deps: Deps, request: PaymentByHand) {
   // A payment by hand has no id at Razorpay, so its difference bears the refund's.
   const onRefund = { ...request, id: refundId ?? gatewayId };
   await actOnTransfer(refunds, deps, onRefund, action, async (locked) => {
-    const { tx, now, attempts } = locked;
+    const { tx, now, attempts, transfer } = locked;
+    const { bookingId } = transfer;
     const owed = (await findOverpayment(tx, request.id)).amount;
     const { bankReference, amount = owed } = request;
-    await claimBankReference(tx, bankReference);
+    await claimBankReference(tx, { bankReference, amount, bookingId }, now);
     const attempt = attempts.find(
       (it) => asDifference(it).id === gatewayId && it.status === "paid",
     );
     if (!attempt || owed === 0) throw conflict("nothing_owed", "This guest owes nothing now.");
     if (amount > owed) throw invalid("amount", `The guest owes only ${formatRupees(owed)}.`);
 
-    const { id, bookingId, sentBack } = attempt;
+    const { id, sentBack } = attempt;
     await updateAttempt(tx, id, { sentBack: sentBack + amount });
     await postEntry(tx, { kind: "refund_sent_back", amount, bookingId, bankReference }, now);
     await listOverpayments(locked);

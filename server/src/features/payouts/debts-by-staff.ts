@@ -36,7 +36,7 @@ function lowerDebt(
     const action = `${deed} ${formatRupees(amount)}`;
     await logOnBooking(tx, { staffId, action, subjectId: bookingId, reason }, now);
 
-    if (bankReference) await claimBankReference(tx, bankReference);
+    if (bankReference) await claimBankReference(tx, { bankReference, amount, bookingId }, now);
     if (debt.amount <= 0) throw conflict("nothing_owed", "This owner owes nothing now.");
     if (amount > debt.amount) {
       throw invalid("amount", `The owner owes only ${formatRupees(debt.amount)}.`);

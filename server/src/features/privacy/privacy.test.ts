@@ -96,7 +96,8 @@ describe("deleting an account", () => {
   });
 
   it("leaves nothing of an owner once their last payout can no longer come back", async () => {
-    const filesBefore = await storedFiles(market);
+    const uploads = async () => (await storedFiles(market)).filter((key) => !key.startsWith("journal/"));
+    const filesBefore = await uploads();
     const { owner, property, details, stay } = await busyOwner(market, scene);
     const request = await book(market, scene.guest, property, nightsFrom(market, 20));
     const download = await owner.call(downloadMyData);
@@ -112,7 +113,7 @@ describe("deleting an account", () => {
     expect(await findTraces(market, everything)).toEqual(
       details.bank.map((text) => `kyc: ${text}`),
     );
-    expect(await storedFiles(market)).toEqual(filesBefore);
+    expect(await uploads()).toEqual(filesBefore);
     expect(await reread(scene.guest, request)).toMatchObject({
       status: "rejected",
       refundAmount: request.total,

@@ -6,6 +6,8 @@ import { GatewayUnavailable } from "../../ports/gateway";
 import { settlePayment } from "../bookings/settle-payment";
 import { completeStays, shareOutCancelledStays } from "../bookings/timed-rules";
 import { lookAtDisputes } from "../disputes/note-dispute";
+import { lostEntries, recoverJournal } from "../journal/journal";
+import { noteDifference } from "../ledger/differences";
 import { queueDueRefunds } from "../payments/pursue-refund";
 import { noteRefund } from "../payments/refunds";
 import { queueDuePayouts } from "../payouts/pursue-payout";
@@ -16,7 +18,7 @@ import { uncomparedSince } from "./reconcile";
 
 /** A server can't tell that its database was restored from a dump, so every start assumes it. */
 export async function stopMoneyUntilCaughtUp({ db, clock }: Deps) {
-  if (!(await db.selectFrom("bookings").select("id").limit(1).executeTakeFirst())) return;
+  if (!(await db.selectFrom("users").select("id").limit(1).executeTakeFirst())) return;
   await beginCatchUp(db, clock.now());
   await enqueue(db, catchUpJob, {}, "start");
 }
@@ -28,12 +30,13 @@ export const catchUpJob: Job<object> = {
   run: catchUp,
 };
 
-/** Takes in all that Razorpay has done since the books were last compared, and lets money move. */
+/** Takes in whatever the journal and Razorpay know and the database doesn't, and lets money move. */
 export async function catchUp(deps: Deps) {
   const { db, clock, log, payments, payouts } = deps;
   const forRefunds = await openCatchUps(db, "refund");
   const forPayouts = await openCatchUps(db, "payout");
   if (forRefunds.length + forPayouts.length === 0) return;
+  if (forRefunds[0]) await readJournal(deps, forRefunds[0].startedAt);
   const to = clock.now();
   const gap = { from: await uncomparedSince(db, to), to };
   try {
@@ -56,6 +59,16 @@ export async function catchUp(deps: Deps) {
   }
 }
 
+async function readJournal(deps: Deps, startedAt: Date) {
+  const { db, clock } = deps;
+  await recoverJournal(deps, startedAt);
+  for (const kind of ["takeover", "bank_entry"] as const) {
+    for (const entry of await lostEntries(db, kind)) {
+      await noteDifference(db, `${kind}_lost`, entry, clock.now());
+    }
+  }
+}
+
 export const slowCatchUp = attentionSource({
   select: (db, arg) =>
     db
@@ -72,7 +85,7 @@ export const slowCatchUp = attentionSource({
     kind: "job",
     title: `${transfer === "refund" ? "Refunds and payouts" : "Payouts"} are waiting`,
     details: [
-      "Since it started, Amrai has not been able to read Razorpay's books, and it sends nothing until it has.",
+      "Since it started, Amrai has not been able to read its file store or Razorpay's books, and it sends nothing until it has.",
       "It tries every minute. Pass this on to whoever runs the server.",
     ],
     actions: [],

@@ -61,7 +61,7 @@ async function post(tx: Tx, payment: Required<TaxPayment> & { rounding: Paise },
   const { id, account, amount, inputCredit, rounding } = payment;
   // One challan can pay several taxes, so it is taken once for each.
   const bankReference = `${payment.bankReference} (${accountNames[account]})`;
-  await claimBankReference(tx, bankReference);
+  await claimBankReference(tx, { bankReference, amount, bookingId: null }, now);
   const parts = [
     { debit: account, credit: "bank", amount, bankReference },
     { debit: account, credit: "fee_tax", amount: inputCredit },

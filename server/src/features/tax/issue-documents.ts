@@ -1,3 +1,4 @@
+import { sum } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { documentsToIssue, seriesOf } from "@amrai/core/tax/documents";
 import { gstIn, splitGst } from "@amrai/core/tax/gst";
@@ -8,7 +9,9 @@ import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { sweepBatch } from "../../platform/jobs";
 import { statement } from "../../platform/statement";
+import { lostEntries, writeInJournal } from "../journal/journal";
 import { postEntry } from "../ledger/post-entry";
+import { isJournalUnread } from "../transfers/catch-ups";
 import type { DocumentDetails, TaxedBooking } from "./tables";
 
 type Draft = ReturnType<typeof documentsToIssue>[number] & { supply: Supply | null };
@@ -63,24 +66,39 @@ export async function issueReceipt(tx: Tx, booking: TaxedBooking, received: Rece
  * Gives each new document the next number of its series. If a payment's own transaction did this,
  * every payment would wait for the one before. It runs each minute, and before anyone reads one.
  */
-export async function numberDocuments({ db }: Deps) {
-  for (let numbered = sweepBatch; numbered === sweepBatch;) {
-    numbered = await db.transaction().execute(async (tx) => {
-      await sql`select pg_advisory_xact_lock(hashtext('number documents'))`.execute(tx);
-      const { numAffectedRows } = await sql`
-        update tax_documents as document
-        set serial = place + coalesce((select max(serial) from tax_documents where series = document.series), 0)
-        from (
-          select id, row_number() over (partition by series order by issued_at, position) as place
-          from (
-            select id, series, issued_at, position from tax_documents
-            where serial is null order by issued_at, position limit ${sweepBatch}
-          ) as waiting
-        ) as placed
-        where placed.id = document.id`.execute(tx);
-      return Number(numAffectedRows);
-    });
+export async function numberDocuments({ db, clock }: Deps) {
+  if (await isJournalUnread(db)) return;
+  for (let numbered = sweepBatch; numbered === sweepBatch; ) {
+    numbered = await db.transaction().execute((tx) => numberOldest(tx, clock.now()));
   }
+}
+
+/** People may hold the documents that a restore has lost, so their numbers are passed over. */
+async function numberOldest(tx: Tx, now: Date) {
+  await sql`select pg_advisory_xact_lock(hashtext('number documents'))`.execute(tx);
+  const lost = JSON.stringify(await lostEntries(tx, "numbering"));
+  const { rows } = await sql<{ series: string; serial: number; count: number }>`
+    with numbered as (
+      update tax_documents as document
+      set serial = place + greatest(0, lost.serial, (select max(serial) from tax_documents where series = document.series))
+      from (
+        select id, series, row_number() over (partition by series order by issued_at, position) as place
+        from (
+          select id, series, issued_at, position from tax_documents
+          where serial is null order by issued_at, position limit ${sweepBatch}
+        ) as waiting
+      ) as placed left join (
+        select series, max(serial) as serial
+        from jsonb_to_recordset(${lost}) as entry (series text, serial integer) group by series
+      ) as lost using (series)
+      where placed.id = document.id
+      returning document.series, document.serial
+    )
+    select series, max(serial) as serial, count(*) as count from numbered group by series`.execute(tx);
+  for (const { series, serial } of rows) {
+    await writeInJournal(tx, { kind: "numbering", series, serial }, now);
+  }
+  return sum(rows.map(({ count }) => count));
 }
 
 function entryFor({ supply, isLate }: Draft, gst: Paise) {

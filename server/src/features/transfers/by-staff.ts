@@ -5,12 +5,13 @@ import { conflict, invalid, notFound, unavailable } from "../../platform/errors"
 import { GatewayUnavailable } from "../../ports/gateway";
 import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
+import { writeInJournal } from "../journal/journal";
 import { claimBankReference } from "../ledger/bank-references";
 import { isLive, minutesToLand } from "./attempts";
 import { openCatchUps } from "./catch-ups";
 import { look, pursueNow } from "./pursue-transfer";
 import { takeInPaymentByHand } from "./take-in";
-import { tellOfNewAmount } from "./taken-over";
+import { lostByHandText, mayBePaidByHand, tellOfNewAmount } from "./taken-over";
 import { updateTransfer, withTransfer } from "./transfer-kind";
 import type { Locked, Transfer, TransferKind } from "./transfer-kind";
 
@@ -65,6 +66,9 @@ async function retry<T extends Transfer>(locked: Locked<T>) {
 async function takeOver<T extends Transfer>(locked: Locked<T>, { staffId }: StaffRequest) {
   const takenOverAmount = await amountToPay(locked, "hand");
   await updateTransfer(locked, { takenOverBy: staffId, takenOverAmount, checkAt: null });
+  const { id, bookingId } = locked.transfer;
+  const entry = { kind: "takeover", id, amount: takenOverAmount, bookingId } as const;
+  await writeInJournal(locked.tx, entry, locked.now);
 }
 
 /** A colleague may do this for someone who is away, who can then still record what they had paid. */
@@ -78,8 +82,8 @@ async function handBack<T extends Transfer>(locked: Locked<T>, { staffId }: Staf
 }
 
 async function settle<T extends Transfer>(locked: Locked<T>, request: PaymentByHand) {
-  const { kind, tx, transfer, current } = locked;
-  const { takenOverAmount } = transfer;
+  const { kind, tx, now, transfer, current } = locked;
+  const { takenOverAmount, bookingId } = transfer;
   if (takenOverAmount === null) {
     ensureUnsent(locked);
     throw conflict("not_taken_over", `Take the ${kind.name} over first, so that its retries stop.`);
@@ -93,7 +97,7 @@ async function settle<T extends Transfer>(locked: Locked<T>, request: PaymentByH
     const either = [...new Set(asked)].filter((it) => it > 0).map(formatRupees);
     throw invalid("amount", `The amount to pay was ${either.join(", and then ")}.`);
   }
-  await claimBankReference(tx, bankReference);
+  await claimBankReference(tx, { bankReference, amount, bookingId }, now);
   await updateTransfer(locked, { takenOverBy: null, takenOverAmount: null });
   await takeInPaymentByHand(locked, { amount, bankReference });
 }
@@ -102,7 +106,11 @@ async function settle<T extends Transfer>(locked: Locked<T>, request: PaymentByH
 async function amountToPay<T extends Transfer>(locked: Locked<T>, way: "gateway" | "hand") {
   const { kind, tx, now, transfer, attempts, current } = locked;
   ensureUnsent(locked);
-  if (!current) throw conflict("not_failed", `This ${kind.name} has not been tried yet.`);
+  if (await mayBePaidByHand(locked)) {
+    if (way === "gateway") throw conflict("held", lostByHandText);
+  } else if (!current) {
+    throw conflict("not_failed", `This ${kind.name} has not been tried yet.`);
+  }
   await ensureNobodyHasIt(locked);
   const obstacle = await kind.obstacle(locked, way);
   if (obstacle) throw conflict("held", obstacle);

@@ -8,6 +8,7 @@ import { addAttempt, isLive, keyFrom, minutesToLand, nextReceipt, updateAttempt 
 import type { Attempt } from "./attempts";
 import { openCatchUps } from "./catch-ups";
 import { closeUnsent, makeCurrent, markFailed, takeIn, withdrawRequest } from "./take-in";
+import { lostByHandText, mayBePaidByHand } from "./taken-over";
 import { updateTransfer, withTransfer } from "./transfer-kind";
 import type { Locked, Transfer, TransferKind } from "./transfer-kind";
 
@@ -87,18 +88,25 @@ async function storeRequest<T extends Transfer>(locked: Locked<T>, claimed: Atte
   if (!transfer.checkAt || current?.id !== claimed?.id || current?.status !== claimed?.status) {
     return undefined;
   }
-  const unanswered = current?.status === "asked" ? current : undefined;
-  const mayStillLand = !unanswered && minutesToLand(attempts, now) > 0;
-  if (mayStillLand || (await kind.obstacle(locked, "gateway"))) {
-    await withdrawRequest(locked);
-    await updateTransfer(locked, { checkAt: after(now, hourMs) });
+  if (await mayBePaidByHand(locked)) {
+    await postpone(locked);
+    // As a failed one, it can be taken over and recorded as paid.
+    await updateTransfer(locked, { status: kind.statuses.refused, failure: lostByHandText });
     return undefined;
   }
+  const unanswered = current?.status === "asked" ? current : undefined;
+  const mayStillLand = !unanswered && minutesToLand(attempts, now) > 0;
+  if (mayStillLand || (await kind.obstacle(locked, "gateway"))) return postpone(locked);
 
   const attempt = unanswered ?? (await beginAttempt(locked));
   if (!attempt?.receipt || !attempt.idempotencyKey) return undefined;
   await updateAttempt(tx, attempt.id, { unansweredAt: now });
   return { ...attempt, receipt: attempt.receipt, idempotencyKey: attempt.idempotencyKey };
+}
+
+async function postpone<T extends Transfer>(locked: Locked<T>): Promise<undefined> {
+  await withdrawRequest(locked);
+  await updateTransfer(locked, { checkAt: after(locked.now, hourMs) });
 }
 
 async function beginAttempt<T extends Transfer>(locked: Locked<T>) {

@@ -31,6 +31,26 @@ const takenOverChanged = noticeWords(
   },
 );
 
+/**
+ * A restore has lost something that staff did at the bank for this booking, or for this owner, and
+ * they have yet to put the books right. Until then, only they know whether the money is still owed.
+ */
+export async function mayBePaidByHand<T extends Transfer & { ownerId?: string }>({
+  tx,
+  transfer: { bookingId, ownerId },
+}: Locked<T>) {
+  const lost = await tx
+    .selectFrom("differences")
+    .leftJoin("bookings", "bookings.id", "differences.bookingId")
+    .select(["bookingId", "ownerId"])
+    .where("kind", "in", ["takeover_lost", "bank_entry_lost"])
+    .where("closedAt", "is", null)
+    .execute();
+  return lost.some((each) => each.bookingId === bookingId || each.ownerId === ownerId);
+}
+
+export const lostByHandText = "A restore lost what staff did at the bank, which may have paid it.";
+
 /** Razorpay has sent money that staff were about to pay by hand. */
 export async function noteOvertaken<T extends Transfer>(locked: Locked<T>, attempt: Attempt) {
   const { kind, tx, now, transfer } = locked;

@@ -4,8 +4,10 @@ import type { IsoDate } from "@amrai/core/dates";
 import { monthsFrom } from "@amrai/core/tax/financial-year";
 import { formatMonth } from "@amrai/core/wording";
 import type { Deps } from "../../../platform/deps";
+import { unavailable } from "../../../platform/errors";
 import type { Download } from "../../../platform/http/endpoint";
 import { logStaffAction } from "../../audit/log-staff-action";
+import { isJournalUnread } from "../../transfers/catch-ups";
 import { numberDocuments } from "../issue-documents";
 import { documentsIssued, summaryBySac, suppliesMade } from "./gstr-1";
 import { tcsCollected, tdsDeducted } from "./withheld";
@@ -24,6 +26,9 @@ export async function exportReturn(
   staffId: string,
   { name, month }: { name: ReturnName; month: IsoDate },
 ): Promise<Download> {
+  if (await isJournalUnread(deps.db)) {
+    throw unavailable("Amrai has just started, and can't number new documents yet. Try again soon.");
+  }
   const action = `Downloaded “${returnNames[name]}” for ${formatMonth(month)}`;
   await logStaffAction(
     deps.db,

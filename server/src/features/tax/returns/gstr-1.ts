@@ -103,10 +103,12 @@ export async function summaryBySac({ db }: Deps, month: Month) {
   });
 }
 
-/** Table 13. A document is never cancelled: a credit note undoes it. */
+/** Table 13. A credit note undoes a document, so only those that a restore lost count as cancelled. */
 export async function documentsIssued({ db }: Deps, month: Month) {
+  const span = sql`max(serial) - min(serial) + 1`;
   const rows = await issuedIn(db, month)
-    .select([ourGstin, "kind", sql<string>`count(*)::text`.as("count")])
+    .select([ourGstin, "kind", sql<string>`(${span})::text`.as("count")])
+    .select(sql<string>`(${span} - count(*))::text`.as("cancelled"))
     .select(sql<string>`(array_agg(number order by serial))[1]`.as("first"))
     .select(sql<string>`(array_agg(number order by serial desc))[1]`.as("last"))
     .groupBy(["series", "ourGstin", "kind"])
@@ -118,7 +120,7 @@ export async function documentsIssued({ db }: Deps, month: Month) {
     From: ({ first }) => first,
     To: ({ last }) => last,
     "Total number": ({ count }) => count,
-    Cancelled: () => "0",
+    Cancelled: ({ cancelled }) => cancelled,
   });
 }
 
