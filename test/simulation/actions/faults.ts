@@ -1,4 +1,4 @@
-import { day, hour } from "../model/arithmetic";
+import { day } from "../model/arithmetic";
 import type { World } from "../world";
 
 /** Starts a fault that lasts until it is mended. */
@@ -52,10 +52,10 @@ export async function landHungRequests({ market, model, tally }: World) {
   const landed = await market.razorpay.landHungRequests();
   Object.assign(faults, before);
   for (const { id, entity, secondsLate } of landed) {
-    const isOverdue = secondsLate * 1000 >= hour;
+    const isOverdue = secondsLate * 1000 >= day;
     model.landed.add(id);
     if (isOverdue) model.overdue.add(id);
-    tally.add(`fault: a hung ${entity} landed ${isOverdue ? "after" : "within"} the hour`);
+    tally.add(`fault: a hung ${entity} landed ${isOverdue ? "after" : "within"} the day`);
   }
   return landed.map(({ id }) => id).join(" ") || undefined;
 }

@@ -130,7 +130,7 @@ export class Model {
   readonly lostStays = new Set<string>();
   /** The transfers that the gateway made from a request that had hung. */
   readonly landed = new Set<string>();
-  /** The transfers that the gateway made over an hour after their request, which alone may repeat. */
+  /** The transfers that the gateway made over a day after their request, which alone may repeat. */
   readonly overdue = new Set<string>();
 
   addListing(id: string, owner: Member, terms: Terms) {

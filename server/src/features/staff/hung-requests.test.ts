@@ -59,6 +59,12 @@ async function land() {
   expect(await market.razorpay.landHungRequests()).toHaveLength(1);
 }
 
+async function landEightDaysAfterARetry() {
+  letBanks("process");
+  for (const minutes of [60, 8 * day]) await market.advance(minutes);
+  await land();
+}
+
 describe.each([
   {
     kind: "Payout",
@@ -77,25 +83,35 @@ describe.each([
 ])("$kind with a request that hung", ({ kind, once, twice, overtaken, repeated }) => {
   async function takenOver() {
     const transfer = await hungThenRefused[kind]();
-    await market.advance(59);
+    await market.advance(day);
     await desk.act({ name: `takeOver${kind}`, id: transfer.id });
     const settle = () => desk.act({ name: `settle${kind}`, id: transfer.id }, byHand());
     return { ...transfer, settle };
   }
 
-  it("is neither retried nor taken over for an hour, so a landing in that time pays once", async () => {
-    const { booking, transfers, id } = await hungThenRefused[kind]();
+  it("pays once if it lands days after a retry has paid", async () => {
+    const { booking, transfers } = await hungThenRefused[kind]();
+    await market.advance(60);
     letBanks("process");
-    await market.advance(58);
+    for (const minutes of [day, 3, 5 * day]) await market.advance(minutes);
+    await market.razorpay.landHungRequests();
+    await market.advance(3);
+    expect(transfers()).toMatchObject([{ status: "processed" }]);
+    expect(await balances(market, booking)).toMatchObject(once);
+  });
+
+  it("is kept from staff for a day, so a landing in that time pays once", async () => {
+    const { booking, transfers, id } = await hungThenRefused[kind]();
+    await market.advance(day - 2);
     for (const name of [`retry${kind}`, `takeOver${kind}`]) {
       await expect(desk.act({ name, id })).rejects.toMatchObject({
         code: "may_still_land",
-        message: expect.stringContaining("in 1 min"),
+        message: expect.stringContaining("in 1 h"),
       });
     }
     market.razorpay.webhooks.held = true;
     await land();
-    await market.advance(3);
+    await market.advance(day);
     expect(transfers()).toMatchObject([{ status: "processed" }]);
     expect(await balances(market, booking)).toMatchObject(once);
     expect(await titlesOn(booking)).toEqual([]);
@@ -104,7 +120,7 @@ describe.each([
   it("is looked for again at the moment of a takeover", async () => {
     const { id } = await hungThenRefused[kind]();
     const takingOver = () => desk.act({ name: `takeOver${kind}`, id });
-    await market.advance(59);
+    await market.advance(day);
     market.razorpay.webhooks.held = true;
     await land();
     market.razorpay.faults.down = true;
@@ -166,9 +182,11 @@ describe.each([
 });
 
 describe("a payout's request that lands late", () => {
-  it("makes a debt of what was withheld meanwhile", async () => {
+  it("is not replaced by a smaller one for a day, and makes a debt of the difference", async () => {
     const { booking, transfers } = await hungThenRefused.Payout();
     await refundPartOf(booking);
+    letBanks("process");
+    await market.advance(day - 2);
     await land();
     await sendPayouts(market);
     expect(transfers()).toHaveLength(1);
@@ -179,7 +197,7 @@ describe("a payout's request that lands late", () => {
   it("leaves staff the amount that they took over, if it carries another", async () => {
     const { booking, id } = await hungThenRefused.Payout();
     await refundPartOf(booking);
-    await market.advance(59);
+    await market.advance(day);
     await desk.act({ name: "takeOverPayout", id });
     await land();
     await market.advance(3);
@@ -199,11 +217,9 @@ describe("a payout's request that lands late", () => {
     expect(transfers()).toHaveLength(1);
   });
 
-  it("is a debt once a retry has paid, until the bank returns it", async () => {
+  it("is a debt if RazorpayX has forgotten its key, until the bank returns it", async () => {
     const { booking, transfers } = await hungThenRefused.Payout();
-    letBanks("process");
-    await market.advance(60);
-    await land();
+    await landEightDaysAfterARetry();
     await market.advance(3);
     expect(await debt()).toBe(share);
     expect(await noticesOf(market, scene.owner, booking)).toContain("payout_repeated");
@@ -225,7 +241,7 @@ describe("a payout's request that lands late", () => {
 
   it("keeps a leaver's bank account while the repeat of one paid by hand may come back", async () => {
     const { id } = await hungThenRefused.Payout();
-    await market.advance(60);
+    await market.advance(day);
     await desk.act({ name: "takeOverPayout", id });
     await desk.act({ name: "settlePayout", id }, byHand());
     await land();
@@ -240,9 +256,7 @@ describe("a payout's request that lands late", () => {
 
   it("is sent again if the bank returns it after it was taken back", async () => {
     const { booking, transfers, id } = await hungThenRefused.Payout();
-    letBanks("process");
-    await market.advance(60);
-    await land();
+    await landEightDaysAfterARetry();
     await completeStay(market, await bookWeekend(1));
     await sendPayouts(market);
 

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { hourMs, minuteMs } from "@amrai/core/dates";
+import { dayMs, hourMs } from "@amrai/core/dates";
 import { sql } from "kysely";
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
@@ -9,7 +9,7 @@ type Attempts = Tables["transferAttempts"];
 export type Attempt = Selectable<Attempts>;
 
 /** How long Razorpay is given to carry out a request that it did not answer. */
-const landingMs = hourMs;
+const landingMs = dayMs;
 
 /** 32 characters, which leaves room for a number in a receipt and fits RazorpayX's keys. */
 export const keyFrom = (...parts: (string | number)[]) =>
@@ -40,11 +40,11 @@ export const isLive = (attempt?: Pick<Attempt, "status">) =>
   attempt?.status === "under_way" || attempt?.status === "paid";
 
 /** Until these have passed, the money may leave under no other key, and not by hand. */
-export function minutesToLand(attempts: Attempt[], now: Date): number {
+export function hoursToLand(attempts: Attempt[], now: Date): number {
   const ends = attempts.map(({ gatewayId, unansweredAt }) =>
     gatewayId || !unansweredAt ? 0 : unansweredAt.getTime() + landingMs - now.getTime(),
   );
-  return Math.ceil(Math.max(0, ...ends) / minuteMs);
+  return Math.ceil(Math.max(0, ...ends) / hourMs);
 }
 
 /** An attempt as the staff's list of differences names it. */

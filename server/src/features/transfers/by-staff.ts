@@ -7,7 +7,7 @@ import { logOnBooking } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { writeInJournal } from "../journal/journal";
 import { claimBankReference } from "../ledger/bank-references";
-import { isLive, minutesToLand } from "./attempts";
+import { hoursToLand, isLive } from "./attempts";
 import { openCatchUps } from "./catch-ups";
 import { look, pursueNow } from "./pursue-transfer";
 import { takeInPaymentByHand } from "./take-in";
@@ -115,10 +115,10 @@ async function amountToPay<T extends Transfer>(locked: Locked<T>, way: "gateway"
   const obstacle = await kind.obstacle(locked, way);
   if (obstacle) throw conflict("held", obstacle);
 
-  const minutes = minutesToLand(attempts, now);
-  if (minutes > 0) {
+  const hours = hoursToLand(attempts, now);
+  if (hours > 0) {
     const why = "Razorpay left an earlier request unanswered, and may still pay it.";
-    throw conflict("may_still_land", `${why} Try again in ${minutes} min.`);
+    throw conflict("may_still_land", `${why} Try again in ${hours} h.`);
   }
   if (way === "gateway" && (await openCatchUps(tx, kind.name)).length > 0) {
     throw unavailable("Amrai has just started, and is checking Razorpay's books. Try again soon.");

@@ -4,7 +4,7 @@ import type { Deps } from "../../platform/deps";
 import { enqueue, nextPoll } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { GatewayRefusal, GatewaySetupFault, GatewayUnavailable } from "../../ports/gateway";
-import { addAttempt, isLive, keyFrom, minutesToLand, nextReceipt, updateAttempt } from "./attempts";
+import { addAttempt, hoursToLand, isLive, keyFrom, nextReceipt, updateAttempt } from "./attempts";
 import type { Attempt } from "./attempts";
 import { openCatchUps } from "./catch-ups";
 import { closeUnsent, makeCurrent, markFailed, takeIn, withdrawRequest } from "./take-in";
@@ -94,11 +94,9 @@ async function storeRequest<T extends Transfer>(locked: Locked<T>, claimed: Atte
     await updateTransfer(locked, { status: kind.statuses.refused, failure: lostByHandText });
     return undefined;
   }
-  const unanswered = current?.status === "asked" ? current : undefined;
-  const mayStillLand = !unanswered && minutesToLand(attempts, now) > 0;
-  if (mayStillLand || (await kind.obstacle(locked, "gateway"))) return postpone(locked);
+  if (await kind.obstacle(locked, "gateway")) return postpone(locked);
 
-  const attempt = unanswered ?? (await beginAttempt(locked));
+  const attempt = current?.status === "asked" ? current : await beginAttempt(locked);
   if (!attempt?.receipt || !attempt.idempotencyKey) return undefined;
   await updateAttempt(tx, attempt.id, { unansweredAt: now });
   return { ...attempt, receipt: attempt.receipt, idempotencyKey: attempt.idempotencyKey };
@@ -119,18 +117,25 @@ async function beginAttempt<T extends Transfer>(locked: Locked<T>) {
 
   const tries = transfer.attempts + 1;
   const receipt = await nextReceipt(tx, transfer.key);
+  const sealedBank = await kind.sealedBank?.(locked);
+  // A refusal left nothing at Razorpay to keep an id of, so its row serves again.
+  const refused = attempts.find((it) => it.receipt === receipt);
+  // Razorpay carries out one request for each key, so an unanswered request keeps its key through
+  // every retry. One for another amount, way or account needs a new key, and must wait.
+  const digest = keyFrom(receipt, amount, Number(transfer.fallback), sealedBank?.toString("hex") ?? "");
+  const isRepeat = refused?.unansweredAt && refused.idempotencyKey?.startsWith(digest);
+  if (!isRepeat && hoursToLand(attempts, now) > 0) return postpone(locked);
+
   const asked = {
     way: "gateway",
     status: "asked",
     since: now,
     amount,
     receipt,
-    idempotencyKey: keyFrom(receipt, tries),
-    sealedBank: await kind.sealedBank?.(locked),
+    sealedBank,
     trouble: null,
+    ...(!isRepeat && { idempotencyKey: digest + tries.toString(36), unansweredAt: null }),
   } as const;
-  // A refusal left nothing at Razorpay to keep an id of, so its row serves again.
-  const refused = attempts.find((it) => it.receipt === receipt);
   const attempt = await (refused
     ? updateAttempt(tx, refused.id, asked)
     : addAttempt(tx, transfer, asked));
