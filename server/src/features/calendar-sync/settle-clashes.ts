@@ -17,35 +17,38 @@ import { notifyTeam } from "../teams/notify-team";
 
 /**
  * Ends the holds that an import overlaps, and tells the hosts once of each confirmed stay that it
- * does. A request is left alone: accepting it warns the owner.
+ * does. A request is left alone: accepting it warns the owner. A doubtful echo gets a calm note in
+ * place of the alert.
  */
 export async function settleClashes(
   tx: Tx,
   property: LockedProperty,
   source: { id: string; name: string },
-  imported: Period[],
+  { taken, doubtful }: Record<"taken" | "doubtful", Period[]>,
   now: Date,
 ) {
   const sourceId = source.id;
   for (const stay of await selectUnalerted(tx, { propertyId: property.id, sourceId, now })) {
-    const clashing = imported.filter((period) => overlaps(period, stay));
-    if (clashing.length === 0) continue;
+    const clashing = taken.filter((period) => overlaps(period, stay));
+    const isClash = clashing.length > 0;
+    const shared = isClash ? clashing : doubtful.filter((period) => overlaps(period, stay));
+    if (shared.length === 0) continue;
     if (stay.kind === "hold") {
       await loseHold(tx, stay.id, stockWords.bookedElsewhere, now);
       continue;
     }
-    const nights = nightsShared(stay, clashing);
+    const nights = nightsShared(stay, shared);
     const alert = {
       propertyId: property.id,
       to: "manage_calendar" as const,
-      type: "calendar_clash",
-      ...calendarClash({
+      type: isClash ? "calendar_clash" : "calendar_echo",
+      ...(isClash ? calendarClash : calendarEcho)({
         place: property.name,
         calendar: source.name,
         nights,
         today: dateInIndia(now),
       }),
-      email: true,
+      email: isClash,
       ...(stay.kind === "own"
         ? { link: `/host/own-bookings/${stay.id}` }
         : { link: `/host/bookings/${stay.id}`, bookingId: stay.id }),
@@ -58,9 +61,27 @@ export async function settleClashes(
   }
 }
 
+interface SharedNights {
+  place: string;
+  calendar: string;
+  nights: IsoDate[];
+  today: IsoDate;
+}
+
+const calendarEcho = noticeWords("calendar_echo", (echo: SharedNights) => ({
+  title: t('"{calendar}" has closed your booked nights at {place}', {
+    calendar: wordStock(echo.calendar),
+    place: echo.place,
+  }),
+  body: t(
+    "It seems to have copied the {nights} from Amrai. There is nothing to do, unless it has sent you a guest for the same dates.",
+    { nights: formatNights(echo.nights, echo.today) },
+  ),
+}));
+
 const calendarClash = noticeWords(
   "calendar_clash",
-  (clash: { place: string; calendar: string; nights: IsoDate[]; today: IsoDate }) => ({
+  (clash: SharedNights) => ({
     title: t("Possible double booking at {place}", { place: clash.place }),
     body: t(
       '"{calendar}" also has the {nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.',

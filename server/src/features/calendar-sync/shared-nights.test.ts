@@ -4,6 +4,7 @@ import { blockNights, unblockNights } from "@amrai/core/contract/calendar";
 import * as api from "@amrai/core/contract/calendar-sync";
 import { listNotifications } from "@amrai/core/contract/notifications";
 import { cancelOwnBooking, editOwnBooking } from "@amrai/core/contract/own-bookings";
+import { addDays } from "@amrai/core/dates";
 import ical from "node-ical";
 import { afterAll, describe, expect, test } from "vitest";
 import { book, hold, pay } from "../../../../test/support/bookings";
@@ -135,19 +136,34 @@ describe("a site that repeats our export", () => {
     ]);
   });
 
+  test("as Booking.com does, in a sale's words, is no clash and gets one calm note", async () => {
+    const { owner, property, guest, readExport, shows, entries } = await linked();
+    await book(market, guest, property, weekend);
+    await readExport();
+    await shows(titled("CLOSED - Not available"));
+    await shows(titled("CLOSED - Not available"));
+    expect(await entries()).toEqual(["booked 2027-02-12 2027-02-13"]);
+    const { items } = await owner.call(listNotifications);
+    expect(items.filter(({ type }) => type.startsWith("calendar_"))).toMatchObject([
+      { type: "calendar_echo", body: expect.stringContaining("nights of Fri 12 and Sat 13 Feb") },
+    ]);
+  });
+
   test.each([
-    ["Reserved", true],
-    ["CLOSED - Not available", true],
-    ["Airbnb (Not available)", false],
-  ])("may have sold nights titled %j, if the export was read: %s", async (title, wasRead) => {
+    ["Reserved", "2027-02-14", true],
+    ["CLOSED - Not available", "2027-02-13", true],
+    ["CLOSED - Not available", "2027-02-15", true],
+    ["CLOSED - Not available", "2027-02-14", false],
+    ["Airbnb (Not available)", "2027-02-14", false],
+  ])("may have sold %j until %s, if the export was read: %s", async (title, checkOut, wasRead) => {
     const { property, guest, readExport, shows, alerts, entries } = await linked();
     await book(market, guest, property, weekend);
     if (wasRead) await readExport();
-    await shows(titled(title));
+    await shows(titled(title, checkOut));
     await readExport();
-    await shows(titled(title));
+    await shows(titled(title, checkOut));
     expect(await alerts()).toHaveLength(1);
-    expect(await entries()).toContain("imported 2027-02-12 2027-02-13");
+    expect(await entries()).toContain(`imported 2027-02-12 ${addDays(checkOut, -1)}`);
   });
 });
 

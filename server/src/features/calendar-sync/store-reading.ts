@@ -29,7 +29,7 @@ export async function storeReading(
     }))
     .filter(({ endsAt }) => endsAt > now);
   const read = await withoutEchoes(tx, property.id, { periods: reading.periods, earlier }, now);
-  const byEvent = distinct([...read, ...takenByUnreadable(earlier, reading)]);
+  const byEvent = distinct([...read.periods, ...takenByUnreadable(earlier, reading)]);
   const taken = joined(byEvent);
 
   const update = tx.updateTable("calendarSources").where("id", "=", id);
@@ -44,7 +44,7 @@ export async function storeReading(
   const dates = taken.flatMap((period) => eachNight(nightsOf(period)));
   const nights = new Set(dates.filter((date) => date >= today)).size;
   await update.set({ nights, skipped: reading.skipped, syncedAt: now, stalled: false }).execute();
-  await settleClashes(tx, property, source, taken, now);
+  await settleClashes(tx, property, source, { taken, doubtful: read.doubtful }, now);
 }
 
 /**

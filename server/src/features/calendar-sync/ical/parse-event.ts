@@ -21,11 +21,17 @@ export function parseEvent(text: string, findZone: FindZone) {
     event.getAllProperties(name).flatMap((property) => momentsIn(property, findZone));
   return {
     uid: String(event.getFirstPropertyValue("uid")),
-    isClosure: event.hasProperty("summary"),
+    title: titleOf(event),
     /** The turn of a repeating event that this one moves or cancels. */
     replaces: moments("recurrence-id"),
     times: says(event, "status", "CANCELLED") ? null : timesOf(event, moments),
   };
+}
+
+function titleOf(event: ICAL.Component) {
+  if (!event.hasProperty("summary")) return undefined;
+  // Not translated: Booking.com's own words.
+  return says(event, "summary", "CLOSED - NOT AVAILABLE") ? ("closed_or_sold" as const) : ("closed" as const);
 }
 
 function timesOf(event: ICAL.Component, moments: (name: string) => Moment[]) {

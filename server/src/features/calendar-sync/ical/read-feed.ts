@@ -25,8 +25,8 @@ export interface Reading {
 export interface EventPeriod extends Period {
   /** The `eventKey` of the event that takes this time, if it has a UID. */
   event: string | null;
-  /** Its title says that nobody has booked the time. */
-  isClosure?: boolean;
+  /** What its title says of the time, if it may be that nobody has booked it. */
+  title?: FeedEvent["title"];
 }
 
 /** A UID may hold a guest's details, so only its hash is kept. */
@@ -69,7 +69,7 @@ function* read(text: string, window: Period): Generator<undefined, Reading> {
   for (const [index, event] of parsed) {
     try {
       const taken = yield* periodsOf(event, replaced.get(event.uid) ?? [], window);
-      const origin = { event: keyIn(events[index] ?? ""), isClosure: event.isClosure };
+      const origin = { event: keyIn(events[index] ?? ""), title: event.title };
       periods.push(...joined(taken).map((period) => ({ ...period, ...origin })));
     } catch (error) {
       skip(index, error);
