@@ -85,6 +85,21 @@ describe("a timed event takes its hours in India", () => {
       'DTSTART;TZID="(UTC+05:30) Chennai, Kolkata, Mumbai, New Delhi":20270212T140000',
       "2027-02-12 14:00 to 16:00",
     ],
+    [
+      "in the summer of a zone that is labelled by its cities",
+      'DTSTART;TZID="(UTC+01:00) Amsterdam, Berlin, Bern, Rome, Stockholm, Vienna":20270712T090000',
+      "2027-07-12 12:30 to 14:30",
+    ],
+    [
+      "in the summer of a zone that is labelled by its time",
+      'DTSTART;TZID="(UTC-05:00) Eastern Time (US & Canada)":20270712T090000',
+      "2027-07-12 18:30 to 20:30",
+    ],
+    [
+      "in a zone whose label names no known place",
+      'DTSTART;TZID="(UTC-07:00) Arizona":20270712T060000',
+      "2027-07-12 18:30 to 20:30",
+    ],
     ["west of UTC", "DTSTART;TZID=America/St_Johns:20270212T090000", "2027-02-12 18:00 to 20:00"],
   ])("%s", async (_, start, expected) => {
     expect(await hours(eventOf(start, "DURATION:PT2H"))).toEqual([expected]);

@@ -49,8 +49,33 @@ function windowsZone(name: string): Zone | undefined {
 function zoneOfLabel(name: string): Zone | undefined {
   const [, offset] = /^\(?(?:UTC|GMT)([+-]\d\d:\d\d)/i.exec(name) ?? [];
   if (offset === undefined) return undefined;
-  return () => ICAL.UtcOffset.fromString(offset).toSeconds() * 1000;
+  const offsetMs = ICAL.UtcOffset.fromString(offset).toSeconds() * 1000;
+  // Only a place in the label tells whether its clocks change in summer.
+  const label = unspaced(name);
+  const named = labelWords
+    .filter(({ words }) => label.includes(words))
+    .slice(0, mostPlacesInLabel)
+    .map(({ timeZone }) => knownZone(timeZone))
+    .find((zone) => seasons.some((wall) => zone?.(wall) === offsetMs));
+  return named ?? (() => offsetMs);
 }
 
+const mostPlacesInLabel = 4;
+const seasons = ["2027-01-15", "2027-07-15"].map((date) => Date.parse(date));
+
+/** A label names a zone by a city, as in "Amsterdam", or by its time, as in "Eastern Time". */
+const labelWords = [
+  ...Intl.supportedValuesOf("timeZone").map((timeZone) => ({
+    timeZone,
+    words: timeZone.replace(/^.*\/|_/g, "").toLowerCase(),
+  })),
+  ...WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === "001").map((zone) => ({
+    timeZone: zone.iana[0],
+    words: unspaced(zone.windowsName).replace("standard", ""),
+  })),
+].filter(({ words }) => !words.startsWith("utc"));
+
 /** Lines are trimmed before they are unfolded, so a name may have lost a space. */
-const unspaced = (name: string) => name.replaceAll(" ", "").toLowerCase();
+function unspaced(name: string) {
+  return name.replaceAll(" ", "").toLowerCase();
+}
