@@ -79,9 +79,7 @@ const selectFigures = statement<{ ownerId: string; now: Date; today: IsoDate }>(
       group by status, check_out
     ) as by_day group by 1, 2
     union all
-    select 'cancelled',
-           date_trunc('month', least(ends_at, earned_at, earns_at) at time zone 'Asia/Kolkata')::date,
-           sum(owner_payout)
+    select 'cancelled', date_trunc('month', check_out::timestamp)::date, sum(owner_payout)
     from bookings
     where owner_id = ${arg("ownerId")} and sold_at is not null and owner_payout > 0
       and status not in ('requested', 'completed', 'confirmed')

@@ -2,7 +2,7 @@ import { acceptRequest } from "@amrai/core/contract/booking-answers";
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
 import * as api from "@amrai/core/contract/earnings";
 import { recordOwnBooking } from "@amrai/core/contract/own-bookings";
-import { addDays, monthStart } from "@amrai/core/dates";
+import { addDays, dateInIndia, monthStart } from "@amrai/core/dates";
 import { expect, it } from "vitest";
 import {
   advanceTo,
@@ -119,6 +119,20 @@ it("shows a request with its note, but the guest's phone only once it is accepte
   });
 });
 
+it("counts a cancellation in its check-out month, on the dashboard and in the statement", async () => {
+  const { guest, owner } = scene;
+  const property = await publishListing(market, owner, { policy: "strict" });
+  const month = monthStart(dateInIndia(market.clock.now()), 2);
+  const stay = { checkIn: addDays(month, -3), checkOut: addDays(month, 1) };
+  const booking = await book(market, guest, property, stay);
+  await cancel(guest, booking);
+  for (const day of [addDays(month, -1), month]) await advanceTo(market, day);
+
+  expect((await owner.call(api.getDashboard)).cancellations.thisMonth).toBe(booking.ownerPayout / 2);
+  const statement = await owner.call(api.getStatement, { query: { from: month } });
+  expect(statement).toContain(`${stay.checkOut},10:00,Owner's share`);
+});
+
 it("marks the request that an imported calendar clashes with, and not its neighbour", async () => {
   const { guest, owner } = scene;
   const property = await publishListing(market, owner, { instantBook: false });
@@ -155,31 +169,4 @@ it("gives an owner their own statement, in which a name stays text", async () =>
   const byCheckOut = await scene.owner.call(api.getStatement, { query: { to: booking.checkOut } });
   expect(byCheckOut).toContain(`${booking.checkOut},10:00,Owner's share`);
   expect(byCheckOut).not.toContain("Payout");
-});
-
-it("dates a cancelled stay's share no later than its payout", async () => {
-  const property = await publishListing(market, scene.owner, { policy: "strict" });
-  const booking = await book(market, scene.guest, property, nightsFrom(market, 2, 10));
-  await cancel(scene.guest, booking);
-  const to = addDays(booking.checkIn, 1);
-  await advanceTo(market, to);
-  expect(await scene.owner.call(api.getStatement, { query: { to } })).toContain("Owner's share");
-});
-
-it("puts a cancellation's share in one month on the statement and on the dashboard", async () => {
-  const property = await publishListing(market, scene.owner, { policy: "strict" });
-  const turn = monthStart(nightsFrom(market, 0).checkIn, 2);
-  const stay = { checkIn: addDays(turn, -3), checkOut: addDays(turn, 1) };
-  const { ownerPayout } = await cancel(
-    scene.guest,
-    await book(market, scene.guest, property, stay),
-  );
-  await advanceTo(market, addDays(turn, -1));
-
-  const query = { from: monthStart(turn, -1), to: addDays(turn, -1) };
-  expect(await scene.owner.call(api.getStatement, { query })).toContain("Owner's share");
-  const cancellations = async () => (await scene.owner.call(api.getDashboard)).cancellations;
-  expect(await cancellations()).toEqual({ thisMonth: ownerPayout, allTime: ownerPayout });
-  await advanceTo(market, addDays(turn, 3));
-  expect(await cancellations()).toEqual({ thisMonth: 0, allTime: ownerPayout });
 });

@@ -68,8 +68,8 @@ async function* rowsOf(db: Db, extract: Extract, columns: Columns) {
   }
 }
 
-/** A share that is posted the day after check-out belongs to the month of check-out. */
-const ownersDate = sql<Date>`case kind when 'earning' then least(bookings.ends_at, posted_at) else posted_at end`;
+/** A share belongs to the month of check-out, though it is posted a day later, or sooner if cancelled. */
+const ownersDate = sql<Date>`case kind when 'earning' then bookings.ends_at else posted_at end`;
 
 function entriesAfter(db: Db, { from, to, ownerId }: Extract, lastId: number) {
   const datedAt = ownerId ? ownersDate : sql<Date>`posted_at`;
