@@ -6,7 +6,7 @@ import type { IsoDate } from "./dates";
 import type { Paise } from "./money";
 import type { SoldStay } from "./price-change";
 import { inWords, refundStepsOf } from "./show-bill";
-import { reckonTax } from "./tax/reckon-tax";
+import { needsAddress, reckonTax } from "./tax/reckon-tax";
 import type { TaxTerms } from "./tax/reckon-tax";
 import { t } from "./translate";
 import { formatDay, formatDays } from "./wording";
@@ -21,6 +21,8 @@ export function showChange(
   const { bill, refund, ...asked } = reckonChange(booking, changed, agreedAt);
   const payNow = alreadyAsked ?? asked.payNow;
   const paidFor = { ...bill, paid: bill.paid + payNow };
+  const dated = { ...paidFor, checkIn: changed.checkIn, checkOut: changed.checkOut };
+  const { tax } = booking;
   const was = reckon(booking, agreedAt);
   const { total, due, kept, ownerPayout } = reckon(paidFor, agreedAt);
   return {
@@ -38,14 +40,11 @@ export function showChange(
     refundStepsBefore: refundStepsOf(booking, agreedAt),
     ownerPayout,
     ownerPayoutBefore: was.ownerPayout,
-    afterGst: booking.tax && {
-      before: reckonTax(booking, booking.tax, agreedAt).afterGst,
-      after: reckonTax(
-        { ...paidFor, checkIn: changed.checkIn, checkOut: changed.checkOut },
-        booking.tax,
-        agreedAt,
-      ).afterGst,
+    afterGst: tax && {
+      before: reckonTax(booking, tax, agreedAt).afterGst,
+      after: reckonTax(dated, tax, agreedAt).afterGst,
     },
+    needsAddress: tax ? !tax.guestHasAddress && needsAddress(dated, tax.rates, agreedAt) : false,
   };
 }
 

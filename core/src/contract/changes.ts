@@ -57,6 +57,8 @@ const quoteFields = {
   balanceDueAt: nullable(instant),
   refundSteps,
   refundStepsBefore: refundSteps,
+  /** The stay grows so large that its invoice must show an address, and the guest has given none. */
+  needsAddress: optional(boolean),
   /** A co-host sees neither of these. */
   ownerPayout: optional(paise),
   ownerPayoutBefore: optional(paise),

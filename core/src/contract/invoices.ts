@@ -57,6 +57,17 @@ export const getBilling = route({
   reply: object({ billing: nullable(object(storedBilling)) }),
 });
 
+export const billingAddress = object({ address: postalAddress });
+
+export const addBillingAddress = route({
+  method: "POST",
+  path: "/v1/bookings/:id/billing-address",
+  summary: "Give an address for a paid booking's further invoices. One that it has already stands",
+  access: "guest",
+  params: byId,
+  body: billingAddress,
+});
+
 const figures = {
   percent: integer(),
   total: paise,

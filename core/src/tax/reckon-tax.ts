@@ -26,6 +26,8 @@ export interface TaxTerms {
   /** The owner has a GSTIN, though perhaps not in the property's state. */
   ownerHasGstin: boolean;
   guestHasGstin: boolean;
+  /** This alone can come later, when a change makes the stay large enough to need one. */
+  guestHasAddress?: boolean;
   pan: PanKind;
 }
 

@@ -12,6 +12,7 @@ const thisYear = () => ({ query: { year: 2026 } });
 
 export const taxSamples = [
   guest(invoices.getBilling),
+  guest(invoices.addBillingAddress, (s) => ({ ...at(s.reviewed), body: { address } })),
   guest(invoices.listInvoices, (s) => at(s.reviewed)),
   guest(invoices.getInvoice, (s) => ({ params: { id: s.reviewed, documentId: s.invoice } })),
   guest(invoices.getFriendsReceipt, (s) => ({ params: { token: s.receiptLink } })),

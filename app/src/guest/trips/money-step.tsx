@@ -6,6 +6,7 @@ import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 import { messageOf } from "../../api/api-error";
 import { api } from "../../api/client";
 import { useOnline } from "../../api/online";
@@ -13,6 +14,7 @@ import { refresh } from "../../api/queries";
 import { useDevice } from "../../device/services";
 import type { PaymentSheet } from "../../device/services";
 import { toast } from "../../device/toast";
+import { addAddressLabel, AddressSheet } from "../../shared/changes/address-sheet";
 import { ChangeAnswers } from "../../shared/changes/open-change";
 import { Button } from "../../ui/button";
 import { Stack } from "../../ui/stack";
@@ -41,7 +43,16 @@ function AnswerChange({ booking, change }: ChangeProps) {
   });
   const label =
     payNow > 0 ? t("Accept for {amount}", { amount: formatRupees(payNow) }) : t("Accept change");
-  return <ChangeAnswers change={change} reader="guest" accept={{ ...accept, label }} />;
+  const [isAddressing, setAddressing] = useState(false);
+  const next = change.needsAddress
+    ? { label: addAddressLabel(), onPress: () => setAddressing(true) }
+    : { ...accept, label };
+  return (
+    <>
+      <ChangeAnswers change={change} reader="guest" accept={next} />
+      {isAddressing && <AddressSheet bookingId={booking.id} onClose={() => setAddressing(false)} />}
+    </>
+  );
 }
 
 function FinishChange({ booking, change: { payNow: amount, expiresAt: dueAt } }: ChangeProps) {

@@ -27,6 +27,7 @@ import { OwnPriceField } from "../offers/own-price-field";
 import { PlaceSummary } from "../property/place-summary";
 import { describeDates, describeParty } from "../stay/describe-stay";
 import { requestOf } from "../stay/stay-choice";
+import { addAddressLabel, AddressSheet } from "./address-sheet";
 import { addOnsFor, ChangePickers } from "./change-pickers";
 import type { WantedStay } from "./change-pickers";
 import { BeforeAndAfter, ChangeMoney, NewDeadlines } from "./change-summary";
@@ -65,14 +66,20 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
       <NewDeadlines change={quote} reader={side} />
     </Section>
   );
-  const send = <SendButton {...{ change, side }} />;
+  const [isAddressing, setAddressing] = useState(false);
+  const lacksAddress = side === "guest" && quote?.needsAddress;
+  const send = lacksAddress ? (
+    <Button label={addAddressLabel()} busy={isLoading} onPress={() => setAddressing(true)} />
+  ) : (
+    <SendButton {...{ change, side }} />
+  );
 
   // On a phone the new deadlines lie below the fold, and nobody should agree to them unseen.
   const [isReviewing, setReviewing] = useState(false);
   const footer = (
     <Stack gap={2}>
       {quote && <AmountLine strong label={t("New total")} amount={quote.total} />}
-      {quote && choice.checkIn !== booking.checkIn ? (
+      {quote && !lacksAddress && choice.checkIn !== booking.checkIn ? (
         <Button label={t("Review change")} busy={isLoading} onPress={() => setReviewing(true)} />
       ) : (
         !isReviewing && send
@@ -119,6 +126,7 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
           {deadlines}
         </Divided>
       </Sheet>
+      {isAddressing && <AddressSheet bookingId={booking.id} onClose={() => setAddressing(false)} />}
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   releaseHold,
   reportPayment,
 } from "@amrai/core/contract/bookings";
+import { addBillingAddress } from "@amrai/core/contract/invoices";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import { abandonHold } from "./abandon-hold";
@@ -18,6 +19,7 @@ import { accept, turnAway } from "./answer-as-owner";
 import { keyFor } from "./booking-rows";
 import type { BookingCall } from "./booking-rows";
 import { cancelAsGuest, previewRefund } from "./cancel-booking";
+import { addAddress } from "./changes/add-address";
 import { changeEndpoints } from "./changes/routes";
 import { chargeBalance } from "./charge-balance";
 import { askAboutFailedPayments } from "./failed-payments";
@@ -69,6 +71,7 @@ export const bookings: Feature = {
     serve(cancelAsOwner, (deps, call) =>
       turnAway(deps, asHost(call), "ownerCancel", call.body.reason),
     ),
+    serve(addBillingAddress, (deps, call) => addAddress(deps, asGuest(call), call.body.address)),
     ...changeEndpoints("guest"),
     ...changeEndpoints("owner"),
   ],

@@ -20,6 +20,7 @@ import { useScene } from "../../../../test/support/scene";
 import { company, givePan, gstinOf, invoicesOf } from "../../../../test/support/tax";
 import { findTraces } from "../../../../test/support/traces";
 import { tax } from "./feature";
+import { partiesOf, partyAt } from "./parties";
 
 const inMumbai = `${gstinOf("AAACE0000A", "27").toLowerCase()}: 2 Example Marg, Mumbai 400001`;
 const settings = {
@@ -119,6 +120,28 @@ it("asks for what an invoice needs, but not of a program that sends nothing", as
   expect(await refusal({ state: "goa" })).toEqual(["billing.address"]);
   expect(await refusal({ ...company, state: "Goa" })).toEqual(["billing.state"]);
   expect(await refusal(undefined)).toMatchObject({ status: "pending_payment" });
+});
+
+it("asks for an address with a change that passes ₹50,000, for its invoice and no earlier one", async () => {
+  const booking = await book({ ...stays.longWeekend(market, 60), billing: { state: "Goa" } });
+  const [params, address] = [{ id: booking.id }, "4 Tamarind Close, Mapusa"];
+  const longer = (nights: number) => ({ checkOut: addDays(booking.checkOut, nights) });
+  const isAsked = async (nights: number) =>
+    (await changeRequest(scene.guest, booking, longer(nights))).quote.needsAddress;
+  const [first] = (await invoicesOf(scene.guest, booking)).items;
+  const asIssued = await pdfOf(booking, first);
+  expect([await isAsked(1), await isAsked(4)]).toEqual([false, true]);
+
+  await market.advance(1);
+  await scene.guest.call(api.addBillingAddress, { params, body: { address } });
+  await scene.guest.call(api.addBillingAddress, { params, body: { address: "From a second device" } });
+  expect(await isAsked(4)).toBe(false);
+  await change(market, scene, booking, longer(4));
+
+  const { issuedAt } = (await invoicesOf(scene.guest, booking)).items.at(-1);
+  const { guest } = await partiesOf(market.deps, booking.id);
+  expect(partyAt(guest, new Date(issuedAt)).address).toBe(address);
+  expect((await pdfOf(booking, first)).length).toBe(asIssued.length);
 });
 
 it("credits a rejected request whole, and owes no tax on it", async () => {

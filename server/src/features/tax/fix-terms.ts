@@ -54,6 +54,7 @@ export async function fixTaxTerms(
     ownerRegistered: owner.gstin !== undefined && owner.state === facts.state,
     ownerHasGstin: owner.gstin !== undefined,
     guestHasGstin: guest.gstin !== undefined,
+    guestHasAddress: guest.address !== undefined,
     pan: panKindOf(owner.pan),
   };
 }

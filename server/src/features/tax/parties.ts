@@ -3,7 +3,12 @@ import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { Vault } from "../../platform/vault";
 
-export type TaxParty = Billing & { name: string; pan?: string };
+export type TaxParty = Billing & {
+  name: string;
+  pan?: string;
+  /** When the address was given, if that was after checkout. */
+  addressSince?: string;
+};
 
 export const sealedParty = sealedAs<TaxParty>();
 export const sealedGstin = sealedAs<Record<"gstin" | "address", string>>();
@@ -25,6 +30,25 @@ export async function noteBilling(
     .values({ ...guest, role: "guest", sealed, createdAt: now })
     .execute();
 }
+
+export async function addGuestsAddress(
+  { vault }: Deps,
+  tx: Tx,
+  { bookingId, address }: Record<"bookingId" | "address", string>,
+  now: Date,
+) {
+  const { guest } = await partiesOf({ db: tx, vault }, bookingId);
+  if (!guest || guest.address) return;
+  await tx
+    .updateTable("taxParties")
+    .set({ sealed: sealedParty.seal(vault, { ...guest, address, addressSince: now.toISOString() }) })
+    .where((eb) => eb.and({ bookingId, role: "guest" }))
+    .execute();
+}
+
+/** A document never changes, so it doesn't gain an address that was given after it. */
+export const partyAt = (party: TaxParty, issuedAt: Date): TaxParty =>
+  party.addressSince && issuedAt < new Date(party.addressSince) ? { ...party, address: undefined } : party;
 
 export async function lastBilling({ db, vault }: Deps, userId: string) {
   const last = await db

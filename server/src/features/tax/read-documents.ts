@@ -8,7 +8,7 @@ import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { statement } from "../../platform/statement";
 import { numberDocuments } from "./issue-documents";
-import { partiesOf } from "./parties";
+import { partiesOf, partyAt } from "./parties";
 import { drawPdf } from "./pdf/draw-pdf";
 import { wordDocument } from "./pdf/word-document";
 import { collectorIn } from "./registrations";
@@ -110,8 +110,10 @@ async function pdfFor(
   const documents = await documentsFor(deps, reader, wanted.id);
   const document = documents.find(({ id }) => id === wanted.documentId);
   if (!document) throw notFound("document");
+  const { guest, owner } = await partiesOf(deps, wanted.id);
   const context = {
-    ...(await partiesOf(deps, wanted.id)),
+    guest: guest && partyAt(guest, document.issuedAt),
+    owner,
     friendName,
     invoices: documents.filter(({ id }) => document.against.includes(id)),
   };
