@@ -7,7 +7,7 @@ import { formatRupees } from "../money";
 import { occasionNames } from "../occasions";
 import { policies, refundTiers } from "../refunds";
 import type { Policy } from "../refunds";
-import { stateName } from "../states";
+import { nameOfPlace } from "../place-names";
 import { stayKinds } from "../stay";
 import type { AddOn, Slot, StayTimes } from "../stay";
 import { t, translated } from "../translate";
@@ -29,7 +29,7 @@ export const shownAtFirst = { amenities: 6, descriptionLines: 4 };
 
 export function headlineOf(property: Property, slot?: Slot) {
   const { maxGuests, bedrooms, bathrooms } = property;
-  const place = [property.town, stateName(property.state)].filter(Boolean).join(", ");
+  const place = [property.town, property.state].filter(Boolean).map(nameOfPlace).join(", ");
   const kind = propertyTypeNames[property.type];
   const size = slot
     ? [slot.name, howMany.guests(slot.maxGuests), slotHours(slot)]
@@ -167,7 +167,7 @@ export function describeAddOn(addOn: AddOn): string {
 }
 
 export const describeArea = ({ town, district, state }: Property): string =>
-  [...new Set([town, district, state])].map(stateName).join(", ");
+  [...new Set([town, district, state])].map(nameOfPlace).join(", ");
 
 export const addressPromise = (): string =>
   t("You get the exact address and directions once your booking is confirmed.");

@@ -1,7 +1,7 @@
 // The addresses and words of a city's or a farm belt's page, and of the cards in any list.
 import type { PropertyCard, Search } from "../contract/search";
 import { propertyTypeNames } from "../listing";
-import { stateName } from "../states";
+import { nameOfPlace } from "../place-names";
 import { t } from "../translate";
 import { howMany } from "../wording";
 
@@ -32,7 +32,7 @@ export function resultsHeading(search: Search, placeName?: string | null, city?:
   if (search.bounds) return t("{kind} in this area", { kind });
   if (!search.place) return t("{kind} across India", { kind });
   if (!placeName) return t("{kind} matching “{typed}”", { kind, typed: search.place });
-  const names = { kind, place: stateName(placeName) };
+  const names = { kind, place: nameOfPlace(placeName) };
   return placeName === city ? t("{kind} near {place}", names) : t("{kind} in {place}", names);
 }
 
@@ -46,8 +46,8 @@ type Located = Pick<PropertyCard, "town" | "state"> & Partial<Pick<PropertyCard,
 
 export const describeLocation = ({ town, state, distance }: Located): string =>
   distance && distance.from !== town
-    ? `${town} · ${t("{km} km from {from}", distance)}`
-    : `${town}, ${stateName(state)}`;
+    ? `${nameOfPlace(town)} · ${t("{km} km from {from}", { ...distance, from: nameOfPlace(distance.from) })}`
+    : [town, state].map(nameOfPlace).join(", ");
 
 /** `stay` names a slot or dates, in place of the kind of house and its bedrooms. */
 export function describeOffer(

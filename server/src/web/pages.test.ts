@@ -157,7 +157,7 @@ it("words each page for a Hindi reader, and leaves a legal page's text in Englis
   expect(farmhouse).toContain("<b><span>₹8,000.00</span> से शुरू</b>");
   expect(farmhouse).toContain("Moinabad, तेलंगाना में फ़ार्महाउस");
   expect(scriptsOf(farmhouse)[0]["@graph"][0].address.addressRegion).toBe("Telangana");
-  expect(await inHindi("/farmhouses/hyderabad")).toContain("<title>Hyderabad के पास फ़ार्महाउस");
+  expect(await inHindi("/farmhouses/hyderabad")).toContain("<title>हैदराबाद के पास फ़ार्महाउस");
 
   const article = (page: string) => /<article.*<\/article>/s.exec(page)![0];
   for (const path of Object.keys(publicPages)) {

@@ -1,4 +1,4 @@
-import { stateName } from "@amrai/core/states";
+import { nameOfPlace } from "@amrai/core/place-names";
 import { t } from "@amrai/core/translate";
 import { Button } from "../../ui/button";
 import { Chip } from "../../ui/chips";
@@ -62,7 +62,7 @@ function EmptyPlace({ search: { place }, placeName, onEdit }: NothingFoundProps)
       drawing="signpost"
       title={
         placeName
-          ? t("No farmhouses around {place} yet", { place: stateName(placeName) })
+          ? t("No farmhouses around {place} yet", { place: nameOfPlace(placeName) })
           : t("We couldn't find “{place}”", { place })
       }
       message={t("Try a city near it, a district or a PIN code.")}

@@ -2,6 +2,7 @@ import { findNearestDates, searchProperties, suggestPlaces } from "@amrai/core/c
 import type { Search } from "@amrai/core/contract/search";
 import { hourMs, minuteMs } from "@amrai/core/dates";
 import { placePath } from "@amrai/core/pages/places";
+import { nameOfPlace } from "@amrai/core/place-names";
 import { hashKey } from "@tanstack/react-query";
 import { useOnline } from "../../api/online";
 import { keyOf, useApiQuery, usePagedQuery } from "../../api/queries";
@@ -29,7 +30,7 @@ export const useSuggestions = (text: string) =>
 /** The pages of the cities that have the most listings. */
 export function useCityLinks() {
   const { data } = useApiQuery(suggestPlaces, {}, { staleTime: hourMs });
-  return data?.items.map(({ name }) => ({ name, path: placePath(name) })) ?? [];
+  return data?.items.map(({ name }) => ({ name: nameOfPlace(name), path: placePath(name) })) ?? [];
 }
 
 export const useNearestDates = ({ checkIn, ...rest }: Search) =>

@@ -1,6 +1,7 @@
 // Which places have a page.
 import { placePath, placeVersions } from "@amrai/core/pages/places";
 import type { PlaceVersion } from "@amrai/core/pages/places";
+import { nameOfPlace } from "@amrai/core/place-names";
 import type { Gazetteer } from "../../features/search/places/gazetteer";
 import type { Place } from "../../features/search/places/place";
 import { keyOf, wordsOf } from "../../features/search/places/spelling";
@@ -25,4 +26,4 @@ export const versionsOf = ({ countByVersion }: Place) =>
 export const citiesWithPages = ({ cities }: Gazetteer) =>
   cities.filter(hasPage).sort((a, b) => b.count - a.count);
 
-export const linkTo = ({ name }: Place) => ({ name, path: placePath(name) });
+export const linkTo = ({ name }: Place) => ({ name: nameOfPlace(name), path: placePath(name) });

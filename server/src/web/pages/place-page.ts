@@ -1,6 +1,7 @@
 import type { PropertyCard, Search } from "@amrai/core/contract/search";
 import { placePath, resultsHeading, searchOfPlace } from "@amrai/core/pages/places";
 import type { PlaceVersion } from "@amrai/core/pages/places";
+import { nameOfPlace } from "@amrai/core/place-names";
 import { t, translated } from "@amrai/core/translate";
 import type { Place } from "../../features/search/places/place";
 import { notFound } from "../../platform/errors";
@@ -55,7 +56,7 @@ async function resultsPage(
     ],
     body: html`${siteBar()}
       <header class="column search">
-        ${searchBar(search.place)}${chips(waysOnward(visit, items, place).filter((link) => link.path !== path))}
+        ${searchBar(search.place && nameOfPlace(search.place))}${chips(waysOnward(visit, items, place).filter((link) => link.path !== path))}
       </header>
       <main>
         <div class="column">

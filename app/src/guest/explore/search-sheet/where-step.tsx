@@ -1,6 +1,6 @@
 import { maxPlaceLength } from "@amrai/core/contract/search";
 import type { PlaceSuggestion } from "@amrai/core/contract/search";
-import { stateName } from "@amrai/core/states";
+import { nameOfPlace } from "@amrai/core/place-names";
 import { t } from "@amrai/core/translate";
 import { howMany } from "@amrai/core/wording";
 import Building from "lucide-react-native/icons/building";
@@ -59,7 +59,7 @@ export function WhereStep(props: SearchProps & { onDone: () => void; onLeave: ()
         {suggestions?.map((suggestion) => (
           <ListRow
             key={suggestion.propertyId ?? suggestion.place}
-            title={suggestion.name}
+            title={nameOfPlace(suggestion.name)}
             subtitle={describe(suggestion)}
             leading={<Badge kind={suggestion.kind} />}
             trailing={null}
@@ -82,7 +82,7 @@ function Badge({ kind }: Pick<PlaceSuggestion, "kind">) {
 }
 
 function describe({ kind, count, ...suggestion }: PlaceSuggestion) {
-  const region = stateName(suggestion.region);
+  const region = nameOfPlace(suggestion.region);
   if (kind === "property") return t("In {region}", { region });
   if (kind === "city")
     return t("{count, plural, one {# place} other {# places}} nearby", { count });
