@@ -60,12 +60,15 @@ describe("a quote", () => {
   it("warns about UPI above one lakh, and makes no hold above the payment limit", async () => {
     const month = { ...nightsFrom(market, 365, 30), guests: 4 };
     expect(await quote(month)).toMatchObject({
-      advice: expect.stringContaining("UPI"),
+      advice: expect.stringMatching(/UPI.*the advance now/),
       obstacle: null,
     });
 
     await edit({ weekdayPrice: rupees(25_000) });
-    expect((await quote(month)).obstacle).toContain("booked in parts");
+    expect(await quote(month)).toMatchObject({
+      advice: expect.stringContaining("Have a card"),
+      obstacle: expect.stringContaining("booked in parts"),
+    });
     await expect(hold(scene.guest, scene.property, month)).rejects.toMatchObject({
       code: "over_payment_limit",
     });

@@ -27,10 +27,12 @@ import { customPrices } from "../calendar/custom-prices";
 import { isTaxOn } from "../tax/registrations";
 import { asOffered, offerFor } from "./offered-terms";
 
-const upiAdvice = () =>
-  t("UPI may not carry more than {amount}. Have a card or net banking ready.", {
-    amount: formatRupees(upiLimit),
-  });
+function upiAdvice(advance: { amount: Paise } | null) {
+  const amount = formatRupees(upiLimit);
+  return advance && advance.amount <= upiLimit
+    ? t("UPI may not carry more than {amount}. To use it, pay the advance now and the rest in parts.", { amount })
+    : t("UPI may not carry more than {amount}. Have a card or net banking ready.", { amount });
+}
 
 export type Enquiry = ReturnType<typeof enquiryFor>;
 export type DatedTerms = Awaited<ReturnType<typeof readTerms>>[number];
@@ -47,16 +49,17 @@ export async function quoteStay(
   const terms = offer ? asOffered(listed) : listed;
   const { stay, bill } = priceIfFree(terms, request, now, offer?.lines);
   const price = showBill(bill, stay, now);
+  const advance = advanceFor(terms, bill, now);
   return {
     ...stay,
     ...price,
     slotName: stay.slot?.name ?? null,
     policy: terms.policy,
     instantBook: terms.instantBook,
-    advice: price.total > upiLimit ? upiAdvice() : null,
+    advice: price.total > upiLimit ? upiAdvice(advance) : null,
     obstacle: paymentObstacle(price.total, settings),
     invoice: invoiceFor({ ...stay, ...bill }, settings, now),
-    advance: advanceFor(terms, bill, now),
+    advance,
   };
 }
 
