@@ -52,7 +52,9 @@ export function stateAt(address: string) {
   }
   const session = useSession.getState();
   const start = isSignedIn(session) ? tabs[session.mode][0].name : "SignIn";
-  const isEntrance = /^\/?(sign-in)?\/?(\?|$)/.test(address);
+  const entrance = /^\/?(sign-in)?\/?(\?|$)/.exec(address);
+  // The link in a code's email has a key for sign-in to read.
+  const isEntrance = entrance && !(entrance[1] && start === "SignIn");
   return getStateFromPath<Roots>(isEntrance ? screens[start].path : address, config);
 }
 

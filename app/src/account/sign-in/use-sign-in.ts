@@ -23,9 +23,12 @@ interface Linking {
 export function useSignIn() {
   const nav = useNav();
   const navigation = useNavigation();
-  const isEntrance = useRoute().name === "SignIn";
+  const route = useRoute();
+  const isEntrance = route.name === "SignIn";
   const user = useUser();
-  const deviceKey = useDeviceKey();
+  const ownKey = useDeviceKey();
+  // The link in a code's email lends the device a key that no neighbour can crowd out.
+  const deviceKey = (route.params as { deviceKey?: string } | undefined)?.deviceKey ?? ownKey;
   const [codeSentTo, setSentTo] = useSentCode("sign-in");
   const [lastAddress, setLastAddress] = useState("");
   const [givenName, setGivenName] = useState("");

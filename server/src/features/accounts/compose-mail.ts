@@ -12,7 +12,7 @@ export interface BillRow {
   isTotal?: boolean;
 }
 
-export type DocumentsLink = Record<"label" | "link", string>;
+export type SideLink = Record<"label" | "link", string>;
 
 interface Letter {
   to: string;
@@ -22,7 +22,8 @@ interface Letter {
   bill?: BillRow[] | null;
   /** A path in the app, offered as a button. */
   link?: string | null;
-  documents?: DocumentsLink | null;
+  /** A path in the app that few readers need, offered as plain text. */
+  sideLink?: SideLink | null;
 }
 
 // Not translated: this is CSS.
@@ -43,7 +44,7 @@ export function composeMail(settings: Settings, letter: Letter): Mail {
   const { to, subject, headline, paragraphs, link } = letter;
   const bills = letter.bill ? [letter.bill] : [];
   const addresses = link ? [settings.PUBLIC_URL + link] : [];
-  const documents = (letter.documents ? [letter.documents] : []).map(({ label, link }) => ({
+  const sideLinks = (letter.sideLink ? [letter.sideLink] : []).map(({ label, link }) => ({
     label,
     url: settings.PUBLIC_URL + link,
   }));
@@ -56,7 +57,7 @@ export function composeMail(settings: Settings, letter: Letter): Mail {
     ...addresses.map(
       (url) => `<a style="${styles.button}" href="${escape(url)}">${t("Open in Amrai")}</a>`,
     ),
-    ...documents.map(
+    ...sideLinks.map(
       ({ label, url }) =>
         `<p><a style="color:#1f5a3d" href="${escape(url)}">${escape(label)}</a></p>`,
     ),
@@ -70,7 +71,7 @@ export function composeMail(settings: Settings, letter: Letter): Mail {
       ...paragraphs,
       ...bills.map(billAsText),
       ...addresses,
-      ...documents.map(({ label, url }) => `${label}: ${url}`),
+      ...sideLinks.map(({ label, url }) => `${label}: ${url}`),
       footer,
     ].join("\n\n"),
     html: `<div lang="${languageTag(currentLanguage())}" style="${styles.page}"><div style="${styles.card}">${card.join("")}</div></div>`,

@@ -1,4 +1,4 @@
-import { after, dayMs } from "@amrai/core/dates";
+import { after, dateInIndia, dayMs } from "@amrai/core/dates";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import type { Claimant } from "./allowances";
@@ -19,6 +19,7 @@ export const idOf = ({ client, deviceKey }: Caller) =>
 /** Anyone can make up device keys, so one stands apart from its network only once it has signed in here. */
 export async function claimantOf(deps: Deps, address: string, caller: Caller): Promise<Claimant> {
   const id = idOf(caller);
+  if (hasEmailedKey(deps, address, caller)) return { id, isFamiliar: true };
   for (const mark of marksOf(deps, address, caller)) {
     const known = deps.db.selectFrom("familiarCallers").select("key").where("key", "=", mark.key);
     if (await known.executeTakeFirst()) return { id, network: mark.network, isFamiliar: true };
@@ -28,6 +29,18 @@ export async function claimantOf(deps: Deps, address: string, caller: Caller): P
   return { id: idOf({ ...caller, client: network }), network, isFamiliar: false };
 }
 
+/**
+ * A device key that only the mailbox's reader knows. Whoever uses up a network's allowance has
+ * caused an email that links to it, so the person can still be told from their neighbours.
+ */
+export const emailedKey = ({ vault }: Deps, email: string, sentAt: Date) =>
+  vault.fingerprint(`emailed-key:${email}:${dateInIndia(sentAt)}`);
+
+function hasEmailedKey(deps: Deps, address: string, { deviceKey }: Caller) {
+  const now = deps.clock.now();
+  return [now, after(now, -dayMs)].some((day) => deviceKey === emailedKey(deps, address, day));
+}
+
 export async function rememberCaller(
   tx: Tx,
   deps: Deps,
@@ -35,7 +48,8 @@ export async function rememberCaller(
   address: string,
   caller: Caller,
 ) {
-  const rows = marksOf(deps, address, caller).map(({ key, days }) => ({
+  const lasting = hasEmailedKey(deps, address, caller) ? { client: caller.client } : caller;
+  const rows = marksOf(deps, address, lasting).map(({ key, days }) => ({
     key,
     userId,
     expiresAt: after(deps.clock.now(), days * dayMs),

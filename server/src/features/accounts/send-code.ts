@@ -7,6 +7,7 @@ import type { RateLimit } from "../../platform/rate-limits";
 import { countAgainstAllowance, countClaimant } from "./allowances";
 import type { Allowance, Claimant } from "./allowances";
 import { composeMail } from "./compose-mail";
+import { emailedKey } from "./familiar-callers";
 import { issueCode } from "./one-time-codes";
 import type { Claim } from "./one-time-codes";
 import { sendText } from "./send-text";
@@ -46,7 +47,7 @@ const emailLimits: Limits = translated(() => ({
     name: "email-codes-daily",
     each: 40,
     strangers: { first: 120, later: 60 },
-    message: t("This address has had too many codes today. Try again tomorrow."),
+    message: t("This address has had too many codes today. Try again tomorrow, or use the link beside the last code that we emailed."),
   },
 }));
 
@@ -95,15 +96,21 @@ type EmailUse = keyof ReturnType<typeof wordsOfEmails>;
 
 export async function emailCode(deps: Deps, request: CodeRequest<EmailUse>) {
   await countRequest(deps, emailLimits, request);
+  const sideLink = request.claim.purpose === "sign_in" ? linkPastLimits(deps, request.to) : null;
   await issueCode(deps, request.claim, (code) => {
     const [subject, ...paragraphs] = wordsOfEmails({ code, minutes: codeMinutes })[
       request.claim.purpose
     ];
     return deps.mail.send(
-      composeMail(deps.settings, { to: request.to, subject, headline: code, paragraphs }),
+      composeMail(deps.settings, { to: request.to, subject, headline: code, paragraphs, sideLink }),
     );
   });
 }
+
+const linkPastLimits = (deps: Deps, email: string) => ({
+  label: t("If you are told of too many codes, start again here"),
+  link: `/sign-in?deviceKey=${emailedKey(deps, email, deps.clock.now())}`,
+});
 
 function wordsOfEmails(figures: { code: string; minutes: number }) {
   const ignorable = t(

@@ -15,7 +15,7 @@ const triesADay: Allowance = translated(() => ({
   name: "sign-in-tries",
   each: 60,
   strangers: { first: 120, later: 80 },
-  message: t("Too many codes have been tried for this account today. Try again tomorrow."),
+  message: t("Too many codes have been tried for this account today. Try again tomorrow, or use the link beside the last code that we emailed."),
 }));
 
 /** `address` is an email or a mobile, here and below. */

@@ -176,6 +176,21 @@ describe("a stranger", () => {
     },
   );
 
+  it("on a person's own network, with any number of keys, can't close the link in their email", async () => {
+    const email = "crowded-out@example.com";
+    const neighbour = (n: number) => at("203.0.113.1", `a made-up device key ${n}`);
+    for (let n = 0; n < 50; n++) {
+      if (n % 10 === 0) market.clock.advanceMinutes(15);
+      await neighbour(n).ask(email);
+    }
+    market.clock.advanceMinutes(15);
+    await Promise.all(Array.from({ length: 75 }, (_, n) => neighbour(n).enter(email, "000000")));
+    expect(await at("203.0.113.1", "the key of a new phone").ask(email)).toBe(429);
+
+    const key = /sign-in\?deviceKey=(\S+)/.exec(market.mail.sent(email)[0].text)?.[1];
+    expect(await at("203.0.113.1", key).signIn(email)).toBe(200);
+  });
+
   it("on five networks can't spoil the code of a program that sends no device key", async () => {
     const email = "keyless@example.com";
     const code = await home.codeFor(email);

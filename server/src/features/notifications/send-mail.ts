@@ -37,7 +37,7 @@ export const sendMail: Job<{ id: string }> = {
             ? { label: t("Receipts and invoices"), link: `/trips/${invoicedId}/invoices` }
             : null;
         const letter = { to, subject: title, headline: title, paragraphs: [body] };
-        return mail.send(composeMail(settings, { ...letter, bill, link, documents }));
+        return mail.send(composeMail(settings, { ...letter, bill, link, sideLink: documents }));
       });
     }
     await db.updateTable("notifications").set({ mailDue: false }).where("id", "=", id).execute();

@@ -1,6 +1,6 @@
 import { inLanguage } from "@amrai/core/language";
 import type { NoticeText } from "@amrai/core/texts";
-import type { BillRow, DocumentsLink } from "../accounts/compose-mail";
+import type { BillRow, SideLink } from "../accounts/compose-mail";
 
 interface Words {
   title: string;
@@ -10,7 +10,7 @@ interface Words {
   /** Shown in its email, under the body. */
   bill?: BillRow[] | null;
   /** Where a friend, who has no trip to open, finds their receipts. */
-  documents?: DocumentsLink | null;
+  documents?: SideLink | null;
   /** It can't wait, and so goes by SMS too, to someone who has a confirmed mobile. */
   sms?: NoticeText | null;
 }

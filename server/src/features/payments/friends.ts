@@ -44,7 +44,7 @@ export const mailFriend: Job<Worded & { friendId: string }> = {
     await inLanguage(language, () => {
       const { title, body, bill, documents } = wordNotice(stored);
       const letter = { to, subject: title, headline: title, paragraphs: [body] };
-      return mail.send(composeMail(settings, { ...letter, bill, documents }));
+      return mail.send(composeMail(settings, { ...letter, bill, sideLink: documents }));
     });
   },
 };
