@@ -4,6 +4,7 @@ import type { Deps } from "../../platform/deps";
 import { composeMail } from "../accounts/compose-mail";
 import { readProfile } from "../accounts/profile";
 import { closeBookingsOf } from "../bookings/close-bookings";
+import { writeInJournal } from "../journal/journal";
 import { isOwedRefund } from "../payments/owe-refund";
 import { needsBankDetails } from "../payouts/payouts-owed";
 import { isOnTaxRecords } from "../tax/personal-data";
@@ -25,6 +26,7 @@ export async function deleteAccount(deps: Deps, userId: string) {
     const awaitsRefund = await isOwedRefund(tx, userId);
     if (email && awaitsRefund) await keepEmail(tx, deps.vault, userId, email);
     for (const holder of holders) await holder.erase(tx, userId, deps);
+    await writeInJournal(tx, { kind: "deletion", userId }, now);
     return {
       email,
       language,

@@ -6,6 +6,7 @@ import { revokeAppleToken } from "../accounts/revoke-apple-token";
 import { logStaffAction } from "../audit/log-staff-action";
 import type { StaffRequest } from "../audit/log-staff-action";
 import { refreshFeedsJob } from "../calendar-sync/sync-feeds";
+import { copyJournalEntry } from "../journal/journal";
 import { removeFiles } from "../media/remove-files";
 import { sendMail } from "../notifications/send-mail";
 import { pushToDevice } from "../notifications/send-push";
@@ -28,6 +29,7 @@ const errands = {
   [processCapture.name]: "recording a guest's payment",
   [catchUpJob.name]: "reading Razorpay's books after a start",
   [refreshFeedsJob.name]: "syncing a listing's calendars",
+  [copyJournalEntry.name]: "copying a record that a restore would need",
   [removeFiles.name]: "deleting old files",
 };
 

@@ -24,6 +24,14 @@ const wording: Record<DifferenceKind, [title: string, ...advice: string[]]> = {
   payout_amount: ["A payout's amount differs at Razorpay"],
   payout_overtaken: ["Razorpay sent a payout after it was taken over", doNotPay],
   payout_repeated: ["A payout was made twice", "It comes out of the owner's next payouts."],
+  takeover_lost: [
+    "A restore lost the takeover of a refund or payout",
+    "If it was paid, take it over and record that before you explain this. The booking's money waits until then.",
+  ],
+  bank_entry_lost: [
+    "A restore lost a payment through our bank",
+    "Record it again before you explain this. The money of any booking that it concerns waits until then.",
+  ],
   adjustment: [
     "Razorpay adjusted our balance",
     "The ledger does not have it. Once you know what it is for, post a correction.",
@@ -60,7 +68,7 @@ export const openDifferences = attentionSource({
       ...difference,
       kind: "difference",
       title,
-      details: [...advice, `Look up ${difference.gatewayId} in Razorpay's dashboard.`],
+      details: [...advice, whereToLook(difference)],
       actions: [
         ...(difference.kind === "refund_repeated"
           ? actionsOn(difference, "recordGuestRepayment")
@@ -72,6 +80,12 @@ export const openDifferences = attentionSource({
     };
   },
 });
+
+function whereToLook({ kind, gatewayId }: { kind: DifferenceKind; gatewayId: string }) {
+  if (kind === "takeover_lost") return "Look for the amount in the bank's statement.";
+  const books = kind === "bank_entry_lost" ? "the bank's statement" : "Razorpay's dashboard";
+  return `Look up ${gatewayId} in ${books}.`;
+}
 
 export function closeDifference({ db, clock }: Deps, { id, ...who }: StaffRequest) {
   return db.transaction().execute(async (tx) => {
