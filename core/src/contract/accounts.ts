@@ -60,12 +60,16 @@ export const sendMobileCode = route({
   body: object({ mobile: indianMobile, deviceKey }),
 });
 
+/** Answers 409 `number_in_doubt`: the name on the number's account, or that it is someone else's. */
+const holder = object({ name: optional(line(1, 80)), isNew: optional(boolean) });
+export type Holder = Infer<typeof holder>;
+
 export const createMobileSession = route({
   method: "POST",
   path: "/v1/auth/mobile-sessions",
-  summary: "Sign in with a texted code. Staff can't",
+  summary: "Sign in with a texted code. Staff can't. 409 asks for `holder` after 90 quiet days",
   access: "anyone",
-  body: object({ mobile: indianMobile, code: oneTimeCode, deviceKey }),
+  body: object({ mobile: indianMobile, code: oneTimeCode, deviceKey, holder: optional(holder) }),
   reply: session,
 });
 

@@ -6,6 +6,7 @@ import { forgetWaitingHeart } from "../../shared/wishlist/use-wishlist";
 import { AddressStep } from "./address-step";
 import { CodeStep } from "./code-step";
 import { FirstProfileStep } from "./first-profile-step";
+import { HolderStep } from "./holder-step";
 import { useSignIn } from "./use-sign-in";
 import { WelcomeFrame } from "./welcome-frame";
 
@@ -25,7 +26,7 @@ export function SignInScreen() {
     const label = kindOf(flow.codeSentTo) === "email" ? t("Change email") : t("Change number");
     return (
       <WelcomeFrame exit={{ label, onPress: flow.startOver }}>
-        <CodeStep flow={flow} address={flow.codeSentTo} />
+        {flow.sayWhose ? <HolderStep onAnswer={flow.sayWhose} onBack={flow.startOver} /> : <CodeStep flow={flow} address={flow.codeSentTo} />}
       </WelcomeFrame>
     );
   }

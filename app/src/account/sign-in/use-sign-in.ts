@@ -1,9 +1,10 @@
 import { forEveryone } from "@amrai/core/agreements";
 import * as accounts from "@amrai/core/contract/accounts";
-import type { Session } from "@amrai/core/contract/accounts";
+import type { Holder, Session } from "@amrai/core/contract/accounts";
 import { kindOf } from "@amrai/core/contract/sign-in-ways";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useState } from "react";
+import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
 import type { AppleGrant } from "../../device/services";
@@ -33,6 +34,7 @@ export function useSignIn() {
   const [lastAddress, setLastAddress] = useState("");
   const [givenName, setGivenName] = useState("");
   const [linking, setLinking] = useState<Linking>();
+  const [doubt, setDoubt] = useState<{ answer: (holder: Holder) => Promise<void> }>();
 
   function finish(session: Session) {
     const { roles, teamRoles } = session.user;
@@ -43,6 +45,7 @@ export function useSignIn() {
     // If this is lost the terms stay due, and Profile and checkout ask for them.
     accept(forEveryone).catch(() => undefined);
     setSentTo(undefined);
+    setDoubt(undefined);
   }
 
   async function sendCode(to: string) {
@@ -52,10 +55,13 @@ export function useSignIn() {
     setSentTo(to);
   }
 
-  function redeem(to: string, code: string) {
-    return kindOf(to) === "email"
-      ? api(accounts.createSession, { body: { email: to, code, deviceKey } })
-      : api(accounts.createMobileSession, { body: { mobile: to, code, deviceKey } });
+  async function withTextedCode(mobile: string, code: string, holder?: Holder) {
+    try {
+      finish(await api(accounts.createMobileSession, { body: { mobile, code, deviceKey, holder } }));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === "number_in_doubt")) throw error;
+      setDoubt({ answer: (given) => withTextedCode(mobile, code, given) });
+    }
   }
 
   async function withGoogle(idToken: string, code?: string) {
@@ -89,6 +95,8 @@ export function useSignIn() {
     codeSentTo,
     lastAddress,
     linking: linking?.provider,
+    /** Present while the server asks whose the number's account is. */
+    sayWhose: doubt?.answer,
     sendCode,
     withGoogle,
     withApple,
@@ -99,11 +107,13 @@ export function useSignIn() {
     },
     enterCode: async (address: string, code: string) => {
       if (linking) await linking.enterCode(code);
-      else finish(await redeem(address, code));
+      else if (kindOf(address) === "mobile") await withTextedCode(address, code);
+      else finish(await api(accounts.createSession, { body: { email: address, code, deviceKey } }));
     },
     startOver: () => {
       setLastAddress(codeSentTo ?? "");
       setSentTo(undefined);
+      setDoubt(undefined);
     },
   };
 }

@@ -15,7 +15,7 @@ import { readProfile } from "./profile";
 import { needsEmail } from "./roles";
 import { emailCode, textCode, textsPerAccount } from "./send-code";
 import { notForStaff } from "./sessions";
-import { attachWay, detachWays, holderOf, lockWay, wayAt, waysOf } from "./ways";
+import { attachWay, detachWays, holderOf, lockHolderOf, lockWay, noteProof, wayAt, waysOf } from "./ways";
 import type { Way } from "./ways";
 
 export const listWays = async (db: Db, userId: string) => ({ items: await waysOf(db, userId) });
@@ -62,8 +62,15 @@ export function addWay(deps: Deps, viewer: Viewer, way: Way) {
     }
     if (!holder) await dropWays(tx, viewer, way.kind);
     await attachWay(tx, viewer.id, way);
+    await noteProof(tx, way, deps.clock.now());
   });
 }
+
+/** Whoever now has the number says that the account is not theirs. Its devices stay signed in. */
+export const releaseMobile = (deps: Deps, id: string, mobile: string) =>
+  changeWays(deps, { id }, async (tx) => {
+    if ((await lockHolderOf(tx, wayAt(mobile))) === id) await detachWays(tx, id, "mobile");
+  });
 
 /** For an operator who has made sure that the person has lost their mailbox. It asks for no code. */
 export async function replaceLostEmail(deps: Deps, lost: string, address: string) {
@@ -105,7 +112,7 @@ async function ensureRemovable(db: Db, userId: string, kind: api.WayKind) {
   }
 }
 
-/** Whoever is next given a person's number can sign in as them, but can't take their email too. */
+/** Whoever is next given a person's number may sign in as them, but can't take their email too. */
 async function proveOldEmail(deps: Deps, viewer: Viewer, code?: string) {
   const { email } = await readProfile(deps.db, viewer.id);
   if (!email) return;

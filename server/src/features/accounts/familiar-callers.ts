@@ -29,6 +29,11 @@ export async function claimantOf(deps: Deps, address: string, caller: Caller): P
   return { id: idOf({ ...caller, client: network }), network, isFamiliar: false };
 }
 
+export async function isFamiliarDevice(deps: Deps, address: string, caller: Caller) {
+  const { isFamiliar, network } = await claimantOf(deps, address, caller);
+  return isFamiliar && network === undefined;
+}
+
 /**
  * A device key that only the mailbox's reader knows. Whoever uses up a network's allowance has
  * caused an email that links to it, so the person can still be told from their neighbours.

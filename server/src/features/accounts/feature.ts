@@ -12,6 +12,7 @@ import { confirmPhone, sendPhoneCode } from "./phone-confirmation";
 import { readProfile, saveLanguage, saveProfile } from "./profile";
 import { revokeAppleToken } from "./revoke-apple-token";
 import { clearExpiredSignIns, signOut, signOutOthers } from "./sessions";
+import { signInByText } from "./sign-in-by-text";
 import { sendSignInCode, signInWithCode } from "./sign-in-codes";
 import { linkApple, proveApple, signInWithApple } from "./sign-in-with-apple";
 import { askGoogle, signInWithGoogle } from "./sign-in-with-google";
@@ -27,8 +28,8 @@ export const accounts: Feature = {
     serve(api.createSession, (deps, { body: { email, code, deviceKey }, client }) =>
       signInWithCode(deps, email, code, { client, deviceKey }),
     ),
-    serve(api.createMobileSession, (deps, { body: { mobile, code, deviceKey }, client }) =>
-      signInWithCode(deps, mobile, code, { client, deviceKey }),
+    serve(api.createMobileSession, (deps, { body, client }) =>
+      signInByText(deps, body, { client, deviceKey: body.deviceKey }),
     ),
     serve(api.createAppleSession, signInWithApple),
     serve(api.linkAppleSession, linkApple),

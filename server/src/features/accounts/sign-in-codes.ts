@@ -8,7 +8,7 @@ import type { Caller } from "./familiar-callers";
 import { redeemCode } from "./one-time-codes";
 import { emailCode, textCode } from "./send-code";
 import { startSession } from "./sessions";
-import { accountFor, wayAt } from "./ways";
+import { accountFor, noteProof, wayAt } from "./ways";
 
 /** Together, strangers have 200 chances in a million each day. */
 const triesADay: Allowance = translated(() => ({
@@ -25,16 +25,18 @@ export async function sendSignInCode(deps: Deps, address: string, caller: Caller
   await send(deps, { claim: claimTo(address, caller), to: address, claimant, ...caller });
 }
 
-export async function redeemSignInCode(deps: Deps, address: string, code: string, caller: Caller) {
+export async function redeemSignInCode(deps: Deps, address: string, code: string, caller: Caller, redemption?: { keep: boolean }) {
   await countAgainstAllowance(deps, triesADay, address, await claimantOf(deps, address, caller));
-  await redeemCode(deps, claimTo(address, caller), code);
+  await redeemCode(deps, claimTo(address, caller), code, redemption);
 }
 
 export async function signInWithCode(deps: Deps, address: string, code: string, caller: Caller) {
   await redeemSignInCode(deps, address, code, caller);
   const way = wayAt(address);
   return deps.db.transaction().execute(async (tx) => {
-    const userId = await accountFor(tx, way, deps.clock.now());
+    const now = deps.clock.now();
+    const userId = await accountFor(tx, way, now);
+    await noteProof(tx, way, now);
     return startSession(tx, deps, { userId, way, caller });
   });
 }

@@ -2,7 +2,7 @@ import * as api from "@amrai/core/contract/accounts";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { createClient } from "../../../../test/support/client";
 import { useMarketplace } from "../../../../test/support/marketplace";
-import { freshCode, newestCode, signIn, signUp } from "../../../../test/support/people";
+import { freshCode, newestCode, signIn, signInByText, signUp } from "../../../../test/support/people";
 import { createServer } from "../../create-server";
 import { readSettings } from "../../platform/settings";
 import { redeemFreshCode } from "./email-codes";
@@ -232,6 +232,44 @@ describe("a stranger", () => {
       at(`2001:db8:7:${n}::1`, `a made-up device key ${n}`).ask("disguised@example.com"),
     );
     expect(await howMany(204, disguises)).toBe(10);
+  });
+});
+
+describe("a number that may have passed to someone else", () => {
+  const quietFor = (days: number) => market.clock.advanceMinutes(days * 24 * 60);
+  async function textedTo(mobile: string, deviceKey: string) {
+    await market.anyone.call(api.sendMobileCode, { body: { mobile, deviceKey } });
+    const body = { mobile, deviceKey, code: newestCode(market.sms.sent(mobile)) };
+    return async (more = {}) =>
+      (await market.anyone.call(api.createMobileSession, { body: { ...body, ...more } })).user;
+  }
+
+  it("opens its account on a new device, after 90 quiet days, only with the name on it", async () => {
+    const { id, mobile } = await signInByText(market);
+    for (const [days, device] of [[89, "first"], [89, "second"], [200, "second"]] as const) {
+      quietFor(days);
+      expect(await (await textedTo(mobile, `the key of the ${device} phone`))()).toMatchObject({ id });
+    }
+
+    quietFor(91);
+    const enter = await textedTo(mobile, "the key of a third phone");
+    await expect(enter({ code: "000000" })).rejects.toMatchObject(refusedCode);
+    await expect(enter()).rejects.toMatchObject({ code: "number_in_doubt" });
+    await expect(enter({ holder: { name: "Raju" } })).rejects.toMatchObject({ status: 400 });
+    expect(await enter({ holder: { name: "ramu" } })).toMatchObject({ id });
+  });
+
+  it("gives its next holder five guesses, or an account of their own", async () => {
+    const former = await signInByText(market);
+    quietFor(91);
+    const enter = await textedTo(former.mobile, "the key of a stranger's phone");
+    for (const name of ["Raju", "Ravi", "Amit", "Anil", "Sunil"]) {
+      await expect(enter({ holder: { name } })).rejects.toMatchObject({ status: 400 });
+    }
+    await expect(enter({ holder: { name: "Ramu" } })).rejects.toMatchObject({ status: 429 });
+
+    expect(await enter({ holder: { isNew: true } })).toMatchObject({ name: "" });
+    expect(await former.call(api.getMe)).toMatchObject({ name: "Ramu Yadav", phoneConfirmed: false });
   });
 });
 

@@ -69,6 +69,12 @@ export async function attachWay(tx: Tx, userId: string, way: Way) {
   if (way.kind === "mobile") await user.set({ phone: way.subject, phoneConfirmed: true }).execute();
 }
 
+export async function noteProof(tx: Tx, { kind, subject }: Way, provedAt: Date) {
+  if (kind !== "mobile") return;
+  const way = tx.updateTable("signInWays").where((eb) => eb.and({ kind, subject }));
+  await way.set({ provedAt }).execute();
+}
+
 /** Takes away a locked account's ways of one kind, or all of them. */
 export async function detachWays(tx: Tx, userId: string, only?: WayKind) {
   const removed = await tx
