@@ -1,12 +1,13 @@
 import { leastRefund } from "../divide-refund";
-import { amount, id, instant, paise, paragraphs } from "../fields";
+import { amount, id, instant, line, paise, paragraphs } from "../fields";
 import { messageLimits } from "../messages";
 import { bearers, problemTopics } from "../problems";
-import { boolean, list, nullable, object, oneOf, optional, string, worded } from "../schema";
+import { boolean, list, nullable, object, oneOf, optional, skippable, string, worded } from "../schema";
 import type { Infer } from "../schema";
 import { t, translated } from "../translate";
 import { photoIds } from "./attachments";
 import { byId, route } from "./route";
+import { address } from "./sign-in-ways";
 
 export const problem = object({
   id,
@@ -73,6 +74,20 @@ export const sendComplaint = route({
   path: "/v1/problems",
   summary: "Complain to staff about something other than a booking",
   access: "account",
+});
+
+export const recordComplaint = route({
+  ...reporting,
+  path: "/v1/staff/problems",
+  summary: "Open a problem for someone who complained by email or phone",
+  access: "reviewer",
+  body: object({
+    /** Their email or mobile. If it signs in to no account, it gets one, to read our replies in. */
+    address,
+    /** Of a booking whose guest or owner they are. */
+    reference: skippable(line(1, 20)),
+    ...problemFields,
+  }),
 });
 
 export const outcome = paragraphs(10, 1000);

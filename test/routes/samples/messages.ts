@@ -2,7 +2,7 @@ import { getAttachment, uploadAttachment } from "@amrai/core/contract/attachment
 import { getDeposit, recordDeposit } from "@amrai/core/contract/deposits";
 import * as messages from "@amrai/core/contract/messages";
 import * as offers from "@amrai/core/contract/offers";
-import { closeProblem, problemRoutes, sendComplaint } from "@amrai/core/contract/problems";
+import { closeProblem, problemRoutes, recordComplaint, sendComplaint } from "@amrai/core/contract/problems";
 import { staffActions } from "@amrai/core/contract/staff-actions";
 import { rupees } from "@amrai/core/money";
 import { longWeekend } from "../../support/bookings";
@@ -55,6 +55,9 @@ export const messageSamples = [
     sentBy(side)(getDeposit[side], (s) => at(s.unreviewed)),
   ]),
   guest(sendComplaint, () => ({ body: report })),
+  reviewer(recordComplaint, () => ({
+    body: { address: "caller@example.com", topic: report.topic, text: report.text },
+  })),
   reviewer(staffActions.extendHold, (s) => ({ ...at(s.problem), body: { reason: "No answer" } })),
   reviewer(closeProblem, (s) => ({
     ...at(s.problem),

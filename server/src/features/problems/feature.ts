@@ -1,10 +1,10 @@
-import { problemRoutes, sendComplaint } from "@amrai/core/contract/problems";
+import { problemRoutes, recordComplaint, sendComplaint } from "@amrai/core/contract/problems";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
 import { keyFor } from "../bookings/booking-rows";
 import { endProblemHolds } from "./decide-problem";
 import { listProblems } from "./read-problems";
-import { complain, reportProblem } from "./report-problem";
+import { complain, complainFor, reportProblem } from "./report-problem";
 
 export const problems: Feature = {
   routes: [
@@ -23,6 +23,7 @@ export const problems: Feature = {
     serve(sendComplaint, (deps, { viewer, body }) =>
       complain(deps, { ...body, reportedBy: "guest", reporterId: viewer.id }),
     ),
+    serve(recordComplaint, (deps, { viewer, body }) => complainFor(deps, viewer.id, body)),
   ],
   sweeps: { endProblemHolds },
 };

@@ -1,5 +1,5 @@
 import { staffThreadRoutes } from "@amrai/core/contract/messages";
-import { closeProblem, problemRoutes, sendComplaint } from "@amrai/core/contract/problems";
+import { closeProblem, problemRoutes, recordComplaint, sendComplaint } from "@amrai/core/contract/problems";
 import { previewStaffRefund } from "@amrai/core/contract/staff-money";
 import { dayMs, hourMs } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
@@ -193,4 +193,31 @@ it("gives a complaint with no booking a number, a copy, a thread and its deadlin
   await close(problem);
   expect(await timeGiven()).toBeUndefined();
   await expect(say(guest, params, "One more thing")).rejects.toMatchObject({ code: "closed" });
+});
+
+describe("a complaint that came by email or phone", () => {
+  const text = "Nobody answered the support line.";
+  const record = (address: string, reference?: string) =>
+    desk.staff.call(recordComplaint, { body: { address, reference, topic: "other", text } });
+
+  it("gets a number and a copy, even for someone with no account", async () => {
+    const { number, threadId } = await record("caller@example.com");
+    await market.settle();
+    expect(market.mail.sent("caller@example.com")).toMatchObject([
+      { subject: expect.stringContaining(number), text: expect.stringContaining(text) },
+    ]);
+    expect(await desk.attention("problem")).toContainEqual(expect.objectContaining({ threadId }));
+    await expect(record(desk.staff.email)).rejects.toMatchObject({ status: 403 });
+  });
+
+  it("holds the payout of its guest's booking, and can't name anyone else's", async () => {
+    const booking = await stays.book(market, scene.guest, scene.property, stays.longWeekend(market));
+    await expect(record("caller@example.com", booking.reference)).rejects.toMatchObject({
+      status: 400,
+    });
+    expect(await record(scene.guest.email, booking.reference.toLowerCase())).toMatchObject({
+      bookingId: booking.id,
+      holdsUntil: expect.any(String),
+    });
+  });
 });

@@ -1,5 +1,5 @@
 import { reckon } from "@amrai/core/bill";
-import type { sendComplaint } from "@amrai/core/contract/problems";
+import type { recordComplaint, sendComplaint } from "@amrai/core/contract/problems";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { dateInIndia, instantOf } from "@amrai/core/dates";
 import type { Party } from "@amrai/core/lifecycle";
@@ -7,10 +7,12 @@ import { payoutHeldUntil } from "@amrai/core/problems";
 import { t, translated } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { conflict } from "../../platform/errors";
+import { conflict, invalid } from "../../platform/errors";
 import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
+import { accountFor, holderOf, wayAt } from "../accounts/ways";
+import { logOnBooking, refuseOwnCase } from "../audit/log-staff-action";
 import { withBooking } from "../bookings/booking-rows";
 import type { BookingKey, LockedBooking } from "../bookings/booking-rows";
 import { stayFacts } from "../bookings/notice-facts";
@@ -21,7 +23,12 @@ import { postMessage } from "../threads/post-message";
 import { problemRecorded, problemReported } from "./notices";
 import { presentProblem, problemsOf, selectProblems } from "./read-problems";
 
-type Report = RequestOf<typeof sendComplaint>["body"] & { reporterId: string; reportedBy: Party };
+type Report = RequestOf<typeof sendComplaint>["body"] & {
+  reporterId: string;
+  reportedBy: Party;
+  /** The member of staff who took it down for them. */
+  staffId?: string;
+};
 
 const reporting: RateLimit = translated(() => ({
   name: "problems",
@@ -33,6 +40,32 @@ const reporting: RateLimit = translated(() => ({
 export async function complain(deps: Deps, report: Report) {
   await countAgainstLimit(deps, reporting, report.reporterId);
   return deps.db.transaction().execute((tx) => openProblem(tx, report, deps.clock.now()));
+}
+
+export async function complainFor(
+  deps: Deps,
+  staffId: string,
+  { address, reference, ...words }: RequestOf<typeof recordComplaint>["body"],
+) {
+  const { db, clock } = deps;
+  if (!reference) {
+    return db.transaction().execute(async (tx) => {
+      const reporterId = await accountFor(tx, wayAt(address), clock.now());
+      return openProblem(tx, { ...words, staffId, reporterId, reportedBy: "guest" }, clock.now());
+    });
+  }
+  const reporterId = await holderOf(db, wayAt(address));
+  const booking = await db
+    .selectFrom("bookings")
+    .select(["id", "guestId", "ownerId"])
+    .where("reference", "=", reference.toUpperCase())
+    .executeTakeFirst();
+  if (!booking || !reporterId || ![booking.guestId, booking.ownerId].includes(reporterId)) {
+    // Not translated: only staff read it.
+    throw invalid("reference", "This email or mobile has no booking with that reference.");
+  }
+  const reportedBy = reporterId === booking.guestId ? "guest" : "owner";
+  return reportProblem(deps, { id: booking.id }, { ...words, staffId, reporterId, reportedBy });
 }
 
 export async function reportProblem(deps: Deps, key: BookingKey, report: Report) {
@@ -72,7 +105,7 @@ async function hasPayoutToHold(tx: Tx, booking: LockedBooking, now: Date) {
 
 async function openProblem(
   tx: Tx,
-  { text, photoIds, ...facts }: Report & { bookingId?: string; holdsUntil?: Date | null },
+  { text, photoIds, staffId, ...facts }: Report & { bookingId?: string; holdsUntil?: Date | null },
   now: Date,
 ) {
   const { reporterId: userId, reportedBy: side, bookingId, topic } = facts;
@@ -90,6 +123,13 @@ async function openProblem(
   const problem = presentProblem(
     await selectProblems(tx).where("threadId", "=", threadId).executeTakeFirstOrThrow(),
   );
+
+  if (staffId) {
+    // Not translated: the staff's log.
+    const act = { staffId, action: `Recorded complaint ${problem.number}`, subjectId: bookingId ?? problem.id };
+    await refuseOwnCase(tx, { ...act, concerns: [userId] });
+    await logOnBooking(tx, act, now);
+  }
 
   const copy = {
     type: "problem_recorded",
