@@ -6,8 +6,8 @@ import type { Log } from "./log";
 import { withDatabaseUser } from "./settings";
 import { workerLog } from "./worker";
 
-/** SQL by name. They run in the order of their names, each once. */
-export type Migrations = Record<string, string>;
+/** By name: SQL, or a function where SQL can't do it. They run in the order of their names, each once. */
+export type Migrations = Record<string, string | ((db: Kysely<unknown>) => Promise<void>)>;
 
 /** Safe when several processes start at once. Its own pool has none of the API's time limits. */
 export async function migrate(databaseUrl: string, migrations: Migrations, log: Log) {
@@ -56,9 +56,9 @@ async function ensureNotNewer(client: pg.PoolClient, migrations: Migrations) {
 }
 
 function migratorFor(pool: pg.Pool, migrations: Migrations) {
-  const steps = Object.entries(migrations).map(([name, text]) => {
+  const steps = Object.entries(migrations).map(([name, step]) => {
     const up = async (db: Kysely<unknown>) => {
-      await sql.raw(text).execute(db);
+      await (typeof step === "string" ? sql.raw(step).execute(db) : step(db));
     };
     return [name, { up }] as const;
   });

@@ -1,4 +1,5 @@
 import type { Language } from "@amrai/core/language";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import type { InvitedRole } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
@@ -28,9 +29,10 @@ export async function readProfile(db: Db, userId: string) {
 export function saveProfile(
   db: Db,
   userId: string,
-  { name, phone: typed }: { name: string; phone?: string | null },
+  typed: { name: string; phone?: string | null },
 ) {
-  const phone = typed === "" ? null : typed;
+  const name = maskContacts(typed.name);
+  const phone = typed.phone === "" ? null : typed.phone;
   const stillConfirmed = sql<boolean>`phone_confirmed and phone is not distinct from ${phone}`;
   return changeProfile(db, userId)
     .set(phone === undefined ? { name } : { name, phone, phoneConfirmed: stillConfirmed })

@@ -1,3 +1,4 @@
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
@@ -36,8 +37,9 @@ export function turnAway(
   deps: Deps,
   { id, actorId }: Answer,
   move: "reject" | "ownerCancel",
-  reason: string,
+  typed: string,
 ) {
+  const reason = move === "reject" ? maskContacts(typed) : typed;
   return withBooking(deps, { id }, (tx, booking, now) =>
     makeMove(tx, booking, move, { now, actorId, reason }),
   );

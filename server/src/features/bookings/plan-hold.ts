@@ -6,6 +6,7 @@ import type { createBooking } from "@amrai/core/contract/bookings";
 import { addressNeeded } from "@amrai/core/contract/invoices";
 import type { RequestOf } from "@amrai/core/contract/route";
 import { maxLiveHolds, maxUnpaidHolds } from "@amrai/core/lifecycle";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { occasionNames } from "@amrai/core/occasions";
 import { formatList } from "@amrai/core/wording";
 import { sql } from "kysely";
@@ -113,7 +114,7 @@ function ensureTermsAsShown(
   const changed = [
     policy !== expectedTerms.policy && t("the cancellation policy"),
     !isDeepStrictEqual(partyRules, expectedTerms.partyRules) && t("the party rules"),
-    rules !== expectedTerms.rules && t("the house rules"),
+    maskContacts(rules) !== expectedTerms.rules && t("the house rules"),
     instantBook !== expectedTerms.instantBook && t("how bookings are confirmed"),
   ].filter((name) => name !== false);
   if (changed.length === 0) return;

@@ -5,6 +5,7 @@ import type { Actor } from "@amrai/core/contract/earnings";
 import { addDays, after, dateInIndia, dayMs } from "@amrai/core/dates";
 import { leastRefund } from "@amrai/core/divide-refund";
 import { canPay, contactDays, isOpen, isReviewable, moves } from "@amrai/core/lifecycle";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import type { Paise } from "@amrai/core/money";
 import { refundCauses } from "@amrai/core/refunds";
 import { showBill } from "@amrai/core/show-bill";
@@ -36,6 +37,7 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
   const row = ensureVisible((await selectBooking(db, { id: key.id, now }))[0], key);
   const reckoning = reckon(row, now);
   const changes = showChanges(row, row.changes, now);
+  const arrival = arrivalOf(row, now);
   const reply = {
     ...row,
     ...showBill(row, row, now),
@@ -50,7 +52,8 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
     invoiced: row.tax !== null,
     abandoned: row.abandonedAt !== null,
     paymentKeyId: payments.keyId,
-    arrival: arrivalOf(row, now),
+    arrival,
+    rules: arrival ? row.rules : maskContacts(row.rules),
     actions: actionsOf(row, now),
     timeline: row.moves.map(({ move, reason, madeAt, actor }) => ({
       move,

@@ -1,4 +1,5 @@
 import { isOpen } from "@amrai/core/lifecycle";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import type { Paise } from "@amrai/core/money";
 import { isTaxed } from "@amrai/core/tax/reckon-tax";
 import { nothingWithheld } from "@amrai/core/tax/withholding";
@@ -39,6 +40,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     listingSuspended: more.listingSuspended,
     ticks: more.ticks,
     contactPhone: booking.arrival ? booking.contactPhone : null,
+    note: booking.arrival ? booking.note : booking.note && maskContacts(booking.note),
     change: booking.change && asSeenBy(role, booking.change),
     earningLines: earningLines(booking, more),
     withheld: taxed && isTaxed(taxed) ? await withheldFrom(deps.db, taxed, now) : nothingWithheld,

@@ -1,3 +1,4 @@
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { may } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
@@ -25,6 +26,7 @@ export async function requestsTo({ db, clock }: Deps, userId: string, page: Page
   return toPage(rows, start, "expiresAt", (row) => ({
     ...row,
     cover: coverOf(row),
+    note: row.note && maskContacts(row.note),
     ownerPayout: may(row.role, "see_earnings") ? row.ownerPayout : undefined,
   }));
 }

@@ -1,3 +1,4 @@
+import { firstName } from "@amrai/core/wording";
 import { sql } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Tx } from "../../platform/database";
@@ -9,7 +10,6 @@ import type { PageQuery } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { presentOffer, selectOffers } from "../offers/read-offers";
 import { attachmentIds, presentAttachment } from "../threads/attachments";
-import { shownName } from "../threads/mask";
 import type { OpenedThread } from "./read-threads";
 
 const pastTheLast = 2 ** 31 - 1;
@@ -27,7 +27,7 @@ export async function listMessages(
     ...row,
     mine: senderId === userId,
     sender: side && {
-      name: shownName(senderName ?? ""),
+      name: firstName(senderName ?? ""),
       side,
       isCoHost: side === "owner" && thread.ownerId !== null && senderId !== thread.ownerId,
     },

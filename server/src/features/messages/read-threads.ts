@@ -1,6 +1,7 @@
 import type { Thread } from "@amrai/core/contract/messages";
 import { mostUnreadCounted } from "@amrai/core/contract/notifications";
 import type { Side } from "@amrai/core/messages";
+import { firstName } from "@amrai/core/wording";
 import { sql } from "kysely";
 import type { Expression, InferResult } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
@@ -14,7 +15,6 @@ import { approvedCover, coverOf } from "../listings/cover";
 import { presentProblem, selectProblems } from "../problems/read-problems";
 import { whoMay } from "../teams/who-may";
 import { activeBlockers } from "../threads/active-blockers";
-import { shownName } from "../threads/mask";
 
 export type OpenedThread = NonNullable<Awaited<ReturnType<typeof findThread>>>;
 
@@ -70,7 +70,7 @@ function present(row: InferResult<ReturnType<typeof selectThreads>>[number], use
   return {
     id,
     side,
-    withName: shownName((row.personId === userId ? row.ownerName : row.personName) ?? ""),
+    withName: firstName((row.personId === userId ? row.ownerName : row.personName) ?? ""),
     property: propertyId === null ? null : { id: propertyId, name, cover: coverOf(row) },
     stay,
     booking,

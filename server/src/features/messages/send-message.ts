@@ -1,5 +1,6 @@
 import type { AskedStay } from "@amrai/core/contract/messages";
 import { after, dayMs } from "@amrai/core/dates";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { messageLimits } from "@amrai/core/messages";
 import { t, translated } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
@@ -14,7 +15,6 @@ import { lockProperty } from "../listings/lock-property";
 import { whoMay } from "../teams/who-may";
 import { blocked } from "../threads/active-blockers";
 import { ensureThread, findThreadId } from "../threads/booking-events";
-import { maskContacts } from "../threads/mask";
 import { postMessage } from "../threads/post-message";
 import { lockThread, readMessage } from "./read-messages";
 import { openThread } from "./read-threads";
@@ -90,13 +90,24 @@ export async function sendInto(
 async function write(tx: Tx, thread: OpenedThread, id: string, draft: Draft, now: Date) {
   ensureMayWrite(thread, draft);
   const { text: typed = "", stay } = draft;
-  const text = thread.guarded ? maskContacts(typed) : typed;
+  const text = thread.guarded ? maskContacts(typed, await latestWordsOf(tx, thread)) : typed;
   if (stay) {
     const asked = { stay: JSON.stringify(stay) };
     await tx.updateTable("threads").set(asked).where("id", "=", thread.id).execute();
   }
   const content = { ...draft, text, masked: text !== typed };
   return postMessage(tx, thread.id, { id, side: thread.side }, content, now);
+}
+
+async function latestWordsOf(tx: Tx, { id: threadId, side }: OpenedThread) {
+  const latest = await tx
+    .selectFrom("messages")
+    .select("text")
+    .where((eb) => eb.and({ threadId, side }))
+    .orderBy("number", "desc")
+    .limit(4)
+    .execute();
+  return latest.map(({ text }) => text).reverse().join("\n");
 }
 
 function findByKey(tx: Tx, senderId: string, key: string) {

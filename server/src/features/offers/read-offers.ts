@@ -1,10 +1,10 @@
+import { firstName } from "@amrai/core/wording";
 import type { InferResult } from "kysely";
 import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { isOfferUsed, isOfferWithdrawn, offerStatus } from "../bookings/offered-terms";
 import { coverOf } from "../listings/cover";
-import { shownName } from "../threads/mask";
 
 type OfferRow = Omit<InferResult<ReturnType<typeof selectOffers>>[number], "expiresAt">;
 
@@ -42,7 +42,7 @@ export async function openOffers(db: Db, propertyId: string, now: Date) {
   return rows
     .map((row) => ({
       ...presentOffer(row, now),
-      guestName: row.guestName && shownName(row.guestName),
+      guestName: row.guestName && firstName(row.guestName),
     }))
     .filter(({ status }) => status === "open");
 }

@@ -1,3 +1,4 @@
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
@@ -11,7 +12,7 @@ export function replyToReview({ db, clock }: Deps, id: string, reply: string) {
     const review = await lockReview(tx, id);
     const replied = await tx
       .updateTable("reviews")
-      .set({ reply })
+      .set({ reply: maskContacts(reply) })
       .where("id", "=", id)
       .where("reply", "is", null)
       .where("hiddenReply", "is", null)

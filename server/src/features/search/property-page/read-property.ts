@@ -1,10 +1,10 @@
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { firstName } from "@amrai/core/wording";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../../platform/deps";
 import { notFound } from "../../../platform/errors";
 import { presentAddOnPhoto } from "../../listings/read-listing";
 import { presentPhoto } from "../../media/present-photo";
-import { maskContacts } from "../../threads/mask";
 import { sharedRead } from "../shared-read";
 
 const latestReviews = 5;
@@ -26,12 +26,7 @@ function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
     ...row,
     hostName: firstName(row.hostName),
     photos: row.photos.map(presentPhoto),
-    // No reviewer reads what an owner writes of an add-on.
-    addOns: row.addOns.map((addOn) => ({
-      ...addOn,
-      name: maskContacts(addOn.name),
-      description: addOn.description && maskContacts(addOn.description),
-    })),
+    rules: maskContacts(row.rules),
     addOnPhotos: row.addOnPhotos.map(presentAddOnPhoto),
     reviews: row.reviews.map((review) => ({
       ...review,

@@ -1,6 +1,5 @@
-import { maskMark } from "@amrai/core/messages";
-import { plainly } from "@amrai/core/typing";
-import { firstName } from "@amrai/core/wording";
+import { maskMark } from "./messages";
+import { plainly } from "./typing";
 
 type Span = [start: number, end: number];
 
@@ -52,7 +51,12 @@ const digitGroup = new RegExp(
   String.raw`(?:(double|triple) ?)?(?:(\d(?:[\do]*\d)?(?:o+(?!\p{L}))?)|(?<![\p{L}\p{M}])(${digitWords.flat().join("|")})(?![\p{L}\p{M}]))`,
   "giu",
 );
-const separator = /^[\s\p{Pd}\p{Cf}\p{M}.,()/_*|~]{0,3}$/u;
+const separator =
+  /^\s*(?:[\p{Pd}\p{Cf}\p{M}.,()/_*|~]\s*){0,3}(?:(?:(?:and )?then|next|followed by|dash|hyphen|space|phir|fir|uske baad|फिर|उसके बाद)\s*)?$/iu;
+/** "First 98765, and the rest is 43210". Figures that are compared, or near talk of money, are prices. */
+const halves = /(?<!\d)([6-9]\d{4})(?=([^\d#]{1,40})(\d{5})(?!\d))/gu;
+const comparison = /\b(?:or|to|vs|not|but|than|instead|ya|se)\b|या|से/iu;
+const money = /\b(?:total|advance|balance|price|rate|fee|rent|cost|rs|rupees?|week)|कुल|एडवांस|रुप/iu;
 const indianNumber = /^(?:(?:0|91|0091)?[6-9]|(?:0|91)[1-5])\d{9}$/;
 const mostDigits = 14;
 
@@ -61,23 +65,25 @@ interface Group {
   span: Span;
 }
 
-/** Takes phone numbers, emails, UPI IDs and links out of a message. Prices, dates and PINs stay. */
-export function maskContacts(text: string): string {
+/**
+ * Takes phone numbers, emails, UPI IDs and links out of a text. Prices, dates and PINs stay.
+ * `before` is what its writer sent just before, in which a number may have begun.
+ */
+export function maskContacts(typed: string, before = ""): string {
+  const text = `${before}\n${typed}`;
   // Each of these steps keeps the length, so a span of the result is the same span of the text.
   const plain = text.replace(/[^\P{Nd}\d]/gu, plainly);
   const unexplained = plain.replace(innocentFigures, (figure) => "#".repeat(figure.length));
-  const spans = [...[...plain.matchAll(addresses)].map(spanOf), ...phoneNumbersIn(unexplained)];
+  const spans = [...[...plain.matchAll(addresses)].map(spanOf), ...phoneNumbersIn(unexplained), ...halvesIn(unexplained)];
 
-  let [masked, done] = ["", 0];
-  for (const [start, end] of spans.sort(([a], [b]) => a - b)) {
+  let [masked, done] = ["", before.length + 1];
+  const inTyped = spans.filter(([, end]) => end > done).map(([start, end]): Span => [Math.max(start, done), end]);
+  for (const [start, end] of inTyped.sort(([a], [b]) => a - b)) {
     if (start >= done) masked += text.slice(done, start) + maskMark;
     done = Math.max(done, end);
   }
   return masked + text.slice(done);
 }
-
-/** A name is whatever its holder typed, and so could be their phone number. */
-export const shownName = (name: string) => firstName(maskContacts(name));
 
 const spanOf = (match: RegExpExecArray): Span => [match.index, match.index + match[0].length];
 
@@ -93,6 +99,17 @@ function* phoneNumbersIn(text: string): Generator<Span> {
       end = next.span[1];
       if (isPhoneNumber(parts, prefix.startsWith("+"))) yield [span[0] - prefix.length, end];
     }
+  }
+}
+
+function* halvesIn(text: string): Generator<Span> {
+  const isLikePrice = (figure: string) => /(?:00|25|50|75|99)$/.test(figure);
+  for (const { index, 1: first = "", 2: words = "", 3: second = "" } of text.matchAll(halves)) {
+    if (isLikePrice(first) || isLikePrice(second) || comparison.test(words)) continue;
+    const secondAt = index + first.length + words.length;
+    if (money.test(text.slice(Math.max(0, index - 20), secondAt + 20))) continue;
+    yield [index, index + first.length];
+    yield [secondAt, secondAt + second.length];
   }
 }
 
