@@ -74,10 +74,16 @@ export function maskContacts(typed: string, before = ""): string {
   // Each of these steps keeps the length, so a span of the result is the same span of the text.
   const plain = text.replace(/[^\P{Nd}\d]/gu, plainly);
   const unexplained = plain.replace(innocentFigures, (figure) => "#".repeat(figure.length));
-  const spans = [...[...plain.matchAll(addresses)].map(spanOf), ...phoneNumbersIn(unexplained), ...halvesIn(unexplained)];
+  const spans = [
+    ...[...plain.matchAll(addresses)].map(spanOf),
+    ...phoneNumbersIn(unexplained),
+    ...halvesIn(unexplained),
+  ];
 
   let [masked, done] = ["", before.length + 1];
-  const inTyped = spans.filter(([, end]) => end > done).map(([start, end]): Span => [Math.max(start, done), end]);
+  const inTyped = spans
+    .filter(([, end]) => end > done)
+    .map(([start, end]): Span => [Math.max(start, done), end]);
   for (const [start, end] of inTyped.sort(([a], [b]) => a - b)) {
     if (start >= done) masked += text.slice(done, start) + maskMark;
     done = Math.max(done, end);

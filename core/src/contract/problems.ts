@@ -2,7 +2,17 @@ import { leastRefund } from "../divide-refund";
 import { amount, id, instant, line, paise, paragraphs } from "../fields";
 import { messageLimits } from "../messages";
 import { bearers, problemTopics } from "../problems";
-import { boolean, list, nullable, object, oneOf, optional, skippable, string, worded } from "../schema";
+import {
+  boolean,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  skippable,
+  string,
+  worded,
+} from "../schema";
 import type { Infer } from "../schema";
 import { t, translated } from "../translate";
 import { photoIds } from "./attachments";

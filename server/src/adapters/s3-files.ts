@@ -53,7 +53,7 @@ export function createS3Files(access: S3Access, deadlineMs = 20_000): FileStore 
     get: (key) => call("GET", urlOf(key)),
     async list(prefix, after) {
       const keys: string[] = [];
-      for (let hasMore = true; hasMore; ) {
+      for (let hasMore = true; hasMore;) {
         const page = { "list-type": "2", prefix, "start-after": keys.at(-1) ?? after };
         const query = new URLSearchParams(page).toString();
         const reply = String(await call("GET", `${endpoint}/${bucket}?${query}`));

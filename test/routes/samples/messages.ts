@@ -2,7 +2,12 @@ import { getAttachment, uploadAttachment } from "@amrai/core/contract/attachment
 import { getDeposit, recordDeposit } from "@amrai/core/contract/deposits";
 import * as messages from "@amrai/core/contract/messages";
 import * as offers from "@amrai/core/contract/offers";
-import { closeProblem, problemRoutes, recordComplaint, sendComplaint } from "@amrai/core/contract/problems";
+import {
+  closeProblem,
+  problemRoutes,
+  recordComplaint,
+  sendComplaint,
+} from "@amrai/core/contract/problems";
 import { staffActions } from "@amrai/core/contract/staff-actions";
 import { rupees } from "@amrai/core/money";
 import { longWeekend } from "../../support/bookings";

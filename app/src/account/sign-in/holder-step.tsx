@@ -30,7 +30,9 @@ export function HolderStep({ onAnswer, onBack }: HolderStepProps) {
   return (
     <>
       <StepHeading title={t("Is this your account?")}>
-        {t("This number has an account that hasn't signed in for a while. Enter the first name on it.")}
+        {t(
+          "This number has an account that hasn't signed in for a while. Enter the first name on it.",
+        )}
       </StepHeading>
       <TextField
         form={form}

@@ -26,7 +26,11 @@ export function SignInScreen() {
     const label = kindOf(flow.codeSentTo) === "email" ? t("Change email") : t("Change number");
     return (
       <WelcomeFrame exit={{ label, onPress: flow.startOver }}>
-        {flow.sayWhose ? <HolderStep onAnswer={flow.sayWhose} onBack={flow.startOver} /> : <CodeStep flow={flow} address={flow.codeSentTo} />}
+        {flow.sayWhose ? (
+          <HolderStep onAnswer={flow.sayWhose} onBack={flow.startOver} />
+        ) : (
+          <CodeStep flow={flow} address={flow.codeSentTo} />
+        )}
       </WelcomeFrame>
     );
   }

@@ -57,7 +57,9 @@ export function useSignIn() {
 
   async function withTextedCode(mobile: string, code: string, holder?: Holder) {
     try {
-      finish(await api(accounts.createMobileSession, { body: { mobile, code, deviceKey, holder } }));
+      finish(
+        await api(accounts.createMobileSession, { body: { mobile, code, deviceKey, holder } }),
+      );
     } catch (error) {
       if (!(error instanceof ApiError && error.code === "number_in_doubt")) throw error;
       setDoubt({ answer: (given) => withTextedCode(mobile, code, given) });

@@ -43,7 +43,12 @@ function ComplaintSheet({ onClose }: { onClose: () => void }) {
         no email, read the number out.
       </Text>
       <TextField form={form} name="address" kind="email" label="Their email or mobile" />
-      <TextField form={form} name="reference" kind="capitals" label="Booking reference (optional)" />
+      <TextField
+        form={form}
+        name="reference"
+        kind="capitals"
+        label="Booking reference (optional)"
+      />
       <Field form={form} name="topic">
         {(control) => <Select {...control} label="What it is about" options={topics} />}
       </Field>

@@ -15,7 +15,16 @@ import { readProfile } from "./profile";
 import { needsEmail } from "./roles";
 import { emailCode, textCode, textsPerAccount } from "./send-code";
 import { notForStaff } from "./sessions";
-import { attachWay, detachWays, holderOf, lockHolderOf, lockWay, noteProof, wayAt, waysOf } from "./ways";
+import {
+  attachWay,
+  detachWays,
+  holderOf,
+  lockHolderOf,
+  lockWay,
+  noteProof,
+  wayAt,
+  waysOf,
+} from "./ways";
 import type { Way } from "./ways";
 
 export const listWays = async (db: Db, userId: string) => ({ items: await waysOf(db, userId) });

@@ -47,7 +47,9 @@ const emailLimits: Limits = translated(() => ({
     name: "email-codes-daily",
     each: 40,
     strangers: { first: 120, later: 60 },
-    message: t("This address has had too many codes today. Try again tomorrow, or use the link beside the last code that we emailed."),
+    message: t(
+      "This address has had too many codes today. Try again tomorrow, or use the link beside the last code that we emailed.",
+    ),
   },
 }));
 

@@ -28,7 +28,11 @@ interface TextedCode {
 }
 
 /** A code proves who has a number today. That is not always the person whose account it opens. */
-export async function signInByText(deps: Deps, { mobile, code, holder }: TextedCode, caller: Caller) {
+export async function signInByText(
+  deps: Deps,
+  { mobile, code, holder }: TextedCode,
+  caller: Caller,
+) {
   const account = await accountInDoubt(deps, mobile, caller);
   if (account) {
     await redeemSignInCode(deps, mobile, code, caller, { keep: true });
@@ -46,7 +50,11 @@ async function accountInDoubt(deps: Deps, mobile: string, caller: Caller) {
     .select(["id", "name"])
     .where((eb) => eb.and({ kind: "mobile", subject: mobile }))
     .where("name", "<>", "")
-    .where((eb) => eb.fn.coalesce("provedAt", "createdAt"), "<", after(deps.clock.now(), -reissueDays * dayMs))
+    .where(
+      (eb) => eb.fn.coalesce("provedAt", "createdAt"),
+      "<",
+      after(deps.clock.now(), -reissueDays * dayMs),
+    )
     .executeTakeFirst();
   return account && !(await isFamiliarDevice(deps, mobile, caller)) ? account : undefined;
 }

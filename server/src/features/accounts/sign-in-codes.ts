@@ -15,7 +15,9 @@ const triesADay: Allowance = translated(() => ({
   name: "sign-in-tries",
   each: 60,
   strangers: { first: 120, later: 80 },
-  message: t("Too many codes have been tried for this account today. Try again tomorrow, or use the link beside the last code that we emailed."),
+  message: t(
+    "Too many codes have been tried for this account today. Try again tomorrow, or use the link beside the last code that we emailed.",
+  ),
 }));
 
 /** `address` is an email or a mobile, here and below. */
@@ -25,7 +27,13 @@ export async function sendSignInCode(deps: Deps, address: string, caller: Caller
   await send(deps, { claim: claimTo(address, caller), to: address, claimant, ...caller });
 }
 
-export async function redeemSignInCode(deps: Deps, address: string, code: string, caller: Caller, redemption?: { keep: boolean }) {
+export async function redeemSignInCode(
+  deps: Deps,
+  address: string,
+  code: string,
+  caller: Caller,
+  redemption?: { keep: boolean },
+) {
   await countAgainstAllowance(deps, triesADay, address, await claimantOf(deps, address, caller));
   await redeemCode(deps, claimTo(address, caller), code, redemption);
 }

@@ -2,7 +2,13 @@ import * as api from "@amrai/core/contract/accounts";
 import { describe, expect, it, onTestFinished } from "vitest";
 import { createClient } from "../../../../test/support/client";
 import { useMarketplace } from "../../../../test/support/marketplace";
-import { freshCode, newestCode, signIn, signInByText, signUp } from "../../../../test/support/people";
+import {
+  freshCode,
+  newestCode,
+  signIn,
+  signInByText,
+  signUp,
+} from "../../../../test/support/people";
 import { createServer } from "../../create-server";
 import { readSettings } from "../../platform/settings";
 import { redeemFreshCode } from "./email-codes";
@@ -246,9 +252,15 @@ describe("a number that may have passed to someone else", () => {
 
   it("opens its account on a new device, after 90 quiet days, only with the name on it", async () => {
     const { id, mobile } = await signInByText(market);
-    for (const [days, device] of [[89, "first"], [89, "second"], [200, "second"]] as const) {
+    for (const [days, device] of [
+      [89, "first"],
+      [89, "second"],
+      [200, "second"],
+    ] as const) {
       quietFor(days);
-      expect(await (await textedTo(mobile, `the key of the ${device} phone`))()).toMatchObject({ id });
+      expect(await (await textedTo(mobile, `the key of the ${device} phone`))()).toMatchObject({
+        id,
+      });
     }
 
     quietFor(91);
@@ -269,7 +281,10 @@ describe("a number that may have passed to someone else", () => {
     await expect(enter({ holder: { name: "Ramu" } })).rejects.toMatchObject({ status: 429 });
 
     expect(await enter({ holder: { isNew: true } })).toMatchObject({ name: "" });
-    expect(await former.call(api.getMe)).toMatchObject({ name: "Ramu Yadav", phoneConfirmed: false });
+    expect(await former.call(api.getMe)).toMatchObject({
+      name: "Ramu Yadav",
+      phoneConfirmed: false,
+    });
   });
 });
 

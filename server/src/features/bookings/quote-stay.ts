@@ -30,7 +30,10 @@ import { asOffered, offerFor } from "./offered-terms";
 function upiAdvice(advance: { amount: Paise } | null) {
   const amount = formatRupees(upiLimit);
   return advance && advance.amount <= upiLimit
-    ? t("UPI may not carry more than {amount}. To use it, pay the advance now and the rest in parts.", { amount })
+    ? t(
+        "UPI may not carry more than {amount}. To use it, pay the advance now and the rest in parts.",
+        { amount },
+      )
     : t("UPI may not carry more than {amount}. Have a card or net banking ready.", { amount });
 }
 

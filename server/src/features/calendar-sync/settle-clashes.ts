@@ -79,16 +79,13 @@ const calendarEcho = noticeWords("calendar_echo", (echo: SharedNights) => ({
   ),
 }));
 
-const calendarClash = noticeWords(
-  "calendar_clash",
-  (clash: SharedNights) => ({
-    title: t("Possible double booking at {place}", { place: clash.place }),
-    body: t(
-      '"{calendar}" also has the {nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.',
-      { calendar: wordStock(clash.calendar), nights: formatNights(clash.nights, clash.today) },
-    ),
-  }),
-);
+const calendarClash = noticeWords("calendar_clash", (clash: SharedNights) => ({
+  title: t("Possible double booking at {place}", { place: clash.place }),
+  body: t(
+    '"{calendar}" also has the {nights}, when you have a confirmed booking. Nothing has been cancelled. Check both calendars.',
+    { calendar: wordStock(clash.calendar), nights: formatNights(clash.nights, clash.today) },
+  ),
+}));
 
 /** A clash is new if its calendar is, or if the stay has moved. */
 const selectUnalerted = statement<{ propertyId: string; sourceId: string; now: Date }>()(

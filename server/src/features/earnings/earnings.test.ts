@@ -128,7 +128,9 @@ it("counts a cancellation in its check-out month, on the dashboard and in the st
   await cancel(guest, booking);
   for (const day of [addDays(month, -1), month]) await advanceTo(market, day);
 
-  expect((await owner.call(api.getDashboard)).cancellations.thisMonth).toBe(booking.ownerPayout / 2);
+  expect((await owner.call(api.getDashboard)).cancellations.thisMonth).toBe(
+    booking.ownerPayout / 2,
+  );
   const statement = await owner.call(api.getStatement, { query: { from: month } });
   expect(statement).toContain(`${stay.checkOut},10:00,Owner's share`);
 });

@@ -43,7 +43,10 @@ it("gives out no lost invoice's number again, and none until the journal has bee
   const { list } = files;
   files.list = () => Promise.reject(new Error("The file store is down."));
   const booking = await book(50);
-  const query = { name: "gstr-1-documents", month: monthStart(dateInIndia(market.clock.now())) } as const;
+  const query = {
+    name: "gstr-1-documents",
+    month: monthStart(dateInIndia(market.clock.now())),
+  } as const;
   expect(await numbersOf(booking)).toEqual([]);
   await expect(desk.staff.call(getTaxReturn, { query })).rejects.toMatchObject({ status: 503 });
 

@@ -51,7 +51,11 @@ export async function recoverJournal({ db, files }: Deps, startedAt: Date) {
 
 /** All the entries of one kind that a restore has ever lost. */
 export async function lostEntries<Kind extends JournalEntry["kind"]>(db: Db, kind: Kind) {
-  const lost = await db.selectFrom("journal").select("entry").where("wasLost", "=", (eb) => eb.lit(true)).execute();
+  const lost = await db
+    .selectFrom("journal")
+    .select("entry")
+    .where("wasLost", "=", (eb) => eb.lit(true))
+    .execute();
   return lost
     .map(({ entry }) => entry)
     .filter((entry): entry is Extract<JournalEntry, { kind: Kind }> => entry.kind === kind);

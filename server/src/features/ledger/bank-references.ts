@@ -29,7 +29,8 @@ export async function claimBankReference(tx: Tx, entry: BankEntry, now: Date) {
     .select("bookings.reference")
     .where(isBankReference(reference))
     .executeTakeFirst();
-  if (!used) return writeInJournal(tx, { kind: "bank_entry", id: reference, amount, bookingId }, now);
+  if (!used)
+    return writeInJournal(tx, { kind: "bank_entry", id: reference, amount, bookingId }, now);
   const where = used.reference ? `for booking ${used.reference}` : "in the ledger";
   const message = `This bank reference is already recorded ${where}.`;
   throw new Refusal(409, "reference_used", message, { bankReference: message });

@@ -107,7 +107,10 @@ async function latestWordsOf(tx: Tx, { id: threadId, side }: OpenedThread) {
     .orderBy("number", "desc")
     .limit(4)
     .execute();
-  return latest.map(({ text }) => text).reverse().join("\n");
+  return latest
+    .map(({ text }) => text)
+    .reverse()
+    .join("\n");
 }
 
 function findByKey(tx: Tx, senderId: string, key: string) {

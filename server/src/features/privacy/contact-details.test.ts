@@ -47,7 +47,11 @@ async function request(daysAhead: number) {
     params: { id: property.id },
   });
   const expectedTerms = { policy, instantBook, rules, partyRules };
-  return book(market, guest, property, { ...nightsFrom(market, daysAhead), note: phone, expectedTerms });
+  return book(market, guest, property, {
+    ...nightsFrom(market, daysAhead),
+    note: phone,
+    expectedTerms,
+  });
 }
 
 async function reviewedStay() {
@@ -95,5 +99,7 @@ it("masks what the first release stored as it was typed", async () => {
 it("masks the end of a number that is sent over several messages", async () => {
   const thread = await ask(scene.guest, scene.property, "Call me on 912");
   await say(scene.guest, thread, "345");
-  expect(await say(scene.guest, thread, "6780 after 6")).toMatchObject({ text: `${maskMark} after 6` });
+  expect(await say(scene.guest, thread, "6780 after 6")).toMatchObject({
+    text: `${maskMark} after 6`,
+  });
 });

@@ -96,7 +96,8 @@ describe("deleting an account", () => {
   });
 
   it("leaves nothing of an owner once their last payout can no longer come back", async () => {
-    const uploads = async () => (await storedFiles(market)).filter((key) => !key.startsWith("journal/"));
+    const uploads = async () =>
+      (await storedFiles(market)).filter((key) => !key.startsWith("journal/"));
     const filesBefore = await uploads();
     const { owner, property, details, stay } = await busyOwner(market, scene);
     const request = await book(market, scene.guest, property, nightsFrom(market, 20));

@@ -1,5 +1,10 @@
 import { staffThreadRoutes } from "@amrai/core/contract/messages";
-import { closeProblem, problemRoutes, recordComplaint, sendComplaint } from "@amrai/core/contract/problems";
+import {
+  closeProblem,
+  problemRoutes,
+  recordComplaint,
+  sendComplaint,
+} from "@amrai/core/contract/problems";
 import { previewStaffRefund } from "@amrai/core/contract/staff-money";
 import { dayMs, hourMs } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
@@ -211,7 +216,12 @@ describe("a complaint that came by email or phone", () => {
   });
 
   it("holds the payout of its guest's booking, and can't name anyone else's", async () => {
-    const booking = await stays.book(market, scene.guest, scene.property, stays.longWeekend(market));
+    const booking = await stays.book(
+      market,
+      scene.guest,
+      scene.property,
+      stays.longWeekend(market),
+    );
     await expect(record("caller@example.com", booking.reference)).rejects.toMatchObject({
       status: 400,
     });

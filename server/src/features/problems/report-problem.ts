@@ -126,7 +126,11 @@ async function openProblem(
 
   if (staffId) {
     // Not translated: the staff's log.
-    const act = { staffId, action: `Recorded complaint ${problem.number}`, subjectId: bookingId ?? problem.id };
+    const act = {
+      staffId,
+      action: `Recorded complaint ${problem.number}`,
+      subjectId: bookingId ?? problem.id,
+    };
     await refuseOwnCase(tx, { ...act, concerns: [userId] });
     await logOnBooking(tx, act, now);
   }

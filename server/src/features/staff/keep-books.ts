@@ -51,7 +51,8 @@ export function correctLedger({ db, clock }: Deps, { id, staffId, reason, ...ent
     if (earlier) throw conflict("posted", "This correction is already posted, with other figures.");
 
     const now = clock.now();
-    if (bankReference) await claimBankReference(tx, { bankReference, amount, bookingId: null }, now);
+    if (bankReference)
+      await claimBankReference(tx, { bankReference, amount, bookingId: null }, now);
     const correction = { ...entry, kind: "correction", bookingId: null, sourceId: id } as const;
     if (!(await postOnce(tx, correction, now))) return;
     const sides = `debit ${accountNames[debit]}, credit ${accountNames[credit]}`;

@@ -134,7 +134,10 @@ it("asks for an address with a change that passes ₹50,000, for its invoice and
 
   await market.advance(1);
   await scene.guest.call(api.addBillingAddress, { params, body: { address } });
-  await scene.guest.call(api.addBillingAddress, { params, body: { address: "From a second device" } });
+  await scene.guest.call(api.addBillingAddress, {
+    params,
+    body: { address: "From a second device" },
+  });
   expect(await isAsked(4)).toBe(false);
   await change(market, scene, booking, longer(4));
 

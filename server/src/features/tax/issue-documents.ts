@@ -68,7 +68,7 @@ export async function issueReceipt(tx: Tx, booking: TaxedBooking, received: Rece
  */
 export async function numberDocuments({ db, clock }: Deps) {
   if (await isJournalUnread(db)) return;
-  for (let numbered = sweepBatch; numbered === sweepBatch; ) {
+  for (let numbered = sweepBatch; numbered === sweepBatch;) {
     numbered = await db.transaction().execute((tx) => numberOldest(tx, clock.now()));
   }
 }
@@ -94,7 +94,9 @@ async function numberOldest(tx: Tx, now: Date) {
       where placed.id = document.id
       returning document.series, document.serial
     )
-    select series, max(serial) as serial, count(*) as count from numbered group by series`.execute(tx);
+    select series, max(serial) as serial, count(*) as count from numbered group by series`.execute(
+    tx,
+  );
   for (const { series, serial } of rows) {
     await writeInJournal(tx, { kind: "numbering", series, serial }, now);
   }

@@ -41,14 +41,18 @@ export async function addGuestsAddress(
   if (!guest || guest.address) return;
   await tx
     .updateTable("taxParties")
-    .set({ sealed: sealedParty.seal(vault, { ...guest, address, addressSince: now.toISOString() }) })
+    .set({
+      sealed: sealedParty.seal(vault, { ...guest, address, addressSince: now.toISOString() }),
+    })
     .where((eb) => eb.and({ bookingId, role: "guest" }))
     .execute();
 }
 
 /** A document never changes, so it doesn't gain an address that was given after it. */
 export const partyAt = (party: TaxParty, issuedAt: Date): TaxParty =>
-  party.addressSince && issuedAt < new Date(party.addressSince) ? { ...party, address: undefined } : party;
+  party.addressSince && issuedAt < new Date(party.addressSince)
+    ? { ...party, address: undefined }
+    : party;
 
 export async function lastBilling({ db, vault }: Deps, userId: string) {
   const last = await db

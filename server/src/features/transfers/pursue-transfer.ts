@@ -83,7 +83,7 @@ type Request = NonNullable<Awaited<ReturnType<typeof storeRequest>>>;
 
 /** Gives the request to send, with its attempt as it was before, or nothing if none may go now. */
 async function storeRequest<T extends Transfer>(locked: Locked<T>, claimed: Attempt | undefined) {
-  const { kind, tx, now, transfer, attempts, current } = locked;
+  const { kind, tx, now, transfer, current } = locked;
   // Whatever has changed the transfer since the claim has also decided what happens next.
   if (!transfer.checkAt || current?.id !== claimed?.id || current?.status !== claimed?.status) {
     return undefined;
@@ -122,7 +122,12 @@ async function beginAttempt<T extends Transfer>(locked: Locked<T>) {
   const refused = attempts.find((it) => it.receipt === receipt);
   // Razorpay carries out one request for each key, so an unanswered request keeps its key through
   // every retry. One for another amount, way or account needs a new key, and must wait.
-  const digest = keyFrom(receipt, amount, Number(transfer.fallback), sealedBank?.toString("hex") ?? "");
+  const digest = keyFrom(
+    receipt,
+    amount,
+    Number(transfer.fallback),
+    sealedBank?.toString("hex") ?? "",
+  );
   const isRepeat = refused?.unansweredAt && refused.idempotencyKey?.startsWith(digest);
   if (!isRepeat && hoursToLand(attempts, now) > 0) return postpone(locked);
 

@@ -31,7 +31,9 @@ export function parseEvent(text: string, findZone: FindZone) {
 function titleOf(event: ICAL.Component) {
   if (!event.hasProperty("summary")) return undefined;
   // Not translated: Booking.com's own words.
-  return says(event, "summary", "CLOSED - NOT AVAILABLE") ? ("closed_or_sold" as const) : ("closed" as const);
+  return says(event, "summary", "CLOSED - NOT AVAILABLE")
+    ? ("closed_or_sold" as const)
+    : ("closed" as const);
 }
 
 function timesOf(event: ICAL.Component, moments: (name: string) => Moment[]) {

@@ -4,7 +4,8 @@ const fold = /\n[ \t]/g;
 const needed =
   /^(BEGIN|END|UID|STATUS|TRANSP|X-MICROSOFT-CDO-ALLDAYEVENT|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE|RECURRENCE-ID|TZID|TZOFFSETFROM|TZOFFSETTO)[:;]/i;
 /** The titles that sites give to nights that are closed. Booking.com gives its sold ones the last too. */
-const closureTitle = /^SUMMARY:(Airbnb \(Not available\)|Not available|Unavailable|Blocked|CLOSED - Not available)$/i;
+const closureTitle =
+  /^SUMMARY:(Airbnb \(Not available\)|Not available|Unavailable|Blocked|CLOSED - Not available)$/i;
 
 /**
  * Cuts a calendar into its events and time zones, so that one broken event can't fail the rest.

@@ -27,7 +27,9 @@ export async function exportReturn(
   { name, month }: { name: ReturnName; month: IsoDate },
 ): Promise<Download> {
   if (await isJournalUnread(deps.db)) {
-    throw unavailable("Amrai has just started, and can't number new documents yet. Try again soon.");
+    throw unavailable(
+      "Amrai has just started, and can't number new documents yet. Try again soon.",
+    );
   }
   const action = `Downloaded “${returnNames[name]}” for ${formatMonth(month)}`;
   await logStaffAction(
