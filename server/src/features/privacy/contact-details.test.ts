@@ -3,11 +3,12 @@ import { updateMe } from "@amrai/core/contract/accounts";
 import { acceptRequest, rejectRequest } from "@amrai/core/contract/booking-answers";
 import { getQuote } from "@amrai/core/contract/bookings";
 import { getHostBooking, listRequests } from "@amrai/core/contract/earnings";
+import { editListing } from "@amrai/core/contract/listings";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
 import { listReviews, replyToReview, writeReview } from "@amrai/core/contract/reviews";
 import { maskMark } from "@amrai/core/messages";
 import { rupees } from "@amrai/core/money";
-import { expect, it } from "vitest";
+import { beforeEach, expect, it } from "vitest";
 import { book, completeStay, nightsFrom, reread } from "../../../../test/support/bookings";
 import { daySlot } from "../../../../test/support/calendar";
 import { useMarketplace } from "../../../../test/support/marketplace";
@@ -21,11 +22,10 @@ const dinner = { id: randomUUID(), name: `BBQ ${phone}`, price: rupees(1500), pe
 const rules = `No loud music. The caretaker is on ${phone}.`;
 
 const market = useMarketplace({ frozen: true });
-const scene = useScene(market, {
-  instantBook: false,
-  rules,
-  slots,
-  addOns: [{ ...dinner, description: `Call ${phone}` }],
+const scene = useScene(market, { instantBook: false });
+beforeEach(async () => {
+  const body = { rules, slots, addOns: [{ ...dinner, description: `Call ${phone}` }] };
+  await scene.owner.call(editListing, { params: { id: scene.property.id }, body });
 });
 
 async function whatAnyoneReads() {
@@ -72,7 +72,7 @@ it("lets no phone number pass between the two sides of a request", async () => {
     await owner.call(listRequests),
     await owner.call(getHostBooking, { params }),
     await owner.call(rejectRequest, { params, body: { reason: `Call me on ${phone}` } }),
-    await reread(guest, params),
+    { ...(await reread(guest, params)), note: "Their own words" },
   ];
   expect(JSON.stringify(read)).not.toContain("91234 ");
 });

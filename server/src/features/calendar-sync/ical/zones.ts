@@ -54,6 +54,7 @@ function zoneOfLabel(name: string): Zone | undefined {
   const label = unspaced(name);
   const named = labelWords
     .filter(({ words }) => label.includes(words))
+    .sort((a, b) => b.words.length - a.words.length)
     .slice(0, mostPlacesInLabel)
     .map(({ timeZone }) => knownZone(timeZone))
     .find((zone) => seasons.some((wall) => zone?.(wall) === offsetMs));
