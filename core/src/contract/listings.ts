@@ -277,6 +277,8 @@ const listingCase = object({
       photosReordered: boolean,
     }),
   ),
+  /** It concerns the reader, who may not act on it. */
+  isOwnCase: optional(boolean),
   actions: openActions,
 });
 export type ListingCase = Infer<typeof listingCase>;

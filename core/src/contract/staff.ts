@@ -25,6 +25,8 @@ import { caseDispute, casePayout, caseRefund } from "./staff-money";
 
 export type OpenActions = Infer<typeof actions>;
 
+export const ownCaseMessage = "This case concerns you, so a colleague must handle it.";
+
 const attentionKind = oneOf([
   "refund",
   "payout",
@@ -56,6 +58,8 @@ const attentionItem = object({
   since: instant,
   /** When it is too late to act, as with a dispute that is not answered. */
   deadline: nullable(instant),
+  /** It concerns the reader, who may not act on it. */
+  isOwnCase: optional(boolean),
   actions,
 });
 export type AttentionItem = Infer<typeof attentionItem>;
@@ -127,6 +131,8 @@ const bookingCase = object({
     }),
   ),
   log: list(loggedAction),
+  /** It concerns the reader, who may not act on it. */
+  isOwnCase: optional(boolean),
 });
 export type BookingCase = Infer<typeof bookingCase>;
 

@@ -1,3 +1,4 @@
+import { ownCaseMessage } from "@amrai/core/contract/staff";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
 import { forbidden } from "../../platform/errors";
@@ -19,8 +20,6 @@ export interface StaffAction {
   reason?: string;
 }
 
-export const ownCase = "This case concerns you, so a colleague must handle it.";
-
 /** Every act of staff passes through here, so this is also where a case of one's own is refused. */
 export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
   await refuseOwnCase(db, act);
@@ -32,10 +31,12 @@ export async function logStaffAction(db: Db, act: StaffAction, now: Date) {
 
 type Case = Pick<StaffAction, "staffId" | "subjectId" | "concerns">;
 
-export async function refuseOwnCase(db: Db, { staffId, subjectId, concerns }: Case) {
-  const isOwnCase =
-    concerns.includes(staffId) || (await ownSubjects(db, staffId, [subjectId])).length > 0;
-  if (isOwnCase) throw forbidden(ownCase);
+export async function refuseOwnCase(db: Db, about: Case) {
+  if (await isOwnCase(db, about)) throw forbidden(ownCaseMessage);
+}
+
+export async function isOwnCase(db: Db, { staffId, subjectId, concerns }: Case) {
+  return concerns.includes(staffId) || (await ownSubjects(db, staffId, [subjectId])).length > 0;
 }
 
 /**

@@ -1,10 +1,10 @@
-import { bookingSubject } from "@amrai/core/contract/staff";
+import { bookingSubject, ownCaseMessage } from "@amrai/core/contract/staff";
 import type { AttentionItem } from "@amrai/core/contract/staff";
 import type { Deps } from "../../platform/deps";
 import { pageStart, toPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { statement } from "../../platform/statement";
-import { ownCase, ownSubjects } from "../audit/log-staff-action";
+import { ownSubjects } from "../audit/log-staff-action";
 import { slowCatchUp } from "./catch-up";
 import { deadJobs } from "./dead-jobs";
 import { openDifferences } from "./differences";
@@ -55,7 +55,7 @@ export async function needsAttention(
     return {
       ...item,
       subject: booking ? bookingSubject(booking) : item.subject,
-      ...(isOwnCase && { actions: [], details: [...item.details, ownCase] }),
+      ...(isOwnCase && { isOwnCase, actions: [], details: [...item.details, ownCaseMessage] }),
     };
   });
 }

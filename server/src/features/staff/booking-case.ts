@@ -4,6 +4,7 @@ import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import { statement } from "../../platform/statement";
+import { ownSubjects } from "../audit/log-staff-action";
 import { readBooking } from "../bookings/read-booking";
 import { readDeposit } from "../deposits/deposit-record";
 import { problemsOf } from "../problems/read-problems";
@@ -15,7 +16,7 @@ import { reviewActions } from "./open-actions";
 import { transfersOf } from "./read-transfers";
 import { logAbout } from "./staff-log";
 
-export async function bookingCase(deps: Deps, id: string) {
+export async function bookingCase(deps: Deps, staffId: string, id: string) {
   const { db, clock } = deps;
   const [booking, [behind], transfers, ...decisions] = await Promise.all([
     readBooking(deps, { id }),
@@ -25,31 +26,40 @@ export async function bookingCase(deps: Deps, id: string) {
   ]);
   if (!behind) throw notFound("booking");
   const { guest, owner, review, disputes } = behind;
+  const subjectIds = review ? [id, review.id] : [id];
+  const own = await ownSubjects(db, staffId, subjectIds);
+  const isOwnCase = [booking.guestId, booking.ownerId].includes(staffId) || own.includes(id);
+  const unlessOwn = <Part extends { id: string }>(part: Part) =>
+    isOwnCase || own.includes(part.id) ? { ...part, actions: [] } : part;
   return {
     ...booking,
+    isOwnCase,
     guest,
     owner,
     listingPhone: booking.phone || null,
-    log: await logAbout(db, review ? [id, review.id] : [id]),
+    log: await logAbout(db, subjectIds),
     cancellable: openMoves("staff", booking, clock.now()).length > 0,
     refundable: booking.reckoning.inHand,
-    ...transfers,
+    refunds: transfers.refunds.map(unlessOwn),
+    payout: transfers.payout && unlessOwn(transfers.payout),
     disputes: disputes.map((dispute) => ({
       ...dispute,
       reason: dispute.reasonCode?.replaceAll("_", " ") ?? null,
       respondBy: new Date(dispute.respondBy),
     })),
     evidence: disputes.length > 0 ? evidenceFrom({ booking, guest, review, ...transfers }) : [],
-    decisions: decisions.flat(),
+    decisions: decisions.flat().map(unlessOwn),
     problems: await problemsOf(db, id),
     documents: booking.invoiced ? await documentsFor(deps, "staff", id) : [],
     deposit: await readDeposit(deps, { id }),
-    review: review && {
-      ...review,
-      reply: review.reply ?? review.hiddenReply,
-      replyHidden: review.hiddenReply !== null,
-      actions: reviewActions(review),
-    },
+    review:
+      review &&
+      unlessOwn({
+        ...review,
+        reply: review.reply ?? review.hiddenReply,
+        replyHidden: review.hiddenReply !== null,
+        actions: reviewActions(review),
+      }),
     ledger: behind.ledger.map(({ kind, debit, credit, amount, bankReference, at }) => ({
       name: entryKinds[kind].name,
       debit: accountNames[debit],

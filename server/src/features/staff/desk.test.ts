@@ -1,4 +1,5 @@
 import { changeBankDetails } from "@amrai/core/contract/kyc";
+import { getListingCase } from "@amrai/core/contract/listings";
 import { writeReview } from "@amrai/core/contract/reviews";
 import { sendReport } from "@amrai/core/contract/reports";
 import * as api from "@amrai/core/contract/staff";
@@ -112,15 +113,27 @@ it("lets nobody act on a case of their own", async () => {
     await refused({ name: "refundAsStaff", id: booking.id }, { amount: 100, expectedRefunded: 0 });
     await refused({ name: "holdPayout", id: payout.id });
     await refused({ name: "hideReview", id: review.id });
+    expect(await party.call(api.getBookingCase, { params: { id: booking.id } })).toMatchObject({
+      isOwnCase: true,
+      payout: { actions: [] },
+      review: { actions: [] },
+    });
   }
+  const listingActionsOf = async (staff) => [
+    ...(await staff.call(getListingCase, { params: { id: scene.property.id } })).actions,
+    ...(await staff.call(api.findListings, { query: { q: scene.owner.email } })).items[0].actions,
+  ];
+  expect(await listingActionsOf(scene.owner)).toEqual([]);
+  expect(await listingActionsOf(scene.guest)).toHaveLength(2);
   await expect(
     act({ name: "suspendListing", id: scene.property.id }, {}, scene.owner),
   ).rejects.toMatchObject({ status: 403 });
   expect(await desk.staff.call(api.listStaffLog)).toEqual(logged);
   expect(await caseOf(booking)).toMatchObject({
+    isOwnCase: false,
     refundAmount: 0,
-    payout: { held: false },
-    review: { hidden: false },
+    payout: { held: false, actions: [{ name: "holdPayout" }] },
+    review: { hidden: false, actions: [{ name: "hideReview" }] },
   });
 });
 

@@ -54,9 +54,11 @@ export const staff: Feature = {
   routes: [
     serve(desk.listAttention, (deps, { viewer, query }) => needsAttention(deps, viewer.id, query)),
     serve(desk.findBookings, (deps, { query }) => lookUpBookings(deps, query)),
-    serve(desk.getBookingCase, (deps, { params }) => bookingCase(deps, params.id)),
-    serve(desk.findListings, (deps, { query }) => lookUpListings(deps, query)),
-    serve(getListingCase, (deps, { params }) => listingCase(deps, params.id)),
+    serve(desk.getBookingCase, (deps, { viewer, params }) =>
+      bookingCase(deps, viewer.id, params.id),
+    ),
+    serve(desk.findListings, (deps, { viewer, query }) => lookUpListings(deps, viewer.id, query)),
+    serve(getListingCase, (deps, { viewer, params }) => listingCase(deps, viewer.id, params.id)),
     serve(desk.listStaffLog, (deps, { query }) => staffLog(deps, query)),
     serve(desk.getLedger, (deps, { query }) => exportLedger(deps, query)),
     serve(getBalances, (deps, { query }) => readBalances(deps, query.on)),
