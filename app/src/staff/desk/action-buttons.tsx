@@ -29,7 +29,7 @@ interface Asking<Name> extends Stakes {
 }
 
 export const loggedHint = "It goes in the log with your name.";
-export const confirming = { onSuccess: () => toast.success("Done, and logged") };
+export const saysLogged = { onSuccess: () => toast.success("Done, and logged") };
 
 /** The server says which actions are open, so the desk holds no copy of those rules. */
 export function ActionButtons({ actions, ...stakes }: Stakes & { actions: OpenActions }) {
@@ -67,7 +67,7 @@ const isSettlement = (name: string): name is keyof typeof staffSettlements =>
 
 function AskReason({ name, id, onClose, ...stakes }: Asking<keyof typeof staffActions>) {
   const { title, effect, confirm, danger } = actionWording[name];
-  const act = useApiMutation(staffActions[name], confirming);
+  const act = useApiMutation(staffActions[name], saysLogged);
   return (
     <ReasonSheet
       open
@@ -85,7 +85,7 @@ function AskReason({ name, id, onClose, ...stakes }: Asking<keyof typeof staffAc
 
 function AskReference({ name, id, onClose, ...stakes }: Asking<keyof typeof staffSettlements>) {
   const { title, effect, confirm } = actionWording[name];
-  const settle = useApiMutation(staffSettlements[name], confirming);
+  const settle = useApiMutation(staffSettlements[name], saysLogged);
   const form = useForm(withBankReference, {
     defaults: { bankReference: "", reason: "", amount: stakes.amount || undefined },
     draft: `${name}:${id}`,

@@ -89,7 +89,7 @@ export function Attention({ tab, open, listing }: DeskParams) {
             item={item}
             selected={item.bookingId === open || item.propertyId === listing}
           >
-            {item.threadId ? (
+            {item.threadId && !item.isOwnCase ? (
               <ThreadLink id={item.threadId} isProblem={item.kind === "problem"} />
             ) : null}
             {item.bookingId !== null && <CaseLink label="Open the booking" open={item.bookingId} />}

@@ -13,12 +13,12 @@ import { useBookingCase } from "./queries";
 
 interface BesideCaseProps extends OpenCase, Pick<TwoPaneProps, "query"> {
   /** The list has the whole width until a case opens. */
-  roomy?: boolean;
+  fullWidth?: boolean;
   children: ReactNode;
 }
 
 /** A list that leads to bookings and listings, and the one that is open. */
-export function BesideCase({ open, listing, query, roomy, children }: BesideCaseProps) {
+export function BesideCase({ open, listing, query, fullWidth, children }: BesideCaseProps) {
   const message = "Open one to see its people, timeline and ledger here.";
   return (
     <TwoPane
@@ -32,7 +32,7 @@ export function BesideCase({ open, listing, query, roomy, children }: BesideCase
         )
       }
       placeholder={
-        !roomy && <EmptyState drawing="money" title="No booking open" message={message} />
+        !fullWidth && <EmptyState drawing="money" title="No booking open" message={message} />
       }
     />
   );

@@ -1,8 +1,9 @@
 import { getCaseInvoice } from "@amrai/core/contract/invoices";
-import { bookingSubject } from "@amrai/core/contract/staff";
+import { bookingSubject, ownCaseMessage } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
+import { counted } from "@amrai/core/wording";
 import { BalanceCard } from "../../shared/booking/balance-card";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
@@ -16,6 +17,9 @@ import { AmountLines } from "../../ui/amount-lines";
 import { Avatar } from "../../ui/avatar";
 import { Card } from "../../ui/card";
 import { formatInstant } from "../../ui/dates";
+import { Divided } from "../../ui/divider";
+import { Fold } from "../../ui/fold";
+import { Notice } from "../../ui/notice";
 import { Pill } from "../../ui/pill";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
@@ -36,23 +40,14 @@ const changeWaits = {
 };
 
 export function BookingDetails({ booking }: { booking: BookingCase }) {
-  const {
-    guest,
-    owner,
-    change,
-    review,
-    ledger,
-    log,
-    decisions,
-    problems = [],
-    documents = [],
-  } = booking;
+  const { guest, owner, change, review, decisions, problems = [] } = booking;
   const detail = `${describeDates(booking)}\n${booking.reference} · ${describeParty(booking)}`;
   return (
     <Stack gap={6}>
       <PlaceSummary photo={booking.cover} name={booking.propertyName} detail={detail}>
         <StatusPill status={booking.status} />
       </PlaceSummary>
+      {booking.isOwnCase && <Notice message={ownCaseMessage} />}
       {booking.disputes.length > 0 && <Disputes {...booking} />}
       {decisions.length > 0 && (
         <Section title="To settle">
@@ -65,7 +60,9 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
         <Section title="Problems">
           {problems.map((problem) => (
             <ProblemCard key={problem.id} problem={problem}>
-              {problem.threadId !== null && <ThreadLink isProblem id={problem.threadId} />}
+              {problem.threadId !== null && !booking.isOwnCase && (
+                <ThreadLink isProblem id={problem.threadId} />
+              )}
             </ProblemCard>
           ))}
         </Section>
@@ -90,44 +87,9 @@ export function BookingDetails({ booking }: { booking: BookingCase }) {
         <Transfers booking={booking} />
         <DepositCard record={booking.deposit} />
       </Section>
-      {documents.length > 0 && (
-        <Section title="Receipts and invoices">
-          <DocumentList route={getCaseInvoice} bookingId={booking.id} documents={documents} />
-        </Section>
-      )}
-      <Section title="Timeline">
-        <Timeline {...booking} />
-      </Section>
-      {ledger.length > 0 && (
-        <Section title="Ledger">
-          <AmountLines lines={ledger.map(ledgerLine)} />
-        </Section>
-      )}
-      {review && (
-        <Section title="Review" action={review.hidden && <Pill label="Hidden" tone="danger" />}>
-          <Stars value={review.stars} />
-          <Text selectable>{review.text}</Text>
-          {review.reply !== null && (
-            <Card tone="neutral" gap={0.5} padding={3}>
-              <Text variant="small" weight="bold">
-                {review.replyHidden ? "The host's reply, hidden" : "The host's reply"}
-              </Text>
-              <Text selectable variant="small">
-                {review.reply}
-              </Text>
-            </Card>
-          )}
-          <ActionButtons actions={review.actions} subject={bookingSubject(booking)} />
-        </Section>
-      )}
-      <StaffRefund booking={booking} />
-      {log.length > 0 && (
-        <Section title="What staff did">
-          {log.map((entry) => (
-            <LogEntry key={entry.id} entry={entry} />
-          ))}
-        </Section>
-      )}
+      {review && <Review review={review} subject={bookingSubject(booking)} />}
+      {!booking.isOwnCase && <StaffRefund booking={booking} />}
+      <Records booking={booking} />
     </Stack>
   );
 }
@@ -153,6 +115,61 @@ function Person({ name, email, phone, part, listingPhone }: PersonProps) {
         </Text>
       </Stack>
     </Row>
+  );
+}
+
+function Review({
+  review,
+  subject,
+}: {
+  review: NonNullable<BookingCase["review"]>;
+  subject: string;
+}) {
+  return (
+    <Section title="Review" action={review.hidden && <Pill label="Hidden" tone="danger" />}>
+      <Stars value={review.stars} />
+      <Text selectable>{review.text}</Text>
+      {review.reply !== null && (
+        <Card tone="neutral" gap={0.5} padding={3}>
+          <Text variant="small" weight="bold">
+            {review.replyHidden ? "The host's reply, hidden" : "The host's reply"}
+          </Text>
+          <Text selectable variant="small">
+            {review.reply}
+          </Text>
+        </Card>
+      )}
+      <ActionButtons actions={review.actions} subject={subject} />
+    </Section>
+  );
+}
+
+/** What staff seldom need is folded. What colleagues did is not, since it bears on the next step. */
+function Records({ booking }: { booking: BookingCase }) {
+  const { id, createdAt, ledger, log, documents = [] } = booking;
+  return (
+    <Divided gap={4}>
+      <Fold title="Timeline" gist={`Booked on ${formatInstant(createdAt)}`}>
+        <Timeline {...booking} />
+      </Fold>
+      {documents.length > 0 && (
+        <Fold title="Receipts and invoices" gist={counted(documents.length, "document")}>
+          <DocumentList route={getCaseInvoice} bookingId={id} documents={documents} />
+        </Fold>
+      )}
+      {ledger.length > 0 && (
+        <Fold title="Ledger" gist="Each debit and credit">
+          <AmountLines lines={ledger.map(ledgerLine)} />
+        </Fold>
+      )}
+      {log.length > 0 && (
+        <Section title="What staff did">
+          {log.map((entry) => (
+            <LogEntry key={entry.id} entry={entry} />
+          ))}
+        </Section>
+      )}
+    </Divided>
   );
 }
 

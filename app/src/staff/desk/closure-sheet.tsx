@@ -17,7 +17,7 @@ import { Sheet } from "../../ui/sheet";
 import { Skeleton } from "../../ui/skeleton";
 import { RadioChoices } from "../../ui/toggles";
 import { AtStake } from "./at-stake";
-import { OwnersShare } from "./staff-refund";
+import { OwnersShare } from "./owners-share";
 
 const decision = refined(
   object({ outcome, amount: skippable(amountField()), bearer: optional(oneOf(bearers)) }),

@@ -14,7 +14,7 @@ import { Sheet } from "../../ui/sheet";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
-import { confirming, loggedHint } from "./action-buttons";
+import { loggedHint, saysLogged } from "./action-buttons";
 
 const accounts = correctableAccounts.map((value) => ({ value, label: accountNames[value] }));
 
@@ -27,7 +27,7 @@ const usualEntries = [
 const idDraft = "ledger-correction-id";
 
 export function CorrectionSheet({ onClose }: { onClose: () => void }) {
-  const post = useApiMutation(postCorrection, confirming);
+  const post = useApiMutation(postCorrection, saysLogged);
   const form = useForm(postCorrection.body, {
     defaults: { bankReference: "", reason: "" },
     draft: "ledger-correction",

@@ -10,7 +10,7 @@ import { useCases } from "../review-queue/use-cases";
 import type { DeskParams } from "../review-queue/use-cases";
 import { Attention } from "./attention";
 import { Business } from "./business";
-import { LookUp } from "./look-up";
+import { DeskSearch } from "./desk-search";
 import { useAttention } from "./queries";
 import { StaffLog } from "./staff-log";
 
@@ -45,13 +45,13 @@ export function DeskAtReviews({ part = "reviews", ...rest }: DeskParams) {
 }
 
 function useParts() {
-  const [troubles, listings, owners] = [useAttention(), useListingQueue(), useKycQueue()];
+  const [attention, listings, owners] = [useAttention(), useListingQueue(), useKycQueue()];
   const lengthOf = (list: { data?: { items: unknown[] } }) => list.data?.items.length ?? 0;
   const waiting = lengthOf(listings) + lengthOf(owners);
   return [
-    { value: "attention", label: "Attention", Part: Attention, count: lengthOf(troubles) },
+    { value: "attention", label: "Attention", Part: Attention, count: lengthOf(attention) },
     { value: "reviews", label: "Queue", Part: ReviewQueue, count: waiting },
-    { value: "search", label: "Search", Part: LookUp },
+    { value: "search", label: "Search", Part: DeskSearch },
     { value: "business", label: "Business", Part: Business },
     { value: "log", label: "Log", Part: StaffLog },
   ] as const;

@@ -13,7 +13,7 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { Deadline } from "./deadline";
 
-const standings = {
+const statusNames = {
   open: "Needs our answer",
   under_review: "The bank is deciding",
   won: "Won",
@@ -26,7 +26,7 @@ export function Disputes({ disputes, evidence }: Pick<BookingCase, "disputes" | 
     <Section title={disputes.length > 1 ? "Disputes" : "Dispute"}>
       {disputes.map(({ id, paymentId, amount, status, reason, respondBy }) => (
         <Card key={id} gap={2}>
-          <AmountLine strong label={standings[status]} amount={amount} />
+          <AmountLine strong label={statusNames[status]} amount={amount} />
           {status === "open" && (
             <>
               <Deadline at={respondBy} />

@@ -23,9 +23,10 @@ import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
 import { ListRow } from "../../ui/list-row";
+import { Section } from "../../ui/section";
 import { Sheet } from "../../ui/sheet";
 import { Text } from "../../ui/text";
-import { confirming } from "./action-buttons";
+import { saysLogged } from "./action-buttons";
 
 type Tax = BusinessMonth["taxes"][number];
 
@@ -60,10 +61,14 @@ export function MonthsTax({
             }
           />
         ))}
-        {choicesOf(returnNames).map(({ value }) => (
-          <ReturnRow key={value} name={value} month={month} />
-        ))}
       </Divided>
+      <Section title="Returns" gap={0}>
+        <Divided>
+          {choicesOf(returnNames).map(({ value }) => (
+            <ReturnRow key={value} name={value} month={month} />
+          ))}
+        </Divided>
+      </Section>
     </Sheet>
   );
 }
@@ -99,7 +104,7 @@ function PaymentSheet({
   onClose,
 }: Tax & { month: IsoDate; onClose: () => void }) {
   const [id] = useState(() => randomUUID());
-  const record = useApiMutation(recordTaxPayment, confirming);
+  const record = useApiMutation(recordTaxPayment, saysLogged);
   const form = useForm(payment, {
     defaults: { amount: toPay, bankReference: "" },
     draft: `tax-payment:${account}:${month}`,

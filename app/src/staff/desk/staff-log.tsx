@@ -13,7 +13,7 @@ export function StaffLog({ open, listing }: OpenCase) {
   const query = useStaffLog();
   const message = "Every decision by staff shows here, with who made it and why.";
   return (
-    <BesideCase roomy {...{ open, listing, query }}>
+    <BesideCase fullWidth {...{ open, listing, query }}>
       <QueryList
         query={query}
         empty={<EmptyState drawing="inbox" title="Nothing logged yet" message={message} />}

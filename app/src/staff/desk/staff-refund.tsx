@@ -1,31 +1,27 @@
 import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
 import { refundAsStaff } from "@amrai/core/contract/staff-actions";
-import { previewStaffRefund } from "@amrai/core/contract/staff-money";
 import { amount as amountField, reason } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
-import type { Bearer } from "@amrai/core/problems";
 import { object } from "@amrai/core/schema";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
-import { useApiMutation, useApiQuery } from "../../api/queries";
+import { useApiMutation } from "../../api/queries";
 import { Button } from "../../ui/button";
-import { Card } from "../../ui/card";
 import { writeDraft } from "../../ui/forms/drafts";
 import { RupeeField } from "../../ui/forms/rupee-field";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
-import { DetailRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
 import { Section } from "../../ui/section";
 import { Sheet } from "../../ui/sheet";
 import { Row } from "../../ui/stack";
-import { Text } from "../../ui/text";
-import { confirming, loggedHint } from "./action-buttons";
+import { loggedHint, saysLogged } from "./action-buttons";
 import { AtStake } from "./at-stake";
+import { OwnersShare } from "./owners-share";
 
-/** Stands apart from the booking's transfers, so that nobody takes it for a failed refund's fix. */
+/** Has a section of its own, so that nobody makes a new refund when they mean to retry a failed one. */
 export function StaffRefund({ booking }: { booking: BookingCase }) {
   const { refundable, cancellable } = booking;
   const [open, setOpen] = useState(false);
@@ -59,9 +55,9 @@ const typed = object({ reason, amount: amountField() });
 
 function RefundSheet({ booking, isPossible, onClose }: RefundSheetProps) {
   const { id, refundAmount, cancellable } = booking;
-  // The case refreshes under the sheet. A refund that it brings must be read before another is made.
+  // The case refreshes under the sheet. Staff must see a colleague's refund before they add their own.
   const [expectedRefunded, setExpected] = useState(refundAmount);
-  const refund = useApiMutation(refundAsStaff, confirming);
+  const refund = useApiMutation(refundAsStaff, saysLogged);
   const draft = `staff-refund:${id}`;
   const form = useForm(typed, {
     defaults: { reason: "", amount: booking.refundable === 0 ? 0 : undefined },
@@ -116,32 +112,6 @@ function RefundSheet({ booking, isPossible, onClose }: RefundSheetProps) {
         multiline
       />
     </Sheet>
-  );
-}
-
-/** With a `bearer`, it is a part refund and the booking stands. */
-export function OwnersShare(props: { booking: BookingCase; amount: unknown; bearer?: Bearer }) {
-  const { booking, amount, bearer } = props;
-  const isValid = typeof amount === "number" && amount <= booking.refundable;
-  const { data, error } = useApiQuery(
-    previewStaffRefund,
-    isValid ? { params: { id: booking.id }, query: { amount, bearer } } : null,
-    { gcTime: 0 },
-  );
-  const unknown = error ? "Not known" : isValid ? "…" : "–";
-  return (
-    <Card gap={1} padding={3} aria-live="polite">
-      <DetailRow label="The owner's share" value={formatRupees(booking.ownerPayout)} />
-      <DetailRow
-        label="They are left with"
-        value={data ? formatRupees(data.ownerPayout) : unknown}
-      />
-      {data && data.ownerOwes > 0 && (
-        <Text variant="small" color="warning">
-          {`They have been paid, so ${formatRupees(data.ownerOwes)} comes out of their next payouts.`}
-        </Text>
-      )}
-    </Card>
   );
 }
 

@@ -1,17 +1,23 @@
 import { bookingSubject } from "@amrai/core/contract/staff";
 import type { BookingCase } from "@amrai/core/contract/staff";
+import { getPayoutAccount } from "@amrai/core/contract/staff-money";
 import { formatRupees } from "@amrai/core/money";
 import { payoutStatusNames } from "@amrai/core/payouts";
+import Copy from "lucide-react-native/icons/copy";
+import Eye from "lucide-react-native/icons/eye";
 import Hand from "lucide-react-native/icons/hand";
 import type { ReactNode } from "react";
+import { useApiMutation } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { AmountLine } from "../../ui/amount-lines";
+import { Button, IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { formatInstant } from "../../ui/dates";
+import { ListRow } from "../../ui/list-row";
 import { Pill } from "../../ui/pill";
+import { copyText } from "../../ui/share";
 import { Text } from "../../ui/text";
 import { ActionButtons } from "./action-buttons";
-import { PayoutAccount } from "./payout-account";
 
 type Transfer = Omit<BookingCase["refunds"][number], "status">;
 
@@ -119,4 +125,39 @@ function describeAttempt(attempt: Transfer["attempts"][number]) {
   ]
     .filter(Boolean)
     .join("\n");
+}
+
+/** Fetched only when asked for, since each opening is logged, and forgotten when the case closes. */
+function PayoutAccount({ id }: { id: string }) {
+  const { data, isPending, mutate } = useApiMutation(getPayoutAccount);
+  if (!data) {
+    return (
+      <Button
+        small
+        variant="secondary"
+        icon={Eye}
+        label="Show the account to pay"
+        busy={isPending}
+        onPress={() => mutate({ params: { id } })}
+      />
+    );
+  }
+  const facts = { Holder: data.holder, "Account number": data.accountNumber, IFSC: data.ifsc };
+  return (
+    <Card tone="neutral" gap={0} padding={3}>
+      {Object.entries(facts).map(([name, value]) => (
+        <ListRow
+          key={name}
+          title={value}
+          subtitle={name}
+          trailing={
+            <IconButton icon={Copy} label={`Copy ${name}`} onPress={() => void copyText(value)} />
+          }
+        />
+      ))}
+      <Text variant="small" color="muted">
+        Pay only this account. If it is closed, the owner must change it in the app.
+      </Text>
+    </Card>
+  );
 }

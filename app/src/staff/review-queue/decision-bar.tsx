@@ -27,7 +27,7 @@ interface DecisionBarProps extends CaseProps {
 }
 
 export function DecisionBar(props: DecisionBarProps) {
-  // A refresh in the background must not slip a version that nobody has read under the button.
+  // The case refreshes in the background, and nobody may approve a version that they have not read.
   const [versionRead, setVersionRead] = useState(props.version);
   const hasChanged = props.isWaiting && versionRead !== props.version;
   return (

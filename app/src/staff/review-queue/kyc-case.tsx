@@ -6,8 +6,10 @@ import {
   rejectKyc,
 } from "@amrai/core/contract/kyc";
 import type * as api from "@amrai/core/contract/kyc";
+import { ownCaseMessage } from "@amrai/core/contract/staff";
 import { formatPhone } from "@amrai/core/phone";
 import { useApiQuery } from "../../api/queries";
+import { useUser } from "../../api/session";
 import { BankRows } from "../../shared/kyc/bank-rows";
 import { Card } from "../../ui/card";
 import { DetailRow } from "../../ui/list-row";
@@ -19,7 +21,7 @@ import { DecisionBar } from "./decision-bar";
 import type { CaseProps } from "./decision-bar";
 import { EmailRow } from "./email-row";
 import { PrivateDocument } from "./private-document";
-import { live } from "./queries";
+import { watching } from "./queries";
 
 const routes = { approve: approveKyc, reject: rejectKyc };
 const commonReasons = [
@@ -29,8 +31,15 @@ const commonReasons = [
 ];
 
 export function KycCase(props: CaseProps) {
-  const query = useApiQuery(getKycCase, { params: { id: props.id } }, { ...live, gcTime: 0 });
+  const query = useApiQuery(getKycCase, { params: { id: props.id } }, { ...watching, gcTime: 0 });
   const kyc = query.data;
+  if (useUser()?.id === props.id) {
+    return (
+      <ScrollBody>
+        <Notice message={ownCaseMessage} />
+      </ScrollBody>
+    );
+  }
   return (
     <>
       <ScrollBody>

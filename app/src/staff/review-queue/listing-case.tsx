@@ -30,7 +30,7 @@ export function ListingCase(props: CaseProps) {
           {(loaded) => <ListingDetails {...loaded} verdict={verdict} />}
         </QueryView>
       </ScrollBody>
-      {listing && (
+      {listing && !query.data?.isOwnCase && (
         <DecisionBar
           {...props}
           {...{ routes, commonReasons, version }}

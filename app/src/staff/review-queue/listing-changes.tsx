@@ -1,11 +1,12 @@
 import type { Listing, ListingCase } from "@amrai/core/contract/listings";
 import { reviewedFieldNames } from "@amrai/core/listing";
+import { diffArrays } from "diff/lib/diff/array.js";
 import { Card } from "../../ui/card";
 import { Labelled } from "../../ui/forms/field";
 import { MapView } from "../../ui/map/map";
 import { Section } from "../../ui/section";
 import { Text } from "../../ui/text";
-import { ChangedWords } from "./changed-words";
+import { useColors } from "../../ui/theme";
 import { describeTerms } from "./describe-terms";
 import { isOfPin, pinMove } from "./pin-move";
 
@@ -77,4 +78,36 @@ function changedTerms(approved: Listing, current: Listing) {
   return Object.entries(wordsOf(current))
     .map(([label, after]) => ({ label, before: former[label] ?? "", after }))
     .filter(({ before, after }) => before !== after);
+}
+
+/** The old words and the new, each with what differs marked, so that one changed digit stands out. */
+function ChangedWords({ before, after }: Record<"before" | "after", string>) {
+  const colors = useColors();
+  // The library's own `diffWords` knows only Latin letters, and would cut Hindi words apart.
+  const runs = diffArrays(before.split(/(\s+)/), after.split(/(\s+)/));
+  const marks = {
+    removed: { backgroundColor: colors.dangerSoft, textDecorationLine: "line-through" },
+    added: { backgroundColor: colors.primarySoft, textDecorationLine: "underline" },
+  } as const;
+  const marking = (side: keyof typeof marks) =>
+    runs.map((run, index) => {
+      const words = run.value.join("");
+      if (!run[side]) return run.added || run.removed ? null : words;
+      return (
+        <Text
+          key={index}
+          weight="medium"
+          color={side === "added" ? "primary" : "danger"}
+          style={marks[side]}
+        >
+          {words}
+        </Text>
+      );
+    });
+  return (
+    <>
+      <Text color="muted">Was: {before === "" ? "nothing" : marking("removed")}</Text>
+      <Text selectable>Now: {after === "" ? "nothing" : marking("added")}</Text>
+    </>
+  );
 }

@@ -1,6 +1,8 @@
 import { kycStatusNames } from "@amrai/core/contract/kyc";
-import type { ListingCase } from "@amrai/core/contract/listings";
-import { propertyTypeNames } from "@amrai/core/listing";
+import { getProof } from "@amrai/core/contract/listings";
+import type { Listing, ListingCase } from "@amrai/core/contract/listings";
+import { ownCaseMessage } from "@amrai/core/contract/staff";
+import { proofKindNames, propertyTypeNames } from "@amrai/core/listing";
 import { useState } from "react";
 import type { ReactNode } from "react";
 import { PhotoGrid } from "../../shared/photos/photo-grid";
@@ -13,17 +15,18 @@ import { Notice } from "../../ui/notice";
 import { Pill } from "../../ui/pill";
 import { Section } from "../../ui/section";
 import { Text } from "../../ui/text";
+import { Checkbox } from "../../ui/toggles";
+import type { ToggleProps } from "../../ui/toggles";
+import { describeTerms } from "./describe-terms";
 import { EmailRow } from "./email-row";
 import { ListingChanges } from "./listing-changes";
-import { ListingProof } from "./listing-proof";
-import type { ProofVerdict } from "./listing-proof";
-import { ListingTerms } from "./listing-terms";
+import { PrivateDocument } from "./private-document";
 
 /** A whole listing as staff read it, whatever its status. `children` sit under its name. */
 export function ListingDetails(
   props: ListingCase & { children?: ReactNode; verdict?: ProofVerdict },
 ) {
-  const { listing, owner, changes, children, verdict } = props;
+  const { listing, owner, changes, isOwnCase, children, verdict } = props;
   const photos = [...listing.photos, ...listing.addOnPhotos.map(({ photo }) => photo)];
   const { status, address, town, district, state, pin, lat, lng } = listing;
   const [enlarged, setEnlarged] = useState<number>();
@@ -44,6 +47,7 @@ export function ListingDetails(
             message={listing.rejectReason}
           />
         )}
+        {isOwnCase && <Notice message={ownCaseMessage} />}
         {children}
       </Section>
       {changes && <ListingChanges {...{ listing, changes }} />}
@@ -74,8 +78,65 @@ export function ListingDetails(
         <Text selectable>{`${address}, ${town}, ${district}, ${state} ${pin}`}</Text>
         <MapView label="The owner's pin" pin={{ lat, lng }} style={{ height: 240 }} />
       </Section>
-      <ListingProof {...{ listing, verdict }} />
+      {!isOwnCase && <ListingProof {...{ listing, verdict }} />}
       <ListingTerms listing={listing} />
+    </>
+  );
+}
+
+type ProofVerdict = Pick<ToggleProps, "value" | "onChange">;
+
+/** With a `verdict`, the reviewer can vouch for the proof once they have opened it. */
+function ListingProof({ listing, verdict }: { listing: Listing; verdict?: ProofVerdict }) {
+  const { id, version, proofKind, proofChecked } = listing;
+  return (
+    <Section
+      title="Proof of possession"
+      hint={proofKind ? proofKindNames[proofKind] : undefined}
+      action={proofChecked && <Pill tone="success" label="Checked" />}
+    >
+      {proofKind ? (
+        <PrivateDocument key={version} route={getProof} id={id} label="Show the proof" noun="proof">
+          {verdict && (
+            <Checkbox
+              label="It names this owner and this place"
+              hint="The page will tell guests that we checked it."
+              {...verdict}
+            />
+          )}
+        </PrivateDocument>
+      ) : (
+        <Notice
+          tone="warning"
+          message="None was given. The page will say only that we reviewed the owner's ID and the listing."
+        />
+      )}
+    </Section>
+  );
+}
+
+function ListingTerms({ listing }: { listing: Listing }) {
+  const { facts, passages } = describeTerms(listing);
+  return (
+    <>
+      <Section title="Rooms and prices">
+        <Card>
+          {Object.entries(facts).map(([label, value]) => (
+            <DetailRow key={label} {...{ label, value }} />
+          ))}
+        </Card>
+      </Section>
+      {Object.entries(passages)
+        .filter(([, text]) => text !== "")
+        .map(([title, text]) => (
+          <Section key={title} title={title} gap={1.5}>
+            {text.split(/\n+/).map((line, index) => (
+              <Text key={index} selectable>
+                {line}
+              </Text>
+            ))}
+          </Section>
+        ))}
     </>
   );
 }

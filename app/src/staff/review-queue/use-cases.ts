@@ -21,8 +21,8 @@ export function useCases() {
   const isWide = useIsWide();
   const isOverList = () => navigation.getState()?.routes.at(-2)?.name === name;
 
-  // A browser's history grows only with the stack, and a new screen would lose the list's place. So
-  // beside a list this screen stays on top, and the step for Back to take is kept underneath it.
+  // Back can close a case only if opening it added a screen to the stack, but a new screen on top
+  // would lose the list's scroll position. So this screen stays on top, and a copy goes beneath it.
   const restack = (changes: DeskParams, beneath: (routes: Route[]) => Route[]) =>
     navigation.dispatch((state: NavigationState) => {
       const top = { key, name, params: { ...params, ...noCase, ...changes } };

@@ -25,7 +25,7 @@ import { useFoundBookings, useFoundListings } from "./queries";
 
 const kinds = choicesOf({ bookings: "Bookings", listings: "Listings" });
 
-export function LookUp({ tab, ...opened }: DeskParams) {
+export function DeskSearch({ tab, ...opened }: DeskParams) {
   return tab === "listings" ? <Listings {...opened} /> : <Bookings {...opened} />;
 }
 
@@ -83,7 +83,7 @@ function Listings(opened: OpenCase) {
   const title = asked ? "No listing matches" : "No listing is suspended";
   const query = useFoundListings(asked);
   return (
-    <BesideCase roomy {...opened} query={query}>
+    <BesideCase fullWidth {...opened} query={query}>
       <QueryList
         query={query}
         columnWidth={340}
