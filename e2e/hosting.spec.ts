@@ -38,7 +38,7 @@ test(
 
     await open("/inbox", guest);
     await shown(page, "Request expired").click();
-    await expect(shown(page, "Request not answered in time")).toBeVisible();
+    await expect(shown(page, "The owner didn't answer in time")).toBeVisible();
     await expect(shown(page, /^Expired$/)).toBeVisible();
     expect(market.razorpay.order(request.orderId).refunds).toMatchObject([{ amount: 34_650_00 }]);
   },
@@ -76,6 +76,7 @@ test(
       // On one line, though it is wider than its bar.
       await expect(shown(page, formatRupeesShort(ownerPayout))).toHaveCSS("height", "17px");
     }
+    await press(page, /^Other earnings/);
     await expect(shown(page, "Your own bookings")).toBeVisible();
     await expect(shown(page, "₹1,20,000.00")).toBeVisible();
     await expectAccessible(page);
@@ -226,6 +227,7 @@ test("an owner rejects a request and cancels a booking, each with a reason", asy
   await fill(page, { Reason: "The well ran dry" });
   await press(page, "Cancel and refund");
   await expect(shown(page, "Cancelled by you")).toBeVisible();
+  await press(page, /^The guest's bill/);
   await expect(shown(page, "−₹34,650.00")).toBeVisible();
   for (const ended of [request, booking])
     expect((await reread(guest, ended)).refundAmount).toBe(34_650_00);

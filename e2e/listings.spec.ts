@@ -85,6 +85,7 @@ test("an owner pauses a listing, sets it up for celebrations, and changes its co
     await press(page, "Save");
   };
 
+  await press(page, /^Celebrations/);
   await press(page, /^Slots/);
   await press(page, "Day");
   await fill(page, { "Weekday price": "6000", "Weekend price": "9000" });

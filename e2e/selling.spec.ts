@@ -28,6 +28,8 @@ test("an owner's season, discount, times and evening reach guests", async ({
   const monday = addDays(month, (8 - weekdayOf(month)) % 7);
   await open(`/host/listings/${property.id}`, owner);
 
+  await press(page, /^How you sell/);
+  await press(page, /^Celebrations/);
   await press(page, /^Long-stay discounts/);
   await press(page, "Add a discount");
   await press(page, "Save");

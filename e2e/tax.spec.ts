@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import { book, completeStay, longWeekend, sendPayouts } from "../test/support/bookings";
 import { signUpReviewer } from "../test/support/people";
 import { address, company, gstinOf } from "../test/support/tax";
-import { button, fill, heading, press } from "./support/controls";
+import { button, fill, press } from "./support/controls";
 import { listingAndGuest, stayPath } from "./support/stays";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
@@ -48,6 +48,7 @@ test("a company's stay is invoiced, its tax is withheld and paid, and its owner 
 
   await test.step("the owner sees what was withheld, is warned of the step, and sends a GSTIN", async () => {
     await expect(shown(host, "−₹5,033.90")).toBeVisible();
+    await press(host, /^Invoices/);
     expect(await saved(host, "Save 36H/2627/000001 as PDF")).toMatch(/^%PDF/);
     await host.goto(`/host/listings/${property.id}/edit/pricing`);
     await fill(host, { "Weekday night": "7000" });
@@ -55,7 +56,7 @@ test("a company's stay is invoiced, its tax is withheld and paid, and its owner 
     await expect(shown(host, "₹8,000.00 leaves you less than ₹7,875.00 would")).toBeVisible();
 
     await host.goto("/host");
-    await press(host, "Open GST and tax");
+    await press(host, /^Are you registered for GST/);
     await expect(shown(host, "₹24,666.10")).toBeVisible();
     await press(host, "Add my GSTIN");
     await fill(host, { GSTIN: gstinOf(), Address: address });
@@ -83,5 +84,6 @@ test("a company's stay is invoiced, its tax is withheld and paid, and its owner 
   const next = await book(market, guest, property, longWeekend(market));
   await host.goto(`/host/bookings/${next.id}`);
   await expect(shown(host, "−₹139.84")).toBeVisible();
-  await expect(heading(host, "For your invoice")).toBeVisible();
+  await press(host, /^Invoices/);
+  await expect(shown(host, "For your invoice")).toBeVisible();
 });

@@ -51,7 +51,7 @@ export interface ScreenParams {
   ChangeBooking: { id: string };
   BookingProblem: { id: string; topic?: string };
   Offers: { id: string };
-  MakeOffer: StayParams & { threadId?: string };
+  MakeOffer: StayParams & { threadId?: string; price?: number };
   Today: { day?: string };
   Gate: object;
   Calendar: { month?: string; from?: string };

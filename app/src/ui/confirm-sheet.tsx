@@ -1,7 +1,9 @@
 import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
 import { messageOf } from "../api/api-error";
 import { Button } from "./button";
+import type { ButtonProps } from "./button";
 import { Notice } from "./notice";
 import { Sheet } from "./sheet";
 import type { SheetProps } from "./sheet";
@@ -19,6 +21,21 @@ interface ConfirmSheetProps extends Pick<SheetProps, "open" | "onClose" | "title
 
 export function ConfirmSheet(props: ConfirmSheetProps) {
   return props.open ? <Question {...props} /> : null;
+}
+
+interface ConfirmButtonProps extends Omit<ConfirmSheetProps, "open" | "onClose"> {
+  button: ButtonProps;
+}
+
+/** A button that asks before it acts. */
+export function ConfirmButton({ button, ...question }: ConfirmButtonProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button {...button} onPress={() => setOpen(true)} />
+      <ConfirmSheet {...question} open={open} onClose={() => setOpen(false)} />
+    </>
+  );
 }
 
 function Question(props: ConfirmSheetProps) {

@@ -1,4 +1,6 @@
+import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
+import type { LayoutChangeEvent } from "react-native";
 import type { ChoicesProps } from "./choice";
 import { Icon } from "./icon";
 import { CountBadge } from "./pill";
@@ -10,8 +12,15 @@ import { Touchable } from "./touchable";
 /** Tabs within a screen. They share its width, and scroll sideways when they need more. */
 export function Segments<T extends string>({ label, options, value, onChange }: ChoicesProps<T>) {
   const colors = useColors();
+  const track = useRef<ScrollView>(null);
+  const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
+    track.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - 2 * touchSize),
+      animated: false,
+    });
   return (
     <ScrollView
+      ref={track}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={[styles.track, { backgroundColor: colors.sunken }]}
@@ -28,6 +37,7 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
               aria-selected={selected}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
+              onLayout={(event) => selected && bringIntoView(event)}
               style={[
                 styles.segment,
                 { borderColor: colors.sunken },

@@ -1,22 +1,18 @@
 import type { HostBooking } from "@amrai/core/contract/earnings";
-import { getHostInvoice, listHostInvoices } from "@amrai/core/contract/invoices";
-import type { ReplyOf } from "@amrai/core/contract/route";
+import { formatRupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
-import { headsOf } from "@amrai/core/tax/documents";
-import { withStateCode } from "@amrai/core/tax/gstin";
 import { nothingWithheld, transferOf, withheldLines } from "@amrai/core/tax/withholding";
-import { t } from "@amrai/core/translate";
-import { useApiQuery } from "../../api/queries";
-import { DocumentList } from "../../shared/tax/document-list";
+import { t, translated } from "@amrai/core/translate";
+import { useNav } from "../../navigation/use-nav";
 import { AmountLines } from "../../ui/amount-lines";
+import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { Divider } from "../../ui/divider";
+import { formatInstant } from "../../ui/dates";
 import { DetailRow } from "../../ui/list-row";
-import { QueryView } from "../../ui/query-view";
 import { Section } from "../../ui/section";
-import { Stack } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { PayoutCard } from "./payout-card";
+import { PayoutPill } from "./payout-pill";
 
 export function BookingEarnings({
   booking,
@@ -28,73 +24,92 @@ export function BookingEarnings({
   const { withheld = nothingWithheld } = booking;
   const taxes = withheldLines(withheld);
   return (
-    <>
-      <Section title={t("Your earnings")}>
+    <Section title={t("Your earnings")}>
+      <AmountLines
+        lines={booking.earningLines}
+        total={{ label: t("You earn"), amount: ownerPayout }}
+      />
+      {taxes.length > 0 && (
         <AmountLines
-          lines={booking.earningLines}
-          total={{ label: t("You earn"), amount: ownerPayout }}
+          lines={taxes}
+          total={{
+            label: t("For your bank"),
+            amount: transferOf(ownerPayout, withheld),
+            color: "primary",
+          }}
         />
-        {taxes.length > 0 && (
-          <AmountLines
-            lines={taxes}
-            total={{
-              label: t("For your bank"),
-              amount: transferOf(ownerPayout, withheld),
-              color: "primary",
-            }}
-          />
-        )}
-        <PayoutCard booking={booking} />
-      </Section>
-      {booking.invoiced && <Invoices bookingId={booking.id} />}
-    </>
-  );
-}
-
-function Invoices({ bookingId }: { bookingId: string }) {
-  return (
-    <QueryView query={useApiQuery(listHostInvoices, { params: { id: bookingId } })} skeleton={null}>
-      {({ items, ownInvoice }) => (
-        <>
-          {ownInvoice && <OwnInvoice {...ownInvoice} />}
-          {items.length > 0 && (
-            <Section title={t("Amrai's invoices to you")}>
-              <DocumentList route={getHostInvoice} bookingId={bookingId} documents={items} />
-            </Section>
-          )}
-        </>
       )}
-    </QueryView>
+      <PayoutCard booking={booking} />
+    </Section>
   );
 }
 
-function OwnInvoice(invoice: NonNullable<ReplyOf<typeof listHostInvoices>["ownInvoice"]>) {
-  const { billTo, sac, state, collectorGstin } = invoice;
+const explanations = translated(() => ({
+  staff: t("Our staff are holding this payout while they look into the stay."),
+  problem: t("The guest has reported a problem, so this payout waits for our decision."),
+  suspension: t("We are holding this payout while the listing is suspended."),
+  dispute: t(
+    "The guest has disputed their payment, so we are holding this payout until their bank decides.",
+  ),
+  unexplained_refund: t(
+    "Money went back to the guest, and our staff are deciding whether that changes your share.",
+  ),
+  bank_details: t("This payout leaves once we have verified your bank details."),
+  scheduled: t("It leaves for your bank within a day."),
+  processing: t("It usually arrives within minutes, and can take three working days."),
+  paid: undefined,
+  failed: t("The money is safe, and we will try again."),
+  reversed: t("Your bank sent it back. The money is safe, and we will try again."),
+}));
+
+function PayoutCard({ booking }: { booking: HostBooking }) {
+  const nav = useNav();
+  const { payout, ownerPayout = 0, cancelledBy } = booking;
+  if (!payout) {
+    const when = cancelledBy
+      ? t("We pay your bank on the day after check-in.")
+      : t("We pay your bank on the day after check-out.");
+    return (
+      ownerPayout > 0 && (
+        <Text variant="small" color="muted">
+          {when}
+        </Text>
+      )
+    );
+  }
+  const state = payout.stops[0] ?? payout.waitingFor ?? payout.status;
+  const explanation = explanations[state];
   return (
-    <Section
-      title={t("For your invoice")}
-      hint={t("Send the guest your own tax invoice within 30 days of the stay.")}
-    >
-      <Card>
+    <Card gap={2}>
+      <Row gap={2} wrap justify="space-between">
+        <PayoutPill status={payout.status} held={payout.stops.length > 0} />
+        <Text variant="strong">{formatRupees(payout.amount)}</Text>
+      </Row>
+      {explanation !== undefined && (
+        <Text variant="small" color="muted">
+          {explanation}
+        </Text>
+      )}
+      {["bank_details", "failed", "reversed"].includes(state) && (
+        <Button variant="link" label={t("Check your bank details")} onPress={() => nav.go("Kyc")} />
+      )}
+      {payout.deducted > 0 && (
+        <DetailRow label={t("Kept for what you owed")} value={formatRupees(payout.deducted)} />
+      )}
+      {payout.afterDebt !== null && (
+        <DetailRow label={t("After what you owe")} value={formatRupees(payout.afterDebt)} />
+      )}
+      {payout.paidAt && (
+        <DetailRow label={t("Sent|of money")} value={formatInstant(payout.paidAt)} />
+      )}
+      {payout.bankReference !== null && (
         <Stack>
-          <Text selectable variant="strong">
-            {billTo.companyName ?? billTo.name}
-          </Text>
-          <Text selectable variant="small" color="muted">
-            {[billTo.address, billTo.state, billTo.gstin && `GSTIN ${billTo.gstin}`]
-              .filter(Boolean)
-              .join("\n")}
+          <Text color="muted">{t("Bank reference")}</Text>
+          <Text selectable weight="medium">
+            {payout.bankReference}
           </Text>
         </Stack>
-        <DetailRow label={t("SAC")} value={sac} />
-        <DetailRow label={t("Place of supply")} value={withStateCode(state)} />
-        {collectorGstin !== null && <DetailRow label={t("Amrai's GSTIN")} value={collectorGstin} />}
-        <Divider />
-        <AmountLines
-          lines={headsOf(invoice, state)}
-          total={{ label: t("Invoice total"), amount: invoice.total }}
-        />
-      </Card>
-    </Section>
+      )}
+    </Card>
   );
 }

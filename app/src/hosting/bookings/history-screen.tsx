@@ -2,13 +2,17 @@ import { historyTabs } from "@amrai/core/contract/earnings";
 import type { HistoryRow, HistoryTab } from "@amrai/core/contract/earnings";
 import { formatRupees } from "@amrai/core/money";
 import { t, translated } from "@amrai/core/translate";
+import { useEffect } from "react";
+import { useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { describeDates } from "../../shared/stay/describe-stay";
 import { Avatar } from "../../ui/avatar";
 import { Card } from "../../ui/card";
+import { ChipChoice } from "../../ui/chips";
 import { choicesOf } from "../../ui/choice";
 import { EmptyState } from "../../ui/empty-state";
+import { Select } from "../../ui/forms/select";
 import { QueryList } from "../../ui/query-list";
 import { rich } from "../../ui/rich";
 import { Screen } from "../../ui/screen";
@@ -16,12 +20,12 @@ import { Segments } from "../../ui/segments";
 import { RowsSkeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { waitingCount, WaitingRequests } from "./waiting-requests";
 import { AddBookingButton } from "../calendar/add-booking-button";
+import { useOwnListings } from "../listing-editor/queries";
 import { OwnBookingPill } from "../own-bookings/own-booking-pill";
-import { HistoryFilters } from "./history-filters";
 import { PayoutPill } from "./payout-pill";
 import { useDashboard, useHistory } from "./queries";
+import { waitingCount, WaitingRequests } from "./waiting-requests";
 
 const tabs = translated(() =>
   choicesOf<HistoryTab>({ upcoming: t("Upcoming"), past: t("Past"), cancelled: t("Cancelled") }),
@@ -102,7 +106,7 @@ export function HistoryScreen(params: { tab?: string; propertyId?: string; payou
 function BookingCard({ row }: { row: HistoryRow }) {
   const nav = useNav();
   const isOwn = row.source === "own";
-  const standing = row.payoutStatus ? (
+  const pill = row.payoutStatus ? (
     <PayoutPill status={row.payoutStatus} held={row.payoutHeld} />
   ) : (
     <StatusPill reader="owner" status={row.status} />
@@ -122,7 +126,7 @@ function BookingCard({ row }: { row: HistoryRow }) {
         </Stack>
       </Row>
       <Row gap={2} wrap justify="space-between">
-        {isOwn ? <OwnBookingPill /> : standing}
+        {isOwn ? <OwnBookingPill /> : pill}
         {row.ownerPayout !== undefined && row.ownerPayout > 0 && (
           <Text variant="small" color="muted" style={{ marginLeft: "auto" }}>
             {rich("You earn {amount}", {
@@ -133,4 +137,51 @@ function BookingCard({ row }: { row: HistoryRow }) {
       </Row>
     </Card>
   );
+}
+
+const payoutChoices = translated(() =>
+  choicesOf({ "": t("All"), unpaid: t("Payout due"), paid: t("Paid out") }),
+);
+
+interface HistoryFiltersProps {
+  tab: HistoryTab;
+  propertyId?: string;
+  payout?: "paid" | "unpaid";
+}
+
+function HistoryFilters({ tab, propertyId, payout }: HistoryFiltersProps) {
+  const nav = useNav();
+  const properties = useEveryProperty();
+  const isOwner = useUser()?.roles.includes("owner");
+  const choose = (filter: string) => (value: string) =>
+    nav.setParams({ [filter]: value || undefined });
+  return (
+    <Stack gap={2} style={{ maxWidth: 420 }}>
+      {properties.length > 1 && (
+        <Select
+          label={t("Property")}
+          options={[{ value: "", label: t("All properties") }, ...properties]}
+          value={propertyId ?? ""}
+          onChange={choose("propertyId")}
+        />
+      )}
+      {tab !== "upcoming" && isOwner && (
+        <ChipChoice
+          label={t("Payout")}
+          options={payoutChoices}
+          value={payout ?? ""}
+          onChange={choose("payout")}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function useEveryProperty() {
+  const { data, hasNextPage, fetchNextPage } = useOwnListings();
+  useEffect(() => {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  }, [data, hasNextPage, fetchNextPage]);
+  const listed = data?.items.filter(({ status }) => status !== "draft") ?? [];
+  return listed.map(({ id, name }) => ({ value: id, label: name }));
 }

@@ -1,11 +1,14 @@
+import { cancelAsOwner } from "@amrai/core/contract/booking-answers";
 import { changeRoutes } from "@amrai/core/contract/changes";
 import type { OpenChange } from "@amrai/core/contract/changes";
 import type { HostBooking } from "@amrai/core/contract/earnings";
+import { formatRupees } from "@amrai/core/money";
 import { formatPhone } from "@amrai/core/phone";
 import { policyNames } from "@amrai/core/refunds";
 import { t } from "@amrai/core/translate";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
+import { useState } from "react";
 import { refresh, useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
@@ -23,7 +26,10 @@ import { StayTimes } from "../../shared/stay/stay-times";
 import { AmountLine, AmountLines } from "../../ui/amount-lines";
 import { Button } from "../../ui/button";
 import { Countdown } from "../../ui/countdown";
+import { Divided } from "../../ui/divider";
+import { Fold } from "../../ui/fold";
 import { QueryScreen } from "../../ui/query-screen";
+import { ReasonSheet } from "../../ui/reason-sheet";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { openOutside } from "../../ui/share";
@@ -31,7 +37,7 @@ import { AnswerButtons } from "./answer-buttons";
 import { BookingEarnings } from "./booking-earnings";
 import { ClashNotice } from "./clash-notice";
 import { GuestSummary } from "./guest-summary";
-import { OwnerCancellation } from "./owner-cancellation";
+import { Invoices } from "./invoices";
 import { useHostBooking } from "./queries";
 import { ReviewOfBooking } from "./review-of-booking";
 
@@ -44,23 +50,22 @@ export function HostBookingScreen({ id }: { id: string }) {
 }
 
 function Booking({ booking }: { booking: HostBooking }) {
-  const { id, reference, actions, contactPhone, expiresAt, refundAmount, change } = booking;
+  const { id, reference, actions, contactPhone, expiresAt, change } = booking;
   const nav = useNav();
   // A suspended listing can't accept, but can still reject.
   const awaitsAnswer = actions.includes("reject");
   const deposit = booking.partyRules?.deposit ?? 0;
   const isStayed = booking.status === "confirmed" || booking.status === "completed";
+  const answer = awaitsAnswer ? (
+    <AnswerButtons request={booking} />
+  ) : change?.status === "awaiting_owner" ? (
+    <AnswerChange change={change} />
+  ) : undefined;
   return (
     <Screen
       title={t("Booking")}
       subtitle={reference}
-      footer={
-        change?.status === "awaiting_owner" ? (
-          <AnswerChange change={change} />
-        ) : (
-          awaitsAnswer && <AnswerButtons request={booking} />
-        )
-      }
+      footer={answer ?? <MessageButton variant="primary" bookingId={id} reader="owner" />}
       onRefresh={() => refresh()}
     >
       <PlaceSummary
@@ -88,7 +93,7 @@ function Booking({ booking }: { booking: HostBooking }) {
       )}
       <Section title={t("Your guest")}>
         <GuestSummary booking={booking} />
-        <MessageButton bookingId={id} reader="owner" />
+        {answer && <MessageButton bookingId={id} reader="owner" />}
         {contactPhone !== null && (
           <Button
             variant="secondary"
@@ -102,29 +107,41 @@ function Booking({ booking }: { booking: HostBooking }) {
       {booking.ownerPayout !== undefined && (
         <BookingEarnings booking={booking} ownerPayout={booking.ownerPayout} />
       )}
-      {booking.status === "completed" && <ReviewOfBooking bookingId={id} />}
-      <Section
-        title={booking.balanceDueAt ? t("What the guest pays") : t("What the guest paid")}
-        hint={t("{policy} cancellation policy", { policy: policyNames[booking.policy] })}
-      >
-        <AmountLines lines={booking.lines} total={{ label: t("Total"), amount: booking.total }} />
-        <BalanceCard
-          {...booking}
-          dueAt={booking.balanceDueAt}
-          note={t(
-            "We collect this. If it isn't paid by then, the booking is cancelled under your policy, and the dates are free again.",
-          )}
-        />
-        {refundAmount > 0 && (
-          <AmountLine label={refundNames[booking.refundStatus]} amount={-refundAmount} />
+      <BalanceCard
+        {...booking}
+        dueAt={booking.balanceDueAt}
+        note={t(
+          "We collect this. If it isn't paid by then, the booking is cancelled under your policy, and the dates are free again.",
         )}
-      </Section>
-      <Section title={t("Timeline")}>
-        <Timeline reader="owner" {...booking} />
-      </Section>
+      />
+      {booking.status === "completed" && <ReviewOfBooking bookingId={id} />}
+      <Divided gap={4}>
+        <GuestsBill booking={booking} />
+        {booking.invoiced && booking.ownerPayout !== undefined && <Invoices bookingId={id} />}
+        <Section title={t("Timeline")}>
+          <Timeline reader="owner" {...booking} />
+        </Section>
+      </Divided>
       <HelpAtFoot booking={booking} reader="owner" />
       {actions.includes("ownerCancel") && <OwnerCancellation booking={booking} />}
     </Screen>
+  );
+}
+
+function GuestsBill({ booking }: { booking: HostBooking }) {
+  const { lines, total, addOnTotal, policy, refundAmount, refundStatus } = booking;
+  const refund = refundAmount > 0 ? refundNames[refundStatus] : undefined;
+  const gist = [
+    formatRupees(total),
+    addOnTotal > 0 && t("With add-ons"),
+    t("{policy} cancellation policy", { policy: policyNames[policy] }),
+    refund,
+  ];
+  return (
+    <Fold title={t("The guest's bill")} gist={gist.filter(Boolean).join(" · ")}>
+      <AmountLines lines={lines} total={{ label: t("Total"), amount: total }} />
+      {refund !== undefined && <AmountLine label={refund} amount={-refundAmount} />}
+    </Fold>
   );
 }
 
@@ -135,4 +152,36 @@ function AnswerChange({ change }: { change: OpenChange }) {
   const onPress = () => accepting.mutate({ params: { id: change.id }, body: {} });
   const accept = { label: t("Accept change"), busy: accepting.isPending, onPress };
   return <ChangeAnswers reader="owner" {...{ change, accept }} />;
+}
+
+function OwnerCancellation({ booking }: { booking: HostBooking }) {
+  const [open, setOpen] = useState(false);
+  const cancellation = useApiMutation(cancelAsOwner);
+  async function cancel(reason: string) {
+    await cancellation.mutateAsync({ params: { id: booking.id }, body: { reason } });
+    toast.success(t("Booking cancelled. We're refunding the guest"));
+  }
+  return (
+    <>
+      <Button
+        variant="quietDanger"
+        label={t("Cancel this booking")}
+        onPress={() => setOpen(true)}
+      />
+      <ReasonSheet
+        danger
+        open={open}
+        onClose={() => setOpen(false)}
+        title={t("Cancel this booking?")}
+        message={t(
+          "{name} gets a full refund, you earn nothing from it, and the dates are blocked on your calendar.",
+          { name: booking.guestName },
+        )}
+        hint={t("The guest will read this.")}
+        draft={`owner-cancellation:${booking.id}`}
+        confirmLabel={t("Cancel and refund")}
+        onConfirm={cancel}
+      />
+    </>
+  );
 }

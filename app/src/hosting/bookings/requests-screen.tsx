@@ -1,9 +1,12 @@
+import type { WaitingChange } from "@amrai/core/contract/changes";
 import type { HostRequest } from "@amrai/core/contract/earnings";
 import { requestHours } from "@amrai/core/lifecycle";
 import { t, translated } from "@amrai/core/translate";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { useState } from "react";
 import { refresh } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
+import { BeforeAndAfter } from "../../shared/changes/change-summary";
 import { PlaceSummary } from "../../shared/property/place-summary";
 import { describeDates } from "../../shared/stay/describe-stay";
 import { AmountLine } from "../../ui/amount-lines";
@@ -12,18 +15,19 @@ import { Card } from "../../ui/card";
 import { Countdown } from "../../ui/countdown";
 import { Divider } from "../../ui/divider";
 import { EmptyState } from "../../ui/empty-state";
+import { Icon } from "../../ui/icon";
 import { Notice } from "../../ui/notice";
 import { Pill } from "../../ui/pill";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
-import { Stack } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
 import { useSteadyItems } from "../../ui/use-steady-items";
 import { AnswerButtons } from "./answer-buttons";
 import type { Answer } from "./answer-buttons";
 import { ClashNotice } from "./clash-notice";
 import { GuestSummary } from "./guest-summary";
 import { useRequests, useWaitingChanges } from "./queries";
-import { WaitingChanges } from "./waiting-changes";
 
 const endings = translated(
   () =>
@@ -37,7 +41,7 @@ const endings = translated(
       gone: {
         tone: "neutral",
         label: t("Closed"),
-        message: t("This request is no longer waiting."),
+        message: t("It has been answered, or has ended. Its details say which."),
       },
     }) as const,
 );
@@ -126,5 +130,31 @@ function RequestCard({ request, ending, onAnswered }: RequestCardProps) {
         <AnswerButtons key={request.id} {...{ request, onAnswered }} />
       )}
     </Card>
+  );
+}
+
+/** Each leads to its booking, where the owner sees all that it means before they answer. */
+function WaitingChanges({ changes }: { changes: readonly WaitingChange[] }) {
+  const nav = useNav();
+  return (
+    <Stack gap={4}>
+      {changes.map((change) => (
+        <Card key={change.id} onPress={() => nav.go("HostBooking", { id: change.bookingId })}>
+          <Countdown until={change.expiresAt} onEnd={() => refresh()} />
+          <Row gap={3}>
+            <Stack flex>
+              <Text variant="strong">
+                {t("{name} asks for a change", { name: change.guestName })}
+              </Text>
+              <Text variant="small" color="muted">
+                {change.propertyName}
+              </Text>
+            </Stack>
+            <Icon icon={ChevronRight} size={18} color="muted" />
+          </Row>
+          <BeforeAndAfter change={change} />
+        </Card>
+      ))}
+    </Stack>
   );
 }

@@ -1,20 +1,29 @@
-import { syncMinutes } from "@amrai/core/contract/calendar-sync";
+import {
+  addCalendarFeed,
+  importCalendarFile,
+  syncMinutes,
+} from "@amrai/core/contract/calendar-sync";
 import { t } from "@amrai/core/translate";
 import Link from "lucide-react-native/icons/link";
 import Upload from "lucide-react-native/icons/upload";
 import { useState } from "react";
+import { messageOf } from "../../api/api-error";
+import { useApiMutation } from "../../api/queries";
+import { pickTextFile } from "../../device/pick-text-file";
 import { Button } from "../../ui/button";
 import { EmptyState } from "../../ui/empty-state";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { TextField } from "../../ui/forms/text-field";
+import { useForm } from "../../ui/forms/use-form";
 import { Notice } from "../../ui/notice";
 import { QueryView } from "../../ui/query-view";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
+import { Sheet } from "../../ui/sheet";
 import { Row } from "../../ui/stack";
-import { AddFeedSheet } from "./add-feed-sheet";
 import { ExportSection } from "./export-section";
 import { useCalendarSync } from "./queries";
 import { SourceCard } from "./source-card";
-import { useFileImport } from "./use-file-import";
 
 export function CalendarSyncScreen({ id }: { id: string }) {
   const sync = useCalendarSync(id);
@@ -76,5 +85,59 @@ export function CalendarSyncScreen({ id }: { id: string }) {
       </QueryView>
       {isAdding && <AddFeedSheet id={id} onClose={() => setAdding(false)} />}
     </Screen>
+  );
+}
+
+function useFileImport(id: string) {
+  const [problem, setProblem] = useState<string>();
+  const upload = useApiMutation(importCalendarFile);
+  const { maxBytes } = importCalendarFile.rawBody;
+
+  async function pickAndSend() {
+    setProblem(undefined);
+    const file = await pickTextFile();
+    if (!file) return;
+    if (file.size > maxBytes)
+      setProblem(t("A calendar file is at most {size} MB.", { size: maxBytes / 2 ** 20 }));
+    else await upload.mutateAsync({ params: { id }, body: await file.read() });
+  }
+
+  const start = () => pickAndSend().catch((error: unknown) => setProblem(messageOf(error)));
+  return { start, problem, busy: upload.isPending };
+}
+
+function AddFeedSheet({ id, onClose }: { id: string; onClose: () => void }) {
+  const add = useApiMutation(addCalendarFeed, { onSuccess: onClose });
+  const form = useForm(addCalendarFeed.body, {
+    defaults: { name: "", address: "" },
+    draft: `calendar-feed:${id}`,
+    sensitive: ["address"],
+    onSubmit: (body) => add.mutateAsync({ params: { id }, body }),
+  });
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      title={t("Add a calendar")}
+      footer={<SubmitButton form={form} label={t("Import calendar")} />}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t("Name")}
+        // Not translated: a brand.
+        placeholder="Airbnb"
+      />
+      <TextField
+        form={form}
+        name="address"
+        kind="link"
+        label={t("Calendar link")}
+        // Not translated: an address.
+        placeholder="https://…/calendar.ics"
+        hint={t("On the other site, open the calendar's settings and look for “Export” or “iCal”.")}
+        onSubmitEditing={form.submit}
+      />
+    </Sheet>
   );
 }

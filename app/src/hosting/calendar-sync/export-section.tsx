@@ -1,12 +1,11 @@
 import { renewCalendarExport } from "@amrai/core/contract/calendar-sync";
 import { t } from "@amrai/core/translate";
 import Copy from "lucide-react-native/icons/copy";
-import { useState } from "react";
 import { onApi } from "../../api/address";
 import { useApiMutation } from "../../api/queries";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { Section } from "../../ui/section";
 import { copyText } from "../../ui/share";
 import { Row } from "../../ui/stack";
@@ -14,7 +13,6 @@ import { Text } from "../../ui/text";
 
 export function ExportSection({ id, exportPath }: { id: string; exportPath: string | null }) {
   const renew = useApiMutation(renewCalendarExport);
-  const [isRenewing, setRenewing] = useState(false);
   const params = { id };
   return (
     <Section
@@ -44,26 +42,18 @@ export function ExportSection({ id, exportPath }: { id: string; exportPath: stri
               label={t("Copy link")}
               onPress={() => copyText(onApi(exportPath), t("Link copied"))}
             />
-            <Button
-              small
-              flex
-              variant="quiet"
-              label={t("Renew link")}
-              onPress={() => setRenewing(true)}
+            <ConfirmButton
+              button={{ small: true, flex: true, variant: "quiet", label: t("Renew link") }}
+              title={t("Renew the link?")}
+              message={t(
+                "The old link stops working at once. Paste the new one into every site that uses it.",
+              )}
+              confirmLabel={t("Make a new link")}
+              onConfirm={() => renew.mutateAsync({ params })}
             />
           </Row>
         </Card>
       )}
-      <ConfirmSheet
-        open={isRenewing}
-        onClose={() => setRenewing(false)}
-        title={t("Renew the link?")}
-        message={t(
-          "The old link stops working at once. Paste the new one into every site that uses it.",
-        )}
-        confirmLabel={t("Make a new link")}
-        onConfirm={() => renew.mutateAsync({ params })}
-      />
     </Section>
   );
 }

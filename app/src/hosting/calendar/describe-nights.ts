@@ -15,7 +15,7 @@ import {
   leaveNothingOf,
   legend,
   takesAllOf,
-} from "./entry-looks";
+} from "./entries";
 
 export function describeNights(calendar: HostCalendar): Map<IsoDate, DayLook> {
   const lastNight = addDays(calendar.today, calendarDaysAhead);
@@ -68,7 +68,7 @@ function lookOf(
   };
 }
 
-/** Where a slot and a block fill a night together, the slot shows, unless it is the next morning's. */
+/** Of entries that fill a night together, the one to show. One that starts the next morning is not it. */
 function mainPart(entries: CalendarEntry[], date: IsoDate) {
   if (!leaveNothingOf(entries, { from: date, to: date })) return undefined;
   return entries.find(({ startsAt }) => dateInIndia(new Date(startsAt)) <= date);

@@ -11,15 +11,15 @@ import { useLanguage } from "../../api/language";
 import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Button, IconButton } from "../../ui/button";
+import { nightsLabel } from "../../ui/dates";
 import { Notice } from "../../ui/notice";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { nightsLabel } from "../../ui/dates";
-import { entriesOn, leaveNothingOf, takesAllOf } from "./entry-looks";
+import { entriesOn, leaveNothingOf, takesAllOf } from "./entries";
 import { PriceSheet } from "./price-sheet";
 
-/** The buttons share their lines: two to a line on a phone. */
-const sharing = { small: true, style: { flexGrow: 1, flexBasis: 140 } };
+/** Two buttons to a line on a phone. */
+const halfWidth = { small: true, style: { flexGrow: 1, flexBasis: 140 } };
 
 interface SelectionBarProps {
   id: string;
@@ -49,7 +49,7 @@ export const SelectionBar = memo(function SelectionBar({
   const dates = eachNight(nights);
   const blocks = calendar.entries.filter(({ kind }) => kind === "blocked");
   const blocked = dates.filter((date) => entriesOn(blocks, { from: date, to: date }).length > 0);
-  // A slot that is cancelled leaves a gap in the block that was made around it.
+  // A night that was blocked around a slot is partly open again once that slot is cancelled.
   const closed = blocked.filter((date) =>
     leaveNothingOf(calendar.entries, { from: date, to: date }),
   );
@@ -80,7 +80,7 @@ export const SelectionBar = memo(function SelectionBar({
       <Row gap={2} wrap>
         {hasRoom && (
           <Button
-            {...sharing}
+            {...halfWidth}
             variant="secondary"
             label={t("Add booking")}
             onPress={() => {
@@ -91,7 +91,7 @@ export const SelectionBar = memo(function SelectionBar({
         )}
         {hasRoom && (
           <Button
-            {...sharing}
+            {...halfWidth}
             variant="secondary"
             label={t("Make an offer")}
             onPress={() => {
@@ -101,14 +101,14 @@ export const SelectionBar = memo(function SelectionBar({
           />
         )}
         <Button
-          {...sharing}
+          {...halfWidth}
           variant="secondary"
           label={t("Set price")}
           onPress={() => setPricing(true)}
         />
         {blocked.length > 0 && (
           <Button
-            {...sharing}
+            {...halfWidth}
             variant={canBlock ? "secondary" : "primary"}
             label={t("Unblock|of dates")}
             busy={unblock.isPending}
@@ -117,7 +117,7 @@ export const SelectionBar = memo(function SelectionBar({
         )}
         {canBlock && (
           <Button
-            {...sharing}
+            {...halfWidth}
             label={hasSlot ? t("Block the rest") : t("Block|of dates")}
             busy={block.isPending}
             onPress={() => block.mutate({ params, body: nights }, outcome)}

@@ -1,7 +1,7 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
 import { dayMs, instantAt } from "@amrai/core/dates";
 import type { Instant, IsoDate } from "@amrai/core/dates";
-import { byImportance } from "./entry-looks";
+import { byImportance } from "./entries";
 
 export interface TimelineBar {
   entry: CalendarEntry;
@@ -12,7 +12,7 @@ export interface TimelineBar {
   track: number;
 }
 
-/** Where each entry lies in a lane. Of two that share any hours, the lesser goes a track lower. */
+/** Where each entry lies in a lane. Of two that overlap, the less important goes a track lower. */
 export function timelineBars(entries: CalendarEntry[], first: IsoDate, days: number) {
   const start = instantAt(first, "00:00").getTime();
   const dayAt = (instant: Instant) =>

@@ -11,8 +11,7 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius, space, tones, useColors } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
-import { dateLines } from "./date-labels";
-import { clashNote, entryLooks, legend, titleOf } from "./entry-looks";
+import { clashNote, dateLines, entryLooks, legend, titleOf } from "./entries";
 import { timelineBars } from "./timeline-bars";
 import type { TimelineBar } from "./timeline-bars";
 
@@ -33,14 +32,14 @@ export function TimelineLane({ row, first, days }: TimelineLaneProps) {
   const bars = timelineBars(row.entries, first, days);
   const height = topOf(Math.max(0, ...bars.map(({ track }) => track)) + 1);
   const shown = bars.map(({ entry }) => entry);
-  const told = shown
+  const spoken = shown
     .map((entry) =>
       [titleOf(entry), dateLines(entry), clashNote(entry, shown) ?? []].flat().join(", "),
     )
     .join(". ");
   return (
     <Touchable
-      aria-label={`${row.name}. ${told || t("Free|of dates")}`}
+      aria-label={`${row.name}. ${spoken || t("Free|of dates")}`}
       onPress={() => nav.go("HostCalendar", { id: row.id, month: first })}
     >
       <Row gap={1} style={styles.name}>

@@ -1,26 +1,28 @@
+import { getToday } from "@amrai/core/contract/diary";
 import { getStatement } from "@amrai/core/contract/earnings";
 import type { Dashboard } from "@amrai/core/contract/earnings";
-import { formatRupees } from "@amrai/core/money";
 import { t, translated } from "@amrai/core/translate";
 import Download from "lucide-react-native/icons/download";
 import Landmark from "lucide-react-native/icons/landmark";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
 import { useState } from "react";
+import { useApiQuery } from "../../api/queries";
+import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { StatementSheet } from "../../shared/statement-sheet";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
-import { Notice } from "../../ui/notice";
+import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { space, useIsWide } from "../../ui/theme";
-import { useKyc } from "../kyc/queries";
-import { ArrivingToday } from "./arriving-today";
-import { Earnings } from "./earnings";
 import { waitingCount, WaitingRequests } from "../bookings/waiting-requests";
+import { useKyc } from "../kyc/queries";
 import { useTaxStatus } from "../tax/queries";
-import { TaxPrompt } from "../tax/tax-prompt";
+import { StayCard } from "../today/stay-card";
+import { Alerts } from "./alerts";
+import { Earnings } from "./earnings";
 
 const kycNotes = translated(() => ({
   verified: t("Verified"),
@@ -42,80 +44,12 @@ export function BusinessSummary({
       {isWide && earnings && <Stack style={{ flex: 2 }}>{earnings}</Stack>}
       <Stack flex gap={3}>
         <WaitingRequests count={waitingCount(dashboard)} />
-        {dashboard.failedPayouts > 0 && <FailedPayouts {...dashboard} />}
-        {dashboard.stalledCalendars.map((calendar) => (
-          <StalledCalendar key={calendar.id} {...calendar} />
-        ))}
-        {dashboard.heldPayouts > 0 && <HeldPayouts {...dashboard} />}
-        {dashboard.debt > 0 && <Debt {...dashboard} />}
+        <Alerts {...{ dashboard, isOwner }} />
         <ArrivingToday />
-        {isOwner && <TaxPrompt />}
         {!isWide && earnings}
         {isOwner && <MoneyLinks />}
       </Stack>
     </Row>
-  );
-}
-
-function StalledCalendar({
-  name,
-  propertyId,
-  propertyName,
-}: Dashboard["stalledCalendars"][number]) {
-  const nav = useNav();
-  return (
-    <Notice
-      tone="warning"
-      title={t("{name} has stopped syncing", { name })}
-      message={t("Nights sold there may still be on sale at {place}.", { place: propertyName })}
-    >
-      <Button
-        variant="link"
-        label={t("Check the link")}
-        onPress={() => nav.go("CalendarSync", { id: propertyId })}
-      />
-    </Notice>
-  );
-}
-
-function FailedPayouts({ failedPayouts }: Dashboard) {
-  const nav = useNav();
-  return (
-    <Notice
-      tone="warning"
-      title={t("{amount} did not reach your bank", { amount: formatRupees(failedPayouts) })}
-      message={t("The money is safe, and we will try again.")}
-    >
-      <Button variant="link" label={t("Check your bank details")} onPress={() => nav.go("Kyc")} />
-    </Notice>
-  );
-}
-
-function HeldPayouts({ heldPayouts }: Dashboard) {
-  const nav = useNav();
-  return (
-    <Notice
-      tone="warning"
-      title={t("We are holding {amount} of your payouts", { amount: formatRupees(heldPayouts) })}
-      message={t("Each booking whose payout is held says why.")}
-    >
-      <Button
-        variant="link"
-        label={t("See unpaid bookings")}
-        onPress={() => nav.go("HostBookings", { tab: "past", payout: "unpaid" })}
-      />
-    </Notice>
-  );
-}
-
-function Debt({ debt }: Dashboard) {
-  return (
-    <Notice
-      title={t("You owe Amrai {amount}", { amount: formatRupees(debt) })}
-      message={t(
-        "You were paid more than your share of a booking, which your statement names. It comes out of your next payouts.",
-      )}
-    />
   );
 }
 
@@ -156,5 +90,27 @@ function MoneyLinks() {
         onClose={() => setDownloading(false)}
       />
     </>
+  );
+}
+
+const mostShown = 3;
+
+function ArrivingToday() {
+  const nav = useNav();
+  const arrivals = useApiQuery(getToday, { query: { date: useToday() } }).data?.arrivals ?? [];
+  if (arrivals.length === 0) return null;
+  const seeAll = arrivals.length > mostShown && (
+    <Button
+      variant="link"
+      label={t("See all {count}", { count: arrivals.length })}
+      onPress={() => nav.go("Today")}
+    />
+  );
+  return (
+    <Section title={t("Arriving today")} action={seeAll} gap={2}>
+      {arrivals.slice(0, mostShown).map((stay) => (
+        <StayCard key={stay.id} group="arrivals" stay={stay} />
+      ))}
+    </Section>
   );
 }

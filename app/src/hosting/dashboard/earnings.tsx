@@ -5,6 +5,7 @@ import { t } from "@amrai/core/translate";
 import { AmountLines } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { Divider } from "../../ui/divider";
+import { Fold } from "../../ui/fold";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
@@ -12,7 +13,7 @@ import { EarningsChart } from "./earnings-chart";
 
 export function Earnings({ dashboard }: { dashboard: Dashboard }) {
   const { earnings, months } = dashboard;
-  const beyond = otherIncome(dashboard);
+  const other = otherEarnings(dashboard);
   return (
     <Card gap={4}>
       <Row gap={4} wrap justify="space-between" align="flex-end">
@@ -28,13 +29,12 @@ export function Earnings({ dashboard }: { dashboard: Dashboard }) {
       )}
       <Divider />
       <AmountLines lines={payoutLines(dashboard)} />
-      {beyond.length > 0 && (
+      {other.length > 0 && (
         <>
           <Divider />
-          <Text variant="small" color="muted">
-            {t("On top of your completed stays")}
-          </Text>
-          <AmountLines lines={beyond} />
+          <Fold title={t("Other earnings")} gist={t("On top of your completed stays")}>
+            <AmountLines lines={other} />
+          </Fold>
         </>
       )}
     </Card>
@@ -65,15 +65,15 @@ function Figure({
 function payoutLines({ pendingPayouts, debt }: Dashboard) {
   const pending = { label: t("Pending payouts"), amount: pendingPayouts };
   const owed = {
-    label: t("To be paid back"),
+    label: t("You owe Amrai"),
     amount: -debt,
-    hint: t("Taken from your next payouts"),
+    hint: t("Your statement says why. It comes out of your next payouts."),
   };
   return debt > 0 ? [pending, owed] : [pending];
 }
 
 /** What the headline and the chart leave out. */
-function otherIncome({ upcoming, cancellations, ownBookings }: Dashboard) {
+function otherEarnings({ upcoming, cancellations, ownBookings }: Dashboard) {
   const income = (
     label: string,
     { allTime, thisMonth }: Dashboard["earnings"],

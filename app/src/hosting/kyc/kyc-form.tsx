@@ -2,15 +2,20 @@ import { agreements, kycConsent } from "@amrai/core/agreements";
 import { getKyc, identityFields, idKindNames, submitKyc } from "@amrai/core/contract/kyc";
 import type { Kyc } from "@amrai/core/contract/kyc";
 import { adjusted, boolean, object, refined } from "@amrai/core/schema";
+import type { Schema } from "@amrai/core/schema";
 import { t } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import Lock from "lucide-react-native/icons/lock";
+import { useEffect } from "react";
 import { keyOf } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
 import { useUser } from "../../api/session";
 import { upload } from "../../api/upload";
+import { discardFile } from "../../device/picked-files";
+import type { PickedFile } from "../../device/services";
 import { PageLinks } from "../../shared/agreements/agreement-line";
 import { accept } from "../../shared/agreements/use-agreements";
+import { IdPhoto } from "../../shared/kyc/id-photo";
 import { ChipChoice } from "../../ui/chips";
 import { choicesOf } from "../../ui/choice";
 import { Field } from "../../ui/forms/field";
@@ -18,15 +23,21 @@ import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
 import { Notice } from "../../ui/notice";
+import { PickPhotos } from "../../ui/pick-photos";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
+import { Stack } from "../../ui/stack";
 import { Checkbox } from "../../ui/toggles";
 import { accountMismatch, BankFields, typedBankFields } from "./bank-fields";
-import { idPhoto, IdPhotoPicker } from "./id-photo-picker";
 
 const consents = adjusted(boolean, (tick) =>
   tick.valid(true).messages({ "any.only": t("We need your consent to verify you.") }),
 );
+
+/** Any picked file passes here. The server judges it by its bytes. */
+const idPhoto = adjusted(object({}), (file) =>
+  file.prefs({ allowUnknown: true }).messages({ "any.required": t("Add a photo of your ID.") }),
+) as Schema<PickedFile>;
 
 const schema = refined(
   object({ ...identityFields, file: idPhoto, ...typedBankFields, consents }),
@@ -117,5 +128,28 @@ export function KycForm({ earlier, onSent }: { earlier: Kyc | null; onSent?: () 
         <PageLinks pages={[agreements.hostTerms, agreements.privacy]} />
       </Section>
     </Screen>
+  );
+}
+
+function IdPhotoPicker({
+  value,
+  onChange,
+}: {
+  value?: PickedFile;
+  onChange: (file: PickedFile) => void;
+}) {
+  // An ID stays on the phone no longer than the form shows it.
+  const uri = value?.uri;
+  useEffect(() => (uri ? () => discardFile({ uri }) : undefined), [uri]);
+  return (
+    <Stack gap={2}>
+      {value && <IdPhoto uri={value.uri} />}
+      <PickPhotos
+        label={value ? t("Choose another photo") : t("Choose ID photo")}
+        limit={1}
+        purpose="id"
+        onPicked={([file]) => file && onChange(file)}
+      />
+    </Stack>
   );
 }

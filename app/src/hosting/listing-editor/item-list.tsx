@@ -1,28 +1,45 @@
 import type { Listing, ListingEdit } from "@amrai/core/contract/listings";
+import type { Schema } from "@amrai/core/schema";
 import { t } from "@amrai/core/translate";
 import { randomUUID } from "expo-crypto";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import type { ComponentType } from "react";
+import type { DefaultValues } from "react-hook-form";
 import { Button } from "../../ui/button";
 import { Chip } from "../../ui/chips";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { Divided } from "../../ui/divider";
 import type { DrawingName } from "../../ui/drawings/drawing";
 import { EmptyState } from "../../ui/empty-state";
+import { SubmitButton } from "../../ui/forms/submit-button";
+import { useForm } from "../../ui/forms/use-form";
 import { ListRow } from "../../ui/list-row";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
+import { Sheet } from "../../ui/sheet";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
 import { useAmendListing, useListing } from "./queries";
-import { ItemSheet } from "./item-sheet";
-import type { Item, ItemForm } from "./item-sheet";
+import type { FieldsProps } from "./settings-screen";
+
+/** A slot, an add-on or a season. */
+interface Item {
+  id: string;
+  name: string;
+}
 
 /** Slots, add-ons and seasons are all short lists of named things, edited the same way. */
-export interface ItemKind<T extends Item> extends ItemForm<T> {
+export interface ItemKind<T extends Item> {
   title: string;
+  /** Names the kind in the keys of its drafts. */
+  code: string;
+  words: Record<"none" | "add" | "edit" | "remove" | "askToRemove", string>;
+  afterRemoval?: string;
+  schema: Schema<T>;
+  Fields: ComponentType<FieldsProps<T>>;
   drawing: DrawingName;
   explanation: string;
   most: number;
@@ -48,7 +65,6 @@ export function ItemListScreen<T extends Item>(props: { id: string; kind: ItemKi
 function ItemList<T extends Item>(props: { listing: Listing; kind: ItemKind<T> }) {
   const { listing, kind } = props;
   const items = kind.itemsOf(listing);
-  const amend = useAmendListing(listing.id);
   const [editing, setEditing] = useState<Partial<T> & Pick<Item, "id">>();
   const start = (from?: Partial<T>) => setEditing({ ...kind.blank, ...from, id: randomUUID() });
   const hasRoom = items.length < kind.most;
@@ -96,12 +112,60 @@ function ItemList<T extends Item>(props: { listing: Listing; kind: ItemKind<T> }
       )}
       {editing && (
         <ItemSheet
-          {...{ listing, kind, items }}
+          {...{ listing, kind }}
           editing={{ ...editing, ...kind.toForm?.(editing, listing) }}
-          onSave={(change) => amend((latest) => kind.asEdit(change(kind.itemsOf(latest))))}
           onClose={() => setEditing(undefined)}
         />
       )}
     </Screen>
+  );
+}
+
+interface ItemSheetProps<T extends Item> {
+  listing: Listing;
+  kind: ItemKind<T>;
+  editing: Partial<T> & Pick<Item, "id">;
+  onClose: () => void;
+}
+
+function ItemSheet<T extends Item>({ listing, kind, editing, onClose }: ItemSheetProps<T>) {
+  const amend = useAmendListing(listing.id);
+  const save = (change: (latest: T[]) => T[]) =>
+    amend((latest) => kind.asEdit(change(kind.itemsOf(latest)))).then(onClose);
+  const isThis = ({ id }: T) => id === editing.id;
+  const isNew = !kind.itemsOf(listing).some(isThis);
+  // A save whose reply is lost turns a new item into a saved one, and its draft must keep its name.
+  const [draftName] = useState(isNew ? (editing.name ?? "new") : editing.id);
+  const form = useForm(kind.schema, {
+    defaults: editing as DefaultValues<T>,
+    draft: `listing.${listing.id}.${kind.code}.${draftName}`,
+    onSubmit: (item, edits) =>
+      save((latest) =>
+        latest.some(isThis)
+          ? latest.map((old) => (isThis(old) ? { ...old, ...edits } : old))
+          : [...latest, item],
+      ),
+  });
+  const footer = (
+    <>
+      <SubmitButton form={form} label={t("Save")} />
+      {!isNew && (
+        <ConfirmButton
+          danger
+          button={{ small: true, variant: "quietDanger", label: kind.words.remove }}
+          title={kind.words.askToRemove}
+          message={
+            kind.afterRemoval ?? t("Guests can no longer choose it. Bookings that have it keep it.")
+          }
+          confirmLabel={t("Remove")}
+          onConfirm={() => save((latest) => latest.filter((old) => !isThis(old)))}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet open {...{ onClose, footer }} title={isNew ? kind.words.add : kind.words.edit}>
+      <kind.Fields {...{ form, listing }} />
+    </Sheet>
   );
 }

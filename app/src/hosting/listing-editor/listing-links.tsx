@@ -9,6 +9,7 @@ import { formatTime, howMany } from "@amrai/core/wording";
 import BadgePercent from "lucide-react-native/icons/badge-percent";
 import BedDouble from "lucide-react-native/icons/bed-double";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
+import ChartColumn from "lucide-react-native/icons/chart-column";
 import Clock from "lucide-react-native/icons/clock";
 import FileCheck from "lucide-react-native/icons/file-check";
 import House from "lucide-react-native/icons/house";
@@ -18,11 +19,15 @@ import ListChecks from "lucide-react-native/icons/list-checks";
 import MapPin from "lucide-react-native/icons/map-pin";
 import PartyPopper from "lucide-react-native/icons/party-popper";
 import Sun from "lucide-react-native/icons/sun";
+import Tag from "lucide-react-native/icons/tag";
 import Users from "lucide-react-native/icons/users";
+import UsersRound from "lucide-react-native/icons/users-round";
 import Utensils from "lucide-react-native/icons/utensils";
 import { useNav } from "../../navigation/use-nav";
 import { describeDiscounts } from "../../shared/stay/describe-stay";
+import { useIsCoHost } from "../../shared/use-is-co-host";
 import { Divided } from "../../ui/divider";
+import { Fold } from "../../ui/fold";
 import { ListRow } from "../../ui/list-row";
 import { Pill } from "../../ui/pill";
 import { Section } from "../../ui/section";
@@ -37,6 +42,42 @@ const stepIcons = {
   photos: Images,
   pricing: IndianRupee,
 };
+
+/** What an owner comes back for once the listing is set up. */
+export function RunningLinks({ listing: { id, status } }: { listing: Listing }) {
+  const nav = useNav();
+  const isOwner = !useIsCoHost(id);
+  const isOnSale = status === "approved";
+  if (!isOwner && !isOnSale) return null;
+  return (
+    <Divided>
+      {isOnSale && (
+        <ListRow
+          icon={Tag}
+          title={t("Offers")}
+          subtitle={t("Send a guest your own price")}
+          onPress={() => nav.go("Offers", { id })}
+        />
+      )}
+      {isOnSale && (
+        <ListRow
+          icon={ChartColumn}
+          title={t("Why am I not booked?")}
+          subtitle={t("Views, saves, and what to fix")}
+          onPress={() => nav.go("ListingInsights", { id })}
+        />
+      )}
+      {isOwner && (
+        <ListRow
+          icon={UsersRound}
+          title={t("Team")}
+          subtitle={t("Co-hosts and caretakers")}
+          onPress={() => nav.go("Team", { id })}
+        />
+      )}
+    </Divided>
+  );
+}
 
 export function StepLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
@@ -77,7 +118,7 @@ export function SellingLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
   const { id, seasons, discounts, checkInTime, checkOutTime } = listing;
   return (
-    <Section title={t("How you sell")} hint={t("These change without a review.")} gap={1}>
+    <Fold title={t("How you sell")} gist={t("Seasons, discounts and check-in times")}>
       <Divided>
         <ListRow
           icon={CalendarRange}
@@ -101,7 +142,7 @@ export function SellingLinks({ listing }: { listing: Listing }) {
           onPress={() => nav.go("ListingTimes", { id })}
         />
       </Divided>
-    </Section>
+    </Fold>
   );
 }
 
@@ -109,7 +150,7 @@ export function CelebrationLinks({ listing }: { listing: Listing }) {
   const nav = useNav();
   const { id, slots, maxVisitors, visitorFee, partyRules, addOns } = listing;
   return (
-    <Section title={t("Celebrations")} hint={t("Optional. Only a photo needs a review.")} gap={1}>
+    <Fold title={t("Celebrations")} gist={t("Slots, day visitors, party rules and add-ons")}>
       <Divided>
         <ListRow
           icon={Sun}
@@ -149,7 +190,7 @@ export function CelebrationLinks({ listing }: { listing: Listing }) {
           onPress={() => nav.go("ListingAddOns", { id })}
         />
       </Divided>
-    </Section>
+    </Fold>
   );
 }
 

@@ -5,16 +5,12 @@ import { wizardStepNames } from "@amrai/core/listing-fields";
 import { orElse } from "@amrai/core/or-else";
 import { t } from "@amrai/core/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import ChartColumn from "lucide-react-native/icons/chart-column";
 import Eye from "lucide-react-native/icons/eye";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
-import Share from "lucide-react-native/icons/share-2";
-import Tag from "lucide-react-native/icons/tag";
 import { useNav } from "../../navigation/use-nav";
 import { ListingStatusPill, statusTones } from "../../shared/property/status-pill";
 import { useIsCoHost } from "../../shared/use-is-co-host";
 import { Button } from "../../ui/button";
-import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
 import { Photo } from "../../ui/photo";
@@ -22,13 +18,16 @@ import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { radius } from "../../ui/theme";
-import { DeleteDraft, PauseListing, ResumeListing } from "./listing-actions";
-import { CelebrationLinks, SellingLinks, StepLinks } from "./listing-links";
+import { radius, useIsWide } from "../../ui/theme";
+import {
+  DeleteDraft,
+  PauseListing,
+  ResumeListing,
+  ShareListing,
+  SubmitListing,
+} from "./listing-actions";
+import { CelebrationLinks, RunningLinks, SellingLinks, StepLinks } from "./listing-links";
 import { useListing } from "./queries";
-import { shareListing } from "./share-listing";
-import { SubmitListing } from "./submit-listing";
-import { TeamLink } from "./team-link";
 import { titleOf } from "./title";
 import { useProgress } from "./use-progress";
 
@@ -40,10 +39,10 @@ export function ListingScreen({ id }: { id: string }) {
       {(listing) => (
         <Screen title={t("Your listing")} onRefresh={query.refetch} footer={mainAction(listing)}>
           <Summary listing={listing} />
+          {listing.status !== "draft" && <RunningLinks listing={listing} />}
           <StepLinks listing={listing} />
           <SellingLinks listing={listing} />
           <CelebrationLinks listing={listing} />
-          {isOwner && <TeamLink id={id} />}
           {listing.status === "approved" && <PauseListing id={id} />}
           {isOwner && listing.status === "draft" && <DeleteDraft id={id} />}
         </Screen>
@@ -54,25 +53,38 @@ export function ListingScreen({ id }: { id: string }) {
 
 function mainAction(listing: Listing) {
   if (awaitsSubmission(listing.status)) return <SubmitListing listing={listing} />;
+  if (listing.status === "approved") return <ShareListing {...listing} />;
   return listing.status === "paused" && <ResumeListing id={listing.id} />;
 }
 
 function Summary({ listing }: { listing: Listing }) {
   const nav = useNav();
+  const isWide = useIsWide();
   const { id, status, cover } = listing;
   const hasPage = !listing.unfinishedSteps.some((step) => step === "basics" || step === "rooms");
   return (
     <Stack gap={4}>
       {cover && (
-        <Photo photo={cover} size="card" style={{ aspectRatio: 2, borderRadius: radius.large }} />
+        <Photo
+          photo={cover}
+          size="card"
+          style={{ aspectRatio: isWide ? 3 : 2, borderRadius: radius.large }}
+        />
       )}
       <Stack gap={1.5}>
         <Text variant="title" aria-level={2}>
           {titleOf(listing)}
         </Text>
-        <ListingStatusPill status={status} />
+        <Row gap={2} wrap>
+          <ListingStatusPill status={status} />
+          {status === "approved" && (
+            <Text variant="small" color="muted">
+              {statusWords.approved(listing).message}
+            </Text>
+          )}
+        </Row>
       </Stack>
-      <StatusNotice listing={listing} />
+      {status !== "approved" && <StatusNotice listing={listing} />}
       {awaitsSubmission(status) && listing.unfinishedSteps.length === 0 && !listing.proofKind && (
         <Notice
           title={t("Show that the place is yours")}
@@ -117,27 +129,6 @@ function Summary({ listing }: { listing: Listing }) {
           )}
         </Row>
       )}
-      {status === "approved" && (
-        <Divided>
-          <ListRow
-            icon={Tag}
-            title={t("Offers")}
-            subtitle={t("Send a guest your own price")}
-            onPress={() => nav.go("Offers", { id })}
-          />
-          <ListRow
-            icon={Share}
-            title={t("Share my listing")}
-            onPress={() => shareListing(id, listing)}
-          />
-          <ListRow
-            icon={ChartColumn}
-            title={t("Why am I not booked?")}
-            subtitle={t("Views, saves, and what to fix")}
-            onPress={() => nav.go("ListingInsights", { id })}
-          />
-        </Divided>
-      )}
     </Stack>
   );
 }
@@ -155,32 +146,34 @@ function StatusNotice({ listing }: { listing: Listing }) {
   if (listing.submitsAfterKyc) {
     return <Notice message={t("We'll submit this for review as soon as your KYC is verified.")} />;
   }
-  return <Notice tone={statusTones[status]} {...standing[status](listing)} />;
+  return <Notice tone={statusTones[status]} {...statusWords[status](listing)} />;
 }
 
-const standing: Record<ListingStatus, (listing: Listing) => { title?: string; message: string }> =
-  orElse(() => ({ message: t("Update the app to see where this listing stands.") }), {
-    draft: ({ unfinishedSteps }) => ({
-      message:
-        unfinishedSteps.length > 0
-          ? t("Your draft is saved. Finish the steps below, then submit it for review.")
-          : t("Everything is filled in. Check the preview, then submit it for review."),
-    }),
-    in_review: () => ({
-      message: t(
-        "We're checking your listing and will let you know. Guests can't see it until then.",
-      ),
-    }),
-    approved: () => ({ message: t("Guests can find and book your place.") }),
-    rejected: ({ rejectReason }) => ({
-      title: t("Fix this, then submit again"),
-      message: rejectReason ?? "",
-    }),
-    paused: () => ({
-      message: t("Guests can't find or book your place. Existing bookings stand."),
-    }),
-    suspended: ({ suspensionReason }) => ({
-      title: t("We have taken this off sale. Existing bookings stand."),
-      message: suspensionReason ?? "",
-    }),
-  });
+const statusWords: Record<
+  ListingStatus,
+  (listing: Listing) => { title?: string; message: string }
+> = orElse(() => ({ message: t("Update the app to see where this listing stands.") }), {
+  draft: ({ unfinishedSteps }) => ({
+    message:
+      unfinishedSteps.length > 0
+        ? t("Your draft is saved. Finish the steps below, then submit it for review.")
+        : t("Everything is filled in. Check the preview, then submit it for review."),
+  }),
+  in_review: () => ({
+    message: t(
+      "We're checking your listing and will let you know. Guests can't see it until then.",
+    ),
+  }),
+  approved: () => ({ message: t("Guests can find and book your place.") }),
+  rejected: ({ rejectReason }) => ({
+    title: t("Fix this, then submit again"),
+    message: rejectReason ?? "",
+  }),
+  paused: () => ({
+    message: t("Guests can't find or book your place. Existing bookings stand."),
+  }),
+  suspended: ({ suspensionReason }) => ({
+    title: t("We have taken this off sale. Existing bookings stand."),
+    message: suspensionReason ?? "",
+  }),
+});

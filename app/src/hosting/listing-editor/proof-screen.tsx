@@ -1,6 +1,6 @@
 import { setProof } from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
-import { proofKindNames } from "@amrai/core/listing";
+import { holdsApproval, proofKindNames } from "@amrai/core/listing";
 import { t } from "@amrai/core/translate";
 import Lock from "lucide-react-native/icons/lock";
 import { useState } from "react";
@@ -14,6 +14,7 @@ import { Notice } from "../../ui/notice";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Text } from "../../ui/text";
+import type { Tone } from "../../ui/theme";
 import { useListing } from "./queries";
 import { ReviewedUpload } from "./reviewed-upload";
 
@@ -28,7 +29,7 @@ export function ProofScreen({ id }: { id: string }) {
 }
 
 function Proof({ listing }: { listing: Listing }) {
-  const { id, name, proofKind, proofChecked } = listing;
+  const { id, name, proofKind } = listing;
   const nav = useNav();
   const [kind, setKind] = useState(proofKind ?? "electricity_bill");
   return (
@@ -40,23 +41,13 @@ function Proof({ listing }: { listing: Listing }) {
         proofKind && <Button label={t("Done")} onPress={() => nav.backTo("Listing", { id })} />
       }
     >
-      {proofKind && (
-        <Notice
-          tone="success"
-          title={proofKindNames[proofKind]}
-          message={
-            proofChecked
-              ? t("We have checked it, and your page tells guests so.")
-              : t("We have it, and will check it with your listing.")
-          }
-        />
-      )}
+      {proofKind && <Notice title={proofKindNames[proofKind]} {...verdictOn(listing)} />}
       <Text color="muted">
         {t(
           "Add a document that shows the owner's name and this address. Once we have checked it, your page tells guests that the place is yours to let.",
         )}
       </Text>
-      <Labelled label={t("Document")}>
+      <Labelled label={proofKind ? t("Replace it with") : t("Document")}>
         <ChipChoice
           label={t("Document")}
           options={choicesOf(proofKindNames)}
@@ -79,4 +70,13 @@ function Proof({ listing }: { listing: Listing }) {
       />
     </Screen>
   );
+}
+
+function verdictOn({ proofChecked, status }: Listing): { tone: Tone; message: string } {
+  if (proofChecked) {
+    return { tone: "success", message: t("We have checked it, and your page tells guests so.") };
+  }
+  return holdsApproval(status)
+    ? { tone: "warning", message: t("We haven't confirmed it, so your page doesn't mention it.") }
+    : { tone: "info", message: t("We have it, and will check it with your listing.") };
 }

@@ -3,7 +3,6 @@ import { getAvailability, getProperty } from "@amrai/core/contract/property-page
 import type { Availability, Property } from "@amrai/core/contract/property-page";
 import { offerHours } from "@amrai/core/own-price";
 import { t } from "@amrai/core/translate";
-import { useState } from "react";
 import { messageOf } from "../../api/api-error";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import type { ScreenParams } from "../../navigation/params";
@@ -43,9 +42,8 @@ export function MakeOfferScreen(params: Params) {
 
 function OfferForm(props: { property: Property; availability: Availability; params: Params }) {
   const { property, availability, params } = props;
-  const { id, threadId } = params;
+  const { id, threadId, price } = params;
   const nav = useNav();
-  const [price, setPrice] = useState<number>();
   const options = { terms: { ...property, stayRules: null }, availability, canOnlyAdd: false };
   const dates = readChoice(property, params);
   const addOnIds = addOnsFor(options, dates)
@@ -102,7 +100,8 @@ function OfferForm(props: { property: Property; availability: Availability; para
       <OwnPriceField
         listedPrice={quote?.listedPrice}
         error={asked.error?.fields.price}
-        onChange={setPrice}
+        initial={price}
+        onChange={(typed) => nav.setParams({ price: typed })}
       />
     </Screen>
   );

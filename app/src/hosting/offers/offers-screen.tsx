@@ -17,10 +17,11 @@ import { copyText, shareOnWhatsApp, webAddress } from "../../ui/share";
 export function OffersScreen({ id }: { id: string }) {
   const nav = useNav();
   const query = useApiQuery(listOpenOffers, { params: { id } });
-  const variant = query.data?.items.length ? "secondary" : "primary";
+  // A link that was just made has yet to be sent, and that is then the main action.
+  const variant = query.data?.items[0]?.guestName === null ? "secondary" : "primary";
   return (
     <Screen
-      title={t("Open offers|a heading")}
+      title={t("Offers")}
       width="narrow"
       onRefresh={query.refetch}
       footer={
@@ -42,14 +43,14 @@ export function OffersScreen({ id }: { id: string }) {
               )}
             />
           ) : (
-            items.map(({ guestName, ...offer }) => (
+            items.map(({ guestName, ...offer }, index) => (
               <OfferCard
                 key={offer.id}
                 offer={offer}
                 reader="owner"
                 title={guestName ? t("For {name}", { name: guestName }) : t("By link")}
               >
-                {guestName === null && <Sharing offer={offer} />}
+                {guestName === null && <Sharing offer={offer} isNewest={index === 0} />}
               </OfferCard>
             ))
           )
@@ -59,7 +60,7 @@ export function OffersScreen({ id }: { id: string }) {
   );
 }
 
-function Sharing({ offer }: { offer: Offer }) {
+function Sharing({ offer, isNewest }: { offer: Offer; isNewest: boolean }) {
   const path = `/offers/${offer.token}`;
   const message = t("Here is my offer for {dates}: {amount} in all. You can book it here.", {
     dates: describeDates(offer),
@@ -68,6 +69,7 @@ function Sharing({ offer }: { offer: Offer }) {
   return (
     <>
       <Button
+        variant={isNewest ? "primary" : "soft"}
         icon={MessageCircle}
         label={t("Send on WhatsApp")}
         onPress={() => shareOnWhatsApp({ message, path })}

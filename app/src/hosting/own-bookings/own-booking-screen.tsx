@@ -6,14 +6,13 @@ import { t } from "@amrai/core/translate";
 import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
-import { useState } from "react";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { AmountLines } from "../../ui/amount-lines";
 import { Avatar } from "../../ui/avatar";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { formatInstant } from "../../ui/dates";
 import { DetailRow } from "../../ui/list-row";
 import { Pill } from "../../ui/pill";
@@ -38,7 +37,7 @@ export function OwnBookingScreen({ id }: { id: string }) {
 function Details({ booking }: { booking: OwnBooking }) {
   const nav = useNav();
   const { id, guestName, guestPhone, slotName, note, deposit = 0 } = booking;
-  const stands = booking.status === "confirmed";
+  const isConfirmed = booking.status === "confirmed";
   const edit = (
     <Button
       icon={Pencil}
@@ -47,7 +46,11 @@ function Details({ booking }: { booking: OwnBooking }) {
     />
   );
   return (
-    <Screen title={t("Your own booking")} subtitle={booking.propertyName} footer={stands && edit}>
+    <Screen
+      title={t("Your own booking")}
+      subtitle={booking.propertyName}
+      footer={isConfirmed && edit}
+    >
       <Stack gap={3}>
         <Row gap={3} align="flex-start">
           <Avatar name={guestName} size={52} />
@@ -59,8 +62,8 @@ function Details({ booking }: { booking: OwnBooking }) {
               </Text>
             )}
             <Pill
-              label={stands ? t("Confirmed") : t("Cancelled")}
-              tone={stands ? "success" : "neutral"}
+              label={isConfirmed ? t("Confirmed") : t("Cancelled")}
+              tone={isConfirmed ? "success" : "neutral"}
             />
           </Stack>
         </Row>
@@ -97,7 +100,7 @@ function Details({ booking }: { booking: OwnBooking }) {
           <Text selectable>{note}</Text>
         </Section>
       )}
-      {stands && <Cancel id={id} />}
+      {isConfirmed && <Cancel id={id} />}
     </Screen>
   );
 }
@@ -153,22 +156,17 @@ function Money({
 
 function Cancel({ id }: { id: string }) {
   const cancel = useApiMutation(cancelOwnBooking);
-  const [isAsking, setAsking] = useState(false);
   return (
-    <>
-      <Button variant="quietDanger" label={t("Cancel booking")} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        open={isAsking}
-        onClose={() => setAsking(false)}
-        title={t("Cancel this booking?")}
-        message={t(
-          "Other guests can book these dates again. We don't tell your guest or return their advance.",
-        )}
-        confirmLabel={t("Yes, cancel it")}
-        cancelLabel={t("Keep it")}
-        danger
-        onConfirm={() => cancel.mutateAsync({ params: { id } })}
-      />
-    </>
+    <ConfirmButton
+      button={{ variant: "quietDanger", label: t("Cancel booking") }}
+      title={t("Cancel this booking?")}
+      message={t(
+        "Other guests can book these dates again. We don't tell your guest or return their advance.",
+      )}
+      confirmLabel={t("Yes, cancel it")}
+      cancelLabel={t("Keep it")}
+      danger
+      onConfirm={() => cancel.mutateAsync({ params: { id } })}
+    />
   );
 }

@@ -6,7 +6,7 @@ import { orElse } from "@amrai/core/or-else";
 import { stateName } from "@amrai/core/states";
 import { financialYearOf, formatFinancialYear } from "@amrai/core/tax/financial-year";
 import { ratesOn, registrationLimit } from "@amrai/core/tax/rates";
-import { t } from "@amrai/core/translate";
+import { t, translated } from "@amrai/core/translate";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useApiMutation } from "../../api/queries";
@@ -14,7 +14,7 @@ import { useToday } from "../../api/server-clock";
 import { StateField } from "../../shared/state-field";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
 import { useForm } from "../../ui/forms/use-form";
@@ -24,7 +24,17 @@ import { Section } from "../../ui/section";
 import { Sheet } from "../../ui/sheet";
 import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { mustRegister } from "./tax-prompt";
+
+export const mustRegister = translated(
+  () =>
+    ({
+      tone: "warning",
+      title: t("You now need to register for GST"),
+      message: t(
+        "Your sales on Amrai this financial year have passed the limit. Apply within 30 days, and add your GSTIN.",
+      ),
+    }) as const,
+);
 
 export function Registration({ status }: { status: TaxStatus }) {
   const { gstins, declaration, needsAnswer } = status;
@@ -78,9 +88,8 @@ const statusTones = orElse("neutral", {
 } as const);
 
 function GstinCard({ id, gstin, state, address, status, reason }: TaxStatus["gstins"][number]) {
-  const [isAsking, setAsking] = useState(false);
   const remove = useApiMutation(removeGstin);
-  const standing =
+  const effect =
     status === "verified"
       ? t("It counts for your properties in {state}.", { state: stateName(state) })
       : t("Once we have checked it, it counts for new bookings in {state}.", {
@@ -98,18 +107,15 @@ function GstinCard({ id, gstin, state, address, status, reason }: TaxStatus["gst
         {address}
       </Text>
       <Text variant="small" color={reason ? "danger" : undefined}>
-        {reason ?? standing}
+        {reason ?? effect}
       </Text>
-      <Button
-        variant="link"
-        label={t("Remove")}
-        aria-label={t("Remove {name}", { name: gstin })}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
+      <ConfirmButton
         danger
-        open={isAsking}
-        onClose={() => setAsking(false)}
+        button={{
+          variant: "link",
+          label: t("Remove"),
+          "aria-label": t("Remove {name}", { name: gstin }),
+        }}
         title={t("Remove this GSTIN?")}
         message={t(
           "For new bookings in {state}, we pay the GST out of your payout. Bookings that are already paid stay as they are.",

@@ -11,6 +11,7 @@ import { AmountLines } from "../../ui/amount-lines";
 import { Card } from "../../ui/card";
 import { Divided } from "../../ui/divider";
 import { EmptyState } from "../../ui/empty-state";
+import { Fold } from "../../ui/fold";
 import { ListRow } from "../../ui/list-row";
 import { PeriodStepper } from "../../ui/period-stepper";
 import { QueryView } from "../../ui/query-view";
@@ -85,12 +86,12 @@ function YearSummary() {
 function HowItWorks() {
   const rates = ratesOn(useToday());
   return (
-    <Section title={t("How it works")} gap={1}>
+    <Fold title={t("How it works")} gist={t("What we withhold, and why")}>
       <Divided>
         {howOwnersAreTaxed(rates).map(({ title, detail }) => (
           <ListRow key={title} title={title} subtitle={detail} />
         ))}
       </Divided>
-    </Section>
+    </Fold>
   );
 }

@@ -11,7 +11,7 @@ import { useState } from "react";
 import { useApiMutation, useApiQuery } from "../../api/queries";
 import { Avatar } from "../../ui/avatar";
 import { Button, IconButton } from "../../ui/button";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton, ConfirmSheet } from "../../ui/confirm-sheet";
 import { formatDay } from "../../ui/dates";
 import { Divided } from "../../ui/divider";
 import { EmptyState } from "../../ui/empty-state";
@@ -87,7 +87,7 @@ function MemberRow({ propertyId, member }: { propertyId: string; member: TeamMem
   const { id: memberId, name, address, role, joinedAt } = member;
   const [isAsking, setAsking] = useState(false);
   const remove = useApiMutation(removeMember, { refreshes: [getTeam] });
-  const standing = t("{role} · joined {date}", {
+  const joined = t("{role} · joined {date}", {
     role: teamRoleNames[role],
     date: dayOf(joinedAt),
   });
@@ -96,7 +96,7 @@ function MemberRow({ propertyId, member }: { propertyId: string; member: TeamMem
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={address ? `${standing}\n${formatPhone(address)}` : standing}
+        subtitle={address ? `${joined}\n${formatPhone(address)}` : joined}
         trailing={
           <IconButton
             icon={UserRoundMinus}
@@ -134,12 +134,13 @@ function InvitationRow({
       title={teamRoleNames[role]}
       subtitle={t("Works until {date}", { date: dayOf(expiresAt) })}
       trailing={
-        <Button
-          small
-          variant="quietDanger"
-          label={t("Withdraw")}
-          busy={withdraw.isPending}
-          onPress={() => withdraw.mutate({ params: { id: propertyId, invitationId: id } })}
+        <ConfirmButton
+          danger
+          button={{ small: true, variant: "quietDanger", label: t("Withdraw") }}
+          title={t("Withdraw this invitation?")}
+          message={t("Its link stops working at once.")}
+          confirmLabel={t("Yes, withdraw it")}
+          onConfirm={() => withdraw.mutateAsync({ params: { id: propertyId, invitationId: id } })}
         />
       }
     />

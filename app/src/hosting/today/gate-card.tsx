@@ -1,4 +1,5 @@
-import type { DiaryStay } from "@amrai/core/contract/diary";
+import { getToday, setTick, ticks } from "@amrai/core/contract/diary";
+import type { DiaryStay, Tick } from "@amrai/core/contract/diary";
 import { dateInIndia, timeInIndia } from "@amrai/core/dates";
 import type { Instant, IsoDate } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
@@ -13,6 +14,9 @@ import Phone from "lucide-react-native/icons/phone";
 import Users from "lucide-react-native/icons/users";
 import Utensils from "lucide-react-native/icons/utensils";
 import Wallet from "lucide-react-native/icons/wallet";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { useApiMutation } from "../../api/queries";
+import { tickNames } from "../../shared/booking/tick-names";
 import { TeamDeposit } from "../../shared/deposit/team-deposit";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -22,7 +26,9 @@ import type { Glyph } from "../../ui/icon";
 import { openOutside } from "../../ui/share";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { Ticks } from "./ticks";
+import { radius, space, useColors } from "../../ui/theme";
+import { TickBox } from "../../ui/toggles";
+import { Touchable } from "../../ui/touchable";
 import { toPrepare } from "./to-prepare";
 
 /** All that someone at the gate needs to know of a stay, in large type. */
@@ -85,7 +91,7 @@ export function GateCard({ stay, today }: { stay: DiaryStay; today: IsoDate }) {
           onPress={() => openOutside(`tel:${guestPhone}`)}
         />
       )}
-      {stay.checkIn <= today && <Ticks key={stay.id} stay={stay} />}
+      {stay.checkIn <= today && <Ticks stay={stay} />}
       {stay.kind === "booked" && stay.checkIn <= today && deposit > 0 && (
         <TeamDeposit bookingId={stay.id} deposit={deposit} />
       )}
@@ -104,3 +110,53 @@ function Fact({ icon, label, value }: { icon: Glyph; label: string; value: strin
     </Row>
   );
 }
+
+function Ticks({ stay }: { stay: DiaryStay }) {
+  return (
+    <Stack gap={2}>
+      {ticks.map((tick) => (
+        <TickRow key={tick} stay={stay} tick={tick} />
+      ))}
+    </Stack>
+  );
+}
+
+/** It shows as ticked only once the server has it, so a tap with no signal never looks saved. */
+function TickRow({ stay, tick }: { stay: DiaryStay; tick: Tick }) {
+  const colors = useColors();
+  const save = useApiMutation(setTick, { refreshes: [getToday] });
+  const made = stay.ticks?.find((each) => each.tick === tick);
+  const isDone = made !== undefined;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={tickNames[tick]}
+      aria-checked={isDone}
+      disabled={save.isPending}
+      onPress={() => save.mutate({ params: { id: stay.id, tick }, body: { done: !isDone } })}
+      style={[styles.row, { backgroundColor: isDone ? colors.primarySoft : colors.sunken }]}
+    >
+      {save.isPending ? (
+        <ActivityIndicator aria-hidden size={24} color={colors.primary} />
+      ) : (
+        <TickBox ticked={isDone} />
+      )}
+      <Stack flex>
+        <Text variant="large">{tickNames[tick]}</Text>
+        {made && <Text variant="small">{`${made.by} · ${formatInstant(made.at)}`}</Text>}
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space(4),
+    minHeight: 64,
+    paddingHorizontal: space(4),
+    paddingVertical: space(1.5),
+    borderRadius: radius.medium,
+  },
+});

@@ -52,7 +52,7 @@ export function GateScreen() {
                 {heading}
               </Text>
             )}
-            <GateCard stay={stay} today={today} />
+            <GateCard key={stay.id} stay={stay} today={today} />
           </Stack>
         )}
       </QueryList>

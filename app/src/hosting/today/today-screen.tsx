@@ -86,7 +86,7 @@ export function TodayScreen(params: { day?: string }) {
   );
 }
 
-/** The first row of each group carries its heading's figure. */
+/** The first row of each group draws the group's heading, with its count or total as `figure`. */
 function rowsOf(
   diary: ReplyOf<typeof getToday>,
 ): { group: Group; stay: DiaryStay; figure?: string }[] {

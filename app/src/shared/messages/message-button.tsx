@@ -5,11 +5,17 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import { useApiMutation } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
+import type { ButtonProps } from "../../ui/button";
 import { useDraft } from "../../ui/forms/drafts";
 
 const labels = translated(() => ({ guest: t("Message the owner"), owner: t("Message the guest") }));
 
-export function MessageButton({ bookingId, reader }: { bookingId: string; reader: Party }) {
+interface MessageButtonProps extends Pick<ButtonProps, "variant"> {
+  bookingId: string;
+  reader: Party;
+}
+
+export function MessageButton({ bookingId, reader, variant = "secondary" }: MessageButtonProps) {
   const nav = useNav();
   // Remembered, so that a thread that has been opened once opens with no signal too.
   const [known, remember] = useDraft(`thread-of:${bookingId}`, "");
@@ -22,7 +28,7 @@ export function MessageButton({ bookingId, reader }: { bookingId: string; reader
   });
   return (
     <Button
-      variant="secondary"
+      variant={variant}
       icon={MessageSquare}
       label={labels[reader]}
       busy={opening.isPending}

@@ -7,6 +7,7 @@ import { Input } from "../../ui/forms/input";
 interface OwnPriceFieldProps {
   /** Unknown while a quote loads, or is refused. */
   listedPrice: Paise | undefined;
+  initial?: Paise;
   /** Why the server refuses the price. */
   error: string | undefined;
   /** Gives nothing for an empty field, and for unclear text 0, which no quote takes. */
@@ -14,8 +15,8 @@ interface OwnPriceFieldProps {
 }
 
 /** An owner's price for a whole stay, in an offer or a change. */
-export function OwnPriceField({ listedPrice, error, onChange }: OwnPriceFieldProps) {
-  const [text, setText] = useState("");
+export function OwnPriceField({ listedPrice, initial, error, onChange }: OwnPriceFieldProps) {
+  const [text, setText] = useState(initial ? asTyped(initial) : "");
   const [isTyping, setTyping] = useState(false);
   const isUnclear = text.trim() !== "" && !parseRupees(text);
   const problem = isUnclear ? t("Enter an amount, like 8,000.") : error;
@@ -25,7 +26,7 @@ export function OwnPriceField({ listedPrice, error, onChange }: OwnPriceFieldPro
       label={t("Your price for the whole stay")}
       prefix="₹"
       inputMode="decimal"
-      placeholder={listed ? listed.replace(/^₹|\.00$/g, "") : undefined}
+      placeholder={listedPrice ? asTyped(listedPrice) : undefined}
       // Every price is too low until its last digits are typed, and that is no error yet.
       error={isTyping ? undefined : problem}
       hint={
@@ -47,3 +48,5 @@ export function OwnPriceField({ listedPrice, error, onChange }: OwnPriceFieldPro
     />
   );
 }
+
+const asTyped = (amount: Paise) => formatRupees(amount).replace(/^₹|\.00$/g, "");

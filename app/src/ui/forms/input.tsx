@@ -120,7 +120,7 @@ export function PickerButton(props: PickerButtonProps) {
         onPress={onPress}
         style={useBox(props.error, false)}
       >
-        <Text flex color={text === undefined ? "muted" : "text"} numberOfLines={1}>
+        <Text flex color={text === undefined ? "muted" : "text"} numberOfLines={2}>
           {text ?? placeholder}
         </Text>
         <Icon icon={icon} size={18} color="muted" />

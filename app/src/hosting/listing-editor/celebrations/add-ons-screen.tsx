@@ -19,9 +19,9 @@ import { TextField } from "../../../ui/forms/text-field";
 import { Row } from "../../../ui/stack";
 import { ItemListScreen } from "../item-list";
 import type { ItemKind } from "../item-list";
-import type { ItemFieldsProps } from "../item-sheet";
 import { showListing } from "../queries";
 import { ReviewedUpload } from "../reviewed-upload";
+import type { FieldsProps } from "../settings-screen";
 
 const kind: ItemKind<AddOn> = translated(() => ({
   title: t("Add-ons"),
@@ -55,7 +55,7 @@ const kind: ItemKind<AddOn> = translated(() => ({
 
 export const AddOnsScreen = ({ id }: { id: string }) => <ItemListScreen {...{ id, kind }} />;
 
-function AddOnFields({ form, listing }: ItemFieldsProps<AddOn>) {
+function AddOnFields({ form, listing }: FieldsProps<AddOn>) {
   return (
     <>
       <TextField form={form} name="name" label={t("Name")} />

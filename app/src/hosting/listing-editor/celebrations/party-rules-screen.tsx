@@ -1,29 +1,23 @@
-import type { Listing } from "@amrai/core/contract/listings";
 import { partyRules } from "@amrai/core/contract/terms";
 import type { PartyRules } from "@amrai/core/contract/terms";
 import { occasionNames } from "@amrai/core/occasions";
 import { t, translated } from "@amrai/core/translate";
-import { useState } from "react";
 import { useNav } from "../../../navigation/use-nav";
-import { Button } from "../../../ui/button";
 import { ChipChoices } from "../../../ui/chips";
 import { choicesOf } from "../../../ui/choice";
-import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { ConfirmButton } from "../../../ui/confirm-sheet";
 import { Divided } from "../../../ui/divider";
 import { writeDraft } from "../../../ui/forms/drafts";
 import { Field } from "../../../ui/forms/field";
 import { RupeeField } from "../../../ui/forms/rupee-field";
-import { SubmitButton } from "../../../ui/forms/submit-button";
 import { TimeField } from "../../../ui/forms/time-field";
 import { useField } from "../../../ui/forms/use-field";
-import { useForm } from "../../../ui/forms/use-form";
 import type { Form } from "../../../ui/forms/use-form";
-import { QueryScreen } from "../../../ui/query-screen";
-import { Screen } from "../../../ui/screen";
 import { Section } from "../../../ui/section";
-import { Text } from "../../../ui/text";
 import { Switch } from "../../../ui/toggles";
-import { useAmendListing, useListing } from "../queries";
+import { useSaveListing } from "../queries";
+import { SettingsScreen } from "../settings-screen";
+import type { FieldsProps, Settings } from "../settings-screen";
 
 const startingRules: PartyRules = {
   occasions: [],
@@ -44,38 +38,25 @@ const permissions = translated(() =>
   }),
 );
 
-export function PartyRulesScreen({ id }: { id: string }) {
-  return (
-    <QueryScreen fresh query={useListing(id)} title={t("Party rules")} width="narrow">
-      {(listing) => <PartyRulesForm listing={listing} />}
-    </QueryScreen>
-  );
-}
+const settings: Settings<PartyRules> = translated(() => ({
+  title: t("Party rules"),
+  code: "party-rules",
+  explanation: t("Guests filter by these rules, and accept them before they pay."),
+  schema: partyRules,
+  Fields: PartyRuleFields,
+  valuesOf: (listing) => listing.partyRules ?? startingRules,
+  asEdit: (edits, { opened, latest }) => ({
+    partyRules: { ...(latest.partyRules ?? opened.partyRules ?? startingRules), ...edits },
+  }),
+}));
 
-function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing: Listing }) {
-  const nav = useNav();
-  const amend = useAmendListing(id);
-  const save = (change: (latest: PartyRules | null) => PartyRules | null) =>
-    amend((latest) => ({ partyRules: change(latest.partyRules) })).then(() =>
-      nav.backTo("Listing", { id }),
-    );
-  const draft = `listing.${id}.party-rules`;
-  const form = useForm(partyRules, {
-    defaults: saved ?? startingRules,
-    draft,
-    onSubmit: (rules, edits) => save((latest) => ({ ...(latest ?? rules), ...edits })),
-  });
-  const [isRemoving, setRemoving] = useState(false);
+export const PartyRulesScreen = ({ id }: { id: string }) => (
+  <SettingsScreen {...{ id, settings }} />
+);
+
+function PartyRuleFields({ form, listing }: FieldsProps<PartyRules>) {
   return (
-    <Screen
-      title={t("Party rules")}
-      subtitle={name || undefined}
-      width="narrow"
-      footer={<SubmitButton form={form} label={t("Save")} />}
-    >
-      <Text color="muted">
-        {t("Guests filter by these rules, and accept them before they pay.")}
-      </Text>
+    <>
       <Section title={t("Occasions you welcome")} gap={2}>
         <Field form={form} name="occasions">
           {(control) => (
@@ -91,25 +72,8 @@ function PartyRulesForm({ listing: { id, name, partyRules: saved } }: { listing:
         label={t("Deposit")}
         hint={t("You take and return it at the property. It never passes through us.")}
       />
-      {saved && (
-        <Button
-          variant="quietDanger"
-          label={t("Remove party rules")}
-          onPress={() => setRemoving(true)}
-        />
-      )}
-      <ConfirmSheet
-        danger
-        open={isRemoving}
-        onClose={() => setRemoving(false)}
-        title={t("Remove your party rules?")}
-        message={t(
-          "Guests who search for a celebration won't find you. Existing bookings keep their rules.",
-        )}
-        confirmLabel={t("Remove")}
-        onConfirm={() => save(() => null).then(() => writeDraft(draft, undefined))}
-      />
-    </Screen>
+      {listing.partyRules && <RemoveRules id={listing.id} />}
+    </>
   );
 }
 
@@ -133,5 +97,27 @@ function Permissions({ form }: { form: Form<PartyRules> }) {
         <TimeField form={form} name="musicUntil" label={t("Music stops at")} />
       )}
     </Section>
+  );
+}
+
+function RemoveRules({ id }: { id: string }) {
+  const nav = useNav();
+  const save = useSaveListing(id);
+  async function remove() {
+    await save({ partyRules: null });
+    writeDraft(`listing.${id}.${settings.code}`, undefined);
+    nav.backTo("Listing", { id });
+  }
+  return (
+    <ConfirmButton
+      danger
+      button={{ variant: "quietDanger", label: t("Remove party rules") }}
+      title={t("Remove your party rules?")}
+      message={t(
+        "Guests who search for a celebration won't find you. Existing bookings keep their rules.",
+      )}
+      confirmLabel={t("Remove")}
+      onConfirm={remove}
+    />
   );
 }

@@ -15,13 +15,13 @@ import { Divided } from "../../../ui/divider";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import { TextField } from "../../../ui/forms/text-field";
 import { TimeField } from "../../../ui/forms/time-field";
-import type { Form } from "../../../ui/forms/use-form";
 import { Notice } from "../../../ui/notice";
 import { Row } from "../../../ui/stack";
 import { WhatPricesGive } from "../../tax/you-get";
 import { CountField } from "../count-field";
 import { ItemListScreen } from "../item-list";
 import type { ItemKind } from "../item-list";
+import type { FieldsProps } from "../settings-screen";
 
 const evening = translated(() => ({ name: t("Evening"), startTime: "19:00", endTime: "08:00" }));
 
@@ -73,7 +73,7 @@ function nightsTaken(slot: Slot, times: StayTimes) {
     : t("A booking leaves every night on sale");
 }
 
-/** A day slot costs its date's night, and only a slot that starts after it can sell those hours. */
+/** A booked day slot takes that night off sale, so only an evening slot can still sell those hours. */
 function EveningTip({
   listing: { slots },
   onStart,
@@ -104,7 +104,7 @@ function EveningTip({
   );
 }
 
-function SlotFields({ form, listing }: { form: Form<Slot>; listing: Listing }) {
+function SlotFields({ form, listing }: FieldsProps<Slot>) {
   const [weekday, weekend] = useWatch({
     control: form.control,
     name: ["weekdayPrice", "weekendPrice"],

@@ -29,7 +29,7 @@ export interface Upload {
    * says so, since its listing has been approved meanwhile. A `refused` one would be refused again.
    */
   state: "waiting" | "sending" | "failed" | "late" | "refused";
-  /** False only while the owner has just agreed to lose the approval that the listing has now. */
+  /** Has the server refuse the photo if it would take the listing off sale, as the owner was not warned. */
   keepApproval: boolean;
   progress: number;
   problem?: string;
@@ -146,8 +146,8 @@ function stateAfter(error: unknown): Upload["state"] {
   return error.isTemporary || error.code === "outcome_unknown" ? "failed" : "refused";
 }
 
-function update(key: string, news: Partial<Upload>) {
-  change((uploads) => uploads.map((each) => (each.key === key ? { ...each, ...news } : each)));
+function update(key: string, fields: Partial<Upload>) {
+  change((uploads) => uploads.map((each) => (each.key === key ? { ...each, ...fields } : each)));
 }
 
 function change(changed: (uploads: Upload[]) => Upload[]) {

@@ -1,67 +1,58 @@
-import type { Listing } from "@amrai/core/contract/listings";
 import { maxDiscountPercent } from "@amrai/core/contract/terms";
 import type { Discount } from "@amrai/core/discounts";
 import { discounts, maxDiscounts } from "@amrai/core/listing-fields";
 import { object } from "@amrai/core/schema";
+import type { Infer } from "@amrai/core/schema";
 import { maxNights } from "@amrai/core/stay";
-import { t } from "@amrai/core/translate";
+import { t, translated } from "@amrai/core/translate";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
-import { useNav } from "../../../navigation/use-nav";
 import { describeDiscounts } from "../../../shared/stay/describe-stay";
 import { Button, IconButton } from "../../../ui/button";
 import { Card } from "../../../ui/card";
 import { Field } from "../../../ui/forms/field";
-import { SubmitButton } from "../../../ui/forms/submit-button";
-import { useForm } from "../../../ui/forms/use-form";
-import { QueryScreen } from "../../../ui/query-screen";
-import { Screen } from "../../../ui/screen";
 import { Row, Stack } from "../../../ui/stack";
 import { Stepper } from "../../../ui/stepper";
 import { Text } from "../../../ui/text";
-import { useListing, useSaveListing } from "../queries";
+import { SettingsScreen } from "../settings-screen";
+import type { FieldsProps, Settings } from "../settings-screen";
 
-const title = () => t("Long-stay discounts");
 const schema = object({ discounts });
+type Discounts = Infer<typeof schema>;
+
+const settings: Settings<Discounts> = translated(() => ({
+  title: t("Long-stay discounts"),
+  code: "discounts",
+  explanation: t(
+    "A discount comes off the nights, and not off your fees or add-ons. A guest gets the largest that their stay earns.",
+  ),
+  schema,
+  Fields: DiscountFields,
+  valuesOf: (listing) => ({ discounts: listing.discounts }),
+  asEdit: (edits, { opened, latest }) => ({
+    discounts: merged(opened.discounts, edits.discounts ?? opened.discounts, latest.discounts),
+  }),
+}));
+
 const suggestions: Discount[] = [
   { minNights: 3, percent: 10 },
   { minNights: 7, percent: 20 },
   { minNights: 14, percent: 30 },
 ];
 
-export function DiscountsScreen({ id }: { id: string }) {
-  return (
-    <QueryScreen fresh query={useListing(id)} title={title()} width="narrow">
-      {(listing) => <DiscountsForm listing={listing} />}
-    </QueryScreen>
-  );
+export const DiscountsScreen = ({ id }: { id: string }) => <SettingsScreen {...{ id, settings }} />;
+
+/** The list as it was edited here, and any discount that another device has added meanwhile. */
+function merged(opened: Discount[], edited: Discount[], latest: Discount[]) {
+  const seen = [...opened, ...edited].map(({ minNights }) => minNights);
+  return [...edited, ...latest.filter(({ minNights }) => !seen.includes(minNights))];
 }
 
-function DiscountsForm({ listing }: { listing: Listing }) {
-  const { id, name } = listing;
-  const nav = useNav();
-  const save = useSaveListing(id);
-  const form = useForm(schema, {
-    defaults: { discounts: listing.discounts },
-    draft: `listing.${id}.discounts`,
-    onSubmit: (_, edits) => save(edits).then(() => nav.backTo("Listing", { id })),
-  });
+function DiscountFields({ form }: FieldsProps<Discounts>) {
   return (
-    <Screen
-      title={title()}
-      subtitle={name || undefined}
-      width="narrow"
-      footer={<SubmitButton form={form} label={t("Save")} />}
-    >
-      <Text color="muted">
-        {t(
-          "A discount comes off the nights, and not off your fees or add-ons. A guest gets the largest that their stay earns.",
-        )}
-      </Text>
-      <Field form={form} name="discounts">
-        {(control) => <DiscountList {...control} />}
-      </Field>
-    </Screen>
+    <Field form={form} name="discounts">
+      {(control) => <DiscountList {...control} />}
+    </Field>
   );
 }
 

@@ -2,7 +2,6 @@ import { insightDays } from "@amrai/core/advice";
 import { getInsights } from "@amrai/core/contract/insights";
 import type { Insights } from "@amrai/core/contract/insights";
 import { t } from "@amrai/core/translate";
-import Share from "lucide-react-native/icons/share-2";
 import { useApiQuery } from "../../../api/queries";
 import { useNav } from "../../../navigation/use-nav";
 import { Button } from "../../../ui/button";
@@ -13,7 +12,7 @@ import { Screen } from "../../../ui/screen";
 import { Section } from "../../../ui/section";
 import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
-import { shareListing } from "../share-listing";
+import { ShareListing } from "../listing-actions";
 import { adviceWords } from "./advice-words";
 
 const title = () => t("Why am I not booked?");
@@ -28,15 +27,7 @@ export function InsightsScreen({ id }: { id: string }) {
           subtitle={insights.name || undefined}
           width="narrow"
           onRefresh={query.refetch}
-          footer={
-            insights.onSale && (
-              <Button
-                icon={Share}
-                label={t("Share my listing")}
-                onPress={() => shareListing(id, insights)}
-              />
-            )
-          }
+          footer={insights.onSale && <ShareListing {...insights} id={id} />}
         >
           <Figures {...insights} />
           <WorthFixing {...{ id, insights }} />

@@ -39,13 +39,13 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
   const save = useSaveListing(listing?.id);
   const draft = stepDraft(step, listing);
   const [isWarning, setWarning] = useState(false);
-  const [suggested] = useState(() => suggestions(defaults, listing));
+  const [prefilled] = useState(() => prefilledFields(defaults, listing));
   const form = useForm(schema, {
     ...{ defaults, draft, together },
-    onSubmit: (_, edits) => save({ ...suggested, ...edits }).then(wizard.forward),
+    onSubmit: (_, edits) => save({ ...prefilled, ...edits }).then(wizard.forward),
   });
 
-  // What could not be saved last time says why as soon as the step opens.
+  // A draft holds what could not be saved last time, so its errors show as soon as the step opens.
   const { trigger } = form;
   useEffect(() => {
     const unsaved = Object.keys(readDraft(draft) ?? {});
@@ -67,7 +67,7 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
       const isWrong = (name: string) =>
         (linked.includes(name) ? linked : [name]).some((each) => each in wrong);
       const unfinished = fieldsOf(typed ?? {}, isWrong);
-      const edit = { ...suggested, ...fieldsOf(form.getValues(), form.isEdited) };
+      const edit = { ...prefilled, ...fieldsOf(form.getValues(), form.isEdited) };
       const saved = await save(fieldsOf<ListingEdit>(edit, (name) => !isWrong(name)));
       // Back doesn't wait for the reply, so the step may have been opened and changed again.
       if (readDraft(draft) !== typed) return saved;
@@ -106,8 +106,8 @@ function losesApproval(listing: Listing, edits: ListingEdit) {
   return holdsApproval(listing.status) && changedReviewedFields(listing, edits).length > 0;
 }
 
-/** What a step fills in where the listing has nothing yet. Leaving it as it is accepts it. */
-function suggestions(defaults: object, listing: Listing | undefined): ListingEdit {
+/** The defaults that a step shows for empty fields. Nobody edits them, yet they must be saved. */
+function prefilledFields(defaults: object, listing: Listing | undefined): ListingEdit {
   const filled = Object.entries(defaults).filter(
     ([name, value]) => Boolean(value) && !listing?.[name as keyof Listing],
   );

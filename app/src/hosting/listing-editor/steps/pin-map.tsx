@@ -1,17 +1,21 @@
 import { readMapLink } from "@amrai/core/contract/locations";
 import { parseCoordinates, shortMapLinkIn } from "@amrai/core/coordinates";
-import { t } from "@amrai/core/translate";
+import { t, translated } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { useState } from "react";
 import type { Ref } from "react";
+import { Linking, Platform } from "react-native";
 import type { TextInput } from "react-native";
 import { messageOf } from "../../../api/api-error";
 import { api } from "../../../api/client";
 import type { Position } from "../../../device/map-content";
+import { findPosition } from "../../../device/position";
+import { Button } from "../../../ui/button";
 import { Input } from "../../../ui/forms/input";
 import { MapView } from "../../../ui/map/map";
+import { Notice } from "../../../ui/notice";
 import { Section } from "../../../ui/section";
-import { HereButton } from "./here-button";
 
 interface PinMapProps {
   /** The pin, or else what was typed in its place. */
@@ -87,4 +91,41 @@ export function PinMap({ value, region, error, onChange, ref }: PinMapProps) {
 
 function toTheMetre({ lat, lng }: Position) {
   return { lat: Number(lat.toFixed(5)), lng: Number(lng.toFixed(5)) };
+}
+
+const troubles = translated(() => ({
+  denied: t(
+    "Amrai needs your location to place the pin. Allow it in your settings, or tap the map.",
+  ),
+  unavailable: t("We couldn't tell where you are. Turn location on and try again, or tap the map."),
+  rough: t("Your device knows only roughly where it is. Drag the pin to your gate."),
+}));
+
+function HereButton({ onFound }: { onFound: (position: Position) => void }) {
+  const { mutate, data, isPending } = useMutation({
+    mutationFn: findPosition,
+    onSuccess: (fix) => "position" in fix && onFound(fix.position),
+  });
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={LocateFixed}
+        label={t("I'm here now")}
+        busy={isPending}
+        onPress={mutate}
+      />
+      {data && data.status !== "found" && (
+        <Notice tone="warning" message={troubles[data.status]}>
+          {data.status === "denied" && Platform.OS !== "web" && (
+            <Button
+              variant="link"
+              label={t("Open settings")}
+              onPress={() => Linking.openSettings()}
+            />
+          )}
+        </Notice>
+      )}
+    </>
+  );
 }

@@ -1,26 +1,35 @@
+import { newBill, reckon } from "@amrai/core/bill";
 import type { Listing } from "@amrai/core/contract/listings";
 import { requestHours } from "@amrai/core/lifecycle";
 import { stepFields } from "@amrai/core/listing-fields";
-import { ownerSharePercent } from "@amrai/core/pricing";
+import { ownerSharePercent, priceStay } from "@amrai/core/pricing";
+import type { Rates } from "@amrai/core/pricing";
 import { policies, policyNames, policyText } from "@amrai/core/refunds";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
+import { showBill } from "@amrai/core/show-bill";
 import { t, translated } from "@amrai/core/translate";
 import { validate } from "@amrai/core/validate";
 import HandCoins from "lucide-react-native/icons/hand-coins";
 import Zap from "lucide-react-native/icons/zap";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useNav } from "../../../navigation/use-nav";
+import { AmountLines } from "../../../ui/amount-lines";
 import { Button } from "../../../ui/button";
+import { Card } from "../../../ui/card";
+import { choicesOf } from "../../../ui/choice";
+import { Divider } from "../../../ui/divider";
 import { Field } from "../../../ui/forms/field";
 import { RupeeField } from "../../../ui/forms/rupee-field";
 import type { Form } from "../../../ui/forms/use-form";
 import { Notice } from "../../../ui/notice";
 import { Section } from "../../../ui/section";
+import { Segments } from "../../../ui/segments";
 import { Row } from "../../../ui/stack";
 import { RadioChoices, Switch } from "../../../ui/toggles";
+import { RateStepWarning, YouGet } from "../../tax/you-get";
 import { CountField } from "../count-field";
-import { ExampleNight } from "./example-night";
 import { FormStep } from "./form-step";
 import { StepScreen } from "./step-screen";
 import { useWizard } from "./use-wizard";
@@ -182,5 +191,48 @@ function BookingTerms({ form }: Props) {
         </Field>
       </Section>
     </>
+  );
+}
+
+const nights = translated(() => ({ weekday: t("Weekday"), weekend: t("Weekend") }));
+
+/** One night, priced by the same function as a real booking. */
+function ExampleNight({ id, rates }: { id: string; rates: Rates }) {
+  const [night, setNight] = useState<keyof typeof nights>("weekday");
+  const stayOf = (kind: string) => ({
+    days: [{ date: "", weekend: kind === "weekend" }],
+    slot: null,
+    guests: rates.baseGuests,
+    visitors: 0,
+    addOns: [],
+  });
+  // Neither the policy nor the time affects the figures that are shown here.
+  const anyTime = new Date(0);
+  const billFor = (kind: string) => newBill(priceStay(rates, stayOf(kind)), "flexible", anyTime);
+  const price = showBill(billFor(night), stayOf(night), anyTime);
+  return (
+    <Card>
+      <Segments
+        label={t("Example night")}
+        options={choicesOf(nights)}
+        value={night}
+        onChange={setNight}
+      />
+      <AmountLines
+        lines={price.lines}
+        total={{
+          label: t("A guest pays"),
+          hint: t("For {count, plural, one {# guest} other {# guests}}", {
+            count: rates.baseGuests,
+          }),
+          amount: price.total,
+        }}
+      />
+      <Divider />
+      <YouGet id={id} stay={reckon(billFor(night), anyTime).stay} hint={t("In your bank")} />
+      <RateStepWarning
+        stays={[night, "weekday", "weekend"].map((each) => reckon(billFor(each), anyTime).stay)}
+      />
+    </Card>
   );
 }

@@ -1,16 +1,18 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import { addDays, dateInIndia, timeInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { periodOf, restOf } from "@amrai/core/nights";
 import type { Nights } from "@amrai/core/nights";
 import { orElse } from "@amrai/core/or-else";
 import { t, translated } from "@amrai/core/translate";
-import { formatList } from "@amrai/core/wording";
+import { formatList, formatTime, keepDatesWhole } from "@amrai/core/wording";
 import Ban from "lucide-react-native/icons/ban";
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Globe from "lucide-react-native/icons/globe";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { DayTone } from "../../ui/calendar/day-cell";
+import { formatDay, formatInstant, nightsLabel } from "../../ui/dates";
 import type { Glyph } from "../../ui/icon";
 import type { Tone } from "../../ui/theme";
 
@@ -81,4 +83,18 @@ export function leaveNothingOf(entries: CalendarEntry[], nights: Nights) {
     endsAt: new Date(endsAt),
   }));
   return restOf(periodOf(nights), periods).length === 0;
+}
+
+/** An entry's nights and then any check-out, a line for each. Part of a day reads by its hours. */
+export function dateLines(entry: CalendarEntry): string[] {
+  if (entry.slotName !== null || !takesAllOf(entry, entry.from, entry.to)) return [hoursOf(entry)];
+  const checkOut = keepDatesWhole(t("Check-out {date}", { date: formatDay(addDays(entry.to, 1)) }));
+  return isStay(entry) ? [nightsLabel(entry), checkOut] : [nightsLabel(entry)];
+}
+
+function hoursOf(entry: CalendarEntry) {
+  const [start, end] = [new Date(entry.startsAt), new Date(entry.endsAt)];
+  const isOneDay = dateInIndia(start) === dateInIndia(end);
+  const until = isOneDay ? formatTime(timeInIndia(end)) : formatInstant(end);
+  return keepDatesWhole(`${formatInstant(start)} – ${until}`);
 }
