@@ -2,12 +2,14 @@ import type { AttentionItem } from "@amrai/core/contract/staff";
 import { ChipChoice } from "../../ui/chips";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
+import { Stack } from "../../ui/stack";
 import { useCases } from "../review-queue/use-cases";
 import type { DeskParams } from "../review-queue/use-cases";
 import { AttentionCard } from "./attention-card";
 import { BesideCase } from "./beside-case";
 import { CaseLink, ThreadLink } from "./case-link";
 import { useAttention } from "./queries";
+import { RecordComplaint } from "./record-complaint";
 
 interface View {
   value: string;
@@ -80,7 +82,12 @@ export function Attention({ tab, open, listing }: DeskParams) {
       <QueryList
         key={view.value}
         query={query}
-        header={<Views chosen={view} />}
+        header={
+          <Stack gap={2}>
+            <Views chosen={view} />
+            {view === problems && <RecordComplaint />}
+          </Stack>
+        }
         empty={<EmptyState drawing="done" {...view.empty} />}
       >
         {(item) => (
