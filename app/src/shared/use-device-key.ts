@@ -6,7 +6,8 @@ import { readDraft, useDraft, writeDraft } from "../ui/forms/drafts";
 export function useDeviceKey(): string {
   const [newcomer] = useState(() => ({ key: randomUUID() }));
   const [{ key }] = useDraft("friend", newcomer);
-  // Kept at once, since the copy of a page that is saved for the road is filed under the key.
+  // Stored before any answer is sent, since a trip page that is saved for use with no signal is
+  // found again by this key.
   useEffect(() => {
     if (!readDraft("friend")) writeDraft("friend", newcomer);
   }, [newcomer]);

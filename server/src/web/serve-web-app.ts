@@ -64,7 +64,7 @@ export async function serveWebApp(
       reply.header("x-robots-tag", "noindex");
       return writePage(deps.settings, page, await linkPreview(deps, screen));
     }
-    // Only the app reads a search, and the plain list would show other places until it had.
+    // The server doesn't read a search from an address, and would draw places that don't match it.
     if (reply.request.url.startsWith("/explore?"))
       return writePage(deps.settings, page, aboutAmrai);
     try {

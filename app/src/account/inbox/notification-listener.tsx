@@ -8,13 +8,13 @@ import { usePush } from "./use-push";
 
 const pollEveryMs = 15_000;
 
-/** While someone is signed in, it watches for news by polling and by push. */
+/** While someone is signed in, it watches for new notices by polling and by push. */
 export function NotificationListener() {
   const { isOff, asking } = usePush();
-  useNewsPoll(() => {
-    // News means that a booking, a listing or a payout changed, so what is on show may be stale.
+  useNoticePoll(() => {
+    // A notice means that a booking, a listing or a payout changed, so what is on show may be stale.
     void refresh();
-    // A first booking is when people see the use of the permission.
+    // The first notice is when people see why they would allow pushes, so we ask then.
     if (isOff && asking.isIdle) asking.mutate();
   });
   usePushEvents();
@@ -22,11 +22,11 @@ export function NotificationListener() {
 }
 
 /** Polls while the app is in front, and once more each time it returns there. */
-function useNewsPoll(onNews: () => void) {
+function useNoticePoll(onNotice: () => void) {
   const { data } = useApiQuery(getUnread, {}, { refetchInterval: pollEveryMs });
   const newestId = data && (data.newestId ?? "");
   const lastSeenId = useRef<string>(undefined);
-  const announce = useEffectEvent(onNews);
+  const announce = useEffectEvent(onNotice);
 
   useEffect(() => {
     if (newestId === undefined) return;

@@ -74,7 +74,7 @@ export function ThreadRow({ thread, today }: { thread: ThreadSummary; today: Iso
           <CountBadge count={unread} />
         </Row>
         <Text variant="small" color="muted" numberOfLines={1}>
-          {standingOf(thread)}
+          {statusLine(thread)}
         </Text>
       </Stack>
     </Touchable>
@@ -89,7 +89,7 @@ function previewOf({ mine, text, event, isOffer }: ThreadSummary["last"]) {
   return mine ? t("You: {text}", { text: line }) : line;
 }
 
-function standingOf(thread: ThreadSummary) {
+function statusLine(thread: ThreadSummary) {
   const { problem, stay } = thread;
   if (problem)
     return [

@@ -1,17 +1,10 @@
-import { reportThread, setThreadBlock } from "@amrai/core/contract/messages";
+import { setThreadBlock } from "@amrai/core/contract/messages";
 import type { Thread } from "@amrai/core/contract/messages";
 import type { Problem } from "@amrai/core/contract/problems";
-import { t, translated } from "@amrai/core/translate";
-import Ban from "lucide-react-native/icons/ban";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Flag from "lucide-react-native/icons/flag";
-import House from "lucide-react-native/icons/house";
+import { t } from "@amrai/core/translate";
 import Phone from "lucide-react-native/icons/phone";
-import Tag from "lucide-react-native/icons/tag";
-import { useState } from "react";
 import { ScrollView } from "react-native";
 import { useApiMutation } from "../../api/queries";
-import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Conversation } from "../../shared/messages/conversation";
@@ -22,17 +15,13 @@ import { ProblemStanding } from "../../shared/problems/problem-card";
 import { describeDates, describeParty } from "../../shared/stay/describe-stay";
 import { Button, IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
-import { Divided } from "../../ui/divider";
-import { ListRow } from "../../ui/list-row";
 import { Photo } from "../../ui/photo";
 import { QueryScreen } from "../../ui/query-screen";
-import { ReasonSheet } from "../../ui/reason-sheet";
-import { Sheet } from "../../ui/sheet";
 import { RowsSkeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius } from "../../ui/theme";
+import { ThreadMenu } from "./thread-menu";
 
 type StayThread = Thread & { property: NonNullable<Thread["property"]> };
 
@@ -46,7 +35,7 @@ export function ThreadScreen({ id }: { id: string }) {
           <Conversation
             thread={thread}
             top={property && <Subject thread={{ ...thread, property }} />}
-            actions={property && <Menu thread={{ ...thread, property }} />}
+            actions={property && <ThreadMenu thread={thread} propertyId={property.id} />}
             closed={<Blocked thread={thread} />}
           />
         );
@@ -129,87 +118,6 @@ function Subject({ thread }: { thread: StayThread }) {
 function choiceOf({ stay }: Thread) {
   const { addOnIds: _, ...choice } = stay ?? {};
   return choice;
-}
-
-const commonReasons = translated(() => [
-  t("They are abusive"),
-  t("I was asked to pay outside Amrai"),
-  t("It is spam"),
-]);
-
-function Menu({ thread }: { thread: StayThread }) {
-  const nav = useNav();
-  const { id, property, withName, actions } = thread;
-  const [shown, show] = useState<"menu" | "report" | "block">();
-  const close = () => show(undefined);
-  const block = useApiMutation(setThreadBlock);
-  const report = useApiMutation(reportThread, {
-    refreshes: [],
-    onSuccess: () => toast.success(t("Thank you. Our staff will look into it.")),
-  });
-  const leaveFor = ({
-    screen,
-    threadId,
-  }: {
-    screen: "Property" | "MakeOffer";
-    threadId?: string;
-  }) => {
-    close();
-    nav.go(screen, { id: property.id, ...(threadId && { threadId }) });
-  };
-  return (
-    <>
-      <IconButton icon={Ellipsis} label={t("More")} onPress={() => show("menu")} />
-      <Sheet title={t("This conversation")} open={shown === "menu"} onClose={close}>
-        <Divided>
-          <ListRow
-            icon={House}
-            title={t("See the farmhouse")}
-            onPress={() => leaveFor({ screen: "Property" })}
-          />
-          {actions.includes("offer") && (
-            <ListRow
-              icon={Tag}
-              title={t("Make an offer")}
-              onPress={() => leaveFor({ screen: "MakeOffer", threadId: id })}
-            />
-          )}
-          <ListRow icon={Flag} title={t("Report|an action")} onPress={() => show("report")} />
-          {actions.includes("block") && (
-            <ListRow
-              icon={Ban}
-              color="danger"
-              title={t("Block {name}", { name: withName })}
-              onPress={() => show("block")}
-            />
-          )}
-        </Divided>
-      </Sheet>
-      {shown === "report" && (
-        <ReasonSheet
-          open
-          onClose={close}
-          title={t("Report this conversation")}
-          hint={t("Our staff will read the conversation. {name} isn't told.", { name: withName })}
-          suggestions={commonReasons}
-          draft={`report:${id}`}
-          confirmLabel={t("Send report")}
-          onConfirm={(reason) => report.mutateAsync({ params: { id }, body: { reason } })}
-        />
-      )}
-      <ConfirmSheet
-        danger
-        open={shown === "block"}
-        onClose={close}
-        title={t("Block {name}?", { name: withName })}
-        message={t(
-          "Neither of you can write to the other until you unblock them, or a booking is confirmed.",
-        )}
-        confirmLabel={t("Block|a person")}
-        onConfirm={() => block.mutateAsync({ params: { id }, body: { blocked: true } })}
-      />
-    </>
-  );
 }
 
 function Blocked({ thread: { id, blockedBy, withName } }: { thread: Thread }) {

@@ -1,8 +1,14 @@
+import { endSession } from "@amrai/core/contract/accounts";
 import { t } from "@amrai/core/translate";
-import { useIsSignedIn, useUser } from "../../api/session";
+import { useMutation } from "@tanstack/react-query";
+import LogOut from "lucide-react-native/icons/log-out";
+import { api } from "../../api/client";
+import { signOut, useIsSignedIn, useUser } from "../../api/session";
 import { useNav } from "../../navigation/use-nav";
 import { AgreementPrompt } from "../../shared/agreements/agreement-prompt";
 import { BelowFold } from "../../ui/below-fold";
+import { Button } from "../../ui/button";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { EmptyState } from "../../ui/empty-state";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
@@ -15,7 +21,7 @@ import {
   LanguageRow,
   StaffMenu,
 } from "./profile-menus";
-import { SignOutButton } from "./sign-out-button";
+import { useRestart } from "./use-restart";
 
 export function ProfileScreen() {
   const user = useUser();
@@ -53,5 +59,35 @@ function VisitorProfile() {
       <HelpMenu />
       <AboutMenu />
     </Screen>
+  );
+}
+
+function SignOutButton() {
+  const restart = useRestart();
+  function leave() {
+    signOut();
+    restart();
+  }
+  const end = useMutation({ mutationFn: () => api(endSession), onSuccess: leave });
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={LogOut}
+        label={t("Sign out")}
+        busy={end.isPending}
+        onPress={end.mutate}
+      />
+      <ConfirmSheet
+        open={end.isError}
+        onClose={end.reset}
+        title={t("We can't reach Amrai")}
+        message={t(
+          "You can still clear your account from this device, but it may show your notifications until someone signs in on it again.",
+        )}
+        confirmLabel={t("Sign out anyway")}
+        onConfirm={leave}
+      />
+    </>
   );
 }

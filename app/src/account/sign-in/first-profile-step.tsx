@@ -23,15 +23,18 @@ export function FirstProfileStep({ user }: { user: User }) {
         {user.email ? (
           <Button small variant="quiet" label={t("Use another account")} onPress={signOut} />
         ) : (
-          <NotNew />
+          <AlreadyHaveAccount />
         )}
       </Stack>
     </>
   );
 }
 
-/** A number on a profile doesn't sign in to it, and so has just opened a second, empty account. */
-function NotNew() {
+/**
+ * Someone who has an account by email may sign in with the phone number on its profile. That number
+ * is not a way to sign in until it is added as one, so it has just opened a second, empty account.
+ */
+function AlreadyHaveAccount() {
   const [isAsking, setAsking] = useState(false);
   async function startAgain() {
     // Another device may have begun to use this account since.

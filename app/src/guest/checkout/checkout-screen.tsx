@@ -18,26 +18,23 @@ import { BelowFold } from "../../ui/below-fold";
 import { Button } from "../../ui/button";
 import { Countdown } from "../../ui/countdown";
 import { Divided } from "../../ui/divider";
-import { TextField } from "../../ui/forms/text-field";
 import { ListRow } from "../../ui/list-row";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { useIsWide } from "../../ui/theme";
-import { QuoteBill } from "../property/stay/bill";
-import { StayRows } from "../property/stay/stay-rows";
-import { StaySheet } from "../property/stay/stay-sheet";
+import { QuoteBill } from "../property/bill";
+import { StaySheet } from "../property/stay-picker";
+import { StayRows } from "../property/stay-rows";
 import { useChoiceKeptForBack } from "../property/use-checkout-visit";
 import { WithProperty } from "../property/with-property";
 import { BillingSheet, BillingSummary } from "./billing";
-import { OccasionChoice } from "./occasion-choice";
+import { ContactFields, OccasionChoice, RulesToAccept } from "./checkout-fields";
 import { PayButton } from "./pay-button";
 import { PaymentPlan } from "./payment-plan";
 import { useFreshCalendars } from "./queries";
-import { RulesToAccept } from "./rules-to-accept";
 import { useCheckout } from "./use-checkout";
-import type { CheckoutForm } from "./use-checkout";
 
 export function CheckoutScreen(params: StayParams) {
   useChoiceKeptForBack(params);
@@ -108,7 +105,7 @@ function Checkout({ property, params }: { property: Property; params: StayParams
           )}
           <BelowFold>
             <Divided gap={5}>
-              <Contact form={form} hostName={property.hostName} />
+              <ContactFields form={form} hostName={property.hostName} />
               {billing && <BillingSummary billing={billing} />}
               {partyRules?.occasions[0] && (
                 <OccasionChoice form={form} welcome={partyRules.occasions} />
@@ -175,23 +172,3 @@ function YourStay(props: YourStayProps) {
   );
 }
 
-function Contact({ form, hostName }: { form: CheckoutForm; hostName: string }) {
-  return (
-    <Section title={t("For the owner")}>
-      <TextField
-        form={form}
-        name="contactPhone"
-        kind="phone"
-        label={t("Contact phone")}
-        hint={t("So that {name} can reach you about your arrival.", { name: hostName })}
-      />
-      <TextField
-        form={form}
-        name="note"
-        multiline
-        label={t("Note to the owner (optional)")}
-        placeholder={t("Who is coming, and when you expect to arrive")}
-      />
-    </Section>
-  );
-}

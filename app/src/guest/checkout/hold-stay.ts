@@ -20,7 +20,7 @@ interface Attempt {
 export async function holdStay(body: HoldRequest): Promise<Booking> {
   const isRepeat = JSON.stringify(savedAttempt(body)?.body) === JSON.stringify(body);
   let earlier = await findEarlierHold(body);
-  // A hold made with other details is not what the guest now sees, so it makes way.
+  // The guest has changed the form since that hold was made, so it is released for a new one.
   if (earlier && !isRepeat) earlier = await api(releaseHold, { params: { id: earlier.id } });
   return earlier && keepsItsDates(earlier) ? earlier : send({ key: randomUUID(), body });
 }

@@ -44,7 +44,8 @@ export async function payForChange(sheet: PaymentSheet, booking: Booking, change
   const paid = await payCharge(sheet, booking, { orderId, amount, dueAt });
   if (!paid) return change.status;
   const known = [paid.change, ...(paid.pastChanges ?? [])].find((each) => each?.id === id);
-  // A change that never reached the owner leaves no trace, but for a payment that went back.
+  // The booking doesn't list a change that ended before the owner saw it. A new payment shows
+  // that it was paid for and could not be made. Otherwise the guest closed the sheet.
   return (
     known?.status ?? (paid.payments.length > booking.payments.length ? "dropped" : "withdrawn")
   );

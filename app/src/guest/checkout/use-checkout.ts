@@ -8,14 +8,17 @@ import { formatPhone } from "@amrai/core/phone";
 import { object } from "@amrai/core/schema";
 import type { Infer } from "@amrai/core/schema";
 import { t } from "@amrai/core/translate";
+import { NavigationContainerRefContext, StackActions } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useEffect, useState } from "react";
+import { use, useEffect, useState } from "react";
+import { Platform } from "react-native";
 import { ApiError } from "../../api/api-error";
 import { refresh } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { useDevice } from "../../device/services";
-import { accept, useDueAgreements } from "../../shared/agreements/use-agreements";
 import type { StayParams } from "../../navigation/params";
+import { useNav } from "../../navigation/use-nav";
+import { accept, useDueAgreements } from "../../shared/agreements/use-agreements";
 import type { QuoteRequest } from "../../shared/stay/stay-choice";
 import { useDraft } from "../../ui/forms/drafts";
 import { useForm } from "../../ui/forms/use-form";
@@ -24,9 +27,8 @@ import { useOwnTrip } from "../property/own-trip";
 import { useQuote } from "../property/queries";
 import { findEarlierHold, forgetAttempt, holdStay } from "./hold-stay";
 import { payForHold } from "./pay-charge";
-import { useIsGatewayDown } from "./queries";
+import { rememberBooking, useIsGatewayDown } from "./queries";
 import { useBilling } from "./use-billing";
-import { useOpenTrip } from "./use-open-trip";
 
 const details = object(checkoutFields);
 export type CheckoutForm = Form<Infer<typeof details>>;
@@ -75,6 +77,7 @@ export function useCheckout(
           expectedTotal: total,
           expectedTerms,
         });
+        // An earlier try made this hold at another price, which the guest must see before paying.
         if (held.total !== total) return openTrip(held);
         setHold(held);
         const booking = await payForHold(paymentSheet, held);
@@ -104,7 +107,8 @@ export function useCheckout(
     if (isTaken) resume();
   }, [isTaken, resume]);
 
-  // These two have notices of their own, which also go when their cause does.
+  // Taken dates and a gateway that is down each have their own notice, which goes away by itself.
+  // The form's error would say the same, and would stay.
   const isGatewayDown = useIsGatewayDown();
   const { clearErrors } = form;
   useEffect(() => {
@@ -117,4 +121,31 @@ export function useCheckout(
 function notPaid() {
   const message = t("The payment wasn't completed, so the dates were released. You can try again.");
   return new ApiError(402, { code: "not_paid", message });
+}
+
+/**
+ * Ends checkout on the trip's page. Back then leads to Trips, and never to the pages that would
+ * now say that these dates are taken.
+ */
+function useOpenTrip() {
+  const nav = useNav();
+  const root = use(NavigationContainerRefContext);
+  return (booking: Booking) => {
+    rememberBooking(booking);
+    const tab = booking.status === "requested" ? "requests" : undefined;
+    if (Platform.OS !== "web" || !root) {
+      nav.go("Trips", { tab });
+      return nav.go("Trip", { id: booking.id });
+    }
+
+    // In a browser's history, Trips replaces the farmhouse's page, so Back from Trips reaches Explore.
+    if (root.getRootState()?.routes.at(-2)?.name === "Property") root.dispatch(StackActions.pop());
+    root.dispatch(StackActions.replace("guest", { screen: "Trips", params: { tab } }));
+    // The browser's history gets an entry for Trips only once that has been drawn.
+    const stopWaiting = root.addListener("state", () => {
+      stopWaiting();
+      // Not translated: a screen's name.
+      setTimeout(() => root.dispatch(StackActions.push("Trip", { id: booking.id })));
+    });
+  };
 }

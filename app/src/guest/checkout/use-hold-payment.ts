@@ -43,7 +43,7 @@ export function useHoldPayment(booking: Booking) {
 
   return {
     isConfirming: useIsConfirming(booking),
-    /** The same, of a payment towards a balance or a change. */
+    /** A payment towards a balance or a change has been made, and is not yet settled. */
     isConfirmingMore: !isHeld && (hasProofToReport || booking.confirmingPayment === true),
     canPay: booking.actions.includes("pay") && !ending?.proof,
     isGatewayDown: useIsGatewayDown(isHeld),

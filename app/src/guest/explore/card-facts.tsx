@@ -10,10 +10,10 @@ import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
 
-export type Shown = Omit<SavedProperty, "onSale"> & Partial<SavedProperty & Found>;
+export type CardProperty = Omit<SavedProperty, "onSale"> & Partial<SavedProperty & Found>;
 
 interface FactsProps {
-  property: Shown;
+  property: CardProperty;
   search?: Search;
 }
 
@@ -41,7 +41,7 @@ export function CardFacts({ property, search }: FactsProps) {
 }
 
 /** Names the slot and the dates where the search left them open. */
-function stayFound({ stay }: Shown, search?: Search) {
+function stayFound({ stay }: CardProperty, search?: Search) {
   if (stay?.slotName) return [stay.slotName, formatDay(stay.checkIn)];
   return stay && search?.weekendsIn ? [formatDays(stay.checkIn, stay.checkOut)] : undefined;
 }

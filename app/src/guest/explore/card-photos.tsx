@@ -6,14 +6,14 @@ import { StyleSheet, View } from "react-native";
 import { useApiQuery } from "../../api/queries";
 import { Photo } from "../../ui/photo";
 import { palettes, radius, space } from "../../ui/theme";
-import type { Shown } from "./card-facts";
+import type { CardProperty } from "./card-facts";
 import { PhotoStrip } from "./photo-strip";
 
-/** Every listing has at least these. */
+/** A card has a page for as many photos as every listing must have. */
 const pages = Array.from({ length: photoCount.min }, (_, page) => page);
 
 /** A card's first photos, to swipe through. All but the cover wait for a swipe, or for a mouse. */
-export function CardPhotos({ property, onPress }: { property: Shown; onPress: () => void }) {
+export function CardPhotos({ property, onPress }: { property: CardProperty; onPress: () => void }) {
   const [turnedTo, turnTo] = useState<number>();
   const current = turnedTo ?? 0;
   function photoOn(page: number) {

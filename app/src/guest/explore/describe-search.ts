@@ -5,13 +5,13 @@ import { formatDays } from "../../ui/dates";
 
 export const stepNames = translated(() => ({ where: t("Where"), when: t("When"), who: t("Who") }));
 
-export function describeDates({ checkIn, checkOut, weekendsIn, kind }: Search): string {
+export function describeWhen({ checkIn, checkOut, weekendsIn, kind }: Search): string {
   if (weekendsIn) return t("Any weekend in {month}", { month: monthName(weekendsIn) });
   if (!checkIn) return kind === "day" ? t("Any day") : t("Any dates");
   return formatDays(checkIn, kind === "day" ? checkIn : (checkOut ?? checkIn));
 }
 
-export function describeParty({ guests, visitors }: Search): string {
+export function describeWho({ guests, visitors }: Search): string {
   if (!guests) return t("Add guests");
   return visitors
     ? t(
@@ -21,5 +21,5 @@ export function describeParty({ guests, visitors }: Search): string {
     : howMany.guests(guests);
 }
 
-export const describePlace = ({ place, bounds }: Search): string | undefined =>
+export const describeWhere = ({ place, bounds }: Search): string | undefined =>
   place ?? (bounds && t("Map area"));

@@ -2,6 +2,7 @@ import { t } from "@amrai/core/translate";
 import List from "lucide-react-native/icons/list";
 import MapIcon from "lucide-react-native/icons/map";
 import { useState } from "react";
+import type { ComponentProps, ComponentType } from "react";
 import { StyleSheet } from "react-native";
 import { useNav } from "../../navigation/use-nav";
 import { useBack } from "../../ui/back";
@@ -12,14 +13,24 @@ import { Screen } from "../../ui/screen";
 import { PageSkeleton } from "../../ui/skeleton";
 import { Row } from "../../ui/stack";
 import { radius, shadows, space, useIsWide } from "../../ui/theme";
+import type { FilterSheet } from "./filter-sheet";
 import { useKeptAsLatest } from "./latest-search";
-import type { ExploreParts } from "./parts";
 import { useResults } from "./queries";
 import { QuickFilters } from "./quick-filters";
 import { ResultList } from "./result-list";
+import type { ResultMap } from "./result-map";
 import { SearchBar } from "./search-bar";
 import { useSearchInLink } from "./search-in-link";
-import type { Step } from "./search-sheet/search-sheet";
+import type { SearchReader } from "./search-in-link";
+import type { SearchSheet, Step } from "./search-sheet/search-sheet";
+
+/** What Explore's list can start without. The shell hands it in, since a browser fetches it later. */
+interface ExploreParts {
+  FilterSheet: ComponentType<ComponentProps<typeof FilterSheet>>;
+  ResultMap: ComponentType<ComponentProps<typeof ResultMap>>;
+  SearchSheet: ComponentType<ComponentProps<typeof SearchSheet>>;
+  searchReader: SearchReader;
+}
 
 export function ExploreScreen({
   params,

@@ -36,7 +36,7 @@ export function FirstSearch() {
   );
 }
 
-/** If they don't load, sign-in and search still stand, and Explore says what is wrong. */
+/** A failure shows no error here: sign-in and search still work, and Explore says what is wrong. */
 export function FirstPlaces() {
   const nav = useNav();
   const { data } = usePagedQuery(searchProperties, { query: firstScreenSearch });

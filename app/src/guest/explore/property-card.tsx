@@ -11,12 +11,12 @@ import { Pill } from "../../ui/pill";
 import { radius, space } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
 import { CardFacts } from "./card-facts";
-import type { Shown } from "./card-facts";
+import type { CardProperty } from "./card-facts";
 import { CardPhotos } from "./card-photos";
 import { carriedOver } from "./latest-search";
 
 interface PropertyCardProps {
-  property: Shown;
+  property: CardProperty;
   /** The search whose dates and party carry over to its page. */
   search?: Search;
 }
@@ -59,7 +59,7 @@ export function PropertyLink({ property, search }: PropertyCardProps) {
   );
 }
 
-export const useLinkToProperty = ({ id, stay }: Shown, search: Search = {}) =>
+export const useLinkToProperty = ({ id, stay }: CardProperty, search: Search = {}) =>
   useNav().link("Property", { id, ...carriedOver(search, stay) });
 
 const styles = StyleSheet.create({

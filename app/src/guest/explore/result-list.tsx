@@ -1,24 +1,30 @@
 import { resultsHeading } from "@amrai/core/pages/places";
+import { sortNames } from "@amrai/core/search";
+import type { Sort } from "@amrai/core/search";
 import { t } from "@amrai/core/translate";
-import { use } from "react";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import { use, useState } from "react";
 import { StyleSheet } from "react-native";
 import { screens } from "../../navigation/screens";
 import { usePageTitle } from "../../navigation/use-nav";
+import { Button } from "../../ui/button";
+import { choicesOf } from "../../ui/choice";
 import { Notice } from "../../ui/notice";
 import { QueryList } from "../../ui/query-list";
 import { PageEnd } from "../../ui/screen";
+import { Sheet } from "../../ui/sheet";
 import { Skeleton } from "../../ui/skeleton";
 import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { space } from "../../ui/theme";
-import { describeDates, describePlace } from "./describe-search";
+import { RadioChoices } from "../../ui/toggles";
+import { describeWhen, describeWhere } from "./describe-search";
 import { NothingFound } from "./nothing-found";
 import { cardGrid, PropertyCard } from "./property-card";
 import type { useResults } from "./queries";
 import type { SearchProps } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
 import { SlotMatches } from "./slot-matches";
-import { SortButton } from "./sort-button";
 
 interface ResultListProps extends SearchProps {
   shown: ReturnType<typeof useResults>;
@@ -39,7 +45,7 @@ export function ResultList(props: ResultListProps) {
       {search !== props.search && (
         <Notice
           title={t("Showing your last search")}
-          message={`${describePlace(search) ?? t("Anywhere")} · ${describeDates(search)}`}
+          message={`${describeWhere(search) ?? t("Anywhere")} · ${describeWhen(search)}`}
         />
       )}
       <SlotMatches search={search} onChange={props.onChange} />
@@ -78,7 +84,37 @@ export function ResultList(props: ResultListProps) {
   );
 }
 
+/** Sorting by distance needs a city to measure from. */
+function SortButton({ search, onChange, city }: SearchProps & { city?: string }) {
+  const [open, setOpen] = useState(false);
+  const options = choicesOf(sortNames).filter(({ value }) => city ?? value !== "distance");
+  const sort = options.find(({ value }) => value === search.sort)?.value ?? "recommended";
+  const choose = (chosen: Sort) => {
+    setOpen(false);
+    onChange({ sort: chosen === "recommended" ? undefined : chosen });
+  };
+  return (
+    <>
+      <Button
+        small
+        variant="quiet"
+        icon={ArrowUpDown}
+        label={sortNames[sort]}
+        aria-label={t("Sort: {order}", { order: sortNames[sort] })}
+        onPress={() => setOpen(true)}
+        style={styles.flush}
+      />
+      <Sheet title={t("Sort by")} open={open} onClose={() => setOpen(false)}>
+        <RadioChoices label={t("Sort by")} options={options} value={sort} onChange={choose} />
+      </Sheet>
+    </>
+  );
+}
+
+
+
 const styles = StyleSheet.create({
   header: { marginTop: -space(2), marginBottom: -space(5) },
   footer: { paddingBottom: space(12) },
+  flush: { paddingHorizontal: 0 },
 });

@@ -9,7 +9,7 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { radius, shadows, space, useColors, useIsWide, widths } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
-import { describeDates, describeParty, describePlace, stepNames } from "./describe-search";
+import { describeWhen, describeWhere, describeWho, stepNames } from "./describe-search";
 import { countFilters } from "./search-in-link";
 import type { Step } from "./search-sheet/search-sheet";
 
@@ -36,8 +36,8 @@ export function SearchBar(props: SearchBarProps) {
 }
 
 function OnePart({ search, onOpen }: SearchBarProps) {
-  const where = describePlace(search) ?? t("Where to?");
-  const rest = `${describeDates(search)} · ${describeParty(search)}`;
+  const where = describeWhere(search) ?? t("Where to?");
+  const rest = `${describeWhen(search)} · ${describeWho(search)}`;
   return (
     <Touchable
       aria-label={t("Search: {place} {details}", { place: where, details: rest })}
@@ -59,9 +59,9 @@ function OnePart({ search, onOpen }: SearchBarProps) {
 
 function ThreeParts({ search, onOpen }: SearchBarProps) {
   const parts: [Step, string][] = [
-    ["where", describePlace(search) ?? t("Anywhere")],
-    ["when", describeDates(search)],
-    ["who", describeParty(search)],
+    ["where", describeWhere(search) ?? t("Anywhere")],
+    ["when", describeWhen(search)],
+    ["who", describeWho(search)],
   ];
   return parts.map(([step, chosen]) => (
     <Touchable key={step} onPress={() => onOpen(step)} style={styles.part}>

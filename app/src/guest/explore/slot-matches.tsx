@@ -7,7 +7,7 @@ import { Notice } from "../../ui/notice";
 import { asDayOut } from "./kind-switch";
 import type { SearchProps } from "./search-in-link";
 
-/** Hardly any place that sells slots is too small to sleep fewer. */
+/** Nearly every place can sleep a party smaller than this, so the server isn't asked about one. */
 const largeParty = 10;
 
 /** Tells a large party about the places that can't sleep it, but would hold it for a slot. */

@@ -1,10 +1,7 @@
 import { useDeviceKey } from "../../shared/use-device-key";
 import { useDraft } from "../../ui/forms/drafts";
 
-/** Others answer while a page is open. */
-export const whileOthersAnswer = { refetchInterval: 20_000 };
-
-/** Who this device answers links as. Signing out forgets the name, and keeps the key. */
+/** A friend has no account, and is known by their device's key. Signing out forgets only the name. */
 export function useFriend() {
   const key = useDeviceKey();
   const [name, remember] = useDraft("friendName", "");

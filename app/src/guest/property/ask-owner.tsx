@@ -30,8 +30,8 @@ import { Notice } from "../../ui/notice";
 import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { StayRows } from "./stay/stay-rows";
-import { StaySheet } from "./stay/stay-sheet";
+import { StaySheet } from "./stay-picker";
+import { StayRows } from "./stay-rows";
 import { WithProperty } from "./with-property";
 
 interface AskProps {

@@ -14,18 +14,18 @@ import { Row } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { touchSize } from "../../ui/theme";
 import { Touchable } from "../../ui/touchable";
+import { QuoteBill, QuoteProblem } from "./bill";
 import { OwnTripButton, OwnTripNotice, ownTripWords } from "./own-trip";
 import { isRefused } from "./queries";
 import type { QuoteQuery } from "./queries";
-import { QuoteBill, QuoteProblem } from "./stay/bill";
-import { StayRows } from "./stay/stay-rows";
+import { StayRows } from "./stay-rows";
 
 interface BookingProps {
   property: Property;
   choice: StayChoice;
   quote: QuoteQuery;
   ownTrip?: Trip;
-  /** Absent under the calendar itself. */
+  /** Opens the sheet of dates. The bar inside that sheet has none. */
   onChoose?: () => void;
   onBook: () => void;
   onLeave: () => void;
@@ -105,7 +105,7 @@ function BookButton({ property, choice, quote, ownTrip, onChoose, onBook, onLeav
 }
 
 function barLines({ property, choice, quote, ownTrip }: BookingProps, online: boolean) {
-  if (ownTrip) return [ownTripWords(ownTrip).news, describeDates(ownTrip)];
+  if (ownTrip) return [ownTripWords(ownTrip).title, describeDates(ownTrip)];
   const request = requestOf(choice);
   const slot = slotOf(property, choice);
   return request

@@ -30,15 +30,15 @@ export function useOwnTrip(
 }
 
 export function ownTripWords(trip: Trip) {
-  if (isHold(trip)) return { news: t("Held for you"), action: t("Finish paying") };
+  if (isHold(trip)) return { title: t("Held for you"), action: t("Finish paying") };
   return trip.status === "requested"
-    ? { news: t("You've asked for these dates"), action: t("See your request") }
-    : { news: t("You've booked these dates"), action: t("See your trip") };
+    ? { title: t("You've asked for these dates"), action: t("See your request") }
+    : { title: t("You've booked these dates"), action: t("See your trip") };
 }
 
 export function OwnTripNotice({ trip }: { trip: Trip }) {
   return (
-    <Notice title={ownTripWords(trip).news} message={describeDates(trip)}>
+    <Notice title={ownTripWords(trip).title} message={describeDates(trip)}>
       {isHold(trip) && trip.expiresAt && (
         <Row>
           <Countdown until={trip.expiresAt} onEnd={() => refresh()} />

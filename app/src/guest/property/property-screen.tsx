@@ -1,7 +1,9 @@
+import { getSeller } from "@amrai/core/contract/owner-tax";
 import type { Property } from "@amrai/core/contract/property-page";
 import { t } from "@amrai/core/translate";
 import Share from "lucide-react-native/icons/share-2";
 import { useState } from "react";
+import { useApiQuery } from "../../api/queries";
 import type { StayChoice, StayParams } from "../../navigation/params";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
 import { PropertyDetails } from "../../shared/property/property-details";
@@ -12,17 +14,16 @@ import { IconButton } from "../../ui/button";
 import { Section } from "../../ui/section";
 import { shareLink } from "../../ui/share";
 import { Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
 import { useIsWide } from "../../ui/theme";
 import { AskOwnerButton } from "./ask-owner";
+import { QuoteBill, QuoteProblem } from "./bill";
 import { BookingBar, BookingPanel } from "./booking-bar";
 import { LatestReviews } from "./latest-reviews";
 import { OwnTripNotice, useOwnTrip } from "./own-trip";
 import { PhoneLayout, WideLayout } from "./page-layouts";
 import { useQuote, useViewCounted } from "./queries";
-import { Seller } from "./seller";
-import { QuoteBill, QuoteProblem } from "./stay/bill";
-import { StayPicker } from "./stay/stay-picker";
-import { StaySheet } from "./stay/stay-sheet";
+import { StayPicker, StaySheet } from "./stay-picker";
 import { useCheckoutVisit } from "./use-checkout-visit";
 import { WithProperty } from "./with-property";
 
@@ -113,5 +114,16 @@ function Actions({ property, choice }: { property: Property; choice: StayChoice 
       <IconButton variant="floating" icon={Share} label={t("Share|an action")} onPress={share} />
       <Heart propertyId={id} name={name} />
     </>
+  );
+}
+
+function Seller({ id }: { id: string }) {
+  const seller = useApiQuery(getSeller, { params: { id } }).data?.seller;
+  return (
+    seller && (
+      <Text selectable variant="small" color="muted">
+        {t("Sold by {name}, GSTIN {gstin}", { name: seller.name, gstin: seller.gstin })}
+      </Text>
+    )
   );
 }

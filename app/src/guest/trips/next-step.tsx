@@ -3,18 +3,20 @@ import type { Property } from "@amrai/core/contract/property-page";
 import { dateInIndia, timeInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
+import { useState } from "react";
 import { useOnline } from "../../api/online";
 import { useNow, useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { openDirections } from "../../shared/booking/arrival";
 import { Button } from "../../ui/button";
+import { ConfirmSheet } from "../../ui/confirm-sheet";
 import { Notice } from "../../ui/notice";
 import { Stack } from "../../ui/stack";
 import { gatewayDownMessage } from "../checkout/queries";
 import type { HoldPayment } from "../checkout/use-hold-payment";
 import { useProperty } from "../property/queries";
-import { AbandonButton } from "./abandon-button";
 import { moneyStep } from "./money-step";
+import { useAbandonBooking } from "./queries";
 
 /** The trip's main action, where it has one. */
 export function useNextStep(booking: Booking, payment: HoldPayment) {
@@ -78,12 +80,41 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
   );
 }
 
+/** For a guest whose bank has not answered, and who would rather have the money back. */
+function AbandonButton({ booking: { id }, quiet }: { booking: Booking; quiet?: boolean }) {
+  const [isAsking, setAsking] = useState(false);
+  const abandon = useAbandonBooking();
+  return (
+    <>
+      <Button
+        small={quiet}
+        variant={quiet ? "quiet" : "secondary"}
+        label={t("I no longer want this stay")}
+        disabled={!useOnline()}
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmSheet
+        danger
+        open={isAsking}
+        onClose={() => setAsking(false)}
+        title={t("Give up this stay?")}
+        message={t(
+          "Nothing will be booked. If your bank still sends the payment, we'll refund all of it and tell you.",
+        )}
+        confirmLabel={t("Give it up")}
+        cancelLabel={t("Keep waiting")}
+        onConfirm={() => abandon.mutateAsync({ params: { id } })}
+      />
+    </>
+  );
+}
+
 function BookAgain({ booking }: { booking: Booking }) {
   const { propertyId: id, checkIn, checkOut, slotName, guests, visitors } = booking;
   const nav = useNav();
   const dates = checkIn > useToday() && { checkIn, checkOut };
   const property = useProperty(id);
-  const slotId = property.data && slotOf(booking, property.data)?.id;
+  const slotId = property.data && bookedSlot(booking, property.data)?.id;
   // Where the slot is no longer sold, its party may be too large for an overnight stay.
   const isSameKind = slotName === null || slotId !== undefined;
   const sameStay = isSameKind && { slotId, guests, visitors: visitors || undefined, ...dates };
@@ -97,7 +128,7 @@ function BookAgain({ booking }: { booking: Booking }) {
 }
 
 /** A booking keeps its slot's name and hours, and the owner may have changed either since. */
-function slotOf({ slotName, startsAt, endsAt }: Booking, { slots }: Property) {
+function bookedSlot({ slotName, startsAt, endsAt }: Booking, { slots }: Property) {
   if (slotName === null) return undefined;
   const [start, end] = [startsAt, endsAt].map((at) => timeInIndia(new Date(at)));
   return (

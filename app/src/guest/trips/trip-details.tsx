@@ -1,24 +1,27 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import { getDeposit } from "@amrai/core/contract/deposits";
 import { occasionNames } from "@amrai/core/occasions";
 import { formatPhone } from "@amrai/core/phone";
 import { t } from "@amrai/core/translate";
 import ReceiptText from "lucide-react-native/icons/receipt-text";
+import { useApiQuery } from "../../api/queries";
 import { useNav } from "../../navigation/use-nav";
 import { AddToCalendar } from "../../shared/booking/add-to-calendar";
 import { Arrival, CallRow, withTown } from "../../shared/booking/arrival";
 import { Timeline } from "../../shared/booking/timeline";
-import { HelpAtFoot } from "../../shared/problems/booking-help";
+import { DepositCard } from "../../shared/deposit/deposit-card";
+import { HelpAtFoot, useReportProblem } from "../../shared/problems/booking-help";
 import { HouseRules } from "../../shared/property/house-rules";
 import { CancellationPolicy } from "../../shared/stay/cancellation-policy";
+import { Button } from "../../ui/button";
 import { Divided } from "../../ui/divider";
 import { DetailRow, ListRow } from "../../ui/list-row";
 import { Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
-import { Bill } from "../property/stay/bill";
+import { Bill } from "../property/bill";
 import { Cancellation } from "./cancellation";
 import { PaymentCard } from "./money-cards";
-import { TripDeposit } from "./trip-deposit";
 
 export function TripDetails({ booking }: { booking: Booking }) {
   const { status, actions, rules, partyRules } = booking;
@@ -83,5 +86,25 @@ function Particulars({ booking }: { booking: Booking }) {
         </Stack>
       )}
     </Section>
+  );
+}
+
+function TripDeposit({
+  booking: { id, partyRules, cancelledBy, status },
+}: {
+  booking: Booking;
+}) {
+  const deposit = partyRules?.deposit;
+  const input = deposit ? { params: { id } } : null;
+  const { data: record } = useApiQuery(getDeposit.guest, input, { keepOffline: true });
+  const report = useReportProblem(id, "guest");
+  const isCalledOff = cancelledBy !== null || status === "rejected" || status === "expired";
+  if (isCalledOff && !record?.status) return null;
+  return (
+    <DepositCard record={record ?? { deposit }}>
+      {record?.status && (
+        <Button small variant="link" label={t("Contest this")} onPress={() => report("deposit")} />
+      )}
+    </DepositCard>
   );
 }

@@ -7,6 +7,8 @@ import { BalanceCard } from "../../shared/booking/balance-card";
 import { OpenChangeCard } from "../../shared/changes/open-change";
 import { MessageButton } from "../../shared/messages/message-button";
 import { HelpAtTop } from "../../shared/problems/booking-help";
+import { useOwnReview } from "../../shared/reviews/queries";
+import { ReviewCard } from "../../shared/reviews/review-card";
 import { describeParty } from "../../shared/stay/describe-stay";
 import { StayTimes } from "../../shared/stay/stay-times";
 import { Aside } from "../../ui/aside";
@@ -15,39 +17,40 @@ import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
 import { Icon } from "../../ui/icon";
 import { ListRow } from "../../ui/list-row";
+import { Notice } from "../../ui/notice";
 import { Photo } from "../../ui/photo";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
+import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { space, useIsWide } from "../../ui/theme";
 import { useHoldPayment } from "../checkout/use-hold-payment";
 import { GroupCard } from "../groups/trip/group-card";
 import { RefundCard } from "./money-cards";
 import { useNextStep } from "./next-step";
-import { OwnReview } from "./own-review";
 import { useBooking, useTrips } from "./queries";
 import { TripDetails } from "./trip-details";
-import { TripStanding } from "./trip-standing";
+import { TripHeadline } from "./trip-headline";
 
 export function TripScreen({ id }: { id: string }) {
   const query = useBooking(id);
   usePageTitle(query.data?.propertyName);
   return (
     <QueryScreen title={t("Your trip")} width="wide" query={query}>
-      {(booking) => <TripPage booking={booking} onRefresh={query.refetch} />}
+      {(booking) => <Trip booking={booking} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }
 
-function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => Promise<unknown> }) {
+function Trip({ booking, onRefresh }: { booking: Booking; onRefresh: () => Promise<unknown> }) {
   const isWide = useIsWide();
   const payment = useHoldPayment(booking);
   const nextStep = useNextStep(booking, payment);
-  // With no signal, the way back to this page is through the saved list.
+  // Saves the list too, since a guest with no signal finds this trip again through Trips.
   useTrips("upcoming", booking.status === "confirmed");
   return (
     <Screen
-      // A new status or change starts the page from its top, where the news is.
+      // A new status or change is told at the top of the page, so the key scrolls back there.
       key={`${booking.status} ${booking.change?.id ?? ""}`}
       title={t("Your trip")}
       width={isWide ? "wide" : "readable"}
@@ -57,7 +60,7 @@ function TripPage({ booking, onRefresh }: { booking: Booking; onRefresh: () => P
       <Row gap={16} align="flex-start">
         <Stack flex gap={6}>
           <Stack gap={4}>
-            <TripStanding booking={booking} isConfirming={payment.isConfirming} />
+            <TripHeadline booking={booking} isConfirming={payment.isConfirming} />
             <HelpAtTop booking={booking} reader="guest" />
             {booking.change && <OpenChangeCard change={booking.change} reader="guest" />}
             <BalanceCard
@@ -115,5 +118,26 @@ function Stay({ booking }: { booking: Booking }) {
         />
       )}
     </>
+  );
+}
+
+/** What the guest wrote, if anything, and the owner's reply. */
+function OwnReview({ bookingId }: { bookingId: string }) {
+  const { review, hidden } = useOwnReview(bookingId).data ?? {};
+  if (hidden) {
+    return (
+      <Notice
+        title={t("We have hidden your review")}
+        message={t(
+          "It no longer shows on the farmhouse's page. Write to us if you think that is a mistake.",
+        )}
+      />
+    );
+  }
+  if (!review) return null;
+  return (
+    <Section title={t("Your review")}>
+      <ReviewCard review={review} />
+    </Section>
   );
 }

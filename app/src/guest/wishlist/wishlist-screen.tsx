@@ -7,7 +7,7 @@ import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
 import { Screen } from "../../ui/screen";
 import { space } from "../../ui/theme";
-import { describeDates, describeParty } from "../explore/describe-search";
+import { describeWhen, describeWho } from "../explore/describe-search";
 import { useLatestSearch } from "../explore/latest-search";
 import { cardGrid, PropertyCard } from "../explore/property-card";
 
@@ -15,7 +15,7 @@ export function WishlistScreen() {
   const nav = useNav();
   const wishlist = useWishlist();
   const search = useLatestSearch();
-  const plan = [search.checkIn && describeDates(search), search.guests && describeParty(search)];
+  const plan = [search.checkIn && describeWhen(search), search.guests && describeWho(search)];
   const empty = (
     <EmptyState
       drawing="heart"

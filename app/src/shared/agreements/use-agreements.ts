@@ -6,7 +6,7 @@ import { keyOf, useApiQuery } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
 import { useIsSignedIn } from "../../api/session";
 
-/** Those that the person has yet to accept. An app can ask only for the version whose words it has. */
+/** Those that the person has yet to accept, leaving out any version too new for this app to show. */
 export function useDueAgreements(among: Agreement[]): Agreement[] {
   const { data } = useApiQuery(getAgreements, useIsSignedIn() ? {} : null);
   return among.filter((kind) => hasPresent(data?.due ?? [], kind));
@@ -15,8 +15,8 @@ export function useDueAgreements(among: Agreement[]): Agreement[] {
 /** Records that the person accepted these, in the versions that this app shows. */
 export async function accept(kinds: Agreement[]): Promise<void> {
   if (kinds.length === 0) return;
-  const standing = await api(acceptAgreements, { body: { shown: kinds.map(presentEdition) } });
+  const accepted = await api(acceptAgreements, { body: { shown: kinds.map(presentEdition) } });
   // A read that began before this would bring the question back.
   await queryClient.cancelQueries({ queryKey: keyOf(getAgreements) });
-  queryClient.setQueryData(keyOf(getAgreements), standing);
+  queryClient.setQueryData(keyOf(getAgreements), accepted);
 }

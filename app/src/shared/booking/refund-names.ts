@@ -1,7 +1,7 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { t, translated } from "@amrai/core/translate";
 
-/** Money is "refunded" only once Razorpay says so. A failed refund is tried again, so it is late. */
+/** Money is "refunded" only once Razorpay says so. A failed one is tried again, hence "delayed". */
 export const refundNames: Record<Booking["refundStatus"], string> = translated(() => ({
   none: t("No refund"),
   pending: t("Refund pending"),

@@ -98,7 +98,7 @@ function stepOfTick({ tick, by, at }: NonNullable<HostBooking["ticks"]>[number])
 
 function stepOfChange(change: PastChange & { actor?: Actor | null }): Step {
   const { status, before, after, reason, actor, endedAt } = change;
-  const hand =
+  const answeredBy =
     actor &&
     (change.proposedBy === "guest"
       ? t("Answered by {name}", { name: actor.name })
@@ -113,7 +113,7 @@ function stepOfChange(change: PastChange & { actor?: Actor | null }): Step {
     .map((row) => `${row.label}: ${row.before} → ${row.after}`);
   return {
     title: changeTitles[status],
-    detail: [formatInstant(endedAt), ...rows, hand, reason].filter(Boolean).join("\n"),
+    detail: [formatInstant(endedAt), ...rows, answeredBy, reason].filter(Boolean).join("\n"),
     color: status === "made" ? "primary" : "outline",
   };
 }

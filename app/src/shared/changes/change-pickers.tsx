@@ -15,7 +15,7 @@ import { Stack } from "../../ui/stack";
 import { Stepper } from "../../ui/stepper";
 import { AddOnChoices } from "../stay/add-on-choices";
 import { describeDates } from "../stay/describe-stay";
-import { KindOfStay, Party, PartyTooLarge } from "../stay/party-pickers";
+import { KindOfStay, GuestSteppers, PartyTooLarge } from "../stay/party-pickers";
 import { requestOf, slotOf } from "../stay/stay-choice";
 import { StayMonths } from "../stay/stay-months";
 
@@ -40,7 +40,7 @@ export function ChangePickers(props: PickersProps) {
         <Dates {...props} />
         <Nights {...props} />
         <PartyTooLarge {...{ property, choice, onChange }} />
-        <Party {...{ property, choice, onChange, least }} />
+        <GuestSteppers {...{ property, choice, onChange, least }} />
       </Stack>
       {addOns.length > 0 && (
         <AddOnChoices

@@ -97,7 +97,7 @@ export function ChangeMoney({ change, reader, isPaid }: SummaryProps & { isPaid?
   return <AmountLines lines={lines} total={outcome} />;
 }
 
-/** When the guest could cancel after the change, beside when they can now. */
+/** The cancellation deadlines that the change would bring, and today's where those differ. */
 export function NewDeadlines({ change, reader }: SummaryProps) {
   const lastNow = change.refundStepsBefore.at(-1)?.until;
   const hasMoved = lastNow !== change.refundSteps.at(-1)?.until;

@@ -5,7 +5,7 @@ import { messageOf } from "../../api/api-error";
 import { toast } from "../../device/toast";
 import { Button } from "../../ui/button";
 
-/** A new code ends the last one, so that one is first given time to arrive. */
+/** Sending a new code cancels the last one, which may only be slow to arrive. */
 const waitSeconds = 30;
 
 export function ResendCode({ onResend }: { onResend: () => Promise<unknown> }) {

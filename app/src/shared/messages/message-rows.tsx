@@ -75,7 +75,7 @@ export const MessageRow = memo(function MessageRow({ message, previous, reader }
           {offer ? (
             <OfferCard {...{ offer, reader }} style={styles.offer} />
           ) : (
-            <Said mine={mine} text={message.text} photos={message.photos} />
+            <Bubble mine={mine} text={message.text} photos={message.photos} />
           )}
           {stay && <Caption icon={CalendarDays} text={describeAsked(stay)} />}
           {message.masked && (
@@ -92,7 +92,7 @@ export function UnsentRow({ message, startsRun }: { message: Unsent; startsRun: 
   return (
     <Column>
       <Turn mine heading={startsRun ? t("You") : undefined}>
-        <Said mine isUnsent text={message.text} photos={message.photos} />
+        <Bubble mine isUnsent text={message.text} photos={message.photos} />
         {message.refusal ? (
           <>
             <Text role="alert" variant="small" color="danger" align="right">
@@ -149,7 +149,7 @@ function Turn(props: { mine: boolean; heading?: string; avatar?: ReactNode; chil
   );
 }
 
-function Said(props: Pick<Message, "mine" | "text" | "photos"> & { isUnsent?: boolean }) {
+function Bubble(props: Pick<Message, "mine" | "text" | "photos"> & { isUnsent?: boolean }) {
   const { mine, text, photos, isUnsent } = props;
   const colors = useColors();
   const isSent = mine && !isUnsent;

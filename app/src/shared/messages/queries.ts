@@ -38,7 +38,7 @@ export const useThread = (address: ThreadAddress) =>
     { keepOffline: !address.asStaff },
   );
 
-/** Newest first. News loads only the latest page again, however far back the person has scrolled. */
+/** Newest first. A new message reloads only the latest page, however far back the person has scrolled. */
 export function useMessages(address: ThreadAddress) {
   const { messages: route } = routesOf(address);
   const latest = useApiQuery(route, latestPage(address), { keepOffline: !address.asStaff });

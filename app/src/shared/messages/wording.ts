@@ -19,7 +19,7 @@ export const subjectOf = ({ property, problem }: Named): string | undefined =>
 export const describeAsked = ({ checkIn, ...stay }: AskedStay): string =>
   [checkIn && describeDates({ checkIn, ...stay }), describeParty(stay)].filter(Boolean).join(" · ");
 
-/** A booking that is over gives way to a question about later dates. */
+/** The booking that a thread is about. An ended one no longer is, once later dates are asked about. */
 export function bookingInView({ booking, stay }: Pick<ThreadSummary, "booking" | "stay">) {
   if (!booking || booking.status === "confirmed" || booking.status === "requested") return booking;
   return (stay?.checkIn ?? "") > booking.checkIn ? null : booking;

@@ -1,30 +1,50 @@
 import type { Property } from "@amrai/core/contract/property-page";
-import { approximateRadiusMetres } from "@amrai/core/listing";
+import { amenityNames, approximateRadiusMetres } from "@amrai/core/listing";
+import type { Amenity } from "@amrai/core/listing";
 import {
   addressPromise,
+  assurancesOf,
   describeArea,
+  describeRoom,
   describeTimes,
+  headlineOf,
   keyFactsOf,
   sectionTitles,
   shownAtFirst,
+  slotHours,
+  slotPrices,
 } from "@amrai/core/pages/farmhouse";
+import { kindOf } from "@amrai/core/stay";
 import type { Slot } from "@amrai/core/stay";
 import { t } from "@amrai/core/translate";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import Hourglass from "lucide-react-native/icons/hourglass";
+import Moon from "lucide-react-native/icons/moon";
+import Sun from "lucide-react-native/icons/sun";
+import Zap from "lucide-react-native/icons/zap";
+import { memo, useState } from "react";
 import type { ReactNode } from "react";
+import { useLanguage } from "../../api/language";
+import { Avatar } from "../../ui/avatar";
 import { BelowFold } from "../../ui/below-fold";
+import { Button } from "../../ui/button";
+import { Card } from "../../ui/card";
 import { Divided } from "../../ui/divider";
 import { Fold } from "../../ui/fold";
+import { Icon, IconBadge } from "../../ui/icon";
+import { ListRow } from "../../ui/list-row";
 import { LongText } from "../../ui/long-text";
 import { MapView } from "../../ui/map/map";
 import { Section } from "../../ui/section";
-import { Stack } from "../../ui/stack";
+import { Row, Stack } from "../../ui/stack";
+import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
 import { CancellationPolicy } from "../stay/cancellation-policy";
 import type { RefundSteps } from "../stay/cancellation-policy";
-import { Amenities } from "./amenities";
-import { AddOns, Slots } from "./celebrations";
-import { Assurances, Headline } from "./introduction";
-import { KeyFacts } from "./party-rules";
+import { AddOns } from "./add-on";
+import { amenityIcons } from "./amenity-icons";
+import { Fact, Facts, KeyFacts } from "./facts";
 
 interface PropertyDetailsProps {
   property: Property;
@@ -82,6 +102,95 @@ export function PropertyDetails(props: PropertyDetailsProps) {
     </Divided>
   );
 }
+
+const Headline = memo(function Headline({
+  property,
+  slot,
+}: {
+  property: Property;
+  slot?: Slot;
+}) {
+  useLanguage();
+  const { kind, size } = headlineOf(property, slot);
+  return (
+    <Stack gap={1} align="flex-start">
+      <Text variant="title">{property.name}</Text>
+      <Text weight="medium">{kind}</Text>
+      <Text variant="label" weight="regular" color="muted">
+        {size}
+      </Text>
+      <Rating average={property.ratingAvg} count={property.ratingCount} />
+    </Stack>
+  );
+});
+
+const Assurances = memo(function Assurances({ property }: { property: Property }) {
+  useLanguage();
+  const { host, checks, booking } = assurancesOf(property);
+  return (
+    <Stack>
+      <ListRow leading={<Avatar name={property.hostName} />} {...host} />
+      <ListRow leading={<IconBadge icon={BadgeCheck} />} {...checks} />
+      <ListRow leading={<IconBadge icon={property.instantBook ? Zap : Hourglass} />} {...booking} />
+    </Stack>
+  );
+});
+
+const Amenities = memo(function Amenities({
+  amenities,
+  atFirst,
+}: {
+  amenities: Amenity[];
+  atFirst?: number;
+}) {
+  useLanguage();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Facts>
+        {amenities.slice(0, isOpen ? undefined : atFirst).map((amenity) => (
+          <Fact key={amenity} icon={amenityIcons[amenity]} text={amenityNames[amenity]} />
+        ))}
+      </Facts>
+      {amenities.length > (atFirst ?? Infinity) && (
+        <Button
+          small
+          variant="link"
+          aria-expanded={isOpen}
+          label={isOpen ? t("Show fewer") : t("Show all {count}", { count: amenities.length })}
+          onPress={() => setOpen(!isOpen)}
+        />
+      )}
+    </>
+  );
+});
+
+interface SlotsProps extends Pick<Property, "slots"> {
+  onChoose?: (slotId: string) => void;
+}
+
+function Slots({ slots, onChoose }: SlotsProps) {
+  return (
+    <Section title={sectionTitles.slots}>
+      {slots.map((slot) => (
+        <Card key={slot.id} onPress={onChoose && (() => onChoose(slot.id))}>
+          <Row gap={3.5}>
+            <IconBadge tone="accent" icon={kindOf(slot) === "day" ? Sun : Moon} />
+            <Stack flex>
+              <Text variant="strong">{slot.name}</Text>
+              <Text variant="small" color="muted">
+                {`${slotHours(slot)}\n${describeRoom(slot)}`}
+              </Text>
+              <Text variant="small">{slotPrices(slot)}</Text>
+            </Stack>
+            {onChoose && <Icon icon={ChevronRight} size={18} color="muted" />}
+          </Row>
+        </Card>
+      ))}
+    </Section>
+  );
+}
+
 
 function Whereabouts({ property }: { property: Property }) {
   const { approxLat: lat, approxLng: lng, town } = property;

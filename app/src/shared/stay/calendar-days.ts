@@ -12,7 +12,10 @@ import type { DayLook } from "../../ui/calendar/day-cell";
 
 type Dates = Pick<StayChoice, "checkIn" | "checkOut">;
 
-/** What a tap does: the dates change, or a rule says why not, or both where a minimum lies ahead. */
+/**
+ * What a tap on a day gives: new dates, or the stay rule that refuses them. A check-in that has a
+ * minimum stay gives both, so that the guest knows the rule before choosing a check-out.
+ */
 interface Outcome {
   dates?: Dates;
   rule?: string;

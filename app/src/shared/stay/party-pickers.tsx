@@ -59,12 +59,12 @@ export function PartyTooLarge({ property, choice, onChange }: PickerProps) {
   );
 }
 
-interface PartyProps extends PickerProps {
+interface GuestSteppersProps extends PickerProps {
   /** The party can't be made smaller than this. */
   least?: { guests: number; visitors?: number };
 }
 
-export function Party({ property, choice, onChange, least }: PartyProps) {
+export function GuestSteppers({ property, choice, onChange, least }: GuestSteppersProps) {
   const slot = slotOf(property, choice);
   const { baseGuests, maxGuests } = slot ?? property;
   const { extraGuestFee, maxVisitors, visitorFee } = property;

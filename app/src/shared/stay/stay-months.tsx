@@ -55,7 +55,7 @@ export function StayMonths(props: PickerProps & { availability: Availability }) 
         {rule !== undefined && <Notice tone="warning" message={rule} />}
         <Row gap={3} style={{ minHeight: touchSize }}>
           <Text flex variant="label" color={requestOf(choice) ? "text" : "muted"}>
-            {nextStep(choice)}
+            {prompt(choice)}
           </Text>
           {choice.checkIn !== undefined && (
             <Button
@@ -71,7 +71,7 @@ export function StayMonths(props: PickerProps & { availability: Availability }) 
   );
 }
 
-function nextStep(choice: StayChoice) {
+function prompt(choice: StayChoice) {
   const request = requestOf(choice);
   if (request) return describeDates(request);
   if (choice.slotId) return t("Choose your day");

@@ -17,7 +17,7 @@ import type { Markup } from "../html";
 import { photoAddress } from "../write-page";
 import { citiesWithPages, linkTo, placeWithPage } from "./directory";
 import type { Page, Visit } from "./page";
-import { breadcrumbs, chips, footer, mark, picture, rating, siteBar } from "./parts";
+import { breadcrumbs, chips, footer, homeButton, picture, rating, siteBar } from "./parts";
 
 const { sectionTitles, shownAtFirst } = words;
 
@@ -48,7 +48,7 @@ export async function farmhousePage(visit: Visit, typedId: string): Promise<Page
       <header class="column heading titled wide-only">${town}</header>
       <main>
         <div class="farmhouse">
-          ${mark}${gallery(visit, property)}
+          ${homeButton}${gallery(visit, property)}
           <article>
             ${introduction(property)}${details(property)}${places.length > 0 && chips(places)}
           </article>

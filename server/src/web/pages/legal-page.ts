@@ -9,7 +9,7 @@ import { formatDate } from "@amrai/core/wording";
 import { readCompany } from "../../features/agreements/company";
 import { html } from "../html";
 import type { Page, Visit } from "./page";
-import { breadcrumbs, footer, mark, siteBar } from "./parts";
+import { breadcrumbs, footer, homeButton, siteBar } from "./parts";
 
 export function legalPage(visit: Visit, path: string, page: PublicPage): Page {
   const { title, summary, agreement, sections } = page;
@@ -22,7 +22,7 @@ export function legalPage(visit: Visit, path: string, page: PublicPage): Page {
     structuredData: [breadcrumbs(visit, [{ name: title, path }])],
     body: html`${siteBar()}
       <header class="column readable titled">
-        ${mark}
+        ${homeButton}
         <h1 class="heading" lang="en-IN">${title}</h1>
       </header>
       <main>

@@ -10,8 +10,8 @@ export interface Visit {
   client: string;
   gazetteer: Gazetteer;
   /**
-   * Cuts a use case's answer down to its route's reply, and sends that along for the app to start
-   * from. So a page can show nothing that the API would not, and the app asks for nothing first.
+   * Drops from a use case's answer whatever its route's reply does not declare, so that a page shows
+   * nothing that the API would not. The reply also goes into the page, for the app to start from.
    */
   handOver: <R extends Route>(route: R, input: object, answer: object) => ReplyOf<R>;
 }

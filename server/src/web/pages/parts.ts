@@ -21,9 +21,9 @@ const mango = html`<svg viewBox="0 0 32 32">
 export const wordmark = html`<a class="wordmark" href="/" aria-label="Amrai">${mango}amrai</a>`;
 
 /** A phone's way to the home page, where the app will have its Back button. */
-export const mark = html`<a class="mark" href="/" aria-label="Amrai">${mango}</a>`;
+export const homeButton = html`<a class="mark" href="/" aria-label="Amrai">${mango}</a>`;
 
-/** Stands where a desktop's tabs will. */
+/** Holds the place of the tabs that the app draws on a desktop. */
 export const siteBar = () =>
   html`<nav class="site-bar" aria-label="${t("Main|the site's menu")}">
     <div class="column row">${wordmark}<a class="label" href="/explore">${t("Explore")}</a></div>

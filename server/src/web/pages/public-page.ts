@@ -31,7 +31,7 @@ export function publicPageAt(screen: string): Draw | undefined {
   return place ? (visit) => placePage(visit, place, version) : undefined;
 }
 
-/** Draws a page to lie over the app until that has started, from the replies that go with it. */
+/** The page covers the app until that has started. The replies that it was drawn from go with it. */
 export async function drawPublicPage(deps: Deps, reply: FastifyReply, draw: Draw, styles: Markup) {
   const replies: string[] = [];
   function handOver<R extends Route>(route: R, input: object, answer: object) {

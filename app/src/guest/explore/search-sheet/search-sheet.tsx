@@ -11,7 +11,7 @@ import { Sheet } from "../../../ui/sheet";
 import { Row } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { shadows } from "../../../ui/theme";
-import { describeDates, describeParty, describePlace, stepNames } from "../describe-search";
+import { describeWhen, describeWhere, describeWho, stepNames } from "../describe-search";
 import { KindSwitch } from "../kind-switch";
 import { noDates } from "../search-in-link";
 import type { SearchProps } from "../search-in-link";
@@ -61,13 +61,13 @@ export function SearchSheet(props: SearchProps & { first: Step; onClose: () => v
   return (
     <Sheet open tall title={t("Find a farmhouse")} {...{ onClose, footer }}>
       <KindSwitch {...draft} />
-      <StepCard {...steps} step="where" chosen={describePlace(search) ?? t("Anywhere")}>
+      <StepCard {...steps} step="where" chosen={describeWhere(search) ?? t("Anywhere")}>
         <WhereStep {...draft} onDone={() => openAt("when")} onLeave={onClose} />
       </StepCard>
-      <StepCard {...steps} step="when" chosen={describeDates(search)}>
+      <StepCard {...steps} step="when" chosen={describeWhen(search)}>
         <WhenStep {...draft} onDone={() => openAt("who")} />
       </StepCard>
-      <StepCard {...steps} step="who" chosen={describeParty(search)}>
+      <StepCard {...steps} step="who" chosen={describeWho(search)}>
         <WhoStep {...draft} />
       </StepCard>
     </Sheet>

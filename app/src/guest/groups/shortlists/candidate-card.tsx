@@ -92,7 +92,7 @@ function Facts({
 }: {
   place: Candidate;
 }) {
-  const news = chosen
+  const decision = chosen
     ? t("Decided: this is the one.")
     : held && t("Held for you while it is paid for.");
   return (
@@ -116,8 +116,8 @@ function Facts({
           })}
         </Text>
       ) : (
-        <Text variant="label" color={news ? "primary" : "warning"}>
-          {news || obstacle}
+        <Text variant="label" color={decision ? "primary" : "warning"}>
+          {decision || obstacle}
         </Text>
       )}
     </Stack>

@@ -2,21 +2,28 @@ import type { Search } from "@amrai/core/contract/search";
 import { changeShortlist, createShortlist, listShortlists } from "@amrai/core/contract/shortlists";
 import type { Shortlist, ShortlistPlan } from "@amrai/core/contract/shortlists";
 import { maxPartySize } from "@amrai/core/contract/terms";
-import { t } from "@amrai/core/translate";
+import { addDays } from "@amrai/core/dates";
+import { maxDaysAhead, maxNights } from "@amrai/core/stay";
+import { t, translated } from "@amrai/core/translate";
+import { useWatch } from "react-hook-form";
 import { api } from "../../../api/client";
 import { useApiMutation } from "../../../api/queries";
+import { useToday } from "../../../api/server-clock";
 import { useNav } from "../../../navigation/use-nav";
+import { DateField } from "../../../ui/forms/date-field";
 import { Field } from "../../../ui/forms/field";
 import { SubmitButton } from "../../../ui/forms/submit-button";
 import { TextField } from "../../../ui/forms/text-field";
 import { useForm } from "../../../ui/forms/use-form";
+import type { Form } from "../../../ui/forms/use-form";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
+import { Segments } from "../../../ui/segments";
+import { Row, Stack } from "../../../ui/stack";
 import { Stepper } from "../../../ui/stepper";
 import { useLatestSearch } from "../../explore/latest-search";
+import { useShortlists } from "../queries";
 import { PlaceChoices } from "./place-choices";
-import { PlanDates } from "./plan-dates";
-import { useShortlists } from "./queries";
 
 /** Makes a shortlist, or changes the one with this id. */
 export function PlanScreen({ id }: { id?: string }) {
@@ -65,6 +72,54 @@ function PlanForm({ existing }: { existing?: Shortlist }) {
         {(field) => <PlaceChoices token={existing?.token} {...field} />}
       </Field>
     </Screen>
+  );
+}
+
+const kinds = translated(
+  () =>
+    [
+      { value: "overnight", label: t("Overnight") },
+      { value: "day", label: t("Day out") },
+    ] as const,
+);
+
+function PlanDates({ form }: { form: Form<ShortlistPlan> }) {
+  const today = useToday();
+  const tomorrow = addDays(today, 1);
+  const { checkIn = tomorrow, checkOut } = useWatch({ control: form.control });
+  const isDayOut = checkOut === null;
+  const nextMorning = addDays(checkIn, 1);
+  return (
+    <Stack gap={3}>
+      <Segments
+        label={t("Kind of stay")}
+        options={kinds}
+        value={isDayOut ? "day" : "overnight"}
+        onChange={(kind) =>
+          form.setValue("checkOut", kind === "day" ? null : (checkOut ?? nextMorning))
+        }
+      />
+      <Row gap={3}>
+        <DateField
+          flex
+          form={form}
+          name="checkIn"
+          label={isDayOut ? t("Date") : t("Check-in")}
+          min={tomorrow}
+          max={addDays(today, maxDaysAhead)}
+        />
+        {!isDayOut && (
+          <DateField
+            flex
+            form={form}
+            name="checkOut"
+            label={t("Check-out")}
+            min={nextMorning}
+            max={addDays(checkIn, maxNights)}
+          />
+        )}
+      </Row>
+    </Stack>
   );
 }
 

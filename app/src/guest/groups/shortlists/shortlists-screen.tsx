@@ -12,8 +12,8 @@ import { Screen } from "../../../ui/screen";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { radius } from "../../../ui/theme";
+import { useShortlists } from "../queries";
 import { describePlan } from "./describe-plan";
-import { useShortlists } from "./queries";
 
 export function ShortlistsScreen() {
   const nav = useNav();

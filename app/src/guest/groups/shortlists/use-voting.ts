@@ -2,7 +2,8 @@ import { castVote, getSharedShortlist } from "@amrai/core/contract/shortlists";
 import { useState } from "react";
 import { keyOf, useApiMutation, useApiQuery } from "../../../api/queries";
 import { queryClient } from "../../../api/query-client";
-import { useFriend, whileOthersAnswer } from "../use-friend";
+import { whileOthersAnswer } from "../queries";
+import { useFriend } from "../use-friend";
 
 export type Voting = ReturnType<typeof useVoting>;
 
@@ -17,7 +18,7 @@ export function useVoting(token: string) {
       void queryClient.setQueryData(keyOf(getSharedShortlist, visit), shortlist),
   });
   const likedIds = query.data?.yourVote?.propertyIds ?? [];
-  // Taking a last vote back erases the name too, but nobody should have to give it twice.
+  // The server forgets a friend who takes back their only vote, so the name last sent is used again.
   const name =
     query.data?.yourVote?.name ?? (cast.isSuccess ? cast.variables.body.name : undefined);
 

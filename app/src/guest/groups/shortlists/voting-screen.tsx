@@ -16,10 +16,10 @@ import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { space, useIsWide } from "../../../ui/theme";
 import { FriendNameField } from "../friend-name-field";
+import { useShortlists } from "../queries";
 import { CandidateCard } from "./candidate-card";
 import { describePlan } from "./describe-plan";
 import { ManageShortlist } from "./manage-shortlist";
-import { useShortlists } from "./queries";
 import { useVoting } from "./use-voting";
 import type { Voting } from "./use-voting";
 

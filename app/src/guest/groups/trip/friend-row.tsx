@@ -13,8 +13,8 @@ import { Icon } from "../../../ui/icon";
 import { ListRow } from "../../../ui/list-row";
 import { Row, Stack } from "../../../ui/stack";
 import { touchSize } from "../../../ui/theme";
+import { showsNewGroup } from "../queries";
 import { describeHeads, ShareAmount } from "./guest-list";
-import { showsNewGroup } from "./queries";
 
 type Friend = TripGroup["friends"][number];
 

@@ -7,9 +7,9 @@ import { Card } from "../../../ui/card";
 import { Icon, IconBadge } from "../../../ui/icon";
 import { Row, Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
-import { useGroup } from "./queries";
+import { useGroup } from "../queries";
 
-/** Leads from a trip to its group. After the trip it stays only where there is one to settle up with. */
+/** Leads from a trip to its group. An ended trip keeps it only if it has a group, to settle up with. */
 export function GroupCard({
   booking: { id, status, balance },
 }: {

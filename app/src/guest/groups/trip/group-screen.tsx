@@ -1,8 +1,10 @@
 import { renewTripLink, withdrawTripLink } from "@amrai/core/contract/trip-pages";
 import type { TripGroup } from "@amrai/core/contract/trip-pages";
+import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
 import Eye from "lucide-react-native/icons/eye";
 import LinkOff from "lucide-react-native/icons/link-2-off";
+import MessageCircle from "lucide-react-native/icons/message-circle";
 import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share-2";
 import { useState } from "react";
@@ -11,19 +13,18 @@ import { useNav } from "../../../navigation/use-nav";
 import { BalanceCard } from "../../../shared/booking/balance-card";
 import { Button } from "../../../ui/button";
 import { ConfirmSheet } from "../../../ui/confirm-sheet";
-import { formatDays } from "../../../ui/dates";
+import { formatDays, formatInstant } from "../../../ui/dates";
 import { Divided } from "../../../ui/divider";
 import { ListRow } from "../../../ui/list-row";
 import { Notice } from "../../../ui/notice";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
 import { Section } from "../../../ui/section";
-import { shareLink } from "../../../ui/share";
+import { shareLink, shareOnWhatsApp } from "../../../ui/share";
+import { showsNewGroup, useGroup } from "../queries";
 import { FriendRow } from "./friend-row";
 import { GuestList } from "./guest-list";
 import { PageSettings } from "./page-settings";
-import { showsNewGroup, useGroup } from "./queries";
-import { Reminder } from "./reminder";
 
 interface GroupProps {
   id: string;
@@ -121,6 +122,30 @@ function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
         </Divided>
       </Section>
     </Screen>
+  );
+}
+
+/** Writes a message that names who has yet to pay, for the organiser to send to their group. */
+function Reminder({ group }: { group: TripGroup }) {
+  const { token, propertyName, cost } = group;
+  const owing = group.friends.filter(({ due }) => due > 0);
+  if (token === null || owing.length === 0) return null;
+  const message = [
+    cost?.balance
+      ? t("Please pay your share for {place} by {time}, so that we keep the booking.", {
+          place: propertyName,
+          time: formatInstant(cost.balance.dueAt),
+        })
+      : t("Please pay your share for {place}.", { place: propertyName }),
+    ...owing.map(({ name, due }) => `${name}: ${formatRupees(due)}`),
+  ].join("\n");
+  return (
+    <Button
+      variant="secondary"
+      icon={MessageCircle}
+      label={t("Remind them on WhatsApp")}
+      onPress={() => shareOnWhatsApp({ message, path: `/trip-pages/${token}` })}
+    />
   );
 }
 

@@ -12,7 +12,7 @@ import { Screen } from "../../../ui/screen";
 import { Stepper } from "../../../ui/stepper";
 import { Text } from "../../../ui/text";
 import { RadioChoices } from "../../../ui/toggles";
-import { showsNewGroup } from "./queries";
+import { showsNewGroup } from "../queries";
 
 const splitChoices = translated(
   () =>

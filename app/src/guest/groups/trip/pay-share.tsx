@@ -32,6 +32,7 @@ import { Steps } from "../../../ui/steps";
 import type { Step } from "../../../ui/steps";
 import { Text } from "../../../ui/text";
 
+/** What each of a friend's requests carries: the link's token and their device's key. */
 export type Visit = Omit<RequestOf<typeof createShareCharge>, "body">;
 
 interface PayShareProps {

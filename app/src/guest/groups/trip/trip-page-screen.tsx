@@ -1,5 +1,6 @@
 import { getTripPage, sendRsvp } from "@amrai/core/contract/trip-pages";
 import type { Rsvp, TripPage } from "@amrai/core/contract/trip-pages";
+import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
@@ -15,19 +16,20 @@ import { Button } from "../../../ui/button";
 import { Card } from "../../../ui/card";
 import { Divided } from "../../../ui/divider";
 import { ListRow } from "../../../ui/list-row";
+import { Notice } from "../../../ui/notice";
 import { Photo } from "../../../ui/photo";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
 import { radius } from "../../../ui/theme";
-import { useFriend, whileOthersAnswer } from "../use-friend";
+import { whileOthersAnswer } from "../queries";
+import { useFriend } from "../use-friend";
 import { describeHeads, GuestList, ShareAmount } from "./guest-list";
 import { PayShare } from "./pay-share";
 import type { Visit } from "./pay-share";
 import { RepayButton } from "./repay-button";
 import { RsvpSheet } from "./rsvp-sheet";
-import { YourAnswer } from "./your-answer";
 
 export function TripPageScreen({ token }: { token: string }) {
   const friend = useFriend();
@@ -48,7 +50,7 @@ export function TripPageScreen({ token }: { token: string }) {
     <QueryScreen title={t("Trip page")} query={query}>
       {(page) => (
         <>
-          <Invitation {...{ page, visit }} onAnswer={() => setAnswering(true)} />
+          <PageForFriends {...{ page, visit }} onAnswer={() => setAnswering(true)} />
           {isAnswering && (
             <RsvpSheet
               token={token}
@@ -63,13 +65,13 @@ export function TripPageScreen({ token }: { token: string }) {
   );
 }
 
-interface InvitationProps {
+interface PageProps {
   page: TripPage;
   visit: Visit;
   onAnswer: () => void;
 }
 
-function Invitation(props: InvitationProps) {
+function PageForFriends(props: PageProps) {
   const { page, onAnswer } = props;
   const { you, organiserName, message, cost } = page;
   const arrival = withTown(page.arrival, page.town);
@@ -122,12 +124,60 @@ function Invitation(props: InvitationProps) {
   );
 }
 
-function nextStep({ page, visit, onAnswer }: InvitationProps) {
+function nextStep({ page, visit, onAnswer }: PageProps) {
   const { you } = page;
   if (!you) return <Button label={t("Say if you're coming")} onPress={onAnswer} />;
   if (you.toBooking) return <PayShare {...{ page, you, visit }} />;
   const { toOrganiser = you.due, upiLink } = you;
   return upiLink !== null && <RepayButton payee={page} due={toOrganiser} link={upiLink} />;
+}
+
+interface YourAnswerProps {
+  you: NonNullable<TripPage["you"]>;
+  organiserName: string;
+  onChange: () => void;
+}
+
+function YourAnswer(props: YourAnswerProps) {
+  const { heads } = props.you;
+  const title =
+    [t("You can't come"), t("You're coming")][heads] ??
+    t("{count} of you are coming", { count: heads });
+  return (
+    <Notice tone={heads > 0 ? "success" : "neutral"} title={title} message={describeShare(props)}>
+      <Button small variant="link" label={t("Change your answer")} onPress={props.onChange} />
+    </Notice>
+  );
+}
+
+function describeShare({ you, organiserName: name }: YourAnswerProps) {
+  const { share, paid = 0, repaid, due, toBooking = 0, toOrganiser = due } = you;
+  if (due < 0) {
+    return t("You have paid {amount} more than your share, which {name} owes you.", {
+      amount: formatRupees(-due),
+      name,
+    });
+  }
+  if (share === 0) return t("{name} can see your answer.", { name });
+  const yours = { share: formatRupees(share) };
+  if (due === 0) {
+    return repaid > 0
+      ? t("Your share is {share}, and {name} has marked it as paid.", { ...yours, name })
+      : t("You have paid your share of {share}. We've emailed your receipt.", yours);
+  }
+  if (toOrganiser > 0 && (toBooking > 0 || paid > 0)) {
+    return t("Your share is {share}, of which you owe {name} {amount} directly.", {
+      ...yours,
+      name,
+      amount: formatRupees(toOrganiser),
+    });
+  }
+  return due < share
+    ? t("Your share is {share}, with {amount} still to pay.", {
+        ...yours,
+        amount: formatRupees(due),
+      })
+    : t("Your share is {share}.", yours);
 }
 
 const styles = StyleSheet.create({ cover: { aspectRatio: 16 / 10, borderRadius: radius.large } });

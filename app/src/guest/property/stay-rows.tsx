@@ -3,12 +3,12 @@ import { slotHours } from "@amrai/core/pages/farmhouse";
 import { t } from "@amrai/core/translate";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Users from "lucide-react-native/icons/users";
-import type { StayChoice } from "../../../navigation/params";
-import { describeDates, describeParty } from "../../../shared/stay/describe-stay";
-import { requestOf, slotOf } from "../../../shared/stay/stay-choice";
-import { ListRow } from "../../../ui/list-row";
-import { Stack } from "../../../ui/stack";
-import { Text } from "../../../ui/text";
+import type { StayChoice } from "../../navigation/params";
+import { describeDates, describeParty } from "../../shared/stay/describe-stay";
+import { requestOf, slotOf } from "../../shared/stay/stay-choice";
+import { ListRow } from "../../ui/list-row";
+import { Stack } from "../../ui/stack";
+import { Text } from "../../ui/text";
 
 /** What is chosen, as rows that lead to changing it if it can be changed. */
 export function StayRows(props: { property: Property; choice: StayChoice; onPress?: () => void }) {

@@ -2,15 +2,15 @@ import type { Quote } from "@amrai/core/contract/bookings";
 import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
 import { memo, useState } from "react";
-import { useLanguage } from "../../../api/language";
-import { AmountLines } from "../../../ui/amount-lines";
-import { Button } from "../../../ui/button";
-import { formatDay } from "../../../ui/dates";
-import { Notice } from "../../../ui/notice";
-import { Sheet } from "../../../ui/sheet";
-import { Skeleton } from "../../../ui/skeleton";
-import { Stack } from "../../../ui/stack";
-import type { QuoteQuery } from "../queries";
+import { useLanguage } from "../../api/language";
+import { AmountLines } from "../../ui/amount-lines";
+import { Button } from "../../ui/button";
+import { formatDay } from "../../ui/dates";
+import { Notice } from "../../ui/notice";
+import { Sheet } from "../../ui/sheet";
+import { Skeleton } from "../../ui/skeleton";
+import { Stack } from "../../ui/stack";
+import type { QuoteQuery } from "./queries";
 
 /** The itemised price of a quote or of a booking. */
 export const Bill = memo(function Bill({

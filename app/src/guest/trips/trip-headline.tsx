@@ -24,7 +24,7 @@ const confirming: [string, string] = translated(() => [
 ]);
 
 /** Where the booking stands, and what happens next. */
-export function TripStanding({
+export function TripHeadline({
   booking,
   isConfirming,
 }: {
