@@ -104,6 +104,7 @@ test.describe("in Los Angeles", () => {
       await button(page, "Next photo").click();
       await expect(page.getByRole("img", { name: "Photo 2" }).last()).toBeInViewport();
       await button(page, "Close photos").click();
+      await button(page, "Cancellation policy").click();
       await link(page, "Read the full policy").click();
       await expect(shown(page, "at least 14 days before check-in")).toBeVisible();
       await expectAccessible(page);
@@ -151,6 +152,7 @@ test.describe("in Los Angeles", () => {
       await button(page, "Pay successfully").click();
       await expectConfirmed(page, { checkIn, checkOut });
       await expect(shown(page, "Survey 42, Chilkur Temple Road")).toBeVisible();
+      await button(page, "Details and timeline").click();
       await expect(shown(page, "We arrive at two.")).toBeVisible();
       await expectAccessible(page);
       await button(page, "Add to calendar").click();

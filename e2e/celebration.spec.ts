@@ -76,7 +76,9 @@ test("a new user plans a birthday for 25, from the search to the RSVPs", async (
   await test.step("book the favourite's day slot, with lunch", async () => {
     await page.getByRole("link", { name: /Most votes/ }).click();
     await press(page, "Book now");
+    await press(page, /^Add-ons/);
     await page.getByRole("checkbox", { name: /Lunch/ }).click();
+    await press(page, /^What's the occasion/);
     await page.getByRole("radio", { name: "Birthday" }).click();
     await page.getByRole("textbox", { name: "Contact phone" }).fill("98765 43210");
     await page.getByRole("checkbox", { name: "My group accepts these rules" }).click();

@@ -83,6 +83,7 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
 
   const lunch = page.getByRole("checkbox", { name: /Lunch/ });
   await expect(button(page, "Pay ₹35,700.00")).toBeVisible();
+  await button(page, /^Add-ons/).click();
   await expect(lunch).not.toBeChecked();
   await lunch.click();
   await expect(page).toHaveURL(/addOns=/);
@@ -90,6 +91,7 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
   await expect(page).toHaveURL(new RegExp(`${property.id}\\?.*addOns=`));
   await button(page, "Request to book").click();
   await expect(lunch).toBeChecked();
+  await button(page, "Just a getaway").click();
   await page.getByRole("radio", { name: "Birthday" }).click();
   await button(page, "Pay ₹42,000.00").click();
   await expect(shown(page, "Accept the party rules to book.")).toBeInViewport();
@@ -105,6 +107,7 @@ test("a party is requested with its add-ons and rules, and withdrawn for a full 
   await button(page, "Pay ₹42,000.00").click();
   await button(page, "Pay successfully").click();
   await expect(heading(page, "Your request is with the owner")).toBeVisible();
+  await button(page, "Details and timeline").click();
   await expect(page.getByRole("main")).toContainText("OccasionBirthday");
   await expect(page.getByRole("main")).not.toContainText(property.address);
 

@@ -131,8 +131,8 @@ test("a problem holds the payout, and ends in a part refund", async ({
   const photo = await plainPhoto();
 
   await test.step("the guest reports it during the stay, with a photo", async () => {
-    await expect(button(page, "Report a problem").first()).toBeInViewport();
-    await button(page, "Report a problem").first().click();
+    await expect(button(page, "Report a problem")).toBeInViewport();
+    await button(page, "Report a problem").click();
     await page.getByRole("radio", { name: "It isn't clean" }).click();
     await fill(page, { "What happened?": "The pool is green, and the children can't swim." });
     await chooseFiles(page, "Add photos", [photo]);

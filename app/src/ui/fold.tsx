@@ -7,9 +7,17 @@ import { Section } from "./section";
 import { Stack } from "./stack";
 import { Touchable } from "./touchable";
 
+interface FoldProps {
+  title: string;
+  gist?: string;
+  /** For one that already holds a choice, which must not be hidden. */
+  startsOpen?: boolean;
+  children: ReactNode;
+}
+
 /** A section that shows only its gist, and draws nothing more, until it is opened. */
-export function Fold(props: { title: string; gist: string; children: ReactNode }) {
-  const [isOpen, setOpen] = useState(false);
+export function Fold(props: FoldProps) {
+  const [isOpen, setOpen] = useState(props.startsOpen ?? false);
   const chevron = <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" />;
   return (
     <Stack gap={4}>

@@ -63,16 +63,19 @@ export function InboxScreen() {
   );
 }
 
-/** Each visit opens where the news is. While someone is reading, only they change the part. */
+/**
+ * A visit opens on Messages if one is unread, and so does a first visit that finds threads and no
+ * unread notification. During a visit only the reader changes the part, whatever arrives.
+ */
 function usePart(threads: ThreadSummary[] | undefined, unread: Record<Part, number>) {
   const [part, setPart] = useState<Part>();
   const isVisiting = useIsShown() && threads !== undefined;
   const [wasVisiting, setVisiting] = useState(false);
   if (isVisiting !== wasVisiting) {
     setVisiting(isVisiting);
-    const isFirstChoice =
+    const startsOnMessages =
       !part && threads?.some((each) => each.unread > 0 || unread.notifications === 0);
-    if (isVisiting && (unread.messages > 0 || isFirstChoice)) setPart("messages");
+    if (isVisiting && (unread.messages > 0 || startsOnMessages)) setPart("messages");
   }
   return [part ?? "notifications", setPart] as const;
 }

@@ -10,9 +10,10 @@ import { useApiMutation } from "../../api/queries";
 import type { ScreenParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { PhotoField, useNewPhotos } from "../../shared/attachments/photo-field";
-import { useSupportPhone } from "../../shared/problems/booking-help";
+import { useOpenProblem, useSupportPhone } from "../../shared/problems/booking-help";
 import { Button } from "../../ui/button";
 import { ChipChoice } from "../../ui/chips";
+import { EmptyState } from "../../ui/empty-state";
 import { Field } from "../../ui/forms/field";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
@@ -23,6 +24,8 @@ import { Text } from "../../ui/text";
 
 export function TripProblemScreen({ id, topic }: ScreenParams["TripProblem"]) {
   const report = useApiMutation(problemRoutes.guest.report);
+  const open = useOpenProblem(id, "guest");
+  if (open) return <AlreadyReported problem={open} />;
   return (
     <ProblemForm
       title={t("Report a problem")}
@@ -44,6 +47,8 @@ export function TripProblemScreen({ id, topic }: ScreenParams["TripProblem"]) {
 
 export function BookingProblemScreen({ id, topic }: ScreenParams["BookingProblem"]) {
   const report = useApiMutation(problemRoutes.owner.report);
+  const open = useOpenProblem(id, "owner");
+  if (open) return <AlreadyReported problem={open} />;
   return (
     <ProblemForm
       title={t("Report a problem")}
@@ -64,6 +69,22 @@ export function ComplaintScreen() {
       note={t("If it is about a booking, report it from that booking's page.")}
       onSend={(body) => complain.mutateAsync({ body })}
     />
+  );
+}
+
+/** A person has one open problem for a booking. A lost reply or another device may have opened it. */
+function AlreadyReported({ problem: { number, threadId } }: { problem: Problem }) {
+  const nav = useNav();
+  const onPress = () => threadId && nav.replace("Thread", { id: threadId });
+  return (
+    <Screen title={t("Report a problem")}>
+      <EmptyState
+        drawing="inbox"
+        title={t("We have your report")}
+        message={t("Your problem {number} is still open. Add to that one.", { number })}
+        action={{ label: t("Messages with Amrai"), onPress }}
+      />
+    </Screen>
   );
 }
 

@@ -33,12 +33,12 @@ export function ThreadMenu({ thread, propertyId }: { thread: Thread; propertyId:
     refreshes: [],
     onSuccess: () => toast.success(t("Thank you. Our staff will look into it.")),
   });
-  const leaveFor: typeof nav.go = (...screen) => {
- close();
- nav.go(...screen);
- };
+  const closeAnd = (next: () => void) => () => {
+    close();
+    next();
+  };
 
-return (
+  return (
     <>
       <IconButton icon={Ellipsis} label={t("More")} onPress={() => show("menu")} />
       <Sheet title={t("This conversation")} open={shown === "menu"} onClose={close}>
@@ -46,13 +46,13 @@ return (
           <ListRow
             icon={House}
             title={t("See the farmhouse")}
-            onPress={() => leaveFor("Property", { id: propertyId })}
+            onPress={closeAnd(() => nav.go("Property", { id: propertyId }))}
           />
           {actions.includes("offer") && (
             <ListRow
               icon={Tag}
               title={t("Make an offer")}
-              onPress={() => leaveFor("MakeOffer", { id: propertyId, threadId: id })}
+              onPress={closeAnd(() => nav.go("MakeOffer", { id: propertyId, threadId: id }))}
             />
           )}
           <ListRow icon={Flag} title={t("Report|an action")} onPress={() => show("report")} />
@@ -92,4 +92,3 @@ return (
     </>
   );
 }
-

@@ -2,6 +2,7 @@ import * as accounts from "@amrai/core/contract/accounts";
 import { getConfig } from "@amrai/core/contract/config";
 import * as inbox from "@amrai/core/contract/notifications";
 import { deleteMe } from "@amrai/core/contract/privacy";
+import * as ways from "@amrai/core/contract/sign-in-ways";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { Button, Linking } from "react-native";
 import { renderScreen } from "../../../test/render-screen";
@@ -196,4 +197,23 @@ test("a new phone keeps a name that another device changed meanwhile", async () 
     name,
     phone: "+919812345670",
   });
+});
+
+test("a mobile that was added, though its reply was lost, asks for no more codes", async () => {
+  const items: ways.SignInWay[] = [];
+  const replies = [
+    reply(ways.listSignInWays, { items, nextCursor: null }),
+    reply(ways.sendAddressCode),
+    reply(ways.addAddress, ({ body }) => {
+      items.push({ kind: "mobile", address: body.address });
+      throw new Error("No signal");
+    }),
+  ];
+  await renderScreen("/profile/sign-in", { replies });
+  await press("Add a mobile number");
+  await type("Indian mobile number", "97012 34501");
+  await press("Text me a code");
+  await type("Code sent to +91 97012 34501", "123456");
+  expect(await screen.findByText("+91 97012 34501")).toBeOnTheScreen();
+  expect(screen.queryByText(/^Code sent to/)).toBeNull();
 });

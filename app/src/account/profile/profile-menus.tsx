@@ -5,15 +5,10 @@ import { t } from "@amrai/core/translate";
 import Bell from "lucide-react-native/icons/bell";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Download from "lucide-react-native/icons/download";
-import FileText from "lucide-react-native/icons/file-text";
 import Headset from "lucide-react-native/icons/headset";
-import House from "lucide-react-native/icons/house";
-import IndianRupee from "lucide-react-native/icons/indian-rupee";
-import Info from "lucide-react-native/icons/info";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Languages from "lucide-react-native/icons/languages";
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
-import Lock from "lucide-react-native/icons/lock";
 import Phone from "lucide-react-native/icons/phone";
 import ScrollText from "lucide-react-native/icons/scroll-text";
 import Smartphone from "lucide-react-native/icons/smartphone";
@@ -24,6 +19,7 @@ import type { ReactNode } from "react";
 import { useConfig } from "../../api/config";
 import { useDownload } from "../../api/download";
 import { useNav } from "../../navigation/use-nav";
+import { PageLinks } from "../../shared/agreements/agreement-line";
 import { LanguagePicker } from "../../shared/language-picker";
 import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
@@ -100,17 +96,15 @@ export function HelpMenu() {
   );
 }
 
-export function AboutMenu() {
-  const nav = useNav();
-  return (
-    <Menu title="Amrai">
-      <ListRow icon={Info} title={t("About us")} onPress={() => nav.go("About")} />
-      <ListRow icon={IndianRupee} title={t("Pricing and fees")} onPress={() => nav.go("Pricing")} />
-      <ListRow icon={FileText} title={t("Terms of use")} onPress={() => nav.go("Terms")} />
-      <ListRow icon={House} title={t("Host terms")} onPress={() => nav.go("HostTerms")} />
-      <ListRow icon={Lock} title={t("Privacy policy")} onPress={() => nav.go("Privacy")} />
-    </Menu>
-  );
+export function AboutLinks() {
+  const pages = [
+    { name: t("About us"), path: "/about" },
+    { name: t("Pricing and fees"), path: "/pricing" },
+    { name: t("Terms of use"), path: "/terms" },
+    { name: t("Host terms"), path: "/host-terms" },
+    { name: t("Privacy policy"), path: "/privacy" },
+  ];
+  return <PageLinks centred pages={pages} />;
 }
 
 export function DataMenu() {

@@ -14,7 +14,7 @@ import { Screen } from "../../ui/screen";
 import { Stack } from "../../ui/stack";
 import { IdentityCard, ModeCard } from "./profile-cards";
 import {
-  AboutMenu,
+  AboutLinks,
   AccountMenu,
   DataMenu,
   HelpMenu,
@@ -38,8 +38,8 @@ export function ProfileScreen() {
       <BelowFold>
         <HelpMenu />
         <DataMenu />
-        <AboutMenu />
         <SignOutButton />
+        <AboutLinks />
       </BelowFold>
     </Screen>
   );
@@ -57,7 +57,7 @@ function VisitorProfile() {
       />
       <LanguageRow />
       <HelpMenu />
-      <AboutMenu />
+      <AboutLinks />
     </Screen>
   );
 }

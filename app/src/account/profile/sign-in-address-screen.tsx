@@ -1,11 +1,17 @@
 import { getMe } from "@amrai/core/contract/accounts";
-import { addAddress, listSignInWays, sendAddressCode } from "@amrai/core/contract/sign-in-ways";
+import {
+  addAddress,
+  kindOf,
+  listSignInWays,
+  sendAddressCode,
+} from "@amrai/core/contract/sign-in-ways";
 import { email } from "@amrai/core/fields";
 import { formatPhone, indianMobile } from "@amrai/core/phone";
 import { object, refined } from "@amrai/core/schema";
 import { t, translated } from "@amrai/core/translate";
+import { useEffect, useEffectEvent } from "react";
 import { api } from "../../api/client";
-import { useApiMutation } from "../../api/queries";
+import { useApiMutation, useApiQuery } from "../../api/queries";
 import { useUser } from "../../api/session";
 import { toast } from "../../device/toast";
 import { useNav } from "../../navigation/use-nav";
@@ -106,14 +112,23 @@ function EnterCodes({
 }: StepProps & { address: string; onEnd: () => void }) {
   const nav = useNav();
   const add = useApiMutation(addAddress, { refreshes: [listSignInWays, getMe] });
+  function finish() {
+    onEnd();
+    toast.success(words.done);
+    nav.back();
+  }
+
+  // After a lost reply the address is saved and its codes are used, so there is nothing left to ask.
+  const ways = useApiQuery(listSignInWays).data?.items;
+  const isSaved = ways?.some((way) => way.address === address && way.kind === kindOf(address));
+  const onSaved = useEffectEvent(finish);
+  useEffect(() => {
+    if (isSaved) onSaved();
+  }, [isSaved]);
+
   const form = useForm(addAddress.body, {
     defaults: { address, code: "", emailCode: oldEmail && "" },
-    async onSubmit(body) {
-      await add.mutateAsync({ body });
-      onEnd();
-      toast.success(words.done);
-      nav.back();
-    },
+    onSubmit: (body) => add.mutateAsync({ body }).then(finish),
   });
   return (
     <Screen

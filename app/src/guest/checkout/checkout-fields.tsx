@@ -6,6 +6,7 @@ import { useWatch } from "react-hook-form";
 import type { StayChoice } from "../../navigation/params";
 import { HouseRules } from "../../shared/property/house-rules";
 import { ChipChoice } from "../../ui/chips";
+import { Fold } from "../../ui/fold";
 import { Field } from "../../ui/forms/field";
 import { TextField } from "../../ui/forms/text-field";
 import { Section } from "../../ui/section";
@@ -37,18 +38,22 @@ export function ContactFields({ form, hostName }: { form: CheckoutForm; hostName
 const noOccasion = "" as Occasion;
 
 export function OccasionChoice({ form, welcome }: { form: CheckoutForm; welcome: Occasion[] }) {
+  const chosen = useWatch({ control: form.control, name: "occasion" });
   const options = [
     { value: noOccasion, label: t("Just a getaway") },
     ...welcome.map((value) => ({ value, label: occasionNames[value] })),
   ];
   return (
-    <Section title={t("What's the occasion?")} gap={2}>
+    <Fold
+      title={t("What's the occasion?")}
+      gist={chosen ? occasionNames[chosen] : t("Just a getaway")}
+    >
       <Field form={form} name="occasion">
         {({ value = noOccasion, onChange }) => (
           <ChipChoice label={t("Occasion")} {...{ options, value, onChange }} />
         )}
       </Field>
-    </Section>
+    </Fold>
   );
 }
 
@@ -63,7 +68,8 @@ export function RulesToAccept({ form, property, choice }: RulesToAcceptProps) {
   const occasion = useWatch({ control: form.control, name: "occasion" });
   const isParty = [occasion, choice.slotId, choice.visitors].some(Boolean);
   return (
-    <HouseRules rules={property.rules} partyRules={property.partyRules}>
+    <Section title={t("House rules")}>
+      <HouseRules {...property} />
       {property.partyRules && isParty && (
         <Field form={form} name="acceptsRules">
           {({ value = false, onChange }) => (
@@ -71,6 +77,6 @@ export function RulesToAccept({ form, property, choice }: RulesToAcceptProps) {
           )}
         </Field>
       )}
-    </HouseRules>
+    </Section>
   );
 }

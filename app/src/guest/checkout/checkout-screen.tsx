@@ -18,6 +18,7 @@ import { BelowFold } from "../../ui/below-fold";
 import { Button } from "../../ui/button";
 import { Countdown } from "../../ui/countdown";
 import { Divided } from "../../ui/divider";
+import { Fold } from "../../ui/fold";
 import { ListRow } from "../../ui/list-row";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
@@ -88,11 +89,17 @@ function Checkout({ property, params }: { property: Property; params: StayParams
             refundSteps={refundSteps}
           />
           {addOns.length > 0 && !offer && (
-            <AddOnChoices
-              {...{ addOns, addOnPhotos }}
-              chosen={addOnIds}
-              onChange={(ids) => nav.setParams({ addOns: ids.join() || undefined })}
-            />
+            <Fold
+              title={t("Add-ons")}
+              gist={addOns.map(({ name }) => name).join(", ")}
+              startsOpen={addOnIds.length > 0}
+            >
+              <AddOnChoices
+                {...{ addOns, addOnPhotos }}
+                chosen={addOnIds}
+                onChange={(ids) => nav.setParams({ addOns: ids.join() || undefined })}
+              />
+            </Fold>
           )}
           {!isWide && bill}
           {quote.data?.advance && (
@@ -171,4 +178,3 @@ function YourStay(props: YourStayProps) {
     </Stack>
   );
 }
-

@@ -82,7 +82,9 @@ test.each([
 test("Back from checkout keeps the guests and add-ons that were chosen there", async () => {
   const expectQuote = await open(`/stays/farm?${sample.chosenStay}`);
   await screen.findByText("₹34,650.00 total");
-  for (const label of ["Book now", "Bonfire", "10 guests"]) await press(label);
+  for (const label of ["Book now", "Add-ons"]) await press(label);
+  await fireEventAsync.press(screen.getByRole("checkbox", { name: /Bonfire/ }));
+  await press("10 guests");
   await fireEventAsync.press(await screen.findByLabelText("Increase guests"));
   await press("Done");
   await fireEventAsync.press(await screen.findByLabelText("Back"));

@@ -99,7 +99,8 @@ function SortButton({ search, onChange, city }: SearchProps & { city?: string })
         small
         variant="quiet"
         icon={ArrowUpDown}
-        label={sortNames[sort]}
+        // The usual order goes unnamed, which leaves a phone room for the heading.
+        label={sort === "recommended" ? t("Sort") : sortNames[sort]}
         aria-label={t("Sort: {order}", { order: sortNames[sort] })}
         onPress={() => setOpen(true)}
         style={styles.flush}
@@ -110,8 +111,6 @@ function SortButton({ search, onChange, city }: SearchProps & { city?: string })
     </>
   );
 }
-
-
 
 const styles = StyleSheet.create({
   header: { marginTop: -space(2), marginBottom: -space(5) },

@@ -15,7 +15,7 @@ export function InvoicesScreen({ id }: { id: string }) {
     <Screen title={t("Receipts and invoices")} onRefresh={query.refetch}>
       <QueryView query={query}>
         {({ items, receipts, ownerInvoices }) =>
-          items.length === 0 ? (
+          items.length + receipts.length === 0 ? (
             <EmptyState
               drawing="money"
               title={t("This booking has no invoice")}
@@ -23,19 +23,21 @@ export function InvoicesScreen({ id }: { id: string }) {
             />
           ) : (
             <>
-              <Section
-                title={t("Invoices")}
-                hint={t("Prices include GST. A refund gets a credit note.")}
-              >
-                <DocumentList {...source} documents={items} />
-                {ownerInvoices && (
-                  <Notice
-                    message={t(
-                      "This owner is registered for GST, so the invoice for the stay comes from them, within 30 days of it. We have given them your billing details.",
-                    )}
-                  />
-                )}
-              </Section>
+              {items.length > 0 && (
+                <Section
+                  title={t("Invoices")}
+                  hint={t("Prices include GST. A refund gets a credit note.")}
+                >
+                  <DocumentList {...source} documents={items} />
+                  {ownerInvoices && (
+                    <Notice
+                      message={t(
+                        "This owner is registered for GST, so the invoice for the stay comes from them, within 30 days of it. We have given them your billing details.",
+                      )}
+                    />
+                  )}
+                </Section>
+              )}
               <Section
                 title={t("Receipts")}
                 hint={t("A friend who pays a share gets theirs by email.")}

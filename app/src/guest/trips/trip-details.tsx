@@ -1,5 +1,6 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { getDeposit } from "@amrai/core/contract/deposits";
+import { formatRupees } from "@amrai/core/money";
 import { occasionNames } from "@amrai/core/occasions";
 import { formatPhone } from "@amrai/core/phone";
 import { t } from "@amrai/core/translate";
@@ -12,11 +13,11 @@ import { Timeline } from "../../shared/booking/timeline";
 import { DepositCard } from "../../shared/deposit/deposit-card";
 import { HelpAtFoot, useReportProblem } from "../../shared/problems/booking-help";
 import { HouseRules } from "../../shared/property/house-rules";
-import { CancellationPolicy } from "../../shared/stay/cancellation-policy";
+import { FoldedPolicy } from "../../shared/stay/cancellation-policy";
 import { Button } from "../../ui/button";
 import { Divided } from "../../ui/divider";
+import { Fold } from "../../ui/fold";
 import { DetailRow, ListRow } from "../../ui/list-row";
-import { Section } from "../../ui/section";
 import { Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { Bill } from "../property/bill";
@@ -29,6 +30,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
   const arrival = booking.arrival && withTown(booking.arrival, booking.town);
   const canCancel = actions.includes("cancel") || actions.includes("withdraw");
   const mayBeSold = status === "pending_payment" || Boolean(booking.awaitedUntil);
+  const mayRefund = canCancel || mayBeSold;
   const isAhead = status === "confirmed" || status === "requested";
   return (
     <Divided gap={6}>
@@ -37,17 +39,34 @@ export function TripDetails({ booking }: { booking: Booking }) {
           <AddToCalendar stay={{ ...booking, ...arrival }} />
         </Arrival>
       )}
-      {(canCancel || mayBeSold) && (
-        <Stack gap={3}>
-          <CancellationPolicy policy={booking.policy} steps={booking.refundSteps} />
+      <Stack gap={4}>
+        <Fold
+          title={t("Price and payments")}
+          gist={t("{amount} total", { amount: formatRupees(booking.total) })}
+        >
+          <Bill price={booking} />
+          {booking.payments.map((payment) => (
+            <PaymentCard key={payment.id} payment={payment} />
+          ))}
+        </Fold>
+        <TripDeposit booking={booking} />
+      </Stack>
+      {isAhead && (rules !== "" || partyRules) && (
+        <Fold title={t("House rules")}>
+          <HouseRules {...booking} />
+        </Fold>
+      )}
+      <Fold title={t("Details and timeline")} gist={t("Reference {id}", { id: booking.reference })}>
+        <Particulars booking={booking} />
+        <Timeline reader="guest" {...booking} />
+      </Fold>
+      {mayRefund && (
+        <Stack gap={4}>
+          <FoldedPolicy policy={booking.policy} steps={booking.refundSteps} />
           {canCancel && <Cancellation booking={booking} />}
         </Stack>
       )}
-      <Section title={t("Price details")}>
-        <Bill price={booking} />
-        {booking.payments.map((payment) => (
-          <PaymentCard key={payment.id} payment={payment} />
-        ))}
+      <Stack>
         {booking.invoiced && (
           <ListRow
             icon={ReceiptText}
@@ -55,14 +74,6 @@ export function TripDetails({ booking }: { booking: Booking }) {
             onPress={() => nav.go("Invoices", { id: booking.id })}
           />
         )}
-        <TripDeposit booking={booking} />
-      </Section>
-      <Section title={t("Timeline")}>
-        <Timeline reader="guest" {...booking} />
-      </Section>
-      <Particulars booking={booking} />
-      {isAhead && (rules !== "" || partyRules) && <HouseRules {...booking} />}
-      <Stack>
         {arrival?.phone && !isAhead ? <CallRow {...arrival} /> : null}
         <HelpAtFoot booking={booking} reader="guest" />
       </Stack>
@@ -73,7 +84,7 @@ export function TripDetails({ booking }: { booking: Booking }) {
 function Particulars({ booking }: { booking: Booking }) {
   const { reference, occasion, contactPhone, note } = booking;
   return (
-    <Section title={t("Your booking")}>
+    <Stack gap={3}>
       <DetailRow label={t("Reference")} value={reference} />
       {occasion && <DetailRow label={t("Occasion")} value={occasionNames[occasion]} />}
       {contactPhone !== null && (
@@ -85,15 +96,11 @@ function Particulars({ booking }: { booking: Booking }) {
           <Text selectable>{note}</Text>
         </Stack>
       )}
-    </Section>
+    </Stack>
   );
 }
 
-function TripDeposit({
-  booking: { id, partyRules, cancelledBy, status },
-}: {
-  booking: Booking;
-}) {
+function TripDeposit({ booking: { id, partyRules, cancelledBy, status } }: { booking: Booking }) {
   const deposit = partyRules?.deposit;
   const input = deposit ? { params: { id } } : null;
   const { data: record } = useApiQuery(getDeposit.guest, input, { keepOffline: true });

@@ -1,31 +1,30 @@
 import type { Booking } from "@amrai/core/contract/bookings";
 import { t } from "@amrai/core/translate";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Pencil from "lucide-react-native/icons/pencil";
+import Users from "lucide-react-native/icons/users";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
 import { BalanceCard } from "../../shared/booking/balance-card";
 import { OpenChangeCard } from "../../shared/changes/open-change";
 import { MessageButton } from "../../shared/messages/message-button";
 import { HelpAtTop } from "../../shared/problems/booking-help";
+import { PlaceCard } from "../../shared/property/place-summary";
 import { useOwnReview } from "../../shared/reviews/queries";
 import { ReviewCard } from "../../shared/reviews/review-card";
 import { describeParty } from "../../shared/stay/describe-stay";
 import { StayTimes } from "../../shared/stay/stay-times";
 import { Aside } from "../../ui/aside";
 import { BelowFold } from "../../ui/below-fold";
-import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { Icon } from "../../ui/icon";
+import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
 import { Notice } from "../../ui/notice";
-import { Photo } from "../../ui/photo";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { space, useIsWide } from "../../ui/theme";
 import { useHoldPayment } from "../checkout/use-hold-payment";
-import { GroupCard } from "../groups/trip/group-card";
+import { useGroup } from "../groups/queries";
 import { RefundCard } from "./money-cards";
 import { useNextStep } from "./next-step";
 import { useBooking, useTrips } from "./queries";
@@ -74,7 +73,7 @@ function Trip({ booking, onRefresh }: { booking: Booking; onRefresh: () => Promi
               <RefundCard key={refund.id} refund={refund} />
             ))}
             {!isWide && <Stay booking={booking} />}
-            <GroupCard booking={booking} />
+            <Plans booking={booking} />
           </Stack>
           <BelowFold>
             {booking.status === "completed" && <OwnReview bookingId={booking.id} />}
@@ -93,31 +92,53 @@ function Trip({ booking, onRefresh }: { booking: Booking; onRefresh: () => Promi
 }
 
 function Stay({ booking }: { booking: Booking }) {
-  const nav = useNav();
-  const facts = [booking.slotName, describeParty(booking)].filter(Boolean);
+  const facts = [booking.town, booking.slotName, describeParty(booking)].filter(Boolean);
   return (
     <>
-      <Card gap={0} padding={0} onPress={() => nav.go("Property", { id: booking.propertyId })}>
-        <Photo photo={booking.cover} size="card" style={{ aspectRatio: 2 }} />
-        <Stack style={{ paddingHorizontal: space(4), paddingVertical: space(1) }}>
-          <ListRow
-            title={booking.propertyName}
-            subtitle={`${booking.town}\n${facts.join(" · ")}`}
-            trailing={<Icon icon={ChevronRight} size={18} color="muted" />}
-          />
-        </Stack>
-      </Card>
+      <PlaceCard
+        id={booking.propertyId}
+        photo={booking.cover}
+        name={booking.propertyName}
+        detail={facts.join(" · ")}
+      />
       <StayTimes {...booking} />
       {Boolean(booking.paid) && <MessageButton bookingId={booking.id} reader="guest" />}
-      {booking.changeable && (
-        <Button
-          variant="secondary"
-          icon={Pencil}
-          label={t("Change booking")}
-          onPress={() => nav.go("ChangeTrip", { id: booking.id })}
-        />
-      )}
     </>
+  );
+}
+
+/** What a guest arranges before a stay: their group, and any change. */
+function Plans({ booking }: { booking: Booking }) {
+  const { id, status, changeable } = booking;
+  const nav = useNav();
+  const group = useGroup(id).data?.group;
+  // An ended trip keeps its group, if it had one, to settle up with.
+  if (status !== "confirmed" && !group) return null;
+
+  const invitation = booking.balance
+    ? t("One link, where friends pay their shares of the balance")
+    : t("One link with directions, RSVPs and everyone's share");
+  const answers =
+    group &&
+    t("{coming} of {booked} said yes", { coming: group.comingHeads, booked: group.bookedHeads });
+  return (
+    <Card style={{ paddingVertical: space(1) }}>
+      <Divided>
+        <ListRow
+          icon={Users}
+          title={group ? t("Your group") : t("Invite your group")}
+          subtitle={answers ?? invitation}
+          onPress={() => nav.go("TripGroup", { id })}
+        />
+        {changeable && (
+          <ListRow
+            icon={Pencil}
+            title={t("Change booking")}
+            onPress={() => nav.go("ChangeTrip", { id })}
+          />
+        )}
+      </Divided>
+    </Card>
   );
 }
 

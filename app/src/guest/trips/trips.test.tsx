@@ -7,6 +7,8 @@ import {
   reportPayment,
 } from "@amrai/core/contract/bookings";
 import type { Booking } from "@amrai/core/contract/bookings";
+import { problemRoutes } from "@amrai/core/contract/problems";
+import type { Problem } from "@amrai/core/contract/problems";
 import { getProperty } from "@amrai/core/contract/property-page";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
@@ -174,4 +176,22 @@ test("a part of a large balance is paid by UPI, and its lost report is sent agai
 
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(await screen.findByText("Pay balance · ₹40,000.00")).toBeOnTheScreen();
+});
+
+test("a problem whose reply was lost gives its number, and is not asked for again", async () => {
+  const items: Problem[] = [];
+  await renderScreen("/trips/trip/problem?topic=safety", {
+    replies: [
+      reply(problemRoutes.guest.list, { items, nextCursor: null }),
+      reply(problemRoutes.guest.report, () => {
+        items.push({ number: "P-1001", threadId: "thread", closedAt: null } as Problem);
+        throw new Error("No signal");
+      }),
+    ],
+  });
+  const field = await screen.findByLabelText("What happened?");
+  await fireEventAsync.changeText(field, "A live wire hangs over the pool.");
+  await fireEventAsync.press(screen.getByText("Send to Amrai"));
+  expect(await screen.findByText(/P-1001 is still open/)).toBeOnTheScreen();
+  expect(screen.queryByText("Send to Amrai")).toBeNull();
 });

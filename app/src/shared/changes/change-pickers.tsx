@@ -10,12 +10,13 @@ import { Button } from "../../ui/button";
 import { formatDay } from "../../ui/dates";
 import { Divided } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
+import { Section } from "../../ui/section";
 import { Sheet } from "../../ui/sheet";
 import { Stack } from "../../ui/stack";
 import { Stepper } from "../../ui/stepper";
 import { AddOnChoices } from "../stay/add-on-choices";
 import { describeDates } from "../stay/describe-stay";
-import { KindOfStay, GuestSteppers, PartyTooLarge } from "../stay/party-pickers";
+import { GuestSteppers, KindOfStay, PartyTooLarge } from "../stay/party-pickers";
 import { requestOf, slotOf } from "../stay/stay-choice";
 import { StayMonths } from "../stay/stay-months";
 
@@ -43,12 +44,14 @@ export function ChangePickers(props: PickersProps) {
         <GuestSteppers {...{ property, choice, onChange, least }} />
       </Stack>
       {addOns.length > 0 && (
-        <AddOnChoices
-          addOns={addOns}
-          chosen={choice.addOnIds ?? []}
-          fixed={least?.addOnIds}
-          onChange={(addOnIds) => onChange({ addOnIds })}
-        />
+        <Section title={t("Add-ons")} gap={1}>
+          <AddOnChoices
+            addOns={addOns}
+            chosen={choice.addOnIds ?? []}
+            fixed={least?.addOnIds}
+            onChange={(addOnIds) => onChange({ addOnIds })}
+          />
+        </Section>
       )}
     </Divided>
   );

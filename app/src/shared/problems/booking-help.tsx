@@ -11,7 +11,6 @@ import { useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { Divider } from "../../ui/divider";
 import { ListRow } from "../../ui/list-row";
 import { openOutside } from "../../ui/share";
 import { Stack } from "../../ui/stack";
@@ -27,12 +26,14 @@ const useProblems = (id: string, reader: Party) =>
   useApiQuery(problemRoutes[reader].list, { params: { id } }, { keepOffline: true }).data?.items ??
   [];
 
+/** The reader's own problem that is still open. The other side's comes with no thread. */
+export const useOpenProblem = (id: string, reader: Party) =>
+  useProblems(id, reader).find(({ threadId, closedAt }) => threadId && !closedAt);
+
 /** Opens the form, or the thread of the reader's own problem if one is still open. */
 export function useReportProblem(id: string, reader: Party) {
   const nav = useNav();
-  const threadId = useProblems(id, reader).find(
-    (each) => each.threadId && !each.closedAt,
-  )?.threadId;
+  const threadId = useOpenProblem(id, reader)?.threadId;
   return (topic?: ProblemTopic) =>
     threadId
       ? nav.go("Thread", { id: threadId })
@@ -74,7 +75,9 @@ export function HelpAtTop(props: HelpProps) {
   );
 }
 
+/** The ways to get help, at the times when they are not at the top. */
 export function HelpAtFoot(props: HelpProps) {
+  if (useIsUnderWay(props)) return null;
   return (
     <Stack>
       <HelpRows {...props} />
@@ -92,7 +95,7 @@ function HelpRows({ booking, reader }: HelpProps) {
   return (
     <>
       <ListRow icon={LifeBuoy} title={t("Report a problem")} onPress={report} />
-      {phone && <Divider />}
+
       {phone && (
         <ListRow
           icon={Phone}

@@ -48,7 +48,6 @@ export function KeyFacts({ facts }: { facts: KeyFact[] }) {
   );
 }
 
-
 /** Short facts stand in pairs, and a long one takes its own line. */
 export function Facts({ children }: { children: ReactNode }) {
   return (

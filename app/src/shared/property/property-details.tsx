@@ -1,6 +1,7 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { amenityNames, approximateRadiusMetres } from "@amrai/core/listing";
 import type { Amenity } from "@amrai/core/listing";
+import { formatRupees } from "@amrai/core/money";
 import {
   addressPromise,
   assurancesOf,
@@ -14,6 +15,7 @@ import {
   slotHours,
   slotPrices,
 } from "@amrai/core/pages/farmhouse";
+import { fromPrice } from "@amrai/core/search";
 import { kindOf } from "@amrai/core/stay";
 import type { Slot } from "@amrai/core/stay";
 import { t } from "@amrai/core/translate";
@@ -40,7 +42,7 @@ import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Rating } from "../../ui/stars";
 import { Text } from "../../ui/text";
-import { CancellationPolicy } from "../stay/cancellation-policy";
+import { FoldedPolicy } from "../stay/cancellation-policy";
 import type { RefundSteps } from "../stay/cancellation-policy";
 import { AddOns } from "./add-on";
 import { amenityIcons } from "./amenity-icons";
@@ -95,7 +97,7 @@ export function PropertyDetails(props: PropertyDetailsProps) {
               <Text selectable>{rules}</Text>
             </Fold>
           )}
-          <CancellationPolicy policy={policy} steps={refundSteps} />
+          <FoldedPolicy policy={policy} steps={refundSteps} />
           {footer}
         </Divided>
       </BelowFold>
@@ -103,13 +105,7 @@ export function PropertyDetails(props: PropertyDetailsProps) {
   );
 }
 
-const Headline = memo(function Headline({
-  property,
-  slot,
-}: {
-  property: Property;
-  slot?: Slot;
-}) {
+const Headline = memo(function Headline({ property, slot }: { property: Property; slot?: Slot }) {
   useLanguage();
   const { kind, size } = headlineOf(property, slot);
   return (
@@ -170,8 +166,13 @@ interface SlotsProps extends Pick<Property, "slots"> {
 }
 
 function Slots({ slots, onChoose }: SlotsProps) {
+  const cheapest = formatRupees(Math.min(...slots.map(fromPrice)));
+  const names = slots.map(({ name }) => name).join(", ");
   return (
-    <Section title={sectionTitles.slots}>
+    <Fold
+      title={sectionTitles.slots}
+      gist={`${names} · ${t("From {amount}", { amount: cheapest })}`}
+    >
       {slots.map((slot) => (
         <Card key={slot.id} onPress={onChoose && (() => onChoose(slot.id))}>
           <Row gap={3.5}>
@@ -187,10 +188,9 @@ function Slots({ slots, onChoose }: SlotsProps) {
           </Row>
         </Card>
       ))}
-    </Section>
+    </Fold>
   );
 }
-
 
 function Whereabouts({ property }: { property: Property }) {
   const { approxLat: lat, approxLng: lng, town } = property;

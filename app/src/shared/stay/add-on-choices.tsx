@@ -1,8 +1,6 @@
 import type { Property } from "@amrai/core/contract/property-page";
 import { describeAddOnPrice } from "@amrai/core/pages/farmhouse";
 import type { AddOn } from "@amrai/core/stay";
-import { t } from "@amrai/core/translate";
-import { Section } from "../../ui/section";
 import { Row, Stack } from "../../ui/stack";
 import { Checkbox } from "../../ui/toggles";
 import { AddOnPhoto } from "../property/add-on";
@@ -20,7 +18,7 @@ export function AddOnChoices({ addOns, addOnPhotos, chosen, fixed, onChange }: A
   const choose = ({ id }: AddOn, wanted: boolean) =>
     onChange(wanted ? [...chosen, id] : chosen.filter((other) => other !== id));
   return (
-    <Section title={t("Add-ons")} gap={1}>
+    <Stack gap={1}>
       {addOns.map((addOn) => (
         <Row key={addOn.id} gap={3}>
           <Stack flex>
@@ -35,6 +33,6 @@ export function AddOnChoices({ addOns, addOnPhotos, chosen, fixed, onChange }: A
           <AddOnPhoto {...{ addOn, addOnPhotos }} />
         </Row>
       ))}
-    </Section>
+    </Stack>
   );
 }

@@ -51,6 +51,8 @@ export function PayShare(props: PayShareProps) {
   const charging = useApiMutation(createShareCharge, { refreshes: [getTripPage] });
   const form = useForm(payer, {
     defaults: { email: "" },
+    draft: "share-email",
+    resumesSilently: true,
     async onSubmit({ email }) {
       const body = { email, expectedAmount: toBooking };
       const charge = await charging.mutateAsync({ ...visit, body });

@@ -3,7 +3,6 @@ import type { Rsvp, TripPage } from "@amrai/core/contract/trip-pages";
 import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
 import { keyOf, useApiMutation, useApiQuery } from "../../../api/queries";
 import { queryClient } from "../../../api/query-client";
 import { AddToCalendar } from "../../../shared/booking/add-to-calendar";
@@ -20,9 +19,10 @@ import { Notice } from "../../../ui/notice";
 import { Photo } from "../../../ui/photo";
 import { QueryScreen } from "../../../ui/query-screen";
 import { Screen } from "../../../ui/screen";
+import { Section } from "../../../ui/section";
 import { Stack } from "../../../ui/stack";
 import { Text } from "../../../ui/text";
-import { radius } from "../../../ui/theme";
+import { radius, useIsWide } from "../../../ui/theme";
 import { whileOthersAnswer } from "../queries";
 import { useFriend } from "../use-friend";
 import { describeHeads, GuestList, ShareAmount } from "./guest-list";
@@ -74,26 +74,22 @@ interface PageProps {
 function PageForFriends(props: PageProps) {
   const { page, onAnswer } = props;
   const { you, organiserName, message, cost } = page;
+  const isWide = useIsWide();
   const arrival = withTown(page.arrival, page.town);
   return (
     <Screen title={t("{name} invites you", { name: organiserName })} footer={nextStep(props)}>
       <Stack gap={3}>
-        <Photo photo={page.cover} size="card" style={styles.cover} />
+        <Photo
+          photo={page.cover}
+          size="card"
+          style={{ aspectRatio: isWide ? 2.6 : 1.6, borderRadius: radius.large }}
+        />
         <Stack>
           <Text variant="title">{page.propertyName}</Text>
           <Text color="muted">{page.town}</Text>
         </Stack>
         {you && <YourAnswer {...{ you, organiserName }} onChange={onAnswer} />}
         <StayTimes {...page} />
-        {cost?.balance && (
-          <BalanceCard
-            {...cost.balance}
-            total={cost.total}
-            note={t("{name} has paid an advance. Each share goes straight to the booking.", {
-              name: organiserName,
-            })}
-          />
-        )}
         {message !== null && (
           <Card tone="accent" gap={1}>
             <Text variant="caption" color="accent">
@@ -107,18 +103,34 @@ function PageForFriends(props: PageProps) {
         <Arrival arrival={arrival}>
           <AddToCalendar stay={{ ...page, ...arrival }} />
         </Arrival>
-        <GuestList group={page} organiser={organiserName}>
-          {page.friends.map(({ id, name, heads, share }) => (
-            <ListRow
-              key={id}
-              leading={<Avatar name={name} />}
-              title={id === you?.id ? t("{name} (you)", { name }) : name}
-              subtitle={describeHeads(heads)}
-              trailing={<ShareAmount amount={share} />}
+        <Stack gap={4}>
+          <GuestList group={page} organiser={organiserName}>
+            {page.friends.map(({ id, name, heads, share }) => (
+              <ListRow
+                key={id}
+                leading={<Avatar name={name} />}
+                title={id === you?.id ? t("{name} (you)", { name }) : name}
+                subtitle={describeHeads(heads)}
+                trailing={<ShareAmount amount={share} />}
+              />
+            ))}
+          </GuestList>
+          {/* Below the shares, so that no friend takes the whole balance for their own. */}
+          {cost?.balance && (
+            <BalanceCard
+              {...cost.balance}
+              total={cost.total}
+              note={t("{name} has paid an advance. Each share goes straight to the booking.", {
+                name: organiserName,
+              })}
             />
-          ))}
-        </GuestList>
-        {(page.rules !== "" || page.partyRules) && <HouseRules {...page} />}
+          )}
+        </Stack>
+        {(page.rules !== "" || page.partyRules) && (
+          <Section title={t("House rules")}>
+            <HouseRules {...page} />
+          </Section>
+        )}
       </Divided>
     </Screen>
   );
@@ -163,7 +175,7 @@ function describeShare({ you, organiserName: name }: YourAnswerProps) {
   if (due === 0) {
     return repaid > 0
       ? t("Your share is {share}, and {name} has marked it as paid.", { ...yours, name })
-      : t("You have paid your share of {share}. We've emailed your receipt.", yours);
+      : t("You have paid your share of {share}. Your receipt comes by email.", yours);
   }
   if (toOrganiser > 0 && (toBooking > 0 || paid > 0)) {
     return t("Your share is {share}, of which you owe {name} {amount} directly.", {
@@ -179,5 +191,3 @@ function describeShare({ you, organiserName: name }: YourAnswerProps) {
       })
     : t("Your share is {share}.", yours);
 }
-
-const styles = StyleSheet.create({ cover: { aspectRatio: 16 / 10, borderRadius: radius.large } });
