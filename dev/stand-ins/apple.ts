@@ -44,16 +44,12 @@ export async function startAppleStandIn() {
     if (grant_type !== "authorization_code" || !grant || grant.untilMs < Date.now()) {
       return reply.code(400).send({ error: "invalid_grant" });
     }
-    const idToken = new SignJWT({ iss: issuer, aud: client.clientId, ...grant.claims })
-      .setProtectedHeader({ alg: "RS256", kid: "stand-in" })
-      .setIssuedAt()
-      .setExpirationTime("10 minutes");
     return {
       access_token: randomUUID(),
       token_type: "Bearer",
       expires_in: 3600,
       refresh_token: `refresh.${String(grant.claims.sub)}`,
-      id_token: await idToken.sign((await keys()).privateKey),
+      id_token: await sign(grant.claims),
     };
   });
 
@@ -62,6 +58,14 @@ export async function startAppleStandIn() {
     state.revoked.push(token);
     return reply.send();
   });
+
+  async function sign(claims: JWTPayload, at = new Date()) {
+    return new SignJWT({ iss: issuer, aud: client.clientId, ...claims })
+      .setProtectedHeader({ alg: "RS256", kid: "stand-in" })
+      .setIssuedAt(at)
+      .setExpirationTime("10 minutes")
+      .sign((await keys()).privateKey);
+  }
 
   async function isOurClient({ client_id, client_secret = "" }: Form["Body"]) {
     const expected = { issuer: client.teamId, audience: issuer, subject: client.clientId };
@@ -90,6 +94,9 @@ export async function startAppleStandIn() {
       grants.set(code, { claims: { ...claims, ...overrides }, untilMs: Date.now() + codeMs });
       return code;
     },
+    /** Gives the `payload` that Apple would post about an event, such as `consent-revoked`. */
+    signEvent: (type: string, sub: string, at: Date, overrides?: JWTPayload) =>
+      sign({ events: JSON.stringify({ type, sub, event_time: +at }), ...overrides }, at),
     close: () => http.close(),
   });
 }

@@ -1,6 +1,6 @@
 import { email, oneTimeCode } from "../fields";
 import { indianMobile } from "../phone";
-import { adjusted, list, nullable, object, oneOf, optional, string } from "../schema";
+import { adjusted, boolean, list, nullable, object, oneOf, optional, string } from "../schema";
 import type { Infer } from "../schema";
 import { t } from "../translate";
 import { route } from "./route";
@@ -74,6 +74,15 @@ export const addApple = route({
   access: "account",
   body: object({ authorizationCode: string() }),
   reply: ways,
+});
+
+export const receiveAppleEvent = route({
+  method: "POST",
+  path: "/v1/auth/apple-events",
+  summary: "Apple's signed word that someone has unlinked Amrai, or deleted their Apple account",
+  access: "anyone",
+  body: object({ payload: string(4096) }),
+  reply: object({ received: boolean }),
 });
 
 export const removeSignInWay = route({

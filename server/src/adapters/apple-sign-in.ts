@@ -1,7 +1,7 @@
 import { createPrivateKey } from "node:crypto";
-import got from "got";
-import { createRemoteJWKSet, jwtVerify, SignJWT } from "jose";
-import type { AppleSignIn } from "../ports/apple";
+import { createRemoteJWKSet, errors, jwtVerify, SignJWT } from "jose";
+import type { AppleEvent, AppleSignIn } from "../ports/apple";
+import { callService, formPost } from "./call-service";
 import { withDeadline } from "./deadline";
 
 interface AppleAccess {
@@ -16,14 +16,35 @@ interface AppleAccess {
 }
 
 /** Apple sends each flag as a boolean or as text. */
-interface Claims {
+interface IdentityClaims {
   sub: string;
   email?: string;
   email_verified?: boolean | string;
   is_private_email?: boolean | string;
 }
 
+interface RawEvent {
+  type: string;
+  sub: string;
+}
+
+/** Apple's manual shows `events` as an object, and its servers send that object's JSON as text. */
+interface EventClaims {
+  iat: number;
+  events: RawEvent | string;
+}
+
+/** Apple has spelt a deletion both ways. */
+const eventKinds: Record<string, AppleEvent["kind"]> = {
+  "consent-revoked": "consent_revoked",
+  "account-deleted": "account_deleted",
+  "account-delete": "account_deleted",
+};
+
 const issuer = "https://appleid.apple.com";
+
+/** With these the library says that it couldn't get Apple's keys. Its others are about the token. */
+const keyFailures = [errors.JOSEError.code, errors.JWKSTimeout.code, errors.JWKSInvalid.code];
 
 export function createAppleSignIn(access: AppleAccess, deadlineMs = 8000): AppleSignIn {
   const { apiUrl, clientId, teamId, keyId } = access;
@@ -37,24 +58,24 @@ export function createAppleSignIn(access: AppleAccess, deadlineMs = 8000): Apple
       .setExpirationTime("5 minutes")
       .sign(privateKey);
     const form = { client_id: clientId, client_secret: secret, ...fields };
-    const { ok, statusCode, body } = await withDeadline("Apple", deadlineMs, (signal) =>
-      got.post(apiUrl + path, { form, signal, throwHttpErrors: false }),
-    );
-    if (ok) return body;
+    const reply = await callService("Apple", deadlineMs, formPost(apiUrl + path, form));
+    const body = reply.body.toString();
+    if (reply.ok) return body;
     const [, error = "no reason"] = /"error": *"(\w+)"/.exec(body) ?? [];
     if (error === "invalid_grant") return null;
-    throw new Error(`Apple answered ${statusCode} (${error})`);
+    throw new Error(`Apple answered ${reply.status} (${error})`);
   }
 
-  async function claimsIn(idToken: string) {
+  /** Null unless Apple signed the token for our app, and it has not expired. */
+  async function claimsIn<Claims>(token: string) {
     const expected = { issuer, audience: clientId, algorithms: ["RS256"] };
-    const { payload } = await withDeadline("Apple", deadlineMs, () =>
-      jwtVerify<Claims>(idToken, keys, expected),
-    ).catch((error: unknown) => {
-      // The library's error carries the token's claims, so only its words go further.
-      throw new Error(`Apple's token could not be checked: ${String(error)}`);
-    });
-    return payload;
+    const verify = () => jwtVerify<Claims>(token, keys, expected);
+    try {
+      return (await withDeadline("Apple", deadlineMs, verify)).payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError && !keyFailures.includes(error.code)) return null;
+      throw error;
+    }
   }
 
   return {
@@ -62,7 +83,8 @@ export function createAppleSignIn(access: AppleAccess, deadlineMs = 8000): Apple
       const body = await post("/auth/token", { grant_type: "authorization_code", code });
       if (body === null) return null;
       const tokens = JSON.parse(body) as { id_token: string; refresh_token: string };
-      const claims = await claimsIn(tokens.id_token);
+      const claims = await claimsIn<IdentityClaims>(tokens.id_token);
+      if (!claims) throw new Error("Apple's reply holds no token that it signed for our app");
       const email = (isSet(claims.email_verified) && claims.email?.toLowerCase()) || null;
       // Relay addresses have more than one domain, so only the flag tells them.
       const isApples = isSet(claims.is_private_email) || /@(icloud|me|mac)\.com$/.test(email ?? "");
@@ -75,6 +97,14 @@ export function createAppleSignIn(access: AppleAccess, deadlineMs = 8000): Apple
     },
     async revoke(token) {
       await post("/auth/revoke", { token, token_type_hint: "refresh_token" });
+    },
+    async readEvent(payload) {
+      const claims = await claimsIn<EventClaims>(payload);
+      // An ID token has the same signature and audience, and no events.
+      if (!claims?.events) return null;
+      const { events, iat } = claims;
+      const { type, sub } = typeof events === "string" ? (JSON.parse(events) as RawEvent) : events;
+      return { kind: eventKinds[type] ?? "other", subject: sub, sentAt: new Date(iat * 1000) };
     },
   };
 }

@@ -6,6 +6,15 @@ export interface AppleSignIn {
   redeem(authorizationCode: string): Promise<AppleIdentity | null>;
   /** Unlinks our app from the person's Apple account. Safe to repeat. */
   revoke(refreshToken: string): Promise<void>;
+  /** Null unless Apple signed it for our app. Throws when Apple's keys can't be fetched. */
+  readEvent(payload: string): Promise<AppleEvent | null>;
+}
+
+/** Something that a person did in their Apple account. It may arrive late, or twice. */
+export interface AppleEvent {
+  kind: "consent_revoked" | "account_deleted" | "other";
+  subject: string;
+  sentAt: Date;
 }
 
 export interface AppleIdentity {

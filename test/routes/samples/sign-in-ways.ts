@@ -35,6 +35,9 @@ export const signInWaySamples = [
   sample(ways.addApple, ({ market }) => ({
     body: { authorizationCode: market.apple.authorize({ email }) },
   })),
+  sample(ways.receiveAppleEvent, async ({ market }) => ({
+    body: { payload: await market.apple.signEvent("consent-revoked", "any", market.clock.now()) },
+  })),
   sample(ways.removeSignInWay, () => ({ params: { kind: "google" as const }, body: {} })),
   sample(ways.endOtherSessions),
 ];

@@ -14,7 +14,7 @@ import { revokeAppleToken } from "./revoke-apple-token";
 import { clearExpiredSignIns, signOut, signOutOthers } from "./sessions";
 import { signInByText } from "./sign-in-by-text";
 import { sendSignInCode, signInWithCode } from "./sign-in-codes";
-import { linkApple, proveApple, signInWithApple } from "./sign-in-with-apple";
+import { linkApple, proveApple, signInWithApple, takeInAppleEvent } from "./sign-in-with-apple";
 import { askGoogle, signInWithGoogle } from "./sign-in-with-google";
 
 export const accounts: Feature = {
@@ -56,6 +56,7 @@ export const accounts: Feature = {
     serve(ways.addApple, async (deps, { viewer, body }) =>
       addWay(deps, viewer, await proveApple(deps, body.authorizationCode)),
     ),
+    serve(ways.receiveAppleEvent, (deps, { body }) => takeInAppleEvent(deps, body.payload)),
     serve(ways.removeSignInWay, removeWay),
     serve(ways.endOtherSessions, ({ db }, { viewer }) =>
       signOutOthers(db, viewer.id, viewer.signInId),

@@ -7,7 +7,7 @@ import type { Call } from "../../platform/http/endpoint";
 import type { AppleIdentity } from "../../ports/apple";
 import { signInLinked } from "./sessions";
 import { redeemSignInCode, sendSignInCode } from "./sign-in-codes";
-import { holderOf, wayAt } from "./ways";
+import { detachWays, holderOf, lockHolderOf, wayAt } from "./ways";
 import type { Way } from "./ways";
 
 /** Apple's code works once, so what it proved waits in the app, sealed, while ours is fetched. */
@@ -46,6 +46,34 @@ export async function linkApple(deps: Deps, { body, client }: Call<typeof linkAp
 
 export const proveApple = async (deps: Deps, authorizationCode: string) =>
   wayOf(deps, await askApple(deps, authorizationCode));
+
+/**
+ * Someone who unlinks Amrai in Apple's settings is signed out wherever Apple signed them in. The
+ * way itself stays, since linking again gives the same subject, and it may be their only one.
+ *
+ * A deleted Apple account never signs in again, so that way goes. Its devices stay signed in,
+ * because they may be the person's last chance to reach their trips and add another way.
+ */
+export async function takeInAppleEvent({ apple, db }: Deps, payload: string) {
+  const event = await apple?.readEvent(payload);
+  // Not translated: only Apple's servers read it.
+  if (!event) throw invalid("payload", "Apple didn't sign this for our app.");
+  const { kind, subject, sentAt } = event;
+  await db.transaction().execute(async (tx) => {
+    const userId = await lockHolderOf(tx, { kind: "apple", subject, address: null });
+    if (!userId) return;
+    if (kind === "account_deleted") await detachWays(tx, userId, "apple");
+    if (kind === "consent_revoked") {
+      await tx
+        .deleteFrom("signIns")
+        .where((eb) => eb.and({ userId, way: "apple" }))
+        // An event that is late or repeated must not end a session that began after it.
+        .where("createdAt", "<=", sentAt)
+        .execute();
+    }
+  });
+  return { received: true };
+}
 
 async function askApple({ apple, log }: Deps, authorizationCode: string) {
   if (!apple)

@@ -284,6 +284,64 @@ describe("Sign in with Apple", () => {
     });
   });
 
+  const fromApple = async (payload: Promise<string> | string) =>
+    (await market.anyone.send(ways.receiveAppleEvent, { body: { payload: await payload } })).status;
+  const event = (type: string, sub: string, claims = {}) =>
+    market.apple.signEvent(type, sub, market.clock.now(), claims);
+  const isSignedIn = async (person: any) => (await person.send(api.getMe)).status === 200;
+
+  it("signs out Apple's devices when it is unlinked there, but none that came in afterwards", async () => {
+    const byEmail = await signUp(market, { email: "unlinker@icloud.com" });
+    const iPhone = async () =>
+      market.as((await withApple({ sub: "unlinker", email: byEmail.email })).session!.token);
+    const before = await iPhone();
+    market.clock.advanceMinutes(1);
+    expect(await fromApple(event("email-disabled", "unlinker"))).toBe(200);
+    expect(await isSignedIn(before)).toBe(true);
+
+    const unlinking = await event("consent-revoked", "unlinker");
+    market.clock.advanceMinutes(1);
+    const afterwards = await iPhone();
+    expect(await fromApple(unlinking)).toBe(200);
+    expect(await Promise.all([before, afterwards, byEmail].map(isSignedIn))).toEqual([
+      false,
+      true,
+      true,
+    ]);
+    expect(await kindsOf(byEmail)).toEqual(["apple", "email"]);
+  });
+
+  it("forgets a deleted Apple account, and leaves its device signed in", async () => {
+    const { session } = await withApple({ sub: "gone", email: "gone@gmail.com" });
+    onTestFinished(async () => {
+      await market.settle();
+      market.apple.revoked.length = 0;
+    });
+    const asTheManualShows = { events: { type: "account-deleted", sub: "gone" } };
+    expect(await fromApple(event("", "", asTheManualShows))).toBe(200);
+    expect(await kindsOf(market.as(session!.token))).toEqual(["email"]);
+  });
+
+  it("takes only an event that Apple signed for our app, and tells an outage from a forgery", async () => {
+    const signed = await event("consent-revoked", "any");
+    const [header, , signature] = signed.split(".");
+    const [, otherClaims] = (await event("consent-revoked", "another")).split(".");
+    for (const payload of [
+      "not a token",
+      [header, otherClaims, signature].join("."),
+      event("consent-revoked", "any", { aud: "com.example.other" }),
+      event("consent-revoked", "any", { events: undefined }),
+    ]) {
+      expect(await fromApple(payload)).toBe(400);
+    }
+
+    market.apple.down = true;
+    onTestFinished(() => void (market.apple.down = false));
+    await expect(createAppleSignIn(market.apple.access).readEvent(signed)).rejects.toThrow(
+      "200 OK",
+    );
+  });
+
   it("needs its whole key in production, which may be given on one line", () => {
     const reading = (APPLE_PRIVATE_KEY?: string) => () =>
       readProductionSettings({ APPLE_KEY_ID: "K", APPLE_TEAM_ID: "T", APPLE_PRIVATE_KEY });
