@@ -1,9 +1,8 @@
-import { once } from "node:events";
-import { BlockList, isIPv6 } from "node:net";
-import got, { HTTPError, MaxRedirectsError, RequestError } from "got";
-import { RequestFilteringHttpAgent, RequestFilteringHttpsAgent } from "request-filtering-agent";
-import type { RequestFilteringAgentOptions } from "request-filtering-agent";
+import { unescape } from "node:querystring";
+import { fetch } from "undici";
+import type { Response } from "undici";
 import { FeedFailure, type FeedFetcher } from "../ports/feeds";
+import { openPublicConnections } from "./public-connections";
 
 interface FeedPolicy {
   protocols?: string[];
@@ -13,8 +12,11 @@ interface FeedPolicy {
   timeoutSeconds?: number;
 }
 
+type Get = (url: URL | null) => Promise<Response>;
+
 const maxBytes = 5 * 2 ** 20;
 const maxRedirects = 5;
+const redirects = [301, 302, 303, 307, 308];
 
 /** Owners choose these addresses, so by default only public servers are reached, and only by TLS. */
 export function createFeedFetcher({
@@ -22,70 +24,63 @@ export function createFeedFetcher({
   privateRanges = [],
   timeoutSeconds = 15,
 }: FeedPolicy = {}): FeedFetcher {
-  const guard: RequestFilteringAgentOptions = {
-    allowPrivateIPAddress: true, // Leaves the decision to the filter. "unicast" means public.
-    filter: (_address, { range, raw }) =>
-      range === "unicast" || privateRanges.some((each) => isWithin(each, raw)),
-  };
-  const agent = {
-    http: new RequestFilteringHttpAgent(guard),
-    https: new RequestFilteringHttpsAgent(guard),
-  };
-
-  function allowedUrl(address: string) {
-    const url = URL.parse(address);
-    if (url && protocols.includes(url.protocol)) return url;
-    throw new FeedFailure("not_secure");
+  /** Each visit has connections of its own, which close when it ends or runs out of time. */
+  async function visit<Result>(read: (get: Get) => Promise<Result>) {
+    const dispatcher = openPublicConnections(privateRanges);
+    const giveUp = () => void dispatcher.destroy(new FeedFailure("slow_site"));
+    const timer = setTimeout(giveUp, timeoutSeconds * 1000);
+    try {
+      return await read((url) => {
+        if (!url || !protocols.includes(url.protocol)) throw new FeedFailure("not_secure");
+        const headers = {
+          "user-agent": "Amrai calendar sync",
+          accept: "text/calendar, */*;q=0.5",
+          ...loginIn(url),
+        };
+        return fetch(url.origin + url.pathname + url.search, {
+          dispatcher,
+          headers,
+          redirect: "manual",
+        });
+      });
+    } catch (error) {
+      throw failureOf(error);
+    } finally {
+      clearTimeout(timer);
+      await dispatcher.destroy();
+    }
   }
 
   return {
-    async fetch(address) {
-      const signal = AbortSignal.timeout(timeoutSeconds * 1000);
-      try {
-        const body = got.stream(allowedUrl(address), {
-          agent,
-          signal,
-          maxRedirects,
-          headers: { "user-agent": "Amrai calendar sync", accept: "text/calendar, */*;q=0.5" },
-          hooks: { beforeRedirect: [({ url }) => void allowedUrl(String(url))] },
-        });
-        // Left open, the finished stream would raise an unheard error when the time limit passes.
-        return await readWithinLimit(body).finally(() => body.destroy());
-      } catch (error) {
-        throw signal.aborted ? new FeedFailure("slow_site") : failureOf(error);
-      }
-    },
-
-    async redirectOf(address) {
-      try {
-        const reply = got.stream(allowedUrl(address), {
-          agent,
-          signal: AbortSignal.timeout(timeoutSeconds * 1000),
-          followRedirect: false,
-          headers: { "user-agent": "Amrai" },
-        });
-        await once(reply, "response").finally(() => reply.destroy());
-        return reply.response?.headers.location ?? null;
-      } catch {
-        return null;
-      }
-    },
+    fetch: (address) => visit((get) => download(get, address)),
+    redirectOf: (address) =>
+      visit(async (get) => (await get(URL.parse(address))).headers.get("location")).catch(
+        () => null,
+      ),
   };
 }
 
-function isWithin(range: string, address: string) {
-  const [network = "", bits] = range.split("/");
-  if (isIPv6(network) !== isIPv6(address)) return false;
+async function download(get: Get, address: string) {
+  let url = URL.parse(address);
+  for (let followed = 0; followed <= maxRedirects; followed++) {
+    const { ok, status, headers, body } = await get(url);
+    if (ok) return body ? readWithinLimit(body) : "";
+    const location = redirects.includes(status) && headers.get("location");
+    if (!location) throw failureOfStatus(status);
+    url = URL.parse(location, url?.href);
+  }
+  throw new FeedFailure("redirects");
+}
 
-  const family = isIPv6(address) ? "ipv6" : "ipv4";
-  const subnet = new BlockList();
-  subnet.addSubnet(network, Number(bits), family);
-  return subnet.check(address, family);
+/** A private calendar's link may hold a name and a password, which `fetch` takes only as a header. */
+function loginIn({ username, password }: URL): Record<string, string> {
+  const login = Buffer.from(unescape(`${username}:${password}`)).toString("base64");
+  return username || password ? { authorization: `Basic ${login}` } : {};
 }
 
 /** Counts bytes after decompression, so a small download can't swell in memory. */
-async function readWithinLimit(body: AsyncIterable<Buffer>) {
-  const chunks: Buffer[] = [];
+async function readWithinLimit(body: AsyncIterable<Uint8Array>) {
+  const chunks: Uint8Array[] = [];
   let bytes = 0;
   for await (const chunk of body) {
     bytes += chunk.length;
@@ -97,15 +92,10 @@ async function readWithinLimit(body: AsyncIterable<Buffer>) {
 
 function failureOf(error: unknown): FeedFailure {
   if (error instanceof FeedFailure) return error;
-  if (error instanceof MaxRedirectsError) return new FeedFailure("redirects");
-  if (error instanceof HTTPError) return failureOfStatus(error.response.statusCode);
-  if (error instanceof RequestError) {
-    if (error.cause instanceof FeedFailure) return error.cause;
-    if (error.code === "ENOTFOUND") return new FeedFailure("no_site");
-    // The filtering agent's errors carry no code.
-    if (error.message.includes("is not allowed")) return new FeedFailure("not_public");
-  }
-  return new FeedFailure("not_downloaded");
+  const { cause, code } = error as NodeJS.ErrnoException;
+  // `fetch` wraps whatever went wrong in an error of its own.
+  if (cause) return failureOf(cause);
+  return new FeedFailure(code === "ENOTFOUND" ? "no_site" : "not_downloaded");
 }
 
 function failureOfStatus(status: number) {

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, describe, expect, it } from "vitest";
 import { createDiskFiles } from "../../../dev/stand-ins/disk-files";
-import { startBucket } from "../../../test/support/loopback";
+import { serveOnLoopback, startBucket } from "../../../test/support/loopback";
 import { createS3Files } from "./s3-files";
 
 const folder = await mkdtemp(path.join(tmpdir(), "amrai-files-"));
@@ -69,6 +69,16 @@ describe.each([
 it("doesn't take a missing bucket for a missing file", async () => {
   const files = createS3Files({ ...access, bucket: "misspelt" });
   await expect(files.get("photos/any.jpg")).rejects.toThrow("NoSuchBucket");
+});
+
+it("tries a busy server three times, with the same bytes, and then gives its answer", async () => {
+  const busy = await serveOnLoopback((_, reply) =>
+    reply.writeHead(503).end("<Code>SlowDown</Code>"),
+  );
+  const files = createS3Files({ ...access, endpoint: busy.url });
+  const storing = files.put("any", Buffer.from("photo"), "image/jpeg").finally(busy.close);
+  await expect(storing).rejects.toThrow("503 (SlowDown)");
+  expect(busy.requests.map(({ body }) => String(body))).toEqual(["photo", "photo", "photo"]);
 });
 
 it.runIf(realServer)("is refused with the wrong secret", async () => {

@@ -1,7 +1,7 @@
 import { AwsV4Signer } from "aws4fetch";
-import got from "got";
+import { Agent, RetryAgent } from "undici";
 import type { FileStore } from "../ports/files";
-import { withDeadline } from "./deadline";
+import { callService } from "./call-service";
 
 interface S3Access {
   /** Such as `https://s3.ap-south-1.amazonaws.com`. The bucket follows it in the path. */
@@ -15,6 +15,12 @@ interface S3Access {
 export function createS3Files(access: S3Access, deadlineMs = 20_000): FileStore {
   const { endpoint, bucket, ...credentials } = access;
   const signing = { ...credentials, service: "s3", cache: new Map<string, ArrayBuffer>() };
+  // S3 answers 500 or 503 now and then, and asks its clients to try again.
+  const dispatcher = new RetryAgent(new Agent(), {
+    maxRetries: 2,
+    minTimeout: 100,
+    throwOnError: false,
+  });
 
   const urlOf = (key: string) =>
     [endpoint, bucket, ...key.split("/").map(encodeURIComponent)].join("/");
@@ -26,24 +32,19 @@ export function createS3Files(access: S3Access, deadlineMs = 20_000): FileStore 
     content?: { body: Buffer; headers: Record<string, string> },
   ) {
     const { headers } = await new AwsV4Signer({ ...signing, ...content, method, url }).sign();
-    const response = await withDeadline("File storage", deadlineMs, (signal) =>
-      got(url, {
-        method,
-        headers: Object.fromEntries(headers),
-        body: content?.body,
-        signal,
-        responseType: "buffer",
-        followRedirect: false,
-        throwHttpErrors: false,
-        retry: { limit: 2, backoffLimit: 100 },
-      }),
-    );
-    if (response.statusCode < 300) return response.body;
+    const response = await callService("File storage", deadlineMs, {
+      method,
+      url,
+      headers: Object.fromEntries(headers),
+      body: content?.body,
+      dispatcher,
+    });
+    if (response.ok) return response.body;
 
     // A missing bucket is a 404 too, and must not pass for a missing file.
     const [, code = "no code"] = /<Code>(\w+)<\/Code>/.exec(response.body.toString()) ?? [];
     if (code === "NoSuchKey" && method !== "PUT") return null;
-    throw new Error(`File storage answered ${response.statusCode} (${code})`);
+    throw new Error(`File storage answered ${response.status} (${code})`);
   }
 
   return {
