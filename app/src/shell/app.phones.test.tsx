@@ -1,6 +1,7 @@
 import { sendEmailCode } from "@amrai/core/contract/accounts";
 import * as bookings from "@amrai/core/contract/bookings";
 import * as listings from "@amrai/core/contract/listings";
+import { askOwner } from "@amrai/core/contract/messages";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
 import { searchProperties } from "@amrai/core/contract/search";
@@ -22,6 +23,7 @@ import * as sample from "../../test/stays";
 import { appRelease, appVersion, useIsOutdated } from "../api/app-version";
 import { queryClient } from "../api/query-client";
 import type { DeviceServices } from "../device/services";
+import { queueMessage } from "../shared/messages/outbox";
 import { forgetDrafts } from "../ui/forms/drafts";
 import { App } from "./app";
 
@@ -208,6 +210,20 @@ describe("an old or bad release", () => {
     await settle();
     expect(close).toHaveBeenCalledWith(error, true);
   });
+});
+
+test("someone who writes to an owner before any booking is asked to allow pushes", async () => {
+  const register = jest.fn(async () => null);
+  const push = { register, onOpen: () => () => {}, onReceive: () => () => {} };
+  const replies = [reply(askOwner, { threadId: "thread" })];
+  await renderScreen("/profile", { replies, services: { push } });
+  await settle();
+  expect(register).not.toHaveBeenCalledWith({ ask: true });
+
+  const to = { propertyId: "grove", stay: { guests: 2 } };
+  await act(async () => queueMessage({ to, text: "Is the pool heated?", photos: [] }));
+  await settle();
+  expect(register).toHaveBeenCalledWith({ ask: true });
 });
 
 async function press(text: string) {

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { refresh, useApiQuery } from "../../api/queries";
 import { useDevice } from "../../device/services";
 import { useNav } from "../../navigation/use-nav";
+import { useOutbox } from "../../shared/messages/outbox";
 import { useOpenNotification } from "./use-inbox";
 import { usePush } from "./use-push";
 
@@ -11,12 +12,20 @@ const pollEveryMs = 15_000;
 /** While someone is signed in, it watches for new notices by polling and by push. */
 export function NotificationListener() {
   const { isOff, asking } = usePush();
+  // People see why they would allow pushes at their first notice, or once they wait for an answer.
+  function askForPushes() {
+    if (isOff && asking.isIdle) asking.mutate();
+  }
   useNoticePoll(() => {
     // A notice means that a booking, a listing or a payout changed, so what is on show may be stale.
     void refresh();
-    // The first notice is when people see why they would allow pushes, so we ask then.
-    if (isOff && asking.isIdle) asking.mutate();
+    askForPushes();
   });
+  const isSending = useOutbox().length > 0;
+  const onSending = useEffectEvent(askForPushes);
+  useEffect(() => {
+    if (isSending) onSending();
+  }, [isSending]);
   usePushEvents();
   return null;
 }
