@@ -12,7 +12,7 @@ import { liveThroughStays, planStays, shareAndChange } from "./stays";
 import { settleTax } from "./tax";
 import { formTeam } from "./team";
 
-/** Uses the product through its API until every table has a row, and gives the ids and tokens. */
+/** Uses the product through its API until nearly every table has a row, and gives the ids and tokens. */
 export async function furnish(market: Marketplace, site: FeedSite) {
   const people: People = {
     guest: await signUp(market, profiles.guest),

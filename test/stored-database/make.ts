@@ -1,16 +1,23 @@
 import { execFileSync } from "node:child_process";
-import { cp, rm, writeFile } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { cp, writeFile } from "node:fs/promises";
+import path from "node:path";
 import { sql } from "kysely";
 import { sampleCompany } from "../../dev/demo/company";
 import { openingDay } from "../furnished/details";
 import { furnish } from "../furnished/furnish";
+import { leaveWorkUnfinished } from "../furnished/unfinished-work";
 import { startFeedSite } from "../support/feeds";
 import { startMarketplace } from "../support/start-marketplace";
 import { countRows } from "./inspect-database";
-import { dumpFile, filesFolder, recordsFile, storedSettings } from "./stored-copy";
+import { storedSettings } from "./stored-copy";
 
-// Replaces the stored copy, using pg_dump. The copy stands for the oldest database in use, so a new
-// migration is no reason to run this.
+// Stores a release's database, using pg_dump. A stored one never changes, so each has its own folder.
+const [folder] = process.argv.slice(2);
+if (!folder || existsSync(folder)) {
+  throw new Error("Name a new folder: npm run store-database -- test/stored-database-3");
+}
+
 const market = await startMarketplace({
   now: openingDay,
   frozen: true,
@@ -19,6 +26,7 @@ const market = await startMarketplace({
 const site = await startFeedSite();
 try {
   const records = await furnish(market, site);
+  await leaveWorkUnfinished(market, records);
   const rows = await countRows(market.env.DATABASE_URL);
   const empty = Object.keys(rows).filter((table) => rows[table] === 0);
   if (empty.length > 0) throw new Error(`test/furnished leaves ${empty.join(", ")} empty.`);
@@ -28,10 +36,9 @@ try {
     select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), 'epoch')
   `.execute(market.db);
   const stored = { now: market.clock.now(), rows, records };
-  await writeFile(recordsFile, `${JSON.stringify(stored, null, 2)}\n`);
-  await writeFile(dumpFile, plainDump(market.env.DATABASE_URL));
-  await rm(filesFolder, { recursive: true, force: true });
-  await cp(market.filesFolder, filesFolder, { recursive: true });
+  await cp(market.filesFolder, path.join(folder, "files"), { recursive: true });
+  await writeFile(path.join(folder, "records.json"), `${JSON.stringify(stored, null, 2)}\n`);
+  await writeFile(path.join(folder, "database.sql"), plainDump(market.env.DATABASE_URL));
 } finally {
   site.close();
   await market.close();
