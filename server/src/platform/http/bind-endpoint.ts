@@ -7,7 +7,7 @@ import { forbidden, signedOut } from "../errors";
 import { actOnce } from "./act-once";
 import { statusOf } from "./endpoint";
 import type { Download, Endpoint, Viewer } from "./endpoint";
-import { replySchema } from "./json-schema";
+import { replySchema, serialize } from "./json-schema";
 import { callReader } from "./read-call";
 import { trafficOn } from "./traffic";
 
@@ -16,6 +16,9 @@ declare module "fastify" {
     viewer?: Viewer;
   }
 }
+
+// Not translated: a media type.
+const json = "application/json; charset=utf-8";
 
 export type Authenticate = (token: string) => Promise<Viewer | undefined>;
 
@@ -32,7 +35,6 @@ export function bindEndpoint(
     method: route.method,
     url: route.path,
     bodyLimit: route.rawBody?.maxBytes,
-    schema: replyShape && { response: { [status]: replyShape } },
     config: { traffic: trafficOn(route, replyShape), isForStaff: route.access === "reviewer" },
     // Before the body is read, so that a stranger's upload costs nothing.
     onRequest: needsAccount(route.access) ? admit(route.access, authenticate) : [],
@@ -46,13 +48,16 @@ export function bindEndpoint(
         const keyed = { ...sent, userId: call.viewer.id, key: call.retryKey };
         const text = await actOnce(deps, keyed, async () => {
           const answer = await act();
-          return route.reply ? (reply.serialize(answer) as string) : "";
+          return route.reply ? serialize(reply, route.reply, answer) : "";
         });
-        return route.reply ? reply.type("application/json").send(text) : reply.send();
+        return route.reply ? reply.type(json).send(text) : reply.send();
       }
       const answer = await act();
       if (route.produces) return attach(reply, route.produces, answer as Download);
-      return route.reply ? answer : reply.send();
+      if (!route.reply) return reply.send();
+      const text = serialize(reply, route.reply, answer);
+      reply.type(json);
+      return text;
     },
   });
 }

@@ -1,5 +1,6 @@
 import type { Schema } from "@amrai/core/schema";
 import { inJoi } from "@amrai/core/validate";
+import type { FastifyReply } from "fastify";
 
 export interface JsonSchema {
   type?: string | string[];
@@ -14,8 +15,29 @@ export interface JsonSchema {
 export const requestSchema = (schema: Schema): JsonSchema =>
   inJoi(schema)["~standard"].jsonSchema.input({ target: "draft-2020-12" });
 
+const replyShapes = new Map<Schema, JsonSchema>();
+
 /** A reply's shape alone. Lengths and ranges are rules for input, and replies are not held to them. */
-export const replySchema = (schema: Schema): JsonSchema => shapeOf(requestSchema(schema));
+export function replySchema(schema: Schema): JsonSchema {
+  const shape = replyShapes.get(schema) ?? shapeOf(requestSchema(schema));
+  replyShapes.set(schema, shape);
+  return shape;
+}
+
+const serializers = new Map<Schema, (answer: Record<string, unknown>) => string>();
+
+/**
+ * An answer as JSON, without the fields that its schema does not declare. Compiling every route's
+ * serializer would be most of a server's start, so each is compiled when it is first needed.
+ */
+export function serialize(reply: FastifyReply, schema: Schema, answer: unknown): string {
+  let serializer = serializers.get(schema);
+  if (!serializer) {
+    serializer = reply.compileSerializationSchema({ ...replySchema(schema) });
+    serializers.set(schema, serializer);
+  }
+  return serializer(answer as Record<string, unknown>);
+}
 
 function shapeOf({ anyOf, ...schema }: JsonSchema): JsonSchema {
   // A set may arrive as one bare value, but always leaves as an array.
