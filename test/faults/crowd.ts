@@ -17,6 +17,7 @@ import type { Fleet } from "./fleet";
 type Request<Reply> = (call: Client["call"]) => Promise<Reply>;
 
 const patienceMs = 50_000;
+const droppedConnection = /^(ECONNREFUSED|ECONNRESET|EPIPE|UND_ERR_SOCKET)$/;
 
 /** Guests and owners who use both processes at once, and remember what they were told. */
 export class Crowd {
@@ -123,7 +124,7 @@ export class Crowd {
         return reply;
       } catch (error: any) {
         const { status, code, message } = error;
-        const wasDropped = error instanceof TypeError && error.cause !== undefined;
+        const wasDropped = droppedConnection.test(code);
         world.tally.add(`reply: ${wasDropped ? "dropped connection" : `${status} ${code}`}`);
         if (status < 500 && code && message) return undefined;
         ensure("answers", wasDropped || status === 503, `A client saw ${status}: ${message}`);

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import pg from "pg";
+import type { Reply } from "../support/client";
 
 type Table = { name: string; columns: string; copy: string };
 
@@ -63,7 +64,7 @@ export async function takeSnapshot(databaseUrl: string) {
   return {
     restore,
     /** Sends a request, notes what it did, and undoes it. */
-    async tryOut(send: () => Promise<Response>) {
+    async tryOut(send: () => Promise<Reply>) {
       if (!isNotingWrites) await client.query(noteWritesTo(tables));
       const before = await digest();
       isNotingWrites = true;

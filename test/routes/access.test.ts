@@ -203,6 +203,6 @@ async function looksLikeNoRecord(sample: Sample, others: Record<string, string>)
 async function attempt({ route, prepare }: Sample, token?: string, alter = (same: Input) => same) {
   const input = alter(await prepare(stage));
   const client = createClient(stage.market.url, token);
-  const outcome = await stage.snapshot.tryOut(() => client.send(route, input));
+  const outcome = await stage.snapshot.tryOut(() => client.sendForText(route, input));
   return { ...outcome, shown: secretsIn(outcome.text) };
 }

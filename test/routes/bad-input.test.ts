@@ -2,6 +2,7 @@ import { dateInIndia } from "@amrai/core/dates";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { addOn, slot } from "../furnished/details";
+import { fetchText } from "../support/client";
 import { awkwardValue } from "./awkward-values";
 import type { Sample } from "./samples/sample";
 import { servedRoutes } from "./served-routes";
@@ -65,7 +66,7 @@ function editOf({ path, schema }: Field) {
 
 async function expectNoHarm({ route, by }: Sample, { address, headers, body }: Wire, how = "") {
   const { status, text, changed } = await stage.snapshot.tryOut(() =>
-    fetch(stage.market.url + address, {
+    fetchText(stage.market.url + address, {
       method: route.method,
       headers: { ...headers, authorization: `Bearer ${stage.tokens[by]}` },
       body,

@@ -1,5 +1,6 @@
 import { addressOf } from "@amrai/core/contract/route";
 import type { ReplyOf, RequestOf, Route } from "@amrai/core/contract/route";
+import { Agent, request } from "undici";
 
 type Input<R extends Route> = Partial<RequestOf<R>> & {
   file?: Uint8Array;
@@ -8,26 +9,44 @@ type Input<R extends Route> = Partial<RequestOf<R>> & {
 
 export type Client = ReturnType<typeof createClient>;
 
+export type Reply = Pick<Response, "status" | "text">;
+
+const connections = new Agent();
+
+/** For a reply's status and text alone, which `fetch` takes several times the work to give. */
+export async function fetchText(address: string, init: object): Promise<Reply> {
+  const { statusCode, body } = await request(address, { ...init, dispatcher: connections });
+  return { status: statusCode, text: () => body.text() };
+}
+
 /** Calls the contract's routes over HTTP. A refusal throws, with its status, code and fields. */
 export function createClient(url: string | (() => string), token?: string) {
-  function send<R extends Route>(route: R, input: Input<R> = {}) {
-    const { headers, body } = encode(route, input);
-    return fetch((typeof url === "string" ? url : url()) + addressOf(route, input as object), {
-      method: route.method,
-      headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
-      body,
-    });
-  }
+  const sendingBy =
+    <Answer>(transport: (address: string, init: object) => Promise<Answer>) =>
+    <R extends Route>(route: R, input: Input<R> = {}) => {
+      const { headers, body } = encode(route, input);
+      const origin = typeof url === "string" ? url : url();
+      return transport(origin + addressOf(route, input as object), {
+        method: route.method,
+        headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
+        body,
+      });
+    };
+  const send = sendingBy(fetch);
+  const sendForText = <R extends Route>(route: R, input?: Input<R>) =>
+    sendingBy<Reply>(route.upload ? fetch : fetchText)(route, input);
 
   async function call<R extends Route>(route: R, input?: Input<R>): Promise<ReplyOf<R>> {
-    const response = await send(route, input);
+    const response = await sendForText(route, input);
     const text = await response.text();
-    if (response.ok) return route.reply ? JSON.parse(text) : ((text || undefined) as ReplyOf<R>);
+    if (response.status < 300) {
+      return route.reply ? JSON.parse(text) : ((text || undefined) as ReplyOf<R>);
+    }
     const { error } = JSON.parse(text);
     throw Object.assign(new Error(error.message), error, { status: response.status });
   }
 
-  return { token, call, send };
+  return { token, call, send, sendForText };
 }
 
 function encode(route: Route, { headers, body, file, rawBody }: any) {

@@ -1,4 +1,5 @@
 import { createHmac } from "node:crypto";
+import { Agent, request } from "undici";
 import type { Dispute, Order, Payment, Payout, Refund } from "./books";
 
 export interface Stamps {
@@ -15,6 +16,7 @@ interface Webhook {
 }
 
 const replyLimitMs = 5_000;
+const connections = new Agent({ headersTimeout: replyLimitMs, bodyTimeout: replyLimitMs });
 const keptDeliveries = 1_000;
 
 /** Events wait here until `flush`. Edit `waiting` to drop, repeat or reorder them. */
@@ -63,14 +65,14 @@ export class WebhookOutbox {
 
     const product = webhook.event.startsWith("payout.") ? "razorpayx" : "razorpay";
     try {
-      const response = await fetch(`${this.apiUrl}/v1/webhooks/${product}`, {
+      const response = await request(`${this.apiUrl}/v1/webhooks/${product}`, {
         method: "POST",
         headers: this.headersFor(webhook),
         body: webhook.body,
-        signal: AbortSignal.timeout(replyLimitMs),
+        dispatcher: connections,
       });
-      await response.arrayBuffer();
-      if (!response.ok) return false;
+      await response.body.dump();
+      if (response.statusCode >= 300) return false;
     } catch {
       return false;
     }
