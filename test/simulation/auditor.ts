@@ -12,6 +12,7 @@ import { checkMoney, LedgerCopy } from "./model/money";
 import type { Entry } from "./model/money";
 import { followDeadline, followEnding, followPayment, followRefund } from "./model/payments";
 import { checkTax } from "./model/tax";
+import type { TaxRecords } from "./model/tax";
 import { ensure, ensureSame } from "./model/violation";
 
 /** The transaction that wrote a row, which puts the rows of different tables in order. */
@@ -19,7 +20,7 @@ interface Turn {
   turn: number;
 }
 
-interface Records {
+interface Records extends TaxRecords {
   bookings: Record<
     string,
     [status: string, total: number, from: number, to: number, dueAt: number | null]
@@ -108,7 +109,7 @@ export class Auditor {
     }
     model.recorded = this.#ledger.payments;
     checkMoney(model, this.#ledger, books);
-    checkTax(model, this.#ledger, await this.#readTaxRecords());
+    checkTax(model, this.#ledger, news);
     if (swept && !market.razorpay.faults.down) this.#polledAt = moment.now;
     this.#payouts.check(model, books, this.#polledAt);
     this.#checkInboxes(notices, due);
@@ -226,17 +227,6 @@ export class Auditor {
     ensureSame("inbox", "New notices", `[${inWords(written)}]`, `[${inWords(due)}]`);
   }
 
-  async #readTaxRecords() {
-    const { db } = this.market;
-    return {
-      documents: await db
-        .selectFrom("taxDocuments")
-        .select(["bookingId", "kind", "supply", "total", "series", "serial"])
-        .execute(),
-      sharings: await db.selectFrom("withholdings").selectAll().orderBy("position").execute(),
-    };
-  }
-
   async #readNews() {
     const seen = this.#seen;
     const openChanges = this.model.bookings.flatMap(({ change }) => change?.id ?? []);
@@ -271,7 +261,14 @@ export class Auditor {
             and cause in ('outside', 'dispute')) l) as losses,
         (select coalesce(json_agg(n order by id), '[]') from (
           select id, user_id as person, booking_id as booking, type from notifications
-          where id > ${seen.notice} and type ~ '^(booking_|refund_done|payout_paid)') n) as notices
+          where id > ${seen.notice} and type ~ '^(booking_|refund_done|payout_paid)') n) as notices,
+        (select coalesce(json_agg(d), '[]') from (
+          select booking_id as "bookingId", kind, supply, total, series, serial
+          from tax_documents) d) as documents,
+        (select coalesce(json_agg(w order by position), '[]') from (
+          select position, booking_id as "bookingId", ${ms("counts_at")} as "countsAt",
+            gross, commission, gst, tcs_due as "tcsDue", tds_base as "tdsBase"
+          from withholdings) w) as sharings
     `.execute(this.market.db);
     const news = rows[0]!;
     seen.move = news.moves.at(-1)?.id ?? seen.move;

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import { parseArgs } from "node:util";
+import makeTemplate from "../support/template-database";
 import { printTally, quit, wholeNumber } from "./command-line";
 import { controls } from "./controls";
 import type { Safeguard } from "./controls";
@@ -29,8 +30,9 @@ let failures = 0;
 let isInterrupted = false;
 process.once("SIGINT", () => (isInterrupted = true));
 
+const dropTemplate = await makeTemplate();
 // A run spends much of its time waiting for PostgreSQL, so three share the process.
-await Promise.all([runSeeds(), runSeeds(), runSeeds()]);
+await Promise.all([runSeeds(), runSeeds(), runSeeds()]).finally(dropTemplate);
 printTally(totals);
 console.log(`${runs - failures} of ${runs} seeds kept every promise for ${steps} steps.`);
 process.exitCode = failures > 0 ? 1 : 0;

@@ -96,8 +96,8 @@ export interface TaxRecords {
     serial: number | null;
   }[];
   /** In the order in which they were made, on which TCS and TDS depend. */
-  sharings: ({ bookingId: string; countsAt: Date } & Record<
-    "gross" | "commission" | "gst" | "tcsDue" | "tdsBase",
+  sharings: ({ bookingId: string } & Record<
+    "countsAt" | "gross" | "commission" | "gst" | "tcsDue" | "tdsBase",
     number
   >)[];
 }
@@ -146,7 +146,7 @@ function withholdInTurn(model: Model, sharings: TaxRecords["sharings"]) {
     totals.set(key, (totals.get(key) ?? 0) + amount).get(key)!;
   return sharings.map((sharing) => {
     const { owner } = model.bookingsById.get(sharing.bookingId)!.listing;
-    const [year, month] = written(dateAt(+sharing.countsAt)).split("-").map(Number);
+    const [year, month] = written(dateAt(sharing.countsAt)).split("-").map(Number);
     const inYear = `${owner.id} ${month! < 4 ? year! - 1 : year}`;
     const dueInMonth = add(`tcs ${inYear} ${month}`, sharing.tcsDue);
     const tcs = Math.max(0, dueInMonth) - Math.max(0, dueInMonth - sharing.tcsDue);
