@@ -1,11 +1,7 @@
 import { defineConfig } from "vitest/config";
 
-// These replace a module or load one afresh. The rest share theirs, which halves the run.
-const isolated = [
-  "dev/demo/demo.test.ts",
-  "test/words/loading.test.ts",
-  "server/src/adapters/{senders,deadline}.test.ts",
-];
+// These load a library afresh. The rest share their modules, which halves the run.
+const isolated = ["server/src/adapters/{senders,deadline}.test.ts"];
 
 const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
 
@@ -22,6 +18,8 @@ export default defineConfig({
           include: ["{core,server,dev,test}/**/*.test.ts"],
           exclude: ["**/node_modules/**", "dev/app/**", ...isolated],
           isolate: false,
+          // With more room for new objects, far fewer of them live to be copied.
+          execArgv: ["--min-semi-space-size=64", "--max-semi-space-size=64"],
         },
       },
       { test: { ...timeouts, name: "isolated", include: isolated } },

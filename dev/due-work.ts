@@ -9,7 +9,8 @@ export async function advance(server: Server, standIns: StandIns, minutes: numbe
   standIns.clock.advanceMinutes(minutes);
   await standIns.razorpay.catchUp();
   await runDueWork(server);
-  await settle(server, standIns);
+  await standIns.razorpay.catchUp();
+  await runJobs(server);
 }
 
 /** Runs waiting jobs, and those that their webhooks bring, without running any sweep. */
@@ -39,9 +40,10 @@ export async function runJobs(server: Server) {
 
 async function jobsLeft({ deps }: Server) {
   // No job takes this long against the stand-ins, so an older lock is a killed process's.
+  const longestJob = "30 seconds";
   const { rows } = await sql<{ due: number; running: number }>`
     select count(*) filter (where locked_at is null and run_at <= now() and attempts < max_attempts) as due,
-           count(*) filter (where locked_at > now() - interval '30 seconds') as running
+           count(*) filter (where locked_at > now() - ${longestJob}::interval) as running
     from graphile_worker.jobs
   `.execute(deps.db);
   return rows[0] ?? { due: 0, running: 0 };

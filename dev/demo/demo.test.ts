@@ -9,19 +9,19 @@ import { cancel, reread } from "../../test/support/bookings";
 import { useMarketplace } from "../../test/support/marketplace";
 import { signIn, signUp } from "../../test/support/people";
 import { testStart } from "../../test/support/settings";
+import * as pictures from "../pictures/draw-picture";
 import { loadDemoData } from "./load-demo-data";
 import { discardUnfinishedDemo, markedAsUnfinished } from "./unfinished-demo";
 
-// Drawing two hundred pictures is most of the load's time.
-vi.mock("../pictures/draw-picture", () => ({
-  drawPicture: () =>
-    sharp({ create: { width: 8, height: 6, channels: 3, background: "green" } })
-      .jpeg()
-      .toBuffer(),
-}));
-
 const market = useMarketplace();
-beforeAll(() => loadDemoData(market.server, market), 180_000);
+beforeAll(async () => {
+  // Drawing two hundred pictures is most of the load's time.
+  const plain = sharp({ create: { width: 8, height: 6, channels: 3, background: "green" } });
+  const drawing = vi
+    .spyOn(pictures, "drawPicture")
+    .mockResolvedValue(await plain.jpeg().toBuffer());
+  await loadDemoData(market.server, market).finally(() => drawing.mockRestore());
+}, 180_000);
 
 it("loads once, and leaves the clock where it was", async () => {
   await loadDemoData(market.server, market);

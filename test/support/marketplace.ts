@@ -1,3 +1,4 @@
+import { readers } from "@amrai/server/platform/http/language";
 import { afterAll, beforeAll } from "vitest";
 import { testStart } from "./settings";
 import { startMarketplace } from "./start-marketplace";
@@ -10,6 +11,10 @@ export function useMarketplace(options?: MarketplaceOptions): Marketplace {
     const started = await startMarketplace({ now: testStart, ...options });
     Object.defineProperties(market, Object.getOwnPropertyDescriptors(started));
   });
-  afterAll(() => market.close());
+  afterAll(async () => {
+    await market.close();
+    // After one request in Hindi, Node would follow every promise of the files that come next.
+    readers.disable();
+  });
   return market;
 }

@@ -15,7 +15,7 @@ declare module "fastify" {
 
 addCatalogues("hi", hindi);
 
-const readers = new AsyncLocalStorage<Language>();
+export const readers = new AsyncLocalStorage<Language>();
 const current = () => readers.getStore() ?? "en";
 
 // Node follows every promise from the first `run` onward, so English alone never starts that.
