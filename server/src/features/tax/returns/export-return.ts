@@ -26,7 +26,9 @@ export async function exportReturn(
   staffId: string,
   { name, month }: { name: ReturnName; month: IsoDate },
 ): Promise<Download> {
-  if (await isJournalUnread(deps.db)) {
+  await numberDocuments(deps);
+  const unnumbered = deps.db.selectFrom("taxDocuments").select("id").where("serial", "is", null);
+  if ((await isJournalUnread(deps.db)) && (await unnumbered.limit(1).executeTakeFirst())) {
     throw unavailable(
       "Amrai has just started, and can't number new documents yet. Try again soon.",
     );
@@ -37,7 +39,6 @@ export async function exportReturn(
     { staffId, action, subjectId: name, concerns: [] },
     deps.clock.now(),
   );
-  await numberDocuments(deps);
   return {
     body: await sheets[name](deps, monthsFrom(month)),
     filename: `amrai-${name}-${month.slice(0, 7)}.csv`,
