@@ -4,7 +4,8 @@ import type { IsoDate } from "@amrai/core/dates";
 
 /** What each screen is opened with. A screen gets its params as props. */
 export interface ScreenParams {
-  SignIn: object;
+  /** The link in a code's email lends the device a key that no neighbour can crowd out. */
+  SignIn: { deviceKey?: string };
   Profile: object;
   EditProfile: object;
   ConfirmPhone: object;

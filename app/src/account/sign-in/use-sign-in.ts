@@ -8,6 +8,7 @@ import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
 import type { AppleGrant } from "../../device/services";
+import type { ScreenParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { accept } from "../../shared/agreements/use-agreements";
 import { useDeviceKey } from "../../shared/use-device-key";
@@ -28,8 +29,7 @@ export function useSignIn() {
   const isEntrance = route.name === "SignIn";
   const user = useUser();
   const ownKey = useDeviceKey();
-  // The link in a code's email lends the device a key that no neighbour can crowd out.
-  const deviceKey = (route.params as { deviceKey?: string } | undefined)?.deviceKey ?? ownKey;
+  const deviceKey = (route.params as ScreenParams["SignIn"] | undefined)?.deviceKey ?? ownKey;
   const [codeSentTo, setSentTo] = useSentCode("sign-in");
   const [lastAddress, setLastAddress] = useState("");
   const [givenName, setGivenName] = useState("");
