@@ -3,8 +3,8 @@ import { saveProperty } from "@amrai/core/contract/wishlist";
 import type { Page } from "@playwright/test";
 import { book, cancel, nightsFrom } from "../test/support/bookings";
 import { publishListing, verifiedOwner } from "../test/support/listings";
-import { signUp } from "../test/support/people";
-import { button } from "./support/controls";
+import { signInByText, signUp } from "../test/support/people";
+import { button, fill, press } from "./support/controls";
 import { enterCode, newAddress, saveFirstProfile, signInByEmail } from "./support/sign-in";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
@@ -92,6 +92,22 @@ test("two people sign in with Google on one device, and the second sees nothing 
   await cancel(first, trip);
   await market.settle();
   expect(JSON.stringify(market.push.sent())).not.toContain(property.name);
+});
+
+test("a number that has been quiet for months also needs the name on its account", async ({ market, open }) => {
+  const { mobile } = await signInByText(market);
+  await market.db.updateTable("signInWays").set({ provedAt: new Date(0) }).execute();
+  const page = await open("/profile/details");
+  await fill(page, { "Email or mobile number": mobile });
+  await press(page, "Text me a code");
+  await enterCode(page, () => market.sms.sent(mobile));
+
+  await fill(page, { "First name": "Raju" });
+  await press(page, "Sign in");
+  await expect(shown(page, "That isn't the name on this account.")).toBeVisible();
+  await fill(page, { "First name": "Ramu" });
+  await press(page, "Sign in");
+  await expect(page.getByRole("textbox", { name: "Full name" })).toHaveValue("Ramu Yadav");
 });
 
 async function signInWithGoogle(page: Page, email: string) {
