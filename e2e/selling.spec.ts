@@ -84,7 +84,7 @@ test("an owner's season, discount, times and evening reach guests", async ({
   await expect(shown(guest, "Evening · 40 guests · 7 pm – 8 am next day")).toBeVisible();
   await press(guest, "Book now");
   await expect(field(guest, "Contact phone")).toBeVisible();
-  await expect(guest.getByRole("checkbox", { name: "Lunch" })).toHaveCount(0);
+  await expect(button(guest, /^Add-ons.*Lunch/)).toHaveCount(0);
 });
 
 test("a listing with a proof submits itself after KYC, and its owner sees how it does", async ({

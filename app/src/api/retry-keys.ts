@@ -28,6 +28,7 @@ let unanswered: Record<string, Unanswered> = {};
 
 const savedAs = "amrai.retry-keys";
 let restored: Promise<void> | undefined;
+const whenRestored = () => (restored ??= restore().catch(console.warn));
 
 /**
  * Sends a write with an `Idempotency-Key`. A second tap, or a retry after a lost reply or a
@@ -39,7 +40,7 @@ export async function withRetryKey<T>(
   send: (headers: Record<string, string>) => Promise<T>,
 ): Promise<T> {
   if (!takesRetryKey(route)) return send({});
-  await (restored ??= restore().catch(console.warn));
+  await whenRestored();
   const subject = input.params?.id ?? route.path;
   const key = keyFor(subject, route, hashKey([route.method, route.path, input]));
   await save();
@@ -51,6 +52,11 @@ export async function withRetryKey<T>(
     if (error instanceof ApiError && !error.isTemporary) forget(key);
     throw error;
   }
+}
+
+/** For a screen that has learnt from a read how a record's unanswered write ended. */
+export function forgetUnanswered(id: string): void {
+  void whenRestored().then(() => unanswered[id] && forget(unanswered[id].key));
 }
 
 function keyFor(subject: string, route: Route, request: string) {

@@ -226,7 +226,7 @@ function business({ owner, newcomer, trips, hosts, troubled }: World): Entries {
       balance: booking(trips.withBalance),
       changeAsked: booking(trips.changeAsked),
       changeOffered: booking(trips.changeOffered),
-      declining: after(booking(trips.changeAsked), "Decline"),
+      rejectingChange: after(booking(trips.changeAsked), "Reject"),
     },
     ChangeBooking: {
       ...loaded(at(`/bookings/${trips.confirmed.id}/change`)),

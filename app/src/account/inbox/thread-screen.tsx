@@ -11,7 +11,7 @@ import { Conversation } from "../../shared/messages/conversation";
 import { useThread } from "../../shared/messages/queries";
 import { bookingInView } from "../../shared/messages/wording";
 import { useSupportPhone } from "../../shared/problems/booking-help";
-import { ProblemStanding } from "../../shared/problems/problem-card";
+import { ProblemProgress } from "../../shared/problems/problem-card";
 import { describeDates, describeParty } from "../../shared/stay/describe-stay";
 import { Button, IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -53,7 +53,7 @@ function WithSupport({ thread, problem }: { thread: Thread; problem: Problem }) 
       top={
         !problem.closedAt && (
           <Card tone="info" padding={3} style={{ borderRadius: radius.medium }}>
-            <ProblemStanding problem={problem} />
+            <ProblemProgress problem={problem} />
           </Card>
         )
       }
@@ -61,7 +61,7 @@ function WithSupport({ thread, problem }: { thread: Thread; problem: Problem }) 
         <ScrollView tabIndex={0} style={{ maxHeight: 240 }}>
           <Stack gap={1}>
             <Text variant="strong">{t("We have closed this problem")}</Text>
-            <ProblemStanding problem={problem} />
+            <ProblemProgress problem={problem} />
           </Stack>
         </ScrollView>
       }

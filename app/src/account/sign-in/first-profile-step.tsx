@@ -1,12 +1,11 @@
-import type { User } from "@amrai/core/contract/accounts";
 import { getMe } from "@amrai/core/contract/accounts";
+import type { User } from "@amrai/core/contract/accounts";
 import { deleteMe } from "@amrai/core/contract/privacy";
 import { t } from "@amrai/core/translate";
-import { useState } from "react";
 import { api } from "../../api/client";
 import { signOut } from "../../api/session";
 import { Button } from "../../ui/button";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { Stack } from "../../ui/stack";
 import { ProfileFields, useProfileForm } from "./profile-form";
@@ -35,30 +34,20 @@ export function FirstProfileStep({ user }: { user: User }) {
  * is not a way to sign in until it is added as one, so it has just opened a second, empty account.
  */
 function AlreadyHaveAccount() {
-  const [isAsking, setAsking] = useState(false);
   async function startAgain() {
     // Another device may have begun to use this account since.
     if (!(await api(getMe)).name) await api(deleteMe);
     signOut();
   }
   return (
-    <>
-      <Button
-        small
-        variant="quiet"
-        label={t("I already have an account")}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        open={isAsking}
-        onClose={() => setAsking(false)}
-        title={t("Sign in as you did before")}
-        message={t(
-          "We close this new, empty account. Once you are in your own, add this way in Profile, under Ways to sign in.",
-        )}
-        confirmLabel={t("Start again")}
-        onConfirm={startAgain}
-      />
-    </>
+    <ConfirmButton
+      button={{ small: true, variant: "quiet", label: t("I already have an account") }}
+      title={t("Sign in as you did before")}
+      message={t(
+        "We close this new, empty account. Once you are in your own, add this way in Profile, under Ways to sign in.",
+      )}
+      confirmLabel={t("Start again")}
+      onConfirm={startAgain}
+    />
   );
 }

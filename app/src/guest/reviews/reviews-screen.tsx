@@ -1,8 +1,9 @@
+import { listReviews } from "@amrai/core/contract/reviews";
 import { t } from "@amrai/core/translate";
+import { usePagedQuery } from "../../api/queries";
 import { ReportButton } from "../../shared/report-button";
 import { Average } from "../../shared/reviews/average";
 import { BlockAuthor } from "../../shared/reviews/block-author";
-import { useReviews } from "../../shared/reviews/queries";
 import { ReviewCard } from "../../shared/reviews/review-card";
 import { EmptyState } from "../../ui/empty-state";
 import { QueryList } from "../../ui/query-list";
@@ -11,7 +12,7 @@ import { Row } from "../../ui/stack";
 import { WithProperty } from "../property/with-property";
 
 export function ReviewsScreen({ id }: { id: string }) {
-  const reviews = useReviews(id);
+  const reviews = usePagedQuery(listReviews, { params: { id } });
   return (
     <WithProperty id={id} title={t("Reviews")}>
       {(property) => (

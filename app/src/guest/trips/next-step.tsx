@@ -3,13 +3,12 @@ import type { Property } from "@amrai/core/contract/property-page";
 import { dateInIndia, timeInIndia } from "@amrai/core/dates";
 import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
-import { useState } from "react";
 import { useOnline } from "../../api/online";
 import { useNow, useToday } from "../../api/server-clock";
 import { useNav } from "../../navigation/use-nav";
 import { openDirections } from "../../shared/booking/arrival";
 import { Button } from "../../ui/button";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { Notice } from "../../ui/notice";
 import { Stack } from "../../ui/stack";
 import { gatewayDownMessage } from "../checkout/queries";
@@ -82,30 +81,24 @@ function FinishPaying({ booking, payment }: { booking: Booking; payment: HoldPay
 
 /** For a guest whose bank has not answered, and who would rather have the money back. */
 function AbandonButton({ booking: { id }, quiet }: { booking: Booking; quiet?: boolean }) {
-  const [isAsking, setAsking] = useState(false);
   const abandon = useAbandonBooking();
   return (
-    <>
-      <Button
-        small={quiet}
-        variant={quiet ? "quiet" : "secondary"}
-        label={t("I no longer want this stay")}
-        disabled={!useOnline()}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        danger
-        open={isAsking}
-        onClose={() => setAsking(false)}
-        title={t("Give up this stay?")}
-        message={t(
-          "Nothing will be booked. If your bank still sends the payment, we'll refund all of it and tell you.",
-        )}
-        confirmLabel={t("Give it up")}
-        cancelLabel={t("Keep waiting")}
-        onConfirm={() => abandon.mutateAsync({ params: { id } })}
-      />
-    </>
+    <ConfirmButton
+      button={{
+        small: quiet,
+        variant: quiet ? "quiet" : "secondary",
+        label: t("I no longer want this stay"),
+        disabled: !useOnline(),
+      }}
+      danger
+      title={t("Give up this stay?")}
+      message={t(
+        "Nothing will be booked. If your bank still sends the payment, we'll refund all of it and tell you.",
+      )}
+      confirmLabel={t("Give it up")}
+      cancelLabel={t("Keep waiting")}
+      onConfirm={() => abandon.mutateAsync({ params: { id } })}
+    />
   );
 }
 

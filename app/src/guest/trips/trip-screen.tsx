@@ -1,14 +1,15 @@
 import type { Booking } from "@amrai/core/contract/bookings";
+import { getOwnReview } from "@amrai/core/contract/reviews";
 import { t } from "@amrai/core/translate";
 import Pencil from "lucide-react-native/icons/pencil";
 import Users from "lucide-react-native/icons/users";
+import { useApiQuery } from "../../api/queries";
 import { useNav, usePageTitle } from "../../navigation/use-nav";
 import { BalanceCard } from "../../shared/booking/balance-card";
 import { OpenChangeCard } from "../../shared/changes/open-change";
 import { MessageButton } from "../../shared/messages/message-button";
 import { HelpAtTop } from "../../shared/problems/booking-help";
 import { PlaceCard } from "../../shared/property/place-summary";
-import { useOwnReview } from "../../shared/reviews/queries";
 import { ReviewCard } from "../../shared/reviews/review-card";
 import { describeParty } from "../../shared/stay/describe-stay";
 import { StayTimes } from "../../shared/stay/stay-times";
@@ -144,7 +145,7 @@ function Plans({ booking }: { booking: Booking }) {
 
 /** What the guest wrote, if anything, and the owner's reply. */
 function OwnReview({ bookingId }: { bookingId: string }) {
-  const { review, hidden } = useOwnReview(bookingId).data ?? {};
+  const { review, hidden } = useApiQuery(getOwnReview, { params: { id: bookingId } }).data ?? {};
   if (hidden) {
     return (
       <Notice

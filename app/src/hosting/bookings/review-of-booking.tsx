@@ -1,7 +1,6 @@
-import { replyToReview } from "@amrai/core/contract/reviews";
+import { getReviewOfBooking, replyToReview } from "@amrai/core/contract/reviews";
 import { t } from "@amrai/core/translate";
-import { useApiMutation } from "../../api/queries";
-import { useReviewOfBooking } from "../../shared/reviews/queries";
+import { useApiMutation, useApiQuery } from "../../api/queries";
 import { ReviewCard } from "../../shared/reviews/review-card";
 import { SubmitButton } from "../../ui/forms/submit-button";
 import { TextField } from "../../ui/forms/text-field";
@@ -11,7 +10,8 @@ import { Section } from "../../ui/section";
 
 /** For the owner: what the guest wrote, if anything, and the one chance to reply. */
 export function ReviewOfBooking({ bookingId }: { bookingId: string }) {
-  const { review, hidden, replyHidden } = useReviewOfBooking(bookingId).data ?? {};
+  const { review, hidden, replyHidden } =
+    useApiQuery(getReviewOfBooking, { params: { id: bookingId } }).data ?? {};
   if (hidden) {
     return (
       <Notice message={t("We have hidden this guest's review, and left it out of your rating.")} />

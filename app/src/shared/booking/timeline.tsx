@@ -36,7 +36,7 @@ const moveTitles: Record<MoveName, string> = translated(() =>
 const changeTitles: Record<PastChange["status"], string> = translated(() =>
   orElse(t("A change was not made"), {
     made: t("Booking changed"),
-    rejected: t("A change was declined"),
+    rejected: t("A change was rejected"),
     withdrawn: t("A change was withdrawn"),
     expired: t("A change was not answered in time"),
     dropped: t("A change could not be made"),

@@ -1,19 +1,20 @@
-import type { Trip } from "@amrai/core/contract/bookings";
 import { changeRoutes } from "@amrai/core/contract/changes";
 import type { ChangeOptions, ChangeQuote } from "@amrai/core/contract/changes";
-import type { RequestOf } from "@amrai/core/contract/route";
 import type { Party } from "@amrai/core/lifecycle";
 import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
-import { hashKey, useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { messageOf } from "../../api/api-error";
 import { useOnline } from "../../api/online";
-import { refresh, useApiQuery } from "../../api/queries";
+import { useApiQuery } from "../../api/queries";
+import { forgetUnanswered } from "../../api/retry-keys";
+import { useNav } from "../../navigation/use-nav";
 import { AmountLine, AmountLines } from "../../ui/amount-lines";
 import { AsideCard } from "../../ui/aside";
 import { Button } from "../../ui/button";
 import { Divided } from "../../ui/divider";
+import type { DrawingName } from "../../ui/drawings/drawing";
+import { EmptyState } from "../../ui/empty-state";
 import { Notice } from "../../ui/notice";
 import { QueryScreen } from "../../ui/query-screen";
 import { Screen } from "../../ui/screen";
@@ -26,35 +27,69 @@ import { useIsWide } from "../../ui/theme";
 import { OwnPriceField } from "../offers/own-price-field";
 import { PlaceSummary } from "../property/place-summary";
 import { describeDates, describeParty } from "../stay/describe-stay";
-import { requestOf } from "../stay/stay-choice";
 import { addAddressLabel, AddressSheet } from "./address-sheet";
-import { addOnsFor, ChangePickers } from "./change-pickers";
-import type { WantedStay } from "./change-pickers";
+import { ChangePickers } from "./change-pickers";
 import { BeforeAndAfter, ChangeMoney, NewDeadlines } from "./change-summary";
+import { openChangeTitles } from "./open-change";
+import { useChange } from "./use-change";
+import type { Change, ChangeProps } from "./use-change";
 
 export const changeTitle = () => t("Change booking");
 
-interface ChangeFormProps {
-  booking: Trip & { visitors: number };
-  side: Party;
-  onPropose: (body: RequestOf<typeof changeRoutes.guest.propose>["body"]) => Promise<unknown>;
-}
-
 /** Proposes a change, for either side: the pickers, then before and after, money and deadlines. */
-export function ChangeForm(props: ChangeFormProps) {
+export function ChangeForm(props: ChangeProps) {
   const params = { id: props.booking.id };
   const options = useApiQuery(changeRoutes[props.side].options, { params });
   return (
     <QueryScreen fresh title={changeTitle()} width="wide" query={options}>
-      {(loaded) => <Form {...props} options={loaded} />}
+      {(loaded) => <FormOrOutcome {...props} options={loaded} />}
     </QueryScreen>
   );
 }
 
-function Form(props: ChangeFormProps & { options: ChangeOptions }) {
+/** After a lost reply or a reload, or from another device, a change may be open or made already. */
+function FormOrOutcome(props: ChangeProps & { options: ChangeOptions }) {
   const { booking, side, options } = props;
+  const change = useChange(props, options);
+  if (change.wasMade) return <Outcome {...props} drawing="done" title={t("Booking changed")} />;
+  if (booking.change && !change.isSent) {
+    return (
+      <Outcome
+        {...props}
+        drawing="trips"
+        title={openChangeTitles[side][booking.change.status]}
+        message={t("Until it is settled, the booking stands as it is.")}
+      />
+    );
+  }
+  return <Form {...props} change={change} />;
+}
+
+function Outcome(props: ChangeProps & { drawing: DrawingName; title: string; message?: string }) {
+  const {
+    booking: { id },
+    side,
+    drawing,
+    title,
+    message,
+  } = props;
+  const nav = useNav();
+  // If this change is withdrawn and proposed again, the server must not take that for a retry.
+  useEffect(() => forgetUnanswered(id), [id]);
+  const onPress = () => nav.backTo(side === "guest" ? "Trip" : "HostBooking", { id });
+  return (
+    <Screen title={changeTitle()} width="wide">
+      <EmptyState
+        {...{ drawing, title, message }}
+        action={{ label: t("See the booking"), onPress }}
+      />
+    </Screen>
+  );
+}
+
+function Form(props: ChangeProps & { options: ChangeOptions; change: Change }) {
+  const { booking, side, options, change } = props;
   const isWide = useIsWide();
-  const change = useChange(props);
   const { choice, onChange, quote, isLoading } = change;
   const money = quote ? (
     <WhatChanges {...{ quote, side }} />
@@ -86,8 +121,16 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
       )}
     </Stack>
   );
+  const startAgain = change.isEdited && !change.isSent && (
+    <Button small variant="quiet" label={t("Start again")} onPress={change.startAgain} />
+  );
   return (
-    <Screen title={changeTitle()} width={isWide ? "wide" : "readable"} footer={!isWide && footer}>
+    <Screen
+      title={changeTitle()}
+      width={isWide ? "wide" : "readable"}
+      actions={startAgain}
+      footer={!isWide && footer}
+    >
       <Row gap={16} align="flex-start">
         <Divided flex gap={5}>
           <Stack gap={3}>
@@ -101,6 +144,7 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
           {side === "owner" && change.isEdited && (
             <OwnPriceField
               listedPrice={quote?.listedPrice}
+              initial={change.price}
               error={change.priceError}
               onChange={change.setPrice}
             />
@@ -131,62 +175,6 @@ function Form(props: ChangeFormProps & { options: ChangeOptions }) {
   );
 }
 
-function useChange(props: ChangeFormProps & { options: ChangeOptions }) {
-  const { current } = props.options;
-  const routes = changeRoutes[props.side];
-  const [wanted, setWanted] = useState<WantedStay>(current);
-  const choice = {
-    ...wanted,
-    checkOut: wanted.slotId ? undefined : wanted.checkOut,
-    addOnIds: addOnsFor(props.options, wanted)
-      .map(({ id }) => id)
-      .filter((id) => wanted.addOnIds?.includes(id)),
-  };
-  const isEdited = fingerprint(choice) !== fingerprint(current);
-  const [price, setPrice] = useState<number>();
-  // Its field goes when the stay is put back as it was, and no unseen price may stay behind.
-  if (!isEdited && price !== undefined) setPrice(undefined);
-  const request = isEdited ? requestOf(choice) : undefined;
-  const query = request && { ...request, price };
-
-  const sending = useMutation({
-    async mutationFn({ total, payNow, refund, kept }: ChangeQuote) {
-      const expected = { payNow, refund, kept };
-      if (query) await props.onPropose({ ...query, expectedTotal: total, expected });
-    },
-    onError: () => void refresh([routes.quote, routes.options]),
-  });
-  // Once it is sent, the booking may have changed, and a fresh quote would find nothing to do.
-  const isSent = sending.isPending || sending.isSuccess;
-  const asked = useApiQuery(
-    routes.quote,
-    query ? { params: { id: props.booking.id }, query } : null,
-    {
-      keepPrevious: query !== undefined,
-      enabled: query !== undefined && !isSent,
-      gcTime: 0,
-    },
-  );
-  return {
-    choice,
-    onChange: (edit: Partial<WantedStay>) => {
-      if (!sending.isPending) sending.reset();
-      setWanted((before) => ({ ...before, ...edit }));
-    },
-    quote: asked.error ? undefined : asked.data,
-    isLoading: asked.isLoading || asked.isPlaceholderData,
-    isEdited,
-    setPrice,
-    priceError: asked.error?.fields.price,
-    problem: asked.error?.fields.price ? null : (asked.error ?? sending.error),
-    retry: asked.error?.isTemporary ? asked.refetch : undefined,
-    sending,
-  };
-}
-
-const fingerprint = ({ checkIn, checkOut, slotId, guests, visitors, addOnIds = [] }: WantedStay) =>
-  hashKey([checkIn, checkOut, slotId, guests, visitors ?? 0, [...addOnIds].sort()]);
-
 function WhatChanges({ quote, side }: { quote: ChangeQuote; side: Party }) {
   const [showsBill, setShowsBill] = useState(false);
   return (
@@ -208,8 +196,8 @@ function WhatChanges({ quote, side }: { quote: ChangeQuote; side: Party }) {
   );
 }
 
-function SendButton({ change, side }: { change: ReturnType<typeof useChange>; side: Party }) {
-  const { quote, problem, retry, sending, isLoading } = change;
+function SendButton({ change, side }: { change: Change; side: Party }) {
+  const { quote, problem, retry, isLoading, isSent } = change;
   const online = useOnline();
   const [label, caption] = wordsFor(quote, side);
   return (
@@ -222,8 +210,8 @@ function SendButton({ change, side }: { change: ReturnType<typeof useChange>; si
       <Button
         label={label}
         disabled={!online || (!quote && !isLoading)}
-        busy={isLoading || sending.isPending}
-        onPress={() => quote && sending.mutate(quote)}
+        busy={isLoading || isSent}
+        onPress={change.send}
       />
       {!problem && (
         <Text variant="caption" weight="regular" color="muted" align="center">

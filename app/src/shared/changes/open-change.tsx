@@ -9,7 +9,7 @@ import { toast } from "../../device/toast";
 import { Button } from "../../ui/button";
 import type { ButtonProps } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { Countdown } from "../../ui/countdown";
 import { Divided } from "../../ui/divider";
 import { ReasonSheet } from "../../ui/reason-sheet";
@@ -22,18 +22,20 @@ interface OpenChangeProps {
   reader: Party;
 }
 
-const titles: Record<Party, Record<OpenChange["status"], string>> = translated(() => ({
-  guest: {
-    awaiting_payment: t("Your change awaits its payment"),
-    awaiting_owner: t("Your change is with the owner"),
-    awaiting_guest: t("The owner proposes a change"),
-  },
-  owner: {
-    awaiting_payment: t("The guest is paying for a change"),
-    awaiting_owner: t("The guest asks for a change"),
-    awaiting_guest: t("Your change is with the guest"),
-  },
-}));
+export const openChangeTitles: Record<Party, Record<OpenChange["status"], string>> = translated(
+  () => ({
+    guest: {
+      awaiting_payment: t("Your change awaits its payment"),
+      awaiting_owner: t("Your change is with the owner"),
+      awaiting_guest: t("The owner proposes a change"),
+    },
+    owner: {
+      awaiting_payment: t("The guest is paying for a change"),
+      awaiting_owner: t("The guest asks for a change"),
+      awaiting_guest: t("Your change is with the guest"),
+    },
+  }),
+);
 
 /** A change that waits for a payment or an answer. Whoever must answer also sees its deadlines. */
 export function OpenChangeCard({ change, reader }: OpenChangeProps) {
@@ -43,7 +45,7 @@ export function OpenChangeCard({ change, reader }: OpenChangeProps) {
       <Stack gap={2}>
         {expiresAt && <Countdown until={expiresAt} onEnd={() => refresh()} />}
         <Stack>
-          <Text variant="heading">{titles[reader][status]}</Text>
+          <Text variant="heading">{openChangeTitles[reader][status]}</Text>
           <Text variant="small" color="muted">
             {t("Until it is settled, the booking stands as it is.")}
           </Text>
@@ -69,29 +71,19 @@ export function OpenChangeCard({ change, reader }: OpenChangeProps) {
 }
 
 function Withdrawal({ change, reader }: OpenChangeProps) {
-  const [isAsking, setAsking] = useState(false);
   const withdrawing = useApiMutation(changeRoutes[reader].withdraw);
   const stands = t("The booking stays as it is.");
   const mayHavePaid = reader === "guest" && change.payNow > 0;
   return (
-    <>
-      <Button
-        variant="secondary"
-        label={t("Withdraw change")}
-        disabled={!useOnline()}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmSheet
-        open={isAsking}
-        onClose={() => setAsking(false)}
-        title={t("Withdraw this change?")}
-        message={
-          mayHavePaid ? `${stands} ${t("Whatever you paid for the change comes back.")}` : stands
-        }
-        confirmLabel={t("Yes, withdraw it")}
-        onConfirm={() => withdrawing.mutateAsync({ params: { id: change.id } })}
-      />
-    </>
+    <ConfirmButton
+      button={{ variant: "secondary", label: t("Withdraw change"), disabled: !useOnline() }}
+      title={t("Withdraw this change?")}
+      message={
+        mayHavePaid ? `${stands} ${t("Whatever you paid for the change comes back.")}` : stands
+      }
+      confirmLabel={t("Yes, withdraw it")}
+      onConfirm={() => withdrawing.mutateAsync({ params: { id: change.id } })}
+    />
   );
 }
 
@@ -100,39 +92,39 @@ const commonReasons = translated(() => ({
   owner: [t("Those dates don't suit"), t("The group is too large"), t("It is too late to arrange")],
 }));
 
-/** Decline, beside the reader's own way to accept. */
+/** Reject, beside the reader's own way to accept. */
 export function ChangeAnswers({
   change,
   reader,
   accept,
 }: OpenChangeProps & { accept: ButtonProps }) {
-  const [isDeclining, setDeclining] = useState(false);
+  const [isRejecting, setRejecting] = useState(false);
   const rejecting = useApiMutation(changeRoutes[reader].reject);
   const offline = !useOnline();
-  async function decline(reason: string) {
+  async function reject(reason: string) {
     await rejecting.mutateAsync({ params: { id: change.id }, body: { reason } });
-    toast.success(t("Change declined"));
+    toast.success(t("Change rejected"));
   }
   return (
     <Row gap={3}>
       <Button
         variant="secondary"
-        label={t("Decline")}
+        label={t("Reject")}
         disabled={offline || accept.busy}
-        onPress={() => setDeclining(true)}
+        onPress={() => setRejecting(true)}
       />
       <Button flex {...accept} disabled={offline || accept.disabled} />
       <ReasonSheet
         danger
-        open={isDeclining}
-        onClose={() => setDeclining(false)}
-        title={t("Decline this change?")}
+        open={isRejecting}
+        onClose={() => setRejecting(false)}
+        title={t("Reject this change?")}
         message={t("The booking stays as it is.")}
         hint={reader === "guest" ? t("The owner will read this.") : t("The guest will read this.")}
         suggestions={commonReasons[reader]}
         draft={`change-rejection:${change.id}`}
-        confirmLabel={t("Decline change")}
-        onConfirm={decline}
+        confirmLabel={t("Reject change")}
+        onConfirm={reject}
       />
     </Row>
   );

@@ -5,7 +5,6 @@ import { formatRupees } from "@amrai/core/money";
 import { orElse } from "@amrai/core/or-else";
 import { t, translated } from "@amrai/core/translate";
 import Tag from "lucide-react-native/icons/tag";
-import { useState } from "react";
 import type { ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 import { refresh, useApiMutation } from "../../api/queries";
@@ -13,7 +12,7 @@ import type { StayParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
-import { ConfirmSheet } from "../../ui/confirm-sheet";
+import { ConfirmButton } from "../../ui/confirm-sheet";
 import { Countdown } from "../../ui/countdown";
 import { Icon } from "../../ui/icon";
 import { Pill } from "../../ui/pill";
@@ -86,20 +85,15 @@ export function checkoutOf({ propertyId, token, request }: Offer): StayParams {
 }
 
 function Withdrawal({ id }: { id: string }) {
-  const [isAsking, setAsking] = useState(false);
   const withdraw = useApiMutation(withdrawOffer);
   return (
-    <>
-      <Button small variant="quietDanger" label={t("Withdraw")} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        danger
-        open={isAsking}
-        onClose={() => setAsking(false)}
-        title={t("Withdraw this offer?")}
-        message={t("Nobody will be able to book at this price.")}
-        confirmLabel={t("Withdraw the offer")}
-        onConfirm={() => withdraw.mutateAsync({ params: { id } })}
-      />
-    </>
+    <ConfirmButton
+      button={{ small: true, variant: "quietDanger", label: t("Withdraw") }}
+      danger
+      title={t("Withdraw this offer?")}
+      message={t("Nobody will be able to book at this price.")}
+      confirmLabel={t("Withdraw the offer")}
+      onConfirm={() => withdraw.mutateAsync({ params: { id } })}
+    />
   );
 }

@@ -25,7 +25,7 @@ export function ProblemCard({ problem, children }: { problem: Problem; children?
         </Stack>
         <ProblemPill problem={problem} />
       </Row>
-      <ProblemStanding problem={problem} />
+      <ProblemProgress problem={problem} />
       {children}
     </Card>
   );
@@ -40,7 +40,7 @@ function ProblemPill({ problem }: { problem: Problem }) {
 }
 
 /** What we have promised, or once it is closed, what we decided. */
-export function ProblemStanding({ problem }: { problem: Problem }) {
+export function ProblemProgress({ problem }: { problem: Problem }) {
   const { closedAt, answered, outcome, refunded } = problem;
   if (!closedAt) {
     return (

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useNav } from "../../navigation/use-nav";
 import { Conversation } from "../../shared/messages/conversation";
 import { useThread } from "../../shared/messages/queries";
-import { ProblemStanding } from "../../shared/problems/problem-card";
+import { ProblemProgress } from "../../shared/problems/problem-card";
 import { Button } from "../../ui/button";
 import { Chip, Rail } from "../../ui/chips";
 import { QueryScreen } from "../../ui/query-screen";
@@ -74,7 +74,7 @@ function ProblemThread({ thread, problem }: { thread: Thread; problem: Problem }
             </Rail>
           )
         }
-        closed={<ProblemStanding problem={problem} />}
+        closed={<ProblemProgress problem={problem} />}
       />
       {isClosing && <ClosureSheet problem={problem} onClose={() => setClosing(false)} />}
     </>
