@@ -31,6 +31,9 @@ export const addDays = (date: IsoDate, days: number): IsoDate =>
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
   (Date.parse(to) - Date.parse(from)) / dayMs;
 
+/** Days since 1970 began. */
+export const dayNumber = (date: IsoDate): number => Math.floor(Date.parse(date) / dayMs);
+
 /** Each date from `from` up to, but not including, `to`: the nights of a stay. */
 export const datesBetween = (from: IsoDate, to: IsoDate): IsoDate[] =>
   Array.from({ length: daysBetween(from, to) }, (_, index) => addDays(from, index));

@@ -51,29 +51,30 @@ export function planStay(terms: Terms, request: StayRequest, today: IsoDate): St
   );
 }
 
-export function partyProblem(
-  capacity: Capacity,
-  { slot, guests, visitors }: Pick<Stay, "slot" | "guests" | "visitors">,
-): StayProblem | undefined {
-  const { maxGuests } = slot ?? capacity;
-  if (guests > maxGuests) {
+type Party = Pick<Stay, "slot" | "guests" | "visitors">;
+
+/** Whom a place has no room for. It words nothing, since search asks it of every listing. */
+export function leftOver(capacity: Capacity, { slot, guests, visitors }: Party) {
+  if (guests > (slot ?? capacity).maxGuests) return "guests";
+  return visitors > (slot ? 0 : capacity.maxVisitors) ? "visitors" : undefined;
+}
+
+function partyProblem(capacity: Capacity, party: Party): StayProblem | undefined {
+  const field = leftOver(capacity, party);
+  if (!field) return undefined;
+  if (field === "guests") {
     const message = t("There is room for only {count, plural, one {# guest} other {# guests}}.", {
-      count: maxGuests,
+      count: (party.slot ?? capacity).maxGuests,
     });
-    return { field: "guests", message };
+    return { field, message };
   }
-  if (slot && visitors > 0) {
-    return { field: "visitors", message: t("For a day out, count everyone as a guest.") };
-  }
-  if (visitors > capacity.maxVisitors) {
-    const count = capacity.maxVisitors;
-    const message =
-      count > 0
-        ? t("This place takes at most {count} day visitors.", { count })
-        : t("This place takes no day visitors.");
-    return { field: "visitors", message };
-  }
-  return undefined;
+  if (party.slot) return { field, message: t("For a day out, count everyone as a guest.") };
+  const count = capacity.maxVisitors;
+  const message =
+    count > 0
+      ? t("This place takes at most {count} day visitors.", { count })
+      : t("This place takes no day visitors.");
+  return { field, message };
 }
 
 function planDates(

@@ -2,6 +2,7 @@ import type { Line } from "./bill-lines";
 import type { IsoDate } from "./dates";
 import { amountOff, discountFor } from "./discounts";
 import type { Discount } from "./discounts";
+import { sum } from "./money";
 import type { Paise } from "./money";
 import { seasonPrice } from "./seasons";
 import type { SeasonTerms } from "./seasons";
@@ -59,10 +60,12 @@ export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices)
   return lines.filter(({ amount }) => amount !== 0);
 }
 
-/** The figures of `priceStay` without its lines, light enough for search to run on every listing. */
-export function stayTotals(rates: Rates, stay: PricedStay, custom?: CustomPrices) {
-  let nightsTotal = 0;
-  for (const day of stay.days) nightsTotal += dayPrice(rates, stay, day, custom);
+/** The figures of `priceStay` without its lines. */
+export const stayTotals = (rates: Rates, stay: PricedStay, custom?: CustomPrices) =>
+  withFees(sum(stay.days.map((day) => dayPrice(rates, stay, day, custom))), rates, stay);
+
+/** A stay's figures, from what its nights or its slot come to. */
+export function withFees(nightsTotal: Paise, rates: Rates, stay: PricedStay) {
   const longStay = rates.discounts && discountFor(rates.discounts, stay.days.length);
   const discount = longStay ? amountOff(nightsTotal, longStay) : 0;
   let addOnTotal = 0;
@@ -104,32 +107,28 @@ export const addOnCount = (per: AddOn["per"], { guests, visitors, days }: Priced
 const addOnPrice = ({ price, per }: AddOn, stay: PricedStay) => price * addOnCount(per, stay);
 
 function dayPrice(rates: DayRates, { slot }: Pick<Stay, "slot">, day: Day, custom?: CustomPrices) {
-  return slot ? slotPrice(rates, slot, day, custom) : nightPrice(rates, day, custom);
+  if (!slot) return nightPrice(rates, day, custom);
+  // A Sunday's day slot has the weekend price, though its night has not.
+  const thatNight = { date: day.date, weekend: isWeekendNight(day.date) };
+  const [usual, price] = [usualPrice(rates, thatNight), nightPrice(rates, thatNight, custom)];
+  return slotPrice(rates, slot, day, { usual, price });
 }
 
-const nightPrice = (rates: DayRates, day: Day, custom?: CustomPrices): Paise =>
+export const nightPrice = (rates: DayRates, day: Day, custom?: CustomPrices): Paise =>
   custom?.get(day.date) ??
   (rates.seasons && seasonPrice(rates.seasons, day, null)) ??
   usualPrice(rates, day);
 
-function slotPrice(rates: DayRates, slot: Slot, day: Day, custom?: CustomPrices): Paise {
-  if (!custom && !rates.seasons) return usualPrice(slot, day);
-  // A Sunday's day slot has the weekend price, though its night has not.
-  const thatNight = { date: day.date, weekend: isWeekendNight(day.date) };
-  return (
-    (rates.seasons && seasonPrice(rates.seasons, day, slot)) ??
-    raisedLike(
-      usualPrice(slot, day),
-      usualPrice(rates, thatNight),
-      nightPrice(rates, thatNight, custom),
-    )
-  );
-}
+/** What the night of a slot's date costs, and what it would with no season or custom price. */
+type ThatNight = Record<"price" | "usual", Paise>;
+
+export const slotPrice = ({ seasons }: DayRates, slot: Slot, day: Day, night: ThatNight): Paise =>
+  (seasons && seasonPrice(seasons, day, slot)) ?? raisedLike(usualPrice(slot, day), night);
 
 /** A slot takes its night off sale, so on a dearer night it rises in proportion, to the rupee. */
-export function raisedLike(price: Paise, usualNight: Paise, night: Paise): Paise {
-  if (night <= usualNight) return price;
-  return Math.max(price, Math.round((price * night) / (usualNight * 100)) * 100);
+function raisedLike(price: Paise, night: ThatNight): Paise {
+  if (night.price <= night.usual) return price;
+  return Math.max(price, Math.round((price * night.price) / (night.usual * 100)) * 100);
 }
 
 const usualPrice = (rates: DayRates, { weekend }: Day) =>

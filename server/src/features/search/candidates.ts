@@ -1,58 +1,62 @@
-import type { Search } from "@amrai/core/contract/search";
-import type { WantedDates } from "@amrai/core/wanted-dates";
-import type { Sign } from "./best-rates";
-import { byRank, positionOf } from "./catalogue/shelf";
-import type { Ranked, Sorted } from "./catalogue/shelf";
-import { inPriceOrder } from "./in-price-order";
-import { mayBeFree, offerMaker, overnightStays, partyOf, priceOf } from "./offers";
-import type { Candidate, Offer, OffersOf } from "./offers";
-import { dayEstimates, highestPrice, lowestPrice, overnightEstimates } from "./price-bounds";
+import type { Listing } from "./catalogue/listing";
+import { byRank } from "./catalogue/shelf";
+import type { Ranked } from "./catalogue/shelf";
+import { leaders } from "./leaders";
+import type { Offer, OffersOf } from "./offers";
+import { rankOf } from "./ranking";
 import type { Scope } from "./scope";
 
-/** Candidates in their order, from those that reach past `after`, found only as far as asked for. */
-export function candidates(scope: Scope, search: Search, dates: WantedDates[], after?: Ranked) {
-  const { minPrice = 0, maxPrice = Infinity } = search;
-  const { byPrice: sign } = scope.ranking;
-  const offersOf = offerMaker(search, dates);
-  if (!sign) return inShelfOrder(scope, offersOf, after && positionOf(after, scope.shelf));
-  return inPriceOrder(scope, {
-    sign,
-    offersOf: after ? reachingPast(after, sign, search, offersOf) : offersOf,
-    estimate: estimates(scope.shelf, sign, search, dates),
-    lastRank: sign > 0 ? maxPrice : -minPrice,
-  });
+export interface Candidate extends Ranked {
+  listing: Listing;
+  offer: Offer;
 }
 
-/** Such a listing keeps its earlier offers too: were one of them free, it has been shown already. */
-function reachingPast(after: Ranked, sign: Sign, search: Search, offersOf: OffersOf): OffersOf {
-  const [{ kind = "overnight" }, party] = [search, partyOf(search)];
-  return (listing) => {
-    const lastRank = sign > 0 ? highestPrice(listing, kind, party) : -lowestPrice(listing, kind);
-    const offers = lastRank < after.rank ? [] : offersOf(listing);
-    const isPast = (offer: Offer) =>
-      byRank({ rank: sign * priceOf(listing, offer), id: listing.id }, after) > 0;
-    return offers.some(isPast) ? offers : [];
-  };
+/** Gives none only at the end. */
+export type NextCandidates = (most: number) => Promise<Candidate[]>;
+
+interface Options {
+  /** Where the last page ended. */
+  after?: Ranked;
+  /** A test too dear to put to every offer, which is put only to those whose turn has come. */
+  keeps?: (listing: Listing, offer: Offer) => boolean;
 }
 
-/** Without dates the shelf's own order is close enough. A month's weekends are all alike. */
-function estimates(shelf: Sorted, sign: Sign, search: Search, dates: WantedDates[]) {
-  if (dates.length === 0) return undefined;
-  const [stay] = overnightStays(search, dates);
-  return stay ? overnightEstimates(shelf, sign, stay) : dayEstimates(shelf, sign, partyOf(search));
-}
+const top: Ranked = { rank: -Infinity, id: "" };
+/** Finding more leaders may mean reading every listing again, so each time finds more of them. */
+const growth = 4;
 
-export function* inShelfOrder(
-  { shelf, passes }: Scope,
+/** A search's offers in their order, found only as far as they are asked for. */
+export function candidates(
+  scope: Scope,
   offersOf: OffersOf,
-  from = 0,
-): Generator<Candidate> {
-  for (let position = from; position < shelf.listings.length; position++) {
-    const listing = shelf.listings[position];
-    if (!listing || !passes(listing)) continue;
-    const rank = shelf.ranks[position] ?? 0;
-    for (const offer of offersOf(listing)) {
-      if (mayBeFree(listing, offer)) yield { rank, id: listing.id, listing, offer };
-    }
+  { after = top, keeps = () => true }: Options = {},
+): NextCandidates {
+  const ready: Candidate[] = [];
+  let [reached, lastSought, hasMore] = [after, 0, true];
+
+  async function findMore(wanted: number) {
+    // On a later page by price, many leaders prove to have been shown already at another price.
+    const fewest = scope.ranking.byPrice && after !== top ? wanted * growth : wanted;
+    const most = Math.max(fewest, lastSought * growth);
+    const { listings, ranks } = await leaders(scope, offersOf, { after: reached, most });
+    [lastSought, hasMore] = [most, listings.length === most];
+    listings.forEach((listing, position) => {
+      reached = { rank: ranks[position] ?? 0, id: listing.id };
+      ready.push(...offersAt(reached, listing));
+    });
   }
+
+  /** Those from earlier pages go first: if one of them is free, the listing was shown there. */
+  const offersAt = ({ rank, id }: Ranked, listing: Listing) =>
+    offersOf(listing)
+      .map((offer) => ({ rank: rankOf(scope.ranking, listing, offer), id, listing, offer }))
+      .filter(
+        (each) => (each.rank === rank || byRank(each, after) <= 0) && keeps(listing, each.offer),
+      )
+      .sort(byRank);
+
+  return async (most) => {
+    while (ready.length === 0 && hasMore) await findMore(most);
+    return ready.splice(0, most);
+  };
 }

@@ -10,9 +10,10 @@ import { consultCatalogue } from "./catalogue/catalogue";
 import { byRank } from "./catalogue/shelf";
 import type { Ranked } from "./catalogue/shelf";
 import { firstFree } from "./first-free";
+import { offerMaker } from "./offers";
 import { presentCard } from "./present-card";
 import { scopeOf } from "./scope";
-import { brokenRule, stayRuleNote } from "./stay-rule-note";
+import { stayRuleNote, withinRules } from "./stay-rule-note";
 
 export function findProperties(deps: Deps, search: Search & PageQuery) {
   const { limit = defaultPageSize } = search;
@@ -23,13 +24,9 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
 
   return consultCatalogue(deps, async ({ gazetteer, version }) => {
     const scope = scopeOf(gazetteer, search);
-    const inOrder = candidates(scope, search, dates, after);
-    function* bookable() {
-      for (const candidate of inOrder) {
-        if (!brokenRule(candidate.listing, candidate.offer, today)) yield candidate;
-      }
-    }
-    const found = await firstFree(deps, bookable(), {
+    const offersOf = offerMaker(search, dates);
+    const bookable = candidates(scope, offersOf, { after, keeps: withinRules(today) });
+    const found = await firstFree(deps, bookable, {
       wanted: limit + 1,
       version,
       counts: (candidate) => !after || byRank(candidate, after) > 0,
@@ -37,11 +34,12 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
 
     const last = found.length > limit ? found[limit - 1] : undefined;
     return {
-      items: found.slice(0, limit).map((each) => presentCard(each, search.kind, scope.city)),
+      items: found.slice(0, limit).map((each) => presentCard(each, search, scope.city)),
       nextCursor: last ? `${last.rank}_${last.id}` : null,
       placeName: scope.placeName,
       placeHasListings: scope.placeHasListings,
-      stayRuleNote: last ? null : await stayRuleNote(deps, scope, search, dates),
+      stayRuleNote:
+        last || dates.length === 0 ? null : await stayRuleNote(deps, scope, offersOf, today),
     };
   });
 }

@@ -2,13 +2,12 @@ import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { taken } from "../calendar/occupancy";
+import type { Candidate, NextCandidates } from "./candidates";
 import { Outdated } from "./catalogue/catalogue";
+import { packAlone } from "./catalogue/packed";
 import { takenTimesOf } from "./catalogue/taken-times";
-import type { TakenTimes } from "./catalogue/taken-times";
 import { isOutdated, noVersion, versionTypes } from "./catalogue/version";
 import type { Version } from "./catalogue/version";
-import { take } from "./take";
-import type { Candidate } from "./offers";
 import { sharedRead } from "./shared-read";
 
 const fewestAtOnce = 16;
@@ -20,7 +19,7 @@ const margin = 1.2;
 /** The first free candidate of each group, in their order, until `wanted` of them count. */
 export async function firstFree(
   deps: Deps,
-  candidates: Iterator<Candidate>,
+  nextCandidates: NextCandidates,
   {
     wanted,
     version = noVersion,
@@ -39,15 +38,15 @@ export async function firstFree(
     const askedForEach = (asked + 1) / (found.length + 1);
     const needed = Math.ceil((wanted - found.length) * askedForEach * margin);
     const size = Math.min(mostAtOnce, Math.max(fewestAtOnce, needed));
-    const batch = take(candidates, size);
+    const batch = await nextCandidates(size);
     // One check is enough: any later edit was committed after the request began.
     for (const candidate of await freeAmong(deps, batch, asked === 0 ? version : noVersion)) {
       if (groups.has(groupOf(candidate))) continue;
       groups.add(groupOf(candidate));
       if (counts(candidate) && found.push(candidate) === wanted) return found;
     }
-    if (batch.length < size) return found;
-    asked += size;
+    if (batch.length === 0) return found;
+    asked += batch.length;
   }
 }
 
@@ -56,10 +55,10 @@ async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Versi
   const now = clock.now();
   const [ids, starts, ends]: [string[], number[], number[]] = [[], [], []];
   for (const { id, offer } of batch) {
-    if (!offer.stay) break;
+    if (!offer.dates) break;
     ids.push(id);
-    starts.push(offer.stay.startsAt.getTime() / 1000);
-    ends.push(offer.stay.endsAt.getTime() / 1000);
+    starts.push(offer.dates.startsAt.getTime() / 1000);
+    ends.push(offer.dates.endsAt.getTime() / 1000);
   }
   const [answer] = await askWhichAreTaken(db, {
     ids: ids.join(),
@@ -73,14 +72,14 @@ async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Versi
   const free = [];
   for (const [index, candidate] of batch.entries()) {
     const takenTimes = timesByNumber.get(index + 1);
-    if (takenTimes) candidate.listing.takenTimes = takenTimes;
+    if (takenTimes) candidate.listing.takenTimes = packAlone(takenTimes);
     else if (!startsTooSoon(candidate, now)) free.push(candidate);
   }
   return free;
 }
 
-const startsTooSoon = ({ listing: { instantBook }, offer: { stay } }: Candidate, now: Date) =>
-  stay && isTooLateToHold({ instantBook, startsAt: stay.startsAt }, now);
+const startsTooSoon = ({ listing: { instantBook }, offer: { dates } }: Candidate, now: Date) =>
+  dates && isTooLateToHold({ instantBook, startsAt: dates.startsAt }, now);
 
 type Lists = Record<"ids" | "starts" | "ends", string>;
 
@@ -91,7 +90,7 @@ const askWhichAreTaken = sharedRead<Lists & Version & { now: Date }>({
   ...versionTypes,
   now: "timestamptz",
 })(
-  (_, arg) => sql<{ outdated: boolean | null; taken: [number, TakenTimes][] }>`(
+  (_, arg) => sql<{ outdated: boolean | null; taken: [number, number[]][] }>`(
     select ${isOutdated(arg)} as outdated, to_json(array(
       select json_build_array(number, ${takenTimesOf(sql`asked.id`, arg("now"))})
       from unnest(

@@ -6,13 +6,14 @@ import { wantedDates } from "@amrai/core/wanted-dates";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { inShelfOrder } from "./candidates";
+import { candidates } from "./candidates";
 import { currentGazetteer } from "./catalogue/catalogue";
+import type { Listing } from "./catalogue/listing";
 import { firstFree } from "./first-free";
 import { offerMaker } from "./offers";
 import { scopeOf } from "./scope";
 import type { Scope } from "./scope";
-import { brokenRule } from "./stay-rule-note";
+import { withinRules } from "./stay-rule-note";
 import { take } from "./take";
 
 const mostSuggested = 3;
@@ -25,17 +26,20 @@ export async function nearestDates(deps: Deps, search: Search) {
   const today = dateInIndia(deps.clock.now());
   const asked = wantedDates(search, today);
   if ("field" in asked) throw invalid(asked.field, asked.message);
-  // The shortlist is drawn from the end of the shelf where a price limit is likeliest to be met.
+  // The shortlist is drawn from the end of the price order where a price limit is likeliest to be met.
   const sort = search.maxPrice ? "price_low" : search.minPrice ? "price_high" : "recommended";
-  const scope = shortlisted(scopeOf(await currentGazetteer(deps), { ...search, sort }), search);
+  const gazetteer = await currentGazetteer(deps);
+  const scope = await shortlisted(scopeOf(gazetteer, { ...search, sort }), search);
+  const bookableOn = (dates: WantedDates) =>
+    candidates(scope, offerMaker(search, [dates]), { keeps: withinRules(today) });
 
   const free: WantedDates[] = [];
   const others = around(asked, today);
-  while (free.length < mostSuggested && scope.shelf.listings.length > 0) {
+  while (free.length < mostSuggested && scope.shelf?.listings.length) {
     const tried = take(others, datesAtOnce);
     if (tried.length === 0) break;
     const found = await Promise.all(
-      tried.map((dates) => firstFree(deps, bookable(scope, search, dates, today), { wanted: 1 })),
+      tried.map((dates) => firstFree(deps, bookableOn(dates), { wanted: 1 })),
     );
     free.push(...tried.filter((_, index) => found[index]?.length));
   }
@@ -46,11 +50,13 @@ export async function nearestDates(deps: Deps, search: Search) {
 }
 
 /** Keeps the listings that could take the party on some date, so that each date tries only those. */
-function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Scope {
-  const offersOf = offerMaker({ kind, guests, visitors }, []);
-  const fitting = take(inShelfOrder(scope, offersOf), mostListingsTried);
-  const listings = fitting.map(({ listing }) => listing);
-  return { ...scope, shelf: { listings, ranks: fitting.map(({ rank }) => rank) } };
+async function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Promise<Scope> {
+  const nextFitting = candidates(scope, offerMaker({ kind, guests, visitors }, []));
+  const listings = (await nextFitting(mostListingsTried)).map(({ listing }) => listing);
+  // Any that is free will do, so they rank as they were found.
+  const ranks = new Map(listings.map((listing, rank) => [listing, rank]));
+  const ranking = { best: (listing: Listing) => ranks.get(listing) ?? 0 };
+  return { ...scope, shelf: { listings, ranks: [...ranks.values()] }, ranking, passes: () => true };
 }
 
 function* around(asked: WantedDates[], today: IsoDate): Generator<WantedDates> {
@@ -64,11 +70,5 @@ function* around(asked: WantedDates[], today: IsoDate): Generator<WantedDates> {
         if (!datesProblem(moved.checkIn, moved.checkOut, today)) yield moved;
       }
     }
-  }
-}
-
-function* bookable(scope: Scope, search: Search, dates: WantedDates, today: IsoDate) {
-  for (const candidate of inShelfOrder(scope, offerMaker(search, [dates]))) {
-    if (!brokenRule(candidate.listing, candidate.offer, today)) yield candidate;
   }
 }

@@ -1,135 +1,119 @@
 import type { Search } from "@amrai/core/contract/search";
-import { partyProblem } from "@amrai/core/plan-stay";
-import { stayTotals } from "@amrai/core/pricing";
+import { addDays } from "@amrai/core/dates";
+import type { Paise } from "@amrai/core/money";
+import { leftOver } from "@amrai/core/plan-stay";
+import { slotPrice, withFees } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import { isClosed } from "@amrai/core/seasons";
-import { kindOf, overnightDates, slotDates } from "@amrai/core/stay";
-import type { Slot, Stay, StayDates, StayKind, StayTimes } from "@amrai/core/stay";
+import { kindOf, overnightDates, periodOfNights, slotDates } from "@amrai/core/stay";
+import type { Slot, StayDates } from "@amrai/core/stay";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Listing } from "./catalogue/listing";
-import type { Ranked } from "./catalogue/shelf";
+import { addedTotal, countNights, usualTotal } from "./catalogue/stretches";
+import type { CountedNights } from "./catalogue/stretches";
 import { isKnownTaken } from "./catalogue/taken-times";
-import { highestPrice, lowestPrice } from "./price-bounds";
-import type { Party } from "./price-bounds";
 
-/** One way in which a listing could take the party, whether or not it is free. */
+/** For a slot, `nights` is the one night of its date, whose price it follows. */
+type Dates = Omit<StayDates, "slot"> & { nights: CountedNights };
+
+/** One way in which a listing could take the party. It may yet be taken, or break a stay rule. */
 export interface Offer {
-  /** Null when the search names no dates. */
-  stay: Stay | null;
+  /** Null, with a total of nothing, when the search names no dates. */
+  dates: Dates | null;
   slot: Slot | null;
+  total: Paise;
+  /** What is filtered and sorted: the total divided by the nights, or else the "from" price. */
+  price: number;
 }
 
-/** An offer that passes every filter. It may yet be taken, or break its owner's stay rules. */
-export interface Candidate extends Ranked {
-  listing: Listing;
-  offer: Offer;
-}
+export type PriceRange = Record<"min" | "max", number>;
 
-/** A listing's offers within the price range, earliest first. None, if all are known to be taken. */
-export type OffersOf = (listing: Listing) => readonly Offer[];
+/**
+ * A listing's offers within the search's prices, and within `range` too if one is given. They come
+ * earliest first, less any that are closed or known to be taken.
+ */
+export type OffersOf = (listing: Listing, range?: PriceRange) => readonly Offer[];
 
-const none: readonly never[] = [];
+export const none: readonly never[] = [];
+const noSlot = [null];
 
-export function offerMaker(search: Search, dates: WantedDates[]): OffersOf {
-  const { kind = "overnight", minPrice = 0, maxPrice = Infinity } = search;
-  const party = partyOf(search);
-  const allOffers =
-    kind === "day" ? dayOffers(party, dates, search.slotKind) : overnightOffers(party, dates);
-  const offersOf: OffersOf = (listing) => {
-    const offers = unlessClosed(listing, allOffers(listing));
-    return offers.some((offer) => mayBeFree(listing, offer)) ? offers : none;
-  };
-  if (minPrice === 0 && maxPrice === Infinity) return offersOf;
-  return (listing) => {
-    if (lowestPrice(listing, kind) > maxPrice) return none;
-    if (minPrice > 0 && highestPrice(listing, kind, party) < minPrice) return none;
-    return offersOf(listing).filter((offer) => {
-      const price = priceOf(listing, offer);
-      return price >= minPrice && price <= maxPrice;
-    });
-  };
+export function offerMaker(search: Search, wanted: WantedDates[]): OffersOf {
+  const { kind, slotKind, minPrice = 0, maxPrice = Infinity } = search;
+  const { guests, visitors } = partyOf(search);
+  const datesOf = datesByHours(wanted);
+  const slotsOf = (listing: Listing) => (kind === "day" ? listing.slots : noSlot);
+  const suits = (listing: Listing, slot: Slot | null) =>
+    !leftOver(listing, { slot, guests, visitors }) &&
+    (!slot || !slotKind || kindOf(slot) === slotKind);
+  const isWithin = (price: number, range?: PriceRange) =>
+    price >= minPrice &&
+    price <= maxPrice &&
+    (!range || (price >= range.min && price <= range.max));
+
+  function undated(listing: Listing, range?: PriceRange) {
+    let cheapest: Offer | undefined;
+    for (const slot of slotsOf(listing)) {
+      const price = fromPrice(slot ?? listing);
+      if (price < (cheapest?.price ?? Infinity) && suits(listing, slot)) {
+        cheapest = { dates: null, slot, total: 0, price };
+      }
+    }
+    return cheapest && isWithin(cheapest.price, range) ? [cheapest] : none;
+  }
+
+  function dated(listing: Listing, range?: PriceRange) {
+    let offers: Offer[] | undefined;
+    for (const slot of slotsOf(listing)) {
+      if (!suits(listing, slot)) continue;
+      for (const dates of datesOf(listing, slot)) {
+        const stay = { days: dates.days, slot, guests, visitors, addOns: none };
+        const { total } = withFees(beforeFees(listing, slot, dates), listing, stay);
+        const price = total / dates.days.length;
+        if (isWithin(price, range) && mayBeFree(listing, slot, dates)) {
+          (offers ??= []).push({ dates, slot, total, price });
+        }
+      }
+    }
+    return offers?.sort((a, b) => startOf(a) - startOf(b)) ?? none;
+  }
+
+  return wanted.length > 0 ? dated : undated;
 }
 
 /** On a day out nobody sleeps over, so everyone counts as a guest. */
-export const partyOf = ({ kind, guests = 1, visitors = 0 }: Search): Party =>
+const partyOf = ({ kind, guests = 1, visitors = 0 }: Search) =>
   kind === "day" ? { guests: guests + visitors, visitors: 0 } : { guests, visitors };
 
-export const mayBeFree = (listing: Listing, { stay }: Offer) =>
-  !isKnownTaken(listing.takenTimes, stay);
-
-export const totalOf = (listing: Listing, stay: Stay) =>
-  stayTotals(listing, stay, listing.customPrices).total;
-
-/** What is filtered and sorted: the total divided by the nights, or else the "from" price. */
-export const priceOf = (listing: Listing, { stay, slot }: Offer) =>
-  stay ? totalOf(listing, stay) / stay.days.length : fromPrice(slot ?? listing);
-
-/** The same at every listing but for its times, unlike a day out's, which depend on its slots. */
-export const overnightStays = (
-  { guests = 1, visitors = 0 }: Search,
-  dates: WantedDates[],
-  times?: StayTimes,
-) =>
-  dates.flatMap(({ checkIn, checkOut }) =>
-    checkOut ? stayOf(overnightDates(checkIn, checkOut, times), null, { guests, visitors }) : [],
-  );
-
-const unlessClosed = ({ seasons }: Listing, offers: readonly Offer[]) =>
-  seasons ? offers.filter(({ stay }) => !stay || !isClosed(seasons, stay)) : offers;
-
-function overnightOffers(party: Party, dates: WantedDates[]): OffersOf {
-  function offersAt(times?: StayTimes) {
-    const stays = overnightStays(party, dates, times);
-    return (stays.length > 0 ? stays : [null]).map((stay) => ({ stay, slot: null }));
-  }
-  const usual = offersAt();
-  // Listings that were loaded together share one object for the same times.
-  const byTimes = new Map<StayTimes, Offer[]>();
-  const overnight = { slot: null, guests: party.guests, visitors: party.visitors };
-  return (listing) => {
-    if (partyProblem(listing, overnight)) return none;
-    const { times } = listing;
-    if (!times) return usual;
-    if (!byTimes.has(times)) byTimes.set(times, offersAt(times));
-    return byTimes.get(times) ?? none;
-  };
+function beforeFees(listing: Listing, slot: Slot | null, { days, nights }: Dates) {
+  const usual = usualTotal(listing, nights);
+  const price = usual + addedTotal(listing.stretches, nights);
+  return slot && days[0] ? slotPrice(listing, slot, days[0], { usual, price }) : price;
 }
 
-function dayOffers(party: Party, dates: WantedDates[], kind?: StayKind): OffersOf {
-  const { guests, visitors } = party;
-  // Most slots keep the same few hours, and working out their dates is the slow part.
-  const datesByHours = new Map<string, StayDates[]>();
-  const datesOf = (slot: Slot) => {
-    const hours = slot.startTime + slot.endTime;
-    const known = datesByHours.get(hours) ?? dates.map(({ checkIn }) => slotDates(checkIn, slot));
-    datesByHours.set(hours, known);
-    return known;
-  };
-  return (listing) => {
-    const slots = listing.slots.filter(
-      (slot) =>
-        (!kind || kindOf(slot) === kind) && !partyProblem(listing, { slot, guests, visitors }),
-    );
-    if (dates.length === 0) {
-      const [cheapest] = slots.sort((a, b) => fromPrice(a) - fromPrice(b));
-      return cheapest ? [{ stay: null, slot: cheapest }] : none;
-    }
-    const inOrder = slots.sort(
-      (a, b) => Number(a.startTime > b.startTime) - Number(a.startTime < b.startTime),
-    );
-    const datesOfSlots = inOrder.map(datesOf);
-    const offers: Offer[] = [];
-    for (let day = 0; day < dates.length; day++) {
-      inOrder.forEach((slot, index) => {
-        const when = datesOfSlots[index]?.[day];
-        if (when) offers.push({ stay: stayOf(when, slot, party), slot });
-      });
-    }
-    return offers;
-  };
-}
+const mayBeFree = ({ takenTimes, seasons }: Listing, slot: Slot | null, dates: Dates) =>
+  !isKnownTaken(takenTimes, dates) && !(seasons && isClosed(seasons, { days: dates.days, slot }));
 
-function stayOf(dates: StayDates, slot: Slot | null, { guests, visitors }: Party): Stay {
-  const { checkIn, checkOut, days, startsAt, endsAt } = dates;
-  return { checkIn, checkOut, days, startsAt, endsAt, slot, guests, visitors, addOns: none };
+const startOf = ({ dates }: Offer) => dates?.startsAt.getTime() ?? 0;
+
+/** Working out dates is slow, and most listings and slots keep the same few hours. */
+function datesByHours(wanted: WantedDates[]) {
+  const usual = wanted.map(({ checkIn, checkOut = addDays(checkIn, 1) }) => {
+    const dates = overnightDates(checkIn, checkOut);
+    return { dates, nights: countNights(dates) };
+  });
+  const workOut = (listing: Listing, slot: Slot | null) =>
+    usual.map(({ dates, nights }): Dates => {
+      const own = slot && slotDates(dates.checkIn, slot);
+      const { checkIn, checkOut, days } = own ?? dates;
+      const { startsAt, endsAt } = own ?? periodOfNights(checkIn, checkOut, listing);
+      return { checkIn, checkOut, days, startsAt, endsAt, nights };
+    });
+
+  const known = new Map<string, Dates[]>();
+  return (listing: Listing, slot: Listing["slots"][number] | null) => {
+    const { hours } = slot ?? listing;
+    let all = known.get(hours);
+    if (!all) known.set(hours, (all = workOut(listing, slot)));
+    return all;
+  };
 }

@@ -1,20 +1,17 @@
-import type { PropertyCard } from "@amrai/core/contract/search";
+import type { PropertyCard, Search } from "@amrai/core/contract/search";
 import { perHead } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
-import type { SearchKind } from "@amrai/core/search";
 import { coverOf } from "../listings/cover";
-import { priceOf, totalOf } from "./offers";
-import type { Candidate } from "./offers";
+import type { Candidate } from "./candidates";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
 
 export function presentCard(
   { listing, offer }: Candidate,
-  kind: SearchKind | undefined,
+  { kind, guests = 1, visitors = 0 }: Search,
   city: City | undefined,
 ): PropertyCard {
-  const { stay, slot } = offer;
-  const total = stay ? totalOf(listing, stay) : 0;
+  const { dates, slot, total, price } = offer;
   const rooms = kind === "day" ? listing.slots : [listing];
   return {
     id: listing.id,
@@ -24,7 +21,7 @@ export function presentCard(
     state: listing.locality.state,
     cover: coverOf(listing),
     bedrooms: listing.bedrooms,
-    maxGuests: stay?.slot?.maxGuests ?? Math.max(...rooms.map(({ maxGuests }) => maxGuests)),
+    maxGuests: (dates && slot?.maxGuests) ?? Math.max(...rooms.map(({ maxGuests }) => maxGuests)),
     instantBook: listing.instantBook,
     ratingAvg: listing.ratingAvg,
     ratingCount: listing.ratingCount,
@@ -32,14 +29,14 @@ export function presentCard(
     approxLat: listing.lat,
     approxLng: listing.lng,
     distance: city ? { km: Math.round(kmFrom(city, listing)), from: city.name } : null,
-    stay: stay && {
-      checkIn: stay.checkIn,
-      checkOut: stay.checkOut,
+    stay: dates && {
+      checkIn: dates.checkIn,
+      checkOut: dates.checkOut,
       slotId: slot?.id ?? null,
       slotName: slot?.name ?? null,
       total,
-      perNight: Math.round(priceOf(listing, offer)),
-      perHead: perHead(total, stay),
+      perNight: Math.round(price),
+      perHead: perHead(total, { guests, visitors }),
     },
   };
 }

@@ -1,33 +1,54 @@
-import { ranking } from "@amrai/core/search";
+import { amountOff, discountFor } from "@amrai/core/discounts";
+import { rupees } from "@amrai/core/money";
+import { fromPrice, ranking } from "@amrai/core/search";
 import type { SearchKind, Sort } from "@amrai/core/search";
-import type { Sign } from "./best-rates";
+import { maxNights } from "@amrai/core/stay";
 import type { Listing } from "./catalogue/listing";
+import { cheapestNight } from "./catalogue/stretches";
+import type { Offer } from "./offers";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
-import { highestPrice, lowestPrice } from "./price-bounds";
 
-/** An order of results. A lower rank comes first. */
-export interface Ranking {
-  /** A rank that no offer of this listing can beat. Shelves are sorted by it. */
-  best: (listing: Listing) => number;
-  /** Where price decides, an offer's rank is its price times this. */
-  byPrice?: Sign;
-}
+/**
+ * An order of results, in which a lower rank comes first. Where price decides, an offer's rank is
+ * its price times `byPrice`. `best` gives a rank that none of a listing's offers can beat.
+ */
+export type Ranking =
+  | { byPrice?: 1; best: (listing: Listing) => number }
+  // With a large enough party nearly any listing is dear, so a bound would rule few out.
+  | { byPrice: -1; best?: undefined };
 
 const { priorReviews, priorStars, starsLostPerKm, instantBookStars } = ranking;
 
 export function rankingFor(sort: Sort, kind: SearchKind, city: City | undefined): Ranking {
-  if (sort === "price_low") {
-    return { best: (listing) => lowestPrice(listing, kind), byPrice: 1 };
-  }
-  if (sort === "price_high") {
-    return { best: (listing) => -highestPrice(listing, kind), byPrice: -1 };
-  }
+  if (sort === "price_low")
+    return { byPrice: 1, best: kind === "day" ? lowestForSlot : lowestForNight };
+  if (sort === "price_high") return { byPrice: -1 };
   // The count is scaled to decide only between equal averages.
   if (sort === "rating")
     return { best: (listing) => -listing.ratingAvg - listing.ratingCount / 1e9 };
   if (sort === "distance" && city) return { best: (listing) => kmFrom(city, listing) };
   return { best: (listing) => -score(listing, city) };
+}
+
+export const rankOf = ({ byPrice, best }: Ranking, listing: Listing, offer: Offer) =>
+  byPrice ? byPrice * offer.price : best(listing);
+
+/** The prices whose ranks lie between two, where price decides. */
+export const pricesBetween = ({ byPrice }: Ranking, first: number, last: number) =>
+  byPrice && (byPrice > 0 ? { min: first, max: last } : { min: -last, max: -first });
+
+/** Fees only add to a night's price. A discount takes off its percentage, and may round up. */
+function lowestForNight(listing: Listing) {
+  const night = cheapestNight(listing);
+  const largest = listing.discounts && discountFor(listing.discounts, maxNights);
+  return largest ? night - amountOff(night, largest) - rupees(1) : night;
+}
+
+/** A slot's night can only raise its price, but a season can lower it. */
+function lowestForSlot({ slots, seasons = [] }: Listing) {
+  const inSeasons = seasons.flatMap((season) => season.slots.map(({ price }) => price ?? Infinity));
+  return Math.min(...slots.map(fromPrice), ...inSeasons);
 }
 
 function score(listing: Listing, city: City | undefined) {

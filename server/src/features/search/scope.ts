@@ -1,6 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
 import type { Listing } from "./catalogue/listing";
-import { Shelf } from "./catalogue/shelf";
 import { listingFilter } from "./filters";
 import type { Gazetteer } from "./places/gazetteer";
 import { readPlace } from "./places/read-place";
@@ -8,7 +7,7 @@ import { rankingFor } from "./ranking";
 
 export type Scope = ReturnType<typeof scopeOf>;
 
-/** The part of a search that needs no dates: the shelf to walk, its order, and what to keep. */
+/** The part of a search that needs no dates: the listings to read, their order, and what to keep. */
 export function scopeOf(gazetteer: Gazetteer, search: Search) {
   const { sort = "recommended", kind = "overnight" } = search;
   const { places = [], named } = readPlace(gazetteer, search.place);
@@ -18,8 +17,10 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
     (a, b) => Number(!a.city) - Number(!b.city) || a.count - b.count,
   );
   const ranking = rankingFor(sort, kind, main.city);
-  const rankOf = (listing: Listing) =>
-    kind === "day" && listing.slots.length === 0 ? Infinity : ranking.best(listing);
+  const shelfBy = (best: (listing: Listing) => number) =>
+    main.sorted(`${sort} ${kind}`, (listing) =>
+      kind === "day" && listing.slots.length === 0 ? Infinity : best(listing),
+    );
   const filter = listingFilter(search);
   const isInOthers = (listing: Listing) => others.every((place) => gazetteer.holds(place, listing));
   return {
@@ -27,7 +28,8 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
     placeHasListings: (named?.length ?? main.count) > 0,
     city: main.city,
     ranking,
-    shelf: named ? new Shelf(named, rankOf).read() : main.sorted(`${sort} ${kind}`, rankOf),
+    shelf: ranking.best && !named ? shelfBy(ranking.best) : undefined,
+    unsorted: () => named ?? main.unsorted(),
     passes: (listing: Listing) => filter(listing) && (others.length === 0 || isInOthers(listing)),
   };
 }

@@ -1,15 +1,15 @@
 import type { Search } from "@amrai/core/contract/search";
 import { dateInIndia } from "@amrai/core/dates";
-import { partyProblem } from "@amrai/core/plan-stay";
+import { leftOver } from "@amrai/core/plan-stay";
 import { wantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { inShelfOrder } from "./candidates";
+import { candidates } from "./candidates";
 import { currentGazetteer } from "./catalogue/catalogue";
 import { firstFree } from "./first-free";
-import { offerMaker } from "./offers";
+import { none, offerMaker } from "./offers";
 import { scopeOf } from "./scope";
-import { brokenRule } from "./stay-rule-note";
+import { withinRules } from "./stay-rule-note";
 
 const mostCounted = 10;
 
@@ -23,10 +23,10 @@ export async function countSlotMatches(deps: Deps, overnight: Search) {
 
   const offersOf = offerMaker(search, dates);
   const sleepers = { slot: null, guests, visitors };
-  const matches = inShelfOrder(scopeOf(await currentGazetteer(deps), search), (listing) =>
-    partyProblem(listing, sleepers)
-      ? offersOf(listing).filter((offer) => !brokenRule(listing, offer, today))
-      : [],
+  const matches = candidates(
+    scopeOf(await currentGazetteer(deps), search),
+    (listing) => (leftOver(listing, sleepers) ? offersOf(listing) : none),
+    { keeps: withinRules(today) },
   );
   const { length } = await firstFree(deps, matches, { wanted: mostCounted + 1 });
   return { count: Math.min(length, mostCounted), hasMore: length > mostCounted };

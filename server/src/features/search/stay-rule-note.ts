@@ -1,30 +1,28 @@
-import type { Search } from "@amrai/core/contract/search";
-import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { stayRuleProblem } from "@amrai/core/stay-rules";
 import { t } from "@amrai/core/translate";
-import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
-import { inShelfOrder } from "./candidates";
+import { candidates } from "./candidates";
 import type { Listing } from "./catalogue/listing";
 import { firstFree } from "./first-free";
-import { offerMaker } from "./offers";
-import type { Offer } from "./offers";
+import { none } from "./offers";
+import type { Offer, OffersOf } from "./offers";
 import type { Scope } from "./scope";
 
 const mostCounted = 10;
 
-export const brokenRule = ({ stayRules }: Listing, { stay }: Offer, today: IsoDate) =>
-  stayRules && stay && stayRuleProblem(stayRules, stay, today);
+const brokenRule = ({ stayRules }: Listing, { dates, slot }: Offer, today: IsoDate) =>
+  stayRules && dates && stayRuleProblem(stayRules, { ...dates, slot }, today);
+
+export const withinRules = (today: IsoDate) => (listing: Listing, offer: Offer) =>
+  !brokenRule(listing, offer, today);
 
 /** Says how many free listings are missing only because of their stay rules, and gives one's rule. */
-export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, dates: WantedDates[]) {
-  if (dates.length === 0) return null;
-  const today = dateInIndia(deps.clock.now());
-  const offersOf = offerMaker(search, dates);
-  const ruledOut = inShelfOrder(scope, (listing) => {
-    const offers = listing.stayRules ? offersOf(listing) : [];
-    return offers.every((offer) => brokenRule(listing, offer, today)) ? offers : [];
+export async function stayRuleNote(deps: Deps, scope: Scope, offersOf: OffersOf, today: IsoDate) {
+  const passes = (listing: Listing) => listing.stayRules !== null && scope.passes(listing);
+  const ruledOut = candidates({ ...scope, passes }, (listing) => {
+    const offers = offersOf(listing);
+    return offers.every((offer) => brokenRule(listing, offer, today)) ? offers : none;
   });
   const free = await firstFree(deps, ruledOut, { wanted: mostCounted });
   const [first] = free;

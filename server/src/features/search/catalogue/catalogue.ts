@@ -1,4 +1,3 @@
-import { dateInIndia } from "@amrai/core/dates";
 import type { Db } from "../../../platform/database";
 import type { Deps } from "../../../platform/deps";
 import { Gazetteer } from "../places/gazetteer";
@@ -70,7 +69,7 @@ class Catalogue {
   private async load() {
     const { db, clock } = this.deps;
     const { version, ids } = await readChanges(db, this.view?.version ?? noVersion);
-    const batches = loadListings(db, ids, dateInIndia(clock.now()));
+    const batches = loadListings(db, ids, clock.now());
     if (!ids || !this.view) return this.rebuild(batches, version);
 
     const { gazetteer } = this.view;

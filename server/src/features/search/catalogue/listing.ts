@@ -1,9 +1,10 @@
-import type { ClockTime, IsoDate } from "@amrai/core/dates";
+import type { ClockTime } from "@amrai/core/dates";
 import type { PropertyType } from "@amrai/core/listing";
-import type { Paise } from "@amrai/core/money";
 import type { Rates } from "@amrai/core/pricing";
+import type { SeasonTerms } from "@amrai/core/seasons";
 import type { Slot, StayTimes } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
+import type { Stretches } from "./stretches";
 import type { TakenTimes } from "./taken-times";
 
 export interface Locality {
@@ -13,10 +14,13 @@ export interface Locality {
   pin: string;
 }
 
-export type RatesAndSlots = Rates & { slots: readonly Slot[] };
+/** When a night or a slot starts and ends, as one text by which those alike are grouped. */
+interface Hours {
+  readonly hours: string;
+}
 
 /** An approved listing as the catalogue holds it. An edit replaces it whole. */
-export interface Listing extends Readonly<Rates> {
+export interface Listing extends Readonly<Rates & StayTimes>, Hours {
   readonly id: string;
   readonly name: string;
   readonly type: PropertyType;
@@ -31,18 +35,15 @@ export interface Listing extends Readonly<Rates> {
   readonly amenityBits: number;
   readonly partyBits: number;
   readonly musicUntil: ClockTime | null;
-  readonly slots: readonly Slot[];
+  readonly slots: readonly (Slot & Hours)[];
   readonly stayRules: StayRules | null;
-  readonly customPrices: ReadonlyMap<IsoDate, Paise> | undefined;
-  /** Only where they are not the usual ones. */
-  readonly times: StayTimes | undefined;
-  /** With custom prices or seasons, its rates as if every date had the lowest, and the highest. */
-  readonly lowestRates: RatesAndSlots | undefined;
-  readonly highestRates: RatesAndSlots | undefined;
+  /** Only those that close something or price a slot. The nights' prices are in `stretches`. */
+  readonly seasons: readonly SeasonTerms[] | undefined;
+  readonly stretches: Stretches;
   readonly coverPhotoId: string | null;
   readonly coverPlaceholder: string;
   readonly ratingAvg: number;
   readonly ratingCount: number;
-  /** Learnt when a search finds it taken. Freeing any time counts as an edit, which forgets this. */
-  takenTimes: TakenTimes | undefined;
+  /** Read again when a search finds it taken. Freeing any time counts as an edit. */
+  takenTimes: TakenTimes;
 }

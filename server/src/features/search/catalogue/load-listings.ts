@@ -1,14 +1,16 @@
+import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
-import { usualTimes } from "@amrai/core/stay";
 import { sql } from "kysely";
-import type { Expression, Selectable } from "kysely";
+import type { Selectable } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Db, Tables } from "../../../platform/database";
 import { statement } from "../../../platform/statement";
-import { withBestPrices } from "../best-rates";
-import type { Sign } from "../best-rates";
 import type { Listing } from "./listing";
+import { packTogether } from "./packed";
+import type { Packed } from "./packed";
+import { stretchesOf } from "./stretches";
+import { takenTimesOf } from "./taken-times";
 import { amenityBits, partyBitsOf } from "./traits";
 
 // prettier-ignore
@@ -22,55 +24,40 @@ const columns = [
 
 interface Row extends Pick<Selectable<Tables["properties"]>, (typeof columns)[number]> {
   customPrices: [IsoDate, Paise][] | null;
+  takenTimes: number[];
 }
 
 /** Few enough that the rows are collected while still young. */
 const rowsAtOnce = 400;
-const beforeEveryId = "00000000-0000-0000-0000-000000000000";
 
 /** Those of `ids` that are on sale, a batch at a time; with no ids, every listing that is. */
-export async function* loadListings(db: Db, ids: string[] | null, today: IsoDate) {
-  const share = sharer();
-  for await (const rows of ids ? someRows(db, ids, today) : allRows(db, today)) {
-    yield rows.map(({ row }) => toListing(row, share, today));
+export async function* loadListings(db: Db, ids: string[] | null, now: Date) {
+  const [share, today] = [sharer(), dateInIndia(now)];
+  const all = ids ?? (await selectIds(db, {})).map(({ id }) => id);
+  for (let start = 0; start < all.length; start += rowsAtOnce) {
+    const rows = await selectRows(db, { ids: all.slice(start, start + rowsAtOnce), today, now });
+    yield toListings(
+      rows.map(({ row }) => row),
+      share,
+      today,
+    );
   }
 }
 
-async function* someRows(db: Db, ids: string[], today: IsoDate) {
-  for (let start = 0; start < ids.length; start += rowsAtOnce) {
-    yield selectSome(db, { ids: ids.slice(start, start + rowsAtOnce), today });
-  }
-}
+type Share = <T>(value: T) => T;
 
-async function* allRows(db: Db, today: IsoDate) {
-  for (let after: string | undefined = beforeEveryId; after;) {
-    const rows: { row: Row }[] = await selectAfter(db, { after, today });
-    yield rows;
-    after = rows[rowsAtOnce - 1]?.row.id;
-  }
+function toListings(rows: Row[], share: Share, today: IsoDate) {
+  for (const row of rows) row.seasons = row.seasons.filter(({ to }) => to > today);
+  const stretches = packTogether(rows.map((row) => stretchesOf(row, new Map(row.customPrices))));
+  const takenTimes = packTogether(rows.map((row) => row.takenTimes));
+  return rows.map((row, index) =>
+    toListing(row, stretches[index] as Packed, takenTimes[index] as Packed, share),
+  );
 }
 
 // A literal's fields lie side by side in memory, so those that every search reads come first.
-function toListing(row: Row, share: <T>(value: T) => T, today: IsoDate): Listing {
-  const { town, district, state, pin, checkInTime, checkOutTime } = row;
-  const keepsUsualTimes =
-    checkInTime === usualTimes.checkInTime && checkOutTime === usualTimes.checkOutTime;
-  const ahead = row.seasons
-    .filter(({ to }) => to > today)
-    .map(({ from, to, price, weekendPrice, closed, slots }) => ({
-      from: share(from),
-      to: share(to),
-      price,
-      weekendPrice,
-      closed,
-      slots: slots.length > 0 ? slots : share([]),
-    }));
-  const seasons = ahead.length > 0 ? ahead : undefined;
-  const custom = row.customPrices
-    ? new Map(row.customPrices.map(([date, price]) => [share(date), price]))
-    : undefined;
-  const best = (sign: Sign) =>
-    (custom ?? seasons) && withBestPrices(row, { custom, seasons }, sign);
+function toListing(row: Row, stretches: Packed, takenTimes: Packed, share: Share): Listing {
+  const { town, district, state, pin, weekdayPrice, weekendPrice } = row;
   return {
     amenityBits: amenityBits(row.amenities),
     partyBits: partyBitsOf(row.partyRules),
@@ -78,37 +65,59 @@ function toListing(row: Row, share: <T>(value: T) => T, today: IsoDate): Listing
     instantBook: row.instantBook,
     maxGuests: row.maxGuests,
     maxVisitors: row.maxVisitors,
-    takenTimes: undefined,
-    id: row.id,
     stayRules: share(row.stayRules),
-    customPrices: custom,
-    seasons,
+    slots: row.slots.length > 0 ? toSlots(row, share) : share([]),
+    weekdayPrice,
+    weekendPrice,
+    stretches,
     discounts: row.discounts.length > 0 ? share(row.discounts) : undefined,
-    times: keepsUsualTimes ? undefined : share({ checkInTime, checkOutTime }),
-    lowestRates: best(1),
-    highestRates: best(-1),
-    weekdayPrice: row.weekdayPrice,
-    weekendPrice: row.weekendPrice,
     cleaningFee: row.cleaningFee,
     baseGuests: row.baseGuests,
     extraGuestFee: row.extraGuestFee,
     visitorFee: row.visitorFee,
-    name: row.name,
-    type: share(row.type),
-    locality: share({ town, district, state, pin }),
-    lat: row.approxLat,
-    lng: row.approxLng,
-    musicUntil: row.partyRules?.musicUntil ?? null,
-    slots: row.slots.length > 0 ? row.slots : share([]),
-    coverPhotoId: row.coverPhotoId,
-    coverPlaceholder: row.coverPlaceholder,
+    hours: share(row.checkInTime + row.checkOutTime),
+    takenTimes,
+    seasons: toSeasons(row, share),
     ratingAvg: row.ratingAvg,
     ratingCount: row.ratingCount,
+    lat: row.approxLat,
+    lng: row.approxLng,
+    type: share(row.type),
+    locality: share({ town, district, state, pin }),
+    musicUntil: row.partyRules?.musicUntil ?? null,
+    id: row.id,
+    name: row.name,
+    checkInTime: row.checkInTime,
+    checkOutTime: row.checkOutTime,
+    coverPhotoId: row.coverPhotoId,
+    coverPlaceholder: row.coverPlaceholder,
   };
 }
 
+const toSlots = ({ slots }: Row, share: Share) =>
+  slots.map(
+    ({ id, name, startTime, endTime, weekdayPrice, weekendPrice, baseGuests, maxGuests }) => ({
+      hours: share(startTime + endTime),
+      weekdayPrice,
+      weekendPrice,
+      baseGuests,
+      maxGuests,
+      startTime,
+      endTime,
+      id,
+      name,
+    }),
+  );
+
+function toSeasons({ seasons }: Row, share: Share) {
+  const kept = seasons
+    .filter(({ closed, slots }) => closed || slots.length > 0)
+    .map(({ from, to, closed, slots }) => ({ from, to, closed, slots }));
+  return kept.length > 0 ? share(kept) : undefined;
+}
+
 /** Gives equal values one copy in memory. */
-function sharer() {
+function sharer(): Share {
   const known = new Map<string, unknown>();
   return <T>(value: T) => {
     const key = typeof value === "string" ? value : JSON.stringify(value);
@@ -117,25 +126,31 @@ function sharer() {
   };
 }
 
+// Listings lie in memory as they were loaded, and a search reads neighbours several times faster.
+// So those of one place are loaded together, dearest first.
+const selectIds = statement()((db) =>
+  db
+    .selectFrom("properties")
+    .select("id")
+    .where("status", "=", sql.lit("approved"))
+    .orderBy("pin")
+    .orderBy("weekdayPrice", "desc"),
+);
+
 // One JSON value a row is read several times faster than thirty columns.
-function onSale(db: Db, today: Expression<IsoDate>) {
+const selectRows = statement<{ ids: string[]; today: IsoDate; now: Date }>()((db, arg) => {
   const row = jsonBuildObject({
     ...Object.fromEntries(columns.map((column) => [column, sql.ref(column)])),
     customPrices: sql`(
       select json_agg(json_build_array(date, price)) from night_prices
-      where property_id = properties.id and date > ${today}
+      where property_id = properties.id and date > ${arg("today")}
     )`,
+    takenTimes: takenTimesOf(sql`properties.id`, arg("now")),
   });
   return db
     .selectFrom("properties")
     .select(row.$castTo<Row>().as("row"))
-    .where("status", "=", sql.lit("approved"));
-}
-
-const selectSome = statement<{ ids: string[]; today: IsoDate }>()((db, arg) =>
-  onSale(db, arg("today")).where(sql<boolean>`id = any(${arg("ids")})`),
-);
-
-const selectAfter = statement<{ after: string; today: IsoDate }>()((db, arg) =>
-  onSale(db, arg("today")).where("id", ">", arg("after")).orderBy("id").limit(sql.lit(rowsAtOnce)),
-);
+    .where("status", "=", sql.lit("approved"))
+    .where(sql<boolean>`id = any(${arg("ids")})`)
+    .orderBy("weekdayPrice", "desc");
+});

@@ -2,17 +2,17 @@ import { minuteMs } from "@amrai/core/dates";
 import type { Period } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Expression } from "kysely";
+import type { Packed } from "./packed";
 
-/** The start and end of each taken period in turn, in minutes since 1970, which take no memory apart. */
-export type TakenTimes = readonly number[];
+/** The start and end of each taken period in minutes since 1970, by their ends. */
+export type TakenTimes = Packed;
 
 const mostPeriodsKept = 60;
 
 /** A property's next taken periods, to ask for inside any statement. Holds end too soon to keep. */
-export const takenTimesOf = (
-  propertyId: Expression<string>,
-  now: Expression<Date>,
-) => sql<TakenTimes>`array(
+export const takenTimesOf = (propertyId: Expression<string>, now: Expression<Date>) => sql<
+  number[]
+>`array(
   select unnest(array[
     floor(date_part('epoch', starts_at) / 60), ceil(date_part('epoch', ends_at) / 60)
   ]::integer[])
@@ -24,12 +24,11 @@ export const takenTimesOf = (
 )`;
 
 /** False says nothing: only PostgreSQL knows that a period is free. */
-export function isKnownTaken(times: TakenTimes | undefined, period: Period | null) {
-  if (!times || !period) return false;
-  const start = period.startsAt.getTime() / minuteMs;
-  const end = period.endsAt.getTime() / minuteMs;
-  for (let at = 0; at < times.length; at += 2) {
-    if ((times[at] ?? end) < end && start < (times[at + 1] ?? start)) return true;
+export function isKnownTaken({ numbers, start, end }: TakenTimes, period: Period) {
+  const from = period.startsAt.getTime() / minuteMs;
+  const to = period.endsAt.getTime() / minuteMs;
+  for (let at = start; at < end; at += 2) {
+    if (from < (numbers[at + 1] ?? from)) return (numbers[at] ?? to) < to;
   }
   return false;
 }

@@ -37,7 +37,7 @@ export class Place {
 
   /** Its listings in the order of that name. */
   sorted(order: string, rankOf: (listing: Listing) => number) {
-    const shelf = this.shelves.get(order) ?? new Shelf(this.remaining(), rankOf);
+    const shelf = this.shelves.get(order) ?? new Shelf(this.unsorted(), rankOf);
     this.shelves.set(order, shelf);
     return shelf.read();
   }
@@ -45,7 +45,7 @@ export class Place {
   note(listing: Listing, state: Place, present: boolean) {
     const mostWaiting = Math.min(maxWaitingEdits, this.count / 8);
     if (present) this.joined.push(listing);
-    else if (this.left.add(listing).size > mostWaiting) this.remaining();
+    else if (this.left.add(listing).size > mostWaiting) this.unsorted();
     const change = present ? 1 : -1;
     this.countByState.set(state, (this.countByState.get(state) ?? 0) + change);
     if (listing.slots.length > 0) this.countByVersion["day-out"] += change;
@@ -55,8 +55,9 @@ export class Place {
     }
   }
 
-  private remaining() {
-    this.joined = this.joined.filter((listing) => !this.left.has(listing));
+  /** Its listings as they were loaded. */
+  unsorted(): readonly Listing[] {
+    if (this.left.size > 0) this.joined = this.joined.filter((listing) => !this.left.has(listing));
     this.left.clear();
     return this.joined;
   }
