@@ -17,6 +17,7 @@ const linkedPaths = [
   "/messages",
   "/inbox",
   "/profile",
+  "/sign-in",
   "/host",
 ];
 const googleScheme = env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split(".").reverse().join(".");

@@ -22,7 +22,7 @@ export const privacyPage: PublicPage = {
           "To make a booking: its dates, the size of your group, the occasion, your contact phone and your note.",
           "To take and return money: each payment's amount, method and reference. Your card number, UPI PIN and bank password go only to Razorpay or your bank.",
           "To show them where you put them: your wishlist, shortlists, trip pages with any UPI ID, reviews and reports.",
-          "To let you ask, agree a price and get help: your messages, their photos and which you have read; offers; problems that you report; whom you have blocked; and what a host records about your deposit, with any photos.",
+          "To let you ask, agree a price and get help: your messages, their photos and which you have read; offers; problems that you report, in the app or by email or phone; whom you have blocked; and what a host records about your deposit, with any photos.",
           "For tax: your state, and any address, company name and GSTIN that you give for an invoice. From an owner, their GSTIN or their declaration, with its address.",
           "To keep you told: your language, your inbox, your notification settings, and your phone's push token if you allow notifications. We text a mobile that you have confirmed about what can't wait, unless you turn that off.",
           "To verify and pay an owner: legal name, PAN, ID photo and bank account. The last three are encrypted, and each opening of the photo is logged.",

@@ -16,8 +16,8 @@ it("keeps each version of an agreement to its words", () => {
   });
   expect(editions).toMatchInlineSnapshot(`
     [
-      "terms 1 26c4a9cb",
-      "privacy 1 f03c9c13",
+      "terms 1 dda37725",
+      "privacy 1 8d6a66b7",
       "hostTerms 1 4f502b3e",
       "kycConsent 1 efc9817c",
     ]

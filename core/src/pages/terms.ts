@@ -23,7 +23,7 @@ export const termsPage: PublicPage = {
     {
       heading: "Your account",
       blocks: [
-        "You must be 18 or older, and give your own name. Keep your sign-in codes to yourself: we never ask for one. Before you give up a mobile number that signs you in, remove it from your account, or whoever gets it next can sign in as you. You can delete your account from Profile, unless a confirmed stay is ahead or under way.",
+        "You must be 18 or older, and give your own name. Keep your sign-in codes to yourself: we never ask for one. Before you give up a mobile number that signs you in, remove it from your account, since it may be given to someone else. You can delete your account from Profile, unless a confirmed stay is ahead or under way.",
         link("Privacy policy", "/privacy"),
       ],
     },
@@ -66,7 +66,7 @@ export const termsPage: PublicPage = {
     {
       heading: "Messages",
       blocks: [
-        "Until a booking is confirmed, we hide phone numbers, emails, UPI IDs and links in messages, and photos are off. You can report a conversation, which lets our staff read it. You can block the other side, except during a confirmed booking.",
+        "Until a booking is confirmed, we hide phone numbers, emails, UPI IDs and links in messages, and photos are off. We hide them in notes and house rules too, and always in names and reviews. You can report a conversation, which lets our staff read it. You can block the other side, except during a confirmed booking.",
       ],
     },
     {
