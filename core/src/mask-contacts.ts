@@ -51,6 +51,11 @@ const digitGroup = new RegExp(
   String.raw`(?:(double|triple) ?)?(?:(\d(?:[\do]*\d)?(?:o+(?!\p{L}))?)|(?<![\p{L}\p{M}])(${digitWords.flat().join("|")})(?![\p{L}\p{M}]))`,
   "giu",
 );
+/** Every pattern here needs one of these, and most texts have none. */
+const anySign = new RegExp(
+  String.raw`[\p{Nd}@]|\.\S|://|(?<![a-z])(?:at|dot|${digitWords.flat().join("|")})(?![a-z])`,
+  "iu",
+);
 const separator =
   /^\s*(?:[\p{Pd}\p{Cf}\p{M}.,()/_*|~]\s*){0,3}(?:(?:(?:and )?then|next|followed by|dash|hyphen|space|phir|fir|uske baad|फिर|उसके बाद)\s*)?$/iu;
 /** "First 98765, and the rest is 43210". Figures that are compared, or near talk of money, are prices. */
@@ -71,11 +76,12 @@ interface Group {
  */
 export function maskContacts(typed: string, before = ""): string {
   const text = `${before}\n${typed}`;
+  if (!anySign.test(text)) return text;
   // Each of these steps keeps the length, so a span of the result is the same span of the text.
   const plain = text.replace(/[^\P{Nd}\d]/gu, plainly);
   const unexplained = plain.replace(innocentFigures, (figure) => "#".repeat(figure.length));
   const spans = [
-    ...[...plain.matchAll(addresses)].map(spanOf),
+    ...matchesOf(addresses, plain).map(spanOf),
     ...phoneNumbersIn(unexplained),
     ...halvesIn(unexplained),
   ];
@@ -91,10 +97,17 @@ export function maskContacts(typed: string, before = ""): string {
   return masked + text.slice(done);
 }
 
+/** `matchAll` would copy the pattern each time, which costs more than searching a short text. */
+function matchesOf(pattern: RegExp, text: string) {
+  const matches = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
 const spanOf = (match: RegExpExecArray): Span => [match.index, match.index + match[0].length];
 
 function* phoneNumbersIn(text: string): Generator<Span> {
-  const groups = [...text.matchAll(digitGroup)].map(readGroup);
+  const groups = matchesOf(digitGroup, text).map(readGroup);
   for (const [index, { span }] of groups.entries()) {
     const prefix = /\+ ?$|\($/.exec(text.slice(Math.max(0, span[0] - 2), span[0]))?.[0] ?? "";
     const parts: string[] = [];
@@ -110,7 +123,7 @@ function* phoneNumbersIn(text: string): Generator<Span> {
 
 function* halvesIn(text: string): Generator<Span> {
   const isLikePrice = (figure: string) => /(?:00|25|50|75|99)$/.test(figure);
-  for (const { index, 1: first = "", 2: words = "", 3: second = "" } of text.matchAll(halves)) {
+  for (const { index, 1: first = "", 2: words = "", 3: second = "" } of matchesOf(halves, text)) {
     if (isLikePrice(first) || isLikePrice(second) || comparison.test(words)) continue;
     const secondAt = index + first.length + words.length;
     if (money.test(text.slice(Math.max(0, index - 20), secondAt + 20))) continue;
