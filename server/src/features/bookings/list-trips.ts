@@ -24,8 +24,8 @@ export async function tripsOf(
 ) {
   const { order, read } = tabs[tab];
   const start = pageStart(page, order);
-  const rows = await read(db, { ...start, guestId, now: clock.now() });
-  return toPage(rows, start, "startsAt", (row) => ({ ...row, cover: coverOf(row) }));
+  const rows = await read(db, { guestId, now: clock.now(), ...start });
+  return toPage(rows, start, "startsAt", (row) => ({ cover: coverOf(row), ...row }));
 }
 
 const tabs = {

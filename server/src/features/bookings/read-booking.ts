@@ -29,16 +29,21 @@ import { canPayBalance } from "./charge-balance";
 /** Razorpay's "5 to 10 working days". */
 const refundArrivalDays = 14;
 
-type BookingRow = Awaited<ReturnType<typeof selectBooking>>[number];
+export type BookingRow = Awaited<ReturnType<typeof selectBooking>>[number];
 
 /** A booking as its guest sees it. The owner's and the staff's pages start from the same. */
-export async function readBooking({ db, clock, payments, settings }: Deps, key: BookingKey) {
-  const now = clock.now();
-  const row = ensureVisible((await selectBooking(db, { id: key.id, now }))[0], key);
+export async function readBooking(deps: Deps, key: BookingKey) {
+  const now = deps.clock.now();
+  const [row] = await selectBooking(deps.db, { id: key.id, now });
+  return showBooking(deps, ensureVisible(row, key), now);
+}
+
+export function showBooking({ payments, settings }: Deps, row: BookingRow, now: Date) {
   const reckoning = reckon(row, now);
   const changes = showChanges(row, row.changes, now);
   const arrival = arrivalOf(row, now);
   const reply = {
+    paymentKeyId: payments.keyId,
     ...row,
     ...showBill(row, row, now),
     ...moneyOf(row),
@@ -51,7 +56,6 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
     cover: coverOf(row),
     invoiced: row.tax !== null,
     abandoned: row.abandonedAt !== null,
-    paymentKeyId: payments.keyId,
     arrival,
     rules: arrival ? row.rules : maskContacts(row.rules),
     actions: actionsOf(row, now),
@@ -63,7 +67,7 @@ export async function readBooking({ db, clock, payments, settings }: Deps, key: 
       at: new Date(madeAt),
     })),
   } satisfies Unsent<Reply>;
-  return { ...reply, reckoning };
+  return { reckoning, ...reply };
 }
 
 function waysToPay(due: Paise, paymentLimit: Paise) {

@@ -30,8 +30,7 @@ function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
     addOnPhotos: row.addOnPhotos.map(presentAddOnPhoto),
     reviews: row.reviews.map((review) => ({
       ...review,
-      guestName: review.guest,
-      createdAt: new Date(review.at),
+      createdAt: new Date(review.createdAt),
     })),
   };
 }
@@ -59,7 +58,7 @@ const selectProperty = sharedRead<{ id: string }>({ id: "uuid" })((db, arg) =>
       jsonArrayFrom(
         eb
           .selectFrom("reviews as r")
-          .select(["r.id", "guestName as guest", "stars", "text", "reply", "r.createdAt as at"])
+          .select(["r.id", "guestName", "stars", "text", "reply", "r.createdAt"])
           .whereRef("propertyId", "=", "p.id")
           .where("hidden", "is", false)
           .orderBy("r.createdAt", "desc")
