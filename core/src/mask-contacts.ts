@@ -76,7 +76,7 @@ interface Group {
  */
 export function maskContacts(typed: string, before = ""): string {
   const text = `${before}\n${typed}`;
-  if (!anySign.test(text)) return text;
+  if (!anySign.test(text)) return typed;
   // Each of these steps keeps the length, so a span of the result is the same span of the text.
   const plain = text.replace(/[^\P{Nd}\d]/gu, plainly);
   const unexplained = plain.replace(innocentFigures, (figure) => "#".repeat(figure.length));
