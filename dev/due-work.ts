@@ -29,22 +29,28 @@ export async function runDueWork(server: Server) {
   await runJobs(server);
 }
 
-/** Returns once no job is due or under way. */
+/** Returns once no job is due or under way. A first try that has a delay is brought forward. */
 export async function runJobs(server: Server) {
   for (;;) {
-    const { due, running } = await jobsLeft(server);
-    if (due + running === 0) return;
-    await (due > 0 ? server.worker.runOnce() : setTimeout(10));
+    const { due, running, delayed } = await jobsLeft(server);
+    if (delayed) await bringForward(server, delayed);
+    if (delayed || due > 0) await server.worker.runOnce();
+    else if (running > 0) await setTimeout(10);
+    else return;
   }
 }
+
+const bringForward = ({ deps }: Server, ids: string[]) =>
+  sql`select from graphile_worker.reschedule_jobs(${ids}, run_at => now())`.execute(deps.db);
 
 async function jobsLeft({ deps }: Server) {
   // No job takes this long against the stand-ins, so an older lock is a killed process's.
   const longestJob = "30 seconds";
-  const { rows } = await sql<{ due: number; running: number }>`
+  const { rows } = await sql<{ due: number; running: number; delayed: string[] | null }>`
     select count(*) filter (where locked_at is null and run_at <= now() and attempts < max_attempts) as due,
-           count(*) filter (where locked_at > now() - ${longestJob}::interval) as running
+           count(*) filter (where locked_at > now() - ${longestJob}::interval) as running,
+           array_agg(id) filter (where attempts = 0 and run_at > now()) as delayed
     from graphile_worker.jobs
   `.execute(deps.db);
-  return rows[0] ?? { due: 0, running: 0 };
+  return rows[0] ?? { due: 0, running: 0, delayed: null };
 }

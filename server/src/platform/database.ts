@@ -2,6 +2,8 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import type { ColumnType, PostgresPoolClient, Transaction } from "kysely";
 import pg from "pg";
 import type { Log } from "./log";
+import { inFewRoundTrips } from "./round-trips";
+import type { Send } from "./round-trips";
 import { withDatabaseUser } from "./settings";
 import type { DatabaseSettings } from "./settings";
 
@@ -55,6 +57,7 @@ export function openPool(settings: DatabaseSettings, log: Log) {
     connectionString: withDatabaseUser(settings.DATABASE_URL),
     max: settings.DATABASE_POOL_SIZE,
     types: columnTypes(),
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     lock_timeout: 8000,
     statement_timeout: 15_000,
@@ -93,8 +96,9 @@ async function borrow(pool: pg.Pool, nameOf: ReturnType<typeof statementNames>) 
     throw new DatabaseFailure(error);
   };
   const client = await pool.connect().catch(fail);
-  const query = (text: string, values: unknown[]) =>
+  const send: Send = (text, values) =>
     client.query({ text, values, name: nameOf(text, values) }).catch(fail);
+  const query = inFewRoundTrips(send, client.connection.stream);
   // Kysely's type also has a form of `query` for cursors, which nothing here uses.
   return { query, release: () => client.release(broken) } as unknown as PostgresPoolClient;
 }

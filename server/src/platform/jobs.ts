@@ -1,8 +1,10 @@
 import { after, hourMs, minuteMs } from "@amrai/core/dates";
 import { sql } from "kysely";
+import type { Expression } from "kysely";
 import pLimit from "p-limit";
 import type { Db } from "./database";
 import type { Deps } from "./deps";
+import { command } from "./statement";
 
 /** An effect that leaves after its transaction commits. It may run twice, and is retried if it throws. */
 export interface Job<Payload> {
@@ -11,6 +13,8 @@ export interface Job<Payload> {
   lane?: Lane;
   /** Its place among the jobs that wait in its lane. By default, between the two. */
   priority?: "first" | "last";
+  /** How long it waits before its first try. */
+  delaySeconds?: number;
   run: (deps: Deps, payload: Payload) => Promise<unknown>;
 }
 
@@ -39,13 +43,28 @@ export async function enqueue<Payload extends object>(
   payload: Payload,
   key?: string,
 ) {
-  await sql`
-    select from graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json,
-      job_key => ${key && `${job.name}:${key}`}, max_attempts => ${maxAttempts},
-      priority => ${priorityOf(job)})
-  `.execute(db);
+  await addJob(db, { payload: JSON.stringify(payload), ...specOf(job, key) });
 }
+
+/** As `enqueue`, for use inside a statement of the caller's own. */
+export const enqueued = (job: Job<never>, payload: Expression<unknown>) =>
+  addedJob((name) => ({ payload, ...specOf(job) })[name]);
+
+const specOf = (job: Job<never>, key?: string) => ({
+  name: job.name,
+  key: key && `${job.name}:${key}`,
+  priority: priorityOf(job),
+  delaySeconds: job.delaySeconds ?? 0,
+});
+
+type Spec = ReturnType<typeof specOf> & { payload: unknown };
+
+const addedJob = (spec: (name: keyof Spec) => unknown) => sql`(graphile_worker.add_job(
+  ${spec("name")}, ${spec("payload")}::json, job_key => ${spec("key")}, priority => ${spec("priority")},
+  run_at => now() + make_interval(secs => ${spec("delaySeconds")}), max_attempts => ${maxAttempts}
+)).id`;
+
+const addJob = command<Spec>((_, arg) => sql`select ${addedJob(arg)}`);
 
 /**
  * Frees the jobs of a worker that was killed or cut off, which the queue would leave locked for

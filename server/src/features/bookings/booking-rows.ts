@@ -6,7 +6,7 @@ import type { Db, Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
 import type { Viewer } from "../../platform/http/endpoint";
-import { statement, updateRow } from "../../platform/statement";
+import { command, statement, updateRow } from "../../platform/statement";
 import { settledCharges } from "../payments/charges";
 import type { Booking } from "./tables";
 
@@ -55,7 +55,7 @@ async function lockBooking(tx: Tx, key: BookingKey): Promise<LockedBooking> {
   return findBooking(tx, key);
 }
 
-const lockPropertyOf = statement<{ id: string }>()((db, arg) => {
+const lockPropertyOf = command<{ id: string }>((db, arg) => {
   const itsProperty = db.selectFrom("bookings").select("propertyId").where("id", "=", arg("id"));
   return db.selectFrom("properties").select("id").where("id", "=", itsProperty).forNoKeyUpdate();
 });

@@ -8,13 +8,14 @@ import { countAgainstLimit } from "../../platform/rate-limits";
 import { insertRow } from "../../platform/statement";
 import { lockAccount } from "../accounts/lock-account";
 import { occupy } from "../calendar/occupancy";
-import { lockProperty } from "../listings/lock-property";
+import { lockPropertyOnly } from "../listings/lock-property";
 import { addCharge, openOrder } from "../payments/charges";
 import { noteBilling } from "../tax/parties";
 import { amountChanged, orders } from "./ask-for-payment";
 import { planHold } from "./plan-hold";
 import type { HoldPlan, HoldRequest } from "./plan-hold";
-import { readBooking } from "./read-booking";
+import { readBooking, showBooking } from "./read-booking";
+import type { BookingRow } from "./read-booking";
 
 export async function holdStay(deps: Deps, request: HoldRequest) {
   // A first look, with no lock, so that a request which will be refused opens no order.
@@ -22,29 +23,32 @@ export async function holdStay(deps: Deps, request: HoldRequest) {
   if (draft.repeatOf !== undefined) return readBooking(deps, { id: draft.repeatOf });
 
   await countAgainstLimit(deps, orders, request.guestId);
-  const newId = randomUUID();
-  const orderId = await openOrder(deps, { amount: draft.payNow, receipt: newId });
+  const id = randomUUID();
+  const orderId = await openOrder(deps, { amount: draft.payNow, receipt: id });
 
-  const id = await deps.db.transaction().execute(async (tx) => {
-    await lockProperty(tx, request.checkout.propertyId);
+  const held = await deps.db.transaction().execute(async (tx) => {
+    await lockPropertyOnly(tx, { id: request.checkout.propertyId });
     await lockAccount(tx, request.guestId);
     // This plan is the one that counts, and the order must fit it.
     const plan = await planHold(deps, tx, request);
-    if (plan.repeatOf !== undefined) return plan.repeatOf;
+    if (plan.repeatOf !== undefined) return { repeatOf: plan.repeatOf };
     if (plan.payNow !== draft.payNow) throw amountChanged();
-    await writeHold(tx, { ...request, ...plan, id: newId, orderId });
+    const row = await writeHold(tx, { id, orderId, ...request, ...plan });
     const { billing } = request.checkout;
     if (billing)
-      await noteBilling(deps, tx, { bookingId: newId, userId: request.guestId, billing }, plan.now);
-    return newId;
+      await noteBilling(deps, tx, { bookingId: id, userId: request.guestId, billing }, plan.now);
+    return { row };
   });
-  return readBooking(deps, { id });
+  return held.row
+    ? showBooking(deps, held.row, held.row.createdAt)
+    : readBooking(deps, { id: held.repeatOf });
 }
 
 type Hold = HoldRequest & HoldPlan & { id: string; orderId: string };
 
-async function writeHold(tx: Tx, hold: Hold) {
-  const { id: bookingId, bill, now } = hold;
+/** Gives the row that reading the new booking would. */
+async function writeHold(tx: Tx, hold: Hold): Promise<BookingRow> {
+  const { id: bookingId, listing, bill, now } = hold;
   const booking = bookingRow(hold);
   const { propertyId, startsAt, endsAt, expiresAt } = booking;
 
@@ -61,8 +65,30 @@ async function writeHold(tx: Tx, hold: Hold) {
     createdAt: now,
   });
   const period = { propertyId, startsAt, endsAt };
-  await occupy(tx, { ...period, kind: "hold", sourceId: bookingId, expiresAt }, now);
+  await occupy(tx, { kind: "hold", sourceId: bookingId, expiresAt, ...period }, now);
+
+  return {
+    orderId: hold.orderId,
+    orderAmount: hold.payNow,
+    ...nothingYet,
+    ...booking,
+    ...bill,
+    lines: [...bill.lines],
+    partyRules: listing.partyRules,
+    listingStatus: listing.status,
+    coverPhotoId: listing.coverPhotoId,
+    coverPlaceholder: listing.coverPlaceholder,
+  };
 }
+
+/** A new hold has no history, and its guest is not yet told of the host or the way there. */
+// prettier-ignore
+const nothingYet = {
+  revision: 1, moves: [], changes: [], payments: [], refunds: [], reviewed: false,
+  paymentId: null, confirmingPayment: false, awaitedUntil: null, tax: null, cancelledBy: null,
+  soldAt: null, earnedAt: null, balanceDueAt: null, abandonedAt: null,
+  hostName: "", directions: "", phone: "",
+};
 
 function bookingRow(hold: Hold) {
   const { checkout, listing, stay, bill, now } = hold;

@@ -170,7 +170,8 @@ const selectListingAndHolds = statement<Enquiry & Omit<HoldRequest, "checkout">>
     .where("startsAt", ">", dayAgo);
   return selectTerms(db, arg)
     .crossJoin(unpaid.as("unpaid"))
-    .select(["town", "address", "lat", "lng", "rules", "liveHolds", "unpaidHere"])
+    .select(["town", "address", "lat", "lng", "rules", "coverPhotoId", "coverPlaceholder"])
+    .select(["liveHolds", "unpaidHere"])
     .select(isInTeam(arg("guestId"), arg("propertyId")).as("inTeam"))
     .select(jsonObjectFrom(repeat).as("repeat"));
 });

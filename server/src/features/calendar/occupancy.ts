@@ -3,7 +3,7 @@ import type { Period } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Expression } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
-import { insertRow, statement } from "../../platform/statement";
+import { command, insertRow, statement } from "../../platform/statement";
 
 interface Occupant extends Period {
   propertyId: string;
@@ -66,7 +66,7 @@ export async function moveStay(
 }
 
 /** A lapsed hold keeps nobody out, but its row would still meet the constraint. */
-const clearLapsedHolds = statement<Omit<Question, "endsAt">>()((db, arg) =>
+const clearLapsedHolds = command<Omit<Question, "endsAt">>((db, arg) =>
   db
     .deleteFrom("occupancy")
     .where("propertyId", "=", arg("propertyId"))
@@ -79,15 +79,21 @@ export const releaseHolds = (tx: Tx, sourceId: string) =>
 
 /** Moves the end of a hold that has not lapsed. The caller holds the property's lock. */
 export const holdUntil = (tx: Tx, sourceId: string, expiresAt: Date) =>
-  tx
-    .updateTable("occupancy")
-    .set({ expiresAt })
-    .where("sourceId", "=", sourceId)
-    .where("kind", "=", "hold")
-    .execute();
+  updateHolds(tx, { sourceId, expiresAt });
 
-export const vacate = (tx: Tx, sourceId: string) =>
-  tx.deleteFrom("occupancy").where("sourceId", "=", sourceId).execute();
+const updateHolds = command<{ sourceId: string; expiresAt: Date }>((db, arg) =>
+  db
+    .updateTable("occupancy")
+    .set({ expiresAt: arg("expiresAt") })
+    .where("sourceId", "=", arg("sourceId"))
+    .where("kind", "=", "hold"),
+);
+
+export const vacate = (tx: Tx, sourceId: string) => deleteRowsOf(tx, { sourceId });
+
+const deleteRowsOf = command<{ sourceId: string }>((db, arg) =>
+  db.deleteFrom("occupancy").where("sourceId", "=", arg("sourceId")),
+);
 
 const askIfTaken = statement<Question>()((db, arg) =>
   db.selectNoFrom(

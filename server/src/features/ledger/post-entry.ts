@@ -3,6 +3,7 @@ import type { Account, EntryKind } from "@amrai/core/ledger";
 import type { Paise } from "@amrai/core/money";
 import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
+import { insertRow } from "../../platform/statement";
 
 interface Entry {
   kind: EntryKind;
@@ -18,7 +19,7 @@ interface Entry {
 
 /** Written in the transaction that moves the money. A correction is another entry. */
 export async function postEntry(tx: Tx, entry: Entry, now: Date) {
-  if (entry.amount !== 0) await insertEntry(tx, entry, now).execute();
+  if (entry.amount !== 0) await insertRow(tx, "ledgerEntries", rowOf(entry, now));
 }
 
 type Reversible<Kind = EntryKind> = Kind extends `${infer Forward extends EntryKind}_returned`
@@ -51,11 +52,14 @@ export async function postUpTo(
 /** For what we may hear of again and again. False if its source had already posted it. */
 export async function postOnce(db: Db, entry: Entry & { sourceId: string }, at: Date) {
   if (entry.amount === 0) return false;
-  const posted = insertEntry(db, entry, at).onConflict((clash) => clash.doNothing());
+  const posted = db
+    .insertInto("ledgerEntries")
+    .values(rowOf(entry, at))
+    .onConflict((clash) => clash.doNothing());
   return (await posted.returning("id").execute()).length > 0;
 }
 
-function insertEntry(db: Db, entry: Entry, postedAt: Date) {
+function rowOf(entry: Entry, postedAt: Date) {
   const { debit, credit } = entryKinds[entry.kind];
-  return db.insertInto("ledgerEntries").values({ debit, credit, ...entry, postedAt });
+  return { debit, credit, ...entry, postedAt };
 }

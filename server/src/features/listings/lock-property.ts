@@ -1,6 +1,6 @@
 import type { Tx } from "../../platform/database";
 import { notFound } from "../../platform/errors";
-import { statement } from "../../platform/statement";
+import { command, statement } from "../../platform/statement";
 
 /** What a stay is planned, priced and sold on. */
 export const termColumns = [
@@ -37,6 +37,11 @@ export async function lockProperty(tx: Tx, id: string) {
   if (!property) throw notFound("property");
   return property;
 }
+
+/** The same lock, for a caller who reads what they need afterwards. */
+export const lockPropertyOnly = command<{ id: string }>((db, arg) =>
+  db.selectFrom("properties").where("id", "=", arg("id")).forNoKeyUpdate(),
+);
 
 const lockAndRead = statement<{ id: string }>()((db, arg) =>
   db.selectFrom("properties").select(termColumns).where("id", "=", arg("id")).forNoKeyUpdate(),

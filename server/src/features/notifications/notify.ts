@@ -1,8 +1,10 @@
 import type { Topic } from "@amrai/core/contract/notifications";
 import { textSwitches } from "@amrai/core/texts";
-import type { Db } from "../../platform/database";
-import { enqueue } from "../../platform/jobs";
-import { statement } from "../../platform/statement";
+import { sql } from "kysely";
+import type { Insertable } from "kysely";
+import type { Db, Tables } from "../../platform/database";
+import { enqueued } from "../../platform/jobs";
+import { command, statement } from "../../platform/statement";
 import { sendMail } from "./send-mail";
 import { sendPush } from "./send-push";
 import { withDefaults } from "./settings";
@@ -24,8 +26,20 @@ export interface Notice extends Worded {
 
 /** Writes the inbox row in the caller's transaction, so that a failed push or email loses nothing. */
 export async function notify(db: Db, notice: Notice, now: Date) {
+  const [recipient] = await selectRecipient(db, notice);
+  await notifyRecipient(db, recipient, notice, now);
+}
+
+type Recipient = Awaited<ReturnType<typeof selectRecipient>>[number];
+
+/** For a caller who has already read the person's row of `recipients`. */
+export async function notifyRecipient(
+  db: Db,
+  recipient: Recipient | undefined,
+  notice: Notice,
+  now: Date,
+) {
   const { userId, type, title, body, bookingId, link, email = false, topic = "bookings" } = notice;
-  const [recipient] = await selectRecipient(db, { userId });
   const { texts, [topic]: wanted } = withDefaults(recipient?.choices);
   const mailDue = email === "always" || (email && wanted.email);
   // Someone who has left hears from us only while we still owe them a refund.
@@ -38,18 +52,37 @@ export async function notify(db: Db, notice: Notice, now: Date) {
     sms && recipient?.mobile && textsWanted[textSwitches[sms.template]]
       ? JSON.stringify(sms)
       : null;
-  const words = { title, body, bill, wording: JSON.stringify(notice.wording) };
-  const { id } = await db
-    .insertInto("notifications")
-    .values({ ...words, userId, type, bookingId, link, mailDue, textDue, createdAt: now })
-    .returning("id")
-    .executeTakeFirstOrThrow();
-  if (wanted.push && recipient?.hasDevice) await enqueue(db, sendPush, { id });
-  if (mailDue) await enqueue(db, sendMail, { id });
-  if (textDue) await enqueue(db, textNotice, { id });
+  const wording = JSON.stringify(notice.wording);
+  const pushDue = wanted.push && Boolean(recipient?.hasDevice);
+  // prettier-ignore
+  await insertWithJobs(db, {
+    userId, type, bookingId, link, title, body, bill, wording, pushDue, mailDue, textDue, createdAt: now,
+  });
 }
 
-const selectRecipient = statement<{ userId: string }>()((db, arg) =>
+// prettier-ignore
+const columns = [
+  "userId", "type", "bookingId", "link", "title", "body", "bill", "wording", "mailDue", "textDue", "createdAt",
+] as const;
+
+/** The jobs need the new row's id, so one statement writes them all. */
+const insertWithJobs = command<Insertable<Tables["notifications"]> & { pushDue: boolean }>(
+  (_, arg) => {
+    const payload = sql`json_build_object('id', id)`;
+    return sql`
+    with notice as (
+      insert into notifications (${sql.join(columns.map((column) => sql.ref(column)))})
+      values (${sql.join(columns.map(arg))})
+      returning id, mail_due, text_due)
+    select case when ${arg("pushDue")} then ${enqueued(sendPush, payload)} end,
+           case when mail_due then ${enqueued(sendMail, payload)} end,
+           case when text_due is not null then ${enqueued(textNotice, payload)} end
+    from notice`;
+  },
+);
+
+/** Each person, with how they can be reached and what they want to hear of. */
+export const recipients = (db: Db) =>
   db
     .selectFrom("users")
     .leftJoin("notificationSettings", "notificationSettings.userId", "users.id")
@@ -67,6 +100,8 @@ const selectRecipient = statement<{ userId: string }>()((db, arg) =>
             .where("pushToken", "is not", null),
         )
         .as("hasDevice"),
-    ])
-    .where("users.id", "=", arg("userId")),
+    ]);
+
+const selectRecipient = statement<{ userId: string }>()((db, arg) =>
+  recipients(db).where("users.id", "=", arg("userId")),
 );

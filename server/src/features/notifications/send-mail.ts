@@ -1,28 +1,14 @@
 import { inLanguage } from "@amrai/core/language";
 import { t } from "@amrai/core/translate";
 import type { Job } from "../../platform/jobs";
+import { statement, updateRow } from "../../platform/statement";
 import { composeMail } from "../accounts/compose-mail";
 import { wordNotice } from "./wording";
 
 export const sendMail: Job<{ id: string }> = {
   name: "send-mail",
   async run({ db, mail, settings, vault }, { id }) {
-    const notice = await db
-      .selectFrom("notifications")
-      .innerJoin("users", "users.id", "notifications.userId")
-      .leftJoin("keptEmails", "keptEmails.userId", "users.id")
-      .leftJoin("bookings as invoiced", (join) =>
-        join
-          .onRef("invoiced.id", "=", "notifications.bookingId")
-          .onRef("invoiced.guestId", "=", "users.id")
-          .on("invoiced.tax", "is not", null),
-      )
-      .select("invoiced.id as invoicedId")
-      .select(["wording", "title", "body", "link", "bill"])
-      .select(["users.email", "users.language", "keptEmails.sealedEmail"])
-      .where("notifications.id", "=", id)
-      .where("mailDue", "=", true)
-      .executeTakeFirst();
+    const [notice] = await selectUnmailed(db, { id });
     if (!notice) return;
 
     const { email, language, sealedEmail, invoicedId } = notice;
@@ -40,6 +26,24 @@ export const sendMail: Job<{ id: string }> = {
         return mail.send(composeMail(settings, { ...letter, bill, link, sideLink: documents }));
       });
     }
-    await db.updateTable("notifications").set({ mailDue: false }).where("id", "=", id).execute();
+    await updateRow(db, "notifications", id, { mailDue: false });
   },
 };
+
+const selectUnmailed = statement<{ id: string }>()((db, arg) =>
+  db
+    .selectFrom("notifications")
+    .innerJoin("users", "users.id", "notifications.userId")
+    .leftJoin("keptEmails", "keptEmails.userId", "users.id")
+    .leftJoin("bookings as invoiced", (join) =>
+      join
+        .onRef("invoiced.id", "=", "notifications.bookingId")
+        .onRef("invoiced.guestId", "=", "users.id")
+        .on("invoiced.tax", "is not", null),
+    )
+    .select("invoiced.id as invoicedId")
+    .select(["wording", "title", "body", "link", "bill"])
+    .select(["users.email", "users.language", "keptEmails.sealedEmail"])
+    .where("notifications.id", "=", arg("id"))
+    .where("mailDue", "=", true),
+);

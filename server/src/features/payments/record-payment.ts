@@ -1,4 +1,5 @@
 import type { Db, Tx } from "../../platform/database";
+import { insertIfNew, statement } from "../../platform/statement";
 import type { GatewayPayment } from "../../ports/payments";
 import { postEntry } from "../ledger/post-entry";
 import type { Charge } from "./charges";
@@ -11,17 +12,17 @@ export async function recordPayment(
   now: Date,
 ): Promise<boolean> {
   const bookingId = charge?.bookingId ?? null;
-  const recorded = await tx
-    .insertInto("payments")
-    .values({ id, orderId, amount, method, bookingId, payerId: charge?.payerId, capturedAt: now })
-    .onConflict((clash) => clash.column("id").doNothing())
-    .returning("id")
-    .executeTakeFirst();
-  if (recorded) await postEntry(tx, { kind: "capture", amount, bookingId, sourceId: id }, now);
-  return recorded !== undefined;
+  const payment = { id, orderId, amount, method, bookingId, payerId: charge?.payerId ?? null };
+  const isNew = await insertIfNew(tx, "payments", { ...payment, capturedAt: now });
+  if (isNew) await postEntry(tx, { kind: "capture", amount, bookingId, sourceId: id }, now);
+  return isNew;
 }
 
 /** Lets a repeat end without taking any lock. */
 export async function isRecorded(db: Db, id: string): Promise<boolean> {
-  return (await db.selectFrom("payments").select("id").where("id", "=", id).execute()).length > 0;
+  return (await selectPayment(db, { id })).length > 0;
 }
+
+const selectPayment = statement<{ id: string }>()((db, arg) =>
+  db.selectFrom("payments").select("id").where("id", "=", arg("id")),
+);

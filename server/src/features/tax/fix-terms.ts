@@ -4,9 +4,9 @@ import { ratesOn } from "@amrai/core/tax/rates";
 import type { TaxTerms } from "@amrai/core/tax/reckon-tax";
 import { panKindOf } from "@amrai/core/tax/withholding";
 import { sql } from "kysely";
-import type { Tx } from "../../platform/database";
+import type { Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { statement } from "../../platform/statement";
+import { command, statement } from "../../platform/statement";
 import type { Vault } from "../../platform/vault";
 import { keyOfPan, sealedAddress, sealedGstin, sealedParty } from "./parties";
 import type { TaxParty } from "./parties";
@@ -37,16 +37,8 @@ export async function fixTaxTerms(
     panKey: keyOfPan(vault, party.pan),
     createdAt: now,
   });
-  await tx
-    .insertInto("taxParties")
-    .values([
-      { ...row(guest), role: "guest", userId: facts.guestId },
-      { ...row(owner), role: "owner", userId: facts.ownerId },
-    ])
-    .onConflict((noted) =>
-      noted.columns(["bookingId", "role"]).doUpdateSet({ sealed: sql`excluded.sealed` }),
-    )
-    .execute();
+  await saveParty(tx, { role: "guest", userId: facts.guestId, ...row(guest) });
+  await saveParty(tx, { role: "owner", userId: facts.ownerId, ...row(owner) });
   return {
     ...suppliers,
     rates: ratesOn(dateInIndia(now)),
@@ -69,6 +61,22 @@ function ownerOf(vault: Vault, facts: Facts): TaxParty {
     ...(registration && { ...registration, state: stateOfGstin(registration.gstin) }),
   };
 }
+
+const saveParty = command<Omit<Tables["taxParties"], "hasLeft">>((db, arg) =>
+  db
+    .insertInto("taxParties")
+    .values({
+      bookingId: arg("bookingId"),
+      role: arg("role"),
+      userId: arg("userId"),
+      sealed: arg("sealed"),
+      panKey: arg("panKey"),
+      createdAt: arg("createdAt"),
+    })
+    .onConflict((noted) =>
+      noted.columns(["bookingId", "role"]).doUpdateSet({ sealed: sql`excluded.sealed` }),
+    ),
+);
 
 const selectFacts = statement<{ bookingId: string }>()((db, arg) =>
   db

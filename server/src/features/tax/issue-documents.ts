@@ -1,4 +1,5 @@
 import { sum } from "@amrai/core/money";
+import { randomUUID } from "node:crypto";
 import type { Paise } from "@amrai/core/money";
 import { documentsToIssue, seriesOf } from "@amrai/core/tax/documents";
 import { gstIn, splitGst } from "@amrai/core/tax/gst";
@@ -8,13 +9,13 @@ import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { sweepBatch } from "../../platform/jobs";
-import { statement } from "../../platform/statement";
+import { insertRow, statement } from "../../platform/statement";
 import { lostEntries, writeInJournal } from "../journal/journal";
 import { postEntry } from "../ledger/post-entry";
 import { isJournalUnread } from "../transfers/catch-ups";
 import type { DocumentDetails, TaxedBooking } from "./tables";
 
-type Draft = ReturnType<typeof documentsToIssue>[number] & { supply: Supply | null };
+type Draft = ReturnType<typeof documentsToIssue>[number] & { id?: string; supply: Supply | null };
 
 /**
  * Brings a locked booking's invoices and credit notes into line with its bill, and posts their GST.
@@ -128,17 +129,15 @@ async function insertDocument(
     supplier,
     ...more,
   };
-  const { id } = await tx
-    .insertInto("taxDocuments")
-    .values({
-      ...draft,
-      bookingId: booking.id,
-      series: seriesOf(draft.kind, draft.supply, supplier.gstin, now),
-      details: JSON.stringify(details satisfies DocumentDetails),
-      issuedAt: now,
-    })
-    .returning("id")
-    .executeTakeFirstOrThrow();
+  const id = draft.id ?? randomUUID();
+  await insertRow(tx, "taxDocuments", {
+    id,
+    bookingId: booking.id,
+    series: seriesOf(draft.kind, draft.supply, supplier.gstin, now),
+    details: JSON.stringify(details satisfies DocumentDetails),
+    issuedAt: now,
+    ...draft,
+  });
   return id;
 }
 

@@ -3,7 +3,7 @@ import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
-import { updateRow } from "../../platform/statement";
+import { statement, updateRow } from "../../platform/statement";
 import { settlePayment } from "../bookings/settle-payment";
 import { noteDispute } from "../disputes/note-dispute";
 import { unlessRefused } from "../payments/gateway-failures";
@@ -21,17 +21,20 @@ export const processEvent: Job<{ id: string }> = {
   priority: "first",
   async run(deps, { id }) {
     const { db, clock } = deps;
-    const stored = await db
-      .selectFrom("webhookEvents")
-      .select("event")
-      .where("id", "=", id)
-      .where("processedAt", "is", null)
-      .executeTakeFirst();
+    const [stored] = await selectUnprocessed(db, { id });
     if (!stored) return;
     await apply(deps, stored.event);
     await updateRow(db, "webhookEvents", id, { processedAt: clock.now() });
   },
 };
+
+const selectUnprocessed = statement<{ id: string }>()((db, arg) =>
+  db
+    .selectFrom("webhookEvents")
+    .select("event")
+    .where("id", "=", arg("id"))
+    .where("processedAt", "is", null),
+);
 
 /** The event of a capture says all that we need, so it waits behind no call to Razorpay. */
 export const processCapture: Job<{ id: string }> = {
@@ -40,9 +43,20 @@ export const processCapture: Job<{ id: string }> = {
   run: processEvent.run,
 };
 
+/**
+ * Razorpay captures nearly every payment by itself, a moment after it is authorised. Asking it to
+ * at once would spend two calls of its small allowance on each booking, only to hear that it has.
+ */
+const processAuthorisation = { ...processEvent, delaySeconds: 2 };
+
 export function queueEvent(db: Db, event: GatewayEvent) {
-  const isCapture = event.kind === "payment" && event.payment.status === "captured";
-  return enqueue(db, isCapture ? processCapture : processEvent, { id: event.id });
+  return enqueue(db, jobFor(event), { id: event.id });
+}
+
+function jobFor(event: GatewayEvent) {
+  const status = event.kind === "payment" && event.payment.status;
+  if (status === "captured") return processCapture;
+  return status === "authorized" ? processAuthorisation : processEvent;
 }
 
 /** A job backs off for hours and then gives up, while a late payment has minutes to buy its stay. */

@@ -1,5 +1,6 @@
 import type { Deps } from "../../platform/deps";
 import { Refusal } from "../../platform/errors";
+import { insertIfNew } from "../../platform/statement";
 import { noteProof } from "../bookings/proof-of-payment";
 import { hasMoney } from "../bookings/settle-payment";
 import { queueEvent } from "./process-event";
@@ -15,12 +16,8 @@ export async function receiveEvent(deps: Deps, event: GatewayEvent | null) {
     await noteProof(deps, event.payment.orderId);
 
   const id = idOf(event);
-  const isNew = await db
-    .insertInto("webhookEvents")
-    .values({ id, event: JSON.stringify(event), receivedAt: clock.now() })
-    .onConflict((clash) => clash.doNothing())
-    .returning("id")
-    .executeTakeFirst();
+  const row = { id, event: JSON.stringify(event), receivedAt: clock.now() };
+  const isNew = await insertIfNew(db, "webhookEvents", row);
   // These need no transaction, since `processStalledEvents` finds an event that is left with no job.
   if (isNew) await queueEvent(db, { ...event, id });
   return { received: true };
