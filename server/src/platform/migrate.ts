@@ -21,8 +21,11 @@ export async function migrate(databaseUrl: string, migrations: Migrations, log: 
   const guard = await pool.connect().catch(explainUnreachable);
   try {
     await guard.query("select pg_advisory_lock(hashtext('migrations'))");
-    await ensureNotNewer(guard, migrations);
+    const applied = await appliedMigrations(guard);
+    ensureNotNewer(applied, migrations);
     await runMigrations({ pgPool: pool, logger: workerLog(log) });
+    // Kysely would read every column of every table, twice, before it found nothing to do.
+    if (applied.length === Object.keys(migrations).length) return;
     const { error } = await migratorFor(pool, migrations).migrateToLatest();
     if (error) throw new Error("A migration failed.", { cause: error });
   } finally {
@@ -39,19 +42,23 @@ export function explainUnreachable(error: NodeJS.ErrnoException): never {
   );
 }
 
-/** Kysely would refuse such a database too, but it calls the migrations corrupted. */
-async function ensureNotNewer(client: pg.PoolClient, migrations: Migrations) {
+async function appliedMigrations(client: pg.PoolClient) {
   const history = await client.query("select where to_regclass('kysely_migration') is not null");
-  if (history.rowCount === 0) return;
+  if (history.rowCount === 0) return [];
   const { rows } = await client.query<{ name: string }>(
-    "select name from kysely_migration where name <> all($1) order by name",
-    [Object.keys(migrations)],
+    "select name from kysely_migration order by name",
   );
-  if (rows.length === 0) return;
+  return rows.map(({ name }) => name);
+}
+
+/** Kysely would refuse such a database too, but it calls the migrations corrupted. */
+function ensureNotNewer(applied: string[], migrations: Migrations) {
+  const unknown = applied.filter((name) => !(name in migrations));
+  if (unknown.length === 0) return;
   throw new StartupError(
     "This database has been upgraded by a newer version of Amrai, so this version can't open it. " +
       "Nothing was changed. Run the newer version, or restore a backup from before the upgrade. " +
-      `The migrations that this version lacks: ${rows.map(({ name }) => name).join(", ")}.`,
+      `The migrations that this version lacks: ${unknown.join(", ")}.`,
   );
 }
 
