@@ -1,4 +1,5 @@
 import type { ReplyOf, Route } from "@amrai/core/contract/route";
+import type { Schema } from "@amrai/core/schema";
 import type { Gazetteer } from "../../features/search/places/gazetteer";
 import type { Deps } from "../../platform/deps";
 import type { Markup } from "../html";
@@ -13,7 +14,11 @@ export interface Visit {
    * Drops from a use case's answer whatever its route's reply does not declare, so that a page shows
    * nothing that the API would not. The reply also goes into the page, for the app to start from.
    */
-  handOver: <R extends Route>(route: R, input: object, answer: object) => ReplyOf<R>;
+  handOver: <R extends Route & { reply: Schema }>(
+    route: R,
+    input: object,
+    answer: object,
+  ) => ReplyOf<R>;
 }
 
 export interface Page extends Preview {

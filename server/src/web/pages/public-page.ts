@@ -1,12 +1,13 @@
 import { getConfig } from "@amrai/core/contract/config";
 import type { ReplyOf, Route } from "@amrai/core/contract/route";
 import { publicPages } from "@amrai/core/pages/public-pages";
+import type { Schema } from "@amrai/core/schema";
 import type { FastifyReply } from "fastify";
 import { currentGazetteer } from "../../features/search/catalogue/catalogue";
 import { readConfig } from "../../platform/basics";
 import type { Deps } from "../../platform/deps";
 import { clientOf } from "../../platform/http/client-address";
-import { replySchema } from "../../platform/http/json-schema";
+import { serialize } from "../../platform/http/json-schema";
 import { html, jsonScript } from "../html";
 import type { Markup } from "../html";
 import { farmhousePage } from "./farmhouse-page";
@@ -34,8 +35,8 @@ export function publicPageAt(screen: string): Draw | undefined {
 /** The page covers the app until that has started. The replies that it was drawn from go with it. */
 export async function drawPublicPage(deps: Deps, reply: FastifyReply, draw: Draw, styles: Markup) {
   const replies: string[] = [];
-  function handOver<R extends Route>(route: R, input: object, answer: object) {
-    const json = reply.serializeInput({ ...answer }, schemaOf(route));
+  function handOver<R extends Route & { reply: Schema }>(route: R, input: object, answer: object) {
+    const json = serialize(reply, route.reply, answer);
     replies.push(`[${JSON.stringify(route.path)},${JSON.stringify(input)},${json}]`);
     return JSON.parse(json) as ReplyOf<R>;
   }
@@ -51,13 +52,4 @@ export async function drawPublicPage(deps: Deps, reply: FastifyReply, draw: Draw
       ${jsonScript(html`type="application/ld+json"`, graph)}
       ${jsonScript(html`type="application/json" id="replies"`, `[${replies.join()}]`)}`,
   };
-}
-
-const schemas = new Map<Route, Record<string, unknown>>();
-
-/** The same object each time, since Fastify keeps a compiled serializer under it. */
-function schemaOf(route: Route) {
-  const schema = schemas.get(route) ?? { ...(route.reply && replySchema(route.reply)) };
-  schemas.set(route, schema);
-  return schema;
 }
