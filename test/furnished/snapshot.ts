@@ -3,6 +3,8 @@ import pg from "pg";
 import type { Reply } from "../support/client";
 
 type Table = { name: string; columns: string; copy: string };
+/** By the name of their table. */
+type Digests = Record<string, string | null>;
 
 /** These count tries, refused ones included. */
 const counters = ["one_time_codes", "text_counts"];
@@ -32,48 +34,59 @@ export async function takeSnapshot(databaseUrl: string) {
     alter table tax_documents disable trigger append_only;
     alter table bill_revisions disable trigger append_only`);
   await onEach(tables, ({ name, copy }) => `create temp table ${copy} as table ${name}`);
-  const digests = new Map<Table, string | undefined>();
+  let latest: Digests = {};
   let isNotingWrites = false;
-  const original = await digest();
-  const originals = new Map(digests);
+  const originals = await digest();
 
   /** It also forgets the rate limits, which a test would otherwise run into. */
-  async function digest() {
+  async function digest(): Promise<Digests> {
     const written = await ask(isNotingWrites ? takeWrites : "delete from rate_limits");
     const stale = tables.filter(({ name }) => !isNotingWrites || written.includes(name));
-    if (stale.length > 0) {
-      const sums = await ask(digestsOf(stale));
-      stale.forEach((table, index) => digests.set(table, sums[index]));
-    }
-    return data.map((table) => digests.get(table)).join();
+    if (stale.length === 0) return latest;
+    const sums = await ask(digestsOf(stale));
+    const fresh = stale.map(({ name }, index) => [name, sums[index]]);
+    return (latest = { ...latest, ...Object.fromEntries(fresh) });
   }
 
-  async function putBack() {
-    await digest();
-    const changed = tables.filter((table) => digests.get(table) !== originals.get(table));
-    return changed.length > 0 ? ask(restorationOf(changed)) : [];
-  }
+  const changedSince = (earlier: Digests) =>
+    tables.filter(({ name }) => latest[name] !== earlier[name]);
 
   /** Gives the rows that had been changed or removed. Putting one back can cascade to others. */
-  async function restore() {
-    const lost = await putBack();
-    for (let round = 0; lost.length > 0 && round < longestCascade; round++) await putBack();
+  async function putBack(cascades = longestCascade): Promise<string[]> {
+    const changed = changedSince(originals);
+    const lost = changed.length > 0 ? await ask(restorationOf(changed)) : [];
+    if (lost.length > 0 && cascades > 0) await restore(cascades - 1);
     return lost.filter((row) => !counters.some((name) => row.startsWith(name)));
   }
 
+  async function restore(cascades?: number) {
+    await digest();
+    return putBack(cascades);
+  }
+
+  async function tryNext(send: () => Promise<Reply>) {
+    const before = latest;
+    const response = await send();
+    const text = await response.text();
+    await digest();
+    const written = changedSince(before);
+    const wasUndone = written.length > 0;
+    const changed = written.some((table) => data.includes(table));
+    const lost = wasUndone ? await putBack() : [];
+    return { status: response.status, text, changed, lost, wasUndone };
+  }
+
   return {
-    restore,
-    /** Sends a request, notes what it did, and undoes it. */
+    restore: () => restore(),
+    /** Sends a request and notes what it did. If it wrote anything, every table is put back. */
     async tryOut(send: () => Promise<Reply>) {
       if (!isNotingWrites) await client.query(noteWritesTo(tables));
-      const before = await digest();
+      await digest();
       isNotingWrites = true;
-      const response = await send();
-      const text = await response.text();
-      const after = await digest();
-      const lost = after === original ? [] : await restore();
-      return { status: response.status, text, changed: after !== before, lost };
+      return tryNext(send);
     },
+    /** The same, straight after a request that was tried out and wrote nothing. */
+    tryNext,
     /** Makes every write fail with an error that quotes its row, until the answer is called. */
     async refuseWrites() {
       await onEach(

@@ -200,9 +200,10 @@ async function looksLikeNoRecord(sample: Sample, others: Record<string, string>)
 }
 
 /** Sends the sample with this token, notes what it showed and what it did, and undoes it. */
-async function attempt({ route, prepare }: Sample, token?: string, alter = (same: Input) => same) {
-  const input = alter(await prepare(stage));
+async function attempt(sample: Sample, token?: string, alter = (same: Input) => same) {
   const client = createClient(stage.market.url, token);
-  const outcome = await stage.snapshot.tryOut(() => client.sendForText(route, input));
+  const outcome = await stage.trySample(sample, (input) =>
+    client.sendForText(sample.route, alter(input)),
+  );
   return { ...outcome, shown: secretsIn(outcome.text) };
 }

@@ -4,7 +4,7 @@ import { describe, expect, test } from "vitest";
 import { addOn, slot } from "../furnished/details";
 import { fetchText } from "../support/client";
 import { awkwardValue } from "./awkward-values";
-import type { Sample } from "./samples/sample";
+import type { Input, Sample } from "./samples/sample";
 import { servedRoutes } from "./served-routes";
 import { breakages, fieldsOf, toWire, withValue } from "./spoil-request";
 import type { Field, Wire } from "./spoil-request";
@@ -25,11 +25,9 @@ describe("awkward values are taken, or refused with nothing changed:", { timeout
     const fields = fieldsOf(sample.route);
     const someEdits = fc.array(fc.oneof(...fields.map(editOf)), { minLength: 1, maxLength: 2 });
     const property = fc.asyncProperty(someEdits, async (edits) => {
-      const input = edits.reduce(
-        (spoilt, { path, value }) => withValue(spoilt, path, value),
-        await sample.prepare(stage),
-      );
-      await expectNoHarm(sample, await toWire(sample.route, input));
+      const edited = (input: Input) =>
+        edits.reduce((spoilt, { path, value }) => withValue(spoilt, path, value), input);
+      await expectNoHarm(sample, (input) => toWire(sample.route, edited(input)));
     });
     await fc.assert(property, {
       seed: seedFor(sample),
@@ -50,8 +48,7 @@ describe("a broken body does no harm:", () => {
     const { upload, rawBody } = sample.route;
     const chosen = (upload ?? rawBody) ? all : fc.sample(fc.noBias(fc.constantFrom(...all)), share);
     for (const [how, spoil] of chosen) {
-      const whole = await toWire(sample.route, await sample.prepare(stage));
-      await expectNoHarm(sample, spoil(whole), how);
+      await expectNoHarm(sample, (input) => toWire(sample.route, input).then(spoil), how);
     }
   });
 });
@@ -64,14 +61,15 @@ function editOf({ path, schema }: Field) {
   return values.map((value) => ({ path, value }));
 }
 
-async function expectNoHarm({ route, by }: Sample, { address, headers, body }: Wire, how = "") {
-  const { status, text, changed } = await stage.snapshot.tryOut(() =>
-    fetchText(stage.market.url + address, {
-      method: route.method,
-      headers: { ...headers, authorization: `Bearer ${stage.tokens[by]}` },
+async function expectNoHarm(sample: Sample, spoil: (input: Input) => Promise<Wire>, how = "") {
+  const { status, text, changed } = await stage.trySample(sample, async (input) => {
+    const { address, headers, body } = await spoil(input);
+    return fetchText(stage.market.url + address, {
+      method: sample.route.method,
+      headers: { ...headers, authorization: `Bearer ${stage.tokens[sample.by]}` },
       body,
-    }),
-  );
+    });
+  });
   expect(status, how).toBeLessThan(500);
   if (status < 400) return;
   expect({ changed, ...JSON.parse(text) }, how).toMatchObject({

@@ -47,7 +47,7 @@ describe("a write that is sent again changes nothing, and gets its first reply:"
   test.each(writes.map((each) => [each.name, each] as const))("%s", async (_, sample) => {
     const { route, by, prepare } = sample;
     const input = keyed(await prepare(stage));
-    const send = () => as(stage, by).send(route, input);
+    const send = () => as(stage, by).sendForText(route, input);
     const first = await send();
     const reply = { status: first.status, text: await first.text() };
     expect(reply.status, reply.text).toBe(statusOf(route));
