@@ -1,4 +1,3 @@
-import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { registerDevice } from "@amrai/core/contract/accounts";
@@ -9,7 +8,7 @@ import { listStaffLog } from "@amrai/core/contract/staff";
 import { removeMember } from "@amrai/core/contract/teams";
 import { maskMark, messageLimits } from "@amrai/core/messages";
 import { sql } from "kysely";
-import { describe, expect, it, onTestFinished } from "vitest";
+import { describe, expect, it } from "vitest";
 import { book, cancel, completeStay, nightsFrom } from "../../../../test/support/bookings";
 import { change } from "../../../../test/support/changes";
 import { useDesk } from "../../../../test/support/desk";
@@ -18,6 +17,7 @@ import { useMarketplace } from "../../../../test/support/marketplace";
 import { ask, connectLive, messagesIn, say, uploadPhoto } from "../../../../test/support/messages";
 import { signUp } from "../../../../test/support/people";
 import { useScene } from "../../../../test/support/scene";
+import { startSecondServer } from "../../../../test/support/start-second-server";
 import { joinTeam } from "../../../../test/support/teams";
 
 const market = useMarketplace();
@@ -119,17 +119,7 @@ describe("a thread", () => {
 
 describe("the live connection", () => {
   it("hears of a message that another process took, and a stranger's does not", async () => {
-    const entry = new URL("../../../../test/support/second-server.ts", import.meta.url);
-    const env = { ...process.env, ...market.env };
-    const child = fork(entry, [market.clock.now().toISOString()], {
-      env,
-      execArgv: ["--import", "tsx"],
-    });
-    onTestFinished(async () => {
-      child.disconnect();
-      await once(child, "exit");
-    });
-    const [url] = await once(child, "message");
+    const url = await startSecondServer(market);
     const stranger = await signUp(market);
     const [owners, strangers] = [
       await connectLive(url, scene.owner.token),

@@ -1,6 +1,4 @@
-import { fork } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { once } from "node:events";
 import { createBooking, getQuote } from "@amrai/core/contract/bookings";
 import * as calendar from "@amrai/core/contract/calendar";
 import { importCalendarFile } from "@amrai/core/contract/calendar-sync";
@@ -13,7 +11,7 @@ import { rupees } from "@amrai/core/money";
 import { sorts } from "@amrai/core/search";
 import fc from "fast-check";
 import { sql } from "kysely";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, test } from "vitest";
 import { ownedListing } from "../../../../test/support/calendar";
 import { createClient } from "../../../../test/support/client";
 import type { Client } from "../../../../test/support/client";
@@ -22,6 +20,7 @@ import { publishListing, verifiedOwner } from "../../../../test/support/listings
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { searchByBruteForce } from "../../../../test/support/search-by-brute-force";
+import { startSecondServer } from "../../../../test/support/second-server";
 
 const now = "2027-02-20T06:00:00Z";
 const market = useMarketplace({ now, frozen: true });
@@ -176,7 +175,7 @@ const search: fc.Arbitrary<Search & { limit: number }> = fc
   .map(({ party, dates, ...rest }): any => ({ ...rest, ...party, ...dates }));
 
 test("every page agrees with brute force while a second process changes listings", async () => {
-  const second = startSecondProcess();
+  const second = startSecondServer(market);
   const owner = await verifiedOwner(market);
   const listing = fc.tuple(fc.record(terms), location, rating);
   const listings = await Promise.all(
@@ -276,15 +275,4 @@ async function pricesIn(place: string) {
   return (await market.anyone.call(searchProperties, { query })).items.map(
     (card) => card.fromPrice,
   );
-}
-
-async function startSecondProcess(): Promise<string> {
-  const entry = new URL("../../../../test/support/second-server.ts", import.meta.url);
-  const env = { ...process.env, ...market.env };
-  const child = fork(entry, [now], { env, execArgv: ["--import", "tsx"] });
-  onTestFinished(async () => {
-    child.disconnect();
-    await once(child, "exit");
-  });
-  return (await once(child, "message"))[0];
 }
