@@ -1,4 +1,5 @@
-import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { mkdirSync, renameSync, writeFileSync } from "node:fs";
+import { mkdir, readFile, rm } from "node:fs/promises";
 import path from "node:path";
 import type { FileStore } from "@amrai/server/ports/files";
 import { filesIn } from "@amrai/server/web/files-in";
@@ -8,12 +9,14 @@ export function createDiskFiles(root: string): FileStore {
   // Resolving against "/" first keeps a key with ".." inside the folder.
   const fileOf = (key: string) => path.join(root, path.posix.resolve("/", key));
   return {
-    async put(key, bytes) {
+    // Tests store thousands of tiny files, where a trip to the thread pool costs more than the write.
+    put(key, bytes) {
       const file = fileOf(key);
       const draft = `${file}.${crypto.randomUUID()}.draft`;
-      await mkdir(path.dirname(file), { recursive: true });
-      await writeFile(draft, bytes);
-      await rename(draft, file);
+      mkdirSync(path.dirname(file), { recursive: true });
+      writeFileSync(draft, bytes);
+      renameSync(draft, file);
+      return Promise.resolve();
     },
     async get(key) {
       try {

@@ -11,6 +11,7 @@ interface Task {
 }
 
 const jobs = new Map(features.flatMap((it) => it.jobs ?? []).map((job) => [job.name, job]));
+const unrunJobs = ["send-mail", "mail-friend", "copy-journal-entry"];
 const housekeeping = /^(clear|forget|read|release|sync)|Groups$|Emails$/;
 const sweeps = features
   .flatMap((feature) => Object.entries({ ...feature.urgentSweeps, ...feature.sweeps }))
@@ -108,7 +109,7 @@ export class Background {
       with taken as (delete from graphile_worker._private_jobs returning id, task_id, payload)
       select identifier as name, payload
       from taken join graphile_worker._private_tasks as tasks on tasks.id = task_id
-      where identifier not in ('send-mail', 'mail-friend', 'copy-journal-entry')
+      where identifier <> all(${unrunJobs})
       order by taken.id
     `.execute(this.world.market.db);
     return rows;

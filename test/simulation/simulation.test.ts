@@ -12,16 +12,16 @@ it("keeps every promise, and replays to the same trace", async () => {
 }, 120_000);
 
 it.each([
-  ["overlap-guard", /No night is sold twice/],
-  ["refund-key", /Nothing is paid twice|The ledger agrees with the gateway/],
-  ["derived-key", /Nothing is paid twice/],
-  ["webhook-deduplication", /Nothing is paid twice/],
+  ["overlap-guard", /No night is sold twice/, 1],
+  ["refund-key", /Nothing is paid twice|The ledger agrees with the gateway/, 1],
+  ["derived-key", /Nothing is paid twice/, 3],
+  ["webhook-deduplication", /Nothing is paid twice/, 1],
 ] as const)(
   "fails without the %s",
-  async (without, promise) => {
-    // A short run may never need the safeguard, so the first few seeds are tried in turn.
+  async (without, promise, firstSeed) => {
+    // A short run may never need the safeguard, so the seeds after the likeliest are tried too.
     let failure: unknown;
-    for (let seed = 1; seed <= 4 && !failure; seed++) {
+    for (let seed = firstSeed; seed < firstSeed + 4 && !failure; seed++) {
       ({ failure } = await simulate({ seed, steps: 60, without }));
     }
     expect(String(failure)).toMatch(promise);

@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 import * as api from "@amrai/core/contract/accounts";
 import { addAddress, sendAddressCode } from "@amrai/core/contract/sign-in-ways";
+import { instantOf } from "@amrai/core/dates";
+import { saveProfile } from "@amrai/server/features/accounts/profile";
 import { grantRole } from "@amrai/server/features/accounts/roles";
+import { startSession } from "@amrai/server/features/accounts/sessions";
+import { accountFor, wayAt } from "@amrai/server/features/accounts/ways";
 import type { Marketplace } from "./start-marketplace";
 
 export type Person = Awaited<ReturnType<typeof signIn>>;
@@ -12,12 +16,25 @@ interface Details {
   phone?: string;
 }
 
-/** A new account with its profile filled in, made as the app makes one. */
+/** A new account with its profile filled in. One with a given email or phone is made as the app makes it. */
 export async function signUp(market: Marketplace, details: Details = {}): Promise<Person> {
   const { name = "Asha Rao", email = `${randomUUID()}@example.com`, phone } = details;
+  if (!details.email && !phone) return openAccount(market, email, name);
   const person = await signIn(market, email);
   const profile = await person.call(api.updateMe, { body: { name, phone } });
   return { ...person, ...profile, email: person.email };
+}
+
+/** Tests need thousands of people, and sending and checking a code is most of a sign-in's work. */
+async function openAccount(market: Marketplace, email: string, name: string): Promise<Person> {
+  const { deps } = market;
+  const way = wayAt(email);
+  const { token, user } = await deps.db.transaction().execute(async (tx) => {
+    const userId = await accountFor(tx, way, deps.clock.now());
+    await saveProfile(tx, userId, { name });
+    return startSession(tx, deps, { userId, way, caller: { client: "127.0.0.1" } });
+  });
+  return { ...user, email, createdAt: instantOf(user.createdAt), ...market.as(token), token };
 }
 
 export async function signUpReviewer(market: Marketplace, details: Details = {}) {
