@@ -20,7 +20,7 @@ import { publishListing, verifiedOwner } from "../../../../test/support/listings
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
 import { searchByBruteForce } from "../../../../test/support/search-by-brute-force";
-import { startSecondServer } from "../../../../test/support/second-server";
+import { startSecondServer } from "../../../../test/support/start-second-server";
 
 const now = "2027-02-20T06:00:00Z";
 const market = useMarketplace({ now, frozen: true });
