@@ -10,13 +10,14 @@ import { leaveWorkUnfinished } from "../furnished/unfinished-work";
 import { startFeedSite } from "../support/feeds";
 import { startMarketplace } from "../support/start-marketplace";
 import { countRows } from "./inspect-database";
-import { storedSettings } from "./stored-copy";
+import { dumpFile, filesFolder, recordsFile, storedSettings } from "./stored-copy";
 
 // Stores a release's database, using pg_dump. A stored one never changes, so each has its own folder.
 const [folder] = process.argv.slice(2);
 if (!folder || existsSync(folder)) {
   throw new Error("Name a new folder: npm run store-database -- test/stored-database-3");
 }
+const namedLike = (first: string) => path.join(folder, path.basename(first));
 
 const market = await startMarketplace({
   now: openingDay,
@@ -36,9 +37,9 @@ try {
     select from graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), 'epoch')
   `.execute(market.db);
   const stored = { now: market.clock.now(), rows, records };
-  await cp(market.filesFolder, path.join(folder, "files"), { recursive: true });
-  await writeFile(path.join(folder, "records.json"), `${JSON.stringify(stored, null, 2)}\n`);
-  await writeFile(path.join(folder, "database.sql"), plainDump(market.env.DATABASE_URL));
+  await cp(market.filesFolder, namedLike(filesFolder), { recursive: true });
+  await writeFile(namedLike(recordsFile), `${JSON.stringify(stored, null, 2)}\n`);
+  await writeFile(namedLike(dumpFile), plainDump(market.env.DATABASE_URL));
 } finally {
   site.close();
   await market.close();
