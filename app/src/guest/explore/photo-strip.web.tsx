@@ -21,7 +21,8 @@ export function PhotoStrip({ pages, current, photoOn, onTurn }: PhotoStripProps)
     <div
       aria-hidden
       style={styles.frame}
-      onPointerEnter={({ pointerType }) => {
+      // React reports no entry from something that has just left the page, such as a skeleton.
+      onPointerOver={({ pointerType }) => {
         if (pointerType !== "mouse") return;
         setHasMouse(true);
         onTurn(current);
