@@ -7,7 +7,7 @@ import { clustersAt, hasMember, pressCluster } from "../device/map-clusters";
 import type { Cluster } from "../device/map-clusters";
 import { boundsOf, marginOf, markerMargin, viewKey } from "../device/map-content";
 import type { MapCanvasProps } from "../device/map-content";
-import { palettes, radius, touchSize, useColors } from "../ui/theme";
+import { palettes, prefersReducedMotion, radius, touchSize, useColors } from "../ui/theme";
 import { asHtml, pinIcon, priceIcon } from "./leaflet-icons";
 
 export function LeafletCanvas(props: MapCanvasProps) {
@@ -17,7 +17,10 @@ export function LeafletCanvas(props: MapCanvasProps) {
 
   useEffect(() => {
     if (!container.current) return;
-    const created = Leaflet.map(container.current, still ? withoutGestures : {});
+    const created = Leaflet.map(container.current, {
+      ...(still && withoutGestures),
+      ...(prefersReducedMotion() && { zoomAnimation: false, fadeAnimation: false, inertia: false }),
+    });
     created.attributionControl.setPrefix(false);
     Leaflet.tileLayer(tileUrl, { attribution: asHtml(attribution), maxZoom: 19 }).addTo(created);
     const resizes = new ResizeObserver(() => created.invalidateSize());

@@ -10,7 +10,7 @@ import { Modal } from "./modal";
 import { Scroller } from "./scroller";
 import { Row, Stack } from "./stack";
 import { Text } from "./text";
-import { gutter, shadows, space, useColors, useIsWide } from "./theme";
+import { gutter, prefersReducedMotion, shadows, space, useColors, useIsWide } from "./theme";
 
 export interface SheetProps {
   open: boolean;
@@ -91,8 +91,9 @@ function Panel({ onClose, title, footer, tall, children }: SheetProps) {
 }
 
 function useRise() {
-  const [offset] = useState(() => new Animated.Value(space(16)));
+  const [offset] = useState(() => new Animated.Value(prefersReducedMotion() ? 0 : space(16)));
   useEffect(() => {
+    if (prefersReducedMotion()) return;
     const rise = Animated.timing(offset, {
       toValue: 0,
       duration: 180,

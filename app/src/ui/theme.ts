@@ -1,7 +1,7 @@
 import { palettes, wideFrom } from "@amrai/core/look";
 import type { Colors } from "@amrai/core/look";
 import { useSyncExternalStore } from "react";
-import { Appearance, Platform, useWindowDimensions } from "react-native";
+import { AccessibilityInfo, Appearance, Platform, useWindowDimensions } from "react-native";
 import { createStore } from "zustand";
 
 export { palettes };
@@ -16,6 +16,15 @@ const darkness = createStore<boolean>((set) => {
 export const useIsDark = (): boolean => useSyncExternalStore(darkness.subscribe, darkness.getState);
 
 export const useColors = (): Colors => (useIsDark() ? palettes.dark : palettes.light);
+
+// A phone answers a moment later, so it is asked at the start, before anything could move.
+const stillness = createStore<boolean>((set) => {
+  AccessibilityInfo.addEventListener("reduceMotionChanged", set);
+  void AccessibilityInfo.isReduceMotionEnabled().then(set);
+  return false;
+});
+
+export const prefersReducedMotion = stillness.getState;
 
 /** What a pill or a notice means, as an ink and the ground that it is legible on. */
 export const tones = {
