@@ -77,7 +77,7 @@ body { margin: 0 }
 #page .chips { display: flex; column-gap: 8px; min-height: 44px; overflow-x: auto; scrollbar-width: none }
 #page .chips a { flex: none; padding: 4px 0 }
 #page .chips span { display: block; padding: 7px 14px; border: 1px solid var(--border); border-radius: 18px; background: var(--surface); font-size: 13px; line-height: 20px; font-weight: 500 }
-#page .found { display: flex; align-items: center; height: 44px; margin-bottom: 8px }
+#page .found { margin: 10.5px 0 18.5px }
 #page .cards { display: grid; grid-template-columns: repeat(auto-fill, minmax(270px, 1fr)); gap: 28px 20px }
 #page .cards a { position: relative }
 #page .cards img { aspect-ratio: 4 / 3; margin-bottom: 10px; border-radius: 20px }
