@@ -17,7 +17,7 @@ const pay = "Pay ₹34,650.00";
 
 // Each time zone books the same stay, and must see the same dates and totals.
 test.describe("in UTC", () => {
-  test.use({ timezoneId: "UTC" });
+  test.use({ device: { timezoneId: "UTC" } });
 
   test("Thursday to Sunday has two weekend nights", acceptance, async ({ page, market, open }) => {
     const { property } = await listingAndGuest(market);
@@ -57,7 +57,7 @@ test.describe("in UTC", () => {
 });
 
 test.describe("in India", () => {
-  test.use({ timezoneId: "Asia/Kolkata" });
+  test.use({ device: { timezoneId: "Asia/Kolkata" } });
 
   test("paying for an instant booking confirms it", acceptance, async ({ page, market, open }) => {
     const { property, guest } = await listingAndGuest(market);
@@ -91,7 +91,8 @@ test.describe("in India", () => {
 });
 
 test.describe("in Los Angeles", () => {
-  test.use({ timezoneId: "America/Los_Angeles" });
+  // The usual phone asks for reduced motion, so this is also where sheets rise.
+  test.use({ device: { timezoneId: "America/Los_Angeles", reducedMotion: "no-preference" } });
 
   test("a newcomer goes from Explore to a confirmed trip", async ({ page, market, open }) => {
     await listingAndGuest(market, { name: "Neem Tree House", town: "Chevella" });

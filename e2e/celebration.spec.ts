@@ -7,8 +7,6 @@ import { press } from "./support/controls";
 import { newAddress, saveFirstProfile, signInByEmail } from "./support/sign-in";
 import { expect, expectAccessible, shown, test } from "./support/test";
 
-test.use({ permissions: ["clipboard-read", "clipboard-write"] });
-
 test("a new user plans a birthday for 25, from the search to the RSVPs", async ({
   page,
   market,
@@ -134,6 +132,7 @@ const venues = ["Dhol Lawns", "Tabla Gardens"];
 
 async function sharedLink(page: Page, path: string) {
   const copied = () => page.evaluate(() => navigator.clipboard.readText());
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
   // Without a share sheet, which a test could not read, the link is copied.
   await page.evaluate(() => delete Navigator.prototype.share);
   await press(page, "Share the link");

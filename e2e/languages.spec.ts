@@ -48,7 +48,7 @@ test("the language follows the device, changes in place, and follows the account
 });
 
 test.describe("on a small phone that is set to Hindi", () => {
-  test.use({ locale: "hi-IN", viewport: devices.phone });
+  test.use({ device: { locale: "hi-IN", viewport: devices.phone } });
 
   test("a guest books, and the server's words follow a change to English", async ({
     page,
@@ -63,6 +63,7 @@ test.describe("on a small phone that is set to Hindi", () => {
     await press(page, "₹34,650.00 पेमेंट करें");
     await press(page, "Pay successfully");
     await expect(heading(page, /की ट्रिप पक्की/)).toBeVisible();
+    await press(page, /^कीमत और पेमेंट/);
     await expect(shown(page, "सफ़ाई फ़ीस")).toBeVisible();
     await expectToFit(page);
     await press(page, "वापस");
@@ -74,6 +75,7 @@ test.describe("on a small phone that is set to Hindi", () => {
     await page.getByRole("radio", { name: "English" }).click();
     await openTab(page, "Inbox");
     await shown(page, "Booking confirmed").click();
+    await press(page, /^Price and payment/);
     await expect(shown(page, "Cleaning fee")).toBeVisible();
     await expect(shown(page, /\p{Script=Devanagari}/u)).toBeHidden();
   });

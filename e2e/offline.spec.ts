@@ -12,7 +12,7 @@ const banner = "You're offline";
 const saved = (page: Page) => page.evaluate(() => localStorage.getItem("amrai.replies") ?? "");
 
 test.describe("with the service worker", () => {
-  test.use({ serviceWorkers: "allow" });
+  test.use({ device: { serviceWorkers: "allow" } });
 
   test(
     "the wishlist and a trip's directions open after a cold start with no network",

@@ -1,6 +1,15 @@
 import { defineConfig } from "@playwright/test";
 import { launchOptions, phone } from "./support/chromium";
 
+const forShortVisits = [
+  // Every page of one phone runs in one process, which has the app compiled already.
+  "--renderer-process-limit=1",
+  "--disable-site-isolation-trials",
+  // No page lives long enough to repay optimising its code, or saving it.
+  "--js-flags=--no-maglev --no-turbofan --no-flush-bytecode",
+  "--v8-cache-options=none",
+];
+
 export default defineConfig({
   testDir: ".",
   globalSetup: ["./support/export-app.ts", "../test/support/template-database.ts"],
@@ -11,7 +20,8 @@ export default defineConfig({
   reporter: "list",
   use: {
     ...phone,
-    launchOptions,
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, ...forShortVisits] },
+    reducedMotion: "reduce",
     actionTimeout: 20_000,
     serviceWorkers: "block",
     screenshot: "only-on-failure",

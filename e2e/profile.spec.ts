@@ -46,49 +46,53 @@ test("a guest adds a phone, confirms it, downloads their data and switches to ho
   await expect(page.getByRole("tab", { name: "Dashboard", selected: true })).toBeVisible();
 });
 
-test("news reaches the inbox by polling and on return, opens its trip, and obeys the settings", async ({
-  page,
-  market,
-  open,
-}) => {
-  const guest = await signUp(market);
-  const property = await publishListing(market, await verifiedOwner(market), {
-    name: "Koel Call Farm",
+test.describe("on a phone whose clock is wound forward", () => {
+  test.use({ device: {} });
+
+  test("news reaches the inbox by polling and on return, opens its trip, and obeys the settings", async ({
+    page,
+    market,
+    open,
+  }) => {
+    const guest = await signUp(market);
+    const property = await publishListing(market, await verifiedOwner(market), {
+      name: "Koel Call Farm",
+    });
+    const pushes = () => market.push.sent().filter(({ body }) => body.includes(property.name));
+    await page.clock.install();
+    await Promise.all([page.waitForResponse(registerDevice.path), open("/inbox", guest)]);
+    await expect(shown(page, "Nothing here yet")).toBeVisible();
+
+    const trip = await book(market, guest, property, nightsFrom(market, 12));
+    await page.clock.fastForward(15_000);
+    await expect(page.getByRole("tab", { name: "Inbox, 1 unread" })).toBeVisible();
+    await expect(shown(page, "Booking confirmed")).toBeVisible();
+    await expectAccessible(page);
+    await button(page, "Unread: Booking confirmed").click();
+    await expect(page).toHaveURL(`/trips/${trip.id}`);
+    await page.goBack();
+    await expect(page.getByRole("tab", { name: "Inbox", exact: true })).toBeVisible();
+
+    await button(page, "Notification settings").click();
+    await page
+      .getByRole("group", { name: "Your trips" })
+      .getByRole("switch", { name: "Push" })
+      .click();
+    await expect
+      .poll(() => guest.call(getNotificationSettings))
+      .toMatchObject({ bookings: { push: false } });
+    await expectAccessible(page);
+    await button(page, "Back").click();
+
+    await cancel(guest, trip);
+    await market.settle();
+    await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+    await expect(shown(page, "Booking cancelled")).toBeVisible();
+    await button(page, "Mark all read").click();
+    await expect(page.getByRole("button", { name: "Unread" })).toBeHidden();
+    expect(pushes()).toMatchObject([{ title: "Booking confirmed" }]);
+    expect(market.mail.sent(guest.email)[0]).toMatchObject({ subject: "Booking cancelled" });
   });
-  const pushes = () => market.push.sent().filter(({ body }) => body.includes(property.name));
-  await page.clock.install();
-  await Promise.all([page.waitForResponse(registerDevice.path), open("/inbox", guest)]);
-  await expect(shown(page, "Nothing here yet")).toBeVisible();
-
-  const trip = await book(market, guest, property, nightsFrom(market, 12));
-  await page.clock.fastForward(15_000);
-  await expect(page.getByRole("tab", { name: "Inbox, 1 unread" })).toBeVisible();
-  await expect(shown(page, "Booking confirmed")).toBeVisible();
-  await expectAccessible(page);
-  await button(page, "Unread: Booking confirmed").click();
-  await expect(page).toHaveURL(`/trips/${trip.id}`);
-  await page.goBack();
-  await expect(page.getByRole("tab", { name: "Inbox", exact: true })).toBeVisible();
-
-  await button(page, "Notification settings").click();
-  await page
-    .getByRole("group", { name: "Your trips" })
-    .getByRole("switch", { name: "Push" })
-    .click();
-  await expect
-    .poll(() => guest.call(getNotificationSettings))
-    .toMatchObject({ bookings: { push: false } });
-  await expectAccessible(page);
-  await button(page, "Back").click();
-
-  await cancel(guest, trip);
-  await market.settle();
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
-  await expect(shown(page, "Booking cancelled")).toBeVisible();
-  await button(page, "Mark all read").click();
-  await expect(page.getByRole("button", { name: "Unread" })).toBeHidden();
-  expect(pushes()).toMatchObject([{ title: "Booking confirmed" }]);
-  expect(market.mail.sent(guest.email)[0]).toMatchObject({ subject: "Booking cancelled" });
 });
 
 test("the web link deletes an account, once no confirmed stay is ahead", async ({

@@ -8,10 +8,16 @@ import { webRoot } from "./export-app";
 
 export type BrowserMarketplace = Awaited<ReturnType<typeof startBrowserMarketplace>>;
 
-/** The dev server on a scratch database, in the shape that the server tests' set-up code takes. */
+// A browser keeps the app's compiled code for as long as its address stays the same.
+let ports: [number, number] | undefined;
+
+/**
+ * The dev server on a scratch database, in the shape that the server tests' set-up code takes.
+ * A process has one at a time.
+ */
 export async function startBrowserMarketplace({ isTaxed = true } = {}) {
   const database = await createMigratedDatabase();
-  const [port, consolePort] = await Promise.all([freePort(), freePort()]);
+  const [port, consolePort] = (ports ??= [await freePort(), await freePort()]);
   const { apiUrl, consoleUrl, server, standIns, close } = await startDevServer({
     databaseUrl: database.url,
     webRoot: path.resolve(webRoot),
@@ -19,8 +25,13 @@ export async function startBrowserMarketplace({ isTaxed = true } = {}) {
     consolePort,
     demoData: false,
     now: testStart,
-    // Most journeys follow the specification's figures, which are before tax.
-    env: { ...(!isTaxed && { COMPANY_GSTINS: "" }), LOG_LEVEL: process.env.LOG_LEVEL ?? "silent" },
+    env: {
+      // Most journeys follow the specification's figures, which are before tax.
+      ...(!isTaxed && { COMPANY_GSTINS: "" }),
+      // The server tests run beside these, and PostgreSQL allows 100 connections by default.
+      DATABASE_POOL_SIZE: "6",
+      LOG_LEVEL: process.env.LOG_LEVEL ?? "silent",
+    },
   });
 
   const handles = handlesOn(standIns, () => ({ server, url: apiUrl }));
@@ -28,6 +39,8 @@ export async function startBrowserMarketplace({ isTaxed = true } = {}) {
     ...handles,
     consoleUrl,
     async close() {
+      // The browser outlives the server, which would wait for its spare connections.
+      server.http.server.closeAllConnections();
       await close();
       await database.drop();
     },
