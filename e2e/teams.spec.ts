@@ -72,7 +72,11 @@ test("a caretaker with only a mobile goes from the invitation to a guest's depar
   await expect(heading(phone, "Arriving today")).toBeVisible();
   await expect(button(card, "Call Asha")).toBeVisible();
   await tick(phone, "Guests arrived");
+  // The second half of a double click must not take the tick away again.
+  await phone.mouse.down({ clickCount: 2 });
+  await phone.mouse.up({ clickCount: 2 });
   await tick(phone, "IDs seen");
+  await expect(phone.getByRole("checkbox", { checked: true })).toHaveCount(2);
   await expectAccessible(phone);
   await page.goto("/host");
   await expect(button(page, /Asha Rao.*Lunch buffet.*IDs seen/)).toBeVisible();

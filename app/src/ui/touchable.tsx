@@ -1,3 +1,4 @@
+import { useId } from "react";
 import type { Ref } from "react";
 import { Platform, Pressable, StyleSheet } from "react-native";
 import type {
@@ -8,6 +9,7 @@ import type {
   ViewStyle,
 } from "react-native";
 import { onKeys } from "./keys";
+import { isStrayTap } from "./stray-tap";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
   onPress?: () => void;
@@ -21,11 +23,15 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 export function Touchable(props: TouchableProps) {
   const { href, role = href ? "link" : "button", style, onPress, ...rest } = props;
   const isAnchor = Platform.OS === "web" && href !== undefined && !rest.disabled;
-  const press = () => onPress?.();
+  // A checkbox counts as another control once it is ticked, so that a double tap doesn't undo itself.
+  const control = `${useId()} ${String(rest["aria-checked"])}`;
+  function press(event?: GestureResponderEvent) {
+    if (!isStrayTap(control, event)) onPress?.();
+  }
   function follow(event: GestureResponderEvent & Partial<Pick<MouseEvent, Modifier>>) {
     if (modifiers.some((key) => event[key])) return;
     event.preventDefault();
-    press();
+    press(event);
   }
   // The web gives the space bar only to buttons, though people expect it on checkboxes and tabs.
   const needsSpace = role !== "button" && role !== "link" && !rest.disabled;
@@ -34,7 +40,7 @@ export function Touchable(props: TouchableProps) {
       role={role}
       onPress={isAnchor ? follow : press}
       {...(isAnchor && { href })}
-      {...(needsSpace && onKeys({ " ": press }))}
+      {...(needsSpace && onKeys({ " ": () => press() }))}
       {...rest}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

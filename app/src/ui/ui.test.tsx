@@ -3,6 +3,7 @@ import { boolean, object } from "@amrai/core/schema";
 import { fireEvent, fireEventAsync, render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { ApiError } from "../api/api-error";
+import { Button } from "./button";
 import { MonthGrid } from "./calendar/month-grid";
 import { forgetDrafts } from "./forms/drafts";
 import { Field } from "./forms/field";
@@ -201,4 +202,27 @@ test("a stepper never shows more than it counts", () => {
   fireEvent.changeText(screen.getByLabelText("Guests"), "45");
   expect(onChange).toHaveBeenCalledWith(20);
   expect(screen.getByLabelText("Guests")).toHaveDisplayValue("20");
+});
+
+test("a double tap presses one button twice, but never two buttons", () => {
+  const [ask, confirm] = [jest.fn(), jest.fn()];
+  render(
+    <>
+      <Button label="Ask" onPress={ask} />
+      <Button label="Confirm" onPress={confirm} />
+    </>,
+  );
+  const tap = (name: string, timestamp: number, pageY = 600) =>
+    fireEvent.press(screen.getByRole("button", { name }), {
+      nativeEvent: { timestamp, pageX: 180, pageY },
+    });
+  const counts = () => [ask.mock.calls.length, confirm.mock.calls.length];
+
+  tap("Ask", 1000);
+  tap("Ask", 1150);
+  tap("Confirm", 1300);
+  expect(counts()).toEqual([2, 0]);
+  tap("Confirm", 1600);
+  tap("Ask", 1700, 500);
+  expect(counts()).toEqual([3, 1]);
 });

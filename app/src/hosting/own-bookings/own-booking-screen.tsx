@@ -143,6 +143,7 @@ function Money({
       <AmountLines lines={lines} total={{ label: t("Balance due"), amount: balanceDue }} />
       {(isDue || collected > 0) && (
         <Button
+          key={String(isDue)}
           small
           variant={isDue ? "soft" : "quiet"}
           label={isDue ? t("Mark balance as paid") : t("Mark balance as unpaid")}
