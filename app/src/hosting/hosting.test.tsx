@@ -3,10 +3,12 @@ import * as hosting from "@amrai/core/contract/earnings";
 import { getKyc } from "@amrai/core/contract/kyc";
 import { listOwnListings } from "@amrai/core/contract/listings";
 import * as desk from "@amrai/core/contract/staff";
+import { staffActions } from "@amrai/core/contract/staff-actions";
 import { getTeam, withdrawInvitation } from "@amrai/core/contract/teams";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import { renderScreen } from "../../test/render-screen";
 import { refusal, reply } from "../../test/stand-in-api";
+import { useToast } from "../device/toast";
 
 const pageOf = (...items: any[]) => ({ items, nextCursor: null });
 const nothing = { thisMonth: 0, allTime: 0 };
@@ -211,6 +213,21 @@ const suspended = {
   suspensionReason: "It is unsafe",
   actions: [{ name: "liftSuspension", id: "grove" }],
 };
+
+it("tells staff that a colleague was first, though the card has gone", async () => {
+  const waiting = pageOf({ ...trouble, actions: [{ name: "retryJob", id: "job" }] });
+  const message = "A colleague has dropped it.";
+  await renderScreen("/staff", {
+    replies: [reply(desk.listAttention, waiting), refusal(staffActions.retryJob, 409, { message })],
+    user: { roles: ["reviewer"] },
+  });
+  await fireEventAsync.press(await screen.findByRole("button", { name: "Run again" }));
+  await fireEventAsync.changeText(screen.getByLabelText("Reason"), "Mail is back");
+  waiting.items = [];
+  await fireEventAsync.press(screen.getByRole("button", { name: "Run it now" }));
+  await screen.findByText("Nothing needs attention");
+  expect(useToast.getState().latest).toEqual({ kind: "error", text: message });
+});
 
 it.each([true, false])("offers a refund unless the case is one's own: %s", async (isOwnCase) => {
   const answer = reply(desk.getBookingCase, { ...bookingCase, refundable: 100_00, isOwnCase });

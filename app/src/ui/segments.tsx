@@ -1,6 +1,5 @@
 import { useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-import type { LayoutChangeEvent } from "react-native";
 import type { ChoicesProps } from "./choice";
 import { Icon } from "./icon";
 import { CountBadge } from "./pill";
@@ -13,14 +12,16 @@ import { Touchable } from "./touchable";
 export function Segments<T extends string>({ label, options, value, onChange }: ChoicesProps<T>) {
   const colors = useColors();
   const track = useRef<ScrollView>(null);
-  const bringIntoView = ({ nativeEvent }: LayoutChangeEvent) =>
+  const shareBefore = options.findIndex((option) => option.value === value) / options.length;
+  const showChosen = (width: number) =>
     track.current?.scrollTo({
-      x: Math.max(0, nativeEvent.layout.x - 2 * touchSize),
+      x: Math.max(0, width * shareBefore - 2 * touchSize),
       animated: false,
     });
   return (
     <ScrollView
       ref={track}
+      onContentSizeChange={showChosen}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={[styles.track, { backgroundColor: colors.sunken }]}
@@ -37,7 +38,6 @@ export function Segments<T extends string>({ label, options, value, onChange }: 
               aria-selected={selected}
               disabled={option.disabled}
               onPress={() => onChange(option.value)}
-              onLayout={(event) => selected && bringIntoView(event)}
               style={[
                 styles.segment,
                 { borderColor: colors.sunken },

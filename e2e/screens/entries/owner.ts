@@ -114,6 +114,7 @@ function listing({ owner, palace, hosts }: World): Entries {
     },
     Listing: {
       ...loaded(listingOf(live)),
+      unfolded: after(listingOf(live), /^How you sell/, /^Celebrations/),
       pause: after(listingOf(live), "Pause listing"),
       empty: listingOf(hosts.starting),
       delete: after(listingOf(hosts.starting), "Delete draft"),
@@ -221,6 +222,7 @@ function business({ owner, newcomer, trips, hosts, troubled }: World): Entries {
       requested: booking(trips.requested),
       reviewed: booking(trips.reviewed),
       paidOut: booking(troubled.paidOut),
+      unfolded: after(booking(troubled.paidOut), /^The guest's bill/, /^Invoices/),
       failedPayout: booking(troubled.failedPayout),
       cancelled: booking(trips.cancelledByOwner),
       balance: booking(trips.withBalance),

@@ -8,7 +8,7 @@ import { loaded, pressing } from "../view";
 import type { Entries } from "../view";
 
 export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }: World): Entries {
-  const at = (path: string, ...buttons: string[]) => ({
+  const at = (path: string, ...buttons: (string | RegExp)[]) => ({
     path: `/staff${path}`,
     as: reviewer,
     act: pressing(...buttons),
@@ -50,7 +50,7 @@ export function staffEntries({ reviewer, guest, owner, hosts, trips, troubled }:
       failedRefund: at(`?open=${troubled.failedRefund.id}`),
       anotherRefund: at(`?open=${troubled.failedRefund.id}`, "Make another refund"),
       failedPayout: at(`?open=${troubled.failedPayout.id}`),
-      completedStay: at(`?open=${trips.reviewed.id}`),
+      completedStay: at(`?open=${trips.reviewed.id}`, /^Timeline/, /^Receipts/, /^Ledger Each/),
       refund: at(`?open=${trips.confirmed.id}`, "Cancel with a refund"),
       search: at("?part=search"),
       bookings: { ...at("?part=search"), act: searching(guest.email) },

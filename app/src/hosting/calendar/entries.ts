@@ -55,7 +55,7 @@ export const byImportance = (entries: CalendarEntry[]) =>
 export const entriesOn = (entries: CalendarEntry[], { from, to }: Nights) =>
   entries.filter((entry) => entry.from <= to && from <= entry.to);
 
-export const isStay = ({ kind }: CalendarEntry) => ["booked", "own", "requested"].includes(kind);
+const isStay = ({ kind }: CalendarEntry) => ["booked", "own", "requested"].includes(kind);
 
 /** The imported entries that take the same hours as this stay or request. */
 export const clashesOf = (stay: CalendarEntry, entries: CalendarEntry[]) =>

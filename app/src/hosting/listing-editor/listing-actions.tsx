@@ -31,6 +31,7 @@ export function SubmitListing({ listing }: { listing: Listing }) {
   const submit = useApiMutation(submitListing, { onSuccess: showListing });
   const isKycPending = useKyc().data?.kyc?.status === "pending";
   const isOwner = !useIsCoHost(id);
+  const isWaiting = listing.submitsAfterKyc && isKycPending;
   const [needsKyc, setNeedsKyc] = useState(false);
 
   const step = useProgress(listing).nextStep;
@@ -44,7 +45,8 @@ export function SubmitListing({ listing }: { listing: Listing }) {
   return (
     <>
       <Button
-        label={t("Submit for review")}
+        variant={isWaiting ? "secondary" : "primary"}
+        label={isWaiting ? t("Waiting for your KYC") : t("Submit for review")}
         busy={submit.isPending}
         onPress={() => submit.mutate({ params: { id } }, { onError })}
       />
@@ -81,7 +83,7 @@ export function PauseListing({ id }: { id: string }) {
   const pause = useApiMutation(pauseListing, { onSuccess: showListing });
   return (
     <ConfirmButton
-      button={{ variant: "secondary", icon: Pause, label: t("Pause listing") }}
+      button={{ variant: "quiet", icon: Pause, label: t("Pause listing") }}
       title={t("Pause this listing?")}
       message={t("Guests can't find or book it until you resume. Existing bookings stand.")}
       confirmLabel={t("Pause")}

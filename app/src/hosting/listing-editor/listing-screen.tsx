@@ -43,6 +43,7 @@ export function ListingScreen({ id }: { id: string }) {
           <StepLinks listing={listing} />
           <SellingLinks listing={listing} />
           <CelebrationLinks listing={listing} />
+          {listing.status === "draft" && <RunningLinks listing={listing} />}
           {listing.status === "approved" && <PauseListing id={id} />}
           {isOwner && listing.status === "draft" && <DeleteDraft id={id} />}
         </Screen>

@@ -63,11 +63,15 @@ function OfferForm(props: { property: Property; availability: Availability; para
     onSuccess: () =>
       threadId ? nav.backTo("Thread", { id: threadId }) : nav.backTo("Offers", { id }),
   });
+  function send() {
+    if (!stay || !quote) return;
+    const body = { ...stay, addOnIds, price: quote.price, threadId };
+    making.mutate({ params: { id }, body }, { onError: undefined });
+  }
+  const problem = asked.error?.fields.price ? null : (asked.error ?? making.error);
   const footer = (
     <>
-      {asked.error && !asked.error.fields.price && (
-        <Notice tone="danger" message={messageOf(asked.error)} />
-      )}
+      {problem && <Notice tone="danger" message={messageOf(problem)} />}
       {quote && (
         <Stack gap={0.5} aria-live="polite">
           <AmountLine label={t("The guest pays, with our fee")} amount={quote.total} />
@@ -80,14 +84,7 @@ function OfferForm(props: { property: Property; availability: Availability; para
         label={threadId ? t("Send the offer") : t("Make the link")}
         disabled={!quote}
         busy={making.isPending || asked.isPlaceholderData}
-        onPress={() =>
-          stay &&
-          quote &&
-          making.mutate({
-            params: { id },
-            body: { ...stay, addOnIds, price: quote.price, threadId },
-          })
-        }
+        onPress={send}
       />
       <Text variant="caption" weight="regular" color="muted" align="center">
         {t("It lasts up to {hours} hours, and holds no dates", { hours: offerHours })}

@@ -7,6 +7,7 @@ import {
 import { formatRupees } from "@amrai/core/money";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
+import type { ApiError } from "../../api/api-error";
 import { useApiMutation } from "../../api/queries";
 import { toast } from "../../device/toast";
 import { Button } from "../../ui/button";
@@ -30,6 +31,12 @@ interface Asking<Name> extends Stakes {
 
 export const loggedHint = "It goes in the log with your name.";
 export const saysLogged = { onSuccess: () => toast.success("Done, and logged") };
+
+/** When a colleague was first, the refresh takes the card away, and with it the sheet and its error. */
+const saysOutcome = {
+  ...saysLogged,
+  onError: (error: ApiError) => error.status === 409 && toast.error(error.message),
+};
 
 /** The server says which actions are open, so the desk holds no copy of those rules. */
 export function ActionButtons({ actions, ...stakes }: Stakes & { actions: OpenActions }) {
@@ -67,7 +74,7 @@ const isSettlement = (name: string): name is keyof typeof staffSettlements =>
 
 function AskReason({ name, id, onClose, ...stakes }: Asking<keyof typeof staffActions>) {
   const { title, effect, confirm, danger } = actionWording[name];
-  const act = useApiMutation(staffActions[name], saysLogged);
+  const act = useApiMutation(staffActions[name], saysOutcome);
   return (
     <ReasonSheet
       open
@@ -85,7 +92,7 @@ function AskReason({ name, id, onClose, ...stakes }: Asking<keyof typeof staffAc
 
 function AskReference({ name, id, onClose, ...stakes }: Asking<keyof typeof staffSettlements>) {
   const { title, effect, confirm } = actionWording[name];
-  const settle = useApiMutation(staffSettlements[name], saysLogged);
+  const settle = useApiMutation(staffSettlements[name], saysOutcome);
   const form = useForm(withBankReference, {
     defaults: { bankReference: "", reason: "", amount: stakes.amount || undefined },
     draft: `${name}:${id}`,

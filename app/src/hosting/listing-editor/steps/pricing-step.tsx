@@ -36,11 +36,12 @@ import { useWizard } from "./use-wizard";
 
 const question = () => t("Set your prices");
 const schema = object(stepFields.pricing);
+/** Every policy ends in the same sentence, which shows once, under the choices. */
 const policyChoices = translated(() =>
   policies.map((value) => ({
     value,
     label: policyNames[value],
-    hint: policyText(value).join("\n"),
+    hint: policyText(value).slice(0, -1).join("\n"),
   })),
 );
 
@@ -184,7 +185,7 @@ function BookingTerms({ form }: Props) {
           { percent: ownerSharePercent },
         )}
       >
-        <Field form={form} name="policy">
+        <Field form={form} name="policy" hint={policyText("flexible").at(-1)}>
           {(control) => (
             <RadioChoices label={t("Cancellation policy")} options={policyChoices} {...control} />
           )}
