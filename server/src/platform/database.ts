@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
+import { Kysely } from "kysely";
 import type { ColumnType, PostgresPoolClient, Transaction } from "kysely";
 import pg from "pg";
+import { camelCaseRows, SnakeCaseDialect } from "./column-case";
 import type { Log } from "./log";
 import { inFewRoundTrips } from "./round-trips";
 import type { Send } from "./round-trips";
@@ -44,10 +45,10 @@ const noJit = "set jit = off";
 export function openDatabase(settings: DatabaseSettings, log: Log): { pool: pg.Pool; db: Db } {
   const pool = openPool(settings, log);
   const nameOf = statementNames(settings.DATABASE_NAMED_STATEMENTS ? maxNamedStatements : 0);
-  const dialect = new PostgresDialect({
+  const dialect = new SnakeCaseDialect({
     pool: { connect: () => borrow(pool, nameOf), end: () => pool.end() },
   });
-  return { pool, db: new Kysely<Tables>({ dialect, plugins: [new CamelCasePlugin()] }) };
+  return { pool, db: new Kysely<Tables>({ dialect, plugins: [camelCaseRows] }) };
 }
 
 export function openPool(settings: DatabaseSettings, log: Log) {
