@@ -18,6 +18,7 @@ export default defineConfig({
           include: ["{core,server,dev,test}/**/*.test.ts"],
           exclude: ["**/node_modules/**", "dev/app/**", ...isolated],
           isolate: false,
+          experimental: { fsModuleCache: true },
           // With more room for new objects, far fewer of them live to be copied.
           execArgv: ["--min-semi-space-size=64", "--max-semi-space-size=64"],
         },
