@@ -17,7 +17,7 @@ import type { Fleet } from "./fleet";
 type Request<Reply> = (call: Client["call"]) => Promise<Reply>;
 
 const patienceMs = 50_000;
-const droppedConnection = /^(ECONNREFUSED|ECONNRESET|EPIPE|UND_ERR_SOCKET)$/;
+const droppedConnection = /^(ECONNREFUSED|ECONNRESET|EPIPE|UND_ERR_\w+)$/;
 
 /** Guests and owners who use both processes at once, and remember what they were told. */
 export class Crowd {
