@@ -59,6 +59,21 @@ describe("a write that is sent again changes nothing, and gets its first reply:"
   });
 });
 
+test("a write is noticed and undone, also straight after a try that wrote nothing", async () => {
+  const sample = servedRoutes.find(({ route }) => route === cancelOwnBooking)!;
+  const tryAs = (role: "guest" | "owner") =>
+    stage.trySample(sample, (input) => as(stage, role).sendForText(sample.route, input));
+  const written = {
+    changed: true,
+    lost: expect.arrayContaining([expect.stringMatching(/^own_bookings /)]),
+  };
+  expect([await tryAs("guest"), await tryAs("owner"), await tryAs("owner")]).toMatchObject([
+    { changed: false, lost: [] },
+    written,
+    written,
+  ]);
+});
+
 const newDraft = () => keyed({ body: { name: "Twin Farm" } });
 const ageReplies = (ms: number) =>
   stage.market.db
