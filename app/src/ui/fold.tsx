@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { Icon } from "./icon";
 import { Section } from "./section";
 import { Stack } from "./stack";
+import { touchSize } from "./theme";
 import { Touchable } from "./touchable";
 
 interface FoldProps {
@@ -21,7 +22,11 @@ export function Fold(props: FoldProps) {
   const chevron = <Icon icon={isOpen ? ChevronUp : ChevronDown} color="muted" />;
   return (
     <Stack gap={4}>
-      <Touchable aria-expanded={isOpen} onPress={() => setOpen(!isOpen)}>
+      <Touchable
+        aria-expanded={isOpen}
+        onPress={() => setOpen(!isOpen)}
+        style={{ minHeight: touchSize, justifyContent: "center" }}
+      >
         <Section title={props.title} hint={props.gist} action={chevron} />
       </Touchable>
       {isOpen && props.children}

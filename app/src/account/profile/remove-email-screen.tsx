@@ -27,7 +27,8 @@ export function RemoveEmailScreen() {
   const [sentTo, setSentTo] = useSentCode("old-email");
   const send = useApiMutation(sendAddressCode, {
     onSuccess: (_, { body }) => setSentTo(body.address),
-    refreshes: [],
+    // Another device may have removed the email already.
+    refreshes: [getMe],
   });
   const remove = useApiMutation(removeSignInWay, { refreshes: [listSignInWays, getMe] });
   const form = useForm(removeSignInWay.body, {

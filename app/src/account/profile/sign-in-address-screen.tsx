@@ -79,6 +79,8 @@ function EnterAddress({ words, oldEmail, send }: StepProps) {
   );
   const form = useForm(schema, {
     defaults: { address: "" },
+    draft: `new-address:${words.field.kind}`,
+    resumesSilently: true,
     onSubmit: ({ address }) => send(address),
   });
   return (

@@ -23,8 +23,11 @@ export function useHoldPayment(booking: Booking) {
   const { paymentSheet } = useDevice();
   const ending = useSheetEnding(id);
   const isHeld = booking.status === "pending_payment";
-  const hasProofToReport =
-    ending?.proof !== undefined && (isHeld || booking.status === "confirmed");
+  const proof = ending?.proof;
+  // The booking lists the payment once the server has it, even if the reply to its report was lost.
+  const isUnheard =
+    proof !== undefined && !booking.payments.some((paid) => paid.id === proof.paymentId);
+  const hasProofToReport = isUnheard && (isHeld || booking.status === "confirmed");
   const paying = useMutation({ mutationFn: () => payForHold(paymentSheet, booking) });
   const releasing = useApiMutation(releaseHold, {
     onSuccess(released) {

@@ -90,6 +90,17 @@ test("another device sees that a payment is being confirmed, and can't pay again
   expect(screen.queryByText(/^Pay ₹|Try again|no longer want/)).toBeNull();
 });
 
+test("a payment that the trip lists is no longer being confirmed", async () => {
+  const payment = { id: "pay", amount: rupees(500), method: "upi", capturedAt: sample.now };
+  await openTrip({ ...sample.confirmed, payments: [payment] as Booking["payments"] });
+  await screen.findByText("You're going to Moinabad!");
+
+  act(() => keepSheetEnding("trip", { proof: { paymentId: "another", signature: "signed" } }));
+  expect(screen.getByText("Confirming your payment")).toBeOnTheScreen();
+  act(() => keepSheetEnding("trip", { proof: { paymentId: "pay", signature: "signed" } }));
+  expect(screen.queryByText("Confirming your payment")).toBeNull();
+});
+
 test("a guest whose payment may still arrive can give up the stay", async () => {
   const lapsed: Booking = { ...sample.hold, status: "expired", actions: [] };
   let booking: Booking = { ...lapsed, awaitedUntil: sample.hold.expiresAt };
