@@ -84,10 +84,12 @@ export const postponeBalances = timedRule(
 /**
  * It waits for a proven payment however long that takes, and for one that was begun as a hold would.
  * After a start it waits for the payments that a restore may have lost. A stay that has begun is
- * left to staff.
+ * left to staff. `askedUpTo` is never after now, but only the comparison with now tells PostgreSQL
+ * how few are due. Without it, every confirmed booking and every charge would be read each minute.
  */
 export const lapseBalances = timedRule(
-  (now) => sql`status = 'confirmed' and balance_due_at <= ${askedUpTo} and starts_at > ${now}
+  (now) => sql`status = 'confirmed' and starts_at > ${now}
+    and balance_due_at <= ${now} and balance_due_at <= ${askedUpTo}
     and not ${paymentsAreDown} and not ${paymentsAreUnread}
     and not exists (
       select from charges

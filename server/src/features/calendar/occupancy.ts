@@ -71,6 +71,8 @@ const clearLapsedHolds = command<Omit<Question, "endsAt">>((db, arg) =>
     .deleteFrom("occupancy")
     .where("propertyId", "=", arg("propertyId"))
     .where("endsAt", ">", arg("startsAt"))
+    // Only holds expire. Saying so lets PostgreSQL keep one plan, in place of planning each time.
+    .where("kind", "=", sql.lit("hold"))
     .where("expiresAt", "<=", arg("now")),
 );
 
