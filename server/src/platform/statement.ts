@@ -34,68 +34,48 @@ export function command<Args extends object>(build: (db: Db, arg: Arg<Args>) => 
   return run as (db: Db, args: Args) => Promise<unknown>;
 }
 
-type Columns = Record<string, unknown>;
-
-/** A `command`. */
-export function insertRow<Name extends keyof Tables>(
+// Not translated: this names a statement.
+export const insertRow = <Name extends keyof Tables>(
   db: Db,
   table: Name,
   row: Insertable<Tables[Name]>,
-) {
-  return writeRow(db, ["insert", table], row, (values) =>
-    command((_, arg) => db.insertInto<keyof Tables>(table).values(values(arg))),
+) =>
+  writeRow(db, `insert ${table}`, row, (values) =>
+    db.insertInto<keyof Tables>(table).values(values),
   );
-}
 
-/** A `command`. */
-export function updateRow<Name extends keyof Tables>(
+// Not translated: this names a statement.
+export const updateRow = <Name extends keyof Tables>(
   db: Db,
   table: Name,
   id: string,
   changes: Updateable<Tables[Name]>,
-) {
-  return writeRow(db, ["update", table], { ...changes, id }, (values) =>
-    command((_, arg) => {
-      const { id: rowId, ...others } = values(arg);
-      return db
-        .updateTable<keyof Tables>(table)
-        .set(others)
-        .where(sql<boolean>`id = ${rowId}`);
-    }),
+) =>
+  writeRow(db, `update ${table}`, { rowId: id, ...changes }, ({ rowId, ...values }) =>
+    db
+      .updateTable<keyof Tables>(table)
+      .set(values)
+      .where(sql<boolean>`id = ${rowId}`),
   );
-}
 
-/** False if a row has this id already. */
-export async function insertIfNew<Name extends keyof Tables>(
+type Columns = Record<string, unknown>;
+
+const writes = new Map<string, (db: Db, row: Columns) => Promise<unknown>>();
+
+/** Keeps one `command` for each kind of write and each set of columns. */
+async function writeRow(
   db: Db,
-  table: Name,
-  row: Insertable<Tables[Name]> & { id: string },
-) {
-  const added = await writeRow(db, ["insertIfNew", table], row, (values) =>
-    statement<Columns>()(
-      (_, arg) =>
-        sql`${db.insertInto<keyof Tables>(table).values(values(arg))} on conflict (id) do nothing returning id`,
-    ),
-  );
-  return added.length > 0;
-}
-
-type Write<Answer> = (db: Db, row: Columns) => Promise<Answer>;
-
-const writes = new Map<string, Write<unknown>>();
-
-/** Keeps one statement for each kind of write and each set of columns. */
-function writeRow<Answer>(
-  db: Db,
-  kind: string[],
+  kind: string,
   row: Columns,
-  build: (values: (arg: Arg<Columns>) => Columns) => Write<Answer>,
+  build: (values: Columns) => Compilable,
 ) {
   const columns = Object.keys(row).filter((column) => row[column] !== undefined);
-  const key = kind.concat(columns).join();
+  const key = `${kind} ${columns.join()}`;
   const write =
     writes.get(key) ??
-    build((arg) => Object.fromEntries(columns.map((column) => [column, arg(column)])));
+    command<Columns>((_, arg) =>
+      build(Object.fromEntries(columns.map((column) => [column, arg(column)]))),
+    );
   writes.set(key, write);
-  return write(db, row) as Promise<Answer>;
+  await write(db, row);
 }

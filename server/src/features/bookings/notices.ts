@@ -92,7 +92,7 @@ type MoveFacts = ReturnType<typeof moveFacts>;
 
 const bookingMoved = noticeWords("booking_moved", (facts: MoveFacts) => {
   const { move, party, stay, balance, bill, text } = facts;
-  const [title, body, earnings] = wordsOfMoves(facts)[move]?.[party] ?? [];
+  const [title, body, earnings] = wordsOfMoves(facts)[move]?.()[party] ?? [];
   if (!title || !body) throw new Error(`${move} has no words for the ${party}.`);
   return {
     title,
@@ -104,7 +104,7 @@ const bookingMoved = noticeWords("booking_moved", (facts: MoveFacts) => {
 });
 
 type Told = [title: string, body: string, earnings?: string];
-type ToldByMove = Partial<Record<MoveName, Partial<Record<Party, Told>>>>;
+type ToldByMove = Partial<Record<MoveName, () => Partial<Record<Party, Told>>>>;
 
 /** Nobody's name or own words are in these, so that none are left in the other person's inbox. */
 function wordsOfMoves({ stay, expiresAt, refund, earnings }: MoveFacts): ToldByMove {
@@ -123,11 +123,11 @@ function wordsOfMoves({ stay, expiresAt, refund, earnings }: MoveFacts): ToldByM
   );
 
   return {
-    payInstant: {
+    payInstant: () => ({
       guest: [t("Booking confirmed"), confirmed],
       owner: [t("New booking"), party, earned],
-    },
-    payRequest: {
+    }),
+    payRequest: () => ({
       guest: [
         t("Request sent"),
         sentences(
@@ -140,61 +140,61 @@ function wordsOfMoves({ stay, expiresAt, refund, earnings }: MoveFacts): ToldByM
         sentences(party, t("Answer by {deadline}.", { deadline })),
         earned,
       ],
-    },
-    loseHold: {
+    }),
+    loseHold: () => ({
       guest: [
         t("Those dates have gone"),
         t("{place}, {dates} is no longer available. If you paid, we refund it in full.", named),
       ],
-    },
-    accept: {
+    }),
+    accept: () => ({
       guest: [t("Booking confirmed"), confirmed],
       owner: [t("A request was accepted"), party, earned],
-    },
-    reject: {
+    }),
+    reject: () => ({
       guest: [t("Request declined"), toGuest],
       owner: [t("A request was rejected"), ...toOwner],
-    },
-    withdraw: {
+    }),
+    withdraw: () => ({
       guest: [t("Request withdrawn"), toGuest],
       owner: [t("A request was withdrawn"), ...toOwner],
-    },
-    lapseRequest: {
+    }),
+    lapseRequest: () => ({
       guest: [
         t("Request expired"),
         sentences(t("The owner didn't answer in time for {place}, {dates}.", named), refunded),
       ],
       owner: [t("A request expired unanswered"), ...toOwner],
-    },
-    staffDecline: {
+    }),
+    staffDecline: () => ({
       guest: [t("We cancelled your request"), toGuest],
       owner: [t("We cancelled a request"), ...toOwner],
-    },
-    guestCancel: {
+    }),
+    guestCancel: () => ({
       guest: [t("Booking cancelled"), toGuest],
       owner: [t("A guest cancelled"), ...toOwner],
-    },
-    lapseBalance: {
+    }),
+    lapseBalance: () => ({
       guest: [t("Booking cancelled, as its balance wasn't paid"), toGuest],
       owner: [t("A booking was cancelled, as its balance wasn't paid"), ...toOwner],
-    },
-    ownerCancel: {
+    }),
+    ownerCancel: () => ({
       guest: [t("The owner cancelled your booking"), toGuest],
       owner: [
         t("A booking was cancelled"),
         sentences(which, t("The guest gets a full refund, and the dates are blocked.")),
       ],
-    },
-    staffCancel: {
+    }),
+    staffCancel: () => ({
       guest: [t("We cancelled your booking"), toGuest],
       owner: [t("We cancelled a booking"), ...toOwner],
-    },
-    complete: {
+    }),
+    complete: () => ({
       guest: [
         t("How was {place}?", stay),
         t("Write a review within {days} days to help the next guests.", { days: reviewDays }),
       ],
       owner: [t("Stay completed"), which, sentences(earned, t("Your payout is scheduled."))],
-    },
+    }),
   };
 }

@@ -1,5 +1,6 @@
 import * as api from "@amrai/core/contract/bookings";
 import { receivePaymentEvent } from "@amrai/core/contract/webhooks";
+import { sql } from "kysely";
 import { describe, expect, it } from "vitest";
 import { book, hold, longWeekend, nightsFrom, reread } from "../../../../test/support/bookings";
 import { useDesk } from "../../../../test/support/desk";
@@ -20,6 +21,23 @@ const report = ({ id }, { paymentId, signature }) =>
   scene.guest.call(api.reportPayment, { params: { id }, body: { paymentId, signature } });
 
 describe("a payment", () => {
+  it("costs no call to Razorpay when its capture follows its authorisation", async () => {
+    const held = await holdWeekend();
+    const { webhooks, calls } = market.razorpay;
+    webhooks.held = true;
+    await market.razorpay.pay(held.orderId);
+    const [authorised, ...others] = webhooks.waiting.splice(0);
+    calls.clear();
+
+    await webhooks.deliver(authorised!);
+    const delays = sql`select extract(epoch from run_at - created_at) as seconds from graphile_worker.jobs
+      where task_identifier = 'process-webhook'`;
+    expect((await delays.execute(market.db)).rows).toEqual([{ seconds: 2 }]);
+    for (const event of others) await webhooks.deliver(event);
+    await market.settle();
+    expect([(await now(held)).status, ...calls.keys()]).toEqual(["confirmed"]);
+  });
+
   it("confirms once, though its signature and webhooks come together and twice", async () => {
     const held = await holdWeekend();
     const { webhooks } = market.razorpay;

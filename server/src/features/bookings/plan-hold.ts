@@ -42,9 +42,9 @@ export async function planHold({ clock, settings }: Deps, db: Db, request: HoldR
   const { guestId, checkout, idempotencyKey } = request;
   const now = clock.now();
   const enquiry = enquiryFor(checkout.propertyId, checkout, now);
-  const [found] = await selectListingAndHolds(db, { guestId, idempotencyKey, ...enquiry });
-  if (!found) throw notFound("property");
-  const { repeat, liveHolds, unpaidHere, inTeam, ...listed } = found;
+  const [listed] = await selectListingAndHolds(db, { guestId, idempotencyKey, ...enquiry });
+  if (!listed) throw notFound("property");
+  const { repeat, liveHolds, unpaidHere, inTeam } = listed;
 
   const requestDigest = idempotencyKey ? digestOf(checkout) : null;
   if (repeat) {

@@ -1,7 +1,6 @@
 import { after, dayMs, minuteMs } from "@amrai/core/dates";
-import type { Db } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
-import { enqueue, sweepBatch, sweepEach } from "../../platform/jobs";
+import { sweepBatch, sweepEach } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { statement, updateRow } from "../../platform/statement";
 import { settlePayment } from "../bookings/settle-payment";
@@ -42,22 +41,6 @@ export const processCapture: Job<{ id: string }> = {
   lane: "confirmations",
   run: processEvent.run,
 };
-
-/**
- * Razorpay captures nearly every payment by itself, a moment after it is authorised. Asking it to
- * at once would spend two calls of its small allowance on each booking, only to hear that it has.
- */
-const processAuthorisation = { ...processEvent, delaySeconds: 2 };
-
-export function queueEvent(db: Db, event: GatewayEvent) {
-  return enqueue(db, jobFor(event), { id: event.id });
-}
-
-function jobFor(event: GatewayEvent) {
-  const status = event.kind === "payment" && event.payment.status;
-  if (status === "captured") return processCapture;
-  return status === "authorized" ? processAuthorisation : processEvent;
-}
 
 /** A job backs off for hours and then gives up, while a late payment has minutes to buy its stay. */
 export async function processStalledEvents(deps: Deps) {
