@@ -91,6 +91,7 @@ test.each([
   "Can we pay at the gate by UPI or net banking?",
   "We arrive tomorrow.in case it rains, is there a hall?",
   "What time is check.in",
+  "No smoking indoors.",
   "Ok.me and my wife are coming.net banking is fine",
   "Booking 7KX92MPQ4, car TS 09 AB 1234",
   "क्या १२ फ़रवरी को २५ लोगों के लिए ₹४०,००० चलेगा?",

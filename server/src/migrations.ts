@@ -25,7 +25,6 @@ import { offersMigration } from "./features/offers/migration";
 import { ownBookingsMigration } from "./features/own-bookings/migration";
 import { paymentsMigration } from "./features/payments/migration";
 import { payoutsMigration } from "./features/payouts/migration";
-import { maskingMigration } from "./features/privacy/masking-migration";
 import { privacyMigration } from "./features/privacy/migration";
 import { problemsMigration } from "./features/problems/migration";
 import { hiddenRepliesMigration } from "./features/reviews/hidden-replies-migration";
@@ -91,5 +90,4 @@ export const migrations: Migrations = {
   "042-review-signatures": signaturesMigration,
   "043-languages": languagesMigration,
   "044-journal": journalMigration,
-  "045-masking": maskingMigration,
 };

@@ -6,8 +6,8 @@ import type { Log } from "./log";
 import { withDatabaseUser } from "./settings";
 import { workerLog } from "./worker";
 
-/** By name: SQL, or a function where SQL can't do it. They run in the order of their names, each once. */
-export type Migrations = Record<string, string | ((db: Kysely<unknown>) => Promise<void>)>;
+/** SQL by name. They run in the order of their names, each once. */
+export type Migrations = Record<string, string>;
 
 /** Safe when several processes start at once. Its own pool has none of the API's time limits. */
 export async function migrate(databaseUrl: string, migrations: Migrations, log: Log) {
@@ -63,9 +63,9 @@ function ensureNotNewer(applied: string[], migrations: Migrations) {
 }
 
 function migratorFor(pool: pg.Pool, migrations: Migrations) {
-  const steps = Object.entries(migrations).map(([name, step]) => {
+  const steps = Object.entries(migrations).map(([name, text]) => {
     const up = async (db: Kysely<unknown>) => {
-      await (typeof step === "string" ? sql.raw(step).execute(db) : step(db));
+      await sql.raw(text).execute(db);
     };
     return [name, { up }] as const;
   });

@@ -1,5 +1,4 @@
 import type { Language } from "@amrai/core/language";
-import { maskContacts } from "@amrai/core/mask-contacts";
 import type { InvitedRole } from "@amrai/core/team";
 import { sql } from "kysely";
 import type { Db } from "../../platform/database";
@@ -29,10 +28,9 @@ export async function readProfile(db: Db, userId: string) {
 export function saveProfile(
   db: Db,
   userId: string,
-  typed: { name: string; phone?: string | null },
+  { name, phone: typed }: { name: string; phone?: string | null },
 ) {
-  const name = maskContacts(typed.name);
-  const phone = typed.phone === "" ? null : typed.phone;
+  const phone = typed === "" ? null : typed;
   const stillConfirmed = sql<boolean>`phone_confirmed and phone is not distinct from ${phone}`;
   return changeProfile(db, userId)
     .set(phone === undefined ? { name } : { name, phone, phoneConfirmed: stillConfirmed })

@@ -1,4 +1,3 @@
-import { maskContacts } from "@amrai/core/mask-contacts";
 import { t } from "@amrai/core/translate";
 import { sql } from "kysely";
 import type { Tx } from "../../platform/database";
@@ -37,9 +36,8 @@ export function turnAway(
   deps: Deps,
   { id, actorId }: Answer,
   move: "reject" | "ownerCancel",
-  typed: string,
+  reason: string,
 ) {
-  const reason = move === "reject" ? maskContacts(typed) : typed;
   return withBooking(deps, { id }, (tx, booking, now) =>
     makeMove(tx, booking, move, { now, actorId, reason }),
   );

@@ -23,6 +23,7 @@ import { statement } from "../../platform/statement";
 import type { Arg } from "../../platform/statement";
 import { overlapsAny, takenPeriods } from "../calendar/occupancy";
 import { termColumns } from "../listings/lock-property";
+import { withoutContacts } from "../listings/without-contacts";
 import { customPrices } from "../calendar/custom-prices";
 import { isTaxOn } from "../tax/registrations";
 import { asOffered, offerFor } from "./offered-terms";
@@ -67,7 +68,8 @@ export async function quoteStay(
 }
 
 /** A quote and a hold both come from here, so that they cannot disagree. */
-export function priceIfFree(terms: DatedTerms, request: StayRequest, now: Date, offered?: Line[]) {
+export function priceIfFree(listed: DatedTerms, request: StayRequest, now: Date, offered?: Line[]) {
+  const terms = withoutContacts(listed);
   if (terms.status !== "approved") throw notFound("property");
   const stay = planStay(terms, request, dateInIndia(now));
   if ("field" in stay) throw invalid(stay.field, stay.message);

@@ -61,7 +61,7 @@ export function showBooking({ payments, settings }: Deps, row: BookingRow, now: 
     actions: actionsOf(row, now),
     timeline: row.moves.map(({ move, reason, madeAt, actor }) => ({
       move,
-      reason: wordStock(reason),
+      reason: wordStock(move === "reject" && reason ? maskContacts(reason) : reason),
       actor: moves[move].by === "owner" && actor ? actor : undefined,
       status: moves[move].to,
       at: new Date(madeAt),

@@ -1,4 +1,5 @@
 import type { CalendarEntry } from "@amrai/core/contract/calendar";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { nightsOf } from "@amrai/core/nights";
 import type { StayTimes } from "@amrai/core/stay";
 import { sql } from "kysely";
@@ -38,7 +39,8 @@ export const entriesIn = (question: Parameters<typeof takes>[0]) => sql<EntryRow
 )`;
 
 export function presentEntry(row: EntryRow, times?: StayTimes) {
-  const { kind, sourceId, name, slotName } = row;
+  const { kind, sourceId, slotName } = row;
+  const name = kind === "requested" && row.name ? maskContacts(row.name) : row.name;
   const [startsAt, endsAt] = [new Date(row.startsAt), new Date(row.endsAt)];
   const { from, to } = nightsOf({ startsAt, endsAt }, times);
   return { kind, sourceId, name: wordStock(name), slotName, startsAt, endsAt, from, to };

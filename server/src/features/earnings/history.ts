@@ -2,6 +2,7 @@ import type { HistoryRow, HistoryTab, listHostBookings } from "@amrai/core/contr
 import type { RequestOf } from "@amrai/core/contract/route";
 import { dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { may } from "@amrai/core/team";
 import type { TeamRole } from "@amrai/core/team";
 import { sql } from "kysely";
@@ -20,11 +21,16 @@ export async function historyOf({ db, clock }: Deps, userId: string, filters: Fi
   const { order, read } = tabs[filters.tab ?? "upcoming"];
   const start = pageStart(filters, order);
   const rows = await read(db, { ...filters, ...start, userId, today: dateInIndia(clock.now()) });
-  return toPage(rows, start, "startsAt", (row) =>
-    may(row.role, "see_earnings")
-      ? row
-      : { ...row, ownerPayout: undefined, payoutStatus: null, payoutHeld: false },
-  );
+  return toPage(rows, start, "startsAt", (row) => ({
+    ...row,
+    ...(filters.tab === "cancelled" &&
+      row.source === "amrai" && { guestName: maskContacts(row.guestName) }),
+    ...(!may(row.role, "see_earnings") && {
+      ownerPayout: undefined,
+      payoutStatus: null,
+      payoutHeld: false,
+    }),
+  }));
 }
 
 // Not translated: these are SQL.

@@ -30,17 +30,18 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
   if (!more) throw notFound("booking");
 
   const now = deps.clock.now();
+  const shown = (words: string) => (booking.arrival ? words : maskContacts(words));
   const seesEarnings = may(role, "see_earnings");
   const taxed = seesEarnings && booking.tax && (await findBooking(deps.db, { id }));
   return {
     ...booking,
-    guestName: more.guestName,
+    guestName: shown(more.guestName),
     phoneConfirmed: more.phoneConfirmed,
     takenElsewhere: more.takenElsewhere,
     listingSuspended: more.listingSuspended,
     ticks: more.ticks,
     contactPhone: booking.arrival ? booking.contactPhone : null,
-    note: booking.arrival ? booking.note : booking.note && maskContacts(booking.note),
+    note: booking.note && shown(booking.note),
     change: booking.change && asSeenBy(role, booking.change),
     earningLines: earningLines(booking, more),
     withheld: taxed && isTaxed(taxed) ? await withheldFrom(deps.db, taxed, now) : nothingWithheld,

@@ -26,6 +26,7 @@ export async function requestsTo({ db, clock }: Deps, userId: string, page: Page
   return toPage(rows, start, "expiresAt", (row) => ({
     ...row,
     cover: coverOf(row),
+    guestName: maskContacts(row.guestName),
     note: row.note && maskContacts(row.note),
     ownerPayout: may(row.role, "see_earnings") ? row.ownerPayout : undefined,
   }));

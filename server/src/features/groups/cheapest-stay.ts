@@ -9,6 +9,7 @@ import { t } from "@amrai/core/translate";
 import { overlapsAny } from "../calendar/occupancy";
 import type { TakenPeriods } from "../calendar/occupancy";
 import type { LockedProperty } from "../listings/lock-property";
+import { withoutContacts } from "../listings/without-contacts";
 
 interface Place extends LockedProperty {
   chosen: boolean;
@@ -34,7 +35,7 @@ export function cheapestStay(place: Place, wanted: StayRequest, today: IsoDate):
 }
 
 function judge(place: Place, request: StayRequest, today: IsoDate): Verdict {
-  const stay = planStay(place, request, today);
+  const stay = planStay(withoutContacts(place), request, today);
   if ("field" in stay) return refused(stay.message);
   if (overlapsAny(stay, place.taken) || isClosed(place.seasons, stay)) {
     return refused(t("No longer free on these dates."));

@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from "node:util";
 import type { ListingEdit } from "@amrai/core/contract/listings";
 import { changedReviewedFields, locationFields } from "@amrai/core/listing";
 import { tooManyIncluded } from "@amrai/core/listing-fields";
-import { maskContacts } from "@amrai/core/mask-contacts";
 import type { StayRules } from "@amrai/core/stay-rules";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -60,10 +59,9 @@ async function editedColumns(
   // An add-on keeps whichever of its optional fields the edit leaves out.
   const addOns = (edit.addOns ?? listing.addOns).map((addOn) => ({
     ...listing.addOns.find(({ id }) => id === addOn.id),
-    ...withoutContacts(addOn),
+    ...addOn,
   }));
-  const slots = (edit.slots ?? listing.slots).map(withoutContacts);
-  const edited = { ...listing, ...edit, slots, addOns };
+  const edited = { ...listing, ...edit, addOns };
   if (isDeepStrictEqual(edited, listing)) return undefined;
   refuseRepeats("slots", edited.slots);
   refuseRepeats("addOns", edited.addOns);
@@ -87,13 +85,6 @@ async function editedColumns(
     partyRules: edited.partyRules && JSON.stringify(edited.partyRules),
   };
 }
-
-/** No reviewer reads these words, and guests do before they have booked. */
-const withoutContacts = <Item extends { name: string; description?: string }>(item: Item) => ({
-  ...item,
-  name: maskContacts(item.name),
-  ...(item.description && { description: maskContacts(item.description) }),
-});
 
 /** In order of date, and with nothing about slots that the listing no longer has. */
 function seasonsOf({ seasons, slots }: StoredListing) {

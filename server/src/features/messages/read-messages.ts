@@ -1,3 +1,4 @@
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { firstName } from "@amrai/core/wording";
 import { sql } from "kysely";
 import { jsonObjectFrom } from "kysely/helpers/postgres";
@@ -27,7 +28,7 @@ export async function listMessages(
     ...row,
     mine: senderId === userId,
     sender: side && {
-      name: firstName(senderName ?? ""),
+      name: firstName(maskContacts(senderName ?? "")),
       side,
       isCoHost: side === "owner" && thread.ownerId !== null && senderId !== thread.ownerId,
     },

@@ -1,5 +1,6 @@
 import type { Thread } from "@amrai/core/contract/messages";
 import { mostUnreadCounted } from "@amrai/core/contract/notifications";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import type { Side } from "@amrai/core/messages";
 import { firstName } from "@amrai/core/wording";
 import { sql } from "kysely";
@@ -70,7 +71,9 @@ function present(row: InferResult<ReturnType<typeof selectThreads>>[number], use
   return {
     id,
     side,
-    withName: firstName((row.personId === userId ? row.ownerName : row.personName) ?? ""),
+    withName: firstName(
+      maskContacts((row.personId === userId ? row.ownerName : row.personName) ?? ""),
+    ),
     property: propertyId === null ? null : { id: propertyId, name, cover: coverOf(row) },
     stay,
     booking,

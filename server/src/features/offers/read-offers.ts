@@ -1,3 +1,4 @@
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { firstName } from "@amrai/core/wording";
 import type { InferResult } from "kysely";
 import type { Db } from "../../platform/database";
@@ -42,7 +43,7 @@ export async function openOffers(db: Db, propertyId: string, now: Date) {
   return rows
     .map((row) => ({
       ...presentOffer(row, now),
-      guestName: row.guestName && firstName(row.guestName),
+      guestName: row.guestName && firstName(maskContacts(row.guestName)),
     }))
     .filter(({ status }) => status === "open");
 }

@@ -4,6 +4,7 @@ import type { PageQuery, PageStart } from "../../platform/paging";
 import { statement } from "../../platform/statement";
 import { findBooking } from "../bookings/booking-rows";
 import type { BookingKey } from "../bookings/booking-rows";
+import { reviewWithoutContacts } from "../listings/without-contacts";
 
 /** A property that is not on sale shows none. */
 export async function listReviews({ db }: Deps, propertyId: string, query: PageQuery) {
@@ -12,7 +13,7 @@ export async function listReviews({ db }: Deps, propertyId: string, query: PageQ
     await selectPage(db, { propertyId, ...start }),
     start,
     "createdAt",
-    (review) => review,
+    reviewWithoutContacts,
   );
 }
 

@@ -1,4 +1,3 @@
-import { maskContacts } from "@amrai/core/mask-contacts";
 import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { conflict } from "../../platform/errors";
@@ -12,7 +11,7 @@ export function replyToReview({ db, clock }: Deps, id: string, reply: string) {
     const review = await lockReview(tx, id);
     const replied = await tx
       .updateTable("reviews")
-      .set({ reply: maskContacts(reply) })
+      .set({ reply })
       .where("id", "=", id)
       .where("reply", "is", null)
       .where("hiddenReply", "is", null)

@@ -1,5 +1,4 @@
 import { isReviewable, reviewDays } from "@amrai/core/lifecycle";
-import { maskContacts } from "@amrai/core/mask-contacts";
 import { t } from "@amrai/core/translate";
 import { firstName } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
@@ -18,10 +17,9 @@ export function writeReview(deps: Deps, key: BookingKey, written: { stars: numbe
     const { id: bookingId, propertyId, guestId } = booking;
     ensureReviewable(booking, now);
     const guestName = await signatureOf(tx, guestId);
-    const text = maskContacts(written.text);
     const review = await tx
       .insertInto("reviews")
-      .values({ bookingId, propertyId, guestId, guestName, ...written, text, createdAt: now })
+      .values({ bookingId, propertyId, guestId, guestName, ...written, createdAt: now })
       .onConflict((clash) => clash.column("bookingId").doNothing())
       .returning(publicColumns)
       .executeTakeFirst();

@@ -11,7 +11,7 @@ export const openProblems = attentionSource({
   select: (db) =>
     selectProblems(db)
       .innerJoin("users", "users.id", "problems.reporterId")
-      .select("users.name")
+      .select(["users.name", "users.email", "users.phone"])
       .select(
         sql<boolean>`(select side <> 'staff' from messages
           where messages.thread_id = problems.thread_id order by number desc limit 1)`.as(
@@ -36,7 +36,7 @@ export const openProblems = attentionSource({
       threadId,
       concerns: [problem.reporterId],
       details: [
-        `Reported by: ${[problem.name, part].filter(Boolean).join(", ")}`,
+        `Reported by: ${[problem.name || (problem.email ?? problem.phone), part].filter(Boolean).join(", ")}`,
         ...(answered && problem.awaitsUs ? ["They have written since our last reply."] : []),
         ...deadlines.map(
           ({ label, at }) => `${label}: ${formatInstant(at, dateInIndia(clock.now()))}`,

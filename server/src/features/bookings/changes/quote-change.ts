@@ -23,6 +23,7 @@ import { showChange } from "@amrai/core/show-change";
 import type { Db } from "../../../platform/database";
 import type { Deps } from "../../../platform/deps";
 import { conflict, invalid, notFound } from "../../../platform/errors";
+import { withoutContacts } from "../../listings/without-contacts";
 import { findBooking } from "../booking-rows";
 import type { BookingKey, LockedBooking } from "../booking-rows";
 import { linesAtOwnPrice } from "../offered-terms";
@@ -44,8 +45,9 @@ export async function quoteChange({ db, clock }: Deps, key: BookingKey, proposal
 /** A change's quote and its proposal both come from here, so that they cannot disagree. */
 export async function planChange(db: Db, booking: LockedBooking, proposal: Proposal, now: Date) {
   ensureChangeable(booking, now);
-  const [listing] = await readTerms(db, enquiryFor(booking.propertyId, proposal, now));
-  if (!listing) throw notFound("property");
+  const [terms] = await readTerms(db, enquiryFor(booking.propertyId, proposal, now));
+  if (!terms) throw notFound("property");
+  const listing = withoutContacts(terms);
   ensureNotSuspended(listing);
 
   const stay = planChangedStay(listing, booking, proposal, dateInIndia(now));

@@ -4,6 +4,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import type { Deps } from "../../../platform/deps";
 import { notFound } from "../../../platform/errors";
 import { presentAddOnPhoto } from "../../listings/read-listing";
+import { reviewWithoutContacts, withoutContacts } from "../../listings/without-contacts";
 import { presentPhoto } from "../../media/present-photo";
 import { sharedRead } from "../shared-read";
 
@@ -23,13 +24,13 @@ export async function readPreview({ db }: Deps, id: string) {
 
 function present(row: Awaited<ReturnType<typeof selectProperty>>[number]) {
   return {
-    ...row,
-    hostName: firstName(row.hostName),
+    ...withoutContacts(row),
+    hostName: firstName(maskContacts(row.hostName)),
     photos: row.photos.map(presentPhoto),
     rules: maskContacts(row.rules),
     addOnPhotos: row.addOnPhotos.map(presentAddOnPhoto),
     reviews: row.reviews.map((review) => ({
-      ...review,
+      ...reviewWithoutContacts(review),
       createdAt: new Date(review.createdAt),
     })),
   };
