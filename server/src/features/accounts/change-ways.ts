@@ -21,7 +21,7 @@ import {
   holderOf,
   lockHolderOf,
   lockWay,
-  noteProof,
+  markMobileProved,
   wayAt,
   waysOf,
 } from "./ways";
@@ -71,7 +71,7 @@ export function addWay(deps: Deps, viewer: Viewer, way: Way) {
     }
     if (!holder) await dropWays(tx, viewer, way.kind);
     await attachWay(tx, viewer.id, way);
-    await noteProof(tx, way, deps.clock.now());
+    await markMobileProved(tx, way, deps.clock.now());
   });
 }
 

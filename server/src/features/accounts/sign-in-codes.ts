@@ -8,7 +8,7 @@ import type { Caller } from "./familiar-callers";
 import { redeemCode } from "./one-time-codes";
 import { emailCode, textCode } from "./send-code";
 import { startSession } from "./sessions";
-import { accountFor, noteProof, wayAt } from "./ways";
+import { accountFor, markMobileProved, wayAt } from "./ways";
 
 /** Together, strangers have 200 chances in a million each day. */
 const triesADay: Allowance = translated(() => ({
@@ -44,7 +44,7 @@ export async function signInWithCode(deps: Deps, address: string, code: string, 
   return deps.db.transaction().execute(async (tx) => {
     const now = deps.clock.now();
     const userId = await accountFor(tx, way, now);
-    await noteProof(tx, way, now);
+    await markMobileProved(tx, way, now);
     return startSession(tx, deps, { userId, way, caller });
   });
 }

@@ -69,7 +69,7 @@ export async function attachWay(tx: Tx, userId: string, way: Way) {
   if (way.kind === "mobile") await user.set({ phone: way.subject, phoneConfirmed: true }).execute();
 }
 
-export async function noteProof(tx: Tx, { kind, subject }: Way, provedAt: Date) {
+export async function markMobileProved(tx: Tx, { kind, subject }: Way, provedAt: Date) {
   if (kind !== "mobile") return;
   const way = tx.updateTable("signInWays").where((eb) => eb.and({ kind, subject }));
   await way.set({ provedAt }).execute();
