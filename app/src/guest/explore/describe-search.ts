@@ -1,4 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
+import { nameOfPlace } from "@amrai/core/place-names";
 import { t, translated } from "@amrai/core/translate";
 import { howMany, monthName } from "@amrai/core/wording";
 import { formatDays } from "../../ui/dates";
@@ -22,4 +23,4 @@ export function describeWho({ guests, visitors }: Search): string {
 }
 
 export const describeWhere = ({ place, bounds }: Search): string | undefined =>
-  place ?? (bounds && t("Map area"));
+  place === undefined ? bounds && t("Map area") : nameOfPlace(place);
