@@ -1,4 +1,5 @@
 import { isReviewable, reviewDays } from "@amrai/core/lifecycle";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { t } from "@amrai/core/translate";
 import { firstName } from "@amrai/core/wording";
 import type { Tx } from "../../platform/database";
@@ -42,7 +43,7 @@ function ensureReviewable(booking: LockedBooking, now: Date) {
 async function signatureOf(tx: Tx, guestId: string) {
   await lockAccount(tx, guestId);
   const guest = tx.selectFrom("users").select("name").where("id", "=", guestId);
-  return firstName((await guest.executeTakeFirstOrThrow()).name);
+  return firstName(maskContacts((await guest.executeTakeFirstOrThrow()).name));
 }
 
 function noticeToHosts({ id, propertyId, propertyName }: LockedBooking, stars: number) {
