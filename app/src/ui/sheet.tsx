@@ -9,6 +9,7 @@ import { IconButton } from "./button";
 import { Modal } from "./modal";
 import { Scroller } from "./scroller";
 import { Row, Stack } from "./stack";
+import { isStrayTap } from "./stray-tap";
 import { Text } from "./text";
 import { gutter, prefersReducedMotion, shadows, space, useColors, useIsWide } from "./theme";
 
@@ -62,7 +63,7 @@ function Panel({ onClose, title, footer, tall, children }: SheetProps) {
         onResponderRelease={(event) => {
           // Otherwise a browser sends the tap's click to whatever the sheet covered.
           event.preventDefault();
-          onClose();
+          if (!isStrayTap("scrim", event)) onClose();
         }}
       />
       <Animated.View style={[styles.sheet, tall && styles.tall, isWide && styles.dialog, look]}>
