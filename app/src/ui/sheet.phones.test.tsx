@@ -1,7 +1,7 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Profiler, useState } from "react";
 import type { ReactNode } from "react";
-import { Modal, Text } from "react-native";
+import { AccessibilityInfo, Animated, Modal, Text } from "react-native";
 import { ErrorBoundary } from "./error-boundary";
 import { Input } from "./forms/input";
 import { ModalHost } from "./modal";
@@ -55,6 +55,19 @@ test("a text box in a sheet is never drawn with its text from before a keystroke
   onRender.mockImplementation(() => drawn.add(box.props.value));
   fireEvent.changeText(box, "Pune");
   expect([...drawn]).toEqual(["Pune"]);
+});
+
+test("a sheet rises into place, unless the phone asks for less motion", () => {
+  const rise = jest.spyOn(Animated, "timing");
+  render(sheet("Edit"), { wrapper: ModalHost });
+  expect(rise).toHaveBeenCalledTimes(1);
+
+  const listeners = Object.fromEntries(jest.mocked(AccessibilityInfo.addEventListener).mock.calls);
+  listeners.reduceMotionChanged(true);
+  screen.rerender(sheet("Delete?"));
+  expect(rise).toHaveBeenCalledTimes(1);
+  const [panel] = screen.UNSAFE_root.findAll(({ props }) => props.style?.transform);
+  expect(panel!.props.style.transform).toEqual([{ translateY: 0 }]);
 });
 
 test("a fault in a sheet is its screen's, and takes the sheet away", () => {
