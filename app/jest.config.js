@@ -15,7 +15,7 @@ const swc = (parser, module = lazily) => [
   },
 ];
 
-const phone = (platform, files) => {
+const phone = (platform, files, standIns) => {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [untransformed, ...rest] = preset.transformIgnorePatterns;
   const { "\\.[jt]sx?$": babel, ...assets } = preset.transform;
@@ -46,7 +46,10 @@ const phone = (platform, files) => {
     fakeTimers: { enableGlobally: true },
     testMatch: files,
     roots: ["<rootDir>/src", "<rootDir>/test"],
-    globals: { platform },
+    globals: { platform, __DEV__: true },
+    // Looking up a global in jest's sandbox is slow, and React looks up several for each element.
+    sandboxInjectedGlobals: ["Object", "Array", "Error", "String", "Math", "Set", "__DEV__"],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...standIns },
     setupFiles: ["<rootDir>/test/build-settings.js", ...preset.setupFiles],
     setupFilesAfterEnv: ["<rootDir>/test/native-modules.tsx"],
   };
@@ -55,7 +58,10 @@ const phone = (platform, files) => {
 module.exports = {
   // Only what differs between the phones runs under both.
   projects: [
-    phone("android", ["**/*.test.ts?(x)"]),
+    phone("android", ["**/*.test.ts?(x)"], {
+      // The real ones are drawn under iOS, which also opens every screen.
+      "^lucide-react-native/icons/": "<rootDir>/test/icon.ts",
+    }),
     phone("ios", ["**/*.phones.test.ts?(x)", "**/adapters/*.test.ts?(x)"]),
   ],
   maxWorkers: 1,
