@@ -34,7 +34,7 @@ export const stayPath = ({ id }: { id: string }, choice: object = {}, step = "")
 /** Turns the calendar forward until the date is in view. */
 export async function findDay(scope: Page | Locator, date: string) {
   const day = scope.getByTestId(`day-${date}`).filter({ visible: true });
-  await expect(button(scope, "Next month")).toBeVisible();
+  await expect(scope.getByTestId(/^day-/).filter({ visible: true }).first()).toBeVisible();
   while ((await day.count()) === 0) await button(scope, "Next month").click();
   return day;
 }
