@@ -42,7 +42,8 @@ export interface PaymentOrder {
 
 /** Only the server can tell whether money moved, whichever of these comes back. */
 export type PaymentResult =
-  { status: "paid"; paymentId: string; signature: string } | { status: "closed" };
+  | { status: "paid"; paymentId: string; signature: string }
+  | { status: "closed" };
 
 export interface GoogleButtonProps {
   clientId: string;

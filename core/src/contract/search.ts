@@ -70,12 +70,8 @@ const searchFields = {
   sort: optional(oneOf(sorts)),
 };
 
-export const searchSchema = refined(
-  object(searchFields),
-  ({ minPrice = 0, maxPrice = Infinity }) =>
-    maxPrice < minPrice
-      ? { field: "maxPrice", message: t("This is below the minimum.") }
-      : undefined,
+export const searchSchema = refined(object(searchFields), ({ minPrice = 0, maxPrice = Infinity }) =>
+  maxPrice < minPrice ? { field: "maxPrice", message: t("This is below the minimum.") } : undefined,
 );
 export type Search = Infer<typeof searchSchema>;
 

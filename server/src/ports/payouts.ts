@@ -63,4 +63,5 @@ export type PayoutFailure =
 
 /** Repeats of an event share its `id`. What it holds may be out of date by the time it arrives. */
 export type PayoutEvent =
-  { id: string; kind: "payout"; payout: GatewayPayout } | { id: string; kind: "other" };
+  | { id: string; kind: "payout"; payout: GatewayPayout }
+  | { id: string; kind: "other" };

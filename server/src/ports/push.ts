@@ -16,7 +16,8 @@ export interface PushMessage {
 
 /** A `dead_token`'s device is gone for good. What was sent `too_fast` may pass later. */
 export type PushFailure =
-  { status: "dead_token" | "too_fast" } | { status: "failed"; cause: string };
+  | { status: "dead_token" | "too_fast" }
+  | { status: "failed"; cause: string };
 
 export type PushTicket = { status: "accepted"; id: string } | PushFailure;
 

@@ -15,7 +15,14 @@ import type { ColorName } from "../theme";
 import { Touchable } from "../touchable";
 
 export type DayTone =
-  "taken" | "booked" | "held" | "blocked" | "elsewhere" | "clash" | "custom" | "partTaken";
+  | "taken"
+  | "booked"
+  | "held"
+  | "blocked"
+  | "elsewhere"
+  | "clash"
+  | "custom"
+  | "partTaken";
 
 export interface DayLook {
   /** A few characters under the number, such as a price. */
