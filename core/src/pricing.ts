@@ -126,7 +126,7 @@ export const slotPrice = ({ seasons }: DayRates, slot: Slot, day: Day, night: Th
   (seasons && seasonPrice(seasons, day, slot)) ?? raisedLike(usualPrice(slot, day), night);
 
 /** A slot takes its night off sale, so on a dearer night it rises in proportion, to the rupee. */
-function raisedLike(price: Paise, night: ThatNight): Paise {
+export function raisedLike(price: Paise, night: ThatNight): Paise {
   if (night.price <= night.usual) return price;
   return Math.max(price, Math.round((price * night.price) / (night.usual * 100)) * 100);
 }

@@ -55,7 +55,7 @@ export function datesProblem(
 
 export function stayRuleProblem(
   rules: StayRules,
-  stay: StayDates,
+  stay: Pick<StayDates, "checkIn" | "days" | "slot">,
   today: IsoDate,
 ): StayProblem | undefined {
   if (daysBetween(today, stay.checkIn) < rules.noticeDays) {

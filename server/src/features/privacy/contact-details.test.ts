@@ -7,6 +7,7 @@ import { getHostBooking, listHostBookings, listRequests } from "@amrai/core/cont
 import { editListing, getListing } from "@amrai/core/contract/listings";
 import { getProperty } from "@amrai/core/contract/property-page";
 import { listReviews, replyToReview, writeReview } from "@amrai/core/contract/reviews";
+import { searchProperties } from "@amrai/core/contract/search";
 import { maskMark } from "@amrai/core/messages";
 import { rupees } from "@amrai/core/money";
 import { beforeEach, expect, it } from "vitest";
@@ -39,6 +40,7 @@ async function whatAnyoneReads() {
     await market.anyone.call(getProperty, { params }),
     await market.anyone.call(listReviews, { params }),
     await market.anyone.call(getQuote, { params, query }),
+    await market.anyone.call(searchProperties, { query: { kind: "day", checkIn } }),
   ];
 }
 

@@ -47,8 +47,13 @@ const location = fc
 const slotIds = { Day: randomUUID(), Evening: randomUUID() };
 const slot = (name: keyof typeof slotIds, startTime: string, endTime: string) =>
   fc
-    .record({ weekdayPrice: price, weekendPrice: price, maxGuests: between(10, 40) })
-    .map((terms) => ({ id: slotIds[name], name, startTime, endTime, baseGuests: 10, ...terms }));
+    .record({
+      weekdayPrice: price,
+      weekendPrice: price,
+      baseGuests: between(2, 10),
+      maxGuests: between(10, 40),
+    })
+    .map((terms) => ({ id: slotIds[name], name, startTime, endTime, ...terms }));
 
 // These reach well past the usual prices on both sides, and run to the paisa.
 const seasonPrice = fc.option(between(rupees(500), rupees(40_000)), { nil: undefined, freq: 2 });

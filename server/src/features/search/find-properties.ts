@@ -5,9 +5,7 @@ import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
 import { defaultPageSize, notAPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
-import { candidates } from "./candidates";
 import { consultCatalogue } from "./catalogue/catalogue";
-import { byRank } from "./catalogue/shelf";
 import type { Ranked } from "./catalogue/shelf";
 import { firstFree } from "./first-free";
 import { offerMaker } from "./offers";
@@ -15,31 +13,46 @@ import { presentCard } from "./present-card";
 import { scopeOf } from "./scope";
 import { stayRuleNote, withinRules } from "./stay-rule-note";
 
+/**
+ * A listing with several prices comes up again after it has been shown, and only PostgreSQL can say
+ * that it was. Far down the order nearly all are such, so a page gives up after this many.
+ */
+const mostTriedOnLaterPage = 250;
+
 export function findProperties(deps: Deps, search: Search & PageQuery) {
   const { limit = defaultPageSize } = search;
   const today = dateInIndia(deps.clock.now());
   const dates = wantedDates(search, today);
   if ("field" in dates) throw invalid(dates.field, dates.message);
   const after = search.cursor === undefined ? undefined : readCursor(search.cursor);
+  const hasManyPrices = dates.length > (search.kind === "day" ? 0 : 1);
 
   return consultCatalogue(deps, async ({ gazetteer, version }) => {
     const scope = scopeOf(gazetteer, search);
     const offersOf = offerMaker(search, dates);
-    const bookable = candidates(scope, offersOf, { after, keeps: withinRules(today) });
-    const found = await firstFree(deps, bookable, {
+    const isWithinRules = withinRules(today);
+    // Nothing is known of what earlier pages left out.
+    let mayHaveRuledOut = after !== undefined && dates.length > 0;
+    const { found, stoppedAt } = await firstFree(deps, scope, offersOf, {
       wanted: limit + 1,
       version,
-      counts: (candidate) => !after || byRank(candidate, after) > 0,
+      after,
+      keeps(listing, offer) {
+        const isKept = isWithinRules(listing, offer);
+        mayHaveRuledOut ||= !isKept;
+        return isKept;
+      },
+      mostTried: after && scope.ranking.byPrice && hasManyPrices ? mostTriedOnLaterPage : undefined,
     });
 
-    const last = found.length > limit ? found[limit - 1] : undefined;
+    const last = found.length > limit ? found[limit - 1] : stoppedAt;
     return {
       items: found.slice(0, limit).map((each) => presentCard(each, search, scope.city)),
       nextCursor: last ? `${last.rank}_${last.id}` : null,
       placeName: scope.placeName,
       placeHasListings: scope.placeHasListings,
       stayRuleNote:
-        last || dates.length === 0 ? null : await stayRuleNote(deps, scope, offersOf, today),
+        !last && mayHaveRuledOut ? await stayRuleNote(deps, scope, search, dates) : null,
     };
   });
 }

@@ -1,109 +1,80 @@
-import { isTooLateToHold } from "@amrai/core/lifecycle";
-import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
-import { taken } from "../calendar/occupancy";
-import type { Candidate, NextCandidates } from "./candidates";
-import { Outdated } from "./catalogue/catalogue";
-import { packAlone } from "./catalogue/packed";
-import { takenTimesOf } from "./catalogue/taken-times";
-import { isOutdated, noVersion, versionTypes } from "./catalogue/version";
+import type { Listing } from "./catalogue/listing";
+import { byRank } from "./catalogue/shelf";
+import type { Ranked } from "./catalogue/shelf";
+import { noVersion } from "./catalogue/version";
 import type { Version } from "./catalogue/version";
-import { sharedRead } from "./shared-read";
+import { freeAmong } from "./free-among";
+import type { Candidate } from "./free-among";
+import { leaders } from "./leaders";
+import type { Leader } from "./leaders";
+import type { Offer, OffersOf } from "./offers";
+import { rankOf } from "./ranking";
+import type { Scope } from "./scope";
 
-const fewestAtOnce = 16;
-/** Each taken listing brings its periods back, and other requests wait while those are read. */
-const mostAtOnce = 200;
 /** Asking about a few more than should be needed usually saves a second statement. */
-const margin = 1.2;
+const spare = 5;
+/** Each taken listing brings its periods back, and other requests wait while those are read. */
+const mostAskedAtOnce = 200;
+/** Finding more leaders may mean reading every listing again, so each time finds more of them. */
+const growth = 4;
 
-/** The first free candidate of each group, in their order, until `wanted` of them count. */
+interface Options {
+  wanted: number;
+  version?: Version;
+  /** Where the last page ended. */
+  after?: Ranked;
+  /** A test too dear to put to every offer, which is put only to the leaders'. */
+  keeps?: (listing: Listing, offer: Offer) => boolean;
+  /** After so many listings it gives what it has, and where it stopped. */
+  mostTried?: number;
+}
+
+/** The first listings in a search's order that are free, each at its first free offer. */
 export async function firstFree(
   deps: Deps,
-  nextCandidates: NextCandidates,
-  {
-    wanted,
-    version = noVersion,
-    groupOf = ({ id }) => id,
-    counts = () => true,
-  }: {
-    wanted: number;
-    version?: Version;
-    groupOf?: (candidate: Candidate) => unknown;
-    counts?: (candidate: Candidate) => boolean;
-  },
-): Promise<Candidate[]> {
-  const found: Candidate[] = [];
-  const groups = new Set<unknown>();
-  for (let asked = 0; ;) {
-    const askedForEach = (asked + 1) / (found.length + 1);
-    const needed = Math.ceil((wanted - found.length) * askedForEach * margin);
-    const size = Math.min(mostAtOnce, Math.max(fewestAtOnce, needed));
-    const batch = await nextCandidates(size);
-    // One check is enough: any later edit was committed after the request began.
-    for (const candidate of await freeAmong(deps, batch, asked === 0 ? version : noVersion)) {
-      if (groups.has(groupOf(candidate))) continue;
-      groups.add(groupOf(candidate));
-      if (counts(candidate) && found.push(candidate) === wanted) return found;
-    }
-    if (batch.length === 0) return found;
-    asked += batch.length;
+  scope: Scope,
+  offersOf: OffersOf,
+  { wanted, version = noVersion, after, keeps = () => true, mostTried }: Options,
+): Promise<{ found: Candidate[]; stoppedAt?: Ranked }> {
+  const free = new Map<string, Candidate>();
+  const freeUpTo = (end?: Ranked) =>
+    [...free.values()]
+      .filter((each) => (!after || byRank(each, after) > 0) && (!end || byRank(each, end) <= 0))
+      .sort(byRank)
+      .slice(0, wanted);
+  const choicesOf = ({ id, listing }: Leader) =>
+    offersOf(listing)
+      .filter((offer) => keeps(listing, offer))
+      .map((offer) => ({ rank: rankOf(scope.ranking, listing, offer), id, listing, offer }))
+      .sort(byRank);
+
+  let [reached, unchecked, atOnce] = [after, version, wanted + spare];
+  for (let most = mostTried ?? atOnce; ; most *= growth) {
+    const untried = await leaders(scope, offersOf, { after: reached, most });
+    const areTheLast = untried.length < most;
+    do {
+      const batch = untried.splice(0, atOnce);
+      for (const each of await firstOfEach(deps, batch.map(choicesOf), unchecked))
+        free.set(each.id, each);
+      reached = batch.at(-1) ?? reached;
+      // A listing whose best offer proved taken has fallen back, perhaps behind some not yet tried.
+      const found = freeUpTo(reached);
+      if (found.length === wanted) return { found };
+      // One check is enough: any later edit was committed after the request began.
+      [unchecked, atOnce] = [noVersion, Math.min(mostAskedAtOnce, atOnce * 2)];
+    } while (untried.length > 0);
+    if (areTheLast) return { found: freeUpTo() };
+    if (mostTried) return { found: freeUpTo(reached), stoppedAt: reached };
   }
 }
 
-async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Version) {
-  if (batch.length === 0 && version === noVersion) return [];
-  const now = clock.now();
-  const [ids, starts, ends]: [string[], number[], number[]] = [[], [], []];
-  for (const { id, offer } of batch) {
-    if (!offer.dates) break;
-    ids.push(id);
-    starts.push(offer.dates.startsAt.getTime() / 1000);
-    ends.push(offer.dates.endsAt.getTime() / 1000);
-  }
-  const [answer] = await askWhichAreTaken(db, {
-    ids: ids.join(),
-    starts: starts.join(),
-    ends: ends.join(),
-    now,
-    ...version,
-  });
-  if (!answer || answer.outdated) throw new Outdated();
-  const timesByNumber = new Map(answer.taken);
-  const free = [];
-  for (const [index, candidate] of batch.entries()) {
-    const takenTimes = timesByNumber.get(index + 1);
-    if (takenTimes) candidate.listing.takenTimes = packAlone(takenTimes);
-    else if (!startsTooSoon(candidate, now)) free.push(candidate);
-  }
-  return free;
+/** A listing's first choice is nearly always free, so its others are asked about only if it is not. */
+async function firstOfEach(deps: Deps, choices: Candidate[][], version: Version) {
+  const firsts = choices.map(([first]) => first).filter((first) => first !== undefined);
+  const free = new Set(await freeAmong(deps, firsts, version));
+  if (free.size === firsts.length) return firsts;
+  const others = choices.flatMap(([first, ...rest]) => (first && free.has(first) ? [] : rest));
+  for (const other of await freeAmong(deps, others, noVersion)) free.add(other);
+  return choices.flatMap((all) => all.find((each) => free.has(each)) ?? []);
 }
-
-const startsTooSoon = ({ listing: { instantBook }, offer: { dates } }: Candidate, now: Date) =>
-  dates && isTooLateToHold({ instantBook, startsAt: dates.startsAt }, now);
-
-type Lists = Record<"ids" | "starts" | "ends", string>;
-
-const askWhichAreTaken = sharedRead<Lists & Version & { now: Date }>({
-  ids: "text",
-  starts: "text",
-  ends: "text",
-  ...versionTypes,
-  now: "timestamptz",
-})(
-  (_, arg) => sql<{ outdated: boolean | null; taken: [number, number[]][] }>`(
-    select ${isOutdated(arg)} as outdated, to_json(array(
-      select json_build_array(number, ${takenTimesOf(sql`asked.id`, arg("now"))})
-      from unnest(
-        string_to_array(${arg("ids")}, ',')::uuid[],
-        string_to_array(${arg("starts")}, ',')::bigint[],
-        string_to_array(${arg("ends")}, ',')::bigint[]
-      ) with ordinality as asked (id, starts, ends, number)
-      where ${taken({
-        propertyId: sql`asked.id`,
-        startsAt: sql`to_timestamp(asked.starts)`,
-        endsAt: sql`to_timestamp(asked.ends)`,
-        now: arg("now"),
-      })}
-    )) as taken
-  )`,
-);

@@ -7,8 +7,8 @@ import type { Ranking } from "./ranking";
 import type { Scope } from "./scope";
 
 // The exactness test has too few listings for a search to leave its shelf.
-const listings: any[] = Array.from({ length: 9000 }, (_, n) => ({
-  id: String((n * 7919) % 9000).padStart(4, "0"),
+const listings: any[] = Array.from({ length: 8000 }, (_, n) => ({
+  id: String((n * 7919) % 8000).padStart(4, "0"),
   stars: n % 50,
   prices: [31, 31, 17].map((step) => 100 + ((n * step) % 997)),
   isRare: n % 401 === 0,
@@ -35,17 +35,16 @@ test.each(Object.entries(rankings))(
   async (_, ranking) => {
     for (const passes of [() => true, ({ isRare }: any) => isRare]) {
       const scope = scopeOf(ranking, passes);
-      const all = listings
-        .filter(passes)
-        .flatMap((listing) => {
-          const ranks = new Set(offersOf(listing).map((offer) => rankOf(ranking, listing, offer)));
-          return [...ranks].map((rank) => ({ rank, id: listing.id }));
-        })
-        .sort(byRank);
-      for (const shown of [1, all.length >> 1, all.length - 5]) {
-        const found = await leaders(scope, offersOf, { after: all[shown - 1]!, most: 20 });
-        expect(found.listings.map(({ id }, at) => ({ rank: found.ranks[at], id }))).toEqual(
-          all.slice(shown, shown + 20),
+      const ranked = listings.filter(passes).map((listing) =>
+        offersOf(listing)
+          .map((offer) => ({ rank: rankOf(ranking, listing, offer), id: listing.id, listing }))
+          .sort(byRank),
+      );
+      const all = ranked.flat().sort(byRank);
+      for (const after of [all[0]!, all[all.length >> 1]!, all.at(-10)!]) {
+        const past = ranked.flatMap((own) => own.find((each) => byRank(each, after) > 0) ?? []);
+        expect(await leaders(scope, offersOf, { after, most: 20 })).toEqual(
+          past.sort(byRank).slice(0, 20),
         );
       }
     }

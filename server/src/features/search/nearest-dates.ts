@@ -6,10 +6,10 @@ import { wantedDates } from "@amrai/core/wanted-dates";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { candidates } from "./candidates";
 import { currentGazetteer } from "./catalogue/catalogue";
 import type { Listing } from "./catalogue/listing";
 import { firstFree } from "./first-free";
+import { leaders } from "./leaders";
 import { offerMaker } from "./offers";
 import { scopeOf } from "./scope";
 import type { Scope } from "./scope";
@@ -30,18 +30,17 @@ export async function nearestDates(deps: Deps, search: Search) {
   const sort = search.maxPrice ? "price_low" : search.minPrice ? "price_high" : "recommended";
   const gazetteer = await currentGazetteer(deps);
   const scope = await shortlisted(scopeOf(gazetteer, { ...search, sort }), search);
-  const bookableOn = (dates: WantedDates) =>
-    candidates(scope, offerMaker(search, [dates]), { keeps: withinRules(today) });
+  const anyOne = { wanted: 1, keeps: withinRules(today) };
 
   const free: WantedDates[] = [];
   const others = around(asked, today);
   while (free.length < mostSuggested && scope.shelf?.listings.length) {
     const tried = take(others, datesAtOnce);
     if (tried.length === 0) break;
-    const found = await Promise.all(
-      tried.map((dates) => firstFree(deps, bookableOn(dates), { wanted: 1 })),
+    const answers = await Promise.all(
+      tried.map((dates) => firstFree(deps, scope, offerMaker(search, [dates]), anyOne)),
     );
-    free.push(...tried.filter((_, index) => found[index]?.length));
+    free.push(...tried.filter((_, index) => answers[index]?.found.length));
   }
   const items = free
     .slice(0, mostSuggested)
@@ -51,12 +50,14 @@ export async function nearestDates(deps: Deps, search: Search) {
 
 /** Keeps the listings that could take the party on some date, so that each date tries only those. */
 async function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Promise<Scope> {
-  const nextFitting = candidates(scope, offerMaker({ kind, guests, visitors }, []));
-  const listings = (await nextFitting(mostListingsTried)).map(({ listing }) => listing);
+  const offersOf = offerMaker({ kind, guests, visitors }, []);
+  const fitting = await leaders(scope, offersOf, { most: mostListingsTried });
+  const listings = fitting.map(({ listing }) => listing);
   // Any that is free will do, so they rank as they were found.
   const ranks = new Map(listings.map((listing, rank) => [listing, rank]));
   const ranking = { best: (listing: Listing) => ranks.get(listing) ?? 0 };
-  return { ...scope, shelf: { listings, ranks: [...ranks.values()] }, ranking, passes: () => true };
+  const shelf = { listings, ranks: [...ranks.values()] };
+  return { ...scope, ranking, shelf, unsorted: () => listings, passes: () => true };
 }
 
 function* around(asked: WantedDates[], today: IsoDate): Generator<WantedDates> {

@@ -1,5 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
-import { addDays } from "@amrai/core/dates";
+import { addDays, weekdayOf } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
 import { leftOver } from "@amrai/core/plan-stay";
 import { slotPrice, withFees } from "@amrai/core/pricing";
@@ -12,6 +12,7 @@ import type { Listing } from "./catalogue/listing";
 import { addedTotal, countNights, usualTotal } from "./catalogue/stretches";
 import type { CountedNights } from "./catalogue/stretches";
 import { isKnownTaken } from "./catalogue/taken-times";
+import { priceSieve } from "./price-bounds";
 
 /** For a slot, `nights` is the one night of its date, whose price it follows. */
 type Dates = Omit<StayDates, "slot"> & { nights: CountedNights };
@@ -26,7 +27,7 @@ export interface Offer {
   price: number;
 }
 
-export type PriceRange = Record<"min" | "max", number>;
+type PriceRange = Record<"min" | "max", number>;
 
 /**
  * A listing's offers within the search's prices, and within `range` too if one is given. They come
@@ -36,21 +37,27 @@ export type OffersOf = (listing: Listing, range?: PriceRange) => readonly Offer[
 
 export const none: readonly never[] = [];
 const noSlot = [null];
+const anyPrice: PriceRange = { min: 0, max: Infinity };
 
 export function offerMaker(search: Search, wanted: WantedDates[]): OffersOf {
-  const { kind, slotKind, minPrice = 0, maxPrice = Infinity } = search;
+  const { kind = "overnight", slotKind, minPrice = 0, maxPrice = Infinity } = search;
   const { guests, visitors } = partyOf(search);
-  const datesOf = datesByHours(wanted);
+  // Saturdays before Sundays, so that each choice can follow the one a week before it.
+  const choices = wanted.map(asNights).sort((a, b) => weekdayOf(a.checkIn) - weekdayOf(b.checkIn));
+  const datesOf = datesByHours(choices);
+  // All the choices are equally long.
+  const mayCost = priceSieve(kind, {
+    days: choices[0]?.days ?? none,
+    guests,
+    visitors,
+    addOns: none,
+  });
   const slotsOf = (listing: Listing) => (kind === "day" ? listing.slots : noSlot);
   const suits = (listing: Listing, slot: Slot | null) =>
     !leftOver(listing, { slot, guests, visitors }) &&
     (!slot || !slotKind || kindOf(slot) === slotKind);
-  const isWithin = (price: number, range?: PriceRange) =>
-    price >= minPrice &&
-    price <= maxPrice &&
-    (!range || (price >= range.min && price <= range.max));
 
-  function undated(listing: Listing, range?: PriceRange) {
+  function undated(listing: Listing, min: number, max: number) {
     let cheapest: Offer | undefined;
     for (const slot of slotsOf(listing)) {
       const price = fromPrice(slot ?? listing);
@@ -58,37 +65,59 @@ export function offerMaker(search: Search, wanted: WantedDates[]): OffersOf {
         cheapest = { dates: null, slot, total: 0, price };
       }
     }
-    return cheapest && isWithin(cheapest.price, range) ? [cheapest] : none;
+    return cheapest && cheapest.price >= min && cheapest.price <= max ? [cheapest] : none;
   }
 
-  function dated(listing: Listing, range?: PriceRange) {
+  function totalOf(listing: Listing, slot: Slot | null, { days, nights }: Dates, added: Paise) {
+    const usual = usualTotal(listing, nights);
+    const price = usual + added;
+    const beforeFees =
+      slot && days[0] ? slotPrice(listing, slot, days[0], { usual, price }) : price;
+    return withFees(beforeFees, listing, { days, slot, guests, visitors, addOns: none }).total;
+  }
+
+  function dated(listing: Listing, min: number, max: number) {
     let offers: Offer[] | undefined;
     for (const slot of slotsOf(listing)) {
       if (!suits(listing, slot)) continue;
+      const hasSeasons = slot && listing.seasons?.some(({ slots }) => slots.length > 0);
+      let total = 0;
+      let lastAdded = 0;
+      let weekLater = 0;
       for (const dates of datesOf(listing, slot)) {
-        const stay = { days: dates.days, slot, guests, visitors, addOns: none };
-        const { total } = withFees(beforeFees(listing, slot, dates), listing, stay);
+        const added = addedTotal(listing.stretches, dates.nights);
+        // A stay costs what it did a week before, unless a stretch or a slot's season differs.
+        if (dates.nights.first !== weekLater || added !== lastAdded || hasSeasons) {
+          total = totalOf(listing, slot, dates, added);
+        }
+        lastAdded = added;
+        weekLater = dates.nights.first + 7;
         const price = total / dates.days.length;
-        if (isWithin(price, range) && mayBeFree(listing, slot, dates)) {
+        if (price >= min && price <= max && mayBeFree(listing, slot, dates)) {
           (offers ??= []).push({ dates, slot, total, price });
         }
       }
     }
-    return offers?.sort((a, b) => startOf(a) - startOf(b)) ?? none;
+    if (kind === "day") offers?.sort((a, b) => startOf(a) - startOf(b));
+    return offers ?? none;
   }
 
-  return wanted.length > 0 ? dated : undated;
+  return (listing, range = anyPrice) => {
+    const min = Math.max(minPrice, range.min);
+    const max = Math.min(maxPrice, range.max);
+    if (choices.length === 0) return undated(listing, min, max);
+    const hasRange = min > 0 || max < Infinity;
+    return !hasRange || mayCost(listing, min, max) ? dated(listing, min, max) : none;
+  };
 }
+
+/** A day out counts as the one night of its date. */
+export const asNights = ({ checkIn, checkOut = addDays(checkIn, 1) }: WantedDates) =>
+  overnightDates(checkIn, checkOut);
 
 /** On a day out nobody sleeps over, so everyone counts as a guest. */
 const partyOf = ({ kind, guests = 1, visitors = 0 }: Search) =>
   kind === "day" ? { guests: guests + visitors, visitors: 0 } : { guests, visitors };
-
-function beforeFees(listing: Listing, slot: Slot | null, { days, nights }: Dates) {
-  const usual = usualTotal(listing, nights);
-  const price = usual + addedTotal(listing.stretches, nights);
-  return slot && days[0] ? slotPrice(listing, slot, days[0], { usual, price }) : price;
-}
 
 const mayBeFree = ({ takenTimes, seasons }: Listing, slot: Slot | null, dates: Dates) =>
   !isKnownTaken(takenTimes, dates) && !(seasons && isClosed(seasons, { days: dates.days, slot }));
@@ -96,11 +125,8 @@ const mayBeFree = ({ takenTimes, seasons }: Listing, slot: Slot | null, dates: D
 const startOf = ({ dates }: Offer) => dates?.startsAt.getTime() ?? 0;
 
 /** Working out dates is slow, and most listings and slots keep the same few hours. */
-function datesByHours(wanted: WantedDates[]) {
-  const usual = wanted.map(({ checkIn, checkOut = addDays(checkIn, 1) }) => {
-    const dates = overnightDates(checkIn, checkOut);
-    return { dates, nights: countNights(dates) };
-  });
+function datesByHours(choices: StayDates[]) {
+  const usual = choices.map((dates) => ({ dates, nights: countNights(dates) }));
   const workOut = (listing: Listing, slot: Slot | null) =>
     usual.map(({ dates, nights }): Dates => {
       const own = slot && slotDates(dates.checkIn, slot);

@@ -1,8 +1,9 @@
 import type { PropertyCard, Search } from "@amrai/core/contract/search";
+import { maskContacts } from "@amrai/core/mask-contacts";
 import { perHead } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import { coverOf } from "../listings/cover";
-import type { Candidate } from "./candidates";
+import type { Candidate } from "./free-among";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
 
@@ -33,7 +34,7 @@ export function presentCard(
       checkIn: dates.checkIn,
       checkOut: dates.checkOut,
       slotId: slot?.id ?? null,
-      slotName: slot?.name ?? null,
+      slotName: slot && maskContacts(slot.name),
       total,
       perNight: Math.round(price),
       perHead: perHead(total, { guests, visitors }),

@@ -1,13 +1,10 @@
-import { amountOff, discountFor } from "@amrai/core/discounts";
-import { rupees } from "@amrai/core/money";
-import { fromPrice, ranking } from "@amrai/core/search";
+import { ranking } from "@amrai/core/search";
 import type { SearchKind, Sort } from "@amrai/core/search";
-import { maxNights } from "@amrai/core/stay";
 import type { Listing } from "./catalogue/listing";
-import { cheapestNight } from "./catalogue/stretches";
 import type { Offer } from "./offers";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
+import { lowestPrice } from "./price-bounds";
 
 /**
  * An order of results, in which a lower rank comes first. Where price decides, an offer's rank is
@@ -21,8 +18,7 @@ export type Ranking =
 const { priorReviews, priorStars, starsLostPerKm, instantBookStars } = ranking;
 
 export function rankingFor(sort: Sort, kind: SearchKind, city: City | undefined): Ranking {
-  if (sort === "price_low")
-    return { byPrice: 1, best: kind === "day" ? lowestForSlot : lowestForNight };
+  if (sort === "price_low") return { byPrice: 1, best: (listing) => lowestPrice(listing, kind) };
   if (sort === "price_high") return { byPrice: -1 };
   // The count is scaled to decide only between equal averages.
   if (sort === "rating")
@@ -37,19 +33,6 @@ export const rankOf = ({ byPrice, best }: Ranking, listing: Listing, offer: Offe
 /** The prices whose ranks lie between two, where price decides. */
 export const pricesBetween = ({ byPrice }: Ranking, first: number, last: number) =>
   byPrice && (byPrice > 0 ? { min: first, max: last } : { min: -last, max: -first });
-
-/** Fees only add to a night's price. A discount takes off its percentage, and may round up. */
-function lowestForNight(listing: Listing) {
-  const night = cheapestNight(listing);
-  const largest = listing.discounts && discountFor(listing.discounts, maxNights);
-  return largest ? night - amountOff(night, largest) - rupees(1) : night;
-}
-
-/** A slot's night can only raise its price, but a season can lower it. */
-function lowestForSlot({ slots, seasons = [] }: Listing) {
-  const inSeasons = seasons.flatMap((season) => season.slots.map(({ price }) => price ?? Infinity));
-  return Math.min(...slots.map(fromPrice), ...inSeasons);
-}
 
 function score(listing: Listing, city: City | undefined) {
   const { ratingAvg, ratingCount, instantBook } = listing;

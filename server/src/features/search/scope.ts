@@ -17,10 +17,11 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
     (a, b) => Number(!a.city) - Number(!b.city) || a.count - b.count,
   );
   const ranking = rankingFor(sort, kind, main.city);
-  const shelfBy = (best: (listing: Listing) => number) =>
-    main.sorted(`${sort} ${kind}`, (listing) =>
-      kind === "day" && listing.slots.length === 0 ? Infinity : best(listing),
-    );
+  const { best } = ranking;
+  // Those found by name differ in each search, so no shelf holds them.
+  const shelfBy = (order: string, rankOf: (listing: Listing) => number) =>
+    named ? undefined : main.sorted(order, rankOf);
+  const sells = (listing: Listing) => kind === "overnight" || listing.slots.length > 0;
   const filter = listingFilter(search);
   const isInOthers = (listing: Listing) => others.every((place) => gazetteer.holds(place, listing));
   return {
@@ -28,7 +29,9 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
     placeHasListings: (named?.length ?? main.count) > 0,
     city: main.city,
     ranking,
-    shelf: ranking.best && !named ? shelfBy(ranking.best) : undefined,
+    shelf:
+      best && shelfBy(`${sort} ${kind}`, (listing) => (sells(listing) ? best(listing) : Infinity)),
+    shelfBy,
     unsorted: () => named ?? main.unsorted(),
     passes: (listing: Listing) => filter(listing) && (others.length === 0 || isInOthers(listing)),
   };

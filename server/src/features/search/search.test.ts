@@ -108,6 +108,13 @@ test("stay rules leave a listing out, and the reply says so only if it is otherw
     items: [{ name: "Two nights" }],
     stayRuleNote: null,
   });
+
+  // It ranks ahead of these two, so it is the first page that leaves it out.
+  for (const name of ["Poor", "Poorer"])
+    await list("Bhongir", name, { ratingAvg: 1, ratingCount: 9 });
+  const page = (cursor?: string) =>
+    market.anyone.call(searchProperties, { query: { ...saturday, limit: 1, cursor } });
+  expect((await page((await page()).nextCursor!)).stayRuleNote).toMatch("Two nights is free");
 });
 
 test("a day out offers the first free slot that holds the party, with its price a head", async () => {
@@ -129,6 +136,38 @@ test("a day out offers the first free slot that holds the party, with its price 
   const day = { checkIn: query.checkIn, slotId: slots[1]!.id };
   await hold(await signUp(market), property, day);
   expect(await stays()).toMatchObject([{ slotName: "Evening" }]);
+});
+
+test("far down the price order a page gives up on listings shown already, and the next goes on", async () => {
+  const slot = (name: string, startTime: string, endTime: string, price: number) => ({
+    ...{ id: randomUUID(), name, startTime, endTime, baseGuests: 9, maxGuests: 9 },
+    ...{ weekdayPrice: rupees(price), weekendPrice: rupees(price) },
+  });
+  const [day, evening] = [slot("Day", "10:00", "18:00", 5000), slot("Eve", "19:00", "08:00", 7000)];
+  const { id } = await list("Shadnagar", "Both", { slots: [day, evening] });
+  await sql`
+    insert into properties
+    select copy.* from properties, generate_series(1, 260) as n,
+      jsonb_populate_record(properties, jsonb_build_object('id', md5(n::text))) as copy
+    where properties.id = ${id}`.execute(market.db);
+  await list("Shadnagar", "Middle", { slots: [slot("Day", "10:00", "18:00", 6000)] });
+  await list("Shadnagar", "Dear", { slots: [slot("Day", "10:00", "18:00", 9000)] });
+  const query = {
+    place: "Shadnagar",
+    kind: "day",
+    checkIn: "2027-02-10",
+    sort: "price_low",
+  } as const;
+  const page = (cursor: string) =>
+    market.anyone.call(searchProperties, { query: { ...query, cursor } });
+
+  const [cheapest] = (await search(query)).items;
+  const short = await page(`${cheapest!.stay!.total + 1}_${id}`);
+  expect(short.items).toMatchObject([{ name: "Middle" }]);
+  expect(await page(short.nextCursor!)).toMatchObject({
+    items: [{ name: "Dear" }],
+    nextCursor: null,
+  });
 });
 
 test("each filter keeps only the listings that meet it", async () => {

@@ -4,10 +4,10 @@ import { leftOver } from "@amrai/core/plan-stay";
 import { wantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { candidates } from "./candidates";
 import { currentGazetteer } from "./catalogue/catalogue";
 import { firstFree } from "./first-free";
 import { none, offerMaker } from "./offers";
+import type { OffersOf } from "./offers";
 import { scopeOf } from "./scope";
 import { withinRules } from "./stay-rule-note";
 
@@ -23,11 +23,9 @@ export async function countSlotMatches(deps: Deps, overnight: Search) {
 
   const offersOf = offerMaker(search, dates);
   const sleepers = { slot: null, guests, visitors };
-  const matches = candidates(
-    scopeOf(await currentGazetteer(deps), search),
-    (listing) => (leftOver(listing, sleepers) ? offersOf(listing) : none),
-    { keeps: withinRules(today) },
-  );
-  const { length } = await firstFree(deps, matches, { wanted: mostCounted + 1 });
+  const matches: OffersOf = (listing) => (leftOver(listing, sleepers) ? offersOf(listing) : none);
+  const scope = scopeOf(await currentGazetteer(deps), search);
+  const options = { wanted: mostCounted + 1, keeps: withinRules(today) };
+  const { length } = (await firstFree(deps, scope, matches, options)).found;
   return { count: Math.min(length, mostCounted), hasMore: length > mostCounted };
 }

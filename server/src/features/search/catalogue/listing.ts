@@ -1,5 +1,6 @@
 import type { ClockTime } from "@amrai/core/dates";
 import type { PropertyType } from "@amrai/core/listing";
+import type { Paise } from "@amrai/core/money";
 import type { Rates } from "@amrai/core/pricing";
 import type { SeasonTerms } from "@amrai/core/seasons";
 import type { Slot, StayTimes } from "@amrai/core/stay";
@@ -19,8 +20,19 @@ interface Hours {
   readonly hours: string;
 }
 
+/** Over all dates, and before fees. Those of slots are nothing where there are none. */
+export interface Extremes {
+  cheapestNight: Paise;
+  dearestNight: Paise;
+  cheapestSlot: Paise;
+  dearestSlot: Paise;
+  /** Of the guests that a slot's price includes. */
+  fewestIncluded: number;
+  mostIncluded: number;
+}
+
 /** An approved listing as the catalogue holds it. An edit replaces it whole. */
-export interface Listing extends Readonly<Rates & StayTimes>, Hours {
+export interface Listing extends Readonly<Rates & Extremes & StayTimes>, Hours {
   readonly id: string;
   readonly name: string;
   readonly type: PropertyType;

@@ -6,6 +6,7 @@ import type { Selectable } from "kysely";
 import { jsonBuildObject } from "kysely/helpers/postgres";
 import type { Db, Tables } from "../../../platform/database";
 import { statement } from "../../../platform/statement";
+import { extremesOf } from "../price-bounds";
 import type { Listing } from "./listing";
 import { packTogether } from "./packed";
 import type { Packed } from "./packed";
@@ -58,6 +59,7 @@ function toListings(rows: Row[], share: Share, today: IsoDate) {
 // A literal's fields lie side by side in memory, so those that every search reads come first.
 function toListing(row: Row, stretches: Packed, takenTimes: Packed, share: Share): Listing {
   const { town, district, state, pin, weekdayPrice, weekendPrice } = row;
+  const extremes = extremesOf(row, row.slots, stretches);
   return {
     amenityBits: amenityBits(row.amenities),
     partyBits: partyBitsOf(row.partyRules),
@@ -66,15 +68,21 @@ function toListing(row: Row, stretches: Packed, takenTimes: Packed, share: Share
     maxGuests: row.maxGuests,
     maxVisitors: row.maxVisitors,
     stayRules: share(row.stayRules),
-    slots: row.slots.length > 0 ? toSlots(row, share) : share([]),
-    weekdayPrice,
-    weekendPrice,
-    stretches,
+    cheapestNight: extremes.cheapestNight,
+    dearestNight: extremes.dearestNight,
+    cheapestSlot: extremes.cheapestSlot,
+    dearestSlot: extremes.dearestSlot,
+    fewestIncluded: extremes.fewestIncluded,
+    mostIncluded: extremes.mostIncluded,
     discounts: row.discounts.length > 0 ? share(row.discounts) : undefined,
     cleaningFee: row.cleaningFee,
     baseGuests: row.baseGuests,
     extraGuestFee: row.extraGuestFee,
     visitorFee: row.visitorFee,
+    slots: row.slots.length > 0 ? toSlots(row, share) : share([]),
+    weekdayPrice,
+    weekendPrice,
+    stretches,
     hours: share(row.checkInTime + row.checkOutTime),
     takenTimes,
     seasons: toSeasons(row, share),

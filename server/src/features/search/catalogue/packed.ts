@@ -12,6 +12,7 @@ export function packTogether(lists: readonly number[][]): Packed[] {
   const numbers = new Int32Array(sum(lists.map(({ length }) => length)));
   let end = 0;
   return lists.map((list) => {
+    if (list.length === 0) return empty;
     const start = end;
     numbers.set(list, start);
     end += list.length;
@@ -24,3 +25,5 @@ export const packAlone = (list: number[]): Packed => ({
   start: 0,
   end: list.length,
 });
+
+const empty = packAlone([]);

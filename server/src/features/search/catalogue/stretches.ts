@@ -14,7 +14,6 @@ import type { Packed } from "./packed";
 export type Stretches = Packed;
 
 type UsualPrices = Pick<Rates, "weekdayPrice" | "weekendPrice">;
-type NightPrices = UsualPrices & { stretches: Stretches };
 
 /** Asks checkout's own rule for the prices on each date where they can change. */
 export function stretchesOf(
@@ -70,14 +69,14 @@ export function addedTotal(stretches: Stretches, nights: CountedNights): Paise {
   return total;
 }
 
-export function cheapestNight({ weekdayPrice, weekendPrice, stretches }: NightPrices): Paise {
-  const { numbers } = stretches;
-  let cheapest = Math.min(weekdayPrice, weekendPrice);
-  for (let at = stretches.start; at < stretches.end; at += 4) {
-    const [onWeekdays, onWeekends] = [numbers[at + 2] ?? 0, numbers[at + 3] ?? 0];
-    cheapest = Math.min(cheapest, weekdayPrice + onWeekdays, weekendPrice + onWeekends);
+/** Every price that a night can have. */
+export function nightPrices({ weekdayPrice, weekendPrice }: UsualPrices, stretches: Stretches) {
+  const { numbers, start, end } = stretches;
+  const prices = [weekdayPrice, weekendPrice];
+  for (let at = start; at < end; at += 4) {
+    prices.push(weekdayPrice + (numbers[at + 2] ?? 0), weekendPrice + (numbers[at + 3] ?? 0));
   }
-  return cheapest;
+  return prices;
 }
 
 /** Those of a stay's nights that lie between two day numbers, at these prices. */

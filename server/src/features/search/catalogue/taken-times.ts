@@ -18,7 +18,8 @@ export const takenTimesOf = (propertyId: Expression<string>, now: Expression<Dat
   ]::integer[])
   from (
     select starts_at, ends_at from occupancy
-    where property_id = ${propertyId} and ends_at > ${now} and expires_at is null
+    where property_id = ${propertyId} and expires_at is null
+      and ends_at > ${now} and ends_at < ${now}::timestamptz + interval '3 years'
     order by ends_at limit ${sql.lit(mostPeriodsKept)}
   ) as next
 )`;

@@ -6,7 +6,8 @@ const mostCompletions = 50;
 
 /**
  * The listings that have each word in their name or as one of their places.
- * Read loosely, a word may be mistyped, and the last one unfinished.
+ * Read loosely, a word may be mistyped, and the last one unfinished. A listing then comes once for
+ * each word of its name that could be meant.
  */
 export function* namedLike(gazetteer: Gazetteer, words: string[], loosely: boolean) {
   const terms = words.map((word, index) => {
@@ -15,22 +16,18 @@ export function* namedLike(gazetteer: Gazetteer, words: string[], loosely: boole
     const size = named.reduce((total, listings) => total + listings.size, 0);
     return { named, size, place: gazetteer.places.get(key) };
   });
+
+  // A word that can only be part of a name finds every match, and the rarest does so soonest.
+  const [rarest] = terms.filter(({ place }) => !place).sort((a, b) => a.size - b.size);
+  const others = terms.filter((term) => term !== rarest);
   const fits = (listing: Listing) =>
-    terms.every(
+    others.every(
       ({ named, place }) =>
         named.some((listings) => listings.has(listing)) ||
         (place && gazetteer.holds(place, listing)),
     );
-
-  // A word that can only be part of a name finds every match, and the rarest does so soonest.
-  const [rarest] = terms.filter(({ place }) => !place).sort((a, b) => a.size - b.size);
-  const given = new Set<Listing>();
   for (const listings of rarest?.named ?? []) {
-    for (const listing of listings) {
-      if (given.has(listing) || !fits(listing)) continue;
-      given.add(listing);
-      yield listing;
-    }
+    for (const listing of listings) if (fits(listing)) yield listing;
   }
 }
 

@@ -48,7 +48,7 @@ function suggestionsFor({ kind, name, city, count, countByState }: Place): Place
 function propertiesLike(gazetteer: Gazetteer, text: string): PlaceSuggestion[] {
   if (text.length < shortestPropertyName) return [];
   const named = take(namedLike(gazetteer, wordsOf(text), true), mostProperties);
-  return named.map(({ id, name, locality }) => ({
+  return [...new Set(named)].map(({ id, name, locality }) => ({
     kind: "property",
     name,
     region: locality.town,
