@@ -72,10 +72,17 @@ type PageOf<R extends Route> = ReplyOf<R> & Pick<Page<unknown>, "nextCursor">;
 const pagesKey = (path: string, input: object): unknown[] => [path, input, "pages"];
 
 function pagesOf<R extends Route>(route: R, input: AnyInput) {
+  async function pageAt(cursor: string | null, signal: AbortSignal): Promise<PageOf<R>> {
+    const query = { ...input.query, cursor };
+    const page = (await call(route, { ...input, query }, signal)) as PageOf<R>;
+    const { items, nextCursor } = page as Partial<Page<unknown>>;
+    // A list asks for more only when it has grown, so an empty page would leave it waiting.
+    return items?.length === 0 && nextCursor ? pageAt(nextCursor, signal) : page;
+  }
   return {
     queryKey: pagesKey(route.path, input),
-    queryFn: ({ pageParam: cursor, signal }: { pageParam: string | null; signal: AbortSignal }) =>
-      call(route, { ...input, query: { ...input.query, cursor } }, signal) as Promise<PageOf<R>>,
+    queryFn: ({ pageParam, signal }: { pageParam: string | null; signal: AbortSignal }) =>
+      pageAt(pageParam, signal),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }: Pick<Page<unknown>, "nextCursor">) => nextCursor,
   };

@@ -28,13 +28,14 @@ const card: PropertyCard = {
   stay: null,
 };
 
-const found = reply(searchProperties, {
+const page = {
   items: [card],
   nextCursor: null,
   placeName: "Hyderabad",
   placeHasListings: true,
   stayRuleNote: null,
-});
+};
+const found = reply(searchProperties, page);
 
 const press = async (text: string) => fireEvent.press(await screen.findByText(text));
 
@@ -75,6 +76,14 @@ test("a place's link opens its search, whose cards load more photos only when sw
 
   fireEvent.scroll(link.findByType(ScrollView), { nativeEvent: { contentOffset: { x: 1 } } });
   await waitFor(() => expect(link.findByType(PhotoImage).props.address).toContain("/pool"));
+});
+
+test("an empty page that has a next one is not taken for the end", async () => {
+  const pages = reply(searchProperties, ({ query }) =>
+    query.cursor ? page : { ...page, items: [], nextCursor: "more" },
+  );
+  await renderScreen("/explore", { replies: [pages], user: null });
+  expect(await screen.findByText("Mango Grove")).toBeOnTheScreen();
 });
 
 test("a heart fills at once, and empties again if saving fails", async () => {
