@@ -114,6 +114,7 @@ async function comingTrips(market: BrowserMarketplace, places: Places, guest: Pe
       ...party(market, 21),
       guests: 54,
       visitors: 40,
+      billing: { state: "Telangana", address: "12 Road No. 3, Banjara Hills, Hyderabad" },
       addOnIds: palace.addOns.filter(({ per }) => per !== "guest_day").map(({ id }) => id),
     }),
     requested: await book(market, guest, kothi, party(market, 30, 3)),

@@ -142,6 +142,7 @@ function travelling({ guest, newcomer, trips }: World): Entries {
         act: pressing("Increase nights"),
         only: "desktop",
       },
+      alreadyOpen: at(`/${trips.changeAsked.id}/change`),
       dates: { ...change, act: pressing(/Move to other dates/) },
       review: {
         ...change,

@@ -93,14 +93,14 @@ function Trip({ booking, onRefresh }: { booking: Booking; onRefresh: () => Promi
 }
 
 function Stay({ booking }: { booking: Booking }) {
-  const facts = [booking.town, booking.slotName, describeParty(booking)].filter(Boolean);
+  const facts = [booking.slotName, describeParty(booking)].filter(Boolean);
   return (
     <>
       <PlaceCard
         id={booking.propertyId}
         photo={booking.cover}
         name={booking.propertyName}
-        detail={facts.join(" · ")}
+        detail={`${booking.town}\n${facts.join(" · ")}`}
       />
       <StayTimes {...booking} />
       {Boolean(booking.paid) && <MessageButton bookingId={booking.id} reader="guest" />}
