@@ -60,6 +60,8 @@ export function openPool(settings: DatabaseSettings, log: Log) {
     types: columnTypes(),
     pipeline: true,
     connectionTimeoutMillis: 10_000,
+    // A connection takes its plans with it, so it should outlast the lulls between bookings.
+    idleTimeoutMillis: 180_000,
     lock_timeout: 8000,
     statement_timeout: 15_000,
     query_timeout: 20_000,
