@@ -8,13 +8,28 @@ import { isPublic } from "./public-connections";
 const calendar = "BEGIN:VCALENDAR\r\nX-WR-CALNAME:आम बाग़\r\nEND:VCALENDAR\r\n";
 const gzipped = { "content-encoding": "gzip" };
 
+/** A small download that unpacks, in three layers, to gigabytes of empty pieces and no text. */
+const layered = [50_000, 400, 8].reduce(
+  (inner, copies) => Buffer.concat(Array(copies).fill(gzipSync(inner))),
+  Buffer.alloc(0),
+);
+
 const site = await serveOnLoopback(({ url = "" }, response) => {
   const [path, to] = url.split("?to=");
   if (to) return response.writeHead(302, { location: to }).end();
   if (path === "/loop") return response.writeHead(302, { location: "/loop" }).end();
   if (path === "/feed") return response.writeHead(200, gzipped).end(gzipSync(calendar));
   if (path === "/huge") return response.writeHead(200, gzipped).end(gzipSync(Buffer.alloc(6e6)));
+  if (path === "/layered") {
+    return response.writeHead(200, { "content-encoding": "gzip, gzip, gzip" }).end(layered);
+  }
   if (path === "/stalled") return void response.write("BEGIN:VCALENDAR");
+  if (path === "/stalled-packed") {
+    return void response.writeHead(200, gzipped).write(gzipSync(calendar).subarray(0, 20));
+  }
+  if (path === "/stalled-redirect") {
+    return void response.writeHead(302, { location: "/stalled" }).write("Moved");
+  }
   if (path === "/cut") {
     response.writeHead(200, { "content-length": 999 });
     return void response.write(calendar, () => response.destroy());
@@ -65,9 +80,13 @@ it("sends a link's password to its own site, and to no other", async () => {
   ]);
 });
 
-it("gives up on a site that stalls", async () => {
+it.each(["/stalled", "/stalled-packed", "/stalled-redirect"])("gives up on %s", async (path) => {
   const impatient = createFeedFetcher({ ...reachingOurSite, timeoutSeconds: 0.05 });
-  await expect(impatient.fetch(`${site.url}/stalled`)).rejects.toThrow("took too long");
+  await expect(impatient.fetch(site.url + path)).rejects.toThrow("took too long");
+});
+
+it("unpacks only one layer, since more could keep it busy long after its time is up", async () => {
+  await expect(feeds.fetch(`${site.url}/layered`)).rejects.toThrow("larger than");
 });
 
 it.each([

@@ -1,6 +1,8 @@
 import { unescape } from "node:querystring";
-import { fetch } from "undici";
-import type { Response } from "undici";
+import { pipeline } from "node:stream";
+import { createGunzip } from "node:zlib";
+import { request } from "undici";
+import type { Dispatcher } from "undici";
 import { FeedFailure, type FeedFetcher } from "../ports/feeds";
 import { openPublicConnections } from "./public-connections";
 
@@ -12,7 +14,8 @@ interface FeedPolicy {
   timeoutSeconds?: number;
 }
 
-type Get = (url: URL | null) => Promise<Response>;
+type Reply = Dispatcher.ResponseData;
+type Get = (url: URL | null) => Promise<Reply>;
 
 const maxBytes = 5 * 2 ** 20;
 const maxRedirects = 5;
@@ -35,13 +38,10 @@ export function createFeedFetcher({
         const headers = {
           "user-agent": "Amrai calendar sync",
           accept: "text/calendar, */*;q=0.5",
+          "accept-encoding": "gzip",
           ...loginIn(url),
         };
-        return fetch(url.origin + url.pathname + url.search, {
-          dispatcher,
-          headers,
-          redirect: "manual",
-        });
+        return request(url, { dispatcher, headers });
       });
     } catch (error) {
       throw failureOf(error);
@@ -54,25 +54,34 @@ export function createFeedFetcher({
   return {
     fetch: (address) => visit((get) => download(get, address)),
     redirectOf: (address) =>
-      visit(async (get) => (await get(URL.parse(address))).headers.get("location")).catch(
-        () => null,
-      ),
+      visit((get) => get(URL.parse(address)).then(locationIn)).catch(() => null),
   };
 }
 
 async function download(get: Get, address: string) {
   let url = URL.parse(address);
   for (let followed = 0; followed <= maxRedirects; followed++) {
-    const { ok, status, headers, body } = await get(url);
-    if (ok) return body ? readWithinLimit(body) : "";
-    const location = redirects.includes(status) && headers.get("location");
-    if (!location) throw failureOfStatus(status);
+    const reply = await get(url);
+    if (reply.statusCode < 300) return readWithinLimit(unpacked(reply));
+    const location = redirects.includes(reply.statusCode) && locationIn(reply);
+    if (!location) throw failureOfStatus(reply.statusCode);
     url = URL.parse(location, url?.href);
   }
   throw new FeedFailure("redirects");
 }
 
-/** A private calendar's link may hold a name and a password, which `fetch` takes only as a header. */
+const locationIn = ({ headers }: Reply) => headers.location?.toString() ?? null;
+
+/**
+ * One layer at most. `fetch` would unpack five, and a few kilobytes packed that deep can keep it
+ * busy for hours after the download has ended. Whoever reads the result hears of any failure.
+ */
+function unpacked({ headers, body }: Reply) {
+  const isPacked = /gzip/i.test(String(headers["content-encoding"]));
+  return isPacked ? pipeline(body, createGunzip(), () => undefined) : body;
+}
+
+/** A private calendar's link may hold a name and a password, which undici takes only as a header. */
 function loginIn({ username, password }: URL): Record<string, string> {
   const login = Buffer.from(unescape(`${username}:${password}`)).toString("base64");
   return username || password ? { authorization: `Basic ${login}` } : {};
@@ -92,9 +101,7 @@ async function readWithinLimit(body: AsyncIterable<Uint8Array>) {
 
 function failureOf(error: unknown): FeedFailure {
   if (error instanceof FeedFailure) return error;
-  const { cause, code } = error as NodeJS.ErrnoException;
-  // `fetch` wraps whatever went wrong in an error of its own.
-  if (cause) return failureOf(cause);
+  const { code } = error as NodeJS.ErrnoException;
   return new FeedFailure(code === "ENOTFOUND" ? "no_site" : "not_downloaded");
 }
 
