@@ -100,6 +100,20 @@ describe.each([
     expect(await balances(market, booking)).toMatchObject(once);
   });
 
+  it("takes a new key after a week, in case Razorpay only repeats a refusal that it saved", async () => {
+    const { id } = await hungThenRefused[kind]();
+    const attempts = market.db.selectFrom("transferAttempts").where("transferId", "=", id);
+    const keys = () => attempts.select("idempotencyKey").execute();
+    const first = await keys();
+    await market.razorpay.landHungRequests();
+    await market.advance(6 * day);
+    expect(await keys()).toEqual(first);
+    letBanks("process");
+    for (const minutes of [2 * day, 3]) await market.advance(minutes);
+    expect(await keys()).not.toEqual(first);
+    expect(await attempts.select("status").execute()).toEqual([{ status: "paid" }]);
+  });
+
   it("is kept from staff for a day, so a landing in that time pays once", async () => {
     const { booking, transfers, id } = await hungThenRefused[kind]();
     await market.advance(day - 2);

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { dayMs, hourMs } from "@amrai/core/dates";
+import { after, dayMs, hourMs } from "@amrai/core/dates";
 import { sql } from "kysely";
 import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Db, Tables, Tx } from "../../platform/database";
@@ -10,6 +10,8 @@ export type Attempt = Selectable<Attempts>;
 
 /** How long Razorpay is given to carry out a request that it did not answer. */
 const landingMs = dayMs;
+/** Razorpay may answer a key with the refusal that it saved, so no key is tried for longer than this. */
+const keyKeptMs = 7 * dayMs;
 
 /** 32 characters, which leaves room for a number in a receipt and fits RazorpayX's keys. */
 export const keyFrom = (...parts: (string | number)[]) =>
@@ -45,6 +47,13 @@ export function hoursToLand(attempts: Attempt[], now: Date): number {
     gatewayId || !unansweredAt ? 0 : unansweredAt.getTime() + landingMs - now.getTime(),
   );
   return Math.ceil(Math.max(0, ...ends) / hourMs);
+}
+
+/** Whether this request went unanswered lately. A key begins with the digest of its request. */
+export function awaitsAnswerTo(attempt: Attempt, digest: string, now: Date) {
+  const { unansweredAt, idempotencyKey } = attempt;
+  const isRecent = unansweredAt !== null && now < after(unansweredAt, keyKeptMs);
+  return isRecent && idempotencyKey?.startsWith(digest);
 }
 
 /** An attempt as the staff's list of differences names it. */

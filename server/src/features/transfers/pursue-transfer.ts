@@ -4,7 +4,15 @@ import type { Deps } from "../../platform/deps";
 import { enqueue, nextPoll } from "../../platform/jobs";
 import type { Job } from "../../platform/jobs";
 import { GatewayRefusal, GatewaySetupFault, GatewayUnavailable } from "../../ports/gateway";
-import { addAttempt, hoursToLand, isLive, keyFrom, nextReceipt, updateAttempt } from "./attempts";
+import {
+  addAttempt,
+  awaitsAnswerTo,
+  hoursToLand,
+  isLive,
+  keyFrom,
+  nextReceipt,
+  updateAttempt,
+} from "./attempts";
 import type { Attempt } from "./attempts";
 import { openCatchUps } from "./catch-ups";
 import { closeUnsent, makeCurrent, markFailed, takeIn, withdrawRequest } from "./take-in";
@@ -121,14 +129,14 @@ async function beginAttempt<T extends Transfer>(locked: Locked<T>) {
   // A refusal left nothing at Razorpay to keep an id of, so its row serves again.
   const refused = attempts.find((it) => it.receipt === receipt);
   // Razorpay carries out one request for each key, so an unanswered request keeps its key through
-  // every retry. One for another amount, way or account needs a new key, and must wait.
+  // its retries. One for another amount, way or account needs a new key, and must wait.
   const digest = keyFrom(
     receipt,
     amount,
     Number(transfer.fallback),
     sealedBank?.toString("hex") ?? "",
   );
-  const isRepeat = refused?.unansweredAt && refused.idempotencyKey?.startsWith(digest);
+  const isRepeat = refused && awaitsAnswerTo(refused, digest, now);
   if (!isRepeat && hoursToLand(attempts, now) > 0) return postpone(locked);
 
   const asked = {
