@@ -13,6 +13,7 @@ import {
   nightsFrom,
   reread,
 } from "../../../../test/support/bookings";
+import { daySlot } from "../../../../test/support/calendar";
 import { publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp } from "../../../../test/support/people";
@@ -149,6 +150,16 @@ describe("a hold", () => {
     });
     expect(await trips()).toEqual([]);
     expect((await hold(scene.guest, scene.property, await asShown())).actions).toEqual(["pay"]);
+  });
+
+  it.each([
+    { guests: 12, payNow: "advance", note: "Late", billing: { state: "Goa" } },
+    { checkOut: undefined, slotId: daySlot.id, occasion: "birthday", acceptsRules: true },
+  ] as const)("answers with just what a read of it gives (%#)", async (choices) => {
+    const [slots, rules] = [JSON.stringify([daySlot]), "Ring 91234 56780 at the gate."];
+    await edit({ slots, rules, partyRules: JSON.stringify(partyRules) });
+    const held = await hold(scene.guest, scene.property, { ...nightsFrom(market, 40), ...choices });
+    expect(held).toStrictEqual(await reread(scene.guest, held));
   });
 
   it("tells a repeated key's request by its nested fields too, in whatever order they come", async () => {
