@@ -35,6 +35,10 @@ export const codeEntry = object({ code: oneTimeCode });
 /** A random secret that the device makes once and keeps. It tells the device from others on its network. */
 const deviceKey = optional(line(16, 100));
 
+/** Goes before a device key that came in a link. Anyone can send a link, so it is never remembered. */
+// Not translated: only the server reads it.
+export const linkKeyMark = "link:";
+
 export const sendEmailCode = route({
   method: "POST",
   path: "/v1/auth/email-codes",

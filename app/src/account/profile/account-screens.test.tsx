@@ -59,6 +59,17 @@ test("a pasted code signs a newcomer in, and their token goes to secure storage"
   await waitFor(() => expect(services.tokenStore.write).toHaveBeenCalledWith("fresh"));
 });
 
+test("a device key that came in a link is sent marked as such", async () => {
+  const replies = [reply(accounts.sendEmailCode)];
+  const { requests } = await renderScreen("/sign-in?deviceKey=theirs", { user: null, replies });
+  await type("Email or mobile number", "nisha@example.com");
+  await press("Email me a code");
+
+  await screen.findByLabelText("6-digit code");
+  const { body } = requests.find(({ route }) => route === accounts.sendEmailCode)!;
+  expect(body.deviceKey).toBe(`${accounts.linkKeyMark}theirs`);
+});
+
 test("Google's name fills in a newcomer's first profile form", async () => {
   const session = { token: "fresh", user };
   await renderScreen("/", {

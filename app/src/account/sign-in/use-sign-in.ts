@@ -29,7 +29,8 @@ export function useSignIn() {
   const isEntrance = route.name === "SignIn";
   const user = useUser();
   const ownKey = useDeviceKey();
-  const deviceKey = (route.params as ScreenParams["SignIn"] | undefined)?.deviceKey ?? ownKey;
+  const linkKey = (route.params as ScreenParams["SignIn"] | undefined)?.deviceKey;
+  const deviceKey = linkKey ? accounts.linkKeyMark + linkKey : ownKey;
   const [codeSentTo, setSentTo] = useSentCode("sign-in");
   const [lastAddress, setLastAddress] = useState("");
   const [givenName, setGivenName] = useState("");

@@ -1,3 +1,4 @@
+import { linkKeyMark } from "@amrai/core/contract/accounts";
 import { after, dateInIndia, dayMs } from "@amrai/core/dates";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -43,7 +44,9 @@ export const emailedKey = ({ vault }: Deps, email: string, sentAt: Date) =>
 
 function hasEmailedKey(deps: Deps, address: string, { deviceKey }: Caller) {
   const now = deps.clock.now();
-  return [now, after(now, -dayMs)].some((day) => deviceKey === emailedKey(deps, address, day));
+  return [now, after(now, -dayMs)].some(
+    (day) => deviceKey === linkKeyMark + emailedKey(deps, address, day),
+  );
 }
 
 export async function rememberCaller(
@@ -53,7 +56,7 @@ export async function rememberCaller(
   address: string,
   caller: Caller,
 ) {
-  const lasting = hasEmailedKey(deps, address, caller) ? { client: caller.client } : caller;
+  const lasting = caller.deviceKey?.startsWith(linkKeyMark) ? { client: caller.client } : caller;
   const rows = marksOf(deps, address, lasting).map(({ key, days }) => ({
     key,
     userId,

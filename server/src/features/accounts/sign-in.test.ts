@@ -194,7 +194,7 @@ describe("a stranger", () => {
     expect(await at("203.0.113.1", "the key of a new phone").ask(email)).toBe(429);
 
     const key = /sign-in\?deviceKey=(\S+)/.exec(market.mail.sent(email)[0].text)?.[1];
-    expect(await at("203.0.113.1", key).signIn(email)).toBe(200);
+    expect(await at("203.0.113.1", api.linkKeyMark + key).signIn(email)).toBe(200);
   });
 
   it("on five networks can't spoil the code of a program that sends no device key", async () => {
@@ -269,6 +269,15 @@ describe("a number that may have passed to someone else", () => {
     await expect(enter()).rejects.toMatchObject({ code: "number_in_doubt" });
     await expect(enter({ holder: { name: "Raju" } })).rejects.toMatchObject({ status: 400 });
     expect(await enter({ holder: { name: "ramu" } })).toMatchObject({ id });
+  });
+
+  it("remembers no key from a link, which a stranger could have made up and sent", async () => {
+    const { mobile } = await signInByText(market);
+    const planted = `${api.linkKeyMark}the key that a stranger chose`;
+    await textedTo(mobile, planted).then((enter) => enter());
+    quietFor(91);
+    const enter = await textedTo(mobile, planted);
+    await expect(enter()).rejects.toMatchObject({ code: "number_in_doubt" });
   });
 
   it("gives its next holder five guesses, or an account of their own", async () => {
