@@ -56,6 +56,19 @@ it("gives out no lost invoice's number again, and none until the journal has bee
   expect(await desk.staff.call(getTaxReturn, { query })).toMatch(/000001,.*000006,6,2/);
 });
 
+it("numbers invoices after a start, though Razorpay's books can't be read", async () => {
+  const held = await stays.hold(scene.guest, scene.property, stays.longWeekend(market));
+  market.razorpay.faults.down = true;
+  await market.restart();
+  await market.razorpay.pay(held.orderId);
+  await market.settle();
+  const { items } = await invoicesOf(scene.guest, held);
+
+  market.razorpay.faults.down = false;
+  await market.advance(1);
+  expect(items).toHaveLength(2);
+});
+
 it("deletes a deleted account again, once the stay that it had cancelled is cancelled again", async () => {
   const booking = await book(30);
   await loseInARestore(async () => {

@@ -36,7 +36,7 @@ export async function catchUp(deps: Deps) {
   const forRefunds = await openCatchUps(db, "refund");
   const forPayouts = await openCatchUps(db, "payout");
   if (forRefunds.length + forPayouts.length === 0) return;
-  if (forRefunds[0]) await readJournal(deps, forRefunds[0].startedAt);
+  await readJournal(deps);
   const to = clock.now();
   const gap = { from: await uncomparedSince(db, to), to };
   try {
@@ -59,14 +59,17 @@ export async function catchUp(deps: Deps) {
   }
 }
 
-async function readJournal(deps: Deps, startedAt: Date) {
+async function readJournal(deps: Deps) {
   const { db, clock } = deps;
-  await recoverJournal(deps, startedAt);
+  const starts = await openCatchUps(db, "journal");
+  if (!starts[0]) return;
+  await recoverJournal(deps, starts[0].startedAt);
   for (const kind of ["takeover", "bank_entry"] as const) {
     for (const entry of await lostEntries(db, kind)) {
       await noteDifference(db, `${kind}_lost`, entry, clock.now());
     }
   }
+  await endCatchUps(db, starts);
 }
 
 export const slowCatchUp = attentionSource({

@@ -43,6 +43,8 @@ export interface TransferColumns {
   paidAt: Date | null;
 }
 
+export type Book = TransferName | "journal";
+
 declare module "../../platform/database" {
   interface Tables {
     /** One row for each time that money was sent, or asked to be, for a refund or a payout. */
@@ -69,7 +71,7 @@ declare module "../../platform/database" {
       /** How much of a repeat its payee has paid back into our bank. */
       sentBack: Generated<Paise>;
     };
-    /** A start of the server, until what Razorpay did before it has been taken in. */
-    catchUps: { id: Generated<number>; transfer: TransferName; startedAt: Date };
+    /** A start of the server, until what one book recorded before it has been taken in. */
+    catchUps: { id: Generated<number>; transfer: Book; startedAt: Date };
   }
 }
