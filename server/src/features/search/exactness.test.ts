@@ -210,6 +210,7 @@ test("every page agrees with brute force while a second process changes listings
       const found = await everyPage(query);
       expect(found).toEqual(await searchByBruteForce(market, query));
       seen.cards += found.length;
+      await expectFoundByItsPrice(query);
     }),
     { seed: 7, numRuns: 150, endOnFailure: true },
   );
@@ -273,6 +274,17 @@ async function everyPage(query: Search, cursor?: string): Promise<object[]> {
     checkIn: stay?.checkIn,
   }));
   return page.nextCursor ? [...cards, ...(await everyPage(query, page.nextCursor))] : cards;
+}
+
+/** The first by price is the likeliest to beat a bound, and the narrowest range shows if it does. */
+async function expectFoundByItsPrice(search: Search) {
+  const sort = search.sort === "price_low" ? search.sort : "price_high";
+  const first = async (minPrice?: number, maxPrice?: number) => {
+    const query = { ...search, sort, minPrice, maxPrice, limit: 1 } as const;
+    return (await market.anyone.call(searchProperties, { query })).items[0];
+  };
+  const card = await first();
+  if (card?.stay) expect(await first(card.stay.perNight - 1, card.stay.perNight + 1)).toEqual(card);
 }
 
 async function pricesIn(place: string) {
