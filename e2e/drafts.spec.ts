@@ -23,12 +23,12 @@ async function delayWrites(page: Page) {
   return () => Promise.all([page.waitForEvent("requestfinished", isWrite), release()]);
 }
 
-/** The owner's next write reaches the server, and its reply is lost. */
+/** The owner's next write reaches the server, and so does its repeat, but both replies are lost. */
 async function loseNextReply(page: Page) {
-  let isLost = false;
+  let toLose = 2;
   await page.route("**/v1/host/**", async (route) => {
-    if (isLost || route.request().method() === "GET") return route.continue();
-    isLost = true;
+    if (toLose === 0 || route.request().method() === "GET") return route.continue();
+    toLose--;
     await route.fetch();
     await route.abort();
   });

@@ -34,6 +34,13 @@ export const unreachable = (): ApiError =>
     message: t("We can't reach Amrai. Check your connection and try again."),
   });
 
+/** For a write with no reply. Its words stay true when a refresh then shows that it was done. */
+export const outcomeUnknown = (): ApiError =>
+  new ApiError(0, {
+    code: "unreachable",
+    message: t("We got no answer. Check your connection and try again if this isn't done."),
+  });
+
 /** A proxy in front of the API answers with a page of its own, so the body may be anything. */
 export function refusal(status: number, body: string): ApiError {
   try {

@@ -142,16 +142,31 @@ describe("a write's key", () => {
     expect(await keysOf({}, write)).not.toEqual([key]);
   });
 
+  test("goes out once more by itself after a lost reply, and brings the result", async () => {
+    const answer = jest.fn().mockImplementationOnce(lost).mockResolvedValue({ id: "grove" });
+    const requests = answerWith([reply(createListing, answer)]);
+    expect(await start("Jamun Court")).toEqual({ id: "grove" });
+    expect(requests).toEqual([requests[0], requests[0]]);
+  });
+
+  test("does not go out again as whoever has signed in since", async () => {
+    function changeHands() {
+      signIn({ token: "second", user: { ...user, id: "ravi" } });
+      return lost();
+    }
+    expect(await keysOf(changeHands, () => start("Imli House"))).toHaveLength(1);
+  });
+
   test("is new when another write to the record came between", async () => {
     const nights = { from: "2027-02-11", to: "2027-02-12" };
     const input: any = { params: { id: "grove" }, body: nights, query: nights };
-    const first = await keysOf(lost, () => api(blockNights, input));
+    const [first] = await keysOf(lost, () => api(blockNights, input));
     await keysOf(lost, () => api(unblockNights, input));
-    expect(await keysOf({}, () => api(blockNights, input))).not.toEqual(first);
+    expect(await keysOf({}, () => api(blockNights, input))).not.toEqual([first]);
   });
 
   test("outlasts a restart, with nothing of what was sent", async () => {
-    const first = await keysOf(lost, () => start("Neem Creek"));
+    const [first] = await keysOf(lost, () => start("Neem Creek"));
     expect(await AsyncStorage.getItem("amrai.retry-keys")).not.toContain("Neem");
 
     let restarted = api;
@@ -160,6 +175,6 @@ describe("a write's key", () => {
       require("./session").signIn({ token: "first", user });
       restarted = require("./client").api;
     });
-    expect(await keysOf({}, () => start("Neem Creek", restarted))).toEqual(first);
+    expect(await keysOf({}, () => start("Neem Creek", restarted))).toEqual([first]);
   });
 });

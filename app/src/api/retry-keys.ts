@@ -2,9 +2,10 @@ import { retryKeyMs, takesRetryKey } from "@amrai/core/contract/route";
 import type { Route } from "@amrai/core/contract/route";
 import { minuteMs } from "@amrai/core/dates";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { hashKey } from "@tanstack/react-query";
+import { hashKey, onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { ApiError } from "./api-error";
+import { ApiError, outcomeUnknown } from "./api-error";
+import { useSession } from "./session";
 
 interface Unanswered {
   key: string;
@@ -33,6 +34,7 @@ const whenRestored = () => (restored ??= restore().catch(console.warn));
 /**
  * Sends a write with an `Idempotency-Key`. A second tap, or a retry after a lost reply or a
  * restart, carries the same key, and the server then answers it without acting again.
+ * So a write that gets no reply is sent once more, which usually brings the result.
  */
 export async function withRetryKey<T>(
   route: Route,
@@ -44,13 +46,23 @@ export async function withRetryKey<T>(
   const subject = input.params?.id ?? route.path;
   const key = keyFor(subject, route, hashKey([route.method, route.path, input]));
   await save();
+  const headers = { "idempotency-key": key };
+  const [sender, hadSignal] = [useSession.getState().token, onlineManager.isOnline()];
+  const mayHaveArrived = (error: unknown) =>
+    hadSignal && error instanceof ApiError && error.status === 0;
+  // A repeat must not undo a later write to the record, or go out as whoever signed in next.
+  const isStillMeant = () =>
+    unanswered[subject]?.key === key && useSession.getState().token === sender;
   try {
-    const reply = await send({ "idempotency-key": key });
+    const reply = await send(headers).catch((error: unknown) => {
+      if (mayHaveArrived(error) && isStillMeant()) return send(headers);
+      throw error;
+    });
     forget(key);
     return reply;
   } catch (error) {
     if (error instanceof ApiError && !error.isTemporary) forget(key);
-    throw error;
+    throw mayHaveArrived(error) ? outcomeUnknown() : error;
   }
 }
 

@@ -216,7 +216,7 @@ test("a mobile that was added, though its reply was lost, asks for no more codes
     reply(ways.listSignInWays, { items, nextCursor: null }),
     reply(ways.sendAddressCode),
     reply(ways.addAddress, ({ body }) => {
-      items.push({ kind: "mobile", address: body.address });
+      items[0] = { kind: "mobile", address: body.address };
       throw new Error("No signal");
     }),
   ];

@@ -163,7 +163,8 @@ test("a part of a large balance is paid by UPI, and its lost report is sent agai
     .fn(async () =>
       Object.assign(owing, { due: due - part, balance: { payableAtOnce: true, part: null } }),
     )
-    .mockRejectedValueOnce(new Error("No signal"));
+    .mockRejectedValueOnce(new Error("No signal"))
+    .mockRejectedValueOnce(new Error("Still no signal"));
   const { requests } = await renderScreen("/trips/trip", {
     now: sample.now,
     services: { paymentSheet },
@@ -195,7 +196,7 @@ test("a problem whose reply was lost gives its number, and is not asked for agai
     replies: [
       reply(problemRoutes.guest.list, { items, nextCursor: null }),
       reply(problemRoutes.guest.report, () => {
-        items.push({ number: "P-1001", threadId: "thread", closedAt: null } as Problem);
+        items[0] = { number: "P-1001", threadId: "thread", closedAt: null } as Problem;
         throw new Error("No signal");
       }),
     ],
