@@ -113,6 +113,13 @@ export const createListing = route({
 
 const ownListing = { access: "edit_listing", params: byId, reply: listing } as const;
 
+const approvalFields = {
+  /** Refuses the change as `needs_review` if it would send an approved listing back to review. */
+  keepApproval: optional(boolean),
+};
+const approvalTerms = object(approvalFields);
+export type ApprovalTerms = Infer<typeof approvalTerms>;
+
 export const getListing = route({
   ...ownListing,
   method: "GET",
@@ -125,6 +132,7 @@ export const editListing = route({
   method: "PATCH",
   path: "/v1/host/properties/:id",
   summary: "Change some fields. A new name, description or location goes back to review",
+  query: approvalTerms,
   body: listingEdit,
 });
 
@@ -142,11 +150,7 @@ export const addPhoto = route({
   path: "/v1/host/properties/:id/photos",
   summary: "Add a JPEG or PNG. An upload sent again with the same `uploadKey` is added once",
   upload: photoLimits,
-  body: object({
-    uploadKey: optional(id),
-    /** Refuses the photo as `needs_review` if it would send an approved listing back to review. */
-    keepApproval: optional(boolean),
-  }),
+  body: object({ uploadKey: optional(id), ...approvalFields }),
   status: 201,
 });
 
@@ -156,6 +160,7 @@ export const removePhoto = route({
   path: "/v1/host/properties/:id/photos/:photoId",
   summary: "Remove a photo",
   params: object({ id, photoId: id }),
+  query: approvalTerms,
 });
 
 export const orderPhotos = route({
@@ -163,6 +168,7 @@ export const orderPhotos = route({
   method: "PUT",
   path: "/v1/host/properties/:id/photo-order",
   summary: "Put the photos in order. The first is the cover",
+  query: approvalTerms,
   body: object({ photoIds: setOf(id, photoCount.max) }),
 });
 
@@ -186,6 +192,7 @@ export const setAddOnPhoto = route({
   method: "PUT",
   summary: "Give an add-on a photo. The listing goes back to review",
   upload: photoLimits,
+  body: approvalTerms,
 });
 
 export const removeAddOnPhoto = route({
@@ -200,7 +207,7 @@ export const setProof = route({
   path: "/v1/host/properties/:id/proof",
   summary: "Give a photo of a proof of possession. The listing goes back to review",
   upload: photoLimits,
-  body: object({ kind: oneOf(proofKinds) }),
+  body: object({ kind: oneOf(proofKinds), ...approvalFields }),
 });
 
 export const submitAfterKyc = route({

@@ -156,13 +156,14 @@ test("an upload shows its progress, and after a lost signal waits through other 
   expect(screen.getByLabelText("Uploading pool.jpg")).toHaveAccessibilityValue({ now: 25 });
 
   await uploads[0]!.loseSignal();
+  await uploads[1]!.loseSignal();
   expect(readDraft("uploads")).toMatchObject([{ listingId: "grove", file: { uri: kept.uri } }]);
   await press("Next");
   await screen.findByText("Set your prices");
   await press("Back");
   await press("Try again");
-  expect(uploads[1]!.parts).toEqual(uploads[0]!.parts);
-  await uploads[1]!.answer(201, { ...draft, version: 4, photos: listing.photos.slice(0, 1) });
+  expect(uploads[2]!.parts).toEqual(uploads[0]!.parts);
+  await uploads[2]!.answer(201, { ...draft, version: 4, photos: listing.photos.slice(0, 1) });
   await screen.findByText("Cover");
   expect(screen.queryByText("pool.jpg")).toBeNull();
 });
@@ -197,6 +198,20 @@ test("an upload carries on after a restart, and asks before it takes the listing
   expect(fields(1)).toEqual(["before", "false", kept.uri]);
   await uploads[1]!.answer(201, listing);
   expect([kept.exists, readDraft("uploads")]).toEqual([false, undefined]);
+});
+
+test("a new name asks before it undoes an approval that the owner has not seen", async () => {
+  const { requests } = await renderScreen(`${page}/edit/basics`, {
+    replies: [
+      reply(api.getListing, { ...listing, status: "in_review" }),
+      refusal(api.editListing, 409, { code: "needs_review" }),
+    ],
+  });
+  await type("Property name", "Jamun Court");
+  await press("Save");
+  await press("Save and send for review");
+  const terms = () => requests.flatMap(({ query }) => query.keepApproval ?? []);
+  await waitFor(() => expect(terms()).toEqual(["true", "false"]));
 });
 
 test("photos past the limit are not dropped in silence", async () => {
@@ -309,7 +324,7 @@ describe("saving", () => {
   });
 
   test("a first step that was changed after a lost reply makes one draft", async () => {
-    const create = jest.fn().mockRejectedValueOnce(new TypeError()).mockResolvedValue(draft);
+    const create = jest.fn().mockRejectedValue(new TypeError());
     const edit = jest.fn(() => draft);
     await renderScreen("/host/listings/new", {
       replies: [
@@ -320,14 +335,15 @@ describe("saving", () => {
     });
     await type("Property name", "Twin Farm");
     await press("Save and exit");
-    await screen.findByText(/can't reach Amrai/);
+    await screen.findByText(/We got no answer/);
+    create.mockResolvedValue(draft);
     await type("Property name", "Twin Farms");
     await press("Save and exit");
 
     await waitFor(() =>
       expect(edit.mock.calls).toMatchObject([[{ body: { name: "Twin Farms" } }]]),
     );
-    expect(create.mock.calls[1]).toEqual(create.mock.calls[0]);
+    expect(create.mock.lastCall).toEqual(create.mock.calls[0]);
   });
 });
 

@@ -59,7 +59,7 @@ function Proof({ listing }: { listing: Listing }) {
         listing={listing}
         label={proofKind ? t("Replace the photo") : t("Choose a photo of it")}
         purpose="document"
-        send={(file) => upload(setProof, { params: { id }, body: { kind }, file })}
+        send={(file, terms) => upload(setProof, { params: { id }, body: { kind, ...terms }, file })}
       />
       <Notice
         tone="neutral"

@@ -43,7 +43,8 @@ export function useSaveListing(id: string | undefined) {
     return edit.mutateAsync({ params: { id: first.id }, body });
   }
 
-  return (body: ListingEdit) => (id ? edit.mutateAsync({ params: { id }, body }) : start(body));
+  return (body: ListingEdit, query = { keepApproval: true }) =>
+    id ? edit.mutateAsync({ params: { id }, query, body }) : start(body);
 }
 
 /** Changes part of a field that is saved whole, such as one add-on, and keeps the rest as it is now. */

@@ -1,4 +1,4 @@
-import type { Listing } from "@amrai/core/contract/listings";
+import type { ApprovalTerms, Listing } from "@amrai/core/contract/listings";
 import { holdsApproval } from "@amrai/core/listing";
 import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
@@ -13,13 +13,13 @@ import { Notice } from "../../ui/notice";
 import { PickPhotos } from "../../ui/pick-photos";
 import type { PhotoPurpose } from "../../ui/pick-photos";
 import { showListing } from "./queries";
-import { reviewWarning } from "./steps/review-warning";
+import { needsReview, reviewWarning } from "./steps/review-warning";
 
 interface ReviewedUploadProps {
   listing: Listing;
   label: string;
   purpose: PhotoPurpose;
-  send: (file: PickedFile) => Promise<Listing>;
+  send: (file: PickedFile, terms: ApprovalTerms) => Promise<Listing>;
 }
 
 /** Picks and sends one picture that a reviewer must see, and first warns an owner who is on sale. */
@@ -29,21 +29,22 @@ export function ReviewedUpload({ listing, send, ...words }: ReviewedUploadProps)
   const uri = file?.uri;
   useEffect(() => (uri ? () => discardFile({ uri }) : undefined), [uri]);
   const sending = useMutation({
-    mutationFn: send,
+    mutationFn: ({ picked, ...terms }: { picked: PickedFile } & ApprovalTerms) =>
+      send(picked, terms),
     onSuccess(saved) {
       showListing(saved);
       setFile(undefined);
-      void refresh();
     },
+    onError: (error) => setWarning(needsReview(error)),
+    onSettled: () => void refresh(),
   });
   function take([picked]: PickedFile[]) {
     if (!picked) return;
     setFile(picked);
     sending.reset();
     if (holdsApproval(listing.status)) setWarning(true);
-    else sending.mutate(picked);
+    else sending.mutate({ picked, keepApproval: true });
   }
-  const sendFile = () => file && sending.mutate(file);
 
   return (
     <>
@@ -52,9 +53,14 @@ export function ReviewedUpload({ listing, send, ...words }: ReviewedUploadProps)
       ) : (
         <PickPhotos {...words} limit={1} onPicked={take} />
       )}
-      {sending.error && (
+      {sending.isError && (
         <Notice tone="danger" message={messageOf(sending.error)}>
-          <Button small variant="link" label={t("Try again")} onPress={sendFile} />
+          <Button
+            small
+            variant="link"
+            label={t("Try again")}
+            onPress={() => sending.mutate(sending.variables)}
+          />
         </Notice>
       )}
       <ConfirmSheet
@@ -63,7 +69,7 @@ export function ReviewedUpload({ listing, send, ...words }: ReviewedUploadProps)
         title={t("This change needs a review")}
         message={reviewWarning()}
         confirmLabel={t("Add and send for review")}
-        onConfirm={sendFile}
+        onConfirm={() => file && sending.mutate({ picked: file, keepApproval: false })}
       />
     </>
   );

@@ -1,3 +1,4 @@
+import type { ApprovalTerms } from "@amrai/core/contract/listings";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
@@ -10,7 +11,13 @@ import { readListing } from "./read-listing";
 import type { StoredListing } from "./read-listing";
 
 /** Guests see no photo that a reviewer has not, so this one too sends the listing back to review. */
-export async function setAddOnPhoto(deps: Deps, member: Member, addOnId: string, file: Buffer) {
+export async function setAddOnPhoto(
+  deps: Deps,
+  member: Member,
+  addOnId: string,
+  file: Buffer,
+  terms: ApprovalTerms,
+) {
   // A first look, so that a photo which will be refused is not stored.
   ensureOffered(await readListing(deps.db, member.propertyId), addOnId);
   return withStoredPhoto(deps, member, file, (photo) =>
@@ -19,7 +26,7 @@ export async function setAddOnPhoto(deps: Deps, member: Member, addOnId: string,
       ensureOffered(listing, addOnId);
       const others = await keepAddOnPhotos(tx, listing, (id) => id !== addOnId);
       const addOnPhotos = JSON.stringify([...others, { ...photo, addOnId }]);
-      return { addOnPhotos, ...backToReview(listing, now) };
+      return { addOnPhotos, ...backToReview(listing, now, terms) };
     }),
   );
 }

@@ -1,7 +1,10 @@
+import type { ApprovalTerms } from "@amrai/core/contract/listings";
 import { holdsApproval } from "@amrai/core/listing";
+import { t } from "@amrai/core/translate";
 import type { Updateable } from "kysely";
 import type { Tables, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
+import { conflict } from "../../platform/errors";
 import { lockProperty } from "./lock-property";
 import { readListing } from "./read-listing";
 import type { StoredListing } from "./read-listing";
@@ -35,8 +38,17 @@ export async function saveColumns(tx: Tx, listing: StoredListing, columns: Colum
 }
 
 /** What follows from changing something that a reviewer vouched for. */
-export function backToReview({ status, suspendedFrom }: StoredListing, now: Date): Columns {
-  if (holdsApproval(status)) return { status: "in_review", submittedAt: now };
-  if (holdsApproval(suspendedFrom)) return { suspendedFrom: "in_review", submittedAt: now };
-  return {};
+export function backToReview(
+  { status, suspendedFrom }: StoredListing,
+  now: Date,
+  { keepApproval }: ApprovalTerms,
+): Columns {
+  if (![status, suspendedFrom].some(holdsApproval)) return {};
+  if (keepApproval) {
+    throw conflict(
+      "needs_review",
+      t("Your listing was approved without this change. Making it now needs another review."),
+    );
+  }
+  return { [holdsApproval(status) ? "status" : "suspendedFrom"]: "in_review", submittedAt: now };
 }

@@ -1,6 +1,6 @@
 import { t, translated } from "@amrai/core/translate";
 import { isDeepStrictEqual } from "node:util";
-import type { ListingEdit } from "@amrai/core/contract/listings";
+import type { ApprovalTerms, ListingEdit } from "@amrai/core/contract/listings";
 import { changedReviewedFields, locationFields } from "@amrai/core/listing";
 import { tooManyIncluded } from "@amrai/core/listing-fields";
 import type { StayRules } from "@amrai/core/stay-rules";
@@ -47,14 +47,15 @@ export async function createListing(
   });
 }
 
-export const editListing = (deps: Deps, id: string, edit: ListingEdit) =>
-  changeListing(deps, id, (listing, now, tx) => editedColumns(tx, listing, edit, now));
+export const editListing = (deps: Deps, id: string, edit: ListingEdit, terms: ApprovalTerms) =>
+  changeListing(deps, id, (listing, now, tx) => editedColumns(tx, listing, edit, now, terms));
 
 async function editedColumns(
   tx: Tx,
   listing: StoredListing,
   edit: ListingEdit,
   now: Date,
+  terms: ApprovalTerms = {},
 ): Promise<Columns | undefined> {
   // An add-on keeps whichever of its optional fields the edit leaves out.
   const addOns = (edit.addOns ?? listing.addOns).map((addOn) => ({
@@ -71,7 +72,7 @@ async function editedColumns(
   return {
     ...edit,
     ...positionColumns(listing, edit),
-    ...(changedReviewedFields(listing, edit).length > 0 && backToReview(listing, now)),
+    ...(changedReviewedFields(listing, edit).length > 0 && backToReview(listing, now, terms)),
     baseGuests: includedGuests(edited, edit),
     slots: JSON.stringify(edited.slots),
     addOns: JSON.stringify(addOns),

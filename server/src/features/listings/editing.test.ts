@@ -5,6 +5,7 @@ import { rupees } from "@amrai/core/money";
 import { overlaps, periodOfNights, slotDates } from "@amrai/core/stay";
 import fc from "fast-check";
 import { beforeAll, describe, expect, test } from "vitest";
+import { wholeListing } from "../../../../test/furnished/details";
 import {
   listingForm,
   plainPhoto,
@@ -12,6 +13,7 @@ import {
   verifiedOwner,
 } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
+import { signUpReviewer } from "../../../../test/support/people";
 import type { Person } from "../../../../test/support/people";
 import { approximatePosition } from "./approximate-position";
 
@@ -147,6 +149,30 @@ describe("photos", () => {
       code: "needs_review",
     });
     expect(await owner.call(api.getListing, { params })).toMatchObject({ status: "approved" });
+  });
+
+  test("no change that its owner was not warned of takes an approved listing off sale", async () => {
+    const { addOns } = wholeListing;
+    const params = { id: (await publishListing(market, owner, { addOns })).id };
+    const { id: photoId } = (await owner.call(api.addPhoto, { params, file })).photos.at(-1)!;
+    const { version } = await owner.call(api.getListing, { params });
+    await (await signUpReviewer(market)).call(api.approveListing, { params, body: { version } });
+    const approved = await owner.call(api.getListing, { params });
+
+    const query = { keepApproval: true };
+    const addOn = { ...params, addOnId: addOns[0]!.id };
+    const tries = await Promise.allSettled([
+      owner.call(api.editListing, { params, query, body: { name: "Jamun Court" } }),
+      owner.call(api.orderPhotos, { params, query, body: { photoIds: [photoId] } }),
+      owner.call(api.removePhoto, { params: { ...params, photoId }, query }),
+      owner.call(api.setAddOnPhoto, { params: addOn, file, body: query }),
+      owner.call(api.setProof, { params, file, body: { ...query, kind: "electricity_bill" } }),
+    ]);
+    expect(tries).toMatchObject(Array(5).fill({ reason: { code: "needs_review" } }));
+    expect(await owner.call(api.getListing, { params })).toEqual(approved);
+
+    const repriced = await owner.call(api.editListing, { params, query, body: { cleaningFee: 0 } });
+    expect(repriced).toMatchObject({ status: "approved", cleaningFee: 0 });
   });
 
   test("a listing that is back in review is known to have been approved", async () => {

@@ -22,11 +22,17 @@ export const listings: Feature = {
     ),
     serve(api.createListing, (deps, { viewer, body }) => createListing(deps, viewer.id, body)),
     serve(api.getListing, ({ db }, call) => readListing(db, call.params.id)),
-    serve(api.editListing, (deps, call) => editListing(deps, call.params.id, call.body)),
+    serve(api.editListing, (deps, call) =>
+      editListing(deps, call.params.id, call.body, call.query),
+    ),
     serve(api.deleteDraft, (deps, call) => deleteDraft(deps, call.params.id)),
     serve(api.addPhoto, (deps, call) => addPhoto(deps, call.member, call.file, call.body)),
-    serve(api.removePhoto, (deps, call) => removePhoto(deps, call.params.id, call.params.photoId)),
-    serve(api.orderPhotos, (deps, call) => orderPhotos(deps, call.params.id, call.body.photoIds)),
+    serve(api.removePhoto, (deps, { params, query }) =>
+      removePhoto(deps, params.id, params.photoId, query),
+    ),
+    serve(api.orderPhotos, (deps, call) =>
+      orderPhotos(deps, call.params.id, call.body.photoIds, call.query),
+    ),
     serve(api.submitListing, (deps, call) => submitListing(deps, call.member)),
     serve(api.submitAfterKyc, (deps, call) => setSubmitsAfterKyc(deps, call.params.id, true)),
     serve(api.cancelWaitingSubmission, (deps, call) =>
@@ -34,12 +40,12 @@ export const listings: Feature = {
     ),
     serve(api.copyListing, (deps, call) => copyListing(deps, call.params.id)),
     serve(api.setAddOnPhoto, (deps, call) =>
-      setAddOnPhoto(deps, call.member, call.params.addOnId, call.file),
+      setAddOnPhoto(deps, call.member, call.params.addOnId, call.file, call.body),
     ),
     serve(api.removeAddOnPhoto, (deps, { params }) =>
       removeAddOnPhoto(deps, params.id, params.addOnId),
     ),
-    serve(api.setProof, (deps, call) => setProof(deps, call.member, call.body.kind, call.file)),
+    serve(api.setProof, (deps, call) => setProof(deps, call.member, call.file, call.body)),
     serve(api.pauseListing, (deps, call) => setPaused(deps, call.params.id, true)),
     serve(api.resumeListing, (deps, call) => setPaused(deps, call.params.id, false)),
 

@@ -1,6 +1,7 @@
 import { t, translated } from "@amrai/core/translate";
 import { isDeepStrictEqual } from "node:util";
-import { awaitsSubmission, holdsApproval, photoCount } from "@amrai/core/listing";
+import type { ApprovalTerms } from "@amrai/core/contract/listings";
+import { awaitsSubmission, photoCount } from "@amrai/core/listing";
 import { sql } from "kysely";
 import type { Db, Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -23,10 +24,7 @@ const uploads: RateLimit = translated(() => ({
   message: t("You have added many photos in a short time. Try again in an hour."),
 }));
 
-interface UploadTerms {
-  uploadKey?: string;
-  keepApproval?: boolean;
-}
+type UploadTerms = ApprovalTerms & { uploadKey?: string };
 
 export const addPhoto = (deps: Deps, member: Member, file: Buffer, terms: UploadTerms) =>
   withStoredPhoto(deps, member, file, (photo) =>
@@ -51,7 +49,12 @@ export async function withStoredPhoto(
   }
 }
 
-export const removePhoto = (deps: Deps, propertyId: string, photoId: string) =>
+export const removePhoto = (
+  deps: Deps,
+  propertyId: string,
+  photoId: string,
+  terms: ApprovalTerms,
+) =>
   changeListing(deps, propertyId, async (listing, now, tx) => {
     const kept = listing.photos.filter(({ id }) => id !== photoId);
     if (kept.length === listing.photos.length) throw notFound("photo");
@@ -65,36 +68,35 @@ export const removePhoto = (deps: Deps, propertyId: string, photoId: string) =>
     }
     await tx.deleteFrom("photos").where("id", "=", photoId).execute();
     await removePhotos(tx, [photoId]);
-    return arrange(tx, listing, kept, now);
+    return arrange(tx, listing, kept, now, terms);
   });
 
-export const orderPhotos = (deps: Deps, propertyId: string, photoIds: string[]) =>
+export const orderPhotos = (
+  deps: Deps,
+  propertyId: string,
+  photoIds: string[],
+  terms: ApprovalTerms,
+) =>
   changeListing(deps, propertyId, (listing, now, tx) => {
     const ordered = photoIds.flatMap((id) => listing.photos.filter((photo) => photo.id === id));
     // A photo that has arrived since the owner looked keeps its place at the end.
     const photos = [...new Set([...ordered, ...listing.photos])];
     return isDeepStrictEqual(photos, listing.photos)
       ? undefined
-      : arrange(tx, listing, photos, now);
+      : arrange(tx, listing, photos, now, terms);
   });
 
 function attachPhoto(
   deps: Deps,
   propertyId: string,
   photo: StoredPhoto,
-  { uploadKey, keepApproval }: UploadTerms,
+  { uploadKey, ...terms }: UploadTerms,
 ) {
   return changeListing(deps, propertyId, async (listing, now, tx) => {
     await lockAccount(tx, listing.ownerId);
     if (uploadKey && (await hasUpload(tx, propertyId, uploadKey))) {
       await removePhotos(tx, [photo.id]);
       return undefined;
-    }
-    if (keepApproval && [listing.status, listing.suspendedFrom].some(holdsApproval)) {
-      throw conflict(
-        "needs_review",
-        t("Your listing was approved without this photo. Adding it now needs another review."),
-      );
     }
     const position = listing.photos.length;
     if (position >= photoCount.max) {
@@ -107,7 +109,7 @@ function attachPhoto(
       .insertInto("photos")
       .values({ ...photo, propertyId, position, uploadKey })
       .execute();
-    return arrange(tx, listing, [...listing.photos, photo], now);
+    return arrange(tx, listing, [...listing.photos, photo], now, terms);
   });
 }
 
@@ -125,6 +127,7 @@ async function arrange(
   listing: StoredListing,
   photos: StoredPhoto[],
   now: Date,
+  terms: ApprovalTerms,
 ): Promise<Columns> {
   await tx
     .updateTable("photos")
@@ -135,6 +138,6 @@ async function arrange(
   return {
     coverPhotoId: cover?.id ?? null,
     coverPlaceholder: cover?.placeholder ?? "",
-    ...backToReview(listing, now),
+    ...backToReview(listing, now, terms),
   };
 }

@@ -1,3 +1,4 @@
+import type { ApprovalTerms } from "@amrai/core/contract/listings";
 import type { ProofKind } from "@amrai/core/listing";
 import { t, translated } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
@@ -19,14 +20,19 @@ const uploads: RateLimit = translated(() => ({
   message: t("You have sent many documents in a short time. Try again in an hour."),
 }));
 
-export async function setProof(deps: Deps, member: Member, proofKind: ProofKind, file: Buffer) {
+export async function setProof(
+  deps: Deps,
+  member: Member,
+  file: Buffer,
+  { kind: proofKind, ...terms }: { kind: ProofKind } & ApprovalTerms,
+) {
   await countAgainstLimit(deps, uploads, member.userId);
   const proofKey = await storeDocument(deps, file);
   try {
     return await changeListing(deps, member.propertyId, async (listing, now, tx) => {
       await lockAccount(tx, listing.ownerId);
       if (listing.proofKey) await removeDocument(tx, listing.proofKey);
-      return { proofKind, proofKey, proofChecked: false, ...backToReview(listing, now) };
+      return { proofKind, proofKey, proofChecked: false, ...backToReview(listing, now, terms) };
     });
   } catch (error) {
     // After any other failure the row may have been committed, so its file must stay.

@@ -118,7 +118,7 @@ function PhotoField({ listing, addOnId }: { listing: Listing; addOnId: string })
           listing={listing}
           label={t("Choose a photo")}
           purpose="addOn"
-          send={(file) => upload(setAddOnPhoto, { params, file })}
+          send={(file, body) => upload(setAddOnPhoto, { params, body, file })}
         />
       )}
     </Labelled>

@@ -18,6 +18,7 @@ import { Photo } from "../../../ui/photo";
 import { Sheet } from "../../../ui/sheet";
 import { radius } from "../../../ui/theme";
 import { showListing } from "../queries";
+import { photoTerms } from "../steps/review-warning";
 import { DraggablePhotos, moved } from "./draggable-photos";
 
 export function PhotoArranger({ listing }: { listing: Listing }) {
@@ -44,8 +45,9 @@ export function PhotoArranger({ listing }: { listing: Listing }) {
   );
 }
 
-const inOrder = ({ id }: Listing, photos: StoredPhoto[]) => ({
-  params: { id },
+const inOrder = (listing: Listing, photos: StoredPhoto[]) => ({
+  params: { id: listing.id },
+  query: photoTerms(listing),
   body: { photoIds: photos.map((photo) => photo.id) },
 });
 
@@ -104,7 +106,12 @@ function PhotoSheet({
           title={t("Remove this photo")}
           disabled={disabled}
           trailing={null}
-          onPress={() => remove.mutate({ params: { id, photoId: photo.id } }, outcomes)}
+          onPress={() =>
+            remove.mutate(
+              { params: { id, photoId: photo.id }, query: photoTerms(listing) },
+              outcomes,
+            )
+          }
         />
       </Divided>
     </Sheet>

@@ -1,7 +1,7 @@
 import { addPhoto } from "@amrai/core/contract/listings";
 import type { Listing } from "@amrai/core/contract/listings";
 import { photoLimits } from "@amrai/core/contract/media";
-import { holdsApproval, photoCount } from "@amrai/core/listing";
+import { photoCount } from "@amrai/core/listing";
 import { t } from "@amrai/core/translate";
 import { formatSize } from "@amrai/core/wording";
 import { onlineManager } from "@tanstack/react-query";
@@ -16,6 +16,7 @@ import { discardFile, findKeptFile, keepFile } from "../../../device/picked-file
 import type { PickedFile } from "../../../device/services";
 import { readDraft, writeDraft } from "../../../ui/forms/drafts";
 import { showListing } from "../queries";
+import { needsReview, photoTerms } from "../steps/review-warning";
 
 export const largestPhoto = formatSize(photoLimits.maxBytes);
 
@@ -52,11 +53,15 @@ export function useUploads(listingId: string) {
 }
 
 /** `room` is how many more photos the listing can take. */
-export function queueUploads({ id, status }: Listing, files: PickedFile[], room: number) {
-  const keepApproval = !holdsApproval(status) && status !== "suspended";
+export function queueUploads(listing: Listing, files: PickedFile[], room: number) {
   const admitted = files.filter((file) => !isTooLarge(file)).slice(0, room);
   const added = files.map((file): Upload => {
-    const upload = { key: randomUUID(), listingId: id, progress: 0, keepApproval };
+    const upload = {
+      key: randomUUID(),
+      listingId: listing.id,
+      progress: 0,
+      ...photoTerms(listing),
+    };
     if (admitted.includes(file)) return { ...upload, file: keepFile(file), state: "waiting" };
     const problem = isTooLarge(file)
       ? t("This photo is over {size}. Choose a smaller one.", { size: largestPhoto })
@@ -142,7 +147,7 @@ async function send(sent: Upload) {
 
 function stateAfter(error: unknown): Upload["state"] {
   if (!(error instanceof ApiError)) return "refused";
-  if (error.code === "needs_review") return "late";
+  if (needsReview(error)) return "late";
   return error.isTemporary || error.code === "outcome_unknown" ? "failed" : "refused";
 }
 

@@ -17,7 +17,7 @@ import { fieldsOf, useForm } from "../../../ui/forms/use-form";
 import type { Form } from "../../../ui/forms/use-form";
 import { useSaveListing } from "../queries";
 import { stepDraft } from "../use-progress";
-import { reviewWarning } from "./review-warning";
+import { needsReview, reviewWarning } from "./review-warning";
 import { StepScreen } from "./step-screen";
 import type { StepWords } from "./step-screen";
 import { useWizard } from "./use-wizard";
@@ -42,7 +42,14 @@ export function FormStep<Values extends ListingEdit>(props: FormStepProps<Values
   const [prefilled] = useState(() => prefilledFields(defaults, listing));
   const form = useForm(schema, {
     ...{ defaults, draft, together },
-    onSubmit: (_, edits) => save({ ...prefilled, ...edits }).then(wizard.forward),
+    async onSubmit(_, edits) {
+      try {
+        wizard.forward(await save({ ...prefilled, ...edits }, { keepApproval: !isWarning }));
+      } catch (error) {
+        if (needsReview(error)) setWarning(true);
+        throw error;
+      }
+    },
   });
 
   // A draft holds what could not be saved last time, so its errors show as soon as the step opens.
