@@ -110,6 +110,13 @@ export const closeProblem = route({
   params: byId,
   body: object({
     outcome,
-    refund: optional(object({ amount: amount(leastRefund), bearer: oneOf(bearers) })),
+    refund: optional(
+      object({
+        amount: amount(leastRefund),
+        bearer: oneOf(bearers),
+        /** The booking's `refundAmount` as you read it. Another figure is `refund_changed`. */
+        expectedRefunded: amount(),
+      }),
+    ),
   }),
 });

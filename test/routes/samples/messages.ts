@@ -68,7 +68,7 @@ export const messageSamples = [
     ...at(s.problem),
     body: {
       outcome: "The ramp was missing.",
-      refund: { amount: rupees(500), bearer: "owner" as const },
+      refund: { amount: rupees(500), bearer: "owner" as const, expectedRefunded: 0 },
     },
   })),
   owner(recordDeposit, (s) => ({ ...at(s.reviewed), body: { status: "returned" as const } })),

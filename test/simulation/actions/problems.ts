@@ -39,10 +39,11 @@ export async function closeProblem(world: World) {
   const left = inHand(booking);
   const amount = dice.pick([0, left, left + 1, dice.whole(0, left), left >> 3]);
   const bearer = dice.pick(["owner", "amrai"] as const);
+  const refund = { amount, bearer, expectedRefunded: booking.refunded };
   const answer = await answerTo(
     world.staff.call(api.closeProblem, {
       params: { id: booking.problem!.id },
-      body: { outcome: reason, refund: amount > 0 ? { amount, bearer } : undefined },
+      body: { outcome: reason, refund: amount > 0 ? refund : undefined },
     }),
   );
   judge(answer, {

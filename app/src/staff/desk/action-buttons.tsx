@@ -35,7 +35,10 @@ export const saysLogged = { onSuccess: () => toast.success("Done, and logged") }
 /** When a colleague was first, the refresh takes the card away, and with it the sheet and its error. */
 const saysOutcome = {
   ...saysLogged,
-  onError: (error: ApiError) => error.status === 409 && toast.error(error.message),
+  onError({ status, message }: ApiError) {
+    if (status === 409) toast.error(message);
+    if (status === 404) toast.error("This is no longer open, so nothing was done or logged.");
+  },
 };
 
 /** The server says which actions are open, so the desk holds no copy of those rules. */

@@ -1,12 +1,15 @@
 import { closeProblem, outcome } from "@amrai/core/contract/problems";
 import type { Problem } from "@amrai/core/contract/problems";
 import { bookingSubject, getBookingCase } from "@amrai/core/contract/staff";
+import type { BookingCase } from "@amrai/core/contract/staff";
 import { amount as amountField } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
 import { bearers } from "@amrai/core/problems";
 import { object, oneOf, optional, refined, skippable } from "@amrai/core/schema";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useApiMutation, useApiQuery } from "../../api/queries";
+import { Button } from "../../ui/button";
 import { Field } from "../../ui/forms/field";
 import { RupeeField } from "../../ui/forms/rupee-field";
 import { SubmitButton } from "../../ui/forms/submit-button";
@@ -18,6 +21,7 @@ import { Skeleton } from "../../ui/skeleton";
 import { RadioChoices } from "../../ui/toggles";
 import { AtStake } from "./at-stake";
 import { OwnersShare } from "./owners-share";
+import { NewRefundNotice } from "./staff-refund";
 
 const decision = refined(
   object({ outcome, amount: skippable(amountField()), bearer: optional(oneOf(bearers)) }),
@@ -35,12 +39,16 @@ const bearerChoices = [
 export function ClosureSheet({ problem, onClose }: { problem: Problem; onClose: () => void }) {
   const { id, number, bookingId, holdsUntil } = problem;
   const booking = useApiQuery(getBookingCase, bookingId ? { params: { id: bookingId } } : null);
+  // The case refreshes under the sheet. Staff must see a colleague's refund before they add their own.
+  const [seen, setSeen] = useState(booking.data);
+  if (!seen && booking.data) setSeen(booking.data);
+  const expectedRefunded = seen?.refundAmount ?? 0;
   const close = useApiMutation(closeProblem);
   const form = useForm(decision, {
     defaults: { outcome: "" },
     draft: `closure:${id}`,
     async onSubmit({ amount, bearer, ...body }) {
-      const refund = amount && bearer ? { amount, bearer } : undefined;
+      const refund = amount && bearer ? { amount, bearer, expectedRefunded } : undefined;
       await close.mutateAsync({ params: { id }, body: { ...body, refund } });
       onClose();
     },
@@ -49,13 +57,22 @@ export function ClosureSheet({ problem, onClose }: { problem: Problem; onClose: 
   // The field holds text until what is typed reads as an amount.
   const amount = typeof typed === "number" ? typed : 0;
   const label = amount > 0 ? `Close and refund ${formatRupees(amount)}` : "Close with no refund";
+  const goOn = () => {
+    form.clearErrors();
+    setSeen(booking.data);
+  };
+  const wouldRefund = amount > 0 && !problem.closedAt;
+  const footer =
+    wouldRefund && booking.data && booking.data.refundAmount !== expectedRefunded ? (
+      <>
+        <NewRefundNotice booking={booking.data} />
+        <Button variant="secondary" label="Go on all the same" onPress={goOn} />
+      </>
+    ) : (
+      <SubmitButton form={form} label={label} />
+    );
   return (
-    <Sheet
-      open
-      title={`Decide ${number}`}
-      onClose={onClose}
-      footer={<SubmitButton form={form} label={label} />}
-    >
+    <Sheet open title={`Decide ${number}`} {...{ onClose, footer }}>
       {booking.data && <AtStake subject={bookingSubject(booking.data)} />}
       <TextField
         form={form}
@@ -78,7 +95,7 @@ export function ClosureSheet({ problem, onClose }: { problem: Problem; onClose: 
                 form={form}
                 name="amount"
                 label="Refund (optional)"
-                hint={`Up to ${formatRupees(found.refundable)}. The booking stands.`}
+                hint={refundHint(found)}
               />
               {amount > 0 && (
                 <Field form={form} name="bearer" label="Who bears it?">
@@ -94,4 +111,10 @@ export function ClosureSheet({ problem, onClose }: { problem: Problem; onClose: 
       )}
     </Sheet>
   );
+}
+
+function refundHint({ refundAmount, refundable }: BookingCase) {
+  const earlier =
+    refundAmount > 0 ? `, on top of ${formatRupees(refundAmount)} already refunded` : "";
+  return `Up to ${formatRupees(refundable)}${earlier}. The booking stands.`;
 }

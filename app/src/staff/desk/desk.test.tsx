@@ -1,11 +1,14 @@
 import { getIdDocument, getKycCase } from "@amrai/core/contract/kyc";
 import { getListingCase, listListingQueue } from "@amrai/core/contract/listings";
-import { findListings, getLedger } from "@amrai/core/contract/staff";
+import { findListings, getLedger, listAttention } from "@amrai/core/contract/staff";
+import type { AttentionItem } from "@amrai/core/contract/staff";
+import { staffActions } from "@amrai/core/contract/staff-actions";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../../test/render-screen";
 import { kycCase, listing } from "../../../test/sample-listing";
-import { reply } from "../../../test/stand-in-api";
+import { refusal, reply } from "../../../test/stand-in-api";
 import type { Reply } from "../../../test/stand-in-api";
+import { useToast } from "../../device/toast";
 
 const now = "2027-02-12T04:30:00.000Z";
 
@@ -88,6 +91,20 @@ it("shows a new submission in a queue that was left open", async () => {
   waiting.items.push(submission);
   await act(() => jest.advanceTimersByTimeAsync(15_000));
   expect(await screen.findByText(listing.name)).toBeOnTheScreen();
+});
+
+it("says that nothing was logged when a colleague explained a difference first", async () => {
+  const difference: AttentionItem = {
+    ...{ id: "gap", kind: "difference", title: "A refund", amount: 1100_00, since: now },
+    ...{ subject: null, details: [], bookingId: null, propertyId: null, deadline: null },
+    actions: [{ name: "closeDifference", id: "gap" }],
+  };
+  const closed = refusal(staffActions.closeDifference, 404);
+  await openDesk("", reply(listAttention, pageOf(difference)), closed);
+  await press("Mark as explained");
+  fireEvent.changeText(await screen.findByLabelText("Reason"), "Made by the accountant");
+  await press(/^Mark ₹/);
+  await waitFor(() => expect(useToast.getState().latest?.text).toMatch(/no longer open/));
 });
 
 it("downloads the ledger of any month", async () => {

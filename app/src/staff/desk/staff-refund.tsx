@@ -79,11 +79,7 @@ function RefundSheet({ booking, isPossible, onClose }: RefundSheetProps) {
       <SubmitButton form={form} variant="danger" label={confirmLabel(booking, amount)} />
     ) : (
       <>
-        <Notice
-          tone="warning"
-          title={`Refunds now come to ${formatRupees(refundAmount)}`}
-          message={`One was made while this was open. ${whatIsLeft(booking)}`}
-        />
+        <NewRefundNotice booking={booking} />
         {isPossible && <Button variant="secondary" label="Go on all the same" onPress={goOn} />}
         <Button label="Leave it at that" onPress={giveUp} />
       </>
@@ -112,6 +108,16 @@ function RefundSheet({ booking, isPossible, onClose }: RefundSheetProps) {
         multiline
       />
     </Sheet>
+  );
+}
+
+export function NewRefundNotice({ booking }: { booking: BookingCase }) {
+  return (
+    <Notice
+      tone="warning"
+      title={`Refunds now come to ${formatRupees(booking.refundAmount)}`}
+      message={`One was made while this was open. ${whatIsLeft(booking)}`}
+    />
   );
 }
 

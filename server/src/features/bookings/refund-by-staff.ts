@@ -38,12 +38,7 @@ export function refundByStaff(
     await logOnBooking(tx, { staffId, action, subjectId: id, reason }, now);
 
     if (!booking.soldAt) throw conflict("not_paid", "This booking was never paid.");
-    if (booking.returned !== expectedRefunded) {
-      throw conflict(
-        "refund_changed",
-        `Refunds now come to ${formatRupees(booking.returned)}. Look again first.`,
-      );
-    }
+    ensureRefundsSeen(booking, expectedRefunded);
     ensureRefundable(booking, amount, reckon(booking, now).inHand);
 
     if (cancellation) {
@@ -64,17 +59,28 @@ export function refundByStaff(
 export async function refundPart(
   tx: Tx,
   booking: LockedBooking,
-  { amount, bearer }: { amount: Paise; bearer: Bearer },
+  { amount, bearer, expectedRefunded }: { amount: Paise; bearer: Bearer; expectedRefunded: Paise },
   now: Date,
 ) {
   if (booking.status === "requested") {
     throw conflict("wrong_status", "A request is refunded in full, by cancelling it.");
   }
+  ensureRefundsSeen(booking, expectedRefunded);
   ensureRefundable(booking, amount, reckon(booking, now).inHand);
   if (bearer === "amrai") {
     await updateBooking(tx, booking.id, { absorbed: booking.absorbed + amount });
   }
   await refundMore(tx, booking, amount, now);
+}
+
+// Not translated: for staff.
+function ensureRefundsSeen(booking: LockedBooking, expectedRefunded: Paise) {
+  if (booking.returned !== expectedRefunded) {
+    throw conflict(
+      "refund_changed",
+      `Refunds now come to ${formatRupees(booking.returned)}. Look again first.`,
+    );
+  }
 }
 
 // Not translated: for staff.

@@ -30,7 +30,10 @@ const outcome = "The pool was dirty on the first day.";
 const days = (count: number) => market.advance(count * 24 * 60);
 const paidOut = (booking) => payoutsFor(market, booking).map(([, amount]) => amount);
 const close = ({ id }, refund?, who = desk.staff) =>
-  who.call(closeProblem, { params: { id }, body: { outcome, refund } });
+  who.call(closeProblem, {
+    params: { id },
+    body: { outcome, refund: refund && { expectedRefunded: 0, ...refund } },
+  });
 
 async function completedStay() {
   const booking = await stays.book(
@@ -98,6 +101,18 @@ describe("a guest's problem", () => {
       ]);
     },
   );
+
+  it("is not closed with a refund until staff have seen a colleague's", async () => {
+    const booking = await completedStay();
+    const problem = await reportProblem(scene.guest, booking);
+    const amount = rupees(2000);
+    await desk.act({ name: "refundAsStaff", id: booking.id }, { amount, expectedRefunded: 0 });
+
+    const unseen = close(problem, { amount, bearer: "owner" });
+    await expect(unseen).rejects.toMatchObject({ code: "refund_changed" });
+    await close(problem, { amount, bearer: "owner", expectedRefunded: amount });
+    expect(await stays.reread(scene.guest, booking)).toMatchObject({ refundAmount: 2 * amount });
+  });
 
   it("refunds part of a stay that is under way, which stands", async () => {
     const booking = await stays.book(
