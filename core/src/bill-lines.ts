@@ -34,3 +34,12 @@ export const linesOf = <Kind extends Line["kind"]>(lines: readonly Line[], ...ki
   lines.filter((line): line is LineOf<Kind> => kinds.some((kind) => kind === line.kind));
 
 export const totalOf = (lines: readonly Line[]): Paise => sum(lines.map(({ amount }) => amount));
+
+/** Each add-on once, even if a change bought more of it at another price. */
+export function addOnsToPrepare(lines: readonly Line[]) {
+  const byAddOn = new Map(linesOf(lines, "add_on").map((line) => [line.id ?? line.name, line]));
+  return [...byAddOn.values()].map(({ name, per, heads }) => ({
+    name,
+    heads: per === "booking" ? null : heads,
+  }));
+}

@@ -2,6 +2,8 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { newBill, reckon } from "./bill";
 import type { Bill } from "./bill";
+import { addOnsToPrepare } from "./bill-lines";
+import type { Line } from "./bill-lines";
 import { after, hourMs } from "./dates";
 import { divideRefund, leastRefund } from "./divide-refund";
 import { rupees, sum } from "./money";
@@ -194,4 +196,13 @@ describe("with any number of payments and payers", () => {
       }
     });
   });
+});
+
+it("has an add-on prepared once, though a change bought more of it at a new price", () => {
+  const lunch = { kind: "add_on", id: "lunch", name: "Lunch", per: "guest", heads: 10 } as const;
+  const lines: Line[] = [
+    { ...lunch, price: 400_00, amount: 3200_00, payee: "owner" },
+    { ...lunch, price: 450_00, amount: 900_00, payee: "owner" },
+  ];
+  expect(addOnsToPrepare(lines)).toEqual([{ name: "Lunch", heads: 10 }]);
 });

@@ -8,6 +8,9 @@ import { occasion } from "./terms";
 
 export const timelineNights = 28;
 
+/** What was paid for and must be ready. `heads` is null for one that is not priced by the head. */
+export const bookedAddOns = list(object({ name: string(), heads: nullable(integer()) }));
+
 export const ticks = ["arrived", "ids_seen", "left"] as const;
 export type Tick = (typeof ticks)[number];
 
@@ -33,8 +36,7 @@ const diaryStay = object({
   /** How many of `guests` come only for the day. */
   visitors: optional(integer()),
   occasion: optional(nullable(occasion)),
-  /** What was paid for and must be ready. `heads` is null for one that is not priced by the head. */
-  addOns: optional(list(object({ name: string(), heads: nullable(integer()) }))),
+  addOns: optional(bookedAddOns),
   /** To take at the gate, and to give back. */
   deposit: optional(paise),
   ticks: optional(madeTicks),

@@ -15,7 +15,7 @@ import type { Infer } from "../schema";
 import { t } from "../translate";
 import { bookingFields, bookingStatus, bookingSummaryFields, moveFields } from "./bookings";
 import { hostsOpenChange, pastChangeFields } from "./changes";
-import { madeTicks } from "./diary";
+import { bookedAddOns, madeTicks } from "./diary";
 import { byId, page, pageQuery, route } from "./route";
 import { occasion } from "./terms";
 
@@ -96,6 +96,7 @@ const hostBooking = object({
   timeline: list(object({ ...moveFields, actor })),
   pastChanges: optional(list(object({ ...pastChangeFields, actor }))),
   ticks: optional(madeTicks),
+  addOns: optional(bookedAddOns),
   change: optional(nullable(hostsOpenChange)),
   /** Only once the booking is confirmed. */
   contactPhone: nullable(string()),

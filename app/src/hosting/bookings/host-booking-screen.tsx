@@ -16,6 +16,7 @@ import { BalanceCard } from "../../shared/booking/balance-card";
 import { refundNames } from "../../shared/booking/refund-names";
 import { StatusPill } from "../../shared/booking/status-pill";
 import { Timeline } from "../../shared/booking/timeline";
+import { toPrepare } from "../../shared/booking/to-prepare";
 import { ChangeAnswers, OpenChangeCard } from "../../shared/changes/open-change";
 import { TeamDeposit } from "../../shared/deposit/team-deposit";
 import { MessageButton } from "../../shared/messages/message-button";
@@ -33,6 +34,7 @@ import { ReasonSheet } from "../../ui/reason-sheet";
 import { Screen } from "../../ui/screen";
 import { Section } from "../../ui/section";
 import { openOutside } from "../../ui/share";
+import { Text } from "../../ui/text";
 import { AnswerButtons } from "./answer-buttons";
 import { BookingEarnings } from "./booking-earnings";
 import { ClashNotice } from "./clash-notice";
@@ -56,6 +58,7 @@ function Booking({ booking }: { booking: HostBooking }) {
   const awaitsAnswer = actions.includes("reject");
   const deposit = booking.partyRules?.deposit ?? 0;
   const isStayed = booking.status === "confirmed" || booking.status === "completed";
+  const addOns = awaitsAnswer || booking.status === "confirmed" ? toPrepare(booking) : [];
   const answer = awaitsAnswer ? (
     <AnswerButtons request={booking} />
   ) : change?.status === "awaiting_owner" ? (
@@ -103,6 +106,11 @@ function Booking({ booking }: { booking: HostBooking }) {
           />
         )}
       </Section>
+      {addOns.length > 0 && (
+        <Section title={t("To prepare")}>
+          <Text>{addOns.join("\n")}</Text>
+        </Section>
+      )}
       {deposit > 0 && isStayed && <TeamDeposit bookingId={id} deposit={deposit} />}
       {booking.ownerPayout !== undefined && (
         <BookingEarnings booking={booking} ownerPayout={booking.ownerPayout} />

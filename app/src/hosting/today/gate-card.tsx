@@ -17,6 +17,7 @@ import Wallet from "lucide-react-native/icons/wallet";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useApiMutation } from "../../api/queries";
 import { tickNames } from "../../shared/booking/tick-names";
+import { toPrepare } from "../../shared/booking/to-prepare";
 import { TeamDeposit } from "../../shared/deposit/team-deposit";
 import { Button } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -29,7 +30,6 @@ import { Text } from "../../ui/text";
 import { radius, space, useColors } from "../../ui/theme";
 import { TickBox } from "../../ui/toggles";
 import { Touchable } from "../../ui/touchable";
-import { toPrepare } from "./to-prepare";
 
 /** All that someone at the gate needs to know of a stay, in large type. */
 export function GateCard({ stay, today }: { stay: DiaryStay; today: IsoDate }) {

@@ -8,6 +8,7 @@ import { formatTime, howMany, keepDatesWhole } from "@amrai/core/wording";
 import Phone from "lucide-react-native/icons/phone";
 import { useNav } from "../../navigation/use-nav";
 import { tickNames } from "../../shared/booking/tick-names";
+import { toPrepare } from "../../shared/booking/to-prepare";
 import { Avatar } from "../../ui/avatar";
 import { IconButton } from "../../ui/button";
 import { Card } from "../../ui/card";
@@ -18,7 +19,6 @@ import { Row, Stack } from "../../ui/stack";
 import { Text } from "../../ui/text";
 import { Touchable } from "../../ui/touchable";
 import { OwnBookingPill } from "../own-bookings/own-booking-pill";
-import { toPrepare } from "./to-prepare";
 
 export type Group = keyof typeof facts;
 

@@ -67,7 +67,7 @@ export function showBooking({ payments, settings }: Deps, row: BookingRow, now: 
       at: new Date(madeAt),
     })),
   } satisfies Unsent<Reply>;
-  return { reckoning, ...reply };
+  return { reckoning, soldLines: row.lines, ...reply };
 }
 
 function waysToPay(due: Paise, paymentLimit: Paise) {

@@ -1,3 +1,4 @@
+import { addOnsToPrepare } from "@amrai/core/bill-lines";
 import type { Line } from "@amrai/core/bill-lines";
 import type { DiaryStay, getToday } from "@amrai/core/contract/diary";
 import type { RequestOf } from "@amrai/core/contract/route";
@@ -53,13 +54,7 @@ export async function readToday(
 
 /** A caretaker's limits count from the real day, whatever date they ask about. */
 function asSeenInRole({ addOns, ...row }: Row, now: Date) {
-  const stay = {
-    ...row,
-    addOns: addOns.map(({ name, per, heads }) => ({
-      name,
-      heads: per === "booking" ? null : heads,
-    })),
-  };
+  const stay = { ...row, addOns: addOnsToPrepare(addOns) };
   if (may(stay.role, "manage_bookings")) return stay;
   const today = dateInIndia(now);
   if (stay.checkOut < today || stay.checkIn > addDays(today, caretakerDaysAhead)) return undefined;

@@ -1,3 +1,4 @@
+import { addOnsToPrepare } from "@amrai/core/bill-lines";
 import { isOpen } from "@amrai/core/lifecycle";
 import { maskContacts } from "@amrai/core/mask-contacts";
 import type { Paise } from "@amrai/core/money";
@@ -40,6 +41,7 @@ export async function hostBooking(deps: Deps, { role }: Member, id: string) {
     takenElsewhere: more.takenElsewhere,
     listingSuspended: more.listingSuspended,
     ticks: more.ticks,
+    addOns: addOnsToPrepare(booking.soldLines),
     contactPhone: booking.arrival ? booking.contactPhone : null,
     note: booking.note && shown(booking.note),
     change: booking.change && asSeenBy(role, booking.change),

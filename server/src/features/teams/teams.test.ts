@@ -240,15 +240,18 @@ describe("a caretaker", () => {
     const on = (days: number, time: string) => instantAt(addDays(stay.checkIn, days), time);
 
     expect(await seenAt(on(-8, "23:59"))).toBeUndefined();
+    const toPrepare = [
+      { name: "Bonfire", heads: null },
+      { name: "Lunch buffet", heads: 8 },
+    ];
     expect(await seenAt(on(-7, "00:00"))).toMatchObject({
       guests: 8,
       occasion: "birthday",
-      addOns: [
-        { name: "Bonfire", heads: null },
-        { name: "Lunch buffet", heads: 8 },
-      ],
+      addOns: toPrepare,
       deposit: rupees(5000),
     });
+    const owners = await scene.owner.call(earnings.getHostBooking, { params: { id: stay.id } });
+    expect(owners.addOns).toEqual(toPrepare);
     expect((await caretaker.call(getToday, { query: { ahead: true } })).coming).toMatchObject([
       { id: stay.id },
     ]);
