@@ -66,6 +66,9 @@ test("a question becomes an offer, which the guest pays for", async ({
     await host.getByRole("checkbox", { name: /Bonfire/ }).click();
     await fill(host, { "Your price for the whole stay": "30,000" });
     await expect(shown(host, "₹31,500.00")).toBeVisible();
+    await host.reload();
+    await expect(host.getByRole("textbox", { name: "Your price" })).toHaveValue(/^30,?000/);
+    await expect(host.getByRole("checkbox", { name: /Bonfire/ })).toBeChecked();
     await expect(shown(host, "₹27,000.00")).toBeVisible();
     await press(host, "Send the offer");
     await expect(button(host, "Withdraw")).toBeVisible();
