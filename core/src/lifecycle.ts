@@ -22,7 +22,7 @@ export const statusNames = translated(() =>
     requested: t("Requested"),
     confirmed: t("Confirmed"),
     completed: t("Completed"),
-    rejected: t("Declined"),
+    rejected: t("Rejected"),
     expired: t("Expired"),
     cancelled_by_guest: t("Cancelled by guest"),
     cancelled_by_owner: t("Cancelled by owner"),

@@ -22,7 +22,7 @@ export const threadEventNames = translated(() =>
     requested: t("Booking requested"),
     confirmed: t("Booking confirmed"),
     completed: t("Stay completed"),
-    rejected: t("Request declined"),
+    rejected: t("Request rejected"),
     expired: t("Request expired"),
     cancelled_by_guest: t("Cancelled by the guest"),
     cancelled_by_owner: t("Cancelled by the owner"),

@@ -16,7 +16,7 @@ it("keeps each version of an agreement to its words", () => {
   });
   expect(editions).toMatchInlineSnapshot(`
     [
-      "terms 1 dda37725",
+      "terms 1 fdf33124",
       "privacy 1 8d6a66b7",
       "hostTerms 1 4f502b3e",
       "kycConsent 1 efc9817c",

@@ -30,7 +30,7 @@ export const refundPolicyPage: PublicPage = {
       heading: "If your request isn't accepted",
       blocks: [
         `An owner has ${requestHours} hours to answer, or until ${requestCutOffHours} hours before check-in if that is sooner.`,
-        "If they decline or don't answer, or you withdraw first, you get everything back under any policy.",
+        "If they reject it or don't answer, or you withdraw first, you get everything back under any policy.",
       ],
     },
     {

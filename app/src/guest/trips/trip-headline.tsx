@@ -118,7 +118,7 @@ function wordsFor(booking: Booking, now: Date): [string, string] {
           : t("Thank you for booking with Amrai."),
       ];
     case "rejected":
-      return [t("The owner declined"), said + refunded];
+      return [t("Request rejected"), said + refunded];
     case "cancelled_by_owner":
       return [t("The owner had to cancel"), said + refunded];
     case "cancelled_by_staff":

@@ -20,7 +20,7 @@ const ownNames: Record<Party, Partial<Record<BookingStatus, string>>> = translat
   // The timeline says whether it was the guest, or their unpaid balance.
   guest: { cancelled_by_guest: t("Cancelled") },
   // The timeline says which member of the team it was.
-  owner: { cancelled_by_owner: t("Cancelled by host"), rejected: t("Rejected") },
+  owner: { cancelled_by_owner: t("Cancelled by host") },
 }));
 
 interface StatusPillProps {

@@ -21,7 +21,7 @@ const moveTitles: Record<MoveName, string> = translated(() =>
     loseHold: t("Hold ended"),
     revive: t("Payment arrived late"),
     accept: t("Accepted by the owner"),
-    reject: t("Declined by the owner"),
+    reject: t("Rejected by the owner"),
     withdraw: t("Request withdrawn"),
     lapseRequest: t("Request not answered in time"),
     staffDecline: t("Request closed by Amrai"),

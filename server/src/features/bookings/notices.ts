@@ -152,7 +152,7 @@ function wordsOfMoves({ stay, expiresAt, refund, earnings }: MoveFacts): ToldByM
       owner: [t("A request was accepted"), party, earned],
     }),
     reject: () => ({
-      guest: [t("Request declined"), toGuest],
+      guest: [t("Request rejected"), toGuest],
       owner: [t("A request was rejected"), ...toOwner],
     }),
     withdraw: () => ({

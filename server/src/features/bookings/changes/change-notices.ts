@@ -155,7 +155,7 @@ export async function announceEnding(
 }
 
 const endings = translated(() => ({
-  rejected: t("The change was declined"),
+  rejected: t("The change was rejected"),
   withdrawn: t("The change was withdrawn"),
   expired: t("The change ran out of time"),
   dropped: t("The change can't be made"),
