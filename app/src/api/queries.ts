@@ -72,9 +72,9 @@ type PageOf<R extends Route> = ReplyOf<R> & Pick<Page<unknown>, "nextCursor">;
 const pagesKey = (path: string, input: object): unknown[] => [path, input, "pages"];
 
 function pagesOf<R extends Route>(route: R, input: AnyInput) {
-  async function pageAt(cursor: string | null, signal: AbortSignal): Promise<PageOf<R>> {
+  async function pageAt(cursor: string | null, signal: AbortSignal): Promise<unknown> {
     const query = { ...input.query, cursor };
-    const page = (await call(route, { ...input, query }, signal)) as PageOf<R>;
+    const page = await (call(route, { ...input, query }, signal) as Promise<unknown>);
     const { items, nextCursor } = page as Partial<Page<unknown>>;
     // A list asks for more only when it has grown, so an empty page would leave it waiting.
     return items?.length === 0 && nextCursor ? pageAt(nextCursor, signal) : page;
@@ -82,7 +82,7 @@ function pagesOf<R extends Route>(route: R, input: AnyInput) {
   return {
     queryKey: pagesKey(route.path, input),
     queryFn: ({ pageParam, signal }: { pageParam: string | null; signal: AbortSignal }) =>
-      pageAt(pageParam, signal),
+      pageAt(pageParam, signal) as Promise<PageOf<R>>,
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }: Pick<Page<unknown>, "nextCursor">) => nextCursor,
   };
