@@ -1,10 +1,12 @@
 import { defineConfig } from "@playwright/test";
-import { launchOptions, phone } from "./support/chromium";
+import { launchOptions, phone, withoutFeatures } from "./support/chromium";
 
 const forShortVisits = [
   // Every page of one phone runs in one process, which has the app compiled already.
   "--renderer-process-limit=1",
   "--disable-site-isolation-trials",
+  // Streaming parses a script before it looks for the compiled one.
+  withoutFeatures("ScriptStreaming"),
   // No page lives long enough to repay optimising its code, or saving it.
   "--js-flags=--no-maglev --no-turbofan --no-flush-bytecode",
   "--v8-cache-options=none",

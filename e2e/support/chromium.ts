@@ -3,14 +3,17 @@ import path from "node:path";
 
 export const phone = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: "en-IN" };
 
+// Each new window would otherwise load two pages of its own for the address bar.
+const unwanted =
+  "WebUIOmniboxPopup,WebUIOmniboxAimPopup,HttpsUpgrades,PaintHolding,MediaRouter,OptimizationHints";
+
+/** Chromium reads only the last of these switches, so each holds the whole list. */
+export const withoutFeatures = (...more: string[]) =>
+  `--disable-features=${[unwanted, ...more].join()}`;
+
 export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-  // Each new window would otherwise load two pages of its own for the address bar.
-  args: [
-    "--disable-gpu",
-    "--disable-quic",
-    "--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,HttpsUpgrades,PaintHolding,MediaRouter,OptimizationHints",
-  ],
+  args: ["--disable-gpu", "--disable-quic", withoutFeatures()],
 };
 
 function findChromium() {
