@@ -17,7 +17,7 @@ import { stayRuleNote, withinRules } from "./stay-rule-note";
  * A listing with several prices comes up again after it has been shown, and only PostgreSQL can say
  * that it was. Far down the order nearly all are such, so a page gives up after this many.
  */
-const mostTriedOnLaterPage = 250;
+const mostTriedOnLaterPage = 100;
 
 export function findProperties(deps: Deps, search: Search & PageQuery) {
   const { limit = defaultPageSize } = search;

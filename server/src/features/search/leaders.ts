@@ -35,6 +35,7 @@ export async function leaders(
 
   function read(listing: Listing) {
     if (!passes(listing)) return;
+    if (!ranking.byPrice && found.length === most && ranking.best(listing) > rankToBeat) return;
     let first = Infinity;
     for (const offer of offersOf(listing, prices)) {
       const rank = rankOf(ranking, listing, offer);
@@ -69,10 +70,10 @@ export async function leaders(
   const listings = unsorted();
   for (let from = 0; from < listings.length; from += readAtOnce) {
     if (from > 0) await nextTurn();
-    listings.slice(from, from + readAtOnce).forEach((listing) => {
-      if (ranking.byPrice || found.length < most || ranking.best(listing) <= rankToBeat)
-        read(listing);
-    });
+    const some = listings.slice(from, from + readAtOnce);
+    // They lie dearest first, and the sooner good leaders are found, the fewer others are priced.
+    if (ranking.byPrice === 1) some.reverse();
+    some.forEach(read);
   }
   return found;
 }

@@ -147,7 +147,7 @@ test("far down the price order a page gives up on listings shown already, and th
   const { id } = await list("Shadnagar", "Both", { slots: [day, evening] });
   await sql`
     insert into properties
-    select copy.* from properties, generate_series(1, 260) as n,
+    select copy.* from properties, generate_series(1, 110) as n,
       jsonb_populate_record(properties, jsonb_build_object('id', md5(n::text))) as copy
     where properties.id = ${id}`.execute(market.db);
   await list("Shadnagar", "Middle", { slots: [slot("Day", "10:00", "18:00", 6000)] });
