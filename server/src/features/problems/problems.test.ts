@@ -230,6 +230,13 @@ describe("a complaint that came by email or phone", () => {
     await expect(record(desk.staff.email)).rejects.toMatchObject({ status: 403 });
   });
 
+  it("is recorded once, though two devices send it together", async () => {
+    const tries = await Promise.allSettled([1, 2].map(() => record("twice@example.com")));
+    expect(tries.filter(({ status }) => status === "rejected")).toMatchObject([
+      { reason: { code: "problem_open" } },
+    ]);
+  });
+
   it("holds the payout of its guest's booking, and can't name anyone else's", async () => {
     const booking = await stays.book(
       market,

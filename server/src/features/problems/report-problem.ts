@@ -3,7 +3,7 @@ import type { recordComplaint, sendComplaint } from "@amrai/core/contract/proble
 import type { RequestOf } from "@amrai/core/contract/route";
 import { dateInIndia, instantOf } from "@amrai/core/dates";
 import type { Party } from "@amrai/core/lifecycle";
-import { payoutHeldUntil } from "@amrai/core/problems";
+import { payoutHeldUntil, problemNumber } from "@amrai/core/problems";
 import { t, translated } from "@amrai/core/translate";
 import type { Tx } from "../../platform/database";
 import type { Deps } from "../../platform/deps";
@@ -51,6 +51,7 @@ export async function complainFor(
   if (!reference) {
     return db.transaction().execute(async (tx) => {
       const reporterId = await accountFor(tx, wayAt(address), clock.now());
+      await refuseSecondRecord(tx, reporterId, words.topic);
       return openProblem(tx, { ...words, staffId, reporterId, reportedBy: "guest" }, clock.now());
     });
   }
@@ -66,6 +67,20 @@ export async function complainFor(
   }
   const reportedBy = reporterId === booking.guestId ? "guest" : "owner";
   return reportProblem(deps, { id: booking.id }, { ...words, staffId, reporterId, reportedBy });
+}
+
+/** Two members of staff may read the same email. The caller has locked the reporter's address. */
+// Not translated: for staff.
+async function refuseSecondRecord(tx: Tx, reporterId: string, topic: Report["topic"]) {
+  const open = await selectProblems(tx)
+    .where("reporterId", "=", reporterId)
+    .where("topic", "=", topic)
+    .where("bookingId", "is", null)
+    .where("closedAt", "is", null)
+    .executeTakeFirst();
+  if (!open) return;
+  const number = problemNumber(open.serial);
+  throw conflict("problem_open", `Their complaint ${number} about this is open. Add to that one.`);
 }
 
 export async function reportProblem(deps: Deps, key: BookingKey, report: Report) {
