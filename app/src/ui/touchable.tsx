@@ -25,8 +25,10 @@ export function Touchable(props: TouchableProps) {
   const isAnchor = Platform.OS === "web" && href !== undefined && !rest.disabled;
   // A checkbox counts as another control once it is ticked, so that a double tap doesn't undo itself.
   const control = `${useId()} ${String(rest["aria-checked"])}`;
+  // Being busy is no guard against a double tap, since a quick download is over between the two.
+  const actsOnce = rest["aria-busy"] !== undefined;
   function press(event?: GestureResponderEvent) {
-    if (!isStrayTap(control, event)) onPress?.();
+    if (!isStrayTap(control, event, actsOnce)) onPress?.();
   }
   function follow(event: GestureResponderEvent & Partial<Pick<MouseEvent, Modifier>>) {
     if (modifiers.some((key) => event[key])) return;

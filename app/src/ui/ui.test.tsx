@@ -226,3 +226,12 @@ test("a double tap presses one button twice, but never two buttons", () => {
   tap("Ask", 1700, 500);
   expect(counts()).toEqual([3, 1]);
 });
+
+test("a double tap starts a button's work once, even if the work is over between the taps", () => {
+  const save = jest.fn();
+  render(<Button label="PDF" busy={false} onPress={save} />);
+  for (const timestamp of [5000, 5150, 6000]) {
+    fireEvent.press(screen.getByRole("button"), { nativeEvent: { timestamp, pageX: 9, pageY: 9 } });
+  }
+  expect(save).toHaveBeenCalledTimes(2);
+});

@@ -117,6 +117,7 @@ export function DataMenu() {
         title={t("Download my data")}
         subtitle={isPending ? t("Gathering it…") : t("Everything that we hold about you")}
         disabled={isPending}
+        aria-busy={isPending}
         onPress={() => download({ fileName: "amrai-data.json" })}
       />
       <ListRow
