@@ -40,6 +40,10 @@ test("a company's stay is invoiced, its tax is withheld and paid, and its owner 
     await press(page, "Receipts and invoices");
     expect(await saved(page, "Save 36T/2627/000001 as PDF")).toMatch(/^%PDF/);
     await expectAccessible(page);
+
+    await page.reload();
+    await press(page, "Back");
+    await expect(button(page, "Receipts and invoices")).toBeVisible();
   });
   const bookingId = new URL(page.url()).pathname.split("/")[2];
   await completeStay(market, stay);

@@ -187,3 +187,23 @@ export const screens: { [Name in ScreenName]: ScreenDeclaration<ScreenParams[Nam
 );
 
 export const screenNames = Object.keys(screens) as ScreenName[];
+
+/** For screens whose address doesn't begin with their parent's. */
+// Not translated: the names of screens.
+const parents: Partial<Record<ScreenName, ScreenName>> = {
+  DeleteAccount: "Profile",
+  Complaint: "Profile",
+  StaffDesk: "Profile",
+  Thread: "Inbox",
+  Shortlists: "Wishlist",
+  PlanShortlist: "Shortlists",
+  NewOwnBooking: "Calendar",
+  OwnBooking: "Calendar",
+};
+
+/** The screen that this one belongs to: a trip's change to the trip, and the trip to Trips. */
+export function parentOf(name: ScreenName): ScreenName | undefined {
+  const { path } = screens[name];
+  const above = screenNames.filter((other) => path.startsWith(`${screens[other].path}/`));
+  return parents[name] ?? above.sort((a, b) => screens[b].path.length - screens[a].path.length)[0];
+}

@@ -1,15 +1,16 @@
 import {
   CommonActions,
-  StackActions,
   findFocusedRoute,
+  StackActions,
   useNavigation,
 } from "@react-navigation/native";
 import type { NavigationAction, NavigationProp, ParamListBase } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
-import { useSession } from "../api/session";
+import { isSignedIn, useSession } from "../api/session";
 import { startFirstRead } from "./first-reads";
 import { addressOfScreen, stateAt } from "./linking";
 import type { ScreenName, ScreenParams } from "./params";
+import { parentOf, screenNames, screens } from "./screens";
 import { modeHolding } from "./tabs";
 
 type Destination = {
@@ -32,7 +33,7 @@ interface Nav {
   replace: (...to: Destination) => void;
   /** Returns to a screen further back, or else replaces this one with it. */
   backTo: (...to: Destination) => void;
-  /** Goes back, or to the first tab where a link opened this screen. */
+  /** Goes back, or to this screen's parent where nothing lies behind it. */
   back: () => void;
   /** Opens one of the app's addresses, such as a notification's. */
   open: (path: string) => void;
@@ -47,17 +48,10 @@ interface Nav {
 export function useNav(): Nav {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
   return useMemo(() => {
-    const by =
-      (action: (name: string, params?: object) => NavigationAction) =>
-      (name: ScreenName, params?: object) => {
-        startFirstRead(name, params);
-        const { mode } = useSession.getState();
-        // Only the guest's tabs hold the inbox, so elsewhere it opens over them.
-        if (name === "Inbox" && mode !== "guest") return navigation.dispatch(action("HostInbox"));
-        const holder = modeHolding(name, mode);
-        if (!holder) return navigation.dispatch(action(name, params));
-        navigation.dispatch(StackActions.popTo(holder, { screen: name, params }));
-      };
+    const by = (action: Action) => (name: ScreenName, params?: object) => {
+      startFirstRead(name, params);
+      navigation.dispatch(actionTo(name, params, action));
+    };
     const go = by((name, params) => CommonActions.navigate(name, params));
     function open(path: string) {
       const state = stateAt(path);
@@ -79,6 +73,30 @@ export function useNav(): Nav {
       setParams: (params) => navigation.setParams(params),
     };
   }, [navigation]);
+}
+
+type Action = (name: string, params?: object) => NavigationAction;
+
+function actionTo(name: ScreenName, params: object | undefined, action: Action) {
+  const { mode } = useSession.getState();
+  // Only the guest's tabs hold the inbox, so elsewhere it opens over them.
+  if (name === "Inbox" && mode !== "guest") return action("HostInbox");
+  const holder = modeHolding(name, mode);
+  return holder ? StackActions.popTo(holder, { screen: name, params }) : action(name, params);
+}
+
+/** Back from a screen with nothing behind it leads to its parent, or else to the first tab. */
+export function actionUpFrom(route?: { name: string; params?: { id?: string } }) {
+  const session = useSession.getState();
+  const name = screenNames.find((each) => each === route?.name);
+  const parent = name && parentOf(name);
+  if (!parent || (screens[parent].access !== "anyone" && !isSignedIn(session))) {
+    return StackActions.popTo(session.mode);
+  }
+  const named = screens[parent].path.includes(":id") ? { id: route?.params?.id } : undefined;
+  // A farmhouse's page keeps the dates and guests that were chosen on it.
+  const params = parent === "Property" ? route?.params : named;
+  return actionTo(parent, params, (to, given) => StackActions.popTo(to, given));
 }
 
 /** Names the browser's tab after what the screen has loaded. */

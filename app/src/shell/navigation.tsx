@@ -3,7 +3,6 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import {
   DefaultTheme,
   NavigationContainer,
-  StackActions,
   useIsFocused,
   useNavigationContainerRef,
 } from "@react-navigation/native";
@@ -19,6 +18,7 @@ import type { Roots } from "../navigation/linking";
 import { screens } from "../navigation/screens";
 import { modes, tabs } from "../navigation/tabs";
 import type { Mode } from "../navigation/tabs";
+import { actionUpFrom } from "../navigation/use-nav";
 import { useColors, useIsDark, useIsWide } from "../ui/theme";
 import { Coverable } from "./coverable";
 import { NotFoundScreen } from "./not-found-screen";
@@ -61,8 +61,8 @@ export function Navigation({ children }: { children: ReactNode }) {
       }}
       onStateChange={keepTabsBeneath}
       onUnhandledAction={({ type }) => {
-        // Nothing lies behind sign-in, or a browser's first page, so Back leads to the first tab.
-        if (type === "GO_BACK") root.dispatch(StackActions.popTo(useSession.getState().mode));
+        // Nothing lies behind sign-in, a browser's first page, or a page that was reloaded.
+        if (type === "GO_BACK") root.dispatch(actionUpFrom(root.getCurrentRoute()));
       }}
     >
       <Stack.Navigator
