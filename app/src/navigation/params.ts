@@ -44,7 +44,7 @@ export interface ScreenParams {
   PlanShortlist: { id?: string };
   Shortlist: { token: string };
   TripGroup: { id: string };
-  TripPage: { token: string };
+  TripPage: { token: string; spareKey?: string };
   Dashboard: object;
   HostRequests: object;
   HostBookings: { tab?: string; propertyId?: string; payout?: string };

@@ -83,7 +83,13 @@ const tripGroup = object({
   token: nullable(string()),
   /** Whether the booking is confirmed and not yet over. */
   shareable: boolean,
-  friends: list(object(accountFields)),
+  friends: list(
+    object({
+      ...accountFields,
+      /** A `friend-key` for their other devices. Left out while the page has no link. */
+      spareKey: optional(id),
+    }),
+  ),
 });
 export type TripGroup = Infer<typeof tripGroup>;
 

@@ -1,5 +1,6 @@
 import { shortlistLimits } from "@amrai/core/contract/shortlists";
 import type { Vote } from "@amrai/core/contract/shortlists";
+import { t } from "@amrai/core/translate";
 import type { Deps } from "../../platform/deps";
 import { ensureRoomFor, friendOn, linkEnded, countAnswer } from "./links";
 import type { AnsweringVisit } from "./links";
@@ -32,7 +33,10 @@ export async function castVote(deps: Deps, visit: AnsweringVisit, { name, ...vot
       .where("shortlistId", "=", shortlist.id)
       .where("friend", "<>", voter.friend)
       .execute();
-    ensureRoomFor(name, others, shortlistLimits.voters);
+    const ifTaken = t(
+      "Someone has answered with this name. Add your surname or, if that was you, ask the organiser to remove that answer.",
+    );
+    ensureRoomFor(name, others, shortlistLimits.voters, ifTaken);
     await tx
       .insertInto("votes")
       .values({ ...voter, name, propertyIds, createdAt: now })

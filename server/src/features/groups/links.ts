@@ -35,6 +35,23 @@ export const linkEnded = () =>
 export const friendOn = ({ id }: { id: string }, key = "") =>
   createHash("sha256").update(`${id}:${key}`).digest("base64url");
 
+/** A second key to a friend's answer, which the organiser can send them. It ends with the link. */
+export const spareKeyOf = ({ friend }: { friend: string }, token: string) =>
+  createHash("sha256")
+    .update(`${token}:${friend}`)
+    .digest("hex")
+    .replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*/, "$1-$2-$3-$4-$5");
+
+/** The answer that this visitor gave, or holds the spare key to. */
+export function answerOf<Answer extends { friend: string }>(
+  { token, key }: Visit,
+  page: { id: string },
+  answers: Answer[],
+) {
+  const visitor = friendOn(page, key);
+  return answers.find((each) => each.friend === visitor || spareKeyOf(each, token) === key);
+}
+
 export async function countAnswer(deps: Deps, { token, client }: AnsweringVisit) {
   await countAgainstLimit(deps, answersByClient, client);
   await countAgainstLimit(deps, answersByLink, token);
@@ -43,19 +60,17 @@ export async function countAnswer(deps: Deps, { token, client }: AnsweringVisit)
 export const isSameName = (one: string, other: string) => one.toLowerCase() === other.toLowerCase();
 
 /** The caller holds the lock of the shortlist or page that `others` have answered. */
-export function ensureRoomFor(name: string, others: { name: string }[], most: number) {
+export function ensureRoomFor(
+  name: string,
+  others: { name: string }[],
+  most: number,
+  ifTaken: string,
+) {
   if (others.length >= most) {
     throw conflict(
       "group_full",
       t("{count} people have answered, which is all that a link takes.", { count: most }),
     );
   }
-  if (others.some((other) => isSameName(other.name, name))) {
-    throw invalid(
-      "name",
-      t(
-        "Someone has answered with this name. Add your surname or, if that was you, ask the organiser to remove that answer.",
-      ),
-    );
-  }
+  if (others.some((other) => isSameName(other.name, name))) throw invalid("name", ifTaken);
 }

@@ -15,7 +15,7 @@ import { canPayBalance } from "../bookings/charge-balance";
 import type { Booking } from "../bookings/tables";
 import { approvedCover, coverOf } from "../listings/cover";
 import { isUnpaid } from "../payments/charges";
-import { friendOn, linkEnded } from "./links";
+import { answerOf, linkEnded, spareKeyOf } from "./links";
 import type { Visit } from "./links";
 
 type Row = Awaited<ReturnType<typeof selectByToken>>[number];
@@ -34,8 +34,7 @@ export async function findTripPage(db: Db, { token, key }: Visit, now: Date) {
 
   const group = groupOf(row, now);
   const upiId = group.cost && row.upiId;
-  const reader = friendOn(group, key);
-  const friend = group.friends.find((each) => each.friend === reader);
+  const friend = answerOf({ token, key }, group, group.friends);
   const you = friend && { ...friend, ...whomToPay(row, friend.due, now) };
   const linkToPay = (due: Paise) =>
     upiId && due > 0 ? upiLink({ upiId, name: group.organiserName }, due, row.propertyName) : null;
@@ -65,7 +64,13 @@ export async function readGroup({ db, clock }: Deps, bookingId: string) {
   if (!row) return { group: null };
   const now = clock.now();
   const shareable = isShareable(row, now);
-  return { group: { ...groupOf(row, now), shareable, token: shareable ? row.token : null } };
+  const token = shareable ? row.token : null;
+  const group = groupOf(row, now);
+  const friends = group.friends.map((friend) => ({
+    ...friend,
+    spareKey: token ? spareKeyOf(friend, token) : undefined,
+  }));
+  return { group: { ...group, friends, shareable, token } };
 }
 
 function groupOf(row: Row, now: Date) {

@@ -4,7 +4,7 @@ import { t } from "@amrai/core/translate";
 import { firstName } from "@amrai/core/wording";
 import type { Deps } from "../../platform/deps";
 import { invalid } from "../../platform/errors";
-import { ensureRoomFor, friendOn, isSameName, linkEnded, countAnswer } from "./links";
+import { answerOf, ensureRoomFor, friendOn, isSameName, linkEnded, countAnswer } from "./links";
 import type { AnsweringVisit } from "./links";
 import { isShareable, readTripPage } from "./read-trip-page";
 
@@ -22,13 +22,13 @@ export async function sendRsvp(deps: Deps, visit: AnsweringVisit, rsvp: Rsvp) {
     const now = deps.clock.now();
     if (!page || !isShareable(page, now)) throw linkEnded();
 
-    const friend = friendOn(page, visit.key);
-    const others = await tx
+    const answers = await tx
       .selectFrom("rsvps")
-      .select("name")
+      .select(["name", "friend"])
       .where("tripPageId", "=", page.id)
-      .where("friend", "<>", friend)
       .execute();
+    const friend = answerOf(visit, page, answers)?.friend ?? friendOn(page, visit.key);
+    const others = answers.filter((answer) => answer.friend !== friend);
     const organiser = firstName(page.organiserName);
     if (isSameName(rsvp.name, organiser)) {
       throw invalid(
@@ -38,7 +38,11 @@ export async function sendRsvp(deps: Deps, visit: AnsweringVisit, rsvp: Rsvp) {
         }),
       );
     }
-    ensureRoomFor(rsvp.name, others, tripPageLimits.rsvps);
+    const ifTaken = t(
+      "Someone has answered with this name. If that was you, you are counted already, and {name} can send you your own link for this device. If not, add your surname.",
+      { name: organiser },
+    );
+    ensureRoomFor(rsvp.name, others, tripPageLimits.rsvps, ifTaken);
     await tx
       .insertInto("rsvps")
       .values({ ...rsvp, tripPageId: page.id, friend, createdAt: now })

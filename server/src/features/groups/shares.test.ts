@@ -64,6 +64,25 @@ it("takes a friend's share, shows everyone the progress, and the organiser who h
   ).rejects.toMatchObject({ code: "has_paid" });
 });
 
+it("lets a friend who has paid carry on from another device, with the key that the organiser sends", async () => {
+  const { booking, join } = await trip();
+  const [kiran, dev] = [await join("Kiran", 2), await join("Dev", 1)];
+  await kiran.payShare();
+  const laptop = friendWith(market, kiran.visit.params.token, "Kiran");
+  await expect(laptop.rsvp(3)).rejects.toMatchObject({
+    fields: { name: expect.stringContaining("your own link") },
+  });
+
+  const { group } = await scene.guest.call(getTripGroup, { params: booking });
+  const spareKey = group!.friends.find(({ id }) => id === kiran.rsvpId)!.spareKey!;
+  Object.assign(laptop.visit.headers, { "friend-key": spareKey });
+  expect((await laptop.rsvp(3)).you).toMatchObject({ id: kiran.rsvpId, paid: 6930_00 });
+  await laptop.payShare();
+
+  expect((await kiran.readTripPage()).you).toMatchObject({ heads: 3, paid: 10_395_00, due: 0 });
+  expect(JSON.stringify(await dev.readTripPage())).not.toMatch(new RegExp(`${spareKey}|"friend"`));
+});
+
 it("sends a friend to the organiser for what the balance no longer needs", async () => {
   const { booking, join } = await trip();
   const kiran = await join("Kiran", 2);

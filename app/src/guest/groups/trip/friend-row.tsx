@@ -4,13 +4,19 @@ import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check-big";
+import Share from "lucide-react-native/icons/share-2";
+import UserRoundX from "lucide-react-native/icons/user-round-x";
 import { useState } from "react";
 import { useApiMutation } from "../../../api/queries";
+import { addressOfScreen } from "../../../navigation/linking";
 import { Avatar } from "../../../ui/avatar";
 import { IconButton } from "../../../ui/button";
 import { ConfirmSheet } from "../../../ui/confirm-sheet";
+import { Divided } from "../../../ui/divider";
 import { Icon } from "../../../ui/icon";
 import { ListRow } from "../../../ui/list-row";
+import { shareLink } from "../../../ui/share";
+import { Sheet } from "../../../ui/sheet";
 import { Row, Stack } from "../../../ui/stack";
 import { touchSize } from "../../../ui/theme";
 import { showsNewGroup } from "../queries";
@@ -18,10 +24,19 @@ import { describeHeads, ShareAmount } from "./guest-list";
 
 type Friend = TripGroup["friends"][number];
 
-/** A friend as the organiser sees them: to tick off, or to remove. */
-export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Friend }) {
-  const { name, heads, share, paid = 0, shareLeft = share, repaid, due } = friend;
-  const [isRemoving, setRemoving] = useState(false);
+interface FriendRowProps {
+  bookingId: string;
+  /** Of the trip page. */
+  token: string | null;
+  friend: Friend;
+}
+
+/** A friend as the organiser sees them: to tick off, to send their own link to, or to remove. */
+export function FriendRow({ bookingId, token, friend }: FriendRowProps) {
+  const { name, heads, share, paid = 0, shareLeft = share, repaid, due, spareKey } = friend;
+  const [shown, show] = useState<"menu" | "remove">();
+  const close = () => show(undefined);
+  const askToRemove = paid > 0 ? undefined : () => show("remove");
   const record = useApiMutation(recordRepayment, showsNewGroup(bookingId));
   const remove = useApiMutation(removeRsvp, showsNewGroup(bookingId));
   const params = { id: bookingId, rsvpId: friend.id };
@@ -34,7 +49,7 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
           title={name}
           subtitle={[describeHeads(heads), describeRepayment(friend)].filter(Boolean).join(" · ")}
           trailing={null}
-          onPress={paid > 0 ? undefined : () => setRemoving(true)}
+          onPress={spareKey ? () => show("menu") : askToRemove}
         />
       </Stack>
       {shareLeft <= 0 && paid > 0 && (
@@ -53,9 +68,27 @@ export function FriendRow({ bookingId, friend }: { bookingId: string; friend: Fr
         />
       )}
       <ShareAmount amount={share} />
+      <Sheet open={shown === "menu"} onClose={close} title={name}>
+        <Divided>
+          <ListRow
+            icon={Share}
+            title={t("Send their own link")}
+            subtitle={t("It opens their answer on another device, so send it to them alone.")}
+            onPress={() =>
+              shareLink({
+                message: t("{name}, this link to our trip is for you alone.", { name }),
+                path: addressOfScreen("TripPage", { token, spareKey }),
+              })
+            }
+          />
+          {askToRemove && (
+            <ListRow icon={UserRoundX} color="danger" title={t("Remove")} onPress={askToRemove} />
+          )}
+        </Divided>
+      </Sheet>
       <ConfirmSheet
-        open={isRemoving}
-        onClose={() => setRemoving(false)}
+        open={shown === "remove"}
+        onClose={close}
         title={t("Remove {name}?", { name })}
         message={t(
           "Their answer goes, with your note of what they paid. They can answer again while the link works.",

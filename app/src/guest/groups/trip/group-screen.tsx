@@ -93,7 +93,7 @@ function Group({ id, group, onEdit }: GroupProps & { onEdit: () => void }) {
       )}
       <GuestList group={group} organiser={t("You")}>
         {friends.map((friend) => (
-          <FriendRow key={friend.id} bookingId={id} friend={friend} />
+          <FriendRow key={friend.id} bookingId={id} {...{ token, friend }} />
         ))}
       </GuestList>
       <Reminder group={group} />

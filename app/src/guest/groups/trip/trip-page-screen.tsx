@@ -1,10 +1,14 @@
 import { getTripPage, sendRsvp } from "@amrai/core/contract/trip-pages";
 import type { Rsvp, TripPage } from "@amrai/core/contract/trip-pages";
+import { id as anId } from "@amrai/core/fields";
 import { formatRupees } from "@amrai/core/money";
 import { t } from "@amrai/core/translate";
-import { useState } from "react";
+import { validate } from "@amrai/core/validate";
+import { useEffect, useEffectEvent, useState } from "react";
 import { keyOf, useApiMutation, useApiQuery } from "../../../api/queries";
 import { queryClient } from "../../../api/query-client";
+import type { ScreenParams } from "../../../navigation/params";
+import { useNav } from "../../../navigation/use-nav";
 import { AddToCalendar } from "../../../shared/booking/add-to-calendar";
 import { Arrival, withTown } from "../../../shared/booking/arrival";
 import { BalanceCard } from "../../../shared/booking/balance-card";
@@ -14,6 +18,7 @@ import { Avatar } from "../../../ui/avatar";
 import { Button } from "../../../ui/button";
 import { Card } from "../../../ui/card";
 import { Divided } from "../../../ui/divider";
+import { useDraft } from "../../../ui/forms/drafts";
 import { ListRow } from "../../../ui/list-row";
 import { Notice } from "../../../ui/notice";
 import { Photo } from "../../../ui/photo";
@@ -31,10 +36,10 @@ import type { Visit } from "./pay-share";
 import { RepayButton } from "./repay-button";
 import { RsvpSheet } from "./rsvp-sheet";
 
-export function TripPageScreen({ token }: { token: string }) {
+export function TripPageScreen({ token, spareKey }: ScreenParams["TripPage"]) {
   const friend = useFriend();
   const [isAnswering, setAnswering] = useState(false);
-  const visit = { params: { token }, headers: friend.headers };
+  const { visit, onNotMe } = useVisit({ params: { token }, headers: friend.headers }, spareKey);
   const query = useApiQuery(getTripPage, visit, { ...whileOthersAnswer, keepOffline: true });
   const send = useApiMutation(sendRsvp, {
     onSuccess: (page) => void queryClient.setQueryData(keyOf(getTripPage, visit), page),
@@ -50,7 +55,7 @@ export function TripPageScreen({ token }: { token: string }) {
     <QueryScreen title={t("Trip page")} query={query}>
       {(page) => (
         <>
-          <PageForFriends {...{ page, visit }} onAnswer={() => setAnswering(true)} />
+          <PageForFriends {...{ page, visit, onNotMe }} onAnswer={() => setAnswering(true)} />
           {isAnswering && (
             <RsvpSheet
               token={token}
@@ -65,14 +70,37 @@ export function TripPageScreen({ token }: { token: string }) {
   );
 }
 
+/**
+ * A device with no answer of its own takes the one that a friend's own link opens. The link's key
+ * moves from the address to the device, so that passing the address on gives nothing away.
+ */
+function useVisit(own: Visit, inLink: string | undefined): Pick<PageProps, "visit" | "onNotMe"> {
+  const nav = useNav();
+  const [kept, keep] = useDraft<string | undefined>(`spare-key:${own.params.token}`, undefined);
+  const given = validate(anId, inLink).fields ? undefined : inLink;
+  const move = useEffectEvent(() => {
+    keep(given);
+    nav.setParams({ spareKey: undefined });
+  });
+  useEffect(() => {
+    if (given) move();
+  }, [given]);
+  const key = given ?? kept;
+  const { data } = useApiQuery(getTripPage, own, { enabled: key !== undefined, keepOffline: true });
+  if (!key || data?.you) return { visit: own };
+  return { visit: { ...own, headers: { "friend-key": key } }, onNotMe: () => keep(undefined) };
+}
+
 interface PageProps {
   page: TripPage;
   visit: Visit;
   onAnswer: () => void;
+  /** Present where the answer came by a friend's own link. */
+  onNotMe?: () => void;
 }
 
 function PageForFriends(props: PageProps) {
-  const { page, onAnswer } = props;
+  const { page, onAnswer, onNotMe } = props;
   const { you, organiserName, message, cost } = page;
   const isWide = useIsWide();
   const arrival = withTown(page.arrival, page.town);
@@ -88,7 +116,7 @@ function PageForFriends(props: PageProps) {
           <Text variant="title">{page.propertyName}</Text>
           <Text color="muted">{page.town}</Text>
         </Stack>
-        {you && <YourAnswer {...{ you, organiserName }} onChange={onAnswer} />}
+        {you && <YourAnswer {...{ you, organiserName, onNotMe }} onChange={onAnswer} />}
         <StayTimes {...page} />
         {message !== null && (
           <Card tone="accent" gap={1}>
@@ -144,20 +172,28 @@ function nextStep({ page, visit, onAnswer }: PageProps) {
   return upiLink !== null && <RepayButton payee={page} due={toOrganiser} link={upiLink} />;
 }
 
-interface YourAnswerProps {
+interface YourAnswerProps extends Pick<PageProps, "onNotMe"> {
   you: NonNullable<TripPage["you"]>;
   organiserName: string;
   onChange: () => void;
 }
 
 function YourAnswer(props: YourAnswerProps) {
-  const { heads } = props.you;
+  const { name, heads } = props.you;
   const title =
     [t("You can't come"), t("You're coming")][heads] ??
     t("{count} of you are coming", { count: heads });
   return (
     <Notice tone={heads > 0 ? "success" : "neutral"} title={title} message={describeShare(props)}>
       <Button small variant="link" label={t("Change your answer")} onPress={props.onChange} />
+      {props.onNotMe && (
+        <Button
+          small
+          variant="link"
+          label={t("I'm not {name}", { name })}
+          onPress={props.onNotMe}
+        />
+      )}
     </Notice>
   );
 }
