@@ -118,6 +118,13 @@ test("a long thread opens at its end, and loads earlier messages on the way up",
   await shown(page, "Answer 11").scrollIntoViewIfNeeded();
   await expect(shown(page, "The first question")).toBeVisible();
   await expect(shown(page, "Answer 11")).toBeInViewport();
+
+  await test.step("a block whose reply is lost closes its question all the same", async () => {
+    await page.route("**/block", (route) => route.fetch().then(() => route.abort()));
+    for (const name of ["More", /^Block /, "Block"]) await press(page, name);
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await expect(button(page, "Unblock")).toBeVisible();
+  });
 });
 
 test("a problem holds the payout, and ends in a part refund", async ({

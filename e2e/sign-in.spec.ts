@@ -94,9 +94,15 @@ test("two people sign in with Google on one device, and the second sees nothing 
   expect(JSON.stringify(market.push.sent())).not.toContain(property.name);
 });
 
-test("a number that has been quiet for months also needs the name on its account", async ({ market, open }) => {
+test("a number that has been quiet for months also needs the name on its account", async ({
+  market,
+  open,
+}) => {
   const { mobile } = await signInByText(market);
-  await market.db.updateTable("signInWays").set({ provedAt: new Date(0) }).execute();
+  await market.db
+    .updateTable("signInWays")
+    .set({ provedAt: new Date(0) })
+    .execute();
   const page = await open("/profile/details");
   await fill(page, { "Email or mobile number": mobile });
   await press(page, "Text me a code");
@@ -106,6 +112,11 @@ test("a number that has been quiet for months also needs the name on its account
   await press(page, "Sign in");
   await expect(shown(page, "That isn't the name on this account.")).toBeVisible();
   await fill(page, { "First name": "Ramu" });
+  await page.route("**/mobile-sessions", (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  await press(page, "Sign in");
+  await expect(page.getByText(/We can't reach Amrai/)).toBeVisible();
   await press(page, "Sign in");
   await expect(page.getByRole("textbox", { name: "Full name" })).toHaveValue("Ramu Yadav");
 });

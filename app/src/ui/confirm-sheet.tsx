@@ -1,6 +1,6 @@
 import { t } from "@amrai/core/translate";
 import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { messageOf } from "../api/api-error";
 import { Button } from "./button";
 import type { ButtonProps } from "./button";
@@ -17,6 +17,8 @@ interface ConfirmSheetProps extends Pick<SheetProps, "open" | "onClose" | "title
   disabled?: boolean;
   /** The sheet closes when this succeeds, and shows its error when it fails. */
   onConfirm: () => unknown;
+  /** It has happened all the same, behind a lost reply or on another device, so the sheet closes. */
+  isDone?: boolean;
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps) {
@@ -39,11 +41,14 @@ export function ConfirmButton({ button, ...question }: ConfirmButtonProps) {
 }
 
 function Question(props: ConfirmSheetProps) {
-  const { onClose, title, message, cancelLabel = t("Not now") } = props;
+  const { onClose, title, message, isDone, cancelLabel = t("Not now") } = props;
   const confirm = useMutation({
     mutationFn: async () => await props.onConfirm(),
     onSuccess: () => onClose(),
   });
+  useEffect(() => {
+    if (isDone) onClose();
+  }, [isDone, onClose]);
   const footer = (
     <>
       {confirm.error && <Notice tone="danger" message={messageOf(confirm.error)} />}

@@ -39,6 +39,9 @@ const deviceKey = optional(line(16, 100));
 // Not translated: only the server reads it.
 export const linkKeyMark = "link:";
 
+/** A random secret that is made for one sign-in and never stored. With it, a lost reply can be asked for again. */
+const retryKey = optional(line(16, 100));
+
 export const sendEmailCode = route({
   method: "POST",
   path: "/v1/auth/email-codes",
@@ -52,7 +55,7 @@ export const createSession = route({
   path: "/v1/auth/sessions",
   summary: "Sign in with an emailed code",
   access: "anyone",
-  body: object({ email, code: oneTimeCode, deviceKey }),
+  body: object({ email, code: oneTimeCode, deviceKey, retryKey }),
   reply: session,
 });
 
@@ -73,7 +76,13 @@ export const createMobileSession = route({
   path: "/v1/auth/mobile-sessions",
   summary: "Sign in with a texted code. Staff can't. 409 asks for `holder` after 90 quiet days",
   access: "anyone",
-  body: object({ mobile: indianMobile, code: oneTimeCode, deviceKey, holder: optional(holder) }),
+  body: object({
+    mobile: indianMobile,
+    code: oneTimeCode,
+    deviceKey,
+    retryKey,
+    holder: optional(holder),
+  }),
   reply: session,
 });
 
@@ -95,7 +104,7 @@ export const linkAppleSession = route({
   path: "/v1/auth/apple-links",
   summary: "Finish signing in with Apple, with the ticket and our emailed code",
   access: "anyone",
-  body: object({ ticket: string(4096), code: oneTimeCode, deviceKey }),
+  body: object({ ticket: string(4096), code: oneTimeCode, deviceKey, retryKey }),
   reply: session,
 });
 

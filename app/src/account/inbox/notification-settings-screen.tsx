@@ -9,7 +9,7 @@ import Mail from "lucide-react-native/icons/mail";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { messageOf } from "../../api/api-error";
 import { api } from "../../api/client";
-import { keyOf, useApiQuery } from "../../api/queries";
+import { keyOf, refresh, useApiQuery } from "../../api/queries";
 import { queryClient } from "../../api/query-client";
 import { useUser } from "../../api/session";
 import { toast } from "../../device/toast";
@@ -123,7 +123,11 @@ function useSwitches(saved: NotificationSettings) {
     mutationFn: async (changed: Change) =>
       api(saveNotificationSettings, { body: changed(await api(getNotificationSettings)) }),
     onSuccess: (reply) => void queryClient.setQueryData(keyOf(getNotificationSettings), reply),
-    onError: (error) => toast.error(messageOf(error)),
+    onError(error) {
+      toast.error(messageOf(error));
+      // It may have been saved, and only the reply lost.
+      void refresh([getNotificationSettings]);
+    },
   });
   const unsaved = useMutationState({
     filters: saving,

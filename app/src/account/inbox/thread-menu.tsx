@@ -81,6 +81,7 @@ export function ThreadMenu({ thread, propertyId }: { thread: Thread; propertyId:
       <ConfirmSheet
         danger
         open={shown === "block"}
+        isDone={thread.blockedBy === "you"}
         onClose={close}
         title={t("Block {name}?", { name: withName })}
         message={t(

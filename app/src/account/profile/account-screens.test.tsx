@@ -54,7 +54,9 @@ test("a pasted code signs a newcomer in, and their token goes to secure storage"
   const { deviceKey } = requests.find(({ route }) => route === accounts.sendEmailCode)!.body;
   expect(deviceKey).toEqual(expect.any(String));
   expect(requests).toContainEqual(
-    expect.objectContaining({ body: { email: user.email, code: "123456", deviceKey } }),
+    expect.objectContaining({
+      body: { email: user.email, code: "123456", deviceKey, retryKey: expect.any(String) },
+    }),
   );
   await waitFor(() => expect(services.tokenStore.write).toHaveBeenCalledWith("fresh"));
 });
@@ -192,6 +194,51 @@ test("two switches keep each other, and one that another device changed meanwhil
   await fireEventAsync.press(reminders);
 
   await waitFor(() => expect(stored).toEqual({ bookings: off, reminders: off, hosting: off }));
+});
+
+test("a switch whose reply is lost shows what was saved", async () => {
+  const on = { push: true, email: true };
+  let stored = { bookings: on, reminders: on, hosting: on };
+  await renderScreen("/profile/notifications", {
+    replies: [
+      reply(inbox.getNotificationSettings, () => stored),
+      refusal(inbox.saveNotificationSettings, 503),
+    ],
+  });
+  const [trips] = await screen.findAllByText("Push");
+  stored = { ...stored, bookings: { ...on, push: false } };
+  await fireEventAsync.press(trips);
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(await screen.findByRole("switch", { checked: false })).toBeOnTheScreen();
+});
+
+test("Google shows as linked, with no error, though the reply was lost", async () => {
+  const items: ways.SignInWay[] = [{ kind: "email", address: "asha@example.com" }];
+  await renderScreen("/profile/sign-in", {
+    replies: [
+      reply(ways.listSignInWays, () => ({ items })),
+      reply(getConfig, {
+        tileUrl: "",
+        tileAttribution: "",
+        supportEmail: "",
+        googleClientId: "id",
+        appleSignIn: true,
+        phoneConfirmation: false,
+      }),
+      refusal(ways.addGoogle, 503, { message: "No reply came." }),
+    ],
+    services: {
+      GoogleButton: ({ onToken }) => <Button title="Link" onPress={() => onToken("id")} />,
+      AppleButton: () => null,
+    },
+  });
+  await screen.findByText("asha@example.com");
+  items.push({ kind: "google", address: "asha@gmail.com" });
+  await press(/link/i);
+
+  await screen.findByText("asha@gmail.com");
+  expect(screen.queryByText("No reply came.")).toBeNull();
 });
 
 test("a new phone keeps a name that another device changed meanwhile", async () => {

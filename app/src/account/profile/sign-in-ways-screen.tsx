@@ -137,6 +137,8 @@ function MoreWays({ lacks }: { lacks: (kind: WayKind) => boolean }) {
       {adding("email", t("Add an email"))}
       {canText && adding("mobile", t("Add a mobile number"))}
       <ProviderButtons
+        // A link whose reply was lost then shows in the list, and its error must not stay.
+        key={[lacks("google"), lacks("apple")].join()}
         above={
           <Text variant="small" color="muted" align="center">
             {t("Link an account, to sign in with one tap.")}

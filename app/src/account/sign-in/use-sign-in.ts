@@ -3,16 +3,18 @@ import * as accounts from "@amrai/core/contract/accounts";
 import type { Holder, Session } from "@amrai/core/contract/accounts";
 import { kindOf } from "@amrai/core/contract/sign-in-ways";
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { randomUUID } from "expo-crypto";
 import { useState } from "react";
 import { ApiError } from "../../api/api-error";
 import { api } from "../../api/client";
 import { signIn, useUser } from "../../api/session";
 import type { AppleGrant } from "../../device/services";
+import { toast } from "../../device/toast";
 import type { ScreenParams } from "../../navigation/params";
 import { useNav } from "../../navigation/use-nav";
 import { accept } from "../../shared/agreements/use-agreements";
-import { useDeviceKey } from "../../shared/use-device-key";
 import { useSentCode } from "../../shared/codes/use-sent-code";
+import { useDeviceKey } from "../../shared/use-device-key";
 
 export type SignInFlow = ReturnType<typeof useSignIn>;
 
@@ -31,6 +33,8 @@ export function useSignIn() {
   const ownKey = useDeviceKey();
   const linkKey = (route.params as ScreenParams["SignIn"] | undefined)?.deviceKey;
   const deviceKey = linkKey ? accounts.linkKeyMark + linkKey : ownKey;
+  const [retryKey, setRetryKey] = useState(() => randomUUID());
+  const keys = { deviceKey, retryKey };
   const [codeSentTo, setSentTo] = useSentCode("sign-in");
   const [lastAddress, setLastAddress] = useState("");
   const [givenName, setGivenName] = useState("");
@@ -45,6 +49,7 @@ export function useSignIn() {
     signIn(session);
     // If this is lost the terms stay due, and Profile and checkout ask for them.
     accept(forEveryone).catch(() => undefined);
+    setRetryKey(randomUUID());
     setSentTo(undefined);
     setDoubt(undefined);
   }
@@ -58,12 +63,16 @@ export function useSignIn() {
 
   async function withTextedCode(mobile: string, code: string, holder?: Holder) {
     try {
-      finish(
-        await api(accounts.createMobileSession, { body: { mobile, code, deviceKey, holder } }),
-      );
+      finish(await api(accounts.createMobileSession, { body: { mobile, code, holder, ...keys } }));
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === "number_in_doubt")) throw error;
-      setDoubt({ answer: (given) => withTextedCode(mobile, code, given) });
+      if (!(error instanceof ApiError)) throw error;
+      if (error.code === "number_in_doubt") {
+        setDoubt({ answer: (given) => withTextedCode(mobile, code, given) });
+      } else if (holder && error.fields.code) {
+        // The code ran out while they were answering, and only its own step offers another.
+        toast.error(error.fields.code);
+        setDoubt(undefined);
+      } else throw error;
     }
   }
 
@@ -87,7 +96,7 @@ export function useSignIn() {
     if (!link) return;
     const { email, ticket } = link;
     const enterCode = async (code: string) =>
-      finish(await api(accounts.linkAppleSession, { body: { ticket, code, deviceKey } }));
+      finish(await api(accounts.linkAppleSession, { body: { ticket, code, ...keys } }));
     setLinking({ provider: "apple", enterCode });
     setSentTo(email);
   }
@@ -111,7 +120,7 @@ export function useSignIn() {
     enterCode: async (address: string, code: string) => {
       if (linking) await linking.enterCode(code);
       else if (kindOf(address) === "mobile") await withTextedCode(address, code);
-      else finish(await api(accounts.createSession, { body: { email: address, code, deviceKey } }));
+      else finish(await api(accounts.createSession, { body: { email: address, code, ...keys } }));
     },
     startOver: () => {
       setLastAddress(codeSentTo ?? "");

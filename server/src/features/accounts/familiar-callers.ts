@@ -9,6 +9,7 @@ export interface Caller {
   /** The network address, which a mobile carrier shares among many people. */
   client: string;
   deviceKey?: string;
+  retryKey?: string;
 }
 
 const networkDays = 30;

@@ -25,11 +25,11 @@ export const accounts: Feature = {
     serve(api.sendMobileCode, (deps, { body: { mobile, deviceKey }, client }) =>
       sendSignInCode(deps, mobile, { client, deviceKey }),
     ),
-    serve(api.createSession, (deps, { body: { email, code, deviceKey }, client }) =>
-      signInWithCode(deps, email, code, { client, deviceKey }),
+    serve(api.createSession, (deps, { body: { email, code, deviceKey, retryKey }, client }) =>
+      signInWithCode(deps, email, code, { client, deviceKey, retryKey }),
     ),
     serve(api.createMobileSession, (deps, { body, client }) =>
-      signInByText(deps, body, { client, deviceKey: body.deviceKey }),
+      signInByText(deps, body, { client, deviceKey: body.deviceKey, retryKey: body.retryKey }),
     ),
     serve(api.createAppleSession, signInWithApple),
     serve(api.linkAppleSession, linkApple),

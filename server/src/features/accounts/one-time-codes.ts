@@ -49,6 +49,8 @@ interface Redemption {
   field?: string;
   /** A right code stays usable, for a request that has another code still to check. */
   keep?: boolean;
+  /** Whoever used the code with this secret may repeat that use, until the code would have expired. */
+  retryKey?: string;
 }
 
 /** Uses the code up, or refuses. Call it outside a transaction, so that a wrong try still counts. */
@@ -56,9 +58,9 @@ export async function redeemCode(
   deps: Deps,
   claim: Claim,
   code: string,
-  { field = "code", keep = false }: Redemption = {},
+  { field = "code", ...redemption }: Redemption = {},
 ) {
-  const tried = await tryCode(deps, claim, code, keep);
+  const tried = await tryCode(deps, claim, code, redemption);
   if (!tried) throw invalid(field, t("That code no longer works. Ask for a new one."));
   if (tried.isRight) return;
 
@@ -76,12 +78,14 @@ export const clearExpiredCodes = ({ db, clock }: Deps) =>
  * A caller who asked for no code tries the newest, since a phone's network can change while its
  * owner reads their mail. Such tries are counted apart, so that a stranger's can't spoil the code.
  */
-function tryCode(deps: Deps, claim: Claim, code: string, keep: boolean) {
+function tryCode(deps: Deps, claim: Claim, code: string, { keep, retryKey }: Redemption) {
   const { key, askedBy: caller, hash } = hashesOf(deps, claim, code);
+  // A use is recorded under a key that takes both the code and the user's secret to work out.
+  const use = retryKey && deps.vault.fingerprint(`${hash}:used:${retryKey}`);
   return deps.db.transaction().execute(async (tx) => {
     const live = await tx
       .selectFrom("oneTimeCodes")
-      .select(["askedBy", "hash", "triesLeft", "triesByOthers"])
+      .select(["askedBy", "hash", "triesLeft", "triesByOthers", "expiresAt"])
       .where("key", "=", key)
       .where("expiresAt", ">", deps.clock.now())
       .orderBy((eb) => eb("askedBy", "=", caller), "desc")
@@ -89,6 +93,13 @@ function tryCode(deps: Deps, claim: Claim, code: string, keep: boolean) {
       .limit(1)
       .forUpdate()
       .executeTakeFirst();
+    // Read after the lock, since the first request may have been at work until now.
+    if (use) {
+      const earlier = tx.selectFrom("oneTimeCodes").select("key").where("key", "=", use);
+      if (await earlier.where("expiresAt", ">", deps.clock.now()).executeTakeFirst()) {
+        return { isRight: true, triesLeft: 0 };
+      }
+    }
     if (!live?.triesLeft) return undefined;
     const isOwn = live.askedBy === caller;
     const triesLeft = (isOwn ? live.triesLeft : triesPerCode - live.triesByOthers) - 1;
@@ -103,6 +114,12 @@ function tryCode(deps: Deps, claim: Claim, code: string, keep: boolean) {
       .where("key", "=", key)
       .where("askedBy", "=", live.askedBy)
       .execute();
+    if (isRight && use) {
+      await tx
+        .insertInto("oneTimeCodes")
+        .values({ ...live, key: use, triesLeft: 0 })
+        .execute();
+    }
     return { isRight, triesLeft };
   });
 }

@@ -35,7 +35,10 @@ export async function redeemSignInCode(
   redemption?: { keep: boolean },
 ) {
   await countAgainstAllowance(deps, triesADay, address, await claimantOf(deps, address, caller));
-  await redeemCode(deps, claimTo(address, caller), code, redemption);
+  await redeemCode(deps, claimTo(address, caller), code, {
+    ...redemption,
+    retryKey: caller.retryKey,
+  });
 }
 
 export async function signInWithCode(deps: Deps, address: string, code: string, caller: Caller) {

@@ -37,7 +37,7 @@ export async function signInWithApple(
 }
 
 export async function linkApple(deps: Deps, { body, client }: Call<typeof linkAppleSession>) {
-  const caller = { client, deviceKey: body.deviceKey };
+  const caller = { client, deviceKey: body.deviceKey, retryKey: body.retryKey };
   const apple = readTicket(deps, body.ticket);
   if (!apple) throw invalid("ticket", t("That took too long. Sign in with Apple again."));
   await redeemSignInCode(deps, apple.email, body.code, caller);

@@ -44,6 +44,32 @@ describe("an emailed code", () => {
     expect(tries.filter(({ status }) => status === "fulfilled")).toHaveLength(1);
   });
 
+  it("lets only the request that used it be repeated, and only for its ten minutes", async () => {
+    const email = "lost.reply@example.com";
+    const code = await codeFor(email);
+    const body = {
+      email,
+      code,
+      deviceKey: "the-key-of-one-phone",
+      retryKey: "the-key-of-one-sign-in",
+    };
+    const send = (changes = {}) =>
+      market.anyone.call(api.createSession, { body: { ...body, ...changes } });
+    const [first, repeat] = await Promise.all([send(), send()]);
+    expect(repeat.user.id).toBe(first.user.id);
+
+    for (const changes of [
+      { retryKey: undefined },
+      { retryKey: "the-key-of-the-next-one" },
+      { code: another(code) },
+      { email: "else@example.com" },
+    ]) {
+      await expect(send(changes)).rejects.toMatchObject(refusedCode);
+    }
+    market.clock.advanceMinutes(10);
+    await expect(send()).rejects.toMatchObject(refusedCode);
+  });
+
   it("lasts ten minutes", async () => {
     const [early, late] = [await codeFor("early@example.com"), await codeFor("late@example.com")];
     market.clock.advanceMinutes(9.9);
