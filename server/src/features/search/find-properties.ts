@@ -28,7 +28,7 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
   const hasManyPrices = dates.length > (search.kind === "day" ? 0 : 1);
 
   return consultCatalogue(deps, async ({ gazetteer, version }) => {
-    const scope = scopeOf(gazetteer, search);
+    const scope = scopeOf(gazetteer, search, dates);
     const offersOf = offerMaker(search, dates);
     const isWithinRules = withinRules(today);
     // Nothing is known of what earlier pages left out.

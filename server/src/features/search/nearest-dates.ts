@@ -29,7 +29,7 @@ export async function nearestDates(deps: Deps, search: Search) {
   // The shortlist is drawn from the end of the price order where a price limit is likeliest to be met.
   const sort = search.maxPrice ? "price_low" : search.minPrice ? "price_high" : "recommended";
   const gazetteer = await currentGazetteer(deps);
-  const scope = await shortlisted(scopeOf(gazetteer, { ...search, sort }), search);
+  const scope = await shortlisted(scopeOf(gazetteer, { ...search, sort }, []), search);
   const anyOne = { wanted: 1, keeps: withinRules(today) };
 
   const free: WantedDates[] = [];

@@ -1,11 +1,9 @@
-import { amountOff, discountFor } from "@amrai/core/discounts";
 import { rupees } from "@amrai/core/money";
 import type { Paise } from "@amrai/core/money";
 import { raisedLike, withFees } from "@amrai/core/pricing";
 import type { Rates } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
 import type { SearchKind } from "@amrai/core/search";
-import { maxNights } from "@amrai/core/stay";
 import type { Slot, Stay } from "@amrai/core/stay";
 import type { Extremes, Listing } from "./catalogue/listing";
 import { nightPrices } from "./catalogue/stretches";
@@ -34,15 +32,21 @@ export function extremesOf(rates: Rates, slots: readonly Slot[], stretches: Stre
   };
 }
 
-/** For any search. Fees only add to a price. A discount takes off its percentage, and may round up. */
-export function lowestPrice({ cheapestNight, cheapestSlot, discounts }: Listing, kind: SearchKind) {
-  if (kind === "day") return cheapestSlot;
-  const largest = discounts && discountFor(discounts, maxNights);
-  return largest ? cheapestNight - amountOff(cheapestNight, largest) - rupees(1) : cheapestNight;
-}
-
 /** Nights dearer by a paisa can round to a rupee more of discount, and a rupee less of fee. */
 const rounding = rupees(2);
+
+/**
+ * Gives a price that no party beats by staying up to so many nights, or with none, before it has
+ * dates. A longer stay can only earn more discount, and spread its cleaning fee thinner.
+ */
+export function lowestPrice(kind: SearchKind, nights: number): (listing: Listing) => number {
+  if (kind === "day") return ({ cheapestSlot }) => cheapestSlot;
+  if (nights === 0) return fromPrice;
+  const days = Array.from({ length: nights }, () => ({ date: "", weekend: false }));
+  const stay = { days, slot: null, guests: 0, visitors: 0, addOns: [] };
+  return (listing) =>
+    withFees(listing.cheapestNight * nights, listing, stay).total / nights - rounding;
+}
 
 /** Gives a quick test of whether a stay like this could, on any date, have a price in a range. */
 export function priceSieve(

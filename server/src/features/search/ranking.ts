@@ -17,8 +17,8 @@ export type Ranking =
 
 const { priorReviews, priorStars, starsLostPerKm, instantBookStars } = ranking;
 
-export function rankingFor(sort: Sort, kind: SearchKind, city: City | undefined): Ranking {
-  if (sort === "price_low") return { byPrice: 1, best: (listing) => lowestPrice(listing, kind) };
+export function rankingFor(sort: Sort, kind: SearchKind, nights: number, city?: City): Ranking {
+  if (sort === "price_low") return { byPrice: 1, best: lowestPrice(kind, nights) };
   if (sort === "price_high") return { byPrice: -1 };
   // The count is scaled to decide only between equal averages.
   if (sort === "rating")

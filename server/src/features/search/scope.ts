@@ -1,4 +1,7 @@
 import type { Search } from "@amrai/core/contract/search";
+import { daysBetween } from "@amrai/core/dates";
+import { maxNights } from "@amrai/core/stay";
+import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Listing } from "./catalogue/listing";
 import { listingFilter } from "./filters";
 import type { Gazetteer } from "./places/gazetteer";
@@ -7,8 +10,11 @@ import { rankingFor } from "./ranking";
 
 export type Scope = ReturnType<typeof scopeOf>;
 
-/** The part of a search that needs no dates: the listings to read, their order, and what to keep. */
-export function scopeOf(gazetteer: Gazetteer, search: Search) {
+/** Most stays are short, and earn few discounts, so they have a tighter price shelf of their own. */
+const shortStay = 3;
+
+/** The listings that a search reads, their order, and which of them to keep. */
+export function scopeOf(gazetteer: Gazetteer, search: Search, [first]: WantedDates[]) {
   const { sort = "recommended", kind = "overnight" } = search;
   const { places = [], named } = readPlace(gazetteer, search.place);
   const placeName = places.map(({ name }) => name).join(", ") || null;
@@ -16,7 +22,10 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
   const [main = gazetteer.everywhere, ...others] = places.sort(
     (a, b) => Number(!a.city) - Number(!b.city) || a.count - b.count,
   );
-  const ranking = rankingFor(sort, kind, main.city);
+  const nights =
+    sort === "price_low" && first?.checkOut ? daysBetween(first.checkIn, first.checkOut) : 0;
+  const upTo = [0, shortStay].find((most) => nights <= most) ?? maxNights;
+  const ranking = rankingFor(sort, kind, upTo, main.city);
   const { best } = ranking;
   // Those found by name differ in each search, so no shelf holds them.
   const shelfBy = (order: string, rankOf: (listing: Listing) => number) =>
@@ -30,7 +39,8 @@ export function scopeOf(gazetteer: Gazetteer, search: Search) {
     city: main.city,
     ranking,
     shelf:
-      best && shelfBy(`${sort} ${kind}`, (listing) => (sells(listing) ? best(listing) : Infinity)),
+      best &&
+      shelfBy(`${sort} ${kind} ${upTo}`, (listing) => (sells(listing) ? best(listing) : Infinity)),
     shelfBy,
     unsorted: () => named ?? main.unsorted(),
     passes: (listing: Listing) => filter(listing) && (others.length === 0 || isInOthers(listing)),

@@ -24,7 +24,7 @@ export async function countSlotMatches(deps: Deps, overnight: Search) {
   const offersOf = offerMaker(search, dates);
   const sleepers = { slot: null, guests, visitors };
   const matches: OffersOf = (listing) => (leftOver(listing, sleepers) ? offersOf(listing) : none);
-  const scope = scopeOf(await currentGazetteer(deps), search);
+  const scope = scopeOf(await currentGazetteer(deps), search, dates);
   const options = { wanted: mostCounted + 1, keeps: withinRules(today) };
   const { length } = (await firstFree(deps, scope, matches, options)).found;
   return { count: Math.min(length, mostCounted), hasMore: length > mostCounted };
