@@ -76,7 +76,7 @@ export const slowCatchUp = attentionSource({
   select: (db, arg) =>
     db
       .selectFrom("catchUps")
-      .select("transfer")
+      .select("book")
       .where(
         "id",
         "=",
@@ -84,9 +84,9 @@ export const slowCatchUp = attentionSource({
       )
       .where("startedAt", "<", sql<Date>`${arg("now")}::timestamptz - interval '15 minutes'`),
   orderBy: ["startedAt", "id"],
-  present: ({ transfer }) => ({
+  present: ({ book }) => ({
     kind: "job",
-    title: `${transfer === "refund" ? "Refunds and payouts" : "Payouts"} are waiting`,
+    title: `${book === "refund" ? "Refunds and payouts" : "Payouts"} are waiting`,
     details: [
       "Since it started, Amrai has not been able to read its file store or Razorpay's books, and it sends nothing until it has.",
       "It tries every minute. Pass this on to whoever runs the server.",

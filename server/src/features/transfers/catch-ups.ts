@@ -9,20 +9,20 @@ const books: Book[] = ["refund", "payout", "journal"];
 export async function beginCatchUp(db: Db, startedAt: Date) {
   await db
     .insertInto("catchUps")
-    .values(books.map((transfer) => ({ transfer, startedAt })))
+    .values(books.map((book) => ({ book, startedAt })))
     .execute();
 }
 
 /** The starts since which this book has not been read, the earliest first. */
 export function openCatchUps(db: Db, book: Book) {
-  const open = db.selectFrom("catchUps").where("transfer", "=", book);
+  const open = db.selectFrom("catchUps").where("book", "=", book);
   return open.select(["id", "startedAt"]).orderBy("startedAt").execute();
 }
 
 export const isJournalUnread = async (db: Db) => (await openCatchUps(db, "journal")).length > 0;
 
 /** Razorpay's payments are read before its refunds, so the refunds' catch-up stands for both. */
-export const paymentsAreUnread = sql<boolean>`exists (select from catch_ups where transfer = 'refund')`;
+export const paymentsAreUnread = sql<boolean>`exists (select from catch_ups where book = 'refund')`;
 
 export async function endCatchUps(db: Db, ended: { id: number }[]) {
   const ids = ended.map(({ id }) => id);

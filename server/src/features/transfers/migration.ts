@@ -24,7 +24,7 @@ export const transfersMigration = `
 
   create table catch_ups (
     id bigint generated always as identity primary key,
-    transfer text not null,
+    book text not null,
     started_at timestamptz not null
   );
 

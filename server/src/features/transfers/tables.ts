@@ -72,6 +72,6 @@ declare module "../../platform/database" {
       sentBack: Generated<Paise>;
     };
     /** A start of the server, until what one book recorded before it has been taken in. */
-    catchUps: { id: Generated<number>; transfer: Book; startedAt: Date };
+    catchUps: { id: Generated<number>; book: Book; startedAt: Date };
   }
 }

@@ -39,7 +39,9 @@ export function AmenitiesStep({ listing }: { listing: Listing }) {
             form={form}
             name="rules"
             label={t("House rules (optional)")}
-            hint={t("Smoking, pool hours, ID at the gate. Guests see these before they pay, without any phone number or link.")}
+            hint={t(
+              "Smoking, pool hours, ID at the gate. Guests see these before they pay, without any phone number or link.",
+            )}
             multiline
           />
         </>
