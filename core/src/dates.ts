@@ -20,8 +20,10 @@ export function timeInIndia(at: Date): ClockTime {
   return `${twoDigits(wallClock.getUTCHours())}:${twoDigits(wallClock.getUTCMinutes())}`;
 }
 
-export const instantAt = (date: IsoDate, time: ClockTime): Date =>
-  new Date(Date.parse(`${date}T${time}:00Z`) - indiaOffsetMs);
+export function instantAt(date: IsoDate, time: ClockTime): Date {
+  const sinceMidnight = Number(time.slice(0, 2)) * hourMs + Number(time.slice(3)) * minuteMs;
+  return new Date(Date.parse(date) + sinceMidnight - indiaOffsetMs);
+}
 
 export const after = (at: Date, ms: number): Date => new Date(at.getTime() + ms);
 

@@ -1,3 +1,4 @@
+import { minuteMs } from "@amrai/core/dates";
 import { isTooLateToHold } from "@amrai/core/lifecycle";
 import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
@@ -23,8 +24,8 @@ export async function freeAmong({ db, clock }: Deps, batch: Candidate[], version
   for (const { id, offer } of batch) {
     if (!offer.dates) break;
     ids.push(id);
-    starts.push(offer.dates.startsAt.getTime() / 1000);
-    ends.push(offer.dates.endsAt.getTime() / 1000);
+    starts.push(offer.dates.startsAt.getTime() / minuteMs);
+    ends.push(offer.dates.endsAt.getTime() / minuteMs);
   }
   const [answer] = await askWhichAreTaken(db, {
     ids: ids.join(),
@@ -47,6 +48,7 @@ export async function freeAmong({ db, clock }: Deps, batch: Candidate[], version
 const startsTooSoon = ({ listing: { instantBook }, offer: { dates } }: Candidate, now: Date) =>
   dates && isTooLateToHold({ instantBook, startsAt: dates.startsAt }, now);
 
+/** Separated by commas. The times are minutes since 1970. */
 type Lists = Record<"ids" | "starts" | "ends", string>;
 
 const askWhichAreTaken = sharedRead<Lists & Version & { now: Date }>({
@@ -66,8 +68,8 @@ const askWhichAreTaken = sharedRead<Lists & Version & { now: Date }>({
       ) with ordinality as asked (id, starts, ends, number)
       where ${taken({
         propertyId: sql`asked.id`,
-        startsAt: sql`to_timestamp(asked.starts)`,
-        endsAt: sql`to_timestamp(asked.ends)`,
+        startsAt: sql`to_timestamp(asked.starts * 60)`,
+        endsAt: sql`to_timestamp(asked.ends * 60)`,
         now: arg("now"),
       })}
     )) as taken
