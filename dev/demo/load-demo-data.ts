@@ -24,7 +24,7 @@ export async function loadDemoData(server: Server, standIns: StandIns) {
   const { db } = server.deps;
   if (await db.selectFrom("users").select("id").limit(1).executeTakeFirst()) return;
 
-  console.log("  Drawing the demo farmhouses. This happens once, and takes about half a minute.");
+  console.log("  Drawing the demo farmhouses. This happens once, and takes about a minute.");
   await markedAsUnfinished(db, () => liveThroughThePast(server, standIns));
 }
 

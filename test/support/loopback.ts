@@ -63,11 +63,13 @@ export function startBucket() {
 /** Two keys to a page, where S3 gives a thousand. */
 function listingOf(paths: Iterable<string>, url: string) {
   const query = new URL(url, "http://bucket").searchParams;
+  const after = query.get("continuation-token") ?? query.get("start-after")!;
   const keys = Array.from(paths, (path) => path.slice("/amrai/".length))
-    .filter((key) => key.startsWith(query.get("prefix")!) && key > query.get("start-after")!)
+    .filter((key) => key.startsWith(query.get("prefix")!) && key > after)
     .sort();
   const page = keys.slice(0, 2).map((key) => `<Contents><Key>${key}</Key></Contents>`);
-  return `<ListBucketResult><IsTruncated>${keys.length > 2}</IsTruncated>${page.join("")}</ListBucketResult>`;
+  if (keys.length > 2) page.push(`<NextContinuationToken>${keys[1]}</NextContinuationToken>`);
+  return `<ListBucketResult>${page.join("")}</ListBucketResult>`;
 }
 
 /** Expo's push service. A token or ticket with `dead` or `huge` in it gets that error. */

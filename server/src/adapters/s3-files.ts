@@ -53,16 +53,17 @@ export function createS3Files(access: S3Access, deadlineMs = 20_000): FileStore 
     },
     get: (key) => call("GET", urlOf(key)),
     async list(prefix, after) {
+      const query = new URLSearchParams({ "list-type": "2", prefix, "start-after": after });
       const keys: string[] = [];
-      for (let hasMore = true; hasMore;) {
-        const page = { "list-type": "2", prefix, "start-after": keys.at(-1) ?? after };
-        const query = new URLSearchParams(page).toString();
-        const reply = String(await call("GET", `${endpoint}/${bucket}?${query}`));
-        // Our keys have no character that XML escapes.
+      for (;;) {
+        const reply = String(await call("GET", `${endpoint}/${bucket}?${query.toString()}`));
+        // Neither our keys nor a page's token has a character that XML escapes.
         keys.push(...(reply.match(/(?<=<Key>)[^<]+/g) ?? []));
-        hasMore = /<IsTruncated>true/.test(reply);
+        const [nextPage] = /(?<=<NextContinuationToken>)[^<]+/.exec(reply) ?? [];
+        // Some stores, such as rclone's, keep no order and start from the first key.
+        if (!nextPage) return keys.filter((key) => key > after).sort();
+        query.set("continuation-token", nextPage);
       }
-      return keys;
     },
     async remove(key) {
       await call("DELETE", urlOf(key));
