@@ -46,8 +46,12 @@ const bringForward = ({ deps }: Server, ids: string[]) =>
 async function jobsLeft({ deps }: Server) {
   // No job takes this long against the stand-ins, so an older lock is a killed process's.
   const longestJob = "30 seconds";
+  // A sweep that a killed process was running keeps its queue locked, until another sweep frees it.
+  const canStart = sql`locked_at is null and attempts < max_attempts and not exists (
+    select from graphile_worker.jobs ahead
+    where ahead.queue_name = jobs.queue_name and ahead.locked_at is not null)`;
   const { rows } = await sql<{ due: number; running: number; delayed: string[] | null }>`
-    select count(*) filter (where locked_at is null and run_at <= now() and attempts < max_attempts) as due,
+    select count(*) filter (where ${canStart} and run_at <= now()) as due,
            count(*) filter (where locked_at > now() - ${longestJob}::interval) as running,
            array_agg(id) filter (where attempts = 0 and run_at > now()) as delayed
     from graphile_worker.jobs
