@@ -29,7 +29,8 @@ export interface Rates {
 export type CustomPrices = Pick<ReadonlyMap<IsoDate, Paise>, "get">;
 
 type DayRates = Pick<Rates, "weekdayPrice" | "weekendPrice" | "seasons">;
-type PricedStay = Pick<Stay, "days" | "slot" | "guests" | "visitors" | "addOns">;
+type Fees = Pick<Rates, "cleaningFee" | "baseGuests" | "extraGuestFee" | "visitorFee">;
+export type PricedStay = Pick<Stay, "days" | "slot" | "guests" | "visitors" | "addOns">;
 
 /** The lines of a stay's bill at today's prices, leaving out whatever costs nothing. */
 export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices): Line[] {
@@ -48,13 +49,13 @@ export function priceStay(rates: Rates, stay: PricedStay, custom?: CustomPrices)
       ...toOwner(dayPrice(rates, stay, day, custom)),
     })),
     ...(discount ? [{ kind: "discount" as const, ...discount, ...toOwner(-totals.discount) }] : []),
-    { kind: "extra_guests", ...extra, ...toOwner(totals.extraGuestTotal) },
-    { kind: "visitors", visitors, ...toOwner(totals.visitorTotal) },
+    { kind: "extra_guests", ...extra, ...toOwner(extraGuestTotal(rates, stay)) },
+    { kind: "visitors", visitors, ...toOwner(visitorTotal(rates, stay)) },
     ...stay.addOns.map(({ id, name, price, per }) => {
       const addOn = { kind: "add_on" as const, id, name, price, per, heads: guests + visitors };
       return { ...addOn, ...toOwner(addOnPrice(addOn, stay)) };
     }),
-    { kind: "cleaning", ...toOwner(totals.cleaningFee) },
+    { kind: "cleaning", ...toOwner(rates.cleaningFee) },
     { kind: "service_fee", amount: totals.serviceFee, payee: "platform" },
   ];
   return lines.filter(({ amount }) => amount !== 0);
@@ -68,17 +69,16 @@ export const stayTotals = (rates: Rates, stay: PricedStay, custom?: CustomPrices
 export function withFees(nightsTotal: Paise, rates: Rates, stay: PricedStay) {
   const longStay = rates.discounts && discountFor(rates.discounts, stay.days.length);
   const discount = longStay ? amountOff(nightsTotal, longStay) : 0;
-  let addOnTotal = 0;
-  for (const addOn of stay.addOns) addOnTotal += addOnPrice(addOn, stay);
-
-  const { cleaningFee } = rates;
-  const extraGuestTotal = extraGuests(rates, stay) * rates.extraGuestFee * stay.days.length;
-  const visitorTotal = stay.visitors * rates.visitorFee;
-  const subtotal =
-    nightsTotal - discount + cleaningFee + extraGuestTotal + visitorTotal + addOnTotal;
+  const subtotal = nightsTotal - discount + extrasOf(rates, stay);
   const serviceFee = serviceFeeOn(subtotal, serviceFeePercent);
-  const total = subtotal + serviceFee;
-  return { discount, cleaningFee, extraGuestTotal, visitorTotal, serviceFee, total };
+  return { discount, serviceFee, total: subtotal + serviceFee };
+}
+
+/** All that the owner charges beside the nights or the slot. */
+export function extrasOf(rates: Fees, stay: PricedStay): Paise {
+  let total = rates.cleaningFee + extraGuestTotal(rates, stay) + visitorTotal(rates, stay);
+  for (const addOn of stay.addOns) total += addOnPrice(addOn, stay);
+  return total;
 }
 
 /** Half up, to the rupee. */
@@ -134,6 +134,11 @@ export function raisedLike(price: Paise, night: ThatNight): Paise {
 const usualPrice = (rates: DayRates, { weekend }: Day) =>
   weekend ? rates.weekendPrice : rates.weekdayPrice;
 
-function extraGuests(rates: Rates, { slot, guests }: PricedStay) {
+const visitorTotal = (rates: Fees, stay: PricedStay) => stay.visitors * rates.visitorFee;
+
+const extraGuestTotal = (rates: Fees, stay: PricedStay) =>
+  extraGuests(rates, stay) * rates.extraGuestFee * stay.days.length;
+
+function extraGuests(rates: Fees, { slot, guests }: PricedStay) {
   return Math.max(0, guests - (slot ?? rates).baseGuests);
 }

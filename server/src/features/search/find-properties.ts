@@ -1,12 +1,11 @@
 import type { Search } from "@amrai/core/contract/search";
 import { dateInIndia } from "@amrai/core/dates";
-import { wantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
-import { invalid } from "../../platform/errors";
 import { defaultPageSize, notAPage } from "../../platform/paging";
 import type { PageQuery } from "../../platform/paging";
 import { consultCatalogue } from "./catalogue/catalogue";
 import type { Ranked } from "./catalogue/shelf";
+import { choicesIn } from "./choices";
 import { firstFree } from "./first-free";
 import { offerMaker } from "./offers";
 import { presentCard } from "./present-card";
@@ -22,17 +21,16 @@ const mostTriedOnLaterPage = 100;
 export function findProperties(deps: Deps, search: Search & PageQuery) {
   const { limit = defaultPageSize } = search;
   const today = dateInIndia(deps.clock.now());
-  const dates = wantedDates(search, today);
-  if ("field" in dates) throw invalid(dates.field, dates.message);
+  const choices = choicesIn(search, today);
   const after = search.cursor === undefined ? undefined : readCursor(search.cursor);
-  const hasManyPrices = dates.length > (search.kind === "day" ? 0 : 1);
+  const hasManyPrices = choices.length > (search.kind === "day" ? 0 : 1);
 
   return consultCatalogue(deps, async ({ gazetteer, version }) => {
-    const scope = scopeOf(gazetteer, search, dates);
-    const offersOf = offerMaker(search, dates);
+    const scope = scopeOf(gazetteer, search, choices);
+    const offersOf = offerMaker(search, choices);
     const isWithinRules = withinRules(today);
     // Nothing is known of what earlier pages left out.
-    let mayHaveRuledOut = after !== undefined && dates.length > 0;
+    let mayHaveRuledOut = after !== undefined && choices.length > 0;
     const { found, stoppedAt } = await firstFree(deps, scope, offersOf, {
       wanted: limit + 1,
       version,
@@ -47,12 +45,12 @@ export function findProperties(deps: Deps, search: Search & PageQuery) {
 
     const last = found.length > limit ? found[limit - 1] : stoppedAt;
     return {
-      items: found.slice(0, limit).map((each) => presentCard(each, search, scope.city)),
+      items: found.slice(0, limit).map((each) => presentCard(each, search, scope.main.city)),
       nextCursor: last ? `${last.rank}_${last.id}` : null,
       placeName: scope.placeName,
       placeHasListings: scope.placeHasListings,
       stayRuleNote:
-        !last && mayHaveRuledOut ? await stayRuleNote(deps, scope, search, dates) : null,
+        !last && mayHaveRuledOut ? await stayRuleNote(deps, scope, search, choices) : null,
     };
   });
 }

@@ -55,7 +55,7 @@ export async function firstFree(
     const areTheLast = untried.length < most;
     do {
       const batch = untried.splice(0, atOnce);
-      for (const each of await firstOfEach(deps, batch.map(choicesOf), unchecked))
+      for (const each of await firstOfEach(deps, scope, batch.map(choicesOf), unchecked))
         free.set(each.id, each);
       reached = batch.at(-1) ?? reached;
       // A listing whose best offer proved taken has fallen back, perhaps behind some not yet tried.
@@ -70,11 +70,11 @@ export async function firstFree(
 }
 
 /** A listing's first choice is nearly always free, so its others are asked about only if it is not. */
-async function firstOfEach(deps: Deps, choices: Candidate[][], version: Version) {
+async function firstOfEach(deps: Deps, { table }: Scope, choices: Candidate[][], version: Version) {
   const firsts = choices.map(([first]) => first).filter((first) => first !== undefined);
-  const free = new Set(await freeAmong(deps, firsts, version));
+  const free = new Set(await freeAmong(deps, table, firsts, version));
   if (free.size === firsts.length) return firsts;
   const others = choices.flatMap(([first, ...rest]) => (first && free.has(first) ? [] : rest));
-  for (const other of await freeAmong(deps, others, noVersion)) free.add(other);
+  for (const other of await freeAmong(deps, table, others, noVersion)) free.add(other);
   return choices.flatMap((all) => all.find((each) => free.has(each)) ?? []);
 }

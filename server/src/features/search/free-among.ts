@@ -5,6 +5,7 @@ import type { Deps } from "../../platform/deps";
 import { taken } from "../calendar/occupancy";
 import { Outdated } from "./catalogue/catalogue";
 import { packAlone } from "./catalogue/packed";
+import type { Table } from "./catalogue/table";
 import { takenTimesOf } from "./catalogue/taken-times";
 import { isOutdated, noVersion, versionTypes } from "./catalogue/version";
 import type { Version } from "./catalogue/version";
@@ -17,15 +18,20 @@ export interface Candidate extends Leader {
 }
 
 /** Asks PostgreSQL which are free, and in the same statement whether the catalogue is outdated. */
-export async function freeAmong({ db, clock }: Deps, batch: Candidate[], version: Version) {
+export async function freeAmong(
+  { db, clock }: Deps,
+  table: Table,
+  batch: Candidate[],
+  version: Version,
+) {
   if (batch.length === 0 && version === noVersion) return [];
   const now = clock.now();
   const [ids, starts, ends]: [string[], number[], number[]] = [[], [], []];
   for (const { id, offer } of batch) {
     if (!offer.dates) break;
     ids.push(id);
-    starts.push(offer.dates.startsAt.getTime() / minuteMs);
-    ends.push(offer.dates.endsAt.getTime() / minuteMs);
+    starts.push(offer.starts);
+    ends.push(offer.ends);
   }
   const [answer] = await askWhichAreTaken(db, {
     ids: ids.join(),
@@ -39,14 +45,14 @@ export async function freeAmong({ db, clock }: Deps, batch: Candidate[], version
   const free = [];
   for (const [index, candidate] of batch.entries()) {
     const takenTimes = timesByNumber.get(index + 1);
-    if (takenTimes) candidate.listing.takenTimes = packAlone(takenTimes);
+    if (takenTimes) table.noteTaken(candidate.listing, packAlone(takenTimes));
     else if (!startsTooSoon(candidate, now)) free.push(candidate);
   }
   return free;
 }
 
-const startsTooSoon = ({ listing: { instantBook }, offer: { dates } }: Candidate, now: Date) =>
-  dates && isTooLateToHold({ instantBook, startsAt: dates.startsAt }, now);
+const startsTooSoon = ({ listing: { instantBook }, offer }: Candidate, now: Date) =>
+  offer.dates && isTooLateToHold({ instantBook, startsAt: new Date(offer.starts * minuteMs) }, now);
 
 /** Separated by commas. The times are minutes since 1970. */
 type Lists = Record<"ids" | "starts" | "ends", string>;

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Listing } from "./catalogue/listing";
+import { countWhile } from "./catalogue/rows";
 import { byRank, positionOf } from "./catalogue/shelf";
 import type { Ranked } from "./catalogue/shelf";
 import type { OffersOf } from "./offers";
@@ -12,11 +13,11 @@ export interface Leader extends Ranked {
 
 /**
  * A shelf's order jumps about in memory. Where it takes this many to find each leader, it is
- * quicker to read the whole place as it lies.
+ * quicker to go down all of the place's rows.
  */
-const mostReadForEach = 250;
-/** Other requests get a turn after each so many. */
-const readAtOnce = 1000;
+const mostReadForEach = 100;
+/** Other requests get a turn after each so many rows. */
+const readAtOnce = 4000;
 
 const top: Ranked = { rank: -Infinity, id: "" };
 
@@ -25,17 +26,17 @@ const top: Ranked = { rank: -Infinity, id: "" };
  * Once there are enough, a listing is passed over as soon as it is seen not to beat the last.
  */
 export async function leaders(
-  { shelf, unsorted, passes, ranking }: Scope,
+  { shelf, table, rows, lowest, passes, ranking, prices: asked }: Scope,
   offersOf: OffersOf,
   { after = top, most }: { after?: Ranked; most: number },
 ): Promise<Leader[]> {
   const found: Leader[] = [];
   let rankToBeat = Infinity;
-  let prices = pricesBetween(ranking, after.rank, rankToBeat);
+  let prices = pricesBetween(ranking, asked, after.rank, rankToBeat);
 
   function read(listing: Listing) {
-    if (!passes(listing)) return;
-    if (!ranking.byPrice && found.length === most && ranking.best(listing) > rankToBeat) return;
+    if (ranking.byListing && found.length === most && ranking.byListing(listing) > rankToBeat)
+      return;
     let first = Infinity;
     for (const offer of offersOf(listing, prices)) {
       const rank = rankOf(ranking, listing, offer);
@@ -45,35 +46,37 @@ export async function leaders(
   }
 
   function add(leader: Leader) {
-    const ahead = found.findLastIndex((other) => byRank(other, leader) <= 0);
-    if (ahead >= 0 && found[ahead]?.listing === leader.listing) return;
-    found.splice(ahead + 1, 0, leader);
+    const ahead = countWhile(found.length, (place) => byRank(found[place] ?? top, leader) <= 0);
+    if (ahead > 0 && found[ahead - 1]?.id === leader.id) return;
+    found.splice(ahead, 0, leader);
     if (found.length > most) found.pop();
     rankToBeat = found[most - 1]?.rank ?? Infinity;
-    prices = pricesBetween(ranking, after.rank, rankToBeat);
+    prices = pricesBetween(ranking, asked, after.rank, rankToBeat);
   }
 
   if (shelf) {
-    // A price shelf holds only bounds, so a listing from its top may still belong on a later page.
-    const start = ranking.byPrice ? 0 : positionOf(after, shelf);
+    const start = positionOf(after, shelf);
     for (let count = 0; count < mostReadForEach * (found.length + 1); count++) {
       const listing = shelf.listings[start + count];
-      const isSettled = ranking.byPrice
-        ? (shelf.ranks[start + count] ?? Infinity) > rankToBeat
-        : found.length === most;
-      if (!listing || isSettled) return found;
-      if (count > 0 && count % readAtOnce === 0) await nextTurn();
-      read(listing);
+      if (!listing || found.length === most) return found;
+      if (passes(listing.row, prices)) read(listing);
     }
   }
 
-  const listings = unsorted();
-  for (let from = 0; from < listings.length; from += readAtOnce) {
-    if (from > 0) await nextTurn();
-    const some = listings.slice(from, from + readAtOnce);
-    // They lie dearest first, and the sooner good leaders are found, the fewer others are priced.
-    if (ranking.byPrice === 1) some.reverse();
-    some.forEach(read);
+  // Rows lie dearest first, and the sooner good leaders are found, the fewer others are priced.
+  const step = ranking.byPrice === 1 ? -1 : 1;
+  function readSome(all: readonly number[], done: number) {
+    let at = step > 0 ? done : all.length - 1 - done;
+    for (let left = Math.min(readAtOnce, all.length - done); left > 0; left--, at += step) {
+      const row = all[at] ?? 0;
+      if ((lowest[row] ?? 0) <= prices.max && passes(row, prices)) read(table.at(row));
+    }
+  }
+
+  const all = rows();
+  for (let done = 0; done < all.length; done += readAtOnce) {
+    if (done > 0) await nextTurn();
+    readSome(all, done);
   }
   return found;
 }

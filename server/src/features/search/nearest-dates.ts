@@ -2,19 +2,17 @@ import type { Search } from "@amrai/core/contract/search";
 import { addDays, dateInIndia } from "@amrai/core/dates";
 import type { IsoDate } from "@amrai/core/dates";
 import { datesProblem } from "@amrai/core/stay-rules";
-import { wantedDates } from "@amrai/core/wanted-dates";
 import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
-import { invalid } from "../../platform/errors";
 import { currentGazetteer } from "./catalogue/catalogue";
 import type { Listing } from "./catalogue/listing";
+import { datesIn, toChoice } from "./choices";
 import { firstFree } from "./first-free";
 import { leaders } from "./leaders";
-import { offerMaker } from "./offers";
+import { offerMaker, pricesIn } from "./offers";
 import { scopeOf } from "./scope";
 import type { Scope } from "./scope";
 import { withinRules } from "./stay-rule-note";
-import { take } from "./take";
 
 const mostSuggested = 3;
 const mostDaysAway = 60;
@@ -24,8 +22,7 @@ const datesAtOnce = 4;
 /** Moves the stay a day at a time, later and earlier, until it has found a few that are free. */
 export async function nearestDates(deps: Deps, search: Search) {
   const today = dateInIndia(deps.clock.now());
-  const asked = wantedDates(search, today);
-  if ("field" in asked) throw invalid(asked.field, asked.message);
+  const asked = datesIn(search, today);
   // The shortlist is drawn from the end of the price order where a price limit is likeliest to be met.
   const sort = search.maxPrice ? "price_low" : search.minPrice ? "price_high" : "recommended";
   const gazetteer = await currentGazetteer(deps);
@@ -38,7 +35,7 @@ export async function nearestDates(deps: Deps, search: Search) {
     const tried = take(others, datesAtOnce);
     if (tried.length === 0) break;
     const answers = await Promise.all(
-      tried.map((dates) => firstFree(deps, scope, offerMaker(search, [dates]), anyOne)),
+      tried.map((dates) => firstFree(deps, scope, offerMaker(search, [toChoice(dates)]), anyOne)),
     );
     free.push(...tried.filter((_, index) => answers[index]?.found.length));
   }
@@ -51,13 +48,22 @@ export async function nearestDates(deps: Deps, search: Search) {
 /** Keeps the listings that could take the party on some date, so that each date tries only those. */
 async function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Promise<Scope> {
   const offersOf = offerMaker({ kind, guests, visitors }, []);
-  const fitting = await leaders(scope, offersOf, { most: mostListingsTried });
+  // Only a stay on its dates can be held to the prices that were asked for.
+  const fitting = await leaders({ ...scope, prices: pricesIn({}) }, offersOf, {
+    most: mostListingsTried,
+  });
   const listings = fitting.map(({ listing }) => listing);
   // Any that is free will do, so they rank as they were found.
   const ranks = new Map(listings.map((listing, rank) => [listing, rank]));
-  const ranking = { best: (listing: Listing) => ranks.get(listing) ?? 0 };
+  const ranking = { byListing: (listing: Listing) => ranks.get(listing) ?? 0 };
   const shelf = { listings, ranks: [...ranks.values()] };
-  return { ...scope, ranking, shelf, unsorted: () => listings, passes: () => true };
+  return {
+    ...scope,
+    ranking,
+    shelf,
+    rows: () => listings.map(({ row }) => row),
+    passes: () => true,
+  };
 }
 
 function* around(asked: WantedDates[], today: IsoDate): Generator<WantedDates> {
@@ -72,4 +78,15 @@ function* around(asked: WantedDates[], today: IsoDate): Generator<WantedDates> {
       }
     }
   }
+}
+
+/** The next few items, leaving the iterator open for more. */
+function take<T>(items: Iterator<T>, most: number): T[] {
+  const taken: T[] = [];
+  while (taken.length < most) {
+    const next = items.next();
+    if (next.done) break;
+    taken.push(next.value);
+  }
+  return taken;
 }

@@ -1,38 +1,45 @@
-import { ranking } from "@amrai/core/search";
-import type { SearchKind, Sort } from "@amrai/core/search";
+import { fromPrice, ranking } from "@amrai/core/search";
+import type { Sort } from "@amrai/core/search";
 import type { Listing } from "./catalogue/listing";
-import type { Offer } from "./offers";
+import type { Offer, PriceRange } from "./offers";
 import { kmFrom } from "./places/cities";
 import type { City } from "./places/cities";
-import { lowestPrice } from "./price-bounds";
 
-/**
- * An order of results, in which a lower rank comes first. Where price decides, an offer's rank is
- * its price times `byPrice`. `best` gives a rank that none of a listing's offers can beat.
- */
+/** An order of results, in which a lower rank comes first. */
 export type Ranking =
-  | { byPrice?: 1; best: (listing: Listing) => number }
-  // With a large enough party nearly any listing is dear, so a bound would rule few out.
-  | { byPrice: -1; best?: undefined };
+  | { byPrice?: undefined; byListing: (listing: Listing) => number }
+  /** An offer's rank is its price times this. */
+  | { byPrice: 1 | -1; byListing?: undefined };
 
 const { priorReviews, priorStars, starsLostPerKm, instantBookStars } = ranking;
 
-export function rankingFor(sort: Sort, kind: SearchKind, nights: number, city?: City): Ranking {
-  if (sort === "price_low") return { byPrice: 1, best: lowestPrice(kind, nights) };
-  if (sort === "price_high") return { byPrice: -1 };
+/** With no dates and no slots, a listing has one price, whatever the party. */
+export function rankingFor(sort: Sort, hasOnePrice: boolean, city?: City): Ranking {
+  if (sort === "price_low" || sort === "price_high") {
+    const byPrice = sort === "price_low" ? 1 : -1;
+    return hasOnePrice ? { byListing: (listing) => byPrice * fromPrice(listing) } : { byPrice };
+  }
   // The count is scaled to decide only between equal averages.
   if (sort === "rating")
-    return { best: (listing) => -listing.ratingAvg - listing.ratingCount / 1e9 };
-  if (sort === "distance" && city) return { best: (listing) => kmFrom(city, listing) };
-  return { best: (listing) => -score(listing, city) };
+    return { byListing: (listing) => -listing.ratingAvg - listing.ratingCount / 1e9 };
+  if (sort === "distance" && city) return { byListing: (listing) => kmFrom(city, listing) };
+  return { byListing: (listing) => -score(listing, city) };
 }
 
-export const rankOf = ({ byPrice, best }: Ranking, listing: Listing, offer: Offer) =>
-  byPrice ? byPrice * offer.price : best(listing);
+export const rankOf = ({ byPrice, byListing }: Ranking, listing: Listing, offer: Offer) =>
+  byPrice ? byPrice * offer.price : byListing(listing);
 
-/** The prices whose ranks lie between two, where price decides. */
-export const pricesBetween = ({ byPrice }: Ranking, first: number, last: number) =>
-  byPrice && (byPrice > 0 ? { min: first, max: last } : { min: -last, max: -first });
+/** Those of some prices whose ranks lie between two. */
+export function pricesBetween(
+  { byPrice }: Ranking,
+  prices: PriceRange,
+  first: number,
+  last: number,
+) {
+  if (!byPrice) return prices;
+  const [min, max] = byPrice > 0 ? [first, last] : [-last, -first];
+  return { min: Math.max(prices.min, min), max: Math.min(prices.max, max) };
+}
 
 function score(listing: Listing, city: City | undefined) {
   const { ratingAvg, ratingCount, instantBook } = listing;

@@ -4,12 +4,12 @@ import type { IsoDate } from "@amrai/core/dates";
 import { stayRuleProblem } from "@amrai/core/stay-rules";
 import type { StayRules } from "@amrai/core/stay-rules";
 import { t } from "@amrai/core/translate";
-import type { WantedDates } from "@amrai/core/wanted-dates";
 import type { Deps } from "../../platform/deps";
 import type { Listing } from "./catalogue/listing";
+import type { Choice } from "./choices";
 import { firstFree } from "./first-free";
-import { asNights, none, offerMaker } from "./offers";
-import type { Offer, OffersOf } from "./offers";
+import { none, offerMaker } from "./offers";
+import type { Offer, OffersOf, PriceRange } from "./offers";
 import type { Scope } from "./scope";
 
 const mostCounted = 10;
@@ -23,14 +23,14 @@ export const withinRules = (today: IsoDate) => (listing: Listing, offer: Offer) 
   !brokenRule(listing, offer, today);
 
 /** Says how many free listings are missing only because of their stay rules, and gives one's rule. */
-export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, dates: WantedDates[]) {
+export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, choices: Choice[]) {
   const today = dateInIndia(deps.clock.now());
-  const offersOf = offerMaker(search, dates);
+  const offersOf = offerMaker(search, choices);
   const ruledOut: OffersOf = (listing) => {
     const offers = offersOf(listing);
     return offers.every((offer) => brokenRule(listing, offer, today)) ? offers : none;
   };
-  const ruled = withRulesAgainst(scope, dates, today);
+  const ruled = withRulesAgainst(scope, choices, today);
   const { found } = await firstFree(deps, ruled, ruledOut, { wanted: mostCounted });
   const [first] = found;
   const rule = first && brokenRule(first.listing, first.offer, today);
@@ -41,19 +41,19 @@ export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, dat
 }
 
 /** The listings whose rules forbid any of the dates, best rated first. Most share their rules. */
-function withRulesAgainst(scope: Scope, dates: WantedDates[], today: IsoDate): Scope {
-  const stays = dates.map(asNights);
+function withRulesAgainst(scope: Scope, choices: Choice[], today: IsoDate): Scope {
   const verdicts = new Map<StayRules, boolean>();
-  function passes(listing: Listing) {
-    const { stayRules } = listing;
+  function passes(row: number, range: PriceRange) {
+    const stayRules = scope.table.columns.stayRules[row];
     if (!stayRules) return false;
     const forbids =
-      verdicts.get(stayRules) ?? stays.some((stay) => stayRuleProblem(stayRules, stay, today));
+      verdicts.get(stayRules) ??
+      choices.some(({ dates }) => stayRuleProblem(stayRules, dates, today));
     verdicts.set(stayRules, forbids);
-    return forbids && scope.passes(listing);
+    return forbids && scope.passes(row, range);
   }
-  const best = ({ stayRules, ratingAvg }: Listing) => (stayRules ? -ratingAvg : Infinity);
-  return { ...scope, ranking: { best }, shelf: scope.shelfBy("ruled", best), passes };
+  const byListing = ({ stayRules, ratingAvg }: Listing) => (stayRules ? -ratingAvg : Infinity);
+  return { ...scope, ranking: { byListing }, shelf: scope.main.sorted("ruled", byListing), passes };
 }
 
 function countInWords(count: number, place: string) {

@@ -1,10 +1,11 @@
 import type { ClockTime } from "@amrai/core/dates";
 import type { PropertyType } from "@amrai/core/listing";
-import type { Paise } from "@amrai/core/money";
 import type { Rates } from "@amrai/core/pricing";
 import type { SeasonTerms } from "@amrai/core/seasons";
-import type { Slot, StayTimes } from "@amrai/core/stay";
+import type { Slot } from "@amrai/core/stay";
 import type { StayRules } from "@amrai/core/stay-rules";
+import type { Hours } from "./hours";
+import type { PossiblePrices } from "./possible-prices";
 import type { Stretches } from "./stretches";
 import type { TakenTimes } from "./taken-times";
 
@@ -15,24 +16,14 @@ export interface Locality {
   pin: string;
 }
 
-/** When a night or a slot starts and ends, as one text by which those alike are grouped. */
-interface Hours {
-  readonly hours: string;
-}
-
-/** Over all dates, and before fees. Those of slots are nothing where there are none. */
-export interface Extremes {
-  cheapestNight: Paise;
-  dearestNight: Paise;
-  cheapestSlot: Paise;
-  dearestSlot: Paise;
-  /** Of the guests that a slot's price includes. */
-  fewestIncluded: number;
-  mostIncluded: number;
+export interface ListedSlot extends Readonly<Slot>, Hours {
+  readonly endsNextDay: boolean;
 }
 
 /** An approved listing as the catalogue holds it. An edit replaces it whole. */
-export interface Listing extends Readonly<Rates & Extremes & StayTimes>, Hours {
+export interface Listing extends Readonly<Rates & PossiblePrices>, Hours {
+  /** Its row in the table, which sets this. */
+  row: number;
   readonly id: string;
   readonly name: string;
   readonly type: PropertyType;
@@ -47,10 +38,14 @@ export interface Listing extends Readonly<Rates & Extremes & StayTimes>, Hours {
   readonly amenityBits: number;
   readonly partyBits: number;
   readonly musicUntil: ClockTime | null;
-  readonly slots: readonly (Slot & Hours)[];
+  readonly slots: readonly ListedSlot[];
+  /** The most guests that any slot takes, or nothing if there are none. */
+  readonly largestSlot: number;
   readonly stayRules: StayRules | null;
-  /** Only those that close something or price a slot. The nights' prices are in `stretches`. */
+  /** Only those that price a slot. The nights' prices are in `stretches`. */
   readonly seasons: readonly SeasonTerms[] | undefined;
+  /** The seasons that close the nights or a slot. */
+  readonly closures: readonly SeasonTerms[] | undefined;
   readonly stretches: Stretches;
   readonly coverPhotoId: string | null;
   readonly coverPlaceholder: string;

@@ -26,4 +26,4 @@ export const packAlone = (list: number[]): Packed => ({
   end: list.length,
 });
 
-const empty = packAlone([]);
+export const empty = packAlone([]);

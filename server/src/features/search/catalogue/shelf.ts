@@ -1,4 +1,5 @@
 import type { Listing } from "./listing";
+import { countWhile } from "./rows";
 
 /** A place in an order: by rank, lowest first, and then by id. */
 export interface Ranked {
@@ -61,13 +62,9 @@ export class Shelf {
 }
 
 /** How many listings come before this place in the order. */
-export function positionOf(sought: Ranked, { listings, ranks }: Sorted) {
-  let [low, high] = [0, ranks.length];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    const there = { rank: ranks[middle] ?? 0, id: listings[middle]?.id ?? "" };
-    if (byRank(there, sought) < 0) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
+export const positionOf = (sought: Ranked, { listings, ranks }: Sorted) =>
+  countWhile(
+    ranks.length,
+    (position) =>
+      byRank({ rank: ranks[position] ?? 0, id: listings[position]?.id ?? "" }, sought) < 0,
+  );

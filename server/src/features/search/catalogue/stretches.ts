@@ -3,6 +3,7 @@ import type { IsoDate } from "@amrai/core/dates";
 import type { Paise } from "@amrai/core/money";
 import { nightPrice } from "@amrai/core/pricing";
 import type { Rates } from "@amrai/core/pricing";
+import { overnightDates } from "@amrai/core/stay";
 import type { StayDates } from "@amrai/core/stay";
 import type { Packed } from "./packed";
 
@@ -69,15 +70,28 @@ export function addedTotal(stretches: Stretches, nights: CountedNights): Paise {
   return total;
 }
 
-/** Every price that a night can have. */
-export function nightPrices({ weekdayPrice, weekendPrice }: UsualPrices, stretches: Stretches) {
-  const { numbers, start, end } = stretches;
-  const prices = [weekdayPrice, weekendPrice];
-  for (let at = start; at < end; at += 4) {
-    prices.push(weekdayPrice + (numbers[at + 2] ?? 0), weekendPrice + (numbers[at + 3] ?? 0));
-  }
-  return prices;
+export interface RepricedNight {
+  day: number;
+  weekend: boolean;
+  usual: Paise;
+  price: Paise;
 }
+
+/** Every night of the stretches. */
+export function nightsIn(stretches: number[], { weekdayPrice, weekendPrice }: UsualPrices) {
+  const nights: RepricedNight[] = [];
+  for (let at = 0; at < stretches.length; at += 4) {
+    const [first = 0, end = 0, onWeekdays = 0, onWeekends = 0] = stretches.slice(at, at + 4);
+    for (let day = first; day < end; day++) {
+      const weekend = firstWeek[day % 7]?.weekend ?? false;
+      const usual = weekend ? weekendPrice : weekdayPrice;
+      nights.push({ day, weekend, usual, price: usual + (weekend ? onWeekends : onWeekdays) });
+    }
+  }
+  return nights;
+}
+
+const firstWeek = overnightDates("1970-01-01", "1970-01-08").days;
 
 /** Those of a stay's nights that lie between two day numbers, at these prices. */
 function totalBetween(

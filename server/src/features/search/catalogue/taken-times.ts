@@ -1,5 +1,3 @@
-import { minuteMs } from "@amrai/core/dates";
-import type { Period } from "@amrai/core/stay";
 import { sql } from "kysely";
 import type { Expression } from "kysely";
 import type { Packed } from "./packed";
@@ -24,10 +22,8 @@ export const takenTimesOf = (propertyId: Expression<string>, now: Expression<Dat
   ) as next
 )`;
 
-/** False says nothing: only PostgreSQL knows that a period is free. */
-export function isKnownTaken({ numbers, start, end }: TakenTimes, period: Period) {
-  const from = period.startsAt.getTime() / minuteMs;
-  const to = period.endsAt.getTime() / minuteMs;
+/** Of a period in minutes since 1970. False says nothing: only PostgreSQL knows that it is free. */
+export function isKnownTaken({ numbers, start, end }: TakenTimes, from: number, to: number) {
   for (let at = start; at < end; at += 2) {
     if (from < (numbers[at + 1] ?? from)) return (numbers[at] ?? to) < to;
   }

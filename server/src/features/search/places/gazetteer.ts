@@ -1,5 +1,7 @@
 import SearchableMap from "minisearch/SearchableMap";
 import type { Listing, Locality } from "../catalogue/listing";
+import { Rows } from "../catalogue/rows";
+import { Table } from "../catalogue/table";
 import { cities, reaches } from "./cities";
 import { otherNames } from "./other-names";
 import { Place } from "./place";
@@ -7,10 +9,11 @@ import { keyOf, wordsOf } from "./spelling";
 
 /** The listings on sale, filed under their places and under the words of their names. */
 export class Gazetteer {
+  readonly table = new Table();
   // Not translated: places are filed under their English names.
-  readonly everywhere = new Place("India");
+  readonly everywhere = new Place("India", this.table);
   readonly places = new SearchableMap<Place>();
-  readonly nameWords = new SearchableMap<Set<Listing>>();
+  readonly nameWords = new SearchableMap<Rows>();
   private readonly listings = new Map<string, Listing>();
   private readonly filings = new WeakMap<Locality, [state: Place, ...others: Place[]]>();
   readonly cities: Place[];
@@ -27,6 +30,7 @@ export class Gazetteer {
 
   add(listing: Listing) {
     this.listings.set(listing.id, listing);
+    this.table.put(listing);
     this.file(listing, true);
   }
 
@@ -42,11 +46,6 @@ export class Gazetteer {
     this.filings.delete(listing.locality);
   }
 
-  holds(place: Place, listing: Listing) {
-    if (place.city && reaches(place.city, listing)) return true;
-    return this.filingOf(listing.locality).includes(place);
-  }
-
   private file(listing: Listing, present: boolean) {
     const filing = this.filingOf(listing.locality);
     const near = this.cities.filter(({ city }) => city && reaches(city, listing));
@@ -54,10 +53,9 @@ export class Gazetteer {
       place.note(listing, filing[0], present);
     }
     for (const key of wordsOf(listing.name).map((word) => keyOf([word]))) {
-      const named = this.nameWords.fetch(key, () => new Set());
-      if (present) named.add(listing);
-      else named.delete(listing);
-      if (named.size === 0) this.nameWords.delete(key);
+      const named = this.nameWords.fetch(key, () => new Rows());
+      named.note(listing.row, present);
+      if (named.count === 0) this.nameWords.delete(key);
     }
   }
 
@@ -76,6 +74,6 @@ export class Gazetteer {
   }
 
   private placeNamed(name: string) {
-    return this.places.fetch(keyOf(wordsOf(name)), () => new Place(name));
+    return this.places.fetch(keyOf(wordsOf(name)), () => new Place(name, this.table));
   }
 }

@@ -1,6 +1,8 @@
 import { partyOccasion } from "@amrai/core/pages/places";
 import type { Listing } from "../catalogue/listing";
+import { Rows } from "../catalogue/rows";
 import { Shelf } from "../catalogue/shelf";
+import type { Table } from "../catalogue/table";
 import { hasAll, partyBits } from "../catalogue/traits";
 import type { City } from "./cities";
 
@@ -21,31 +23,31 @@ export class Place {
   readonly countByVersion = { "day-out": 0, party: 0 };
   /** Built when an order is first asked for. */
   private readonly shelves = new Map<string, Shelf>();
-  // A list and the few that have left it take a quarter of the memory of one set.
-  private joined: Listing[] = [];
-  private readonly left = new Set<Listing>();
+  readonly rows = new Rows();
 
-  constructor(readonly name: string) {}
+  constructor(
+    readonly name: string,
+    private readonly table: Table,
+  ) {}
 
   get kind(): Kind | "city" {
     return this.city ? "city" : (kinds.find((kind) => this.filedAs.has(kind)) ?? "town");
   }
 
   get count() {
-    return this.joined.length - this.left.size;
+    return this.rows.count;
   }
 
   /** Its listings in the order of that name. */
   sorted(order: string, rankOf: (listing: Listing) => number) {
-    const shelf = this.shelves.get(order) ?? new Shelf(this.unsorted(), rankOf);
+    const shelf = this.shelves.get(order) ?? new Shelf(this.rows.read().map(this.table.at), rankOf);
     this.shelves.set(order, shelf);
     return shelf.read();
   }
 
   note(listing: Listing, state: Place, present: boolean) {
     const mostWaiting = Math.min(maxWaitingEdits, this.count / 8);
-    if (present) this.joined.push(listing);
-    else if (this.left.add(listing).size > mostWaiting) this.unsorted();
+    this.rows.note(listing.row, present);
     const change = present ? 1 : -1;
     this.countByState.set(state, (this.countByState.get(state) ?? 0) + change);
     if (listing.slots.length > 0) this.countByVersion["day-out"] += change;
@@ -53,12 +55,5 @@ export class Place {
     for (const [order, shelf] of this.shelves) {
       if (shelf.note(listing, present) > mostWaiting) this.shelves.delete(order);
     }
-  }
-
-  /** Its listings as they were loaded. */
-  unsorted(): readonly Listing[] {
-    if (this.left.size > 0) this.joined = this.joined.filter((listing) => !this.left.has(listing));
-    this.left.clear();
-    return this.joined;
   }
 }

@@ -1,13 +1,13 @@
-import type { Listing } from "../catalogue/listing";
 import type { Gazetteer } from "./gazetteer";
 import { namedLike } from "./named-like";
+import type { Named } from "./named-like";
 import type { Place } from "./place";
 import { closestTo, keyOf, wordsOf } from "./spelling";
 
 /** What a typed text means: the listings that lie in all of `places`, or those that it names. */
 interface Where {
   places?: Place[];
-  named?: Listing[];
+  named?: Named;
 }
 
 // Not translated: these are looked for in what is typed.
@@ -19,22 +19,23 @@ const kindsOfPlace = new Set(
   wordsOf("farm villa cottage estate resort stay").flatMap((one) => [one, `${one}s`]),
 );
 const shortestBeginning = 3;
+const nothing: Where = { named: { has: () => false, rows: () => [] } };
 
 export function readPlace(gazetteer: Gazetteer, text: string | undefined): Where {
   if (text === undefined) return {};
   const words = wordsOf(text.replace(/farm[\s-]*(house|stay)s?\b/gi, "farmhouse"));
-  if (words.length === 0) return { named: [] };
+  if (words.length === 0) return nothing;
   // "Villa" may be part of a name, so it is passed over only when nothing else fits.
   const rest = words.filter((word) => !kindsOfPlace.has(word));
-  return firstReading(gazetteer, words) ?? firstReading(gazetteer, rest) ?? { named: [] };
+  return firstReading(gazetteer, words) ?? firstReading(gazetteer, rest) ?? nothing;
 }
 
 /** Takes the first reading that fits: places, a property's name, then the same with mistakes. */
 function firstReading(gazetteer: Gazetteer, words: string[]): Where | undefined {
   const asName = (loosely: boolean) => {
     const telling = words.filter((word) => !fillers.has(word));
-    const named = [...namedLike(gazetteer, telling, loosely)];
-    return named.length > 0 ? { named } : undefined;
+    const named = namedLike(gazetteer, telling, loosely);
+    return named.rows(1).length > 0 ? { named } : undefined;
   };
   return (
     asPlaces(words, (key) => gazetteer.places.get(key)) ??

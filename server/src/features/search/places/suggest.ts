@@ -1,7 +1,6 @@
 import type { PlaceSuggestion } from "@amrai/core/contract/search";
 import type { Deps } from "../../../platform/deps";
 import { currentGazetteer } from "../catalogue/catalogue";
-import { take } from "../take";
 import { suburbs } from "./cities";
 import type { Gazetteer } from "./gazetteer";
 import { namedLike } from "./named-like";
@@ -47,8 +46,8 @@ function suggestionsFor({ kind, name, city, count, countByState }: Place): Place
 
 function propertiesLike(gazetteer: Gazetteer, text: string): PlaceSuggestion[] {
   if (text.length < shortestPropertyName) return [];
-  const named = take(namedLike(gazetteer, wordsOf(text), true), mostProperties);
-  return [...new Set(named)].map(({ id, name, locality }) => ({
+  const named = namedLike(gazetteer, wordsOf(text), true).rows(mostProperties);
+  return [...new Set(named)].map(gazetteer.table.at).map(({ id, name, locality }) => ({
     kind: "property",
     name,
     region: locality.town,

@@ -1,0 +1,66 @@
+import { discountFor } from "@amrai/core/discounts";
+import type { Paise } from "@amrai/core/money";
+import { raisedLike } from "@amrai/core/pricing";
+import type { Rates } from "@amrai/core/pricing";
+import { maxNights } from "@amrai/core/stay";
+import type { Slot } from "@amrai/core/stay";
+import type { Packed } from "./packed";
+import { nightsIn } from "./stretches";
+import type { RepricedNight } from "./stretches";
+
+/**
+ * What a listing can cost on any date, before fees. A search passes listings over by these, so
+ * they may allow a price that no date has, but must never miss one.
+ */
+export interface PossiblePrices<List = Packed> {
+  /** Less the largest discount. */
+  lowestNight: Paise;
+  highestNight: Paise;
+  /** Of a Friday and its Saturday. */
+  weekendTotals: List;
+  /** Infinite if there are no slots. */
+  lowestSlot: number;
+  /** Each is followed by the number of guests that it includes. */
+  slotPrices: List;
+}
+
+type Terms = Pick<Rates, "weekdayPrice" | "weekendPrice" | "seasons" | "discounts"> & {
+  slots: Slot[];
+};
+
+export function possiblePrices(terms: Terms, stretches: number[]): PossiblePrices<number[]> {
+  const repriced = nightsIn(stretches, terms);
+  const nights = [terms.weekdayPrice, terms.weekendPrice, ...repriced.map(({ price }) => price)];
+  const mostOff = discountFor(terms.discounts ?? [], maxNights)?.percent ?? 0;
+  const slots = terms.slots.flatMap((slot) =>
+    [...slotPrices(terms, slot, repriced)].map((price) => [price, slot.baseGuests] as const),
+  );
+  return {
+    lowestNight: Math.floor((Math.min(...nights) * (100 - mostOff)) / 100),
+    highestNight: Math.max(...nights),
+    weekendTotals: [...weekendTotals(terms, repriced)],
+    lowestSlot: Math.min(...slots.map(([price]) => price)),
+    slotPrices: slots.flat(),
+  };
+}
+
+function weekendTotals({ weekendPrice }: Terms, repriced: RepricedNight[]) {
+  const byWeek = new Map<number, Paise>();
+  for (const { day, weekend, usual, price } of repriced) {
+    // Day 0 was a Thursday, so these weeks keep a Friday with its Saturday.
+    const week = Math.floor(day / 7);
+    if (weekend) byWeek.set(week, (byWeek.get(week) ?? 2 * usual) + price - usual);
+  }
+  return new Set([2 * weekendPrice, ...byWeek.values()]);
+}
+
+/** A slot has a season's price, or else its own, raised as the night of its date is. */
+function slotPrices({ seasons = [] }: Terms, slot: Slot, repriced: RepricedNight[]) {
+  const own = [slot.weekdayPrice, slot.weekendPrice];
+  const prices = new Set(own);
+  for (const night of repriced) for (const price of own) prices.add(raisedLike(price, night));
+  for (const { id, price } of seasons.flatMap(({ slots }) => slots)) {
+    if (id === slot.id && price !== undefined) prices.add(price);
+  }
+  return prices;
+}

@@ -1,0 +1,95 @@
+import type { Search } from "@amrai/core/contract/search";
+import { discountFor } from "@amrai/core/discounts";
+import { rupees } from "@amrai/core/money";
+import { extrasOf, serviceFeePercent } from "@amrai/core/pricing";
+import type { PricedStay } from "@amrai/core/pricing";
+import { fromPrice } from "@amrai/core/search";
+import { empty } from "./catalogue/packed";
+import { addedTotal, usualTotal } from "./catalogue/stretches";
+import type { Columns } from "./catalogue/table";
+import type { Choice } from "./choices";
+import { none, partyOf } from "./offers";
+import type { PriceRange } from "./offers";
+
+/** False if the listing in a row has no offer in the range. True only says that it may have one. */
+type Sieve = (row: number, range: PriceRange) => boolean;
+
+/** The discount and the service fee are each rounded to the rupee, which a sieve leaves undone. */
+const rounding = rupees(2);
+const shareBeforeServiceFee = 100 / (100 + serviceFeePercent);
+
+/** A search may have to go through every listing in India, and can afford to price only a few. */
+export function priceSieve(columns: Columns, search: Search, choices: Choice[]): Sieve {
+  const [first] = choices;
+  if (!first) return search.kind === "day" ? anySlot(columns) : anyNight(columns);
+  const { guests, visitors } = partyOf(search);
+  const stay = { days: first.dates.days, slot: null, guests, visitors, addOns: none };
+  if (search.kind === "day") return slotsLike(columns, stay);
+  return nightsLike(columns, stay, choices.length > 1 ? "any weekend" : first);
+}
+
+function anyNight(columns: Columns): Sieve {
+  return (row, { min, max }) => isBetween(fromPrice(usualPrices(columns, row)), min, max);
+}
+
+function anySlot(columns: Columns): Sieve {
+  return (row, { min, max }) => {
+    const { numbers, start, end } = columns.slotPrices[row] ?? empty;
+    for (let at = start; at < end; at += 2) if (isBetween(numbers[at], min, max)) return true;
+    return false;
+  };
+}
+
+function slotsLike(columns: Columns, stay: PricedStay): Sieve {
+  return (row, { min, max }) => {
+    const { numbers, start, end } = columns.slotPrices[row] ?? empty;
+    for (let at = start; at < end;) {
+      const included = numbers[at + 1] ?? 0;
+      const extras = extrasIn(columns, row, included, stay);
+      const least = min * shareBeforeServiceFee - extras - rounding;
+      const most = max * shareBeforeServiceFee - extras + rounding;
+      for (; at < end && numbers[at + 1] === included; at += 2) {
+        if (isBetween(numbers[at], least, most)) return true;
+      }
+    }
+    return false;
+  };
+}
+
+function nightsLike(columns: Columns, stay: PricedStay, choice: Choice | "any weekend"): Sieve {
+  const nights = stay.days.length;
+  return (row, { min, max }) => {
+    const extras = extrasIn(columns, row, columns.baseGuests[row] ?? 0, stay);
+    const least = min * nights * shareBeforeServiceFee - extras - rounding;
+    const most = max * nights * shareBeforeServiceFee - extras + rounding;
+    if ((columns.lowestNight[row] ?? 0) * nights > most) return false;
+    if ((columns.highestNight[row] ?? 0) * nights < least) return false;
+
+    const discounts = columns.discounts[row];
+    const left = discounts ? 1 - (discountFor(discounts, nights)?.percent ?? 0) / 100 : 1;
+    if (choice !== "any weekend") {
+      const usual = usualTotal(usualPrices(columns, row), choice);
+      const total = usual + addedTotal(columns.stretches[row] ?? empty, choice);
+      return isBetween(total * left, least, most);
+    }
+    const { numbers, start, end } = columns.weekendTotals[row] ?? empty;
+    for (let at = start; at < end; at++) {
+      if (isBetween((numbers[at] ?? 0) * left, least, most)) return true;
+    }
+    return false;
+  };
+}
+
+const isBetween = (amount = 0, least: number, most: number) => amount >= least && amount <= most;
+
+const usualPrices = (columns: Columns, row: number) => ({
+  weekdayPrice: columns.weekdayPrice[row] ?? 0,
+  weekendPrice: columns.weekendPrice[row] ?? 0,
+});
+
+function extrasIn(columns: Columns, row: number, baseGuests: number, stay: PricedStay) {
+  const cleaningFee = columns.cleaningFee[row] ?? 0;
+  const extraGuestFee = columns.extraGuestFee[row] ?? 0;
+  const visitorFee = columns.visitorFee[row] ?? 0;
+  return extrasOf({ cleaningFee, baseGuests, extraGuestFee, visitorFee }, stay);
+}
