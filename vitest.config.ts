@@ -1,4 +1,5 @@
 import { defineConfig } from "vitest/config";
+import { workers } from "./test/support/workers";
 
 // These load a library afresh. The rest share their modules, which halves the run.
 const isolated = ["server/src/adapters/{senders,deadline}.test.ts"];
@@ -7,8 +8,7 @@ const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 export default defineConfig({
   test: {
-    // Each has a server with its own pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: workers,
     globalSetup: "test/support/template-database.ts",
     projects: [
       {

@@ -59,7 +59,7 @@ module.exports = {
   // Only what differs between the phones runs under both.
   projects: [
     phone("android", ["**/*.test.ts?(x)"], {
-      // The real ones are drawn under iOS, which also opens every screen.
+      // The real ones are drawn under iOS.
       "^lucide-react-native/icons/": "<rootDir>/test/icon.ts",
     }),
     phone("ios", ["**/*.phones.test.ts?(x)", "**/adapters/*.test.ts?(x)"]),

@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { workers } from "../test/support/workers";
 import { launchOptions, phone, withoutFeatures } from "./support/chromium";
 
 const forShortVisits = [
@@ -16,7 +17,7 @@ export default defineConfig({
   testDir: ".",
   globalSetup: ["./support/export-app.ts", "../test/support/template-database.ts"],
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",

@@ -1,7 +1,6 @@
 import { getMe } from "@amrai/core/contract/accounts";
 import { wizardSteps } from "@amrai/core/listing-fields";
 import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { withRealServer } from "../../test/real-server";
 import { openApp } from "../../test/render-screen";
 import { refresh } from "../api/queries";
@@ -51,10 +50,7 @@ const ownAddresses: Record<string, string[]> = {
   WriteReview: ["trips/{unreviewed}/review"],
 };
 
-// The records are the same on both phones, so iOS opens each screen with only the first.
-const addresses = screenNames.flatMap((name) =>
-  (ownAddresses[name] ?? filled(screens[name].path)).slice(0, Platform.select({ ios: 1 })),
-);
+const addresses = screenNames.flatMap((name) => ownAddresses[name] ?? filled(screens[name].path));
 
 test.each(addresses)("/%s opens from its address, and draws the real replies", async (address) => {
   const role = { host: "owner", staff: "reviewer" }[address.split(/\W/)[0]!] ?? "guest";
@@ -72,8 +68,7 @@ test.each(addresses)("/%s opens from its address, and draws the real replies", a
   expect(screen.queryAllByLabelText("Loading")).toHaveLength(0);
   expect(screen.queryByText(/ran into a problem|leads nowhere|didn't load/)).toBeNull();
 
-  // An installed app outlives the server that it was built with. That is alike on both phones.
-  if (Platform.OS === "ios") return;
+  // An installed app outlives the server that it was built with.
   upgradeServer();
   void refresh();
   await settle();
