@@ -3,7 +3,7 @@ import type { Tables } from "./database";
 import type { Deps } from "./deps";
 
 /** `key` is an indexed column, by which a row is found again. */
-type SealedColumn = {
+export type SealedColumn = {
   [Table in keyof Tables]: { table: Table } & Record<"column" | "key", keyof Tables[Table]>;
 }[keyof Tables];
 

@@ -1,11 +1,14 @@
 import * as api from "@amrai/core/contract/kyc";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { resealing } from "../../platform/reseal";
+import { resealDocuments } from "../media/documents";
 import { changeBankDetails } from "./change-bank-details";
 import { readOwnKyc } from "./read-kyc";
-import { resealKyc } from "./reseal";
 import { decideKyc, listKycQueue, openIdDocument, readKycCase } from "./review-kyc";
 import { submitKyc } from "./submit-kyc";
+
+const byOwner = { table: "kyc", key: "userId" } as const;
 
 export const kyc: Feature = {
   routes: [
@@ -27,5 +30,12 @@ export const kyc: Feature = {
       decideKyc(deps, { staffId: viewer.id, ...params, ...body }),
     ),
   ],
-  reseal: resealKyc,
+  async reseal(deps) {
+    await resealDocuments(deps, { ...byOwner, column: "idDocumentKey" });
+    await resealing(
+      { ...byOwner, column: "sealedPan" },
+      { ...byOwner, column: "sealedBank" },
+      { ...byOwner, column: "sealedFormerBank" },
+    )(deps);
+  },
 };

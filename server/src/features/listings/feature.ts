@@ -1,6 +1,7 @@
 import * as api from "@amrai/core/contract/listings";
 import type { Feature } from "../../platform/feature";
 import { serve } from "../../platform/http/endpoint";
+import { resealDocuments } from "../media/documents";
 import { removeAddOnPhoto, setAddOnPhoto } from "./add-on-photos";
 import { copyListing } from "./copy-listing";
 import { decideListing } from "./decide-listing";
@@ -9,7 +10,7 @@ import { createListing, editListing } from "./edit-listing";
 import { listOwnListings } from "./list-own-listings";
 import { setPaused } from "./pause-listing";
 import { addPhoto, orderPhotos, removePhoto } from "./photos";
-import { openProof, resealProofs, setProof } from "./proof";
+import { openProof, setProof } from "./proof";
 import { readListing } from "./read-listing";
 import { listListingQueue } from "./review-queue";
 import { setSubmitsAfterKyc, submitWaitingListings } from "./submit-after-kyc";
@@ -61,5 +62,5 @@ export const listings: Feature = {
     ),
   ],
   sweeps: { submitWaitingListings },
-  reseal: resealProofs,
+  reseal: (deps) => resealDocuments(deps, { table: "properties", column: "proofKey", key: "id" }),
 };

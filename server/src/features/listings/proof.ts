@@ -8,7 +8,7 @@ import { countAgainstLimit } from "../../platform/rate-limits";
 import type { RateLimit } from "../../platform/rate-limits";
 import { lockAccount } from "../accounts/lock-account";
 import { logStaffAction } from "../audit/log-staff-action";
-import { readDocument, resealDocument, storeDocument } from "../media/documents";
+import { readDocument, storeDocument } from "../media/documents";
 import { removeDocument } from "../media/remove-files";
 import { backToReview, changeListing } from "./change-listing";
 import { readListing } from "./read-listing";
@@ -49,30 +49,4 @@ export async function openProof(deps: Deps, staffId: string, id: string) {
   const act = { staffId, action, subjectId: id, concerns: [ownerId] };
   await logStaffAction(deps.db, act, deps.clock.now());
   return { body: await readDocument(deps, proofKey), cacheControl: "no-store" };
-}
-
-export async function resealProofs(deps: Deps) {
-  const rows = await deps.db
-    .selectFrom("properties")
-    .select(["id", "proofKey"])
-    .where("proofKey", "is not", null)
-    .$narrowType<{ proofKey: string }>()
-    .execute();
-  for (const { id, proofKey } of rows) await resealProof(deps, id, proofKey);
-}
-
-async function resealProof(deps: Deps, id: string, original: string) {
-  const copy = await resealDocument(deps, original);
-  if (!copy) return deps.log.warn({ id }, "A proof of possession is missing from the bucket");
-  await deps.db.transaction().execute(async (tx) => {
-    // The owner may have replaced or erased the document while it was being copied.
-    const tookCopy = await tx
-      .updateTable("properties")
-      .set({ proofKey: copy })
-      .where("id", "=", id)
-      .where("proofKey", "=", original)
-      .returning("id")
-      .executeTakeFirst();
-    await removeDocument(tx, tookCopy ? original : copy);
-  });
 }

@@ -1,7 +1,10 @@
 import { randomBytes } from "node:crypto";
+import { sql } from "kysely";
 import type { Deps } from "../../platform/deps";
 import { notFound } from "../../platform/errors";
+import type { SealedColumn } from "../../platform/reseal";
 import { readPicture } from "./read-picture";
+import { removeDocument } from "./remove-files";
 
 type Safe = Pick<Deps, "files" | "vault">;
 
@@ -22,12 +25,30 @@ export async function readDocument({ files, vault }: Safe, key: string): Promise
 }
 
 /**
- * Copies a document under the newest encryption key, and gives the copy's key. Writing over the
- * old one could bring back a document that was being erased. Null if the file is missing.
+ * Copies each document that a column names under the newest encryption key. Writing over the old
+ * one could bring back a document that was being erased.
  */
-export async function resealDocument(safe: Safe, key: string): Promise<string | null> {
-  const sealed = await safe.files.get(key);
-  return sealed && sealAway(safe, safe.vault.open(sealed));
+export async function resealDocuments(deps: Deps, names: SealedColumn) {
+  const { db, files, vault, log } = deps;
+  const [table, column, key] = [sql.table(names.table), sql.ref(names.column), sql.ref(names.key)];
+  const { rows } = await sql<{ id: string; original: string }>`
+    select ${key} as id, ${column} as original from ${table} where ${column} is not null
+  `.execute(db);
+  for (const { id, original } of rows) {
+    const sealed = await files.get(original);
+    if (!sealed) {
+      log.warn({ table: names.table, id }, "A document is missing from the bucket");
+      continue;
+    }
+    const copy = await sealAway(deps, vault.open(sealed));
+    await db.transaction().execute(async (tx) => {
+      // The owner may have replaced or erased the document while it was being copied.
+      const { numAffectedRows } = await sql`
+        update ${table} set ${column} = ${copy} where ${key} = ${id} and ${column} = ${original}
+      `.execute(tx);
+      await removeDocument(tx, numAffectedRows ? original : copy);
+    });
+  }
 }
 
 async function sealAway({ files, vault }: Safe, jpeg: Buffer) {
