@@ -35,7 +35,7 @@ export const unreachable = (): ApiError =>
   });
 
 /** For a write with no reply. Its words stay true when a refresh then shows that it was done. */
-export const outcomeUnknown = (): ApiError =>
+export const noAnswer = (): ApiError =>
   new ApiError(0, {
     code: "unreachable",
     message: t("We got no answer. Check your connection and try again if this isn't done."),

@@ -4,7 +4,7 @@ import { minuteMs } from "@amrai/core/dates";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { hashKey, onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { ApiError, outcomeUnknown } from "./api-error";
+import { ApiError, noAnswer } from "./api-error";
 import { useSession } from "./session";
 
 interface Unanswered {
@@ -62,7 +62,7 @@ export async function withRetryKey<T>(
     return reply;
   } catch (error) {
     if (error instanceof ApiError && !error.isTemporary) forget(key);
-    throw mayHaveArrived(error) ? outcomeUnknown() : error;
+    throw mayHaveArrived(error) ? noAnswer() : error;
   }
 }
 
