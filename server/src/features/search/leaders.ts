@@ -35,8 +35,8 @@ export async function leaders(
   let prices = pricesBetween(ranking, asked, after.rank, rankToBeat);
 
   function read(listing: Listing) {
-    if (ranking.byListing && found.length === most && ranking.byListing(listing) > rankToBeat)
-      return;
+    const isFull = found.length === most;
+    if (isFull && ranking.byListing && ranking.byListing(listing) > rankToBeat) return;
     let first = Infinity;
     for (const offer of offersOf(listing, prices)) {
       const rank = rankOf(ranking, listing, offer);
@@ -59,6 +59,7 @@ export async function leaders(
     for (let count = 0; count < mostReadForEach * (found.length + 1); count++) {
       const listing = shelf.listings[start + count];
       if (!listing || found.length === most) return found;
+      if (count > 0 && count % readAtOnce === 0) await nextTurn();
       if (passes(listing.row, prices)) read(listing);
     }
   }

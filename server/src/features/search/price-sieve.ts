@@ -25,7 +25,7 @@ export function priceSieve(columns: Columns, search: Search, choices: Choice[]):
   const { guests, visitors } = partyOf(search);
   const stay = { days: first.dates.days, slot: null, guests, visitors, addOns: none };
   if (search.kind === "day") return slotsLike(columns, stay);
-  return nightsLike(columns, stay, choices.length > 1 ? "any weekend" : first);
+  return nightsLike(columns, stay, choices);
 }
 
 function anyNight(columns: Columns): Sieve {
@@ -56,7 +56,9 @@ function slotsLike(columns: Columns, stay: PricedStay): Sieve {
   };
 }
 
-function nightsLike(columns: Columns, stay: PricedStay, choice: Choice | "any weekend"): Sieve {
+function nightsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Sieve {
+  // Only a month's weekends come as several choices.
+  const choice = choices.length === 1 ? choices[0] : undefined;
   const nights = stay.days.length;
   return (row, { min, max }) => {
     const extras = extrasIn(columns, row, columns.baseGuests[row] ?? 0, stay);
@@ -67,7 +69,7 @@ function nightsLike(columns: Columns, stay: PricedStay, choice: Choice | "any we
 
     const discounts = columns.discounts[row];
     const left = discounts ? 1 - (discountFor(discounts, nights)?.percent ?? 0) / 100 : 1;
-    if (choice !== "any weekend") {
+    if (choice) {
       const usual = usualTotal(usualPrices(columns, row), choice);
       const total = usual + addedTotal(columns.stretches[row] ?? empty, choice);
       return isBetween(total * left, least, most);

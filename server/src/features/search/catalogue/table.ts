@@ -16,7 +16,7 @@ export type Columns = { [Name in (typeof siftedBy | typeof fractions)[number]]: 
 
 /**
  * Gives each listing a row, and copies the fields that a search sifts by into columns. Listings lie
- * all over memory, and going down the columns is about six times as quick as going through them.
+ * all over memory, and going down the columns is several times as quick as going through them.
  */
 export class Table {
   readonly columns = Object.fromEntries(

@@ -28,9 +28,12 @@ export function namedLike(gazetteer: Gazetteer, words: string[], loosely: boolea
     rows(most = Infinity) {
       const found: number[] = [];
       for (const rows of rarest?.named ?? []) {
-        for (const row of rows.read())
-          if (fits(others, row) && found.push(row) >= most) return found;
+        for (const row of rows.read()) {
+          if (fits(others, row)) found.push(row);
+          if (found.length === most) return found;
+        }
       }
+      // The table is quickest to read from top to bottom.
       return found.sort((a, b) => a - b);
     },
   };
