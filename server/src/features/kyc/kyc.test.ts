@@ -7,8 +7,8 @@ import { useMarketplace } from "../../../../test/support/marketplace";
 import { freshCode, signUp, signUpReviewer } from "../../../../test/support/people";
 import type { Person } from "../../../../test/support/people";
 import { eraseBankDetails, verifiedBankDetails } from "./bank-details";
+import { kyc } from "./feature";
 import { kycData } from "./personal-data";
-import { resealKyc } from "./reseal";
 
 const market = useMarketplace();
 const firstBank = { holder: "Meera Reddy", accountNumber: "50100234567890", ifsc: "HDFC0001234" };
@@ -195,7 +195,7 @@ test("after resealing, everything opens without the old key, though one ID photo
   await market.deps.files.remove((await rowOf(unlucky)).idDocumentKey!);
   const newKey = randomBytes(32).toString("base64");
   await market.restart({ ENCRYPTION_KEYS: `${newKey},${market.env.ENCRYPTION_KEYS}` });
-  await resealKyc(market.deps);
+  await kyc.reseal!(market.deps);
   await market.restart({ ENCRYPTION_KEYS: newKey });
   await market.settle();
 
