@@ -1,11 +1,11 @@
-import { acceptRequest } from "@amrai/core/contract/booking-answers";
+import { acceptRequest, cancelAsOwner, rejectRequest } from "@amrai/core/contract/booking-answers";
 import * as hosting from "@amrai/core/contract/earnings";
 import { getKyc } from "@amrai/core/contract/kyc";
 import { listOwnListings } from "@amrai/core/contract/listings";
 import * as desk from "@amrai/core/contract/staff";
 import { staffActions } from "@amrai/core/contract/staff-actions";
 import { getTeam, withdrawInvitation } from "@amrai/core/contract/teams";
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 import { renderScreen } from "../../test/render-screen";
 import { refusal, reply } from "../../test/stand-in-api";
 import { useToast } from "../device/toast";
@@ -97,6 +97,22 @@ it("keeps an accepted request in its place, so that a second tap can't reach the
   ]);
 });
 
+it("leaves no Accept for a second tap while the list is still reloading", async () => {
+  const loading = jest
+    .fn()
+    .mockReturnValueOnce(pageOf(booking))
+    .mockReturnValue(new Promise(() => {}));
+  await renderScreen("/host/requests", {
+    replies: [
+      reply(hosting.listRequests, loading),
+      reply(acceptRequest, { id: booking.id, status: "confirmed" }),
+    ],
+  });
+  await fireEventAsync.press(await screen.findByRole("button", { name: "Accept" }));
+  expect(await screen.findByText("Accepted")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Accept" })).toBeNull();
+});
+
 it("doesn't take an owner whose listing is back in review for a newcomer", async () => {
   const listing = {
     id: "grove",
@@ -146,6 +162,23 @@ it.each([
   await renderScreen("/host/bookings/stay", { replies: [reply(hosting.getHostBooking, rejected)] });
   expect(await screen.findByText(words, { exact: false })).toBeOnTheScreen();
   expect(screen.queryByText(/refunded/i)).toBeNull();
+});
+
+it.each([
+  ["Reject", "Reject request", "Request rejected. We're refunding the guest"],
+  ["Cancel this booking", "Cancel and refund", "Booking cancelled. We're refunding the guest"],
+])("says after %s that the refund is still on its way", async (action, confirmation, text) => {
+  await renderScreen("/host/bookings/stay", {
+    replies: [
+      reply(hosting.getHostBooking, { ...booking, actions: ["reject", "ownerCancel"] }),
+      reply(rejectRequest, { id: booking.id, status: "rejected" }),
+      reply(cancelAsOwner, { id: booking.id, status: "cancelled_by_owner" }),
+    ],
+  });
+  await fireEventAsync.press(await screen.findByText(action));
+  await fireEventAsync.changeText(screen.getByLabelText("Reason"), "The well has run dry");
+  await fireEventAsync.press(screen.getByText(confirmation));
+  await waitFor(() => expect(useToast.getState().latest).toEqual({ kind: "success", text }));
 });
 
 it("doesn't tell an owner that a guest who paid an advance gets the total back", async () => {
