@@ -141,7 +141,7 @@ test("an owner pauses a listing, sets it up for celebrations, and changes its co
   expect((await owner.call(getListing, { params })).cover).toEqual(photos[2]);
 });
 
-test("a browser shrinks photos that are too big for the server, and keeps them upright", async ({
+test("a browser shrinks photos that are too big, keeps them upright, and names one too many", async ({
   page,
   market,
   open,
@@ -156,7 +156,9 @@ test("a browser shrinks photos that are too big for the server, and keeps them u
   ]);
   await open(`/host/listings/${params.id}`, owner);
   await press(page, /^Photos/);
-  await chooseFiles(page, "Add photos", files);
+  // Files that are no pictures fill the listing's 30 places at the least cost.
+  const fillers = Array.from({ length: 29 }, () => Buffer.from("Not a picture"));
+  await chooseFiles(page, "Add photos", [...files, ...fillers]);
 
   const photos = async () => (await owner.call(getListing, { params })).photos;
   await expect.poll(photos, { timeout: 60_000 }).toHaveLength(2);
@@ -165,6 +167,8 @@ test("a browser shrinks photos that are too big for the server, and keeps them u
     width: 1440,
     height: 1920,
   });
+  await expect(shown(page, "Not added: a listing has at most 30 photos.")).toBeVisible();
+  await expect(shown(page, "30.jpg")).toBeVisible();
 });
 
 test("new bank details take an emailed code, and wait for review", async ({

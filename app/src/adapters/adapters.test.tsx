@@ -140,6 +140,14 @@ describe("the photo picker", () => {
     expect(copies.filter(({ exists }) => exists)).toEqual([]);
   });
 
+  test("hands over photos past the limit, so that the screen can say what was left out", async () => {
+    const assets = ["pool.jpg", "lawn.jpg"].map((fileName) => ({ uri: "file:///tmp/a", fileName }));
+    jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
+    expect(await photoPicker.pick("library", 1)).toMatchObject({
+      files: [{ name: "pool.jpg" }, { name: "lawn.jpg" }],
+    });
+  });
+
   test("reports a refused camera", async () => {
     jest.mocked(request).mockResolvedValue("blocked");
     jest
