@@ -1,4 +1,4 @@
-import { getIdDocument, getKycCase } from "@amrai/core/contract/kyc";
+import { getIdDocument, getKycCase, listKycQueue } from "@amrai/core/contract/kyc";
 import { getListingCase, listListingQueue } from "@amrai/core/contract/listings";
 import { findListings, getLedger, listAttention } from "@amrai/core/contract/staff";
 import type { AttentionItem } from "@amrai/core/contract/staff";
@@ -64,6 +64,18 @@ it("opens a suspended listing from a search, and enlarges its photos", async () 
   expect(screen.getByText("3 of 5")).toBeOnTheScreen();
 });
 
+it("warns that a listing may stay off sale when its suspension is lifted", async () => {
+  const actions = [{ name: "liftSuspension" as const, id: listing.id }];
+  await openDesk(
+    "?part=search&tab=listings",
+    reply(findListings, pageOf({ ...found, status: "suspended" as const, actions })),
+  );
+  await press("Lift suspension");
+  expect(
+    await screen.findByText(/unless its owner has paused it or it needs a review/),
+  ).toBeOnTheScreen();
+});
+
 it("enlarges an ID", async () => {
   await openDesk("/reviews?tab=kyc&open=meera", reply(getKycCase, kycCase), reply(getIdDocument));
   await press("Show ID photo");
@@ -85,12 +97,15 @@ it("asks again when the same search is repeated", async () => {
 it("shows a new submission in a queue that was left open", async () => {
   const submission = { ...found, approvedBefore: false, submittedAt: now } as const;
   const waiting = pageOf<typeof submission>();
-  await openDesk("/reviews", reply(listListingQueue, waiting));
+  const owners = pageOf<typeof kycCase>();
+  await openDesk("/reviews", reply(listListingQueue, waiting), reply(listKycQueue, owners));
   await screen.findByText("No listings are waiting");
 
   waiting.items.push(submission);
+  owners.items.push(kycCase);
   await act(() => jest.advanceTimersByTimeAsync(15_000));
   expect(await screen.findByText(listing.name)).toBeOnTheScreen();
+  expect(await screen.findByText("KYC · 1")).toBeOnTheScreen();
 });
 
 it("says that nothing was logged when a colleague explained a difference first", async () => {
