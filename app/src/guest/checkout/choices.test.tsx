@@ -1,7 +1,7 @@
 import * as api from "@amrai/core/contract/bookings";
 import { getPaymentAvailability } from "@amrai/core/contract/payments";
 import { getAvailability, getProperty } from "@amrai/core/contract/property-page";
-import { searchProperties } from "@amrai/core/contract/search";
+import { searchProperties, suggestPlaces } from "@amrai/core/contract/search";
 import { listWishlist } from "@amrai/core/contract/wishlist";
 import { rupees } from "@amrai/core/money";
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
@@ -66,6 +66,21 @@ test("a search for a day out opens a place at its cheapest slot with room", asyn
   await open("/explore?kind=day&guests=30");
   await press(venue.name);
   expect(await screen.findByText("Evening · Add dates")).toBeOnTheScreen();
+});
+
+test("a place chosen by name in a search for a day out opens with its date and a slot", async () => {
+  const named = {
+    kind: "property",
+    name: "A named place",
+    region: venue.town,
+    propertyId: venue.id,
+  };
+  const expectQuote = await open(`/explore?kind=day&checkIn=${checkIn}&guests=30`, [
+    reply(suggestPlaces, pageOf(named)),
+  ]);
+  await press("Where to?");
+  await press(named.name);
+  await expectQuote({ checkIn, slotId: "Evening", guests: "30" });
 });
 
 test.each([

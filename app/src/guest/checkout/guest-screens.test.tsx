@@ -92,6 +92,19 @@ test("a retry reuses its key, and the sheet's success alone confirms nothing", a
   expect(screen.queryByText(pay)).toBeNull();
 });
 
+test("a payment that is still pending when the hold ends is not called unpaid", async () => {
+  const awaited: api.Booking = {
+    ...hold,
+    status: "expired",
+    actions: [],
+    awaitedUntil: hold.expiresAt,
+  };
+  const replies = [api.releaseHold, api.getBooking].map((route) => reply(route, awaited));
+  await open(checkout, [reply(api.createBooking, hold), ...replies]);
+  await press(pay);
+  expect(await screen.findByText("Your payment may still arrive")).toBeOnTheScreen();
+});
+
 test("a refund that has fallen is shown before anything is cancelled", async () => {
   const { total, serviceFee } = confirmed;
   const preview = (refundAmount: number) => ({

@@ -10,6 +10,7 @@ import type { Booking } from "@amrai/core/contract/bookings";
 import { problemRoutes } from "@amrai/core/contract/problems";
 import type { Problem } from "@amrai/core/contract/problems";
 import { getProperty } from "@amrai/core/contract/property-page";
+import { getOwnReview } from "@amrai/core/contract/reviews";
 import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
@@ -145,6 +146,16 @@ test("a trip stops welcoming its guest at check-out", async () => {
   const replies = [reply(getBooking, sample.confirmed)];
   await renderScreen("/trips/trip", { now: "2027-02-14T14:30:00Z", replies });
   expect(await screen.findByText("You stayed in Moinabad")).toBeOnTheScreen();
+});
+
+test("a trip tells its guest that their review was hidden", async () => {
+  await renderScreen("/trips/trip", {
+    replies: [
+      reply(getBooking, { ...sample.confirmed, status: "completed", actions: [] }),
+      reply(getOwnReview, { review: null, hidden: true }),
+    ],
+  });
+  expect(await screen.findByText("We have hidden your review")).toBeOnTheScreen();
 });
 
 test("a part of a large balance is paid by UPI, and its lost report is sent again", async () => {
