@@ -15,6 +15,7 @@ import { addDays, dateInIndia, instantAt } from "@amrai/core/dates";
 import type { Instant } from "@amrai/core/dates";
 import { rupees } from "@amrai/core/money";
 import { act, fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { catchUploads } from "../../../test/native-uploads";
 import { renderScreen } from "../../../test/render-screen";
 import { reply } from "../../../test/stand-in-api";
 import * as sample from "../../../test/stays";
@@ -199,6 +200,28 @@ test("a part of a large balance is paid by UPI, and its lost report is sent agai
 
   await act(() => jest.advanceTimersByTimeAsync(5000));
   expect(await screen.findByText("Pay balance · ₹40,000.00")).toBeOnTheScreen();
+});
+
+test("a problem says how many photos were past its limit", async () => {
+  const uploads = catchUploads();
+  const files = Array.from({ length: 8 }, (_, index) => ({
+    uri: `file:///cache/${index}.jpg`,
+    name: `${index}.jpg`,
+    type: "image/jpeg",
+  }));
+  await renderScreen("/trips/trip/problem?topic=safety", {
+    replies: [reply(problemRoutes.guest.list, { items: [], nextCursor: null })],
+    services: { photoPicker: { hasCamera: true, pick: async () => ({ status: "picked", files }) } },
+  });
+  await fireEventAsync.press(await screen.findByText("Add photos"));
+  expect(await screen.findByText("We left out 2 photos. You can add at most 6.")).toBeOnTheScreen();
+
+  for (let index = 0; index < 6; index++) {
+    await waitFor(() => expect(uploads).toHaveLength(index + 1));
+    await uploads[index]!.answer(201, { id: `${index}`, url: "/photo" });
+  }
+  await screen.findByLabelText("Open photo 6");
+  expect(uploads).toHaveLength(6);
 });
 
 test("a problem whose reply was lost gives its number, and is not asked for again", async () => {

@@ -22,10 +22,10 @@ export function useNewPhotos() {
   const [uploaded, setUploaded] = useState<Attachment[]>([]);
   const [unsent, setUnsent] = useState<PickedFile[]>([]);
   const [progress, setProgress] = useState(0);
+  const [leftOut, setLeftOut] = useState(0);
   const room = messageLimits.photos - uploaded.length;
   const sending = useMutation({
-    async mutationFn(picked: PickedFile[]) {
-      const files = picked.slice(0, room);
+    async mutationFn(files: PickedFile[]) {
       for (const [index, file] of files.entries()) {
         setUnsent(files.slice(index));
         const onProgress = (sent: number) => setProgress((index + sent) / files.length);
@@ -39,14 +39,22 @@ export function useNewPhotos() {
     uploaded,
     ids: uploaded.map(({ id }) => id),
     room,
+    leftOut,
     progress,
     isUploading: sending.isPending,
     error: sending.error,
-    add: (files: PickedFile[]) => sending.mutate(files),
+    add(files: PickedFile[]) {
+      // A browser's picker, like some phones', doesn't keep to the limit that it is given.
+      const extra = files.slice(room);
+      for (const file of extra) discardFile(file);
+      setLeftOut(extra.length);
+      sending.mutate(files.slice(0, room));
+    },
     retry: () => sending.mutate(unsent),
     remove: (photo: Attachment) => setUploaded((before) => before.filter((it) => it !== photo)),
     clear() {
       setUploaded([]);
+      setLeftOut(0);
       sending.reset();
     },
   };
@@ -80,6 +88,15 @@ export function PickedPhotos({ photos }: { photos: NewPhotos }) {
     <>
       <Attachments photos={photos.uploaded} onRemove={photos.remove} />
       {photos.isUploading && <ProgressBar label={t("Uploading photos")} value={photos.progress} />}
+      {photos.leftOut > 0 && (
+        <Notice
+          tone="warning"
+          message={t(
+            "We left out {count, plural, one {# photo} other {# photos}}. You can add at most {max}.",
+            { count: photos.leftOut, max: messageLimits.photos },
+          )}
+        />
+      )}
       {photos.error && (
         <Notice
           tone="danger"
