@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import * as api from "@amrai/core/contract/kyc";
 import { saveNotificationSettings } from "@amrai/core/contract/notifications";
+import { downloadMyData } from "@amrai/core/contract/privacy";
 import { beforeAll, expect, test } from "vitest";
 import { kycForm, plainPhoto, verifiedOwner } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
@@ -55,6 +56,8 @@ test("KYC is pending, then rejected with a reason, and verified once it is sent 
 
   await applicant(owner);
   expect((await owner.call(api.getKyc)).kyc).toMatchObject({ status: "pending", reason: null });
+  const download = JSON.parse(await owner.call(downloadMyData));
+  expect(download.kyc).toMatchObject({ status: "pending", reason: null });
   expect(await reviewer.call(api.getKycCase, { params: { id: owner.id } })).toMatchObject({
     reason: "The photo is blurred.",
   });

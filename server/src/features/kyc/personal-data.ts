@@ -2,11 +2,11 @@ import type { PersonalData } from "../../platform/feature";
 import { removeDocument } from "../media/remove-files";
 import { eraseBankDetails } from "./bank-details";
 import { lockKyc } from "./lock-kyc";
-import { readKyc } from "./read-kyc";
+import { readOwnKyc } from "./read-kyc";
 
 export const kycData: PersonalData = {
   async collect(deps, userId) {
-    const kyc = await readKyc(deps, userId);
+    const { kyc } = await readOwnKyc(deps, userId);
     if (!kyc) return {};
     const { status, reason, legalName, pan, idKind, bankHolder, bankAccountLast4, ifsc } = kyc;
     return { kyc: { status, reason, legalName, pan, idKind, bankHolder, bankAccountLast4, ifsc } };
