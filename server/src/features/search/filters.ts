@@ -2,64 +2,41 @@ import type { Search } from "@amrai/core/contract/search";
 import type { ClockTime } from "@amrai/core/dates";
 import type { PropertyType } from "@amrai/core/listing";
 import { readBounds } from "@amrai/core/search";
-import { shortestNight } from "@amrai/core/stay";
-import { endOf, hoursOfNight, startOf } from "./catalogue/hours";
-import { empty } from "./catalogue/packed";
 import type { Columns } from "./catalogue/table";
-import { isKnownTaken } from "./catalogue/taken-times";
 import { amenityBits, hasAll, partyBits } from "./catalogue/traits";
-import type { Choice } from "./choices";
 import { partyOf } from "./offers";
-
-/** The hours that a night takes, whatever its owner's times. */
-const everyNight = hoursOfNight(shortestNight);
 
 /** A cut-off up to this hour belongs to the night before. */
 const endOfNight: ClockTime = "09:00";
 
-/** Gives the test for all that a search asks of a listing but its price. */
-export function listingFilter(columns: Columns, search: Search, choices: Choice[]) {
-  const hasRoom = roomFilter(columns, search, choices);
+/** Gives a sieve that keeps the rows which meet every filter, and have room for the party. */
+export function filterSieve(columns: Columns, search: Search) {
+  const { guests, visitors } = partyOf(search);
+  const room = search.kind === "day" ? columns.largestSlot : columns.maxGuests;
   const { bedrooms = 0, instantBook, types, occasion, partyNeeds = [], musicUntil } = search;
   const amenities = amenityBits(search.amenities ?? []);
   const party = partyBits(occasion ? [occasion, ...partyNeeds] : partyNeeds);
   const bounds = search.bounds && readBounds(search.bounds);
 
-  return (row: number) =>
-    (!amenities || hasAll(columns.amenityBits[row] ?? 0, amenities)) &&
-    (!party || hasAll(columns.partyBits[row] ?? 0, party)) &&
-    (!bedrooms || (columns.bedrooms[row] ?? 0) >= bedrooms) &&
-    (!instantBook || columns.instantBook[row] === true) &&
-    (!types || types.includes(columns.type[row] as PropertyType)) &&
-    (!musicUntil || playsUntil(columns.musicUntil[row] ?? null, musicUntil)) &&
-    (!bounds || isWithin(bounds, columns.lat[row] ?? 0, columns.lng[row] ?? 0)) &&
-    hasRoom(row);
+  return (all: number[]) => {
+    let rows = all.filter((row) => guests <= (room[row] ?? 0));
+    if (visitors) rows = rows.filter((row) => visitors <= (columns.maxVisitors[row] ?? 0));
+    if (amenities) rows = rows.filter((row) => hasAll(columns.amenityBits[row] ?? 0, amenities));
+    if (party) rows = rows.filter((row) => hasAll(columns.partyBits[row] ?? 0, party));
+    if (bedrooms) rows = rows.filter((row) => bedrooms <= (columns.bedrooms[row] ?? 0));
+    if (instantBook) rows = rows.filter((row) => columns.instantBook[row]);
+    if (types) rows = rows.filter((row) => types.includes(columns.type[row] as PropertyType));
+    if (musicUntil) rows = rows.filter((row) => playsUntil(columns.musicUntil[row], musicUntil));
+    if (bounds) rows = rows.filter((row) => isWithin(bounds, columns.lat[row], columns.lng[row]));
+    return rows;
+  };
 }
 
-/** This only saves pricing those that can have no offer. The offers themselves decide. */
-function roomFilter(columns: Columns, search: Search, choices: Choice[]) {
-  const { guests, visitors } = partyOf(search);
-  if (search.kind === "day") return (row: number) => guests <= (columns.largestSlot[row] ?? 0);
-  const isTaken = (row: number, choice: Choice) =>
-    isKnownTaken(
-      columns.takenTimes[row] ?? empty,
-      startOf(choice, everyNight),
-      endOf(choice, everyNight),
-    );
-  return (row: number) =>
-    guests <= (columns.maxGuests[row] ?? 0) &&
-    visitors <= (columns.maxVisitors[row] ?? 0) &&
-    (choices.length === 0 || choices.some((choice) => !isTaken(row, choice)));
-}
+const isWithin = ({ west, south, east, north }: ReturnType<typeof readBounds>, lat = 0, lng = 0) =>
+  lng >= west && lng <= east && lat >= south && lat <= north;
 
-const isWithin = (
-  { west, south, east, north }: ReturnType<typeof readBounds>,
-  lat: number,
-  lng: number,
-) => lng >= west && lng <= east && lat >= south && lat <= north;
-
-function playsUntil(cutOff: ClockTime | null, wanted: ClockTime) {
-  if (cutOff === null) return false;
+function playsUntil(cutOff: ClockTime | null | undefined, wanted: ClockTime) {
+  if (!cutOff) return false;
   const playsPastMidnight = cutOff <= endOfNight;
   const wantedPastMidnight = wanted <= endOfNight;
   return playsPastMidnight === wantedPastMidnight ? cutOff >= wanted : playsPastMidnight;

@@ -47,7 +47,7 @@ export async function firstFree(
     offersOf(listing)
       .filter((offer) => keeps(listing, offer))
       .map((offer) => ({ rank: rankOf(scope.ranking, listing, offer), id, listing, offer }))
-      .sort(byRank);
+      .sort((a, b) => a.rank - b.rank || a.offer.starts - b.offer.starts);
 
   let [reached, unchecked, atOnce] = [after, version, wanted + spare];
   for (let most = mostTried ?? atOnce; ; most *= growth) {

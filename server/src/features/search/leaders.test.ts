@@ -26,8 +26,7 @@ const rankings: Record<string, Ranking> = {
 const scopeOf = (ranking: Ranking, passes: (listing: any) => boolean): any => ({
   ranking,
   prices: { min: 0, max: Infinity },
-  passes: (row: number) => passes(listings[row]),
-  lowest: listings.map(({ prices }) => Math.min(...prices)),
+  sift: (rows: number[]) => rows.filter((row) => passes(listings[row])),
   shelf: ranking.byListing && new Shelf(listings, ranking.byListing).read(),
   table: { at: (row: number) => listings[row] },
   rows: () => [...listings.keys()],

@@ -16,8 +16,10 @@ export interface Leader extends Ranked {
  * quicker to go down all of the place's rows.
  */
 const mostReadForEach = 100;
+/** Few, since the leaders that are found among some rows let the sieves drop more of the next. */
+const siftedAtOnce = 64;
 /** Other requests get a turn after each so many rows. */
-const readAtOnce = 4000;
+const readInOneTurn = 64 * siftedAtOnce;
 
 const top: Ranked = { rank: -Infinity, id: "" };
 
@@ -26,7 +28,7 @@ const top: Ranked = { rank: -Infinity, id: "" };
  * Once there are enough, a listing is passed over as soon as it is seen not to beat the last.
  */
 export async function leaders(
-  { shelf, table, rows, lowest, passes, ranking, prices: asked }: Scope,
+  { shelf, table, rows, sift, ranking, prices: asked }: Scope,
   offersOf: OffersOf,
   { after = top, most }: { after?: Ranked; most: number },
 ): Promise<Leader[]> {
@@ -54,30 +56,29 @@ export async function leaders(
     prices = pricesBetween(ranking, asked, after.rank, rankToBeat);
   }
 
+  function readAll(some: number[]) {
+    for (const row of sift(some, prices)) read(table.at(row));
+  }
+
   if (shelf) {
     const start = positionOf(after, shelf);
-    for (let count = 0; count < mostReadForEach * (found.length + 1); count++) {
-      const listing = shelf.listings[start + count];
-      if (!listing || found.length === most) return found;
-      if (count > 0 && count % readAtOnce === 0) await nextTurn();
-      if (passes(listing.row, prices)) read(listing);
+    for (let done = 0; done < mostReadForEach * (found.length + 1); done += siftedAtOnce) {
+      if (done > 0 && done % readInOneTurn === 0) await nextTurn();
+      const some = shelf.listings.slice(start + done, start + done + siftedAtOnce);
+      readAll(some.map(({ row }) => row));
+      if (some.length < siftedAtOnce || found.length === most) return found;
     }
   }
 
   // Rows lie dearest first, and the sooner good leaders are found, the fewer others are priced.
-  const step = ranking.byPrice === 1 ? -1 : 1;
-  function readSome(all: readonly number[], done: number) {
-    let at = step > 0 ? done : all.length - 1 - done;
-    for (let left = Math.min(readAtOnce, all.length - done); left > 0; left--, at += step) {
-      const row = all[at] ?? 0;
-      if ((lowest[row] ?? 0) <= prices.max && passes(row, prices)) read(table.at(row));
-    }
-  }
-
   const all = rows();
-  for (let done = 0; done < all.length; done += readAtOnce) {
-    if (done > 0) await nextTurn();
-    readSome(all, done);
+  for (let done = 0; done < all.length; done += siftedAtOnce) {
+    if (done > 0 && done % readInOneTurn === 0) await nextTurn();
+    readAll(
+      ranking.byPrice === 1
+        ? all.slice(-done - siftedAtOnce, all.length - done).reverse()
+        : all.slice(done, done + siftedAtOnce),
+    );
   }
   return found;
 }

@@ -62,7 +62,7 @@ async function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Pr
     ranking,
     shelf,
     rows: () => listings.map(({ row }) => row),
-    passes: () => true,
+    sift: (rows) => [...rows],
   };
 }
 

@@ -29,8 +29,8 @@ export interface Offer {
 }
 
 /**
- * A listing's offers within the search's prices, or within a narrower `range`. They come
- * earliest first, less any that are closed or known to be taken.
+ * A listing's offers within the search's prices, or within a narrower `range`, less any
+ * that are closed or known to be taken.
  */
 export type OffersOf = (listing: Listing, range?: PriceRange) => readonly Offer[];
 
@@ -43,13 +43,14 @@ export function offerMaker(search: Search, choices: Choice[]): OffersOf {
   // Saturdays before Sundays, since most dates cost what the one a week before them did.
   const alikeTogether = choices.toSorted((a, b) => (a.first % 7) - (b.first % 7));
   const asked = pricesIn(search);
+  const slotsOf = (listing: Listing) => (kind === "day" ? listing.slots : noSlot);
   const suits = (listing: Listing, slot: Slot | null) =>
     !leftOver(listing, { slot, guests, visitors }) &&
     (!slot || !slotKind || kindOf(slot) === slotKind);
 
   function undated(listing: Listing, { min, max } = asked) {
     let cheapest: Offer | undefined;
-    for (const slot of kind === "day" ? listing.slots : noSlot) {
+    for (const slot of slotsOf(listing)) {
       const price = fromPrice(slot ?? listing);
       if (price < (cheapest?.price ?? Infinity) && suits(listing, slot)) {
         cheapest = { dates: null, starts: 0, ends: 0, slot, total: 0, price };
@@ -59,15 +60,19 @@ export function offerMaker(search: Search, choices: Choice[]): OffersOf {
   }
 
   function dated(listing: Listing, range = asked) {
-    if (kind !== "day") return offersFor(listing, null, range);
     const offers: Offer[] = [];
-    for (const slot of listing.slots) offers.push(...offersFor(listing, slot, range));
-    return offers.sort((a, b) => a.starts - b.starts);
+    for (const slot of slotsOf(listing)) {
+      if (suits(listing, slot)) addOffers(offers, listing, slot, range);
+    }
+    return offers;
   }
 
-  function offersFor(listing: Listing, slot: ListedSlot | null, { min, max }: PriceRange) {
-    const offers: Offer[] = [];
-    if (!suits(listing, slot)) return offers;
+  function addOffers(
+    offers: Offer[],
+    listing: Listing,
+    slot: ListedSlot | null,
+    range: PriceRange,
+  ) {
     let lastAmount = -1;
     let total = 0;
     for (const choice of alikeTogether) {
@@ -82,14 +87,13 @@ export function offerMaker(search: Search, choices: Choice[]): OffersOf {
       }
       lastAmount = amount;
       const price = total / days.length;
-      if (price < min || price > max) continue;
+      if (price < range.min || price > range.max) continue;
       const starts = startOf(choice, slot ?? listing);
       const ends = endOf(choice, slot ?? listing);
       if (isKnownTaken(listing.takenTimes, starts, ends)) continue;
       if (listing.closures && isClosed(listing.closures, { days, slot })) continue;
       offers.push({ dates, starts, ends, slot, total, price });
     }
-    return offers;
   }
 
   return choices.length > 0 ? dated : undated;

@@ -11,8 +11,8 @@ import type { Choice } from "./choices";
 import { none, partyOf } from "./offers";
 import type { PriceRange } from "./offers";
 
-/** False if the listing in a row has no offer in the range. True only says that it may have one. */
-type Sieve = (row: number, range: PriceRange) => boolean;
+/** Keeps every row that has an offer in the range, and a few that have none. */
+type Sieve = (rows: number[], range: PriceRange) => number[];
 
 /** The discount and the service fee are each rounded to the rupee, which a sieve leaves undone. */
 const rounding = rupees(2);
@@ -24,62 +24,68 @@ export function priceSieve(columns: Columns, search: Search, choices: Choice[]):
   if (!first) return search.kind === "day" ? anySlot(columns) : anyNight(columns);
   const { guests, visitors } = partyOf(search);
   const stay = { days: first.dates.days, slot: null, guests, visitors, addOns: none };
-  if (search.kind === "day") return slotsLike(columns, stay);
+  if (search.kind === "day") return slotsLike(columns, stay, choices);
   return nightsLike(columns, stay, choices);
 }
 
 function anyNight(columns: Columns): Sieve {
-  return (row, { min, max }) => isBetween(fromPrice(usualPrices(columns, row)), min, max);
+  return (rows, { min, max }) =>
+    rows.filter((row) => isBetween(fromPrice(usualPrices(columns, row)), min, max));
 }
 
 function anySlot(columns: Columns): Sieve {
-  return (row, { min, max }) => {
-    const { numbers, start, end } = columns.slotPrices[row] ?? empty;
-    for (let at = start; at < end; at += 2) if (isBetween(numbers[at], min, max)) return true;
-    return false;
-  };
+  return (rows, { min, max }) =>
+    rows.filter((row) => {
+      const { numbers, start, end } = columns.slotPrices[row] ?? empty;
+      for (let at = start; at < end; at += 4) if (isBetween(numbers[at], min, max)) return true;
+      return false;
+    });
 }
 
-function slotsLike(columns: Columns, stay: PricedStay): Sieve {
-  return (row, { min, max }) => {
-    const { numbers, start, end } = columns.slotPrices[row] ?? empty;
-    for (let at = start; at < end;) {
-      const included = numbers[at + 1] ?? 0;
-      const extras = extrasIn(columns, row, included, stay);
-      const least = min * shareBeforeServiceFee - extras - rounding;
-      const most = max * shareBeforeServiceFee - extras + rounding;
-      for (; at < end && numbers[at + 1] === included; at += 2) {
-        if (isBetween(numbers[at], least, most)) return true;
+function slotsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Sieve {
+  const isWanted = (from = 0, to = 0) => choices.some(({ first }) => isBetween(first, from, to));
+  return (rows, { min, max }) =>
+    rows.filter((row) => {
+      const { numbers, start, end } = columns.slotPrices[row] ?? empty;
+      for (let at = start; at < end;) {
+        const included = numbers[at + 1] ?? 0;
+        const extras = extrasIn(columns, row, included, stay);
+        const least = min * shareBeforeServiceFee - extras - rounding;
+        const most = max * shareBeforeServiceFee - extras + rounding;
+        for (; at < end && numbers[at + 1] === included; at += 4) {
+          if (!isBetween(numbers[at], least, most)) continue;
+          if (isWanted(numbers[at + 2], numbers[at + 3])) return true;
+        }
       }
-    }
-    return false;
-  };
+      return false;
+    });
 }
 
 function nightsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Sieve {
   // Only a month's weekends come as several choices.
   const choice = choices.length === 1 ? choices[0] : undefined;
   const nights = stay.days.length;
-  return (row, { min, max }) => {
-    const extras = extrasIn(columns, row, columns.baseGuests[row] ?? 0, stay);
-    const least = min * nights * shareBeforeServiceFee - extras - rounding;
-    const most = max * nights * shareBeforeServiceFee - extras + rounding;
-    if ((columns.lowestNight[row] ?? 0) * nights > most) return false;
-    if ((columns.highestNight[row] ?? 0) * nights < least) return false;
+  return (rows, { min, max }) =>
+    rows.filter((row) => {
+      const extras = extrasIn(columns, row, columns.baseGuests[row] ?? 0, stay);
+      const least = min * nights * shareBeforeServiceFee - extras - rounding;
+      const most = max * nights * shareBeforeServiceFee - extras + rounding;
+      if ((columns.lowestNight[row] ?? 0) * nights > most) return false;
+      if ((columns.highestNight[row] ?? 0) * nights < least) return false;
 
-    const discounts = columns.discounts[row];
-    const left = discounts ? 1 - (discountFor(discounts, nights)?.percent ?? 0) / 100 : 1;
-    if (choice) {
-      const usual = usualTotal(usualPrices(columns, row), choice);
-      const total = usual + addedTotal(columns.stretches[row] ?? empty, choice);
-      return isBetween(total * left, least, most);
-    }
-    const { numbers, start, end } = columns.weekendTotals[row] ?? empty;
-    for (let at = start; at < end; at++) {
-      if (isBetween((numbers[at] ?? 0) * left, least, most)) return true;
-    }
-    return false;
-  };
+      const discounts = columns.discounts[row];
+      const left = discounts ? 1 - (discountFor(discounts, nights)?.percent ?? 0) / 100 : 1;
+      if (choice) {
+        const usual = usualTotal(usualPrices(columns, row), choice);
+        const total = usual + addedTotal(columns.stretches[row] ?? empty, choice);
+        return isBetween(total * left, least, most);
+      }
+      const { numbers, start, end } = columns.weekendTotals[row] ?? empty;
+      for (let at = start; at < end; at++) {
+        if (isBetween((numbers[at] ?? 0) * left, least, most)) return true;
+      }
+      return false;
+    });
 }
 
 const isBetween = (amount = 0, least: number, most: number) => amount >= least && amount <= most;

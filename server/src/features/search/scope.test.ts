@@ -83,10 +83,7 @@ test("no listing is passed over for a price that one of its offers has", () => {
   const { gazetteer, all } = catalogueOf(fc.sample(stored, { seed: 1, numRuns: 150 }));
   const verdicts = fc.sample(search, { seed: 1, numRuns: 100 }).flatMap((asked) => {
     const choices = choicesIn(asked, today);
-    const [{ lowest, passes }, offersOf] = [
-      scopeOf(gazetteer, asked, choices),
-      offerMaker(asked, choices),
-    ];
+    const [{ sift }, offersOf] = [scopeOf(gazetteer, asked, choices), offerMaker(asked, choices)];
     return all.flatMap((listing) =>
       offersOf(listing).map(({ price }) => {
         const { row } = listing;
@@ -94,7 +91,7 @@ test("no listing is passed over for a price that one of its offers has", () => {
           asked,
           row,
           price,
-          isFound: lowest[row]! <= price && passes(row, { min: price, max: price }),
+          isFound: sift([row], { min: price, max: price }).length > 0,
         };
       }),
     );
@@ -113,8 +110,12 @@ test("a search that is under way keeps its rows, and can't mark an edited listin
   expect([beingRead, rows()]).toEqual([[0, 1], [1]]);
 
   catalogueOf([{ ...first, takenTimes: [] }], gazetteer);
-  table.noteTaken(all[0]!, { numbers: Int32Array.of(0, 2 ** 30), start: 0, end: 2 });
+  table.noteTaken(all[0]!, {
+    numbers: Int32Array.of(0, dayNumber("2028-01-01") * 24 * 60),
+    start: 0,
+    end: 2,
+  });
   const asked = { checkIn: "2027-03-01", checkOut: "2027-03-02" };
-  const { passes, prices } = scopeOf(gazetteer, asked, choicesIn(asked, today));
-  expect(passes(0, prices)).toBe(true);
+  const { sift, prices } = scopeOf(gazetteer, asked, choicesIn(asked, today));
+  expect(sift([0], prices)).toEqual([0]);
 });

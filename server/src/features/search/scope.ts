@@ -1,7 +1,7 @@
 import type { Search } from "@amrai/core/contract/search";
 import type { Listing } from "./catalogue/listing";
 import type { Choice } from "./choices";
-import { listingFilter } from "./filters";
+import { filterSieve } from "./filters";
 import { pricesIn } from "./offers";
 import type { PriceRange } from "./offers";
 import type { Gazetteer } from "./places/gazetteer";
@@ -24,10 +24,24 @@ export function scopeOf(gazetteer: Gazetteer, search: Search, choices: Choice[])
   const ranking = rankingFor(sort, kind === "overnight" && choices.length === 0, main.city);
   const { byListing } = ranking;
   const sells = (listing: Listing) => kind === "overnight" || listing.slots.length > 0;
-  const filter = listingFilter(table.columns, search, choices);
-  const mayCost = priceSieve(table.columns, search, choices);
+  const lowest = kind === "day" ? table.columns.lowestSlot : table.columns.lowestNight;
+  const [stay] = kind === "overnight" && choices.length === 1 ? choices : [];
+  const notTaken = stay && table.takenNights.sieveFor(stay);
+  const filtered = filterSieve(table.columns, search);
+  const pricedWithin = priceSieve(table.columns, search, choices);
   const alsoIn = named ? [named] : others.map(({ rows }) => rows);
-  const isInAll = (row: number) => alsoIn.every((some) => some.has(row));
+
+  /** Drops the rows that are sure to have no offer in the range. The quickest sieves go first. */
+  function sift(all: readonly number[], range: PriceRange) {
+    const { min, max } = range;
+    let rows = all.filter((row) => (lowest[row] ?? 0) <= max);
+    if (rows.length === 0) return rows;
+    rows = filtered(notTaken ? notTaken(rows) : rows);
+    if (min > 0 || max < Infinity) rows = pricedWithin(rows, range);
+    for (const some of alsoIn) rows = rows.filter((row) => some.has(row));
+    return rows;
+  }
+
   return {
     placeName,
     placeHasListings: (named?.rows(1).length ?? main.count) > 0,
@@ -39,14 +53,6 @@ export function scopeOf(gazetteer: Gazetteer, search: Search, choices: Choice[])
     main,
     table,
     rows: () => named?.rows() ?? main.rows.read(),
-    /** By row, a price that no offer is below. */
-    lowest: kind === "day" ? table.columns.lowestSlot : table.columns.lowestNight,
-    /** False if a row is sure to have no offer in the range. */
-    passes: (row: number, range: PriceRange) =>
-      (isAnyPrice(range) || mayCost(row, range)) &&
-      filter(row) &&
-      (alsoIn.length === 0 || isInAll(row)),
+    sift,
   };
 }
-
-const isAnyPrice = ({ min, max }: PriceRange) => min <= 0 && max === Infinity;

@@ -9,7 +9,7 @@ import type { Listing } from "./catalogue/listing";
 import type { Choice } from "./choices";
 import { firstFree } from "./first-free";
 import { none, offerMaker } from "./offers";
-import type { Offer, OffersOf, PriceRange } from "./offers";
+import type { Offer, OffersOf } from "./offers";
 import type { Scope } from "./scope";
 
 const mostCounted = 10;
@@ -43,17 +43,26 @@ export async function stayRuleNote(deps: Deps, scope: Scope, search: Search, cho
 /** The listings whose rules forbid any of the dates, best rated first. Most share their rules. */
 function withRulesAgainst(scope: Scope, choices: Choice[], today: IsoDate): Scope {
   const verdicts = new Map<StayRules, boolean>();
-  function passes(row: number, range: PriceRange) {
+  function forbidsAny(row: number) {
     const stayRules = scope.table.columns.stayRules[row];
     if (!stayRules) return false;
     const forbids =
       verdicts.get(stayRules) ??
       choices.some(({ dates }) => stayRuleProblem(stayRules, dates, today));
     verdicts.set(stayRules, forbids);
-    return forbids && scope.passes(row, range);
+    return forbids;
   }
   const byListing = ({ stayRules, ratingAvg }: Listing) => (stayRules ? -ratingAvg : Infinity);
-  return { ...scope, ranking: { byListing }, shelf: scope.main.sorted("ruled", byListing), passes };
+  return {
+    ...scope,
+    ranking: { byListing },
+    shelf: scope.main.sorted("ruled", byListing),
+    sift: (rows, range) =>
+      scope.sift(
+        rows.filter((row) => forbidsAny(row)),
+        range,
+      ),
+  };
 }
 
 function countInWords(count: number, place: string) {

@@ -27,6 +27,12 @@ export const startOf = ({ first }: CountedNights, { starts }: Hours) => first * 
 
 export const endOf = ({ end }: CountedNights, { ends }: Hours) => (end - 1) * dayMinutes + ends;
 
+/** The day numbers of the nights whose hours overlap a period: the first, and the one after the last. */
+export const nightsMeeting = (from: number, to: number, { starts, ends }: Hours) => ({
+  first: Math.floor((from - ends) / dayMinutes) + 1,
+  end: Math.ceil((to - starts) / dayMinutes),
+});
+
 const inMinutes = ({ startsAt, endsAt }: Period): Hours => ({
   starts: Math.round(startsAt.getTime() / minuteMs),
   ends: Math.round(endsAt.getTime() / minuteMs),

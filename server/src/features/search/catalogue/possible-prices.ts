@@ -1,3 +1,4 @@
+import { dayNumber } from "@amrai/core/dates";
 import { discountFor } from "@amrai/core/discounts";
 import type { Paise } from "@amrai/core/money";
 import { raisedLike } from "@amrai/core/pricing";
@@ -20,7 +21,7 @@ export interface PossiblePrices<List = Packed> {
   weekendTotals: List;
   /** Infinite if there are no slots. */
   lowestSlot: number;
-  /** Each is followed by the number of guests that it includes. */
+  /** Four numbers for each: the price, the guests that it includes, and its first and last day. */
   slotPrices: List;
 }
 
@@ -33,7 +34,9 @@ export function possiblePrices(terms: Terms, stretches: number[]): PossiblePrice
   const nights = [terms.weekdayPrice, terms.weekendPrice, ...repriced.map(({ price }) => price)];
   const mostOff = discountFor(terms.discounts ?? [], maxNights)?.percent ?? 0;
   const slots = terms.slots.flatMap((slot) =>
-    [...slotPrices(terms, slot, repriced)].map((price) => [price, slot.baseGuests] as const),
+    [...slotPrices(terms, slot, repriced)].map(
+      ([price, days]) => [price, slot.baseGuests, ...days] as const,
+    ),
   );
   return {
     lowestNight: Math.floor((Math.min(...nights) * (100 - mostOff)) / 100),
@@ -57,10 +60,19 @@ function weekendTotals({ weekendPrice }: Terms, repriced: RepricedNight[]) {
 /** A slot has a season's price, or else its own, raised as the night of its date is. */
 function slotPrices({ seasons = [] }: Terms, slot: Slot, repriced: RepricedNight[]) {
   const own = [slot.weekdayPrice, slot.weekendPrice];
-  const prices = new Set(own);
-  for (const night of repriced) for (const price of own) prices.add(raisedLike(price, night));
-  for (const { id, price } of seasons.flatMap(({ slots }) => slots)) {
-    if (id === slot.id && price !== undefined) prices.add(price);
+  const daysByPrice = new Map<Paise, Days>();
+  for (const night of repriced) {
+    for (const price of own.map((usual) => raisedLike(usual, night))) {
+      daysByPrice.set(price, [daysByPrice.get(price)?.[0] ?? night.day, night.day]);
+    }
   }
-  return prices;
+  for (const price of own) daysByPrice.set(price, anyDay);
+  for (const { id, price } of seasons.flatMap(({ slots }) => slots)) {
+    if (id === slot.id && price !== undefined) daysByPrice.set(price, anyDay);
+  }
+  return daysByPrice;
 }
+
+type Days = [first: number, last: number];
+
+const anyDay: Days = [0, dayNumber("2099-12-31")];

@@ -1,4 +1,5 @@
 import type { Listing } from "./listing";
+import { TakenNights } from "./taken-nights";
 import type { TakenTimes } from "./taken-times";
 
 // prettier-ignore
@@ -6,7 +7,7 @@ const siftedBy = [
   "amenityBits", "partyBits", "bedrooms", "instantBook", "type", "musicUntil", "stayRules",
   "maxGuests", "maxVisitors", "largestSlot", "baseGuests", "cleaningFee", "extraGuestFee",
   "visitorFee", "discounts", "weekdayPrice", "weekendPrice", "stretches", "lowestNight",
-  "highestNight", "weekendTotals", "slotPrices", "takenTimes",
+  "highestNight", "weekendTotals", "slotPrices",
 ] as const;
 
 /** Node keeps these within their columns only if the line that stores them stores nothing else. */
@@ -22,6 +23,7 @@ export class Table {
   readonly columns = Object.fromEntries(
     [...siftedBy, ...fractions].map((name): [string, unknown[]] => [name, []]),
   ) as Columns;
+  readonly takenNights = new TakenNights();
   private readonly listings: Listing[] = [];
   /** A listing keeps its row through edits and pauses, so that it stays beside its neighbours. */
   private readonly rows = new Map<string, number>();
@@ -32,6 +34,7 @@ export class Table {
     this.listings[row] = listing;
     for (const name of siftedBy) (this.columns[name] as unknown[])[row] = listing[name];
     for (const name of fractions) this.columns[name][row] = listing[name];
+    this.takenNights.set(row, listing.takenTimes);
   }
 
   at = (row: number) => this.listings[row] as Listing;
@@ -39,6 +42,6 @@ export class Table {
   noteTaken(listing: Listing, times: TakenTimes) {
     listing.takenTimes = times;
     // An edit may have freed some of them since they were read.
-    if (this.at(listing.row) === listing) this.columns.takenTimes[listing.row] = times;
+    if (this.at(listing.row) === listing) this.takenNights.set(listing.row, times);
   }
 }
