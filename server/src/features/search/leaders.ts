@@ -56,29 +56,26 @@ export async function leaders(
     prices = pricesBetween(ranking, asked, after.rank, rankToBeat);
   }
 
-  function readAll(some: number[]) {
-    for (const row of sift(some, prices)) read(table.at(row));
-  }
-
   if (shelf) {
     const start = positionOf(after, shelf);
     for (let done = 0; done < mostReadForEach * (found.length + 1); done += siftedAtOnce) {
       if (done > 0 && done % readInOneTurn === 0) await nextTurn();
       const some = shelf.listings.slice(start + done, start + done + siftedAtOnce);
-      readAll(some.map(({ row }) => row));
+      for (const row of sift(some.map(rowOf), prices)) read(table.at(row));
       if (some.length < siftedAtOnce || found.length === most) return found;
     }
   }
 
   // Rows lie dearest first, and the sooner good leaders are found, the fewer others are priced.
-  const all = rows();
+  const [all, isBackwards] = [rows(), ranking.byPrice === 1];
   for (let done = 0; done < all.length; done += siftedAtOnce) {
     if (done > 0 && done % readInOneTurn === 0) await nextTurn();
-    readAll(
-      ranking.byPrice === 1
-        ? all.slice(-done - siftedAtOnce, all.length - done).reverse()
-        : all.slice(done, done + siftedAtOnce),
-    );
+    const kept = isBackwards
+      ? sift(all.slice(-done - siftedAtOnce, all.length - done), prices).reverse()
+      : sift(all.slice(done, done + siftedAtOnce), prices);
+    for (const row of kept) read(table.at(row));
   }
   return found;
 }
+
+const rowOf = ({ row }: Listing) => row;
