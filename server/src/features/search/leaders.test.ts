@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { bundlesOf } from "./catalogue/bundles";
 import { byRank, Shelf } from "./catalogue/shelf";
 import { leaders } from "./leaders";
 import type { OffersOf } from "./offers";
@@ -29,7 +30,12 @@ const scopeOf = (ranking: Ranking, passes: (listing: any) => boolean): any => ({
   sift: (rows: number[]) => rows.filter((row) => passes(listings[row])),
   shelf: ranking.byListing && new Shelf(listings, ranking.byListing).read(),
   table: { at: (row: number) => listings[row] },
-  rows: () => [...listings.keys()],
+  bundles: () =>
+    bundlesOf(
+      [...listings.keys()],
+      { lowestNight: listings.map(({ prices }) => Math.min(...prices)) } as any,
+      "overnight",
+    ),
 });
 
 test.each(Object.entries(rankings))(

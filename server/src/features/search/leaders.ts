@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { bundleSize } from "./catalogue/bundles";
 import type { Listing } from "./catalogue/listing";
 import { countWhile } from "./catalogue/rows";
 import { byRank, positionOf } from "./catalogue/shelf";
@@ -16,10 +17,8 @@ export interface Leader extends Ranked {
  * quicker to go down all of the place's rows.
  */
 const mostReadForEach = 100;
-/** Few, since the leaders that are found among some rows let the sieves drop more of the next. */
-const siftedAtOnce = 64;
-/** Other requests get a turn after each so many rows. */
-const readInOneTurn = 64 * siftedAtOnce;
+/** Other requests get a turn after each so many. */
+const bundlesInOneTurn = 64;
 
 const top: Ranked = { rank: -Infinity, id: "" };
 
@@ -28,7 +27,7 @@ const top: Ranked = { rank: -Infinity, id: "" };
  * Once there are enough, a listing is passed over as soon as it is seen not to beat the last.
  */
 export async function leaders(
-  { shelf, table, rows, sift, ranking, prices: asked }: Scope,
+  { shelf, table, bundles, sift, ranking, prices: asked }: Scope,
   offersOf: OffersOf,
   { after = top, most }: { after?: Ranked; most: number },
 ): Promise<Leader[]> {
@@ -56,26 +55,27 @@ export async function leaders(
     prices = pricesBetween(ranking, asked, after.rank, rankToBeat);
   }
 
+  let bundlesRead = 0;
+  /** Gives whether this search has had its turn. */
+  function readBundle(rows: readonly number[], isBackwards = false) {
+    const kept = sift(rows, prices);
+    for (const row of isBackwards ? kept.reverse() : kept) read(table.at(row));
+    return ++bundlesRead % bundlesInOneTurn === 0;
+  }
+
   if (shelf) {
     const start = positionOf(after, shelf);
-    for (let done = 0; done < mostReadForEach * (found.length + 1); done += siftedAtOnce) {
-      if (done > 0 && done % readInOneTurn === 0) await nextTurn();
-      const some = shelf.listings.slice(start + done, start + done + siftedAtOnce);
-      for (const row of sift(some.map(rowOf), prices)) read(table.at(row));
-      if (some.length < siftedAtOnce || found.length === most) return found;
+    for (let at = start; at - start < mostReadForEach * (found.length + 1); at += bundleSize) {
+      const rows = shelf.listings.slice(at, at + bundleSize).map(({ row }) => row);
+      if (readBundle(rows)) await nextTurn();
+      if (rows.length < bundleSize || found.length === most) return found;
     }
   }
 
   // Rows lie dearest first, and the sooner good leaders are found, the fewer others are priced.
-  const [all, isBackwards] = [rows(), ranking.byPrice === 1];
-  for (let done = 0; done < all.length; done += siftedAtOnce) {
-    if (done > 0 && done % readInOneTurn === 0) await nextTurn();
-    const kept = isBackwards
-      ? sift(all.slice(-done - siftedAtOnce, all.length - done), prices).reverse()
-      : sift(all.slice(done, done + siftedAtOnce), prices);
-    for (const row of kept) read(table.at(row));
+  const isBackwards = ranking.byPrice === 1;
+  for (const { rows, lowest } of isBackwards ? bundles().toReversed() : bundles()) {
+    if (lowest <= prices.max && readBundle(rows, isBackwards)) await nextTurn();
   }
   return found;
 }
-
-const rowOf = ({ row }: Listing) => row;

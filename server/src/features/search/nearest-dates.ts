@@ -61,7 +61,7 @@ async function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Pr
     ...scope,
     ranking,
     shelf,
-    rows: () => listings.map(({ row }) => row),
+    bundles: () => [{ rows: listings.map(({ row }) => row), lowest: 0 }],
     sift: (rows) => [...rows],
   };
 }

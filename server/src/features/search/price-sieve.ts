@@ -62,30 +62,36 @@ function slotsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Sieve
 }
 
 function nightsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Sieve {
-  // Only a month's weekends come as several choices.
-  const choice = choices.length === 1 ? choices[0] : undefined;
   const nights = stay.days.length;
+  const isWeekend = nights === 2 && stay.days.every(({ weekend }) => weekend);
+  const lowest = isWeekend ? columns.lowestAtWeekends : columns.lowestNight;
+  const highest = isWeekend ? columns.highestAtWeekends : columns.highestNight;
+
+  function mayComeTo(row: number, least: number, most: number) {
+    if (isWeekend && !hasBetween(columns.weekendTotals[row], least, most)) return false;
+    const [usual, stretches] = [usualPrices(columns, row), columns.stretches[row] ?? empty];
+    for (const choice of choices) {
+      const total = usualTotal(usual, choice) + addedTotal(stretches, choice);
+      if (isBetween(total, least, most)) return true;
+    }
+    return false;
+  }
+
   return (rows, { min, max }) =>
     rows.filter((row) => {
       const extras = extrasIn(columns, row, columns.baseGuests[row] ?? 0, stay);
       const least = min * nights * shareBeforeServiceFee - extras - rounding;
       const most = max * nights * shareBeforeServiceFee - extras + rounding;
-      if ((columns.lowestNight[row] ?? 0) * nights > most) return false;
-      if ((columns.highestNight[row] ?? 0) * nights < least) return false;
-
+      if ((lowest[row] ?? 0) * nights > most || (highest[row] ?? 0) * nights < least) return false;
       const discounts = columns.discounts[row];
       const left = discounts ? 1 - (discountFor(discounts, nights)?.percent ?? 0) / 100 : 1;
-      if (choice) {
-        const usual = usualTotal(usualPrices(columns, row), choice);
-        const total = usual + addedTotal(columns.stretches[row] ?? empty, choice);
-        return isBetween(total * left, least, most);
-      }
-      const { numbers, start, end } = columns.weekendTotals[row] ?? empty;
-      for (let at = start; at < end; at++) {
-        if (isBetween((numbers[at] ?? 0) * left, least, most)) return true;
-      }
-      return false;
+      return mayComeTo(row, least / left, most / left);
     });
+}
+
+function hasBetween({ numbers, start, end } = empty, least: number, most: number) {
+  for (let at = start; at < end; at++) if (isBetween(numbers[at], least, most)) return true;
+  return false;
 }
 
 const isBetween = (amount = 0, least: number, most: number) => amount >= least && amount <= most;

@@ -103,11 +103,11 @@ test("no listing is passed over for a price that one of its offers has", () => {
 test("a search that is under way keeps its rows, and can't mark an edited listing as taken", () => {
   const [first, second] = fc.sample(stored, { seed: 1, numRuns: 2 });
   const { gazetteer, all } = catalogueOf([first, second]);
-  const { table, rows } = scopeOf(gazetteer, {}, []);
-  const beingRead = rows();
+  const { table, bundles } = scopeOf(gazetteer, {}, []);
+  const beingRead = bundles();
 
   gazetteer.remove(first.id);
-  expect([beingRead, rows()]).toEqual([[0, 1], [1]]);
+  expect([beingRead, bundles()]).toMatchObject([[{ rows: [0, 1] }], [{ rows: [1] }]]);
 
   catalogueOf([{ ...first, takenTimes: [] }], gazetteer);
   table.noteTaken(all[0]!, {

@@ -1,4 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
+import { bundlesOf, lowestPrices } from "./catalogue/bundles";
 import type { Listing } from "./catalogue/listing";
 import type { Choice } from "./choices";
 import { filterSieve } from "./filters";
@@ -24,7 +25,7 @@ export function scopeOf(gazetteer: Gazetteer, search: Search, choices: Choice[])
   const ranking = rankingFor(sort, kind === "overnight" && choices.length === 0, main.city);
   const { byListing } = ranking;
   const sells = (listing: Listing) => kind === "overnight" || listing.slots.length > 0;
-  const lowest = kind === "day" ? table.columns.lowestSlot : table.columns.lowestNight;
+  const lowest = lowestPrices(table.columns, kind);
   const [stay] = kind === "overnight" && choices.length === 1 ? choices : [];
   const notTaken = stay && table.takenNights.sieveFor(stay);
   const filtered = filterSieve(table.columns, search);
@@ -35,7 +36,6 @@ export function scopeOf(gazetteer: Gazetteer, search: Search, choices: Choice[])
   function sift(all: readonly number[], range: PriceRange) {
     const { min, max } = range;
     let rows = all.filter((row) => (lowest[row] ?? 0) <= max);
-    if (rows.length === 0) return rows;
     rows = filtered(notTaken ? notTaken(rows) : rows);
     if (min > 0 || max < Infinity) rows = pricedWithin(rows, range);
     for (const some of alsoIn) rows = rows.filter((row) => some.has(row));
@@ -52,7 +52,7 @@ export function scopeOf(gazetteer: Gazetteer, search: Search, choices: Choice[])
       main.sorted(`${sort} ${kind}`, (listing) => (sells(listing) ? byListing(listing) : Infinity)),
     main,
     table,
-    rows: () => named?.rows() ?? main.rows.read(),
+    bundles: () => (named ? bundlesOf(named.rows(), table.columns, kind) : main.bundled(kind)),
     sift,
   };
 }

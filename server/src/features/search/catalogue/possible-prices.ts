@@ -17,10 +17,13 @@ export interface PossiblePrices<List = Packed> {
   /** Less the largest discount. */
   lowestNight: Paise;
   highestNight: Paise;
+  /** The same two, for each night of a stay from Friday to Sunday. */
+  lowestAtWeekends: Paise;
+  highestAtWeekends: Paise;
   /** Of a Friday and its Saturday. */
   weekendTotals: List;
-  /** Infinite if there are no slots. */
-  lowestSlot: number;
+  /** Nothing if there are no slots. */
+  lowestSlot: Paise;
   /** Four numbers for each: the price, the guests that it includes, and its first and last day. */
   slotPrices: List;
 }
@@ -33,16 +36,20 @@ export function possiblePrices(terms: Terms, stretches: number[]): PossiblePrice
   const repriced = nightsIn(stretches, terms);
   const nights = [terms.weekdayPrice, terms.weekendPrice, ...repriced.map(({ price }) => price)];
   const mostOff = discountFor(terms.discounts ?? [], maxNights)?.percent ?? 0;
+  const discounted = (price: number) => Math.floor((price * (100 - mostOff)) / 100);
+  const weekends = [...weekendTotals(terms, repriced)];
   const slots = terms.slots.flatMap((slot) =>
     [...slotPrices(terms, slot, repriced)].map(
       ([price, days]) => [price, slot.baseGuests, ...days] as const,
     ),
   );
   return {
-    lowestNight: Math.floor((Math.min(...nights) * (100 - mostOff)) / 100),
+    lowestNight: discounted(Math.min(...nights)),
     highestNight: Math.max(...nights),
-    weekendTotals: [...weekendTotals(terms, repriced)],
-    lowestSlot: Math.min(...slots.map(([price]) => price)),
+    lowestAtWeekends: discounted(Math.min(...weekends) / 2),
+    highestAtWeekends: Math.ceil(Math.max(...weekends) / 2),
+    weekendTotals: weekends,
+    lowestSlot: slots.length > 0 ? Math.min(...slots.map(([price]) => price)) : 0,
     slotPrices: slots.flat(),
   };
 }

@@ -1,33 +1,29 @@
 /** Some of the table's rows, kept in order. A `Set` would take four times the memory. */
 export class Rows {
-  private rows: number[] = [];
-  private isBeingRead = false;
-
-  get count() {
-    return this.rows.length;
-  }
-
-  /** What this gives never changes, so a search can go through it over several turns. */
-  read(): readonly number[] {
-    this.isBeingRead = true;
-    return this.rows;
-  }
+  readonly all: number[] = [];
 
   has(row: number) {
-    return this.rows[this.positionOf(row)] === row;
+    return this.all[this.positionOf(row)] === row;
   }
 
   note(row: number, present: boolean) {
     const position = this.positionOf(row);
-    if ((this.rows[position] === row) === present) return;
-    if (this.isBeingRead) [this.rows, this.isBeingRead] = [this.rows.slice(), false];
-    if (present) this.rows.splice(position, 0, row);
-    else this.rows.splice(position, 1);
+    if ((this.all[position] === row) === present) return;
+    if (present) this.all.splice(position, 0, row);
+    else this.all.splice(position, 1);
   }
 
   private positionOf(row: number) {
-    return countWhile(this.rows.length, (position) => (this.rows[position] ?? row) < row);
+    return countWhile(this.all.length, (position) => (this.all[position] ?? row) < row);
   }
+}
+
+/** The column itself, or a longer copy. */
+export function withRoomFor(row: number, column: Int32Array): Int32Array {
+  if (row < column.length) return column;
+  const longer = new Int32Array(2 * row + 1);
+  longer.set(column);
+  return longer;
 }
 
 /** How many positions pass a test, where all that pass come before all that fail. */

@@ -1,28 +1,34 @@
 import type { Listing } from "./listing";
+import { withRoomFor } from "./rows";
 import { TakenNights } from "./taken-nights";
 import type { TakenTimes } from "./taken-times";
 
 // prettier-ignore
-const siftedBy = [
-  "amenityBits", "partyBits", "bedrooms", "instantBook", "type", "musicUntil", "stayRules",
-  "maxGuests", "maxVisitors", "largestSlot", "baseGuests", "cleaningFee", "extraGuestFee",
-  "visitorFee", "discounts", "weekdayPrice", "weekendPrice", "stretches", "lowestNight",
-  "highestNight", "weekendTotals", "slotPrices",
+const whole = [
+  "amenityBits", "partyBits", "bedrooms", "maxGuests", "maxVisitors", "largestSlot", "baseGuests",
+  "cleaningFee", "extraGuestFee", "visitorFee", "weekdayPrice", "weekendPrice", "lowestNight",
+  "highestNight", "lowestAtWeekends", "highestAtWeekends", "lowestSlot",
+] as const;
+const fractions = ["lat", "lng"] as const;
+// prettier-ignore
+const others = [
+  "instantBook", "type", "musicUntil", "stayRules", "discounts", "stretches", "weekendTotals",
+  "slotPrices",
 ] as const;
 
-/** Node keeps these within their columns only if the line that stores them stores nothing else. */
-const fractions = ["lat", "lng", "lowestSlot"] as const;
-
-export type Columns = { [Name in (typeof siftedBy | typeof fractions)[number]]: Listing[Name][] };
+export type Columns = Record<(typeof whole)[number], Int32Array> & {
+  [Name in (typeof fractions | typeof others)[number]]: Listing[Name][];
+};
 
 /**
  * Gives each listing a row, and copies the fields that a search sifts by into columns. Listings lie
  * all over memory, and going down the columns is several times as quick as going through them.
  */
 export class Table {
-  readonly columns = Object.fromEntries(
-    [...siftedBy, ...fractions].map((name): [string, unknown[]] => [name, []]),
-  ) as Columns;
+  readonly columns = Object.fromEntries([
+    ...whole.map((name) => [name, new Int32Array()]),
+    ...[...fractions, ...others].map((name) => [name, []]),
+  ]) as Columns;
   readonly takenNights = new TakenNights();
   private readonly listings: Listing[] = [];
   /** A listing keeps its row through edits and pauses, so that it stays beside its neighbours. */
@@ -32,8 +38,12 @@ export class Table {
     const row = (listing.row = this.rows.get(listing.id) ?? this.rows.size);
     this.rows.set(listing.id, row);
     this.listings[row] = listing;
-    for (const name of siftedBy) (this.columns[name] as unknown[])[row] = listing[name];
-    for (const name of fractions) this.columns[name][row] = listing[name];
+    const { columns } = this;
+    for (const name of whole)
+      (columns[name] = withRoomFor(row, columns[name]))[row] = listing[name];
+    // Node keeps fractions within their array only if the line that stores them stores nothing else.
+    for (const name of fractions) columns[name][row] = listing[name];
+    for (const name of others) (columns[name] as unknown[])[row] = listing[name];
     this.takenNights.set(row, listing.takenTimes);
   }
 

@@ -1,5 +1,6 @@
 import { maxNights, shortestNight } from "@amrai/core/stay";
 import { hoursOfNight, nightsMeeting } from "./hours";
+import { withRoomFor } from "./rows";
 import type { CountedNights } from "./stretches";
 import type { TakenTimes } from "./taken-times";
 
@@ -20,7 +21,7 @@ export class TakenNights {
     for (let at = start; at < end; at += 2) {
       const nights = nightsMeeting(numbers[at] ?? 0, numbers[at + 1] ?? 0, everyNight);
       for (let day = Math.max(nights.first, nights.end - mostDaysNoted); day < nights.end; day++) {
-        const column = this.withRoomFor(row, blockOf(day));
+        const column = this.columnOf(blockOf(day), row);
         column[row] = (column[row] ?? 0) | bitOf(day);
       }
     }
@@ -33,19 +34,16 @@ export class TakenNights {
       if (blockOf(day) === blockOf(first)) early |= bitOf(day);
       else late |= bitOf(day);
     }
-    const one = this.withRoomFor(0, blockOf(first));
-    const next = this.withRoomFor(0, blockOf(first) + 1);
+    const one = this.columnOf(blockOf(first));
+    const next = this.columnOf(blockOf(first) + 1);
     return (rows: number[]) =>
       rows.filter((row) => !(((one[row] ?? 0) & early) | ((next[row] ?? 0) & late)));
   }
 
-  private withRoomFor(row: number, block: number) {
-    const column = this.blocks.get(block);
-    if (column && row < column.length) return column;
-    const longer = new Int32Array(2 * row + 1);
-    longer.set(column ?? []);
-    this.blocks.set(block, longer);
-    return longer;
+  private columnOf(block: number, row = 0) {
+    const column = withRoomFor(row, this.blocks.get(block) ?? new Int32Array());
+    this.blocks.set(block, column);
+    return column;
   }
 }
 

@@ -80,6 +80,8 @@ export function toListings(batch: Stored[], share: Share, today: IsoDate) {
       closures: toSeasons(stored.seasons.filter(closesAnything), share),
       lowestNight: prices.lowestNight,
       highestNight: prices.highestNight,
+      lowestAtWeekends: prices.lowestAtWeekends,
+      highestAtWeekends: prices.highestAtWeekends,
       lowestSlot: prices.lowestSlot,
       stretches: stretches[index] as Packed,
       weekendTotals: weekendTotals[index] as Packed,

@@ -55,7 +55,7 @@ export class Gazetteer {
     for (const key of wordsOf(listing.name).map((word) => keyOf([word]))) {
       const named = this.nameWords.fetch(key, () => new Rows());
       named.note(listing.row, present);
-      if (named.count === 0) this.nameWords.delete(key);
+      if (named.all.length === 0) this.nameWords.delete(key);
     }
   }
 

@@ -14,7 +14,7 @@ export function namedLike(gazetteer: Gazetteer, words: string[], loosely: boolea
   const terms = words.map((word, index) => {
     const key = keyOf([word]);
     const named = spellings(gazetteer, key, loosely, index === words.length - 1);
-    const size = named.reduce((total, rows) => total + rows.count, 0);
+    const size = named.reduce((total, rows) => total + rows.all.length, 0);
     return { named, size, place: gazetteer.places.get(key) };
   });
 
@@ -28,7 +28,7 @@ export function namedLike(gazetteer: Gazetteer, words: string[], loosely: boolea
     rows(most = Infinity) {
       const found: number[] = [];
       for (const rows of rarest?.named ?? []) {
-        for (const row of rows.read()) {
+        for (const row of rows.all) {
           if (fits(others, row)) found.push(row);
           if (found.length === most) return found;
         }

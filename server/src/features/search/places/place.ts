@@ -1,4 +1,7 @@
 import { partyOccasion } from "@amrai/core/pages/places";
+import type { SearchKind } from "@amrai/core/search";
+import { bundlesOf } from "../catalogue/bundles";
+import type { Bundle } from "../catalogue/bundles";
 import type { Listing } from "../catalogue/listing";
 import { Rows } from "../catalogue/rows";
 import { Shelf } from "../catalogue/shelf";
@@ -23,6 +26,7 @@ export class Place {
   readonly countByVersion = { "day-out": 0, party: 0 };
   /** Built when an order is first asked for. */
   private readonly shelves = new Map<string, Shelf>();
+  private readonly bundles = new Map<SearchKind, Bundle[]>();
   readonly rows = new Rows();
 
   constructor(
@@ -35,19 +39,26 @@ export class Place {
   }
 
   get count() {
-    return this.rows.count;
+    return this.rows.all.length;
   }
 
   /** Its listings in the order of that name. */
   sorted(order: string, rankOf: (listing: Listing) => number) {
-    const shelf = this.shelves.get(order) ?? new Shelf(this.rows.read().map(this.table.at), rankOf);
+    const shelf = this.shelves.get(order) ?? new Shelf(this.rows.all.map(this.table.at), rankOf);
     this.shelves.set(order, shelf);
     return shelf.read();
+  }
+
+  bundled(kind: SearchKind) {
+    const bundles = this.bundles.get(kind) ?? bundlesOf(this.rows.all, this.table.columns, kind);
+    this.bundles.set(kind, bundles);
+    return bundles;
   }
 
   note(listing: Listing, state: Place, present: boolean) {
     const mostWaiting = Math.min(maxWaitingEdits, this.count / 8);
     this.rows.note(listing.row, present);
+    if (this.bundles.size > 0) this.bundles.clear();
     const change = present ? 1 : -1;
     this.countByState.set(state, (this.countByState.get(state) ?? 0) + change);
     if (listing.slots.length > 0) this.countByVersion["day-out"] += change;
