@@ -19,7 +19,8 @@ export function filterSieve(columns: Columns, search: Search) {
   const bounds = search.bounds && readBounds(search.bounds);
 
   return (all: number[]) => {
-    let rows = all.filter((row) => guests <= (room[row] ?? 0));
+    let rows = all;
+    if (guests > 1) rows = rows.filter((row) => guests <= (room[row] ?? 0));
     if (visitors) rows = rows.filter((row) => visitors <= (columns.maxVisitors[row] ?? 0));
     if (amenities) rows = rows.filter((row) => hasAll(columns.amenityBits[row] ?? 0, amenities));
     if (party) rows = rows.filter((row) => hasAll(columns.partyBits[row] ?? 0, party));

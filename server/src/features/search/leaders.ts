@@ -56,10 +56,10 @@ export async function leaders(
   }
 
   let bundlesRead = 0;
-  /** Gives whether this search has had its turn. */
-  function readBundle(rows: readonly number[], isBackwards = false) {
+  /** Gives whether it is time to let other requests have a turn. */
+  function readBundle(rows: number[], isBackwards = false) {
     const kept = sift(rows, prices);
-    for (const row of isBackwards ? kept.reverse() : kept) read(table.at(row));
+    for (const row of isBackwards ? kept.toReversed() : kept) read(table.at(row));
     return ++bundlesRead % bundlesInOneTurn === 0;
   }
 

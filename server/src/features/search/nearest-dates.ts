@@ -62,7 +62,7 @@ async function shortlisted(scope: Scope, { kind, guests, visitors }: Search): Pr
     ranking,
     shelf,
     bundles: () => [{ rows: listings.map(({ row }) => row), lowest: 0 }],
-    sift: (rows) => [...rows],
+    sift: (rows) => rows,
   };
 }
 

@@ -36,6 +36,7 @@ function anyNight(columns: Columns): Sieve {
 function anySlot(columns: Columns): Sieve {
   return (rows, { min, max }) =>
     rows.filter((row) => {
+      if ((columns.lowestSlot[row] ?? 0) > max) return false;
       const { numbers, start, end } = columns.slotPrices[row] ?? empty;
       for (let at = start; at < end; at += 4) if (isBetween(numbers[at], min, max)) return true;
       return false;
@@ -46,6 +47,7 @@ function slotsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Sieve
   const isWanted = (from = 0, to = 0) => choices.some(({ first }) => isBetween(first, from, to));
   return (rows, { min, max }) =>
     rows.filter((row) => {
+      if ((columns.lowestSlot[row] ?? 0) > max) return false;
       const { numbers, start, end } = columns.slotPrices[row] ?? empty;
       for (let at = start; at < end;) {
         const included = numbers[at + 1] ?? 0;
@@ -77,16 +79,21 @@ function nightsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Siev
     return false;
   }
 
-  return (rows, { min, max }) =>
-    rows.filter((row) => {
+  return (rows, { min, max }) => {
+    const least = min * nights * shareBeforeServiceFee - rounding;
+    const most = max * nights * shareBeforeServiceFee + rounding;
+    const kept = [];
+    for (const row of rows) {
+      const cheapest = (lowest[row] ?? 0) * nights;
+      if (cheapest > most) continue;
       const extras = extrasIn(columns, row, columns.baseGuests[row] ?? 0, stay);
-      const least = min * nights * shareBeforeServiceFee - extras - rounding;
-      const most = max * nights * shareBeforeServiceFee - extras + rounding;
-      if ((lowest[row] ?? 0) * nights > most || (highest[row] ?? 0) * nights < least) return false;
+      if (cheapest + extras > most || (highest[row] ?? 0) * nights + extras < least) continue;
       const discounts = columns.discounts[row];
       const left = discounts ? 1 - (discountFor(discounts, nights)?.percent ?? 0) / 100 : 1;
-      return mayComeTo(row, least / left, most / left);
-    });
+      if (mayComeTo(row, (least - extras) / left, (most - extras) / left)) kept.push(row);
+    }
+    return kept;
+  };
 }
 
 function hasBetween({ numbers, start, end } = empty, least: number, most: number) {

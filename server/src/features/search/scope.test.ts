@@ -4,6 +4,7 @@ import { rupees } from "@amrai/core/money";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { listingForm } from "../../../../test/support/listings";
+import { bundlesOf } from "./catalogue/bundles";
 import { sharer, toListings } from "./catalogue/to-listings";
 import { choicesIn } from "./choices";
 import { offerMaker } from "./offers";
@@ -87,11 +88,12 @@ test("no listing is passed over for a price that one of its offers has", () => {
     return all.flatMap((listing) =>
       offersOf(listing).map(({ price }) => {
         const { row } = listing;
+        const [{ lowest }] = bundlesOf([row], gazetteer.table.columns, asked.kind ?? "overnight");
         return {
           asked,
           row,
           price,
-          isFound: sift([row], { min: price, max: price }).length > 0,
+          isFound: lowest <= price && sift([row], { min: price, max: price }).length > 0,
         };
       }),
     );

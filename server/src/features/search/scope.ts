@@ -1,5 +1,5 @@
 import type { Search } from "@amrai/core/contract/search";
-import { bundlesOf, lowestPrices } from "./catalogue/bundles";
+import { bundlesOf } from "./catalogue/bundles";
 import type { Listing } from "./catalogue/listing";
 import type { Choice } from "./choices";
 import { filterSieve } from "./filters";
@@ -25,7 +25,6 @@ export function scopeOf(gazetteer: Gazetteer, search: Search, choices: Choice[])
   const ranking = rankingFor(sort, kind === "overnight" && choices.length === 0, main.city);
   const { byListing } = ranking;
   const sells = (listing: Listing) => kind === "overnight" || listing.slots.length > 0;
-  const lowest = lowestPrices(table.columns, kind);
   const [stay] = kind === "overnight" && choices.length === 1 ? choices : [];
   const notTaken = stay && table.takenNights.sieveFor(stay);
   const filtered = filterSieve(table.columns, search);
@@ -33,11 +32,9 @@ export function scopeOf(gazetteer: Gazetteer, search: Search, choices: Choice[])
   const alsoIn = named ? [named] : others.map(({ rows }) => rows);
 
   /** Drops the rows that are sure to have no offer in the range. The quickest sieves go first. */
-  function sift(all: readonly number[], range: PriceRange) {
-    const { min, max } = range;
-    let rows = all.filter((row) => (lowest[row] ?? 0) <= max);
-    rows = filtered(notTaken ? notTaken(rows) : rows);
-    if (min > 0 || max < Infinity) rows = pricedWithin(rows, range);
+  function sift(all: number[], range: PriceRange) {
+    let rows = filtered(notTaken ? notTaken(all) : all);
+    if (range.min > 0 || range.max < Infinity) rows = pricedWithin(rows, range);
     for (const some of alsoIn) rows = rows.filter((row) => some.has(row));
     return rows;
   }

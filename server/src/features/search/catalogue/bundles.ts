@@ -10,12 +10,8 @@ export interface Bundle {
 /** Few, since the leaders that are found in one bundle let a search drop more of the next. */
 export const bundleSize = 64;
 
-/** By row, a price that no offer is below, or nothing if that kind of stay is not sold. */
-export const lowestPrices = (columns: Columns, kind: SearchKind) =>
-  kind === "day" ? columns.lowestSlot : columns.lowestNight;
-
 export function bundlesOf(all: readonly number[], columns: Columns, kind: SearchKind): Bundle[] {
-  const prices = lowestPrices(columns, kind);
+  const prices = kind === "day" ? columns.lowestSlot : columns.lowestNight;
   const selling = all.filter((row) => prices[row]);
   return Array.from({ length: Math.ceil(selling.length / bundleSize) }, (_, number) => {
     const rows = selling.slice(number * bundleSize, (number + 1) * bundleSize);
