@@ -4,7 +4,7 @@ import { rupees } from "@amrai/core/money";
 import { extrasOf, serviceFeePercent } from "@amrai/core/pricing";
 import type { PricedStay } from "@amrai/core/pricing";
 import { fromPrice } from "@amrai/core/search";
-import { empty } from "./catalogue/packed";
+import { empty, largestPacked } from "./catalogue/packed";
 import { addedTotal, usualTotal } from "./catalogue/stretches";
 import type { Columns } from "./catalogue/table";
 import type { Choice } from "./choices";
@@ -52,7 +52,8 @@ function slotsLike(columns: Columns, stay: PricedStay, choices: Choice[]): Sieve
       for (let at = start; at < end;) {
         const included = numbers[at + 1] ?? 0;
         const extras = extrasIn(columns, row, included, stay);
-        const least = min * shareBeforeServiceFee - extras - rounding;
+        // A night can raise its slot past the largest number that the list holds.
+        const least = Math.min(min * shareBeforeServiceFee - extras - rounding, largestPacked);
         const most = max * shareBeforeServiceFee - extras + rounding;
         for (; at < end && numbers[at + 1] === included; at += 4) {
           if (!isBetween(numbers[at], least, most)) continue;

@@ -102,6 +102,23 @@ test("no listing is passed over for a price that one of its offers has", () => {
   expect(verdicts.find(({ isFound }) => !isFound)).toBeUndefined();
 });
 
+test("a slot that a night has raised past two crore is still found by its price", () => {
+  const [plain] = fc.sample(stored, { seed: 1, numRuns: 1 });
+  const dear = { ...plain.slots[0], weekdayPrice: rupees(50_000) };
+  const asked: Search = { kind: "day", checkIn: "2027-03-01", minPrice: rupees(2_40_00_000) };
+  const { gazetteer } = catalogueOf([
+    {
+      ...plain,
+      weekdayPrice: rupees(100),
+      slots: [dear],
+      seasons: [],
+      customPrices: [[asked.checkIn, rupees(50_000)]],
+    },
+  ]);
+  const { sift, prices } = scopeOf(gazetteer, asked, choicesIn(asked, today));
+  expect(sift([0], prices)).toEqual([0]);
+});
+
 test("a search that is under way keeps its rows, and can't mark an edited listing as taken", () => {
   const [first, second] = fc.sample(stored, { seed: 1, numRuns: 2 });
   const { gazetteer, all } = catalogueOf([first, second]);

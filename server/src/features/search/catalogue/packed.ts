@@ -7,6 +7,8 @@ export interface Packed {
   end: number;
 }
 
+export const largestPacked = 2 ** 31 - 1;
+
 /** Side by side in memory, many short lists take half the room, and are read several times faster. */
 export function packTogether(lists: readonly number[][]): Packed[] {
   const numbers = new Int32Array(sum(lists.map(({ length }) => length)));

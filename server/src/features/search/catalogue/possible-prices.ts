@@ -5,6 +5,7 @@ import { raisedLike } from "@amrai/core/pricing";
 import type { Rates } from "@amrai/core/pricing";
 import { maxNights } from "@amrai/core/stay";
 import type { Slot } from "@amrai/core/stay";
+import { largestPacked } from "./packed";
 import type { Packed } from "./packed";
 import { nightsIn } from "./stretches";
 import type { RepricedNight } from "./stretches";
@@ -40,7 +41,7 @@ export function possiblePrices(terms: Terms, stretches: number[]): PossiblePrice
   const weekends = [...weekendTotals(terms, repriced)];
   const slots = terms.slots.flatMap((slot) =>
     [...slotPrices(terms, slot, repriced)].map(
-      ([price, days]) => [price, slot.baseGuests, ...days] as const,
+      ([price, days]) => [Math.min(price, largestPacked), slot.baseGuests, ...days] as const,
     ),
   );
   return {

@@ -39,8 +39,10 @@ export class Table {
     this.rows.set(listing.id, row);
     this.listings[row] = listing;
     const { columns } = this;
-    for (const name of whole)
-      (columns[name] = withRoomFor(row, columns[name]))[row] = listing[name];
+    for (const name of whole) {
+      columns[name] = withRoomFor(row, columns[name]);
+      columns[name][row] = listing[name];
+    }
     // Node keeps fractions within their array only if the line that stores them stores nothing else.
     for (const name of fractions) columns[name][row] = listing[name];
     for (const name of others) (columns[name] as unknown[])[row] = listing[name];
