@@ -9,7 +9,7 @@ import { daySlot, ownedListing, seasonOf } from "../../../../test/support/calend
 import { kycForm, plainPhoto, publishListing } from "../../../../test/support/listings";
 import { useMarketplace } from "../../../../test/support/marketplace";
 import { signUp, signUpReviewer } from "../../../../test/support/people";
-import { resealProofs } from "./proof";
+import { listings } from "./feature";
 import { readListing } from "./read-listing";
 
 const market = useMarketplace();
@@ -47,7 +47,7 @@ test("a proof is stored encrypted, logged when opened, and erased with its draft
   const first = await keyOf(params);
   expect((await market.deps.files.get(first))!.toString("hex", 0, 3)).not.toBe("ffd8ff");
 
-  await resealProofs(market.deps);
+  await listings.reseal!(market.deps);
   await market.settle();
   expect(await market.deps.files.get(first)).toBeNull();
   await reviewer.call(api.getProof, { params });

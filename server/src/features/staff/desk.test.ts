@@ -97,14 +97,6 @@ it("cancels a stay that has begun, with a chosen refund, and logs who did and wh
   expect(await desk.staff.call(api.getLedger)).toContain("Held for stays,Owed to guests,16500.00");
 });
 
-it("tells an owner that a refund by staff is on its way, and not that it is made", async () => {
-  const { id } = await bookWeekend();
-  await act({ name: "refundAsStaff", id }, { amount: 0, expectedRefunded: 0 });
-  await act({ name: "refundAsStaff", id }, { amount: 1000_00, expectedRefunded: 0 });
-  const { items } = await scene.owner.call(listNotifications);
-  expect(items.map(({ title }) => title)).toContain("We are refunding a guest ₹1,000.00");
-});
-
 it("lets nobody act on a case of their own", async () => {
   const booking = await bookWeekend(1);
   await completeStay(market, booking);
@@ -259,4 +251,12 @@ describe("needs attention", () => {
       "pending_payment",
     );
   });
+});
+
+it("tells an owner that a refund by staff is on its way, and not that it is made", async () => {
+  const { id } = await bookWeekend();
+  await act({ name: "refundAsStaff", id }, { amount: 0, expectedRefunded: 0 });
+  await act({ name: "refundAsStaff", id }, { amount: 1000_00, expectedRefunded: 0 });
+  const { items } = await scene.owner.call(listNotifications);
+  expect(items.map(({ title }) => title)).toContain("We are refunding a guest ₹1,000.00");
 });
